@@ -1,0 +1,49 @@
+import type { Revised } from '../../types/fields.types';
+import type { Change, Identified, Shelf } from '../../types/records.types';
+import { now } from '../../utils/days';
+
+/** Writes the whole record. A field that is `undefined` is left out. */
+export function put<Item extends Identified>(shelf: Shelf<Item>, record: NoInfer<Item>): Change {
+  return { action: 'put', path: shelf.path, id: record.id, record };
+}
+
+/** Writes the few fields that the user owns in a record made by the server. */
+export function patch<Item extends Identified>(
+  shelf: Shelf<Item>,
+  id: string,
+  fields: Partial<NoInfer<Item>>,
+): Change {
+  return { action: 'patch', path: shelf.path, id, fields };
+}
+
+export function remove(shelf: Shelf, id: string): Change {
+  return { action: 'remove', path: shelf.path, id };
+}
+
+export function created<Fields extends object>(
+  id: string,
+  fields: Fields,
+  at = now(),
+): Fields & Revised {
+  return { ...fields, id, revision: 1, createdAt: at, updatedAt: at };
+}
+
+/** The next revision. The rules refuse it if the stored record has moved on since. */
+export function revised<Item extends Revised>(record: Item, fields: Partial<NoInfer<Item>>): Item {
+  return { ...record, ...fields, revision: record.revision + 1, updatedAt: now() };
+}
+
+/** A shelf's records after these changes to it. Untouched records keep their identity. */
+export function applyChanges(
+  records: readonly Identified[],
+  changes: readonly Change[],
+): Identified[] {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  for (const change of changes) {
+    const before = byId.get(change.id);
+    if (change.action === 'put') byId.set(change.id, change.record);
+    else if (change.action === 'remove') byId.delete(change.id);
+    else if (before) byId.set(change.id, { ...before, ...change.fields });
+  }
+  return [...byId.values()];
+}

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { isDay } from '../utils/days';
+
+function boundedText(max: number) {
+  return v.maxLength<string, number, (issue: { input: string }) => string>(
+    max,
+    ({ input }) =>
+      `Use at most ${max.toLocaleString('en')} characters. This has ${input.length.toLocaleString('en')}.`,
+  );
+}
+
+/** Kept as typed, spaces and all, for text that is saved while the user is still typing. */
+export function freeText(max: number) {
+  return v.pipe(v.string(), boundedText(max));
+}
+
+export function requiredText(max: number, whenEmpty: string) {
+  return v.pipe(v.string(whenEmpty), v.trim(), v.nonEmpty(whenEmpty), boundedText(max));
+}
+
+/** A form's empty field and a record's absent field are the same thing. */
+export function orAbsent<Output>(filled: v.GenericSchema<string, Output>) {
+  return v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((text): string | undefined => text.trim() || undefined),
+      v.optional(filled),
+    ),
+  );
+}
+
+export function optionalText(max: number) {
+  return orAbsent(freeText(max));
+}
+
+export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+
+/** A calendar day, `yyyy-mm-dd`. It never passes through a time zone. */
+export const daySchema = v.pipe(
+  v.string(),
+  v.check(isDay, 'Enter a real date, such as 2027-03-01.'),
+);
+
+/** A moment in UTC, as `Date.prototype.toISOString` writes it. */
+export const instantSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
+);
+
+/** What every editable record carries. The rules accept only the next revision. */
+export const revisedEntries = {
+  id: idSchema,
+  revision: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+};
+
+export type Revised = v.InferOutput<v.ObjectSchema<typeof revisedEntries, undefined>>;

@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+import { freeText, revisedEntries } from './fields.types';
+
+export const letterEntries = {
+  /** Name and address, a line each. */
+  recipient: freeText(500),
+  subject: freeText(500),
+  /** From the greeting to the signature. */
+  body: freeText(10_000),
+};
+
+export const letterSchema = v.object({ ...revisedEntries, ...letterEntries });
+export type Letter = v.InferOutput<typeof letterSchema>;

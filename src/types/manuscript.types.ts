@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { CV_LIMITS, cvSectionSchema, DESIGNS, PAPERS } from './cv.types';
+import { daySchema, freeText, idSchema, instantSchema } from './fields.types';
+import { letterEntries } from './letter.types';
+import { profileEntries } from './profile.types';
+
+const letterheadSchema = v.omit(v.object({ ...profileEntries, name: freeText(200) }), ['summary']);
+
+const pageEntries = {
+  /** Becomes the file name and the document's title. */
+  name: freeText(500),
+  design: v.picklist(DESIGNS),
+  paper: v.picklist(PAPERS),
+  letterhead: letterheadSchema,
+};
+
+/** All that a writer needs to make a file, with no reference to any other record. */
+const manuscriptSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('cv'),
+    ...pageEntries,
+    sections: v.pipe(v.array(v.omit(cvSectionSchema, ['hidden'])), v.maxLength(CV_LIMITS.sections)),
+  }),
+  v.object({ kind: v.literal('letter'), ...pageEntries, date: daySchema, ...letterEntries }),
+]);
+export type Manuscript = v.InferOutput<typeof manuscriptSchema>;
+
+/** An export, frozen under its application. */
+export const sentCopySchema = v.object({
+  id: idSchema,
+  exportedAt: instantSchema,
+  manuscript: manuscriptSchema,
+});
+export type SentCopy = v.InferOutput<typeof sentCopySchema>;

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+import { optionalText, orAbsent, requiredText, revisedEntries } from './fields.types';
+import { emailSchema, phoneSchema, webLinkSchema } from './reach.types';
+
+export const profileEntries = {
+  name: requiredText(200, 'Enter your name.'),
+  headline: optionalText(300),
+  email: orAbsent(emailSchema),
+  phone: orAbsent(phoneSchema),
+  location: optionalText(200),
+  links: v.pipe(v.array(webLinkSchema), v.maxLength(10, 'Keep at most 10 links.')),
+  summary: optionalText(5000),
+};
+
+export const profileSchema = v.object({ ...revisedEntries, ...profileEntries });
+export type Profile = v.InferOutput<typeof profileSchema>;

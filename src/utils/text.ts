@@ -1,0 +1,35 @@
+// Letters that Unicode does not decompose into a base letter and a mark.
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** Text as it compares: no case, ligatures, or accents on Latin and Greek letters. */
+export function fold(text: string): string {
+  if (/^[ -~\n]*$/.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
+    .replace(/([a-zα-ω])\p{M}+/gu, '$1')
+    .normalize('NFC');
+}
+
+/** The lines that hold something, trimmed. */
+export function filledLines(text: string): string[] {
+  return text
+    .split(/[\n\r\v\f\u0085\u2028\u2029]/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** `1 note`, `1,200 notes`. */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
