@@ -71,6 +71,7 @@ export const roleEntries = {
   deadline: orAbsent(daySchema),
   salaryNote: optionalText(300),
 };
+export type Role = v.InferOutput<v.ObjectSchema<typeof roleEntries, undefined>>;
 
 export const applicationSchema = v.object({
   ...revisedEntries,

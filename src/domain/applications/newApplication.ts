@@ -1,0 +1,52 @@
+import type { Application, Role, StatusEvent } from '../../types/application.types';
+import type { Change } from '../../types/records.types';
+import { now } from '../../utils/days';
+import { created, put } from '../records/changes';
+import { MAIN, shelves } from '../records/shelves';
+import { furthestStage, stageDatesAfter } from './stages';
+
+export type NewApplication = Role &
+  Pick<
+    Application,
+    | 'status'
+    | 'statusDate'
+    | 'outcome'
+    | 'previousStatus'
+    | 'appliedDate'
+    | 'followUpDate'
+    | 'contacts'
+  > & { postingText: string };
+
+function firstEvents(application: Application): StatusEvent[] {
+  const { status, statusDate, outcome, appliedDate, createdAt: at } = application;
+  const current = { id: 'added', to: status, date: statusDate, at, outcome };
+  if (appliedDate === undefined || status === 'applied') return [current];
+  return [
+    { id: 'added-applied', to: 'applied', date: appliedDate, at },
+    { ...current, from: 'applied' },
+  ];
+}
+
+/** An application at any status, with its posting and the start of its timeline. */
+export function newApplicationChanges(
+  id: string,
+  { postingText, outcome, previousStatus, ...fields }: NewApplication,
+): Change[] {
+  const { status, statusDate, appliedDate } = fields;
+  const closing = status === 'closed' && {
+    outcome,
+    previousStatus: furthestStage({
+      status,
+      outcome,
+      previousStatus: previousStatus ?? (appliedDate ? 'applied' : 'saved'),
+    }),
+  };
+  const at = now();
+  const stageDates = stageDatesAfter({ appliedDate }, status, statusDate);
+  const application = created(id, { ...fields, ...stageDates, ...closing }, at);
+  return [
+    put(shelves.applications, application),
+    put(shelves.posting(id), created(MAIN, { postingText }, at)),
+    ...firstEvents(application).map((event) => put(shelves.events(id), event)),
+  ];
+}

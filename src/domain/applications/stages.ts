@@ -1,0 +1,45 @@
+import type { Application, Outcome, Status } from '../../types/application.types';
+import { STATUSES } from '../../types/application.types';
+
+/** The statuses that mark headway, and the field that holds the day each was first reached. */
+export const STAGES = [
+  { status: 'applied', field: 'appliedDate' },
+  { status: 'interviewing', field: 'interviewingDate' },
+  { status: 'offer', field: 'offerDate' },
+] as const;
+
+export type StageDates = Pick<Application, (typeof STAGES)[number]['field']>;
+
+/** Nobody declines an offer that was never made, or is rejected without applying. */
+const STAGE_IMPLIED_BY: Record<Outcome, Status> = {
+  accepted: 'offer',
+  declined: 'offer',
+  rejected: 'applied',
+  noReply: 'applied',
+  withdrawn: 'saved',
+};
+
+export function rankOf(status: Status): number {
+  return STATUSES.indexOf(status);
+}
+
+/** How far an application got, whether or not it has closed since. */
+export function furthestStage({
+  status,
+  previousStatus = 'saved',
+  outcome,
+}: Pick<Application, 'status' | 'previousStatus' | 'outcome'>): Status {
+  if (status !== 'closed') return status;
+  const implied = outcome ? STAGE_IMPLIED_BY[outcome] : 'saved';
+  return rankOf(implied) > rankOf(previousStatus) ? implied : previousStatus;
+}
+
+/** A move back takes back the stages beyond it, so that a slip is not counted for ever. */
+export function stageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
+  const after: StageDates = {};
+  for (const { status, field } of STAGES) {
+    if (status === to) after[field] = before[field] ?? date;
+    else after[field] = rankOf(status) < rankOf(to) ? before[field] : undefined;
+  }
+  return after;
+}
