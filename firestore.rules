@@ -1,0 +1,403 @@
+rules_version = '2';
+
+// Whatever is not allowed below is denied. The shapes repeat the schemas in src/types, and
+// test/rules shows that the two agree.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /plans/{planId} {
+      allow get: if request.auth != null && get(accountOf(request.auth.uid)).data.planId == planId;
+    }
+
+    match /accounts/{userId} {
+      // Also when it is missing, which is how a sign-in learns that it has no account.
+      allow get: if isUser(userId);
+      allow update: if isUser(userId) && isConsentChange(incoming());
+
+      match /usage/{periodStart} {
+        allow read: if isMember(userId);
+      }
+
+      match /profile/{id} {
+        allow read, delete: if isMember(userId);
+        allow create, update: if id == 'main' && revises(userId, id) && isProfile(incoming());
+      }
+
+      match /evidence/{id} {
+        allow read, delete: if isMember(userId);
+        allow create, update: if revises(userId, id) && isEvidence(incoming());
+      }
+
+      match /cvs/{id} {
+        allow read, delete: if isMember(userId);
+        allow create, update: if revises(userId, id) && isCv(incoming());
+      }
+
+      match /applications/{applicationId} {
+        allow read, delete: if isMember(userId);
+        allow create, update: if revises(userId, applicationId) && isApplication(incoming());
+
+        match /posting/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if id == 'main' && revises(userId, id) && isPosting(incoming());
+        }
+
+        match /notes/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if revises(userId, id) && isNote(incoming());
+        }
+
+        match /letter/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if id == 'main' && revises(userId, id) && isLetter(incoming());
+        }
+
+        match /events/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if writesOnce(userId, id) && isStatusEvent(incoming());
+        }
+
+        match /assessments/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if writesOnce(userId, id) && isAssessment(incoming());
+        }
+
+        match /sent/{id} {
+          allow read, delete: if isMember(userId);
+          allow create, update: if writesOnce(userId, id) && isSentCopy(incoming());
+        }
+
+        match /aiHints/{id} {
+          allow read, delete: if isMember(userId);
+        }
+      }
+
+      match /tailorRuns/{runId} {
+        allow read: if isMember(userId);
+        allow update: if isMember(userId) && (isRepeat() || marksReviewed(incoming()));
+        allow delete: if isMember(userId) && (resource == null || resource.data.state != 'pending');
+
+        match /suggestions/{id} {
+          allow read, delete: if isMember(userId);
+          allow update: if isMember(userId) && isDecision(incoming());
+        }
+      }
+    }
+
+    // Who
+
+    function accountOf(userId) {
+      return /databases/$(database)/documents/accounts/$(userId);
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    // Only the server makes account records. A batch may look up 20 distinct documents, so this is
+    // the only one that a write ever looks up.
+    function isMember(userId) {
+      return isUser(userId) && exists(accountOf(userId));
+    }
+
+    // Kinds of write
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    // The SDK sends a batch again when its acknowledgement was lost.
+    function isRepeat() {
+      return incoming() == resource.data;
+    }
+
+    function writesOnce(userId, id) {
+      return isMember(userId) && isId(id) && (resource == null || isRepeat());
+    }
+
+    // A stale or late write cannot replace a newer one.
+    function revises(userId, id) {
+      let data = incoming();
+      return isMember(userId)
+        && isId(id)
+        && isInstant(data.createdAt)
+        && isInstant(data.updatedAt)
+        && data.revision is int
+        && (resource == null
+          ? data.revision == 1
+          : data.revision == resource.data.revision + 1 || isRepeat());
+    }
+
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isConsentChange(data) {
+      return changesOnly(['aiConsent', 'aiConsentAt'])
+        && data.aiConsent is bool
+        && (!('aiConsentAt' in data) || isInstant(data.aiConsentAt));
+    }
+
+    function marksReviewed(data) {
+      return changesOnly(['state']) && resource.data.state == 'ready' && data.state == 'reviewed';
+    }
+
+    function isDecision(data) {
+      return changesOnly(['decision', 'customText'])
+        && data.decision in ['undecided', 'accepted', 'kept', 'custom']
+        && isText(data.get('customText', ''), 20000);
+    }
+
+    // Values
+
+    function isText(value, max) {
+      return value is string && value.size() <= max;
+    }
+
+    function isFilled(value, max) {
+      return isText(value, max) && value.trim() != '';
+    }
+
+    function isId(value) {
+      return value.matches('[\\w-]{1,64}');
+    }
+
+    function isMonth(value) {
+      return value.matches('\\d{4}(-(0[1-9]|1[0-2]))?');
+    }
+
+    function isDay(value) {
+      return value.matches('\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])');
+    }
+
+    function isInstant(value) {
+      return value.matches('\\d{4}-\\d\\d-\\d\\dT\\d\\d:\\d\\d:\\d\\d\\.\\d{3}Z');
+    }
+
+    function isStatus(value) {
+      return value in ['saved', 'applied', 'interviewing', 'offer', 'closed'];
+    }
+
+    function isOutcome(value) {
+      return value in ['accepted', 'declined', 'rejected', 'withdrawn', 'noReply'];
+    }
+
+    // Rules have no loops and stop at 1,000 expressions, so a list of maps is bounded only by its
+    // length. Its owner alone can read it, and the app checks each item when it does.
+    function isList(value, max) {
+      return value is list && value.size() <= max;
+    }
+
+    // One pattern checks every item. Splitting gives the list back only if all are one-line strings.
+    function allMatch(items, pattern) {
+      let lines = items.join('\n');
+      return items == []
+        || (lines.matches(pattern + '(\n' + pattern + ')*') && lines.split('\n') == items);
+    }
+
+    // At most 2,000 characters each, in two steps because a pattern cannot count past 1,000.
+    function areWebLinks(links) {
+      return allMatch(links, 'https?://\\S+') && allMatch(links, '(.{1000})?.{1,1000}');
+    }
+
+    function hasRevisedFields(data, fields) {
+      return data.keys().hasOnly(fields.concat(['revision', 'createdAt', 'updatedAt']));
+    }
+
+    // Profile and evidence
+
+    function hasLetterhead(data) {
+      return isText(data.name, 200)
+        && isText(data.get('headline', ''), 300)
+        && isText(data.get('email', ''), 254)
+        && isText(data.get('phone', ''), 50)
+        && isText(data.get('location', ''), 200)
+        && isList(data.links, 10)
+        && areWebLinks(data.links);
+    }
+
+    function isProfile(data) {
+      return hasRevisedFields(data, [
+          'name', 'headline', 'email', 'phone', 'location', 'links', 'summary'
+        ])
+        && hasLetterhead(data)
+        && isFilled(data.name, 200)
+        && isText(data.get('summary', ''), 5000);
+    }
+
+    // An end that is a lone year counts as its December.
+    function hasPeriod(data) {
+      return isMonth(data.startDate)
+        && (!('endDate' in data) || (isMonth(data.endDate) && data.endDate + '-12' >= data.startDate));
+    }
+
+    function isEvidence(data) {
+      return (data.kind == 'experience' && isExperience(data))
+        || (data.kind == 'achievement' && isAchievement(data))
+        || (data.kind == 'education' && isEducation(data))
+        || (data.kind == 'course' && isCourse(data))
+        || (data.kind == 'skill' && isSkill(data))
+        || (data.kind == 'tool' && isTool(data));
+    }
+
+    function isExperience(data) {
+      return hasRevisedFields(data, [
+          'kind', 'employer', 'title', 'location', 'startDate', 'endDate', 'current', 'summary'
+        ])
+        && isFilled(data.employer, 200)
+        && isFilled(data.title, 200)
+        && isText(data.get('location', ''), 200)
+        && hasPeriod(data)
+        && data.current is bool
+        && !(data.current && 'endDate' in data)
+        && isText(data.summary, 2000);
+    }
+
+    function isAchievement(data) {
+      return hasRevisedFields(data, ['kind', 'experienceId', 'text', 'metric'])
+        && (!('experienceId' in data) || isId(data.experienceId))
+        && isFilled(data.text, 500)
+        && isText(data.get('metric', ''), 200);
+    }
+
+    function isEducation(data) {
+      return hasRevisedFields(data, [
+          'kind', 'institution', 'qualification', 'field', 'startDate', 'endDate', 'grade'
+        ])
+        && isFilled(data.institution, 200)
+        && isFilled(data.qualification, 200)
+        && isText(data.get('field', ''), 200)
+        && hasPeriod(data)
+        && isText(data.get('grade', ''), 200);
+    }
+
+    function isCourse(data) {
+      return hasRevisedFields(data, ['kind', 'name', 'provider', 'completedDate'])
+        && isFilled(data.name, 200)
+        && isText(data.get('provider', ''), 200)
+        && (!('completedDate' in data) || isMonth(data.completedDate));
+    }
+
+    function isSkill(data) {
+      return hasRevisedFields(data, ['kind', 'name', 'level'])
+        && isFilled(data.name, 60)
+        && (!('level' in data) || data.level in ['basic', 'working', 'advanced']);
+    }
+
+    function isTool(data) {
+      let years = data.get('yearsUsed', 0);
+      return hasRevisedFields(data, ['kind', 'name', 'yearsUsed'])
+        && isFilled(data.name, 60)
+        && years is number && years >= 0 && years <= 80;
+    }
+
+    // Applications
+
+    function isApplication(data) {
+      return hasRevisedFields(data, [
+          'title', 'employer', 'location', 'url', 'requirements', 'deadline', 'salaryNote',
+          'status', 'statusDate', 'previousStatus', 'outcome',
+          'appliedDate', 'interviewingDate', 'offerDate',
+          'followUpDate', 'interviews', 'contacts', 'cvId', 'sentCvId', 'sentLetterId'
+        ])
+        && hasRole(data)
+        && hasProgress(data)
+        && (!('followUpDate' in data) || isDay(data.followUpDate))
+        && isList(data.get('interviews', []), 12)
+        && isList(data.get('contacts', []), 12)
+        && (!('cvId' in data) || isId(data.cvId))
+        && (!('sentCvId' in data) || isId(data.sentCvId))
+        && (!('sentLetterId' in data) || isId(data.sentLetterId));
+    }
+
+    function hasRole(data) {
+      return isFilled(data.title, 200)
+        && isFilled(data.employer, 200)
+        && isText(data.get('location', ''), 200)
+        && (!('url' in data) || areWebLinks([data.url]))
+        && isList(data.requirements, 50)
+        && allMatch(data.requirements, '.{1,300}')
+        && (!('deadline' in data) || isDay(data.deadline))
+        && isText(data.get('salaryNote', ''), 300);
+    }
+
+    function hasProgress(data) {
+      return isStatus(data.status)
+        && isDay(data.statusDate)
+        && (!('previousStatus' in data) || isStatus(data.previousStatus))
+        && (!('outcome' in data) || isOutcome(data.outcome))
+        && (!('appliedDate' in data) || isDay(data.appliedDate))
+        && (!('interviewingDate' in data) || isDay(data.interviewingDate))
+        && (!('offerDate' in data) || isDay(data.offerDate));
+    }
+
+    function isPosting(data) {
+      return hasRevisedFields(data, ['postingText']) && isText(data.postingText, 20000);
+    }
+
+    function isNote(data) {
+      return hasRevisedFields(data, ['text']) && isFilled(data.text, 5000);
+    }
+
+    function isStatusEvent(data) {
+      return data.keys().hasOnly(['from', 'to', 'date', 'at', 'note', 'outcome'])
+        && (!('from' in data) || isStatus(data.from))
+        && isStatus(data.to)
+        && isDay(data.date)
+        && isInstant(data.at)
+        && isText(data.get('note', ''), 1000)
+        && (!('outcome' in data) || isOutcome(data.outcome));
+    }
+
+    function isAssessment(data) {
+      return data.keys().hasOnly(['createdAt', 'rows'])
+        && isInstant(data.createdAt)
+        && isList(data.rows, 50);
+    }
+
+    // Documents
+
+    function hasPage(data) {
+      return data.design in ['classic', 'modern', 'compact'] && data.paper in ['a4', 'letter'];
+    }
+
+    function isCv(data) {
+      return hasRevisedFields(data, [
+          'name', 'kind', 'applicationId', 'design', 'paper', 'sections', 'lastExportedAt'
+        ])
+        && isFilled(data.name, 200)
+        && data.kind in ['base', 'tailored']
+        && (!('applicationId' in data) || isId(data.applicationId))
+        && hasPage(data)
+        && isList(data.sections, 80)
+        && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
+    }
+
+    function hasLetterText(data) {
+      return isText(data.recipient, 500) && isText(data.subject, 500) && isText(data.body, 10000);
+    }
+
+    function isLetter(data) {
+      return hasRevisedFields(data, ['recipient', 'subject', 'body']) && hasLetterText(data);
+    }
+
+    function isSentCopy(data) {
+      return data.keys().hasOnly(['exportedAt', 'manuscript'])
+        && isInstant(data.exportedAt)
+        && isManuscript(data.manuscript);
+    }
+
+    function isManuscript(data) {
+      let ownFields = data.keys().removeAll(['kind', 'name', 'design', 'paper', 'letterhead']);
+      return isText(data.name, 500)
+        && hasPage(data)
+        && data.letterhead.keys().hasOnly(['name', 'headline', 'email', 'phone', 'location', 'links'])
+        && hasLetterhead(data.letterhead)
+        && (data.kind == 'cv'
+          ? ownFields == ['sections'] && isList(data.sections, 80)
+          : data.kind == 'letter'
+            && ownFields.hasOnly(['date', 'recipient', 'subject', 'body'])
+            && isDay(data.date)
+            && hasLetterText(data));
+    }
+  }
+}
