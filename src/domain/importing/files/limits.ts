@@ -1,0 +1,40 @@
+import { ImportError } from './importError';
+
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  fileMegabytes: 100,
+  /** Counts only the members of a ZIP that are opened. */
+  unpackedMegabytes: 100,
+  rows: 10_000,
+  cvPages: 50,
+  cvCharacters: 200_000,
+  evidenceItems: 2_000,
+} as const;
+
+export function checkFileSize(name: string, byteCount: number): void {
+  if (byteCount <= IMPORT_LIMITS.fileMegabytes * MEGABYTE) return;
+  throw new ImportError(
+    `“${name}” is larger than ${IMPORT_LIMITS.fileMegabytes} MB, the most that can be imported. ` +
+      'Choose a smaller file. If it is a ZIP, unpack it and choose the files inside.',
+  );
+}
+
+export function checkUnpackedSize(
+  name: string,
+  byteCount: number,
+  megabytes: number = IMPORT_LIMITS.unpackedMegabytes,
+): void {
+  if (byteCount <= megabytes * MEGABYTE) return;
+  throw new ImportError(
+    `“${name}” unpacks to more than ${megabytes} MB, the most that can be imported. ` +
+      'Save a copy that holds only what you want to bring in.',
+  );
+}
+
+export function tooManyRows(name: string): ImportError {
+  return new ImportError(
+    `“${name}” has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows, the most that can be ` +
+      'imported at once. Split it into smaller files.',
+  );
+}

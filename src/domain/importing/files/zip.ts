@@ -1,0 +1,48 @@
+import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
+import { damagedFile } from './importError';
+import { checkUnpackedSize } from './limits';
+import type { PickedFile } from './pickedFile';
+
+/** Decides by a member's name without its folders, or by its whole path. */
+type MemberTest = (name: string, path: string) => boolean;
+
+function unzip(file: PickedFile, filter: (member: UnzipFileInfo) => boolean): Unzipped {
+  try {
+    return unzipSync(file.bytes, { filter });
+  } catch {
+    throw damagedFile(file.name);
+  }
+}
+
+function withoutFolders(path: string): string {
+  return path.split(/[/\\]/).pop() ?? path;
+}
+
+/** Reads the ZIP's directory only. */
+export function findZipMembers(file: PickedFile, wanted: MemberTest): UnzipFileInfo[] {
+  const members: UnzipFileInfo[] = [];
+  unzip(file, (member) => {
+    const name = withoutFolders(member.name);
+    // macOS packs a "._" twin, full of Finder's settings, beside each file.
+    if (name && !name.startsWith('._') && wanted(name, member.name)) members.push(member);
+    return false;
+  });
+  return members;
+}
+
+/** Unpacks the wanted members and no others. Each is named without its folders. */
+export function openZipMembers(
+  file: PickedFile,
+  wanted: MemberTest,
+  megabytes?: number,
+): (PickedFile & { path: string })[] {
+  const members = findZipMembers(file, wanted);
+  const unpackedSize = members.reduce((sum, member) => sum + member.originalSize, 0);
+  checkUnpackedSize(file.name, unpackedSize, megabytes);
+  const paths = new Set(members.map((member) => member.name));
+  return Object.entries(unzip(file, (member) => paths.has(member.name))).map(([path, bytes]) => ({
+    name: withoutFolders(path),
+    path,
+    bytes,
+  }));
+}
