@@ -5,6 +5,7 @@ import { letterEntries } from './letter.types';
 import { profileEntries } from './profile.types';
 
 const letterheadSchema = v.omit(v.object({ ...profileEntries, name: freeText(200) }), ['summary']);
+export type Letterhead = v.InferOutput<typeof letterheadSchema>;
 
 const pageEntries = {
   /** Becomes the file name and the document's title. */
@@ -24,6 +25,8 @@ const manuscriptSchema = v.variant('kind', [
   v.object({ kind: v.literal('letter'), ...pageEntries, date: daySchema, ...letterEntries }),
 ]);
 export type Manuscript = v.InferOutput<typeof manuscriptSchema>;
+export type DocumentKind = Manuscript['kind'];
+export type ManuscriptOf<Kind extends DocumentKind> = Extract<Manuscript, { kind: Kind }>;
 
 /** An export, frozen under its application. */
 export const sentCopySchema = v.object({

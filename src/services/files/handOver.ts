@@ -1,0 +1,21 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { OutgoingFile } from './handOver.types';
+
+function outbox(): Directory {
+  return new Directory(Paths.cache, 'outbox');
+}
+
+/** Opens the share sheet. Neither iOS nor Android tells us what the user then chose. */
+export async function handOverFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** The receiving app may read a file long after the sheet closes, so files stay until sign-out. */
+export function eraseCachedFiles(): void {
+  const folder = outbox();
+  if (folder.exists) folder.delete();
+}

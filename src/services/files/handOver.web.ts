@@ -1,0 +1,27 @@
+import type { OutgoingFile } from './handOver.types';
+
+// Safari reads the address only once the user has allowed the download.
+const KEEP_FOR_MS = 5 * 60_000;
+
+const addresses = new Set<string>();
+
+function release(address: string): void {
+  URL.revokeObjectURL(address);
+  addresses.delete(address);
+}
+
+/** Starts a download. A browser does not tell us whether the user kept it. */
+export function handOverFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const part = typeof content === 'string' ? content : new Uint8Array(content);
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
+  link.download = name;
+  link.click();
+  addresses.add(link.href);
+  setTimeout(release, KEEP_FOR_MS, link.href);
+  return Promise.resolve();
+}
+
+export function eraseCachedFiles(): void {
+  addresses.forEach(release);
+}
