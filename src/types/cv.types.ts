@@ -25,8 +25,11 @@ const SECTION_KINDS = [
   'tools',
   'custom',
 ] as const;
+export type SectionKind = (typeof SECTION_KINDS)[number];
 
 export const CV_LIMITS = { name: 200, sections: 80, heading: 100, body: 20_000 } as const;
+
+export const TOO_MANY_SECTIONS = `A CV holds at most ${CV_LIMITS.sections} sections, and each job or degree is one. Leave some out.`;
 
 /** The facts of a job or a degree. They stand outside the body, where the AI cannot rewrite them. */
 const entrySchema = v.object({
@@ -37,6 +40,17 @@ const entrySchema = v.object({
   endDate: orAbsent(monthSchema),
   current: v.boolean(),
 });
+export type CvEntry = v.InferOutput<typeof entrySchema>;
+
+/** An evidence item that a section drew on, as it was worded at the time. */
+const sourceSchema = v.object({
+  evidenceId: idSchema,
+  text: v.string(),
+  entry: v.optional(entrySchema),
+  /** A later wording that the user chose to leave off this CV. */
+  declined: v.optional(v.string()),
+});
+export type CvSource = v.InferOutput<typeof sourceSchema>;
 
 export const cvSectionSchema = v.object({
   key: idSchema,
@@ -47,8 +61,7 @@ export const cvSectionSchema = v.object({
   /** Plain text. A line that starts with a bullet mark is a bullet. */
   body: freeText(CV_LIMITS.body),
   hidden: v.optional(v.boolean()),
-  /** The evidence that the section came from, with its wording at the time. */
-  sources: v.array(v.object({ evidenceId: idSchema, text: v.string() })),
+  sources: v.array(sourceSchema),
 });
 export type CvSection = v.InferOutput<typeof cvSectionSchema>;
 
@@ -59,7 +72,7 @@ export const cvSchema = v.object({
   applicationId: v.optional(idSchema),
   design: v.picklist(DESIGNS),
   paper: v.picklist(PAPERS),
-  sections: v.pipe(v.array(cvSectionSchema), v.maxLength(CV_LIMITS.sections)),
+  sections: v.pipe(v.array(cvSectionSchema), v.maxLength(CV_LIMITS.sections, TOO_MANY_SECTIONS)),
   lastExportedAt: v.optional(instantSchema),
 });
 export type Cv = v.InferOutput<typeof cvSchema>;

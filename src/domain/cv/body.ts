@@ -1,0 +1,35 @@
+import { filledLines } from '../../utils/text';
+
+export interface BodyLine {
+  bullet: boolean;
+  text: string;
+}
+
+// A dash or a star is a mark only before a space, so "-5% churn" stays as typed.
+// U+F0B7 and U+F0A7 are what Word's own bullets paste as.
+const BULLET_MARK = /^(?:[•◦▪▫●○■‣⁃∙\uF0B7\uF0A7]|[-–—*·](?=\s|$))\s*/;
+
+/** One line of a body, without its bullet mark. */
+export function readLine(line: string): BodyLine {
+  const whole = line.trim();
+  const text = whole.replace(BULLET_MARK, '');
+  return { bullet: text !== whole, text };
+}
+
+/** The paragraphs and bullets of a section's body. Blank lines and bare marks are left out. */
+export function bodyLines(body: string): BodyLine[] {
+  return filledLines(body)
+    .map(readLine)
+    .filter(({ text }) => text !== '');
+}
+
+/** Any text as one line, without bullet marks of its own. */
+export function oneLine(text: string): string {
+  return bodyLines(text)
+    .map((line) => line.text)
+    .join(' ');
+}
+
+export function bulletLine(text: string): string {
+  return `• ${oneLine(text)}`;
+}

@@ -1,0 +1,41 @@
+import type { Application } from '../../types/application.types';
+import type { Cv, Paper } from '../../types/cv.types';
+import type { Evidence } from '../../types/evidence.types';
+import type { Profile } from '../../types/profile.types';
+import type { Change } from '../../types/records.types';
+import { created, put, revised } from '../records/changes';
+import { shelves } from '../records/shelves';
+import { buildSections } from './buildSections';
+import { defaultCvName, unusedName } from './names';
+
+interface TailoredCopyOrder {
+  /** For the new CV. */
+  id: string;
+  application: Application;
+  /** The CV to copy. Without one, the copy is built from all the evidence. */
+  base?: Cv;
+  cvs: readonly Cv[];
+  profile: Profile | undefined;
+  evidence: readonly Evidence[];
+  /** Used where there is no base CV to take it from. */
+  paper: Paper;
+}
+
+/** Makes an application's tailored CV. One that was linked before is kept, unlinked. */
+export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
+  const { id, application, base, cvs, profile, evidence, paper } = order;
+  const copy: Cv = created(id, {
+    name: unusedName(defaultCvName(profile, application), cvs),
+    kind: 'tailored',
+    applicationId: application.id,
+    design: base?.design ?? 'classic',
+    paper: base?.paper ?? paper,
+    sections: base?.sections ?? buildSections(profile, evidence),
+  });
+  const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
+  return [
+    put(shelves.cvs, copy),
+    put(shelves.applications, revised(application, { cvId: id })),
+    ...replaced.map((cv) => put(shelves.cvs, revised(cv, { applicationId: undefined }))),
+  ];
+}
