@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { compareMonths, parseMonth } from '../utils/months';
 import {
   freeText,
   idSchema,
@@ -20,8 +21,56 @@ export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
 
 export const SKILL_LEVELS = ['basic', 'working', 'advanced'] as const;
 
-/** `yyyy-mm`, or `yyyy` so that no month is invented. */
-export const monthSchema = v.pipe(v.string(), v.regex(/^\d{4}(-(0[1-9]|1[0-2]))?$/));
+export const EVIDENCE_LIMITS = { summary: 2000, achievement: 500, name: 60 } as const;
+
+const MONTH_HELP = 'Enter a month or a year, such as May 2022, 2022-05 or 2022.';
+const YEARS_HELP = 'Enter a number of years from 0 to 80.';
+
+/** Takes a month as people type it. Gives `yyyy-mm`, or `yyyy` so that no month is invented. */
+export const monthSchema = v.pipe(
+  v.string(MONTH_HELP),
+  v.transform(parseMonth),
+  v.string(MONTH_HELP),
+);
+
+function typedNumber(typed: number | string): number | undefined {
+  if (typeof typed === 'number') return typed;
+  return typed.trim() ? Number(typed.replace(',', '.')) : undefined;
+}
+
+const yearsSchema = v.pipe(
+  v.union([v.number(), v.string()], YEARS_HELP),
+  v.transform(typedNumber),
+  v.optional(v.pipe(v.number(YEARS_HELP), v.minValue(0, YEARS_HELP), v.maxValue(80, YEARS_HELP))),
+);
+
+interface Period {
+  kind: EvidenceKind;
+  startDate?: string;
+  endDate?: string;
+  current?: boolean;
+}
+
+function endDateProblem({ startDate, endDate, current }: Period): string | undefined {
+  if (!startDate || !endDate) return undefined;
+  if (current) return 'A current job has no end date.';
+  if (compareMonths(endDate, startDate) < 0) return 'The end date can’t be before the start date.';
+  return undefined;
+}
+
+function dateRules<Item extends Period>(): v.RawCheckAction<Item> {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const message = endDateProblem(dataset.value);
+    const { value: input } = dataset;
+    if (message) {
+      addIssue({
+        message,
+        path: [{ type: 'unknown', origin: 'value', input, key: 'endDate', value: input.endDate }],
+      });
+    }
+  });
+}
 
 const experienceEntries = {
   kind: v.literal('experience'),
@@ -31,13 +80,13 @@ const experienceEntries = {
   startDate: monthSchema,
   endDate: orAbsent(monthSchema),
   current: v.boolean(),
-  summary: freeText(2000),
+  summary: freeText(EVIDENCE_LIMITS.summary),
 };
 
 const achievementEntries = {
   kind: v.literal('achievement'),
   experienceId: orAbsent(idSchema),
-  text: requiredText(500, 'Say what you achieved.'),
+  text: requiredText(EVIDENCE_LIMITS.achievement, 'Say what you achieved.'),
   metric: optionalText(200),
 };
 
@@ -60,23 +109,41 @@ const courseEntries = {
 
 const skillEntries = {
   kind: v.literal('skill'),
-  name: requiredText(60, 'Enter the skill.'),
+  name: requiredText(EVIDENCE_LIMITS.name, 'Enter the skill.'),
   level: v.optional(v.picklist(SKILL_LEVELS)),
 };
 
 const toolEntries = {
   kind: v.literal('tool'),
-  name: requiredText(60, 'Enter the tool.'),
-  yearsUsed: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(80))),
+  name: requiredText(EVIDENCE_LIMITS.name, 'Enter the tool.'),
+  yearsUsed: v.optional(yearsSchema),
 };
 
-export const evidenceSchema = v.variant('kind', [
-  v.object({ ...revisedEntries, ...experienceEntries }),
-  v.object({ ...revisedEntries, ...achievementEntries }),
-  v.object({ ...revisedEntries, ...educationEntries }),
-  v.object({ ...revisedEntries, ...courseEntries }),
-  v.object({ ...revisedEntries, ...skillEntries }),
-  v.object({ ...revisedEntries, ...toolEntries }),
-]);
+/** What a form or an importer gives for each kind of item. */
+export const fieldSchemas = {
+  experience: v.pipe(v.object(experienceEntries), dateRules()),
+  achievement: v.object(achievementEntries),
+  education: v.pipe(v.object(educationEntries), dateRules()),
+  course: v.object(courseEntries),
+  skill: v.object(skillEntries),
+  tool: v.object(toolEntries),
+};
+
+export const evidenceFieldsSchema = v.variant('kind', Object.values(fieldSchemas));
+/** An item without its id, revision and times. */
+export type EvidenceFields = v.InferOutput<typeof evidenceFieldsSchema>;
+export type EvidenceFieldsOf<Kind extends EvidenceKind> = Extract<EvidenceFields, { kind: Kind }>;
+
+export const evidenceSchema = v.pipe(
+  v.variant('kind', [
+    v.object({ ...revisedEntries, ...experienceEntries }),
+    v.object({ ...revisedEntries, ...achievementEntries }),
+    v.object({ ...revisedEntries, ...educationEntries }),
+    v.object({ ...revisedEntries, ...courseEntries }),
+    v.object({ ...revisedEntries, ...skillEntries }),
+    v.object({ ...revisedEntries, ...toolEntries }),
+  ]),
+  dateRules(),
+);
 export type Evidence = v.InferOutput<typeof evidenceSchema>;
 export type EvidenceOf<Kind extends EvidenceKind> = Extract<Evidence, { kind: Kind }>;

@@ -21,3 +21,4 @@ export const assessmentSchema = v.object({
   ),
 });
 export type Assessment = v.InferOutput<typeof assessmentSchema>;
+export type AssessmentRow = Assessment['rows'][number];

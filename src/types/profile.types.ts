@@ -12,5 +12,8 @@ export const profileEntries = {
   summary: optionalText(5000),
 };
 
+export const profileFieldsSchema = v.object(profileEntries);
+export type ProfileFields = v.InferOutput<typeof profileFieldsSchema>;
+
 export const profileSchema = v.object({ ...revisedEntries, ...profileEntries });
 export type Profile = v.InferOutput<typeof profileSchema>;

@@ -1,0 +1,49 @@
+import type { EvidenceFields, EvidenceKind } from '../../types/evidence.types';
+import { formatMonth, formatMonthRange } from '../../utils/months';
+import { countOf } from '../../utils/text';
+
+export const KIND_LABELS: Record<EvidenceKind, { one: string; section: string }> = {
+  experience: { one: 'Experience', section: 'Experience' },
+  achievement: { one: 'Achievement', section: 'Achievements' },
+  education: { one: 'Education', section: 'Education' },
+  course: { one: 'Course', section: 'Courses' },
+  skill: { one: 'Skill', section: 'Skills' },
+  tool: { one: 'Tool', section: 'Tools' },
+};
+
+export const LEVEL_LABELS = { basic: 'Basic', working: 'Working', advanced: 'Advanced' } as const;
+
+export function evidenceTitle(item: EvidenceFields): string {
+  switch (item.kind) {
+    case 'experience':
+      return item.title;
+    case 'achievement':
+      return item.text;
+    case 'education':
+      return item.field ? `${item.qualification}, ${item.field}` : item.qualification;
+    default:
+      return item.name;
+  }
+}
+
+function detailsOf(item: EvidenceFields): (string | undefined)[] {
+  switch (item.kind) {
+    case 'experience':
+      return [item.employer, formatMonthRange(item.startDate, item.endDate, item.current)];
+    case 'achievement':
+      return [item.metric];
+    case 'education':
+      return [item.institution, formatMonthRange(item.startDate, item.endDate), item.grade];
+    case 'course':
+      return [item.provider, item.completedDate && formatMonth(item.completedDate)];
+    case 'skill':
+      return [item.level && LEVEL_LABELS[item.level]];
+    case 'tool':
+      return [item.yearsUsed === undefined ? undefined : countOf(item.yearsUsed, 'year')];
+  }
+}
+
+/** `Northwind · Feb 2023 - Present`. Empty when the title says it all. */
+export function evidenceSubtitle(item: EvidenceFields): string {
+  return detailsOf(item).filter(Boolean).join(' · ');
+}

@@ -1,0 +1,29 @@
+import { filledLines, fold } from '../../utils/text';
+
+// A separator inside brackets belongs to the name, as in "Office (Word, Excel)".
+const NAME = /(?:\([^()]*\)|[^,;|\t•·▪●◦，、；])+/g;
+const LIST_MARK = /^(?:[-–—*✓✔➢\uf0b7]\s*|\d{1,2}[.)]\s+|(?:and|&)\s+)/;
+
+/** Two skills or tools with the same key are the same one. */
+export function nameKey(name: string): string {
+  return fold(name).replace(/[\s-]+/g, '');
+}
+
+/** The names that are not among those already held, each once, in their first spelling. */
+export function newNames(names: readonly string[], held: readonly string[] = []): string[] {
+  const seen = new Set(held.map(nameKey));
+  return names.filter((name) => {
+    const key = nameKey(name);
+    return !seen.has(key) && seen.add(key);
+  });
+}
+
+/** The distinct names in a list typed with commas, semicolons, bullets or a name to a line. */
+export function splitNames(list: string): string[] {
+  const names = filledLines(list)
+    .flatMap((line) => line.match(NAME) ?? [])
+    .map((name) => name.trim().replace(LIST_MARK, '').replace(/\s+/g, ' '))
+    .map((name) => name.replace(/([^.]{2})\.$/, '$1'))
+    .filter((name) => /[\p{L}\p{N}]/u.test(name));
+  return newNames(names);
+}

@@ -1,0 +1,53 @@
+import type { Evidence } from '../../types/evidence.types';
+import { fold } from '../../utils/text';
+import type { EvidencePassage } from './evidencePassages';
+import type { Match } from './matcher';
+
+/** What a requirement can ask for that shared words do not prove. Each reads folded text. */
+const BEYOND_WORDS: { asked: RegExp; check: string }[] = [
+  {
+    asked:
+      /(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|several|least a))[\s)+-]{0,4}(?:or more |plus )?(?:years?|yrs?|months?|jahren?|ans?|annees|anos?)\b|mehrjahrig/,
+    check: 'This names a length of time. Check that your dates add up to it.',
+  },
+  {
+    asked:
+      /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/,
+    check: 'This names a degree or qualification. Check that yours has the level and the subject.',
+  },
+  {
+    asked:
+      /\b(?:licen[cs](?:es?|ed|ure|ia)|certifi(?:ed|cat\w*|cado)|registered|registration|accredit\w+|chartered|clearance|permi[st]|(?:cscs|ecs|cpcs|jib) card|nmc|hcpc|dbs|fuhrerschein|zertifi\w+)\b/,
+    check: 'This names a licence or certificate. Check that you hold it, and that it is current.',
+  },
+];
+
+/** A job and its achievements tell one story. Any other item stands alone. */
+function storyOf(item: Evidence): string {
+  return (item.kind === 'achievement' && item.experienceId) || item.id;
+}
+
+function isScattered({ coverage, hits }: Match<EvidencePassage>): boolean {
+  const keywordByStory = new Map<string, string | undefined>();
+  return (
+    coverage === 'covered' &&
+    hits.every(({ passage, keys, isExact }) => {
+      const story = storyOf(passage.item);
+      if (!keywordByStory.has(story)) keywordByStory.set(story, keys[0]);
+      return !isExact && keys.every((key) => key === keywordByStory.get(story));
+    })
+  );
+}
+
+/** What the user should see for themselves, so that "covered" is never taken for "qualified". */
+export function checksFor(match: Match<EvidencePassage>): string[] {
+  if (match.coverage === 'none') return [];
+  const requirement = fold(match.requirement);
+  const checks = BEYOND_WORDS.filter(({ asked }) => asked.test(requirement)).map(
+    ({ check }) => check,
+  );
+  if (isScattered(match)) {
+    checks.push('The words matched in unrelated items. Check that one of them really shows this.');
+  }
+  return checks;
+}

@@ -1,0 +1,62 @@
+import { isDay, MONTH_ABBREVIATIONS } from './days';
+import { fold } from './text';
+
+// English, German, French and Spanish, folded.
+const MONTH_NAMES = [
+  'january januar janvier enero',
+  'february februar fevrier febrero',
+  'march marz mars marzo',
+  'april avril abril',
+  'may mai mayo',
+  'june juni juin junio',
+  'july juli juillet julio',
+  'august aout agosto',
+  'september septembre septiembre',
+  'october oktober octobre octubre',
+  'november novembre noviembre',
+  'december dezember decembre diciembre',
+].map((names) => names.split(' '));
+
+const YEAR = /^(19|20)\d\d$/;
+
+function monthNumber(part: string): number | undefined {
+  if (/^(0?[1-9]|1[0-2])$/.test(part)) return Number(part);
+  const numbers = MONTH_NAMES.flatMap((names, index) =>
+    part.length >= 3 && names.some((name) => name.startsWith(part)) ? [index + 1] : [],
+  );
+  return numbers.length === 1 ? numbers[0] : undefined;
+}
+
+/** `2022-05`, `5/2022` or `May 2022` as `2022-05`. A lone year stays a year. */
+export function parseMonth(typed: string): string | undefined {
+  const text = fold(typed).trim();
+  const parts = (isDay(text) ? text.slice(0, 7) : text)
+    .replace(/([a-z])(\d)/, '$1 $2')
+    .split(/[\s,./\u2010-\u2015-]+/)
+    .filter((part) => part && part !== 'de');
+  const year = parts.find((part) => YEAR.test(part));
+  if (!year || parts.length > 2) return undefined;
+  if (parts.length === 1) return year;
+  const month = monthNumber(parts.find((part) => part !== year) ?? '');
+  return month === undefined ? undefined : `${year}-${String(month).padStart(2, '0')}`;
+}
+
+/** `2023-02` as `Feb 2023`, and `2014` as it is. */
+export function formatMonth(month: string): string {
+  const name = MONTH_ABBREVIATIONS[Number(month.slice(5)) - 1];
+  return name ? `${name} ${month.slice(0, 4)}` : month;
+}
+
+/** `Feb 2023 - May 2023`, `2014 - Present`, or the one date that there is. */
+export function formatMonthRange(start?: string, end?: string, current = false): string {
+  const from = start && formatMonth(start);
+  const until = current ? 'Present' : end && formatMonth(end);
+  return [from, until !== from && until].filter(Boolean).join(' - ');
+}
+
+/** Negative when the first is earlier. Beside a lone year, only the years are compared. */
+export function compareMonths(first: string, second: string): number {
+  const length = Math.min(first.length, second.length);
+  const [left, right] = [first.slice(0, length), second.slice(0, length)];
+  return Number(left > right) - Number(left < right);
+}
