@@ -35,7 +35,11 @@ export function furthestStage({
 }
 
 /** A move back takes back the stages beyond it, so that a slip is not counted for ever. */
-export function stageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
+export function stageDatesAfter(
+  before: StageDates,
+  to: Status,
+  date: string | undefined,
+): StageDates {
   const after: StageDates = {};
   for (const { status, field } of STAGES) {
     if (status === to) after[field] = before[field] ?? date;

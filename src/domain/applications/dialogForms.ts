@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import type { Status } from '../../types/application.types';
+import {
+  contactSchema,
+  interviewSchema,
+  noteSchema,
+  OUTCOMES,
+  statusEventSchema,
+} from '../../types/application.types';
+import { daySchema, orAbsent } from '../../types/fields.types';
+import { today } from '../../utils/days';
+import { completeLink, isWebLink } from '../../utils/links';
+import { parseClockTime } from './clockTime';
+
+export const CHOOSE_OUTCOME = 'Choose why it closed.';
+
+export const pastDaySchema = orAbsent(
+  v.pipe(
+    daySchema,
+    v.check((day) => day <= today(), 'Choose today or an earlier day.'),
+  ),
+);
+
+export function moveFormSchema(to: Status) {
+  return v.pipe(
+    v.object({
+      outcome: v.optional(v.picklist(OUTCOMES)),
+      date: pastDaySchema,
+      note: statusEventSchema.entries.note,
+    }),
+    v.forward(
+      v.check(({ outcome }) => to !== 'closed' || outcome !== undefined, CHOOSE_OUTCOME),
+      ['outcome'],
+    ),
+  );
+}
+
+/** `meet.example/abc` is a link to complete, while `St.Albans` and `Room 2.14` are places. */
+function completePlace(place: string | undefined): string | undefined {
+  const link = place && /\.[a-z]{2,}\//.test(place) ? completeLink(place) : '';
+  return isWebLink(link) ? link : place;
+}
+
+export const interviewFormSchema = v.object({
+  date: daySchema,
+  time: orAbsent(
+    v.pipe(
+      v.string(),
+      v.transform(parseClockTime),
+      v.string('Enter a time, such as 14:30 or 2:30 pm.'),
+    ),
+  ),
+  place: v.pipe(
+    interviewSchema.entries.place,
+    v.transform(completePlace),
+    interviewSchema.entries.place,
+  ),
+});
+
+export const followUpFormSchema = v.object({ followUpDate: daySchema });
+
+export const contactFormSchema = v.omit(contactSchema, ['id']);
+
+export const noteFormSchema = v.pick(noteSchema, ['text']);

@@ -1,0 +1,49 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import type { Application, Outcome, Status } from '../../types/application.types';
+import { OUTCOMES } from '../../types/application.types';
+import { dateOf, dayOf, daysAfter } from '../../utils/days';
+import { furthestStage, rankOf, STAGES } from './stages';
+
+export interface WeekCount {
+  /** The week's Monday. */
+  start: string;
+  count: number;
+}
+
+export function appliedDays(applications: readonly Application[]): string[] {
+  return applications.flatMap(({ appliedDate }) => appliedDate ?? []).sort();
+}
+
+/** A run of weeks, oldest first, that ends with the week of `lastDay`. */
+export function countByWeek(days: readonly string[], lastDay: string, weeks: number): WeekCount[] {
+  const lastMonday = dayOf(startOfISOWeek(dateOf(lastDay)));
+  return Array.from({ length: weeks }, (_, index) => {
+    const start = daysAfter(lastMonday, 7 * (index + 1 - weeks));
+    const end = daysAfter(start, 7);
+    return { start, count: days.filter((day) => day >= start && day < end).length };
+  });
+}
+
+/** A stage that was skipped counts as reached. */
+export function countByStage(
+  applications: readonly Application[],
+): { status: Status; count: number }[] {
+  const ranks = applications.map((application) => rankOf(furthestStage(application)));
+  return ['saved' as const, ...STAGES.map(({ status }) => status)].map((status) => ({
+    status,
+    count: ranks.filter((rank) => rank >= rankOf(status)).length,
+  }));
+}
+
+/** An imported application may be closed with no reason, and gets a row of its own. */
+export function countByOutcome(
+  applications: readonly Application[],
+): { outcome: Outcome | undefined; count: number }[] {
+  const closed = applications.filter(({ status }) => status === 'closed');
+  return [...OUTCOMES, undefined]
+    .map((outcome) => ({
+      outcome,
+      count: closed.filter((each) => each.outcome === outcome).length,
+    }))
+    .filter(({ outcome, count }) => outcome !== undefined || count > 0);
+}

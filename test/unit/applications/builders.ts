@@ -1,0 +1,26 @@
+import type { Application } from '../../../src/types/application.types';
+import type { Change } from '../../../src/types/records.types';
+
+export function application(fields: Partial<Application> = {}): Application {
+  return {
+    id: 'a1',
+    revision: 1,
+    createdAt: '2027-01-04T09:00:00.000Z',
+    updatedAt: '2027-01-04T09:00:00.000Z',
+    title: 'Data Analyst',
+    employer: 'Northwind',
+    requirements: [],
+    status: 'saved',
+    statusDate: '2027-01-04',
+    ...fields,
+  };
+}
+
+/** The records that the changes put on one shelf, as they would be stored. */
+export function written(changes: Change[], path: string) {
+  return changes.flatMap((change) =>
+    change.action === 'put' && change.path === path
+      ? [JSON.parse(JSON.stringify(change.record))]
+      : [],
+  );
+}

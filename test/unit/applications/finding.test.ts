@@ -1,0 +1,135 @@
+import { describe, expect, it } from 'vitest';
+import { findLookalike, indexRoles } from '../../../src/domain/applications/duplicates';
+import { searchApplications } from '../../../src/domain/applications/search';
+import { sortApplications } from '../../../src/domain/applications/sorting';
+import { application } from './builders';
+
+const ids = (applications) => applications.map(({ id }) => id).join(' ');
+
+describe('search', () => {
+  const all = [
+    application({ id: 'a', title: 'Ingénieur', employer: 'L’Oréal', location: 'Zürich' }),
+    application({ id: 'b', title: 'C++ Developer', employer: 'Ørsted' }),
+    application({ id: 'c', employer: 'Озон', contacts: [{ id: 'p', name: 'Łucja Nowak' }] }),
+    application({ id: 'd', employer: '楽天', status: 'closed', outcome: 'rejected' }),
+  ];
+
+  it.each([
+    ['INGENIEUR', 'a'],
+    ["l'oreal", 'a'],
+    ['zurich  loreal', 'a'],
+    ['orsted', 'b'],
+    ['c++', 'b'],
+    ['озон', 'c'],
+    ['lucja', 'c'],
+    ['楽天', 'd'],
+    ['rejected', 'd'],
+    ['ánalyst', 'c d'],
+    ['  ', 'a b c d'],
+    ['.*', ''],
+    ['undefined', ''],
+  ])('for "%s" finds "%s"', (query, found) => {
+    expect(ids(searchApplications(all, query))).toBe(found);
+  });
+});
+
+describe('sorting', () => {
+  const all = [
+    application({ id: 'a', employer: 'Zeta', title: 'b', statusDate: '2027-01-02' }),
+    application({
+      id: 'b',
+      employer: 'Épée',
+      title: 'D',
+      statusDate: '2027-01-04',
+      deadline: '2027-01-01',
+    }),
+    application({
+      id: 'c',
+      employer: 'acme',
+      title: 'C',
+      statusDate: '2027-01-01',
+      deadline: '2027-02-01',
+    }),
+    application({
+      id: 'd',
+      employer: 'Fable',
+      title: 'A',
+      statusDate: '2027-01-03',
+      deadline: '2027-01-07',
+    }),
+  ];
+
+  it.each([
+    ['latest', 'b d a c'],
+    ['oldest', 'c a d b'],
+    ['deadline', 'd c b a'],
+    ['employer', 'c b d a'],
+    ['title', 'd a c b'],
+  ] as const)('by %s', (order, expected) => {
+    expect(ids(sortApplications(all, order, '2027-01-07'))).toBe(expected);
+  });
+});
+
+describe('a role that looks like one already saved', () => {
+  const role = ([title, employer, url]: string[]) => ({ title, employer, url });
+  const looksAlike = (saved, typed) =>
+    findLookalike(role(typed), indexRoles([role(saved)])) !== undefined;
+
+  it.each([
+    [
+      ['Data Analyst', 'Northwind'],
+      [' data  analyst', 'NORTHWIND Ltd.'],
+    ],
+    [
+      ['Sr. Front-end Developer', 'Nestlé S.A.'],
+      ['Senior Frontend Developer', 'Nestle'],
+    ],
+    [
+      ['Buyer', 'Marks & Spencer'],
+      ['Buyer', 'Marks and Spencer plc'],
+    ],
+    [
+      ['Analyst', 'Озон'],
+      ['analyst', 'ОЗОН'],
+    ],
+    [
+      ['Nurse', 'NHS', 'https://www.jobs.example/view/12/?utm_source=x'],
+      ['', '', 'jobs.example/view/12'],
+    ],
+  ])('is found: %j and %j', (saved, typed) => {
+    expect(looksAlike(saved, typed)).toBe(true);
+  });
+
+  it.each([
+    [
+      ['Analyst', 'Озон'],
+      ['Analyst', '楽天'],
+    ],
+    [
+      ['C++ Developer', 'Acme'],
+      ['C# Developer', 'Acme'],
+    ],
+    [
+      ['Analyst', 'Acme'],
+      ['Senior Analyst', 'Acme'],
+    ],
+    [
+      ['Analyst', 'SAS'],
+      ['Analyst', 'AG'],
+    ],
+    [
+      ['Analyst', 'Acme'],
+      ['', ''],
+    ],
+    [
+      ['Nurse', 'NHS', 'https://jobs.example/view?jk=1'],
+      ['Porter', 'NHS', 'https://jobs.example/view?jk=2'],
+    ],
+    [
+      ['Nurse', 'NHS', 'https://jobs.example/'],
+      ['Porter', 'NHS', 'jobs.example'],
+    ],
+  ])('is not imagined: %j and %j', (saved, typed) => {
+    expect(looksAlike(saved, typed)).toBe(false);
+  });
+});

@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { interviewFormSchema, moveFormSchema } from '../../../src/domain/applications/dialogForms';
+import {
+  editChanges,
+  editorSchema,
+  editorValues,
+} from '../../../src/domain/applications/editorForm';
+import { daysAfter, today } from '../../../src/utils/days';
+import { application, written } from './builders';
+
+const typed = (values: object) => ({ ...editorValues(application()), ...values });
+
+function problems(schema, input) {
+  const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
+  return Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message]));
+}
+
+describe('the application editor', () => {
+  it('tidies what was typed', () => {
+    const values = {
+      title: ' Nurse ',
+      url: 'jobs.example/12',
+      requirements: '• SQL\r\n\n- Excel \n',
+    };
+    expect(v.parse(editorSchema, typed(values))).toMatchObject({
+      title: 'Nurse',
+      url: 'https://jobs.example/12',
+      requirements: ['SQL', 'Excel'],
+      deadline: undefined,
+    });
+  });
+
+  it('takes every field at its limit', () => {
+    const requirements = `${'r'.repeat(300)}\n`.repeat(50);
+    expect(
+      problems(editorSchema, typed({ requirements, postingText: 'p'.repeat(20_000) })),
+    ).toEqual({});
+  });
+
+  it.each([
+    ['title', '  ', 'Enter the job title.'],
+    ['employer', '', 'Enter the employer.'],
+    ['url', 'javascript:alert(1)', 'Enter a web address'],
+    ['deadline', '2027-02-30', 'Enter a real date'],
+    ['postingText', 'p'.repeat(20_001), 'This has 20,001.'],
+    ['requirements', 'SQL\n'.repeat(51), 'There are 51.'],
+    ['requirements', `SQL\n${'Long '.repeat(61)}`, '“Long Long Long Long Long…” has 304.'],
+    ['statusDate', daysAfter(today(), 2), 'Choose today or an earlier day.'],
+  ])('puts a message at %s (case %#)', (field, value, message) => {
+    expect(problems(editorSchema, typed({ [field]: value }))).toEqual({
+      [field]: expect.stringContaining(message),
+    });
+  });
+
+  it('refuses a reply that came before applying', () => {
+    const values = { status: 'offer', statusDate: '2025-05-01', appliedDate: '2025-05-02' };
+    expect(problems(editorSchema, typed(values))).toHaveProperty('appliedDate');
+  });
+
+  it('saves an edit without touching the status or an unchanged posting', () => {
+    const stored = application({ status: 'offer', location: 'Leeds' });
+    const result = v.parse(editorSchema, typed({ title: 'Lead', postingText: 'Same' }));
+    const changes = editChanges(stored, { id: 'main', revision: 1, postingText: 'Same' }, result);
+    const [saved] = written(changes, 'applications');
+    expect(changes).toHaveLength(1);
+    expect(saved).toMatchObject({ title: 'Lead', status: 'offer', statusDate: stored.statusDate });
+    expect(saved).not.toHaveProperty('location');
+  });
+});
+
+describe('closing', () => {
+  it('asks why, in the editor and in a move', () => {
+    const expected = { outcome: 'Choose why it closed.' };
+    expect(problems(editorSchema, typed({ status: 'closed' }))).toEqual(expected);
+    expect(problems(moveFormSchema('closed'), {})).toEqual(expected);
+    expect(problems(moveFormSchema('offer'), {})).toEqual({});
+  });
+});
+
+describe('an interview', () => {
+  const date = '2027-03-01';
+
+  it.each([
+    ['14:30', '14:30'],
+    ['14.30', '14:30'],
+    ['1430', '14:30'],
+    ['14h', '14:00'],
+    ['930', '09:30'],
+    ['9', '09:00'],
+    ['02:30', '02:30'],
+    ['2:30\u202fPM', '14:30'],
+    ['2 p.m.', '14:00'],
+    ['12pm', '12:00'],
+    ['12:15am', '00:15'],
+    ['', undefined],
+  ])('at "%s" is at %s', (time, stored) => {
+    expect(v.parse(interviewFormSchema, { date, time }).time).toBe(stored);
+  });
+
+  it.each(['2:30', '24:00', '14:60', '13pm', 'soon'])('at "%s" gets a message', (time) => {
+    expect(problems(interviewFormSchema, { date, time })).toHaveProperty('time');
+  });
+
+  it.each([
+    ['meet.example/abc', 'https://meet.example/abc'],
+    ['St.Albans', 'St.Albans'],
+    ['Room 2.14/B', 'Room 2.14/B'],
+  ])('held at %s is kept as %s', (place, stored) => {
+    expect(v.parse(interviewFormSchema, { date, place }).place).toBe(stored);
+  });
+});

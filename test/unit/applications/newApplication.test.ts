@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { newApplicationChanges } from '../../../src/domain/applications/newApplication';
+import { applicationSchema, STATUSES } from '../../../src/types/application.types';
+import { written } from './builders';
+
+function add(fields: object) {
+  const changes = newApplicationChanges('a1', {
+    title: 'Data Analyst',
+    employer: 'Northwind',
+    requirements: ['SQL'],
+    postingText: 'We need SQL.',
+    status: 'saved',
+    statusDate: '2026-12-14',
+    ...fields,
+  });
+  return {
+    stored: written(changes, 'applications')[0],
+    posting: written(changes, 'applications/a1/posting')[0],
+    events: written(changes, 'applications/a1/events'),
+  };
+}
+
+describe('a new application', () => {
+  it.each(STATUSES)('can start at %s, with its real date', (status) => {
+    const { stored, events } = add({ status });
+    expect(v.parse(applicationSchema, stored)).toMatchObject({ status, statusDate: '2026-12-14' });
+    expect(events).toMatchObject([{ to: status, date: '2026-12-14' }]);
+  });
+
+  it('keeps its posting in a document of its own', () => {
+    const { stored, posting } = add({});
+    expect(stored).not.toHaveProperty('postingText');
+    expect(posting).toMatchObject({ id: 'main', postingText: 'We need SQL.' });
+  });
+
+  it('puts the day of applying on the timeline before a later status', () => {
+    const { stored, events } = add({ status: 'interviewing', appliedDate: '2026-12-01' });
+    expect(stored).toMatchObject({ appliedDate: '2026-12-01', interviewingDate: '2026-12-14' });
+    expect(events).toMatchObject([
+      { to: 'applied', date: '2026-12-01' },
+      { from: 'applied', to: 'interviewing', date: '2026-12-14' },
+    ]);
+  });
+
+  it('invents no date for a stage that it was not told about', () => {
+    const { stored } = add({ status: 'offer' });
+    expect(stored).not.toHaveProperty('appliedDate');
+    expect(stored).not.toHaveProperty('interviewingDate');
+  });
+
+  it.each([
+    [{ outcome: 'declined' }, 'offer'],
+    [{ outcome: 'rejected' }, 'applied'],
+    [{ outcome: 'rejected', previousStatus: 'interviewing' }, 'interviewing'],
+    [{ outcome: 'withdrawn' }, 'saved'],
+    [{ appliedDate: '2026-12-01' }, 'applied'],
+  ])('added as closed with %o reopens to %s', (fields, previousStatus) => {
+    expect(add({ status: 'closed', ...fields }).stored.previousStatus).toBe(previousStatus);
+  });
+
+  it('has no outcome while it is open', () => {
+    expect(add({ status: 'applied', outcome: 'rejected' }).stored).not.toHaveProperty('outcome');
+  });
+});

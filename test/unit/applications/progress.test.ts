@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+import {
+  countByOutcome,
+  countByStage,
+  countByWeek,
+} from '../../../src/domain/applications/progress';
+import { replyWaits } from '../../../src/domain/applications/replyWaits';
+import { application } from './builders';
+
+const closed = (previousStatus, outcome?, fields = {}) =>
+  application({ status: 'closed', previousStatus, outcome, ...fields });
+
+describe('Progress', () => {
+  it('counts weeks from Monday, across New Year, and keeps the empty ones', () => {
+    const days = ['2026-12-13', '2026-12-14', '2026-12-28', '2027-01-03', '2027-01-04'];
+    expect(countByWeek(days, '2027-01-07', 4)).toEqual([
+      { start: '2026-12-14', count: 1 },
+      { start: '2026-12-21', count: 0 },
+      { start: '2026-12-28', count: 2 },
+      { start: '2027-01-04', count: 1 },
+    ]);
+  });
+
+  it('counts a stage as reached when it was skipped, or the application has closed since', () => {
+    const all = [
+      application(),
+      application({ status: 'offer' }),
+      closed('interviewing', 'rejected'),
+      closed('applied', 'declined'),
+      closed('saved', 'withdrawn'),
+    ];
+    expect(countByStage(all)).toEqual([
+      { status: 'saved', count: 5 },
+      { status: 'applied', count: 3 },
+      { status: 'interviewing', count: 3 },
+      { status: 'offer', count: 2 },
+    ]);
+  });
+
+  it('counts every closed application under one outcome', () => {
+    const all = [
+      application(),
+      closed('applied', 'rejected'),
+      closed('offer', 'rejected'),
+      closed('saved'),
+    ];
+    expect(countByOutcome(all).filter(({ count }) => count > 0)).toEqual([
+      { outcome: 'rejected', count: 2 },
+      { outcome: undefined, count: 1 },
+    ]);
+  });
+
+  it('takes the usual wait as the median time to the first reply', () => {
+    const appliedDate = '2026-10-01';
+    const waits = replyWaits([
+      application({ appliedDate, interviewingDate: '2026-10-08', offerDate: '2026-11-20' }),
+      application({ appliedDate, offerDate: '2026-10-11' }),
+      closed('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
+      closed('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
+      closed('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
+      application({ appliedDate, interviewingDate: '2026-09-01' }),
+      application({ interviewingDate: '2026-10-08' }),
+    ]);
+    expect(waits).toMatchObject({ replies: 3, usualDays: 10 });
+    expect(waits.spans.map(({ count }) => count)).toEqual([1, 1, 0, 1]);
+  });
+
+  it('gives no usual wait before the first reply', () => {
+    expect(replyWaits([application({ appliedDate: '2026-10-01' })]).usualDays).toBeUndefined();
+  });
+});

@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+import { movesFrom, statusMoveChanges } from '../../../src/domain/applications/statusMoves';
+import { timelineOf } from '../../../src/domain/applications/timeline';
+import { application, written } from './builders';
+
+function after(start, ...moves) {
+  return moves.reduce(
+    (current, move) => written(statusMoveChanges(current, move, 'e1'), 'applications')[0],
+    start,
+  );
+}
+
+const copy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, manuscript: { kind } });
+
+describe('status moves', () => {
+  it('go forward by any number of steps, back, or to closed', () => {
+    expect(movesFrom({ status: 'applied' })).toEqual([
+      { to: 'saved', kind: 'backward' },
+      { to: 'interviewing', kind: 'forward' },
+      { to: 'offer', kind: 'forward' },
+      { to: 'closed', kind: 'close' },
+    ]);
+  });
+
+  it('write the status and its event in one batch', () => {
+    const move = { to: 'interviewing', date: '2027-01-06', note: 'Call with Sam' } as const;
+    const changes = statusMoveChanges(application(), move, 'e1');
+    expect(written(changes, 'applications')).toMatchObject([
+      { status: 'interviewing', statusDate: '2027-01-06', revision: 2 },
+    ]);
+    expect(written(changes, 'applications/a1/events')).toMatchObject([{ from: 'saved', ...move }]);
+  });
+
+  it('reopen to the previous status and nowhere else, forgetting the outcome', () => {
+    const closed = after(
+      application({ status: 'interviewing' }),
+      { to: 'closed', date: '2027-01-05', outcome: 'noReply' },
+      { to: 'closed', date: '2027-01-06', outcome: 'rejected' },
+    );
+    expect(closed).toMatchObject({ previousStatus: 'interviewing', outcome: 'rejected' });
+    expect(() => after(closed, { to: 'offer', date: '2027-01-07' })).toThrow(RangeError);
+
+    const reopened = after(closed, { to: 'interviewing', date: '2027-01-07' });
+    expect(reopened.status).toBe('interviewing');
+    expect(reopened).not.toHaveProperty('outcome');
+    expect(reopened).not.toHaveProperty('previousStatus');
+  });
+
+  it('take back a stage that was reached by a slip, and keep the earlier dates', () => {
+    const corrected = after(
+      application(),
+      { to: 'applied', date: '2027-01-04' },
+      { to: 'offer', date: '2027-01-05' },
+      { to: 'applied', date: '2027-01-06' },
+    );
+    expect(corrected.appliedDate).toBe('2027-01-04');
+    expect(corrected).not.toHaveProperty('offerDate');
+  });
+
+  describe('and what was sent', () => {
+    const copies = [
+      copy('new', 'cv', '2027-01-05'),
+      copy('old', 'cv', '2027-01-04'),
+      copy('letter', 'letter', '2027-01-04'),
+    ];
+    const toApplied = (start) =>
+      written(
+        statusMoveChanges(start, { to: 'applied', date: '2027-01-06' }, 'e1', copies),
+        'applications',
+      )[0];
+
+    it('record the latest copies on applying', () => {
+      expect(toApplied(application())).toMatchObject({ sentCvId: 'new', sentLetterId: 'letter' });
+    });
+
+    it.each([{ status: 'offer' }, { status: 'closed', previousStatus: 'applied' }])(
+      'leave the record alone on a return from $status',
+      (standing) => {
+        expect(toApplied(application({ ...standing, sentCvId: 'old' })).sentCvId).toBe('old');
+      },
+    );
+  });
+});
+
+describe('the timeline', () => {
+  const event = (from, to, date, minute, outcome?) => ({
+    id: `e${minute}`,
+    from,
+    to,
+    date,
+    outcome,
+    at: `2027-01-07T10:0${minute}:00.000Z`,
+  });
+
+  it('is in date order, while the status is the last one chosen', () => {
+    const events = [
+      event('applied', 'interviewing', '2027-01-02', 3),
+      event(undefined, 'saved', '2027-01-01', 1),
+      event('saved', 'applied', '2027-01-05', 2),
+    ];
+    expect(timelineOf(events, 'interviewing')).toMatchObject([
+      { label: 'Saved', isCurrent: false },
+      { label: 'Interviewing', isCurrent: true },
+      { label: 'Applied', isCurrent: false },
+    ]);
+  });
+
+  it('keeps the moves of one day in the order they were made, and names each', () => {
+    const events = [
+      event('closed', 'applied', '2027-01-07', 4),
+      event('offer', 'applied', '2027-01-07', 2),
+      event(undefined, 'offer', '2027-01-07', 1),
+      event('applied', 'closed', '2027-01-07', 3, 'noReply'),
+    ];
+    expect(timelineOf(events, 'applied').map(({ label }) => label)).toEqual([
+      'Offer',
+      'Back to Applied',
+      'Closed · No reply',
+      'Reopened to Applied',
+    ]);
+  });
+});

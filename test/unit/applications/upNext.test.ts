@@ -1,0 +1,66 @@
+import { describe, expect, it } from 'vitest';
+import { describeStep } from '../../../src/domain/applications/stepWording';
+import { upNext } from '../../../src/domain/applications/upNext';
+import { application } from './builders';
+
+const TODAY = '2027-01-20';
+
+function listed(...all: object[]) {
+  const applications = all.map((fields, index) => application({ id: `a${index}`, ...fields }));
+  return upNext(applications, TODAY).map((step) => describeStep(step, TODAY));
+}
+
+const interviewOn = (date: string, time?: string) => ({
+  status: 'interviewing',
+  interviews: [{ id: 'i1', date, time }],
+});
+
+describe('Up next', () => {
+  it('puts the most pressing first', () => {
+    expect(
+      listed(
+        { deadline: '2027-03-01' },
+        { status: 'applied', statusDate: '2026-10-01' },
+        { status: 'applied', statusDate: '2027-01-04' },
+        { deadline: '2027-01-25' },
+        { followUpDate: '2026-11-01' },
+        { followUpDate: '2027-01-19' },
+        interviewOn('2027-01-21', '14:30'),
+        interviewOn('2027-01-21', '09:00'),
+        { deadline: TODAY },
+      ),
+    ).toEqual([
+      'Apply by today',
+      'Interview tomorrow at 09:00',
+      'Interview tomorrow at 14:30',
+      'Follow-up due since yesterday',
+      'Follow-up due since 1 Nov 2026',
+      'Apply by 25 Jan 2027',
+      'No news for 16 days',
+      'No news for 111 days',
+      'Apply by 1 Mar 2027',
+    ]);
+  });
+
+  it('calls an application silent from the fourteenth day', () => {
+    expect(listed({ status: 'applied', statusDate: '2027-01-07' })).toEqual([]);
+    expect(listed({ status: 'applied', statusDate: '2027-01-06' })).toEqual([
+      'No news for 14 days',
+    ]);
+  });
+
+  it('counts a silence from the last interview', () => {
+    expect(listed(interviewOn('2027-01-15'))).toEqual([]);
+    expect(listed(interviewOn('2027-01-05'))).toEqual(['No news for 15 days']);
+  });
+
+  it.each([
+    ['a role that was only saved', { statusDate: '2026-01-01' }],
+    ['a deadline that has passed', { deadline: '2027-01-19' }],
+    ['a deadline that was met', { status: 'applied', statusDate: TODAY, deadline: TODAY }],
+    ['a silence with a follow-up planned', { status: 'applied', followUpDate: '2027-02-20' }],
+    ['anything closed', { ...interviewOn(TODAY), status: 'closed', followUpDate: TODAY }],
+  ])('leaves out %s', (_, fields) => {
+    expect(listed(fields)).toEqual([]);
+  });
+});
