@@ -1,9 +1,7 @@
 import * as v from 'valibot';
+import { aiFailureSchema, TAILOR_MODES } from './ai.types';
 import { CV_LIMITS } from './cv.types';
 import { freeText, idSchema, instantSchema } from './fields.types';
-
-export const TAILOR_MODES = ['guided', 'light'] as const;
-export type TailorMode = (typeof TAILOR_MODES)[number];
 
 /** Words of a suggestion that the evidence does not bear out, with their place in its text. */
 const findingSchema = v.object({
@@ -14,12 +12,21 @@ const findingSchema = v.object({
 });
 export type Finding = v.InferOutput<typeof findingSchema>;
 
+/** A suggestion that was never shown. Its wording is not stored, only what was wrong with it. */
+const leftOutSchema = v.object({
+  sectionKey: idSchema,
+  reasons: v.array(v.picklist(['employer', 'date', 'qualification', 'beyondLight'])),
+});
+export type LeftOut = v.InferOutput<typeof leftOutSchema>;
+
 export const tailorRunSchema = v.object({
   id: idSchema,
   cvId: idSchema,
   mode: v.picklist(TAILOR_MODES),
   state: v.picklist(['pending', 'ready', 'failed', 'reviewed']),
   createdAt: instantSchema,
+  failure: v.optional(aiFailureSchema),
+  leftOut: v.optional(v.array(leftOutSchema)),
 });
 export type TailorRun = v.InferOutput<typeof tailorRunSchema>;
 

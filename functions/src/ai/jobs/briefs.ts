@@ -1,0 +1,32 @@
+import { evidenceSubtitle, evidenceTitle } from '../../../../src/domain/evidence/describe';
+import type { CvSection } from '../../../../src/types/cv.types';
+import type { Evidence } from '../../../../src/types/evidence.types';
+import type { EvidenceBrief, SectionBrief } from '../model/aiModel';
+
+function placed(title: string, organisation: string): string {
+  return [title, organisation].filter(Boolean).join(' at ');
+}
+
+export function evidenceBriefs(evidence: readonly Evidence[]): EvidenceBrief[] {
+  const jobs = new Map(
+    evidence
+      .filter((item) => item.kind === 'experience')
+      .map(({ id, title, employer }) => [id, placed(title, employer)]),
+  );
+  return evidence.map((item) => ({
+    kind: item.kind,
+    text: evidenceTitle(item),
+    details: evidenceSubtitle(item) || undefined,
+    job: item.kind === 'achievement' ? jobs.get(item.experienceId ?? '') : undefined,
+    summary: item.kind === 'experience' ? item.summary : undefined,
+  }));
+}
+
+export function sectionBrief({ kind, heading, entry, body }: CvSection, ref: string): SectionBrief {
+  return { ref, kind, title: entry ? placed(entry.title, entry.organisation) : heading, body };
+}
+
+/** Short names for the model to answer by, which it copies more reliably than an id. */
+export function byRef<Item>(prefix: string, items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item, index) => [`${prefix}${index + 1}`, item]));
+}

@@ -1,0 +1,81 @@
+import * as v from 'valibot';
+import { assessFit } from '../../../../src/domain/fit/assessFit';
+import { createGuard } from '../../../../src/domain/guard/checkSuggestion';
+import type { Guard } from '../../../../src/domain/guard/checkSuggestion';
+import { put, remove } from '../../../../src/domain/records/changes';
+import { MAIN, shelves } from '../../../../src/domain/records/shelves';
+import { predictsOutcome } from '../../../../src/domain/tailoring/predictions';
+import type { RunRequest } from '../../../../src/types/ai.types';
+import type { AiHint } from '../../../../src/types/tailoring.types';
+import { byRef, evidenceBriefs } from './briefs';
+import type { Job } from './job';
+
+const LONGEST_HINT = 600;
+
+const answerSchema = v.object({ hints: v.array(v.object({ ref: v.string(), hint: v.string() })) });
+
+function isShowable({ requirement, hint }: AiHint, guard: Guard): boolean {
+  if (hint === '' || hint.length > LONGEST_HINT || predictsOutcome(hint)) return false;
+  const { verdict, findings } = guard.check({ original: requirement, suggested: hint });
+  // A hint may ask about a skill, but it has no card on which to flag a made-up number.
+  return verdict !== 'drop' && findings.every(({ kind }) => kind !== 'number');
+}
+
+/** Stores hints and nothing else: a row's label always comes from the keyword rule. */
+export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refineHints' }): Job {
+  const shelf = shelves.aiHints(applicationId);
+  return {
+    runId,
+    feature: 'assess',
+    hasSubject: async (records) => Boolean(await records.one(shelves.applications, applicationId)),
+
+    async perform(records, ask) {
+      const [application, evidence, profile, earlier] = await Promise.all([
+        records.one(shelves.applications, applicationId),
+        records.all(shelves.evidence),
+        records.one(shelves.profile, MAIN),
+        records.all(shelf),
+      ]);
+      if (!application) return { failure: 'missing' };
+
+      const { title, employer, requirements } = application;
+      const rows = byRef(
+        'r',
+        assessFit(requirements, evidence).filter(({ hint }) => hint),
+      );
+      if (rows.size === 0) return { failure: 'nothingToSuggest' };
+      const answer = await ask({
+        brief: {
+          task: 'assess',
+          role: { title, employer },
+          evidence: evidenceBriefs(evidence),
+          rows: Array.from(rows, ([ref, { requirement, coverage }]) => ({
+            ref,
+            requirement,
+            coverage,
+          })),
+        },
+        answerSchema,
+        profile,
+      });
+
+      const guard = createGuard({ evidence, posting: { title, employer, requirements } });
+      const answered = new Map(answer.hints.map(({ ref, hint }) => [ref, hint.trim()]));
+      const hints = Array.from(rows, ([id, { requirement, evidenceIds }]) => ({
+        id,
+        requirement,
+        evidenceIds,
+        hint: answered.get(id) ?? '',
+      })).filter((hint) => isShowable(hint, guard));
+      if (hints.length === 0) return { failure: 'unusable' };
+
+      const outdated = earlier.filter(({ id }) => !hints.some((hint) => hint.id === id));
+      return {
+        changes: [
+          ...outdated.map(({ id }) => remove(shelf, id)),
+          ...hints.map((hint) => put(shelf, hint)),
+        ],
+      };
+    },
+  };
+}

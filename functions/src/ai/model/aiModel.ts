@@ -1,0 +1,59 @@
+import type { AiFailure, TailorMode } from '../../../../src/types/ai.types';
+import type { CvSection } from '../../../../src/types/cv.types';
+import type { EvidenceKind } from '../../../../src/types/evidence.types';
+import type { Coverage } from '../../../../src/types/fit.types';
+
+export interface RoleBrief {
+  title: string;
+  employer: string;
+  requirements: string[];
+  posting: string;
+}
+
+export interface EvidenceBrief {
+  kind: EvidenceKind;
+  text: string;
+  details?: string;
+  summary?: string;
+  /** For an achievement: the job in which it was made. */
+  job?: string;
+}
+
+export interface SectionBrief {
+  ref: string;
+  kind: CvSection['kind'];
+  title: string;
+  body: string;
+}
+
+export interface TailorBrief {
+  task: TailorMode;
+  role: RoleBrief;
+  evidence: EvidenceBrief[];
+  sections: SectionBrief[];
+}
+
+export interface HintsBrief {
+  task: 'assess';
+  role: Pick<RoleBrief, 'title' | 'employer'>;
+  evidence: EvidenceBrief[];
+  rows: { ref: string; requirement: string; coverage: Coverage }[];
+}
+
+/** All that leaves the server for the model. The consent sheet lists it, so change both together. */
+export type Brief = TailorBrief | HintsBrief;
+
+export interface AiModel {
+  /** Resolves to the model's answer as parsed JSON, which nobody has checked yet. */
+  answer: (brief: Brief, signal: AbortSignal) => Promise<unknown>;
+}
+
+/** Ends a run without a charge. Its message is logged, so it never quotes a CV or an answer. */
+export class RunError extends Error {
+  constructor(
+    readonly failure: AiFailure,
+    message: string = failure,
+  ) {
+    super(message);
+  }
+}

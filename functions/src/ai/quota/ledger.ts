@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { put } from '../../../../src/domain/records/changes';
+import { MAIN } from '../../../../src/domain/records/shelves';
+import { AI_WAITS_MS, aiOutcomeSchema } from '../../../../src/types/ai.types';
+import type { AiOutcome } from '../../../../src/types/ai.types';
+import type { Change } from '../../../../src/types/records.types';
+import type { UserRecords } from '../../userRecords';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const UNCHARGED_ATTEMPTS_A_DAY = 20;
+
+export const TIMED_OUT: AiOutcome = { state: 'failed', failure: 'timeout' };
+
+const attemptSchema = v.object({
+  runId: v.string(),
+  startedAt: v.number(),
+  outcome: aiOutcomeSchema,
+});
+export type Attempt = v.InferOutput<typeof attemptSchema>;
+
+/** No rule opens this shelf to a client, so deleting a failed run does not reset the count. */
+const ledgerShelf = {
+  path: 'aiLedger',
+  schema: v.object({ id: v.string(), attempts: v.array(attemptSchema) }),
+};
+
+/** The last day's attempts. A hold that outlived its time, as after a crash, reads as timed out. */
+export async function readAttempts(records: UserRecords, now: number): Promise<Attempt[]> {
+  const ledger = await records.one(ledgerShelf, MAIN);
+  return (ledger?.attempts ?? [])
+    .filter(({ startedAt }) => now - startedAt < DAY_MS)
+    .map((attempt) =>
+      attempt.outcome.state === 'pending' && now - attempt.startedAt >= AI_WAITS_MS.hold
+        ? { ...attempt, outcome: TIMED_OUT }
+        : attempt,
+    );
+}
+
+export function recordAttempt(attempts: readonly Attempt[], attempt: Attempt): Change {
+  const others = attempts.filter(({ runId }) => runId !== attempt.runId);
+  return put(ledgerShelf, { id: MAIN, attempts: [...others, attempt] });
+}
+
+export function countHolds(attempts: readonly Attempt[]): number {
+  return attempts.filter(({ outcome }) => outcome.state === 'pending').length;
+}
+
+/** Holds count as well, or many calls at once could all fail past the cap. */
+export function isCapped(attempts: readonly Attempt[]): boolean {
+  const uncharged = attempts.filter(({ outcome }) => outcome.state !== 'ready');
+  return uncharged.length >= UNCHARGED_ATTEMPTS_A_DAY;
+}

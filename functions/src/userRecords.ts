@@ -1,0 +1,62 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { collectionPath } from '../../src/domain/records/shelves';
+import type { Change, Identified, Shelf } from '../../src/types/records.types';
+
+function recordOf<Item extends Identified>(shelf: Shelf<Item>, snapshot: DocumentSnapshot): Item[] {
+  if (!snapshot.exists) return [];
+  const parsed = v.safeParse(shelf.schema, { ...snapshot.data(), id: snapshot.id });
+  return parsed.success ? [parsed.output] : [];
+}
+
+/** One user's shelves, as the server reads them. A document that fails its schema is left out. */
+export class UserRecords {
+  constructor(
+    private readonly db: Firestore,
+    readonly userId: string,
+    private readonly transaction?: Transaction,
+  ) {}
+
+  async one<Item extends Identified>(shelf: Shelf<Item>, id: string): Promise<Item | undefined> {
+    const document = this.document(shelf, id);
+    return recordOf(shelf, await (this.transaction?.get(document) ?? document.get()))[0];
+  }
+
+  async all<Item extends Identified>(shelf: Shelf<Item>): Promise<Item[]> {
+    const collection = this.db.collection(collectionPath(this.userId, shelf));
+    const { docs } = await (this.transaction?.get(collection) ?? collection.get());
+    return docs.flatMap((snapshot) => recordOf(shelf, snapshot));
+  }
+
+  /** Writes the changes only if nothing that `decide` read has changed; otherwise asks again. */
+  transact<Result>(
+    decide: (records: UserRecords) => Promise<{ changes: Change[]; result: Result }>,
+  ): Promise<Result> {
+    return this.db.runTransaction(async (transaction) => {
+      const { changes, result } = await decide(new UserRecords(this.db, this.userId, transaction));
+      for (const change of changes) this.write(transaction, change);
+      return result;
+    });
+  }
+
+  private write(transaction: Transaction, change: Change): void {
+    const document = this.document(change, change.id);
+    if (change.action === 'remove') transaction.delete(document);
+    else if (change.action === 'patch') transaction.update(document, { ...change.fields });
+    else {
+      const stored = Object.entries(change.record).filter(
+        ([field, value]) => field !== 'id' && value !== undefined,
+      );
+      transaction.set(document, Object.fromEntries(stored));
+    }
+  }
+
+  private document(shelf: { path: string }, id: string): DocumentReference {
+    return this.db.collection(collectionPath(this.userId, shelf)).doc(id);
+  }
+}

@@ -1,0 +1,34 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import type { AiUsage, Plan } from '../../types/account.types';
+import { dateOf, dayOf } from '../../utils/days';
+
+interface PlanPeriod {
+  periodStart: string;
+  /** The first day of the next period. */
+  resetDate: string;
+}
+
+export interface Allowance {
+  used: number;
+  limit: number;
+  left: number;
+  resetDate: string;
+}
+
+/** Whole months from the plan's first day, changing at midnight UTC: 31 Jan, 28 Feb, 31 Mar. */
+export function periodOf(plan: Pick<Plan, 'periodStart'>, now: Date | string): PlanPeriod {
+  const utcDay = new Date(now).toISOString().slice(0, 10);
+  const anchor = dateOf(plan.periodStart);
+  const startOf = (index: number): string => dayOf(addMonths(anchor, index));
+  const months = differenceInCalendarMonths(dateOf(utcDay), anchor);
+  const index = startOf(months) <= utcDay ? months : months - 1;
+  return { periodStart: startOf(index), resetDate: startOf(index + 1) };
+}
+
+export function allowanceOf(plan: Plan, usage: readonly AiUsage[], now: Date | string): Allowance {
+  const { periodStart, resetDate } = periodOf(plan, now);
+  const used = usage.find((period) => period.periodStart === periodStart)?.runs ?? 0;
+  const limit = plan.monthlyAiRuns;
+  return { used, limit, left: Math.max(0, limit - used), resetDate };
+}

@@ -1,0 +1,22 @@
+import type { AssessmentRow } from '../../types/fit.types';
+import type { AiHint } from '../../types/tailoring.types';
+
+function matchKey({
+  requirement,
+  evidenceIds,
+}: Pick<AiHint, 'requirement' | 'evidenceIds'>): string {
+  return JSON.stringify([requirement, [...evidenceIds].sort()]);
+}
+
+/** By requirement, the AI hints whose rows still want a hint and match the same evidence. */
+export function currentAiHints(
+  rows: readonly AssessmentRow[],
+  stored: readonly AiHint[],
+): Map<string, string> {
+  const current = new Set(rows.filter(({ hint }) => hint).map(matchKey));
+  return new Map(
+    stored
+      .filter((hint) => current.has(matchKey(hint)))
+      .map(({ requirement, hint }) => [requirement, hint]),
+  );
+}

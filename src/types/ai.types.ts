@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { daySchema, idSchema } from './fields.types';
+
+/** Each wait outlasts the one before it, so a run that the app gave up on cannot be charged. */
+export const AI_WAITS_MS = { model: 50_000, hold: 55_000, app: 60_000, server: 90_000 } as const;
+
+export const TAILOR_MODES = ['guided', 'light'] as const;
+export type TailorMode = (typeof TAILOR_MODES)[number];
+
+/** The app makes the run's id, so that a request sent twice is one run. */
+export const aiRequestSchema = v.variant('action', [
+  v.object({
+    action: v.literal('tailor'),
+    runId: idSchema,
+    cvId: idSchema,
+    mode: v.picklist(TAILOR_MODES),
+  }),
+  v.object({ action: v.literal('refineHints'), runId: idSchema, applicationId: idSchema }),
+  v.object({ action: v.literal('cancel'), runId: idSchema }),
+  v.object({ action: v.literal('check'), runId: idSchema }),
+]);
+export type AiRequest = v.InferOutput<typeof aiRequestSchema>;
+export type RunRequest = Extract<AiRequest, { action: 'tailor' | 'refineHints' }>;
+
+/** Why the server would not start a run. It travels as the details of the callable's error. */
+export const aiRefusalSchema = v.object({
+  reason: v.picklist([
+    'noAccount',
+    'noConsent',
+    'notInPlan',
+    'quota',
+    'lastRunInUse',
+    'tooManyAttempts',
+    'notAvailable',
+    'missing',
+  ]),
+  resetDate: v.optional(daySchema),
+});
+export type AiRefusal = v.InferOutput<typeof aiRefusalSchema>;
+
+/** Why a run that started ended without a result. None of these is charged. */
+export const aiFailureSchema = v.picklist([
+  'timeout',
+  'cancelled',
+  'modelError',
+  'modelBusy',
+  'declined',
+  'unusable',
+  'nothingToSuggest',
+  'tooLong',
+  'serverError',
+  'noAccount',
+  'noConsent',
+  'notInPlan',
+  'quota',
+  'missing',
+]);
+export type AiFailure = v.InferOutput<typeof aiFailureSchema>;
+
+export const aiOutcomeSchema = v.variant('state', [
+  v.object({ state: v.literal('pending') }),
+  v.object({ state: v.literal('ready') }),
+  v.object({ state: v.literal('failed'), failure: aiFailureSchema }),
+]);
+export type AiOutcome = v.InferOutput<typeof aiOutcomeSchema>;
