@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { compareWording } from '../../../src/domain/diff/compareWording';
+
+const drawStretch = ({ text, changed, flagged }) => {
+  const words = flagged ? `!${text}!` : text;
+  return changed ? `[${words}]` : words;
+};
+const draw = (lines) =>
+  lines
+    .map(
+      ({ stretches, moved }) => stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
+    )
+    .join('\n');
+const compare = (before, after, flags = []) =>
+  Object.values(compareWording(before, after, flags)).map(draw);
+
+describe('comparing wording', () => {
+  it.each([
+    [
+      'Made weekly reports',
+      'Built and ran weekly reports',
+      '[Made] weekly reports',
+      '[Built and ran] weekly reports',
+    ],
+    [
+      'Создал отчёты для банка',
+      'Создала отчёты для банка',
+      '[Создал] отчёты для банка',
+      '[Создала] отчёты для банка',
+    ],
+    [
+      'Served 1,200 of O’Neill’s users',
+      'Served 1,900 of O’Neill’s users',
+      'Served [1,200] of O’Neill’s users',
+      'Served [1,900] of O’Neill’s users',
+    ],
+    ['売上を分析した', '売上を改善した', '売上を[分析]した', '売上を[改善]した'],
+    ['', 'A new summary.', '', '[A new summary.]'],
+    ['Same  words', 'Same words ', 'Same  words', 'Same words '],
+  ])('marks whole words between “%s” and “%s”', (before, after, ...expected) => {
+    expect(compare(before, after)).toEqual(expected);
+  });
+
+  it('shows a reordered bullet as moved, not as rewritten', () => {
+    expect(
+      compare(
+        '• Ran payroll\n• Trained staff\n• Wrote SQL',
+        '• Wrote SQL\n• Ran payroll\n• Trained staff',
+      ),
+    ).toEqual([
+      '• Ran payroll\n• Trained staff\n• Wrote SQL',
+      '• Wrote SQL (up)\n• Ran payroll\n• Trained staff',
+    ]);
+  });
+
+  it('follows a bullet that was both moved and reworded', () => {
+    const [, after] = compare(
+      '• Ran the payroll\n• Wrote SQL reports',
+      '• Wrote daily SQL reports\n• Ran the payroll',
+    );
+    expect(after).toBe('• Wrote [daily] SQL reports (up)\n• Ran the payroll');
+  });
+
+  it('marks a flag at its words, on any line', () => {
+    const after = 'Ward lead\nSupervised 14 ward nurses';
+    const start = after.indexOf('14');
+    expect(compare('Ward lead\nSupervised 4 nurses', after, [{ start, end: start + 2 }])[1]).toBe(
+      'Ward lead\nSupervised [!14!][ ward] nurses',
+    );
+  });
+
+  it('gives both texts back whole', () => {
+    const text = fc
+      .array(fc.oneof(fc.constantFrom('\n', ' ', '• ', 'data'), fc.string({ unit: 'grapheme' })))
+      .map((parts) => parts.join(''));
+    const joined = (lines) =>
+      lines.map(({ stretches }) => stretches.map((part) => part.text).join('')).join('\n');
+    fc.assert(
+      fc.property(text, text, (before, after) => {
+        expect(Object.values(compareWording(before, after)).map(joined)).toEqual([before, after]);
+      }),
+    );
+  });
+
+  it('pairs hundreds of changed lines in their order', () => {
+    const lines = (verb) =>
+      Array.from({ length: 300 }, (_, index) => `${verb} report ${index}`).join('\n');
+    expect(compare(lines('Made'), lines('Built'))).toEqual([lines('[Made]'), lines('[Built]')]);
+  });
+});

@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+import { created } from '../../../src/domain/records/changes';
+import {
+  decisionChanges,
+  discardChanges,
+  overwritesEdit,
+} from '../../../src/domain/tailoring/decisions';
+import { reviewOf } from '../../../src/domain/tailoring/review';
+import { runRemovalChanges } from '../../../src/domain/tailoring/runRemoval';
+
+const run = {
+  id: 'run',
+  cvId: 'cv',
+  mode: 'guided',
+  state: 'ready',
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+const suggestion = (key, fields = {}) => ({
+  id: key,
+  sectionKey: key,
+  original: `old ${key}`,
+  suggested: `new ${key}`,
+  flags: [],
+  decision: 'undecided',
+  ...fields,
+});
+const cvWith = (bodies) =>
+  created('cv', { sections: Object.entries(bodies).map(([key, body]) => ({ key, body })) });
+const bodiesAfter = (changes) =>
+  changes.find(({ path }) => path === 'cvs').record.sections.map(({ body }) => body);
+
+describe('a review', () => {
+  it('has cards in the CV’s order, and none for a removed or untouched section', () => {
+    const cv = cvWith({ b: 'old b', plain: 'as it was', a: 'old a' });
+    const review = reviewOf(cv, run, [
+      suggestion('a'),
+      suggestion('b', { decision: 'kept' }),
+      suggestion('gone'),
+    ]);
+    expect(review.cards.map(({ section }) => section.key)).toEqual(['b', 'a']);
+    expect(review.undecided.map(({ section }) => section.key)).toEqual(['a']);
+  });
+});
+
+describe('a decision', () => {
+  const cv = cvWith({ a: 'old a', b: 'old b' });
+  const decide = (onCv, suggestions, choice) => {
+    const review = reviewOf(onCv, run, suggestions);
+    return decisionChanges(onCv, review, review.cards[0], choice);
+  };
+
+  it.each([
+    [{ decision: 'accepted' }, 'new a'],
+    [{ decision: 'kept' }, 'old a'],
+    [{ decision: 'custom', customText: 'mine' }, 'mine'],
+  ])('%j changes its own section only', (choice, body) => {
+    const changes = decide(cv, [suggestion('a'), suggestion('b')], choice);
+    expect(bodiesAfter(changes)).toEqual([body, 'old b']);
+    expect(changes.filter(({ action }) => action === 'patch')).toEqual([
+      { action: 'patch', path: 'tailorRuns/run/suggestions', id: 'a', fields: choice },
+    ]);
+  });
+
+  it('can be changed back', () => {
+    const changes = decide(cvWith({ a: 'new a' }), [suggestion('a', { decision: 'accepted' })], {
+      decision: 'kept',
+    });
+    expect(bodiesAfter(changes)).toEqual(['old a']);
+  });
+
+  it('marks the run reviewed when it is the last', () => {
+    const changes = decide(cv, [suggestion('a'), suggestion('b', { decision: 'kept' })], {
+      decision: 'kept',
+    });
+    expect(changes).toContainEqual({
+      action: 'patch',
+      path: 'tailorRuns',
+      id: 'run',
+      fields: { state: 'reviewed' },
+    });
+  });
+
+  it('knows when it would replace a hand edit', () => {
+    const [edited, untouched] = reviewOf(cvWith({ a: 'by hand', b: 'old b' }), run, [
+      suggestion('a'),
+      suggestion('b'),
+    ]).cards;
+    expect(overwritesEdit(edited, { decision: 'accepted' })).toBe(true);
+    expect(overwritesEdit(edited, { decision: 'kept' })).toBe(true);
+    expect(overwritesEdit(edited, { decision: 'custom', customText: 'by hand' })).toBe(false);
+    expect(overwritesEdit(untouched, { decision: 'accepted' })).toBe(false);
+  });
+});
+
+describe('discarding a run', () => {
+  it('brings back the originals, and keeps what the user wrote', () => {
+    const cv = cvWith({ a: 'new a', b: 'mine', c: 'new c, then edited', d: 'old d' });
+    const changes = discardChanges(
+      cv,
+      reviewOf(cv, run, [
+        suggestion('a', { decision: 'accepted' }),
+        suggestion('b', { decision: 'custom', customText: 'mine' }),
+        suggestion('c', { decision: 'accepted' }),
+        suggestion('d'),
+        suggestion('gone'),
+      ]),
+    );
+    expect(bodiesAfter(changes)).toEqual(['old a', 'mine', 'new c, then edited', 'old d']);
+    expect(changes.filter(({ action }) => action === 'remove').map(({ id }) => id)).toEqual([
+      'a',
+      'b',
+      'c',
+      'd',
+      'gone',
+      'run',
+    ]);
+  });
+
+  it('leaves a pending run to the server', () => {
+    expect(runRemovalChanges({ ...run, state: 'pending' }, [])).toEqual([]);
+  });
+});
