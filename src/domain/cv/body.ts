@@ -1,3 +1,4 @@
+import type { SectionKind } from '../../types/cv.types';
 import { filledLines } from '../../utils/text';
 
 export interface BodyLine {
@@ -32,4 +33,15 @@ export function oneLine(text: string): string {
 
 export function bulletLine(text: string): string {
   return `• ${oneLine(text)}`;
+}
+
+/** Skills and tools run on with commas, where other sections take a bullet for each item. */
+export function isNameList(kind: SectionKind): boolean {
+  return kind === 'skills' || kind === 'tools';
+}
+
+export function withItems(kind: SectionKind, body: string, items: readonly string[]): string {
+  const kept = body.trimEnd();
+  if (!isNameList(kind)) return [kept, ...items.map(bulletLine)].filter(Boolean).join('\n');
+  return [kept.replace(/[,;]$/, ''), ...items].filter(Boolean).join(', ');
 }

@@ -1,7 +1,7 @@
 import type { CvEntry, CvSection, CvSource, SectionKind } from '../../types/cv.types';
 import type { Evidence, EvidenceKind } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
-import { bulletLine } from './body';
+import { bulletLine, withItems } from './body';
 import { sourceOf, summarySource } from './wording';
 
 export const HEADINGS: Record<SectionKind, string> = {
@@ -39,8 +39,7 @@ function entrySection(kind: SectionKind, source: CvSource, bullets: CvSource[] =
 
 function listSection(kind: SectionKind, sources: CvSource[]): CvSection[] {
   const texts = sources.map(({ text }) => text);
-  const body =
-    kind === 'skills' || kind === 'tools' ? texts.join(', ') : texts.map(bulletLine).join('\n');
+  const body = withItems(kind, '', texts);
   return body ? [{ key: kind, kind, heading: HEADINGS[kind], body, sources }] : [];
 }
 

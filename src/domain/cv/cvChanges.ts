@@ -1,0 +1,29 @@
+import type { Application } from '../../types/application.types';
+import type { Cv } from '../../types/cv.types';
+import type { Change } from '../../types/records.types';
+import { created, put, remove, revised } from '../records/changes';
+import { shelves } from '../records/shelves';
+import { unusedName } from './names';
+
+/** A duplicate belongs to no application, so it is a base CV that any role can start from. */
+export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly Cv[]): Change[] {
+  const { design, paper, sections } = cv;
+  const copy: Cv = created(id, {
+    name: unusedName(cv.name, cvs),
+    kind: 'base',
+    design,
+    paper,
+    sections,
+  });
+  return [put(shelves.cvs, copy)];
+}
+
+export function cvRemovalChanges(cvId: string, applications: readonly Application[]): Change[] {
+  const linked = applications.filter((application) => application.cvId === cvId);
+  return [
+    remove(shelves.cvs, cvId),
+    ...linked.map((application) =>
+      put(shelves.applications, revised(application, { cvId: undefined })),
+    ),
+  ];
+}

@@ -1,0 +1,22 @@
+import type { CvEntry, CvSection } from '../../types/cv.types';
+import { formatMonthRange } from '../../utils/months';
+
+export function headingLabel(heading: string): string {
+  return heading.trim() || 'Untitled section';
+}
+
+/** `Analyst, Northwind` for a job or a degree; otherwise the heading. */
+export function sectionLabel({ heading, entry }: Pick<CvSection, 'heading' | 'entry'>): string {
+  return [entry?.title, entry?.organisation].filter(Boolean).join(', ') || headingLabel(heading);
+}
+
+/** `Northwind · Leeds · Feb 2023 - Present`. */
+export function entryDetails(entry: CvEntry): string {
+  const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
+  return [entry.organisation, entry.location, dates].filter(Boolean).join(' · ');
+}
+
+/** An entry's facts above some of its text, for comparing two versions. */
+export function entryWithText(entry: CvEntry | undefined, text: string): string {
+  return [entry?.title, entry && entryDetails(entry), text].filter(Boolean).join('\n');
+}

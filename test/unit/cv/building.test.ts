@@ -1,0 +1,162 @@
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { buildSections } from '../../../src/domain/cv/buildSections';
+import { cvRemovalChanges, duplicateCvChanges } from '../../../src/domain/cv/cvChanges';
+import { defaultCvName, unusedName } from '../../../src/domain/cv/names';
+import { paperForRegion } from '../../../src/domain/cv/paper';
+import { tailoredCopyChanges } from '../../../src/domain/cv/tailoredCopy';
+import { achievementWording } from '../../../src/domain/cv/wording';
+import { cvSchema } from '../../../src/types/cv.types';
+import {
+  achievement,
+  bodyOf,
+  cv,
+  evidence,
+  evidenceWithout,
+  item,
+  job,
+  keysOf,
+  profile,
+  sections,
+} from './career';
+
+const application = item('role', { title: 'Data Analyst', employer: 'Fabrikam' });
+
+describe('a CV built from evidence', () => {
+  it('holds every item once, in the order that recruiters expect', () => {
+    expect(sections.map(({ heading, entry, body }) => [heading, entry?.title, body])).toEqual([
+      ['Summary', undefined, 'Analyst of six years.'],
+      [
+        'Experience',
+        'Analyst',
+        'Reporting for 12 depots.\n• Cut the month-end close by 30% with SQL\n• Coached four graduates',
+      ],
+      ['Experience', 'Junior Analyst', '• Built stock forecasts in Python'],
+      ['Achievements', undefined, '• Won the regional chess prize'],
+      ['Education', 'BSc, Maths', 'Grade: 2:1'],
+      ['Courses and certificates', undefined, '• Data Ethics, ODI (May 2022)'],
+      ['Skills', undefined, 'SQL Server, SQL'],
+      ['Tools', undefined, 'Excel'],
+    ]);
+    expect(v.parse(cvSchema, cv)).toEqual(cv);
+  });
+
+  it('is the same however the evidence is listed', () => {
+    expect(buildSections(profile, [...evidence].reverse())).toEqual(sections);
+  });
+
+  it('puts a current job above one that began later and has ended', () => {
+    const jobs = [
+      job('ended', 'A', 'B', '2024', '2025'),
+      job('old', 'A', 'B', '2019', '2025'),
+      job('now', 'A', 'B', '2015'),
+    ];
+    expect(keysOf(buildSections(undefined, jobs))).toEqual(['summary', 'now', 'ended', 'old']);
+  });
+
+  it('keeps an achievement whose job was left out', () => {
+    expect(bodyOf(buildSections(profile, evidenceWithout('contoso')), 'achievements')).toBe(
+      '• Built stock forecasts in Python\n• Won the regional chess prize',
+    );
+  });
+
+  it.each([
+    ['Cut waits', '40%', 'Cut waits (40%)'],
+    ['Cut waits.', '40%', 'Cut waits (40%).'],
+    ['Cut waits by 40%', '40%', 'Cut waits by 40%'],
+    ['Cut waits by 25%', '5%', 'Cut waits by 25% (5%)'],
+    ['- Cut waits\non two wards', undefined, 'Cut waits on two wards'],
+  ])('words %j with the metric %j as %j', (text, metric, wording) => {
+    expect(achievementWording(achievement('a', text, undefined, metric))).toBe(wording);
+  });
+});
+
+describe('names and paper', () => {
+  it('reads well as a file name', () => {
+    expect(defaultCvName(profile)).toBe('Ada Byron CV');
+    expect(defaultCvName(profile, application)).toBe('Ada Byron CV - Data Analyst at Fabrikam');
+    expect(defaultCvName(undefined)).toBe('CV');
+  });
+
+  it('numbers a name that is taken', () => {
+    const taken = [{ name: 'CV' }, { name: 'CV 2' }, { name: 'Nurse Band 5' }];
+    expect(unusedName('CV', taken)).toBe('CV 3');
+    expect(unusedName('CV 2', taken)).toBe('CV 3');
+    expect(unusedName('Nurse Band 5', taken)).toBe('Nurse Band 5 2');
+  });
+
+  it('stays within the limit when the longest name is duplicated twice', () => {
+    const names = [{ name: 'x'.repeat(200) }];
+    names.push({ name: unusedName(names[0].name, names) });
+    names.push({ name: unusedName(names[0].name, names) });
+    expect(names.map(({ name }) => name.length)).toEqual([200, 195, 197]);
+  });
+
+  it('starts on the paper of the region', () => {
+    expect(['US', 'ca', 'GB', 'DE', null].map(paperForRegion)).toEqual([
+      'letter',
+      'letter',
+      'a4',
+      'a4',
+      'a4',
+    ]);
+  });
+});
+
+describe('what gets written', () => {
+  const order = { id: 'new', application, cvs: [], profile, evidence, paper: 'letter' };
+
+  it('links a tailored copy both ways, in the design of its base', () => {
+    const base = { ...cv, design: 'modern', lastExportedAt: cv.createdAt };
+    const [copy, linked, ...others] = tailoredCopyChanges({ ...order, base, cvs: [base] });
+    expect(copy.record).toMatchObject({
+      id: 'new',
+      kind: 'tailored',
+      applicationId: 'role',
+      design: 'modern',
+      paper: 'a4',
+      sections,
+    });
+    expect(copy.record.lastExportedAt).toBeUndefined();
+    expect(linked.record).toMatchObject({ id: 'role', cvId: 'new', revision: 2 });
+    expect(others).toEqual([]);
+  });
+
+  it('builds the copy from evidence, and keeps the CV that it replaces', () => {
+    const earlier = { ...cv, kind: 'tailored', applicationId: 'role' };
+    const [copy, , unlinked] = tailoredCopyChanges({ ...order, cvs: [earlier] });
+    expect(copy.record).toMatchObject({ paper: 'letter', sections });
+    expect(unlinked.record).toMatchObject({ id: 'cv', applicationId: undefined, sections });
+  });
+
+  it('makes a duplicate that is linked to nothing and never exported', () => {
+    const tailored = {
+      ...cv,
+      revision: 9,
+      kind: 'tailored',
+      applicationId: 'role',
+      lastExportedAt: cv.createdAt,
+    };
+    const [{ record }] = duplicateCvChanges('copy', tailored, [tailored]);
+    expect(record).toMatchObject({
+      id: 'copy',
+      name: 'Ada Byron CV 2',
+      kind: 'base',
+      revision: 1,
+      sections,
+    });
+    expect(record).not.toHaveProperty('applicationId');
+    expect(record).not.toHaveProperty('lastExportedAt');
+  });
+
+  it('clears only the links to a deleted CV', () => {
+    const applications = [
+      { ...application, cvId: 'cv' },
+      { ...application, id: 'other', cvId: 'kept' },
+    ];
+    expect(cvRemovalChanges('cv', applications)).toMatchObject([
+      { action: 'remove', path: 'cvs', id: 'cv' },
+      { action: 'put', id: 'role', record: { cvId: undefined } },
+    ]);
+  });
+});

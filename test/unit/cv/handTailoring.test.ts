@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+import { checklistFor, relevantBulletsFirst } from '../../../src/domain/cv/handTailoring';
+import { updateSections } from '../../../src/domain/cv/outline';
+import { pullIn } from '../../../src/domain/cv/pullIn';
+import { assessFit } from '../../../src/domain/fit/assessFit';
+import { achievement, bodyOf, evidence, sections, withBody } from './career';
+
+const rowFor = (requirement, list = sections, items = evidence) =>
+  checklistFor([requirement], list, items)[0];
+const coverages = (rows) => rows.map(({ coverage }) => coverage);
+
+describe('the checklist beside a tailored CV', () => {
+  it('agrees with the fit assessment when the CV holds all the evidence', () => {
+    const requirements = [
+      'Advanced Excel',
+      'Python and Spark',
+      'Forklift licence',
+      'Northwind',
+      'Stock forecasts',
+    ];
+    const expected = ['covered', 'partial', 'none', 'none', 'covered'];
+    expect(coverages(checklistFor(requirements, sections, evidence))).toEqual(expected);
+    expect(coverages(assessFit(requirements, evidence))).toEqual(expected);
+  });
+
+  it('ticks off what is typed, and not what is hidden', () => {
+    expect(rowFor('Tableau', withBody(sections, 'tools', 'Charts: Tableau, Excel')).coverage).toBe(
+      'covered',
+    );
+    const hidden = rowFor('Advanced Excel', updateSections(sections, ['tools'], { hidden: true }));
+    expect(hidden).toMatchObject({ coverage: 'none', offers: [{ id: 'excel' }] });
+  });
+
+  it('shows a hidden list again without doubling the item', () => {
+    const hidden = updateSections(sections, ['tools'], { hidden: true });
+    expect(pullIn(hidden, rowFor('Excel', hidden).offers)).toEqual(sections);
+  });
+
+  it('offers the achievements that answer a requirement, until they are on the CV', () => {
+    const items = [
+      ...evidence,
+      achievement('tableau', 'Built Tableau dashboards', 'northwind'),
+      achievement('queries', 'Tuned SQL queries', 'northwind'),
+      achievement('party', 'Ran the regional summer party'),
+    ];
+    const offerIds = (requirement) =>
+      rowFor(requirement, sections, items).offers.map(({ id }) => id);
+    expect(offerIds('Dashboards in Tableau')).toEqual(['tableau']);
+    expect(offerIds('Advanced SQL')).toEqual(['queries']);
+    expect(offerIds('Regional stock forecasts')).toEqual([]);
+
+    const added = pullIn(sections, rowFor('Dashboards in Tableau', sections, items).offers);
+    expect(rowFor('Dashboards in Tableau', added, items)).toMatchObject({
+      coverage: 'covered',
+      offers: [],
+    });
+  });
+});
+
+describe('the most relevant bullets first', () => {
+  const sorted = (body) =>
+    bodyOf(
+      relevantBulletsFirst(withBody(sections, 'contoso', body), ['SQL reports', 'Python']),
+      'contoso',
+    );
+
+  it('only reorders, and keeps the order of equals', () => {
+    expect(sorted('Intro\n• Tea\n• Cake\n- Python jobs\n• SQL reports')).toBe(
+      'Intro\n• SQL reports\n- Python jobs\n• Tea\n• Cake',
+    );
+  });
+
+  it('keeps each bullet under its own paragraph', () => {
+    expect(sorted('Leeds\n• Tea\nYork\n• Cake\n\n• SQL reports')).toBe(
+      'Leeds\n• Tea\nYork\n• SQL reports\n\n• Cake',
+    );
+  });
+});
