@@ -1,0 +1,78 @@
+import { isWishedFor } from '../reading/nameUse';
+import type { Sentence, Word } from '../reading/sentences';
+import { anyCovers } from '../reading/terms';
+import {
+  isContent,
+  isHyphenated,
+  isPossessive,
+  phraseBefore,
+  phraseFrom,
+  runsOn,
+  spanOf,
+  stemsOf,
+} from '../reading/words';
+import { DETERMINERS } from '../vocabulary/english';
+import { isIn } from '../vocabulary/isIn';
+import { isRoleNoun, LEADING_VERBS, RANK_PREFIXES, RANK_TITLES } from '../vocabulary/roles';
+import type { Doubt, Knowledge } from './check';
+
+/** `Senior Data Analyst`, `Head of Sales` or `director`, if one starts at `place`. */
+function rankedTitleAt(words: readonly Word[], place: number, word: Word): Word[] {
+  if (isIn(RANK_TITLES, word)) return isPossessive(word) ? [] : [word];
+  if (!isIn(RANK_PREFIXES, word)) return [];
+  if (word.key === 'head' && words[place + 1]?.key === 'of') return words.slice(place, place + 3);
+  const rest = phraseFrom(words, place + 1, (next) => runsOn(next) && isContent(next)).slice(0, 3);
+  const length = rest.findIndex(({ key }) => isRoleNoun(key)) + 1;
+  return length > 0 ? [word, ...rest.slice(0, length)] : [];
+}
+
+/** `Reported to the Finance Director` gives the title to somebody else. */
+function isSomebodyElse(words: readonly Word[], place: number): boolean {
+  const describing = phraseBefore(
+    words,
+    place,
+    (word, at) => isContent(word) && runsOn(words[at + 1]),
+  );
+  const lead = words[place - describing.length - 1]?.key ?? '';
+  const beforeLead = words[place - describing.length - 2]?.key ?? 'as';
+  return (
+    /^(?:to|for|with|by|my|our)$/.test(lead) ||
+    (/^(?:the|an?)$/.test(lead) && !/^(?:as|am|was)$/.test(beforeLead))
+  );
+}
+
+function isLeadingVerb(words: readonly Word[], place: number): boolean {
+  const isResult = words[place + 1]?.key === 'to';
+  const isAdjective = isHyphenated(words[place]) || isIn(DETERMINERS, words[place - 1]);
+  return isIn(LEADING_VERBS, words[place]) && !isResult && !isAdjective;
+}
+
+/** Whether the user's own sentence about the same work also says that they led it. */
+function didLead(work: readonly string[], known: Knowledge): boolean {
+  let closest = 0;
+  let led = false;
+  for (const words of known.sentences) {
+    const shared = work.filter((stem) => words.some((word) => word.stem === stem)).length;
+    if (shared === 0 || shared < closest) continue;
+    const saysSo = words.some(
+      (word, place) => isLeadingVerb(words, place) || isIn(RANK_TITLES, word),
+    );
+    led = saysSo || (led && shared === closest);
+    closest = shared;
+  }
+  return led;
+}
+
+/** A grander title than any the user has held, or a leading part in work that they only shared. */
+export function checkSeniority({ words }: Sentence, known: Knowledge): Doubt[] {
+  return words.flatMap((word, place): Doubt[] => {
+    const title = rankedTitleAt(words, place, word);
+    if (title.length === 0 && !isLeadingVerb(words, place)) return [];
+    const isFair =
+      isWishedFor(words, place) ||
+      (title.length > 0
+        ? isSomebodyElse(words, place) || anyCovers(known.passages, title)
+        : didLead(stemsOf(phraseFrom(words, place + 1, () => true)), known));
+    return isFair ? [] : [{ kind: 'seniority', ...spanOf([word, ...title]) }];
+  });
+}

@@ -1,0 +1,80 @@
+import { isIn } from '../vocabulary/isIn';
+import { MONTHS, YEAR_LEADS } from '../vocabulary/quantities';
+import type { Word } from './sentences';
+import { hasCapital, isContent, isHyphenated, phraseFrom, runsOn } from './words';
+
+export interface DateMention {
+  year: number;
+  month?: number;
+  /** The places of its first and last words in the sentence. */
+  first: number;
+  last: number;
+}
+
+export function monthNamed(word: Word | undefined): number | undefined {
+  if (word?.key === 'may' && !hasCapital(word)) return undefined;
+  return MONTHS.findIndex((names) => isIn(names, word)) + 1 || undefined;
+}
+
+function monthNumbered(digits: string | undefined): number | undefined {
+  return digits && /^(?:0?[1-9]|1[0-2])$/.test(digits) ? Number(digits) : undefined;
+}
+
+function fullYear(twoDigits: string): number {
+  return Number(twoDigits) + (Number(twoDigits) < 50 ? 2000 : 1900);
+}
+
+/** `2000 users`, `£1999` and the shift `1900 to 0730` only look like years. */
+function isCount(words: readonly Word[], place: number): boolean {
+  const next = words[place + 1];
+  if (/[$£€]$/.test(words[place]?.gap ?? '') || /^[+%]/.test(next?.gap ?? '')) return true;
+  const nearby = words.slice(Math.max(0, place - 2), place + 3);
+  if (nearby.some((word) => /^0\d{3}$/.test(word.key))) return true;
+  if (isHyphenated(next) && isContent(next) && !/^(?:present|current)$/.test(next?.key ?? ''))
+    return true;
+  if (isIn(YEAR_LEADS, words[place - 1])) return false;
+  return phraseFrom(words, place + 1, (word) => runsOn(word) && isContent(word))
+    .slice(0, 3)
+    .some((word) => !hasCapital(word) && /[^s]s$|^(?:staff|people|children)$/.test(word.key));
+}
+
+function aroundYear(words: readonly Word[], place: number, year: number): DateMention[] {
+  const [before, word, after] = [words[place - 1], words[place], words[place + 1]];
+  const skipsDay = /^(?:\d\d?(?:st|nd|rd|th)?|of)$/.test(before?.key ?? '');
+  const monthPlace = place - (skipsDay ? 2 : 1);
+  const named = monthNamed(words[monthPlace]);
+  if (named) return [{ year, month: named, first: monthPlace, last: place }];
+
+  const leading = /^[/-]$/.test(word?.gap ?? '') ? monthNumbered(before?.key) : undefined;
+  const hasTail = after !== undefined && /^[-/–]$/.test(after.gap) && /^\d\d$/.test(after.key);
+  const tailLeadsYear = words[place + 2]?.gap === '/' && words[place + 2]?.key.length === 4;
+  if (leading && (!hasTail || tailLeadsYear))
+    return [{ year, month: leading, first: place - 1, last: place }];
+
+  const alone = { year, first: place, last: place };
+  if (!hasTail || tailLeadsYear) return isCount(words, place) ? [] : [alone];
+  const trailing = after.gap === '–' ? undefined : monthNumbered(after.key);
+  return trailing
+    ? [{ ...alone, month: trailing, last: place + 1 }]
+    : [alone, { year: fullYear(after.key), first: place + 1, last: place + 1 }];
+}
+
+/** Every year, or month and year, in a sentence, however it is written. */
+export function readDates(words: readonly Word[]): DateMention[] {
+  return words.flatMap((word, place): DateMention[] => {
+    if (/^(?:19[5-9]|20[0-4])\d$/.test(word.key)) return aroundYear(words, place, Number(word.key));
+    const here = { first: place, last: place };
+
+    const [, dottedMonth, dottedYear] =
+      /^(?:\d\d?\.)?(\d\d?)\.((?:19|20)\d\d)$/.exec(word.key) ?? [];
+    if (dottedYear)
+      return [{ ...here, year: Number(dottedYear), month: monthNumbered(dottedMonth) }];
+
+    const [, financialYear] = /^fy(?:20)?(\d\d)$/.exec(word.key) ?? [];
+    if (financialYear) return [{ ...here, year: fullYear(financialYear) }];
+
+    if (!/^\d\d$/.test(word.key) || !/\s['’‘]$/.test(word.gap)) return [];
+    const month = monthNamed(words[place - 1]);
+    return [{ year: fullYear(word.key), month, first: month ? place - 1 : place, last: place }];
+  });
+}

@@ -1,0 +1,119 @@
+import { isIn } from '../vocabulary/isIn';
+import {
+  ADEPT_WORDS,
+  EMPLOYMENT_WORDS,
+  FORMER_WORDS,
+  HIRING_VERBS,
+  JOINING_VERBS,
+  ORGANISATION_WORDS,
+  USING_WORDS,
+  WORKPLACE_NOUNS,
+} from '../vocabulary/organisations';
+import { isRoleNoun, LEARNERS, WISHING_WORDS } from '../vocabulary/roles';
+import { monthNamed } from './dateMentions';
+import type { NameRun } from './nameRuns';
+import type { Word } from './sentences';
+import { hasCapital, isContent, isPossessive, phraseBefore, phraseFrom, runsOn } from './words';
+
+/**
+ * What a sentence makes of a name: the writer's `employer`, some `organisation`, a `partner` that
+ * could be a firm or a product (`with X`), a `tool`, a `modifier` of a noun, or nothing clear.
+ */
+export type NameUse = 'employer' | 'organisation' | 'partner' | 'tool' | 'modifier' | 'unclear';
+
+interface Setting {
+  name: Word[];
+  /** The word that introduces the name, past any `the`, and the word before that. */
+  lead?: Word;
+  beforeLead?: Word;
+  next?: Word;
+  /** The lower-case words that follow without a break. */
+  nouns: Word[];
+}
+
+function settingOf(words: readonly Word[], { words: name, first }: NameRun): Setting {
+  const leadAt = first - (words[first - 1]?.key === 'the' && hasCapital(name[0]) ? 2 : 1);
+  const beyond = first + name.length;
+  return {
+    name,
+    lead: words[leadAt],
+    beforeLead: words[leadAt - 1],
+    next: words[beyond],
+    nouns: phraseFrom(words, beyond, (word) => runsOn(word) && isContent(word)).slice(0, 2),
+  };
+}
+
+function isWorker(word: Word | undefined): boolean {
+  return (
+    word !== undefined && isRoleNoun(word.key) && !isIn(LEARNERS, word) && !isIn(ADEPT_WORDS, word)
+  );
+}
+
+/** `Analyst, Contoso, 2019`: a name between a job title and a date. */
+function isInJobHeading(setting: Setting): boolean {
+  return followsTitle(setting) && hasCapital(setting.lead) && precedesDate(setting);
+}
+
+function followsTitle({ name, lead }: Setting): boolean {
+  return isWorker(lead) && !runsOn(name[0]) && !name[0]?.gap.includes(':');
+}
+
+function precedesDate({ next }: Setting): boolean {
+  return monthNamed(next) !== undefined || /^(?:19|20)\d\d$/.test(next?.key ?? '');
+}
+
+function isEmployer(setting: Setting): boolean {
+  const { name, lead, beforeLead, nouns } = setting;
+  if (name[0]?.gap.endsWith('@ ') || isInJobHeading(setting)) return true;
+  if (!lead && isIn(HIRING_VERBS, nouns[0]) && !isWorker(name.at(-1))) return true;
+  if (!runsOn(name[0])) return false;
+  if (isIn(JOINING_VERBS, lead) || lead?.key === 'ex') return true;
+  if (isIn(FORMER_WORDS, lead)) return hasCapital(name[0]);
+  if (lead?.key === 'by' || lead?.key === 'to') return isIn(HIRING_VERBS, beforeLead);
+  if (lead?.key === 'for') return isIn(EMPLOYMENT_WORDS, beforeLead);
+  return lead?.key === 'at' && (isIn(EMPLOYMENT_WORDS, beforeLead) || isWorker(beforeLead));
+}
+
+/** `Contoso Bank` and `Bank of Contoso`, but not `Bank Reconciliations`. */
+export function isDesignated(name: readonly Word[]): boolean {
+  return name.some(
+    (word, place) => isIn(ORGANISATION_WORDS, word) && (place > 0 || name[1]?.key === 'of'),
+  );
+}
+
+function isOrganisation({ name, lead, beforeLead }: Setting): boolean {
+  if (lead?.key === 'at') return !isIn(ADEPT_WORDS, beforeLead);
+  return isDesignated(name);
+}
+
+function isPartner(setting: Setting): boolean {
+  const { name, lead, nouns } = setting;
+  if (followsTitle(setting) || precedesDate(setting)) return true;
+  if (isPossessive(name.at(-1)) || isIn(FORMER_WORDS, lead)) return true;
+  if (
+    nouns.some(
+      (noun) => isIn(WORKPLACE_NOUNS, noun) || isRoleNoun(noun.key) || noun.key === 'trained',
+    )
+  )
+    return true;
+  return nouns.length === 0 && /^(?:for|with|by|from|to|within)$/.test(lead?.key ?? '');
+}
+
+export function nameUseOf(words: readonly Word[], run: NameRun): NameUse {
+  const setting = settingOf(words, run);
+  if (isEmployer(setting)) return 'employer';
+  if (isOrganisation(setting)) return 'organisation';
+  if (isPartner(setting)) return 'partner';
+  if (isIn(USING_WORDS, setting.lead) || setting.lead?.key === 'at') return 'tool';
+  return setting.nouns.length > 0 ? 'modifier' : 'unclear';
+}
+
+/** Whether the word at `place` is part of a hope, as in `keen to join Contoso`. */
+export function isWishedFor(words: readonly Word[], place: number): boolean {
+  const isPast = (word: Word): boolean =>
+    /^(?:after|having|while|formerly|previously|ex|from|years|\w{3,}ed)$/.test(word.key);
+  const isInWish = (word: Word): boolean => isIn(WISHING_WORDS, word) || !isPast(word);
+  const near = phraseBefore(words, place, isInWish);
+  const further = phraseBefore(words, place - near.length, isInWish);
+  return [...further, ...near].some((word) => isIn(WISHING_WORDS, word));
+}

@@ -1,0 +1,97 @@
+import { isIn } from '../vocabulary/isIn';
+import {
+  AMOUNT_WORDS,
+  FRACTIONS,
+  NUMBER_WORDS,
+  SCALES,
+  UNIT_WORDS,
+} from '../vocabulary/quantities';
+import type { Unit } from '../vocabulary/quantities';
+import { readDates } from './dateMentions';
+import type { Sentence, Word } from './sentences';
+import { phraseBefore, phraseFrom, spanOf, stemsOf } from './words';
+import type { Span } from './words';
+
+export interface Quantity extends Span {
+  value: number;
+  unit: Unit;
+  /** Stems of the nearest words on each side, which say what is being counted. */
+  before: string[];
+  after: string[];
+}
+
+interface Amount {
+  value: number;
+  unit?: Unit;
+  length: number;
+}
+
+function inDigits(word: Word): Amount | undefined {
+  const [, digits, ending = ''] = /^(\d[\d,.:]*)(.*)$/.exec(word.key) ?? [];
+  if (!digits) return undefined;
+  const isGrouped = /^[1-9]\d{0,2}(?:\.\d{3})+$/.test(digits);
+  const value = parseFloat(digits.replace(isGrouped ? /\./g : /[,:]/g, ''));
+  return { value: value * (SCALES.get(ending) ?? 1), unit: UNIT_WORDS.get(ending), length: 1 };
+}
+
+function inWords(word: Word, next: Word | undefined): Amount | undefined {
+  const value =
+    NUMBER_WORDS.get(word.key) ?? (word.key.length > 2 ? SCALES.get(word.key) : undefined);
+  if (value === undefined) return undefined;
+  const nextKey = next?.key ?? '';
+  // "One of the team" and "one-to-one" count nothing.
+  if (value === 1 && !SCALES.has(nextKey) && !UNIT_WORDS.has(nextKey)) return undefined;
+  const ones = value >= 20 ? NUMBER_WORDS.get(nextKey) : undefined;
+  return { value: value + (ones ?? 0), length: ones ? 2 : 1 };
+}
+
+function amountAt(words: readonly Word[], place: number, word: Word): Amount | undefined {
+  const implied = AMOUNT_WORDS.find((amount) => isIn(amount.words, word));
+  if (implied) return { value: implied.value, unit: implied.unit, length: 1 };
+  const fraction = FRACTIONS.get(word.key);
+  if (
+    fraction &&
+    /^(?:by|over|nearly|almost|than) (?:a|one)$/.test(
+      `${words[place - 2]?.key} ${words[place - 1]?.key}`,
+    )
+  )
+    return { value: fraction, unit: 'percent', length: 1 };
+
+  const amount = inDigits(word) ?? inWords(word, words[place + 1]);
+  const scale = amount && SCALES.get(words[place + amount.length]?.key ?? '');
+  return scale ? { value: amount.value * scale, length: amount.length + 1 } : amount;
+}
+
+function toQuantity(sentence: Sentence, place: number, amount: Amount): Quantity {
+  const { words } = sentence;
+  const beyond = place + amount.length;
+  const { start, end } = spanOf(words.slice(place, beyond));
+  const following = sentence.text.slice(end - sentence.start, end - sentence.start + 10);
+  const [percent = ''] = /^(?: ?%| per cent)/.exec(following) ?? [];
+  const [currency = ''] = /\p{Sc}$/u.exec(words[place]?.gap ?? '') ?? [];
+  const isMoney = currency !== '' || /^ ?\p{Sc}(?!\d)/u.test(following);
+  const named = amount.unit ?? UNIT_WORDS.get(words[beyond]?.key ?? '') ?? 'count';
+  return {
+    start: start - currency.length,
+    end: end + percent.length,
+    value: Number(amount.value.toPrecision(12)),
+    unit: percent ? 'percent' : isMoney ? 'money' : named,
+    before: stemsOf(phraseBefore(words, place, () => true)).reverse(),
+    after: stemsOf(phraseFrom(words, beyond, () => true)),
+  };
+}
+
+/** Every amount in a sentence, in digits or in words. Dates are not amounts. */
+export function readQuantities(sentence: Sentence): Quantity[] {
+  const dateEnds = new Map(readDates(sentence.words).map(({ first, last }) => [first, last]));
+  const quantities: Quantity[] = [];
+  let readUpTo = -1;
+  sentence.words.forEach((word, place) => {
+    readUpTo = Math.max(readUpTo, dateEnds.get(place) ?? -1);
+    const amount = place > readUpTo && amountAt(sentence.words, place, word);
+    if (!amount) return;
+    quantities.push(toQuantity(sentence, place, amount));
+    readUpTo = place + amount.length - 1;
+  });
+  return quantities;
+}

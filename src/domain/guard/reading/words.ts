@@ -1,0 +1,77 @@
+import { FUNCTION_WORDS, isEnglishWord } from '../vocabulary/english';
+import { WORDLIKE_NAMES } from '../vocabulary/organisations';
+import type { Word } from './sentences';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export function spanOf(words: readonly Span[]): Span {
+  return { start: words[0]?.start ?? 0, end: words.at(-1)?.end ?? 0 };
+}
+
+export function hasCapital(word: Word | undefined): boolean {
+  return word !== undefined && /^\p{L}/u.test(word.text) && /\p{Lu}/u.test(word.text);
+}
+
+/** `KPMG`, `PwC`, `B.Sc`, `KPIs`: short, with a capital after its first letter. */
+export function isAbbreviation(word: Word): boolean {
+  const capitals = word.text.match(/\p{Lu}/gu)?.length ?? 0;
+  return capitals >= 2 && word.key.length <= 6 && capitals * 2 >= word.key.length;
+}
+
+export function isPossessive(word: Word | undefined): boolean {
+  return word !== undefined && /['’]s$/i.test(word.text);
+}
+
+export function isContent(word: Word | undefined): boolean {
+  return word !== undefined && /^\p{L}/u.test(word.key) && !FUNCTION_WORDS.has(word.key);
+}
+
+export function isOrdinary(word: Word): boolean {
+  const isNewForm = /^[a-z]{5,}(?:ing|ed|tion|ally)$/.test(word.key);
+  return isNewForm || FUNCTION_WORDS.has(word.key) || isEnglishWord(word.key);
+}
+
+/** Whether a word with a capital can only be a name. */
+export function isCoined(word: Word): boolean {
+  return isAbbreviation(word) || !isOrdinary(word) || WORDLIKE_NAMES.has(word.key);
+}
+
+/** Whether only a space or a hyphen parts the word from the one before. */
+export function runsOn(word: Word | undefined): boolean {
+  return word !== undefined && /^(?:\.?\s+|[-‑])$/.test(word.gap);
+}
+
+export function isHyphenated(word: Word | undefined): boolean {
+  return word !== undefined && /^[-‑]$/.test(word.gap);
+}
+
+export function stemsOf(words: readonly Word[]): string[] {
+  return words.filter(isContent).map((word) => word.stem);
+}
+
+export function initialsOf(words: readonly Word[]): string {
+  return words
+    .filter(isContent)
+    .map((word) => word.key[0])
+    .join('');
+}
+
+const LONGEST_PHRASE = 8;
+type Belongs = (word: Word, place: number) => boolean;
+
+/** The words from `from` onwards, for as long as they belong. */
+export function phraseFrom(words: readonly Word[], from: number, belongs: Belongs): Word[] {
+  const ahead = words.slice(from, from + LONGEST_PHRASE);
+  const stop = ahead.findIndex((word, step) => !belongs(word, from + step));
+  return stop < 0 ? ahead : ahead.slice(0, stop);
+}
+
+/** The words just before `until`, as far back as they belong. */
+export function phraseBefore(words: readonly Word[], until: number, belongs: Belongs): Word[] {
+  const behind = words.slice(Math.max(0, until - LONGEST_PHRASE), until).reverse();
+  const stop = behind.findIndex((word, step) => !belongs(word, until - 1 - step));
+  return (stop < 0 ? behind : behind.slice(0, stop)).reverse();
+}

@@ -1,0 +1,63 @@
+import { wordSet } from '../../fit/stopWords';
+
+/** Endings that can come and go without making it another organisation. */
+export const LEGAL_SUFFIXES = wordSet(`
+  ltd limited inc incorporated llc llp lp plc corp corporation co company gmbh ag kg sa sas sarl
+  sl srl spa bv nv ab oy pty pvt cic`);
+
+/** Words that make a capitalised phrase the name of an organisation. */
+export const ORGANISATION_WORDS = wordSet(`
+  ltd limited inc llc llp plc corp corporation company gmbh group holdings partners associates
+  consulting bank hospital infirmary clinic hospice trust university college school academy
+  institute polytechnic council agency ministry authority foundation society association labs
+  laboratories industries technologies enterprises ventures airlines airways motors hotel hotels
+  studios army navy police`);
+
+/** What a name stands before when it is somebody's workplace: `the Contoso team`. */
+export const WORKPLACE_NOUNS = wordSet(`
+  team teams office offices store stores branch branches shop ward hospital clinic restaurant hotel
+  warehouse depot factory plant site headquarters hq division subsidiary department franchise
+  internship placement secondment scheme career tenure role job`);
+
+/** Verbs whose object is an employer. */
+export const JOINING_VERBS = wordSet('joined joining join rejoined left leaving founded cofounded');
+
+/** Verbs whose subject is an employer. */
+export const HIRING_VERBS = wordSet(`
+  hired employed employs recruited promoted appointed headhunted seconded contracted retained`);
+
+export const FORMER_WORDS = wordSet('ex former formerly previously onetime');
+
+/** Words that make a following `at`, `for`, `with`, `by` or `to` introduce an employer. */
+export const EMPLOYMENT_WORDS = wordSet(`
+  worked work works working employed employment hired recruited seconded secondment interned
+  internship placement contracted contracting contract consulted consulting freelanced volunteered
+  career tenure stint role roles job position post formerly previously`);
+
+/** Words after which `at` introduces a skill. */
+export const ADEPT_WORDS = wordSet(`
+  skilled adept good great expert proficient strong excellent excel excels experienced competent
+  effective talented capable quick best better aimed look looked looking`);
+
+/** What people work `at` or `for` that is no employer. */
+export const WORKING_CIRCUMSTANCES = wordSet(`
+  night nights weekend weekends scale pace speed height heights depth sea home once times length
+  capacity volume peak short high low full close senior board national local regional ward site
+  reception checkout till desk head school university college hospital years months weeks days
+  hours clients customers patients residents families children free charity myself others
+  multiple various different two three four five six seven eight nine ten many large small busy`);
+
+/** Words after which a name is a tool or a method. */
+export const USING_WORDS = wordSet(`
+  in using use used uses via on into across under through including like leveraging leveraged adopted
+  implemented deployed introduced configured applied applying`);
+
+/** Makers that people put before a product's name, or leave out: `Microsoft Excel`. */
+export const PRODUCT_MAKERS = wordSet(`
+  microsoft ms google adobe amazon apache atlassian autodesk intuit apple oracle ibm`);
+
+/** Names that the dictionary also lists as words, so that it cannot tell them apart. */
+export const WORDLIKE_NAMES = wordSet(`
+  amazon apple google oracle uber tesla meta intel cisco dell adobe yahoo twitter facebook stripe
+  visa ford honda jaguar siemens shell chevron target boots subway costa kaiser mayo virgin sky
+  oxford yale duke imperial caterpillar fidelity vanguard prudential chase delta`);
