@@ -11,3 +11,4 @@ export const letterEntries = {
 
 export const letterSchema = v.object({ ...revisedEntries, ...letterEntries });
 export type Letter = v.InferOutput<typeof letterSchema>;
+export type LetterFields = Pick<Letter, keyof typeof letterEntries>;

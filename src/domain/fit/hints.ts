@@ -1,23 +1,24 @@
+import { predictsOutcome } from '../tailoring/predictions';
 import type { EvidencePassage } from './evidencePassages';
-import type { Word } from './keywords';
+import { GENERAL_WORDS } from './generalWords';
 import type { Hit, Match } from './matcher';
+import { phrasesOf, phraseText } from './phrases';
 
 type EvidenceMatch = Match<EvidencePassage>;
 
 const THIN_BELOW_WORDS = 15;
-const MOST_QUOTED = 5;
+const MOST_QUOTED = 4;
 
-// Even a quoted word of this kind could make a hint read as a prediction.
-const PREDICTIVE = /chance|likel|probab|odds|scor|percent|%/i;
+/** Even in quotation marks, some words could make a hint read as a prediction. */
+function isQuotable(text: string): boolean {
+  return !predictsOutcome(text);
+}
 
 /** `“a”, “b” or “c”`. */
-function quoted(words: readonly Word[]): string {
-  const texts = words
-    .filter(({ text }) => !PREDICTIVE.test(text))
-    .slice(0, MOST_QUOTED)
-    .map(({ text }) => `“${text}”`);
-  const last = texts.pop() ?? '';
-  return texts.length > 0 ? `${texts.join(', ')} or ${last}` : last;
+function anyOf(words: readonly string[]): string {
+  const quoted = words.slice(0, MOST_QUOTED).map((word) => `“${word}”`);
+  const last = quoted.pop() ?? '';
+  return quoted.length > 0 ? `${quoted.join(', ')} or ${last}` : last;
 }
 
 function isThin({ hits }: EvidenceMatch): boolean {
@@ -39,26 +40,41 @@ function isShownInUse(name: Hit<EvidencePassage>, { hits }: EvidenceMatch): bool
 function onlyListedAdvice(match: EvidenceMatch): string | undefined {
   const listed = match.hits.find((hit) => hit.isExact && !isShownInUse(hit, match))?.passage;
   if (!listed) return undefined;
-  const name = PREDICTIVE.test(listed.text) ? 'This' : listed.text;
+  const name = isQuotable(listed.text) ? listed.text : 'This';
   return `${name} is listed as a ${listed.item.kind}; add an achievement that shows it in use.`;
 }
 
-function missingWordsAdvice({ missingWords }: EvidenceMatch): string | undefined {
-  const words = quoted(missingWords);
-  return words ? `Nothing in your evidence mentions ${words}.` : undefined;
+function absentWordsAdvice({ requirement, missingWords }: EvidenceMatch): string | undefined {
+  const phrases = phrasesOf(
+    requirement,
+    missingWords.filter(({ otherForm }) => !otherForm),
+  );
+  const telling = phrases.filter((words) => words.some(({ key }) => !GENERAL_WORDS.has(key)));
+  const texts = (telling.length > 0 ? telling : phrases)
+    .map((words) => phraseText(requirement, words))
+    .filter(isQuotable);
+  return texts.length > 0 ? `Nothing in your evidence mentions ${anyOf(texts)}.` : undefined;
+}
+
+function otherFormAdvice({ missingWords }: EvidenceMatch): string | undefined {
+  return missingWords
+    .filter(({ otherForm }) => otherForm)
+    .map(({ text, otherForm }) => `You wrote “${otherForm}” where this says “${text}”.`)
+    .find(isQuotable);
 }
 
 /** What would help. A covered row with enough behind it needs nothing. */
 export function hintFor(match: EvidenceMatch): string | undefined {
   if (match.coverage === 'none') {
-    return missingWordsAdvice(match) ?? 'This has no keywords to look for, so judge it yourself.';
+    return match.missingWords.length > 0
+      ? otherFormAdvice(match)
+      : 'This has no keywords to look for, so judge it for yourself.';
   }
   if (match.coverage === 'covered' && !isThin(match)) return undefined;
-  const advice =
-    onlyListedAdvice(match) ??
-    missingWordsAdvice(match) ??
-    (match.coverage === 'partial'
+  const advice = [onlyListedAdvice(match), absentWordsAdvice(match), otherFormAdvice(match)];
+  const otherwise =
+    match.coverage === 'partial'
       ? 'If this is one of your skills or tools, list it as one.'
-      : 'Say what you did, and what came of it.');
-  return `More detail may help. ${advice}`;
+      : 'Say what you did, and what came of it.';
+  return `More detail may help. ${advice.filter(Boolean).join(' ') || otherwise}`;
 }

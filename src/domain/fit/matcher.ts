@@ -1,6 +1,6 @@
 import type { Coverage } from '../../types/fit.types';
 import { spellingsOf, standsAt, type Spelling } from './exactNames';
-import { distinctWords, wordsOf, type Word } from './keywords';
+import { distinctWords, keywordTermsOf, wordsOf, type Word } from './keywords';
 
 /** A piece of text to match against: an evidence item, or a line of a CV. */
 export interface Passage {
@@ -16,6 +16,11 @@ export interface Hit<Source> {
   isExact: boolean;
 }
 
+export interface MissingWord extends Word {
+  /** A passage's other form of it, such as "Managed" for "managing". It never counts as a match. */
+  otherForm?: string;
+}
+
 export interface Match<Source> {
   requirement: string;
   coverage: Coverage;
@@ -24,7 +29,7 @@ export interface Match<Source> {
   /** Each place in the requirement where a word matched. */
   matchedWords: Word[];
   /** The requirement's keywords that no passage has, each once. */
-  missingWords: Word[];
+  missingWords: MissingWord[];
 }
 
 interface Entry<Source> {
@@ -35,23 +40,30 @@ interface Entry<Source> {
 interface Index<Source> {
   byKeyword: Map<string, Entry<Source>[]>;
   byFirstWord: Map<string, { entry: Entry<Source>; spelling: Spelling }[]>;
+  formByStem: Map<string, string>;
 }
 
-function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
-  const list = lists.get(key);
-  if (!list) lists.set(key, [value]);
-  else if (list[list.length - 1] !== value) list.push(value);
+function listUnder<Value>(lists: Map<string, Value[]>, key: string): Value[] {
+  let list = lists.get(key);
+  if (!list) lists.set(key, (list = []));
+  return list;
 }
 
 function indexOf<Source extends Passage>(passages: readonly Source[]): Index<Source> {
-  const index: Index<Source> = { byKeyword: new Map(), byFirstWord: new Map() };
+  const index: Index<Source> = {
+    byKeyword: new Map(),
+    byFirstWord: new Map(),
+    formByStem: new Map(),
+  };
   passages.forEach((passage, position) => {
     const entry = { passage, position };
-    for (const { key, isKeyword } of wordsOf(passage.text)) {
-      if (isKeyword) append(index.byKeyword, key, entry);
+    for (const { text, key, stem } of keywordTermsOf(passage.text)) {
+      const entries = listUnder(index.byKeyword, key);
+      if (entries.length === 0) index.formByStem.set(stem, text);
+      if (entries.at(-1) !== entry) entries.push(entry);
     }
     for (const spelling of passage.isName ? spellingsOf(passage.text) : []) {
-      append(index.byFirstWord, spelling.keys[0] ?? '', { entry, spelling });
+      listUnder(index.byFirstWord, spelling.keys[0] ?? '').push({ entry, spelling });
     }
   });
   return index;
@@ -97,7 +109,9 @@ function match<Source>(index: Index<Source>, requirement: string): Match<Source>
         first.position - second.position,
     ),
     matchedWords: words.filter(isMatched),
-    missingWords: distinctWords(words.filter((word) => word.isKeyword && !isMatched(word))),
+    missingWords: distinctWords(words.filter((word) => word.isKeyword && !isMatched(word))).map(
+      (word) => ({ ...word, otherForm: index.formByStem.get(word.stem) }),
+    ),
   };
 }
 

@@ -4,11 +4,13 @@ const IRREGULAR = new Map([
   ['children', 'child'],
   ['criteria', 'criterion'],
   ['curricula', 'curriculum'],
+  ['foremen', 'foreman'],
   ['formulae', 'formula'],
   ['indices', 'index'],
   ['matrices', 'matrix'],
   ['quizzes', 'quiz'],
   ['teeth', 'tooth'],
+  ['women', 'woman'],
 ]);
 
 // Their last letter is their own, and some would be another word without it: Canva, new, good.
@@ -37,9 +39,7 @@ const ENDINGS: [RegExp, string][] = [
 export function singular(word: string): string {
   const irregular = IRREGULAR.get(word);
   if (irregular) return irregular;
-  if (!word.endsWith('s')) {
-    return word.replace(/(wo|fore|sales|trades|crafts)men$/, '$1man').replace(/eaux$/, 'eau');
-  }
+  if (!word.endsWith('s')) return word.endsWith('eaux') ? word.slice(0, -1) : word;
   if (END_IN_S.has(word) || word.endsWith('js')) return word;
   if (word.length <= 3 && !SHORT_PLURALS.has(word)) return word;
   if (word.endsWith('es') && END_IN_S.has(word.slice(0, -2))) return word.slice(0, -2);

@@ -33,15 +33,15 @@ const SPANISH = `
   su sus tambien tener tiene tienes toda todas todo todos tus una unas unos`;
 
 const ADVERT_FILLER = `
-  ability abilities able advantage advantageous applicant applicants background beneficial
-  candidate candidates capable comfortable competent confident considerable demonstrable demonstrate
-  demonstrated demonstrates desirable desired equivalent essential excellent exceptional expected
-  experience experienced experiences expertise exposure extensive familiar familiarity good great
-  highly ideal ideally include includes including knowledge knowledgeable like mandatory minimum
-  months necessary need needed nice outstanding plus possess preferable preferably preferred
-  previous previously prior proficiency proficient proven related relevant require required requires
-  significant similar skill skilled skills solid strong strongly substantial understanding use used
-  using various willing willingness work worked working year years yr yrs
+  abilities ability able advantage advantageous background beneficial capable comfortable
+  competent confident considerable demonstrable demonstrate demonstrated demonstrates desirable
+  desired equivalent essential excellent exceptional expected experience experienced experiences
+  expertise extensive familiar familiarity good great highly ideal ideally include includes
+  including knowledge knowledgeable like minimum months necessary need needed nice outstanding
+  plus possess preferable preferably preferred previous previously prior proficiency proficient
+  proven related relevant require required requires significant similar skill skilled skills solid
+  strong strongly substantial understanding use used using various willing willingness work worked
+  working year years years+ yr yrs
 
   berufserfahrung erfahrung erfahrungen erforderlich fahigkeit fahigkeiten fundierte gut gute guten
   guter gutes idealerweise jahr jahre jahren kenntnis kenntnisse mehrjahrige mindestens vorteil
@@ -51,7 +51,9 @@ const ADVERT_FILLER = `
   excellente excellentes idealement maitrise requis requise solide solides souhaite souhaitee
 
   ano anos buen buena buenas bueno buenos capacidad conocimiento conocimientos deseable excelente
-  excelentes experiencia habilidad habilidades imprescindible minima minimo valorable`;
+  excelentes experiencia habilidad habilidades imprescindible minima minimo valorable
+
+  経験 经验`;
 
 export function wordSet(...lists: string[]): ReadonlySet<string> {
   return new Set(lists.join(' ').trim().split(/\s+/));
@@ -66,10 +68,17 @@ export function isStopWord(folded: string): boolean {
   return STOP_WORDS.has(folded) || TOO_SLIGHT.test(folded);
 }
 
+export interface Pair {
+  next: string;
+  areKeywords: boolean;
+}
+
 /** Neighbours that decide for each other: both are keywords, or both are filler. */
-export const PAIRS: ReadonlyMap<string, { next: string; areKeywords: boolean }> = new Map([
+export const PAIRS: ReadonlyMap<string, Pair> = new Map([
   ['social', { next: 'work', areKeywords: true }],
   ['youth', { next: 'work', areKeywords: true }],
+  ['six', { next: 'sigma', areKeywords: true }],
+  ['background', { next: 'check', areKeywords: true }],
   ['track', { next: 'record', areKeywords: false }],
   ['hand', { next: 'on', areKeywords: false }],
   ['in', { next: 'depth', areKeywords: false }],

@@ -1,0 +1,31 @@
+import type { Assessment, AssessmentRow } from '../../types/fit.types';
+import type { Change } from '../../types/records.types';
+import { now } from '../../utils/days';
+import { put, remove } from '../records/changes';
+import { shelves } from '../records/shelves';
+
+function storedRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
+  return rows.map(({ requirement, coverage, evidenceIds, hint }) => ({
+    requirement,
+    coverage,
+    evidenceIds,
+    ...(hint && { hint }),
+  }));
+}
+
+interface Outcome {
+  id: string;
+  applicationId: string;
+  rows: readonly AssessmentRow[];
+  stored: readonly Assessment[];
+}
+
+/** Replaces an application's stored assessment. Nothing is written while the result stands. */
+export function assessmentChanges({ id, applicationId, rows, stored }: Outcome): Change[] {
+  const result = JSON.stringify(storedRows(rows));
+  if (stored.some((earlier) => JSON.stringify(storedRows(earlier.rows)) === result)) return [];
+  const shelf = shelves.assessments(applicationId);
+  const removals = stored.map((earlier) => remove(shelf, earlier.id));
+  if (rows.length === 0) return removals;
+  return [put(shelf, { id, createdAt: now(), rows: storedRows(rows) }), ...removals];
+}

@@ -1,0 +1,33 @@
+import type { Word } from './keywords';
+
+const endOf = (word: Word): number => word.start + word.text.length;
+
+/** Whether only a space or a hyphen parts the two words. */
+export function adjoin(text: string, left: Word, right: Word): boolean {
+  return right.start === endOf(left) + 1 && ' -'.includes(text.charAt(endOf(left)));
+}
+
+/** Some words of a text, with those that adjoin gathered into phrases. */
+export function phrasesOf(text: string, words: readonly Word[]): Word[][] {
+  const phrases: Word[][] = [];
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    if (previous && adjoin(text, previous, word)) phrases.at(-1)?.push(word);
+    else phrases.push([word]);
+  });
+  return phrases;
+}
+
+function spanOf(phrase: readonly Word[]): [start: number, end: number] {
+  return [Math.min(...phrase.map(({ start }) => start)), Math.max(...phrase.map(endOf))];
+}
+
+export function phraseText(text: string, phrase: readonly Word[]): string {
+  return text.slice(...spanOf(phrase));
+}
+
+/** The whole text in pieces, of which every second one is a phrase of these words. */
+export function splitAtPhrases(text: string, words: readonly Word[]): string[] {
+  const cuts = [0, ...phrasesOf(text, words).flatMap(spanOf)];
+  return cuts.map((cut, index) => text.slice(cut, cuts[index + 1]));
+}

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { newNames, splitNames } from '../../../src/domain/evidence/nameLists';
+
+test.each([
+  'SQL, Power BI, Excel',
+  'SQL; Power  BI;Excel;',
+  'SQL\r\nPower BI\r\n\r\nExcel\r\n',
+  '• SQL • Power BI • Excel',
+  '- SQL\n- Power BI\n- Excel',
+  '1. SQL\n2. Power BI\n3) Excel',
+  'SQL | Power\u00a0BI\tExcel',
+  'SQL, Power BI, and Excel.',
+  'SQL, Power BI, sql, PowerBI, Excel',
+])('%j is three names', (list) => {
+  expect(splitNames(list)).toEqual(['SQL', 'Power BI', 'Excel']);
+});
+
+test('punctuation that belongs to a name stays in it', () => {
+  const names = [
+    'C',
+    'C++',
+    'C#',
+    '.NET',
+    'CI/CD',
+    'Health and safety',
+    'Office (Word, Excel)',
+    '3D modelling',
+  ];
+  expect(splitNames(names.join(', '))).toEqual(names);
+});
+
+test('names already held are left out, whatever their case or accents', () => {
+  expect(newNames(['sql', 'Comptabilite', 'R'], ['SQL', 'Comptabilité'])).toEqual(['R']);
+});

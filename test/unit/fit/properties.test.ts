@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { assessFit } from '../../../src/domain/fit/assessFit';
+import { splitAtPhrases } from '../../../src/domain/fit/phrases';
+import { achievement, course, education, experience, skill, tool } from '../evidence/builders';
+
+const CASELESS_WORDS = `SQL C++ C# .NET Node.js CI/CD A/B R&D P&L Power BI API APIs AWS iOS B.Sc
+  policy policies nurse’s nurses Sécurité Straße Учёт ΟΔΟΣ 簿記 the of and with experience years 5 27001
+  track record social work Teams team managed managing e-mail`.split(/\s+/);
+const CASED_WORDS = ['C', 'R', 'Go', 'go', 'IT', 'it', '(BLS)', 'BLS', 'grade'];
+
+const textOf = (words, maxLength) =>
+  fc
+    .array(fc.tuple(fc.constantFrom(...words), fc.constantFrom(' ', ' ', ', ', '/', '-', '. ')), {
+      minLength: 1,
+      maxLength,
+    })
+    .map((parts) => parts.flat().slice(0, -1).join(''));
+
+function inputsFrom(words) {
+  const make = fc.constantFrom(achievement, course, education, experience, skill, tool);
+  return {
+    requirements: fc.array(textOf(words, 6), { minLength: 1, maxLength: 6 }),
+    drafts: fc.array(fc.tuple(make, textOf(words, 3)), { maxLength: 8 }),
+  };
+}
+
+const { requirements, drafts } = inputsFrom([...CASELESS_WORDS, ...CASED_WORDS]);
+const evidence = drafts.map((list) => list.map(([make, text]) => make(text)));
+const withShuffle = (lists) =>
+  lists.chain((list) =>
+    fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
+  );
+
+const labels = (...input) => assessFit(...input).map(({ coverage }) => coverage);
+const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
+
+test('more evidence never lowers a label', () => {
+  const rank = (label) => ['none', 'partial', 'covered'].indexOf(label);
+  holds(requirements, evidence, evidence, (asked, held, added) => {
+    const after = labels(asked, [...held, ...added]);
+    labels(asked, held).forEach((before, row) =>
+      expect(rank(after[row])).toBeGreaterThanOrEqual(rank(before)),
+    );
+  });
+});
+
+test('the order of the evidence and of the requirements changes nothing in a row', () => {
+  holds(
+    withShuffle(requirements),
+    withShuffle(evidence),
+    ([asked, askedAgain], [held, heldAgain]) => {
+      const rows = assessFit(asked, held);
+      expect(assessFit(askedAgain, heldAgain)).toEqual(
+        askedAgain.map((line) => rows[asked.indexOf(line)]),
+      );
+    },
+  );
+});
+
+test('letter case changes no label', () => {
+  const caseless = inputsFrom(CASELESS_WORDS);
+  const recase = fc.constantFrom(
+    (text) => text,
+    (text) => text.toUpperCase(),
+    (text) => text.toLowerCase(),
+  );
+  holds(caseless.requirements, caseless.drafts, recase, recase, (asked, held, first, second) => {
+    const recased = labels(
+      asked.map(first),
+      held.map(([make, text]) => make(second(text))),
+    );
+    expect(recased).toEqual(
+      labels(
+        asked,
+        held.map(([make, text]) => make(text)),
+      ),
+    );
+  });
+});
+
+test('highlighting gives back any text whole', () => {
+  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), textOf(CASELESS_WORDS, 8));
+  holds(anyText, (text) => {
+    const [{ matchedWords }] = assessFit([text], [achievement(text), skill(text)]);
+    expect(splitAtPhrases(text, matchedWords).join('')).toBe(text);
+  });
+});
