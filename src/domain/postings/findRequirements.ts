@@ -1,10 +1,48 @@
-import { filledLines } from '../../utils/text';
+import { APPLICATION_LIMITS } from '../../types/application.types';
+import { fold } from '../../utils/text';
+import { listedRequirements } from './lists';
+import { readSections } from './sections';
+import type { Item } from './sections';
+import { splitToFit } from './splitting';
+import type { Tone } from './tone';
 
-const ASKS = /\b(experience|knowledge|ability|able to|skills|degree|must)\b/i;
+const LIMIT = APPLICATION_LIMITS.requirement;
 
-/** The lines of a posting that say what the employer asks of a candidate. */
+/** With fewer listed requirements than this, a posting says what it wants in its prose. */
+const FEWEST_IN_A_LIST = 3;
+
+function sentencesOf(item: Item, tones: readonly Tone[]): string[] {
+  return item.sentences.filter(({ tone }) => tones.includes(tone)).map(({ text }) => text);
+}
+
+/** A listed item stays whole if it can. */
+function fromList(item: Item): string[] {
+  const kept = sentencesOf(item, ['demand', 'wish', 'hint', 'plain', 'duty']);
+  return kept.length > 0 && item.text.length <= LIMIT ? [item.text] : kept;
+}
+
+function withoutRepeats(lines: readonly string[]): string[] {
+  const firstByKey = new Map<string, string>();
+  for (const line of lines) {
+    const key = fold(line).replace(/[.;,]$/, '');
+    if (!firstByKey.has(key)) firstByKey.set(key, line);
+  }
+  return [...firstByKey.values()];
+}
+
+/**
+ * What a posting asks of a candidate, in its own words and order, without its duties, benefits and
+ * legal notices. It reads English, German, French and Spanish.
+ */
 export function findRequirements(postingText: string): string[] {
-  return filledLines(postingText)
-    .flatMap((line) => line.replace(/^[-•*·\s]+/, '').split(/(?<=\.) /))
-    .filter((line) => line.length <= 300 && !line.endsWith(':') && ASKS.test(line));
+  const sections = readSections(postingText);
+  const listed = listedRequirements(sections);
+  const proseTones: Tone[] = listed.size < FEWEST_IN_A_LIST ? ['demand', 'wish'] : ['demand'];
+  const found = sections.flatMap(({ topic, items }) =>
+    items.flatMap((item) => {
+      if (listed.has(item)) return fromList(item);
+      return topic === 'aside' && item.isBullet ? [] : sentencesOf(item, proseTones);
+    }),
+  );
+  return withoutRepeats(found.flatMap((text) => splitToFit(text, LIMIT)));
 }

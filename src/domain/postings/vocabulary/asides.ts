@@ -1,0 +1,40 @@
+import { anywhere, atStart } from './patterns';
+
+/** Benefits, legal notices and how to apply: never a requirement, under whatever heading. */
+export const ASIDE = anywhere(
+  `equal (employment )?opportunit*, affirmative action, without regard, regardless of, sexual orientation,
+   national origin, veteran status, reasonable (accommodations?|adjustments?), e verify, does not discriminate,
+   privacy (policy|notice), (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
+   (this|the above|the preceding) (job )?(description|statements?), (exhaustive|comprehensive|all inclusive) list,
+   are representative of, essential dut(y|ies) satisfactorily, reserves? the right, (job description|person specification) (and|for),
+   rehabilitation of offenders, offers? of employment, drug free work*, encourage* ~ to apply, (welcomes?|encourages?) applica*,
+   please (apply|send|submit|contact|visit|click|call|email|ensure|refer|see|note|check|include), click (here|on),
+   apply (now|today|online|here), to apply, (further|more) (information|details), informal (chat|visits?|enquiries),
+   your (cv|resume|application), cover letter, closing date, hear(ing)? from you, learn more about,
+   we (can |also )?offer, in return, competitive (salary|pay|compensation|benefits|wages?|rates?),
+   (salary|pay|compensation|wage) (range|scale|rate), base (salary|pay), benefits? package, 401 ?k, paid (time off|
+   holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
+   insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
+   per (hour|annum), sign on bonus, job types?, https?, www`,
+  `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage`,
+  `nous ~ (offrons|proposons), candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,
+  `ofrecemos, igualdad de oportunidades, orientacion sexual, envia* ~ (cv|curriculum), postula*, aplica (ya|ahora|hoy),
+   salario competitivo, tipo de puesto`,
+);
+
+/** How the employer talks about itself. */
+export const SELF_DESCRIPTION = atStart(
+  `we, we're, our, at, join, founded, come, this (is|role|position|post|job), the (company|team|trust|role|post|position),
+   as an?, here, there, thank*, if, all, wir, unser*, bei uns, nous, notre, nos, chez, somos, nuestr*, en`,
+);
+
+/** How a line that states a duty opens. */
+export const DUTY_OPENING = atStart(
+  `(to )?(assist|provide|perform|ensure|maintain|manage|develop|support|prepare|coordinate|conduct|create|
+   collaborate|participate|monitor|review|implement|oversee|lead|deliver|build|design|analy[sz]e|identify|
+   contribute|attend|respond|carry out|undertake|liaise|partner|drive|establish|evaluate|serve|act|help|own|
+   complete|promote|process|handle|operate|execute|define|translate|answer|greet|supervise|administer)s?,
+   works? (with|closely), responsible for, other duties, you('ll| will) (be responsible|work|lead|join|support)`,
+  `concevoir, developper, assurer, participer, contribuer, garantir, accompagner, gerer, realiser, mettre,
+   realizar, gestionar, apoyar, elaborar, coordinar, asegurar, brindar, mantener, desarrollar, colaborar`,
+);

@@ -1,0 +1,94 @@
+import { wordSet } from '../../fit/stopWords';
+import { anywhere, atStart } from './patterns';
+
+/** A heading made of these words, and of the joining words below, opens requirements. */
+export const REQUIREMENT_TOPICS = wordSet(
+  `requirements requirement qualifications qualification skills skill skillset experience
+   experiences education educational knowledge abilities competencies competences competency
+   attributes qualities characteristics traits criteria essential essentials desirable desired
+   preferred required prerequisites licenses licences license licensure certifications certification
+   certificates credentials background expertise specification eligibility profile pluses ksas
+   languages`,
+  `anforderungen anforderungsprofil qualifikation qualifikationen voraussetzungen kenntnisse
+   kompetenzen fahigkeiten starken profil erfahrung erfahrungen ausbildung wunschenswert`,
+  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances`,
+  `requisitos requerimientos cualificaciones calificaciones habilidades conocimientos competencias
+   experiencia formacion educacion estudios perfil deseable deseables valorable idiomas`,
+);
+
+export const JOINING_WORDS = wordSet(
+  `and or the of for to in a your our my job role position post person personal candidate key core
+   minimum min basic additional other general special specific technical professional soft hard
+   work related relevant ideal highly but not level years training mandatory necessary needed
+   summary physical language computer academic previous prior include includes set s success
+   industry functional behavioral behavioural values registration registrations strongly`,
+  `und ihr ihre dein deine unsere fachliche personliche das an sie dich`,
+  `et le les vos votre ton tes du de recherche recherchees souhaite souhaitees techniques faire
+   etre candidat poste pre cles attendues personnelles comportementales professionnelle`,
+  `y o del tu el los puesto candidato minimos minima tecnicos tecnicas blandas academica academicos
+   requerida requeridas requeridos requerido indispensables clave laboral adicionales personales
+   obligatorios basicas preferidas`,
+);
+
+/** Ways of saying that what follows is asked of the candidate. */
+export const ASKING_HEADING = anywhere(
+  `(what|who) ~ (looking|look|searching) for, what we (need|want|expect|require|seek|ask|value),
+   about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
+   you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
+   (nice|good|great) to haves?, must haves?, bonus (points|if|skills), extra credit, stand out,
+   (ideal|successful|right|perfect) (candidates?|applicants?|person), (apply|fit|match|you|role) if,
+   (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes,
+   to (be successful|succeed|qualify|be considered|thrive), (is this|sounds? like) you,
+   (good|great|right) (fit|match), we('d| would) (love|like) ~ (see|have), sets? you apart,
+   following ~ (skills|criteria|qualifications|requirements|experience|attributes|qualities),
+   (skills|qualifications|experience) ~ (required|needed), (required|preferred|minimum|desired) ~
+   (skills|qualifications|experience|requirements), looking for (someone|somebody|people|you),
+   we('re| are) looking for$, we require, a plus, beneficial, advantageous, even better,
+   physical demands`,
+  `(bringst|bringen) (du|sie) ~ mit, mitbring*, erwarten wir, wir ~ (erwarten|wunschen), uber dich,
+   wunschen wir, zeichnet (dich|sie) aus, (dich|sie) aus(zeichnet|macht), (uberzeug*|punkte*) (du|sie),
+   das (bist du|sind sie), wen wir suchen, (du|sie) (bietest|bieten)$, begeister* (du|sie) uns,
+   zu uns pass*, von vorteil$`,
+  `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
+   (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
+   profil (recherche|ideal), et (vous|toi)$`,
+  `(que|quien) (buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
+   (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
+);
+
+export const DUTY_HEADING = anywhere(
+  `responsibilit*, responsible for$, duties, tasks, accountabilities, functions, day to day, typical day,
+   day in the life, (you|you'll|will) (do|be doing|work on|own|achieve|strive), you will$, you'll$,
+   (the|your|this) (role|job|position|opportunity|mission|impact|work)$, role (includes?|involves?),
+   (job|role|position) (description|summary|overview|purpose|details), ^(description|summary|overview)`,
+  `*aufgaben*, tatigkeit*, verantwortung*, (deine|ihre) (rolle|mission), stellenbeschreibung`,
+  `missions?, responsabilites, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
+  `responsabilidades, funciones, tareas, actividades, haras, (del|el) (puesto|rol|empleo)`,
+);
+
+/** Headings over what the employer offers, who it is, and how to apply. */
+export const ASIDE_HEADING = anywhere(
+  `benefits?, perks, rewards, compensation, salary, pay, remuneration, package, we (can )?(offer|provide|give),
+   offer you, on offer, in return, in it for you, (you|you'll|you will) (get|love|receive|enjoy|gain),
+   ^why, ^about, who (we are|are we), what we do, ^our, ^company, culture, ^life at, advantages, to apply,
+   (application|interview|hiring|recruitment|selection) process, applying, next steps, contact, enquiries,
+   equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
+   (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
+   (job|employment) types?, closing date, (tech|technology) stack, interested`,
+  `(wir|dir|ihnen) ~ bieten, bieten wir, angebot, vorteile, uber uns, warum, kontakt*, *bewerbung*,
+   gehalt, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
+  `avantages, nous ~ (offrons|proposons), pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
+   (processus|process|etapes|deroulement) ~ (recrutement|entretiens), salaire, informations, stack`,
+  `beneficios, ofrecemos, se ofrece, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
+   horario, ubicacion, (tipo|lugar) de, condiciones, postular*, informacion adicional`,
+);
+
+/** Labels on a fact about the job, as in `Location: Leeds`. */
+export const FACT_LABEL = atStart(
+  `((job|work|primary|base|annual|expected|employment|position|contract) )?(locations?|salary|pay|rate|
+   hours|schedule|shifts?|types?|title|id|category|status|posted)( (range|rate|type))?, reports to,
+   department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
+   compensation, benefits, req* (id|number), (please )?note, contract, contact`,
+  `standort, gehalt, arbeitszeit, arbeitsort, kontakt, contrat, lieu, salaire, remuneration,
+   ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
+);

@@ -1,0 +1,22 @@
+// The vocabulary is written as folded text, with a comma after each phrase. In a phrase, `*` stands
+// for the rest of a word, `~` for up to three words, and `(a|b)` for a choice.
+
+function alternatives(lists: readonly string[]): string {
+  const phrases = lists.flatMap((list) => list.split(',')).map((phrase) => phrase.trim());
+  return phrases
+    .filter(Boolean)
+    .join('|')
+    .replace(/\|\s+/g, '|')
+    .replace(/\s+/g, ' ')
+    .replace(/\(/g, '(?:')
+    .replace(/\*/g, '[a-z]{0,24}')
+    .replace(/~ /g, '(?:[^ ]{1,30} ){0,3}');
+}
+
+export function anywhere(...lists: string[]): RegExp {
+  return new RegExp(`\\b(?:${alternatives(lists)})(?![a-z])`);
+}
+
+export function atStart(...lists: string[]): RegExp {
+  return new RegExp(`^(?:${alternatives(lists)})(?![a-z])`);
+}
