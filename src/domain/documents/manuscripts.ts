@@ -49,10 +49,3 @@ export function letterManuscript(sources: LetterSources): ManuscriptOf<'letter'>
     body: letter.body,
   };
 }
-
-/** What an employer would look for at the top of the page and not find. */
-export function letterheadGap({ name, email, phone, links }: Letterhead): string | undefined {
-  const reachable = Boolean(email) || Boolean(phone) || links.length > 0;
-  if (name.trim()) return reachable ? undefined : 'Your contact details are missing.';
-  return reachable ? 'Your name is missing.' : 'Your name and contact details are missing.';
-}

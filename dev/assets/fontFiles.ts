@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { create, type Font } from 'fontkit';
+import type { DesignSpec, FontFile, FontName } from '../../src/types/layout.types';
+
+function fontBytes(name: FontName): Buffer {
+  return readFileSync(join(__dirname, '../../assets/fonts', `${name}.ttf`));
+}
+
+/** What the app loads as assets, read from disk. */
+export function readFonts(design: DesignSpec): FontFile[] {
+  return Object.values(design.fonts).map((name) => ({
+    name,
+    base64: fontBytes(name).toString('base64'),
+  }));
+}
+
+/** The font's characters, grouped by their width in thousandths of an em. */
+export function measureFont(name: FontName): Record<number, string> {
+  const font = create(fontBytes(name)) as Font;
+  const groups: Record<number, string> = {};
+  for (const codePoint of font.characterSet.filter((point) => font.hasGlyphForCodePoint(point))) {
+    const width = Math.round(
+      (font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm) * 1000,
+    );
+    groups[width] = (groups[width] ?? '') + String.fromCodePoint(codePoint);
+  }
+  return groups;
+}

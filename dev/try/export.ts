@@ -1,0 +1,48 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSections } from '../../src/domain/cv/buildSections';
+import { defaultCvName } from '../../src/domain/cv/names';
+import { DESIGN_TABLE } from '../../src/domain/documents/designs';
+import { datedFileName } from '../../src/domain/documents/fileName';
+import { layOut } from '../../src/domain/documents/layOut';
+import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { missingCharacters } from '../../src/domain/documents/measure';
+import { whyEmpty } from '../../src/domain/documents/readiness';
+import { writeDocx } from '../../src/services/docx/writeDocx';
+import { writePdf } from '../../src/services/pdf/writePdf';
+import { DESIGNS } from '../../src/types/cv.types';
+import type { Layout } from '../../src/types/layout.types';
+import { today } from '../../src/utils/days';
+import { readFonts } from '../assets/fontFiles';
+import { readCareerFile } from './careerFile';
+
+async function websitePdf(layout: Layout): Promise<Uint8Array> {
+  if (missingCharacters(layout).length === 0) return writePdf(layout, readFonts(layout.design));
+  const { launchPrinter, printInChromium } = await import('./printInChromium');
+  const browser = await launchPrinter();
+  return printInChromium(browser, layout).finally(() => browser.close());
+}
+
+export async function tryExport(file: string, folder?: string): Promise<string[]> {
+  if (!folder) throw new Error('Usage: npm run -s try -- export FILE FOLDER');
+  const { profile, evidence } = readCareerFile(file);
+  const sections = buildSections(profile, evidence);
+
+  const paths: string[] = [];
+  for (const design of DESIGNS) {
+    const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
+    const manuscript = cvManuscript({ name, design, paper: 'a4', sections }, profile);
+    const refusal = whyEmpty(manuscript);
+    if (refusal) throw new Error(refusal);
+
+    const layout = layOut(manuscript);
+    const files = { pdf: await websitePdf(layout), docx: await writeDocx(layout) };
+    mkdirSync(folder, { recursive: true });
+    for (const [extension, bytes] of Object.entries(files)) {
+      const path = join(folder, datedFileName(name, today(), extension));
+      writeFileSync(path, bytes);
+      paths.push(path);
+    }
+  }
+  return paths;
+}

@@ -1,0 +1,76 @@
+import type { CvSection } from '../../types/cv.types';
+import type { Block, Column } from '../../types/layout.types';
+import { formatMonthRange } from '../../utils/months';
+import { bodyLines } from '../cv/body';
+import { widthOf } from './measure';
+import { printable, withLinks } from './printable';
+
+type Entry = NonNullable<CvSection['entry']>;
+
+/** Wide enough, too, for the slightly different letters of the Word file. */
+const GAP_BEFORE_DATES = 24;
+
+export function bodyBlocks(body: string): Block[] {
+  return bodyLines(body)
+    .map(({ bullet, text }): Block => ({ role: 'text', bullet, spans: withLinks(printable(text)) }))
+    .filter((block) => block.spans.length > 0);
+}
+
+function hasRoomFor(dates: string, { design, width }: Column, block: Block): boolean {
+  const spans = [...block.spans, { text: dates, ink: design.detail }];
+  return widthOf(design, { ...block, spans }) + GAP_BEFORE_DATES <= width;
+}
+
+/** The dates join the first line that has room for them, so they never cut into a wrapped title. */
+function entryBlocks(column: Column, entry: Entry): Block[] {
+  const { runsIn, detail } = column.design;
+  const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
+  const place = [entry.organisation, entry.location ?? '']
+    .map(printable)
+    .filter(Boolean)
+    .join(', ');
+  const [title, subtitle] = [printable(entry.title), place].filter(Boolean);
+
+  const blocks: Block[] = title ? [{ role: 'title', spans: [{ text: title }] }] : [];
+  if (title && subtitle) {
+    const oneLine: Block = {
+      role: 'title',
+      spans: [{ text: title }, { text: ` | ${subtitle}`, ink: detail }],
+    };
+    if (runsIn && hasRoomFor(dates, column, oneLine)) return [{ ...oneLine, dates }];
+    blocks.push({ role: 'subtitle', spans: [{ text: subtitle }] });
+  }
+  if (!dates) return blocks;
+
+  const dated = blocks.find((block) => hasRoomFor(dates, column, block));
+  return dated
+    ? blocks.map((block) => (block === dated ? { ...block, dates } : block))
+    : [...blocks, { role: 'subtitle', spans: [{ text: dates, ink: detail }] }];
+}
+
+function sectionBlocks(column: Column, { entry, body }: CvSection): Block[] {
+  const facts = entry ? entryBlocks(column, entry) : [];
+  return [...facts, ...bodyBlocks(body)].map((block, index, { length }) =>
+    index < Math.min(facts.length, length - 1) ? { ...block, keepWithNext: true } : block,
+  );
+}
+
+/** An empty section prints nothing, and neighbours with the same heading print under one. */
+export function cvBlocks(column: Column, sections: readonly CvSection[]): Block[] {
+  const { headingRule: rule, headingBand: band, afterHeading, styles } = column.design;
+  let openHeading = '';
+
+  return sections.flatMap((section): Block[] => {
+    const [first, ...rest] = sectionBlocks(column, section);
+    if (!first) return [];
+    const text = printable(section.heading);
+    const continues = text === '' || text === openHeading;
+    if (continues) return [{ ...first, before: styles.title.before }, ...rest];
+    openHeading = text;
+    return [
+      { role: 'heading', spans: [{ text }], keepWithNext: true, rule, band },
+      { ...first, before: afterHeading },
+      ...rest,
+    ];
+  });
+}

@@ -1,0 +1,82 @@
+import type { Block, DesignSpec, FontFile, Ink, Layout } from '../../../types/layout.types';
+import { ROLES } from '../../../types/layout.types';
+import { BAND_OUTSET, BULLET } from '../designs';
+import { fontOf } from '../measure';
+
+const PIXELS_PER_POINT = 96 / 72;
+const PREVIEW_GUTTER = 18;
+
+export function inkCss(design: DesignSpec, ink: Ink): string {
+  return `font-family:${fontOf(design, ink)},${design.officeFont},sans-serif;font-weight:${ink.face === 'bold' ? 600 : 400};color:${ink.colour}`;
+}
+
+export function blockCss({ rule, band }: Block, before: number): string {
+  return [
+    `margin:${before}pt ${band ? -BAND_OUTSET : 0}pt 0`,
+    band && `padding:0 ${BAND_OUTSET}pt;background:${band}`,
+    rule && `padding-bottom:${rule.gap}pt;border-bottom:${rule.thickness}pt solid ${rule.colour}`,
+  ]
+    .filter(Boolean)
+    .join(';');
+}
+
+/** Each file answers for every weight, so that only a device's own fallback is ever emboldened. */
+export function fontCss(fonts: readonly FontFile[]): string {
+  return fonts
+    .map(
+      ({ name, base64 }) =>
+        `@font-face{font-family:${name};font-weight:400 600;src:url(data:font/ttf;base64,${base64})}`,
+    )
+    .join('\n');
+}
+
+function typeCss(design: DesignSpec): string {
+  const roles = ROLES.map((role) => {
+    const style = design.styles[role];
+    const alignment = style.centred ? 'center' : 'start';
+    return `.${role}{${inkCss(design, style)};font-size:${style.size}pt;line-height:${style.leading}pt;text-align:${alignment}}`;
+  });
+  return `
+    html{-webkit-text-size-adjust:none;text-rendering:geometricPrecision}
+    body{margin:0}
+    a{color:inherit;text-decoration:none}
+    .page>*{display:flex;white-space:nowrap}
+    .words{flex:1;min-width:0}
+    .wraps{font-variant-ligatures:no-common-ligatures;white-space:normal;overflow-wrap:anywhere}
+    .mark{flex:none;width:${BULLET.hang - BULLET.inset}pt;margin-inline-start:${BULLET.inset}pt;color:${design.styles.heading.colour}}
+    .dates{white-space:pre;${inkCss(design, design.detail)}}
+    ${roles.join('\n')}`;
+}
+
+/**
+ * Each page already ends above its bottom margin. Giving the printer a smaller one means that an
+ * engine which rounds line heights up cannot push a last line onto a page of its own.
+ */
+export function printMargins({
+  margin,
+}: DesignSpec): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  const side = margin.x - BAND_OUTSET;
+  return { top: margin.y, right: side, bottom: margin.y / 2, left: side };
+}
+
+export function printCss({ design, paper }: Layout): string {
+  const { top, left, bottom } = printMargins(design);
+  return `${typeCss(design)}
+    @page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt}
+    html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
+    .page{width:${Math.floor(paper.width - 2 * design.margin.x)}pt;padding:0 ${BAND_OUTSET}pt}
+    .page+.page{break-before:page}`;
+}
+
+/** In CSS pixels: a sheet at full size, with the room around it. */
+export function previewWidth({ paper }: Pick<Layout, 'paper'>): number {
+  return Math.ceil(paper.width * PIXELS_PER_POINT) + 2 * PREVIEW_GUTTER;
+}
+
+export function previewCss({ design, paper }: Layout): string {
+  return `${typeCss(design)}
+    .page{box-sizing:border-box;width:${paper.width}pt;min-height:${paper.height}pt;
+      margin:${PREVIEW_GUTTER}px auto;padding:${design.margin.y}pt ${design.margin.x}pt 0;
+      background:white;box-shadow:0 1px 6px rgb(0 0 0/.3);content-visibility:auto}
+    html{overflow-anchor:none}`;
+}

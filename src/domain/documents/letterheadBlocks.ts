@@ -1,0 +1,69 @@
+import type { Block, Column, Span } from '../../types/layout.types';
+import type { Letterhead } from '../../types/manuscript.types';
+import { isWebLink } from '../../utils/links';
+import { widthOf } from './measure';
+import { printable, textOf } from './printable';
+
+const SEPARATOR: Span = { text: ' \u00A0|\u00A0 ' };
+
+function mailLink(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+}
+
+/** No link where words or a second number leave the digits in doubt. */
+function phoneLink(phone: string): string | undefined {
+  // The "(0)" of "+44 (0)20" is not dialled.
+  const digits = phone.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[\s().-]/g, '');
+  return /^\+?\d{5,15}$/.test(digits) ? `tel:${digits}` : undefined;
+}
+
+function contactSpan(
+  typed: string | undefined,
+  linkOf?: (text: string) => string | undefined,
+): Span[] {
+  const text = printable(typed ?? '');
+  return text ? [{ text, link: linkOf?.(text) }] : [];
+}
+
+function webSpan(typed: string): Span {
+  const link = printable(typed);
+  return { text: link.replace(/^https?:\/\/|\/$/g, ''), link: isWebLink(link) ? link : undefined };
+}
+
+/** Fills lines with whole details, so that no number is split and no line ends on a separator. */
+function contactLines({ design, width }: Column, details: readonly Span[]): Block[] {
+  const lines: Block[] = [];
+  for (const detail of details) {
+    const line = lines.at(-1);
+    const spans = [...(line?.spans ?? []), SEPARATOR, detail];
+    if (line && widthOf(design, { ...line, spans }) <= width) line.spans = spans;
+    else lines.push({ role: 'contact', spans: [detail] });
+  }
+  return lines;
+}
+
+function contactBlocks(column: Column, { location, phone, email, links }: Letterhead): Block[] {
+  const direct = [
+    ...contactSpan(location),
+    ...contactSpan(phone, phoneLink),
+    ...contactSpan(email, mailLink),
+  ];
+  const web = links.map(webSpan);
+  const together = contactLines(column, [...direct, ...web]);
+  return together.length > 1
+    ? [direct, web].flatMap((group) => contactLines(column, group))
+    : together;
+}
+
+export function letterheadBlocks(column: Column, letterhead: Letterhead): Block[] {
+  const blocks: Block[] = [
+    { role: 'name', spans: [{ text: printable(letterhead.name) }] },
+    { role: 'headline', spans: [{ text: printable(letterhead.headline ?? '') }] },
+    ...contactBlocks(column, letterhead),
+  ];
+  return blocks
+    .filter((block) => textOf(block.spans) !== '')
+    .map((block, index, { length }) =>
+      index === length - 1 ? { ...block, rule: column.design.letterheadRule } : block,
+    );
+}

@@ -1,0 +1,108 @@
+import type {
+  IBorderOptions,
+  INumberingOptions,
+  IParagraphOptions,
+  IRunStylePropertiesOptions,
+  IStylesOptions,
+} from 'docx';
+import { BAND_OUTSET, BULLET } from '../../domain/documents/designs';
+import type { Block, DesignSpec, Ink, Role } from '../../types/layout.types';
+
+type ParagraphStyle = NonNullable<IStylesOptions['paragraphStyles']>[number];
+
+/** Word's own styles wherever it has one, since parsers and its navigation pane look for them. */
+export const STYLE_IDS = {
+  name: 'Title',
+  headline: 'Subtitle',
+  contact: 'Contact',
+  heading: 'Heading1',
+  title: 'Heading2',
+  subtitle: 'Organisation',
+  text: 'Normal',
+  bullet: 'ListBullet',
+} as const;
+
+export const BULLETS = 'bullets';
+
+export function twips(points: number): number {
+  return Math.round(points * 20);
+}
+
+export function inkOptions({ face, colour }: Ink): IRunStylePropertiesOptions {
+  return { bold: face === 'bold', italics: face === 'italic', color: colour };
+}
+
+function border(color: string, thickness: number, space: number): IBorderOptions {
+  return { style: 'single', color, size: thickness * 8, space };
+}
+
+export function ornamentOptions({
+  rule,
+  band,
+}: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
+  if (rule) return { border: { bottom: border(rule.colour, rule.thickness, rule.gap) } };
+  if (!band) return {};
+  // Shading reaches as far as a paragraph's borders do.
+  const side = border(band, 1, BAND_OUTSET - 1);
+  return {
+    shading: { type: 'clear', fill: band },
+    border: { left: side, bottom: border(band, 1, 0), right: side },
+  };
+}
+
+function styleOf(
+  design: DesignSpec,
+  role: Role,
+  more: ParagraphStyle['paragraph'] = {},
+): Omit<ParagraphStyle, 'id'> {
+  const style = design.styles[role];
+  return {
+    quickFormat: true,
+    run: { ...inkOptions(style), size: style.size * 2 },
+    paragraph: {
+      alignment: style.centred ? 'center' : undefined,
+      spacing: {
+        before: twips(style.before),
+        after: 0,
+        line: twips(style.leading),
+        lineRule: 'exact',
+      },
+      ...more,
+    },
+  };
+}
+
+export function wordStyles(design: DesignSpec): IStylesOptions {
+  const { officeFont, headingRule: rule, headingBand: band } = design;
+  const basedOn = STYLE_IDS.text;
+  return {
+    default: {
+      // No East Asian font is named, so Word takes the one that suits the text.
+      document: { run: { font: { ascii: officeFont, hAnsi: officeFont, cs: 'Arial' } } },
+      title: styleOf(design, 'name'),
+      heading1: styleOf(design, 'heading', {
+        outlineLevel: 0,
+        keepNext: true,
+        ...ornamentOptions({ rule, band }),
+      }),
+      heading2: styleOf(design, 'title', { outlineLevel: 1 }),
+    },
+    paragraphStyles: [
+      { id: STYLE_IDS.text, name: 'Normal', ...styleOf(design, 'text') },
+      { id: STYLE_IDS.headline, name: 'Subtitle', basedOn, ...styleOf(design, 'headline') },
+      { id: STYLE_IDS.contact, name: 'Contact', basedOn, ...styleOf(design, 'contact') },
+      { id: STYLE_IDS.subtitle, name: 'Organisation', basedOn, ...styleOf(design, 'subtitle') },
+      { id: STYLE_IDS.bullet, name: 'List Bullet', basedOn, quickFormat: true },
+    ],
+  };
+}
+
+export function wordNumbering(design: DesignSpec): INumberingOptions {
+  const indent = { left: twips(BULLET.hang), hanging: twips(BULLET.hang - BULLET.inset) };
+  const style = { paragraph: { indent }, run: { color: design.styles.heading.colour } };
+  return {
+    config: [
+      { reference: BULLETS, levels: [{ level: 0, format: 'bullet', text: BULLET.mark, style }] },
+    ],
+  };
+}

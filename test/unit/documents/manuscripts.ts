@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import { formatMonthRange } from '../../../src/utils/months';
+import { wordsOf } from '../../support/readBack';
+
+export const times = (count: number, make) =>
+  Array.from({ length: count }, (_, index) => make(index + 1));
+
+export const section = (heading: string, body: string, more = {}) => ({
+  key: 'section',
+  kind: 'custom',
+  heading,
+  body,
+  sources: [],
+  ...more,
+});
+
+export const job = (title: string, bullets: string[], entry = {}) =>
+  section('Experience', bullets.map((text) => `• ${text}`).join('\n'), {
+    kind: 'job',
+    entry: {
+      title,
+      organisation: 'Northwind',
+      startDate: '2023-02',
+      endDate: '2023-05',
+      current: false,
+      ...entry,
+    },
+  });
+
+export const cvOf = (sections, more = {}) => ({
+  kind: 'cv',
+  name: 'Ada Reid CV',
+  design: 'classic',
+  paper: 'a4',
+  letterhead: { name: 'Ada Reid', links: [] },
+  sections,
+  ...more,
+});
+
+export const letterOf = (body: string, more = {}) => ({
+  kind: 'letter',
+  name: 'Ada Reid Cover Letter - Northwind',
+  design: 'classic',
+  paper: 'a4',
+  letterhead: { name: 'Ada Reid', links: [] },
+  date: '2027-03-01',
+  recipient: 'Sam Cole\nNorthwind',
+  subject: 'Data Analyst',
+  body,
+  ...more,
+});
+
+export const twoLineBullet = (mark: string) =>
+  `Rebuilt the cross-functional forecast ${mark} for a hundred and forty stores, which cut out-of-stock lines by a fifth and freed the CI/CD budget for the rest of the year`;
+
+/** The words that a reader should find, worked out without the layout step. */
+export function wordsTyped({ letterhead, sections }) {
+  const parts = sections.flatMap(({ heading, entry, body }, index) => [
+    heading !== sections[index - 1]?.heading && heading,
+    entry?.title,
+    entry?.organisation,
+    entry && formatMonthRange(entry.startDate, entry.endDate, entry.current),
+    body,
+  ]);
+  return wordsOf([letterhead.name, ...parts].filter(Boolean).join(' '));
+}
+
+/** A design may set the dates before the employer or after it. This reads both as the second. */
+export function wordsRead(text: string) {
+  return wordsOf(
+    text.replace(/((?:[A-Z][a-z]{2} )?\d{4} - (?:[A-Z][a-z]{2} )?\d{4})\s+(Northwind)/g, '$2 $1'),
+  );
+}
+
+const LETTERS = [
+  'abcdefffghiijkllmnopqrstuvwxyzAVWTYP',
+  'aąćęłńóśźżŁİıŞşğßøåœñ',
+  'Nnguyễệặởữđươ',
+  'абвгґдеєжїйўщЖЯ',
+  'αβγδεάώςΩΔμµ',
+  '0123456789%$£€+.,',
+  `ab<>&"'’/\\-–—#@(){}[]`,
+];
+const randomWord = fc
+  .constantFrom(...LETTERS)
+  .chain((letters) =>
+    fc.string({ unit: fc.constantFrom(...letters), minLength: 1, maxLength: 14 }),
+  );
+const randomLine = fc
+  .array(randomWord, { minLength: 1, maxLength: 70, size: 'max' })
+  .map((words) => `x${words.join(' ')}`);
+
+const randomCv = (seed: number) => {
+  const lines = fc.sample(randomLine, { seed, numRuns: 25 });
+  return cvOf([
+    section('Summary', lines[0]),
+    ...times(4, (n) => job(`Analyst${n}`, lines.slice(n * 6 - 5, n * 6 + 1))),
+  ]);
+};
+
+export const HARD_CVS = {
+  'eight jobs of six two-line bullets': cvOf(
+    times(8, (n) =>
+      job(
+        `Analyst${n}`,
+        times(6, (m) => twoLineBullet(`${n}.${m}`)),
+      ),
+    ),
+  ),
+  'one job with 70 bullets, on Letter paper': cvOf(
+    [
+      job(
+        'Analyst',
+        times(70, (n) => `Closed audit ${n}`),
+      ),
+    ],
+    { paper: 'letter' },
+  ),
+  'only a name': cvOf([]),
+  'words that fonts join into ligatures': cvOf([
+    section('Summary', 'Certified in Airflow and Snowflake; ran office staffing'),
+  ]),
+  'three jobs and twenty skills': cvOf([
+    ...times(3, (n) =>
+      job(`Analyst${n}`, ['Ran reports'], { startDate: `201${n}`, endDate: `202${n}` }),
+    ),
+    section('Skills', times(20, (n) => `Skill${n}`).join(', ')),
+  ]),
+  'Polish, Vietnamese, Turkish, Cyrillic and Greek': cvOf(
+    [job('Нова Пошта', ['Ανάλυση δεδομένων'])],
+    {
+      letterhead: { name: 'Łucja Nguyễn-Şahin', links: [] },
+    },
+  ),
+  'text that looks like markup': cvOf([
+    job('<i>Lead</i>', [`Ran O'Neill's P&L in $'000; cut waits to <5 min; <b>saved</b> $$ &amp;`]),
+  ]),
+  'random text, seed 1': randomCv(1),
+  'random text, seed 2': randomCv(2),
+};

@@ -1,0 +1,122 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { readFonts } from '../../../dev/assets/fontFiles';
+import { launchPrinter, printInChromium } from '../../../dev/try/printInChromium';
+import fontWidths from '../../../src/domain/documents/fontWidths.json';
+import { layOut } from '../../../src/domain/documents/layOut';
+import { printable } from '../../../src/domain/documents/printable';
+import { writeDocx } from '../../../src/services/docx/writeDocx';
+import { writePdf } from '../../../src/services/pdf/writePdf';
+import { DESIGNS } from '../../../src/types/cv.types';
+import { readDocx, readPdf, wordsOf } from '../../support/readBack';
+import { cvOf, HARD_CVS, job, letterOf, section, wordsRead, wordsTyped } from './manuscripts';
+
+let browser;
+beforeAll(async () => {
+  browser = await launchPrinter();
+});
+afterAll(() => browser.close());
+
+const websitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout.design)));
+const printedPdf = async (layout) => readPdf(await printInChromium(browser, layout));
+const wordFile = async (layout) => readDocx(await writeDocx(layout));
+const PDFS = Object.entries({
+  'the website’s PDF': websitePdf,
+  'the phone’s HTML, printed': printedPdf,
+});
+const FILES = [...PDFS, ['the Word file', wordFile]];
+
+describe.each(DESIGNS)('%s', (design) => {
+  const set = (manuscript) => layOut({ ...manuscript, design });
+
+  describe.each(PDFS)('%s', (_, read) => {
+    it.each(Object.entries(HARD_CVS))(
+      'keeps every word in order and inside the margins: %s',
+      async (_, cv) => {
+        const layout = set(cv);
+        const { text, pages } = await read(layout);
+
+        expect(wordsRead(text)).toEqual(wordsTyped(cv));
+        expect(pages).toHaveLength(layout.pages.length);
+        for (const { width, height, margins } of pages) {
+          expect(Math.hypot(width - layout.paper.width, height - layout.paper.height)).toBeLessThan(
+            1.5,
+          );
+          expect(Math.min(margins.left, margins.right)).toBeGreaterThan(layout.design.margin.x - 3);
+          expect(Math.min(margins.top, margins.bottom)).toBeGreaterThan(layout.design.margin.y);
+        }
+      },
+    );
+
+    it('has a title and working links', async () => {
+      const letterhead = {
+        name: 'Ada',
+        email: 'ada@example.com',
+        phone: '+44 (0)113 496 0000',
+        links: ['https://example.com/ada'],
+      };
+      const { info, pages } = await read(
+        set(cvOf([section('Work', 'See www.example.org/a_(b).')], { letterhead })),
+      );
+
+      expect(info.Title).toBe('Ada Reid CV');
+      expect(pages[0].links).toEqual([
+        'tel:+441134960000',
+        'mailto:ada@example.com',
+        'https://example.com/ada',
+        'https://www.example.org/a_(b)',
+      ]);
+    });
+  });
+
+  it.each(Object.entries(HARD_CVS))(
+    'the Word file keeps every word in order: %s',
+    async (_, cv) => {
+      expect(wordsRead((await wordFile(set(cv))).text)).toEqual(wordsTyped(cv));
+    },
+  );
+
+  it.each(FILES)('%s has dates on their title’s line, and invents no month', async (_, read) => {
+    const cv = cvOf([
+      job('Analyst', ['Ran\vreports']),
+      job('BSc', [], { startDate: '2014', endDate: '2017' }),
+    ]);
+    const { text } = await read(set(cv));
+
+    expect(text).toMatch(/^Analyst.*\sFeb 2023 - May 2023$/m);
+    expect(text).toMatch(/^BSc.*\s2014 - 2017$/m);
+    expect(text).toMatch(/Ran\s+reports/);
+  });
+
+  it.each(FILES)('%s of a letter reads from letterhead to signature', async (_, read) => {
+    const { text } = await read(
+      set(letterOf('Dear Sam,\n\nI ran P&L <fast>.\n• Cut costs\n\nYours,\nAda')),
+    );
+
+    expect(wordsOf(text).join(' ')).toBe(
+      'Ada Reid 1 March 2027 Sam Cole Northwind Data Analyst Dear Sam, I ran P&L <fast>. Cut costs Yours, Ada',
+    );
+  });
+
+  it('the website’s PDF gives back every character that its font has', async () => {
+    const characters = Object.values(fontWidths[set(cvOf([])).design.fonts.regular]).join('');
+    const body = printable(
+      [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
+    );
+    const { text, info } = await websitePdf(set(cvOf([section('', body)])));
+
+    expect(wordsOf(text)).toEqual(wordsOf(`Ada Reid ${body}`));
+    expect(info.Author).toBe('Ada Reid');
+  });
+
+  it('printing keeps Japanese and Arabic, and sets Arabic from the right', async () => {
+    const arabic = await printedPdf(
+      set(cvOf([section('', 'طورت تقارير SQL')], { letterhead: { name: '', links: [] } })),
+    );
+    const japanese = await printedPdf(set(cvOf([job('東京電機', ['売上を分析'])])));
+
+    const letters = (text: string) => [...text.normalize('NFKC').replace(/\s/g, '')].sort();
+    expect(letters(arabic.text)).toEqual(letters('طورت تقارير SQL'));
+    expect(arabic.pages[0].margins.left).toBeGreaterThan(400);
+    expect(japanese.text).toMatch(/東京電機[^]*売上を分析/);
+  });
+});
