@@ -6,6 +6,8 @@ export const IMPORT_LIMITS = {
   fileMegabytes: 100,
   /** Counts only the members of a ZIP that are opened. */
   unpackedMegabytes: 100,
+  /** A Word file's XML, without its pictures. */
+  wordTextMegabytes: 10,
   rows: 10_000,
   cvPages: 50,
   cvCharacters: 200_000,
@@ -36,5 +38,29 @@ export function tooManyRows(name: string): ImportError {
   return new ImportError(
     `“${name}” has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows, the most that can be ` +
       'imported at once. Split it into smaller files.',
+  );
+}
+
+export function checkPageCount(name: string, pageCount: number): void {
+  if (pageCount <= IMPORT_LIMITS.cvPages) return;
+  throw new ImportError(
+    `“${name}” has more than ${IMPORT_LIMITS.cvPages} pages, the most that can be imported. ` +
+      'Save the pages of your CV as a file of their own.',
+  );
+}
+
+export function checkCvLength(characterCount: number): void {
+  if (characterCount <= IMPORT_LIMITS.cvCharacters) return;
+  throw new ImportError(
+    `This has more than ${IMPORT_LIMITS.cvCharacters.toLocaleString('en')} characters, the most ` +
+      'that can be read as a CV. Import it in shorter parts.',
+  );
+}
+
+export function checkItemCount(itemCount: number): void {
+  if (itemCount <= IMPORT_LIMITS.evidenceItems) return;
+  throw new ImportError(
+    `This holds more than ${IMPORT_LIMITS.evidenceItems.toLocaleString('en')} items of evidence, ` +
+      'the most that can be imported at once. Import it in smaller parts.',
   );
 }

@@ -1,0 +1,51 @@
+import type { EvidenceFields } from '../../../types/evidence.types';
+import type { ProfileFields } from '../../../types/profile.types';
+import { completeLink } from '../../../utils/links';
+
+/** An item as a file gives it, not yet checked. A required field that it lacks is empty. */
+export type Finding = EvidenceFields & {
+  /** A job's achievements. */
+  bullets?: string[];
+};
+
+/** What a file, or a part of one, says about a career. */
+export interface Career {
+  profile: Partial<ProfileFields>;
+  findings: Finding[];
+  /** Text that fits no field. */
+  unplaced: string[];
+  problems: string[];
+}
+
+/** Stands for letters that could not be read. Text that holds one is never saved. */
+export const UNREAD = '\uFFFD';
+
+/** Each address once, in its first spelling. */
+export function distinctLinks(links: readonly string[]): string[] {
+  const seen = new Set<string>();
+  return links.map(completeLink).filter((link) => {
+    const key = link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, '');
+    return !seen.has(key) && seen.add(key);
+  });
+}
+
+/** Where two parts fill the same field of the profile, the first stands. */
+export function joinCareers(parts: readonly Partial<Career>[]): Career {
+  const profiles = parts.flatMap((part) => part.profile ?? []);
+  const first = (field: Exclude<keyof ProfileFields, 'links'>): string | undefined =>
+    profiles.find((profile) => profile[field])?.[field];
+  return {
+    profile: {
+      name: first('name'),
+      headline: first('headline'),
+      email: first('email'),
+      phone: first('phone'),
+      location: first('location'),
+      links: distinctLinks(profiles.flatMap((profile) => profile.links ?? [])),
+      summary: first('summary'),
+    },
+    findings: parts.flatMap((part) => part.findings ?? []),
+    unplaced: parts.flatMap((part) => part.unplaced ?? []).filter(Boolean),
+    problems: parts.flatMap((part) => part.problems ?? []),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Career } from '../career';
+import { achievementsIn } from '../jobText';
+import type { CvLine } from '../lines/cvLine';
+import { entryLine } from './entryLines';
+
+/** Projects, awards and publications. A project's name and dates open the first line about it. */
+export function readAchievements(lines: readonly CvLine[]): Partial<Career> {
+  const texts: string[] = [];
+  let top: CvLine | undefined;
+  for (const line of lines.map(entryLine)) {
+    const text = line.text.replaceAll('\t', ', ');
+    const isNextName = line.isHeader && line.pieces.length > 0 && line.look === top?.look;
+    if (top && !isNextName)
+      texts.push(`${texts.pop()?.replace(/:$/, '')}${line.isHeader ? ',' : ':'} ${text}`);
+    else texts.push(text);
+    if (!line.isHeader || line.bullet) top = undefined;
+    else top ??= line;
+  }
+  return { findings: texts.flatMap(achievementsIn) };
+}

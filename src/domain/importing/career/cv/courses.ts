@@ -1,0 +1,59 @@
+import type { EvidenceFieldsOf } from '../../../../types/evidence.types';
+import type { Career } from '../career';
+import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { findPeriod } from './periods';
+import { piecesOf, trimMarks } from './pieces';
+import { namesOrganisation } from './vocabulary';
+
+type Course = EvidenceFieldsOf<'course'>;
+
+const LONGEST_NAME = 200;
+const COURSE_WORD = /certif|course|licen[cs]e|training|diploma/i;
+
+function courseOn(line: CvLine): Course {
+  const found = findPeriod(line.text);
+  // Neither "Windows Server 2019 Basics" nor "expires 2027" says when it was completed.
+  const isCompletion =
+    found &&
+    !/(?:expir\w+|until|through|valid to)\W{1,3}$/i.test(found.before) &&
+    !(found.before && /^ \p{L}/u.test(found.after));
+  const [first = '', ...rest] = piecesOf(
+    isCompletion ? `${found.before}\t${found.after}` : line.text,
+  );
+  const join = [
+    ...first.matchAll(
+      /(?:,| [-–—]| by| from) (?![^()]*\)|associate|professional|level|part|inc|ltd)/gi,
+    ),
+  ].at(-1);
+  const [name, provider] =
+    join && rest.length === 0 && !/\d/.test(first.slice(join.index))
+      ? [trimMarks(first.slice(0, join.index)), first.slice(join.index + join[0].length)]
+      : [first, rest.join(', ')];
+  return {
+    kind: 'course',
+    name,
+    provider: provider || undefined,
+    completedDate: isCompletion ? found.end : undefined,
+  };
+}
+
+/** A course to a line, unless its provider and date stand on lines of their own beneath it. */
+export function readCourses(lines: readonly CvLine[]): Partial<Career> {
+  const isCourse = ({ text }: CvLine): boolean =>
+    text.length <= LONGEST_NAME && !/^(https?:|credential id)/i.test(text);
+  const findings: Course[] = [];
+  const courses = lines.filter(isCourse).map((line) => ({ line, course: courseOn(line) }));
+  for (const [index, { line, course }] of courses.entries()) {
+    const last = findings.at(-1);
+    const isAboveItsDate = courses[index + 1]?.course.name === '' && !last?.completedDate;
+    const isSetAsProvider =
+      isAboveItsDate || line.look !== lines[0]?.look || namesOrganisation(course.name);
+    const isProvider =
+      isSetAsProvider && !line.bullet && !course.provider && !COURSE_WORD.test(course.name);
+    if (last && (!course.name || (isProvider && !last.provider))) {
+      last.provider ??= course.name || undefined;
+      last.completedDate ??= course.completedDate;
+    } else findings.push(course);
+  }
+  return { findings, unplaced: lines.filter((line) => !isCourse(line)).map(sentenceOf) };
+}

@@ -1,0 +1,62 @@
+import { isLegalForm } from './vocabulary';
+
+export interface Clause {
+  text: string;
+  start: number;
+}
+
+const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
+const CLAUSE_BREAK = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,]*/gu;
+const LOOSE_MARKS = ' \t,;:|/@*_-–—';
+const SMALL_WORDS =
+  /^(?:a|an|and|as|at|de|der|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
+const OPENING_VERB =
+  /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Responsible|I) /u;
+const MOST_WORDS_IN_A_NAME = 18;
+
+/** Without the punctuation that joined it to its neighbours, or half a pair of brackets. */
+export function trimMarks(text: string): string {
+  let [start, end] = [0, text.length];
+  const isOpened = text.includes('(');
+  while (start < end && `${LOOSE_MARKS})]`.includes(text.charAt(start))) start += 1;
+  while (start < end && `${LOOSE_MARKS}([${isOpened ? '' : ')'}`.includes(text.charAt(end - 1)))
+    end -= 1;
+  const trimmed = text.slice(start, end).replace(/^\(([^()]*)\)?$/, '$1');
+  return trimmed.lastIndexOf('(') > trimmed.lastIndexOf(')') ? `${trimmed})` : trimmed;
+}
+
+/** What stands apart on a line, between tabs, bars or dots. */
+export function piecesOf(text: string): string[] {
+  return text
+    .split(DIVIDER)
+    .map(trimMarks)
+    .filter((piece) => /[\p{L}\p{N}]/u.test(piece));
+}
+
+/** What commas, dashes and brackets part within a piece. "Contoso, Inc." is one clause. */
+export function clausesOf(piece: string): Clause[] {
+  const clauses: Clause[] = [];
+  let start = 0;
+  for (const { index, 0: mark } of [
+    ...piece.matchAll(CLAUSE_BREAK),
+    { index: piece.length, 0: '' },
+  ]) {
+    const text = piece.slice(start, index).trim();
+    const last = clauses.at(-1);
+    if (text && last && isLegalForm(text)) last.text = piece.slice(last.start, index).trim();
+    else if (text) clauses.push({ text, start });
+    start = index + mark.length;
+  }
+  return clauses;
+}
+
+/** Reads as a sentence, and not as the name of a job, an employer or a degree. */
+export function isProse(text: string): boolean {
+  if (text.split(' ', MOST_WORDS_IN_A_NAME + 1).length > MOST_WORDS_IN_A_NAME) return true;
+  const words = text.replace(/ ?\([^()]*\)/g, '').split(' ');
+  const plain = words.filter((word) => /^[\p{Ll}-]{2,}[,.]?$/u.test(word));
+  const telling = plain.filter((word) => !SMALL_WORDS.test(word)).length;
+  if (OPENING_VERB.test(text) && (telling > 0 || /^[\p{Ll}\d]/u.test(words[1] ?? ''))) return true;
+  if (text.endsWith('.') && telling > 0 && words.length > 2) return true;
+  return telling >= 3 && words.length > 5 && telling / words.length > 0.35;
+}

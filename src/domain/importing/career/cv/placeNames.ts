@@ -1,0 +1,41 @@
+function nameSet(names: string): Set<string> {
+  return new Set(names.split(/\s+/).map((name) => name.replaceAll('_', ' ')));
+}
+
+/** States and provinces of the United States, Canada and Australia, as in an address. */
+export const STATE_CODES =
+  nameSet(`AL AK AZ AR CA CO CT DC DE FL GA HI ID IL IN IA KS KY LA ME MD MA
+  MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY AB BC MB NB
+  NS ON QC SK NSW VIC QLD ACT`);
+
+export const REGIONS =
+  nameSet(`argentina australia austria bangladesh belgium brasil brazil bulgaria
+  canada chile china colombia croatia czech_republic czechia denmark deutschland egypt england
+  espana estonia finland france germany ghana greece hungary india indonesia iran ireland israel
+  italia italy japan jordan kenya korea lebanon malaysia mexico morocco nepal netherlands
+  the_netherlands new_zealand nigeria northern_ireland norway pakistan peru philippines poland
+  portugal qatar republic_of_korea romania russia saudi_arabia scotland serbia south_africa
+  south_korea spain sri_lanka sweden switzerland taiwan thailand tunisia turkey turkiye uae uk ukraine
+  united_arab_emirates united_kingdom united_states us usa vietnam wales alabama alaska arizona
+  arkansas california colorado connecticut delaware florida georgia hawaii idaho illinois indiana
+  iowa kansas kentucky louisiana maine maryland massachusetts michigan minnesota mississippi missouri
+  montana nebraska nevada new_hampshire new_jersey new_mexico new_york north_carolina north_dakota
+  ohio oklahoma oregon pennsylvania rhode_island south_carolina south_dakota tennessee texas utah
+  vermont virginia washington west_virginia wisconsin wyoming alberta british_columbia ontario quebec
+  new_south_wales queensland gujarat karnataka kerala maharashtra tamil_nadu telangana uttar_pradesh
+  essex hampshire kent lancashire surrey west_yorkshire`);
+
+export const CITIES = nameSet(`remote hybrid onsite on-site abu_dhabi ahmedabad amsterdam athens
+  atlanta auckland austin baltimore bangalore bangkok barcelona beijing belfast bengaluru berkeley
+  berlin birmingham boston brighton brisbane bristol brooklyn brussels budapest buenos_aires cairo
+  calgary cambridge cape_town cardiff charlotte chennai chicago cologne copenhagen dallas delhi denver
+  detroit dhaka dubai dublin edinburgh frankfurt geneva glasgow gurgaon gurugram hamburg helsinki
+  hong_kong houston hyderabad istanbul jakarta johannesburg kansas_city karachi koln kolkata
+  kuala_lumpur kyiv lagos lahore las_vegas leeds leicester lisbon liverpool london los_angeles
+  luxembourg lyon madrid manchester manila melbourne menlo_park mexico_city miami milan minneapolis
+  montreal moscow mountain_view mumbai munchen munich nairobi nashville new_delhi new_orleans
+  new_york new_york_city newcastle noida nottingham nyc oslo ottawa oxford palo_alto paris perth
+  philadelphia phoenix pittsburgh portland prague pune redmond riyadh rome salt_lake_city
+  san_antonio san_diego san_francisco san_jose santa_clara sao_paulo seattle seoul shanghai sheffield
+  shenzhen singapore southampton stockholm sunnyvale sydney taipei tel_aviv tokyo toronto vancouver
+  vienna warsaw washington_dc wellington york zurich`);

@@ -1,0 +1,61 @@
+import { joinCareers, type Career } from '../career';
+import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { readAchievements } from './achievements';
+import { readContact } from './contact';
+import { readCourses } from './courses';
+import { namesQualification } from './degrees';
+import { readEducation } from './education';
+import { entryLines } from './entryLines';
+import { jobEntries } from './jobEntries';
+import { readJobs } from './jobs';
+import { sectionsOf, type Section } from './sections';
+import { readSkills } from './skills';
+import { namesJob } from './vocabulary';
+
+/** Jobs and degrees under no heading that we know are told by their dates and their words. */
+function withEntriesFound(section: Section): Section[] {
+  if (!['contact', 'summary', 'other'].includes(section.topic)) return [section];
+  const { opening, jobs } = jobEntries(entryLines(section.lines));
+  const parts: Section[] = [{ ...section, lines: opening }];
+  for (const { header, body, period } of jobs) {
+    const pieces = period?.isRange ? header.flatMap((line) => line.pieces) : [];
+    const asJob = pieces.some(namesJob) ? 'experience' : section.topic;
+    const topic = pieces.some((piece) => namesQualification(piece) && !/, [A-Z]{2}$/.test(piece))
+      ? 'education'
+      : asJob;
+    if (parts.at(-1)?.topic !== topic) parts.push({ ...section, topic, lines: [] });
+    for (const line of [...header, ...body]) parts.at(-1)?.lines.push(line);
+  }
+  return parts.length > 1 ? parts : [section];
+}
+
+function readSection({ topic, heading, lines }: Section): Partial<Career> {
+  switch (topic) {
+    case 'experience':
+      return readJobs(lines);
+    case 'education':
+      return readEducation(lines);
+    case 'courses':
+      return readCourses(lines);
+    case 'skills':
+      return readSkills(lines, 'skill');
+    case 'tools':
+      return readSkills(lines, 'tool');
+    case 'achievements':
+      return readAchievements(lines);
+    case 'other':
+      return { unplaced: [[heading ?? [], lines].flat().map(sentenceOf).join('\n')] };
+    default:
+      return {};
+  }
+}
+
+/** What a CV's lines say, whichever kind of file they came from. */
+export function readCv(lines: readonly CvLine[]): Career {
+  const sections = sectionsOf(lines).flatMap(withEntriesFound);
+  const linesAbout = (wanted: Section['topic']): CvLine[] =>
+    sections.flatMap((section) => (section.topic === wanted ? section.lines : []));
+  const contact = readContact(linesAbout('contact'));
+  const summary = [...contact.prose, ...linesAbout('summary').map(sentenceOf)].join('\n');
+  return joinCareers([contact, { profile: { summary } }, ...sections.map(readSection)]);
+}

@@ -1,0 +1,87 @@
+import { fold } from '../../../../utils/text';
+import { wordSet } from '../../../fit/stopWords';
+
+const TITLES =
+  wordSet(`accountant actuary adjuster administrator adviser advisor advocate agent aide
+  ambassador analyst animator apprentice architect artist assembler assessor assistant associate asst
+  attendant attorney auditor author avp babysitter baker banker barista barrister bartender
+  bookkeeper broker builder buyer captain caregiver carer caretaker carpenter cashier ceo cfo chair
+  chairman chairperson chef chemist chief cio cleaner clerk clinician cmo cna coach cofounder
+  commander concierge consultant contractor contributor controller coo cook coordinator copywriter
+  correspondent counsel counsellor counselor courier creator cto curator dba dean dentist designer
+  dev developer dietitian director dispatcher doctor driver economist editor educator electrician
+  engineer estimator examiner executive expert facilitator fellow firefighter fitter foreman founder
+  freelancer gardener generalist grader guard guide hairdresser handler head helper host hostess
+  housekeeper hygienist illustrator inspector installer instructor intern internship interpreter
+  investigator janitor joiner journalist laborer labourer lawyer lead leader lecturer liaison
+  librarian lieutenant lifeguard lpn machinist maintainer manager marketer master mechanic member
+  mentor merchandiser midwife nanny nurse officer operative operator organiser organizer owner
+  packer painter paralegal paramedic partner pharmacist photographer physician physicist picker pilot
+  planner plumber porter postdoc practitioner president principal producer professor programmer
+  receptionist recruiter registrar rep reporter representative researcher resident rn salesperson
+  scientist sde secretary sergeant server solicitor specialist sre statistician steward strategist
+  student stylist superintendent supervisor surgeon surveyor svp swe teacher technician teller tester
+  trader trainee trainer translator treasurer trustee tutor underwriter volunteer vp waiter waitress
+  webmaster welder worker writer analista analyste assistante chargee desarrollador developpeur
+  directeur gerente ingeniero praktikant praktikum responsable stagiaire werkstudent`);
+const TITLE_ENDING =
+  /(?:ologist|therapist|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
+const RANKS = wordSet('senior junior sr jr deputy acting interim graduate temporary ii iii');
+
+const LEGAL_FORMS = wordSet(`inc incorporated ltd limited llc llp lp plc corp corporation co company
+  gmbh ag kg sa sas sarl srl spa bv nv ab oy pte pty pvt bhd`);
+const ORGANISATIONS = wordSet(`agency airlines airways army associates association authority bank
+  bureau cafe capital center centre charity church clinic club commission consultancy consultants
+  consulting council county district enterprises foundation government group holdings hospital hotel
+  industries infotech international lab laboratories laboratory labs library ministry motors museum
+  navy nhs partners pharmacy restaurant services society solutions stores studio studios systems
+  technologies trust ventures`);
+const SCHOOL =
+  /\b(?:univ(?:ersi\w+)?|colleges?|school|institut[eo]?|academy|poly?techni\w+|politecnico|conservato\w+|seminary|\w*schule|ecole|escuela|lycee|gymnasium|vidyalaya|sixth form|secondary$|[in]?iit|nit|mit|uc|ucla?|eth|tu)\b/;
+const DEPARTMENTS = wordSet(`accounting accounts analytics audit backend business communications
+  compliance customer data design development digital engineering finance frontend growth hr human
+  infrastructure it learning legal logistics machine management marketing mobile operations payments
+  people planning platform procurement product quality relations research resources risk sales
+  science security software strategy success support tax team technology web and`);
+
+function wordsIn(text: string): string[] {
+  return (
+    fold(text)
+      .replaceAll('.', '')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+export function namesJob(text: string): boolean {
+  return wordsIn(text).some((word) => TITLES.has(word) || TITLE_ENDING.test(word));
+}
+
+export function namesSchool(text: string): boolean {
+  return SCHOOL.test(fold(text));
+}
+
+export function namesOrganisation(text: string): boolean {
+  const isTelling = (word: string): boolean => LEGAL_FORMS.has(word) || ORGANISATIONS.has(word);
+  return wordsIn(text.replace(/\bco-/gi, '')).some(isTelling) || namesSchool(text);
+}
+
+export function isLegalForm(text: string): boolean {
+  return wordsIn(text).every((word) => LEGAL_FORMS.has(word)) && !/^(CO|NV|AB|SA)$/.test(text);
+}
+
+export function isDepartment(text: string): boolean {
+  return wordsIn(text).every((word) => DEPARTMENTS.has(word));
+}
+
+/** Above zero for what reads as a job's title, and below zero for an employer's name. */
+export function titleScore(text: string): number {
+  // The last word before any "of" or bracket says what a name is: Bank Manager, or Head Start Trust.
+  const [main = ''] = text.split(/ (?:of|for|[-–—]) |[,(]/i);
+  const noun = wordsIn(main).at(-1) ?? '';
+  return (
+    3 * (Number(namesJob(noun)) - Number(namesOrganisation(noun))) +
+    2 * Number(namesJob(text)) +
+    Number(wordsIn(text).some((word) => RANKS.has(word)) || isDepartment(text)) -
+    Number(namesOrganisation(text))
+  );
+}

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+
+// The format requires no field, and people write these files by hand: a year may be a number.
+const text = v.pipe(
+  v.nullish(v.union([v.string(), v.number()]), ''),
+  v.transform((value) => String(value).trim()),
+);
+
+const texts = v.pipe(
+  v.union([v.array(text), text]),
+  v.transform((value) => [value].flat().filter(Boolean)),
+);
+const optionalTexts = v.optional(texts, []);
+
+function textFields<const Name extends string>(
+  ...names: Name[]
+): Record<Name, v.OptionalSchema<typeof text, ''>> {
+  return v.entriesFromList(names, v.optional(text, ''));
+}
+
+export const basicsSchema = v.object({
+  ...textFields('name', 'label', 'email', 'phone', 'url', 'website', 'summary'),
+  location: v.optional(v.union([text, v.object(textFields('city', 'region', 'countryCode'))]), ''),
+  profiles: v.nullish(v.array(v.object(textFields('url'))), []),
+});
+
+/** `company` is the first versions' word for `name`, and volunteers have an `organization`. */
+export const workSchema = v.object({
+  ...textFields('name', 'company', 'organization', 'position', 'location'),
+  ...textFields('startDate', 'endDate', 'summary', 'description'),
+  highlights: optionalTexts,
+  current: v.nullish(v.boolean()),
+});
+
+export const educationSchema = v.object({
+  ...textFields('institution', 'area', 'studyType', 'startDate', 'endDate', 'score', 'gpa'),
+  courses: optionalTexts,
+});
+
+export const certificateSchema = v.object(textFields('name', 'issuer', 'date'));
+export const awardSchema = v.object(textFields('title', 'awarder', 'date', 'summary'));
+export const publicationSchema = v.object(
+  textFields('name', 'publisher', 'releaseDate', 'summary'),
+);
+export const projectSchema = v.object({
+  ...textFields('name', 'description'),
+  highlights: optionalTexts,
+});
+export const languageSchema = v.object(textFields('language', 'fluency'));
+export const referenceSchema = v.object(textFields('name', 'reference'));
+
+export const keywordGroupSchema = v.pipe(
+  v.unknown(),
+  v.transform((group) => (typeof group === 'string' ? { name: group } : group)),
+  v.object({ ...textFields('name', 'level'), keywords: optionalTexts }),
+);

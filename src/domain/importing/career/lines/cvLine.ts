@@ -1,0 +1,48 @@
+/** One paragraph of a CV, whatever its format. What stands side by side is parted by tabs. */
+export interface CvLine {
+  text: string;
+  bullet: boolean;
+  /** Lines that are set alike have the same look. Plain text has none. */
+  look?: string;
+  /** In points. */
+  size?: number;
+  /** The opening words, where they are set differently from the rest. */
+  lead?: string;
+  /** Where its hyperlinks go. */
+  links?: string[];
+}
+
+const LIGATURES = /[\uFB00-\uFB06]/g;
+const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF\uFE0F]/g;
+/** Controls, and the private characters in which symbol fonts keep their icons. */
+const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
+const BULLET =
+  /^(?:[•●○◦▪▫■□◆◇❖♦‣⁃∙·⋅➢➤➔→►▶▸»›✓✔✦★∗⚫\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*+>§oØü]|\d\d?[.)])(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
+
+export function startsWithBullet(text: string): boolean {
+  return BULLET.test(text);
+}
+
+/** One space between words, and one tab for any wider gap. */
+export function tidy(text: string): string {
+  return text
+    .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
+    .replace(INVISIBLE, '')
+    .replace(ICONS, ' ')
+    .replace(/[\u2010\u2011]/g, '-')
+    .replace(/\s+/g, (gap) => (gap.length > 2 || gap.includes('\t') ? '\t' : ' '))
+    .trim()
+    .normalize('NFC');
+}
+
+/** No line for text that holds nothing to read, such as a rule of dashes. */
+export function cvLine(written: string, style: Partial<Omit<CvLine, 'text'>> = {}): CvLine[] {
+  const marked = written.replace(INVISIBLE, '').trim();
+  const text = tidy(marked.replace(BULLET, ''));
+  if (!/[\p{L}\p{N}]/u.test(text)) return [];
+  return [{ ...style, text, bullet: style.bullet === true || startsWithBullet(marked) }];
+}
+
+export function sentenceOf(line: Pick<CvLine, 'text'>): string {
+  return line.text.replaceAll('\t', ' ');
+}

@@ -1,0 +1,30 @@
+import { UNREAD } from '../career';
+
+const LIGATURES = ['ffi', 'ffl', 'fi', 'fl', 'ff', 'ti', 'ft', 'tt'];
+const STEMS = `office offici efficien suffici traffic staff affiliat difficult offline effect effort
+  offer differ affair affect certifi profil profici profit financ final first field firm file fiscal
+  find fix five fintech fire ific ified ifier ifies defin refin config confid benefi fulfil flow fluen
+  flex flight fleet floor flask flutter flake conflict reflect tion tive ting soft draft shift
+  written better attend`.split(/\s+/);
+
+function restored(word: string): string {
+  const at = word.indexOf('\0');
+  if (at < 0 || !/\p{L}/u.test(word)) return word;
+  const [before, after] = [word.slice(0, at), word.slice(at + 1).replaceAll('\0', UNREAD)];
+  const ligature = LIGATURES.find((letters) => {
+    const whole = (before + letters + after).toLowerCase();
+    return STEMS.some((stem) => {
+      const start = whole.lastIndexOf(stem, at);
+      return start >= 0 && start + stem.length >= at + letters.length;
+    });
+  });
+  return before + (ligature ?? UNREAD) + after;
+}
+
+/**
+ * Browsers print a ligature as one glyph with no letters, which pdf.js reads as U+0000.
+ * It is put back where a common word shows what it was, and marked where none does.
+ */
+export function restoreLigatures(text: string): string {
+  return text.includes('\0') ? text.replace(/[\p{L}\0]+/gu, restored) : text;
+}

@@ -1,0 +1,32 @@
+import type { Row } from './pdfRows';
+
+const PAGE_NUMBER = /^(?:[-–] ?)?(?:page )?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?(?: ?[-–])?$/i;
+const ROWS_AT_AN_EDGE = 2;
+
+export function isPageNumber(text: string): boolean {
+  return PAGE_NUMBER.test(text.trim());
+}
+
+function placeAndWords(row: Row): string {
+  const words = row.map(({ text }) => text.replace(/\b\d\d?\b/g, '')).join();
+  return `${Math.round(row[0]?.baseline ?? 0)} ${words}`;
+}
+
+/** Drops page numbers, and headers and footers that repeat, save the header of the first page. */
+export function withoutPageFurniture(pages: readonly Row[][]): Row[][] {
+  const isAtEdge = (_row: Row, index: number, rows: Row[]): boolean =>
+    index < ROWS_AT_AN_EDGE || index >= rows.length - ROWS_AT_AN_EDGE;
+  const edges = pages.flatMap((rows) => rows.filter(isAtEdge).map(placeAndWords));
+  return pages.map((rows, page) =>
+    rows.filter((row, index) => {
+      if (!isAtEdge(row, index, rows)) return true;
+      const isLast = index === rows.length - 1;
+      const numbers = row.filter(({ text }) => isPageNumber(text));
+      if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
+      const key = placeAndWords(row);
+      return (
+        edges.indexOf(key) === edges.lastIndexOf(key) || (page === 0 && index < ROWS_AT_AN_EDGE)
+      );
+    }),
+  );
+}

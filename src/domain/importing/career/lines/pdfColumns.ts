@@ -1,0 +1,82 @@
+import { topicOf } from '../cv/headings';
+import { isOnlyPeriod } from '../cv/periods';
+import { byBaseline, type Phrase, type Row } from './pdfRows';
+
+/** An upright strip of empty paper just left of `x`, beside rows `from` up to `to`. */
+interface Gutter {
+  x: number;
+  from: number;
+  to: number;
+}
+
+const FEWEST_ROWS = 4;
+const MOST_CUTS = 3;
+/** As a share of the largest heading's size. */
+const SMALLEST_HEADING = 0.7;
+/** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
+const CARRIED_OVER = 0.9;
+
+function longestGutterAt(rows: readonly Row[], x: number): Gutter {
+  let longest = { x, from: 0, to: 0 };
+  let from = 0;
+  rows.forEach((row, index) => {
+    if (row.some((phrase) => phrase.left < x && phrase.right > x)) from = index + 1;
+    else if (index + 1 - from > longest.to - longest.from) longest = { x, from, to: index + 1 };
+  });
+  return longest;
+}
+
+/** Nearly all that stands to its left is headings and dates. */
+function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
+  const margin = rows.slice(from, to).flatMap((row) => row.filter(({ left }) => left < x));
+  const others = margin.filter(({ text }) => !topicOf(text) && !isOnlyPeriod(text));
+  return others.length * 4 < margin.length;
+}
+
+/** A margin of dates is no column: each side of a real gutter has headings of its own. */
+function findGutter(rows: readonly Row[]): Gutter | undefined {
+  const headings = rows.flatMap((row, index) =>
+    row.filter(({ text }) => topicOf(text)).map(({ left, size }) => ({ left, size, index })),
+  );
+  const hasHeadingsOnBothSides = ({ x, from, to }: Gutter): boolean => {
+    const beside = headings.filter(({ index }) => index >= from && index < to);
+    const largest = Math.max(...beside.map(({ size }) => size));
+    const main = beside.filter(({ size }) => size > SMALLEST_HEADING * largest);
+    return main.some(({ left }) => left < x) && main.some(({ left }) => left >= x);
+  };
+  return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left)))]
+    .map((x) => longestGutterAt(rows, x))
+    .filter(
+      (gutter) =>
+        gutter.to - gutter.from >= FEWEST_ROWS &&
+        hasHeadingsOnBothSides(gutter) &&
+        !bordersMargin(rows, gutter),
+    )
+    .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];
+}
+
+function cut(rows: Row[], gutter: Gutter | undefined, cutsLeft: number): Row[][] {
+  if (!gutter || cutsLeft === 0) return [rows];
+  const beside = rows.slice(gutter.from, gutter.to).flat();
+  const isLeft = (phrase: Phrase): boolean => phrase.left < gutter.x;
+  return [
+    rows.slice(0, gutter.from),
+    byBaseline(beside.filter(isLeft)),
+    byBaseline(beside.filter((phrase) => !isLeft(phrase))),
+    rows.slice(gutter.to),
+  ].flatMap((part) => cut(part, findGutter(part), cutsLeft - 1));
+}
+
+/** The pages' columns in reading order. One that runs over a page break stays in one piece. */
+export function pdfColumns(pages: readonly Row[][]): Row[][] {
+  const spreads: { rows: Row[]; gutter?: Gutter }[] = [];
+  for (const rows of pages) {
+    const before = spreads.at(-1);
+    const carried = before?.gutter && longestGutterAt(rows, before.gutter.x);
+    if (before && carried && carried.to - carried.from >= CARRIED_OVER * rows.length) {
+      before.rows = [...before.rows, ...rows];
+      before.gutter = longestGutterAt(before.rows, carried.x);
+    } else spreads.push({ rows, gutter: findGutter(rows) });
+  }
+  return spreads.flatMap(({ rows, gutter }) => cut(rows, gutter, MOST_CUTS));
+}

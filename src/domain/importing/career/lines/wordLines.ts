@@ -1,0 +1,70 @@
+import { cvLine, tidy, type CvLine } from './cvLine';
+
+/** What we read of an element in mammoth's document tree. */
+export interface WordElement {
+  type: string;
+  children?: WordElement[];
+  value?: string;
+  href?: string;
+  styleName?: string | null;
+  numbering?: object | null;
+  isBold?: boolean;
+  isItalic?: boolean;
+  isAllCaps?: boolean;
+  fontSize?: number | null;
+}
+
+function textOf(element: WordElement): string {
+  if (element.type === 'tab') return '\t';
+  if (element.type === 'break') return '\n';
+  return element.value ?? (element.children ?? []).map(textOf).join('');
+}
+
+function descendants(element: WordElement, type: string): WordElement[] {
+  return (element.children ?? []).flatMap((child) =>
+    child.type === type ? child : descendants(child, type),
+  );
+}
+
+function lookOf(run: WordElement): string {
+  return [run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join();
+}
+
+function paragraphLines(paragraph: WordElement): CvLine[] {
+  const runs = descendants(paragraph, 'run');
+  const [first, ...later] = runs.filter((run) => /\p{L}/u.test(textOf(run)));
+  const firstUnlike = first && later.find((run) => lookOf(run) !== lookOf(first));
+  const styleName = paragraph.styleName ?? '';
+  const [opening = '', ...afterBreaks] = textOf(paragraph).trim().split('\n');
+  return [
+    ...cvLine(opening, {
+      bullet: Boolean(paragraph.numbering) || /bullet/i.test(styleName),
+      look: first && `${styleName},${lookOf(first)}`,
+      size: first?.fontSize ?? undefined,
+      lead: firstUnlike && tidy(runs.slice(0, runs.indexOf(firstUnlike)).map(textOf).join('')),
+      links: descendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
+    }),
+    ...afterBreaks.flatMap((text) => cvLine(text)),
+  ];
+}
+
+/** Cells of one line each are a line of the CV. Fuller cells are its columns. */
+function rowLines(row: WordElement): CvLine[] {
+  const cells = (row.children ?? []).map(wordLines);
+  const lines = cells.flat();
+  const [first] = lines;
+  if (!first || cells.some((cell) => cell.length > 1 || cell[0]?.bullet)) return lines;
+  return [
+    {
+      ...first,
+      text: lines.map((line) => line.text).join('\t'),
+      links: lines.flatMap((line) => line.links ?? []),
+    },
+  ];
+}
+
+export function wordLines(element: WordElement): CvLine[] {
+  if (element.type === 'paragraph') return paragraphLines(element);
+  if (element.type === 'tableRow') return rowLines(element);
+  return (element.children ?? []).flatMap(wordLines);
+}

@@ -1,0 +1,20 @@
+const OPEN_ENDING = /(?:[,&/(]|\p{Ll}-|\s(?:and|or|of|the|an?|to|for|with|in|on|by|as|at|from))$/u;
+const ADDRESS = /^\S{0,64}(?:@|:\/\/|\.[a-z]{2,4}(?:\/|$))/;
+const SHORTEST_WRAPPED = 20;
+
+/** The words alone show that the second line goes on from the first. */
+export function readsOn(above: string, below: string): boolean {
+  if (above.length < SHORTEST_WRAPPED || ADDRESS.test(below)) return false;
+  // Not "iOS Developer" or "eBay".
+  return OPEN_ENDING.test(above.slice(-8)) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
+}
+
+export function endsSentence(text: string): boolean {
+  return /[.!?:]/.test(text.slice(-1));
+}
+
+/** A hyphen at a line's end stays, since it may be the writer's own, as in "cross-functional". */
+export function joinWrapped(above: string, below: string): string {
+  if (above.endsWith('\u00AD')) return above + below;
+  return /\p{L}[-\u2010]/u.test(above.slice(-2)) ? above + below : `${above} ${below}`;
+}

@@ -1,0 +1,101 @@
+import type { Career } from '../career';
+import { splitField } from '../cv/degrees';
+import { jobDates, monthIn } from '../cv/periods';
+import { describedJob } from '../jobText';
+import { levelOf } from '../skillLevels';
+
+export interface LinkedinTable {
+  /** The columns that tell this file from the others, whatever it has been renamed. */
+  columns: string[];
+  /** Set where those columns are so common that no other may stand beside them. */
+  allColumns?: string[];
+  readRow: (cell: (column: string) => string) => Partial<Career>;
+}
+
+/** The only members of LinkedIn's ZIP that are opened. Others hold messages and other people's details. */
+export const LINKEDIN_MEMBER =
+  /^(?:Profile|Email Addresses|PhoneNumbers|Positions|Education|Certifications|Skills|Languages)\.csv$/i;
+
+export const LINKEDIN_TABLES: LinkedinTable[] = [
+  {
+    columns: ['First Name', 'Last Name', 'Headline'],
+    readRow: (cell) => ({
+      profile: {
+        name: `${cell('First Name')} ${cell('Last Name')}`.trim(),
+        headline: cell('Headline'),
+        summary: cell('Summary'),
+        location: cell('Geo Location'),
+        // As in "[PORTFOLIO:https://…,BLOG:…]".
+        links: cell('Websites')
+          .split(/[[\],]/)
+          .map((site) => site.trim().replace(/^[^:/]*:(?!\/\/)/, ''))
+          .filter(Boolean),
+      },
+    }),
+  },
+  {
+    columns: ['Email Address', 'Primary'],
+    readRow: (cell) =>
+      /^(yes|true)$/i.test(cell('Primary'))
+        ? { profile: { email: cell('Email Address') } }
+        : { unplaced: [cell('Email Address')] },
+  },
+  {
+    columns: ['Number'],
+    allColumns: ['Extension', 'Number', 'Type'],
+    readRow: (cell) => ({ profile: { phone: cell('Number') } }),
+  },
+  {
+    columns: ['Company Name', 'Title', 'Started On'],
+    readRow: (cell) => ({
+      findings: [
+        {
+          kind: 'experience',
+          employer: cell('Company Name'),
+          title: cell('Title'),
+          location: cell('Location'),
+          ...jobDates(cell('Started On'), cell('Finished On')),
+          ...describedJob(cell('Description')),
+        },
+      ],
+    }),
+  },
+  {
+    columns: ['School Name', 'Degree Name'],
+    readRow: (cell) => ({
+      findings: [
+        {
+          kind: 'education',
+          institution: cell('School Name'),
+          ...splitField(cell('Degree Name')),
+          startDate: monthIn(cell('Start Date')),
+          endDate: monthIn(cell('End Date')),
+        },
+      ],
+      unplaced: [cell('Notes'), cell('Activities')].map(
+        (text) => text && `${cell('School Name')}: ${text}`,
+      ),
+    }),
+  },
+  {
+    columns: ['Name', 'Authority'],
+    // "Started On" is when it was issued, and "Finished On" when it expires.
+    readRow: (cell) => ({
+      findings: [
+        {
+          kind: 'course',
+          name: cell('Name'),
+          provider: cell('Authority'),
+          completedDate: monthIn(cell('Started On')),
+        },
+      ],
+    }),
+  },
+  {
+    columns: ['Name'],
+    allColumns: ['Name', 'Proficiency'],
+    readRow: (cell) => ({
+      findings: [{ kind: 'skill', name: cell('Name'), level: levelOf(cell('Proficiency')) }],
+    }),
+  },
+];

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { evidenceFieldsSchema, type EvidenceFields } from '../../../../types/evidence.types';
+import { profileFieldsSchema, type ProfileFields } from '../../../../types/profile.types';
+import { UNREAD } from '../career';
+
+/** `startDate` as `start date`. */
+function spoken(field: unknown): string {
+  return String(field).replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+}
+
+function needsOf(schema: v.GenericSchema, fields: object): string | undefined {
+  const { issues = [] } = v.safeParse(schema, fields, { abortPipeEarly: true });
+  const named = issues.map(({ path, message }) => ({
+    field: spoken(path?.[0].key),
+    isMissing: !path?.[0].value,
+    message,
+  }));
+  const missing = named.filter(({ isMissing }) => isMissing).map(({ field }) => field);
+  const needs = [
+    missing.length > 0 && `Add the ${missing.join(' and ')}.`,
+    ...named.map(({ field, isMissing, message }) => !isMissing && `Check the ${field}. ${message}`),
+    JSON.stringify(fields).includes(UNREAD) &&
+      `Type the letters that couldn’t be read (${UNREAD}).`,
+  ];
+  return needs.filter(Boolean).join(' ') || undefined;
+}
+
+export function itemNeeds(fields: EvidenceFields): string | undefined {
+  return needsOf(evidenceFieldsSchema, fields);
+}
+
+export function profileNeeds(fields: ProfileFields): string | undefined {
+  return needsOf(profileFieldsSchema, fields);
+}
