@@ -1,5 +1,6 @@
 import { APPLICATION_LIMITS } from '../../types/application.types';
 import { fold } from '../../utils/text';
+import type { Topic } from './headings';
 import { listedRequirements } from './lists';
 import { readSections } from './sections';
 import type { Item } from './sections';
@@ -17,8 +18,15 @@ function sentencesOf(item: Item, tones: readonly Tone[]): string[] {
 
 /** A listed item stays whole if it can. */
 function fromList(item: Item): string[] {
-  const kept = sentencesOf(item, ['demand', 'wish', 'hint', 'plain', 'duty']);
+  const kept = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
   return kept.length > 0 && item.text.length <= LIMIT ? [item.text] : kept;
+}
+
+function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
+  // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
+  const isOffer = topic === 'aside' && item.sentences.length === 1;
+  if (isOffer) return item.isBullet ? [] : sentencesOf(item, ['demand']);
+  return sentencesOf(item, hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish']);
 }
 
 function withoutRepeats(lines: readonly string[]): string[] {
@@ -37,12 +45,9 @@ function withoutRepeats(lines: readonly string[]): string[] {
 export function findRequirements(postingText: string): string[] {
   const sections = readSections(postingText);
   const listed = listedRequirements(sections);
-  const proseTones: Tone[] = listed.size < FEWEST_IN_A_LIST ? ['demand', 'wish'] : ['demand'];
+  const hasList = listed.size >= FEWEST_IN_A_LIST;
   const found = sections.flatMap(({ topic, items }) =>
-    items.flatMap((item) => {
-      if (listed.has(item)) return fromList(item);
-      return topic === 'aside' && item.isBullet ? [] : sentencesOf(item, proseTones);
-    }),
+    items.flatMap((item) => (listed.has(item) ? fromList(item) : fromProse(item, topic, hasList))),
   );
   return withoutRepeats(found.flatMap((text) => splitToFit(text, LIMIT)));
 }

@@ -1,6 +1,6 @@
 import { plainWords } from './lines';
 import type { Line } from './lines';
-import { toneOf } from './tone';
+import { statesRequirement, toneOf } from './tone';
 import {
   ASIDE_HEADING,
   ASKING_HEADING,
@@ -12,8 +12,10 @@ import {
 export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MOST_WORDS_UNMARKED = 7;
+const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$/;
+const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
-export function namesRequirements(text: string): boolean {
+function namesRequirements(text: string): boolean {
   const words = plainWords(text).split(' ');
   return (
     words.some((word) => REQUIREMENT_TOPICS.has(word)) &&
@@ -32,34 +34,58 @@ function knownTopic(text: string): Topic | undefined {
 
 /** A line that ends on a colon introduces something, so one telling word is enough. */
 function introducedTopic(text: string): Topic {
-  const mentionsRequirements = plainWords(text)
-    .split(' ')
-    .some((word) => REQUIREMENT_TOPICS.has(word));
-  if (toneOf(text) === 'demand') return 'requirements';
-  return knownTopic(text) ?? (mentionsRequirements ? 'requirements' : 'unknown');
+  if (statesRequirement(toneOf(text))) return 'requirements';
+  const topic = knownTopic(text);
+  if (
+    !plainWords(text)
+      .split(' ')
+      .some((word) => REQUIREMENT_TOPICS.has(word))
+  )
+    return topic ?? 'unknown';
+  // `Duties and skills:` could head either.
+  return topic === 'duties' ? 'unknown' : (topic ?? 'requirements');
 }
 
 function isSetAsTitle(text: string): boolean {
   const isAsked =
-    /^(?:wh(?:at|y|o)|how|about|our|your|the|we|was|wir|das|ce que|pourquoi|lo que|que)\b/.test(
+    /^(?:wh(?:at|y|o)|how|about|our|your?|the|we|was|wir|das|ce que|pourquoi|lo que|que)\b/.test(
       plainWords(text),
     );
   const lowerCaseWords = text.match(/ \p{Ll}{4}/gu)?.length ?? 0;
   return isAsked || text.endsWith('?') || lowerCaseWords === 0 || text.split(' ').length <= 2;
 }
 
+/** `WHO YOU WILL MEET`, but not `SQL SERVER`. */
+function isBanner(text: string): boolean {
+  const isAddress = /\b(?:OUR|YOUR?|WE|WHAT|WHO|HOW|WIR|UNS|[NV]OUS|QUE?)\b|^THE /.test(text);
+  return isAddress && !/\p{Ll}/u.test(text);
+}
+
+/** A heading with no colon looks much like a list item, so it needs familiar words. */
+function unmarkedTopic(text: string): Topic | undefined {
+  if (namesRequirements(text)) return 'requirements';
+  if (text.split(' ').length > MOST_WORDS_UNMARKED || text.includes(': ')) return undefined;
+  const topic = knownTopic(text) ?? (isBanner(text) ? 'unknown' : undefined);
+  if (!topic) return undefined;
+  const tone = toneOf(text);
+  if (tone === 'criterion') return undefined;
+  if (topic !== 'requirements') return isSetAsTitle(text) && tone !== 'demand' ? topic : undefined;
+  return isSetAsTitle(text) || tone === 'plain' ? topic : undefined;
+}
+
 /** What a line announces, if it is a heading. */
 export function topicOf({ text, isBullet }: Line): Topic | undefined {
-  if (/(?::-?|…|\.\.\.)\s?[-–?]?$|following[;.]?$|includes?;$/.test(text))
-    return introducedTopic(text);
-  if (isBullet && !/^\p{Lu}{4}/u.test(text))
-    return /^\S+$/.test(text) || !namesRequirements(text) ? undefined : 'requirements';
-  if (namesRequirements(text)) return 'requirements';
-  if (text.split(' ').length > MOST_WORDS_UNMARKED || /[.,]$|: /.test(text)) return undefined;
-  const topic = knownTopic(text);
-  if (topic === 'requirements')
-    return isSetAsTitle(text) || toneOf(text) === 'plain' ? topic : undefined;
-  return isSetAsTitle(text) && toneOf(text) !== 'demand' ? topic : undefined;
+  if (INTRODUCES.test(text)) return introducedTopic(text);
+  if (!isBullet && TRAILS_OFF.test(text) && toneOf(text) !== 'criterion') return knownTopic(text);
+  if (/[.,]$/.test(text)) return undefined;
+  if (!isBullet) return unmarkedTopic(text);
+  return namesRequirements(text) && !/ \p{Ll}{4}/u.test(text) ? 'requirements' : undefined;
+}
+
+/** `Five years in payroll, including:` asks for something as well as introducing a list. */
+export function asksAsItIntroduces(text: string): boolean {
+  const isSubstantial = /\d/.test(text) || text.split(' ').length > MOST_WORDS_UNMARKED;
+  return isSubstantial && toneOf(text) === 'criterion';
 }
 
 /** What the label of `Label: text` announces, if it could be a heading of its own. */

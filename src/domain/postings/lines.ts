@@ -16,7 +16,7 @@ const LOST_BREAK = new RegExp(
     // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.
     String.raw`(?=\p{Lu}|\d{1,2}[+-]|\d{1,2} (?:year|month))(?<=[ /-]\p{Ll}{3,24})(?!OS\b)`,
     // `SKILLSEducation`, `SQLExperience`, `QualificationsHigh`, `PACU1 year`.
-    String.raw`(?=\p{Lu}\p{Ll}{2})(?<=\p{Lu}{5})`,
+    String.raw`(?=\p{Lu}\p{Ll}{2})(?<=\p{Lu}{4})`,
     String.raw`(?=${LINE_OPENER}|${HEADING_WORD}|\d\+? years?\b)(?<=\p{L}\.?)`,
     String.raw`(?=[\p{Lu}\d])(?<=${HEADING_WORD})`,
   ].join('|'),

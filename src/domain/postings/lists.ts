@@ -1,9 +1,12 @@
+import type { Topic } from './headings';
 import type { Item, Section } from './sections';
+import { statesRequirement } from './tone';
 import type { Tone } from './tone';
 
 /** How far each tone speaks for or against a line being a requirement. */
 const WEIGHTS: Record<Tone, number> = {
   demand: 2,
+  criterion: 2,
   wish: 1,
   hint: 1,
   plain: 0,
@@ -15,10 +18,10 @@ const WEIGHTS: Record<Tone, number> = {
 /** What standing under a heading of requirements adds to a line's weight. */
 const BENEFIT_OF_THE_DOUBT = 0.6;
 const LONGEST_LIST_ITEM = 220;
-const FEWEST_DEMANDS_UNHEADED = 2;
+const WEIGHT_OF_A_LIST = 4;
 
 function isDemand(item: Item): boolean {
-  return item.sentences.some(({ tone }) => tone === 'demand');
+  return item.sentences.some(({ tone }) => statesRequirement(tone));
 }
 
 function isProse(item: Item): boolean {
@@ -34,21 +37,27 @@ function weightOf(item: Item): number {
   return isProse(item) && !isDemand(item) ? weight - 1.2 : weight;
 }
 
+/** A few capitalised words above a paragraph are its title, not the end of the list before it. */
+function headsProse(item: Item | undefined, next: Item | undefined): boolean {
+  if (!item || !next || item.isBullet || weightOf(item) > 0) return false;
+  return next.text.length > item.text.length * 4 && !/ \p{Ll}{4}|,/u.test(item.text);
+}
+
 /** Nothing marks where a list ends, so it runs as far as makes its total weight greatest. */
 function openingList(items: readonly Item[]): Item[] {
   let [total, best, length] = [0, -Infinity, 0];
-  let hasBullets = false;
+  let bullets = 0;
   items.forEach((item, place) => {
-    const leavesBullets = hasBullets && !item.isBullet;
+    const leavesBullets = bullets >= 2 && !item.isBullet;
     total += weightOf(item) + (leavesBullets ? -1.5 : BENEFIT_OF_THE_DOUBT);
-    hasBullets ||= item.isBullet;
+    if (item.isBullet) bullets += 1;
     if (total > best) [best, length] = [total, place + 1];
   });
-  return items.slice(0, length);
+  return items.slice(0, headsProse(items[length - 1], items[length]) ? length - 1 : length);
 }
 
 /** Runs of short lines that sound like requirements, with no heading to say that they are. */
-function unheadedLists(items: readonly Item[]): Item[] {
+function unheadedLists(items: readonly Item[], topic: Topic): Item[] {
   const runs: Item[][] = [[]];
   items.forEach((item, place) => {
     const fits = !isProse(item) && weightOf(item) >= 0;
@@ -57,9 +66,10 @@ function unheadedLists(items: readonly Item[]): Item[] {
   });
   return runs.flatMap((run) => {
     const telling = run.map((item) => weightOf(item) > 0);
-    const list = run.slice(run.findIndex(isDemand), telling.lastIndexOf(true) + 1);
-    const demands = list.filter(isDemand).length;
-    return demands >= FEWEST_DEMANDS_UNHEADED && demands * 3 >= list.length ? list : [];
+    const list = run.slice(telling.indexOf(true), telling.lastIndexOf(true) + 1);
+    const weight = mean(list.map(weightOf));
+    const needed = topic === 'aside' ? WEIGHT_OF_A_LIST * 1.5 : WEIGHT_OF_A_LIST;
+    return list.some(isDemand) && weight >= 0.8 && weight * list.length >= needed ? list : [];
   });
 }
 
@@ -73,7 +83,7 @@ export function listedRequirements(sections: readonly Section[]): Set<Item> {
     isAsking = topic === 'requirements' || (topic === 'unknown' && soundsAsking);
     const opening = isAsking ? openingList(items) : [];
     isAsking &&= opening.length === items.length;
-    return [...opening, ...unheadedLists(items.slice(opening.length))];
+    return [...opening, ...unheadedLists(items.slice(opening.length), topic)];
   });
   return new Set(lists.flat());
 }

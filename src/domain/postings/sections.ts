@@ -1,4 +1,4 @@
-import { topicOf, topicOfLabel } from './headings';
+import { asksAsItIntroduces, topicOf, topicOfLabel } from './headings';
 import type { Topic } from './headings';
 import { readLines } from './lines';
 import type { Line } from './lines';
@@ -41,7 +41,7 @@ function partsOf(line: Line): (Topic | Item)[] {
       close();
       parts.push(topic);
     }
-    if (!heading) open.push(text);
+    if (!heading || asksAsItIntroduces(text)) open.push(text);
   }
   close();
   return parts;

@@ -4,10 +4,11 @@ import { DEMAND, REQUIREMENT_OPENING, REQUIREMENT_WORD, WISH } from './vocabular
 import { FACT_LABEL } from './vocabulary/headings';
 
 /**
- * What a sentence sounds like, out of its context. A `demand` states a requirement outright, a
- * `wish` describes the hoped-for person, and a `hint` only uses the words that requirements use.
+ * What a sentence sounds like, out of its context. A `demand` says that something is required, a
+ * `criterion` opens as listed requirements do, a `wish` describes the hoped-for person, a `hint`
+ * only uses the words that requirements use, and a `pitch` is the employer talking of itself.
  */
-export type Tone = 'demand' | 'wish' | 'hint' | 'plain' | 'duty' | 'pitch' | 'aside';
+export type Tone = 'demand' | 'criterion' | 'wish' | 'hint' | 'plain' | 'duty' | 'pitch' | 'aside';
 
 function isFact(sentence: string): boolean {
   const [, label] = /^([^:]{1,30}):/.exec(sentence) ?? [];
@@ -17,12 +18,17 @@ function isFact(sentence: string): boolean {
 export function toneOf(sentence: string): Tone {
   const words = plainWords(sentence);
   if (isFact(sentence) || /\w@\w|^#\w|^\p{Sc}/u.test(sentence)) return 'aside';
-  if (REQUIREMENT_OPENING.test(words)) return 'demand';
+  if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
-  if (DEMAND.test(words)) return 'demand';
-  if (DUTY_OPENING.test(words)) return 'duty';
   const hints = REQUIREMENT_WORD.test(words);
+  const isPitch = SELF_DESCRIPTION.test(words);
+  if (DEMAND.test(words) && (hints || !isPitch)) return 'demand';
+  if (DUTY_OPENING.test(words)) return 'duty';
   if (hints && WISH.test(words)) return 'wish';
-  if (SELF_DESCRIPTION.test(words)) return 'pitch';
+  if (isPitch) return 'pitch';
   return hints ? 'hint' : 'plain';
+}
+
+export function statesRequirement(tone: Tone): boolean {
+  return tone === 'demand' || tone === 'criterion';
 }

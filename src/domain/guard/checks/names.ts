@@ -2,7 +2,7 @@ import { readCredentials } from '../reading/credentialMentions';
 import { readDegrees } from '../reading/degreeMentions';
 import { isOfficeWord, readNameRuns } from '../reading/nameRuns';
 import type { NameRun } from '../reading/nameRuns';
-import { isDesignated, isWishedFor, nameUseOf } from '../reading/nameUse';
+import { isWishedFor, nameUseOf } from '../reading/nameUse';
 import type { NameUse } from '../reading/nameUse';
 import type { Sentence, Word } from '../reading/sentences';
 import { anyCovers, covers } from '../reading/terms';
@@ -16,15 +16,11 @@ import {
   runsOn,
   spanOf,
 } from '../reading/words';
-import { EARNING_VERBS } from '../vocabulary/credentials';
 import { isIn } from '../vocabulary/isIn';
-import {
-  ORGANISATION_WORDS,
-  PRODUCT_MAKERS,
-  WORKING_CIRCUMSTANCES,
-} from '../vocabulary/organisations';
-import { isRoleNoun } from '../vocabulary/roles';
+import { PRODUCT_MAKERS } from '../vocabulary/organisations';
 import type { Doubt, Knowledge } from './check';
+import { readsAsCourse } from './courseNames';
+import { isNewOrganisation, withoutTitle } from './organisations';
 
 interface Name extends NameRun {
   use: NameUse;
@@ -38,11 +34,6 @@ interface Scene {
 }
 
 type Ruling = Doubt['kind'] | undefined;
-
-function standsAlone({ words }: Scene, name: NameRun): boolean {
-  const next = words[name.first + name.words.length];
-  return !(runsOn(next) && isContent(next));
-}
 
 /** A name in a list is used as the one before it is: `at Contoso and Fabrikam`, `SQL and Looker`. */
 function namesIn(scene: Scene): Name[] {
@@ -66,53 +57,18 @@ function namesIn(scene: Scene): Name[] {
   return names;
 }
 
-/** The name without the job title or department after it: `Contoso` of `Contoso Sales Manager`. */
-function withoutTitle(name: readonly Word[]): readonly Word[] {
-  const last = name.at(-1)?.key ?? '';
-  if (!isRoleNoun(last) && !/^(?:team|department|unit|office)$/.test(last)) return name;
-  return name.slice(0, name.length - phraseBefore(name, name.length, isOfficeWord).length);
-}
-
-function ruleOnOrganisation(name: Name, { known }: Scene): Ruling {
-  const sources = name.use === 'employer' ? known.employers : known.organisations;
-  const proper = name.words.length > 1 ? withoutTitle(name.words) : name.words;
-  if (anyCovers(sources, proper) || proper.length === 0) return undefined;
-  const isJobTitle =
-    proper.length < name.words.length &&
-    name.use !== 'employer' &&
-    proper.slice(0, -1).every(isOfficeWord);
-  if (isJobTitle && isIn(ORGANISATION_WORDS, proper.at(-1))) return undefined;
-  if (isDesignated(proper))
-    return name.use !== 'employer' && isQuoted(proper, known) ? undefined : 'employer';
-  const isDepartment = proper.every((word) => isOfficeWord(word) || isIn(ORGANISATION_WORDS, word));
-  return isDepartment && !proper.every(({ key }) => isRoleNoun(key)) ? undefined : 'employer';
-}
-
-/** Whether the user has written these very words, in this order. */
-function isQuoted(phrase: readonly Word[], known: Knowledge): boolean {
-  return known.sentences.some((words) =>
-    words.some((_, from) => phrase.every((word, step) => words[from + step]?.stem === word.stem)),
-  );
-}
-
-function ruleOnLowerCase(name: Name, scene: Scene): Ruling {
+function ruleOnLowerCase(name: Name, { words, known, capitalsTell }: Scene): Ruling {
   const [word] = name.words;
-  if (!word || isOfficeWord(word) || isIn(WORKING_CIRCUMSTANCES, word)) return undefined;
-  const isKnown = scene.known.hasStem(word.stem);
+  if (!word || isOfficeWord(word)) return undefined;
+  const isNew = !known.hasStem(word.stem);
   if (name.use === 'employer') {
-    if (isKnown)
-      return anyCovers(scene.known.tools, [word]) && !anyCovers(scene.known.employers, [word])
-        ? 'employer'
-        : undefined;
-    const isFormer = scene.words[name.first - 1]?.key === 'ex';
-    const isBare = standsAlone(scene, name) && !word.key.endsWith('s');
-    return isFormer || isBare || !isOrdinary(word) ? 'employer' : undefined;
+    const isName = isCoined(word) || (isNew && words[name.first - 1]?.key === 'ex');
+    return isName && !anyCovers(known.employers, [word]) ? 'employer' : undefined;
   }
-  if (isKnown || isOrdinary(word) || !scene.capitalsTell) return undefined;
-  if (name.use === 'organisation') return 'employer';
-  return name.use === 'partner' && !covers(scene.known.posting.all, [word])
-    ? 'employer'
-    : undefined;
+  if (!isNew || !capitalsTell) return undefined;
+  if (name.use === 'organisation') return isCoined(word) ? 'employer' : undefined;
+  const isFirm = name.use === 'partner' && !isOrdinary(word) && !covers(known.posting.all, [word]);
+  return isFirm ? 'employer' : undefined;
 }
 
 function ruleOnOtherName(name: Name, scene: Scene): Ruling {
@@ -121,13 +77,10 @@ function ruleOnOtherName(name: Name, scene: Scene): Ruling {
   if (anyCovers(known.passages, name.words)) return undefined;
   if (isIn(PRODUCT_MAKERS, first) && product.length > 0 && anyCovers(known.passages, product))
     return undefined;
-  const isEarned = words
-    .slice(Math.max(0, name.first - 2), name.first)
-    .some((word) => isIn(EARNING_VERBS, word));
   const unknown = name.words.filter(
     (word) => !isOfficeWord(word) && !anyCovers(known.passages, [word]),
   );
-  if (isEarned && scene.capitalsTell && standsAlone(scene, name)) return 'qualification';
+  if (readsAsCourse(words, name, known)) return 'qualification';
   if (unknown.length === 0) return undefined;
   if (covers(known.posting.employer, unknown)) return 'employer';
 
@@ -143,8 +96,8 @@ function ruleOn(name: Name, scene: Scene): Ruling {
   const isTarget = covers(scene.known.posting.employer, withoutTitle(name.words));
   if (isTarget && isWishedFor(scene.words, name.first)) return undefined;
   if (!hasCapital(name.words[0])) return ruleOnLowerCase(name, scene);
-  const isOrganisation = name.use === 'employer' || name.use === 'organisation';
-  return isOrganisation ? ruleOnOrganisation(name, scene) : ruleOnOtherName(name, scene);
+  if (name.use !== 'employer' && name.use !== 'organisation') return ruleOnOtherName(name, scene);
+  return isNewOrganisation(name.words, name.use, scene.known) ? 'employer' : undefined;
 }
 
 function isEnglish(words: readonly Word[]): boolean {

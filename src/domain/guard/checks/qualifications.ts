@@ -50,9 +50,21 @@ function isHeld(claim: CredentialMention, known: Knowledge): boolean {
   if (anyCovers(sources, claim.words)) return true;
   if (namesHolder(claim, known)) return anyCovers(sources, claim.issuer);
   if (anyCovers(sources, [...claim.issuer, ...claim.subject])) return true;
+  const isOwnTitle = claim.issuer.length === 0 && anyCovers(known.titles, claim.subject);
+  // A registration is often named by its council alone, and is then for the user's own profession.
+  if (
+    isOwnTitle &&
+    claim.cue.key === 'registered' &&
+    sources.some(({ stems }) => stems.has(claim.cue.stem))
+  )
+    return true;
   // In `registered surgical nurse`, the user's own word describes the holder.
   const described = claim.subject.slice(0, -1);
-  const isDescription = described.every((word) => !hasCapital(word) && known.hasStem(word.stem));
+  const isDescription = described.every((word) =>
+    hasCapital(word)
+      ? known.degrees.some(({ terms }) => covers(terms, [word]))
+      : known.hasStem(word.stem),
+  );
   const isTitle = claim.issuer.length === 0 && !isIn(CREDENTIAL_NOUNS, claim.cue);
   return isTitle && isDescription && anyCovers(sources, [claim.cue, ...claim.subject.slice(-1)]);
 }

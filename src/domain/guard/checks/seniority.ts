@@ -41,10 +41,18 @@ function isSomebodyElse(words: readonly Word[], place: number): boolean {
   );
 }
 
+function hasHeld(title: readonly Word[], known: Knowledge): boolean {
+  const isModest = title.every(({ key }) => key === 'leader' || key === 'supervisor');
+  return (
+    anyCovers(known.passages, title) ||
+    (isModest && known.titles.some(({ stems }) => stems.has('manag')))
+  );
+}
+
 function isLeadingVerb(words: readonly Word[], place: number): boolean {
-  const isResult = words[place + 1]?.key === 'to';
+  const hasObject = runsOn(words[place + 1]) && words[place + 1]?.key !== 'to';
   const isAdjective = isHyphenated(words[place]) || isIn(DETERMINERS, words[place - 1]);
-  return isIn(LEADING_VERBS, words[place]) && !isResult && !isAdjective;
+  return isIn(LEADING_VERBS, words[place]) && hasObject && !isAdjective;
 }
 
 /** Whether the user's own sentence about the same work also says that they led it. */
@@ -71,7 +79,7 @@ export function checkSeniority({ words }: Sentence, known: Knowledge): Doubt[] {
     const isFair =
       isWishedFor(words, place) ||
       (title.length > 0
-        ? isSomebodyElse(words, place) || anyCovers(known.passages, title)
+        ? isSomebodyElse(words, place) || hasHeld(title, known)
         : didLead(stemsOf(phraseFrom(words, place + 1, () => true)), known));
     return isFair ? [] : [{ kind: 'seniority', ...spanOf([word, ...title]) }];
   });

@@ -4,6 +4,7 @@ import {
   CREDENTIAL_NOUNS,
   HOLDER_WORDS,
   NAMED_CREDENTIAL_NOUNS,
+  PROTECTED_TITLES,
 } from '../vocabulary/credentials';
 import { isIn } from '../vocabulary/isIn';
 import { isRoleNoun } from '../vocabulary/roles';
@@ -12,11 +13,9 @@ import type { Word } from './sentences';
 import { isSubjectWord, subjectFrom } from './subjects';
 import {
   hasCapital,
-  isAbbreviation,
   isCoined,
   isContent,
   isHyphenated,
-  isOrdinary,
   phraseBefore,
   phraseFrom,
   runsOn,
@@ -107,9 +106,24 @@ function aroundNamedNoun(words: readonly Word[], place: number): Parts {
   };
 }
 
+/** `A-levels`, `PMP`, or a protected title that the writer takes: `nurse and prescriber`. */
+function isCredentialItself(words: readonly Word[], place: number, word: Word): boolean {
+  if (isIn(CREDENTIAL_ABBREVIATIONS, word)) return isCoined(word);
+  const before = words[place - 1];
+  if (/^levels?$/.test(word.key)) return before?.text === 'A' && (place > 1 || isHyphenated(word));
+  if (!isIn(PROTECTED_TITLES, word) && `${before?.key} ${word.key}` !== 'nurse practitioner')
+    return false;
+  const opening = words.slice(Math.max(0, place - 5), place);
+  const isSelfDescription =
+    place <= 5 && opening.every((part) => part.key === 'and' || isContent(part));
+  return (
+    (isSelfDescription || words[place - 2]?.key === 'as') &&
+    !(runsOn(words[place + 1]) && isContent(words[place + 1]))
+  );
+}
+
 function partsAround(words: readonly Word[], place: number, cue: Word): Parts | undefined {
-  if (isIn(CREDENTIAL_ABBREVIATIONS, cue) && (isAbbreviation(cue) || !isOrdinary(cue)))
-    return { issuer: [cue], subject: [] };
+  if (isCredentialItself(words, place, cue)) return { issuer: [cue], subject: [] };
   const next = words[place + 1];
   if (cue.text === 'Level' && next && isGrade(next))
     return { issuer: issuerBefore(words, place).filter(hasCapital), subject: [next] };

@@ -26,7 +26,8 @@ export function isOfficeWord(word: Word): boolean {
   if (word.text.endsWith('s') && EVERYDAY_ABBREVIATIONS.has(singular)) return true;
   if (isIn(OFFICE_WORDS, word) || isIn(RANK_PREFIXES, word) || isRoleNoun(singular)) return true;
   return (
-    /...(?:ing|[st]ion|ment|ship|ic|[ae]nce|ity|ness|ed|ology)$/.test(singular) && isOrdinary(word)
+    /...(?:ing|[st]ion|ment|ship|ic|[ae]nce|ity|ness|ed|ology|al|ly)$/.test(singular) &&
+    isOrdinary(word)
   );
 }
 

@@ -1,10 +1,12 @@
 import { isIn } from '../vocabulary/isIn';
 import {
   ADEPT_WORDS,
+  DATA_NOUNS,
   EMPLOYMENT_WORDS,
   FORMER_WORDS,
   HIRING_VERBS,
   JOINING_VERBS,
+  ORGANISATION_PLURALS,
   ORGANISATION_WORDS,
   USING_WORDS,
   WORKPLACE_NOUNS,
@@ -71,6 +73,12 @@ function isEmployer(setting: Setting): boolean {
   if (isIn(FORMER_WORDS, lead)) return hasCapital(name[0]);
   if (lead?.key === 'by' || lead?.key === 'to') return isIn(HIRING_VERBS, beforeLead);
   if (lead?.key === 'for') return isIn(EMPLOYMENT_WORDS, beforeLead);
+  // People also work with colleagues and with tools.
+  if (lead?.key === 'with' || lead?.key === 'of')
+    return (
+      isIn(EMPLOYMENT_WORDS, beforeLead) &&
+      !/^(?:work|consult|contract)/.test(beforeLead?.key ?? '')
+    );
   return lead?.key === 'at' && (isIn(EMPLOYMENT_WORDS, beforeLead) || isWorker(beforeLead));
 }
 
@@ -99,11 +107,27 @@ function isPartner(setting: Setting): boolean {
   return nouns.length === 0 && /^(?:for|with|by|from|to|within)$/.test(lead?.key ?? '');
 }
 
+function namesData(words: readonly Word[], { first }: NameRun): boolean {
+  const names = phraseFrom(
+    words,
+    first,
+    (word) => (hasCapital(word) && !isPossessive(word)) || word.key === 'and',
+  );
+  const [noun, next] = words.slice(first + names.length, first + names.length + 2);
+  return isIn(DATA_NOUNS, noun) && !(runsOn(next) && isContent(next));
+}
+
+function isExampleOfOrganisation(words: readonly Word[], { first }: NameRun): boolean {
+  const lead = phraseBefore(words, first, ({ key }) => /^(?:including|like|such|as)$/.test(key));
+  return lead.length > 0 && isIn(ORGANISATION_PLURALS, words[first - lead.length - 1]);
+}
+
 export function nameUseOf(words: readonly Word[], run: NameRun): NameUse {
   const setting = settingOf(words, run);
+  if (isIn(JOINING_VERBS, setting.lead) && namesData(words, run)) return 'tool';
   if (isEmployer(setting)) return 'employer';
   if (isOrganisation(setting)) return 'organisation';
-  if (isPartner(setting)) return 'partner';
+  if (isPartner(setting) || isExampleOfOrganisation(words, run)) return 'partner';
   if (isIn(USING_WORDS, setting.lead) || setting.lead?.key === 'at') return 'tool';
   return setting.nouns.length > 0 ? 'modifier' : 'unclear';
 }

@@ -31,7 +31,9 @@ const LONGEST_STEMMED = 40;
 function toWord(text: string, start: number, gap: string): Word {
   const folded = fold(text).replace(/’/g, "'").replace(/'s$/, '');
   const key = /^\d/.test(folded) ? folded : folded.replace(/\./g, '');
-  const spelling = (SYNONYMS.get(key) ?? key).replace(/is(ed?|ing|ation)$/, 'iz$1');
+  const spelling = (SYNONYMS.get(key) ?? key)
+    .replace(/is(ed?|ing|ation)$/, 'iz$1')
+    .replace(/(ap|og|ac)ist$/, '$1y');
   const stem = key.length > LONGEST_STEMMED ? key : stemmer(spelling);
   return { text, key, stem, gap, start, end: start + text.length };
 }

@@ -17,17 +17,22 @@ export interface Terms {
 export function termsOf(words: readonly Word[]): Terms {
   const abbreviations = words.filter(isAbbreviation).map(({ key }) => key);
   const implied = wordsIn(abbreviations.flatMap((key) => STANDINGS.get(key) ?? []).join(' '));
+  const capitalised = words.filter(hasCapital);
+  // `Power BI` is also written `PowerBI`.
+  const joined = capitalised
+    .slice(1)
+    .map((word, place) => `${capitalised[place]?.key}${word.stem}`);
   return {
-    stems: new Set([...words, ...implied].map(({ stem }) => stem)),
+    stems: new Set([...[...words, ...implied].map(({ stem }) => stem), ...joined]),
     abbreviations: [...new Set(abbreviations)],
-    initials: initialsOf(words.filter(hasCapital)),
+    initials: initialsOf(capitalised),
   };
 }
 
 function hasWord(terms: Terms, word: Word, standsAlone: boolean): boolean {
   if (terms.stems.has(word.stem)) return true;
   // Two letters match some initials by chance.
-  if (standsAlone && word.key.length <= 2) return false;
+  if (standsAlone && word.key.length <= 2) return terms.initials === word.key;
   return terms.initials.includes(word.key.replace(/[&\d]/g, '')) && isAbbreviation(word);
 }
 

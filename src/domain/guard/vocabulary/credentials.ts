@@ -68,3 +68,11 @@ export const STANDINGS: ReadonlyMap<string, string> = new Map(
     cdl: 'commercial driving licence',
   }),
 );
+
+/** Titles that nobody may take without the qualification. */
+export const PROTECTED_TITLES = wordSet(`
+  prescriber midwife paramedic pharmacist physician surgeon dentist dietitian radiographer
+  psychologist solicitor barrister attorney actuary notary`);
+
+/** The last word in the name of a vendor's certificate: `Contoso Desktop Specialist`. */
+export const CERTIFICATE_TIERS = wordSet('specialist associate professional practitioner expert');

@@ -39,13 +39,13 @@ export const ADEPT_WORDS = wordSet(`
   skilled adept good great expert proficient strong excellent excel excels experienced competent
   effective talented capable quick best better aimed look looked looking`);
 
-/** What people work `at` or `for` that is no employer. */
-export const WORKING_CIRCUMSTANCES = wordSet(`
-  night nights weekend weekends scale pace speed height heights depth sea home once times length
-  capacity volume peak short high low full close senior board national local regional ward site
-  reception checkout till desk head school university college hospital years months weeks days
-  hours clients customers patients residents families children free charity myself others
-  multiple various different two three four five six seven eight nine ten many large small busy`);
+/** Words after which `including` or `such as` introduces organisations. */
+export const ORGANISATION_PLURALS = wordSet(`
+  clients customers employers companies firms brands businesses organisations organizations
+  retailers banks hospitals schools agencies accounts chains`);
+
+/** What a name stands before when it is a system: `joined Contoso and Fabrikam data`. */
+export const DATA_NOUNS = wordSet('data datasets tables records extracts exports queries');
 
 /** Words after which a name is a tool or a method. */
 export const USING_WORDS = wordSet(`
@@ -60,4 +60,5 @@ export const PRODUCT_MAKERS = wordSet(`
 export const WORDLIKE_NAMES = wordSet(`
   amazon apple google oracle uber tesla meta intel cisco dell adobe yahoo twitter facebook stripe
   visa ford honda jaguar siemens shell chevron target boots subway costa kaiser mayo virgin sky
-  oxford yale duke imperial caterpillar fidelity vanguard prudential chase delta`);
+  oxford yale duke imperial caterpillar fidelity vanguard prudential chase delta tableau looker
+  workday snowflake slack`);

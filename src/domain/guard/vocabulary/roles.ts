@@ -5,7 +5,8 @@ const ROLES_WITHOUT_SUFFIX = wordSet(`
   analyst nurse midwife chef cook coach architect associate executive lead head chief professional
   employee intern trainee apprentice graduate alumnus alumna alum veteran mechanic paramedic clerk
   representative rep operative aide guard lifeguard pilot surgeon attorney barista secretary agent
-  actuary expert principal president superintendent foreman steward notary marshal staffer master`);
+  actuary expert principal president superintendent foreman steward notary marshal staffer master
+  carpenter barrister`);
 
 const NOT_ROLES = wordSet(`
   customer user supplier order number paper water power computer server meter register quarter
@@ -17,7 +18,11 @@ const NOT_ROLES = wordSet(`
 /** Whether a folded word names one person by their work: `plumber`, `dietitian`, `nurse`. */
 export function isRoleNoun(key: string): boolean {
   if (ROLES_WITHOUT_SUFFIX.has(key)) return true;
-  return /..(?:er|or|ist|ant|ian)$/.test(key) && !NOT_ROLES.has(key) && isEnglishWord(key);
+  if (!/..(?:er|or|ist|ant|ian)$/.test(key) || NOT_ROLES.has(key) || !isEnglishWord(key))
+    return false;
+  // A planner plans and a driver drives, but `Rochester` is made from no verb.
+  const verbs = [key.slice(0, -1), key.slice(0, -2), key.replace(/(?:(.)\1|[ei])er$/, '$1')];
+  return !key.endsWith('er') || verbs.some((verb) => verb !== key && isEnglishWord(verb));
 }
 
 export const LEARNERS = wordSet('student graduate undergraduate postgraduate alumnus alumna alum');

@@ -3,6 +3,7 @@ const GROUPS = [
   'mathematics maths math',
   'licence license licences licenses licensed licenced',
   'driving driver drivers',
+  'registered registration',
   'saint st',
   'senior sr',
   'junior jr',

@@ -6,20 +6,22 @@ export const ASIDE = anywhere(
    national origin, veteran status, reasonable (accommodations?|adjustments?), e verify, does not discriminate,
    privacy (policy|notice), (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
    (this|the above|the preceding) (job )?(description|statements?), (exhaustive|comprehensive|all inclusive) list,
-   are representative of, essential dut(y|ies) satisfactorily, reserves? the right, (job description|person specification) (and|for),
+   (requirements|qualifications|criteria|skills) ~ below, are representative of,
+   essential dut(y|ies) satisfactorily, reserves? the right, (job description|person specification) (and|for),
    rehabilitation of offenders, offers? of employment, drug free work*, encourage* ~ to apply, (welcomes?|encourages?) applica*,
    please (apply|send|submit|contact|visit|click|call|email|ensure|refer|see|note|check|include), click (here|on),
    apply (now|today|online|here), to apply, (further|more) (information|details), informal (chat|visits?|enquiries),
    your (cv|resume|application), cover letter, closing date, hear(ing)? from you, learn more about,
-   we (can |also )?offer, in return, competitive (salary|pay|compensation|benefits|wages?|rates?),
+   we (can |also |will )?offer, in return, competitive (salary|pay|compensation|benefits|wages?|rates?),
    (salary|pay|compensation|wage) (range|scale|rate), base (salary|pay), benefits? package, 401 ?k, paid (time off|
    holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
    insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
    per (hour|annum), sign on bonus, job types?, https?, www`,
-  `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage`,
-  `nous ~ (offrons|proposons), candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,
+  `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
+   tage urlaub, altersvorsorge, flexible arbeitszeit*, lebenslauf`,
+  `offrons, proposons, rejoi(ns|gnez), jours? de teletravail, brut annuel, candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,
   `ofrecemos, igualdad de oportunidades, orientacion sexual, envia* ~ (cv|curriculum), postula*, aplica (ya|ahora|hoy),
-   salario competitivo, tipo de puesto`,
+   salario competitivo, hoja de vida, interesados, tipo de puesto`,
 );
 
 /** How the employer talks about itself. */

@@ -1,6 +1,6 @@
 import { anywhere, atStart } from './patterns';
 
-const QUALITY = `(an? )?(strong|excellent|good|great|solid|proven|demonstra(ted|ble)|sound|basic|advanced|
+const QUALITY = `(an? )?([a-z]+ly |rock )?(strong|excellent|good|great|solid|proven|demonstra(ted|ble)|sound|basic|advanced|
   working|deep|thorough|extensive|significant|previous|prior|relevant|recent|exceptional|outstanding|
   effective|superior|practical|hands on|in depth|substantial|professional|some|high level of|very good)`;
 
@@ -33,6 +33,8 @@ export const DEMAND = anywhere(
   `(must|should|will need to|need to|required to|expected to) (also |ideally )?(have|hold|possess|demonstrate|
    be (able|an?|at least|registered|qualified|willing|fluent|proficient|eligible|licensed|certified|experienced|
    educated|comfortable|flexible|confident|familiar|competent)), you('ll| will) (also )?need,
+   (you|they|candidates?|applicants?) must (also )?(be|meet),
+   (you'll|will) (also |ideally )?be (an? )?(experienced|qualified|registered|educated),
    (is|are|be) (also |highly |strongly |absolutely )?(essential|desirable|desired|preferred|preferable|advantageous|
    beneficial|an? ~ (must|plus|advantage|asset|necessity|requirement)), essential that, a (big |huge )?plus,
    (experience|degree|diploma|ged|skills|knowledge|licen[cs]e|certification|registration|qualification|
@@ -48,8 +50,9 @@ export const DEMAND = anywhere(
 
 /** How prose describes the person that it hopes for. */
 export const WISH = anywhere(
-  `(looking for|seeking|seeks|need|require|recruit) ~ ~ ~ (with|who), (ideal|successful|right) (candidate|applicant|person)s?,
-   you('ll| will| should| must) (also )?(be|have), (if )?you (are|have), (are|do) you`,
+  `(looking for|seeking|seeks|need|require|recruit) ~ ~ ~ (with ~ ~ (experience|skills|knowledge|background)|who), (ideal|successful|right) (candidate|applicant|person)s?,
+   (you'll|(you|they|holder) (will|should)) (also )?(be an?|have), if you (are|have), you (have|are an?),
+   (key|personal) (attributes|qualities|skills)`,
   `wir suchen, nous recherchons, buscamos, sie sind, du bist, vous etes, tu es, eres`,
 );
 

@@ -11,23 +11,23 @@ export const REQUIREMENT_TOPICS = wordSet(
    languages`,
   `anforderungen anforderungsprofil qualifikation qualifikationen voraussetzungen kenntnisse
    kompetenzen fahigkeiten starken profil erfahrung erfahrungen ausbildung wunschenswert`,
-  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances`,
+  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances langues`,
   `requisitos requerimientos cualificaciones calificaciones habilidades conocimientos competencias
    experiencia formacion educacion estudios perfil deseable deseables valorable idiomas`,
 );
 
 export const JOINING_WORDS = wordSet(
-  `and or the of for to in a your our my job role position post person personal candidate key core
+  `and or the of for to in a your our my this we you need job role position post person personal candidate key core
    minimum min basic additional other general special specific technical professional soft hard
    work related relevant ideal highly but not level years training mandatory necessary needed
-   summary physical language computer academic previous prior include includes set s success
+   summary physical language academic include includes set s success
    industry functional behavioral behavioural values registration registrations strongly`,
   `und ihr ihre dein deine unsere fachliche personliche das an sie dich`,
   `et le les vos votre ton tes du de recherche recherchees souhaite souhaitees techniques faire
    etre candidat poste pre cles attendues personnelles comportementales professionnelle`,
   `y o del tu el los puesto candidato minimos minima tecnicos tecnicas blandas academica academicos
    requerida requeridas requeridos requerido indispensables clave laboral adicionales personales
-   obligatorios basicas preferidas`,
+   obligatorios profesionales profesional basicos basicas preferidas`,
 );
 
 /** Ways of saying that what follows is asked of the candidate. */
@@ -35,7 +35,7 @@ export const ASKING_HEADING = anywhere(
   `(what|who) ~ (looking|look|searching) for, what we (need|want|expect|require|seek|ask|value),
    about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
    you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
-   (nice|good|great) to haves?, must haves?, bonus (points|if|skills), extra credit, stand out,
+   ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, bonus (points|if|skills), extra credit, stand out,
    (ideal|successful|right|perfect) (candidates?|applicants?|person), (apply|fit|match|you|role) if,
    (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes,
    to (be successful|succeed|qualify|be considered|thrive), (is this|sounds? like) you,
@@ -43,16 +43,17 @@ export const ASKING_HEADING = anywhere(
    following ~ (skills|criteria|qualifications|requirements|experience|attributes|qualities),
    (skills|qualifications|experience) ~ (required|needed), (required|preferred|minimum|desired) ~
    (skills|qualifications|experience|requirements), looking for (someone|somebody|people|you),
-   we('re| are) looking for$, we require, a plus, beneficial, advantageous, even better,
-   physical demands`,
-  `(bringst|bringen) (du|sie) ~ mit, mitbring*, erwarten wir, wir ~ (erwarten|wunschen), uber dich,
+   we('re| are) looking for$, we require, ^(it's |it is )?a plus, ^beneficial, ^advantageous, even better,
+   physical demands, you('re| are) good at, your personality, we('re| are) (seeking|after)$, you('ve| have) got, about (the )?candidate,
+   (need|expect|want) from you, bring to the, who should apply, you might (also )?have, what's (needed|required), what is required`,
+  `(dein|ihr) profil, (bringst|bringen) (du|sie) ~ mit, mitbring*, erwarten wir, wir ~ (erwarten|wunschen), uber dich,
    wunschen wir, zeichnet (dich|sie) aus, (dich|sie) aus(zeichnet|macht), (uberzeug*|punkte*) (du|sie),
    das (bist du|sind sie), wen wir suchen, (du|sie) (bietest|bieten)$, begeister* (du|sie) uns,
-   zu uns pass*, von vorteil$`,
+   zu uns pass*, (solltest du|sollten sie), uns wichtig, unsere erwartungen, ^von vorteil$`,
   `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
    (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
-   profil (recherche|ideal), et (vous|toi)$`,
-  `(que|quien) (buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
+   profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
+  `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
 );
 
@@ -70,14 +71,15 @@ export const DUTY_HEADING = anywhere(
 export const ASIDE_HEADING = anywhere(
   `benefits?, perks, rewards, compensation, salary, pay, remuneration, package, we (can )?(offer|provide|give),
    offer you, on offer, in return, in it for you, (you|you'll|you will) (get|love|receive|enjoy|gain),
-   ^why, ^about, who (we are|are we), what we do, ^our, ^company, culture, ^life at, advantages, to apply,
+   ^why, ^about, who (we are|are we), what we do, ^our, ^company, ^culture, work with$, ^life at, advantages, to apply,
    (application|interview|hiring|recruitment|selection) process, applying, next steps, contact, enquiries,
    equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
    (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
-   (job|employment) types?, closing date, (tech|technology) stack, interested`,
+   (job|employment) types?, closing date, ^the (company|team|organi[sz]ation), join (us|our), working (at|for|with us),
+   can expect, (tech|technology) stack, interested`,
   `(wir|dir|ihnen) ~ bieten, bieten wir, angebot, vorteile, uber uns, warum, kontakt*, *bewerbung*,
-   gehalt, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
-  `avantages, nous ~ (offrons|proposons), pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
+   gehalt, vergutung, unsere leistungen, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
+  `avantages, offrons, proposons, on ~ (t')?(offre|propose), l'entreprise, remuneration, pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
    (processus|process|etapes|deroulement) ~ (recrutement|entretiens), salaire, informations, stack`,
   `beneficios, ofrecemos, se ofrece, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
    horario, ubicacion, (tipo|lugar) de, condiciones, postular*, informacion adicional`,
@@ -88,7 +90,8 @@ export const FACT_LABEL = atStart(
   `((job|work|primary|base|annual|expected|employment|position|contract) )?(locations?|salary|pay|rate|
    hours|schedule|shifts?|types?|title|id|category|status|posted)( (range|rate|type))?, reports to,
    department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
-   compensation, benefits, req* (id|number), (please )?note, contract, contact`,
-  `standort, gehalt, arbeitszeit, arbeitsort, kontakt, contrat, lieu, salaire, remuneration,
+   compensation, benefits, req* (id|number), (please )?note, contract, contact, keywords, source, url,
+   seniority level, industr(y|ies)`,
+  `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, salaire, remuneration, fourchette ~ [a-z]+, nota,
    ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
 );

@@ -6,7 +6,7 @@ function alternatives(lists: readonly string[]): string {
   return phrases
     .filter(Boolean)
     .join('|')
-    .replace(/\|\s+/g, '|')
+    .replace(/\|\n */g, '|')
     .replace(/\s+/g, ' ')
     .replace(/\(/g, '(?:')
     .replace(/\*/g, '[a-z]{0,24}')

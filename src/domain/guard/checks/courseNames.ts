@@ -1,0 +1,50 @@
+import { isOfficeWord } from '../reading/nameRuns';
+import type { NameRun } from '../reading/nameRuns';
+import type { Word } from '../reading/sentences';
+import { anyCovers } from '../reading/terms';
+import { initialsOf, isCoined, isContent, runsOn } from '../reading/words';
+import {
+  CERTIFICATE_TIERS,
+  CREDENTIAL_ABBREVIATIONS,
+  EARNING_VERBS,
+} from '../vocabulary/credentials';
+import { isIn } from '../vocabulary/isIn';
+import type { Knowledge } from './check';
+
+function isEarned(words: readonly Word[], { first, words: name }: NameRun): boolean {
+  const next = words[first + name.length];
+  const isWhole =
+    !runsOn(next) || !isContent(next) || /^(?:exam|program|training)/.test(next?.key ?? '');
+  return (
+    isWhole && words.slice(Math.max(0, first - 2), first).some((word) => isIn(EARNING_VERBS, word))
+  );
+}
+
+/** `Advanced Life Support`, from someone who holds Basic Life Support. */
+function altersHeldCredential(name: readonly Word[], known: Knowledge): boolean {
+  return known.credentials.some(({ terms }) => {
+    const added = name.filter(({ stem }) => !terms.stems.has(stem));
+    const isTelling = (word: Word): boolean =>
+      word.key === 'advanced' || !(isOfficeWord(word) || known.hasStem(word.stem));
+    return name.length - added.length >= 2 && added.some(isTelling);
+  });
+}
+
+function isCertificateTitle(name: readonly Word[], known: Knowledge): boolean {
+  if (name.length < 3) return false;
+  const product = name.slice(0, -1);
+  if (!isIn(CERTIFICATE_TIERS, name.at(-1))) return false;
+  return (
+    CREDENTIAL_ABBREVIATIONS.has(initialsOf(name)) ||
+    (product.some(isCoined) && !anyCovers(known.passages, product))
+  );
+}
+
+/** Whether a name that the evidence lacks is a course or certificate, with no word to say so. */
+export function readsAsCourse(words: readonly Word[], name: NameRun, known: Knowledge): boolean {
+  return (
+    isEarned(words, name) ||
+    altersHeldCredential(name.words, known) ||
+    isCertificateTitle(name.words, known)
+  );
+}
