@@ -1,0 +1,8 @@
+import { join, resolve } from 'node:path';
+
+export const ROOT = resolve(__dirname, '../..');
+
+/** A path in the ignored folder that holds dev data, logs and test builds. */
+export function localPath(...parts: string[]): string {
+  return join(ROOT, '.local', ...parts);
+}

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createServer, type Server } from 'node:http';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import sirv from 'sirv';
+import { connectAdmin } from '../seed/admin';
+import { LOOPBACK, portsFor } from '../stack';
+import { startEmulators } from './emulators';
+import { localPath, ROOT } from './paths';
+import { chromiumPath, requireEmulatorTools, requireFreePorts } from './prerequisites';
+import { run } from './processes';
+
+/** Builds the dev entry in production mode, and gives the folder. */
+async function buildSite(name: string): Promise<string> {
+  // Expo writes only inside the root that it builds.
+  const folder = join(ROOT, 'dev/.local', name, 'site');
+  await run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+    cwd: join(ROOT, 'dev'),
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  for (const file of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    const path = join(folder, file);
+    if (/\.(m?js|html|css|ttf)$/.test(file))
+      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+  }
+  return folder;
+}
+
+/** Serves a build as a static host should: gzipped, hashed files cached, any other path the app. */
+async function serveSite(folder: string, port: number): Promise<Server> {
+  const server = createServer(
+    sirv(folder, {
+      single: true,
+      gzip: true,
+      dotfiles: true,
+      setHeaders: (response, path) => {
+        const hashed = /^\/(_expo|assets)\//.test(path);
+        response.setHeader('Cache-Control', hashed ? 'max-age=31536000, immutable' : 'no-cache');
+      },
+    }),
+  );
+  await once(server.listen(port, LOOPBACK), 'listening');
+  return server;
+}
+
+/**
+ * Gives the address of a production-mode site on fresh emulators, for the tests, the benchmark and
+ * the screenshots. With SITE_URL set, they use the stack that is already running there.
+ */
+export async function builtStack(name: string, sitePort: number): Promise<string> {
+  process.env.SITE_URL ??= await startStack(name, sitePort);
+  connectAdmin(portsFor(Number(new URL(process.env.SITE_URL).port)));
+  return process.env.SITE_URL;
+}
+
+async function startStack(name: string, sitePort: number): Promise<string> {
+  const ports = portsFor(sitePort);
+  requireEmulatorTools();
+  chromiumPath();
+  await requireFreePorts(ports);
+  const [folder] = await Promise.all([
+    buildSite(name),
+    startEmulators({ folder: localPath(name), ports }),
+  ]);
+  await serveSite(folder, sitePort);
+  return `http://${LOOPBACK}:${sitePort}`;
+}

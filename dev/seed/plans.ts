@@ -1,0 +1,44 @@
+import { put } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import type { Plan } from '../../src/types/account.types';
+import type { Change } from '../../src/types/records.types';
+import { now } from '../../src/utils/days';
+
+const PLANS = {
+  plus: { name: 'Plus', aiFeatures: ['guided', 'light', 'assess'], monthlyAiRuns: 30 },
+  starter: { name: 'Starter', aiFeatures: ['guided', 'light'], monthlyAiRuns: 5 },
+  basic: { name: 'Basic', aiFeatures: [], monthlyAiRuns: 0 },
+} satisfies Record<string, Omit<Plan, 'id' | 'periodStart'>>;
+
+export interface AccountOptions {
+  email: string;
+  planId?: keyof typeof PLANS;
+  aiConsent?: boolean;
+  /** AI runs already used in the current period. */
+  runsUsed?: number;
+}
+
+export function usageChange(runs: number): Change {
+  // The sample plans began on the first of a month, so each period does too.
+  const periodStart = `${now().slice(0, 7)}-01`;
+  return put(shelves.usage, { id: periodStart, periodStart, runs });
+}
+
+/** The records that only the server writes: plan, account and usage. */
+export function accountChanges(
+  userId: string,
+  { email, planId = 'plus', aiConsent = false, runsUsed }: AccountOptions,
+): Change[] {
+  return [
+    put(shelves.plan(planId), { id: planId, periodStart: '2026-01-01', ...PLANS[planId] }),
+    put(shelves.account(userId), {
+      id: userId,
+      email,
+      planId,
+      aiConsent,
+      aiConsentAt: aiConsent ? now() : undefined,
+      createdAt: now(),
+    }),
+    ...(runsUsed ? [usageChange(runsUsed)] : []),
+  ];
+}
