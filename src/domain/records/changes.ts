@@ -41,9 +41,24 @@ export function applyChanges(
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const change of changes) {
     const before = byId.get(change.id);
-    if (change.action === 'put') byId.set(change.id, change.record);
+    if (change.action === 'put')
+      byId.set(change.id, { ...storedFields(change.record), id: change.id });
     else if (change.action === 'remove') byId.delete(change.id);
     else if (before) byId.set(change.id, { ...before, ...change.fields });
   }
   return [...byId.values()];
+}
+
+/** A record as its document holds it: no id, which names the document, and no `undefined`. */
+export function storedFields(record: Identified): object {
+  return JSON.parse(JSON.stringify({ ...record, id: undefined })) as object;
+}
+
+/** For a form that makes a record the first time, and edits it from then on. */
+export function upserted<Fields extends object>(
+  current: (NoInfer<Fields> & Revised) | undefined,
+  id: string,
+  fields: Fields,
+): Fields & Revised {
+  return current ? revised({ ...current, ...fields }, {}) : created(id, fields);
 }

@@ -61,3 +61,12 @@ export const shelves = {
 export function collectionPath(userId: string, { path }: { path: string }): string {
   return path.startsWith('/') ? path.slice(1) : `accounts/${userId}/${path}`;
 }
+
+export function shelfKey({ path, onlyId }: Shelf): string {
+  return onlyId ? `${path}/${onlyId}` : path;
+}
+
+/** Whether the shelf belongs to one application or run, and not to the account as a whole. */
+export function isNested({ path }: Shelf): boolean {
+  return path.includes('/', 1);
+}

@@ -1,0 +1,29 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { NO_ACCOUNT, signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
+import { mailResetLink } from '../../services/firebase/identity';
+import { resetRequestSchema } from '../../types/credentials.types';
+
+interface PasswordReset {
+  form: UseFormReturn<{ email: string }>;
+  submit: () => void;
+  sentTo?: string;
+  problem?: SignInProblem;
+}
+
+export function usePasswordReset(typedEmail: string): PasswordReset {
+  const [result, setResult] = useState<Pick<PasswordReset, 'sentTo' | 'problem'>>({});
+  const form = useForm({
+    resolver: valibotResolver(resetRequestSchema),
+    defaultValues: { email: typedEmail },
+  });
+
+  const send = form.handleSubmit(async ({ email }) => {
+    const problem = await mailResetLink(email).then(() => undefined, signInProblemOf);
+    // The answer is the same for an unknown address, as it is under enumeration protection.
+    setResult(problem && problem !== NO_ACCOUNT ? { problem } : { sentTo: email });
+  });
+
+  return { form, submit: () => void send(), ...result };
+}

@@ -1,0 +1,38 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
+import { beginSignIn } from '../../services/firebase/identity';
+import { credentialsSchema, type Credentials } from '../../types/credentials.types';
+import { useSession } from '../useSession';
+
+interface SignIn {
+  form: UseFormReturn<Credentials>;
+  submit: () => void;
+  busy: boolean;
+  problem?: SignInProblem;
+}
+
+export function useSignIn(): SignIn {
+  const session = useSession();
+  const [refusal, setRefusal] = useState<SignInProblem>();
+  const form = useForm({
+    resolver: valibotResolver(credentialsSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const busy = form.formState.isSubmitting || session.phase === 'verifying';
+
+  const signIn = form.handleSubmit(async ({ email, password }) => {
+    setRefusal(undefined);
+    await beginSignIn(email, password).catch((error: unknown) =>
+      setRefusal(signInProblemOf(error)),
+    );
+  });
+
+  return {
+    form,
+    submit: () => void signIn(),
+    busy,
+    problem: busy ? undefined : (refusal ?? session.problem),
+  };
+}

@@ -1,0 +1,2 @@
+/** Only the website has a window title. */
+export const usePageTitle: (title: string) => void = () => undefined;

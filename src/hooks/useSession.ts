@@ -1,0 +1,5 @@
+import { useSessionStore, type SessionState } from '../store/sessionStore';
+
+export function useSession(): SessionState {
+  return useSessionStore();
+}

@@ -1,0 +1,12 @@
+import { httpsCallable } from 'firebase/functions';
+import { backend } from './backend';
+
+/** Calls a Cloud Function as the signed-in user. It rejects with a `functions/…` code. */
+export async function callServer(
+  name: string,
+  request: unknown,
+  timeout = 60_000,
+): Promise<unknown> {
+  const { data } = await httpsCallable(backend().functions, name, { timeout })(request);
+  return data;
+}

@@ -1,0 +1,125 @@
+// The only module that imports Firestore. Reach it through loadDatabase.
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  initializeFirestore,
+  onSnapshot,
+  setLogLevel,
+  terminate,
+  writeBatch,
+  type DocumentSnapshot,
+  type Firestore,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
+import * as v from 'valibot';
+import { storedFields } from '../../domain/records/changes';
+import { collectionPath } from '../../domain/records/shelves';
+import type { Change, Identified, Shelf } from '../../types/records.types';
+import { backend } from './backend';
+
+// The SDK logs every lost connection as an error. The banner says it instead.
+setLogLevel('silent');
+
+let opened: Firestore | undefined;
+
+function firestore(): Firestore {
+  opened ??= initializeFirestore(backend().app, backend().firestoreSettings ?? {});
+  return opened;
+}
+
+function recordsIn<Item extends Identified>(
+  shelf: Shelf<Item>,
+  document: DocumentSnapshot,
+): Item[] {
+  if (!document.exists()) return [];
+  const read = v.safeParse(shelf.schema, { ...document.data(), id: document.id });
+  // One malformed document must not take its whole list down.
+  if (!read.success) console.error(`${document.ref.path} does not match its schema.`);
+  return read.success ? [read.output] : [];
+}
+
+export interface Observer<Item> {
+  /** Gets only what the server has confirmed: offline, the SDK reports an empty list as a success. */
+  onRecords: (records: Item[]) => void;
+  onContact: (inTouch: boolean) => void;
+  onRefused: () => void;
+}
+
+export function listen<Item extends Identified>(
+  userId: string,
+  shelf: Shelf<Item>,
+  observer: Observer<Item>,
+): () => void {
+  const source = collection(firestore(), collectionPath(userId, shelf));
+  const options = { includeMetadataChanges: true };
+  const byId = new Map<string, Item[]>();
+
+  const publish = ({ fromCache, hasPendingWrites }: SnapshotMetadata): void => {
+    if (!fromCache && !hasPendingWrites) observer.onRecords([...byId.values()].flat());
+    observer.onContact(!fromCache);
+  };
+
+  if (shelf.onlyId) {
+    return onSnapshot(
+      doc(source, shelf.onlyId),
+      options,
+      (document) => {
+        byId.set(document.id, recordsIn(shelf, document));
+        publish(document.metadata);
+      },
+      observer.onRefused,
+    );
+  }
+  return onSnapshot(
+    source,
+    options,
+    (snapshot) => {
+      for (const { type, doc: document } of snapshot.docChanges()) {
+        if (type === 'removed') byId.delete(document.id);
+        else byId.set(document.id, recordsIn(shelf, document));
+      }
+      publish(snapshot.metadata);
+    },
+    observer.onRefused,
+  );
+}
+
+export async function read<Item extends Identified>(
+  userId: string,
+  shelf: Shelf<Item>,
+): Promise<Item[]> {
+  const source = collection(firestore(), collectionPath(userId, shelf));
+  const documents = shelf.onlyId
+    ? [await getDocFromServer(doc(source, shelf.onlyId))]
+    : (await getDocsFromServer(source)).docs;
+  return documents.flatMap((document) => recordsIn(shelf, document));
+}
+
+/** Settles when the server has answered, however long the connection is down. */
+export function write(userId: string, changes: readonly Change[]): Promise<void> {
+  const batch = writeBatch(firestore());
+  for (const change of changes) {
+    const target = doc(firestore(), collectionPath(userId, change), change.id);
+    if (change.action === 'put') batch.set(target, storedFields(change.record));
+    else if (change.action === 'patch') batch.update(target, change.fields);
+    else batch.delete(target);
+  }
+  return batch.commit();
+}
+
+/** Drops the connection and makes a new one, without waiting out the SDK's back-off. */
+export async function reconnect(): Promise<void> {
+  await disableNetwork(firestore());
+  await enableNetwork(firestore());
+}
+
+/** Forgets the cache and any queued write, which belong to whoever was signed in. */
+export async function close(): Promise<void> {
+  const closing = opened;
+  opened = undefined;
+  if (closing) await terminate(closing);
+}

@@ -1,0 +1,5 @@
+import type * as database from './database';
+
+export function loadDatabase(): Promise<typeof database> {
+  return import('./database');
+}

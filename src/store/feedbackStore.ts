@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  message: string;
+  /** The last is the main one. */
+  choices: { answer: Answer; label: string; destructive?: boolean }[];
+  cancelLabel?: string;
+}
+
+export interface FeedbackState {
+  question?: Question & { settle: (answer?: string) => void };
+  toast?: { text: string; shownAt: number; action?: { label: string; onPress: () => void } };
+}
+
+export const useFeedbackStore = create<FeedbackState>(() => ({}));

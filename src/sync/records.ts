@@ -1,0 +1,127 @@
+// Keeps the records store filled: from the mirror at once, then from the server's listeners.
+import { applyChanges } from '../domain/records/changes';
+import { isNested, shelfKey, shelves } from '../domain/records/shelves';
+import { loadDatabase } from '../services/firebase/loadDatabase';
+import { readMirror, writeMirror } from '../services/storage/mirror';
+import { isOffline } from '../store/connectionStore';
+import { shelfState, updateShelf, useRecordsStore } from '../store/recordsStore';
+import { memberId } from '../store/sessionStore';
+import type { Change, Identified, Shelf } from '../types/records.types';
+import { reportServer, unlessSilent } from './connection';
+
+/** A listener outlives its screen by this long, so that going back and forth costs no reads. */
+const LINGER_MS = 60_000;
+const RELOAD_CODE_MS = 3000;
+
+interface Watch {
+  userId: string;
+  shelf: Shelf;
+  readers: number;
+  stopListening?: () => void;
+  closing?: ReturnType<typeof setTimeout>;
+  mirroring?: ReturnType<typeof setTimeout>;
+}
+
+const watches = new Map<string, Watch>();
+
+function isOpen(watch: Watch): boolean {
+  return watches.get(shelfKey(watch.shelf)) === watch;
+}
+
+function publish(watch: Watch, records: Identified[]): void {
+  updateShelf(shelfKey(watch.shelf), { records, live: true, omitted: 0 });
+  clearTimeout(watch.mirroring);
+  // Storing a long list takes a while, so the longer it is, the longer it waits for a lull.
+  const wait = Math.min(records.length, 500);
+  watch.mirroring = setTimeout(() => void writeMirror(watch.userId, watch.shelf, records), wait);
+}
+
+async function listen(watch: Watch): Promise<void> {
+  const database = await loadDatabase().catch(() => undefined);
+  if (!isOpen(watch)) return;
+  if (!database) {
+    reportServer(false);
+    setTimeout(() => void listen(watch), RELOAD_CODE_MS);
+    return;
+  }
+  const key = shelfKey(watch.shelf);
+  // The account's listener is always on, so it speaks for the connection.
+  const isAccount = key === shelfKey(shelves.account(watch.userId));
+  watch.stopListening = database.listen(watch.userId, watch.shelf, {
+    onRecords: (records) => publish(watch, records),
+    onContact: (inTouch) => isAccount && reportServer(inTouch),
+    onRefused: () => updateShelf(key, { failed: true, live: false }),
+  });
+}
+
+async function open(watch: Watch): Promise<void> {
+  const key = shelfKey(watch.shelf);
+  void listen(watch);
+  const mirrored = shelfState(key).records
+    ? undefined
+    : await readMirror(watch.userId, watch.shelf);
+  if (isOpen(watch))
+    updateShelf(key, { ...(shelfState(key).records ? {} : mirrored), mirrorRead: true });
+}
+
+function close(watch: Watch): void {
+  watch.stopListening?.();
+  clearTimeout(watch.closing);
+  clearTimeout(watch.mirroring);
+  watches.delete(shelfKey(watch.shelf));
+  updateShelf(shelfKey(watch.shelf), { live: false, failed: false });
+}
+
+/** Keeps a shelf current until the returned function is called. The account's own lists stay on. */
+export function watchShelf(shelf: Shelf): () => void {
+  const userId = memberId();
+  if (!userId) return () => undefined;
+  const watch = watches.get(shelfKey(shelf)) ?? { userId, shelf, readers: 0 };
+  if (!isOpen(watch)) {
+    watches.set(shelfKey(shelf), watch);
+    void open(watch);
+  }
+  watch.readers += 1;
+  clearTimeout(watch.closing);
+  return () => {
+    watch.readers -= 1;
+    if (watch.readers === 0 && isNested(shelf) && isOpen(watch)) {
+      watch.closing = setTimeout(() => close(watch), LINGER_MS);
+    }
+  };
+}
+
+export function retryFailedShelves(): void {
+  for (const [key, watch] of watches) {
+    if (!shelfState(key).failed) continue;
+    updateShelf(key, { failed: false });
+    void listen(watch);
+  }
+}
+
+/** A shelf as the server has it now. It rejects, and never gives an empty list, when offline. */
+export async function readShelf<Item extends Identified>(shelf: Shelf<Item>): Promise<Item[]> {
+  const userId = memberId();
+  const records =
+    userId &&
+    !isOffline() &&
+    (await unlessSilent(loadDatabase().then((database) => database.read(userId, shelf))));
+  if (!records) throw new Error('The server cannot be reached.');
+  return records;
+}
+
+/** Shows a confirmed write at once. Its listeners report it a moment later. */
+export function showConfirmed(changes: readonly Change[]): void {
+  for (const [key, watch] of watches) {
+    const { records, live } = shelfState(key);
+    const own = changes.filter(({ path }) => path === watch.shelf.path);
+    if (!records || own.length === 0) continue;
+    if (live) publish(watch, applyChanges(records, own));
+    else updateShelf(key, { records: applyChanges(records, own) });
+  }
+}
+
+export function closeShelves(): void {
+  for (const watch of watches.values()) close(watch);
+  useRecordsStore.setState({}, true);
+}

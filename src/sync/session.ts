@@ -1,0 +1,78 @@
+import * as v from 'valibot';
+import { NO_ACCOUNT, NO_CONNECTION, type SignInProblem } from '../domain/auth/signInProblems';
+import { shelfKey, shelves } from '../domain/records/shelves';
+import { eraseCachedFiles } from '../services/files/handOver';
+import { endSignIn, watchSignIn } from '../services/firebase/identity';
+import { loadDatabase } from '../services/firebase/loadDatabase';
+import { readRow, writeRow } from '../services/storage/deviceRows';
+import { eraseMirror } from '../services/storage/mirror';
+import { useRecordsStore } from '../store/recordsStore';
+import { memberId, setSession, useSessionStore } from '../store/sessionStore';
+import { watchConnection } from './connection';
+import { eraseDrafts, loadDrafts } from './drafts';
+import { loadPreferences } from './preferences';
+import { closeShelves, watchShelf } from './records';
+
+/** Who was last let in. Firebase asks the network before it says, and the mirror need not wait. */
+const MEMBER_KEY = 'meritfolio:member';
+
+let stopWatching: (() => void)[] = [];
+
+async function enter(userId: string): Promise<void> {
+  await Promise.all([loadDrafts(userId), writeRow(MEMBER_KEY, userId)]);
+  setSession({ phase: 'member', userId });
+  const account = shelves.account(userId);
+  stopWatching = [
+    watchConnection(),
+    watchShelf(account),
+    watchShelf(shelves.applications),
+    useRecordsStore.subscribe(({ [shelfKey(account)]: state }) => {
+      // Only the server, never the cache, can say that the account is gone.
+      if (state?.live && state.records?.length === 0) void signOut(NO_ACCOUNT);
+    }),
+  ];
+}
+
+/** Drafts stay: a sign-in that merely expired must not cost the user their text. */
+async function leave(problem?: SignInProblem): Promise<void> {
+  const userId = memberId();
+  for (const stop of stopWatching.splice(0)) stop();
+  setSession({ phase: 'visitor', problem });
+  if (!userId) return;
+  closeShelves();
+  await Promise.allSettled([
+    writeRow(MEMBER_KEY, undefined),
+    eraseMirror(userId),
+    Promise.resolve().then(eraseCachedFiles),
+    loadDatabase().then((database) => database.close()),
+  ]);
+}
+
+/** Signs out and erases all that the device holds of the user. */
+export async function signOut(problem?: SignInProblem): Promise<void> {
+  const userId = memberId();
+  await Promise.allSettled([leave(problem), endSignIn(), userId && eraseDrafts(userId)]);
+}
+
+// Anyone with the API key can make a sign-in. Only the server makes an account record.
+async function admit(userId: string): Promise<void> {
+  setSession({ phase: 'verifying' });
+  const accounts = await loadDatabase()
+    .then((database) => database.read(userId, shelves.account(userId)))
+    .catch(() => undefined);
+  if (accounts?.length) await enter(userId);
+  else await signOut(accounts ? NO_ACCOUNT : NO_CONNECTION);
+}
+
+async function follow(signedIn: string | undefined): Promise<void> {
+  const { phase, userId } = useSessionStore.getState();
+  if (signedIn ? signedIn === userId : phase === 'visitor') return;
+  if (userId || !signedIn) await leave();
+  if (signedIn) await admit(signedIn);
+}
+
+export async function startSession(): Promise<void> {
+  const [remembered] = await Promise.all([readRow(MEMBER_KEY, v.string()), loadPreferences()]);
+  if (remembered) await enter(remembered);
+  watchSignIn((signedIn) => void follow(signedIn));
+}

@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+
+/** Choices that belong to the device, whoever is signed in. */
+export const preferencesSchema = v.object({
+  appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  applicationsView: v.optional(v.picklist(['list', 'board']), 'list'),
+});
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = v.getDefaults(preferencesSchema);
