@@ -208,7 +208,7 @@ service cloud.firestore {
     function hasLetterhead(data) {
       return isText(data.name, 200)
         && isText(data.get('headline', ''), 300)
-        && isText(data.get('email', ''), 254)
+        && (!('email' in data) || (isText(data.email, 254) && data.email.matches('.+@.+')))
         && isText(data.get('phone', ''), 50)
         && isText(data.get('location', ''), 200)
         && isList(data.links, 10)

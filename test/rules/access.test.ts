@@ -1,0 +1,82 @@
+import {
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
+import { describe, expect, test } from 'vitest';
+import { shelves } from '../../src/domain/records/shelves';
+import { COLLECTIONS, OPERATIONS, pathOf } from './collections';
+import { isAllowed, PEOPLE, setUpDatabase } from './database';
+import { ACCOUNT, PLAN } from './samples';
+
+const { store, clientOf } = setUpDatabase('access');
+
+async function operationsOpenTo(person, path: string, { data, edit }) {
+  const target = doc(clientOf(person), path);
+  const create = await isAllowed(setDoc(target, data));
+  await store(path, data);
+  const allowed = {
+    create,
+    get: await isAllowed(getDoc(target)),
+    list: await isAllowed(getDocs(target.parent)),
+    update: await isAllowed(updateDoc(target, edit)),
+    delete: await isAllowed(deleteDoc(target)),
+  };
+  return OPERATIONS.filter((operation) => allowed[operation]);
+}
+
+test('the table has every collection that the app uses under an account', () => {
+  const used = Object.values(shelves)
+    .map((shelf) => (typeof shelf === 'function' ? shelf('parent') : shelf).path)
+    .filter((path) => !path.startsWith('/'));
+  expect(COLLECTIONS.map(({ shelf }) => shelf.path)).toEqual(expect.arrayContaining(used));
+});
+
+describe.each(COLLECTIONS)('$name', (row) => {
+  test.each(PEOPLE)('as the %s', async (person) => {
+    // A sign-in without an account record tries its own id, where an owner check alone would pass.
+    const path = pathOf(row.shelf, row.id, person === 'accountless' ? person : 'owner');
+    const expected = person === 'owner' ? row.ownerMay : [];
+    expect(await operationsOpenTo(person, path, row)).toEqual(expected);
+  });
+});
+
+describe('account', () => {
+  const consent = { data: { ...ACCOUNT, email: 'new@example.com' }, edit: { aiConsent: true } };
+
+  test.each(PEOPLE)('as the %s', async (person) => {
+    const expected = person === 'owner' ? ['get', 'update'] : [];
+    expect(await operationsOpenTo(person, 'accounts/owner', consent)).toEqual(expected);
+  });
+
+  test('a sign-in can learn that it has none, and cannot make one', async () => {
+    const own = doc(clientOf('accountless'), 'accounts/accountless');
+    expect((await getDoc(own)).exists()).toBe(false);
+    expect(await isAllowed(setDoc(own, ACCOUNT))).toBe(false);
+    expect(await isAllowed(setDoc(own, { aiConsent: true }, { merge: true }))).toBe(false);
+  });
+});
+
+describe('plan', () => {
+  test.each(PEOPLE)('as the %s', async (person) => {
+    const raise = { data: PLAN, edit: { monthlyAiRuns: 500 } };
+    const expected = person === 'owner' ? ['get'] : [];
+    expect(await operationsOpenTo(person, `plans/${ACCOUNT.planId}`, raise)).toEqual(expected);
+  });
+});
+
+test.each(PEOPLE)('the %s can do nothing outside accounts and plans', async (person) => {
+  const role = { data: { admin: false }, edit: { admin: true } };
+  expect(await operationsOpenTo(person, `roles/${person}`, role)).toEqual([]);
+});
+
+test('no query reaches across accounts', async () => {
+  for (const { shelf } of COLLECTIONS) {
+    const everyones = collectionGroup(clientOf('owner'), shelf.path.split('/').at(-1));
+    expect(await isAllowed(getDocs(everyones)), shelf.path).toBe(false);
+  }
+});

@@ -1,0 +1,118 @@
+// Whatever a user writes has every field here, each text and list at its limit.
+const text = (length: number) => 'é'.repeat(length);
+const many = (count: number, item: unknown) => Array.from({ length: count }, () => item);
+
+export const INSTANT = '2027-03-01T09:30:00.000Z';
+const DAY = '2027-12-31';
+const ID = 'a'.repeat(64);
+const LINK = 'https://example.com/'.padEnd(2000, 'a');
+const EMAIL = 'ada@example.'.padEnd(254, 'a');
+const FIRST_REVISION = { revision: 1, createdAt: INSTANT, updatedAt: INSTANT };
+const PERIOD = { startDate: '2020-05', endDate: '2022-01' };
+
+export const ACCOUNT = { email: EMAIL, planId: 'plus', aiConsent: false, createdAt: INSTANT };
+export const PLAN = { name: 'Plus', aiFeatures: ['light'], monthlyAiRuns: 5, periodStart: DAY };
+export const USAGE = { periodStart: DAY, runs: 5 };
+export const AI_HINT = { requirement: 'SQL', evidenceIds: [ID], hint: 'Name the database.' };
+export const RUN = { cvId: ID, mode: 'guided', state: 'ready', createdAt: INSTANT };
+export const SUGGESTION = {
+  sectionKey: ID,
+  original: 'Made reports',
+  suggested: 'Built reports',
+  flags: [],
+  decision: 'undecided',
+};
+
+const LETTERHEAD = {
+  name: text(200),
+  headline: text(300),
+  email: EMAIL,
+  phone: text(50),
+  location: text(200),
+  links: many(10, LINK),
+};
+export const PROFILE = { ...FIRST_REVISION, ...LETTERHEAD, summary: text(5000) };
+
+export const EVIDENCE = [
+  {
+    kind: 'experience',
+    employer: text(200),
+    title: text(200),
+    location: text(200),
+    ...PERIOD,
+    current: false,
+    summary: text(2000),
+  },
+  { kind: 'achievement', experienceId: ID, text: text(500), metric: text(200) },
+  {
+    kind: 'education',
+    institution: text(200),
+    qualification: text(200),
+    field: text(200),
+    ...PERIOD,
+    grade: text(200),
+  },
+  { kind: 'course', name: text(200), provider: text(200), completedDate: '2021-12' },
+  { kind: 'skill', name: text(60), level: 'advanced' },
+  { kind: 'tool', name: text(60), yearsUsed: 80 },
+].map((item) => ({ ...FIRST_REVISION, ...item }));
+
+export const APPLICATION = {
+  ...FIRST_REVISION,
+  title: text(200),
+  employer: text(200),
+  location: text(200),
+  url: LINK,
+  requirements: many(50, text(300)),
+  deadline: DAY,
+  salaryNote: text(300),
+  status: 'closed',
+  statusDate: DAY,
+  previousStatus: 'offer',
+  outcome: 'accepted',
+  appliedDate: DAY,
+  interviewingDate: DAY,
+  offerDate: DAY,
+  followUpDate: DAY,
+  interviews: many(12, { id: ID, date: DAY, time: '14:30', place: text(2000) }),
+  contacts: many(12, { id: ID, name: text(200), role: text(200), email: EMAIL, phone: text(50) }),
+  cvId: ID,
+  sentCvId: ID,
+  sentLetterId: ID,
+};
+export const POSTING = { ...FIRST_REVISION, postingText: text(20_000) };
+export const NOTE = { ...FIRST_REVISION, text: text(5000) };
+export const EVENT = {
+  from: 'offer',
+  to: 'closed',
+  date: DAY,
+  at: INSTANT,
+  note: text(1000),
+  outcome: 'declined',
+};
+export const ASSESSMENT = {
+  createdAt: INSTANT,
+  rows: many(50, { requirement: text(300), coverage: 'partial', evidenceIds: many(20, ID) }),
+};
+
+const PAGE = { design: 'modern', paper: 'a4' };
+const SECTIONS = many(80, { key: ID, kind: 'job', heading: 'Work', body: text(200), sources: [] });
+const LETTER_TEXT = { recipient: text(500), subject: text(500), body: text(10_000) };
+
+export const CV = {
+  ...FIRST_REVISION,
+  ...PAGE,
+  name: text(200),
+  kind: 'tailored',
+  applicationId: ID,
+  sections: SECTIONS,
+  lastExportedAt: INSTANT,
+};
+export const LETTER = { ...FIRST_REVISION, ...LETTER_TEXT };
+export const SENT_COPIES = [
+  { kind: 'cv', sections: SECTIONS },
+  { kind: 'letter', date: DAY, ...LETTER_TEXT },
+].map((content) => ({
+  exportedAt: INSTANT,
+  manuscript: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
+}));
