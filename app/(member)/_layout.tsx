@@ -1,0 +1,1 @@
+export { MemberShell as default } from '../../src/components/shell/MemberShell';

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useSignIn } from '../../hooks/auth/useSignIn';
+import { KEYBOARDS } from '../forms/keyboards';
+import { PasswordField } from '../forms/PasswordField';
+import { TextField } from '../forms/TextField';
+import { Button } from '../layout/Button';
+import { Notice } from '../layout/Notice';
+import { PasswordResetDialog } from './PasswordResetDialog';
+
+export function SignInForm(): ReactElement {
+  const { form, submit, busy, problem } = useSignIn();
+  const [resetting, setResetting] = useState(false);
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        {...KEYBOARDS.email}
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {problem && (
+        <Notice tone="error" title={problem.message}>
+          {problem.advice}
+        </Notice>
+      )}
+      <Button mode="contained" onPress={submit} loading={busy} disabled={busy}>
+        Sign in
+      </Button>
+      <Button onPress={() => setResetting(true)}>Forgot your password?</Button>
+      {resetting && (
+        <PasswordResetDialog email={form.getValues('email')} onClose={() => setResetting(false)} />
+      )}
+    </>
+  );
+}

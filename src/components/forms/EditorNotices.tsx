@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { EditorState } from '../../hooks/useEditor';
+import { Button } from '../layout/Button';
+import { Notice } from '../layout/Notice';
+
+interface Props {
+  editor: EditorState;
+}
+
+/** Why the form was not saved or, failing that, that it holds text from an earlier visit. */
+export function EditorNotices({ editor }: Props): ReactNode {
+  if (editor.problem) return <Notice tone="error">{editor.problem}</Notice>;
+  if (!editor.restored) return null;
+  return (
+    <Notice tone="info" action={<Button onPress={editor.discard}>Discard</Button>}>
+      Your unsaved changes are back.
+    </Notice>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { arrange } from '../../styles/arrange';
+import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Muted } from '../layout/Muted';
+import { Touchable } from '../layout/Touchable';
+
+interface Props {
+  label: string;
+  detail?: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  disabled?: boolean;
+  /** More under the label. Nothing tappable. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TickBox({
+  label,
+  detail,
+  checked,
+  onChange,
+  disabled,
+  children,
+  style,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const ink = checked ? palette.primary : palette.onSurfaceVariant;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={[styles.box, style]}
+    >
+      <Icon
+        source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={24}
+        color={disabled ? palette.onSurfaceDisabled : ink}
+      />
+      <View style={arrange.fill}>
+        <Text variant="bodyLarge">{label}</Text>
+        {Boolean(detail) && <Muted>{detail}</Muted>}
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    padding: space.xs,
+    borderRadius: radius.panel,
+  },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { arrange } from '../../styles/arrange';
+import { space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Backdrop } from './Backdrop';
+import { Heading } from './Heading';
+import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
+
+interface Props {
+  title: string;
+  onDismiss: () => void;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <Backdrop dimmed onPress={onDismiss} />
+      <SafeAreaView style={styles.centre}>
+        <View style={[styles.sheet, { backgroundColor: palette.elevation.level1 }]}>
+          <Heading variant="titleLarge" style={styles.title}>
+            {title}
+          </Heading>
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+          <View style={[arrange.actions, styles.actions]}>{actions}</View>
+        </View>
+      </SafeAreaView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '100%',
+    borderRadius: space.xl,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.28)',
+  },
+  title: { paddingHorizontal: space.xl, paddingTop: space.xl, paddingBottom: space.sm },
+  content: { paddingHorizontal: space.xl, paddingVertical: space.sm, gap: space.md },
+  actions: { paddingHorizontal: space.xl, paddingTop: space.md, paddingBottom: space.xl },
+});

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton } from './IconButton';
+import { MenuPopup, type MenuItem } from './MenuPopup';
+
+interface Props {
+  label: string;
+  items: readonly MenuItem[];
+  /** What opens the menu. By default, a button of three dots. */
+  trigger?: (open: () => void) => ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Menu({ label, items, trigger, style }: Props): ReactElement {
+  const anchor = useRef<View>(null);
+  const [state, setState] = useState<{ open: boolean; chosen?: MenuItem }>({ open: false });
+  const [place, setPlace] = useState<LayoutRectangle>();
+
+  // An item acts once the focus is back on the trigger, so a dialog that it opens returns there.
+  useEffect(() => {
+    if (state.open)
+      anchor.current?.measureInWindow((x, y, width, height) => setPlace({ x, y, width, height }));
+    else state.chosen?.onPress();
+  }, [state]);
+
+  const open = (): void => {
+    setPlace(undefined);
+    setState({ open: true });
+  };
+
+  return (
+    <View ref={anchor} collapsable={false} style={style}>
+      {trigger ? trigger(open) : <IconButton icon="dots-vertical" label={label} onPress={open} />}
+      {state.open && (
+        <MenuPopup
+          label={label}
+          items={items}
+          anchor={place}
+          onClose={(chosen) => setState({ open: false, chosen })}
+        />
+      )}
+    </View>
+  );
+}

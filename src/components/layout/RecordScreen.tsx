@@ -1,0 +1,47 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Loadable } from '../../types/records.types';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Loaded } from './Loaded';
+import { Screen } from './Screen';
+
+interface Props<Value> {
+  from: Loadable<Value | undefined>;
+  /** The title until the record is there. */
+  title: string;
+  /** What the record is called, such as `application`. */
+  noun: string;
+  /** The list that the record belongs to. */
+  back: Href;
+  /** The whole screen, once the record is there. */
+  children: (value: Value) => ReactNode;
+}
+
+/** Stands in for a screen whose record is loading, out of reach, unknown or deleted. */
+export function RecordScreen<Value>({
+  from,
+  title,
+  noun,
+  back,
+  children,
+}: Props<Value>): ReactNode {
+  if (from.value !== undefined) return children(from.value);
+  return (
+    <Screen title={title} back={back}>
+      <Loaded from={from}>
+        {() => (
+          <EmptyState
+            icon="map-marker-question-outline"
+            title={`This ${noun} was not found`}
+            message="It may have been deleted, or the link may be wrong."
+          >
+            <Button mode="contained" onPress={() => router.dismissTo(back)}>
+              Go back
+            </Button>
+          </EmptyState>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

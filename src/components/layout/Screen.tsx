@@ -1,0 +1,96 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../../hooks/usePageTitle';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { arrange } from '../../styles/arrange';
+import { contentWidth, FAB_CLEARANCE, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { ScreenHeader } from './ScreenHeader';
+import { Scroller } from './Scroller';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when there is no history. The four tabs have none. */
+  back?: Href;
+  actions?: ReactNode;
+  width?: keyof typeof contentWidth;
+  /** False where the content scrolls itself. It then gets no padding either. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Fixed above the content, and below it. The footer stays above the keyboard. */
+  banner?: ReactNode;
+  footer?: ReactNode;
+  fab?: { label: string; onPress: () => void; disabled?: boolean };
+  children: ReactNode;
+}
+
+export function Screen({
+  width = 'readable',
+  scroll = true,
+  scrollRef,
+  banner,
+  footer,
+  fab,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = !useWindowClass().wide && !header.back;
+  const column = [styles.column, { maxWidth: contentWidth[width] }];
+  const raised = { backgroundColor: palette.elevation.level2 };
+  usePageTitle(header.title);
+
+  return (
+    <View role="main" style={arrange.fill}>
+      <ScreenHeader {...header} style={column} />
+      {banner && <View style={[column, styles.banner]}>{banner}</View>}
+      <View style={arrange.fill}>
+        {scroll ? (
+          <Scroller
+            ref={scrollRef}
+            contentContainerStyle={[column, styles.content, fab && styles.clearOfFab]}
+          >
+            {children}
+          </Scroller>
+        ) : (
+          <View style={[column, arrange.fill]}>{children}</View>
+        )}
+        {fab && (
+          <View style={column}>
+            <FAB
+              icon="plus"
+              {...fab}
+              color={fab.disabled ? undefined : palette.onPrimary}
+              style={[
+                styles.fab,
+                { backgroundColor: fab.disabled ? palette.surfaceVariant : palette.primary },
+              ]}
+            />
+          </View>
+        )}
+      </View>
+      <View style={[Boolean(footer) && raised, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
+        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center' },
+  banner: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    gap: space.sm,
+  },
+  content: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  clearOfFab: { paddingBottom: FAB_CLEARANCE },
+  fab: { position: 'absolute', right: space.lg, bottom: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+});

@@ -1,0 +1,24 @@
+import { reloadAppAsync } from 'expo';
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '../layout/Button';
+import { EmptyState } from '../layout/EmptyState';
+import { Screen } from '../layout/Screen';
+
+/** Takes the place of a screen that has thrown. The rest of the app keeps running. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Screen title="Something went wrong" back="/applications">
+      <EmptyState
+        icon="alert-circle-outline"
+        title="This screen could not be shown"
+        message="Your saved work is safe, and so is anything that you had typed."
+      >
+        <Button mode="contained" onPress={() => void retry()}>
+          Try again
+        </Button>
+        <Button onPress={() => void reloadAppAsync()}>Restart Meritfolio</Button>
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export interface GlyphProps {
+  path: string;
+  size: number;
+  color?: string;
+}

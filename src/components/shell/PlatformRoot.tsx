@@ -1,0 +1,13 @@
+import { useEffect, type ReactElement } from 'react';
+import { Appearance } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { PlatformRootProps } from './PlatformRoot.types';
+
+export function PlatformRoot({ appearance, children }: PlatformRootProps): ReactElement {
+  // The keyboard, the date picker and the share sheet follow the app's choice too.
+  useEffect(
+    () => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance],
+  );
+  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+}
