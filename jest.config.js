@@ -1,0 +1,25 @@
+// Packages that ship untranspiled or as ES modules.
+const TRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@?firebase',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test/native'],
+    testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setUp.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`],
+  })),
+};

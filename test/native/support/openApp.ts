@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
+import { useFeedbackStore } from '../../../src/store/feedbackStore';
+import { signOut, startSession } from '../../../src/sync/session';
+import type { Change } from '../../../src/types/records.types';
+import { emptyDatabase, write } from './fakeDatabase';
+import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
+
+interface Options {
+  records?: Change[];
+  account?: Omit<AccountOptions, 'email'>;
+  signedIn?: boolean;
+}
+
+/** Lets promises, timers and animations run for a while. The router's tests use fake timers. */
+export const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the real routes at a path, on a phone that has just been unlocked. */
+export async function openApp(
+  path: string,
+  { records = [], account, signedIn = true }: Options = {},
+) {
+  jest.useFakeTimers();
+  watchSignIn(undefined);
+  await signOut();
+  await AsyncStorage.clear();
+  useFeedbackStore.setState({}, true);
+  emptyDatabase();
+
+  await write(MEMBER.userId, [
+    ...accountChanges(MEMBER.userId, { email: MEMBER.email, ...account }),
+    ...records,
+  ]);
+  setSignedIn(signedIn ? MEMBER.userId : undefined);
+  await startSession();
+  await settle(0);
+  const app = renderRouter('./app', { initialUrl: path });
+  await settle();
+  await settle();
+  return app;
+}
+
+export async function setAirplaneMode(on: boolean) {
+  const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  await act(async () => report({ isConnected: !on }));
+  await settle();
+}

@@ -1,0 +1,35 @@
+import { configure } from '@testing-library/react-native';
+// Loaded first, so that the mock of reanimated which it installs can be undone below.
+import 'expo-router/testing-library';
+
+jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+
+// The makers' own stand-ins for their native parts.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// Nothing has a size under Jest, and a list draws only what fits.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+
+// The browser tests run these three against the emulators.
+jest.mock('../../../src/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
+jest.mock('../../../src/services/firebase/identity', () => jest.requireActual('./fakeIdentity'));
+jest.mock('../../../src/services/firebase/callServer', () => ({ callServer: jest.fn() }));
+
+configure({ asyncUtilTimeout: 5000 });

@@ -1,0 +1,28 @@
+// `npm test` runs every suite. `npm test -- SUITE ARGS…` runs one, and hands ARGS to its runner.
+import { run, runScript } from '../dev/launch/processes';
+import { builtStack } from '../dev/launch/site';
+import { TEST_SITE_PORT } from '../dev/stack';
+
+const SUITES = [
+  { name: 'unit', command: 'vitest run --project unit' },
+  { name: 'phone', command: 'jest' },
+  { name: 'rules', command: 'vitest run --project rules', needsServers: true },
+  { name: 'functions', command: 'vitest run --project functions', needsServers: true },
+  { name: 'browser', command: 'playwright test', needsServers: true },
+];
+
+runScript(async () => {
+  const [only, ...extra] = process.argv.slice(2);
+  const chosen = SUITES.filter(({ name }) => !only || name === only);
+  if (chosen.length === 0)
+    throw new Error(`The suites are: ${SUITES.map(({ name }) => name).join(', ')}`);
+
+  const failed = [];
+  for (const { name, command, needsServers } of chosen) {
+    if (needsServers) await builtStack('test', TEST_SITE_PORT);
+    console.log(`\n── ${name} ──`);
+    const [runner, ...args] = command.split(' ');
+    await run(runner, [...args, ...extra]).catch(() => failed.push(name));
+  }
+  if (failed.length > 0) throw new Error(`Failed suites: ${failed.join(', ')}`);
+});
