@@ -1,0 +1,58 @@
+import Papa from 'papaparse';
+import { dayOf } from '../../utils/days';
+import { compareText } from '../applications/compareText';
+import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
+import { byRecording } from '../applications/timeline';
+import type { ApplicationFile } from './backup';
+import { CSV_COLUMNS } from './csvColumns';
+import { guardFormula } from './formulaGuard';
+import { LIST_CELLS } from './listCells';
+
+export type ApplicationRow = Pick<ApplicationFile, 'application' | 'posting' | 'events' | 'notes'>;
+
+/** Without it, Excel reads UTF-8 as its local encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+function cellsOf({
+  application,
+  posting,
+  events,
+  notes,
+}: ApplicationRow): Record<keyof typeof CSV_COLUMNS, string | undefined> {
+  const { outcome, previousStatus, interviews = [], contacts = [] } = application;
+  const datedNotes = [...notes]
+    .sort((a, b) => compareText(a.createdAt, b.createdAt))
+    .map(({ createdAt, text }) => ({ date: dayOf(createdAt), text }));
+  return {
+    'Job title': application.title,
+    Employer: application.employer,
+    Status: STATUS_LABELS[application.status],
+    'Closing reason': outcome && OUTCOME_LABELS[outcome],
+    'Status date': application.statusDate,
+    Location: application.location,
+    Link: application.url,
+    Salary: application.salaryNote,
+    Deadline: application.deadline,
+    'Follow-up date': application.followUpDate,
+    'Date applied': application.appliedDate,
+    'Date interviews began': application.interviewingDate,
+    'Offer date': application.offerDate,
+    'Stage before closing': previousStatus && STATUS_LABELS[previousStatus],
+    Interviews: LIST_CELLS.interviews.write(interviews),
+    Contacts: LIST_CELLS.contacts.write(contacts),
+    Notes: LIST_CELLS.notes.write(datedNotes),
+    Timeline: LIST_CELLS.timeline.write([...events].sort(byRecording)),
+    Requirements: application.requirements.join('\n'),
+    'Posting text': posting[0]?.postingText,
+  };
+}
+
+/** A row for each application, in which no cell can become a formula. */
+export function applicationsCsv(applications: readonly ApplicationRow[]): string {
+  const fields = Object.keys(CSV_COLUMNS);
+  const data = applications
+    .map<Partial<Record<string, string>>>(cellsOf)
+    .map((cells) => fields.map((heading) => guardFormula(cells[heading] ?? '')));
+  // Quoting every cell keeps a semicolon or a tab in it from starting a cell of its own.
+  return BYTE_ORDER_MARK + Papa.unparse([fields, ...data], { quotes: true });
+}

@@ -1,0 +1,116 @@
+import type { Evidence } from '../../types/evidence.types';
+import type { Identified } from '../../types/records.types';
+import { countOf, fold } from '../../utils/text';
+import { findLookalike, indexRoles } from '../applications/duplicates';
+import { standingLabel } from '../applications/statuses';
+import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
+import type { Backup, Holdings } from './backup';
+
+export const BACKUP_PARTS = {
+  profile: 'Profile',
+  evidence: 'Evidence',
+  cvs: 'CVs',
+  applications: 'Applications',
+} as const;
+export type BackupPart = keyof typeof BACKUP_PARTS;
+
+/** Only what is `new` starts ticked. What is `present` is never written over. */
+export type Novelty = 'new' | 'present' | 'lookalike' | 'replacement';
+
+export interface BackupItem {
+  key: string;
+  part: BackupPart;
+  title: string;
+  detail: string;
+  novelty: Novelty;
+}
+
+export function itemKey(part: BackupPart, { id }: Identified): string {
+  return `${part}/${id}`;
+}
+
+export function idsOf(records: readonly Identified[]): Set<string> {
+  return new Set(records.map(({ id }) => id));
+}
+
+function besides<Item extends Identified>(held: readonly Item[], brought: readonly Item[]): Item[] {
+  const ids = idsOf(brought);
+  return held.filter(({ id }) => !ids.has(id));
+}
+
+function evidenceKey(item: Evidence): string {
+  const isNameOnly = item.kind === 'skill' || item.kind === 'tool';
+  return fold([item.kind, evidenceTitle(item), isNameOnly || evidenceSubtitle(item)].join('\n'));
+}
+
+/** For each brought item that the user has since entered again, the id of that second entry. */
+export function evidenceTwins(backup: Backup, held: Holdings): Map<string, string> {
+  const others = besides(held.evidence, backup.evidence);
+  const idsByKey = new Map(others.map((item) => [evidenceKey(item), item.id]));
+  return new Map(
+    backup.evidence.flatMap((item): [string, string][] => {
+      const twinId = idsByKey.get(evidenceKey(item));
+      return twinId ? [[item.id, twinId]] : [];
+    }),
+  );
+}
+
+function joined(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function profileItems({ profile }: Backup, held: Holdings): BackupItem[] {
+  if (!profile) return [];
+  const whenHeld = held.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
+  return [
+    {
+      key: itemKey('profile', profile),
+      part: 'profile',
+      title: profile.name,
+      detail: joined(profile.headline, profile.email),
+      novelty: held.profile ? whenHeld : 'new',
+    },
+  ];
+}
+
+/** What a download holds, as the rows of its preview. */
+export function backupItems(backup: Backup, held: Holdings): BackupItem[] {
+  const heldKeys = new Set(
+    (['evidence', 'cvs', 'applications'] as const).flatMap((part) =>
+      held[part].map((record) => itemKey(part, record)),
+    ),
+  );
+  const identify = (part: BackupPart, record: Identified, isLookalike: boolean) => {
+    const key = itemKey(part, record);
+    const whenAbsent = isLookalike ? 'lookalike' : 'new';
+    return { key, part, novelty: heldKeys.has(key) ? 'present' : whenAbsent } as const;
+  };
+  const twins = evidenceTwins(backup, held);
+  const brought = backup.applications.map(({ application }) => application);
+  const otherRoles = indexRoles(besides(held.applications, brought));
+
+  return [
+    ...profileItems(backup, held),
+    ...backup.evidence.map((item) => ({
+      ...identify('evidence', item, twins.has(item.id)),
+      title: evidenceTitle(item),
+      detail: joined(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
+    })),
+    ...backup.cvs.map((cv) => ({
+      ...identify('cvs', cv, false),
+      title: cv.name,
+      detail: cv.kind === 'base' ? 'Base CV' : 'Tailored CV',
+    })),
+    ...backup.applications.map(({ application, notes, letter, sent }) => ({
+      ...identify('applications', application, Boolean(findLookalike(application, otherRoles))),
+      title: application.title,
+      detail: joined(
+        application.employer,
+        standingLabel(application.status, application.outcome),
+        notes.length > 0 && countOf(notes.length, 'note'),
+        letter.length > 0 && 'Cover letter',
+        sent.length > 0 && countOf(sent.length, 'sent copy', 'sent copies'),
+      ),
+    })),
+  ];
+}

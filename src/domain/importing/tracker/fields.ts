@@ -1,0 +1,49 @@
+/** What the user can say that a column holds, in the order offered. */
+const CHOOSABLE_LABELS = {
+  extra: 'Add to a note',
+  skip: 'Leave out',
+  title: 'Job title',
+  employer: 'Employer',
+  status: 'Status or outcome',
+  location: 'Location',
+  url: 'Link',
+  postingText: 'Posting text',
+  requirements: 'Requirements',
+  notes: 'Notes',
+  addedDate: 'Date saved',
+  appliedDate: 'Date applied',
+  interviewDate: 'Interview date',
+  offerDate: 'Offer date',
+  rejectedDate: 'Rejection date',
+  closedDate: 'Archived or closed',
+  statusDate: 'Status date',
+  deadline: 'Deadline',
+  followUpDate: 'Follow-up date',
+  salary: 'Salary',
+  salaryFrom: 'Salary from',
+  salaryTo: 'Salary up to',
+  salaryCurrency: 'Salary currency',
+  salaryPeriod: 'Salary period',
+  contactName: 'Contact',
+  contactEmail: 'Contact’s e-mail',
+  contactPhone: 'Contact’s phone',
+} as const;
+
+export const FIELD_LABELS = {
+  ...CHOOSABLE_LABELS,
+  // Only our own CSV has these.
+  previousStatus: 'Stage before closing',
+  interviewingDate: 'Date interviews began',
+  interviewList: 'Interviews',
+  contactList: 'Contacts',
+  noteList: 'Dated notes',
+  timeline: 'Timeline',
+} as const;
+
+export type Field = keyof typeof FIELD_LABELS;
+
+export const CHOOSABLE_FIELDS = Object.keys(CHOOSABLE_LABELS) as Field[];
+
+export function isDateField(field: Field): boolean {
+  return field === 'deadline' || field.endsWith('Date');
+}

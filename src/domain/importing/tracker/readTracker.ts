@@ -1,0 +1,82 @@
+import { readCsv } from '../files/csv';
+import { fileTypeOf } from '../files/fileType';
+import { ImportError } from '../files/importError';
+import { IMPORT_LIMITS, tooManyRows } from '../files/limits';
+import type { PickedFile } from '../files/pickedFile';
+import { findTable, type Table } from './sheets/findTable';
+import { headingKey } from './sheets/headings';
+import { joinTables } from './sheets/joinTables';
+import { withLinkColumns } from './sheets/linkColumns';
+import type { Sheet } from './sheets/sheet';
+import { trackerFilesIn } from './sheets/trackerFiles';
+import { readWorkbook } from './sheets/workbook';
+import { recogniseStatus } from './statusWords';
+import { namesRoles, type Tracker } from './tracker';
+
+/** LinkedIn's lists of past jobs and of connections also name a company and a title. */
+const NOT_APPLICATIONS = new Set(['startedon', 'connectedon']);
+/** So may a template's other sheets. */
+const SIDE_SHEET =
+  /contact|network|referral|drop.?down|dashboard|summary|instruction|settings|example/i;
+
+async function sheetsOf(file: PickedFile): Promise<Sheet[]> {
+  const type = fileTypeOf(file);
+  if (type === 'xlsx') return readWorkbook(file);
+  if (type === 'text') return [{ name: file.name, rows: readCsv(file) }];
+  if (type === 'zip')
+    return trackerFilesIn(file).map((member) => ({ name: member.name, rows: readCsv(member) }));
+  throw new ImportError(
+    `“${file.name}” isn’t a spreadsheet. Choose a CSV, TSV or Excel (.xlsx) file. ` +
+      'To bring in a CV, use Import on the Evidence tab.',
+  );
+}
+
+function isOtherList({ columns }: Table): boolean {
+  return columns.some(({ heading }) => NOT_APPLICATIONS.has(headingKey(heading)));
+}
+
+/** Some people keep a sheet for each status, and no status column. */
+function withStatusFromName(table: Table): Table {
+  const name = table.name.replace(/(?:_\d+)?\.\w{3}$/, '');
+  if (!recogniseStatus(name) || table.columns.some(({ field }) => field === 'status')) return table;
+  return {
+    ...table,
+    columns: [{ heading: 'Sheet name', field: 'status' }, ...table.columns],
+    rows: table.rows.map((row) => ({ ...row, cells: [name, ...row.cells] })),
+  };
+}
+
+/** With no heading that we know, the largest table is kept for the user to name its columns. */
+function tablesToImport(tables: readonly Table[]): Table[] {
+  const candidates = tables.filter((table) => table.rows.length > 0 && !isOtherList(table));
+  const named = candidates.filter(namesRoles);
+  const main = named.filter(({ name }) => !SIDE_SHEET.test(name));
+  if (named.length > 0) return main.length > 0 ? main : named;
+  return candidates
+    .filter(({ columns }) => columns.length > 1)
+    .sort((a, b) => b.rows.length - a.rows.length)
+    .slice(0, 1);
+}
+
+/** The applications in CSV, TSV, XLSX and ZIP files, as one table with its columns recognised. */
+export async function readTracker(files: readonly PickedFile[]): Promise<Tracker> {
+  const name = files.map((file) => file.name).join('”, “');
+  const sheets = (await Promise.all(files.map(sheetsOf))).flat();
+  const tables = sheets.map(findTable);
+  const chosen = tablesToImport(tables);
+  if (chosen.length === 0)
+    throw new ImportError(
+      `No applications were found in “${name}”. A sheet needs a row of headings, such as ` +
+        'Company and Job title, and then a row for each application.',
+    );
+  if (chosen.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows)
+    throw tooManyRows(name);
+
+  const linked = chosen.map(withLinkColumns);
+  return {
+    ...joinTables(linked.length > 1 ? linked.map(withStatusFromName) : linked),
+    problems: tables
+      .filter((table) => table.rows.length > 0 && !chosen.includes(table))
+      .map((table) => `“${table.name}” was left out: it doesn’t look like a list of applications.`),
+  };
+}

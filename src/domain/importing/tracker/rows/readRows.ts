@@ -1,0 +1,95 @@
+import { APPLICATION_LIMITS } from '../../../../types/application.types';
+import { LIST_CELLS } from '../../../backup/listCells';
+import { readDateColumns, type DateQuestions } from '../dateColumns';
+import { readStatusColumns, type StatusWord } from '../statusColumn';
+import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
+import { namesRoles } from '../tracker';
+import { isNo, piecesOf } from './cellValues';
+import { takeContact } from './contacts';
+import { takeDay } from './milestones';
+import { takeProgress } from './progress';
+import { takeRole } from './role';
+import { quoted, RowCells } from './rowCells';
+
+export interface RowReading {
+  id: string;
+  place: string;
+  application: ImportedApplication;
+  isDateBorrowed: boolean;
+  /** What could not be placed, and where it went. */
+  remarks: string[];
+}
+
+export interface TrackerReading {
+  rows: RowReading[];
+  statusWords: StatusWord[];
+  questions: DateQuestions;
+  /** Sheets and rows that hold no application. */
+  problems: string[];
+}
+
+/** Keeps an application, with all its notes, within what one write can carry. */
+const LONGEST_ROW = 1_000_000;
+const STRAY_QUOTE = 'It has a quotation mark that never closes, so check its details.';
+
+function takeNotes(cells: RowCells): ImportedNote[] {
+  const dated = cells.take('noteList', LIST_CELLS.notes.read) ?? [];
+  const left = cells.leftOver();
+  const written = left.filter(({ field }) => field === 'notes').map(({ text }) => text);
+  const unplaced = left
+    .filter(({ field }) => field !== 'notes')
+    .map(({ heading, text }) => `${heading}: ${text}`);
+  const texts = [...written, unplaced.join('\n')];
+  return dated.concat(
+    texts.flatMap((text) => piecesOf(text, APPLICATION_LIMITS.note)).map((text) => ({ text })),
+  );
+}
+
+function readRow(
+  cells: RowCells,
+  statusWords: ReadonlyMap<string, StatusWord>,
+  today: string,
+): Pick<RowReading, 'application' | 'isDateBorrowed'> {
+  const role = takeRole(cells);
+  const { isDateBorrowed, ...progress } = takeProgress(cells, statusWords, today);
+  const application = {
+    ...role,
+    ...progress,
+    followUpDate: takeDay(cells, 'followUpDate'),
+    interviews: cells.take('interviewList', LIST_CELLS.interviews.read) ?? progress.interviews,
+    contacts: cells.take('contactList', LIST_CELLS.contacts.read) ?? takeContact(cells),
+    timeline: cells.take('timeline', LIST_CELLS.timeline.read),
+    // Last, since it gathers what the others left.
+    notes: takeNotes(cells),
+  };
+  return { application, isDateBorrowed };
+}
+
+/** What each row says, under the user's choices. */
+export function readRows(tracker: Tracker, choices: TrackerChoices, today: string): TrackerReading {
+  const { dates, questions } = readDateColumns(tracker.rows, choices);
+  const words = readStatusColumns(tracker.rows, choices);
+  const rows: RowReading[] = [];
+  const problems = [...tracker.problems];
+
+  for (const row of namesRoles(choices) ? tracker.rows : []) {
+    const { id, place } = row;
+    if (row.cells.reduce((sum, cell) => sum + cell.length, 0) > LONGEST_ROW) {
+      problems.push(`${place} was left out: it holds more than a million characters.`);
+      continue;
+    }
+    const cells = new RowCells(row, choices.columns, dates);
+    // A template's unused rows hold only unticked boxes.
+    const content = cells.leftOver().filter(({ text }) => !isNo(text));
+    const reading = readRow(cells, words, today);
+    const { title, employer, url } = reading.application;
+    if (title || employer || url) {
+      const remarks = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.remarks] : cells.remarks;
+      rows.push({ id, place, ...reading, remarks });
+    } else if (content.length > 0) {
+      const held = content.map(({ text }) => quoted(text)).join(', ');
+      problems.push(`${place} was left out: it has no job title, employer or link, only ${held}.`);
+    }
+  }
+  return { rows, statusWords: [...new Set(words.values())], questions, problems };
+}

@@ -1,0 +1,66 @@
+import type { CellDate } from '../dateColumns';
+import type { Field } from '../fields';
+import type { TrackerColumn, TrackerRow } from '../tracker';
+
+export interface Cell extends TrackerColumn {
+  text: string;
+  date?: CellDate;
+}
+
+const QUOTED_LENGTH = 40;
+
+export function quoted(text: string): string {
+  return text.length > QUOTED_LENGTH ? `“${text.slice(0, QUOTED_LENGTH)}…”` : `“${text}”`;
+}
+
+/** A row's filled cells. Whatever no field takes is left over for a note, so nothing is dropped. */
+export class RowCells {
+  readonly remarks: string[] = [];
+  private readonly cells: Cell[] = [];
+  private readonly placed = new Set<Cell>();
+
+  constructor(
+    row: TrackerRow,
+    columns: readonly TrackerColumn[],
+    dates: readonly ReadonlyMap<string, CellDate>[],
+  ) {
+    columns.forEach(({ heading, field }, index) => {
+      const text = row.cells[index];
+      if (text?.trim() && field !== 'skip')
+        this.cells.push({ heading, field, text, date: dates[index]?.get(text) });
+    });
+  }
+
+  of(field: Field): Cell[] {
+    return this.cells.filter((cell) => cell.field === field);
+  }
+
+  place(cell: Cell): void {
+    this.placed.add(cell);
+  }
+
+  remark({ heading, text }: Cell, fault: string): void {
+    this.remarks.push(`${heading} ${quoted(text)} ${fault}, so it goes into a note.`);
+  }
+
+  /** The first of a field's cells that `read` accepts. `fault` words the remark on one it doesn't. */
+  take<Value>(
+    field: Field,
+    read: (text: string) => Value | undefined,
+    fault?: string,
+  ): Value | undefined {
+    for (const cell of this.of(field)) {
+      const value = read(cell.text);
+      if (value !== undefined) {
+        this.place(cell);
+        return value;
+      }
+      if (fault) this.remark(cell, fault);
+    }
+    return undefined;
+  }
+
+  leftOver(): Cell[] {
+    return this.cells.filter((cell) => !this.placed.has(cell));
+  }
+}

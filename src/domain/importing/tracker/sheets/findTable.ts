@@ -1,0 +1,74 @@
+import { ownCsvFields } from '../../../backup/csvColumns';
+import { unguardFormula } from '../../../backup/formulaGuard';
+import type { TrackerColumn } from '../tracker';
+import { parseWrittenDate } from '../writtenDate';
+import { matchHeading } from './headings';
+import { recogniseColumns } from './recogniseColumns';
+import { checkColumnCount, type LinkedRow, type Sheet } from './sheet';
+import { tidyCell } from './tidyCell';
+
+export interface Table extends Sheet {
+  columns: TrackerColumn[];
+}
+
+const ROWS_TO_SEARCH = 20;
+const SAMPLE_SIZE = 50;
+
+function indexOfBest(rows: readonly LinkedRow[], score: (cells: string[]) => number): number {
+  const scores = rows.slice(0, ROWS_TO_SEARCH).map(({ cells }) => score(cells));
+  return scores.indexOf(Math.max(...scores));
+}
+
+/** A row of totals above the table may read `Applied, Interview, Offer`, but names no role. */
+function headerScore(cells: readonly string[]): number {
+  const fields = new Set(cells.flatMap((cell) => matchHeading(cell)?.field ?? []));
+  if (fields.size < 2) return 0;
+  return fields.size * (fields.has('title') || fields.has('employer') ? 10 : 1);
+}
+
+/** The row with the most headings that we know, else the first full one. -1 if that is data. */
+function findHeader(rows: readonly LinkedRow[]): number {
+  const known = indexOfBest(rows, headerScore);
+  if (headerScore(rows[known]?.cells ?? []) > 0) return known;
+  const fullest = indexOfBest(rows, (cells) => cells.filter((cell) => cell.trim()).length);
+  return rows[fullest]?.cells.some(parseWrittenDate) ? -1 : fullest;
+}
+
+function sampleOf(rows: readonly LinkedRow[], column: number): string[] {
+  const sample: string[] = [];
+  for (const { cells } of rows) {
+    const cell = cells[column];
+    if (cell && sample.push(cell) === SAMPLE_SIZE) break;
+  }
+  return sample;
+}
+
+/** The table on a sheet, without the titles above it or the repeats of its header. */
+export function findTable({ name, rows: allRows }: Sheet): Table {
+  const width = allRows.reduce(
+    (widest, { cells }) => Math.max(widest, cells.findLastIndex((cell) => cell.trim()) + 1),
+    0,
+  );
+  checkColumnCount(name, width);
+  const cropped = allRows.map((row) => ({ ...row, cells: row.cells.slice(0, width) }));
+  const headerIndex = findHeader(cropped);
+  const header = cropped[headerIndex]?.cells ?? [];
+  const headings = Array.from({ length: width }, (_, column) => tidyCell(header[column] ?? ''));
+
+  // Our own download holds exactly what the user wrote, so nothing in it is tidied away.
+  const ownFields = ownCsvFields(headings);
+  const readCell = ownFields ? unguardFormula : tidyCell;
+  const rows = cropped
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => cells.some((cell, column) => cell !== header[column]))
+    .map((row) => ({ ...row, cells: headings.map((_, at) => readCell(row.cells[at] ?? '')) }));
+
+  const fields =
+    ownFields ??
+    recogniseColumns(headings.map((heading, at) => ({ heading, sample: sampleOf(rows, at) })));
+  const columns = fields.map((field, at) => ({
+    heading: headings[at]?.replace(/\s+/g, ' ') || `Column ${at + 1}`,
+    field,
+  }));
+  return { name, columns, rows };
+}

@@ -1,0 +1,77 @@
+import { isWebLink } from '../../../../utils/links';
+import type { Field } from '../fields';
+import { recogniseStatus } from '../statusWords';
+import { headingKey, matchHeading, type HeadingMatch } from './headings';
+
+export interface SampledColumn {
+  heading: string;
+  /** Some of its filled cells. */
+  sample: string[];
+}
+
+const LAST_RESORT = Number.MAX_SAFE_INTEGER;
+const REPEATABLE = new Set<Field>(['status', 'interviewDate', 'notes', 'skip']);
+const ROW_COUNTER = /^(?:|id|uuid|userid|no|nr|sno|srno|slno|index|number|unnamed0)$/;
+const MAYBE_STATUS =
+  /status|stage|state|progress|response|decision|phase|step$|^list$|^stand$|^etat$/;
+const OTHER_STATUS = /next|history|follow|referral|connection|resume|cv|letter|visa/;
+const MAYBE_LINK = /link(?!edin)|url/;
+const OTHER_LINK = /company|employer|logo|resume|cv|letter|contact|recruiter|interview|portfolio/;
+const MAYBE_NAME = /^(?:name|application|nom|nombre)$/;
+/** In LinkedIn's export these are the applicant's own details, not a contact's. */
+const APPLICANTS_OWN = ['contactemail', 'contactphonenumber', 'resumename', 'questionandanswers'];
+
+function mostly(sample: readonly string[], test: (cell: string) => unknown): boolean {
+  return sample.filter(test).length > sample.length / 2;
+}
+
+/** Row numbers, database ids and JSON, which mean nothing to a reader. */
+function isMachinery({ heading, sample }: SampledColumn): boolean {
+  const isCounter =
+    ROW_COUNTER.test(headingKey(heading)) && sample.every((cell) => /^[\da-f.-]+$/.test(cell));
+  return isCounter || mostly(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
+}
+
+function matchColumn(column: SampledColumn): HeadingMatch | undefined {
+  const { heading, sample } = column;
+  if (isMachinery(column)) return { field: 'skip', rank: 0 };
+  const match = matchHeading(heading);
+  const holdsStatuses = (): boolean =>
+    mostly(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
+  if (match?.field === 'appliedDate' && holdsStatuses()) return { field: 'status', rank: 0 };
+  if (match && match.field !== 'postingText') return match;
+
+  const key = headingKey(heading);
+  const holdsLinks = MAYBE_LINK.test(key) || mostly(sample, isWebLink);
+  if (holdsLinks && !OTHER_LINK.test(key)) return { field: 'url', rank: LAST_RESORT };
+  if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
+    return { field: 'status', rank: LAST_RESORT };
+  return match;
+}
+
+/** What each column holds, going by its heading and, where that leaves doubt, by its cells. */
+export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
+  const keys = columns.map(({ heading }) => headingKey(heading));
+  const isLinkedIn =
+    keys.includes('applicationdate') &&
+    APPLICANTS_OWN.slice(1).some((key) => keys.includes(key)) &&
+    !keys.includes('status');
+  const matches = columns.map(matchColumn);
+
+  const fields = matches.map((match, index): Field => {
+    if (isLinkedIn && APPLICANTS_OWN.includes(keys[index] ?? '')) return 'skip';
+    if (!match) return 'extra';
+    const isOutranked = matches.some(
+      (rival, place) =>
+        rival?.field === match.field && (rival.rank - match.rank || place - index) < 0,
+    );
+    return isOutranked && !REPEATABLE.has(match.field) ? 'extra' : match.field;
+  });
+
+  // Notion calls its first column "Name", whichever of the two it holds.
+  const lacking = (['employer', 'title'] as const).find((field) => !fields.includes(field));
+  const nameColumn = keys.findIndex((key) => MAYBE_NAME.test(key));
+  const tracksProgress = fields.includes('status') || fields.includes('appliedDate');
+  if (lacking && nameColumn >= 0 && tracksProgress) fields[nameColumn] = lacking;
+  return fields;
+}

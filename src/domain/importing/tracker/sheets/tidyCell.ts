@@ -1,0 +1,14 @@
+import { unguardFormula } from '../../../backup/formulaGuard';
+import { htmlText, looksLikeHtml } from './htmlText';
+
+const PLACEHOLDER = /^(?:#?n\/a|n\.a\.|na|null|none|nil|nan|nat|undefined|[-–—?]+|\[\]|\{\})$/i;
+
+/** A cell's text without markup or invisible characters. `N/A` and its like are empty. */
+export function tidyCell(cell: string): string {
+  const text = (looksLikeHtml(cell) ? htmlText(cell) : unguardFormula(cell))
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize('NFC')
+    .trim();
+  return PLACEHOLDER.test(text) ? '' : text;
+}

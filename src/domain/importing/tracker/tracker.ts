@@ -1,0 +1,65 @@
+import type { Application, StatusEvent } from '../../../types/application.types';
+import type { NewApplication } from '../../applications/newApplication';
+import type { Field } from './fields';
+
+export interface TrackerColumn {
+  heading: string;
+  field: Field;
+}
+
+export interface TrackerRow {
+  /** Made from the row's content, so that importing it again cannot make a second application. */
+  id: string;
+  /** `Row 12`, with its sheet or file where there are several. */
+  place: string;
+  /** One for each of the tracker's columns. */
+  cells: string[];
+  hasStrayQuote?: boolean;
+}
+
+/** All the chosen files and sheets, as one table. */
+export interface Tracker {
+  columns: TrackerColumn[];
+  rows: TrackerRow[];
+  problems: string[];
+}
+
+export type Standing = Pick<Application, 'status' | 'outcome' | 'previousStatus'>;
+
+export type DayOrder = 'dayFirst' | 'monthFirst';
+
+/** What a sheet's dates can leave unsaid. */
+export interface DateAnswers {
+  dayOrder?: DayOrder;
+  /** A date without a year falls in the twelve months that end on this day. */
+  yearEnd?: string;
+}
+
+/** How the table is to be read: what was recognised, with the user's corrections. */
+export interface TrackerChoices extends DateAnswers {
+  columns: TrackerColumn[];
+  /** By `statusKey`. */
+  standings: ReadonlyMap<string, Standing>;
+}
+
+export type TimelineStep = Pick<StatusEvent, 'to' | 'date' | 'outcome' | 'note'>;
+
+export interface ImportedNote {
+  text: string;
+  date?: string;
+}
+
+/** A title, employer or status date that the row lacks stays empty until the user gives it. */
+export interface ImportedApplication extends Omit<NewApplication, 'statusDate'> {
+  statusDate?: string;
+  addedDate?: string;
+  /** The sheet's own status words, where they say more than ours. */
+  statusNote?: string;
+  notes: ImportedNote[];
+  /** Our own CSV has the whole timeline. For any other file it is made from the dates. */
+  timeline?: TimelineStep[];
+}
+
+export function namesRoles({ columns }: Pick<Tracker, 'columns'>): boolean {
+  return columns.some(({ field }) => field === 'title' || field === 'employer');
+}

@@ -1,0 +1,107 @@
+import { created } from '../../../src/domain/records/changes';
+import { MAIN } from '../../../src/domain/records/shelves';
+
+const AT = '2026-03-01T12:00:00.000Z';
+const edited = (id: string, fields: object, at = AT) => ({
+  ...created(id, fields, at),
+  revision: 7,
+});
+
+const SECTION = {
+  key: 'job',
+  kind: 'job',
+  heading: 'Experience',
+  body: '• Cut waits',
+  sources: [{ evidenceId: 'job', text: 'Ran reports' }],
+};
+const PAGE = { name: 'Łucja CV', design: 'modern', paper: 'a4' };
+
+export const FILE = {
+  application: edited('role', {
+    title: '=HYPERLINK("http://x.example")',
+    employer: 'N/A',
+    location: '@home',
+    url: 'https://jobs.example/1',
+    requirements: ['- SQL, "advanced"', 'Excel | Sheets'],
+    deadline: '2026-03-20',
+    salaryNote: "'+5% bonus",
+    status: 'closed',
+    statusDate: '2026-04-01',
+    previousStatus: 'offer',
+    outcome: 'declined',
+    appliedDate: '2026-03-02',
+    interviewingDate: '2026-03-09',
+    offerDate: '2026-03-25',
+    followUpDate: '2026-04-10',
+    interviews: [
+      { id: 'first', date: '2026-03-12', time: '14:30', place: 'Room 2 | Leeds' },
+      { id: 'second', date: '2026-03-19', place: 'https://call.example/1' },
+    ],
+    contacts: [{ id: 'dana', name: 'Dana "D" Reyes |', phone: '+44 113 496 0000' }],
+    cvId: 'cv',
+    sentCvId: 'copy',
+  }),
+  posting: [edited(MAIN, { postingText: '\t<p>R&amp;D</p>\n\n-  Keep  spaces; 東京 ' })],
+  events: [
+    { id: 'a', to: 'applied', date: '2026-03-02', at: AT, note: 'By post\n2026-03-03 | Offer' },
+    { id: 'b', from: 'applied', to: 'offer', date: '2026-03-25', at: '2026-03-25T12:00:00.000Z' },
+    {
+      id: 'c',
+      from: 'offer',
+      to: 'closed',
+      outcome: 'declined',
+      date: '2026-04-01',
+      at: '2026-04-01T12:00:00.000Z',
+    },
+  ],
+  notes: [
+    edited('one', { text: 'Ask about "hybrid"\n\n=1+1' }),
+    edited('two', { text: 'null' }, '2026-03-05T12:00:00.000Z'),
+  ],
+  assessments: [{ id: 'fit', createdAt: AT, rows: [] }],
+  aiHints: [{ id: 'hint', requirement: 'SQL', evidenceIds: [], hint: 'Name the database.' }],
+  letter: [edited(MAIN, { recipient: 'Dana', subject: 'Analyst', body: 'Dear Dana, ' })],
+  sent: [
+    {
+      id: 'copy',
+      exportedAt: AT,
+      manuscript: {
+        kind: 'cv',
+        ...PAGE,
+        letterhead: { name: 'Łucja', links: [] },
+        sections: [SECTION],
+      },
+    },
+  ],
+};
+
+export const DATA = {
+  account: {
+    id: 'user',
+    email: 'lucja@example.com',
+    planId: 'plus',
+    aiConsent: true,
+    createdAt: AT,
+  },
+  usage: [{ id: '2026-03-01', periodStart: '2026-03-01', runs: 2 }],
+  profile: edited(MAIN, { name: 'Łucja Nguyễn', links: [] }),
+  evidence: [
+    edited('job', {
+      kind: 'experience',
+      employer: 'Northwind',
+      title: 'Analyst',
+      startDate: '2020',
+      current: true,
+      summary: 'Ran reports',
+    }),
+    edited('win', { kind: 'achievement', experienceId: 'job', text: 'Cut waits' }),
+  ],
+  applications: [FILE],
+  cvs: [edited('cv', { ...PAGE, kind: 'tailored', applicationId: 'role', sections: [SECTION] })],
+  tailorRuns: [
+    {
+      run: { id: 'run', cvId: 'cv', mode: 'light', state: 'ready', createdAt: AT },
+      suggestions: [],
+    },
+  ],
+};

@@ -1,0 +1,47 @@
+import { strToU8, zipSync } from 'fflate';
+import Papa from 'papaparse';
+import { previewRows } from '../../../src/domain/importing/tracker/previewRows';
+import { firstChoices, openQuestions } from '../../../src/domain/importing/tracker/questions';
+import { readTracker } from '../../../src/domain/importing/tracker/readTracker';
+import { readRows } from '../../../src/domain/importing/tracker/rows/readRows';
+
+export const TODAY = '2027-01-07';
+
+export const textFile = (text: string, name = 'jobs.csv') => ({ name, bytes: strToU8(text) });
+
+export function zipFile(members: Record<string, string | Uint8Array>, name = 'export.zip') {
+  const entries = Object.entries(members).map(([path, content]) => [
+    path,
+    typeof content === 'string' ? strToU8(content) : content,
+  ]);
+  return { name, bytes: zipSync(Object.fromEntries(entries)) };
+}
+
+/** A file, or the text of one, as far as its preview. */
+export async function preview(source, { choices: chosen = {}, corrections = {}, saved = [] } = {}) {
+  const tracker = await readTracker(
+    [typeof source === 'string' ? textFile(source) : source].flat(),
+  );
+  const choices = { ...firstChoices(tracker), ...chosen };
+  const reading = readRows(tracker, choices, TODAY);
+  const edits = { edits: new Map(), fillers: {}, ...corrections };
+  const rows = previewRows(reading.rows, edits, saved, TODAY);
+  return {
+    ...reading,
+    columns: tracker.columns,
+    rows,
+    applications: rows.map(({ application }) => application),
+    open: openQuestions(reading, choices),
+  };
+}
+
+/** The preview of a sheet with one row: an analyst at Northwind, and these cells. */
+export async function rowWith(cells: Record<string, string>, options = {}) {
+  const sheet = Papa.unparse([{ Company: 'Northwind', Role: 'Analyst', ...cells }]);
+  const { rows } = await preview(sheet, options);
+  return { ...rows[0], ...rows[0].application };
+}
+
+export function recordsIn(changes, collection: string) {
+  return changes.filter(({ path }) => path.endsWith(collection)).map(({ record }) => record);
+}

@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import { unknownWordsText } from '../../../src/domain/importing/tracker/questions';
+import { recogniseStatus } from '../../../src/domain/importing/tracker/statusWords';
+import { preview, rowWith } from './importing';
+
+const WORDS = {
+  saved:
+    'Saved, To Apply, Wishlist, bookmarked, applying, Not applied yet, Not Submitted, À postuler',
+  applied:
+    'Applied, PENDING, On Hold, Submitted., in_review, Awaiting response, No response yet, Resume screen, Ａｐｐｌｉｅｄ, Beworben',
+  interviewing:
+    'Interviewing, Phone Screen, 🎯 Final Round, phoneScreen, OA, Take-home, Interview accepted, Awaiting offer, Vorstellungsgespräch',
+  offer: 'Offer, Offer received, Negotiating, Offer pending',
+  accepted: 'Accepted, Offer Accepted, Hired',
+  declined: 'Declined, Offer declined, Rejected offer, Turned down the offer',
+  rejected:
+    'Rejected, ❌ Not Selected, Unsuccessful, No offer, Declined by company, Offer rescinded, Not moving forward, Absage',
+  withdrawn: 'Withdrawn, I Withdrew, No longer interested, Declined interview',
+  noReply: 'No reply, Ghosted, no_response, Never heard back',
+  closed: 'Closed, Position filled, Expired, Archived',
+};
+
+test.each(Object.entries(WORDS))('words for %s', (meaning, words) => {
+  for (const word of words.split(', ')) {
+    const standing = recogniseStatus(word);
+    expect(standing?.outcome ?? standing?.status, word).toBe(meaning);
+  }
+});
+
+test.each([
+  [{}, { status: 'saved' }],
+  [{ 'Date applied': '2026-03-01' }, { status: 'applied' }],
+  [{ Status: 'Rejected after interview' }, { outcome: 'rejected', previousStatus: 'interviewing' }],
+  [{ Status: 'Rejected, no interview' }, { outcome: 'rejected', previousStatus: 'applied' }],
+  [
+    { Stage: 'Final round', Outcome: 'Withdrew' },
+    { outcome: 'withdrawn', previousStatus: 'interviewing' },
+  ],
+  [{ Stage: 'Not submitted', Decision: 'Pending' }, { status: 'saved' }],
+  [
+    { 'Applied?': 'Yes', 'Interview?': '✔', 'Offer?': 'No' },
+    { status: 'interviewing', notes: [] },
+  ],
+  [{ 'Applied?': 'Submitted' }, { status: 'applied' }],
+  [
+    { Applied: '2026-03-01', Rejected: '2026-03-09' },
+    { outcome: 'rejected', statusDate: '2026-03-09' },
+  ],
+  [{ Status: 'Applied', 'Interview date': '2026-03-09' }, { status: 'applied' }],
+  [{ Status: 'Applied', 'Next step': 'Interview', State: 'Ohio' }, { status: 'applied' }],
+])('%j', async (cells, expected) => {
+  expect(await rowWith(cells)).toMatchObject(expected);
+});
+
+test('an unknown word is asked about and kept, and one answer covers all its spellings', async () => {
+  const sheet = 'Company,Role,Status\nA,Nurse,Parked\nB,Nurse,PARKED \nC,Nurse,Applied';
+  const asked = await preview(sheet);
+  expect(unknownWordsText(asked)).toContain('“Parked”');
+  expect(asked.statusWords).toMatchObject([{ text: 'Parked', count: 2 }, { text: 'Applied' }]);
+  expect(asked.applications[0].notes).toEqual([{ text: 'Status: Parked' }]);
+
+  const standings = new Map([
+    [asked.statusWords[0].key, { status: 'closed', outcome: 'withdrawn' }],
+  ]);
+  const answered = await preview(sheet, { choices: { standings } });
+  expect(unknownWordsText(answered)).toBeUndefined();
+  expect(answered.applications.map(({ outcome }) => outcome)).toEqual([
+    'withdrawn',
+    'withdrawn',
+    undefined,
+  ]);
+});
