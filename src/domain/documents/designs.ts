@@ -1,5 +1,5 @@
 import type { Design, Paper } from '../../types/cv.types';
-import type { DesignSpec } from '../../types/layout.types';
+import type { BlockStyle, DesignSpec } from '../../types/layout.types';
 
 export const PAPER_SIZES: Record<Paper, { label: string; width: number; height: number }> = {
   a4: { label: 'A4', width: 595.28, height: 841.89 },
@@ -89,5 +89,25 @@ export function forLetters(design: DesignSpec): DesignSpec {
     ...design,
     margin: { x: 68, y: 54 },
     styles: { ...design.styles, text: { ...design.styles.text, size, leading: 15, before: 0 } },
+  };
+}
+
+/** The same type, with less air between its lines and paragraphs. */
+export function tightened(design: DesignSpec): DesignSpec {
+  const closer = (style: BlockStyle): BlockStyle => ({
+    ...style,
+    before: Math.round(style.before * 0.7),
+    leading: style.leading - 0.5,
+  });
+  const { heading, title, text } = design.styles;
+  return {
+    ...design,
+    afterHeading: design.afterHeading - 1,
+    styles: {
+      ...design.styles,
+      heading: closer(heading),
+      title: closer(title),
+      text: closer(text),
+    },
   };
 }

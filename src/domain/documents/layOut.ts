@@ -1,11 +1,13 @@
-import type { Block, Column, Layout } from '../../types/layout.types';
+import type { Block, Column, DesignSpec, Layout } from '../../types/layout.types';
 import type { Manuscript } from '../../types/manuscript.types';
 import { breakPages } from './breakPages';
 import { cvBlocks } from './cvBlocks';
-import { DESIGN_TABLE, forLetters, PAPER_SIZES } from './designs';
+import { DESIGN_TABLE, forLetters, PAPER_SIZES, tightened } from './designs';
 import { letterBlocks } from './letterBlocks';
 import { letterheadBlocks } from './letterheadBlocks';
 import { printable, readsRightToLeft, textOf } from './printable';
+
+const SMALL_SPILL = 100;
 
 // The preview, the page count and the export all ask for the same manuscript.
 const layouts = new WeakMap<Manuscript, Layout>();
@@ -17,9 +19,7 @@ function withDirection(block: Block): Block {
     : block;
 }
 
-function compose(manuscript: Manuscript): Layout {
-  const chosen = DESIGN_TABLE[manuscript.design];
-  const design = manuscript.kind === 'letter' ? forLetters(chosen) : chosen;
+function setIn(design: DesignSpec, manuscript: Manuscript): Layout {
   const paper = PAPER_SIZES[manuscript.paper];
   const column: Column = {
     design,
@@ -41,6 +41,16 @@ function compose(manuscript: Manuscript): Layout {
     blocks,
     pages: breakPages(column, blocks),
   };
+}
+
+/** Where a few lines spill onto a page of their own, closer spacing may bring them back. */
+function compose(manuscript: Manuscript): Layout {
+  const chosen = DESIGN_TABLE[manuscript.design];
+  const open = setIn(manuscript.kind === 'letter' ? forLetters(chosen) : chosen, manuscript);
+  const spill = open.pages.slice(1).at(-1)?.at(-1);
+  if (!spill || spill.top > SMALL_SPILL) return open;
+  const close = setIn(tightened(open.design), manuscript);
+  return close.pages.length < open.pages.length ? close : open;
 }
 
 /**

@@ -65,7 +65,8 @@ function styleOf(
         before: twips(style.before),
         after: 0,
         line: twips(style.leading),
-        lineRule: 'exact',
+        // An exact height would crop the stacked accents of a name in large type.
+        lineRule: role === 'name' ? 'atLeast' : 'exact',
       },
       ...more,
     },

@@ -126,8 +126,8 @@ export const HARD_CVS = {
     ),
     section('Skills', times(20, (n) => `Skill${n}`).join(', ')),
   ]),
-  'Polish, Vietnamese, Turkish, Cyrillic and Greek': cvOf(
-    [job('Нова Пошта', ['Ανάλυση δεδομένων'])],
+  'Polish, Vietnamese, Turkish, Yoruba, Cyrillic and Greek': cvOf(
+    [job('Нова Пошта', ['Ανάλυση δεδομένων', 'Ọ̀ṣọ́ Adébáyọ̀ за́мок'])],
     {
       letterhead: { name: 'Łucja Nguyễn-Şahin', links: [] },
     },

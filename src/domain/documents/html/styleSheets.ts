@@ -6,6 +6,9 @@ import { fontOf } from '../measure';
 const PIXELS_PER_POINT = 96 / 72;
 const PREVIEW_GUTTER = 18;
 
+// A browser leaves out its own date, address and page number where the page has such boxes.
+const NO_BROWSER_HEADERS = '@top-center{content:""}@bottom-center{content:""}';
+
 export function inkCss(design: DesignSpec, ink: Ink): string {
   return `font-family:${fontOf(design, ink)},${design.officeFont},sans-serif;font-weight:${ink.face === 'bold' ? 600 : 400};color:${ink.colour}`;
 }
@@ -62,7 +65,7 @@ export function printMargins({
 export function printCss({ design, paper }: Layout): string {
   const { top, left, bottom } = printMargins(design);
   return `${typeCss(design)}
-    @page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt}
+    @page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt;${NO_BROWSER_HEADERS}}
     html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
     .page{width:${Math.floor(paper.width - 2 * design.margin.x)}pt;padding:0 ${BAND_OUTSET}pt}
     .page+.page{break-before:page}`;

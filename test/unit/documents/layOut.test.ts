@@ -1,0 +1,165 @@
+import { describe, expect, it } from 'vitest';
+import { measureFont } from '../../../dev/assets/fontFiles';
+import fontWidths from '../../../src/domain/documents/fontWidths.json';
+import { layOut } from '../../../src/domain/documents/layOut';
+import { missingCharacters } from '../../../src/domain/documents/measure';
+import {
+  printable,
+  readsRightToLeft,
+  textOf,
+  withLinks,
+} from '../../../src/domain/documents/printable';
+import { letterheadGap, whyEmpty } from '../../../src/domain/documents/readiness';
+import { DESIGNS } from '../../../src/types/cv.types';
+import { FONT_NAMES } from '../../../src/types/layout.types';
+import { cvOf, job, letterOf, section, times, twoLineBullet } from './manuscripts';
+
+const textsOf = (manuscript) => layOut(manuscript).blocks.map((block) => textOf(block.spans));
+const linesOf = (manuscript) =>
+  layOut(manuscript)
+    .pages.flat()
+    .flatMap((piece) => piece.lines.map(textOf));
+const filler = (lines: number) => section('Summary', times(lines, (n) => `Line ${n}`).join('\n'));
+
+it.each(FONT_NAMES)('the width table agrees with %s', (name) => {
+  expect(fontWidths[name]).toEqual(measureFont(name));
+});
+
+describe.each(DESIGNS)('pages in %s', (design) => {
+  it.each(['a4', 'letter'])('never end on a heading or a job’s title, on %s', (paper) => {
+    const jobs = times(3, (n) => job(`Analyst ${n}`, times(4, twoLineBullet)));
+    const lastRoles = times(70, (lines) =>
+      layOut(cvOf([filler(lines), ...jobs], { design, paper })).pages.map(
+        (page) => page.at(-1).block.role,
+      ),
+    );
+    expect(new Set(lastRoles.flat())).toEqual(new Set(['text']));
+  });
+
+  it('never leave one line of a paragraph by itself', () => {
+    const paragraph = section('Work', times(4, twoLineBullet).join(' '));
+    const pieces = times(60, (lines) => layOut(cvOf([filler(lines), paragraph], { design })).pages)
+      .flat(2)
+      .filter(({ block }) => textOf(block.spans).startsWith('Rebuilt'));
+
+    expect(pieces.some((piece) => piece.continued)).toBe(true);
+    expect(Math.min(...pieces.map((piece) => piece.lines.length))).toBe(2);
+  });
+
+  it('close up a little sooner than end with one or two lines on a page', () => {
+    const spills = times(70, (lines) => layOut(cvOf([filler(lines)], { design })).pages[1]?.length);
+    expect(spills.find(Boolean)).toBeGreaterThan(2);
+  });
+
+  it('let a long job start on the first page and flow on', () => {
+    const { pages } = layOut(cvOf([filler(5), job('Analyst', times(70, String))], { design }));
+    expect(pages).toHaveLength(2);
+    expect(pages[0].filter(({ block }) => block.bullet).length).toBeGreaterThan(25);
+  });
+});
+
+describe('lines', () => {
+  it('never end on a hyphen', () => {
+    const body = times(300, (n) => `pre- and post-sale ${'x'.repeat(n % 7)}`).join(' ');
+    expect(linesOf(cvOf([section('', body)])).filter((line) => /- ?$/.test(line))).toEqual([]);
+  });
+
+  it('cut a word only when it is wider than the page, and lose none of it', () => {
+    const [, ...lines] = linesOf(cvOf([section('', 'W'.repeat(20_000))]));
+    expect(lines.join('')).toHaveLength(20_000);
+    expect(lines[0].length).toBeLessThan(60);
+  });
+
+  it('lead up to their dates with pairs of spaces, so that a parser sees one column', () => {
+    const dated = layOut(cvOf([job('BSc', [])])).pages[0].find((piece) => piece.dates);
+    expect(dated.dates).toMatch(/^( {2}){50,}Feb 2023 - May 2023$/);
+  });
+
+  it('move the dates down from a title that leaves no room', () => {
+    const long = twoLineBullet('');
+    expect(layOut(cvOf([job(long, [])])).blocks.find((block) => block.dates).role).toBe('subtitle');
+    expect(textsOf(cvOf([job(long, [], { organisation: long })])).at(-1)).toBe(
+      'Feb 2023 - May 2023',
+    );
+  });
+});
+
+describe('blocks', () => {
+  it('give an empty section no heading, and neighbours one between them', () => {
+    const sections = [section('Summary', ' \n• '), job('A', []), section('Gap', ''), job('B', [])];
+    expect(textsOf(cvOf(sections))).toEqual([
+      'Ada Reid',
+      'Experience',
+      'A',
+      'Northwind',
+      'B',
+      'Northwind',
+    ]);
+  });
+
+  it('keep each contact detail whole, with no separator at a line’s end', () => {
+    const links = times(10, (n) => `https://example.com/portfolio/${n}`);
+    const lines = linesOf(cvOf([], { letterhead: { name: '', phone: '0113 496 0000', links } }));
+
+    expect(lines[0]).toBe('0113 496 0000');
+    expect(lines.slice(1).flatMap((line) => line.split(/\s+\|\s+/))).toEqual(
+      links.map((link) => link.slice(8)),
+    );
+  });
+
+  it('date a letter as its paper’s countries do', () => {
+    expect(textsOf(letterOf('Hello', { paper: 'letter' }))).toContain('March 1, 2027');
+  });
+
+  it('name the characters that need the device’s fonts', () => {
+    expect(missingCharacters(layOut(cvOf([job('Łucja 東京', ['東 🙂 Нова'])])))).toEqual([
+      '東',
+      '京',
+      '🙂',
+    ]);
+  });
+});
+
+describe('pasted text', () => {
+  it.each([
+    ['o\uFB03ce \uFB02ow', 'office flow'],
+    ['Nguye\u0302\u0303n', 'Nguyễn'],
+    ['man\u00ADage\u200Bment\uFEFF', 'management'],
+    ['a\tb\u2009c\vd \0\uD800 e', 'a b c d e'],
+    ['\u202D+44 113\u202C', '+44 113'],
+    ['full\u2011time', 'full-time'],
+    ['می\u200Cخواهم', 'می\u200Cخواهم'],
+  ])('%j prints as %j', (typed, printed) => {
+    expect(printable(typed)).toBe(printed);
+  });
+
+  it.each([
+    ['طورت تقارير SQL', true],
+    ['SQL طورت تقارير', true],
+    ['Taught العربية to adults', false],
+  ])('%s reads from the right: %s', (text, expected) => {
+    expect(readsRightToLeft(text)).toBe(expected);
+  });
+
+  it('links only web addresses', () => {
+    const spans = withLinks('Node.js javascript:alert(1) (https://example.com/a?b=1), then');
+    expect(spans.flatMap((span) => span.link ?? [])).toEqual(['https://example.com/a?b=1']);
+  });
+});
+
+describe('before an export', () => {
+  it.each([
+    [{ name: 'Ada', phone: '1', links: [] }, undefined],
+    [{ name: 'Ada', location: 'Leeds', links: [] }, 'Your contact details are missing.'],
+    [{ name: '', links: ['https://example.com'] }, 'Your name is missing.'],
+    [{ name: '', links: [] }, 'Your name and contact details are missing.'],
+  ])('%j: %s', (letterhead, gap) => {
+    expect(letterheadGap(letterhead)).toBe(gap);
+  });
+
+  it('a name is enough for a CV, but a letter needs words', () => {
+    expect(whyEmpty(cvOf([]))).toBeUndefined();
+    expect(whyEmpty(cvOf([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
+    expect(whyEmpty(letterOf(' \n'))).toMatch(/Write the letter/);
+  });
+});

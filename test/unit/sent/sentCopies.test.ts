@@ -1,0 +1,125 @@
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { cvManuscript } from '../../../src/domain/documents/manuscripts';
+import { differences } from '../../../src/domain/sent/differences';
+import { latestSent } from '../../../src/domain/sent/latestSent';
+import { copyRemovalChanges, markSentChanges } from '../../../src/domain/sent/markSent';
+import { exportChanges } from '../../../src/domain/sent/recordExport';
+import { sentCopySchema } from '../../../src/types/manuscript.types';
+import { cvOf, job, letterOf, section } from '../documents/manuscripts';
+
+const summary = section('Summary', 'Careful analyst', { key: 'summary' });
+const work = { ...job('Analyst', ['Cut costs by 10%']), key: 'work' };
+const first = cvOf([summary, work]);
+const second = cvOf([summary, { ...work, body: '• Cut costs by 12%' }]);
+const copy = (day: number, manuscript) => ({
+  id: `day${day}`,
+  exportedAt: `2027-03-0${day}T09:00:00.000Z`,
+  manuscript,
+});
+const frozenBy = (manuscript, copies) =>
+  exportChanges({ ...copy(9, manuscript), application: { id: 'a', copies } });
+
+describe('an export', () => {
+  it('dates a CV that has no application, and freezes nothing', () => {
+    expect(exportChanges({ ...copy(1, first), cv: { id: 'cv', revision: 3 } })).toMatchObject([
+      { path: 'cvs', record: { revision: 4, lastExportedAt: '2027-03-01T09:00:00.000Z' } },
+    ]);
+  });
+
+  it('freezes what was printed, without hidden sections or the rest of the profile', () => {
+    const cv = { ...first, sections: [summary, { ...work, hidden: true }] };
+    const [change] = frozenBy(cvManuscript(cv, { name: 'Ada', links: [], summary: 'Unused' }), []);
+
+    expect(change.path).toBe('applications/a/sent');
+    expect(v.is(sentCopySchema, change.record)).toBe(true);
+    expect(JSON.stringify(change.record)).not.toMatch(/Cut costs|Unused/);
+  });
+
+  it('adds no copy when the file is the same as the latest of its kind', () => {
+    const respaced = cvOf([
+      { ...summary, body: 'Careful  analyst \n' },
+      work,
+      section('Empty', ''),
+    ]);
+    expect(frozenBy(respaced, [copy(1, first), copy(2, letterOf('Hello'))])).toEqual([]);
+  });
+
+  it.each([
+    ['wording', second],
+    ['design', { ...first, design: 'modern' }],
+    ['paper', { ...first, paper: 'letter' }],
+    ['contact details', { ...first, letterhead: { ...first.letterhead, phone: '0113 496 0000' } }],
+  ])('adds a copy after a change of %s', (_, changed) => {
+    expect(frozenBy(changed, [copy(1, first)])).toHaveLength(1);
+  });
+
+  it('adds a copy on going back to older wording, so that the latest is what was exported last', () => {
+    expect(frozenBy(first, [copy(2, second), copy(1, first)])).toHaveLength(1);
+  });
+});
+
+describe('which copy was sent', () => {
+  const application = { id: 'a', revision: 1, sentCvId: 'day2', sentLetterId: 'day3' };
+
+  it('is at first the latest of each kind', () => {
+    const copies = [copy(2, second), copy(3, letterOf('Hello')), copy(1, first)];
+    expect(latestSent(copies)).toEqual({ sentCvId: 'day2', sentLetterId: 'day3' });
+  });
+
+  it('can be corrected for the CV alone', () => {
+    expect(markSentChanges(application, copy(1, first), true)).toMatchObject([
+      { record: { sentCvId: 'day1', sentLetterId: 'day3' } },
+    ]);
+  });
+
+  it('is cleared by deleting that copy, and by no other', () => {
+    expect(copyRemovalChanges(application, copy(2, second))).toMatchObject([
+      { record: { sentCvId: undefined } },
+      { action: 'remove' },
+    ]);
+    expect(copyRemovalChanges(application, copy(1, first))).toMatchObject([{ action: 'remove' }]);
+  });
+});
+
+describe('how today’s document differs', () => {
+  const labels = (current) => differences(first, current).map(({ label }) => label);
+
+  it('finds nothing when only spaces or empty sections changed', () => {
+    expect(
+      labels(cvOf([{ ...summary, body: ' Careful analyst\n' }, work, section('Empty', '')])),
+    ).toEqual([]);
+  });
+
+  it('gives the wording then and now', () => {
+    expect(differences(first, second)).toMatchObject([
+      {
+        label: 'Analyst, Northwind',
+        before: expect.stringContaining('10%'),
+        after: expect.stringContaining('12%'),
+      },
+    ]);
+  });
+
+  it('tells a removed section from an added one, and calls neither a new order', () => {
+    expect(differences(first, cvOf([work, section('Awards', 'Prize')]))).toMatchObject([
+      { label: 'Summary', after: '' },
+      { label: 'Awards', before: '' },
+    ]);
+  });
+
+  it('notices dates, order, design and contact details', () => {
+    const redated = { ...work, entry: { ...work.entry, endDate: '2024' } };
+    const letterhead = { name: 'Ada Cole', links: [] };
+    expect(labels(cvOf([redated, summary], { design: 'compact', letterhead }))).toEqual([
+      'Name and contact details',
+      'Analyst, Northwind',
+      'Order of sections',
+      'Design and paper',
+    ]);
+  });
+
+  it('does not count a letter’s date', () => {
+    expect(differences(letterOf('Hello'), letterOf('Hello', { date: '2027-04-01' }))).toEqual([]);
+  });
+});
