@@ -69,6 +69,8 @@ export class Autosaver<Item extends Revised> {
     return () => this.listeners.delete(listener);
   };
 
+  isWatched = (): boolean => this.listeners.size > 0;
+
   /** Name the `field` while typing, so that a run of keystrokes is one step to undo. */
   edit = (change: (value: Item) => Item, field?: string): void => {
     const mine = change(this.copy.mine);

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
+import { useUndoKeys } from '../../hooks/autosave/useUndoKeys';
+import { usePalette } from '../../styles/theme';
+import { IconButton } from '../layout/IconButton';
+
+interface Props {
+  autosave: AutosaveControls;
+}
+
+const LOOKS = {
+  saved: { label: 'Saved', icon: 'cloud-check-outline', tone: 'neutral' },
+  saving: { label: 'Saving…', icon: 'cloud-upload-outline', tone: 'neutral' },
+  held: { label: 'Not saved', icon: 'cloud-alert-outline', tone: 'warning' },
+} as const;
+
+/** For an editor's header: whether all is saved, with undo and redo. */
+export function SaveState({ autosave }: Props): ReactElement {
+  const { status, readOnly, canUndo, canRedo, undo, redo } = autosave;
+  const { label, icon, tone } = LOOKS[status === 'saved' || status === 'saving' ? status : 'held'];
+  const color = usePalette().tones[tone].ink;
+  useUndoKeys(undo, redo, !readOnly);
+  return (
+    <View style={styles.controls}>
+      <View role="status" aria-live="polite" style={styles.status}>
+        <Icon source={icon} size={20} color={color} />
+        <Text variant="labelSmall" style={{ color }}>
+          {label}
+        </Text>
+      </View>
+      <IconButton icon="undo" label="Undo" onPress={undo} disabled={readOnly || !canUndo} />
+      <IconButton icon="redo" label="Redo" onPress={redo} disabled={readOnly || !canRedo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  status: { minWidth: 56, alignItems: 'center' },
+});
