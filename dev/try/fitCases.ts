@@ -31,7 +31,7 @@ function itemsOf(kind: EvidenceKind) {
   return v.optional(v.array(item), []);
 }
 
-const evidenceSchema = v.pipe(
+export const evidenceSchema = v.pipe(
   v.object({
     experiences: itemsOf('experience'),
     achievements: itemsOf('achievement'),
