@@ -5,6 +5,7 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import * as v from 'valibot';
+import { storedFields } from '../../src/domain/records/changes';
 import { collectionPath } from '../../src/domain/records/shelves';
 import type { Change, Identified, Shelf } from '../../src/types/records.types';
 
@@ -47,13 +48,8 @@ export class UserRecords {
   private write(transaction: Transaction, change: Change): void {
     const document = this.document(change, change.id);
     if (change.action === 'remove') transaction.delete(document);
-    else if (change.action === 'patch') transaction.update(document, { ...change.fields });
-    else {
-      const stored = Object.entries(change.record).filter(
-        ([field, value]) => field !== 'id' && value !== undefined,
-      );
-      transaction.set(document, Object.fromEntries(stored));
-    }
+    else if (change.action === 'patch') transaction.update(document, change.fields);
+    else transaction.set(document, storedFields(change.record));
   }
 
   private document(shelf: { path: string }, id: string): DocumentReference {

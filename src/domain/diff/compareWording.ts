@@ -14,6 +14,7 @@ export interface Stretch {
 }
 
 export interface MarkedLine {
+  bullet: boolean;
   stretches: Stretch[];
   moved?: 'up' | 'down';
 }
@@ -93,8 +94,7 @@ export function compareWording(
   flags: readonly Span[] = [],
 ): Record<'before' | 'after', MarkedLine[]> {
   const [earlierLines, laterLines] = [linesOf(before), linesOf(after)];
-  const isFilled = ({ words }: Line): boolean => words.length > 0;
-  const origins = pairLines(earlierLines.filter(isFilled), laterLines.filter(isFilled));
+  const origins = pairLines(earlierLines, laterLines);
   const unchanged = new Set(
     [...origins].flatMap(([later, earlier]) =>
       unchangedItems(earlier.words, later.words, ({ text }) => text),
@@ -106,7 +106,14 @@ export function compareWording(
   const laterStretches = stretchesIn(after, changesIn(laterLines), flags);
   const moves = movesOf(origins);
   return {
-    before: earlierLines.map((line) => ({ stretches: earlierStretches(line) })),
-    after: laterLines.map((line) => ({ stretches: laterStretches(line), moved: moves.get(line) })),
+    before: earlierLines.map((line) => ({
+      bullet: line.bullet,
+      stretches: earlierStretches(line),
+    })),
+    after: laterLines.map((line) => ({
+      bullet: line.bullet,
+      stretches: laterStretches(line),
+      moved: moves.get(line),
+    })),
   };
 }

@@ -1,3 +1,5 @@
+import { readLine } from '../cv/body';
+
 export interface Span {
   start: number;
   end: number;
@@ -5,6 +7,7 @@ export interface Span {
 
 export interface Line extends Span {
   index: number;
+  bullet: boolean;
   words: (Span & { text: string })[];
 }
 
@@ -13,17 +16,17 @@ const UNSPACED = String.raw`\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff`;
 const LETTERS = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{M}\p{N}])+`;
 const WORD = new RegExp(String.raw`${LETTERS}(?:['’]${LETTERS}|[.,]\d+)*|\S\p{M}*`, 'gu');
 
-/** Each line with its words and punctuation marks, placed within the whole text. */
-export function linesOf(text: string): Line[] {
-  let next = 0;
-  return text.split('\n').map((line, index) => {
-    const start = next;
-    next += line.length + 1;
-    const words = Array.from(line.matchAll(WORD), ({ 0: word, index: at }) => ({
+/** Each filled line, past its bullet mark, with its words and punctuation placed in the text. */
+export function linesOf(whole: string): Line[] {
+  return Array.from(whole.matchAll(/.+/g), ({ 0: typed, index: lineStart }, index) => {
+    const { bullet, text } = readLine(typed);
+    const end = lineStart + typed.trimEnd().length;
+    const start = end - text.length;
+    const words = Array.from(text.matchAll(WORD), ({ 0: word, index: at }) => ({
       text: word,
       start: start + at,
       end: start + at + word.length,
     }));
-    return { index, start, end: start + line.length, words };
-  });
+    return { index, bullet, start, end, words };
+  }).filter(({ words }) => words.length > 0);
 }

@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import type { AiUsage, Plan } from '../../types/account.types';
+import type { AiFeature, AiUsage, Plan } from '../../types/account.types';
+import type { AiRefusal } from '../../types/ai.types';
 import { dateOf, dayOf } from '../../utils/days';
 
 interface PlanPeriod {
@@ -31,4 +32,21 @@ export function allowanceOf(plan: Plan, usage: readonly AiUsage[], now: Date | s
   const used = usage.find((period) => period.periodStart === periodStart)?.runs ?? 0;
   const limit = plan.monthlyAiRuns;
   return { used, limit, left: Math.max(0, limit - used), resetDate };
+}
+
+export interface PlanAllowance extends Allowance {
+  plan: Plan;
+}
+
+export type PlanBarrier = AiRefusal & { reason: 'notInPlan' | 'quota' };
+
+/** What in the plan stops a run of this feature, if anything does. */
+export function planBarrier(
+  allowance: PlanAllowance | undefined,
+  feature: AiFeature,
+): PlanBarrier | undefined {
+  if (!allowance) return { reason: 'notInPlan' };
+  const { plan, left, resetDate } = allowance;
+  if (!plan.aiFeatures.includes(feature)) return { reason: 'notInPlan', resetDate };
+  return left === 0 ? { reason: 'quota', resetDate } : undefined;
 }

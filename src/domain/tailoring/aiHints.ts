@@ -8,12 +8,17 @@ function matchKey({
   return JSON.stringify([requirement, [...evidenceIds].sort()]);
 }
 
+/** Every row but one that is covered, with enough behind it. */
+export function wantsHint({ coverage, hint }: AssessmentRow): boolean {
+  return coverage !== 'covered' || hint !== undefined;
+}
+
 /** By requirement, the AI hints whose rows still want a hint and match the same evidence. */
 export function currentAiHints(
   rows: readonly AssessmentRow[],
   stored: readonly AiHint[],
 ): Map<string, string> {
-  const current = new Set(rows.filter(({ hint }) => hint).map(matchKey));
+  const current = new Set(rows.filter(wantsHint).map(matchKey));
   return new Map(
     stored
       .filter((hint) => current.has(matchKey(hint)))

@@ -3,7 +3,7 @@ import { formatDay } from '../../utils/days';
 
 export interface AiProblem {
   /** `unreachable`: the server gave no answer, so the app cannot tell how the run ended. */
-  reason: AiRefusal['reason'] | AiFailure | 'unreachable';
+  reason: AiRefusal['reason'] | AiFailure | 'interrupted' | 'unreachable';
   resetDate?: string;
 }
 
@@ -27,6 +27,7 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   nothingToSuggest: `The AI had nothing to suggest. ${FREE}`,
   tooLong: `The CV, posting and evidence come to more than 400,000 characters, which is too much to send. ${FREE}`,
   serverError: `Something went wrong on our side. ${FREE}`,
+  interrupted: `The request did not get through. ${FREE}`,
   unreachable:
     'The server could not be reached. A run is used only if its result arrives, and then it will show here.',
 };

@@ -1,4 +1,4 @@
-import type { Cv, CvSection } from '../../types/cv.types';
+import type { CvSection } from '../../types/cv.types';
 import type { Suggestion, TailorRun } from '../../types/tailoring.types';
 
 export interface ReviewCard {
@@ -22,7 +22,11 @@ export function chosenText({ decision, original, suggested, customText }: Sugges
   return decision === 'custom' ? (customText ?? original) : original;
 }
 
-export function reviewOf(cv: Cv, run: TailorRun, suggestions: readonly Suggestion[]): Review {
+export function reviewOf(
+  cv: { sections: readonly CvSection[] },
+  run: TailorRun,
+  suggestions: readonly Suggestion[],
+): Review {
   const bySection = new Map(suggestions.map((suggestion) => [suggestion.sectionKey, suggestion]));
   const cards = cv.sections.flatMap((section): ReviewCard[] => {
     const suggestion = bySection.get(section.key);

@@ -13,7 +13,7 @@ const DOUBTS: Record<Finding['kind'], string> = {
   date: 'is not a date in your evidence',
   qualification: 'is not a qualification in your evidence',
   number: 'is a number that your evidence does not give for this',
-  skill: 'comes from the posting, not from your evidence',
+  skill: 'is not in your evidence',
   seniority: 'claims a bigger title or part than you wrote',
 };
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { bodyLines } from '../../../src/domain/cv/body';
 import { compareWording } from '../../../src/domain/diff/compareWording';
 
 const drawStretch = ({ text, changed, flagged }) => {
@@ -9,7 +10,8 @@ const drawStretch = ({ text, changed, flagged }) => {
 const draw = (lines) =>
   lines
     .map(
-      ({ stretches, moved }) => stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
+      ({ bullet, stretches, moved }) =>
+        (bullet ? '• ' : '') + stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
     )
     .join('\n');
 const compare = (before, after, flags = []) =>
@@ -37,7 +39,7 @@ describe('comparing wording', () => {
     ],
     ['売上を分析した', '売上を改善した', '売上を[分析]した', '売上を[改善]した'],
     ['', 'A new summary.', '', '[A new summary.]'],
-    ['Same  words', 'Same words ', 'Same  words', 'Same words '],
+    ['Same  words', 'Same words ', 'Same  words', 'Same words'],
   ])('marks whole words between “%s” and “%s”', (before, after, ...expected) => {
     expect(compare(before, after)).toEqual(expected);
   });
@@ -70,15 +72,20 @@ describe('comparing wording', () => {
     );
   });
 
-  it('gives both texts back whole', () => {
+  it('shows both texts as a CV prints them', () => {
     const text = fc
       .array(fc.oneof(fc.constantFrom('\n', ' ', '• ', 'data'), fc.string({ unit: 'grapheme' })))
       .map((parts) => parts.join(''));
     const joined = (lines) =>
-      lines.map(({ stretches }) => stretches.map((part) => part.text).join('')).join('\n');
+      lines.map(({ bullet, stretches }) => ({
+        bullet,
+        text: stretches.map((part) => part.text).join(''),
+      }));
     fc.assert(
       fc.property(text, text, (before, after) => {
-        expect(Object.values(compareWording(before, after)).map(joined)).toEqual([before, after]);
+        expect(Object.values(compareWording(before, after)).map(joined)).toEqual(
+          [before, after].map(bodyLines),
+        );
       }),
     );
   });

@@ -4,6 +4,7 @@ import { createGuard } from '../../../../src/domain/guard/checkSuggestion';
 import type { Guard } from '../../../../src/domain/guard/checkSuggestion';
 import { put, remove } from '../../../../src/domain/records/changes';
 import { MAIN, shelves } from '../../../../src/domain/records/shelves';
+import { wantsHint } from '../../../../src/domain/tailoring/aiHints';
 import { predictsOutcome } from '../../../../src/domain/tailoring/predictions';
 import type { RunRequest } from '../../../../src/types/ai.types';
 import type { AiHint } from '../../../../src/types/tailoring.types';
@@ -39,10 +40,7 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       if (!application) return { failure: 'missing' };
 
       const { title, employer, requirements } = application;
-      const rows = byRef(
-        'r',
-        assessFit(requirements, evidence).filter(({ hint }) => hint),
-      );
+      const rows = byRef('r', assessFit(requirements, evidence).filter(wantsHint));
       if (rows.size === 0) return { failure: 'nothingToSuggest' };
       const answer = await ask({
         brief: {

@@ -1,4 +1,4 @@
-import { allowanceOf, periodOf } from '../../../../src/domain/plan/allowance';
+import { allowanceOf, periodOf, planBarrier } from '../../../../src/domain/plan/allowance';
 import type { Allowance } from '../../../../src/domain/plan/allowance';
 import { put } from '../../../../src/domain/records/changes';
 import { shelves } from '../../../../src/domain/records/shelves';
@@ -24,11 +24,11 @@ export async function readEntitlement(
 
   const { periodStart, resetDate } = periodOf(plan, now);
   if (!account.aiConsent) return { refusal: { reason: 'noConsent', resetDate } };
-  if (!plan.aiFeatures.includes(feature)) return { refusal: { reason: 'notInPlan', resetDate } };
 
   const usage = await records.one(shelves.usage, periodStart);
   const allowance = allowanceOf(plan, usage ? [usage] : [], now);
-  if (allowance.left === 0) return { refusal: { reason: 'quota', resetDate } };
+  const refusal = planBarrier({ ...allowance, plan }, feature);
+  if (refusal) return { refusal };
 
   const charge = put(shelves.usage, { id: periodStart, periodStart, runs: allowance.used + 1 });
   return { allowance, charge };

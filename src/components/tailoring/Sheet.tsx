@@ -1,0 +1,49 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { arrange } from '../../styles/arrange';
+import { contentWidth, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Backdrop } from '../layout/Backdrop';
+import { Heading } from '../layout/Heading';
+import { Overlay } from '../layout/Overlay';
+import type { SheetProps } from './Sheet.types';
+
+/** A bottom sheet as tall as its content, which scrolls where the screen is shorter. */
+export function Sheet({ title, onDismiss, actions, children }: SheetProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <Backdrop dimmed onPress={onDismiss} />
+      <BottomSheet
+        // By default the sheet is one element to VoiceOver, which hides its text and buttons.
+        accessible={false}
+        enablePanDownToClose
+        onClose={onDismiss}
+        topInset={insets.top}
+        backgroundStyle={{ backgroundColor: palette.elevation.level1 }}
+        handleIndicatorStyle={{ backgroundColor: palette.outline }}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
+          <Heading variant="titleLarge">{title}</Heading>
+          {children}
+          <View style={arrange.actions}>{actions}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: contentWidth.readable,
+    alignSelf: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+  },
+});

@@ -1,0 +1,162 @@
+import { describe, expect, it, vi } from 'vitest';
+import { patch, put, remove } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { AI_WAITS_MS } from '../../src/types/ai.types';
+import { aiUser, answering, answeringAfter, cv, db, NOW, section } from './aiUser';
+
+vi.mock('firebase-functions/logger');
+
+const forever = () => new Promise(() => undefined);
+const afterHold = { clock: () => NOW + AI_WAITS_MS.hold };
+
+async function expectFreeFailure(user, outcome, failure) {
+  expect(outcome).toEqual({ state: 'failed', failure });
+  expect(await user.run('run')).toMatchObject({ state: 'failed', failure });
+  expect(await user.suggestions('run')).toEqual([]);
+  expect(await user.used()).toBe(0);
+}
+
+describe('a run costs nothing and stores no suggestion', () => {
+  it.each([
+    [
+      'the model throws',
+      'serverError',
+      () => answeringAfter(() => Promise.reject(new Error('Broken'))),
+    ],
+    [
+      'the answer is misshapen',
+      'unusable',
+      () => answering({ sections: [{ ref: 's1', body: ['A list'] }] }),
+    ],
+    [
+      'the answer names no section of the CV',
+      'unusable',
+      () => answering({ sections: [{ ref: 's9', body: 'Text' }] }),
+    ],
+    ['the answer changes nothing', 'nothingToSuggest', () => answering({ sections: [] })],
+    [
+      'it is cancelled',
+      'cancelled',
+      (user) => answeringAfter(() => user.call({ action: 'cancel', runId: 'run' })),
+    ],
+    [
+      'consent is withdrawn meanwhile',
+      'noConsent',
+      ({ id, write }) =>
+        answeringAfter(() => write(patch(shelves.account(id), id, { aiConsent: false }))),
+    ],
+    [
+      'the plan loses the feature meanwhile',
+      'notInPlan',
+      ({ id, write }) =>
+        answeringAfter(() => write(patch(shelves.plan(id), id, { aiFeatures: [] }))),
+    ],
+  ])('when %s', async (_, failure, modelFor) => {
+    const user = await aiUser();
+    await expectFreeFailure(user, await user.tailor('run', { model: modelFor(user) }), failure);
+  });
+
+  it('when the model never answers', async () => {
+    const user = await aiUser();
+    await expectFreeFailure(
+      user,
+      await user.tailor('run', { model: answeringAfter(forever), modelWaitMs: 50 }),
+      'timeout',
+    );
+  });
+
+  it('when the answer comes after the hold has lapsed', async () => {
+    const user = await aiUser();
+    const clock = vi.fn(afterHold.clock).mockReturnValueOnce(NOW);
+    await expectFreeFailure(user, await user.tailor('run', { clock }), 'timeout');
+  });
+
+  it('when every suggestion is dropped, and the run says why', async () => {
+    const user = await aiUser();
+    const obeying = answering({ sections: [{ ref: 's1', body: 'Analyst with a PhD.' }] });
+    await expectFreeFailure(user, await user.tailor('run', { model: obeying }), 'unusable');
+    expect((await user.run('run')).leftOut).toEqual([
+      { sectionKey: 'summary', reasons: ['qualification'] },
+    ]);
+  });
+
+  it('when there is too much text to send', async () => {
+    const user = await aiUser();
+    const sections = Array.from({ length: 21 }, (_, index) =>
+      section(`k${index}`, 'custom', 'word '.repeat(4000)),
+    );
+    await user.write(put(shelves.cvs, { ...cv, sections }));
+    await expectFreeFailure(user, await user.tailor('run'), 'tooLong');
+  });
+});
+
+describe('after a crash', () => {
+  async function crashedUser() {
+    const user = await aiUser({ limit: 1 });
+    const clock = vi
+      .fn(() => {
+        throw new Error('Crashed');
+      })
+      .mockReturnValueOnce(NOW);
+    await expect(user.tailor('run', { clock })).rejects.toThrow('Crashed');
+    return user;
+  }
+
+  it('the run is pending until its hold lapses, and then failed', async () => {
+    const user = await crashedUser();
+    const check = { action: 'check', runId: 'run' };
+    expect(await user.call(check)).toEqual({ state: 'pending' });
+    await expectFreeFailure(user, await user.call(check, afterHold), 'timeout');
+  });
+
+  it('a run that nobody looked at for a week is failed too', async () => {
+    const user = await crashedUser();
+    const outcome = await user.call(
+      { action: 'check', runId: 'run' },
+      { clock: () => NOW + 7 * 86_400_000 },
+    );
+    await expectFreeFailure(user, outcome, 'timeout');
+  });
+
+  it('the held run comes back', async () => {
+    const user = await crashedUser();
+    await expect(user.tailor('again')).rejects.toMatchObject({
+      details: { reason: 'lastRunInUse' },
+    });
+    expect(await user.tailor('again', afterHold)).toEqual({ state: 'ready' });
+    expect(await user.used()).toBe(1);
+  });
+});
+
+describe('a cancel', () => {
+  it('that overtakes its request stops the request', async () => {
+    const user = await aiUser();
+    await user.call({ action: 'cancel', runId: 'run' });
+    expect(await user.tailor('run')).toEqual({ state: 'failed', failure: 'cancelled' });
+    expect(await user.used()).toBe(0);
+  });
+
+  it('that comes too late is told that the run is ready', async () => {
+    const user = await aiUser();
+    await user.tailor('run');
+    expect(await user.call({ action: 'cancel', runId: 'run' })).toEqual({ state: 'ready' });
+    expect(await user.suggestions('run')).toHaveLength(1);
+    expect(await user.used()).toBe(1);
+  });
+});
+
+describe('deleting in mid-run', () => {
+  it('the CV leaves no run and no charge', async () => {
+    const user = await aiUser();
+    const model = answeringAfter(() => user.write(remove(shelves.cvs, 'cv')));
+    expect(await user.tailor('run', { model })).toEqual({ state: 'failed', failure: 'missing' });
+    expect([await user.run('run'), await user.used()]).toEqual([undefined, 0]);
+  });
+
+  it('the account leaves nothing at all', async () => {
+    const user = await aiUser();
+    const account = db.doc(`accounts/${user.id}`);
+    await user.tailor('run', { model: answeringAfter(() => db.recursiveDelete(account)) });
+    expect(await account.listCollections()).toEqual([]);
+  });
+});

@@ -1,0 +1,114 @@
+import { describe, expect, it, vi } from 'vitest';
+import { handleAiCall } from '../../functions/src/ai/handleAiCall';
+import { remove } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE } from './aiUser';
+
+vi.mock('firebase-functions/logger');
+
+const runIds = (count) => Array.from({ length: count }, (_, index) => `run${index}`);
+
+describe('a refusal', () => {
+  it.each([
+    [{ aiConsent: false }, 'failed-precondition', 'noConsent'],
+    [{ aiFeatures: ['light', 'assess'] }, 'permission-denied', 'notInPlan'],
+    [{ used: 5 }, 'resource-exhausted', 'quota'],
+  ])('for %j is typed, has the reset date and asks no model', async (account, code, reason) => {
+    const user = await aiUser(account);
+    const asked = vi.fn();
+    await expect(user.tailor('run', { model: answeringAfter(asked) })).rejects.toMatchObject({
+      code,
+      details: { reason, resetDate: RESET_DATE },
+    });
+    expect(asked).not.toHaveBeenCalled();
+    expect(await user.run('run')).toBeUndefined();
+  });
+
+  it('says that AI is not available when no model is set', async () => {
+    const user = await aiUser();
+    await expect(user.tailor('run', { model: undefined })).rejects.toMatchObject({
+      details: { reason: 'notAvailable' },
+    });
+    expect(await user.used()).toBe(0);
+  });
+
+  it.each([
+    { action: 'tailor', runId: 'run', cvId: 'cv', mode: 'light' },
+    { action: 'cancel', runId: 'run' },
+  ])('meets $action from a visitor, or a sign-in with no account', async (request) => {
+    const server = { db, model: answering({}) };
+    await expect(handleAiCall(server, undefined, request)).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+    await expect(handleAiCall(server, 'stranger', request)).rejects.toMatchObject({
+      details: { reason: 'noAccount' },
+    });
+    expect(await db.doc('accounts/stranger').listCollections()).toEqual([]);
+  });
+
+  it.each([
+    null,
+    { action: 'tailor', runId: 'run', cvId: 'cv/with/slashes', mode: 'guided' },
+    { action: 'tailor', runId: 'run', cvId: 'cv', mode: 'assess' },
+  ])('meets the malformed request %j', async (request) => {
+    const user = await aiUser();
+    await expect(user.call(request)).rejects.toMatchObject({ code: 'invalid-argument' });
+  });
+});
+
+describe('the quota', () => {
+  it('lets one of 20 concurrent calls have the last run', async () => {
+    const user = await aiUser({ used: 4 });
+    const asked = vi.fn();
+    const calls = await Promise.allSettled(
+      runIds(20).map((runId) => user.tailor(runId, { model: answeringAfter(asked) })),
+    );
+    expect(calls.filter(({ value }) => value?.state === 'ready')).toHaveLength(1);
+    expect(calls.filter(({ reason }) => reason?.code === 'resource-exhausted')).toHaveLength(19);
+    expect(asked).toHaveBeenCalledTimes(1);
+    expect(await user.used()).toBe(5);
+  });
+
+  it('counts each of several runs that overlap', async () => {
+    const user = await aiUser();
+    await Promise.all(runIds(3).map((runId) => user.tailor(runId)));
+    expect(await user.used()).toBe(3);
+  });
+
+  it('takes a repeated request as one run, during it and after it', async () => {
+    const user = await aiUser({ used: 4 });
+    const repeat = vi.fn(() => user.tailor('run'));
+    expect(await user.tailor('run', { model: answeringAfter(repeat) })).toEqual({ state: 'ready' });
+    expect(await user.tailor('run', { model: answeringAfter(repeat) })).toEqual({ state: 'ready' });
+    expect(repeat).toHaveBeenCalledTimes(1);
+    expect(repeat).toHaveResolvedWith({ state: 'pending' });
+    expect(await user.used()).toBe(5);
+  });
+
+  it('starts again on the reset date', async () => {
+    const user = await aiUser({ used: 5 });
+    expect(await user.tailor('run', { clock: () => Date.parse(RESET_DATE) })).toEqual({
+      state: 'ready',
+    });
+    expect([await user.used(), await user.used(RESET_DATE)]).toEqual([5, 1]);
+  });
+
+  it('allows 20 uncharged attempts a day, cancels included, though their runs are deleted', async () => {
+    const user = await aiUser();
+    for (const [index, runId] of runIds(20).entries()) {
+      const cancelling = answeringAfter(() => user.call({ action: 'cancel', runId }));
+      const { state } = await user.tailor(runId, {
+        model: index % 2 ? answering('nonsense') : cancelling,
+      });
+      expect(state).toBe('failed');
+      await user.write(remove(shelves.tailorRuns, runId));
+    }
+    await expect(user.tailor('next')).rejects.toMatchObject({
+      details: { reason: 'tooManyAttempts' },
+    });
+    expect(await user.tailor('next', { clock: () => NOW + 24 * 3_600_000 })).toEqual({
+      state: 'ready',
+    });
+    expect(await user.used()).toBe(1);
+  });
+});
