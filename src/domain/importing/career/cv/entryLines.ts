@@ -1,11 +1,11 @@
 import { isListLabel } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
-import { findPeriod, type FoundPeriod, type Period } from './periods';
-import { isProse, piecesOf } from './pieces';
+import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
+import { isProse, piecesOf, trimMarks } from './pieces';
 import { isPlace } from './places';
 import { namesJob, namesOrganisation } from './vocabulary';
 
-/** A line of a list of jobs, degrees or courses. */
+/** A line of a list of jobs, degrees or projects. */
 export interface EntryLine extends CvLine {
   /** It names things, as the top of an entry does, and doesn't describe them. */
   isHeader: boolean;
@@ -17,11 +17,14 @@ export interface EntryLine extends CvLine {
 export const EMPLOYER_LABEL =
   /^(?:name of (?:the )?)?(?:company|employer|organi[sz]ation)(?: name)? ?: ?/i;
 export const TITLE_LABEL =
-  /^(?:job )?(?:title|position|role|designation|post)(?: last)?(?: held)? ?: ?/i;
-const IDLE_LABEL = /^(?:dates?|duration|period|year|location|from|to)(?: ?: ?|$)/i;
+  /^(?:job )?(?:title|position|role|designation|appointment|post)(?: last)?(?: held)? ?: ?/i;
+const IDLE_LABEL =
+  /^(?:(?:dates?|duration|period|years?|location|from|to)(?: ?: ?|$)|(?:company|employer|organi[sz]ation|position|role|designation|(?:job )?title)$)/i;
+const ASIDE =
+  /^(?:https?:|www\.|(?:tech\w*|tool\w*|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
 const LENGTH_OF_TIME =
-  /(?<=^|[\t(·|] ?)(?:\d\d? (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
-const TERMS = /^(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term)$/i;
+  /(?<=^|[\t()·|] ?)(?:(?:\d\d?|less than a) (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
+const TERMS = /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term)\)?$/i;
 const LONGEST_HEADER = 300;
 
 function standsApart({ before, after }: FoundPeriod): boolean {
@@ -29,33 +32,85 @@ function standsApart({ before, after }: FoundPeriod): boolean {
 }
 
 function isAtAnEdge({ before, after }: FoundPeriod): boolean {
-  return (
-    /^\W?$/.test(before) || (/^\)?\s?(?:$|[\t|,:·•–—-])/.test(after) && !/\b(in|of) $/.test(before))
-  );
+  const endsClause = /^\)?\s?(?:$|[\t|:·•–—-])|^\),/.test(after);
+  return /^\W?$/.test(before) || (endsClause && !/\b(at|in|of|on|for) $/.test(before));
+}
+
+function namesRole(text: string): boolean {
+  return namesJob(text) || namesOrganisation(text);
 }
 
 export function entryLine(line: CvLine): EntryLine {
   const body = { ...line, isHeader: false, pieces: [] };
-  if (line.text.length > LONGEST_HEADER || isListLabel(line.text)) return body;
+  if (line.text.length > LONGEST_HEADER) return body;
   const text = line.text.replace(/\s?:\s/g, ': ').replace(LENGTH_OF_TIME, '');
+  if (ASIDE.test(text) || isListLabel(text.replace(/:.*/, ''))) return body;
+
+  const isLabelled = EMPLOYER_LABEL.test(text) || TITLE_LABEL.test(text);
   const found = findPeriod(text);
-  const period = found && (found.isRange || isAtAnEdge(found)) ? found : undefined;
+  const period = found && (isAtAnEdge(found) || (found.isRange && !isLabelled)) ? found : undefined;
   const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
     .map((piece) => piece.replace(IDLE_LABEL, ''))
-    .filter((piece) => piece && !TERMS.test(piece));
+    .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
+    .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 
   if (EMPLOYER_LABEL.test(text) || (period && standsApart(period))) return header;
-  const namesRole = pieces.some((piece) => namesJob(piece) || namesOrganisation(piece));
   if (pieces.some(isProse)) {
-    const isDatedRole = period?.isRange && namesRole && isAtAnEdge(period);
+    const isDatedRole =
+      period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
     return isDatedRole && !line.bullet ? header : body;
   }
-  if (!line.bullet || TITLE_LABEL.test(text) || pieces.every(isPlace)) return header;
-  return period?.isRange && namesRole ? header : body;
+  if (!line.bullet || isLabelled || pieces.every(isPlace)) return header;
+  return period?.isRange && pieces.some(namesRole) ? header : body;
 }
 
-/** Leaves out lines that say only how long a job lasted, which its dates say too. */
+/** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
+function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
+  const rows = lines.map((line) => ({ line, cells: line.text.split('\t') }));
+  rows.forEach(({ cells }, index) => {
+    const below = rows[index + 1]?.cells ?? [];
+    for (const side of [0, -1]) {
+      const [from = '', until = ''] = [cells.at(side), below.at(side)];
+      if (!isSplitPeriod(from, until)) continue;
+      cells.splice(side, 1, `${from} ${until}`);
+      below.splice(side, 1);
+    }
+  });
+  return rows.map(({ line, cells }) => ({ ...line, text: cells.join('\t') }));
+}
+
+/** "Analyst, Contoso (2019-2021): Ran the weekly reports" is a header and the line after it. */
+function splitRunOn(line: CvLine): CvLine[] {
+  const period = findPeriod(line.text.slice(0, LONGEST_HEADER));
+  if (
+    !period?.isRange ||
+    (line.bullet && !namesRole(period.before)) ||
+    piecesOf(period.before).some(isProse)
+  )
+    return [line];
+  const cut = Math.min(line.text.length, LONGEST_HEADER) - period.after.length;
+  const text = trimMarks(line.text.slice(cut));
+  const opensWithName = namesRole(
+    text
+      .split(/[\t,|]| [-–—] | at /, 1)
+      .join()
+      .slice(0, 40),
+  );
+  if (!isProse(text.split('\t', 1).join()) || (opensWithName && !namesJob(period.before)))
+    return [line];
+  return [
+    { ...line, text: line.text.slice(0, cut) },
+    { text, bullet: false },
+  ];
+}
+
+/** Leaves out lines that say nothing, such as a table's headings or how long a job lasted. */
 export function entryLines(lines: readonly CvLine[]): EntryLine[] {
-  return lines.map(entryLine).filter((line) => !line.isHeader || line.period || line.pieces[0]);
+  return joinSplitPeriods(lines)
+    .flatMap(splitRunOn)
+    .map(entryLine)
+    .filter(
+      ({ isHeader, period, pieces }) => !isHeader || period !== undefined || pieces.length > 0,
+    );
 }

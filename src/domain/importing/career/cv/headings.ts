@@ -31,7 +31,7 @@ const TOPIC_WORDS: [Topic, string][] = [
   ],
   [
     'skills',
-    `skills skillset competencies competency competences expertise proficiencies proficiency
+    `skills skillset competencies competency competences expertise proficiencies
      languages strengths abilities capabilities specialties specialities kenntnisse fahigkeiten
      sprachen langues habilidades competencias idiomas`,
   ],
@@ -46,7 +46,7 @@ const TOPIC_WORDS: [Topic, string][] = [
   [
     'other',
     `interests hobbies references referees activities extracurriculars memberships affiliations
-     declaration miscellaneous coursework information interessen hobbys intereses`,
+     declaration miscellaneous coursework involvement information interessen hobbys intereses`,
   ],
 ];
 
@@ -56,9 +56,13 @@ const PHRASES: [Topic, RegExp][] = [
   ['experience', /^(work|career|(professional|work|career)background|careerprogression)$/],
   ['education', /^academic(background|history|record|profile|details|credentials)$/],
   ['courses', /^((continuing)?professional(development|qualifications?)|continuingeducation)$/],
-  ['contact', /^(personal(information|info|data)|profiles|personlichedaten)$/],
-  ['achievements', /^(career|professional|key)highlights$/],
-  ['skills', /^(technical(summary|profile|knowledge)|highlights|corequalifications)$/],
+  ['contact', /^(personal(information|info|data)?|profiles|personlichedaten)$/],
+  ['achievements', /^((career|professional|key)highlights|projects?experience)$/],
+  ['other', /^others?$/],
+  [
+    'skills',
+    /^((technical|computer|software)(summary|profile|knowledge|proficiency)|highlights|corequalifications)$/,
+  ],
   ['skills', /^(leadership|training)skills$/],
   ['summary', /^experiencesummary$/],
   ['tools', /^software$/],
@@ -69,7 +73,7 @@ const QUALIFIERS = `and of in my me other additional further relevant related se
   working career technical tech personal academic research teaching clinical industry industrial
   computer it soft hard digital areas area set extra curricular co community military service
   software programming executive nursing business management engineering development side
-  attended completed invited public conference foreign interpersonal practical higher info social record
+  attended completed background proficiency known campus on responsibility invited public conference foreign interpersonal practical higher info social record
   professionnelles professionnelle beruflicher laboral profesional profissional academica`;
 
 const TOPIC_BY_WORD = new Map(

@@ -1,8 +1,9 @@
-import type { EntryLine } from './entryLines';
+import { EMPLOYER_LABEL, entryLine, type EntryLine } from './entryLines';
 import type { Period } from './periods';
 import { isPlace } from './places';
 import { readRole, titleFirstScore } from './roles';
-import { titleScore } from './vocabulary';
+import { namesBoth } from './splitRole';
+import { hasLegalForm, isDepartment, titleScore } from './vocabulary';
 
 export interface JobEntry {
   period?: Period;
@@ -21,16 +22,29 @@ const MOST_LINES_A_SIDE = 3;
 const UNMISTAKABLE = 7;
 
 function canJoinHeader(line: EntryLine | undefined): line is EntryLine {
-  const isAside =
-    /^(?:https?:|www\.|(?:tech\w*|tools|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
-  return line !== undefined && line.isHeader && !line.period && !isAside.test(line.text);
+  return line !== undefined && line.isHeader && !line.period;
 }
 
 function isComplete(header: readonly EntryLine[]): boolean {
-  const names = header.flatMap(({ pieces }) => pieces).filter((piece) => !isPlace(piece));
-  if (names.length >= 3) return true;
+  const names = header
+    .flatMap(({ pieces }) => pieces)
+    .filter((piece) => !isPlace(piece) && !isDepartment(piece));
+  if (names.length >= 3 || names.some(namesBoth)) return true;
   if (names.length === 2 && names.some((name) => titleScore(name) > 0)) return true;
   return Math.abs(titleFirstScore(readRole(header))) >= UNMISTAKABLE;
+}
+
+/** Where the first job opens with a bullet, a bulleted name just above a date opens each job. */
+function withBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
+  const [first] = lines;
+  if (!first?.bullet) return lines;
+  return lines.map((line, index) => {
+    const [next, later] = lines.slice(index + 1, index + 3);
+    const isAboveDate = next?.isHeader && !next.bullet && (next.period ?? later?.period);
+    return line.bullet && isAboveDate
+      ? { ...entryLine({ ...line, bullet: false }), bullet: true }
+      : line;
+  });
 }
 
 function linesAbove(lines: readonly EntryLine[], index: number, floor: number): number {
@@ -44,6 +58,14 @@ function linesAbove(lines: readonly EntryLine[], index: number, floor: number): 
   return count;
 }
 
+function addsTo(header: readonly EntryLine[], line: EntryLine, usualLength: number): boolean {
+  const names = header.flatMap(({ pieces }) => pieces);
+  if (line.pieces.every(isPlace) || EMPLOYER_LABEL.test(line.text)) return true;
+  if (line.pieces.some(hasLegalForm) && !names.some(hasLegalForm)) return true;
+  const isAsUsual = header.length >= usualLength && Math.abs(titleFirstScore(readRole(header))) > 2;
+  return !isAsUsual && !isComplete(header);
+}
+
 /** Each date gathers the names around it. The first job shows how many stand above their date. */
 function datedSpans(lines: readonly EntryLine[]): Span[] {
   const dated = lines.flatMap((line, index) => (line.period ? index : []));
@@ -52,16 +74,15 @@ function datedSpans(lines: readonly EntryLine[]): Span[] {
   dated.forEach((index, turn) => {
     const above = linesAbove(lines, index, spans.at(-1)?.to ?? 0);
     const span = { from: index - Math.min(above, usuallyAbove), to: index + 1 };
-    const wants = (line: EntryLine): boolean =>
-      line.pieces.every(isPlace) || !isComplete(lines.slice(span.from, span.to));
-    const opensNextJob = (): boolean =>
-      span.to >= (dated[turn + 1] ?? Infinity) - usuallyAbove && above >= usuallyAbove;
+    const header = (): EntryLine[] => lines.slice(span.from, span.to);
+    const usualLength = spans[0] ? spans[0].to - spans[0].from : Infinity;
+    const nextJobFrom = (dated[turn + 1] ?? Infinity) - (above < usuallyAbove ? 0 : usuallyAbove);
     for (const line of lines.slice(span.to, span.to + MOST_LINES_A_SIDE)) {
-      if (!canJoinHeader(line) || !wants(line) || opensNextJob()) break;
+      const opensNextJob = span.to >= nextJobFrom && !line.pieces.every(isPlace);
+      if (!canJoinHeader(line) || opensNextJob || !addsTo(header(), line, usualLength)) break;
       span.to += 1;
     }
-    while (span.from > index - above && !isComplete(lines.slice(span.from, span.to)))
-      span.from -= 1;
+    while (span.from > index - above && readRole(header()).names.length < 2) span.from -= 1;
     spans.push(span);
   });
   return spans;
@@ -82,10 +103,11 @@ function undatedSpans(lines: readonly EntryLine[], gap: Span): Span[] {
 }
 
 /** The jobs in a section, and the lines above the first. */
-export function jobEntries(lines: readonly EntryLine[]): {
+export function jobEntries(section: readonly EntryLine[]): {
   opening: EntryLine[];
   jobs: JobEntry[];
 } {
+  const lines = withBulletedHeaders(section);
   const dated = datedSpans(lines);
   const spans = [...dated, undefined].flatMap((span, index) => [
     ...undatedSpans(lines, { from: dated[index - 1]?.to ?? 0, to: span?.from ?? lines.length }),

@@ -41,7 +41,7 @@ const DATE = [
 const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}|t{1,7}\\b)){1,2}\\s?';
 const PERIOD = new RegExp(
   `(?<![a-z\\d/#$£€])(?:(f{4,6}):?\\s|e{6,11}:? ){0,2}(?:` +
-    `(${DATE}|m{3,10}\\.?|s{3,7})(?:${TO}|(?<=\\d)\\s(?=[pm]|\\d\\d?/))(${DATE}|p{3,10}|\\d\\d(?![\\d%a-z]))` +
+    `(${DATE}|m{3,10}\\.?|s{3,7})(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/))(${DATE}|p{3,10}|\\d\\d(?![\\d%a-z]))` +
     `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e{6,11}\\))?(?![a-z\\d%+])`,
   'g',
 );
@@ -82,14 +82,21 @@ function readDate(written: string, yearIfNone?: string): string | undefined {
   return parseMonth(`${month} ${year}`) ?? parseMonth(`${year}`);
 }
 
+/** In "01/06/2023 - 16/06/2024" the second date shows that the first has its day first too. */
+function withoutDay(written: string, other: string): string {
+  const [, first = 0, second = 0] = (/^(\d\d?)\D(\d\d?)\D\d{4}$/.exec(other) ?? []).map(Number);
+  if (first <= 12 && second <= 12) return written;
+  return written.replace(/^(\d\d?\D)(\d\d?\D)(?=\d{4}$)/, first > 12 ? '$2' : '$1');
+}
+
 function readRange(from: string, until: string): Period | undefined {
   if (partOf(until) === 'p') {
     const start = readDate(from);
     return start ? { start, current: true, isRange: true } : undefined;
   }
-  const end = readDate(until);
+  const end = readDate(withoutDay(until, from));
   if (!end || (!/\d/.test(from) && /^\d\d$/.test(until))) return undefined;
-  const sameYear = readDate(from, end.slice(0, 4));
+  const sameYear = readDate(withoutDay(from, until), end.slice(0, 4));
   // "Nov - Feb 2020" began in 2019.
   const start =
     sameYear && end.length > 4 && sameYear > end

@@ -6,7 +6,11 @@ export interface Clause {
 }
 
 const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
-const CLAUSE_BREAK = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,]*/gu;
+const CLAUSE_BREAKS = {
+  commasAndDashes: /(?:[,;:] | [-–—]{1,2} |[–—]|(?<=\p{L})(?:- |,))(?![^()]{0,80}\))/gu,
+  slashes: / \/ /g,
+  all: /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,]*/gu,
+};
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
 const SMALL_WORDS =
   /^(?:a|an|and|as|at|de|der|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
@@ -21,7 +25,10 @@ export function trimMarks(text: string): string {
   while (start < end && `${LOOSE_MARKS})]`.includes(text.charAt(start))) start += 1;
   while (start < end && `${LOOSE_MARKS}([${isOpened ? '' : ')'}`.includes(text.charAt(end - 1)))
     end -= 1;
-  const trimmed = text.slice(start, end).replace(/^\(([^()]*)\)?$/, '$1');
+  const trimmed = text
+    .slice(start, end)
+    .replace(/^([^()]*)\) /, '$1, ')
+    .replace(/^\(([^()]*)\)?$/, '$1');
   return trimmed.lastIndexOf('(') > trimmed.lastIndexOf(')') ? `${trimmed})` : trimmed;
 }
 
@@ -34,11 +41,11 @@ export function piecesOf(text: string): string[] {
 }
 
 /** What commas, dashes and brackets part within a piece. "Contoso, Inc." is one clause. */
-export function clausesOf(piece: string): Clause[] {
+export function clausesOf(piece: string, breaks: keyof typeof CLAUSE_BREAKS = 'all'): Clause[] {
   const clauses: Clause[] = [];
   let start = 0;
   for (const { index, 0: mark } of [
-    ...piece.matchAll(CLAUSE_BREAK),
+    ...piece.matchAll(CLAUSE_BREAKS[breaks]),
     { index: piece.length, 0: '' },
   ]) {
     const text = piece.slice(start, index).trim();

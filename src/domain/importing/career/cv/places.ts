@@ -56,6 +56,7 @@ export function splitPlace(text: string): Placed {
     else if (couldBeTown(before.text) && (followsEmployer || isState(textAt(first))))
       start = before.start;
   }
+  if (before?.start === start && isCity(textAt(first - 2))) start = clauses[first - 2]?.start ?? 0;
   // A campus is part of the name, as in "University of California, Berkeley".
   if (
     /^university of/i.test(before?.text ?? '') &&

@@ -10,7 +10,7 @@ const TITLES =
   commander concierge consultant contractor contributor controller coo cook coordinator copywriter
   correspondent counsel counsellor counselor courier creator cto curator dba dean dentist designer
   dev developer dietitian director dispatcher doctor driver economist editor educator electrician
-  engineer estimator examiner executive expert facilitator fellow firefighter fitter foreman founder
+  employee engineer estimator examiner executive expert facilitator fellow firefighter fitter foreman founder
   freelancer gardener generalist grader guard guide hairdresser handler head helper host hostess
   housekeeper hygienist illustrator inspector installer instructor intern internship interpreter
   investigator janitor joiner journalist laborer labourer lawyer lead leader lecturer liaison
@@ -42,7 +42,9 @@ const DEPARTMENTS = wordSet(`accounting accounts analytics audit backend busines
   compliance customer data design development digital engineering finance frontend growth hr human
   infrastructure it learning legal logistics machine management marketing mobile operations payments
   people planning platform procurement product quality relations research resources risk sales
-  science security software strategy success support tax team technology web and`);
+  science security software strategy success support tax team technology web and
+  advisory assurance banking clinical cloud corporate department division emergency financial
+  icu industry practice regulatory services unit`);
 
 function wordsIn(text: string): string[] {
   return (
@@ -66,7 +68,13 @@ export function namesOrganisation(text: string): boolean {
 }
 
 export function isLegalForm(text: string): boolean {
-  return wordsIn(text).every((word) => LEGAL_FORMS.has(word)) && !/^(CO|NV|AB|SA)$/.test(text);
+  const words = wordsIn(text);
+  const isStateCode = /^(CO|NV|AB|SA)$/.test(text);
+  return words.length > 0 && !isStateCode && words.every((word) => LEGAL_FORMS.has(word));
+}
+
+export function hasLegalForm(text: string): boolean {
+  return /\b(?:inc|ltd|limited|llc|llp|plc|gmbh|corp|corporation)\b\.?(?:$|,| [-–(])/i.test(text);
 }
 
 export function isDepartment(text: string): boolean {

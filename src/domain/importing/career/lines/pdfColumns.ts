@@ -1,5 +1,5 @@
 import { topicOf } from '../cv/headings';
-import { isOnlyPeriod } from '../cv/periods';
+import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { byBaseline, type Phrase, type Row } from './pdfRows';
 
 /** An upright strip of empty paper just left of `x`, beside rows `from` up to `to`. */
@@ -44,12 +44,19 @@ function findGutter(rows: readonly Row[]): Gutter | undefined {
     const main = beside.filter(({ size }) => size > SMALLEST_HEADING * largest);
     return main.some(({ left }) => left < x) && main.some(({ left }) => left >= x);
   };
+  const ranges = rows.map((row) =>
+    row.filter(({ text }) => isOnlyPeriod(text) && findPeriod(text)?.isRange),
+  );
+  const partsTwoJobs = ({ x, from, to }: Gutter): boolean =>
+    ranges
+      .slice(from, to)
+      .some(([first, second]) => first && second && first.left < x && second.left >= x);
   return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left)))]
     .map((x) => longestGutterAt(rows, x))
     .filter(
       (gutter) =>
         gutter.to - gutter.from >= FEWEST_ROWS &&
-        hasHeadingsOnBothSides(gutter) &&
+        (hasHeadingsOnBothSides(gutter) || partsTwoJobs(gutter)) &&
         !bordersMargin(rows, gutter),
     )
     .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];

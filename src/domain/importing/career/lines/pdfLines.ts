@@ -1,6 +1,7 @@
 import { entryLine } from '../cv/entryLines';
 import { topicOf } from '../cv/headings';
 import { isSplitPeriod, isOnlyPeriod } from '../cv/periods';
+import { isProse } from '../cv/pieces';
 import { cvLine, startsWithBullet, tidy, type CvLine } from './cvLine';
 import { restoreLigatures } from './ligatures';
 import { pdfColumns } from './pdfColumns';
@@ -89,7 +90,14 @@ function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
   for (const row of rows) {
     const bullets = row.filter(({ text }) => startsWithBullet(text));
     const others = row.filter(({ text }) => !startsWithBullet(text));
-    if (heading && bullets.length > 0) heading.push(...others);
+    const [first] = row;
+    const isBulletedHeader = bullets.length === 1 && first === bullets[0] && others.length > 0;
+    if (first && isBulletedHeader && !isProse(first.text.slice(2))) {
+      lifted.push((heading = [...row]));
+      continue;
+    }
+    if (heading && bullets.length > 0 && !others.some(({ text }) => topicOf(text)))
+      heading.push(...others);
     else if (others.length > 0) lifted.push((heading = others));
     lifted.push(...bullets.map((bullet) => [bullet]));
   }

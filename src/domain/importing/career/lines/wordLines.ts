@@ -1,3 +1,5 @@
+import { topicOf } from '../cv/headings';
+import { isOnlyPeriod } from '../cv/periods';
 import { cvLine, tidy, type CvLine } from './cvLine';
 
 /** What we read of an element in mammoth's document tree. */
@@ -48,18 +50,29 @@ function paragraphLines(paragraph: WordElement): CvLine[] {
   ];
 }
 
+function sideBySide([first, ...rest]: CvLine[]): CvLine[] {
+  if (!first) return [];
+  const lines = [first, ...rest];
+  const links = lines.flatMap((line) => line.links ?? []);
+  return [{ ...first, text: lines.map(({ text }) => text).join('\t'), links }];
+}
+
+function isDateCell(cell: readonly CvLine[]): boolean {
+  return cell.length <= 3 && cell.some(({ text }) => isOnlyPeriod(text));
+}
+
 /** Cells of one line each are a line of the CV. Fuller cells are its columns. */
 function rowLines(row: WordElement): CvLine[] {
-  const cells = (row.children ?? []).map(wordLines);
-  const lines = cells.flat();
-  const [first] = lines;
-  if (!first || cells.some((cell) => cell.length > 1 || cell[0]?.bullet)) return lines;
+  const cells = (row.children ?? []).map(wordLines).filter((cell) => cell.length > 0);
+  if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return sideBySide(cells.flat());
+  const [first = [], ...others] = cells;
+  const last = others.at(-1) ?? [];
+  if (!isDateCell(last) || topicOf(first[0]?.text ?? '')) return cells.flat();
+  // Dates in the right-hand cell stand beside the job's first line, and not after its bullets.
   return [
-    {
-      ...first,
-      text: lines.map((line) => line.text).join('\t'),
-      links: lines.flatMap((line) => line.links ?? []),
-    },
+    ...sideBySide([...first.slice(0, 1), ...last]),
+    ...first.slice(1),
+    ...others.slice(0, -1).flat(),
   ];
 }
 

@@ -1,5 +1,7 @@
 const OPEN_ENDING = /(?:[,&/(]|\p{Ll}-|\s(?:and|or|of|the|an?|to|for|with|in|on|by|as|at|from))$/u;
 const ADDRESS = /^\S{0,64}(?:@|:\/\/|\.[a-z]{2,4}(?:\/|$))/;
+const WORD_ENDING =
+  /^[a-z]{0,2}(?:tions?|tional|sions?|ments?|ings?|ity|ities|ance|ence|ive|ture|ly)\b/;
 const SHORTEST_WRAPPED = 20;
 
 /** The words alone show that the second line goes on from the first. */
@@ -13,8 +15,10 @@ export function endsSentence(text: string): boolean {
   return /[.!?:]/.test(text.slice(-1));
 }
 
-/** A hyphen at a line's end stays, since it may be the writer's own, as in "cross-functional". */
+/** A hyphen at a line's end may be the writer's own, so it goes only before a word's ending. */
 export function joinWrapped(above: string, below: string): string {
   if (above.endsWith('\u00AD')) return above + below;
+  if (/\p{Ll}-/u.test(above.slice(-2)) && WORD_ENDING.test(below))
+    return above.slice(0, -1) + below;
   return /\p{L}[-\u2010]/u.test(above.slice(-2)) ? above + below : `${above} ${below}`;
 }

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import type { ImportSource } from '../../hooks/importing/useImportSource';
+import { arrange } from '../../styles/arrange';
+import { radius, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Button } from '../layout/Button';
+import { Heading } from '../layout/Heading';
+import { Muted } from '../layout/Muted';
+import { Notice } from '../layout/Notice';
+
+interface Props {
+  title: string;
+  /** The kinds of file that can be chosen. */
+  accepts: string;
+  source: Pick<ImportSource<unknown>, 'choose' | 'reading' | 'error'>;
+}
+
+export function PickStep({ title, accepts, source }: Props): ReactElement {
+  const palette = usePalette();
+  const look = { borderColor: palette.outline, backgroundColor: palette.elevation.level1 };
+  return (
+    <>
+      {source.error !== undefined && (
+        <Notice tone="error" title="Nothing was imported">
+          {source.error}
+        </Notice>
+      )}
+      <View style={[styles.card, look]}>
+        <View style={[styles.badge, { backgroundColor: palette.primaryContainer }]}>
+          <Icon source="file-upload-outline" size={32} color={palette.onPrimaryContainer} />
+        </View>
+        <Heading variant="titleLarge" style={styles.centred}>
+          {title}
+        </Heading>
+        <Muted style={styles.centred}>{accepts}</Muted>
+        <Button
+          mode="contained"
+          onPress={source.choose}
+          loading={source.reading}
+          disabled={source.reading}
+        >
+          {source.reading ? 'Reading…' : 'Choose a file'}
+        </Button>
+        <View style={arrange.row}>
+          <Icon source="lock-outline" size={16} color={palette.onSurfaceVariant} />
+          <Muted variant="bodySmall" style={arrange.shrink}>
+            Read on this device, without AI
+          </Muted>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.card,
+  },
+  badge: { padding: space.lg, borderRadius: radius.pill },
+  centred: { textAlign: 'center', maxWidth: 420 },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import type { ImportSaver } from '../../hooks/importing/useImportSave';
+import { arrange } from '../../styles/arrange';
+import { countOf } from '../../utils/text';
+import { Button } from '../layout/Button';
+import { Notice } from '../layout/Notice';
+
+interface Props {
+  saver: Omit<ImportSaver, 'save'>;
+  /** How many are ticked, and what one is called. */
+  count: number;
+  noun: string;
+  onSave: () => void;
+  onStartAgain: () => void;
+  disabled?: boolean;
+}
+
+/** The footer of an import's preview. */
+export function SaveBar({
+  saver,
+  count,
+  noun,
+  onSave,
+  onStartAgain,
+  disabled,
+}: Props): ReactElement {
+  const saving = saver.progress !== undefined;
+  return (
+    <>
+      {saver.problem !== undefined && (
+        <Notice tone={saving ? 'warning' : 'error'} announce>
+          {saver.problem}
+        </Notice>
+      )}
+      {saving && (
+        <View style={styles.track}>
+          <ProgressBar progress={saver.progress} aria-label="Import progress" />
+        </View>
+      )}
+      <View style={arrange.actions}>
+        <Button compact onPress={onStartAgain} disabled={saving}>
+          Start again
+        </Button>
+        <Button
+          mode="contained"
+          onPress={onSave}
+          loading={saving}
+          disabled={saver.blocked || count === 0 || disabled}
+        >
+          {saving ? 'Importing…' : `Import ${countOf(count, noun)}`}
+        </Button>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 4, borderRadius: 2, overflow: 'hidden' },
+});

@@ -1,0 +1,51 @@
+import type { CvLine } from '../lines/cvLine';
+import { topicOf, type Topic } from './headings';
+
+/** A line that may be a heading, with what follows it on the same line. */
+export interface Candidate {
+  line: CvLine;
+  words: string;
+  rest: string;
+  topic?: Topic;
+  style: string;
+}
+
+function candidateOf(line: CvLine): Candidate {
+  const isWhole = topicOf(line.text) && !/[\t:]\s?\p{L}{3}/u.test(line.text);
+  const cut = isWhole ? -1 : line.text.search(/[\t:]/);
+  const words = cut < 0 ? line.text : line.text.slice(0, cut);
+  const rest = line.text.slice(words.length).replace(/^[\s:-]{1,4}/, '');
+  const isCapitals = words === words.toUpperCase();
+  const hasColon = /^\s?:/.test(line.text.slice(words.length)) || words.endsWith(':');
+  const style = [line.look, line.bullet, isCapitals, hasColon && !isCapitals].join();
+  return { line, words, rest, style, topic: topicOf(words) };
+}
+
+/** "WORK" above "EXPERIENCE", in a margin beside the first job. */
+function joinStacked(candidates: Candidate[]): void {
+  candidates.forEach((upper, index) => {
+    const lower = candidates[index + 1];
+    if (
+      !lower ||
+      lower.style !== upper.style ||
+      (upper.topic && lower.topic && !/^(and|&) /i.test(lower.words))
+    )
+      return;
+    const topic = topicOf(`${upper.words} ${lower.words}`);
+    if (!topic || upper.line.bullet || !/\p{L}/u.test(upper.words)) return;
+    upper.topic = topic;
+    upper.words += ` ${lower.words}`;
+    candidates[index + 1] = {
+      ...lower,
+      line: { text: lower.rest, bullet: false },
+      words: '',
+      topic: undefined,
+    };
+  });
+}
+
+export function headingCandidates(lines: readonly CvLine[]): Candidate[] {
+  const candidates = lines.map(candidateOf);
+  joinStacked(candidates);
+  return candidates;
+}

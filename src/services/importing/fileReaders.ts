@@ -1,0 +1,16 @@
+// The one way to the file libraries, and only by `loadFileReaders`: Expo would move any module that
+// two lazy chunks share into the first load.
+import type { Career } from '../../domain/importing/career/career';
+import { readCareer } from '../../domain/importing/career/readCareer';
+import type { PickedFile } from '../../domain/importing/files/pickedFile';
+import { readPdfPages } from './pdfPages';
+import { readWordDocument } from './wordDocument';
+
+export { applicationsCsv } from '../../domain/backup/applicationsCsv';
+export { backupIn } from '../../domain/backup/backupIn';
+export { readPastedCareer } from '../../domain/importing/career/readCareer';
+export { openTracker } from '../../domain/importing/tracker/openTracker';
+
+export function readCareerFiles(files: readonly PickedFile[]): Promise<Career> {
+  return readCareer(files, { readPdfPages, readWordDocument });
+}
