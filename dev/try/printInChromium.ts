@@ -2,10 +2,10 @@ import { chromium, type Browser } from '@playwright/test';
 import { printHtml } from '../../src/domain/documents/html/printHtml';
 import type { Layout } from '../../src/types/layout.types';
 import { readFonts } from '../assets/fontFiles';
-import { chromiumPath } from '../launch/prerequisites';
+import { chromiumOptions } from '../browser/chromium';
 
 export function launchPrinter(): Promise<Browser> {
-  return chromium.launch({ executablePath: chromiumPath() });
+  return chromium.launch(chromiumOptions());
 }
 
 /** What "Save as PDF" in the print dialog gives, and what Android's WebView prints. */

@@ -1,7 +1,7 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Manuscript } from '../../types/manuscript.types';
-import { formatMonthRange } from '../../utils/months';
 import { filledLines } from '../../utils/text';
+import { entryWithText, sectionLabel } from '../cv/describeSection';
 import { DESIGN_TABLE, PAPER_SIZES } from '../documents/designs';
 
 export interface Difference {
@@ -22,12 +22,9 @@ function part(key: string, label: string, ...texts: (string | undefined)[]): Par
   return { key, label, text: filledLines(texts.join('\n')).join('\n').replace(/ +/g, ' ') };
 }
 
-function sectionPart({ key, heading, entry, body }: CvSection): Part {
-  const names = [entry?.title, entry?.organisation].filter(Boolean).join(', ');
-  const dates = entry && formatMonthRange(entry.startDate, entry.endDate, entry.current);
-  const facts = [names, entry?.location, dates].filter(Boolean).join(', ');
-  const prints = facts !== '' || body.trim() !== '';
-  return part(`section ${key}`, names || heading || 'Section', prints ? heading : '', facts, body);
+function sectionPart(section: CvSection): Part {
+  const text = entryWithText(section.entry, section.body).trim();
+  return part(`section ${section.key}`, sectionLabel(section), text && section.heading, text);
 }
 
 function contentParts(manuscript: Manuscript): Part[] {

@@ -12,7 +12,8 @@ export function escapeHtml(text: string): string {
 
 function spanMarkup(design: DesignSpec, { text, link, ink }: Span): string {
   const content = escapeHtml(text);
-  if (link) return `<a href="${escapeHtml(link)}" dir="ltr" rel="noreferrer">${content}</a>`;
+  if (link)
+    return `<a href="${escapeHtml(link)}" dir="ltr" target="_blank" rel="noreferrer">${content}</a>`;
   return ink ? `<span style="${inkCss(design, ink)}">${content}</span>` : content;
 }
 

@@ -1,10 +1,13 @@
 import type { Block, DesignSpec, FontFile, Ink, Layout } from '../../../types/layout.types';
 import { ROLES } from '../../../types/layout.types';
-import { BAND_OUTSET, BULLET } from '../designs';
+import { BAND_OUTSET, BULLET, PAPER_SIZES } from '../designs';
 import { fontOf } from '../measure';
 
 const PIXELS_PER_POINT = 96 / 72;
 const PREVIEW_GUTTER = 18;
+
+/** In CSS pixels: the wider paper at full size, with the room around it. */
+export const PREVIEW_WIDTH = PAPER_SIZES.letter.width * PIXELS_PER_POINT + 2 * PREVIEW_GUTTER;
 
 // A browser leaves out its own date, address and page number where the page has such boxes.
 const NO_BROWSER_HEADERS = '@top-center{content:""}@bottom-center{content:""}';
@@ -69,11 +72,6 @@ export function printCss({ design, paper }: Layout): string {
     html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
     .page{width:${Math.floor(paper.width - 2 * design.margin.x)}pt;padding:0 ${BAND_OUTSET}pt}
     .page+.page{break-before:page}`;
-}
-
-/** In CSS pixels: a sheet at full size, with the room around it. */
-export function previewWidth({ paper }: Pick<Layout, 'paper'>): number {
-  return Math.ceil(paper.width * PIXELS_PER_POINT) + 2 * PREVIEW_GUTTER;
 }
 
 export function previewCss({ design, paper }: Layout): string {

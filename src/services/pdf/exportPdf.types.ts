@@ -1,0 +1,10 @@
+import type { Layout } from '../../types/layout.types';
+
+/** What the user is asked on each side of a print dialog, which only the website ever opens. */
+export interface PrintQuestions {
+  mayOpen: (missingCharacters: string[]) => Promise<boolean>;
+  wasSaved: () => Promise<boolean>;
+}
+
+/** Resolves false where the user is known to have cancelled. */
+export type ExportPdf = (layout: Layout, fileName: string, ask: PrintQuestions) => Promise<boolean>;
