@@ -1,9 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
+import { openTracker } from '../../../src/domain/importing/tracker/openTracker';
 import { previewRows } from '../../../src/domain/importing/tracker/previewRows';
-import { firstChoices, openQuestions } from '../../../src/domain/importing/tracker/questions';
-import { readTracker } from '../../../src/domain/importing/tracker/readTracker';
-import { readRows } from '../../../src/domain/importing/tracker/rows/readRows';
+import { openQuestions } from '../../../src/domain/importing/tracker/questions';
 
 export const TODAY = '2027-01-07';
 
@@ -19,16 +18,16 @@ export function zipFile(members: Record<string, string | Uint8Array>, name = 'ex
 
 /** A file, or the text of one, as far as its preview. */
 export async function preview(source, { choices: chosen = {}, corrections = {}, saved = [] } = {}) {
-  const tracker = await readTracker(
+  const tracker = await openTracker(
     [typeof source === 'string' ? textFile(source) : source].flat(),
   );
-  const choices = { ...firstChoices(tracker), ...chosen };
-  const reading = readRows(tracker, choices, TODAY);
+  const choices = { ...tracker.recognised, ...chosen };
+  const reading = tracker.read(choices, TODAY);
   const edits = { edits: new Map(), fillers: {}, ...corrections };
   const rows = previewRows(reading.rows, edits, saved, TODAY);
   return {
     ...reading,
-    columns: tracker.columns,
+    columns: choices.columns,
     rows,
     applications: rows.map(({ application }) => application),
     open: openQuestions(reading, choices),

@@ -1,15 +1,11 @@
 import type { DateQuestions } from './dateColumns';
 import type { TrackerReading } from './rows/readRows';
-import { quoted } from './rows/rowCells';
-import { namesRoles, type Tracker, type TrackerChoices } from './tracker';
+import { quoted } from './quoted';
+import { namesRoles, type TrackerChoices } from './tracker';
 
 export const NO_ROLE_COLUMNS =
   'No column is headed Job title, Company or the like. Say which columns hold the job title and ' +
   'the employer, or choose another file.';
-
-export function firstChoices({ columns }: Tracker): TrackerChoices {
-  return { columns, standings: new Map() };
-}
 
 export function dateQuestionTexts({ dayOrder, yearEnd }: DateQuestions): DateQuestions {
   return {

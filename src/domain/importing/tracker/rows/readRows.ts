@@ -1,6 +1,7 @@
 import { APPLICATION_LIMITS } from '../../../../types/application.types';
 import { LIST_CELLS } from '../../../backup/listCells';
 import { readDateColumns, type DateQuestions } from '../dateColumns';
+import { quoted } from '../quoted';
 import { readStatusColumns, type StatusWord } from '../statusColumn';
 import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
 import { namesRoles } from '../tracker';
@@ -9,7 +10,7 @@ import { takeContact } from './contacts';
 import { takeDay } from './milestones';
 import { takeProgress } from './progress';
 import { takeRole } from './role';
-import { quoted, RowCells } from './rowCells';
+import { RowCells } from './rowCells';
 
 export interface RowReading {
   id: string;

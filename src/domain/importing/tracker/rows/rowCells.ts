@@ -1,16 +1,11 @@
 import type { CellDate } from '../dateColumns';
 import type { Field } from '../fields';
+import { quoted } from '../quoted';
 import type { TrackerColumn, TrackerRow } from '../tracker';
 
 export interface Cell extends TrackerColumn {
   text: string;
   date?: CellDate;
-}
-
-const QUOTED_LENGTH = 40;
-
-export function quoted(text: string): string {
-  return text.length > QUOTED_LENGTH ? `“${text.slice(0, QUOTED_LENGTH)}…”` : `“${text}”`;
 }
 
 /** A row's filled cells. Whatever no field takes is left over for a note, so nothing is dropped. */

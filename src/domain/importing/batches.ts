@@ -1,0 +1,23 @@
+import type { Change } from '../../types/records.types';
+
+const MOST_CHANGES = 200;
+/** Small enough to be confirmed in time on a slow mobile connection. */
+const MOST_CHARACTERS = 300_000;
+
+/** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */
+export function inBatches(groups: readonly Change[][]): Change[][] {
+  const batches: Change[][] = [];
+  let filled = 0;
+  for (const group of groups) {
+    const size = JSON.stringify(group).length;
+    const open = batches.at(-1);
+    if (open && open.length + group.length <= MOST_CHANGES && filled + size <= MOST_CHARACTERS) {
+      open.push(...group);
+      filled += size;
+    } else {
+      batches.push([...group]);
+      filled = size;
+    }
+  }
+  return batches;
+}

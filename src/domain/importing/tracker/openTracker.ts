@@ -1,0 +1,23 @@
+import type { PickedFile } from '../files/pickedFile';
+import { readTracker } from './readTracker';
+import { readRows, type TrackerReading } from './rows/readRows';
+import type { TrackerChoices } from './tracker';
+
+export interface OpenTracker {
+  /** The choices that the preview starts with. */
+  recognised: TrackerChoices;
+  /** Each column's first filled cell. */
+  examples: (string | undefined)[];
+  read: (choices: TrackerChoices, today: string) => TrackerReading;
+}
+
+/** Reads the files once. Their rows can then be read again after each of the user's corrections. */
+export async function openTracker(files: readonly PickedFile[]): Promise<OpenTracker> {
+  const tracker = await readTracker(files);
+  const { columns, rows } = tracker;
+  return {
+    recognised: { columns, standings: new Map() },
+    examples: columns.map((_, index) => rows.find(({ cells }) => cells[index])?.cells[index]),
+    read: (choices, today) => readRows(tracker, choices, today),
+  };
+}
