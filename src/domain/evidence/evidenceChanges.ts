@@ -2,6 +2,7 @@ import type { Evidence, EvidenceFields, EvidenceOf } from '../../types/evidence.
 import type { Change } from '../../types/records.types';
 import { created, put, remove, revised } from '../records/changes';
 import { shelves } from '../records/shelves';
+import { isNamedKind, type EvidenceEntry } from './evidenceForm';
 import { itemsOfKind } from './ordering';
 
 export function achievementsOf(
@@ -11,21 +12,42 @@ export function achievementsOf(
   return itemsOfKind('achievement', evidence).filter((item) => item.experienceId === experienceId);
 }
 
-/** The first item takes the id, and the rest derive theirs. A millisecond each keeps their order. */
-export function additionChanges(id: string, items: readonly EvidenceFields[]): Change[] {
-  const start = Date.now();
-  return items.map((fields, index) =>
-    put(
-      shelves.evidence,
-      created(index === 0 ? id : `${id}-${index}`, fields, new Date(start + index).toISOString()),
-    ),
-  );
+interface Target {
+  /** The item being edited, if it is not new. */
+  editedId?: string;
+  /** New items derive their ids from this one, so that a second try doubles none. */
+  newId: string;
+  evidence: readonly Evidence[];
 }
 
-/** The fields replace the item's own, so one that was emptied is gone. */
-export function editChange(item: Evidence, fields: EvidenceFields): Change {
-  const { id, revision, createdAt, updatedAt } = revised(item, {});
-  return put(shelves.evidence, { ...fields, id, revision, createdAt, updatedAt });
+/** What saving a form writes. */
+export function entryChanges(
+  { items, achievements }: EvidenceEntry,
+  { editedId, newId, evidence }: Target,
+): Change[] {
+  const mainId = editedId ?? newId;
+  // Names that an earlier try saved have left the list by now, so the rest must not take their ids.
+  const idOf = ({ kind }: EvidenceFields, index: number): string =>
+    isNamedKind(kind) && !editedId ? `${newId}-${evidence.length + index}` : mainId;
+  const writes = [
+    ...items.map((fields, index) => ({ id: idOf(fields, index), fields })),
+    ...achievements.map((row, index) => ({
+      id: `${newId}-a${index}`,
+      fields: { ...row, experienceId: mainId },
+    })),
+  ];
+
+  const stored = new Map(evidence.map((item) => [item.id, item]));
+  const start = Date.now();
+  return writes.map(({ id, fields }, index) => {
+    // A millisecond each keeps the order in which they were typed.
+    const record = created(id, fields, new Date(start + index).toISOString());
+    const before = stored.get(id);
+    return put(
+      shelves.evidence,
+      before ? { ...record, revision: before.revision + 1, createdAt: before.createdAt } : record,
+    );
+  });
 }
 
 /** An experience's achievements outlive it, unlinked. */

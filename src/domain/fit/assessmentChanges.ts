@@ -1,6 +1,7 @@
 import type { Assessment, AssessmentRow } from '../../types/fit.types';
 import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
+import { sameJson } from '../../utils/sameJson';
 import { put, remove } from '../records/changes';
 import { shelves } from '../records/shelves';
 
@@ -22,10 +23,10 @@ interface Outcome {
 
 /** Replaces an application's stored assessment. Nothing is written while the result stands. */
 export function assessmentChanges({ id, applicationId, rows, stored }: Outcome): Change[] {
-  const result = JSON.stringify(storedRows(rows));
-  if (stored.some((earlier) => JSON.stringify(storedRows(earlier.rows)) === result)) return [];
+  const result = storedRows(rows);
+  if (stored.length === 1 && sameJson(stored[0]?.rows, result)) return [];
   const shelf = shelves.assessments(applicationId);
   const removals = stored.map((earlier) => remove(shelf, earlier.id));
   if (rows.length === 0) return removals;
-  return [put(shelf, { id, createdAt: now(), rows: storedRows(rows) }), ...removals];
+  return [put(shelf, { id, createdAt: now(), rows: result }), ...removals];
 }

@@ -1,4 +1,5 @@
-import type { Evidence, EvidenceKind } from '../../types/evidence.types';
+import type { Evidence, EvidenceFields, EvidenceKind } from '../../types/evidence.types';
+import { isNamedKind } from '../evidence/evidenceForm';
 import type { Passage } from './matcher';
 
 export interface EvidencePassage extends Passage {
@@ -16,7 +17,7 @@ const TELLING_FIRST: EvidenceKind[] = [
 ];
 
 /** What the user did or knows. Names of employers, institutions, providers and places are not that. */
-function claimsOf(item: Evidence): (string | undefined)[] {
+function claimsOf(item: EvidenceFields): (string | undefined)[] {
   switch (item.kind) {
     case 'experience':
       return [item.title, item.summary];
@@ -29,15 +30,15 @@ function claimsOf(item: Evidence): (string | undefined)[] {
   }
 }
 
+export function passageOf<Item extends EvidenceFields>(item: Item): Passage & { item: Item } {
+  return { item, text: claimsOf(item).filter(Boolean).join('\n'), isName: isNamedKind(item.kind) };
+}
+
 /** In an order of their own, so that a result never depends on how the items were listed. */
 export function evidencePassages(evidence: readonly Evidence[]): EvidencePassage[] {
   return TELLING_FIRST.flatMap((kind) =>
     evidence
       .filter((item) => item.kind === kind)
       .sort((first, second) => (first.id < second.id ? -1 : 1)),
-  ).map((item) => ({
-    item,
-    text: claimsOf(item).filter(Boolean).join('\n'),
-    isName: item.kind === 'skill' || item.kind === 'tool',
-  }));
+  ).map(passageOf);
 }

@@ -1,0 +1,1 @@
+export { EvidenceScreen as default } from '../../../src/components/evidence/EvidenceScreen';

@@ -1,0 +1,1 @@
+export { EditEvidenceScreen as default } from '../../../src/components/evidence/EditEvidenceScreen';

@@ -1,0 +1,1 @@
+export { NewEvidenceScreen as default } from '../../../src/components/evidence/NewEvidenceScreen';

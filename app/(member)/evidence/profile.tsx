@@ -1,0 +1,1 @@
+export { ProfileFormScreen as default } from '../../../src/components/evidence/ProfileFormScreen';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useDeleteEvidence } from '../../hooks/evidence/useDeleteEvidence';
+import { usePalette } from '../../styles/theme';
+import type { Evidence } from '../../types/evidence.types';
+import { IconButton } from '../layout/IconButton';
+
+interface Props {
+  item: Evidence;
+  evidence: readonly Evidence[];
+}
+
+export function DeleteEvidenceButton({ item, evidence }: Props): ReactElement {
+  const { askToDelete, blocked } = useDeleteEvidence(item, evidence);
+  const palette = usePalette();
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={`Delete ${item.kind}`}
+      color={palette.error}
+      disabled={blocked}
+      onPress={askToDelete}
+    />
+  );
+}

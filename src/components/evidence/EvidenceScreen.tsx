@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { shelves } from '../../domain/records/shelves';
+import { useRecords } from '../../hooks/useRecords';
+import { SearchField } from '../forms/SearchField';
+import { Button } from '../layout/Button';
+import { Loaded } from '../layout/Loaded';
+import { Menu } from '../layout/Menu';
+import { Notice } from '../layout/Notice';
+import { Screen } from '../layout/Screen';
+import { EvidenceHub } from './EvidenceHub';
+
+const openImport = (): void => router.push('/import/evidence');
+
+export function EvidenceScreen(): ReactElement {
+  const loaded = useRecords(shelves.evidence);
+  const [query, setQuery] = useState('');
+  const isEmpty = loaded.value?.length === 0;
+  return (
+    <Screen
+      title="Evidence"
+      width="wide"
+      actions={
+        <Menu
+          label="Import and export"
+          items={[
+            { label: 'Import a CV or profile', icon: 'file-import-outline', onPress: openImport },
+          ]}
+        />
+      }
+      banner={
+        !isEmpty && <SearchField label="Search evidence" value={query} onChangeText={setQuery} />
+      }
+    >
+      {isEmpty && (
+        <Notice
+          tone="primary"
+          icon="file-import-outline"
+          title="Start from the CV that you have"
+          action={
+            <Button mode="contained" onPress={openImport}>
+              Import
+            </Button>
+          }
+        >
+          Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.
+        </Notice>
+      )}
+      <Loaded from={loaded}>
+        {(evidence) => <EvidenceHub evidence={evidence} query={isEmpty ? '' : query} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { TextField } from '../forms/TextField';
+import { TickBox } from '../forms/TickBox';
+import type { InputsProps } from './inputs.types';
+import { JobAchievements } from './JobAchievements';
+import { PeriodInputs } from './PeriodInputs';
+
+export function ExperienceInputs(props: InputsProps): ReactElement {
+  const { control } = props.form;
+  const { field: current } = useController({ control, name: 'current' });
+  return (
+    <>
+      <TextField control={control} name="title" label="Job title" autoCapitalize="words" />
+      <TextField control={control} name="employer" label="Employer" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="location"
+        label="Location (optional)"
+        autoCapitalize="words"
+      />
+      <PeriodInputs form={props.form} isOngoing={current.value} />
+      <TickBox label="I currently work here" checked={current.value} onChange={current.onChange} />
+      <TextField
+        control={control}
+        name="summary"
+        label="Summary (optional)"
+        hint="What the job involved, in a sentence or two."
+        lines={3}
+      />
+      <JobAchievements {...props} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { KIND_LABELS, LEVEL_LABELS } from '../../domain/evidence/describe';
+import { heldNames } from '../../domain/evidence/evidenceForm';
+import { newNames, splitNames } from '../../domain/evidence/nameLists';
+import { SKILL_LEVELS, type Evidence, type EvidenceKind } from '../../types/evidence.types';
+import { countOf } from '../../utils/text';
+import { ChoiceChips } from '../forms/ChoiceChips';
+import { TextField } from '../forms/TextField';
+import { Muted } from '../layout/Muted';
+import type { InputsProps } from './inputs.types';
+
+const LEVELS = [
+  { value: '', label: 'Not stated' },
+  ...SKILL_LEVELS.map((value) => ({ value, label: LEVEL_LABELS[value] })),
+];
+
+function listHint(kind: EvidenceKind, list: string, evidence: readonly Evidence[]): string {
+  const typed = splitNames(list);
+  if (typed.length < 2) return 'Type one, or paste a list with commas or one to a line.';
+  const fresh = newNames(typed, heldNames(kind, evidence)).length;
+  const skipped =
+    fresh < typed.length ? `, and skips ${typed.length - fresh} that you already have` : '';
+  return `This adds ${countOf(fresh, kind)}${skipped}.`;
+}
+
+/** A skill or a tool. A new one may be a whole list. */
+export function NameInputs({ form: { control }, evidence, item }: InputsProps): ReactElement {
+  const [kind, list] = useWatch({ control, name: ['kind', 'name'] });
+  const { field: level } = useController({ control, name: 'level' });
+  const { one, section } = KIND_LABELS[kind];
+  return (
+    <>
+      {item ? (
+        <TextField control={control} name="name" label={one} />
+      ) : (
+        <TextField
+          control={control}
+          name="name"
+          label={section}
+          hint={listHint(kind, list, evidence)}
+          lines={2}
+        />
+      )}
+      {kind === 'skill' ? (
+        <View>
+          <Muted>Level</Muted>
+          <ChoiceChips
+            label="Level"
+            options={LEVELS}
+            value={level.value}
+            onChange={level.onChange}
+          />
+        </View>
+      ) : (
+        <TextField
+          control={control}
+          name="yearsUsed"
+          label="Years used (optional)"
+          inputMode="decimal"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { shelves } from '../../domain/records/shelves';
+import { useRecords } from '../../hooks/useRecords';
+import { EVIDENCE_KINDS } from '../../types/evidence.types';
+import { RecordScreen } from '../layout/RecordScreen';
+import { EvidenceEditor } from './EvidenceEditor';
+
+export function NewEvidenceScreen(): ReactElement {
+  const params = useLocalSearchParams();
+  const kind = EVIDENCE_KINDS.find((each) => each === params.kind);
+  const loaded = useRecords(shelves.evidence);
+  return (
+    <RecordScreen from={loaded} title="Add evidence" noun="item" back="/evidence">
+      {(evidence) => (
+        <EvidenceEditor
+          key={kind}
+          evidence={evidence}
+          given={{
+            kind,
+            name: params.name?.toString(),
+            experienceId: evidence.find(({ id }) => id === params.experienceId)?.id,
+          }}
+          requirement={params.requirement?.toString()}
+        />
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MAIN, shelves } from '../../domain/records/shelves';
+import { useRecord } from '../../hooks/useRecords';
+import type { Profile } from '../../types/profile.types';
+import { Loaded } from '../layout/Loaded';
+import { Panel } from '../layout/Panel';
+import { Row } from '../layout/Row';
+
+function detailsOf({ headline, email, phone, location }: Profile): string {
+  const contact = [email, phone, location].filter(Boolean).join(' · ');
+  return [headline, contact || 'No contact details yet'].filter(Boolean).join('\n');
+}
+
+export function ProfileCard(): ReactElement {
+  const loaded = useRecord(shelves.profile, MAIN);
+  return (
+    <Panel title="Profile" icon="account-outline">
+      <Loaded from={loaded}>
+        {(profile) => (
+          <Row
+            title={profile?.name ?? 'Add your name and contact details'}
+            subtitle={profile ? detailsOf(profile) : 'They head every CV and letter.'}
+            onPress={() => router.push('/evidence/profile')}
+          />
+        )}
+      </Loaded>
+    </Panel>
+  );
+}

@@ -1,0 +1,23 @@
+import type { EvidenceKind } from '../../types/evidence.types';
+
+/** `also` says what else belongs under the kind, on its form and while its section is empty. */
+export const KIND_LOOKS: Record<EvidenceKind, { icon: string; also: string }> = {
+  experience: {
+    icon: 'briefcase-outline',
+    also: 'Jobs, placements, freelance work and volunteering all count.',
+  },
+  achievement: {
+    icon: 'trophy-outline',
+    also: 'What you did and what came of it. Projects and awards go here too.',
+  },
+  education: {
+    icon: 'school-outline',
+    also: 'Degrees, apprenticeships and school qualifications go here.',
+  },
+  course: { icon: 'certificate-outline', also: 'Certificates and licences go here too.' },
+  skill: { icon: 'head-cog-outline', also: 'Things that you can do. Languages go here too.' },
+  tool: {
+    icon: 'wrench-outline',
+    also: 'Software, machines and equipment that you have used go here.',
+  },
+};

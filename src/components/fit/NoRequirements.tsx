@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '../layout/Button';
+import { EmptyState } from '../layout/EmptyState';
+
+interface Props {
+  applicationId: string;
+}
+
+export function NoRequirements({ applicationId }: Props): ReactElement {
+  return (
+    <EmptyState
+      icon="format-list-checks"
+      title="No requirements yet"
+      message="Paste the posting or list what the role asks for, to set your evidence beside it."
+    >
+      <Button mode="contained" onPress={() => router.push(`/applications/${applicationId}/edit`)}>
+        Add requirements
+      </Button>
+    </EmptyState>
+  );
+}

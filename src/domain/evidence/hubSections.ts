@@ -1,0 +1,44 @@
+import { EVIDENCE_KINDS, type Evidence, type EvidenceKind } from '../../types/evidence.types';
+import { createSearch } from '../../utils/search';
+import { countOf } from '../../utils/text';
+import { evidenceSubtitle, evidenceTitle } from './describe';
+import { itemsOfKind } from './ordering';
+
+export interface HubSection {
+  kind: EvidenceKind;
+  items: readonly Evidence[];
+}
+
+export function hubSections(evidence: readonly Evidence[]): HubSection[] {
+  return EVIDENCE_KINDS.map((kind) => ({ kind, items: itemsOfKind(kind, evidence) }));
+}
+
+const searchEvidence = createSearch<Evidence>((item) => [
+  evidenceTitle(item),
+  evidenceSubtitle(item),
+  ...(item.kind === 'experience' ? [item.location, item.summary] : []),
+]);
+
+/** The sections that have something with every word of the query, holding only that. */
+export function searchSections(sections: readonly HubSection[], query: string): HubSection[] {
+  return sections
+    .map(({ kind, items }) => ({ kind, items: searchEvidence(items, query) }))
+    .filter(({ items }) => items.length > 0);
+}
+
+/** By an item's id: an achievement's employer, or how many achievements a job has. */
+export function linkCaptions(evidence: readonly Evidence[]): Map<string, string> {
+  const jobs = new Map(
+    itemsOfKind('experience', evidence).map((job) => [job.id, { job, count: 0 }]),
+  );
+  const captions = new Map<string, string>();
+  for (const item of evidence) {
+    const linked = item.kind === 'achievement' && jobs.get(item.experienceId ?? '');
+    if (!linked) continue;
+    linked.count += 1;
+    captions.set(item.id, linked.job.employer);
+  }
+  for (const [id, { count }] of jobs)
+    if (count > 0) captions.set(id, countOf(count, 'achievement'));
+  return captions;
+}

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { profileEntries, type Profile } from '../../types/profile.types';
+import { webLinkSchema } from '../../types/reach.types';
+
+const typedLinksSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.split(/[,;]?\s|[,;]$/).filter(Boolean)),
+  v.check(
+    (links) => links.every((link) => v.is(webLinkSchema, link)),
+    ({ input }) =>
+      `“${input.find((link) => !v.safeParse(webLinkSchema, link).success)?.slice(0, 40)}” is not a web address. Enter one a line, such as linkedin.com/in/you.`,
+  ),
+  profileEntries.links,
+);
+
+export const profileFormSchema = v.object({ ...profileEntries, links: typedLinksSchema });
+export type ProfileForm = v.InferInput<typeof profileFormSchema>;
+
+export function profileFormOf(profile: Profile | undefined): ProfileForm {
+  const {
+    name = '',
+    headline = '',
+    email = '',
+    phone = '',
+    location = '',
+    summary = '',
+    links = [],
+  } = profile ?? {};
+  return { name, headline, email, phone, location, summary, links: links.join('\n') };
+}

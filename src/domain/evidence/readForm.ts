@@ -1,0 +1,88 @@
+import * as v from 'valibot';
+import {
+  EVIDENCE_LIMITS,
+  evidenceFieldsSchema,
+  fieldSchemas,
+  type Evidence,
+  type EvidenceKind,
+} from '../../types/evidence.types';
+import { heldNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
+import { newNames, splitNames } from './nameLists';
+
+const MOST_NAMES_AT_ONCE = 200;
+
+function namesProblem(kind: EvidenceKind, typed: string[], fresh: string[]): string | undefined {
+  const long = typed.find((name) => name.length > EVIDENCE_LIMITS.name);
+  if (long && typed.length > 1) {
+    return `“${long.slice(0, 20)}…” is longer than ${EVIDENCE_LIMITS.name} characters.`;
+  }
+  if (fresh.length > MOST_NAMES_AT_ONCE) return `Add at most ${MOST_NAMES_AT_ONCE} at a time.`;
+  if (typed.length === 0 || fresh.length > 0) return undefined;
+  return `You already have ${typed.length > 1 ? `these ${kind}s` : `this ${kind}`}.`;
+}
+
+/** A row left empty is no achievement. */
+const typedAchievementSchema = v.pipe(
+  v.object({ text: v.string(), metric: v.string() }),
+  v.transform((row): unknown =>
+    (row.text + row.metric).trim() ? { ...row, kind: 'achievement' } : undefined,
+  ),
+  v.optional(fieldSchemas.achievement),
+);
+const typedAchievementsSchema = v.object({ achievements: v.array(typedAchievementSchema) });
+
+type Problem = Pick<v.BaseIssue<unknown>, 'message' | 'path'>;
+
+interface Setting {
+  /** All the evidence but the item being edited. */
+  others: readonly Evidence[];
+  isNew: boolean;
+}
+
+/** All that is valid in the form, and what is wrong with the rest. */
+export function readForm(
+  form: EvidenceForm,
+  { others, isNew }: Setting,
+): { entry: EvidenceEntry; problems: Problem[] } {
+  const { kind } = form;
+  const typed = isNamedKind(kind) && isNew ? splitNames(form.name) : [form.name];
+  const fresh = isNamedKind(kind) ? newNames(typed, heldNames(kind, others)) : typed;
+  const message = namesProblem(kind, typed, fresh);
+  if (message) {
+    const path: Problem['path'] = [
+      { type: 'unknown', origin: 'value', input: form, key: 'name', value: form.name },
+    ];
+    return { entry: { items: [], achievements: [] }, problems: [{ message, path }] };
+  }
+
+  const shared = {
+    ...form,
+    endDate: kind === 'experience' && form.current ? '' : form.endDate,
+    level: form.level || undefined,
+  };
+  const items = (fresh.length > 0 ? fresh : ['']).map((name) =>
+    v.safeParse(evidenceFieldsSchema, { ...shared, name }),
+  );
+  const rows = v.safeParse(
+    typedAchievementsSchema,
+    kind === 'experience' ? form : { achievements: [] },
+  );
+  return {
+    entry: {
+      items: items.flatMap((item) => (item.success ? [item.output] : [])),
+      achievements: rows.success ? rows.output.achievements.filter((row) => row !== undefined) : [],
+    },
+    problems: [...items, rows].flatMap(({ issues }): Problem[] => issues ?? []),
+  };
+}
+
+export function evidenceFormSchema(setting: Setting): v.GenericSchema<EvidenceForm, EvidenceEntry> {
+  return v.pipe(
+    v.custom<EvidenceForm>(Boolean),
+    v.rawTransform(({ dataset, addIssue }) => {
+      const { entry, problems } = readForm(dataset.value, setting);
+      for (const { message, path } of problems) addIssue({ message, path });
+      return entry;
+    }),
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  profileFormOf,
+  profileFormSchema,
+  type ProfileForm,
+} from '../../domain/evidence/profileForm';
+import { put, upserted } from '../../domain/records/changes';
+import { MAIN, shelves } from '../../domain/records/shelves';
+import type { Profile, ProfileFields } from '../../types/profile.types';
+import { notify } from '../feedback';
+import { goBack } from '../navigation';
+import { useEditor, type Editor } from '../useEditor';
+
+export function useProfileEditor(profile: Profile | undefined): Editor<ProfileForm, ProfileFields> {
+  return useEditor({
+    draftKey: 'profile',
+    schema: profileFormSchema,
+    stored: profileFormOf(profile),
+    toChanges: (fields) => [put(shelves.profile, upserted(profile, MAIN, fields))],
+    onSaved: () => {
+      notify('Profile saved.');
+      goBack('/evidence');
+    },
+  });
+}

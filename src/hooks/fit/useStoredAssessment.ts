@@ -1,0 +1,29 @@
+import { useEffect, useRef, useState } from 'react';
+import { assessmentChanges } from '../../domain/fit/assessmentChanges';
+import { shelves } from '../../domain/records/shelves';
+import { newId } from '../../services/device/newId';
+import type { AssessmentRow } from '../../types/fit.types';
+import { useRecords } from '../useRecords';
+import { useSave } from '../useSave';
+
+/** Stores each new result, and gives the rows as they stood before this visit. */
+export function useStoredAssessment(
+  applicationId: string,
+  rows: readonly AssessmentRow[],
+): readonly AssessmentRow[] {
+  const stored = useRecords(shelves.assessments(applicationId)).value;
+  const { save, blocked } = useSave();
+  const [earlier, setEarlier] = useState<readonly AssessmentRow[]>();
+  if (stored && !earlier) setEarlier(stored[0]?.rows ?? rows);
+
+  // Once for each result, so that two devices that disagree never answer each other for ever.
+  const offered = useRef<readonly AssessmentRow[]>(undefined);
+  useEffect(() => {
+    if (!stored || blocked || offered.current === rows) return;
+    offered.current = rows;
+    const changes = assessmentChanges({ id: newId(), applicationId, rows, stored });
+    if (changes.length > 0) void save(changes);
+  }, [applicationId, rows, stored, blocked, save]);
+
+  return earlier ?? rows;
+}
