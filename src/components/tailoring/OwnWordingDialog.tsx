@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sectionLabel } from '../../domain/cv/describeSection';
+import type { Review, ReviewCard } from '../../domain/tailoring/review';
+import { confirm } from '../../hooks/feedback';
+import { useOwnWording } from '../../hooks/tailoring/useOwnWording';
+import { arrange } from '../../styles/arrange';
+import type { Cv } from '../../types/cv.types';
+import { FormDialog } from '../forms/FormDialog';
+import { TextField } from '../forms/TextField';
+import { Button } from '../layout/Button';
+
+interface Props {
+  cv: Cv;
+  review: Review;
+  card: ReviewCard;
+  onClose: () => void;
+}
+
+const START_AGAIN_QUESTION = {
+  title: 'Start from the suggestion?',
+  message: 'It replaces what you have written here.',
+  confirmLabel: 'Replace',
+  destructive: true,
+};
+
+export function OwnWordingDialog({ cv, review, card, onClose }: Props): ReactElement {
+  const editor = useOwnWording(cv, review, card, onClose);
+  const { original, suggested } = card.suggestion;
+
+  const startFromSuggestion = async (): Promise<void> => {
+    const isUnwritten = ['', original, suggested].includes(editor.form.getValues('customText'));
+    if (isUnwritten || (await confirm(START_AGAIN_QUESTION)))
+      editor.form.setValue('customText', suggested);
+  };
+
+  return (
+    <FormDialog title="Write your own" editor={editor} onClose={onClose}>
+      <TextField
+        control={editor.form.control}
+        name="customText"
+        label="Your wording"
+        hint={`For ${sectionLabel(card.section)}. Start a line with a dash for a bullet.`}
+        lines={6}
+        autoFocus
+      />
+      <View style={arrange.wrap}>
+        <Button icon="creation" onPress={() => void startFromSuggestion()}>
+          Start from suggestion
+        </Button>
+      </View>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { decisionChanges } from '../../domain/tailoring/decisions';
+import type { Review, ReviewCard } from '../../domain/tailoring/review';
+import { CV_LIMITS, type Cv } from '../../types/cv.types';
+import { freeText } from '../../types/fields.types';
+import { useEditor, type Editor } from '../useEditor';
+
+const ownWordingSchema = v.object({ customText: freeText(CV_LIMITS.body) });
+
+export function ownWordingDraftKey(runId: string, suggestionId: string): string {
+  return `wording:${runId}:${suggestionId}`;
+}
+
+/** The form starts from what the CV says now, so a change made elsewhere is noticed as a clash. */
+export function useOwnWording(
+  cv: Cv,
+  review: Review,
+  card: ReviewCard,
+  onSaved: () => void,
+): Editor<{ customText: string }> {
+  const { suggestion, section, editedSince } = card;
+  return useEditor({
+    draftKey: ownWordingDraftKey(review.run.id, suggestion.id),
+    schema: ownWordingSchema,
+    stored: { customText: editedSince ? section.body : (suggestion.customText ?? section.body) },
+    toChanges: ({ customText }) =>
+      decisionChanges(cv, review, card, { decision: 'custom', customText }),
+    onSaved,
+  });
+}
