@@ -27,26 +27,32 @@ const SECTION_KINDS = [
 ] as const;
 export type SectionKind = (typeof SECTION_KINDS)[number];
 
-export const CV_LIMITS = { name: 200, sections: 80, heading: 100, body: 20_000 } as const;
-
-export const TOO_MANY_SECTIONS = `A CV holds at most ${CV_LIMITS.sections} sections, and each job or degree is one. Leave some out.`;
+export const CV_LIMITS = {
+  name: 200,
+  sections: 80,
+  heading: 100,
+  body: 20_000,
+  allBodies: 120_000,
+  title: 500,
+  place: 200,
+} as const;
 
 /** The facts of a job or a degree. They stand outside the body, where the AI cannot rewrite them. */
-const entrySchema = v.object({
-  title: freeText(500),
-  organisation: freeText(200),
-  location: v.optional(freeText(200)),
+export const cvEntrySchema = v.object({
+  title: freeText(CV_LIMITS.title),
+  organisation: freeText(CV_LIMITS.place),
+  location: v.optional(freeText(CV_LIMITS.place)),
   startDate: orAbsent(monthSchema),
   endDate: orAbsent(monthSchema),
   current: v.boolean(),
 });
-export type CvEntry = v.InferOutput<typeof entrySchema>;
+export type CvEntry = v.InferOutput<typeof cvEntrySchema>;
 
 /** An evidence item that a section drew on, as it was worded at the time. */
 const sourceSchema = v.object({
   evidenceId: idSchema,
   text: v.string(),
-  entry: v.optional(entrySchema),
+  entry: v.optional(cvEntrySchema),
   /** A later wording that the user chose to leave off this CV. */
   declined: v.optional(v.string()),
 });
@@ -57,13 +63,26 @@ export const cvSectionSchema = v.object({
   kind: v.picklist(SECTION_KINDS),
   /** Neighbouring sections with the same heading print under one. */
   heading: freeText(CV_LIMITS.heading),
-  entry: v.optional(entrySchema),
+  entry: v.optional(cvEntrySchema),
   /** Plain text. A line that starts with a bullet mark is a bullet. */
   body: freeText(CV_LIMITS.body),
   hidden: v.optional(v.boolean()),
   sources: v.array(sourceSchema),
 });
 export type CvSection = v.InferOutput<typeof cvSectionSchema>;
+
+export const cvSectionsSchema = v.pipe(
+  v.array(cvSectionSchema),
+  v.maxLength(
+    CV_LIMITS.sections,
+    `A CV holds at most ${CV_LIMITS.sections} sections, and each job or degree is one.`,
+  ),
+  // With the wording that its sources repeat, this keeps a CV within one Firestore document.
+  v.check(
+    (sections) => sections.reduce((sum, { body }) => sum + body.length, 0) <= CV_LIMITS.allBodies,
+    `A CV holds at most ${CV_LIMITS.allBodies.toLocaleString('en')} characters.`,
+  ),
+);
 
 export const cvSchema = v.object({
   ...revisedEntries,
@@ -72,7 +91,7 @@ export const cvSchema = v.object({
   applicationId: v.optional(idSchema),
   design: v.picklist(DESIGNS),
   paper: v.picklist(PAPERS),
-  sections: v.pipe(v.array(cvSectionSchema), v.maxLength(CV_LIMITS.sections, TOO_MANY_SECTIONS)),
+  sections: cvSectionsSchema,
   lastExportedAt: v.optional(instantSchema),
 });
 export type Cv = v.InferOutput<typeof cvSchema>;

@@ -51,7 +51,7 @@ interface Period {
   current?: boolean;
 }
 
-function endDateProblem({ startDate, endDate, current }: Period): string | undefined {
+export function endDateProblem({ startDate, endDate, current }: Period): string | undefined {
   if (!startDate || !endDate) return undefined;
   if (current) return 'A current job has no end date.';
   if (compareMonths(endDate, startDate) < 0) return 'The end date can’t be before the start date.';

@@ -43,6 +43,12 @@ function listSection(kind: SectionKind, sources: CvSource[]): CvSection[] {
   return body ? [{ key: kind, kind, heading: HEADINGS[kind], body, sources }] : [];
 }
 
+export function blankSection(key: string, kind: SectionKind, heading = HEADINGS[kind]): CvSection {
+  const hasEntry = kind === 'job' || kind === 'education';
+  const entry = hasEntry ? { title: '', organisation: '', current: false } : undefined;
+  return { key, kind, heading, entry, body: '', sources: [] };
+}
+
 /** A CV's sections from evidence. The summary is always there, if only to be written later. */
 export function buildSections(
   profile: Profile | undefined,

@@ -7,7 +7,10 @@ export function headingLabel(heading: string): string {
 
 /** `Analyst, Northwind` for a job or a degree; otherwise the heading. */
 export function sectionLabel({ heading, entry }: Pick<CvSection, 'heading' | 'entry'>): string {
-  return [entry?.title, entry?.organisation].filter(Boolean).join(', ') || headingLabel(heading);
+  if (!entry) return headingLabel(heading);
+  return (
+    [entry.title.trim(), entry.organisation.trim()].filter(Boolean).join(', ') || 'Untitled entry'
+  );
 }
 
 /** `Northwind · Leeds · Feb 2023 - Present`. */

@@ -7,7 +7,10 @@ import { bodyLines, isNameList, readLine } from './body';
 import { unusedEvidence } from './pullIn';
 
 /** A requirement as the CV's own text covers it, with evidence that could still be added. */
-export interface ChecklistRow extends Match<Passage> {
+export interface ChecklistRow extends Pick<
+  Match<Passage>,
+  'requirement' | 'coverage' | 'matchedWords'
+> {
   offers: Evidence[];
 }
 
@@ -40,7 +43,9 @@ export function checklistFor(
   const addable = evidence.filter(({ kind }) => kind !== 'experience' && kind !== 'education');
   const matchUnused = createMatcher(evidencePassages(unusedEvidence(shown, addable)));
   return requirements.map(createMatcher(shown.flatMap(passagesOf))).map((onCv) => ({
-    ...onCv,
+    requirement: onCv.requirement,
+    coverage: onCv.coverage,
+    matchedWords: onCv.matchedWords,
     offers: matchUnused(onCv.requirement)
       .hits.filter((hit) => answers(hit, onCv))
       .slice(0, MOST_OFFERS)

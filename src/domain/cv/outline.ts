@@ -19,6 +19,11 @@ export function groupSections(sections: readonly CvSection[]): SectionGroup[] {
   return groups;
 }
 
+/** Stays the same while a group's sections change places. */
+export function groupKey(group: SectionGroup): string {
+  return group.map(({ key }) => key).reduce((least, key) => (key < least ? key : least));
+}
+
 function moved<Item>(items: readonly Item[], from: number, direction: Direction): Item[] {
   const result = [...items];
   if (from >= 0) result.splice(Math.max(from + direction, 0), 0, ...result.splice(from, 1));

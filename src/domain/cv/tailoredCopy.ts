@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import type { Application } from '../../types/application.types';
-import type { Cv, Paper } from '../../types/cv.types';
+import { cvSchema, type Cv, type Paper } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change } from '../../types/records.types';
@@ -21,7 +22,7 @@ interface TailoredCopyOrder {
   paper: Paper;
 }
 
-/** Makes an application's tailored CV. One that was linked before is kept, unlinked. */
+/** Makes an application's tailored CV, or throws if it is too big. An earlier one is unlinked. */
 export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   const { id, application, base, cvs, profile, evidence, paper } = order;
   const copy: Cv = created(id, {
@@ -34,7 +35,7 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   });
   const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
   return [
-    put(shelves.cvs, copy),
+    put(shelves.cvs, v.parse(cvSchema, copy)),
     put(shelves.applications, revised(application, { cvId: id })),
     ...replaced.map((cv) => put(shelves.cvs, revised(cv, { applicationId: undefined }))),
   ];

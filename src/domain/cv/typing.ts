@@ -2,11 +2,6 @@ import { readLine } from './body';
 
 const FRESH_BULLET = '• ';
 
-export function withFreshBullet(body: string): string {
-  const kept = body.endsWith(FRESH_BULLET) ? body.slice(0, -FRESH_BULLET.length) : body;
-  return [kept.trimEnd(), FRESH_BULLET].filter(Boolean).join('\n');
-}
-
 /**
  * A list goes on as in a word processor: Enter starts the next bullet, and a second Enter ends it.
  * This happens only at the very end of a body, where changing the text cannot move the cursor.

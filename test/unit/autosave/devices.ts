@@ -1,7 +1,7 @@
 import { Autosaver } from '../../../src/domain/autosave/autosaver';
 import { mergeCv } from '../../../src/domain/cv/mergeCv';
 import { shelves } from '../../../src/domain/records/shelves';
-import { bodyOf, cv, withBody } from '../cv/career';
+import { bodyOf, cv, withBody } from '../../fixtures/smallCareer';
 
 export const LATENCY = 50;
 const TIME_OUT = 10_000;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { draftSchema } from '../../../src/domain/autosave/draftSchema';
 import { shelves } from '../../../src/domain/records/shelves';
-import { bodyOf, cv } from '../cv/career';
+import { bodyOf, cv } from '../../fixtures/smallCareer';
 import { LATENCY, openDevice, startServer } from './devices';
 
 let server, device;

@@ -4,7 +4,7 @@ import { mergeTextFields } from '../../../src/domain/autosave/merge';
 import { moveGroup, removeSections } from '../../../src/domain/cv/outline';
 import { pullIn } from '../../../src/domain/cv/pullIn';
 import { revised } from '../../../src/domain/records/changes';
-import { job, keysOf } from '../cv/career';
+import { job, keysOf } from '../../fixtures/smallCareer';
 import { openDevice, startServer } from './devices';
 
 let server, phone, laptop;

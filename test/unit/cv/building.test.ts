@@ -18,7 +18,7 @@ import {
   keysOf,
   profile,
   sections,
-} from './career';
+} from '../../fixtures/smallCareer';
 
 const application = item('role', { title: 'Data Analyst', employer: 'Fabrikam' });
 

@@ -19,7 +19,7 @@ import {
   sectionOf,
   sections,
   withBody,
-} from './career';
+} from '../../fixtures/smallCareer';
 
 const OLD = 'Cut the month-end close by 30% with SQL';
 const NEW = 'Cut the month-end close by 25% with SQL';

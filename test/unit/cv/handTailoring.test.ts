@@ -3,7 +3,7 @@ import { checklistFor, relevantBulletsFirst } from '../../../src/domain/cv/handT
 import { updateSections } from '../../../src/domain/cv/outline';
 import { pullIn } from '../../../src/domain/cv/pullIn';
 import { assessFit } from '../../../src/domain/fit/assessFit';
-import { achievement, bodyOf, evidence, sections, withBody } from './career';
+import { achievement, bodyOf, evidence, sections, withBody } from '../../fixtures/smallCareer';
 
 const rowFor = (requirement, list = sections, items = evidence) =>
   checklistFor([requirement], list, items)[0];

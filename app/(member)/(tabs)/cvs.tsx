@@ -1,0 +1,1 @@
+export { CvsScreen as default } from '../../../src/components/cv/CvsScreen';

@@ -1,0 +1,1 @@
+export { NewCvScreen as default } from '../../../src/components/cv/NewCvScreen';

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { findCorrections, type Wordings } from '../../domain/cv/corrections';
+import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
+import type { CvActions } from '../../hooks/cv/useCvActions';
+import { arrange } from '../../styles/arrange';
+import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import type { Application } from '../../types/application.types';
+import type { Cv } from '../../types/cv.types';
+import { dayOf, formatDay } from '../../utils/days';
+import { countOf } from '../../utils/text';
+import { DesignThumbnail } from '../documents/DesignThumbnail';
+import { Menu } from '../layout/Menu';
+import type { MenuItem } from '../layout/MenuPopup';
+import { Muted } from '../layout/Muted';
+import { Tag } from '../layout/Tag';
+import { Touchable } from '../layout/Touchable';
+
+interface Props {
+  cv: Cv;
+  application: Application | undefined;
+  /** Absent until the evidence has loaded. */
+  wordings: Wordings | undefined;
+  actions: CvActions;
+}
+
+function menuFor({ cv, application, actions: { duplicate, remove, blocked } }: Props): MenuItem[] {
+  const toApplication = {
+    label: 'Open application',
+    icon: 'briefcase-outline',
+    onPress: () => router.push(`/applications/${application?.id}`),
+  };
+  return [
+    ...(application ? [toApplication] : []),
+    { label: 'Duplicate', icon: 'content-copy', disabled: blocked, onPress: () => duplicate(cv) },
+    {
+      label: 'Delete',
+      icon: 'delete-outline',
+      destructive: true,
+      disabled: blocked,
+      onPress: () => void remove(cv),
+    },
+  ];
+}
+
+export function CvCard(props: Props): ReactElement {
+  const { cv, application, wordings } = props;
+  const palette = usePalette();
+  const updates = useMemo(
+    () => (wordings ? findCorrections(cv.sections, wordings).length : 0),
+    [cv.sections, wordings],
+  );
+  const exported = cv.lastExportedAt
+    ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
+    : 'Not exported yet';
+
+  return (
+    <View
+      role="group"
+      aria-label={cv.name}
+      style={[styles.card, { backgroundColor: palette.elevation.level1 }]}
+    >
+      <Touchable onPress={() => router.push(`/cvs/${cv.id}`)} style={styles.body}>
+        <DesignThumbnail design={cv.design} />
+        <View style={[arrange.fill, arrange.tight]}>
+          <Text variant="titleMedium" numberOfLines={3} style={styles.name}>
+            {cv.name}
+          </Text>
+          {application && (
+            <Text variant="bodyMedium" numberOfLines={2} style={{ color: palette.secondary }}>
+              For {application.title} at {application.employer}
+            </Text>
+          )}
+          {!application && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
+          <Muted variant="labelSmall">
+            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label} · {exported}
+          </Muted>
+          {updates > 0 && (
+            <View style={arrange.wrap}>
+              <Tag
+                tone="warning"
+                icon="sync-alert"
+                label={`${countOf(updates, 'update')} from evidence`}
+              />
+            </View>
+          )}
+        </View>
+      </Touchable>
+      <Menu label={`Options for ${cv.name}`} items={menuFor(props)} style={styles.menu} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.md, borderRadius: radius.card, boxShadow: CARD_SHADOW },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.lg,
+    padding: space.lg,
+    borderRadius: radius.card,
+  },
+  name: { marginRight: TOUCH_TARGET - space.lg },
+  menu: { position: 'absolute', top: space.xs, right: space.xs },
+});

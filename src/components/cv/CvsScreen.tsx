@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { allLoaded } from '../../domain/records/loadables';
+import { shelves } from '../../domain/records/shelves';
+import { useOffline } from '../../hooks/useOffline';
+import { useRecords } from '../../hooks/useRecords';
+import { Button } from '../layout/Button';
+import { EmptyState } from '../layout/EmptyState';
+import { Loaded } from '../layout/Loaded';
+import { Screen } from '../layout/Screen';
+import { CvList } from './CvList';
+
+export function CvsScreen(): ReactElement {
+  const loaded = allLoaded({
+    cvs: useRecords(shelves.cvs),
+    applications: useRecords(shelves.applications),
+  });
+  const startNew = { onPress: () => router.push('/cvs/new'), disabled: useOffline() };
+  return (
+    <Screen
+      title="CVs"
+      scroll={false}
+      fab={loaded.value?.cvs.length ? { label: 'New CV', ...startNew } : undefined}
+    >
+      <Loaded from={loaded}>
+        {(records) =>
+          records.cvs.length > 0 ? (
+            <CvList {...records} />
+          ) : (
+            <EmptyState
+              icon="file-document-outline"
+              title="No CVs yet"
+              message="Build a base CV from your evidence, then tailor a copy for each application."
+            >
+              <Button mode="contained" icon="plus" {...startNew}>
+                New CV
+              </Button>
+            </EmptyState>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { withIds } from '../../domain/cv/evidenceChoices';
+import { allLoaded } from '../../domain/records/loadables';
+import { shelves } from '../../domain/records/shelves';
+import { useCareer, type Career } from '../../hooks/cv/useCareer';
+import { useNewCv } from '../../hooks/cv/useNewCv';
+import { useRecords } from '../../hooks/useRecords';
+import type { Cv } from '../../types/cv.types';
+import { FormScreen } from '../forms/FormScreen';
+import { TextField } from '../forms/TextField';
+import { Button } from '../layout/Button';
+import { Notice } from '../layout/Notice';
+import { Panel } from '../layout/Panel';
+import { RecordScreen } from '../layout/RecordScreen';
+import { DesignPicker } from './DesignPicker';
+import { EvidencePicker } from './EvidencePicker';
+
+function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement {
+  const editor = useNewCv(career, cvs);
+  const { control } = editor.form;
+  const { field: design } = useController({ control, name: 'design' });
+  const { field: leftOut, fieldState } = useController({ control, name: 'leftOut' });
+  const unticked = new Set(leftOut.value);
+
+  return (
+    <FormScreen
+      title="New CV"
+      back="/cvs"
+      editor={editor}
+      saveLabel="Build CV"
+      banner={fieldState.error && <Notice tone="error">{fieldState.error.message}</Notice>}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="CV name"
+        hint="Recruiters see this as the file’s name."
+      />
+      <DesignPicker value={design.value} onChange={design.onChange} />
+      {career.evidence.length > 0 ? (
+        <Panel title="What goes in">
+          <EvidencePicker
+            evidence={career.evidence}
+            isTicked={(id) => !unticked.has(id)}
+            onTick={(ids, ticked) => leftOut.onChange(withIds(leftOut.value, ids, !ticked))}
+          />
+        </Panel>
+      ) : (
+        <Notice
+          title="You have no evidence yet"
+          action={<Button onPress={() => router.push('/import/evidence')}>Import a CV</Button>}
+        >
+          Import the CV you have, or build an empty one and write it by hand.
+        </Notice>
+      )}
+    </FormScreen>
+  );
+}
+
+export function NewCvScreen(): ReactElement {
+  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(shelves.cvs) });
+  return (
+    <RecordScreen from={loaded} title="New CV" noun="CV" back="/cvs">
+      {(records) => <NewCvForm {...records} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { ChecklistRow } from '../../../domain/cv/handTailoring';
+import { pullIn } from '../../../domain/cv/pullIn';
+import { sourceOf } from '../../../domain/cv/wording';
+import { KIND_LABELS } from '../../../domain/evidence/describe';
+import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
+import { arrange } from '../../../styles/arrange';
+import { radius, space } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
+import { sameJson } from '../../../utils/sameJson';
+import { CoverageMark } from '../../fit/CoverageMark';
+import { MatchedText } from '../../fit/MatchedText';
+import { IconButton } from '../../layout/IconButton';
+import { Muted } from '../../layout/Muted';
+
+type Props = ChecklistRow & SectionEditing;
+
+/** Rows are worked out afresh at each keystroke, so they compare by content. */
+export const RequirementTick = memo(function RequirementTick({
+  requirement,
+  coverage,
+  matchedWords,
+  offers,
+  editSections,
+  readOnly,
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      role="group"
+      aria-label={requirement}
+      style={[styles.row, { borderColor: palette.outlineVariant }]}
+    >
+      <CoverageMark coverage={coverage} />
+      <View style={styles.body}>
+        <MatchedText text={requirement} words={matchedWords} />
+        {offers.map((item) => (
+          <View
+            key={item.id}
+            style={[styles.offer, { backgroundColor: palette.tones.neutral.tint }]}
+          >
+            <View style={arrange.fill}>
+              <Muted variant="labelSmall">{KIND_LABELS[item.kind].one} not on this CV</Muted>
+              <Text variant="bodyMedium">{sourceOf(item).text}</Text>
+            </View>
+            <IconButton
+              icon="plus-circle-outline"
+              label={`Add to CV: ${sourceOf(item).text}`}
+              color={palette.primary}
+              disabled={readOnly}
+              onPress={() => editSections((sections) => pullIn(sections, [item]))}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}, sameJson);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  body: { flex: 1, gap: space.sm },
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.panel,
+  },
+});

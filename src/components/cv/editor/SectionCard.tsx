@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { headingLabel } from '../../../domain/cv/describeSection';
+import type { SectionGroup } from '../../../domain/cv/outline';
+import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
+import { sameJson } from '../../../utils/sameJson';
+import { Panel } from '../../layout/Panel';
+import { BodyField } from './BodyField';
+import { EntryEditor } from './EntryEditor';
+import { HiddenTag } from './HiddenTag';
+import { SectionMenu, type Position } from './SectionMenu';
+
+interface Props extends SectionEditing, Position {
+  sections: SectionGroup;
+  /** The section that was just added, which takes the focus. */
+  newKey: string | undefined;
+}
+
+/** A heading with all that stands under it. Groups are made afresh, so they compare by content. */
+export const SectionCard = memo(function SectionCard({
+  sections,
+  newKey,
+  isFirst,
+  isLast,
+  ...editing
+}: Props): ReactElement {
+  const label = headingLabel(sections[0].heading);
+  return (
+    <Panel
+      title={label}
+      action={
+        <SectionMenu
+          label={label}
+          scope="heading"
+          sections={sections}
+          isFirst={isFirst}
+          isLast={isLast}
+          {...editing}
+        />
+      }
+    >
+      {sections.map((section, index) => {
+        const { key, entry, hidden } = section;
+        if (entry) {
+          const position = { isFirst: index === 0, isLast: index === sections.length - 1 };
+          return (
+            <EntryEditor
+              key={key}
+              section={section}
+              entry={entry}
+              isNew={key === newKey}
+              {...position}
+              {...editing}
+            />
+          );
+        }
+        return hidden ? (
+          <HiddenTag key={key} />
+        ) : (
+          <BodyField key={key} section={section} autoFocus={key === newKey} {...editing} />
+        );
+      })}
+    </Panel>
+  );
+}, sameJson);

@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+import { CV_LIMITS, cvSectionsSchema, type CvSection } from '../../types/cv.types';
+import { sectionLabel } from './describeSection';
+
+export function problemWith(schema: v.GenericSchema, value: unknown): string | undefined {
+  return v.safeParse(schema, value).issues?.[0].message;
+}
+
+/** Why this much evidence will not go into one CV. */
+export function sizeProblem(sections: readonly CvSection[]): string | undefined {
+  const long = sections.find(({ body }) => body.length > CV_LIMITS.body);
+  const problem = long
+    ? `“${sectionLabel(long)}” would pass ${CV_LIMITS.body.toLocaleString('en')} characters.`
+    : problemWith(cvSectionsSchema, sections);
+  return problem && `${problem} Leave some evidence out.`;
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { currentWordings, type Wordings } from '../../domain/cv/corrections';
+import { allLoaded } from '../../domain/records/loadables';
+import { shelves } from '../../domain/records/shelves';
+import type { Evidence } from '../../types/evidence.types';
+import type { Profile } from '../../types/profile.types';
+import type { Loadable } from '../../types/records.types';
+import { useRecords } from '../useRecords';
+
+/** What CVs are made from. */
+export interface Career {
+  profile: Profile | undefined;
+  evidence: Evidence[];
+  wordings: Wordings;
+}
+
+export function useCareer(): Loadable<Career> {
+  const profiles = useRecords(shelves.profile);
+  const items = useRecords(shelves.evidence);
+  return useMemo(() => {
+    const loaded = allLoaded({ profiles, evidence: items });
+    if (loaded.state !== 'ready') return loaded;
+    const {
+      evidence,
+      profiles: [profile],
+    } = loaded.value;
+    return {
+      state: 'ready',
+      value: { profile, evidence, wordings: currentWordings(profile, evidence) },
+    };
+  }, [profiles, items]);
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { buildSections } from '../../domain/cv/buildSections';
+import { sizeProblem } from '../../domain/cv/limits';
+import { defaultCvName, unusedName } from '../../domain/cv/names';
+import { put, upserted } from '../../domain/records/changes';
+import { shelves } from '../../domain/records/shelves';
+import { localPaper } from '../../services/locale/localPaper';
+import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
+import type { Revised } from '../../types/fields.types';
+import { useEditor, type Editor } from '../useEditor';
+import { useNewRecord } from '../useNewRecord';
+import type { Career } from './useCareer';
+
+/** Holds what is left out, so that evidence added in the meantime starts ticked. */
+type NewCv = Pick<Cv, 'name' | 'design'> & { leftOut: string[] };
+
+const DRAFT_KEY = 'cv:new';
+
+export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Editor<NewCv> {
+  const newRecord = useNewRecord(DRAFT_KEY);
+  const { id } = newRecord;
+  const [earlierCvs] = useState(cvs);
+
+  const sectionsWithout = (leftOut: string[]): CvSection[] => {
+    const unwanted = new Set(leftOut);
+    return buildSections(
+      profile,
+      evidence.filter((item) => !unwanted.has(item.id)),
+    );
+  };
+  const fitsOneCv = v.rawCheck<string[]>(({ dataset, addIssue }) => {
+    const message = dataset.typed && sizeProblem(sectionsWithout(dataset.value));
+    if (message) addIssue({ message });
+  });
+
+  return useEditor({
+    draftKey: DRAFT_KEY,
+    schema: v.object({
+      ...v.pick(cvSchema, ['name', 'design']).entries,
+      leftOut: v.pipe(v.array(v.string()), fitsOneCv),
+    }),
+    stored: {
+      name: unusedName(defaultCvName(profile), earlierCvs),
+      design: 'classic',
+      leftOut: [],
+    },
+    newRecord,
+    toChanges: ({ leftOut, ...chosen }) => {
+      const fields: Omit<Cv, keyof Revised> = {
+        ...chosen,
+        kind: 'base',
+        paper: localPaper(),
+        sections: sectionsWithout(leftOut),
+      };
+      return [
+        put(
+          shelves.cvs,
+          upserted(
+            cvs.find((cv) => cv.id === id),
+            id,
+            fields,
+          ),
+        ),
+      ];
+    },
+    onSaved: () => router.replace(`/cvs/${id}`),
+  });
+}
