@@ -16,7 +16,7 @@ const LAYERS = {
   'src/store': PURE,
   'src/styles': PURE,
   'src/services': ['src/config', 'assets', ...PURE],
-  'src/domain': PURE,
+  'src/domain': ['src/types', 'src/utils'],
   'src/types': ['src/utils'],
   'src/utils': [],
   functions: PURE,
@@ -48,6 +48,8 @@ export default defineConfig(
     languageOptions: {
       parserOptions: { project: 'tsconfig.json', tsconfigRootDir: import.meta.dirname },
     },
+    // React Native ships Flow syntax, which the import plugin cannot parse.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', 300],

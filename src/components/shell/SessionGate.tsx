@@ -1,11 +1,10 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useSession } from '../../hooks/useSession';
 
 /** Members get the app. Anyone else gets the sign-in screen, whatever address they opened. */
-export function SessionGate(): ReactNode {
+export function SessionGate(): ReactElement {
   const { phase } = useSession();
-  if (phase === 'starting') return null;
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={phase === 'member'}>
