@@ -1,29 +1,15 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { KIND_LABELS } from '../../domain/evidence/describe';
 import { useEvidenceEditor, type EvidenceEditing } from '../../hooks/evidence/useEvidenceEditor';
-import { EVIDENCE_KINDS, type EvidenceKind } from '../../types/evidence.types';
+import { EVIDENCE_KINDS } from '../../types/evidence.types';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { FormScreen } from '../forms/FormScreen';
 import { Muted } from '../layout/Muted';
-import { AchievementInputs } from './AchievementInputs';
-import { CourseInputs } from './CourseInputs';
 import { DeleteEvidenceButton } from './DeleteEvidenceButton';
-import { EducationInputs } from './EducationInputs';
-import { ExperienceInputs } from './ExperienceInputs';
-import type { InputsProps } from './inputs.types';
+import { EvidenceInputs } from './EvidenceInputs';
 import { KIND_LOOKS } from './kindLooks';
-import { NameInputs } from './NameInputs';
 import { RequirementInView } from './RequirementInView';
-
-const INPUTS: Record<EvidenceKind, ComponentType<InputsProps>> = {
-  experience: ExperienceInputs,
-  achievement: AchievementInputs,
-  education: EducationInputs,
-  course: CourseInputs,
-  skill: NameInputs,
-  tool: NameInputs,
-};
 
 const KINDS = EVIDENCE_KINDS.map((value) => ({ value, label: KIND_LABELS[value].one }));
 
@@ -33,7 +19,6 @@ export function EvidenceEditor(props: EvidenceEditing): ReactElement {
   const { form } = editor;
   const { field: kind } = useController({ control: form.control, name: 'kind' });
   const fixedKind = item?.kind ?? given?.kind;
-  const Inputs = INPUTS[kind.value];
   return (
     <FormScreen
       editor={editor}
@@ -53,7 +38,7 @@ export function EvidenceEditor(props: EvidenceEditing): ReactElement {
         />
       )}
       <Muted>{KIND_LOOKS[kind.value].also}</Muted>
-      <Inputs form={form} evidence={evidence} item={item} />
+      <EvidenceInputs form={form} evidence={evidence} item={item} />
     </FormScreen>
   );
 }
