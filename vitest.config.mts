@@ -1,9 +1,21 @@
 import { defineConfig } from 'vitest/config';
 
-const suite = (name: string, testTimeout: number) => ({
-  test: { name, include: [`test/${name}/**/*.test.ts`], testTimeout, hookTimeout: 60_000 },
+const createProject = (name: string, timeout: number) => ({
+  test: {
+    name,
+    include: [`test/${name}/**/*.test.ts`],
+    testTimeout: timeout,
+    hookTimeout: timeout,
+  },
 });
 
 export default defineConfig({
-  test: { projects: [suite('unit', 60_000), suite('rules', 60_000), suite('functions', 120_000)] },
+  test: {
+    projects: [
+      createProject('unit', 60_000),
+      createProject('rules', 60_000),
+      createProject('functions', 120_000),
+      createProject('release', 1_200_000),
+    ],
+  },
 });

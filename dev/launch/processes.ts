@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { ROOT } from './paths';
 
 // Without these the tools send telemetry, and look for updates, a debugger and a cloud host.
-const STAY_LOCAL = {
+export const OFFLINE_TOOL_ENV = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
@@ -23,7 +23,7 @@ export function start(command: string, args: string[], options: Options = {}): C
     stdio: ['ignore', 'inherit', 'inherit'],
     detached: true,
     ...options,
-    env: { ...process.env, ...STAY_LOCAL, ...options.env },
+    env: { ...process.env, ...OFFLINE_TOOL_ENV, ...options.env },
   });
   running.add(child);
   child.once('exit', () => running.delete(child)).once('error', () => running.delete(child));
