@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { whyEmpty } from '../../domain/documents/readiness';
-import { useExport, type ExportFormat, type ExportOutcome } from '../../hooks/documents/useExport';
+import { useExport, type ExportOutcome } from '../../hooks/documents/useExport';
 import { useSettled } from '../../hooks/documents/useSettled';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -55,7 +55,6 @@ export function ExportBar({
     ? 'You can export again once you are back online.'
     : whyEmpty(settled);
   const setback = outcome && SETBACKS[outcome];
-  const press = (format: ExportFormat): void => void start(format);
 
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
@@ -95,7 +94,7 @@ export function ExportBar({
             contentStyle={!wide && styles.narrowButton}
             loading={working === format}
             disabled={blocked || whyNot !== undefined}
-            onPress={() => press(format)}
+            onPress={() => void start(format)}
           >
             {label}
           </Button>

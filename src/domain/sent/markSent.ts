@@ -3,6 +3,7 @@ import type { SentCopy } from '../../types/manuscript.types';
 import type { Change } from '../../types/records.types';
 import { put, remove, revised } from '../records/changes';
 import { shelves } from '../records/shelves';
+import { latestCopy } from './latestSent';
 
 const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId' } as const;
 
@@ -22,4 +23,15 @@ export function copyRemovalChanges(application: Application, copy: SentCopy): Ch
     ...markSentChanges(application, copy, false),
     remove(shelves.sent(application.id), copy.id),
   ];
+}
+
+/** Returns, for each document kind, the copy marked as sent, or the latest if none is marked. */
+export function selectPrimaryCopies(
+  application: Application,
+  copies: readonly SentCopy[],
+): SentCopy[] {
+  const markedCopies = copies.filter((copy) => wasSent(application, copy));
+  return (['cv', 'letter'] as const).flatMap(
+    (kind) => latestCopy(markedCopies, kind) ?? latestCopy(copies, kind) ?? [],
+  );
 }

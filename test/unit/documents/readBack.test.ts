@@ -5,6 +5,7 @@ import fontWidths from '../../../src/domain/documents/fontWidths.json';
 import { layOut } from '../../../src/domain/documents/layOut';
 import { printable } from '../../../src/domain/documents/printable';
 import { writeDocx } from '../../../src/services/docx/writeDocx';
+import { withTitleAndAuthor } from '../../../src/services/pdf/withTitleAndAuthor';
 import { writePdf } from '../../../src/services/pdf/writePdf';
 import { DESIGNS } from '../../../src/types/cv.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
@@ -17,7 +18,8 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 const websitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout.design)));
-const printedPdf = async (layout) => readPdf(await printInChromium(browser, layout));
+const printedPdf = async (layout) =>
+  readPdf(withTitleAndAuthor(await printInChromium(browser, layout), layout));
 const wordFile = async (layout) => readDocx(await writeDocx(layout));
 const PDFS = Object.entries({
   'the website’s PDF': websitePdf,
@@ -47,9 +49,9 @@ describe.each(DESIGNS)('%s', (design) => {
       },
     );
 
-    it('has a title and working links', async () => {
+    it('has a title, an author and working links', async () => {
       const letterhead = {
-        name: 'Ada',
+        name: 'Łucja (Ada)',
         email: 'ada@example.com',
         phone: '+44 (0)113 496 0000',
         links: ['https://example.com/ada'],
@@ -58,7 +60,7 @@ describe.each(DESIGNS)('%s', (design) => {
         set(cvOf([section('Work', 'See www.example.org/a_(b).')], { letterhead })),
       );
 
-      expect(info.Title).toBe('Ada Reid CV');
+      expect(info).toMatchObject({ Title: 'Ada Reid CV', Author: 'Łucja (Ada)' });
       expect(pages[0].links).toEqual([
         'tel:+441134960000',
         'mailto:ada@example.com',
@@ -102,10 +104,9 @@ describe.each(DESIGNS)('%s', (design) => {
     const body = printable(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );
-    const { text, info } = await websitePdf(set(cvOf([section('', body)])));
+    const { text } = await websitePdf(set(cvOf([section('', body)])));
 
     expect(wordsOf(text)).toEqual(wordsOf(`Ada Reid ${body}`));
-    expect(info.Author).toBe('Ada Reid');
   });
 
   it('printing keeps Japanese and Arabic, and sets Arabic from the right', async () => {

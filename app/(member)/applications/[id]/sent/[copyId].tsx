@@ -1,0 +1,1 @@
+export { SentCopyScreen as default } from '../../../../../src/components/sent/SentCopyScreen';

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DESIGN_TABLE } from '../../domain/documents/designs';
+import { formatExportTime, getCopyTitle } from '../../domain/sent/describeCopy';
+import { wasSent } from '../../domain/sent/markSent';
+import type { SentCopyRecords } from '../../hooks/sent/useSentCopy';
+import { Row } from '../layout/Row';
+
+export function SentCopyRow({ application, copy }: SentCopyRecords): ReactElement {
+  const isSent = wasSent(application, copy);
+  return (
+    <Row
+      icon={isSent ? 'send-check-outline' : 'file-lock-outline'}
+      tone={isSent ? 'success' : 'neutral'}
+      title={getCopyTitle(copy, isSent)}
+      subtitle={`${formatExportTime(copy)} · ${DESIGN_TABLE[copy.manuscript.design].label}`}
+      onPress={() => router.push(`/applications/${application.id}/sent/${copy.id}`)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
+import { copyRemovalChanges, markSentChanges, wasSent } from '../../domain/sent/markSent';
+import { confirm, notify } from '../feedback';
+import { goBack } from '../navigation';
+import { useSave } from '../useSave';
+import type { SentCopyRecords } from './useSentCopy';
+
+interface SentCopyActions {
+  /** True while offline or while a write is pending. */
+  isBlocked: boolean;
+  setSent: (isSent: boolean) => Promise<unknown>;
+  deleteCopy: () => Promise<void>;
+}
+
+export function useSentCopyActions({ application, copy }: SentCopyRecords): SentCopyActions {
+  const { save, blocked } = useSave();
+
+  const deleteCopy = async (): Promise<void> => {
+    const noun = DOCUMENT_NOUNS[copy.manuscript.kind];
+    const verb = wasSent(application, copy) ? 'sent' : 'exported';
+    const isConfirmed = await confirm({
+      title: 'Delete this copy?',
+      message: `It is your record of the ${noun} that you ${verb}, and cannot be brought back.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await save(copyRemovalChanges(application, copy), () => {
+      goBack(`/applications/${application.id}`);
+      notify('Copy deleted.');
+    });
+  };
+
+  return {
+    isBlocked: blocked,
+    setSent: (isSent) => save(markSentChanges(application, copy, isSent)),
+    deleteCopy,
+  };
+}
