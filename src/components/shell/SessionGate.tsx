@@ -1,16 +1,20 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Stack, useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useSession } from '../../hooks/useSession';
 
-/** Members get the app. Anyone else gets the sign-in screen, whatever address they opened. */
+/** Members get the app. Anyone else gets the sign-in screen, whatever URL they opened. */
 export function SessionGate(): ReactElement {
-  const { phase } = useSession();
+  const isMember = useSession().phase === 'member';
+  const navigation = useNavigation();
+  // The router leaves the URL unchanged when a guard rejects the initial route.
+  // Any navigation state update makes it write the URL of the rendered route.
+  useEffect(() => navigation.setParams(undefined), [navigation]);
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={phase === 'member'}>
+      <Stack.Protected guard={isMember}>
         <Stack.Screen name="(member)" />
       </Stack.Protected>
-      <Stack.Protected guard={phase !== 'member'}>
+      <Stack.Protected guard={!isMember}>
         <Stack.Screen name="(auth)/sign-in" />
       </Stack.Protected>
     </Stack>
