@@ -18,7 +18,8 @@ async function announceWhenServed(): Promise<void> {
   const script = /<script src="([^"]+)"/.exec(await (await fetch(SITE)).text());
   await (await fetch(`${SITE}${script?.[1] ?? ''}`)).arrayBuffer();
   console.log(`\nMeritfolio is at ${SITE}\n\nSample logins, all with the password ${PASSWORD}`);
-  for (const { email, about } of SAMPLE_ACCOUNTS) console.log(`  ${email.padEnd(24)}${about}`);
+  for (const { email, description } of SAMPLE_ACCOUNTS)
+    console.log(`  ${email.padEnd(24)}${description}`);
   console.log('\nCtrl-C stops everything and keeps your data.\n');
 }
 

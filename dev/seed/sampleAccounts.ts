@@ -1,24 +1,43 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { Change } from '../../src/types/records.types';
 import { createMember, writeAsServer } from './admin';
+import { buildAnalystChanges } from './analystRecords';
 import { usageChange, type AccountOptions } from './plans';
 
 interface SampleAccount extends AccountOptions {
-  about: string;
-  records: () => Change[];
+  description: string;
+  changes: Change[];
 }
 
 export const SAMPLE_ACCOUNTS: SampleAccount[] = [
-  { email: 'new@example.test', about: 'an empty account', records: () => [] },
+  { email: 'priya@example.test', description: 'in mid-search', changes: buildAnalystChanges() },
+  { email: 'new@example.test', description: 'an empty account', changes: [] },
+  {
+    email: 'quota@example.test',
+    description: 'has used all 5 AI runs',
+    planId: 'starter',
+    aiConsent: true,
+    runsUsed: 5,
+    changes: buildAnalystChanges(),
+  },
+  {
+    email: 'basic@example.test',
+    description: 'on a plan without AI',
+    planId: 'basic',
+    changes: buildAnalystChanges(),
+  },
 ];
 
-/** Adds the sample accounts that are missing, and leaves the others as they were left. */
+/** Creates the missing sample accounts. Existing accounts keep their data. */
 export async function seedSampleAccounts(): Promise<void> {
   const { users } = await getAuth().getUsers(SAMPLE_ACCOUNTS.map(({ email }) => ({ email })));
-  for (const sample of SAMPLE_ACCOUNTS) {
-    const kept = users.find(({ email }) => email === sample.email);
-    if (!kept) await writeAsServer(await createMember(sample), sample.records());
-    // The account that is out of quota stays so when a new period begins.
-    else if (sample.runsUsed) await writeAsServer(kept.uid, [usageChange(sample.runsUsed)]);
+  for (const account of SAMPLE_ACCOUNTS) {
+    const existingUser = users.find(({ email }) => email === account.email);
+    if (!existingUser) {
+      await writeAsServer(await createMember(account), account.changes);
+    } else if (account.runsUsed) {
+      // Keeps the account out of quota after a new plan period starts.
+      await writeAsServer(existingUser.uid, [usageChange(account.runsUsed)]);
+    }
   }
 }

@@ -1,0 +1,94 @@
+// Builds the sample records with the app's own domain functions, so they match what users store.
+import * as v from 'valibot';
+import { newApplicationChanges } from '../../src/domain/applications/newApplication';
+import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
+import { buildSections } from '../../src/domain/cv/buildSections';
+import { defaultCvName } from '../../src/domain/cv/names';
+import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { applyChanges, created, put, revised } from '../../src/domain/records/changes';
+import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { applicationSchema, type Application } from '../../src/types/application.types';
+import type { Cv } from '../../src/types/cv.types';
+import type { Change } from '../../src/types/records.types';
+import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
+import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
+
+const BASE_CV: Cv = created('base', {
+  name: defaultCvName(ANALYST_PROFILE),
+  kind: 'base',
+  design: 'modern',
+  paper: 'a4',
+  sections: buildSections(ANALYST_PROFILE, ANALYST_EVIDENCE),
+});
+
+const NOTE = 'The panel is Tom and the head of data. Bring an example of a forecast that I built.';
+
+const LETTER = {
+  recipient: 'Tom Okafor\nFabrikam Energy',
+  subject: 'Application for Senior Data Analyst',
+  body: [
+    'Dear Tom,',
+    'I would like to join Fabrikam Energy as a Senior Data Analyst. At Northwind Traders I designed the Power BI dashboards that 60 buyers and depot managers use every day, and before that I built a demand forecast that saved Contoso Freight £85,000 a year.',
+    'I would be glad to talk about how that work could help your planning team.',
+    'Yours sincerely,\nPriya Raman',
+  ].join('\n\n'),
+};
+
+function getApplication(changes: Change[], applicationId: string): Application {
+  const applicationChanges = changes.filter(
+    ({ path, id }) => path === shelves.applications.path && id === applicationId,
+  );
+  return v.parse(applicationSchema, applyChanges([], applicationChanges)[0]);
+}
+
+function buildApplicationChanges({ id, savedDate, moves, ...role }: SampleApplication): Change[] {
+  const postingText = [
+    `${role.employer} is hiring: ${role.title}.`,
+    '',
+    'What we are looking for',
+    ...role.requirements.map((requirement) => `- ${requirement}`),
+  ].join('\n');
+  const changes = newApplicationChanges(id, {
+    ...role,
+    postingText,
+    status: 'saved',
+    statusDate: savedDate,
+  });
+  for (const move of moves) {
+    changes.push(...statusMoveChanges(getApplication(changes, id), move, move.to));
+  }
+  return changes;
+}
+
+/** A tailored CV, its sent copy, a cover letter and a note. */
+function buildDocumentChanges(application: Application): Change[] {
+  const { id } = application;
+  const exportedAt = `${application.appliedDate}T12:00:00.000Z`;
+  const cv: Cv = {
+    ...BASE_CV,
+    id: `${id}-cv`,
+    name: defaultCvName(ANALYST_PROFILE, application),
+    kind: 'tailored',
+    applicationId: id,
+    lastExportedAt: exportedAt,
+  };
+  const sentCopy = { id: 'sent-cv', exportedAt, manuscript: cvManuscript(cv, ANALYST_PROFILE) };
+  return [
+    put(shelves.cvs, cv),
+    put(shelves.sent(id), sentCopy),
+    put(shelves.letter(id), created(MAIN, LETTER)),
+    put(shelves.notes(id), created('panel', { text: NOTE })),
+    put(shelves.applications, revised(application, { cvId: cv.id, sentCvId: sentCopy.id })),
+  ];
+}
+
+export function buildAnalystChanges(): Change[] {
+  const applicationChanges = ANALYST_APPLICATIONS.flatMap(buildApplicationChanges);
+  return [
+    put(shelves.profile, ANALYST_PROFILE),
+    ...ANALYST_EVIDENCE.map((item) => put(shelves.evidence, item)),
+    put(shelves.cvs, BASE_CV),
+    ...applicationChanges,
+    ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
+  ];
+}
