@@ -33,20 +33,30 @@ export function revised<Item extends Revised>(record: Item, fields: Partial<NoIn
   return { ...record, ...fields, revision: record.revision + 1, updatedAt: now() };
 }
 
-/** A shelf's records after these changes to it. Untouched records keep their identity. */
+function getRevision(record: (Identified & Partial<Revised>) | undefined): number {
+  return record?.revision ?? 0;
+}
+
+/**
+ * Applies `changes` to the `records` of one collection. Untouched records keep their identity.
+ * A put never replaces a higher revision: its acknowledgement can arrive after a later write.
+ */
 export function applyChanges(
   records: readonly Identified[],
   changes: readonly Change[],
 ): Identified[] {
-  const byId = new Map(records.map((record) => [record.id, record]));
+  const recordsById = new Map(records.map((record) => [record.id, record]));
   for (const change of changes) {
-    const before = byId.get(change.id);
-    if (change.action === 'put')
-      byId.set(change.id, { ...storedFields(change.record), id: change.id });
-    else if (change.action === 'remove') byId.delete(change.id);
-    else if (before) byId.set(change.id, { ...before, ...change.fields });
+    const current = recordsById.get(change.id);
+    if (change.action === 'remove') {
+      recordsById.delete(change.id);
+    } else if (change.action === 'patch') {
+      if (current) recordsById.set(change.id, { ...current, ...change.fields });
+    } else if (getRevision(change.record) >= getRevision(current)) {
+      recordsById.set(change.id, { ...storedFields(change.record), id: change.id });
+    }
   }
-  return [...byId.values()];
+  return [...recordsById.values()];
 }
 
 /** A record as its document holds it: no id, which names the document, and no `undefined`. */

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import {
+  applyChanges,
+  created,
+  patch,
+  put,
+  remove,
+  revised,
+  storedFields,
+  upserted,
+} from '../../../src/domain/records/changes';
+import { shelves } from '../../../src/domain/records/shelves';
+
+const notes = shelves.notes('application');
+const note = created('note', { text: 'First' });
+
+test('a put adds the record', () => {
+  expect(applyChanges([], [put(notes, note)])).toEqual([note]);
+});
+
+test('a late acknowledgement does not replace a higher revision', () => {
+  const newerNote = revised(note, { text: 'Second' });
+  expect(applyChanges([newerNote], [put(notes, note)])).toEqual([newerNote]);
+});
+
+test('a patch does not recreate a removed record', () => {
+  const changes = [remove(notes, note.id), patch(notes, note.id, { text: 'Second' })];
+  expect(applyChanges([note], changes)).toEqual([]);
+});
+
+test('an untouched record keeps its identity', () => {
+  const [first] = applyChanges([note], [put(notes, created('other', { text: 'Other' }))]);
+  expect(first).toBe(note);
+});
+
+test('stored fields omit the id and undefined values', () => {
+  const record = { id: 'note', text: 'First', extra: undefined };
+  expect(storedFields(record)).toStrictEqual({ text: 'First' });
+});
+
+test('an upsert of an existing record increments its revision and keeps createdAt', () => {
+  expect(upserted(note, note.id, { text: 'Second' })).toMatchObject({
+    text: 'Second',
+    revision: 2,
+    createdAt: note.createdAt,
+  });
+});
