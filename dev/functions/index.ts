@@ -5,4 +5,6 @@ import { standInModel } from './standInModel';
 // Google's metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-export const { runAi } = createFunctions({ connectModel: () => standInModel });
+export const { runAi, deleteAccount, resumeDeletions } = createFunctions({
+  connectModel: () => standInModel,
+});

@@ -1,7 +1,13 @@
 import * as v from 'valibot';
-import { NO_ACCOUNT, NO_CONNECTION, type SignInProblem } from '../domain/auth/signInProblems';
+import {
+  ACCOUNT_DELETED,
+  NO_ACCOUNT,
+  NO_CONNECTION,
+  type SignInProblem,
+} from '../domain/auth/signInProblems';
 import { shelfKey, shelves } from '../domain/records/shelves';
 import { eraseCachedFiles } from '../services/files/handOver';
+import { callServer } from '../services/firebase/callServer';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
 import { loadDatabase } from '../services/firebase/loadDatabase';
 import { readRow, writeRow } from '../services/storage/deviceRows';
@@ -17,6 +23,8 @@ import { closeShelves, watchShelf } from './records';
 const MEMBER_KEY = 'meritfolio:member';
 
 let stopWatching: (() => void)[] = [];
+/** The user whose account this device has asked the server to delete. */
+let deletingUserId: string | undefined;
 
 async function enter(userId: string): Promise<void> {
   await Promise.all([loadDrafts(userId), writeRow(MEMBER_KEY, userId)]);
@@ -28,7 +36,8 @@ async function enter(userId: string): Promise<void> {
     watchShelf(shelves.applications),
     useRecordsStore.subscribe(({ [shelfKey(account)]: state }) => {
       // Only the server, never the cache, can say that the account is gone.
-      if (state?.live && state.records?.length === 0) void signOut(NO_ACCOUNT);
+      if (state?.live && state.records?.length === 0)
+        void signOut(userId === deletingUserId ? ACCOUNT_DELETED : NO_ACCOUNT);
     }),
   ];
 }
@@ -52,6 +61,16 @@ async function leave(problem?: SignInProblem): Promise<void> {
 export async function signOut(problem?: SignInProblem): Promise<void> {
   const userId = memberId();
   await Promise.allSettled([leave(problem), endSignIn(), userId && eraseDrafts(userId)]);
+}
+
+/**
+ * Requires a recent reauthentication. The server deletes the account record first, so the account
+ * listener usually signs out before the response arrives, and also when the response is lost.
+ */
+export async function deleteAccount(): Promise<void> {
+  deletingUserId = memberId();
+  await callServer('deleteAccount', {});
+  if (memberId() === deletingUserId) await signOut(ACCOUNT_DELETED);
 }
 
 // Anyone with the API key can make a sign-in. Only the server makes an account record.

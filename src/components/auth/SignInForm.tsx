@@ -29,7 +29,7 @@ export function SignInForm(): ReactElement {
         onSubmitEditing={submit}
       />
       {problem && (
-        <Notice tone="error" title={problem.message}>
+        <Notice tone={problem.tone ?? 'error'} title={problem.message} announce>
           {problem.advice}
         </Notice>
       )}

@@ -3,9 +3,17 @@ import { codeOf } from '../../utils/errors';
 export interface SignInProblem {
   message: string;
   advice?: string;
+  /** Shown as an error unless set. */
+  tone?: 'success';
 }
 
 export const NO_ACCOUNT: SignInProblem = { message: 'No account found; registration is closed.' };
+
+export const ACCOUNT_DELETED: SignInProblem = {
+  message: 'Your account has been deleted.',
+  advice: 'The server erases everything that it held. You need do nothing more.',
+  tone: 'success',
+};
 
 export const NO_CONNECTION: SignInProblem = {
   message: 'No connection.',
