@@ -1,9 +1,16 @@
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { rememberSignIn } from '../../../dev/browser/signIn';
 import { connectAdmin, createMember, readAsServer, writeAsServer } from '../../../dev/seed/admin';
 import type { AccountOptions } from '../../../dev/seed/plans';
 import { portsFor } from '../../../dev/stack';
 import type { Change, Identified, Shelf } from '../../../src/types/records.types';
+import { startFaultProxy, type FaultProxy } from './faultProxy';
 
 export interface Member {
   userId: string;
@@ -13,7 +20,7 @@ export interface Member {
   read: <Item extends Identified>(shelf: Shelf<Item>) => Promise<Item[]>;
   /** Opens the path in the test's page, signed in. */
   open: (path: string) => Promise<void>;
-  openOnAnotherDevice: (path: string) => Promise<Page>;
+  openOnAnotherDevice: (path: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
 interface Fixtures {
@@ -67,14 +74,24 @@ export const test = base.extend<Fixtures>({
       seed: (changes) => writeAsServer(userId, changes),
       read: (shelf) => readAsServer(userId, shelf),
       open: async (path) => void (await openIn(page, path)),
-      openOnAnotherDevice: async (path) => {
-        const context = await browser.newContext();
+      openOnAnotherDevice: async (path, options) => {
+        const context = await browser.newContext(options);
         await watchConsole(context);
         return openIn(await context.newPage(), path);
       },
     });
     for (const device of signedIn) if (device !== page) await device.context().close();
   },
+});
+
+/** Routes the browser through `faultProxy`. */
+export const testWithFaults = test.extend<{ faultProxy: FaultProxy }>({
+  faultProxy: async ({ baseURL }, provide) => {
+    const faultProxy = await startFaultProxy(portsFor(Number(new URL(baseURL).port)));
+    await provide(faultProxy);
+    faultProxy.close();
+  },
+  proxy: ({ faultProxy }, provide) => provide({ server: faultProxy.url }),
 });
 
 export { expect };
