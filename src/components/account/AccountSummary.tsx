@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Text } from 'react-native-paper';
+import { getInitials } from '../../domain/account/initials';
+import { MAIN, shelves } from '../../domain/records/shelves';
+import { useAccount } from '../../hooks/useAccount';
+import { useRecord } from '../../hooks/useRecords';
+import { space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { dayOf, formatDay } from '../../utils/days';
+import { Loaded } from '../layout/Loaded';
+import { Muted } from '../layout/Muted';
+import { Tag } from '../layout/Tag';
+
+export function AccountSummary(): ReactElement {
+  const palette = usePalette();
+  const loadedAccount = useAccount();
+  const name = useRecord(shelves.profile, MAIN).value?.name;
+  return (
+    <Loaded from={loadedAccount}>
+      {(account) =>
+        account && (
+          <View style={styles.summary}>
+            <View aria-hidden>
+              <Avatar.Text
+                size={88}
+                label={getInitials(name, account.email)}
+                color={palette.onPrimary}
+                maxFontSizeMultiplier={1}
+                labelStyle={styles.initials}
+              />
+            </View>
+            <View style={styles.identity}>
+              {name !== undefined && (
+                <Text variant="headlineSmall" style={styles.centred}>
+                  {name}
+                </Text>
+              )}
+              <Muted variant="bodyLarge" selectable style={styles.centred}>
+                {account.email}
+              </Muted>
+            </View>
+            <Tag
+              icon="account-clock-outline"
+              label={`Joined ${formatDay(dayOf(account.createdAt))}`}
+            />
+          </View>
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
+  initials: { fontSize: 36, lineHeight: 48 },
+  identity: { alignSelf: 'stretch' },
+  centred: { textAlign: 'center' },
+});

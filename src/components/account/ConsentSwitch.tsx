@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
+import { notify } from '../../hooks/feedback';
+import { arrange } from '../../styles/arrange';
+import { space } from '../../styles/metrics';
+import { Row } from '../layout/Row';
+import { ConsentSheet } from '../tailoring/ConsentSheet';
+
+const LABEL = 'Allow AI help';
+
+export function ConsentSwitch(): ReactElement {
+  const { granted, setGranted, saving, blocked } = useAiConsent();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  // Disabling a focused switch during its own save would drop the focus.
+  const isDisabled = blocked && !saving;
+
+  const toggleConsent = (): void => {
+    if (granted) setGranted(false, () => notify('AI help is off. Your earlier choices are kept.'));
+    else setSheetOpen(true);
+  };
+
+  return (
+    <View style={[arrange.row, styles.row]}>
+      {/* Extends the touch target. Screen readers and the keyboard use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={toggleConsent}
+        style={({ pressed }) => [arrange.fill, pressed && styles.pressed]}
+      >
+        <Row
+          icon="creation"
+          title={LABEL}
+          subtitle={
+            granted
+              ? 'Text is sent to the AI service only when you ask for help.'
+              : 'Nothing is sent to the AI service.'
+          }
+        />
+      </Pressable>
+      <Switch
+        aria-label={LABEL}
+        value={granted}
+        disabled={isDisabled}
+        onValueChange={toggleConsent}
+      />
+      {isSheetOpen && <ConsentSheet onClose={() => setSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.lg },
+  pressed: { opacity: 0.6 },
+});
