@@ -33,6 +33,13 @@ export function dropDraft(key: string): void {
   if (drafts.delete(key)) persist(key);
 }
 
+/** Drops every draft whose key has `recordId` as a segment, such as `note:ID:new`. */
+export function dropRecordDrafts(recordId: string): void {
+  for (const key of [...drafts.keys()]) {
+    if (key.split(/[:/]/).includes(recordId)) dropDraft(key);
+  }
+}
+
 export function hasDrafts(): boolean {
   return drafts.size > 0;
 }

@@ -14,6 +14,8 @@ import { Scroller } from './Scroller';
 export interface ScreenProps {
   title: string;
   subtitle?: string;
+  /** The browser's document title. Defaults to `title`. */
+  pageTitle?: string;
   /** Where Back leads when there is no history. The four tabs have none. */
   back?: Href;
   actions?: ReactNode;
@@ -29,6 +31,7 @@ export interface ScreenProps {
 }
 
 export function Screen({
+  pageTitle,
   width = 'readable',
   scroll = true,
   scrollRef,
@@ -43,7 +46,7 @@ export function Screen({
   const aboveTabBar = !useWindowClass().wide && !header.back;
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   const raised = { backgroundColor: palette.elevation.level2 };
-  usePageTitle(header.title);
+  usePageTitle(pageTitle ?? header.title);
 
   return (
     <View role="main" style={arrange.fill}>
