@@ -5,9 +5,10 @@ import { freeText } from '../../types/fields.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { bodyLines } from '../cv/body';
-import { created, put, revised } from '../records/changes';
+import { put, upserted } from '../records/changes';
 import { MAIN, shelves } from '../records/shelves';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
+import { buildFieldChanges } from './edits';
 import { newApplicationChanges } from './newApplication';
 
 const { requirements: MOST_LINES, requirement: LONGEST_LINE } = APPLICATION_LIMITS;
@@ -56,8 +57,8 @@ export const editorSchema = v.pipe(
 export type EditorValues = v.InferInput<typeof editorSchema>;
 export type EditorResult = v.InferOutput<typeof editorSchema>;
 
-/** The status fields matter only for a new application: later, a move changes them. */
-export function editorValues(application?: Application, posting?: Posting): EditorValues {
+/** The status fields apply only to a new application; `buildEditChanges` ignores them. */
+export function getEditorValues(application?: Application, posting?: Posting): EditorValues {
   return {
     title: application?.title ?? '',
     employer: application?.employer ?? '',
@@ -68,7 +69,7 @@ export function editorValues(application?: Application, posting?: Posting): Edit
     deadline: application?.deadline ?? '',
     salaryNote: application?.salaryNote ?? '',
     status: 'saved',
-    statusDate: '',
+    statusDate: today(),
     appliedDate: '',
   };
 }
@@ -77,7 +78,7 @@ export function additionChanges(id: string, result: EditorResult): Change[] {
   return newApplicationChanges(id, { ...result, statusDate: result.statusDate ?? today() });
 }
 
-export function editChanges(
+export function buildEditChanges(
   application: Application,
   posting: Posting | undefined,
   result: EditorResult,
@@ -85,8 +86,8 @@ export function editChanges(
   const { title, employer, location, url, requirements, deadline, salaryNote, postingText } =
     result;
   const role = { title, employer, location, url, requirements, deadline, salaryNote };
-  const changes = [put(shelves.applications, revised(application, role))];
+  const changes = buildFieldChanges(application, role);
   if (postingText === posting?.postingText) return changes;
-  const next = posting ? revised(posting, { postingText }) : created(MAIN, { postingText });
+  const next = upserted(posting, MAIN, { postingText });
   return [...changes, put(shelves.posting(application.id), next)];
 }

@@ -3,16 +3,17 @@ import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { created, put } from '../records/changes';
 import { MAIN, shelves } from '../records/shelves';
-import { furthestStage, stageDatesAfter } from './stages';
+import { furthestStage, stageDatesAfter, type StageDates } from './stages';
 
 export type NewApplication = Role &
+  StageDates &
   Pick<
     Application,
     | 'status'
     | 'statusDate'
     | 'outcome'
     | 'previousStatus'
-    | 'appliedDate'
+    | 'interviews'
     | 'followUpDate'
     | 'contacts'
   > & { postingText: string };
@@ -31,6 +32,7 @@ function firstEvents(application: Application): StatusEvent[] {
 export function newApplicationChanges(
   id: string,
   { postingText, outcome, previousStatus, ...fields }: NewApplication,
+  timeline?: readonly StatusEvent[],
 ): Change[] {
   const { status, statusDate, appliedDate } = fields;
   const closing = status === 'closed' && {
@@ -42,11 +44,11 @@ export function newApplicationChanges(
     }),
   };
   const at = now();
-  const stageDates = stageDatesAfter({ appliedDate }, status, statusDate);
+  const stageDates = stageDatesAfter(fields, status, statusDate);
   const application = created(id, { ...fields, ...stageDates, ...closing }, at);
   return [
     put(shelves.applications, application),
     put(shelves.posting(id), created(MAIN, { postingText }, at)),
-    ...firstEvents(application).map((event) => put(shelves.events(id), event)),
+    ...(timeline ?? firstEvents(application)).map((event) => put(shelves.events(id), event)),
   ];
 }

@@ -14,9 +14,13 @@ export function appliedDays(applications: readonly Application[]): string[] {
   return applications.flatMap(({ appliedDate }) => appliedDate ?? []).sort();
 }
 
+export function getWeekStart(day: string): string {
+  return dayOf(startOfISOWeek(dateOf(day)));
+}
+
 /** A run of weeks, oldest first, that ends with the week of `lastDay`. */
 export function countByWeek(days: readonly string[], lastDay: string, weeks: number): WeekCount[] {
-  const lastMonday = dayOf(startOfISOWeek(dateOf(lastDay)));
+  const lastMonday = getWeekStart(lastDay);
   return Array.from({ length: weeks }, (_, index) => {
     const start = daysAfter(lastMonday, 7 * (index + 1 - weeks));
     const end = daysAfter(start, 7);

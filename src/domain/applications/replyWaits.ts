@@ -15,12 +15,13 @@ export interface ReplyWaits {
   spans: { label: string; count: number }[];
 }
 
-/** Days from applying to the employer's first word: an interview, an offer or a rejection. */
-function waitOf(application: Application): number[] {
+/** Days from applying to the employer's first response: an interview, an offer or a rejection. */
+function getWaitDays(application: Application): number[] {
   const { appliedDate, interviewingDate, offerDate, outcome, statusDate } = application;
   const rejectedDate = outcome === 'rejected' ? statusDate : undefined;
   const replyDate = interviewingDate ?? offerDate ?? rejectedDate;
-  if (!appliedDate || !replyDate || replyDate < appliedDate) return [];
+  // Imported rows often repeat one date for both events, so a wait of 0 days is excluded.
+  if (!appliedDate || !replyDate || replyDate <= appliedDate) return [];
   return [daysBetween(appliedDate, replyDate)];
 }
 
@@ -31,7 +32,7 @@ function medianOf(sorted: readonly number[]): number | undefined {
 }
 
 export function replyWaits(applications: readonly Application[]): ReplyWaits {
-  const waits = applications.flatMap(waitOf).sort((a, b) => a - b);
+  const waits = applications.flatMap(getWaitDays).sort((a, b) => a - b);
   return {
     replies: waits.length,
     usualDays: medianOf(waits),

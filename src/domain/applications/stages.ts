@@ -35,11 +35,7 @@ export function furthestStage({
 }
 
 /** A move back takes back the stages beyond it, so that a slip is not counted for ever. */
-export function stageDatesAfter(
-  before: StageDates,
-  to: Status,
-  date: string | undefined,
-): StageDates {
+export function stageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
   const after: StageDates = {};
   for (const { status, field } of STAGES) {
     if (status === to) after[field] = before[field] ?? date;

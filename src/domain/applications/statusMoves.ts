@@ -16,6 +16,13 @@ export interface StatusMove {
 
 export type MoveKind = 'forward' | 'backward' | 'close' | 'reopen' | 'changeReason';
 
+/** A status change that awaits the user's confirmation. */
+export interface MoveRequest {
+  applicationId: string;
+  to: Status;
+  kind: MoveKind;
+}
+
 type Standing = Pick<Application, 'status' | 'previousStatus'>;
 
 /** `undefined` where the move is not allowed. */
@@ -47,9 +54,8 @@ function fieldsAfter(
 ): Partial<Application> {
   switch (moveKind(application, to)) {
     case 'forward':
-      return stageDatesAfter(application, to, date);
     case 'backward':
-      return stageDatesAfter(application, to, undefined);
+      return stageDatesAfter(application, to, date);
     case 'close':
       return { previousStatus: application.status, outcome };
     case 'changeReason':

@@ -13,7 +13,7 @@ export interface TimelineEntry {
   isCurrent: boolean;
 }
 
-function byRecording(a: StatusEvent, b: StatusEvent): number {
+export function byRecording(a: StatusEvent, b: StatusEvent): number {
   return compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to);
 }
 

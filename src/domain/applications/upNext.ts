@@ -13,30 +13,42 @@ function silenceOf(application: Application, silentSince: string): NextStep[] {
   return lastNews <= silentSince ? [stepOf(application, 'silence', lastNews)] : [];
 }
 
-/**
- * What needs doing, most pressing first. Of what is overdue or silent the freshest leads, so that
- * a hundred old applications cannot bury tomorrow's interview or the one still worth chasing.
- */
-export function upNext(applications: readonly Application[], today: string): NextStep[] {
+/** Returns steps in date order. An application yields a silence only if it has no pending step. */
+export function getNextSteps(applications: readonly Application[], today: string): NextStep[] {
   const silentSince = daysAfter(today, -SILENT_AFTER_DAYS);
-  const tomorrow = daysAfter(today, 1);
-  const endOfSoon = daysAfter(today, SOON_DAYS);
   const steps = applications.flatMap((application) => {
     const pending = pendingSteps(application, today);
     return pending.length > 0 ? pending : silenceOf(application, silentSince);
   });
+  return steps.sort(bySoonest);
+}
+
+/**
+ * Returns the Up next steps in priority order. Overdue and silent steps sort newest first, so that
+ * old applications do not outrank recent ones.
+ */
+export function getUpNextSteps(applications: readonly Application[], today: string): NextStep[] {
+  const tomorrow = daysAfter(today, 1);
+  const endOfSoon = daysAfter(today, SOON_DAYS);
 
   const imminent: NextStep[] = [];
   const overdue: NextStep[] = [];
   const soon: NextStep[] = [];
   const silent: NextStep[] = [];
   const later: NextStep[] = [];
-  for (const step of steps.sort(bySoonest)) {
+  for (const step of getNextSteps(applications, today)) {
+    if (step.kind === 'followUp' && step.date > tomorrow) continue;
     if (step.kind === 'silence') silent.push(step);
     else if (step.date < today) overdue.push(step);
     else if (step.date <= tomorrow) imminent.push(step);
     else if (step.date <= endOfSoon) soon.push(step);
-    else if (step.kind !== 'followUp') later.push(step);
+    else later.push(step);
   }
   return [imminent, overdue.reverse(), soon, silent.reverse(), later].flat();
+}
+
+/** Counts the dated steps that are overdue, or due today or tomorrow. */
+export function countUrgentSteps(steps: readonly NextStep[], today: string): number {
+  const tomorrow = daysAfter(today, 1);
+  return steps.filter(({ kind, date }) => kind !== 'silence' && date <= tomorrow).length;
 }

@@ -2,14 +2,14 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { interviewFormSchema, moveFormSchema } from '../../../src/domain/applications/dialogForms';
 import {
-  editChanges,
+  buildEditChanges,
   editorSchema,
-  editorValues,
+  getEditorValues,
 } from '../../../src/domain/applications/editorForm';
 import { daysAfter, today } from '../../../src/utils/days';
 import { application, written } from './builders';
 
-const typed = (values: object) => ({ ...editorValues(application()), ...values });
+const typed = (values: object) => ({ ...getEditorValues(application()), ...values });
 
 function problems(schema, input) {
   const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
@@ -61,7 +61,11 @@ describe('the application editor', () => {
   it('saves an edit without touching the status or an unchanged posting', () => {
     const stored = application({ status: 'offer', location: 'Leeds' });
     const result = v.parse(editorSchema, typed({ title: 'Lead', postingText: 'Same' }));
-    const changes = editChanges(stored, { id: 'main', revision: 1, postingText: 'Same' }, result);
+    const changes = buildEditChanges(
+      stored,
+      { id: 'main', revision: 1, postingText: 'Same' },
+      result,
+    );
     const [saved] = written(changes, 'applications');
     expect(changes).toHaveLength(1);
     expect(saved).toMatchObject({ title: 'Lead', status: 'offer', statusDate: stored.statusDate });

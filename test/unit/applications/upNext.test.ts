@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { describeStep } from '../../../src/domain/applications/stepWording';
-import { upNext } from '../../../src/domain/applications/upNext';
+import { getUpNextSteps } from '../../../src/domain/applications/upNext';
 import { application } from './builders';
 
 const TODAY = '2027-01-20';
 
 function listed(...all: object[]) {
   const applications = all.map((fields, index) => application({ id: `a${index}`, ...fields }));
-  return upNext(applications, TODAY).map((step) => describeStep(step, TODAY));
+  return getUpNextSteps(applications, TODAY).map((step) => describeStep(step, TODAY));
 }
 
 const interviewOn = (date: string, time?: string) => ({

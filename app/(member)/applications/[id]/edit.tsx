@@ -1,0 +1,1 @@
+export { EditRoleScreen as default } from '../../../../src/components/applications/editor/EditRoleScreen';

@@ -1,0 +1,1 @@
+export { DetailScreen as default } from '../../../../src/components/applications/detail/DetailScreen';

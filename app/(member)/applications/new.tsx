@@ -1,0 +1,1 @@
+export { AddRoleScreen as default } from '../../../src/components/applications/editor/AddRoleScreen';

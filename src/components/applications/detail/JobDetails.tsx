@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
+import { formatLinkHost } from '../../../domain/applications/linkLabels';
+import type { MoveRequest } from '../../../domain/applications/statusMoves';
+import { MAIN, shelves } from '../../../domain/records/shelves';
+import { openWebLink } from '../../../hooks/applications/externalActions';
+import { useToday } from '../../../hooks/applications/useToday';
+import { useRecord } from '../../../hooks/useRecords';
+import { arrange } from '../../../styles/arrange';
+import { space } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
+import type { Application } from '../../../types/application.types';
+import { formatDay } from '../../../utils/days';
+import { Accordion } from '../../layout/Accordion';
+import { Heading } from '../../layout/Heading';
+import { Loaded } from '../../layout/Loaded';
+import { Muted } from '../../layout/Muted';
+import { Panel } from '../../layout/Panel';
+import { StatusChip } from '../status/StatusChip';
+import { StepLine } from '../steps/StepLine';
+import { DetailRow } from './DetailRow';
+
+interface Props {
+  application: Application;
+  onMove: (request: MoveRequest) => void;
+}
+
+export function JobDetails({ application, onMove }: Props): ReactElement {
+  const palette = usePalette();
+  const today = useToday();
+  const { id, title, employer, location, deadline, salaryNote, url, requirements } = application;
+  return (
+    <Panel style={styles.panel}>
+      <View>
+        <Heading variant="titleLarge" selectable>
+          {title}
+        </Heading>
+        <Text variant="bodyLarge" selectable style={{ color: palette.secondary }}>
+          {employer}
+        </Text>
+      </View>
+      <View style={arrange.row}>
+        <StatusChip application={application} onMove={onMove} />
+        <StepLine application={application} today={today} />
+      </View>
+      <View>
+        {location && <DetailRow icon="map-marker-outline" text={location} />}
+        {salaryNote && <DetailRow icon="cash" text={salaryNote} />}
+        {deadline && <DetailRow icon="calendar-alert" text={`Deadline: ${formatDay(deadline)}`} />}
+        {url && (
+          <DetailRow
+            icon="open-in-new"
+            text={`Posting on ${formatLinkHost(url)}`}
+            onPress={() => openWebLink(url)}
+          />
+        )}
+      </View>
+      <View>
+        <Divider />
+        <Accordion title={`Requirements (${requirements.length})`}>
+          {requirements.length === 0 && (
+            <Muted>None yet. Edit the application to paste its posting.</Muted>
+          )}
+          <View>
+            {requirements.map((requirement, index) => (
+              <DetailRow key={index} icon="circle-small" text={requirement} />
+            ))}
+          </View>
+        </Accordion>
+        <Divider />
+        <PostingText applicationId={id} />
+      </View>
+    </Panel>
+  );
+}
+
+function PostingText({ applicationId }: { applicationId: string }): ReactElement {
+  // Subscribes while the accordion is collapsed, so that the offline mirror holds the posting.
+  const posting = useRecord(shelves.posting(applicationId), MAIN);
+  return (
+    <Accordion title="Posting text">
+      <Loaded from={posting}>
+        {(loaded) =>
+          loaded?.postingText ? (
+            <Text variant="bodyMedium" selectable style={styles.posting}>
+              {loaded.postingText}
+            </Text>
+          ) : (
+            <Muted style={styles.posting}>
+              None kept. Adverts often vanish before the interview, so paste it in.
+            </Muted>
+          )
+        }
+      </Loaded>
+    </Accordion>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.xs, paddingBottom: space.xs },
+  posting: { marginBottom: space.sm },
+});

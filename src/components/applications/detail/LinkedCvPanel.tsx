@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { shelves } from '../../../domain/records/shelves';
+import { useRecord } from '../../../hooks/useRecords';
+import { dayOf, formatDay } from '../../../utils/days';
+import { Loaded } from '../../layout/Loaded';
+import { Muted } from '../../layout/Muted';
+import { Panel } from '../../layout/Panel';
+import { Row } from '../../layout/Row';
+import { ReviewLink } from '../../tailoring/ReviewLink';
+
+interface Props {
+  cvId?: string;
+}
+
+export function LinkedCvPanel({ cvId }: Props): ReactElement {
+  const linkedCv = useRecord(cvId ? shelves.cvs : undefined, cvId);
+  return (
+    <Panel title="Linked CV" icon="file-document-outline">
+      <Loaded from={linkedCv}>
+        {(cv) =>
+          cv ? (
+            <Row
+              title={cv.name}
+              subtitle={
+                cv.lastExportedAt
+                  ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
+                  : 'Not exported yet'
+              }
+              onPress={() => router.navigate(`/cvs/${cv.id}`)}
+            />
+          ) : (
+            <Muted>None yet. Tailoring a CV for this role links it here.</Muted>
+          )
+        }
+      </Loaded>
+      {linkedCv.value && <ReviewLink cvId={linkedCv.value.id} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { noteFormSchema } from '../../../domain/applications/dialogForms';
+import { put, remove, upserted } from '../../../domain/records/changes';
+import { shelves } from '../../../domain/records/shelves';
+import { useEditor } from '../../../hooks/useEditor';
+import { useNewRecord } from '../../../hooks/useNewRecord';
+import { useRecord } from '../../../hooks/useRecords';
+import { FormDialog } from '../../forms/FormDialog';
+import { TextField } from '../../forms/TextField';
+import { DeleteButton } from './DeleteButton';
+
+interface Props {
+  applicationId: string;
+  /** Undefined for a new note. */
+  noteId?: string;
+  onClose: () => void;
+}
+
+export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElement {
+  const noteCollection = shelves.notes(applicationId);
+  const draftKey = `note:${applicationId}:${noteId ?? 'new'}`;
+  const newRecord = useNewRecord(draftKey);
+  const id = noteId ?? newRecord.id;
+  const note = useRecord(noteCollection, id).value;
+  const editor = useEditor({
+    draftKey,
+    newRecord,
+    schema: noteFormSchema,
+    stored: { text: note?.text ?? '' },
+    toChanges: (fields) => [put(noteCollection, upserted(note, id, fields))],
+    onSaved: onClose,
+  });
+
+  return (
+    <FormDialog
+      title={noteId ? 'Edit note' : 'Add a note'}
+      editor={editor}
+      onClose={onClose}
+      secondary={
+        noteId && (
+          <DeleteButton
+            recordLabel="note"
+            editor={editor}
+            writes={[remove(noteCollection, id)]}
+            onDeleted={onClose}
+          />
+        )
+      }
+    >
+      <TextField control={editor.form.control} name="text" label="Note" lines={5} autoFocus />
+    </FormDialog>
+  );
+}

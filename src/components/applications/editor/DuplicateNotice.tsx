@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { findLookalike, indexRoles } from '../../../domain/applications/duplicates';
+import { standingLabel } from '../../../domain/applications/statuses';
+import { shelves } from '../../../domain/records/shelves';
+import { useRecords } from '../../../hooks/useRecords';
+import { formatDay } from '../../../utils/days';
+import { Button } from '../../layout/Button';
+import { Notice } from '../../layout/Notice';
+import type { RoleFormProps } from './roleForm.types';
+
+interface Props extends RoleFormProps {
+  /** The id of the application being added, which must not match itself once it is saved. */
+  excludedId: string;
+}
+
+export function DuplicateNotice({ form: { control }, excludedId }: Props): ReactNode {
+  const applications = useRecords(shelves.applications).value;
+  const index = useMemo(
+    () => indexRoles(applications?.filter(({ id }) => id !== excludedId) ?? []),
+    [applications, excludedId],
+  );
+  const [title, employer, url] = useWatch({ control, name: ['title', 'employer', 'url'] });
+  const match = findLookalike({ title, employer, url }, index);
+  if (!match) return null;
+  return (
+    <Notice
+      tone="warning"
+      title="You may have this one already"
+      announce
+      action={<Button onPress={() => router.navigate(`/applications/${match.id}`)}>Open it</Button>}
+    >
+      {`${match.title} at ${match.employer} (${standingLabel(match.status, match.outcome)}, ${formatDay(match.statusDate)})`}
+    </Notice>
+  );
+}

@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MAIN, shelves } from '../../../domain/records/shelves';
+import { useApplication } from '../../../hooks/applications/useApplication';
+import { useRoleEditor } from '../../../hooks/applications/useRoleEditor';
+import { notify } from '../../../hooks/feedback';
+import { goBack } from '../../../hooks/navigation';
+import { useRecord } from '../../../hooks/useRecords';
+import type { Application, Posting } from '../../../types/application.types';
+import { FormScreen } from '../../forms/FormScreen';
+import { RecordScreen } from '../../layout/RecordScreen';
+import { RoleFields } from './RoleFields';
+
+const TITLE = 'Edit application';
+
+export function EditRoleScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const application = useApplication(id);
+  const posting = useRecord(application.value && shelves.posting(id), MAIN);
+  return (
+    <RecordScreen
+      from={posting.state === 'ready' ? application : posting}
+      title={TITLE}
+      noun="application"
+      back="/applications"
+    >
+      {(loaded) => <EditRoleForm key={id} application={loaded} posting={posting.value} />}
+    </RecordScreen>
+  );
+}
+
+function EditRoleForm({
+  application,
+  posting,
+}: {
+  application: Application;
+  posting?: Posting;
+}): ReactElement {
+  const back = `/applications/${application.id}` as const;
+  const editor = useRoleEditor(application, posting, () => {
+    goBack(back);
+    notify('Application saved.');
+  });
+  return (
+    <FormScreen title={TITLE} back={back} editor={editor}>
+      <RoleFields form={editor.form} onSubmit={editor.submit} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { STATUS_LABELS } from '../../../domain/applications/statuses';
+import { arrange } from '../../../styles/arrange';
+import { space } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
+import type { Status } from '../../../types/application.types';
+import { Heading } from '../../layout/Heading';
+import { Muted } from '../../layout/Muted';
+import { STATUS_STYLES } from '../status/statusStyles';
+
+interface Props {
+  status: Status;
+  count: number;
+}
+
+export function GroupHeading({ status, count }: Props): ReactElement {
+  const { icon, tone } = STATUS_STYLES[status];
+  return (
+    <View style={[arrange.row, styles.heading]}>
+      <Icon source={icon} size={18} color={usePalette().tones[tone].ink} />
+      <Heading variant="titleSmall">{STATUS_LABELS[status]}</Heading>
+      <Muted>{count.toLocaleString('en')}</Muted>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.md, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { followUpFormSchema } from '../../../domain/applications/dialogForms';
+import { buildFieldChanges } from '../../../domain/applications/edits';
+import { useEditor } from '../../../hooks/useEditor';
+import type { Application } from '../../../types/application.types';
+import { daysAfter, today } from '../../../utils/days';
+import { ChoiceChips } from '../../forms/ChoiceChips';
+import { DateField } from '../../forms/DateField';
+import { FormDialog } from '../../forms/FormDialog';
+
+interface Props {
+  application: Application;
+  onClose: () => void;
+}
+
+const DATE_PRESETS = [
+  { label: 'Tomorrow', days: 1 },
+  { label: 'In a week', days: 7 },
+  { label: 'In two weeks', days: 14 },
+];
+
+export function FollowUpDialog({ application, onClose }: Props): ReactElement {
+  const editor = useEditor({
+    draftKey: `followUp:${application.id}`,
+    schema: followUpFormSchema,
+    stored: { followUpDate: application.followUpDate ?? '' },
+    toChanges: (fields) => buildFieldChanges(application, fields),
+    onSaved: onClose,
+  });
+  const { control } = editor.form;
+  const { field } = useController({ control, name: 'followUpDate' });
+  const options = DATE_PRESETS.map(({ label, days }) => ({
+    label,
+    value: daysAfter(today(), days),
+  }));
+
+  return (
+    <FormDialog title="When to follow up" editor={editor} onClose={onClose}>
+      <ChoiceChips
+        label="Shortcuts"
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <DateField control={control} name="followUpDate" label="Follow-up date" />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,14 @@
+import type { NextStep } from '../../../domain/applications/nextSteps';
+import { isDue } from '../../../domain/applications/stepWording';
+import type { Tone } from '../../../styles/theme';
+
+const ICONS: Record<NextStep['kind'], string> = {
+  deadline: 'calendar-alert',
+  interview: 'calendar-clock',
+  followUp: 'bell-outline',
+  silence: 'timer-sand',
+};
+
+export function getStepStyle(step: NextStep, today: string): { icon: string; tone: Tone } {
+  return { icon: ICONS[step.kind], tone: isDue(step, today) ? 'warning' : 'neutral' };
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+export interface VirtualListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** FlashList recycles a row only for items of the same type. */
+  getItemType?: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Web only: sizes the scroll bar until the rows are measured. */
+  estimatedItemHeight: number;
+  endPadding?: number;
+  /** The list scrolls to the top when this value changes. */
+  resetKey?: string;
+  /** Web only: the item with this key stays mounted outside the viewport, so it can take focus. */
+  pinnedKey?: string;
+}

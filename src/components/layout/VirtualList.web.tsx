@@ -1,0 +1,81 @@
+import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { VirtualListProps } from './VirtualList.types';
+
+function getRenderedIndexes(range: Range, pinnedIndex: number): number[] {
+  const indexes = defaultRangeExtractor(range);
+  if (pinnedIndex === -1 || indexes.includes(pinnedIndex)) return indexes;
+  return [...indexes, pinnedIndex].sort((a, b) => a - b);
+}
+
+/**
+ * Tab order and screen readers follow DOM order, which FlashList's recycling shuffles. This
+ * implementation keeps DOM order equal to visual order.
+ */
+export function VirtualList<Item>({
+  items,
+  getKey,
+  renderItem,
+  estimatedItemHeight,
+  endPadding,
+  resetKey,
+  pinnedKey,
+}: VirtualListProps<Item>): ReactElement {
+  const scrollRef = useRef<HTMLDivElement>(null);
+  const getItemKey = useCallback(
+    (index: number) => {
+      const item = items[index];
+      return item === undefined ? index : getKey(item);
+    },
+    [items, getKey],
+  );
+  const pinnedIndex =
+    pinnedKey === undefined ? -1 : items.findIndex((item) => getKey(item) === pinnedKey);
+  const virtualizer = useVirtualizer({
+    count: items.length,
+    getItemKey,
+    getScrollElement: () => scrollRef.current,
+    estimateSize: () => estimatedItemHeight,
+    rangeExtractor: useCallback(
+      (range: Range) => getRenderedIndexes(range, pinnedIndex),
+      [pinnedIndex],
+    ),
+    // Lets the first render include rows, before the scroll element is measured.
+    initialRect: useWindowDimensions(),
+    paddingEnd: endPadding,
+    overscan: 2,
+    // An unfocused screen has `display: none`, so its rows would measure 0 px.
+    useCachedMeasurements: !useIsFocused(),
+  });
+  useLayoutEffect(() => {
+    if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
+  }, [virtualizer, resetKey]);
+
+  return (
+    <div ref={scrollRef} style={styles.viewport}>
+      <div style={{ ...styles.content, height: virtualizer.getTotalSize() }}>
+        {virtualizer.getVirtualItems().map(({ key, index, start }) => {
+          const item = items[index];
+          return (
+            <div
+              key={key}
+              ref={virtualizer.measureElement}
+              data-index={index}
+              style={{ ...styles.row, top: start }}
+            >
+              {item !== undefined && renderItem(item)}
+            </div>
+          );
+        })}
+      </div>
+    </div>
+  );
+}
+
+const styles = {
+  viewport: { flex: '1 1 0', overflowY: 'auto', contain: 'strict', scrollbarWidth: 'thin' },
+  content: { position: 'relative' },
+  row: { position: 'absolute', width: '100%' },
+} satisfies Record<string, CSSProperties>;

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { shelves } from '../../domain/records/shelves';
+import { useOffline } from '../../hooks/useOffline';
+import { useRecords } from '../../hooks/useRecords';
+import { Button } from '../layout/Button';
+import { EmptyState } from '../layout/EmptyState';
+import { Loaded } from '../layout/Loaded';
+import { Screen } from '../layout/Screen';
+import { ProgressCharts } from './ProgressCharts';
+
+export function ProgressScreen(): ReactElement {
+  const offline = useOffline();
+  return (
+    <Screen title="Progress" subtitle="Your search so far" back="/applications" width="wide">
+      <Loaded from={useRecords(shelves.applications)}>
+        {(applications) =>
+          applications.length > 0 ? (
+            <ProgressCharts applications={applications} />
+          ) : (
+            <EmptyState
+              icon="chart-bar"
+              title="Nothing to count yet"
+              message="The charts fill in as you apply and hear back."
+            >
+              <Button
+                mode="contained"
+                disabled={offline}
+                onPress={() => router.navigate('/applications/new')}
+              >
+                Add application
+              </Button>
+            </EmptyState>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

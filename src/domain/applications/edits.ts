@@ -1,0 +1,26 @@
+import type { Application } from '../../types/application.types';
+import type { Change, Identified } from '../../types/records.types';
+import { put, revised } from '../records/changes';
+import { shelves } from '../records/shelves';
+
+export function buildFieldChanges(
+  application: Application,
+  fields: Partial<Application>,
+): Change[] {
+  return [put(shelves.applications, revised(application, fields))];
+}
+
+/** Replaces the element that has the id of `item`, keeping its index, or appends `item`. */
+export function upsertItem<Item extends Identified>(
+  items: readonly Item[] = [],
+  item: Item,
+): Item[] {
+  return [...new Map([...items, item].map((each) => [each.id, each])).values()];
+}
+
+export function removeItem<Item extends Identified>(
+  items: readonly Item[] = [],
+  id: string,
+): Item[] {
+  return items.filter((each) => each.id !== id);
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { removalChanges } from '../../domain/applications/removal';
+import { shelves } from '../../domain/records/shelves';
+import { dropRecordDrafts } from '../../sync/drafts';
+import { readShelf } from '../../sync/records';
+import type { Application } from '../../types/application.types';
+import { confirm, notify } from '../feedback';
+import { useSave } from '../useSave';
+
+interface ApplicationDeletion {
+  confirmAndDelete: (application: Application) => Promise<void>;
+  /** True from the confirmation onward, unless the write fails. */
+  isDeleting: boolean;
+  blocked: boolean;
+}
+
+export function useDeleteApplication(): ApplicationDeletion {
+  const { save, blocked } = useSave();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const confirmAndDelete = async ({ id, title, employer }: Application): Promise<void> => {
+    const confirmed = await confirm({
+      title: 'Delete this application?',
+      message: `${title} at ${employer} is deleted for good, with its timeline, notes, cover letter and sent copies. A linked CV is kept.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    setIsDeleting(true);
+    const deleted = await save(
+      async () => removalChanges(id, await readShelf(shelves.cvs), readShelf),
+      () => router.dismissTo('/applications'),
+    );
+    if (!deleted) {
+      setIsDeleting(false);
+      return;
+    }
+    dropRecordDrafts(id);
+    notify('Application deleted.');
+  };
+
+  return { confirmAndDelete, isDeleting, blocked };
+}

@@ -1,0 +1,31 @@
+import type * as v from 'valibot';
+import { moveFormSchema } from '../../domain/applications/dialogForms';
+import { isSending, statusMoveChanges } from '../../domain/applications/statusMoves';
+import { shelves } from '../../domain/records/shelves';
+import { newId } from '../../services/device/newId';
+import { readShelf } from '../../sync/records';
+import type { Application, Status } from '../../types/application.types';
+import { today } from '../../utils/days';
+import { useEditor, type Editor } from '../useEditor';
+
+type MoveSchema = ReturnType<typeof moveFormSchema>;
+
+export function useMoveEditor(
+  application: Application,
+  to: Status,
+  onSaved: () => void,
+): Editor<v.InferInput<MoveSchema>, v.InferOutput<MoveSchema>> {
+  return useEditor({
+    draftKey: `move:${application.id}:${to}`,
+    schema: moveFormSchema(to),
+    stored: { date: today(), note: '' },
+    toChanges: async ({ date = today(), ...move }) => {
+      // Read at submit time, so that opening the list loads no sent copies.
+      const copies = isSending(application, to)
+        ? await readShelf(shelves.sent(application.id))
+        : [];
+      return statusMoveChanges(application, { ...move, to, date }, newId(), copies);
+    },
+    onSaved,
+  });
+}

@@ -1,0 +1,54 @@
+import {
+  additionChanges,
+  buildEditChanges,
+  editorSchema,
+  getEditorValues,
+  type EditorResult,
+  type EditorValues,
+} from '../../domain/applications/editorForm';
+import { shelves } from '../../domain/records/shelves';
+import { readShelf } from '../../sync/records';
+import type { Application, Posting } from '../../types/application.types';
+import { useEditor, type Editor } from '../useEditor';
+import { useNewRecord } from '../useNewRecord';
+import { useApplication } from './useApplication';
+
+type RoleEditor = Editor<EditorValues, EditorResult>;
+
+export function useNewRoleEditor(onSaved: (id: string) => void): {
+  editor: RoleEditor;
+  id: string;
+} {
+  const draftKey = 'application:new';
+  const newRecord = useNewRecord(draftKey);
+  const { id } = newRecord;
+  // An earlier unconfirmed write with this id may have been committed.
+  const existing = useApplication(id).value;
+  const editor = useEditor({
+    draftKey,
+    newRecord,
+    schema: editorSchema,
+    stored: getEditorValues(),
+    toChanges: async (result) => {
+      if (!existing) return additionChanges(id, result);
+      const [posting] = await readShelf(shelves.posting(id));
+      return buildEditChanges(existing, posting, result);
+    },
+    onSaved: () => onSaved(id),
+  });
+  return { editor, id };
+}
+
+export function useRoleEditor(
+  application: Application,
+  posting: Posting | undefined,
+  onSaved: () => void,
+): RoleEditor {
+  return useEditor({
+    draftKey: `application:${application.id}`,
+    schema: editorSchema,
+    stored: getEditorValues(application, posting),
+    toChanges: (result) => buildEditChanges(application, posting, result),
+    onSaved,
+  });
+}
