@@ -2,9 +2,12 @@ import type { Application } from '../../types/application.types';
 import type { LetterFields } from '../../types/letter.types';
 import type { Profile } from '../../types/profile.types';
 
+export const LETTER_LABELS = { recipient: 'Recipient', subject: 'Subject', body: 'Letter' };
+
 const GREETING = 'Dear Hiring Manager,';
+const GREETING_LINE = /^\s*(?:dear|hello|hi|to whom)\b[^\n,:]{0,60}[,:] *(?=\n|$)/i;
 const SIGN_OFF =
-  /^(?:yours (?:faithfully|sincerely|truly)|(?:kind|best|warm) (?:regards|wishes)|sincerely|regards),? *$/im;
+  /^(?:yours (?:faithfully|sincerely|truly)|(?:kind|best|warm) (?:regards|wishes)|sincerely|regards|best|many thanks),? *$/im;
 
 /** An address, a subject, a greeting and a sign-off. Every claim is left to the user. */
 export function blankLetter(application: Application, profile: Profile | undefined): LetterFields {
@@ -15,32 +18,59 @@ export function blankLetter(application: Application, profile: Profile | undefin
   };
 }
 
-export interface Insertion {
+/** Returns the index range of `body` between the greeting line and the sign-off line. */
+function getContentRange(body: string): { start: number; end: number } {
+  const signOffIndex = body.search(SIGN_OFF);
+  return {
+    start: GREETING_LINE.exec(body)?.[0].length ?? 0,
+    end: signOffIndex < 0 ? body.length : signOffIndex,
+  };
+}
+
+/** Counts the words of `body`, excluding the greeting and the sign-off. */
+export function countContentWords(body: string): number {
+  const { start, end } = getContentRange(body);
+  return body.slice(start, end).match(/\S+/g)?.length ?? 0;
+}
+
+interface Insertion {
   body: string;
-  /** Just after what was inserted. */
+  /** The index just after the inserted text. */
   cursor: number;
 }
 
-function joined(before: string, after: string): Insertion {
-  return { body: before + after, cursor: before.length };
+function insertParagraph(body: string, sentence: string, index: number): Insertion {
+  const before = body.slice(0, index).trimEnd();
+  const after = body.slice(index);
+  const prefix = before ? `${before}\n\n${sentence}` : sentence;
+  return { body: after ? `${prefix}\n\n${after}` : prefix, cursor: prefix.length };
 }
 
-/** Adds a sentence at the cursor, or with none as a last paragraph. It never replaces any text. */
-export function insertSentence(body: string, wording: string, cursor?: number): Insertion {
-  const sentence = /[.!?。]$/.test(wording) ? wording : `${wording}.`;
-  const signOff = body.search(SIGN_OFF);
-  if (cursor === undefined || (signOff >= 0 && cursor >= signOff)) {
-    const end = signOff < 0 ? body.length : signOff;
-    const [before, after] = [body.slice(0, end).trimEnd(), body.slice(end)];
-    return joined((before && `${before}\n\n`) + sentence, after && `\n\n${after}`);
-  }
+function insertAtWordBoundary(body: string, sentence: string, cursor: number): Insertion {
   const isInWord = /\S/.test(body.charAt(cursor - 1));
-  const at = isInWord ? cursor + body.slice(cursor).search(/\s|$/) : cursor;
-  const after = body.slice(at);
-  return joined(body.slice(0, at) + (isInWord ? ' ' : '') + sentence, after.replace(/^\S/, ' $&'));
+  const index = isInWord ? cursor + body.slice(cursor).search(/\s|$/) : cursor;
+  const prefix = body.slice(0, index) + (isInWord ? ' ' : '') + sentence;
+  const suffix = body.slice(index).replace(/^\S/, ' $&');
+  return { body: prefix + suffix, cursor: prefix.length };
 }
 
-/** Whether the letter still holds the wording as it was inserted, whatever its capitals. */
-export function quotes(body: string, wording: string): boolean {
-  return body.toLowerCase().includes(wording.toLowerCase().replace(/\.$/, ''));
+/**
+ * Inserts `text` as a sentence at `cursor`, without replacing anything. If `cursor` is undefined, or
+ * is in the greeting or the sign-off, the sentence becomes the last paragraph before the sign-off.
+ */
+export function insertSentence(body: string, text: string, cursor?: number): Insertion {
+  const sentence = /[.!?。]$/.test(text) ? text : `${text}.`;
+  const { start, end } = getContentRange(body);
+  if (cursor === undefined) return insertParagraph(body, sentence, end);
+
+  const isInGreeting = start > 0 && cursor <= start;
+  const isInSignOff = end < body.length && cursor >= end;
+  return isInGreeting || isInSignOff
+    ? insertParagraph(body, sentence, end)
+    : insertAtWordBoundary(body, sentence, Math.min(cursor, body.length));
+}
+
+/** Checks whether `body` contains `text`, ignoring case and a final full stop. */
+export function containsSentence(body: string, text: string): boolean {
+  return body.toLowerCase().includes(text.toLowerCase().replace(/\.$/, ''));
 }

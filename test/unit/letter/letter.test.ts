@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { assessFit } from '../../../src/domain/fit/assessFit';
-import { blankLetter, insertSentence, quotes } from '../../../src/domain/letter/letterText';
+import {
+  blankLetter,
+  containsSentence,
+  insertSentence,
+} from '../../../src/domain/letter/letterText';
 import { talkingPoints } from '../../../src/domain/letter/talkingPoints';
 import { achievement, skill } from '../evidence/builders';
 
@@ -36,8 +40,10 @@ describe('inserting an achievement', () => {
   });
 
   test('it counts as quoted after being worked into a sentence', () => {
-    expect(quotes('Last year I cut waits by half, and more.', 'Cut waits by half.')).toBe(true);
-    expect(quotes('Last year I cut costs.', 'Cut waits by half.')).toBe(false);
+    expect(containsSentence('Last year I cut waits by half, and more.', 'Cut waits by half.')).toBe(
+      true,
+    );
+    expect(containsSentence('Last year I cut costs.', 'Cut waits by half.')).toBe(false);
   });
 });
 

@@ -1,0 +1,1 @@
+export { InterviewNotesScreen as default } from '../../../../src/components/interview/InterviewNotesScreen';

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FitRow } from '../../domain/fit/assessFit';
+import { useFitRows } from '../../hooks/fit/useFitRows';
+import { space } from '../../styles/metrics';
+import type { Application } from '../../types/application.types';
+import type { Evidence } from '../../types/evidence.types';
+import { NoRequirements } from '../fit/NoRequirements';
+import { RequirementLine } from '../fit/RequirementLine';
+import { RowEvidence } from '../fit/RowEvidence';
+import { Muted } from '../layout/Muted';
+import { Panel } from '../layout/Panel';
+
+interface Props {
+  application: Application;
+  evidence: readonly Evidence[];
+}
+
+function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
+  return (
+    <View role="list" style={styles.list}>
+      {rows.map((row, index) => (
+        <View key={index} role="listitem" style={styles.item}>
+          <RequirementLine row={row} />
+          <RowEvidence row={row} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Renders the covered requirements with their evidence, and all others as gaps. */
+export function RequirementPanels({ application, evidence }: Props): ReactElement {
+  const rows = useFitRows(application, evidence);
+  if (rows.length === 0) {
+    return (
+      <Panel>
+        <NoRequirements applicationId={application.id} />
+      </Panel>
+    );
+  }
+
+  const coveredRows = rows.filter(({ coverage }) => coverage === 'covered');
+  const gapRows = rows.filter(({ coverage }) => coverage !== 'covered');
+  return (
+    <>
+      <Panel title="Your evidence" icon="format-list-checks">
+        {coveredRows.length > 0 ? (
+          <RequirementList rows={coveredRows} />
+        ) : (
+          <Muted>Your evidence covers no requirement yet.</Muted>
+        )}
+      </Panel>
+      <Panel title="Gaps to be ready for" icon="puzzle-outline">
+        {gapRows.length > 0 ? (
+          <>
+            <Muted>
+              Think of the nearest thing that you have done, and how you would learn the rest.
+            </Muted>
+            <RequirementList rows={gapRows} />
+          </>
+        ) : (
+          <Muted>
+            None found. The match compares words, so read your evidence through as well.
+          </Muted>
+        )}
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.lg },
+  item: { gap: space.sm },
+});

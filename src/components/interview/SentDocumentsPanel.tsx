@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { shelves } from '../../domain/records/shelves';
+import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
+import { selectPrimaryCopies } from '../../domain/sent/markSent';
+import { useRecords } from '../../hooks/useRecords';
+import type { Application } from '../../types/application.types';
+import type { SentCopy } from '../../types/manuscript.types';
+import { Accordion } from '../layout/Accordion';
+import { Loaded } from '../layout/Loaded';
+import { Muted } from '../layout/Muted';
+import { Panel } from '../layout/Panel';
+import { SentCopyRow } from '../sent/SentCopyRow';
+import { ManuscriptText } from './ManuscriptText';
+
+interface Props {
+  application: Application;
+}
+
+export function SentDocumentsPanel({ application }: Props): ReactElement {
+  const copiesState = useRecords(shelves.sent(application.id));
+
+  const renderCopy = (copy: SentCopy): ReactElement => (
+    <View key={copy.id}>
+      <SentCopyRow application={application} copy={copy} />
+      <Accordion title={`Read the ${DOCUMENT_NOUNS[copy.manuscript.kind]} here`}>
+        <ManuscriptText manuscript={copy.manuscript} />
+      </Accordion>
+    </View>
+  );
+
+  return (
+    <Panel title="What you sent" icon="send-outline">
+      <Loaded from={copiesState}>
+        {(copies) =>
+          copies.length === 0 ? (
+            <Muted>
+              Nothing yet. When you export this application’s CV or letter, a copy is kept here.
+            </Muted>
+          ) : (
+            selectPrimaryCopies(application, copies).map(renderCopy)
+          )
+        }
+      </Loaded>
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useOffline } from '../../hooks/useOffline';
+import { arrange } from '../../styles/arrange';
+import { radius, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Button } from '../layout/Button';
+
+interface Props {
+  text: string;
+  isInserted: boolean;
+  onInsert: (text: string) => void;
+}
+
+export const InsertableAchievement = memo(function InsertableAchievement({
+  text,
+  isInserted,
+  onInsert,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const isOffline = useOffline();
+  const label = isInserted ? 'Inserted' : 'Insert';
+  return (
+    <View style={[styles.item, { backgroundColor: palette.background }]}>
+      <Text variant="bodyMedium" style={[arrange.fill, styles.text]}>
+        {text}
+      </Text>
+      <Button
+        compact
+        accessibilityLabel={`${label}: ${text}`}
+        disabled={isOffline || isInserted}
+        onPress={() => onInsert(text)}
+      >
+        {label}
+      </Button>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.panel,
+  },
+  text: { paddingVertical: space.sm },
+});

@@ -1,0 +1,90 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { achievementWording } from '../../domain/cv/wording';
+import { containsSentence } from '../../domain/letter/letterText';
+import { talkingPoints } from '../../domain/letter/talkingPoints';
+import { useFitRows } from '../../hooks/fit/useFitRows';
+import { useOffline } from '../../hooks/useOffline';
+import { arrange } from '../../styles/arrange';
+import type { Application } from '../../types/application.types';
+import type { Evidence, EvidenceOf } from '../../types/evidence.types';
+import { PaneScroller } from '../cv/editor/PaneScroller';
+import { addEvidence } from '../evidence/evidenceRoutes';
+import { FirstFew } from '../evidence/FirstFew';
+import { KIND_LOOKS } from '../evidence/kindLooks';
+import { NoRequirements } from '../fit/NoRequirements';
+import { RequirementLine } from '../fit/RequirementLine';
+import { Button } from '../layout/Button';
+import { Muted } from '../layout/Muted';
+import { Notice } from '../layout/Notice';
+import { Panel } from '../layout/Panel';
+import { InsertableAchievement } from './InsertableAchievement';
+
+interface Props {
+  application: Application;
+  evidence: readonly Evidence[];
+  body: string;
+  onInsert: (text: string) => void;
+}
+
+/** Lists each requirement with its best-matching achievements, for insertion into `body`. */
+export const LetterEvidence = memo(function LetterEvidence({
+  application,
+  evidence,
+  body,
+  onInsert,
+}: Props): ReactElement {
+  const rows = useFitRows(application, evidence);
+  const { points, others } = useMemo(() => talkingPoints(rows, evidence), [rows, evidence]);
+  const isOffline = useOffline();
+  const hasAchievements = evidence.some(({ kind }) => kind === 'achievement');
+
+  const renderAchievement = (item: EvidenceOf<'achievement'>): ReactElement => {
+    const text = achievementWording(item);
+    return (
+      <InsertableAchievement
+        key={item.id}
+        text={text}
+        isInserted={containsSentence(body, text)}
+        onInsert={onInsert}
+      />
+    );
+  };
+
+  return (
+    <PaneScroller>
+      {hasAchievements ? (
+        <Muted>
+          Insert adds an achievement where you were last writing. Then work it into your own
+          sentence.
+        </Muted>
+      ) : (
+        <Notice
+          action={
+            <Button disabled={isOffline} onPress={() => addEvidence({ kind: 'achievement' })}>
+              Add achievement
+            </Button>
+          }
+        >
+          Achievements in your evidence show here, ready to insert. You have none yet.
+        </Notice>
+      )}
+      <Panel title="What the role asks for" icon="format-list-checks">
+        {points.length === 0 && <NoRequirements applicationId={application.id} />}
+        {points.map(({ row, achievements }, index) => (
+          <View key={index} style={arrange.tight}>
+            <RequirementLine row={row} />
+            {achievements.map(renderAchievement)}
+          </View>
+        ))}
+      </Panel>
+      {others.length > 0 && (
+        <Panel title="Your other achievements" icon={KIND_LOOKS.achievement.icon}>
+          <FirstFew items={others} count={5} style={arrange.tight}>
+            {renderAchievement}
+          </FirstFew>
+        </Panel>
+      )}
+    </PaneScroller>
+  );
+});

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { allLoaded } from '../../domain/records/loadables';
+import { MAIN, shelves } from '../../domain/records/shelves';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { RecordScreen } from '../layout/RecordScreen';
+import { LetterEditor } from './LetterEditor';
+
+export function LetterScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const applicationState = useRecord(shelves.applications, id);
+  const recordsState = allLoaded({
+    letter: useRecord(applicationState.value && shelves.letter(id), MAIN),
+    cv: useRecord(shelves.cvs, applicationState.value?.cvId),
+    profile: useRecord(shelves.profile, MAIN),
+    evidence: useRecords(shelves.evidence),
+  });
+  return (
+    <RecordScreen
+      from={applicationState}
+      title="Cover letter"
+      noun="application"
+      back="/applications"
+    >
+      {(application) => (
+        <RecordScreen
+          from={recordsState}
+          title="Cover letter"
+          noun="letter"
+          back={`/applications/${id}`}
+        >
+          {(records) => <LetterEditor key={id} application={application} {...records} />}
+        </RecordScreen>
+      )}
+    </RecordScreen>
+  );
+}

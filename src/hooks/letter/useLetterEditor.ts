@@ -1,0 +1,79 @@
+import { useCallback, useMemo, useRef } from 'react';
+import * as v from 'valibot';
+import { mergeTextFields, type Merge } from '../../domain/autosave/merge';
+import { letterManuscript } from '../../domain/documents/manuscripts';
+import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
+import { created } from '../../domain/records/changes';
+import { MAIN, shelves } from '../../domain/records/shelves';
+import { localPaper } from '../../services/locale/localPaper';
+import type { Application } from '../../types/application.types';
+import type { Cv } from '../../types/cv.types';
+import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
+import type { Manuscript } from '../../types/manuscript.types';
+import type { Profile } from '../../types/profile.types';
+import { useToday } from '../applications/useToday';
+import { useAutosave, type Autosave } from '../autosave/useAutosave';
+
+export interface LetterRecords {
+  application: Application;
+  letter?: Letter;
+  /** The application's linked CV, which sets the letter's design and paper. */
+  cv?: Cv;
+  profile?: Profile;
+}
+
+export interface LetterEditorState {
+  autosave: Autosave<Letter>;
+  manuscript: Manuscript;
+  getFieldError: (field: keyof LetterFields) => string | undefined;
+  setField: (field: keyof LetterFields, text: string) => void;
+  setCursor: (index: number) => void;
+  /** Inserts `text` into the body at the last index passed to `setCursor`. */
+  insertText: (text: string) => void;
+}
+
+const mergeLetter: Merge<Letter> = (versions, resolveConflict) =>
+  mergeTextFields(versions, LETTER_LABELS, resolveConflict);
+
+export function useLetterEditor({
+  application,
+  letter,
+  cv,
+  profile,
+}: LetterRecords): LetterEditorState {
+  // Revision 0 is never stored: the first edit writes revision 1.
+  const storedLetter = useMemo(
+    () => letter ?? { ...created(MAIN, blankLetter(application, profile)), revision: 0 },
+    [letter, application, profile],
+  );
+  const autosave = useAutosave(shelves.letter(application.id), storedLetter, mergeLetter);
+  const { value, edit } = autosave;
+  const date = useToday();
+  const cursor = useRef<number>(undefined);
+
+  const manuscript = useMemo(
+    () => letterManuscript({ letter: value, application, cv, profile, paper: localPaper(), date }),
+    [value, application, cv, profile, date],
+  );
+
+  const insertText = useCallback(
+    (text: string) =>
+      edit((current) => {
+        const insertion = insertSentence(current.body, text, cursor.current);
+        cursor.current = insertion.cursor;
+        return { ...current, body: insertion.body };
+      }),
+    [edit],
+  );
+
+  return {
+    autosave,
+    manuscript,
+    getFieldError: (field) => v.safeParse(letterEntries[field], value[field]).issues?.[0].message,
+    setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
+    setCursor: (index) => {
+      cursor.current = index;
+    },
+    insertText,
+  };
+}
