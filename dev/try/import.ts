@@ -1,15 +1,15 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import { isBackup } from '../../src/domain/backup/backup';
-import { readBackup } from '../../src/domain/backup/readBackup';
+import type { BackupReading } from '../../src/domain/backup/readBackup';
+import { backupIn } from '../../src/domain/backup/backupIn';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../src/domain/evidence/describe';
 import {
-  previewCareer,
+  createCareerPreview,
   type PreviewItem,
 } from '../../src/domain/importing/career/preview/careerPreview';
 import { isSpreadsheet, readCareer } from '../../src/domain/importing/career/readCareer';
-import { decodeJson } from '../../src/domain/importing/files/decodeText';
 import { fileTypeOf } from '../../src/domain/importing/files/fileType';
+import { checkFileSize } from '../../src/domain/importing/files/limits';
 import type { PickedFile } from '../../src/domain/importing/files/pickedFile';
 import { readPdfPages } from '../../src/services/importing/pdfPages.web';
 import { readWordDocument } from '../../src/services/importing/wordDocument';
@@ -17,70 +17,75 @@ import type { EvidenceFields, EvidenceKind } from '../../src/types/evidence.type
 import type { ProfileFields } from '../../src/types/profile.types';
 import { tryApplications } from './importApplications';
 
-interface Found {
+interface ImportResult {
   profile?: ProfileFields;
   evidence?: readonly EvidenceFields[];
   applications?: readonly object[];
   problems: string[];
 }
 
-function needsOf({ fields, needs }: PreviewItem): string[] {
+function describeValidationError({ fields, validationMessage }: PreviewItem): string[] {
+  if (!validationMessage) return [];
   const name = evidenceTitle(fields) || evidenceSubtitle(fields);
-  return needs ? [`${KIND_LABELS[fields.kind].one} “${name}”: ${needs}`] : [];
+  return [`${KIND_LABELS[fields.kind].one} “${name}”: ${validationMessage}`];
 }
 
-async function tryCareer(file: PickedFile): Promise<Found> {
+async function importCareer(file: PickedFile): Promise<ImportResult> {
   const career = await readCareer([file], { readPdfPages, readWordDocument });
-  const { profile, items, problems, unplaced } = previewCareer(career, { evidence: [] });
+  const { profile, items, problems, unplaced } = createCareerPreview(career, { evidence: [] });
   return {
     profile: profile?.fields,
     evidence: items.map(({ id, fields }) => ({ id, ...fields })),
     problems: [
       ...problems,
-      ...(profile?.needs ? [`Profile: ${profile.needs}`] : []),
-      ...items.flatMap(needsOf),
+      ...(profile?.validationMessage ? [`Profile: ${profile.validationMessage}`] : []),
+      ...items.flatMap(describeValidationError),
       ...unplaced.map((text) => `Not placed: ${text}`),
     ],
   };
 }
 
-function tryBackup(json: unknown): Found {
-  const { backup, problems } = readBackup(json);
-  const applications = backup.applications.map(({ application, posting, ...under }) => ({
+function flattenBackup({ backup, problems }: BackupReading): ImportResult {
+  const applications = backup.applications.map(({ application, posting, ...childRecords }) => ({
     ...application,
     postingText: posting[0]?.postingText ?? '',
-    ...under,
+    ...childRecords,
   }));
   return { ...backup, applications, problems };
 }
 
-/** A file goes to both screens' importers, since LinkedIn's ZIP has something for each. */
-async function find(file: PickedFile): Promise<Found[]> {
-  const type = fileTypeOf(file);
-  if (type === 'json' && isBackup(decodeJson(file))) return [tryBackup(decodeJson(file))];
-  const [career, tracker] = [tryCareer(file), tryApplications(file)];
-  const attempts = await Promise.allSettled([career, tracker]);
-  const found = attempts.flatMap((attempt) =>
-    attempt.status === 'fulfilled' ? attempt.value : [],
+/** Runs the importers of both screens, because LinkedIn's ZIP holds data for each. */
+async function runImporters(file: PickedFile): Promise<ImportResult[]> {
+  const backup = backupIn([file]);
+  if (backup) return [flattenBackup(backup)];
+
+  const career = importCareer(file);
+  const tracker = tryApplications(file);
+  const outcomes = await Promise.allSettled([career, tracker]);
+  const results = outcomes.flatMap((outcome) =>
+    outcome.status === 'fulfilled' ? outcome.value : [],
   );
-  if (found.length === 0) return [await (isSpreadsheet(file) ? tracker : career)];
-  return type === 'zip' ? found : found.slice(0, 1);
+  // Both importers failed: rethrow the error of the one that matches the file type.
+  if (results.length === 0) return [await (isSpreadsheet(file) ? tracker : career)];
+  return fileTypeOf(file) === 'zip' ? results : results.slice(0, 1);
 }
 
-/** What the import preview starts with, in an empty account. */
+/** Returns the initial import preview of the file at `path`, for an empty account. */
 export async function tryImport(path: string): Promise<object> {
-  const found = await find({ name: basename(path), bytes: new Uint8Array(readFileSync(path)) });
-  const all = (kind: EvidenceKind): EvidenceFields[] =>
-    found.flatMap(({ evidence = [] }) => evidence.filter((item) => item.kind === kind));
+  const name = basename(path);
+  checkFileSize(name, statSync(path).size);
+  const results = await runImporters({ name, bytes: new Uint8Array(readFileSync(path)) });
+  const getItems = (kind: EvidenceKind): EvidenceFields[] =>
+    results.flatMap(({ evidence = [] }) => evidence.filter((item) => item.kind === kind));
   return {
-    profile: found[0]?.profile ?? null,
-    experiences: all('experience'),
-    achievements: all('achievement'),
-    education: all('education'),
-    courses: all('course'),
-    skills: all('skill'),
-    tools: all('tool'),
-    applications: found.flatMap(({ applications = [] }) => applications),
-    problems: found.flatMap(({ problems }) => problems),
+    profile: results[0]?.profile ?? null,
+    experiences: getItems('experience'),
+    achievements: getItems('achievement'),
+    education: getItems('education'),
+    courses: getItems('course'),
+    skills: getItems('skill'),
+    tools: getItems('tool'),
+    applications: results.flatMap(({ applications = [] }) => applications),
+    problems: results.flatMap(({ problems }) => problems),
   };
 }

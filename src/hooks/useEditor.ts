@@ -6,7 +6,7 @@ import { useSave, type Saver } from './useSave';
 
 const QUOTED_LENGTH = 400;
 
-const DISCARD_QUESTION = {
+export const DISCARD_QUESTION = {
   title: 'Discard your changes?',
   message: 'What you typed here has not been saved.',
   confirmLabel: 'Discard',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useFileDrop } from '../../hooks/importing/useFileDrop';
 import type { ImportSource } from '../../hooks/importing/useImportSource';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -12,14 +13,17 @@ import { Notice } from '../layout/Notice';
 
 interface Props {
   title: string;
-  /** The kinds of file that can be chosen. */
+  /** Describes the accepted file formats. */
   accepts: string;
-  source: Pick<ImportSource<unknown>, 'choose' | 'reading' | 'error'>;
+  source: Pick<ImportSource<unknown>, 'choose' | 'parseFiles' | 'reading' | 'error'>;
 }
 
 export function PickStep({ title, accepts, source }: Props): ReactElement {
   const palette = usePalette();
-  const look = { borderColor: palette.outline, backgroundColor: palette.elevation.level1 };
+  const isDragging = useFileDrop(source.parseFiles);
+  const cardColors = isDragging
+    ? { borderColor: palette.primary, backgroundColor: palette.tones.primary.tint }
+    : { borderColor: palette.outline, backgroundColor: palette.elevation.level1 };
   return (
     <>
       {source.error !== undefined && (
@@ -27,12 +31,12 @@ export function PickStep({ title, accepts, source }: Props): ReactElement {
           {source.error}
         </Notice>
       )}
-      <View style={[styles.card, look]}>
+      <View style={[styles.card, cardColors]}>
         <View style={[styles.badge, { backgroundColor: palette.primaryContainer }]}>
           <Icon source="file-upload-outline" size={32} color={palette.onPrimaryContainer} />
         </View>
         <Heading variant="titleLarge" style={styles.centred}>
-          {title}
+          {isDragging ? 'Drop it here' : title}
         </Heading>
         <Muted style={styles.centred}>{accepts}</Muted>
         <Button

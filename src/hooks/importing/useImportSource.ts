@@ -4,53 +4,65 @@ import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import { pickFiles } from '../../services/files/pickFiles';
 import { loadFileReaders, type FileReaders } from '../../services/importing/loadFileReaders';
 
-interface SourceState<Found> {
-  found?: Found;
-  /** What it was found in, such as the file's name. */
+interface SourceState<Result> {
+  found?: Result;
+  /** The name of the input, such as the file name. */
   name?: string;
   reading: boolean;
   error?: string;
 }
 
-export interface ImportSource<Found> extends SourceState<Found> {
+export interface ImportSource<Result> extends SourceState<Result> {
   /** Opens the file picker. */
   choose: () => void;
-  /** Reads something that is no file, such as pasted text. */
-  take: (name: string, read: (readers: FileReaders) => Found) => void;
+  /** Parses files that do not come from the picker, such as dropped files. */
+  parseFiles: (files: Promise<PickedFile[]>) => void;
+  /** Parses input that is not a file, such as pasted text. */
+  parseInput: (name: string, parse: (readers: FileReaders) => Result) => void;
   reset: () => void;
 }
 
-const NOT_OPENED = 'That couldn’t be opened. Check your connection, then try again.';
+const LOAD_ERROR_MESSAGE = 'That couldn’t be opened. Check your connection, then try again.';
 
-/** The first step of an import: choosing files, and reading them on the device. */
-export function useImportSource<Found>(
-  readFiles: (files: PickedFile[], readers: FileReaders) => Promise<Found>,
-): ImportSource<Found> {
-  const [state, setState] = useState<SourceState<Found>>({ reading: false });
+/** The first step of an import: picks files and parses them on the device with `readFiles`. */
+export function useImportSource<Result>(
+  readFiles: (files: PickedFile[], readers: FileReaders) => Promise<Result>,
+): ImportSource<Result> {
+  const [state, setState] = useState<SourceState<Result>>({ reading: false });
 
-  const fail = (error: unknown): void =>
-    setState({ reading: false, error: error instanceof ImportError ? error.message : NOT_OPENED });
-
-  const take = async (
-    name: string,
-    read: (readers: FileReaders) => Found | Promise<Found>,
-  ): Promise<void> => {
-    setState({ reading: true, name });
-    setState({ reading: false, name, found: await read(await loadFileReaders()) });
+  const showError = (error: unknown, name?: string): void => {
+    const message = error instanceof ImportError ? error.message : LOAD_ERROR_MESSAGE;
+    setState({ reading: false, name, error: message });
   };
 
-  const choose = async (): Promise<void> => {
-    // The readers load while the user looks for the file. A failure shows when they are needed.
+  const parseInput = (
+    name: string,
+    parse: (readers: FileReaders) => Result | Promise<Result>,
+  ): void => {
+    setState({ reading: true, name });
+    loadFileReaders()
+      .then(parse)
+      .then((found) => setState({ reading: false, name, found }))
+      .catch((error: unknown) => showError(error, name));
+  };
+
+  const parseFiles = (pendingFiles: Promise<PickedFile[]>): void => {
+    // Preloads the readers while the picker is open. `parseInput` reports a load failure.
     loadFileReaders().catch(() => undefined);
-    const files = await pickFiles();
-    const names = files.map(({ name }) => name).join(', ');
-    if (files.length > 0) await take(names, (readers) => readFiles(files, readers));
+    pendingFiles
+      .then((files) => {
+        if (files.length === 0) return;
+        const fileNames = files.map(({ name }) => name).join(', ');
+        parseInput(fileNames, (readers) => readFiles(files, readers));
+      })
+      .catch(showError);
   };
 
   return {
     ...state,
-    choose: () => void choose().catch(fail),
-    take: (name, read) => void take(name, read).catch(fail),
+    choose: () => parseFiles(pickFiles()),
+    parseFiles,
+    parseInput,
     reset: () => setState({ reading: false }),
   };
 }

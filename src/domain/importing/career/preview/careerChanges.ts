@@ -1,30 +1,36 @@
 import type { Change } from '../../../../types/records.types';
 import { created, put, revised } from '../../../records/changes';
+import { editsOf } from '../../../records/formMerge';
 import { MAIN, shelves } from '../../../records/shelves';
-import type { CareerPreview, HeldCareer } from './careerPreview';
+import type { CareerPreview, StoredCareer } from './careerPreview';
 
-function profileChanges({ profile }: CareerPreview, held: HeldCareer): Change[] {
-  if (!profile?.ticked) return [];
-  const record = held.profile
-    ? revised(held.profile, profile.fields)
-    : created(MAIN, profile.fields);
-  return [put(shelves.profile, record)];
+/** Writes only the fields that the import changes, which preserves a concurrent edit. */
+function buildProfileChanges({ profile }: CareerPreview, stored: StoredCareer): Change[] {
+  if (!profile?.selected) return [];
+  if (!stored.profile) return [put(shelves.profile, created(MAIN, profile.fields))];
+  const changedFields = editsOf(profile.fields, profile.base ?? {});
+  return [put(shelves.profile, revised(stored.profile, changedFields))];
 }
 
-/** The writes for what is ticked. What an interrupted attempt has already saved is left out. */
-export function careerChanges(preview: CareerPreview, held: HeldCareer, at: Date): Change[] {
-  const heldIds = new Set(held.evidence.map(({ id }) => id));
-  const savedIds = new Map(
-    preview.items.map(({ id, ticked, twinId }) => [id, ticked ? id : twinId]),
+/** Builds the writes for the selected items. Skips those that an interrupted attempt has stored. */
+export function buildCareerChanges(
+  preview: CareerPreview,
+  stored: StoredCareer,
+  importTime: Date,
+): Change[] {
+  const storedIds = new Set(stored.evidence.map(({ id }) => id));
+  const documentIds = new Map<string | undefined, string | undefined>(
+    preview.items.map(({ id, selected, duplicateId }) => [id, selected ? id : duplicateId]),
   );
-  const items = preview.items.flatMap(({ id, fields, ticked }, index) => {
-    if (!ticked || heldIds.has(id)) return [];
-    const linked =
+  const evidenceChanges = preview.items.flatMap(({ id, fields, selected }, index) => {
+    if (!selected || storedIds.has(id)) return [];
+    const linkedFields =
       fields.kind === 'achievement'
-        ? { ...fields, experienceId: savedIds.get(fields.experienceId ?? '') }
+        ? { ...fields, experienceId: documentIds.get(fields.experienceId) }
         : fields;
-    // A CV lists items in the order they were made, so a millisecond each keeps the file's order.
-    return put(shelves.evidence, created(id, linked, new Date(at.getTime() + index).toISOString()));
+    // A CV sorts items by `createdAt`, so a 1 ms offset per item preserves the file's order.
+    const createdAt = new Date(importTime.getTime() + index).toISOString();
+    return put(shelves.evidence, created(id, linkedFields, createdAt));
   });
-  return [...profileChanges(preview, held), ...items];
+  return [...buildProfileChanges(preview, stored), ...evidenceChanges];
 }

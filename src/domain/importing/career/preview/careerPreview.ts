@@ -11,87 +11,111 @@ import { itemNeeds, profileNeeds } from './needs';
 import { profileAfterImport } from './profileAfterImport';
 
 export interface PreviewItem {
-  /** The id that it is saved under. An achievement's `experienceId` is its job's. */
+  /** The document id to write. An achievement's `experienceId` refers to its job's preview id. */
   id: string;
   fields: EvidenceFields;
-  ticked: boolean;
-  /** What must be filled in or mended before it can be ticked. */
-  needs?: string;
-  /** The saved item that this one seems to repeat. */
-  twinId?: string;
+  selected: boolean;
+  /** Names the missing or invalid fields. An item that has one cannot be selected. */
+  validationMessage?: string;
+  /** The id of the stored item that this one probably duplicates. */
+  duplicateId?: string;
+}
+
+export interface ProfilePreview {
+  fields: ProfileFields;
+  /** The stored profile that `fields` was merged into. */
+  base?: ProfileFields;
+  selected: boolean;
+  validationMessage?: string;
 }
 
 export interface CareerPreview {
-  /** The profile as it would be saved. Absent when the file adds nothing to it. */
-  profile?: { fields: ProfileFields; ticked: boolean; needs?: string };
+  /** Undefined when the file adds nothing to the stored profile. */
+  profile?: ProfilePreview;
   items: PreviewItem[];
+  /** Source text that was not mapped to any field. */
   unplaced: string[];
   problems: string[];
 }
 
-export interface HeldCareer {
+export interface StoredCareer {
   profile?: Profile;
   evidence: readonly Evidence[];
 }
 
-type ItemMaker = (fields: EvidenceFields, job?: PreviewItem) => PreviewItem;
+type ItemFactory = (fields: EvidenceFields, job?: PreviewItem) => PreviewItem;
 
-/** What tells two findings apart: more than their likeness, as two stints in one year show. */
-function sourceKey(fields: EvidenceFields): string {
+/** Stricter than `likenessKey`, so that two periods in one job within a year get distinct ids. */
+function getSourceKey(fields: EvidenceFields): string {
   const dates = 'startDate' in fields ? `${fields.startDate}/${fields.endDate ?? ''}` : '';
   const provider = fields.kind === 'course' ? `${fields.provider}/${fields.completedDate}` : '';
   return likenessKey(fields) + dates + provider;
 }
 
-/** Checks found items, and compares them with those that are saved. */
-export function itemMaker(evidence: readonly Evidence[]): ItemMaker {
-  const heldIds = new Set(evidence.map(({ id }) => id));
-  const idsByLikeness = new Map(
-    evidence.flatMap((item): [string, string][] => [
-      [likenessKey(item), item.id],
-      [likenessKey(item.kind === 'achievement' ? { ...item, metric: undefined } : item), item.id],
-    ]),
-  );
-  return (found, job) => {
-    const checked = v.safeParse(evidenceFieldsSchema, found);
-    const fields = checked.success ? checked.output : found;
-    const asHeld =
-      fields.kind === 'achievement' ? { ...fields, experienceId: job?.twinId ?? job?.id } : fields;
-    const firstId = importedId(sourceKey(asHeld));
-    const twinId = heldIds.has(firstId) ? firstId : idsByLikeness.get(likenessKey(asHeld));
-    let id = firstId;
-    while (heldIds.has(id)) id = importedId(id);
-    const needs = itemNeeds(fields);
-    return {
-      id,
-      fields,
-      needs,
-      twinId,
-      ticked: !needs && !twinId && (!job?.needs || job.twinId !== undefined),
-    };
+/** Returns a function that validates parsed fields and checks them for duplicates in `evidence`. */
+export function createItemFactory(evidence: readonly Evidence[]): ItemFactory {
+  const storedIds = new Set(evidence.map(({ id }) => id));
+  const storedIdsByKey = new Map<string, string>();
+  for (const item of evidence) {
+    storedIdsByKey.set(likenessKey(item), item.id);
+    if (item.kind === 'achievement')
+      storedIdsByKey.set(likenessKey({ ...item, metric: undefined }), item.id);
+  }
+
+  return (parsedFields, job) => {
+    const result = v.safeParse(evidenceFieldsSchema, parsedFields);
+    const fields = result.success ? result.output : parsedFields;
+    // Achievements of a duplicate job are compared with those of the stored job.
+    const comparedFields =
+      fields.kind === 'achievement'
+        ? { ...fields, experienceId: job?.duplicateId ?? job?.id }
+        : fields;
+    const contentId = importedId(getSourceKey(comparedFields));
+    const duplicateId = storedIds.has(contentId)
+      ? contentId
+      : storedIdsByKey.get(likenessKey(comparedFields));
+
+    // A duplicate that the user selects must not overwrite the stored item.
+    let id = contentId;
+    while (storedIds.has(id)) id = importedId(id);
+
+    const validationMessage = itemNeeds(fields);
+    const selected = !validationMessage && !duplicateId && !(job && isIncomplete(job));
+    return { id, fields, selected, validationMessage, duplicateId };
   };
 }
 
-export function previewProfile(fields: ProfileFields): CareerPreview['profile'] {
-  const needs = profileNeeds(fields);
-  return { fields, needs, ticked: !needs };
+/** True for an item that is not stored yet and cannot be saved until the user corrects it. */
+export function isIncomplete({ validationMessage, duplicateId }: PreviewItem): boolean {
+  return validationMessage !== undefined && duplicateId === undefined;
 }
 
-/** Everything starts ticked, but for likely duplicates and what lacks a required fact. */
-export function previewCareer(career: Career, held: HeldCareer): CareerPreview {
-  const makeItem = itemMaker(held.evidence);
-  const items = new Map<string, PreviewItem>();
+export function getJobId(fields: EvidenceFields): string | undefined {
+  return fields.kind === 'achievement' ? fields.experienceId : undefined;
+}
+
+export function createProfilePreview(fields: ProfileFields, base?: ProfileFields): ProfilePreview {
+  const validationMessage = profileNeeds(fields);
+  return { fields, base, validationMessage, selected: !validationMessage };
+}
+
+/** Selects every item except probable duplicates and items that fail validation. */
+export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
+  const createItem = createItemFactory(stored.evidence);
+  const itemsById = new Map<string, PreviewItem>();
   for (const { bullets = [], ...fields } of career.findings) {
-    const job = makeItem(fields);
+    const parent = createItem(fields);
     const achievements = bullets.map((text) =>
-      makeItem({ kind: 'achievement', experienceId: job.id, text }, job),
+      createItem({ kind: 'achievement', experienceId: parent.id, text }, parent),
     );
-    for (const item of [job, ...achievements]) if (!items.has(item.id)) items.set(item.id, item);
+    for (const item of [parent, ...achievements]) {
+      if (!itemsById.has(item.id)) itemsById.set(item.id, item);
+    }
   }
-  const { fields, passedOver } = profileAfterImport(held.profile, career.profile);
+  const { fields, passedOver } = profileAfterImport(stored.profile, career.profile);
   return {
-    profile: fields && previewProfile(fields),
-    items: [...items.values()],
+    profile: fields && createProfilePreview(fields, stored.profile),
+    items: [...itemsById.values()],
     unplaced: [...new Set([...passedOver, ...career.unplaced])],
     problems: career.problems,
   };

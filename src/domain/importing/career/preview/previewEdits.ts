@@ -1,75 +1,95 @@
 import type { Evidence, EvidenceFields } from '../../../../types/evidence.types';
-import { itemMaker, type CareerPreview, type PreviewItem } from './careerPreview';
+import { createItemFactory, getJobId, type CareerPreview, type PreviewItem } from './careerPreview';
 
-export function jobIdOf({ fields }: PreviewItem): string | undefined {
-  return fields.kind === 'achievement' ? fields.experienceId : undefined;
+function findJob(items: readonly PreviewItem[], fields: EvidenceFields): PreviewItem | undefined {
+  const jobId = getJobId(fields);
+  return jobId === undefined ? undefined : items.find(({ id }) => id === jobId);
 }
 
-/** A job takes its achievements with it, unless they can join the same job as already saved. */
-export function withTicks(
+/**
+ * Selects or deselects `ids`. A new job's achievements follow it. Those of a duplicate job do not,
+ * because they can be linked to the stored job.
+ */
+export function setItemsSelected(
   preview: CareerPreview,
   ids: readonly string[],
-  ticked: boolean,
+  selected: boolean,
 ): CareerPreview {
-  const chosen = new Set(ids);
-  const leaders = new Set(
-    preview.items.filter(({ id, twinId }) => chosen.has(id) && !twinId).map(({ id }) => id),
+  const targetIds = new Set(ids);
+  const parentIds = new Set<string | undefined>(
+    preview.items
+      .filter((item) => targetIds.has(item.id) && !item.duplicateId && !item.validationMessage)
+      .map(({ id }) => id),
   );
   const items = preview.items.map((item) => {
-    const follows = leaders.has(jobIdOf(item) ?? '');
-    const isChanged = (chosen.has(item.id) || follows) && !item.needs && item.ticked !== ticked;
-    return isChanged ? { ...item, ticked } : item;
+    const followsParent = parentIds.has(getJobId(item.fields)) && !item.duplicateId;
+    const isTarget = targetIds.has(item.id) || followsParent;
+    return isTarget && !item.validationMessage ? { ...item, selected } : item;
   });
   return { ...preview, items };
 }
 
-/** An item that the user took the trouble to edit is ticked, unless it turns out to be saved already. */
-export function withEdit(
+/** Replaces the fields of `original`, then repeats validation and duplicate detection. */
+export function updateItem(
   preview: CareerPreview,
-  id: string,
+  original: PreviewItem,
   fields: EvidenceFields,
-  held: readonly Evidence[],
+  evidence: readonly Evidence[],
 ): CareerPreview {
-  const makeItem = itemMaker(held);
-  const remade = (item: PreviewItem, changed: EvidenceFields, job?: PreviewItem): PreviewItem => {
-    const fresh = makeItem(changed, job);
-    return {
-      ...fresh,
-      id: item.id,
-      ticked: fresh.ticked || (item.ticked && item.twinId !== undefined),
-    };
+  const createItem = createItemFactory(evidence);
+  const checked = createItem(fields, findJob(preview.items, fields));
+  // The id stays, so that a second import of the same file recognises the edited item.
+  const updated = {
+    ...checked,
+    id: original.id,
+    selected: checked.selected || (original.selected && !checked.validationMessage),
   };
-  const before = preview.items.find((item) => item.id === id);
-  if (!before) return preview;
-  const jobId = jobIdOf({ ...before, fields });
-  const edited = remade(
-    before,
-    fields,
-    preview.items.find((item) => item.id === jobId),
-  );
-  const changesStanding = edited.needs !== before.needs || edited.twinId !== before.twinId;
+  const affectsAchievements =
+    fields.kind !== original.fields.kind ||
+    updated.validationMessage !== original.validationMessage ||
+    updated.duplicateId !== original.duplicateId;
+  const job = fields.kind === 'experience' ? updated : undefined;
+
   const items = preview.items.map((item) => {
-    if (item === before) return edited;
-    return changesStanding && jobIdOf(item) === id ? remade(item, item.fields, edited) : item;
+    if (item.id === updated.id) return updated;
+    if (item.fields.kind !== 'achievement' || item.fields.experienceId !== updated.id) return item;
+    if (!affectsAchievements) return item;
+    return { ...createItem({ ...item.fields, experienceId: job?.id }, job), id: item.id };
   });
   return { ...preview, items };
 }
 
-/** Turns text that couldn't be placed into an item. */
-export function withPlaced(
+/** Removes `text` from `preview.unplaced` and adds the items that the user made from it. */
+export function convertUnplacedText(
   preview: CareerPreview,
   text: string,
-  fields: EvidenceFields,
-  held: readonly Evidence[],
+  fieldsList: readonly EvidenceFields[],
+  evidence: readonly Evidence[],
 ): CareerPreview {
-  const jobId = fields.kind === 'achievement' ? fields.experienceId : undefined;
-  const item = itemMaker(held)(
-    fields,
-    preview.items.find(({ id }) => id === jobId),
-  );
+  const createItem = createItemFactory(evidence);
+  const newItems = fieldsList.map((fields) => createItem(fields, findJob(preview.items, fields)));
+  const itemsById = new Map([...preview.items, ...newItems].map((item) => [item.id, item]));
   return {
     ...preview,
-    items: [...preview.items.filter(({ id }) => id !== item.id), item],
-    unplaced: preview.unplaced.filter((other) => other !== text),
+    items: [...itemsById.values()],
+    unplaced: preview.unplaced.filter((unplacedText) => unplacedText !== text),
   };
+}
+
+/** Repeats duplicate detection for a restored draft, and deselects items stored in the meantime. */
+export function refreshDuplicates(
+  preview: CareerPreview,
+  evidence: readonly Evidence[],
+): CareerPreview {
+  const createItem = createItemFactory(evidence);
+  const storedIds = new Set<string | undefined>(evidence.map(({ id }) => id));
+  const items: PreviewItem[] = [];
+  for (const item of preview.items) {
+    const duplicateId =
+      [item.id, item.duplicateId].find((id) => storedIds.has(id)) ??
+      createItem(item.fields, findJob(items, item.fields)).duplicateId;
+    const isNewDuplicate = duplicateId !== undefined && duplicateId !== item.duplicateId;
+    items.push({ ...item, duplicateId, selected: item.selected && !isNewDuplicate });
+  }
+  return { ...preview, items };
 }

@@ -1,0 +1,1 @@
+export { EvidenceImportScreen as default } from '../../../src/components/importing/evidence/EvidenceImportScreen';

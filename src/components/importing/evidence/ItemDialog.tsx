@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { KIND_LABELS } from '../../../domain/evidence/describe';
+import { blankForm, formOf, type EvidenceForm } from '../../../domain/evidence/evidenceForm';
+import { evidenceFormSchema } from '../../../domain/evidence/readForm';
+import type { PreviewItem } from '../../../domain/importing/career/preview/careerPreview';
+import { created } from '../../../domain/records/changes';
+import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
+import { EVIDENCE_KINDS, type Evidence, type EvidenceFields } from '../../../types/evidence.types';
+import { EvidenceInputs } from '../../evidence/EvidenceInputs';
+import { FormDialog } from '../../forms/FormDialog';
+import { Select } from '../../forms/Select';
+import { Button } from '../../layout/Button';
+import { Notice } from '../../layout/Notice';
+
+interface Props {
+  /** The item to edit. Without it, the dialog creates items from `text`. */
+  item?: PreviewItem;
+  text?: string;
+  /** All items of the preview. An achievement can be linked to any job among them. */
+  items: readonly PreviewItem[];
+  /** Receives several items when `text` is converted to a list of skills or tools. */
+  onSubmit: (fieldsList: EvidenceFields[]) => void;
+  onSkip?: () => void;
+  onClose: () => void;
+}
+
+const KIND_OPTIONS = EVIDENCE_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind].one }));
+
+function convertToEvidence({ id, fields }: PreviewItem): Evidence {
+  return created(id, fields);
+}
+
+/** Copies the name and the organisation to the fields of every kind, for a change of `kind`. */
+function copyAcrossKinds(values: EvidenceForm): EvidenceForm {
+  const name = values.text || values.name || values.title || values.qualification;
+  const organisation = values.employer || values.institution || values.provider;
+  return {
+    ...values,
+    ...{ text: name, name, title: name, qualification: name },
+    ...{ employer: organisation, institution: organisation, provider: organisation },
+  };
+}
+
+export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Props): ReactElement {
+  const record = item && convertToEvidence(item);
+  const editor = usePreviewForm(
+    evidenceFormSchema({ others: [], isNew: !item }),
+    copyAcrossKinds(record ? formOf(record) : blankForm({ text })),
+    (entry) => onSubmit(entry.items),
+    { validateOnMount: item?.validationMessage !== undefined },
+  );
+  const { field: kind } = useController({ control: editor.form.control, name: 'kind' });
+  const jobs = items.filter(({ id, fields }) => fields.kind === 'experience' && id !== item?.id);
+
+  return (
+    <FormDialog
+      title={item ? `Edit ${kind.value}` : 'Add to the import'}
+      editor={editor}
+      onClose={onClose}
+      saveLabel={onSkip ? 'Next' : 'Done'}
+      secondary={onSkip && <Button onPress={() => editor.cancel(onSkip)}>Skip</Button>}
+    >
+      {item?.validationMessage !== undefined && (
+        <Notice tone="warning">{item.validationMessage}</Notice>
+      )}
+      <Select
+        label="Import as"
+        options={KIND_OPTIONS}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <EvidenceInputs form={editor.form} evidence={jobs.map(convertToEvidence)} item={record} />
+    </FormDialog>
+  );
+}

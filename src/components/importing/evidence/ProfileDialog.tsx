@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { profileFormOf, profileFormSchema } from '../../../domain/evidence/profileForm';
+import type { ProfilePreview } from '../../../domain/importing/career/preview/careerPreview';
+import { created } from '../../../domain/records/changes';
+import { MAIN } from '../../../domain/records/shelves';
+import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
+import type { ProfileFields } from '../../../types/profile.types';
+import { ProfileInputs } from '../../evidence/ProfileInputs';
+import { FormDialog } from '../../forms/FormDialog';
+
+interface Props {
+  profile: ProfilePreview;
+  onSubmit: (fields: ProfileFields) => void;
+  onClose: () => void;
+}
+
+export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactElement {
+  const defaultValues = profileFormOf(created(MAIN, profile.fields));
+  const editor = usePreviewForm(profileFormSchema, defaultValues, onSubmit, {
+    validateOnMount: profile.validationMessage !== undefined,
+  });
+  return (
+    <FormDialog title="Edit profile" editor={editor} onClose={onClose} saveLabel="Done">
+      <ProfileInputs control={editor.form.control} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useState } from 'react';
+import { inBatches } from '../../domain/importing/batches';
+import { buildCareerChanges } from '../../domain/importing/career/preview/careerChanges';
+import type {
+  CareerPreview,
+  StoredCareer,
+} from '../../domain/importing/career/preview/careerPreview';
+import { confirm } from '../feedback';
+import { deleteImportDraft, writeImportDraft, type CareerImportDraft } from './careerImportDraft';
+import { useImportSave, type ImportSaver } from './useImportSave';
+import { deletePastedCv } from './usePastedCv';
+
+interface CareerPreviewState {
+  preview: CareerPreview;
+  updatePreview: (update: (preview: CareerPreview) => CareerPreview) => void;
+  saver: ImportSaver;
+  saveSelection: () => void;
+  isSaved: boolean;
+  /** Asks for confirmation if the preview was edited, then calls `onDiscarded`. */
+  discardPreview: () => void;
+}
+
+const START_AGAIN_QUESTION = {
+  title: 'Start again?',
+  message: 'The changes that you made to this preview will be lost.',
+  confirmLabel: 'Start again',
+  destructive: true,
+};
+
+/** Holds an editable preview. An edited preview is stored as a draft until it is saved. */
+export function useCareerPreview(
+  initialDraft: CareerImportDraft,
+  stored: StoredCareer,
+  onDiscarded: () => void,
+): CareerPreviewState {
+  const [draft, setDraft] = useState(initialDraft);
+  const [isSaved, setIsSaved] = useState(false);
+  const saver = useImportSave();
+
+  useEffect(() => {
+    if (draft.isEdited) writeImportDraft(draft);
+  }, [draft]);
+
+  const updatePreview = useCallback<CareerPreviewState['updatePreview']>((update) => {
+    setDraft((current) => ({ ...current, preview: update(current.preview), isEdited: true }));
+  }, []);
+
+  const saveSelection = (): void => {
+    const changes = buildCareerChanges(draft.preview, stored, new Date());
+    saver.save(inBatches(changes.map((change) => [change])), () => {
+      deleteImportDraft();
+      deletePastedCv();
+      setIsSaved(true);
+    });
+  };
+
+  const discardPreview = async (): Promise<void> => {
+    if (draft.isEdited && !(await confirm(START_AGAIN_QUESTION))) return;
+    deleteImportDraft();
+    onDiscarded();
+  };
+
+  return {
+    preview: draft.preview,
+    updatePreview,
+    saver,
+    saveSelection,
+    isSaved,
+    discardPreview: () => void discardPreview(),
+  };
+}

@@ -1,0 +1,30 @@
+import { datedFileName } from '../../domain/documents/fileName';
+import { writeJsonResume } from '../../domain/importing/career/jsonResume/writeJsonResume';
+import { handOverFile } from '../../services/files/handOver';
+import { today } from '../../utils/days';
+import { notify } from '../feedback';
+import { useOffline } from '../useOffline';
+import { useStoredCareer } from './useStoredCareer';
+
+/** Menu item props that share or download the profile and all evidence as a JSON Resume file. */
+export function useJsonResumeExport(): { onPress: () => void; disabled: boolean } {
+  const offline = useOffline();
+  const { profile, evidence = [] } = useStoredCareer().value ?? {};
+
+  const exportResume = async (): Promise<void> => {
+    try {
+      await handOverFile({
+        name: datedFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
+        mimeType: 'application/json',
+        content: writeJsonResume(profile, evidence),
+      });
+    } catch {
+      notify('The file could not be made. Please try again.');
+    }
+  };
+
+  return {
+    disabled: offline || (!profile && evidence.length === 0),
+    onPress: () => void exportResume(),
+  };
+}
