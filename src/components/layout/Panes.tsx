@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
@@ -9,7 +9,7 @@ import { usePalette } from '../../styles/theme';
 import { Touchable } from './Touchable';
 
 export interface Pane {
-  /** The route's `view` parameter while this pane is chosen. */
+  /** The value of the route's `view` parameter that selects this pane. */
   key: string;
   label: string;
   content: ReactNode;
@@ -20,9 +20,15 @@ interface Props {
   beside: Pane[];
 }
 
-function PaneTabs({ panes, chosen }: { panes: Pane[]; chosen: Pane | undefined }): ReactElement {
+function PaneTabs({
+  panes,
+  selected,
+}: {
+  panes: Pane[];
+  selected: Pane | undefined;
+}): ReactElement {
   const palette = usePalette();
-  const choose = (view: string): void => {
+  const selectView = (view: string): void => {
     Keyboard.dismiss();
     router.setParams({ view });
   };
@@ -32,17 +38,17 @@ function PaneTabs({ panes, chosen }: { panes: Pane[]; chosen: Pane | undefined }
         <Touchable
           key={pane.key}
           role="tab"
-          aria-selected={pane === chosen}
-          onPress={() => choose(pane.key)}
+          aria-selected={pane === selected}
+          onPress={() => selectView(pane.key)}
           style={styles.tab}
         >
           <Text
             variant="titleSmall"
-            style={{ color: pane === chosen ? palette.primary : palette.onSurfaceVariant }}
+            style={{ color: pane === selected ? palette.primary : palette.onSurfaceVariant }}
           >
             {pane.label}
           </Text>
-          {pane === chosen && (
+          {pane === selected && (
             <View style={[styles.underline, { backgroundColor: palette.primary }]} />
           )}
         </Touchable>
@@ -51,33 +57,63 @@ function PaneTabs({ panes, chosen }: { panes: Pane[]; chosen: Pane | undefined }
   );
 }
 
-/** Two panes side by side on a wide window, and tabs on a narrow one. The main pane stays mounted. */
+/** Mounts when first visible and then stays mounted, which preserves its scroll offset. */
+function LazyPane({ pane, isVisible }: { pane: Pane; isVisible: boolean }): ReactElement {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  return (
+    <View
+      aria-hidden={!isVisible}
+      collapsable={false}
+      style={isVisible ? arrange.fill : styles.hidden}
+    >
+      {isMounted && pane.content}
+    </View>
+  );
+}
+
+/** Two panes side by side on a wide window, and tabs on a narrow one. */
 export function Panes({ main, beside }: Props): ReactElement {
   const { view } = useLocalSearchParams<{ view?: string }>();
   const { twoPanes } = useWindowClass();
   const borderColor = usePalette().outlineVariant;
-  const tabbed = twoPanes ? beside : [main, ...beside];
-  const chosen = tabbed.find(({ key }) => key === view) ?? tabbed[0];
-  const tabs = tabbed.length > 1 && <PaneTabs panes={tabbed} chosen={chosen} />;
+  const tabbedPanes = twoPanes ? beside : [main, ...beside];
+  const selected = tabbedPanes.find(({ key }) => key === view) ?? tabbedPanes[0];
+  const tabs = tabbedPanes.length > 1 && <PaneTabs panes={tabbedPanes} selected={selected} />;
 
   return (
-    <View style={[arrange.fill, twoPanes && styles.sideBySide]}>
+    <View style={arrange.fill}>
       {!twoPanes && tabs}
-      <View style={twoPanes || chosen === main ? arrange.fill : styles.hidden}>{main.content}</View>
-      {chosen !== main && (
-        <View style={[arrange.fill, twoPanes && styles.divided, { borderColor }]}>
+      <View style={styles.row}>
+        <LazyPane pane={main} isVisible={twoPanes || selected === main} />
+        <View
+          style={[
+            selected === main ? styles.hidden : arrange.fill,
+            twoPanes && styles.divider,
+            { borderColor },
+          ]}
+          collapsable={false}
+        >
           {twoPanes && tabs}
-          {chosen?.content}
+          <View style={arrange.fill}>
+            {beside.map((pane) => (
+              <LazyPane key={pane.key} pane={pane} isVisible={pane === selected} />
+            ))}
+          </View>
         </View>
-      )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
-  divided: { borderLeftWidth: StyleSheet.hairlineWidth },
-  hidden: { display: 'none' },
+  row: { flex: 1, flexDirection: 'row' },
+  divider: { borderLeftWidth: StyleSheet.hairlineWidth },
+  // `display: 'none'` would destroy the native views on iOS, and their scroll offsets with them.
+  hidden: Platform.select<ViewStyle>({
+    web: { display: 'none' },
+    default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  }),
   tabs: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   underline: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },

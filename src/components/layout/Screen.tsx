@@ -26,6 +26,8 @@ export interface ScreenProps {
   /** Fixed above the content, and below it. The footer stays above the keyboard. */
   banner?: ReactNode;
   footer?: ReactNode;
+  /** Hides `footer` and the bottom inset, without unmounting the footer. */
+  footerHidden?: boolean;
   fab?: { label: string; onPress: () => void; disabled?: boolean };
   children: ReactNode;
 }
@@ -37,6 +39,7 @@ export function Screen({
   scrollRef,
   banner,
   footer,
+  footerHidden,
   fab,
   children,
   ...header
@@ -77,7 +80,13 @@ export function Screen({
           </View>
         )}
       </View>
-      <View style={[Boolean(footer) && raised, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
+      <View
+        style={[
+          Boolean(footer) && raised,
+          footerHidden && styles.hidden,
+          { paddingBottom: aboveTabBar ? 0 : insets.bottom },
+        ]}
+      >
         {footer && <View style={[column, styles.footer]}>{footer}</View>}
       </View>
     </View>
@@ -93,6 +102,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   content: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  hidden: { display: 'none' },
   clearOfFab: { paddingBottom: FAB_CLEARANCE },
   fab: { position: 'absolute', right: space.lg, bottom: space.lg },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
