@@ -1,5 +1,5 @@
 import { chromium, type Browser } from '@playwright/test';
-import { printHtml } from '../../src/domain/documents/html/printHtml';
+import { buildPrintHtml } from '../../src/domain/documents/html/printHtml';
 import type { Layout } from '../../src/types/layout.types';
 import { readFonts } from '../assets/fontFiles';
 import { chromiumOptions } from '../browser/chromium';
@@ -11,6 +11,6 @@ export function launchPrinter(): Promise<Browser> {
 /** What "Save as PDF" in the print dialog gives, and what Android's WebView prints. */
 export async function printInChromium(browser: Browser, layout: Layout): Promise<Uint8Array> {
   const page = browser.contexts()[0]?.pages()[0] ?? (await browser.newPage());
-  await page.setContent(printHtml(layout, readFonts(layout.design)));
+  await page.setContent(buildPrintHtml(layout, readFonts(layout.design)));
   return page.pdf({ preferCSSPageSize: true });
 }

@@ -53,6 +53,7 @@ export interface DesignSpec {
   officeFont: string;
   margin: { x: number; y: number };
   afterHeading: number;
+  letterTextSize: number;
   styles: Record<Role, BlockStyle>;
   /** Dates, and an employer that shares the title's line. */
   detail: Ink;

@@ -4,8 +4,9 @@ import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { whyEmpty } from '../../domain/documents/readiness';
-import { useExport, type ExportOutcome } from '../../hooks/documents/useExport';
+import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
 import { useSettled } from '../../hooks/documents/useSettled';
+import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
@@ -18,24 +19,20 @@ import { Muted } from '../layout/Muted';
 import { Notice } from '../layout/Notice';
 
 interface Props {
-  /** As typed this moment, since it is what the file will hold. */
+  /** The content to export, including edits that are not saved yet. */
   manuscript: Manuscript;
   cv?: Pick<Cv, 'id' | 'applicationId'>;
   applicationId?: string;
-  /** Saves what was typed. Resolving `false` stops the export. */
-  beforeExport?: () => Promise<unknown>;
+  /** Saves pending edits. Resolving `false` aborts the export. */
+  beforeExport?: () => Promise<boolean>;
 }
 
 const BUTTONS = [
-  { format: 'docx', label: 'Export Word', icon: 'file-word-outline', mode: 'outlined' },
-  { format: 'pdf', label: 'Export PDF', icon: 'file-pdf-box', mode: 'contained' },
+  { format: 'docx', icon: 'file-word-outline', mode: 'outlined' },
+  { format: 'pdf', icon: 'file-pdf-box', mode: 'contained' },
 ] as const;
 
-const SETBACKS: Partial<Record<ExportOutcome, string>> = {
-  cancelled: 'The export was cancelled.',
-  failed: 'The export failed, and nothing was changed. Please try again.',
-  unsaved: 'Nothing was exported, because your latest changes were not saved.',
-};
+const OFFLINE_MESSAGE = 'You can export again once you are back online.';
 
 export function ExportBar({
   manuscript,
@@ -43,32 +40,36 @@ export function ExportBar({
   applicationId = cv?.applicationId,
   beforeExport,
 }: Props): ReactElement {
-  const { start, working, blocked, outcome, retryRecord } = useExport({
+  const { startExport, pendingFormat, errorMessage, retryRecord } = useExport({
     manuscript,
     cvId: cv?.id,
     applicationId,
     beforeExport,
   });
-  const settled = useSettled(manuscript);
+  const reviewGate = useReviewGate(cv?.id);
+  const debouncedManuscript = useSettled(manuscript);
+  const isOffline = useOffline();
   const { wide } = useWindowClass();
-  const whyNot = useOffline()
-    ? 'You can export again once you are back online.'
-    : whyEmpty(settled);
-  const setback = outcome && SETBACKS[outcome];
+
+  const disabledReason = isOffline ? OFFLINE_MESSAGE : whyEmpty(debouncedManuscript);
+  const blockedReason = disabledReason ?? reviewGate.reason;
+  const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
+
+  const handlePress = async (format: ExportFormat): Promise<void> => {
+    if (reviewGate.open) return startExport(format);
+    await beforeExport?.();
+    reviewGate.showUndecided();
+  };
 
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
-      {setback && (
-        <Notice tone={outcome === 'cancelled' ? 'neutral' : 'error'} announce>
-          {setback}
-        </Notice>
-      )}
+      {errorMessage && <Notice tone="error">{errorMessage}</Notice>}
       {retryRecord && (
         <Notice
           tone="warning"
           announce
           action={
-            <Button onPress={retryRecord} disabled={blocked}>
+            <Button onPress={retryRecord} disabled={isOffline}>
               Record it now
             </Button>
           }
@@ -76,27 +77,29 @@ export function ExportBar({
           You have the file, but this export is not in your records yet.
         </Notice>
       )}
-      {whyNot && <Muted>{whyNot}</Muted>}
+      {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>
-        <View style={styles.extent}>
-          <Text variant="titleSmall">{countOf(layOut(settled).pages.length, 'page')}</Text>
+        <View style={styles.pageSummary}>
+          <Text variant="titleSmall">
+            {countOf(layOut(debouncedManuscript).pages.length, 'page')}
+          </Text>
           <Muted variant="bodySmall" numberOfLines={1}>
-            {PAPER_SIZES[settled.paper].label}
-            {wide && ` · ${DESIGN_TABLE[settled.design].label}`}
+            {PAPER_SIZES[manuscript.paper].label}
+            {wide && ` · ${DESIGN_TABLE[manuscript.design].label}`}
           </Muted>
         </View>
-        {BUTTONS.map(({ format, label, icon, mode }) => (
+        {BUTTONS.map(({ format, icon, mode }) => (
           <Button
             key={format}
             mode={mode}
             icon={wide ? icon : undefined}
             compact={!wide}
             contentStyle={!wide && styles.narrowButton}
-            loading={working === format}
-            disabled={blocked || whyNot !== undefined}
-            onPress={() => void start(format)}
+            loading={pendingFormat === format}
+            disabled={disabledReason !== undefined || isReviewLoading}
+            onPress={() => void handlePress(format)}
           >
-            {label}
+            {`Export ${FORMAT_LABELS[format]}`}
           </Button>
         ))}
       </View>
@@ -106,6 +109,7 @@ export function ExportBar({
 
 const styles = StyleSheet.create({
   bar: { gap: space.sm },
-  extent: { flexGrow: 1 },
+  wideReason: { textAlign: 'right' },
+  pageSummary: { flexGrow: 1 },
   narrowButton: { paddingHorizontal: space.xs },
 });

@@ -1,27 +1,38 @@
 import type { Block, Column, Span } from '../../types/layout.types';
 import { BULLET } from './designs';
 import { measureEach, widthOf } from './measure';
+import { textOf } from './printable';
 
-function lineStarts(column: Column, block: Block): number[] {
-  const room = column.width - (block.bullet ? BULLET.hang : 0);
+/** In characters. A shorter last line, such as "7%", takes words from the line above. */
+const MIN_LAST_LINE_LENGTH = 10;
+
+/** Returns the offset in the block's text at which each line starts. */
+function findLineStarts(column: Column, block: Block): number[] {
+  const maxWidth = column.width - (block.bullet ? BULLET.hang : 0);
+  const lastBreakOffset = textOf(block.spans).length - MIN_LAST_LINE_LENGTH;
   const starts = [0];
   let offset = 0;
-  let previous = '';
+  let previousCharacter = '';
   let line = { start: 0, width: 0 };
-  let word = { start: 0, width: 0 };
+  // The text since the last break opportunity.
+  let segment = { start: 0, width: 0 };
 
   measureEach(column.design, block, (character, width) => {
-    while (character !== ' ' && line.width + width > room) {
-      const fillsTheLine = word.start === line.start;
-      if (fillsTheLine) word = { start: offset, width: 0 };
-      line = { ...word };
+    while (character !== ' ' && line.width + width > maxWidth) {
+      const segmentFillsLine = segment.start === line.start;
+      if (segmentFillsLine) segment = { start: offset, width: 0 };
+      line = { ...segment };
       starts.push(line.start);
     }
     line.width += width;
-    word.width += width;
+    segment.width += width;
     offset += character.length;
-    if (character === ' ' && previous !== '-') word = { start: offset, width: 0 };
-    previous = character;
+
+    const endsWord = character === ' ' && previousCharacter !== '-';
+    // A wide segment, such as a URL, is not extended: it could exceed maxWidth and be split.
+    const joinsLastLine = offset > lastBreakOffset && segment.width < maxWidth / 3;
+    if (endsWord && !joinsLastLine) segment = { start: offset, width: 0 };
+    previousCharacter = character;
   });
   return starts;
 }
@@ -41,7 +52,7 @@ function sliceSpans(spans: readonly Span[], start: number, end = Infinity): Span
  * than the column is cut.
  */
 export function breakLines(column: Column, block: Block): Span[][] {
-  return lineStarts(column, block).map((start, index, starts) =>
+  return findLineStarts(column, block).map((start, index, starts) =>
     sliceSpans(block.spans, start, starts[index + 1]),
   );
 }

@@ -2,6 +2,7 @@ import type { CvSection } from '../../types/cv.types';
 import type { Block, Column } from '../../types/layout.types';
 import { formatMonthRange } from '../../utils/months';
 import { bodyLines } from '../cv/body';
+import { INLINE_SEPARATOR } from './designs';
 import { widthOf } from './measure';
 import { printable, withLinks } from './printable';
 
@@ -21,35 +22,35 @@ function hasRoomFor(dates: string, { design, width }: Column, block: Block): boo
   return widthOf(design, { ...block, spans }) + GAP_BEFORE_DATES <= width;
 }
 
-/** The dates join the first line that has room for them, so they never cut into a wrapped title. */
-function entryBlocks(column: Column, entry: Entry): Block[] {
+/** Attaches the dates to the first block that fits on one line with them. */
+function buildEntryBlocks(column: Column, entry: Entry): Block[] {
   const { runsIn, detail } = column.design;
   const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
-  const place = [entry.organisation, entry.location ?? '']
+  const organisation = [entry.organisation, entry.location ?? '']
     .map(printable)
     .filter(Boolean)
     .join(', ');
-  const [title, subtitle] = [printable(entry.title), place].filter(Boolean);
+  const [title, subtitle] = [printable(entry.title), organisation].filter(Boolean);
 
   const blocks: Block[] = title ? [{ role: 'title', spans: [{ text: title }] }] : [];
   if (title && subtitle) {
-    const oneLine: Block = {
+    const combinedBlock: Block = {
       role: 'title',
-      spans: [{ text: title }, { text: ` | ${subtitle}`, ink: detail }],
+      spans: [{ text: title }, { text: INLINE_SEPARATOR + subtitle, ink: detail }],
     };
-    if (runsIn && hasRoomFor(dates, column, oneLine)) return [{ ...oneLine, dates }];
+    if (runsIn && hasRoomFor(dates, column, combinedBlock)) return [{ ...combinedBlock, dates }];
     blocks.push({ role: 'subtitle', spans: [{ text: subtitle }] });
   }
   if (!dates) return blocks;
 
-  const dated = blocks.find((block) => hasRoomFor(dates, column, block));
-  return dated
-    ? blocks.map((block) => (block === dated ? { ...block, dates } : block))
+  const datedBlock = blocks.find((block) => hasRoomFor(dates, column, block));
+  return datedBlock
+    ? blocks.map((block) => (block === datedBlock ? { ...block, dates } : block))
     : [...blocks, { role: 'subtitle', spans: [{ text: dates, ink: detail }] }];
 }
 
 function sectionBlocks(column: Column, { entry, body }: CvSection): Block[] {
-  const facts = entry ? entryBlocks(column, entry) : [];
+  const facts = entry ? buildEntryBlocks(column, entry) : [];
   return [...facts, ...bodyBlocks(body)].map((block, index, { length }) =>
     index < Math.min(facts.length, length - 1) ? { ...block, keepWithNext: true } : block,
   );

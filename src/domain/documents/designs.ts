@@ -8,6 +8,9 @@ export const PAPER_SIZES: Record<Paper, { label: string; width: number; height: 
 
 export const BULLET = { mark: '•', inset: 2, hang: 12 };
 
+/** Separates items that share a line. HTML would collapse a second ordinary space. */
+export const INLINE_SEPARATOR = ' \u00A0|\u00A0 ';
+
 /** How far a heading's band reaches into the margins, so that its text lines up with the rest. */
 export const BAND_OUTSET = 5;
 
@@ -29,6 +32,7 @@ export const DESIGN_TABLE: Record<Design, DesignSpec> = {
     officeFont: 'Cambria',
     margin: { x: 58, y: 50 },
     afterHeading: 6,
+    letterTextSize: 11,
     styles: {
       name: { face: 'bold', colour: INK, size: 24, leading: 30, before: 0, centred: true },
       headline: { face: 'italic', colour: INK, size: 12, leading: 16, before: 0, centred: true },
@@ -48,6 +52,7 @@ export const DESIGN_TABLE: Record<Design, DesignSpec> = {
     officeFont: 'Arial',
     margin: { x: 56, y: 50 },
     afterHeading: 5,
+    letterTextSize: 10.5,
     styles: {
       name: { face: 'bold', colour: INK, size: 27, leading: 32, before: 0 },
       headline: { face: 'regular', colour: TEAL, size: 13, leading: 19, before: 0 },
@@ -67,6 +72,7 @@ export const DESIGN_TABLE: Record<Design, DesignSpec> = {
     officeFont: 'Calibri',
     margin: { x: 46, y: 40 },
     afterHeading: 4,
+    letterTextSize: 11.5,
     styles: {
       name: { face: 'bold', colour: NAVY, size: 20, leading: 24, before: 0 },
       headline: { face: 'bold', colour: SLATE, size: 11, leading: 14, before: 0 },
@@ -82,13 +88,20 @@ export const DESIGN_TABLE: Record<Design, DesignSpec> = {
   },
 };
 
-/** A letter keeps the design's letterhead, with the larger type and margins that prose needs. */
-export function forLetters(design: DesignSpec): DesignSpec {
-  const size = design.styles.text.size + 0.5;
+/**
+ * Returns `design` with the larger type and margins of a letter. A letter has no headings to
+ * separate its text from the letterhead, so every design gets a letterhead rule.
+ */
+export function getLetterDesign(design: DesignSpec): DesignSpec {
+  const { text, heading } = design.styles;
   return {
     ...design,
     margin: { x: 68, y: 54 },
-    styles: { ...design.styles, text: { ...design.styles.text, size, leading: 15, before: 0 } },
+    letterheadRule: design.letterheadRule ?? { colour: heading.colour, thickness: 0.5, gap: 10 },
+    styles: {
+      ...design.styles,
+      text: { ...text, size: design.letterTextSize, leading: 15.5, before: 0 },
+    },
   };
 }
 

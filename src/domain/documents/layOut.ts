@@ -2,7 +2,7 @@ import type { Block, Column, DesignSpec, Layout } from '../../types/layout.types
 import type { Manuscript } from '../../types/manuscript.types';
 import { breakPages } from './breakPages';
 import { cvBlocks } from './cvBlocks';
-import { DESIGN_TABLE, forLetters, PAPER_SIZES, tightened } from './designs';
+import { DESIGN_TABLE, getLetterDesign, PAPER_SIZES, tightened } from './designs';
 import { letterBlocks } from './letterBlocks';
 import { letterheadBlocks } from './letterheadBlocks';
 import { printable, readsRightToLeft, textOf } from './printable';
@@ -46,7 +46,7 @@ function setIn(design: DesignSpec, manuscript: Manuscript): Layout {
 /** Where a few lines spill onto a page of their own, closer spacing may bring them back. */
 function compose(manuscript: Manuscript): Layout {
   const chosen = DESIGN_TABLE[manuscript.design];
-  const open = setIn(manuscript.kind === 'letter' ? forLetters(chosen) : chosen, manuscript);
+  const open = setIn(manuscript.kind === 'letter' ? getLetterDesign(chosen) : chosen, manuscript);
   const spill = open.pages.slice(1).at(-1)?.at(-1);
   if (!spill || spill.top > SMALL_SPILL) return open;
   const close = setIn(tightened(open.design), manuscript);

@@ -7,6 +7,8 @@ import { printable } from './printable';
 const BELOW_LETTERHEAD = 28;
 const BETWEEN_PARTS = 16;
 const BETWEEN_PARAGRAPHS = 10;
+const BULLET_SPACING = 4;
+const MAX_CLOSING_LINES = 3;
 
 function spaced(before: number, blocks: readonly Block[]): Block[] {
   return blocks.map((block, index) => (index === 0 ? { ...block, before } : block));
@@ -27,17 +29,24 @@ function subjectBlocks({ design }: Column, subject: string): Block[] {
   return text ? [{ role: 'text', spans: [{ text, ink }], keepWithNext: true }] : [];
 }
 
-/** A blank line parts two paragraphs. The last one, the sign-off and name, stays on one page. */
-function proseBlocks(body: string): Block[] {
+/** Lines are set without spacing, as in an address, except around bullets. */
+function buildParagraphBlocks(paragraph: string): Block[] {
+  return bodyBlocks(paragraph).map((block, index, blocks) =>
+    block.bullet || blocks[index - 1]?.bullet ? { ...block, before: BULLET_SPACING } : block,
+  );
+}
+
+/** Splits `body` into paragraphs at blank lines. The closing and the name stay on one page. */
+function buildBodyBlocks(body: string): Block[] {
   const paragraphs = body
     .trim()
     .split(/\n\s*\n/)
-    .map(bodyBlocks);
+    .map(buildParagraphBlocks);
   return paragraphs.flatMap((blocks, index) => {
-    const signsOff = index === paragraphs.length - 1 && blocks.length <= 3;
+    const isClosing = index === paragraphs.length - 1 && blocks.length <= MAX_CLOSING_LINES;
     return spaced(
       BETWEEN_PARAGRAPHS,
-      signsOff
+      isClosing
         ? blocks.map((block) => ({ ...block, keepWithNext: block !== blocks.at(-1) }))
         : blocks,
     );
@@ -48,7 +57,7 @@ export function letterBlocks(column: Column, letter: ManuscriptOf<'letter'>): Bl
   const parts = [
     bodyBlocks(letter.recipient),
     subjectBlocks(column, letter.subject),
-    proseBlocks(letter.body),
+    buildBodyBlocks(letter.body),
   ];
   return [
     ...spaced(BELOW_LETTERHEAD, bodyBlocks(dateLine(letter))),

@@ -1,10 +1,11 @@
 import type { Block, Column, Span } from '../../types/layout.types';
 import type { Letterhead } from '../../types/manuscript.types';
 import { isWebLink } from '../../utils/links';
+import { INLINE_SEPARATOR } from './designs';
 import { widthOf } from './measure';
 import { printable, textOf } from './printable';
 
-const SEPARATOR: Span = { text: ' \u00A0|\u00A0 ' };
+const SEPARATOR: Span = { text: INLINE_SEPARATOR };
 
 function mailLink(email: string): string {
   return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;

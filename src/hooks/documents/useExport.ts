@@ -1,56 +1,75 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { datedFileName } from '../../domain/documents/fileName';
 import { layOut } from '../../domain/documents/layOut';
 import { newId } from '../../services/device/newId';
 import { exportDocx } from '../../services/docx/exportDocx';
-import { exportPdf } from '../../services/pdf/exportPdf';
+import { exportPdf, preloadPdfExport } from '../../services/pdf/exportPdf';
 import type { Manuscript } from '../../types/manuscript.types';
 import { now, today } from '../../utils/days';
+import { notify } from '../feedback';
 import { acceptsLetterhead, PRINT_QUESTIONS } from './exportQuestions';
 import { useExportRecord, type ExportOwners } from './useExportRecord';
 
-export type ExportFormat = 'pdf' | 'docx';
-export type ExportOutcome = 'exported' | 'cancelled' | 'failed' | 'unsaved';
+export const FORMAT_LABELS = { pdf: 'PDF', docx: 'Word' } as const;
+export type ExportFormat = keyof typeof FORMAT_LABELS;
+
+const FAILED_MESSAGE = 'The export failed, and nothing was changed. Please try again.';
+const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were not saved.';
 
 interface Options extends ExportOwners {
   manuscript: Manuscript;
-  beforeExport?: () => Promise<unknown>;
+  beforeExport?: () => Promise<boolean>;
 }
 
 interface Exporter {
-  start: (format: ExportFormat) => Promise<void>;
-  working?: ExportFormat;
-  blocked: boolean;
-  /** How the last export ended. */
-  outcome?: ExportOutcome;
+  startExport: (format: ExportFormat) => Promise<void>;
+  /** The format of the export in progress. */
+  pendingFormat?: ExportFormat;
+  /** Set if the last export failed. */
+  errorMessage?: string;
+  /** Set if the last export succeeded but could not be stored. */
   retryRecord?: () => void;
 }
 
-async function deliver(manuscript: Manuscript, format: ExportFormat): Promise<boolean> {
-  const name = datedFileName(manuscript.name, today(), format);
-  if (format === 'pdf') return exportPdf(layOut(manuscript), name, PRINT_QUESTIONS);
-  await exportDocx(layOut(manuscript), name);
+/** Resolves false if the platform reports that the user cancelled. */
+async function exportFile(manuscript: Manuscript, format: ExportFormat): Promise<boolean> {
+  const fileName = datedFileName(manuscript.name, today(), format);
+  if (format === 'pdf') return exportPdf(layOut(manuscript), fileName, PRINT_QUESTIONS);
+  await exportDocx(layOut(manuscript), fileName);
   return true;
 }
 
-/** The one export path. A manuscript with no owner is a frozen copy, which goes out as it is. */
+/**
+ * Exports a CV, a letter or a sent copy. With neither `cvId` nor `applicationId`, `manuscript` is a
+ * sent copy, so it is neither checked nor recorded.
+ */
 export function useExport({ manuscript, beforeExport, ...owners }: Options): Exporter {
-  const { record, blocked, retry } = useExportRecord(owners);
-  const [state, setState] = useState<Pick<Exporter, 'working' | 'outcome'>>({});
-  const frozen = !owners.cvId && !owners.applicationId;
+  const { recordExport, retryRecord } = useExportRecord(owners);
+  const [pendingFormat, setPendingFormat] = useState<ExportFormat>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const isSentCopy = !owners.cvId && !owners.applicationId;
 
-  const run = async (format: ExportFormat): Promise<ExportOutcome> => {
-    if ((await beforeExport?.()) === false) return 'unsaved';
-    if (!(await deliver(manuscript, format))) return 'cancelled';
-    if (!frozen) void record({ id: newId(), exportedAt: now(), manuscript });
-    return 'exported';
+  useEffect(() => {
+    // A failure is ignored here: the export loads the same resources again, and reports it.
+    preloadPdfExport(DESIGN_TABLE[manuscript.design]).catch(() => undefined);
+  }, [manuscript.design]);
+
+  const runExport = async (format: ExportFormat): Promise<void> => {
+    if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);
+    if (!(await exportFile(manuscript, format))) return notify('The export was cancelled.');
+    notify(`Exported as ${FORMAT_LABELS[format]}.`);
+    if (!isSentCopy) void recordExport({ id: newId(), exportedAt: now(), manuscript });
   };
 
-  const start = async (format: ExportFormat): Promise<void> => {
-    if (!frozen && !(await acceptsLetterhead(manuscript.letterhead))) return;
-    setState({ working: format });
-    setState({ outcome: await run(format).catch(() => 'failed' as const) });
+  const startExport = async (format: ExportFormat): Promise<void> => {
+    if (pendingFormat) return;
+    if (!isSentCopy && !(await acceptsLetterhead(manuscript.letterhead))) return;
+    setErrorMessage(undefined);
+    setPendingFormat(format);
+    await runExport(format).catch(() => setErrorMessage(FAILED_MESSAGE));
+    setPendingFormat(undefined);
   };
 
-  return { ...state, start, blocked: blocked || state.working !== undefined, retryRecord: retry };
+  return { startExport, pendingFormat, errorMessage, retryRecord };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { shelves } from '../../domain/records/shelves';
 import { exportChanges } from '../../domain/sent/recordExport';
 import { readShelf } from '../../sync/records';
@@ -11,12 +11,11 @@ export interface ExportOwners {
   applicationId?: string;
 }
 
-interface ExportRecord {
-  record: (copy: SentCopy) => Promise<void>;
-  /** Offline, or the last export is still being recorded. */
-  blocked: boolean;
-  /** Set while the user has a file that our records do not show. */
-  retry?: () => void;
+interface ExportRecorder {
+  /** Stores the CV's export date and the application's copy. Resolves true once they are saved. */
+  recordExport: (copy: SentCopy) => Promise<boolean>;
+  /** Set while the last export could not be stored. */
+  retryRecord?: () => void;
 }
 
 async function changesFor(
@@ -31,16 +30,24 @@ async function changesFor(
   return exportChanges({ ...copy, cv, application: application && { id: application.id, copies } });
 }
 
-export function useExportRecord(owners: ExportOwners): ExportRecord {
-  const { save, blocked } = useSave({ inline: true });
-  const [unrecorded, setUnrecorded] = useState<SentCopy>();
+export function useExportRecord(owners: ExportOwners): ExportRecorder {
+  const { save } = useSave({ inline: true });
+  const [unsavedCopy, setUnsavedCopy] = useState<SentCopy>();
+  const writeQueue = useRef(Promise.resolve(true));
 
-  const record = async (copy: SentCopy): Promise<void> => {
-    const attempt = (): Promise<boolean> => save(() => changesFor(copy, owners));
-    // The first try loses to the editor if that saves the CV at the same moment.
-    const saved = (await attempt()) || (await attempt());
-    setUnrecorded(saved ? undefined : copy);
+  const saveCopy = async (copy: SentCopy): Promise<boolean> => {
+    const attemptSave = (): Promise<boolean> => save(() => changesFor(copy, owners));
+    // The first attempt is rejected if an autosave writes the CV's next revision concurrently.
+    const isSaved = (await attemptSave()) || (await attemptSave());
+    setUnsavedCopy(isSaved ? undefined : copy);
+    return isSaved;
   };
 
-  return { record, blocked, retry: unrecorded && (() => void record(unrecorded)) };
+  // Serialised, so that a Word export directly after a PDF export finds the first one's copy.
+  const recordExport = (copy: SentCopy): Promise<boolean> => {
+    writeQueue.current = writeQueue.current.then(() => saveCopy(copy));
+    return writeQueue.current;
+  };
+
+  return { recordExport, retryRecord: unsavedCopy && (() => void recordExport(unsavedCopy)) };
 }

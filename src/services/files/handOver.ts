@@ -6,9 +6,14 @@ function outbox(): Directory {
   return new Directory(Paths.cache, 'outbox');
 }
 
+/** `Paths.join` leaves square brackets unescaped, and Android's `java.net.URI` rejects them. */
+function getExportUri(fileName: string): string {
+  return Paths.join(outbox(), fileName).replace(/[[\]]/g, encodeURIComponent);
+}
+
 /** Opens the share sheet. Neither iOS nor Android tells us what the user then chose. */
 export async function handOverFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
-  const file = new File(outbox(), name);
+  const file = new File(getExportUri(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

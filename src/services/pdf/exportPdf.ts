@@ -1,26 +1,31 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { printHtml } from '../../domain/documents/html/printHtml';
+import { Platform } from 'react-native';
+import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { printMargins } from '../../domain/documents/html/styleSheets';
 import { handOverFile } from '../files/handOver';
-import type { ExportPdf } from './exportPdf.types';
+import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
 import { loadFonts } from './fonts';
 import { withTitleAndAuthor } from './withTitleAndAuthor';
 
-export const exportPdf: ExportPdf = async (layout, name) => {
+export const preloadPdfExport: PreloadPdfExport = (design) => loadFonts(design.fonts);
+
+export const exportPdf: ExportPdf = async (layout, fileName) => {
+  const fonts = await loadFonts(layout.design.fonts);
   const { uri } = await printToFileAsync({
-    html: printHtml(layout, await loadFonts(layout.design.fonts)),
+    // Android reads margins only from `@page`. iOS reads `margins`, and recent WebKit versions
+    // also read `@page`, which could apply them twice.
+    html: buildPrintHtml(layout, fonts, { includePageRule: Platform.OS === 'android' }),
+    margins: printMargins(layout.design),
     width: Math.round(layout.paper.width),
     height: Math.round(layout.paper.height),
-    // iOS takes its margins from here, and Android from the page's style.
-    margins: printMargins(layout.design),
-    // Android would otherwise enlarge the text by the phone's font size setting.
+    // Android otherwise scales the text by the system font size.
     textZoom: 100,
   });
-  const printed = new File(uri);
-  const bytes = await printed.bytes().finally(() => printed.delete());
+  const temporaryFile = new File(uri);
+  const bytes = await temporaryFile.bytes().finally(() => temporaryFile.delete());
   await handOverFile({
-    name,
+    name: fileName,
     mimeType: 'application/pdf',
     content: withTitleAndAuthor(bytes, layout),
   });

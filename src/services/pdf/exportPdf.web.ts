@@ -1,7 +1,7 @@
-import { printHtml } from '../../domain/documents/html/printHtml';
+import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { missingCharacters } from '../../domain/documents/measure';
 import { handOverFile } from '../files/handOver';
-import type { ExportPdf } from './exportPdf.types';
+import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
 import { loadFonts } from './fonts';
 
 /** Returns a function that tidies up, since only some browsers wait for the dialog to close. */
@@ -27,24 +27,24 @@ async function openPrintDialog(html: string, title: string): Promise<() => void>
   };
 }
 
-export const exportPdf: ExportPdf = async (layout, name, ask) => {
-  const missing = missingCharacters(layout);
-  if (missing.length === 0) {
-    const [{ writePdf }, fonts] = await Promise.all([
-      import('./writePdf'),
-      loadFonts(layout.design.fonts),
-    ]);
-    await handOverFile({
-      name,
-      mimeType: 'application/pdf',
-      content: await writePdf(layout, fonts),
-    });
+export const preloadPdfExport: PreloadPdfExport = (design) =>
+  Promise.all([import('./writePdf'), loadFonts(design.fonts)]);
+
+export const exportPdf: ExportPdf = async (layout, fileName, questions) => {
+  const fonts = await loadFonts(layout.design.fonts);
+  const unsupportedCharacters = missingCharacters(layout);
+  if (unsupportedCharacters.length === 0) {
+    const { writePdf } = await import('./writePdf');
+    const content = await writePdf(layout, fonts);
+    await handOverFile({ name: fileName, mimeType: 'application/pdf', content });
     return true;
   }
 
-  if (!(await ask.mayOpen(missing))) return false;
-  const title = name.replace(/\.pdf$/, '');
-  const html = printHtml({ ...layout, title }, await loadFonts(layout.design.fonts));
-  const tidyUp = await openPrintDialog(html, title);
-  return ask.wasSaved().finally(tidyUp);
+  if (!(await questions.mayOpen(unsupportedCharacters))) return false;
+  const title = fileName.replace(/\.pdf$/, '');
+  const removePrintFrame = await openPrintDialog(
+    buildPrintHtml({ ...layout, title }, fonts),
+    title,
+  );
+  return questions.wasSaved().finally(removePrintFrame);
 };

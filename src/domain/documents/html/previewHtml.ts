@@ -8,6 +8,7 @@ export const PREVIEW_SHELL = `<!doctype html>
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=${PREVIEW_WIDTH}">
+<meta name="format-detection" content="telephone=no">
 <title>Preview</title>
 </head>
 <body></body>

@@ -1,16 +1,23 @@
 import type { FontFile, Layout } from '../../../types/layout.types';
 import { escapeHtml, pageMarkup } from './pageMarkup';
-import { fontCss, printCss } from './styleSheets';
+import { buildPageRule, buildPrintCss, fontCss } from './styleSheets';
 
-/** A whole document, fonts and all, for a phone's or a browser's printing engine. */
-export function printHtml(layout: Layout, fonts: readonly FontFile[]): string {
+/**
+ * Returns a self-contained HTML document for a print engine. Set `includePageRule` to false if the
+ * engine receives the paper size and margins separately.
+ */
+export function buildPrintHtml(
+  layout: Layout,
+  fonts: readonly FontFile[],
+  { includePageRule = true } = {},
+): string {
   return `<!doctype html>
 <html>
 <head>
 <meta charset="utf-8">
 <meta name="author" content="${escapeHtml(layout.author)}">
 <title>${escapeHtml(layout.title)}</title>
-<style>${fontCss(fonts)}${printCss(layout)}</style>
+<style>${fontCss(fonts)}${buildPrintCss(layout)}${includePageRule ? buildPageRule(layout) : ''}</style>
 </head>
 <body>${layout.pages.map((page) => pageMarkup(layout.design, page)).join('\n')}</body>
 </html>`;

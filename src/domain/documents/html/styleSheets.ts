@@ -65,10 +65,14 @@ export function printMargins({
   return { top: margin.y, right: side, bottom: margin.y / 2, left: side };
 }
 
-export function printCss({ design, paper }: Layout): string {
+/** Returns the `@page` rule, which sets the paper size and margins. */
+export function buildPageRule({ design, paper }: Layout): string {
   const { top, left, bottom } = printMargins(design);
+  return `@page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt;${NO_BROWSER_HEADERS}}`;
+}
+
+export function buildPrintCss({ design, paper }: Layout): string {
   return `${typeCss(design)}
-    @page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt;${NO_BROWSER_HEADERS}}
     html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
     .page{width:${Math.floor(paper.width - 2 * design.margin.x)}pt;padding:0 ${BAND_OUTSET}pt}
     .page+.page{break-before:page}`;
