@@ -13,6 +13,7 @@ export interface SheetRow {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const QUOTED_CELL = /(^|[,;\t|])"[^"]*(?:""[^"]*)*"(?=$|[,;\t|])/gm;
 const SAMPLE_ROWS = 20;
 const SAMPLE_LENGTH = 200_000;
 /** Room for a header and the titles above it. */
@@ -31,8 +32,9 @@ function tableSize(sample: string, delimiter: string): number {
   return Math.max(0, ...sizes);
 }
 
-function likeliestDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+function detectDelimiter(text: string): string {
+  // Delimiters and line breaks inside quoted cells are content, and must not be counted.
+  const sample = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL, '$1cell');
   const sizes = DELIMITERS.map((delimiter) => tableSize(sample, delimiter));
   return DELIMITERS[sizes.indexOf(Math.max(...sizes))] ?? ',';
 }
@@ -42,7 +44,7 @@ export function readCsv(file: PickedFile): SheetRow[] {
   const text = decodeText(file).replace(/\r+\n?/g, '\n');
   const declared = /^"?sep=(.)"?\n/i.exec(text);
   let unread = text.slice(declared?.[0].length ?? 0);
-  const delimiter = declared?.[1] ?? likeliestDelimiter(unread);
+  const delimiter = declared?.[1] ?? detectDelimiter(unread);
   const rows: SheetRow[] = [];
   let number = 0;
 
