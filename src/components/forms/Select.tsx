@@ -17,6 +17,7 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
   hint?: string;
   error?: string;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function Select<Value extends string>({
   onChange,
   hint,
   error,
+  disabled,
   style,
 }: Props<Value>): ReactElement {
   const palette = usePalette();
@@ -46,9 +48,11 @@ export function Select<Value extends string>({
             aria-label={`${label}: ${chosen}`}
             aria-haspopup="menu"
             onPress={open}
+            disabled={disabled}
             style={[
               arrange.row,
               styles.box,
+              disabled && styles.disabled,
               {
                 borderColor: error ? palette.error : palette.outline,
                 backgroundColor: palette.background,
@@ -80,4 +84,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.panel,
   },
+  disabled: { opacity: 0.45 },
 });

@@ -8,16 +8,20 @@ import { CSV_COLUMNS } from './csvColumns';
 import { guardFormula } from './formulaGuard';
 import { LIST_CELLS } from './listCells';
 
-export type ApplicationRow = Pick<ApplicationFile, 'application' | 'posting' | 'events' | 'notes'>;
+export type ApplicationRow = Pick<
+  ApplicationFile,
+  'application' | 'posting' | 'events' | 'notes' | 'letter'
+>;
 
 /** Without it, Excel reads UTF-8 as its local encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-function cellsOf({
+function buildCells({
   application,
   posting,
   events,
   notes,
+  letter: [letter],
 }: ApplicationRow): Record<keyof typeof CSV_COLUMNS, string | undefined> {
   const { outcome, previousStatus, interviews = [], contacts = [] } = application;
   const datedNotes = [...notes]
@@ -44,15 +48,19 @@ function cellsOf({
     Timeline: LIST_CELLS.timeline.write([...events].sort(byRecording)),
     Requirements: application.requirements.join('\n'),
     'Posting text': posting[0]?.postingText,
+    'Letter recipient': letter?.recipient,
+    'Letter subject': letter?.subject,
+    'Cover letter': letter?.body,
   };
 }
 
-/** A row for each application, in which no cell can become a formula. */
-export function applicationsCsv(applications: readonly ApplicationRow[]): string {
-  const fields = Object.keys(CSV_COLUMNS);
-  const data = applications
-    .map<Partial<Record<string, string>>>(cellsOf)
-    .map((cells) => fields.map((heading) => guardFormula(cells[heading] ?? '')));
+/** One row per application, newest status first. No cell can be evaluated as a formula. */
+export function formatApplicationsCsv(applications: readonly ApplicationRow[]): string {
+  const headings = Object.keys(CSV_COLUMNS);
+  const rows = [...applications]
+    .sort((a, b) => compareText(b.application.statusDate, a.application.statusDate))
+    .map<Partial<Record<string, string>>>(buildCells)
+    .map((cells) => headings.map((heading) => guardFormula(cells[heading] ?? '')));
   // Quoting every cell keeps a semicolon or a tab in it from starting a cell of its own.
-  return BYTE_ORDER_MARK + Papa.unparse([fields, ...data], { quotes: true });
+  return BYTE_ORDER_MARK + Papa.unparse([headings, ...rows], { quotes: true });
 }

@@ -22,6 +22,9 @@ export const CSV_COLUMNS = {
   Timeline: 'timeline',
   Requirements: 'requirements',
   'Posting text': 'postingText',
+  'Letter recipient': 'letterRecipient',
+  'Letter subject': 'letterSubject',
+  'Cover letter': 'letterBody',
 } as const satisfies Record<string, Field>;
 
 const FIELDS = new Map<string, Field>(

@@ -9,15 +9,17 @@ import type { Loadable } from '../../types/records.types';
 import { countOf } from '../../utils/text';
 import { notify } from '../feedback';
 import { useImportSave, type ImportSaver } from '../importing/useImportSave';
+import { useSnapshotWhile } from '../importing/useSnapshotWhile';
 import { useTicks } from '../importing/useTicks';
 import { useRecord, useRecords } from '../useRecords';
 
-interface BackupImport {
+export interface BackupImportState {
   items: BackupItem[];
-  ticked: ReadonlySet<string>;
-  tick: (keys: readonly string[], ticked: boolean) => void;
+  selectedKeys: ReadonlySet<string>;
+  setSelected: (keys: readonly string[], isSelected: boolean) => void;
   saver: ImportSaver;
-  save: () => void;
+  isSaving: boolean;
+  importItems: () => void;
 }
 
 export function useHoldings(): Loadable<Holdings> {
@@ -29,21 +31,29 @@ export function useHoldings(): Loadable<Holdings> {
   });
 }
 
-export function useBackupImport(backup: Backup, held: Holdings, onDone: () => void): BackupImport {
+export function useBackupImport(
+  backup: Backup,
+  currentRecords: Holdings,
+  onImported: () => void,
+): BackupImportState {
   const saver = useImportSave();
-  const { chosen, tick } = useTicks();
-  const items = useMemo(() => backupItems(backup, held), [backup, held]);
-  const ticked = new Set(
+  const isSaving = saver.progress !== undefined;
+  const stored = useSnapshotWhile(isSaving, currentRecords);
+  const { chosen: selection, tick: setSelected } = useTicks();
+  const items = useMemo(() => backupItems(backup, stored), [backup, stored]);
+  const selectedKeys = new Set(
     items
-      .filter(({ key, novelty }) => novelty !== 'present' && (chosen.get(key) ?? novelty === 'new'))
+      .filter(
+        ({ key, novelty }) => novelty !== 'present' && (selection.get(key) ?? novelty === 'new'),
+      )
       .map(({ key }) => key),
   );
 
-  const save = (): void =>
-    saver.save(inBatches(restoreChanges(backup, held, ticked)), () => {
-      notify(`Imported ${countOf(ticked.size, 'item')}.`);
-      onDone();
+  const importItems = (): void =>
+    saver.save(inBatches(restoreChanges(backup, stored, selectedKeys)), () => {
+      notify(`${countOf(selectedKeys.size, 'item')} imported.`);
+      onImported();
     });
 
-  return { items, ticked, tick, saver, save };
+  return { items, selectedKeys, setSelected, saver, isSaving, importItems };
 }

@@ -8,62 +8,73 @@ import { memberId } from '../../store/sessionStore';
 import { now, today } from '../../utils/days';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
-import { gatherAccount, gatherApplications, type OnProgress } from './gatherData';
+import { readAccountData, readApplicationRows, type ProgressCallback } from './readAccountData';
 
 type DownloadKind = 'json' | 'csv';
 
 interface DataDownloads {
   /** All of the account as JSON, or its applications as CSV. */
   download: (kind: DownloadKind) => void;
-  /** The download that is being gathered, with words for how far it has got. */
+  /** The download in progress, with a user-facing progress message. */
   busy?: { kind: DownloadKind; progress: string };
   blocked: boolean;
 }
 
-const FAILED = 'Your download couldn’t be made. Check your connection, then try again.';
+const FAILURE_MESSAGE = 'Your download couldn’t be made. Check your connection, then try again.';
 
-async function jsonFile(userId: string, onProgress: OnProgress): Promise<OutgoingFile> {
+async function buildJsonFile(userId: string, onProgress: ProgressCallback): Promise<OutgoingFile> {
   return {
     name: datedFileName('Meritfolio data', today(), 'json'),
     mimeType: 'application/json',
-    content: backupJson(await gatherAccount(userId, onProgress), now()),
+    content: backupJson(await readAccountData(userId, onProgress), now()),
   };
 }
 
-async function csvFile(onProgress: OnProgress): Promise<OutgoingFile> {
-  const [{ applicationsCsv }, applications] = await Promise.all([
+async function buildCsvFile(onProgress: ProgressCallback): Promise<OutgoingFile> {
+  const [{ formatApplicationsCsv }, applications] = await Promise.all([
     loadFileReaders(),
-    gatherApplications(onProgress),
+    readApplicationRows(onProgress),
   ]);
   return {
     name: datedFileName('Meritfolio applications', today(), 'csv'),
     mimeType: 'text/csv',
-    content: applicationsCsv(applications),
+    content: formatApplicationsCsv(applications),
   };
+}
+
+function formatProgress(completedCount: number, totalCount: number): string {
+  if (completedCount === 0) return 'Preparing your file…';
+  return `Preparing your file… ${Math.floor((100 * completedCount) / totalCount)}%`;
 }
 
 export function useDataDownloads(): DataDownloads {
   const offline = useOffline();
   const [busy, setBusy] = useState<DataDownloads['busy']>();
-  const started = useRef(false);
+  const isRunning = useRef(false);
 
-  const download = async (kind: DownloadKind): Promise<void> => {
+  const downloadFile = async (kind: DownloadKind): Promise<void> => {
     const userId = memberId();
-    if (!userId || started.current) return;
-    started.current = true;
-    const onProgress: OnProgress = (done, total) =>
-      setBusy({ kind, progress: done > 0 ? `Gathered ${done} of ${total}…` : 'Gathering…' });
+    if (!userId || isRunning.current) return;
+    isRunning.current = true;
+    const onProgress: ProgressCallback = (completedCount, totalCount) =>
+      setBusy({ kind, progress: formatProgress(completedCount, totalCount) });
     onProgress(0, 0);
     try {
-      const file = await (kind === 'json' ? jsonFile(userId, onProgress) : csvFile(onProgress));
-      // Someone else may have signed in on this device meanwhile.
+      const file = await (kind === 'json'
+        ? buildJsonFile(userId, onProgress)
+        : buildCsvFile(onProgress));
+      // The user may have signed out while the data was being read.
       if (memberId() === userId) await handOverFile(file);
     } catch {
-      notify(FAILED);
+      if (memberId() === userId) notify(FAILURE_MESSAGE);
     }
-    started.current = false;
+    isRunning.current = false;
     setBusy(undefined);
   };
 
-  return { download: (kind) => void download(kind), busy, blocked: offline || busy !== undefined };
+  return {
+    download: (kind) => void downloadFile(kind),
+    busy,
+    blocked: offline || busy !== undefined,
+  };
 }

@@ -6,7 +6,7 @@ import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import { readPdfPages } from './pdfPages';
 import { readWordDocument } from './wordDocument';
 
-export { applicationsCsv } from '../../domain/backup/applicationsCsv';
+export { formatApplicationsCsv } from '../../domain/backup/applicationsCsv';
 export { backupIn } from '../../domain/backup/backupIn';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';
 export { openTracker } from '../../domain/importing/tracker/openTracker';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { applicationsCsv } from '../../../src/domain/backup/applicationsCsv';
+import { formatApplicationsCsv } from '../../../src/domain/backup/applicationsCsv';
 import { guardFormula, unguardFormula } from '../../../src/domain/backup/formulaGuard';
-import { rowChanges } from '../../../src/domain/importing/tracker/rowChanges';
+import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
 import { dayOf } from '../../../src/utils/days';
 import { preview, recordsIn } from '../tracker/importing';
 import { FILE } from './sampleData';
@@ -20,13 +20,13 @@ const awkwardText = fc
 
 async function reimported(csv: string) {
   const { rows } = await preview(csv);
-  return rowChanges(rows[0], new Date());
+  return buildRowChanges(rows[0], new Date());
 }
 
 test('all that the user wrote comes back in', async () => {
-  const changes = await reimported(applicationsCsv([FILE]));
+  const changes = await reimported(formatApplicationsCsv([FILE]));
   expect(written(recordsIn(changes, 'applications'))).toEqual(written([FILE.application]));
-  for (const name of ['posting', 'events', 'notes'])
+  for (const name of ['posting', 'events', 'notes', 'letter'])
     expect(written(recordsIn(changes, name))).toEqual(written(FILE[name]));
   const days = (notes) => notes.map(({ createdAt }) => dayOf(createdAt));
   expect(days(recordsIn(changes, 'notes'))).toEqual(days(FILE.notes));
@@ -43,10 +43,11 @@ test('any text comes back, and no cell starts as a formula does', async () => {
           contacts: [{ id: 'a', name: text, role: text }],
         },
         posting: [{ postingText: text }],
+        letter: [{ recipient: text, subject: '', body: text }],
         notes: [{ ...FILE.notes[0], text }],
         events: FILE.events.map((event) => ({ ...event, note: text })),
       };
-      const csv = applicationsCsv([file]);
+      const csv = formatApplicationsCsv([file]);
       expect(
         Papa.parse(csv, { delimiter: ',' })
           .data.flat()
@@ -55,7 +56,7 @@ test('any text comes back, and no cell starts as a formula does', async () => {
 
       const changes = await reimported(csv);
       expect(written(recordsIn(changes, 'applications'))).toEqual(written([file.application]));
-      for (const name of ['posting', 'events', 'notes'])
+      for (const name of ['posting', 'events', 'notes', 'letter'])
         expect(written(recordsIn(changes, name))).toEqual(written(file[name]));
     }),
     { seed: 2027, numRuns: 300 },
@@ -70,7 +71,7 @@ test('the guard against formulas can always be undone', () => {
 });
 
 test('a list that was edited out of shape is kept as a note', async () => {
-  const csv = applicationsCsv([FILE]).replace('2026-03-19 |', 'next week |');
+  const csv = formatApplicationsCsv([FILE]).replace('2026-03-19 |', 'next week |');
   const notes = recordsIn(await reimported(csv), 'notes');
   expect(notes.at(-1).text).toMatch(/^Interviews: 2026-03-12[^]*next week/);
 });

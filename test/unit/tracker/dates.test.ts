@@ -71,7 +71,7 @@ test.each(['31/02/2026', '29 Feb 2026', 'March 2026', '2026-13-01'])(
   '%s is named, and kept in a note',
   async (cell) => {
     expect(await rowWith({ Status: 'Applied', Applied: cell })).toMatchObject({
-      needs: ['statusDate'],
+      invalidFields: ['statusDate'],
       remarks: [`Applied “${cell}” isn’t a date, so it goes into a note.`],
       notes: [{ text: `Applied: ${cell}` }],
     });
@@ -95,6 +95,9 @@ test('an interview still to come does not date the status', async () => {
 });
 
 test('only a role that is merely saved goes without a date', async () => {
-  expect(await rowWith({ Status: 'Wishlist' })).toMatchObject({ statusDate: TODAY, needs: [] });
-  expect(await rowWith({ Status: 'Offer' })).toMatchObject({ needs: ['statusDate'] });
+  expect(await rowWith({ Status: 'Wishlist' })).toMatchObject({
+    statusDate: TODAY,
+    invalidFields: [],
+  });
+  expect(await rowWith({ Status: 'Offer' })).toMatchObject({ invalidFields: ['statusDate'] });
 });

@@ -123,10 +123,10 @@ test.each([
   expect(rows).toMatchObject([
     { application: { status: 'applied', statusDate: '2024-11-03' } },
     { application: { status: 'applied', statusDate: '2025-02-04' } },
-    { application: { status: 'saved', statusDate: '2025-01-02' }, repeats: undefined },
-    { application: { status: 'saved', title: 'Joiner' }, repeats: undefined },
-    { application: { url: 'http://jobs.example/5' }, needs: ['title', 'employer'] },
-    { repeats: 'row 2 of “Job Applications.csv”' },
+    { application: { status: 'saved', statusDate: '2025-01-02' }, duplicateOf: undefined },
+    { application: { status: 'saved', title: 'Joiner' }, duplicateOf: undefined },
+    { application: { url: 'http://jobs.example/5' }, invalidFields: ['title', 'employer'] },
+    { duplicateOf: 'row 2 of “Job Applications.csv”' },
   ]);
   expect(JSON.stringify(rows)).not.toMatch(/me@home|0100|Visa|cv\.pdf/);
 });

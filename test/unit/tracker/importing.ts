@@ -1,8 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { openTracker } from '../../../src/domain/importing/tracker/openTracker';
-import { previewRows } from '../../../src/domain/importing/tracker/previewRows';
-import { openQuestions } from '../../../src/domain/importing/tracker/questions';
+import { buildPreviewRows } from '../../../src/domain/importing/tracker/previewRows';
+import { getOpenQuestions } from '../../../src/domain/importing/tracker/questions';
 
 export const TODAY = '2027-01-07';
 
@@ -21,16 +21,16 @@ export async function preview(source, { choices: chosen = {}, corrections = {}, 
   const tracker = await openTracker(
     [typeof source === 'string' ? textFile(source) : source].flat(),
   );
-  const choices = { ...tracker.recognised, ...chosen };
+  const choices = { columns: tracker.columns, standings: new Map(), ...chosen };
   const reading = tracker.read(choices, TODAY);
-  const edits = { edits: new Map(), fillers: {}, ...corrections };
-  const rows = previewRows(reading.rows, edits, saved, TODAY);
+  const allCorrections = { rowEdits: {}, defaults: {}, ...corrections };
+  const rows = buildPreviewRows(reading.rows, allCorrections, saved, TODAY);
   return {
     ...reading,
     columns: choices.columns,
     rows,
     applications: rows.map(({ application }) => application),
-    open: openQuestions(reading, choices),
+    open: getOpenQuestions(reading, choices),
   };
 }
 

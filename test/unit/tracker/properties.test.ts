@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { CSV_COLUMNS } from '../../../src/domain/backup/csvColumns';
 import { ImportError } from '../../../src/domain/importing/files/importError';
 import { canImport } from '../../../src/domain/importing/tracker/previewRows';
-import { rowChanges } from '../../../src/domain/importing/tracker/rowChanges';
+import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
 import { shelves } from '../../../src/domain/records/shelves';
 import { preview } from './importing';
 import { workbookFile } from './workbookFile';
@@ -65,7 +65,7 @@ test('whatever the cells hold, a row that can be ticked saves only valid records
       .array(row, { minLength: 1, maxLength: 3 })
       .map((rows) => [['Company', 'Role', ...headings], ...rows]);
   });
-  const corrections = { fillers: { statusDate: '2026-01-01' } };
+  const corrections = { defaults: { statusDate: '2026-01-01' } };
   let savedRows = 0;
 
   await fc.assert(
@@ -73,7 +73,7 @@ test('whatever the cells hold, a row that can be ticked saves only valid records
       const { rows } = await previewOrRefusal(Papa.unparse(sheet), { corrections });
       for (const row of rows.filter(canImport)) {
         savedRows += 1;
-        for (const { path, record } of rowChanges(row, new Date())) {
+        for (const { path, record } of buildRowChanges(row, new Date())) {
           const [, , name] = path.split('/');
           const { schema } = name ? shelves[name](row.id) : shelves.applications;
           expect(v.parse(schema, record)).toEqual(record);

@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { hindranceOf } from '../../../src/domain/importing/tracker/previewRows';
-import { rowChanges } from '../../../src/domain/importing/tracker/rowChanges';
+import {
+  describeDuplicate,
+  describeInvalidFields,
+} from '../../../src/domain/importing/tracker/previewRows';
+import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
 import { preview, recordsIn, rowWith } from './importing';
 
 const SHEET = `Company,Job Title,Status,Date Applied,Link
@@ -64,10 +67,10 @@ describe('nothing is dropped', () => {
     const { rows, problems } = await preview(
       `Company,Role,Notes\nNorthwind,,\n,,Total: 3\nFabrikam,"Nurse,\nContoso,${'x'.repeat(201)},\nTailspin,Joiner,`,
     );
-    expect(rows.map((row) => [row.place, hindranceOf(row) ?? row.remarks[0]])).toEqual([
-      ['Row 2', 'Needs a job title.'],
+    expect(rows.map((row) => [row.place, describeInvalidFields(row) ?? row.remarks[0]])).toEqual([
+      ['Row 2', 'Needs a job title'],
       ['Row 4', expect.stringContaining('quotation mark')],
-      ['Row 5', 'Needs a shorter job title.'],
+      ['Row 5', 'Needs a shorter job title'],
       ['Row 6', undefined],
     ]);
     expect(problems).toEqual([expect.stringMatching(/^Row 3 was left out.*“Total: 3”/)]);
@@ -89,13 +92,13 @@ test('an edit mends one row, and one answer mends all that lack the same thing',
   const sheet = 'Company,Role,Status\nA,,Applied\nB,,Applied\nC,Joiner,Saved';
   const [first] = (await preview(sheet)).rows;
   const corrections = {
-    edits: new Map([[first.id, { title: 'Midwife' }]]),
-    fillers: { title: 'Nurse', statusDate: '2026-05-01' },
+    rowEdits: { [first.id]: { title: 'Midwife' } },
+    defaults: { title: 'Nurse', statusDate: '2026-05-01' },
   };
   expect((await preview(sheet, { corrections })).rows).toMatchObject([
-    { needs: [], application: { title: 'Midwife', statusDate: '2026-05-01' } },
-    { needs: [], application: { title: 'Nurse' } },
-    { needs: [], application: { title: 'Joiner' } },
+    { invalidFields: [], application: { title: 'Midwife', statusDate: '2026-05-01' } },
+    { invalidFields: [], application: { title: 'Nurse' } },
+    { invalidFields: [], application: { title: 'Joiner' } },
   ]);
 });
 
@@ -108,7 +111,7 @@ describe('duplicates', () => {
     ['Northwind,Nurse,https://jobs.example/1,2026-03-01', undefined],
   ])('%s repeats %s', async (line, expected) => {
     const sheet = `Company,Role,Link,Applied\nNorthwind,Analyst,jobs.example/1,2026-03-01\n${line}`;
-    expect((await preview(sheet)).rows.map(({ repeats }) => repeats)).toEqual([
+    expect((await preview(sheet)).rows.map(({ duplicateOf }) => duplicateOf)).toEqual([
       undefined,
       expected,
     ]);
@@ -116,25 +119,25 @@ describe('duplicates', () => {
 
   test('a role that the user already has is pointed out', async () => {
     const saved = [{ id: 'own', title: 'data analyst', employer: 'Northwind Ltd' }];
-    expect((await preview(SHEET, { saved })).rows.map(hindranceOf)).toEqual([
-      'Looks like an application that you already have.',
+    expect((await preview(SHEET, { saved })).rows.map(describeDuplicate)).toEqual([
+      'Looks like one that you already have',
       undefined,
     ]);
   });
 
   test('a row that was saved is known again, even once renamed', async () => {
     const [first] = (await preview(SHEET)).rows;
-    const [application] = recordsIn(rowChanges(first, new Date()), 'applications');
+    const [application] = recordsIn(buildRowChanges(first, new Date()), 'applications');
     const again = await preview(SHEET.replaceAll(',', ';'), {
       saved: [{ ...application, title: 'Other' }],
     });
-    expect(again.rows.map(hindranceOf)).toEqual(['Already imported.', undefined]);
+    expect(again.rows.map(describeDuplicate)).toEqual(['Already imported', undefined]);
   });
 });
 
 describe('the timeline', () => {
   const eventsOf = async (cells) =>
-    recordsIn(rowChanges(await rowWith(cells), new Date()), 'events');
+    recordsIn(buildRowChanges(await rowWith(cells), new Date()), 'events');
 
   test('keeps every real date', async () => {
     const events = await eventsOf({

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { unknownWordsText } from '../../../src/domain/importing/tracker/questions';
+import { describeUnknownStatuses } from '../../../src/domain/importing/tracker/questions';
 import { recogniseStatus } from '../../../src/domain/importing/tracker/statusWords';
 import { preview, rowWith } from './importing';
 
@@ -55,7 +55,7 @@ test.each([
 test('an unknown word is asked about and kept, and one answer covers all its spellings', async () => {
   const sheet = 'Company,Role,Status\nA,Nurse,Parked\nB,Nurse,PARKED \nC,Nurse,Applied';
   const asked = await preview(sheet);
-  expect(unknownWordsText(asked)).toContain('“Parked”');
+  expect(describeUnknownStatuses(asked)).toContain('“Parked”');
   expect(asked.statusWords).toMatchObject([{ text: 'Parked', count: 2 }, { text: 'Applied' }]);
   expect(asked.applications[0].notes).toEqual([{ text: 'Status: Parked' }]);
 
@@ -63,7 +63,7 @@ test('an unknown word is asked about and kept, and one answer covers all its spe
     [asked.statusWords[0].key, { status: 'closed', outcome: 'withdrawn' }],
   ]);
   const answered = await preview(sheet, { choices: { standings } });
-  expect(unknownWordsText(answered)).toBeUndefined();
+  expect(describeUnknownStatuses(answered)).toBeUndefined();
   expect(answered.applications.map(({ outcome }) => outcome)).toEqual([
     'withdrawn',
     'withdrawn',

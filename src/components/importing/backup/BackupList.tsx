@@ -1,64 +1,71 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   BACKUP_PARTS,
   type BackupItem,
   type BackupPart,
   type Novelty,
 } from '../../../domain/backup/backupItems';
-import { arrange } from '../../../styles/arrange';
+import type { BackupImportState } from '../../../hooks/backup/useBackupImport';
 import { space } from '../../../styles/metrics';
+import { PreviewList } from '../PreviewList';
 import { TickAllHeading } from '../TickAllHeading';
 import { TickRow } from '../TickRow';
 
 interface Props {
-  header: ReactElement;
-  items: readonly BackupItem[];
-  ticked: ReadonlySet<string>;
-  onTick: (keys: readonly string[], ticked: boolean) => void;
-  disabled: boolean;
+  header: ReactNode;
+  backupImport: BackupImportState;
 }
 
-const NOTES: Partial<Record<Novelty, string>> = {
+const NOVELTY_LABELS: Partial<Record<Novelty, string>> = {
   present: 'Already here',
-  lookalike: 'Looks like one that you have',
+  lookalike: 'Looks like one that you already have',
   replacement: 'Replaces your profile',
 };
 
-export function BackupList({ header, items, ticked, onTick, disabled }: Props): ReactElement {
-  const headingOf = (part: BackupPart): ReactElement => {
-    const keys = items
-      .filter((item) => item.part === part && item.novelty !== 'present')
+function getRowKey({ key }: BackupItem): string {
+  return key;
+}
+
+export function BackupList({ header, backupImport }: Props): ReactElement {
+  const { items, selectedKeys, setSelected, isSaving } = backupImport;
+
+  const renderHeading = (part: BackupPart): ReactElement => {
+    const partItems = items.filter((item) => item.part === part);
+    const selectableKeys = partItems
+      .filter(({ novelty }) => novelty !== 'present')
       .map(({ key }) => key);
     return (
       <View style={styles.heading}>
         <TickAllHeading
-          title={BACKUP_PARTS[part]}
-          anyTicked={keys.some((key) => ticked.has(key))}
-          onTick={(all) => onTick(keys, all)}
-          disabled={disabled || keys.length === 0}
+          title={
+            part === 'profile'
+              ? BACKUP_PARTS[part]
+              : `${BACKUP_PARTS[part]} (${partItems.length.toLocaleString('en')})`
+          }
+          anyTicked={selectableKeys.some((key) => selectedKeys.has(key))}
+          onTick={(isSelected) => setSelected(selectableKeys, isSelected)}
+          disabled={isSaving || selectableKeys.length === 0}
         />
       </View>
     );
   };
 
   return (
-    <FlatList
-      data={items}
-      style={arrange.fill}
-      contentContainerStyle={styles.content}
-      windowSize={5}
-      ListHeaderComponent={header}
-      renderItem={({ item: { key, part, title, detail, novelty }, index }) => (
+    <PreviewList
+      header={header}
+      rows={items}
+      getRowKey={getRowKey}
+      renderRow={({ key, part, title, detail, novelty }, index) => (
         <>
-          {items[index - 1]?.part !== part && headingOf(part)}
+          {items[index - 1]?.part !== part && renderHeading(part)}
           <TickRow
             title={title}
             detail={detail}
-            note={NOTES[novelty]}
-            ticked={ticked.has(key)}
-            onTick={(isTicked) => onTick([key], isTicked)}
-            disabled={disabled || novelty === 'present'}
+            note={NOVELTY_LABELS[novelty]}
+            ticked={selectedKeys.has(key)}
+            onTick={(isSelected) => setSelected([key], isSelected)}
+            disabled={isSaving || novelty === 'present'}
           />
         </>
       )}
@@ -67,6 +74,5 @@ export function BackupList({ header, items, ticked, onTick, disabled }: Props): 
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg },
-  heading: { marginTop: space.lg },
+  heading: { marginTop: space.sm, paddingLeft: space.xs },
 });

@@ -1,11 +1,8 @@
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Holdings } from '../../../domain/backup/backup';
 import type { BackupReading } from '../../../domain/backup/readBackup';
 import { useBackupImport, useHoldings } from '../../../hooks/backup/useBackupImport';
-import { goBack } from '../../../hooks/navigation';
-import { arrange } from '../../../styles/arrange';
 import { Loaded } from '../../layout/Loaded';
 import { Notice } from '../../layout/Notice';
 import { Screen } from '../../layout/Screen';
@@ -23,25 +20,23 @@ interface Props {
 
 const TITLE = 'Import your data';
 
-function Choices({
+function LoadedPreview({
   reading,
   name,
   back,
   onStartAgain,
-  held,
-}: Props & { held: Holdings }): ReactElement {
-  const { items, ticked, tick, saver, save } = useBackupImport(reading.backup, held, () =>
-    goBack(back),
-  );
+  stored,
+}: Props & { stored: Holdings }): ReactElement {
+  const backupImport = useBackupImport(reading.backup, stored, () => router.dismissTo(back));
   const header = (
-    <View style={arrange.stack}>
+    <>
       <Notice tone="info" title="A Meritfolio download">
-        {items.length > 0
+        {backupImport.items.length > 0
           ? 'All that you wrote comes back, with its notes, timelines, letters and sent copies. Your plan, AI consent and AI runs stay as they are.'
-          : 'It was made from an empty account, so there is nothing to bring back.'}
+          : 'There is nothing in it to bring back.'}
       </Notice>
       <ProblemList problems={reading.problems} />
-    </View>
+    </>
   );
   return (
     <Screen
@@ -51,32 +46,26 @@ function Choices({
       scroll={false}
       footer={
         <SaveBar
-          saver={saver}
-          count={ticked.size}
+          saver={backupImport.saver}
+          count={backupImport.selectedKeys.size}
           noun="item"
-          onSave={save}
+          onSave={backupImport.importItems}
           onStartAgain={onStartAgain}
         />
       }
     >
-      <BackupList
-        header={header}
-        items={items}
-        ticked={ticked}
-        onTick={tick}
-        disabled={saver.progress !== undefined}
-      />
+      <BackupList header={header} backupImport={backupImport} />
     </Screen>
   );
 }
 
 /** The preview of our own JSON download, whichever import screen it was chosen on. */
 export function BackupPreview(props: Props): ReactElement {
-  const held = useHoldings();
-  if (held.state === 'ready') return <Choices {...props} held={held.value} />;
+  const stored = useHoldings();
+  if (stored.state === 'ready') return <LoadedPreview {...props} stored={stored.value} />;
   return (
     <Screen title={TITLE} back={props.back}>
-      <Loaded from={held}>{() => null}</Loaded>
+      <Loaded from={stored}>{() => null}</Loaded>
     </Screen>
   );
 }

@@ -38,11 +38,23 @@ export const FIELD_LABELS = {
   contactList: 'Contacts',
   noteList: 'Dated notes',
   timeline: 'Timeline',
+  letterRecipient: 'Letter recipient',
+  letterSubject: 'Letter subject',
+  letterBody: 'Cover letter',
 } as const;
 
 export type Field = keyof typeof FIELD_LABELS;
 
 export const CHOOSABLE_FIELDS = Object.keys(CHOOSABLE_LABELS) as Field[];
+
+/** The fields that several columns can hold at once. */
+export const REPEATABLE_FIELDS = new Set<Field>([
+  'status',
+  'interviewDate',
+  'notes',
+  'skip',
+  'extra',
+]);
 
 export function isDateField(field: Field): boolean {
   return field === 'deadline' || field.endsWith('Date');

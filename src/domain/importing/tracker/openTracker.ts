@@ -1,11 +1,11 @@
 import type { PickedFile } from '../files/pickedFile';
 import { readTracker } from './readTracker';
 import { readRows, type TrackerReading } from './rows/readRows';
-import type { TrackerChoices } from './tracker';
+import type { TrackerChoices, TrackerColumn } from './tracker';
 
 export interface OpenTracker {
-  /** The choices that the preview starts with. */
-  recognised: TrackerChoices;
+  /** The columns, each with the field that was recognised for it. */
+  columns: TrackerColumn[];
   /** Each column's first filled cell. */
   examples: (string | undefined)[];
   read: (choices: TrackerChoices, today: string) => TrackerReading;
@@ -16,7 +16,7 @@ export async function openTracker(files: readonly PickedFile[]): Promise<OpenTra
   const tracker = await readTracker(files);
   const { columns, rows } = tracker;
   return {
-    recognised: { columns, standings: new Map() },
+    columns,
     examples: columns.map((_, index) => rows.find(({ cells }) => cells[index])?.cells[index]),
     read: (choices, today) => readRows(tracker, choices, today),
   };

@@ -2,99 +2,119 @@ import * as v from 'valibot';
 import { roleEntries, type Application } from '../../../types/application.types';
 import { findLookalike, indexRoles } from '../../applications/duplicates';
 import { Sightings } from './duplicateRows';
+import type { PreviewDraft } from './previewDraft';
+import { parseRowEdit } from './rowForm';
 import type { RowReading } from './rows/readRows';
 import type { ImportedApplication } from './tracker';
 
-export const NEEDS = ['title', 'employer', 'statusDate'] as const;
-export type Need = (typeof NEEDS)[number];
+const REQUIRED_FIELDS = ['title', 'employer', 'statusDate'] as const;
+export type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
-export interface Corrections {
-  /** By row id. */
-  edits: ReadonlyMap<string, Partial<ImportedApplication>>;
-  /** The user's one answer for every row that lacks this. */
-  fillers: Partial<Record<Need, string>>;
-}
+type RowCorrections = Pick<PreviewDraft, 'rowEdits' | 'defaults'>;
 
 export interface PreviewRow extends RowReading {
-  /** What the user must give, or shorten, before it can be saved. */
-  needs: Need[];
-  /** This very row has been saved before. */
+  /** The required fields that are empty or too long. */
+  invalidFields: RequiredField[];
+  /** An application with this row's id is already stored. */
   isImported: boolean;
-  /** What it seems to repeat: `row 4`, or an application that the user has. */
-  repeats?: string;
+  /** User-facing name of what the row duplicates: `row 4`, or a stored application. */
+  duplicateOf?: string;
 }
 
-const NEED_NAMES: Record<Need, string> = {
+const FIELD_NAMES: Record<RequiredField, string> = {
   title: 'job title',
   employer: 'employer',
   statusDate: 'date',
 };
 
-function corrected(
+function applyCorrections(
   row: RowReading,
-  { edits, fillers }: Corrections,
+  { rowEdits, defaults }: RowCorrections,
   today: string,
 ): ImportedApplication {
-  const edited = { ...row.application, ...edits.get(row.id) };
-  // A role that is only saved, and says not when, is saved now.
-  const dateFiller = edited.status === 'saved' ? today : fillers.statusDate;
+  const edit = rowEdits[row.id];
+  const edited = edit ? { ...row.application, ...parseRowEdit(edit) } : row.application;
+  // For the Saved status, the day of the import is the true status date.
+  const defaultDate = edited.status === 'saved' ? today : defaults.statusDate;
   return {
     ...edited,
-    title: edited.title || (fillers.title ?? ''),
-    employer: edited.employer || (fillers.employer ?? ''),
-    statusDate: edited.statusDate ?? dateFiller,
+    title: edited.title || (defaults.title ?? ''),
+    employer: edited.employer || (defaults.employer ?? ''),
+    statusDate: edited.statusDate ?? defaultDate,
   };
 }
 
-function lacks(application: ImportedApplication, need: Need): boolean {
-  return need === 'statusDate'
-    ? !application.statusDate
-    : !v.is(roleEntries[need], application[need]);
+function isValidField(application: ImportedApplication, field: RequiredField): boolean {
+  return field === 'statusDate'
+    ? Boolean(application.statusDate)
+    : v.is(roleEntries[field], application[field]);
 }
 
-export function previewRows(
+export function buildPreviewRows(
   rows: readonly RowReading[],
-  corrections: Corrections,
-  saved: readonly Application[],
+  corrections: RowCorrections,
+  stored: readonly Application[],
   today: string,
 ): PreviewRow[] {
-  const savedIds = new Set(saved.map(({ id }) => id));
+  const storedIds = new Set(stored.map(({ id }) => id));
   const rowIds = new Set(rows.map(({ id }) => id));
-  // Leaving out this file's own rows gives the rest the same ticks after an interruption as before.
-  const others = indexRoles(saved.filter(({ id }) => !rowIds.has(id)));
-  const sightings = new Sightings();
+  // Excluding this file's own rows keeps the default selection the same after an interruption.
+  const otherRoles = indexRoles(stored.filter(({ id }) => !rowIds.has(id)));
+  const earlierRows = new Sightings();
 
   return rows.map((row) => {
-    const application = corrected(row, corrections, today);
-    const earlierRow = sightings.meet(application, row.place.replace('Row', 'row'));
-    const isKnown = others.size > 0 && findLookalike(application, others);
+    const application = applyCorrections(row, corrections, today);
+    const earlierRow = earlierRows.meet(application, row.place.replace('Row', 'row'));
+    const matchesStored = otherRoles.size > 0 && findLookalike(application, otherRoles);
     return {
       ...row,
       application,
       isDateBorrowed: row.isDateBorrowed && application.statusDate === row.application.statusDate,
-      needs: NEEDS.filter((need) => lacks(application, need)),
-      isImported: savedIds.has(row.id),
-      repeats: isKnown ? 'an application that you already have' : earlierRow,
+      invalidFields: REQUIRED_FIELDS.filter((field) => !isValidField(application, field)),
+      isImported: storedIds.has(row.id),
+      duplicateOf: matchesStored ? 'one that you already have' : earlierRow,
     };
   });
 }
 
-export function canImport({ needs, isImported }: PreviewRow): boolean {
-  return needs.length === 0 && !isImported;
+export function canImport({ invalidFields, isImported }: PreviewRow): boolean {
+  return invalidFields.length === 0 && !isImported;
 }
 
-/** Why a row does not start ticked. */
-export function hindranceOf({
-  application,
-  needs,
-  isImported,
-  repeats,
-}: PreviewRow): string | undefined {
-  if (isImported) return 'Already imported.';
-  if (needs.length === 0) return repeats && `Looks like ${repeats}.`;
-  const names = needs.map((need) => {
-    if (application[need]) return `a shorter ${NEED_NAMES[need]}`;
-    return `${need === 'employer' ? 'an' : 'a'} ${NEED_NAMES[need]}`;
+export function isIncomplete({ invalidFields, isImported }: PreviewRow): boolean {
+  return invalidFields.length > 0 && !isImported;
+}
+
+export function isRowSelected(row: PreviewRow, selection: PreviewDraft['selection']): boolean {
+  return canImport(row) && (selection[row.id] ?? row.duplicateOf === undefined);
+}
+
+export function needsReview(row: PreviewRow): boolean {
+  if (row.isImported) return false;
+  return isIncomplete(row) || row.duplicateOf !== undefined || row.remarks.length > 0;
+}
+
+/** For example, `Needs a job title and a date`. */
+export function describeInvalidFields(row: PreviewRow): string | undefined {
+  if (!isIncomplete(row)) return undefined;
+  const names = row.invalidFields.map((field) => {
+    if (row.application[field]) return `a shorter ${FIELD_NAMES[field]}`;
+    return `${field === 'employer' ? 'an' : 'a'} ${FIELD_NAMES[field]}`;
   });
-  return `Needs ${names.join(', ').replace(/, ([^,]+)$/, ' and $1')}.`;
+  return `Needs ${names.join(', ').replace(/, ([^,]+)$/, ' and $1')}`;
+}
+
+export function describeDuplicate({ isImported, duplicateOf }: PreviewRow): string | undefined {
+  return isImported ? 'Already imported' : duplicateOf && `Looks like ${duplicateOf}`;
+}
+
+/** The required fields that are empty in some row, or that already have a default. */
+export function getDefaultableFields(
+  rows: readonly PreviewRow[],
+  defaults: PreviewDraft['defaults'],
+): RequiredField[] {
+  const incompleteRows = rows.filter(isIncomplete);
+  return REQUIRED_FIELDS.filter(
+    (field) => Boolean(defaults[field]) || incompleteRows.some((row) => !row.application[field]),
+  );
 }

@@ -1,34 +1,61 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { subMonths } from 'date-fns/subMonths';
+import { dateOf, dayOf, daysAfter } from '../../../utils/days';
+import { formatMonth } from '../../../utils/months';
 import type { DateQuestions } from './dateColumns';
-import type { TrackerReading } from './rows/readRows';
 import { quoted } from './quoted';
-import { namesRoles, type TrackerChoices } from './tracker';
+import type { TrackerReading } from './rows/readRows';
+import { namesRoles, type DateAnswers, type Tracker } from './tracker';
 
 export const NO_ROLE_COLUMNS =
   'No column is headed Job title, Company or the like. Say which columns hold the job title and ' +
   'the employer, or choose another file.';
 
-export function dateQuestionTexts({ dayOrder, yearEnd }: DateQuestions): DateQuestions {
+const MAX_NAMED_STATUSES = 3;
+/** Deadlines and interviews lie ahead, so the default twelve months end after today. */
+const LOOKAHEAD_DAYS = 60;
+const CALENDAR_YEAR_COUNT = 6;
+
+export function formatDateQuestions({ dayOrder, yearEnd }: DateQuestions): DateQuestions {
   return {
     dayOrder: dayOrder && `In dates such as ${quoted(dayOrder)}, is the day or the month first?`,
     yearEnd: yearEnd && `Dates such as ${quoted(yearEnd)} have no year. When are they from?`,
   };
 }
 
-/** What must be answered before anything can be saved. */
-export function openQuestions({ questions }: TrackerReading, choices: TrackerChoices): string[] {
-  if (!namesRoles(choices)) return [NO_ROLE_COLUMNS];
-  const texts = dateQuestionTexts(questions);
+/** The questions that block the import until they are answered. */
+export function getOpenQuestions(
+  { questions }: TrackerReading,
+  answers: DateAnswers & Pick<Tracker, 'columns'>,
+): string[] {
+  if (!namesRoles(answers)) return [NO_ROLE_COLUMNS];
+  const texts = formatDateQuestions(questions);
   return (['dayOrder', 'yearEnd'] as const).flatMap((name) =>
-    choices[name] ? [] : (texts[name] ?? []),
+    answers[name] ? [] : (texts[name] ?? []),
   );
 }
 
-export function unknownWordsText({ statusWords }: TrackerReading): string | undefined {
+/** The answers for `yearEnd`: the twelve months around `today`, then recent calendar years. */
+export function getYearEndOptions(today: string): { value: string; label: string }[] {
+  const rangeEnd = dayOf(endOfMonth(dateOf(daysAfter(today, LOOKAHEAD_DAYS))));
+  const rangeStart = dayOf(subMonths(dateOf(rangeEnd), 11));
+  const [firstMonth, lastMonth] = [rangeStart, rangeEnd].map((day) => formatMonth(day.slice(0, 7)));
+  const calendarYears = Array.from({ length: CALENDAR_YEAR_COUNT }, (_, offset) => {
+    const year = Number(today.slice(0, 4)) - offset;
+    return { value: `${year}-12-31`, label: String(year) };
+  });
+  return [
+    { value: rangeEnd, label: `${firstMonth} to ${lastMonth}` },
+    ...calendarYears.filter(({ value }) => value !== rangeEnd),
+  ];
+}
+
+export function describeUnknownStatuses({ statusWords }: TrackerReading): string | undefined {
   const unknown = statusWords.filter(({ standing }) => !standing).map(({ text }) => quoted(text));
   if (unknown.length === 0) return undefined;
-  const named = unknown.length > 3 ? [...unknown.slice(0, 3), 'and others'] : unknown;
+  const named = unknown.slice(0, MAX_NAMED_STATUSES).join(', ');
   return (
-    `Status not recognised: ${named.join(', ')}. Say what it means under Status words; until ` +
-    'then those rows go by their dates, and the word goes into a note.'
+    `Status not recognised: ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}. ` +
+    'Until you say what it means, those rows go by their dates, and the word goes into a note.'
   );
 }

@@ -4,7 +4,7 @@ import { dateOf } from '../../../utils/days';
 import { newApplicationChanges } from '../../applications/newApplication';
 import { rankOf } from '../../applications/stages';
 import { created, put } from '../../records/changes';
-import { shelves } from '../../records/shelves';
+import { MAIN, shelves } from '../../records/shelves';
 import type { PreviewRow } from './previewRows';
 import type { TimelineStep } from './tracker';
 
@@ -40,21 +40,25 @@ function stepsOf({ application, isDateBorrowed }: PreviewRow, statusDate: string
   return [...earlier, { ...current, ...steps.find(({ to }) => to === status && to === 'applied') }];
 }
 
-/** Saves a row as an application with its posting, timeline and notes. */
-export function rowChanges(row: PreviewRow, now: Date): Change[] {
+/** The writes that store `row` as an application with its posting, timeline, notes and letter. */
+export function buildRowChanges(row: PreviewRow, importTime: Date): Change[] {
   const { id } = row;
-  const { statusDate, notes, addedDate, statusNote, timeline, ...fields } = row.application;
+  const { statusDate, notes, letter, addedDate, statusNote, timeline, ...fields } = row.application;
   if (!statusDate) return [];
 
   const events = stepsOf(row, statusDate).map((step, index, steps): StatusEvent => ({
     ...step,
     id: `imported-${index}`,
     from: steps[index - 1]?.to,
-    at: instantAfter(now, index - steps.length),
+    at: instantAfter(importTime, index - steps.length),
   }));
   const noteChanges = notes.map(({ text, date }, index) => {
-    const at = instantAfter(date ? dateOf(date) : now, index);
-    return put(shelves.notes(id), created(`imported-${index}`, { text }, at));
+    const createdAt = instantAfter(date ? dateOf(date) : importTime, index);
+    return put(shelves.notes(id), created(`imported-${index}`, { text }, createdAt));
   });
-  return [...newApplicationChanges(id, { ...fields, statusDate }, events), ...noteChanges];
+  return [
+    ...newApplicationChanges(id, { ...fields, statusDate }, events),
+    ...noteChanges,
+    ...(letter ? [put(shelves.letter(id), created(MAIN, letter))] : []),
+  ];
 }

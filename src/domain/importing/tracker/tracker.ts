@@ -1,4 +1,5 @@
 import type { Application, StatusEvent } from '../../../types/application.types';
+import type { LetterFields } from '../../../types/letter.types';
 import type { NewApplication } from '../../applications/newApplication';
 import type { Field } from './fields';
 
@@ -58,6 +59,7 @@ export interface ImportedApplication extends Omit<NewApplication, 'statusDate'> 
   notes: ImportedNote[];
   /** Our own CSV has the whole timeline. For any other file it is made from the dates. */
   timeline?: TimelineStep[];
+  letter?: LetterFields;
 }
 
 export function namesRoles({ columns }: Pick<Tracker, 'columns'>): boolean {

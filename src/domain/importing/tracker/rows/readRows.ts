@@ -1,11 +1,13 @@
 import { APPLICATION_LIMITS } from '../../../../types/application.types';
+import { letterEntries, type LetterFields } from '../../../../types/letter.types';
 import { LIST_CELLS } from '../../../backup/listCells';
 import { readDateColumns, type DateQuestions } from '../dateColumns';
+import type { Field } from '../fields';
 import { quoted } from '../quoted';
 import { readStatusColumns, type StatusWord } from '../statusColumn';
 import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
 import { namesRoles } from '../tracker';
-import { isNo, piecesOf } from './cellValues';
+import { isNo, piecesOf, validated } from './cellValues';
 import { takeContact } from './contacts';
 import { takeDay } from './milestones';
 import { takeProgress } from './progress';
@@ -46,6 +48,17 @@ function takeNotes(cells: RowCells): ImportedNote[] {
   );
 }
 
+function takeLetter(cells: RowCells): LetterFields | undefined {
+  const takePart = (field: Field, part: keyof LetterFields): string =>
+    cells.take(field, (text) => validated(letterEntries[part], text)) ?? '';
+  const letter = {
+    recipient: takePart('letterRecipient', 'recipient'),
+    subject: takePart('letterSubject', 'subject'),
+    body: takePart('letterBody', 'body'),
+  };
+  return Object.values(letter).some(Boolean) ? letter : undefined;
+}
+
 function readRow(
   cells: RowCells,
   statusWords: ReadonlyMap<string, StatusWord>,
@@ -60,7 +73,8 @@ function readRow(
     interviews: cells.take('interviewList', LIST_CELLS.interviews.read) ?? progress.interviews,
     contacts: cells.take('contactList', LIST_CELLS.contacts.read) ?? takeContact(cells),
     timeline: cells.take('timeline', LIST_CELLS.timeline.read),
-    // Last, since it gathers what the others left.
+    letter: takeLetter(cells),
+    // Must be last: it collects the cells that no other field has taken.
     notes: takeNotes(cells),
   };
   return { application, isDateBorrowed };

@@ -1,5 +1,5 @@
 import { isWebLink } from '../../../../utils/links';
-import type { Field } from '../fields';
+import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { recogniseStatus } from '../statusWords';
 import { headingKey, matchHeading, type HeadingMatch } from './headings';
 
@@ -10,7 +10,6 @@ export interface SampledColumn {
 }
 
 const LAST_RESORT = Number.MAX_SAFE_INTEGER;
-const REPEATABLE = new Set<Field>(['status', 'interviewDate', 'notes', 'skip']);
 const ROW_COUNTER = /^(?:|id|uuid|userid|no|nr|sno|srno|slno|index|number|unnamed0)$/;
 const MAYBE_STATUS =
   /status|stage|state|progress|response|decision|phase|step$|^list$|^stand$|^etat$/;
@@ -65,7 +64,7 @@ export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
       (rival, place) =>
         rival?.field === match.field && (rival.rank - match.rank || place - index) < 0,
     );
-    return isOutranked && !REPEATABLE.has(match.field) ? 'extra' : match.field;
+    return isOutranked && !REPEATABLE_FIELDS.has(match.field) ? 'extra' : match.field;
   });
 
   // Notion calls its first column "Name", whichever of the two it holds.

@@ -1,0 +1,1 @@
+export { ImportApplicationsScreen as default } from '../../../src/components/importing/applications/ImportApplicationsScreen';

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { assignStatusCode } from '../../../domain/importing/tracker/previewDraft';
+import { quoted } from '../../../domain/importing/tracker/quoted';
+import { getStatusCode, STATUS_CODE_OPTIONS } from '../../../domain/importing/tracker/statusCodes';
+import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
+import { countOf } from '../../../utils/text';
+import { Select } from '../../forms/Select';
+import { Button } from '../../layout/Button';
+import { EmptyState } from '../../layout/EmptyState';
+import { Muted } from '../../layout/Muted';
+import { PaneScroller } from '../../cv/editor/PaneScroller';
+
+interface Props {
+  preview: TrackerPreviewState;
+}
+
+/** A free-text status column can have a distinct value in every row. */
+const PAGE_SIZE = 40;
+
+export function StatusesPane({ preview }: Props): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { statusWords } = preview.reading;
+
+  if (statusWords.length === 0) {
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title="No status words"
+        message="Each row goes by its dates. If a column does hold the status, say so under Columns."
+      />
+    );
+  }
+  return (
+    <PaneScroller>
+      <Muted>Each status word of your file, and what it becomes. Change any that is wrong.</Muted>
+      {statusWords.slice(0, visibleCount).map(({ key, text, count, standing }) => (
+        <Select
+          key={key}
+          label={quoted(text)}
+          hint={standing ? countOf(count, 'row') : `${countOf(count, 'row')}. Not recognised.`}
+          options={STATUS_CODE_OPTIONS}
+          value={standing && getStatusCode(standing)}
+          onChange={(code) => preview.updateDraft((draft) => assignStatusCode(draft, key, code))}
+          disabled={preview.isSaving}
+        />
+      ))}
+      {statusWords.length > visibleCount && (
+        <Button onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>Show more</Button>
+      )}
+    </PaneScroller>
+  );
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { inBatches } from '../../domain/importing/batches';
+import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
+import type { PreviewDraft } from '../../domain/importing/tracker/previewDraft';
+import {
+  buildPreviewRows,
+  isIncomplete,
+  isRowSelected,
+  type PreviewRow,
+} from '../../domain/importing/tracker/previewRows';
+import { getOpenQuestions } from '../../domain/importing/tracker/questions';
+import { buildRowChanges } from '../../domain/importing/tracker/rowChanges';
+import type { TrackerReading } from '../../domain/importing/tracker/rows/readRows';
+import { parseStatusCode } from '../../domain/importing/tracker/statusCodes';
+import type { Application } from '../../types/application.types';
+import { today } from '../../utils/days';
+import { countOf } from '../../utils/text';
+import { confirm, notify } from '../feedback';
+import { useImportSave, type ImportSaver } from './useImportSave';
+import { useSnapshotWhile } from './useSnapshotWhile';
+import { deleteTrackerDraft, useTrackerDraft, type TrackerDraftState } from './useTrackerDraft';
+
+interface Options {
+  tracker: OpenTracker;
+  fileName: string;
+  applications: readonly Application[];
+  onClose: () => void;
+}
+
+export interface TrackerPreviewState extends TrackerDraftState {
+  reading: TrackerReading;
+  /** Empty while a question about the columns or the dates is unanswered. */
+  rows: PreviewRow[];
+  selectedCount: number;
+  saver: ImportSaver;
+  isSaving: boolean;
+  importRows: () => void;
+  restartImport: () => void;
+}
+
+function useReading(tracker: OpenTracker, draft: PreviewDraft): TrackerReading {
+  const { columns, statusCodes, dayOrder, yearEnd } = draft;
+  return useMemo(() => {
+    const standings = new Map(statusCodes.map(([key, code]) => [key, parseStatusCode(code)]));
+    return tracker.read({ columns, standings, dayOrder, yearEnd }, today());
+  }, [tracker, columns, statusCodes, dayOrder, yearEnd]);
+}
+
+function confirmOmission(rowCount: number): Promise<boolean> {
+  return confirm({
+    title: `Leave out ${countOf(rowCount, 'row')}?`,
+    message: 'A row that still needs a job title, an employer or a date can’t be imported.',
+    confirmLabel: 'Import the rest',
+    cancelLabel: 'Go back',
+  });
+}
+
+function confirmRestart(): Promise<boolean> {
+  return confirm({
+    title: 'Start again?',
+    message: 'The corrections that you made to this file’s preview will be lost.',
+    confirmLabel: 'Start again',
+    destructive: true,
+  });
+}
+
+export function useTrackerPreview({
+  tracker,
+  fileName,
+  applications,
+  onClose,
+}: Options): TrackerPreviewState {
+  const draftState = useTrackerDraft(fileName, tracker.columns);
+  const { draft, isEdited } = draftState;
+  const { rowEdits, defaults, selection } = draft;
+  const saver = useImportSave();
+  const isSaving = saver.progress !== undefined;
+  const stored = useSnapshotWhile(isSaving, applications);
+
+  const reading = useReading(tracker, draft);
+  const hasOpenQuestion = getOpenQuestions(reading, draft).length > 0;
+  const rows = useMemo(
+    () =>
+      hasOpenQuestion
+        ? []
+        : buildPreviewRows(reading.rows, { rowEdits, defaults }, stored, today()),
+    [hasOpenQuestion, reading, rowEdits, defaults, stored],
+  );
+  const selectedRows = rows.filter((row) => isRowSelected(row, selection));
+
+  const importRows = async (): Promise<void> => {
+    const incompleteCount = rows.filter(isIncomplete).length;
+    if (incompleteCount > 0 && !(await confirmOmission(incompleteCount))) return;
+    const importTime = new Date();
+    saver.save(inBatches(selectedRows.map((row) => buildRowChanges(row, importTime))), () => {
+      if (isEdited) deleteTrackerDraft();
+      notify(`${countOf(selectedRows.length, 'application')} imported.`);
+      router.dismissTo('/applications');
+    });
+  };
+
+  const restartImport = async (): Promise<void> => {
+    if (isEdited) {
+      if (!(await confirmRestart())) return;
+      deleteTrackerDraft();
+    }
+    router.setParams({ view: undefined });
+    onClose();
+  };
+
+  return {
+    ...draftState,
+    reading,
+    rows,
+    selectedCount: selectedRows.length,
+    saver,
+    isSaving,
+    importRows: () => void importRows(),
+    restartImport: () => void restartImport(),
+  };
+}

@@ -1,0 +1,15 @@
+import type { BackupReading } from '../../domain/backup/readBackup';
+import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
+import { useImportSource, type ImportSource } from './useImportSource';
+
+type TrackerSource =
+  { kind: 'tracker'; tracker: OpenTracker } | { kind: 'backup'; reading: BackupReading };
+
+/** Reads the chosen files as the app's own JSON download if they are one, and otherwise as a tracker. */
+export function useTrackerSource(): ImportSource<TrackerSource> {
+  return useImportSource<TrackerSource>(async (files, readers) => {
+    const reading = readers.backupIn(files);
+    if (reading) return { kind: 'backup', reading };
+    return { kind: 'tracker', tracker: await readers.openTracker(files) };
+  });
+}
