@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Truncates `subtitle` to this many lines. */
+  subtitleLineCount?: number;
   icon?: string;
   tone?: Tone;
   onPress?: () => void;
@@ -22,6 +24,7 @@ interface Props {
 export function Row({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone = 'neutral',
   onPress,
@@ -34,7 +37,7 @@ export function Row({
       {icon && <Icon source={icon} size={22} color={palette.tones[tone].ink} />}
       <View style={arrange.fill}>
         <Text variant="bodyLarge">{title}</Text>
-        {Boolean(subtitle) && <Muted>{subtitle}</Muted>}
+        {Boolean(subtitle) && <Muted numberOfLines={subtitleLineCount}>{subtitle}</Muted>}
       </View>
     </>
   );
