@@ -2,35 +2,39 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
 import { Button } from '../layout/Button';
 import { Notice } from '../layout/Notice';
-import { ClashDialog } from './ClashDialog';
+import { ConflictDialog } from './ConflictDialog';
 
 interface Props {
   autosave: AutosaveControls;
 }
 
-function ClashQuestion({ autosave: { clashes, settle } }: Props): ReactElement {
-  const [asking, setAsking] = useState(true);
-  const [clash] = clashes;
+function ConflictPrompt({ autosave: { clashes, settle } }: Props): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(true);
+  const [conflict] = clashes;
   return (
     <>
-      <Notice tone="warning" action={<Button onPress={() => setAsking(true)}>Choose</Button>}>
+      <Notice tone="warning" action={<Button onPress={() => setIsDialogOpen(true)}>Choose</Button>}>
         Another device changed the same part. Saving waits until you choose a version.
       </Notice>
-      {asking && clash && (
-        <ClashDialog clash={clash} onSettle={settle} onDismiss={() => setAsking(false)} />
+      {isDialogOpen && conflict && (
+        <ConflictDialog
+          conflict={conflict}
+          onResolve={settle}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );
 }
 
-/** Why edits are not saved, and the way on. Nothing while all is well. */
+/** Why edits are not saved, with the action that recovers. Renders nothing when saving works. */
 export function SaveProblem({ autosave }: Props): ReactNode {
   switch (autosave.status) {
     case 'saved':
     case 'saving':
       return null;
     case 'clash':
-      return <ClashQuestion autosave={autosave} />;
+      return <ConflictPrompt autosave={autosave} />;
     case 'invalid':
       return (
         autosave.brokenLimit && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
 import { useUndoKeys } from '../../hooks/autosave/useUndoKeys';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../styles/theme';
 import { IconButton } from '../layout/IconButton';
 
@@ -10,18 +11,20 @@ interface Props {
   autosave: AutosaveControls;
 }
 
-const LOOKS = {
+const INDICATORS = {
   saved: { label: 'Saved', icon: 'cloud-check-outline', tone: 'neutral' },
   saving: { label: 'Saving…', icon: 'cloud-upload-outline', tone: 'neutral' },
-  held: { label: 'Not saved', icon: 'cloud-alert-outline', tone: 'warning' },
+  unsaved: { label: 'Not saved', icon: 'cloud-alert-outline', tone: 'warning' },
 } as const;
 
-/** For an editor's header: whether all is saved, with undo and redo. */
+/** For an editor's header: the save status, with undo and redo. */
 export function SaveState({ autosave }: Props): ReactElement {
   const { status, readOnly, canUndo, canRedo, undo, redo } = autosave;
-  const { label, icon, tone } = LOOKS[status === 'saved' || status === 'saving' ? status : 'held'];
+  const { label, icon, tone } =
+    INDICATORS[status === 'saved' || status === 'saving' ? status : 'unsaved'];
   const color = usePalette().tones[tone].ink;
   useUndoKeys(undo, redo, !readOnly);
+  useAnnouncement(status === 'saved' && canUndo ? label : undefined);
   return (
     <View style={styles.controls}>
       <View role="status" aria-live="polite" style={styles.status}>

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { findCorrections, type Wordings } from '../../domain/cv/corrections';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
+import { shelves } from '../../domain/records/shelves';
+import { useHasUnsavedEdits } from '../../hooks/autosave/useHasUnsavedEdits';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
@@ -27,14 +29,18 @@ interface Props {
   actions: CvActions;
 }
 
-function menuFor({ cv, application, actions: { duplicate, remove, blocked } }: Props): MenuItem[] {
-  const toApplication = {
+function createMenuItems({
+  cv,
+  application,
+  actions: { duplicate, remove, blocked },
+}: Props): MenuItem[] {
+  const openApplicationItem = {
     label: 'Open application',
     icon: 'briefcase-outline',
     onPress: () => router.push(`/applications/${application?.id}`),
   };
   return [
-    ...(application ? [toApplication] : []),
+    ...(application ? [openApplicationItem] : []),
     { label: 'Duplicate', icon: 'content-copy', disabled: blocked, onPress: () => duplicate(cv) },
     {
       label: 'Delete',
@@ -49,11 +55,12 @@ function menuFor({ cv, application, actions: { duplicate, remove, blocked } }: P
 export function CvCard(props: Props): ReactElement {
   const { cv, application, wordings } = props;
   const palette = usePalette();
-  const updates = useMemo(
+  const correctionCount = useMemo(
     () => (wordings ? findCorrections(cv.sections, wordings).length : 0),
     [cv.sections, wordings],
   );
-  const exported = cv.lastExportedAt
+  const hasUnsavedEdits = useHasUnsavedEdits(shelves.cvs, cv.id);
+  const exportLabel = cv.lastExportedAt
     ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
     : 'Not exported yet';
 
@@ -76,26 +83,37 @@ export function CvCard(props: Props): ReactElement {
           )}
           {!application && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
           <Muted variant="labelSmall">
-            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label} · {exported}
+            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label}
           </Muted>
-          {updates > 0 && (
+          <Muted variant="labelSmall">{exportLabel}</Muted>
+          {hasUnsavedEdits && (
+            <View style={arrange.wrap}>
+              <Tag tone="warning" icon="cloud-alert-outline" label="Unsaved changes" />
+            </View>
+          )}
+          {correctionCount > 0 && (
             <View style={arrange.wrap}>
               <Tag
                 tone="warning"
                 icon="sync-alert"
-                label={`${countOf(updates, 'update')} from evidence`}
+                label={`${countOf(correctionCount, 'update')} from evidence`}
               />
             </View>
           )}
         </View>
       </Touchable>
-      <Menu label={`Options for ${cv.name}`} items={menuFor(props)} style={styles.menu} />
+      <Menu label={`Options for ${cv.name}`} items={createMenuItems(props)} style={styles.menu} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, borderRadius: radius.card, boxShadow: CARD_SHADOW },
+  card: {
+    marginHorizontal: space.lg,
+    marginBottom: space.md,
+    borderRadius: radius.card,
+    boxShadow: CARD_SHADOW,
+  },
   body: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
-import { listCvs, searchCvs } from '../../domain/cv/listing';
+import { StyleSheet, View } from 'react-native';
+import { groupCvsByKind, listCvs, searchCvs, type CvListRow } from '../../domain/cv/listing';
 import { useCareer } from '../../hooks/cv/useCareer';
 import { useCvActions } from '../../hooks/cv/useCvActions';
 import { FAB_CLEARANCE, space } from '../../styles/metrics';
@@ -9,6 +9,8 @@ import type { Cv } from '../../types/cv.types';
 import { SearchField } from '../forms/SearchField';
 import { EmptyState } from '../layout/EmptyState';
 import { Heading } from '../layout/Heading';
+import { Muted } from '../layout/Muted';
+import { VirtualList } from '../layout/VirtualList';
 import { CvCard } from './CvCard';
 
 interface Props {
@@ -17,23 +19,35 @@ interface Props {
 }
 
 const KIND_TITLES = { base: 'Base CVs', tailored: 'Tailored CVs' };
+const MIN_CV_COUNT_FOR_SEARCH = 7;
+const ESTIMATED_CARD_HEIGHT = 130;
 
-/** Fewer than this can be taken in at a glance. */
-const SEARCH_FROM = 7;
+const getRowKey = (row: CvListRow): string => row.key;
+const getRowType = (row: CvListRow): string => row.type;
 
 export function CvList({ cvs, applications }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const wordings = useCareer().value?.wordings;
   const actions = useCvActions(cvs, applications);
-  const listed = useMemo(() => listCvs(cvs, applications), [cvs, applications]);
-  const found = searchCvs(listed, query);
-  const sections = Object.entries(KIND_TITLES)
-    .map(([key, title]) => ({ key, title, data: found.filter(({ cv }) => cv.kind === key) }))
-    .filter(({ data }) => data.length > 0);
+  const cards = useMemo(() => listCvs(cvs, applications), [cvs, applications]);
+  const rows = useMemo(() => groupCvsByKind(searchCvs(cards, query)), [cards, query]);
+  const hasTailoredCv = cvs.some(({ kind }) => kind === 'tailored');
+
+  const renderRow = (row: CvListRow): ReactElement =>
+    row.type === 'card' ? (
+      <CvCard cv={row.cv} application={row.application} wordings={wordings} actions={actions} />
+    ) : (
+      <View style={styles.heading}>
+        <Heading>{KIND_TITLES[row.kind]}</Heading>
+        {!hasTailoredCv && (
+          <Muted>To tailor one for a role, open the application and choose Tailor CV.</Muted>
+        )}
+      </View>
+    );
 
   return (
     <>
-      {(cvs.length >= SEARCH_FROM || query !== '') && (
+      {(cvs.length >= MIN_CV_COUNT_FOR_SEARCH || query !== '') && (
         <SearchField
           label="Search CVs"
           value={query}
@@ -41,30 +55,28 @@ export function CvList({ cvs, applications }: Props): ReactElement {
           style={styles.search}
         />
       )}
-      <SectionList
-        sections={sections}
-        keyExtractor={({ cv }) => cv.id}
-        renderSectionHeader={({ section }) => (
-          <Heading style={styles.heading}>{section.title}</Heading>
-        )}
-        renderItem={({ item }) => <CvCard {...item} wordings={wordings} actions={actions} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title="No CV matches"
-            message="Try its name, the job title or the employer."
-          />
-        }
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+      {rows.length > 0 ? (
+        <VirtualList
+          items={rows}
+          getKey={getRowKey}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          estimatedItemHeight={ESTIMATED_CARD_HEIGHT}
+          endPadding={FAB_CLEARANCE}
+          resetKey={query}
+        />
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="No CV matches"
+          message="Try its name, the job title or the employer."
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginVertical: space.sm },
-  list: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: FAB_CLEARANCE },
-  heading: { paddingVertical: space.md },
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

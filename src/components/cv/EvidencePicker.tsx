@@ -9,50 +9,56 @@ import type { Evidence } from '../../types/evidence.types';
 import { TickBox } from '../forms/TickBox';
 import { IconButton } from '../layout/IconButton';
 
-interface Ticking {
-  isTicked: (id: string) => boolean;
-  onTick: (ids: string[], ticked: boolean) => void;
+interface SelectionProps {
+  isSelected: (id: string) => boolean;
+  onSelect: (ids: string[], isSelected: boolean) => void;
 }
 
-interface Props extends Ticking {
+interface Props extends SelectionProps {
   evidence: readonly Evidence[];
+  /** Supplies the job of an achievement that is listed without it. Defaults to `evidence`. */
+  allEvidence?: readonly Evidence[];
 }
 
-/** A longer list starts folded away. */
-const MOST_OPEN_ROWS = 40;
+interface GroupProps extends ChoiceGroup, SelectionProps {
+  getDetail: (item: Evidence) => string;
+}
 
-function KindChoices({ kind, choices, isTicked, onTick }: ChoiceGroup & Ticking): ReactElement {
-  const [open, setOpen] = useState(choices.length <= MOST_OPEN_ROWS);
+/** A longer list starts collapsed. */
+const MAX_EXPANDED_ROW_COUNT = 40;
+
+function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(choices.length <= MAX_EXPANDED_ROW_COUNT);
   const backgroundColor = usePalette().tones.neutral.tint;
   const { section } = KIND_LABELS[kind];
-  const all = choices.map(({ item }) => item.id);
-  const ticked = all.filter(isTicked).length;
-  const isBrief = kind === 'skill' || kind === 'tool';
+  const allIds = choices.map(({ item }) => item.id);
+  const selectedCount = allIds.filter(isSelected).length;
+  const hasTwoColumns = kind === 'skill' || kind === 'tool';
   return (
     <View role="group" aria-label={section} style={arrange.tight}>
-      <View style={[styles.head, { backgroundColor }]}>
+      <View style={[styles.header, { backgroundColor }]}>
         <TickBox
-          label={`${section} (${ticked} of ${all.length})`}
-          checked={ticked === all.length}
-          onChange={(on) => onTick(all, on)}
+          label={`${section} (${selectedCount} of ${allIds.length})`}
+          checked={selectedCount === allIds.length}
+          onChange={(checked) => onSelect(allIds, checked)}
           style={arrange.fill}
         />
         <IconButton
-          icon={open ? 'chevron-up' : 'chevron-down'}
-          label={`${open ? 'Fold away' : 'List'} ${section}`}
-          onPress={() => setOpen(!open)}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={`${isExpanded ? 'Collapse' : 'Expand'} ${section}`}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       </View>
-      {open && (
-        <View style={[styles.list, isBrief && styles.columns]}>
+      {isExpanded && (
+        <View style={[styles.list, hasTwoColumns && styles.columns]}>
           {choices.map(({ item, ids, underJob }) => (
             <TickBox
               key={item.id}
               label={evidenceTitle(item)}
-              detail={isBrief ? undefined : evidenceSubtitle(item)}
-              checked={isTicked(item.id)}
-              onChange={(on) => onTick(ids, on)}
-              style={[underJob && styles.underJob, isBrief && styles.column]}
+              detail={hasTwoColumns ? undefined : getDetail(item)}
+              checked={isSelected(item.id)}
+              onChange={(checked) => onSelect(ids, checked)}
+              style={[underJob && styles.underJob, hasTwoColumns && styles.column]}
             />
           ))}
         </View>
@@ -61,19 +67,30 @@ function KindChoices({ kind, choices, isTicked, onTick }: ChoiceGroup & Ticking)
   );
 }
 
-export function EvidencePicker({ evidence, ...ticking }: Props): ReactElement {
+export function EvidencePicker({
+  evidence,
+  allEvidence = evidence,
+  ...selectionProps
+}: Props): ReactElement {
   const groups = useMemo(() => evidenceChoices(evidence), [evidence]);
+
+  const getDetail = (item: Evidence): string => {
+    const job =
+      item.kind === 'achievement' && allEvidence.find(({ id }) => id === item.experienceId);
+    return evidenceSubtitle(job && !evidence.includes(job) ? job : item);
+  };
+
   return (
     <View style={arrange.stack}>
       {groups.map((group) => (
-        <KindChoices key={group.kind} {...group} {...ticking} />
+        <KindChoices key={group.kind} {...group} getDetail={getDetail} {...selectionProps} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.xs,
@@ -81,6 +98,6 @@ const styles = StyleSheet.create({
   },
   list: { paddingLeft: space.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { width: '50%' },
-  underJob: { marginLeft: space.xl + space.md },
+  column: { flexGrow: 1, flexBasis: '50%', minWidth: 150 },
+  underJob: { marginLeft: space.xl },
 });

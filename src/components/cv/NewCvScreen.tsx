@@ -22,7 +22,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
   const { control } = editor.form;
   const { field: design } = useController({ control, name: 'design' });
   const { field: leftOut, fieldState } = useController({ control, name: 'leftOut' });
-  const unticked = new Set(leftOut.value);
+  const excludedIds = new Set(leftOut.value);
 
   return (
     <FormScreen
@@ -43,8 +43,10 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
         <Panel title="What goes in">
           <EvidencePicker
             evidence={career.evidence}
-            isTicked={(id) => !unticked.has(id)}
-            onTick={(ids, ticked) => leftOut.onChange(withIds(leftOut.value, ids, !ticked))}
+            isSelected={(id) => !excludedIds.has(id)}
+            onSelect={(ids, isSelected) =>
+              leftOut.onChange(withIds(leftOut.value, ids, !isSelected))
+            }
           />
         </Panel>
       ) : (

@@ -7,8 +7,8 @@ export interface BodyLine {
 }
 
 // A dash or a star is a mark only before a space, so "-5% churn" stays as typed.
-// U+F0B7 and U+F0A7 are what Word's own bullets paste as.
-const BULLET_MARK = /^(?:[•◦▪▫●○■‣⁃∙\uF0B7\uF0A7]|[-–—*·](?=\s|$))\s*/;
+// Word's own bullets paste as the private-use code points. U+FE0F selects a mark's emoji form.
+const BULLET_MARK = /^(?:[•◦▪▫●○■‣⁃∙◆❖➢➤►▸✓✔\uF0B7\uF0A7\uF0D8\uF0FC]\uFE0F?|[-–—*·](?=\s|$))\s*/;
 
 /** One line of a body, without its bullet mark. */
 export function readLine(line: string): BodyLine {

@@ -2,21 +2,42 @@ import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { createSearch } from '../../utils/search';
 
-interface ListedCv {
+interface CardRow {
+  type: 'card';
+  key: string;
   cv: Cv;
   application: Application | undefined;
 }
 
-/** Each CV with its application, the last worked on first. */
-export function listCvs(cvs: readonly Cv[], applications: readonly Application[]): ListedCv[] {
-  const byId = new Map(applications.map((application) => [application.id, application]));
+export type CvListRow = CardRow | { type: 'heading'; key: string; kind: Cv['kind'] };
+
+const KIND_ORDER = ['base', 'tailored'] as const;
+
+/** Each CV with its application, most recently updated first. */
+export function listCvs(cvs: readonly Cv[], applications: readonly Application[]): CardRow[] {
+  const applicationsById = new Map(
+    applications.map((application) => [application.id, application]),
+  );
   return cvs
-    .map((cv) => ({ cv, application: byId.get(cv.applicationId ?? '') }))
+    .map((cv): CardRow => ({
+      type: 'card',
+      key: cv.id,
+      cv,
+      application: applicationsById.get(cv.applicationId ?? ''),
+    }))
     .sort((first, second) => second.cv.updatedAt.localeCompare(first.cv.updatedAt));
 }
 
-export const searchCvs = createSearch<ListedCv>(({ cv, application }) => [
+export const searchCvs = createSearch<CardRow>(({ cv, application }) => [
   cv.name,
   application?.title,
   application?.employer,
 ]);
+
+/** Groups `cards` by kind, with a heading row before each non-empty group. */
+export function groupCvsByKind(cards: readonly CardRow[]): CvListRow[] {
+  return KIND_ORDER.flatMap((kind): CvListRow[] => {
+    const group = cards.filter(({ cv }) => cv.kind === kind);
+    return group.length > 0 ? [{ type: 'heading', key: `heading:${kind}`, kind }, ...group] : [];
+  });
+}

@@ -1,7 +1,9 @@
-// One autosaver to a record, shared by its editors, and kept after they close until it has saved.
+// One autosaver per record, shared by its editors, and retained after they close until it has saved.
+import * as v from 'valibot';
 import { Autosaver, type AutosaveSetup } from '../../domain/autosave/autosaver';
 import { draftSchema } from '../../domain/autosave/draftSchema';
 import type { Merge } from '../../domain/autosave/merge';
+import { isOffline, useConnectionStore } from '../../store/connectionStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { dropDraft, keepDraft, readDraft } from '../../sync/drafts';
 import { commit } from '../../sync/writeGate';
@@ -10,9 +12,18 @@ import type { Shelf } from '../../types/records.types';
 import { notify } from '../feedback';
 
 const autosavers = new Map<string, unknown>();
+const draftListeners = new Set<() => void>();
 
 useSessionStore.subscribe((session, before) => {
   if (session.userId !== before.userId) autosavers.clear();
+});
+
+// On reconnection, saves the edits of editors that were closed while offline.
+useConnectionStore.subscribe((connection, previousConnection) => {
+  if (isOffline(connection) || !isOffline(previousConnection)) return;
+  for (const [key, autosaver] of autosavers) {
+    if (autosaver instanceof Autosaver && !autosaver.isWatched()) void closeAutosaver(key);
+  }
 });
 
 export function autosaveKey(shelf: Shelf, id: string): string {
@@ -20,27 +31,28 @@ export function autosaveKey(shelf: Shelf, id: string): string {
 }
 
 export function openAutosaver<Item extends Revised>(
-  shelf: Shelf<Item>,
+  collection: Shelf<Item>,
   stored: Item,
   merge: Merge<Item>,
 ): Autosaver<Item> {
-  const key = autosaveKey(shelf, stored.id);
-  const open = autosavers.get(key);
-  if (open instanceof Autosaver) return open;
+  const key = autosaveKey(collection, stored.id);
+  const existing = autosavers.get(key);
+  if (existing instanceof Autosaver) return existing;
 
-  // An answer that comes after a sign-out or a delete must write nothing, here or on the server.
+  // A response that arrives after sign-out or deletion must write neither a draft nor a record.
   const isCurrent = (): boolean => autosavers.get(key) === autosaver;
   const setup: AutosaveSetup<Item> = {
-    shelf,
+    shelf: collection,
     merge,
     save: async (changes) => (isCurrent() ? commit(changes) : { status: 'refused' }),
     keepDraft: (unsaved) => {
       if (!isCurrent()) return;
       if (unsaved) keepDraft(key, unsaved);
       else dropDraft(key);
+      for (const listener of draftListeners) listener();
     },
   };
-  const autosaver = new Autosaver(setup, stored, readDraft(key, draftSchema(shelf)));
+  const autosaver = new Autosaver(setup, stored, readDraft(key, draftSchema(collection)));
   autosavers.set(key, autosaver);
   return autosaver;
 }
@@ -54,8 +66,17 @@ export async function closeAutosaver(key: string): Promise<void> {
   else notify('Not saved yet. Your changes are kept on this device until you open it again.');
 }
 
-export function hasUnsavedEdits(shelf: Shelf, id: string): boolean {
-  return readDraft(autosaveKey(shelf, id), draftSchema(shelf)) !== undefined;
+export function subscribeToDrafts(listener: () => void): () => void {
+  draftListeners.add(listener);
+  return () => draftListeners.delete(listener);
+}
+
+/** Whether the record has a local draft and no save in progress. */
+export function hasUnsavedEdits(collection: Shelf, id: string): boolean {
+  const key = autosaveKey(collection, id);
+  const autosaver = autosavers.get(key);
+  const isSaving = autosaver instanceof Autosaver && autosaver.getState().status === 'saving';
+  return !isSaving && readDraft(key, v.unknown()) !== undefined;
 }
 
 /** For a record that has been deleted. */

@@ -41,11 +41,14 @@ export function useCvEditor(stored: Cv): CvEditing {
   );
 
   const [addedKey, setAddedKey] = useState<string>();
-  const addSection = (kind: SectionKind, heading?: string): void => {
-    const section = blankSection(newId(), kind, heading);
-    setAddedKey(section.key);
-    editSections((sections) => placeSection(sections, section));
-  };
+  const addSection = useCallback(
+    (kind: SectionKind, heading?: string): void => {
+      const section = blankSection(newId(), kind, heading);
+      setAddedKey(section.key);
+      editSections((sections) => placeSection(sections, section));
+    },
+    [editSections],
+  );
   const isBlank = autosave.value.sections.some(
     ({ key, body, entry }) => key === addedKey && !body && !entry?.title,
   );

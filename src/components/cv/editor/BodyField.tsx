@@ -1,12 +1,20 @@
-import { memo, type ReactElement } from 'react';
+import {
+  memo,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { isNameList } from '../../../domain/cv/body';
 import { sectionLabel } from '../../../domain/cv/describeSection';
 import { problemWith } from '../../../domain/cv/limits';
-import { updateSections } from '../../../domain/cv/outline';
-import { continueList } from '../../../domain/cv/typing';
+import { useBodyInput } from '../../../hooks/cv/useBodyInput';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { cvSectionSchema, type CvSection } from '../../../types/cv.types';
+import { CV_LIMITS, cvSectionSchema, type CvSection } from '../../../types/cv.types';
 import { Input } from '../../forms/Input';
+import { FocusedBodyContext, type BodyFieldHandle } from './focusedBody';
 
 interface Props extends SectionEditing {
   section: CvSection;
@@ -16,27 +24,37 @@ interface Props extends SectionEditing {
 export const BodyField = memo(function BodyField({
   section,
   editSections,
-  ...input
+  readOnly,
+  autoFocus,
 }: Props): ReactElement {
-  const { key, kind, body } = section;
-  const write = (typed: string): void =>
-    editSections(
-      (sections) => updateSections(sections, [key], { body: continueList(body, typed) }),
-      key,
-    );
+  const [isFocused, setIsFocused] = useState(false);
+  const { inputProps, runCommand } = useBodyInput(section, editSections, isFocused);
+
+  const handleRef = useRef<BodyFieldHandle>(null);
+  useImperativeHandle(handleRef, () => ({ runCommand }));
+  const registerFocusedBody = useContext(FocusedBodyContext);
+  useEffect(
+    () => (isFocused ? registerFocusedBody?.(handleRef) : undefined),
+    [isFocused, registerFocusedBody],
+  );
+
   return (
     <Input
+      {...inputProps}
       label="Text"
       aria-label={`${sectionLabel(section)} text`}
       placeholder={
-        isNameList(kind) ? 'Separate them with commas' : 'Start a line with - for a bullet'
+        isNameList(section.kind) ? 'Separate them with commas' : 'Start a line with - for a bullet'
       }
-      lines={2}
-      maxLines={40}
-      value={body}
-      error={problemWith(cvSectionSchema.entries.body, body)}
-      onChangeText={write}
-      {...input}
+      error={problemWith(cvSectionSchema.entries.body, section.body)}
+      lines={1}
+      // The field grows without limit, so that only the pane scrolls.
+      maxLines={CV_LIMITS.body}
+      scrollEnabled={false}
+      readOnly={readOnly}
+      autoFocus={autoFocus}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
     />
   );
 });

@@ -17,7 +17,7 @@ export const CorrectionsNotice = memo(function CorrectionsNotice({
   wordings,
   ...editing
 }: Props): ReactNode {
-  const [reviewing, setReviewing] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const corrections = findCorrections(sections, wordings);
   if (corrections.length === 0) return null;
   return (
@@ -27,17 +27,17 @@ export const CorrectionsNotice = memo(function CorrectionsNotice({
         icon="sync-alert"
         title="Your evidence has changed"
         action={
-          <Button onPress={() => setReviewing(true)}>
-            Review {countOf(corrections.length, 'update')}
+          <Button compact onPress={() => setIsDialogOpen(true)}>
+            Review
           </Button>
         }
       >
-        This CV still has the old wording.
+        {countOf(corrections.length, 'update')} for this CV
       </Notice>
-      {reviewing && (
+      {isDialogOpen && (
         <CorrectionsDialog
           corrections={corrections}
-          onClose={() => setReviewing(false)}
+          onClose={() => setIsDialogOpen(false)}
           {...editing}
         />
       )}

@@ -7,12 +7,9 @@ import { useCvEditor } from '../../../hooks/cv/useCvEditor';
 import { useSettled } from '../../../hooks/documents/useSettled';
 import { useRecord } from '../../../hooks/useRecords';
 import type { Cv } from '../../../types/cv.types';
-import { SaveProblem } from '../../autosave/SaveProblem';
-import { SaveState } from '../../autosave/SaveState';
+import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
 import { DocumentPreview } from '../../documents/DocumentPreview';
-import { ExportBar } from '../../documents/ExportBar';
 import { Panes, type Pane } from '../../layout/Panes';
-import { Screen } from '../../layout/Screen';
 import { PagePickers } from './PagePickers';
 import { RolePane } from './RolePane';
 import { TextPane } from './TextPane';
@@ -24,14 +21,15 @@ interface Props {
 
 export function CvEditor({ stored, career }: Props): ReactElement {
   const editor = useCvEditor(stored);
-  const { value: cv, editSections, editSettings, flush, readOnly } = editor;
+  const { value: cv, editSections, editSettings, readOnly } = editor;
   const application = useRecord(shelves.applications, stored.applicationId).value;
 
   const manuscript = useMemo(() => cvManuscript(cv, career.profile), [cv, career.profile]);
-  const sections = useSettled(cv.sections);
+  const debouncedSections = useSettled(cv.sections);
   const rows = useMemo(
-    () => (application ? checklistFor(application.requirements, sections, career.evidence) : []),
-    [application, sections, career.evidence],
+    () =>
+      application ? checklistFor(application.requirements, debouncedSections, career.evidence) : [],
+    [application, debouncedSections, career.evidence],
   );
 
   const preview = (
@@ -45,16 +43,16 @@ export function CvEditor({ stored, career }: Props): ReactElement {
       <DocumentPreview manuscript={manuscript} />
     </>
   );
-  const beside: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
+  const sidePanes: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
   if (application) {
-    const covered = rows.filter(({ coverage }) => coverage === 'covered').length;
-    beside.push({
+    const coveredCount = rows.filter(({ coverage }) => coverage === 'covered').length;
+    sidePanes.push({
       key: 'role',
-      label: rows.length > 0 ? `Role ${covered}/${rows.length}` : 'Role',
+      label: rows.length > 0 ? `Role ${coveredCount}/${rows.length}` : 'Role',
       content: (
         <RolePane
           application={application}
-          sections={sections}
+          sections={debouncedSections}
           rows={rows}
           editSections={editSections}
           readOnly={readOnly}
@@ -64,28 +62,23 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   }
 
   return (
-    <Screen
+    <DocumentEditorScreen
       title="Edit CV"
       subtitle={application ? `For ${application.employer}` : stored.name}
       back="/cvs"
-      width="full"
-      scroll={false}
-      actions={<SaveState autosave={editor} />}
-      footer={
-        <>
-          <SaveProblem autosave={editor} />
-          <ExportBar
-            manuscript={manuscript}
-            cv={stored}
-            beforeExport={async () => (await flush()) !== undefined}
-          />
-        </>
-      }
+      autosave={editor}
+      exportOptions={{ manuscript, cv: stored }}
     >
       <Panes
-        main={{ key: 'text', label: 'Text', content: <TextPane editor={editor} career={career} /> }}
-        beside={beside}
+        main={{
+          key: 'text',
+          label: 'Text',
+          content: (
+            <TextPane editor={editor} career={career} debouncedSections={debouncedSections} />
+          ),
+        }}
+        beside={sidePanes}
       />
-    </Screen>
+    </DocumentEditorScreen>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { shelves } from '../../../domain/records/shelves';
+import { forgetEdits } from '../../../hooks/autosave/autosavers';
 import { useCareer } from '../../../hooks/cv/useCareer';
 import { useRecord } from '../../../hooks/useRecords';
 import { RecordScreen } from '../../layout/RecordScreen';
@@ -9,15 +10,22 @@ interface Props {
   id: string;
 }
 
-const WHILE_MISSING = { title: 'Edit CV', noun: 'CV', back: '/cvs' } as const;
+const FALLBACK_PROPS = { title: 'Edit CV', noun: 'CV', back: '/cvs' } as const;
 
 export function CvEditorScreen({ id }: Props): ReactElement {
   const cv = useRecord(shelves.cvs, id);
   const career = useCareer();
+
+  // The draft of a CV that another device deleted can never be saved.
+  const isDeleted = cv.state === 'ready' && cv.value === undefined;
+  useEffect(() => {
+    if (isDeleted) forgetEdits(shelves.cvs, id);
+  }, [isDeleted, id]);
+
   return (
-    <RecordScreen from={cv} {...WHILE_MISSING}>
+    <RecordScreen from={cv} {...FALLBACK_PROPS}>
       {(stored) => (
-        <RecordScreen from={career} {...WHILE_MISSING}>
+        <RecordScreen from={career} {...FALLBACK_PROPS}>
           {(loaded) => <CvEditor key={id} stored={stored} career={loaded} />}
         </RecordScreen>
       )}

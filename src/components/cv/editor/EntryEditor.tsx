@@ -1,12 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { entryDetails, sectionLabel } from '../../../domain/cv/describeSection';
+import { sectionLabel } from '../../../domain/cv/describeSection';
 import { updateSections } from '../../../domain/cv/outline';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
 import { arrange } from '../../../styles/arrange';
 import { space } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
 import type { CvEntry, CvSection } from '../../../types/cv.types';
+import { formatMonthRange } from '../../../utils/months';
 import { Heading } from '../../layout/Heading';
 import { IconButton } from '../../layout/IconButton';
 import { Muted } from '../../layout/Muted';
@@ -21,7 +22,7 @@ interface Props extends SectionEditing, Position {
   isNew: boolean;
 }
 
-/** One job or degree: its facts, which unfold to be edited, over its text. */
+/** One job or degree: a header that expands into its fields, above its body. */
 export const EntryEditor = memo(function EntryEditor({
   section,
   entry,
@@ -30,28 +31,31 @@ export const EntryEditor = memo(function EntryEditor({
   isLast,
   ...editing
 }: Props): ReactElement {
-  const [unfolded, setUnfolded] = useState(isNew);
+  const [isExpanded, setIsExpanded] = useState(isNew);
   const borderColor = usePalette().outlineVariant;
   const isJob = section.kind === 'job';
   const label = sectionLabel(section);
+  const organisation = [entry.organisation, entry.location].filter(Boolean).join(', ');
+  const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
 
-  const change = (facts: Partial<CvEntry>, field?: string): void =>
+  const updateEntry = (fields: Partial<CvEntry>, field?: string): void =>
     editing.editSections(
-      (sections) => updateSections(sections, [section.key], { entry: { ...entry, ...facts } }),
+      (sections) => updateSections(sections, [section.key], { entry: { ...entry, ...fields } }),
       field && `${section.key}.${field}`,
     );
 
   return (
     <View role="group" aria-label={label} style={[styles.entry, { borderColor }]}>
-      <View style={styles.head}>
+      <View style={styles.header}>
         <View style={arrange.fill}>
           <Heading level={3}>{entry.title.trim() || label}</Heading>
-          <Muted>{entryDetails(entry)}</Muted>
+          {organisation !== '' && <Muted>{organisation}</Muted>}
+          {dates !== '' && <Muted variant="labelSmall">{dates}</Muted>}
         </View>
         <IconButton
-          icon={unfolded ? 'chevron-up' : 'pencil-outline'}
-          label={`${unfolded ? 'Close' : 'Edit'} details of ${label}`}
-          onPress={() => setUnfolded(!unfolded)}
+          icon={isExpanded ? 'chevron-up' : 'pencil-outline'}
+          label={`${isExpanded ? 'Close' : 'Edit'} details of ${label}`}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
         <SectionMenu
           label={label}
@@ -62,8 +66,14 @@ export const EntryEditor = memo(function EntryEditor({
           {...editing}
         />
       </View>
-      {unfolded && (
-        <EntryFields entry={entry} isJob={isJob} readOnly={editing.readOnly} onChange={change} />
+      {isExpanded && (
+        <EntryFields
+          entry={entry}
+          isJob={isJob}
+          readOnly={editing.readOnly}
+          autoFocus={isNew}
+          onChange={updateEntry}
+        />
       )}
       {section.hidden ? <HiddenTag /> : <BodyField section={section} {...editing} />}
     </View>
@@ -72,5 +82,5 @@ export const EntryEditor = memo(function EntryEditor({
 
 const styles = StyleSheet.create({
   entry: { gap: space.sm, paddingTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
-  head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
 });

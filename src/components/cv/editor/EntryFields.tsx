@@ -11,25 +11,30 @@ interface Props {
   entry: CvEntry;
   isJob: boolean;
   readOnly: boolean;
-  onChange: (facts: Partial<CvEntry>, field?: string) => void;
+  autoFocus: boolean;
+  onChange: (fields: Partial<CvEntry>, field?: string) => void;
 }
 
-export function EntryFields({ entry, isJob, readOnly, onChange }: Props): ReactElement {
-  const field = (name: 'title' | 'organisation' | 'location', label: string): ReactElement => (
+export function EntryFields({ entry, isJob, readOnly, autoFocus, onChange }: Props): ReactElement {
+  const renderInput = (
+    name: 'title' | 'organisation' | 'location',
+    label: string,
+  ): ReactElement => (
     <Input
       label={label}
       value={entry[name] ?? ''}
       error={problemWith(cvEntrySchema.entries[name], entry[name])}
       readOnly={readOnly}
-      autoFocus={name === 'title'}
+      autoCapitalize="words"
+      autoFocus={autoFocus && name === 'title'}
       onChangeText={(text) => onChange({ [name]: text }, name)}
     />
   );
   return (
     <View style={arrange.stack}>
-      {field('title', isJob ? 'Job title' : 'Qualification')}
-      {field('organisation', isJob ? 'Employer' : 'Institution')}
-      {field('location', 'Location')}
+      {renderInput('title', isJob ? 'Job title' : 'Qualification')}
+      {renderInput('organisation', isJob ? 'Employer' : 'Institution')}
+      {renderInput('location', 'Location')}
       <PeriodFields
         entry={entry}
         readOnly={readOnly}

@@ -15,27 +15,31 @@ interface Props {
   readOnly: boolean;
 }
 
-/** The CV's own name, and the way to the name and contact details that head it. */
+/** The CV's name, and a link to the profile that supplies its letterhead. */
 export const NamePanel = memo(function NamePanel({
   name,
   profile,
   editSettings,
   readOnly,
 }: Props): ReactElement {
-  // The name is stored trimmed, which must not swallow a space as it is typed.
-  const [typed, setTyped] = useState(name);
+  // `name` is stored trimmed, so the input keeps its own text to preserve a trailing space.
+  const [inputText, setInputText] = useState(name);
   const contact = [profile?.email, profile?.phone, profile?.location].filter(Boolean).join(' · ');
   return (
     <Panel>
       <Input
         label="CV name"
         hint="Recruiters see this as the file’s name."
-        value={typed.trim() === name ? typed : name}
+        value={inputText.trim() === name ? inputText : name}
         error={problemWith(cvSchema.entries.name, name)}
         readOnly={readOnly}
+        lines={1}
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
         onChangeText={(text) => {
-          setTyped(text);
-          editSettings({ name: text.trim() }, 'name');
+          const singleLine = text.replace(/\n$/, '').replace(/\n/g, ' ');
+          setInputText(singleLine);
+          editSettings({ name: singleLine.trim() }, 'name');
         }}
       />
       <Row

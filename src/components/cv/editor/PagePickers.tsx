@@ -5,6 +5,8 @@ import type { EditSettings } from '../../../hooks/cv/useCvEditor';
 import { space } from '../../../styles/metrics';
 import { DESIGNS, PAPERS, type Design, type Paper } from '../../../types/cv.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
+import { Menu } from '../../layout/Menu';
+import { ToolbarButton } from './ToolbarButton';
 
 interface Props {
   design: Design;
@@ -25,13 +27,24 @@ export const PagePickers = memo(function PagePickers({
         label="Design"
         options={DESIGNS.map((value) => ({ value, label: DESIGN_TABLE[value].label, disabled }))}
         value={design}
-        onChange={(chosen) => editSettings({ design: chosen })}
+        onChange={(value) => editSettings({ design: value })}
       />
-      <ChoiceChips
+      <Menu
         label="Paper"
-        options={PAPERS.map((value) => ({ value, label: PAPER_SIZES[value].label, disabled }))}
-        value={paper}
-        onChange={(chosen) => editSettings({ paper: chosen })}
+        items={PAPERS.map((value) => ({
+          label: PAPER_SIZES[value].label,
+          selected: value === paper,
+          onPress: () => editSettings({ paper: value }),
+        }))}
+        trigger={(open) => (
+          <ToolbarButton
+            icon="file-document-outline"
+            label={PAPER_SIZES[paper].label}
+            aria-label={`Paper: ${PAPER_SIZES[paper].label}`}
+            disabled={disabled}
+            onPress={open}
+          />
+        )}
       />
     </View>
   );
@@ -42,8 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: space.lg,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
     paddingVertical: space.xs,
   },
 });

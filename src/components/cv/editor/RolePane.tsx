@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { relevantBulletsFirst, type ChecklistRow } from '../../../domain/cv/handTailoring';
+import { pullIn } from '../../../domain/cv/pullIn';
+import { KIND_LABELS } from '../../../domain/evidence/describe';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
 import { notify } from '../../../hooks/feedback';
 import type { Application } from '../../../types/application.types';
 import type { CvSection } from '../../../types/cv.types';
+import type { Evidence } from '../../../types/evidence.types';
 import { countOf } from '../../../utils/text';
 import { Button } from '../../layout/Button';
 import { EmptyState } from '../../layout/EmptyState';
+import { IconButton } from '../../layout/IconButton';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { PaneScroller } from './PaneScroller';
-import { RequirementTick } from './RequirementTick';
+import { RequirementRow } from './RequirementRow';
 
 interface Props extends SectionEditing {
   application: Application;
@@ -19,14 +23,23 @@ interface Props extends SectionEditing {
   rows: ChecklistRow[];
 }
 
-/** Tailoring by hand: the role's requirements, ticked off as the CV's text covers them. */
+/** Tailoring by hand: the role's requirements, each with its coverage by the CV's text. */
 export const RolePane = memo(function RolePane({
   application,
   sections,
   rows,
-  ...editing
+  editSections,
+  readOnly,
 }: Props): ReactElement {
   const { id, title, employer, requirements } = application;
+  const addEvidence = useCallback(
+    (item: Evidence) => {
+      editSections((current) => pullIn(current, [item]));
+      notify(`${KIND_LABELS[item.kind].one} added to this CV.`);
+    },
+    [editSections],
+  );
+
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -42,33 +55,42 @@ export const RolePane = memo(function RolePane({
   }
 
   const sortBullets = (): void => {
-    const moved = relevantBulletsFirst(sections, requirements).filter(
+    const changedSections = relevantBulletsFirst(sections, requirements).filter(
       (section) => !sections.includes(section),
     );
-    editing.editSections((all) => relevantBulletsFirst(all, requirements));
+    editSections((current) => relevantBulletsFirst(current, requirements));
     notify(
-      moved.length > 0
-        ? `Reordered the bullets in ${countOf(moved.length, 'section')}.`
+      changedSections.length > 0
+        ? `Reordered the bullets in ${countOf(changedSections.length, 'section')}.`
         : 'The most relevant bullets already come first.',
     );
   };
 
   return (
     <PaneScroller>
-      <Panel title={`${title} at ${employer}`}>
+      <Panel
+        title={`${title} at ${employer}`}
+        action={
+          <IconButton
+            icon="briefcase-outline"
+            label="Open application"
+            onPress={() => router.push(`/applications/${id}`)}
+          />
+        }
+      >
         <Muted>
           A tick means that this CV has the requirement’s words. It is not a hiring prediction.
         </Muted>
         <Button
           mode="contained-tonal"
           icon="sort-descending"
-          disabled={editing.readOnly}
+          disabled={readOnly}
           onPress={sortBullets}
         >
           Relevant bullets first
         </Button>
         {rows.map((row, index) => (
-          <RequirementTick key={index} {...row} {...editing} />
+          <RequirementRow key={index} {...row} readOnly={readOnly} onAdd={addEvidence} />
         ))}
       </Panel>
     </PaneScroller>

@@ -1,71 +1,100 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { groupKey, groupSections } from '../../../domain/cv/outline';
 import type { Career } from '../../../hooks/cv/useCareer';
 import type { CvEditing } from '../../../hooks/cv/useCvEditor';
-import { useSettled } from '../../../hooks/documents/useSettled';
-import { arrange } from '../../../styles/arrange';
-import { Button } from '../../layout/Button';
+import { useWindowClass } from '../../../hooks/useWindowClass';
+import { space } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
+import type { CvSection } from '../../../types/cv.types';
 import { ReviewLink } from '../../tailoring/ReviewLink';
-import { AddSectionButton } from './AddSectionButton';
 import { CorrectionsNotice } from './CorrectionsNotice';
+import { FocusedBodyContext, type BodyFieldRef, type RegisterFocusedBody } from './focusedBody';
+import { LineTools } from './LineTools';
 import { NamePanel } from './NamePanel';
 import { PaneScroller } from './PaneScroller';
-import { PullInDialog } from './PullInDialog';
 import { SectionCard } from './SectionCard';
+import { SectionTools } from './SectionTools';
 
 interface Props {
   editor: CvEditing;
   career: Career;
+  /** The sections as of the last pause in typing. */
+  debouncedSections: CvSection[];
 }
 
-export function TextPane({ editor, career }: Props): ReactElement {
+export function TextPane({ editor, career, debouncedSections }: Props): ReactElement {
   const { editSections, editSettings, addSection, newKey, readOnly } = editor;
   const { id, kind, name, sections } = editor.value;
-  const [pulling, setPulling] = useState(false);
-  const settledSections = useSettled(sections);
+  const { wide } = useWindowClass();
+  const borderColor = usePalette().outlineVariant;
   const editing = { editSections, readOnly };
   const groups = groupSections(sections);
 
-  return (
-    <PaneScroller>
-      {kind === 'tailored' && <ReviewLink cvId={id} />}
-      <CorrectionsNotice sections={settledSections} wordings={career.wordings} {...editing} />
-      <NamePanel
-        name={name}
-        profile={career.profile}
-        editSettings={editSettings}
-        readOnly={readOnly}
-      />
-      <View style={arrange.wrap}>
-        <Button
-          mode="contained-tonal"
-          icon="playlist-plus"
-          disabled={readOnly}
-          onPress={() => setPulling(true)}
-        >
-          Add from evidence
-        </Button>
-        <AddSectionButton sections={sections} disabled={readOnly} onAdd={addSection} />
-      </View>
-      {groups.map((group, index) => (
-        <SectionCard
-          key={groupKey(group)}
-          sections={group}
-          newKey={newKey}
-          isFirst={index === 0}
-          isLast={index === groups.length - 1}
-          {...editing}
-        />
-      ))}
-      {pulling && (
-        <PullInDialog
+  const [focusedBody, setFocusedBody] = useState<BodyFieldRef>();
+  const registerFocusedBody = useCallback<RegisterFocusedBody>((field) => {
+    setFocusedBody(field);
+    return () => setFocusedBody((current) => (current === field ? undefined : current));
+  }, []);
+
+  // A phone has room for one set of tools, directly above the keyboard.
+  const toolbar = (
+    <View style={[styles.toolbar, wide ? styles.top : styles.bottom, { borderColor }]}>
+      {(wide || !focusedBody) && (
+        <SectionTools
           sections={sections}
           evidence={career.evidence}
-          onClose={() => setPulling(false)}
+          addSection={addSection}
           {...editing}
         />
       )}
-    </PaneScroller>
+      {wide && <View style={styles.spacer} />}
+      {(wide || focusedBody) && (
+        <LineTools
+          disabled={readOnly || !focusedBody}
+          showDone={!wide}
+          onCommand={(command) => focusedBody?.current?.runCommand(command)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FocusedBodyContext value={registerFocusedBody}>
+      {wide && toolbar}
+      <PaneScroller>
+        {kind === 'tailored' && <ReviewLink cvId={id} />}
+        <CorrectionsNotice sections={debouncedSections} wordings={career.wordings} {...editing} />
+        <NamePanel
+          name={name}
+          profile={career.profile}
+          editSettings={editSettings}
+          readOnly={readOnly}
+        />
+        {groups.map((group, index) => (
+          <SectionCard
+            key={groupKey(group)}
+            sections={group}
+            newKey={newKey}
+            isFirst={index === 0}
+            isLast={index === groups.length - 1}
+            {...editing}
+          />
+        ))}
+      </PaneScroller>
+      {!wide && toolbar}
+    </FocusedBodyContext>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    paddingHorizontal: space.sm,
+  },
+  top: { borderBottomWidth: StyleSheet.hairlineWidth },
+  bottom: { borderTopWidth: StyleSheet.hairlineWidth },
+  spacer: { flexGrow: 1 },
+});

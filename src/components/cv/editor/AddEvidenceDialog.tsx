@@ -19,25 +19,24 @@ interface Props extends SectionEditing {
   onClose: () => void;
 }
 
-export function PullInDialog({
+export function AddEvidenceDialog({
   sections,
   evidence,
   editSections,
   readOnly,
   onClose,
 }: Props): ReactElement {
-  const unused = useMemo(() => unusedEvidence(sections, evidence), [sections, evidence]);
-  const [ids, setIds] = useState<string[]>([]);
-  const [problem, setProblem] = useState<string>();
-  const ticked = new Set(ids);
-  const chosen = unused.filter(({ id }) => ticked.has(id));
+  const unusedItems = useMemo(() => unusedEvidence(sections, evidence), [sections, evidence]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [error, setError] = useState<string>();
+  const selectedItems = unusedItems.filter(({ id }) => selectedIds.includes(id));
 
-  const add = (): void => {
-    const tooMuch = sizeProblem(pullIn(sections, chosen));
-    setProblem(tooMuch);
-    if (tooMuch) return;
-    editSections((all) => pullIn(all, chosen));
-    notify(`Added ${countOf(chosen.length, 'item')}.`);
+  const addSelectedItems = (): void => {
+    const sizeError = sizeProblem(pullIn(sections, selectedItems));
+    setError(sizeError);
+    if (sizeError) return;
+    editSections((current) => pullIn(current, selectedItems));
+    notify(`Added ${countOf(selectedItems.length, 'item')}.`);
     onClose();
   };
 
@@ -47,23 +46,30 @@ export function PullInDialog({
       onDismiss={onClose}
       actions={
         <>
-          {problem !== undefined && <Notice tone="error">{problem}</Notice>}
-          <Button onPress={onClose}>Cancel</Button>
-          <Button mode="contained" disabled={readOnly || chosen.length === 0} onPress={add}>
-            Add to CV
-          </Button>
+          {error !== undefined && <Notice tone="error">{error}</Notice>}
+          <Button onPress={onClose}>{unusedItems.length > 0 ? 'Cancel' : 'Close'}</Button>
+          {unusedItems.length > 0 && (
+            <Button
+              mode="contained"
+              disabled={readOnly || selectedItems.length === 0}
+              onPress={addSelectedItems}
+            >
+              Add to CV
+            </Button>
+          )}
         </>
       }
     >
       <Muted>
-        {unused.length > 0
+        {unusedItems.length > 0
           ? 'These are not on this CV yet.'
           : 'There is nothing more to add. What you save on the Evidence tab will show here.'}
       </Muted>
       <EvidencePicker
-        evidence={unused}
-        isTicked={(id) => ticked.has(id)}
-        onTick={(changed, on) => setIds(withIds(ids, changed, on))}
+        evidence={unusedItems}
+        allEvidence={evidence}
+        isSelected={(id) => selectedIds.includes(id)}
+        onSelect={(ids, isSelected) => setSelectedIds(withIds(selectedIds, ids, isSelected))}
       />
     </Dialog>
   );

@@ -2,28 +2,30 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ChecklistRow } from '../../../domain/cv/handTailoring';
-import { pullIn } from '../../../domain/cv/pullIn';
 import { sourceOf } from '../../../domain/cv/wording';
 import { KIND_LABELS } from '../../../domain/evidence/describe';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
 import { arrange } from '../../../styles/arrange';
 import { radius, space } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
+import type { Evidence } from '../../../types/evidence.types';
 import { sameJson } from '../../../utils/sameJson';
 import { CoverageMark } from '../../fit/CoverageMark';
 import { MatchedText } from '../../fit/MatchedText';
 import { IconButton } from '../../layout/IconButton';
 import { Muted } from '../../layout/Muted';
 
-type Props = ChecklistRow & SectionEditing;
+interface Props extends ChecklistRow {
+  readOnly: boolean;
+  onAdd: (item: Evidence) => void;
+}
 
-/** Rows are worked out afresh at each keystroke, so they compare by content. */
-export const RequirementTick = memo(function RequirementTick({
+/** The checklist is recomputed after each edit, so the props are compared by value. */
+export const RequirementRow = memo(function RequirementRow({
   requirement,
   coverage,
   matchedWords,
   offers,
-  editSections,
+  onAdd,
   readOnly,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -50,7 +52,7 @@ export const RequirementTick = memo(function RequirementTick({
               label={`Add to CV: ${sourceOf(item).text}`}
               color={palette.primary}
               disabled={readOnly}
-              onPress={() => editSections((sections) => pullIn(sections, [item]))}
+              onPress={() => onAdd(item)}
             />
           </View>
         ))}

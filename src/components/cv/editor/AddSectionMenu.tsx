@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { HEADINGS } from '../../../domain/cv/buildSections';
 import type { CvSection, SectionKind } from '../../../types/cv.types';
-import { Button } from '../../layout/Button';
 import { Menu } from '../../layout/Menu';
 import { HeadingDialog } from './HeadingDialog';
+import { ToolbarButton } from './ToolbarButton';
 
 interface Props {
   sections: readonly CvSection[];
@@ -14,35 +14,41 @@ interface Props {
 /** A CV has at most one of each of these. */
 const SINGLE_KINDS = ['summary', 'achievements', 'courses', 'skills', 'tools'] as const;
 
-export function AddSectionButton({ sections, disabled, onAdd }: Props): ReactElement {
-  const [naming, setNaming] = useState(false);
-  const missing = SINGLE_KINDS.filter((kind) => sections.every((section) => section.kind !== kind));
+export function AddSectionMenu({ sections, disabled, onAdd }: Props): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const missingKinds = SINGLE_KINDS.filter((kind) =>
+    sections.every((section) => section.kind !== kind),
+  );
   return (
     <>
       <Menu
         label="Add section"
         trigger={(open) => (
-          <Button mode="outlined" icon="plus" disabled={disabled} onPress={open}>
-            Add section
-          </Button>
+          <ToolbarButton
+            icon="plus"
+            label="Section"
+            aria-label="Add section"
+            disabled={disabled}
+            onPress={open}
+          />
         )}
         items={[
           { label: 'Job', icon: 'briefcase-outline', onPress: () => onAdd('job') },
           { label: 'Education', icon: 'school-outline', onPress: () => onAdd('education') },
-          ...missing.map((kind) => ({
+          ...missingKinds.map((kind) => ({
             label: HEADINGS[kind],
             icon: 'text-box-outline',
             onPress: () => onAdd(kind),
           })),
-          { label: 'Your own heading', icon: 'format-title', onPress: () => setNaming(true) },
+          { label: 'Your own heading', icon: 'format-title', onPress: () => setIsDialogOpen(true) },
         ]}
       />
-      {naming && (
+      {isDialogOpen && (
         <HeadingDialog
           title="New section"
           heading=""
           onChosen={(heading) => onAdd('custom', heading)}
-          onClose={() => setNaming(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { radius, space, TOUCH_TARGET } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
+import { Touchable } from '../../layout/Touchable';
+
+interface Props {
+  icon: string;
+  label: string;
+  'aria-label'?: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** A text button with narrow padding, so that three fit on a 320-point screen. */
+export function ToolbarButton({ icon, label, ...touchableProps }: Props): ReactElement {
+  const palette = usePalette();
+  const color = touchableProps.disabled ? palette.onSurfaceDisabled : palette.primary;
+  return (
+    <Touchable style={styles.button} {...touchableProps}>
+      <Icon source={icon} size={20} color={color} />
+      <Text variant="labelLarge" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.panel,
+  },
+});

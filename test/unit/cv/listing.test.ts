@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+import { groupCvsByKind, listCvs, searchCvs } from '../../../src/domain/cv/listing';
+import { cv, keysOf } from '../../fixtures/smallCareer';
+
+const cards = listCvs(
+  [
+    { ...cv, id: 'older', updatedAt: '2026-01-01T00:00:00.000Z' },
+    { ...cv, id: 'newer', updatedAt: '2026-02-01T00:00:00.000Z' },
+    {
+      ...cv,
+      id: 'linked',
+      updatedAt: '2026-03-01T00:00:00.000Z',
+      kind: 'tailored',
+      applicationId: 'role',
+    },
+  ],
+  [{ id: 'role', title: 'Analyst', employer: 'Fabrikam' }],
+);
+
+describe('the CV list', () => {
+  it('groups by kind, with the most recently updated CV first', () => {
+    expect(keysOf(groupCvsByKind(cards))).toEqual([
+      'heading:base',
+      'newer',
+      'older',
+      'heading:tailored',
+      'linked',
+    ]);
+  });
+
+  it('omits the heading of an empty group', () => {
+    expect(groupCvsByKind([])).toEqual([]);
+  });
+
+  it('finds a CV by the employer of its application', () => {
+    expect(keysOf(searchCvs(cards, 'fabri'))).toEqual(['linked']);
+  });
+});
