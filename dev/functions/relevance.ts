@@ -1,23 +1,30 @@
-import { keywordsOf } from '../../src/domain/fit/keywords';
+import { GENERAL_WORDS } from '../../src/domain/fit/generalWords';
+import { keywordTermsOf } from '../../src/domain/fit/keywords';
 
-export interface Relevance {
-  /** All the texts, with those that share most keywords first. */
-  rank: (texts: readonly string[]) => string[];
-  /** The same, without those that share none. */
-  pick: (texts: readonly string[]) => string[];
+export interface RelevanceRanker {
+  /** A stable sort by the number of keyword stems shared with the query, descending. */
+  sortTexts: (texts: readonly string[]) => string[];
+  /** As `sortTexts`, without the texts that share no stem. */
+  findMatches: (texts: readonly string[]) => string[];
 }
 
-export function relevanceTo(wanted: string): Relevance {
-  const keywords = new Set(keywordsOf(wanted));
-  const counted = (texts: readonly string[]): { text: string; shared: number }[] =>
+function getStems(text: string): Set<string> {
+  const terms = keywordTermsOf(text).filter(({ key }) => !GENERAL_WORDS.has(key));
+  return new Set(terms.map(({ stem }) => stem));
+}
+
+export function createRelevanceRanker(query: string): RelevanceRanker {
+  const queryStems = getStems(query);
+  const getScore = (text: string): number =>
+    [...getStems(text)].filter((stem) => queryStems.has(stem)).length;
+  const rankTexts = (minScore: number, texts: readonly string[]): string[] =>
     texts
-      .map((text) => ({
-        text,
-        shared: keywordsOf(text).filter((word) => keywords.has(word)).length,
-      }))
-      .sort((a, b) => b.shared - a.shared);
+      .map((text) => ({ text, score: getScore(text) }))
+      .filter(({ score }) => score >= minScore)
+      .sort((a, b) => b.score - a.score)
+      .map(({ text }) => text);
   return {
-    rank: (texts) => counted(texts).map(({ text }) => text),
-    pick: (texts) => counted(texts).flatMap(({ text, shared }) => (shared > 0 ? [text] : [])),
+    sortTexts: (texts) => rankTexts(0, texts),
+    findMatches: (texts) => rankTexts(1, texts),
   };
 }

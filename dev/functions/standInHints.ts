@@ -1,18 +1,31 @@
-import type { HintsBrief } from '../../functions/src/ai/model/aiModel';
-import { relevanceTo } from './relevance';
+import type { EvidenceBrief, HintsBrief } from '../../functions/src/ai/model/aiModel';
+import { createRelevanceRanker } from './relevance';
 
-function hintFor(requirement: string, evidence: HintsBrief['evidence']): string {
-  const [closestText] = relevanceTo(requirement).pick(evidence.map(({ text }) => text));
-  const closest = evidence.find(({ text }) => text === closestText);
-  if (!closest)
-    return 'If you have done this at work, in study or as a volunteer, add it with what came of it.';
-  if (closest.kind === 'achievement') {
-    const which = closest.job ? `your achievements as ${closest.job}` : 'your achievements';
-    return `One of ${which} comes close. Say what your own part was, and at what scale.`;
-  }
-  return `You list ${closest.text}. Add one piece of work that it went into, and what changed as a result.`;
+function findClosestEvidence(
+  requirement: string,
+  evidence: readonly EvidenceBrief[],
+): EvidenceBrief | undefined {
+  const texts = evidence.map(({ text }) => text);
+  const [closestText] = createRelevanceRanker(requirement).findMatches(texts);
+  return evidence.find(({ text }) => text === closestText);
 }
 
-export function standInHints({ rows, evidence }: HintsBrief): { ref: string; hint: string }[] {
-  return rows.map(({ ref, requirement }) => ({ ref, hint: hintFor(requirement, evidence) }));
+function writeHint(closest: EvidenceBrief | undefined): string {
+  if (!closest)
+    return 'If you have done this at work, in study or as a volunteer, add it with what came of it.';
+  switch (closest.kind) {
+    case 'achievement':
+      return `One of your achievements${closest.job ? ` as ${closest.job}` : ''} comes close. Say what your own part was, and at what scale.`;
+    case 'experience':
+      return `Your work as ${closest.text} comes closest. Add an achievement from it that shows this.`;
+    default:
+      return `You list ${closest.text}. Add one piece of work that it went into, and what changed as a result.`;
+  }
+}
+
+export function generateHints({ rows, evidence }: HintsBrief): { ref: string; hint: string }[] {
+  return rows.map(({ ref, requirement }) => ({
+    ref,
+    hint: writeHint(findClosestEvidence(requirement, evidence)),
+  }));
 }

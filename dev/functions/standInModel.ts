@@ -1,13 +1,13 @@
 import type { AiModel } from '../../functions/src/ai/model/aiModel';
-import { standInHints } from './standInHints';
-import { standInRewrites } from './standInRewrites';
+import { generateHints } from './standInHints';
+import { generateRewrites } from './standInRewrites';
 
-/** Gives the same answer to the same brief, out of the user's own evidence and the posting. */
+/** A deterministic, rule-based model that uses only the facts in the brief. */
 export const standInModel: AiModel = {
   answer: (brief) =>
     Promise.resolve(
       brief.task === 'assess'
-        ? { hints: standInHints(brief) }
-        : { sections: standInRewrites(brief) },
+        ? { hints: generateHints(brief) }
+        : { sections: generateRewrites(brief) },
     ),
 };

@@ -1,71 +1,98 @@
 import type { SectionBrief, TailorBrief } from '../../functions/src/ai/model/aiModel';
-import { bulletLine } from '../../src/domain/cv/body';
+import { bodyLines, bulletLine, isNameList } from '../../src/domain/cv/body';
+import { keywordsOf } from '../../src/domain/fit/keywords';
 import type { EvidenceKind } from '../../src/types/evidence.types';
-import { relevanceTo } from './relevance';
-import type { Relevance } from './relevance';
+import { createRelevanceRanker, type RelevanceRanker } from './relevance';
+import { rephraseSentence } from './rephraseSentence';
+
+interface RewriteContext extends TailorBrief {
+  ranker: RelevanceRanker;
+}
 
 const BULLET_LIST = /^[•*-] .*(?:\n[•*-] .*)*/gm;
-const PLAINER_WORDS: [RegExp, string][] = [
-  [/\bin order to\b/g, 'to'],
-  [/\butili[sz]ed\b/g, 'used'],
-  [/\bUtili[sz]ed\b/g, 'Used'],
-  [/ successfully\b/g, ''],
-  [/\ba number of\b/g, 'several'],
-  [/\bon a (daily|weekly|monthly) basis\b/g, '$1'],
-];
+const LINE_PARTS = /^([•*-] )?(.+)$/gm;
+/** The sentence that `describeSkills` writes, which a later run replaces. */
+const SKILLS_SENTENCE = / ?\b(?:Strengths include|Experienced with) .+?\.(?= |$)/;
+const SENTENCE_BOUNDARY = /(?<=\p{L}{3}\.)\s+/u;
+const MAX_LISTED_NAMES = 3;
+const MAX_ADDED_BULLETS = 2;
+const MIN_KEYWORD_OVERLAP = 0.6;
 
-function withoutStop(text: string): string {
-  return text.replace(/\.$/, '');
+const listFormat = new Intl.ListFormat('en-GB');
+
+function getFirstSentence(body: string): string | undefined {
+  return bodyLines(body)[0]?.text.split(SENTENCE_BOUNDARY)[0];
 }
 
-function summaryFor(
-  { evidence, sections }: TailorBrief,
-  body: string,
-  { pick }: Relevance,
+function endSentence(text: string): string {
+  return /[.!?。]$/.test(text) ? text : `${text}.`;
+}
+
+/** Whether `body` already holds `text`, as written or rephrased. */
+function containsText(body: string, text: string): boolean {
+  const bodyKeywords = new Set(keywordsOf(body));
+  const keywords = keywordsOf(text);
+  const sharedCount = keywords.filter((keyword) => bodyKeywords.has(keyword)).length;
+  return sharedCount >= keywords.length * MIN_KEYWORD_OVERLAP;
+}
+
+/** The texts of `kind` that match the role or, if none matches, all of them. */
+function selectEvidence({ evidence, ranker }: RewriteContext, kind: EvidenceKind): string[] {
+  const texts = evidence.filter((item) => item.kind === kind).map(({ text }) => text);
+  const matches = ranker.findMatches(texts);
+  return matches.length > 0 ? matches : texts;
+}
+
+function describeSkills(context: RewriteContext): string {
+  const listNames = (kind: EvidenceKind): string =>
+    listFormat.format(selectEvidence(context, kind).slice(0, MAX_LISTED_NAMES));
+  const [skills, tools] = [listNames('skill'), listNames('tool')];
+  if (!skills) return tools && `Experienced with ${tools}`;
+  return tools ? `Strengths include ${skills}, using ${tools}` : `Strengths include ${skills}`;
+}
+
+/** The user's opening sentence, then the skills and the achievement that best match the role. */
+function rewriteSummary(context: RewriteContext, body: string): string {
+  const latestJob = context.sections.find(({ kind }) => kind === 'job');
+  const opening = getFirstSentence(body.replace(SKILLS_SENTENCE, '')) ?? latestJob?.title;
+  const achievement = selectEvidence(context, 'achievement').find(
+    (text) => !containsText(opening ?? '', text),
+  );
+  return [opening, describeSkills(context), achievement ?? getFirstSentence(latestJob?.body ?? '')]
+    .flatMap((sentence) => (sentence ? [endSentence(rephraseSentence(sentence))] : []))
+    .join(' ');
+}
+
+/** Rephrases each line, and appends the job's matching achievements that the CV lacks. */
+function rewriteGuidedBody(
+  { evidence, ranker }: RewriteContext,
+  { kind, title, body }: SectionBrief,
 ): string {
-  const unsaid = (...kinds: EvidenceKind[]): string[] =>
-    pick(
-      evidence.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => withoutStop(text)),
-    ).filter((text) => !body.toLowerCase().includes(text.toLowerCase()));
-  const skills = unsaid('skill', 'tool').slice(0, 3);
-  const sentences = [
-    withoutStop(body.trim()) || sections.find(({ kind }) => kind === 'job')?.title,
-    skills.length > 0 && `Skills include ${new Intl.ListFormat('en-GB').format(skills)}`,
-    unsaid('achievement')[0],
-  ];
-  return sentences.flatMap((sentence) => (sentence ? [`${sentence}.`] : [])).join(' ');
+  if (isNameList(kind))
+    return body.includes('\n') ? body : ranker.sortTexts(body.split(/, (?![^(]*\))/)).join(', ');
+
+  const rephrasedBody = body.replace(
+    LINE_PARTS,
+    (_, mark: string | undefined, text: string) => (mark ?? '') + rephraseSentence(text),
+  );
+  const missingAchievements = evidence
+    .filter(({ job, text }) => job === title && !containsText(body, text))
+    .map(({ text }) => rephraseSentence(text));
+  const addedBullets = ranker.findMatches(missingAchievements).slice(0, MAX_ADDED_BULLETS);
+  return [rephrasedBody, ...addedBullets.map(bulletLine)].join('\n').trim();
 }
 
-function guidedBody(
-  { evidence }: TailorBrief,
-  section: SectionBrief,
-  { pick, rank }: Relevance,
-): string {
-  const { kind, title, body } = section;
-  if (kind === 'skills' || kind === 'tools')
-    return body.includes('\n') ? body : rank(body.split(', ')).join(', ');
-
-  const plain = (text: string): string =>
-    PLAINER_WORDS.reduce((sofar, [from, to]) => sofar.replace(from, to), text);
-  const missing = evidence
-    .filter(({ job }) => job === title)
-    .map(({ text }) => plain(text))
-    .filter((text) => !plain(body).includes(withoutStop(text)));
-  return [plain(body), ...pick(missing).slice(0, 2).map(bulletLine)].join('\n').trim();
+function rewriteSection(context: RewriteContext, section: SectionBrief): string {
+  if (section.kind === 'summary') return rewriteSummary(context, section.body);
+  const body = context.task === 'guided' ? rewriteGuidedBody(context, section) : section.body;
+  return body.replace(BULLET_LIST, (list) => context.ranker.sortTexts(list.split('\n')).join('\n'));
 }
 
-export function standInRewrites(brief: TailorBrief): Pick<SectionBrief, 'ref' | 'body'>[] {
+export function generateRewrites(brief: TailorBrief): Pick<SectionBrief, 'ref' | 'body'>[] {
   const { title, requirements, posting } = brief.role;
-  const relevance = relevanceTo([title, requirements.join('\n') || posting].join('\n'));
-
-  function rewrite(section: SectionBrief): string {
-    if (section.kind === 'summary') return summaryFor(brief, section.body, relevance);
-    const body = brief.task === 'guided' ? guidedBody(brief, section, relevance) : section.body;
-    return body.replace(BULLET_LIST, (list) => relevance.rank(list.split('\n')).join('\n'));
-  }
-
+  const ranker = createRelevanceRanker(`${title}\n${requirements.join('\n') || posting}`);
   return brief.sections.flatMap((section) => {
-    const body = rewrite(section);
+    const body = rewriteSection({ ...brief, ranker }, section);
     return body === section.body ? [] : [{ ref: section.ref, body }];
   });
 }

@@ -46,7 +46,7 @@ describe('a tailoring run', () => {
     await user.tailor('run', { model: standInModel }, mode);
     expect(await user.suggestions('run')).toMatchObject([
       { suggested: '• Wrote SQL reports\n• Trained staff', flags: [] },
-      { suggested: `${SUMMARY} Skills include SQL.`, flags: [] },
+      { suggested: `${SUMMARY} Strengths include SQL.`, flags: [] },
     ]);
   });
 });
