@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { patch, put, remove } from '../../src/domain/records/changes';
 import { shelves } from '../../src/domain/records/shelves';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
-import { aiUser, answering, answeringAfter, cv, db, NOW, section } from './aiUser';
+import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
 
 vi.mock('firebase-functions/logger');
 
@@ -60,7 +60,7 @@ describe('a run costs nothing and stores no suggestion', () => {
     const user = await aiUser();
     await expectFreeFailure(
       user,
-      await user.tailor('run', { model: answeringAfter(forever), modelWaitMs: 50 }),
+      await user.tailor('run', { model: answeringAfter(forever), modelTimeoutMs: 50 }),
       'timeout',
     );
   });
@@ -82,10 +82,11 @@ describe('a run costs nothing and stores no suggestion', () => {
 
   it('when there is too much text to send', async () => {
     const user = await aiUser();
-    const sections = Array.from({ length: 21 }, (_, index) =>
-      section(`k${index}`, 'custom', 'word '.repeat(4000)),
+    const job = await user.records.one(shelves.evidence, 'job');
+    const longJobs = Array.from({ length: 200 }, (_, index) =>
+      put(shelves.evidence, { ...job, id: `job${index}`, summary: 'word '.repeat(400) }),
     );
-    await user.write(put(shelves.cvs, { ...cv, sections }));
+    await user.write(...longJobs);
     await expectFreeFailure(user, await user.tailor('run'), 'tooLong');
   });
 });

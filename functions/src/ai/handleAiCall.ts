@@ -20,7 +20,7 @@ interface AiServer {
   db: Firestore;
   model: AiModel | undefined;
   clock?: () => number;
-  modelWaitMs?: number;
+  modelTimeoutMs?: number;
 }
 
 const REFUSAL_CODES: Record<AiRefusal['reason'], FunctionsErrorCode> = {
@@ -47,9 +47,9 @@ function logFailure({ runId, feature }: Job, error: unknown): JobResult {
   return { failure };
 }
 
-/** Every AI call. It is given ids only, and reads consent, plan and text for itself. */
+/** Handles every AI request. `data` holds ids only; consent, plan and text are read from Firestore. */
 export async function handleAiCall(
-  { db, model, clock = Date.now, modelWaitMs = AI_WAITS_MS.model }: AiServer,
+  { db, model, clock = Date.now, modelTimeoutMs = AI_WAITS_MS.model }: AiServer,
   userId: string | undefined,
   data: unknown,
 ): Promise<AiOutcome> {
@@ -60,20 +60,23 @@ export async function handleAiCall(
   const records = new UserRecords(db, userId);
 
   if (request.action === 'cancel' || request.action === 'check') {
-    if (!(await records.one(shelves.account(userId), userId)))
-      throw refusalError({ reason: 'noAccount' });
-    const step = request.action === 'cancel' ? cancel : check;
-    return records.transact((locked) => step(locked, request.runId, clock()));
+    const applyAction = request.action === 'cancel' ? cancel : check;
+    return records.transact(async (transaction) => {
+      // Read in the transaction, so that a cancel cannot write to an account deleted concurrently.
+      if (!(await transaction.one(shelves.account(userId), userId)))
+        throw refusalError({ reason: 'noAccount' });
+      return applyAction(transaction, request.runId, clock());
+    });
   }
 
   if (!model) throw refusalError({ reason: 'notAvailable' });
   const job = request.action === 'tailor' ? tailorJob(request) : hintsJob(request);
-  const reservation = await records.transact((locked) => reserve(locked, job, clock()));
+  const reservation = await records.transact((transaction) => reserve(transaction, job, clock()));
   if (reservation.state === 'refused') throw refusalError(reservation.refusal);
   if (reservation.state !== 'held') return reservation;
 
   const result = await job
-    .perform(records, askerOf(model, modelWaitMs))
+    .perform(records, askerOf(model, modelTimeoutMs))
     .catch((error: unknown) => logFailure(job, error));
-  return records.transact((locked) => settle(locked, job, result, clock()));
+  return records.transact((transaction) => settle(transaction, job, result, clock()));
 }
