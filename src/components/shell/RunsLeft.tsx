@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, Text } from 'react-native-paper';
-import { allowanceOf } from '../../domain/plan/allowance';
-import { shelves } from '../../domain/records/shelves';
-import { usePlan } from '../../hooks/useAccount';
-import { useRecords } from '../../hooks/useRecords';
+import { useAllowance } from '../../hooks/tailoring/useAllowance';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -15,11 +12,9 @@ interface Props {
 
 export function RunsLeft({ labelled }: Props): ReactNode {
   const palette = usePalette();
-  const plan = usePlan().value;
-  const usage = useRecords(shelves.usage).value;
-  if (!plan?.monthlyAiRuns || !usage) return null;
-  const { left } = allowanceOf(plan, usage, new Date());
-  const label = `${countOf(left, 'AI run')} left`;
+  const allowance = useAllowance().value;
+  if (!allowance?.limit) return null;
+  const label = `${countOf(allowance.left, 'AI run')} left`;
   return (
     <>
       <Divider />
@@ -30,7 +25,7 @@ export function RunsLeft({ labelled }: Props): ReactNode {
         style={[styles.runs, labelled && styles.labelled]}
       >
         <Icon source="lightning-bolt" size={24} color={palette.primary} />
-        <Text variant="titleSmall">{labelled ? label : left}</Text>
+        <Text variant="titleSmall">{labelled ? label : allowance.left}</Text>
       </View>
     </>
   );

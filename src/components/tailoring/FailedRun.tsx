@@ -1,64 +1,53 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { planBarrier } from '../../domain/plan/allowance';
 import { explainAiProblem, type AiProblem } from '../../domain/tailoring/aiProblems';
-import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
+import { MODE_LABELS } from '../../domain/tailoring/wording';
 import { useAllowance } from '../../hooks/tailoring/useAllowance';
-import type { TailorRuns } from '../../hooks/tailoring/useTailorRuns';
-import { useSave } from '../../hooks/useSave';
+import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { TailorMode } from '../../types/ai.types';
+import type { Cv } from '../../types/cv.types';
 import { Button } from '../layout/Button';
+import { IconButton } from '../layout/IconButton';
 import { Notice } from '../layout/Notice';
+import { Panel } from '../layout/Panel';
 import { AiButton } from './AiButton';
 
 interface Props {
+  cv: Cv;
   mode: TailorMode;
   problem: AiProblem;
-  tailoring: TailorRuns;
+  onRetry: () => void;
+  onDismiss: () => void;
 }
 
-export function FailedRun({
-  mode,
-  problem,
-  tailoring: { runs, start, forgetRequest },
-}: Props): ReactElement {
-  const { save, blocked } = useSave();
-  const canRetry = !planBarrier(useAllowance().value, mode) && problem.reason !== 'missing';
-
-  const dismiss = (): void => {
-    const failed = runs.value?.filter(({ state }) => state === 'failed') ?? [];
-    if (failed.length === 0) forgetRequest();
-    else
-      void save(
-        failed.flatMap((run) => runRemovalChanges(run, [])),
-        forgetRequest,
-      );
-  };
-
-  const actions = (
-    <View style={arrange.actions}>
-      <Button onPress={dismiss} disabled={blocked}>
-        Dismiss
-      </Button>
-      {canRetry && (
-        <AiButton mode="contained" onPress={() => start(mode)} disabled={blocked}>
-          Try again
-        </AiButton>
-      )}
-    </View>
-  );
+export function FailedRun({ cv, mode, problem, onRetry, onDismiss }: Props): ReactElement {
+  const offline = useOffline();
+  const canRetry = !planBarrier(useAllowance().value, mode);
+  const isError = problem.reason !== 'cancelled' && problem.reason !== 'nothingToSuggest';
   return (
-    <Notice
-      tone={
-        problem.reason === 'cancelled' || problem.reason === 'nothingToSuggest'
-          ? 'neutral'
-          : 'error'
-      }
-      announce
-      action={actions}
+    <Panel
+      title={MODE_LABELS[mode]}
+      icon="creation"
+      action={<IconButton icon="close" label="Dismiss" onPress={onDismiss} disabled={offline} />}
     >
-      {explainAiProblem(problem)}
-    </Notice>
+      <Notice tone={isError ? 'error' : 'neutral'} announce>
+        {explainAiProblem(problem)}
+      </Notice>
+      {cv.applicationId !== undefined && (
+        <View style={arrange.actions}>
+          <Button onPress={() => router.dismissTo(`/cvs/${cv.id}?view=role`)}>
+            Tailor by hand
+          </Button>
+          {canRetry && (
+            <AiButton mode="contained" onPress={onRetry} disabled={offline}>
+              Try again
+            </AiButton>
+          )}
+        </View>
+      )}
+    </Panel>
   );
 }

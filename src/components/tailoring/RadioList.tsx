@@ -12,30 +12,35 @@ export interface RadioOption<Value> {
   value: Value;
   label: string;
   detail: string;
-  /** Why it cannot be chosen. */
-  barrier?: string;
+  /** Disables the option, and is shown as the reason. */
+  disabledLabel?: string;
 }
 
 interface Props<Value> {
   label: string;
   options: readonly RadioOption<Value>[];
-  chosen: Value;
-  onChoose: (value: Value) => void;
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
-/** One choice out of several that each need a line of explanation. */
+/** A radio group whose options each have a line of `detail`. */
 export function RadioList<Value extends string>({
   label,
   options,
-  chosen,
-  onChoose,
+  value: selectedValue,
+  onChange,
 }: Props<Value>): ReactElement {
   const { tones, outlineVariant, onSurface, onSurfaceDisabled } = usePalette();
 
-  const row = ({ value, label: name, detail, barrier }: RadioOption<Value>): ReactElement => {
-    const checked = value === chosen;
+  const renderOption = ({
+    value,
+    label: name,
+    detail,
+    disabledLabel,
+  }: RadioOption<Value>): ReactElement => {
+    const checked = value === selectedValue;
     const { ink, tint } = tones[checked ? 'primary' : 'neutral'];
-    const frame = checked
+    const colors = checked
       ? { borderColor: ink, backgroundColor: tint }
       : { borderColor: outlineVariant };
     return (
@@ -43,24 +48,24 @@ export function RadioList<Value extends string>({
         key={value}
         role="radio"
         aria-checked={checked}
-        disabled={barrier !== undefined}
-        onPress={() => onChoose(value)}
-        style={[styles.option, frame]}
+        disabled={disabledLabel !== undefined}
+        onPress={() => onChange(value)}
+        style={[styles.option, colors]}
       >
         <Icon
           source={checked ? 'radiobox-marked' : 'radiobox-blank'}
           size={22}
-          color={barrier ? onSurfaceDisabled : ink}
+          color={disabledLabel ? onSurfaceDisabled : ink}
         />
         <View style={[arrange.fill, arrange.tight]}>
           <View style={arrange.wrap}>
             <Text
               variant="titleSmall"
-              style={[arrange.shrink, { color: barrier ? ink : onSurface }]}
+              style={[arrange.shrink, { color: disabledLabel ? ink : onSurface }]}
             >
               {name}
             </Text>
-            {barrier !== undefined && <Tag label={barrier} icon="lock-outline" />}
+            {disabledLabel !== undefined && <Tag label={disabledLabel} icon="lock-outline" />}
           </View>
           <Muted>{detail}</Muted>
         </View>
@@ -70,7 +75,7 @@ export function RadioList<Value extends string>({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
-      {options.map(row)}
+      {options.map(renderOption)}
     </View>
   );
 }

@@ -10,25 +10,25 @@ interface Props {
   aiHints: AiHints;
 }
 
-/** Offers AI hints with their cost in view. It draws nothing where the plan lacks them. */
+/** Starts a hints run and shows its cost. Renders nothing unless `aiHints.available`. */
 export function RefineHintsButton({ aiHints }: Props): ReactNode {
-  const { offered, terms, blocked, refining, problem, refine } = aiHints;
-  if (!offered) return null;
+  const { available, costMessage, blocked, refining, problem, refineHints } = aiHints;
+  if (!available) return null;
   return (
     <View style={arrange.stack}>
       <View style={arrange.wrap}>
-        <AiButton mode="outlined" onPress={refine} loading={refining} disabled={blocked}>
+        <AiButton mode="outlined" onPress={refineHints} loading={refining} disabled={blocked}>
           Refine hints with AI
         </AiButton>
-        <Muted aria-live="polite" style={styles.terms}>
-          {refining ? 'Refining the hints. This can take up to a minute.' : terms}
+        <Muted aria-live="polite" style={styles.message}>
+          {refining ? 'Refining the hints. This can take up to a minute.' : costMessage}
         </Muted>
       </View>
-      {problem !== undefined && problem !== terms && <Notice tone="error">{problem}</Notice>}
+      {problem !== undefined && problem !== costMessage && <Notice tone="error">{problem}</Notice>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 });

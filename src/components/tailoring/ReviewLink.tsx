@@ -1,26 +1,35 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeReviewStatus } from '../../domain/tailoring/reviewStatus';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { radius, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import { Row } from '../layout/Row';
 
 interface Props {
   cvId: string;
 }
 
-/** The way back to a CV's suggestions. It draws nothing for a CV that has had no run. */
+/** Links to the review of `cvId` and shows its status. Renders nothing if the CV has no run. */
 export function ReviewLink({ cvId }: Props): ReactNode {
-  const { open, reason, hasRuns } = useReviewGate(cvId);
-  if (!hasRuns || (!open && !reason)) return null;
+  const { tones } = usePalette();
+  const { open, status } = useReviewGate(cvId);
+  if (!status || status.state === 'none') return null;
+  const tone = open ? 'neutral' : 'primary';
   return (
-    <Notice
-      tone={reason ? 'warning' : 'neutral'}
-      icon="creation"
-      action={
-        <Button onPress={() => router.navigate(`/cvs/${cvId}/review`)}>Review suggestions</Button>
-      }
-    >
-      {reason ?? 'No suggestion is waiting for a decision.'}
-    </Notice>
+    <View style={[styles.container, { backgroundColor: tones[tone].tint }]}>
+      <Row
+        icon="creation"
+        tone={tone}
+        title="Review suggestions"
+        subtitle={describeReviewStatus(status)}
+        onPress={() => router.navigate(`/cvs/${cvId}/review`)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: space.sm, borderRadius: radius.panel },
+});

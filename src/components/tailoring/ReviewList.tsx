@@ -5,7 +5,7 @@ import { useDecisions } from '../../hooks/tailoring/useDecisions';
 import { useReviews } from '../../hooks/tailoring/useReviews';
 import { useScrollToCard } from '../../hooks/tailoring/useScrollToCard';
 import { useTailorRuns } from '../../hooks/tailoring/useTailorRuns';
-import { space } from '../../styles/metrics';
+import { contentWidth, space } from '../../styles/metrics';
 import type { Cv } from '../../types/cv.types';
 import { Button } from '../layout/Button';
 import { EmptyState } from '../layout/EmptyState';
@@ -19,32 +19,38 @@ import { RunReview } from './RunReview';
 
 interface Props {
   cv: Cv;
-  /** Changes each time that the export gate leads here. */
-  gateVisit: string | undefined;
+  /** Changes each time a blocked export navigates here. Highlights the undecided cards. */
+  exportAttemptId: string | undefined;
 }
 
-/** A CV's runs, newest first, under the one that is pending or has just failed. */
-export function ReviewList({ cv, gateVisit }: Props): ReactElement {
-  const tailoring = useTailorRuns(cv.id);
-  const { progress } = tailoring;
-  const finished =
-    tailoring.runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
-  const reviews = useReviews(cv.sections, finished);
+/** The CV's pending or failed run, followed by its completed runs, newest first. */
+export function ReviewList({ cv, exportAttemptId }: Props): ReactElement {
+  const { runs, progress, startRun, cancelRun, clearFailures } = useTailorRuns(cv.id);
+  const completedRuns =
+    runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
+  const reviews = useReviews(cv.sections, completedRuns);
   const decisions = useDecisions(cv);
-  const firstOpen = reviews.value?.find(({ undecided }) => undecided.length > 0);
-  const { scrollRef, contentRef, cardRef } = useScrollToCard(firstOpen && gateVisit);
+  const firstUndecidedReview = reviews.value?.find(({ undecided }) => undecided.length > 0);
+  const { scrollRef, contentRef, cardRef } = useScrollToCard(
+    firstUndecidedReview && exportAttemptId,
+  );
+  const isComplete = Boolean(reviews.value?.length) && !firstUndecidedReview && !progress;
 
   return (
     <Scroller ref={scrollRef} contentContainerStyle={styles.scroll}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {progress && !progress.problem && (
-          <PendingRun onCancel={() => tailoring.cancel(progress.runId)} />
-        )}
+        {progress && !progress.problem && <PendingRun onCancel={() => cancelRun(progress.runId)} />}
         {progress?.problem && (
-          <FailedRun mode={progress.mode} problem={progress.problem} tailoring={tailoring} />
+          <FailedRun
+            cv={cv}
+            mode={progress.mode}
+            problem={progress.problem}
+            onRetry={() => startRun(progress.mode)}
+            onDismiss={clearFailures}
+          />
         )}
         <LeftOutNotice cv={cv} leftOut={progress?.leftOut} />
-        {finished.length > 0 && (
+        {completedRuns.length > 0 && (
           <Notice
             tone="info"
             icon="eye-check-outline"
@@ -54,25 +60,29 @@ export function ReviewList({ cv, gateVisit }: Props): ReactElement {
           </Notice>
         )}
         <Loaded from={reviews}>
-          {(loaded) =>
-            loaded.map((review) => (
+          {(loadedReviews) =>
+            loadedReviews.map((review, index) => (
               <RunReview
                 key={review.run.id}
                 cv={cv}
                 review={review}
                 decisions={decisions}
-                highlightUndecided={gateVisit !== undefined}
-                firstUndecidedRef={review === firstOpen ? cardRef : undefined}
+                collapsible={index > 0}
+                exportAttemptId={exportAttemptId}
+                firstUndecidedRef={review === firstUndecidedReview ? cardRef : undefined}
               />
             ))
           }
         </Loaded>
-        {!progress && finished.length === 0 && (
+        {isComplete && (
+          <Notice tone="success">Every suggestion is decided. Your CV is ready to export.</Notice>
+        )}
+        {!progress && completedRuns.length === 0 && (
           <EmptyState icon="creation" title="No suggestions to review">
             {cv.applicationId !== undefined && (
               <Button
                 mode="contained"
-                onPress={() => router.replace(`/applications/${cv.applicationId}/tailor`)}
+                onPress={() => router.dismissTo(`/applications/${cv.applicationId}/tailor`)}
               >
                 Tailor CV
               </Button>
@@ -85,6 +95,6 @@ export function ReviewList({ cv, gateVisit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 1, padding: space.lg },
-  content: { flexGrow: 1, gap: space.lg },
+  scroll: { flexGrow: 1, alignItems: 'center', padding: space.lg },
+  content: { flexGrow: 1, width: '100%', maxWidth: contentWidth.readable, gap: space.lg },
 });

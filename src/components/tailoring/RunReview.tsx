@@ -4,76 +4,87 @@ import { sectionLabel } from '../../domain/cv/describeSection';
 import type { Review } from '../../domain/tailoring/review';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
 import type { Decisions } from '../../hooks/tailoring/useDecisions';
-import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import type { Cv } from '../../types/cv.types';
-import { dayOf, formatDay } from '../../utils/days';
-import { Button } from '../layout/Button';
-import { Heading } from '../layout/Heading';
+import { countOf } from '../../utils/text';
+import { Accordion } from '../layout/Accordion';
 import { Muted } from '../layout/Muted';
 import { LeftOutNotice } from './LeftOutNotice';
 import { OwnWordingDialog } from './OwnWordingDialog';
+import { RunHeader } from './RunHeader';
 import { SuggestionCard } from './SuggestionCard';
 
 interface Props {
   cv: Cv;
   review: Review;
   decisions: Decisions;
-  highlightUndecided: boolean;
+  /** Puts the cards in an accordion, which starts closed if all of them are decided. */
+  collapsible: boolean;
+  exportAttemptId: string | undefined;
   firstUndecidedRef?: Ref<View>;
 }
 
-/** One run's cards. */
+/** One run's header and cards. */
 export function RunReview({
   cv,
   review,
   decisions,
-  highlightUndecided,
+  collapsible,
+  exportAttemptId,
   firstUndecidedRef,
 }: Props): ReactElement {
   const { run, cards, undecided } = review;
-  const [writingId, setWritingId] = useState<string>();
-  const writing = cards.find(({ suggestion }) => suggestion.id === writingId);
-  const carded = new Set(cards.map(({ section }) => section.key));
-  const untouched = cv.sections.filter(({ key, hidden }) => !hidden && !carded.has(key));
+  const [editedSuggestionId, setEditedSuggestionId] = useState<string>();
+  const editedCard = cards.find(({ suggestion }) => suggestion.id === editedSuggestionId);
+  const suggestedKeys = new Set(cards.map(({ section }) => section.key));
+  const otherSections = cv.sections.filter(({ key, hidden }) => !hidden && !suggestedKeys.has(key));
 
-  return (
-    <View role="group" aria-label={MODE_LABELS[run.mode]} style={styles.run}>
-      <View style={arrange.row}>
-        <View style={arrange.fill}>
-          <Heading>{MODE_LABELS[run.mode]}</Heading>
-          <Muted>{`${cards.length - undecided.length} of ${cards.length} decided · ${formatDay(dayOf(run.createdAt))}`}</Muted>
-        </View>
-        <Button
-          destructive
-          onPress={() => void decisions.discard(review)}
-          disabled={decisions.blocked}
-        >
-          Discard
-        </Button>
-      </View>
+  const cardList = (
+    <View style={styles.list}>
       <LeftOutNotice cv={cv} leftOut={run.leftOut} />
       {cards.map((card) => (
         <SuggestionCard
           key={card.suggestion.id}
           ref={card === undecided[0] ? firstUndecidedRef : undefined}
           card={card}
-          highlighted={highlightUndecided && undecided.includes(card)}
+          highlighted={exportAttemptId !== undefined && undecided.includes(card)}
           disabled={decisions.blocked}
-          onDecide={(choice) => void decisions.decide(review, card, choice)}
-          onWriteOwn={() => setWritingId(card.suggestion.id)}
+          onDecide={(choice) => decisions.saveDecision(review, card, choice)}
+          onWriteOwn={() => setEditedSuggestionId(card.suggestion.id)}
         />
       ))}
-      {untouched.length > 0 && (
-        <Muted>{`Nothing to decide for: ${untouched.map(sectionLabel).join(' · ')}`}</Muted>
+      {otherSections.length > 0 && (
+        <Muted>{`Nothing to decide for: ${otherSections.map(sectionLabel).join(' · ')}`}</Muted>
       )}
-      {writing && (
+    </View>
+  );
+
+  return (
+    <View role="group" aria-label={MODE_LABELS[run.mode]} style={!collapsible && styles.list}>
+      <RunHeader
+        review={review}
+        disabled={decisions.blocked}
+        onDiscard={() => void decisions.discardRun(review)}
+      />
+      {collapsible ? (
+        // The key reopens a closed accordion when a blocked export has to show one of its cards.
+        <Accordion
+          key={exportAttemptId}
+          title={countOf(cards.length, 'earlier suggestion')}
+          initiallyOpen={undecided.length > 0}
+        >
+          {cardList}
+        </Accordion>
+      ) : (
+        cardList
+      )}
+      {editedCard && (
         <OwnWordingDialog
-          key={writingId}
+          key={editedSuggestionId}
           cv={cv}
           review={review}
-          card={writing}
-          onClose={() => setWritingId(undefined)}
+          card={editedCard}
+          onClose={() => setEditedSuggestionId(undefined)}
         />
       )}
     </View>
@@ -81,5 +92,5 @@ export function RunReview({
 }
 
 const styles = StyleSheet.create({
-  run: { gap: space.lg },
+  list: { gap: space.lg },
 });

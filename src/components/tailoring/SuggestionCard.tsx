@@ -10,26 +10,23 @@ import { radius } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { WordDiff } from '../diff/WordDiff';
 import { Button } from '../layout/Button';
+import { Heading } from '../layout/Heading';
 import { Notice } from '../layout/Notice';
 import { Panel } from '../layout/Panel';
 import { Tag } from '../layout/Tag';
+import { DecisionButtons } from './DecisionButtons';
+import { DECISION_TAGS } from './decisionTags';
 
 interface Props {
   card: ReviewCard;
-  /** An export was tried, and this card stands in its way. */
+  /** This card has blocked an export. */
   highlighted: boolean;
   disabled: boolean;
-  onDecide: (choice: Choice) => void;
+  onDecide: (choice: Choice) => Promise<void>;
   onWriteOwn: () => void;
+  /** Set only on the card that a blocked export scrolls to. */
   ref?: Ref<View>;
 }
-
-const STANDINGS = {
-  undecided: { label: 'Undecided', tone: 'warning', icon: 'help-circle-outline' },
-  accepted: { label: 'Accepted', tone: 'success', icon: 'check' },
-  kept: { label: 'Original kept', tone: 'info', icon: 'undo-variant' },
-  custom: { label: 'Your wording', tone: 'primary', icon: 'pencil-outline' },
-} as const;
 
 export function SuggestionCard({
   card,
@@ -42,35 +39,25 @@ export function SuggestionCard({
   const palette = usePalette();
   const { section, editedSince } = card;
   const { original, suggested, flags, decision } = card.suggestion;
+  const title = sectionLabel(section);
 
-  const choice = (value: Choice['decision'], label: string, onPress: () => void): ReactElement => (
+  const keepCurrentButton = (
     <Button
-      mode={decision === value ? 'contained' : 'outlined'}
-      icon={STANDINGS[value].icon}
-      onPress={onPress}
-      disabled={disabled}
-      style={styles.choice}
-    >
-      {label}
-    </Button>
-  );
-  const keepEdit = (
-    <Button
-      onPress={() => onDecide({ decision: 'custom', customText: section.body })}
+      onPress={() => void onDecide({ decision: 'custom', customText: section.body })}
       disabled={disabled}
     >
-      Keep my edit
+      Keep current text
     </Button>
   );
 
   return (
-    <View ref={ref} tabIndex={-1} style={styles.frame}>
-      <Panel
-        title={sectionLabel(section)}
-        style={highlighted && { boxShadow: `0 0 0 3px ${palette.warning}` }}
-      >
-        <View aria-live="polite" style={arrange.wrap}>
-          <Tag {...STANDINGS[decision]} />
+    <View ref={ref} role="group" aria-label={title} tabIndex={-1} style={styles.container}>
+      <Panel style={highlighted && { boxShadow: `0 0 0 3px ${palette.warning}` }}>
+        <View aria-live="polite" style={[arrange.wrap, styles.header]}>
+          <Heading level={3} variant="titleMedium" style={arrange.shrink}>
+            {title}
+          </Heading>
+          <Tag {...DECISION_TAGS[decision]} />
         </View>
         {highlighted && (
           <Notice tone="warning" announce={ref !== undefined}>
@@ -99,21 +86,22 @@ export function SuggestionCard({
           </>
         )}
         {editedSince && (
-          <Notice tone="info" action={decision === 'undecided' && keepEdit}>
+          <Notice tone="info" action={decision === 'undecided' && keepCurrentButton}>
             This section was changed after the suggestion was made.
           </Notice>
         )}
-        <View style={arrange.wrap}>
-          {choice('accepted', 'Accept', () => onDecide({ decision: 'accepted' }))}
-          {choice('kept', 'Keep original', () => onDecide({ decision: 'kept' }))}
-          {choice('custom', 'Write my own', onWriteOwn)}
-        </View>
+        <DecisionButtons
+          storedDecision={decision}
+          disabled={disabled}
+          onDecide={onDecide}
+          onWriteOwn={onWriteOwn}
+        />
       </Panel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.card },
-  choice: { flexGrow: 1 },
+  container: { borderRadius: radius.card },
+  header: { justifyContent: 'space-between' },
 });

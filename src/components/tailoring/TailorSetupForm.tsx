@@ -4,16 +4,14 @@ import { View } from 'react-native';
 import { useTailorSetup, type SetupRecords } from '../../hooks/tailoring/useTailorSetup';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../layout/Button';
-import { EmptyState } from '../layout/EmptyState';
 import { Muted } from '../layout/Muted';
 import { Notice } from '../layout/Notice';
-import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { AiButton } from './AiButton';
 import { ConsentSheet } from './ConsentSheet';
 import { MethodPanel } from './MethodPanel';
-import { RadioList } from './RadioList';
 import { ReviewLink } from './ReviewLink';
+import { SourcePanel } from './SourcePanel';
 
 interface Props {
   records: SetupRecords;
@@ -22,54 +20,64 @@ interface Props {
 export function TailorSetupForm({ records }: Props): ReactElement {
   const { id, title, employer, requirements } = records.application;
   const { source, sources, method, ...setup } = useTailorSetup(records);
-  const [askingConsent, setAskingConsent] = useState(setup.needsConsent);
-  const header = {
-    title: 'Tailor CV',
-    subtitle: `${title} · ${employer}`,
-    back: `/applications/${id}`,
-  };
+  const [isConsentSheetOpen, setConsentSheetOpen] = useState(setup.needsConsent);
+  const linkedCv = sources.find(({ cv }) => cv?.kind === 'tailored')?.cv;
 
-  if (!source) {
-    return (
-      <Screen {...header}>
-        <EmptyState
-          icon="file-document-edit-outline"
-          title="Nothing to tailor yet"
-          message="A tailored CV is made from your evidence, so add that first."
-        >
-          <Button mode="contained" onPress={() => router.push('/import/evidence')}>
-            Import a CV
-          </Button>
-          <Button onPress={() => router.push('/evidence/new?kind=experience')}>Add a job</Button>
-        </EmptyState>
-      </Screen>
-    );
-  }
-
-  const linked = sources.find(({ cv }) => cv?.kind === 'tailored')?.cv;
-  const start = {
+  const submitProps = {
     mode: 'contained',
-    onPress: setup.begin,
+    onPress: setup.startTailoring,
     loading: setup.saving,
-    disabled: setup.blocked,
+    disabled: setup.blocked || setup.sizeError !== undefined,
   } as const;
   const footer = (
-    <View style={arrange.actions}>
-      <Muted>{method === 'hand' ? 'Uses no run' : 'Uses 1 run'}</Muted>
-      {method === 'hand' ? (
-        <Button icon="pencil-outline" {...start}>
+    <View style={arrange.row}>
+      <Muted style={arrange.fill}>{method === 'manual' ? 'Uses no run' : 'Uses 1 run'}</Muted>
+      {method === 'manual' ? (
+        <Button icon="pencil-outline" {...submitProps}>
           Tailor by hand
         </Button>
       ) : (
-        <AiButton {...start}>Get suggestions</AiButton>
+        <AiButton {...submitProps}>Get suggestions</AiButton>
       )}
     </View>
   );
 
   return (
-    <Screen {...header} footer={footer}>
-      {linked && <ReviewLink cvId={linked.id} />}
-      {requirements.length === 0 && (
+    <Screen
+      title="Tailor CV"
+      subtitle={`${title} · ${employer}`}
+      back={`/applications/${id}`}
+      footer={footer}
+    >
+      {linkedCv && <ReviewLink cvId={linkedCv.id} />}
+      {setup.isSourceEmpty && (
+        <Notice
+          tone="info"
+          title="No evidence yet"
+          action={
+            <View style={arrange.actions}>
+              <Button onPress={() => router.push('/evidence/new?kind=experience')}>
+                Add a job
+              </Button>
+              <Button mode="contained" onPress={() => router.push('/import/evidence')}>
+                Import a CV
+              </Button>
+            </View>
+          }
+        >
+          A tailored CV is made from your evidence, so it is best to add that first.
+        </Notice>
+      )}
+      {setup.sizeError !== undefined && (
+        <Notice
+          tone="warning"
+          title="Your evidence is too long for one CV"
+          action={<Button onPress={() => router.push('/cvs/new')}>Build a base CV</Button>}
+        >
+          {setup.sizeError}
+        </Notice>
+      )}
+      {requirements.length === 0 && !setup.isSourceEmpty && (
         <Notice
           tone="info"
           action={
@@ -81,23 +89,20 @@ export function TailorSetupForm({ records }: Props): ReactElement {
           This role has no requirements yet. Tailoring works best with them.
         </Notice>
       )}
-      <MethodPanel allowance={records.allowance} method={method} onChoose={setup.chooseMethod} />
-      <Panel title="Start from">
-        <RadioList
-          label="Start from"
-          options={sources}
-          chosen={source.value}
-          onChoose={setup.chooseSource}
-        />
-        {source.cv?.kind === 'base' && (
-          <Muted>You work on a copy, so the base CV does not change.</Muted>
-        )}
-        {linked && source.cv !== linked && (
-          <Muted>{`The new CV becomes this role’s. “${linked.name}” stays in your CVs.`}</Muted>
-        )}
-      </Panel>
-      {askingConsent && setup.needsConsent && (
-        <ConsentSheet onClose={() => setAskingConsent(false)} />
+      <MethodPanel
+        allowance={records.allowance}
+        modes={setup.modes}
+        method={method}
+        onSelect={setup.selectMethod}
+      />
+      <SourcePanel
+        sources={sources}
+        source={source}
+        linkedCv={linkedCv}
+        onSelect={setup.selectSource}
+      />
+      {isConsentSheetOpen && setup.needsConsent && (
+        <ConsentSheet onClose={() => setConsentSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
@@ -7,33 +6,30 @@ export interface TailorSource {
   value: string;
   label: string;
   detail: string;
-  /** Absent for the evidence. A tailored CV is worked on as it is, and a base CV is copied. */
+  /** `undefined` for the evidence. A tailored CV is edited in place, and a base CV is copied. */
   cv?: Cv;
 }
 
-/** What tailoring for this application can start from, the likeliest first. */
-export function tailorSources(
-  application: Application,
-  cvs: readonly Cv[],
-  evidenceCount: number,
-): TailorSource[] {
-  const sourceOf = (cv: Cv, detail: string): TailorSource => ({
-    value: `cv:${cv.id}`,
-    label: cv.name,
-    detail,
-    cv,
-  });
-  const own = cvs
-    .filter(({ kind, applicationId }) => kind === 'tailored' && applicationId === application.id)
-    .map((cv) => sourceOf(cv, 'This role’s tailored CV, with your changes so far'));
-  const bases = cvs
+function createCvSource(cv: Cv, detail: string): TailorSource {
+  return { value: `cv:${cv.id}`, label: cv.name, detail, cv };
+}
+
+/** Lists the CV tailored for `applicationId`, then the base CVs, most recently updated first. */
+export function listCvSources(applicationId: string, cvs: readonly Cv[]): TailorSource[] {
+  const tailoredSources = cvs
+    .filter((cv) => cv.kind === 'tailored' && cv.applicationId === applicationId)
+    .map((cv) => createCvSource(cv, 'This role’s tailored CV, with your changes so far'));
+  const baseSources = cvs
     .filter(({ kind }) => kind === 'base')
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
-    .map((cv) => sourceOf(cv, `Base CV, updated ${formatDay(dayOf(cv.updatedAt))}`));
-  const evidence = {
-    value: 'evidence',
-    label: 'Your evidence',
-    detail: `A new CV from ${countOf(evidenceCount, 'item')}`,
-  };
-  return [...own, ...bases, ...(evidenceCount > 0 ? [evidence] : [])];
+    .map((cv) => createCvSource(cv, `Base CV, updated ${formatDay(dayOf(cv.updatedAt))}`));
+  return [...tailoredSources, ...baseSources];
+}
+
+export function createEvidenceSource(evidenceCount: number): TailorSource {
+  const detail =
+    evidenceCount > 0
+      ? `A new CV from ${countOf(evidenceCount, 'item')}`
+      : 'Nothing recorded yet, so the CV starts blank';
+  return { value: 'evidence', label: 'Your evidence', detail };
 }

@@ -13,33 +13,33 @@ import { useAllowance } from './useAllowance';
 export interface AiHints {
   /** By requirement. A row without one shows the keyword rule's own hint. */
   hints: ReadonlyMap<string, string>;
-  /** The plan includes refining, and some row has a use for it. */
-  offered: boolean;
-  /** What a run costs, or why there can be none. */
-  terms: string;
+  /** The plan includes refining, and at least one row takes a hint. */
+  available: boolean;
+  /** The cost of a run, or why the plan refuses one. */
+  costMessage: string;
   blocked: boolean;
   refining: boolean;
   problem?: string;
-  refine: () => void;
+  refineHints: () => void;
 }
 
 export function useAiHints(applicationId: string, rows: readonly AssessmentRow[]): AiHints {
-  const stored = useRecords(shelves.aiHints(applicationId)).value;
+  const storedHints = useRecords(shelves.aiHints(applicationId)).value;
   const allowance = useAllowance().value;
   const offline = useOffline();
-  const { sent, send } = useAiRequest(`applications/${applicationId}`);
-  const barrier = planBarrier(allowance, 'assess');
-  const refining = sent !== undefined && !sent.problem;
+  const { lastRequest, sendRequest } = useAiRequest(`applications/${applicationId}`);
+  const planRefusal = planBarrier(allowance, 'assess');
+  const refining = lastRequest !== undefined && !lastRequest.problem;
 
   return {
-    hints: useMemo(() => currentAiHints(rows, stored ?? []), [rows, stored]),
-    offered: barrier?.reason !== 'notInPlan' && rows.some(wantsHint),
-    terms: barrier
-      ? explainAiProblem(barrier)
+    hints: useMemo(() => currentAiHints(rows, storedHints ?? []), [rows, storedHints]),
+    available: planRefusal?.reason !== 'notInPlan' && rows.some(wantsHint),
+    costMessage: planRefusal
+      ? explainAiProblem(planRefusal)
       : `Uses one AI run (${allowance?.left} left). The labels do not change.`,
-    blocked: offline || refining || barrier !== undefined,
+    blocked: offline || refining || planRefusal !== undefined,
     refining,
-    problem: sent?.problem && explainAiProblem(sent.problem),
-    refine: () => void send({ action: 'refineHints', runId: newId(), applicationId }),
+    problem: lastRequest?.problem && explainAiProblem(lastRequest.problem),
+    refineHints: () => void sendRequest({ action: 'refineHints', runId: newId(), applicationId }),
   };
 }

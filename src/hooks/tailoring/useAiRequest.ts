@@ -1,48 +1,59 @@
 import { shelves } from '../../domain/records/shelves';
+import type { AiProblem } from '../../domain/tailoring/aiProblems';
 import type { SentRequest } from '../../domain/tailoring/runProgress';
 import { followUpRun, requestRun } from '../../services/ai/aiCalls';
 import { useAiRequestsStore } from '../../store/aiRequestsStore';
+import { memberId } from '../../store/sessionStore';
 import { readShelf } from '../../sync/records';
 import type { RunRequest } from '../../types/ai.types';
 import { notify } from '../feedback';
 import { useSession } from '../useSession';
 
-interface AiRequester {
-  sent: SentRequest | undefined;
-  /** Does nothing while an earlier request is on its way, so a double tap is one run. */
-  send: (request: RunRequest) => Promise<void>;
-  cancel: (runId: string) => Promise<void>;
-  forget: () => void;
+interface AiRequestState {
+  /** The request that is in flight or has failed. A successful request is cleared. */
+  lastRequest: SentRequest | undefined;
+  /**
+   * Does nothing while a request is in flight, so a double tap is one run. `onSettled` is skipped
+   * if the request was cancelled from this device or the user has signed out.
+   */
+  sendRequest: (request: RunRequest, onSettled?: (problem?: AiProblem) => void) => Promise<void>;
+  cancelRun: (runId: string) => Promise<void>;
+  clearRequest: () => void;
 }
 
-/** This device's AI request about one CV or application. */
-export function useAiRequest(subject: string): AiRequester {
-  const key = [useSession().userId, subject].join('/');
-  const current = (): SentRequest | undefined => useAiRequestsStore.getState()[key];
-  const keep = (sent: SentRequest | undefined): void =>
-    useAiRequestsStore.setState({ [key]: sent });
+/** Tracks this device's AI request for the CV or application at `documentPath`. */
+export function useAiRequest(documentPath: string): AiRequestState {
+  const { userId } = useSession();
+  const key = `${userId}/${documentPath}`;
+  const getEntry = (): SentRequest | undefined => useAiRequestsStore.getState()[key];
+  const setEntry = (entry: SentRequest | undefined): void =>
+    useAiRequestsStore.setState({ [key]: entry });
 
   return {
-    sent: useAiRequestsStore((all) => all[key]),
-    forget: () => keep(undefined),
+    lastRequest: useAiRequestsStore((entries) => entries[key]),
+    clearRequest: () => setEntry(undefined),
 
-    send: async (request) => {
-      if (current() && !current()?.problem) return;
-      const sent = { request };
-      keep(sent);
+    sendRequest: async (request, onSettled) => {
+      const previousEntry = getEntry();
+      if (previousEntry && !previousEntry.problem) return;
+      const entry = { request };
+      setEntry(entry);
       const problem = await requestRun(request);
-      // The answer can overtake the listeners, and any read from the server brings them up to date.
+      // The response can arrive before the listeners' snapshots. A server read synchronises them.
       if (!problem)
         await readShelf({ ...shelves.tailorRuns, onlyId: request.runId }).catch(() => undefined);
-      if (current() === sent) keep(problem && { request, problem });
+      if (getEntry() !== entry) return;
+      setEntry(problem && { request, problem });
+      if (memberId() === userId) onSettled?.(problem);
     },
 
-    cancel: async (runId) => {
+    cancelRun: async (runId) => {
       const outcome = await followUpRun('cancel', runId);
-      const request = current()?.request;
+      const request = getEntry()?.request;
       if (outcome?.state !== 'failed')
         notify(outcome ? 'The run had already finished.' : 'The run could not be cancelled.');
-      else if (request?.runId === runId) keep({ request, problem: { reason: outcome.failure } });
+      else if (request?.runId === runId)
+        setEntry({ request, problem: { reason: outcome.failure } });
     },
   };
 }

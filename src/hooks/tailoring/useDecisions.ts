@@ -14,8 +14,8 @@ import { ownWordingDraftKey } from './useOwnWording';
 export interface Decisions {
   /** Each decision writes the CV's next revision, so they are saved one at a time. */
   blocked: boolean;
-  decide: (review: Review, card: ReviewCard, choice: Choice) => Promise<void>;
-  discard: (review: Review) => Promise<void>;
+  saveDecision: (review: Review, card: ReviewCard, choice: Choice) => Promise<void>;
+  discardRun: (review: Review) => Promise<void>;
 }
 
 const REPLACE_QUESTION = {
@@ -38,12 +38,12 @@ export function useDecisions(cv: Cv): Decisions {
   return {
     blocked,
 
-    decide: async (review, card, choice) => {
+    saveDecision: async (review, card, choice) => {
       if (overwritesEdit(card, choice) && !(await confirm(REPLACE_QUESTION))) return;
       await save(decisionChanges(cv, review, card, choice));
     },
 
-    discard: async (review) => {
+    discardRun: async (review) => {
       if (!(await confirm(DISCARD_QUESTION)) || !(await save(discardChanges(cv, review)))) return;
       for (const { id } of review.suggestions) dropDraft(ownWordingDraftKey(review.run.id, id));
       notify('Suggestions discarded.');

@@ -1,43 +1,46 @@
 import { router } from 'expo-router';
 import { allLoaded } from '../../domain/records/loadables';
 import { shelves } from '../../domain/records/shelves';
-import { countOf } from '../../utils/text';
+import {
+  getExportBlockReason,
+  getReviewStatus,
+  type ReviewStatus,
+} from '../../domain/tailoring/reviewStatus';
 import { useRecord } from '../useRecords';
 import { useReviews } from './useReviews';
 import { useTailorRuns } from './useTailorRuns';
 
 interface ReviewGate {
-  /** Export may go ahead only when this is true. It is false while the runs are still loading. */
+  /** Whether export is allowed. False while the runs are loading. */
   open: boolean;
-  /** Why export is blocked, once that is known. */
+  /** Why export is blocked. `undefined` while the runs are loading. */
   reason?: string;
-  /** There is a run to look at, decided or not. */
-  hasRuns: boolean;
-  /** Opens the review at its first undecided card, highlighted. */
+  /** `undefined` until the runs and their suggestions have loaded. */
+  status?: ReviewStatus;
+  /** Opens the review, scrolled to its first undecided card. */
   showUndecided: () => void;
 }
 
-/** Whether every suggestion for a CV is decided. With no CV, as for a letter, the gate is open. */
+const LOAD_FAILURE = 'This CV’s suggestions could not be checked.';
+
+/** Blocks export until every suggestion for `cvId` is decided. Open when `cvId` is undefined. */
 export function useReviewGate(cvId: string | undefined): ReviewGate {
   const cv = useRecord(cvId ? shelves.cvs : undefined, cvId);
-  const { runs, pending } = useTailorRuns(cvId);
-  const reviews = useReviews(
-    cv.value?.sections ?? [],
-    runs.value?.filter(({ state }) => state === 'ready') ?? [],
-  );
-  const { state } = allLoaded({ cv, runs, reviews });
-  const undecided = reviews.value?.flatMap((review) => review.undecided).length ?? 0;
+  const { runs, progress } = useTailorRuns(cvId);
+  const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
+  const reviews = useReviews(cv.value?.sections ?? [], readyRuns);
+  const loaded = allLoaded({ cv, runs, reviews });
+  // The parameter changes on every call, so that a repeated call scrolls again.
+  const showUndecided = (): void => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`);
 
-  let reason: string | undefined;
-  if (undecided > 0) reason = `Decide ${countOf(undecided, 'suggestion')} before you export.`;
-  else if (pending) reason = 'Suggestions are on their way. Decide them before you export.';
-  else if (state === 'failed') reason = 'This CV’s suggestions could not be checked.';
+  if (loaded.state === 'failed') return { open: false, reason: LOAD_FAILURE, showUndecided };
+  if (loaded.state !== 'ready') return { open: false, showUndecided };
 
-  return {
-    open: state === 'ready' && reason === undefined,
-    reason,
-    hasRuns: pending || Boolean(runs.value?.length),
-    // A new value each time, so that asking twice scrolls twice.
-    showUndecided: () => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`),
-  };
+  const status = getReviewStatus({
+    runCount: loaded.value.runs.length,
+    undecidedCount: loaded.value.reviews.flatMap(({ undecided }) => undecided).length,
+    progress,
+  });
+  const reason = getExportBlockReason(status);
+  return { open: reason === undefined, reason, status, showUndecided };
 }

@@ -1,40 +1,57 @@
 import { shelves } from '../../domain/records/shelves';
 import { runsOf } from '../../domain/tailoring/review';
 import { runProgress, type RunProgress } from '../../domain/tailoring/runProgress';
+import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
 import { newId } from '../../services/device/newId';
 import type { TailorMode } from '../../types/ai.types';
 import type { Loadable } from '../../types/records.types';
 import type { TailorRun } from '../../types/tailoring.types';
 import { useRecords } from '../useRecords';
+import { useSave } from '../useSave';
+import { notifyRunResult } from './runNotifications';
 import { useAiRequest } from './useAiRequest';
 import { useOverdueRuns } from './useOverdueRuns';
 
-export interface TailorRuns {
+interface TailorRuns {
   /** Newest first. */
   runs: Loadable<TailorRun[]>;
   progress: RunProgress | undefined;
-  pending: boolean;
-  start: (mode: TailorMode) => void;
-  cancel: (runId: string) => Promise<void>;
-  forgetRequest: () => void;
+  /** Does nothing while a run is pending. */
+  startRun: (mode: TailorMode) => void;
+  cancelRun: (runId: string) => Promise<void>;
+  /** Deletes the CV's failed runs and clears this device's failed request. */
+  clearFailures: () => void;
 }
 
 export function useTailorRuns(cvId: string | undefined): TailorRuns {
-  const all = useRecords(cvId ? shelves.tailorRuns : undefined);
-  const { sent, send, cancel, forget } = useAiRequest(`cvs/${cvId}`);
-  useOverdueRuns(all.value);
+  const allRuns = useRecords(cvId ? shelves.tailorRuns : undefined);
+  const { lastRequest, sendRequest, cancelRun, clearRequest } = useAiRequest(`cvs/${cvId}`);
+  const { save } = useSave();
+  useOverdueRuns(allRuns.value);
 
-  const own = runsOf(all.value ?? [], cvId);
-  const progress = runProgress(own, sent);
-  const pending = progress !== undefined && !progress.problem;
+  const runs = runsOf(allRuns.value ?? [], cvId);
+  const progress = runProgress(runs, lastRequest);
+  const isPending = progress !== undefined && !progress.problem;
+
+  const clearFailures = (): void => {
+    clearRequest();
+    const failedRuns = runs.filter(({ state }) => state === 'failed');
+    if (failedRuns.length > 0) void save(failedRuns.flatMap((run) => runRemovalChanges(run, [])));
+  };
+
+  const startRun = (mode: TailorMode): void => {
+    if (!cvId || isPending) return;
+    if (progress?.problem) clearFailures();
+    void sendRequest({ action: 'tailor', runId: newId(), cvId, mode }, (problem) =>
+      notifyRunResult(cvId, problem),
+    );
+  };
+
   return {
-    runs: all.state === 'ready' ? { state: 'ready', value: own } : all,
+    runs: allRuns.state === 'ready' ? { state: 'ready', value: runs } : allRuns,
     progress,
-    pending,
-    cancel,
-    forgetRequest: forget,
-    start: (mode) => {
-      if (cvId && !pending) void send({ action: 'tailor', runId: newId(), cvId, mode });
-    },
+    startRun,
+    cancelRun,
+    clearFailures,
   };
 }

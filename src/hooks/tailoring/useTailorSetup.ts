@@ -1,14 +1,26 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { buildSections } from '../../domain/cv/buildSections';
+import { sizeProblem } from '../../domain/cv/limits';
 import { tailoredCopyChanges } from '../../domain/cv/tailoredCopy';
-import { planBarrier, type PlanAllowance } from '../../domain/plan/allowance';
+import type { PlanAllowance } from '../../domain/plan/allowance';
 import { allLoaded } from '../../domain/records/loadables';
 import { MAIN, shelves } from '../../domain/records/shelves';
-import { tailorSources, type TailorSource } from '../../domain/tailoring/sources';
+import {
+  canUseAiTailoring,
+  getModeAvailability,
+  resolveMethod,
+  type ModeAvailability,
+  type TailorMethod,
+} from '../../domain/tailoring/methods';
+import {
+  createEvidenceSource,
+  listCvSources,
+  type TailorSource,
+} from '../../domain/tailoring/sources';
 import { newId } from '../../services/device/newId';
 import { localPaper } from '../../services/locale/localPaper';
 import type { Account } from '../../types/account.types';
-import { TAILOR_MODES, type TailorMode } from '../../types/ai.types';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
@@ -19,8 +31,6 @@ import { useRecord, useRecords } from '../useRecords';
 import { useSave, type Saver } from '../useSave';
 import { useAllowance } from './useAllowance';
 import { useTailorRuns } from './useTailorRuns';
-
-export type TailorMethod = TailorMode | 'hand';
 
 export interface SetupRecords {
   application: Application;
@@ -33,14 +43,19 @@ export interface SetupRecords {
 
 interface TailorSetup extends Omit<Saver, 'save'> {
   sources: TailorSource[];
-  /** Absent when there is neither a CV nor evidence. */
-  source: TailorSource | undefined;
-  chooseSource: (value: string) => void;
+  source: TailorSource;
+  selectSource: (value: string) => void;
+  /** The selected source is the evidence, and the account has none. */
+  isSourceEmpty: boolean;
+  /** Set if the selected source is the evidence and it exceeds the limits of one CV. */
+  sizeError: string | undefined;
+  modes: ModeAvailability[];
   method: TailorMethod;
-  chooseMethod: (method: TailorMethod) => void;
-  /** Only consent stands between the user and a run. */
+  selectMethod: (method: TailorMethod) => void;
+  /** The plan allows a run, and consent is off. */
   needsConsent: boolean;
-  begin: () => void;
+  /** Creates the tailored CV if needed, then opens the editor or starts a run. */
+  startTailoring: () => void;
 }
 
 export function useSetupRecords(applicationId: string): Loadable<SetupRecords | undefined> {
@@ -58,40 +73,50 @@ export function useSetupRecords(applicationId: string): Loadable<SetupRecords | 
 }
 
 export function useTailorSetup({ account, allowance, ...records }: SetupRecords): TailorSetup {
-  const { application, cvs, evidence } = records;
+  const { application, cvs, evidence, profile } = records;
   const [copyId] = useState(newId);
-  const [chosenSource, chooseSource] = useState(`cv:${application.cvId}`);
-  const [chosenMethod, chooseMethod] = useState<TailorMethod>();
+  const [selectedSource, selectSource] = useState(`cv:${application.cvId}`);
+  const [selectedMethod, selectMethod] = useState<TailorMethod>();
   const { save, ...saver } = useSave();
 
-  const sources = tailorSources(application, cvs, evidence.length);
-  const source = sources.find(({ value }) => value === chosenSource) ?? sources[0];
-  const cvId = source?.cv?.kind === 'tailored' ? source.cv.id : copyId;
-  const { start } = useTailorRuns(cvId);
+  const cvSources = listCvSources(application.id, cvs);
+  const evidenceSource = createEvidenceSource(evidence.length);
+  const sources = [...cvSources, evidenceSource];
+  const source =
+    sources.find(({ value }) => value === selectedSource) ?? cvSources[0] ?? evidenceSource;
+  const isSourceEmpty = source === evidenceSource && evidence.length === 0;
+  const cvId = source.cv?.kind === 'tailored' ? source.cv.id : copyId;
+  const { startRun } = useTailorRuns(cvId);
 
-  const modes = TAILOR_MODES.filter((mode) => !planBarrier(allowance, mode));
-  const wanted = chosenMethod ?? (account?.aiConsent ? modes[0] : 'hand');
-  const method = modes.find((mode) => mode === wanted) ?? 'hand';
+  const hasConsent = account?.aiConsent === true;
+  const modes = getModeAvailability(allowance, isSourceEmpty);
+  const method = resolveMethod(modes, selectedMethod, hasConsent);
 
-  const proceed = (): void => {
-    if (method !== 'hand') start(method);
-    router.replace(method === 'hand' ? `/cvs/${cvId}` : `/cvs/${cvId}/review`);
+  const openTailoredCv = (): void => {
+    if (method === 'manual') return router.replace(`/cvs/${cvId}?view=role`);
+    startRun(method);
+    router.replace(`/cvs/${cvId}/review`);
+  };
+
+  const startTailoring = (): void => {
+    if (cvs.some(({ id }) => id === cvId)) return openTailoredCv();
+    void save(
+      () => tailoredCopyChanges({ ...records, id: cvId, base: source.cv, paper: localPaper() }),
+      openTailoredCv,
+    );
   };
 
   return {
     ...saver,
     sources,
     source,
-    chooseSource,
+    selectSource,
+    isSourceEmpty,
+    sizeError: source.cv ? undefined : sizeProblem(buildSections(profile, evidence)),
+    modes,
     method,
-    chooseMethod,
-    needsConsent: modes.length > 0 && source !== undefined && !account?.aiConsent,
-    begin: () => {
-      if (cvs.some(({ id }) => id === cvId)) return proceed();
-      void save(
-        tailoredCopyChanges({ ...records, id: cvId, base: source?.cv, paper: localPaper() }),
-        proceed,
-      );
-    },
+    selectMethod,
+    needsConsent: !hasConsent && canUseAiTailoring(allowance),
+    startTailoring,
   };
 }

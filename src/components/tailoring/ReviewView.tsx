@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { cvManuscript } from '../../domain/documents/manuscripts';
+import type { ReviewRecords } from '../../hooks/tailoring/useReviewRecords';
+import { DocumentPreview } from '../documents/DocumentPreview';
+import { ExportBar } from '../documents/ExportBar';
+import { Button } from '../layout/Button';
+import { Panes } from '../layout/Panes';
+import { Screen } from '../layout/Screen';
+import { ReviewList } from './ReviewList';
+
+interface Props extends ReviewRecords {
+  exportAttemptId: string | undefined;
+}
+
+export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElement {
+  const manuscript = useMemo(() => cvManuscript(cv, profile), [cv, profile]);
+  return (
+    <Screen
+      title="Suggestions"
+      subtitle={cv.name}
+      back={`/cvs/${cv.id}`}
+      actions={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Edit CV</Button>}
+      width="full"
+      scroll={false}
+      footer={<ExportBar manuscript={manuscript} cv={cv} />}
+    >
+      <Panes
+        main={{
+          key: 'review',
+          label: 'Review',
+          content: <ReviewList cv={cv} exportAttemptId={exportAttemptId} />,
+        }}
+        beside={[
+          {
+            key: 'preview',
+            label: 'Preview',
+            content: <DocumentPreview manuscript={manuscript} />,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { TailorSource } from '../../domain/tailoring/sources';
+import type { Cv } from '../../types/cv.types';
+import { Muted } from '../layout/Muted';
+import { Panel } from '../layout/Panel';
+import { RadioList } from './RadioList';
+
+interface Props {
+  sources: readonly TailorSource[];
+  source: TailorSource;
+  /** The application's current tailored CV, which a new copy would unlink. */
+  linkedCv: Cv | undefined;
+  onSelect: (value: string) => void;
+}
+
+export function SourcePanel({ sources, source, linkedCv, onSelect }: Props): ReactElement {
+  return (
+    <Panel title="Start from">
+      <RadioList label="Start from" options={sources} value={source.value} onChange={onSelect} />
+      {source.cv?.kind === 'base' && (
+        <Muted>You work on a copy, so the base CV does not change.</Muted>
+      )}
+      {linkedCv && source.cv !== linkedCv && (
+        <Muted>{`The new CV becomes this role’s. “${linkedCv.name}” stays in your CVs.`}</Muted>
+      )}
+    </Panel>
+  );
+}
