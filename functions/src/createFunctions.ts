@@ -1,11 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import type { CallableOptions, HttpsFunction } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
-import { finishPendingDeletions, type AdminServices } from './account/accountDeletion';
+import { finishPendingDeletions } from './account/accountDeletion';
+import { getAdminServices } from './account/adminServices';
 import { handleDeleteAccount } from './account/handleDeleteAccount';
 import { handleAiCall } from './ai/handleAiCall';
 import type { AiModel } from './ai/model/aiModel';
@@ -23,17 +23,16 @@ export function createFunctions({
   secrets = [],
 }: Options): Record<'runAi' | 'deleteAccount' | 'resumeDeletions', HttpsFunction> {
   const app = initializeApp();
-  const getServices = (): AdminServices => ({ db: getFirestore(app), auth: getAuth(app) });
   return {
     runAi: onCall({ timeoutSeconds: AI_WAITS_MS.server / 1000, secrets }, ({ auth, data }) =>
       handleAiCall({ db: getFirestore(app), model: connectModel() }, auth?.uid, data),
     ),
     deleteAccount: onCall({ timeoutSeconds: DELETION_TIMEOUT_SECONDS }, ({ auth }) =>
-      handleDeleteAccount(getServices(), auth?.token),
+      handleDeleteAccount(getAdminServices(app), auth?.token),
     ),
     resumeDeletions: onSchedule(
       { schedule: 'every 60 minutes', timeoutSeconds: DELETION_TIMEOUT_SECONDS },
-      () => finishPendingDeletions(getServices()),
+      () => finishPendingDeletions(getAdminServices(app)),
     ),
   };
 }

@@ -1,31 +1,14 @@
-import type { Auth } from 'firebase-admin/auth';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { collectionPath, shelves } from '../../../src/domain/records/shelves';
 import { now } from '../../../src/utils/days';
-import { codeOf } from '../../../src/utils/errors';
-
-export interface AdminServices {
-  db: Firestore;
-  auth: Auth;
-}
+import { getAccountReference, ignoreUserNotFound, type AdminServices } from './adminServices';
 
 /** One marker for each unfinished deletion, keyed by user id. No rule exposes it to clients. */
 const PENDING_DELETIONS_PATH = 'pendingDeletions';
-
-function getAccountReference(db: Firestore, userId: string): DocumentReference {
-  return db.collection(collectionPath(userId, shelves.account(userId))).doc(userId);
-}
-
-/** A rejection handler that maps `auth/user-not-found` to `undefined` and rethrows other errors. */
-export function ignoreUserNotFound(error: unknown): undefined {
-  if (codeOf(error) !== 'auth/user-not-found') throw error;
-}
 
 /**
  * Replaces the account record with a marker, atomically. The security rules and the AI handler
  * both require that record, so no write under the account succeeds after this commit.
  */
-export async function beginDeletion({ db }: AdminServices, userId: string): Promise<void> {
+async function beginDeletion({ db }: AdminServices, userId: string): Promise<void> {
   await db
     .batch()
     .delete(getAccountReference(db, userId))
@@ -34,10 +17,16 @@ export async function beginDeletion({ db }: AdminServices, userId: string): Prom
 }
 
 /** Idempotent. The marker is deleted last, so an interruption leaves the deletion pending. */
-export async function finishDeletion({ db, auth }: AdminServices, userId: string): Promise<void> {
-  await auth.deleteUser(userId).catch(ignoreUserNotFound);
+async function finishDeletion({ db, auth }: AdminServices, userId: string): Promise<void> {
   await db.recursiveDelete(getAccountReference(db, userId));
+  await auth.deleteUser(userId).catch(ignoreUserNotFound);
   await db.collection(PENDING_DELETIONS_PATH).doc(userId).delete();
+}
+
+/** Deletes the account record, every document under it and the Auth user. */
+export async function deleteAccount(services: AdminServices, userId: string): Promise<void> {
+  await beginDeletion(services, userId);
+  await finishDeletion(services, userId);
 }
 
 /** Finishes every interrupted deletion. One that fails does not stop the others. */
@@ -48,6 +37,7 @@ export async function finishPendingDeletions(services: AdminServices): Promise<v
     await finishDeletion(services, userId).catch((error: unknown) => errors.push(error));
   }
   if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${markers.size} deletions failed.`);
+    // onSchedule logs only the message of a thrown error.
+    throw new Error(`${errors.length} of ${markers.size} deletions failed: ${errors.join('; ')}`);
   }
 }

@@ -1,10 +1,11 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
-import { beginDeletion, finishDeletion, type AdminServices } from './accountDeletion';
+import { deleteAccount } from './accountDeletion';
+import type { AdminServices } from './adminServices';
 
 const MAX_SIGN_IN_AGE_SECONDS = 300;
 
-/** Deletes the caller's own account. A token refresh does not advance `auth_time`; a password does. */
+/** Deletes the caller's own account. Reauthentication advances `auth_time`; a refresh does not. */
 export async function handleDeleteAccount(
   services: AdminServices,
   token: Pick<DecodedIdToken, 'uid' | 'auth_time'> | undefined,
@@ -17,6 +18,5 @@ export async function handleDeleteAccount(
       `auth_time must be within the last ${MAX_SIGN_IN_AGE_SECONDS} seconds.`,
     );
   }
-  await beginDeletion(services, token.uid);
-  await finishDeletion(services, token.uid);
+  await deleteAccount(services, token.uid);
 }
