@@ -40,7 +40,7 @@ export function AccountScreen(): ReactElement {
           />
         </View>
       </Panel>
-      <DownloadsPanel title="Download your data" />
+      <DownloadsPanel />
       <Panel title="Help and privacy">
         <View>
           <Row

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
+import { useDataDownloads } from '../../hooks/backup/useDataDownloads';
 import { useAccount } from '../../hooks/useAccount';
 import { PasswordField } from '../forms/PasswordField';
+import { Button } from '../layout/Button';
 import { Notice } from '../layout/Notice';
-import { DownloadsPanel } from './DownloadsPanel';
 import { PasswordFormScreen } from './PasswordFormScreen';
 
 export function DeleteAccountScreen(): ReactElement {
-  const form = useDeleteAccount();
+  const { download, busy, blocked } = useDataDownloads();
+  const isDownloading = busy !== undefined;
+  const form = useDeleteAccount({ isBlocked: isDownloading });
   const email = useAccount().value?.email;
   return (
     <PasswordFormScreen
@@ -17,10 +20,18 @@ export function DeleteAccountScreen(): ReactElement {
       destructive
     >
       <Notice tone="warning" title="This cannot be undone">
-        Your sign-in, profile, evidence, applications, notes, CVs, letters and sent copies are all
-        erased, in the app and on the website. Registration is closed, so you cannot sign up again
-        by yourself.
+        Your sign-in, evidence, applications, notes, CVs and letters are all erased. Registration is
+        closed, so you cannot sign up again by yourself.
       </Notice>
+      <Button
+        mode="outlined"
+        icon="tray-arrow-down"
+        loading={isDownloading}
+        disabled={blocked || form.isSubmitting}
+        onPress={() => download('json')}
+      >
+        {busy?.progress ?? 'Download my data first'}
+      </Button>
       <PasswordField
         control={form.control}
         name="password"
@@ -29,7 +40,6 @@ export function DeleteAccountScreen(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      <DownloadsPanel title="Keep a copy first" />
     </PasswordFormScreen>
   );
 }

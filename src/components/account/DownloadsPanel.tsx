@@ -6,37 +6,33 @@ import { Notice } from '../layout/Notice';
 import { Panel } from '../layout/Panel';
 import { Row } from '../layout/Row';
 
-interface Props {
-  title: string;
-}
+/** `trailing: null` removes the chevron, since these rows open no screen. */
+const DOWNLOAD_ROW_PROPS = { icon: 'tray-arrow-down', tone: 'primary', trailing: null } as const;
 
-export function DownloadsPanel({ title }: Props): ReactElement {
+export function DownloadsPanel(): ReactElement {
   const { download, busy, blocked } = useDataDownloads();
   const jsonResumeExport = useJsonResumeExport();
   return (
-    <Panel title={title}>
+    <Panel title="Download your data">
       <View>
         <Row
-          icon="code-json"
+          {...DOWNLOAD_ROW_PROPS}
           title="All my data (JSON)"
           subtitle="A complete copy that you can import again."
-          trailing={null}
           disabled={blocked}
           onPress={() => download('json')}
         />
         <Row
-          icon="file-delimited-outline"
+          {...DOWNLOAD_ROW_PROPS}
           title="Applications (CSV)"
           subtitle="Opens in any spreadsheet."
-          trailing={null}
           disabled={blocked}
           onPress={() => download('csv')}
         />
         <Row
-          icon="file-account-outline"
+          {...DOWNLOAD_ROW_PROPS}
           title="Evidence (JSON Resume)"
           subtitle="Your profile and evidence, for other CV tools."
-          trailing={null}
           {...jsonResumeExport}
         />
       </View>

@@ -11,10 +11,15 @@ const CONFIRMATION = {
   destructive: true,
 };
 
-export function useDeleteAccount(): PasswordForm<Reauthentication> {
+export function useDeleteAccount({
+  isBlocked,
+}: {
+  isBlocked: boolean;
+}): PasswordForm<Reauthentication> {
   return usePasswordForm<Reauthentication>({
     schema: reauthenticationSchema,
     defaultValues: { password: '' },
+    isBlocked,
     sendRequest: async ({ password }) => {
       await reauthenticateUser(password);
       // A password manager can fill and submit the form in one tap.

@@ -7,6 +7,8 @@ import { useOffline } from '../useOffline';
 interface Options<Values> {
   schema: v.GenericSchema<Values>;
   defaultValues: DefaultValues<Values>;
+  /** Disables submission, as being offline does. */
+  isBlocked?: boolean;
   sendRequest: (values: Values) => Promise<void>;
 }
 
@@ -27,11 +29,12 @@ export interface PasswordForm<Values extends Reauthentication> extends SubmitSta
 export function usePasswordForm<Values extends Reauthentication>({
   schema,
   defaultValues,
+  isBlocked = false,
   sendRequest,
 }: Options<Values>): PasswordForm<Values> {
   const form = useForm<Values>({ resolver: valibotResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
-  const isDisabled = useOffline() || isSubmitting;
+  const isDisabled = useOffline() || isBlocked || isSubmitting;
 
   const submitForm = form.handleSubmit(async (values) => {
     try {
