@@ -6,6 +6,7 @@ import {
   searchSections,
   type HubSection,
 } from '../../domain/evidence/hubSections';
+import { useCommonGaps } from '../../hooks/fit/useCommonGaps';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -26,14 +27,15 @@ const MAIN_SECTIONS = 3;
 export function EvidenceHub({ evidence, query }: Props): ReactElement {
   const { twoPanes } = useWindowClass();
   const sections = useMemo(() => hubSections(evidence), [evidence]);
-  const links = useMemo(() => linkCaptions(evidence), [evidence]);
-  const draw = (section: HubSection): ReactElement => (
-    <EvidenceSection key={section.kind} section={section} links={links} />
+  const captions = useMemo(() => linkCaptions(evidence), [evidence]);
+  const gaps = useCommonGaps(evidence);
+  const renderSection = (section: HubSection): ReactElement => (
+    <EvidenceSection key={section.kind} section={section} captions={captions} />
   );
 
   if (query.trim()) {
-    const found = searchSections(sections, query);
-    if (found.length > 0) return <View style={styles.column}>{found.map(draw)}</View>;
+    const results = searchSections(sections, query);
+    if (results.length > 0) return <View style={styles.column}>{results.map(renderSection)}</View>;
     return (
       <EmptyState
         icon="text-search"
@@ -43,18 +45,18 @@ export function EvidenceHub({ evidence, query }: Props): ReactElement {
     );
   }
 
-  const gaps = <CommonGaps evidence={evidence} />;
-  const column = [styles.column, twoPanes && arrange.fill];
+  const gapsPanel = gaps && (gaps.length > 0 || evidence.length > 0) && <CommonGaps gaps={gaps} />;
+  const columnStyle = [styles.column, twoPanes && arrange.fill];
   return (
     <View style={[styles.column, twoPanes && styles.panes]}>
-      <View style={column}>
+      <View style={columnStyle}>
         <ProfileCard />
-        {!twoPanes && gaps}
-        {sections.slice(0, MAIN_SECTIONS).map(draw)}
+        {!twoPanes && gapsPanel}
+        {sections.slice(0, MAIN_SECTIONS).map(renderSection)}
       </View>
-      <View style={column}>
-        {twoPanes && gaps}
-        {sections.slice(MAIN_SECTIONS).map(draw)}
+      <View style={columnStyle}>
+        {twoPanes && gapsPanel}
+        {sections.slice(MAIN_SECTIONS).map(renderSection)}
       </View>
     </View>
   );

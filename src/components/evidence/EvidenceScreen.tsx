@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { shelves } from '../../domain/records/shelves';
+import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
 import { useRecords } from '../../hooks/useRecords';
 import { SearchField } from '../forms/SearchField';
 import { Button } from '../layout/Button';
@@ -15,6 +16,7 @@ const openImport = (): void => router.push('/import/evidence');
 export function EvidenceScreen(): ReactElement {
   const loaded = useRecords(shelves.evidence);
   const [query, setQuery] = useState('');
+  const jsonResumeExport = useJsonResumeExport();
   const isEmpty = loaded.value?.length === 0;
   return (
     <Screen
@@ -25,6 +27,7 @@ export function EvidenceScreen(): ReactElement {
           label="Import and export"
           items={[
             { label: 'Import a CV or profile', icon: 'file-import-outline', onPress: openImport },
+            { label: 'Export as JSON Resume', icon: 'file-export-outline', ...jsonResumeExport },
           ]}
         />
       }

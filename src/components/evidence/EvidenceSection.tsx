@@ -1,39 +1,67 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
+import {
+  evidenceSubtitle,
+  evidenceTitle,
+  getEvidenceDetails,
+  KIND_LABELS,
+} from '../../domain/evidence/describe';
 import { isNamedKind } from '../../domain/evidence/evidenceForm';
 import type { HubSection } from '../../domain/evidence/hubSections';
 import { useOffline } from '../../hooks/useOffline';
-import { space } from '../../styles/metrics';
+import type { Evidence } from '../../types/evidence.types';
 import { Button } from '../layout/Button';
 import { Muted } from '../layout/Muted';
 import { Panel } from '../layout/Panel';
 import { Row } from '../layout/Row';
+import { CHIP_LIST_STYLE, EvidenceChip } from './EvidenceChip';
 import { addEvidence, openEvidence } from './evidenceRoutes';
 import { FirstFew } from './FirstFew';
 import { KIND_LOOKS } from './kindLooks';
-import { NameChip } from './NameChip';
 
 interface Props {
   section: HubSection;
-  /** By an item's id: the job that it belongs to, or how many achievements it has. */
-  links: ReadonlyMap<string, string>;
+  /** Maps an item id to an achievement's employer, or to a job's achievement count. */
+  captions: ReadonlyMap<string, string>;
 }
 
-export function EvidenceSection({ section: { kind, items }, links }: Props): ReactElement {
-  const offline = useOffline();
-  const { section } = KIND_LABELS[kind];
-  const { icon, also } = KIND_LOOKS[kind];
-  const asChips = isNamedKind(kind);
+/** Puts the first detail, such as the employer, on its own line above the dates and `caption`. */
+function formatSubtitle(item: Evidence, caption: string | undefined): string {
+  const [firstDetail, ...otherDetails] = [...getEvidenceDetails(item), caption].filter(Boolean);
+  return [firstDetail, otherDetails.join(' · ')].filter(Boolean).join('\n');
+}
+
+export function EvidenceSection({ section: { kind, items }, captions }: Props): ReactElement {
+  const isOffline = useOffline();
+  const { section: title } = KIND_LABELS[kind];
+  const { icon, also: description } = KIND_LOOKS[kind];
+  const isChipList = isNamedKind(kind);
+
+  const renderItem = (item: Evidence): ReactElement =>
+    isChipList ? (
+      <EvidenceChip
+        key={item.id}
+        label={evidenceTitle(item)}
+        detail={evidenceSubtitle(item)}
+        onPress={() => openEvidence(item)}
+      />
+    ) : (
+      <Row
+        key={item.id}
+        title={evidenceTitle(item)}
+        subtitle={formatSubtitle(item, captions.get(item.id))}
+        onPress={() => openEvidence(item)}
+      />
+    );
+
   return (
     <Panel
-      title={`${section} (${items.length})`}
+      title={`${title} (${items.length})`}
       icon={icon}
       action={
         <Button
           icon="plus"
           accessibilityLabel={`Add ${kind}`}
-          disabled={offline}
+          disabled={isOffline}
           onPress={() => addEvidence({ kind })}
         >
           Add
@@ -41,27 +69,12 @@ export function EvidenceSection({ section: { kind, items }, links }: Props): Rea
       }
     >
       {items.length === 0 ? (
-        <Muted>{`No ${section.toLowerCase()} yet. ${also}`}</Muted>
+        <Muted>{`No ${title.toLowerCase()} yet. ${description}`}</Muted>
       ) : (
-        <FirstFew items={items} count={asChips ? 20 : 4} style={asChips && styles.chips}>
-          {(item) =>
-            asChips ? (
-              <NameChip key={item.id} item={item} />
-            ) : (
-              <Row
-                key={item.id}
-                title={evidenceTitle(item)}
-                subtitle={[evidenceSubtitle(item), links.get(item.id)].filter(Boolean).join(' · ')}
-                onPress={() => openEvidence(item)}
-              />
-            )
-          }
+        <FirstFew items={items} count={isChipList ? 20 : 4} style={isChipList && CHIP_LIST_STYLE}>
+          {renderItem}
         </FirstFew>
       )}
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

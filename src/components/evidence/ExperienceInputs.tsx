@@ -3,11 +3,10 @@ import { useController } from 'react-hook-form';
 import { TextField } from '../forms/TextField';
 import { TickBox } from '../forms/TickBox';
 import type { InputsProps } from './inputs.types';
-import { JobAchievements } from './JobAchievements';
 import { PeriodInputs } from './PeriodInputs';
 
-export function ExperienceInputs(props: InputsProps): ReactElement {
-  const { control } = props.form;
+export function ExperienceInputs({ form }: InputsProps): ReactElement {
+  const { control } = form;
   const { field: current } = useController({ control, name: 'current' });
   return (
     <>
@@ -19,7 +18,7 @@ export function ExperienceInputs(props: InputsProps): ReactElement {
         label="Location (optional)"
         autoCapitalize="words"
       />
-      <PeriodInputs form={props.form} isOngoing={current.value} />
+      <PeriodInputs form={form} isOngoing={current.value} />
       <TickBox label="I currently work here" checked={current.value} onChange={current.onChange} />
       <TextField
         control={control}
@@ -28,7 +27,6 @@ export function ExperienceInputs(props: InputsProps): ReactElement {
         hint="What the job involved, in a sentence or two."
         lines={3}
       />
-      <JobAchievements {...props} />
     </>
   );
 }

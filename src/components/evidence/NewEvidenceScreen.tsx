@@ -16,11 +16,7 @@ export function NewEvidenceScreen(): ReactElement {
         <EvidenceEditor
           key={kind}
           evidence={evidence}
-          given={{
-            kind,
-            name: params.name?.toString(),
-            experienceId: evidence.find(({ id }) => id === params.experienceId)?.id,
-          }}
+          given={{ kind, name: params.name?.toString() }}
           requirement={params.requirement?.toString()}
         />
       )}

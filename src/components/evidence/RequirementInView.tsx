@@ -1,28 +1,33 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { EvidenceForm } from '../../domain/evidence/evidenceForm';
 import { readForm } from '../../domain/evidence/readForm';
 import { assessFit } from '../../domain/fit/assessFit';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
 import { arrange } from '../../styles/arrange';
+import { radius, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
 import { CoverageTag } from '../fit/CoverageTag';
 import { MatchedText } from '../fit/MatchedText';
-import { Muted } from '../layout/Muted';
-import { Panel } from '../layout/Panel';
+import { Heading } from '../layout/Heading';
+import { Scroller } from '../layout/Scroller';
 import type { InputsProps } from './inputs.types';
 
 interface Props extends InputsProps {
   requirement: string;
 }
 
-/** The requirement that the form answers. Its label and highlights follow the typing. */
+const TITLE = 'The role asks for';
+
+/** Shows `requirement` with the coverage and highlights that saving the form would give it. */
 export function RequirementInView({
   form: { control },
   evidence,
   requirement,
 }: Props): ReactElement {
-  const related = useMemo(
+  const backgroundColor = usePalette().elevation.level1;
+  const matchedItems = useMemo(
     () =>
       assessFit([requirement], evidence).flatMap(({ hits }) =>
         hits.map(({ passage }) => passage.item),
@@ -33,14 +38,28 @@ export function RequirementInView({
     control,
     compute: (values: EvidenceForm) => readForm(values, { others: [], isNew: true }).entry,
   });
-  const { coverage, matchedWords } = matchWithEntry(requirement, related, entry);
+  const { coverage, matchedWords } = matchWithEntry(requirement, matchedItems, entry);
   return (
-    <Panel title="The role asks for" icon="format-list-checks">
-      <MatchedText text={requirement} words={matchedWords} />
-      <View aria-live="polite" style={arrange.wrap}>
+    <View role="group" aria-label={TITLE} style={[styles.panel, { backgroundColor }]}>
+      <View aria-live="polite" style={[arrange.wrap, styles.header]}>
+        <Heading variant="titleSmall">{TITLE}</Heading>
         <CoverageTag coverage={coverage} />
-        <Muted variant="bodySmall">Add only what is true of you.</Muted>
       </View>
-    </Panel>
+      <Scroller nestedScrollEnabled style={styles.requirement}>
+        <MatchedText variant="bodyMedium" text={requirement} words={matchedWords} />
+      </Scroller>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    gap: space.xs,
+    borderRadius: radius.panel,
+  },
+  header: { justifyContent: 'space-between', gap: 0 },
+  // 3.5 lines: leaves room for the focused input above the keyboard, and shows that the rest scrolls.
+  requirement: { maxHeight: 70 },
+});

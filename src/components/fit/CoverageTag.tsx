@@ -6,12 +6,8 @@ import { COVERAGE_LOOKS } from './coverageLooks';
 
 interface Props {
   coverage: Coverage;
-  count?: number;
 }
 
-export function CoverageTag({ coverage, count }: Props): ReactElement {
-  const label = COVERAGE_LABELS[coverage];
-  return (
-    <Tag {...COVERAGE_LOOKS[coverage]} label={count === undefined ? label : `${label}: ${count}`} />
-  );
+export function CoverageTag({ coverage }: Props): ReactElement {
+  return <Tag {...COVERAGE_LOOKS[coverage]} label={COVERAGE_LABELS[coverage]} />;
 }

@@ -1,55 +1,80 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { groupByCoverage, type FitRow } from '../../domain/fit/assessFit';
 import { COVERAGE_LABELS } from '../../domain/fit/labels';
-import { useFitRows } from '../../hooks/fit/useFitRows';
+import type { FitScroll } from '../../hooks/fit/useFitScroll';
 import { useStoredAssessment } from '../../hooks/fit/useStoredAssessment';
 import { useAiHints } from '../../hooks/tailoring/useAiHints';
 import { arrange } from '../../styles/arrange';
-import type { Application } from '../../types/application.types';
-import type { Evidence } from '../../types/evidence.types';
-import { COVERAGES } from '../../types/fit.types';
+import { space } from '../../styles/metrics';
+import { addEvidence } from '../evidence/evidenceRoutes';
 import { Accordion } from '../layout/Accordion';
 import { Heading } from '../layout/Heading';
 import { Muted } from '../layout/Muted';
 import { RefineHintsButton } from '../tailoring/RefineHintsButton';
-import { CoverageTag } from './CoverageTag';
+import { CoverageSummary } from './CoverageSummary';
 import { FitCard } from './FitCard';
 
-interface Props {
-  application: Application;
-  evidence: readonly Evidence[];
+interface Props extends Omit<FitScroll, 'scrollRef'> {
+  applicationId: string;
+  rows: readonly FitRow[];
 }
 
-export function FitResults({ application, evidence }: Props): ReactElement {
-  const rows = useFitRows(application, evidence);
-  const earlier = useStoredAssessment(application.id, rows);
-  const aiHints = useAiHints(application.id, rows);
-  const groups = COVERAGES.map((coverage) => ({
-    coverage,
-    members: rows.filter((row) => row.coverage === coverage),
-  }));
+/** Rows per group in the first frame. The rest follow in a deferred render. */
+const INITIAL_ROW_LIMIT = 4;
+
+export function FitResults({
+  applicationId,
+  rows,
+  target,
+  contentRef,
+  cardRef,
+  scrollToGroup,
+  trackRow,
+}: Props): ReactElement {
+  const previousRows = useStoredAssessment(applicationId, rows);
+  const aiHints = useAiHints(applicationId, rows);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_LIMIT);
+  const groups = groupByCoverage(rows);
+
+  const addEvidenceForRow = useCallback(
+    (row: FitRow) => {
+      trackRow(row);
+      addEvidence({ requirement: row.requirement });
+    },
+    [trackRow],
+  );
+
+  const renderRow = (row: FitRow): ReactElement => (
+    <FitCard
+      key={rows.indexOf(row)}
+      ref={row.requirement === target.requirement ? cardRef : undefined}
+      row={row}
+      aiHint={aiHints.hints.get(row.requirement)}
+      previousCoverage={
+        previousRows.find(({ requirement }) => requirement === row.requirement)?.coverage
+      }
+      onAddEvidence={addEvidenceForRow}
+    />
+  );
+
   return (
-    <>
-      <View style={arrange.wrap}>
-        {groups.map(({ coverage, members }) => (
-          <CoverageTag key={coverage} coverage={coverage} count={members.length} />
-        ))}
-      </View>
+    <View ref={contentRef} collapsable={false} style={styles.content}>
+      <CoverageSummary groups={groups} onSelect={scrollToGroup} />
       <RefineHintsButton aiHints={aiHints} />
       {groups
-        .filter(({ members }) => members.length > 0)
-        .map(({ coverage, members }) => (
+        .filter((group) => group.rows.length > 0)
+        .map(({ coverage, rows: groupRows }) => (
           <View key={coverage} style={arrange.stack}>
-            <Heading>{`${COVERAGE_LABELS[coverage]} (${members.length})`}</Heading>
+            <View
+              ref={coverage === target.group ? cardRef : undefined}
+              collapsable={false}
+              tabIndex={-1}
+            >
+              <Heading>{`${COVERAGE_LABELS[coverage]} (${groupRows.length})`}</Heading>
+            </View>
             <View role="list" aria-label={COVERAGE_LABELS[coverage]} style={arrange.stack}>
-              {members.map((row) => (
-                <FitCard
-                  key={rows.indexOf(row)}
-                  row={row}
-                  aiHint={aiHints.hints.get(row.requirement)}
-                  was={earlier.find(({ requirement }) => requirement === row.requirement)?.coverage}
-                />
-              ))}
+              {groupRows.slice(0, rowLimit).map(renderRow)}
             </View>
           </View>
         ))}
@@ -64,6 +89,10 @@ export function FitResults({ application, evidence }: Props): ReactElement {
           yourself.
         </Muted>
       </Accordion>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg },
+});

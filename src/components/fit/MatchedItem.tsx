@@ -5,6 +5,8 @@ import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evide
 import type { EvidencePassage } from '../../domain/fit/evidencePassages';
 import { excerptOf, sharedWordsIn } from '../../domain/fit/excerpts';
 import type { Hit } from '../../domain/fit/matcher';
+import { shelves } from '../../domain/records/shelves';
+import { useRecord } from '../../hooks/useRecords';
 import { arrange } from '../../styles/arrange';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -21,9 +23,14 @@ interface Props {
 export function MatchedItem({ hit }: Props): ReactElement {
   const palette = usePalette();
   const { item } = hit.passage;
+  const job = useRecord(
+    shelves.evidence,
+    item.kind === 'achievement' ? item.experienceId : undefined,
+  ).value;
+  const employer = job?.kind === 'experience' ? job.employer : undefined;
   const excerpt = excerptOf(hit);
   const text = [evidenceTitle(item), excerpt].filter(Boolean).join('\n');
-  const caption = [KIND_LABELS[item.kind].one, evidenceSubtitle(item)].filter(
+  const caption = [KIND_LABELS[item.kind].one, evidenceSubtitle(item), employer].filter(
     (part) => part && part !== excerpt,
   );
   return (

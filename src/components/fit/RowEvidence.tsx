@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import type { FitRow } from '../../domain/fit/assessFit';
+import { sortHitsForDisplay } from '../../domain/fit/excerpts';
 import { arrange } from '../../styles/arrange';
 import { FirstFew } from '../evidence/FirstFew';
 import { MatchedItem } from './MatchedItem';
 import { Remark } from './Remark';
 
-interface Props {
-  row: FitRow;
-}
+type Props = Pick<FitRow, 'hits' | 'checks'>;
 
-/** The items that match a requirement, and what matching words cannot show. */
-export function RowEvidence({ row: { hits, checks } }: Props): ReactElement {
+/** Renders the evidence items that match a requirement, followed by the row's warnings. */
+export function RowEvidence({ hits, checks }: Props): ReactElement {
   return (
     <>
       {hits.length > 0 && (
-        <FirstFew items={hits} count={2} style={arrange.tight}>
+        <FirstFew items={sortHitsForDisplay(hits)} count={2} style={arrange.tight}>
           {(hit) => <MatchedItem key={hit.passage.item.id} hit={hit} />}
         </FirstFew>
       )}

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
+import { describeMissingTerms } from '../../domain/fit/hints';
 import { useFitRows } from '../../hooks/fit/useFitRows';
+import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import { NoRequirements } from '../fit/NoRequirements';
+import { Remark } from '../fit/Remark';
 import { RequirementLine } from '../fit/RequirementLine';
 import { RowEvidence } from '../fit/RowEvidence';
 import { Muted } from '../layout/Muted';
@@ -17,14 +21,19 @@ interface Props {
 }
 
 function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
+  const borderColor = usePalette().outlineVariant;
   return (
-    <View role="list" style={styles.list}>
-      {rows.map((row, index) => (
-        <View key={index} role="listitem" style={styles.item}>
-          <RequirementLine row={row} />
-          <RowEvidence row={row} />
-        </View>
-      ))}
+    <View role="list" style={arrange.stack}>
+      {rows.map((row, index) => {
+        const missingTerms = row.coverage === 'none' ? undefined : describeMissingTerms(row);
+        return (
+          <View key={index} role="listitem" style={[styles.item, { borderColor }]}>
+            <RequirementLine row={row} />
+            <RowEvidence hits={row.hits} checks={row.coverage === 'covered' ? row.checks : []} />
+            {missingTerms !== undefined && <Remark icon="puzzle-outline">{missingTerms}</Remark>}
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -70,6 +79,5 @@ export function RequirementPanels({ application, evidence }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.lg },
-  item: { gap: space.sm },
+  item: { gap: space.sm, paddingTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -1,11 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useLetterEditor, type LetterRecords } from '../../hooks/letter/useLetterEditor';
 import type { Evidence } from '../../types/evidence.types';
-import { SaveProblem } from '../autosave/SaveProblem';
-import { SaveState } from '../autosave/SaveState';
-import { ExportBar } from '../documents/ExportBar';
+import { DocumentEditorScreen } from '../autosave/DocumentEditorScreen';
 import { Panes } from '../layout/Panes';
-import { Screen } from '../layout/Screen';
 import { LetterEvidence } from './LetterEvidence';
 import { LetterInputs } from './LetterInputs';
 import { LetterPreview } from './LetterPreview';
@@ -20,26 +17,13 @@ export function LetterEditor({ evidence, ...records }: Props): ReactElement {
   const { autosave, manuscript, insertText } = editor;
   const deferredBody = useDeferredValue(autosave.value.body);
 
-  const saveLetter = async (): Promise<boolean> => (await autosave.flush()) !== undefined;
-
   return (
-    <Screen
+    <DocumentEditorScreen
       title="Cover letter"
       subtitle={`For ${application.employer}`}
       back={`/applications/${application.id}`}
-      width="full"
-      scroll={false}
-      actions={<SaveState autosave={autosave} />}
-      footer={
-        <>
-          <SaveProblem autosave={autosave} />
-          <ExportBar
-            manuscript={manuscript}
-            applicationId={application.id}
-            beforeExport={saveLetter}
-          />
-        </>
-      }
+      autosave={autosave}
+      exportOptions={{ manuscript, applicationId: application.id }}
     >
       <Panes
         main={{ key: 'write', label: 'Write', content: <LetterInputs editor={editor} /> }}
@@ -63,6 +47,6 @@ export function LetterEditor({ evidence, ...records }: Props): ReactElement {
           },
         ]}
       />
-    </Screen>
+    </DocumentEditorScreen>
   );
 }

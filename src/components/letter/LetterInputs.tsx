@@ -30,13 +30,13 @@ export function LetterInputs({ editor }: Props): ReactElement {
         lines={1}
         autoCapitalize="words"
       />
-      <Input {...getInputProps('subject')} />
+      <Input {...getInputProps('subject')} lines={1} />
       <Input
         {...getInputProps('body')}
         hint={
           wordCount > 0
             ? countOf(wordCount, 'word')
-            : 'Say why you want this role. The Evidence tab has achievements to insert.'
+            : 'Say why you want this role. Your achievements are under Evidence, ready to insert.'
         }
         lines={10}
         maxLines={24}

@@ -26,7 +26,7 @@ export function evidenceTitle(item: EvidenceFields): string {
   }
 }
 
-function detailsOf(item: EvidenceFields): (string | undefined)[] {
+export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[] {
   switch (item.kind) {
     case 'experience':
       return [item.employer, formatMonthRange(item.startDate, item.endDate, item.current)];
@@ -45,5 +45,5 @@ function detailsOf(item: EvidenceFields): (string | undefined)[] {
 
 /** `Northwind · Feb 2023 - Present`. Empty when the title says it all. */
 export function evidenceSubtitle(item: EvidenceFields): string {
-  return detailsOf(item).filter(Boolean).join(' · ');
+  return getEvidenceDetails(item).filter(Boolean).join(' · ');
 }

@@ -1,8 +1,8 @@
 import type { Evidence } from '../../types/evidence.types';
-import type { AssessmentRow } from '../../types/fit.types';
-import { checksFor } from './checks';
+import { COVERAGES, type AssessmentRow, type Coverage } from '../../types/fit.types';
+import { getChecks } from './checks';
 import { evidencePassages, type EvidencePassage } from './evidencePassages';
-import { hintFor } from './hints';
+import { getHint } from './hints';
 import { createMatcher, type Match } from './matcher';
 
 /** A stored row, with the reasons that the screen shows. */
@@ -20,7 +20,20 @@ export function assessFit(
   return requirements.map(createMatcher(evidencePassages(evidence))).map((match) => ({
     ...match,
     evidenceIds: match.hits.slice(0, MOST_STORED_MATCHES).map(({ passage }) => passage.item.id),
-    hint: hintFor(match),
-    checks: checksFor(match),
+    hint: getHint(match),
+    checks: getChecks(match),
+  }));
+}
+
+export interface FitGroup {
+  coverage: Coverage;
+  rows: FitRow[];
+}
+
+/** Returns one group per coverage label, including empty groups. */
+export function groupByCoverage(rows: readonly FitRow[]): FitGroup[] {
+  return COVERAGES.map((coverage) => ({
+    coverage,
+    rows: rows.filter((row) => row.coverage === coverage),
   }));
 }

@@ -2,6 +2,7 @@ import type { Evidence } from '../../types/evidence.types';
 import { fold } from '../../utils/text';
 import type { EvidencePassage } from './evidencePassages';
 import type { Match } from './matcher';
+import { isSpecificWord } from './terms';
 
 /** What a requirement can ask for that shared words do not prove. Each reads folded text. */
 const BEYOND_WORDS: { asked: RegExp; check: string }[] = [
@@ -39,15 +40,25 @@ function isScattered({ coverage, hits }: Match<EvidencePassage>): boolean {
   );
 }
 
-/** What the user should see for themselves, so that "covered" is never taken for "qualified". */
-export function checksFor(match: Match<EvidencePassage>): string[] {
+function getWeakMatchCheck(match: Match<EvidencePassage>): string | undefined {
+  if (isScattered(match)) {
+    return 'The words matched in unrelated items. Check that one of them really shows this.';
+  }
+  const hasExactName = match.hits.some(({ isExact }) => isExact);
+  const missesEverySpecificWord =
+    !match.matchedWords.some(isSpecificWord) && match.missingWords.some(isSpecificWord);
+  return !hasExactName && missesEverySpecificWord
+    ? 'Only general words matched. Check that your evidence really shows this.'
+    : undefined;
+}
+
+/** Returns warnings about what a keyword match cannot prove, so "covered" never reads as "qualified". */
+export function getChecks(match: Match<EvidencePassage>): string[] {
   if (match.coverage === 'none') return [];
   const requirement = fold(match.requirement);
   const checks = BEYOND_WORDS.filter(({ asked }) => asked.test(requirement)).map(
     ({ check }) => check,
   );
-  if (isScattered(match)) {
-    checks.push('The words matched in unrelated items. Check that one of them really shows this.');
-  }
-  return checks;
+  const weakMatchCheck = getWeakMatchCheck(match);
+  return weakMatchCheck ? [...checks, weakMatchCheck] : checks;
 }

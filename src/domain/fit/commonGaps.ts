@@ -1,9 +1,10 @@
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import { evidencePassages } from './evidencePassages';
-import { GENERAL_WORDS } from './generalWords';
-import { keywordTermsOf, wordsOf, type Word } from './keywords';
-import { adjoin, phraseText } from './phrases';
+import { keywordTermsOf, type Word } from './keywords';
+import { phraseText } from './phrases';
+import { wordSet } from './stopWords';
+import { extractTerms, isHyphenatedToPrevious, isSpecificWord } from './terms';
 
 export interface Gap {
   /** A word or a phrase, as a posting wrote it. */
@@ -12,93 +13,128 @@ export interface Gap {
   askedBy: { application: Application; requirement: string }[];
 }
 
-interface Use {
-  application: Application;
-  requirement: string;
-  words: Word[];
-  at: number;
+/** A phrase that occurs in the requirements of open applications. */
+interface RequestedPhrase extends Gap {
+  wordCount: number;
+  /** The stems of its specific words. It is a gap if the evidence lacks any of them. */
+  stems: string[];
+  /** Some requirement has it as a whole term, and not only as part of a longer one. */
+  isWholeTerm: boolean;
+  isAlwaysCapitalised: boolean;
 }
 
-const MOST_GAPS = 6;
-const MOST_WORDS_EACH_SIDE = 2;
+const MAX_GAPS = 6;
+const MAX_PHRASE_WORDS = 3;
 
-// Evidence changes far more often than the requirements of hundreds of applications do.
-const wordsByRequirements = new WeakMap<string[], Word[][]>();
+/** Too ambiguous to be a gap alone, but valid in a phrase such as "responsive design". */
+const AMBIGUOUS_WORDS = wordSet(`
+  adobe amazon apache certificate certification code data delivery department design development
+  google management microsoft ms oral organisational organizational power software technical uk
+  verbal written`);
 
-function requirementWords({ requirements }: Application): Word[][] {
-  const words = wordsByRequirements.get(requirements) ?? requirements.map(wordsOf);
-  wordsByRequirements.set(requirements, words);
-  return words;
+/** Returns each run of up to MAX_PHRASE_WORDS words of `term` that splits no hyphenated compound. */
+function getSubphrases(requirement: string, term: Word[]): Word[][] {
+  const isBoundary = (index: number): boolean => {
+    const [previous, word] = [term[index - 1], term[index]];
+    if (!previous || !word) return true;
+    return previous.isKeyword && word.isKeyword && !isHyphenatedToPrevious(requirement, word);
+  };
+  const subphrases: Word[][] = [];
+  for (let start = 0; start < term.length; start += 1) {
+    const maxEnd = Math.min(term.length, start + MAX_PHRASE_WORDS);
+    for (let end = start + 1; end <= maxEnd; end += 1) {
+      if (isBoundary(start) && isBoundary(end)) subphrases.push(term.slice(start, end));
+    }
+  }
+  return subphrases;
 }
 
-/** For each keyword that the evidence lacks in every form, its first use in each application. */
-function lackingUses(applications: readonly Application[], evidence: readonly Evidence[]): Use[][] {
-  const held = evidencePassages(evidence).flatMap(({ text }) => keywordTermsOf(text));
-  const heldStems = new Set(held.map(({ stem }) => stem));
-  const usesByKey = new Map<string, Use[]>();
+function addRequirement(
+  phrasesByKey: Map<string, RequestedPhrase>,
+  application: Application,
+  requirement: string,
+): void {
+  const source = { application, requirement };
+  for (const term of extractTerms(requirement)) {
+    for (const words of getSubphrases(requirement, term)) {
+      const key = words.map((word) => word.key).join(' ');
+      if (AMBIGUOUS_WORDS.has(key)) continue;
+      const phrase: RequestedPhrase = phrasesByKey.get(key) ?? {
+        term: phraseText(requirement, words),
+        askedBy: [],
+        wordCount: words.length,
+        stems: words.filter(isSpecificWord).map(({ stem }) => stem),
+        isWholeTerm: false,
+        isAlwaysCapitalised: true,
+      };
+      phrasesByKey.set(key, phrase);
+      phrase.isWholeTerm ||= words.length === term.length;
+      phrase.isAlwaysCapitalised &&= words.every(({ text }) => text !== text.toLowerCase());
+      if (phrase.askedBy.at(-1)?.application !== application) phrase.askedBy.push(source);
+    }
+  }
+}
+
+/** Part of a term counts only if it recurs, as a phrase or as a name such as "Tableau". */
+function isMeaningful({
+  isWholeTerm,
+  askedBy,
+  wordCount,
+  isAlwaysCapitalised,
+}: RequestedPhrase): boolean {
+  return isWholeTerm || (askedBy.length > 1 && (wordCount > 1 || isAlwaysCapitalised));
+}
+
+/** Returns the fraction of its first requirement that `term` makes up. */
+function getProminence({ term, askedBy }: Gap): number {
+  return term.length / (askedBy[0]?.requirement ?? term).length;
+}
+
+/** Returns the phrases that open applications ask for, sorted by application count, descending. */
+export function indexRequestedPhrases(applications: readonly Application[]): RequestedPhrase[] {
+  const phrasesByKey = new Map<string, RequestedPhrase>();
   for (const application of applications) {
-    requirementWords(application).forEach((words, line) => {
-      words.forEach(({ key, stem, isKeyword }, at) => {
-        if (!isKeyword || heldStems.has(stem)) return;
-        const uses = usesByKey.get(key) ?? [];
-        if (uses.at(-1)?.application === application) return;
-        uses.push({ application, requirement: application.requirements[line] ?? '', words, at });
-        usesByKey.set(key, uses);
-      });
-    });
+    if (application.status === 'closed') continue;
+    for (const requirement of application.requirements)
+      addRequirement(phrasesByKey, application, requirement);
   }
-  return [...usesByKey]
-    .filter(([key]) => /\D/.test(key) && !GENERAL_WORDS.has(key))
-    .map(([, uses]) => uses);
+  return [...phrasesByKey.values()]
+    .filter(isMeaningful)
+    .sort(
+      (first, second) =>
+        second.askedBy.length - first.askedBy.length ||
+        getProminence(second) - getProminence(first),
+    );
 }
 
-/** The word that far from a use, unless punctuation parts it from the one before. */
-function neighbour({ requirement, words, at }: Use, offset: number): Word | undefined {
-  const leftAt = at + offset - Number(offset > 0);
-  const [left, right] = [words[leftAt], words[leftAt + 1]];
-  return left && right && adjoin(requirement, left, right) ? words[at + offset] : undefined;
-}
-
-/** How far the phrase that every use shares runs that way: from "Power" on to "BI". */
-function reach(first: Use, uses: readonly Use[], step: 1 | -1): number {
-  let furthest = 0;
-  for (let offset = step; Math.abs(offset) <= MOST_WORDS_EACH_SIDE; offset += step) {
-    const word = neighbour(first, offset);
-    if (!word || !(word.isKeyword || /^(?:to|of)$/.test(word.key))) break;
-    if (uses.some((use) => neighbour(use, offset)?.key !== word.key)) break;
-    if (word.isKeyword) furthest = offset;
-  }
-  return furthest;
-}
-
-function phraseAround(first: Use, uses: readonly Use[]): Word[] {
-  return first.words.slice(first.at + reach(first, uses, -1), first.at + reach(first, uses, 1) + 1);
+function isSubset(subset: readonly string[], superset: readonly string[]): boolean {
+  return subset.every((value) => superset.includes(value));
 }
 
 /**
- * What open applications ask for and the evidence never mentions, commonest first. What only one
- * asks for is listed only while no two ask for the same thing.
+ * Returns the most requested `phrases` that have a word missing from `evidence`. A phrase from a
+ * single application is returned only if no gap is shared by two.
  */
-export function commonGaps(
-  applications: readonly Application[],
+export function findCommonGaps(
+  phrases: readonly RequestedPhrase[],
   evidence: readonly Evidence[],
 ): Gap[] {
-  const open = applications.filter(({ status }) => status !== 'closed');
-  const commonestFirst = lackingUses(open, evidence).sort((a, b) => b.length - a.length);
-  const fewestUses = Math.min(2, commonestFirst[0]?.length ?? 0);
-
+  const evidenceStems = new Set(
+    evidencePassages(evidence).flatMap(({ text }) => keywordTermsOf(text).map(({ stem }) => stem)),
+  );
+  const reportedStemLists: string[][] = [];
   const gaps: Gap[] = [];
-  const named = new Set<string | undefined>();
-  for (const uses of commonestFirst) {
-    const [first] = uses;
-    if (gaps.length === MOST_GAPS || uses.length < fewestUses) break;
-    if (!first || named.has(first.words[first.at]?.key)) continue;
-    const phrase = phraseAround(first, uses);
-    for (const { key } of phrase) named.add(key);
-    gaps.push({
-      term: phraseText(first.requirement, phrase),
-      askedBy: uses.map(({ application, requirement }) => ({ application, requirement })),
-    });
+  for (const { term, askedBy, stems } of phrases) {
+    const missingStems = stems.filter((stem) => !evidenceStems.has(stem));
+    // "Tableau Server" adds nothing after "Tableau", nor "BI" after "Power BI".
+    const isRedundant = reportedStemLists.some(
+      (reported) => isSubset(reported, missingStems) || isSubset(missingStems, reported),
+    );
+    if (missingStems.length === 0 || isRedundant) continue;
+    reportedStemLists.push(missingStems);
+    gaps.push({ term, askedBy });
+    if (gaps.length === MAX_GAPS) break;
   }
-  return gaps;
+  const sharedGaps = gaps.filter(({ askedBy }) => askedBy.length > 1);
+  return sharedGaps.length > 0 ? sharedGaps : gaps;
 }

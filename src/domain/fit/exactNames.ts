@@ -9,6 +9,8 @@ export interface Spelling {
 }
 
 const BRACKETS = /[([（]([^()[\]（）]*)[)\]）]/g;
+const NUMERONYM = /^[A-Z]\d{1,2}[a-z]?$/;
+const LANGUAGE_LEVEL = /^[A-C][12]$/;
 
 // A team player need not know Teams.
 const PRODUCTS_IN_S = wordSet('teams windows rails sheets slides pages numbers forms');
@@ -26,15 +28,16 @@ function spellingOf(words: Word[]): Spelling {
   return { keys };
 }
 
-/** Two letters must come from the name: UX stands for its skill, and the UK of "Payroll (UK)" does not. */
+/** Checks whether a bracketed word abbreviates `name`: true for UX and K8s, false in "Payroll (UK)". */
 function isAcronym({ text, key }: Word, name: string): boolean {
-  const capitals = text.match(/\p{Lu}/gu)?.length ?? 0;
-  const smallLetters = text.match(/\p{Ll}/gu)?.length ?? 0;
-  if (capitals < 2 || capitals > 7 || smallLetters > capitals) return false;
-  const lowered = name.trim().toLowerCase();
-  return (
-    key.length > 2 || (lowered.startsWith(key.charAt(0)) && lowered.includes(key.charAt(1), 1))
-  );
+  const lowercaseName = name.trim().toLowerCase();
+  const hasSameInitial = lowercaseName.startsWith(key.charAt(0));
+  if (NUMERONYM.test(text)) return hasSameInitial && !LANGUAGE_LEVEL.test(text);
+
+  const uppercaseCount = text.match(/\p{Lu}/gu)?.length ?? 0;
+  const lowercaseCount = text.match(/\p{Ll}/gu)?.length ?? 0;
+  if (uppercaseCount < 2 || uppercaseCount > 7 || lowercaseCount > uppercaseCount) return false;
+  return key.length > 2 || (hasSameInitial && lowercaseName.includes(key.charAt(1), 1));
 }
 
 /** The name without its brackets, and any acronym that stands in them. */

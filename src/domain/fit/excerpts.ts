@@ -34,3 +34,16 @@ export function excerptOf(hit: Hit<EvidencePassage>): string | undefined {
     .sort((first, second) => second.shared.length - first.shared.length);
   return best?.shared[0] && shortened(best.sentence, best.shared[0].start);
 }
+
+/** Moves hits that add no keyword to the end, so that the first few explain every highlighted word. */
+export function sortHitsForDisplay<Source>(hits: readonly Hit<Source>[]): Hit<Source>[] {
+  const seenKeys = new Set<string>();
+  const distinctHits: Hit<Source>[] = [];
+  const redundantHits: Hit<Source>[] = [];
+  for (const hit of hits) {
+    const isDistinct = hit.isExact || hit.keys.some((key) => !seenKeys.has(key));
+    (isDistinct ? distinctHits : redundantHits).push(hit);
+    for (const key of hit.keys) seenKeys.add(key);
+  }
+  return [...distinctHits, ...redundantHits];
+}

@@ -1,22 +1,31 @@
 import { wordSet } from './stopWords';
 
+const MODIFIERS = `
+  accurate accurately additional advanced applicable applied apply appropriate assigned available
+  basic better bring broad build carry carrying changing clear clearly closely come common
+  complete completed complex comprehensive consuming create creating current currently daily
+  dealing deliver delivering develop developing different diverse dynamic effective effectively
+  efficient efficiently enjoy ensure ensuring enthusiastic evidenced expert flexible flexibly
+  follow following formal fully get help hold holding independently intermediate keen learn look
+  looking main maintain make mandatory meet modern motivated multiple new obtain particularly
+  passionate perform positive practical provide providing quickly recent recognised recognized
+  specific successful successfully suitable take thorough thrive understand valid varied want wide`;
+
+// These can start a term, as in "first aid" or "project management".
+const TERM_PARTS = `
+  accordance active activity applicant application approach area aspect attitude awareness based
+  basis best bonus building business candidate commercial commitment company concept core day deep
+  desire direct discipline driven duty employment end enthusiasm environment equipment evidence
+  exposure fast field first focus focused framework full function general grounding high higher
+  hire holder hour industry information interest issue job key knack language large level long lot
+  making manner member method open opportunity organisation organization paced part passion people
+  person personal position post practice preference principle problem process product professional
+  project qualification qualified range real requirement responsibility role safe sector self
+  sense service set setting setup short site situation small solution sound standard study support
+  system task team technique technology thing time tool top topic type value variety way week`;
+
+/** Adjectives and verbs that precede a term without being part of it, as in "advanced Excel". */
+export const GENERAL_MODIFIERS = wordSet(MODIFIERS);
+
 /** Keywords that adverts of every trade use. Alone, none names a thing to give evidence of. */
-export const GENERAL_WORDS = wordSet(`
-  accordance accurate accurately active activity additional advanced applicable applicant
-  application apply approach appropriate area aspect assigned attitude available awareness based
-  basic basis best better bonus bring broad build building business candidate carry carrying
-  changing clear clearly closely come commercial commitment common company complete completed
-  complex comprehensive concept consuming core create creating current currently daily day
-  dealing deep deliver delivering desire develop developing different direct diverse driven duty
-  dynamic effective effectively efficient efficiently employment end enjoy ensure enthusiasm
-  enthusiastic environment equipment evidence expert exposure fast field first flexible focus
-  focused follow framework full fully function general get grounding help high higher hire hold
-  hour independently industry information interest issue job keen key language large learn level
-  long look looking lot main maintain make making mandatory manner meet member method modern
-  motivated multiple new obtain open opportunity organisation organization paced part
-  particularly passion passionate people perform person personal position positive post practical
-  practice preference principle problem process product professional project provide
-  qualification qualified quickly range real recent recognised requirement responsibility role
-  safe self service set setting setup short site small solution sound specific standard
-  successful successfully support system take task team technique technology thing thorough
-  thrive time tool top type understand valid value variety want way week wide`);
+export const GENERAL_WORDS = wordSet(MODIFIERS, TERM_PARTS);

@@ -1,8 +1,8 @@
 import { predictsOutcome } from '../tailoring/predictions';
 import type { EvidencePassage } from './evidencePassages';
-import { GENERAL_WORDS } from './generalWords';
 import type { Hit, Match } from './matcher';
-import { phrasesOf, phraseText } from './phrases';
+import { phraseText } from './phrases';
+import { extractTerms, isSpecificWord } from './terms';
 
 type EvidenceMatch = Match<EvidencePassage>;
 
@@ -44,37 +44,49 @@ function onlyListedAdvice(match: EvidenceMatch): string | undefined {
   return `${name} is listed as a ${listed.item.kind}; add an achievement that shows it in use.`;
 }
 
-function absentWordsAdvice({ requirement, missingWords }: EvidenceMatch): string | undefined {
-  const phrases = phrasesOf(
-    requirement,
-    missingWords.filter(({ otherForm }) => !otherForm),
-  );
-  const telling = phrases.filter((words) => words.some(({ key }) => !GENERAL_WORDS.has(key)));
-  const texts = (telling.length > 0 ? telling : phrases)
-    .map((words) => phraseText(requirement, words))
+/** Returns a sentence quoting the requirement's terms that have a word absent from the evidence. */
+export function describeMissingTerms({
+  requirement,
+  missingWords,
+}: EvidenceMatch): string | undefined {
+  const absentWords = missingWords.filter((word) => isSpecificWord(word) && !word.otherForm);
+  const terms = extractTerms(requirement)
+    .filter((term) => term.some((word) => absentWords.some(({ start }) => start === word.start)))
+    .map((term) => phraseText(requirement, term))
     .filter(isQuotable);
-  return texts.length > 0 ? `Nothing in your evidence mentions ${anyOf(texts)}.` : undefined;
+  return terms.length > 0 ? `Nothing in your evidence mentions ${anyOf(terms)}.` : undefined;
 }
 
-function otherFormAdvice({ missingWords }: EvidenceMatch): string | undefined {
+function describeOtherForm({ missingWords }: EvidenceMatch): string | undefined {
   return missingWords
-    .filter(({ otherForm }) => otherForm)
-    .map(({ text, otherForm }) => `You wrote “${otherForm}” where this says “${text}”.`)
+    .filter((word) => word.otherForm && isSpecificWord(word))
+    .map(
+      ({ text, otherForm }) =>
+        `You wrote “${otherForm}” where this says “${text}”, and only the same word counts.`,
+    )
     .find(isQuotable);
 }
 
-/** What would help. A covered row with enough behind it needs nothing. */
-export function hintFor(match: EvidenceMatch): string | undefined {
+/** Returns the advice for a row that has no listed-only name, missing term or other word form. */
+function getFallbackAdvice({ coverage, hits, missingWords }: EvidenceMatch): string {
+  if (coverage === 'covered') return 'Say what you did, and what came of it.';
+  if (missingWords.length > 0) return 'Only one word matches. Add an achievement that shows this.';
+
+  // The requirement has a single keyword, so only an exact name can cover it.
+  const longerName = hits.find(({ passage }) => passage.isName)?.passage.text;
+  return longerName !== undefined && isQuotable(longerName)
+    ? `Only part of “${longerName}” matches. If it is the same thing, list it as the role names it.`
+    : 'If this is one of your skills or tools, list it as one.';
+}
+
+/** Returns the row's hint, or undefined for a covered row with at least THIN_BELOW_WORDS words. */
+export function getHint(match: EvidenceMatch): string | undefined {
   if (match.coverage === 'none') {
     return match.missingWords.length > 0
-      ? otherFormAdvice(match)
+      ? describeOtherForm(match)
       : 'This has no keywords to look for, so judge it for yourself.';
   }
   if (match.coverage === 'covered' && !isThin(match)) return undefined;
-  const advice = [onlyListedAdvice(match), absentWordsAdvice(match), otherFormAdvice(match)];
-  const otherwise =
-    match.coverage === 'partial'
-      ? 'If this is one of your skills or tools, list it as one.'
-      : 'Say what you did, and what came of it.';
-  return `More detail may help. ${advice.filter(Boolean).join(' ') || otherwise}`;
+  const advice = [onlyListedAdvice(match), describeMissingTerms(match), describeOtherForm(match)];
+  return `More detail may help. ${advice.filter(Boolean).join(' ') || getFallbackAdvice(match)}`;
 }

@@ -19,11 +19,12 @@ const END_IN_S = wordSet(`
   prospectus series species status surplus syllabus virus`);
 
 // Most words of three letters that end in "s" are acronyms: AWS, NHS, DBS, iOS.
-const SHORT_PLURALS = wordSet('ads cvs evs ids pcs prs rns tvs uis vms');
+const SHORT_PLURALS = wordSet('ads cvs evs gps ids ots pcs prs rns tas tvs uis vms');
 
 /** The first ending that fits is replaced. */
 const ENDINGS: [RegExp, string][] = [
   [/^(cache|niche|creche|tranche|tache|cookie|movie|calorie)s$/, '$1'],
+  [/((?:^|head|tooth|back|ear)ache)s$/, '$1'],
   [/(ly|gno|the|cri|synop)ses$/, '$1sis'],
   [/(ss|x|sh|ch)es$/, '$1'],
   [/(hero|cargo|echo|potato|tomato)es$/, '$1'],

@@ -10,7 +10,7 @@ const ENGLISH = `
   much must my myself neither no nor not of off often on once only onto or other others otherwise our
   ours out over own per rather same several shall she should since so some someone such than that
   the their theirs them themselves then there these they this those though through throughout to
-  too toward towards under unless until up upon us very via vs was we well were what when whenever
+  together too toward towards under unless until up upon us very via vs was we well were what when whenever
   where whether which while whilst who whom whose why will with within without wont would yet you
   your yours yourself one two three four five six seven eight nine ten go`;
 
@@ -37,7 +37,7 @@ const ADVERT_FILLER = `
   competent confident considerable demonstrable demonstrate demonstrated demonstrates desirable
   desired equivalent essential excellent exceptional expected experience experienced experiences
   expertise extensive familiar familiarity good great highly ideal ideally include includes
-  including knowledge knowledgeable like minimum months necessary need needed nice outstanding
+  including knowledge knowledgeable like minimum month months necessary need needed nice outstanding
   plus possess preferable preferably preferred previous previously prior proficiency proficient
   proven related relevant require required requires significant similar skill skilled skills solid
   strong strongly substantial understanding use used using various willing willingness work worked

@@ -30,7 +30,8 @@ export const WORD = new RegExp(`(?:${SHAPES.join('|')})(?:'(?:s|t|d|m|ll|re|ve)$
 const NOT_A_LANGUAGE = new RegExp(
   `\\b(?:${[
     `(?:grades?|class|cat|category|hep|hepatitis|vitamin|series|objective|usb)[ -]c\\b`,
-    `a\\*? ?- ?c\\b`,
+    `(?:a\\*? ?(?:-|to) ?|[45] ?/ ?)c\\b`,
+    `c (?:grade|or (?:above|higher|better))`,
     `c(?:[ -](?:suite|level|section|arm)|'e)`,
     `go(?:-to|[ -](?:live|getter|above|beyond|the extra|to market))`,
     `\\([rc]\\)`,

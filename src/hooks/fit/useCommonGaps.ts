@@ -1,14 +1,18 @@
 import { useDeferredValue, useMemo } from 'react';
-import { commonGaps, type Gap } from '../../domain/fit/commonGaps';
+import { findCommonGaps, indexRequestedPhrases, type Gap } from '../../domain/fit/commonGaps';
 import { shelves } from '../../domain/records/shelves';
 import type { Evidence } from '../../types/evidence.types';
 import { useRecords } from '../useRecords';
 
-/** Worked out after the tab's first frame, since it reads every open application. */
+/** Returns undefined on the first render: indexing reads every open application, so it is deferred. */
 export function useCommonGaps(evidence: readonly Evidence[]): Gap[] | undefined {
   const applications = useDeferredValue(useRecords(shelves.applications).value ?? null, null);
+  const phrases = useMemo(
+    () => applications && indexRequestedPhrases(applications),
+    [applications],
+  );
   return useMemo(
-    () => (applications ? commonGaps(applications, evidence) : undefined),
-    [applications, evidence],
+    () => (phrases ? findCommonGaps(phrases, evidence) : undefined),
+    [phrases, evidence],
   );
 }

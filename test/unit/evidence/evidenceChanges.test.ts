@@ -1,29 +1,45 @@
 import { expect, test } from 'vitest';
-import {
-  additionChanges,
-  deletionChanges,
-  editChange,
-} from '../../../src/domain/evidence/evidenceChanges';
+import { deletionChanges, entryChanges } from '../../../src/domain/evidence/evidenceChanges';
 import { itemsOfKind } from '../../../src/domain/evidence/ordering';
 import { applyChanges } from '../../../src/domain/records/changes';
 import { achievement, experience } from './builders';
 
-test('items added together keep their order, and a retry doubles none', () => {
-  const skills = ['SQL', 'Excel', 'R'].map((name) => ({ kind: 'skill', name }));
-  const twice = [...additionChanges('id', skills), ...additionChanges('id', skills)];
-  expect(itemsOfKind('skill', applyChanges([], twice).reverse())).toMatchObject(skills);
+function saveEntry(evidence, { items, achievements = [] }, editedId?) {
+  const changes = entryChanges({ items, achievements }, { editedId, newId: 'new', evidence });
+  return applyChanges(evidence, changes);
+}
+
+const jobEntry = {
+  items: [{ kind: 'experience', title: 'Analyst' }],
+  achievements: [{ kind: 'achievement', text: 'Cut waits' }],
+};
+
+test('skills added together keep their typed order', () => {
+  const items = ['SQL', 'Excel', 'R'].map((name) => ({ kind: 'skill', name }));
+  expect(itemsOfKind('skill', saveEntry([], { items }).reverse())).toMatchObject(items);
 });
 
-test('an edit is the next revision, without the fields that were emptied', () => {
+test('an achievement typed under a new job is linked to it', () => {
+  const [job, linkedAchievement] = saveEntry([], jobEntry);
+  expect(linkedAchievement).toMatchObject({ text: 'Cut waits', experienceId: job.id });
+});
+
+test('a retried save creates no duplicates', () => {
+  expect(saveEntry(saveEntry([], jobEntry), jobEntry)).toHaveLength(2);
+});
+
+test('an edit writes the next revision of the same record', () => {
+  const item = achievement('Cut waits');
+  const items = [{ kind: 'achievement', text: 'Cut queues' }];
+  expect(saveEntry([item], { items }, item.id)).toMatchObject([
+    { id: item.id, revision: 2, createdAt: item.createdAt, text: 'Cut queues' },
+  ]);
+});
+
+test('an edit removes a field that was emptied', () => {
   const item = achievement('Cut waits', { metric: '30%' });
-  const { record } = editChange(item, { kind: 'achievement', text: 'Cut queues' });
-  expect(record).toMatchObject({
-    id: item.id,
-    revision: 2,
-    createdAt: item.createdAt,
-    text: 'Cut queues',
-  });
-  expect(record).not.toHaveProperty('metric');
+  const items = [{ kind: 'achievement', text: 'Cut waits' }];
+  expect(saveEntry([item], { items }, item.id)[0]).not.toHaveProperty('metric');
 });
 
 test('deleting an experience keeps its achievements, unlinked, and touches no others', () => {

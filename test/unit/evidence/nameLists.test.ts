@@ -32,3 +32,11 @@ test('punctuation that belongs to a name stays in it', () => {
 test('names already held are left out, whatever their case or accents', () => {
   expect(newNames(['sql', 'Comptabilite', 'R'], ['SQL', 'Comptabilité'])).toEqual(['R']);
 });
+
+test('a label before a pasted list is dropped', () => {
+  expect(splitNames('Languages: English, Polish')).toEqual(['English', 'Polish']);
+});
+
+test('a colon in every name is not a label', () => {
+  expect(splitNames('French: fluent, German: basic')).toEqual(['French: fluent', 'German: basic']);
+});

@@ -1,44 +1,74 @@
 import { expect, test } from 'vitest';
-import { commonGaps } from '../../../src/domain/fit/commonGaps';
+import { findCommonGaps, indexRequestedPhrases } from '../../../src/domain/fit/commonGaps';
 import { achievement, skill, tool } from '../evidence/builders';
 
-const asking = (...requirements) => ({ status: 'applied', requirements });
-const gaps = (applications, ...evidence) =>
-  commonGaps(applications, evidence).map(({ term, askedBy }) => `${term}: ${askedBy.length}`);
+const createApplication = (...requirements) => ({ status: 'applied', requirements });
+
+function listGaps(applications, ...evidence) {
+  return findCommonGaps(indexRequestedPhrases(applications), evidence).map(
+    ({ term, askedBy }) => `${term}: ${askedBy.length}`,
+  );
+}
+
+/** Lists the gaps of one application per requirement, with no evidence. */
+const listGapsAcross = (...requirements) =>
+  listGaps(requirements.map((requirement) => createApplication(requirement)));
 
 const applications = [
-  asking('SQL and Tableau', 'Tableau Server', 'Attention to detail'),
-  asking('Confident with Power BI or Tableau', 'Great attention to detail'),
-  asking('Tableau, Power BI, SQL', 'Forklift licence'),
+  createApplication('SQL and Tableau', 'Tableau Server', 'Attention to detail'),
+  createApplication('Confident with Power BI or Tableau', 'Great attention to detail'),
+  createApplication('Tableau, Power BI, SQL', 'Forklift licence'),
 ];
 
-test('gaps are whole phrases, counted once for each application, commonest first', () => {
-  expect(gaps(applications, skill('SQL'))).toEqual([
+test('gaps are sorted by the number of applications that ask for them', () => {
+  expect(listGaps(applications, skill('SQL'))).toEqual([
     'Tableau: 3',
     'Attention to detail: 2',
     'Power BI: 2',
   ]);
 });
 
-test('a gap goes once the evidence mentions it, in any form', () => {
-  expect(gaps(applications, skill('SQL'), tool('Tableau'), tool('Power BI'))).toEqual([
+test('a term that the evidence mentions is not a gap', () => {
+  expect(listGaps(applications, skill('SQL'), tool('Tableau'), tool('Power BI'))).toEqual([
     'Attention to detail: 2',
   ]);
-  expect(gaps([asking('Mentoring'), asking('Mentoring')], achievement('Mentored two'))).toEqual([]);
 });
 
-test('closed applications, and words that every advert uses, make no gap', () => {
-  const closed = { ...asking('Welding'), status: 'closed' };
-  const vague = asking('Thrives in a fast-paced environment');
-  expect(gaps([closed, { ...closed }, vague, { ...vague }])).toEqual([]);
+test('another form of the word counts as a mention', () => {
+  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual([]);
 });
 
-test('a first application has gaps of its own, each with the requirement behind it', () => {
-  const only = asking('Must have a forklift licence');
-  expect(commonGaps([only], [])).toEqual([
-    {
-      term: 'forklift licence',
-      askedBy: [{ application: only, requirement: 'Must have a forklift licence' }],
-    },
+test('closed applications are ignored', () => {
+  expect(listGaps([{ ...createApplication('Welding'), status: 'closed' }])).toEqual([]);
+});
+
+test('words that every advert uses are not gaps', () => {
+  expect(listGapsAcross('Thrives in a fast-paced environment')).toEqual([]);
+});
+
+test('a modifier is not part of the term', () => {
+  expect(listGapsAcross('Advanced Excel', 'Basic Excel')).toEqual(['Excel: 2']);
+});
+
+test('a name is found inside different terms', () => {
+  expect(listGapsAcross('Tableau dashboards', 'Tableau reporting')).toEqual(['Tableau: 2']);
+});
+
+test('an ordinary word inside different terms is not a shared gap', () => {
+  expect(listGapsAcross('Stock control', 'Infection control')).toEqual([
+    'Stock control: 1',
+    'Infection control: 1',
+  ]);
+});
+
+test('a hyphenated compound stays whole', () => {
+  expect(listGapsAcross('Back-end services', 'Back-end testing')).toEqual(['Back-end: 2']);
+});
+
+test('a gap carries the requirement that asks for it', () => {
+  const requirement = 'Must have a forklift licence';
+  const application = createApplication(requirement);
+  expect(findCommonGaps(indexRequestedPhrases([application]), [])).toEqual([
+    { term: 'forklift licence', askedBy: [{ application, requirement }] },
   ]);
 });

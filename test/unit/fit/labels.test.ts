@@ -58,6 +58,8 @@ describe('a skill or tool', () => {
     ['User Experience (UX)', 'UX'],
     ['Software as a Service (SaaS)', 'SaaS'],
     ['Advanced Life Support (ALS)', 'ALS provider'],
+    ['Kubernetes (K8s)', 'K8s clusters'],
+    ['Simple Storage Service (S3)', 'Stores files in S3'],
     ['Бухгалтерия', 'БУХГАЛТЕРИЯ и аудит'],
     ['Python', 'Pythonでの開発経験'],
     ['簿記', '簿記の資格'],
@@ -69,6 +71,8 @@ describe('a skill or tool', () => {
   test.each([
     ['C', 'C#'],
     ['C', 'GCSE Maths at grade C'],
+    ['C', 'GCSEs at grades A to C'],
+    ['C', 'GCSE Maths, 4/C or above'],
     ['C', 'Briefs the C-suite'],
     ['C', 'A/C servicing'],
     ['R', 'A/R ledger'],
@@ -94,6 +98,7 @@ describe('a skill or tool', () => {
     ['Payroll (UK)', 'Right to work in the UK'],
     ['Spanish (Fluent)', 'Fluent French'],
     ['React Native', 'React'],
+    ['Chinese (C1)', 'German at C1'],
   ])('%s only shares a word with "%s"', (name, requirement) => {
     expect(label(requirement, skill(name))).toBe('partial');
   });
@@ -102,6 +107,8 @@ describe('a skill or tool', () => {
 test.each([
   ['Writes policies and processes', 'Wrote the policy for a process', 'covered'],
   ['KPIs and APIs', 'One KPI per API', 'covered'],
+  ['Liaise with GPs and TAs', 'Briefed a GP and a TA', 'covered'],
+  ['Headaches and coaches', 'Treated a coach for a headache', 'covered'],
   ['Root-cause analyses', 'Analysis of each cause', 'covered'],
   ['Children’s wards', 'Each child on the ward', 'covered'],
   ['Social work', 'Social work placement', 'covered'],

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { assessFit } from '../../../src/domain/fit/assessFit';
-import { excerptOf } from '../../../src/domain/fit/excerpts';
+import { excerptOf, sortHitsForDisplay } from '../../../src/domain/fit/excerpts';
 import { splitAtPhrases } from '../../../src/domain/fit/phrases';
 import { achievement, experience, skill, tool } from '../evidence/builders';
 
@@ -13,6 +13,18 @@ describe('matches', () => {
     expect(rowFor('Monthly payroll audit', one, skill('Welding'), three).evidenceIds).toEqual([
       three.id,
       one.id,
+    ]);
+  });
+
+  test('an item that adds a keyword is shown before one that repeats a keyword', () => {
+    const evidence = ['Payroll audits', 'More payroll audits', 'Pensions'].map((text) =>
+      achievement(text),
+    );
+    const hits = sortHitsForDisplay(rowFor('Payroll audits and pensions', ...evidence).hits);
+    expect(hits.map(({ passage }) => passage.text)).toEqual([
+      'Payroll audits',
+      'Pensions',
+      'More payroll audits',
     ]);
   });
 
@@ -67,10 +79,22 @@ describe('hints', () => {
     expect(rowFor('Docker', achievement('Moved billing into Docker')).hint).toContain('list it');
   });
 
+  test('a missing word is quoted within its whole term', () => {
+    expect(
+      rowFor('Java for back-end services', achievement('Wrote end-to-end tests')).hint,
+    ).toContain('“Java” or “back-end services”');
+  });
+
+  test('a tool listed under a longer name is pointed out', () => {
+    expect(rowFor('Excel', tool('Microsoft Excel')).hint).toContain(
+      'Only part of “Microsoft Excel” matches.',
+    );
+  });
+
   test('another form of a word is pointed out, and never counted', () => {
     expect(rowFor('Managing', achievement('Managed a shop'))).toMatchObject({
       coverage: 'none',
-      hint: 'You wrote “Managed” where this says “Managing”.',
+      hint: 'You wrote “Managed” where this says “Managing”, and only the same word counts.',
     });
   });
 
@@ -114,6 +138,14 @@ describe('what to check', () => {
   ])('"%s" names none', (requirement) =>
     expect(rowFor(requirement, skill('Nursing')).checks).toEqual([]),
   );
+
+  test('a match on general words alone is flagged', () => {
+    const { checks } = rowFor(
+      'Webpack or similar build tools',
+      achievement('Chose tools for a house build'),
+    );
+    expect(checks).toEqual([expect.stringContaining('Only general words')]);
+  });
 
   test('words that met only across unrelated items are flagged, and a job’s own story is not', () => {
     const job = experience('Shift supervisor');

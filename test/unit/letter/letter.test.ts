@@ -3,6 +3,7 @@ import { assessFit } from '../../../src/domain/fit/assessFit';
 import {
   blankLetter,
   containsSentence,
+  countContentWords,
   insertSentence,
 } from '../../../src/domain/letter/letterText';
 import { talkingPoints } from '../../../src/domain/letter/talkingPoints';
@@ -18,6 +19,14 @@ test('a new letter makes no claim', () => {
   });
 });
 
+test.each([
+  [blank.body, 0],
+  ['Dear Sam,\n\nI am applying.\n\nKind regards,\nAda', 3],
+  ['Bonjour à tous', 3],
+])('%j has %i words between greeting and sign-off', (body, expected) => {
+  expect(countContentWords(body)).toBe(expected);
+});
+
 describe('inserting an achievement', () => {
   /** The bar marks the cursor, before and after. */
   function insert(marked) {
@@ -31,6 +40,7 @@ describe('inserting an achievement', () => {
     ['Hello.\n', 'Hello.\n\nSaved $& more.|'],
     [blank.body, 'Dear Hiring Manager,\n\nSaved $& more.|\n\nYours faithfully,\nAda Okafor'],
     ['Hi.\nKind regards,\nAda|', 'Hi.\n\nSaved $& more.|\n\nKind regards,\nAda'],
+    ['|Dear Sam,\n\nOne.', 'Dear Sam,\n\nOne.\n\nSaved $& more.|'],
     ['One.| Two.', 'One. Saved $& more.| Two.'],
     ['One. |Two.', 'One. Saved $& more.| Two.'],
     ['O|ne. Two.', 'One. Saved $& more.| Two.'],

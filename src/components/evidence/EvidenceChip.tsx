@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { evidenceSubtitle, evidenceTitle } from '../../domain/evidence/describe';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import type { Evidence } from '../../types/evidence.types';
 import { Muted } from '../layout/Muted';
 import { Touchable } from '../layout/Touchable';
-import { openEvidence } from './evidenceRoutes';
 
 interface Props {
-  item: Evidence;
+  label: string;
+  /** Secondary text after the label. May be empty. */
+  detail: string;
+  disabled?: boolean;
+  onPress: () => void;
 }
 
-export function NameChip({ item }: Props): ReactElement {
+export const CHIP_LIST_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  columnGap: space.sm,
+};
+
+export function EvidenceChip({ label, detail, disabled, onPress }: Props): ReactElement {
   const palette = usePalette();
-  const detail = evidenceSubtitle(item);
   return (
-    <Touchable onPress={() => openEvidence(item)} style={styles.target}>
+    <Touchable disabled={disabled} onPress={onPress} style={styles.target}>
       <View
         style={[
           styles.chip,
           { backgroundColor: palette.background, borderColor: palette.outlineVariant },
         ]}
       >
-        <Text variant="labelLarge">
-          {evidenceTitle(item)}
+        <Text variant="labelLarge" style={styles.label}>
+          {label}
           {detail !== '' && <Muted variant="bodySmall"> · {detail}</Muted>}
         </Text>
       </View>
@@ -43,10 +49,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   chip: {
-    alignItems: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 7,
     borderWidth: 1,
     borderRadius: radius.panel,
   },
+  label: { textAlign: 'center' },
 });
