@@ -8,13 +8,15 @@ import { COVERAGE_LOOKS } from './coverageLooks';
 
 interface Props {
   coverage: Coverage;
+  /** Overrides the accessible name. */
+  label?: string;
 }
 
-export function CoverageMark({ coverage }: Props): ReactElement {
+export function CoverageMark({ coverage, label = COVERAGE_LABELS[coverage] }: Props): ReactElement {
   const { icon, tone } = COVERAGE_LOOKS[coverage];
   const { ink } = usePalette().tones[tone];
   return (
-    <View role="img" accessible aria-label={COVERAGE_LABELS[coverage]}>
+    <View role="img" accessible aria-label={label}>
       <Icon source={icon} size={22} color={ink} />
     </View>
   );
