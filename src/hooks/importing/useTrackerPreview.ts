@@ -30,7 +30,8 @@ interface Options {
 
 export interface TrackerPreviewState extends TrackerDraftState {
   reading: TrackerReading;
-  /** Empty while a question about the columns or the dates is unanswered. */
+  /** A question about the columns or the dates is unanswered. `rows` is empty until it is. */
+  hasOpenQuestion: boolean;
   rows: PreviewRow[];
   selectedCount: number;
   saver: ImportSaver;
@@ -112,6 +113,7 @@ export function useTrackerPreview({
   return {
     ...draftState,
     reading,
+    hasOpenQuestion,
     rows,
     selectedCount: selectedRows.length,
     saver,

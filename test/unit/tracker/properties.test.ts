@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
+import { createWorkbook } from '../../../dev/bench/records/workbook';
 import { CSV_COLUMNS } from '../../../src/domain/backup/csvColumns';
 import { ImportError } from '../../../src/domain/importing/files/importError';
 import { canImport } from '../../../src/domain/importing/tracker/previewRows';
 import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
 import { shelves } from '../../../src/domain/records/shelves';
 import { preview } from './importing';
-import { workbookFile } from './workbookFile';
 
 const RUNS = { seed: 2027, numRuns: 300 };
 const HEADINGS = [
@@ -44,7 +44,7 @@ test('any text is read or refused in plain words', async () => {
 });
 
 test('a workbook damaged at any byte is read or refused in plain words', async () => {
-  const { name, bytes } = workbookFile({
+  const { name, bytes } = createWorkbook({
     Jobs: [
       ['Company', 'Role'],
       ['A', { text: 'B', link: 'https://b.example' }],

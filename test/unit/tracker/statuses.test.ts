@@ -5,19 +5,21 @@ import { preview, rowWith } from './importing';
 
 const WORDS = {
   saved:
-    'Saved, To Apply, Wishlist, bookmarked, applying, Not applied yet, Not Submitted, À postuler',
+    'Saved, To Apply, Wishlist, bookmarked, applying, Not applied yet, Not Submitted, À postuler, Ready to submit, To review, Tailored',
   applied:
     'Applied, PENDING, On Hold, Submitted., in_review, Awaiting response, No response yet, Resume screen, Ａｐｐｌｉｅｄ, Beworben',
   interviewing:
     'Interviewing, Phone Screen, 🎯 Final Round, phoneScreen, OA, Take-home, Interview accepted, Awaiting offer, Vorstellungsgespräch',
   offer: 'Offer, Offer received, Negotiating, Offer pending',
   accepted: 'Accepted, Offer Accepted, Hired',
-  declined: 'Declined, Offer declined, Rejected offer, Turned down the offer',
+  declined:
+    'Declined, Offer declined, Rejected offer, Turned down the offer, Offer Extended - Did Not Accept',
   rejected:
-    'Rejected, ❌ Not Selected, Unsuccessful, No offer, Declined by company, Offer rescinded, Not moving forward, Absage',
-  withdrawn: 'Withdrawn, I Withdrew, No longer interested, Declined interview',
+    'Rejected, ❌ Not Selected, Unsuccessful, No offer, Declined by company, Offer rescinded, Not moving forward, Absage, Screened out, Went with another candidate',
+  withdrawn:
+    'Withdrawn, I Withdrew, No longer interested, Declined interview, Not for me, Accepted another offer',
   noReply: 'No reply, Ghosted, no_response, Never heard back',
-  closed: 'Closed, Position filled, Expired, Archived',
+  closed: 'Closed, Position filled, Expired, Archived, Posting removed',
 };
 
 test.each(Object.entries(WORDS))('words for %s', (meaning, words) => {
@@ -36,6 +38,8 @@ test.each([
     { Stage: 'Final round', Outcome: 'Withdrew' },
     { outcome: 'withdrawn', previousStatus: 'interviewing' },
   ],
+  [{ Status: 'Not selected for interview' }, { outcome: 'rejected', previousStatus: 'applied' }],
+  [{ Applied: '2026-03-01', 'Coding challenge': 'yes' }, { status: 'interviewing' }],
   [{ Stage: 'Not submitted', Decision: 'Pending' }, { status: 'saved' }],
   [
     { 'Applied?': 'Yes', 'Interview?': '✔', 'Offer?': 'No' },

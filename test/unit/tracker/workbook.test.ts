@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
+import { createWorkbook } from '../../../dev/bench/records/workbook';
 import { preview, zipFile } from './importing';
-import { workbookFile } from './workbookFile';
 
 test('dates, numbers and tick boxes come in as Excel shows them', async () => {
   const { applications, rows, open } = await preview(
-    workbookFile({
+    createWorkbook({
       Jobs: [
         ['My search'],
         [],
@@ -31,7 +31,7 @@ test('dates, numbers and tick boxes come in as Excel shows them', async () => {
 
 test('a link behind a cell’s words is kept', async () => {
   const link = 'https://jobs.example/1?a=1&b=2';
-  const inLinkColumn = workbookFile({
+  const inLinkColumn = createWorkbook({
     Jobs: [
       ['Company', 'Role', 'Link'],
       [
@@ -49,7 +49,7 @@ test('a link behind a cell’s words is kept', async () => {
     { url: undefined, notes: [{ text: 'Link: Local' }] },
   ]);
 
-  const onTitle = workbookFile({
+  const onTitle = createWorkbook({
     Jobs: [
       ['Company', 'Role'],
       ['Northwind', { text: 'Analyst', link }],
@@ -60,7 +60,7 @@ test('a link behind a cell’s words is kept', async () => {
 
 test('sheets named for a status give it, and other sheets are named as left out', async () => {
   const { rows, problems } = await preview(
-    workbookFile({
+    createWorkbook({
       Wishlist: [
         ['Company', 'Role'],
         ['Northwind', 'Analyst'],
@@ -85,11 +85,14 @@ test('sheets named for a status give it, and other sheets are named as left out'
 test.each([
   ['XFD1', /more than 200 columns/],
   ['Z1048576', /more than 10,000 rows/],
-])('a stray value far out at %s is refused before the gap is filled in', async (at, message) => {
-  await expect(preview(workbookFile({ Jobs: [['Company', { text: 'x', at }]] }))).rejects.toThrow(
-    message,
-  );
-});
+])(
+  'a stray value far out at %s is refused before the gap is filled in',
+  async (reference, message) => {
+    await expect(
+      preview(createWorkbook({ Jobs: [['Company', { text: 'x', reference }]] })),
+    ).rejects.toThrow(message);
+  },
+);
 
 test('a workbook with its parts missing is called damaged', async () => {
   const file = zipFile({ 'xl/workbook.xml': '<workbook' }, 'jobs.xlsx');

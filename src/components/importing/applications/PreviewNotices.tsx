@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { getDefaultableFields, isIncomplete } from '../../../domain/importing/tracker/previewRows';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  describeIncompleteRows,
+  getDefaultableFields,
+} from '../../../domain/importing/tracker/previewRows';
 import {
   describeUnknownStatuses,
   NO_ROLE_COLUMNS,
@@ -9,6 +12,8 @@ import { namesRoles } from '../../../domain/importing/tracker/tracker';
 import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
 import { countOf } from '../../../utils/text';
 import { Button } from '../../layout/Button';
+import { EmptyState } from '../../layout/EmptyState';
+import { Muted } from '../../layout/Muted';
 import { Notice } from '../../layout/Notice';
 import { ProblemList } from '../ProblemList';
 import { DateQuestions } from './DateQuestions';
@@ -18,70 +23,86 @@ interface Props {
   onEditDefaults: () => void;
 }
 
-function DefaultsNotice({ preview, onEditDefaults }: Props): ReactElement | null {
-  const incompleteCount = preview.rows.filter(isIncomplete).length;
-  const hasDefaults = Object.values(preview.draft.defaults).some(Boolean);
-  if (incompleteCount === 0 && !hasDefaults) return null;
-
-  const action = getDefaultableFields(preview.rows, preview.draft.defaults).length > 0 && (
-    <Button onPress={onEditDefaults} disabled={preview.isSaving}>
-      {incompleteCount > 0 ? 'Fill in all' : 'Change'}
+function MatchButton({ pane }: { pane: 'columns' | 'statuses' }): ReactElement {
+  return (
+    <Button accessibilityLabel={`Match ${pane}`} onPress={() => router.setParams({ view: pane })}>
+      Match
     </Button>
   );
-  return incompleteCount > 0 ? (
-    <Notice tone="warning" action={action}>
-      {`${countOf(incompleteCount, 'row needs', 'rows need')} a job title, an employer or a date.`}
+}
+
+function IncompleteRowsNotice({ preview, onEditDefaults }: Props): ReactNode {
+  const warning = describeIncompleteRows(preview.rows);
+  const hasDefaultableField = getDefaultableFields(preview.rows, preview.draft.defaults).length > 0;
+  if (!warning && !hasDefaultableField) return null;
+
+  const action = hasDefaultableField && (
+    <Button onPress={onEditDefaults} disabled={preview.isSaving}>
+      {warning ? 'Fill in' : 'Change'}
+    </Button>
+  );
+  return (
+    <Notice tone={warning ? 'warning' : 'success'} action={action}>
+      {warning ?? 'The missing details are filled in.'}
     </Notice>
-  ) : (
-    <Notice tone="success" action={action}>
-      The missing details are filled in.
-    </Notice>
+  );
+}
+
+function RowWarnings({ preview, onEditDefaults }: Props): ReactElement {
+  const unknownStatuses = describeUnknownStatuses(preview.reading);
+  const importedCount = preview.rows.filter(({ isImported }) => isImported).length;
+  return (
+    <>
+      {preview.rows.length === 0 && (
+        <EmptyState
+          icon="text-search"
+          title="No applications found"
+          message="No row has a job title, an employer or a link. Check the columns, or start again with another file."
+        />
+      )}
+      {importedCount > 0 && (
+        <Notice tone="info">
+          {`${countOf(importedCount, 'row is', 'rows are')} already imported, and won’t be added twice.`}
+        </Notice>
+      )}
+      {unknownStatuses !== undefined && (
+        <Notice tone="warning" action={<MatchButton pane="statuses" />}>
+          {unknownStatuses}
+        </Notice>
+      )}
+      <IncompleteRowsNotice preview={preview} onEditDefaults={onEditDefaults} />
+      <ProblemList problems={preview.reading.problems} />
+    </>
   );
 }
 
 /** The questions and warnings above the preview's rows. */
 export function PreviewNotices({ preview, onEditDefaults }: Props): ReactElement {
-  const unknownStatuses = describeUnknownStatuses(preview.reading);
-
   if (!namesRoles(preview.draft)) {
     return (
-      <Notice
-        tone="warning"
-        action={
-          <Button onPress={() => router.setParams({ view: 'columns' })}>Match columns</Button>
-        }
-      >
+      <Notice tone="warning" action={<MatchButton pane="columns" />}>
         {NO_ROLE_COLUMNS}
       </Notice>
     );
   }
+  const discardButton = (
+    <Button onPress={preview.resetDraft} disabled={preview.isSaving}>
+      Discard
+    </Button>
+  );
   return (
     <>
       {preview.isRestored && (
-        <Notice
-          tone="info"
-          action={
-            <Button onPress={preview.resetDraft} disabled={preview.isSaving}>
-              Discard
-            </Button>
-          }
-        >
+        <Notice tone="info" action={discardButton}>
           Your earlier corrections are back.
         </Notice>
       )}
       <DateQuestions preview={preview} />
-      {unknownStatuses !== undefined && (
-        <Notice
-          tone="warning"
-          action={
-            <Button onPress={() => router.setParams({ view: 'statuses' })}>Match statuses</Button>
-          }
-        >
-          {unknownStatuses}
-        </Notice>
+      {preview.hasOpenQuestion ? (
+        <Muted>{`Answer to see the ${countOf(preview.reading.rows.length, 'application')} in this file.`}</Muted>
+      ) : (
+        <RowWarnings preview={preview} onEditDefaults={onEditDefaults} />
       )}
-      <DefaultsNotice preview={preview} onEditDefaults={onEditDefaults} />
-      <ProblemList problems={preview.reading.problems} />
     </>
   );
 }

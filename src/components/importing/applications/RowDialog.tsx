@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { PreviewRow } from '../../../domain/importing/tracker/previewRows';
 import {
@@ -30,9 +30,12 @@ export function RowDialog({ row, onSubmit, onClose }: Props): ReactElement {
     onSubmit(getChangedValues(submitted, initialValues));
     onClose();
   });
-  const { control } = editor.form;
+  const { control, trigger } = editor.form;
   const { field: statusCode } = useController({ control, name: 'statusCode' });
   const textProps = { control, onSubmitEditing: editor.submit };
+
+  // Validates on open, so that the fields that block the row show their errors.
+  useEffect(() => void trigger(), [trigger]);
 
   return (
     <FormDialog title={row.place} editor={editor} onClose={onClose} saveLabel="Done">

@@ -16,10 +16,14 @@ interface Props {
 
 /** A free-text status column can have a distinct value in every row. */
 const PAGE_SIZE = 40;
+const UNRECOGNISED_HINT =
+  'Until you choose, the dates set the status and this word goes into a note.';
 
 export function StatusesPane({ preview }: Props): ReactElement {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { statusWords } = preview.reading;
+  const statusWords = [...preview.reading.statusWords].sort(
+    (a, b) => Number(a.isRecognised) - Number(b.isRecognised) || b.count - a.count,
+  );
 
   if (statusWords.length === 0) {
     return (
@@ -37,7 +41,7 @@ export function StatusesPane({ preview }: Props): ReactElement {
         <Select
           key={key}
           label={quoted(text)}
-          hint={standing ? countOf(count, 'row') : `${countOf(count, 'row')}. Not recognised.`}
+          hint={standing ? countOf(count, 'row') : `${countOf(count, 'row')}. ${UNRECOGNISED_HINT}`}
           options={STATUS_CODE_OPTIONS}
           value={standing && getStatusCode(standing)}
           onChange={(code) => preview.updateDraft((draft) => assignStatusCode(draft, key, code))}

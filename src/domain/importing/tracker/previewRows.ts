@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { roleEntries, type Application } from '../../../types/application.types';
+import { countOf } from '../../../utils/text';
 import { findLookalike, indexRoles } from '../../applications/duplicates';
 import { Sightings } from './duplicateRows';
 import type { PreviewDraft } from './previewDraft';
@@ -8,7 +9,7 @@ import type { RowReading } from './rows/readRows';
 import type { ImportedApplication } from './tracker';
 
 const REQUIRED_FIELDS = ['title', 'employer', 'statusDate'] as const;
-export type RequiredField = (typeof REQUIRED_FIELDS)[number];
+type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
 type RowCorrections = Pick<PreviewDraft, 'rowEdits' | 'defaults'>;
 
@@ -94,14 +95,28 @@ export function needsReview(row: PreviewRow): boolean {
   return isIncomplete(row) || row.duplicateOf !== undefined || row.remarks.length > 0;
 }
 
-/** For example, `Needs a job title and a date`. */
-export function describeInvalidFields(row: PreviewRow): string | undefined {
-  if (!isIncomplete(row)) return undefined;
-  const names = row.invalidFields.map((field) => {
-    if (row.application[field]) return `a shorter ${FIELD_NAMES[field]}`;
+function nameInvalidFields({ invalidFields, application }: PreviewRow): string[] {
+  return invalidFields.map((field) => {
+    if (application[field]) return `a shorter ${FIELD_NAMES[field]}`;
     return `${field === 'employer' ? 'an' : 'a'} ${FIELD_NAMES[field]}`;
   });
-  return `Needs ${names.join(', ').replace(/, ([^,]+)$/, ' and $1')}`;
+}
+
+function joinNames(names: readonly string[], conjunction: 'and' | 'or'): string {
+  return names.join(', ').replace(/, ([^,]+)$/, ` ${conjunction} $1`);
+}
+
+/** For example, `Needs a job title and a date`. */
+export function describeInvalidFields(row: PreviewRow): string | undefined {
+  return isIncomplete(row) ? `Needs ${joinNames(nameInvalidFields(row), 'and')}` : undefined;
+}
+
+/** For example, `3 rows need a job title or a date.` */
+export function describeIncompleteRows(rows: readonly PreviewRow[]): string | undefined {
+  const incompleteRows = rows.filter(isIncomplete);
+  if (incompleteRows.length === 0) return undefined;
+  const names = [...new Set(incompleteRows.flatMap(nameInvalidFields))];
+  return `${countOf(incompleteRows.length, 'row needs', 'rows need')} ${joinNames(names, 'or')}.`;
 }
 
 export function describeDuplicate({ isImported, duplicateOf }: PreviewRow): string | undefined {

@@ -54,8 +54,5 @@ export function describeUnknownStatuses({ statusWords }: TrackerReading): string
   const unknown = statusWords.filter(({ standing }) => !standing).map(({ text }) => quoted(text));
   if (unknown.length === 0) return undefined;
   const named = unknown.slice(0, MAX_NAMED_STATUSES).join(', ');
-  return (
-    `Status not recognised: ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}. ` +
-    'Until you say what it means, those rows go by their dates, and the word goes into a note.'
-  );
+  return `Status not recognised: ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}.`;
 }

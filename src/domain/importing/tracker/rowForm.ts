@@ -8,7 +8,12 @@ import type { ImportedApplication } from './tracker';
 export const rowFormSchema = v.object({
   ...v.omit(v.object(roleEntries), ['requirements']).entries,
   statusCode: statusCodeSchema,
-  statusDate: v.pipe(v.string(), v.trim(), daySchema),
+  statusDate: v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty('Enter the day it reached this status.'),
+    daySchema,
+  ),
   appliedDate: orAbsent(daySchema),
 });
 type RowFormValues = v.InferInput<typeof rowFormSchema>;

@@ -9,6 +9,8 @@ export interface StatusWord {
   count: number;
   /** Absent for a word that we don't know, until the user says what it means. */
   standing?: Standing;
+  /** Recognised without a correction from the user. */
+  isRecognised: boolean;
   /** The app has the same word, so the sheet's own need not be kept. */
   isOurs: boolean;
 }
@@ -23,10 +25,17 @@ export function readStatusColumns(
   const byKey = new Map<string, StatusWord>();
   const byCell = new Map<string, StatusWord>();
 
-  function wordFor(text: string): StatusWord {
+  function registerWord(text: string): StatusWord {
     const key = statusKey(text);
-    const standing = standings.get(key) ?? recogniseStatus(text);
-    const word = byKey.get(key) ?? { key, text, count: 0, standing, isOurs: OUR_WORDS.has(key) };
+    const recognised = recogniseStatus(text);
+    const word = byKey.get(key) ?? {
+      key,
+      text,
+      count: 0,
+      standing: standings.get(key) ?? recognised,
+      isRecognised: recognised !== undefined,
+      isOurs: OUR_WORDS.has(key),
+    };
     byKey.set(key, word);
     byCell.set(text, word);
     return word;
@@ -36,7 +45,7 @@ export function readStatusColumns(
   for (const { cells } of rows)
     for (const column of statusColumns) {
       const text = cells[column];
-      if (text) (byCell.get(text) ?? wordFor(text)).count += 1;
+      if (text) (byCell.get(text) ?? registerWord(text)).count += 1;
     }
   return byCell;
 }

@@ -24,18 +24,24 @@ const ENDINGS: [Outcome | undefined, RegExp][] = [
       'no offer(?! yet)|not offered|offer (?:rescinded|withdrawn|revoked)',
     ),
   ],
-  ['withdrawn', anyOf('declined (?:the |to )?(?:interview|apply)|interview declined')],
+  [
+    'withdrawn',
+    anyOf(
+      'declined (?:the |to )?(?:interview|apply)|interview declined|^rejected by me',
+      '(?:accepted|took) (?:an)?other|rescinded (?:my )?application',
+    ),
+  ],
   [
     'declined',
     anyOf(
       'declin|offer (?:rejected|refused|turned down)|i (?:rejected|turned)',
-      '(?:rejected|refused|turned down) (?:the )?offer',
+      '(?:rejected|refused|turned down) (?:the )?offer|offer not accepted|(?:did not|didnt) accept',
     ),
   ],
   [
     'withdrawn',
     anyOf(
-      'withdr|pulled out|dropped|abandon|gave up|skip|discard|decided (?:not|against)',
+      'withdr|pulled out|dropped|abandon|gave up|skip|discard|decided (?:not|against)|not for me',
       '(?:not|no longer) (?:interested|pursuing|applying)|(?:did not|didnt|wont|will not) apply',
       'zuruckgezogen|retir[ea]|desist',
     ),
@@ -46,6 +52,7 @@ const ENDINGS: [Outcome | undefined, RegExp][] = [
       'reject|denied|refus|unsuccess|turned down|fail|regret|disqualif|passed over|ineligible',
       'not (?:selected|successful|shortlisted|accepted|hired|chosen|considered|retained|a (?:good )?(?:fit|match))',
       'not (?:moving|moved|proceeding|progress)|no longer (?:under |being )?consider',
+      'screened out|not (?:qualified|eligible|invited)|(?:did not|didnt) get|(?:an)?other candidate',
       'absage|abgelehnt|abgesagt|non retenu|rechaz|descartad|recusad|rejeitad|reprovad',
     ),
   ],
@@ -61,6 +68,7 @@ const ENDINGS: [Outcome | undefined, RegExp][] = [
     undefined,
     anyOf(
       'closed|expired|(?:position|role|job|^) ?filled|cancel|archiv|inactive|no longer|missed|dead\\b',
+      'removed|deactivated|taken down|not hiring|no vacanc',
       'geschlossen|besetzt|clotur|cerrad|encerrad',
     ),
   ],
@@ -71,13 +79,17 @@ const STAGES: [Status, RegExp][] = [
     'saved',
     anyOf(
       '(?:to|will|must|should|^) ?apply\\b|(?:not|to be) (?:yet )?(?:applied|submitted|sent|started)',
-      '(?:havent|un) ?applied|pending (?:application|submission)',
+      '(?:havent|un) ?applied|pending (?:application|submission)|application started',
+      '(?:^|ready |need |yet )to (?:submit|send|review)$',
       'noch nicht|a postuler|a envoyer|por (?:aplicar|enviar|postular)',
     ),
   ],
   [
     'applied',
-    anyOf('(?:no|without|before|pre) (?:an )?interview|(?:cv|resume|ats|application) screen'),
+    anyOf(
+      '(?:no|without|w o|before|pre|not \\w{1,20} (?:for|to)) (?:an )?interview',
+      '(?:cv|resume|ats|application) screen|screened out|(?:an)?other offer',
+    ),
   ],
   ['interviewing', anyOf('(?:awaiting|waiting (?:for|on)|no) (?:an )?offer')],
   ['offer', anyOf('offer|negotiat|^selected$', 'angebot|zusage|offre|oferta|proposta')],
@@ -85,7 +97,8 @@ const STAGES: [Status, RegExp][] = [
     'interviewing',
     anyOf(
       'interview|(?:pre|phone)?screen|round|on ?site|final\\b|panel|technical|hiring manager|superday',
-      'assessment|assignment|oa\\b|take ?home|challenge|case study|test\\b|hirevue|coding',
+      'assessment|assignment|oa\\b|take ?home|challenge|case study|test\\b|hirevue|coding|psychometric',
+      'intro(?:ductory)? chat|group discussion|trial (?:shift|day)',
       'call\\b|phone|meeting|reference|background check|(?:first|second|third|1st|2nd|3rd) stage',
       '\\w{0,20}gesprach|eingeladen|entretien|entrevista',
     ),
@@ -96,6 +109,7 @@ const STAGES: [Status, RegExp][] = [
       '(?:re)?applied|submit|sent\\b|pending|a?wait|review|in progress|process|hold\\b|paused',
       'received|viewed|acknowledg|confirm|follow|consideration|shortlisted|referred|emailed',
       'ongoing|active|responded|replied|^application$|no (?:response|reply|answer|news|update)',
+      'not heard|nothing yet|easy apply',
       'beworben|gesendet|verschickt|postul|envoye|en attente|en cours|relanc|enviad|aplicad|pendiente|en proceso',
     ),
   ],
@@ -104,6 +118,7 @@ const STAGES: [Status, RegExp][] = [
     anyOf(
       'save|bookmark|wish|interest|applying|working on|draft|plan|prepar|research|prospect|considering|shortlist',
       'to ?do|backlog|lead|new\\b|found|discovered|identified|watch|ready|queue|idea|maybe|later|potential',
+      'tailor|incomplete',
       'gemerkt|gespeichert|geplant|enregistr|guardad|salv[oa]',
     ),
   ],

@@ -36,7 +36,10 @@ function furthest(stages: readonly (Status | undefined)[]): Status {
 function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>): StatusWord[] {
   return cells.of('status').flatMap((cell) => {
     const word = words.get(cell.text);
-    if (!word?.standing) return [];
+    if (!word?.standing) {
+      cells.remark(cell, 'isn’t a status that we know');
+      return [];
+    }
     if (cell.text.length <= LONGEST_STATUS) cells.place(cell);
     return word;
   });

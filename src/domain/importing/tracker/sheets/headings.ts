@@ -51,7 +51,8 @@ const HEADINGS: [Field, ...string[]][] = [
   ['requirements', 'requirements, job requirements, key requirements, qualifications'],
   [
     'notes',
-    'notes, note, comments, comment, remarks, additional notes, notizen, bemerkungen, commentaires, notas',
+    'notes, note, comments, comment, remarks, additional notes, job notes, application notes',
+    'notizen, bemerkungen, commentaires, notas',
   ],
   [
     'appliedDate',
@@ -78,10 +79,11 @@ const HEADINGS: [Field, ...string[]][] = [
     'interview dates, interview date time, interview, interviewed, interview scheduled, phone screen',
     'first interview, 1st interview, second interview, 2nd interview, third interview, 3rd interview',
     'final interview, next interview, phone interview, interview 1, interview 2, interview 3',
+    'technical interview, onsite interview, coding challenge, online assessment, round 1, round 2, round 3',
   ],
   ['offerDate', dated('offer, offered'), 'offer, offered, offer received, job offer'],
   ['rejectedDate', dated('rejected, rejection'), 'rejected, rejection'],
-  ['closedDate', dated('archived, closed'), 'archived'],
+  ['closedDate', dated('archived, closed'), 'archived, is archived'],
   [
     'deadline',
     'deadline, application deadline, deadline date, closing date, close date, closes, apply by, due date',
@@ -104,7 +106,8 @@ const HEADINGS: [Field, ...string[]][] = [
   [
     'contactName',
     'contact name, contact person, contact, contacts, recruiter name, recruiter, hiring manager',
-    'point contact, hr contact, contact info, contact details, ansprechpartner, kontakt, contacto',
+    'point contact, hr contact, contact info, contact details, contact information',
+    'recruiter info, recruiter information, follow up contact name, ansprechpartner, kontakt, contacto',
   ],
   ['contactEmail', 'contact email, recruiter email, hr email, email, email address'],
   ['contactPhone', 'contact phone, contact phone number, contact number, phone, phone number'],
