@@ -1,24 +1,39 @@
-import { daysBetween, formatDay } from '../../utils/days';
+import { dateOf, daysBetween, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import type { NextStep } from './nextSteps';
 
-const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const RELATIVE_DAY_LABELS: Record<number, string> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+const WEEKDAY_ABBREVIATIONS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+/** A date within this many days of today shows its weekday instead of its year. */
+const SHORT_FORMAT_RANGE_DAYS = 90;
 
-/** `Interview tomorrow at 14:30`, `Apply by 1 Mar 2027`, `No news for 16 days`. */
+function formatStepDate(date: string, dayOffset: number): string {
+  if (Math.abs(dayOffset) > SHORT_FORMAT_RANGE_DAYS) return formatDay(date);
+  const [dayOfMonth, month] = formatDay(date).split(' ');
+  return [WEEKDAY_ABBREVIATIONS[dateOf(date).getDay()], dayOfMonth, month].join(' ');
+}
+
+/** `Interview tomorrow at 14:30`, `Apply by Mon 1 Mar`, `No news for 16 days`. */
 export function describeStep({ kind, date, interview }: NextStep, today: string): string {
-  const daysAway = daysBetween(today, date);
-  const near = NEAR_DAYS[daysAway];
-  const day = near ?? formatDay(date);
-  const onDay = near ?? `on ${day}`;
+  const dayOffset = daysBetween(today, date);
+  const relativeLabel = RELATIVE_DAY_LABELS[dayOffset];
+  const dateLabel = relativeLabel ?? formatStepDate(date, dayOffset);
+  const datePhrase = relativeLabel ?? `on ${dateLabel}`;
   switch (kind) {
     case 'deadline':
-      return daysAway < 0 ? `Deadline passed ${onDay}` : `Apply by ${day}`;
+      return dayOffset < 0 ? `Deadline passed ${datePhrase}` : `Apply by ${dateLabel}`;
     case 'interview':
-      return interview?.time ? `Interview ${onDay} at ${interview.time}` : `Interview ${onDay}`;
+      return interview?.time
+        ? `Interview ${datePhrase} at ${interview.time}`
+        : `Interview ${datePhrase}`;
     case 'followUp':
-      return daysAway < 0 ? `Follow-up due since ${day}` : `Follow up ${onDay}`;
+      return dayOffset < 0 ? `Follow-up due since ${dateLabel}` : `Follow up ${datePhrase}`;
     case 'silence':
-      return `No news for ${countOf(-daysAway, 'day')}`;
+      return `No news for ${countOf(-dayOffset, 'day')}`;
   }
 }
 

@@ -47,8 +47,8 @@ export function getUpNextSteps(applications: readonly Application[], today: stri
   return [imminent, overdue.reverse(), soon, silent.reverse(), later].flat();
 }
 
-/** Counts the dated steps that are overdue, or due today or tomorrow. */
+/** Counts the dated steps that are overdue, or due within `SOON_DAYS` days. */
 export function countUrgentSteps(steps: readonly NextStep[], today: string): number {
-  const tomorrow = daysAfter(today, 1);
-  return steps.filter(({ kind, date }) => kind !== 'silence' && date <= tomorrow).length;
+  const lastUrgentDay = daysAfter(today, SOON_DAYS);
+  return steps.filter(({ kind, date }) => kind !== 'silence' && date <= lastUrgentDay).length;
 }

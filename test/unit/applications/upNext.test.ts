@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { describeStep } from '../../../src/domain/applications/stepWording';
-import { getUpNextSteps } from '../../../src/domain/applications/upNext';
+import { countUrgentSteps, getUpNextSteps } from '../../../src/domain/applications/upNext';
 import { application } from './builders';
 
 const TODAY = '2027-01-20';
@@ -34,11 +34,11 @@ describe('Up next', () => {
       'Interview tomorrow at 09:00',
       'Interview tomorrow at 14:30',
       'Follow-up due since yesterday',
-      'Follow-up due since 1 Nov 2026',
-      'Apply by 25 Jan 2027',
+      'Follow-up due since Sun 1 Nov',
+      'Apply by Mon 25 Jan',
       'No news for 16 days',
       'No news for 111 days',
-      'Apply by 1 Mar 2027',
+      'Apply by Mon 1 Mar',
     ]);
   });
 
@@ -52,6 +52,20 @@ describe('Up next', () => {
   it('counts a silence from the last interview', () => {
     expect(listed(interviewOn('2027-01-15'))).toEqual([]);
     expect(listed(interviewOn('2027-01-05'))).toEqual(['No news for 15 days']);
+  });
+
+  it('includes the year for a date more than 90 days ahead', () => {
+    expect(listed({ deadline: '2027-06-01' })).toEqual(['Apply by 1 Jun 2027']);
+  });
+
+  it('counts only dated steps within seven days as urgent', () => {
+    const applications = [
+      application({ deadline: '2027-01-27' }),
+      application({ followUpDate: '2027-01-01' }),
+      application({ deadline: '2027-01-28' }),
+      application({ status: 'applied', statusDate: '2026-10-01' }),
+    ];
+    expect(countUrgentSteps(getUpNextSteps(applications, TODAY), TODAY)).toBe(2);
   });
 
   it.each([

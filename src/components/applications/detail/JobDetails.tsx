@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
@@ -29,7 +30,8 @@ interface Props {
 export function JobDetails({ application, onMove }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
-  const { id, title, employer, location, deadline, salaryNote, url, requirements } = application;
+  const { id, title, employer, location, deadline, salaryNote, url, requirements, sentCvId } =
+    application;
   return (
     <Panel style={styles.panel}>
       <View>
@@ -53,6 +55,13 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
             icon="open-in-new"
             text={`Posting on ${formatLinkHost(url)}`}
             onPress={() => openWebLink(url)}
+          />
+        )}
+        {sentCvId && (
+          <DetailRow
+            icon="send-check-outline"
+            text="The CV they received"
+            onPress={() => router.navigate(`/applications/${id}/sent/${sentCvId}`)}
           />
         )}
       </View>

@@ -6,7 +6,7 @@ import { Tile } from '../../layout/Tile';
 
 /** Keyed by the route segment under `/applications/[id]`. */
 const TILES = {
-  fit: { icon: 'clipboard-check-outline', title: 'Assess fit', caption: 'Your evidence for it' },
+  fit: { icon: 'clipboard-check-outline', title: 'Assess fit', caption: 'Evidence and gaps' },
   tailor: {
     icon: 'file-document-edit-outline',
     title: 'Tailor CV',

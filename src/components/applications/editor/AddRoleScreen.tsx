@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useNewRoleEditor } from '../../../hooks/applications/useRoleEditor';
 import { notify } from '../../../hooks/feedback';
 import { goBack } from '../../../hooks/navigation';
@@ -19,8 +20,17 @@ function handleSaved(id: string): void {
 export function AddRoleScreen(): ReactElement {
   const { editor, id } = useNewRoleEditor(handleSaved);
   const { form } = editor;
+  // These fields cannot take focus, so a failed submit does not scroll them into view.
+  const { errors } = useFormState({ control: form.control });
+  const hasStatusError = Boolean(errors.outcome ?? errors.statusDate ?? errors.appliedDate);
+  const problem = hasStatusError ? 'Not saved yet. See the message under Status.' : editor.problem;
   return (
-    <FormScreen title="New application" back="/applications" editor={editor}>
+    <FormScreen
+      title="New application"
+      back="/applications"
+      subtitle="A title and employer are enough"
+      editor={{ ...editor, problem }}
+    >
       <RoleFields
         form={form}
         onSubmit={editor.submit}

@@ -13,6 +13,14 @@ import type { RoleFormProps } from './roleForm.types';
 
 const OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
+const STATUS_DATE_HINTS: Record<Status, string> = {
+  saved: 'The day you found it.',
+  applied: 'The day you applied.',
+  interviewing: 'The day you were invited.',
+  offer: 'The day the offer came.',
+  closed: 'The day it closed.',
+};
+
 function isAfterApplied(status: Status): boolean {
   return rankOf(status) > rankOf('applied');
 }
@@ -45,7 +53,7 @@ export function StatusFields({ form }: RoleFormProps): ReactElement {
           control={control}
           name="statusDate"
           label="Status date"
-          hint={`The day it reached ${STATUS_LABELS[field.value]}.`}
+          hint={STATUS_DATE_HINTS[field.value]}
         />
         {isAfterApplied(field.value) && (
           <DateField

@@ -7,6 +7,7 @@ import type { Application } from '../../../types/application.types';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
+import { TimeField } from '../../forms/TimeField';
 import { DeleteButton } from '../detail/DeleteButton';
 
 interface Props {
@@ -24,7 +25,7 @@ export function InterviewDialog({ application, interviewId, onClose }: Props): R
     date = '',
     time = '',
     place = '',
-  } = application.interviews?.find((each) => each.id === id) ?? {};
+  } = application.interviews?.find((interview) => interview.id === id) ?? {};
   const editor = useEditor({
     draftKey,
     newRecord,
@@ -57,12 +58,11 @@ export function InterviewDialog({ application, interviewId, onClose }: Props): R
       }
     >
       <DateField control={control} name="date" label="Date" />
-      <TextField
+      <TimeField
         control={control}
         name="time"
         label="Time"
-        hint="On your own clock, such as 14:30."
-        autoCapitalize="none"
+        hint="Optional. In your own time zone."
       />
       <TextField
         control={control}

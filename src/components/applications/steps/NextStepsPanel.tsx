@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { datedSteps, type NextStep } from '../../../domain/applications/nextSteps';
 import { useToday } from '../../../hooks/applications/useToday';
 import { useOffline } from '../../../hooks/useOffline';
@@ -46,6 +46,7 @@ export function NextStepsPanel({ application }: Props): ReactElement {
       <View style={arrange.wrap}>
         <Button
           mode="outlined"
+          style={styles.button}
           disabled={offline || isAtLimit}
           onPress={() => setEditedStep({ kind: 'interview' })}
         >
@@ -53,6 +54,7 @@ export function NextStepsPanel({ application }: Props): ReactElement {
         </Button>
         <Button
           mode="outlined"
+          style={styles.button}
           disabled={offline}
           onPress={() => setEditedStep({ kind: 'followUp' })}
         >
@@ -72,3 +74,7 @@ export function NextStepsPanel({ application }: Props): ReactElement {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -13,8 +13,8 @@ import { getStepStyle } from './stepStyles';
 interface Props {
   step: NextStep;
   today: string;
-  /** Defaults to the interview's address, or to the host of its link. */
-  subtitle?: string;
+  /** Shows the employer and job title as the subtitle, instead of the interview's location. */
+  showApplication?: boolean;
   onPress?: () => void;
   onMove?: (request: MoveRequest) => void;
 }
@@ -23,27 +23,28 @@ function formatLocation(location: string | undefined): string | undefined {
   return location && isWebLink(location) ? formatLinkHost(location) : location;
 }
 
-export function StepRow({
-  step,
-  today,
-  subtitle = formatLocation(step.interview?.place),
-  onPress,
-  onMove,
-}: Props): ReactElement {
+export function StepRow({ step, today, showApplication, onPress, onMove }: Props): ReactElement {
+  const { application, interview } = step;
   const title = describeStep(step, today);
+  const stepLabel = showApplication ? `${title}, ${application.employer}` : title;
   const actions = useStepActions(step, onMove);
   const [onlyAction] = actions.length === 1 ? actions : [];
   return (
     <Row
       title={title}
-      subtitle={subtitle}
+      subtitle={
+        showApplication
+          ? `${application.employer} · ${application.title}`
+          : formatLocation(interview?.place)
+      }
+      subtitleLineCount={showApplication ? 1 : undefined}
       {...getStepStyle(step, today)}
       onPress={onPress}
       trailing={
         onlyAction ? (
-          <IconButton {...onlyAction} label={`${onlyAction.label}: ${title}`} />
+          <IconButton {...onlyAction} label={`${onlyAction.label}: ${stepLabel}`} />
         ) : (
-          <Menu label={`Options: ${title}`} items={actions} />
+          <Menu label={`Options: ${stepLabel}`} items={actions} />
         )
       }
     />

@@ -16,7 +16,7 @@ interface Props {
 }
 
 const MIN_COLLAPSED_COUNT = 3;
-const MAX_COLLAPSED_COUNT = 6;
+const MAX_COLLAPSED_COUNT = 5;
 const PAGE_SIZE = 20;
 
 export const UpNext = memo(function UpNext({ steps, today, onMove }: Props): ReactElement {
@@ -41,19 +41,16 @@ export const UpNext = memo(function UpNext({ steps, today, onMove }: Props): Rea
       style={styles.panel}
     >
       <View>
-        {visibleSteps.map((step) => {
-          const { id, title, employer } = step.application;
-          return (
-            <StepRow
-              key={step.key}
-              step={step}
-              today={today}
-              subtitle={`${title} · ${employer}`}
-              onPress={() => router.navigate(`/applications/${id}`)}
-              onMove={onMove}
-            />
-          );
-        })}
+        {visibleSteps.map((step) => (
+          <StepRow
+            key={step.key}
+            step={step}
+            today={today}
+            showApplication
+            onPress={() => router.navigate(`/applications/${step.application.id}`)}
+            onMove={onMove}
+          />
+        ))}
         {isExpanded && moreButton}
       </View>
     </Panel>
