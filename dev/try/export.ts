@@ -7,7 +7,7 @@ import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
 import { cvManuscript } from '../../src/domain/documents/manuscripts';
 import { missingCharacters } from '../../src/domain/documents/measure';
-import { whyEmpty } from '../../src/domain/documents/readiness';
+import { getEmptyMessage } from '../../src/domain/documents/readiness';
 import { writeDocx } from '../../src/services/docx/writeDocx';
 import { writePdf } from '../../src/services/pdf/writePdf';
 import { DESIGNS } from '../../src/types/cv.types';
@@ -32,7 +32,7 @@ export async function tryExport(file: string, folder?: string): Promise<string[]
   for (const design of DESIGNS) {
     const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
     const manuscript = cvManuscript({ name, design, paper: 'a4', sections }, profile);
-    const refusal = whyEmpty(manuscript);
+    const refusal = getEmptyMessage(manuscript);
     if (refusal) throw new Error(refusal);
 
     const layout = layOut(manuscript);

@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { buildReflowStyle } from '../../domain/documents/html/previewHtml';
+import { PREVIEW_WIDTH } from '../../domain/documents/html/styleSheets';
 import { usePreviewParts } from '../../hooks/documents/usePreviewParts';
+import { CARD_SHADOW, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Manuscript } from '../../types/manuscript.types';
+import { IconButton } from '../layout/IconButton';
 import { Spinner } from '../layout/Spinner';
 import { PreviewFrame } from './PreviewFrame';
 
@@ -10,20 +14,59 @@ interface Props {
   manuscript: Manuscript;
 }
 
-/** The pages as the PDF will have them. It fills its parent, and scrolls itself. */
+/** Below this scale, a button switches to larger text that reflows to the available width. */
+const MIN_READABLE_SCALE = 0.8;
+
+/** Shows the pages with the PDF's line and page breaks. It fills its parent and scrolls itself. */
 export function DocumentPreview({ manuscript }: Props): ReactElement {
-  const parts = usePreviewParts(manuscript);
+  const { tones } = usePalette();
+  const documentParts = usePreviewParts(manuscript);
+  const [scale, setScale] = useState<number>();
+  const [prefersReflow, setPrefersReflow] = useState(false);
+
+  const canReflow = scale !== undefined && scale < MIN_READABLE_SCALE;
+  const reflowStyle = canReflow && prefersReflow ? buildReflowStyle(scale) : '';
+  const parts = useMemo(
+    () => documentParts && [reflowStyle, ...documentParts],
+    [reflowStyle, documentParts],
+  );
+
+  const updateScale = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A hidden screen or tab reports a width of 0.
+    if (layout.width > 0) setScale(Math.min(layout.width / PREVIEW_WIDTH, 1));
+  };
+
   return (
-    <View style={[styles.desk, { backgroundColor: usePalette().tones.neutral.tint }]}>
+    <View
+      onLayout={updateScale}
+      style={[styles.container, { backgroundColor: tones.neutral.tint }]}
+    >
       {parts ? (
-        <PreviewFrame label="Preview" parts={parts} />
+        <PreviewFrame label="Preview" parts={parts} scale={scale} />
       ) : (
         <Spinner label="Loading the preview" />
+      )}
+      {parts && canReflow && (
+        <View style={[styles.reflowButton, { backgroundColor: tones.primary.tint }]}>
+          <IconButton
+            icon={prefersReflow ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            label={prefersReflow ? 'Show whole pages' : 'Show larger text'}
+            color={tones.primary.ink}
+            onPress={() => setPrefersReflow(!prefersReflow)}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden' },
+  reflowButton: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radius.pill,
+    boxShadow: CARD_SHADOW,
+  },
 });

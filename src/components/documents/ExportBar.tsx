@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
-import { whyEmpty } from '../../domain/documents/readiness';
+import { getEmptyMessage } from '../../domain/documents/readiness';
 import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
 import { useSettled } from '../../hooks/documents/useSettled';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
@@ -11,6 +11,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
 import type { Cv } from '../../types/cv.types';
 import type { Manuscript } from '../../types/manuscript.types';
 import { countOf } from '../../utils/text';
@@ -34,13 +35,26 @@ const BUTTONS = [
 
 const OFFLINE_MESSAGE = 'You can export again once you are back online.';
 
+function PageSummary({ manuscript }: Pick<Props, 'manuscript'>): ReactElement {
+  const { wide } = useWindowClass();
+  return (
+    <>
+      <Text variant="titleSmall">{countOf(layOut(manuscript).pages.length, 'page')}</Text>
+      <Muted variant="bodySmall" numberOfLines={1}>
+        {PAPER_SIZES[manuscript.paper].label}
+        {wide && ` · ${DESIGN_TABLE[manuscript.design].label}`}
+      </Muted>
+    </>
+  );
+}
+
 export function ExportBar({
   manuscript,
   cv,
   applicationId = cv?.applicationId,
   beforeExport,
 }: Props): ReactElement {
-  const { startExport, pendingFormat, errorMessage, retryRecord } = useExport({
+  const { startExport, isExporting, errorMessage, retryRecord } = useExport({
     manuscript,
     cvId: cv?.id,
     applicationId,
@@ -49,9 +63,10 @@ export function ExportBar({
   const reviewGate = useReviewGate(cv?.id);
   const debouncedManuscript = useSettled(manuscript);
   const isOffline = useOffline();
+  const palette = usePalette();
   const { wide } = useWindowClass();
 
-  const disabledReason = isOffline ? OFFLINE_MESSAGE : whyEmpty(debouncedManuscript);
+  const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedManuscript);
   const blockedReason = disabledReason ?? reviewGate.reason;
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
 
@@ -79,14 +94,12 @@ export function ExportBar({
       )}
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>
-        <View style={styles.pageSummary}>
-          <Text variant="titleSmall">
-            {countOf(layOut(debouncedManuscript).pages.length, 'page')}
-          </Text>
-          <Muted variant="bodySmall" numberOfLines={1}>
-            {PAPER_SIZES[manuscript.paper].label}
-            {wide && ` · ${DESIGN_TABLE[manuscript.design].label}`}
-          </Muted>
+        <View style={styles.status}>
+          {isExporting ? (
+            <ActivityIndicator aria-label="Exporting" color={palette.primary} />
+          ) : (
+            <PageSummary manuscript={debouncedManuscript} />
+          )}
         </View>
         {BUTTONS.map(({ format, icon, mode }) => (
           <Button
@@ -95,7 +108,6 @@ export function ExportBar({
             icon={wide ? icon : undefined}
             compact={!wide}
             contentStyle={!wide && styles.narrowButton}
-            loading={pendingFormat === format}
             disabled={disabledReason !== undefined || isReviewLoading}
             onPress={() => void handlePress(format)}
           >
@@ -110,6 +122,6 @@ export function ExportBar({
 const styles = StyleSheet.create({
   bar: { gap: space.sm },
   wideReason: { textAlign: 'right' },
-  pageSummary: { flexGrow: 1 },
+  status: { flexGrow: 1, alignItems: 'flex-start' },
   narrowButton: { paddingHorizontal: space.xs },
 });

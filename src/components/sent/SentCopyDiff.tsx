@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
-import { differences } from '../../domain/sent/differences';
+import { findDifferences } from '../../domain/sent/differences';
 import type { Manuscript } from '../../types/manuscript.types';
 import { countOf } from '../../utils/text';
 import { WordDiff } from '../diff/WordDiff';
@@ -23,7 +23,7 @@ export function SentCopyDiff({ snapshot, current }: Props): ReactElement {
     );
   }
 
-  const changedParts = differences(snapshot, current);
+  const changedParts = findDifferences(snapshot, current);
   if (changedParts.length === 0) {
     return <Notice tone="success" title={`Today’s ${noun} reads the same as this copy`} />;
   }

@@ -1,9 +1,13 @@
 import type { Letterhead, Manuscript } from '../../types/manuscript.types';
+import { countContentWords } from '../letter/letterText';
 import { layOut } from './layOut';
 
-export function whyEmpty(manuscript: Manuscript): string | undefined {
+/** Returns the message for a `manuscript` with no content to export, otherwise `undefined`. */
+export function getEmptyMessage(manuscript: Manuscript): string | undefined {
   if (manuscript.kind === 'letter') {
-    return manuscript.body.trim() ? undefined : 'Write the letter before you export it.';
+    return countContentWords(manuscript.body) > 0
+      ? undefined
+      : 'Write the letter before you export it.';
   }
   return layOut(manuscript).blocks.length > 0
     ? undefined

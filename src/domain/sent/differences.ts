@@ -4,11 +4,12 @@ import { filledLines } from '../../utils/text';
 import { entryWithText, sectionLabel } from '../cv/describeSection';
 import { DESIGN_TABLE, PAPER_SIZES } from '../documents/designs';
 
-export interface Difference {
+interface Difference {
   key: string;
   label: string;
-  /** Empty where the part is new, or has gone. */
+  /** Empty if the part was added. */
   before: string;
+  /** Empty if the part was removed. */
   after: string;
 }
 
@@ -18,64 +19,73 @@ interface Part {
   text: string;
 }
 
-function part(key: string, label: string, ...texts: (string | undefined)[]): Part {
+/** Joins `texts` as lines, with whitespace normalised. */
+function createPart(key: string, label: string, texts: (string | undefined)[]): Part {
   return { key, label, text: filledLines(texts.join('\n')).join('\n').replace(/ +/g, ' ') };
 }
 
-function sectionPart(section: CvSection): Part {
+/** The text includes the heading only if the same section has a different one in `other`. */
+function createSectionPart(section: CvSection, other: Manuscript): Part {
   const text = entryWithText(section.entry, section.body).trim();
-  return part(`section ${section.key}`, sectionLabel(section), text && section.heading, text);
+  const isRenamed =
+    other.kind === 'cv' &&
+    other.sections.some(({ key, heading }) => key === section.key && heading !== section.heading);
+  const texts = isRenamed && text ? [section.heading, text] : [text];
+  return createPart(`section ${section.key}`, sectionLabel(section), texts);
 }
 
-function contentParts(manuscript: Manuscript): Part[] {
+function getContentParts(manuscript: Manuscript, other: Manuscript): Part[] {
   const parts =
     manuscript.kind === 'cv'
-      ? manuscript.sections.map(sectionPart)
+      ? manuscript.sections.map((section) => createSectionPart(section, other))
       : [
-          part('recipient', 'Recipient', manuscript.recipient),
-          part('subject', 'Subject', manuscript.subject),
-          part('body', 'Letter', manuscript.body),
+          createPart('recipient', 'Recipient', [manuscript.recipient]),
+          createPart('subject', 'Subject', [manuscript.subject]),
+          createPart('body', 'Letter', [manuscript.body]),
         ];
   return parts.filter(({ text }) => text !== '');
 }
 
-function partsOf(manuscript: Manuscript, other: Manuscript): Map<string, Part> {
+function getPartsByKey(manuscript: Manuscript, other: Manuscript): Map<string, Part> {
   const { name, headline, location, phone, email, links } = manuscript.letterhead;
-  const content = contentParts(manuscript);
-  const inBoth = new Set(contentParts(other).map(({ key }) => key));
-  const order = content.filter(({ key }) => inBoth.has(key)).map(({ label }) => label);
+  const letterheadLines = [name, headline, location, phone, email, ...links];
+  const designLabel = `${DESIGN_TABLE[manuscript.design].label}, ${PAPER_SIZES[manuscript.paper].label}`;
   const parts = [
-    part(
-      'letterhead',
-      'Name and contact details',
-      name,
-      headline,
-      location,
-      phone,
-      email,
-      ...links,
-    ),
-    ...content,
-    part('order', 'Order of sections', ...order),
-    part(
-      'design',
-      'Design and paper',
-      `${DESIGN_TABLE[manuscript.design].label}, ${PAPER_SIZES[manuscript.paper].label}`,
-    ),
+    createPart('letterhead', 'Name and contact details', letterheadLines),
+    ...getContentParts(manuscript, other),
+    createPart('design', 'Design and paper', [designLabel]),
   ];
-  return new Map(parts.map((each) => [each.key, each]));
+  return new Map(parts.map((part) => [part.key, part]));
 }
 
-/** Each part of a document that reads differently now. */
-export function differences(frozen: Manuscript, current: Manuscript): Difference[] {
-  const then = partsOf(frozen, current);
-  const now = partsOf(current, frozen);
-  return [...new Map([...then, ...now]).values()]
+/** Compares only the parts in both maps, so an addition or a removal is not a change of order. */
+function compareOrder(before: Map<string, Part>, after: Map<string, Part>): Difference[] {
+  const beforeParts = [...before.values()].filter(({ key }) => after.has(key));
+  const afterParts = [...after.values()].filter(({ key }) => before.has(key));
+  if (beforeParts.every(({ key }, index) => key === afterParts[index]?.key)) return [];
+
+  const listLabels = (parts: Part[]): string => parts.map(({ label }) => label).join('\n');
+  return [
+    {
+      key: 'order',
+      label: 'Order of sections',
+      before: listLabels(beforeParts),
+      after: listLabels(afterParts),
+    },
+  ];
+}
+
+/** Returns the parts whose text differs between `snapshot` and `current`, then any change of order. */
+export function findDifferences(snapshot: Manuscript, current: Manuscript): Difference[] {
+  const snapshotParts = getPartsByKey(snapshot, current);
+  const currentParts = getPartsByKey(current, snapshot);
+  const textDifferences = [...new Map([...snapshotParts, ...currentParts]).values()]
     .map(({ key, label }) => ({
       key,
       label,
-      before: then.get(key)?.text ?? '',
-      after: now.get(key)?.text ?? '',
+      before: snapshotParts.get(key)?.text ?? '',
+      after: currentParts.get(key)?.text ?? '',
     }))
     .filter(({ before, after }) => before !== after);
+  return [...textDifferences, ...compareOrder(snapshotParts, currentParts)];
 }

@@ -24,8 +24,7 @@ interface Options extends ExportOwners {
 
 interface Exporter {
   startExport: (format: ExportFormat) => Promise<void>;
-  /** The format of the export in progress. */
-  pendingFormat?: ExportFormat;
+  isExporting: boolean;
   /** Set if the last export failed. */
   errorMessage?: string;
   /** Set if the last export succeeded but could not be stored. */
@@ -46,7 +45,7 @@ async function exportFile(manuscript: Manuscript, format: ExportFormat): Promise
  */
 export function useExport({ manuscript, beforeExport, ...owners }: Options): Exporter {
   const { recordExport, retryRecord } = useExportRecord(owners);
-  const [pendingFormat, setPendingFormat] = useState<ExportFormat>();
+  const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSentCopy = !owners.cvId && !owners.applicationId;
 
@@ -59,17 +58,17 @@ export function useExport({ manuscript, beforeExport, ...owners }: Options): Exp
     if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);
     if (!(await exportFile(manuscript, format))) return notify('The export was cancelled.');
     notify(`Exported as ${FORMAT_LABELS[format]}.`);
-    if (!isSentCopy) void recordExport({ id: newId(), exportedAt: now(), manuscript });
+    if (!isSentCopy) recordExport({ id: newId(), exportedAt: now(), manuscript });
   };
 
   const startExport = async (format: ExportFormat): Promise<void> => {
-    if (pendingFormat) return;
+    if (isExporting) return;
     if (!isSentCopy && !(await acceptsLetterhead(manuscript.letterhead))) return;
     setErrorMessage(undefined);
-    setPendingFormat(format);
+    setIsExporting(true);
     await runExport(format).catch(() => setErrorMessage(FAILED_MESSAGE));
-    setPendingFormat(undefined);
+    setIsExporting(false);
   };
 
-  return { startExport, pendingFormat, errorMessage, retryRecord };
+  return { startExport, isExporting, errorMessage, retryRecord };
 }

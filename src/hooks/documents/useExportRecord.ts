@@ -12,8 +12,8 @@ export interface ExportOwners {
 }
 
 interface ExportRecorder {
-  /** Stores the CV's export date and the application's copy. Resolves true once they are saved. */
-  recordExport: (copy: SentCopy) => Promise<boolean>;
+  /** Stores the CV's export date and the application's copy. */
+  recordExport: (copy: SentCopy) => void;
   /** Set while the last export could not be stored. */
   retryRecord?: () => void;
 }
@@ -33,21 +33,19 @@ async function changesFor(
 export function useExportRecord(owners: ExportOwners): ExportRecorder {
   const { save } = useSave({ inline: true });
   const [unsavedCopy, setUnsavedCopy] = useState<SentCopy>();
-  const writeQueue = useRef(Promise.resolve(true));
+  const writeQueue = useRef(Promise.resolve());
 
-  const saveCopy = async (copy: SentCopy): Promise<boolean> => {
+  const saveCopy = async (copy: SentCopy): Promise<void> => {
     const attemptSave = (): Promise<boolean> => save(() => changesFor(copy, owners));
     // The first attempt is rejected if an autosave writes the CV's next revision concurrently.
     const isSaved = (await attemptSave()) || (await attemptSave());
     setUnsavedCopy(isSaved ? undefined : copy);
-    return isSaved;
   };
 
   // Serialised, so that a Word export directly after a PDF export finds the first one's copy.
-  const recordExport = (copy: SentCopy): Promise<boolean> => {
+  const recordExport = (copy: SentCopy): void => {
     writeQueue.current = writeQueue.current.then(() => saveCopy(copy));
-    return writeQueue.current;
   };
 
-  return { recordExport, retryRecord: unsavedCopy && (() => void recordExport(unsavedCopy)) };
+  return { recordExport, retryRecord: unsavedCopy && (() => recordExport(unsavedCopy)) };
 }

@@ -9,7 +9,7 @@ import {
   textOf,
   withLinks,
 } from '../../../src/domain/documents/printable';
-import { letterheadGap, whyEmpty } from '../../../src/domain/documents/readiness';
+import { letterheadGap, getEmptyMessage } from '../../../src/domain/documents/readiness';
 import { DESIGNS } from '../../../src/types/cv.types';
 import { FONT_NAMES } from '../../../src/types/layout.types';
 import { cvOf, job, letterOf, section, times, twoLineBullet } from './manuscripts';
@@ -68,6 +68,19 @@ describe('lines', () => {
     const [, ...lines] = linesOf(cvOf([section('', 'W'.repeat(20_000))]));
     expect(lines.join('')).toHaveLength(20_000);
     expect(lines[0].length).toBeLessThan(60);
+  });
+
+  it('do not end a paragraph with one short word', () => {
+    const lastLines = times(60, (wordCount) =>
+      linesOf(cvOf([section('', `${'raised '.repeat(wordCount)}sales by 7%`)])).at(-1),
+    );
+    expect(lastLines.filter((line) => !line.endsWith('sales by 7%'))).toEqual([]);
+  });
+
+  it('keep a line-wide URL intact when a short word follows it', () => {
+    const url = `https://example.com/${'n'.repeat(58)}`;
+    const [, ...lines] = linesOf(cvOf([section('', `See ${url} (2019)`)]));
+    expect(lines.map((line) => line.trim())).toEqual(['See', url, '(2019)']);
   });
 
   it('lead up to their dates with pairs of spaces, so that a parser sees one column', () => {
@@ -158,8 +171,13 @@ describe('before an export', () => {
   });
 
   it('a name is enough for a CV, but a letter needs words', () => {
-    expect(whyEmpty(cvOf([]))).toBeUndefined();
-    expect(whyEmpty(cvOf([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
-    expect(whyEmpty(letterOf(' \n'))).toMatch(/Write the letter/);
+    expect(getEmptyMessage(cvOf([]))).toBeUndefined();
+    expect(getEmptyMessage(cvOf([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
+    expect(getEmptyMessage(letterOf(' \n'))).toMatch(/Write the letter/);
+  });
+
+  it('a letter with only a greeting and a closing is empty', () => {
+    const letter = letterOf('Dear Sam,\n\n\n\nYours sincerely,\nAda Reid');
+    expect(getEmptyMessage(letter)).toMatch(/Write the letter/);
   });
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { cvManuscript } from '../../../src/domain/documents/manuscripts';
-import { differences } from '../../../src/domain/sent/differences';
+import { findDifferences } from '../../../src/domain/sent/differences';
 import { latestSent } from '../../../src/domain/sent/latestSent';
 import { copyRemovalChanges, markSentChanges } from '../../../src/domain/sent/markSent';
 import { exportChanges } from '../../../src/domain/sent/recordExport';
@@ -83,7 +83,7 @@ describe('which copy was sent', () => {
 });
 
 describe('how today’s document differs', () => {
-  const labels = (current) => differences(first, current).map(({ label }) => label);
+  const labels = (current) => findDifferences(first, current).map(({ label }) => label);
 
   it('finds nothing when only spaces or empty sections changed', () => {
     expect(
@@ -92,7 +92,7 @@ describe('how today’s document differs', () => {
   });
 
   it('gives the wording then and now', () => {
-    expect(differences(first, second)).toMatchObject([
+    expect(findDifferences(first, second)).toMatchObject([
       {
         label: 'Analyst, Northwind',
         before: expect.stringContaining('10%'),
@@ -102,7 +102,7 @@ describe('how today’s document differs', () => {
   });
 
   it('tells a removed section from an added one, and calls neither a new order', () => {
-    expect(differences(first, cvOf([work, section('Awards', 'Prize')]))).toMatchObject([
+    expect(findDifferences(first, cvOf([work, section('Awards', 'Prize')]))).toMatchObject([
       { label: 'Summary', after: '' },
       { label: 'Awards', before: '' },
     ]);
@@ -114,12 +114,26 @@ describe('how today’s document differs', () => {
     expect(labels(cvOf([redated, summary], { design: 'compact', letterhead }))).toEqual([
       'Name and contact details',
       'Analyst, Northwind',
-      'Order of sections',
       'Design and paper',
+      'Order of sections',
+    ]);
+  });
+
+  it('omits an unchanged heading from the compared text', () => {
+    expect(
+      findDifferences(first, cvOf([{ ...summary, body: 'Bold analyst' }, work])),
+    ).toMatchObject([{ before: 'Careful analyst', after: 'Bold analyst' }]);
+  });
+
+  it('reports a renamed section as one difference', () => {
+    expect(findDifferences(first, cvOf([{ ...summary, heading: 'Profile' }, work]))).toMatchObject([
+      { before: 'Summary\nCareful analyst', after: 'Profile\nCareful analyst' },
     ]);
   });
 
   it('does not count a letter’s date', () => {
-    expect(differences(letterOf('Hello'), letterOf('Hello', { date: '2027-04-01' }))).toEqual([]);
+    expect(findDifferences(letterOf('Hello'), letterOf('Hello', { date: '2027-04-01' }))).toEqual(
+      [],
+    );
   });
 });

@@ -78,10 +78,10 @@ export function buildPrintCss({ design, paper }: Layout): string {
     .page+.page{break-before:page}`;
 }
 
-export function previewCss({ design, paper }: Layout): string {
+export function buildPreviewCss({ design, paper }: Layout): string {
   return `${typeCss(design)}
     .page{box-sizing:border-box;width:${paper.width}pt;min-height:${paper.height}pt;
       margin:${PREVIEW_GUTTER}px auto;padding:${design.margin.y}pt ${design.margin.x}pt 0;
       background:white;box-shadow:0 1px 6px rgb(0 0 0/.3);content-visibility:auto}
-    html{overflow-anchor:none}`;
+    html{overflow-anchor:none;scroll-padding:120px 0}`;
 }
