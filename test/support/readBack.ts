@@ -32,12 +32,13 @@ export async function readPdf(bytes: Uint8Array) {
   return { pages, info, text: pages.map((page) => page.text).join('\n') };
 }
 
+export const readZipEntry = (bytes: Uint8Array, name: string) => strFromU8(unzipSync(bytes)[name]);
+
 export async function readDocx(bytes: Uint8Array) {
   const buffer = Buffer.from(bytes);
-  const members = unzipSync(bytes);
   return {
     text: (await mammoth.extractRawText({ buffer })).value,
     html: async () => (await mammoth.convertToHtml({ buffer })).value,
-    xml: (name: string) => strFromU8(members[name]),
+    xml: (name: string) => readZipEntry(bytes, name),
   };
 }

@@ -1,0 +1,127 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { shelves } from '../../src/domain/records/shelves';
+import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
+import { readZipEntry } from '../support/readBack';
+import { stored } from './support/fakeDatabase';
+import { openApp, settle } from './support/openApp';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const PRINTED_PDF = '%PDF-1.4 printed';
+
+/** Writes to the in-memory file system that expo-file-system provides for Jest. */
+function writeCacheFile(name: string, content: string) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return file.uri;
+}
+
+beforeEach(() => {
+  jest
+    .spyOn(Asset.prototype, 'downloadAsync')
+    .mockResolvedValue({ localUri: writeCacheFile('font.ttf', 'font') });
+  jest
+    .mocked(printToFileAsync)
+    .mockReset()
+    .mockResolvedValue({ uri: writeCacheFile('print.pdf', PRINTED_PDF), numberOfPages: 1 });
+  jest.mocked(shareAsync).mockReset();
+});
+
+const openCv = (overrides = {}) => openApp('/cvs/cv', { records: buildDocumentRecords(overrides) });
+
+/** Presses the export button on 1 March 2025, local time. */
+async function pressExport(format: 'PDF' | 'Word') {
+  jest.setSystemTime(new Date(2025, 2, 1, 23, 30));
+  fireEvent.press(screen.getByRole('button', { name: `Export ${format}` }));
+  await settle();
+}
+
+function getSharedFile() {
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  return new File(uri);
+}
+
+function getPrintOptions() {
+  const [options] = jest.mocked(printToFileAsync).mock.lastCall;
+  return options;
+}
+
+test('Acceptance 10: the share sheet opens with a Modern CV as a .docx named by the rule', async () => {
+  await openCv({ cv: { design: 'modern' } });
+
+  await pressExport('Word');
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^file:.*\/Ada%20Reid%20CV-2025-03-01\.docx$/),
+    {
+      mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+      dialogTitle: 'Ada Reid CV-2025-03-01.docx',
+    },
+  );
+  expect(readZipEntry(await getSharedFile().bytes(), 'word/document.xml')).toContain(
+    ACHIEVEMENT_TEXT,
+  );
+});
+
+test('the printed PDF is shared under the CV’s name', async () => {
+  await openCv();
+
+  await pressExport('PDF');
+
+  expect(getSharedFile().name).toBe('Ada Reid CV-2025-03-01.pdf');
+  expect(await getSharedFile().text()).toBe(PRINTED_PDF);
+});
+
+test('a PDF is printed at the CV’s paper size, whatever the system font size', async () => {
+  await openCv({ cv: { paper: 'a4' } });
+
+  await pressExport('PDF');
+
+  expect(getPrintOptions()).toMatchObject({ width: 595, height: 842, textZoom: 100 });
+});
+
+test('only Android, which ignores the margins option, gets margins in the HTML', async () => {
+  await openCv();
+
+  await pressExport('PDF');
+
+  const { html, margins } = getPrintOptions();
+  expect(margins.top).toBeGreaterThan(0);
+  expect(html.includes('@page')).toBe(Platform.OS === 'android');
+});
+
+test('characters that are reserved in a URI are escaped in the shared file’s URI', async () => {
+  await openCv({ cv: { name: 'CV #2 100% [draft]' } });
+
+  await pressExport('PDF');
+
+  expect(getSharedFile().uri).toContain('/CV%20%232%20100%25%20%5Bdraft%5D-2025-03-01.pdf');
+});
+
+test('a failed share is reported and leaves the last export date unset', async () => {
+  jest.mocked(shareAsync).mockRejectedValue(new Error('Failed to share the file'));
+  await openCv();
+
+  await pressExport('PDF');
+
+  expect(screen.getByText(/The export failed/)).toBeOnTheScreen();
+  expect(stored(shelves.cvs)[0].lastExportedAt).toBeUndefined();
+});
+
+test('a sent copy is printed with its own wording', async () => {
+  const records = [
+    ...buildDocumentRecords(),
+    buildSentCopyRecord('copy', '2025-02-01', 'Junior analyst.'),
+  ];
+  await openApp('/applications/northwind/sent/copy', { records });
+
+  await pressExport('PDF');
+
+  expect(getPrintOptions().html).toContain('Junior analyst.');
+});
