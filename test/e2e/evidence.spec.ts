@@ -1,0 +1,132 @@
+import { put } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { evidence } from '../fixtures/smallCareer';
+import { application } from '../unit/applications/builders';
+import { expectAccessible } from './support/access';
+import { expect, test } from './support/fixtures';
+import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+test.describe('with no evidence', () => {
+  test('each of the six sections shows its empty message', async ({ page, member }) => {
+    await member.open('/evidence');
+    for (const section of [
+      'Experience',
+      'Achievements',
+      'Education',
+      'Courses',
+      'Skills',
+      'Tools',
+    ]) {
+      await expect(panel(page, `${section} (0)`)).toContainText(`No ${section.toLowerCase()} yet`);
+    }
+  });
+
+  test('Acceptance 4: an end date before the start date blocks saving', async ({
+    page,
+    member,
+  }) => {
+    await member.open('/evidence');
+    await button(page, 'Add experience').click();
+    await field(page, 'Job title').fill('Analyst');
+    await field(page, 'Employer').fill('Northwind');
+    await field(page, 'Start date').fill('2022-05');
+    await field(page, 'End date').fill('2021-01');
+    await button(page, 'Save').click();
+
+    await expect(field(page, 'End date')).toHaveAccessibleDescription(
+      'The end date can’t be before the start date.',
+    );
+    expect(await member.read(shelves.evidence)).toEqual([]);
+    await expectAccessible(page);
+  });
+
+  test('a new job is saved with an achievement typed in place', async ({ page, member }) => {
+    await member.open('/evidence/new?kind=experience');
+    await field(page, 'Job title').fill('Joiner');
+    await field(page, 'Employer').fill('Harlow Homes');
+    await field(page, 'Start date').fill('05/2022');
+    await page.getByRole('checkbox', { name: 'I currently work here' }).click();
+    await button(page, 'Add achievement').click();
+    await field(page, 'New achievement 1').fill('Fitted 60 kitchens');
+    await button(page, 'Save').click();
+
+    await expect(panel(page, 'Experience (1)')).toContainText('May 2022 - Present · 1 achievement');
+    await expect(panel(page, 'Achievements (1)')).toContainText('Fitted 60 kitchens');
+  });
+
+  test('the saved profile shows at the top of the tab', async ({ page, member }) => {
+    await member.open('/evidence');
+    await button(page, /^Add your name/).click();
+    await field(page, 'Name').fill('Marta Kowalska');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(panel(page, 'Profile')).toContainText('Marta Kowalska');
+  });
+});
+
+test.describe('with evidence', () => {
+  test.beforeEach(({ member }) => member.seed(evidence.map((item) => put(shelves.evidence, item))));
+
+  test('a pasted list adds each new skill once', async ({ page, member }) => {
+    await member.open('/evidence/new?kind=skill');
+    await field(page, 'Skills').fill('sql, Forecasting\n• Coaching; forecasting');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(button(panel(page, 'Skills (4)'), /^(?!Add)/)).toHaveText([
+      'SQL Server',
+      'SQL',
+      'Forecasting',
+      'Coaching',
+    ]);
+  });
+
+  test('an achievement can be linked to a job', async ({ page, member }) => {
+    await member.open('/evidence/prize');
+    await chooseFromMenu(
+      button(page, 'Experience: Not linked to a job'),
+      'Junior Analyst, Contoso',
+    );
+    await button(page, 'Save').click();
+    await expect(button(page, /^Won the regional chess prize/)).toContainText('Contoso');
+  });
+
+  test('deleting a job keeps its achievements, as the confirmation says', async ({
+    page,
+    member,
+  }) => {
+    await member.open('/evidence/northwind');
+    await button(page, 'Delete experience').click();
+    await expect(dialog(page)).toContainText('Its 2 achievements are kept');
+    await button(dialog(page), 'Delete').click();
+
+    await expect(panel(page, 'Experience (1)')).toBeVisible();
+    await expect(panel(page, 'Achievements (4)')).not.toContainText('Northwind');
+  });
+
+  test('search finds items in every section', async ({ page, member }) => {
+    await member.open('/evidence');
+    await page.getByRole('searchbox', { name: 'Search evidence' }).fill('sql');
+    await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+      'Achievements (1)',
+      'Skills (2)',
+    ]);
+  });
+
+  test('a common gap disappears once evidence is added for it', async ({ page, member }) => {
+    await member.seed([
+      put(shelves.applications, application({ id: 'first', requirements: ['SQL and Tableau'] })),
+      put(shelves.applications, application({ id: 'second', requirements: ['Advanced Tableau'] })),
+    ]);
+    await member.open('/evidence');
+    const gap = button(page, 'Tableau · 2 roles');
+    await expect(gap).toBeVisible();
+    await expectAccessible(page);
+
+    await gap.click();
+    await page.getByRole('radio', { name: 'Tool' }).click();
+    await button(page, 'Save').click();
+    await expect(panel(page, 'Common gaps')).toContainText('None so far');
+  });
+});

@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { created, put } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { cv, evidence, profile } from '../fixtures/smallCareer';
+import { application } from '../unit/applications/builders';
+import { expectAccessible } from './support/access';
+import { expect, test } from './support/fixtures';
+import { button, panel, text } from './support/locators';
+
+const NOTES_PATH = '/applications/role/interview';
+
+const records = [
+  put(
+    shelves.applications,
+    application({
+      id: 'role',
+      status: 'interviewing',
+      requirements: ['Stock forecasts', 'Forklift licence'],
+      interviews: [{ id: 'first', date: '2099-03-01', time: '14:30' }],
+      contacts: [{ id: 'manager', name: 'Priya Shah' }],
+      sentCvId: 'copy',
+    }),
+  ),
+  put(shelves.notes('role'), created('note', { text: 'Ask about the night rota.' })),
+  put(shelves.sent('role'), {
+    id: 'copy',
+    exportedAt: '2026-12-18T10:00:00.000Z',
+    manuscript: cvManuscript(cv, profile),
+  }),
+  ...evidence.map((item) => put(shelves.evidence, item)),
+];
+
+test.use({ viewport: { width: 390, height: 844 } });
+test.beforeEach(({ member }) => member.seed(records));
+
+async function expectAllPanels(page: Page) {
+  await expect(panel(page, 'Next interview')).toContainText('1 Mar 2099 at 14:30');
+  await expect(panel(page, 'Contacts')).toContainText('Priya Shah');
+  await expect(panel(page, 'Notes')).toContainText('Ask about the night rota.');
+  await expect(panel(page, 'Your evidence')).toContainText('Built stock forecasts in Python');
+  await expect(panel(page, 'Gaps to be ready for')).toContainText('Forklift licence');
+  await button(page, 'Read the CV here').click();
+  await expect(panel(page, 'What you sent')).toContainText('Coached four graduates');
+}
+
+async function waitForMirror(page: Page) {
+  for (const path of new Set(records.map((record) => record.path))) {
+    await page.waitForFunction(
+      (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
+      `label:${path}`,
+    );
+  }
+}
+
+test('the detail screen opens the interview notes', async ({ page, member }) => {
+  await member.open('/applications/role');
+  await button(page, /^Interview notes/).click();
+  await expectAllPanels(page);
+  await expectAccessible(page);
+});
+
+test('once opened, the notes load without the server', async ({ page, context, member }) => {
+  await member.open(NOTES_PATH);
+  await waitForMirror(page);
+
+  await context.route(
+    (url) => url.host === process.env.FIRESTORE_EMULATOR_HOST,
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(panel(page, 'Next interview')).toBeVisible();
+  await context.setOffline(true);
+
+  await expect(text(page, 'Offline – changes disabled')).toBeVisible();
+  await expectAllPanels(page);
+});

@@ -1,0 +1,79 @@
+import { created, put } from '../../src/domain/records/changes';
+import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { cv, evidence, profile } from '../fixtures/smallCareer';
+import { application } from '../unit/applications/builders';
+import { expectAccessible } from './support/access';
+import { exportDocument, getPreview } from './support/exports';
+import { expect, test } from './support/fixtures';
+import { button, field } from './support/locators';
+
+const LETTER_PATH = '/applications/role/letter';
+const BODY = 'Dear Sam,\n\nI ran reporting for 12 depots.\n\nKind regards,\nAda';
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+test.beforeEach(({ member }) =>
+  member.seed([
+    put(shelves.profile, { ...profile, email: 'ada@example.test' }),
+    put(
+      shelves.applications,
+      application({ id: 'role', requirements: ['Stock forecasts'], cvId: cv.id }),
+    ),
+    put(shelves.cvs, { ...cv, kind: 'tailored', applicationId: 'role', design: 'modern' }),
+    ...evidence.map((item) => put(shelves.evidence, item)),
+  ]),
+);
+
+test('typed text is saved automatically', async ({ page, member }) => {
+  await member.open(LETTER_PATH);
+  await field(page, 'Letter').fill(BODY);
+  await expect.poll(() => member.read(shelves.letter('role'))).toMatchObject([{ body: BODY }]);
+  await expectAccessible(page);
+});
+
+test('a matching achievement is inserted at the cursor', async ({ page, member }) => {
+  await member.open(LETTER_PATH);
+  await field(page, 'Letter').fill('First.\nSecond.');
+  await page.keyboard.press('ArrowUp');
+  await page.getByRole('main').getByRole('tab', { name: 'Evidence' }).click();
+  await button(page, 'Insert: Built stock forecasts in Python').click();
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Write' }).click();
+  await expect(field(page, 'Letter')).toHaveValue(
+    'First. Built stock forecasts in Python.\nSecond.',
+  );
+});
+
+test('the preview has the profile’s letterhead', async ({ page, member }) => {
+  await member.open(`${LETTER_PATH}?view=preview`);
+  await expect(getPreview(page)).toContainText('ada@example.test');
+});
+
+test('text typed directly before an export is in the PDF', async ({ page, member }) => {
+  await member.open(LETTER_PATH);
+  await field(page, 'Letter').fill(BODY);
+  const { fileName, text } = await exportDocument(page, 'PDF');
+  expect(fileName).toMatch(/^Ada Byron Cover Letter - Northwind-\d{4}-\d\d-\d\d\.pdf$/);
+  expect(text).toContain('I ran reporting for 12 depots.');
+});
+
+test('a Word export keeps a copy in the linked CV’s design', async ({ page, member }) => {
+  await member.seed([
+    put(shelves.letter('role'), created(MAIN, { recipient: '', subject: '', body: BODY })),
+  ]);
+  await member.open(LETTER_PATH);
+  await exportDocument(page, 'Word');
+  await expect
+    .poll(() => member.read(shelves.sent('role')))
+    .toMatchObject([{ manuscript: { design: 'modern', body: BODY } }]);
+});
+
+test('text over the limit gets a field error and survives a reload', async ({ page, member }) => {
+  const longBody = 'word '.repeat(2001);
+  await member.open(LETTER_PATH);
+  await field(page, 'Letter').fill(longBody);
+  await expect(field(page, 'Letter')).toHaveAccessibleDescription(/at most 10,000 characters/);
+  await page.reload();
+  await expect(field(page, 'Letter')).toHaveValue(longBody);
+});
