@@ -35,7 +35,10 @@ export const RequirementRow = memo(function RequirementRow({
       aria-label={requirement}
       style={[styles.row, { borderColor: palette.outlineVariant }]}
     >
-      <CoverageMark coverage={coverage} />
+      <CoverageMark
+        coverage={coverage}
+        label={coverage === 'none' ? 'Not on this CV' : undefined}
+      />
       <View style={styles.body}>
         <MatchedText text={requirement} words={matchedWords} />
         {offers.map((item) => (

@@ -4,6 +4,7 @@ import { groupKey, groupSections } from '../../../domain/cv/outline';
 import type { Career } from '../../../hooks/cv/useCareer';
 import type { CvEditing } from '../../../hooks/cv/useCvEditor';
 import { useWindowClass } from '../../../hooks/useWindowClass';
+import { arrange } from '../../../styles/arrange';
 import { space } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
 import type { CvSection } from '../../../types/cv.types';
@@ -61,28 +62,29 @@ export function TextPane({ editor, career, debouncedSections }: Props): ReactEle
 
   return (
     <FocusedBodyContext value={registerFocusedBody}>
-      {wide && toolbar}
-      <PaneScroller>
-        {kind === 'tailored' && <ReviewLink cvId={id} />}
-        <CorrectionsNotice sections={debouncedSections} wordings={career.wordings} {...editing} />
-        <NamePanel
-          name={name}
-          profile={career.profile}
-          editSettings={editSettings}
-          readOnly={readOnly}
-        />
-        {groups.map((group, index) => (
-          <SectionCard
-            key={groupKey(group)}
-            sections={group}
-            newKey={newKey}
-            isFirst={index === 0}
-            isLast={index === groups.length - 1}
-            {...editing}
+      <View style={[arrange.fill, !wide && styles.toolbarAtBottom]}>
+        {toolbar}
+        <PaneScroller>
+          {kind === 'tailored' && <ReviewLink cvId={id} />}
+          <CorrectionsNotice sections={debouncedSections} wordings={career.wordings} {...editing} />
+          <NamePanel
+            name={name}
+            profile={career.profile}
+            editSettings={editSettings}
+            readOnly={readOnly}
           />
-        ))}
-      </PaneScroller>
-      {!wide && toolbar}
+          {groups.map((group, index) => (
+            <SectionCard
+              key={groupKey(group)}
+              sections={group}
+              newKey={newKey}
+              isFirst={index === 0}
+              isLast={index === groups.length - 1}
+              {...editing}
+            />
+          ))}
+        </PaneScroller>
+      </View>
     </FocusedBodyContext>
   );
 }
@@ -91,10 +93,13 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+  },
+  top: { paddingLeft: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  toolbarAtBottom: { flexDirection: 'column-reverse' },
+  bottom: {
     justifyContent: 'space-around',
     paddingHorizontal: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
-  top: { borderBottomWidth: StyleSheet.hairlineWidth },
-  bottom: { borderTopWidth: StyleSheet.hairlineWidth },
   spacer: { flexGrow: 1 },
 });

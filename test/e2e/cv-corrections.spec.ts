@@ -1,0 +1,59 @@
+import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { put, revised } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { baseCv, ORIGINAL, readyToTailor } from '../fixtures/tailoring';
+import { expectAccessible } from './support/access';
+import { expect, test } from './support/fixtures';
+import { button, dialog, field, panel, text } from './support/locators';
+
+const OLD_WORDING = 'Trained 4 new starters';
+const NEW_WORDING = 'Trained 3 new starters';
+
+test.beforeEach(async ({ member }) => {
+  await member.seed(readyToTailor);
+  const [achievement] = await member.read({ ...shelves.evidence, onlyId: 'training' });
+  await member.seed([put(shelves.evidence, revised(achievement, { text: NEW_WORDING }))]);
+});
+
+test('an accepted correction updates the CV', async ({ page, member }) => {
+  await member.open('/cvs');
+  await text(page, '1 update from evidence').click();
+  await button(page, 'Review').click();
+  await expect(panel(page, 'After')).toContainText(NEW_WORDING);
+  await expectAccessible(page);
+  await button(dialog(page), 'Accept').click();
+  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(
+    ORIGINAL.job.replace(OLD_WORDING, NEW_WORDING),
+  );
+});
+
+test('a declined correction keeps the wording and is not offered again', async ({
+  page,
+  member,
+}) => {
+  await member.open('/cvs/base');
+  await button(page, 'Review').click();
+  await button(dialog(page), 'Leave').click();
+  await expect(text(page, 'Your evidence has changed')).toBeHidden();
+  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(ORIGINAL.job);
+});
+
+test('an evidence item lists the CVs and employers that have its old wording', async ({
+  page,
+  member,
+}) => {
+  const [application] = await member.read(shelves.applications);
+  await member.seed([
+    put(shelves.sent('role'), {
+      id: 'copy',
+      exportedAt: baseCv.createdAt,
+      manuscript: cvManuscript(baseCv, undefined),
+    }),
+    put(shelves.applications, revised(application, { status: 'applied', sentCvId: 'copy' })),
+  ]);
+  await member.open('/evidence/training');
+  await expect(panel(page, 'Used in 1 CV')).toContainText(/Odile Marsh CV.*Has the old wording/);
+  await expect(button(panel(page, 'Sent with the old wording'), /^Contoso/)).toContainText(
+    OLD_WORDING,
+  );
+});

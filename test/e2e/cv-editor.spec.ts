@@ -1,0 +1,118 @@
+import { created, put, remove } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { ORIGINAL, readyToTailor } from '../fixtures/tailoring';
+import { expectAccessible } from './support/access';
+import { readCv, waitUntilSaved } from './support/cvs';
+import { getPreview } from './support/exports';
+import { expect, test } from './support/fixtures';
+import { button, chooseFromMenu, dialog, field, text } from './support/locators';
+
+const JOB_FIELD = 'Analyst, Northwind text';
+const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.split('\n');
+
+test.beforeEach(async ({ member }) => {
+  await member.seed(readyToTailor);
+  await member.open('/cvs/base');
+});
+
+test('the preview follows typing', async ({ page }) => {
+  await field(page, 'Summary text').fill('Analyst and coach.');
+  await expect(getPreview(page)).toContainText('Analyst and coach.');
+  await expectAccessible(page);
+});
+
+test('Enter continues a list in the middle of a section', async ({ page }) => {
+  await field(page, JOB_FIELD).press('ControlOrMeta+Home');
+  await page.keyboard.press('End');
+  await page.keyboard.type('\nLed audits');
+  await expect(field(page, JOB_FIELD)).toHaveValue(
+    `${FIRST_BULLET}\n• Led audits\n${SECOND_BULLET}`,
+  );
+});
+
+test('a moved line keeps the cursor', async ({ page }) => {
+  await field(page, JOB_FIELD).press('ControlOrMeta+End');
+  await button(page, 'Move line up').click();
+  await page.keyboard.type('!');
+  await expect(field(page, JOB_FIELD)).toHaveValue(`${SECOND_BULLET}!\n${FIRST_BULLET}`);
+});
+
+test('the undo shortcut restores a removed section', async ({ page }) => {
+  await chooseFromMenu(button(page, 'Options for Skills'), 'Remove');
+  await expect(field(page, 'Skills text')).toBeHidden();
+  await page.keyboard.press('ControlOrMeta+z');
+  await expect(field(page, 'Skills text')).toHaveValue(ORIGINAL.skills);
+});
+
+test('a hidden section is omitted from the preview', async ({ page }) => {
+  await expect(getPreview(page)).toContainText('Forecasting');
+  await chooseFromMenu(button(page, 'Options for Skills'), 'Hide');
+  await expect(getPreview(page)).not.toContainText('Forecasting');
+});
+
+test('a section can be renamed', async ({ page }) => {
+  await chooseFromMenu(button(page, 'Options for Experience'), 'Rename');
+  await field(page, 'Heading').fill('Career');
+  await expectAccessible(page);
+  await button(dialog(page, 'Rename'), 'Done').click();
+  await expect(getPreview(page)).toContainText('Career');
+});
+
+test('sections can be reordered', async ({ page }) => {
+  await button(page, 'Reorder').click();
+  await button(page, 'Move Skills up').click();
+  await expect(getPreview(page)).toContainText(/Skills.*Courses and certificates/s);
+  await expectAccessible(page);
+});
+
+test('a new custom section takes the focus', async ({ page }) => {
+  await chooseFromMenu(button(page, 'Add section'), 'Your own heading');
+  await field(page, 'Heading').fill('Languages');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Languages text')).toBeFocused();
+  await expect(field(page, 'Languages text')).toBeEmpty();
+});
+
+test('a job can be added by hand', async ({ page }) => {
+  await chooseFromMenu(button(page, 'Add section'), 'Job');
+  await field(page, 'Job title').fill('Clerk');
+  await field(page, 'Start').pressSequentially('2/2019');
+  await field(page, 'End').pressSequentially('May 2020');
+  await expect(getPreview(page)).toContainText(/Clerk\s*Feb 2019 - May 2020/);
+});
+
+test('a newer job from evidence is added above the older one', async ({ page, member }) => {
+  const job = {
+    kind: 'experience',
+    title: 'Lead',
+    employer: 'Fabrikam',
+    startDate: '2025-01',
+    current: true,
+    summary: '',
+  };
+  await member.seed([put(shelves.evidence, created('newer', job))]);
+  await button(page, 'Add from evidence').click();
+  await page.getByRole('checkbox', { name: /^Lead/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Add to CV').click();
+  await expect(getPreview(page)).toContainText(/Fabrikam.*Northwind/s);
+});
+
+test('the name, design and paper are saved', async ({ page, member }) => {
+  await field(page, 'CV name').fill('Odile Marsh - Analyst ');
+  await page.getByRole('radio', { name: 'Compact' }).click();
+  await chooseFromMenu(button(page, 'Paper: A4'), 'Letter');
+  await expect(button(page, 'Paper: Letter')).toBeVisible();
+  await waitUntilSaved(page);
+  expect(await readCv(member)).toMatchObject({
+    name: 'Odile Marsh - Analyst',
+    design: 'compact',
+    paper: 'letter',
+  });
+});
+
+test('a CV deleted on another device shows the not-found screen', async ({ page, member }) => {
+  await expect(field(page, 'Summary text')).toBeVisible();
+  await member.seed([remove(shelves.cvs, 'base')]);
+  await expect(text(page, 'This CV was not found')).toBeVisible();
+});
