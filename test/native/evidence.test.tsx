@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { put } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { evidence } from '../fixtures/smallCareer';
+import { application } from '../unit/applications/builders';
+import { stored } from './support/fakeDatabase';
+import { openApp, setAirplaneMode, settle } from './support/openApp';
+
+const records = [
+  put(
+    shelves.applications,
+    application({ id: 'role', requirements: ['Stock forecasts', 'Payroll audits'] }),
+  ),
+  ...evidence.map((item) => put(shelves.evidence, item)),
+];
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+test('Acceptance 4: an end date before the start date shows a date error', async () => {
+  await openApp('/evidence/contoso', { records });
+  fireEvent.changeText(screen.getByLabelText('Start date'), '2022-05');
+  fireEvent.changeText(screen.getByLabelText('End date'), '2021-01');
+  await pressButton('Save');
+  expect(screen.getByText('The end date can’t be before the start date.')).toBeOnTheScreen();
+});
+
+test('evidence added for a gap changes its row', async () => {
+  await openApp('/applications/role/fit', { records });
+  await pressButton('Add evidence for Payroll audits');
+  fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Led the payroll audit');
+  await pressButton('Save');
+  expect(screen.getByText('Covered (2)')).toBeOnTheScreen();
+});
+
+test('the requirement’s label follows what is typed in the form', async () => {
+  await openApp('/evidence/new?requirement=Payroll%20audits', { records });
+  fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Ran payroll');
+  await settle();
+  expect(screen.getByText('Partial')).toBeOnTheScreen();
+});
+
+test('an achievement is inserted at the letter’s selection', async () => {
+  await openApp('/applications/role/letter', { records });
+  const input = screen.getByLabelText('Letter');
+  fireEvent.changeText(input, 'First. Second.');
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 6, end: 6 } } });
+  fireEvent.press(screen.getByRole('tab', { name: 'Evidence' }));
+  await settle();
+  await pressButton('Insert: Built stock forecasts in Python');
+  await settle(1000);
+  expect(stored(shelves.letter('role'))).toMatchObject([
+    { body: 'First. Built stock forecasts in Python. Second.' },
+  ]);
+});
+
+test('interview notes stay readable in airplane mode', async () => {
+  await openApp('/applications/role/interview', { records });
+  await setAirplaneMode(true);
+  expect(screen.getByText('Built stock forecasts in Python')).toBeOnTheScreen();
+});
