@@ -54,11 +54,18 @@ function buildCells({
   };
 }
 
+function compareRows(
+  { application: a }: ApplicationRow,
+  { application: b }: ApplicationRow,
+): number {
+  return compareText(b.statusDate, a.statusDate) || compareText(a.employer, b.employer);
+}
+
 /** One row per application, newest status first. No cell can be evaluated as a formula. */
 export function formatApplicationsCsv(applications: readonly ApplicationRow[]): string {
   const headings = Object.keys(CSV_COLUMNS);
   const rows = [...applications]
-    .sort((a, b) => compareText(b.application.statusDate, a.application.statusDate))
+    .sort(compareRows)
     .map<Partial<Record<string, string>>>(buildCells)
     .map((cells) => headings.map((heading) => guardFormula(cells[heading] ?? '')));
   // Quoting every cell keeps a semicolon or a tab in it from starting a cell of its own.
