@@ -7,7 +7,7 @@ import { LOOPBACK, type Ports } from '../../../dev/stack';
 /**
  * - `refuse` resets every Firebase connection.
  * - `stall` keeps the connections open and forwards nothing.
- * - `dropAcknowledgement` forwards requests until one holds a Firestore write, then stalls.
+ * - `dropAcknowledgement` forwards requests and discards the responses.
  */
 export type Fault = 'refuse' | 'stall' | 'dropAcknowledgement';
 
@@ -15,7 +15,10 @@ export const FAULTS: Fault[] = ['refuse', 'stall', 'dropAcknowledgement'];
 
 export interface FaultProxy {
   url: string;
+  getFault: () => Fault | undefined;
   injectFault: (fault: Fault) => void;
+  /** Injects `fault` when the next Firestore write arrives, and resolves then. */
+  injectFaultOnWrite: (fault: Fault) => Promise<void>;
   clearFault: () => void;
   close: () => void;
 }
@@ -25,33 +28,40 @@ const WRITE_MARKER = encodeURIComponent('"writes":[{');
 /** Starts an HTTP proxy for one browser context. It forwards only to the stack's loopback ports. */
 export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
   let activeFault: Fault | undefined;
+  let onNextWrite: (() => void) | undefined;
   const firebaseResponses = new Set<ServerResponse>();
 
   function resetFirebaseConnections() {
     for (const response of firebaseResponses) response.destroy();
   }
 
+  function injectFault(fault: Fault) {
+    onNextWrite = undefined;
+    activeFault = fault;
+    if (fault === 'refuse') resetFirebaseConnections();
+  }
+
   async function forwardRequest(incoming: IncomingMessage, response: ServerResponse) {
     const url = new URL(incoming.url);
     const port = Number(url.port);
     const isFirebase = [ports.auth, ports.firestore, ports.functions].includes(port);
-    const isRefused = isFirebase ? activeFault === 'refuse' : port !== ports.site;
-    if (isRefused) return void response.destroy();
+    if (!isFirebase && port !== ports.site) return void response.destroy();
     if (isFirebase) firebaseResponses.add(response);
     response.on('close', () => firebaseResponses.delete(response));
 
-    const isStalled = () => isFirebase && activeFault === 'stall';
     const body = await buffer(incoming);
-    if (isStalled()) return;
-    if (activeFault === 'dropAcknowledgement' && body.includes(WRITE_MARKER)) activeFault = 'stall';
+    if (body.includes(WRITE_MARKER)) onNextWrite?.();
+    const getRequestFault = () => (isFirebase ? activeFault : undefined);
+    if (getRequestFault() === 'refuse') return void response.destroy();
+    if (getRequestFault() === 'stall') return;
 
     const { method, headers } = incoming;
     const path = url.pathname + url.search;
     const outgoing = request({ host: LOOPBACK, port, path, method, headers, agent: false });
     outgoing.on('response', (upstream) => {
       response.writeHead(upstream.statusCode, upstream.headers);
-      upstream.on('data', (chunk) => isStalled() || response.write(chunk));
-      upstream.on('end', () => isStalled() || response.end());
+      upstream.on('data', (chunk) => getRequestFault() ?? response.write(chunk));
+      upstream.on('end', () => getRequestFault() ?? response.end());
       upstream.on('error', () => response.destroy());
     });
     outgoing.on('error', () => response.destroy());
@@ -66,13 +76,15 @@ export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
 
   return {
     url: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,
-    injectFault: (fault) => {
-      activeFault = fault;
-      if (fault === 'refuse') resetFirebaseConnections();
-    },
+    getFault: () => activeFault,
+    injectFault,
+    injectFaultOnWrite: (fault) =>
+      new Promise((resolve) => {
+        onNextWrite = () => resolve(injectFault(fault));
+      }),
     clearFault: () => {
-      // A stalled connection has lost data, so it cannot resume.
-      if (activeFault === 'stall') resetFirebaseConnections();
+      // Connections that were open during the fault have lost data, so they cannot resume.
+      if (activeFault) resetFirebaseConnections();
       activeFault = undefined;
     },
     close: () => server.close().closeAllConnections(),

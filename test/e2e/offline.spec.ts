@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+import { buildAnalystChanges } from '../../dev/seed/analystRecords';
+import { expectAccessible } from './support/access';
+import { getOfflineBanner } from './support/editors';
+import { expect, testWithFaults as test } from './support/fixtures';
+import { button, field, text } from './support/locators';
+
+const getCard = (page: Page) => page.getByRole('group', { name: /Insight Analyst at Lamna/ });
+
+function waitUntilCached(page: Page, collectionPath: string) {
+  return page.waitForFunction(
+    (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
+    `:label:${collectionPath}`,
+  );
+}
+
+test.beforeEach(({ member }) => member.seed(buildAnalystChanges()));
+
+test('Acceptance 11: offline, the banner appears and Save is disabled', async ({
+  page,
+  context,
+  member,
+}) => {
+  await member.open('/applications/new');
+  await field(page, 'Job title').fill('Data Analyst');
+  await context.setOffline(true);
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await expectAccessible(page);
+});
+
+test('Acceptance 11: offline, Export is disabled', async ({ page, context, member }) => {
+  await member.open('/cvs/base');
+  await expect(button(page, 'Export PDF')).toBeEnabled();
+  await context.setOffline(true);
+  await expect(button(page, 'Export PDF')).toBeDisabled();
+  await expect(button(page, 'Export Word')).toBeDisabled();
+});
+
+test('the banner clears when the connection returns', async ({ page, context, member }) => {
+  await member.open('/applications');
+  await expect(getCard(page)).toBeVisible();
+  await context.setOffline(true);
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await context.setOffline(false);
+  await expect(getOfflineBanner(page)).toBeHidden();
+});
+
+test('a cold start without Firebase shows the cached list', async ({
+  page,
+  member,
+  faultProxy,
+}) => {
+  await member.open('/applications');
+  await waitUntilCached(page, 'applications');
+  faultProxy.injectFault('refuse');
+  await page.reload();
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(getCard(page)).toBeVisible();
+});
+
+test('a cold start without Firebase shows notes that were opened before', async ({
+  page,
+  member,
+  faultProxy,
+}) => {
+  await member.open('/applications/fabrikam');
+  await waitUntilCached(page, 'applications');
+  await waitUntilCached(page, 'applications/fabrikam/notes');
+  faultProxy.injectFault('refuse');
+  await page.reload();
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(text(page, 'The panel is Tom and the head of data')).toBeVisible();
+});
+
+test('a list that was never loaded says so, and does not look empty', async ({
+  page,
+  member,
+  faultProxy,
+}) => {
+  faultProxy.injectFault('refuse');
+  await member.open('/applications');
+  await expect(text(page, 'Not available offline')).toBeVisible();
+  await expect(text(page, 'No applications yet')).toBeHidden();
+});
+
+test('a corrupt cache is ignored', async ({ page, member }) => {
+  await member.open('/applications');
+  await waitUntilCached(page, 'applications');
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.includes(':rows:')) localStorage.setItem(key, '[{"id":7}]');
+    }
+  });
+  await page.reload();
+  await expect(getCard(page)).toBeVisible();
+});
+
+test('saving works when device storage is full', async ({ page, member }) => {
+  await member.open('/applications/new');
+  await field(page, 'Job title').waitFor();
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
+      } catch {
+        // Over quota: continue with a smaller size.
+      }
+    }
+  });
+  await field(page, 'Job title').fill('Archivist');
+  await field(page, 'Employer').fill('Northwind');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Job title')).toBeHidden();
+  await expect(text(page, 'Archivist').first()).toBeVisible();
+});

@@ -1,0 +1,71 @@
+// Every editor that saves typed text, described for the table-driven offline and fault tests.
+import type { Locator, Page } from '@playwright/test';
+import { shelves } from '../../../src/domain/records/shelves';
+import type { Shelf } from '../../../src/types/records.types';
+import type { Member } from './fixtures';
+import { button, field, text } from './locators';
+
+export interface EditorCase {
+  name: string;
+  path: string;
+  /** Prepares the editor, and returns the field to type in. */
+  openField: (page: Page) => Promise<Locator>;
+  collection: Shelf;
+}
+
+export const FORM_EDITORS: EditorCase[] = [
+  {
+    name: 'application form',
+    path: '/applications/new',
+    openField: async (page) => {
+      await field(page, 'Employer').fill('Northwind');
+      return field(page, 'Job title');
+    },
+    collection: shelves.applications,
+  },
+  {
+    name: 'note dialog',
+    path: '/applications/fabrikam',
+    openField: async (page) => {
+      await button(page, 'Add note').click();
+      return field(page, 'Note');
+    },
+    collection: shelves.notes('fabrikam'),
+  },
+  {
+    name: 'evidence form',
+    path: '/evidence/new?kind=achievement',
+    openField: async (page) => field(page, 'What you achieved'),
+    collection: shelves.evidence,
+  },
+  {
+    name: 'profile form',
+    path: '/evidence/profile',
+    openField: async (page) => field(page, /^Summary/),
+    collection: shelves.profile,
+  },
+];
+
+export const AUTOSAVING_EDITORS: EditorCase[] = [
+  {
+    name: 'CV editor',
+    path: '/cvs/base',
+    openField: async (page) => field(page, 'Summary text'),
+    collection: shelves.cvs,
+  },
+  {
+    name: 'letter editor',
+    path: '/applications/fabrikam/letter',
+    openField: async (page) => field(page, 'Letter'),
+    collection: shelves.letter('fabrikam'),
+  },
+];
+
+export const getOfflineBanner = (page: Page) => text(page, 'Offline – changes disabled');
+
+export const getSaveStatus = (page: Page) => page.getByRole('status').first();
+
+export async function countRecordsContaining(member: Member, collection: Shelf, needle: string) {
+  const records = await member.read(collection);
+  return records.filter((record) => JSON.stringify(record).includes(needle)).length;
+}
