@@ -31,7 +31,12 @@ runScript(async () => {
 
   console.log('Starting the Firebase emulators…');
   const host = lan ? '0.0.0.0' : LOOPBACK;
-  const emulators = await startEmulators({ folder: localPath('dev'), ports, host, keepData: true });
+  const emulators = await startEmulators({
+    workingDirectory: localPath('dev'),
+    ports,
+    host,
+    keepData: true,
+  });
   // The Auth emulator sends no mail: it prints the link that the mail would hold.
   emulators.stdout?.on('data', (output: Buffer) => {
     if (output.includes('To reset the password')) process.stdout.write(output);

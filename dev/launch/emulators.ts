@@ -4,10 +4,13 @@ import {
   createWriteStream,
   existsSync,
   mkdirSync,
+  mkdtempSync,
+  rmSync,
   symlinkSync,
   writeFileSync,
 } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { tmpdir } from 'node:os';
+import { dirname, join, relative } from 'node:path';
 import { context } from 'esbuild';
 import { serverBundle } from '../../functions/scripts/bundling';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../stack';
@@ -15,8 +18,8 @@ import { ROOT } from './paths';
 import { start } from './processes';
 
 interface Options {
-  /** Holds the generated config, the server bundle, the logs and any kept data. */
-  folder: string;
+  /** Holds the generated config, the logs and the exported data. */
+  workingDirectory: string;
   ports: Ports;
   host?: string;
   keepData?: boolean;
@@ -27,10 +30,13 @@ function writeJson(path: string, content: unknown): void {
   writeFileSync(path, JSON.stringify(content, null, 2));
 }
 
-function writeConfig({ folder, ports, host = LOOPBACK }: Options): void {
-  writeJson(join(folder, 'firebase.json'), {
+function writeConfig(
+  { workingDirectory, ports, host = LOOPBACK }: Options,
+  functionsDirectory: string,
+): void {
+  writeJson(join(workingDirectory, 'firebase.json'), {
     firestore: { rules: join(ROOT, 'firestore.rules') },
-    functions: { source: 'functions' },
+    functions: { source: relative(workingDirectory, functionsDirectory) },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreSocket },
@@ -44,23 +50,27 @@ function writeConfig({ folder, ports, host = LOOPBACK }: Options): void {
     },
   });
   // A message of the day that looks fresh keeps the CLI from fetching one.
-  writeJson(join(folder, 'config/configstore/firebase-tools.json'), {
+  writeJson(join(workingDirectory, 'config/configstore/firebase-tools.json'), {
     motd: { fetched: Date.now() },
   });
 }
 
-async function bundleServerOnChange(folder: string): Promise<void> {
+/** Bundles the dev functions entry, rebuilds it on change, and returns its package directory. */
+async function watchFunctions(): Promise<string> {
+  // The emulator does not reload code under a dot directory such as .local.
+  const outputDirectory = mkdtempSync(join(tmpdir(), 'meritfolio-functions-'));
+  process.once('exit', () => rmSync(outputDirectory, { recursive: true, force: true }));
   const bundler = await context(
-    serverBundle(join(ROOT, 'dev/functions/index.ts'), join(folder, 'lib/index.js')),
+    serverBundle(join(ROOT, 'dev/functions/index.ts'), join(outputDirectory, 'lib/index.js')),
   );
   await bundler.rebuild();
   await bundler.watch();
-  copyFileSync(join(ROOT, 'functions/package.json'), join(folder, 'package.json'));
-  const modules = join(folder, 'node_modules');
-  if (!existsSync(modules)) symlinkSync(join(ROOT, 'node_modules'), modules, 'junction');
+  copyFileSync(join(ROOT, 'functions/package.json'), join(outputDirectory, 'package.json'));
+  symlinkSync(join(ROOT, 'node_modules'), join(outputDirectory, 'node_modules'), 'junction');
+  return outputDirectory;
 }
 
-function untilReady(emulators: ChildProcess, logPath: string): Promise<void> {
+function waitUntilReady(emulators: ChildProcess, logPath: string): Promise<void> {
   const log = createWriteStream(logPath);
   return new Promise((resolve, reject) => {
     emulators.stderr?.pipe(log, { end: false });
@@ -74,22 +84,21 @@ function untilReady(emulators: ChildProcess, logPath: string): Promise<void> {
 
 /** Starts Auth, Firestore and Functions, with the dev entry as the server. */
 export async function startEmulators(options: Options): Promise<ChildProcess> {
-  const { folder, keepData } = options;
-  writeConfig(options);
-  await bundleServerOnChange(join(folder, 'functions'));
+  const { workingDirectory, keepData } = options;
+  writeConfig(options, await watchFunctions());
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   if (keepData) args.push('--export-on-exit', 'data');
-  if (keepData && existsSync(join(folder, 'data'))) args.push('--import', 'data');
+  if (keepData && existsSync(join(workingDirectory, 'data'))) args.push('--import', 'data');
 
   const emulators = start('firebase', args, {
-    cwd: folder,
+    cwd: workingDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
-      XDG_CONFIG_HOME: join(folder, 'config'),
+      XDG_CONFIG_HOME: join(workingDirectory, 'config'),
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     },
   });
-  await untilReady(emulators, join(folder, 'emulators.log'));
+  await waitUntilReady(emulators, join(workingDirectory, 'emulators.log'));
   return emulators;
 }

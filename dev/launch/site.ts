@@ -61,7 +61,7 @@ async function startStack(name: string, sitePort: number): Promise<string> {
   await requireFreePorts(ports);
   const [folder] = await Promise.all([
     buildSite(name),
-    startEmulators({ folder: localPath(name), ports }),
+    startEmulators({ workingDirectory: localPath(name), ports }),
   ]);
   await serveSite(folder, sitePort);
   return `http://${LOOPBACK}:${sitePort}`;
