@@ -2,6 +2,7 @@ import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
+  Text,
   View,
   type StyleProp,
   type TextInput as NativeInput,
@@ -49,7 +50,8 @@ export function Input({
     <View style={style}>
       <TextInput
         mode="outlined"
-        label={label}
+        // Paper renders the label twice, and `aria-label` already names the input.
+        label={<Text aria-hidden>{label}</Text>}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={(error ?? hint) ? noteId : undefined}

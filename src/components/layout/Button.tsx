@@ -1,22 +1,35 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 
 type Props = ButtonProps & { destructive?: boolean };
 
-/** Paper's button, tall enough for a thumb, and red where it destroys. */
-export function Button({ destructive, style, contentStyle, ...button }: Props): ReactElement {
+// Paper's own spinner is a progress bar without an accessible name.
+function renderSpinner({ color }: { color: string }): ReactElement {
+  return <ActivityIndicator size="small" color={color} aria-hidden />;
+}
+
+/** Paper's button with a 44-point touch target. `destructive` applies the error colours. */
+export function Button({
+  destructive,
+  loading,
+  icon,
+  style,
+  contentStyle,
+  ...buttonProps
+}: Props): ReactElement {
   const palette = usePalette();
-  const red =
-    button.mode === 'contained'
+  const destructiveColors =
+    buttonProps.mode === 'contained'
       ? { buttonColor: palette.error, textColor: palette.onError }
       : { textColor: palette.error };
   return (
     <PaperButton
-      {...(destructive ? red : {})}
-      {...button}
+      {...(destructive ? destructiveColors : {})}
+      {...buttonProps}
+      icon={loading ? renderSpinner : icon}
       style={[styles.button, style]}
       contentStyle={[styles.content, contentStyle]}
     />

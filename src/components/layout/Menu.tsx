@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './IconButton';
 import { MenuPopup, type MenuItem } from './MenuPopup';
 
@@ -14,28 +14,36 @@ interface Props {
 export function Menu({ label, items, trigger, style }: Props): ReactElement {
   const anchor = useRef<View>(null);
   const [state, setState] = useState<{ open: boolean; chosen?: MenuItem }>({ open: false });
-  const [place, setPlace] = useState<LayoutRectangle>();
+  const [anchorLayout, setAnchorLayout] = useState<LayoutRectangle>();
 
   // An item acts once the focus is back on the trigger, so a dialog that it opens returns there.
   useEffect(() => {
     if (state.open)
-      anchor.current?.measureInWindow((x, y, width, height) => setPlace({ x, y, width, height }));
+      anchor.current?.measureInWindow((x, y, width, height) =>
+        setAnchorLayout({ x, y, width, height }),
+      );
     else state.chosen?.onPress();
   }, [state]);
 
-  const open = (): void => {
-    setPlace(undefined);
+  const openMenu = (): void => {
+    // The popup is positioned within the window, so an open keyboard could cover it.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    setAnchorLayout(undefined);
     setState({ open: true });
   };
 
   return (
     <View ref={anchor} collapsable={false} style={style}>
-      {trigger ? trigger(open) : <IconButton icon="dots-vertical" label={label} onPress={open} />}
+      {trigger ? (
+        trigger(openMenu)
+      ) : (
+        <IconButton icon="dots-vertical" label={label} onPress={openMenu} />
+      )}
       {state.open && (
         <MenuPopup
           label={label}
           items={items}
-          anchor={place}
+          anchor={anchorLayout}
           onClose={(chosen) => setState({ open: false, chosen })}
         />
       )}

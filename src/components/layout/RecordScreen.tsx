@@ -1,10 +1,13 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import type { Loadable } from '../../types/records.types';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Loaded } from './Loaded';
 import { Screen } from './Screen';
+
+const EXIT_TRANSITION_MS = 400;
 
 interface Props<Value> {
   from: Loadable<Value | undefined>;
@@ -18,7 +21,7 @@ interface Props<Value> {
   children: (value: Value) => ReactNode;
 }
 
-/** Stands in for a screen whose record is loading, out of reach, unknown or deleted. */
+/** Renders a fallback screen while the record is loading, unavailable, unknown or deleted. */
 export function RecordScreen<Value>({
   from,
   title,
@@ -26,7 +29,9 @@ export function RecordScreen<Value>({
   back,
   children,
 }: Props<Value>): ReactNode {
-  if (from.value !== undefined) return children(from.value);
+  // After a delete, the screen must not show "not found" while it animates away.
+  const record = useRetainedValue(from.value, EXIT_TRANSITION_MS);
+  if (record !== undefined) return children(record);
   return (
     <Screen title={title} back={back}>
       <Loaded from={from}>

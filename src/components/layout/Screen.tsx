@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
@@ -47,6 +48,7 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const aboveTabBar = !useWindowClass().wide && !header.back;
+  const isKeyboardVisible = useKeyboardVisible();
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   const raised = { backgroundColor: palette.elevation.level2 };
   usePageTitle(pageTitle ?? header.title);
@@ -84,7 +86,7 @@ export function Screen({
         style={[
           Boolean(footer) && raised,
           footerHidden && styles.hidden,
-          { paddingBottom: aboveTabBar ? 0 : insets.bottom },
+          { paddingBottom: aboveTabBar || isKeyboardVisible ? 0 : insets.bottom },
         ]}
       >
         {footer && <View style={[column, styles.footer]}>{footer}</View>}
