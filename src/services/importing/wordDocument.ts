@@ -1,43 +1,51 @@
-import { strFromU8, strToU8, zipSync, type Zippable } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import type { WordElement } from '../../domain/importing/career/lines/wordLines';
 import { damagedFile } from '../../domain/importing/files/importError';
 import { IMPORT_LIMITS } from '../../domain/importing/files/limits';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import { openZipMembers } from '../../domain/importing/files/zip';
 
-/** mammoth reads only a document's body, and many CVs keep the name in the page header. */
-function headerAsDocument(header: Uint8Array): Zippable {
-  const xml = strFromU8(header)
+type PartsByPath = Record<string, Uint8Array>;
+
+/** Wraps a page header as a document: mammoth reads only the body, and many CVs put the name there. */
+function buildHeaderDocument(header: PickedFile, parts: PartsByPath): PartsByPath {
+  const xml = strFromU8(header.bytes)
     .replace(/<w:hdr\b([^<>]*?)\/>/, '<w:hdr$1></w:hdr>')
     .replace(/<w:hdr\b([^<>]*)>/, '<w:document$1><w:body>')
     .replace('</w:hdr>', '</w:body></w:document>')
-    .replace(/ r:(?:id|embed|link)="[^"<>]*"/g, '');
-  return { 'word/document.xml': strToU8(xml) };
+    // mammoth throws on a table style when the document has no styles part.
+    .replace(/<w:tblStyle\b[^<>]*\/>/g, '');
+  const relationships = parts[`word/_rels/${header.name}.rels`];
+  return {
+    'word/document.xml': strToU8(xml),
+    ...(relationships && { 'word/_rels/document.xml.rels': relationships }),
+  };
 }
 
-/** The fullest page header, if there is one, and then the body. Pictures are never unpacked. */
+/** Returns the trees of the largest page header, if any, and of the body. Never unpacks images. */
 export async function readWordDocument(file: PickedFile): Promise<WordElement[]> {
-  const parts = openZipMembers(
+  const members = openZipMembers(
     file,
     (name) => /\.(xml|rels)$/.test(name),
     IMPORT_LIMITS.wordTextMegabytes,
   );
-  const [header] = parts
+  const [header] = members
     .filter(({ path }) => /^word\/header\d*\.xml$/.test(path))
     .sort((a, b) => b.bytes.length - a.bytes.length);
-  const body = Object.fromEntries(parts.map(({ path, bytes }) => [path, bytes]));
+  const body = Object.fromEntries(members.map(({ path, bytes }) => [path, bytes]));
+  const documents = header ? [buildHeaderDocument(header, body), body] : [body];
 
   const { default: mammoth } = await import('mammoth');
   const trees: WordElement[] = [];
-  const keepTree = (tree: WordElement): WordElement => {
+  const captureTree = (tree: WordElement): WordElement => {
     trees.push(tree);
     return { ...tree, children: [] };
   };
-  for (const members of header ? [headerAsDocument(header.bytes), body] : [body]) {
-    const { buffer } = zipSync(members, { level: 0 });
-    // mammoth's browser build looks for `arrayBuffer`, and its Node build for `buffer`.
+  for (const parts of documents) {
+    const { buffer } = zipSync(parts, { level: 0 });
+    // mammoth's browser build reads `arrayBuffer`, and its Node build reads `buffer`.
     const input = { arrayBuffer: buffer, buffer };
-    await mammoth.convertToHtml(input, { transformDocument: keepTree }).catch(() => {
+    await mammoth.convertToHtml(input, { transformDocument: captureTree }).catch(() => {
       throw damagedFile(file.name);
     });
   }

@@ -8,6 +8,7 @@ interface JobText {
   bullets: string[];
 }
 
+const MIN_WORDS_PER_BULLET = 3;
 const LIST_LABEL =
   /^(?:(?:key|main|major|selected|job|roles?|and|&|responsibilit(?:y|ies)|duties|achievements?|accomplishments?|highlights|description|tasks)\b[\s/:：-]*){1,5}$/i;
 
@@ -32,13 +33,24 @@ export function achievementsIn(text: string): Finding[] {
   return achievementTexts(text).map((part) => ({ kind: 'achievement', text: part }));
 }
 
-/** Paragraphs above the bullets are the summary. Several with no marks are a list whose marks were lost. */
-export function jobText(body: readonly CvLine[]): JobText {
-  const lines = body.filter(({ text }) => !isListLabel(text));
-  const firstBullet = lines.findIndex(({ bullet }) => bullet);
+/** Splits "Ran the tills • Trained new staff" into bullets, but not a list such as "SQL • Excel". */
+function splitInlineBullets(line: CvLine): CvLine[] {
+  const parts = line.text.split(/\s[•●▪]\s/);
+  const wordsPerPart = parts.join(' ').split(' ').length / parts.length;
+  if (parts.length < 2 || wordsPerPart < MIN_WORDS_PER_BULLET) return [line];
+  return parts.map((text) => ({ text, bullet: true }));
+}
+
+/** Paragraphs above the first bullet form the summary. Several paragraphs and no bullet form a list. */
+export function parseJobText(body: readonly CvLine[]): JobText {
+  const lines = body.filter(({ text }) => !isListLabel(text)).flatMap(splitInlineBullets);
+  const firstBulletIndex = lines.findIndex(({ bullet }) => bullet);
   const texts = lines.map(sentenceOf);
-  const opening = texts.slice(0, firstBullet < 0 ? Number(lines.length === 1) : firstBullet);
-  const summary = opening.join('\n').length > EVIDENCE_LIMITS.summary ? [] : opening;
+  const leadingTexts = texts.slice(
+    0,
+    firstBulletIndex < 0 ? Number(lines.length === 1) : firstBulletIndex,
+  );
+  const summary = leadingTexts.join('\n').length > EVIDENCE_LIMITS.summary ? [] : leadingTexts;
   return {
     summary: summary.join('\n'),
     bullets: texts.slice(summary.length).flatMap(achievementTexts),
@@ -47,5 +59,7 @@ export function jobText(body: readonly CvLine[]): JobText {
 
 /** A description from a form's text box. LinkedIn exports its line breaks as spaces. */
 export function describedJob(description: string): JobText {
-  return jobText(textLines(description.replace(/(?=[•●▪◦➢►✓])|(?<=[\s.:]) (?=[-*–] )/g, '\n')));
+  return parseJobText(
+    textLines(description.replace(/(?=[•●▪◦➢►✓])|(?<=[\s.:]) (?=[-*–] )/g, '\n')),
+  );
 }

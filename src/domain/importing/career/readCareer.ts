@@ -1,7 +1,7 @@
 import { decodeJson, decodeText } from '../files/decodeText';
 import { fileTypeOf } from '../files/fileType';
 import { ImportError } from '../files/importError';
-import { checkCvLength, checkItemCount } from '../files/limits';
+import { checkCvLength, checkCvLineCount, checkItemCount } from '../files/limits';
 import type { PickedFile } from '../files/pickedFile';
 import { joinCareers, type Career } from './career';
 import { readCv } from './cv/readCv';
@@ -10,7 +10,8 @@ import type { CvLine } from './lines/cvLine';
 import { pdfLines } from './lines/pdfLines';
 import type { PdfRun } from './lines/pdfRows';
 import { textLines } from './lines/textLines';
-import { wordLines, type WordElement } from './lines/wordLines';
+import { readWordLines, type WordElement } from './lines/wordLines';
+import { LINKEDIN_MEMBER } from './linkedin/linkedinTables';
 import { readLinkedinCsv, readLinkedinZip } from './linkedin/readLinkedin';
 
 /** The libraries that open documents. They differ between phone and website. */
@@ -33,8 +34,9 @@ function withinLimits(career: Career): Career {
   return career;
 }
 
-function careerIn(lines: readonly CvLine[], source: string): Career {
+function parseCvLines(lines: readonly CvLine[], source: string): Career {
   checkCvLength(lines.reduce((sum, { text }) => sum + text.length, 0));
+  checkCvLineCount(lines.length);
   const career = readCv(lines);
   if (career.findings.length > 0) return career;
   throw new ImportError(
@@ -45,7 +47,7 @@ function careerIn(lines: readonly CvLine[], source: string): Career {
 
 function careerInText(text: string, source: string): Career {
   checkCvLength(text.length);
-  return careerIn(textLines(text), source);
+  return parseCvLines(textLines(text), source);
 }
 
 function careerInPdf(file: PickedFile, pages: readonly PdfRun[][]): Career {
@@ -61,7 +63,7 @@ function careerInPdf(file: PickedFile, pages: readonly PdfRun[][]): Career {
   const problems = texts.flatMap((text, index) =>
     text ? [] : `Page ${index + 1} of “${file.name}” has no text to read. It is blank, or a scan.`,
   );
-  return { ...careerIn(pdfLines(pages), `“${file.name}”`), problems };
+  return { ...parseCvLines(pdfLines(pages), `“${file.name}”`), problems };
 }
 
 export function isSpreadsheet(file: PickedFile): boolean {
@@ -73,7 +75,7 @@ async function readFile(file: PickedFile, readers: DocumentReaders): Promise<Car
   const source = `“${file.name}”`;
   switch (fileTypeOf(file)) {
     case 'docx':
-      return careerIn((await readers.readWordDocument(file)).flatMap(wordLines), source);
+      return parseCvLines(readWordLines(await readers.readWordDocument(file)), source);
     case 'pdf':
       return careerInPdf(file, await readers.readPdfPages(file));
     case 'json':
@@ -101,18 +103,38 @@ async function readFile(file: PickedFile, readers: DocumentReaders): Promise<Car
   }
 }
 
-/** Several files make one career, as LinkedIn's loose CSV files do. */
+/** Reads one of several files. A file that cannot be imported becomes a problem, not an error. */
+async function readFileInSet(
+  file: PickedFile,
+  files: readonly PickedFile[],
+  readers: DocumentReaders,
+): Promise<Partial<Career>> {
+  // The other files of an unpacked LinkedIn export hold messages and third parties' data.
+  const isLinkedinExport = files.some(({ name }) => LINKEDIN_MEMBER.test(name));
+  if (isLinkedinExport && /\.csv$/i.test(file.name) && !LINKEDIN_MEMBER.test(file.name))
+    return { problems: [`“${file.name}” was left out: it isn’t one of LinkedIn’s career files.`] };
+  try {
+    return await readFile(file, readers);
+  } catch (error) {
+    if (error instanceof ImportError) return { problems: [error.message] };
+    throw error;
+  }
+}
+
+/** Merges `files` into one career. Throws an `ImportError` if none of them yields any data. */
 export async function readCareer(
   files: readonly PickedFile[],
   readers: DocumentReaders,
 ): Promise<Career> {
-  const career = joinCareers(await Promise.all(files.map((file) => readFile(file, readers))));
-  const saysSomething = Object.values(career.profile).some((field) => field?.length);
-  if (saysSomething || career.findings.length > 0) return withinLimits(career);
-  const names = files.map(({ name }) => `“${name}”`).join(', ');
+  const career = joinCareers(
+    await Promise.all(files.map((file) => readFileInSet(file, files, readers))),
+  );
+  const hasProfile = Object.values(career.profile).some((field) => field?.length);
+  if (hasProfile || career.findings.length > 0) return withinLimits(career);
+  const fileNames = files.map(({ name }) => `“${name}”`).join(', ');
   throw new ImportError(
     career.problems[0] ??
-      `There are no jobs, education or skills in ${names}. Choose another file.`,
+      `There are no jobs, education or skills in ${fileNames}. Choose another file.`,
   );
 }
 

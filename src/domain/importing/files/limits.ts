@@ -11,6 +11,7 @@ export const IMPORT_LIMITS = {
   rows: 10_000,
   cvPages: 50,
   cvCharacters: 200_000,
+  cvLines: 5_000,
   evidenceItems: 2_000,
 } as const;
 
@@ -54,6 +55,14 @@ export function checkCvLength(characterCount: number): void {
   throw new ImportError(
     `This has more than ${IMPORT_LIMITS.cvCharacters.toLocaleString('en')} characters, the most ` +
       'that can be read as a CV. Import it in shorter parts.',
+  );
+}
+
+export function checkCvLineCount(lineCount: number): void {
+  if (lineCount <= IMPORT_LIMITS.cvLines) return;
+  throw new ImportError(
+    `This has more than ${IMPORT_LIMITS.cvLines.toLocaleString('en')} lines, the most that can be ` +
+      'read as a CV. Import it in shorter parts.',
   );
 }
 

@@ -1,13 +1,13 @@
 import type { Career } from '../career';
 import { achievementsIn } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
-import { entryLine } from './entryLines';
+import { classifyLine } from './entryLines';
 
 /** Projects, awards and publications. A project's name and dates open the first line about it. */
 export function readAchievements(lines: readonly CvLine[]): Partial<Career> {
   const texts: string[] = [];
   let top: CvLine | undefined;
-  for (const line of lines.map(entryLine)) {
+  for (const line of lines.map(classifyLine)) {
     const text = line.text.replaceAll('\t', ', ');
     const isNextName = line.isHeader && line.pieces.length > 0 && line.look === top?.look;
     if (top && !isNextName)

@@ -5,7 +5,7 @@ import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { topicOf } from './headings';
 import { isOnlyPeriod } from './periods';
 import { isProse, piecesOf } from './pieces';
-import { splitPlace } from './places';
+import { isPlace, splitPlace } from './places';
 import { namesJob, namesOrganisation } from './vocabulary';
 
 const EMAIL = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/gu;
@@ -17,36 +17,48 @@ const LABEL =
 const DOCUMENT_NAME = /\b(?:curriculum vitae|r[eé]sum[eé]|cv|lebenslauf)(?: of)?(?!\p{L})/giu;
 const NAME =
   /^[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*(?: (?:[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*|\p{Ll}{2,3})){0,4}$/u;
+/** The visible text of hyperlinks, such as "LinkedIn Profile". */
+const LINK_LABELS =
+  /^(?:(?:linked-?in|git-?hub|portfolio|twitter|blog|website|homepage|profile)\b[ /]{0,3}){1,5}$/i;
+/** A one-word label whose value was extracted and replaced by a tab, such as "Home: ". */
+const EMPTY_LABEL = /[\p{L}-]{1,20}: ?(?=\t)/gu;
+const INITIALS = /^\p{Lu}{1,3}$/u;
 const LONGEST_CONTACT_LINE = 400;
 
-function nameOn(line: CvLine): string | undefined {
+function isPersonName(text: string): boolean {
+  if (!NAME.test(text) || LINK_LABELS.test(text)) return false;
+  return !topicOf(text) && !namesOrganisation(text) && !isPlace(text);
+}
+
+/** A single word counts as a name only when the line holds nothing else. */
+function findName(line: CvLine): string | undefined {
   const text = line.text
     .slice(0, LONGEST_CONTACT_LINE)
     .replace(LABEL, '')
     .replace(DOCUMENT_NAME, '');
-  const [name = ''] = piecesOf(text.replace(/,| [-–—] /, '\t'));
-  return NAME.test(name) && !topicOf(name) && !namesOrganisation(name) && splitPlace(name).name
-    ? name
-    : undefined;
+  const pieces = piecesOf(text.replace(/,| [-–—] /, '\t'));
+  const [name = ''] = pieces.filter((piece) => !LINK_LABELS.test(piece) && !INITIALS.test(piece));
+  const isSingleWord = /^\p{Lu}\S*$/u.test(name);
+  return isPersonName(name) && !(isSingleWord && pieces.length > 1) ? name : undefined;
 }
 
 /** The line with the person's name: the largest that could be one, or else the first. */
 export function findNameLine(lines: readonly CvLine[]): CvLine | undefined {
   const rank = (line: CvLine): number =>
     (/^(full )?name\s?:/i.test(line.text) ? 100 : (line.size ?? 11)) -
-    5 * Number(namesJob(nameOn(line) ?? ''));
-  return lines.filter(nameOn).sort((a, b) => rank(b) - rank(a))[0];
+    5 * Number(namesJob(findName(line) ?? ''));
+  return lines.filter(findName).sort((a, b) => rank(b) - rank(a))[0];
 }
 
-/** The top of a CV: who it is about, and how to reach them. */
+/** Reads the name, headline and contact details. `prose` holds the sentences among them. */
 export function readContact(lines: readonly CvLine[]): Partial<Career> & { prose: string[] } {
   const nameLine = findNameLine(lines);
-  const profile: Partial<ProfileFields> = { name: nameLine && nameOn(nameLine) };
+  const profile: Partial<ProfileFields> = { name: nameLine && findName(nameLine) };
   const links = lines.flatMap((line) => line.links ?? []);
   const unplaced: string[] = [];
   const prose: string[] = [];
 
-  function keep(field: 'email' | 'phone' | 'location' | 'headline', text: string): string {
+  function extractField(field: 'email' | 'phone' | 'location' | 'headline', text: string): string {
     profile[field] ??= text;
     if (profile[field] !== text) unplaced.push(text);
     return '\t';
@@ -56,12 +68,13 @@ export function readContact(lines: readonly CvLine[]): Partial<Career> & { prose
     if (line.text.length > LONGEST_CONTACT_LINE) return void prose.push(sentenceOf(line));
     const rest = line.text
       .replace(/\s?:\s/g, ': ')
-      .replace(EMAIL, (email) => keep('email', email))
+      .replace(EMAIL, (email) => extractField('email', email))
       .replace(LINK, (link) => {
         links.push(link.replace(/\.$/, ''));
         return '\t';
       })
-      .replace(PHONE, (phone) => (isOnlyPeriod(phone) ? phone : keep('phone', phone)));
+      .replace(PHONE, (phone) => (isOnlyPeriod(phone) ? phone : extractField('phone', phone)))
+      .replace(EMPTY_LABEL, '');
     const pieces = piecesOf(rest.replace(profile.name ?? '', '').replace(DOCUMENT_NAME, ''))
       .map((piece) => piece.replace(LABEL, ''))
       .filter(Boolean);
@@ -71,18 +84,19 @@ export function readContact(lines: readonly CvLine[]): Partial<Career> & { prose
 
     const others = pieces.flatMap((piece) => {
       const { name, place } = splitPlace(piece);
-      if (place) keep('location', place);
+      if (place) extractField('location', place);
       return name || [];
     });
-    const said = others.join(' | ');
+    const remainingText = others.join(' | ');
     const isBesideContacts =
       line !== nameLine &&
       rest !== line.text &&
       others.length === 1 &&
-      /^\p{Lu}[\p{L} ,.-]+$/u.test(said);
-    if (!/[:\d]/.test(said) && (namesJob(said) || (said && followsName))) keep('headline', said);
-    else if (isBesideContacts) keep('location', said);
-    else unplaced.push(said);
+      /^\p{Lu}[\p{L} ,.-]+$/u.test(remainingText);
+    if (!/[:\d]/.test(remainingText) && (namesJob(remainingText) || (remainingText && followsName)))
+      extractField('headline', remainingText);
+    else if (isBesideContacts) extractField('location', remainingText);
+    else unplaced.push(remainingText);
   });
   return {
     profile: { ...profile, links: links.map(completeLink).filter(isWebLink) },

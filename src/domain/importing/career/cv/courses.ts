@@ -1,7 +1,7 @@
 import type { EvidenceFieldsOf } from '../../../../types/evidence.types';
 import type { Career } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
-import { findPeriod } from './periods';
+import { findPeriod, isOnlyPeriod } from './periods';
 import { piecesOf, trimMarks } from './pieces';
 import { namesOrganisation } from './vocabulary';
 
@@ -37,8 +37,16 @@ function courseOn(line: CvLine): Course {
   };
 }
 
-/** A course to a line, unless its provider and date stand on lines of their own beneath it. */
-export function readCourses(lines: readonly CvLine[]): Partial<Career> {
+/** Splits a table row such as "First aid | 2021 | Food hygiene | 2023" after each date. */
+function splitCourseColumns(line: CvLine): CvLine[] {
+  const pairs = line.text.match(/[^\t]+(?:\t[^\t]+)?/g) ?? [];
+  const isDated = pairs.every((pair) => isOnlyPeriod(pair.split('\t')[1] ?? ''));
+  return isDated ? pairs.map((text) => ({ ...line, text })) : [line];
+}
+
+/** Reads one course per line. Its provider and date may follow on separate lines. */
+export function readCourses(sectionLines: readonly CvLine[]): Partial<Career> {
+  const lines = sectionLines.flatMap(splitCourseColumns);
   const isCourse = ({ text }: CvLine): boolean =>
     text.length <= LONGEST_NAME && !/^(https?:|credential id)/i.test(text);
   const findings: Course[] = [];
@@ -46,10 +54,10 @@ export function readCourses(lines: readonly CvLine[]): Partial<Career> {
   for (const [index, { line, course }] of courses.entries()) {
     const last = findings.at(-1);
     const isAboveItsDate = courses[index + 1]?.course.name === '' && !last?.completedDate;
-    const isSetAsProvider =
+    const isStyledAsProvider =
       isAboveItsDate || line.look !== lines[0]?.look || namesOrganisation(course.name);
     const isProvider =
-      isSetAsProvider && !line.bullet && !course.provider && !COURSE_WORD.test(course.name);
+      isStyledAsProvider && !line.bullet && !course.provider && !COURSE_WORD.test(course.name);
     if (last && (!course.name || (isProvider && !last.provider))) {
       last.provider ??= course.name || undefined;
       last.completedDate ??= course.completedDate;

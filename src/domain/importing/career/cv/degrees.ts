@@ -3,9 +3,9 @@ import { fold } from '../../../../utils/text';
 const QUALIFICATION_WORD =
   /\b(?:bachelor|master|doctor|associate(?:'?s)? (?:of|in|degree)|diplom|degree|certificate|gcses?|gce|[ao]\W{0,3}levels?|highers|baccalaur|abitur|licen(?:ce|ciatura)|matric|grado|class (?:xi*|1[02])|1[02]th)/;
 const QUALIFICATION_LETTERS =
-  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SC)(?!\p{L})/u;
+  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SC)(?!\p{L})/u;
 const GRADE =
-  /\b(?:c?gpa|cpi|grades?|percentage|cum laude|(?:first|1st|second|2nd|third)[- ]class|distinction|merit)\b|\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;
+  /(?:\b|\d)(?:c?gpa|cpi|grades?|percentage|cum laude|(?:first|1st|second|2nd|third)[- ]class|distinction|merit)\b|\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;
 
 export function namesQualification(text: string): boolean {
   return (
@@ -17,18 +17,20 @@ export function namesGrade(text: string): boolean {
   return GRADE.test(text);
 }
 
-/** "BSc in Physics", "BSc, Physics" and "BSc (Hons) Physics" each hold a field of study. */
+/** Splits the field of study from "BSc in Physics", "BSc, Physics" or "BSc (Hons) Physics". */
 export function splitField(text: string): { qualification: string; field?: string } {
-  const join =
-    / in |, | [-–—] |: /.exec(text) ?? /(?<=^\S{2,8}(?: \(Hons\))?) (?!\(|of |degree)/i.exec(text);
-  const [qualification, field] = join
-    ? [text.slice(0, join.index), text.slice(join.index + join[0].length)]
-    : [];
-  const isLetters = QUALIFICATION_LETTERS.test(qualification?.replaceAll('.', '') ?? '');
-  const isWhole = qualification?.includes('(') === qualification?.includes(')');
-  return qualification &&
-    isWhole &&
-    (join?.[0] === ' ' ? isLetters : namesQualification(qualification))
+  const separator =
+    /,? major(?: in|:) | in |, | [-–—] |: /i.exec(text) ??
+    /(?<=^\S{2,8}(?: \(Hons\))?) (?!\(|of |degree)/i.exec(text);
+  if (!separator) return { qualification: text };
+  const qualification = text.slice(0, separator.index);
+  const field = text.slice(separator.index + separator[0].length);
+  const hasBalancedBrackets = qualification.includes('(') === qualification.includes(')');
+  const isQualification =
+    separator[0] === ' '
+      ? QUALIFICATION_LETTERS.test(qualification.replaceAll('.', ''))
+      : namesQualification(qualification);
+  return hasBalancedBrackets && isQualification
     ? { qualification, field }
     : { qualification: text };
 }

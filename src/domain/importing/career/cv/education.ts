@@ -1,10 +1,10 @@
 import type { Career, Finding } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { namesGrade, namesQualification, splitField } from './degrees';
-import { entryLine } from './entryLines';
+import { classifyLine } from './entryLines';
 import type { Period } from './periods';
-import { clausesOf, trimMarks } from './pieces';
-import { splitPlace } from './places';
+import { clausesOf, isProse, trimMarks } from './pieces';
+import { isPlace, splitPlace } from './places';
 import { namesSchool } from './vocabulary';
 
 type Slot = 'institution' | 'qualification' | 'grade';
@@ -22,7 +22,12 @@ interface Study extends Partial<Record<Slot, string>> {
 }
 
 const ASIDE =
-  /^[\w ]{0,20}\b(?:course\w*|modules|thesis|dissertation|minors?|honou?rs|awards|activities|advis[eo]r|supervisor)\s?:/i;
+  /^[\w/ ]{0,20}\b(?:course\w*|modules|thesis|dissertation|minors?|honou?rs|awards|activities|advis[eo]r|supervisor)\s?:/i;
+
+const FIELD_LABEL = /^(?:qualification|degree|institution|school|university)s?\s?:\s/i;
+/** Excludes the full stop of a short abbreviation, such as "B.Sc." */
+const FULL_STOP_BEFORE_TAB = /(?<=\p{Ll}{4})\.(?=\t)/gu;
+const MAX_STUDY_LINE_LENGTH = 200;
 
 function slotOf(text: string): Slot | undefined {
   if (namesQualification(text)) return 'qualification';
@@ -84,36 +89,72 @@ function findingOf(study: Study, above: Study | undefined): Finding {
   };
 }
 
-/** Degrees often have no dates, so a new one begins wherever a fact is given a second time. */
+/** Also accepts a qualification written in sentence case, which `classifyLine` takes for prose. */
+function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
+  const text = line.text.replace(FIELD_LABEL, '').replace(FULL_STOP_BEFORE_TAB, '');
+  const { isHeader, pieces, period } = classifyLine({ ...line, text, bullet: false });
+  if (isHeader) return { facts: pieces.flatMap(splitAfterPlace).flatMap(factsIn), period };
+  if (line.bullet || text.length > MAX_STUDY_LINE_LENGTH || /\d{4}/.test(text))
+    return { facts: [] };
+
+  const phrase = text.replace(/\.$/, '');
+  const [firstWord = ''] = phrase.split(' ', 1);
+  const hasProse = clausesOf(phrase).some((clause) => isProse(clause.text));
+  return { facts: namesQualification(firstWord) && !hasProse ? factsIn(phrase) : [] };
+}
+
+/** Splits "Otley College, Leeds, UK - Catering" at the dash that follows the place. */
+function splitAfterPlace(piece: string): string[] {
+  const [first = '', ...rest] = piece.split(/ [-–—] /);
+  return rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece];
+}
+
+/** True for "School of Business" below a university whose qualification has not been read yet. */
+function isFaculty({ slot, text }: Fact, study: Study | undefined): boolean {
+  if (slot !== 'institution' || !study?.institution || study.qualification) return false;
+  return /\b(?:college|school|faculty|department) of\b/i.test(text);
+}
+
+/** Entries often have no dates, so a new entry starts wherever a field occurs a second time. */
 export function readEducation(lines: readonly CvLine[]): Partial<Career> {
   const studies: Study[] = [];
   const unplaced: string[] = [];
   let followsUnknown = false;
   for (const line of lines) {
-    const { pieces, period } = entryLine({ ...line, bullet: false });
-    const facts = pieces.flatMap(factsIn);
-    const isKnown = facts.some(({ slot }) => slot);
-    const saysNothing = pieces.length === 0 && !period;
-    if (saysNothing || ASIDE.test(line.text) || (line.bullet && !isKnown && facts.length > 0)) {
-      unplaced.push(sentenceOf(line));
+    const previous = studies.at(-1);
+    const { facts: allFacts, period } = parseStudyLine(line);
+    const faculties = period ? [] : allFacts.filter((fact) => isFaculty(fact, previous));
+    const facts = allFacts.filter((fact) => !faculties.includes(fact));
+    const hasKnownFact = facts.some(({ slot }) => slot);
+    const repeatsField =
+      (period && previous?.period) ??
+      facts.some(({ slot }) => slot && slot !== 'grade' && previous?.[slot]);
+
+    // A bullet such as "College Algebra" is a detail, unless the entries themselves are bulleted.
+    const canStartEntry =
+      lines[0]?.bullet || period || facts.some(({ slot }) => slot === 'qualification');
+    const isDetailBullet =
+      line.bullet && facts.length > 0 && (!hasKnownFact || (repeatsField && !canStartEntry));
+    if ((facts.length === 0 && !period) || ASIDE.test(line.text) || isDetailBullet) {
+      if (!isPlace(line.text.slice(0, MAX_STUDY_LINE_LENGTH))) unplaced.push(sentenceOf(line));
       continue;
     }
-    const last = studies.at(-1);
-    const repeats =
-      (period && last?.period) ??
-      facts.some(({ slot }) => slot && slot !== 'grade' && last?.[slot]);
-    const study: Study = last && !repeats ? last : { unknown: [], opensWith: facts[0]?.slot };
-    if (study !== last) {
-      if (last && followsUnknown && isFull(last)) study.unknown = last.unknown.splice(-1);
+
+    const study: Study =
+      previous && !repeatsField ? previous : { unknown: [], opensWith: facts[0]?.slot };
+    if (study !== previous) {
+      if (previous && followsUnknown && isFull(previous))
+        study.unknown = previous.unknown.splice(-1);
       studies.push(study);
     }
     study.period ??= period;
+    unplaced.push(...faculties.map(({ text }) => text));
     for (const { slot, text } of facts) {
       if (!slot) study.unknown.push(text);
       else if (study[slot]) unplaced.push(text);
       else study[slot] = text;
     }
-    followsUnknown = !isKnown && !period;
+    followsUnknown = !hasKnownFact && !period;
   }
   const findings = studies.map((study, index) => findingOf(study, studies[index - 1]));
   return { findings, unplaced: [...unplaced, ...studies.flatMap(({ unknown }) => unknown)] };

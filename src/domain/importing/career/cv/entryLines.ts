@@ -20,12 +20,25 @@ export const TITLE_LABEL =
   /^(?:job )?(?:title|position|role|designation|appointment|post)(?: last)?(?: held)? ?: ?/i;
 const IDLE_LABEL =
   /^(?:(?:dates?|duration|period|years?|location|from|to)(?: ?: ?|$)|(?:company|employer|organi[sz]ation|position|role|designation|(?:job )?title)$)/i;
-const ASIDE =
+const ANNOTATION =
   /^(?:https?:|www\.|(?:tech\w*|tool\w*|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
+const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
+const BEFORE_ANNOTATION = / \(?(?=https?:\/\/|www\.|client: )/gi;
 const LENGTH_OF_TIME =
   /(?<=^|[\t()·|] ?)(?:(?:\d\d?|less than a) (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
-const TERMS = /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term)\)?$/i;
+const TERMS =
+  /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer)\)?$/i;
 const LONGEST_HEADER = 300;
+
+/** True for a link, a list of lowercase tags, or a labelled detail such as "Client: Contoso". */
+export function isAnnotation(text: string): boolean {
+  return ANNOTATION.test(text) || TAG_LIST.test(text);
+}
+
+/** True for text such as "2 years 10 months". */
+export function isDuration(text: string): boolean {
+  return text.replace(LENGTH_OF_TIME, '') === '';
+}
 
 function standsApart({ before, after }: FoundPeriod): boolean {
   return /(?:^|[\t|])[ (]{0,2}$/.test(before) && /^\)?(?:$|\s?[\t|:])/.test(after);
@@ -40,15 +53,18 @@ function namesRole(text: string): boolean {
   return namesJob(text) || namesOrganisation(text);
 }
 
-export function entryLine(line: CvLine): EntryLine {
+export function classifyLine(line: CvLine): EntryLine {
   const body = { ...line, isHeader: false, pieces: [] };
   if (line.text.length > LONGEST_HEADER) return body;
-  const text = line.text.replace(/\s?:\s/g, ': ').replace(LENGTH_OF_TIME, '');
-  if (ASIDE.test(text) || isListLabel(text.replace(/:.*/, ''))) return body;
+  const text = line.text
+    .replace(/\s?:\s/g, ': ')
+    .replace(LENGTH_OF_TIME, '')
+    .replace(BEFORE_ANNOTATION, '\t');
+  if (isAnnotation(text) || isListLabel(text.replace(/:.*/, ''))) return body;
 
   const isLabelled = EMPLOYER_LABEL.test(text) || TITLE_LABEL.test(text);
-  const found = findPeriod(text);
-  const period = found && (isAtAnEdge(found) || (found.isRange && !isLabelled)) ? found : undefined;
+  const match = findPeriod(text);
+  const period = match && (isAtAnEdge(match) || (match.isRange && !isLabelled)) ? match : undefined;
   const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
     .map((piece) => piece.replace(IDLE_LABEL, ''))
     .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
@@ -109,7 +125,7 @@ function splitRunOn(line: CvLine): CvLine[] {
 export function entryLines(lines: readonly CvLine[]): EntryLine[] {
   return joinSplitPeriods(lines)
     .flatMap(splitRunOn)
-    .map(entryLine)
+    .map(classifyLine)
     .filter(
       ({ isHeader, period, pieces }) => !isHeader || period !== undefined || pieces.length > 0,
     );

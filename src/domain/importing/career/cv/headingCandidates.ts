@@ -21,16 +21,13 @@ function candidateOf(line: CvLine): Candidate {
   return { line, words, rest, style, topic: topicOf(words) };
 }
 
-/** "WORK" above "EXPERIENCE", in a margin beside the first job. */
-function joinStacked(candidates: Candidate[]): void {
+/** Merges a heading that wraps in the margin, such as "WORK" above "EXPERIENCE". */
+function mergeWrappedHeadings(candidates: Candidate[]): void {
   candidates.forEach((upper, index) => {
     const lower = candidates[index + 1];
-    if (
-      !lower ||
-      lower.style !== upper.style ||
-      (upper.topic && lower.topic && !/^(and|&) /i.test(lower.words))
-    )
-      return;
+    if (lower?.style !== upper.style) return;
+    const hasTwoTopics = upper.topic && lower.topic && upper.topic !== lower.topic;
+    if (hasTwoTopics && !/^(and|&) /i.test(lower.words)) return;
     const topic = topicOf(`${upper.words} ${lower.words}`);
     if (!topic || upper.line.bullet || !/\p{L}/u.test(upper.words)) return;
     upper.topic = topic;
@@ -46,6 +43,6 @@ function joinStacked(candidates: Candidate[]): void {
 
 export function headingCandidates(lines: readonly CvLine[]): Candidate[] {
   const candidates = lines.map(candidateOf);
-  joinStacked(candidates);
+  mergeWrappedHeadings(candidates);
   return candidates;
 }

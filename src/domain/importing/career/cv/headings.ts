@@ -35,7 +35,7 @@ const TOPIC_WORDS: [Topic, string][] = [
      languages strengths abilities capabilities specialties specialities kenntnisse fahigkeiten
      sprachen langues habilidades competencias idiomas`,
   ],
-  ['tools', 'tools technologies stack'],
+  ['tools', 'tools technologies stack libraries'],
   [
     'achievements',
     `projects awards honours honors achievements accomplishments publications patents talks
@@ -72,7 +72,7 @@ const QUALIFIERS = `and of in my me other additional further relevant related se
   previous prior earlier early past current key core main top major notable professional work
   working career technical tech personal academic research teaching clinical industry industrial
   computer it soft hard digital areas area set extra curricular co community military service
-  software programming executive nursing business management engineering development side
+  software programming frameworks platforms executive nursing business management engineering development side
   attended completed background proficiency known campus on responsibility invited public conference foreign interpersonal practical higher info social record
   professionnelles professionnelle beruflicher laboral profesional profissional academica`;
 

@@ -1,4 +1,4 @@
-import { EMPLOYER_LABEL, entryLine, type EntryLine } from './entryLines';
+import { EMPLOYER_LABEL, classifyLine, type EntryLine } from './entryLines';
 import type { Period } from './periods';
 import { isPlace } from './places';
 import { readRole, titleFirstScore } from './roles';
@@ -42,7 +42,7 @@ function withBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] 
     const [next, later] = lines.slice(index + 1, index + 3);
     const isAboveDate = next?.isHeader && !next.bullet && (next.period ?? later?.period);
     return line.bullet && isAboveDate
-      ? { ...entryLine({ ...line, bullet: false }), bullet: true }
+      ? { ...classifyLine({ ...line, bullet: false }), bullet: true }
       : line;
   });
 }

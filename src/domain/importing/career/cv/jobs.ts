@@ -1,15 +1,17 @@
 import type { EvidenceFieldsOf } from '../../../../types/evidence.types';
 import type { Career } from '../career';
-import { jobText } from '../jobText';
+import { parseJobText } from '../jobText';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { entryLines, type EntryLine } from './entryLines';
 import { jobEntries, type JobEntry } from './jobEntries';
+import { piecesOf } from './pieces';
 import { readRole, titleAndEmployer, titleFirstScore, type Role } from './roles';
-import { titleScore } from './vocabulary';
+import { namesJob, titleScore } from './vocabulary';
 
 type Job = EvidenceFieldsOf<'experience'> & { bullets: string[] };
 
 const MOST_LINES_BEFORE_A_TITLE = 4;
+const MAX_PROMOTED_LINE_LENGTH = 120;
 
 /** An employer may be described before the title is given. */
 function withLateTitle(entry: JobEntry): JobEntry {
@@ -26,8 +28,18 @@ function withLateTitle(entry: JobEntry): JobEntry {
   };
 }
 
+/** Below a header that is only a date, a short line with a job title is the header's second line. */
+function promoteFirstBodyLine(entry: JobEntry): JobEntry {
+  const [firstLine, ...body] = entry.body;
+  if (!firstLine || firstLine.bullet || readRole(entry.header).names.length > 0) return entry;
+  if (firstLine.text.length > MAX_PROMOTED_LINE_LENGTH) return entry;
+  const pieces = piecesOf(firstLine.text.replace(/\.$/, ''));
+  const header = [...entry.header, { ...firstLine, isHeader: true, pieces }];
+  return readRole(header).names.some(namesJob) ? { ...entry, header, body } : entry;
+}
+
 function jobOf({ period, body }: JobEntry, role: Role, habit: number): Job {
-  const { summary, bullets } = jobText(body);
+  const { summary, bullets } = parseJobText(body);
   return {
     kind: 'experience',
     ...titleAndEmployer(role, habit),
@@ -48,22 +60,26 @@ function headsRoles({ header }: JobEntry, { employer, title }: Job): boolean {
 
 export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & { findings: Job[] } {
   const { opening, jobs } = jobEntries(entryLines(lines));
-  const entries = jobs.map(withLateTitle).map((entry) => ({ entry, role: readRole(entry.header) }));
-  const habit = entries.reduce((sum, { role }) => sum + titleFirstScore(role), 0);
+  const entries = jobs
+    .map(withLateTitle)
+    .map(promoteFirstBodyLine)
+    .map((entry) => ({ entry, role: readRole(entry.header) }));
+  const orderScore = entries.reduce((sum, { role }) => sum + titleFirstScore(role), 0);
   const findings: Job[] = [];
-  let head: Job | undefined;
+  // The entry whose employer also applies to the following entries that name none.
+  let parent: Job | undefined;
   for (const { entry, role } of entries) {
-    const job = jobOf(entry, role, habit);
-    if (head && !job.employer) {
-      job.employer = head.employer;
-      job.location ??= head.location;
-      if (!head.title && findings.at(-1) === head) {
-        // The dates beside the employer covered all its roles, and were no job of their own.
+    const job = jobOf(entry, role, orderScore);
+    if (parent && !job.employer) {
+      job.employer = parent.employer;
+      job.location ??= parent.location;
+      if (!parent.title && findings.at(-1) === parent) {
+        // A parent without a title only groups the roles below it, so it is merged into the first.
         findings.pop();
-        job.summary = [head.summary, job.summary].filter(Boolean).join('\n');
-        job.bullets.unshift(...head.bullets);
+        job.summary = [parent.summary, job.summary].filter(Boolean).join('\n');
+        job.bullets = [...parent.bullets, ...job.bullets];
       }
-    } else head = headsRoles(entry, job) ? job : undefined;
+    } else parent = headsRoles(entry, job) ? job : undefined;
     findings.push(job);
   }
   return { findings, unplaced: opening.map(sentenceOf) };

@@ -15,7 +15,7 @@ const LOOSE_MARKS = ' \t,;:|/@*_-–—';
 const SMALL_WORDS =
   /^(?:a|an|and|as|at|de|der|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
 const OPENING_VERB =
-  /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Responsible|I) /u;
+  /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Analy[sz]e|Assist|Collaborate|Conduct|Coordinate|Create|Develop|Ensure|Handle|Implement|Integrate|Maintain|Manage|Oversee|Perform|Prepare|Provide|Supervise|Write|Responsible|I) /u;
 const MOST_WORDS_IN_A_NAME = 18;
 
 /** Without the punctuation that joined it to its neighbours, or half a pair of brackets. */

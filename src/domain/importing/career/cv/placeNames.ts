@@ -25,7 +25,8 @@ export const REGIONS =
   new_south_wales queensland gujarat karnataka kerala maharashtra tamil_nadu telangana uttar_pradesh
   essex hampshire kent lancashire surrey west_yorkshire`);
 
-export const CITIES = nameSet(`remote hybrid onsite on-site abu_dhabi ahmedabad amsterdam athens
+export const CITIES = nameSet(`remote hybrid onsite on-site virtual various_locations
+  multiple_locations work_from_home abu_dhabi ahmedabad amsterdam athens
   atlanta auckland austin baltimore bangalore bangkok barcelona beijing belfast bengaluru berkeley
   berlin birmingham boston brighton brisbane bristol brooklyn brussels budapest buenos_aires cairo
   calgary cambridge cape_town cardiff charlotte chennai chicago cologne copenhagen dallas delhi denver

@@ -22,7 +22,7 @@ const isState = (text: string): boolean => STATE_CODES.has(bare(text));
 const isRegion = (text: string): boolean => isState(text) || REGIONS.has(fold(bare(text)));
 const isCity = (text: string): boolean => CITIES.has(fold(bare(text)));
 
-function couldBeTown(text: string): boolean {
+export function couldBeTown(text: string): boolean {
   return (
     /^[\p{L}.'’-]+( [\p{L}.'’-]+){0,2}$/u.test(text) && !namesJob(text) && !namesOrganisation(text)
   );

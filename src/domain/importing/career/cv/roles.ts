@@ -1,5 +1,6 @@
-import { EMPLOYER_LABEL, TITLE_LABEL, type EntryLine } from './entryLines';
-import { splitPlace } from './places';
+import { EMPLOYER_LABEL, isAnnotation, TITLE_LABEL, type EntryLine } from './entryLines';
+import { isProse } from './pieces';
+import { couldBeTown, splitPlace } from './places';
 import { lowest, namesBoth, splitRole } from './splitRole';
 import { hasLegalForm, isDepartment, titleScore } from './vocabulary';
 
@@ -40,14 +41,34 @@ function namesAmong(pieces: readonly string[], leads: readonly string[]): Names 
   return { names: pieces.filter(isName), others: pieces.filter((piece) => !isName(piece)) };
 }
 
+/** A sentence in a header describes the job. It is never taken as a title or an employer. */
+function isDescription(text: string): boolean {
+  return isProse(text) && Math.abs(scoreOf(text)) <= 2;
+}
+
 export function readRole(header: readonly EntryLine[]): Role {
-  const placed = header.flatMap(({ pieces }) => pieces.map(splitPlace));
+  const pieces = header.flatMap((line) => line.pieces);
+  const splitPieces = pieces.filter((piece) => !isAnnotation(piece)).map(splitPlace);
   const { names, town, others } = namesAmong(
-    [...new Set(placed.map(({ name }) => name).filter(Boolean))],
+    [...new Set(splitPieces.map(({ name }) => name).filter(Boolean))],
     header.flatMap(({ lead }) => lead ?? []),
   );
-  const place = placed.find((piece) => piece.place)?.place;
-  return { names, others, location: [town, place].filter(Boolean).join(', ') || undefined };
+  const located = splitPieces.find((piece) => piece.place);
+  // In "Otley, UK", a name that is neither the title nor the employer is the town.
+  const unlistedTown = others.find((text) => text === located?.name && couldBeTown(text));
+  const descriptions = [...names, town ?? ''].filter(isDescription);
+  const locationParts = [town ?? unlistedTown, located?.place].filter(
+    (part) => part && !descriptions.includes(part),
+  );
+  return {
+    names: names.filter((name) => !descriptions.includes(name)),
+    others: [
+      ...descriptions,
+      ...others.filter((text) => !locationParts.includes(text)),
+      ...pieces.filter(isAnnotation),
+    ],
+    location: locationParts.join(', ') || undefined,
+  };
 }
 
 /** Above zero where the role's words show that its title comes first. */

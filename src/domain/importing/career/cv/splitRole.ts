@@ -67,14 +67,24 @@ function splitAtWord(piece: string, leads: readonly string[]): SplitRole | undef
   return join ? { names: cutAt(piece, join.length) } : undefined;
 }
 
-/** Parts a title and an employer that are written as one piece, at the surest join that it has. */
+/** Splits "Editor for the Fabrikam Trust", but not "Product Manager for Payments". */
+function splitAtPreposition(piece: string): SplitRole | undefined {
+  const [, title = '', employer = ''] =
+    /^(.+?) (?:for|with) (?:the )?(\p{Lu}.*)$/u.exec(piece) ?? [];
+  return titleScore(title) > 2 && namesOrganisation(employer)
+    ? { names: [title, employer] }
+    : undefined;
+}
+
+/** Splits a piece that holds both a title and an employer. Tries the most reliable separator first. */
 export function splitRole(piece: string, leads: readonly string[]): SplitRole | undefined {
   const [, bracketed = ''] = /\(([^()]*)\)$/.exec(piece) ?? [];
-  const bracketsName = namesJob(bracketed) || namesOrganisation(bracketed);
+  const hasBracketedName = namesJob(bracketed) || namesOrganisation(bracketed);
   return (
     splitAtAt(piece) ??
     splitAtClause(piece, clausesOf(piece, 'commasAndDashes')) ??
+    splitAtPreposition(piece) ??
     splitAtWord(piece, leads) ??
-    splitAtClause(piece, clausesOf(piece, bracketsName ? 'all' : 'slashes'))
+    splitAtClause(piece, clausesOf(piece, hasBracketedName ? 'all' : 'slashes'))
   );
 }

@@ -22,7 +22,11 @@ const TITLES =
   scientist sde secretary sergeant server solicitor specialist sre statistician steward strategist
   student stylist superintendent supervisor surgeon surveyor svp swe teacher technician teller tester
   trader trainee trainer translator treasurer trustee tutor underwriter volunteer vp waiter waitress
-  webmaster welder worker writer analista analyste assistante chargee desarrollador developpeur
+  webmaster welder worker writer archivist barber bellman bricklayer busser butcher caddie canvasser
+  caterer conductor crew deckhand dishwasher draughtsman drafter florist geologist greeter groundskeeper
+  handyman landscaper mason mover optician optometrist orderly phlebotomist plasterer postman
+  proofreader radiographer ranger realtor reviewer roofer runner scribe soldier sonographer stocker
+  storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
   directeur gerente ingeniero praktikant praktikum responsable stagiaire werkstudent`);
 const TITLE_ENDING =
   /(?:ologist|therapist|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
@@ -30,7 +34,8 @@ const RANKS = wordSet('senior junior sr jr deputy acting interim graduate tempor
 
 const LEGAL_FORMS = wordSet(`inc incorporated ltd limited llc llp lp plc corp corporation co company
   gmbh ag kg sa sas sarl srl spa bv nv ab oy pte pty pvt bhd`);
-const ORGANISATIONS = wordSet(`agency airlines airways army associates association authority bank
+const ORGANISATIONS = wordSet(`agency alliance federation
+  airlines airways army associates association authority bank
   bureau cafe capital center centre charity church clinic club commission consultancy consultants
   consulting council county district enterprises foundation government group holdings hospital hotel
   industries infotech international lab laboratories laboratory labs library ministry motors museum

@@ -16,8 +16,9 @@ const LIGATURES = /[\uFB00-\uFB06]/g;
 const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF\uFE0F]/g;
 /** Controls, and the private characters in which symbol fonts keep their icons. */
 const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
+// The ranges are geometric shapes, miscellaneous symbols and dingbats.
 const BULLET =
-  /^(?:[•●○◦▪▫■□◆◇❖♦‣⁃∙·⋅➢➤➔→►▶▸»›✓✔✦★∗⚫\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*+>§oØü]|\d\d?[.)])(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
+  /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*+>§oØü]|\d\d?[.)])(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
 
 export function startsWithBullet(text: string): boolean {
   return BULLET.test(text);

@@ -1,4 +1,4 @@
-import { entryLine } from '../cv/entryLines';
+import { classifyLine, isDuration } from '../cv/entryLines';
 import { topicOf } from '../cv/headings';
 import { isSplitPeriod, isOnlyPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
@@ -7,19 +7,22 @@ import { restoreLigatures } from './ligatures';
 import { pdfColumns } from './pdfColumns';
 import { withoutPageFurniture } from './pageFurniture';
 import { pdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
-import { endsSentence, joinWrapped, readsOn } from './wrapping';
+import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
 
 /** A phrase with the lines that it wraps onto. */
 interface Paragraph extends Phrase {
   lastLine: Phrase;
+  isShortHeader: boolean;
 }
 
 // As shares of the type size.
 const WIDEST_LEADING = 2.3;
 const HANGING_INDENT = 2;
+const MIN_UNWRAPPED_GAP = 12;
 /** A line this short may be the longest of its kind without having been wrapped. */
 const SHORTEST_FULL_LINE = 45;
 const TALLEST_PAGE = 14_400;
+const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
 /** How far right the text reaches from each indent. */
 function measuresOf(rows: readonly Row[]): Map<number, number> {
@@ -30,15 +33,18 @@ function measuresOf(rows: readonly Row[]): Map<number, number> {
 }
 
 function isDatedHeader(text: string): boolean {
-  return entryLine({ text: tidy(text), bullet: false }).period !== undefined;
+  return classifyLine({ text: tidy(text), bullet: false }).period !== undefined;
 }
 
-function wrapsOnto(paragraph: Paragraph, next: Phrase, measure: number): boolean {
+/** Decides whether `next` is a wrapped line of `paragraph`, whose column ends at `rightMargin`. */
+function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number): boolean {
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
   if (isSplitPeriod(line.text, next.text)) return true;
   if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > 0.6) return false;
-  if (readsOn(line.text, next.text)) return true;
+  if (isOnlyPeriod(paragraph.text)) return false;
+  if (isContinuation(line.text, next.text))
+    return !paragraph.isShortHeader || hasOpenEnding(line.text);
   const isAligned = Math.abs(next.left - paragraph.indent) <= HANGING_INDENT * line.size;
   if (!isAligned || !line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
@@ -47,39 +53,52 @@ function wrapsOnto(paragraph: Paragraph, next: Phrase, measure: number): boolean
   if (isBullet && next.left < paragraph.left + 0.3 * line.size) return false;
   const [firstWord = ''] = next.text.split(' ', 1);
   const wordWidth = ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
-  const isFull = line.right + wordWidth > measure;
+  const isFull = line.right + wordWidth > rightMargin;
   if (isBullet) return isFull;
-  if (next.font !== line.lastFont || topicOf(next.text)) return false;
+  if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
   return isFull && line.text.length >= SHORTEST_FULL_LINE && !endsSentence(line.text);
 }
 
-function paragraphRows(rows: readonly Row[]): Paragraph[][] {
-  const measures = measuresOf(rows);
-  let open: Paragraph[] = [];
+/** True if a wide gap separates `phrase` from a date on its right, so `phrase` did not wrap. */
+function endsWellBeforeDate(phrase: Phrase, next: Phrase | undefined): boolean {
+  if (!next || startsWithBullet(phrase.text)) return false;
+  return next.left - phrase.right > MIN_UNWRAPPED_GAP * phrase.size && isOnlyPeriod(next.text);
+}
+
+/** Joins wrapped lines. Returns, for each row, the paragraphs that start on it. */
+function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
+  const rightMargins = measuresOf(rows);
+  let openParagraphs: Paragraph[] = [];
   return rows.map((row) => {
     const baseline = row[0]?.baseline ?? 0;
-    open = open.filter(
+    openParagraphs = openParagraphs.filter(
       ({ lastLine }) => Math.abs(baseline - lastLine.baseline) < WIDEST_LEADING * lastLine.size,
     );
-    const opensEntry = row.length > 1 && row.some(({ text }) => isOnlyPeriod(text));
-    const started = row.flatMap((phrase): Paragraph[] => {
-      const above = open.find(
+    const startsEntry = row.length > 1 && row.some(({ text }) => isOnlyPeriod(text));
+    const newParagraphs = row.flatMap((phrase, index): Paragraph[] => {
+      const continued = openParagraphs.find(
         (paragraph) =>
-          (!opensEntry ||
+          (!startsEntry ||
             startsWithBullet(paragraph.text) ||
             isSplitPeriod(paragraph.text, phrase.text)) &&
-          wrapsOnto(paragraph, phrase, measures.get(Math.round(paragraph.indent)) ?? 0),
+          isWrappedLine(paragraph, phrase, rightMargins.get(Math.round(paragraph.indent)) ?? 0),
       );
-      if (!above) return [{ ...phrase, lastLine: phrase }];
-      above.text = joinWrapped(above.text, phrase.text);
-      above.lastLine = phrase;
+      if (!continued) {
+        const isShortHeader = endsWellBeforeDate(phrase, row[index + 1]);
+        return [{ ...phrase, lastLine: phrase, isShortHeader }];
+      }
+      continued.text = joinWrapped(continued.text, phrase.text);
+      continued.lastLine = phrase;
       return [];
     });
-    const isCovered = (paragraph: Paragraph): boolean =>
-      started.some(({ left, right }) => left < paragraph.right && right > paragraph.left);
-    open = [...started, ...open.filter((paragraph) => !isCovered(paragraph))];
-    return started;
+    const isOverlapped = (paragraph: Paragraph): boolean =>
+      newParagraphs.some(({ left, right }) => left < paragraph.right && right > paragraph.left);
+    openParagraphs = [
+      ...newParagraphs,
+      ...openParagraphs.filter((paragraph) => !isOverlapped(paragraph)),
+    ];
+    return newParagraphs.filter(({ text }) => !isDuration(text));
   });
 }
 
@@ -123,6 +142,6 @@ function belowEarlierPages(rows: readonly Row[], page: number): Row[] {
 
 export function pdfLines(pages: readonly PdfRun[][]): CvLine[] {
   return pdfColumns(withoutPageFurniture(pages.map(pdfRows)).map(belowEarlierPages)).flatMap(
-    (column) => liftMarginNotes(paragraphRows(column)).flatMap(lineOf),
+    (column) => liftMarginNotes(groupParagraphs(column)).flatMap(lineOf),
   );
 }

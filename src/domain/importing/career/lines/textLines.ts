@@ -1,6 +1,6 @@
 import { cvLine, startsWithBullet, type CvLine } from './cvLine';
 import { isPageNumber } from './pageFurniture';
-import { endsSentence, joinWrapped, readsOn } from './wrapping';
+import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 const MARKDOWN_HEADING = /^#{1,6}(?=\s)/;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\]\(([^()\s]{1,500})\)/g;
@@ -21,7 +21,7 @@ function unwrap(lines: readonly string[]): string[] {
     const isOpenBullet = startsWithBullet(opening.trim()) && above.length >= SHORTEST_FULL_LINE;
     const hangs = indentOf(line) > indentOf(opening);
     const finishes = !endsSentence(above) && /(?:\b\p{Ll}+|[\d%)])\.$/u.test(text.slice(-30));
-    const goesOn = readsOn(above, text) || (isOpenBullet && (hangs || finishes));
+    const goesOn = isContinuation(above, text) || (isOpenBullet && (hangs || finishes));
     if (text && goesOn && !startsWithBullet(text))
       paragraphs.push(joinWrapped(paragraphs.pop() ?? '', text));
     else {

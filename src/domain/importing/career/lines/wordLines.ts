@@ -1,6 +1,7 @@
 import { topicOf } from '../cv/headings';
-import { isOnlyPeriod } from '../cv/periods';
+import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { cvLine, tidy, type CvLine } from './cvLine';
+import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
 export interface WordElement {
@@ -15,6 +16,8 @@ export interface WordElement {
   isAllCaps?: boolean;
   fontSize?: number | null;
 }
+
+const MIN_WRAPPED_LINE_LENGTH = 60;
 
 function textOf(element: WordElement): string {
   if (element.type === 'tab') return '\t';
@@ -76,8 +79,27 @@ function rowLines(row: WordElement): CvLine[] {
   ];
 }
 
-export function wordLines(element: WordElement): CvLine[] {
+function wordLines(element: WordElement): CvLine[] {
   if (element.type === 'paragraph') return paragraphLines(element);
   if (element.type === 'tableRow') return rowLines(element);
   return (element.children ?? []).flatMap(wordLines);
+}
+
+/** Documents converted from PDF end a paragraph at every line break. */
+function isHardWrapped(previous: CvLine, line: CvLine): boolean {
+  if (line.bullet || !/^\p{Ll}[^\t]*$/u.test(line.text)) return false;
+  const ending = previous.text.slice(-MIN_WRAPPED_LINE_LENGTH);
+  if (ending.length < MIN_WRAPPED_LINE_LENGTH || ending.includes('\t')) return false;
+  return !endsSentence(ending) && !findPeriod(ending)?.isRange && isContinuation(ending, line.text);
+}
+
+export function readWordLines(trees: readonly WordElement[]): CvLine[] {
+  const lines: CvLine[] = [];
+  for (const line of trees.flatMap(wordLines)) {
+    const previous = lines.at(-1);
+    if (previous && isHardWrapped(previous, line))
+      previous.text = joinWrapped(previous.text, line.text);
+    else lines.push(line);
+  }
+  return lines;
 }

@@ -4,11 +4,16 @@ const WORD_ENDING =
   /^[a-z]{0,2}(?:tions?|tional|sions?|ments?|ings?|ity|ities|ance|ence|ive|ture|ly)\b/;
 const SHORTEST_WRAPPED = 20;
 
-/** The words alone show that the second line goes on from the first. */
-export function readsOn(above: string, below: string): boolean {
+/** True if `text` ends in a comma, a hyphen, a conjunction or a preposition. */
+export function hasOpenEnding(text: string): boolean {
+  return OPEN_ENDING.test(text.slice(-8));
+}
+
+/** True if the wording alone shows that `below` continues `above`. */
+export function isContinuation(above: string, below: string): boolean {
   if (above.length < SHORTEST_WRAPPED || ADDRESS.test(below)) return false;
   // Not "iOS Developer" or "eBay".
-  return OPEN_ENDING.test(above.slice(-8)) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
+  return hasOpenEnding(above) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
 }
 
 export function endsSentence(text: string): boolean {
