@@ -9,6 +9,7 @@ import { Touchable } from '../layout/Touchable';
 
 interface Props {
   label: string;
+  labelVariant?: 'bodyLarge' | 'bodyMedium' | 'titleMedium';
   detail?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
@@ -20,6 +21,7 @@ interface Props {
 
 export function TickBox({
   label,
+  labelVariant = 'bodyLarge',
   detail,
   checked,
   onChange,
@@ -28,7 +30,7 @@ export function TickBox({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
-  const ink = checked ? palette.primary : palette.onSurfaceVariant;
+  const iconColor = checked ? palette.primary : palette.onSurfaceVariant;
   return (
     <Touchable
       role="checkbox"
@@ -40,10 +42,10 @@ export function TickBox({
       <Icon
         source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={24}
-        color={disabled ? palette.onSurfaceDisabled : ink}
+        color={disabled ? palette.onSurfaceDisabled : iconColor}
       />
       <View style={arrange.fill}>
-        <Text variant="bodyLarge">{label}</Text>
+        <Text variant={labelVariant}>{label}</Text>
         {Boolean(detail) && <Muted>{detail}</Muted>}
         {children}
       </View>

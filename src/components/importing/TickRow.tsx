@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -8,22 +8,24 @@ import { Tag } from '../layout/Tag';
 
 interface Props {
   title: string;
+  titleVariant?: ComponentProps<typeof TickBox>['labelVariant'];
   detail?: string;
   ticked: boolean;
   onTick: (ticked: boolean) => void;
   onEdit?: () => void;
-  /** What must be filled in first. Ticking such a row opens its editor. */
+  /** A validation message. While it is set, pressing the row calls `onEdit`, not `onTick`. */
   needs?: string;
-  /** Why it may be left out, such as "Already saved". */
+  /** A duplicate label, such as "Already saved". */
   note?: string;
   disabled?: boolean;
-  /** More tags. */
+  /** Additional tags. */
   children?: ReactNode;
 }
 
-/** One thing that an import found. */
+/** One selectable record in an import preview. */
 export function TickRow({
   title,
+  titleVariant,
   detail,
   ticked,
   onTick,
@@ -37,6 +39,7 @@ export function TickRow({
     <View style={styles.row}>
       <TickBox
         label={title}
+        labelVariant={titleVariant}
         detail={detail}
         checked={ticked}
         onChange={needs && onEdit ? () => onEdit() : onTick}

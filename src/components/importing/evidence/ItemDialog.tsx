@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { KIND_LABELS } from '../../../domain/evidence/describe';
 import { blankForm, formOf, type EvidenceForm } from '../../../domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '../../../domain/evidence/readForm';
@@ -53,6 +54,13 @@ export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Pro
   const { field: kind } = useController({ control: editor.form.control, name: 'kind' });
   const jobs = items.filter(({ id, fields }) => fields.kind === 'experience' && id !== item?.id);
 
+  const swapTitleAndEmployer = (): void => {
+    const { title, employer } = editor.form.getValues();
+    const options = { shouldDirty: true, shouldValidate: true };
+    editor.form.setValue('title', employer, options);
+    editor.form.setValue('employer', title, options);
+  };
+
   return (
     <FormDialog
       title={item ? `Edit ${kind.value}` : 'Add to the import'}
@@ -70,7 +78,16 @@ export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Pro
         value={kind.value}
         onChange={kind.onChange}
       />
+      {kind.value === 'experience' && (
+        <Button compact icon="swap-vertical" style={styles.swap} onPress={swapTitleAndEmployer}>
+          Swap title and employer
+        </Button>
+      )}
       <EvidenceInputs form={editor.form} evidence={jobs.map(convertToEvidence)} item={record} />
     </FormDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  swap: { alignSelf: 'flex-end' },
+});

@@ -18,6 +18,8 @@ interface Props extends ItemActions {
 }
 
 const INITIAL_ROW_COUNT = 12;
+/** Keeps several jobs within one phone screen. */
+const NARROW_ACHIEVEMENT_COUNT = 2;
 
 /** Deselects the group or, if nothing in it is selected, selects its valid new items. */
 function SelectAllButton({ group, onSelect, disabled }: Props): ReactElement | null {
@@ -46,20 +48,26 @@ function SelectAllButton({ group, onSelect, disabled }: Props): ReactElement | n
 export function ItemGroupPanel({ group, ...actions }: Props): ReactElement {
   const { kind, rows } = group;
   const palette = usePalette();
-  const hasTwoColumns = useWindowClass().wide && isNamedKind(kind);
+  const { wide } = useWindowClass();
+  const hasTwoColumns = wide && isNamedKind(kind);
+  const achievementCount = wide ? INITIAL_ROW_COUNT : NARROW_ACHIEVEMENT_COUNT;
   return (
     <Panel
       title={`${KIND_LABELS[kind].section} (${rows.length})`}
       icon={KIND_LOOKS[kind].icon}
       action={<SelectAllButton group={group} {...actions} />}
     >
-      <FirstFew items={rows} count={INITIAL_ROW_COUNT} style={hasTwoColumns && styles.columns}>
+      <FirstFew
+        items={rows}
+        count={INITIAL_ROW_COUNT}
+        style={[styles.list, hasTwoColumns && styles.columns]}
+      >
         {({ item, achievements }) => (
           <View key={item.id} style={hasTwoColumns && styles.column}>
             <ItemRow item={item} {...actions} />
             {achievements.length > 0 && (
               <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
-                <FirstFew items={achievements} count={INITIAL_ROW_COUNT}>
+                <FirstFew items={achievements} count={achievementCount}>
                   {(achievement) => (
                     <ItemRow key={achievement.id} item={achievement} {...actions} />
                   )}
@@ -74,12 +82,14 @@ export function ItemGroupPanel({ group, ...actions }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the tick boxes and edit buttons, which have their own padding, with the panel's title.
+  list: { marginLeft: -space.xs, marginRight: -space.md },
   columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   column: { width: '48%' },
   achievements: {
     marginLeft: space.lg - 1,
     marginBottom: space.md,
-    paddingLeft: space.xs,
+    paddingLeft: space.sm,
     borderLeftWidth: 2,
   },
 });

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import type { ProfilePreview } from '../../../domain/importing/career/preview/careerPreview';
+import { space } from '../../../styles/metrics';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { TickRow } from '../TickRow';
@@ -13,21 +16,34 @@ interface Props {
 
 export function ProfilePanel({ profile, onSelect, onEdit, disabled }: Props): ReactElement {
   const { name, headline, email, phone, location, links, summary } = profile.fields;
-  const contactDetails = [email, phone, location, ...links].filter(Boolean).join(' · ');
+  const contactDetails = [email, phone, location, ...links].filter(Boolean).join('\n');
   return (
     <Panel title="Profile" icon="account-outline">
       {profile.base && (
         <Muted>This fills the gaps in your profile. What you have written stays.</Muted>
       )}
-      <TickRow
-        title={name || 'No name'}
-        detail={[headline, contactDetails, summary].filter(Boolean).join('\n')}
-        needs={profile.validationMessage}
-        ticked={profile.selected}
-        onTick={onSelect}
-        onEdit={onEdit}
-        disabled={disabled}
-      />
+      <View style={styles.row}>
+        <TickRow
+          title={name || 'No name'}
+          titleVariant="titleMedium"
+          detail={headline}
+          needs={profile.validationMessage}
+          ticked={profile.selected}
+          onTick={onSelect}
+          onEdit={onEdit}
+          disabled={disabled}
+        />
+      </View>
+      {contactDetails !== '' && <Muted>{contactDetails}</Muted>}
+      {summary !== undefined && (
+        <Text variant="bodyMedium" numberOfLines={4}>
+          {summary}
+        </Text>
+      )}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginLeft: -space.xs, marginRight: -space.md, marginVertical: -space.xs },
+});
