@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 // Loaded first, so that the mock of reanimated which it installs can be undone below.
 import 'expo-router/testing-library';
+import { NativeModules } from 'react-native';
 
 jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
 
@@ -26,6 +27,11 @@ jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-na
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+
+// The date picker's Android modules must be registered before it is imported.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 // The browser tests run these three against the emulators.
 jest.mock('../../../src/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
