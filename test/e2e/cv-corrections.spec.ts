@@ -33,7 +33,7 @@ test('a declined correction keeps the wording and is not offered again', async (
 }) => {
   await member.open('/cvs/base');
   await button(page, 'Review').click();
-  await button(dialog(page), 'Leave').click();
+  await button(dialog(page), 'Leave as is').click();
   await expect(text(page, 'Your evidence has changed')).toBeHidden();
   await expect(field(page, 'Analyst, Northwind text')).toHaveValue(ORIGINAL.job);
 });

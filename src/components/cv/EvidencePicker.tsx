@@ -38,7 +38,7 @@ function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupPr
     <View role="group" aria-label={section} style={arrange.tight}>
       <View style={[styles.header, { backgroundColor }]}>
         <TickBox
-          label={`${section} (${selectedCount} of ${allIds.length})`}
+          label={`${section} (${selectedCount}/${allIds.length})`}
           checked={selectedCount === allIds.length}
           onChange={(checked) => onSelect(allIds, checked)}
           style={arrange.fill}
@@ -76,8 +76,11 @@ export function EvidencePicker({
 
   const getDetail = (item: Evidence): string => {
     const job =
-      item.kind === 'achievement' && allEvidence.find(({ id }) => id === item.experienceId);
-    return evidenceSubtitle(job && !evidence.includes(job) ? job : item);
+      item.kind === 'achievement'
+        ? allEvidence.find(({ id }) => id === item.experienceId)
+        : undefined;
+    const isListedWithoutJob = job?.kind === 'experience' && !evidence.includes(job);
+    return isListedWithoutJob ? job.employer : evidenceSubtitle(item);
   };
 
   return (

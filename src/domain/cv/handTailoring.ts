@@ -1,10 +1,10 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import { splitNames } from '../evidence/nameLists';
-import { evidencePassages } from '../fit/evidencePassages';
+import { evidencePassages, type EvidencePassage } from '../fit/evidencePassages';
 import { createMatcher, type Hit, type Match, type Passage } from '../fit/matcher';
 import { bodyLines, isNameList, readLine } from './body';
-import { unusedEvidence } from './pullIn';
+import { createUnusedFilter } from './pullIn';
 
 /** A requirement as the CV's own text covers it, with evidence that could still be added. */
 export interface ChecklistRow extends Pick<
@@ -14,7 +14,7 @@ export interface ChecklistRow extends Pick<
   offers: Evidence[];
 }
 
-const MOST_OFFERS = 3;
+const MAX_OFFER_COUNT = 3;
 
 function passagesOf({ kind, entry, body }: CvSection): Passage[] {
   if (!isNameList(kind)) return [{ text: entry?.title ?? '' }, ...bodyLines(body)];
@@ -22,35 +22,48 @@ function passagesOf({ kind, entry, body }: CvSection): Passage[] {
   return splitNames(body.replace(/:/g, ',')).map((text) => ({ text, isName: true }));
 }
 
-/** One shared word is enough when the CV lacks it, or when it is the very thing asked for. */
-function answers({ keys, isExact, passage }: Hit<Passage>, onCv: Match<Passage>): boolean {
-  if (passage.isName) return isExact;
-  const { missingWords, matchedWords, hits, coverage } = onCv;
-  const telling = [
+/**
+ * Returns a predicate for whether an evidence hit answers the requirement. One shared keyword is
+ * enough if the CV lacks it, or if it is a skill or tool that the requirement names.
+ */
+function createRelevanceFilter(cvMatch: Match<Passage>): (hit: Hit<Passage>) => boolean {
+  const { missingWords, matchedWords, hits, coverage } = cvMatch;
+  const sufficientKeys = new Set([
     ...(coverage === 'covered' ? [] : missingWords.map(({ key }) => key)),
-    ...hits.flatMap((hit) => (hit.isExact && hit.keys.length === 1 ? hit.keys : [])),
-  ];
-  const asksOneThing = missingWords.length + matchedWords.length === 1;
-  return keys.length >= 2 || asksOneThing || keys.some((key) => telling.includes(key));
+    ...hits.filter(({ isExact, keys }) => isExact && keys.length === 1).flatMap(({ keys }) => keys),
+  ]);
+  const hasOneKeyword = missingWords.length + matchedWords.length === 1;
+  return ({ keys, isExact, passage }) => {
+    if (passage.isName) return isExact;
+    return keys.length >= 2 || hasOneKeyword || keys.some((key) => sufficientKeys.has(key));
+  };
 }
 
-export function checklistFor(
+/** Matches each requirement against the evidence that can be added to a section's body. */
+export function matchAddableEvidence(
   requirements: readonly string[],
-  sections: readonly CvSection[],
   evidence: readonly Evidence[],
+): Match<EvidencePassage>[] {
+  const addableItems = evidence.filter(({ kind }) => kind !== 'experience' && kind !== 'education');
+  return requirements.map(createMatcher(evidencePassages(addableItems)));
+}
+
+export function buildChecklist(
+  evidenceMatches: readonly Match<EvidencePassage>[],
+  sections: readonly CvSection[],
 ): ChecklistRow[] {
-  const shown = sections.filter(({ hidden }) => !hidden);
-  const addable = evidence.filter(({ kind }) => kind !== 'experience' && kind !== 'education');
-  const matchUnused = createMatcher(evidencePassages(unusedEvidence(shown, addable)));
-  return requirements.map(createMatcher(shown.flatMap(passagesOf))).map((onCv) => ({
-    requirement: onCv.requirement,
-    coverage: onCv.coverage,
-    matchedWords: onCv.matchedWords,
-    offers: matchUnused(onCv.requirement)
-      .hits.filter((hit) => answers(hit, onCv))
-      .slice(0, MOST_OFFERS)
-      .map(({ passage }) => passage.item),
-  }));
+  const visibleSections = sections.filter(({ hidden }) => !hidden);
+  const matchCv = createMatcher(visibleSections.flatMap(passagesOf));
+  const isUnused = createUnusedFilter(visibleSections);
+  return evidenceMatches.map(({ requirement, hits }) => {
+    const cvMatch = matchCv(requirement);
+    const offers = hits
+      .filter(createRelevanceFilter(cvMatch))
+      .map(({ passage }) => passage.item)
+      .filter(isUnused)
+      .slice(0, MAX_OFFER_COUNT);
+    return { requirement, coverage: cvMatch.coverage, matchedWords: cvMatch.matchedWords, offers };
+  });
 }
 
 /** Bullets move only within their own list, so none ends up under another paragraph. */

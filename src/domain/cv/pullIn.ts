@@ -7,21 +7,23 @@ import { sourceOf } from './wording';
 
 const USUAL_ORDER = Object.keys(HEADINGS);
 
-/** The evidence that these sections neither came from nor repeat word for word. */
-export function unusedEvidence<Item extends Evidence>(
-  sections: readonly CvSection[],
-  evidence: readonly Item[],
-): Item[] {
-  return evidence.filter((item) => {
-    const { text, entry } = sourceOf(item);
-    return !sections.some(
-      (section) =>
-        (!entry && findVerbatim(section, text)) ||
-        section.sources.some(
-          (source) => source.evidenceId === item.id && stillStands(section, source),
-        ),
-    );
-  });
+function usesEvidence(sections: readonly CvSection[], item: Evidence): boolean {
+  const isSource = sections.some((section) =>
+    section.sources.some((source) => source.evidenceId === item.id && stillStands(section, source)),
+  );
+  if (isSource) return true;
+  const { text, entry } = sourceOf(item);
+  return !entry && sections.some((section) => findVerbatim(section, text));
+}
+
+/** Returns a memoized predicate for evidence that `sections` neither derive from nor quote. */
+export function createUnusedFilter(sections: readonly CvSection[]): (item: Evidence) => boolean {
+  const resultsById = new Map<string, boolean>();
+  return (item) => {
+    const isUnused = resultsById.get(item.id) ?? !usesEvidence(sections, item);
+    resultsById.set(item.id, isUnused);
+    return isUnused;
+  };
 }
 
 /** A job or degree goes among its own kind by date. Anything else goes where a CV usually has it. */

@@ -8,7 +8,7 @@ import {
   moveUnderHeading,
   updateSections,
 } from '../../../src/domain/cv/outline';
-import { pullIn, unusedEvidence } from '../../../src/domain/cv/pullIn';
+import { createUnusedFilter, pullIn } from '../../../src/domain/cv/pullIn';
 import {
   achievement,
   bodyOf,
@@ -22,6 +22,8 @@ import {
   sections,
   withBody,
 } from '../../fixtures/smallCareer';
+
+const findUnusedEvidence = (cvSections, items) => items.filter(createUnusedFilter(cvSections));
 
 describe('a body', () => {
   it.each(['• Led', '•Led', '- Led', '  * Led', '– Led', '➢ Led', '✔\uFE0F Led', '\uF0B7\tLed'])(
@@ -73,7 +75,7 @@ describe('the outline', () => {
 });
 
 describe('pulling in evidence', () => {
-  const unusedIds = (list, items = evidence) => unusedEvidence(list, items).map(({ id }) => id);
+  const unusedIds = (list, items = evidence) => findUnusedEvidence(list, items).map(({ id }) => id);
 
   it('offers nothing that is on the CV, even reworded', () => {
     expect(unusedIds(sections)).toEqual([]);

@@ -1,12 +1,16 @@
 import { describe, expect, it } from 'vitest';
-import { checklistFor, relevantBulletsFirst } from '../../../src/domain/cv/handTailoring';
+import {
+  buildChecklist,
+  matchAddableEvidence,
+  relevantBulletsFirst,
+} from '../../../src/domain/cv/handTailoring';
 import { updateSections } from '../../../src/domain/cv/outline';
 import { pullIn } from '../../../src/domain/cv/pullIn';
 import { assessFit } from '../../../src/domain/fit/assessFit';
 import { achievement, bodyOf, evidence, sections, withBody } from '../../fixtures/smallCareer';
 
-const rowFor = (requirement, list = sections, items = evidence) =>
-  checklistFor([requirement], list, items)[0];
+const buildRow = (requirement, cvSections = sections, items = evidence) =>
+  buildChecklist(matchAddableEvidence([requirement], items), cvSections)[0];
 const coverages = (rows) => rows.map(({ coverage }) => coverage);
 
 describe('the checklist beside a tailored CV', () => {
@@ -19,21 +23,26 @@ describe('the checklist beside a tailored CV', () => {
       'Stock forecasts',
     ];
     const expected = ['covered', 'partial', 'none', 'none', 'covered'];
-    expect(coverages(checklistFor(requirements, sections, evidence))).toEqual(expected);
+    expect(
+      coverages(buildChecklist(matchAddableEvidence(requirements, evidence), sections)),
+    ).toEqual(expected);
     expect(coverages(assessFit(requirements, evidence))).toEqual(expected);
   });
 
   it('ticks off what is typed, and not what is hidden', () => {
-    expect(rowFor('Tableau', withBody(sections, 'tools', 'Charts: Tableau, Excel')).coverage).toBe(
-      'covered',
+    expect(
+      buildRow('Tableau', withBody(sections, 'tools', 'Charts: Tableau, Excel')).coverage,
+    ).toBe('covered');
+    const hidden = buildRow(
+      'Advanced Excel',
+      updateSections(sections, ['tools'], { hidden: true }),
     );
-    const hidden = rowFor('Advanced Excel', updateSections(sections, ['tools'], { hidden: true }));
     expect(hidden).toMatchObject({ coverage: 'none', offers: [{ id: 'excel' }] });
   });
 
   it('shows a hidden list again without doubling the item', () => {
     const hidden = updateSections(sections, ['tools'], { hidden: true });
-    expect(pullIn(hidden, rowFor('Excel', hidden).offers)).toEqual(sections);
+    expect(pullIn(hidden, buildRow('Excel', hidden).offers)).toEqual(sections);
   });
 
   it('offers the achievements that answer a requirement, until they are on the CV', () => {
@@ -44,13 +53,13 @@ describe('the checklist beside a tailored CV', () => {
       achievement('party', 'Ran the regional summer party'),
     ];
     const offerIds = (requirement) =>
-      rowFor(requirement, sections, items).offers.map(({ id }) => id);
+      buildRow(requirement, sections, items).offers.map(({ id }) => id);
     expect(offerIds('Dashboards in Tableau')).toEqual(['tableau']);
     expect(offerIds('Advanced SQL')).toEqual(['queries']);
     expect(offerIds('Regional stock forecasts')).toEqual([]);
 
-    const added = pullIn(sections, rowFor('Dashboards in Tableau', sections, items).offers);
-    expect(rowFor('Dashboards in Tableau', added, items)).toMatchObject({
+    const added = pullIn(sections, buildRow('Dashboards in Tableau', sections, items).offers);
+    expect(buildRow('Dashboards in Tableau', added, items)).toMatchObject({
       coverage: 'covered',
       offers: [],
     });

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { withIds } from '../../../domain/cv/evidenceChoices';
 import { sizeProblem } from '../../../domain/cv/limits';
-import { pullIn, unusedEvidence } from '../../../domain/cv/pullIn';
+import { createUnusedFilter, pullIn } from '../../../domain/cv/pullIn';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
 import { notify } from '../../../hooks/feedback';
 import type { CvSection } from '../../../types/cv.types';
@@ -26,7 +26,10 @@ export function AddEvidenceDialog({
   readOnly,
   onClose,
 }: Props): ReactElement {
-  const unusedItems = useMemo(() => unusedEvidence(sections, evidence), [sections, evidence]);
+  const unusedItems = useMemo(
+    () => evidence.filter(createUnusedFilter(sections)),
+    [sections, evidence],
+  );
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [error, setError] = useState<string>();
   const selectedItems = unusedItems.filter(({ id }) => selectedIds.includes(id));

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { acceptCorrection, leaveCorrection, type Correction } from '../../../domain/cv/corrections';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
 import { arrange } from '../../../styles/arrange';
+import { radius, space } from '../../../styles/metrics';
+import { usePalette } from '../../../styles/theme';
 import { WordDiff } from '../../diff/WordDiff';
 import { Button } from '../../layout/Button';
 import { Dialog } from '../../layout/Dialog';
@@ -20,9 +22,10 @@ export function CorrectionsDialog({
   readOnly,
   onClose,
 }: Props): ReactElement {
-  const decide = (decision: typeof acceptCorrection, chosen: Correction[]): void => {
-    editSections((sections) => chosen.reduce(decision, sections));
-    if (chosen.length === corrections.length) onClose();
+  const borderColor = usePalette().outlineVariant;
+  const applyDecision = (decision: typeof acceptCorrection, targets: Correction[]): void => {
+    editSections((sections) => targets.reduce(decision, sections));
+    if (targets.length === corrections.length) onClose();
   };
   return (
     <Dialog
@@ -35,7 +38,7 @@ export function CorrectionsDialog({
             <Button
               mode="contained"
               disabled={readOnly}
-              onPress={() => decide(acceptCorrection, corrections)}
+              onPress={() => applyDecision(acceptCorrection, corrections)}
             >
               Accept all
             </Button>
@@ -48,7 +51,7 @@ export function CorrectionsDialog({
           key={`${correction.sectionKey}/${correction.evidenceId}`}
           role="group"
           aria-label={correction.label}
-          style={arrange.stack}
+          style={[styles.correction, { borderColor }]}
         >
           <View>
             <Heading level={3}>{correction.label}</Heading>
@@ -57,17 +60,16 @@ export function CorrectionsDialog({
           <WordDiff before={correction.before} after={correction.after} />
           <View style={arrange.actions}>
             <Button
-              mode="outlined"
+              compact
               disabled={readOnly}
-              onPress={() => decide(leaveCorrection, [correction])}
+              onPress={() => applyDecision(leaveCorrection, [correction])}
             >
-              Leave
+              Leave as is
             </Button>
             <Button
               mode="contained-tonal"
-              icon="check"
               disabled={readOnly}
-              onPress={() => decide(acceptCorrection, [correction])}
+              onPress={() => applyDecision(acceptCorrection, [correction])}
             >
               Accept
             </Button>
@@ -77,3 +79,7 @@ export function CorrectionsDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  correction: { gap: space.sm, padding: space.md, borderWidth: 1, borderRadius: radius.card },
+});

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { checklistFor } from '../../../domain/cv/handTailoring';
 import { cvManuscript } from '../../../domain/documents/manuscripts';
 import { shelves } from '../../../domain/records/shelves';
 import type { Career } from '../../../hooks/cv/useCareer';
 import { useCvEditor } from '../../../hooks/cv/useCvEditor';
+import { useRoleChecklist } from '../../../hooks/cv/useRoleChecklist';
 import { useSettled } from '../../../hooks/documents/useSettled';
 import { useRecord } from '../../../hooks/useRecords';
 import type { Cv } from '../../../types/cv.types';
@@ -26,11 +26,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
 
   const manuscript = useMemo(() => cvManuscript(cv, career.profile), [cv, career.profile]);
   const debouncedSections = useSettled(cv.sections);
-  const rows = useMemo(
-    () =>
-      application ? checklistFor(application.requirements, debouncedSections, career.evidence) : [],
-    [application, debouncedSections, career.evidence],
-  );
+  const rows = useRoleChecklist(application?.requirements, debouncedSections, career.evidence);
 
   const preview = (
     <>
