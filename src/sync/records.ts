@@ -30,6 +30,8 @@ function isOpen(watch: Watch): boolean {
 
 function publish(watch: Watch, records: Identified[]): void {
   updateShelf(shelfKey(watch.shelf), { records, live: true, omitted: 0 });
+  // A store subscriber signs out synchronously when the account record is deleted.
+  if (!isOpen(watch)) return;
   clearTimeout(watch.mirroring);
   // Storing a long list takes a while, so the longer it is, the longer it waits for a lull.
   const wait = Math.min(records.length, 500);
