@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { privacyMask } from '../../../functions/src/ai/model/privacyMask';
+import { createPrivacyMask } from '../../../functions/src/ai/model/privacyMask';
 
 const profile = {
   name: 'Ann Lee',
@@ -10,25 +10,27 @@ const profile = {
 
 it.each([
   ['ANN  LEE is an analyst', '[[1]] is an analyst'],
+  ['Ann is an analyst. Ask for Ann or Ms Lee', '[[1]] is an analyst. Ask for [[1]] or Ms [[2]]'],
+  ['Surveyed the lee shore', 'Surveyed the lee shore'],
   ['Write to Ann.Lee+cv@example.org.', 'Write to [[1]].'],
   ['Call 07700 900 123 or +44 (0)7700-900123', 'Call [[1]] or [[2]]'],
   ['See example.org/in/ann-lee', 'See [[1]]'],
   ['Read x[[2]] in R for Ann Lee', 'Read x[[1]] in R for [[2]]'],
   ['Worked with Joann Leeson on 900 cases', 'Worked with Joann Leeson on 900 cases'],
 ])('sends “%s” as “%s”, and restores it', (body, sent) => {
-  const mask = privacyMask(profile);
+  const mask = createPrivacyMask(profile);
   expect(mask.hide({ body })).toEqual({ body: sent });
   expect(mask.restore({ body: sent })).toEqual({ body });
 });
 
 it('hides a name in a script without spaces', () => {
-  expect(privacyMask({ name: '山田太郎', links: [] }).hide('私は山田太郎です')).toBe(
+  expect(createPrivacyMask({ name: '山田太郎', links: [] }).hide('私は山田太郎です')).toBe(
     '私は[[1]]です',
   );
 });
 
 it('leaves the brief’s own labels alone', () => {
-  expect(privacyMask({ name: 'Light', links: [] }).hide({ task: 'light' })).toEqual({
+  expect(createPrivacyMask({ name: 'Light', links: [] }).hide({ task: 'light' })).toEqual({
     task: 'light',
   });
 });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Profile } from '../../../../src/types/profile.types';
 import { RunError } from './aiModel';
 import type { AiModel, Brief } from './aiModel';
-import { privacyMask } from './privacyMask';
+import { createPrivacyMask } from './privacyMask';
 
 /** Several times a long CV with 500 evidence items and the longest posting. */
 const MAX_BRIEF_LENGTH = 400_000;
@@ -31,7 +31,7 @@ async function answerWithin(waitMs: number, model: AiModel, brief: Brief): Promi
 export function askerOf(model: AiModel, waitMs: number): AskModel {
   return async ({ brief, answerSchema, profile }) => {
     if (JSON.stringify(brief).length > MAX_BRIEF_LENGTH) throw new RunError('tooLong');
-    const mask = privacyMask(profile);
+    const mask = createPrivacyMask(profile);
     const answer = await answerWithin(waitMs, model, mask.hide(brief));
     const checked = v.safeParse(answerSchema, mask.restore(answer));
     if (!checked.success) throw new RunError('unusable', 'The answer has the wrong shape');

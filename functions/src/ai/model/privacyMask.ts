@@ -36,26 +36,38 @@ function mapTexts<Value>(value: Value, change: (text: string) => string): Value 
   ) as Value;
 }
 
-/**
- * The profile is never sent, but people also type their name or number into a summary.
- * Those travel as numbered marks, and are put back into the answer.
- */
-export function privacyMask(profile: Profile | undefined): PrivacyMask {
-  // Text that already looks like a mark is masked too, so that it comes back as it was.
-  const details = new RegExp([MARK, ...(profile ? privatePatterns(profile) : [])].join('|'), 'giu');
-  const hidden = new Map<string, string>();
+/** Matches each capitalised word of `name`, case-sensitively, so that "Will" spares "will". */
+function getNamePartPatterns(name: string): string[] {
+  return (name.match(/\p{Lu}[\p{L}'’-]{2,}/gu) ?? []).map(wholeWords);
+}
 
-  function markFor(detail: string): string {
-    const mark = `[[${hidden.size + 1}]]`;
-    hidden.set(mark, detail);
-    return mark;
+/**
+ * The profile is never sent, but a CV section or an evidence item may repeat its name or contact
+ * details. `hide` replaces those with numbered placeholders, and `restore` reverses it.
+ */
+export function createPrivacyMask(profile: Profile | undefined): PrivacyMask {
+  const patterns = [
+    // Text that already looks like a placeholder is masked too, so that it is restored unchanged.
+    new RegExp([MARK, ...(profile ? privatePatterns(profile) : [])].join('|'), 'giu'),
+    ...getNamePartPatterns(profile?.name ?? '').map((pattern) => new RegExp(pattern, 'gu')),
+  ];
+  const maskedTexts: string[] = [];
+
+  function getPlaceholder(text: string): string {
+    if (!maskedTexts.includes(text)) maskedTexts.push(text);
+    return `[[${maskedTexts.indexOf(text) + 1}]]`;
+  }
+
+  function getMaskedText(placeholder: string): string {
+    return maskedTexts[Number(placeholder.slice(2, -2)) - 1] ?? '';
   }
 
   return {
-    hide: (value) => mapTexts(value, (text) => text.replace(details, markFor)),
-    restore: (value) =>
+    hide: (value) =>
       mapTexts(value, (text) =>
-        text.replace(new RegExp(MARK, 'g'), (mark) => hidden.get(mark) ?? ''),
+        patterns.reduce((result, pattern) => result.replace(pattern, getPlaceholder), text),
       ),
+    restore: (value) =>
+      mapTexts(value, (text) => text.replace(new RegExp(MARK, 'g'), getMaskedText)),
   };
 }
