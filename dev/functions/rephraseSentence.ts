@@ -42,6 +42,9 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
 /** The first word of a clause, and each word that follows "and". */
 const VERB_POSITIONS = /(?<=^| and )\p{L}+/gu;
 
+const ACTION_THEN_RESULT =
+  /^(.+), (?:which )?((?:cut|doubl|halv|improv|increas|lift|lower|rais|reduc|sav|shorten).+?)(\.?)$/;
+
 function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -63,8 +66,7 @@ function startWithVerb(sentence: string): string {
 
 /** "Moved reports to SQL, saving a day" becomes "Saved a day by moving reports to SQL". */
 function startWithResult(sentence: string): string {
-  const [, action = '', result = '', fullStop = ''] =
-    /^(.+), (?:which )?(.+?)(\.?)$/.exec(sentence) ?? [];
+  const [, action = '', result = '', fullStop = ''] = ACTION_THEN_RESULT.exec(sentence) ?? [];
   const method = inflectClause(action, GERUND_BY_PAST);
   const outcome = inflectClause(inflectClause(result, GERUND_BY_PAST) ?? result, PAST_BY_GERUND);
   return method && outcome ? `${capitalise(outcome)} by ${method}${fullStop}` : sentence;

@@ -58,7 +58,8 @@ function rewriteSummary(context: RewriteContext, body: string): string {
   const achievement = selectEvidence(context, 'achievement').find(
     (text) => !containsText(opening ?? '', text),
   );
-  return [opening, describeSkills(context), achievement ?? getFirstSentence(latestJob?.body ?? '')]
+  const jobDescription = body.trim() ? undefined : getFirstSentence(latestJob?.body ?? '');
+  return [opening, describeSkills(context), achievement ?? jobDescription]
     .flatMap((sentence) => (sentence ? [endSentence(rephraseSentence(sentence))] : []))
     .join(' ');
 }

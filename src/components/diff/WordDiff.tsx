@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { compareWording } from '../../domain/diff/compareWording';
@@ -11,24 +11,24 @@ interface Props {
   after: string;
   beforeLabel?: string;
   afterLabel?: string;
-  /** Places in `after` that the reader should check. */
+  /** Character ranges of `after` to underline. */
   flags?: readonly Span[];
 }
 
-/** The earlier wording above the later, with the words that differ marked in both. */
-export function WordDiff({
+/** Renders `before` above `after`, with the words that differ highlighted in both. */
+export const WordDiff = memo(function WordDiff({
   before,
   after,
   beforeLabel = 'Before',
   afterLabel = 'After',
   flags,
 }: Props): ReactElement {
-  const marked = useMemo(() => compareWording(before, after, flags), [before, after, flags]);
+  const diff = useMemo(() => compareWording(before, after, flags), [before, after, flags]);
   return (
     <View style={arrange.stack}>
-      <Passage side="before" label={beforeLabel} lines={marked.before} />
+      <Passage side="before" label={beforeLabel} lines={diff.before} />
       <Divider />
-      <Passage side="after" label={afterLabel} lines={marked.after} />
+      <Passage side="after" label={afterLabel} lines={diff.after} />
     </View>
   );
-}
+});

@@ -44,8 +44,12 @@ export function MethodPanel({ allowance, modes, method, onSelect }: Props): Reac
   return (
     <Panel title="How to tailor">
       {allowance && planHasTailoring && (
-        <Notice tone={allowance.left > 0 ? 'neutral' : 'warning'} icon="lightning-bolt">
-          {`${allowance.left} of ${countOf(allowance.limit, 'AI run')} left. Resets on ${formatDay(allowance.resetDate)}.`}
+        <Notice
+          tone={allowance.left > 0 ? 'neutral' : 'warning'}
+          icon="lightning-bolt"
+          title={`${allowance.left} of ${countOf(allowance.limit, 'AI run')} left`}
+        >
+          {`Resets on ${formatDay(allowance.resetDate)}`}
         </Notice>
       )}
       <RadioList

@@ -31,5 +31,5 @@ export function ReviewLink({ cvId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: space.sm, borderRadius: radius.panel },
+  container: { paddingHorizontal: space.md, borderRadius: radius.panel },
 });

@@ -29,7 +29,7 @@ export function ReviewList({ cv, exportAttemptId }: Props): ReactElement {
   const completedRuns =
     runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
   const reviews = useReviews(cv.sections, completedRuns);
-  const decisions = useDecisions(cv);
+  const decisions = useDecisions(cv.id);
   const firstUndecidedReview = reviews.value?.find(({ undecided }) => undecided.length > 0);
   const { scrollRef, contentRef, cardRef } = useScrollToCard(
     firstUndecidedReview && exportAttemptId,

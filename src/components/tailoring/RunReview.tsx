@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '../../domain/cv/describeSection';
+import type { Choice } from '../../domain/tailoring/decisions';
 import type { Review } from '../../domain/tailoring/review';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
 import type { Decisions } from '../../hooks/tailoring/useDecisions';
@@ -28,7 +29,7 @@ interface Props {
 export function RunReview({
   cv,
   review,
-  decisions,
+  decisions: { disabled, saveDecision, discardRun },
   collapsible,
   exportAttemptId,
   firstUndecidedRef,
@@ -38,6 +39,10 @@ export function RunReview({
   const editedCard = cards.find(({ suggestion }) => suggestion.id === editedSuggestionId);
   const suggestedKeys = new Set(cards.map(({ section }) => section.key));
   const otherSections = cv.sections.filter(({ key, hidden }) => !hidden && !suggestedKeys.has(key));
+  const handleDecision = useCallback(
+    (suggestionId: string, choice: Choice) => saveDecision(run.id, suggestionId, choice),
+    [saveDecision, run.id],
+  );
 
   const cardList = (
     <View style={styles.list}>
@@ -48,9 +53,9 @@ export function RunReview({
           ref={card === undecided[0] ? firstUndecidedRef : undefined}
           card={card}
           highlighted={exportAttemptId !== undefined && undecided.includes(card)}
-          disabled={decisions.blocked}
-          onDecide={(choice) => decisions.saveDecision(review, card, choice)}
-          onWriteOwn={() => setEditedSuggestionId(card.suggestion.id)}
+          disabled={disabled}
+          onDecide={handleDecision}
+          onWriteOwn={setEditedSuggestionId}
         />
       ))}
       {otherSections.length > 0 && (
@@ -61,11 +66,7 @@ export function RunReview({
 
   return (
     <View role="group" aria-label={MODE_LABELS[run.mode]} style={!collapsible && styles.list}>
-      <RunHeader
-        review={review}
-        disabled={decisions.blocked}
-        onDiscard={() => void decisions.discardRun(review)}
-      />
+      <RunHeader review={review} disabled={disabled} onDiscard={() => void discardRun(run.id)} />
       {collapsible ? (
         // The key reopens a closed accordion when a blocked export has to show one of its cards.
         <Accordion

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { sectionLabel } from '../../domain/cv/describeSection';
 import type { Choice } from '../../domain/tailoring/decisions';
+import { isReordering } from '../../domain/tailoring/isReordering';
 import type { ReviewCard } from '../../domain/tailoring/review';
 import { explainFlag } from '../../domain/tailoring/wording';
 import { arrange } from '../../styles/arrange';
@@ -11,6 +12,7 @@ import { usePalette } from '../../styles/theme';
 import { WordDiff } from '../diff/WordDiff';
 import { Button } from '../layout/Button';
 import { Heading } from '../layout/Heading';
+import { Muted } from '../layout/Muted';
 import { Notice } from '../layout/Notice';
 import { Panel } from '../layout/Panel';
 import { Tag } from '../layout/Tag';
@@ -22,8 +24,8 @@ interface Props {
   /** This card has blocked an export. */
   highlighted: boolean;
   disabled: boolean;
-  onDecide: (choice: Choice) => Promise<void>;
-  onWriteOwn: () => void;
+  onDecide: (suggestionId: string, choice: Choice) => Promise<void>;
+  onWriteOwn: (suggestionId: string) => void;
   /** Set only on the card that a blocked export scrolls to. */
   ref?: Ref<View>;
 }
@@ -38,12 +40,12 @@ export function SuggestionCard({
 }: Props): ReactElement {
   const palette = usePalette();
   const { section, editedSince } = card;
-  const { original, suggested, flags, decision } = card.suggestion;
+  const { id, original, suggested, flags, decision } = card.suggestion;
   const title = sectionLabel(section);
 
   const keepCurrentButton = (
     <Button
-      onPress={() => void onDecide({ decision: 'custom', customText: section.body })}
+      onPress={() => void onDecide(id, { decision: 'custom', customText: section.body })}
       disabled={disabled}
     >
       Keep current text
@@ -71,6 +73,9 @@ export function SuggestionCard({
           afterLabel="Suggested"
           flags={flags}
         />
+        {isReordering(section.kind, original, suggested) && (
+          <Muted>Only the order changes. The words are all yours.</Muted>
+        )}
         {flags.length > 0 && (
           <Notice tone="warning" icon="flag-outline" title="Check the underlined words">
             {[...new Set(flags.map(explainFlag))].join('\n')}
@@ -91,6 +96,7 @@ export function SuggestionCard({
           </Notice>
         )}
         <DecisionButtons
+          suggestionId={id}
           storedDecision={decision}
           disabled={disabled}
           onDecide={onDecide}

@@ -1,5 +1,6 @@
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
+import { sizeProblem } from '../cv/limits';
 import { patch, put, revised } from '../records/changes';
 import { shelves } from '../records/shelves';
 import { chosenText } from './review';
@@ -8,11 +9,14 @@ import { runRemovalChanges } from './runRemoval';
 
 export type Choice = { decision: 'accepted' | 'kept' } | { decision: 'custom'; customText: string };
 
-function withBodies(cv: Cv, bodies: ReadonlyMap<string, string>): Change {
+/** Throws if the result exceeds the CV size limit, since such a CV could not be read back. */
+function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Change {
   const sections = cv.sections.map((section) => {
-    const body = bodies.get(section.key);
+    const body = bodyByKey.get(section.key);
     return body === undefined ? section : { ...section, body };
   });
+  const sizeError = sizeProblem(sections);
+  if (sizeError) throw new RangeError(sizeError);
   return put(shelves.cvs, revised(cv, { sections }));
 }
 
@@ -35,7 +39,7 @@ export function decisionChanges(
   return [
     patch(shelves.suggestions(run.id), decided.id, choice),
     // Written even when its text stays, so that its revision stops a choice made on a stale screen.
-    withBodies(cv, new Map([[decided.sectionKey, chosenText(decided)]])),
+    createBodyUpdate(cv, new Map([[decided.sectionKey, chosenText(decided)]])),
     ...(isLast && run.state === 'ready'
       ? [patch(shelves.tailorRuns, run.id, { state: 'reviewed' })]
       : []),
@@ -49,5 +53,5 @@ export function discardChanges(cv: Cv, { run, suggestions, cards }: Review): Cha
       .filter(({ suggestion, editedSince }) => suggestion.decision === 'accepted' && !editedSince)
       .map(({ suggestion }) => [suggestion.sectionKey, suggestion.original]),
   );
-  return [withBodies(cv, originals), ...runRemovalChanges(run, suggestions)];
+  return [createBodyUpdate(cv, originals), ...runRemovalChanges(run, suggestions)];
 }

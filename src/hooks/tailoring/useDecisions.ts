@@ -1,22 +1,28 @@
+import { useCallback, useRef } from 'react';
+import { shelfKey, shelves } from '../../domain/records/shelves';
 import {
   decisionChanges,
   discardChanges,
   overwritesEdit,
   type Choice,
 } from '../../domain/tailoring/decisions';
-import type { Review, ReviewCard } from '../../domain/tailoring/review';
+import { reviewOf, type Review } from '../../domain/tailoring/review';
+import { shelfState } from '../../store/recordsStore';
 import { dropDraft } from '../../sync/drafts';
 import type { Cv } from '../../types/cv.types';
+import type { Identified, Shelf } from '../../types/records.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
 import { ownWordingDraftKey } from './useOwnWording';
 
 export interface Decisions {
-  /** Each decision writes the CV's next revision, so they are saved one at a time. */
-  blocked: boolean;
-  saveDecision: (review: Review, card: ReviewCard, choice: Choice) => Promise<void>;
-  discardRun: (review: Review) => Promise<void>;
+  /** Offline, or an earlier write is unconfirmed. */
+  disabled: boolean;
+  saveDecision: (runId: string, suggestionId: string, choice: Choice) => Promise<void>;
+  discardRun: (runId: string) => Promise<void>;
 }
+
+type ReviewTask = (cv: Cv, review: Review) => Promise<void>;
 
 const REPLACE_QUESTION = {
   title: 'Replace your edit?',
@@ -33,20 +39,50 @@ const DISCARD_QUESTION = {
   destructive: true,
 };
 
-export function useDecisions(cv: Cv): Decisions {
-  const { save, blocked } = useSave();
-  return {
-    blocked,
+function getLoadedRecords<Item extends Identified>(collection: Shelf<Item>): Item[] {
+  // Records are validated against the collection's schema before they enter the store.
+  return (shelfState(shelfKey(collection)).records ?? []) as Item[];
+}
 
-    saveDecision: async (review, card, choice) => {
-      if (overwritesEdit(card, choice) && !(await confirm(REPLACE_QUESTION))) return;
-      await save(decisionChanges(cv, review, card, choice));
+/** Calls `task` with the store's current CV and review, unless either has been deleted. */
+async function runReviewTask(cvId: string, runId: string, task: ReviewTask): Promise<void> {
+  const cv = getLoadedRecords(shelves.cvs).find(({ id }) => id === cvId);
+  const run = getLoadedRecords(shelves.tailorRuns).find(({ id }) => id === runId);
+  if (cv && run) await task(cv, reviewOf(cv, run, getLoadedRecords(shelves.suggestions(runId))));
+}
+
+/** Every decision writes the CV's next revision, so each one is queued behind the previous write. */
+export function useDecisions(cvId: string): Decisions {
+  const { save, saving, blocked } = useSave();
+  const queue = useRef(Promise.resolve());
+
+  const enqueueTask = useCallback(
+    (runId: string, task: ReviewTask) => {
+      queue.current = queue.current.then(() => runReviewTask(cvId, runId, task));
+      return queue.current;
     },
+    [cvId],
+  );
 
-    discardRun: async (review) => {
-      if (!(await confirm(DISCARD_QUESTION)) || !(await save(discardChanges(cv, review)))) return;
-      for (const { id } of review.suggestions) dropDraft(ownWordingDraftKey(review.run.id, id));
+  const saveDecision = useCallback<Decisions['saveDecision']>(
+    (runId, suggestionId, choice) =>
+      enqueueTask(runId, async (cv, review) => {
+        const card = review.cards.find(({ suggestion }) => suggestion.id === suggestionId);
+        if (!card) return;
+        if (overwritesEdit(card, choice) && !(await confirm(REPLACE_QUESTION))) return;
+        await save(() => decisionChanges(cv, review, card, choice));
+      }),
+    [enqueueTask, save],
+  );
+
+  const discardRun = async (runId: string): Promise<void> => {
+    if (!(await confirm(DISCARD_QUESTION))) return;
+    await enqueueTask(runId, async (cv, review) => {
+      if (!(await save(() => discardChanges(cv, review)))) return;
+      for (const { id } of review.suggestions) dropDraft(ownWordingDraftKey(runId, id));
       notify('Suggestions discarded.');
-    },
+    });
   };
+
+  return { disabled: blocked && !saving, saveDecision, discardRun };
 }

@@ -25,7 +25,15 @@ const suggestion = (key, fields = {}) => ({
   ...fields,
 });
 const cvWith = (bodies) =>
-  created('cv', { sections: Object.entries(bodies).map(([key, body]) => ({ key, body })) });
+  created('cv', {
+    sections: Object.entries(bodies).map(([key, body]) => ({
+      key,
+      kind: 'custom',
+      heading: key,
+      body,
+      sources: [],
+    })),
+  });
 const bodiesAfter = (changes) =>
   changes.find(({ path }) => path === 'cvs').record.sections.map(({ body }) => body);
 
@@ -66,6 +74,12 @@ describe('a decision', () => {
       decision: 'kept',
     });
     expect(bodiesAfter(changes)).toEqual(['old a']);
+  });
+
+  it('throws if it would take the CV over its size limit', () => {
+    const fullBodies = [...'bcdefg'].map((key) => [key, 'x'.repeat(20_000)]);
+    const fullCv = cvWith({ a: '', ...Object.fromEntries(fullBodies) });
+    expect(() => decide(fullCv, [suggestion('a')], { decision: 'accepted' })).toThrow(RangeError);
   });
 
   it('marks the run reviewed when it is the last', () => {

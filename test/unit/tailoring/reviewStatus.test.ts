@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import { getExportBlockReason, getReviewStatus } from '../../../src/domain/tailoring/reviewStatus';
+import { runProgress } from '../../../src/domain/tailoring/runProgress';
+
+const PENDING = { runId: 'run', mode: 'light' };
+const FAILED = { ...PENDING, problem: { reason: 'timeout' } };
+
+describe('export', () => {
+  const getReason = (input) =>
+    getExportBlockReason(getReviewStatus({ runCount: 1, undecidedCount: 0, ...input }));
+
+  it.each([
+    ['an undecided suggestion', { undecidedCount: 1 }],
+    ['a pending run', { progress: PENDING }],
+    ['a failed run after an undecided one', { undecidedCount: 2, progress: FAILED }],
+  ])('is blocked by %s', (_, input) => {
+    expect(getReason(input)).toMatch(/before you export/);
+  });
+
+  it.each([
+    ['no runs', { runCount: 0 }],
+    ['a decided run', {}],
+    ['a failed run', { progress: FAILED }],
+  ])('is allowed with %s', (_, input) => {
+    expect(getReason(input)).toBeUndefined();
+  });
+});
+
+describe('runProgress', () => {
+  const request = { action: 'tailor', ...PENDING };
+
+  it('reports a refused request, which has no stored run', () => {
+    const problem = { reason: 'quota' };
+    expect(runProgress([], { request, problem })).toEqual({ ...PENDING, problem });
+  });
+
+  it('prefers a stored ready run to a request whose response was lost', () => {
+    const runs = [{ id: 'run', state: 'ready' }];
+    expect(runProgress(runs, { request, problem: { reason: 'unreachable' } })).toBeUndefined();
+  });
+});
