@@ -1,0 +1,159 @@
+import type { Page } from '@playwright/test';
+import { shelves } from '../../src/domain/records/shelves';
+import { ORIGINAL, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
+import { expectAccessible } from './support/access';
+import { exportDocument } from './support/exports';
+import { expect, test, type Member } from './support/fixtures';
+import { button, dialog, field, panel, text } from './support/locators';
+
+const REVIEW_PATH = '/cvs/tailored/review';
+const JOB_CARD = 'Analyst, Northwind';
+const HIGHLIGHT = 'Decide this one before you export.';
+const TWO_DECIDED = { decisions: { summary: 'accepted', job: 'kept' } };
+
+test.use({ account: { aiConsent: true }, viewport: { width: 390, height: 800 } });
+
+async function readBodies(member: Member) {
+  const { sections } = (await member.read(shelves.cvs)).find(({ id }) => id === 'tailored');
+  return Object.fromEntries(sections.map(({ key, body }) => [key, body]));
+}
+
+async function expectSkillsCardHighlighted(page: Page) {
+  await expect(text(panel(page, 'Skills'), HIGHLIGHT)).toBeInViewport();
+  await expect(text(page, HIGHLIGHT)).toHaveCount(1);
+}
+
+test('the review shows the reminder, the flagged words and what was left out', async ({
+  page,
+  member,
+}) => {
+  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.open(REVIEW_PATH);
+
+  await expect(text(page, 'Check each suggestion against your real experience')).toBeVisible();
+  await expect(panel(page, JOB_CARD)).toContainText('“Tableau” is not in your evidence.');
+  await expect(text(page, '1 suggestion was left out')).toBeVisible();
+  await expect(text(page, 'it added a qualification not found in your evidence')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('Acceptance 8: export is blocked, and the undecided card is highlighted', async ({
+  page,
+  member,
+}) => {
+  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.open(REVIEW_PATH);
+  await button(page, 'Export PDF').click();
+
+  await expectSkillsCardHighlighted(page);
+  expect(await member.read(shelves.sent('role'))).toEqual([]);
+});
+
+for (const [origin, path, format] of [
+  ['the CV editor', '/cvs/tailored', 'Word'],
+  ['the review’s preview', `${REVIEW_PATH}?view=preview`, 'PDF'],
+]) {
+  test(`a ${format} export from ${origin} leads to the undecided card`, async ({
+    page,
+    member,
+  }) => {
+    await member.seed(withReadyRun(TWO_DECIDED));
+    await member.open(path);
+    await button(page, `Export ${format}`).click();
+    await expectSkillsCardHighlighted(page);
+  });
+}
+
+test('Acceptance 9: after Keep original, the PDF has the original section', async ({
+  page,
+  member,
+}) => {
+  await member.seed(withReadyRun({ decisions: { job: 'kept', skills: 'accepted' } }));
+  await member.open(REVIEW_PATH);
+  await button(panel(page, 'Summary'), 'Keep original').click();
+  await expect(text(page, '3 of 3 decided')).toBeVisible();
+
+  const pdf = await exportDocument(page, 'PDF');
+  expect(pdf.text).toContain(ORIGINAL.summary);
+  expect(pdf.text).not.toContain(SUGGESTED.summary);
+});
+
+test('custom text replaces the section', async ({ page, member }) => {
+  await member.seed(withReadyRun());
+  await member.open(REVIEW_PATH);
+  await button(panel(page, 'Summary'), 'Write my own').click();
+  await field(page, 'Your wording').fill('Analyst who writes SQL.');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+
+  await expect(panel(page, 'On your CV now')).toContainText('Analyst who writes SQL.');
+  expect(await readBodies(member)).toEqual({ ...ORIGINAL, summary: 'Analyst who writes SQL.' });
+});
+
+test('a decision made by keyboard keeps the focus on its button', async ({ page, member }) => {
+  await member.seed(withReadyRun());
+  await member.open(REVIEW_PATH);
+  const acceptButton = button(panel(page, 'Summary'), 'Accept');
+  await acceptButton.press('Enter');
+
+  await expect(panel(page, 'Summary')).toContainText('Accepted');
+  await expect(acceptButton).toBeFocused();
+});
+
+test('decisions made faster than they save are all stored', async ({ page, member }) => {
+  await member.seed(withReadyRun());
+  await member.open(REVIEW_PATH);
+  await expect(button(page, 'Accept')).toHaveCount(3);
+  await button(page, 'Accept').evaluateAll((buttons) => buttons.forEach((each) => each.click()));
+
+  await expect(text(page, '3 of 3 decided')).toBeVisible();
+  expect(await readBodies(member)).toEqual({ ...ORIGINAL, ...SUGGESTED });
+});
+
+test('a decision can be changed on another device', async ({ page, member }) => {
+  await member.seed(withReadyRun());
+  await member.open(REVIEW_PATH);
+  await button(panel(page, 'Summary'), 'Accept').click();
+
+  const otherPage = await member.openOnAnotherDevice(REVIEW_PATH);
+  await expect(panel(otherPage, 'Summary')).toContainText('Accepted');
+  await button(panel(otherPage, 'Summary'), 'Keep original').click();
+
+  await expect(panel(page, 'Summary')).toContainText('Original kept');
+  expect(await readBodies(member)).toEqual(ORIGINAL);
+});
+
+test('a manual edit made since the run is not overwritten without confirmation', async ({
+  page,
+  member,
+}) => {
+  await member.seed(withReadyRun({ handEdits: { summary: 'Edited by hand.' } }));
+  await member.open(REVIEW_PATH);
+  await button(panel(page, 'Summary'), 'Accept').click();
+  await button(dialog(page, 'Replace your edit?'), 'Cancel').click();
+  await button(page, 'Keep current text').click();
+
+  await expect(text(page, '1 of 3 decided')).toBeVisible();
+  expect((await readBodies(member)).summary).toBe('Edited by hand.');
+});
+
+test('discarding a run restores the original text', async ({ page, member }) => {
+  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.open(REVIEW_PATH);
+  await button(page, 'Discard').click();
+  await button(dialog(page), 'Discard').click();
+
+  await expect(text(page, 'Suggestions discarded.')).toBeVisible();
+  expect(await readBodies(member)).toEqual(ORIGINAL);
+});
+
+test('a second run keeps the first run and its decisions', async ({ page, member }) => {
+  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.open('/applications/role/tailor');
+  await page.getByRole('radio', { name: 'Light tailoring' }).click();
+  await button(page, 'Get suggestions').click();
+
+  await expect(panel(page, 'Light tailoring')).toContainText('0 of 2 decided');
+  await expect(panel(page, 'Guided improvement')).toContainText('2 of 3 decided');
+  expect(await readBodies(member)).toEqual({ ...ORIGINAL, summary: SUGGESTED.summary });
+});
