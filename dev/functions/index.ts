@@ -5,6 +5,6 @@ import { standInModel } from './standInModel';
 // Google's metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-export const { runAi, deleteAccount, resumeDeletions } = createFunctions({
+export const { runAi, exportApplications, deleteAccount, resumeDeletions } = createFunctions({
   connectModel: () => standInModel,
 });

@@ -7,6 +7,7 @@ import { AI_WAITS_MS } from '../../src/types/ai.types';
 import { finishPendingDeletions } from './account/accountDeletion';
 import { getAdminServices } from './account/adminServices';
 import { handleDeleteAccount } from './account/handleDeleteAccount';
+import { handleExportApplications } from './account/handleExportApplications';
 import { handleAiCall } from './ai/handleAiCall';
 import type { AiModel } from './ai/model/aiModel';
 
@@ -21,11 +22,17 @@ interface Options {
 export function createFunctions({
   connectModel,
   secrets = [],
-}: Options): Record<'runAi' | 'deleteAccount' | 'resumeDeletions', HttpsFunction> {
+}: Options): Record<
+  'runAi' | 'exportApplications' | 'deleteAccount' | 'resumeDeletions',
+  HttpsFunction
+> {
   const app = initializeApp();
   return {
     runAi: onCall({ timeoutSeconds: AI_WAITS_MS.server / 1000, secrets }, ({ auth, data }) =>
       handleAiCall({ db: getFirestore(app), model: connectModel() }, auth?.uid, data),
+    ),
+    exportApplications: onCall(({ auth, data }) =>
+      handleExportApplications(getFirestore(app), auth?.uid, data),
     ),
     deleteAccount: onCall({ timeoutSeconds: DELETION_TIMEOUT_SECONDS }, ({ auth }) =>
       handleDeleteAccount(getAdminServices(app), auth?.token),

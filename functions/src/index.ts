@@ -9,7 +9,7 @@ const baseUrl = defineString('AI_BASE_URL', {
 const modelName = defineString('AI_MODEL', { default: '', description: 'Name of the AI model.' });
 const apiKey = defineSecret('AI_API_KEY', { description: 'Key for the chat-completions API.' });
 
-export const { runAi, deleteAccount, resumeDeletions } = createFunctions({
+export const { runAi, exportApplications, deleteAccount, resumeDeletions } = createFunctions({
   secrets: [apiKey],
   connectModel: () =>
     baseUrl.value() && modelName.value()

@@ -8,7 +8,7 @@ import { CSV_COLUMNS } from './csvColumns';
 import { guardFormula } from './formulaGuard';
 import { LIST_CELLS } from './listCells';
 
-export type ApplicationRow = Pick<
+type ApplicationRow = Pick<
   ApplicationFile,
   'application' | 'posting' | 'events' | 'notes' | 'letter'
 >;

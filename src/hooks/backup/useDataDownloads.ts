@@ -8,7 +8,7 @@ import { memberId } from '../../store/sessionStore';
 import { now, today } from '../../utils/days';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
-import { readAccountData, readApplicationRows, type ProgressCallback } from './readAccountData';
+import { readAccountData, readApplications, type ProgressCallback } from './readAccountData';
 
 type DownloadKind = 'json' | 'csv';
 
@@ -33,7 +33,7 @@ async function buildJsonFile(userId: string, onProgress: ProgressCallback): Prom
 async function buildCsvFile(onProgress: ProgressCallback): Promise<OutgoingFile> {
   const [{ formatApplicationsCsv }, applications] = await Promise.all([
     loadFileReaders(),
-    readApplicationRows(onProgress),
+    readApplications(onProgress),
   ]);
   return {
     name: datedFileName('Meritfolio applications', today(), 'csv'),
