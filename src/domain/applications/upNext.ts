@@ -1,7 +1,7 @@
 import type { Application } from '../../types/application.types';
 import { daysAfter } from '../../utils/days';
 import type { NextStep } from './nextSteps';
-import { bySoonest, pendingSteps, stepOf } from './nextSteps';
+import { bySoonest, datedSteps, pendingSteps, stepOf } from './nextSteps';
 
 const SILENT_AFTER_DAYS = 14;
 const SOON_DAYS = 7;
@@ -51,4 +51,10 @@ export function getUpNextSteps(applications: readonly Application[], today: stri
 export function countUrgentSteps(steps: readonly NextStep[], today: string): number {
   const lastUrgentDay = daysAfter(today, SOON_DAYS);
   return steps.filter(({ kind, date }) => kind !== 'silence' && date <= lastUrgentDay).length;
+}
+
+/** Returns the earliest next step, or the expired deadline of an application that is still saved. */
+export function getSummaryStep(application: Application, today: string): NextStep | undefined {
+  const [nextStep] = getNextSteps([application], today);
+  return nextStep ?? datedSteps(application).find(({ kind }) => kind === 'deadline');
 }

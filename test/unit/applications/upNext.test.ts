@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { describeStep } from '../../../src/domain/applications/stepWording';
-import { countUrgentSteps, getUpNextSteps } from '../../../src/domain/applications/upNext';
+import {
+  countUrgentSteps,
+  getSummaryStep,
+  getUpNextSteps,
+} from '../../../src/domain/applications/upNext';
 import { application } from './builders';
 
 const TODAY = '2027-01-20';
@@ -76,5 +80,18 @@ describe('Up next', () => {
     ['anything closed', { ...interviewOn(TODAY), status: 'closed', followUpDate: TODAY }],
   ])('leaves out %s', (_, fields) => {
     expect(listed(fields)).toEqual([]);
+  });
+});
+
+describe('getSummaryStep', () => {
+  it('returns the expired deadline of a saved application', () => {
+    const step = getSummaryStep(application({ deadline: '2027-01-19' }), TODAY);
+    expect(describeStep(step, TODAY)).toBe('Deadline passed yesterday');
+  });
+
+  it('returns nothing for a closed application', () => {
+    expect(
+      getSummaryStep(application({ status: 'closed', deadline: '2027-01-19' }), TODAY),
+    ).toBeUndefined();
   });
 });

@@ -15,12 +15,12 @@ import type { Application } from '../../../types/application.types';
 import { formatDay } from '../../../utils/days';
 import { Accordion } from '../../layout/Accordion';
 import { Heading } from '../../layout/Heading';
-import { Loaded } from '../../layout/Loaded';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { StatusChip } from '../status/StatusChip';
 import { StepLine } from '../steps/StepLine';
 import { DetailRow } from './DetailRow';
+import { PanelContent } from './PanelContent';
 
 interface Props {
   application: Application;
@@ -89,7 +89,7 @@ function PostingText({ applicationId }: { applicationId: string }): ReactElement
   const posting = useRecord(shelves.posting(applicationId), MAIN);
   return (
     <Accordion title="Posting text">
-      <Loaded from={posting}>
+      <PanelContent from={posting}>
         {(loaded) =>
           loaded?.postingText ? (
             <Text variant="bodyMedium" selectable style={styles.posting}>
@@ -101,7 +101,7 @@ function PostingText({ applicationId }: { applicationId: string }): ReactElement
             </Muted>
           )
         }
-      </Loaded>
+      </PanelContent>
     </Accordion>
   );
 }

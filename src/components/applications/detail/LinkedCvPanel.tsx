@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { shelves } from '../../../domain/records/shelves';
 import { useRecord } from '../../../hooks/useRecords';
 import { dayOf, formatDay } from '../../../utils/days';
-import { Loaded } from '../../layout/Loaded';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { Row } from '../../layout/Row';
 import { ReviewLink } from '../../tailoring/ReviewLink';
+import { PanelContent } from './PanelContent';
 
 interface Props {
   cvId?: string;
@@ -17,7 +17,7 @@ export function LinkedCvPanel({ cvId }: Props): ReactElement {
   const linkedCv = useRecord(cvId ? shelves.cvs : undefined, cvId);
   return (
     <Panel title="Linked CV" icon="file-document-outline">
-      <Loaded from={linkedCv}>
+      <PanelContent from={linkedCv}>
         {(cv) =>
           cv ? (
             <Row
@@ -33,7 +33,7 @@ export function LinkedCvPanel({ cvId }: Props): ReactElement {
             <Muted>None yet. Tailoring a CV for this role links it here.</Muted>
           )
         }
-      </Loaded>
+      </PanelContent>
       {linkedCv.value && <ReviewLink cvId={linkedCv.value.id} />}
     </Panel>
   );

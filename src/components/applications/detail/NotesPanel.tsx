@@ -5,11 +5,11 @@ import { useOffline } from '../../../hooks/useOffline';
 import { useRecords } from '../../../hooks/useRecords';
 import type { Note } from '../../../types/application.types';
 import { Button } from '../../layout/Button';
-import { Loaded } from '../../layout/Loaded';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { NoteDialog } from './NoteDialog';
 import { NoteRow } from './NoteRow';
+import { PanelContent } from './PanelContent';
 
 interface Props {
   applicationId: string;
@@ -31,9 +31,9 @@ export function NotesPanel({ applicationId }: Props): ReactElement {
         </Button>
       }
     >
-      <Loaded from={notes}>
+      <PanelContent from={notes}>
         {(loaded) => <NoteList notes={loaded} onEdit={(noteId) => setDialogProps({ noteId })} />}
-      </Loaded>
+      </PanelContent>
       {dialogProps && (
         <NoteDialog
           applicationId={applicationId}

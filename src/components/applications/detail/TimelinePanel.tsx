@@ -12,10 +12,10 @@ import { usePalette } from '../../../styles/theme';
 import type { Application } from '../../../types/application.types';
 import { formatDay } from '../../../utils/days';
 import { Button } from '../../layout/Button';
-import { Loaded } from '../../layout/Loaded';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
 import { StatusMenu } from '../status/StatusMenu';
+import { PanelContent } from './PanelContent';
 
 interface Props {
   application: Application;
@@ -36,7 +36,7 @@ export function TimelinePanel({ application, onMove }: Props): ReactElement {
       icon="history"
       action={<StatusMenu application={application} onMove={onMove} trigger={renderTrigger} />}
     >
-      <Loaded from={events}>
+      <PanelContent from={events}>
         {(loaded) =>
           loaded.length === 0 ? (
             <Muted>No status changes yet.</Muted>
@@ -48,7 +48,7 @@ export function TimelinePanel({ application, onMove }: Props): ReactElement {
             </View>
           )
         }
-      </Loaded>
+      </PanelContent>
     </Panel>
   );
 }

@@ -48,7 +48,7 @@ function MoveForm({
       editor={{ ...editor, blocked: editor.blocked || isStale }}
       onClose={onClose}
     >
-      <Muted>{`${application.title} at ${application.employer}`}</Muted>
+      <Muted numberOfLines={2}>{`${application.title} at ${application.employer}`}</Muted>
       {isStale ? (
         <Notice
           tone="warning"
@@ -60,7 +60,12 @@ function MoveForm({
         )
       )}
       {to === 'closed' && <OutcomeField control={control} name="outcome" />}
-      <DateField control={control} name="date" label="Date" />
+      <DateField
+        control={control}
+        name="date"
+        label="Date"
+        onSubmitEditing={isStale ? undefined : editor.submit}
+      />
       <TextField
         control={control}
         name="note"

@@ -43,7 +43,12 @@ export function FollowUpDialog({ application, onClose }: Props): ReactElement {
         value={field.value}
         onChange={field.onChange}
       />
-      <DateField control={control} name="followUpDate" label="Follow-up date" />
+      <DateField
+        control={control}
+        name="followUpDate"
+        label="Follow-up date"
+        onSubmitEditing={editor.submit}
+      />
     </FormDialog>
   );
 }

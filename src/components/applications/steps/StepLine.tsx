@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { describeStep } from '../../../domain/applications/stepWording';
-import { getNextSteps } from '../../../domain/applications/upNext';
+import { getSummaryStep } from '../../../domain/applications/upNext';
 import { arrange } from '../../../styles/arrange';
 import { space } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
@@ -14,10 +14,10 @@ interface Props {
   today: string;
 }
 
-/** Renders the earliest next step of `application`, or nothing if it has none. */
+/** Renders the summary step of `application`, or nothing if it has none. */
 export function StepLine({ application, today }: Props): ReactNode {
   const { tones } = usePalette();
-  const [step] = getNextSteps([application], today);
+  const step = getSummaryStep(application, today);
   if (!step) return null;
   const { icon, tone } = getStepStyle(step, today);
   const color = tones[tone].ink;

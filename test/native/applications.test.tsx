@@ -1,0 +1,79 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { shelves } from '../../src/domain/records/shelves';
+import { buildApplication } from '../support/applications';
+import { stored } from './support/fakeDatabase';
+import { openApp, settle } from './support/openApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function pressElement(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+async function pickDate(fieldLabel: string, date: Date) {
+  if (Platform.OS === 'android') mockAndroidDialogDateChange(date);
+  await pressElement('button', `${fieldLabel}: not set`);
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+    await pressElement('button', new RegExp(`^${fieldLabel}:`));
+  }
+}
+
+test('the empty state links to the import screen', async () => {
+  const app = await openApp('/applications');
+  await pressElement('button', 'Import');
+
+  expect(app.getPathname()).toBe('/import/applications');
+});
+
+test('a filter chip shows only the cards with its status', async () => {
+  const records = [
+    ...buildApplication('northwind'),
+    ...buildApplication('contoso', { title: 'Nurse', status: 'offer' }),
+  ];
+  await openApp('/applications', { records });
+  await pressElement('radio', 'Offer (1)');
+
+  expect(screen.getByText('Nurse')).toBeOnTheScreen();
+  expect(screen.queryByText('Data Analyst')).toBeNull();
+});
+
+test('the status chip on a card saves a status change', async () => {
+  await openApp('/applications', { records: buildApplication('northwind') });
+  await pressElement('button', 'Status of Data Analyst: Saved');
+  await pressElement('menuitem', 'Applied');
+  await pressElement('button', 'Move');
+
+  expect(stored(shelves.applications)).toMatchObject([{ status: 'applied' }]);
+});
+
+test('the system pickers set the date and time of an interview', async () => {
+  await openApp('/applications/northwind', { records: buildApplication('northwind') });
+  const interviewStart = new Date(2027, 2, 1, 14, 30);
+  await pressElement('button', 'Add interview');
+  await pickDate('Date', interviewStart);
+  await pickDate('Time', interviewStart);
+  await pressElement('button', 'Save');
+
+  expect(stored(shelves.applications)[0].interviews).toMatchObject([
+    { date: '2027-03-01', time: '14:30' },
+  ]);
+});
+
+test('Add to calendar opens the share sheet with an .ics file', async () => {
+  await openApp('/applications', {
+    records: buildApplication('northwind', { deadline: '2099-03-01' }),
+  });
+  await pressElement('button', /^Add to calendar/);
+
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall;
+  expect(uri).toMatch(/\.ics$/);
+  expect(options.mimeType).toBe('text/calendar');
+  expect(await new File(uri).text()).toContain('DTSTART;VALUE=DATE:20990301');
+});
