@@ -24,6 +24,11 @@ async function submitDeletion(page: Page, password = PASSWORD) {
   await button(page, 'Delete my account').click();
 }
 
+async function confirmDeletion(page: Page, password = PASSWORD) {
+  await submitDeletion(page, password);
+  await button(dialog(page), 'Delete for good').click();
+}
+
 test.describe('changing the password', () => {
   test.beforeEach(({ member }) => member.open('/settings/password'));
 
@@ -63,8 +68,7 @@ test.describe('deleting the account', () => {
   });
 
   test('erases it from the server and the device', async ({ page, member }) => {
-    await submitDeletion(page);
-    await button(dialog(page), 'Delete for good').click();
+    await confirmDeletion(page);
 
     await expect(page.getByRole('alert')).toContainText(DELETED_MESSAGE);
     const findUsers = async () => (await getAuth().getUsers([{ uid: member.userId }])).users;
@@ -81,8 +85,7 @@ test.describe('deleting the account', () => {
     const failedRequest = page.waitForEvent('requestfailed', (request) =>
       request.url().endsWith('/deleteAccount'),
     );
-    await submitDeletion(page);
-    await button(dialog(page), 'Delete for good').click();
+    await confirmDeletion(page);
     await failedRequest;
 
     await expect(page.getByRole('alert')).toContainText(DELETED_MESSAGE);
@@ -90,18 +93,17 @@ test.describe('deleting the account', () => {
 
   test('can be retried if the request fails', async ({ page }) => {
     await page.route('**/deleteAccount', (route) => route.abort());
-    await submitDeletion(page);
-    await button(dialog(page), 'Delete for good').click();
+    await confirmDeletion(page);
 
     await expect(page.getByRole('alert')).toContainText('That did not go through.');
     await expect(button(page, 'Delete my account')).toBeEnabled();
   });
 
-  test('needs the right password', async ({ page }) => {
-    await submitDeletion(page, 'wrong password');
+  test('needs the right password', async ({ page, member }) => {
+    await confirmDeletion(page, 'wrong password');
 
     await expect(field(page, 'Password')).toHaveAccessibleDescription(WRONG_PASSWORD_MESSAGE);
-    await expect(dialog(page)).toHaveCount(0);
+    expect(await member.read(shelves.account(member.userId))).toHaveLength(1);
     await expectAccessible(page);
   });
 
@@ -112,7 +114,7 @@ test.describe('deleting the account', () => {
 
     await button(dialog(page), 'Cancel').click();
 
-    await expect(button(page, 'Delete my account')).toBeEnabled();
+    await expect(button(page, 'Delete my account')).toBeFocused();
     expect(await member.read(shelves.account(member.userId))).toHaveLength(1);
   });
 });

@@ -18,14 +18,7 @@ import { WebsiteNote } from './WebsiteNote';
 
 export function AccountScreen(): ReactElement {
   return (
-    <Screen
-      title="Account"
-      actions={
-        <Button icon="logout" onPress={() => void requestSignOut()}>
-          Sign out
-        </Button>
-      }
-    >
+    <Screen title="Account">
       <AccountSummary />
       <PlanPanel />
       <RecordCountTiles />
@@ -62,6 +55,9 @@ export function AccountScreen(): ReactElement {
         </View>
       </Panel>
       <WebsiteNote />
+      <Button mode="outlined" icon="logout" onPress={() => void requestSignOut()}>
+        Sign out
+      </Button>
       <Muted variant="bodySmall" style={styles.version}>
         Meritfolio {Constants.expoConfig?.version}
       </Muted>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
 import { notify } from '../../hooks/feedback';
+import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { Row } from '../layout/Row';
@@ -22,7 +22,7 @@ export function ConsentSwitch(): ReactElement {
   };
 
   return (
-    <View style={[arrange.row, styles.row]}>
+    <View style={[arrange.row, styles.row, isDisabled && styles.disabled]}>
       {/* Extends the touch target. Screen readers and the keyboard use the switch itself. */}
       <Pressable
         accessible={false}
@@ -55,4 +55,5 @@ export function ConsentSwitch(): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: space.lg },
   pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
 });

@@ -51,6 +51,9 @@ export function PrivacyScreen(): ReactElement {
           removes your sign-in and every record from the database. If the people who run this
           service keep backups or server logs, those expire on their own schedule.
         </Text>
+        <Text variant="bodyMedium">
+          Sign out on your other devices before you delete, so that no unsaved text stays on them.
+        </Text>
       </Panel>
     </Screen>
   );

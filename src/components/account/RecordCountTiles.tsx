@@ -18,37 +18,43 @@ export function RecordCountTiles(): ReactElement {
   const cvs = useRecords(shelves.cvs).value;
   return (
     <View style={[arrange.wrap, styles.tiles]}>
-      <Tile
-        icon="briefcase"
-        tone="info"
-        title={formatCount(applications)}
-        caption="Applications"
-        onPress={() => router.navigate('/applications')}
-      />
-      <Tile
-        icon="account-voice"
-        title={formatCount(applications?.filter(({ status }) => status === 'interviewing'))}
-        caption="Interviewing"
-        onPress={() => router.push('/progress')}
-      />
-      <Tile
-        icon="star-box-multiple"
-        tone="warning"
-        title={formatCount(evidence)}
-        caption="Evidence items"
-        onPress={() => router.navigate('/evidence')}
-      />
-      <Tile
-        icon="file-document"
-        tone="success"
-        title={formatCount(cvs)}
-        caption="CVs"
-        onPress={() => router.navigate('/cvs')}
-      />
+      <View style={styles.pair}>
+        <Tile
+          icon="briefcase"
+          tone="info"
+          title={formatCount(applications)}
+          caption="Applications"
+          onPress={() => router.navigate('/applications')}
+        />
+        <Tile
+          icon="account-voice"
+          title={formatCount(applications?.filter(({ status }) => status === 'interviewing'))}
+          caption="Interviewing"
+          onPress={() => router.push('/progress')}
+        />
+      </View>
+      <View style={styles.pair}>
+        <Tile
+          icon="star-box-multiple"
+          tone="warning"
+          title={formatCount(evidence)}
+          caption="Evidence items"
+          onPress={() => router.navigate('/evidence')}
+        />
+        <Tile
+          icon="file-document"
+          tone="success"
+          title={formatCount(cvs)}
+          caption="CVs"
+          onPress={() => router.navigate('/cvs')}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { gap: space.md },
+  tiles: { alignItems: 'stretch', gap: space.md },
+  // Tiles wrap in pairs, so that no width leaves one alone on a row.
+  pair: { flexDirection: 'row', flexGrow: 1, flexBasis: 276, gap: space.md },
 });

@@ -20,10 +20,11 @@ export function useDeleteAccount({
     schema: reauthenticationSchema,
     defaultValues: { password: '' },
     isBlocked,
+    // A password manager can fill and submit the form in one tap.
+    confirmRequest: () => confirm(CONFIRMATION),
     sendRequest: async ({ password }) => {
       await reauthenticateUser(password);
-      // A password manager can fill and submit the form in one tap.
-      if (await confirm(CONFIRMATION)) await deleteAccount();
+      await deleteAccount();
     },
   });
 }

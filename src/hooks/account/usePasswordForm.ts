@@ -9,6 +9,8 @@ interface Options<Values> {
   defaultValues: DefaultValues<Values>;
   /** Disables submission, as being offline does. */
   isBlocked?: boolean;
+  /** Called once the values are valid. Resolving to `false` cancels the submission. */
+  confirmRequest?: () => Promise<boolean>;
   sendRequest: (values: Values) => Promise<void>;
 }
 
@@ -30,28 +32,34 @@ export function usePasswordForm<Values extends Reauthentication>({
   schema,
   defaultValues,
   isBlocked = false,
+  confirmRequest,
   sendRequest,
 }: Options<Values>): PasswordForm<Values> {
   const form = useForm<Values>({ resolver: valibotResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
   const isDisabled = useOffline() || isBlocked || isSubmitting;
 
-  const submitForm = form.handleSubmit(async (values) => {
+  const submitValues = async (values: Values): Promise<void> => {
     try {
       await sendRequest(values);
     } catch (error) {
       const { field, message } = toFormError(error);
       form.setError(field as Path<Values> | 'root', { message }, { shouldFocus: true });
     }
-  });
+  };
+
+  const submitForm = async (): Promise<void> => {
+    // The keyboard's submit key stays active while the button is disabled.
+    if (isDisabled) return;
+    const isValid = await form.trigger();
+    if (isValid && confirmRequest && !(await confirmRequest())) return;
+    await form.handleSubmit(submitValues)();
+  };
 
   return {
     control: form.control,
     focusField: form.setFocus,
-    // The keyboard's submit key stays active while the button is disabled.
-    submit: () => {
-      if (!isDisabled) void submitForm();
-    },
+    submit: () => void submitForm(),
     isSubmitting,
     isDisabled,
     errorMessage: errors.root?.message,
