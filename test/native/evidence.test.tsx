@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { put } from '../../src/domain/records/changes';
 import { shelves } from '../../src/domain/records/shelves';
 import { evidence } from '../fixtures/smallCareer';
@@ -33,6 +33,17 @@ test('evidence added for a gap changes its row', async () => {
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Led the payroll audit');
   await pressButton('Save');
   expect(screen.getByText('Covered (2)')).toBeOnTheScreen();
+});
+
+test('a requirement with URL characters reaches the form unchanged', async () => {
+  const requirement = 'C++ & C#? Travel up to 25%';
+  await openApp('/applications/role/fit', {
+    records: [put(shelves.applications, application({ id: 'role', requirements: [requirement] }))],
+  });
+  await pressButton(`Add evidence for ${requirement}`);
+  expect(
+    within(screen.getByLabelText('The role asks for')).getByText(requirement),
+  ).toBeOnTheScreen();
 });
 
 test('the requirement’s label follows what is typed in the form', async () => {

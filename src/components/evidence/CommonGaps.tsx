@@ -18,7 +18,7 @@ export function CommonGaps({ gaps }: Props): ReactElement {
     <Panel title="Common gaps" icon="puzzle-outline">
       <Muted>
         {gaps.length > 0
-          ? 'Your open applications ask for these, and your evidence lacks them. Tap one to add what you have.'
+          ? 'Your open applications ask for these. Tap one to add your evidence for it.'
           : 'None so far. What your open applications ask for and your evidence lacks will show here.'}
       </Muted>
       {gaps.length > 0 && (

@@ -1,8 +1,9 @@
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupByCoverage, type FitRow } from '../../domain/fit/assessFit';
 import { COVERAGE_LABELS } from '../../domain/fit/labels';
 import type { FitScroll } from '../../hooks/fit/useFitScroll';
+import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { useStoredAssessment } from '../../hooks/fit/useStoredAssessment';
 import { useAiHints } from '../../hooks/tailoring/useAiHints';
 import { arrange } from '../../styles/arrange';
@@ -20,9 +21,6 @@ interface Props extends Omit<FitScroll, 'scrollRef'> {
   rows: readonly FitRow[];
 }
 
-/** Rows per group in the first frame. The rest follow in a deferred render. */
-const INITIAL_ROW_LIMIT = 4;
-
 export function FitResults({
   applicationId,
   rows,
@@ -34,7 +32,7 @@ export function FitResults({
 }: Props): ReactElement {
   const previousRows = useStoredAssessment(applicationId, rows);
   const aiHints = useAiHints(applicationId, rows);
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_LIMIT);
+  const rowLimit = useRowLimit();
   const groups = groupByCoverage(rows);
 
   const addEvidenceForRow = useCallback(

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useOffline } from '../../hooks/useOffline';
 import { Button } from '../layout/Button';
 import { EmptyState } from '../layout/EmptyState';
 
@@ -8,13 +9,18 @@ interface Props {
 }
 
 export function NoRequirements({ applicationId }: Props): ReactElement {
+  const isOffline = useOffline();
   return (
     <EmptyState
       icon="format-list-checks"
       title="No requirements yet"
       message="Paste the posting or list what the role asks for, to set your evidence beside it."
     >
-      <Button mode="contained" onPress={() => router.push(`/applications/${applicationId}/edit`)}>
+      <Button
+        mode="contained"
+        disabled={isOffline}
+        onPress={() => router.push(`/applications/${applicationId}/edit`)}
+      >
         Add requirements
       </Button>
     </EmptyState>

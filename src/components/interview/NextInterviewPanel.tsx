@@ -27,13 +27,8 @@ export function NextInterviewPanel({ application }: Props): ReactElement {
       icon="calendar-clock"
       action={
         canAdd && (
-          <Button
-            icon="plus"
-            accessibilityLabel="Add interview"
-            disabled={isOffline}
-            onPress={() => setDialogOpen(true)}
-          >
-            Add
+          <Button disabled={isOffline} onPress={() => setDialogOpen(true)}>
+            Add interview
           </Button>
         )
       }

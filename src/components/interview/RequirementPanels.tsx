@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { describeMissingTerms } from '../../domain/fit/hints';
 import { useFitRows } from '../../hooks/fit/useFitRows';
+import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -22,9 +23,10 @@ interface Props {
 
 function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
   const borderColor = usePalette().outlineVariant;
+  const rowLimit = useRowLimit();
   return (
     <View role="list" style={arrange.stack}>
-      {rows.map((row, index) => {
+      {rows.slice(0, rowLimit).map((row, index) => {
         const missingTerms = row.coverage === 'none' ? undefined : describeMissingTerms(row);
         return (
           <View key={index} role="listitem" style={[styles.item, { borderColor }]}>

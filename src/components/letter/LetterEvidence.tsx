@@ -4,6 +4,7 @@ import { achievementWording } from '../../domain/cv/wording';
 import { containsSentence } from '../../domain/letter/letterText';
 import { talkingPoints } from '../../domain/letter/talkingPoints';
 import { useFitRows } from '../../hooks/fit/useFitRows';
+import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { Application } from '../../types/application.types';
@@ -36,6 +37,7 @@ export const LetterEvidence = memo(function LetterEvidence({
 }: Props): ReactElement {
   const rows = useFitRows(application, evidence);
   const { points, others } = useMemo(() => talkingPoints(rows, evidence), [rows, evidence]);
+  const rowLimit = useRowLimit();
   const isOffline = useOffline();
   const hasAchievements = evidence.some(({ kind }) => kind === 'achievement');
 
@@ -71,7 +73,7 @@ export const LetterEvidence = memo(function LetterEvidence({
       )}
       <Panel title="What the role asks for" icon="format-list-checks">
         {points.length === 0 && <NoRequirements applicationId={application.id} />}
-        {points.map(({ row, achievements }, index) => (
+        {points.slice(0, rowLimit).map(({ row, achievements }, index) => (
           <View key={index} style={arrange.tight}>
             <RequirementLine row={row} />
             {achievements.map(renderAchievement)}

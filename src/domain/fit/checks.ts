@@ -13,7 +13,7 @@ const BEYOND_WORDS: { asked: RegExp; check: string }[] = [
   },
   {
     asked:
-      /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/,
+      /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|qualifications?\b|apprenticeship|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/,
     check: 'This names a degree or qualification. Check that yours has the level and the subject.',
   },
   {

@@ -32,14 +32,11 @@ export interface Match<Source> {
   missingWords: MissingWord[];
 }
 
-interface Entry<Source> {
-  passage: Source;
-  position: number;
-}
-
+/** An inverted index. A `position` is an index into `passages`. */
 interface Index<Source> {
-  byKeyword: Map<string, Entry<Source>[]>;
-  byFirstWord: Map<string, { entry: Entry<Source>; spelling: Spelling }[]>;
+  passages: readonly Source[];
+  positionsByKeyword: Map<string, number[]>;
+  namesByFirstWord: Map<string, { position: number; spelling: Spelling }[]>;
   formByStem: Map<string, string>;
 }
 
@@ -49,21 +46,21 @@ function listUnder<Value>(lists: Map<string, Value[]>, key: string): Value[] {
   return list;
 }
 
-function indexOf<Source extends Passage>(passages: readonly Source[]): Index<Source> {
+function buildIndex<Source extends Passage>(passages: readonly Source[]): Index<Source> {
   const index: Index<Source> = {
-    byKeyword: new Map(),
-    byFirstWord: new Map(),
+    passages,
+    positionsByKeyword: new Map(),
+    namesByFirstWord: new Map(),
     formByStem: new Map(),
   };
   passages.forEach((passage, position) => {
-    const entry = { passage, position };
     for (const { text, key, stem } of keywordTermsOf(passage.text)) {
-      const entries = listUnder(index.byKeyword, key);
-      if (entries.length === 0) index.formByStem.set(stem, text);
-      if (entries.at(-1) !== entry) entries.push(entry);
+      const positions = listUnder(index.positionsByKeyword, key);
+      if (positions.length === 0) index.formByStem.set(stem, text);
+      if (positions.at(-1) !== position) positions.push(position);
     }
     for (const spelling of passage.isName ? spellingsOf(passage.text) : []) {
-      listUnder(index.byFirstWord, spelling.keys[0] ?? '').push({ entry, spelling });
+      listUnder(index.namesByFirstWord, spelling.keys[0] ?? '').push({ position, spelling });
     }
   });
   return index;
@@ -74,40 +71,62 @@ function coverageOf(sharedKeywords: number, hasExactName: boolean): Coverage {
   return sharedKeywords === 1 ? 'partial' : 'none';
 }
 
-function match<Source>(index: Index<Source>, requirement: string): Match<Source> {
-  const words = wordsOf(requirement);
-  const hits = new Map<number, Hit<Source> & Entry<Source>>();
-  const hitFor = ({ passage, position }: Entry<Source>): Hit<Source> => {
-    const hit = hits.get(position) ?? { passage, position, keys: [], isExact: false };
-    hits.set(position, hit);
-    return hit;
-  };
-
-  const named = new Set<Word>();
-  words.forEach(({ key }, at) => {
-    for (const { entry, spelling } of index.byFirstWord.get(key) ?? []) {
-      if (!standsAt(spelling, words, at)) continue;
-      hitFor(entry).isExact = true;
-      for (const word of words.slice(at, at + spelling.keys.length)) named.add(word);
+/** Finds the skill and tool names that occur whole in `words`. */
+function findExactNames(
+  index: Index<unknown>,
+  words: readonly Word[],
+): { exactWords: Set<Word>; exactPositions: Set<number> } {
+  const exactWords = new Set<Word>();
+  const exactPositions = new Set<number>();
+  words.forEach(({ key }, wordIndex) => {
+    for (const { position, spelling } of index.namesByFirstWord.get(key) ?? []) {
+      if (!standsAt(spelling, words, wordIndex)) continue;
+      exactPositions.add(position);
+      for (const word of words.slice(wordIndex, wordIndex + spelling.keys.length))
+        exactWords.add(word);
     }
   });
+  return { exactWords, exactPositions };
+}
 
-  const isShared = (word: Word): boolean => word.isKeyword && index.byKeyword.has(word.key);
-  const isMatched = (word: Word): boolean => named.has(word) || isShared(word);
-  const shared = distinctWords(words.filter(isShared));
-  for (const { key } of shared) {
-    for (const entry of index.byKeyword.get(key) ?? []) hitFor(entry).keys.push(key);
+function findHits<Source>(
+  { passages, positionsByKeyword }: Index<Source>,
+  sharedWords: readonly Word[],
+  exactPositions: ReadonlySet<number>,
+): Hit<Source>[] {
+  const keysByPosition = new Array<string[] | undefined>(passages.length);
+  for (const { key } of sharedWords) {
+    // Most hits have one keyword, so they share this array.
+    const singleKey = [key];
+    for (const position of positionsByKeyword.get(key) ?? []) {
+      keysByPosition[position] = keysByPosition[position]?.concat(singleKey) ?? singleKey;
+    }
   }
+  for (const position of exactPositions) keysByPosition[position] ??= [];
+
+  const hits: Hit<Source>[] = [];
+  passages.forEach((passage, position) => {
+    const keys = keysByPosition[position];
+    if (keys) hits.push({ passage, keys, isExact: exactPositions.has(position) });
+  });
+  return hits.sort(
+    (first, second) =>
+      second.keys.length - first.keys.length || Number(second.isExact) - Number(first.isExact),
+  );
+}
+
+function matchRequirement<Source>(index: Index<Source>, requirement: string): Match<Source> {
+  const words = wordsOf(requirement);
+  const { exactWords, exactPositions } = findExactNames(index, words);
+  const isShared = (word: Word): boolean =>
+    word.isKeyword && index.positionsByKeyword.has(word.key);
+  const isMatched = (word: Word): boolean => exactWords.has(word) || isShared(word);
+  const sharedWords = distinctWords(words.filter(isShared));
 
   return {
     requirement,
-    coverage: coverageOf(shared.length, named.size > 0),
-    hits: [...hits.values()].sort(
-      (first, second) =>
-        second.keys.length - first.keys.length ||
-        Number(second.isExact) - Number(first.isExact) ||
-        first.position - second.position,
-    ),
+    coverage: coverageOf(sharedWords.length, exactWords.size > 0),
+    hits: findHits(index, sharedWords, exactPositions),
     matchedWords: words.filter(isMatched),
     missingWords: distinctWords(words.filter((word) => word.isKeyword && !isMatched(word))).map(
       (word) => ({ ...word, otherForm: index.formByStem.get(word.stem) }),
@@ -119,6 +138,6 @@ function match<Source>(index: Index<Source>, requirement: string): Match<Source>
 export function createMatcher<Source extends Passage>(
   passages: readonly Source[],
 ): (requirement: string) => Match<Source> {
-  const index = indexOf(passages);
-  return (requirement) => match(index, requirement);
+  const index = buildIndex(passages);
+  return (requirement) => matchRequirement(index, requirement);
 }

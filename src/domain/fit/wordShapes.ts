@@ -16,8 +16,8 @@ const SHAPES = [
   `(?:ph|[a-z])(?:\\.[a-z]{1,3}){1,4}${END}`,
   `\\.net(?![a-z])`,
   `\\d{1,3}(?:,\\d{3}){1,4}(?!\\d)`,
-  // Any other word, and e-mail, Node.js, C++, C# and Security+.
-  `(?:[ex]-)?${LETTER}+` +
+  // Any other word, and e-mail, co-ordinate, Wi-Fi, Node.js, C++, C# and Security+.
+  `(?:[ex]-|co-(?=o[rp])|wi-(?=fi))?${LETTER}+` +
     `(?:\\.(?:js|net|io)${END}|\\+\\+|#(?<=\\b[a-z]#)|\\+(?<=[a-z]{4}.|\\ba.)(?! ?\\d)${END})?`,
   // Most words written in Han have two characters.
   `[${HIRAGANA}]+|[${KATAKANA}]+|[${HANGUL}]+|[${HAN}]{1,2}`,

@@ -53,6 +53,8 @@ describe('a skill or tool', () => {
     ['Airflow', 'Airﬂow'],
     ['Power BI', 'Power\u00a0BI'],
     ['Problem-solving', 'Problem solving'],
+    ['Coordination', 'Co-ordination of rotas'],
+    ['WiFi', 'Wi-Fi surveys'],
     ['E-commerce', 'Ecommerce'],
     ['Spreadsheets', 'Spreadsheet modelling'],
     ['User Experience (UX)', 'UX'],

@@ -123,6 +123,7 @@ describe('what to check', () => {
     ['Nursing for at least three (3) years', 'length of time'],
     ['Nursing, mindestens 3 Jahre', 'length of time'],
     ['Bachelor’s in nursing', 'degree'],
+    ['A nursing qualification', 'degree'],
     ['A nursing degree', 'degree'],
     ['NVQ Level 3 in nursing', 'degree'],
     ['State nursing license', 'licence'],
