@@ -33,6 +33,7 @@ export function VirtualList<Item>({
   );
   const pinnedIndex =
     pinnedKey === undefined ? -1 : items.findIndex((item) => getKey(item) === pinnedKey);
+  // eslint-disable-next-line react-hooks/incompatible-library -- No memoized child receives the virtualizer.
   const virtualizer = useVirtualizer({
     count: items.length,
     getItemKey,

@@ -27,7 +27,11 @@ function spanOf({ date, interview }: NextStep): [ICAL.Time, ICAL.Time] {
   return [ICAL.Time.fromJSDate(start, true), ICAL.Time.fromJSDate(addHours(start, 1), true)];
 }
 
-export function calendarFile(step: NextStep): { name: string; mimeType: string; content: string } {
+export function buildCalendarFile(step: NextStep): {
+  name: string;
+  mimeType: string;
+  content: string;
+} {
   const { title, employer, url, revision } = step.application;
   const [dtstart, dtend] = spanOf(step);
   const properties = {
@@ -52,6 +56,6 @@ export function calendarFile(step: NextStep): { name: string; mimeType: string; 
   return {
     name: datedFileName(`${SUBJECTS[step.kind]} ${employer}`, step.date, 'ics'),
     mimeType: 'text/calendar',
-    content: ICAL.stringify(calendar.toJSON()),
+    content: `${calendar.toString()}\r\n`,
   };
 }

@@ -21,13 +21,18 @@ export const pastDaySchema = orAbsent(
   ),
 );
 
-export function moveFormSchema(to: Status) {
+const moveFieldsSchema = v.object({
+  outcome: v.optional(v.picklist(OUTCOMES)),
+  date: pastDaySchema,
+  note: statusEventSchema.entries.note,
+});
+export type MoveValues = v.InferInput<typeof moveFieldsSchema>;
+export type MoveResult = v.InferOutput<typeof moveFieldsSchema>;
+
+/** Requires `outcome` only when `to` is `closed`. */
+export function createMoveFormSchema(to: Status): v.GenericSchema<MoveValues, MoveResult> {
   return v.pipe(
-    v.object({
-      outcome: v.optional(v.picklist(OUTCOMES)),
-      date: pastDaySchema,
-      note: statusEventSchema.entries.note,
-    }),
+    moveFieldsSchema,
     v.forward(
       v.check(({ outcome }) => to !== 'closed' || outcome !== undefined, CHOOSE_OUTCOME),
       ['outcome'],

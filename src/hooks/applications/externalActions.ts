@@ -17,8 +17,8 @@ export function openWebLink(link: string): void {
 
 export async function addToCalendar(step: NextStep): Promise<void> {
   try {
-    const { calendarFile } = await import('../../domain/applications/calendarFile');
-    await handOverFile(calendarFile(step));
+    const { buildCalendarFile } = await import('../../domain/applications/calendarFile');
+    await handOverFile(buildCalendarFile(step));
   } catch {
     notify('The calendar file could not be made.', {
       label: 'Try again',

@@ -1,5 +1,8 @@
-import type * as v from 'valibot';
-import { moveFormSchema } from '../../domain/applications/dialogForms';
+import {
+  createMoveFormSchema,
+  type MoveResult,
+  type MoveValues,
+} from '../../domain/applications/dialogForms';
 import { isSending, statusMoveChanges } from '../../domain/applications/statusMoves';
 import { shelves } from '../../domain/records/shelves';
 import { newId } from '../../services/device/newId';
@@ -8,16 +11,14 @@ import type { Application, Status } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { useEditor, type Editor } from '../useEditor';
 
-type MoveSchema = ReturnType<typeof moveFormSchema>;
-
 export function useMoveEditor(
   application: Application,
   to: Status,
   onSaved: () => void,
-): Editor<v.InferInput<MoveSchema>, v.InferOutput<MoveSchema>> {
+): Editor<MoveValues, MoveResult> {
   return useEditor({
     draftKey: `move:${application.id}:${to}`,
-    schema: moveFormSchema(to),
+    schema: createMoveFormSchema(to),
     stored: { date: today(), note: '' },
     toChanges: async ({ date = today(), ...move }) => {
       // Read at submit time, so that opening the list loads no sent copies.

@@ -1,10 +1,10 @@
 import ICAL from 'ical.js';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { calendarFile } from '../../../src/domain/applications/calendarFile';
+import { buildCalendarFile } from '../../../src/domain/applications/calendarFile';
 import { datedSteps } from '../../../src/domain/applications/nextSteps';
 import { application } from './builders';
 
-const fileOf = (fields: object) => calendarFile(datedSteps(application(fields))[0]);
+const fileOf = (fields: object) => buildCalendarFile(datedSteps(application(fields))[0]);
 const linesOf = (fields: object) => fileOf(fields).content.split('\r\n');
 
 afterEach(() => vi.unstubAllEnvs());

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { interviewFormSchema, moveFormSchema } from '../../../src/domain/applications/dialogForms';
+import {
+  interviewFormSchema,
+  createMoveFormSchema,
+} from '../../../src/domain/applications/dialogForms';
 import {
   buildEditChanges,
   editorSchema,
@@ -77,8 +80,8 @@ describe('closing', () => {
   it('asks why, in the editor and in a move', () => {
     const expected = { outcome: 'Choose why it closed.' };
     expect(problems(editorSchema, typed({ status: 'closed' }))).toEqual(expected);
-    expect(problems(moveFormSchema('closed'), {})).toEqual(expected);
-    expect(problems(moveFormSchema('offer'), {})).toEqual({});
+    expect(problems(createMoveFormSchema('closed'), {})).toEqual(expected);
+    expect(problems(createMoveFormSchema('offer'), {})).toEqual({});
   });
 });
 

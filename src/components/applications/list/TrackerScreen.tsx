@@ -24,7 +24,7 @@ const openProgress = (): void => router.navigate('/progress');
 
 const HEADER_ACTIONS = [
   { label: 'Progress', icon: 'chart-bar', onPress: openProgress },
-  { label: 'Import', icon: 'tray-arrow-down', onPress: openImport },
+  { label: 'Import', icon: 'file-import-outline', onPress: openImport },
 ];
 
 export function TrackerScreen(): ReactElement {
@@ -49,7 +49,7 @@ export function TrackerScreen(): ReactElement {
               </Button>
               <Button
                 mode="outlined"
-                icon="tray-arrow-down"
+                icon="file-import-outline"
                 disabled={offline}
                 onPress={openImport}
               >
