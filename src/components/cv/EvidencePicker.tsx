@@ -1,6 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { evidenceChoices, type ChoiceGroup } from '../../domain/cv/evidenceChoices';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { evidenceChoices, type Choice, type ChoiceGroup } from '../../domain/cv/evidenceChoices';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -11,6 +11,7 @@ import { IconButton } from '../layout/IconButton';
 
 interface SelectionProps {
   isSelected: (id: string) => boolean;
+  /** Keep this reference stable, or every row re-renders on each change. */
   onSelect: (ids: string[], isSelected: boolean) => void;
 }
 
@@ -24,8 +25,31 @@ interface GroupProps extends ChoiceGroup, SelectionProps {
   getDetail: (item: Evidence) => string;
 }
 
+interface RowProps extends Pick<SelectionProps, 'onSelect'> {
+  choice: Choice;
+  detail: string | undefined;
+  checked: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
 /** A longer list starts collapsed. */
-const MAX_EXPANDED_ROW_COUNT = 40;
+const MAX_EXPANDED_ROW_COUNT = 60;
+
+const ChoiceRow = memo(function ChoiceRow({
+  choice,
+  style,
+  onSelect,
+  ...checkboxProps
+}: RowProps): ReactElement {
+  return (
+    <TickBox
+      {...checkboxProps}
+      label={evidenceTitle(choice.item)}
+      onChange={(checked) => onSelect(choice.ids, checked)}
+      style={[choice.underJob && styles.underJob, style]}
+    />
+  );
+});
 
 function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(choices.length <= MAX_EXPANDED_ROW_COUNT);
@@ -51,14 +75,14 @@ function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupPr
       </View>
       {isExpanded && (
         <View style={[styles.list, hasTwoColumns && styles.columns]}>
-          {choices.map(({ item, ids, underJob }) => (
-            <TickBox
-              key={item.id}
-              label={evidenceTitle(item)}
-              detail={hasTwoColumns ? undefined : getDetail(item)}
-              checked={isSelected(item.id)}
-              onChange={(checked) => onSelect(ids, checked)}
-              style={[underJob && styles.underJob, hasTwoColumns && styles.column]}
+          {choices.map((choice) => (
+            <ChoiceRow
+              key={choice.item.id}
+              choice={choice}
+              detail={hasTwoColumns ? undefined : getDetail(choice.item)}
+              checked={isSelected(choice.item.id)}
+              style={hasTwoColumns && styles.column}
+              onSelect={onSelect}
             />
           ))}
         </View>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
 import { allLoaded } from '../../domain/records/loadables';
@@ -19,10 +19,16 @@ import { EvidencePicker } from './EvidencePicker';
 
 function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement {
   const editor = useNewCv(career, cvs);
-  const { control } = editor.form;
+  const { control, getValues } = editor.form;
   const { field: design } = useController({ control, name: 'design' });
-  const { field: leftOut, fieldState } = useController({ control, name: 'leftOut' });
-  const excludedIds = new Set(leftOut.value);
+  const { field: exclusions, fieldState } = useController({ control, name: 'leftOut' });
+  const excludedIds = new Set(exclusions.value);
+  const setExcludedIds = exclusions.onChange;
+  const selectEvidence = useCallback(
+    (ids: string[], isSelected: boolean) =>
+      setExcludedIds(withIds(getValues('leftOut'), ids, !isSelected)),
+    [getValues, setExcludedIds],
+  );
 
   return (
     <FormScreen
@@ -44,9 +50,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
           <EvidencePicker
             evidence={career.evidence}
             isSelected={(id) => !excludedIds.has(id)}
-            onSelect={(ids, isSelected) =>
-              leftOut.onChange(withIds(leftOut.value, ids, !isSelected))
-            }
+            onSelect={selectEvidence}
           />
         </Panel>
       ) : (

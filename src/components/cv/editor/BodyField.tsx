@@ -2,18 +2,22 @@ import {
   memo,
   useContext,
   useEffect,
+  useId,
   useImperativeHandle,
   useRef,
   useState,
   type ReactElement,
 } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { isNameList } from '../../../domain/cv/body';
 import { sectionLabel } from '../../../domain/cv/describeSection';
 import { problemWith } from '../../../domain/cv/limits';
 import { useBodyInput } from '../../../hooks/cv/useBodyInput';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { CV_LIMITS, cvSectionSchema, type CvSection } from '../../../types/cv.types';
-import { Input } from '../../forms/Input';
+import { radius, space, TOUCH_TARGET } from '../../../styles/metrics';
+import { cvSectionSchema, type CvSection } from '../../../types/cv.types';
+import { FieldNote } from '../../forms/FieldNote';
 import { FocusedBodyContext, type BodyFieldHandle } from './focusedBody';
 
 interface Props extends SectionEditing {
@@ -21,6 +25,13 @@ interface Props extends SectionEditing {
   autoFocus?: boolean;
 }
 
+/** Browsers without CSS `field-sizing` show this many rows. On a phone, it would cap the height. */
+const FALLBACK_ROW_COUNT = Platform.select({ web: 6 });
+
+/**
+ * A section's text, labelled by the heading above it. It avoids Paper's input, which restarts its
+ * label animation on every keystroke.
+ */
 export const BodyField = memo(function BodyField({
   section,
   editSections,
@@ -38,23 +49,57 @@ export const BodyField = memo(function BodyField({
     [isFocused, registerFocusedBody],
   );
 
+  const { colors, fonts } = useTheme();
+  const noteId = useId();
+  const error = problemWith(cvSectionSchema.entries.body, section.body);
+  const outlineColor = isFocused ? colors.primary : colors.outline;
+  const themedStyle = {
+    borderColor: error ? colors.error : outlineColor,
+    backgroundColor: colors.background,
+    color: colors.onSurface,
+    fontFamily: fonts.bodyLarge.fontFamily,
+  };
+
   return (
-    <Input
-      {...inputProps}
-      label="Text"
-      aria-label={`${sectionLabel(section)} text`}
-      placeholder={
-        isNameList(section.kind) ? 'Separate them with commas' : 'Start a line with - for a bullet'
-      }
-      error={problemWith(cvSectionSchema.entries.body, section.body)}
-      lines={1}
-      // The field grows without limit, so that only the pane scrolls.
-      maxLines={CV_LIMITS.body}
-      scrollEnabled={false}
-      readOnly={readOnly}
-      autoFocus={autoFocus}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-    />
+    <View>
+      <TextInput
+        {...inputProps}
+        multiline
+        numberOfLines={FALLBACK_ROW_COUNT}
+        // The field grows with its text, so that only the pane scrolls.
+        scrollEnabled={false}
+        aria-label={`${sectionLabel(section)} text`}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error && noteId}
+        placeholder={
+          isNameList(section.kind)
+            ? 'Separate them with commas'
+            : 'Start a line with - for a bullet'
+        }
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        readOnly={readOnly}
+        autoFocus={autoFocus}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focused, themedStyle]}
+      />
+      <FieldNote id={noteId} error={error} />
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: TOUCH_TARGET,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.panel,
+    fontSize: 16,
+    lineHeight: 23,
+    verticalAlign: 'top',
+    ...Platform.select<object>({ web: { fieldSizing: 'content', outlineStyle: 'none' } }),
+  },
+  // The padding compensates for the wider border, so that the text does not shift.
+  focused: { padding: space.md - 1, borderWidth: 2 },
 });
