@@ -9,7 +9,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { Application } from '../../types/application.types';
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
-import { PaneScroller } from '../cv/editor/PaneScroller';
+import { PaneScroller } from '../layout/PaneScroller';
 import { addEvidence } from '../evidence/evidenceRoutes';
 import { FirstFew } from '../evidence/FirstFew';
 import { KIND_LOOKS } from '../evidence/kindLooks';

@@ -14,7 +14,7 @@ import { EmptyState } from '../../layout/EmptyState';
 import { IconButton } from '../../layout/IconButton';
 import { Muted } from '../../layout/Muted';
 import { Panel } from '../../layout/Panel';
-import { PaneScroller } from './PaneScroller';
+import { PaneScroller } from '../../layout/PaneScroller';
 import { RequirementRow } from './RequirementRow';
 
 interface Props extends SectionEditing {

@@ -13,7 +13,7 @@ import { CorrectionsNotice } from './CorrectionsNotice';
 import { FocusedBodyContext, type BodyFieldRef, type RegisterFocusedBody } from './focusedBody';
 import { LineTools } from './LineTools';
 import { NamePanel } from './NamePanel';
-import { PaneScroller } from './PaneScroller';
+import { PaneScroller } from '../../layout/PaneScroller';
 import { SectionCard } from './SectionCard';
 import { SectionTools } from './SectionTools';
 

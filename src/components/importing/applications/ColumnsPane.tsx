@@ -10,7 +10,7 @@ import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPre
 import type { Option } from '../../forms/bound.types';
 import { Select } from '../../forms/Select';
 import { Muted } from '../../layout/Muted';
-import { PaneScroller } from '../../cv/editor/PaneScroller';
+import { PaneScroller } from '../../layout/PaneScroller';
 
 interface Props {
   preview: TrackerPreviewState;

@@ -8,7 +8,7 @@ import { Select } from '../../forms/Select';
 import { Button } from '../../layout/Button';
 import { EmptyState } from '../../layout/EmptyState';
 import { Muted } from '../../layout/Muted';
-import { PaneScroller } from '../../cv/editor/PaneScroller';
+import { PaneScroller } from '../../layout/PaneScroller';
 
 interface Props {
   preview: TrackerPreviewState;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { contentWidth, space } from '../../../styles/metrics';
-import { Scroller } from '../../layout/Scroller';
+import { contentWidth, space } from '../../styles/metrics';
+import { Scroller } from './Scroller';
 
 interface Props {
   children: ReactNode;
