@@ -11,7 +11,8 @@ interface Props {
   label: string;
   labelVariant?: 'bodyLarge' | 'bodyMedium' | 'titleMedium';
   detail?: string;
-  checked: boolean;
+  /** `mixed` is for a group of which only some items are checked. */
+  checked: boolean | 'mixed';
   onChange: (checked: boolean) => void;
   disabled?: boolean;
   /** More under the label. Nothing tappable. */
@@ -36,11 +37,11 @@ export function TickBox({
       role="checkbox"
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onChange(!checked)}
+      onPress={() => onChange(checked !== true)}
       style={[styles.box, style]}
     >
       <Icon
-        source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        source={checked ? checkedIcon : 'checkbox-blank-outline'}
         size={24}
         color={disabled ? palette.onSurfaceDisabled : iconColor}
       />
