@@ -3,8 +3,9 @@ import { space } from './metrics';
 
 /** Arrangements that most components need. */
 export const arrange = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without minWidth, a Text in a row cannot shrink below its longest word on the web.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   /** Buttons at the end of a form, card or dialog. */
