@@ -3,7 +3,7 @@
 const REGULAR_VERB_STEMS = `
   analys answer assess automat check coach consolidat coordinat creat deliver design develop doubl
   eliminat halv handl implement improv increas install introduc launch lift lower maintain manag
-  mentor migrat monitor mov negotiat organis plann prepar process produc rais redesign reduc
+  mentor migrat monitor mov negotiat organis plann prepar present process produc rais redesign reduc
   releas remov reorganis repair replac resolv review sav schedul shorten standardis
   supervis support test trac train updat`
   .trim()
@@ -45,6 +45,10 @@ const VERB_POSITIONS = /(?<=^| and )\p{L}+/gu;
 const ACTION_THEN_RESULT =
   /^(.+), (?:which )?((?:cut|doubl|halv|improv|increas|lift|lower|rais|reduc|sav|shorten).+?)(\.?)$/;
 
+const UNINFLECTED_VERB = / and \p{L}+ed\b/u;
+/** A result clause with a pronoun cannot move in front of the noun that it refers to. */
+const PRONOUN = /\b(?:its?|their|them)\b/;
+
 function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -69,7 +73,9 @@ function startWithResult(sentence: string): string {
   const [, action = '', result = '', fullStop = ''] = ACTION_THEN_RESULT.exec(sentence) ?? [];
   const method = inflectClause(action, GERUND_BY_PAST);
   const outcome = inflectClause(inflectClause(result, GERUND_BY_PAST) ?? result, PAST_BY_GERUND);
-  return method && outcome ? `${capitalise(outcome)} by ${method}${fullStop}` : sentence;
+  if (!method || !outcome || UNINFLECTED_VERB.test(method) || PRONOUN.test(outcome))
+    return sentence;
+  return `${capitalise(outcome)} by ${method}${fullStop}`;
 }
 
 export function rephraseSentence(sentence: string): string {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AiHints } from '../../hooks/tailoring/useAiHints';
 import { arrange } from '../../styles/arrange';
+import { countOf } from '../../utils/text';
 import { Muted } from '../layout/Muted';
 import { Notice } from '../layout/Notice';
 import { AiButton } from './AiButton';
@@ -12,13 +13,18 @@ interface Props {
 
 /** Starts a hints run and shows its cost. Renders nothing unless `aiHints.available`. */
 export function RefineHintsButton({ aiHints }: Props): ReactNode {
-  const { available, costMessage, blocked, refining, problem, refineHints } = aiHints;
+  const { hints, available, costMessage, blocked, refining, problem, refineHints } = aiHints;
   if (!available) return null;
   return (
     <View style={arrange.stack}>
+      {hints.size > 0 && (
+        <Notice tone="primary" icon="creation" announce>
+          {`AI has refined ${countOf(hints.size, 'hint')} below. Add only what is true of you.`}
+        </Notice>
+      )}
       <View style={arrange.wrap}>
         <AiButton mode="outlined" onPress={refineHints} loading={refining} disabled={blocked}>
-          Refine hints with AI
+          {hints.size > 0 ? 'Refine hints again' : 'Refine hints with AI'}
         </AiButton>
         <Muted aria-live="polite" style={styles.message}>
           {refining ? 'Refining the hints. This can take up to a minute.' : costMessage}

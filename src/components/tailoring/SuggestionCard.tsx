@@ -26,7 +26,7 @@ interface Props {
   disabled: boolean;
   onDecide: (suggestionId: string, choice: Choice) => Promise<void>;
   onWriteOwn: (suggestionId: string) => void;
-  /** Set only on the card that a blocked export scrolls to. */
+  /** Set only on the first undecided card, which a blocked export scrolls to. */
   ref?: Ref<View>;
 }
 
@@ -61,8 +61,8 @@ export function SuggestionCard({
           </Heading>
           <Tag {...DECISION_TAGS[decision]} />
         </View>
-        {highlighted && (
-          <Notice tone="warning" announce={ref !== undefined}>
+        {highlighted && ref !== undefined && (
+          <Notice tone="warning" announce>
             Decide this one before you export.
           </Notice>
         )}

@@ -29,7 +29,7 @@ export function getExportBlockReason(status: ReviewStatus): string | undefined {
     case 'undecided':
       return `Decide ${countOf(status.undecidedCount, 'suggestion')} before you export.`;
     case 'pending':
-      return 'Suggestions are on their way. Decide them before you export.';
+      return 'Wait for the suggestions before you export.';
     default:
       return undefined;
   }

@@ -1,0 +1,68 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { shelves } from '../../src/domain/records/shelves';
+import { callServer } from '../../src/services/firebase/callServer';
+import { readyToTailor, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
+import { stored } from './support/fakeDatabase';
+import { openApp, setAirplaneMode, settle } from './support/openApp';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+const TWO_DECIDED = { decisions: { summary: 'accepted', job: 'kept' } };
+
+const getLastButton = (name: string) => screen.getAllByRole('button', { name }).at(-1);
+
+async function pressButton(name: string) {
+  fireEvent.press(getLastButton(name));
+  await settle();
+}
+
+beforeEach(() => {
+  // Every run stays pending.
+  jest
+    .mocked(callServer)
+    .mockReset()
+    .mockReturnValue(new Promise(() => undefined));
+});
+
+test('Acceptance 6: Not now closes the bottom sheet without an AI call', async () => {
+  await openApp('/applications/role/tailor', { records: readyToTailor });
+  expect(screen.getByText('What is sent')).toBeOnTheScreen();
+  await pressButton('Not now');
+
+  expect(screen.queryByText('What is sent')).toBeNull();
+  expect(getLastButton('Tailor by hand')).toBeEnabled();
+  expect(callServer).not.toHaveBeenCalled();
+});
+
+test('Allow in the bottom sheet enables a run', async () => {
+  await openApp('/applications/role/tailor', { records: readyToTailor });
+  await pressButton('Allow');
+  await pressButton('Get suggestions');
+
+  expect(screen.getByText('Working on your suggestions')).toBeOnTheScreen();
+  expect(jest.mocked(callServer).mock.calls).toMatchObject([['runAi', { mode: 'guided' }, 60_000]]);
+});
+
+test('Acceptance 8: export is blocked, and the undecided card is highlighted', async () => {
+  await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
+  await pressButton('Export PDF');
+  const card = within(screen.getByLabelText('Skills'));
+  expect(card.getByText('Decide this one before you export.')).toBeOnTheScreen();
+});
+
+test('Accept writes the suggestion to the CV', async () => {
+  await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
+  await pressButton('Accept');
+  const { sections } = stored(shelves.cvs).find(({ id }) => id === 'tailored');
+  expect(sections.at(-1).body).toBe(SUGGESTED.skills);
+});
+
+test('decisions are disabled offline', async () => {
+  await openApp('/cvs/tailored/review', { records: withReadyRun() });
+  await setAirplaneMode(true);
+  for (const name of ['Accept', 'Keep original', 'Write my own', 'Discard'])
+    expect(getLastButton(name)).toBeDisabled();
+});
