@@ -4,7 +4,7 @@ import { evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
-import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
+import { button, chooseFromMenu, dialog, field, panel } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
