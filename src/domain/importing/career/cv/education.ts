@@ -93,7 +93,11 @@ function findingOf(study: Study, above: Study | undefined): Finding {
 function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
   const text = line.text.replace(FIELD_LABEL, '').replace(FULL_STOP_BEFORE_TAB, '');
   const { isHeader, pieces, period } = classifyLine({ ...line, text, bullet: false });
-  if (isHeader) return { facts: pieces.flatMap(splitAfterPlace).flatMap(factsIn), period };
+  if (isHeader)
+    return {
+      facts: pieces.flatMap(splitAfterPlace).flatMap(splitBeforeInstitution).flatMap(factsIn),
+      period,
+    };
   if (line.bullet || text.length > MAX_STUDY_LINE_LENGTH || /\d{4}/.test(text))
     return { facts: [] };
 
@@ -107,6 +111,14 @@ function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
 function splitAfterPlace(piece: string): string[] {
   const [first = '', ...rest] = piece.split(/ [-–—] /);
   return rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece];
+}
+
+/** Splits "BSc from the University of York" at the preposition. */
+function splitBeforeInstitution(piece: string): string[] {
+  const [, degree = '', institution = ''] = /^(.+?) (?:from|at) (?:the )?(.+)$/.exec(piece) ?? [];
+  const isSplit =
+    namesQualification(degree) && !/universi/i.test(degree) && namesSchool(institution);
+  return isSplit ? [degree, institution] : [piece];
 }
 
 /** True for "School of Business" below a university whose qualification has not been read yet. */

@@ -2,7 +2,7 @@ import { isListLabel } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
 import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
 import { isProse, piecesOf, trimMarks } from './pieces';
-import { isPlace } from './places';
+import { isPlace, splitPlace, splitUnpunctuatedPlace } from './places';
 import { namesJob, namesOrganisation } from './vocabulary';
 
 /** A line of a list of jobs, degrees or projects. */
@@ -23,16 +23,20 @@ const IDLE_LABEL =
 const ANNOTATION =
   /^(?:https?:|www\.|(?:tech\w*|tool\w*|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
 const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
-const BEFORE_ANNOTATION = / \(?(?=https?:\/\/|www\.|client: )/gi;
+const LIST_INTRODUCTION = /^\S+(?: \p{Ll}+)+:$/u;
+const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
+const BEFORE_ANNOTATION =
+  / \(?(?=https?:\/\/|www\.|client: )| [-–—] (?=(?:(?:full|part)[- ]time|seasonal|contract)(?:\t|$))/gi;
 const LENGTH_OF_TIME =
   /(?<=^|[\t()·|] ?)(?:(?:\d\d?|less than a) (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
 const TERMS =
   /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer)\)?$/i;
 const LONGEST_HEADER = 300;
 
-/** True for a link, a list of lowercase tags, or a labelled detail such as "Client: Contoso". */
+/** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
 export function isAnnotation(text: string): boolean {
-  return ANNOTATION.test(text) || TAG_LIST.test(text);
+  if (ANNOTATION.test(text) || TAG_LIST.test(text)) return true;
+  return LONG_LIST.test(text) && !namesRole(text) && !splitPlace(text).place && !findPeriod(text);
 }
 
 /** True for text such as "2 years 10 months". */
@@ -66,12 +70,14 @@ export function classifyLine(line: CvLine): EntryLine {
   const match = findPeriod(text);
   const period = match && (isAtAnEdge(match) || (match.isRange && !isLabelled)) ? match : undefined;
   const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
+    .flatMap(splitUnpunctuatedPlace)
     .map((piece) => piece.replace(IDLE_LABEL, ''))
     .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
     .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 
   if (EMPLOYER_LABEL.test(text) || (period && standsApart(period))) return header;
+  if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
     const isDatedRole =
       period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
@@ -121,9 +127,24 @@ function splitRunOn(line: CvLine): CvLine[] {
   ];
 }
 
-/** Leaves out lines that say nothing, such as a table's headings or how long a job lasted. */
-export function entryLines(lines: readonly CvLine[]): EntryLine[] {
-  return joinSplitPeriods(lines)
+/** Joins a header that wraps inside its title: "Contoso - Sales" above "Associate". */
+function joinWrappedTitles(lines: readonly CvLine[]): CvLine[] {
+  const joinedLines: CvLine[] = [];
+  for (const line of lines) {
+    const previous = joinedLines.at(-1);
+    const titleStart = / [-–—|] ([\p{L} ]{1,40})$/u.exec(previous?.text ?? '')?.[1];
+    const isTitleEnd = !line.bullet && /^\p{L}+$/u.test(line.text) && namesJob(line.text);
+    const isWrapped = titleStart && isTitleEnd && !isPlace(titleStart);
+    if (isWrapped && line.look && previous?.look === line.look && !previous.bullet)
+      joinedLines.splice(-1, 1, { ...previous, text: `${previous.text} ${line.text}` });
+    else joinedLines.push(line);
+  }
+  return joinedLines;
+}
+
+/** Classifies a section's lines. Omits those without content, such as column headings. */
+export function classifyLines(lines: readonly CvLine[]): EntryLine[] {
+  return joinSplitPeriods(joinWrappedTitles(lines))
     .flatMap(splitRunOn)
     .map(classifyLine)
     .filter(

@@ -66,6 +66,7 @@ const PHRASES: [Topic, RegExp][] = [
   ['skills', /^(leadership|training)skills$/],
   ['summary', /^experiencesummary$/],
   ['tools', /^software$/],
+  ['experience', /^(teaching|leadership|activities|volunteer(ing)?)[a-z]{3,15}experience$/],
 ];
 
 const QUALIFIERS = `and of in my me other additional further relevant related selected select recent

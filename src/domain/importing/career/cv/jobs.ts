@@ -2,7 +2,7 @@ import type { EvidenceFieldsOf } from '../../../../types/evidence.types';
 import type { Career } from '../career';
 import { parseJobText } from '../jobText';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
-import { entryLines, type EntryLine } from './entryLines';
+import { classifyLines, type EntryLine } from './entryLines';
 import { jobEntries, type JobEntry } from './jobEntries';
 import { piecesOf } from './pieces';
 import { readRole, titleAndEmployer, titleFirstScore, type Role } from './roles';
@@ -59,7 +59,7 @@ function headsRoles({ header }: JobEntry, { employer, title }: Job): boolean {
 }
 
 export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & { findings: Job[] } {
-  const { opening, jobs } = jobEntries(entryLines(lines));
+  const { opening, jobs } = jobEntries(classifyLines(lines));
   const entries = jobs
     .map(withLateTitle)
     .map(promoteFirstBodyLine)

@@ -38,10 +38,11 @@ const DATE = [
   `(?:\\d\\d?(?:[/.-]| ?/ ?)){0,2}${YEAR}`,
   '(?:0?[1-9]|1[0-2])/\\d\\d(?![\\d/])',
 ].join('|');
+const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
 const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}|t{1,7}\\b)){1,2}\\s?';
 const PERIOD = new RegExp(
   `(?<![a-z\\d/#$£€])(?:(f{4,6}):?\\s|e{6,11}:? ){0,2}(?:` +
-    `(${DATE}|m{3,10}\\.?|s{3,7})(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/))(${DATE}|p{3,10}|\\d\\d(?![\\d%a-z]))` +
+    `(${DATE}|${MONTH_WITHOUT_YEAR}|s{3,7})(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/))(${DATE}|p{3,10}|\\d\\d(?![\\d%a-z]))` +
     `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e{6,11}\\))?(?![a-z\\d%+])`,
   'g',
 );
@@ -89,19 +90,26 @@ function withoutDay(written: string, other: string): string {
   return written.replace(/^(\d\d?\D)(\d\d?\D)(?=\d{4}$)/, first > 12 ? '$2' : '$1');
 }
 
-function readRange(from: string, until: string): Period | undefined {
+/** In "May 23 - August 2, 2018", 23 is a day and not a two-digit year. Returns `from` without it. */
+function removeDayWithoutYear(from: string, until: string): string {
+  const hasDayAndYear = /(?<!\d)\d\d?\D+\d{4}$/.test(until);
+  return hasDayAndYear && /^\D*\d\d?\D*$/.test(from) ? from.replace(/\d+/, '') : from;
+}
+
+function readRange(writtenFrom: string, until: string): Period | undefined {
   if (partOf(until) === 'p') {
-    const start = readDate(from);
+    const start = /\d$/.test(writtenFrom) && readDate(writtenFrom);
     return start ? { start, current: true, isRange: true } : undefined;
   }
+  const from = removeDayWithoutYear(writtenFrom, until);
   const end = readDate(withoutDay(until, from));
   if (!end || (!/\d/.test(from) && /^\d\d$/.test(until))) return undefined;
-  const sameYear = readDate(withoutDay(from, until), end.slice(0, 4));
-  // "Nov - Feb 2020" began in 2019.
+  const startInEndYear = readDate(withoutDay(from, until), end.slice(0, 4));
+  // "Nov - Feb 2020" starts in 2019.
   const start =
-    sameYear && end.length > 4 && sameYear > end
+    startInEndYear && end.length > 4 && startInEndYear > end
       ? readDate(from, `${parseInt(end) - 1}`)
-      : sameYear;
+      : startInEndYear;
   return { start, end, current: false, isRange: true };
 }
 
@@ -145,10 +153,12 @@ export function isSplitPeriod(above: string, below: string): boolean {
   );
 }
 
-/** A field that holds one date. What can't be read is kept as written, for the user to mend. */
-export function monthIn(field: string): string {
-  const period = findPeriod(field.replace(/[T ]\d\d?:\d\d.*/, '').trim());
-  return (period && !period.isRange && !period.before && !period.after && period.start) || field;
+/** Parses a field that holds one date. Returns an invalid value unchanged, for the user to correct. */
+export function parseDateField(field: string): string {
+  const date = field.replace(/[T ]\d\d?:\d\d.*/, '').trim();
+  const period = findPeriod(date);
+  const isSingleDate = period && !period.isRange && !period.before && !period.after;
+  return parseMonth(date) ?? ((isSingleDate && period.start) || field);
 }
 
 /** A job's start and end fields. Forms leave the end empty while the job goes on. */
@@ -158,8 +168,8 @@ export function jobDates(
 ): { startDate: string; endDate?: string; current: boolean } {
   const current = end ? partOf(end) === 'p' : start !== '';
   return {
-    startDate: monthIn(start),
-    endDate: current ? undefined : monthIn(end) || undefined,
+    startDate: parseDateField(start),
+    endDate: current ? undefined : parseDateField(end) || undefined,
     current,
   };
 }

@@ -9,7 +9,13 @@ export const STATE_CODES =
   NS ON QC SK NSW VIC QLD ACT`);
 
 export const REGIONS =
-  nameSet(`argentina australia austria bangladesh belgium brasil brazil bulgaria
+  nameSet(`afghanistan albania algeria armenia azerbaijan bahrain belarus bolivia bosnia botswana
+  cambodia cameroon costa_rica cuba cyprus dominican_republic ecuador el_salvador ethiopia guatemala
+  honduras iceland iraq jamaica kazakhstan kosovo kuwait latvia lithuania malta mauritius moldova
+  mongolia montenegro myanmar namibia north_macedonia oman palestine panama paraguay puerto_rico rwanda
+  senegal slovakia slovenia sudan syria tanzania uganda uruguay uzbekistan venezuela zambia zimbabwe
+  manitoba new_brunswick nova_scotia saskatchewan andhra_pradesh haryana madhya_pradesh punjab
+  rajasthan west_bengal argentina australia austria bangladesh belgium brasil brazil bulgaria
   canada chile china colombia croatia czech_republic czechia denmark deutschland egypt england
   espana estonia finland france germany ghana greece hungary india indonesia iran ireland israel
   italia italy japan jordan kenya korea lebanon malaysia mexico morocco nepal netherlands
@@ -26,7 +32,7 @@ export const REGIONS =
   essex hampshire kent lancashire surrey west_yorkshire`);
 
 export const CITIES = nameSet(`remote hybrid onsite on-site virtual various_locations
-  multiple_locations work_from_home abu_dhabi ahmedabad amsterdam athens
+  multiple_locations remote_work work_from_home abu_dhabi ahmedabad amsterdam athens
   atlanta auckland austin baltimore bangalore bangkok barcelona beijing belfast bengaluru berkeley
   berlin birmingham boston brighton brisbane bristol brooklyn brussels budapest buenos_aires cairo
   calgary cambridge cape_town cardiff charlotte chennai chicago cologne copenhagen dallas delhi denver

@@ -70,3 +70,10 @@ export function splitPlace(text: string): Placed {
 export function isPlace(text: string): boolean {
   return splitPlace(text).name === '';
 }
+
+/** Splits "Contoso Labs Bangalore IN" before the city, where a region follows without a comma. */
+export function splitUnpunctuatedPlace(text: string): string[] {
+  const [, head = '', region = ''] = /^([^,]+) (\p{L}+)$/u.exec(text) ?? [];
+  const city = isRegion(region) ? cityAtEnd(head) : undefined;
+  return city ? [trimMarks(head.slice(0, -city.length)), `${city}, ${region}`] : [text];
+}

@@ -5,7 +5,7 @@ import { readContact } from './contact';
 import { readCourses } from './courses';
 import { namesQualification } from './degrees';
 import { readEducation } from './education';
-import { entryLines } from './entryLines';
+import { classifyLines } from './entryLines';
 import { jobEntries } from './jobEntries';
 import { readJobs } from './jobs';
 import { sectionsOf, type Section } from './sections';
@@ -15,7 +15,7 @@ import { namesJob } from './vocabulary';
 /** Jobs and degrees under no heading that we know are told by their dates and their words. */
 function withEntriesFound(section: Section): Section[] {
   if (!['contact', 'summary', 'other'].includes(section.topic)) return [section];
-  const { opening, jobs } = jobEntries(entryLines(section.lines));
+  const { opening, jobs } = jobEntries(classifyLines(section.lines));
   const parts: Section[] = [{ ...section, lines: opening }];
   for (const { header, body, period } of jobs) {
     const pieces = period?.isRange ? header.flatMap((line) => line.pieces) : [];

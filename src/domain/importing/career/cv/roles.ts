@@ -1,6 +1,6 @@
 import { EMPLOYER_LABEL, isAnnotation, TITLE_LABEL, type EntryLine } from './entryLines';
 import { isProse } from './pieces';
-import { couldBeTown, splitPlace } from './places';
+import { couldBeTown, isPlace, splitPlace } from './places';
 import { lowest, namesBoth, splitRole } from './splitRole';
 import { hasLegalForm, isDepartment, titleScore } from './vocabulary';
 
@@ -22,23 +22,34 @@ function scoreOf(name: string): number {
   return EMPLOYER_LABEL.test(name) ? -LABELLED : titleScore(name);
 }
 
-/** Low for the likeliest employer: a registered name, or else the first that is no department. */
-function employerRank(piece: string): number {
-  if (EMPLOYER_LABEL.test(piece)) return -2;
-  return hasLegalForm(piece) ? -1 : Math.max(scoreOf(piece), Number(isDepartment(piece)));
+/** Lower is likelier. Pieces in `locatedNames` are followed by a place, as employers usually are. */
+function rankEmployer(piece: string, locatedNames: readonly string[]): number {
+  if (EMPLOYER_LABEL.test(piece)) return -3;
+  if (hasLegalForm(piece)) return -2;
+  const rank = Math.max(scoreOf(piece), Number(isDepartment(piece)));
+  return rank === 0 && locatedNames.includes(piece) ? -1 : rank;
 }
 
-function namesAmong(pieces: readonly string[], leads: readonly string[]): Names {
+function selectNames(pieces: readonly string[], header: readonly EntryLine[]): Names {
   const title = lowest(pieces, (piece) => -scoreOf(piece));
   if (!title) return { names: [], others: [] };
-  const rest = pieces.filter((piece) => piece !== title);
-  const employer = lowest(rest, employerRank);
+  const remainingPieces = pieces.filter((piece) => piece !== title);
+  const locatedNames = header.flatMap(findLocatedName);
+  const employer = lowest(remainingPieces, (piece) => rankEmployer(piece, locatedNames));
+
+  const leads = header.flatMap(({ lead }) => lead ?? []);
   const split = Math.abs(scoreOf(title)) < LABELLED ? splitRole(title, leads) : undefined;
-  const holdsEmployer = namesBoth(title) || split?.names.some((name) => titleScore(name) < -2);
-  const isOutdone = employer && holdsEmployer && scoreOf(employer) >= 0 && pieces[0] === title;
-  if (split && (!employer || isOutdone)) return { ...split, others: rest };
+  const titleHasEmployer = namesBoth(title) || split?.names.some((name) => titleScore(name) < -2);
+  const prefersSplit =
+    !employer || (titleHasEmployer && scoreOf(employer) >= 0 && pieces[0] === title);
+  if (split && prefersSplit) return { ...split, others: remainingPieces };
   const isName = (piece: string): boolean => piece === title || piece === employer;
   return { names: pieces.filter(isName), others: pieces.filter((piece) => !isName(piece)) };
+}
+
+/** Returns "Contoso" for the line "Contoso | Leeds, UK". */
+function findLocatedName({ pieces: [first, second] }: EntryLine): string[] {
+  return first && second && isPlace(second) ? [first] : [];
 }
 
 /** A sentence in a header describes the job. It is never taken as a title or an employer. */
@@ -49,9 +60,9 @@ function isDescription(text: string): boolean {
 export function readRole(header: readonly EntryLine[]): Role {
   const pieces = header.flatMap((line) => line.pieces);
   const splitPieces = pieces.filter((piece) => !isAnnotation(piece)).map(splitPlace);
-  const { names, town, others } = namesAmong(
+  const { names, town, others } = selectNames(
     [...new Set(splitPieces.map(({ name }) => name).filter(Boolean))],
-    header.flatMap(({ lead }) => lead ?? []),
+    header,
   );
   const located = splitPieces.find((piece) => piece.place);
   // In "Otley, UK", a name that is neither the title nor the employer is the town.

@@ -26,7 +26,7 @@ const TITLES =
   caterer conductor crew deckhand dishwasher draughtsman drafter florist geologist greeter groundskeeper
   handyman landscaper mason mover optician optometrist orderly phlebotomist plasterer postman
   proofreader radiographer ranger realtor reviewer roofer runner scribe soldier sonographer stocker
-  storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
+  staff visitor storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
   directeur gerente ingeniero praktikant praktikum responsable stagiaire werkstudent`);
 const TITLE_ENDING =
   /(?:ologist|therapist|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
@@ -34,7 +34,7 @@ const RANKS = wordSet('senior junior sr jr deputy acting interim graduate tempor
 
 const LEGAL_FORMS = wordSet(`inc incorporated ltd limited llc llp lp plc corp corporation co company
   gmbh ag kg sa sas sarl srl spa bv nv ab oy pte pty pvt bhd`);
-const ORGANISATIONS = wordSet(`agency alliance federation
+const ORGANISATIONS = wordSet(`agency airport alliance bakery federation supermarket takeaway
   airlines airways army associates association authority bank
   bureau cafe capital center centre charity church clinic club commission consultancy consultants
   consulting council county district enterprises foundation government group holdings hospital hotel

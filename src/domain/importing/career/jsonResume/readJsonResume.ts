@@ -4,7 +4,7 @@ import { checkItemCount } from '../../files/limits';
 import { achievementsIn, achievementTexts, describedJob } from '../jobText';
 import { joinCareers, type Career, type Finding } from '../career';
 import { topicOf } from '../cv/headings';
-import { jobDates, monthIn } from '../cv/periods';
+import { jobDates, parseDateField } from '../cv/periods';
 import { levelOf } from '../skillLevels';
 import * as schemas from './resumeSchema';
 
@@ -35,7 +35,7 @@ function reader<Entry>(
 function honour(name: string, from: string, date: string, summary: string): Partial<Career> {
   return {
     findings: achievementsIn(
-      joined([joined([name, from, formatMonth(monthIn(date))]), summary], ': '),
+      joined([joined([name, from, formatMonth(parseDateField(date))]), summary], ': '),
     ),
   };
 }
@@ -85,7 +85,7 @@ const READERS: Record<string, Reader> = {
         institution: study.institution,
         qualification: study.studyType,
         field: study.area,
-        startDate: monthIn(study.startDate),
+        startDate: parseDateField(study.startDate),
         endDate: jobDates(study.startDate, study.endDate).endDate,
         grade: study.score || study.gpa,
       },
@@ -97,7 +97,7 @@ const READERS: Record<string, Reader> = {
     ],
   })),
   certificates: reader(schemas.certificateSchema, ({ name, issuer, date }) => ({
-    findings: [{ kind: 'course', name, provider: issuer, completedDate: monthIn(date) }],
+    findings: [{ kind: 'course', name, provider: issuer, completedDate: parseDateField(date) }],
   })),
   awards: reader(schemas.awardSchema, (award) =>
     honour(award.title, award.awarder, award.date, award.summary),

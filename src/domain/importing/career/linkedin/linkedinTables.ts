@@ -1,6 +1,6 @@
 import type { Career } from '../career';
 import { splitField } from '../cv/degrees';
-import { jobDates, monthIn } from '../cv/periods';
+import { jobDates, parseDateField } from '../cv/periods';
 import { describedJob } from '../jobText';
 import { levelOf } from '../skillLevels';
 
@@ -68,8 +68,8 @@ export const LINKEDIN_TABLES: LinkedinTable[] = [
           kind: 'education',
           institution: cell('School Name'),
           ...splitField(cell('Degree Name')),
-          startDate: monthIn(cell('Start Date')),
-          endDate: monthIn(cell('End Date')),
+          startDate: parseDateField(cell('Start Date')),
+          endDate: parseDateField(cell('End Date')),
         },
       ],
       unplaced: [cell('Notes'), cell('Activities')].map(
@@ -86,7 +86,7 @@ export const LINKEDIN_TABLES: LinkedinTable[] = [
           kind: 'course',
           name: cell('Name'),
           provider: cell('Authority'),
-          completedDate: monthIn(cell('Started On')),
+          completedDate: parseDateField(cell('Started On')),
         },
       ],
     }),

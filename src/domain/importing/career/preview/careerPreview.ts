@@ -104,7 +104,9 @@ export function createCareerPreview(career: Career, stored: StoredCareer): Caree
   const createItem = createItemFactory(stored.evidence);
   const itemsById = new Map<string, PreviewItem>();
   for (const { bullets = [], ...fields } of career.findings) {
-    const parent = createItem(fields);
+    const parsedItem = createItem(fields);
+    // An item that the source repeats is merged into its first occurrence.
+    const parent = itemsById.get(parsedItem.id) ?? parsedItem;
     const achievements = bullets.map((text) =>
       createItem({ kind: 'achievement', experienceId: parent.id, text }, parent),
     );

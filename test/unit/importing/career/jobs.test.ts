@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { parseSection } from './parsing';
+
+const parseJobs = (text: string) => parseSection('Experience', text);
+
+describe('title, employer and start date', () => {
+  it.each([
+    'Data Analyst, Northwind, Feb 2021 - Present',
+    'Northwind - Data Analyst (Feb 2021 - Present)',
+    'Feb 2021 - Present\tData Analyst at Northwind',
+    'Data Analyst\nNorthwind\nFeb 2021 - Present',
+    'Northwind\nFeb 2021 - Present\nData Analyst',
+    'Feb 2021 - Present\nNorthwind\nData Analyst',
+    'Northwind\tLeeds, UK\nData Analyst\tFeb 2021 - Present',
+    'Employer: Northwind\nJob title: Data Analyst\nDates: Feb 2021 - Present',
+    '### Data Analyst | **Northwind** | Feb 2021 - Present',
+    'Data Analyst | Feb 2021 - Present\nNorthwind - https://northwind.example',
+    'Northwind, Client: Fabrikam\tFeb 2021 - Present\nData Analyst',
+    'Northwind – Various Locations\tFeb 2021 - Present\nData Analyst',
+    'Data Analyst - Part-time\tFeb 2021 - Present\nNorthwind',
+    'Data Analyst\nNorthwind Austin TX, Feb 2021 - Present',
+    'Data Analyst, Northwind\tFeb 2021 - Present\nPython, Looker, Power BI, Snowflake',
+  ])('are read from %j', (header) => {
+    expect(parseJobs(`${header}\n• Cut costs by 5%`)).toMatchObject([
+      { title: 'Data Analyst', employer: 'Northwind', startDate: '2021-02' },
+    ]);
+  });
+
+  it('are read from a sentence-case line below the dates', () => {
+    expect(parseJobs('2017-2019\nPolicy writer and editor for the Fabrikam Trust.')).toMatchObject([
+      { title: 'Policy writer and editor', employer: 'Fabrikam Trust' },
+    ]);
+  });
+
+  it('share an employer that heads several roles', () => {
+    const jobs = parseJobs(
+      'Northwind Ltd\nSenior Analyst\t2021 - 2023\n• Led the team\nAnalyst\t2019 - 2021\n• Ran reports',
+    );
+    expect(jobs.map((job) => job.employer)).toEqual(['Northwind Ltd', 'Northwind Ltd']);
+  });
+
+  it.each([
+    ['title', 'Northwind Ltd\t2019 - 2021\n• Ran reports'],
+    ['employer', 'Data Analyst\t2019 - 2021\n• Ran reports'],
+    ['employer', '2019 - 2021\tVolunteer: part of a food buying group for students'],
+    ['startDate', 'Data Analyst, Northwind Ltd\n• Ran reports'],
+  ])('leave %s empty in %j', (field, text) => {
+    expect(parseJobs(text)).toMatchObject([{ [field]: '' }]);
+  });
+});
+
+describe('dates', () => {
+  it.each([
+    ['March 2019 to Sept. 2020', '2019-03', '2020-09'],
+    ['03/2019 – 09/2020', '2019-03', '2020-09'],
+    ['2019-03 - 2020-09', '2019-03', '2020-09'],
+    ['Mar ’19 - Sep ’20', '2019-03', '2020-09'],
+    ['März 2019 bis Oktober 2020', '2019-03', '2020-10'],
+    ['2019-20', '2019', '2020'],
+    ['Summer 2019', '2019', '2019'],
+    ['Nov - Feb 2020', '2019-11', '2020-02'],
+    ['May 23rd – August 2nd, 2018', '2018-05', '2018-08'],
+    ['May 23 – August 2, 2018', '2018-05', '2018-08'],
+    ['3 May - 2 August 2018', '2018-05', '2018-08'],
+    ['01/06/2019 - 16/06/2020', '2019-06', '2020-06'],
+    ['03/04/2019 - 05/06/2020', '2019', '2020'],
+  ])('%s is %s to %s', (period, startDate, endDate) => {
+    expect(parseJobs(`Analyst, Northwind\t${period}`)).toMatchObject([
+      { startDate, endDate, current: false },
+    ]);
+  });
+
+  it.each(['2019 - present', 'Since 2019', '2019 to date', '2019 -'])('%s is current', (period) => {
+    expect(parseJobs(`Analyst, Northwind\t${period}`)).toMatchObject([
+      { startDate: '2019', endDate: undefined, current: true },
+    ]);
+  });
+});
+
+describe('a job’s text', () => {
+  const parseBody = (body: string) => parseJobs(`Analyst, Northwind\t2019 - 2021\n${body}`)[0];
+
+  it.each(['•', '-', '*', '▹', '➤', '\uF0B7', '1.'])('has a bullet after %j', (mark) => {
+    expect(parseBody(`${mark} Cut costs by 5%`).bullets).toEqual(['Cut costs by 5%']);
+  });
+
+  it('has the paragraph above its bullets as the summary', () => {
+    const { summary } = parseBody('Responsible for reporting at 12 depots.\n• Cut costs');
+    expect(summary).toBe('Responsible for reporting at 12 depots.');
+  });
+
+  it('joins a wrapped bullet', () => {
+    expect(parseBody('• Rebuilt the weekly forecast for\n140 stores').bullets).toEqual([
+      'Rebuilt the weekly forecast for 140 stores',
+    ]);
+  });
+
+  it('splits bullets that share a line', () => {
+    expect(parseBody('Ran the weekly reports • Trained all new staff').bullets).toEqual([
+      'Ran the weekly reports',
+      'Trained all new staff',
+    ]);
+  });
+
+  it('expands ligatures', () => {
+    expect(parseBody('• Ran o\uFB03ce sta\uFB03ng').bullets).toEqual(['Ran office staffing']);
+  });
+
+  it('excludes a town that the place list lacks', () => {
+    expect(parseJobs('Northwind\tOtley, UK\nAnalyst\t2019 - 2021')).toMatchObject([
+      { location: 'Otley, UK', summary: '' },
+    ]);
+  });
+});

@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+import { pdfLines } from '../../../../src/domain/importing/career/lines/pdfLines';
+
+const CHARACTER_WIDTH = 5;
+const LINE_HEIGHT = 14;
+
+function createRun(text: string, rowIndex: number, left = 50) {
+  const right = left + text.length * CHARACTER_WIDTH;
+  return { text, left, right, baseline: rowIndex * LINE_HEIGHT, size: 10, font: 'body', links: [] };
+}
+
+function getLineTexts(...pages: ReturnType<typeof createRun>[][]) {
+  return pdfLines(pages).map(({ text }) => text);
+}
+
+describe('pdfLines', () => {
+  it('joins a wrapped bullet', () => {
+    const page = [createRun('• Rebuilt the weekly forecast using', 1), createRun('Python', 2, 60)];
+    expect(getLineTexts(page)).toEqual(['Rebuilt the weekly forecast using Python']);
+  });
+
+  it('removes the hyphen of a word that is broken at the line end', () => {
+    const page = [createRun('• Led the warehouse automa-', 1), createRun('tion project', 2, 60)];
+    expect(getLineTexts(page)).toEqual(['Led the warehouse automation project']);
+  });
+
+  it('does not join a lowercase line to a short dated header', () => {
+    const page = [
+      createRun('Web Developer – Northwind', 1),
+      createRun('2019 - 2021', 1, 480),
+      createRun('react, node, sql', 2),
+    ];
+    expect(getLineTexts(page)).toHaveLength(2);
+  });
+
+  it('moves a date in the margin up to the job’s header', () => {
+    const page = [
+      createRun('Analyst, Northwind', 1),
+      createRun('• Automated the weekly demand forecast', 2),
+      createRun('2019 - 2021', 2, 480),
+    ];
+    expect(getLineTexts(page)[0]).toBe('Analyst, Northwind\t2019 - 2021');
+  });
+
+  it('drops a duration in the margin', () => {
+    const page = [createRun('• Best Paper Award', 1), createRun('4 months', 1, 480)];
+    expect(getLineTexts(page)).toEqual(['Best Paper Award']);
+  });
+
+  it('drops page numbers', () => {
+    const pages = ['Skills', 'SQL'].map((text, index) => [
+      createRun(text, 1),
+      createRun(`Page ${index + 1} of 2`, 55),
+    ]);
+    expect(getLineTexts(...pages)).toEqual(['Skills', 'SQL']);
+  });
+
+  it('reads two columns one after the other', () => {
+    const sidebar = ['Skills', 'SQL', 'Python', 'Excel'];
+    const mainColumn = ['Experience', 'Analyst', 'Northwind', '2019 - 2021'];
+    const page = [
+      ...sidebar.map((text, index) => createRun(text, index + 1)),
+      ...mainColumn.map((text, index) => createRun(text, index + 1, 250)),
+    ];
+    expect(getLineTexts(page)).toEqual([...sidebar, ...mainColumn]);
+  });
+
+  it('restores an unmapped ligature in a common word', () => {
+    expect(getLineTexts([createRun('Certi\0ed', 1)])).toEqual(['Certified']);
+  });
+
+  it('marks an unmapped ligature in an unknown word', () => {
+    expect(getLineTexts([createRun('Zen\0q', 1)])).toEqual(['Zen\uFFFDq']);
+  });
+});
