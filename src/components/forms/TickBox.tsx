@@ -32,6 +32,7 @@ export function TickBox({
 }: Props): ReactElement {
   const palette = usePalette();
   const iconColor = checked ? palette.primary : palette.onSurfaceVariant;
+  const checkedIcon = checked === 'mixed' ? 'minus-box' : 'checkbox-marked';
   return (
     <Touchable
       role="checkbox"
