@@ -1,4 +1,5 @@
 import type { Field } from '../importing/tracker/fields';
+import { headingKey } from '../importing/tracker/sheets/headings';
 
 /** The columns of our own CSV, in order, each with the field that reads it back. */
 export const CSV_COLUMNS = {
@@ -27,13 +28,15 @@ export const CSV_COLUMNS = {
   'Cover letter': 'letterBody',
 } as const satisfies Record<string, Field>;
 
-const FIELDS = new Map<string, Field>(
-  Object.entries(CSV_COLUMNS).map(([heading, field]) => [heading.toLowerCase(), field]),
+const FIELDS_BY_HEADING_KEY = new Map<string, Field>(
+  Object.entries(CSV_COLUMNS).map(([heading, field]) => [headingKey(heading), field]),
 );
 
-/** Each column's field, if these are the headings of our own CSV. */
-export function ownCsvFields(headings: readonly string[]): Field[] | undefined {
-  const fields = headings.map((heading) => FIELDS.get(heading.toLowerCase()) ?? 'extra');
-  const isOurs = fields.includes('previousStatus') || fields.includes('interviewingDate');
-  return isOurs ? fields : undefined;
+/** Returns each column's field if `headings` are those of the app's own CSV. */
+export function matchOwnCsvHeadings(headings: readonly string[]): Field[] | undefined {
+  const fields = headings.map(
+    (heading) => FIELDS_BY_HEADING_KEY.get(headingKey(heading)) ?? 'extra',
+  );
+  const isOwnCsv = fields.includes('previousStatus') || fields.includes('interviewingDate');
+  return isOwnCsv ? fields : undefined;
 }

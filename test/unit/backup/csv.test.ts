@@ -75,3 +75,17 @@ test('a list that was edited out of shape is kept as a note', async () => {
   const notes = recordsIn(await reimported(csv), 'notes');
   expect(notes.at(-1).text).toMatch(/^Interviews: 2026-03-12[^]*next week/);
 });
+
+test('plain text typed into the Notes column becomes a note as it is', async () => {
+  const csv = 'Job title,Employer,Stage before closing,Notes\nNurse,Contoso,,Ring Dana';
+  expect(recordsIn(await reimported(csv), 'notes')).toMatchObject([{ text: 'Ring Dana' }]);
+});
+
+test('rows are ordered by status date, newest first', () => {
+  const files = ['2026-01-05', '2026-02-05'].map((statusDate) => ({
+    ...FILE,
+    application: { ...FILE.application, statusDate },
+  }));
+  const { data: rows } = Papa.parse(formatApplicationsCsv(files), { header: true });
+  expect(rows.map((row) => row['Status date'])).toEqual(['2026-02-05', '2026-01-05']);
+});

@@ -24,6 +24,9 @@ test.each([
   ],
   ['other dates', SHEET.replace('2026-03-24', '24/3/26').replace('2026-04-02', '2/4/26')],
   ['placeholders', `${SHEET}null`],
+  ['a formula error', `${SHEET}#REF!`],
+  ['a total below', `${SHEET}\nTotal,2,,,`],
+  ['a separator line below', `${SHEET}\n=====,,,,`],
 ])('a sheet with %s reads as the clean one does', async (_name, variant) => {
   const clean = (await preview(SHEET)).applications;
   expect(clean).toHaveLength(2);
@@ -170,4 +173,14 @@ describe('the timeline', () => {
     const events = await eventsOf({ Applied: '2026-03-01', 'Last updated': '2026-06-01' });
     expect(events).toMatchObject([{ to: 'applied', date: '2026-03-01' }]);
   });
+});
+
+test('semicolons and line breaks inside quoted cells do not change the delimiter', async () => {
+  const notes = 'SQL; Excel; R\n'.repeat(10).trim();
+  expect(await rowWith({ Notes: notes })).toMatchObject({ notes: [{ text: notes }] });
+});
+
+test('an employer named Total is not taken for a summary row', async () => {
+  const { applications } = await preview('Company,Role,Status\nTotal,,Applied');
+  expect(applications).toMatchObject([{ employer: 'Total' }]);
 });

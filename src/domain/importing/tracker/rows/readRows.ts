@@ -12,7 +12,7 @@ import { takeContact } from './contacts';
 import { takeDay } from './milestones';
 import { takeProgress } from './progress';
 import { takeRole } from './role';
-import { RowCells } from './rowCells';
+import { RowCells, type Cell } from './rowCells';
 
 export interface RowReading {
   id: string;
@@ -33,17 +33,23 @@ export interface TrackerReading {
 
 /** Keeps an application, with all its notes, within what one write can carry. */
 const LONGEST_ROW = 1_000_000;
+const SUMMARY_LABEL =
+  /^[\s\d]*(?:(?:grand |sub)?totals?|sum|count)(?: applications| applied| jobs)?[\s:\d]*$/i;
 const STRAY_QUOTE = 'It has a quotation mark that never closes, so check its details.';
 
+function isNoteCell({ field }: Cell): boolean {
+  return field === 'notes' || field === 'noteList';
+}
+
 function takeNotes(cells: RowCells): ImportedNote[] {
-  const dated = cells.take('noteList', LIST_CELLS.notes.read) ?? [];
-  const left = cells.leftOver();
-  const written = left.filter(({ field }) => field === 'notes').map(({ text }) => text);
-  const unplaced = left
-    .filter(({ field }) => field !== 'notes')
+  const datedNotes = cells.take('noteList', LIST_CELLS.notes.read) ?? [];
+  const remainingCells = cells.leftOver();
+  const noteTexts = remainingCells.filter(isNoteCell).map(({ text }) => text);
+  const labelledValues = remainingCells
+    .filter((cell) => !isNoteCell(cell))
     .map(({ heading, text }) => `${heading}: ${text}`);
-  const texts = [...written, unplaced.join('\n')];
-  return dated.concat(
+  const texts = [...noteTexts, labelledValues.join('\n')];
+  return datedNotes.concat(
     texts.flatMap((text) => piecesOf(text, APPLICATION_LIMITS.note)).map((text) => ({ text })),
   );
 }
@@ -80,6 +86,20 @@ function readRow(
   return { application, isDateBorrowed };
 }
 
+/** Total is also an employer, so a summary label counts only in a row with no other detail. */
+function isApplicationRow({
+  title,
+  employer,
+  url,
+  status,
+  statusDate,
+}: ImportedApplication): boolean {
+  if (url) return true;
+  const label = `${title} ${employer}`.trim();
+  const isSummary = SUMMARY_LABEL.test(label) && status === 'saved' && !statusDate;
+  return /[\p{L}\p{N}]/u.test(label) && !isSummary;
+}
+
 /** What each row says, under the user's choices. */
 export function readRows(tracker: Tracker, choices: TrackerChoices, today: string): TrackerReading {
   const { dates, questions } = readDateColumns(tracker.rows, choices);
@@ -97,13 +117,12 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     // A template's unused rows hold only unticked boxes.
     const content = cells.leftOver().filter(({ text }) => !isNo(text));
     const reading = readRow(cells, words, today);
-    const { title, employer, url } = reading.application;
-    if (title || employer || url) {
+    if (isApplicationRow(reading.application)) {
       const remarks = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.remarks] : cells.remarks;
       rows.push({ id, place, ...reading, remarks });
     } else if (content.length > 0) {
       const held = content.map(({ text }) => quoted(text)).join(', ');
-      problems.push(`${place} was left out: it has no job title, employer or link, only ${held}.`);
+      problems.push(`${place} was left out: it names no job or employer, only ${held}.`);
     }
   }
   return { rows, statusWords: [...new Set(words.values())], questions, problems };

@@ -1,4 +1,4 @@
-import { ownCsvFields } from '../../../backup/csvColumns';
+import { matchOwnCsvHeadings } from '../../../backup/csvColumns';
 import { unguardFormula } from '../../../backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
 import { parseWrittenDate } from '../writtenDate';
@@ -56,7 +56,7 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
   const headings = Array.from({ length: width }, (_, column) => tidyCell(header[column] ?? ''));
 
   // Our own download holds exactly what the user wrote, so nothing in it is tidied away.
-  const ownFields = ownCsvFields(headings);
+  const ownFields = matchOwnCsvHeadings(headings);
   const readCell = ownFields ? unguardFormula : tidyCell;
   const rows = cropped
     .slice(headerIndex + 1)

@@ -1,7 +1,8 @@
 import { unguardFormula } from '../../../backup/formulaGuard';
 import { htmlText, looksLikeHtml } from './htmlText';
 
-const PLACEHOLDER = /^(?:#?n\/a|n\.a\.|na|null|none|nil|nan|nat|undefined|[-–—?]+|\[\]|\{\})$/i;
+const PLACEHOLDER =
+  /^(?:#?n\/a|#(?:div\/0|value|ref|num|error)!|#name\?|n\.a\.|na|null|none|nil|nan|nat|undefined|[-–—?]+|\[\]|\{\})$/i;
 
 /** A cell's text without markup or invisible characters. `N/A` and its like are empty. */
 export function tidyCell(cell: string): string {

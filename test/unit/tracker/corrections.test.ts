@@ -1,0 +1,115 @@
+import * as v from 'valibot';
+import { describe, expect, test } from 'vitest';
+import {
+  assignColumn,
+  assignStatusCode,
+  createPreviewDraft,
+  editRow,
+  isSameFile,
+  previewDraftSchema,
+} from '../../../src/domain/importing/tracker/previewDraft';
+import {
+  describeIncompleteRows,
+  getDefaultableFields,
+  isRowSelected,
+} from '../../../src/domain/importing/tracker/previewRows';
+import { getYearEndOptions } from '../../../src/domain/importing/tracker/questions';
+import {
+  getChangedValues,
+  getRowFormValues,
+  rowFormSchema,
+} from '../../../src/domain/importing/tracker/rowForm';
+import { preview, rowWith } from './importing';
+
+const COLUMNS = [
+  { heading: 'Company', field: 'employer' },
+  { heading: 'Status', field: 'status' },
+  { heading: 'Other', field: 'extra' },
+];
+const DRAFT = createPreviewDraft('jobs.csv', COLUMNS);
+
+function getFields({ columns }) {
+  return columns.map(({ field }) => field);
+}
+
+async function readEditedRow(cells: Record<string, string>, changedValues: object) {
+  const { id } = await rowWith(cells);
+  return rowWith(cells, { corrections: editRow(DRAFT, id, changedValues) });
+}
+
+describe('assigning a column', () => {
+  test('releases the column that had a single-column field', () => {
+    expect(getFields(assignColumn(DRAFT, 2, 'employer'))).toEqual(['extra', 'status', 'employer']);
+  });
+
+  test('keeps the other columns of a repeatable field', () => {
+    expect(getFields(assignColumn(DRAFT, 2, 'status'))).toEqual(['employer', 'status', 'status']);
+  });
+});
+
+describe('a row edit', () => {
+  test('stores only the changed values', async () => {
+    const initialValues = getRowFormValues(await rowWith({ Location: 'Leeds' }));
+    const submitted = v.parse(rowFormSchema, { ...initialValues, title: 'Nurse', location: '' });
+    expect(getChangedValues(submitted, initialValues)).toEqual({ title: 'Nurse', location: '' });
+  });
+
+  test('can clear an optional field', async () => {
+    const { location } = await readEditedRow({ Location: 'Leeds' }, { location: '' });
+    expect(location).toBeUndefined();
+  });
+
+  test('leaves the other fields as the file has them', async () => {
+    const { location } = await readEditedRow({ Location: 'Leeds' }, { title: 'Nurse' });
+    expect(location).toBe('Leeds');
+  });
+
+  test('to an open status removes the closing reason', async () => {
+    const row = await readEditedRow({ Status: 'Rejected' }, { statusCode: 'applied' });
+    expect(row).toMatchObject({ status: 'applied', outcome: undefined });
+  });
+});
+
+describe('a stored draft', () => {
+  test('keeps a status word that is also the name of an object property', () => {
+    const draft = assignStatusCode(DRAFT, 'constructor', 'offer');
+    expect(v.parse(previewDraftSchema, JSON.parse(JSON.stringify(draft)))).toEqual(draft);
+  });
+
+  test('applies to the same file after a column correction', () => {
+    expect(isSameFile(assignColumn(DRAFT, 2, 'title'), DRAFT)).toBe(true);
+  });
+
+  test.each([
+    ['name', createPreviewDraft('other.csv', COLUMNS)],
+    ['set of headings', createPreviewDraft('jobs.csv', COLUMNS.slice(1))],
+  ])('does not apply to a file with another %s', (_difference, otherDraft) => {
+    expect(isSameFile(DRAFT, otherDraft)).toBe(false);
+  });
+});
+
+describe('incomplete rows', () => {
+  const SHEET = 'Company,Role,Status\nNorthwind,,Saved\nFabrikam,Nurse,Applied';
+
+  test('cannot be selected', async () => {
+    const [row] = (await preview(SHEET)).rows;
+    expect(isRowSelected(row, { [row.id]: true })).toBe(false);
+  });
+
+  test('are summarised with the fields that they lack', async () => {
+    const { rows } = await preview(SHEET);
+    expect(describeIncompleteRows(rows)).toBe('2 rows need a job title or a date.');
+  });
+
+  test('are offered defaults only for the fields that they lack', async () => {
+    const { rows } = await preview(SHEET);
+    expect(getDefaultableFields(rows, {})).toEqual(['title', 'statusDate']);
+  });
+});
+
+test('the first answer for dates without a year is twelve months that end after today', () => {
+  expect(getYearEndOptions('2027-01-07')[0]).toEqual({
+    value: '2027-03-31',
+    label: 'Apr 2026 to Mar 2027',
+  });
+});
