@@ -69,9 +69,11 @@ describe('plan', () => {
   });
 });
 
-test.each(PEOPLE)('the %s can do nothing outside accounts and plans', async (person) => {
-  const role = { data: { admin: false }, edit: { admin: true } };
-  expect(await operationsOpenTo(person, `roles/${person}`, role)).toEqual([]);
+describe.each(['pendingDeletions', 'roles'])('the root collection %s', (collectionName) => {
+  test.each(PEOPLE)('is closed to the %s', async (person) => {
+    const sample = { data: { admin: false }, edit: { admin: true } };
+    expect(await operationsOpenTo(person, `${collectionName}/${person}`, sample)).toEqual([]);
+  });
 });
 
 test('no query reaches across accounts', async () => {

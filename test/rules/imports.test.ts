@@ -1,0 +1,60 @@
+import { doc, writeBatch } from 'firebase/firestore';
+import { describe, expect, test } from 'vitest';
+import { generateTrackerCsv } from '../../dev/bench/records/trackerFiles';
+import { formatApplicationsCsv } from '../../src/domain/backup/applicationsCsv';
+import { backupItems } from '../../src/domain/backup/backupItems';
+import { restoreChanges } from '../../src/domain/backup/restoreChanges';
+import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
+import { storedFields } from '../../src/domain/records/changes';
+import { DATA, FILE } from '../unit/backup/sampleData';
+import { preview } from '../unit/tracker/importing';
+import { pathOf } from './collections';
+import { isAllowed, PEOPLE, setUpDatabase } from './database';
+
+const { clientOf } = setUpDatabase('imports');
+
+async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {
+  const { rows } = await preview(file);
+  return rows.flatMap((row) => buildRowChanges(row, importTime));
+}
+
+function buildRestoreChanges() {
+  const emptyAccount = { evidence: [], applications: [], cvs: [] };
+  const keys = backupItems(DATA, emptyAccount).map(({ key }) => key);
+  return restoreChanges(DATA, emptyAccount, new Set(keys)).flat();
+}
+
+/** Whether the rules let `person` write `changes` to the owner's account. */
+function commitAs(person, changes) {
+  const client = clientOf(person);
+  const batch = writeBatch(client);
+  for (const change of changes)
+    batch.set(doc(client, pathOf(change, change.id)), storedFields(change.record));
+  return isAllowed(batch.commit());
+}
+
+describe.each([
+  ['a spreadsheet', () => buildTrackerChanges(generateTrackerCsv(5))],
+  ['the CSV download', () => buildTrackerChanges(formatApplicationsCsv([FILE]))],
+  ['the JSON download', buildRestoreChanges],
+])('the documents imported from %s', (_source, buildChanges) => {
+  test('are accepted from the owner', async () => {
+    expect(await commitAs('owner', await buildChanges())).toBe(true);
+  });
+
+  test.each(PEOPLE.filter((person) => person !== 'owner'))(
+    'are denied to the %s',
+    async (person) => {
+      expect(await commitAs(person, await buildChanges())).toBe(false);
+    },
+  );
+});
+
+test('a second import of a row cannot overwrite the first', async () => {
+  const file = generateTrackerCsv(1);
+  await commitAs('owner', await buildTrackerChanges(file));
+
+  expect(await commitAs('owner', await buildTrackerChanges(file, new Date(2027, 0, 8)))).toBe(
+    false,
+  );
+});
