@@ -8,6 +8,7 @@ const TRANSPILED = [
   '@gorhom',
   '@shopify/flash-list',
   '@?firebase',
+  'htmlparser2|entities|dom-serializer|domelementtype|domhandler|domutils',
 ];
 
 module.exports = {

@@ -1,0 +1,80 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { createWorkbook } from '../../dev/bench/records/workbook';
+import { buildAnalystChanges } from '../../dev/seed/analystRecords';
+import { applicationShelves, shelves } from '../../src/domain/records/shelves';
+import { callServer } from '../../src/services/firebase/callServer';
+import { stored } from './support/fakeDatabase';
+import { openApp, settle } from './support/openApp';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function chooseFile(name: string, content: string | Uint8Array) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
+  await pressControl('button', 'Choose a file');
+}
+
+/** The response of the `exportApplications` callable for the fake database's records. */
+function buildExportResponse() {
+  const entries = stored(shelves.applications).map((application) => {
+    const subcollections = Object.entries(applicationShelves).map(([name, getCollection]) => [
+      name,
+      stored(getCollection(application.id)),
+    ]);
+    return { application, ...Object.fromEntries(subcollections) };
+  });
+  return { entries, nextCursor: null };
+}
+
+test('a workbook from the document picker is imported', async () => {
+  const { name, bytes } = createWorkbook({
+    Jobs: [
+      ['Company', 'Role', 'Status', 'Date applied'],
+      ['Northwind', 'Data Analyst', 'Phone Screen', { date: 46105 }],
+    ],
+  });
+  await openApp('/import/applications');
+  await chooseFile(name, bytes);
+
+  await pressControl('button', 'Import 1 row');
+
+  expect(stored(shelves.applications)).toMatchObject([
+    { title: 'Data Analyst', status: 'interviewing', appliedDate: '2026-03-24' },
+  ]);
+});
+
+test('a missing title is entered in the row’s dialog', async () => {
+  await openApp('/import/applications');
+  await chooseFile('jobs.csv', 'Company,Role\nContoso,');
+
+  await pressControl('checkbox', /Needs a job title/);
+  fireEvent.changeText(screen.getByLabelText('Job title'), 'Joiner');
+  await pressControl('button', 'Done');
+
+  expect(screen.getByRole('checkbox', { name: /Joiner/ })).toBeChecked();
+});
+
+test('the JSON file from the share sheet restores a sent copy in an empty account', async () => {
+  await openApp('/account', { records: buildAnalystChanges() });
+  jest.mocked(callServer).mockResolvedValue(buildExportResponse());
+  await pressControl('button', /^All my data/);
+  const [sharedUri] = jest.mocked(shareAsync).mock.lastCall;
+  const json = await new File(sharedUri).text();
+  screen.unmount();
+
+  await openApp('/import/applications');
+  await chooseFile('data.json', json);
+  await pressControl('button', /^Import \d+ items/);
+
+  expect(stored(shelves.sent('fabrikam'))).toHaveLength(1);
+});
