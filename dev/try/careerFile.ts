@@ -4,37 +4,82 @@ import * as v from 'valibot';
 import { decodeJson } from '../../src/domain/importing/files/decodeText';
 import { created } from '../../src/domain/records/changes';
 import { MAIN } from '../../src/domain/records/shelves';
-import { fieldSchemas, type Evidence, type EvidenceKind } from '../../src/types/evidence.types';
-import { freeText } from '../../src/types/fields.types';
+import {
+  endDateProblem,
+  fieldSchemas,
+  monthSchema,
+  type Evidence,
+  type EvidenceFields,
+  type EvidenceKind,
+} from '../../src/types/evidence.types';
+import { freeText, orAbsent } from '../../src/types/fields.types';
 import { profileEntries, type Profile } from '../../src/types/profile.types';
 
-/** A field that is null or left out is what an untouched form would hold. */
-function asForm(blanks: object) {
+type Item = EvidenceFields & { id?: string };
+
+/** Drops an object's null fields, and fills its missing ones from `defaults`. */
+function createDefaultsSchema(defaults: object): v.GenericSchema<Record<string, unknown>, unknown> {
   return v.pipe(
     v.record(v.string(), v.unknown()),
-    v.transform((given): unknown => ({
-      ...blanks,
-      ...Object.fromEntries(Object.entries(given).filter(([, value]) => value !== null)),
+    v.transform((fields): unknown => ({
+      ...defaults,
+      ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
     })),
   );
 }
 
-function listOf(kind: EvidenceKind) {
-  const item = v.intersect([v.object({ id: v.optional(v.string()) }), fieldSchemas[kind]]);
-  return v.nullish(v.array(v.pipe(asForm({ kind, current: false, summary: '' }), item)), []);
+// `import` prints a job or a degree even if a required field is empty, and a CV can print it too.
+const optionalMonthSchema = v.optional(
+  v.pipe(
+    orAbsent(monthSchema),
+    v.transform((month) => month ?? ''),
+  ),
+  '',
+);
+const optionalNameSchema = v.optional(freeText(200), '');
+
+const itemSchemas = {
+  ...fieldSchemas,
+  experience: v.object({
+    ...fieldSchemas.experience.entries,
+    title: optionalNameSchema,
+    employer: optionalNameSchema,
+    startDate: optionalMonthSchema,
+  }),
+  education: v.object({
+    ...fieldSchemas.education.entries,
+    qualification: optionalNameSchema,
+    institution: optionalNameSchema,
+    startDate: optionalMonthSchema,
+  }),
+};
+
+function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, Item[]> {
+  const itemSchema = v.pipe(
+    createDefaultsSchema({ kind, current: false, summary: '' }),
+    v.intersect([v.object({ id: v.optional(v.string()) }), itemSchemas[kind]]),
+    v.check(
+      (item) => endDateProblem(item) === undefined,
+      ({ input }) => endDateProblem(input) ?? '',
+    ),
+  );
+  return v.nullish(v.array(itemSchema), []);
 }
 
 const careerSchema = v.object({
   profile: v.nullish(
-    v.pipe(asForm({ name: '', links: [] }), v.object({ ...profileEntries, name: freeText(200) })),
+    v.pipe(
+      createDefaultsSchema({ name: '', links: [] }),
+      v.object({ ...profileEntries, name: freeText(200) }),
+    ),
     {},
   ),
-  experiences: listOf('experience'),
-  achievements: listOf('achievement'),
-  education: listOf('education'),
-  courses: listOf('course'),
-  skills: listOf('skill'),
-  tools: listOf('tool'),
+  experiences: createListSchema('experience'),
+  achievements: createListSchema('achievement'),
+  education: createListSchema('education'),
+  courses: createListSchema('course'),
+  skills: createListSchema('skill'),
+  tools: createListSchema('tool'),
 });
 
 /** Reads a profile and the six evidence arrays, as `import` prints them. */

@@ -23,8 +23,8 @@ async function websitePdf(layout: Layout): Promise<Uint8Array> {
   return printInChromium(browser, layout).finally(() => browser.close());
 }
 
-export async function tryExport(file: string, folder?: string): Promise<string[]> {
-  if (!folder) throw new Error('Usage: npm run -s try -- export FILE FOLDER');
+export async function tryExport(file: string, outputDirectory?: string): Promise<string[]> {
+  if (!outputDirectory) throw new Error('Usage: npm run -s try -- export FILE OUTPUT_DIRECTORY');
   const { profile, evidence } = readCareerFile(file);
   const sections = buildSections(profile, evidence);
 
@@ -32,14 +32,14 @@ export async function tryExport(file: string, folder?: string): Promise<string[]
   for (const design of DESIGNS) {
     const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
     const manuscript = cvManuscript({ name, design, paper: 'a4', sections }, profile);
-    const refusal = getEmptyMessage(manuscript);
-    if (refusal) throw new Error(refusal);
+    const emptyMessage = getEmptyMessage(manuscript);
+    if (emptyMessage) throw new Error(emptyMessage);
 
     const layout = layOut(manuscript);
     const files = { pdf: await websitePdf(layout), docx: await writeDocx(layout) };
-    mkdirSync(folder, { recursive: true });
+    mkdirSync(outputDirectory, { recursive: true });
     for (const [extension, bytes] of Object.entries(files)) {
-      const path = join(folder, datedFileName(name, today(), extension));
+      const path = join(outputDirectory, datedFileName(name, today(), extension));
       writeFileSync(path, bytes);
       paths.push(path);
     }

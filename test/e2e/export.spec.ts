@@ -68,22 +68,30 @@ for (const { timezoneId, localTime } of [
   });
 }
 
-test.describe('when the Word writer cannot be loaded', () => {
+function failNextDownload(page: Page) {
+  return page.evaluate(() => {
+    const { createObjectURL } = URL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = createObjectURL;
+      throw new Error('Simulated createObjectURL failure');
+    };
+  });
+}
+
+test.describe('after a failed export', () => {
   test.beforeEach(async ({ page, member }) => {
-    await page.route(/writeDocx/, (route) => route.abort());
     await openCv(member);
+    await failNextDownload(page);
     await button(page, 'Export Word').click();
     await expect(text(page, 'The export failed')).toBeVisible();
   });
 
-  test('the failed export is not recorded', async ({ member }) => {
+  test('no export date or copy is stored', async ({ member }) => {
     expect(await getLastExportedAt(member)).toBeUndefined();
     expect(await member.read(shelves.sent('northwind'))).toEqual([]);
   });
 
-  test('a retry succeeds once it can', async ({ page }) => {
-    await page.unrouteAll();
-
+  test('a successful retry clears the error', async ({ page }) => {
     await exportDocument(page, 'Word');
 
     await expect(text(page, 'The export failed')).toBeHidden();

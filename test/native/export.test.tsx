@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { shelves } from '../../src/domain/records/shelves';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { readZipEntry } from '../support/readBack';
-import { stored } from './support/fakeDatabase';
+import * as fakeDatabase from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -111,7 +111,21 @@ test('a failed share is reported and leaves the last export date unset', async (
   await pressExport('PDF');
 
   expect(screen.getByText(/The export failed/)).toBeOnTheScreen();
-  expect(stored(shelves.cvs)[0].lastExportedAt).toBeUndefined();
+  expect(fakeDatabase.stored(shelves.cvs)[0].lastExportedAt).toBeUndefined();
+});
+
+test('an export that the server refused to record can be recorded later', async () => {
+  await openCv();
+  const writeSpy = jest
+    .spyOn(fakeDatabase, 'write')
+    .mockRejectedValue(new Error('permission-denied'));
+  await pressExport('PDF');
+  writeSpy.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Record it now' }));
+  await settle();
+
+  expect(fakeDatabase.stored(shelves.sent('northwind'))).toHaveLength(1);
 });
 
 test('a sent copy is printed with its own wording', async () => {

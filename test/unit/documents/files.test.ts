@@ -75,11 +75,11 @@ describe.each(DESIGNS)('the Word file in %s', (design) => {
 });
 
 describe('try export', () => {
-  const folder = mkdtempSync(join(tmpdir(), 'meritfolio-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
+  const outputDirectory = mkdtempSync(join(tmpdir(), 'meritfolio-'));
+  afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
   it('writes both formats in each design, with each achievement under its job', async () => {
-    const paths = await tryExport('test/fixtures/career.json', folder);
+    const paths = await tryExport('test/fixtures/career.json', outputDirectory);
 
     expect(new Set(paths).size).toBe(6);
     for (const path of paths) {
@@ -88,9 +88,21 @@ describe('try export', () => {
     }
   });
 
+  it('prints a degree that the import left without a start date', async () => {
+    const file = join(outputDirectory, 'undated.json');
+    const degree = { institution: 'Leeds', qualification: 'PhD', startDate: '' };
+    writeFileSync(file, JSON.stringify({ education: [degree] }));
+
+    const [pdfPath] = await tryExport(file, outputDirectory);
+
+    expect((await readPdf(readFileSync(pdfPath))).text).toBe('Education\nPhD\nLeeds');
+  });
+
   it('refuses what the evidence form would, in its words', async () => {
-    const file = join(folder, 'career.json');
+    const file = join(outputDirectory, 'career.json');
     writeFileSync(file, JSON.stringify({ skills: [{ name: ' ' }] }));
-    await expect(tryExport(file, folder)).rejects.toThrow('skills.0.name: Enter the skill.');
+    await expect(tryExport(file, outputDirectory)).rejects.toThrow(
+      'skills.0.name: Enter the skill.',
+    );
   });
 });
