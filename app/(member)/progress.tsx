@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../../src/components/progress/ProgressScreen';
+import { createLazyRoute } from '../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ProgressScreen');

@@ -114,3 +114,20 @@ test('saving works when device storage is full', async ({ page, member }) => {
   await expect(field(page, 'Job title')).toBeHidden();
   await expect(text(page, 'Archivist').first()).toBeVisible();
 });
+
+test('a screen whose code did not load says so offline, and opens on reconnecting', async ({
+  page,
+  context,
+  member,
+}) => {
+  await page.route(/lazyScreens/, (route) => route.abort());
+  await member.open('/applications');
+  await expect(getCard(page)).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('link', { name: 'Evidence' }).click();
+  await expect(text(page, 'Not available offline')).toBeVisible();
+
+  await page.unroute(/lazyScreens/);
+  await context.setOffline(false);
+  await expect(page).toHaveTitle('Evidence · Meritfolio');
+});

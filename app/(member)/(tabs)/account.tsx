@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '../../../src/components/account/AccountScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('AccountScreen');

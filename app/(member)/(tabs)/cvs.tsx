@@ -1,1 +1,3 @@
-export { CvsScreen as default } from '../../../src/components/cv/CvsScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('CvsScreen');

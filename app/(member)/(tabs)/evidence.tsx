@@ -1,1 +1,3 @@
-export { EvidenceScreen as default } from '../../../src/components/evidence/EvidenceScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('EvidenceScreen');

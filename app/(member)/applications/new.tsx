@@ -1,1 +1,3 @@
-export { AddRoleScreen as default } from '../../../src/components/applications/editor/AddRoleScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('AddRoleScreen');

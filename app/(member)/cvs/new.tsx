@@ -1,1 +1,3 @@
-export { NewCvScreen as default } from '../../../src/components/cv/NewCvScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('NewCvScreen');

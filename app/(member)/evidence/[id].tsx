@@ -1,1 +1,3 @@
-export { EditEvidenceScreen as default } from '../../../src/components/evidence/EditEvidenceScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('EditEvidenceScreen');

@@ -1,1 +1,3 @@
-export { NewEvidenceScreen as default } from '../../../src/components/evidence/NewEvidenceScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('NewEvidenceScreen');

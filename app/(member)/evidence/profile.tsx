@@ -1,1 +1,3 @@
-export { ProfileFormScreen as default } from '../../../src/components/evidence/ProfileFormScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ProfileFormScreen');

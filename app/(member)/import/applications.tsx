@@ -1,1 +1,3 @@
-export { ImportApplicationsScreen as default } from '../../../src/components/importing/applications/ImportApplicationsScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ImportApplicationsScreen');

@@ -1,1 +1,3 @@
-export { EvidenceImportScreen as default } from '../../../src/components/importing/evidence/EvidenceImportScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('EvidenceImportScreen');

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../../src/components/account/DeleteAccountScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { HelpScreen as default } from '../../../src/components/account/HelpScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('HelpScreen');

@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '../../../src/components/account/ChangePasswordScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ChangePasswordScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../../../src/components/account/PrivacyScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { EditRoleScreen as default } from '../../../../src/components/applications/editor/EditRoleScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('EditRoleScreen');

@@ -1,1 +1,3 @@
-export { FitScreen as default } from '../../../../src/components/fit/FitScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('FitScreen');

@@ -1,1 +1,3 @@
-export { DetailScreen as default } from '../../../../src/components/applications/detail/DetailScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('DetailScreen');

@@ -1,1 +1,3 @@
-export { InterviewNotesScreen as default } from '../../../../src/components/interview/InterviewNotesScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('InterviewNotesScreen');

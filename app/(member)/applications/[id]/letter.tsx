@@ -1,1 +1,3 @@
-export { LetterScreen as default } from '../../../../src/components/letter/LetterScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('LetterScreen');

@@ -1,1 +1,3 @@
-export { TailorSetupScreen as default } from '../../../../src/components/tailoring/TailorSetupScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('TailorSetupScreen');

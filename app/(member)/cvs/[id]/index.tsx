@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { CvEditorScreen } from '../../../../src/components/cv/editor/CvEditorScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
 
-export default function CvEditorRoute(): ReactElement {
-  return <CvEditorScreen id={useLocalSearchParams<{ id: string }>().id} />;
-}
+export default createLazyRoute('CvEditorScreen');

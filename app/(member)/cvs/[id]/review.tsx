@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '../../../../src/components/tailoring/ReviewScreen';
+import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ReviewScreen');

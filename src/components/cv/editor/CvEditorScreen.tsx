@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { shelves } from '../../../domain/records/shelves';
 import { forgetEdits } from '../../../hooks/autosave/autosavers';
@@ -6,13 +7,10 @@ import { useRecord } from '../../../hooks/useRecords';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { CvEditor } from './CvEditor';
 
-interface Props {
-  id: string;
-}
-
 const FALLBACK_PROPS = { title: 'Edit CV', noun: 'CV', back: '/cvs' } as const;
 
-export function CvEditorScreen({ id }: Props): ReactElement {
+export function CvEditorScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const cv = useRecord(shelves.cvs, id);
   const career = useCareer();
 

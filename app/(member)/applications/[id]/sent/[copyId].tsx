@@ -1,1 +1,3 @@
-export { SentCopyScreen as default } from '../../../../../src/components/sent/SentCopyScreen';
+import { createLazyRoute } from '../../../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('SentCopyScreen');

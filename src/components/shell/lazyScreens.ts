@@ -1,0 +1,55 @@
+// Every screen except sign-in and the applications list, as one chunk. Expo moves any module that
+// two lazy chunks share into the first load, so one chunk per route would enlarge it.
+import { AccountScreen } from '../account/AccountScreen';
+import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
+import { HelpScreen } from '../account/HelpScreen';
+import { PrivacyScreen } from '../account/PrivacyScreen';
+import { DetailScreen } from '../applications/detail/DetailScreen';
+import { AddRoleScreen } from '../applications/editor/AddRoleScreen';
+import { EditRoleScreen } from '../applications/editor/EditRoleScreen';
+import { CvsScreen } from '../cv/CvsScreen';
+import { NewCvScreen } from '../cv/NewCvScreen';
+import { CvEditorScreen } from '../cv/editor/CvEditorScreen';
+import { EditEvidenceScreen } from '../evidence/EditEvidenceScreen';
+import { EvidenceScreen } from '../evidence/EvidenceScreen';
+import { NewEvidenceScreen } from '../evidence/NewEvidenceScreen';
+import { ProfileFormScreen } from '../evidence/ProfileFormScreen';
+import { FitScreen } from '../fit/FitScreen';
+import { ImportApplicationsScreen } from '../importing/applications/ImportApplicationsScreen';
+import { EvidenceImportScreen } from '../importing/evidence/EvidenceImportScreen';
+import { InterviewNotesScreen } from '../interview/InterviewNotesScreen';
+import { LetterScreen } from '../letter/LetterScreen';
+import { ProgressScreen } from '../progress/ProgressScreen';
+import { SentCopyScreen } from '../sent/SentCopyScreen';
+import { ReviewScreen } from '../tailoring/ReviewScreen';
+import { TailorSetupScreen } from '../tailoring/TailorSetupScreen';
+
+export const LAZY_SCREENS = {
+  AccountScreen,
+  AddRoleScreen,
+  ChangePasswordScreen,
+  CvEditorScreen,
+  CvsScreen,
+  DeleteAccountScreen,
+  DetailScreen,
+  EditEvidenceScreen,
+  EditRoleScreen,
+  EvidenceImportScreen,
+  EvidenceScreen,
+  FitScreen,
+  HelpScreen,
+  ImportApplicationsScreen,
+  InterviewNotesScreen,
+  LetterScreen,
+  NewCvScreen,
+  NewEvidenceScreen,
+  PrivacyScreen,
+  ProfileFormScreen,
+  ProgressScreen,
+  ReviewScreen,
+  SentCopyScreen,
+  TailorSetupScreen,
+};
+
+export type LazyScreens = typeof LAZY_SCREENS;
