@@ -8,7 +8,7 @@ import {
 } from './support/editors';
 import { FAULTS } from './support/faultProxy';
 import { expect, testWithFaults as test } from './support/fixtures';
-import { button, field, text } from './support/locators';
+import { button, dialog, field, text } from './support/locators';
 
 const TYPED_TEXT = 'Typed during a fault';
 const LONG_TEXT = 'word '.repeat(300).trim();
@@ -102,4 +102,23 @@ test('a write that the rules deny shows an error and changes nothing', async ({ 
   expect(await countRecordsContaining(member, collection, TYPED_TEXT)).toBe(0);
   await button(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'All (8)' })).toBeVisible();
+});
+
+test('a record stays on screen until the server confirms its deletion', async ({
+  page,
+  member,
+  faultProxy,
+}) => {
+  await page.clock.install();
+  await member.open('/applications/lamna');
+  await button(page, 'Delete application').click();
+  const faultStarted = faultProxy.injectFaultOnWrite('stall');
+  await button(dialog(page), 'Delete').click();
+  await faultStarted;
+  await page.clock.fastForward(BANNER_DEADLINE_MS);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'All (8)' })).toBeVisible();
+
+  faultProxy.clearFault();
+  await expect(page.getByRole('radio', { name: 'All (7)' })).toBeVisible();
 });

@@ -26,6 +26,9 @@ setLogLevel('silent');
 
 let opened: Firestore | undefined;
 
+/** The unacknowledged commit that deletes each document path. */
+const pendingDeletes = new Map<string, Promise<void>>();
+
 function firestore(): Firestore {
   opened ??= initializeFirestore(backend().app, backend().firestoreSettings ?? {});
   return opened;
@@ -56,10 +59,17 @@ export function listen<Item extends Identified>(
 ): () => void {
   const source = collection(firestore(), collectionPath(userId, shelf));
   const options = { includeMetadataChanges: true };
-  const byId = new Map<string, Item[]>();
+  const recordsById = new Map<string, Item[]>();
 
-  const publish = ({ fromCache, hasPendingWrites }: SnapshotMetadata): void => {
-    if (!fromCache && !hasPendingWrites) observer.onRecords([...byId.values()].flat());
+  // A snapshot omits a locally deleted document without setting `hasPendingWrites`.
+  const removeWhenConfirmed = ({ id, ref }: DocumentSnapshot): void => {
+    const pendingDelete = pendingDeletes.get(ref.path);
+    if (pendingDelete) pendingDelete.then(() => recordsById.delete(id)).catch(() => undefined);
+    else recordsById.delete(id);
+  };
+
+  const notifyObserver = ({ fromCache, hasPendingWrites }: SnapshotMetadata): void => {
+    if (!fromCache && !hasPendingWrites) observer.onRecords([...recordsById.values()].flat());
     observer.onContact(!fromCache);
   };
 
@@ -68,8 +78,8 @@ export function listen<Item extends Identified>(
       doc(source, shelf.onlyId),
       options,
       (document) => {
-        byId.set(document.id, recordsIn(shelf, document));
-        publish(document.metadata);
+        recordsById.set(document.id, recordsIn(shelf, document));
+        notifyObserver(document.metadata);
       },
       observer.onRefused,
     );
@@ -79,10 +89,10 @@ export function listen<Item extends Identified>(
     options,
     (snapshot) => {
       for (const { type, doc: document } of snapshot.docChanges()) {
-        if (type === 'removed') byId.delete(document.id);
-        else byId.set(document.id, recordsIn(shelf, document));
+        if (type === 'removed') removeWhenConfirmed(document);
+        else recordsById.set(document.id, recordsIn(shelf, document));
       }
-      publish(snapshot.metadata);
+      notifyObserver(snapshot.metadata);
     },
     observer.onRefused,
   );
@@ -100,15 +110,25 @@ export async function read<Item extends Identified>(
 }
 
 /** Settles when the server has answered, however long the connection is down. */
-export function write(userId: string, changes: readonly Change[]): Promise<void> {
+export async function write(userId: string, changes: readonly Change[]): Promise<void> {
   const batch = writeBatch(firestore());
+  const deletedPaths: string[] = [];
   for (const change of changes) {
     const target = doc(firestore(), collectionPath(userId, change), change.id);
     if (change.action === 'put') batch.set(target, storedFields(change.record));
     else if (change.action === 'patch') batch.update(target, change.fields);
-    else batch.delete(target);
+    else {
+      batch.delete(target);
+      deletedPaths.push(target.path);
+    }
   }
-  return batch.commit();
+  const commit = batch.commit();
+  for (const path of deletedPaths) pendingDeletes.set(path, commit);
+  try {
+    await commit;
+  } finally {
+    for (const path of deletedPaths) pendingDeletes.delete(path);
+  }
 }
 
 /** Drops the connection and makes a new one, without waiting out the SDK's back-off. */
