@@ -1,6 +1,1 @@
-export const routes = require.context(
-  '../app',
-  true,
-  /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'sync',
-);
+export const routes = require.context('../app', true, /\.tsx$/);

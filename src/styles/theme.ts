@@ -1,11 +1,7 @@
 import { Platform } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
+import { DARK_BASE_THEME } from './darkBaseTheme';
 
 // Every one of these reaches a contrast of 4.5:1 as text on a card.
 const LIGHT_ROLES = {
@@ -61,7 +57,7 @@ const fonts = Platform.select({
         '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     },
   }),
-  default: MD3LightTheme.fonts,
+  default: DefaultTheme.fonts,
 });
 
 function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone, string>): Theme {
@@ -97,8 +93,8 @@ function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone
 }
 
 export const THEMES = {
-  light: themeFrom(MD3LightTheme, LIGHT_ROLES, LIGHT_TINTS),
-  dark: themeFrom(MD3DarkTheme, DARK_ROLES, DARK_TINTS),
+  light: themeFrom(DefaultTheme, LIGHT_ROLES, LIGHT_TINTS),
+  dark: themeFrom(DARK_BASE_THEME, DARK_ROLES, DARK_TINTS),
 };
 
 export function usePalette(): Palette {
