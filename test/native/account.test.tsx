@@ -6,6 +6,7 @@ import { shelves } from '../../src/domain/records/shelves';
 import { reauthenticateUser } from '../../src/services/account/passwords';
 import { callServer } from '../../src/services/firebase/callServer';
 import { keepDraft } from '../../src/sync/drafts';
+import { buildDocumentRecords } from '../fixtures/documents';
 import { stored } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
@@ -31,15 +32,15 @@ beforeEach(() => jest.clearAllMocks());
 test('the native switch withdraws consent', async () => {
   await openApp('/account', { account: { aiConsent: true } });
 
-  fireEvent(screen.getByRole('switch', { name: 'Allow AI help' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Allow AI help'), 'valueChange', false);
   await settle();
 
   expect(stored(shelves.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
 });
 
 test('signing out deletes cached exports', async () => {
-  await openApp('/account');
-  await pressButton(/^All my data/);
+  await openApp('/account', { records: buildDocumentRecords() });
+  await pressButton(/JSON Resume/);
   const [fileUri] = jest.mocked(shareAsync).mock.lastCall;
   expect(new File(fileUri).exists).toBe(true);
 

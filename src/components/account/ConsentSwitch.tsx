@@ -42,7 +42,8 @@ export function ConsentSwitch(): ReactElement {
         />
       </Pressable>
       <Switch
-        aria-label={LABEL}
+        // React Native's Switch does not map aria-label to the native property.
+        accessibilityLabel={LABEL}
         value={granted}
         disabled={isDisabled}
         onValueChange={toggleConsent}
