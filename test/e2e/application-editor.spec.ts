@@ -10,6 +10,7 @@ test.use({ viewport: { width: 390, height: 844 } });
 test('Acceptance 2: the first application appears under Saved', async ({ page, member }) => {
   await member.open('/applications');
   await expect(text(page, 'No applications yet')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Add application').click();
   await field(page, 'Job title').fill('Data Analyst');
   await field(page, 'Employer').fill('Northwind');

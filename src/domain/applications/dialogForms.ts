@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Status } from '../../types/application.types';
+import type { Application, Status } from '../../types/application.types';
 import {
   contactSchema,
   interviewSchema,
@@ -28,6 +28,15 @@ const moveFieldsSchema = v.object({
 });
 export type MoveValues = v.InferInput<typeof moveFieldsSchema>;
 export type MoveResult = v.InferOutput<typeof moveFieldsSchema>;
+
+/** Changing the outcome of a closed application keeps its closing date by default. */
+export function getMoveValues(
+  { status, statusDate, outcome }: Application,
+  to: Status,
+): MoveValues {
+  const isOutcomeChange = status === 'closed' && to === 'closed';
+  return isOutcomeChange ? { date: statusDate, note: '', outcome } : { date: today(), note: '' };
+}
 
 /** Requires `outcome` only when `to` is `closed`. */
 export function createMoveFormSchema(to: Status): v.GenericSchema<MoveValues, MoveResult> {

@@ -1,5 +1,6 @@
 import {
   createMoveFormSchema,
+  getMoveValues,
   type MoveResult,
   type MoveValues,
 } from '../../domain/applications/dialogForms';
@@ -19,7 +20,7 @@ export function useMoveEditor(
   return useEditor({
     draftKey: `move:${application.id}:${to}`,
     schema: createMoveFormSchema(to),
-    stored: { date: today(), note: '' },
+    stored: getMoveValues(application, to),
     toChanges: async ({ date = today(), ...move }) => {
       // Read at submit time, so that opening the list loads no sent copies.
       const copies = isSending(application, to)

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import {
+  getMoveValues,
   interviewFormSchema,
   createMoveFormSchema,
 } from '../../../src/domain/applications/dialogForms';
@@ -77,6 +78,11 @@ describe('the application editor', () => {
 });
 
 describe('closing', () => {
+  it('keeps the closing date when only the outcome changes', () => {
+    const closed = application({ status: 'closed', outcome: 'noReply', statusDate: '2025-05-01' });
+    expect(getMoveValues(closed, 'closed').date).toBe('2025-05-01');
+  });
+
   it('asks why, in the editor and in a move', () => {
     const expected = { outcome: 'Choose why it closed.' };
     expect(problems(editorSchema, typed({ status: 'closed' }))).toEqual(expected);

@@ -33,7 +33,7 @@ export function DetailPanels({ application, twoPanes }: Props): ReactElement {
         <LinkedCvPanel cvId={cvId} />
         <SentCopies application={application} />
         <NavigationTiles applicationId={id} segments={['letter', 'interview']} />
-        <NextStepsPanel application={application} />
+        <NextStepsPanel application={application} onMove={setMoveRequest} />
         <ContactsPanel application={application} />
       </View>
       {moveRequest && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { datedSteps, type NextStep } from '../../../domain/applications/nextSteps';
+import { moveKind, type MoveRequest } from '../../../domain/applications/statusMoves';
 import { useToday } from '../../../hooks/applications/useToday';
 import { useOffline } from '../../../hooks/useOffline';
 import { arrange } from '../../../styles/arrange';
@@ -15,14 +16,17 @@ import { StepRow } from './StepRow';
 
 interface Props {
   application: Application;
+  onMove: (request: MoveRequest) => void;
 }
 
-export function NextStepsPanel({ application }: Props): ReactElement {
+export function NextStepsPanel({ application, onMove }: Props): ReactElement {
   const today = useToday();
   const offline = useOffline();
   const [editedStep, setEditedStep] = useState<Pick<NextStep, 'kind' | 'interview'>>();
   const steps = datedSteps(application);
   const isAtLimit = application.interviews?.length === APPLICATION_LIMITS.interviews;
+  const shouldSuggestMove =
+    Boolean(application.interviews?.length) && moveKind(application, 'interviewing') === 'forward';
 
   const editStep = (step: NextStep): void =>
     step.kind === 'deadline'
@@ -61,6 +65,16 @@ export function NextStepsPanel({ application }: Props): ReactElement {
           Set follow-up
         </Button>
       </View>
+      {shouldSuggestMove && (
+        <Button
+          disabled={offline}
+          onPress={() =>
+            onMove({ applicationId: application.id, to: 'interviewing', kind: 'forward' })
+          }
+        >
+          Move to Interviewing
+        </Button>
+      )}
       {editedStep?.kind === 'interview' && (
         <InterviewDialog
           application={application}
