@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
-import { configureFonts, DefaultTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme } from 'react-native-paper';
 import { DARK_BASE_THEME } from './darkBaseTheme';
 
 // Every one of these reaches a contrast of 4.5:1 as text on a card.
