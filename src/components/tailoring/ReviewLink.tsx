@@ -14,9 +14,9 @@ interface Props {
 /** Links to the review of `cvId` and shows its status. Renders nothing if the CV has no run. */
 export function ReviewLink({ cvId }: Props): ReactNode {
   const { tones } = usePalette();
-  const { open, status } = useReviewGate(cvId);
+  const { reason, status } = useReviewGate(cvId);
   if (!status || status.state === 'none') return null;
-  const tone = open ? 'neutral' : 'primary';
+  const tone = reason ? 'primary' : 'neutral';
   return (
     <View style={[styles.container, { backgroundColor: tones[tone].tint }]}>
       <Row

@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { shelfKey, shelves } from '../../domain/records/shelves';
 import {
   getExportBlockReason,
   getReviewStatus,
   type ReviewStatus,
 } from '../../domain/tailoring/reviewStatus';
+import { useRecordsStore } from '../../store/recordsStore';
 import { useRecord } from '../useRecords';
 import { useReviews } from './useReviews';
 import { useTailorRuns } from './useTailorRuns';
 
 interface ReviewGate {
-  /** Whether export is allowed. False while the runs are loading. */
+  /** Whether export is allowed. False until the server has sent the runs. */
   open: boolean;
   /** Why export is blocked. `undefined` while the runs are loading. */
   reason?: string;
@@ -30,6 +31,10 @@ export function useReviewGate(cvId: string | undefined): ReviewGate {
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
   const reviews = useReviews(cv.value?.sections ?? [], readyRuns);
   const loaded = allLoaded({ cv, runs, reviews });
+  // The offline mirror may lack a run that was started on another device.
+  const areRunsLive = useRecordsStore(
+    (store) => store[shelfKey(shelves.tailorRuns)]?.live === true,
+  );
   // The parameter changes on every call, so that a repeated call scrolls again.
   const showUndecided = (): void => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`);
 
@@ -42,5 +47,5 @@ export function useReviewGate(cvId: string | undefined): ReviewGate {
     progress,
   });
   const reason = getExportBlockReason(status);
-  return { open: reason === undefined, reason, status, showUndecided };
+  return { open: reason === undefined && (areRunsLive || !cvId), reason, status, showUndecided };
 }
