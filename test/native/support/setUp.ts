@@ -33,9 +33,10 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
-// The browser tests run these three against the emulators.
+// The browser tests run these against the emulators.
 jest.mock('../../../src/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
 jest.mock('../../../src/services/firebase/identity', () => jest.requireActual('./fakeIdentity'));
 jest.mock('../../../src/services/firebase/callServer', () => ({ callServer: jest.fn() }));
+jest.mock('../../../src/services/account/passwords', () => ({ reauthenticateUser: jest.fn() }));
 
 configure({ asyncUtilTimeout: 5000 });
