@@ -11,11 +11,12 @@ import { checkSeniority } from './checks/seniority';
 import { checkSkills } from './checks/skills';
 import { factsInEvidence, factsInText, joinFacts } from './facts';
 import type { Facts } from './facts';
+import { findNamesByUse } from './reading/nameUse';
 import { readSentences, wordsIn } from './reading/sentences';
-import { termsOf } from './reading/terms';
+import { buildTerms } from './reading/terms';
 import { stemsOf } from './reading/words';
 
-export interface GuardSources {
+interface GuardSources {
   evidence: readonly Evidence[];
   /** Never a source of facts: it only tells a borrowed skill from an invented employer. */
   posting: { title: string; employer: string; requirements?: readonly string[]; text?: string };
@@ -52,12 +53,19 @@ function readPosting({
   requirements = [],
   text,
 }: GuardSources['posting']): Knowledge['posting'] {
-  const asked = wordsIn(...requirements);
+  const requirementWords = wordsIn(...requirements);
   return {
-    employer: termsOf(wordsIn(employer)),
-    all: { ...termsOf([...asked, ...wordsIn(title, text)]), initials: '' },
+    employer: buildTerms(wordsIn(employer)),
+    organisations: requirements
+      .flatMap(readSentences)
+      .flatMap(({ words }) => findNamesByUse(words, 'employer', 'organisation', 'firm')),
+    all: { ...buildTerms([...requirementWords, ...wordsIn(title, text)]), initials: '' },
     skillStems: new Set(
-      stemsOf(asked.filter((word) => keywordsOf(word.text).some((key) => !GENERAL_WORDS.has(key)))),
+      stemsOf(
+        requirementWords.filter((word) =>
+          keywordsOf(word.text).some((key) => !GENERAL_WORDS.has(key)),
+        ),
+      ),
     ),
   };
 }

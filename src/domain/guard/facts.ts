@@ -4,15 +4,13 @@ import { readDates } from './reading/dateMentions';
 import type { DateMention } from './reading/dateMentions';
 import { readDegreeClasses, readDegrees } from './reading/degreeMentions';
 import type { DegreeMention } from './reading/degreeMentions';
-import { readNameRuns } from './reading/nameRuns';
-import { nameUseOf } from './reading/nameUse';
+import { findNamesByUse } from './reading/nameUse';
 import { readQuantities } from './reading/quantities';
 import type { Quantity } from './reading/quantities';
 import { readSentences, wordsIn } from './reading/sentences';
 import type { Sentence, Word } from './reading/sentences';
-import { termsOf } from './reading/terms';
+import { buildTerms } from './reading/terms';
 import type { Terms } from './reading/terms';
-import { hasCapital } from './reading/words';
 import { TASTER_WORDS } from './vocabulary/credentials';
 import { isIn } from './vocabulary/isIn';
 
@@ -31,7 +29,7 @@ export interface Period {
 
 /** What the user has said of themselves, read in the same way as a suggestion is. */
 export interface Facts {
-  sentences: Word[][];
+  sentences: { words: Word[]; terms: Terms }[];
   /** One for each sentence, and one for the names in each record. */
   passages: Terms[];
   employers: Terms[];
@@ -67,27 +65,22 @@ export function joinFacts(parts: readonly Partial<Facts>[]): Facts {
 
 function held(words: readonly Word[]): HeldCredential {
   return {
-    terms: termsOf(words),
+    terms: buildTerms(words),
     isTaster: words.some((word) => isIn(TASTER_WORDS, word)),
   };
 }
 
-function factsInSentence(sentence: Sentence): Partial<Facts> {
+function extractSentenceFacts(sentence: Sentence): Partial<Facts> {
   const { words } = sentence;
-  const terms = termsOf(words);
-  const names = readNameRuns(words)
-    .filter((run) => hasCapital(run.words[0]))
-    .map((run) => ({ run, use: nameUseOf(words, run) }));
-  const usedAs = (...uses: string[]): Terms[] =>
-    names.filter(({ use }) => uses.includes(use)).map(({ run }) => termsOf(run.words));
+  const terms = buildTerms(words);
   return {
-    sentences: [words],
+    sentences: [{ words, terms }],
     passages: [terms],
-    employers: usedAs('employer'),
-    organisations: usedAs('employer', 'organisation'),
+    employers: findNamesByUse(words, 'employer'),
+    organisations: findNamesByUse(words, 'employer', 'organisation'),
     credentials: readCredentials(words).map((mention) => ({
       ...held(words),
-      terms: termsOf(mention.words),
+      terms: buildTerms(mention.words),
     })),
     degrees: readDegrees(words).map(({ level, name }) => ({ level, name, terms })),
     degreeClasses: readDegreeClasses(sentence).map(({ name }) => name),
@@ -99,11 +92,11 @@ function factsInSentence(sentence: Sentence): Partial<Facts> {
 type Field = string | undefined;
 
 export function factsInText(...texts: readonly Field[]): Partial<Facts>[] {
-  return texts.flatMap((text) => readSentences(text ?? '')).map(factsInSentence);
+  return texts.flatMap((text) => readSentences(text ?? '')).map(extractSentenceFacts);
 }
 
 function factsInRecord(record: Terms, names: Field[], start: Field, end: Field): Partial<Facts> {
-  const named = names.map((name) => termsOf(wordsIn(name)));
+  const named = names.map((name) => buildTerms(wordsIn(name)));
   return {
     passages: [record],
     dates: readDates(wordsIn(start, end)),
@@ -114,7 +107,7 @@ function factsInRecord(record: Terms, names: Field[], start: Field, end: Field):
 export function factsInEvidence(item: Evidence): Partial<Facts>[] {
   switch (item.kind) {
     case 'experience': {
-      const record = termsOf(wordsIn(item.employer, item.location, item.title));
+      const record = buildTerms(wordsIn(item.employer, item.location, item.title));
       return [
         ...factsInText(item.employer, item.title, item.summary),
         factsInRecord(
@@ -123,7 +116,7 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
           item.startDate,
           item.current ? undefined : item.endDate,
         ),
-        { employers: [record], organisations: [record], titles: [termsOf(wordsIn(item.title))] },
+        { employers: [record], organisations: [record], titles: [buildTerms(wordsIn(item.title))] },
       ];
     }
     case 'education': {
@@ -133,16 +126,16 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
       return [
         ...factsInText(item.qualification, item.field, item.grade && `grade ${item.grade}`),
         factsInRecord(
-          termsOf(words),
+          buildTerms(words),
           [item.institution, item.qualification],
           item.startDate,
           item.endDate,
         ),
-        { organisations: [termsOf(wordsIn(item.institution))], credentials: [held(words)] },
+        { organisations: [buildTerms(wordsIn(item.institution))], credentials: [held(words)] },
         {
           degrees:
             degree?.level || /univers/i.test(item.institution)
-              ? [{ ...degree, terms: termsOf(award) }]
+              ? [{ ...degree, terms: buildTerms(award) }]
               : [],
         },
       ];
@@ -152,12 +145,12 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
       return [
         ...factsInText(item.name),
         factsInRecord(
-          termsOf(words),
+          buildTerms(words),
           [item.name, item.provider],
           item.completedDate,
           item.completedDate,
         ),
-        { organisations: [termsOf(wordsIn(item.provider))], credentials: [held(words)] },
+        { organisations: [buildTerms(wordsIn(item.provider))], credentials: [held(words)] },
       ];
     }
     case 'achievement':
@@ -165,7 +158,7 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
     case 'skill':
     case 'tool': {
       const years = item.kind === 'tool' && item.yearsUsed ? `, ${item.yearsUsed} years` : '';
-      return [...factsInText(item.name + years), { tools: [termsOf(wordsIn(item.name))] }];
+      return [...factsInText(item.name + years), { tools: [buildTerms(wordsIn(item.name))] }];
     }
   }
 }

@@ -62,9 +62,11 @@ function isBanner(text: string): boolean {
 }
 
 /** A heading with no colon looks much like a list item, so it needs familiar words. */
-function unmarkedTopic(text: string): Topic | undefined {
+function getUnmarkedTopic(text: string): Topic | undefined {
   if (namesRequirements(text)) return 'requirements';
-  if (text.split(' ').length > MOST_WORDS_UNMARKED || text.includes(': ')) return undefined;
+  const isLeadIn = text.endsWith('?') || /\b(?:have|are|if|you)$/.test(text);
+  const maxWordCount = isLeadIn ? MOST_WORDS_UNMARKED + 4 : MOST_WORDS_UNMARKED;
+  if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
   const topic = knownTopic(text) ?? (isBanner(text) ? 'unknown' : undefined);
   if (!topic) return undefined;
   const tone = toneOf(text);
@@ -78,7 +80,7 @@ export function topicOf({ text, isBullet }: Line): Topic | undefined {
   if (INTRODUCES.test(text)) return introducedTopic(text);
   if (!isBullet && TRAILS_OFF.test(text) && toneOf(text) !== 'criterion') return knownTopic(text);
   if (/[.,]$/.test(text)) return undefined;
-  if (!isBullet) return unmarkedTopic(text);
+  if (!isBullet) return getUnmarkedTopic(text);
   return namesRequirements(text) && !/ \p{Ll}{4}/u.test(text) ? 'requirements' : undefined;
 }
 

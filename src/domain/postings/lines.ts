@@ -6,11 +6,14 @@ export interface Line {
   isBullet: boolean;
 }
 
-/** Copying from a web page often loses the line breaks. These are the places where they were. */
+/** Copying from a web page often loses the line breaks. Matches the positions of those breaks. */
 const LOST_BREAK = new RegExp(
   [
     // A bullet in the middle of a line. French also writes `motivé·e`.
     String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
+    String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
+    // `as assigned Requirements:`.
+    String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} )`,
     // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
     String.raw`(?<=\p{Ll}{3}[.!?]|[\p{L} ]:|\)\.?)(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?!N[Ee][Tt]\b|J[Ss]\b)`,
     // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.
@@ -25,7 +28,12 @@ const LOST_BREAK = new RegExp(
 
 /** In a line too long to be one item, spaces may be all that is left of the breaks. */
 const SPACED_BREAK = new RegExp(
-  String.raw`(?<=\s)\s(?=[\p{Lu}\d])|\s(?=[*o] \p{Lu})|(?<=[.:] ?)(?=- ?\p{Lu})|(?<=[\p{Ll})]) (?=${LINE_OPENER}(?:['’]s)? \p{Ll})`,
+  [
+    String.raw`(?<=\s)\s(?=[\p{Lu}\d])`,
+    String.raw`\s(?=[*o] \p{Lu})`,
+    // `teamwork Ability to`, but not `and Ability to` or `Strong Ability to`.
+    String.raw` (?=${LINE_OPENER}(?:['’]s)? \p{Ll})(?<=(?: \p{Ll}{5,24}|\)) )`,
+  ].join('|'),
   'u',
 );
 const LONGEST_SINGLE_ITEM = 250;

@@ -6,7 +6,7 @@ import type { Terms } from '../reading/terms';
 export interface Knowledge extends Facts {
   /** Whether the user has used a word with this stem anywhere. */
   hasStem: (stem: string) => boolean;
-  posting: { employer: Terms; all: Terms; skillStems: ReadonlySet<string> };
+  posting: { employer: Terms; organisations: Terms[]; all: Terms; skillStems: ReadonlySet<string> };
 }
 
 export type Doubt = Omit<Finding, 'text'>;

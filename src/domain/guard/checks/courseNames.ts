@@ -2,7 +2,7 @@ import { isOfficeWord } from '../reading/nameRuns';
 import type { NameRun } from '../reading/nameRuns';
 import type { Word } from '../reading/sentences';
 import { anyCovers } from '../reading/terms';
-import { initialsOf, isCoined, isContent, runsOn } from '../reading/words';
+import { initialsOf, isProperName, isContent, runsOn } from '../reading/words';
 import {
   CERTIFICATE_TIERS,
   CREDENTIAL_ABBREVIATIONS,
@@ -33,10 +33,10 @@ function altersHeldCredential(name: readonly Word[], known: Knowledge): boolean 
 function isCertificateTitle(name: readonly Word[], known: Knowledge): boolean {
   if (name.length < 3) return false;
   const product = name.slice(0, -1);
-  if (!isIn(CERTIFICATE_TIERS, name.at(-1))) return false;
+  if (!name.slice(1).some((word) => isIn(CERTIFICATE_TIERS, word))) return false;
   return (
     CREDENTIAL_ABBREVIATIONS.has(initialsOf(name)) ||
-    (product.some(isCoined) && !anyCovers(known.passages, product))
+    (product.some(isProperName) && !anyCovers(known.passages, product))
   );
 }
 

@@ -2,7 +2,7 @@ import type { Period } from '../facts';
 import { monthNamed, readDates } from '../reading/dateMentions';
 import type { DateMention } from '../reading/dateMentions';
 import type { Sentence, Word } from '../reading/sentences';
-import { covers } from '../reading/terms';
+import { coversPhrase } from '../reading/terms';
 import { hasCapital, isContent, phraseBefore, spanOf } from '../reading/words';
 import { isOfficeWord } from '../reading/nameRuns';
 import { isIn } from '../vocabulary/isIn';
@@ -25,7 +25,7 @@ function periodsDatedBy(words: readonly Word[], date: DateMention, known: Knowle
   const name = heading.filter((word) => !isOfficeWord(word));
   return known.periods.filter(
     ({ names, record }) =>
-      covers(record, heading.slice(-2)) &&
+      coversPhrase(record, heading.slice(-2)) &&
       name.some((word) => names.some((terms) => terms.stems.has(word.stem))),
   );
 }

@@ -1,7 +1,7 @@
 import { isOfficeWord } from '../reading/nameRuns';
 import { isDesignated } from '../reading/nameUse';
 import type { Word } from '../reading/sentences';
-import { covers } from '../reading/terms';
+import { anyCovers, coversPhrase } from '../reading/terms';
 import type { Terms } from '../reading/terms';
 import { phraseBefore } from '../reading/words';
 import { OFFICE_WORDS } from '../vocabulary/english';
@@ -11,27 +11,38 @@ import { isRoleNoun, RANK_PREFIXES } from '../vocabulary/roles';
 import type { Knowledge } from './check';
 
 /** The name without the job title or department after it: `Contoso` of `Contoso Sales Manager`. */
-export function withoutTitle(name: readonly Word[]): readonly Word[] {
+export function stripJobTitle(name: readonly Word[]): readonly Word[] {
   const last = name.at(-1)?.key ?? '';
-  const endsOnTitle = isRoleNoun(last) || /^(?:team|department|unit|office)$/.test(last);
+  const endsOnTitle = isRoleNoun(last) || /^(?:team|staff|department|unit|office)$/.test(last);
   if (name.length === 1 || !endsOnTitle) return name;
   return name.slice(0, name.length - phraseBefore(name, name.length, isOfficeWord).length);
 }
 
 /** A name may be shortened, but `Ely University` is not short for `Ely Metropolitan University`. */
 function isSameOrganisation(source: Terms, name: readonly Word[]): boolean {
-  if (!covers(source, name)) return false;
+  if (!coversPhrase(source, name)) return false;
   const university = name.find(({ key }) => key === 'university');
   const stems = [...source.stems];
   const qualifier = university && stems[stems.indexOf(university.stem) - 1];
   return !qualifier || qualifier === 'the' || name.some(({ stem }) => qualifier.startsWith(stem));
 }
 
-/** Whether the user has written these very words, in this order. */
+/** Whether an evidence sentence contains the stems of `phrase` consecutively. */
 function isQuoted(phrase: readonly Word[], known: Knowledge): boolean {
-  return known.sentences.some((words) =>
-    words.some((_, from) => phrase.every((word, step) => words[from + step]?.stem === word.stem)),
+  return known.sentences.some(({ words }) =>
+    words.some((_, from) =>
+      phrase.every((word, offset) => words[from + offset]?.stem === word.stem),
+    ),
   );
+}
+
+function isDepartmentWord(word: Word, isSingleWord: boolean, known: Knowledge): boolean {
+  if ([OFFICE_WORDS, ORGANISATION_WORDS, RANK_PREFIXES].some((list) => isIn(list, word)))
+    return true;
+  if (!isOfficeWord(word)) return false;
+  if (isSingleWord && (word.isAbbreviation || /(?:ing|ment|tion|ology|ics)$/.test(word.key)))
+    return true;
+  return known.hasStem(word.stem) && !(isSingleWord && anyCovers(known.tools, [word]));
 }
 
 /** Whether a name that is used as an organisation is none that the user has been part of. */
@@ -40,15 +51,11 @@ export function isNewOrganisation(
   use: 'employer' | 'organisation',
   known: Knowledge,
 ): boolean {
-  const name = withoutTitle(words);
+  const name = stripJobTitle(words);
   const sources = use === 'employer' ? known.employers : known.organisations;
   if (name.length === 0 || sources.some((source) => isSameOrganisation(source, name))) return false;
 
-  const isGeneric = name.every(
-    (word) =>
-      [OFFICE_WORDS, ORGANISATION_WORDS, RANK_PREFIXES].some((list) => isIn(list, word)) ||
-      (isOfficeWord(word) && (name.length === 1 || known.hasStem(word.stem))),
-  );
+  const isGeneric = name.every((word) => isDepartmentWord(word, name.length === 1, known));
   // `At Head Office` names a department, but `at Baker` only looks like a job title.
   if (!isDesignated(name)) return !isGeneric || name.every(({ key }) => isRoleNoun(key));
   const isJobTitle = isGeneric && name.length < words.length;

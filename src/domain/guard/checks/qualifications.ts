@@ -4,7 +4,7 @@ import type { CredentialMention } from '../reading/credentialMentions';
 import { readDegreeClasses, readDegrees } from '../reading/degreeMentions';
 import type { DegreeMention } from '../reading/degreeMentions';
 import type { Sentence } from '../reading/sentences';
-import { anyCovers, covers } from '../reading/terms';
+import { anyCovers, coversPhrase } from '../reading/terms';
 import { hasCapital, isHyphenated, spanOf } from '../reading/words';
 import { CREDENTIAL_NOUNS, HOLDER_WORDS, TASTER_WORDS } from '../vocabulary/credentials';
 import { isIn } from '../vocabulary/isIn';
@@ -16,7 +16,7 @@ function isSameDegree(claim: DegreeMention, degree: Facts['degrees'][number]): b
   const levelAgrees =
     !claim.level || claim.level === degree.level || (claim.level === 'postgraduate' && isHigher);
   const nameAgrees = !claim.name || claim.name === degree.name;
-  return levelAgrees && nameAgrees && covers(degree.terms, claim.subject);
+  return levelAgrees && nameAgrees && coversPhrase(degree.terms, claim.subject);
 }
 
 /** Only a regulator makes someone chartered, licensed or registered: a course or a degree cannot. */
@@ -62,7 +62,7 @@ function isHeld(claim: CredentialMention, known: Knowledge): boolean {
   const described = claim.subject.slice(0, -1);
   const isDescription = described.every((word) =>
     hasCapital(word)
-      ? known.degrees.some(({ terms }) => covers(terms, [word]))
+      ? known.degrees.some(({ terms }) => coversPhrase(terms, [word]))
       : known.hasStem(word.stem),
   );
   const isTitle = claim.issuer.length === 0 && !isIn(CREDENTIAL_NOUNS, claim.cue);
@@ -80,9 +80,12 @@ export function checkQualifications(sentence: Sentence, known: Knowledge): Doubt
   const credentials = readCredentials(sentence.words)
     .filter((claim) => !isHeld(claim, known))
     .map((claim) => spanOf(claim.words));
-  return [...credentials, ...degrees, ...classes].map(({ start, end }) => ({
-    kind: 'qualification',
-    start,
-    end,
-  }));
+  // Longest first, so that `CIMA qualified` is reported rather than the `CIMA` inside it.
+  return [...credentials, ...degrees, ...classes]
+    .sort((a, b) => b.end - b.start - (a.end - a.start))
+    .map(({ start, end }) => ({
+      kind: 'qualification',
+      start,
+      end,
+    }));
 }

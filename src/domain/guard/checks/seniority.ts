@@ -49,38 +49,36 @@ function hasHeld(title: readonly Word[], known: Knowledge): boolean {
   );
 }
 
-function isLeadingVerb(words: readonly Word[], place: number): boolean {
-  const hasObject = runsOn(words[place + 1]) && words[place + 1]?.key !== 'to';
-  const isAdjective = isHyphenated(words[place]) || isIn(DETERMINERS, words[place - 1]);
-  return isIn(LEADING_VERBS, words[place]) && hasObject && !isAdjective;
+function isLeadingVerb(words: readonly Word[], index: number): boolean {
+  if (!isIn(LEADING_VERBS, words[index])) return false;
+  const hasObject = runsOn(words[index + 1]) && words[index + 1]?.key !== 'to';
+  const isAdjective = isHyphenated(words[index]) || isIn(DETERMINERS, words[index - 1]);
+  return hasObject && !isAdjective;
 }
 
 /** Whether the user's own sentence about the same work also says that they led it. */
-function didLead(work: readonly string[], known: Knowledge): boolean {
-  let closest = 0;
-  let led = false;
-  for (const words of known.sentences) {
-    const shared = work.filter((stem) => words.some((word) => word.stem === stem)).length;
-    if (shared === 0 || shared < closest) continue;
-    const saysSo = words.some(
-      (word, place) => isLeadingVerb(words, place) || isIn(RANK_TITLES, word),
-    );
-    led = saysSo || (led && shared === closest);
-    closest = shared;
-  }
-  return led;
+function hasLeadershipEvidence(work: readonly string[], known: Knowledge): boolean {
+  const overlapCounts = known.sentences.map(({ terms }) =>
+    work.reduce((count, stem) => count + Number(terms.stems.has(stem)), 0),
+  );
+  const maxOverlap = overlapCounts.reduce((a, b) => Math.max(a, b), 1);
+  return known.sentences.some(
+    ({ words }, index) =>
+      overlapCounts[index] === maxOverlap &&
+      words.some((word, index) => isLeadingVerb(words, index) || isIn(RANK_TITLES, word)),
+  );
 }
 
 /** A grander title than any the user has held, or a leading part in work that they only shared. */
 export function checkSeniority({ words }: Sentence, known: Knowledge): Doubt[] {
-  return words.flatMap((word, place): Doubt[] => {
-    const title = rankedTitleAt(words, place, word);
-    if (title.length === 0 && !isLeadingVerb(words, place)) return [];
-    const isFair =
-      isWishedFor(words, place) ||
+  return words.flatMap((word, index): Doubt[] => {
+    const title = rankedTitleAt(words, index, word);
+    if (title.length === 0 && !isLeadingVerb(words, index)) return [];
+    const isSupported =
+      isWishedFor(words, index) ||
       (title.length > 0
-        ? isSomebodyElse(words, place) || hasHeld(title, known)
-        : didLead(stemsOf(phraseFrom(words, place + 1, () => true)), known));
-    return isFair ? [] : [{ kind: 'seniority', ...spanOf([word, ...title]) }];
+        ? isSomebodyElse(words, index) || hasHeld(title, known)
+        : hasLeadershipEvidence(stemsOf(phraseFrom(words, index, () => true)), known));
+    return isSupported ? [] : [{ kind: 'seniority', ...spanOf([word, ...title]) }];
   });
 }

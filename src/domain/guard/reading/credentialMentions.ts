@@ -13,7 +13,7 @@ import type { Word } from './sentences';
 import { isSubjectWord, subjectFrom } from './subjects';
 import {
   hasCapital,
-  isCoined,
+  isProperName,
   isContent,
   isHyphenated,
   phraseBefore,
@@ -32,7 +32,7 @@ export interface CredentialMention {
 }
 
 function isNameWord(word: Word, place: number): boolean {
-  return hasCapital(word) && (place > 0 || isCoined(word));
+  return hasCapital(word) && (place > 0 || isProperName(word));
 }
 
 function isGrade(word: Word): boolean {
@@ -62,15 +62,21 @@ function subjectAfter(words: readonly Word[], place: number): Word[] {
 }
 
 /** `Certified Scrum Master` and `licensed electrician`, but not `registered new patients`. */
-function titleAfter(words: readonly Word[], place: number): Word[] {
-  const phrase = phraseFrom(words, place + 1, (word) => runsOn(word) && isContent(word)).slice(
+function readTitleAfter(words: readonly Word[], index: number): Word[] {
+  const phrase = phraseFrom(words, index + 1, (word) => runsOn(word) && isContent(word)).slice(
     0,
     4,
   );
   const title = phrase.slice(0, phrase.findIndex((word) => isRoleNoun(word.key)) + 1);
   if (title.length > 0) return title;
-  return hasCapital(words[place]) && place > 0 && hasCapital(phrase[0])
-    ? subjectFrom(words, place + 1)
+  const isOnePerson =
+    /^(?:an?|and)$/.test(words[index - 1]?.key ?? '') &&
+    phrase.length === 1 &&
+    !phrase[0]?.key.endsWith('s');
+  if (isOnePerson && /^(?:certified|chartered|licensed)$/.test(words[index]?.key ?? ''))
+    return phrase;
+  return hasCapital(words[index]) && index > 0 && hasCapital(phrase[0])
+    ? subjectFrom(words, index + 1)
     : [];
 }
 
@@ -78,7 +84,7 @@ type Parts = Pick<CredentialMention, 'issuer' | 'subject'>;
 
 function aroundHolderWord(words: readonly Word[], place: number): Parts {
   const before = issuerBefore(words, place);
-  const title = titleAfter(words, place);
+  const title = readTitleAfter(words, place);
   const subject = title.length > 0 ? title : subjectAfter(words, place);
   const last = before.at(-1);
   if (!last || isHyphenated(words[place]) || isGrade(last)) return { issuer: before, subject };
@@ -107,22 +113,21 @@ function aroundNamedNoun(words: readonly Word[], place: number): Parts {
 }
 
 /** `A-levels`, `PMP`, or a protected title that the writer takes: `nurse and prescriber`. */
-function isCredentialItself(words: readonly Word[], place: number, word: Word): boolean {
-  if (isIn(CREDENTIAL_ABBREVIATIONS, word)) return isCoined(word);
-  const before = words[place - 1];
-  if (/^levels?$/.test(word.key)) return before?.text === 'A' && (place > 1 || isHyphenated(word));
+function isCredentialItself(words: readonly Word[], index: number, word: Word): boolean {
+  if (isIn(CREDENTIAL_ABBREVIATIONS, word)) return isProperName(word);
+  const before = words[index - 1];
+  if (/^levels?$/.test(word.key)) return before?.text === 'A' && (index > 1 || isHyphenated(word));
   if (!isIn(PROTECTED_TITLES, word) && `${before?.key} ${word.key}` !== 'nurse practitioner')
     return false;
-  const opening = words.slice(Math.max(0, place - 5), place);
+  const opening = words.slice(Math.max(0, index - 5), index);
   const isSelfDescription =
-    place <= 5 && opening.every((part) => part.key === 'and' || isContent(part));
-  return (
-    (isSelfDescription || words[place - 2]?.key === 'as') &&
-    !(runsOn(words[place + 1]) && isContent(words[place + 1]))
-  );
+    index <= 5 && opening.every((part) => part.key === 'and' || isContent(part));
+  const next = words[index + 1];
+  const endsTitle = !runsOn(next) || !isContent(next) || next?.key === 'public';
+  return endsTitle && (isSelfDescription || words[index - 2]?.key === 'as');
 }
 
-function partsAround(words: readonly Word[], place: number, cue: Word): Parts | undefined {
+function readCredentialParts(words: readonly Word[], place: number, cue: Word): Parts | undefined {
   if (isCredentialItself(words, place, cue)) return { issuer: [cue], subject: [] };
   const next = words[place + 1];
   if (cue.text === 'Level' && next && isGrade(next))
@@ -136,7 +141,7 @@ function partsAround(words: readonly Word[], place: number, cue: Word): Parts | 
 /** Every claim in a sentence to a certificate, a licence or a professional standing. */
 export function readCredentials(words: readonly Word[]): CredentialMention[] {
   return words.flatMap((cue, place) => {
-    const parts = partsAround(words, place, cue);
+    const parts = readCredentialParts(words, place, cue);
     if (!parts || parts.issuer.length + parts.subject.length === 0) return [];
     return [{ cue, ...parts, words: [...new Set([...parts.issuer, cue, ...parts.subject])] }];
   });

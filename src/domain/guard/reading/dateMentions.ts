@@ -61,9 +61,10 @@ function aroundYear(words: readonly Word[], place: number, year: number): DateMe
 
 /** Every year, or month and year, in a sentence, however it is written. */
 export function readDates(words: readonly Word[]): DateMention[] {
-  return words.flatMap((word, place): DateMention[] => {
-    if (/^(?:19[5-9]|20[0-4])\d$/.test(word.key)) return aroundYear(words, place, Number(word.key));
-    const here = { first: place, last: place };
+  if (!words.some(({ key }) => /\d\d/.test(key))) return [];
+  return words.flatMap((word, index): DateMention[] => {
+    if (/^(?:19[5-9]|20[0-4])\d$/.test(word.key)) return aroundYear(words, index, Number(word.key));
+    const here = { first: index, last: index };
 
     const [, dottedMonth, dottedYear] =
       /^(?:\d\d?\.)?(\d\d?)\.((?:19|20)\d\d)$/.exec(word.key) ?? [];
@@ -74,7 +75,7 @@ export function readDates(words: readonly Word[]): DateMention[] {
     if (financialYear) return [{ ...here, year: fullYear(financialYear) }];
 
     if (!/^\d\d$/.test(word.key) || !/\s['’‘]$/.test(word.gap)) return [];
-    const month = monthNamed(words[place - 1]);
-    return [{ year: fullYear(word.key), month, first: month ? place - 1 : place, last: place }];
+    const month = monthNamed(words[index - 1]);
+    return [{ year: fullYear(word.key), month, first: month ? index - 1 : index, last: index }];
   });
 }

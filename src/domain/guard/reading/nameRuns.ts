@@ -4,13 +4,14 @@ import {
   FORMER_WORDS,
   HIRING_VERBS,
   JOINING_VERBS,
+  LEGAL_SUFFIXES,
   ORGANISATION_WORDS,
   WORDLIKE_NAMES,
 } from '../vocabulary/organisations';
 import { isRoleNoun, RANK_PREFIXES } from '../vocabulary/roles';
 import { monthNamed } from './dateMentions';
 import type { Word } from './sentences';
-import { hasCapital, isCoined, isContent, isOrdinary, isPossessive, runsOn } from './words';
+import { hasCapital, isProperName, isContent, isOrdinary, isPossessive, runsOn } from './words';
 
 /** Words that may be a name, and the place of the first in its sentence. */
 export interface NameRun {
@@ -34,7 +35,7 @@ export function isOfficeWord(word: Word): boolean {
 /** Every sentence opens with a capital, so there an ordinary word needs more to be a name. */
 function opensWithName(words: readonly Word[], word: Word): boolean {
   const next = words[1];
-  if (isCoined(word) || isPossessive(word)) return true;
+  if (isProperName(word) || isPossessive(word)) return true;
   if (/(?:ed|ing|ly)$/.test(word.key) || !next) return false;
   if (isIn(HIRING_VERBS, next) && words[2]?.key === 'me') return true;
   if (isIn(ORGANISATION_WORDS, word) && next.key === 'of') return true;
@@ -44,37 +45,55 @@ function opensWithName(words: readonly Word[], word: Word): boolean {
   return /[-–—|,]/.test(next.gap) && hasCapital(next) && title.some(({ key }) => isRoleNoun(key));
 }
 
-function mayBeName(words: readonly Word[], place: number, word: Word): boolean {
+function mayBeName(words: readonly Word[], index: number, word: Word): boolean {
   const isCue = isIn(FORMER_WORDS, word) || isIn(JOINING_VERBS, word);
   if (isCue || isIn(FUNCTION_WORDS, word) || monthNamed(word)) return false;
-  return hasCapital(word) && (place > 0 || opensWithName(words, word));
+  if (isIn(LEGAL_SUFFIXES, word) && word.gap === ', ') return false;
+  return index > 0 || opensWithName(words, word);
+}
+
+function mayBeLowerCaseName(words: readonly Word[], index: number, word: Word): boolean {
+  return (
+    isContent(word) && !hasCapital(word) && (words[index - 1]?.key === 'ex' || isProperName(word))
+  );
 }
 
 /** The words that join a name to its next word: none, or the `of the` in `University of the Arts`. */
-function bridge(words: readonly Word[], run: NameRun, place: number): Word[] | undefined {
-  const beyond = run.first + run.words.length;
+function findConnectingWords(
+  words: readonly Word[],
+  run: NameRun,
+  index: number,
+): Word[] | undefined {
+  const endIndex = run.first + run.words.length;
   const last = run.words.at(-1);
-  const word = words[place];
-  if (place === beyond) return runsOn(word) || word?.gap === ' & ' ? [] : undefined;
-  if (place - beyond > 2 || !run.words.slice(-4).some((part) => isIn(ORGANISATION_WORDS, part)))
+  const word = words[index];
+  if (index === endIndex) return runsOn(word) || word?.gap === ' & ' ? [] : undefined;
+  if (
+    index - endIndex > 2 ||
+    !run.words.slice(-4).some((part) => isIn(ORGANISATION_WORDS, part) || part.key === 'department')
+  )
     return undefined;
-  const between = words.slice(beyond, place);
+  const between = words.slice(endIndex, index);
   const isLink = /^of(?: the)?$/.test(between.map(({ key }) => key).join(' '));
   return isLink && !isPossessive(last) ? between : undefined;
 }
 
-/** Each run of capitalised words, then each other word alone, since `ex-contoso` names one too. */
+/** Each run of capitalised words. */
 export function readNameRuns(words: readonly Word[]): NameRun[] {
-  const capitalised: NameRun[] = [];
-  const lowerCase: NameRun[] = [];
-  words.forEach((word, place) => {
-    if (mayBeName(words, place, word)) {
-      const open = capitalised.at(-1);
-      const link = open && bridge(words, open, place);
-      if (link) open.words.push(...link, word);
-      else capitalised.push({ words: [word], first: place });
-    } else if (isContent(word) && !hasCapital(word))
-      lowerCase.push({ words: [word], first: place });
+  const runs: NameRun[] = [];
+  words.forEach((word, index) => {
+    if (!hasCapital(word) || !mayBeName(words, index, word)) return;
+    const current = runs.at(-1);
+    const link = current && findConnectingWords(words, current, index);
+    if (link) current.words.push(...link, word);
+    else runs.push({ words: [word], first: index });
   });
-  return [...capitalised, ...lowerCase];
+  return runs;
+}
+
+/** Words that may be a name without its capital, as in `ex-contoso`. */
+export function readLowerCaseNames(words: readonly Word[]): NameRun[] {
+  return words.flatMap((word, first) =>
+    mayBeLowerCaseName(words, first, word) ? [{ words: [word], first }] : [],
+  );
 }

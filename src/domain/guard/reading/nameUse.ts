@@ -6,24 +6,31 @@ import {
   FORMER_WORDS,
   HIRING_VERBS,
   JOINING_VERBS,
-  ORGANISATION_PLURALS,
+  ORGANISATION_KINDS,
   ORGANISATION_WORDS,
   USING_WORDS,
   WORKPLACE_NOUNS,
 } from '../vocabulary/organisations';
 import { isRoleNoun, LEARNERS, WISHING_WORDS } from '../vocabulary/roles';
 import { monthNamed } from './dateMentions';
+import { readNameRuns } from './nameRuns';
 import type { NameRun } from './nameRuns';
 import type { Word } from './sentences';
+import { buildTerms } from './terms';
+import type { Terms } from './terms';
 import { hasCapital, isContent, isPossessive, phraseBefore, phraseFrom, runsOn } from './words';
 
-/**
- * What a sentence makes of a name: the writer's `employer`, some `organisation`, a `partner` that
- * could be a firm or a product (`with X`), a `tool`, a `modifier` of a noun, or nothing clear.
- */
-export type NameUse = 'employer' | 'organisation' | 'partner' | 'tool' | 'modifier' | 'unclear';
+/** What a sentence makes of a name. */
+export type NameUse =
+  | 'employer' // worked for X
+  | 'organisation' // at X
+  | 'firm' // X's accounts
+  | 'partner' // with X, which could as well be a product
+  | 'tool' // in X
+  | 'modifier' // X reports
+  | 'unclear';
 
-interface Setting {
+interface NameContext {
   name: Word[];
   /** The word that introduces the name, past any `the`, and the word before that. */
   lead?: Word;
@@ -33,7 +40,7 @@ interface Setting {
   nouns: Word[];
 }
 
-function settingOf(words: readonly Word[], { words: name, first }: NameRun): Setting {
+function settingOf(words: readonly Word[], { words: name, first }: NameRun): NameContext {
   const leadAt = first - (words[first - 1]?.key === 'the' && hasCapital(name[0]) ? 2 : 1);
   const beyond = first + name.length;
   return {
@@ -52,19 +59,19 @@ function isWorker(word: Word | undefined): boolean {
 }
 
 /** `Analyst, Contoso, 2019`: a name between a job title and a date. */
-function isInJobHeading(setting: Setting): boolean {
+function isInJobHeading(setting: NameContext): boolean {
   return followsTitle(setting) && hasCapital(setting.lead) && precedesDate(setting);
 }
 
-function followsTitle({ name, lead }: Setting): boolean {
+function followsTitle({ name, lead }: NameContext): boolean {
   return isWorker(lead) && !runsOn(name[0]) && !name[0]?.gap.includes(':');
 }
 
-function precedesDate({ next }: Setting): boolean {
+function precedesDate({ next }: NameContext): boolean {
   return monthNamed(next) !== undefined || /^(?:19|20)\d\d$/.test(next?.key ?? '');
 }
 
-function isEmployer(setting: Setting): boolean {
+function isEmployer(setting: NameContext): boolean {
   const { name, lead, beforeLead, nouns } = setting;
   if (name[0]?.gap.endsWith('@ ') || isInJobHeading(setting)) return true;
   if (!lead && isIn(HIRING_VERBS, nouns[0]) && !isWorker(name.at(-1))) return true;
@@ -89,25 +96,28 @@ export function isDesignated(name: readonly Word[]): boolean {
   );
 }
 
-function isOrganisation({ name, lead, beforeLead }: Setting): boolean {
+function isOrganisation({ name, lead, beforeLead }: NameContext): boolean {
   if (lead?.key === 'at') return !isIn(ADEPT_WORDS, beforeLead);
   return isDesignated(name);
 }
 
-function isPartner(setting: Setting): boolean {
-  const { name, lead, nouns } = setting;
-  if (followsTitle(setting) || precedesDate(setting)) return true;
-  if (isPossessive(name.at(-1)) || isIn(FORMER_WORDS, lead)) return true;
-  if (
-    nouns.some(
-      (noun) => isIn(WORKPLACE_NOUNS, noun) || isRoleNoun(noun.key) || noun.key === 'trained',
-    )
-  )
-    return true;
-  return nouns.length === 0 && /^(?:for|with|by|from|to|within)$/.test(lead?.key ?? '');
+function isFirm(context: NameContext): boolean {
+  const { name, lead, next, nouns } = context;
+  const headsLine = !lead && /[-–—|] /.test(next?.gap ?? '') && hasCapital(next);
+  if (headsLine || name.some(isPossessive)) return true;
+  return nouns.length === 0
+    ? lead?.key === 'for'
+    : nouns.some((noun) => isIn(WORKPLACE_NOUNS, noun));
 }
 
-function namesData(words: readonly Word[], { first }: NameRun): boolean {
+function isPartner(context: NameContext): boolean {
+  const { lead, nouns } = context;
+  if (followsTitle(context) || precedesDate(context) || isIn(FORMER_WORDS, lead)) return true;
+  if (nouns.length === 0) return /^(?:with|by|from|to|within|through|via)$/.test(lead?.key ?? '');
+  return nouns.some(({ key }) => isRoleNoun(key) || key === 'trained');
+}
+
+function precedesDataNoun(words: readonly Word[], { first }: NameRun): boolean {
   const names = phraseFrom(
     words,
     first,
@@ -119,17 +129,25 @@ function namesData(words: readonly Word[], { first }: NameRun): boolean {
 
 function isExampleOfOrganisation(words: readonly Word[], { first }: NameRun): boolean {
   const lead = phraseBefore(words, first, ({ key }) => /^(?:including|like|such|as)$/.test(key));
-  return lead.length > 0 && isIn(ORGANISATION_PLURALS, words[first - lead.length - 1]);
+  return lead.length > 0 && isIn(ORGANISATION_KINDS, words[first - lead.length - 1]);
 }
 
-export function nameUseOf(words: readonly Word[], run: NameRun): NameUse {
-  const setting = settingOf(words, run);
-  if (isIn(JOINING_VERBS, setting.lead) && namesData(words, run)) return 'tool';
-  if (isEmployer(setting)) return 'employer';
-  if (isOrganisation(setting)) return 'organisation';
-  if (isPartner(setting) || isExampleOfOrganisation(words, run)) return 'partner';
-  if (isIn(USING_WORDS, setting.lead) || setting.lead?.key === 'at') return 'tool';
-  return setting.nouns.length > 0 ? 'modifier' : 'unclear';
+export function getNameUse(words: readonly Word[], run: NameRun): NameUse {
+  const context = settingOf(words, run);
+  if (isIn(JOINING_VERBS, context.lead) && precedesDataNoun(words, run)) return 'tool';
+  if (isEmployer(context)) return 'employer';
+  if (isOrganisation(context)) return 'organisation';
+  if (isFirm(context) || isExampleOfOrganisation(words, run)) return 'firm';
+  if (isPartner(context)) return 'partner';
+  if (isIn(USING_WORDS, context.lead) || context.lead?.key === 'at') return 'tool';
+  return context.nouns.length > 0 ? 'modifier' : 'unclear';
+}
+
+/** Returns the names in `words` whose `NameUse` is one of `uses`. */
+export function findNamesByUse(words: readonly Word[], ...uses: NameUse[]): Terms[] {
+  return readNameRuns(words)
+    .filter((run) => uses.includes(getNameUse(words, run)))
+    .map((run) => buildTerms(run.words));
 }
 
 /** Whether the word at `place` is part of a hope, as in `keen to join Contoso`. */

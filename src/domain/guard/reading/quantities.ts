@@ -45,39 +45,47 @@ function inWords(word: Word, next: Word | undefined): Amount | undefined {
   return { value: value + (ones ?? 0), length: ones ? 2 : 1 };
 }
 
-function amountAt(words: readonly Word[], place: number, word: Word): Amount | undefined {
+function amountAt(words: readonly Word[], index: number, word: Word): Amount | undefined {
   const implied = AMOUNT_WORDS.find((amount) => isIn(amount.words, word));
   if (implied) return { value: implied.value, unit: implied.unit, length: 1 };
   const fraction = FRACTIONS.get(word.key);
   if (
     fraction &&
     /^(?:by|over|nearly|almost|than) (?:a|one)$/.test(
-      `${words[place - 2]?.key} ${words[place - 1]?.key}`,
+      `${words[index - 2]?.key} ${words[index - 1]?.key}`,
     )
   )
     return { value: fraction, unit: 'percent', length: 1 };
 
-  const amount = inDigits(word) ?? inWords(word, words[place + 1]);
-  const scale = amount && SCALES.get(words[place + amount.length]?.key ?? '');
-  return scale ? { value: amount.value * scale, length: amount.length + 1 } : amount;
+  const amount = inDigits(word) ?? inWords(word, words[index + 1]);
+  const scale = amount && SCALES.get(words[index + amount.length]?.key ?? '');
+  if (!scale) return amount;
+  const [link, tens, ones] = words.slice(index + amount.length + 1, index + amount.length + 4);
+  const rest = scale === 100 && link?.key === 'and' && tens ? inWords(tens, ones) : undefined;
+  return {
+    value: amount.value * scale + (rest?.value ?? 0),
+    length: amount.length + 1 + (rest ? rest.length + 1 : 0),
+  };
 }
 
-function toQuantity(sentence: Sentence, place: number, amount: Amount): Quantity {
+function toQuantity(sentence: Sentence, index: number, amount: Amount): Quantity {
   const { words } = sentence;
-  const beyond = place + amount.length;
-  const { start, end } = spanOf(words.slice(place, beyond));
+  const endIndex = index + amount.length;
+  const { start, end } = spanOf(words.slice(index, endIndex));
   const following = sentence.text.slice(end - sentence.start, end - sentence.start + 10);
   const [percent = ''] = /^(?: ?%| per cent)/.exec(following) ?? [];
-  const [currency = ''] = /\p{Sc}$/u.exec(words[place]?.gap ?? '') ?? [];
+  const [currency = ''] = /\p{Sc}$/u.exec(words[index]?.gap ?? '') ?? [];
   const isMoney = currency !== '' || /^ ?\p{Sc}(?!\d)/u.test(following);
-  const named = amount.unit ?? UNIT_WORDS.get(words[beyond]?.key ?? '') ?? 'count';
+  // `30 Year 4 pupils` are not thirty years.
+  const unitWord = /^\d$/.test(words[endIndex + 1]?.key ?? '') ? undefined : words[endIndex];
+  const named = amount.unit ?? UNIT_WORDS.get(unitWord?.key ?? '') ?? 'count';
   return {
     start: start - currency.length,
     end: end + percent.length,
     value: Number(amount.value.toPrecision(12)),
     unit: percent ? 'percent' : isMoney ? 'money' : named,
-    before: stemsOf(phraseBefore(words, place, () => true)).reverse(),
-    after: stemsOf(phraseFrom(words, beyond, () => true)),
+    before: stemsOf(phraseBefore(words, index, () => true)).reverse(),
+    after: stemsOf(phraseFrom(words, endIndex, () => true)),
   };
 }
 

@@ -8,6 +8,8 @@ export interface Word {
   /** Folded, without full stops or a possessive: `B.Sc` is `bsc`, `Tesco's` is `tesco`. */
   key: string;
   stem: string;
+  /** `KPMG`, `PwC`, `B.Sc`, `KPIs`: short, and at least half capitals. */
+  isAbbreviation: boolean;
   /** Whatever stands between the word before and this one. */
   gap: string;
   start: number;
@@ -27,18 +29,40 @@ const LINE_BREAK = /[\n\r\v\f\u2028\u2029•]/;
 const SHORTENED = wordSet(`
   st mt dr mr mrs prof sr jr eg ie no vs approx jan feb mar apr jun jul aug sep sept oct nov dec`);
 const LONGEST_STEMMED = 40;
+/** Longer sentences are split, which bounds the cost of every per-sentence check. */
+const MAX_SENTENCE_WORDS = 200;
 
-function toWord(text: string, start: number, gap: string): Word {
+type Forms = Pick<Word, 'key' | 'stem' | 'isAbbreviation'>;
+
+// Memoized because stemming is the slowest step and evidence repeats a few thousand words.
+const formsCache = new Map<string, Forms>();
+const MAX_CACHE_SIZE = 30_000;
+
+function computeForms(text: string): Forms {
   const folded = fold(text).replace(/’/g, "'").replace(/'s$/, '');
   const key = /^\d/.test(folded) ? folded : folded.replace(/\./g, '');
   const spelling = (SYNONYMS.get(key) ?? key)
     .replace(/is(ed?|ing|ation)$/, 'iz$1')
     .replace(/(ap|og|ac)ist$/, '$1y');
   const stem = key.length > LONGEST_STEMMED ? key : stemmer(spelling);
-  return { text, key, stem, gap, start, end: start + text.length };
+  const capitals = text.match(/\p{Lu}/gu)?.length ?? 0;
+  const forms = {
+    key,
+    stem,
+    isAbbreviation: capitals >= 2 && key.length <= Math.min(6, capitals * 2),
+  };
+  if (formsCache.size === MAX_CACHE_SIZE) formsCache.clear();
+  formsCache.set(text, forms);
+  return forms;
+}
+
+function toWord(text: string, start: number, gap: string): Word {
+  const { key, stem, isAbbreviation } = formsCache.get(text) ?? computeForms(text);
+  return { text, key, stem, isAbbreviation, gap, start, end: start + text.length };
 }
 
 function opensSentence(word: Word, previous: Word): boolean {
+  if (word.gap === ' ') return false;
   if (LINE_BREAK.test(word.gap)) return true;
   if (!/[.!?]["”’)]?\s/.test(word.gap) || /^\p{Ll}/u.test(word.text)) return false;
   const isDotted = /^\p{L}{1,2}\.\p{L}/u.test(previous.text) || previous.key === 'hons';
@@ -50,13 +74,14 @@ export function readSentences(text: string): Sentence[] {
   let previous: Word | undefined;
   for (const match of text.matchAll(WORD)) {
     const word = toWord(match[0], match.index, text.slice(previous?.end ?? 0, match.index));
-    if (!previous || opensSentence(word, previous)) groups.push([]);
+    const isFull = groups.at(-1)?.length === MAX_SENTENCE_WORDS;
+    if (!previous || isFull || opensSentence(word, previous)) groups.push([]);
     groups.at(-1)?.push(word);
     previous = word;
   }
-  return groups.map((words, place) => {
+  return groups.map((words, index) => {
     const start = words[0]?.start ?? 0;
-    const [line = ''] = text.slice(start, groups[place + 1]?.[0]?.start).split(LINE_BREAK, 1);
+    const [line = ''] = text.slice(start, groups[index + 1]?.[0]?.start).split(LINE_BREAK, 1);
     return { words, start, text: line.trimEnd() };
   });
 }

@@ -15,12 +15,6 @@ export function hasCapital(word: Word | undefined): boolean {
   return word !== undefined && /^\p{L}/u.test(word.text) && /\p{Lu}/u.test(word.text);
 }
 
-/** `KPMG`, `PwC`, `B.Sc`, `KPIs`: short, with a capital after its first letter. */
-export function isAbbreviation(word: Word): boolean {
-  const capitals = word.text.match(/\p{Lu}/gu)?.length ?? 0;
-  return capitals >= 2 && word.key.length <= 6 && capitals * 2 >= word.key.length;
-}
-
 export function isPossessive(word: Word | undefined): boolean {
   return word !== undefined && /['’]s$/i.test(word.text);
 }
@@ -35,8 +29,9 @@ export function isOrdinary(word: Word): boolean {
 }
 
 /** Whether a word with a capital can only be a name. */
-export function isCoined(word: Word): boolean {
-  return isAbbreviation(word) || !isOrdinary(word) || WORDLIKE_NAMES.has(word.key);
+export function isProperName(word: Word): boolean {
+  const hasInnerCapital = word.isAbbreviation || /\p{Ll}\p{Lu}/u.test(word.text);
+  return hasInnerCapital || !isOrdinary(word) || WORDLIKE_NAMES.has(word.key);
 }
 
 /** Whether only a space or a hyphen parts the word from the one before. */

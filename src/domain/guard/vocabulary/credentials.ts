@@ -10,11 +10,12 @@ export const CREDENTIAL_NOUNS = wordSet(`
   certificate certificates certification certifications cert licence licences license licenses
   licensure registration accreditation qualification qualifications credential credentials diploma
   diplomas belt charter charterholder chartership fellowship designation clearance apprenticeship
-  bootcamp nanodegree course`);
+  bootcamp nanodegree course permit`);
 
 /** These name a credential only beside a name: `CSCS card`, `member of RICS`. */
 export const NAMED_CREDENTIAL_NOUNS = wordSet(`
-  card ticket member membership fellow registration clearance belt charter licences licenses`);
+  card ticket member membership fellow registration clearance belt charter licences licenses award
+  endorsement`);
 
 /** What marks a course as a first taste, which certifies nobody. */
 export const TASTER_WORDS = wordSet(`
@@ -74,5 +75,5 @@ export const PROTECTED_TITLES = wordSet(`
   prescriber midwife paramedic pharmacist physician surgeon dentist dietitian radiographer
   psychologist solicitor barrister attorney actuary notary`);
 
-/** The last word in the name of a vendor's certificate: `Contoso Desktop Specialist`. */
+/** A word in the name of a vendor's certificate: `Contoso Desktop Specialist`. */
 export const CERTIFICATE_TIERS = wordSet('specialist associate professional practitioner expert');

@@ -18,7 +18,7 @@ export const FUNCTION_WORDS = wordSet(`
 export const OFFICE_WORDS = wordSet(`
   finance financial sales operations human resources legal data analytics business customer
   customers vendors suppliers stakeholders users colleagues patients residents students guests
-  families parents pupils budgets contracts client clients service services support product products project projects programme
+  families partners parents pupils budgets contracts client clients service services support product products project projects programme
   program quality safety health care research design digital people talent payroll accounts audit
   tax treasury risk strategy supply chain retail commercial corporate technical technology board
   team teams department unit office division committee staff success growth insight insights

@@ -40,16 +40,16 @@ export const ADEPT_WORDS = wordSet(`
   effective talented capable quick best better aimed look looked looking`);
 
 /** Words after which `including` or `such as` introduces organisations. */
-export const ORGANISATION_PLURALS = wordSet(`
+export const ORGANISATION_KINDS = wordSet(`
   clients customers employers companies firms brands businesses organisations organizations
-  retailers banks hospitals schools agencies accounts chains`);
+  retailers banks hospitals schools agencies accounts chains firm company employer brand`);
 
 /** What a name stands before when it is a system: `joined Contoso and Fabrikam data`. */
 export const DATA_NOUNS = wordSet('data datasets tables records extracts exports queries');
 
 /** Words after which a name is a tool or a method. */
 export const USING_WORDS = wordSet(`
-  in using use used uses via on into across under through including like leveraging leveraged adopted
+  in using use used uses on into across under including like leveraging leveraged adopted
   implemented deployed introduced configured applied applying`);
 
 /** Makers that people put before a product's name, or leave out: `Microsoft Excel`. */

@@ -6,7 +6,7 @@ const ROLES_WITHOUT_SUFFIX = wordSet(`
   employee intern trainee apprentice graduate alumnus alumna alum veteran mechanic paramedic clerk
   representative rep operative aide guard lifeguard pilot surgeon attorney barista secretary agent
   actuary expert principal president superintendent foreman steward notary marshal staffer master
-  carpenter barrister`);
+  carpenter barrister paralegal`);
 
 const NOT_ROLES = wordSet(`
   customer user supplier order number paper water power computer server meter register quarter

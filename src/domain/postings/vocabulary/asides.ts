@@ -16,7 +16,8 @@ export const ASIDE = anywhere(
    (salary|pay|compensation|wage) (range|scale|rate), base (salary|pay), benefits? package, 401 ?k, paid (time off|
    holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
    insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
-   per (hour|annum), sign on bonus, job types?, https?, www`,
+   per (hour|annum), sign on bonus, job types?, https?, www, ^(none|n a|not applicable)$, ^powered by,
+   to perform this job successfully`,
   `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
    tage urlaub, altersvorsorge, flexible arbeitszeit*, lebenslauf`,
   `offrons, proposons, rejoi(ns|gnez), jours? de teletravail, brut annuel, candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,

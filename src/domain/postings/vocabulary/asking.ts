@@ -34,7 +34,7 @@ export const DEMAND = anywhere(
    be (able|an?|at least|registered|qualified|willing|fluent|proficient|eligible|licensed|certified|experienced|
    educated|comfortable|flexible|confident|familiar|competent)), you('ll| will) (also )?need,
    (you|they|candidates?|applicants?) must (also )?(be|meet),
-   (you'll|will) (also |ideally )?be (an? )?(experienced|qualified|registered|educated),
+   (you'll|will) (also |ideally )?be (an? )?(experienced|qualified|registered|educated|knowledgeable),
    (is|are|be) (also |highly |strongly |absolutely )?(essential|desirable|desired|preferred|preferable|advantageous|
    beneficial|an? ~ (must|plus|advantage|asset|necessity|requirement)), essential that, a (big |huge )?plus,
    (experience|degree|diploma|ged|skills|knowledge|licen[cs]e|certification|registration|qualification|

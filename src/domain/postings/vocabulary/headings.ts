@@ -4,14 +4,14 @@ import { anywhere, atStart } from './patterns';
 /** A heading made of these words, and of the joining words below, opens requirements. */
 export const REQUIREMENT_TOPICS = wordSet(
   `requirements requirement qualifications qualification skills skill skillset experience
-   experiences education educational knowledge abilities competencies competences competency
+   experiences education educational knowledge abilities ability competencies competences competency
    attributes qualities characteristics traits criteria essential essentials desirable desired
    preferred required prerequisites licenses licences license licensure certifications certification
    certificates credentials background expertise specification eligibility profile pluses ksas
    languages`,
   `anforderungen anforderungsprofil qualifikation qualifikationen voraussetzungen kenntnisse
    kompetenzen fahigkeiten starken profil erfahrung erfahrungen ausbildung wunschenswert`,
-  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances langues`,
+  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances langues expertises`,
   `requisitos requerimientos cualificaciones calificaciones habilidades conocimientos competencias
    experiencia formacion educacion estudios perfil deseable deseables valorable idiomas`,
 );
@@ -45,7 +45,8 @@ export const ASKING_HEADING = anywhere(
    (skills|qualifications|experience|requirements), looking for (someone|somebody|people|you),
    we('re| are) looking for$, we require, ^(it's |it is )?a plus, ^beneficial, ^advantageous, even better,
    physical demands, you('re| are) good at, your personality, we('re| are) (seeking|after)$, you('ve| have) got, about (the )?candidate,
-   (need|expect|want) from you, bring to the, who should apply, you might (also )?have, what's (needed|required), what is required`,
+   (need|expect|want) from you, bring to the, who should apply, you might (also )?have, what's (needed|required), what is required,
+   you('ve| have) done, yourself apart, an edge, how you fit, requires$, ^(requirements|qualifications) (for|that)`,
   `(dein|ihr) profil, (bringst|bringen) (du|sie) ~ mit, mitbring*, erwarten wir, wir ~ (erwarten|wunschen), uber dich,
    wunschen wir, zeichnet (dich|sie) aus, (dich|sie) aus(zeichnet|macht), (uberzeug*|punkte*) (du|sie),
    das (bist du|sind sie), wen wir suchen, (du|sie) (bietest|bieten)$, begeister* (du|sie) uns,

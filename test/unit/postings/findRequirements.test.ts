@@ -1,0 +1,132 @@
+import { describe, expect, test } from 'vitest';
+import { findRequirements } from '../../../src/domain/postings/findRequirements';
+
+/** Checks a posting in which a `+` marks each line that is a requirement. */
+function expectMarkedLines(marked: string) {
+  const lines = marked.split('\n').map((line) => line.trim());
+  const expected = lines
+    .filter((line) => line.startsWith('+'))
+    .map((line) => line.replace(/^\+(• )?/, ''));
+  expect(findRequirements(lines.map((line) => line.replace(/^\+/, '')).join('\n'))).toEqual(
+    expected,
+  );
+}
+
+describe('lists', () => {
+  test('leaves out duties, benefits and legal notices, in a posting without bullets', () => {
+    expectMarkedLines(`Baker
+      Location: Ludlow
+      What you'll do
+      Mix, shape and bake the morning's bread
+      Share your knowledge with the apprentices
+      About you
+      +Two years in a craft bakery
+      +Sourdough and laminated pastry
+      +Happy with early starts
+      What we offer
+      Ability to choose your days
+      A loaf to take home
+      We are an equal opportunity employer.`);
+  });
+
+  test('continues through subheadings up to the last bullet', () => {
+    expectMarkedLines(`1. Essential
+      • Machines:
+      +• Press brake
+      +• Guillotine
+      2. Desirable
+      +• TIG welding
+      +• Overhead crane
+      Sam Example
+      Workshop Manager`);
+  });
+
+  test('stops at the company description', () => {
+    expectMarkedLines(`Requirements
+      +Forklift licence
+      +Basic arithmetic
+      Harbour Freightways
+      We have moved the region's goods for sixty years, and we are still run by the family that began it.
+      Salary: £26,000`);
+  });
+
+  test('finds a list that has no heading', () => {
+    expectMarkedLines(`Maintain the grounds of three parks
+      +Experience of ride-on mowers
+      +Chainsaw ticket
+      +Ability to work outdoors all year
+      Please send your CV by Friday.`);
+  });
+
+  test('classifies an unknown heading by its items', () => {
+    expectMarkedLines(`In the canteen:
+      Soup
+      Fresh fruit
+      In your toolbox:
+      +Knowledge of hydraulic systems
+      +Strong fault-finding skills
+      +Patience`);
+  });
+
+  test('keeps a requirement that introduces its own list', () => {
+    expectMarkedLines(`+3 years of experience in payroll, including:
+      +• Year-end returns`);
+  });
+
+  test('finds a requirement among the duties', () => {
+    expectMarkedLines(`Duties:
+      • Deliver parcels across the county
+      +• You must hold a category C licence
+      • Keep the van tidy`);
+  });
+});
+
+describe('prose', () => {
+  test('takes only the sentences that ask for something', () => {
+    const posting =
+      'Our library opens in May. You will run the front desk. You will have experience of serving the public. A second language is an advantage. We offer 28 days of annual leave.';
+    expect(findRequirements(posting)).toEqual([
+      'You will have experience of serving the public.',
+      'A second language is an advantage.',
+    ]);
+  });
+
+  test.each(['', ' \n ', 'We are a friendly firm with forty years of experience. Apply today!'])(
+    'finds nothing in “%s”',
+    (posting) => {
+      expect(findRequirements(posting)).toEqual([]);
+    },
+  );
+});
+
+describe('languages', () => {
+  test('extracts from a German posting', () => {
+    expectMarkedLines(`Ihre Aufgaben
+      Sie pflegen und betreuen unsere Bewohner
+      Das bringen Sie mit
+      +Examen in der Altenpflege
+      +Freude an Teamarbeit, z. B. im Nachtdienst
+      Wir bieten
+      Ein Dienstrad`);
+  });
+
+  test('extracts from a French posting', () => {
+    expectMarkedLines(`Vos missions
+      Accueillir la clientèle
+      Profil recherché :
+      +CAP cuisine
+      +Vous êtes organisé·e et souriant·e
+      CE QUE NOUS VOUS OFFRONS
+      Deux jours de repos consécutifs`);
+  });
+
+  test('extracts from a Spanish posting', () => {
+    expectMarkedLines(`Funciones:
+      Preparar pedidos
+      ¿Qué buscamos?
+      +Secundaria completa
+      +Carné de carretillero
+      Te ofrecemos
+      Comedor de empresa`);
+  });
+});

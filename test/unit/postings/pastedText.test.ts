@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { findRequirements } from '../../../src/domain/postings/findRequirements';
+import { splitToFit } from '../../../src/domain/postings/splitting';
+import { APPLICATION_LIMITS } from '../../../src/types/application.types';
+
+const EXPECTED_LINES = [
+  'Experience of JavaScript and ASP.Net services',
+  '2 years of iPhone testing',
+  'Clear writing',
+];
+const PROPERTY_OPTIONS = { seed: 3, numRuns: 500 };
+const removeWhitespace = (text: string) => text.replace(/\s/g, '');
+
+test.each([
+  ['Windows line ends', `Requirements\r\n${EXPECTED_LINES.join('\r\n')}\r\nBenefits\r\nLunch`],
+  ['Markdown', `## Requirements\n- ${EXPECTED_LINES.join('\n- ')}\n**Benefits**\n- Lunch`],
+  [
+    'numbers',
+    `Requirements:\n${EXPECTED_LINES.map((line, index) => `${index + 1}. ${line}`).join('\n')}`,
+  ],
+  ['Word’s bullets', `\ufeffRequirements\n\uf0b7\t${EXPECTED_LINES.join('\n\uf0b7\u00a0')}`],
+  ['emoji', `🎯 Requirements\n✅ ${EXPECTED_LINES.join('\n✔️ ')}`],
+  ['bullets on one line', `Requirements: • ${EXPECTED_LINES.join(' • ')}`],
+  ['no breaks at all', `Requirements${EXPECTED_LINES.join('')}BenefitsLunch`],
+  ['a repeated line', `Requirements\n${[...EXPECTED_LINES, 'clear writing.'].join('\n')}`],
+])('a posting pasted with %s gives the same requirements', (_, posting) => {
+  expect(findRequirements(posting)).toEqual(EXPECTED_LINES);
+});
+
+test('splits an overlong line at its sentences, and not at an abbreviation', () => {
+  const sentences = ['U.S. Coast Guard', 'tug', 'ferry', 'dredger', 'pilot boat'].map(
+    (vessel) => `Must have served a full season on a ${vessel} crew in coastal waters.`,
+  );
+  expect(findRequirements(`Requirements\n${sentences.join(' ')}`)).toEqual(sentences);
+});
+
+test('splits an overlong sentence at its commas, and loses no word', () => {
+  const sentence = `Knowledge of ${Array.from({ length: 70 }, (_, index) => `system ${index}`).join(', ')}`;
+  const pieces = findRequirements(`Requirements\n${sentence}`);
+  expect(pieces.map((piece) => piece.at(-1))).toEqual([',', ',', '9']);
+  expect(pieces.join(' ')).toBe(sentence);
+});
+
+test('any sentence splits into whole characters, with none lost', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 80, size: 'max' }), (sentence) => {
+      const pieces = splitToFit(sentence, 9);
+      expect(removeWhitespace(pieces.join(''))).toBe(removeWhitespace(sentence));
+      expect(pieces.filter((piece) => piece.length > 9 || /\p{Cs}/u.test(piece))).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('any text gives only single lines that the form accepts', () => {
+  const fragmentArbitrary = fc.oneof(
+    fc.constantFrom(
+      'Requirements',
+      'Must have ',
+      'experience',
+      ':',
+      '\n',
+      '•',
+      '. ',
+      'x'.repeat(170),
+    ),
+    fc.string({ unit: 'binary' }),
+  );
+  fc.assert(
+    fc.property(fc.array(fragmentArbitrary, { maxLength: 60, size: 'max' }), (fragments) => {
+      for (const line of findRequirements(fragments.join(''))) {
+        expect(line).toMatch(/^\S(.*\S)?$/);
+        expect(line.length).toBeLessThanOrEqual(APPLICATION_LIMITS.requirement);
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test.each(['a', ' ', 'A. ', 'aaaB', '•', ':', 'strong ', 'a\n'])(
+  'finds the list after a maximum-length posting of “%s”',
+  (unit) => {
+    const filler = unit.repeat(APPLICATION_LIMITS.postingText / unit.length);
+    expect(findRequirements(`${filler}\nRequirements\nFirst aid`).at(-1)).toBe('First aid');
+  },
+);
