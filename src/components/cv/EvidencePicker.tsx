@@ -57,13 +57,14 @@ function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupPr
   const { section } = KIND_LABELS[kind];
   const allIds = choices.map(({ item }) => item.id);
   const selectedCount = allIds.filter(isSelected).length;
+  const isPartlySelected = selectedCount > 0 && selectedCount < allIds.length;
   const hasTwoColumns = kind === 'skill' || kind === 'tool';
   return (
     <View role="group" aria-label={section} style={arrange.tight}>
       <View style={[styles.header, { backgroundColor }]}>
         <TickBox
           label={`${section} (${selectedCount}/${allIds.length})`}
-          checked={selectedCount === allIds.length}
+          checked={isPartlySelected ? 'mixed' : selectedCount > 0}
           onChange={(checked) => onSelect(allIds, checked)}
           style={arrange.fill}
         />

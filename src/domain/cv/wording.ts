@@ -7,7 +7,7 @@ import { oneLine } from './body';
 import { findPhrase } from './phrases';
 
 /** Stands in for an evidence id where a section came from the profile's summary. */
-export const PROFILE_SOURCE = 'profile';
+const PROFILE_SOURCE = 'profile';
 
 function listed(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(', ');

@@ -11,18 +11,25 @@ import type { Revised } from '../../types/fields.types';
 import type { Shelf } from '../../types/records.types';
 import { notify } from '../feedback';
 
-const autosavers = new Map<string, unknown>();
+/** The members of an autosaver that do not depend on its record type. */
+type AutosaverHandle = Pick<Autosaver<Revised>, 'flush' | 'getState' | 'isWatched'>;
+
+const autosavers = new Map<string, AutosaverHandle>();
 const draftListeners = new Set<() => void>();
 
 useSessionStore.subscribe((session, before) => {
   if (session.userId !== before.userId) autosavers.clear();
 });
 
+function hasDraft(key: string): boolean {
+  return readDraft(key, v.unknown()) !== undefined;
+}
+
 // On reconnection, saves the edits of editors that were closed while offline.
 useConnectionStore.subscribe((connection, previousConnection) => {
   if (isOffline(connection) || !isOffline(previousConnection)) return;
   for (const [key, autosaver] of autosavers) {
-    if (autosaver instanceof Autosaver && !autosaver.isWatched()) void closeAutosaver(key);
+    if (!autosaver.isWatched() && hasDraft(key)) void closeAutosaver(key);
   }
 });
 
@@ -37,7 +44,8 @@ export function openAutosaver<Item extends Revised>(
 ): Autosaver<Item> {
   const key = autosaveKey(collection, stored.id);
   const existing = autosavers.get(key);
-  if (existing instanceof Autosaver) return existing;
+  // The key contains the collection's path, which determines the record type.
+  if (existing) return existing as Autosaver<Item>;
 
   // A response that arrives after sign-out or deletion must write neither a draft nor a record.
   const isCurrent = (): boolean => autosavers.get(key) === autosaver;
@@ -59,7 +67,7 @@ export function openAutosaver<Item extends Revised>(
 
 export async function closeAutosaver(key: string): Promise<void> {
   const autosaver = autosavers.get(key);
-  if (!(autosaver instanceof Autosaver)) return;
+  if (!autosaver) return;
   const saved = await autosaver.flush();
   if (autosaver.isWatched() || autosavers.get(key) !== autosaver) return;
   if (saved) autosavers.delete(key);
@@ -74,9 +82,8 @@ export function subscribeToDrafts(listener: () => void): () => void {
 /** Whether the record has a local draft and no save in progress. */
 export function hasUnsavedEdits(collection: Shelf, id: string): boolean {
   const key = autosaveKey(collection, id);
-  const autosaver = autosavers.get(key);
-  const isSaving = autosaver instanceof Autosaver && autosaver.getState().status === 'saving';
-  return !isSaving && readDraft(key, v.unknown()) !== undefined;
+  const isSaving = autosavers.get(key)?.getState().status === 'saving';
+  return !isSaving && hasDraft(key);
 }
 
 /** For a record that has been deleted. */

@@ -10,13 +10,12 @@ import {
 } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { isNameList } from '../../../domain/cv/body';
 import { sectionLabel } from '../../../domain/cv/describeSection';
 import { problemWith } from '../../../domain/cv/limits';
 import { useBodyInput } from '../../../hooks/cv/useBodyInput';
 import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { radius, space, TOUCH_TARGET } from '../../../styles/metrics';
-import { cvSectionSchema, type CvSection } from '../../../types/cv.types';
+import { radius, space } from '../../../styles/metrics';
+import { cvSectionSchema, type CvSection, type SectionKind } from '../../../types/cv.types';
 import { FieldNote } from '../../forms/FieldNote';
 import { FocusedBodyContext, type BodyFieldHandle } from './focusedBody';
 
@@ -24,6 +23,19 @@ interface Props extends SectionEditing {
   section: CvSection;
   autoFocus?: boolean;
 }
+
+const LINE_HEIGHT = 23;
+
+const PLACEHOLDERS: Record<SectionKind, string> = {
+  summary: 'Two or three sentences on what you do best',
+  job: 'What you achieved. Start a line with - for a bullet',
+  achievements: 'Projects and awards, a line each',
+  education: 'Grade, subjects or prizes',
+  courses: 'Courses and certificates, a line each',
+  skills: 'Skills, with commas between',
+  tools: 'Tools, with commas between',
+  custom: 'Start a line with - for a bullet',
+};
 
 /** Browsers without CSS `field-sizing` show this many rows. On a phone, it would cap the height. */
 const FALLBACK_ROW_COUNT = Platform.select({ web: 6 });
@@ -71,18 +83,19 @@ export const BodyField = memo(function BodyField({
         aria-label={`${sectionLabel(section)} text`}
         aria-invalid={Boolean(error)}
         aria-describedby={error && noteId}
-        placeholder={
-          isNameList(section.kind)
-            ? 'Separate them with commas'
-            : 'Start a line with - for a bullet'
-        }
+        placeholder={PLACEHOLDERS[section.kind]}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         readOnly={readOnly}
         autoFocus={autoFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focused, themedStyle]}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          section.body === '' && styles.empty,
+          themedStyle,
+        ]}
       />
       <FieldNote id={noteId} error={error} />
     </View>
@@ -91,15 +104,16 @@ export const BodyField = memo(function BodyField({
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: TOUCH_TARGET,
+    minHeight: 2 * (LINE_HEIGHT + space.md + 1),
     padding: space.md,
     borderWidth: 1,
     borderRadius: radius.panel,
     fontSize: 16,
-    lineHeight: 23,
+    lineHeight: LINE_HEIGHT,
     verticalAlign: 'top',
     ...Platform.select<object>({ web: { fieldSizing: 'content', outlineStyle: 'none' } }),
   },
+  empty: { fontStyle: 'italic' },
   // The padding compensates for the wider border, so that the text does not shift.
   focused: { padding: space.md - 1, borderWidth: 2 },
 });
