@@ -1,4 +1,8 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  isLetterSpaced,
+  removeLetterSpacing,
+} from '../../domain/importing/career/lines/letterSpacing';
 import type { PdfRun } from '../../domain/importing/career/lines/pdfRows';
 import { damagedFile, ImportError } from '../../domain/importing/files/importError';
 import { checkCvLength, checkPageCount } from '../../domain/importing/files/limits';
@@ -10,6 +14,9 @@ interface Annotation {
 }
 
 type Matrix = number[];
+
+/** Glyphs, with numeric position adjustments between them. */
+type ShowTextArguments = [({ unicode: string } | number)[]];
 
 async function runsOn(
   page: PDFPageProxy,
@@ -38,6 +45,21 @@ async function runsOn(
   });
 }
 
+/** Reads the operator list, which is slow, only if one of `runs` is letter-spaced. */
+async function restoreWordSpacing(
+  runs: PdfRun[],
+  page: PDFPageProxy,
+  showTextOperator: number,
+): Promise<PdfRun[]> {
+  if (!runs.some(({ text }) => isLetterSpaced(text))) return runs;
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const glyphText = (argsArray as ShowTextArguments[])
+    .filter((_arguments, index) => fnArray[index] === showTextOperator)
+    .flatMap(([glyphs]) => glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)))
+    .join('');
+  return runs.map((run) => ({ ...run, text: removeLetterSpacing(run.text, glyphText) }));
+}
+
 function explained(error: unknown, name: string): ImportError {
   if (error instanceof ImportError) return error;
   if (!(error instanceof Error) || error.name !== 'PasswordException') return damagedFile(name);
@@ -47,27 +69,31 @@ function explained(error: unknown, name: string): ImportError {
 }
 
 export async function readPdfPages(file: PickedFile): Promise<PdfRun[][]> {
-  // Once its worker's module is loaded, pdf.js runs it in the page and needs no address for it.
-  const [{ getDocument, Util, VerbosityLevel }] = await Promise.all([
+  // With the worker module loaded, pdf.js runs it on the main thread and needs no `workerSrc`.
+  const [{ getDocument, OPS, Util, VerbosityLevel }] = await Promise.all([
     import('pdfjs-dist/legacy/build/pdf.mjs'),
     import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
   ]);
   const task = getDocument({
-    // A copy, because pdf.js takes the buffer away from its owner.
+    // Copied, because pdf.js detaches the buffer.
     data: new Uint8Array(file.bytes),
     isEvalSupported: false,
+    // Nothing is rendered, so fonts are not installed and images are not decoded.
+    disableFontFace: true,
+    maxImageSize: 1,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
     const pdf = await task.promise;
     checkPageCount(file.name, pdf.numPages);
     const pages: PdfRun[][] = [];
-    let length = 0;
-    for (let number = 1; number <= pdf.numPages; number += 1) {
-      const runs = await runsOn(await pdf.getPage(number), Util.transform);
-      length += runs.reduce((sum, run) => sum + run.text.length, 0);
-      checkCvLength(length);
-      pages.push(runs);
+    let characterCount = 0;
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
+      const page = await pdf.getPage(pageNumber);
+      const runs = await runsOn(page, Util.transform);
+      characterCount += runs.reduce((sum, run) => sum + run.text.length, 0);
+      checkCvLength(characterCount);
+      pages.push(await restoreWordSpacing(runs, page, OPS.showText));
     }
     return pages;
   } catch (error) {

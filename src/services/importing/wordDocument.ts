@@ -7,9 +7,16 @@ import { openZipMembers } from '../../domain/importing/files/zip';
 
 type PartsByPath = Record<string, Uint8Array>;
 
+const BODY_PATH = /^word\/document\d*\.xml$/;
+
+/** Replaces alignment tabs, which mammoth drops, with plain tabs. */
+function normalizeTabs(xmlBytes: Uint8Array): string {
+  return strFromU8(xmlBytes).replace(/<w:ptab\b[^<>]*\/>/g, '<w:tab/>');
+}
+
 /** Wraps a page header as a document: mammoth reads only the body, and many CVs put the name there. */
 function buildHeaderDocument(header: PickedFile, parts: PartsByPath): PartsByPath {
-  const xml = strFromU8(header.bytes)
+  const xml = normalizeTabs(header.bytes)
     .replace(/<w:hdr\b([^<>]*?)\/>/, '<w:hdr$1></w:hdr>')
     .replace(/<w:hdr\b([^<>]*)>/, '<w:document$1><w:body>')
     .replace('</w:hdr>', '</w:body></w:document>')
@@ -32,7 +39,12 @@ export async function readWordDocument(file: PickedFile): Promise<WordElement[]>
   const [header] = members
     .filter(({ path }) => /^word\/header\d*\.xml$/.test(path))
     .sort((a, b) => b.bytes.length - a.bytes.length);
-  const body = Object.fromEntries(members.map(({ path, bytes }) => [path, bytes]));
+  const body = Object.fromEntries(
+    members.map(({ path, bytes }) => [
+      path,
+      BODY_PATH.test(path) ? strToU8(normalizeTabs(bytes)) : bytes,
+    ]),
+  );
   const documents = header ? [buildHeaderDocument(header, body), body] : [body];
 
   const { default: mammoth } = await import('mammoth');

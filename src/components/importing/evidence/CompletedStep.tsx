@@ -37,7 +37,7 @@ export function CompletedStep({ preview }: Props): ReactElement {
         announce
         title={`${countOf(countSelectedItems(preview), 'item')} imported`}
       >
-        {describeSelection(preview).join(' · ')}
+        {describeSelection(preview).join('\n')}
       </Notice>
       <Panel title="What next?">
         <Row

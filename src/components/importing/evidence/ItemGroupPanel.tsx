@@ -67,7 +67,7 @@ export function ItemGroupPanel({ group, ...actions }: Props): ReactElement {
             <ItemRow item={item} {...actions} />
             {achievements.length > 0 && (
               <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
-                <FirstFew items={achievements} count={achievementCount}>
+                <FirstFew key={achievementCount} items={achievements} count={achievementCount}>
                   {(achievement) => (
                     <ItemRow key={achievement.id} item={achievement} {...actions} />
                   )}

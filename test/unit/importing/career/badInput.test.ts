@@ -1,17 +1,9 @@
-import pdfmake from 'pdfmake';
 import { describe, expect, it } from 'vitest';
 import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
 import { IMPORT_LIMITS } from '../../../../src/domain/importing/files/limits';
 import { CV_TEXT } from '../../../fixtures/cvFiles';
 import { binaryFile, textFile, zipFile } from '../files/sampleFiles';
-import { parseFiles } from './parsing';
-
-async function createPdfFile(definition: object) {
-  pdfmake.setFonts({ Roboto: { normal: 'Helvetica' } });
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy((path) => path === 'Helvetica');
-  return { name: 'cv.pdf', bytes: await pdfmake.createPdf(definition).getBuffer() };
-}
+import { createPdfFile, parseFiles } from './parsing';
 
 describe('a file that cannot be imported', () => {
   const pages = Array.from({ length: IMPORT_LIMITS.cvPages + 1 }, () => ({

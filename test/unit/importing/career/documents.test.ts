@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-import { Header, Table, TableCell, TableRow } from 'docx';
+import { Header, Paragraph, PositionalTab, TextRun, Table, TableCell, TableRow } from 'docx';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readCareerFile } from '../../../../dev/try/careerFile';
 import { tryExport } from '../../../../dev/try/export';
@@ -45,6 +45,15 @@ describe('a Word CV', () => {
       children: createParagraphs('Skills\nSQL'),
     });
     expect(profile.name).toBe('Ada Byron');
+  });
+
+  it('separates text at an alignment tab', async () => {
+    const tab = new PositionalTab({ alignment: 'right', relativeTo: 'margin', leader: 'none' });
+    const run = new TextRun({ children: ['Analyst, Northwind', tab, 'May 2019 - Present'] });
+    const { findings } = await parseWordFile({
+      children: [...createParagraphs('Experience'), new Paragraph({ children: [run] })],
+    });
+    expect(findings).toMatchObject([{ employer: 'Northwind', startDate: '2019-05' }]);
   });
 
   it('joins a bullet that continues in the next paragraph', async () => {

@@ -18,6 +18,7 @@ describe('title, employer and start date', () => {
     'Northwind, Client: Fabrikam\tFeb 2021 - Present\nData Analyst',
     'Northwind – Various Locations\tFeb 2021 - Present\nData Analyst',
     'Data Analyst - Part-time\tFeb 2021 - Present\nNorthwind',
+    'Data Analyst\nNorthwind, Hebden Bridge\tFeb 2021 - Present',
     'Data Analyst\nNorthwind Austin TX, Feb 2021 - Present',
     'Data Analyst, Northwind\tFeb 2021 - Present\nPython, Looker, Power BI, Snowflake',
   ])('are read from %j', (header) => {

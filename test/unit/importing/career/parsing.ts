@@ -1,3 +1,4 @@
+import pdfmake from 'pdfmake';
 import type { Career } from '../../../../src/domain/importing/career/career';
 import { readCareer, readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
 import type { PickedFile } from '../../../../src/domain/importing/files/pickedFile';
@@ -15,4 +16,11 @@ export function getFindings(career: Career, kind: EvidenceKind) {
 
 export function parseSection(heading: string, text: string) {
   return readPastedCareer(`${heading}\n${text}`).findings;
+}
+
+export async function createPdfFile(definition: object) {
+  pdfmake.setFonts({ Roboto: { normal: 'Helvetica' } });
+  pdfmake.setUrlAccessPolicy(() => false);
+  pdfmake.setLocalAccessPolicy((path) => path === 'Helvetica');
+  return { name: 'cv.pdf', bytes: await pdfmake.createPdf(definition).getBuffer() };
 }

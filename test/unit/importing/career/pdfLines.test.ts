@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { pdfLines } from '../../../../src/domain/importing/career/lines/pdfLines';
+import { createPdfFile, parseFiles } from './parsing';
 
 const CHARACTER_WIDTH = 5;
 const LINE_HEIGHT = 14;
@@ -65,6 +66,23 @@ describe('pdfLines', () => {
     expect(getLineTexts(page)).toEqual([...sidebar, ...mainColumn]);
   });
 
+  it('reads a full-width section after the two columns above it', () => {
+    const page = [
+      ...['Courses', 'First Aid', 'Experience', 'Analyst'].map((text, index) =>
+        createRun(text, index + 1),
+      ),
+      ...['Skills', 'SQL'].map((text, index) => createRun(text, index + 1, 250)),
+      createRun('• Automated the weekly demand forecast for 140 stores', 5),
+    ];
+    expect(getLineTexts(page).slice(0, 5)).toEqual([
+      'Courses',
+      'First Aid',
+      'Skills',
+      'SQL',
+      'Experience',
+    ]);
+  });
+
   it('restores an unmapped ligature in a common word', () => {
     expect(getLineTexts([createRun('Certi\0ed', 1)])).toEqual(['Certified']);
   });
@@ -72,4 +90,10 @@ describe('pdfLines', () => {
   it('marks an unmapped ligature in an unknown word', () => {
     expect(getLineTexts([createRun('Zen\0q', 1)])).toEqual(['Zen\uFFFDq']);
   });
+});
+
+it('a letter-spaced name keeps only its word spaces', { timeout: 30_000 }, async () => {
+  const content = [{ text: 'ADA BYRON', characterSpacing: 3 }, 'Skills', 'SQL'];
+  const { profile } = await parseFiles(await createPdfFile({ content }));
+  expect(profile.name).toBe('ADA BYRON');
 });

@@ -61,6 +61,7 @@ describe('education', () => {
   it.each([
     'BSc in Physics, University of York, 2014 - 2017',
     'BSc in Physics from the University of York, 2014 - 2017',
+    'University of York\nBSc, Physics · (2014 -\n2017)',
     'University of York\t2014 - 2017\nBSc Physics',
     '2014 - 2017\nBSc, Major in Physics\nUniversity of York',
     'University of York\t2014 - 2017\nSchool of Natural Sciences\tBSc Physics',

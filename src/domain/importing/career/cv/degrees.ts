@@ -20,7 +20,7 @@ export function namesGrade(text: string): boolean {
 /** Splits the field of study from "BSc in Physics", "BSc, Physics" or "BSc (Hons) Physics". */
 export function splitField(text: string): { qualification: string; field?: string } {
   const separator =
-    /,? major(?: in|:) | in |, | [-–—] |: /i.exec(text) ??
+    /,? major(?:ing in| in|:) | in |, | [-–—] |: /i.exec(text) ??
     /(?<=^\S{2,8}(?: \(Hons\))?) (?!\(|of |degree)/i.exec(text);
   if (!separator) return { qualification: text };
   const qualification = text.slice(0, separator.index);

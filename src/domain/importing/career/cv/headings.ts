@@ -53,11 +53,17 @@ const TOPIC_WORDS: [Topic, string][] = [
 /** Headings whose meaning is not that of their first telling word. */
 const PHRASES: [Topic, RegExp][] = [
   ['summary', /^(summaryofqualifications|qualifications?summary|introduction|bio)$/],
-  ['experience', /^(work|career|(professional|work|career)background|careerprogression)$/],
+  [
+    'experience',
+    /^(work|career|(professional|work|career)background|careerprogression|academic(experience|appointments|positions))$/,
+  ],
   ['education', /^academic(background|history|record|profile|details|credentials)$/],
   ['courses', /^((continuing)?professional(development|qualifications?)|continuingeducation)$/],
   ['contact', /^(personal(information|info|data)?|profiles|personlichedaten)$/],
-  ['achievements', /^((career|professional|key)highlights|projects?experience)$/],
+  [
+    'achievements',
+    /^((career|professional|key)highlights|projects?experience|academic(projects?|achievements|awards|honou?rs))$/,
+  ],
   ['other', /^others?$/],
   [
     'skills',

@@ -5,8 +5,9 @@ import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { classifyLines, type EntryLine } from './entryLines';
 import { jobEntries, type JobEntry } from './jobEntries';
 import { piecesOf } from './pieces';
+import { couldBeTown } from './places';
 import { readRole, titleAndEmployer, titleFirstScore, type Role } from './roles';
-import { namesJob, titleScore } from './vocabulary';
+import { isDepartment, namesJob, titleScore } from './vocabulary';
 
 type Job = EvidenceFieldsOf<'experience'> & { bullets: string[] };
 
@@ -36,6 +37,13 @@ function promoteFirstBodyLine(entry: JobEntry): JobEntry {
   const pieces = piecesOf(firstLine.text.replace(/\.$/, ''));
   const header = [...entry.header, { ...firstLine, isHeader: true, pieces }];
   return readRole(header).names.some(namesJob) ? { ...entry, header, body } : entry;
+}
+
+/** Splits "Contoso, Otley" when the job has no other location. */
+function moveTownToLocation(job: Job): Job {
+  const [, employer = '', town = ''] = /^([^,]+), (\p{Lu}\p{Ll}[^,]*)$/u.exec(job.employer) ?? [];
+  if (job.location || !couldBeTown(town) || isDepartment(town) || /\band\b/.test(town)) return job;
+  return isDepartment(employer) ? job : { ...job, employer, location: town };
 }
 
 function jobOf({ period, body }: JobEntry, role: Role, habit: number): Job {
@@ -69,7 +77,7 @@ export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & {
   // The entry whose employer also applies to the following entries that name none.
   let parent: Job | undefined;
   for (const { entry, role } of entries) {
-    const job = jobOf(entry, role, orderScore);
+    const job = moveTownToLocation(jobOf(entry, role, orderScore));
     if (parent && !job.employer) {
       job.employer = parent.employer;
       job.location ??= parent.location;

@@ -62,16 +62,28 @@ function findGutter(rows: readonly Row[]): Gutter | undefined {
     .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];
 }
 
-function cut(rows: Row[], gutter: Gutter | undefined, cutsLeft: number): Row[][] {
-  if (!gutter || cutsLeft === 0) return [rows];
-  const beside = rows.slice(gutter.from, gutter.to).flat();
+/** Ends the columns above a heading that starts a full-width section with short first lines. */
+function findColumnsEnd(rows: readonly Row[], { x, from, to }: Gutter): number {
+  if (to === rows.length) return to;
+  for (let index = to - 1; index > from; index -= 1) {
+    const row = rows[index] ?? [];
+    if (row.some(({ left }) => left >= x)) break;
+    if (row.some(({ text }) => topicOf(text))) return index;
+  }
+  return to;
+}
+
+function splitAtGutter(rows: Row[], gutter: Gutter | undefined, maxDepth: number): Row[][] {
+  if (!gutter || maxDepth === 0) return [rows];
+  const endIndex = findColumnsEnd(rows, gutter);
+  const phrases = rows.slice(gutter.from, endIndex).flat();
   const isLeft = (phrase: Phrase): boolean => phrase.left < gutter.x;
   return [
     rows.slice(0, gutter.from),
-    byBaseline(beside.filter(isLeft)),
-    byBaseline(beside.filter((phrase) => !isLeft(phrase))),
-    rows.slice(gutter.to),
-  ].flatMap((part) => cut(part, findGutter(part), cutsLeft - 1));
+    byBaseline(phrases.filter(isLeft)),
+    byBaseline(phrases.filter((phrase) => !isLeft(phrase))),
+    rows.slice(endIndex),
+  ].flatMap((region) => splitAtGutter(region, findGutter(region), maxDepth - 1));
 }
 
 /** The pages' columns in reading order. One that runs over a page break stays in one piece. */
@@ -85,5 +97,5 @@ export function pdfColumns(pages: readonly Row[][]): Row[][] {
       before.gutter = longestGutterAt(before.rows, carried.x);
     } else spreads.push({ rows, gutter: findGutter(rows) });
   }
-  return spreads.flatMap(({ rows, gutter }) => cut(rows, gutter, MOST_CUTS));
+  return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, MOST_CUTS));
 }

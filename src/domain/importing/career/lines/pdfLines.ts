@@ -102,25 +102,32 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
   });
 }
 
-/** Dates and places in a margin can hang down beside a job's bullets. They belong to its heading. */
+/** True for a header that has text in the margin, such as a place, but no date yet. */
+function isAwaitingDate(header: readonly Phrase[] = []): boolean {
+  return (
+    header.length > 1 && !header.some(({ text }) => startsWithBullet(text) || findPeriod(text))
+  );
+}
+
+/** Moves dates and places from the margin beside an entry's bullets into the entry's header. */
 function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
-  const lifted: Phrase[][] = [];
-  let heading: Phrase[] | undefined;
+  const outputRows: Phrase[][] = [];
+  let header: Phrase[] | undefined;
   for (const row of rows) {
     const bullets = row.filter(({ text }) => startsWithBullet(text));
     const others = row.filter(({ text }) => !startsWithBullet(text));
     const [first] = row;
     const isBulletedHeader = bullets.length === 1 && first === bullets[0] && others.length > 0;
-    if (first && isBulletedHeader && !isProse(first.text.slice(2))) {
-      lifted.push((heading = [...row]));
+    if (first && isBulletedHeader && !isProse(first.text.slice(2)) && !isAwaitingDate(header)) {
+      outputRows.push((header = [...row]));
       continue;
     }
-    if (heading && bullets.length > 0 && !others.some(({ text }) => topicOf(text)))
-      heading.push(...others);
-    else if (others.length > 0) lifted.push((heading = others));
-    lifted.push(...bullets.map((bullet) => [bullet]));
+    if (header && bullets.length > 0 && !others.some(({ text }) => topicOf(text)))
+      header.push(...others);
+    else if (others.length > 0) outputRows.push((header = others));
+    outputRows.push(...bullets.map((bullet) => [bullet]));
   }
-  return lifted;
+  return outputRows;
 }
 
 function lineOf(row: readonly Phrase[]): CvLine[] {

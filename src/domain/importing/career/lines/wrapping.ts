@@ -12,7 +12,8 @@ export function hasOpenEnding(text: string): boolean {
 /** True if the wording alone shows that `below` continues `above`. */
 export function isContinuation(above: string, below: string): boolean {
   if (above.length < SHORTEST_WRAPPED || ADDRESS.test(below)) return false;
-  // Not "iOS Developer" or "eBay".
+  if (/\([^()]*$/.test(above.slice(-40)) && /^[^(]{2,30}\)/.test(below)) return true;
+  // A lowercase first word continues the line. "iOS Developer" and "eBay" do not.
   return hasOpenEnding(above) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
 }
 
