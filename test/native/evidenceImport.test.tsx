@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { shelves } from '../../src/domain/records/shelves';
+import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
+import { chooseFile } from './support/documentPicker';
+import { stored } from './support/fakeDatabase';
+import { openApp, settle } from './support/openApp';
+
+let wordFile: Uint8Array;
+
+// Packing needs real timers, and `openApp` installs fake ones.
+beforeAll(async () => {
+  wordFile = await createWordFile({ children: createParagraphs(CV_TEXT) });
+});
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
+
+test('a Word CV from the document picker is saved as evidence', async () => {
+  await openApp('/import/evidence');
+  await chooseFile('cv.docx', wordFile);
+
+  await pressButton('Import 9 items');
+
+  expect(stored(shelves.evidence)).toHaveLength(8);
+});
+
+test('an import of pasted text leads on to the CV builder', async () => {
+  const app = await openApp('/import/evidence');
+  fireEvent.changeText(screen.getByLabelText('Text of your CV'), CV_TEXT);
+  await pressButton('Read this text');
+  await pressButton('Import 9 items');
+
+  await pressButton('Build a CV');
+
+  expect(app.getPathname()).toBe('/cvs/new');
+});
+
+test('a PDF gets the advice to use Word, paste or the website', async () => {
+  await openApp('/import/evidence');
+
+  await chooseFile('cv.pdf', '%PDF-1.7');
+
+  expect(
+    screen.getByText(/Word copy, paste its text, or import it on the website/),
+  ).toBeOnTheScreen();
+});
+
+test('the picker’s copy of a file is deleted once it is read', async () => {
+  await openApp('/import/evidence');
+
+  const cachedCopy = await chooseFile('cv.txt', CV_TEXT);
+
+  expect(cachedCopy.exists).toBe(false);
+});
