@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePalette } from '../../styles/theme';
-import { keyHandling } from './keyHandling';
+import { getKeyboardProps } from './keyHandling';
 
 interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress: () => void;
@@ -31,7 +31,7 @@ export function Touchable({
       role={role}
       onPress={() => onPress()}
       style={[styles.clip, style]}
-      {...(pressable.disabled ? {} : keyHandling(role, onPress))}
+      {...(pressable.disabled ? {} : getKeyboardProps(role, onPress))}
       {...pressable}
     >
       {({ pressed, hovered }) => (

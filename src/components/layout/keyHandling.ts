@@ -1,4 +1,4 @@
 import type { Role } from 'react-native';
 
 /** On a phone the system gives each role its keys. */
-export const keyHandling: (role: Role, onPress: () => void) => object = () => ({});
+export const getKeyboardProps: (role: Role, onPress: () => void) => object = () => ({});

@@ -1,26 +1,35 @@
 import type { KeyboardEvent } from 'react';
 import type { Role } from 'react-native';
 
-const STEPS: Record<string, number> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
+const OFFSETS_BY_KEY: Record<string, number> = {
+  ArrowDown: 1,
+  ArrowRight: 1,
+  ArrowUp: -1,
+  ArrowLeft: -1,
+};
 
-function neighbour(item: HTMLElement, role: Role, step: number): HTMLElement | undefined {
+function findSibling(item: HTMLElement, role: Role, offset: number): HTMLElement | undefined {
   const group = item.closest('[role=menu], [role=radiogroup], [role=tablist]');
   const items = [
     ...(group?.querySelectorAll<HTMLElement>(`[role=${role}]:not([aria-disabled=true])`) ?? []),
   ];
-  return items.at((items.indexOf(item) + step) % items.length);
+  return items.at((items.indexOf(item) + offset) % items.length);
 }
 
-/** React Native Web presses a non-button on Enter alone. This adds Space, and arrows within a group. */
-export function keyHandling(role: Role, onPress: () => void): object {
-  if (role === 'button' || role === 'link') return {};
+/**
+ * Adds the keys that React Native Web does not handle for `role`: Enter on a link that has no
+ * `href`, Space on other non-button roles, and arrow keys within a group.
+ */
+export function getKeyboardProps(role: Role, onPress: () => void): object {
+  if (role === 'button') return {};
+  const activationKey = role === 'link' ? 'Enter' : ' ';
   return {
     onKeyDown: (event: KeyboardEvent<HTMLElement>): void => {
-      const step = STEPS[event.key];
-      const next = step ? neighbour(event.currentTarget, role, step) : undefined;
-      if (!next && event.key !== ' ') return;
+      const offset = OFFSETS_BY_KEY[event.key];
+      const sibling = offset ? findSibling(event.currentTarget, role, offset) : undefined;
+      if (!sibling && event.key !== activationKey) return;
       event.preventDefault();
-      if (next) next.focus();
+      if (sibling) sibling.focus();
       else onPress();
     },
   };

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
 import { button } from './locators';
 
@@ -7,10 +7,14 @@ import { button } from './locators';
  * Presses the export button for `format` and reads the download. In `text`, words are separated
  * by single spaces, with no line breaks or bullet marks.
  */
-export async function exportDocument(page: Page, format: 'PDF' | 'Word') {
+export async function exportDocument(
+  page: Page,
+  format: 'PDF' | 'Word',
+  press = (control: Locator) => control.click(),
+) {
   const [download] = await Promise.all([
     page.waitForEvent('download', { timeout: 30_000 }),
-    button(page, `Export ${format}`).click(),
+    press(button(page, `Export ${format}`)),
   ]);
   const bytes = await readFile(await download.path());
   const { text } = format === 'PDF' ? await readPdf(bytes) : await readDocx(bytes);
