@@ -7,6 +7,7 @@ import {
   createCareerPreview,
   type PreviewItem,
 } from '../../src/domain/importing/career/preview/careerPreview';
+import { LINKEDIN_MEMBER } from '../../src/domain/importing/career/linkedin/linkedinTables';
 import { isSpreadsheet, readCareer } from '../../src/domain/importing/career/readCareer';
 import { fileTypeOf } from '../../src/domain/importing/files/fileType';
 import { checkFileSize } from '../../src/domain/importing/files/limits';
@@ -65,8 +66,9 @@ async function runImporters(file: PickedFile): Promise<ImportResult[]> {
   const results = outcomes.flatMap((outcome) =>
     outcome.status === 'fulfilled' ? outcome.value : [],
   );
-  // Both importers failed: rethrow the error of the one that matches the file type.
-  if (results.length === 0) return [await (isSpreadsheet(file) ? tracker : career)];
+  // If both importers failed, rethrows the error of the one that matches the file type.
+  const isTrackerFile = isSpreadsheet(file) && !LINKEDIN_MEMBER.test(file.name);
+  if (results.length === 0) return [await (isTrackerFile ? tracker : career)];
   return fileTypeOf(file) === 'zip' ? results : results.slice(0, 1);
 }
 

@@ -24,6 +24,8 @@ export interface DocumentReaders {
 const MOST_UNREADABLE = 0.15;
 const NOT_EVIDENCE =
   'is a spreadsheet, and not one of LinkedIn’s career files. To bring in job applications, use Import on the Applications tab.';
+const MISSING_COLUMNS =
+  'hasn’t the columns that LinkedIn gives it. Choose the file as LinkedIn exported it.';
 
 function refuse({ name }: PickedFile, reason: string): never {
   throw new ImportError(`“${name}” ${reason}`);
@@ -98,7 +100,8 @@ async function readFile(file: PickedFile, readers: DocumentReaders): Promise<Car
       return refuse(file, NOT_EVIDENCE);
     case 'text':
       return isSpreadsheet(file)
-        ? (readLinkedinCsv(file) ?? refuse(file, NOT_EVIDENCE))
+        ? (readLinkedinCsv(file) ??
+            refuse(file, LINKEDIN_MEMBER.test(file.name) ? MISSING_COLUMNS : NOT_EVIDENCE))
         : careerInText(decodeText(file), source);
   }
 }

@@ -26,6 +26,7 @@ describe('a file that cannot be imported', () => {
     ['isn’t UTF-8 text', binaryFile('cv.txt', 'Jos\xE9\nSkills\nSQL')],
     ['isn’t in the JSON Resume format', textFile('package.json', '{"version": 1}')],
     ['holds none of LinkedIn’s career files', zipFile('photos.zip', { 'a.txt': 'a' })],
+    ['hasn’t the columns', textFile('Positions.csv', 'Title,Started On\nAnalyst,2020')],
     ['is a spreadsheet', textFile('jobs.csv', 'Company,Status\nNorthwind,Applied')],
   ])('gets the message that it %s (case %#)', { timeout: 30_000 }, async (cause, file) => {
     await expect(parseFiles(file)).rejects.toThrow(`“${file.name}” ${cause}`);

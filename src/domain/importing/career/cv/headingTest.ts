@@ -2,7 +2,7 @@ import { isListLabel } from '../jobText';
 import type { Candidate } from './headingCandidates';
 import { looseTopicOf, type Topic } from './headings';
 import { findPeriod } from './periods';
-import { namesJob, namesOrganisation } from './vocabulary';
+import { namesJob, namesOrganisation, namesSchool } from './vocabulary';
 
 type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic | undefined;
 
@@ -32,17 +32,17 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
   const named = candidates.filter(({ topic }) => topic);
   const styles = headingStyles(named);
   const alike = candidates.filter(({ style }) => styles.has(style));
-  const styleIsTelling = alike.filter(({ topic }) => topic).length * 2 > alike.length;
+  const isStyleDistinctive = alike.filter(({ topic }) => topic).length * 2 > alike.length;
   const isDated = candidates.map(({ line }) => findPeriod(line.text)?.isRange);
   const isNearDate = (index: number): boolean => isDated.slice(index - 1, index + 3).includes(true);
   const timesUsed = new Map<string, number>();
   for (const { words } of named) timesUsed.set(words, (timesUsed.get(words) ?? 0) + 1);
 
-  const knownHeading: HeadingTest = (candidate, index, within) => {
+  const classifyKnownHeading: HeadingTest = (candidate, index, within) => {
     const { words, style, topic } = candidate;
     // "Achievements" under every job is part of each job.
     const recurs = within === 'experience' && topic !== within && timesUsed.get(words) !== 1;
-    if (styles.has(style)) return recurs && !styleIsTelling ? undefined : topic;
+    if (styles.has(style)) return recurs && !isStyleDistinctive ? undefined : topic;
     if (within === 'contact' && (standsAlone(candidate) || topic === 'summary')) return topic;
     if (/skills$/i.test(words) && within !== 'skills' && within !== 'experience') return topic;
     if (recurs || !standsAlone(candidate)) return undefined;
@@ -52,19 +52,21 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
     return words === words.toUpperCase() || !isInPassing ? topic : undefined;
   };
 
-  const writersOwnHeading: HeadingTest = (candidate, index, within) => {
+  const classifyCustomHeading: HeadingTest = (candidate, index, within) => {
     const { line, words, style } = candidate;
     const isShort = words.split(' ').length <= MOST_WORDS && /^[^\d,.|@]+$/.test(words);
     if (!isShort || !standsAlone(candidate)) return undefined;
     const topic = namesOrganisation(words) || namesJob(words) ? undefined : looseTopicOf(words);
     if (!styles.has(style)) return /^(work|employment) history/i.test(words) ? topic : undefined;
-    if (!styleIsTelling)
+    if (!isStyleDistinctive)
       return /\b(Experience|EXPERIENCE|History)\b/.test(words) ? topic : undefined;
-    const mayNameEntry = (within === 'experience' || within === 'education') && isNearDate(index);
+    const mayNameEntry =
+      (within === 'experience' || within === 'education') &&
+      (isNearDate(index) || namesSchool(words));
     const mayBeSkill = within === 'skills' && !line.look;
     return topic ?? (within === 'contact' || mayNameEntry || mayBeSkill ? undefined : 'other');
   };
 
   return (candidate, index, within) =>
-    (candidate.topic ? knownHeading : writersOwnHeading)(candidate, index, within);
+    (candidate.topic ? classifyKnownHeading : classifyCustomHeading)(candidate, index, within);
 }

@@ -5,6 +5,7 @@ const MAX_MEAN_TOKEN_LENGTH = 2.5;
 export function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
   const meanTokenLength = tokens.join('').length / tokens.length;
+  if (tokens.length > 1 && meanTokenLength === 1) return true;
   return tokens.length >= MIN_TOKEN_COUNT && meanTokenLength <= MAX_MEAN_TOKEN_LENGTH;
 }
 

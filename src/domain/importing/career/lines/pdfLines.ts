@@ -1,6 +1,6 @@
 import { classifyLine, isDuration } from '../cv/entryLines';
 import { topicOf } from '../cv/headings';
-import { isSplitPeriod, isOnlyPeriod } from '../cv/periods';
+import { findPeriod, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
 import { cvLine, startsWithBullet, tidy, type CvLine } from './cvLine';
 import { restoreLigatures } from './ligatures';
