@@ -1,9 +1,7 @@
 import { configure } from '@testing-library/react-native';
-// Loaded first, so that the mock of reanimated which it installs can be undone below.
+// Installs the mocks that the router needs.
 import 'expo-router/testing-library';
 import { NativeModules } from 'react-native';
-
-jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
 
 // The makers' own stand-ins for their native parts.
 jest.mock('@react-native-async-storage/async-storage', () =>
