@@ -119,7 +119,7 @@ test('an unknown status word can be matched to a status', async ({ page, member 
 test('a row without a title asks for one', async ({ page, member }) => {
   await openPreview(page, member, [HEADER, UNTITLED_ROW]);
   await getRow(page, 'Needs a job title').click();
-  await expect(text(dialog(page, 'Row 2'), 'Enter the job title.')).toBeVisible();
+  await expect(text(dialog(page, 'Edit row 2'), 'Enter the job title.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Job title').fill('Joiner');
   await button(page, 'Done').click();

@@ -1,27 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createWorkbook } from '../../dev/bench/records/workbook';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { applicationShelves, shelves } from '../../src/domain/records/shelves';
 import { callServer } from '../../src/services/firebase/callServer';
+import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await settle();
-}
-
-async function chooseFile(name: string, content: string | Uint8Array) {
-  const file = new File(Paths.cache, name);
-  file.write(content);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
-  await pressControl('button', 'Choose a file');
 }
 
 /** The response of the `exportApplications` callable for the fake database's records. */

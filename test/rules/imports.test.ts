@@ -2,7 +2,7 @@ import { doc, writeBatch } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import { generateTrackerCsv } from '../../dev/bench/records/trackerFiles';
 import { formatApplicationsCsv } from '../../src/domain/backup/applicationsCsv';
-import { backupItems } from '../../src/domain/backup/backupItems';
+import { buildBackupItems } from '../../src/domain/backup/backupItems';
 import { restoreChanges } from '../../src/domain/backup/restoreChanges';
 import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
 import { storedFields } from '../../src/domain/records/changes';
@@ -20,7 +20,7 @@ async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {
 
 function buildRestoreChanges() {
   const emptyAccount = { evidence: [], applications: [], cvs: [] };
-  const keys = backupItems(DATA, emptyAccount).map(({ key }) => key);
+  const keys = buildBackupItems(DATA, emptyAccount).map(({ key }) => key);
   return restoreChanges(DATA, emptyAccount, new Set(keys)).flat();
 }
 

@@ -73,36 +73,44 @@ function profileItems({ profile }: Backup, held: Holdings): BackupItem[] {
   ];
 }
 
-/** What a download holds, as the rows of its preview. */
-export function backupItems(backup: Backup, held: Holdings): BackupItem[] {
-  const heldKeys = new Set(
+/** Returns one preview row for each top-level record of `backup`. */
+export function buildBackupItems(backup: Backup, stored: Holdings): BackupItem[] {
+  const storedKeys = new Set(
     (['evidence', 'cvs', 'applications'] as const).flatMap((part) =>
-      held[part].map((record) => itemKey(part, record)),
+      stored[part].map((record) => itemKey(part, record)),
     ),
   );
-  const identify = (part: BackupPart, record: Identified, isLookalike: boolean) => {
+  const classifyRecord = (
+    part: BackupPart,
+    record: Identified,
+    isDuplicate: boolean,
+  ): Pick<BackupItem, 'key' | 'part' | 'novelty'> => {
     const key = itemKey(part, record);
-    const whenAbsent = isLookalike ? 'lookalike' : 'new';
-    return { key, part, novelty: heldKeys.has(key) ? 'present' : whenAbsent } as const;
+    const noveltyIfAbsent = isDuplicate ? 'lookalike' : 'new';
+    return { key, part, novelty: storedKeys.has(key) ? 'present' : noveltyIfAbsent };
   };
-  const twins = evidenceTwins(backup, held);
-  const brought = backup.applications.map(({ application }) => application);
-  const otherRoles = indexRoles(besides(held.applications, brought));
+  const twins = evidenceTwins(backup, stored);
+  const backupApplications = backup.applications.map(({ application }) => application);
+  const otherRoles = indexRoles(besides(stored.applications, backupApplications));
 
   return [
-    ...profileItems(backup, held),
+    ...profileItems(backup, stored),
     ...backup.evidence.map((item) => ({
-      ...identify('evidence', item, twins.has(item.id)),
+      ...classifyRecord('evidence', item, twins.has(item.id)),
       title: evidenceTitle(item),
       detail: joined(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
     })),
     ...backup.cvs.map((cv) => ({
-      ...identify('cvs', cv, false),
+      ...classifyRecord('cvs', cv, false),
       title: cv.name,
       detail: cv.kind === 'base' ? 'Base CV' : 'Tailored CV',
     })),
     ...backup.applications.map(({ application, notes, letter, sent }) => ({
-      ...identify('applications', application, Boolean(findLookalike(application, otherRoles))),
+      ...classifyRecord(
+        'applications',
+        application,
+        Boolean(findLookalike(application, otherRoles)),
+      ),
       title: application.title,
       detail: joined(
         application.employer,

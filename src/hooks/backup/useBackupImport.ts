@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Backup, Holdings } from '../../domain/backup/backup';
-import { backupItems, type BackupItem } from '../../domain/backup/backupItems';
+import { buildBackupItems, type BackupItem } from '../../domain/backup/backupItems';
 import { restoreChanges } from '../../domain/backup/restoreChanges';
 import { inBatches } from '../../domain/importing/batches';
 import { allLoaded } from '../../domain/records/loadables';
@@ -40,7 +40,7 @@ export function useBackupImport(
   const isSaving = saver.progress !== undefined;
   const stored = useSnapshotWhile(isSaving, currentRecords);
   const { chosen: selection, tick: setSelected } = useTicks();
-  const items = useMemo(() => backupItems(backup, stored), [backup, stored]);
+  const items = useMemo(() => buildBackupItems(backup, stored), [backup, stored]);
   const selectedKeys = new Set(
     items
       .filter(

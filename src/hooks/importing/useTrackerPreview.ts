@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { inBatches } from '../../domain/importing/batches';
 import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
 import type { PreviewDraft } from '../../domain/importing/tracker/previewDraft';

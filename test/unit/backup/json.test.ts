@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { backupJson, isBackup } from '../../../src/domain/backup/backup';
-import { backupItems } from '../../../src/domain/backup/backupItems';
+import { buildBackupItems } from '../../../src/domain/backup/backupItems';
 import { readBackup } from '../../../src/domain/backup/readBackup';
 import { restoreChanges } from '../../../src/domain/backup/restoreChanges';
 import { recordsIn } from '../tracker/importing';
@@ -14,7 +14,7 @@ const asNew = (records) => records.map((record) => ({ ...record, revision: 1 }))
 
 function restore(held, isTicked = ({ novelty }) => novelty === 'new') {
   const { backup } = readBackup(download());
-  const items = backupItems(backup, held);
+  const items = buildBackupItems(backup, held);
   const ticked = new Set(items.filter(isTicked).map(({ key }) => key));
   const groups = restoreChanges(backup, held, ticked);
   return { items, groups, changes: groups.flat() };

@@ -108,8 +108,16 @@ describe('incomplete rows', () => {
 });
 
 test('the first answer for dates without a year is twelve months that end after today', () => {
-  expect(getYearEndOptions('2027-01-07')[0]).toEqual({
+  expect(getYearEndOptions('2027-01-07', [])[0]).toEqual({
     value: '2027-03-31',
     label: 'Apr 2026 to Mar 2027',
+  });
+});
+
+test('the answers for dates without a year include the year of the file’s other dates', async () => {
+  const row = await rowWith({ Applied: '2019-08-28' });
+  expect(getYearEndOptions('2027-01-07', [row])).toContainEqual({
+    value: '2019-12-31',
+    label: '2019',
   });
 });

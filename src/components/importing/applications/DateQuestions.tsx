@@ -43,7 +43,10 @@ export function DateQuestions({ preview }: Props): ReactNode {
           <Text variant="bodyMedium">{questions.yearEnd}</Text>
           <ChoiceChips
             label="Year"
-            options={getYearEndOptions(today()).map((option) => ({ ...option, disabled }))}
+            options={getYearEndOptions(today(), preview.reading.rows).map((option) => ({
+              ...option,
+              disabled,
+            }))}
             value={draft.yearEnd}
             onChange={(yearEnd) => updateDraft((current) => ({ ...current, yearEnd }))}
           />

@@ -38,7 +38,12 @@ export function RowDialog({ row, onSubmit, onClose }: Props): ReactElement {
   useEffect(() => void trigger(), [trigger]);
 
   return (
-    <FormDialog title={row.place} editor={editor} onClose={onClose} saveLabel="Done">
+    <FormDialog
+      title={row.place.replace('Row', 'Edit row')}
+      editor={editor}
+      onClose={onClose}
+      saveLabel="Done"
+    >
       <TextField {...textProps} name="title" label="Job title" autoCapitalize="words" />
       <TextField {...textProps} name="employer" label="Employer" autoCapitalize="words" />
       <Select

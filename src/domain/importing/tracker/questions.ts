@@ -14,7 +14,7 @@ export const NO_ROLE_COLUMNS =
 const MAX_NAMED_STATUSES = 3;
 /** Deadlines and interviews lie ahead, so the default twelve months end after today. */
 const LOOKAHEAD_DAYS = 60;
-const CALENDAR_YEAR_COUNT = 6;
+const RECENT_YEAR_COUNT = 6;
 
 export function formatDateQuestions({ dayOrder, yearEnd }: DateQuestions): DateQuestions {
   return {
@@ -35,18 +35,23 @@ export function getOpenQuestions(
   );
 }
 
-/** The answers for `yearEnd`: the twelve months around `today`, then recent calendar years. */
-export function getYearEndOptions(today: string): { value: string; label: string }[] {
+/** The answers for `yearEnd`: twelve months around `today`, recent years, and the years of `rows`. */
+export function getYearEndOptions(
+  today: string,
+  rows: TrackerReading['rows'],
+): { value: string; label: string }[] {
   const rangeEnd = dayOf(endOfMonth(dateOf(daysAfter(today, LOOKAHEAD_DAYS))));
   const rangeStart = dayOf(subMonths(dateOf(rangeEnd), 11));
   const [firstMonth, lastMonth] = [rangeStart, rangeEnd].map((day) => formatMonth(day.slice(0, 7)));
-  const calendarYears = Array.from({ length: CALENDAR_YEAR_COUNT }, (_, offset) => {
-    const year = Number(today.slice(0, 4)) - offset;
-    return { value: `${year}-12-31`, label: String(year) };
-  });
+
+  const recentYears = Array.from({ length: RECENT_YEAR_COUNT }, (_, age) => parseInt(today) - age);
+  const rowYears = rows.map(({ application }) => parseInt(application.statusDate ?? today));
+  const yearOptions = [...new Set([...recentYears, ...rowYears])]
+    .sort((a, b) => b - a)
+    .map((year) => ({ value: `${year}-12-31`, label: String(year) }));
   return [
     { value: rangeEnd, label: `${firstMonth} to ${lastMonth}` },
-    ...calendarYears.filter(({ value }) => value !== rangeEnd),
+    ...yearOptions.filter(({ value }) => value !== rangeEnd),
   ];
 }
 
