@@ -1,4 +1,9 @@
-import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
+import {
+  defaultRangeExtractor,
+  measureElement,
+  useVirtualizer,
+  type Range,
+} from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -49,6 +54,10 @@ export function VirtualList<Item>({
     overscan: 2,
     // An unfocused screen has `display: none`, so its rows would measure 0 px.
     useCachedMeasurements: !useIsFocused(),
+    // Rows in a hidden pane also measure 0 px. Storing that size would shift the scroll offset.
+    measureElement: (element, entry, instance) =>
+      measureElement(element, entry, instance) ||
+      (instance.measurementsCache[instance.indexFromElement(element)]?.size ?? estimatedItemHeight),
   });
   useLayoutEffect(() => {
     if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
