@@ -4,14 +4,24 @@ import { generateTrackerCsv } from '../../dev/bench/records/trackerFiles';
 import { formatApplicationsCsv } from '../../src/domain/backup/applicationsCsv';
 import { buildBackupItems } from '../../src/domain/backup/backupItems';
 import { restoreChanges } from '../../src/domain/backup/restoreChanges';
+import { buildCareerChanges } from '../../src/domain/importing/career/preview/careerChanges';
+import { createCareerPreview } from '../../src/domain/importing/career/preview/careerPreview';
+import { readPastedCareer } from '../../src/domain/importing/career/readCareer';
 import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
 import { storedFields } from '../../src/domain/records/changes';
 import { DATA, FILE } from '../unit/backup/sampleData';
 import { preview } from '../unit/tracker/importing';
 import { pathOf } from './collections';
+import { CV_TEXT } from '../fixtures/cvFiles';
 import { isAllowed, PEOPLE, setUpDatabase } from './database';
 
 const { clientOf } = setUpDatabase('imports');
+
+function buildCvChanges() {
+  const emptyAccount = { evidence: [] };
+  const preview = createCareerPreview(readPastedCareer(CV_TEXT), emptyAccount);
+  return buildCareerChanges(preview, emptyAccount, new Date(2027, 0, 7));
+}
 
 async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {
   const { rows } = await preview(file);
@@ -37,6 +47,7 @@ describe.each([
   ['a spreadsheet', () => buildTrackerChanges(generateTrackerCsv(5))],
   ['the CSV download', () => buildTrackerChanges(formatApplicationsCsv([FILE]))],
   ['the JSON download', buildRestoreChanges],
+  ['a CV', buildCvChanges],
 ])('the documents imported from %s', (_source, buildChanges) => {
   test('are accepted from the owner', async () => {
     expect(await commitAs('owner', await buildChanges())).toBe(true);

@@ -13,26 +13,21 @@ interface Annotation {
   rect: [left: number, bottom: number, right: number, top: number];
 }
 
-type Matrix = number[];
-
 /** Glyphs, with numeric position adjustments between them. */
 type ShowTextArguments = [({ unicode: string } | number)[]];
 
-async function runsOn(
-  page: PDFPageProxy,
-  multiply: (first: Matrix, second: Matrix) => Matrix,
-): Promise<PdfRun[]> {
+async function readTextRuns(page: PDFPageProxy): Promise<PdfRun[]> {
   const { items } = await page.getTextContent();
-  const annotations: Annotation[] = await page.getAnnotations();
-  const { transform } = page.getViewport({ scale: 1 });
+  const annotations = (await page.getAnnotations()) as Annotation[];
+  const viewport = page.getViewport({ scale: 1 });
   return items.flatMap((item) => {
     if (!('str' in item)) return [];
-    const [, , , , x = 0, y = 0]: Matrix = item.transform;
-    const [, , slant = 0, height = 0, left = 0, baseline = 0] = multiply(transform, item.transform);
+    const [, , skewX = 0, scaleY = 0, x = 0, y = 0] = item.transform as number[];
+    const [left = 0, baseline = 0] = viewport.convertToViewportPoint(x, y) as number[];
     const links = annotations.flatMap(({ url, rect }) =>
       url && x < rect[2] && x + item.width > rect[0] && y + 2 > rect[1] && y < rect[3] ? url : [],
     );
-    const size = Math.hypot(slant, height);
+    const size = Math.hypot(skewX, scaleY);
     return {
       text: item.str,
       left,
@@ -70,7 +65,7 @@ function explained(error: unknown, name: string): ImportError {
 
 export async function readPdfPages(file: PickedFile): Promise<PdfRun[][]> {
   // With the worker module loaded, pdf.js runs it on the main thread and needs no `workerSrc`.
-  const [{ getDocument, OPS, Util, VerbosityLevel }] = await Promise.all([
+  const [{ getDocument, OPS, VerbosityLevel }] = await Promise.all([
     import('pdfjs-dist/legacy/build/pdf.mjs'),
     import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
   ]);
@@ -90,7 +85,7 @@ export async function readPdfPages(file: PickedFile): Promise<PdfRun[][]> {
     let characterCount = 0;
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       const page = await pdf.getPage(pageNumber);
-      const runs = await runsOn(page, Util.transform);
+      const runs = await readTextRuns(page);
       characterCount += runs.reduce((sum, run) => sum + run.text.length, 0);
       checkCvLength(characterCount);
       pages.push(await restoreWordSpacing(runs, page, OPS.showText));

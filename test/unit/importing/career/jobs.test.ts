@@ -40,6 +40,13 @@ describe('title, employer and start date', () => {
     expect(jobs.map((job) => job.employer)).toEqual(['Northwind Ltd', 'Northwind Ltd']);
   });
 
+  it('keep a comma in a title that is styled like the title above it', () => {
+    const jobs = parseJobs(
+      '## Northwind Ltd\n### Analyst | 2021 - 2023\n• Led the team\n### Buyer, Homeware | 2019 - 2021',
+    );
+    expect(jobs[1]).toMatchObject({ title: 'Buyer, Homeware', employer: 'Northwind Ltd' });
+  });
+
   it.each([
     ['title', 'Northwind Ltd\t2019 - 2021\n• Ran reports'],
     ['employer', 'Data Analyst\t2019 - 2021\n• Ran reports'],
@@ -57,6 +64,7 @@ describe('dates', () => {
     ['2019-03 - 2020-09', '2019-03', '2020-09'],
     ['Mar ’19 - Sep ’20', '2019-03', '2020-09'],
     ['März 2019 bis Oktober 2020', '2019-03', '2020-10'],
+    ['Mar 2019 | Sep 2020', '2019-03', '2020-09'],
     ['2019-20', '2019', '2020'],
     ['Summer 2019', '2019', '2019'],
     ['Nov - Feb 2020', '2019-11', '2020-02'],

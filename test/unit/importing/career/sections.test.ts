@@ -17,6 +17,14 @@ describe('headings', () => {
     ]);
   });
 
+  it('a job below an unknown heading is not read as skills', () => {
+    const findings = parseSection(
+      'Skills',
+      'SQL\nWhere I have been:\nAnalyst, Northwind, 2019 - 2021',
+    );
+    expect(findings.at(-1)).toMatchObject({ title: 'Analyst', employer: 'Northwind' });
+  });
+
   it('a section that matches no kind of evidence is returned as unplaced text', () => {
     const { unplaced } = readPastedCareer(`${CV_TEXT}\n\nHobbies\nFell running`);
     expect(unplaced).toEqual(['Hobbies\nFell running']);

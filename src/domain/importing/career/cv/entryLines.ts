@@ -23,7 +23,7 @@ const IDLE_LABEL =
 const ANNOTATION =
   /^(?:https?:|www\.|(?:tech\w*|tool\w*|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
 const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
-const LIST_INTRODUCTION = /^\S+(?: \p{Ll}+)+:$/u;
+const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
 const BEFORE_ANNOTATION =
   / \(?(?=https?:\/\/|www\.|client: )| [-–—] (?=(?:(?:full|part)[- ]time|seasonal|contract)(?:\t|$))/gi;

@@ -55,7 +55,7 @@ const PHRASES: [Topic, RegExp][] = [
   ['summary', /^(summaryofqualifications|qualifications?summary|introduction|bio)$/],
   [
     'experience',
-    /^(work|career|(professional|work|career)background|careerprogression|academic(experience|appointments|positions))$/,
+    /^((other|previous|voluntary)?work|career|(professional|work|career)background|careerprogression|academic(experience|appointments|positions))$/,
   ],
   ['education', /^academic(background|history|record|profile|details|credentials)$/],
   ['courses', /^((continuing)?professional(development|qualifications?)|continuingeducation)$/],
@@ -79,7 +79,7 @@ const QUALIFIERS = `and of in my me other additional further relevant related se
   previous prior earlier early past current key core main top major notable professional work
   working career technical tech personal academic research teaching clinical industry industrial
   computer it soft hard digital areas area set extra curricular co community military service
-  software programming frameworks platforms executive nursing business management engineering development side
+  field software programming frameworks platforms executive nursing business management engineering development side
   attended completed background proficiency known campus on responsibility invited public conference foreign interpersonal practical higher info social record
   professionnelles professionnelle beruflicher laboral profesional profissional academica`;
 

@@ -5,9 +5,10 @@ import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { classifyLines, type EntryLine } from './entryLines';
 import { jobEntries, type JobEntry } from './jobEntries';
 import { piecesOf } from './pieces';
-import { couldBeTown } from './places';
+import { couldBeTown, splitPlace } from './places';
 import { readRole, titleAndEmployer, titleFirstScore, type Role } from './roles';
-import { isDepartment, namesJob, titleScore } from './vocabulary';
+import { namesBoth } from './splitRole';
+import { hasLegalForm, isDepartment, namesJob, titleScore } from './vocabulary';
 
 type Job = EvidenceFieldsOf<'experience'> & { bullets: string[] };
 
@@ -66,6 +67,22 @@ function headsRoles({ header }: JobEntry, { employer, title }: Job): boolean {
   return employer !== '' && top.includes(employer) && !(title && top.includes(title));
 }
 
+/** True for "Analyst, Retail" when it is styled as the title in `parentHeader`, not as its employer. */
+function isStyledAsTitle({ header }: JobEntry, parentHeader: readonly EntryLine[]): boolean {
+  const [line] = header;
+  const [piece = '', ...otherPieces] = header.flatMap(({ pieces }) => pieces);
+  if (!line?.look || otherPieces.length > 0 || namesBoth(piece) || hasLegalForm(piece))
+    return false;
+  const [employerLine, ...titleLines] = parentHeader;
+  const hasTitleStyle = titleLines.some(({ look }) => look === line.look);
+  return (
+    hasTitleStyle &&
+    line.look !== employerLine?.look &&
+    titleScore(piece) > 2 &&
+    !splitPlace(piece).place
+  );
+}
+
 export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & { findings: Job[] } {
   const { opening, jobs } = jobEntries(classifyLines(lines));
   const entries = jobs
@@ -76,8 +93,12 @@ export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & {
   const findings: Job[] = [];
   // The entry whose employer also applies to the following entries that name none.
   let parent: Job | undefined;
+  let parentHeader: EntryLine[] = [];
   for (const { entry, role } of entries) {
-    const job = moveTownToLocation(jobOf(entry, role, orderScore));
+    const isTitleOnly = parent && isStyledAsTitle(entry, parentHeader);
+    const names = isTitleOnly ? entry.header.flatMap(({ pieces }) => pieces) : role.names;
+    const job = moveTownToLocation(jobOf(entry, { ...role, names }, orderScore));
+    parentHeader = job.employer ? entry.header : [...parentHeader, ...entry.header];
     if (parent && !job.employer) {
       job.employer = parent.employer;
       job.location ??= parent.location;

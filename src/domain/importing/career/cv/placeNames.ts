@@ -32,7 +32,12 @@ export const REGIONS =
   essex hampshire kent lancashire surrey west_yorkshire`);
 
 export const CITIES = nameSet(`remote hybrid onsite on-site virtual various_locations
-  multiple_locations remote_work work_from_home abu_dhabi ahmedabad amsterdam athens
+  multiple_locations remote_work work_from_home abuja accra adelaide albuquerque ann_arbor boise
+  boulder buffalo canberra chandigarh christchurch cincinnati cleveland coimbatore columbus coventry
+  cupertino durban edmonton el_paso fort_worth honolulu indianapolis indore irvine islamabad
+  jacksonville jaipur kochi knoxville louisville memphis milwaukee mississauga newark oakland
+  oklahoma_city omaha orlando pretoria raleigh richmond rotterdam sacramento santa_monica st_louis
+  stuttgart swansea tampa tucson tulsa waterloo winnipeg abu_dhabi ahmedabad amsterdam athens
   atlanta auckland austin baltimore bangalore bangkok barcelona beijing belfast bengaluru berkeley
   berlin birmingham boston brighton brisbane bristol brooklyn brussels budapest buenos_aires cairo
   calgary cambridge cape_town cardiff charlotte chennai chicago cologne copenhagen dallas delhi denver

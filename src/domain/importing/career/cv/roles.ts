@@ -57,6 +57,13 @@ function isDescription(text: string): boolean {
   return isProse(text) && Math.abs(scoreOf(text)) <= 2;
 }
 
+/** Keeps "Leeds, UK" and drops "Leeds" when a header has both. */
+function removeRepeatedPlaces(places: readonly string[]): string[] {
+  return [...new Set(places)].filter(
+    (place) => !places.some((other) => other !== place && other.includes(place)),
+  );
+}
+
 export function readRole(header: readonly EntryLine[]): Role {
   const pieces = header.flatMap((line) => line.pieces);
   const splitPieces = pieces.filter((piece) => !isAnnotation(piece)).map(splitPlace);
@@ -68,7 +75,8 @@ export function readRole(header: readonly EntryLine[]): Role {
   // In "Otley, UK", a name that is neither the title nor the employer is the town.
   const unlistedTown = others.find((text) => text === located?.name && couldBeTown(text));
   const descriptions = [...names, town ?? ''].filter(isDescription);
-  const locationParts = [town ?? unlistedTown, located?.place].filter(
+  const places = removeRepeatedPlaces(splitPieces.flatMap(({ place }) => place ?? []));
+  const locationParts = [town ?? unlistedTown, ...places].filter(
     (part) => part && !descriptions.includes(part),
   );
   return {

@@ -26,10 +26,10 @@ const TITLES =
   caterer conductor crew deckhand dishwasher draughtsman drafter florist geologist greeter groundskeeper
   handyman landscaper mason mover optician optometrist orderly phlebotomist plasterer postman
   proofreader radiographer ranger realtor reviewer roofer runner scribe soldier sonographer stocker
-  staff visitor storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
+  scholar staff visitor storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
   directeur gerente ingeniero praktikant praktikum responsable stagiaire werkstudent`);
 const TITLE_ENDING =
-  /(?:ologist|therapist|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
+  /(?:ologist|therapist|strator|ician|ographer|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
 const RANKS = wordSet('senior junior sr jr deputy acting interim graduate temporary ii iii');
 
 const LEGAL_FORMS = wordSet(`inc incorporated ltd limited llc llp lp plc corp corporation co company

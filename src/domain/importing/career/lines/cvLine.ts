@@ -13,7 +13,7 @@ export interface CvLine {
 }
 
 const LIGATURES = /[\uFB00-\uFB06]/g;
-const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF\uFE0F]/g;
+const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]|\uFE0F/g;
 /** Controls, and the private characters in which symbol fonts keep their icons. */
 const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
 // The ranges are geometric shapes, miscellaneous symbols and dingbats.
