@@ -8,6 +8,8 @@ export interface VirtualListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Web only: sizes the scroll bar until the rows are measured. */
   estimatedItemHeight: number;
+  /** Web only: rows rendered beyond each edge. Tab needs a focusable row among them. */
+  overscanCount?: number;
   endPadding?: number;
   /** The list scrolls to the top when this value changes. */
   resetKey?: string;

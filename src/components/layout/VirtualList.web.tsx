@@ -24,6 +24,7 @@ export function VirtualList<Item>({
   getKey,
   renderItem,
   estimatedItemHeight,
+  overscanCount = 2,
   endPadding,
   resetKey,
   pinnedKey,
@@ -51,7 +52,7 @@ export function VirtualList<Item>({
     // Lets the first render include rows, before the scroll element is measured.
     initialRect: useWindowDimensions(),
     paddingEnd: endPadding,
-    overscan: 2,
+    overscan: overscanCount,
     // An unfocused screen has `display: none`, so its rows would measure 0 px.
     useCachedMeasurements: !useIsFocused(),
     // Rows in a hidden pane also measure 0 px. Storing that size would shift the scroll offset.

@@ -49,6 +49,7 @@ export function BoardColumn({
             getKey={getApplicationId}
             renderItem={(application) => <View style={styles.cell}>{renderCard(application)}</View>}
             estimatedItemHeight={140}
+            overscanCount={1}
             endPadding={FAB_CLEARANCE}
             resetKey={resetKey}
             pinnedKey={pinnedKey}
