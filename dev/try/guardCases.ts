@@ -12,6 +12,7 @@ const caseSchema = v.object({
     requirements: v.optional(v.array(v.string())),
     text: v.optional(v.string()),
   }),
+  sectionKey: v.optional(v.string()),
   original: v.string(),
   suggested: v.string(),
 });
@@ -26,6 +27,10 @@ export const guardCasesSchema = v.pipe(
     'A case names an evidence set that the file lacks.',
   ),
   v.transform(({ evidence, cases }) =>
-    cases.map((given) => ({ ...given, evidence: evidence[given.evidenceSet] ?? [] })),
+    cases.map((given) => ({
+      ...given,
+      sectionKind: given.sectionKey,
+      evidence: evidence[given.evidenceSet] ?? [],
+    })),
   ),
 );

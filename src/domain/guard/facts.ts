@@ -11,12 +11,14 @@ import { readSentences, wordsIn } from './reading/sentences';
 import type { Sentence, Word } from './reading/sentences';
 import { buildTerms } from './reading/terms';
 import type { Terms } from './reading/terms';
-import { TASTER_WORDS } from './vocabulary/credentials';
+import { INTRODUCTORY_WORDS } from './vocabulary/credentials';
+import { DEGREES } from './vocabulary/degrees';
 import { isIn } from './vocabulary/isIn';
 
 export interface HeldCredential {
   terms: Terms;
-  isTaster: boolean;
+  isIntroductory: boolean;
+  isDegree?: boolean;
 }
 
 /** The time spent at an employer, or on a degree or a course. It has no `end` while it lasts. */
@@ -29,7 +31,6 @@ export interface Period {
 
 /** What the user has said of themselves, read in the same way as a suggestion is. */
 export interface Facts {
-  sentences: { words: Word[]; terms: Terms }[];
   /** One for each sentence, and one for the names in each record. */
   passages: Terms[];
   employers: Terms[];
@@ -48,7 +49,6 @@ export function joinFacts(parts: readonly Partial<Facts>[]): Facts {
   const all = <Item>(pick: (part: Partial<Facts>) => Item[] | undefined): Item[] =>
     parts.flatMap((part) => pick(part) ?? []);
   return {
-    sentences: all((part) => part.sentences),
     passages: all((part) => part.passages),
     employers: all((part) => part.employers),
     organisations: all((part) => part.organisations),
@@ -63,10 +63,10 @@ export function joinFacts(parts: readonly Partial<Facts>[]): Facts {
   };
 }
 
-function held(words: readonly Word[]): HeldCredential {
+function createHeldCredential(words: readonly Word[]): HeldCredential {
   return {
     terms: buildTerms(words),
-    isTaster: words.some((word) => isIn(TASTER_WORDS, word)),
+    isIntroductory: words.some((word) => isIn(INTRODUCTORY_WORDS, word)),
   };
 }
 
@@ -74,12 +74,11 @@ function extractSentenceFacts(sentence: Sentence): Partial<Facts> {
   const { words } = sentence;
   const terms = buildTerms(words);
   return {
-    sentences: [{ words, terms }],
     passages: [terms],
     employers: findNamesByUse(words, 'employer'),
     organisations: findNamesByUse(words, 'employer', 'organisation'),
     credentials: readCredentials(words).map((mention) => ({
-      ...held(words),
+      ...createHeldCredential(words),
       terms: buildTerms(mention.words),
     })),
     degrees: readDegrees(words).map(({ level, name }) => ({ level, name, terms })),
@@ -104,12 +103,14 @@ function factsInRecord(record: Terms, names: Field[], start: Field, end: Field):
   };
 }
 
-export function factsInEvidence(item: Evidence): Partial<Facts>[] {
+export function extractEvidenceFacts(item: Evidence): Partial<Facts>[] {
   switch (item.kind) {
     case 'experience': {
-      const record = buildTerms(wordsIn(item.employer, item.location, item.title));
+      const words = wordsIn(item.employer, item.location, item.title);
+      const record = buildTerms(words);
       return [
         ...factsInText(item.employer, item.title, item.summary),
+        { credentials: /apprentice/i.test(item.title) ? [createHeldCredential(words)] : [] },
         factsInRecord(
           record,
           [item.employer],
@@ -123,6 +124,8 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
       const award = wordsIn(item.qualification, item.field);
       const words = [...award, ...wordsIn(item.institution, item.grade)];
       const [degree] = readDegrees(wordsIn(`${item.qualification} degree`));
+      const [, , faculty] = DEGREES.find(([, name]) => name === degree?.name) ?? [];
+      const isDegree = /^(?:associate|bachelor|master|doctor)$/.test(degree?.level ?? '');
       return [
         ...factsInText(item.qualification, item.field, item.grade && `grade ${item.grade}`),
         factsInRecord(
@@ -131,11 +134,14 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
           item.startDate,
           item.endDate,
         ),
-        { organisations: [buildTerms(wordsIn(item.institution))], credentials: [held(words)] },
+        {
+          organisations: [buildTerms(wordsIn(item.institution))],
+          credentials: [{ ...createHeldCredential(words), isDegree }],
+        },
         {
           degrees:
             degree?.level || /univers/i.test(item.institution)
-              ? [{ ...degree, terms: buildTerms(award) }]
+              ? [{ ...degree, terms: buildTerms([...award, ...wordsIn(faculty)]) }]
               : [],
         },
       ];
@@ -150,7 +156,10 @@ export function factsInEvidence(item: Evidence): Partial<Facts>[] {
           item.completedDate,
           item.completedDate,
         ),
-        { organisations: [buildTerms(wordsIn(item.provider))], credentials: [held(words)] },
+        {
+          organisations: [buildTerms(wordsIn(item.provider))],
+          credentials: [createHeldCredential(words)],
+        },
       ];
     }
     case 'achievement':

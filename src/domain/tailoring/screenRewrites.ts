@@ -37,7 +37,7 @@ export function screenRewrites(
     }
     if (suggested === original) continue;
 
-    const { verdict, findings } = guard.check({ original, suggested });
+    const { verdict, findings } = guard.check({ original, suggested, sectionKind: section.kind });
     if (verdict === 'drop') {
       const reasons = INVENTIONS.filter((reason) => findings.some(({ kind }) => kind === reason));
       leftOut.push({ sectionKey, reasons });

@@ -1,14 +1,16 @@
 import type { Finding } from '../../../types/tailoring.types';
 import type { Facts } from '../facts';
+import type { PassageIndex } from '../passageIndex';
+import type { PostingTerms } from '../postingTerms';
 import type { Sentence } from '../reading/sentences';
-import type { Terms } from '../reading/terms';
 
-export interface Knowledge extends Facts {
-  /** Whether the user has used a word with this stem anywhere. */
-  hasStem: (stem: string) => boolean;
-  posting: { employer: Terms; organisations: Terms[]; all: Terms; skillStems: ReadonlySet<string> };
+export interface Knowledge extends Facts, PassageIndex {
+  posting: PostingTerms;
+  isEnglishCareer: boolean;
+  /** What the rewritten section lists; `undefined` for prose. */
+  listType?: 'qualifications' | 'skills';
 }
 
-export type Doubt = Omit<Finding, 'text'>;
+export type FindingSpan = Omit<Finding, 'text'>;
 
-export type Check = (sentence: Sentence, known: Knowledge) => Doubt[];
+export type Check = (sentence: Sentence, known: Knowledge) => FindingSpan[];

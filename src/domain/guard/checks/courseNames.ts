@@ -1,4 +1,4 @@
-import { isOfficeWord } from '../reading/nameRuns';
+import { includeFirstWord, isGenericWord } from '../reading/nameRuns';
 import type { NameRun } from '../reading/nameRuns';
 import type { Word } from '../reading/sentences';
 import { anyCovers } from '../reading/terms';
@@ -25,7 +25,7 @@ function altersHeldCredential(name: readonly Word[], known: Knowledge): boolean 
   return known.credentials.some(({ terms }) => {
     const added = name.filter(({ stem }) => !terms.stems.has(stem));
     const isTelling = (word: Word): boolean =>
-      word.key === 'advanced' || !(isOfficeWord(word) || known.hasStem(word.stem));
+      word.key === 'advanced' || !(isGenericWord(word) || known.hasStem(word.stem));
     return name.length - added.length >= 2 && added.some(isTelling);
   });
 }
@@ -36,15 +36,15 @@ function isCertificateTitle(name: readonly Word[], known: Knowledge): boolean {
   if (!name.slice(1).some((word) => isIn(CERTIFICATE_TIERS, word))) return false;
   return (
     CREDENTIAL_ABBREVIATIONS.has(initialsOf(name)) ||
-    (product.some(isProperName) && !anyCovers(known.passages, product))
+    (product.some(isProperName) && !known.hasPhrase(product))
   );
 }
 
-/** Whether a name that the evidence lacks is a course or certificate, with no word to say so. */
-export function readsAsCourse(words: readonly Word[], name: NameRun, known: Knowledge): boolean {
+/** Whether `name`, which the evidence lacks, is a course or certificate without a credential noun. */
+export function isCourseName(words: readonly Word[], name: NameRun, known: Knowledge): boolean {
   return (
     isEarned(words, name) ||
     altersHeldCredential(name.words, known) ||
-    isCertificateTitle(name.words, known)
+    isCertificateTitle(includeFirstWord(words, name), known)
   );
 }

@@ -4,17 +4,21 @@ import type { DateMention } from '../reading/dateMentions';
 import type { Sentence, Word } from '../reading/sentences';
 import { coversPhrase } from '../reading/terms';
 import { hasCapital, isContent, phraseBefore, spanOf } from '../reading/words';
-import { isOfficeWord } from '../reading/nameRuns';
+import { isGenericWord } from '../reading/nameRuns';
 import { isIn } from '../vocabulary/isIn';
 import { ONGOING_WORDS } from '../vocabulary/quantities';
-import type { Doubt, Knowledge } from './check';
+import type { FindingSpan, Knowledge } from './check';
+import { isQuoted } from './organisations';
 
 function isKnown({ year, month }: DateMention, known: Knowledge): boolean {
   return known.dates.some((date) => date.year === year && (!month || date.month === month));
 }
 
 function isDateWord(word: Word): boolean {
-  return /^(?:\d[\d.]*|in|since|from|to|until|between|and)$/.test(word.key) || !!monthNamed(word);
+  return (
+    /^(?:\d[\d.]*(?:st|nd|rd|th)?|in|on|since|from|to|until|between|and)$/.test(word.key) ||
+    !!monthNamed(word)
+  );
 }
 
 /** The periods of the record that is named just before a date, as in `Contoso, 2019 to 2021`. */
@@ -22,7 +26,7 @@ function periodsDatedBy(words: readonly Word[], date: DateMention, known: Knowle
   const nameEnd = date.first - phraseBefore(words, date.first, isDateWord).length;
   if (words[nameEnd]?.key === 'and' || words[nameEnd]?.gap.includes(';')) return [];
   const heading = phraseBefore(words, nameEnd, (word) => hasCapital(word) && isContent(word));
-  const name = heading.filter((word) => !isOfficeWord(word));
+  const name = heading.filter((word) => !isGenericWord(word));
   return known.periods.filter(
     ({ names, record }) =>
       coversPhrase(record, heading.slice(-2)) &&
@@ -42,15 +46,42 @@ function openEnd(words: readonly Word[], date: DateMention): Word | undefined {
   return isIn(ONGOING_WORDS, word) && (hasLink || /[-–—]/.test(word?.gap ?? '')) ? word : undefined;
 }
 
-/** Dates that the evidence lacks, or that it gives to something else. */
-export function checkDates({ words }: Sentence, known: Knowledge): Doubt[] {
-  return readDates(words).flatMap((date): Doubt[] => {
+/** Whether the year is part of a name in the evidence: `Windows Server 2016`. */
+function isVersionNumber(words: readonly Word[], date: DateMention, known: Knowledge): boolean {
+  const [name, year] = [words[date.first - 1], words[date.first]];
+  if (date.month || !name || year?.gap !== ' ') return false;
+  return hasCapital(name) && isContent(name) && isQuoted([name, year], known);
+}
+
+function isPeriodBoundary(date: DateMention, period: Period): boolean {
+  return [period.start, period.end].some(
+    (boundary) => boundary && falls(date, { ...period, start: boundary, end: boundary }),
+  );
+}
+
+function isRange(words: readonly Word[], start?: DateMention, end?: DateMention): boolean {
+  if (!start || !end) return false;
+  const distance = end.first - start.last;
+  if (distance === 1) return /[-–—]/.test(words[end.first]?.gap ?? '');
+  return distance === 2 && /^(?:to|until)$/.test(words[start.last + 1]?.key ?? '');
+}
+
+/** Finds dates that the evidence lacks, or that it has only for another record. */
+export function checkDates({ words }: Sentence, known: Knowledge): FindingSpan[] {
+  return readDates(words).flatMap((date, index, dates): FindingSpan[] => {
+    if (isVersionNumber(words, date, known)) return [];
     const periods = periodsDatedBy(words, date, known);
-    const isMisplaced = periods.length > 0 && !periods.some((period) => falls(date, period));
-    if (isMisplaced || !isKnown(date, known))
+    const ongoingWord = openEnd(words, date);
+    const isInRange =
+      ongoingWord ||
+      isRange(words, dates[index - 1], date) ||
+      isRange(words, date, dates[index + 1]);
+    const matchesPeriod = isInRange ? isPeriodBoundary : falls;
+    const contradictsRecord =
+      periods.length > 0 && !periods.some((period) => matchesPeriod(date, period));
+    if (contradictsRecord || !isKnown(date, known))
       return [{ kind: 'date', ...spanOf(words.slice(date.first, date.last + 1)) }];
-    const present = openEnd(words, date);
     const hasEnded = periods.length > 0 && periods.every((period) => period.end);
-    return present && hasEnded ? [{ kind: 'date', ...spanOf([present]) }] : [];
+    return ongoingWord && hasEnded ? [{ kind: 'date', ...spanOf([ongoingWord]) }] : [];
   });
 }

@@ -1,130 +1,184 @@
+import { isInAspiration, isProspectiveEmployer } from '../reading/aspirations';
 import { readCredentials } from '../reading/credentialMentions';
 import { readDegrees } from '../reading/degreeMentions';
-import { isOfficeWord, readLowerCaseNames, readNameRuns } from '../reading/nameRuns';
-import type { NameRun } from '../reading/nameRuns';
-import { isWishedFor, getNameUse } from '../reading/nameUse';
-import type { NameUse } from '../reading/nameUse';
-import { wordsIn } from '../reading/sentences';
+import {
+  includeFirstWord,
+  isGenericWord,
+  isProcessName,
+  readLowerCaseNames,
+} from '../reading/nameRuns';
+import { getNameUse, isDesignated, readNames } from '../reading/nameUse';
+import type { Name, NameUse } from '../reading/nameUse';
+import { computeStem } from '../reading/sentences';
 import type { Sentence, Word } from '../reading/sentences';
 import { anyCovers, coversPhrase } from '../reading/terms';
 import {
   hasCapital,
-  isProperName,
+  initialsOf,
   isContent,
+  isEnglishText,
+  isHyphenated,
   isOrdinary,
-  isPossessive,
+  isPeopleNoun,
+  isProperName,
+  phraseFrom,
   runsOn,
   spanOf,
 } from '../reading/words';
+import { LANGUAGE_NAMES, NATIONALITIES, REGION_NAMES } from '../vocabulary/geography';
 import { isIn } from '../vocabulary/isIn';
 import { PRODUCT_MAKERS } from '../vocabulary/organisations';
 import { isRoleNoun } from '../vocabulary/roles';
-import type { Doubt, Knowledge } from './check';
-import { readsAsCourse } from './courseNames';
+import type { FindingSpan, Knowledge } from './check';
+import { isCourseName } from './courseNames';
 import { isNewOrganisation, stripJobTitle } from './organisations';
-
-interface Name extends NameRun {
-  use: NameUse;
-}
 
 interface SentenceContext {
   words: readonly Word[];
-  /** False in Title Case and in German, where a capital does not mark a name. */
-  capitalsTell: boolean;
+  isEnglish: boolean;
+  /** In Title Case, a capital does not mark a name. */
+  isTitleCase: boolean;
   known: Knowledge;
 }
 
-type Ruling = Doubt['kind'] | undefined;
+/** The kind of finding that a name causes; `undefined` if the name is acceptable. */
+type Classification = FindingSpan['kind'] | undefined;
 
-/** A name in a list is used as the one before it is: `at Contoso and Fabrikam`, `SQL and Looker`. */
-function findNames(context: SentenceContext): Name[] {
-  const names: Name[] = [];
-  for (const run of [...readNameRuns(context.words), ...readLowerCaseNames(context.words)]) {
-    const previous = names.at(-1);
-    const skipped = previous ? run.first - previous.first - previous.words.length : -1;
-    const followsAnd =
-      skipped === 1 && /^(?:and|or|then)$/.test(context.words[run.first - 1]?.key ?? '');
-    let use = getNameUse(context.words, run);
-    if (previous && use === 'unclear' && hasCapital(run.words[0])) {
-      if (
-        (followsAnd || skipped === 0) &&
-        (previous.use === 'tool' || anyCovers(context.known.tools, previous.words))
-      )
-        use = 'tool';
-      else if (followsAnd) use = previous.use;
-    }
-    names.push({ ...run, use });
-  }
-  return names;
+/** A singular common noun needs an article, so `worked at olive garden` contains a name. */
+function isBareSingularNoun(words: readonly Word[], index: number): boolean {
+  if (!/^(?:worked|employed|interned|hired)$/.test(words[index - 2]?.key ?? '')) return false;
+  const phrase = phraseFrom(words, index, (word) => word.gap === ' ' && isContent(word));
+  const isCommonUse = (word: Word): boolean => word.key.endsWith('s') || isIn(IDIOM_NOUNS, word);
+  return (
+    phrase.length <= 2 && !phrase.some(isCommonUse) && !isHyphenated(words[index + phrase.length])
+  );
 }
 
-function ruleOnLowerCase(name: Name, { words, known, capitalsTell }: SentenceContext): Ruling {
+function classifyLowerCaseName(name: Name, context: SentenceContext): Classification {
+  const { words, known } = context;
   const [word] = name.words;
-  if (!word || isOfficeWord(word)) return undefined;
+  if (!word || !context.isEnglish || isGenericWord(word)) return undefined;
   const isNew = !known.hasStem(word.stem);
   if (name.use === 'employer') {
-    const isName = isProperName(word) || (isNew && words[name.first - 1]?.key === 'ex');
+    const hasNameSyntax =
+      words[name.first - 1]?.key === 'ex' || isBareSingularNoun(words, name.first);
+    const isName = isProperName(word) || (isNew && hasNameSyntax);
     return isName && !anyCovers(known.employers, [word]) ? 'employer' : undefined;
   }
-  if (!isNew || !capitalsTell) return undefined;
+  if (!isNew) return undefined;
   if (name.use === 'organisation') return isProperName(word) ? 'employer' : undefined;
-  const isFirm =
-    name.use === 'firm' || (name.use === 'partner' && !coversPhrase(known.posting.all, [word]));
-  return isFirm && !isOrdinary(word) ? 'employer' : undefined;
+  // Before a noun, an unlisted word is usually jargon: `neuro physiotherapist`.
+  const next = words[name.first + 1];
+  const isModifier = runsOn(next) && isContent(next);
+  const isCompany =
+    name.use === 'firm' ||
+    (name.use === 'partner' && !isModifier && !coversPhrase(known.posting.all, [word]));
+  return isCompany && !isOrdinary(word) ? 'employer' : undefined;
 }
 
-/** Matches `name` with or without a vendor prefix or a suffix: `Microsoft Excel`, `Postgres`. */
+/** Matches `name` with or without spaces, a vendor prefix or a suffix: `Microsoft Excel`, `Postgres`. */
 function isKnownName(name: readonly Word[], known: Knowledge): boolean {
   const [first, ...product] = name;
-  if (!first || anyCovers(known.passages, name)) return true;
-  if (product.length > 0) return isIn(PRODUCT_MAKERS, first) && anyCovers(known.passages, product);
-  return wordsIn(first.key.replace(/js$/, ''), `${first.key}js`, `${first.key}ql`).some(
-    ({ stem }) => known.hasStem(stem),
+  if (!first || known.hasPhrase(name)) return true;
+  if (known.hasStem(computeStem(name.map(({ key }) => key).join('')))) return true;
+  if (product.length > 0) return isIn(PRODUCT_MAKERS, first) && known.hasPhrase(product);
+  const variants = [first.key.replace(/js$/, ''), `${first.key}js`, `${first.key}ql`];
+  return variants.map(computeStem).some(known.hasStem);
+}
+
+/** Whether a name made of `unknownWords`, with no explicit employer cue, is a company. */
+function isLikelyCompany(
+  name: Name,
+  unknownWords: readonly Word[],
+  { words, known }: SentenceContext,
+): boolean {
+  if (name.use === 'tool' || name.use === 'modifier') return false;
+  // Two letters before a noun are jargon: `AD accounts`.
+  const next = words[name.first + name.words.length];
+  if (unknownWords.every(({ key }) => key.length <= 2) && runsOn(next) && isContent(next))
+    return false;
+  // An extension of a known name, such as `NMC PIN`, is not a new company.
+  const extendsKnownName = name.words.some(
+    (word) => word.isAbbreviation && known.hasStem(word.stem),
   );
+  if (extendsKnownName) return false;
+  if (unknownWords.some(isProperName)) return true;
+  // `for Blue Harbour` is a company; `with Kitchen Staff` and `Night Porter` are people.
+  const headNoun = name.words.at(-1);
+  if (isPeopleNoun(headNoun) || isRoleNoun(headNoun?.key ?? '')) return false;
+  if (name.use !== 'unclear') return true;
+  // List items are often capitalised, so only a name in running text counts.
+  return name.first === 0 || runsOn(name.words[0]);
 }
 
-/** Ordinary words with capitals: `for Blue Harbour` names a firm, and `with Kitchen Staff` none. */
-function isLikelyCompany({ words, use, first }: Name): boolean {
-  if (use !== 'firm' && use !== 'partner') return first === 0 && use === 'unclear';
-  const last = words.at(-1)?.key ?? '';
-  return last !== 'staff' && !(last.endsWith('s') && isRoleNoun(last.slice(0, -1)));
-}
-
-function classifyOtherName(name: Name, context: SentenceContext): Ruling {
+function classifyOtherName(name: Name, context: SentenceContext): Classification {
   const { known, words } = context;
-  if (isKnownName(name.words, known)) return undefined;
-  const unknown = name.words.filter(
-    (word) => !isOfficeWord(word) && !anyCovers(known.passages, [word]),
+  const fullName = includeFirstWord(words, name);
+  if (isKnownName(name.words, known) || known.hasPhrase(fullName)) return undefined;
+  if (isCourseName(words, name, known)) return 'qualification';
+  const unknownWords = name.words.filter(
+    (word) => !isGenericWord(word) && !isIn(NATIONALITIES, word) && !known.hasPhrase([word]),
   );
-  if (readsAsCourse(words, name, known)) return 'qualification';
-  if (unknown.length === 0) return undefined;
-  const isPostedFirm = name.use !== 'tool' && anyCovers(known.posting.organisations, unknown);
-  if (isPostedFirm || coversPhrase(known.posting.employer, unknown)) return 'employer';
+  if (unknownWords.length === 0) return undefined;
+  if (unknownWords.every((word) => isIn(LANGUAGE_NAMES, word))) return 'skill';
+  const isPostingCompany =
+    name.use !== 'tool' && anyCovers(known.posting.organisations, unknownWords);
+  if (isPostingCompany || coversPhrase(known.posting.employer, unknownWords)) return 'employer';
 
-  const isProper = unknown.some(isProperName);
-  if (!context.capitalsTell && !(isProper && isEnglish(words))) return undefined;
-  const isBorrowed = name.use !== 'firm' && coversPhrase(known.posting.all, unknown);
-  if (name.use === 'tool' || isBorrowed) return 'skill';
-  if (isLikelyCompany(name)) return 'employer';
-  const isJargon = name.use === 'modifier' && unknown.every((word) => word.isAbbreviation);
-  return isProper && !isJargon ? 'employer' : 'skill';
+  const isProper = unknownWords.some(isProperName);
+  if (!isProper && (context.isTitleCase || isProcessName(name.words))) return undefined;
+  const isFromPosting = name.use !== 'firm' && coversPhrase(known.posting.all, unknownWords);
+  if (isFromPosting) return isInAspiration(words, name.first) ? undefined : 'skill';
+  if (known.listType !== 'skills' && isLikelyCompany(name, unknownWords, context))
+    return 'employer';
+  // One capitalised common word may be a product (`Sketch`); several are a phrase in Title Case.
+  return isProper || fullName.length === 1 ? 'skill' : undefined;
 }
 
-function ruleOn(name: Name, scene: SentenceContext): Ruling {
-  const isTarget = coversPhrase(scene.known.posting.employer, stripJobTitle(name.words));
-  if (isTarget && isWishedFor(scene.words, name.first)) return undefined;
-  if (!hasCapital(name.words[0])) return ruleOnLowerCase(name, scene);
-  if (name.use !== 'employer' && name.use !== 'organisation') return classifyOtherName(name, scene);
-  return isNewOrganisation(name.words, name.use, scene.known) ? 'employer' : undefined;
+/** Without a dictionary for the language, only position distinguishes a name from a common word. */
+function classifyNonEnglishName(name: Name, context: SentenceContext): Classification {
+  const { known, words } = context;
+  const isGerman =
+    known.hasStem('und') || words.some(({ key }) => /^(?:und|mit|fur|bei)$/.test(key));
+  // German capitalises every noun: `bei Contoso` is an employer, and `bei Projekten` is not.
+  const isGermanEmployer =
+    words[name.first - 1]?.key === 'bei' && !/(?:en|ern|ung)$/.test(name.words[0]?.key ?? '');
+  const isName = isDesignated(name.words) || (isGerman ? isGermanEmployer : name.first > 0);
+  return isName ? classifyOtherName(name, context) : undefined;
 }
 
-function isEnglish(words: readonly Word[]): boolean {
-  const lowerCase = words.filter((word) => /^\p{Ll}+$/u.test(word.text));
-  const foreign = lowerCase.filter((word) => !isOrdinary(word)).length;
-  return foreign < 2 || foreign * 3 < lowerCase.length;
+/** Whether `name` abbreviates the words before it, which are checked instead: `Tax Credit (TC)`. */
+function isParenthesisedAbbreviation(
+  { words: [word, ...rest], first }: Name,
+  words: readonly Word[],
+): boolean {
+  if (!word?.isAbbreviation || rest.length > 0 || !word.gap.endsWith('(')) return false;
+  const letters = word.text.replace(/s$|\./g, '').toLowerCase();
+  return initialsOf(words.slice(0, first)).endsWith(letters);
 }
 
-function isTitleCase(words: readonly Word[]): boolean {
+function classifyName(name: Name, context: SentenceContext): Classification {
+  const { words, known } = context;
+  const isTarget = coversPhrase(known.posting.employer, stripJobTitle(name.words));
+  if (isTarget && isProspectiveEmployer(words, name.first)) return undefined;
+  if (!hasCapital(name.words[0])) return classifyLowerCaseName(name, context);
+  if (REGION_NAMES.has(name.words.map(({ key }) => key).join(' '))) return undefined;
+  if (isParenthesisedAbbreviation(name, words)) return undefined;
+  if (!context.isEnglish) return classifyNonEnglishName(name, context);
+  if (name.use !== 'employer' && name.use !== 'organisation')
+    return classifyOtherName(name, context);
+  if (name.use === 'organisation' && isProcessName(name.words)) return undefined;
+  const use = known.listType === 'qualifications' ? 'organisation' : name.use;
+  return isNewOrganisation(name.words, use, known) ? 'employer' : undefined;
+}
+
+function getKnownUse(name: readonly Word[], known: Knowledge): NameUse | undefined {
+  if (!known.hasPhrase(name)) return undefined;
+  if (anyCovers(known.tools, name)) return 'tool';
+  return anyCovers(known.employers, name) && !anyCovers(known.titles, name) ? 'firm' : undefined;
+}
+
+function isTitleCaseText(words: readonly Word[]): boolean {
   const content = words.filter(isContent);
   return (
     content.every(hasCapital) &&
@@ -132,17 +186,26 @@ function isTitleCase(words: readonly Word[]): boolean {
   );
 }
 
-/** Names that the evidence lacks, or that it knows only as something other than an employer. */
-export function checkNames({ words }: Sentence, known: Knowledge): Doubt[] {
-  const scene = { words, known, capitalsTell: isEnglish(words) && !isTitleCase(words) };
-  const awards = [
+/** Finds names that the evidence lacks, or that it has only as something other than an employer. */
+export function checkNames({ words }: Sentence, known: Knowledge): FindingSpan[] {
+  const context = {
+    words,
+    known,
+    isEnglish: known.isEnglishCareer && isEnglishText(words),
+    isTitleCase: isTitleCaseText(words),
+  };
+  const qualificationSpans = [
     ...readDegrees(words),
     ...readCredentials(words).map((claim) => spanOf(claim.words)),
   ];
-  const isAward = (word: Word): boolean =>
-    awards.some(({ start, end }) => word.start >= start && word.end <= end);
-  return findNames(scene).flatMap((name) => {
-    const kind = name.words.every(isAward) ? undefined : ruleOn(name, scene);
+  const isInQualification = (word: Word): boolean =>
+    qualificationSpans.some(({ start, end }) => word.start >= start && word.end <= end);
+  const names = [
+    ...readNames(words, (name) => getKnownUse(name, known)),
+    ...readLowerCaseNames(words).map((run) => ({ ...run, use: getNameUse(words, run) })),
+  ];
+  return names.flatMap((name) => {
+    const kind = name.words.every(isInQualification) ? undefined : classifyName(name, context);
     return kind ? [{ kind, ...spanOf(name.words) }] : [];
   });
 }

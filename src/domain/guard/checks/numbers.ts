@@ -2,13 +2,15 @@ import { readDegreeClasses } from '../reading/degreeMentions';
 import { readQuantities } from '../reading/quantities';
 import type { Quantity } from '../reading/quantities';
 import type { Sentence } from '../reading/sentences';
-import type { Doubt, Knowledge } from './check';
+import type { FindingSpan, Knowledge } from './check';
 
 function overlap(these: readonly string[], those: readonly string[]): boolean {
   return these.some((stem) => those.includes(stem));
 }
 
 function isSameAmount(claim: Quantity, fact: Quantity): boolean {
+  if (claim.rateInterval && fact.rateInterval && claim.rateInterval !== fact.rateInterval)
+    return false;
   if (claim.unit === fact.unit) return claim.value === fact.value;
   return claim.unit === 'magnitude' && fact.unit !== 'percent' && fact.value >= claim.value * 2;
 }
@@ -31,11 +33,20 @@ function isSameThing(claim: Quantity, fact: Quantity): boolean {
   );
 }
 
-/** Amounts that the evidence lacks, or that it states of something else. */
-export function checkNumbers(sentence: Sentence, known: Knowledge): Doubt[] {
+/** Whether `claim` restates a negation: `zero injuries` for `no injuries`. */
+function isRestatedNegation(claim: Quantity, known: Knowledge): boolean {
+  if (claim.value !== 0) return false;
+  return claim.after
+    .slice(0, 2)
+    .flatMap(known.findPassages)
+    .some(({ words }) => words.some(({ key }) => /^(?:no|without|never)$/.test(key)));
+}
+
+/** Finds amounts that the evidence lacks, or that it states of something else. */
+export function checkNumbers(sentence: Sentence, known: Knowledge): FindingSpan[] {
   const degreeClasses = new Set(readDegreeClasses(sentence).map(({ start }) => start));
   return readQuantities(sentence)
-    .filter((claim) => !degreeClasses.has(claim.start))
+    .filter((claim) => !degreeClasses.has(claim.start) && !isRestatedNegation(claim, known))
     .filter(
       (claim) =>
         !known.quantities.some((fact) => isSameAmount(claim, fact) && isSameThing(claim, fact)),

@@ -1,21 +1,24 @@
-import { isOfficeWord } from '../reading/nameRuns';
+import { isGenericWord } from '../reading/nameRuns';
 import { isDesignated } from '../reading/nameUse';
 import type { Word } from '../reading/sentences';
 import { anyCovers, coversPhrase } from '../reading/terms';
 import type { Terms } from '../reading/terms';
-import { phraseBefore } from '../reading/words';
+import { isPossessive, phraseBefore } from '../reading/words';
 import { OFFICE_WORDS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
 import { ORGANISATION_WORDS } from '../vocabulary/organisations';
 import { isRoleNoun, RANK_PREFIXES } from '../vocabulary/roles';
 import type { Knowledge } from './check';
 
-/** The name without the job title or department after it: `Contoso` of `Contoso Sales Manager`. */
+/** Removes a trailing job title or department: `Contoso Sales Manager`, `Contoso’s Leeds Office`. */
 export function stripJobTitle(name: readonly Word[]): readonly Word[] {
+  const ownerLength = name.findIndex(isPossessive) + 1;
+  const isOwnedPart = !name.slice(ownerLength).some((word) => isIn(ORGANISATION_WORDS, word));
+  if (ownerLength > 0 && isOwnedPart) return name.slice(0, ownerLength);
   const last = name.at(-1)?.key ?? '';
-  const endsOnTitle = isRoleNoun(last) || /^(?:team|staff|department|unit|office)$/.test(last);
-  if (name.length === 1 || !endsOnTitle) return name;
-  return name.slice(0, name.length - phraseBefore(name, name.length, isOfficeWord).length);
+  const endsWithTitle = isRoleNoun(last) || /^(?:team|staff|department|unit|office)$/.test(last);
+  if (name.length === 1 || !endsWithTitle) return name;
+  return name.slice(0, name.length - phraseBefore(name, name.length, isGenericWord).length);
 }
 
 /** A name may be shortened, but `Ely University` is not short for `Ely Metropolitan University`. */
@@ -28,18 +31,20 @@ function isSameOrganisation(source: Terms, name: readonly Word[]): boolean {
 }
 
 /** Whether an evidence sentence contains the stems of `phrase` consecutively. */
-function isQuoted(phrase: readonly Word[], known: Knowledge): boolean {
-  return known.sentences.some(({ words }) =>
-    words.some((_, from) =>
-      phrase.every((word, offset) => words[from + offset]?.stem === word.stem),
-    ),
-  );
+export function isQuoted(phrase: readonly Word[], known: Knowledge): boolean {
+  return known
+    .findPassages(phrase.at(-1)?.stem ?? '')
+    .some(({ words }) =>
+      words.some((_, from) =>
+        phrase.every((word, offset) => words[from + offset]?.stem === word.stem),
+      ),
+    );
 }
 
 function isDepartmentWord(word: Word, isSingleWord: boolean, known: Knowledge): boolean {
   if ([OFFICE_WORDS, ORGANISATION_WORDS, RANK_PREFIXES].some((list) => isIn(list, word)))
     return true;
-  if (!isOfficeWord(word)) return false;
+  if (!isGenericWord(word)) return false;
   if (isSingleWord && (word.isAbbreviation || /(?:ing|ment|tion|ology|ics)$/.test(word.key)))
     return true;
   return known.hasStem(word.stem) && !(isSingleWord && anyCovers(known.tools, [word]));

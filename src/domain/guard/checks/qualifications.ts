@@ -6,29 +6,56 @@ import type { DegreeMention } from '../reading/degreeMentions';
 import type { Sentence } from '../reading/sentences';
 import { anyCovers, coversPhrase } from '../reading/terms';
 import { hasCapital, isHyphenated, spanOf } from '../reading/words';
-import { CREDENTIAL_NOUNS, HOLDER_WORDS, TASTER_WORDS } from '../vocabulary/credentials';
+import {
+  CREDENTIAL_NOUNS,
+  EXAMINED_ROLES,
+  HOLDER_WORDS,
+  INTRODUCTORY_WORDS,
+} from '../vocabulary/credentials';
 import { isIn } from '../vocabulary/isIn';
 import { isRoleNoun } from '../vocabulary/roles';
-import type { Doubt, Knowledge } from './check';
+import type { FindingSpan, Knowledge } from './check';
 
 function isSameDegree(claim: DegreeMention, degree: Facts['degrees'][number]): boolean {
-  const isHigher = degree.level === 'master' || degree.level === 'doctor';
-  const levelAgrees =
-    !claim.level || claim.level === degree.level || (claim.level === 'postgraduate' && isHigher);
-  const nameAgrees = !claim.name || claim.name === degree.name;
-  return levelAgrees && nameAgrees && coversPhrase(degree.terms, claim.subject);
+  const { abbreviations, initials } = degree.terms;
+  const isSameAbbreviation =
+    claim.abbreviation.length > 2 &&
+    (claim.subject.length === 0
+      ? initials.join('').startsWith(claim.abbreviation)
+      : !claim.name && abbreviations.includes(claim.abbreviation));
+  if (isSameAbbreviation) return true;
+  const isPostgraduate = degree.level === 'master' || degree.level === 'doctor';
+  const isSameLevel =
+    !claim.level ||
+    claim.level === degree.level ||
+    (claim.level === 'postgraduate' && isPostgraduate);
+  const isSameName = !claim.name || claim.name === degree.name;
+  return isSameLevel && isSameName && coversPhrase(degree.terms, claim.subject);
+}
+
+function isDegreeHeld(claim: DegreeMention, { degrees }: Knowledge): boolean {
+  // The subjects of `degrees in Biology and Chemistry` may belong to different records.
+  const isCombined = !claim.level && claim.subject.some(({ key }) => key === 'and');
+  const claims = isCombined
+    ? claim.subject.map((word) => ({ ...claim, subject: [word] }))
+    : [claim];
+  return claims.every((part) => degrees.some((degree) => isSameDegree(part, degree)));
 }
 
 /** Only a regulator makes someone chartered, licensed or registered: a course or a degree cannot. */
 const REGULATED_STANDINGS = [/^charter/, /^(?:licen|regist)/];
 
-function isStrongEnough(claim: CredentialMention, credential: HeldCredential): boolean {
-  const standing =
+function canSupportClaim(claim: CredentialMention, credential: HeldCredential): boolean {
+  // A degree in business does not support `business diploma` or `certified in business`.
+  const isGeneralClaim =
+    claim.words.length === 1 || /^(?:qualif|course|credential)/.test(claim.cue.key);
+  if (credential.isDegree && !isGeneralClaim) return credential.terms.stems.has(claim.cue.stem);
+  const status =
     claim.issuer.length === 0 && REGULATED_STANDINGS.find((kind) => kind.test(claim.cue.key));
-  if (standing && ![...credential.terms.stems].some((stem) => standing.test(stem))) return false;
-  const isModest =
-    claim.cue.key === 'course' || claim.words.some((word) => isIn(TASTER_WORDS, word));
-  return isModest || !credential.isTaster;
+  if (status && ![...credential.terms.stems].some((stem) => status.test(stem))) return false;
+  const isIntroductoryClaim =
+    claim.cue.key === 'course' || claim.words.some((word) => isIn(INTRODUCTORY_WORDS, word));
+  return isIntroductoryClaim || !credential.isIntroductory;
 }
 
 /** In `BLS-certified nurse`, the nurse is the holder and no part of the credential's name. */
@@ -45,12 +72,14 @@ function namesHolder({ cue, issuer, subject }: CredentialMention, known: Knowled
 
 function isHeld(claim: CredentialMention, known: Knowledge): boolean {
   const sources = known.credentials
-    .filter((held) => isStrongEnough(claim, held))
+    .filter((createHeldCredential) => canSupportClaim(claim, createHeldCredential))
     .map(({ terms }) => terms);
   if (anyCovers(sources, claim.words)) return true;
   if (namesHolder(claim, known)) return anyCovers(sources, claim.issuer);
   if (anyCovers(sources, [...claim.issuer, ...claim.subject])) return true;
   const isOwnTitle = claim.issuer.length === 0 && anyCovers(known.titles, claim.subject);
+  if (isOwnTitle && claim.cue.key === 'qualified' && !isIn(EXAMINED_ROLES, claim.subject.at(-1)))
+    return true;
   // A registration is often named by its council alone, and is then for the user's own profession.
   if (
     isOwnTitle &&
@@ -70,10 +99,8 @@ function isHeld(claim: CredentialMention, known: Knowledge): boolean {
 }
 
 /** Degrees, classes of degree, certificates and licences that the user does not hold. */
-export function checkQualifications(sentence: Sentence, known: Knowledge): Doubt[] {
-  const degrees = readDegrees(sentence.words).filter(
-    (claim) => !known.degrees.some((degree) => isSameDegree(claim, degree)),
-  );
+export function checkQualifications(sentence: Sentence, known: Knowledge): FindingSpan[] {
+  const degrees = readDegrees(sentence.words).filter((claim) => !isDegreeHeld(claim, known));
   const classes = readDegreeClasses(sentence).filter(
     ({ name }) => !known.degreeClasses.includes(name),
   );

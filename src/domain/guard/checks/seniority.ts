@@ -1,9 +1,10 @@
-import { isWishedFor } from '../reading/nameUse';
+import { isInAspiration } from '../reading/aspirations';
 import type { Sentence, Word } from '../reading/sentences';
-import { anyCovers } from '../reading/terms';
+import type { Terms } from '../reading/terms';
 import {
   isContent,
   isHyphenated,
+  isPeopleNoun,
   isPossessive,
   phraseBefore,
   phraseFrom,
@@ -13,8 +14,16 @@ import {
 } from '../reading/words';
 import { DETERMINERS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
-import { isRoleNoun, LEADING_VERBS, RANK_PREFIXES, RANK_TITLES } from '../vocabulary/roles';
-import type { Doubt, Knowledge } from './check';
+import {
+  INITIATIVE_WORDS,
+  isRoleNoun,
+  LEADING_VERBS,
+  OWNERSHIP_VERBS,
+  RANK_PREFIXES,
+  RANK_TITLES,
+  SUPPORTING_WORDS,
+} from '../vocabulary/roles';
+import type { FindingSpan, Knowledge } from './check';
 
 /** `Senior Data Analyst`, `Head of Sales` or `director`, if one starts at `place`. */
 function rankedTitleAt(words: readonly Word[], place: number, word: Word): Word[] {
@@ -44,41 +53,63 @@ function isSomebodyElse(words: readonly Word[], place: number): boolean {
 function hasHeld(title: readonly Word[], known: Knowledge): boolean {
   const isModest = title.every(({ key }) => key === 'leader' || key === 'supervisor');
   return (
-    anyCovers(known.passages, title) ||
-    (isModest && known.titles.some(({ stems }) => stems.has('manag')))
+    known.hasPhrase(title) || (isModest && known.titles.some(({ stems }) => stems.has('manag')))
   );
 }
 
 function isLeadingVerb(words: readonly Word[], index: number): boolean {
   if (!isIn(LEADING_VERBS, words[index])) return false;
-  const hasObject = runsOn(words[index + 1]) && words[index + 1]?.key !== 'to';
+  const hasObject =
+    runsOn(words[index + 1]) &&
+    !/^(?:to|into|for|from|in|by|per|through)$/.test(words[index + 1]?.key ?? '');
   const isAdjective = isHyphenated(words[index]) || isIn(DETERMINERS, words[index - 1]);
   return hasObject && !isAdjective;
 }
 
-/** Whether the user's own sentence about the same work also says that they led it. */
-function hasLeadershipEvidence(work: readonly string[], known: Knowledge): boolean {
-  const overlapCounts = known.sentences.map(({ terms }) =>
-    work.reduce((count, stem) => count + Number(terms.stems.has(stem)), 0),
-  );
-  const maxOverlap = overlapCounts.reduce((a, b) => Math.max(a, b), 1);
-  return known.sentences.some(
-    ({ words }, index) =>
-      overlapCounts[index] === maxOverlap &&
-      words.some((word, index) => isLeadingVerb(words, index) || isIn(RANK_TITLES, word)),
+/** Returns the evidence passages that share the most stems with `phrase`, and at least one. */
+function findClosestPassages(phrase: readonly Word[], known: Knowledge): Terms[] {
+  const overlapCounts = new Map<Terms, number>();
+  for (const passage of [...new Set(stemsOf(phrase))].flatMap(known.findPassages))
+    overlapCounts.set(passage, (overlapCounts.get(passage) ?? 0) + 1);
+  const maxOverlap = [...overlapCounts.values()].reduce((a, b) => Math.max(a, b), 0);
+  return [...overlapCounts.keys()].filter((passage) => overlapCounts.get(passage) === maxOverlap);
+}
+
+function statesSupportingRole({ words }: Terms): boolean {
+  return words.slice(0, 3).some((word) => isIn(SUPPORTING_WORDS, word));
+}
+
+function statesLeadership(passage: Terms): boolean {
+  if (statesSupportingRole(passage)) return false;
+  const { words } = passage;
+  return words.some(
+    (word, index) =>
+      isLeadingVerb(words, index) || isIn(RANK_TITLES, word) || isIn(INITIATIVE_WORDS, word),
   );
 }
 
-/** A grander title than any the user has held, or a leading part in work that they only shared. */
-export function checkSeniority({ words }: Sentence, known: Knowledge): Doubt[] {
-  return words.flatMap((word, index): Doubt[] => {
+/** Whether the evidence supports `phrase`, which starts with a leadership verb. */
+function hasLeadershipEvidence(phrase: readonly Word[], known: Knowledge): boolean {
+  const sources = findClosestPassages(phrase, known);
+  if (sources.some(statesLeadership)) return true;
+  const isIndividualWork =
+    isIn(OWNERSHIP_VERBS, phrase[0]) && !phrase.slice(1, 5).some(isPeopleNoun);
+  return isIndividualWork && sources.length > 0 && !sources.some(statesSupportingRole);
+}
+
+/** Finds job titles and leadership verbs that claim more seniority than the evidence shows. */
+export function checkSeniority({ words }: Sentence, known: Knowledge): FindingSpan[] {
+  return words.flatMap((word, index): FindingSpan[] => {
     const title = rankedTitleAt(words, index, word);
     if (title.length === 0 && !isLeadingVerb(words, index)) return [];
     const isSupported =
-      isWishedFor(words, index) ||
+      isInAspiration(words, index) ||
       (title.length > 0
         ? isSomebodyElse(words, index) || hasHeld(title, known)
-        : hasLeadershipEvidence(stemsOf(phraseFrom(words, index, () => true)), known));
+        : hasLeadershipEvidence(
+            phraseFrom(words, index, () => true),
+            known,
+          ));
     return isSupported ? [] : [{ kind: 'seniority', ...spanOf([word, ...title]) }];
   });
 }

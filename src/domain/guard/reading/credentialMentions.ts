@@ -1,14 +1,18 @@
 import {
+  AMBIGUOUS_CREDENTIAL_NOUNS,
+  CERTIFICATE_TIERS,
   CREDENTIAL_ABBREVIATIONS,
   CREDENTIAL_FILLER,
   CREDENTIAL_NOUNS,
   HOLDER_WORDS,
   NAMED_CREDENTIAL_NOUNS,
+  POSSESSION_WORDS,
   PROTECTED_TITLES,
 } from '../vocabulary/credentials';
+import { DETERMINERS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
 import { isRoleNoun } from '../vocabulary/roles';
-import { isOfficeWord } from './nameRuns';
+import { isGenericWord } from './nameRuns';
 import type { Word } from './sentences';
 import { isSubjectWord, subjectFrom } from './subjects';
 import {
@@ -31,34 +35,47 @@ export interface CredentialMention {
   words: Word[];
 }
 
+const MAX_LIST_ITEM_WORDS = 5;
+
 function isNameWord(word: Word, place: number): boolean {
   return hasCapital(word) && (place > 0 || isProperName(word));
 }
 
 function isGrade(word: Word): boolean {
-  return /^\d\d?(?:st|nd|rd|th)?$/.test(word.key);
+  return /^(?:\d\d?(?:st|nd|rd|th)?|ii|iii|iv)$/.test(word.key);
 }
 
-function issuerBefore(words: readonly Word[], place: number): Word[] {
-  const phrase = phraseBefore(words, place, (word, at) => {
-    const next = words[at + 1];
+function readIssuerBefore(words: readonly Word[], index: number): Word[] {
+  const phrase = phraseBefore(words, index, (word, wordIndex) => {
+    const next = words[wordIndex + 1];
     if (!runsOn(next) && next?.gap !== ' & ') return false;
     if (isGrade(word) || /^(?:level|professional|state)$/.test(word.key)) return true;
-    const isVerb = /(?:ed|ly)$/.test(word.key) && word.key !== 'advanced' && !isNameWord(word, at);
+    const previous = words[wordIndex - 1];
+    const isInsideNounPhrase =
+      runsOn(word) &&
+      previous !== undefined &&
+      (isIn(DETERMINERS, previous) || isNameWord(previous, wordIndex - 1));
+    const isAdjective =
+      word.key === 'advanced' ||
+      isInsideNounPhrase ||
+      isHyphenated(word) ||
+      isNameWord(word, wordIndex);
+    const isVerb = /(?:ed|ly)$/.test(word.key) && !isAdjective;
     return isSubjectWord(word) && !isVerb;
   });
-  const opening = place - phrase.length;
+  const startIndex = index - phrase.length;
   const firstName = phrase.findIndex(
-    (word, step) => isNameWord(word, opening + step) || isGrade(word),
+    (word, offset) => isNameWord(word, startIndex + offset) || isGrade(word),
   );
   const named = firstName < 0 ? phrase.slice(-2) : phrase.slice(firstName);
   return named.filter((word) => !isIn(CREDENTIAL_FILLER, word));
 }
 
-function subjectAfter(words: readonly Word[], place: number): Word[] {
-  const link = words[place + 1];
-  if (!runsOn(link) || !/^(?:in|as)$/.test(link?.key ?? '')) return [];
-  return subjectFrom(words, place + (/^an?$/.test(words[place + 2]?.key ?? '') ? 3 : 2));
+function readSubjectAfter(words: readonly Word[], index: number): Word[] {
+  const preposition = words[index + 1];
+  if (!runsOn(preposition) || !/^(?:in|as|by)$/.test(preposition?.key ?? '')) return [];
+  const hasArticle = preposition?.key !== 'in' && isIn(DETERMINERS, words[index + 2]);
+  return subjectFrom(words, index + (hasArticle ? 3 : 2));
 }
 
 /** `Certified Scrum Master` and `licensed electrician`, but not `registered new patients`. */
@@ -82,22 +99,28 @@ function readTitleAfter(words: readonly Word[], index: number): Word[] {
 
 type Parts = Pick<CredentialMention, 'issuer' | 'subject'>;
 
-function aroundHolderWord(words: readonly Word[], place: number): Parts {
-  const before = issuerBefore(words, place);
-  const title = readTitleAfter(words, place);
-  const subject = title.length > 0 ? title : subjectAfter(words, place);
+function readHolderParts(words: readonly Word[], index: number): Parts {
+  const previous = words[index - 1];
+  if (previous?.key === 'diploma') return { issuer: [previous], subject: [] };
+  const before = readIssuerBefore(words, index);
+  const title = readTitleAfter(words, index);
+  const subject = title.length > 0 ? title : readSubjectAfter(words, index);
   const last = before.at(-1);
-  if (!last || isHyphenated(words[place]) || isGrade(last)) return { issuer: before, subject };
-  const isIssuer = isNameWord(last, place - 1)
+  if (!last || isHyphenated(words[index]) || isGrade(last)) return { issuer: before, subject };
+  // `forklift certified`, but not `send certified mail`.
+  const endsPhrase = !runsOn(words[index + 1]) || !isContent(words[index + 1]);
+  const isIssuer = isNameWord(last, index - 1)
     ? !isRoleNoun(last.key) || subject.length === 0
-    : subject.length === 0 && words[place]?.key === 'certified' && !isRoleNoun(last.key);
+    : (subject.length === 0 ? endsPhrase : before[0]?.key === 'first') &&
+      words[index]?.key === 'certified' &&
+      !isRoleNoun(last.key);
   return { issuer: isIssuer ? before : [], subject };
 }
 
 function aroundNamedNoun(words: readonly Word[], place: number): Parts {
   const isProper = (word: Word): boolean =>
-    isNameWord(word, word === words[0] ? 0 : 1) && !isOfficeWord(word);
-  const issuer = issuerBefore(words, place);
+    isNameWord(word, word === words[0] ? 0 : 1) && !isGenericWord(word);
+  const issuer = readIssuerBefore(words, place);
   const bodyAt = place + (words[place + 2]?.key === 'the' ? 3 : 2);
   const body =
     words[place + 1]?.key === 'of'
@@ -113,7 +136,7 @@ function aroundNamedNoun(words: readonly Word[], place: number): Parts {
 }
 
 /** `A-levels`, `PMP`, or a protected title that the writer takes: `nurse and prescriber`. */
-function isCredentialItself(words: readonly Word[], index: number, word: Word): boolean {
+function isStandaloneCredential(words: readonly Word[], index: number, word: Word): boolean {
   if (isIn(CREDENTIAL_ABBREVIATIONS, word)) return isProperName(word);
   const before = words[index - 1];
   if (/^levels?$/.test(word.key)) return before?.text === 'A' && (index > 1 || isHyphenated(word));
@@ -127,22 +150,76 @@ function isCredentialItself(words: readonly Word[], index: number, word: Word): 
   return endsTitle && (isSelfDescription || words[index - 2]?.key === 'as');
 }
 
-function readCredentialParts(words: readonly Word[], place: number, cue: Word): Parts | undefined {
-  if (isCredentialItself(words, place, cue)) return { issuer: [cue], subject: [] };
-  const next = words[place + 1];
-  if (cue.text === 'Level' && next && isGrade(next))
-    return { issuer: issuerBefore(words, place).filter(hasCapital), subject: [next] };
-  if (isIn(HOLDER_WORDS, cue)) return aroundHolderWord(words, place);
-  if (isIn(NAMED_CREDENTIAL_NOUNS, cue)) return aroundNamedNoun(words, place);
-  if (!isIn(CREDENTIAL_NOUNS, cue)) return undefined;
-  return { issuer: issuerBefore(words, place), subject: subjectAfter(words, place) };
+/** Returns the `Practitioner` of `PRINCE2 Practitioner`, but not the job title in `RN Case Manager`. */
+function readTierAfter(words: readonly Word[], index: number): Word[] {
+  const tier = phraseFrom(
+    words,
+    index + 1,
+    (word) => word.gap === ' ' && hasCapital(word) && isSubjectWord(word),
+  );
+  const isJobTitle = tier.some((word) => isRoleNoun(word.key) && !isIn(CERTIFICATE_TIERS, word));
+  return isJobTitle ? [] : tier;
 }
 
-/** Every claim in a sentence to a certificate, a licence or a professional standing. */
+function readCredentialParts(words: readonly Word[], index: number, cue: Word): Parts | undefined {
+  if (isStandaloneCredential(words, index, cue))
+    return { issuer: [cue], subject: readTierAfter(words, index) };
+  const next = words[index + 1];
+  if (/^(?:Level|Cert|Certificate)$/.test(cue.text) && next && runsOn(next) && isGrade(next))
+    return { issuer: readIssuerBefore(words, index).filter(hasCapital), subject: [next] };
+  if (isIn(HOLDER_WORDS, cue)) return readHolderParts(words, index);
+  if (isIn(NAMED_CREDENTIAL_NOUNS, cue)) return aroundNamedNoun(words, index);
+  if (!isIn(CREDENTIAL_NOUNS, cue)) return undefined;
+  return { issuer: readIssuerBefore(words, index), subject: readSubjectAfter(words, index) };
+}
+
+/** Returns the second subject of `certified in X and Y`, if that subject ends the phrase. */
+function readCoordinatedSubject(words: readonly Word[], index: number, { subject }: Parts): Word[] {
+  const conjunctionIndex = index + 2 + subject.length;
+  if (words[index + 1]?.key !== 'in' || words[conjunctionIndex]?.key !== 'and') return [];
+  const startIndex = conjunctionIndex + 1;
+  const isCapitalised = hasCapital(words[startIndex]);
+  const coordinated = phraseFrom(
+    words,
+    startIndex,
+    (word) => runsOn(word) && isSubjectWord(word) && hasCapital(word) === isCapitalised,
+  ).slice(0, 3);
+  return runsOn(words[startIndex + coordinated.length]) ? [] : coordinated;
+}
+
+/** Excludes `refer to a licensed therapist`, `software licence usage` and `processed a work permit`. */
+function isOwnClaim(words: readonly Word[], index: number, mention: CredentialMention): boolean {
+  const startIndex = words.indexOf(mention.issuer[0] ?? mention.cue);
+  const preceding = words.slice(Math.max(0, startIndex - 3), startIndex);
+  if (isIn(HOLDER_WORDS, mention.cue)) {
+    const precedingText = preceding.map(({ key }) => key).join(' ');
+    return !/\b(?:to|for|with|by|of|under|alongside) (?:an?|the)$/.test(precedingText);
+  }
+  // A named course may be one that the user taught.
+  const hasName =
+    mention.cue.key !== 'course' &&
+    mention.words.some((word) => isNameWord(word, words.indexOf(word)));
+  if (hasName || mention.subject.length > 0 || !isIn(AMBIGUOUS_CREDENTIAL_NOUNS, mention.cue))
+    return true;
+  const next = words[index + 1];
+  if (runsOn(next) && isContent(next)) return isIn(POSSESSION_WORDS, next);
+  const startsListItem = startIndex <= 1 || !runsOn(words[startIndex]);
+  const hasPossessionWord = words.slice(0, index).some((word) => isIn(POSSESSION_WORDS, word));
+  return hasPossessionWord || (startsListItem && words.length <= MAX_LIST_ITEM_WORDS);
+}
+
+function createMention(cue: Word, parts: Parts): CredentialMention {
+  return { cue, ...parts, words: [...new Set([...parts.issuer, cue, ...parts.subject])] };
+}
+
+/** Returns every claim in `words` to a certificate, a licence or a professional status. */
 export function readCredentials(words: readonly Word[]): CredentialMention[] {
-  return words.flatMap((cue, place) => {
-    const parts = readCredentialParts(words, place, cue);
+  return words.flatMap((cue, index) => {
+    const parts = readCredentialParts(words, index, cue);
     if (!parts || parts.issuer.length + parts.subject.length === 0) return [];
-    return [{ cue, ...parts, words: [...new Set([...parts.issuer, cue, ...parts.subject])] }];
+    const mention = createMention(cue, parts);
+    if (!isOwnClaim(words, index, mention)) return [];
+    const subject = readCoordinatedSubject(words, index, parts);
+    return subject.length > 0 ? [mention, createMention(cue, { issuer: [], subject })] : [mention];
   });
 }

@@ -1,5 +1,5 @@
 import { isIn } from '../vocabulary/isIn';
-import { MONTHS, YEAR_LEADS } from '../vocabulary/quantities';
+import { MONTHS, NON_ENGLISH_MONTHS, YEAR_LEADS } from '../vocabulary/quantities';
 import type { Word } from './sentences';
 import { hasCapital, isContent, isHyphenated, phraseFrom, runsOn } from './words';
 
@@ -14,6 +14,11 @@ export interface DateMention {
 export function monthNamed(word: Word | undefined): number | undefined {
   if (word?.key === 'may' && !hasCapital(word)) return undefined;
   return MONTHS.findIndex((names) => isIn(names, word)) + 1 || undefined;
+}
+
+function parseNonEnglishMonth(words: readonly Word[], index: number): number | undefined {
+  if (!runsOn(words[index + 1])) return undefined;
+  return NON_ENGLISH_MONTHS.findIndex((names) => isIn(names, words[index])) + 1 || undefined;
 }
 
 function monthNumbered(digits: string | undefined): number | undefined {
@@ -38,41 +43,46 @@ function isCount(words: readonly Word[], place: number): boolean {
     .some((word) => !hasCapital(word) && /[^s]s$|^(?:staff|people|children)$/.test(word.key));
 }
 
-function aroundYear(words: readonly Word[], place: number, year: number): DateMention[] {
-  const [before, word, after] = [words[place - 1], words[place], words[place + 1]];
-  const skipsDay = /^(?:\d\d?(?:st|nd|rd|th)?|of)$/.test(before?.key ?? '');
-  const monthPlace = place - (skipsDay ? 2 : 1);
-  const named = monthNamed(words[monthPlace]);
-  if (named) return [{ year, month: named, first: monthPlace, last: place }];
+function readDatesAtYear(words: readonly Word[], index: number, year: number): DateMention[] {
+  const [before, word, after] = [words[index - 1], words[index], words[index + 1]];
+  const skipsDay = /^(?:\d\d?(?:st|nd|rd|th)?|of|de)$/.test(before?.key ?? '');
+  const monthIndex = index - (skipsDay ? 2 : 1);
+  const named = monthNamed(words[monthIndex]) ?? parseNonEnglishMonth(words, monthIndex);
+  if (named) return [{ year, month: named, first: monthIndex, last: index }];
 
   const leading = /^[/-]$/.test(word?.gap ?? '') ? monthNumbered(before?.key) : undefined;
   const hasTail = after !== undefined && /^[-/–]$/.test(after.gap) && /^\d\d$/.test(after.key);
-  const tailLeadsYear = words[place + 2]?.gap === '/' && words[place + 2]?.key.length === 4;
+  const tailLeadsYear = words[index + 2]?.gap === '/' && words[index + 2]?.key.length === 4;
   if (leading && (!hasTail || tailLeadsYear))
-    return [{ year, month: leading, first: place - 1, last: place }];
+    return [{ year, month: leading, first: index - 1, last: index }];
 
-  const alone = { year, first: place, last: place };
-  if (!hasTail || tailLeadsYear) return isCount(words, place) ? [] : [alone];
+  const alone = { year, first: index, last: index };
+  if (!hasTail || tailLeadsYear) return isCount(words, index) ? [] : [alone];
   const trailing = after.gap === '–' ? undefined : monthNumbered(after.key);
   return trailing
-    ? [{ ...alone, month: trailing, last: place + 1 }]
-    : [alone, { year: fullYear(after.key), first: place + 1, last: place + 1 }];
+    ? [{ ...alone, month: trailing, last: index + 1 }]
+    : [alone, { year: fullYear(after.key), first: index + 1, last: index + 1 }];
 }
 
 /** Every year, or month and year, in a sentence, however it is written. */
 export function readDates(words: readonly Word[]): DateMention[] {
   if (!words.some(({ key }) => /\d\d/.test(key))) return [];
   return words.flatMap((word, index): DateMention[] => {
-    if (/^(?:19[5-9]|20[0-4])\d$/.test(word.key)) return aroundYear(words, index, Number(word.key));
-    const here = { first: index, last: index };
+    if (/^(?:19[5-9]|20[0-4])\d$/.test(word.key))
+      return readDatesAtYear(words, index, Number(word.key));
+    const span = { first: index, last: index };
 
     const [, dottedMonth, dottedYear] =
       /^(?:\d\d?\.)?(\d\d?)\.((?:19|20)\d\d)$/.exec(word.key) ?? [];
     if (dottedYear)
-      return [{ ...here, year: Number(dottedYear), month: monthNumbered(dottedMonth) }];
+      return [{ ...span, year: Number(dottedYear), month: monthNumbered(dottedMonth) }];
+
+    const [, leadingYear, trailingMonth] =
+      /^((?:19|20)\d\d)\.(0[1-9]|1[0-2])$/.exec(word.key) ?? [];
+    if (leadingYear) return [{ ...span, year: Number(leadingYear), month: Number(trailingMonth) }];
 
     const [, financialYear] = /^fy(?:20)?(\d\d)$/.exec(word.key) ?? [];
-    if (financialYear) return [{ ...here, year: fullYear(financialYear) }];
+    if (financialYear) return [{ ...span, year: fullYear(financialYear) }];
 
     if (!/^\d\d$/.test(word.key) || !/\s['’‘]$/.test(word.gap)) return [];
     const month = monthNamed(words[index - 1]);

@@ -9,9 +9,19 @@ import {
 import type { DegreeLevel } from '../vocabulary/degrees';
 import { DETERMINERS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
+import { ORGANISATION_WORDS } from '../vocabulary/organisations';
 import type { Sentence, Word } from './sentences';
 import { subjectFrom } from './subjects';
-import { hasCapital, isContent, isPossessive, phraseBefore, runsOn, spanOf } from './words';
+import {
+  hasCapital,
+  initialsOf,
+  isContent,
+  isPeopleNoun,
+  isPossessive,
+  phraseBefore,
+  runsOn,
+  spanOf,
+} from './words';
 import type { Span } from './words';
 
 interface Award {
@@ -24,19 +34,26 @@ interface Award {
 
 export interface DegreeMention extends Span, Omit<Award, 'length'> {
   subject: Word[];
+  /** `bsw` for both `BSW` and `Bachelor of Social Work`. */
+  abbreviation: string;
 }
 
 const BY_ABBREVIATION = new Map(
   DEGREES.flatMap(([level, name]) => name.split(' ').map((key) => [key, { level, name }] as const)),
 );
 
-function readsAsDegree(words: readonly Word[], place: number): boolean {
-  const next = words[place + 1];
-  if (/^(?:degree|hons|graduate|qualified)$/.test(next?.key ?? '')) return true;
-  const subject = subjectFrom(words, place + (next?.key === 'in' ? 2 : 1));
+const MASTERS_CONTINUATION =
+  /^(?:in|of|from|at|and|with|level|graduate|student|thesis|qualification|\w+ed) /;
+
+function hasDegreeContext(words: readonly Word[], index: number): boolean {
+  const next = words[index + 1];
+  if (words[index]?.text.includes('.')) return true;
+  if (/^(?:degree|hons|graduate|qualified|candidate|holder|educated)$/.test(next?.key ?? ''))
+    return true;
+  const subject = subjectFrom(words, index + (next?.key === 'in' ? 2 : 1));
   if (subject.some((word) => isSubject(word.key) && (hasCapital(word) || next?.key === 'in')))
     return true;
-  const isIntroduced = place === 0 || isIn(DETERMINERS, words[place - 1]);
+  const isIntroduced = index === 0 || isIn(DETERMINERS, words[index - 1]);
   return isIntroduced && /^(?:in|from)$/.test(next?.key ?? '');
 }
 
@@ -45,31 +62,39 @@ function abbreviated(words: readonly Word[], place: number, word: Word): Award |
   if (!degree) return undefined;
   const isClear = !AMBIGUOUS_DEGREES.has(word.key);
   const isMeant =
-    isClear || (/^\p{Lu}\.?\p{L}?\.?\p{Lu}/u.test(word.text) && readsAsDegree(words, place));
+    isClear || (/^\p{Lu}\.?\p{L}?\.?\p{Lu}/u.test(word.text) && hasDegreeContext(words, place));
   return isMeant ? { ...degree, length: 1 } : undefined;
 }
 
-function writtenOut(words: readonly Word[], place: number, word: Word): Award | undefined {
+function readSpelledOutDegree(
+  words: readonly Word[],
+  index: number,
+  word: Word,
+): Award | undefined {
   const level = LEVEL_WORDS.get(word.key);
   if (!level) return undefined;
   const rest = `${words
-    .slice(place + 1, place + 4)
+    .slice(index + 1, index + 4)
     .map(({ key }) => key)
     .join(' ')} `;
   const [, name, title] =
     DEGREES.find(([its, , full]) => its === level && full && rest.startsWith(`of ${full} `)) ?? [];
   if (title) return { level, name, length: 2 + title.split(' ').length };
   if (rest.startsWith('degree ')) return { level, length: 2 };
+  // `a master’s eye` and `masters new tools` are not degrees.
+  const next = words[index + 1];
+  const modifiesOtherNoun = runsOn(next) && !hasCapital(next) && !MASTERS_CONTINUATION.test(rest);
   const isAward =
     PLAIN_LEVEL_WORDS.has(word.key) ||
-    (level === 'master' &&
-      (isPossessive(word) || /^masters (?:in|from|level) /.test(`${word.key} ${rest}`))) ||
+    (level === 'master' && (isPossessive(word) || word.key === 'masters') && !modifiesOtherNoun) ||
+    (level === 'master' && /^e[nm] /.test(rest)) ||
     (level === 'associate' && isPossessive(word) && rest.startsWith('in ')) ||
-    (word.key === 'postgraduate' && /^(?:diploma|certificate|qualification|stud)/.test(rest)) ||
+    (word.key === 'postgraduate' &&
+      /^(?:diploma|certificate|qualification|stud|training)/.test(rest)) ||
     (level !== 'postgraduate' &&
       hasCapital(word) &&
       /^(?:of|in) /.test(rest) &&
-      subjectFrom(words, place + 2).some((part) => hasCapital(part) && isSubject(part.key)));
+      subjectFrom(words, index + 2).some((part) => hasCapital(part) && isSubject(part.key)));
   return isAward ? { level, length: 1 } : undefined;
 }
 
@@ -84,36 +109,48 @@ function unnamed(words: readonly Word[], place: number, word: Word): Award | und
   return /^degrees?$/.test(word.key) && !isMeasure ? { length: 1 } : undefined;
 }
 
-function subjectOf(words: readonly Word[], first: number, beyond: number): Word[] {
-  let place = beyond;
-  while (/^(?:hons|honou?rs|degree)$/.test(words[place]?.key ?? '') && place < beyond + 3)
-    place += 1;
-  const next = words[place];
-  if (next?.key === 'in' || next?.key === 'of') return subjectFrom(words, place + 1);
-  const direct =
-    hasCapital(next) && !/[,;|]/.test(next?.gap ?? '') ? subjectFrom(words, place) : [];
-  if (direct.some((word) => isSubject(word.key))) return direct;
+function readDegreeSubject(words: readonly Word[], startIndex: number, endIndex: number): Word[] {
+  let index = endIndex;
+  while (/^(?:hons|honou?rs|degree)$/.test(words[index]?.key ?? '') && index < endIndex + 3)
+    index += 1;
+  const next = words[index];
+  // `graduate of` introduces the institution.
+  if (next?.key === 'in' || (next?.key === 'of' && words[startIndex]?.key !== 'graduate'))
+    return subjectFrom(words, index + 1);
+  const adjacent =
+    hasCapital(next) && !/[;|]/.test(next?.gap ?? '') ? subjectFrom(words, index) : [];
+  const isInstitution = adjacent.some((word) => isIn(ORGANISATION_WORDS, word));
+  if (!isInstitution && adjacent.some((word) => isSubject(word.key))) return adjacent;
   return phraseBefore(
     words,
-    first,
-    (word, at) => runsOn(words[at + 1]) && isContent(word) && isSubject(word.key),
+    startIndex,
+    (word, wordIndex) => runsOn(words[wordIndex + 1]) && isContent(word) && isSubject(word.key),
   );
 }
 
+/** Returns the degrees that `words` claim for their author; `trained PhD students` claims none. */
 export function readDegrees(words: readonly Word[]): DegreeMention[] {
   const mentions: DegreeMention[] = [];
-  let beyond = 0;
-  words.forEach((word, place) => {
-    if (place < beyond) return;
+  let endIndex = 0;
+  words.forEach((word, index) => {
+    if (index < endIndex) return;
     const award =
-      abbreviated(words, place, word) ??
-      writtenOut(words, place, word) ??
-      unnamed(words, place, word);
+      abbreviated(words, index, word) ??
+      readSpelledOutDegree(words, index, word) ??
+      unnamed(words, index, word);
     if (!award) return;
-    beyond = place + award.length;
-    const subject = subjectOf(words, place, beyond);
-    const inOrder = [...words.slice(place, beyond), ...subject].sort((a, b) => a.start - b.start);
-    mentions.push({ level: award.level, name: award.name, subject, ...spanOf(inOrder) });
+    endIndex = index + award.length;
+    if (runsOn(words[endIndex]) && isPeopleNoun(words[endIndex])) return;
+    const subject = readDegreeSubject(words, index, endIndex);
+    const phrase = [...words.slice(index, endIndex), ...subject].sort((a, b) => a.start - b.start);
+    const abbreviation = word.isAbbreviation ? word.key : initialsOf(phrase);
+    mentions.push({
+      level: award.level,
+      name: award.name,
+      subject,
+      abbreviation,
+      ...spanOf(phrase),
+    });
   });
   return mentions;
 }

@@ -1,4 +1,4 @@
-import { EVERYDAY_ABBREVIATIONS, FUNCTION_WORDS, OFFICE_WORDS } from '../vocabulary/english';
+import { EVERYDAY_ABBREVIATIONS, NEWER_WORDS, OFFICE_WORDS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
 import {
   FORMER_WORDS,
@@ -6,12 +6,22 @@ import {
   JOINING_VERBS,
   LEGAL_SUFFIXES,
   ORGANISATION_WORDS,
+  PROCESS_NOUNS,
   WORDLIKE_NAMES,
 } from '../vocabulary/organisations';
+import { CURRENCY_PREFIXES } from '../vocabulary/quantities';
 import { isRoleNoun, RANK_PREFIXES } from '../vocabulary/roles';
 import { monthNamed } from './dateMentions';
 import type { Word } from './sentences';
-import { hasCapital, isProperName, isContent, isOrdinary, isPossessive, runsOn } from './words';
+import {
+  hasCapital,
+  isProperName,
+  isContent,
+  isFunctionWord,
+  isOrdinary,
+  isPossessive,
+  runsOn,
+} from './words';
 
 /** Words that may be a name, and the place of the first in its sentence. */
 export interface NameRun {
@@ -19,22 +29,32 @@ export interface NameRun {
   first: number;
 }
 
-/** Whether a capital on this word is only habit: a department, a job title, `KPIs`. */
-export function isOfficeWord(word: Word): boolean {
+const GENERIC_WORD_LISTS = [OFFICE_WORDS, NEWER_WORDS, RANK_PREFIXES, CURRENCY_PREFIXES];
+
+/** Whether `word` is often capitalised without being a name: a department, a job title, `KPIs`. */
+export function isGenericWord(word: Word): boolean {
   if (isIn(WORDLIKE_NAMES, word)) return false;
   const singular = word.key.replace(/s$/, '');
   if (isIn(EVERYDAY_ABBREVIATIONS, word) || /^(?:[qh]\d|\p{L})$/u.test(word.key)) return true;
   if (word.text.endsWith('s') && EVERYDAY_ABBREVIATIONS.has(singular)) return true;
-  if (isIn(OFFICE_WORDS, word) || isIn(RANK_PREFIXES, word) || isRoleNoun(singular)) return true;
+  if (GENERIC_WORD_LISTS.some((list) => isIn(list, word)) || isRoleNoun(singular)) return true;
   return (
     /...(?:ing|[st]ion|ment|ship|ic|[ae]nce|ity|ness|ed|ology|al|ly)$/.test(singular) &&
     isOrdinary(word)
   );
 }
 
-/** Every sentence opens with a capital, so there an ordinary word needs more to be a name. */
+/** Whether `name` is a capitalised common phrase: `Case Management`, `Quarterly Reviews`. */
+export function isProcessName(name: readonly Word[]): boolean {
+  const headNoun = name.at(-1)?.key.replace(/(?<![si])s$/, '') ?? '';
+  return PROCESS_NOUNS.has(headNoun) && !name.some(isProperName);
+}
+
+/** Whether `word`, the first of `words`, is a name. Its capital letter is no evidence of that. */
 function opensWithName(words: readonly Word[], word: Word): boolean {
   const next = words[1];
+  // The word before `at` is a job title, even one that the dictionary lacks.
+  if (next?.key === 'at') return false;
   if (isProperName(word) || isPossessive(word)) return true;
   if (/(?:ed|ing|ly)$/.test(word.key) || !next) return false;
   if (isIn(HIRING_VERBS, next) && words[2]?.key === 'me') return true;
@@ -47,14 +67,16 @@ function opensWithName(words: readonly Word[], word: Word): boolean {
 
 function mayBeName(words: readonly Word[], index: number, word: Word): boolean {
   const isCue = isIn(FORMER_WORDS, word) || isIn(JOINING_VERBS, word);
-  if (isCue || isIn(FUNCTION_WORDS, word) || monthNamed(word)) return false;
+  if (isCue || isFunctionWord(word) || monthNamed(word)) return false;
   if (isIn(LEGAL_SUFFIXES, word) && word.gap === ', ') return false;
   return index > 0 || opensWithName(words, word);
 }
 
 function mayBeLowerCaseName(words: readonly Word[], index: number, word: Word): boolean {
   return (
-    isContent(word) && !hasCapital(word) && (words[index - 1]?.key === 'ex' || isProperName(word))
+    isContent(word) &&
+    !hasCapital(word) &&
+    (/^(?:ex|at|for|by)$/.test(words[index - 1]?.key ?? '') || isProperName(word))
   );
 }
 
@@ -96,4 +118,9 @@ export function readLowerCaseNames(words: readonly Word[]): NameRun[] {
   return words.flatMap((word, first) =>
     mayBeLowerCaseName(words, first, word) ? [{ words: [word], first }] : [],
   );
+}
+
+/** A run excludes a common word that starts the sentence. Restores the `Basic` of `Basic Life Support`. */
+export function includeFirstWord(words: readonly Word[], run: NameRun): readonly Word[] {
+  return run.first === 1 && runsOn(run.words[0]) ? words.slice(0, run.words.length + 1) : run.words;
 }

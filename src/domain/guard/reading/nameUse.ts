@@ -1,8 +1,12 @@
 import { isIn } from '../vocabulary/isIn';
 import {
   ADEPT_WORDS,
+  COLLABORATION_WORDS,
+  CONFORMANCE_WORDS,
   DATA_NOUNS,
   EMPLOYMENT_WORDS,
+  ENGAGEMENT_NOUNS,
+  EXPERIENCE_NOUNS,
   FORMER_WORDS,
   HIRING_VERBS,
   JOINING_VERBS,
@@ -11,7 +15,7 @@ import {
   USING_WORDS,
   WORKPLACE_NOUNS,
 } from '../vocabulary/organisations';
-import { isRoleNoun, LEARNERS, WISHING_WORDS } from '../vocabulary/roles';
+import { isRoleNoun, LEARNERS } from '../vocabulary/roles';
 import { monthNamed } from './dateMentions';
 import { readNameRuns } from './nameRuns';
 import type { NameRun } from './nameRuns';
@@ -64,14 +68,14 @@ function isInJobHeading(setting: NameContext): boolean {
 }
 
 function followsTitle({ name, lead }: NameContext): boolean {
-  return isWorker(lead) && !runsOn(name[0]) && !name[0]?.gap.includes(':');
+  return isWorker(lead) && !runsOn(name[0]) && !/[:(]/.test(name[0]?.gap ?? '');
 }
 
 function precedesDate({ next }: NameContext): boolean {
   return monthNamed(next) !== undefined || /^(?:19|20)\d\d$/.test(next?.key ?? '');
 }
 
-function isEmployer(setting: NameContext): boolean {
+function isEmployerUse(setting: NameContext): boolean {
   const { name, lead, beforeLead, nouns } = setting;
   if (name[0]?.gap.endsWith('@ ') || isInJobHeading(setting)) return true;
   if (!lead && isIn(HIRING_VERBS, nouns[0]) && !isWorker(name.at(-1))) return true;
@@ -98,23 +102,22 @@ export function isDesignated(name: readonly Word[]): boolean {
 
 function isOrganisation({ name, lead, beforeLead }: NameContext): boolean {
   if (lead?.key === 'at') return !isIn(ADEPT_WORDS, beforeLead);
+  if (lead?.key === 'from' && isIn(EXPERIENCE_NOUNS, beforeLead)) return true;
   return isDesignated(name);
 }
 
-function isFirm(context: NameContext): boolean {
-  const { name, lead, next, nouns } = context;
-  const headsLine = !lead && /[-–—|] /.test(next?.gap ?? '') && hasCapital(next);
-  if (headsLine || name.some(isPossessive)) return true;
-  return nouns.length === 0
-    ? lead?.key === 'for'
-    : nouns.some((noun) => isIn(WORKPLACE_NOUNS, noun));
+function isCompanyUse({ name, lead, beforeLead, next, nouns }: NameContext): boolean {
+  const startsHeading = !lead && /[-–—|] /.test(next?.gap ?? '') && hasCapital(next);
+  if (startsHeading || name.some(isPossessive)) return true;
+  if (nouns.length > 0) return nouns.some((noun) => isIn(WORKPLACE_NOUNS, noun));
+  return lead?.key === 'for' || (lead?.key === 'with' && isIn(COLLABORATION_WORDS, beforeLead));
 }
 
-function isPartner(context: NameContext): boolean {
+function isPartnerUse(context: NameContext): boolean {
   const { lead, nouns } = context;
   if (followsTitle(context) || precedesDate(context) || isIn(FORMER_WORDS, lead)) return true;
   if (nouns.length === 0) return /^(?:with|by|from|to|within|through|via)$/.test(lead?.key ?? '');
-  return nouns.some(({ key }) => isRoleNoun(key) || key === 'trained');
+  return nouns.some((noun) => isRoleNoun(noun.key) || isIn(ENGAGEMENT_NOUNS, noun));
 }
 
 function precedesDataNoun(words: readonly Word[], { first }: NameRun): boolean {
@@ -135,27 +138,60 @@ function isExampleOfOrganisation(words: readonly Word[], { first }: NameRun): bo
 export function getNameUse(words: readonly Word[], run: NameRun): NameUse {
   const context = settingOf(words, run);
   if (isIn(JOINING_VERBS, context.lead) && precedesDataNoun(words, run)) return 'tool';
-  if (isEmployer(context)) return 'employer';
+  if (isEmployerUse(context)) return 'employer';
   if (isOrganisation(context)) return 'organisation';
-  if (isFirm(context) || isExampleOfOrganisation(words, run)) return 'firm';
-  if (isPartner(context)) return 'partner';
-  if (isIn(USING_WORDS, context.lead) || context.lead?.key === 'at') return 'tool';
+  if (isCompanyUse(context) || isExampleOfOrganisation(words, run)) return 'firm';
+  if (isPartnerUse(context))
+    return isIn(CONFORMANCE_WORDS, context.beforeLead) ? 'tool' : 'partner';
+  // Product names take no article: `in the NHS` is an organisation, and `in Excel` is a tool.
+  const hasArticle = words[run.first - 1]?.key === 'the' && context.nouns.length === 0;
+  if (isIn(USING_WORDS, context.lead) || context.lead?.key === 'at')
+    return hasArticle ? 'partner' : 'tool';
   return context.nouns.length > 0 ? 'modifier' : 'unclear';
+}
+
+export interface Name extends NameRun {
+  use: NameUse;
+}
+
+function isConjunction(word: Word | undefined): boolean {
+  return /^(?:and|or|then)$/.test(word?.key ?? '');
+}
+
+/** Returns the use that `run` inherits as a list item: `at Contoso and Fabrikam`, `SQL, Looker`. */
+function getInheritedUse(words: readonly Word[], run: NameRun, previous: Name): NameUse {
+  const distance = run.first - previous.first - previous.words.length;
+  if (distance === 1 && isConjunction(words[run.first - 1])) return previous.use;
+  if (distance > 0) return 'unclear';
+  // After `at Contoso,` comes a location, unless the list continues.
+  const listContinues = isConjunction(words[run.first + run.words.length]);
+  return listContinues || previous.use === 'tool' ? previous.use : 'unclear';
+}
+
+/** Returns each capitalised name with its use. `getKnownUse` gives a name's use in the evidence. */
+export function readNames(
+  words: readonly Word[],
+  getKnownUse?: (name: readonly Word[]) => NameUse | undefined,
+): Name[] {
+  const names: Name[] = [];
+  for (const run of readNameRuns(words)) {
+    const previous = names.at(-1);
+    let use = getNameUse(words, run);
+    if (previous && use === 'unclear') {
+      const isExplicit = previous.use === 'employer' || previous.use === 'organisation';
+      const previousUse = isExplicit
+        ? previous.use
+        : (getKnownUse?.(previous.words) ?? previous.use);
+      use = getInheritedUse(words, run, { ...previous, use: previousUse });
+    }
+    names.push({ ...run, use });
+  }
+  return names;
 }
 
 /** Returns the names in `words` whose `NameUse` is one of `uses`. */
 export function findNamesByUse(words: readonly Word[], ...uses: NameUse[]): Terms[] {
-  return readNameRuns(words)
-    .filter((run) => uses.includes(getNameUse(words, run)))
-    .map((run) => buildTerms(run.words));
-}
-
-/** Whether the word at `place` is part of a hope, as in `keen to join Contoso`. */
-export function isWishedFor(words: readonly Word[], place: number): boolean {
-  const isPast = (word: Word): boolean =>
-    /^(?:after|having|while|formerly|previously|ex|from|years|\w{3,}ed)$/.test(word.key);
-  const isInWish = (word: Word): boolean => isIn(WISHING_WORDS, word) || !isPast(word);
-  const near = phraseBefore(words, place, isInWish);
-  const further = phraseBefore(words, place - near.length, isInWish);
-  return [...further, ...near].some((word) => isIn(WISHING_WORDS, word));
+  return readNames(words)
+    .filter(({ use }) => uses.includes(use))
+    .map((name) => buildTerms(name.words));
 }

@@ -1,8 +1,10 @@
 import { isIn } from '../vocabulary/isIn';
 import {
   AMOUNT_WORDS,
+  CURRENCY_PREFIXES,
   FRACTIONS,
   NUMBER_WORDS,
+  RATE_INTERVALS,
   SCALES,
   UNIT_WORDS,
 } from '../vocabulary/quantities';
@@ -15,6 +17,8 @@ import type { Span } from './words';
 export interface Quantity extends Span {
   value: number;
   unit: Unit;
+  /** The entry of `RATE_INTERVALS` that follows the amount. */
+  rateInterval?: RegExp;
   /** Stems of the nearest words on each side, which say what is being counted. */
   before: string[];
   after: string[];
@@ -45,7 +49,7 @@ function inWords(word: Word, next: Word | undefined): Amount | undefined {
   return { value: value + (ones ?? 0), length: ones ? 2 : 1 };
 }
 
-function amountAt(words: readonly Word[], index: number, word: Word): Amount | undefined {
+function readAmount(words: readonly Word[], index: number, word: Word): Amount | undefined {
   const implied = AMOUNT_WORDS.find((amount) => isIn(amount.words, word));
   if (implied) return { value: implied.value, unit: implied.unit, length: 1 };
   const fraction = FRACTIONS.get(word.key);
@@ -75,15 +79,23 @@ function toQuantity(sentence: Sentence, index: number, amount: Amount): Quantity
   const following = sentence.text.slice(end - sentence.start, end - sentence.start + 10);
   const [percent = ''] = /^(?: ?%| per cent)/.exec(following) ?? [];
   const [currency = ''] = /\p{Sc}$/u.exec(words[index]?.gap ?? '') ?? [];
-  const isMoney = currency !== '' || /^ ?\p{Sc}(?!\d)/u.test(following);
+  const isMoney =
+    currency !== '' ||
+    isIn(CURRENCY_PREFIXES, words[index - 1]) ||
+    /^ ?\p{Sc}(?!\d)/u.test(following);
   // `30 Year 4 pupils` are not thirty years.
   const unitWord = /^\d$/.test(words[endIndex + 1]?.key ?? '') ? undefined : words[endIndex];
   const named = amount.unit ?? UNIT_WORDS.get(unitWord?.key ?? '') ?? 'count';
+  const nextWords = words
+    .slice(endIndex, endIndex + 3)
+    .map(({ key }) => key)
+    .join(' ');
   return {
     start: start - currency.length,
     end: end + percent.length,
     value: Number(amount.value.toPrecision(12)),
     unit: percent ? 'percent' : isMoney ? 'money' : named,
+    rateInterval: RATE_INTERVALS.find((pattern) => pattern.test(nextWords)),
     before: stemsOf(phraseBefore(words, index, () => true)).reverse(),
     after: stemsOf(phraseFrom(words, endIndex, () => true)),
   };
@@ -96,7 +108,7 @@ export function readQuantities(sentence: Sentence): Quantity[] {
   let readUpTo = -1;
   sentence.words.forEach((word, place) => {
     readUpTo = Math.max(readUpTo, dateEnds.get(place) ?? -1);
-    const amount = place > readUpTo && amountAt(sentence.words, place, word);
+    const amount = place > readUpTo && readAmount(sentence.words, place, word);
     if (!amount) return;
     quantities.push(toQuantity(sentence, place, amount));
     readUpTo = place + amount.length - 1;

@@ -23,11 +23,19 @@ export interface Sentence {
   start: number;
 }
 
-const WORD =
-  /\d{1,3}(?:,\d{3}){1,6}(?:\.\d+)?(?!\d)|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[.'’&][\p{L}\p{N}]+|:\d+)*/gu;
+const WORD = new RegExp(
+  [
+    // The letters of `R2.4m` or `ISO9001`, so that the number is a separate word.
+    String.raw`\p{Lu}{1,3}(?=\d{3}|\d{1,2}(?:[.,]\d|[kKmM]\b|bn\b| million))`,
+    // Grouped digits: `12,000`, and the Indian `1,20,000`.
+    String.raw`\d{1,3}(?:,\d{2,3}){0,5},\d{3}(?:\.\d+)?(?!\d)`,
+    String.raw`[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[.'’&][\p{L}\p{N}]+|:\d+)*`,
+  ].join('|'),
+  'gu',
+);
 const LINE_BREAK = /[\n\r\v\f\u2028\u2029•]/;
 const SHORTENED = wordSet(`
-  st mt dr mr mrs prof sr jr eg ie no vs approx jan feb mar apr jun jul aug sep sept oct nov dec`);
+  st mt rs pvt dr mr mrs prof sr jr eg ie no vs approx jan feb mar apr jun jul aug sep sept oct nov dec`);
 const LONGEST_STEMMED = 40;
 /** Longer sentences are split, which bounds the cost of every per-sentence check. */
 const MAX_SENTENCE_WORDS = 200;
@@ -38,18 +46,26 @@ type Forms = Pick<Word, 'key' | 'stem' | 'isAbbreviation'>;
 const formsCache = new Map<string, Forms>();
 const MAX_CACHE_SIZE = 30_000;
 
+/** Returns the same stem for British and American spellings, and for `Müller` and `Mueller`. */
+export function computeStem(key: string): string {
+  if (key.length > LONGEST_STEMMED) return key;
+  const spelling = (SYNONYMS.get(key) ?? key)
+    .replace(/([iy])s(e[ds]?|ing|ations?)$/, '$1z$2')
+    .replace(/([tb])re(s?)$/, '$1er$2')
+    .replace(/(?<=...)our/, 'or')
+    .replace(/([phn])ae([dmsc])(?=...)/, '$1e$2')
+    .replace(/(ap|og|ac)ist$/, '$1y');
+  return stemmer(spelling).replace(/([aou])e(?=..)/g, '$1');
+}
+
 function computeForms(text: string): Forms {
   const folded = fold(text).replace(/’/g, "'").replace(/'s$/, '');
   const key = /^\d/.test(folded) ? folded : folded.replace(/\./g, '');
-  const spelling = (SYNONYMS.get(key) ?? key)
-    .replace(/is(ed?|ing|ation)$/, 'iz$1')
-    .replace(/(ap|og|ac)ist$/, '$1y');
-  const stem = key.length > LONGEST_STEMMED ? key : stemmer(spelling);
-  const capitals = text.match(/\p{Lu}/gu)?.length ?? 0;
+  const capitalCount = text.match(/\p{Lu}/gu)?.length ?? 0;
   const forms = {
     key,
-    stem,
-    isAbbreviation: capitals >= 2 && key.length <= Math.min(6, capitals * 2),
+    stem: computeStem(key),
+    isAbbreviation: capitalCount >= 2 && key.length <= Math.min(6, capitalCount * 2),
   };
   if (formsCache.size === MAX_CACHE_SIZE) formsCache.clear();
   formsCache.set(text, forms);

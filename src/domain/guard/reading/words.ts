@@ -1,5 +1,6 @@
 import { FUNCTION_WORDS, isEnglishWord } from '../vocabulary/english';
 import { WORDLIKE_NAMES } from '../vocabulary/organisations';
+import { isRoleNoun, LEARNERS } from '../vocabulary/roles';
 import type { Word } from './sentences';
 
 export interface Span {
@@ -19,8 +20,20 @@ export function isPossessive(word: Word | undefined): boolean {
   return word !== undefined && /['’]s$/i.test(word.text);
 }
 
+/** The abbreviations `US`, `IT` and `WHO` are not pronouns. */
+export function isFunctionWord({ key, isAbbreviation }: Word): boolean {
+  return FUNCTION_WORDS.has(key) && !(isAbbreviation && /^(?:us|it|who)$/.test(key));
+}
+
 export function isContent(word: Word | undefined): boolean {
-  return word !== undefined && /^\p{L}/u.test(word.key) && !FUNCTION_WORDS.has(word.key);
+  return word !== undefined && /^\p{L}/u.test(word.key) && !isFunctionWord(word);
+}
+
+/** Whether `word` denotes several people: `staff`, `nurses`, `students`. */
+export function isPeopleNoun(word: Word | undefined): boolean {
+  if (!word?.key.endsWith('s')) return word?.stem === 'staff';
+  const singular = word.key.slice(0, -1);
+  return word.stem === 'staff' || isRoleNoun(singular) || LEARNERS.has(singular);
 }
 
 export function isOrdinary(word: Word): boolean {
@@ -69,4 +82,20 @@ export function phraseBefore(words: readonly Word[], until: number, belongs: Bel
   const behind = words.slice(Math.max(0, until - LONGEST_PHRASE), until).reverse();
   const stop = behind.findIndex((word, step) => !belongs(word, until - 1 - step));
   return (stop < 0 ? behind : behind.slice(0, stop)).reverse();
+}
+
+/** Whether the dictionary has most of the lower-case `words`. */
+export function isEnglishText(words: readonly Word[]): boolean {
+  const lowerCaseWords = words.filter((word) => /^\p{Ll}{3,}$/u.test(word.text));
+  const unlistedCount = lowerCaseWords.filter((word) => !isOrdinary(word)).length;
+  return unlistedCount < 3 || unlistedCount * 3 < lowerCaseWords.length;
+}
+
+export function splitAtPunctuation(words: readonly Word[]): Word[][] {
+  const phrases: Word[][] = [];
+  words.forEach((word, index) => {
+    if (index === 0 || !/^(?:\.? +|[-‑]| & )$/.test(word.gap)) phrases.push([]);
+    phrases.at(-1)?.push(word);
+  });
+  return phrases;
 }

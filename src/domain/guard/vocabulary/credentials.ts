@@ -15,10 +15,10 @@ export const CREDENTIAL_NOUNS = wordSet(`
 /** These name a credential only beside a name: `CSCS card`, `member of RICS`. */
 export const NAMED_CREDENTIAL_NOUNS = wordSet(`
   card ticket member membership fellow registration clearance belt charter licences licenses award
-  endorsement`);
+  endorsement endorsements`);
 
 /** What marks a course as a first taste, which certifies nobody. */
-export const TASTER_WORDS = wordSet(`
+export const INTRODUCTORY_WORDS = wordSet(`
   introduction intro introductory basics beginner beginners awareness prep preparation overview`);
 
 /** Words around a credential that are no part of its name. */
@@ -27,7 +27,7 @@ export const CREDENTIAL_FILLER = wordSet(`
   formal online short recent holds hold holding held holder earned earning gained gaining obtained
   completed completing achieved awarded received passed took renewed maintained maintains maintain
   keeps kept brings bringing combines combining hons honours honors degree level state status
-  training university college date strong solid`);
+  training university college date strong solid trade`);
 
 /** Abbreviations that are a credential wherever they stand. Others are known by their context. */
 export const CREDENTIAL_ABBREVIATIONS = wordSet(`
@@ -39,7 +39,8 @@ export const CREDENTIAL_ABBREVIATIONS = wordSet(`
 export const SUBJECTS = wordSet(`
   law medicine nursing midwifery pharmacy engineering science sciences chemistry history geography
   philosophy business finance accounting accountancy marketing management administration education
-  computing architecture journalism literature music art arts design hospitality health maths math`);
+  computing architecture journalism literature music art arts design hospitality health maths math
+  biology communication communications commerce studies statistics`);
 
 export function isSubject(key: string): boolean {
   return SUBJECTS.has(key) || /...(?:ics|ology)$/.test(key);
@@ -77,3 +78,20 @@ export const PROTECTED_TITLES = wordSet(`
 
 /** A word in the name of a vendor's certificate: `Contoso Desktop Specialist`. */
 export const CERTIFICATE_TIERS = wordSet('specialist associate professional practitioner expert');
+
+/** Roles in which `qualified` asserts a credential, and not only experience of the job. */
+export const EXAMINED_ROLES = wordSet('accountant auditor surveyor engineer teacher nurse');
+
+/** Words that a list of courses uses in its headings and annotations. */
+export const ENTRY_FILLER = wordSet(`
+  courses coursework development learning education continuing continuous additional selected key trained
+  issued graduated graduate expected progress class`);
+
+/** Credential nouns that also name things handled at work: `software licence`, `lead qualification`. */
+export const AMBIGUOUS_CREDENTIAL_NOUNS = wordSet(`
+  certificate certificates licence license permit course qualification accreditation credentials`);
+
+/** Words that state possession of a credential. */
+export const POSSESSION_WORDS = wordSet(`
+  with has have hold holds holding held holder earned gained obtained completed completing achieved
+  awarded received passed took renewed valid current clean full backed plus`);

@@ -19,6 +19,7 @@ export const DEGREES: readonly (readonly [DegreeLevel, string, string?])[] = [
   ['bachelor', 'bcom bcomm', 'commerce'],
   ['bachelor', 'bed', 'education'],
   ['bachelor', 'bfa', 'fine arts'],
+  ['bachelor', 'bsw', 'social work'],
   ['bachelor', 'llb', 'laws'],
   ['bachelor', 'mbbs mbchb', 'medicine'],
   ['postgraduate', 'pgce pgcert'],
@@ -27,6 +28,8 @@ export const DEGREES: readonly (readonly [DegreeLevel, string, string?])[] = [
   ['master', 'ma', 'arts'],
   ['master', 'meng', 'engineering'],
   ['master', 'mba emba', 'business administration'],
+  ['master', 'mcom', 'commerce'],
+  ['master', 'mtech', 'technology'],
   ['master', 'med', 'education'],
   ['master', 'mfa', 'fine arts'],
   ['master', 'mph', 'public health'],
@@ -41,6 +44,8 @@ export const DEGREES: readonly (readonly [DegreeLevel, string, string?])[] = [
   ['doctor', 'md', 'medicine'],
   ['doctor', 'dnp', 'nursing practice'],
   ['doctor', 'pharmd', 'pharmacy'],
+  ['doctor', 'dpt', 'physical therapy'],
+  ['doctor', 'psyd', 'psychology'],
   ['doctor', 'jd', 'law'],
 ];
 
@@ -72,9 +77,10 @@ export const PLAIN_LEVEL_WORDS = wordSet('bachelor bachelors doctorate doctoral 
 /** Each class of degree, as people write it. */
 export const DEGREE_CLASSES: Readonly<Record<string, RegExp>> = {
   first:
-    /\b(?:first|1st)[- ]class(?= (?:hono|hons|degree|graduate|b\.?(?:sc|a|eng)\b|bachelor|\w{1,20} (?:degree|graduate))|[),.]|$)|\b(?:a|grade) (?:first|1st)(?= in\b|[),.]|$)|[,(] ?(?:first|1st)\)?\.?$/gi,
-  upperSecond: /\b2:(?:1|i)\b|\bupper[- ]second\b|\bgrade 2\.1\b/gi,
-  lowerSecond: /\b2:(?:2|ii)\b|\blower[- ]second\b|\bgrade 2\.2\b/gi,
+    /\b(?:first|1st)[- ]class(?= (?:hono|hons|degree|graduate|b\.?(?:sc|a|eng)\b|bachelor|\w{1,20} (?:degree|graduate))|[),.]|$)|\b(?:a|grade) (?:first|1st)(?= in\b|[),.]|$)|[,(] ?(?:first|1st)(?=\)|\.?$)/gi,
+  upperSecond: /\b2:(?:1|i)\b|\bupper[- ]second\b|\bsecond[- ]class\W{1,2}upper\b|\bgrade 2\.1\b/gi,
+  lowerSecond:
+    /\b2:(?:2|ii)\b|\blower[- ]second\b|\bsecond[- ]class\W{1,2}lower\b|\bgrade 2\.2\b/gi,
   distinction: /(?:\b(?:with|a|grade) |[,(] ?)distinction\b/gi,
   merit: /(?:\b(?:with|grade) |[,(] ?)merit\b/gi,
   cumLaude: /\bcum laude\b/gi,

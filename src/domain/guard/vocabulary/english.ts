@@ -28,14 +28,15 @@ export const OFFICE_WORDS = wordSet(`
   remote hybrid freelance contract temporary permanent volunteer general junior senior front back
   house end month core cloud web software systems security reports dashboards hons honours honors
   monday tuesday wednesday thursday friday saturday sunday christmas easter black
-  spring summer autumn fall winter english`);
+  spring summer autumn fall winter english tickets licences licenses class`);
 
 /** Abbreviations of working life that name neither an employer nor a credential. */
 export const EVERYDAY_ABBREVIATIONS = wordSet(`
   kpi okr roi sla sop crm erp hr it qa qc ux ui api etl elt bi mi ai ml b2b b2c saas seo sem ppc
   pr p&l r&d m&a fp&a h&s l&d f&b a&e ceo cfo cto coo cio cmo vp cv uk us usa eu emea apac vat fte
   sme pos epos sku foh boh yoy mom ytd eod ci cd mvp poc uat faq pdf csv pc tv ppe cpd icu er ed
-  mdt ehr emr epr iv gp ecg sen send eal hvac fmcg gbp usd eur gpa am pm ap ar gm id esg cms`);
+  mdt ehr emr epr iv gp ecg sen send eal hvac fmcg gbp usd eur gpa am pm ap ar gm id esg cms
+  fy csat nps arr mrr cac ctr roas cx iot stem esl lms ats hris hse ehs wms rfp nda dei ngo`);
 
 /** The list is sorted, and searching it spares every cold start from indexing 275,000 words. */
 function isListed(key: string): boolean {
@@ -49,10 +50,12 @@ function isListed(key: string): boolean {
   return dictionary[low] === key;
 }
 
-const NEWER_WORDS = wordSet(`
+/** Common nouns and prefixes that the dictionary lacks. */
+export const NEWER_WORDS = wordSet(`
   dataset datasets backend frontend fullstack codebase codebases microservice microservices devops
   fintech edtech roadmap roadmaps runbook runbooks chatbot chatbots omnichannel observability hoc
-  onboarding offboarding perioperative periop preop postop multi pre non co eco cyber`);
+  onboarding offboarding perioperative periop preop postop multi pre non co eco cyber
+  ecommerce elearning telehealth lifecycle agritech healthtech martech proptech mlops`);
 
 /** Whether a folded word is ordinary English, which a name usually is not. */
 export function isEnglishWord(key: string): boolean {

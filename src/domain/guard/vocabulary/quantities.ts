@@ -15,6 +15,11 @@ export const SCALES: ReadonlyMap<string, number> = new Map(
     hundred: 100,
     k: 1e3,
     thousand: 1e3,
+    lakh: 1e5,
+    lakhs: 1e5,
+    crore: 1e7,
+    crores: 1e7,
+    cr: 1e7,
     m: 1e6,
     mn: 1e6,
     mm: 1e6,
@@ -50,8 +55,8 @@ export const UNIT_WORDS: ReadonlyMap<string, Unit> = new Map(
 
 /** Words that state an amount without a number. */
 export const AMOUNT_WORDS = [
-  { words: wordSet('doubled doubling twice twofold'), value: 2, unit: 'times' },
-  { words: wordSet('tripled tripling trebled threefold'), value: 3, unit: 'times' },
+  { words: wordSet('double doubled doubling twice twofold'), value: 2, unit: 'times' },
+  { words: wordSet('triple tripled tripling trebled threefold'), value: 3, unit: 'times' },
   { words: wordSet('quadrupled quadrupling fourfold'), value: 4, unit: 'times' },
   { words: wordSet('fivefold'), value: 5, unit: 'times' },
   { words: wordSet('tenfold'), value: 10, unit: 'times' },
@@ -91,3 +96,33 @@ export const YEAR_LEADS = wordSet(`
   circa fy`);
 
 export const ONGOING_WORDS = wordSet('present current now today date ongoing');
+
+/** Currency codes and letter symbols that precede an amount: `AED 40,000`, `R2.4m`. */
+export const CURRENCY_PREFIXES = wordSet(`
+  usd gbp eur cad aud nzd sgd hkd chf sek nok dkk pln aed sar qar inr pkr ngn kes zar brl mxn jpy
+  cny rmb myr r rs rm ksh`);
+
+/** German, French, Spanish and Portuguese. Some are also names, so they count only before a year. */
+export const NON_ENGLISH_MONTHS = [
+  'januar janvier enero janeiro',
+  'februar fevrier febrero fevereiro',
+  'marz mars marzo marco',
+  'avril abril',
+  'mai mayo maio',
+  'juni juin junio junho',
+  'juli juillet julio julho',
+  'aout agosto',
+  'septembre septiembre setembro',
+  'oktober octobre octubre outubro',
+  'novembre noviembre novembro',
+  'dezember decembre diciembre dezembro',
+].map((names) => wordSet(names));
+
+/** The intervals of a rate, as in `a month` or `monthly`. */
+export const RATE_INTERVALS = [
+  /\b(?:(?:an|per|each|every) hour|hourly)\b/,
+  /\b(?:(?:a|per|each|every) (?:day|night|shift)|daily|nightly)\b/,
+  /\b(?:(?:a|per|each|every) week|weekly)\b/,
+  /\b(?:(?:a|per|each|every) month|monthly)\b/,
+  /\b(?:(?:a|per|each|every) (?:year|annum)|yearly|annual|annually)\b/,
+];

@@ -6,7 +6,7 @@ const ROLES_WITHOUT_SUFFIX = wordSet(`
   employee intern trainee apprentice graduate alumnus alumna alum veteran mechanic paramedic clerk
   representative rep operative aide guard lifeguard pilot surgeon attorney barista secretary agent
   actuary expert principal president superintendent foreman steward notary marshal staffer master
-  carpenter barrister paralegal`);
+  carpenter barrister paralegal volunteer`);
 
 const NOT_ROLES = wordSet(`
   customer user supplier order number paper water power computer server meter register quarter
@@ -42,6 +42,25 @@ export const LEADING_VERBS = wordSet(`
   chaired championed commanded`);
 
 /** Words that make the rest of a sentence a wish, not a claim. */
-export const WISHING_WORDS = wordSet(`
-  seeking seek seeks looking keen eager hoping hope hopes aiming aim aims applying excited ready
-  aspiring wants want wishing wish interested targeting`);
+export const ASPIRATION_WORDS = wordSet(`
+  seeking seek seeks looking keen eager hoping hope hopes aiming aim aims objective goal excited ready
+  aspiring wants want wishing wish interested targeting pursuing poised`);
+
+/** Words that address a sentence to the prospective employer: `a good fit for Contoso`. */
+export const APPLICATION_WORDS = wordSet(`
+  applying bring brings bringing offer offers offering contribute suited suits fit fits match matches aligned
+  aligns positioned placed prepared equipped motivated drawn attracted inspired admire admires
+  enthusiastic passionate candidate applicant application opportunity vacancy next would will can`);
+
+/** Leadership verbs that also describe individual work: `managed a caseload`. */
+export const OWNERSHIP_VERBS = wordSet('managed manage manages managing owned owns ran');
+
+/** Words by which evidence states that the user initiated the work or was in charge of it. */
+export const INITIATIVE_WORDS = wordSet(`
+  started launched created established introduced initiated organised organized set run runs running
+  charge responsible`);
+
+/** Words by which evidence states that the user had a supporting role. */
+export const SUPPORTING_WORDS = wordSet(`
+  help helped helping assist assisted assisting support supported supporting contribute contributed
+  participated part member involved shadowed`);
