@@ -40,7 +40,8 @@ function withoutRepeats(lines: readonly string[]): string[] {
 
 /**
  * What a posting asks of a candidate, in its own words and order, without its duties, benefits and
- * legal notices. It reads English, German, French and Spanish.
+ * legal notices. Supports English, German, French and Spanish, and lists under Dutch, Italian and
+ * Portuguese headings.
  */
 export function findRequirements(postingText: string): string[] {
   const sections = readSections(postingText);

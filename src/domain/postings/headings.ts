@@ -12,7 +12,7 @@ import {
 export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MOST_WORDS_UNMARKED = 7;
-const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$/;
+const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
 function namesRequirements(text: string): boolean {
@@ -26,7 +26,7 @@ function namesRequirements(text: string): boolean {
 function knownTopic(text: string): Topic | undefined {
   const words = plainWords(text);
   if (namesRequirements(text)) return 'requirements';
-  if (ASKING_HEADING.test(words) && !/opportunit|responsib|benefit|access to/.test(words))
+  if (ASKING_HEADING.test(words) && !/opportunit\w+ to|responsib|benefit|access to/.test(words))
     return 'requirements';
   if (DUTY_HEADING.test(words)) return 'duties';
   return ASIDE_HEADING.test(words) ? 'aside' : undefined;

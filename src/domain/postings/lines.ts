@@ -12,6 +12,10 @@ const LOST_BREAK = new RegExp(
     // A bullet in the middle of a line. French also writes `motivé·e`.
     String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
     String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
+    // `programs.* Solid`.
+    String.raw`(?=\* \p{Lu})(?<=\S)`,
+    // `IntegrityTime`, `UnitsBackground`, but not `SalesForce` or `SuccessFactors`.
+    String.raw`(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3}(?:[a-rt-z]s|tion|ment|ity|ing|[ae]nce))`,
     // `as assigned Requirements:`.
     String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} )`,
     // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
@@ -30,7 +34,7 @@ const LOST_BREAK = new RegExp(
 const SPACED_BREAK = new RegExp(
   [
     String.raw`(?<=\s)\s(?=[\p{Lu}\d])`,
-    String.raw`\s(?=[*o] \p{Lu})`,
+    String.raw`\s(?=(?:[*o]|\d{1,2}\)) \p{Lu})`,
     // `teamwork Ability to`, but not `and Ability to` or `Strong Ability to`.
     String.raw` (?=${LINE_OPENER}(?:['’]s)? \p{Ll})(?<=(?: \p{Ll}{5,24}|\)) )`,
   ].join('|'),

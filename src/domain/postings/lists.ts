@@ -10,7 +10,7 @@ const WEIGHTS: Record<Tone, number> = {
   wish: 1,
   hint: 1,
   plain: 0,
-  duty: -0.5,
+  duty: -1,
   pitch: -1.5,
   aside: -2,
 };

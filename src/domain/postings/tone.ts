@@ -1,6 +1,12 @@
 import { plainWords } from './lines';
 import { ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
-import { DEMAND, REQUIREMENT_OPENING, REQUIREMENT_WORD, WISH } from './vocabulary/asking';
+import {
+  CANDIDATE_DESCRIPTION,
+  DEMAND,
+  JOB_DESCRIPTION,
+  REQUIREMENT_OPENING,
+  REQUIREMENT_WORD,
+} from './vocabulary/asking';
 import { FACT_LABEL } from './vocabulary/headings';
 
 /**
@@ -24,7 +30,7 @@ export function toneOf(sentence: string): Tone {
   const isPitch = SELF_DESCRIPTION.test(words);
   if (DEMAND.test(words) && (hints || !isPitch)) return 'demand';
   if (DUTY_OPENING.test(words)) return 'duty';
-  if (hints && WISH.test(words)) return 'wish';
+  if (hints && CANDIDATE_DESCRIPTION.test(words) && !JOB_DESCRIPTION.test(words)) return 'wish';
   if (isPitch) return 'pitch';
   return hints ? 'hint' : 'plain';
 }

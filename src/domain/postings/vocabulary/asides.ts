@@ -21,7 +21,7 @@ export const ASIDE = anywhere(
   `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
    tage urlaub, altersvorsorge, flexible arbeitszeit*, lebenslauf`,
   `offrons, proposons, rejoi(ns|gnez), jours? de teletravail, brut annuel, candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,
-  `ofrecemos, igualdad de oportunidades, orientacion sexual, envia* ~ (cv|curriculum), postula*, aplica (ya|ahora|hoy),
+  `ofrecemos, igualdad de oportunidades, orientacion sexual, envia* ~ (cv|curriculum), postula*, aplicar? (ya|ahora|hoy),
    salario competitivo, hoja de vida, interesados, tipo de puesto`,
 );
 
@@ -36,7 +36,8 @@ export const DUTY_OPENING = atStart(
   `(to )?(assist|provide|perform|ensure|maintain|manage|develop|support|prepare|coordinate|conduct|create|
    collaborate|participate|monitor|review|implement|oversee|lead|deliver|build|design|analy[sz]e|identify|
    contribute|attend|respond|carry out|undertake|liaise|partner|drive|establish|evaluate|serve|act|help|own|
-   complete|promote|process|handle|operate|execute|define|translate|answer|greet|supervise|administer)s?,
+   complete|promote|process|handle|operate|execute|define|translate|answer|greet|supervise|administer|
+   facilitate|resolve|assess|track|update|submit|investigate|generate|represent|advise|recommend)s?,
    works? (with|closely), responsible for, other duties, you('ll| will) (be responsible|work|lead|join|support)`,
   `concevoir, developper, assurer, participer, contribuer, garantir, accompagner, gerer, realiser, mettre,
    realizar, gestionar, apoyar, elaborar, coordinar, asegurar, brindar, mantener, desarrollar, colaborar`,

@@ -6,7 +6,7 @@ const QUALITY = `(an? )?([a-z]+ly |rock )?(strong|excellent|good|great|solid|pro
 
 /** How a line that states a requirement opens. */
 export const REQUIREMENT_OPENING = atStart(
-  `${QUALITY} ~ ~ (experience|knowledge|understanding|skills?|ability|background|command|grasp|record|
+  `(have |possess(es)? |demonstrates? )?${QUALITY} ~ ~ (experience|knowledge|understanding|skills?|ability|background|command|grasp|record|
    communicat*|proficiency|attention|familiarity|expertise),
    experience (in|of|with|working|using|as|[a-z]+ing), experienced (in|with), (an? )?(knowledge|understanding|
    awareness|evidence|mastery) (of|in|and), (the )?ability to, able to, capable of, familiar*, proficien*,
@@ -15,7 +15,8 @@ export const REQUIREMENT_OPENING = atStart(
    [0-9]+ ~ (years?|yrs|months)'? ~ (experience|in|as|working), (an? )?(bachelor|master|associate)('?s| degree| of),
    (an? )?~ degree (in|or|from), (bs|ba|ms|bsc|msc|phd) (in|or), high school (diploma|graduate|degree|or),
    (an? )?(valid|current|active|full) ~ ~ (licen[cs]e|licensure|certification|registration|clearance),
-   educated to, graduat(e|ion) (of|from), (hold|possess) an?, you (have|bring|hold|possess) ~ ~ (experience|
+   have (experience|knowledge|a minimum|at least), be (proficient|familiar|fluent), background in, expert in,
+   educated to, graduat(e|ion) (of|from), (hold|possess(es)?) an?, you (have|bring|hold|possess) ~ ~ (experience|
    knowledge|degree|skills|understanding|ability|background)`,
   `(erfolgreich )?abgeschlossene*, ~ *(erfahrung|erfahrungen|kenntnisse) (in|im|mit|als|der|von), bereitschaft,
    (sehr gute|gute|fundierte|mehrjahrige|ausgepragte|fliessende|verhandlungssichere|sicherer)*,
@@ -37,23 +38,36 @@ export const DEMAND = anywhere(
    (you'll|will) (also |ideally )?be (an? )?(experienced|qualified|registered|educated|knowledgeable),
    (is|are|be) (also |highly |strongly |absolutely )?(essential|desirable|desired|preferred|preferable|advantageous|
    beneficial|an? ~ (must|plus|advantage|asset|necessity|requirement)), essential that, a (big |huge )?plus,
-   (experience|degree|diploma|ged|skills|knowledge|licen[cs]e|certification|registration|qualification|
+   (experience|degree|diploma|ged|skills|knowledge|licen[cs]es?|certifications?|registration|qualifications?|
    citizenship|transportation) ~ ~ (required|preferred|essential|desirable),
    (you|you'll|candidates?|applicants?|holder|they) (will |would |should )?(also |ideally )?(have|hold|possess|bring|has) ~ ~
-   (experience|knowledge|skills|degree|qualifications?|understanding|ability|background|record),
-   (role|position|post|job) requires ~ ~ (experience|knowledge|skills|degree|ability|someone)`,
+   (experiences?|knowledge|skills|degree|qualifications?|understanding|ability|background|record),
+   ((role|position|post|job) requires|will require) ~ ~ (experience|expertise|knowledge|skills|degree|ability|someone|
+   years|minimum)`,
   `von vorteil, wunschenswert, erforderlich, vorausgesetzt, setzen wir voraus, ein plus`,
   `(est|serait|sont|seraient) (un ~ (plus|atout)|indispensables?|requise?s?|exigee?s?|appreciee?s?)`,
   `se (requiere|valorara|valora), (es|son) (indispensables?|imprescindibles?|deseables?|un plus),
    debe(s|ra|ras)? (tener|contar|poseer)`,
 );
 
-/** How prose describes the person that it hopes for. */
-export const WISH = anywhere(
-  `(looking for|seeking|seeks|need|require|recruit) ~ ~ ~ (with ~ ~ (experience|skills|knowledge|background)|who), (ideal|successful|right) (candidate|applicant|person)s?,
-   (you'll|(you|they|holder) (will|should)) (also )?(be an?|have), if you (are|have), you (have|are an?),
-   (key|personal) (attributes|qualities|skills)`,
+/** Phrases that describe the candidate. They state a requirement together with a `REQUIREMENT_WORD`. */
+export const CANDIDATE_DESCRIPTION = anywhere(
+  `(looking for|seeking|seeks|in search of|searching for|need|require|recruit|appoint|suit|opportunity for) ~ ~ ~ (who|
+   with ~ ~ (experience|expertise|skills|knowledge|background|passion)),
+   (looking for|seeking|need|want) (someone|somebody|you to|people|individuals|candidates|applicants),
+   (ideal|successful|right) (candidate|applicant|person)s? (is|are|has|have|possess*),
+   (you'll|(you|they|*holders?|candidates?|applicants?|individual|person|incumbent) (will|would|should|must|may|shall))
+   (also |ideally |already )?(be|have|bring|hold|possess|demonstrate|show|need|enjoy),
+   ^to (have|show|possess), ^(are you|do you have) ~ ~ ~ ~ (experienced?|qualified|registered|skills),
+   if you (are|have), you (have|are an?), (key|personal) (attributes|qualities|skills)`,
   `wir suchen, nous recherchons, buscamos, sie sind, du bist, vous etes, tu es, eres`,
+);
+
+/** Phrases that resemble a `CANDIDATE_DESCRIPTION` but describe the job or its benefits. */
+export const JOB_DESCRIPTION = anywhere(
+  `(you'll|will) (also )?(be (well |fully )?(responsible|based|part|an? ~ (part|member)|involved|supported|given|provided|offered|
+   encouraged|rewarded|trained|working|joining|providing|supporting|leading|
+   (required|expected) to (work|provide|undertake|assist|support))|have ~ (opportunit*|access|chance|responsibility))`,
 );
 
 /** Words that requirements often hold, though other lines hold them too. */

@@ -14,6 +14,9 @@ export const REQUIREMENT_TOPICS = wordSet(
   `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances langues expertises`,
   `requisitos requerimientos cualificaciones calificaciones habilidades conocimientos competencias
    experiencia formacion educacion estudios perfil deseable deseables valorable idiomas`,
+  `profiel eisen functieeisen vereisten kwalificaties vaardigheden competenties ervaring opleiding`,
+  `requisiti competenze profilo esperienza formazione conoscenze qualifiche`,
+  `qualificacoes conhecimentos formacao diferenciais desejavel desejaveis escolaridade`,
 );
 
 export const JOINING_WORDS = wordSet(
@@ -28,6 +31,9 @@ export const JOINING_WORDS = wordSet(
   `y o del tu el los puesto candidato minimos minima tecnicos tecnicas blandas academica academicos
    requerida requeridas requeridos requerido indispensables clave laboral adicionales personales
    obligatorios profesionales profesional basicos basicas preferidas`,
+  `en jouw je uw functie gevraagde`,
+  `e il tuo richiesti richieste richiesto ricercato minimi tecniche personali preferenziali`,
+  `obrigatorios necessarios necessarias`,
 );
 
 /** Ways of saying that what follows is asked of the candidate. */
@@ -36,7 +42,8 @@ export const ASKING_HEADING = anywhere(
    about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
    you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
    ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, bonus (points|if|skills), extra credit, stand out,
-   (ideal|successful|right|perfect) (candidates?|applicants?|person), (apply|fit|match|you|role) if,
+   (ideal|successful|right|perfect) (candidates?|applicants?|person)( (will|would))?($| (is|has|have|be|also|ideally|should|must|
+   possess*|bring*|demonstrat*|profile|for)), (apply|fit|match|you|role) if,
    (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes,
    to (be successful|succeed|qualify|be considered|thrive), (is this|sounds? like) you,
    (good|great|right) (fit|match), we('d| would) (love|like) ~ (see|have), sets? you apart,
@@ -56,6 +63,9 @@ export const ASKING_HEADING = anywhere(
    profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
   `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
+  `wie (ben jij|ben je|jij bent|zoeken w*), wat ~ (vragen|zoeken|meebrengt|meeneemt), (breng|neem) j* mee, (dit|dat) ben jij`,
+  `(cosa|chi) (cerchiamo|stiamo cercando), (completano|completa) il profilo, candidat[oa] ideale, chi sei`,
+  `o que (buscamos|procuramos|esperamos), (voce )?precisa (ter|saber)`,
 );
 
 export const DUTY_HEADING = anywhere(
@@ -66,6 +76,8 @@ export const DUTY_HEADING = anywhere(
   `*aufgaben*, tatigkeit*, verantwortung*, (deine|ihre) (rolle|mission), stellenbeschreibung`,
   `missions?, responsabilites, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
   `responsabilidades, funciones, tareas, actividades, haras, (del|el) (puesto|rol|empleo)`,
+  `taken, *omschrijving, verantwoordelijkheden, werkzaamheden, wat ~ (doen|doet)`,
+  `mansioni, attivita, farai, occuperai, atividades, atribuicoes`,
 );
 
 /** Headings over what the employer offers, who it is, and how to apply. */
@@ -84,6 +96,8 @@ export const ASIDE_HEADING = anywhere(
    (processus|process|etapes|deroulement) ~ (recrutement|entretiens), salaire, informations, stack`,
   `beneficios, ofrecemos, se ofrece, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
    horario, ubicacion, (tipo|lugar) de, condiciones, postular*, informacion adicional`,
+  `aanbod, bieden, krijg*, arbeidsvoorwaarden, over ons, sollicit*`,
+  `offriamo, si offre, chi siamo, retribuzione, sede di lavoro, oferecemos, oferece se, informacoes adicionais`,
 );
 
 /** Labels on a fact about the job, as in `Location: Leeds`. */
@@ -93,6 +107,6 @@ export const FACT_LABEL = atStart(
    department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
    compensation, benefits, req* (id|number), (please )?note, contract, contact, keywords, source, url,
    seniority level, industr(y|ies)`,
-  `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, salaire, remuneration, fourchette ~ [a-z]+, nota,
+  `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, localisation, salaire, remuneration, fourchette ~ [a-z]+, nota,
    ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
 );
