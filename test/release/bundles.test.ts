@@ -1,6 +1,6 @@
 // Builds the production bundles, which takes minutes. `npm run test:release` runs this file.
 import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { localPath, ROOT } from '../../dev/launch/paths';
@@ -13,6 +13,11 @@ const FIREBASE_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_APP_ID: 'release-test-app',
 };
 
+// The builds clear Metro's cache, which is in TMPDIR. A separate one leaves the dev cache intact.
+const TEMP_DIRECTORY = localPath('release', 'tmp');
+
+beforeAll(() => void mkdirSync(TEMP_DIRECTORY, { recursive: true }));
+
 function runNpmScript(args: string[], settings: Record<string, string> = FIREBASE_SETTINGS) {
   return spawnSync('npm', ['run', '--silent', ...args], {
     cwd: ROOT,
@@ -23,6 +28,7 @@ function runNpmScript(args: string[], settings: Record<string, string> = FIREBAS
       ...settings,
       NODE_ENV: 'production',
       EXPO_NO_DOTENV: '1',
+      TMPDIR: TEMP_DIRECTORY,
     },
   });
 }
