@@ -27,7 +27,7 @@ import {
 } from '../reading/words';
 import { LANGUAGE_NAMES, NATIONALITIES, REGION_NAMES } from '../vocabulary/geography';
 import { isIn } from '../vocabulary/isIn';
-import { PRODUCT_MAKERS } from '../vocabulary/organisations';
+import { IDIOM_NOUNS, PRODUCT_MAKERS } from '../vocabulary/organisations';
 import { isRoleNoun } from '../vocabulary/roles';
 import type { FindingSpan, Knowledge } from './check';
 import { isCourseName } from './courseNames';
