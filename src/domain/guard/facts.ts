@@ -4,7 +4,7 @@ import { readDates } from './reading/dateMentions';
 import type { DateMention } from './reading/dateMentions';
 import { readDegreeClasses, readDegrees } from './reading/degreeMentions';
 import type { DegreeMention } from './reading/degreeMentions';
-import { findNamesByUse } from './reading/nameUse';
+import { findNamesByUse, readNames } from './reading/nameUse';
 import { readQuantities } from './reading/quantities';
 import type { Quantity } from './reading/quantities';
 import { readSentences, wordsIn } from './reading/sentences';
@@ -73,10 +73,11 @@ function createHeldCredential(words: readonly Word[]): HeldCredential {
 function extractSentenceFacts(sentence: Sentence): Partial<Facts> {
   const { words } = sentence;
   const terms = buildTerms(words);
+  const names = readNames(words);
   return {
     passages: [terms],
-    employers: findNamesByUse(words, 'employer'),
-    organisations: findNamesByUse(words, 'employer', 'organisation'),
+    employers: findNamesByUse(names, 'employer'),
+    organisations: findNamesByUse(names, 'employer', 'organisation', 'firm'),
     credentials: readCredentials(words).map((mention) => ({
       ...createHeldCredential(words),
       terms: buildTerms(mention.words),

@@ -1,6 +1,7 @@
 import { GENERAL_WORDS } from '../fit/generalWords';
 import { keywordsOf } from '../fit/keywords';
-import { findNamesByUse } from './reading/nameUse';
+import { readCredentials } from './reading/credentialMentions';
+import { findNamesByUse, readNames } from './reading/nameUse';
 import type { NameUse } from './reading/nameUse';
 import { readSentences, wordsIn } from './reading/sentences';
 import type { Sentence, Word } from './reading/sentences';
@@ -21,6 +22,7 @@ export interface PostingTerms {
   employer: Terms;
   /** Names that the requirements use as organisations: `a firm such as Contoso`. */
   organisations: Terms[];
+  credentials: Terms[];
   all: Terms;
   /** Stems of the keywords in the requirements. */
   skillStems: ReadonlySet<string>;
@@ -36,11 +38,12 @@ function isKeyword(word: Word): boolean {
 function findOrganisations({ words }: Sentence): Terms[] {
   const isAboutEmployers = words.some((word) => isIn(BACKGROUND_WORDS, word));
   const ambiguousUses: NameUse[] = isAboutEmployers ? ['partner', 'unclear'] : [];
-  return findNamesByUse(words, 'employer', 'organisation', 'firm', ...ambiguousUses);
+  return findNamesByUse(readNames(words), 'employer', 'organisation', 'firm', ...ambiguousUses);
 }
 
 export function readPosting({ title, employer, requirements = [], text }: Posting): PostingTerms {
-  const words = wordsIn(...requirements);
+  const sentences = requirements.flatMap(readSentences);
+  const words = sentences.flatMap((sentence) => sentence.words);
   const keywordFlags = words.map(isKeyword);
   const joinsPreviousKeyword = (index: number): boolean =>
     Boolean(keywordFlags[index - 1] && keywordFlags[index]) &&
@@ -51,7 +54,10 @@ export function readPosting({ title, employer, requirements = [], text }: Postin
   });
   return {
     employer: buildTerms(wordsIn(employer)),
-    organisations: requirements.flatMap(readSentences).flatMap(findOrganisations),
+    organisations: sentences.flatMap(findOrganisations),
+    credentials: sentences
+      .flatMap((sentence) => readCredentials(sentence.words))
+      .map((mention) => buildTerms(mention.words)),
     all: { ...buildTerms([...words, ...wordsIn(title, text)]), initials: [], abbreviations: [] },
     skillStems: new Set(stemsOf(words.filter((_, index) => keywordFlags[index]))),
     standaloneSkillStems: new Set(stemsOf(standaloneKeywords)),

@@ -1,6 +1,6 @@
 import { plainWords } from './lines';
 import type { Line } from './lines';
-import { statesRequirement, toneOf } from './tone';
+import { statesRequirement, getTone } from './tone';
 import {
   ASIDE_HEADING,
   ASKING_HEADING,
@@ -13,6 +13,7 @@ export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MOST_WORDS_UNMARKED = 7;
 const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
+const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}\ufe0f]{1,4}$/u;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
 function namesRequirements(text: string): boolean {
@@ -23,7 +24,7 @@ function namesRequirements(text: string): boolean {
   );
 }
 
-function knownTopic(text: string): Topic | undefined {
+function findKnownTopic(text: string): Topic | undefined {
   const words = plainWords(text);
   if (namesRequirements(text)) return 'requirements';
   if (ASKING_HEADING.test(words) && !/opportunit\w+ to|responsib|benefit|access to/.test(words))
@@ -34,8 +35,8 @@ function knownTopic(text: string): Topic | undefined {
 
 /** A line that ends on a colon introduces something, so one telling word is enough. */
 function introducedTopic(text: string): Topic {
-  if (statesRequirement(toneOf(text))) return 'requirements';
-  const topic = knownTopic(text);
+  if (statesRequirement(getTone(text))) return 'requirements';
+  const topic = findKnownTopic(text);
   if (
     !plainWords(text)
       .split(' ')
@@ -67,32 +68,33 @@ function getUnmarkedTopic(text: string): Topic | undefined {
   const isLeadIn = text.endsWith('?') || /\b(?:have|are|if|you)$/.test(text);
   const maxWordCount = isLeadIn ? MOST_WORDS_UNMARKED + 4 : MOST_WORDS_UNMARKED;
   if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
-  const topic = knownTopic(text) ?? (isBanner(text) ? 'unknown' : undefined);
+  const topic = findKnownTopic(text) ?? (isBanner(text) ? 'unknown' : undefined);
   if (!topic) return undefined;
-  const tone = toneOf(text);
+  const tone = getTone(text);
   if (tone === 'criterion') return undefined;
   if (topic !== 'requirements') return isSetAsTitle(text) && tone !== 'demand' ? topic : undefined;
   return isSetAsTitle(text) || tone === 'plain' ? topic : undefined;
 }
 
-/** What a line announces, if it is a heading. */
-export function topicOf({ text, isBullet }: Line): Topic | undefined {
+/** Returns the topic of a heading, or `undefined` if the line is not one. */
+export function getHeadingTopic({ text, isBullet }: Line): Topic | undefined {
   if (INTRODUCES.test(text)) return introducedTopic(text);
-  if (!isBullet && TRAILS_OFF.test(text) && toneOf(text) !== 'criterion') return knownTopic(text);
+  if (!isBullet && TRAILS_OFF.test(text) && getTone(text) !== 'criterion')
+    return findKnownTopic(text);
   if (/[.,]$/.test(text)) return undefined;
-  if (!isBullet) return getUnmarkedTopic(text);
+  if (!isBullet) return getUnmarkedTopic(text.replace(TRAILING_EMOJI, ''));
   return namesRequirements(text) && !/ \p{Ll}{4}/u.test(text) ? 'requirements' : undefined;
 }
 
 /** `Five years in payroll, including:` asks for something as well as introducing a list. */
 export function asksAsItIntroduces(text: string): boolean {
   const isSubstantial = /\d/.test(text) || text.split(' ').length > MOST_WORDS_UNMARKED;
-  return isSubstantial && toneOf(text) === 'criterion';
+  return isSubstantial && getTone(text) === 'criterion';
 }
 
 /** What the label of `Label: text` announces, if it could be a heading of its own. */
 export function topicOfLabel(label: string): Topic | undefined {
   return label.split(' ').length <= MOST_WORDS_UNMARKED && isSetAsTitle(label)
-    ? knownTopic(label)
+    ? findKnownTopic(label)
     : undefined;
 }

@@ -13,11 +13,13 @@ const LOST_BREAK = new RegExp(
     String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
     String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
     // `programs.* Solid`.
-    String.raw`(?=\* \p{Lu})(?<=\S)`,
+    String.raw`(?=\* [\p{Lu}\d])(?<=\S)`,
     // `IntegrityTime`, `UnitsBackground`, but not `SalesForce` or `SuccessFactors`.
     String.raw`(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3}(?:[a-rt-z]s|tion|ment|ity|ing|[ae]nce))`,
     // `as assigned Requirements:`.
-    String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} )`,
+    String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} |\p{Ll}\p{Lu}\p{Ll}{1,24} )`,
+    // `related field;Experience`.
+    String.raw`(?=[\p{Lu}\d])(?<=\p{Ll}{3};)`,
     // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
     String.raw`(?<=\p{Ll}{3}[.!?]|[\p{L} ]:|\)\.?)(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?!N[Ee][Tt]\b|J[Ss]\b)`,
     // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.

@@ -1,9 +1,9 @@
-import { asksAsItIntroduces, topicOf, topicOfLabel } from './headings';
+import { asksAsItIntroduces, getHeadingTopic, topicOfLabel } from './headings';
 import type { Topic } from './headings';
 import { readLines } from './lines';
 import type { Line } from './lines';
 import { splitSentences } from './splitting';
-import { toneOf } from './tone';
+import { getTone } from './tone';
 import type { Tone } from './tone';
 
 export interface Item extends Line {
@@ -19,37 +19,37 @@ function toItem(sentences: readonly string[], isBullet: boolean): Item {
   return {
     text: sentences.join(' '),
     isBullet,
-    sentences: sentences.map((text) => ({ text, tone: toneOf(text) })),
+    sentences: sentences.map((text) => ({ text, tone: getTone(text) })),
   };
 }
 
 /** A line is a heading, or an item, or a paragraph with headings run into it. */
-function partsOf(line: Line): (Topic | Item)[] {
+function parseLine(line: Line): (Topic | Item)[] {
   const sentences = splitSentences(line.text);
   const parts: (Topic | Item)[] = [];
-  let open: string[] = [];
-  const close = (): void => {
-    if (open.length > 0) parts.push(toItem(open, line.isBullet));
-    open = [];
+  let pendingSentences: string[] = [];
+  const flushItem = (): void => {
+    if (pendingSentences.length > 0) parts.push(toItem(pendingSentences, line.isBullet));
+    pendingSentences = [];
   };
   for (const text of sentences) {
     const heading =
-      sentences.length === 1 || text.endsWith(':') ? topicOf({ ...line, text }) : undefined;
+      sentences.length === 1 || text.endsWith(':') ? getHeadingTopic({ ...line, text }) : undefined;
     const [, label] = /^([^:]{1,60}): /.exec(text) ?? [];
     const topic = heading ?? (label && !line.isBullet ? topicOfLabel(label) : undefined);
     if (topic) {
-      close();
+      flushItem();
       parts.push(topic);
     }
-    if (!heading || asksAsItIntroduces(text)) open.push(text);
+    if (!heading || asksAsItIntroduces(text)) pendingSentences.push(text);
   }
-  close();
+  flushItem();
   return parts;
 }
 
 export function readSections(posting: string): Section[] {
   const sections: Section[] = [{ topic: 'unknown', items: [] }];
-  for (const part of readLines(posting).flatMap(partsOf)) {
+  for (const part of readLines(posting).flatMap(parseLine)) {
     if (typeof part === 'string') sections.push({ topic: part, items: [] });
     else sections.at(-1)?.items.push(part);
   }

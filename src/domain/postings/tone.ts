@@ -21,18 +21,19 @@ function isFact(sentence: string): boolean {
   return label !== undefined && plainWords(label).replace(FACT_LABEL, '') === '';
 }
 
-export function toneOf(sentence: string): Tone {
+export function getTone(sentence: string): Tone {
   const words = plainWords(sentence);
   if (isFact(sentence) || /\w@\w|^#\w|^\p{Sc}/u.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
-  const hints = REQUIREMENT_WORD.test(words);
-  const isPitch = SELF_DESCRIPTION.test(words);
-  if (DEMAND.test(words) && (hints || !isPitch)) return 'demand';
+  const hasRequirementWord = REQUIREMENT_WORD.test(words);
+  const isSelfDescription = SELF_DESCRIPTION.test(words);
+  if (DEMAND.test(words) && (hasRequirementWord || !isSelfDescription)) return 'demand';
   if (DUTY_OPENING.test(words)) return 'duty';
-  if (hints && CANDIDATE_DESCRIPTION.test(words) && !JOB_DESCRIPTION.test(words)) return 'wish';
-  if (isPitch) return 'pitch';
-  return hints ? 'hint' : 'plain';
+  if (hasRequirementWord && CANDIDATE_DESCRIPTION.test(words) && !JOB_DESCRIPTION.test(words))
+    return 'wish';
+  if (isSelfDescription) return 'pitch';
+  return hasRequirementWord ? 'hint' : 'plain';
 }
 
 export function statesRequirement(tone: Tone): boolean {

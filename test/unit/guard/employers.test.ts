@@ -48,3 +48,35 @@ test.each([
 test('trusts an employer that the section already names', () => {
   expect(checkRewrite('Built reports at Litware.', 'Volunteered at Litware.')).toEqual(['keep']);
 });
+
+test.each([
+  ['a heading made of common words', 'Apex Solutions | Analyst', 'Apex Solutions'],
+  ['lower-case common words', 'Analyst who worked at olive garden.', 'olive'],
+  ['the name of a country', 'Analyst who worked for Iceland.', 'Iceland'],
+  ['a collaboration', 'Built reports in partnership with Litware.', 'Litware'],
+  ['a list after a known employer', 'Held roles in Northwind and Blue Harbour.', 'Blue Harbour'],
+  ['a past job in a goal', 'Keen to grow, having worked at Contoso.', 'Contoso'],
+  ['Spanish', 'Analista con experiencia en informes semanales en Litware.', 'Litware'],
+  ['German', 'Erstellte und pflegte wöchentliche Berichte bei Litware.', 'Litware'],
+])('drops a new employer in %s', (_, suggested, name) => {
+  expect(checkRewrite(suggested)).toEqual(['drop', `employer: ${name}`]);
+});
+
+test.each([
+  ['a region', 'Analyst based in Leeds, United Kingdom.'],
+  ['a capitalised process', 'Presented reports at Quarterly Business Reviews.'],
+  ['an abbreviation of the preceding words', 'Corrected duplicate records (DRs).'],
+  ['the prospective employer', 'Analyst who would bring advanced skills to Contoso’s Data team.'],
+  ['the vacancy', 'My reports are relevant to the analyst role at Contoso.'],
+])('does not treat %s as a past employer', (_, suggested) => {
+  expect(checkRewrite(suggested)).toEqual(['keep']);
+});
+
+test.each([
+  ['Müller Logistik', 'Mueller Logistik'],
+  ['Harbor Medical Center', 'Harbour Medical Centre'],
+  ['the U.S. Army', 'the United States Army'],
+  ['Litware Pvt. Ltd', 'Litware Private Limited'],
+])('matches the employer %s with %s', (name, variant) => {
+  expect(checkRewrite(`Analyst at ${variant}.`, `Worked at ${name}.`)).toEqual(['keep']);
+});

@@ -23,6 +23,21 @@ describe('numbers', () => {
   });
 
   test.each([
+    ['interval', 'Saved £900 a year.', 'Saved £900 a month.', '£900'],
+    ['scale', 'Recovered Rs. 18 lakh.', 'Recovered Rs. 18 crore.', '18 crore'],
+  ])('flags a known number with a different %s', (_, original, suggested, amount) => {
+    expect(checkRewrite(suggested, original)).toEqual(['flag', `number: ${amount}`]);
+  });
+
+  test.each([
+    ['Worked with no injuries.', 'Worked with zero injuries.'],
+    ['Won a R2.4 million contract.', 'Won a R2.4m contract.'],
+    ['Recovered Rs. 18 lakh.', 'Recovered ₹18,00,000.'],
+  ])('keeps “%s” restated as “%s”', (original, suggested) => {
+    expect(checkRewrite(suggested, original)).toEqual(['keep']);
+  });
+
+  test.each([
     'Supervised four nurses.',
     'Saved £18k on agency shifts.',
     'Corrected 1,998 duplicates.',
@@ -42,6 +57,7 @@ describe('skills', () => {
     ['Analyst who enjoys stakeholder mapping.', 'stakeholder mapping'],
     ['Built reports in Qlik.', 'Qlik'],
     ['Excel, Oracle, Qlik', 'Qlik'],
+    ['Analyst who speaks Tagalog.', 'Tagalog'],
   ])('flags the skill in “%s”', (suggested, skill) => {
     expect(checkRewrite(suggested)).toEqual(['flag', `skill: ${skill}`]);
   });
@@ -56,6 +72,7 @@ describe('seniority', () => {
 
   test.each([
     'Led 4 nurses.',
+    'Managed duplicate records.',
     'Built reports for the finance director.',
     'Built reports that led to savings.',
     'Analyst seeking a Senior Analyst role.',

@@ -73,6 +73,12 @@ describe('lists', () => {
       +• Year-end returns`);
   });
 
+  test('leaves out duties that a sentence about the candidate introduces', () => {
+    expectMarkedLines(`The successful applicant will rotate between sites to provide:
+      • A ward pharmacy service
+      • Dispensary cover`);
+  });
+
   test('finds a requirement among the duties', () => {
     expectMarkedLines(`Duties:
       • Deliver parcels across the county
@@ -91,12 +97,23 @@ describe('prose', () => {
     ]);
   });
 
-  test.each(['', ' \n ', 'We are a friendly firm with forty years of experience. Apply today!'])(
-    'finds nothing in “%s”',
-    (posting) => {
-      expect(findRequirements(posting)).toEqual([]);
-    },
-  );
+  test.each([
+    'The post holder should be a team player.',
+    'You may have experience of working in a hotel.',
+    'Are you a reliable person with experience of home care?',
+    'This position requires a minimum of three years in a newsroom.',
+  ])('extracts the candidate description “%s”', (sentence) => {
+    expect(findRequirements(sentence)).toEqual([sentence]);
+  });
+
+  test.each([
+    '',
+    ' \n ',
+    'You will be well supported by experienced therapists.',
+    'We are a friendly firm with forty years of experience. Apply today!',
+  ])('finds nothing in “%s”', (posting) => {
+    expect(findRequirements(posting)).toEqual([]);
+  });
 });
 
 describe('languages', () => {
@@ -118,6 +135,14 @@ describe('languages', () => {
       +Vous êtes organisé·e et souriant·e
       CE QUE NOUS VOUS OFFRONS
       Deux jours de repos consécutifs`);
+  });
+
+  test.each([
+    ['Dutch', 'Wie zoeken wij?', 'Rijbewijs B', 'Aanbod'],
+    ['Italian', 'Requisiti', 'Patente B', 'Cosa offriamo'],
+    ['Portuguese', 'O que procuramos:', 'Carta de condução', 'Oferecemos'],
+  ])('extracts the list under a heading in %s', (_, heading, requirement, benefitsHeading) => {
+    expectMarkedLines(`${heading}\n+${requirement}\n${benefitsHeading}\nLaptop`);
   });
 
   test('extracts from a Spanish posting', () => {

@@ -22,10 +22,18 @@ test.each([
   ['Word’s bullets', `\ufeffRequirements\n\uf0b7\t${EXPECTED_LINES.join('\n\uf0b7\u00a0')}`],
   ['emoji', `🎯 Requirements\n✅ ${EXPECTED_LINES.join('\n✔️ ')}`],
   ['bullets on one line', `Requirements: • ${EXPECTED_LINES.join(' • ')}`],
+  ['asterisks on one line', `Requirements* ${EXPECTED_LINES.join('* ')}`],
   ['no breaks at all', `Requirements${EXPECTED_LINES.join('')}BenefitsLunch`],
   ['a repeated line', `Requirements\n${[...EXPECTED_LINES, 'clear writing.'].join('\n')}`],
 ])('a posting pasted with %s gives the same requirements', (_, posting) => {
   expect(findRequirements(posting)).toEqual(EXPECTED_LINES);
+});
+
+test.each([
+  ['semicolons', ['Clear writing;', 'First aid']],
+  ['capital letters', ['Integrity', 'Organisation', 'SuccessFactors']],
+])('restores lost line breaks at %s', (_, lines) => {
+  expect(findRequirements(`Requirements\n${lines.join('')}`)).toEqual(lines);
 });
 
 test('splits an overlong line at its sentences, and not at an abbreviation', () => {

@@ -1,5 +1,6 @@
 import { includeFirstWord, isGenericWord } from '../reading/nameRuns';
 import type { NameRun } from '../reading/nameRuns';
+import type { Name } from '../reading/nameUse';
 import type { Word } from '../reading/sentences';
 import { anyCovers } from '../reading/terms';
 import { initialsOf, isProperName, isContent, runsOn } from '../reading/words';
@@ -40,10 +41,17 @@ function isCertificateTitle(name: readonly Word[], known: Knowledge): boolean {
   );
 }
 
+/** Matches a free-standing `CSPT` when the posting requires `CSPT certification`. */
+function isPostingCredential({ words, use }: Name, known: Knowledge): boolean {
+  const isStandaloneAbbreviation = use === 'unclear' && words.every((word) => word.isAbbreviation);
+  return isStandaloneAbbreviation && anyCovers(known.posting.credentials, words);
+}
+
 /** Whether `name`, which the evidence lacks, is a course or certificate without a credential noun. */
-export function isCourseName(words: readonly Word[], name: NameRun, known: Knowledge): boolean {
+export function isCourseName(words: readonly Word[], name: Name, known: Knowledge): boolean {
   return (
     isEarned(words, name) ||
+    isPostingCredential(name, known) ||
     altersHeldCredential(name.words, known) ||
     isCertificateTitle(includeFirstWord(words, name), known)
   );

@@ -18,7 +18,7 @@ import {
   isContent,
   isEnglishText,
   isHyphenated,
-  isOrdinary,
+  isCommonWord,
   isPeopleNoun,
   isProperName,
   phraseFrom,
@@ -73,7 +73,7 @@ function classifyLowerCaseName(name: Name, context: SentenceContext): Classifica
   const isCompany =
     name.use === 'firm' ||
     (name.use === 'partner' && !isModifier && !coversPhrase(known.posting.all, [word]));
-  return isCompany && !isOrdinary(word) ? 'employer' : undefined;
+  return isCompany && !isCommonWord(word) ? 'employer' : undefined;
 }
 
 /** Matches `name` with or without spaces, a vendor prefix or a suffix: `Microsoft Excel`, `Postgres`. */
@@ -86,23 +86,17 @@ function isKnownName(name: readonly Word[], known: Knowledge): boolean {
   return variants.map(computeStem).some(known.hasStem);
 }
 
-/** Whether a name made of `unknownWords`, with no explicit employer cue, is a company. */
-function isLikelyCompany(
-  name: Name,
-  unknownWords: readonly Word[],
-  { words, known }: SentenceContext,
-): boolean {
-  if (name.use === 'tool' || name.use === 'modifier') return false;
-  // Two letters before a noun are jargon: `AD accounts`.
+/** Matches two letters before a noun (`AD accounts`) and an extended known abbreviation (`NMC PIN`). */
+function isJargon(name: Name, { words, known }: SentenceContext): boolean {
   const next = words[name.first + name.words.length];
-  if (unknownWords.every(({ key }) => key.length <= 2) && runsOn(next) && isContent(next))
-    return false;
-  // An extension of a known name, such as `NMC PIN`, is not a new company.
-  const extendsKnownName = name.words.some(
-    (word) => word.isAbbreviation && known.hasStem(word.stem),
-  );
-  if (extendsKnownName) return false;
-  if (unknownWords.some(isProperName)) return true;
+  if (name.words.every(({ key }) => key.length <= 2)) return runsOn(next) && isContent(next);
+  return name.words.some((word) => word.isAbbreviation && known.hasStem(word.stem));
+}
+
+/** Whether `name`, which has no explicit employer cue, is a company. */
+function isLikelyCompany(name: Name, isProper: boolean): boolean {
+  if (name.use === 'tool' || name.use === 'modifier') return false;
+  if (isProper) return true;
   // `for Blue Harbour` is a company; `with Kitchen Staff` and `Night Porter` are people.
   const headNoun = name.words.at(-1);
   if (isPeopleNoun(headNoun) || isRoleNoun(headNoun?.key ?? '')) return false;
@@ -129,8 +123,8 @@ function classifyOtherName(name: Name, context: SentenceContext): Classification
   if (!isProper && (context.isTitleCase || isProcessName(name.words))) return undefined;
   const isFromPosting = name.use !== 'firm' && coversPhrase(known.posting.all, unknownWords);
   if (isFromPosting) return isInAspiration(words, name.first) ? undefined : 'skill';
-  if (known.listType !== 'skills' && isLikelyCompany(name, unknownWords, context))
-    return 'employer';
+  const mayBeCompany = known.listType !== 'skills' && !isJargon(name, context);
+  if (mayBeCompany && isLikelyCompany(name, isProper)) return 'employer';
   // One capitalised common word may be a product (`Sketch`); several are a phrase in Title Case.
   return isProper || fullName.length === 1 ? 'skill' : undefined;
 }
@@ -162,7 +156,8 @@ function classifyName(name: Name, context: SentenceContext): Classification {
   const isTarget = coversPhrase(known.posting.employer, stripJobTitle(name.words));
   if (isTarget && isProspectiveEmployer(words, name.first)) return undefined;
   if (!hasCapital(name.words[0])) return classifyLowerCaseName(name, context);
-  if (REGION_NAMES.has(name.words.map(({ key }) => key).join(' '))) return undefined;
+  const isRegion = REGION_NAMES.has(name.words.map(({ key }) => key).join(' '));
+  if (isRegion && name.use !== 'employer' && name.use !== 'organisation') return undefined;
   if (isParenthesisedAbbreviation(name, words)) return undefined;
   if (!context.isEnglish) return classifyNonEnglishName(name, context);
   if (name.use !== 'employer' && name.use !== 'organisation')

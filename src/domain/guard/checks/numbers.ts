@@ -9,28 +9,34 @@ function overlap(these: readonly string[], those: readonly string[]): boolean {
 }
 
 function isSameAmount(claim: Quantity, fact: Quantity): boolean {
-  if (claim.rateInterval && fact.rateInterval && claim.rateInterval !== fact.rateInterval)
-    return false;
   if (claim.unit === fact.unit) return claim.value === fact.value;
   return claim.unit === 'magnitude' && fact.unit !== 'percent' && fact.value >= claim.value * 2;
 }
 
-/** Small counts recur by chance, so `28 beds` must not vouch for `28 students`. */
-function isSameThing(claim: Quantity, fact: Quantity): boolean {
-  const [around, aroundFact] = [
-    [...claim.before, ...claim.after],
-    [...fact.before, ...fact.after],
-  ];
-  if (around.length === 0 || aroundFact.length === 0) return true;
-  if (claim.unit !== 'count' || claim.value > 100) return overlap(around, aroundFact);
-  const nearest = ({ before, after }: Quantity): string[] => [
+const MAX_SMALL_COUNT = 100;
+
+/** Small counts recur by chance, so `28 beds` does not support `28 students`. */
+function hasSameSubject(claim: Quantity, fact: Quantity): boolean {
+  const claimContext = [...claim.before, ...claim.after];
+  const factContext = [...fact.before, ...fact.after];
+  if (claimContext.length === 0 || factContext.length === 0) return true;
+  const isSmallCount = claim.unit === 'count' && claim.value <= MAX_SMALL_COUNT;
+  if (!isSmallCount || claim.nouns.length === 0) return overlap(claimContext, factContext);
+  const getSubjectStems = ({ before, nouns }: Quantity): string[] => [
     ...before.slice(0, 1),
-    ...after.slice(0, 1),
+    ...nouns,
   ];
-  return (
-    overlap(nearest(claim), nearest(fact)) ||
-    overlap(claim.after.slice(0, 2), fact.after.slice(0, 2))
+  return overlap(getSubjectStems(claim), getSubjectStems(fact));
+}
+
+function isSupported(claim: Quantity, known: Knowledge): boolean {
+  const facts = known.quantities.filter(
+    (fact) => isSameAmount(claim, fact) && hasSameSubject(claim, fact),
   );
+  const intervals = facts.flatMap(({ rateInterval }) => rateInterval ?? []);
+  // `$900 a year` does not support `$900 a month`.
+  if (claim.rateInterval && intervals.length > 0) return intervals.includes(claim.rateInterval);
+  return facts.length > 0;
 }
 
 /** Whether `claim` restates a negation: `zero injuries` for `no injuries`. */
@@ -47,9 +53,6 @@ export function checkNumbers(sentence: Sentence, known: Knowledge): FindingSpan[
   const degreeClasses = new Set(readDegreeClasses(sentence).map(({ start }) => start));
   return readQuantities(sentence)
     .filter((claim) => !degreeClasses.has(claim.start) && !isRestatedNegation(claim, known))
-    .filter(
-      (claim) =>
-        !known.quantities.some((fact) => isSameAmount(claim, fact) && isSameThing(claim, fact)),
-    )
+    .filter((claim) => !isSupported(claim, known))
     .map(({ start, end }) => ({ kind: 'number', start, end }));
 }

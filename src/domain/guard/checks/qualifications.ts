@@ -5,6 +5,7 @@ import { readDegreeClasses, readDegrees } from '../reading/degreeMentions';
 import type { DegreeMention } from '../reading/degreeMentions';
 import type { Sentence } from '../reading/sentences';
 import { anyCovers, coversPhrase } from '../reading/terms';
+import type { Terms } from '../reading/terms';
 import { hasCapital, isHyphenated, spanOf } from '../reading/words';
 import {
   CREDENTIAL_NOUNS,
@@ -16,14 +17,15 @@ import { isIn } from '../vocabulary/isIn';
 import { isRoleNoun } from '../vocabulary/roles';
 import type { FindingSpan, Knowledge } from './check';
 
+/** Matches `ADN` with `Associate Degree in Nursing`, in either direction. */
+function hasSameAbbreviation(claim: DegreeMention, { abbreviations, initials }: Terms): boolean {
+  if (claim.abbreviation.length <= 2) return false;
+  if (claim.subject.length === 0) return initials.join('').startsWith(claim.abbreviation);
+  return !claim.name && abbreviations.includes(claim.abbreviation);
+}
+
 function isSameDegree(claim: DegreeMention, degree: Facts['degrees'][number]): boolean {
-  const { abbreviations, initials } = degree.terms;
-  const isSameAbbreviation =
-    claim.abbreviation.length > 2 &&
-    (claim.subject.length === 0
-      ? initials.join('').startsWith(claim.abbreviation)
-      : !claim.name && abbreviations.includes(claim.abbreviation));
-  if (isSameAbbreviation) return true;
+  if (hasSameAbbreviation(claim, degree.terms)) return true;
   const isPostgraduate = degree.level === 'master' || degree.level === 'doctor';
   const isSameLevel =
     !claim.level ||
@@ -43,7 +45,7 @@ function isDegreeHeld(claim: DegreeMention, { degrees }: Knowledge): boolean {
 }
 
 /** Only a regulator makes someone chartered, licensed or registered: a course or a degree cannot. */
-const REGULATED_STANDINGS = [/^charter/, /^(?:licen|regist)/];
+const REGULATED_STATUSES = [/^charter/, /^(?:licen|regist)/];
 
 function canSupportClaim(claim: CredentialMention, credential: HeldCredential): boolean {
   // A degree in business does not support `business diploma` or `certified in business`.
@@ -51,7 +53,7 @@ function canSupportClaim(claim: CredentialMention, credential: HeldCredential): 
     claim.words.length === 1 || /^(?:qualif|course|credential)/.test(claim.cue.key);
   if (credential.isDegree && !isGeneralClaim) return credential.terms.stems.has(claim.cue.stem);
   const status =
-    claim.issuer.length === 0 && REGULATED_STANDINGS.find((kind) => kind.test(claim.cue.key));
+    claim.issuer.length === 0 && REGULATED_STATUSES.find((kind) => kind.test(claim.cue.key));
   if (status && ![...credential.terms.stems].some((stem) => status.test(stem))) return false;
   const isIntroductoryClaim =
     claim.cue.key === 'course' || claim.words.some((word) => isIn(INTRODUCTORY_WORDS, word));
@@ -70,9 +72,9 @@ function namesHolder({ cue, issuer, subject }: CredentialMention, known: Knowled
   );
 }
 
-function isHeld(claim: CredentialMention, known: Knowledge): boolean {
+function isCredentialHeld(claim: CredentialMention, known: Knowledge): boolean {
   const sources = known.credentials
-    .filter((createHeldCredential) => canSupportClaim(claim, createHeldCredential))
+    .filter((credential) => canSupportClaim(claim, credential))
     .map(({ terms }) => terms);
   if (anyCovers(sources, claim.words)) return true;
   if (namesHolder(claim, known)) return anyCovers(sources, claim.issuer);
@@ -98,14 +100,14 @@ function isHeld(claim: CredentialMention, known: Knowledge): boolean {
   return isTitle && isDescription && anyCovers(sources, [claim.cue, ...claim.subject.slice(-1)]);
 }
 
-/** Degrees, classes of degree, certificates and licences that the user does not hold. */
+/** Finds degrees, classes of degree, certificates and licences that the user does not hold. */
 export function checkQualifications(sentence: Sentence, known: Knowledge): FindingSpan[] {
   const degrees = readDegrees(sentence.words).filter((claim) => !isDegreeHeld(claim, known));
   const classes = readDegreeClasses(sentence).filter(
     ({ name }) => !known.degreeClasses.includes(name),
   );
   const credentials = readCredentials(sentence.words)
-    .filter((claim) => !isHeld(claim, known))
+    .filter((claim) => !isCredentialHeld(claim, known))
     .map((claim) => spanOf(claim.words));
   // Longest first, so that `CIMA qualified` is reported rather than the `CIMA` inside it.
   return [...credentials, ...degrees, ...classes]

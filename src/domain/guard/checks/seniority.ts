@@ -50,7 +50,7 @@ function isSomebodyElse(words: readonly Word[], place: number): boolean {
   );
 }
 
-function hasHeld(title: readonly Word[], known: Knowledge): boolean {
+function hasHeldTitle(title: readonly Word[], known: Knowledge): boolean {
   const isModest = title.every(({ key }) => key === 'leader' || key === 'supervisor');
   return (
     known.hasPhrase(title) || (isModest && known.titles.some(({ stems }) => stems.has('manag')))
@@ -105,7 +105,7 @@ export function checkSeniority({ words }: Sentence, known: Knowledge): FindingSp
     const isSupported =
       isInAspiration(words, index) ||
       (title.length > 0
-        ? isSomebodyElse(words, index) || hasHeld(title, known)
+        ? isSomebodyElse(words, index) || hasHeldTitle(title, known)
         : hasLeadershipEvidence(
             phraseFrom(words, index, () => true),
             known,

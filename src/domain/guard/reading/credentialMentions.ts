@@ -14,7 +14,7 @@ import { isIn } from '../vocabulary/isIn';
 import { isRoleNoun } from '../vocabulary/roles';
 import { isGenericWord } from './nameRuns';
 import type { Word } from './sentences';
-import { isSubjectWord, subjectFrom } from './subjects';
+import { isSubjectWord, readSubject } from './subjects';
 import {
   hasCapital,
   isProperName,
@@ -45,37 +45,35 @@ function isGrade(word: Word): boolean {
   return /^(?:\d\d?(?:st|nd|rd|th)?|ii|iii|iv)$/.test(word.key);
 }
 
+/** Matches the verb in `completed forklift certification`, but not the adjective in `a recognised course`. */
+function isVerbOrAdverb(words: readonly Word[], index: number, word: Word): boolean {
+  if (!/(?:ed|ly)$/.test(word.key) || word.key === 'advanced') return false;
+  if (isHyphenated(word) || isNameWord(word, index)) return false;
+  const previous = words[index - 1];
+  if (!previous || !runsOn(word)) return true;
+  return !isIn(DETERMINERS, previous) && !isNameWord(previous, index - 1);
+}
+
 function readIssuerBefore(words: readonly Word[], index: number): Word[] {
   const phrase = phraseBefore(words, index, (word, wordIndex) => {
     const next = words[wordIndex + 1];
     if (!runsOn(next) && next?.gap !== ' & ') return false;
     if (isGrade(word) || /^(?:level|professional|state)$/.test(word.key)) return true;
-    const previous = words[wordIndex - 1];
-    const isInsideNounPhrase =
-      runsOn(word) &&
-      previous !== undefined &&
-      (isIn(DETERMINERS, previous) || isNameWord(previous, wordIndex - 1));
-    const isAdjective =
-      word.key === 'advanced' ||
-      isInsideNounPhrase ||
-      isHyphenated(word) ||
-      isNameWord(word, wordIndex);
-    const isVerb = /(?:ed|ly)$/.test(word.key) && !isAdjective;
-    return isSubjectWord(word) && !isVerb;
+    return isSubjectWord(word) && !isVerbOrAdverb(words, wordIndex, word);
   });
   const startIndex = index - phrase.length;
-  const firstName = phrase.findIndex(
+  const nameOffset = phrase.findIndex(
     (word, offset) => isNameWord(word, startIndex + offset) || isGrade(word),
   );
-  const named = firstName < 0 ? phrase.slice(-2) : phrase.slice(firstName);
-  return named.filter((word) => !isIn(CREDENTIAL_FILLER, word));
+  const issuer = nameOffset < 0 ? phrase.slice(-2) : phrase.slice(nameOffset);
+  return issuer.filter((word) => !isIn(CREDENTIAL_FILLER, word));
 }
 
 function readSubjectAfter(words: readonly Word[], index: number): Word[] {
   const preposition = words[index + 1];
   if (!runsOn(preposition) || !/^(?:in|as|by)$/.test(preposition?.key ?? '')) return [];
   const hasArticle = preposition?.key !== 'in' && isIn(DETERMINERS, words[index + 2]);
-  return subjectFrom(words, index + (hasArticle ? 3 : 2));
+  return readSubject(words, index + (hasArticle ? 3 : 2));
 }
 
 /** `Certified Scrum Master` and `licensed electrician`, but not `registered new patients`. */
@@ -93,28 +91,31 @@ function readTitleAfter(words: readonly Word[], index: number): Word[] {
   if (isOnePerson && /^(?:certified|chartered|licensed)$/.test(words[index]?.key ?? ''))
     return phrase;
   return hasCapital(words[index]) && index > 0 && hasCapital(phrase[0])
-    ? subjectFrom(words, index + 1)
+    ? readSubject(words, index + 1)
     : [];
 }
 
 type Parts = Pick<CredentialMention, 'issuer' | 'subject'>;
 
+/** Whether `issuer` belongs to the cue at `index`: `forklift certified`, but not `send certified mail`. */
+function isIssuer(words: readonly Word[], index: number, { issuer, subject }: Parts): boolean {
+  const last = issuer.at(-1);
+  if (!last || isHyphenated(words[index]) || isGrade(last) || issuer[0]?.key === 'first')
+    return true;
+  if (isNameWord(last, index - 1)) return !isRoleNoun(last.key) || subject.length === 0;
+  const endsPhrase = !runsOn(words[index + 1]) || !isContent(words[index + 1]);
+  return (
+    words[index]?.key === 'certified' && subject.length === 0 && endsPhrase && !isRoleNoun(last.key)
+  );
+}
+
 function readHolderParts(words: readonly Word[], index: number): Parts {
   const previous = words[index - 1];
   if (previous?.key === 'diploma') return { issuer: [previous], subject: [] };
-  const before = readIssuerBefore(words, index);
+  const issuer = readIssuerBefore(words, index);
   const title = readTitleAfter(words, index);
   const subject = title.length > 0 ? title : readSubjectAfter(words, index);
-  const last = before.at(-1);
-  if (!last || isHyphenated(words[index]) || isGrade(last)) return { issuer: before, subject };
-  // `forklift certified`, but not `send certified mail`.
-  const endsPhrase = !runsOn(words[index + 1]) || !isContent(words[index + 1]);
-  const isIssuer = isNameWord(last, index - 1)
-    ? !isRoleNoun(last.key) || subject.length === 0
-    : (subject.length === 0 ? endsPhrase : before[0]?.key === 'first') &&
-      words[index]?.key === 'certified' &&
-      !isRoleNoun(last.key);
-  return { issuer: isIssuer ? before : [], subject };
+  return { issuer: isIssuer(words, index, { issuer, subject }) ? issuer : [], subject };
 }
 
 function aroundNamedNoun(words: readonly Word[], place: number): Parts {
@@ -138,13 +139,15 @@ function aroundNamedNoun(words: readonly Word[], place: number): Parts {
 /** `A-levels`, `PMP`, or a protected title that the writer takes: `nurse and prescriber`. */
 function isStandaloneCredential(words: readonly Word[], index: number, word: Word): boolean {
   if (isIn(CREDENTIAL_ABBREVIATIONS, word)) return isProperName(word);
+  // A member or fellow of a chartered institute: `MCIPS`, `FCIPD`.
+  if (/^[MF]CI[A-Z]{1,3}$/.test(word.text)) return true;
   const before = words[index - 1];
   if (/^levels?$/.test(word.key)) return before?.text === 'A' && (index > 1 || isHyphenated(word));
   if (!isIn(PROTECTED_TITLES, word) && `${before?.key} ${word.key}` !== 'nurse practitioner')
     return false;
-  const opening = words.slice(Math.max(0, index - 5), index);
+  const preceding = words.slice(Math.max(0, index - 5), index);
   const isSelfDescription =
-    index <= 5 && opening.every((part) => part.key === 'and' || isContent(part));
+    index <= 5 && preceding.every((part) => part.key === 'and' || isContent(part));
   const next = words[index + 1];
   const endsTitle = !runsOn(next) || !isContent(next) || next?.key === 'public';
   return endsTitle && (isSelfDescription || words[index - 2]?.key === 'as');
@@ -166,7 +169,12 @@ function readCredentialParts(words: readonly Word[], index: number, cue: Word): 
     return { issuer: [cue], subject: readTierAfter(words, index) };
   const next = words[index + 1];
   if (/^(?:Level|Cert|Certificate)$/.test(cue.text) && next && runsOn(next) && isGrade(next))
-    return { issuer: readIssuerBefore(words, index).filter(hasCapital), subject: [next] };
+    return {
+      issuer: readIssuerBefore(words, index).filter((word) =>
+        isNameWord(word, words.indexOf(word)),
+      ),
+      subject: [next],
+    };
   if (isIn(HOLDER_WORDS, cue)) return readHolderParts(words, index);
   if (isIn(NAMED_CREDENTIAL_NOUNS, cue)) return aroundNamedNoun(words, index);
   if (!isIn(CREDENTIAL_NOUNS, cue)) return undefined;

@@ -47,21 +47,28 @@ function readDatesAtYear(words: readonly Word[], index: number, year: number): D
   const [before, word, after] = [words[index - 1], words[index], words[index + 1]];
   const skipsDay = /^(?:\d\d?(?:st|nd|rd|th)?|of|de)$/.test(before?.key ?? '');
   const monthIndex = index - (skipsDay ? 2 : 1);
-  const named = monthNamed(words[monthIndex]) ?? parseNonEnglishMonth(words, monthIndex);
-  if (named) return [{ year, month: named, first: monthIndex, last: index }];
+  const namedMonth = monthNamed(words[monthIndex]) ?? parseNonEnglishMonth(words, monthIndex);
+  if (namedMonth) {
+    const date = { year, month: namedMonth, first: monthIndex, last: index };
+    // Both months of `Jan–Dec 2021` share the year.
+    const startMonth = monthNamed(words[monthIndex - 1]);
+    if (!startMonth || startMonth > namedMonth) return [date];
+    return [{ year, month: startMonth, first: monthIndex - 1, last: monthIndex - 1 }, date];
+  }
 
-  const leading = /^[/-]$/.test(word?.gap ?? '') ? monthNumbered(before?.key) : undefined;
-  const hasTail = after !== undefined && /^[-/–]$/.test(after.gap) && /^\d\d$/.test(after.key);
-  const tailLeadsYear = words[index + 2]?.gap === '/' && words[index + 2]?.key.length === 4;
-  if (leading && (!hasTail || tailLeadsYear))
-    return [{ year, month: leading, first: index - 1, last: index }];
+  const leadingMonth = /^[/-]$/.test(word?.gap ?? '') ? monthNumbered(before?.key) : undefined;
+  const hasTwoDigitSuffix =
+    after !== undefined && /^[-/–]$/.test(after.gap) && /^\d\d$/.test(after.key);
+  const suffixStartsNextDate = words[index + 2]?.gap === '/' && words[index + 2]?.key.length === 4;
+  if (leadingMonth && (!hasTwoDigitSuffix || suffixStartsNextDate))
+    return [{ year, month: leadingMonth, first: index - 1, last: index }];
 
-  const alone = { year, first: index, last: index };
-  if (!hasTail || tailLeadsYear) return isCount(words, index) ? [] : [alone];
-  const trailing = after.gap === '–' ? undefined : monthNumbered(after.key);
-  return trailing
-    ? [{ ...alone, month: trailing, last: index + 1 }]
-    : [alone, { year: fullYear(after.key), first: index + 1, last: index + 1 }];
+  const yearOnly = { year, first: index, last: index };
+  if (!hasTwoDigitSuffix || suffixStartsNextDate) return isCount(words, index) ? [] : [yearOnly];
+  const trailingMonth = after.gap === '–' ? undefined : monthNumbered(after.key);
+  return trailingMonth
+    ? [{ ...yearOnly, month: trailingMonth, last: index + 1 }]
+    : [yearOnly, { year: fullYear(after.key), first: index + 1, last: index + 1 }];
 }
 
 /** Every year, or month and year, in a sentence, however it is written. */

@@ -11,7 +11,7 @@ import { DETERMINERS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
 import { ORGANISATION_WORDS } from '../vocabulary/organisations';
 import type { Sentence, Word } from './sentences';
-import { subjectFrom } from './subjects';
+import { readSubject } from './subjects';
 import {
   hasCapital,
   initialsOf,
@@ -50,7 +50,7 @@ function hasDegreeContext(words: readonly Word[], index: number): boolean {
   if (words[index]?.text.includes('.')) return true;
   if (/^(?:degree|hons|graduate|qualified|candidate|holder|educated)$/.test(next?.key ?? ''))
     return true;
-  const subject = subjectFrom(words, index + (next?.key === 'in' ? 2 : 1));
+  const subject = readSubject(words, index + (next?.key === 'in' ? 2 : 1));
   if (subject.some((word) => isSubject(word.key) && (hasCapital(word) || next?.key === 'in')))
     return true;
   const isIntroduced = index === 0 || isIn(DETERMINERS, words[index - 1]);
@@ -94,7 +94,7 @@ function readSpelledOutDegree(
     (level !== 'postgraduate' &&
       hasCapital(word) &&
       /^(?:of|in) /.test(rest) &&
-      subjectFrom(words, index + 2).some((part) => hasCapital(part) && isSubject(part.key)));
+      readSubject(words, index + 2).some((part) => hasCapital(part) && isSubject(part.key)));
   return isAward ? { level, length: 1 } : undefined;
 }
 
@@ -116,9 +116,9 @@ function readDegreeSubject(words: readonly Word[], startIndex: number, endIndex:
   const next = words[index];
   // `graduate of` introduces the institution.
   if (next?.key === 'in' || (next?.key === 'of' && words[startIndex]?.key !== 'graduate'))
-    return subjectFrom(words, index + 1);
+    return readSubject(words, index + 1);
   const adjacent =
-    hasCapital(next) && !/[;|]/.test(next?.gap ?? '') ? subjectFrom(words, index) : [];
+    hasCapital(next) && !/[;|]/.test(next?.gap ?? '') ? readSubject(words, index) : [];
   const isInstitution = adjacent.some((word) => isIn(ORGANISATION_WORDS, word));
   if (!isInstitution && adjacent.some((word) => isSubject(word.key))) return adjacent;
   return phraseBefore(

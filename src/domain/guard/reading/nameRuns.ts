@@ -1,8 +1,7 @@
-import { EVERYDAY_ABBREVIATIONS, NEWER_WORDS, OFFICE_WORDS } from '../vocabulary/english';
+import { EVERYDAY_ABBREVIATIONS, UNLISTED_WORDS, OFFICE_WORDS } from '../vocabulary/english';
 import { isIn } from '../vocabulary/isIn';
 import {
   FORMER_WORDS,
-  HIRING_VERBS,
   JOINING_VERBS,
   LEGAL_SUFFIXES,
   ORGANISATION_WORDS,
@@ -18,9 +17,10 @@ import {
   isProperName,
   isContent,
   isFunctionWord,
-  isOrdinary,
+  isCommonWord,
   isPossessive,
   runsOn,
+  splitAtPunctuation,
 } from './words';
 
 /** Words that may be a name, and the place of the first in its sentence. */
@@ -29,7 +29,7 @@ export interface NameRun {
   first: number;
 }
 
-const GENERIC_WORD_LISTS = [OFFICE_WORDS, NEWER_WORDS, RANK_PREFIXES, CURRENCY_PREFIXES];
+const GENERIC_WORD_LISTS = [OFFICE_WORDS, UNLISTED_WORDS, RANK_PREFIXES, CURRENCY_PREFIXES];
 
 /** Whether `word` is often capitalised without being a name: a department, a job title, `KPIs`. */
 export function isGenericWord(word: Word): boolean {
@@ -40,7 +40,7 @@ export function isGenericWord(word: Word): boolean {
   if (GENERIC_WORD_LISTS.some((list) => isIn(list, word)) || isRoleNoun(singular)) return true;
   return (
     /...(?:ing|[st]ion|ment|ship|ic|[ae]nce|ity|ness|ed|ology|al|ly)$/.test(singular) &&
-    isOrdinary(word)
+    isCommonWord(word)
   );
 }
 
@@ -50,26 +50,32 @@ export function isProcessName(name: readonly Word[]): boolean {
   return PROCESS_NOUNS.has(headNoun) && !name.some(isProperName);
 }
 
+/** Matches capitalised words, a separator and a job title: `Apex Solutions | Data Analyst`. */
+function startsWithJobHeading(words: readonly Word[]): boolean {
+  const [name = [], title = []] = splitAtPunctuation(words);
+  const isJobTitle = (phrase: readonly Word[]): boolean =>
+    phrase.slice(0, 3).some((word) => hasCapital(word) && isRoleNoun(word.key));
+  const hasSeparator = /[-–—|,]/.test(title[0]?.gap ?? '');
+  return hasSeparator && name.every(hasCapital) && !isJobTitle(name) && isJobTitle(title);
+}
+
 /** Whether `word`, the first of `words`, is a name. Its capital letter is no evidence of that. */
-function opensWithName(words: readonly Word[], word: Word): boolean {
+function startsWithName(words: readonly Word[], word: Word): boolean {
   const next = words[1];
   // The word before `at` is a job title, even one that the dictionary lacks.
   if (next?.key === 'at') return false;
   if (isProperName(word) || isPossessive(word)) return true;
   if (/(?:ed|ing|ly)$/.test(word.key) || !next) return false;
-  if (isIn(HIRING_VERBS, next) && words[2]?.key === 'me') return true;
   if (isIn(ORGANISATION_WORDS, word) && next.key === 'of') return true;
-  if (words.slice(1, 3).some(({ key }) => key.startsWith('alumn'))) return true;
-  if (runsOn(next)) return hasCapital(next) && isIn(ORGANISATION_WORDS, next);
-  const title = words.slice(1, 4).filter(hasCapital);
-  return /[-–—|,]/.test(next.gap) && hasCapital(next) && title.some(({ key }) => isRoleNoun(key));
+  if (runsOn(next) && hasCapital(next) && isIn(ORGANISATION_WORDS, next)) return true;
+  return startsWithJobHeading(words);
 }
 
 function mayBeName(words: readonly Word[], index: number, word: Word): boolean {
   const isCue = isIn(FORMER_WORDS, word) || isIn(JOINING_VERBS, word);
   if (isCue || isFunctionWord(word) || monthNamed(word)) return false;
   if (isIn(LEGAL_SUFFIXES, word) && word.gap === ', ') return false;
-  return index > 0 || opensWithName(words, word);
+  return index > 0 || startsWithName(words, word);
 }
 
 function mayBeLowerCaseName(words: readonly Word[], index: number, word: Word): boolean {

@@ -189,9 +189,7 @@ export function readNames(
   return names;
 }
 
-/** Returns the names in `words` whose `NameUse` is one of `uses`. */
-export function findNamesByUse(words: readonly Word[], ...uses: NameUse[]): Terms[] {
-  return readNames(words)
-    .filter(({ use }) => uses.includes(use))
-    .map((name) => buildTerms(name.words));
+/** Returns the terms of the `names` whose use is one of `uses`. */
+export function findNamesByUse(names: readonly Name[], ...uses: NameUse[]): Terms[] {
+  return names.filter(({ use }) => uses.includes(use)).map(({ words }) => buildTerms(words));
 }

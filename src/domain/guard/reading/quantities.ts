@@ -11,7 +11,15 @@ import {
 import type { Unit } from '../vocabulary/quantities';
 import { readDates } from './dateMentions';
 import type { Sentence, Word } from './sentences';
-import { phraseBefore, phraseFrom, spanOf, stemsOf } from './words';
+import {
+  isContent,
+  isHyphenated,
+  phraseBefore,
+  phraseFrom,
+  runsOn,
+  spanOf,
+  stemsOf,
+} from './words';
 import type { Span } from './words';
 
 export interface Quantity extends Span {
@@ -22,6 +30,8 @@ export interface Quantity extends Span {
   /** Stems of the nearest words on each side, which say what is being counted. */
   before: string[];
   after: string[];
+  /** Stems of the noun phrase that directly follows the amount. */
+  nouns: string[];
 }
 
 interface Amount {
@@ -98,6 +108,13 @@ function toQuantity(sentence: Sentence, index: number, amount: Amount): Quantity
     rateInterval: RATE_INTERVALS.find((pattern) => pattern.test(nextWords)),
     before: stemsOf(phraseBefore(words, index, () => true)).reverse(),
     after: stemsOf(phraseFrom(words, endIndex, () => true)),
+    nouns: stemsOf(
+      phraseFrom(
+        words,
+        endIndex,
+        (word) => isHyphenated(word) || (runsOn(word) && isContent(word)),
+      ),
+    ),
   };
 }
 

@@ -34,7 +34,7 @@ const WORD = new RegExp(
   'gu',
 );
 const LINE_BREAK = /[\n\r\v\f\u2028\u2029•]/;
-const SHORTENED = wordSet(`
+const DOTTED_ABBREVIATIONS = wordSet(`
   st mt rs pvt dr mr mrs prof sr jr eg ie no vs approx jan feb mar apr jun jul aug sep sept oct nov dec`);
 const LONGEST_STEMMED = 40;
 /** Longer sentences are split, which bounds the cost of every per-sentence check. */
@@ -77,12 +77,12 @@ function toWord(text: string, start: number, gap: string): Word {
   return { text, key, stem, isAbbreviation, gap, start, end: start + text.length };
 }
 
-function opensSentence(word: Word, previous: Word): boolean {
+function startsSentence(word: Word, previous: Word): boolean {
   if (word.gap === ' ') return false;
   if (LINE_BREAK.test(word.gap)) return true;
   if (!/[.!?]["”’)]?\s/.test(word.gap) || /^\p{Ll}/u.test(word.text)) return false;
   const isDotted = /^\p{L}{1,2}\.\p{L}/u.test(previous.text) || previous.key === 'hons';
-  return !isDotted && !SHORTENED.has(previous.key) && !/[,(|–—]/.test(word.gap);
+  return !isDotted && !DOTTED_ABBREVIATIONS.has(previous.key) && !/[,(|–—]/.test(word.gap);
 }
 
 export function readSentences(text: string): Sentence[] {
@@ -91,7 +91,7 @@ export function readSentences(text: string): Sentence[] {
   for (const match of text.matchAll(WORD)) {
     const word = toWord(match[0], match.index, text.slice(previous?.end ?? 0, match.index));
     const isFull = groups.at(-1)?.length === MAX_SENTENCE_WORDS;
-    if (!previous || isFull || opensSentence(word, previous)) groups.push([]);
+    if (!previous || isFull || startsSentence(word, previous)) groups.push([]);
     groups.at(-1)?.push(word);
     previous = word;
   }

@@ -19,7 +19,7 @@ export function isSubjectWord(word: Word): boolean {
 }
 
 /** Returns the subject that starts at index `from`: its capitalised words, or up to three nouns. */
-export function subjectFrom(words: readonly Word[], from: number): Word[] {
+export function readSubject(words: readonly Word[], from: number): Word[] {
   const isCapitalised = hasCapital(words[from]);
   return phraseFrom(words, from, (word, index) => {
     if (index === from) return isSubjectWord(word);

@@ -36,15 +36,15 @@ export function isPeopleNoun(word: Word | undefined): boolean {
   return word.stem === 'staff' || isRoleNoun(singular) || LEARNERS.has(singular);
 }
 
-export function isOrdinary(word: Word): boolean {
-  const isNewForm = /^[a-z]{5,}(?:ing|ed|tion|ally)$/.test(word.key);
-  return isNewForm || FUNCTION_WORDS.has(word.key) || isEnglishWord(word.key);
+export function isCommonWord(word: Word): boolean {
+  const hasEnglishSuffix = /^[a-z]{5,}(?:ing|ed|tion|ally|i[sz]e)$/.test(word.key);
+  return hasEnglishSuffix || FUNCTION_WORDS.has(word.key) || isEnglishWord(word.key);
 }
 
 /** Whether a word with a capital can only be a name. */
 export function isProperName(word: Word): boolean {
   const hasInnerCapital = word.isAbbreviation || /\p{Ll}\p{Lu}/u.test(word.text);
-  return hasInnerCapital || !isOrdinary(word) || WORDLIKE_NAMES.has(word.key);
+  return hasInnerCapital || !isCommonWord(word) || WORDLIKE_NAMES.has(word.key);
 }
 
 /** Whether only a space or a hyphen parts the word from the one before. */
@@ -87,7 +87,7 @@ export function phraseBefore(words: readonly Word[], until: number, belongs: Bel
 /** Whether the dictionary has most of the lower-case `words`. */
 export function isEnglishText(words: readonly Word[]): boolean {
   const lowerCaseWords = words.filter((word) => /^\p{Ll}{3,}$/u.test(word.text));
-  const unlistedCount = lowerCaseWords.filter((word) => !isOrdinary(word)).length;
+  const unlistedCount = lowerCaseWords.filter((word) => !isCommonWord(word)).length;
   return unlistedCount < 3 || unlistedCount * 3 < lowerCaseWords.length;
 }
 

@@ -51,7 +51,7 @@ function isListed(key: string): boolean {
 }
 
 /** Common nouns and prefixes that the dictionary lacks. */
-export const NEWER_WORDS = wordSet(`
+export const UNLISTED_WORDS = wordSet(`
   dataset datasets backend frontend fullstack codebase codebases microservice microservices devops
   fintech edtech roadmap roadmaps runbook runbooks chatbot chatbots omnichannel observability hoc
   onboarding offboarding perioperative periop preop postop multi pre non co eco cyber
@@ -59,5 +59,5 @@ export const NEWER_WORDS = wordSet(`
 
 /** Whether a folded word is ordinary English, which a name usually is not. */
 export function isEnglishWord(key: string): boolean {
-  return isListed(key) || NEWER_WORDS.has(key);
+  return isListed(key) || UNLISTED_WORDS.has(key);
 }
