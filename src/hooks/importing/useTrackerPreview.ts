@@ -41,11 +41,11 @@ export interface TrackerPreviewState extends TrackerDraftState {
 }
 
 function useReading(tracker: OpenTracker, draft: PreviewDraft): TrackerReading {
-  const { columns, statusCodes, dayOrder, yearEnd } = draft;
+  const { columns, statusCodes, dayOrder, yearEnd, defaultStatus } = draft;
   return useMemo(() => {
     const standings = new Map(statusCodes.map(([key, code]) => [key, parseStatusCode(code)]));
-    return tracker.read({ columns, standings, dayOrder, yearEnd }, today());
-  }, [tracker, columns, statusCodes, dayOrder, yearEnd]);
+    return tracker.read({ columns, standings, dayOrder, yearEnd, defaultStatus }, today());
+  }, [tracker, columns, statusCodes, dayOrder, yearEnd, defaultStatus]);
 }
 
 function confirmOmission(rowCount: number): Promise<boolean> {

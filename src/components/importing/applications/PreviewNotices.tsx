@@ -17,6 +17,7 @@ import { Muted } from '../../layout/Muted';
 import { Notice } from '../../layout/Notice';
 import { ProblemList } from '../ProblemList';
 import { DateQuestions } from './DateQuestions';
+import { StatusQuestion } from './StatusQuestion';
 
 interface Props {
   preview: TrackerPreviewState;
@@ -98,6 +99,7 @@ export function PreviewNotices({ preview, onEditDefaults }: Props): ReactElement
         </Notice>
       )}
       <DateQuestions preview={preview} />
+      <StatusQuestion preview={preview} />
       {preview.hasOpenQuestion ? (
         <Muted>{`Answer to see the ${countOf(preview.reading.rows.length, 'application')} in this file.`}</Muted>
       ) : (

@@ -30,7 +30,7 @@ export function StatusesPane({ preview }: Props): ReactElement {
       <EmptyState
         icon="flag-outline"
         title="No status words"
-        message="Each row goes by its dates. If a column does hold the status, say so under Columns."
+        message="Each row goes by its dates and ticks. If a column does hold the status, say so under Columns."
       />
     );
   }

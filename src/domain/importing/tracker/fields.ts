@@ -17,6 +17,7 @@ const CHOOSABLE_LABELS = {
   rejectedDate: 'Rejection date',
   closedDate: 'Archived or closed',
   statusDate: 'Status date',
+  updatedDate: 'Last updated',
   deadline: 'Deadline',
   followUpDate: 'Follow-up date',
   salary: 'Salary',
@@ -50,7 +51,11 @@ export const CHOOSABLE_FIELDS = Object.keys(CHOOSABLE_LABELS) as Field[];
 /** The fields that several columns can hold at once. */
 export const REPEATABLE_FIELDS = new Set<Field>([
   'status',
+  'appliedDate',
   'interviewDate',
+  'offerDate',
+  'rejectedDate',
+  'closedDate',
   'notes',
   'skip',
   'extra',

@@ -4,7 +4,7 @@ import { sameJson } from '../../../utils/sameJson';
 import { FIELD_LABELS, REPEATABLE_FIELDS, type Field } from './fields';
 import { defaultsFormSchema } from './rowForm';
 import { statusCodeSchema, type StatusCode } from './statusCodes';
-import type { TrackerColumn } from './tracker';
+import { DEFAULT_STATUSES, type TrackerColumn } from './tracker';
 
 /** The user's corrections to one file's preview. The rows are not stored: they can be too large. */
 export const previewDraftSchema = v.object({
@@ -16,6 +16,7 @@ export const previewDraftSchema = v.object({
   statusCodes: v.array(v.tuple([v.string(), statusCodeSchema])),
   dayOrder: v.optional(v.picklist(['dayFirst', 'monthFirst'])),
   yearEnd: v.optional(daySchema),
+  defaultStatus: v.optional(v.picklist(DEFAULT_STATUSES)),
   /** The changed form values, by row id. */
   rowEdits: v.record(v.string(), v.record(v.string(), v.unknown())),
   defaults: defaultsFormSchema,

@@ -2,10 +2,11 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import { dateOf, dayOf, daysAfter } from '../../../utils/days';
 import { formatMonth } from '../../../utils/months';
+import { countOf } from '../../../utils/text';
 import type { DateQuestions } from './dateColumns';
 import { quoted } from './quoted';
 import type { TrackerReading } from './rows/readRows';
-import { namesRoles, type DateAnswers, type Tracker } from './tracker';
+import { namesRoles, type TrackerChoices } from './tracker';
 
 export const NO_ROLE_COLUMNS =
   'No column is headed Job title, Company or the like. Say which columns hold the job title and ' +
@@ -23,14 +24,30 @@ export function formatDateQuestions({ dayOrder, yearEnd }: DateQuestions): DateQ
   };
 }
 
+/** Returns `undefined` if every row indicates its status. */
+export function formatStatusQuestion({ rows }: TrackerReading): string | undefined {
+  const rowCount = rows.filter(({ isStatusMissing }) => isStatusMissing).length;
+  if (rowCount === 0) return undefined;
+  const pronoun = rowCount === 1 ? 'it' : 'them';
+  return `${countOf(rowCount, 'row has', 'rows have')} no status. Have you applied for ${pronoun}, or only saved ${pronoun}?`;
+}
+
+/** In a sheet that gives other rows a status, a row without one defaults to Saved. */
+export function isStatusAnswerRequired({ rows }: TrackerReading): boolean {
+  return rows.every(({ isStatusMissing }) => isStatusMissing);
+}
+
 /** The questions that block the import until they are answered. */
 export function getOpenQuestions(
-  { questions }: TrackerReading,
-  answers: DateAnswers & Pick<Tracker, 'columns'>,
+  reading: TrackerReading,
+  answers: Omit<TrackerChoices, 'standings'>,
 ): string[] {
   if (!namesRoles(answers)) return [NO_ROLE_COLUMNS];
-  const texts = formatDateQuestions(questions);
-  return (['dayOrder', 'yearEnd'] as const).flatMap((name) =>
+  const texts = {
+    ...formatDateQuestions(reading.questions),
+    defaultStatus: isStatusAnswerRequired(reading) ? formatStatusQuestion(reading) : undefined,
+  };
+  return (['dayOrder', 'yearEnd', 'defaultStatus'] as const).flatMap((name) =>
     answers[name] ? [] : (texts[name] ?? []),
   );
 }

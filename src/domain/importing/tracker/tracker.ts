@@ -36,11 +36,16 @@ export interface DateAnswers {
   yearEnd?: string;
 }
 
+export const DEFAULT_STATUSES = ['saved', 'applied'] as const;
+export type DefaultStatus = (typeof DEFAULT_STATUSES)[number];
+
 /** How the table is to be read: what was recognised, with the user's corrections. */
 export interface TrackerChoices extends DateAnswers {
   columns: TrackerColumn[];
   /** By `statusKey`. */
   standings: ReadonlyMap<string, Standing>;
+  /** The status of the rows in which no cell indicates one. */
+  defaultStatus?: DefaultStatus;
 }
 
 export type TimelineStep = Pick<StatusEvent, 'to' | 'date' | 'outcome' | 'note'>;

@@ -3,6 +3,11 @@ import type { Field } from '../fields';
 import { isNo, isYes } from './cellValues';
 import type { Cell, RowCells } from './rowCells';
 
+export interface Milestone extends CellDate {
+  /** The heading of the column that records it. */
+  heading: string;
+}
+
 function takeDate(cells: RowCells, cell: Cell): CellDate | undefined {
   const { date, text } = cell;
   if (date ? !date.saysMore : isNo(text)) cells.place(cell);
@@ -16,13 +21,17 @@ export function takeDay(cells: RowCells, field: Field): string | undefined {
 }
 
 /** A column such as "Interview" holds a date, or only a tick. Either says that it happened. */
-export function takeMilestones(cells: RowCells, field: Field, most = 1): CellDate[] {
+export function takeMilestones(cells: RowCells, field: Field, maxCount = Infinity): Milestone[] {
   return cells
     .of(field)
-    .slice(0, most)
+    .slice(0, maxCount)
     .flatMap((cell) => {
-      if (!isYes(cell.text)) return takeDate(cells, cell) ?? [];
-      cells.place(cell);
-      return [{}];
+      const { heading, text } = cell;
+      if (isYes(text)) {
+        cells.place(cell);
+        return { heading };
+      }
+      const date = takeDate(cells, cell);
+      return date ? { ...date, heading } : [];
     });
 }

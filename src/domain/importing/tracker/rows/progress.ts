@@ -1,10 +1,13 @@
 import { APPLICATION_LIMITS, type Status } from '../../../../types/application.types';
 import { rankOf } from '../../../applications/stages';
-import type { CellDate } from '../dateColumns';
+import { STATUS_LABELS } from '../../../applications/statuses';
+import { quoted } from '../quoted';
+import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statusColumn';
 import { isVagueStatus, recogniseStatus } from '../statusWords';
-import type { ImportedApplication, Standing } from '../tracker';
-import { takeDay, takeMilestones } from './milestones';
+import type { DefaultStatus, ImportedApplication, Standing } from '../tracker';
+import { isNo } from './cellValues';
+import { takeDay, takeMilestones, type Milestone } from './milestones';
 import type { RowCells } from './rowCells';
 
 type Progress = Standing &
@@ -20,9 +23,18 @@ type Progress = Standing &
   > & {
     /** The row does not say when it reached its status, so the status has the row's last date. */
     isDateBorrowed: boolean;
+    /** No cell indicates a status, so the row has `defaultStatus`. */
+    isStatusMissing: boolean;
   };
 
-type Milestones = Record<'applied' | 'interviewing' | 'offer' | 'rejected' | 'closed', CellDate[]>;
+export interface ProgressContext {
+  /** By the text of the cell. */
+  statusWords: ReadonlyMap<string, StatusWord>;
+  defaultStatus: DefaultStatus;
+  today: string;
+}
+
+type Milestones = Record<'applied' | 'interviewing' | 'offer' | 'rejected' | 'closed', Milestone[]>;
 
 const LONGEST_STATUS = 100;
 
@@ -45,22 +57,76 @@ function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>
   });
 }
 
-/** Status words decide. Dates and ticks stand in where there are none, and can close a row. */
-function standingOf(worded: readonly Standing[], reached: Milestones, before?: Status): Standing {
-  const dated = (['applied', 'interviewing', 'offer'] as const).filter(
+/** An unticked `Applied?` overrides a date beside it, which then goes into a note. */
+function takeAppliedMilestones(cells: RowCells): Milestone[] {
+  const untickedCell = cells.of('appliedDate').find(({ text }) => isNo(text));
+  if (!untickedCell) return takeMilestones(cells, 'appliedDate');
+  cells.place(untickedCell);
+  return [];
+}
+
+function getFirstDay(milestones: readonly Milestone[]): string | undefined {
+  return milestones.find(({ day }) => day)?.day;
+}
+
+/** `Saved date` says that a row is only saved, while `Timestamp` and `Created` do not. */
+function hasStatusCell(cells: RowCells): boolean {
+  return (
+    cells.of('status').length > 0 ||
+    cells.of('appliedDate').length > 0 ||
+    cells.of('addedDate').some(({ heading }) => /saved|found|discovered/i.test(heading))
+  );
+}
+
+/**
+ * A definite status word sets the stage. Dates and ticks set it where the words are absent or
+ * vague, and can close a row whatever its words are.
+ */
+function resolveStanding(
+  words: readonly StatusWord[],
+  reached: Milestones,
+  statedPreviousStatus?: Status,
+): Standing {
+  const definiteWords = words.filter(({ key }) => !isVagueStatus(key));
+  const isDefinite = definiteWords.length > 0;
+  const standings = (isDefinite ? definiteWords : words).flatMap((word) => word.standing ?? []);
+  const wordStages = standings.map(({ status }) => status);
+  const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
     (stage) => reached[stage].length > 0,
   );
-  const stages = worded.map(({ status }) => status);
   const isRejected = reached.rejected.length > 0;
-  if (!stages.includes('closed') && !isRejected && reached.closed.length === 0)
-    return { status: furthest(stages.length > 0 ? stages : dated) };
+  if (!wordStages.includes('closed') && !isRejected && reached.closed.length === 0) {
+    // A vague word that the user has matched to Saved is not overridden by the row's date.
+    const ignoresMilestones = isDefinite || wordStages.includes('saved');
+    return {
+      status: furthest(ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages]),
+    };
+  }
+
+  const closings = reached.closed.flatMap(
+    ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
+  );
+  const outcome = [...standings, ...closings].find((standing) => standing.outcome)?.outcome;
+  const previousStages = standings.map(({ previousStatus }) => previousStatus);
   return {
     status: 'closed',
-    outcome:
-      worded.find(({ outcome }) => outcome)?.outcome ?? (isRejected ? 'rejected' : undefined),
+    outcome: outcome ?? (isRejected ? 'rejected' : undefined),
     previousStatus:
-      before ?? furthest([...stages, ...dated, ...worded.map((word) => word.previousStatus)]),
+      statedPreviousStatus ?? furthest([...wordStages, ...milestoneStages, ...previousStages]),
   };
+}
+
+/** Describes an offer, or a ticked interview, that is beyond `status`. */
+function describeStageConflict(status: Status, reached: Milestones): string | undefined {
+  const tickedInterviews = reached.interviewing.filter(({ day }) => !day);
+  const [milestone] = [
+    ...(rankOf(status) < rankOf('offer') ? reached.offer : []),
+    ...(rankOf(status) < rankOf('interviewing') ? tickedInterviews : []),
+  ];
+  return (
+    milestone &&
+    `Its status is ${STATUS_LABELS[status]}, but ${quoted(milestone.heading)} says that it went further.`
+  );
 }
 
 function statusNoteOf(words: readonly StatusWord[]): string | undefined {
@@ -71,23 +137,25 @@ function statusNoteOf(words: readonly StatusWord[]): string | undefined {
 
 export function takeProgress(
   cells: RowCells,
-  statusWords: ReadonlyMap<string, StatusWord>,
-  today: string,
+  { statusWords, defaultStatus, today }: ProgressContext,
 ): Progress {
   const words = takeStatusWords(cells, statusWords);
   const reached: Milestones = {
-    applied: takeMilestones(cells, 'appliedDate'),
+    applied: takeAppliedMilestones(cells),
     interviewing: takeMilestones(cells, 'interviewDate', APPLICATION_LIMITS.interviews),
     offer: takeMilestones(cells, 'offerDate'),
     rejected: takeMilestones(cells, 'rejectedDate'),
     closed: takeMilestones(cells, 'closedDate'),
   };
-  const definite = words.filter(({ key }) => !isVagueStatus(key));
-  const standing = standingOf(
-    (definite.length > 0 ? definite : words).flatMap((word) => word.standing ?? []),
-    reached,
-    cells.take('previousStatus', (text) => furthest([recogniseStatus(text)?.status])),
+  const previousStatus = cells.take('previousStatus', (text) =>
+    furthest([recogniseStatus(text)?.status]),
   );
+  const isStatusMissing = !hasStatusCell(cells) && Object.values(reached).flat().length === 0;
+  const standing = isStatusMissing
+    ? { status: defaultStatus }
+    : resolveStanding(words, reached, previousStatus);
+  const conflict = describeStageConflict(standing.status, reached);
+  if (conflict) cells.remarks.push(conflict);
 
   const interviews = reached.interviewing.flatMap(({ day, time }, index) =>
     day ? { id: `interview-${index}`, date: day, time } : [],
@@ -95,18 +163,20 @@ export function takeProgress(
   const held = interviews.map(({ date }) => date).filter((day) => day <= today);
   const days: Record<Status, string | undefined> = {
     saved: takeDay(cells, 'addedDate'),
-    applied: reached.applied[0]?.day,
+    applied: getFirstDay(reached.applied),
     interviewing: takeDay(cells, 'interviewingDate') ?? held.sort()[0],
-    offer: reached.offer[0]?.day,
-    closed: reached.rejected[0]?.day ?? reached.closed[0]?.day,
+    offer: getFirstDay(reached.offer),
+    closed: getFirstDay([...reached.rejected, ...reached.closed]),
   };
-  const statedDate = takeDay(cells, 'statusDate') ?? days[standing.status];
+  const statedDate =
+    takeDay(cells, 'statusDate') ?? days[standing.status] ?? takeDay(cells, 'updatedDate');
   const statusDate = statedDate ?? Object.values(days).filter(Boolean).sort().at(-1);
 
   return {
     ...standing,
     statusDate,
     isDateBorrowed: statusDate !== statedDate && standing.status !== 'saved',
+    isStatusMissing,
     statusNote: statusNoteOf(words),
     addedDate: days.saved,
     appliedDate: days.applied,

@@ -10,7 +10,7 @@ import { namesRoles } from '../tracker';
 import { isNo, piecesOf, validated } from './cellValues';
 import { takeContact } from './contacts';
 import { takeDay } from './milestones';
-import { takeProgress } from './progress';
+import { takeProgress, type ProgressContext } from './progress';
 import { takeRole } from './role';
 import { RowCells, type Cell } from './rowCells';
 
@@ -19,6 +19,7 @@ export interface RowReading {
   place: string;
   application: ImportedApplication;
   isDateBorrowed: boolean;
+  isStatusMissing: boolean;
   /** What could not be placed, and where it went. */
   remarks: string[];
 }
@@ -67,11 +68,10 @@ function takeLetter(cells: RowCells): LetterFields | undefined {
 
 function readRow(
   cells: RowCells,
-  statusWords: ReadonlyMap<string, StatusWord>,
-  today: string,
-): Pick<RowReading, 'application' | 'isDateBorrowed'> {
+  context: ProgressContext,
+): Pick<RowReading, 'application' | 'isDateBorrowed' | 'isStatusMissing'> {
   const role = takeRole(cells);
-  const { isDateBorrowed, ...progress } = takeProgress(cells, statusWords, today);
+  const { isDateBorrowed, isStatusMissing, ...progress } = takeProgress(cells, context);
   const application = {
     ...role,
     ...progress,
@@ -83,20 +83,18 @@ function readRow(
     // Must be last: it collects the cells that no other field has taken.
     notes: takeNotes(cells),
   };
-  return { application, isDateBorrowed };
+  return { application, isDateBorrowed, isStatusMissing };
 }
 
 /** Total is also an employer, so a summary label counts only in a row with no other detail. */
 function isApplicationRow({
-  title,
-  employer,
-  url,
-  status,
-  statusDate,
-}: ImportedApplication): boolean {
+  application: { title, employer, url, status, statusDate },
+  isStatusMissing,
+}: Pick<RowReading, 'application' | 'isStatusMissing'>): boolean {
   if (url) return true;
   const label = `${title} ${employer}`.trim();
-  const isSummary = SUMMARY_LABEL.test(label) && status === 'saved' && !statusDate;
+  const isSummary =
+    SUMMARY_LABEL.test(label) && (isStatusMissing || status === 'saved') && !statusDate;
   return /[\p{L}\p{N}]/u.test(label) && !isSummary;
 }
 
@@ -104,6 +102,7 @@ function isApplicationRow({
 export function readRows(tracker: Tracker, choices: TrackerChoices, today: string): TrackerReading {
   const { dates, questions } = readDateColumns(tracker.rows, choices);
   const words = readStatusColumns(tracker.rows, choices);
+  const context = { statusWords: words, defaultStatus: choices.defaultStatus ?? 'saved', today };
   const rows: RowReading[] = [];
   const problems = [...tracker.problems];
 
@@ -116,8 +115,8 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     const cells = new RowCells(row, choices.columns, dates);
     // A template's unused rows hold only unticked boxes.
     const content = cells.leftOver().filter(({ text }) => !isNo(text));
-    const reading = readRow(cells, words, today);
-    if (isApplicationRow(reading.application)) {
+    const reading = readRow(cells, context);
+    if (isApplicationRow(reading)) {
       const remarks = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.remarks] : cells.remarks;
       rows.push({ id, place, ...reading, remarks });
     } else if (content.length > 0) {

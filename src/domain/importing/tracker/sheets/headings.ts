@@ -67,8 +67,13 @@ const HEADINGS: [Field, ...string[]][] = [
   ],
   [
     'statusDate',
-    dated('status, response, decision, outcome, reply, status updated, updated, last updated'),
-    'status changed, status updated, last update, last updated, updated, last activity, last edited time',
+    dated('status, response, decision, outcome, reply, status updated'),
+    'status changed, status updated',
+  ],
+  [
+    'updatedDate',
+    dated('updated, last updated'),
+    'last update, last updated, updated, last activity, last edited time',
   ],
   [
     'interviewDate',
@@ -79,7 +84,6 @@ const HEADINGS: [Field, ...string[]][] = [
     'interview dates, interview date time, interview, interviewed, interview scheduled, phone screen',
     'first interview, 1st interview, second interview, 2nd interview, third interview, 3rd interview',
     'final interview, next interview, phone interview, interview 1, interview 2, interview 3',
-    'technical interview, onsite interview, coding challenge, online assessment, round 1, round 2, round 3',
   ],
   ['offerDate', dated('offer, offered'), 'offer, offered, offer received, job offer'],
   ['rejectedDate', dated('rejected, rejection'), 'rejected, rejection'],

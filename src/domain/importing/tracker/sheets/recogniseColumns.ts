@@ -1,7 +1,10 @@
 import { isWebLink } from '../../../../utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
+import { isNo, isYes } from '../rows/cellValues';
 import { recogniseStatus } from '../statusWords';
+import { parseWrittenDate } from '../writtenDate';
 import { headingKey, matchHeading, type HeadingMatch } from './headings';
+import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
 
 export interface SampledColumn {
   heading: string;
@@ -31,10 +34,34 @@ function isMachinery({ heading, sample }: SampledColumn): boolean {
   return isCounter || mostly(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
 }
 
-function matchColumn(column: SampledColumn): HeadingMatch | undefined {
+function isTick(cell: string): boolean {
+  return isYes(cell) || isNo(cell);
+}
+
+/** A phone number such as `06 12 34 56 78` also parses as a date, so a separator is required. */
+function isTickOrDate(cell: string): boolean {
+  return isTick(cell) || (/[/a-z]|^\d{4}-/i.test(cell) && parseWrittenDate(cell) !== undefined);
+}
+
+function matchStageColumn(
+  { heading, sample }: SampledColumn,
+  allHeadings: readonly string[],
+): Field | undefined {
+  const field = isInterviewRoundHeading(heading, allHeadings)
+    ? 'interviewDate'
+    : matchStageHeading(heading);
+  return field && mostly(sample, isTickOrDate) ? field : undefined;
+}
+
+function matchColumn(
+  column: SampledColumn,
+  allHeadings: readonly string[],
+): HeadingMatch | undefined {
   const { heading, sample } = column;
   if (isMachinery(column)) return { field: 'skip', rank: 0 };
   const match = matchHeading(heading);
+  const stageField = matchStageColumn(column, allHeadings);
+  if (stageField && stageField !== match?.field) return { field: stageField, rank: LAST_RESORT };
   const holdsStatuses = (): boolean =>
     mostly(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
   if (match?.field === 'appliedDate' && holdsStatuses()) return { field: 'status', rank: 0 };
@@ -50,21 +77,30 @@ function matchColumn(column: SampledColumn): HeadingMatch | undefined {
 
 /** What each column holds, going by its heading and, where that leaves doubt, by its cells. */
 export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
-  const keys = columns.map(({ heading }) => headingKey(heading));
+  const headings = columns.map(({ heading }) => heading);
+  const keys = headings.map(headingKey);
   const isLinkedIn =
     keys.includes('applicationdate') &&
     APPLICANTS_OWN.slice(1).some((key) => keys.includes(key)) &&
     !keys.includes('status');
-  const matches = columns.map(matchColumn);
+  const matches = columns.map((column) => matchColumn(column, headings));
+  const holdsTicks = columns.map(({ sample }) => mostly(sample, isTick));
 
   const fields = matches.map((match, index): Field => {
     if (isLinkedIn && APPLICANTS_OWN.includes(keys[index] ?? '')) return 'skip';
     if (!match) return 'extra';
+    // `Applied?` can accompany a date column, but `Date` beside `Date applied` means something else.
+    const canShareField = (otherIndex: number): boolean =>
+      match.field === 'appliedDate'
+        ? holdsTicks[otherIndex] !== holdsTicks[index]
+        : REPEATABLE_FIELDS.has(match.field);
     const isOutranked = matches.some(
-      (rival, place) =>
-        rival?.field === match.field && (rival.rank - match.rank || place - index) < 0,
+      (other, otherIndex) =>
+        other?.field === match.field &&
+        !canShareField(otherIndex) &&
+        (other.rank - match.rank || otherIndex - index) < 0,
     );
-    return isOutranked && !REPEATABLE_FIELDS.has(match.field) ? 'extra' : match.field;
+    return isOutranked ? 'extra' : match.field;
   });
 
   // Notion calls its first column "Name", whichever of the two it holds.
