@@ -23,34 +23,40 @@ export function getNextSteps(applications: readonly Application[], today: string
   return steps.sort(bySoonest);
 }
 
+/** Any interview, and any other dated step within `SOON_DAYS` days before or after `today`. */
+function createUrgencyTest(today: string): (step: NextStep) => boolean {
+  const firstDay = daysAfter(today, -SOON_DAYS);
+  const lastDay = daysAfter(today, SOON_DAYS);
+  return ({ kind, date }) => kind === 'interview' || (date >= firstDay && date <= lastDay);
+}
+
 /**
- * Returns the Up next steps in priority order. Overdue and silent steps sort newest first, so that
- * old applications do not outrank recent ones.
+ * Returns the Up next steps in priority order, urgent steps first. Overdue and silent steps sort
+ * newest first, so that old applications do not outrank recent ones.
  */
 export function getUpNextSteps(applications: readonly Application[], today: string): NextStep[] {
   const tomorrow = daysAfter(today, 1);
-  const endOfSoon = daysAfter(today, SOON_DAYS);
+  const isUrgent = createUrgencyTest(today);
 
   const imminent: NextStep[] = [];
   const overdue: NextStep[] = [];
   const soon: NextStep[] = [];
+  const longOverdue: NextStep[] = [];
   const silent: NextStep[] = [];
   const later: NextStep[] = [];
   for (const step of getNextSteps(applications, today)) {
     if (step.kind === 'followUp' && step.date > tomorrow) continue;
     if (step.kind === 'silence') silent.push(step);
-    else if (step.date < today) overdue.push(step);
+    else if (step.date < today) (isUrgent(step) ? overdue : longOverdue).push(step);
     else if (step.date <= tomorrow) imminent.push(step);
-    else if (step.date <= endOfSoon) soon.push(step);
+    else if (isUrgent(step)) soon.push(step);
     else later.push(step);
   }
-  return [imminent, overdue.reverse(), soon, silent.reverse(), later].flat();
+  return [imminent, overdue.reverse(), soon, longOverdue.reverse(), silent.reverse(), later].flat();
 }
 
-/** Counts the dated steps that are overdue, or due within `SOON_DAYS` days. */
 export function countUrgentSteps(steps: readonly NextStep[], today: string): number {
-  const lastUrgentDay = daysAfter(today, SOON_DAYS);
-  return steps.filter(({ kind, date }) => kind !== 'silence' && date <= lastUrgentDay).length;
+  return steps.filter(createUrgencyTest(today)).length;
 }
 
 /** Returns the earliest next step, or the expired deadline of an application that is still saved. */

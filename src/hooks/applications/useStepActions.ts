@@ -41,6 +41,13 @@ export function useStepActions(
   const snoozeAction = createAction('Follow up in a week', 'bell-outline', () =>
     setFollowUpDate(daysAfter(today(), 7)),
   );
+  const closeActions = onMove
+    ? [
+        createAction('Close the application', 'archive-outline', () =>
+          onMove({ applicationId: application.id, to: 'closed', kind: 'close' }),
+        ),
+      ]
+    : [];
 
   switch (step.kind) {
     case 'deadline':
@@ -63,13 +70,9 @@ export function useStepActions(
         createAction('Mark as done', 'check', () => setFollowUpDate(undefined)),
         snoozeAction,
         calendarAction,
+        ...closeActions,
       ];
     case 'silence':
-      return [
-        snoozeAction,
-        createAction('Close the application', 'archive-outline', () =>
-          onMove?.({ applicationId: application.id, to: 'closed', kind: 'close' }),
-        ),
-      ];
+      return [snoozeAction, ...closeActions];
   }
 }

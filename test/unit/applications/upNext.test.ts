@@ -38,12 +38,21 @@ describe('Up next', () => {
       'Interview tomorrow at 09:00',
       'Interview tomorrow at 14:30',
       'Follow-up due since yesterday',
-      'Follow-up due since Sun 1 Nov',
       'Apply by Mon 25 Jan',
+      'Follow-up due since Sun 1 Nov',
       'No news for 16 days',
       'No news for 111 days',
       'Apply by Mon 1 Mar',
     ]);
+  });
+
+  it('lists a distant interview before old follow-ups and silent applications', () => {
+    const [firstStep] = listed(
+      { followUpDate: '2026-11-01' },
+      { status: 'applied', statusDate: '2027-01-04' },
+      interviewOn('2027-02-10'),
+    );
+    expect(firstStep).toBe('Interview on Wed 10 Feb');
   });
 
   it('calls an application silent from the fourteenth day', () => {
@@ -65,7 +74,8 @@ describe('Up next', () => {
   it('counts only dated steps within seven days as urgent', () => {
     const applications = [
       application({ deadline: '2027-01-27' }),
-      application({ followUpDate: '2027-01-01' }),
+      application({ followUpDate: '2027-01-13' }),
+      application({ followUpDate: '2027-01-12' }),
       application({ deadline: '2027-01-28' }),
       application({ status: 'applied', statusDate: '2026-10-01' }),
     ];
