@@ -41,6 +41,10 @@ export function notify(text: string, action?: { label: string; onPress: () => vo
   useFeedbackStore.setState({ toast: { text, action, shownAt: Date.now() } });
 }
 
+export function setToastOffset(toastOffset: number): void {
+  useFeedbackStore.setState({ toastOffset });
+}
+
 export function dismissToast(): void {
   useFeedbackStore.setState({ toast: undefined });
 }

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Reads a new message out on iOS, which has no live regions. */
+/** Announces each new `message` on iOS and Android, which ignore the `alert` and `status` roles. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (!message || Platform.OS === 'web') return;
+    // Without `queue`, VoiceOver reads only the last of several simultaneous field errors.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

@@ -1,20 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-// Android emits only the `Did` events.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { useKeyboardTop } from './useKeyboardTop';
 
 /** Whether the on-screen keyboard has opened since mount and is still open. Always false on the web. */
 export function useKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const showSubscription = Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true));
-    const hideSubscription = Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false));
-    return () => {
-      showSubscription.remove();
-      hideSubscription.remove();
-    };
-  }, []);
-  return isVisible;
+  return useKeyboardTop() !== undefined;
 }

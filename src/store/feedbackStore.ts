@@ -11,6 +11,8 @@ export interface Question<Answer extends string = string> {
 export interface FeedbackState {
   question?: Question & { settle: (answer?: string) => void };
   toast?: { text: string; shownAt: number; action?: { label: string; onPress: () => void } };
+  /** The toast's distance from the bottom of the window. */
+  toastOffset?: number;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({}));

@@ -8,6 +8,11 @@ export const arrange = StyleSheet.create({
   shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  /**
+   * Text beside buttons in a wrapping row. It must not set `flexShrink`: Yoga gives a row's only
+   * growing and shrinking child a basis of 0, so the row would never wrap on a phone.
+   */
+  fillOrWrap: { flexGrow: 1, flexBasis: 220, maxWidth: '100%' },
   /** Buttons at the end of a form, card or dialog. */
   actions: {
     flexDirection: 'row',

@@ -4,6 +4,9 @@ export const radius = { panel: 8, card: 12, sheet: 16, pill: 999 } as const;
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** Limits of the system font scale, for text in fixed bars and for single-line controls. */
+export const maxFontScale = { bar: 1.2, control: 1.5 } as const;
+
 /** How wide a screen's content may grow. */
 export const contentWidth = { readable: 760, wide: 1200, full: '100%' } as const;
 

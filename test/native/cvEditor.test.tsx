@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { shelves } from '../../src/domain/records/shelves';
 import { ORIGINAL, readyToTailor, withTailoredCv } from '../fixtures/tailoring';
 import { stored } from './support/fakeDatabase';
+import { setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
 const openEditor = () => openApp('/cvs/base', { records: readyToTailor });
@@ -30,9 +30,7 @@ test('the toolbar moves the line that contains the cursor', async () => {
 test('the export bar is hidden while the keyboard is open', async () => {
   await openEditor();
   expect(screen.getByText('Export PDF')).toBeOnTheScreen();
-  const showEvent = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-  await act(async () => DeviceEventEmitter.emit(showEvent, { endCoordinates }));
+  await setKeyboardVisible(true);
   expect(screen.queryByText('Export PDF')).toBeNull();
 });
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 import { KEYBOARDS } from '../forms/keyboards';
 import { PasswordField } from '../forms/PasswordField';
+import { getNextFieldProps } from '../forms/nextField';
 import { TextField } from '../forms/TextField';
 import { Button } from '../layout/Button';
 import { Notice } from '../layout/Notice';
@@ -18,8 +19,7 @@ export function SignInForm(): ReactElement {
         label="E-mail"
         {...KEYBOARDS.email}
         autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField
         control={form.control}

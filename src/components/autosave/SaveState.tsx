@@ -4,6 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
 import { useUndoKeys } from '../../hooks/autosave/useUndoKeys';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { maxFontScale } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { IconButton } from '../layout/IconButton';
 
@@ -27,9 +28,9 @@ export function SaveState({ autosave }: Props): ReactElement {
   useAnnouncement(status === 'saved' && canUndo ? label : undefined);
   return (
     <View style={styles.controls}>
-      <View role="status" aria-live="polite" style={styles.status}>
+      <View role="status" style={styles.status}>
         <Icon source={icon} size={20} color={color} />
-        <Text variant="labelSmall" style={{ color }}>
+        <Text variant="labelSmall" maxFontSizeMultiplier={maxFontScale.bar} style={{ color }}>
           {label}
         </Text>
       </View>

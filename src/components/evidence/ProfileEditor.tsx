@@ -16,7 +16,7 @@ export function ProfileEditor({ profile }: Props): ReactElement {
       <Muted>
         This heads every CV and letter. Your name and contact details never go to the AI.
       </Muted>
-      <ProfileInputs control={editor.form.control} />
+      <ProfileInputs form={editor.form} />
     </FormScreen>
   );
 }

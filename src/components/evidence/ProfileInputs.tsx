@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import type { ProfileForm } from '../../domain/evidence/profileForm';
 import type { ProfileFields } from '../../types/profile.types';
 import { KEYBOARDS } from '../forms/keyboards';
+import { getNextFieldProps } from '../forms/nextField';
 import { TextField } from '../forms/TextField';
 
 interface Props {
-  control: Control<ProfileForm, unknown, ProfileFields>;
+  form: UseFormReturn<ProfileForm, unknown, ProfileFields>;
 }
 
-export function ProfileInputs({ control }: Props): ReactElement {
+export function ProfileInputs({ form }: Props): ReactElement {
+  const { control } = form;
   return (
     <>
       <TextField
         control={control}
         name="name"
         label="Name"
+        {...getNextFieldProps(form, 'headline')}
         autoCapitalize="words"
         autoComplete="name"
       />
@@ -23,12 +26,14 @@ export function ProfileInputs({ control }: Props): ReactElement {
         control={control}
         name="headline"
         label="Headline (optional)"
+        {...getNextFieldProps(form, 'email')}
         hint="The line under your name, such as “Registered nurse”."
       />
       <TextField
         control={control}
         name="email"
         label="E-mail (optional)"
+        {...getNextFieldProps(form, 'phone')}
         autoComplete="email"
         {...KEYBOARDS.email}
       />
@@ -36,6 +41,7 @@ export function ProfileInputs({ control }: Props): ReactElement {
         control={control}
         name="phone"
         label="Phone (optional)"
+        {...getNextFieldProps(form, 'location')}
         autoComplete="tel"
         {...KEYBOARDS.phone}
       />
@@ -43,6 +49,7 @@ export function ProfileInputs({ control }: Props): ReactElement {
         control={control}
         name="location"
         label="Location (optional)"
+        {...getNextFieldProps(form, 'links')}
         autoCapitalize="words"
       />
       <TextField

@@ -22,7 +22,6 @@ export function FieldNote({ id, error, hint }: Props): ReactNode {
       id={id}
       variant="bodySmall"
       role={error ? 'alert' : undefined}
-      aria-live={error ? 'polite' : undefined}
       style={[styles.note, { color: error ? palette.error : palette.onSurfaceVariant }]}
     >
       {error ?? hint}

@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -6,10 +6,13 @@ import {
   View,
   type StyleProp,
   type TextInput as NativeInput,
+  type TextStyle,
   type ViewStyle,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { useScrollIntoView } from '../layout/useScrollIntoView';
 import { FieldNote } from './FieldNote';
 
 export interface InputProps extends Omit<
@@ -29,9 +32,18 @@ export interface InputProps extends Omit<
 }
 
 const LINE_HEIGHT = 22;
+const VERTICAL_PADDING = 2 * space.sm;
+/** The height above the keyboard for the status bar, header, footer, field outline and hint. */
+const RESERVED_HEIGHT = 300;
+const MIN_VISIBLE_LINE_COUNT = 3;
 
-function heightOf(lines: number): number {
-  return lines * LINE_HEIGHT + 2 * space.lg;
+/** Limits the text's height to the space above `keyboardTop`, so that the caret stays visible. */
+function getHeightRange(minLines: number, maxLines: number, keyboardTop = Infinity): TextStyle {
+  const limit = Math.max(keyboardTop - RESERVED_HEIGHT, MIN_VISIBLE_LINE_COUNT * LINE_HEIGHT);
+  return {
+    minHeight: Math.min(minLines * LINE_HEIGHT, limit) + VERTICAL_PADDING,
+    maxHeight: Math.min(Math.max(minLines, maxLines) * LINE_HEIGHT, limit) + VERTICAL_PADDING,
+  };
 }
 
 /** An outlined text field with a name that screen readers get, and its error beside it. */
@@ -43,11 +55,16 @@ export function Input({
   maxLines = 14,
   trailing,
   style,
-  ...input
+  onFocus,
+  onBlur,
+  ...inputProps
 }: InputProps): ReactElement {
   const noteId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const containerProps = useScrollIntoView(isFocused);
+  const keyboardTop = useKeyboardTop();
   return (
-    <View style={style}>
+    <View {...containerProps} style={style}>
       <TextInput
         mode="outlined"
         // Paper renders the label twice, and `aria-label` already names the input.
@@ -60,12 +77,20 @@ export function Input({
         outlineStyle={styles.outline}
         contentStyle={[
           lines !== undefined && [
-            styles.growing,
-            { minHeight: heightOf(lines), maxHeight: heightOf(Math.max(lines, maxLines)) },
+            styles.multiline,
+            getHeightRange(lines, maxLines, isFocused ? keyboardTop : undefined),
           ],
           Boolean(trailing) && styles.clearOfTrailing,
         ]}
-        {...input}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
       />
       {trailing && <View style={styles.trailing}>{trailing}</View>}
       <FieldNote id={noteId} error={error} hint={hint} />
@@ -75,10 +100,12 @@ export function Input({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.panel },
-  growing: {
+  multiline: {
     lineHeight: LINE_HEIGHT,
-    paddingTop: space.lg,
-    paddingBottom: space.lg,
+    // Text scrolls through padding, so a margin keeps it clear of the floating label.
+    marginVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   clearOfTrailing: { paddingRight: TOUCH_TARGET + space.sm },

@@ -2,9 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../styles/metrics';
+import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
 import { IconButton } from '../layout/IconButton';
 import { Touchable } from '../layout/Touchable';
+import { useScrollIntoView } from '../layout/useScrollIntoView';
 import type { DateFieldProps } from './DateField.types';
 import { Input } from './Input';
 
@@ -38,6 +40,8 @@ export function PickerField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const [isExpanded, setIsExpanded] = useState(false);
+  const containerProps = useScrollIntoView(isExpanded);
+  const palette = usePalette();
   const selectedDate = format.parse(field.value ?? '');
   const valueLabel = selectedDate ? format.formatLabel(selectedDate) : '';
   const pickerProps = {
@@ -67,7 +71,7 @@ export function PickerField<Values extends FieldValues, Output>({
   };
 
   return (
-    <View style={style}>
+    <View {...containerProps} style={style}>
       <Input
         label={label}
         hint={hint}
@@ -83,12 +87,26 @@ export function PickerField<Values extends FieldValues, Output>({
         style={styles.overlay}
       />
       {isExpanded && (
-        <DateTimePicker {...pickerProps} display={format.mode === 'date' ? 'inline' : 'spinner'} />
+        <DateTimePicker
+          {...pickerProps}
+          display={format.mode === 'date' ? 'inline' : 'spinner'}
+          accentColor={palette.primary}
+          style={styles.picker}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, right: TOUCH_TARGET + space.xs, height: 56 },
+  overlay: {
+    position: 'absolute',
+    top: 6,
+    left: 0,
+    right: TOUCH_TARGET + space.xs,
+    height: 50,
+    borderRadius: radius.panel,
+  },
+  // The iOS calendar has a fixed width, which can exceed a dialog's content width.
+  picker: { alignSelf: 'center' },
 });

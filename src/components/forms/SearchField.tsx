@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { maxFontScale, radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { IconButton } from '../layout/IconButton';
 
 interface Props {
@@ -23,7 +23,10 @@ export function SearchField({ label, value, onChangeText, style }: Props): React
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChangeText}
+        autoCapitalize="none"
         autoCorrect={false}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={maxFontScale.control}
         enterKeyHint="search"
         style={[
           styles.input,

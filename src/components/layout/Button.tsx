@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
-import { TOUCH_TARGET } from '../../styles/metrics';
+import { maxFontScale, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 
 type Props = ButtonProps & { destructive?: boolean };
@@ -27,6 +27,8 @@ export function Button({
       : { textColor: palette.error };
   return (
     <PaperButton
+      maxFontSizeMultiplier={maxFontScale.control}
+      labelStyle={styles.label}
       {...(destructive ? destructiveColors : {})}
       {...buttonProps}
       icon={loading ? renderSpinner : icon}
@@ -39,4 +41,5 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: TOUCH_TARGET / 2, maxWidth: '100%' },
   content: { minHeight: TOUCH_TARGET },
+  label: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { arrange } from '../../styles/arrange';
-import { space } from '../../styles/metrics';
+import { maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Backdrop } from './Backdrop';
 import { Heading } from './Heading';
@@ -16,15 +17,25 @@ interface Props {
   children: ReactNode;
 }
 
+const EDGES_ABOVE_KEYBOARD: Edge[] = ['top', 'left', 'right'];
+
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const palette = usePalette();
+  const isKeyboardVisible = useKeyboardVisible();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <Backdrop dimmed onPress={onDismiss} />
-      <SafeAreaView style={styles.centre}>
+      <SafeAreaView
+        edges={isKeyboardVisible ? EDGES_ABOVE_KEYBOARD : undefined}
+        style={styles.centre}
+      >
         <View style={[styles.sheet, { backgroundColor: palette.elevation.level1 }]}>
-          <Heading variant="titleLarge" style={styles.title}>
+          <Heading
+            variant="titleLarge"
+            maxFontSizeMultiplier={maxFontScale.bar}
+            style={styles.title}
+          >
             {title}
           </Heading>
           <Scroller contentContainerStyle={styles.content}>{children}</Scroller>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -15,6 +15,7 @@ import { usePalette } from '../../styles/theme';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
 import { Touchable } from './Touchable';
+import { useAnchorLayout } from './useAnchorLayout';
 
 export interface MenuItem {
   label: string;
@@ -29,18 +30,21 @@ export interface MenuItem {
 interface Props {
   label: string;
   items: readonly MenuItem[];
-  /** Where the trigger is in the window, once that is measured. */
-  anchor?: LayoutRectangle;
-  onClose: (chosen?: MenuItem) => void;
+  anchorRef: RefObject<View | null>;
+  onClose: (selectedItem?: MenuItem) => void;
 }
 
 const ITEM_HEIGHT = 48;
-const LEAST_WIDTH = 248;
+const MIN_WIDTH = 248;
 /** Keeps the menu clear of the status bar and the home bar. */
 const WINDOW_MARGIN = 60;
 
-function placeBeside(anchor: LayoutRectangle, window: ScaledSize, itemCount: number): ViewStyle {
-  const width = Math.min(Math.max(anchor.width, LEAST_WIDTH), window.width - 2 * space.sm);
+function getMenuPosition(
+  anchor: LayoutRectangle,
+  window: ScaledSize,
+  itemCount: number,
+): ViewStyle {
+  const width = Math.min(Math.max(anchor.width, MIN_WIDTH), window.width - 2 * space.sm);
   const left = Math.max(space.sm, Math.min(anchor.x, window.width - width - space.sm));
   const below = window.height - anchor.y - anchor.height - WINDOW_MARGIN;
   const above = anchor.y - WINDOW_MARGIN;
@@ -49,10 +53,11 @@ function placeBeside(anchor: LayoutRectangle, window: ScaledSize, itemCount: num
     : { width, left, bottom: window.height - anchor.y, maxHeight: above };
 }
 
-export function MenuPopup({ label, items, anchor, onClose }: Props): ReactElement {
+export function MenuPopup({ label, items, anchorRef, onClose }: Props): ReactElement {
   const palette = usePalette();
   const window = useWindowDimensions();
-  const inkOf = ({ disabled, destructive }: MenuItem): string => {
+  const anchor = useAnchorLayout(anchorRef);
+  const getItemColor = ({ disabled, destructive }: MenuItem): string => {
     if (disabled) return palette.onSurfaceDisabled;
     return destructive ? palette.error : palette.onSurface;
   };
@@ -64,7 +69,7 @@ export function MenuPopup({ label, items, anchor, onClose }: Props): ReactElemen
         style={[
           styles.menu,
           { backgroundColor: palette.elevation.level2 },
-          anchor ? placeBeside(anchor, window, items.length) : styles.unplaced,
+          anchor ? getMenuPosition(anchor, window, items.length) : styles.unmeasured,
         ]}
       >
         <ScrollView role="menu" aria-label={label} keyboardShouldPersistTaps="handled">
@@ -77,8 +82,8 @@ export function MenuPopup({ label, items, anchor, onClose }: Props): ReactElemen
               onPress={() => onClose(item)}
               style={styles.item}
             >
-              {item.icon && <Icon source={item.icon} size={22} color={inkOf(item)} />}
-              <Text variant="bodyLarge" style={[arrange.fill, { color: inkOf(item) }]}>
+              {item.icon && <Icon source={item.icon} size={22} color={getItemColor(item)} />}
+              <Text variant="bodyLarge" style={[arrange.fill, { color: getItemColor(item) }]}>
                 {item.label}
               </Text>
               {item.selected && <Icon source="check" size={20} color={palette.primary} />}
@@ -97,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
   },
-  unplaced: { opacity: 0 },
+  unmeasured: { opacity: 0 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -33,14 +33,14 @@ export function Notice({
   announce = tone === 'error',
 }: Props): ReactElement {
   const { ink, tint } = usePalette().tones[tone];
-  const spoken = [title, children].filter((part) => typeof part === 'string').join(' ');
-  useAnnouncement(announce ? spoken : undefined);
+  const announcement = [title, children].filter((part) => typeof part === 'string').join(' ');
+  useAnnouncement(announce ? announcement : undefined);
   return (
     <View
       role={announce ? 'alert' : undefined}
       style={[arrange.actions, styles.notice, { backgroundColor: tint }]}
     >
-      <View style={styles.message}>
+      <View style={[arrange.fillOrWrap, styles.message]}>
         <Icon source={icon ?? ICONS[tone] ?? 'information-outline'} size={20} color={ink} />
         <View style={arrange.fill}>
           {title !== undefined && <Text variant="titleSmall">{title}</Text>}
@@ -54,5 +54,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radius.panel },
-  message: { flexDirection: 'row', gap: space.md, flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  message: { flexDirection: 'row', gap: space.md },
 });

@@ -1,28 +1,42 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOverlayStack } from '../../hooks/useOverlayStack';
+import { FadeIn } from './FadeIn';
 import type { OverlayProps } from './Overlay.types';
 
-/** A portal, because iOS presents only one native modal at a time and a dialog may raise a question. */
-export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
+/** Renders in a portal, because overlays stack and iOS presents only one sibling modal at a time. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+  const { isTopmost } = useOverlayStack();
+  useAnnouncement(label);
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted. The portal mounts
+  // `children` after this effect, so `autoFocus` still works.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (!isTopmost) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;
     });
-    return () => back.remove();
-  }, [onDismiss]);
+    return () => subscription.remove();
+  }, [isTopmost, onDismiss]);
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={StyleSheet.absoluteFill}
-        accessibilityViewIsModal
-        onAccessibilityEscape={onDismiss}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      <FadeIn>
+        <KeyboardAvoidingView
+          behavior="padding"
+          aria-hidden={!isTopmost}
+          collapsable={false}
+          onAccessibilityEscape={onDismiss}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </FadeIn>
     </Portal>
   );
 }

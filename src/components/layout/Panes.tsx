@@ -4,7 +4,7 @@ import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-nati
 import { Text } from 'react-native-paper';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
-import { TOUCH_TARGET } from '../../styles/metrics';
+import { maxFontScale, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Touchable } from './Touchable';
 
@@ -44,6 +44,7 @@ function PaneTabs({
         >
           <Text
             variant="titleSmall"
+            maxFontSizeMultiplier={maxFontScale.control}
             style={{ color: pane === selected ? palette.primary : palette.onSurfaceVariant }}
           >
             {pane.label}

@@ -1,5 +1,5 @@
-import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useScrollToTop, type Href } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +7,13 @@ import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
-import { contentWidth, FAB_CLEARANCE, space } from '../../styles/metrics';
+import { contentWidth, FAB_CLEARANCE, maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
+import { ToastAnchor } from './ToastAnchor';
+
+const FAB_HEIGHT = 56;
 
 export interface ScreenProps {
   title: string;
@@ -49,8 +52,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabBar = !useWindowClass().wide && !header.back;
   const isKeyboardVisible = useKeyboardVisible();
+  const isFabVisible = fab !== undefined && !isKeyboardVisible;
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   const raised = { backgroundColor: palette.elevation.level2 };
+  const defaultScrollRef = useRef<ScrollView>(null);
+  useScrollToTop(defaultScrollRef);
   usePageTitle(pageTitle ?? header.title);
 
   return (
@@ -60,7 +66,7 @@ export function Screen({
       <View style={arrange.fill}>
         {scroll ? (
           <Scroller
-            ref={scrollRef}
+            ref={scrollRef ?? defaultScrollRef}
             contentContainerStyle={[column, styles.content, fab && styles.clearOfFab]}
           >
             {children}
@@ -68,11 +74,13 @@ export function Screen({
         ) : (
           <View style={[column, arrange.fill]}>{children}</View>
         )}
-        {fab && (
+        <ToastAnchor bottomInset={isFabVisible ? FAB_HEIGHT + space.lg : 0} />
+        {isFabVisible && (
           <View style={column}>
             <FAB
               icon="plus"
               {...fab}
+              labelMaxFontSizeMultiplier={maxFontScale.control}
               color={fab.disabled ? undefined : palette.onPrimary}
               style={[
                 styles.fab,

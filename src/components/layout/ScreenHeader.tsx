@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../hooks/navigation';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
-import { space } from '../../styles/metrics';
+import { maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
@@ -39,10 +39,15 @@ export function ScreenHeader({ title, subtitle, back, actions, style }: Props): 
             level={1}
             variant={back ? 'titleLarge' : 'headlineMedium'}
             numberOfLines={back ? 2 : 1}
+            maxFontSizeMultiplier={maxFontScale.bar}
           >
             {title}
           </Heading>
-          {subtitle !== undefined && <Muted numberOfLines={1}>{subtitle}</Muted>}
+          {subtitle !== undefined && (
+            <Muted numberOfLines={1} maxFontSizeMultiplier={maxFontScale.bar}>
+              {subtitle}
+            </Muted>
+          )}
         </View>
         {actions}
       </View>

@@ -1,21 +1,52 @@
-import { useState, type ComponentProps, type ReactElement, type Ref } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { ScrollView, type View } from 'react-native';
+import { space } from '../../styles/metrics';
+import type { ScrollerProps } from './Scroller.types';
+import { ScrollToViewContext } from './useScrollIntoView';
 
-type Props = Omit<ComponentProps<typeof ScrollView>, 'onLayout' | 'onContentSizeChange'> & {
-  ref?: Ref<ScrollView>;
-};
+/**
+ * A scroll view whose buttons work while the keyboard is open, and whose fields scroll into view.
+ * iOS does not scroll to a focused multiline input, and neither system includes a field's error.
+ */
+export function Scroller({ ref, ...scrollViewProps }: ScrollerProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const offsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  useImperativeHandle(ref, () => scrollRef.current as ScrollView, []);
 
-/** A scroll view whose buttons work under an open keyboard, and which Tab reaches when it overflows. */
-export function Scroller(props: Props): ReactElement {
-  const [height, setHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const scrollToView = useCallback(
+    (view: View) => {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const minOffset = top + height + space.sm - viewportHeight;
+        const maxOffset = Math.max(top - space.sm, 0);
+        const offset = Math.min(Math.max(offsetRef.current, minOffset), maxOffset);
+        if (offset !== offsetRef.current) scrollRef.current?.scrollTo({ y: offset });
+      });
+    },
+    [viewportHeight],
+  );
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={Platform.OS === 'web' && contentHeight > height + 1 ? 0 : undefined}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      onContentSizeChange={(_, measured) => setContentHeight(measured)}
-      {...props}
-    />
+    <ScrollToViewContext value={scrollToView}>
+      <ScrollView
+        ref={scrollRef}
+        innerViewRef={contentRef as RefObject<View>}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => {
+          offsetRef.current = nativeEvent.contentOffset.y;
+        }}
+        {...scrollViewProps}
+      />
+    </ScrollToViewContext>
   );
 }

@@ -15,9 +15,13 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
+  'aria-current'?: boolean | 'page';
 }
 
-/** Anything tappable: it has a role, answers the keys of that role, and shows hover and press. */
+/** Delays the pressed state, so that a row does not flash when a touch on it starts a scroll. */
+const PRESS_DELAY_MS = 60;
+
+/** A pressable that handles the keys of its `role` and shows its hovered and pressed states. */
 export function Touchable({
   role = 'button',
   onPress,
@@ -29,6 +33,9 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      // iOS and Android ignore `aria-current`.
+      accessibilityState={pressable['aria-current'] ? { selected: true } : undefined}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPress={() => onPress()}
       style={[styles.clip, style]}
       {...(pressable.disabled ? {} : getKeyboardProps(role, onPress))}
@@ -40,7 +47,7 @@ export function Touchable({
           {(pressed || hovered) && (
             <View
               style={[
-                styles.veil,
+                styles.stateLayer,
                 pressed && styles.pressed,
                 { backgroundColor: palette.onSurface },
               ]}
@@ -54,6 +61,6 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', outlineOffset: -2 },
-  veil: { position: 'absolute', inset: 0, opacity: 0.04, pointerEvents: 'none' },
+  stateLayer: { position: 'absolute', inset: 0, opacity: 0.04, pointerEvents: 'none' },
   pressed: { opacity: 0.12 },
 });

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { VirtualListProps } from './VirtualList.types';
 
@@ -15,6 +16,7 @@ export function VirtualList<Item>({
   resetKey,
 }: VirtualListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [resetKey]);

@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import iconPaths from '../../../assets/icons/paths.json';
 import { usePreference } from '../../hooks/usePreference';
 import { THEMES } from '../../styles/theme';
+import { ContentLayer } from './ContentLayer';
 import { FeedbackHost } from './FeedbackHost';
 import { Glyph } from './Glyph';
 import { PlatformRoot } from './PlatformRoot';
@@ -38,7 +39,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <PlatformRoot appearance={appearance}>
       <PaperProvider theme={THEMES[scheme]} settings={PAPER_SETTINGS}>
-        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>{children}</ThemeProvider>
+        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+          <ContentLayer>{children}</ContentLayer>
+        </ThemeProvider>
         <FeedbackHost />
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       </PaperProvider>

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Snackbar, Text } from 'react-native-paper';
 import { dismissToast, useFeedback } from '../../hooks/feedback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radius } from '../../styles/metrics';
 import { Button } from '../layout/Button';
 import { Dialog } from '../layout/Dialog';
 
-const LEAST_TOAST_MS = 3000;
-const READING_MS_PER_LETTER = 70;
+const MIN_TOAST_DURATION_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
 
 export function FeedbackHost(): ReactElement {
-  const { question, toast } = useFeedback();
+  const { question, toast, toastOffset = 0 } = useFeedback();
   useAnnouncement(toast?.text);
   return (
     <>
@@ -42,13 +43,15 @@ export function FeedbackHost(): ReactElement {
           key={toast.shownAt}
           visible
           role="alert"
+          // Overrides Paper's live region, which would repeat `useAnnouncement` on Android.
+          accessibilityLiveRegion={undefined}
           onDismiss={dismissToast}
           duration={Math.max(
-            LEAST_TOAST_MS * (toast.action ? 2 : 1),
-            toast.text.length * READING_MS_PER_LETTER,
+            MIN_TOAST_DURATION_MS * (toast.action ? 2 : 1),
+            toast.text.length * READING_MS_PER_CHARACTER,
           )}
           action={toast.action}
-          wrapperStyle={[styles.place, !toast.action && styles.passive]}
+          wrapperStyle={[styles.wrapper, { bottom: toastOffset }, !toast.action && styles.passive]}
           style={styles.toast}
         >
           {toast.text}
@@ -59,8 +62,8 @@ export function FeedbackHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Above the tab bar, and above a form's Save button.
-  place: { bottom: 72, alignItems: 'center' },
+  // `toastOffset` includes the safe-area inset that Paper adds as padding.
+  wrapper: { alignItems: 'center', paddingBottom: 0 },
   passive: { pointerEvents: 'none' },
-  toast: { width: '92%', maxWidth: 480 },
+  toast: { width: '92%', maxWidth: 480, borderRadius: radius.panel },
 });

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { DESTINATIONS } from './destinations';
@@ -12,11 +12,10 @@ export function MainTabs(): ReactElement {
     <Tabs
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      // A browser would let the keyboard reach a tab that merely lies behind another.
       screenLayout={({ navigation, route, children }) => {
         const { routes, index } = navigation.getState();
         return (
-          <View style={routes[index]?.key === route.key ? arrange.fill : styles.behind}>
+          <View style={routes[index]?.key === route.key ? arrange.fill : styles.inactive}>
             {children}
           </View>
         );
@@ -25,7 +24,12 @@ export function MainTabs(): ReactElement {
         !wide && (
           <TabBar
             current={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name)}
+            onSelect={(name) => {
+              // `useScrollToTop` listens for this event.
+              const target = state.routes.find((route) => route.name === name)?.key;
+              navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
           />
         )
       }
@@ -38,5 +42,7 @@ export function MainTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  behind: { display: 'none' },
+  // In a browser, Tab would reach an inactive screen's controls. On a phone the navigator detaches
+  // the screen, and `display: 'none'` would destroy its native views and their scroll offsets.
+  inactive: Platform.select<ViewStyle>({ web: { display: 'none' }, default: { flex: 1 } }),
 });

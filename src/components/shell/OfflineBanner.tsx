@@ -17,7 +17,7 @@ export function OfflineBanner(): ReactElement {
   useAnnouncement(MESSAGE);
   return (
     <SafeAreaView edges={['top']} style={{ backgroundColor: tint }}>
-      <View role="alert" aria-live="polite" style={[arrange.wrap, styles.banner]}>
+      <View role="alert" style={[arrange.wrap, styles.banner]}>
         <Icon source="cloud-off-outline" size={18} color={ink} />
         <Text variant="titleSmall" style={{ color: ink }}>
           {MESSAGE}

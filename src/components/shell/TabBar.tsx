@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { radius, space } from '../../styles/metrics';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { maxFontScale, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Touchable } from '../layout/Touchable';
 import { DESTINATIONS } from './destinations';
@@ -12,8 +13,11 @@ interface Props {
   onSelect: (name: string) => void;
 }
 
-export function TabBar({ current, onSelect }: Props): ReactElement {
+export function TabBar({ current, onSelect }: Props): ReactNode {
   const palette = usePalette();
+  const isKeyboardVisible = useKeyboardVisible();
+  // The bar would otherwise move up with the keyboard and displace the search results.
+  if (isKeyboardVisible) return null;
   return (
     <SafeAreaView
       role="navigation"
@@ -39,7 +43,7 @@ export function TabBar({ current, onSelect }: Props): ReactElement {
               <Text
                 variant="labelMedium"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={maxFontScale.bar}
                 style={{ color }}
               >
                 {label}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { AiHints } from '../../hooks/tailoring/useAiHints';
 import { arrange } from '../../styles/arrange';
 import { countOf } from '../../utils/text';
@@ -26,7 +26,7 @@ export function RefineHintsButton({ aiHints }: Props): ReactNode {
         <AiButton mode="outlined" onPress={refineHints} loading={refining} disabled={blocked}>
           {hints.size > 0 ? 'Refine hints again' : 'Refine hints with AI'}
         </AiButton>
-        <Muted aria-live="polite" style={styles.message}>
+        <Muted aria-live="polite" style={arrange.fillOrWrap}>
           {refining ? 'Refining the hints. This can take up to a minute.' : costMessage}
         </Muted>
       </View>
@@ -34,7 +34,3 @@ export function RefineHintsButton({ aiHints }: Props): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
-});

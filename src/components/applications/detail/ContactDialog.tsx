@@ -6,8 +6,8 @@ import { useNewRecord } from '../../../hooks/useNewRecord';
 import type { Application } from '../../../types/application.types';
 import { FormDialog } from '../../forms/FormDialog';
 import { KEYBOARDS } from '../../forms/keyboards';
+import { getNextFieldProps } from '../../forms/nextField';
 import { TextField } from '../../forms/TextField';
-import { getNextFieldProps } from '../editor/nextField';
 import { DeleteButton } from './DeleteButton';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { DateField } from '../../forms/DateField';
 import { KEYBOARDS } from '../../forms/keyboards';
+import { getNextFieldProps } from '../../forms/nextField';
 import { TextField } from '../../forms/TextField';
 import { FieldPair } from './FieldPair';
-import { getNextFieldProps } from './nextField';
 import { PostingFields } from './PostingFields';
 import type { RoleFormProps } from './roleForm.types';
 

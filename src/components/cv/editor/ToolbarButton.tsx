@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET } from '../../../styles/metrics';
+import { maxFontScale, radius, space, TOUCH_TARGET } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
 import { Touchable } from '../../layout/Touchable';
 
@@ -20,7 +20,7 @@ export function ToolbarButton({ icon, label, ...touchableProps }: Props): ReactE
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon source={icon} size={20} color={color} />
-      <Text variant="labelLarge" style={{ color }}>
+      <Text variant="labelLarge" maxFontSizeMultiplier={maxFontScale.bar} style={{ color }}>
         {label}
       </Text>
     </Touchable>

@@ -21,7 +21,7 @@ export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactEleme
   });
   return (
     <FormDialog title="Edit profile" editor={editor} onClose={onClose} saveLabel="Done">
-      <ProfileInputs control={editor.form.control} />
+      <ProfileInputs form={editor.form} />
     </FormDialog>
   );
 }

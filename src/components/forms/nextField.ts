@@ -1,5 +1,5 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import type { InputProps } from '../../forms/Input';
+import type { InputProps } from './Input';
 
 /** Returns input props that make the return key focus the field `nextName`. */
 export function getNextFieldProps<Values extends FieldValues, Output>(

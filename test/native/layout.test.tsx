@@ -1,0 +1,159 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { confirm, notify } from '../../src/hooks/feedback';
+import { buildApplication } from '../support/applications';
+import { KEYBOARD_TOP, setKeyboardVisible } from './support/keyboard';
+import { openApp, setAirplaneMode, settle } from './support/openApp';
+
+const WINDOW = { width: 375, height: 667, scale: 2, fontScale: 1 };
+const records = buildApplication('northwind');
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+/** Opens the discard confirmation on top of the note dialog. */
+async function openStackedDialogs() {
+  await openApp('/applications/northwind', { records });
+  await pressButton('Add note');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Ask about the team');
+  await pressButton('Cancel');
+}
+
+beforeAll(() => Dimensions.set({ window: WINDOW, screen: WINDOW }));
+
+afterEach(async () => {
+  await setKeyboardVisible(false);
+  jest.mocked(View.prototype.measureLayout).mockReset();
+  jest.mocked(View.prototype.measureInWindow).mockReset();
+  jest.clearAllMocks();
+});
+
+describe('overlays', () => {
+  test('a menu hides the screen from screen readers', async () => {
+    await openApp('/applications', { records });
+    await pressButton(/^Sort/);
+    expect(screen.queryByRole('button', { name: 'Add application' })).toBeNull();
+  });
+
+  test('a menu exposes its selected item to screen readers', async () => {
+    await openApp('/applications', { records });
+    await pressButton(/^Sort/);
+    expect(screen.getAllByRole('menuitem', { selected: true })).toHaveLength(1);
+  });
+
+  test('a dialog hides the dialog under it from screen readers', async () => {
+    await openStackedDialogs();
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
+  testOnAndroid('Back closes the topmost dialog after the lower one re-renders', async () => {
+    await openStackedDialogs();
+    await setAirplaneMode(true);
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ask about the team');
+  });
+
+  test('a confirmation dismisses the keyboard', async () => {
+    await openApp('/applications/new');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await act(async () => void confirm({ title: 'Discard?', message: '', confirmLabel: 'Yes' }));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
+
+describe('keyboard', () => {
+  async function focusRequirements(layout: { top: number; height: number }) {
+    await openApp('/applications/new');
+    // React Native's ScrollView mock does not set `innerViewRef`.
+    screen.UNSAFE_getByType(ScrollView).props.innerViewRef.current = {};
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementation((_, onSuccess) => onSuccess(0, layout.top, 343, layout.height));
+    fireEvent(screen.getByLabelText('Requirements'), 'focus');
+  }
+
+  function setViewportHeight(height: number) {
+    fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  }
+
+  test('a focused field scrolls into view when the viewport shrinks', async () => {
+    await focusRequirements({ top: 400, height: 120 });
+    setViewportHeight(250);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278 });
+  });
+
+  test('a focused field that is already visible does not scroll', async () => {
+    await focusRequirements({ top: 100, height: 120 });
+    setViewportHeight(250);
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  });
+
+  test('a focused multiline field fits above the keyboard', async () => {
+    await focusRequirements({ top: 400, height: 120 });
+    await setKeyboardVisible(true);
+    const { maxHeight } = StyleSheet.flatten(screen.getByLabelText('Requirements').props.style);
+    expect(maxHeight).toBeLessThan(KEYBOARD_TOP / 2);
+  });
+
+  test.each([
+    ['tab', 'Evidence'],
+    ['button', 'Add application'],
+  ])('the %s "%s" is hidden only while the keyboard is open', async (role, name) => {
+    await openApp('/applications', { records });
+    await setKeyboardVisible(true);
+    expect(screen.queryByRole(role, { name })).toBeNull();
+    await setKeyboardVisible(false);
+    expect(screen.getByRole(role, { name })).toBeOnTheScreen();
+  });
+});
+
+test('the toast is positioned above the Add button', async () => {
+  const tabBarHeight = 68;
+  const addButtonTop = tabBarHeight + 72;
+  jest
+    .mocked(View.prototype.measureInWindow)
+    .mockImplementation((onSuccess) => onSuccess(0, 0, 1, WINDOW.height - tabBarHeight));
+  await openApp('/applications', { records });
+
+  await act(async () => notify('Application added.'));
+
+  const { bottom } = StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle);
+  expect(bottom).toBe(addButtonTop);
+});
+
+test('a field error is announced to screen readers', async () => {
+  await openApp('/applications/new');
+  await pressButton('Save');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    expect.stringMatching(/title/i),
+    { queue: true },
+  );
+});
+
+test('the network state is refreshed when the app returns to the foreground', async () => {
+  await openApp('/applications');
+  for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
