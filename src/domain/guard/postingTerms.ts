@@ -34,7 +34,9 @@ function isKeyword(word: Word): boolean {
   return keywordsOf(word.text).some((key) => !GENERAL_WORDS.has(key));
 }
 
-/** In `Agency background (Contoso, Fabrikam)`, every name that is not used as a tool is a company. */
+/**
+ * In `Agency background (Contoso, Fabrikam)`, every name that is not used as a tool is a company.
+ */
 function findOrganisations({ words }: Sentence): Terms[] {
   const isAboutEmployers = words.some((word) => isIn(BACKGROUND_WORDS, word));
   const ambiguousUses: NameUse[] = isAboutEmployers ? ['partner', 'unclear'] : [];

@@ -13,7 +13,7 @@ export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MOST_WORDS_UNMARKED = 7;
 const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
-const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}\ufe0f]{1,4}$/u;
+const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}]{1,4}\ufe0f?$/u;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
 function namesRequirements(text: string): boolean {

@@ -64,6 +64,7 @@ test.each([
 
 test.each([
   ['a region', 'Analyst based in Leeds, United Kingdom.'],
+  ['a nationality', 'Built reports for Malaysian clients.'],
   ['a capitalised process', 'Presented reports at Quarterly Business Reviews.'],
   ['an abbreviation of the preceding words', 'Corrected duplicate records (DRs).'],
   ['the prospective employer', 'Analyst who would bring advanced skills to Contoso’s Data team.'],

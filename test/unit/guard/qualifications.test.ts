@@ -57,3 +57,10 @@ test.each([
 ])('in a courses section, the verdict for “%s” is %s', (suggested, expected) => {
   expect(guard.check({ original: '', suggested, sectionKind: 'courses' }).verdict).toBe(expected);
 });
+
+test.each([
+  ['NPLQ certificate', 'National Pool Lifeguard Qualification'],
+  ['CompTIA Security+', 'Security+ certified analyst.'],
+])('keeps “%s” restated as “%s”', (original, suggested) => {
+  expect(checkRewrite(suggested, original)).toEqual(['keep']);
+});

@@ -47,7 +47,9 @@ function isPostingCredential({ words, use }: Name, known: Knowledge): boolean {
   return isStandaloneAbbreviation && anyCovers(known.posting.credentials, words);
 }
 
-/** Whether `name`, which the evidence lacks, is a course or certificate without a credential noun. */
+/**
+ * Whether `name`, which the evidence lacks, is a course or certificate without a credential noun.
+ */
 export function isCourseName(words: readonly Word[], name: Name, known: Knowledge): boolean {
   return (
     isEarned(words, name) ||

@@ -25,7 +25,7 @@ import {
   runsOn,
   spanOf,
 } from '../reading/words';
-import { LANGUAGE_NAMES, NATIONALITIES, REGION_NAMES } from '../vocabulary/geography';
+import { isNationality, LANGUAGE_NAMES, REGION_NAMES } from '../vocabulary/geography';
 import { isIn } from '../vocabulary/isIn';
 import { IDIOM_NOUNS, PRODUCT_MAKERS } from '../vocabulary/organisations';
 import { isRoleNoun } from '../vocabulary/roles';
@@ -76,7 +76,10 @@ function classifyLowerCaseName(name: Name, context: SentenceContext): Classifica
   return isCompany && !isCommonWord(word) ? 'employer' : undefined;
 }
 
-/** Matches `name` with or without spaces, a vendor prefix or a suffix: `Microsoft Excel`, `Postgres`. */
+/**
+ * Matches `name` with or without spaces, a vendor prefix or a suffix: `Microsoft Excel`,
+ * `Postgres`.
+ */
 function isKnownName(name: readonly Word[], known: Knowledge): boolean {
   const [first, ...product] = name;
   if (!first || known.hasPhrase(name)) return true;
@@ -86,7 +89,10 @@ function isKnownName(name: readonly Word[], known: Knowledge): boolean {
   return variants.map(computeStem).some(known.hasStem);
 }
 
-/** Matches two letters before a noun (`AD accounts`) and an extended known abbreviation (`NMC PIN`). */
+/**
+ * Matches two letters before a noun (`AD accounts`) and an extended known abbreviation
+ * (`NMC PIN`).
+ */
 function isJargon(name: Name, { words, known }: SentenceContext): boolean {
   const next = words[name.first + name.words.length];
   if (name.words.every(({ key }) => key.length <= 2)) return runsOn(next) && isContent(next);
@@ -111,7 +117,7 @@ function classifyOtherName(name: Name, context: SentenceContext): Classification
   if (isKnownName(name.words, known) || known.hasPhrase(fullName)) return undefined;
   if (isCourseName(words, name, known)) return 'qualification';
   const unknownWords = name.words.filter(
-    (word) => !isGenericWord(word) && !isIn(NATIONALITIES, word) && !known.hasPhrase([word]),
+    (word) => !isGenericWord(word) && !isNationality(word.key) && !known.hasPhrase([word]),
   );
   if (unknownWords.length === 0) return undefined;
   if (unknownWords.every((word) => isIn(LANGUAGE_NAMES, word))) return 'skill';

@@ -10,7 +10,9 @@ import { ORGANISATION_WORDS } from '../vocabulary/organisations';
 import { isRoleNoun, RANK_PREFIXES } from '../vocabulary/roles';
 import type { Knowledge } from './check';
 
-/** Removes a trailing job title or department: `Contoso Sales Manager`, `Contoso’s Leeds Office`. */
+/**
+ * Removes a trailing job title or department: `Contoso Sales Manager`, `Contoso’s Leeds Office`.
+ */
 export function stripJobTitle(name: readonly Word[]): readonly Word[] {
   const ownerLength = name.findIndex(isPossessive) + 1;
   const isOwnedPart = !name.slice(ownerLength).some((word) => isIn(ORGANISATION_WORDS, word));

@@ -44,7 +44,9 @@ function isDegreeHeld(claim: DegreeMention, { degrees }: Knowledge): boolean {
   return claims.every((part) => degrees.some((degree) => isSameDegree(part, degree)));
 }
 
-/** Only a regulator makes someone chartered, licensed or registered: a course or a degree cannot. */
+/**
+ * Only a regulator makes someone chartered, licensed or registered: a course or a degree cannot.
+ */
 const REGULATED_STATUSES = [/^charter/, /^(?:licen|regist)/];
 
 function canSupportClaim(claim: CredentialMention, credential: HeldCredential): boolean {
@@ -100,6 +102,19 @@ function isCredentialHeld(claim: CredentialMention, known: Knowledge): boolean {
   return isTitle && isDescription && anyCovers(sources, [claim.cue, ...claim.subject.slice(-1)]);
 }
 
+/**
+ * A claim omits a common word that starts the sentence: the `Higher` of `Higher National Diploma`.
+ */
+function isHeldWithFirstWord(
+  claim: CredentialMention,
+  { words }: Sentence,
+  known: Knowledge,
+): boolean {
+  if (claim.words[0] !== words[1]) return false;
+  const fullName = [...words.slice(0, 1), ...claim.words];
+  return known.credentials.some(({ terms }) => coversPhrase(terms, fullName));
+}
+
 /** Finds degrees, classes of degree, certificates and licences that the user does not hold. */
 export function checkQualifications(sentence: Sentence, known: Knowledge): FindingSpan[] {
   const degrees = readDegrees(sentence.words).filter((claim) => !isDegreeHeld(claim, known));
@@ -107,7 +122,9 @@ export function checkQualifications(sentence: Sentence, known: Knowledge): Findi
     ({ name }) => !known.degreeClasses.includes(name),
   );
   const credentials = readCredentials(sentence.words)
-    .filter((claim) => !isCredentialHeld(claim, known))
+    .filter(
+      (claim) => !isCredentialHeld(claim, known) && !isHeldWithFirstWord(claim, sentence, known),
+    )
     .map((claim) => spanOf(claim.words));
   // Longest first, so that `CIMA qualified` is reported rather than the `CIMA` inside it.
   return [...credentials, ...degrees, ...classes]

@@ -45,7 +45,10 @@ function isGrade(word: Word): boolean {
   return /^(?:\d\d?(?:st|nd|rd|th)?|ii|iii|iv)$/.test(word.key);
 }
 
-/** Matches the verb in `completed forklift certification`, but not the adjective in `a recognised course`. */
+/**
+ * Matches the verb in `completed forklift certification`, but not the adjective in
+ * `a recognised course`.
+ */
 function isVerbOrAdverb(words: readonly Word[], index: number, word: Word): boolean {
   if (!/(?:ed|ly)$/.test(word.key) || word.key === 'advanced') return false;
   if (isHyphenated(word) || isNameWord(word, index)) return false;
@@ -57,7 +60,7 @@ function isVerbOrAdverb(words: readonly Word[], index: number, word: Word): bool
 function readIssuerBefore(words: readonly Word[], index: number): Word[] {
   const phrase = phraseBefore(words, index, (word, wordIndex) => {
     const next = words[wordIndex + 1];
-    if (!runsOn(next) && next?.gap !== ' & ') return false;
+    if (!runsOn(next) && next?.gap !== ' & ' && next?.gap !== '+ ') return false;
     if (isGrade(word) || /^(?:level|professional|state)$/.test(word.key)) return true;
     return isSubjectWord(word) && !isVerbOrAdverb(words, wordIndex, word);
   });
@@ -97,11 +100,14 @@ function readTitleAfter(words: readonly Word[], index: number): Word[] {
 
 type Parts = Pick<CredentialMention, 'issuer' | 'subject'>;
 
-/** Whether `issuer` belongs to the cue at `index`: `forklift certified`, but not `send certified mail`. */
+/**
+ * Whether `issuer` belongs to the cue at `index`: `forklift certified`, but not
+ * `send certified mail`.
+ */
 function isIssuer(words: readonly Word[], index: number, { issuer, subject }: Parts): boolean {
   const last = issuer.at(-1);
-  if (!last || isHyphenated(words[index]) || isGrade(last) || issuer[0]?.key === 'first')
-    return true;
+  const isAttached = isHyphenated(words[index]) || words[index]?.gap === '+ ';
+  if (!last || isAttached || isGrade(last) || issuer[0]?.key === 'first') return true;
   if (isNameWord(last, index - 1)) return !isRoleNoun(last.key) || subject.length === 0;
   const endsPhrase = !runsOn(words[index + 1]) || !isContent(words[index + 1]);
   return (
@@ -153,7 +159,10 @@ function isStandaloneCredential(words: readonly Word[], index: number, word: Wor
   return endsTitle && (isSelfDescription || words[index - 2]?.key === 'as');
 }
 
-/** Returns the `Practitioner` of `PRINCE2 Practitioner`, but not the job title in `RN Case Manager`. */
+/**
+ * Returns the `Practitioner` of `PRINCE2 Practitioner`, but not the job title in
+ * `RN Case Manager`.
+ */
 function readTierAfter(words: readonly Word[], index: number): Word[] {
   const tier = phraseFrom(
     words,
@@ -195,7 +204,10 @@ function readCoordinatedSubject(words: readonly Word[], index: number, { subject
   return runsOn(words[startIndex + coordinated.length]) ? [] : coordinated;
 }
 
-/** Excludes `refer to a licensed therapist`, `software licence usage` and `processed a work permit`. */
+/**
+ * Excludes `refer to a licensed therapist`, `software licence usage` and
+ * `processed a work permit`.
+ */
 function isOwnClaim(words: readonly Word[], index: number, mention: CredentialMention): boolean {
   const startIndex = words.indexOf(mention.issuer[0] ?? mention.cue);
   const preceding = words.slice(Math.max(0, startIndex - 3), startIndex);

@@ -86,7 +86,9 @@ function mayBeLowerCaseName(words: readonly Word[], index: number, word: Word): 
   );
 }
 
-/** The words that join a name to its next word: none, or the `of the` in `University of the Arts`. */
+/**
+ * The words that join a name to its next word: none, or the `of the` in `University of the Arts`.
+ */
 function findConnectingWords(
   words: readonly Word[],
   run: NameRun,
@@ -126,7 +128,10 @@ export function readLowerCaseNames(words: readonly Word[]): NameRun[] {
   );
 }
 
-/** A run excludes a common word that starts the sentence. Restores the `Basic` of `Basic Life Support`. */
+/**
+ * A run excludes a common word that starts the sentence. Restores the `Basic` of
+ * `Basic Life Support`.
+ */
 export function includeFirstWord(words: readonly Word[], run: NameRun): readonly Word[] {
   return run.first === 1 && runsOn(run.words[0]) ? words.slice(0, run.words.length + 1) : run.words;
 }

@@ -27,7 +27,7 @@ export const CREDENTIAL_FILLER = wordSet(`
   formal online short recent holds hold holding held holder earned earning gained gaining obtained
   completed completing achieved awarded received passed took renewed maintained maintains maintain
   keeps kept brings bringing combines combining hons honours honors degree level state status
-  training university college date strong solid trade`);
+  training university college date strong solid trade band score exam preparation provider`);
 
 /** Abbreviations that are a credential wherever they stand. Others are known by their context. */
 export const CREDENTIAL_ABBREVIATIONS = wordSet(`
@@ -87,7 +87,10 @@ export const ENTRY_FILLER = wordSet(`
   courses coursework development learning education continuing continuous additional selected key trained
   issued graduated graduate expected progress class`);
 
-/** Credential nouns that also name things handled at work: `software licence`, `lead qualification`. */
+/**
+ * Credential nouns that also name things handled at work: `software licence`,
+ * `lead qualification`.
+ */
 export const AMBIGUOUS_CREDENTIAL_NOUNS = wordSet(`
   certificate certificates licence license permit course qualification accreditation credentials`);
 

@@ -1,16 +1,29 @@
-import { fold } from '../../../utils/text';
 import { wordSet } from '../../fit/stopWords';
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-const TWO_LETTER_CODES = LETTERS.flatMap((first) => LETTERS.map((second) => first + second));
+const COUNTRIES = `
+  afghanistan, albania, algeria, andorra, angola, anguilla, argentina, armenia, aruba, australia,
+  austria, azerbaijan, bahamas, bahrain, bangladesh, barbados, belarus, belgium, belize, benin,
+  bermuda, bhutan, bolivia, botswana, brazil, brunei, bulgaria, burkina faso, burundi, cambodia,
+  cameroon, canada, cape verde, central african republic, chad, chile, china, colombia, comoros,
+  costa rica, croatia, cuba, curacao, cyprus, czechia, denmark, djibouti, dominica,
+  dominican republic, ecuador, egypt, el salvador, equatorial guinea, eritrea, estonia, eswatini,
+  ethiopia, fiji, finland, france, gabon, gambia, georgia, germany, ghana, gibraltar, greece,
+  greenland, grenada, guadeloupe, guam, guatemala, guernsey, guinea, guyana, haiti, honduras,
+  hungary, iceland, india, indonesia, iran, iraq, ireland, isle of man, israel, italy, jamaica,
+  japan, jersey, jordan, kazakhstan, kenya, kiribati, kosovo, kuwait, kyrgyzstan, laos, latvia,
+  lebanon, lesotho, liberia, libya, liechtenstein, lithuania, luxembourg, madagascar, malawi,
+  malaysia, maldives, mali, malta, martinique, mauritania, mauritius, mayotte, mexico, micronesia,
+  moldova, monaco, mongolia, montenegro, montserrat, morocco, mozambique, namibia, nauru, nepal,
+  netherlands, new caledonia, new zealand, nicaragua, niger, nigeria, north korea,
+  north macedonia, norway, oman, pakistan, palau, panama, papua new guinea, paraguay, peru,
+  philippines, poland, portugal, puerto rico, qatar, reunion, romania, russia, rwanda, samoa,
+  san marino, saudi arabia, senegal, serbia, seychelles, sierra leone, singapore, slovakia,
+  slovenia, somalia, south africa, south korea, south sudan, spain, sri lanka, sudan, suriname,
+  sweden, switzerland, syria, taiwan, tajikistan, tanzania, thailand, togo, tonga, tunisia,
+  turkiye, turkmenistan, tuvalu, uganda, ukraine, united arab emirates, united kingdom,
+  united states, uruguay, uzbekistan, vanuatu, vatican city, venezuela, vietnam, western sahara,
+  yemen, zambia, zimbabwe, hong kong, myanmar, turkey`;
 
-/** Returns the folded English name of every ISO 3166 region or ISO 639-1 language. */
-function listDisplayNames(type: 'region' | 'language'): string[] {
-  const displayNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
-  return TWO_LETTER_CODES.flatMap((code) => displayNames.of(code.toUpperCase()) ?? []).map(fold);
-}
-
-/** Regions that have no ISO 3166-1 code. */
 const OTHER_REGIONS = `
   europe, asia, africa, america, americas, north america, south america, latin america, middle east,
   asia pacific, gulf, britain, england, scotland, wales, northern ireland, midlands, yorkshire,
@@ -23,17 +36,27 @@ const OTHER_REGIONS = `
   newfoundland, nova scotia, ontario, quebec, saskatchewan, new south wales, queensland,
   south australia, tasmania, victoria, western australia`;
 
-export const REGION_NAMES: ReadonlySet<string> = new Set([
-  ...listDisplayNames('region'),
-  ...OTHER_REGIONS.split(',').map((name) => name.trim()),
-]);
+export const REGION_NAMES: ReadonlySet<string> = new Set(
+  `${COUNTRIES},${OTHER_REGIONS}`.split(',').map((name) => name.trim()),
+);
 
-export const LANGUAGE_NAMES: ReadonlySet<string> = new Set([
-  ...listDisplayNames('language'),
-  ...wordSet('mandarin cantonese bengali farsi tagalog'),
-]);
+export const LANGUAGE_NAMES = wordSet(`
+  afrikaans amharic arabic bengali cantonese catalan chinese croatian czech
+  danish dutch farsi finnish french german greek gujarati hausa hebrew hindi hungarian igbo
+  irish italian japanese korean malay mandarin norwegian persian polish portuguese punjabi slovak
+  somali spanish swahili swedish tagalog tamil telugu thai turkish ukrainian urdu vietnamese welsh
+  yoruba zulu`);
 
-/** Adjectives of nationality that are not also in `LANGUAGE_NAMES`. */
-export const NATIONALITIES = wordSet(`
-  african american asian australian austrian belgian brazilian british canadian caribbean egyptian
-  european indian kenyan mediterranean mexican nigerian nordic pakistani scandinavian scottish swiss`);
+const IRREGULAR_NATIONALITIES = wordSet(`
+  belgian british canadian caribbean european filipino mediterranean mexican nordic scandinavian
+  scottish swiss`);
+
+/** Matches a region name plus a suffix (`Kenyan`, `Brazilian`, `Pakistani`) and irregular forms. */
+export function isNationality(key: string): boolean {
+  return (
+    IRREGULAR_NATIONALITIES.has(key) ||
+    ['n', 'an', 'ian', 'i'].some(
+      (suffix) => key.endsWith(suffix) && REGION_NAMES.has(key.slice(0, -suffix.length)),
+    )
+  );
+}

@@ -102,7 +102,9 @@ export const CURRENCY_PREFIXES = wordSet(`
   usd gbp eur cad aud nzd sgd hkd chf sek nok dkk pln aed sar qar inr pkr ngn kes zar brl mxn jpy
   cny rmb myr r rs rm ksh`);
 
-/** German, French, Spanish and Portuguese. Some are also names, so they count only before a year. */
+/**
+ * German, French, Spanish and Portuguese. Some are also names, so they count only before a year.
+ */
 export const NON_ENGLISH_MONTHS = [
   'januar janvier enero janeiro',
   'februar fevrier febrero fevereiro',
