@@ -11,20 +11,41 @@ import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { runScript, start } from './processes';
 
 const SITE = `http://localhost:${DEV_SITE_PORT}`;
+const LABEL_WIDTH = 24;
 
-async function announceWhenServed(): Promise<void> {
+/** Returns the `host:port` that Expo advertises to phones. */
+async function fetchHostUri(): Promise<string> {
+  const response = await fetch(SITE, {
+    headers: { 'expo-platform': 'android', accept: 'application/json' },
+  });
+  const manifest = (await response.json()) as { extra: { expoClient: { hostUri: string } } };
+  return manifest.extra.expoClient.hostUri;
+}
+
+// Expo prints its own address and QR code only when stdout is a terminal.
+async function printPhoneUrls(): Promise<void> {
+  const hostUri = await fetchHostUri();
+  console.log('\nOn a phone in the same network');
+  console.log(`  ${'Expo Go on Android'.padEnd(LABEL_WIDTH)}exp://${hostUri}`);
+  console.log(`  ${'Any browser'.padEnd(LABEL_WIDTH)}http://${hostUri}`);
+  console.log('Expo Go on an iPhone needs a signed-in Expo CLI, and this one runs offline.');
+}
+
+async function printUrlsWhenReady(isLan: boolean): Promise<void> {
   while (!(await fetch(SITE).catch(() => undefined))?.ok) await pause(500);
   // Metro bundles on the first request. Making it here spares the visitor a blank page.
   const script = /<script src="([^"]+)"/.exec(await (await fetch(SITE)).text());
   await (await fetch(`${SITE}${script?.[1] ?? ''}`)).arrayBuffer();
   console.log(`\nMeritfolio is at ${SITE}\n\nSample logins, all with the password ${PASSWORD}`);
   for (const { email, description } of SAMPLE_ACCOUNTS)
-    console.log(`  ${email.padEnd(24)}${description}`);
+    console.log(`  ${email.padEnd(LABEL_WIDTH)}${description}`);
+  if (isLan) await printPhoneUrls();
+  else console.log('\nTo open it on a phone, restart with: npm run dev -- --lan');
   console.log('\nCtrl-C stops everything and keeps your data.\n');
 }
 
 runScript(async () => {
-  const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+  const { lan = false } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const ports = portsFor(DEV_SITE_PORT);
   requireEmulatorTools();
   await requireFreePorts(ports);
@@ -48,11 +69,16 @@ runScript(async () => {
     'expo',
     ['start', 'dev', '--port', `${ports.site}`, lan ? '--lan' : '--localhost'],
     {
-      // Metro cannot serve a lazy chunk that lies outside dev/, so all goes in one bundle.
-      env: { EXPO_NO_METRO_LAZY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+      env: {
+        // Metro cannot serve a lazy chunk from outside dev/, so it builds a single bundle.
+        EXPO_NO_METRO_LAZY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // Without --lan, the QR code would hold a loopback address.
+        EXPO_NO_QR_CODE: lan ? '0' : '1',
+      },
     },
   );
-  void announceWhenServed();
+  void printUrlsWhenReady(lan);
   await Promise.race([once(emulators, 'exit'), once(expo, 'exit')]);
   throw new Error(`A server stopped. The emulators' log is in ${localPath('dev')}`);
 });
