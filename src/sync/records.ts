@@ -93,6 +93,22 @@ export function watchShelf(shelf: Shelf): () => void {
   };
 }
 
+/**
+ * Stops the live listeners of the collections in `paths`, and returns a function that restarts
+ * them. Confirmed writes still reach the store through `showConfirmed`.
+ */
+export function pauseListeners(paths: ReadonlySet<string>): () => void {
+  const pausedWatches = [...watches.values()].filter(
+    ({ shelf, stopListening }) =>
+      paths.has(shelf.path) && stopListening && shelfState(shelfKey(shelf)).live,
+  );
+  for (const watch of pausedWatches) {
+    watch.stopListening?.();
+    watch.stopListening = undefined;
+  }
+  return () => pausedWatches.forEach((watch) => void listen(watch));
+}
+
 export function retryFailedShelves(): void {
   for (const [key, watch] of watches) {
     if (!shelfState(key).failed) continue;

@@ -87,7 +87,7 @@ export function buildEditChanges(
     result;
   const role = { title, employer, location, url, requirements, deadline, salaryNote };
   const changes = buildFieldChanges(application, role);
-  if (postingText === posting?.postingText) return changes;
+  if (postingText === (posting?.postingText ?? '')) return changes;
   const next = upserted(posting, MAIN, { postingText });
   return [...changes, put(shelves.posting(application.id), next)];
 }

@@ -28,7 +28,7 @@ function firstEvents(application: Application): StatusEvent[] {
   ];
 }
 
-/** An application at any status, with its posting and the start of its timeline. */
+/** An application at any status, with its posting, if it has one, and the start of its timeline. */
 export function newApplicationChanges(
   id: string,
   { postingText, outcome, previousStatus, ...fields }: NewApplication,
@@ -48,7 +48,7 @@ export function newApplicationChanges(
   const application = created(id, { ...fields, ...stageDates, ...closing }, at);
   return [
     put(shelves.applications, application),
-    put(shelves.posting(id), created(MAIN, { postingText }, at)),
+    ...(postingText ? [put(shelves.posting(id), created(MAIN, { postingText }, at))] : []),
     ...(timeline ?? firstEvents(application)).map((event) => put(shelves.events(id), event)),
   ];
 }

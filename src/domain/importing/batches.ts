@@ -1,6 +1,7 @@
 import type { Change } from '../../types/records.types';
 
-const MOST_CHANGES = 200;
+/** The Firestore SDK applies a batch locally in time quadratic in its number of writes. */
+const MAX_CHANGE_COUNT = 100;
 /** Small enough to be confirmed in time on a slow mobile connection. */
 const MOST_CHARACTERS = 300_000;
 
@@ -11,7 +12,11 @@ export function inBatches(groups: readonly Change[][]): Change[][] {
   for (const group of groups) {
     const size = JSON.stringify(group).length;
     const open = batches.at(-1);
-    if (open && open.length + group.length <= MOST_CHANGES && filled + size <= MOST_CHARACTERS) {
+    if (
+      open &&
+      open.length + group.length <= MAX_CHANGE_COUNT &&
+      filled + size <= MOST_CHARACTERS
+    ) {
       open.push(...group);
       filled += size;
     } else {

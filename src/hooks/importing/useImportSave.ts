@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { memberId } from '../../store/sessionStore';
+import { pauseListeners } from '../../sync/records';
 import type { Change } from '../../types/records.types';
 import { notify } from '../feedback';
 import { SAVE_PROBLEMS, useSave } from '../useSave';
@@ -19,6 +20,17 @@ export interface ImportSaver {
 const WAITING = 'Waiting for the connection. The import carries on when it returns.';
 const STOPPED =
   'The import stopped before the end. Try again: what was saved won’t be added twice.';
+
+/**
+ * A listener reprocesses its whole collection after every batch, which makes a long import
+ * quadratic. Restarting it reads the collection once, which a short import does not repay.
+ */
+const MAX_BATCH_COUNT_WITH_LISTENERS = 3;
+
+function getPathsToPause(batches: readonly Change[][]): Set<string> {
+  if (batches.length <= MAX_BATCH_COUNT_WITH_LISTENERS) return new Set();
+  return new Set(batches.flat().map(({ path }) => path));
+}
 
 export function useImportSave(): ImportSaver {
   const gate = useSave({ inline: true });
@@ -43,7 +55,8 @@ export function useImportSave(): ImportSaver {
   const save = async (batches: readonly Change[][], onSaved: () => void): Promise<void> => {
     if (busy.current) return;
     busy.current = true;
-    const saved = await saveAll(batches);
+    const resumeListeners = pauseListeners(getPathsToPause(batches));
+    const saved = await saveAll(batches).finally(resumeListeners);
     busy.current = false;
     setProgress(undefined);
     if (saved && inView.current) onSaved();

@@ -22,6 +22,10 @@ function add(fields: object) {
 }
 
 describe('a new application', () => {
+  it('has no posting document if its posting text is empty', () => {
+    expect(add({ postingText: '' }).posting).toBeUndefined();
+  });
+
   it.each(STATUSES)('can start at %s, with its real date', (status) => {
     const { stored, events } = add({ status });
     expect(v.parse(applicationSchema, stored)).toMatchObject({ status, statusDate: '2026-12-14' });
