@@ -7,8 +7,8 @@ import { useRecords } from '../../hooks/useRecords';
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/manuscript.types';
 import { countOf } from '../../utils/text';
+import { PanelContent } from '../applications/detail/PanelContent';
 import { Accordion } from '../layout/Accordion';
-import { Loaded } from '../layout/Loaded';
 import { Muted } from '../layout/Muted';
 import { Panel } from '../layout/Panel';
 import { SentCopyRow } from './SentCopyRow';
@@ -44,9 +44,9 @@ export function SentCopies({ application }: Props): ReactElement | null {
 
   return (
     <Panel title={hasSentCopy ? 'What you sent' : 'What you exported'} icon="send-outline">
-      <Loaded from={copies}>
+      <PanelContent from={copies}>
         {(loadedCopies) => <CopyList application={application} copies={loadedCopies} />}
-      </Loaded>
+      </PanelContent>
       {!hasSentCopy && (
         <Muted>
           {application.status === 'saved'

@@ -7,7 +7,7 @@ import type { MoveRequest } from '../../../domain/applications/statusMoves';
 import { MAIN, shelves } from '../../../domain/records/shelves';
 import { openWebLink } from '../../../hooks/applications/externalActions';
 import { useToday } from '../../../hooks/applications/useToday';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { arrange } from '../../../styles/arrange';
 import { space } from '../../../styles/metrics';
 import { usePalette } from '../../../styles/theme';
@@ -27,11 +27,21 @@ interface Props {
   onMove: (request: MoveRequest) => void;
 }
 
+/**
+ * Loads the collapsed posting into the offline mirror. Firestore sends listen requests in sequence,
+ * so it waits for the timeline in order not to delay the visible panels.
+ */
+function usePostingPrefetch(applicationId: string): void {
+  const events = useRecords(shelves.events(applicationId));
+  useRecords(events.state === 'ready' ? shelves.posting(applicationId) : undefined);
+}
+
 export function JobDetails({ application, onMove }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
   const { id, title, employer, location, deadline, salaryNote, url, requirements, sentCvId } =
     application;
+  usePostingPrefetch(id);
   return (
     <Panel style={styles.panel}>
       <View>
@@ -78,31 +88,30 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
           </View>
         </Accordion>
         <Divider />
-        <PostingText applicationId={id} />
+        <Accordion title="Posting text">
+          <PostingText applicationId={id} />
+        </Accordion>
       </View>
     </Panel>
   );
 }
 
 function PostingText({ applicationId }: { applicationId: string }): ReactElement {
-  // Subscribes while the accordion is collapsed, so that the offline mirror holds the posting.
   const posting = useRecord(shelves.posting(applicationId), MAIN);
   return (
-    <Accordion title="Posting text">
-      <PanelContent from={posting}>
-        {(loaded) =>
-          loaded?.postingText ? (
-            <Text variant="bodyMedium" selectable style={styles.posting}>
-              {loaded.postingText}
-            </Text>
-          ) : (
-            <Muted style={styles.posting}>
-              None kept. Adverts often vanish before the interview, so paste it in.
-            </Muted>
-          )
-        }
-      </PanelContent>
-    </Accordion>
+    <PanelContent from={posting}>
+      {(loaded) =>
+        loaded?.postingText ? (
+          <Text variant="bodyMedium" selectable style={styles.posting}>
+            {loaded.postingText}
+          </Text>
+        ) : (
+          <Muted style={styles.posting}>
+            None kept. Adverts often vanish before the interview, so paste it in.
+          </Muted>
+        )
+      }
+    </PanelContent>
   );
 }
 

@@ -1,10 +1,23 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { arrange } from '../../../styles/arrange';
+import { Button } from '../../layout/Button';
 import { Loaded } from '../../layout/Loaded';
 import { Muted } from '../../layout/Muted';
 
-/** `Loaded` with a one-line offline state, because several panels can be unavailable at once. */
+/** `Loaded` with one-line offline and failed states, which several panels can show at once. */
 export function PanelContent<Value>(props: ComponentProps<typeof Loaded<Value>>): ReactNode {
-  if (props.from.state === 'unavailable')
-    return <Muted>Not available offline. It will load when you are back online.</Muted>;
-  return <Loaded {...props} />;
+  switch (props.from.state) {
+    case 'unavailable':
+      return <Muted>Not available offline. It will load when you are back online.</Muted>;
+    case 'failed':
+      return (
+        <View style={arrange.row}>
+          <Muted style={arrange.fill}>This could not be loaded.</Muted>
+          <Button onPress={props.from.retry}>Try again</Button>
+        </View>
+      );
+    default:
+      return <Loaded {...props} />;
+  }
 }
