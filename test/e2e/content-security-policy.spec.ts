@@ -59,9 +59,12 @@ test('a large workbook is read under the policy', async ({ page, member }) => {
   const rows = Array.from({ length: 200 }, (_, index) => [
     `Employer ${index}`,
     'Analyst',
+    'Saved',
     'Note '.repeat(800),
   ]);
-  const { name, bytes } = createWorkbook({ Jobs: [['Company', 'Job title', 'Notes'], ...rows] });
+  const { name, bytes } = createWorkbook({
+    Jobs: [['Company', 'Job title', 'Status', 'Notes'], ...rows],
+  });
   await member.open('/import/applications');
 
   await chooseFiles(page, { name, content: bytes });

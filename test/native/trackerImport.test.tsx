@@ -47,7 +47,7 @@ test('a workbook from the document picker is imported', async () => {
 
 test('a missing title is entered in the row’s dialog', async () => {
   await openApp('/import/applications');
-  await chooseFile('jobs.csv', 'Company,Role\nContoso,');
+  await chooseFile('jobs.csv', 'Company,Role,Status\nContoso,,Saved');
 
   await pressControl('checkbox', /Needs a job title/);
   fireEvent.changeText(screen.getByLabelText('Job title'), 'Joiner');
