@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { arrange } from '../../styles/arrange';
-import { radius, space } from '../../styles/metrics';
+import { maxFontScale, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { DESIGNS, type Design } from '../../types/cv.types';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
@@ -36,7 +36,9 @@ export function DesignPicker({ value, onChange }: Props): ReactElement {
             <DesignThumbnail design={design} />
             <View style={styles.name}>
               {design === value && <Icon source="check" size={16} color={palette.primary} />}
-              <Text variant="labelLarge">{DESIGN_TABLE[design].label}</Text>
+              <Text variant="labelLarge" maxFontSizeMultiplier={maxFontScale.bar}>
+                {DESIGN_TABLE[design].label}
+              </Text>
             </View>
           </Touchable>
         ))}

@@ -52,7 +52,7 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
           {employer}
         </Text>
       </View>
-      <View style={arrange.row}>
+      <View style={arrange.wrap}>
         <StatusChip application={application} onMove={onMove} />
         <StepLine application={application} today={today} />
       </View>
