@@ -31,16 +31,23 @@ async function saveImport(page: Page) {
   await expect(text(page, /items? imported/)).toBeVisible();
 }
 
-test('a Word CV leads from an empty account to a built CV', async ({ page, member }) => {
+test('a Word CV leads from an empty account to tailoring for a new role', async ({
+  page,
+  member,
+}) => {
   const content = await createWordFile({ children: createParagraphs(CV_TEXT) });
-  await member.open('/evidence');
+  await member.open('/applications');
 
-  await button(page, 'Import').click();
+  await button(page, 'Import a CV').click();
   await chooseFiles(page, { name: 'cv.docx', content });
   await saveImport(page);
   await expectAccessible(page);
-  await button(page, 'Build a CV').click();
-  await button(page, 'Build CV').click();
+  await button(page, 'Tailor for a role').click();
+  await field(page, 'Job title').fill('Data Analyst');
+  await field(page, 'Employer').fill('Contoso');
+  await button(page, 'Save').click();
+  await button(page, 'Not now').click();
+  await button(page, 'Tailor by hand').click();
 
   await expect
     .poll(async () => JSON.stringify(await member.read(shelves.cvs)))

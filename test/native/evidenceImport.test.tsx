@@ -12,7 +12,7 @@ beforeAll(async () => {
   wordFile = await createWordFile({ children: createParagraphs(CV_TEXT) });
 });
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await settle();
 }
@@ -32,7 +32,7 @@ test('an import of pasted text leads on to the CV builder', async () => {
   await pressButton('Read this text');
   await pressButton('Import 9 items');
 
-  await pressButton('Build a CV');
+  await pressButton(/^Build a CV/);
 
   expect(app.getPathname()).toBe('/cvs/new');
 });

@@ -59,7 +59,10 @@ export function TailorSetupForm({ records }: Props): ReactElement {
               <Button onPress={() => router.push('/evidence/new?kind=experience')}>
                 Add a job
               </Button>
-              <Button mode="contained" onPress={() => router.push('/import/evidence')}>
+              <Button
+                mode="contained"
+                onPress={() => router.push(`/import/evidence?applicationId=${id}`)}
+              >
                 Import a CV
               </Button>
             </View>

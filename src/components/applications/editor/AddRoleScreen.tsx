@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useNewRoleEditor } from '../../../hooks/applications/useRoleEditor';
@@ -17,8 +17,15 @@ function handleSaved(id: string): void {
   });
 }
 
+/** Pushes tailor setup over the detail screen, so that Back leads to the new application. */
+function openTailorSetup(id: string): void {
+  router.replace(`/applications/${id}`);
+  router.push(`/applications/${id}/tailor`);
+}
+
 export function AddRoleScreen(): ReactElement {
-  const { editor, id } = useNewRoleEditor(handleSaved);
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  const { editor, id } = useNewRoleEditor(next === 'tailor' ? openTailorSetup : handleSaved);
   const { form } = editor;
   // These fields cannot take focus, so a failed submit does not scroll them into view.
   const { errors } = useFormState({ control: form.control });

@@ -7,10 +7,10 @@ import { useRecords } from '../../../hooks/useRecords';
 import { useWindowClass } from '../../../hooks/useWindowClass';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
 import { IconButton } from '../../layout/IconButton';
 import { Loaded } from '../../layout/Loaded';
 import { Screen } from '../../layout/Screen';
+import { EmptyTracker } from './EmptyTracker';
 import { Tracker } from './Tracker';
 
 const VIEW_OPTIONS = [
@@ -38,25 +38,7 @@ export function TrackerScreen(): ReactElement {
     return (
       <Screen title="Applications">
         <Loaded from={applications}>
-          {() => (
-            <EmptyState
-              icon="briefcase-outline"
-              title="No applications yet"
-              message="Add a role that you have your eye on, or bring in the spreadsheet that you keep now."
-            >
-              <Button mode="contained" icon="plus" disabled={offline} onPress={openEditor}>
-                Add application
-              </Button>
-              <Button
-                mode="outlined"
-                icon="file-import-outline"
-                disabled={offline}
-                onPress={openImport}
-              >
-                Import
-              </Button>
-            </EmptyState>
-          )}
+          {() => <EmptyTracker onAdd={openEditor} onImport={openImport} />}
         </Loaded>
       </Screen>
     );

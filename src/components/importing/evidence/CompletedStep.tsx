@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CareerPreview } from '../../../domain/importing/career/preview/careerPreview';
@@ -19,6 +19,12 @@ interface Props {
 }
 
 export function CompletedStep({ preview }: Props): ReactElement {
+  // Set if the import was opened from that application's tailor setup.
+  const { applicationId } = useLocalSearchParams<{ applicationId?: string }>();
+  const openTailoring = (): void => {
+    if (applicationId) router.dismissTo(`/applications/${applicationId}/tailor`);
+    else router.replace('/applications/new?next=tailor');
+  };
   return (
     <Screen
       title="Import finished"
@@ -26,8 +32,8 @@ export function CompletedStep({ preview }: Props): ReactElement {
       footer={
         <View style={arrange.actions}>
           <Button onPress={() => router.dismissTo('/evidence')}>See evidence</Button>
-          <Button mode="contained" onPress={() => router.dismissTo('/cvs/new')}>
-            Build a CV
+          <Button mode="contained" onPress={openTailoring}>
+            {applicationId ? 'Continue tailoring' : 'Tailor for a role'}
           </Button>
         </View>
       }
@@ -41,11 +47,11 @@ export function CompletedStep({ preview }: Props): ReactElement {
       </Notice>
       <Panel title="What next?">
         <Row
-          icon="briefcase-plus-outline"
+          icon="file-document-outline"
           tone="primary"
-          title="Add a role"
-          subtitle="Paste a posting to see how your evidence fits, and tailor a CV for it."
-          onPress={() => router.replace('/applications/new')}
+          title="Build a CV"
+          subtitle="A general one, for when you have no role in mind yet."
+          onPress={() => router.dismissTo('/cvs/new')}
         />
         <Row
           icon="table-arrow-down"
