@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '../../domain/cv/describeSection';
 import type { Choice } from '../../domain/tailoring/decisions';
@@ -12,6 +12,7 @@ import { Accordion } from '../layout/Accordion';
 import { Muted } from '../layout/Muted';
 import { LeftOutNotice } from './LeftOutNotice';
 import { OwnWordingDialog } from './OwnWordingDialog';
+import { ReorderingsNotice } from './ReorderingsNotice';
 import { RunHeader } from './RunHeader';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -25,16 +26,22 @@ interface Props {
   firstUndecidedRef?: Ref<View>;
 }
 
+/** Enough to fill a window. The other cards mount in a background render. */
+const INITIAL_CARD_COUNT = 3;
+
 /** One run's header and cards. */
 export function RunReview({
   cv,
   review,
-  decisions: { disabled, saveDecision, discardRun },
+  decisions: { disabled, saveDecision, acceptReorderings, discardRun },
   collapsible,
   exportAttemptId,
   firstUndecidedRef,
 }: Props): ReactElement {
   const { run, cards, undecided } = review;
+  // A blocked export scrolls to a card on mount, so every card has to be in the first render.
+  const shouldRenderAll = useDeferredValue(true, exportAttemptId !== undefined);
+  const renderedCards = shouldRenderAll ? cards : cards.slice(0, INITIAL_CARD_COUNT);
   const [editedSuggestionId, setEditedSuggestionId] = useState<string>();
   const editedCard = cards.find(({ suggestion }) => suggestion.id === editedSuggestionId);
   const suggestedKeys = new Set(cards.map(({ section }) => section.key));
@@ -47,7 +54,12 @@ export function RunReview({
   const cardList = (
     <View style={styles.list}>
       <LeftOutNotice cv={cv} leftOut={run.leftOut} />
-      {cards.map((card) => (
+      <ReorderingsNotice
+        review={review}
+        disabled={disabled}
+        onAccept={() => void acceptReorderings(run.id)}
+      />
+      {renderedCards.map((card) => (
         <SuggestionCard
           key={card.suggestion.id}
           ref={card === undecided[0] ? firstUndecidedRef : undefined}

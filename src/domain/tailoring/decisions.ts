@@ -25,22 +25,25 @@ export function overwritesEdit(card: ReviewCard, choice: Choice): boolean {
   return card.editedSince && chosenText({ ...card.suggestion, ...choice }) !== card.section.body;
 }
 
-export function decisionChanges(
+/** Returns the writes that store `choice` for each of `cards` and apply it to the CV. */
+export function buildDecisionChanges(
   cv: Cv,
-  review: Review,
-  card: ReviewCard,
+  { run, suggestions }: Review,
+  cards: readonly ReviewCard[],
   choice: Choice,
 ): Change[] {
-  const { run, suggestions } = review;
-  const decided = { ...card.suggestion, ...choice };
-  const isLast = suggestions.every(
-    ({ id, decision }) => id === decided.id || decision !== 'undecided',
+  const decidedSuggestions = cards.map(({ suggestion }) => ({ ...suggestion, ...choice }));
+  const bodyByKey = new Map(
+    decidedSuggestions.map((suggestion) => [suggestion.sectionKey, chosenText(suggestion)]),
+  );
+  const isRunDecided = suggestions.every(
+    ({ sectionKey, decision }) => bodyByKey.has(sectionKey) || decision !== 'undecided',
   );
   return [
-    patch(shelves.suggestions(run.id), decided.id, choice),
-    // Written even when its text stays, so that its revision stops a choice made on a stale screen.
-    createBodyUpdate(cv, new Map([[decided.sectionKey, chosenText(decided)]])),
-    ...(isLast && run.state === 'ready'
+    ...decidedSuggestions.map(({ id }) => patch(shelves.suggestions(run.id), id, choice)),
+    // Written even if no body changes, so that the revision check rejects a stale decision.
+    createBodyUpdate(cv, bodyByKey),
+    ...(isRunDecided && run.state === 'ready'
       ? [patch(shelves.tailorRuns, run.id, { state: 'reviewed' })]
       : []),
   ];

@@ -1,11 +1,12 @@
 import { useCallback, useRef } from 'react';
 import { shelfKey, shelves } from '../../domain/records/shelves';
 import {
-  decisionChanges,
+  buildDecisionChanges,
   discardChanges,
   overwritesEdit,
   type Choice,
 } from '../../domain/tailoring/decisions';
+import { selectAcceptableReorderings } from '../../domain/tailoring/reorderings';
 import { reviewOf, type Review } from '../../domain/tailoring/review';
 import { shelfState } from '../../store/recordsStore';
 import { dropDraft } from '../../sync/drafts';
@@ -19,6 +20,7 @@ export interface Decisions {
   /** Offline, or an earlier write is unconfirmed. */
   disabled: boolean;
   saveDecision: (runId: string, suggestionId: string, choice: Choice) => Promise<void>;
+  acceptReorderings: (runId: string) => Promise<void>;
   discardRun: (runId: string) => Promise<void>;
 }
 
@@ -70,10 +72,17 @@ export function useDecisions(cvId: string): Decisions {
         const card = review.cards.find(({ suggestion }) => suggestion.id === suggestionId);
         if (!card) return;
         if (overwritesEdit(card, choice) && !(await confirm(REPLACE_QUESTION))) return;
-        await save(() => decisionChanges(cv, review, card, choice));
+        await save(() => buildDecisionChanges(cv, review, [card], choice));
       }),
     [enqueueTask, save],
   );
+
+  const acceptReorderings = (runId: string): Promise<void> =>
+    enqueueTask(runId, async (cv, review) => {
+      const cards = selectAcceptableReorderings(review);
+      if (cards.length === 0) return;
+      await save(() => buildDecisionChanges(cv, review, cards, { decision: 'accepted' }));
+    });
 
   const discardRun = async (runId: string): Promise<void> => {
     if (!(await confirm(DISCARD_QUESTION))) return;
@@ -84,5 +93,5 @@ export function useDecisions(cvId: string): Decisions {
     });
   };
 
-  return { disabled: blocked && !saving, saveDecision, discardRun };
+  return { disabled: blocked && !saving, saveDecision, acceptReorderings, discardRun };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { decisionChanges } from '../../domain/tailoring/decisions';
+import { buildDecisionChanges } from '../../domain/tailoring/decisions';
 import type { Review, ReviewCard } from '../../domain/tailoring/review';
 import { CV_LIMITS, type Cv } from '../../types/cv.types';
 import { freeText } from '../../types/fields.types';
@@ -11,7 +11,7 @@ export function ownWordingDraftKey(runId: string, suggestionId: string): string 
   return `wording:${runId}:${suggestionId}`;
 }
 
-/** The form starts from what the CV says now, so a change made elsewhere is noticed as a clash. */
+/** The form's stored value is the section's current body, so a concurrent edit is a conflict. */
 export function useOwnWording(
   cv: Cv,
   review: Review,
@@ -24,7 +24,7 @@ export function useOwnWording(
     schema: ownWordingSchema,
     stored: { customText: editedSince ? section.body : (suggestion.customText ?? section.body) },
     toChanges: ({ customText }) =>
-      decisionChanges(cv, review, card, { decision: 'custom', customText }),
+      buildDecisionChanges(cv, review, [card], { decision: 'custom', customText }),
     onSaved,
   });
 }

@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { created } from '../../../src/domain/records/changes';
 import {
-  decisionChanges,
+  buildDecisionChanges,
   discardChanges,
   overwritesEdit,
 } from '../../../src/domain/tailoring/decisions';
+import { selectAcceptableReorderings } from '../../../src/domain/tailoring/reorderings';
 import { reviewOf } from '../../../src/domain/tailoring/review';
 import { runRemovalChanges } from '../../../src/domain/tailoring/runRemoval';
 
@@ -54,7 +55,7 @@ describe('a decision', () => {
   const cv = cvWith({ a: 'old a', b: 'old b' });
   const decide = (onCv, suggestions, choice) => {
     const review = reviewOf(onCv, run, suggestions);
-    return decisionChanges(onCv, review, review.cards[0], choice);
+    return buildDecisionChanges(onCv, review, [review.cards[0]], choice);
   };
 
   it.each([
@@ -103,6 +104,44 @@ describe('a decision', () => {
     expect(overwritesEdit(edited, { decision: 'kept' })).toBe(true);
     expect(overwritesEdit(edited, { decision: 'custom', customText: 'by hand' })).toBe(false);
     expect(overwritesEdit(untouched, { decision: 'accepted' })).toBe(false);
+  });
+});
+
+describe('accepting the reorderings together', () => {
+  const original = '• Ran payroll\n• Wrote SQL';
+  const reordered = '• Wrote SQL\n• Ran payroll';
+
+  /** Section `a` is a plain reordering. `fields` and `body` override section `b`. */
+  function acceptReorderings({ fields = {}, body = original } = {}) {
+    const cv = cvWith({ a: original, b: body });
+    const review = reviewOf(cv, run, [
+      suggestion('a', { original, suggested: reordered }),
+      suggestion('b', { original, suggested: reordered, ...fields }),
+    ]);
+    const cards = selectAcceptableReorderings(review);
+    return buildDecisionChanges(cv, review, cards, { decision: 'accepted' });
+  }
+
+  it('applies each of them', () => {
+    expect(bodiesAfter(acceptReorderings())).toEqual([reordered, reordered]);
+  });
+
+  it('marks the run reviewed when no other suggestion is undecided', () => {
+    expect(acceptReorderings().at(-1)).toMatchObject({ id: 'run', fields: { state: 'reviewed' } });
+  });
+
+  it('skips a suggestion that also changes a word', () => {
+    const changes = acceptReorderings({ fields: { suggested: '• Wrote SQL\n• Led payroll' } });
+    expect(bodiesAfter(changes)).toEqual([reordered, original]);
+  });
+
+  it('skips a suggestion that is already decided', () => {
+    const changes = acceptReorderings({ fields: { decision: 'kept' } });
+    expect(bodiesAfter(changes)).toEqual([reordered, original]);
+  });
+
+  it('skips a section that was edited after the run', () => {
+    expect(bodiesAfter(acceptReorderings({ body: 'edited' }))).toEqual([reordered, 'edited']);
   });
 });
 

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { selectAcceptableReorderings, selectReorderings } from '../../domain/tailoring/reorderings';
+import type { Review } from '../../domain/tailoring/review';
+import { Button } from '../layout/Button';
+import { Notice } from '../layout/Notice';
+
+interface Props {
+  review: Review;
+  disabled: boolean;
+  onAccept: () => void;
+}
+
+/** Stays mounted once its cards are decided, so that the list below it does not shift. */
+export function ReorderingsNotice({ review, disabled, onAccept }: Props): ReactNode {
+  const reorderingCount = selectReorderings(review).length;
+  if (reorderingCount < 2) return null;
+  const canAccept = !disabled && selectAcceptableReorderings(review).length > 0;
+  return (
+    <Notice
+      icon="swap-vertical"
+      action={
+        <Button onPress={onAccept} disabled={!canAccept}>
+          Accept new order
+        </Button>
+      }
+    >
+      {`${reorderingCount} suggestions only change the order of your own words.`}
+    </Notice>
+  );
+}
