@@ -1,10 +1,11 @@
-import { diffArrays } from 'diff/lib/diff/array.js';
+import { findCommonRuns } from './findCommonRuns';
+import { findUnchangedWords } from './findUnchangedWords';
 import { linesOf } from './lines';
-import type { Line, Span } from './lines';
+import type { Line, Span, Word } from './lines';
 import { pairLines } from './pairLines';
 
-/** Keeps the work bounded. Lists that differ by more than this count as wholly changed. */
-const MAX_EDITS = 400;
+/** How many more unchanged words, over both texts, justify ignoring the line breaks. */
+const MIN_REFLOW_GAIN = 8;
 
 export interface Stretch {
   text: string;
@@ -17,21 +18,6 @@ export interface MarkedLine {
   bullet: boolean;
   stretches: Stretch[];
   moved?: 'up' | 'down';
-}
-
-function unchangedItems<Item>(
-  before: readonly Item[],
-  after: readonly Item[],
-  keyOf: (item: Item) => string | number,
-): Item[] {
-  const edits = diffArrays(before.map(keyOf), after.map(keyOf), { maxEditLength: MAX_EDITS }) ?? [];
-  let [read, written] = [0, 0];
-  return edits.flatMap(({ added, removed, count }) => {
-    if (!added) read += count;
-    if (!removed) written += count;
-    if (added || removed) return [];
-    return [...before.slice(read - count, read), ...after.slice(written - count, written)];
-  });
 }
 
 /** Neighbouring changed words join up, with the spaces between them. */
@@ -73,47 +59,68 @@ function stretchesIn(
   };
 }
 
-/** The fewest lines whose moving explains the new order, each with its direction. */
-function movesOf(origins: ReadonlyMap<Line, Line>): Map<Line, 'up' | 'down'> {
+/** Returns the smallest set of moved lines that gives the new order, each with its direction. */
+function findMoves(origins: ReadonlyMap<Line, Line>): Map<Line, 'up' | 'down'> {
   const pairs = Array.from(origins, ([later, earlier]) => ({ later, earlier }));
   const oldOrder = [...pairs].sort((a, b) => a.earlier.index - b.earlier.index);
   const newOrder = [...pairs].sort((a, b) => a.later.index - b.later.index);
   const oldRanks = new Map(oldOrder.map((pair, rank) => [pair, rank]));
-  const still = new Set(unchangedItems(newOrder, oldOrder, ({ later }) => later.index));
+  const unmovedPairs = new Set(
+    findCommonRuns(newOrder, oldOrder, ({ later }) => later.index).flatMap(({ start, end }) =>
+      newOrder.slice(start.before, end.before),
+    ),
+  );
   return new Map(
     newOrder.flatMap((pair, rank) =>
-      still.has(pair) ? [] : [[pair.later, rank <= (oldRanks.get(pair) ?? rank) ? 'up' : 'down']],
+      unmovedPairs.has(pair)
+        ? []
+        : [[pair.later, rank <= (oldRanks.get(pair) ?? rank) ? 'up' : 'down']],
     ),
   );
 }
 
-/** Both texts line by line, with what changed between them. `flags` are places in `after`. */
+/** Compares line by line or, if lines were joined or split, as one sequence of words. */
+function alignLines(
+  before: readonly Line[],
+  after: readonly Line[],
+): { unchangedWords: Word[]; moves?: Map<Line, 'up' | 'down'> } {
+  const origins = pairLines(before, after);
+  const pairedWords = [...origins].flatMap(([later, earlier]) =>
+    findUnchangedWords(earlier.words, later.words),
+  );
+  if (before.length !== after.length) {
+    const reflowedWords = findUnchangedWords(
+      before.flatMap(({ words }) => words),
+      after.flatMap(({ words }) => words),
+    );
+    if (reflowedWords.length >= pairedWords.length + MIN_REFLOW_GAIN)
+      return { unchangedWords: reflowedWords };
+  }
+  return { unchangedWords: pairedWords, moves: findMoves(origins) };
+}
+
+/** Returns the lines of both texts with their changes marked. `flags` are ranges of `after`. */
 export function compareWording(
   before: string,
   after: string,
   flags: readonly Span[] = [],
 ): Record<'before' | 'after', MarkedLine[]> {
   const [earlierLines, laterLines] = [linesOf(before), linesOf(after)];
-  const origins = pairLines(earlierLines, laterLines);
-  const unchanged = new Set(
-    [...origins].flatMap(([later, earlier]) =>
-      unchangedItems(earlier.words, later.words, ({ text }) => text),
-    ),
-  );
-  const changesIn = (lines: Line[]): Span[] =>
+  const { unchangedWords, moves } = alignLines(earlierLines, laterLines);
+  const unchanged = new Set(unchangedWords);
+  const findChanges = (lines: Line[]): Span[] =>
     lines.flatMap((line) => changedSpans(line, unchanged));
-  const earlierStretches = stretchesIn(before, changesIn(earlierLines), []);
-  const laterStretches = stretchesIn(after, changesIn(laterLines), flags);
-  const moves = movesOf(origins);
+  const splitEarlierLine = stretchesIn(before, findChanges(earlierLines), []);
+  const splitLaterLine = stretchesIn(after, findChanges(laterLines), flags);
   return {
     before: earlierLines.map((line) => ({
       bullet: line.bullet,
-      stretches: earlierStretches(line),
+      stretches: splitEarlierLine(line),
     })),
     after: laterLines.map((line) => ({
       bullet: line.bullet,
-      stretches: laterStretches(line),
-      moved: moves.get(line),
+      stretches: splitLaterLine(line),
+      moved: moves?.get(line),
     })),
   };
 }

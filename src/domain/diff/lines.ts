@@ -5,10 +5,14 @@ export interface Span {
   end: number;
 }
 
+export interface Word extends Span {
+  text: string;
+}
+
 export interface Line extends Span {
   index: number;
   bullet: boolean;
-  words: (Span & { text: string })[];
+  words: Word[];
 }
 
 // Scripts that are written without spaces compare a character at a time.

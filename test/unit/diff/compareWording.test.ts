@@ -44,6 +44,38 @@ describe('comparing wording', () => {
     expect(compare(before, after)).toEqual(expected);
   });
 
+  it('merges a lone common word into the rewritten text around it', () => {
+    expect(
+      compare(
+        'Retail analyst who turns messy data into reports that managers read',
+        'Retail analyst with broad experience of data modelling and dashboards that guide pricing',
+      ),
+    ).toEqual([
+      'Retail analyst [who turns messy data into reports that managers read]',
+      'Retail analyst [with broad experience of data modelling and dashboards that guide pricing]',
+    ]);
+  });
+
+  it('keeps a common word between two short edits unchanged', () => {
+    expect(compare('Made weekly reports', 'Built weekly dashboards')[1]).toBe(
+      '[Built] weekly [dashboards]',
+    );
+  });
+
+  it('keeps a common number unchanged inside rewritten text', () => {
+    expect(compare('Looked after 14 people', 'Supervised 14 nurses')[1]).toBe(
+      '[Supervised] 14 [nurses]',
+    );
+  });
+
+  it('marks only the new words when two lines are joined', () => {
+    const lines = ['Manager of a web team.', 'Nine years of database work.'];
+    expect(compare(lines.join('\n'), `${lines.join(' ')} Strong in SQL`)).toEqual([
+      lines.join('\n'),
+      `${lines.join(' ')} [Strong in SQL]`,
+    ]);
+  });
+
   it('shows a reordered bullet as moved, not as rewritten', () => {
     expect(
       compare(
