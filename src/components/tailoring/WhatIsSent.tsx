@@ -13,7 +13,7 @@ const LISTS = [
     icon: 'arrow-top-right',
     tone: 'primary',
     items: [
-      'Your evidence: jobs, achievements, education, courses, skills and tools',
+      'All your evidence, on the CV or not: jobs, achievements, education, courses, skills and tools',
       'The role’s title, employer, requirements and posting text',
       'The sections of the CV being tailored or, for hints, each requirement’s fit label',
     ],

@@ -23,6 +23,16 @@ it.each([
   expect(mask.restore({ body: sent })).toEqual({ body });
 });
 
+it.each([
+  ['MOLLY O’NEILL', 'Molly reports to Ms O’Neill', '[[1]] reports to Ms [[2]]'],
+  ['molly adams', 'Molly is an analyst', '[[1]] is an analyst'],
+  ['Molly Adams', 'ADAMS CONSULTING', '[[1]] CONSULTING'],
+  ['Li Wu', 'Wu et al., 2021', '[[1]] et al., 2021'],
+  ['Ann Lee-Marsh', 'Marsh et al., 2021', '[[1]] et al., 2021'],
+])('masks a part of the name “%s” in “%s”', (name, text, expected) => {
+  expect(createPrivacyMask({ name, links: [] }).hide(text)).toBe(expected);
+});
+
 it('hides a name in a script without spaces', () => {
   expect(createPrivacyMask({ name: '山田太郎', links: [] }).hide('私は山田太郎です')).toBe(
     '私は[[1]]です',

@@ -36,9 +36,18 @@ function mapTexts<Value>(value: Value, change: (text: string) => string): Value 
   ) as Value;
 }
 
-/** Matches each capitalised word of `name`, case-sensitively, so that "Will" spares "will". */
+function toTitleCase(word: string): string {
+  return word.toLowerCase().replace(/(?<=^|['’])\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+/**
+ * Matches each word of `name` as stored, in title case and in upper case, since an imported name is
+ * often in capitals. No pattern is all lower case, so "Will" does not match "will".
+ */
 function getNamePartPatterns(name: string): string[] {
-  return (name.match(/\p{Lu}[\p{L}'’-]{2,}/gu) ?? []).map(wholeWords);
+  const parts = name.match(/\p{LC}[\p{L}\p{M}'’]+/gu) ?? [];
+  const spellings = parts.flatMap((part) => [part, toTitleCase(part), part.toUpperCase()]);
+  return [...new Set(spellings)].filter((text) => text !== text.toLowerCase()).map(wholeWords);
 }
 
 /**
