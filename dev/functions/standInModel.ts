@@ -2,7 +2,7 @@ import type { AiModel } from '../../functions/src/ai/model/aiModel';
 import { generateHints } from './standInHints';
 import { generateRewrites } from './standInRewrites';
 
-/** A deterministic, rule-based model that uses only the facts in the brief. */
+/** A deterministic, rule-based model. Its one deliberate error is in `rewriteNameList`. */
 export const standInModel: AiModel = {
   answer: (brief) =>
     Promise.resolve(

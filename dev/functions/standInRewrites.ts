@@ -2,6 +2,7 @@ import type { SectionBrief, TailorBrief } from '../../functions/src/ai/model/aiM
 import { bodyLines, bulletLine, isNameList } from '../../src/domain/cv/body';
 import { keywordsOf } from '../../src/domain/fit/keywords';
 import type { EvidenceKind } from '../../src/types/evidence.types';
+import { findUnsupportedSkill } from './findUnsupportedSkill';
 import { createRelevanceRanker, type RelevanceRanker } from './relevance';
 import { rephraseSentence } from './rephraseSentence';
 
@@ -17,6 +18,8 @@ const SENTENCE_BOUNDARY = /(?<=\p{L}{3}\.)\s+/u;
 const MAX_LISTED_NAMES = 3;
 const MAX_ADDED_BULLETS = 2;
 const MIN_KEYWORD_OVERLAP = 0.6;
+/** A shorter achievement is usually a fragment, which does not read as a sentence. */
+const MIN_SENTENCE_WORD_COUNT = 7;
 
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -51,26 +54,39 @@ function describeSkills(context: RewriteContext): string {
   return tools ? `Strengths include ${skills}, using ${tools}` : `Strengths include ${skills}`;
 }
 
-/** The user's opening sentence, then the skills and the achievement that best match the role. */
+/** The user's summary, then the skills and the achievement that best match the role. */
 function rewriteSummary(context: RewriteContext, body: string): string {
   const latestJob = context.sections.find(({ kind }) => kind === 'job');
-  const opening = getFirstSentence(body.replace(SKILLS_SENTENCE, '')) ?? latestJob?.title;
+  const ownSummary = bodyLines(body.replace(SKILLS_SENTENCE, ''))
+    .map(({ text }) => text)
+    .join(' ');
+  const opening = ownSummary || latestJob?.title;
   const achievement = selectEvidence(context, 'achievement').find(
-    (text) => !containsText(opening ?? '', text),
+    (text) => text.split(' ').length >= MIN_SENTENCE_WORD_COUNT,
   );
-  const jobDescription = body.trim() ? undefined : getFirstSentence(latestJob?.body ?? '');
-  return [opening, describeSkills(context), achievement ?? jobDescription]
+  const jobDescription = ownSummary ? undefined : getFirstSentence(latestJob?.body ?? '');
+  const closing = achievement ?? jobDescription ?? '';
+  return [opening, describeSkills(context), containsText(body, closing) ? '' : closing]
     .flatMap((sentence) => (sentence ? [endSentence(rephraseSentence(sentence))] : []))
     .join(' ');
 }
 
+/**
+ * Sorts a one-line list by relevance. A skills list also gains one unsupported name from the
+ * requirements, a common error of real models, so that the fact guard is visible in development.
+ */
+function rewriteNameList(context: RewriteContext, { kind, body }: SectionBrief): string {
+  if (body === '' || body.includes('\n')) return body;
+  const names = context.ranker.sortTexts(body.split(/, (?![^(]*\))/));
+  const unsupportedSkill = kind === 'skills' ? findUnsupportedSkill(context) : undefined;
+  return (unsupportedSkill ? [...names, unsupportedSkill] : names).join(', ');
+}
+
 /** Rephrases each line, and appends the job's matching achievements that the CV lacks. */
-function rewriteGuidedBody(
-  { evidence, ranker }: RewriteContext,
-  { kind, title, body }: SectionBrief,
-): string {
-  if (isNameList(kind))
-    return body.includes('\n') ? body : ranker.sortTexts(body.split(/, (?![^(]*\))/)).join(', ');
+function rewriteGuidedBody(context: RewriteContext, section: SectionBrief): string {
+  const { evidence, ranker } = context;
+  const { kind, title, body } = section;
+  if (isNameList(kind)) return rewriteNameList(context, section);
 
   const rephrasedBody = body.replace(
     LINE_PARTS,

@@ -1,0 +1,27 @@
+import type { TailorBrief } from '../../functions/src/ai/model/aiModel';
+import { keywordsOf, type Word } from '../../src/domain/fit/keywords';
+import { phraseText } from '../../src/domain/fit/phrases';
+import { extractTerms, isSpecificWord } from '../../src/domain/fit/terms';
+
+/** A capital at the start of a requirement does not mark a name. */
+function isProperName({ text, start }: Word): boolean {
+  return start > 0 && /^\p{Lu}/u.test(text);
+}
+
+/** Returns the first proper name in the requirements that neither the evidence nor the CV has. */
+export function findUnsupportedSkill({
+  role,
+  evidence,
+  sections,
+}: TailorBrief): string | undefined {
+  const ownTexts = [...evidence, ...sections].flatMap((item): unknown[] => Object.values(item));
+  const ownKeywords = new Set(keywordsOf(ownTexts.join('\n')));
+  const isUnsupportedName = (word: Word): boolean =>
+    isProperName(word) && isSpecificWord(word) && !ownKeywords.has(word.key);
+
+  for (const requirement of role.requirements) {
+    const term = extractTerms(requirement).find((words) => words.every(isUnsupportedName));
+    if (term) return phraseText(requirement, term);
+  }
+  return undefined;
+}
