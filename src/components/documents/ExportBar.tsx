@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
+import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
 import { useSettled } from '../../hooks/documents/useSettled';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
@@ -34,6 +35,9 @@ const BUTTONS = [
 ] as const;
 
 const OFFLINE_MESSAGE = 'You can export again once you are back online.';
+const REVIEW_LOADING_MESSAGE = 'Checking for undecided suggestions…';
+/** A shorter load shows no message, so that the bar's height does not flicker on mount. */
+const REVIEW_LOADING_MESSAGE_DELAY_MS = 500;
 
 function PageSummary({ manuscript }: Pick<Props, 'manuscript'>): ReactElement {
   const { wide } = useWindowClass();
@@ -54,21 +58,24 @@ export function ExportBar({
   applicationId = cv?.applicationId,
   beforeExport,
 }: Props): ReactElement {
+  const reviewGate = useReviewGate(cv?.id);
+  const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
   const { startExport, isExporting, errorMessage, retryRecord } = useExport({
     manuscript,
     cvId: cv?.id,
     applicationId,
     beforeExport,
+    shouldPreload: !isReviewLoading,
   });
-  const reviewGate = useReviewGate(cv?.id);
   const debouncedManuscript = useSettled(manuscript);
   const isOffline = useOffline();
   const palette = usePalette();
   const { wide } = useWindowClass();
 
   const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedManuscript);
-  const blockedReason = disabledReason ?? reviewGate.reason;
-  const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
+  const isReviewSlow = useDelayedFlag(isReviewLoading, REVIEW_LOADING_MESSAGE_DELAY_MS);
+  const blockedReason =
+    disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);
 
   const handlePress = async (format: ExportFormat): Promise<void> => {
     if (reviewGate.open) return startExport(format);

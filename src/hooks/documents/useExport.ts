@@ -20,6 +20,8 @@ const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were 
 interface Options extends ExportOwners {
   manuscript: Manuscript;
   beforeExport?: () => Promise<boolean>;
+  /** Preloading blocks the main thread, so pass false while the screen's data is loading. */
+  shouldPreload: boolean;
 }
 
 interface Exporter {
@@ -43,16 +45,22 @@ async function exportFile(manuscript: Manuscript, format: ExportFormat): Promise
  * Exports a CV, a letter or a sent copy. With neither `cvId` nor `applicationId`, `manuscript` is a
  * sent copy, so it is neither checked nor recorded.
  */
-export function useExport({ manuscript, beforeExport, ...owners }: Options): Exporter {
+export function useExport({
+  manuscript,
+  beforeExport,
+  shouldPreload,
+  ...owners
+}: Options): Exporter {
   const { recordExport, retryRecord } = useExportRecord(owners);
   const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSentCopy = !owners.cvId && !owners.applicationId;
 
   useEffect(() => {
+    if (!shouldPreload) return;
     // A failure is ignored here: the export loads the same resources again, and reports it.
     preloadPdfExport(DESIGN_TABLE[manuscript.design]).catch(() => undefined);
-  }, [manuscript.design]);
+  }, [manuscript.design, shouldPreload]);
 
   const runExport = async (format: ExportFormat): Promise<void> => {
     if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);

@@ -1,8 +1,17 @@
 import type { Asset } from 'expo-asset';
 
-export async function assetAsBase64({ uri }: Asset): Promise<string> {
+function readDataUrl(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error('FileReader failed', { cause: reader.error }));
+    reader.readAsDataURL(blob);
+  });
+}
+
+export async function readAssetAsBase64({ uri }: Asset): Promise<string> {
   const response = await fetch(uri);
-  if (!response.ok) throw new Error(`${uri} answered ${response.status}.`);
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  const dataUrl = await readDataUrl(await response.blob());
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
 }

@@ -27,8 +27,13 @@ async function openPrintDialog(html: string, title: string): Promise<() => void>
   };
 }
 
-export const preloadPdfExport: PreloadPdfExport = (design) =>
-  Promise.all([import('./writePdf'), loadFonts(design.fonts)]);
+export const preloadPdfExport: PreloadPdfExport = async (design) => {
+  const [{ warmUpPdfWriter }, fonts] = await Promise.all([
+    import('./writePdf'),
+    loadFonts(design.fonts),
+  ]);
+  await warmUpPdfWriter(fonts);
+};
 
 export const exportPdf: ExportPdf = async (layout, fileName, questions) => {
   const fonts = await loadFonts(layout.design.fonts);

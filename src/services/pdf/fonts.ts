@@ -7,7 +7,7 @@ import serifItalic from '../../../assets/fonts/MeritfolioSerif-Italic.ttf';
 import serifRegular from '../../../assets/fonts/MeritfolioSerif-Regular.ttf';
 import serifSemiBold from '../../../assets/fonts/MeritfolioSerif-SemiBold.ttf';
 import type { DesignSpec, FontFile, FontName } from '../../types/layout.types';
-import { assetAsBase64 } from './assetAsBase64';
+import { readAssetAsBase64 } from './assetAsBase64';
 
 const ASSETS: Record<FontName, number | string> = {
   'Inter-Regular': interRegular,
@@ -19,12 +19,18 @@ const ASSETS: Record<FontName, number | string> = {
   'MeritfolioSerif-SemiBold': serifSemiBold,
 };
 
-const loaded = new Map<FontName, string>();
+/** Holds promises, so that the preview and the export bar share one request per font. */
+const fontCache = new Map<FontName, Promise<string>>();
 
 async function loadFont(name: FontName): Promise<FontFile> {
-  const base64 = loaded.get(name) ?? (await assetAsBase64(Asset.fromModule(ASSETS[name])));
-  loaded.set(name, base64);
-  return { name, base64 };
+  const request = fontCache.get(name) ?? readAssetAsBase64(Asset.fromModule(ASSETS[name]));
+  fontCache.set(name, request);
+  try {
+    return { name, base64: await request };
+  } catch (error) {
+    fontCache.delete(name);
+    throw error;
+  }
 }
 
 export function loadFonts(fonts: DesignSpec['fonts']): Promise<FontFile[]> {
