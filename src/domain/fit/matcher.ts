@@ -12,7 +12,7 @@ export interface Passage {
 export interface Hit<Source> {
   passage: Source;
   /** The keywords that it shares with the requirement. */
-  keys: string[];
+  keys: readonly string[];
   isExact: boolean;
 }
 
@@ -89,30 +89,46 @@ function findExactNames(
   return { exactWords, exactPositions };
 }
 
+/** Returns, by position, the keys of `sharedWords` that each passage contains. */
+function getKeysByPosition(
+  { passages, positionsByKeyword }: Index<unknown>,
+  sharedWords: readonly Word[],
+): (readonly string[])[] {
+  const keysByPosition = new Array<readonly string[]>(passages.length).fill([]);
+  for (const { key } of sharedWords) {
+    // Passages with equal keys share one array, which avoids an allocation per match.
+    const extendedKeysCache = new Map<readonly string[], readonly string[]>();
+    for (const position of positionsByKeyword.get(key) ?? []) {
+      const keys = keysByPosition[position] ?? [];
+      let extendedKeys = extendedKeysCache.get(keys);
+      if (!extendedKeys) {
+        extendedKeys = [...keys, key];
+        extendedKeysCache.set(keys, extendedKeys);
+      }
+      keysByPosition[position] = extendedKeys;
+    }
+  }
+  return keysByPosition;
+}
+
 function findHits<Source>(
-  { passages, positionsByKeyword }: Index<Source>,
+  index: Index<Source>,
   sharedWords: readonly Word[],
   exactPositions: ReadonlySet<number>,
 ): Hit<Source>[] {
-  const keysByPosition = new Array<string[] | undefined>(passages.length);
-  for (const { key } of sharedWords) {
-    // Most hits have one keyword, so they share this array.
-    const singleKey = [key];
-    for (const position of positionsByKeyword.get(key) ?? []) {
-      keysByPosition[position] = keysByPosition[position]?.concat(singleKey) ?? singleKey;
-    }
-  }
-  for (const position of exactPositions) keysByPosition[position] ??= [];
+  const keysByPosition = getKeysByPosition(index, sharedWords);
+  const exactFlags = new Uint8Array(index.passages.length);
+  for (const position of exactPositions) exactFlags[position] = 1;
 
-  const hits: Hit<Source>[] = [];
-  passages.forEach((passage, position) => {
-    const keys = keysByPosition[position];
-    if (keys) hits.push({ passage, keys, isExact: exactPositions.has(position) });
+  // A bucket sort: each shared keyword adds 2 to a hit's rank, and an exact name adds 1.
+  const hitsByRank = Array.from({ length: 2 * sharedWords.length + 2 }, (): Hit<Source>[] => []);
+  index.passages.forEach((passage, position) => {
+    const keys = keysByPosition[position] ?? [];
+    const isExact = exactFlags[position] === 1;
+    const rank = 2 * keys.length + (isExact ? 1 : 0);
+    if (rank > 0) hitsByRank[rank]?.push({ passage, keys, isExact });
   });
-  return hits.sort(
-    (first, second) =>
-      second.keys.length - first.keys.length || Number(second.isExact) - Number(first.isExact),
-  );
+  return hitsByRank.reduceRight((hits, bucket) => hits.concat(bucket));
 }
 
 function matchRequirement<Source>(index: Index<Source>, requirement: string): Match<Source> {
