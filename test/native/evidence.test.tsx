@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { put } from '../../src/domain/records/changes';
 import { shelves } from '../../src/domain/records/shelves';
-import { evidence } from '../fixtures/smallCareer';
+import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { stored } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
@@ -51,6 +51,14 @@ test('the requirement’s label follows what is typed in the form', async () => 
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Ran payroll');
   await settle();
   expect(screen.getByText('Partial')).toBeOnTheScreen();
+});
+
+test('saving a correction links to the CV with the old wording', async () => {
+  await openApp('/evidence/close', { records: [...records, put(shelves.cvs, cv)] });
+  fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Cut the close by 25%');
+  await pressButton('Save');
+  await pressButton('Review');
+  expect(screen.getByText('Your evidence has changed')).toBeOnTheScreen();
 });
 
 test('an achievement is inserted at the letter’s selection', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { describeMissingTerms } from '../../domain/fit/hints';
+import { isRelevantHit } from '../../domain/fit/relevance';
 import { useFitRows } from '../../hooks/fit/useFitRows';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { arrange } from '../../styles/arrange';
@@ -31,7 +32,11 @@ function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
         return (
           <View key={index} role="listitem" style={[styles.item, { borderColor }]}>
             <RequirementLine row={row} />
-            <RowEvidence hits={row.hits} checks={row.coverage === 'covered' ? row.checks : []} />
+            {row.coverage === 'covered' ? (
+              <RowEvidence hits={row.hits} checks={row.checks} />
+            ) : (
+              <RowEvidence hits={row.hits.filter(isRelevantHit)} checks={[]} />
+            )}
             {missingTerms !== undefined && <Remark icon="puzzle-outline">{missingTerms}</Remark>}
           </View>
         );

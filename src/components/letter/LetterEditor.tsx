@@ -1,4 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useLetterEditor, type LetterRecords } from '../../hooks/letter/useLetterEditor';
 import type { Evidence } from '../../types/evidence.types';
 import { DocumentEditorScreen } from '../autosave/DocumentEditorScreen';
@@ -11,15 +12,19 @@ interface Props extends LetterRecords {
   evidence: readonly Evidence[];
 }
 
+/** In a narrower window, the full title wraps beside the save status and the undo buttons. */
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
+
 export function LetterEditor({ evidence, ...records }: Props): ReactElement {
   const { application, cv } = records;
   const editor = useLetterEditor(records);
   const { autosave, manuscript, insertText } = editor;
   const deferredBody = useDeferredValue(autosave.value.body);
+  const { width } = useWindowDimensions();
 
   return (
     <DocumentEditorScreen
-      title="Cover letter"
+      title={width < MIN_WIDTH_FOR_FULL_TITLE ? 'Letter' : 'Cover letter'}
       subtitle={`For ${application.employer}`}
       back={`/applications/${application.id}`}
       autosave={autosave}

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { achievementWording } from '../../domain/cv/wording';
 import { containsSentence } from '../../domain/letter/letterText';
-import { talkingPoints } from '../../domain/letter/talkingPoints';
+import { getTalkingPoints } from '../../domain/letter/talkingPoints';
 import { useFitRows } from '../../hooks/fit/useFitRows';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { useOffline } from '../../hooks/useOffline';
@@ -36,7 +36,7 @@ export const LetterEvidence = memo(function LetterEvidence({
   onInsert,
 }: Props): ReactElement {
   const rows = useFitRows(application, evidence);
-  const { points, others } = useMemo(() => talkingPoints(rows, evidence), [rows, evidence]);
+  const { points, others } = useMemo(() => getTalkingPoints(rows, evidence), [rows, evidence]);
   const rowLimit = useRowLimit();
   const isOffline = useOffline();
   const hasAchievements = evidence.some(({ kind }) => kind === 'achievement');

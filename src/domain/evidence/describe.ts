@@ -1,4 +1,5 @@
 import type { EvidenceFields, EvidenceKind } from '../../types/evidence.types';
+import type { Profile } from '../../types/profile.types';
 import { formatMonth, formatMonthRange } from '../../utils/months';
 import { countOf } from '../../utils/text';
 
@@ -46,4 +47,9 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
 /** `Northwind · Feb 2023 - Present`. Empty when the title says it all. */
 export function evidenceSubtitle(item: EvidenceFields): string {
   return getEvidenceDetails(item).filter(Boolean).join(' · ');
+}
+
+/** Returns up to two lines. `phone` starts a line, so that it does not wrap at its spaces. */
+export function formatContactDetails({ email, phone, location }: Profile): string {
+  return [email, [phone, location].filter(Boolean).join(' · ')].filter(Boolean).join('\n');
 }

@@ -1,24 +1,28 @@
-import type { Evidence } from '../../types/evidence.types';
+import type { Evidence, EvidenceKind } from '../../types/evidence.types';
 import { fold } from '../../utils/text';
 import type { EvidencePassage } from './evidencePassages';
 import type { Match } from './matcher';
 import { isSpecificWord } from './terms';
 
+const DURATION_PATTERN =
+  /(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|several|least a))[\s)+-]{0,4}(?:or more |plus )?(?:years?|yrs?|months?|jahren?|ans?|annees|anos?)\b|mehrjahrig/;
+const DEGREE_PATTERN =
+  /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|qualifications?\b|apprenticeship|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/;
+const LICENCE_PATTERN =
+  /\b(?:licen[cs](?:es?|ed|ure|ia)|certifi(?:ed|cat\w*|cado)|registered|registration|accredit\w+|chartered|clearance|permi[st]|(?:cscs|ecs|cpcs|jib) card|(?:nmc|hcpc)(?! (?:code|standards|guid))|dbs|fuhrerschein|zertifi\w+)\b/;
+
 /** What a requirement can ask for that shared words do not prove. Each reads folded text. */
 const BEYOND_WORDS: { asked: RegExp; check: string }[] = [
   {
-    asked:
-      /(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|several|least a))[\s)+-]{0,4}(?:or more |plus )?(?:years?|yrs?|months?|jahren?|ans?|annees|anos?)\b|mehrjahrig/,
+    asked: DURATION_PATTERN,
     check: 'This names a length of time. Check that your dates add up to it.',
   },
   {
-    asked:
-      /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|qualifications?\b|apprenticeship|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/,
+    asked: DEGREE_PATTERN,
     check: 'This names a degree or qualification. Check that yours has the level and the subject.',
   },
   {
-    asked:
-      /\b(?:licen[cs](?:es?|ed|ure|ia)|certifi(?:ed|cat\w*|cado)|registered|registration|accredit\w+|chartered|clearance|permi[st]|(?:cscs|ecs|cpcs|jib) card|nmc|hcpc|dbs|fuhrerschein|zertifi\w+)\b/,
+    asked: LICENCE_PATTERN,
     check: 'This names a licence or certificate. Check that you hold it, and that it is current.',
   },
 ];
@@ -61,4 +65,12 @@ export function getChecks(match: Match<EvidencePassage>): string[] {
   );
   const weakMatchCheck = getWeakMatchCheck(match);
   return weakMatchCheck ? [...checks, weakMatchCheck] : checks;
+}
+
+/** Returns the kind of evidence that a form for `requirement` starts with. */
+export function suggestEvidenceKind(requirement: string): EvidenceKind {
+  const text = fold(requirement);
+  if (DURATION_PATTERN.test(text)) return 'achievement';
+  if (DEGREE_PATTERN.test(text)) return 'education';
+  return LICENCE_PATTERN.test(text) ? 'course' : 'achievement';
 }

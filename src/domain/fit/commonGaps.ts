@@ -1,5 +1,6 @@
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
+import { compareText } from '../applications/compareText';
 import { evidencePassages } from './evidencePassages';
 import { keywordTermsOf, type Word } from './keywords';
 import { phraseText } from './phrases';
@@ -93,8 +94,11 @@ function getProminence({ term, askedBy }: Gap): number {
 /** Returns the phrases that open applications ask for, sorted by application count, descending. */
 export function indexRequestedPhrases(applications: readonly Application[]): RequestedPhrase[] {
   const phrasesByKey = new Map<string, RequestedPhrase>();
-  for (const application of applications) {
-    if (application.status === 'closed') continue;
+  // The store's order differs between sessions, and a gap is spelt as in its first application.
+  const openApplications = applications
+    .filter(({ status }) => status !== 'closed')
+    .sort((first, second) => compareText(first.id, second.id));
+  for (const application of openApplications) {
     for (const requirement of application.requirements)
       addRequirement(phrasesByKey, application, requirement);
   }

@@ -23,7 +23,14 @@ const CAPITALISED = /^(?:C|R|G[Oo]|IT|ALS)(?:'s)?$/;
 
 /** Possessives, and marks that writers put in or leave out: Node.js and NodeJS, CI/CD and CI-CD. */
 const NOT_COMPARED = /'(?:s|d|m|ll|re|ve)?|(?!^)[ .,\u00ad-]|\/(?=..)/g;
-const STEM_ENDING = /(?<=\D{4})(?:e?ment|ing|ion|ed|er|or|e|js|\d\d?)$/;
+/** Matches two stacked suffixes too, so that "mentor" and "mentored" have one stem. */
+const STEM_SUFFIX = /(?<=\D{4})(?:(?:e?ment|ion|er|or)(?:ing|ed|ship)?|ing|ed|e|js|\d\d?)$/;
+const DOUBLED_CONSONANT = /([lnp])\1$/;
+
+/** Returns the stem of a keyword's `key`. */
+export function getStem(key: string): string {
+  return key.replace(STEM_SUFFIX, '').replace(DOUBLED_CONSONANT, '$1');
+}
 
 // A career uses a few thousand distinct words many times over.
 const knownTerms = new Map<string, Term & { pair?: Pair }>();
@@ -35,7 +42,7 @@ function learn(text: string): Term & { pair?: Pair } {
   const term = {
     text,
     key,
-    stem: key.replace(STEM_ENDING, ''),
+    stem: getStem(key),
     isKeyword: !isStopWord(folded) || CAPITALISED.test(text),
     pair: PAIRS.get(key),
   };

@@ -6,9 +6,13 @@ import { phrasesOf } from './phrases';
 const SET_PHRASE =
   /\b(?:attention to detail|eye for detail|health and safety|code of conduct|duty of care|end of life|point of sale|city and guilds|profit and loss|moving and handling)\b/gi;
 
-/** Checks whether `word` is a keyword that can name a skill: neither a general word nor a number. */
+/** Checks whether a keyword's `key` can name a skill: it is neither a general word nor a number. */
+export function isSpecificKey(key: string): boolean {
+  return !GENERAL_WORDS.has(key) && /\D/.test(key);
+}
+
 export function isSpecificWord({ key, isKeyword }: Word): boolean {
-  return isKeyword && !GENERAL_WORDS.has(key) && /\D/.test(key);
+  return isKeyword && isSpecificKey(key);
 }
 
 /** Checks whether a hyphen joins `word` to the word before it in `text`. */

@@ -1,3 +1,4 @@
+import { evidenceTitle } from '../../domain/evidence/describe';
 import { achievementsOf, deletionChanges } from '../../domain/evidence/evidenceChanges';
 import { dropDraft } from '../../sync/drafts';
 import type { Evidence } from '../../types/evidence.types';
@@ -5,12 +6,16 @@ import { confirm, notify } from '../feedback';
 import { goBack } from '../navigation';
 import { useSave } from '../useSave';
 
-function consequences(achievements: number): string {
-  const kept =
-    achievements === 1
-      ? 'Its achievement is kept, no longer linked to a job. '
-      : `Its ${achievements} achievements are kept, no longer linked to a job. `;
-  return `${achievements > 0 ? kept : ''}CVs that you have already made keep their wording.`;
+function describeDeletion(item: Evidence, achievementCount: number): string {
+  const achievementsNote =
+    achievementCount === 1
+      ? 'Its achievement is kept, no longer linked to a job.'
+      : `Its ${achievementCount} achievements are kept, no longer linked to a job.`;
+  return [
+    `“${evidenceTitle(item)}” will be deleted.`,
+    ...(achievementCount > 0 ? [achievementsNote] : []),
+    'CVs that you have already made keep their wording.',
+  ].join(' ');
 }
 
 export function useDeleteEvidence(
@@ -22,7 +27,7 @@ export function useDeleteEvidence(
   const askToDelete = async (): Promise<void> => {
     const agreed = await confirm({
       title: `Delete this ${item.kind}?`,
-      message: consequences(achievementsOf(item.id, evidence).length),
+      message: describeDeletion(item, achievementsOf(item.id, evidence).length),
       confirmLabel: 'Delete',
       destructive: true,
     });

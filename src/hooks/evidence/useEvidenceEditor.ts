@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { standingIn } from '../../domain/cv/usage';
 import { KIND_LABELS } from '../../domain/evidence/describe';
 import { entryChanges } from '../../domain/evidence/evidenceChanges';
 import {
@@ -7,7 +9,11 @@ import {
   type EvidenceForm,
 } from '../../domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '../../domain/evidence/readForm';
+import { suggestEvidenceKind } from '../../domain/fit/checks';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
+import { created } from '../../domain/records/changes';
+import { shelves } from '../../domain/records/shelves';
+import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Coverage } from '../../types/fit.types';
 import { countOf } from '../../utils/text';
@@ -15,6 +21,7 @@ import { notify } from '../feedback';
 import { goBack } from '../navigation';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
+import { useRecords } from '../useRecords';
 
 export interface EvidenceEditing {
   evidence: readonly Evidence[];
@@ -36,6 +43,17 @@ function savedMessage({ items }: EvidenceEntry): string {
   return `${items.length > 1 ? countOf(items.length, kind) : KIND_LABELS[kind].one} saved.`;
 }
 
+/** Shows `message`, with a link to the `cvs` that have an update to review for `savedItem`. */
+function notifyItemUpdated(message: string, savedItem: Evidence, cvs: readonly Cv[]): void {
+  const outdatedCvs = cvs.filter(({ sections }) => standingIn(sections, savedItem) === 'waiting');
+  const [firstCv] = outdatedCvs;
+  if (!firstCv) return notify(message);
+  notify(`${message} ${countOf(outdatedCvs.length, 'CV has', 'CVs have')} the old wording.`, {
+    label: 'Review',
+    onPress: () => router.navigate(outdatedCvs.length === 1 ? `/cvs/${firstCv.id}` : '/cvs'),
+  });
+}
+
 export function useEvidenceEditor({
   evidence,
   item,
@@ -44,17 +62,22 @@ export function useEvidenceEditor({
 }: EvidenceEditing): Editor<EvidenceForm, EvidenceEntry> {
   const draftKey = `evidence:${item?.id ?? `new:${given.kind ?? 'any'}`}`;
   const newRecord = useNewRecord(draftKey);
+  const cvs = useRecords(item && shelves.cvs).value ?? [];
+  const initialKind = given.kind ?? suggestEvidenceKind(given.name ?? requirement ?? '');
   return useEditor({
     draftKey,
     newRecord,
     schema: evidenceFormSchema({ others: evidence.filter((each) => each !== item), isNew: !item }),
-    stored: item ? formOf(item) : blankForm(given),
+    stored: item ? formOf(item) : blankForm({ ...given, kind: initialKind }),
     toChanges: (entry) =>
       entryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence }),
     onSaved: (entry) => {
       const outcome =
         requirement && OUTCOMES[matchWithEntry(requirement, evidence, entry).coverage];
-      notify([savedMessage(entry), outcome].filter(Boolean).join(' '));
+      const message = [savedMessage(entry), outcome].filter(Boolean).join(' ');
+      const [fields] = entry.items;
+      if (item && fields) notifyItemUpdated(message, created(item.id, fields), cvs);
+      else notify(message);
       goBack('/evidence');
     },
   });

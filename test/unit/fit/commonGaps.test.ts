@@ -72,3 +72,9 @@ test('a gap carries the requirement that asks for it', () => {
     { term: 'forklift licence', askedBy: [{ application, requirement }] },
   ]);
 });
+
+test('the order of the applications does not change the result', () => {
+  const first = { ...createApplication('Diploma'), id: 'first' };
+  const second = { ...createApplication('A diploma'), id: 'second' };
+  expect(listGaps([second, first])).toEqual(listGaps([first, second]));
+});

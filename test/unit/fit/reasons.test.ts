@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { assessFit } from '../../../src/domain/fit/assessFit';
+import { suggestEvidenceKind } from '../../../src/domain/fit/checks';
 import { excerptOf, sortHitsForDisplay } from '../../../src/domain/fit/excerpts';
 import { splitAtPhrases } from '../../../src/domain/fit/phrases';
 import { achievement, experience, skill, tool } from '../evidence/builders';
@@ -98,6 +99,15 @@ describe('hints', () => {
     });
   });
 
+  test.each([
+    ['Mentor', 'Mentored'],
+    ['Leadership', 'Leading'],
+    ['Administer', 'Administered'],
+    ['Planning', 'Plans'],
+  ])('"%s" has the other form "%s"', (requirement, text) => {
+    expect(rowFor(requirement, achievement(text)).hint).toContain(`You wrote “${text}”`);
+  });
+
   test('a requirement made of filler says that there is nothing to look for', () => {
     expect(rowFor('5+ years of relevant experience', skill('SQL')).hint).toContain('no keywords');
   });
@@ -136,6 +146,7 @@ describe('what to check', () => {
     'Nursing with a high degree of care',
     'Nursing at year end',
     'Scrum Master in nursing',
+    'Nursing within the NMC Code',
   ])('"%s" names none', (requirement) =>
     expect(rowFor(requirement, skill('Nursing')).checks).toEqual([]),
   );
@@ -154,4 +165,13 @@ describe('what to check', () => {
     expect(checks(skill('Vendor management'))).toEqual([expect.stringContaining('unrelated')]);
     expect(checks(achievement('Took on management', { experienceId: job.id }))).toEqual([]);
   });
+});
+
+test.each([
+  ['Current BLS certification', 'course'],
+  ['Degree in nursing', 'education'],
+  ['18 months post registration', 'achievement'],
+  ['Wound care', 'achievement'],
+])('the form for "%s" starts with the kind %s', (requirement, expectedKind) => {
+  expect(suggestEvidenceKind(requirement)).toBe(expectedKind);
 });

@@ -6,7 +6,7 @@ import {
   countContentWords,
   insertSentence,
 } from '../../../src/domain/letter/letterText';
-import { talkingPoints } from '../../../src/domain/letter/talkingPoints';
+import { getTalkingPoints } from '../../../src/domain/letter/talkingPoints';
 import { achievement, skill } from '../evidence/builders';
 
 const blank = blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada Okafor' });
@@ -61,7 +61,7 @@ test('each requirement offers its two best achievements, and the rest stay at ha
   const texts = ['Ran payroll', 'Fixed payroll', 'Monthly payroll audits', 'Hung doors'];
   const [first, second, best, unrelated] = texts.map((text) => achievement(text));
   const evidence = [skill('Payroll'), first, second, best, unrelated];
-  const { points, others } = talkingPoints(
+  const { points, others } = getTalkingPoints(
     assessFit(['Payroll audits', 'Welding'], evidence),
     evidence,
   );
