@@ -39,7 +39,7 @@ export function EvidenceScreen(): ReactElement {
         <Notice
           tone="primary"
           icon="file-import-outline"
-          title="Start from the CV that you have"
+          title="Start from your CV"
           action={
             <Button mode="contained" onPress={openImport}>
               Import

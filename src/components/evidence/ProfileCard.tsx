@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { formatContactDetails } from '../../domain/evidence/describe';
 import { MAIN, shelves } from '../../domain/records/shelves';
 import { useRecord } from '../../hooks/useRecords';
 import type { Profile } from '../../types/profile.types';
@@ -7,9 +8,9 @@ import { Loaded } from '../layout/Loaded';
 import { Panel } from '../layout/Panel';
 import { Row } from '../layout/Row';
 
-function detailsOf({ headline, email, phone, location }: Profile): string {
-  const contact = [email, phone, location].filter(Boolean).join(' · ');
-  return [headline, contact || 'No contact details yet'].filter(Boolean).join('\n');
+function formatSubtitle(profile: Profile): string {
+  const contactDetails = formatContactDetails(profile) || 'No contact details yet';
+  return [profile.headline, contactDetails].filter(Boolean).join('\n');
 }
 
 export function ProfileCard(): ReactElement {
@@ -20,7 +21,7 @@ export function ProfileCard(): ReactElement {
         {(profile) => (
           <Row
             title={profile?.name ?? 'Add your name and contact details'}
-            subtitle={profile ? detailsOf(profile) : 'They head every CV and letter.'}
+            subtitle={profile ? formatSubtitle(profile) : 'They head every CV and letter.'}
             onPress={() => router.push('/evidence/profile')}
           />
         )}

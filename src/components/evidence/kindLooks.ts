@@ -14,7 +14,10 @@ export const KIND_LOOKS: Record<EvidenceKind, { icon: string; also: string }> = 
     icon: 'school-outline',
     also: 'Degrees, apprenticeships and school qualifications go here.',
   },
-  course: { icon: 'certificate-outline', also: 'Certificates and licences go here too.' },
+  course: {
+    icon: 'certificate-outline',
+    also: 'Certificates, licences and professional registrations go here too.',
+  },
   skill: { icon: 'head-cog-outline', also: 'Things that you can do. Languages go here too.' },
   tool: {
     icon: 'wrench-outline',

@@ -4,17 +4,14 @@ import type { FitRow } from '../../domain/fit/assessFit';
 import { describeMissingTerms } from '../../domain/fit/hints';
 import { COVERAGE_LABELS } from '../../domain/fit/labels';
 import { useOffline } from '../../hooks/useOffline';
-import { arrange } from '../../styles/arrange';
-import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
+import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Coverage } from '../../types/fit.types';
 import { Button } from '../layout/Button';
-import { Muted } from '../layout/Muted';
 import { Panel } from '../layout/Panel';
 import { COVERAGE_LOOKS } from './coverageLooks';
-import { CoverageTag } from './CoverageTag';
-import { MatchedText } from './MatchedText';
 import { Remark } from './Remark';
+import { RequirementLine } from './RequirementLine';
 import { RowEvidence } from './RowEvidence';
 
 interface Props {
@@ -42,32 +39,28 @@ export const FitCard = memo(function FitCard({
   return (
     <View ref={ref} role="listitem" tabIndex={-1} style={styles.item}>
       <Panel style={[styles.card, { borderLeftColor }]}>
-        <View style={[arrange.wrap, styles.header]}>
-          <CoverageTag coverage={coverage} />
-          {(coverage !== 'covered' || hint !== undefined) && (
-            <Button
-              compact
-              accessibilityLabel={`Add evidence for ${requirement}`}
-              disabled={isOffline}
-              style={styles.addButton}
-              onPress={() => onAddEvidence(row)}
-            >
-              Add evidence
-            </Button>
-          )}
-        </View>
-        <View style={arrange.tight}>
-          <MatchedText text={requirement} words={row.matchedWords} />
-          {previousCoverage !== coverage && (
-            <Muted variant="labelMedium">{`Before: ${COVERAGE_LABELS[previousCoverage].toLowerCase()}`}</Muted>
-          )}
-        </View>
+        <RequirementLine row={row} />
+        {previousCoverage !== coverage && (
+          <Remark icon="history">{`Before: ${COVERAGE_LABELS[previousCoverage].toLowerCase()}`}</Remark>
+        )}
         <RowEvidence hits={row.hits} checks={row.checks} />
         {aiHint !== undefined && (
           <Remark icon="creation" tone="primary">{`AI hint: ${aiHint}`}</Remark>
         )}
         {aiHint === undefined && hint !== undefined && (
           <Remark icon="lightbulb-on-outline">{hint}</Remark>
+        )}
+        {(coverage !== 'covered' || hint !== undefined) && (
+          <Button
+            compact
+            icon="plus"
+            accessibilityLabel={`Add evidence for ${requirement}`}
+            disabled={isOffline}
+            style={styles.addButton}
+            onPress={() => onAddEvidence(row)}
+          >
+            Add evidence
+          </Button>
         )}
       </Panel>
     </View>
@@ -76,7 +69,12 @@ export const FitCard = memo(function FitCard({
 
 const styles = StyleSheet.create({
   item: { borderRadius: radius.card },
-  card: { borderLeftWidth: 4, paddingTop: space.sm, gap: space.sm },
-  header: { justifyContent: 'space-between', minHeight: TOUCH_TARGET, gap: 0 },
-  addButton: { marginRight: -space.sm },
+  card: { borderLeftWidth: 4, paddingLeft: space.md, gap: space.sm },
+  // The touch target overlaps the card's padding, so that the label aligns with the content.
+  addButton: {
+    alignSelf: 'flex-end',
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+    marginRight: -space.sm,
+  },
 });

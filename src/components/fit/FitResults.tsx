@@ -80,7 +80,8 @@ export function FitResults({
         <Muted>
           A requirement is covered when it names one of your skills or tools, or shares two keywords
           with your evidence. With one keyword it is partial. Capitals, accents and plurals make no
-          difference, and filler such as “strong” or “experience” is ignored.
+          difference, and filler such as “strong” or “experience” is ignored. Your profile, and the
+          names of employers and institutions, are not compared.
         </Muted>
         <Muted>
           The rule compares words, not meaning. Covered does not mean qualified, so read the matches
