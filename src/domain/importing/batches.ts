@@ -3,7 +3,7 @@ import type { Change } from '../../types/records.types';
 /** The Firestore SDK applies a batch locally in time quadratic in its number of writes. */
 const MAX_CHANGE_COUNT = 100;
 /** Small enough to be confirmed in time on a slow mobile connection. */
-const MOST_CHARACTERS = 300_000;
+const MAX_CHARACTER_COUNT = 300_000;
 
 /** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */
 export function inBatches(groups: readonly Change[][]): Change[][] {
@@ -15,7 +15,7 @@ export function inBatches(groups: readonly Change[][]): Change[][] {
     if (
       open &&
       open.length + group.length <= MAX_CHANGE_COUNT &&
-      filled + size <= MOST_CHARACTERS
+      filled + size <= MAX_CHARACTER_COUNT
     ) {
       open.push(...group);
       filled += size;

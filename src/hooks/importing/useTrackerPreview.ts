@@ -30,7 +30,7 @@ interface Options {
 
 export interface TrackerPreviewState extends TrackerDraftState {
   reading: TrackerReading;
-  /** A question about the columns or the dates is unanswered. `rows` is empty until it is. */
+  /** A question about columns, dates or statuses is unanswered. `rows` is empty until it is. */
   hasOpenQuestion: boolean;
   rows: PreviewRow[];
   selectedCount: number;
