@@ -55,6 +55,8 @@ async function addEvidence(page: Page, { press, enterText }: InputDevice) {
   await enterText(field(page, 'Skills'), 'Coaching, SQL');
   await press(button(page, 'Save'));
   await expect(panel(page, 'Skills (2)')).toBeVisible();
+  // Going back updates the URL asynchronously.
+  await expect(page).toHaveURL('/evidence');
   await page.reload();
   await expect(panel(page, 'Achievements (2)')).toBeVisible();
 }
