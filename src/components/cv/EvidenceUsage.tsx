@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { standingIn, type Standing } from '../../domain/cv/usage';
+import { getUsageStatus, type UsageStatus } from '../../domain/cv/usage';
 import { shelves } from '../../domain/records/shelves';
 import { useRecords } from '../../hooks/useRecords';
 import type { Evidence } from '../../types/evidence.types';
@@ -14,13 +14,13 @@ interface Props {
   item: Evidence;
 }
 
-const STATUS_LABELS: Record<Standing, string> = {
+const STATUS_LABELS: Record<UsageStatus, string> = {
   current: 'Up to date',
   waiting: 'Has the old wording. Open it to review the update.',
   left: 'Keeps the old wording, as you chose',
 };
 
-const STATUS_ORDER: Standing[] = ['waiting', 'left', 'current'];
+const STATUS_ORDER: UsageStatus[] = ['waiting', 'left', 'current'];
 const INITIAL_ROW_COUNT = 5;
 
 /** The CVs that use an item, and the employers who read it before it was changed. */
@@ -28,7 +28,7 @@ export const EvidenceUsage = memo(function EvidenceUsage({ item }: Props): React
   const cvs = useRecords(shelves.cvs).value ?? [];
   const applications = useRecords(shelves.applications).value;
   const usages = cvs.flatMap((cv) => {
-    const status = standingIn(cv.sections, item);
+    const status = getUsageStatus(cv.sections, item);
     return status ? { cv, status } : [];
   });
   usages.sort(

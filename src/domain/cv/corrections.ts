@@ -2,13 +2,20 @@ import type { CvEntry, CvSection, CvSource } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import { sameJson } from '../../utils/sameJson';
+import { findBulletMove, moveBullet, type BulletMove } from './bulletMoves';
 import { entryWithText, sectionLabel } from './describeSection';
 import { locateSource } from './locate';
 import { carryOver, replaceSpan } from './rewording';
 import { sourceOf, summarySource } from './wording';
 
-/** How the evidence reads today, by its id. */
-export type Wordings = ReadonlyMap<string, CvSource>;
+interface Wording {
+  source: CvSource;
+  /** For an achievement, the id of its job, which is also the key of that job's section. */
+  experienceId?: string;
+}
+
+/** The current wording of each evidence item, by id. */
+export type Wordings = ReadonlyMap<string, Wording>;
 
 /** A change to the evidence that a CV has not followed yet. */
 export interface Correction {
@@ -19,6 +26,8 @@ export interface Correction {
   current: CvSource | undefined;
   before: string;
   after: string;
+  /** Set when an achievement now belongs to another job on the CV. */
+  move?: BulletMove;
 }
 
 interface Outcome extends Pick<Correction, 'before' | 'after'> {
@@ -26,16 +35,25 @@ interface Outcome extends Pick<Correction, 'before' | 'after'> {
   content?: Pick<CvSection, 'entry' | 'body'>;
 }
 
-export function currentWordings(
+export function getWording(item: Evidence): Wording {
+  return {
+    source: sourceOf(item),
+    experienceId: item.kind === 'achievement' ? item.experienceId : undefined,
+  };
+}
+
+export function indexWordings(
   profile: Profile | undefined,
   evidence: readonly Evidence[],
 ): Wordings {
-  const sources = [summarySource(profile), ...evidence.map(sourceOf)];
-  return new Map(sources.map((source) => [source.evidenceId, source]));
+  const wordings = [{ source: summarySource(profile) }, ...evidence.map(getWording)];
+  return new Map(wordings.map((wording) => [wording.source.evidenceId, wording]));
 }
 
-function inFull(source: CvSource | undefined): string {
-  return source ? entryWithText(source.entry, source.text) : '';
+/** Returns the value of `CvSource.declined` that suppresses this correction. */
+function getDeclineKey({ current, move }: Correction): string {
+  const wording = current ? entryWithText(current.entry, current.text) : '';
+  return move ? `${move.targetKey}\n${wording}` : wording;
 }
 
 /** Only the facts that the evidence changed, so that a title reworded for one CV stays. */
@@ -77,23 +95,24 @@ export function outcomeOf(
   return before === after ? undefined : { before, after, content: { entry, body } };
 }
 
+/** Returns the corrections for the sources of `sections`, except those that the user declined. */
 export function findCorrections(sections: readonly CvSection[], wordings: Wordings): Correction[] {
   return sections.flatMap((section) =>
     section.sources.flatMap((source) => {
-      const { evidenceId, declined } = source;
-      const current = wordings.get(evidenceId);
-      if (declined !== undefined && declined === inFull(current)) return [];
-      const outcome = outcomeOf(section, source, current);
-      if (!outcome) return [];
-      const { before, after } = outcome;
-      return {
+      const { source: current, experienceId } = wordings.get(source.evidenceId) ?? {};
+      const move = current && findBulletMove(sections, { section, source, current, experienceId });
+      const diff = move ?? outcomeOf(section, source, current);
+      if (!diff) return [];
+      const correction: Correction = {
         sectionKey: section.key,
-        evidenceId,
+        evidenceId: source.evidenceId,
         label: sectionLabel(section),
         current,
-        before,
-        after,
+        before: diff.before,
+        after: diff.after,
+        move,
       };
+      return source.declined === getDeclineKey(correction) ? [] : correction;
     }),
   );
 }
@@ -102,7 +121,8 @@ export function acceptCorrection(
   sections: readonly CvSection[],
   correction: Correction,
 ): CvSection[] {
-  const { sectionKey, evidenceId, current } = correction;
+  const { sectionKey, evidenceId, current, move } = correction;
+  if (move) return moveBullet(sections, move);
   return sections.flatMap((section) => {
     const source = section.sources.find((known) => known.evidenceId === evidenceId);
     const outcome = source && section.key === sectionKey && outcomeOf(section, source, current);
@@ -119,7 +139,7 @@ export function leaveCorrection(
   sections: readonly CvSection[],
   correction: Correction,
 ): CvSection[] {
-  const declined = inFull(correction.current);
+  const declined = getDeclineKey(correction);
   return sections.map((section) => {
     if (section.key !== correction.sectionKey) return section;
     const sources = section.sources.map((source) =>

@@ -1,4 +1,4 @@
-import type { CvSection } from '../../types/cv.types';
+import type { CvSection, CvSource } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import { withItems } from './body';
 import { buildSections, HEADINGS, recency } from './buildSections';
@@ -45,14 +45,15 @@ export function placeSection(sections: readonly CvSection[], section: CvSection)
   return [...sections.slice(0, at), { ...section, heading }, ...sections.slice(at)];
 }
 
-function extended(section: CvSection, item: Evidence): CvSection {
-  const source = sourceOf(item);
-  const missing = findVerbatim(section, source.text) ? [] : [source.text];
+/** Records `source` in `section`, and appends `text` unless the body already has it. */
+export function appendSource(section: CvSection, source: CvSource, text = source.text): CvSection {
+  const missingTexts = findVerbatim(section, text) ? [] : [text];
+  const otherSources = section.sources.filter(({ evidenceId }) => evidenceId !== source.evidenceId);
   return {
     ...section,
     hidden: undefined,
-    body: withItems(section.kind, section.body, missing),
-    sources: [...section.sources.filter(({ evidenceId }) => evidenceId !== item.id), source],
+    body: withItems(section.kind, section.body, missingTexts),
+    sources: [...otherSources, source],
   };
 }
 
@@ -69,7 +70,9 @@ function pullInOne(sections: CvSection[], item: Evidence): CvSection[] {
   }
   const home = jobOf(sections, item) ?? sections.find(({ kind }) => kind === alone.kind);
   if (!home) return placeSection(sections, alone);
-  return sections.map((section) => (section === home ? extended(home, item) : section));
+  return sections.map((section) =>
+    section === home ? appendSource(home, sourceOf(item)) : section,
+  );
 }
 
 /** Adds evidence to a CV, each item where it belongs, and leaves what is written as it is. */

@@ -1,11 +1,11 @@
 import type { CvSection, CvSource } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
-import { findCorrections, outcomeOf } from './corrections';
+import { findCorrections, getWording, outcomeOf } from './corrections';
 import { stillStands } from './locate';
 import { sourceOf } from './wording';
 
 /** Whether a CV has today's wording, has an update waiting, or was left with the old on purpose. */
-export type Standing = 'current' | 'waiting' | 'left';
+export type UsageStatus = 'current' | 'waiting' | 'left';
 
 function placesOf(sections: readonly CvSection[], item: Evidence): [CvSection, CvSource][] {
   return sections.flatMap((section) =>
@@ -22,13 +22,18 @@ export function oldWordingIn(sections: readonly CvSection[], item: Evidence): st
     .find(Boolean);
 }
 
-/** Absent when the sections do not use the item. */
-export function standingIn(sections: readonly CvSection[], item: Evidence): Standing | undefined {
-  const using = placesOf(sections, item).map(([section]) => section);
-  if (using.length === 0) return undefined;
-  const wordings = new Map(
-    using.flatMap(({ sources }) => sources).map((source) => [source.evidenceId, source]),
-  );
-  if (findCorrections(using, wordings.set(item.id, sourceOf(item))).length > 0) return 'waiting';
-  return oldWordingIn(using, item) ? 'left' : 'current';
+/** Returns undefined if `sections` do not use `item`. */
+export function getUsageStatus(
+  sections: readonly CvSection[],
+  item: Evidence,
+): UsageStatus | undefined {
+  if (placesOf(sections, item).length === 0) return undefined;
+
+  // Every other item gets its recorded wording, so that only `item` can have a correction.
+  const recordedSources = sections.flatMap(({ sources }) => sources);
+  const wordings = new Map(recordedSources.map((source) => [source.evidenceId, { source }]));
+  wordings.set(item.id, getWording(item));
+  const corrections = findCorrections(sections, wordings);
+  if (corrections.some(({ evidenceId }) => evidenceId === item.id)) return 'waiting';
+  return oldWordingIn(sections, item) ? 'left' : 'current';
 }

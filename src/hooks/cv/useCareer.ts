@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { currentWordings, type Wordings } from '../../domain/cv/corrections';
+import { indexWordings, type Wordings } from '../../domain/cv/corrections';
 import { allLoaded } from '../../domain/records/loadables';
 import { shelves } from '../../domain/records/shelves';
 import type { Evidence } from '../../types/evidence.types';
@@ -26,7 +26,7 @@ export function useCareer(): Loadable<Career> {
     } = loaded.value;
     return {
       state: 'ready',
-      value: { profile, evidence, wordings: currentWordings(profile, evidence) },
+      value: { profile, evidence, wordings: indexWordings(profile, evidence) },
     };
   }, [profiles, items]);
 }

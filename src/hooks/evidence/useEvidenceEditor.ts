@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { standingIn } from '../../domain/cv/usage';
+import { getUsageStatus } from '../../domain/cv/usage';
 import { KIND_LABELS } from '../../domain/evidence/describe';
 import { entryChanges } from '../../domain/evidence/evidenceChanges';
 import {
@@ -45,7 +45,9 @@ function savedMessage({ items }: EvidenceEntry): string {
 
 /** Shows `message`, with a link to the `cvs` that have an update to review for `savedItem`. */
 function notifyItemUpdated(message: string, savedItem: Evidence, cvs: readonly Cv[]): void {
-  const outdatedCvs = cvs.filter(({ sections }) => standingIn(sections, savedItem) === 'waiting');
+  const outdatedCvs = cvs.filter(
+    ({ sections }) => getUsageStatus(sections, savedItem) === 'waiting',
+  );
   const [firstCv] = outdatedCvs;
   if (!firstCv) return notify(message);
   notify(`${message} ${countOf(outdatedCvs.length, 'CV has', 'CVs have')} the old wording.`, {

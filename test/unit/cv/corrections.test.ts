@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import {
   acceptCorrection,
-  currentWordings,
+  indexWordings,
   findCorrections,
   leaveCorrection,
 } from '../../../src/domain/cv/corrections';
 import { updateSections } from '../../../src/domain/cv/outline';
 import { carryOver } from '../../../src/domain/cv/rewording';
-import { oldWordingIn, standingIn } from '../../../src/domain/cv/usage';
+import { oldWordingIn, getUsageStatus } from '../../../src/domain/cv/usage';
 import {
   bodyOf,
   evidence,
@@ -26,7 +26,7 @@ const NEW = 'Cut the month-end close by 25% with SQL';
 const corrected = evidenceWith('close', { text: NEW });
 
 const offered = (list, items, person = profile) =>
-  findCorrections(list, currentWordings(person, items));
+  findCorrections(list, indexWordings(person, items));
 const accepted = (list, items, person = profile) =>
   offered(list, items, person).reduce(acceptCorrection, list);
 
@@ -71,6 +71,8 @@ describe('a correction to the evidence', () => {
     ],
     ['Led 4 nurses', 'Led 3 nurses', 'Led 4 nurses on 4 wards', 'Led 3 nurses on 4 wards'],
     ['Led 4 nurses', 'Led 3 nurses', '4 wards, 4 nurses', 'Led 3 nurses'],
+    ['Led 5 nurses', 'Led 4 nurses', 'Led nurses for 2.5 years', 'Led 4 nurses'],
+    ['Saw 200 a week', 'Saw 150 a week', 'Saw 200 of 1,200', 'Saw 150 of 1,200'],
     ['Led the move', 'Jointly led the move', 'Ran the move', 'Jointly led the move'],
     ['Ran payroll', 'Ran payroll for 90', 'Ran payroll, on time', 'Ran payroll for 90, on time'],
     ['Ran payroll', 'Ran payroll for 90', 'Ran payroll for 90', 'Ran payroll for 90'],
@@ -130,10 +132,10 @@ describe('where an item is used', () => {
 
   it('tells a current CV from one that waits and one that was left', () => {
     const left = offered(sections, corrected).reduce(leaveCorrection, sections);
-    expect(standingIn(sections, itemOf('close'))).toBe('current');
-    expect(standingIn(sections, changed)).toBe('waiting');
-    expect(standingIn(left, changed)).toBe('left');
-    expect(standingIn(withBody(sections, 'northwind', ''), changed)).toBeUndefined();
+    expect(getUsageStatus(sections, itemOf('close'))).toBe('current');
+    expect(getUsageStatus(sections, changed)).toBe('waiting');
+    expect(getUsageStatus(left, changed)).toBe('left');
+    expect(getUsageStatus(withBody(sections, 'northwind', ''), changed)).toBeUndefined();
   });
 
   it('gives the old wording as it was sent', () => {
@@ -141,5 +143,53 @@ describe('where an item is used', () => {
     expect(oldWordingIn(sent, changed)).toBe('Made the month-end close 30% faster');
     expect(oldWordingIn(sent, itemOf('close'))).toBeUndefined();
     expect(oldWordingIn(accepted(sent, corrected), changed)).toBeUndefined();
+  });
+});
+
+describe('an achievement linked to another job', () => {
+  const relinkedEvidence = evidenceWith('close', { experienceId: 'contoso' });
+
+  it('is offered as a move between the two jobs', () => {
+    expect(offered(sections, relinkedEvidence)).toMatchObject([
+      { before: `Analyst, Northwind\n${OLD}`, after: `Junior Analyst, Contoso\n${OLD}` },
+    ]);
+  });
+
+  it('leaves its old job when the move is accepted', () => {
+    expect(bodyOf(accepted(sections, relinkedEvidence), 'northwind')).toBe(
+      'Reporting for 12 depots.\n• Coached four graduates',
+    );
+  });
+
+  it('keeps the CV’s rewording and takes a corrected number', () => {
+    const reworded = withBody(sections, 'northwind', '• Made the month-end close 30% faster');
+    const items = evidenceWith('close', { experienceId: 'contoso', text: NEW });
+    expect(bodyOf(accepted(reworded, items), 'contoso')).toBe(
+      '• Built stock forecasts in Python\n• Made the month-end close 25% faster',
+    );
+  });
+
+  it('moves even when its old job is removed first', () => {
+    const items = relinkedEvidence.filter(({ id }) => id !== 'northwind');
+    expect(bodyOf(accepted(sections, items), 'contoso')).toContain(OLD);
+  });
+
+  it.each([
+    ['accepted', acceptCorrection],
+    ['declined', leaveCorrection],
+  ])('is not offered again once %s', (_, decide) => {
+    const decidedSections = offered(sections, relinkedEvidence).reduce(decide, sections);
+    expect(offered(decidedSections, relinkedEvidence)).toEqual([]);
+  });
+
+  it('is not moved to a hidden job', () => {
+    const hiddenSections = updateSections(sections, ['contoso'], { hidden: true });
+    expect(offered(hiddenSections, relinkedEvidence)).toEqual([]);
+  });
+
+  it('has an update waiting in its list of CVs', () => {
+    expect(getUsageStatus(sections, { ...itemOf('close'), experienceId: 'contoso' })).toBe(
+      'waiting',
+    );
   });
 });

@@ -56,6 +56,7 @@ export function CorrectionsDialog({
           <View>
             <Heading level={3}>{correction.label}</Heading>
             {!correction.current && <Muted>You deleted this from your evidence.</Muted>}
+            {correction.move && <Muted>You changed the job that this belongs to.</Muted>}
           </View>
           <WordDiff before={correction.before} after={correction.after} />
           <View style={arrange.actions}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
+import { formatContactDetails } from '../../../domain/evidence/describe';
 import { problemWith } from '../../../domain/cv/limits';
 import type { EditSettings } from '../../../hooks/cv/useCvEditor';
 import { cvSchema } from '../../../types/cv.types';
@@ -24,7 +25,7 @@ export const NamePanel = memo(function NamePanel({
 }: Props): ReactElement {
   // `name` is stored trimmed, so the input keeps its own text to preserve a trailing space.
   const [inputText, setInputText] = useState(name);
-  const contact = [profile?.email, profile?.phone, profile?.location].filter(Boolean).join(' · ');
+  const contactDetails = profile ? formatContactDetails(profile) : '';
   return (
     <Panel>
       <Input
@@ -43,9 +44,8 @@ export const NamePanel = memo(function NamePanel({
         }}
       />
       <Row
-        icon="account-outline"
         title={profile?.name ?? 'Add your name'}
-        subtitle={contact || 'Your profile heads every CV.'}
+        subtitle={contactDetails || 'Your profile heads every CV.'}
         onPress={() => router.push('/evidence/profile')}
       />
     </Panel>
