@@ -1,6 +1,7 @@
 import type { CvEntry, CvSection, CvSource, SectionKind } from '../../types/cv.types';
 import type { Evidence, EvidenceKind } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
+import { itemsOfKind } from '../evidence/ordering';
 import { bulletLine, withItems } from './body';
 import { sourceOf, summarySource } from './wording';
 
@@ -76,7 +77,7 @@ export function buildSections(
     ...newestFirst(jobs.map((job) => entrySection('job', job, linked.get(job.evidenceId)))),
     ...listSection('achievements', unlinked),
     ...newestFirst(all('education').map((degree) => entrySection('education', degree))),
-    ...listSection('courses', all('course')),
+    ...listSection('courses', itemsOfKind('course', evidence).map(sourceOf)),
     ...listSection('skills', all('skill')),
     ...listSection('tools', all('tool')),
   ];

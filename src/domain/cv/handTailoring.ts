@@ -2,7 +2,9 @@ import type { CvSection } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import { splitNames } from '../evidence/nameLists';
 import { evidencePassages, type EvidencePassage } from '../fit/evidencePassages';
+import { getStem } from '../fit/keywords';
 import { createMatcher, type Hit, type Match, type Passage } from '../fit/matcher';
+import { createRelevanceRanker } from '../fit/relevance';
 import { bodyLines, isNameList, readLine } from './body';
 import { createUnusedFilter } from './pullIn';
 
@@ -13,6 +15,8 @@ export interface ChecklistRow extends Pick<
 > {
   offers: Evidence[];
 }
+
+type EvidenceMatch = Pick<Match<EvidencePassage>, 'requirement' | 'hits'>;
 
 const MAX_OFFER_COUNT = 3;
 
@@ -28,14 +32,17 @@ function passagesOf({ kind, entry, body }: CvSection): Passage[] {
  */
 function createRelevanceFilter(cvMatch: Match<Passage>): (hit: Hit<Passage>) => boolean {
   const { missingWords, matchedWords, hits, coverage } = cvMatch;
-  const sufficientKeys = new Set([
+  const sufficientKeys = [
     ...(coverage === 'covered' ? [] : missingWords.map(({ key }) => key)),
     ...hits.filter(({ isExact, keys }) => isExact && keys.length === 1).flatMap(({ keys }) => keys),
-  ]);
+  ];
+  const sufficientStems = new Set(sufficientKeys.map(getStem));
   const hasOneKeyword = missingWords.length + matchedWords.length === 1;
   return ({ keys, isExact, passage }) => {
     if (passage.isName) return isExact;
-    return keys.length >= 2 || hasOneKeyword || keys.some((key) => sufficientKeys.has(key));
+    return (
+      keys.length >= 2 || hasOneKeyword || keys.some((key) => sufficientStems.has(getStem(key)))
+    );
   };
 }
 
@@ -43,13 +50,14 @@ function createRelevanceFilter(cvMatch: Match<Passage>): (hit: Hit<Passage>) => 
 export function matchAddableEvidence(
   requirements: readonly string[],
   evidence: readonly Evidence[],
-): Match<EvidencePassage>[] {
+): EvidenceMatch[] {
   const addableItems = evidence.filter(({ kind }) => kind !== 'experience' && kind !== 'education');
-  return requirements.map(createMatcher(evidencePassages(addableItems)));
+  const rankEvidence = createRelevanceRanker(evidencePassages(addableItems));
+  return requirements.map((requirement) => ({ requirement, hits: rankEvidence(requirement) }));
 }
 
 export function buildChecklist(
-  evidenceMatches: readonly Match<EvidencePassage>[],
+  evidenceMatches: readonly EvidenceMatch[],
   sections: readonly CvSection[],
 ): ChecklistRow[] {
   const visibleSections = sections.filter(({ hidden }) => !hidden);
@@ -75,8 +83,8 @@ function sortBullets(body: string, requirements: readonly string[]): string {
     return { text, bullet, list, relevance: 0 };
   });
   const bullets = lines.filter(({ bullet }) => bullet);
-  for (const { hits } of requirements.map(createMatcher(bullets))) {
-    // Squared, so that answering one requirement counts for more than brushing two.
+  for (const hits of requirements.map(createRelevanceRanker(bullets))) {
+    // Squared, so that two keywords of one requirement outrank one keyword each of two.
     for (const { passage, keys } of hits) passage.relevance += keys.length ** 2;
   }
   const sorted = [...bullets].sort((a, b) => a.list - b.list || b.relevance - a.relevance);

@@ -45,6 +45,13 @@ describe('a CV built from evidence', () => {
     expect(buildSections(profile, [...evidence].reverse())).toEqual(sections);
   });
 
+  it('lists the most recent course first', () => {
+    const course = item('bls', { kind: 'course', name: 'BLS', completedDate: '2025' });
+    expect(bodyOf(buildSections(profile, [...evidence, course]), 'courses')).toBe(
+      '• BLS (2025)\n• Data Ethics, ODI (May 2022)',
+    );
+  });
+
   it('puts a current job above one that began later and has ended', () => {
     const jobs = [
       job('ended', 'A', 'B', '2024', '2025'),

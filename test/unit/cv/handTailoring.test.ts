@@ -45,6 +45,18 @@ describe('the checklist beside a tailored CV', () => {
     expect(pullIn(hidden, buildRow('Excel', hidden).offers)).toEqual(sections);
   });
 
+  it('offers an achievement that has another form of the word', () => {
+    const items = [...evidence, achievement('mentor', 'Mentored 12 nurses')];
+    expect(buildRow('Mentoring new staff', sections, items).offers).toMatchObject([
+      { id: 'mentor' },
+    ]);
+  });
+
+  it('does not offer an achievement that shares only a general word', () => {
+    const items = [...evidence, achievement('assessor', 'Trained as a practice assessor')];
+    expect(buildRow('Clinical best practice', sections, items).offers).toEqual([]);
+  });
+
   it('offers the achievements that answer a requirement, until they are on the CV', () => {
     const items = [
       ...evidence,
