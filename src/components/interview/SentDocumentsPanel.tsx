@@ -6,8 +6,8 @@ import { selectPrimaryCopies } from '../../domain/sent/markSent';
 import { useRecords } from '../../hooks/useRecords';
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/manuscript.types';
+import { PanelContent } from '../applications/detail/PanelContent';
 import { Accordion } from '../layout/Accordion';
-import { Loaded } from '../layout/Loaded';
 import { Muted } from '../layout/Muted';
 import { Panel } from '../layout/Panel';
 import { SentCopyRow } from '../sent/SentCopyRow';
@@ -31,7 +31,7 @@ export function SentDocumentsPanel({ application }: Props): ReactElement {
 
   return (
     <Panel title="What you sent" icon="send-outline">
-      <Loaded from={copiesState}>
+      <PanelContent from={copiesState}>
         {(copies) =>
           copies.length === 0 ? (
             <Muted>
@@ -41,7 +41,7 @@ export function SentDocumentsPanel({ application }: Props): ReactElement {
             selectPrimaryCopies(application, copies).map(renderCopy)
           )
         }
-      </Loaded>
+      </PanelContent>
     </Panel>
   );
 }

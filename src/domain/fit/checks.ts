@@ -7,7 +7,7 @@ import { isSpecificWord } from './terms';
 const DURATION_PATTERN =
   /(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|several|least a))[\s)+-]{0,4}(?:or more |plus )?(?:years?|yrs?|months?|jahren?|ans?|annees|anos?)\b|mehrjahrig/;
 const DEGREE_PATTERN =
-  /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|qualifications?\b|apprenticeship|doctorate|diplom|(?:post|under)?graduate|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/;
+  /(?<!(?:high|\d|some|good)[ -])\bdegrees?\b(?! of)|\b(?:bachelor|master['’]?s\b|qualifications?\b|apprenticeship|doctorate|diplom|(?:post|under)?graduate(?!s)|[bm]\.?(?:sc|eng|sn)\b|b\.?[as]\.?(?:\/| in\b)|m\.?[as]\.? in\b|ph\.?d|mba\b|pgce|hn[cd]\b|[ns]vq|gcse|ged\b|a[ -]levels?\b(?! of)|licenciatura|grado en|bac ?\+)|studium/;
 const LICENCE_PATTERN =
   /\b(?:licen[cs](?:es?|ed|ure|ia)|certifi(?:ed|cat\w*|cado)|registered|registration|accredit\w+|chartered|clearance|permi[st]|(?:cscs|ecs|cpcs|jib) card|(?:nmc|hcpc)(?! (?:code|standards|guid))|dbs|fuhrerschein|zertifi\w+)\b/;
 

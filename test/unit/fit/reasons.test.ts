@@ -147,6 +147,7 @@ describe('what to check', () => {
     'Nursing at year end',
     'Scrum Master in nursing',
     'Nursing within the NMC Code',
+    'Coaching nursing graduates',
   ])('"%s" names none', (requirement) =>
     expect(rowFor(requirement, skill('Nursing')).checks).toEqual([]),
   );
