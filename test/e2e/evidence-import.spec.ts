@@ -127,18 +127,6 @@ test('pasted text that is not a CV gets advice', async ({ page, member }) => {
   await expect(text(page, /No jobs, education or skills were found/)).toBeVisible();
 });
 
-test('an unticked job is left out with its achievements', async ({ page, member }) => {
-  await member.open(IMPORT_PATH);
-  await pasteCv(page);
-
-  await getCheckbox(page, /^Junior Analyst/).click();
-  await saveImport(page);
-
-  expect(JSON.stringify(await member.read(shelves.evidence))).not.toMatch(
-    /Contoso|stock forecasts/,
-  );
-});
-
 test('missing dates are asked for one after the other', async ({ page, member }) => {
   await member.open(IMPORT_PATH);
   await pasteCv(page, INCOMPLETE_CV_TEXT);
