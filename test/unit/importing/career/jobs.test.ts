@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { parseDateField } from '../../../../src/domain/importing/career/cv/periods';
+import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
 import { parseSection } from './parsing';
 
 const parseJobs = (text: string) => parseSection('Experience', text);
@@ -21,6 +23,12 @@ describe('title, employer and start date', () => {
     'Data Analyst\nNorthwind, Hebden Bridge\tFeb 2021 - Present',
     'Data Analyst\nNorthwind Austin TX, Feb 2021 - Present',
     'Data Analyst, Northwind\tFeb 2021 - Present\nPython, Looker, Power BI, Snowflake',
+    'Northwind, Otley — Data Analyst\nFeb 2021 - Present',
+    'Northwind, Elkton MD - Data Analyst\nFeb 2021 - Present',
+    'Northwind Elkton, MD\nData Analyst Feb 2021 - Present',
+    'Feb 2021 - Present\tData Analyst, Northwind, Otley',
+    'Northwind\n12 Main St, Elkton, MD 21921\n(410) 555-0100\nData Analyst\n2/15/21 - Present\nSupervisor: Pat Doe',
+    'Dates\tFeb 2021 - Present\nOccupation or position held\tData Analyst\nName and address of employer\tNorthwind',
   ])('are read from %j', (header) => {
     expect(parseJobs(`${header}\n• Cut costs by 5%`)).toMatchObject([
       { title: 'Data Analyst', employer: 'Northwind', startDate: '2021-02' },
@@ -31,6 +39,33 @@ describe('title, employer and start date', () => {
     expect(parseJobs('2017-2019\nPolicy writer and editor for the Fabrikam Trust.')).toMatchObject([
       { title: 'Policy writer and editor', employer: 'Fabrikam Trust' },
     ]);
+  });
+
+  it('follow the layout of the other jobs when no word is a known title', () => {
+    const jobs = parseJobs(
+      'Fabrikam\nFront of House\n2021 - 2023\nNorthwind\nCashier\n2019 - 2021',
+    );
+    expect(jobs[0]).toMatchObject({ title: 'Front of House', employer: 'Fabrikam' });
+  });
+
+  it('are not taken from the unbulleted duties of the previous job', () => {
+    const jobs = parseJobs(
+      'Office Manager\nNorthwind\n2021 - 2023\nScheduling\nFront Desk\nFabrikam\n2019 - 2021',
+    );
+    expect(jobs[1]).toMatchObject({ title: 'Front Desk', employer: 'Fabrikam' });
+  });
+
+  it('include the wrapped last word of an employer', () => {
+    expect(parseJobs('Designer\nNorthwind Digital Marketing\nAgency | 2019 - 2021')).toMatchObject([
+      { employer: 'Northwind Digital Marketing Agency' },
+    ]);
+  });
+
+  it('do not share an employer with freelance work', () => {
+    const jobs = parseJobs(
+      'Northwind Ltd\nAnalyst\t2021 - 2023\n• Ran reports\nFreelance Photographer\t2019 - 2021',
+    );
+    expect(jobs[1]).toMatchObject({ employer: '' });
   });
 
   it('share an employer that heads several roles', () => {
@@ -51,6 +86,9 @@ describe('title, employer and start date', () => {
     ['title', 'Northwind Ltd\t2019 - 2021\n• Ran reports'],
     ['employer', 'Data Analyst\t2019 - 2021\n• Ran reports'],
     ['employer', '2019 - 2021\tVolunteer: part of a food buying group for students'],
+    ['employer', 'Babysitter - Elkton, MD\t2019 - 2021'],
+    ['employer', 'Resident Assistant (RA)\t2019 - 2021'],
+    ['employer', 'Private Tutor\t2019 - 2021\nOtley, UK'],
     ['startDate', 'Data Analyst, Northwind Ltd\n• Ran reports'],
   ])('leave %s empty in %j', (field, text) => {
     expect(parseJobs(text)).toMatchObject([{ [field]: '' }]);
@@ -72,6 +110,7 @@ describe('dates', () => {
     ['May 23 – August 2, 2018', '2018-05', '2018-08'],
     ['3 May - 2 August 2018', '2018-05', '2018-08'],
     ['01/06/2019 - 16/06/2020', '2019-06', '2020-06'],
+    ['Dec. 29,2017-Jan. 26,2018', '2017-12', '2018-01'],
     ['03/04/2019 - 05/06/2020', '2019', '2020'],
   ])('%s is %s to %s', (period, startDate, endDate) => {
     expect(parseJobs(`Analyst, Northwind\t${period}`)).toMatchObject([
@@ -83,6 +122,36 @@ describe('dates', () => {
     expect(parseJobs(`Analyst, Northwind\t${period}`)).toMatchObject([
       { startDate: '2019', endDate: undefined, current: true },
     ]);
+  });
+});
+
+describe('an ambiguous numeric date', () => {
+  const JOB = 'Experience\nCook, Northwind\t03/04/2021 - Present';
+
+  it('produces a note that names it', () => {
+    expect(readPastedCareer(JOB).problems).toEqual([expect.stringContaining('“03/04/2021”')]);
+  });
+
+  it.each([
+    ['25/12/2018', '2021-04'],
+    ['12/25/2018', '2021-03'],
+  ])('takes its order from %s elsewhere in the CV', (otherDate, startDate) => {
+    const career = readPastedCareer(`${JOB}\nWaiter, Fabrikam\t${otherDate} - 2020`);
+    expect(career).toMatchObject({ findings: [{ startDate }, {}], problems: [] });
+  });
+
+  it('stays ambiguous when the CV uses both orders', () => {
+    const { problems } = readPastedCareer(`${JOB}\nWaiter, Fabrikam\t25/12/2018 - 12/25/2019`);
+    expect(problems).toHaveLength(1);
+  });
+
+  it('produces no note inside an achievement', () => {
+    const text = 'Experience\nCook, Northwind\t2019 - 2021\n• Opened the kitchen on 03/04/2020';
+    expect(readPastedCareer(text).problems).toEqual([]);
+  });
+
+  it('is left unchanged in a date field, for the user to correct', () => {
+    expect(parseDateField('03/04/2021')).toBe('03/04/2021');
   });
 });
 
@@ -120,4 +189,12 @@ describe('a job’s text', () => {
       { location: 'Otley, UK', summary: '' },
     ]);
   });
+});
+
+it('finds a job with an unknown title below a known one under an unknown heading', () => {
+  const jobs = parseSection(
+    'Pat Doe\nMy story so far',
+    'Cashier, Northwind\t2021 - 2023\n• Ran the tills\nFront of House, Fabrikam\t2019 - 2021',
+  );
+  expect(jobs).toMatchObject([{ employer: 'Northwind' }, { employer: 'Fabrikam' }]);
 });

@@ -11,7 +11,7 @@ const LONGEST_NAME = 200;
 const COURSE_WORD = /certif|course|licen[cs]e|training|diploma/i;
 
 function courseOn(line: CvLine): Course {
-  const found = findPeriod(line.text);
+  const found = findPeriod(line.text, line.dateOrder);
   // Neither "Windows Server 2019 Basics" nor "expires 2027" says when it was completed.
   const isCompletion =
     found &&

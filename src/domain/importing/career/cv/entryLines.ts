@@ -1,7 +1,8 @@
 import { isListLabel } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
+import { getFieldLabel } from './fieldLabels';
 import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
-import { isProse, piecesOf, trimMarks } from './pieces';
+import { countLowercaseWords, isProse, piecesOf, trimMarks } from './pieces';
 import { isPlace, splitPlace, splitUnpunctuatedPlace } from './places';
 import { namesJob, namesOrganisation } from './vocabulary';
 
@@ -14,14 +15,11 @@ export interface EntryLine extends CvLine {
   pieces: string[];
 }
 
-export const EMPLOYER_LABEL =
-  /^(?:name of (?:the )?)?(?:company|employer|organi[sz]ation)(?: name)? ?: ?/i;
-export const TITLE_LABEL =
-  /^(?:job )?(?:title|position|role|designation|appointment|post)(?: last)?(?: held)? ?: ?/i;
-const IDLE_LABEL =
-  /^(?:(?:dates?|duration|period|years?|location|from|to)(?: ?: ?|$)|(?:company|employer|organi[sz]ation|position|role|designation|(?:job )?title)$)/i;
+const IDLE_LABEL = /^(?:dates?|duration|period|years?|location|city|country|from|to)(?: ?: ?|$)/i;
 const ANNOTATION =
-  /^(?:https?:|www\.|(?:tech\w*|tool\w*|stack|skills|environment|client|project)\b[\w ]{0,12}:)/i;
+  /^(?:https?:|www\.|business\W{1,3}(?:or )?sector|name of unit|\S{1,64}@\w+\.|(?:e-?mail|website|links?|phone|tel)(?::|$|\s\S*[@.\d])|(?:tech\w*|tool\w*|stack|skills|environment|client|project|report\w* to|reason for|salary|hours)\b[\w ]{0,12}:)/i;
+const REFEREE_OR_PHONE =
+  /^(?:(?:supervisor|advis[eo]r)(?: name)?[:-] (?!.*\b(?:19|20)\d\d\b)|\(?\+?\d{2,3}[ ).-][\d ().-]{7,15}$)/i;
 const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
 const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
@@ -31,17 +29,24 @@ const LENGTH_OF_TIME =
   /(?<=^|[\t()·|] ?)(?:(?:\d\d?|less than a) (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
 const TERMS =
   /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer)\)?$/i;
+const EMPLOYMENT_TERM =
+  /^(?:(?:(?:full|part)[- ]?time|permanent|contract|temporary|casual|seasonal)(?: employment)?$|[\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\b(?! \p{L}{5}))/iu;
 const LONGEST_HEADER = 300;
 
 /** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
 export function isAnnotation(text: string): boolean {
-  if (ANNOTATION.test(text) || TAG_LIST.test(text)) return true;
+  if ([ANNOTATION, REFEREE_OR_PHONE, TAG_LIST].some((pattern) => pattern.test(text))) return true;
   return LONG_LIST.test(text) && !namesRole(text) && !splitPlace(text).place && !findPeriod(text);
 }
 
 /** True for text such as "2 years 10 months". */
 export function isDuration(text: string): boolean {
   return text.replace(LENGTH_OF_TIME, '') === '';
+}
+
+/** True for text such as "Part-time" or "6 months", which is neither a title nor an employer. */
+export function isEmploymentTerm(text: string): boolean {
+  return EMPLOYMENT_TERM.test(text);
 }
 
 function standsApart({ before, after }: FoundPeriod): boolean {
@@ -66,9 +71,9 @@ export function classifyLine(line: CvLine): EntryLine {
     .replace(BEFORE_ANNOTATION, '\t');
   if (isAnnotation(text) || isListLabel(text.replace(/:.*/, ''))) return body;
 
-  const isLabelled = EMPLOYER_LABEL.test(text) || TITLE_LABEL.test(text);
-  const match = findPeriod(text);
-  const period = match && (isAtAnEdge(match) || (match.isRange && !isLabelled)) ? match : undefined;
+  const label = getFieldLabel(text.split(/[:\t]/, 1).join());
+  const match = findPeriod(text, line.dateOrder);
+  const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
   const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
     .flatMap(splitUnpunctuatedPlace)
     .map((piece) => piece.replace(IDLE_LABEL, ''))
@@ -76,14 +81,14 @@ export function classifyLine(line: CvLine): EntryLine {
     .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 
-  if (EMPLOYER_LABEL.test(text) || (period && standsApart(period))) return header;
+  if (label === 'employer' || (period && standsApart(period))) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
     const isDatedRole =
       period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
     return isDatedRole && !line.bullet ? header : body;
   }
-  if (!line.bullet || isLabelled || pieces.every(isPlace)) return header;
+  if (!line.bullet || label || pieces.every(isPlace)) return header;
   return period?.isRange && pieces.some(namesRole) ? header : body;
 }
 
@@ -102,7 +107,7 @@ function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
   return rows.map(({ line, cells }) => ({ ...line, text: cells.join('\t') }));
 }
 
-/** "Analyst, Contoso (2019-2021): Ran the weekly reports" is a header and the line after it. */
+/** Splits "Analyst, Contoso (2019-2021): Ran the weekly reports" into a header and a description. */
 function splitRunOn(line: CvLine): CvLine[] {
   const period = findPeriod(line.text.slice(0, LONGEST_HEADER));
   if (
@@ -111,43 +116,32 @@ function splitRunOn(line: CvLine): CvLine[] {
     piecesOf(period.before).some(isProse)
   )
     return [line];
-  const cut = Math.min(line.text.length, LONGEST_HEADER) - period.after.length;
-  const text = trimMarks(line.text.slice(cut));
-  const opensWithName = namesRole(
-    text
-      .split(/[\t,|]| [-–—] | at /, 1)
-      .join()
-      .slice(0, 40),
-  );
-  if (!isProse(text.split('\t', 1).join()) || (opensWithName && !namesJob(period.before)))
-    return [line];
+  const periodEnd = Math.min(line.text.length, LONGEST_HEADER) - period.after.length;
+  const remainder = trimMarks(line.text.slice(periodEnd));
+  const [firstClause = ''] = remainder.split(/[\t,|]| [-–—] | at /, 1);
+  const startsWithName = namesRole(firstClause.slice(0, 40)) && !namesJob(period.before);
+  if (!isProse(remainder.split('\t', 1).join()) || startsWithName) return [line];
+  // A name after the dates belongs to the header if a change of font ends it.
+  const headerEnd =
+    line.leads?.findLast(
+      (lead) =>
+        lead.length > periodEnd &&
+        line.text.startsWith(lead) &&
+        countLowercaseWords(lead.slice(periodEnd)) === 0,
+    )?.length ?? periodEnd;
   return [
-    { ...line, text: line.text.slice(0, cut) },
-    { text, bullet: false },
+    { ...line, text: line.text.slice(0, headerEnd) },
+    { text: trimMarks(line.text.slice(headerEnd)), bullet: false },
   ];
-}
-
-/** Joins a header that wraps inside its title: "Contoso - Sales" above "Associate". */
-function joinWrappedTitles(lines: readonly CvLine[]): CvLine[] {
-  const joinedLines: CvLine[] = [];
-  for (const line of lines) {
-    const previous = joinedLines.at(-1);
-    const titleStart = / [-–—|] ([\p{L} ]{1,40})$/u.exec(previous?.text ?? '')?.[1];
-    const isTitleEnd = !line.bullet && /^\p{L}+$/u.test(line.text) && namesJob(line.text);
-    const isWrapped = titleStart && isTitleEnd && !isPlace(titleStart);
-    if (isWrapped && line.look && previous?.look === line.look && !previous.bullet)
-      joinedLines.splice(-1, 1, { ...previous, text: `${previous.text} ${line.text}` });
-    else joinedLines.push(line);
-  }
-  return joinedLines;
 }
 
 /** Classifies a section's lines. Omits those without content, such as column headings. */
 export function classifyLines(lines: readonly CvLine[]): EntryLine[] {
-  return joinSplitPeriods(joinWrappedTitles(lines))
+  return joinSplitPeriods(lines)
     .flatMap(splitRunOn)
     .map(classifyLine)
     .filter(
-      ({ isHeader, period, pieces }) => !isHeader || period !== undefined || pieces.length > 0,
+      ({ isHeader, period, pieces }) =>
+        !isHeader || period !== undefined || !pieces.every(getFieldLabel),
     );
 }

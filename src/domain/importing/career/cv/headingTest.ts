@@ -8,7 +8,7 @@ type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic
 
 /** Words that are seldom anything but a heading, however they are set. */
 const SURE_HEADING =
-  /experience|employment|history|education|qualifications|skills|certifications|references|aboutme/i;
+  /experience|employment|history|education|qualifications|skills|certifications|references|referees|hobbies|honou?rs|aboutme/i;
 const MOST_WORDS = 5;
 
 function isSure({ words }: Candidate): boolean {

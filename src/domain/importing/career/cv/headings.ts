@@ -15,7 +15,7 @@ export type Topic =
 const TOPIC_WORDS: [Topic, string][] = [
   [
     'experience',
-    `experience employment history positions appointments internships volunteering volunteer
+    `experience experiance employment employement history positions appointments internships volunteering volunteer
      voluntary leadership placements jobs roles berufserfahrung werdegang praktika experiencia
      esperienza werkervaring`,
   ],
@@ -32,7 +32,7 @@ const TOPIC_WORDS: [Topic, string][] = [
   [
     'skills',
     `skills skillset competencies competency competences expertise proficiencies
-     languages strengths abilities capabilities specialties specialities kenntnisse fahigkeiten
+     languages strengths attributes qualities abilities capabilities specialties specialities kenntnisse fahigkeiten
      sprachen langues habilidades competencias idiomas`,
   ],
   ['tools', 'tools technologies stack libraries'],
@@ -55,7 +55,7 @@ const PHRASES: [Topic, RegExp][] = [
   ['summary', /^(summaryofqualifications|qualifications?summary|introduction|bio)$/],
   [
     'experience',
-    /^((other|previous|voluntary)?work|career|(professional|work|career)background|careerprogression|academic(experience|appointments|positions))$/,
+    /^((my|other|previous|voluntary)?(work|career|employers)|wherei(ve|have)?worked|(professional|work|career)(background|journey|progression|record|timeline)|militaryservice|academic(experience|appointments|positions))$/,
   ],
   ['education', /^academic(background|history|record|profile|details|credentials)$/],
   ['courses', /^((continuing)?professional(development|qualifications?)|continuingeducation)$/],
@@ -69,7 +69,7 @@ const PHRASES: [Topic, RegExp][] = [
     'skills',
     /^((technical|computer|software)(summary|profile|knowledge|proficiency)|highlights|corequalifications)$/,
   ],
-  ['skills', /^(leadership|training)skills$/],
+  ['skills', /(leadership|training)skills$/],
   ['summary', /^experiencesummary$/],
   ['tools', /^software$/],
   ['experience', /^(teaching|leadership|activities|volunteer(ing)?)[a-z]{3,15}experience$/],

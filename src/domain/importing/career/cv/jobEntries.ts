@@ -1,41 +1,26 @@
-import { EMPLOYER_LABEL, classifyLine, type EntryLine } from './entryLines';
+import type { CvLine } from '../lines/cvLine';
+import { classifyLine, classifyLines, isAnnotation, type EntryLine } from './entryLines';
+import { isPlaceLine } from './headerSegments';
 import type { Period } from './periods';
-import { isPlace } from './places';
-import { readRole, titleFirstScore } from './roles';
-import { namesBoth } from './splitRole';
-import { hasLegalForm, isDepartment, titleScore } from './vocabulary';
+import { isProse, piecesOf } from './pieces';
+import { findRoleCandidates } from './roleCandidates';
+import { selectRoles } from './selectRoles';
+import type { Role } from './sharedEmployer';
+import { isJobTitle } from './vocabulary';
 
 export interface JobEntry {
+  role: Role;
   period?: Period;
   header: EntryLine[];
   body: EntryLine[];
 }
 
-/** Lines `from` up to `to`. */
-interface Span {
-  from: number;
-  to: number;
-}
+const MAX_SENTENCE_LENGTH = 120;
+const MAX_BULLETED_TITLE_LENGTH = 40;
+const MAX_UNDATED_HEADER_LINE_COUNT = 3;
 
-const MOST_LINES_A_SIDE = 3;
-/** Both names say what they are, as in "Analyst, Contoso Ltd". */
-const UNMISTAKABLE = 7;
-
-function canJoinHeader(line: EntryLine | undefined): line is EntryLine {
-  return line !== undefined && line.isHeader && !line.period;
-}
-
-function isComplete(header: readonly EntryLine[]): boolean {
-  const names = header
-    .flatMap(({ pieces }) => pieces)
-    .filter((piece) => !isPlace(piece) && !isDepartment(piece));
-  if (names.length >= 3 || names.some(namesBoth)) return true;
-  if (names.length === 2 && names.some((name) => titleScore(name) > 0)) return true;
-  return Math.abs(titleFirstScore(readRole(header))) >= UNMISTAKABLE;
-}
-
-/** Where the first job opens with a bullet, a bulleted name just above a date opens each job. */
-function withBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
+/** If the section starts with a bullet, classifies each bullet just above a date as a header. */
+function classifyBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
   const [first] = lines;
   if (!first?.bullet) return lines;
   return lines.map((line, index) => {
@@ -47,76 +32,63 @@ function withBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] 
   });
 }
 
-function linesAbove(lines: readonly EntryLine[], index: number, floor: number): number {
-  let count = 0;
-  while (
-    count < MOST_LINES_A_SIDE &&
-    index - count > floor &&
-    canJoinHeader(lines[index - count - 1])
-  )
-    count += 1;
-  return count;
-}
-
-function addsTo(header: readonly EntryLine[], line: EntryLine, usualLength: number): boolean {
-  const names = header.flatMap(({ pieces }) => pieces);
-  if (line.pieces.every(isPlace) || EMPLOYER_LABEL.test(line.text)) return true;
-  if (line.pieces.some(hasLegalForm) && !names.some(hasLegalForm)) return true;
-  const isAsUsual = header.length >= usualLength && Math.abs(titleFirstScore(readRole(header))) > 2;
-  return !isAsUsual && !isComplete(header);
-}
-
-/** Each date gathers the names around it. The first job shows how many stand above their date. */
-function datedSpans(lines: readonly EntryLine[]): Span[] {
-  const dated = lines.flatMap((line, index) => (line.period ? index : []));
-  const usuallyAbove = linesAbove(lines, dated[0] ?? 0, 0);
-  const spans: Span[] = [];
-  dated.forEach((index, turn) => {
-    const above = linesAbove(lines, index, spans.at(-1)?.to ?? 0);
-    const span = { from: index - Math.min(above, usuallyAbove), to: index + 1 };
-    const header = (): EntryLine[] => lines.slice(span.from, span.to);
-    const usualLength = spans[0] ? spans[0].to - spans[0].from : Infinity;
-    const nextJobFrom = (dated[turn + 1] ?? Infinity) - (above < usuallyAbove ? 0 : usuallyAbove);
-    for (const line of lines.slice(span.to, span.to + MOST_LINES_A_SIDE)) {
-      const opensNextJob = span.to >= nextJobFrom && !line.pieces.every(isPlace);
-      if (!canJoinHeader(line) || opensNextJob || !addsTo(header(), line, usualLength)) break;
-      span.to += 1;
-    }
-    while (span.from > index - above && readRole(header()).names.length < 2) span.from -= 1;
-    spans.push(span);
+/** Lets a short sentence beside a date supply fields if its first clause is a title or a name. */
+function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
+  return lines.map((line, index) => {
+    const { text, bullet, isHeader } = line;
+    const isBesideDate = lines[index - 1]?.period ?? (!bullet && lines[index + 1]?.period);
+    const maxLength = bullet ? MAX_BULLETED_TITLE_LENGTH : MAX_SENTENCE_LENGTH;
+    if (isHeader || !isBesideDate || text.length > maxLength || isAnnotation(text)) return line;
+    const [clause = ''] = text.split(/[\t,|]| (?:[-–—]|at|for|with) /, 1);
+    const isName = !bullet && /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
+    if (isProse(clause) || !(isName || isJobTitle(clause))) return line;
+    return { ...line, pieces: piecesOf(text.replace(/\.$/, '')) };
   });
-  return spans;
 }
 
-/** Jobs with no dates: names that include a title, at the top or above bullets of their own. */
-function undatedSpans(lines: readonly EntryLine[], gap: Span): Span[] {
-  const spans: Span[] = [];
-  for (let to = gap.from + 1; to <= gap.to; to += 1) {
-    if (to < gap.to && canJoinHeader(lines[to])) continue;
-    const from = to - linesAbove(lines, to, gap.from);
-    const { names } = readRole(lines.slice(from, to));
-    const followsHeader = from === gap.from && from > 0;
-    const isRole = names.length === 2 && names.some((name) => titleScore(name) > 2);
-    if (isRole && !followsHeader) spans.push({ from, to });
+/** Finds jobs without dates between two headers: a known title and an employer above a description. */
+function findUndatedRoles(lines: readonly EntryLine[], gapStart: number, gapEnd: number): Role[] {
+  const roles: Role[] = [];
+  for (let index = gapStart; index < gapEnd; index += 1) {
+    if (!lines[index]?.isHeader || lines[index - 1]?.isHeader) continue;
+    const maxEndIndex = Math.min(gapEnd, index + MAX_UNDATED_HEADER_LINE_COUNT);
+    const role = findRoleCandidates(lines, index).find(
+      ({ startIndex, endIndex }) =>
+        startIndex === index &&
+        endIndex <= maxEndIndex &&
+        lines.slice(startIndex, endIndex).every(({ isHeader }) => isHeader),
+    );
+    if (role?.employer && isJobTitle(role.title?.text ?? '')) roles.push(role);
   }
-  return spans;
+  return roles;
 }
 
-/** The jobs in a section, and the lines above the first. */
-export function jobEntries(section: readonly EntryLine[]): {
-  opening: EntryLine[];
-  jobs: JobEntry[];
-} {
-  const lines = withBulletedHeaders(section);
-  const dated = datedSpans(lines);
-  const spans = [...dated, undefined].flatMap((span, index) => [
-    ...undatedSpans(lines, { from: dated[index - 1]?.to ?? 0, to: span?.from ?? lines.length }),
-    ...(span ? [span] : []),
+function findRoles(lines: readonly EntryLine[]): Role[] {
+  const datedRoles = selectRoles(
+    lines.flatMap((line, index) => (line.period ? [findRoleCandidates(lines, index)] : [])),
+  );
+  return [...datedRoles, undefined].flatMap((role, index) => [
+    ...findUndatedRoles(
+      lines,
+      datedRoles[index - 1]?.endIndex ?? 0,
+      role?.startIndex ?? lines.length,
+    ),
+    ...(role ? [role] : []),
   ]);
-  const jobs = spans.map(({ from, to }, index): JobEntry => {
-    const header = lines.slice(from, to);
-    const period = header.find((line) => line.period)?.period;
-    return { period, header, body: lines.slice(to, spans[index + 1]?.from) };
+}
+
+/** Splits a section into jobs. Each date anchors one job. `leadingLines` precede the first job. */
+export function findJobEntries(sectionLines: readonly CvLine[]): {
+  leadingLines: EntryLine[];
+  entries: JobEntry[];
+} {
+  const lines = exposeNamesInSentences(classifyBulletedHeaders(classifyLines(sectionLines)));
+  const roles = findRoles(lines);
+  const entries = roles.map((role, index): JobEntry => {
+    const header = lines.slice(role.startIndex, role.endIndex);
+    const body = lines.slice(role.endIndex, roles[index + 1]?.startIndex);
+    if (body[0] && isPlaceLine(body[0])) header.push(...body.splice(0, 1));
+    return { role, period: lines[role.anchorIndex]?.period, header, body };
   });
-  return { opening: lines.slice(0, spans[0]?.from), jobs };
+  return { leadingLines: lines.slice(0, roles[0]?.startIndex), entries };
 }

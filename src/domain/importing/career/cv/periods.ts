@@ -1,6 +1,7 @@
 import { today } from '../../../../utils/days';
 import { parseMonth } from '../../../../utils/months';
 import { fold } from '../../../../utils/text';
+import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {
   /** A date that stands alone is both the start and the end. */
@@ -21,7 +22,7 @@ const WORD_PARTS: [string, RegExp][] = [
   ['s', /^(spring|summers?|autumn|fall|winter|early|mid|late)$/],
   [
     'p',
-    /^(present(ly|e)?|current(ly)?|now|today|date|ongoing|heute|aktuell|actual(idad)?|actuel)$/,
+    /^(present(ly|e)?|current(ly)?|now|today|date|ongoing|running|continuing|onwards?|heute|aktuell|actual(idad)?|actuel)$/,
   ],
   ['t', /^(to|till?|until|through|thru|bis|hasta|au?)$/],
   ['f', /^(from|since|seit|depuis|desde)$/],
@@ -32,11 +33,11 @@ const WORD_PARTS: [string, RegExp][] = [
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?:oo|\\.)?';
 const DATE = [
-  `(?:${DAY}[ -]?)?m{3,10}\\.?(?: ${DAY}(?=,? ${YEAR})| oo)?[\\s,./'’‘-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `(?:${DAY}[ -]?)?m{3,10}\\.?(?: ${DAY}(?=[, ]{1,2}${YEAR})| oo)?[\\s,./'’‘-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
   `s{3,7}(?:/s{3,7})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
   `${YEAR}(?:[/.-]| / )(?:0?[1-9]|1[0-2])(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/])`,
   `(?:\\d\\d?(?:[/.-]| ?/ ?)){0,2}${YEAR}`,
-  '(?:0?[1-9]|1[0-2])/\\d\\d(?![\\d/])',
+  '(?:\\d\\d?/\\d\\d?|0?[1-9]|1[0-2])/\\d\\d(?![\\d/])',
 ].join('|');
 const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
 const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}|\\|(?= [mp])|t{1,7}\\b)){1,2}\\s?';
@@ -61,33 +62,26 @@ function fullYear(digits: string): number {
   return year < Number(today().slice(0, 4)) + 10 ? year : year - 100;
 }
 
-/** In `3/4/2020` either number may be the month, so only the year is kept. */
-function monthAmong(numbers: readonly string[], written: string): string | undefined {
-  if (numbers.length === 1 || /^\d{4}/.test(written)) return numbers[0];
-  const possible = new Set(numbers.map(Number).filter((number) => number <= 12));
-  if (possible.size === 1) return String([...possible][0]);
-  return written.includes('.') ? numbers[1] : undefined;
+/** Returns the month of a numeric date, or undefined if it can be either of two numbers. */
+function findNumericMonth(
+  text: string,
+  numbers: readonly string[],
+  dateOrder: DateOrder | undefined,
+): string | undefined {
+  const [first, second] = numbers;
+  if (!second || /^\d{4}/.test(text) || Number(first) === Number(second)) return first;
+  const order = inferDateOrder(text) ?? dateOrder;
+  return order && { dayFirst: second, monthFirst: first }[order];
 }
 
-function readDate(written: string, yearIfNone?: string): string | undefined {
-  const numbers: string[] = written.match(/\d+/g) ?? [];
-  const writtenYear = numbers.find((number) => number.length === 4) ?? numbers.pop();
-  const year = writtenYear?.length === 2 ? fullYear(writtenYear) : (writtenYear ?? yearIfNone);
-  const name = written.match(/\p{L}+/gu)?.find((word) => partOf(word) === 'm');
-  const month =
-    name ??
-    monthAmong(
-      numbers.filter((number) => number.length < 3),
-      written,
-    );
+function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): string | undefined {
+  const numbers: string[] = text.match(/\d+/g) ?? [];
+  const yearDigits = numbers.find((number) => number.length === 4) ?? numbers.pop();
+  const year = yearDigits?.length === 2 ? fullYear(yearDigits) : (yearDigits ?? defaultYear);
+  const monthName = text.match(/\p{L}+/gu)?.find((word) => partOf(word) === 'm');
+  const shortNumbers = numbers.filter((number) => number.length < 3);
+  const month = monthName ?? findNumericMonth(text, shortNumbers, dateOrder);
   return parseMonth(`${month} ${year}`) ?? parseMonth(`${year}`);
-}
-
-/** In "01/06/2023 - 16/06/2024" the second date shows that the first has its day first too. */
-function withoutDay(written: string, other: string): string {
-  const [, first = 0, second = 0] = (/^(\d\d?)\D(\d\d?)\D\d{4}$/.exec(other) ?? []).map(Number);
-  if (first <= 12 && second <= 12) return written;
-  return written.replace(/^(\d\d?\D)(\d\d?\D)(?=\d{4}$)/, first > 12 ? '$2' : '$1');
 }
 
 /** In "May 23 - August 2, 2018", 23 is a day and not a two-digit year. Returns `from` without it. */
@@ -96,41 +90,41 @@ function removeDayWithoutYear(from: string, until: string): string {
   return hasDayAndYear && /^\D*\d\d?\D*$/.test(from) ? from.replace(/\d+/, '') : from;
 }
 
-function readRange(writtenFrom: string, until: string): Period | undefined {
+function parseRange(from: string, until: string, dateOrder?: DateOrder): Period | undefined {
   if (partOf(until) === 'p') {
-    const start = /\d$/.test(writtenFrom) && readDate(writtenFrom);
+    const start = /\d$/.test(from) && parseDate(from, dateOrder);
     return start ? { start, current: true, isRange: true } : undefined;
   }
-  const from = removeDayWithoutYear(writtenFrom, until);
-  const end = readDate(withoutDay(until, from));
-  if (!end || (!/\d/.test(from) && /^\d\d$/.test(until))) return undefined;
-  const startInEndYear = readDate(withoutDay(from, until), end.slice(0, 4));
+  const startText = removeDayWithoutYear(from, until);
+  const end = parseDate(until, dateOrder);
+  if (!end || (!/\d/.test(startText) && /^\d\d$/.test(until))) return undefined;
+  const startInEndYear = parseDate(startText, dateOrder, end.slice(0, 4));
   // "Nov - Feb 2020" starts in 2019.
   const start =
     startInEndYear && end.length > 4 && startInEndYear > end
-      ? readDate(from, `${parseInt(end) - 1}`)
+      ? parseDate(startText, dateOrder, `${parseInt(end) - 1}`)
       : startInEndYear;
   return { start, end, current: false, isRange: true };
 }
 
-function readLoneDate(written: string, isOpen: boolean): Period | undefined {
-  if (/^\d+\/\d\d$/.test(written)) return undefined;
-  const start = readDate(written);
+function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): Period | undefined {
+  if (/^\d+\/\d\d$/.test(text)) return undefined;
+  const start = parseDate(text, dateOrder);
   return { start, end: isOpen ? undefined : start, current: isOpen, isRange: isOpen };
 }
 
-/** The first range of dates in the text or, failing that, its last date. */
-export function findPeriod(text: string): FoundPeriod | undefined {
+/** Returns the first date range in `text` or, if it has none, its last date. */
+export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | undefined {
   if (text.length > LONGEST_DATED_LINE || !/\d\d/.test(text)) return undefined;
   const shape = text.replace(/\p{L}+/gu, (word) => partOf(word).repeat(word.length));
   const periods = [...shape.matchAll(PERIOD)].flatMap((match) => {
-    const [whole, since, from, until, lone = '', openEnd] = match;
-    const written = (part: string, offset = whole.indexOf(part)): string =>
+    const [whole, since, from, until, single = '', openEnd] = match;
+    const getSourceText = (part: string, offset = whole.indexOf(part)): string =>
       text.slice(match.index + offset, match.index + offset + part.length);
     const period =
       from && until
-        ? readRange(written(from), written(until, whole.lastIndexOf(until)))
-        : readLoneDate(written(lone), Boolean(since ?? openEnd));
+        ? parseRange(getSourceText(from), getSourceText(until, whole.lastIndexOf(until)), dateOrder)
+        : parseSingleDate(getSourceText(single), Boolean(since ?? openEnd), dateOrder);
     const [before, after] = [text.slice(0, match.index), text.slice(match.index + whole.length)];
     return period ? { ...period, before, after } : [];
   });
@@ -153,9 +147,10 @@ export function isSplitPeriod(above: string, below: string): boolean {
   );
 }
 
-/** Parses a field that holds one date. Returns an invalid value unchanged, for the user to correct. */
+/** Parses a field that holds one date. Returns an invalid or ambiguous value unchanged. */
 export function parseDateField(field: string): string {
   const date = field.replace(/[T ]\d\d?:\d\d.*/, '').trim();
+  if (findAmbiguousDates(date).length > 0) return field;
   const period = findPeriod(date);
   const isSingleDate = period && !period.isRange && !period.before && !period.after;
   return parseMonth(date) ?? ((isSingleDate && period.start) || field);

@@ -13,9 +13,10 @@ const CLAUSE_BREAKS = {
 };
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
 const SMALL_WORDS =
-  /^(?:a|an|and|as|at|de|der|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
+  /^(?:a|an|and|as|at|de|del|der|di|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
 const OPENING_VERB =
   /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Analy[sz]e|Assist|Collaborate|Conduct|Coordinate|Create|Develop|Ensure|Handle|Implement|Integrate|Maintain|Manage|Oversee|Perform|Prepare|Provide|Supervise|Write|Responsible|I) /u;
+const BRACKETED_TEXT = / ?\([^()]*\)/g;
 const MOST_WORDS_IN_A_NAME = 18;
 
 /** Without the punctuation that joined it to its neighbours, or half a pair of brackets. */
@@ -57,13 +58,21 @@ export function clausesOf(piece: string, breaks: keyof typeof CLAUSE_BREAKS = 'a
   return clauses;
 }
 
-/** Reads as a sentence, and not as the name of a job, an employer or a degree. */
+/** Counts the lowercase words in `text`, except articles, prepositions and words in brackets. */
+export function countLowercaseWords(text: string): number {
+  return text
+    .replace(BRACKETED_TEXT, '')
+    .split(' ')
+    .filter((word) => /^[\p{Ll}-]{2,}[,.]?$/u.test(word) && !SMALL_WORDS.test(word)).length;
+}
+
+/** True if `text` is a sentence, and not the name of a job, an employer or a degree. */
 export function isProse(text: string): boolean {
   if (text.split(' ', MOST_WORDS_IN_A_NAME + 1).length > MOST_WORDS_IN_A_NAME) return true;
-  const words = text.replace(/ ?\([^()]*\)/g, '').split(' ');
-  const plain = words.filter((word) => /^[\p{Ll}-]{2,}[,.]?$/u.test(word));
-  const telling = plain.filter((word) => !SMALL_WORDS.test(word)).length;
-  if (OPENING_VERB.test(text) && (telling > 0 || /^[\p{Ll}\d]/u.test(words[1] ?? ''))) return true;
-  if (text.endsWith('.') && telling > 0 && words.length > 2) return true;
-  return telling >= 3 && words.length > 5 && telling / words.length > 0.35;
+  const words = text.replace(BRACKETED_TEXT, '').split(' ');
+  const lowercaseCount = countLowercaseWords(text);
+  if (OPENING_VERB.test(text) && (lowercaseCount > 0 || /^[\p{Ll}\d]/u.test(words[1] ?? '')))
+    return true;
+  if (text.endsWith('.') && lowercaseCount > 0 && words.length > 2) return true;
+  return lowercaseCount >= 3 && words.length > 5 && lowercaseCount / words.length > 0.35;
 }

@@ -29,9 +29,17 @@ export const REGIONS =
   ohio oklahoma oregon pennsylvania rhode_island south_carolina south_dakota tennessee texas utah
   vermont virginia washington west_virginia wisconsin wyoming alberta british_columbia ontario quebec
   new_south_wales queensland gujarat karnataka kerala maharashtra tamil_nadu telangana uttar_pradesh
-  essex hampshire kent lancashire surrey west_yorkshire`);
+  africa asia europe angola bahamas barbados belize benin bhutan brunei burkina_faso burundi congo
+  eritrea eswatini fiji gabon gambia guinea guyana haiti ivory_coast kyrgyzstan laos lesotho liberia
+  libya madagascar malawi maldives mali mozambique nicaragua niger papua_new_guinea sierra_leone
+  somalia south_sudan suriname tajikistan togo trinidad_and_tobago turkmenistan yemen
+  bedfordshire berkshire buckinghamshire cambridgeshire cheshire cornwall cumbria derbyshire devon
+  dorset east_sussex essex gloucestershire hampshire hertfordshire kent lancashire leicestershire
+  lincolnshire merseyside middlesex north_yorkshire northamptonshire nottinghamshire oxfordshire
+  shropshire somerset south_yorkshire staffordshire suffolk surrey warwickshire west_midlands
+  west_sussex west_yorkshire wiltshire worcestershire south_australia tasmania western_australia`);
 
-export const CITIES = nameSet(`remote hybrid onsite on-site virtual various_locations
+export const CITIES = nameSet(`remote online hybrid onsite on-site virtual various_locations
   multiple_locations remote_work work_from_home abuja accra adelaide albuquerque ann_arbor boise
   boulder buffalo canberra chandigarh christchurch cincinnati cleveland coimbatore columbus coventry
   cupertino durban edmonton el_paso fort_worth honolulu indianapolis indore irvine islamabad

@@ -1,7 +1,7 @@
 import { fold } from '../../../../utils/text';
 import { clausesOf, trimMarks } from './pieces';
 import { CITIES, REGIONS, STATE_CODES } from './placeNames';
-import { namesJob, namesOrganisation } from './vocabulary';
+import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
 
 export interface Placed {
   /** Empty when the text is only a place. */
@@ -10,6 +10,15 @@ export interface Placed {
 }
 
 const POSTCODE = / (?:\d[\d-]{3,9}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/;
+
+const STREET_ADDRESS =
+  /^\d+\w? .{2,30} (?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|ln|way|hwy|pkwy)\b/i;
+/** The last word of a text, with any prefix or suffix that is common in the names of towns. */
+const TOWN_AT_END =
+  /(?:\b(?:San|Santa|Los|Las|La|El|Fort|Ft|St|Saint|Mt|Mount|Lake|Port|New|North|South|East|West|Grand)\.? )?\p{Lu}[\p{L}'’-]{1,20}(?: (?:City|Beach|Park|Falls|Springs?|Ridge|Heights|Hills?|Grove|Creek|Valley|Rapids|Lake|Bay|Island|Point|Harbor))?$/u;
+
+/** How strongly a segment of a header reads as a place. */
+export const PLACE_SCORES = { certain: 6, beforeRegion: 4, likely: 2, possible: 0.75, none: 0 };
 
 function bare(text: string): string {
   return text
@@ -76,4 +85,52 @@ export function splitUnpunctuatedPlace(text: string): string[] {
   const [, head = '', region = ''] = /^([^,]+) (\p{L}+)$/u.exec(text) ?? [];
   const city = isRegion(region) ? cityAtEnd(head) : undefined;
   return city ? [trimMarks(head.slice(0, -city.length)), `${city}, ${region}`] : [text];
+}
+
+/** Returns the offset of a town that ends `text`, given the clause after it, or 0 if there is none. */
+export function findTownOffset(text: string, nextClause: string): number {
+  const [, beforeCode = '', code = ''] = /^(.+) ([A-Z]{2,3})$/.exec(text) ?? [];
+  const [name, region] = isState(code) ? [beforeCode, code] : [text, nextClause];
+  if (isRegion(name)) return 0;
+  if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
+  const town = cityAtEnd(name) ?? (isState(region) ? TOWN_AT_END.exec(name)?.[0] : undefined);
+  if (!town || !couldBeTown(town)) return 0;
+  const offset = name.length - town.length;
+  return /(?:\b(?:of|at|and)|&) $|\S$/i.test(name.slice(0, offset)) ? 0 : offset;
+}
+
+/** True for "Otley NY" and "Otley, UK". */
+function isTownWithRegion(text: string): boolean {
+  const [, town = '', comma, region = ''] = /^([^,]+)(,?) (\S+)$/.exec(bare(text)) ?? [];
+  return couldBeTown(town) && (comma ? isRegion(region) : isState(region));
+}
+
+/** True for ", Otago, New Zealand": the name before it is a town as often as it is an employer. */
+function isUnlistedAddress(text: string): boolean {
+  const [, area = '', country = ''] = /^, ([^,]+), ?([^,]+)$/.exec(text) ?? [];
+  return couldBeTown(area) && !isCity(area) && isRegion(country) && !isState(country);
+}
+
+/** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
+export function scorePlace(text: string, before: string, after: string): number {
+  const name = trimMarks(text);
+  if (isPlace(name) || STREET_ADDRESS.test(name) || isTownWithRegion(name))
+    return PLACE_SCORES.certain;
+  if (!couldBeTown(name) || / of /.test(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
+
+  const followsComma = /, ?$/.test(before);
+  if (isPlace(name + after.split(/ [-–—] /, 1).join()))
+    return followsComma || after.startsWith(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
+  if (isDepartment(name)) return PLACE_SCORES.none;
+  const precedesRegion = after.startsWith(',') && isRegion(clausesOf(after)[0]?.text ?? '');
+  const previousClause = followsComma ? (clausesOf(before).at(-1)?.text ?? '') : '';
+  if (precedesRegion)
+    return namesJob(previousClause) || name.includes(' ')
+      ? PLACE_SCORES.likely
+      : PLACE_SCORES.beforeRegion;
+  if (isCity(previousClause) || isRegion(previousClause) || (!before && isUnlistedAddress(after)))
+    return PLACE_SCORES.likely;
+  if (!followsComma || namesJob(previousClause)) return PLACE_SCORES.none;
+  // A dash follows the town in "Contoso, Otley - Cook".
+  return /^ ?[-–—]/.test(after) ? PLACE_SCORES.likely : PLACE_SCORES.possible;
 }

@@ -7,29 +7,38 @@ import { namesQualification } from './degrees';
 import { readEducation } from './education';
 import { classifyLines } from './entryLines';
 import type { Topic } from './headings';
-import { jobEntries } from './jobEntries';
+import { findJobEntries, type JobEntry } from './jobEntries';
 import { readJobs } from './jobs';
+import { findAmbiguousDates, inferDateOrder } from './numericDates';
+import { findPeriod } from './periods';
 import { sectionsOf, type Section } from './sections';
 import { readSkills } from './skills';
 import { namesJob } from './vocabulary';
 
 /** Sections that can hold jobs or degrees whose own heading is missing or was not recognised. */
 const TOPICS_WITH_UNHEADED_ENTRIES: Topic[] = ['contact', 'summary', 'skills', 'tools', 'other'];
+const DATED_TOPICS: Topic[] = ['experience', 'education', 'courses'];
+
+/** Returns the topic that an entry's header shows. `previousTopic` is that of the entry above it. */
+function inferTopic({ period, header, role }: JobEntry, previousTopic?: Topic): Topic | undefined {
+  if (!period?.isRange) return undefined;
+  const pieces = header.flatMap((line) => line.pieces);
+  if (pieces.some((piece) => namesQualification(piece) && !/, [A-Z]{2}$/.test(piece)))
+    return 'education';
+  const continuesJobs = previousTopic === 'experience' && role.title && role.employer;
+  return continuesJobs || namesJob(role.title?.text ?? '') ? 'experience' : undefined;
+}
 
 /** Moves entries with a date range and a job title or a qualification into sections of their own. */
 function extractUnheadedEntries(section: Section): Section[] {
   if (!TOPICS_WITH_UNHEADED_ENTRIES.includes(section.topic)) return [section];
-  const { opening, jobs } = jobEntries(classifyLines(section.lines));
-  const sections: Section[] = [{ ...section, lines: opening }];
-  for (const { header, body, period } of jobs) {
-    const pieces = period?.isRange ? header.flatMap((line) => line.pieces) : [];
-    const isDegree = pieces.some(
-      (piece) => namesQualification(piece) && !/, [A-Z]{2}$/.test(piece),
-    );
-    const fallbackTopic = pieces.some(namesJob) ? 'experience' : section.topic;
-    const topic = isDegree ? 'education' : fallbackTopic;
+  if (!section.lines.some(({ text }) => findPeriod(text))) return [section];
+  const { leadingLines, entries } = findJobEntries(section.lines);
+  const sections: Section[] = [{ ...section, lines: leadingLines }];
+  for (const entry of entries) {
+    const topic = inferTopic(entry, sections.at(-1)?.topic) ?? section.topic;
     if (sections.at(-1)?.topic !== topic) sections.push({ ...section, topic, lines: [] });
-    for (const line of [...header, ...body]) sections.at(-1)?.lines.push(line);
+    for (const line of [...entry.header, ...entry.body]) sections.at(-1)?.lines.push(line);
   }
   return sections.length > 1 ? sections : [section];
 }
@@ -55,12 +64,34 @@ function readSection({ topic, heading, lines }: Section): Partial<Career> {
   }
 }
 
-/** What a CV's lines say, whichever kind of file they came from. */
+/** Returns a note for each entry date that loses its month because the date order is unknown. */
+function describeAmbiguousDates(sections: readonly Section[]): string[] {
+  const dates = sections
+    .filter(({ topic }) => DATED_TOPICS.includes(topic))
+    .flatMap(({ topic, lines }) => {
+      const ambiguousLines = lines.filter(({ text }) => findAmbiguousDates(text).length > 0);
+      return classifyLines(ambiguousLines).filter(({ period }) => topic !== 'experience' || period);
+    })
+    .flatMap(({ text }) => findAmbiguousDates(text));
+  return [...new Set(dates)].map(
+    (date) =>
+      `In “${date}”, either number could be the month, so only the year was kept. Edit that item to add the month.`,
+  );
+}
+
+/** Parses the lines of a CV from any file format. */
 export function readCv(lines: readonly CvLine[]): Career {
-  const sections = sectionsOf(lines).flatMap(extractUnheadedEntries);
-  const linesAbout = (wanted: Section['topic']): CvLine[] =>
-    sections.flatMap((section) => (section.topic === wanted ? section.lines : []));
-  const contact = readContact(linesAbout('contact'));
-  const summary = [...contact.prose, ...linesAbout('summary').map(sentenceOf)].join('\n');
-  return joinCareers([contact, { profile: { summary } }, ...sections.map(readSection)]);
+  const dateOrder = inferDateOrder(lines.map(sentenceOf).join('\n'));
+  const sections = sectionsOf(lines)
+    .flatMap(extractUnheadedEntries)
+    .map((section) => ({
+      ...section,
+      lines: section.lines.map((line) => ({ ...line, dateOrder })),
+    }));
+  const getLines = (topic: Topic): CvLine[] =>
+    sections.flatMap((section) => (section.topic === topic ? section.lines : []));
+  const contact = readContact(getLines('contact'));
+  const summary = [...contact.prose, ...getLines('summary').map(sentenceOf)].join('\n');
+  const problems = dateOrder ? [] : describeAmbiguousDates(sections);
+  return joinCareers([contact, { profile: { summary }, problems }, ...sections.map(readSection)]);
 }

@@ -34,7 +34,7 @@ function isSkillName(text: string): boolean {
 }
 
 /** Returns the prefix that labels a list. A colon, a tab or a change of font ends it. */
-function findGroupLabel({ text, lead }: CvLine): string {
+function findGroupLabel({ text, leads: [lead] = [] }: CvLine): string {
   const punctuatedLabel = GROUP_LABEL.exec(text)?.[0];
   if (punctuatedLabel) return punctuatedLabel;
   if (!lead || lead.includes(',') || !text.startsWith(lead)) return '';

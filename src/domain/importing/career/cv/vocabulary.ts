@@ -27,6 +27,15 @@ const TITLES =
   handyman landscaper mason mover optician optometrist orderly phlebotomist plasterer postman
   proofreader radiographer ranger realtor reviewer roofer runner scribe soldier sonographer stocker
   scholar staff visitor storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
+  admin participant actor actress aesthetician announcer appraiser arborist artisan barback barman barmaid beautician
+  biller boilermaker cabinetmaker cadet chaplain chauffeur checker choreographer coder collector
+  companion composer constable corporal custodian decorator demonstrator detailer detective
+  dispenser doula draftsman emt esthetician expeditor fabricator farmer farmhand finisher fundraiser
+  glazier groomer hand hairstylist hca interviewer invigilator keeper lineman loader locksmith lvn
+  maid maker masseur minister moderator musician negotiator paraprofessional pastor performer
+  pipefitter preceptor preparer presenter processor proctor promoter proprietor referee rigger salesman
+  saleswoman scaffolder scheduler seamstress seller shopper sitter sommelier sorter stewardess
+  storeman ta telemarketer tiler transcriptionist umpire veterinarian washer waitstaff warehouseman
   directeur gerente ingeniero praktikant praktikum responsable stagiaire werkstudent`);
 const TITLE_ENDING =
   /(?:ologist|therapist|strator|ician|ographer|(?:entwickler|berater|leiter|ingenieur|arbeiter|referent)(?:in|e)?)$/;
@@ -40,7 +49,9 @@ const ORGANISATIONS = wordSet(`agency airport alliance bakery federation superma
   consulting council county district enterprises foundation government group holdings hospital hotel
   industries infotech international lab laboratories laboratory labs library ministry motors museum
   navy nhs partners pharmacy restaurant services society solutions stores studio studios systems
-  technologies trust ventures`);
+  technologies trust ventures bistro brewery brothers casino diner grill healthcare homes hospice hotels
+  inn kitchens lodge market mart nursery pizza pizzeria pub realty resort salon schools tavern
+  theater theatre township`);
 const SCHOOL =
   /\b(?:univ(?:ersi\w+)?|colleges?|school|institut[eo]?|academy|poly?techni\w+|politecnico|conservato\w+|seminary|\w*schule|ecole|escuela|lycee|gymnasium|vidyalaya|sixth form|secondary$|[in]?iit|nit|mit|uc|ucla?|eth|tu)\b/;
 const DEPARTMENTS = wordSet(`accounting accounts analytics audit backend business communications
@@ -49,7 +60,7 @@ const DEPARTMENTS = wordSet(`accounting accounts analytics audit backend busines
   people planning platform procurement product quality relations research resources risk sales
   science security software strategy success support tax team technology web and
   advisory assurance banking clinical cloud corporate department division emergency financial
-  icu industry practice regulatory services unit`);
+  icu industry practice regulatory services unit administration housekeeping maintenance reception retail returns service warehouse entry`);
 
 function wordsIn(text: string): string[] {
   return (
@@ -59,8 +70,12 @@ function wordsIn(text: string): string[] {
   );
 }
 
+function isTitleWord(word: string): boolean {
+  return TITLES.has(word) || TITLE_ENDING.test(word);
+}
+
 export function namesJob(text: string): boolean {
-  return wordsIn(text).some((word) => TITLES.has(word) || TITLE_ENDING.test(word));
+  return wordsIn(text).some(isTitleWord);
 }
 
 export function namesSchool(text: string): boolean {
@@ -86,15 +101,22 @@ export function isDepartment(text: string): boolean {
   return wordsIn(text).every((word) => DEPARTMENTS.has(word));
 }
 
-/** Above zero for what reads as a job's title, and below zero for an employer's name. */
-export function titleScore(text: string): number {
-  // The last word before any "of" or bracket says what a name is: Bank Manager, or Head Start Trust.
-  const [main = ''] = text.split(/ (?:of|for|[-–—]) |[,(]/i);
-  const noun = wordsIn(main).at(-1) ?? '';
+/** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */
+export function scoreTitle(text: string): number {
+  // The last word before a preposition or a bracket decides: "Bank Manager", but "Head Start Trust".
+  const [mainPhrase = ''] = text.split(/ (?:of|for|in|[-–—]) |[,(]/i, 1);
+  const noun = wordsIn(mainPhrase).at(-1) ?? '';
+  const words = wordsIn(text);
+  const hasRankOrDepartment = words.some((word) => RANKS.has(word)) || isDepartment(text);
   return (
-    3 * (Number(namesJob(noun)) - Number(namesOrganisation(noun))) +
-    2 * Number(namesJob(text)) +
-    Number(wordsIn(text).some((word) => RANKS.has(word)) || isDepartment(text)) -
+    3 * (Number(isTitleWord(noun)) - Number(namesOrganisation(noun))) +
+    2 * Number(words.some(isTitleWord)) +
+    Number(hasRankOrDepartment) -
     Number(namesOrganisation(text))
   );
+}
+
+/** True if the main noun of `text` is a known job title. */
+export function isJobTitle(text: string): boolean {
+  return scoreTitle(text) > 2;
 }

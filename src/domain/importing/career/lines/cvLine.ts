@@ -1,3 +1,5 @@
+import type { DateOrder } from '../cv/numericDates';
+
 /** One paragraph of a CV, whatever its format. What stands side by side is parted by tabs. */
 export interface CvLine {
   text: string;
@@ -6,11 +8,15 @@ export interface CvLine {
   look?: string;
   /** In points. */
   size?: number;
-  /** The opening words, where they are set differently from the rest. */
-  lead?: string;
+  /** For each change of font, the text before it. */
+  leads?: string[];
   /** Where its hyperlinks go. */
   links?: string[];
+  /** The order of day and month in the document's numeric dates, if any of them proves it. */
+  dateOrder?: DateOrder;
 }
+
+export const MAX_LEAD_COUNT = 5;
 
 const LIGATURES = /[\uFB00-\uFB06]/g;
 const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]|\uFE0F/g;

@@ -21,6 +21,8 @@ const HANGING_INDENT = 2;
 const MIN_UNWRAPPED_GAP = 12;
 /** A line this short may be the longest of its kind without having been wrapped. */
 const SHORTEST_FULL_LINE = 45;
+/** In points. LinkedIn sets an employer only half a point larger than the title below it. */
+const SIZE_TOLERANCE = 0.3;
 const TALLEST_PAGE = 14_400;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
@@ -55,6 +57,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number):
   const wordWidth = ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
   const isFull = line.right + wordWidth > rightMargin;
   if (isBullet) return isFull;
+  if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
   if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
   return isFull && line.text.length >= SHORTEST_FULL_LINE && !endsSentence(line.text);
@@ -136,7 +139,7 @@ function lineOf(row: readonly Phrase[]): CvLine[] {
   return cvLine(restoreLigatures(row.map(({ text }) => text).join('\t')), {
     look: `${first.font},${Math.round(first.size)}`,
     size: first.size,
-    lead: first.lead && tidy(first.lead),
+    leads: row.flatMap(({ leads }) => leads.map(tidy)),
     links: row.flatMap(({ links }) => links),
   });
 }

@@ -1,4 +1,4 @@
-import { startsWithBullet } from './cvLine';
+import { MAX_LEAD_COUNT, startsWithBullet } from './cvLine';
 
 /** A run of text in one font. Positions are points from the page's top left corner. */
 export interface PdfRun {
@@ -22,7 +22,7 @@ export interface Phrase extends PlacedRun {
   /** Where the words begin, after any bullet mark. */
   indent: number;
   lastFont: string;
-  lead?: string;
+  leads: string[];
 }
 
 export type Row = Phrase[];
@@ -39,7 +39,7 @@ function isLoneMark(text: string): boolean {
 }
 
 function phraseFrom(run: PlacedRun): Phrase {
-  return { ...run, indent: run.left, lastFont: run.font };
+  return { ...run, indent: run.left, lastFont: run.font, leads: [] };
 }
 
 function extended(phrase: Phrase, run: PlacedRun): Phrase | undefined {
@@ -58,7 +58,7 @@ function extended(phrase: Phrase, run: PlacedRun): Phrase | undefined {
     turn: run.turn,
     isIcon: false,
     lastFont: run.font,
-    lead: phrase.lead ?? (changesFont ? phrase.text : undefined),
+    leads: changesFont ? [...phrase.leads, phrase.text].slice(0, MAX_LEAD_COUNT) : phrase.leads,
     links: run.links.length > 0 ? [...phrase.links, ...run.links] : phrase.links,
   };
 }

@@ -1,6 +1,6 @@
 import { topicOf } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { cvLine, tidy, type CvLine } from './cvLine';
+import { cvLine, MAX_LEAD_COUNT, tidy, type CvLine } from './cvLine';
 import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
@@ -35,10 +35,22 @@ function lookOf(run: WordElement): string {
   return [run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join();
 }
 
+function hasLetters(run: WordElement): boolean {
+  return /\p{L}/u.test(textOf(run));
+}
+
+/** Returns the text of `runs` before each change of font. */
+function findLeads(runs: readonly WordElement[]): string[] {
+  const wordRuns = runs.filter(hasLetters);
+  return wordRuns
+    .filter((run, index) => lookOf(run) !== lookOf(wordRuns[index - 1] ?? run))
+    .slice(0, MAX_LEAD_COUNT)
+    .map((run) => tidy(runs.slice(0, runs.indexOf(run)).map(textOf).join('')));
+}
+
 function paragraphLines(paragraph: WordElement): CvLine[] {
   const runs = descendants(paragraph, 'run');
-  const [first, ...later] = runs.filter((run) => /\p{L}/u.test(textOf(run)));
-  const firstUnlike = first && later.find((run) => lookOf(run) !== lookOf(first));
+  const first = runs.find(hasLetters);
   const styleName = paragraph.styleName ?? '';
   const [opening = '', ...afterBreaks] = textOf(paragraph).trim().split('\n');
   return [
@@ -46,7 +58,7 @@ function paragraphLines(paragraph: WordElement): CvLine[] {
       bullet: Boolean(paragraph.numbering) || /bullet/i.test(styleName),
       look: first && `${styleName},${lookOf(first)}`,
       size: first?.fontSize ?? undefined,
-      lead: firstUnlike && tidy(runs.slice(0, runs.indexOf(firstUnlike)).map(textOf).join('')),
+      leads: findLeads(runs),
       links: descendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
     }),
     ...afterBreaks.flatMap((text) => cvLine(text)),

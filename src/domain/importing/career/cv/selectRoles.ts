@@ -1,0 +1,84 @@
+import type { RoleField } from './fieldLabels';
+import type { RoleCandidate } from './roleCandidates';
+import { findSharedEmployer, type Role } from './sharedEmployer';
+
+/** The best sequence of roles that ends in `role`. */
+interface Path {
+  role: Role;
+  score: number;
+  previous?: Path;
+}
+
+/** Bonuses for an entry that repeats the layout of the entry above it. */
+const LAYOUT_SCORES = {
+  sameLine: 0.75,
+  sameFont: 0.5,
+  sameSeparator: 1,
+  sameOrder: 0.75,
+  sameDistance: 1.25,
+  sharedEmployer: 4.75,
+};
+
+function isTitleFirst({ title, employer }: Role): boolean | undefined {
+  if (!title || !employer) return undefined;
+  const { line, lineIndex } = title.first;
+  if (lineIndex !== employer.first.lineIndex) return lineIndex < employer.first.lineIndex;
+  return line.text.indexOf(title.first.text) < line.text.indexOf(employer.first.text);
+}
+
+function getLineDistance({ title, employer }: Role): number | undefined {
+  return title && employer && employer.first.lineIndex - title.first.lineIndex;
+}
+
+function scoreFieldLayout(field: RoleField, previous: Role, role: Role): number {
+  const [above, below] = [previous[field]?.first, role[field]?.first];
+  if (!above || !below) return 0;
+  const isSameLine = above.lineIndex - previous.anchorIndex === below.lineIndex - role.anchorIndex;
+  return (
+    (isSameLine ? LAYOUT_SCORES.sameLine : 0) +
+    (above.line.look === below.line.look ? LAYOUT_SCORES.sameFont : 0) +
+    (above.separator === below.separator ? LAYOUT_SCORES.sameSeparator : 0)
+  );
+}
+
+function scoreLayout(previous: Role, role: Role): number {
+  const isRepeated = (getValue: (role: Role) => unknown): boolean =>
+    getValue(role) !== undefined && getValue(role) === getValue(previous);
+  return (
+    scoreFieldLayout('title', previous, role) +
+    scoreFieldLayout('employer', previous, role) +
+    (isRepeated(isTitleFirst) ? LAYOUT_SCORES.sameOrder : 0) +
+    (isRepeated(getLineDistance) ? LAYOUT_SCORES.sameDistance : 0) +
+    (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0)
+  );
+}
+
+function extendPath(previous: Path, candidate: RoleCandidate): Path {
+  const sharedEmployer = findSharedEmployer(previous.role, candidate);
+  const role = sharedEmployer ? { ...candidate, sharedEmployer } : candidate;
+  return { role, previous, score: previous.score + role.score + scoreLayout(previous.role, role) };
+}
+
+function findBestPath(paths: readonly Path[]): Path | undefined {
+  const maxScore = Math.max(...paths.map(({ score }) => score));
+  return paths.find(({ score }) => score === maxScore);
+}
+
+/**
+ * Selects one candidate for each entry with the Viterbi algorithm. No two headers share a line,
+ * and a repeated layout scores higher, so entries with known words decide the others.
+ */
+export function selectRoles(candidatesByEntry: readonly RoleCandidate[][]): Role[] {
+  const [firstCandidates = [], ...laterCandidates] = candidatesByEntry;
+  let paths = firstCandidates.map((role): Path => ({ role, score: role.score }));
+  for (const candidates of laterCandidates) {
+    const previousPaths = paths;
+    paths = candidates.flatMap((candidate) => {
+      const compatible = previousPaths.filter(({ role }) => role.endIndex <= candidate.startIndex);
+      return findBestPath(compatible.map((path) => extendPath(path, candidate))) ?? [];
+    });
+  }
+  const roles: Role[] = [];
+  for (let path = findBestPath(paths); path; path = path.previous) roles.push(path.role);
+  return roles.reverse();
+}
