@@ -87,6 +87,7 @@ describe('title, employer and start date', () => {
     ['employer', 'Data Analyst\t2019 - 2021\n• Ran reports'],
     ['employer', '2019 - 2021\tVolunteer: part of a food buying group for students'],
     ['employer', 'Babysitter - Elkton, MD\t2019 - 2021'],
+    ['employer', 'Stay at home parent\t2019 - 2021'],
     ['employer', 'Resident Assistant (RA)\t2019 - 2021'],
     ['employer', 'Private Tutor\t2019 - 2021\nOtley, UK'],
     ['startDate', 'Data Analyst, Northwind Ltd\n• Ran reports'],
@@ -177,6 +178,13 @@ describe('a job’s text', () => {
     expect(parseBody('Ran the weekly reports • Trained all new staff').bullets).toEqual([
       'Ran the weekly reports',
       'Trained all new staff',
+    ]);
+  });
+
+  it('keeps an undated line that mentions a title', () => {
+    expect(parseBody('• Cut costs\nTest Lab Technician').bullets).toEqual([
+      'Cut costs',
+      'Test Lab Technician',
     ]);
   });
 

@@ -3,7 +3,7 @@ import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { namesGrade, namesQualification, splitField } from './degrees';
 import { classifyLine } from './entryLines';
 import type { Period } from './periods';
-import { clausesOf, isProse, trimMarks } from './pieces';
+import { splitClauses, isProse, trimMarks } from './pieces';
 import { isPlace, splitPlace } from './places';
 import { namesSchool } from './vocabulary';
 
@@ -39,7 +39,7 @@ function slotOf(text: string): Slot | undefined {
 function factsIn(piece: string): Fact[] {
   const whole = namesQualification(piece) && !piece.includes(' ') ? piece : splitPlace(piece).name;
   const starts: { slot?: Slot; start: number }[] = [];
-  for (const { text, start } of clausesOf(whole)) {
+  for (const { text, start } of splitClauses(whole)) {
     const slot = slotOf(text);
     const last = starts.at(-1);
     if (!last || (slot && slot !== last.slot)) starts.push({ slot, start });
@@ -56,7 +56,7 @@ function isFull(study: Study): boolean {
 
 /** Beside a bare "PhD", what follows the institution's name is the field. */
 function fieldAfterName({ institution = '', qualification = '' }: Study): [string, string?] {
-  const last = clausesOf(institution).at(-1);
+  const last = splitClauses(institution).at(-1);
   if (
     !last?.start ||
     namesSchool(last.text) ||
@@ -103,7 +103,7 @@ function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
 
   const phrase = text.replace(/\.$/, '');
   const [firstWord = ''] = phrase.split(' ', 1);
-  const hasProse = clausesOf(phrase).some((clause) => isProse(clause.text));
+  const hasProse = splitClauses(phrase).some((clause) => isProse(clause.text));
   return { facts: namesQualification(firstWord) && !hasProse ? factsIn(phrase) : [] };
 }
 

@@ -19,7 +19,7 @@ const IDLE_LABEL = /^(?:dates?|duration|period|years?|location|city|country|from
 const ANNOTATION =
   /^(?:https?:|www\.|business\W{1,3}(?:or )?sector|name of unit|\S{1,64}@\w+\.|(?:e-?mail|website|links?|phone|tel)(?::|$|\s\S*[@.\d])|(?:tech\w*|tool\w*|stack|skills|environment|client|project|report\w* to|reason for|salary|hours)\b[\w ]{0,12}:)/i;
 const REFEREE_OR_PHONE =
-  /^(?:(?:supervisor|advis[eo]r)(?: name)?[:-] (?!.*\b(?:19|20)\d\d\b)|\(?\+?\d{2,3}[ ).-][\d ().-]{7,15}$)/i;
+  /^(?:(?:supervisor|advis[eo]r|principal investigator)(?: name)?[:-] (?!.*\b(?:19|20)\d\d\b)|\(?\+?\d{2,3}[ ).-][\d ().-]{7,15}$)/i;
 const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
 const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;

@@ -7,7 +7,6 @@ import { isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabula
 export type Separator =
   'line' | 'gap' | 'at' | 'as' | 'dash' | 'comma' | 'bracket' | 'slash' | 'preposition' | 'space';
 
-/** A range of `piece` that is never split further. Titles and employers are runs of segments. */
 interface TextRange {
   separator: Separator;
   hasFontChange?: boolean;
@@ -15,6 +14,7 @@ interface TextRange {
   end: number;
 }
 
+/** A range of `piece` that is never split further. Titles and employers are runs of segments. */
 export interface Segment extends TextRange {
   text: string;
   piece: string;
@@ -28,7 +28,7 @@ export interface Segment extends TextRange {
 }
 
 const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
-  ['at', /,? (?:[-–—] )?(?:[Aa]t |AT |bei |chez |@ ?)/],
+  ['at', /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |bei |chez |@ ?)/],
   ['as', /,? as (?:an? )?/],
   ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- |[:;] |(?<=\p{Ll}{5})\. /u],
   ['comma', / ?,(?!\d) ?/],

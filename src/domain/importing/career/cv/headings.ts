@@ -15,7 +15,7 @@ export type Topic =
 const TOPIC_WORDS: [Topic, string][] = [
   [
     'experience',
-    `experience experiance employment employement history positions appointments internships volunteering volunteer
+    `experience experiance expierience expereince employment employement history positions appointments internships volunteering volunteer
      voluntary leadership placements jobs roles berufserfahrung werdegang praktika experiencia
      esperienza werkervaring`,
   ],

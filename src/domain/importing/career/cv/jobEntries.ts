@@ -1,6 +1,6 @@
 import type { CvLine } from '../lines/cvLine';
 import { classifyLine, classifyLines, isAnnotation, type EntryLine } from './entryLines';
-import { isPlaceLine } from './headerSegments';
+import { isPlaceLine, type Separator } from './headerSegments';
 import type { Period } from './periods';
 import { isProse, piecesOf } from './pieces';
 import { findRoleCandidates } from './roleCandidates';
@@ -15,6 +15,7 @@ export interface JobEntry {
   body: EntryLine[];
 }
 
+const WEAK_SEPARATORS: Separator[] = ['space', 'slash', 'preposition', 'as'];
 const MAX_SENTENCE_LENGTH = 120;
 const MAX_BULLETED_TITLE_LENGTH = 40;
 const MAX_UNDATED_HEADER_LINE_COUNT = 3;
@@ -46,7 +47,13 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
   });
 }
 
-/** Finds jobs without dates between two headers: a known title and an employer above a description. */
+/** True if `role` has a known title and an employer, and neither follows a weak separator. */
+function isExplicitRole({ title, employer }: Role): boolean {
+  if (!title || !employer || !isJobTitle(title.text)) return false;
+  return [title, employer].every(({ first }) => !WEAK_SEPARATORS.includes(first.separator));
+}
+
+/** Finds jobs without dates in the lines from `gapStart` up to `gapEnd`. */
 function findUndatedRoles(lines: readonly EntryLine[], gapStart: number, gapEnd: number): Role[] {
   const roles: Role[] = [];
   for (let index = gapStart; index < gapEnd; index += 1) {
@@ -58,7 +65,7 @@ function findUndatedRoles(lines: readonly EntryLine[], gapStart: number, gapEnd:
         endIndex <= maxEndIndex &&
         lines.slice(startIndex, endIndex).every(({ isHeader }) => isHeader),
     );
-    if (role?.employer && isJobTitle(role.title?.text ?? '')) roles.push(role);
+    if (role && isExplicitRole(role)) roles.push(role);
   }
   return roles;
 }

@@ -1,16 +1,12 @@
 import { isLegalForm } from './vocabulary';
 
-export interface Clause {
+interface Clause {
   text: string;
   start: number;
 }
 
 const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
-const CLAUSE_BREAKS = {
-  commasAndDashes: /(?:[,;:] | [-–—]{1,2} |[–—]|(?<=\p{L})(?:- |,))(?![^()]{0,80}\))/gu,
-  slashes: / \/ /g,
-  all: /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,–—-]*/gu,
-};
+const CLAUSE_SEPARATOR = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,–—-]*/gu;
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
 const SMALL_WORDS =
   /^(?:a|an|and|as|at|de|del|der|di|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
@@ -41,19 +37,19 @@ export function piecesOf(text: string): string[] {
     .filter((piece) => /[\p{L}\p{N}]/u.test(piece));
 }
 
-/** What commas, dashes and brackets part within a piece. "Contoso, Inc." is one clause. */
-export function clausesOf(piece: string, breaks: keyof typeof CLAUSE_BREAKS = 'all'): Clause[] {
+/** Splits `piece` at commas, dashes and brackets. "Contoso, Inc." is one clause. */
+export function splitClauses(piece: string): Clause[] {
   const clauses: Clause[] = [];
   let start = 0;
-  for (const { index, 0: mark } of [
-    ...piece.matchAll(CLAUSE_BREAKS[breaks]),
+  for (const { index, 0: separator } of [
+    ...piece.matchAll(CLAUSE_SEPARATOR),
     { index: piece.length, 0: '' },
   ]) {
     const text = piece.slice(start, index).trim();
     const last = clauses.at(-1);
     if (text && last && isLegalForm(text)) last.text = piece.slice(last.start, index).trim();
     else if (text) clauses.push({ text, start });
-    start = index + mark.length;
+    start = index + separator.length;
   }
   return clauses;
 }

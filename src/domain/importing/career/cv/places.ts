@@ -1,9 +1,9 @@
 import { fold } from '../../../../utils/text';
-import { clausesOf, trimMarks } from './pieces';
+import { splitClauses, trimMarks } from './pieces';
 import { CITIES, REGIONS, STATE_CODES } from './placeNames';
 import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
 
-export interface Placed {
+interface Placed {
   /** Empty when the text is only a place. */
   name: string;
   place?: string;
@@ -31,7 +31,7 @@ const isState = (text: string): boolean => STATE_CODES.has(bare(text));
 const isRegion = (text: string): boolean => isState(text) || REGIONS.has(fold(bare(text)));
 const isCity = (text: string): boolean => CITIES.has(fold(bare(text)));
 
-export function couldBeTown(text: string): boolean {
+function couldBeTown(text: string): boolean {
   return (
     /^[\p{L}.'’-]+( [\p{L}.'’-]+){0,2}$/u.test(text) && !namesJob(text) && !namesOrganisation(text)
   );
@@ -45,7 +45,7 @@ function cityAtEnd(text: string): string | undefined {
 
 /** Parts "Contoso, Ithaca, NY" into a name and the place that follows it. */
 export function splitPlace(text: string): Placed {
-  const clauses = clausesOf(text);
+  const clauses = splitClauses(text);
   const textAt = (index: number): string => clauses[index]?.text ?? '';
   if (clauses.length === 2 && isCity(textAt(0)) && couldBeTown(textAt(1)))
     return { name: '', place: text };
@@ -122,8 +122,8 @@ export function scorePlace(text: string, before: string, after: string): number 
   if (isPlace(name + after.split(/ [-–—] /, 1).join()))
     return followsComma || after.startsWith(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
   if (isDepartment(name)) return PLACE_SCORES.none;
-  const precedesRegion = after.startsWith(',') && isRegion(clausesOf(after)[0]?.text ?? '');
-  const previousClause = followsComma ? (clausesOf(before).at(-1)?.text ?? '') : '';
+  const precedesRegion = after.startsWith(',') && isRegion(splitClauses(after)[0]?.text ?? '');
+  const previousClause = followsComma ? (splitClauses(before).at(-1)?.text ?? '') : '';
   if (precedesRegion)
     return namesJob(previousClause) || name.includes(' ')
       ? PLACE_SCORES.likely

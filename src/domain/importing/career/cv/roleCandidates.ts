@@ -14,6 +14,9 @@ export interface RoleCandidate {
   score: number;
 }
 
+/** An element is undefined beyond the start or the end of the section. */
+type Neighbors = (EntryLine | undefined)[];
+
 const MAX_LINES_PER_SIDE = 4;
 const MAX_CANDIDATE_COUNT = 16;
 const COSTS = {
@@ -27,31 +30,30 @@ const COSTS = {
   skippedSentence: 3,
 };
 
-/** Counts the lines next to the anchor, in `direction`, before the first bullet or date. */
-function countNearbyLines(
+/** Returns the lines above (`direction` -1) or below (1) the anchor, nearest first. */
+function getNeighbors(
   lines: readonly EntryLine[],
   anchorIndex: number,
   direction: 1 | -1,
-): number {
-  for (let count = 0; count < MAX_LINES_PER_SIDE; count += 1) {
-    const line = lines[anchorIndex + direction * (count + 1)];
-    if (!line || line.period || (line.bullet && !line.isHeader)) return count;
-  }
-  return MAX_LINES_PER_SIDE;
+): Neighbors {
+  return Array.from(
+    { length: MAX_LINES_PER_SIDE },
+    (_value, index) => lines[anchorIndex + direction * (index + 1)],
+  );
 }
 
-/** Counts the header lines next to the anchor, in `direction`, that no other entry can use. */
-function countUnsharedLines(
-  lines: readonly EntryLine[],
-  anchorIndex: number,
-  direction: 1 | -1,
-): number {
-  for (let count = 0; count < MAX_LINES_PER_SIDE; count += 1) {
-    const line = lines[anchorIndex + direction * (count + 1)];
-    if (!line?.isHeader) return count;
-    if (line.period) break;
-  }
-  return 0;
+/** Counts the `neighbors` before the first bullet or date. */
+function countUsableLines(neighbors: Neighbors): number {
+  const index = neighbors.findIndex(
+    (line) => !line || line.period !== undefined || (line.bullet && !line.isHeader),
+  );
+  return index < 0 ? neighbors.length : index;
+}
+
+/** Counts the nearest header lines in `neighbors`, or returns 0 if another entry can use them. */
+function countUnsharedLines(neighbors: Neighbors): number {
+  const index = neighbors.findIndex((line) => !line?.isHeader || line.period);
+  return index < 0 || neighbors[index]?.period ? 0 : index;
 }
 
 /** Returns the cost of the `segments` that are neither in `fields` nor a place. */
@@ -80,12 +82,14 @@ export function findRoleCandidates(
   lines: readonly EntryLine[],
   anchorIndex: number,
 ): RoleCandidate[] {
-  const windowStart = anchorIndex - countNearbyLines(lines, anchorIndex, -1);
+  const above = getNeighbors(lines, anchorIndex, -1);
+  const below = getNeighbors(lines, anchorIndex, 1);
+  const windowStart = anchorIndex - countUsableLines(above);
   const segments = lines
-    .slice(windowStart, anchorIndex + countNearbyLines(lines, anchorIndex, 1) + 1)
+    .slice(windowStart, anchorIndex + countUsableLines(below) + 1)
     .flatMap((line, index) => segmentLine(line, windowStart + index));
-  const unsharedStart = anchorIndex - countUnsharedLines(lines, anchorIndex, -1);
-  const unsharedEnd = anchorIndex + 1 + Math.min(countUnsharedLines(lines, anchorIndex, 1), 1);
+  const unsharedStart = anchorIndex - countUnsharedLines(above);
+  const unsharedEnd = anchorIndex + 1 + Math.min(countUnsharedLines(below), 1);
 
   const createCandidate = (title?: FieldCandidate, employer?: FieldCandidate): RoleCandidate => {
     const fields = [title ?? [], employer ?? []].flat();

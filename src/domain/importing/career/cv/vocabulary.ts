@@ -27,7 +27,7 @@ const TITLES =
   handyman landscaper mason mover optician optometrist orderly phlebotomist plasterer postman
   proofreader radiographer ranger realtor reviewer roofer runner scribe soldier sonographer stocker
   scholar staff visitor storekeeper tailor typist usher valet videographer warden analista analyste assistante chargee desarrollador developpeur
-  admin participant actor actress aesthetician announcer appraiser arborist artisan barback barman barmaid beautician
+  admin participant homemaker parent mom mum dad actor actress aesthetician announcer appraiser arborist artisan barback barman barmaid beautician
   biller boilermaker cabinetmaker cadet chaplain chauffeur checker choreographer coder collector
   companion composer constable corporal custodian decorator demonstrator detailer detective
   dispenser doula draftsman emt esthetician expeditor fabricator farmer farmhand finisher fundraiser
@@ -91,10 +91,6 @@ export function isLegalForm(text: string): boolean {
   const words = wordsIn(text);
   const isStateCode = /^(CO|NV|AB|SA)$/.test(text);
   return words.length > 0 && !isStateCode && words.every((word) => LEGAL_FORMS.has(word));
-}
-
-export function hasLegalForm(text: string): boolean {
-  return /\b(?:inc|ltd|limited|llc|llp|plc|gmbh|corp|corporation)\b\.?(?:$|,| [-–(])/i.test(text);
 }
 
 export function isDepartment(text: string): boolean {
