@@ -206,3 +206,17 @@ it('finds a job with an unknown title below a known one under an unknown heading
   );
   expect(jobs).toMatchObject([{ employer: 'Northwind' }, { employer: 'Fabrikam' }]);
 });
+
+it.each(['Healthcare Experience', 'Restaurant Experience'])(
+  '%s ends the education section',
+  (heading) => {
+    const findings = parseSection(
+      'Education',
+      `BSc Nursing, University of Otley\t2015 - 2018\n${heading}\nPorter, Northwind\t2019 - 2021`,
+    );
+    expect(findings).toMatchObject([
+      { kind: 'education' },
+      { kind: 'experience', title: 'Porter' },
+    ]);
+  },
+);

@@ -9,6 +9,8 @@ type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic
 /** Words that are seldom anything but a heading, however they are set. */
 const SURE_HEADING =
   /experience|employment|history|education|qualifications|skills|certifications|references|referees|hobbies|honou?rs|aboutme/i;
+/** "Hospital Experience" is a heading, although it contains a word for an organisation. */
+const HEADING_ENDING = / (?:experience|attended)$/i;
 const MOST_WORDS = 5;
 
 function isSure({ words }: Candidate): boolean {
@@ -56,7 +58,8 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
     const { line, words, style } = candidate;
     const isShort = words.split(' ').length <= MOST_WORDS && /^[^\d,.|@]+$/.test(words);
     if (!isShort || !standsAlone(candidate)) return undefined;
-    const topic = namesOrganisation(words) || namesJob(words) ? undefined : looseTopicOf(words);
+    const isName = (namesOrganisation(words) || namesJob(words)) && !HEADING_ENDING.test(words);
+    const topic = isName ? undefined : looseTopicOf(words);
     if (!styles.has(style)) return /^(work|employment) history/i.test(words) ? topic : undefined;
     if (!isStyleDistinctive)
       return /\b(Experience|EXPERIENCE|History)\b/.test(words) ? topic : undefined;
