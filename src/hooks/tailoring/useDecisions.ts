@@ -10,6 +10,7 @@ import { selectAcceptableReorderings } from '../../domain/tailoring/reorderings'
 import { reviewOf, type Review } from '../../domain/tailoring/review';
 import { shelfState } from '../../store/recordsStore';
 import { dropDraft } from '../../sync/drafts';
+import { waitForServerRecords } from '../../sync/waitForServerRecords';
 import type { Cv } from '../../types/cv.types';
 import type { Identified, Shelf } from '../../types/records.types';
 import { confirm, notify } from '../feedback';
@@ -48,6 +49,7 @@ function getLoadedRecords<Item extends Identified>(collection: Shelf<Item>): Ite
 
 /** Calls `task` with the store's current CV and review, unless either has been deleted. */
 async function runReviewTask(cvId: string, runId: string, task: ReviewTask): Promise<void> {
+  await waitForServerRecords([shelves.cvs, shelves.tailorRuns, shelves.suggestions(runId)]);
   const cv = getLoadedRecords(shelves.cvs).find(({ id }) => id === cvId);
   const run = getLoadedRecords(shelves.tailorRuns).find(({ id }) => id === runId);
   if (cv && run) await task(cv, reviewOf(cv, run, getLoadedRecords(shelves.suggestions(runId))));
