@@ -9,6 +9,7 @@ import { startEmulators } from './emulators';
 import { localPath } from './paths';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { runScript, start } from './processes';
+import { copyPublicDirectory } from './publicDirectory';
 
 const SITE = `http://localhost:${DEV_SITE_PORT}`;
 const LABEL_WIDTH = 24;
@@ -65,6 +66,7 @@ runScript(async () => {
   connectAdmin(ports);
   await seedSampleAccounts();
 
+  copyPublicDirectory();
   const expo = start(
     'expo',
     ['start', 'dev', '--port', `${ports.site}`, lan ? '--lan' : '--localhost'],

@@ -10,27 +10,29 @@ import { startEmulators } from './emulators';
 import { localPath, ROOT } from './paths';
 import { chromiumPath, requireEmulatorTools, requireFreePorts } from './prerequisites';
 import { run } from './processes';
+import { copyPublicDirectory } from './publicDirectory';
 
-/** Builds the dev entry in production mode, and gives the folder. */
+/** Builds the dev entry in production mode, and returns the output directory. */
 async function buildSite(name: string): Promise<string> {
+  copyPublicDirectory();
   // Expo writes only inside the root that it builds.
-  const folder = join(ROOT, 'dev/.local', name, 'site');
-  await run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+  const siteDirectory = join(ROOT, 'dev/.local', name, 'site');
+  await run('expo', ['export', '--platform', 'web', '--output-dir', siteDirectory], {
     cwd: join(ROOT, 'dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  for (const file of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
-    const path = join(folder, file);
+  for (const file of readdirSync(siteDirectory, { recursive: true, encoding: 'utf8' })) {
+    const path = join(siteDirectory, file);
     if (/\.(m?js|html|css|ttf)$/.test(file))
       writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
   }
-  return folder;
+  return siteDirectory;
 }
 
 /** Serves a build as a static host should: gzipped, hashed files cached, any other path the app. */
-async function serveSite(folder: string, port: number): Promise<Server> {
+async function serveSite(siteDirectory: string, port: number): Promise<Server> {
   const server = createServer(
-    sirv(folder, {
+    sirv(siteDirectory, {
       single: true,
       gzip: true,
       dotfiles: true,
@@ -59,10 +61,10 @@ async function startStack(name: string, sitePort: number): Promise<string> {
   requireEmulatorTools();
   chromiumPath();
   await requireFreePorts(ports);
-  const [folder] = await Promise.all([
+  const [siteDirectory] = await Promise.all([
     buildSite(name),
     startEmulators({ workingDirectory: localPath(name), ports }),
   ]);
-  await serveSite(folder, sitePort);
+  await serveSite(siteDirectory, sitePort);
   return `http://${LOOPBACK}:${sitePort}`;
 }

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useForm,
@@ -49,7 +49,7 @@ export function useFormDraft<Values extends FieldValues, Output>({
   const [draft, setDraft] = useState(() => readDraft(draftKey, formDraftSchema));
   const [saves, setSaves] = useState(0);
   const form = useForm<Values, unknown, Output>({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { ...stored, ...draft?.base, ...draft?.edits } as DefaultValues<Values>,
   });
   const base = useRef<FieldValues>({ ...stored, ...draft?.base });

@@ -80,7 +80,8 @@ export const cvSectionsSchema = v.pipe(
   // With the wording that its sources repeat, this keeps a CV within one Firestore document.
   v.check(
     (sections) => sections.reduce((sum, { body }) => sum + body.length, 0) <= CV_LIMITS.allBodies,
-    `A CV holds at most ${CV_LIMITS.allBodies.toLocaleString('en')} characters.`,
+    // A function, because the first toLocaleString call would slow start-up.
+    () => `A CV holds at most ${CV_LIMITS.allBodies.toLocaleString('en')} characters.`,
   ),
 );
 

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
+import { patch } from '../../src/domain/records/changes';
+import { shelves } from '../../src/domain/records/shelves';
+import { withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { getOfflineBanner } from './support/editors';
 import { expect, testWithFaults as test } from './support/fixtures';
-import { button, field, text } from './support/locators';
+import { button, field, panel, text } from './support/locators';
 
 const getCard = (page: Page) => page.getByRole('group', { name: /Insight Analyst at Lamna/ });
 
@@ -121,13 +124,32 @@ test('a screen whose code did not load says so offline, and opens on reconnectin
   member,
 }) => {
   await page.route(/lazyScreens/, (route) => route.abort());
-  await member.open('/applications');
-  await expect(getCard(page)).toBeVisible();
+  await member.open('/evidence');
+  await expect(text(page, 'This could not be loaded')).toBeVisible();
   await context.setOffline(true);
-  await page.getByRole('link', { name: 'Evidence' }).click();
   await expect(text(page, 'Not available offline')).toBeVisible();
 
   await page.unroute(/lazyScreens/);
   await context.setOffline(false);
   await expect(page).toHaveTitle('Evidence · Meritfolio');
+});
+
+test('a decision made on a stale cached CV is saved on the current revision', async ({
+  page,
+  member,
+}) => {
+  await member.seed(withReadyRun());
+  await member.open('/cvs/tailored/review');
+  await waitUntilCached(page, 'cvs');
+  await waitUntilCached(page, 'tailorRuns/run/suggestions');
+  await page.goto('about:blank');
+  await member.seed([patch(shelves.cvs, 'tailored', { revision: 50 })]);
+
+  // The Firestore chunk is held back, so the click lands on cached records.
+  await page.route(/\/database-/, async (route) => {
+    await button(panel(page, 'Summary'), 'Accept').click();
+    await route.continue();
+  });
+  await page.goto('/cvs/tailored/review', { waitUntil: 'commit' });
+  await expect(text(page, '1 of 3 decided')).toBeVisible();
 });

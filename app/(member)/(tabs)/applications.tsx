@@ -1,1 +1,3 @@
-export { TrackerScreen as default } from '../../../src/components/applications/list/TrackerScreen';
+import { createLazyRoute } from '../../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('TrackerScreen');

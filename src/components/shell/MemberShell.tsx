@@ -5,7 +5,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
-import { useLazyScreens } from './createLazyRoute';
 import { OfflineBanner } from './OfflineBanner';
 import { Sidebar } from './Sidebar';
 
@@ -13,8 +12,6 @@ import { Sidebar } from './Sidebar';
 export function MemberShell(): ReactElement {
   const { wide } = useWindowClass();
   const offline = useOffline();
-  // Preloads the other screens, so that they open without delay and without a connection.
-  useLazyScreens();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       {wide && <Sidebar />}

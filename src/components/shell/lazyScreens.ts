@@ -1,4 +1,4 @@
-// Every screen except sign-in and the applications list, as one chunk. Expo moves any module that
+// Every screen that needs a signed-in user, as one chunk. Expo moves any module that
 // two lazy chunks share into the first load, so one chunk per route would enlarge it.
 import { AccountScreen } from '../account/AccountScreen';
 import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
@@ -8,6 +8,7 @@ import { PrivacyScreen } from '../account/PrivacyScreen';
 import { DetailScreen } from '../applications/detail/DetailScreen';
 import { AddRoleScreen } from '../applications/editor/AddRoleScreen';
 import { EditRoleScreen } from '../applications/editor/EditRoleScreen';
+import { TrackerScreen } from '../applications/list/TrackerScreen';
 import { CvsScreen } from '../cv/CvsScreen';
 import { NewCvScreen } from '../cv/NewCvScreen';
 import { CvEditorScreen } from '../cv/editor/CvEditorScreen';
@@ -50,6 +51,7 @@ export const LAZY_SCREENS = {
   ReviewScreen,
   SentCopyScreen,
   TailorSetupScreen,
+  TrackerScreen,
 };
 
 export type LazyScreens = typeof LAZY_SCREENS;

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type Control, type DefaultValues, type Path } from 'react-hook-form';
 import type * as v from 'valibot';
 import { toFormError, type Reauthentication } from '../../domain/account/passwordForms';
@@ -35,7 +35,7 @@ export function usePasswordForm<Values extends Reauthentication>({
   confirmRequest,
   sendRequest,
 }: Options<Values>): PasswordForm<Values> {
-  const form = useForm<Values>({ resolver: valibotResolver(schema), defaultValues });
+  const form = useForm<Values>({ resolver: standardSchemaResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
   const isDisabled = useOffline() || isBlocked || isSubmitting;
 

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { NO_ACCOUNT, signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
@@ -15,7 +15,7 @@ interface PasswordReset {
 export function usePasswordReset(typedEmail: string): PasswordReset {
   const [result, setResult] = useState<Pick<PasswordReset, 'sentTo' | 'problem'>>({});
   const form = useForm({
-    resolver: valibotResolver(resetRequestSchema),
+    resolver: standardSchemaResolver(resetRequestSchema),
     defaultValues: { email: typedEmail },
   });
 

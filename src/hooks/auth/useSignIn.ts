@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
@@ -17,7 +17,7 @@ export function useSignIn(): SignIn {
   const session = useSession();
   const [refusal, setRefusal] = useState<SignInProblem>();
   const form = useForm({
-    resolver: valibotResolver(credentialsSchema),
+    resolver: standardSchemaResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
   const busy = form.formState.isSubmitting || session.phase === 'verifying';

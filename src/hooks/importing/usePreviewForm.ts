@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
@@ -16,7 +16,7 @@ export function usePreviewForm<Values extends FieldValues, Output>(
   { validateOnMount = false } = {},
 ): Editor<Values, Output> {
   const form = useForm<Values, unknown, Output>({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues,
   });
   const { handleSubmit } = form;

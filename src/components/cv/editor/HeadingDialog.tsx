@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -15,7 +15,7 @@ interface Props {
   onClose: () => void;
 }
 
-const resolver = valibotResolver(
+const resolver = standardSchemaResolver(
   v.object({ heading: requiredText(CV_LIMITS.heading, 'Enter a heading.') }),
 );
 
