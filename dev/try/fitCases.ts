@@ -31,7 +31,7 @@ function itemsOf(kind: EvidenceKind) {
   return v.optional(v.array(item), []);
 }
 
-export const evidenceSchema = v.pipe(
+const evidenceSchema = v.pipe(
   v.object({
     experiences: itemsOf('experience'),
     achievements: itemsOf('achievement'),

@@ -10,6 +10,7 @@ import { field } from './support/locators';
 
 const EDIT_COUNT = 200;
 const AUTOSAVE_DELAY_MS = 700;
+const RETRY_DELAY_MS = 10_000;
 
 const STEPS = fc.sample(
   fc.record({
@@ -71,6 +72,7 @@ test('200 edits on two clients under seeded faults lose and duplicate nothing', 
     if (client.proxy.getFault()) {
       if (reloadsDuringFault) await client.page.reload();
       client.proxy.clearFault();
+      await client.page.clock.fastForward(RETRY_DELAY_MS);
       await expectTokensStoredOnceSaved(client, member);
     }
     const faultStarted = fault && client.proxy.injectFaultOnWrite(fault);

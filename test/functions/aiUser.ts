@@ -13,7 +13,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 export const db = getFirestore(initializeApp({ projectId: 'demo-meritfolio' }, 'ai-tests'));
 
 export const NOW = Date.parse('2027-03-20T12:00:00.000Z');
-export const PERIOD = '2027-03-15';
+const PERIOD = '2027-03-15';
 export const RESET_DATE = '2027-04-15';
 
 export const SUMMARY = 'Analyst who builds reports.';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { notify } from '../../hooks/feedback';
 import { IconButton } from '../layout/IconButton';
-import type * as calendar from './CalendarDialog';
+import type { CalendarDialog } from './CalendarDialog';
 import type { DateFieldProps } from './DateField.types';
 import { TextField } from './TextField';
 
@@ -11,10 +11,10 @@ export function DateField<Values extends FieldValues, Output>(
   props: DateFieldProps<Values, Output>,
 ): ReactElement {
   const { field } = useController({ control: props.control, name: props.name });
-  const [opened, setOpened] = useState<typeof calendar>();
+  const [calendar, setCalendar] = useState<{ CalendarDialog: typeof CalendarDialog }>();
 
-  const open = (): void => {
-    import('./CalendarDialog').then(setOpened, () =>
+  const openCalendar = (): void => {
+    import('./CalendarDialog').then(setCalendar, () =>
       notify('The calendar could not be loaded. Type the date instead.'),
     );
   };
@@ -25,14 +25,14 @@ export function DateField<Values extends FieldValues, Output>(
         {...props}
         placeholder="YYYY-MM-DD"
         autoComplete="off"
-        trailing={<IconButton icon="calendar" label="Open the calendar" onPress={open} />}
+        trailing={<IconButton icon="calendar" label="Open the calendar" onPress={openCalendar} />}
       />
-      {opened && (
-        <opened.CalendarDialog
+      {calendar && (
+        <calendar.CalendarDialog
           label={props.label}
           day={field.value ?? ''}
           onClose={(chosen) => {
-            setOpened(undefined);
+            setCalendar(undefined);
             if (chosen) field.onChange(chosen);
           }}
         />

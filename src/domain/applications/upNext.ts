@@ -14,7 +14,7 @@ function silenceOf(application: Application, silentSince: string): NextStep[] {
 }
 
 /** Returns steps in date order. An application yields a silence only if it has no pending step. */
-export function getNextSteps(applications: readonly Application[], today: string): NextStep[] {
+function getNextSteps(applications: readonly Application[], today: string): NextStep[] {
   const silentSince = daysAfter(today, -SILENT_AFTER_DAYS);
   const steps = applications.flatMap((application) => {
     const pending = pendingSteps(application, today);

@@ -2,8 +2,8 @@ import type { Word } from './keywords';
 
 const endOf = (word: Word): number => word.start + word.text.length;
 
-/** Whether only a space or a hyphen parts the two words. */
-export function adjoin(text: string, left: Word, right: Word): boolean {
+/** Whether `left` and `right` are separated by exactly one space or hyphen in `text`. */
+function areAdjacent(text: string, left: Word, right: Word): boolean {
   return right.start === endOf(left) + 1 && ' -'.includes(text.charAt(endOf(left)));
 }
 
@@ -12,7 +12,7 @@ export function phrasesOf(text: string, words: readonly Word[]): Word[][] {
   const phrases: Word[][] = [];
   words.forEach((word, index) => {
     const previous = words[index - 1];
-    if (previous && adjoin(text, previous, word)) phrases.at(-1)?.push(word);
+    if (previous && areAdjacent(text, previous, word)) phrases.at(-1)?.push(word);
     else phrases.push([word]);
   });
   return phrases;

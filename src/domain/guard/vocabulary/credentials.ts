@@ -36,7 +36,7 @@ export const CREDENTIAL_ABBREVIATIONS = wordSet(`
   lvn cna aprn crna ccrn cen emt acls bls pals atls tncc nrp lcsw qts qtls celta tefl tesol nebosh
   iosh cscs smsts sssts ipaf pasma cdl ceng mrics riba ielts toefl gcse gcses nvq btec ged cpim`);
 
-export const SUBJECTS = wordSet(`
+const SUBJECTS = wordSet(`
   law medicine nursing midwifery pharmacy engineering science sciences chemistry history geography
   philosophy business finance accounting accountancy marketing management administration education
   computing architecture journalism literature music art arts design hospitality health maths math
