@@ -1,9 +1,14 @@
 // Fit cases name only what the rule reads. This fills in the rest of each evidence record.
 import * as v from 'valibot';
 import { created } from '../../src/domain/records/changes';
-import { fieldSchemas, type Evidence, type EvidenceKind } from '../../src/types/evidence.types';
+import {
+  fieldSchemas,
+  type Evidence,
+  type EvidenceFields,
+  type EvidenceKind,
+} from '../../src/types/evidence.types';
 
-const UNSTATED = {
+const DEFAULT_FIELDS = {
   employer: 'Employer',
   institution: 'Institution',
   startDate: '2000',
@@ -12,8 +17,8 @@ const UNSTATED = {
 };
 
 /** An item is its fields, or just its name or text. */
-function itemsOf(kind: EvidenceKind) {
-  const item = v.pipe(
+function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, EvidenceFields[]> {
+  const itemSchema = v.pipe(
     v.union([
       v.string(),
       v.record(
@@ -21,24 +26,24 @@ function itemsOf(kind: EvidenceKind) {
         v.nullable(v.unknown(), () => undefined),
       ),
     ]),
-    v.transform((given): unknown => ({
-      ...UNSTATED,
-      ...(typeof given === 'string' ? { name: given, text: given } : given),
+    v.transform((input): unknown => ({
+      ...DEFAULT_FIELDS,
+      ...(typeof input === 'string' ? { name: input, text: input } : input),
       kind,
     })),
     fieldSchemas[kind],
   );
-  return v.optional(v.array(item), []);
+  return v.optional(v.array(itemSchema), []);
 }
 
 const evidenceSchema = v.pipe(
   v.object({
-    experiences: itemsOf('experience'),
-    achievements: itemsOf('achievement'),
-    education: itemsOf('education'),
-    courses: itemsOf('course'),
-    skills: itemsOf('skill'),
-    tools: itemsOf('tool'),
+    experiences: createListSchema('experience'),
+    achievements: createListSchema('achievement'),
+    education: createListSchema('education'),
+    courses: createListSchema('course'),
+    skills: createListSchema('skill'),
+    tools: createListSchema('tool'),
   }),
   v.transform((lists): Evidence[] =>
     Object.values(lists)

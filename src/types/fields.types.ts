@@ -1,8 +1,15 @@
 import * as v from 'valibot';
 import { isDay } from '../utils/days';
 
-function boundedText(max: number) {
-  return v.maxLength<string, number, (issue: { input: string }) => string>(
+type LengthMessage = (issue: { input: string }) => string;
+
+type OptionalTextSchema<Output> = v.OptionalSchema<
+  v.GenericSchema<string, Output | undefined>,
+  undefined
+>;
+
+function limitLength(max: number): v.MaxLengthAction<string, number, LengthMessage> {
+  return v.maxLength<string, number, LengthMessage>(
     max,
     ({ input }) =>
       `Use at most ${max.toLocaleString('en')} characters. This has ${input.length.toLocaleString('en')}.`,
@@ -10,26 +17,28 @@ function boundedText(max: number) {
 }
 
 /** Kept as typed, spaces and all, for text that is saved while the user is still typing. */
-export function freeText(max: number) {
-  return v.pipe(v.string(), boundedText(max));
+export function freeText(max: number): v.GenericSchema<string> {
+  return v.pipe(v.string(), limitLength(max));
 }
 
-export function requiredText(max: number, whenEmpty: string) {
-  return v.pipe(v.string(whenEmpty), v.trim(), v.nonEmpty(whenEmpty), boundedText(max));
+export function requiredText(max: number, emptyMessage: string): v.GenericSchema<string> {
+  return v.pipe(v.string(emptyMessage), v.trim(), v.nonEmpty(emptyMessage), limitLength(max));
 }
 
 /** A form's empty field and a record's absent field are the same thing. */
-export function orAbsent<Output>(filled: v.GenericSchema<string, Output>) {
+export function orAbsent<Output>(
+  schema: v.GenericSchema<string, Output>,
+): OptionalTextSchema<Output> {
   return v.optional(
     v.pipe(
       v.string(),
       v.transform((text): string | undefined => text.trim() || undefined),
-      v.optional(filled),
+      v.optional(schema),
     ),
   );
 }
 
-export function optionalText(max: number) {
+export function optionalText(max: number): OptionalTextSchema<string> {
   return orAbsent(freeText(max));
 }
 
