@@ -8,13 +8,13 @@ export function DraftReminder(): ReactNode {
   const [draft, setDraft] = useState(readTrackerDraft);
   if (!draft) return null;
 
-  const discardDraft = (): void => {
+  const deleteStoredCorrections = (): void => {
     deleteTrackerDraft();
     setDraft(undefined);
   };
 
   return (
-    <Notice tone="info" action={<Button onPress={discardDraft}>Discard</Button>}>
+    <Notice tone="info" action={<Button onPress={deleteStoredCorrections}>Discard</Button>}>
       {`Choose “${draft.fileName}” again to carry on with the corrections that you made.`}
     </Notice>
   );

@@ -220,3 +220,12 @@ it.each(['Healthcare Experience', 'Restaurant Experience'])(
     ]);
   },
 );
+
+it('reports a job that inherits its employer from the job above', () => {
+  const { problems } = readPastedCareer(
+    'Experience\nSunnybank Care Home\nHealthcare Assistant\n2014 - 2016\n• Gave personal care\n\nWaitress\n2012 - 2014',
+  );
+  expect(problems).toContainEqual(
+    expect.stringMatching(/^“Waitress” names no employer.*Sunnybank/),
+  );
+});

@@ -55,15 +55,25 @@ function createJob({ role, period, header, body }: JobEntry): Job {
   };
 }
 
-export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & { findings: Job[] } {
+function describeInheritedEmployer({ title, employer }: Job): string {
+  return `“${title}” names no employer of its own, so it is listed under “${employer}”, from the job above it. Edit it if that is wrong.`;
+}
+
+export function readJobs(
+  lines: readonly CvLine[],
+): Pick<Career, 'unplaced' | 'problems'> & { findings: Job[] } {
   const { leadingLines, entries } = findJobEntries(lines);
   const findings: Job[] = [];
+  const problems: string[] = [];
   for (const entry of entries) {
     const job = createJob(entry);
     const previous = findings.at(-1);
     if (previous && entry.role.sharedEmployer) {
       job.location ??= previous.location;
-      if (!previous.title) {
+      if (previous.title) {
+        // A promotion and a job that omits its employer have the same layout.
+        problems.push(describeInheritedEmployer(job));
+      } else {
         // An entry without a title only groups the roles below it, so it is merged into the first.
         findings.pop();
         job.summary = [previous.summary, job.summary].filter(Boolean).join('\n');
@@ -72,5 +82,5 @@ export function readJobs(lines: readonly CvLine[]): Pick<Career, 'unplaced'> & {
     }
     findings.push(job);
   }
-  return { findings, unplaced: leadingLines.map(sentenceOf) };
+  return { findings, problems, unplaced: leadingLines.map(sentenceOf) };
 }
