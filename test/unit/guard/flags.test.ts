@@ -80,3 +80,9 @@ describe('seniority', () => {
     expect(checkRewrite(suggested)).toEqual(['keep']);
   });
 });
+
+test.each(['C#', 'C++'])('flags %s when the original names only C', (language) => {
+  const [verdict, finding] = checkRewrite(`Wrote tools in ${language}.`, 'Wrote tools in C.');
+  expect(verdict).toBe('flag');
+  expect(finding).toContain(language);
+});

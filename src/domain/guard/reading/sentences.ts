@@ -27,6 +27,8 @@ const WORD = new RegExp(
   [
     // The letters of `R2.4m` or `ISO9001`, so that the number is a separate word.
     String.raw`\p{Lu}{1,3}(?=\d{3}|\d{1,2}(?:[.,]\d|[kKmM]\b|bn\b| million))`,
+    // `C#` and `C++` are different words from `C`.
+    String.raw`[CF](?:#|\+\+)`,
     // Grouped digits: `12,000`, and the Indian `1,20,000`.
     String.raw`\d{1,3}(?:,\d{2,3}){0,5},\d{3}(?:\.\d+)?(?!\d)`,
     String.raw`[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[.'’&][\p{L}\p{N}]+|:\d+)*`,
