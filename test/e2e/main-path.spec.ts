@@ -77,7 +77,9 @@ async function addApplication(page: Page, { press, enterText }: InputDevice) {
   await enterText(field(page, 'Job title'), 'Data Analyst');
   await enterText(field(page, 'Employer'), 'Contoso');
   await enterText(field(page, 'Posting text'), POSTING);
-  await expect(field(page, 'Requirements')).toHaveValue(/^Advanced SQL\n.*\n.*Snowflake$/);
+  await expect(field(page, 'Requirements')).toHaveValue(
+    'Advanced SQL\n\nExperience building dashboards in Power BI\n\nKnowledge of Snowflake',
+  );
   await press(button(page, 'Save'));
 
   await press(button(getCard(page, 'Data Analyst at Contoso'), /^Data Analyst/));

@@ -10,6 +10,7 @@ import { MAIN, shelves } from '../records/shelves';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
 import { newApplicationChanges } from './newApplication';
+import { formatRequirementsText } from './requirementsText';
 
 const { requirements: MOST_LINES, requirement: LONGEST_LINE } = APPLICATION_LIMITS;
 
@@ -65,7 +66,7 @@ export function getEditorValues(application?: Application, posting?: Posting): E
     location: application?.location ?? '',
     url: application?.url ?? '',
     postingText: posting?.postingText ?? '',
-    requirements: application?.requirements.join('\n') ?? '',
+    requirements: formatRequirementsText(application?.requirements ?? []),
     deadline: application?.deadline ?? '',
     salaryNote: application?.salaryNote ?? '',
     status: 'saved',

@@ -1,4 +1,5 @@
 import { filledLines, fold } from '../../utils/text';
+import { formatRequirementsText } from './requirementsText';
 
 export interface Proposals {
   /** All that the posting gave last time. One that is missing from the form was deleted on purpose. */
@@ -9,17 +10,20 @@ export interface Proposals {
 
 /** The requirements field after the posting has changed. A line that the user wrote never changes. */
 export function applyProposals(
-  typed: string,
-  before: Proposals,
+  requirementsText: string,
+  previous: Proposals,
   found: readonly string[],
 ): { text: string; proposals: Proposals } {
-  const lines = filledLines(typed);
-  const kept = lines.filter((line) => found.includes(line) || !before.added.includes(line));
-  const known = new Set([...kept, ...before.found].map(fold));
-  const fresh = found.filter((line) => !known.has(fold(line)));
-  const isUnchanged = fresh.length === 0 && kept.length === lines.length;
+  const lines = filledLines(requirementsText);
+  const keptLines = lines.filter((line) => found.includes(line) || !previous.added.includes(line));
+  const knownLines = new Set([...keptLines, ...previous.found].map(fold));
+  const newLines = found.filter((line) => !knownLines.has(fold(line)));
+  const isUnchanged = newLines.length === 0 && keptLines.length === lines.length;
   return {
-    text: isUnchanged ? typed : [...kept, ...fresh].join('\n'),
-    proposals: { found, added: [...before.added.filter((line) => kept.includes(line)), ...fresh] },
+    text: isUnchanged ? requirementsText : formatRequirementsText([...keptLines, ...newLines]),
+    proposals: {
+      found,
+      added: [...previous.added.filter((line) => keptLines.includes(line)), ...newLines],
+    },
   };
 }

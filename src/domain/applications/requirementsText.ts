@@ -1,0 +1,8 @@
+/** About the number of characters that fit on one line of a phone's text field. */
+const PHONE_LINE_LENGTH = 35;
+
+/** Joins `requirements` for the editor's field, with blank lines between them if any may wrap. */
+export function formatRequirementsText(requirements: readonly string[]): string {
+  const mayWrap = requirements.some((requirement) => requirement.length > PHONE_LINE_LENGTH);
+  return requirements.join(mayWrap ? '\n\n' : '\n');
+}
