@@ -11,7 +11,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative } from 'node:path';
-import { context } from 'esbuild';
+import { context, stop as stopEsbuild } from 'esbuild';
 import { serverBundle } from '../../functions/scripts/bundling';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../stack';
 import { ROOT } from './paths';
@@ -59,7 +59,11 @@ function writeConfig(
 async function watchFunctions(): Promise<string> {
   // The emulator does not reload code under a dot directory such as .local.
   const outputDirectory = mkdtempSync(join(tmpdir(), 'meritfolio-functions-'));
-  process.once('exit', () => rmSync(outputDirectory, { recursive: true, force: true }));
+  process.once('exit', () => {
+    // In watch mode, esbuild's child process can outlive this one.
+    void stopEsbuild();
+    rmSync(outputDirectory, { recursive: true, force: true });
+  });
   const bundler = await context(
     serverBundle(join(ROOT, 'dev/functions/index.ts'), join(outputDirectory, 'lib/index.js')),
   );
