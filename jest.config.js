@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship untranspiled or as ES modules.
 const TRANSPILED = [
   '(jest-)?react-native',
@@ -12,6 +14,8 @@ const TRANSPILED = [
 ];
 
 module.exports = {
+  // The default uses one worker on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

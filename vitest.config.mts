@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const createProject = (name: string, timeout: number) => ({
@@ -11,6 +12,8 @@ const createProject = (name: string, timeout: number) => ({
 
 export default defineConfig({
   test: {
+    // The default uses one worker on two cores.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       createProject('unit', 60_000),
       createProject('rules', 60_000),
