@@ -1,10 +1,11 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Change } from '../types/records.types';
+import { truncateText } from '../utils/text';
 import { choose, confirm, notify } from './feedback';
 import { useFormDraft, type FormDraftOptions } from './useFormDraft';
 import { useSave, type Saver } from './useSave';
 
-const QUOTED_LENGTH = 400;
+const MAX_QUOTE_LENGTH = 400;
 
 export const DISCARD_QUESTION = {
   title: 'Discard your changes?',
@@ -33,10 +34,12 @@ export interface Editor<Values extends FieldValues, Output = Values> extends Edi
   form: UseFormReturn<Values, unknown, Output>;
 }
 
-function askWhichToKeep(theirs: Record<string, unknown>): Promise<'mine' | 'theirs' | undefined> {
+function promptConflictChoice(
+  theirs: Record<string, unknown>,
+): Promise<'mine' | 'theirs' | undefined> {
   const quotes = Object.values(theirs)
     .filter((value) => typeof value === 'string')
-    .map((text) => `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`);
+    .map((text) => `“${truncateText(text, MAX_QUOTE_LENGTH)}”`);
   return choose({
     title: 'Changed on another device',
     message: ['While you were editing, the same part was changed elsewhere.', ...quotes].join(
@@ -61,7 +64,7 @@ export function useEditor<Values extends FieldValues, Output>({
 
   const saveValid = async (output: Output): Promise<void> => {
     const theirs = clashes();
-    const kept = Object.keys(theirs).length > 0 ? await askWhichToKeep(theirs) : 'mine';
+    const kept = Object.keys(theirs).length > 0 ? await promptConflictChoice(theirs) : 'mine';
     if (kept === 'theirs') takeStored(Object.keys(theirs));
     if (kept !== 'mine') return;
 

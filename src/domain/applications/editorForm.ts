@@ -4,6 +4,7 @@ import { APPLICATION_LIMITS, OUTCOMES, roleEntries, STATUSES } from '../../types
 import { freeText } from '../../types/fields.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
+import { truncateText } from '../../utils/text';
 import { bodyLines } from '../cv/body';
 import { put, upserted } from '../records/changes';
 import { MAIN, shelves } from '../records/shelves';
@@ -14,20 +15,20 @@ import { formatRequirementsText } from './requirementsText';
 
 const { requirements: MOST_LINES, requirement: LONGEST_LINE } = APPLICATION_LIMITS;
 
-function requirementsProblem(lines: readonly string[]): string | undefined {
+function getRequirementsError(lines: readonly string[]): string | undefined {
   if (lines.length > MOST_LINES) {
     return `Keep at most ${MOST_LINES} requirements. There are ${lines.length}.`;
   }
-  const long = lines.find((line) => line.length > LONGEST_LINE);
-  if (long === undefined) return undefined;
-  return `Keep each line to ${LONGEST_LINE} characters. “${long.slice(0, 24)}…” has ${long.length}.`;
+  const overlongLine = lines.find((line) => line.length > LONGEST_LINE);
+  if (overlongLine === undefined) return undefined;
+  return `Keep each line to ${LONGEST_LINE} characters. “${truncateText(overlongLine, 24)}” has ${overlongLine.length}.`;
 }
 
 const requirementLinesSchema = v.pipe(
   v.string(),
   v.transform((typed) => bodyLines(typed).map(({ text }) => text)),
   v.rawCheck(({ dataset, addIssue }) => {
-    const message = dataset.typed && requirementsProblem(dataset.value);
+    const message = dataset.typed && getRequirementsError(dataset.value);
     if (message) addIssue({ message });
   }),
 );

@@ -6,15 +6,16 @@ import {
   type Evidence,
   type EvidenceKind,
 } from '../../types/evidence.types';
+import { truncateText } from '../../utils/text';
 import { heldNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
 import { newNames, splitNames } from './nameLists';
 
 const MOST_NAMES_AT_ONCE = 200;
 
-function namesProblem(kind: EvidenceKind, typed: string[], fresh: string[]): string | undefined {
-  const long = typed.find((name) => name.length > EVIDENCE_LIMITS.name);
-  if (long && typed.length > 1) {
-    return `“${long.slice(0, 20)}…” is longer than ${EVIDENCE_LIMITS.name} characters.`;
+function getNamesError(kind: EvidenceKind, typed: string[], fresh: string[]): string | undefined {
+  const overlongName = typed.find((name) => name.length > EVIDENCE_LIMITS.name);
+  if (overlongName && typed.length > 1) {
+    return `“${truncateText(overlongName, 20)}” is longer than ${EVIDENCE_LIMITS.name} characters.`;
   }
   if (fresh.length > MOST_NAMES_AT_ONCE) return `Add at most ${MOST_NAMES_AT_ONCE} at a time.`;
   if (typed.length === 0 || fresh.length > 0) return undefined;
@@ -47,7 +48,7 @@ export function readForm(
   const { kind } = form;
   const typed = isNamedKind(kind) && isNew ? splitNames(form.name) : [form.name];
   const fresh = isNamedKind(kind) ? newNames(typed, heldNames(kind, others)) : typed;
-  const message = namesProblem(kind, typed, fresh);
+  const message = getNamesError(kind, typed, fresh);
   if (message) {
     const path: Problem['path'] = [
       { type: 'unknown', origin: 'value', input: form, key: 'name', value: form.name },

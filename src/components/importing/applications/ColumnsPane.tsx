@@ -5,7 +5,7 @@ import {
   type Field,
 } from '../../../domain/importing/tracker/fields';
 import { assignColumn } from '../../../domain/importing/tracker/previewDraft';
-import { quoted } from '../../../domain/importing/tracker/quoted';
+import { quoteText } from '../../../domain/importing/tracker/quoteText';
 import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
 import type { Option } from '../../forms/bound.types';
 import { Select } from '../../forms/Select';
@@ -25,7 +25,7 @@ function getFieldOptions(currentField: Field): Option<Field>[] {
 }
 
 function formatExample(cell: string | undefined): string {
-  return cell ? `For example, ${quoted(cell.replace(/\s+/g, ' '))}` : 'Empty in every row';
+  return cell ? `For example, ${quoteText(cell.replace(/\s+/g, ' '))}` : 'Empty in every row';
 }
 
 export function ColumnsPane({ preview, examples }: Props): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { assignStatusCode } from '../../../domain/importing/tracker/previewDraft';
-import { quoted } from '../../../domain/importing/tracker/quoted';
+import { quoteText } from '../../../domain/importing/tracker/quoteText';
 import { getStatusCode, STATUS_CODE_OPTIONS } from '../../../domain/importing/tracker/statusCodes';
 import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
 import { countOf } from '../../../utils/text';
@@ -40,7 +40,7 @@ export function StatusesPane({ preview }: Props): ReactElement {
       {statusWords.slice(0, visibleCount).map(({ key, text, count, standing }) => (
         <Select
           key={key}
-          label={quoted(text)}
+          label={quoteText(text)}
           hint={standing ? countOf(count, 'row') : `${countOf(count, 'row')}. ${UNRECOGNISED_HINT}`}
           options={STATUS_CODE_OPTIONS}
           value={standing && getStatusCode(standing)}

@@ -4,7 +4,7 @@ import { dateOf, dayOf, daysAfter } from '../../../utils/days';
 import { formatMonth } from '../../../utils/months';
 import { countOf } from '../../../utils/text';
 import type { DateQuestions } from './dateColumns';
-import { quoted } from './quoted';
+import { quoteText } from './quoteText';
 import type { TrackerReading } from './rows/readRows';
 import { namesRoles, type TrackerChoices } from './tracker';
 
@@ -19,8 +19,8 @@ const RECENT_YEAR_COUNT = 6;
 
 export function formatDateQuestions({ dayOrder, yearEnd }: DateQuestions): DateQuestions {
   return {
-    dayOrder: dayOrder && `In dates such as ${quoted(dayOrder)}, is the day or the month first?`,
-    yearEnd: yearEnd && `Dates such as ${quoted(yearEnd)} have no year. When are they from?`,
+    dayOrder: dayOrder && `In dates such as ${quoteText(dayOrder)}, is the day or the month first?`,
+    yearEnd: yearEnd && `Dates such as ${quoteText(yearEnd)} have no year. When are they from?`,
   };
 }
 
@@ -73,7 +73,9 @@ export function getYearEndOptions(
 }
 
 export function describeUnknownStatuses({ statusWords }: TrackerReading): string | undefined {
-  const unknown = statusWords.filter(({ standing }) => !standing).map(({ text }) => quoted(text));
+  const unknown = statusWords
+    .filter(({ standing }) => !standing)
+    .map(({ text }) => quoteText(text));
   if (unknown.length === 0) return undefined;
   const named = unknown.slice(0, MAX_NAMED_STATUSES).join(', ');
   return `Status not recognised: ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}.`;

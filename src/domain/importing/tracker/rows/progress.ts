@@ -1,7 +1,7 @@
 import { APPLICATION_LIMITS, type Status } from '../../../../types/application.types';
 import { rankOf } from '../../../applications/stages';
 import { STATUS_LABELS } from '../../../applications/statuses';
-import { quoted } from '../quoted';
+import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statusColumn';
 import { isVagueStatus, recogniseStatus } from '../statusWords';
@@ -125,7 +125,7 @@ function describeStageConflict(status: Status, reached: Milestones): string | un
   ];
   return (
     milestone &&
-    `Its status is ${STATUS_LABELS[status]}, but ${quoted(milestone.heading)} says that it went further.`
+    `Its status is ${STATUS_LABELS[status]}, but ${quoteText(milestone.heading)} says that it went further.`
   );
 }
 

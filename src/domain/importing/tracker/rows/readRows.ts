@@ -3,7 +3,7 @@ import { letterEntries, type LetterFields } from '../../../../types/letter.types
 import { LIST_CELLS } from '../../../backup/listCells';
 import { readDateColumns, type DateQuestions } from '../dateColumns';
 import type { Field } from '../fields';
-import { quoted } from '../quoted';
+import { quoteText } from '../quoteText';
 import { readStatusColumns, type StatusWord } from '../statusColumn';
 import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
 import { namesRoles } from '../tracker';
@@ -120,7 +120,7 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
       const remarks = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.remarks] : cells.remarks;
       rows.push({ id, place, ...reading, remarks });
     } else if (content.length > 0) {
-      const held = content.map(({ text }) => quoted(text)).join(', ');
+      const held = content.map(({ text }) => quoteText(text)).join(', ');
       problems.push(`${place} was left out: it names no job or employer, only ${held}.`);
     }
   }

@@ -1,6 +1,6 @@
 import type { CellDate } from '../dateColumns';
 import type { Field } from '../fields';
-import { quoted } from '../quoted';
+import { quoteText } from '../quoteText';
 import type { TrackerColumn, TrackerRow } from '../tracker';
 
 export interface Cell extends TrackerColumn {
@@ -35,7 +35,7 @@ export class RowCells {
   }
 
   remark({ heading, text }: Cell, fault: string): void {
-    this.remarks.push(`${heading} ${quoted(text)} ${fault}, so it goes into a note.`);
+    this.remarks.push(`${heading} ${quoteText(text)} ${fault}, so it goes into a note.`);
   }
 
   /** The first of a field's cells that `read` accepts. `fault` words the remark on one it doesn't. */
