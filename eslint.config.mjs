@@ -49,7 +49,7 @@ export default defineConfig(
       parserOptions: { project: 'tsconfig.json', tsconfigRootDir: import.meta.dirname },
     },
     // React Native ships Flow syntax, which the import plugin cannot parse.
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/resolver': { typescript: true } },
     rules: {
       eqeqeq: 'error',
       'max-lines': ['error', 300],

@@ -381,12 +381,12 @@ service cloud.firestore {
     }
 
     function isSentCopy(data) {
-      return data.keys().hasOnly(['exportedAt', 'manuscript'])
+      return data.keys().hasOnly(['exportedAt', 'snapshot'])
         && isInstant(data.exportedAt)
-        && isManuscript(data.manuscript);
+        && isSnapshot(data.snapshot);
     }
 
-    function isManuscript(data) {
+    function isSnapshot(data) {
       let ownFields = data.keys().removeAll(['kind', 'name', 'design', 'paper', 'letterhead']);
       return isText(data.name, 500)
         && hasPage(data)

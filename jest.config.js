@@ -22,6 +22,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test/native'],
     testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setUp.ts'],

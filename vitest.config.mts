@@ -1,7 +1,9 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const createProject = (name: string, timeout: number) => ({
+  resolve: { alias: { '@': join(import.meta.dirname, 'src') } },
   test: {
     name,
     include: [`test/${name}/**/*.test.ts`],

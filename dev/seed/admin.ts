@@ -4,8 +4,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { storedFields } from '../../src/domain/records/changes';
-import { collectionPath } from '../../src/domain/records/shelves';
-import type { Change, Identified, Shelf } from '../../src/types/records.types';
+import { getCollectionPath } from '../../src/domain/records/collections';
+import type { Change, Identified, CollectionDefinition } from '../../src/types/records.types';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../stack';
 import { accountChanges, type AccountOptions } from './plans';
 
@@ -26,7 +26,7 @@ export async function writeAsServer(userId: string, changes: readonly Change[]):
   for (let first = 0; first < changes.length; first += 500) {
     const batch = database.batch();
     for (const change of changes.slice(first, first + 500)) {
-      const document = database.collection(collectionPath(userId, change)).doc(change.id);
+      const document = database.collection(getCollectionPath(userId, change)).doc(change.id);
       if (change.action === 'put') batch.set(document, storedFields(change.record));
       else if (change.action === 'patch') batch.update(document, change.fields);
       else batch.delete(document);
@@ -37,15 +37,15 @@ export async function writeAsServer(userId: string, changes: readonly Change[]):
 
 export async function readAsServer<Item extends Identified>(
   userId: string,
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
 ): Promise<Item[]> {
-  const collection = getFirestore().collection(collectionPath(userId, shelf));
-  const documents = shelf.onlyId
-    ? [await collection.doc(shelf.onlyId).get()]
-    : (await collection.get()).docs;
+  const reference = getFirestore().collection(getCollectionPath(userId, collection));
+  const documents = collection.onlyId
+    ? [await reference.doc(collection.onlyId).get()]
+    : (await reference.get()).docs;
   return documents
     .filter((document) => document.exists)
-    .map((document) => v.parse(shelf.schema, { ...document.data(), id: document.id }));
+    .map((document) => v.parse(collection.schema, { ...document.data(), id: document.id }));
 }
 
 /** Makes a sign-in with its account record, and gives its user id. */

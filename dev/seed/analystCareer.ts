@@ -1,6 +1,6 @@
 // The career of a fictional data analyst.
 import { created } from '../../src/domain/records/changes';
-import { MAIN } from '../../src/domain/records/shelves';
+import { MAIN } from '../../src/domain/records/collections';
 import type { Evidence, EvidenceFields } from '../../src/types/evidence.types';
 import type { Profile } from '../../src/types/profile.types';
 

@@ -4,9 +4,9 @@ import { newApplicationChanges } from '../../src/domain/applications/newApplicat
 import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
-import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { applyChanges, created, put, revised } from '../../src/domain/records/changes';
-import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { MAIN, collections } from '../../src/domain/records/collections';
 import { applicationSchema, type Application } from '../../src/types/application.types';
 import type { Cv } from '../../src/types/cv.types';
 import type { Change } from '../../src/types/records.types';
@@ -36,7 +36,7 @@ const LETTER = {
 
 function getApplication(changes: Change[], applicationId: string): Application {
   const applicationChanges = changes.filter(
-    ({ path, id }) => path === shelves.applications.path && id === applicationId,
+    ({ path, id }) => path === collections.applications.path && id === applicationId,
   );
   return v.parse(applicationSchema, applyChanges([], applicationChanges)[0]);
 }
@@ -72,22 +72,22 @@ function buildDocumentChanges(application: Application): Change[] {
     applicationId: id,
     lastExportedAt: exportedAt,
   };
-  const sentCopy = { id: 'sent-cv', exportedAt, manuscript: cvManuscript(cv, ANALYST_PROFILE) };
+  const sentCopy = { id: 'sent-cv', exportedAt, snapshot: createCvSnapshot(cv, ANALYST_PROFILE) };
   return [
-    put(shelves.cvs, cv),
-    put(shelves.sent(id), sentCopy),
-    put(shelves.letter(id), created(MAIN, LETTER)),
-    put(shelves.notes(id), created('panel', { text: NOTE })),
-    put(shelves.applications, revised(application, { cvId: cv.id, sentCvId: sentCopy.id })),
+    put(collections.cvs, cv),
+    put(collections.sent(id), sentCopy),
+    put(collections.letter(id), created(MAIN, LETTER)),
+    put(collections.notes(id), created('panel', { text: NOTE })),
+    put(collections.applications, revised(application, { cvId: cv.id, sentCvId: sentCopy.id })),
   ];
 }
 
 export function buildAnalystChanges(): Change[] {
   const applicationChanges = ANALYST_APPLICATIONS.flatMap(buildApplicationChanges);
   return [
-    put(shelves.profile, ANALYST_PROFILE),
-    ...ANALYST_EVIDENCE.map((item) => put(shelves.evidence, item)),
-    put(shelves.cvs, BASE_CV),
+    put(collections.profile, ANALYST_PROFILE),
+    ...ANALYST_EVIDENCE.map((item) => put(collections.evidence, item)),
+    put(collections.cvs, BASE_CV),
     ...applicationChanges,
     ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
   ];

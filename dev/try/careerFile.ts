@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import * as v from 'valibot';
 import { decodeJson } from '../../src/domain/importing/files/decodeText';
 import { created } from '../../src/domain/records/changes';
-import { MAIN } from '../../src/domain/records/shelves';
+import { MAIN } from '../../src/domain/records/collections';
 import {
   endDateProblem,
   fieldSchemas,

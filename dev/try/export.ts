@@ -5,7 +5,7 @@ import { defaultCvName } from '../../src/domain/cv/names';
 import { DESIGN_TABLE } from '../../src/domain/documents/designs';
 import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
-import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { missingCharacters } from '../../src/domain/documents/measure';
 import { getEmptyMessage } from '../../src/domain/documents/readiness';
 import { writeDocx } from '../../src/services/docx/writeDocx';
@@ -31,11 +31,11 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
   const paths: string[] = [];
   for (const design of DESIGNS) {
     const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
-    const manuscript = cvManuscript({ name, design, paper: 'a4', sections }, profile);
-    const emptyMessage = getEmptyMessage(manuscript);
+    const snapshot = createCvSnapshot({ name, design, paper: 'a4', sections }, profile);
+    const emptyMessage = getEmptyMessage(snapshot);
     if (emptyMessage) throw new Error(emptyMessage);
 
-    const layout = layOut(manuscript);
+    const layout = layOut(snapshot);
     const files = { pdf: await websitePdf(layout), docx: await writeDocx(layout) };
     mkdirSync(outputDirectory, { recursive: true });
     for (const [extension, bytes] of Object.entries(files)) {

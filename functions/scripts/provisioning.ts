@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { storedFields } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { planSchema, type Account, type Plan } from '../../src/types/account.types';
 import { now } from '../../src/utils/days';
 import {
@@ -15,7 +15,7 @@ import {
 type PlanDefinition = Omit<Plan, 'periodStart'> & { periodStart?: string };
 
 function getPlanReference(db: Firestore, planId: string): DocumentReference {
-  return db.collection(shelves.plan(planId).path).doc(planId);
+  return db.collection(collections.plan(planId).path).doc(planId);
 }
 
 async function findPlan(db: Firestore, planId: string): Promise<Plan | undefined> {

@@ -6,16 +6,19 @@ import type {
 } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { storedFields } from '../../src/domain/records/changes';
-import { collectionPath } from '../../src/domain/records/shelves';
-import type { Change, Identified, Shelf } from '../../src/types/records.types';
+import { getCollectionPath } from '../../src/domain/records/collections';
+import type { Change, Identified, CollectionDefinition } from '../../src/types/records.types';
 
-function recordOf<Item extends Identified>(shelf: Shelf<Item>, snapshot: DocumentSnapshot): Item[] {
+function recordOf<Item extends Identified>(
+  collection: CollectionDefinition<Item>,
+  snapshot: DocumentSnapshot,
+): Item[] {
   if (!snapshot.exists) return [];
-  const parsed = v.safeParse(shelf.schema, { ...snapshot.data(), id: snapshot.id });
+  const parsed = v.safeParse(collection.schema, { ...snapshot.data(), id: snapshot.id });
   return parsed.success ? [parsed.output] : [];
 }
 
-/** One user's shelves, as the server reads them. A document that fails its schema is left out. */
+/** One user's collections, as the server reads them. A document that fails its schema is left out. */
 export class UserRecords {
   constructor(
     private readonly db: Firestore,
@@ -23,15 +26,18 @@ export class UserRecords {
     private readonly transaction?: Transaction,
   ) {}
 
-  async one<Item extends Identified>(shelf: Shelf<Item>, id: string): Promise<Item | undefined> {
-    const document = this.document(shelf, id);
-    return recordOf(shelf, await (this.transaction?.get(document) ?? document.get()))[0];
+  async one<Item extends Identified>(
+    collection: CollectionDefinition<Item>,
+    id: string,
+  ): Promise<Item | undefined> {
+    const document = this.document(collection, id);
+    return recordOf(collection, await (this.transaction?.get(document) ?? document.get()))[0];
   }
 
-  async all<Item extends Identified>(shelf: Shelf<Item>): Promise<Item[]> {
-    const collection = this.db.collection(collectionPath(this.userId, shelf));
-    const { docs } = await (this.transaction?.get(collection) ?? collection.get());
-    return docs.flatMap((snapshot) => recordOf(shelf, snapshot));
+  async all<Item extends Identified>(collection: CollectionDefinition<Item>): Promise<Item[]> {
+    const reference = this.db.collection(getCollectionPath(this.userId, collection));
+    const { docs } = await (this.transaction?.get(reference) ?? reference.get());
+    return docs.flatMap((snapshot) => recordOf(collection, snapshot));
   }
 
   /** Writes the changes only if nothing that `decide` read has changed; otherwise asks again. */
@@ -52,7 +58,7 @@ export class UserRecords {
     else transaction.set(document, storedFields(change.record));
   }
 
-  private document(shelf: { path: string }, id: string): DocumentReference {
-    return this.db.collection(collectionPath(this.userId, shelf)).doc(id);
+  private document(collection: { path: string }, id: string): DocumentReference {
+    return this.db.collection(getCollectionPath(this.userId, collection)).doc(id);
   }
 }

@@ -1,4 +1,4 @@
-import { shelves } from '../domain/records/shelves';
+import { collections } from '../domain/records/collections';
 import type { Account, Plan } from '../types/account.types';
 import type { Loadable } from '../types/records.types';
 import { useRecord } from './useRecords';
@@ -6,12 +6,12 @@ import { useSession } from './useSession';
 
 export function useAccount(): Loadable<Account | undefined> {
   const { userId } = useSession();
-  return useRecord(userId ? shelves.account(userId) : undefined, userId);
+  return useRecord(userId ? collections.account(userId) : undefined, userId);
 }
 
 export function usePlan(): Loadable<Plan | undefined> {
   const account = useAccount();
   const planId = account.value?.planId;
-  const plan = useRecord(planId ? shelves.plan(planId) : undefined, planId);
+  const plan = useRecord(planId ? collections.plan(planId) : undefined, planId);
   return account.state === 'ready' ? plan : account;
 }

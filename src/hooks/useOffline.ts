@@ -8,6 +8,6 @@ export function useOffline(): boolean {
 /** How many records are missing from the screens because the mirror had no room for them. */
 export function useOmittedCount(): number {
   return useRecordsStore((all) =>
-    Object.values(all).reduce((sum, shelf) => sum + (shelf?.omitted ?? 0), 0),
+    Object.values(all).reduce((sum, collection) => sum + (collection?.omitted ?? 0), 0),
   );
 }

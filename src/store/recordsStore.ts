@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Identified } from '../types/records.types';
 
-export interface ShelfState {
+export interface CollectionState {
   records?: Identified[];
   /** The server has sent these since the listener began, so a record not among them does not exist. */
   live?: boolean;
@@ -12,12 +12,12 @@ export interface ShelfState {
   failed?: boolean;
 }
 
-export const useRecordsStore = create<Record<string, ShelfState | undefined>>(() => ({}));
+export const useRecordsStore = create<Record<string, CollectionState | undefined>>(() => ({}));
 
-export function shelfState(key: string): ShelfState {
+export function getCollectionState(key: string): CollectionState {
   return useRecordsStore.getState()[key] ?? {};
 }
 
-export function updateShelf(key: string, state: ShelfState): void {
-  useRecordsStore.setState({ [key]: { ...shelfState(key), ...state } });
+export function updateCollection(key: string, state: CollectionState): void {
+  useRecordsStore.setState({ [key]: { ...getCollectionState(key), ...state } });
 }

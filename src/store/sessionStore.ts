@@ -13,6 +13,6 @@ export function setSession(session: SessionState): void {
   useSessionStore.setState(session, true);
 }
 
-export function memberId(): string | undefined {
+export function getUserId(): string | undefined {
   return useSessionStore.getState().userId;
 }

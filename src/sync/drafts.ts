@@ -1,7 +1,7 @@
 // Text that was typed and not yet saved. It outlasts going back, a reload and a crash.
 import * as v from 'valibot';
 import { eraseUnder, rowsUnder, userPrefix, writeRow } from '../services/storage/deviceRows';
-import { memberId } from '../store/sessionStore';
+import { getUserId } from '../store/sessionStore';
 
 let drafts = new Map<string, unknown>();
 
@@ -20,7 +20,7 @@ export function readDraft<Draft>(
 }
 
 function persist(key: string): void {
-  const userId = memberId();
+  const userId = getUserId();
   if (userId) void writeRow(userPrefix(userId, 'draft') + key, drafts.get(key));
 }
 

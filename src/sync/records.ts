@@ -1,12 +1,12 @@
 // Keeps the records store filled: from the mirror at once, then from the server's listeners.
 import { applyChanges } from '../domain/records/changes';
-import { isNested, shelfKey, shelves } from '../domain/records/shelves';
+import { isNested, getCollectionKey, collections } from '../domain/records/collections';
 import { loadDatabase } from '../services/firebase/loadDatabase';
 import { readMirror, writeMirror } from '../services/storage/mirror';
 import { isOffline } from '../store/connectionStore';
-import { shelfState, updateShelf, useRecordsStore } from '../store/recordsStore';
-import { memberId } from '../store/sessionStore';
-import type { Change, Identified, Shelf } from '../types/records.types';
+import { getCollectionState, updateCollection, useRecordsStore } from '../store/recordsStore';
+import { getUserId } from '../store/sessionStore';
+import type { Change, Identified, CollectionDefinition } from '../types/records.types';
 import { reportServer, unlessSilent } from './connection';
 
 /** A listener outlives its screen by this long, so that going back and forth costs no reads. */
@@ -15,7 +15,7 @@ const RELOAD_CODE_MS = 3000;
 
 interface Watch {
   userId: string;
-  shelf: Shelf;
+  collection: CollectionDefinition;
   readers: number;
   stopListening?: () => void;
   closing?: ReturnType<typeof setTimeout>;
@@ -25,17 +25,20 @@ interface Watch {
 const watches = new Map<string, Watch>();
 
 function isOpen(watch: Watch): boolean {
-  return watches.get(shelfKey(watch.shelf)) === watch;
+  return watches.get(getCollectionKey(watch.collection)) === watch;
 }
 
 function publish(watch: Watch, records: Identified[]): void {
-  updateShelf(shelfKey(watch.shelf), { records, live: true, omitted: 0 });
+  updateCollection(getCollectionKey(watch.collection), { records, live: true, omitted: 0 });
   // A store subscriber signs out synchronously when the account record is deleted.
   if (!isOpen(watch)) return;
   clearTimeout(watch.mirroring);
   // Storing a long list takes a while, so the longer it is, the longer it waits for a lull.
   const wait = Math.min(records.length, 500);
-  watch.mirroring = setTimeout(() => void writeMirror(watch.userId, watch.shelf, records), wait);
+  watch.mirroring = setTimeout(
+    () => void writeMirror(watch.userId, watch.collection, records),
+    wait,
+  );
 }
 
 async function listen(watch: Watch): Promise<void> {
@@ -46,48 +49,51 @@ async function listen(watch: Watch): Promise<void> {
     setTimeout(() => void listen(watch), RELOAD_CODE_MS);
     return;
   }
-  const key = shelfKey(watch.shelf);
+  const key = getCollectionKey(watch.collection);
   // The account's listener is always on, so it speaks for the connection.
-  const isAccount = key === shelfKey(shelves.account(watch.userId));
-  watch.stopListening = database.listen(watch.userId, watch.shelf, {
+  const isAccount = key === getCollectionKey(collections.account(watch.userId));
+  watch.stopListening = database.listen(watch.userId, watch.collection, {
     onRecords: (records) => publish(watch, records),
     onContact: (inTouch) => isAccount && reportServer(inTouch),
-    onRefused: () => updateShelf(key, { failed: true, live: false }),
+    onRefused: () => updateCollection(key, { failed: true, live: false }),
   });
 }
 
 async function open(watch: Watch): Promise<void> {
-  const key = shelfKey(watch.shelf);
+  const key = getCollectionKey(watch.collection);
   void listen(watch);
-  const mirrored = shelfState(key).records
+  const mirrored = getCollectionState(key).records
     ? undefined
-    : await readMirror(watch.userId, watch.shelf);
+    : await readMirror(watch.userId, watch.collection);
   if (isOpen(watch))
-    updateShelf(key, { ...(shelfState(key).records ? {} : mirrored), mirrorRead: true });
+    updateCollection(key, {
+      ...(getCollectionState(key).records ? {} : mirrored),
+      mirrorRead: true,
+    });
 }
 
 function close(watch: Watch): void {
   watch.stopListening?.();
   clearTimeout(watch.closing);
   clearTimeout(watch.mirroring);
-  watches.delete(shelfKey(watch.shelf));
-  updateShelf(shelfKey(watch.shelf), { live: false, failed: false });
+  watches.delete(getCollectionKey(watch.collection));
+  updateCollection(getCollectionKey(watch.collection), { live: false, failed: false });
 }
 
-/** Keeps a shelf current until the returned function is called. The account's own lists stay on. */
-export function watchShelf(shelf: Shelf): () => void {
-  const userId = memberId();
+/** Keeps a collection current until the returned function is called. The account's own lists stay on. */
+export function watchCollection(collection: CollectionDefinition): () => void {
+  const userId = getUserId();
   if (!userId) return () => undefined;
-  const watch = watches.get(shelfKey(shelf)) ?? { userId, shelf, readers: 0 };
+  const watch = watches.get(getCollectionKey(collection)) ?? { userId, collection, readers: 0 };
   if (!isOpen(watch)) {
-    watches.set(shelfKey(shelf), watch);
+    watches.set(getCollectionKey(collection), watch);
     void open(watch);
   }
   watch.readers += 1;
   clearTimeout(watch.closing);
   return () => {
     watch.readers -= 1;
-    if (watch.readers === 0 && isNested(shelf) && isOpen(watch)) {
+    if (watch.readers === 0 && isNested(collection) && isOpen(watch)) {
       watch.closing = setTimeout(() => close(watch), LINGER_MS);
     }
   };
@@ -99,8 +105,10 @@ export function watchShelf(shelf: Shelf): () => void {
  */
 export function pauseListeners(paths: ReadonlySet<string>): () => void {
   const pausedWatches = [...watches.values()].filter(
-    ({ shelf, stopListening }) =>
-      paths.has(shelf.path) && stopListening && shelfState(shelfKey(shelf)).live,
+    ({ collection, stopListening }) =>
+      paths.has(collection.path) &&
+      stopListening &&
+      getCollectionState(getCollectionKey(collection)).live,
   );
   for (const watch of pausedWatches) {
     watch.stopListening?.();
@@ -109,21 +117,23 @@ export function pauseListeners(paths: ReadonlySet<string>): () => void {
   return () => pausedWatches.forEach((watch) => void listen(watch));
 }
 
-export function retryFailedShelves(): void {
+export function retryFailedCollections(): void {
   for (const [key, watch] of watches) {
-    if (!shelfState(key).failed) continue;
-    updateShelf(key, { failed: false });
+    if (!getCollectionState(key).failed) continue;
+    updateCollection(key, { failed: false });
     void listen(watch);
   }
 }
 
-/** A shelf as the server has it now. It rejects, and never gives an empty list, when offline. */
-export async function readShelf<Item extends Identified>(shelf: Shelf<Item>): Promise<Item[]> {
-  const userId = memberId();
+/** A collection as the server has it now. It rejects, and never gives an empty list, when offline. */
+export async function readCollection<Item extends Identified>(
+  collection: CollectionDefinition<Item>,
+): Promise<Item[]> {
+  const userId = getUserId();
   const records =
     userId &&
     !isOffline() &&
-    (await unlessSilent(loadDatabase().then((database) => database.read(userId, shelf))));
+    (await unlessSilent(loadDatabase().then((database) => database.read(userId, collection))));
   if (!records) throw new Error('The server cannot be reached.');
   return records;
 }
@@ -131,15 +141,15 @@ export async function readShelf<Item extends Identified>(shelf: Shelf<Item>): Pr
 /** Shows a confirmed write at once. Its listeners report it a moment later. */
 export function showConfirmed(changes: readonly Change[]): void {
   for (const [key, watch] of watches) {
-    const { records, live } = shelfState(key);
-    const own = changes.filter(({ path }) => path === watch.shelf.path);
+    const { records, live } = getCollectionState(key);
+    const own = changes.filter(({ path }) => path === watch.collection.path);
     if (!records || own.length === 0) continue;
     if (live) publish(watch, applyChanges(records, own));
-    else updateShelf(key, { records: applyChanges(records, own) });
+    else updateCollection(key, { records: applyChanges(records, own) });
   }
 }
 
-export function closeShelves(): void {
+export function closeCollections(): void {
   for (const watch of watches.values()) close(watch);
   useRecordsStore.setState({}, true);
 }

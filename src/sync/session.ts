@@ -5,19 +5,19 @@ import {
   NO_CONNECTION,
   type SignInProblem,
 } from '../domain/auth/signInProblems';
-import { shelfKey, shelves } from '../domain/records/shelves';
-import { eraseCachedFiles } from '../services/files/handOver';
+import { getCollectionKey, collections } from '../domain/records/collections';
+import { eraseCachedFiles } from '../services/files/exportFile';
 import { callServer } from '../services/firebase/callServer';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
 import { loadDatabase } from '../services/firebase/loadDatabase';
 import { readRow, writeRow } from '../services/storage/deviceRows';
 import { eraseMirror } from '../services/storage/mirror';
 import { useRecordsStore } from '../store/recordsStore';
-import { memberId, setSession, useSessionStore } from '../store/sessionStore';
+import { getUserId, setSession, useSessionStore } from '../store/sessionStore';
 import { watchConnection } from './connection';
 import { eraseDrafts, loadDrafts } from './drafts';
 import { loadPreferences } from './preferences';
-import { closeShelves, watchShelf } from './records';
+import { closeCollections, watchCollection } from './records';
 
 /** Who was last let in. Firebase asks the network before it says, and the mirror need not wait. */
 const MEMBER_KEY = 'meritfolio:member';
@@ -29,12 +29,12 @@ let deletingUserId: string | undefined;
 async function enter(userId: string): Promise<void> {
   await Promise.all([loadDrafts(userId), writeRow(MEMBER_KEY, userId)]);
   setSession({ phase: 'member', userId });
-  const account = shelves.account(userId);
+  const account = collections.account(userId);
   stopWatching = [
     watchConnection(),
-    watchShelf(account),
-    watchShelf(shelves.applications),
-    useRecordsStore.subscribe(({ [shelfKey(account)]: state }) => {
+    watchCollection(account),
+    watchCollection(collections.applications),
+    useRecordsStore.subscribe(({ [getCollectionKey(account)]: state }) => {
       // Only the server, never the cache, can say that the account is gone.
       if (state?.live && state.records?.length === 0)
         void signOut(userId === deletingUserId ? ACCOUNT_DELETED : NO_ACCOUNT);
@@ -44,11 +44,11 @@ async function enter(userId: string): Promise<void> {
 
 /** Drafts stay: a sign-in that merely expired must not cost the user their text. */
 async function leave(problem?: SignInProblem): Promise<void> {
-  const userId = memberId();
+  const userId = getUserId();
   for (const stop of stopWatching.splice(0)) stop();
   setSession({ phase: 'visitor', problem });
   if (!userId) return;
-  closeShelves();
+  closeCollections();
   await Promise.allSettled([
     writeRow(MEMBER_KEY, undefined),
     eraseMirror(userId),
@@ -59,7 +59,7 @@ async function leave(problem?: SignInProblem): Promise<void> {
 
 /** Signs out and erases all that the device holds of the user. */
 export async function signOut(problem?: SignInProblem): Promise<void> {
-  const userId = memberId();
+  const userId = getUserId();
   await Promise.allSettled([leave(problem), endSignIn(), userId && eraseDrafts(userId)]);
 }
 
@@ -68,16 +68,16 @@ export async function signOut(problem?: SignInProblem): Promise<void> {
  * listener usually signs out before the response arrives, and also when the response is lost.
  */
 export async function deleteAccount(): Promise<void> {
-  deletingUserId = memberId();
+  deletingUserId = getUserId();
   await callServer('deleteAccount', {});
-  if (memberId() === deletingUserId) await signOut(ACCOUNT_DELETED);
+  if (getUserId() === deletingUserId) await signOut(ACCOUNT_DELETED);
 }
 
 // Anyone with the API key can make a sign-in. Only the server makes an account record.
 async function admit(userId: string): Promise<void> {
   setSession({ phase: 'verifying' });
   const accounts = await loadDatabase()
-    .then((database) => database.read(userId, shelves.account(userId)))
+    .then((database) => database.read(userId, collections.account(userId)))
     .catch(() => undefined);
   if (accounts?.length) await enter(userId);
   else await signOut(accounts ? NO_ACCOUNT : NO_CONNECTION);

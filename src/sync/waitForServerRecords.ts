@@ -1,10 +1,10 @@
-import { shelfKey } from '../domain/records/shelves';
+import { getCollectionKey } from '../domain/records/collections';
 import { isOffline, useConnectionStore } from '../store/connectionStore';
-import { shelfState, useRecordsStore } from '../store/recordsStore';
-import type { Shelf } from '../types/records.types';
+import { getCollectionState, useRecordsStore } from '../store/recordsStore';
+import type { CollectionDefinition } from '../types/records.types';
 
-function isCacheOnly(collection: Shelf): boolean {
-  const { records, live, failed } = shelfState(shelfKey(collection));
+function isCacheOnly(collection: CollectionDefinition): boolean {
+  const { records, live, failed } = getCollectionState(getCollectionKey(collection));
   return records !== undefined && !live && !failed;
 }
 
@@ -12,7 +12,7 @@ function isCacheOnly(collection: Shelf): boolean {
  * Resolves once no watched collection in `collections` shows only cached records, or the app is
  * offline. The rules deny a write that is built on a stale cached revision.
  */
-export function waitForServerRecords(collections: Shelf[]): Promise<void> {
+export function waitForServerRecords(collections: CollectionDefinition[]): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribeFromRecords = useRecordsStore.subscribe(resolveIfReady);
     const unsubscribeFromConnection = useConnectionStore.subscribe(resolveIfReady);

@@ -1,6 +1,6 @@
 import { loadDatabase } from '../services/firebase/loadDatabase';
 import { isOffline } from '../store/connectionStore';
-import { memberId } from '../store/sessionStore';
+import { getUserId } from '../store/sessionStore';
 import type { Change, SaveResult } from '../types/records.types';
 import { unlessSilent } from './connection';
 import { showConfirmed } from './records';
@@ -12,7 +12,7 @@ async function send(userId: string, changes: readonly Change[]): Promise<'saved'
   } catch {
     return 'refused';
   }
-  if (memberId() === userId) showConfirmed(changes);
+  if (getUserId() === userId) showConfirmed(changes);
   return 'saved';
 }
 
@@ -21,7 +21,7 @@ async function send(userId: string, changes: readonly Change[]): Promise<'saved'
  * refuses at once while offline, and says `saved` only when the server has.
  */
 export async function commit(changes: readonly Change[]): Promise<SaveResult> {
-  const userId = memberId();
+  const userId = getUserId();
   if (!userId) return { status: 'refused' };
   if (isOffline()) return { status: 'offline' };
   const outcome = send(userId, changes);

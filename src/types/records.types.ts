@@ -5,7 +5,7 @@ export interface Identified {
 }
 
 /** Where records of one kind are stored, and what they must look like. */
-export interface Shelf<Item extends Identified = Identified> {
+export interface CollectionDefinition<Item extends Identified = Identified> {
   /** A collection under the user's account or, with a leading slash, from the database's root. */
   path: string;
   schema: v.GenericSchema<unknown, Item>;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 import { submitSignIn } from '../../dev/browser/signIn';
 import { PASSWORD } from '../../dev/seed/admin';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -73,7 +73,7 @@ test.describe('deleting the account', () => {
     await expect(page.getByRole('alert')).toContainText(DELETED_MESSAGE);
     const findUsers = async () => (await getAuth().getUsers([{ uid: member.userId }])).users;
     await expect.poll(findUsers).toEqual([]);
-    expect(await member.read(shelves.cvs)).toEqual([]);
+    expect(await member.read(collections.cvs)).toEqual([]);
     await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
   });
 
@@ -103,7 +103,7 @@ test.describe('deleting the account', () => {
     await confirmDeletion(page, 'wrong password');
 
     await expect(field(page, 'Password')).toHaveAccessibleDescription(WRONG_PASSWORD_MESSAGE);
-    expect(await member.read(shelves.account(member.userId))).toHaveLength(1);
+    expect(await member.read(collections.account(member.userId))).toHaveLength(1);
     await expectAccessible(page);
   });
 
@@ -115,6 +115,6 @@ test.describe('deleting the account', () => {
     await button(dialog(page), 'Cancel').click();
 
     await expect(button(page, 'Delete my account')).toBeFocused();
-    expect(await member.read(shelves.account(member.userId))).toHaveLength(1);
+    expect(await member.read(collections.account(member.userId))).toHaveLength(1);
   });
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { accountChanges } from '../../dev/seed/plans';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { expectAccessible } from './support/access';
 import { expect, test, type Member } from './support/fixtures';
@@ -9,7 +9,7 @@ import { button, dialog, heading, panel, text } from './support/locators';
 const getConsentSwitch = (page: Page) => page.getByRole('switch', { name: 'Allow AI help' });
 
 async function readConsent(member: Member) {
-  const [account] = await member.read(shelves.account(member.userId));
+  const [account] = await member.read(collections.account(member.userId));
   return account.aiConsent;
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { created, put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -9,12 +9,12 @@ import { getCard, getChoice, getStatusChip } from './support/tracker';
 
 const ID = 'northwind';
 const DETAIL_PATH = `/applications/${ID}`;
-const NOTE = put(shelves.notes(ID), created('note', { text: 'Ask about remote work' }));
+const NOTE = put(collections.notes(ID), created('note', { text: 'Ask about remote work' }));
 const EMPTY_CV = { name: 'Northwind CV', design: 'classic', paper: 'a4', sections: [] } as const;
 
 function buildSentCv(id: string, exportedAt: string) {
-  const manuscript = { ...EMPTY_CV, kind: 'cv', letterhead: { name: 'Priya Raman', links: [] } };
-  return put(shelves.sent(ID), { id, exportedAt, manuscript });
+  const snapshot = { ...EMPTY_CV, kind: 'cv', letterhead: { name: 'Priya Raman', links: [] } };
+  return put(collections.sent(ID), { id, exportedAt, snapshot });
 }
 
 function getTimelineEntries(page: Page) {
@@ -52,7 +52,7 @@ test.describe('status changes', () => {
     await member.open(DETAIL_PATH);
     await chooseFromMenu(getStatusChip(page), 'Back to Applied');
     await expect(dialog(page, 'Move back to Applied?')).toBeVisible();
-    expect(await member.read(shelves.applications)).toMatchObject([{ status: 'offer' }]);
+    expect(await member.read(collections.applications)).toMatchObject([{ status: 'offer' }]);
 
     await button(dialog(page), 'Move back').click();
     await expect(getTimelineEntries(page)).toHaveText([/Offer/, /Back to Applied/]);
@@ -123,7 +123,7 @@ test.describe('notes', () => {
     await button(dialog(page), 'Save').click();
 
     await expect(panel(page, 'Notes')).toContainText('Ask about the team');
-    expect(await member.read(shelves.notes(ID))).toHaveLength(1);
+    expect(await member.read(collections.notes(ID))).toHaveLength(1);
   });
 
   test('deleting a note removes it', async ({ page }) => {
@@ -143,7 +143,7 @@ test('Acceptance 12: deleting an application removes its notes and unlinks its C
   await member.seed([
     ...buildApplication(ID, { cvId: linkedCv.id }),
     NOTE,
-    put(shelves.cvs, linkedCv),
+    put(collections.cvs, linkedCv),
   ]);
   await member.open(DETAIL_PATH);
   await expect(panel(page, 'Linked CV')).toContainText('Northwind CV');
@@ -152,9 +152,9 @@ test('Acceptance 12: deleting an application removes its notes and unlinks its C
   await button(dialog(page, 'Delete this application?'), 'Delete').click();
 
   await expect(text(page, 'No applications yet')).toBeVisible();
-  expect(await member.read(shelves.notes(ID))).toEqual([]);
-  expect(await member.read(shelves.events(ID))).toEqual([]);
-  const [remainingCv] = await member.read(shelves.cvs);
+  expect(await member.read(collections.notes(ID))).toEqual([]);
+  expect(await member.read(collections.events(ID))).toEqual([]);
+  const [remainingCv] = await member.read(collections.cvs);
   expect(remainingCv.name).toBe('Northwind CV');
   expect(remainingCv.applicationId).toBeUndefined();
 });

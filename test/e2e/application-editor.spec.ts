@@ -1,4 +1,4 @@
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -80,7 +80,7 @@ test('an edit is stored and shown on the detail screen', async ({ page, member }
   await button(page, 'Save').click();
 
   await expect(heading(page, 'Lead Analyst')).toBeVisible();
-  expect(await member.read(shelves.applications)).toMatchObject([
+  expect(await member.read(collections.applications)).toMatchObject([
     { title: 'Lead Analyst', url: 'https://jobs.example/12' },
   ]);
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { generateApplications } from '../../dev/bench/records/applications';
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -26,7 +26,7 @@ const THREE_APPLICATIONS = [
 ];
 
 const MANY_APPLICATIONS = generateApplications(150).map((application) =>
-  put(shelves.applications, application),
+  put(collections.applications, application),
 );
 
 function getCards(page: Page) {

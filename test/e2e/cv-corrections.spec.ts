@@ -1,6 +1,6 @@
-import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { put, revised } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { baseCv, ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -11,8 +11,8 @@ const NEW_WORDING = 'Trained 3 new starters';
 
 test.beforeEach(async ({ member }) => {
   await member.seed(readyToTailor);
-  const [achievement] = await member.read({ ...shelves.evidence, onlyId: 'training' });
-  await member.seed([put(shelves.evidence, revised(achievement, { text: NEW_WORDING }))]);
+  const [achievement] = await member.read({ ...collections.evidence, onlyId: 'training' });
+  await member.seed([put(collections.evidence, revised(achievement, { text: NEW_WORDING }))]);
 });
 
 test('an accepted correction updates the CV', async ({ page, member }) => {
@@ -42,14 +42,14 @@ test('an evidence item lists the CVs and employers that have its old wording', a
   page,
   member,
 }) => {
-  const [application] = await member.read(shelves.applications);
+  const [application] = await member.read(collections.applications);
   await member.seed([
-    put(shelves.sent('role'), {
+    put(collections.sent('role'), {
       id: 'copy',
       exportedAt: baseCv.createdAt,
-      manuscript: cvManuscript(baseCv, undefined),
+      snapshot: createCvSnapshot(baseCv, undefined),
     }),
-    put(shelves.applications, revised(application, { status: 'applied', sentCvId: 'copy' })),
+    put(collections.applications, revised(application, { status: 'applied', sentCvId: 'copy' })),
   ]);
   await member.open('/evidence/training');
   await expect(panel(page, 'Used in 1 CV')).toContainText(/Odile Marsh CV.*Has the old wording/);

@@ -1,5 +1,5 @@
 import { created, put, remove } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { readCv, waitUntilSaved } from './support/cvs';
@@ -90,7 +90,7 @@ test('a newer job from evidence is added above the older one', async ({ page, me
     current: true,
     summary: '',
   };
-  await member.seed([put(shelves.evidence, created('newer', job))]);
+  await member.seed([put(collections.evidence, created('newer', job))]);
   await button(page, 'Add from evidence').click();
   await page.getByRole('checkbox', { name: /^Lead/ }).click();
   await expectAccessible(page);
@@ -113,6 +113,6 @@ test('the name, design and paper are saved', async ({ page, member }) => {
 
 test('a CV deleted on another device shows the not-found screen', async ({ page, member }) => {
   await expect(field(page, 'Summary text')).toBeVisible();
-  await member.seed([remove(shelves.cvs, 'base')]);
+  await member.seed([remove(collections.cvs, 'base')]);
   await expect(text(page, 'This CV was not found')).toBeVisible();
 });

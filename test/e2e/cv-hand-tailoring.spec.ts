@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { created, put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, withTailoredCv } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -17,7 +17,7 @@ test.beforeEach(async ({ member }) => {
     experienceId: 'job',
     text: ACHIEVEMENT_TEXT,
   });
-  await member.seed([...withTailoredCv(), put(shelves.evidence, achievement)]);
+  await member.seed([...withTailoredCv(), put(collections.evidence, achievement)]);
   await member.open('/cvs/tailored?view=role');
 });
 

@@ -1,5 +1,5 @@
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import {
   baseCv,
   ORIGINAL,
@@ -14,7 +14,7 @@ import { button, chooseFromMenu, dialog, field, panel, text } from './support/lo
 test.describe('the CV builder', () => {
   test.use({ locale: 'en-US' });
   test.beforeEach(async ({ page, member }) => {
-    await member.seed(readyToTailor.filter(({ path }) => path !== shelves.cvs.path));
+    await member.seed(readyToTailor.filter(({ path }) => path !== collections.cvs.path));
     await member.open('/cvs');
     await button(page, 'New CV').click();
   });
@@ -25,7 +25,7 @@ test.describe('the CV builder', () => {
   }) => {
     await button(page, 'Build CV').click();
     await expect(field(page, 'Analyst, Northwind text')).toHaveValue(ORIGINAL.job);
-    expect(await member.read(shelves.cvs)).toMatchObject([
+    expect(await member.read(collections.cvs)).toMatchObject([
       { name: 'Odile Marsh CV', kind: 'base', paper: 'letter' },
     ]);
   });
@@ -44,7 +44,7 @@ test('a CV card shows the linked application and the last export date', async ({
 }) => {
   await member.seed([
     ...withTailoredCv(),
-    put(shelves.cvs, { ...baseCv, lastExportedAt: new Date(2026, 2, 5, 12).toISOString() }),
+    put(collections.cvs, { ...baseCv, lastExportedAt: new Date(2026, 2, 5, 12).toISOString() }),
   ]);
   await member.open('/cvs');
   await expect(panel(page, 'CV for Contoso')).toContainText('For Data Analyst at Contoso');
@@ -57,7 +57,7 @@ test('a duplicate is linked to no application', async ({ page, member }) => {
   await member.open('/cvs');
   await chooseFromMenu(button(page, 'Options for CV for Contoso'), 'Duplicate');
   await expect(panel(page, 'CV for Contoso 2')).toBeVisible();
-  const duplicate = (await member.read(shelves.cvs)).find(
+  const duplicate = (await member.read(collections.cvs)).find(
     ({ name }) => name === 'CV for Contoso 2',
   );
   expect(duplicate.applicationId).toBeUndefined();
@@ -73,9 +73,9 @@ test('deleting a CV removes its application link, runs and suggestions', async (
   await button(dialog(page, 'Delete this CV?'), 'Delete').click();
   await expect(text(page, 'CV deleted.')).toBeVisible();
 
-  const [application] = await member.read(shelves.applications);
+  const [application] = await member.read(collections.applications);
   expect(application.cvId).toBeUndefined();
-  expect(await member.read(shelves.cvs)).toMatchObject([{ id: 'base' }]);
-  expect(await member.read(shelves.tailorRuns)).toEqual([]);
-  expect(await member.read(shelves.suggestions('run'))).toEqual([]);
+  expect(await member.read(collections.cvs)).toMatchObject([{ id: 'base' }]);
+  expect(await member.read(collections.tailorRuns)).toEqual([]);
+  expect(await member.read(collections.suggestions('run'))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { rememberSignIn } from '../../dev/browser/signIn';
 import { createMember, readAsServer } from '../../dev/seed/admin';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { expectAccessible } from './support/access';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -47,7 +47,8 @@ async function importIntoNewAccount(page: Page, file: { name: string; content: s
 
 /** Omits revisions, which restart at 1 in the new account. */
 async function readUserRecords(userId: string) {
-  const { profile, evidence, cvs, applications, posting, events, notes, letter, sent } = shelves;
+  const { profile, evidence, cvs, applications, posting, events, notes, letter, sent } =
+    collections;
   const nestedCollections = [posting, events, notes, letter, sent].map((getCollection) =>
     getCollection(APPLICATION_ID),
   );

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { evidence } from '../fixtures/smallCareer';
 import { zipFile } from '../unit/importing/files/sampleFiles';
@@ -50,7 +50,7 @@ test('a Word CV leads from an empty account to tailoring for a new role', async 
   await button(page, 'Tailor by hand').click();
 
   await expect
-    .poll(async () => JSON.stringify(await member.read(shelves.cvs)))
+    .poll(async () => JSON.stringify(await member.read(collections.cvs)))
     .toContain('Coached four graduates');
 });
 
@@ -149,7 +149,7 @@ test('incomplete items are left out only after a confirmation', async ({ page, m
   await button(page, 'Import 1 item').click();
   await button(dialog(page, '2 items need a detail'), 'Import the rest').click();
 
-  await expect.poll(() => member.read(shelves.evidence)).toMatchObject([{ name: 'SQL' }]);
+  await expect.poll(() => member.read(collections.evidence)).toMatchObject([{ name: 'SQL' }]);
 });
 
 test('unplaced text can be added as evidence', async ({ page, member }) => {
@@ -176,7 +176,7 @@ test('a correction survives a reload and is saved', async ({ page, member }) => 
   await page.reload();
   await saveImport(page);
 
-  expect(await member.read(shelves.profile)).toMatchObject([{ name: 'Ada King' }]);
+  expect(await member.read(collections.profile)).toMatchObject([{ name: 'Ada King' }]);
 });
 
 test('a second import of the same CV has nothing to save', async ({ page, member }) => {
@@ -202,7 +202,7 @@ test('the import is disabled while offline', async ({ page, member, context }) =
 });
 
 test('evidence is downloaded as JSON Resume', async ({ page, member }) => {
-  await member.seed(evidence.map((item) => put(shelves.evidence, item)));
+  await member.seed(evidence.map((item) => put(collections.evidence, item)));
   await member.open('/evidence');
   await expect(text(page, 'Data Ethics')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
@@ -38,7 +38,7 @@ test.describe('with no evidence', () => {
     await expect(field(page, 'End date')).toHaveAccessibleDescription(
       'The end date can’t be before the start date.',
     );
-    expect(await member.read(shelves.evidence)).toEqual([]);
+    expect(await member.read(collections.evidence)).toEqual([]);
     await expectAccessible(page);
   });
 
@@ -53,7 +53,9 @@ test.describe('with no evidence', () => {
 });
 
 test.describe('with evidence', () => {
-  test.beforeEach(({ member }) => member.seed(evidence.map((item) => put(shelves.evidence, item))));
+  test.beforeEach(({ member }) =>
+    member.seed(evidence.map((item) => put(collections.evidence, item))),
+  );
 
   test('a pasted list adds each new skill once', async ({ page, member }) => {
     await member.open('/evidence/new?kind=skill');
@@ -103,8 +105,14 @@ test.describe('with evidence', () => {
 
   test('a common gap disappears once evidence is added for it', async ({ page, member }) => {
     await member.seed([
-      put(shelves.applications, application({ id: 'first', requirements: ['SQL and Tableau'] })),
-      put(shelves.applications, application({ id: 'second', requirements: ['Advanced Tableau'] })),
+      put(
+        collections.applications,
+        application({ id: 'first', requirements: ['SQL and Tableau'] }),
+      ),
+      put(
+        collections.applications,
+        application({ id: 'second', requirements: ['Advanced Tableau'] }),
+      ),
     ]);
     await member.open('/evidence');
     const gap = button(page, 'Tableau · 2 roles');

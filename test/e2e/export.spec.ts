@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { readPdf } from '../support/readBack';
 import { expectAccessible } from './support/access';
@@ -16,7 +16,7 @@ async function openCv(member: Member, overrides = {}) {
 }
 
 async function getLastExportedAt(member: Member) {
-  const [cv] = await member.read(shelves.cvs);
+  const [cv] = await member.read(collections.cvs);
   return cv.lastExportedAt;
 }
 
@@ -88,7 +88,7 @@ test.describe('after a failed export', () => {
 
   test('no export date or copy is stored', async ({ member }) => {
     expect(await getLastExportedAt(member)).toBeUndefined();
-    expect(await member.read(shelves.sent('northwind'))).toEqual([]);
+    expect(await member.read(collections.sent('northwind'))).toEqual([]);
   });
 
   test('a successful retry clears the error', async ({ page }) => {

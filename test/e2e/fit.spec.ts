@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { application } from '../unit/applications/builders';
 import { achievement, skill } from '../unit/evidence/builders';
 import { expectAccessible } from './support/access';
@@ -15,8 +15,8 @@ const WELDING_REQUIREMENTS = Array.from({ length: 12 }, (_, index) => `Welding g
 
 async function openFit(member: Member, requirements: string[], evidence = [sqlSkill]) {
   await member.seed([
-    put(shelves.applications, application({ id: 'role', requirements })),
-    ...evidence.map((item) => put(shelves.evidence, item)),
+    put(collections.applications, application({ id: 'role', requirements })),
+    ...evidence.map((item) => put(collections.evidence, item)),
   ]);
   await member.open('/applications/role/fit');
 }
@@ -38,7 +38,7 @@ test('Acceptance 5: the skill SQL covers "Advanced SQL", under the disclaimer', 
 test('opening the screen stores the assessment', async ({ member }) => {
   await openFit(member, ['Advanced SQL']);
   await expect
-    .poll(() => member.read(shelves.assessments('role')))
+    .poll(() => member.read(collections.assessments('role')))
     .toMatchObject([{ rows: [{ coverage: 'covered', evidenceIds: [sqlSkill.id] }] }]);
 });
 

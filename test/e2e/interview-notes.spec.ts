@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { cvManuscript } from '../../src/domain/documents/manuscripts';
+import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { created, put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
@@ -12,7 +12,7 @@ const NOTES_PATH = '/applications/role/interview';
 
 const records = [
   put(
-    shelves.applications,
+    collections.applications,
     application({
       id: 'role',
       status: 'interviewing',
@@ -22,13 +22,13 @@ const records = [
       sentCvId: 'copy',
     }),
   ),
-  put(shelves.notes('role'), created('note', { text: 'Ask about the night rota.' })),
-  put(shelves.sent('role'), {
+  put(collections.notes('role'), created('note', { text: 'Ask about the night rota.' })),
+  put(collections.sent('role'), {
     id: 'copy',
     exportedAt: '2026-12-18T10:00:00.000Z',
-    manuscript: cvManuscript(cv, profile),
+    snapshot: createCvSnapshot(cv, profile),
   }),
-  ...evidence.map((item) => put(shelves.evidence, item)),
+  ...evidence.map((item) => put(collections.evidence, item)),
 ];
 
 test.use({ viewport: { width: 390, height: 844 } });

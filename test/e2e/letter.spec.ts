@@ -1,5 +1,5 @@
 import { created, put } from '../../src/domain/records/changes';
-import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { MAIN, collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
@@ -14,20 +14,20 @@ test.use({ viewport: { width: 390, height: 844 } });
 
 test.beforeEach(({ member }) =>
   member.seed([
-    put(shelves.profile, { ...profile, email: 'ada@example.test' }),
+    put(collections.profile, { ...profile, email: 'ada@example.test' }),
     put(
-      shelves.applications,
+      collections.applications,
       application({ id: 'role', requirements: ['Stock forecasts'], cvId: cv.id }),
     ),
-    put(shelves.cvs, { ...cv, kind: 'tailored', applicationId: 'role', design: 'modern' }),
-    ...evidence.map((item) => put(shelves.evidence, item)),
+    put(collections.cvs, { ...cv, kind: 'tailored', applicationId: 'role', design: 'modern' }),
+    ...evidence.map((item) => put(collections.evidence, item)),
   ]),
 );
 
 test('typed text is saved automatically', async ({ page, member }) => {
   await member.open(LETTER_PATH);
   await field(page, 'Letter').fill(BODY);
-  await expect.poll(() => member.read(shelves.letter('role'))).toMatchObject([{ body: BODY }]);
+  await expect.poll(() => member.read(collections.letter('role'))).toMatchObject([{ body: BODY }]);
   await expectAccessible(page);
 });
 
@@ -60,13 +60,13 @@ test('text typed directly before an export is in the PDF', async ({ page, member
 
 test('a Word export keeps a copy in the linked CV’s design', async ({ page, member }) => {
   await member.seed([
-    put(shelves.letter('role'), created(MAIN, { recipient: '', subject: '', body: BODY })),
+    put(collections.letter('role'), created(MAIN, { recipient: '', subject: '', body: BODY })),
   ]);
   await member.open(LETTER_PATH);
   await exportDocument(page, 'Word');
   await expect
-    .poll(() => member.read(shelves.sent('role')))
-    .toMatchObject([{ manuscript: { design: 'modern', body: BODY } }]);
+    .poll(() => member.read(collections.sent('role')))
+    .toMatchObject([{ snapshot: { design: 'modern', body: BODY } }]);
 });
 
 test('text over the limit gets a field error and survives a reload', async ({ page, member }) => {

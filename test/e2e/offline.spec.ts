@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { patch } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { getOfflineBanner } from './support/editors';
@@ -10,10 +10,10 @@ import { button, field, panel, text } from './support/locators';
 
 const getCard = (page: Page) => page.getByRole('group', { name: /Insight Analyst at Lamna/ });
 
-function waitUntilCached(page: Page, collectionPath: string) {
+function waitUntilCached(page: Page, getCollectionPath: string) {
   return page.waitForFunction(
     (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
-    `:label:${collectionPath}`,
+    `:label:${getCollectionPath}`,
   );
 }
 
@@ -143,7 +143,7 @@ test('a decision made on a stale cached CV is saved on the current revision', as
   await waitUntilCached(page, 'cvs');
   await waitUntilCached(page, 'tailorRuns/run/suggestions');
   await page.goto('about:blank');
-  await member.seed([patch(shelves.cvs, 'tailored', { revision: 50 })]);
+  await member.seed([patch(collections.cvs, 'tailored', { revision: 50 })]);
 
   // The Firestore chunk is held back, so the click lands on cached records.
   await page.route(/\/database-/, async (route) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import fc from 'fast-check';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { portsFor } from '../../dev/stack';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { getSaveStatus } from './support/editors';
 import { FAULTS, startFaultProxy, type FaultProxy } from './support/faultProxy';
 import { expect, test, type Member } from './support/fixtures';
@@ -50,7 +50,7 @@ async function appendToken({ page, heading, tokens }: Client, token: string) {
 
 async function expectTokensStoredOnceSaved({ page, heading, tokens }: Client, member: Member) {
   await expect(getSaveStatus(page)).toHaveText('Saved');
-  const { sections } = (await member.read(shelves.cvs)).find(({ id }) => id === 'base');
+  const { sections } = (await member.read(collections.cvs)).find(({ id }) => id === 'base');
   const bodies = sections.filter((section) => section.heading === heading).map(({ body }) => body);
   expect(bodies).toEqual([tokens.join(' ')]);
 }

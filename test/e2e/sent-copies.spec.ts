@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
@@ -8,10 +8,10 @@ import { button, chooseFromMenu, dialog, field, heading, panel, text } from './s
 
 const APPLICATION_PATH = '/applications/northwind';
 
-const readCopies = (member: Member) => member.read(shelves.sent('northwind'));
+const readCopies = (member: Member) => member.read(collections.sent('northwind'));
 
 async function readCv(member: Member) {
-  const [cv] = await member.read(shelves.cvs);
+  const [cv] = await member.read(collections.cvs);
   return cv;
 }
 
@@ -117,7 +117,7 @@ test.describe('with an earlier and a later copy', () => {
     await page.getByRole('checkbox', { name: 'This is the CV I sent' }).click();
 
     await expect(heading(page, 'Sent CV')).toBeVisible();
-    expect(await member.read(shelves.applications)).toMatchObject([{ sentCvId: 'earlier' }]);
+    expect(await member.read(collections.applications)).toMatchObject([{ sentCvId: 'earlier' }]);
   });
 
   test('deleting a copy keeps the other', async ({ page, member }) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { exportDocument } from './support/exports';
@@ -14,7 +14,7 @@ const TWO_DECIDED = { decisions: { summary: 'accepted', job: 'kept' } };
 test.use({ account: { aiConsent: true }, viewport: { width: 390, height: 800 } });
 
 async function readBodies(member: Member) {
-  const { sections } = (await member.read(shelves.cvs)).find(({ id }) => id === 'tailored');
+  const { sections } = (await member.read(collections.cvs)).find(({ id }) => id === 'tailored');
   return Object.fromEntries(sections.map(({ key, body }) => [key, body]));
 }
 
@@ -46,7 +46,7 @@ test('Acceptance 8: export is blocked, and the undecided card is highlighted', a
   await button(page, 'Export PDF').click();
 
   await expectSkillsCardHighlighted(page);
-  expect(await member.read(shelves.sent('role'))).toEqual([]);
+  expect(await member.read(collections.sent('role'))).toEqual([]);
 });
 
 for (const [origin, path, format] of [

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { usageChange } from '../../dev/seed/plans';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { baseCv, readyToTailor, storedRun, withTailoredCv } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -56,7 +56,7 @@ test.describe('without consent', () => {
     await button(panel(page, 'Summary'), 'Accept').click();
     await expect(text(page, '1 of 3 decided')).toBeVisible();
 
-    const cvs = await member.read(shelves.cvs);
+    const cvs = await member.read(collections.cvs);
     expect(cvs.find(({ kind }) => kind === 'base')).toEqual(baseCv);
     expect(cvs.find(({ kind }) => kind === 'tailored').sections[0].body).toContain('SQL');
   });
@@ -130,7 +130,7 @@ test.describe('with consent', () => {
     await expect(text(page, 'The request was cancelled. No run was used.')).toBeVisible();
 
     await Promise.all([page.waitForResponse(CALLABLE_URL), route.continue()]);
-    expect(await member.read(shelves.usage)).toEqual([]);
+    expect(await member.read(collections.usage)).toEqual([]);
   });
 
   test('a quota refusal from the server shows the reset date', async ({ page, member }) => {

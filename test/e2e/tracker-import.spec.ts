@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { expectAccessible } from './support/access';
 import { chooseFiles } from './support/files';
 import { expect, test, type Member } from './support/fixtures';
@@ -64,7 +64,7 @@ test('an unticked row is not imported', async ({ page, member }) => {
   await getRow(page, 'Nurse').click();
   await importSelectedRows(page);
 
-  expect(await member.read(shelves.applications)).toMatchObject([{ title: 'Data Analyst' }]);
+  expect(await member.read(collections.applications)).toMatchObject([{ title: 'Data Analyst' }]);
 });
 
 test('a likely duplicate starts unticked', async ({ page, member }) => {
@@ -80,7 +80,9 @@ test('an ambiguous day order blocks the import until it is answered', async ({ p
   await getChoice(page, 'Month first').click();
   await importSelectedRows(page);
 
-  expect(await member.read(shelves.applications)).toMatchObject([{ appliedDate: '2026-03-04' }]);
+  expect(await member.read(collections.applications)).toMatchObject([
+    { appliedDate: '2026-03-04' },
+  ]);
 });
 
 test('unknown headings can be matched to fields', async ({ page, member }) => {
@@ -93,7 +95,7 @@ test('unknown headings can be matched to fields', async ({ page, member }) => {
   await getChoice(page, 'Saved').click();
   await importSelectedRows(page);
 
-  expect(await member.read(shelves.applications)).toMatchObject([
+  expect(await member.read(collections.applications)).toMatchObject([
     { employer: '楽天', title: '分析' },
   ]);
 });
@@ -159,14 +161,16 @@ test('importing again after an interruption adds only the missing rows', async (
   await abortLaterBatches(page);
   await openPreview(page, member, [HEADER, ...rows]);
   await button(page, 'Import 70 rows').click();
-  await expect.poll(() => member.read(shelves.applications), { timeout: 30_000 }).not.toEqual([]);
+  await expect
+    .poll(() => member.read(collections.applications), { timeout: 30_000 })
+    .not.toEqual([]);
   await page.reload();
   await page.unrouteAll();
   await chooseCsv(page, [HEADER, ...rows]);
   await expect(text(page, /rows are already imported/)).toBeVisible();
   await importSelectedRows(page);
 
-  expect(await member.read(shelves.applications)).toHaveLength(rows.length);
+  expect(await member.read(collections.applications)).toHaveLength(rows.length);
 });
 
 test('the import is disabled while offline', async ({ page, member, context }) => {

@@ -2,7 +2,7 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { describe, expect, it } from 'vitest';
 import { createMember, PASSWORD, readAsServer, writeAsServer } from '../../dev/seed/admin';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { withTailoredCv } from '../fixtures/tailoring';
 import { connectClient, createEmail } from './emulatorClients';
 
@@ -21,7 +21,7 @@ describe('the runAi callable over HTTP', () => {
   it('stores suggestions under the caller’s account', async () => {
     const { userId, runAi } = await createSignedInClient({ aiConsent: true });
     expect(await runAi(REQUEST)).toEqual({ data: { state: 'ready' } });
-    expect(await readAsServer(userId, shelves.suggestions('run'))).toHaveLength(3);
+    expect(await readAsServer(userId, collections.suggestions('run'))).toHaveLength(3);
   });
 
   it('reads consent from the account, not from the request', async () => {

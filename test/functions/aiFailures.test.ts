@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { patch, put, remove } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
 import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
 
@@ -43,13 +43,13 @@ describe('a run costs nothing and stores no suggestion', () => {
       'consent is withdrawn meanwhile',
       'noConsent',
       ({ id, write }) =>
-        answeringAfter(() => write(patch(shelves.account(id), id, { aiConsent: false }))),
+        answeringAfter(() => write(patch(collections.account(id), id, { aiConsent: false }))),
     ],
     [
       'the plan loses the feature meanwhile',
       'notInPlan',
       ({ id, write }) =>
-        answeringAfter(() => write(patch(shelves.plan(id), id, { aiFeatures: [] }))),
+        answeringAfter(() => write(patch(collections.plan(id), id, { aiFeatures: [] }))),
     ],
   ])('when %s', async (_, failure, modelFor) => {
     const user = await aiUser();
@@ -82,9 +82,9 @@ describe('a run costs nothing and stores no suggestion', () => {
 
   it('when there is too much text to send', async () => {
     const user = await aiUser();
-    const job = await user.records.one(shelves.evidence, 'job');
+    const job = await user.records.one(collections.evidence, 'job');
     const longJobs = Array.from({ length: 200 }, (_, index) =>
-      put(shelves.evidence, { ...job, id: `job${index}`, summary: 'word '.repeat(400) }),
+      put(collections.evidence, { ...job, id: `job${index}`, summary: 'word '.repeat(400) }),
     );
     await user.write(...longJobs);
     await expectFreeFailure(user, await user.tailor('run'), 'tooLong');
@@ -149,7 +149,7 @@ describe('a cancel', () => {
 describe('deleting in mid-run', () => {
   it('the CV leaves no run and no charge', async () => {
     const user = await aiUser();
-    const model = answeringAfter(() => user.write(remove(shelves.cvs, 'cv')));
+    const model = answeringAfter(() => user.write(remove(collections.cvs, 'cv')));
     expect(await user.tailor('run', { model })).toEqual({ state: 'failed', failure: 'missing' });
     expect([await user.run('run'), await user.used()]).toEqual([undefined, 0]);
   });

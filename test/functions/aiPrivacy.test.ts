@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
 import { created, put } from '../../src/domain/records/changes';
-import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { MAIN, collections } from '../../src/domain/records/collections';
 import { aiUser, answeringAfter, application, cv, section, SUMMARY } from './aiUser';
 import { completion, modelServedBy } from './modelServer';
 
@@ -21,7 +21,7 @@ async function userWithPrivateDetails() {
   const user = await aiUser();
   await user.write(
     put(
-      shelves.profile,
+      collections.profile,
       created(MAIN, {
         name: 'Odile Marsh',
         email: 'odile@example.org',
@@ -30,14 +30,14 @@ async function userWithPrivateDetails() {
         links: ['https://example.org/odile'],
       }),
     ),
-    put(shelves.applications, {
+    put(collections.applications, {
       ...application,
       salaryNote: 'Ask for 48k',
       url: 'https://example.org/job',
       contacts: [{ id: 'c', name: 'Rhys Recruiter' }],
     }),
-    put(shelves.notes('role'), created('note', { text: 'The manager was late' })),
-    put(shelves.cvs, {
+    put(collections.notes('role'), created('note', { text: 'The manager was late' })),
+    put(collections.cvs, {
       ...cv,
       name: 'Odile Marsh CV',
       sections: [

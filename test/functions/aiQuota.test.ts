@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { remove } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE } from './aiUser';
 
 vi.mock('firebase-functions/logger');
@@ -101,7 +101,7 @@ describe('the quota', () => {
         model: index % 2 ? answering('nonsense') : cancelling,
       });
       expect(state).toBe('failed');
-      await user.write(remove(shelves.tailorRuns, runId));
+      await user.write(remove(collections.tailorRuns, runId));
     }
     await expect(user.tailor('next')).rejects.toMatchObject({
       details: { reason: 'tooManyAttempts' },

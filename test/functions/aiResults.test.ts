@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { standInModel } from '../../dev/functions/standInModel';
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { aiUser, answering, cv, REWRITE, SUMMARY } from './aiUser';
 
 describe('a tailoring run', () => {
@@ -17,7 +17,7 @@ describe('a tailoring run', () => {
         decision: 'undecided',
       },
     ]);
-    expect(await user.records.one(shelves.cvs, 'cv')).toEqual(cv);
+    expect(await user.records.one(collections.cvs, 'cv')).toEqual(cv);
     expect(await user.used()).toBe(1);
   });
 
@@ -37,7 +37,7 @@ describe('a tailoring run', () => {
 
   it('is never made for a base CV', async () => {
     const user = await aiUser();
-    await user.write(put(shelves.cvs, { ...cv, kind: 'base' }));
+    await user.write(put(collections.cvs, { ...cv, kind: 'base' }));
     await expect(user.tailor('run')).rejects.toMatchObject({ details: { reason: 'missing' } });
   });
 
@@ -58,7 +58,7 @@ describe('refining hints', () => {
       hints: hints.map((hint, index) => ({ ref: `r${index + 1}`, hint, coverage: 'covered' })),
     }),
   });
-  const storedHints = (user) => user.records.all(shelves.aiHints('role'));
+  const storedHints = (user) => user.records.all(collections.aiHints('role'));
 
   it.each([
     'You have a good chance.',

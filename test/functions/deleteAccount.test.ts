@@ -7,14 +7,16 @@ import { finishPendingDeletions } from '../../functions/src/account/accountDelet
 import { ignoreUserNotFound } from '../../functions/src/account/adminServices';
 import { handleDeleteAccount } from '../../functions/src/account/handleDeleteAccount';
 import { created, storedFields } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { adminServices, connectClient, createEmail } from './emulatorClients';
 
 const { db, auth } = adminServices;
 
 /** Every collection under an account. The parent `deleted-parent` has no document of its own. */
-const COLLECTION_PATHS = Object.values(shelves)
-  .flatMap((shelf) => (typeof shelf === 'function' ? ['id', 'deleted-parent'].map(shelf) : shelf))
+const COLLECTION_PATHS = Object.values(collections)
+  .flatMap((collection) =>
+    typeof collection === 'function' ? ['id', 'deleted-parent'].map(collection) : collection,
+  )
   .map(({ path }) => path)
   .filter((path) => !path.startsWith('/'))
   .concat('aiLedger');

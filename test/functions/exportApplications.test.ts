@@ -7,7 +7,7 @@ import {
 } from '../../functions/src/account/handleExportApplications';
 import { parseExportPage } from '../../src/domain/backup/exportPage';
 import { created, put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { adminServices, createEmail } from './emulatorClients';
 
 const [APPLICATION] = generateApplications(1);
@@ -16,8 +16,8 @@ const [APPLICATION] = generateApplications(1);
 async function createUser(applicationIds: string[]) {
   const userId = await createMember({ email: createEmail() });
   const changes = applicationIds.flatMap((id) => [
-    put(shelves.applications, { ...APPLICATION, id }),
-    put(shelves.notes(id), created('note', { text: `${userId}/${id}` })),
+    put(collections.applications, { ...APPLICATION, id }),
+    put(collections.notes(id), created('note', { text: `${userId}/${id}` })),
   ]);
   await writeAsServer(userId, changes);
   return userId;

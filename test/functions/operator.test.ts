@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { PASSWORD, readAsServer } from '../../dev/seed/admin';
 import { PROJECT_ID } from '../../dev/stack';
 import { runCommand } from '../../functions/scripts/operatorCommands';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { adminServices, connectClient, createEmail } from './emulatorClients';
 
 type Options = Record<string, string>;
@@ -47,11 +47,11 @@ async function createAccount(email = createEmail()) {
   return { email, plan };
 }
 
-const readPlan = async (planId: string) => (await readAsServer('', shelves.plan(planId)))[0];
+const readPlan = async (planId: string) => (await readAsServer('', collections.plan(planId)))[0];
 
 async function readAccount(email: string) {
   const { uid } = await auth.getUserByEmail(email);
-  return (await readAsServer(uid, shelves.account(uid)))[0];
+  return (await readAsServer(uid, collections.account(uid)))[0];
 }
 
 describe('npm run operator', () => {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { reauthenticateUser } from '../../src/services/account/passwords';
 import { callServer } from '../../src/services/firebase/callServer';
 import { keepDraft } from '../../src/sync/drafts';
@@ -35,7 +35,7 @@ test('the native switch withdraws consent', async () => {
   fireEvent(screen.getByLabelText('Allow AI help'), 'valueChange', false);
   await settle();
 
-  expect(stored(shelves.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
+  expect(stored(collections.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
 });
 
 test('signing out deletes cached exports', async () => {

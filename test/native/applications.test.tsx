@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { stored } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
@@ -50,7 +50,7 @@ test('the status chip on a card saves a status change', async () => {
   await pressElement('menuitem', 'Applied');
   await pressElement('button', 'Move');
 
-  expect(stored(shelves.applications)).toMatchObject([{ status: 'applied' }]);
+  expect(stored(collections.applications)).toMatchObject([{ status: 'applied' }]);
 });
 
 test('the system pickers set the date and time of an interview', async () => {
@@ -61,7 +61,7 @@ test('the system pickers set the date and time of an interview', async () => {
   await pickDate('Time', interviewStart);
   await pressElement('button', 'Save');
 
-  expect(stored(shelves.applications)[0].interviews).toMatchObject([
+  expect(stored(collections.applications)[0].interviews).toMatchObject([
     { date: '2027-03-01', time: '14:30' },
   ]);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor, withTailoredCv } from '../fixtures/tailoring';
 import { stored } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
@@ -13,7 +13,7 @@ test('typing saves the CV', async () => {
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await settle(1000);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
-  expect(stored(shelves.cvs)[0].sections[0].body).toBe('Analyst and coach.');
+  expect(stored(collections.cvs)[0].sections[0].body).toBe('Analyst and coach.');
 });
 
 test('the toolbar moves the line that contains the cursor', async () => {

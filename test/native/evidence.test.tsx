@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { put } from '../../src/domain/records/changes';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { stored } from './support/fakeDatabase';
@@ -8,10 +8,10 @@ import { openApp, setAirplaneMode, settle } from './support/openApp';
 
 const records = [
   put(
-    shelves.applications,
+    collections.applications,
     application({ id: 'role', requirements: ['Stock forecasts', 'Payroll audits'] }),
   ),
-  ...evidence.map((item) => put(shelves.evidence, item)),
+  ...evidence.map((item) => put(collections.evidence, item)),
 ];
 
 async function pressButton(name: string) {
@@ -38,7 +38,9 @@ test('evidence added for a gap changes its row', async () => {
 test('a requirement with URL characters reaches the form unchanged', async () => {
   const requirement = 'C++ & C#? Travel up to 25%';
   await openApp('/applications/role/fit', {
-    records: [put(shelves.applications, application({ id: 'role', requirements: [requirement] }))],
+    records: [
+      put(collections.applications, application({ id: 'role', requirements: [requirement] })),
+    ],
   });
   await pressButton(`Add evidence for ${requirement}`);
   expect(
@@ -54,7 +56,7 @@ test('the requirement’s label follows what is typed in the form', async () => 
 });
 
 test('saving a correction links to the CV with the old wording', async () => {
-  await openApp('/evidence/close', { records: [...records, put(shelves.cvs, cv)] });
+  await openApp('/evidence/close', { records: [...records, put(collections.cvs, cv)] });
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Cut the close by 25%');
   await pressButton('Save');
   await pressButton('Review');
@@ -70,7 +72,7 @@ test('an achievement is inserted at the letter’s selection', async () => {
   await settle();
   await pressButton('Insert: Built stock forecasts in Python');
   await settle(1000);
-  expect(stored(shelves.letter('role'))).toMatchObject([
+  expect(stored(collections.letter('role'))).toMatchObject([
     { body: 'First. Built stock forecasts in Python. Second.' },
   ]);
 });

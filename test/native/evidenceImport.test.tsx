@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
@@ -23,7 +23,7 @@ test('a Word CV from the document picker is saved as evidence', async () => {
 
   await pressButton('Import 9 items');
 
-  expect(stored(shelves.evidence)).toHaveLength(8);
+  expect(stored(collections.evidence)).toHaveLength(8);
 });
 
 test('an import of pasted text leads on to the CV builder', async () => {

@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { readZipEntry } from '../support/readBack';
 import * as fakeDatabase from './support/fakeDatabase';
@@ -111,7 +111,7 @@ test('a failed share is reported and leaves the last export date unset', async (
   await pressExport('PDF');
 
   expect(screen.getByText(/The export failed/)).toBeOnTheScreen();
-  expect(fakeDatabase.stored(shelves.cvs)[0].lastExportedAt).toBeUndefined();
+  expect(fakeDatabase.stored(collections.cvs)[0].lastExportedAt).toBeUndefined();
 });
 
 test('an export that the server refused to record can be recorded later', async () => {
@@ -125,7 +125,7 @@ test('an export that the server refused to record can be recorded later', async 
   fireEvent.press(screen.getByRole('button', { name: 'Record it now' }));
   await settle();
 
-  expect(fakeDatabase.stored(shelves.sent('northwind'))).toHaveLength(1);
+  expect(fakeDatabase.stored(collections.sent('northwind'))).toHaveLength(1);
 });
 
 test('a sent copy is printed with its own wording', async () => {

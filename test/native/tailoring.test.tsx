@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { readyToTailor, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
 import { stored } from './support/fakeDatabase';
@@ -56,7 +56,7 @@ test('Acceptance 8: export is blocked, and the undecided card is highlighted', a
 test('Accept writes the suggestion to the CV', async () => {
   await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
   await pressButton('Accept');
-  const { sections } = stored(shelves.cvs).find(({ id }) => id === 'tailored');
+  const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
   expect(sections.at(-1).body).toBe(SUGGESTED.skills);
 });
 

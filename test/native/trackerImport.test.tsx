@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createWorkbook } from '../../dev/bench/records/workbook';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
-import { applicationShelves, shelves } from '../../src/domain/records/shelves';
+import { applicationCollections, collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
@@ -18,8 +18,8 @@ async function pressControl(role: string, name: string | RegExp) {
 
 /** The response of the `exportApplications` callable for the fake database's records. */
 function buildExportResponse() {
-  const entries = stored(shelves.applications).map((application) => {
-    const subcollections = Object.entries(applicationShelves).map(([name, getCollection]) => [
+  const entries = stored(collections.applications).map((application) => {
+    const subcollections = Object.entries(applicationCollections).map(([name, getCollection]) => [
       name,
       stored(getCollection(application.id)),
     ]);
@@ -40,7 +40,7 @@ test('a workbook from the document picker is imported', async () => {
 
   await pressControl('button', 'Import 1 row');
 
-  expect(stored(shelves.applications)).toMatchObject([
+  expect(stored(collections.applications)).toMatchObject([
     { title: 'Data Analyst', status: 'interviewing', appliedDate: '2026-03-24' },
   ]);
 });
@@ -68,5 +68,5 @@ test('the JSON file from the share sheet restores a sent copy in an empty accoun
   await chooseFile('data.json', json);
   await pressControl('button', /^Import \d+ items/);
 
-  expect(stored(shelves.sent('fabrikam'))).toHaveLength(1);
+  expect(stored(collections.sent('fabrikam'))).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { shelves } from '../../src/domain/records/shelves';
+import { collections } from '../../src/domain/records/collections';
 import { COLLECTIONS, OPERATIONS, pathOf } from './collections';
 import { isAllowed, PEOPLE, setUpDatabase } from './database';
 import { ACCOUNT, PLAN } from './samples';
@@ -30,16 +30,20 @@ async function operationsOpenTo(person, path: string, { data, edit }) {
 }
 
 test('the table has every collection that the app uses under an account', () => {
-  const used = Object.values(shelves)
-    .map((shelf) => (typeof shelf === 'function' ? shelf('parent') : shelf).path)
+  const used = Object.values(collections)
+    .map(
+      (collection) => (typeof collection === 'function' ? collection('parent') : collection).path,
+    )
     .filter((path) => !path.startsWith('/'));
-  expect(COLLECTIONS.map(({ shelf }) => shelf.path)).toEqual(expect.arrayContaining(used));
+  expect(COLLECTIONS.map(({ collection }) => collection.path)).toEqual(
+    expect.arrayContaining(used),
+  );
 });
 
 describe.each(COLLECTIONS)('$name', (row) => {
   test.each(PEOPLE)('as the %s', async (person) => {
     // A sign-in without an account record tries its own id, where an owner check alone would pass.
-    const path = pathOf(row.shelf, row.id, person === 'accountless' ? person : 'owner');
+    const path = pathOf(row.collection, row.id, person === 'accountless' ? person : 'owner');
     const expected = person === 'owner' ? row.ownerMay : [];
     expect(await operationsOpenTo(person, path, row)).toEqual(expected);
   });
@@ -77,8 +81,8 @@ describe.each(['pendingDeletions', 'roles'])('the root collection %s', (collecti
 });
 
 test('no query reaches across accounts', async () => {
-  for (const { shelf } of COLLECTIONS) {
-    const everyones = collectionGroup(clientOf('owner'), shelf.path.split('/').at(-1));
-    expect(await isAllowed(getDocs(everyones)), shelf.path).toBe(false);
+  for (const { collection } of COLLECTIONS) {
+    const everyones = collectionGroup(clientOf('owner'), collection.path.split('/').at(-1));
+    expect(await isAllowed(getDocs(everyones)), collection.path).toBe(false);
   }
 });

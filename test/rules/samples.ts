@@ -114,5 +114,5 @@ export const SENT_COPIES = [
   { kind: 'letter', date: DAY, ...LETTER_TEXT },
 ].map((content) => ({
   exportedAt: INSTANT,
-  manuscript: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
+  snapshot: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
 }));

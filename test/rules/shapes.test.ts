@@ -1,21 +1,22 @@
 import { deleteDoc, doc, setDoc } from 'firebase/firestore';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
-import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { MAIN, collections } from '../../src/domain/records/collections';
 import { pathOf, USER_WRITTEN } from './collections';
 import { isAllowed, setUpDatabase } from './database';
 import { APPLICATION, EVIDENCE } from './samples';
 
 const { clientOf } = setUpDatabase('shapes');
 
-async function rulesAccept(shelf, id: string, data: object) {
-  const target = doc(clientOf('owner'), pathOf(shelf, id));
+async function rulesAccept(collection, id: string, data: object) {
+  const target = doc(clientOf('owner'), pathOf(collection, id));
   const accepted = await isAllowed(setDoc(target, JSON.parse(JSON.stringify(data))));
   if (accepted) await deleteDoc(target);
   return accepted;
 }
 
-const schemaAccepts = (shelf, id: string, data: object) => v.is(shelf.schema, { ...data, id });
+const schemaAccepts = (collection, id: string, data: object) =>
+  v.is(collection.schema, { ...data, id });
 
 /** A schema's fields, or those of the variant that the sample belongs to. */
 function fieldsOf(schema, sample): [string, unknown][] {
@@ -54,19 +55,19 @@ function variations(schema, sample): [string, object][] {
     });
 }
 
-describe.each(USER_WRITTEN)('$name', ({ shelf, id, data }) => {
+describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
   test('the largest one is accepted', async () => {
-    expect(schemaAccepts(shelf, id, data)).toBe(true);
-    expect(await rulesAccept(shelf, id, data)).toBe(true);
+    expect(schemaAccepts(collection, id, data)).toBe(true);
+    expect(await rulesAccept(collection, id, data)).toBe(true);
   });
 
   test('the rules and the schema agree on every field', async () => {
     const disagreements = [];
-    for (const [label, changed] of variations(shelf.schema, data)) {
+    for (const [label, changed] of variations(collection.schema, data)) {
       // The app stores what the schema gives back, in which a blank field has become an absent one.
-      const { success, output } = v.safeParse(shelf.schema, { ...changed, id });
+      const { success, output } = v.safeParse(collection.schema, { ...changed, id });
       const accepted = await rulesAccept(
-        shelf,
+        collection,
         id,
         success ? { ...output, id: undefined } : changed,
       );
@@ -77,8 +78,10 @@ describe.each(USER_WRITTEN)('$name', ({ shelf, id, data }) => {
   });
 
   test('an unknown field or an ill-formed id is refused', async () => {
-    expect(await rulesAccept(shelf, id, { ...data, admin: true })).toBe(false);
-    expect(await rulesAccept(shelf, id === MAIN ? 'second' : 'a'.repeat(65), data)).toBe(false);
+    expect(await rulesAccept(collection, id, { ...data, admin: true })).toBe(false);
+    expect(await rulesAccept(collection, id === MAIN ? 'second' : 'a'.repeat(65), data)).toBe(
+      false,
+    );
   });
 });
 
@@ -94,8 +97,8 @@ test.each([
 ])('a job or a degree from %s to %s: %s', async (startDate, endDate, expected) => {
   for (const item of EVIDENCE.filter((sample) => 'endDate' in sample)) {
     const dated = { ...item, startDate, endDate };
-    expect(schemaAccepts(shelves.evidence, 'one', dated)).toBe(expected);
-    expect(await rulesAccept(shelves.evidence, 'one', dated)).toBe(expected);
+    expect(schemaAccepts(collections.evidence, 'one', dated)).toBe(expected);
+    expect(await rulesAccept(collections.evidence, 'one', dated)).toBe(expected);
   }
 });
 
@@ -110,6 +113,6 @@ test.each([
   ['a thirty-second day', { deadline: '2027-01-32' }, false],
 ])('an application with %s', async (_name, fields, expected) => {
   const application = { ...APPLICATION, ...fields };
-  expect(schemaAccepts(shelves.applications, 'one', application)).toBe(expected);
-  expect(await rulesAccept(shelves.applications, 'one', application)).toBe(expected);
+  expect(schemaAccepts(collections.applications, 'one', application)).toBe(expected);
+  expect(await rulesAccept(collections.applications, 'one', application)).toBe(expected);
 });

@@ -8,20 +8,20 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { MAIN, shelves } from '../../src/domain/records/shelves';
+import { MAIN, collections } from '../../src/domain/records/collections';
 import { CV_LIMITS } from '../../src/types/cv.types';
 import { COLLECTIONS, pathOf, USER_WRITTEN } from './collections';
 import { isAllowed, setUpDatabase } from './database';
 import { APPLICATION, EVENT, INSTANT, POSTING, RUN, SUGGESTION } from './samples';
 
 const { store, clientOf } = setUpDatabase('writes');
-const own = (shelf, id = 'one') => doc(clientOf('owner'), pathOf(shelf, id));
+const own = (collection, id = 'one') => doc(clientOf('owner'), pathOf(collection, id));
 
 test.each(USER_WRITTEN.filter(({ data }) => 'revision' in data))(
   '$name takes only its next revision',
-  async ({ shelf, id, data }) => {
+  async ({ collection, id, data }) => {
     const save = (revision: number, updatedAt = INSTANT) =>
-      isAllowed(setDoc(own(shelf, id), { ...data, revision, updatedAt }));
+      isAllowed(setDoc(own(collection, id), { ...data, revision, updatedAt }));
     const elsewhere = '2027-03-02T00:00:00.000Z';
 
     expect(await save(2), 'an edit to a record that was deleted').toBe(false);
@@ -46,8 +46,8 @@ describe('a batch', () => {
   }
 
   test('is accepted again when its acknowledgement was lost', async () => {
-    const writes = USER_WRITTEN.map(({ shelf, id, data }, index) => [
-      own(shelf, id === MAIN ? id : `item-${index}`),
+    const writes = USER_WRITTEN.map(({ collection, id, data }, index) => [
+      own(collection, id === MAIN ? id : `item-${index}`),
       data,
     ]);
     expect([await commit(writes), await commit(writes)]).toEqual([true, true]);
@@ -55,27 +55,27 @@ describe('a batch', () => {
 
   test('may delete what is already gone', async () => {
     const deletable = COLLECTIONS.filter(({ ownerMay }) => ownerMay.includes('delete'));
-    expect(await commit(deletable.map(({ shelf, id }) => [own(shelf, id)]))).toBe(true);
+    expect(await commit(deletable.map(({ collection, id }) => [own(collection, id)]))).toBe(true);
   });
 
   test('may create, and delete, hundreds of documents', async () => {
     const small = { ...APPLICATION, requirements: [], interviews: [], contacts: [] };
     const writes = Array.from({ length: 200 }, (_, index) => `role-${index}`).flatMap((id) => [
-      [own(shelves.applications, id), small],
-      [own(shelves.posting(id), MAIN), { ...POSTING, postingText: '' }],
-      [own(shelves.events(id)), EVENT],
+      [own(collections.applications, id), small],
+      [own(collections.posting(id), MAIN), { ...POSTING, postingText: '' }],
+      [own(collections.events(id)), EVENT],
     ]);
     expect(await commit(writes)).toBe(true);
     expect(await commit(writes.map(([target]) => [target]))).toBe(true);
   });
 
   test('with a stale status change leaves no event behind', async () => {
-    await store(pathOf(shelves.applications, 'one'), { ...APPLICATION, revision: 2 });
-    const event = own(shelves.events('one'));
+    await store(pathOf(collections.applications, 'one'), { ...APPLICATION, revision: 2 });
+    const event = own(collections.events('one'));
     const stale = { ...APPLICATION, revision: 2, status: 'offer' };
     const writes = [
       [event, EVENT],
-      [own(shelves.applications), stale],
+      [own(collections.applications), stale],
     ];
     expect(await commit(writes)).toBe(false);
     expect((await getDoc(event)).exists()).toBe(false);
@@ -99,14 +99,15 @@ test.each([
 
 describe('a run', () => {
   const STATES = ['pending', 'ready', 'failed', 'reviewed'];
-  const storeRun = (state: string) => store(pathOf(shelves.tailorRuns, 'one'), { ...RUN, state });
+  const storeRun = (state: string) =>
+    store(pathOf(collections.tailorRuns, 'one'), { ...RUN, state });
 
   test('moves only from ready to reviewed', async () => {
     const moves = [];
     for (const from of STATES)
       for (const state of STATES.filter((other) => other !== from)) {
         await storeRun(from);
-        if (await isAllowed(updateDoc(own(shelves.tailorRuns), { state })))
+        if (await isAllowed(updateDoc(own(collections.tailorRuns), { state })))
           moves.push([from, state]);
       }
     expect(moves).toEqual([['ready', 'reviewed']]);
@@ -115,7 +116,7 @@ describe('a run', () => {
   test('can be marked reviewed twice, with nothing else changed', async () => {
     await storeRun('ready');
     const mark = (more = {}) =>
-      isAllowed(updateDoc(own(shelves.tailorRuns), { state: 'reviewed', ...more }));
+      isAllowed(updateDoc(own(collections.tailorRuns), { state: 'reviewed', ...more }));
     expect([await mark({ cvId: 'other' }), await mark(), await mark()]).toEqual([
       false,
       true,
@@ -125,7 +126,7 @@ describe('a run', () => {
 
   test.each(STATES)('that is %s can be deleted unless it is pending', async (state) => {
     await storeRun(state);
-    expect(await isAllowed(deleteDoc(own(shelves.tailorRuns)))).toBe(state !== 'pending');
+    expect(await isAllowed(deleteDoc(own(collections.tailorRuns)))).toBe(state !== 'pending');
   });
 });
 
@@ -139,7 +140,7 @@ test.each([
   ['change its original', { original: '' }, false],
   ['remove its flags', { flags: deleteField() }, false],
 ])('on a suggestion, the owner tries to %s', async (_name, fields, expected) => {
-  const shelf = shelves.suggestions('run');
-  await store(pathOf(shelf, 'one'), SUGGESTION);
-  expect(await isAllowed(updateDoc(own(shelf), fields))).toBe(expected);
+  const collection = collections.suggestions('run');
+  await store(pathOf(collection, 'one'), SUGGESTION);
+  expect(await isAllowed(updateDoc(own(collection), fields))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { now } from '../../../src/utils/days';
+import { now } from '@/utils/days';
 import { getAccountReference, ignoreUserNotFound, type AdminServices } from './adminServices';
 
 /** One marker for each unfinished deletion, keyed by user id. No rule exposes it to clients. */

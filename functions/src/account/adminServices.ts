@@ -1,8 +1,8 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
-import { shelves } from '../../../src/domain/records/shelves';
-import { codeOf } from '../../../src/utils/errors';
+import { collections } from '@/domain/records/collections';
+import { codeOf } from '@/utils/errors';
 
 export interface AdminServices {
   db: Firestore;
@@ -14,7 +14,7 @@ export function getAdminServices(app: App): AdminServices {
 }
 
 export function getAccountReference(db: Firestore, userId: string): DocumentReference {
-  return db.collection(shelves.account(userId).path).doc(userId);
+  return db.collection(collections.account(userId).path).doc(userId);
 }
 
 /** A rejection handler that maps `auth/user-not-found` to `undefined` and rethrows other errors. */

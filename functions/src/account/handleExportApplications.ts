@@ -3,14 +3,18 @@
 import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as v from 'valibot';
-import { exportRequestSchema, type ExportResponse } from '../../../src/domain/backup/exportPage';
-import { applicationShelves, collectionPath, shelves } from '../../../src/domain/records/shelves';
+import { exportRequestSchema, type ExportResponse } from '@/domain/backup/exportPage';
+import {
+  applicationCollections,
+  getCollectionPath,
+  collections,
+} from '@/domain/records/collections';
 import { UserRecords } from '../userRecords';
 
 /** Leaves an average of 640 KB per application within a function's 32 MB response. */
 export const EXPORT_PAGE_SIZE = 50;
 
-const SUBCOLLECTION_NAMES = Object.keys(applicationShelves);
+const SUBCOLLECTION_NAMES = Object.keys(applicationCollections);
 
 function toRecord(document: QueryDocumentSnapshot): object {
   return { ...document.data(), id: document.id };
@@ -62,11 +66,11 @@ export async function handleExportApplications(
   if (!v.is(exportRequestSchema, data)) {
     throw new HttpsError('invalid-argument', 'cursor must be null or an application id.');
   }
-  const account = await new UserRecords(db, userId).one(shelves.account(userId), userId);
+  const account = await new UserRecords(db, userId).one(collections.account(userId), userId);
   if (!account) throw new HttpsError('permission-denied', 'The caller has no account record.');
 
   const query = db
-    .collection(collectionPath(userId, shelves.applications))
+    .collection(getCollectionPath(userId, collections.applications))
     .orderBy(FieldPath.documentId())
     .limit(EXPORT_PAGE_SIZE);
   const { docs: applications } = await (data.cursor ? query.startAfter(data.cursor) : query).get();

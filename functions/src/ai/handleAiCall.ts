@@ -3,10 +3,10 @@ import { HttpsError } from 'firebase-functions/https';
 import type { FunctionsErrorCode } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
-import { shelves } from '../../../src/domain/records/shelves';
-import { explainAiProblem } from '../../../src/domain/tailoring/aiProblems';
-import { AI_WAITS_MS, aiRequestSchema } from '../../../src/types/ai.types';
-import type { AiOutcome, AiRefusal } from '../../../src/types/ai.types';
+import { collections } from '@/domain/records/collections';
+import { explainAiProblem } from '@/domain/tailoring/aiProblems';
+import { AI_WAITS_MS, aiRequestSchema } from '@/types/ai.types';
+import type { AiOutcome, AiRefusal } from '@/types/ai.types';
 import { UserRecords } from '../userRecords';
 import { hintsJob } from './jobs/hintsJob';
 import type { Job, JobResult } from './jobs/job';
@@ -63,7 +63,7 @@ export async function handleAiCall(
     const applyAction = request.action === 'cancel' ? cancel : check;
     return records.transact(async (transaction) => {
       // Read in the transaction, so that a cancel cannot write to an account deleted concurrently.
-      if (!(await transaction.one(shelves.account(userId), userId)))
+      if (!(await transaction.one(collections.account(userId), userId)))
         throw refusalError({ reason: 'noAccount' });
       return applyAction(transaction, request.runId, clock());
     });

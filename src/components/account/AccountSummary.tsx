@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 import { getInitials } from '../../domain/account/initials';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecord } from '../../hooks/useRecords';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { dayOf, formatDay } from '../../utils/days';
-import { Loaded } from '../layout/Loaded';
-import { Muted } from '../layout/Muted';
-import { Tag } from '../layout/Tag';
+import { Loaded } from '../display/Loaded';
+import { Muted } from '../display/Muted';
+import { Tag } from '../display/Tag';
 
 export function AccountSummary(): ReactElement {
   const palette = usePalette();
   const loadedAccount = useAccount();
-  const name = useRecord(shelves.profile, MAIN).value?.name;
+  const name = useRecord(collections.profile, MAIN).value?.name;
   return (
     <Loaded from={loadedAccount}>
       {(account) =>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
 import { space } from '../../styles/metrics';
 import { ChoiceChips } from '../forms/ChoiceChips';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Auto' },

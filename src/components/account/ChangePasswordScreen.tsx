@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { MIN_PASSWORD_LENGTH } from '../../domain/account/passwordForms';
 import { useChangePassword } from '../../hooks/account/useChangePassword';
 import { PasswordField } from '../forms/PasswordField';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 import { PasswordFormScreen } from './PasswordFormScreen';
 
 export function ChangePasswordScreen(): ReactElement {

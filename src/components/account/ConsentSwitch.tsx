@@ -5,7 +5,7 @@ import { notify } from '../../hooks/feedback';
 import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 import { ConsentSheet } from '../tailoring/ConsentSheet';
 
 const LABEL = 'Allow AI help';

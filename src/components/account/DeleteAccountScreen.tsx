@@ -3,8 +3,8 @@ import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
 import { useDataDownloads } from '../../hooks/backup/useDataDownloads';
 import { useAccount } from '../../hooks/useAccount';
 import { PasswordField } from '../forms/PasswordField';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { PasswordFormScreen } from './PasswordFormScreen';
 
 export function DeleteAccountScreen(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDataDownloads } from '../../hooks/backup/useDataDownloads';
 import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 /** `trailing: null` removes the chevron, since these rows open no screen. */
 const DOWNLOAD_ROW_PROPS = { icon: 'tray-arrow-down', tone: 'primary', trailing: null } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Accordion } from '../layout/Accordion';
+import { Accordion } from '../controls/Accordion';
 import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { HELP_TOPICS } from './helpTopics';

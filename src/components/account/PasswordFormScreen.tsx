@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { SubmitState } from '../../hooks/account/usePasswordForm';
 import { goBack } from '../../hooks/navigation';
 import { arrange } from '../../styles/arrange';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAllowance } from '../../hooks/tailoring/useAllowance';
-import { Loaded } from '../layout/Loaded';
-import { Muted } from '../layout/Muted';
+import { Loaded } from '../display/Loaded';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { PlanUsage } from './PlanUsage';
 

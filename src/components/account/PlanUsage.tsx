@@ -9,8 +9,8 @@ import { usePalette } from '../../styles/theme';
 import { AI_FEATURES, type AiFeature } from '../../types/account.types';
 import { formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
-import { Muted } from '../layout/Muted';
-import { Tag } from '../layout/Tag';
+import { Muted } from '../display/Muted';
+import { Tag } from '../display/Tag';
 
 const FEATURE_LABELS: Record<AiFeature, string> = { ...MODE_LABELS, assess: 'Fit hints' };
 

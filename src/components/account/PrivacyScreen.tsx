@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { WhatIsSent } from '../tailoring/WhatIsSent';

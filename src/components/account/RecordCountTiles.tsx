@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useRecords } from '../../hooks/useRecords';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
-import { Tile } from '../layout/Tile';
+import { Tile } from '../controls/Tile';
 
 /** A dash for records that are not loaded, which must not read as zero. */
 function formatCount(records: readonly unknown[] | undefined): string {
@@ -13,9 +13,9 @@ function formatCount(records: readonly unknown[] | undefined): string {
 }
 
 export function RecordCountTiles(): ReactElement {
-  const applications = useRecords(shelves.applications).value;
-  const evidence = useRecords(shelves.evidence).value;
-  const cvs = useRecords(shelves.cvs).value;
+  const applications = useRecords(collections.applications).value;
+  const evidence = useRecords(collections.evidence).value;
+  const cvs = useRecords(collections.cvs).value;
   return (
     <View style={[arrange.wrap, styles.tiles]}>
       <View style={styles.pair}>

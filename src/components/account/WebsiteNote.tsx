@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 /** Optional build setting. Without it the note has no link. */
 const WEBSITE_URL = process.env.EXPO_PUBLIC_WEBSITE_URL;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { usePasswordReset } from '../../hooks/auth/usePasswordReset';
 import { KEYBOARDS } from '../forms/keyboards';
 import { TextField } from '../forms/TextField';
-import { Button } from '../layout/Button';
-import { Dialog } from '../layout/Dialog';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 
 interface Props {
   email: string;

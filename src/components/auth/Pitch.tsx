@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space } from '../../styles/metrics';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 import { Brand } from '../shell/Brand';
 
 export const TAGLINE = 'A CV for every role, and every word of it true.';

@@ -4,8 +4,8 @@ import { KEYBOARDS } from '../forms/keyboards';
 import { PasswordField } from '../forms/PasswordField';
 import { getNextFieldProps } from '../forms/nextField';
 import { TextField } from '../forms/TextField';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { PasswordResetDialog } from './PasswordResetDialog';
 
 export function SignInForm(): ReactElement {

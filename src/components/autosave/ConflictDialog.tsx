@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import type { Clash, Side } from '../../domain/autosave/merge';
 import { WordDiff } from '../diff/WordDiff';
-import { Button } from '../layout/Button';
-import { Dialog } from '../layout/Dialog';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
 
 interface Props {
   conflict: Clash;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { ConflictDialog } from './ConflictDialog';
 
 interface Props {

@@ -6,7 +6,7 @@ import { useUndoKeys } from '../../hooks/autosave/useUndoKeys';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { maxFontScale } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 
 interface Props {
   autosave: AutosaveControls;

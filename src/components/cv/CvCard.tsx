@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { findCorrections, type Wordings } from '../../domain/cv/corrections';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useHasUnsavedEdits } from '../../hooks/autosave/useHasUnsavedEdits';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
@@ -15,11 +15,11 @@ import type { Cv } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
-import { Menu } from '../layout/Menu';
-import type { MenuItem } from '../layout/MenuPopup';
-import { Muted } from '../layout/Muted';
-import { Tag } from '../layout/Tag';
-import { Touchable } from '../layout/Touchable';
+import { Menu } from '../overlays/Menu';
+import type { MenuItem } from '../overlays/MenuPopup';
+import { Muted } from '../display/Muted';
+import { Tag } from '../display/Tag';
+import { Touchable } from '../controls/Touchable';
 
 interface Props {
   cv: Cv;
@@ -59,7 +59,7 @@ export function CvCard(props: Props): ReactElement {
     () => (wordings ? findCorrections(cv.sections, wordings).length : 0),
     [cv.sections, wordings],
   );
-  const hasUnsavedEdits = useHasUnsavedEdits(shelves.cvs, cv.id);
+  const hasUnsavedEdits = useHasUnsavedEdits(collections.cvs, cv.id);
   const exportLabel = cv.lastExportedAt
     ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
     : 'Not exported yet';

@@ -7,10 +7,10 @@ import { FAB_CLEARANCE, space } from '../../styles/metrics';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { SearchField } from '../forms/SearchField';
-import { EmptyState } from '../layout/EmptyState';
-import { Heading } from '../layout/Heading';
-import { Muted } from '../layout/Muted';
-import { VirtualList } from '../layout/VirtualList';
+import { EmptyState } from '../display/EmptyState';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
+import { VirtualList } from '../scrolling/VirtualList';
 import { CvCard } from './CvCard';
 
 interface Props {

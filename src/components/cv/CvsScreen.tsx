@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useOffline } from '../../hooks/useOffline';
 import { useRecords } from '../../hooks/useRecords';
-import { Button } from '../layout/Button';
-import { EmptyState } from '../layout/EmptyState';
-import { Loaded } from '../layout/Loaded';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../display/EmptyState';
+import { Loaded } from '../display/Loaded';
 import { Screen } from '../layout/Screen';
 import { CvList } from './CvList';
 
 export function CvsScreen(): ReactElement {
   const loaded = allLoaded({
-    cvs: useRecords(shelves.cvs),
-    applications: useRecords(shelves.applications),
+    cvs: useRecords(collections.cvs),
+    applications: useRecords(collections.applications),
   });
   const startNew = { onPress: () => router.push('/cvs/new'), disabled: useOffline() };
   return (

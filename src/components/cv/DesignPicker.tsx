@@ -7,8 +7,8 @@ import { maxFontScale, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { DESIGNS, type Design } from '../../types/cv.types';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
-import { Muted } from '../layout/Muted';
-import { Touchable } from '../layout/Touchable';
+import { Muted } from '../display/Muted';
+import { Touchable } from '../controls/Touchable';
 
 interface Props {
   value: Design;

@@ -7,7 +7,7 @@ import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Evidence } from '../../types/evidence.types';
 import { TickBox } from '../forms/TickBox';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 
 interface SelectionProps {
   isSelected: (id: string) => boolean;

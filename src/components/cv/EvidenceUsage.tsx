@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { getUsageStatus, type UsageStatus } from '../../domain/cv/usage';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useRecords } from '../../hooks/useRecords';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
 import { FirstFew } from '../evidence/FirstFew';
 import { Panel } from '../layout/Panel';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 import { OldWordingSent } from './OldWordingSent';
 
 interface Props {
@@ -25,8 +25,8 @@ const INITIAL_ROW_COUNT = 5;
 
 /** The CVs that use an item, and the employers who read it before it was changed. */
 export const EvidenceUsage = memo(function EvidenceUsage({ item }: Props): ReactElement {
-  const cvs = useRecords(shelves.cvs).value ?? [];
-  const applications = useRecords(shelves.applications).value;
+  const cvs = useRecords(collections.cvs).value ?? [];
+  const applications = useRecords(collections.applications).value;
   const usages = cvs.flatMap((cv) => {
     const status = getUsageStatus(cv.sections, item);
     return status ? { cv, status } : [];

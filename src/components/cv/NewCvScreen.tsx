@@ -3,15 +3,15 @@ import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
 import { useNewCv } from '../../hooks/cv/useNewCv';
 import { useRecords } from '../../hooks/useRecords';
 import type { Cv } from '../../types/cv.types';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 import { RecordScreen } from '../layout/RecordScreen';
 import { DesignPicker } from './DesignPicker';
@@ -66,7 +66,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
 }
 
 export function NewCvScreen(): ReactElement {
-  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(shelves.cvs) });
+  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(collections.cvs) });
   return (
     <RecordScreen from={loaded} title="New CV" noun="CV" back="/cvs">
       {(records) => <NewCvForm {...records} />}

@@ -5,10 +5,10 @@ import { useOldWordingSent } from '../../hooks/cv/useOldWordingSent';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import { dayOf, formatDay } from '../../utils/days';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 interface Props {
   item: Evidence;

@@ -5,22 +5,22 @@ import { PREVIEW_WIDTH } from '../../domain/documents/html/styleSheets';
 import { usePreviewParts } from '../../hooks/documents/usePreviewParts';
 import { CARD_SHADOW, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import type { Manuscript } from '../../types/manuscript.types';
-import { IconButton } from '../layout/IconButton';
-import { Spinner } from '../layout/Spinner';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
+import { IconButton } from '../controls/IconButton';
+import { Spinner } from '../display/Spinner';
 import { PreviewFrame } from './PreviewFrame';
 
 interface Props {
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
 }
 
 /** Below this scale, a button switches to larger text that reflows to the available width. */
 const MIN_READABLE_SCALE = 0.8;
 
 /** Shows the pages with the PDF's line and page breaks. It fills its parent and scrolls itself. */
-export function DocumentPreview({ manuscript }: Props): ReactElement {
+export function DocumentPreview({ snapshot }: Props): ReactElement {
   const { tones } = usePalette();
-  const documentParts = usePreviewParts(manuscript);
+  const documentParts = usePreviewParts(snapshot);
   const [scale, setScale] = useState<number>();
   const [prefersReflow, setPrefersReflow] = useState(false);
 

@@ -6,7 +6,7 @@ import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
-import { useSettled } from '../../hooks/documents/useSettled';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -14,15 +14,15 @@ import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Cv } from '../../types/cv.types';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
-import { Button } from '../layout/Button';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 
 interface Props {
   /** The content to export, including edits that are not saved yet. */
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
   cv?: Pick<Cv, 'id' | 'applicationId'>;
   applicationId?: string;
   /** Saves pending edits. Resolving `false` aborts the export. */
@@ -39,21 +39,21 @@ const REVIEW_LOADING_MESSAGE = 'Checking for undecided suggestions…';
 /** A shorter load shows no message, so that the bar's height does not flicker on mount. */
 const REVIEW_LOADING_MESSAGE_DELAY_MS = 500;
 
-function PageSummary({ manuscript }: Pick<Props, 'manuscript'>): ReactElement {
+function PageSummary({ snapshot }: Pick<Props, 'snapshot'>): ReactElement {
   const { wide } = useWindowClass();
   return (
     <>
-      <Text variant="titleSmall">{countOf(layOut(manuscript).pages.length, 'page')}</Text>
+      <Text variant="titleSmall">{countOf(layOut(snapshot).pages.length, 'page')}</Text>
       <Muted variant="bodySmall" numberOfLines={1}>
-        {PAPER_SIZES[manuscript.paper].label}
-        {wide && ` · ${DESIGN_TABLE[manuscript.design].label}`}
+        {PAPER_SIZES[snapshot.paper].label}
+        {wide && ` · ${DESIGN_TABLE[snapshot.design].label}`}
       </Muted>
     </>
   );
 }
 
 export function ExportBar({
-  manuscript,
+  snapshot,
   cv,
   applicationId = cv?.applicationId,
   beforeExport,
@@ -61,18 +61,18 @@ export function ExportBar({
   const reviewGate = useReviewGate(cv?.id);
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
   const { startExport, isExporting, errorMessage, retryRecord } = useExport({
-    manuscript,
+    snapshot,
     cvId: cv?.id,
     applicationId,
     beforeExport,
     shouldPreload: !isReviewLoading,
   });
-  const debouncedManuscript = useSettled(manuscript);
+  const debouncedSnapshot = useDebouncedValue(snapshot);
   const isOffline = useOffline();
   const palette = usePalette();
   const { wide } = useWindowClass();
 
-  const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedManuscript);
+  const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedSnapshot);
   const isReviewSlow = useDelayedFlag(isReviewLoading, REVIEW_LOADING_MESSAGE_DELAY_MS);
   const blockedReason =
     disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);
@@ -105,7 +105,7 @@ export function ExportBar({
           {isExporting ? (
             <ActivityIndicator aria-label="Exporting" color={palette.primary} />
           ) : (
-            <PageSummary manuscript={debouncedManuscript} />
+            <PageSummary snapshot={debouncedSnapshot} />
           )}
         </View>
         {BUTTONS.map(({ format, icon, mode }) => (

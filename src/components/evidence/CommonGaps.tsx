@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Gap } from '../../domain/fit/commonGaps';
 import { useOffline } from '../../hooks/useOffline';
 import { countOf } from '../../utils/text';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { CHIP_LIST_STYLE, EvidenceChip } from './EvidenceChip';
 import { addEvidence } from './evidenceRoutes';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDeleteEvidence } from '../../hooks/evidence/useDeleteEvidence';
 import { usePalette } from '../../styles/theme';
 import type { Evidence } from '../../types/evidence.types';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 
 interface Props {
   item: Evidence;

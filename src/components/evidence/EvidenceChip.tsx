@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Muted } from '../layout/Muted';
-import { Touchable } from '../layout/Touchable';
+import { Muted } from '../display/Muted';
+import { Touchable } from '../controls/Touchable';
 
 interface Props {
   label: string;

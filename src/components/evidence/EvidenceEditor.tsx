@@ -7,7 +7,7 @@ import { EVIDENCE_KINDS } from '../../types/evidence.types';
 import { EvidenceUsage } from '../cv/EvidenceUsage';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { FormScreen } from '../forms/FormScreen';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { DeleteEvidenceButton } from './DeleteEvidenceButton';
 import { EvidenceInputs } from './EvidenceInputs';
 import { JobAchievements } from './JobAchievements';

@@ -11,7 +11,7 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import type { Evidence } from '../../types/evidence.types';
-import { EmptyState } from '../layout/EmptyState';
+import { EmptyState } from '../display/EmptyState';
 import { CommonGaps } from './CommonGaps';
 import { EvidenceSection } from './EvidenceSection';
 import { ProfileCard } from './ProfileCard';

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
 import { useRecords } from '../../hooks/useRecords';
 import { SearchField } from '../forms/SearchField';
-import { Button } from '../layout/Button';
-import { Loaded } from '../layout/Loaded';
-import { Menu } from '../layout/Menu';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Loaded } from '../display/Loaded';
+import { Menu } from '../overlays/Menu';
+import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
 import { EvidenceHub } from './EvidenceHub';
 
 const openImport = (): void => router.push('/import/evidence');
 
 export function EvidenceScreen(): ReactElement {
-  const loaded = useRecords(shelves.evidence);
+  const loaded = useRecords(collections.evidence);
   const [query, setQuery] = useState('');
   const jsonResumeExport = useJsonResumeExport();
   const isEmpty = loaded.value?.length === 0;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '../../styles/metrics';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 
 interface Props<Item> {
   items: readonly Item[];

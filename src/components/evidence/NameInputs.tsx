@@ -8,7 +8,7 @@ import { SKILL_LEVELS, type Evidence, type EvidenceKind } from '../../types/evid
 import { countOf } from '../../utils/text';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { TextField } from '../forms/TextField';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import type { InputsProps } from './inputs.types';
 
 const LEVELS = [

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useRecords } from '../../hooks/useRecords';
 import { EVIDENCE_KINDS } from '../../types/evidence.types';
 import { RecordScreen } from '../layout/RecordScreen';
@@ -9,7 +9,7 @@ import { EvidenceEditor } from './EvidenceEditor';
 export function NewEvidenceScreen(): ReactElement {
   const params = useLocalSearchParams();
   const kind = EVIDENCE_KINDS.find((each) => each === params.kind);
-  const loaded = useRecords(shelves.evidence);
+  const loaded = useRecords(collections.evidence);
   return (
     <RecordScreen from={loaded} title="Add evidence" noun="item" back="/evidence">
       {(evidence) => (

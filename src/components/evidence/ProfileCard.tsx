@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatContactDetails } from '../../domain/evidence/describe';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import { useRecord } from '../../hooks/useRecords';
 import type { Profile } from '../../types/profile.types';
-import { Loaded } from '../layout/Loaded';
+import { Loaded } from '../display/Loaded';
 import { Panel } from '../layout/Panel';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 function formatSubtitle(profile: Profile): string {
   const contactDetails = formatContactDetails(profile) || 'No contact details yet';
@@ -14,7 +14,7 @@ function formatSubtitle(profile: Profile): string {
 }
 
 export function ProfileCard(): ReactElement {
-  const loaded = useRecord(shelves.profile, MAIN);
+  const loaded = useRecord(collections.profile, MAIN);
   return (
     <Panel title="Profile" icon="account-outline">
       <Loaded from={loaded}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useProfileEditor } from '../../hooks/evidence/useProfileEditor';
 import type { Profile } from '../../types/profile.types';
 import { FormScreen } from '../forms/FormScreen';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { ProfileInputs } from './ProfileInputs';
 
 interface Props {

@@ -10,8 +10,8 @@ import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { CoverageTag } from '../fit/CoverageTag';
 import { MatchedText } from '../fit/MatchedText';
-import { Heading } from '../layout/Heading';
-import { Scroller } from '../layout/Scroller';
+import { Heading } from '../display/Heading';
+import { Scroller } from '../scrolling/Scroller';
 import type { InputsProps } from './inputs.types';
 
 interface Props extends InputsProps {

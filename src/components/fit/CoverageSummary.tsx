@@ -7,7 +7,7 @@ import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Coverage } from '../../types/fit.types';
-import { Touchable } from '../layout/Touchable';
+import { Touchable } from '../controls/Touchable';
 import { COVERAGE_LOOKS } from './coverageLooks';
 
 interface Props {

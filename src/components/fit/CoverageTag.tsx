@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { COVERAGE_LABELS } from '../../domain/fit/labels';
 import type { Coverage } from '../../types/fit.types';
-import { Tag } from '../layout/Tag';
+import { Tag } from '../display/Tag';
 import { COVERAGE_LOOKS } from './coverageLooks';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Coverage } from '../../types/fit.types';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 import { Panel } from '../layout/Panel';
 import { COVERAGE_LOOKS } from './coverageLooks';
 import { Remark } from './Remark';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useFitRows } from '../../hooks/fit/useFitRows';
 import { useFitScroll } from '../../hooks/fit/useFitScroll';
 import { useOffline } from '../../hooks/useOffline';
@@ -8,9 +8,9 @@ import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import { addEvidence } from '../evidence/evidenceRoutes';
-import { IconButton } from '../layout/IconButton';
-import { Loaded } from '../layout/Loaded';
-import { Notice } from '../layout/Notice';
+import { IconButton } from '../controls/IconButton';
+import { Loaded } from '../display/Loaded';
+import { Notice } from '../display/Notice';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
 import { FitResults } from './FitResults';
@@ -20,7 +20,7 @@ const NO_EVIDENCE: Evidence[] = [];
 
 function FitAssessment({ application }: { application: Application }): ReactElement {
   const { id, title, employer, requirements } = application;
-  const evidenceState = useRecords(shelves.evidence);
+  const evidenceState = useRecords(collections.evidence);
   const rows = useFitRows(application, evidenceState.value ?? NO_EVIDENCE);
   const { scrollRef, ...scroll } = useFitScroll(rows);
   const isOffline = useOffline();
@@ -57,7 +57,7 @@ function FitAssessment({ application }: { application: Application }): ReactElem
 
 export function FitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const applicationState = useRecord(shelves.applications, id);
+  const applicationState = useRecord(collections.applications, id);
   return (
     <RecordScreen
       from={applicationState}

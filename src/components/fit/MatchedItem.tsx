@@ -5,14 +5,14 @@ import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evide
 import type { EvidencePassage } from '../../domain/fit/evidencePassages';
 import { excerptOf, sharedWordsIn } from '../../domain/fit/excerpts';
 import type { Hit } from '../../domain/fit/matcher';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useRecord } from '../../hooks/useRecords';
 import { arrange } from '../../styles/arrange';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { openEvidence } from '../evidence/evidenceRoutes';
-import { Muted } from '../layout/Muted';
-import { Touchable } from '../layout/Touchable';
+import { Muted } from '../display/Muted';
+import { Touchable } from '../controls/Touchable';
 import { MatchedText } from './MatchedText';
 
 interface Props {
@@ -24,7 +24,7 @@ export function MatchedItem({ hit }: Props): ReactElement {
   const palette = usePalette();
   const { item } = hit.passage;
   const job = useRecord(
-    shelves.evidence,
+    collections.evidence,
     item.kind === 'achievement' ? item.experienceId : undefined,
   ).value;
   const employer = job?.kind === 'experience' ? job.employer : undefined;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useOffline } from '../../hooks/useOffline';
-import { Button } from '../layout/Button';
-import { EmptyState } from '../layout/EmptyState';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../display/EmptyState';
 
 interface Props {
   applicationId: string;

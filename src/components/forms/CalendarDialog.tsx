@@ -4,8 +4,8 @@ import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { dateOf, dayOf, isDay } from '../../utils/days';
-import { Button } from '../layout/Button';
-import { Dialog } from '../layout/Dialog';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
 
 registerTranslation('en-GB', enGB);
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Touchable } from '../layout/Touchable';
+import { Touchable } from '../controls/Touchable';
 import type { Option } from './bound.types';
 
 interface Props<Value extends string> {

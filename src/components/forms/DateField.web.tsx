@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { notify } from '../../hooks/feedback';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 import type { CalendarDialog } from './CalendarDialog';
 import type { DateFieldProps } from './DateField.types';
 import { TextField } from './TextField';

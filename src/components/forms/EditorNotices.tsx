@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { EditorState } from '../../hooks/useEditor';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 interface Props {
   editor: EditorState;

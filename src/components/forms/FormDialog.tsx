@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { EditorState } from '../../hooks/useEditor';
-import { Button } from '../layout/Button';
-import { Dialog } from '../layout/Dialog';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
 import { EditorNotices } from './EditorNotices';
 import { SaveButton } from './SaveButton';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { goBack } from '../../hooks/navigation';
 import type { EditorState } from '../../hooks/useEditor';
 import { arrange } from '../../styles/arrange';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { EditorNotices } from './EditorNotices';
 import { SaveButton } from './SaveButton';

@@ -12,7 +12,7 @@ import {
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
-import { useScrollIntoView } from '../layout/useScrollIntoView';
+import { useScrollIntoView } from '../scrolling/useScrollIntoView';
 import { FieldNote } from './FieldNote';
 
 export interface InputProps extends Omit<

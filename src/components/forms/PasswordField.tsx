@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField<Values extends FieldValues, Output>(

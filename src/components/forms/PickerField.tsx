@@ -4,9 +4,9 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { IconButton } from '../layout/IconButton';
-import { Touchable } from '../layout/Touchable';
-import { useScrollIntoView } from '../layout/useScrollIntoView';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
+import { useScrollIntoView } from '../scrolling/useScrollIntoView';
 import type { DateFieldProps } from './DateField.types';
 import { Input } from './Input';
 

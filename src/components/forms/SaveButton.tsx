@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { EditorState } from '../../hooks/useEditor';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 
 interface Props {
   editor: EditorState;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { maxFontScale, radius, space, TOUCH_TARGET } from '../../styles/metrics';
-import { IconButton } from '../layout/IconButton';
+import { IconButton } from '../controls/IconButton';
 
 interface Props {
   label: string;

@@ -4,9 +4,9 @@ import { Icon, Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Menu } from '../layout/Menu';
-import { Muted } from '../layout/Muted';
-import { Touchable } from '../layout/Touchable';
+import { Menu } from '../overlays/Menu';
+import { Muted } from '../display/Muted';
+import { Touchable } from '../controls/Touchable';
 import type { Option } from './bound.types';
 import { FieldNote } from './FieldNote';
 

@@ -4,8 +4,8 @@ import { Icon, Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Muted } from '../layout/Muted';
-import { Touchable } from '../layout/Touchable';
+import { Muted } from '../display/Muted';
+import { Touchable } from '../controls/Touchable';
 
 interface Props {
   label: string;

@@ -6,10 +6,10 @@ import type { ImportSource } from '../../hooks/importing/useImportSource';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Button } from '../layout/Button';
-import { Heading } from '../layout/Heading';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/metrics';
-import { VirtualList } from '../layout/VirtualList';
+import { VirtualList } from '../scrolling/VirtualList';
 
 interface Props<Row> {
   header: ReactNode;

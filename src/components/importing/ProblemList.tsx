@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { countOf } from '../../utils/text';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 interface Props {
   problems: readonly string[];

@@ -4,8 +4,8 @@ import { ProgressBar } from 'react-native-paper';
 import type { ImportSaver } from '../../hooks/importing/useImportSave';
 import { arrange } from '../../styles/arrange';
 import { countOf } from '../../utils/text';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 interface Props {
   saver: Omit<ImportSaver, 'save'>;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { arrange } from '../../styles/arrange';
-import { Button } from '../layout/Button';
-import { Heading } from '../layout/Heading';
+import { Button } from '../controls/Button';
+import { Heading } from '../display/Heading';
 
 interface Props {
   title: string;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { TickBox } from '../forms/TickBox';
-import { IconButton } from '../layout/IconButton';
-import { Tag } from '../layout/Tag';
+import { IconButton } from '../controls/IconButton';
+import { Tag } from '../display/Tag';
 
 interface Props {
   title: string;

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { space } from '../../styles/metrics';
 import { ContactsPanel } from '../applications/detail/ContactsPanel';
 import { NotesPanel } from '../applications/detail/NotesPanel';
-import { Loaded } from '../layout/Loaded';
+import { Loaded } from '../display/Loaded';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
 import { NextInterviewPanel } from './NextInterviewPanel';
@@ -16,8 +16,8 @@ import { SentDocumentsPanel } from './SentDocumentsPanel';
 
 export function InterviewNotesScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const applicationState = useRecord(shelves.applications, id);
-  const evidenceState = useRecords(shelves.evidence);
+  const applicationState = useRecord(collections.applications, id);
+  const evidenceState = useRecords(collections.evidence);
   const { twoPanes } = useWindowClass();
   return (
     <RecordScreen

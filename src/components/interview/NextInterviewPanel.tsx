@@ -5,8 +5,8 @@ import { useOffline } from '../../hooks/useOffline';
 import { APPLICATION_LIMITS, type Application } from '../../types/application.types';
 import { InterviewDialog } from '../applications/steps/InterviewDialog';
 import { StepRow } from '../applications/steps/StepRow';
-import { Button } from '../layout/Button';
-import { Muted } from '../layout/Muted';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 
 interface Props {

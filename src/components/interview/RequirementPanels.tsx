@@ -14,7 +14,7 @@ import { NoRequirements } from '../fit/NoRequirements';
 import { Remark } from '../fit/Remark';
 import { RequirementLine } from '../fit/RequirementLine';
 import { RowEvidence } from '../fit/RowEvidence';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 
 interface Props {

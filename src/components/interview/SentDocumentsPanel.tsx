@@ -1,30 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
 import { selectPrimaryCopies } from '../../domain/sent/markSent';
 import { useRecords } from '../../hooks/useRecords';
 import type { Application } from '../../types/application.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import { PanelContent } from '../applications/detail/PanelContent';
-import { Accordion } from '../layout/Accordion';
-import { Muted } from '../layout/Muted';
+import { Accordion } from '../controls/Accordion';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { SentCopyRow } from '../sent/SentCopyRow';
-import { ManuscriptText } from './ManuscriptText';
+import { SnapshotText } from './SnapshotText';
 
 interface Props {
   application: Application;
 }
 
 export function SentDocumentsPanel({ application }: Props): ReactElement {
-  const copiesState = useRecords(shelves.sent(application.id));
+  const copiesState = useRecords(collections.sent(application.id));
 
   const renderCopy = (copy: SentCopy): ReactElement => (
     <View key={copy.id}>
       <SentCopyRow application={application} copy={copy} />
-      <Accordion title={`Read the ${DOCUMENT_NOUNS[copy.manuscript.kind]} here`}>
-        <ManuscriptText manuscript={copy.manuscript} />
+      <Accordion title={`Read the ${DOCUMENT_NOUNS[copy.snapshot.kind]} here`}>
+        <SnapshotText snapshot={copy.snapshot} />
       </Accordion>
     </View>
   );

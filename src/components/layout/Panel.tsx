@@ -4,7 +4,7 @@ import { Icon } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Heading } from './Heading';
+import { Heading } from '../display/Heading';
 
 interface Props {
   title?: string;

@@ -6,7 +6,7 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { maxFontScale, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Touchable } from './Touchable';
+import { Touchable } from '../controls/Touchable';
 
 export interface Pane {
   /** The value of the route's `view` parameter that selects this pane. */

@@ -2,9 +2,9 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import type { Loadable } from '../../types/records.types';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Loaded } from './Loaded';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../display/EmptyState';
+import { Loaded } from '../display/Loaded';
 import { Screen } from './Screen';
 
 const EXIT_TRANSITION_MS = 400;

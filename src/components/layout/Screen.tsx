@@ -10,8 +10,8 @@ import { arrange } from '../../styles/arrange';
 import { contentWidth, FAB_CLEARANCE, maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { ScreenHeader } from './ScreenHeader';
-import { Scroller } from './Scroller';
-import { ToastAnchor } from './ToastAnchor';
+import { Scroller } from '../scrolling/Scroller';
+import { ToastAnchor } from '../overlays/ToastAnchor';
 
 const FAB_HEIGHT = 56;
 

@@ -7,9 +7,9 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Heading } from './Heading';
-import { IconButton } from './IconButton';
-import { Muted } from './Muted';
+import { Heading } from '../display/Heading';
+import { IconButton } from '../controls/IconButton';
+import { Muted } from '../display/Muted';
 
 interface Props {
   title: string;

@@ -5,7 +5,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 
 interface Props {
   text: string;

@@ -18,7 +18,7 @@ const MIN_WIDTH_FOR_FULL_TITLE = 360;
 export function LetterEditor({ evidence, ...records }: Props): ReactElement {
   const { application, cv } = records;
   const editor = useLetterEditor(records);
-  const { autosave, manuscript, insertText } = editor;
+  const { autosave, snapshot, insertText } = editor;
   const deferredBody = useDeferredValue(autosave.value.body);
   const { width } = useWindowDimensions();
 
@@ -28,7 +28,7 @@ export function LetterEditor({ evidence, ...records }: Props): ReactElement {
       subtitle={`For ${application.employer}`}
       back={`/applications/${application.id}`}
       autosave={autosave}
-      exportOptions={{ manuscript, applicationId: application.id }}
+      exportOptions={{ snapshot, applicationId: application.id }}
     >
       <Panes
         main={{ key: 'write', label: 'Write', content: <LetterInputs editor={editor} /> }}
@@ -48,7 +48,7 @@ export function LetterEditor({ evidence, ...records }: Props): ReactElement {
           {
             key: 'preview',
             label: 'Preview',
-            content: <LetterPreview manuscript={manuscript} cvName={cv?.name} />,
+            content: <LetterPreview snapshot={snapshot} cvName={cv?.name} />,
           },
         ]}
       />

@@ -3,7 +3,7 @@ import { countContentWords, LETTER_LABELS } from '../../domain/letter/letterText
 import type { LetterEditorState } from '../../hooks/letter/useLetterEditor';
 import type { LetterFields } from '../../types/letter.types';
 import { countOf } from '../../utils/text';
-import { PaneScroller } from '../layout/PaneScroller';
+import { PaneScroller } from '../scrolling/PaneScroller';
 import { Input, type InputProps } from '../forms/Input';
 
 interface Props {

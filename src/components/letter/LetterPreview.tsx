@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { space } from '../../styles/metrics';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { DocumentPreview } from '../documents/DocumentPreview';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 
 interface Props {
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
   /** The name of the application's linked CV, if it has one. */
   cvName?: string;
 }
 
-export function LetterPreview({ manuscript, cvName }: Props): ReactElement {
-  const design = DESIGN_TABLE[manuscript.design].label;
+export function LetterPreview({ snapshot, cvName }: Props): ReactElement {
+  const design = DESIGN_TABLE[snapshot.design].label;
   return (
     <>
       <Muted variant="bodySmall" numberOfLines={2} style={styles.caption}>
@@ -21,7 +21,7 @@ export function LetterPreview({ manuscript, cvName }: Props): ReactElement {
           ? `${design} design. Tailor a CV for this role, and the letter will match it.`
           : `${design} design, to match “${cvName}”.`}
       </Muted>
-      <DocumentPreview manuscript={manuscript} />
+      <DocumentPreview snapshot={snapshot} />
     </>
   );
 }

@@ -1,19 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { RecordScreen } from '../layout/RecordScreen';
 import { LetterEditor } from './LetterEditor';
 
 export function LetterScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const applicationState = useRecord(shelves.applications, id);
+  const applicationState = useRecord(collections.applications, id);
   const recordsState = allLoaded({
-    letter: useRecord(applicationState.value && shelves.letter(id), MAIN),
-    cv: useRecord(shelves.cvs, applicationState.value?.cvId),
-    profile: useRecord(shelves.profile, MAIN),
-    evidence: useRecords(shelves.evidence),
+    letter: useRecord(applicationState.value && collections.letter(id), MAIN),
+    cv: useRecord(collections.cvs, applicationState.value?.cvId),
+    profile: useRecord(collections.profile, MAIN),
+    evidence: useRecords(collections.evidence),
   });
   return (
     <RecordScreen

@@ -9,7 +9,7 @@ import type { Tone } from '../../styles/theme';
 import type { Application, Outcome } from '../../types/application.types';
 import { countOf } from '../../utils/text';
 import { STATUS_STYLES } from '../applications/status/statusStyles';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { BarChart } from './BarChart';
 import { WeeklyPanel } from './WeeklyPanel';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { useOffline } from '../../hooks/useOffline';
 import { useRecords } from '../../hooks/useRecords';
-import { Button } from '../layout/Button';
-import { EmptyState } from '../layout/EmptyState';
-import { Loaded } from '../layout/Loaded';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../display/EmptyState';
+import { Loaded } from '../display/Loaded';
 import { Screen } from '../layout/Screen';
 import { ProgressCharts } from './ProgressCharts';
 
@@ -13,7 +13,7 @@ export function ProgressScreen(): ReactElement {
   const offline = useOffline();
   return (
     <Screen title="Progress" subtitle="Your search so far" back="/applications" width="wide">
-      <Loaded from={useRecords(shelves.applications)}>
+      <Loaded from={useRecords(collections.applications)}>
         {(applications) =>
           applications.length > 0 ? (
             <ProgressCharts applications={applications} />

@@ -6,7 +6,7 @@ import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 
 interface Props {
   weeks: readonly WeekCount[];

@@ -7,8 +7,8 @@ import { arrange } from '../../styles/arrange';
 import type { Application } from '../../types/application.types';
 import { daysAfter, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
-import { IconButton } from '../layout/IconButton';
-import { Muted } from '../layout/Muted';
+import { IconButton } from '../controls/IconButton';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { WeekColumns } from './WeekColumns';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { newestFirst } from '../../domain/sent/latestSent';
 import { selectPrimaryCopies } from '../../domain/sent/markSent';
 import { useRecords } from '../../hooks/useRecords';
 import type { Application } from '../../types/application.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
 import { PanelContent } from '../applications/detail/PanelContent';
-import { Accordion } from '../layout/Accordion';
-import { Muted } from '../layout/Muted';
+import { Accordion } from '../controls/Accordion';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { SentCopyRow } from './SentCopyRow';
 
@@ -37,7 +37,7 @@ function CopyList({ application, copies }: Props & { copies: SentCopy[] }): Reac
 
 /** Renders nothing until the application is known to have a copy. */
 export function SentCopies({ application }: Props): ReactElement | null {
-  const copies = useRecords(shelves.sent(application.id));
+  const copies = useRecords(collections.sent(application.id));
   const hasSentCopy = Boolean(application.sentCvId ?? application.sentLetterId);
   const hasCopies = copies.state === 'ready' ? copies.value.length > 0 : hasSentCopy;
   if (!hasCopies) return null;

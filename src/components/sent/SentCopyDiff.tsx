@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
 import { findDifferences } from '../../domain/sent/differences';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
 import { WordDiff } from '../diff/WordDiff';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 
 interface Props {
-  snapshot: Manuscript;
+  snapshot: DocumentSnapshot;
   /** `undefined` if the application no longer has a document of this kind. */
-  current: Manuscript | undefined;
+  current: DocumentSnapshot | undefined;
 }
 
 export function SentCopyDiff({ snapshot, current }: Props): ReactElement {

@@ -4,7 +4,7 @@ import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { formatExportTime, getCopyTitle } from '../../domain/sent/describeCopy';
 import { wasSent } from '../../domain/sent/markSent';
 import type { SentCopyRecords } from '../../hooks/sent/useSentCopy';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 export function SentCopyRow({ application, copy }: SentCopyRecords): ReactElement {
   const isSent = wasSent(application, copy);
@@ -13,7 +13,7 @@ export function SentCopyRow({ application, copy }: SentCopyRecords): ReactElemen
       icon={isSent ? 'send-check-outline' : 'file-lock-outline'}
       tone={isSent ? 'success' : 'neutral'}
       title={getCopyTitle(copy, isSent)}
-      subtitle={`${formatExportTime(copy)} · ${DESIGN_TABLE[copy.manuscript.design].label}`}
+      subtitle={`${formatExportTime(copy)} · ${DESIGN_TABLE[copy.snapshot.design].label}`}
       onPress={() => router.push(`/applications/${application.id}/sent/${copy.id}`)}
     />
   );

@@ -2,30 +2,30 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DOCUMENT_NOUNS, formatExportTime, getCopyTitle } from '../../domain/sent/describeCopy';
 import { wasSent } from '../../domain/sent/markSent';
-import { useCurrentManuscript } from '../../hooks/sent/useCurrentManuscript';
+import { useCurrentSnapshot } from '../../hooks/sent/useCurrentSnapshot';
 import type { SentCopyRecords } from '../../hooks/sent/useSentCopy';
 import { useSentCopyActions } from '../../hooks/sent/useSentCopyActions';
 import { space } from '../../styles/metrics';
 import { DocumentPreview } from '../documents/DocumentPreview';
 import { ExportBar } from '../documents/ExportBar';
 import { TickBox } from '../forms/TickBox';
-import { IconButton } from '../layout/IconButton';
-import { Loaded } from '../layout/Loaded';
+import { IconButton } from '../controls/IconButton';
+import { Loaded } from '../display/Loaded';
 import { Panes } from '../layout/Panes';
 import { Screen } from '../layout/Screen';
-import { Scroller } from '../layout/Scroller';
+import { Scroller } from '../scrolling/Scroller';
 import { SentCopyDiff } from './SentCopyDiff';
 
 export function SentCopyView({ application, copy }: SentCopyRecords): ReactElement {
-  const { manuscript } = copy;
+  const { snapshot } = copy;
   const { isBlocked, setSent, deleteCopy } = useSentCopyActions({ application, copy });
-  const currentManuscript = useCurrentManuscript(application, manuscript);
+  const currentSnapshot = useCurrentSnapshot(application, snapshot);
   const isSent = wasSent(application, copy);
 
   const diff = (
     <Scroller contentContainerStyle={styles.diff}>
-      <Loaded from={currentManuscript}>
-        {(current) => <SentCopyDiff snapshot={manuscript} current={current} />}
+      <Loaded from={currentSnapshot}>
+        {(current) => <SentCopyDiff snapshot={snapshot} current={current} />}
       </Loaded>
     </Scroller>
   );
@@ -47,20 +47,20 @@ export function SentCopyView({ application, copy }: SentCopyRecords): ReactEleme
       }
       banner={
         <TickBox
-          label={`This is the ${DOCUMENT_NOUNS[manuscript.kind]} I sent`}
+          label={`This is the ${DOCUMENT_NOUNS[snapshot.kind]} I sent`}
           detail={`Exported ${formatExportTime(copy)}`}
           checked={isSent}
           disabled={isBlocked}
           onChange={(isChecked) => void setSent(isChecked)}
         />
       }
-      footer={<ExportBar manuscript={manuscript} />}
+      footer={<ExportBar snapshot={snapshot} />}
     >
       <Panes
         main={{
           key: 'copy',
           label: 'This copy',
-          content: <DocumentPreview manuscript={manuscript} />,
+          content: <DocumentPreview snapshot={snapshot} />,
         }}
         beside={[{ key: 'changes', label: 'Changes since', content: diff }]}
       />

@@ -1,8 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '../layout/Button';
-import { EmptyState } from '../layout/EmptyState';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../display/EmptyState';
 import { Screen } from '../layout/Screen';
 
 /** Takes the place of a screen that has thrown. The rest of the app keeps running. */

@@ -4,8 +4,8 @@ import { Snackbar, Text } from 'react-native-paper';
 import { dismissToast, useFeedback } from '../../hooks/feedback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius } from '../../styles/metrics';
-import { Button } from '../layout/Button';
-import { Dialog } from '../layout/Dialog';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
 
 const MIN_TOAST_DURATION_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;

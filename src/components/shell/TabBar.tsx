@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { maxFontScale, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Touchable } from '../layout/Touchable';
+import { Touchable } from '../controls/Touchable';
 import { DESTINATIONS } from './destinations';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useLazyModule } from '../../hooks/useLazyModule';
-import { Loaded } from '../layout/Loaded';
+import { Loaded } from '../display/Loaded';
 import { Screen } from '../layout/Screen';
-import { Spinner } from '../layout/Spinner';
+import { Spinner } from '../display/Spinner';
 import type { LazyScreens } from './lazyScreens';
 
 async function importScreens(): Promise<LazyScreens> {

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 import { ConsentSheet } from './ConsentSheet';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & { onPress: () => void };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { useAiConsent } from '../../hooks/tailoring/useAiConsent';
-import { Button } from '../layout/Button';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 import { Sheet } from './Sheet';
 import { WhatIsSent } from './WhatIsSent';
 

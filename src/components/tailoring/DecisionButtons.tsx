@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../domain/tailoring/decisions';
 import { arrange } from '../../styles/arrange';
 import type { Suggestion } from '../../types/tailoring.types';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 import { DECISION_TAGS } from './decisionTags';
 
 interface Props {

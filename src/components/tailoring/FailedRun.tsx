@@ -9,9 +9,9 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { TailorMode } from '../../types/ai.types';
 import type { Cv } from '../../types/cv.types';
-import { Button } from '../layout/Button';
-import { IconButton } from '../layout/IconButton';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 import { AiButton } from './AiButton';
 

@@ -4,7 +4,7 @@ import { explainLeftOut } from '../../domain/tailoring/wording';
 import type { Cv } from '../../types/cv.types';
 import type { LeftOut } from '../../types/tailoring.types';
 import { countOf } from '../../utils/text';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 
 interface Props {
   cv: Cv;

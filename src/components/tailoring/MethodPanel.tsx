@@ -4,7 +4,7 @@ import type { ModeAvailability, TailorMethod } from '../../domain/tailoring/meth
 import { MODE_LABELS } from '../../domain/tailoring/wording';
 import { formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
-import { Notice } from '../layout/Notice';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 import { RadioList, type RadioOption } from './RadioList';
 

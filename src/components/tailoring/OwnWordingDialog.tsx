@@ -8,7 +8,7 @@ import { arrange } from '../../styles/arrange';
 import type { Cv } from '../../types/cv.types';
 import { FormDialog } from '../forms/FormDialog';
 import { TextField } from '../forms/TextField';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 
 interface Props {
   cv: Cv;

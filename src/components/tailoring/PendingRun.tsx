@@ -3,8 +3,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { usePalette } from '../../styles/theme';
-import { Button } from '../layout/Button';
-import { Muted } from '../layout/Muted';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 
 interface Props {

@@ -4,9 +4,9 @@ import { Icon, Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Muted } from '../layout/Muted';
-import { Tag } from '../layout/Tag';
-import { Touchable } from '../layout/Touchable';
+import { Muted } from '../display/Muted';
+import { Tag } from '../display/Tag';
+import { Touchable } from '../controls/Touchable';
 
 export interface RadioOption<Value> {
   value: Value;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { AiHints } from '../../hooks/tailoring/useAiHints';
 import { arrange } from '../../styles/arrange';
 import { countOf } from '../../utils/text';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 import { AiButton } from './AiButton';
 
 interface Props {

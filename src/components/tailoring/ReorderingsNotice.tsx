@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { selectAcceptableReorderings, selectReorderings } from '../../domain/tailoring/reorderings';
 import type { Review } from '../../domain/tailoring/review';
-import { Button } from '../layout/Button';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../display/Notice';
 
 interface Props {
   review: Review;

@@ -5,7 +5,7 @@ import { describeReviewStatus } from '../../domain/tailoring/reviewStatus';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Row } from '../layout/Row';
+import { Row } from '../controls/Row';
 
 interface Props {
   cvId: string;

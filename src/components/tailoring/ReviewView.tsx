@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { cvManuscript } from '../../domain/documents/manuscripts';
+import { createCvSnapshot } from '../../domain/documents/snapshots';
 import type { ReviewRecords } from '../../hooks/tailoring/useReviewRecords';
 import { DocumentPreview } from '../documents/DocumentPreview';
 import { ExportBar } from '../documents/ExportBar';
-import { Button } from '../layout/Button';
+import { Button } from '../controls/Button';
 import { Panes } from '../layout/Panes';
 import { Screen } from '../layout/Screen';
 import { ReviewList } from './ReviewList';
@@ -14,7 +14,7 @@ interface Props extends ReviewRecords {
 }
 
 export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElement {
-  const manuscript = useMemo(() => cvManuscript(cv, profile), [cv, profile]);
+  const snapshot = useMemo(() => createCvSnapshot(cv, profile), [cv, profile]);
   return (
     <Screen
       title="Suggestions"
@@ -23,7 +23,7 @@ export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElemen
       actions={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Edit CV</Button>}
       width="full"
       scroll={false}
-      footer={<ExportBar manuscript={manuscript} cv={cv} />}
+      footer={<ExportBar snapshot={snapshot} cv={cv} />}
     >
       <Panes
         main={{
@@ -35,7 +35,7 @@ export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElemen
           {
             key: 'preview',
             label: 'Preview',
-            content: <DocumentPreview manuscript={manuscript} />,
+            content: <DocumentPreview snapshot={snapshot} />,
           },
         ]}
       />

@@ -6,9 +6,9 @@ import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { dayOf, formatDay } from '../../utils/days';
-import { Button } from '../layout/Button';
-import { Heading } from '../layout/Heading';
-import { Muted } from '../layout/Muted';
+import { Button } from '../controls/Button';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
 
 interface Props {
   review: Review;

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange } from '../../styles/arrange';
 import { contentWidth, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Backdrop } from '../layout/Backdrop';
-import { Heading } from '../layout/Heading';
-import { Overlay } from '../layout/Overlay';
+import { Backdrop } from '../overlays/Backdrop';
+import { Heading } from '../display/Heading';
+import { Overlay } from '../overlays/Overlay';
 import type { SheetProps } from './Sheet.types';
 
 /** A bottom sheet as tall as its content, which scrolls where the screen is shorter. */

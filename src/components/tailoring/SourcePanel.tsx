@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TailorSource } from '../../domain/tailoring/sources';
 import type { Cv } from '../../types/cv.types';
-import { Muted } from '../layout/Muted';
+import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { RadioList } from './RadioList';
 

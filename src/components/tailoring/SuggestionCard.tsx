@@ -10,12 +10,12 @@ import { arrange } from '../../styles/arrange';
 import { radius } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { WordDiff } from '../diff/WordDiff';
-import { Button } from '../layout/Button';
-import { Heading } from '../layout/Heading';
-import { Muted } from '../layout/Muted';
-import { Notice } from '../layout/Notice';
+import { Button } from '../controls/Button';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
-import { Tag } from '../layout/Tag';
+import { Tag } from '../display/Tag';
 import { DecisionButtons } from './DecisionButtons';
 import { DECISION_TAGS } from './decisionTags';
 

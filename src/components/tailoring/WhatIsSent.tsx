@@ -4,7 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Heading } from '../layout/Heading';
+import { Heading } from '../display/Heading';
 
 // The server's Brief type, in words. Change both together.
 const LISTS = [

@@ -7,7 +7,7 @@ import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
 import { bodyLines } from '../cv/body';
 import { put, upserted } from '../records/changes';
-import { MAIN, shelves } from '../records/shelves';
+import { MAIN, collections } from '../records/collections';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
 import { newApplicationChanges } from './newApplication';
@@ -91,5 +91,5 @@ export function buildEditChanges(
   const changes = buildFieldChanges(application, role);
   if (postingText === (posting?.postingText ?? '')) return changes;
   const next = upserted(posting, MAIN, { postingText });
-  return [...changes, put(shelves.posting(application.id), next)];
+  return [...changes, put(collections.posting(application.id), next)];
 }

@@ -2,7 +2,7 @@ import type { Application, Role, StatusEvent } from '../../types/application.typ
 import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { created, put } from '../records/changes';
-import { MAIN, shelves } from '../records/shelves';
+import { MAIN, collections } from '../records/collections';
 import { furthestStage, stageDatesAfter, type StageDates } from './stages';
 
 export type NewApplication = Role &
@@ -47,8 +47,8 @@ export function newApplicationChanges(
   const stageDates = stageDatesAfter(fields, status, statusDate);
   const application = created(id, { ...fields, ...stageDates, ...closing }, at);
   return [
-    put(shelves.applications, application),
-    ...(postingText ? [put(shelves.posting(id), created(MAIN, { postingText }, at))] : []),
-    ...(timeline ?? firstEvents(application)).map((event) => put(shelves.events(id), event)),
+    put(collections.applications, application),
+    ...(postingText ? [put(collections.posting(id), created(MAIN, { postingText }, at))] : []),
+    ...(timeline ?? firstEvents(application)).map((event) => put(collections.events(id), event)),
   ];
 }

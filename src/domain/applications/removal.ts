@@ -1,22 +1,22 @@
 import type { Cv } from '../../types/cv.types';
-import type { Change, Identified, Shelf } from '../../types/records.types';
+import type { Change, Identified, CollectionDefinition } from '../../types/records.types';
 import { put, remove, revised } from '../records/changes';
-import { applicationShelves, shelves } from '../records/shelves';
+import { applicationCollections, collections } from '../records/collections';
 
 /** Deletes an application and all that is stored under it. Its CVs stay, unlinked. */
 export async function removalChanges(
   applicationId: string,
   cvs: readonly Cv[],
-  readShelf: (shelf: Shelf) => Promise<readonly Identified[]>,
+  readCollection: (collection: CollectionDefinition) => Promise<readonly Identified[]>,
 ): Promise<Change[]> {
   const contents = await Promise.all(
-    Object.values(applicationShelves).map(async (shelfOf) => {
-      const shelf: Shelf = shelfOf(applicationId);
-      return (await readShelf(shelf)).map(({ id }) => remove(shelf, id));
+    Object.values(applicationCollections).map(async (getCollection) => {
+      const collection: CollectionDefinition = getCollection(applicationId);
+      return (await readCollection(collection)).map(({ id }) => remove(collection, id));
     }),
   );
   const unlinked = cvs
     .filter((cv) => cv.applicationId === applicationId)
-    .map((cv) => put(shelves.cvs, revised(cv, { applicationId: undefined })));
-  return [...contents.flat(), ...unlinked, remove(shelves.applications, applicationId)];
+    .map((cv) => put(collections.cvs, revised(cv, { applicationId: undefined })));
+  return [...contents.flat(), ...unlinked, remove(collections.applications, applicationId)];
 }

@@ -1,9 +1,9 @@
 import type { Application, Outcome, Status } from '../../types/application.types';
 import { STATUSES } from '../../types/application.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
 import { put, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { latestSent } from '../sent/latestSent';
 import { rankOf, stageDatesAfter } from './stages';
 
@@ -83,8 +83,8 @@ export function statusMoveChanges(
     statusDate: date,
   });
   return [
-    put(shelves.applications, moved),
-    put(shelves.events(application.id), {
+    put(collections.applications, moved),
+    put(collections.events(application.id), {
       id: eventId,
       from: application.status,
       to,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Revised } from '../../types/fields.types';
-import type { Change, SaveResult, Shelf } from '../../types/records.types';
+import type { Change, SaveResult, CollectionDefinition } from '../../types/records.types';
 import { sameJson } from '../../utils/sameJson';
 import { put, revised } from '../records/changes';
 import type { Clash, Merge, Side } from './merge';
@@ -28,7 +28,7 @@ export interface AutosaveState<Item> {
 }
 
 export interface AutosaveSetup<Item extends Revised> {
-  shelf: Shelf<Item>;
+  collection: CollectionDefinition<Item>;
   merge: Merge<Item>;
   save: (changes: Change[]) => Promise<SaveResult>;
   /** Keeps unsaved work on the device, or is told that there is none. */
@@ -118,13 +118,13 @@ export class Autosaver<Item extends Revised> {
   }
 
   private write(): Promise<void> | undefined {
-    const { shelf, save } = this.setup;
+    const { collection, save } = this.setup;
     const record = revised(this.copy.base, this.copy.mine);
-    if (!v.is(shelf.schema, record)) {
+    if (!v.is(collection.schema, record)) {
       this.setback = 'invalid';
       return undefined;
     }
-    this.writing = save([put(shelf, record)]).then((result) => this.hear(record, result));
+    this.writing = save([put(collection, record)]).then((result) => this.hear(record, result));
     this.update(withSent(this.copy, record));
     return this.writing;
   }

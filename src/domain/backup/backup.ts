@@ -3,30 +3,34 @@ import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
-import type { Shelf } from '../../types/records.types';
+import type { CollectionDefinition } from '../../types/records.types';
 import type { Suggestion, TailorRun } from '../../types/tailoring.types';
-import type { applicationShelves } from '../records/shelves';
+import type { applicationCollections } from '../records/collections';
 
 const BACKUP_FORMAT = 'meritfolio';
 /** Goes up when an older app could no longer read the file. */
 export const BACKUP_VERSION = 1;
 
-type Shelves = typeof applicationShelves;
+type Collections = typeof applicationCollections;
 
 /** An application with each collection that lies under it. */
 export type ApplicationFile = { application: Application } & {
-  [Name in keyof Shelves]: ReturnType<Shelves[Name]> extends Shelf<infer Item> ? Item[] : never;
+  [Name in keyof Collections]: ReturnType<Collections[Name]> extends CollectionDefinition<
+    infer Item
+  >
+    ? Item[]
+    : never;
 };
 
 /** The user's top-level records. */
-export interface Holdings<Filed = Application> {
+export interface AccountRecords<Filed = Application> {
   profile?: Profile;
   evidence: readonly Evidence[];
   applications: readonly Filed[];
   cvs: readonly Cv[];
 }
 
-export interface AccountData extends Holdings<ApplicationFile> {
+export interface AccountData extends AccountRecords<ApplicationFile> {
   account?: Account;
   plan?: Plan;
   usage: AiUsage[];
@@ -34,7 +38,7 @@ export interface AccountData extends Holdings<ApplicationFile> {
 }
 
 /** What comes back in: all that the user wrote, and nothing that the server did. */
-export type Backup = Holdings<Omit<ApplicationFile, 'aiHints'>>;
+export type Backup = AccountRecords<Omit<ApplicationFile, 'aiHints'>>;
 
 export function backupJson(data: AccountData, exportedAt: string): string {
   const heading = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt };

@@ -4,7 +4,7 @@ import { countOf, fold } from '../../utils/text';
 import { findLookalike, indexRoles } from '../applications/duplicates';
 import { standingLabel } from '../applications/statuses';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
-import type { Backup, Holdings } from './backup';
+import type { Backup, AccountRecords } from './backup';
 
 export const BACKUP_PARTS = {
   profile: 'Profile',
@@ -44,7 +44,7 @@ function evidenceKey(item: Evidence): string {
 }
 
 /** For each brought item that the user has since entered again, the id of that second entry. */
-export function evidenceTwins(backup: Backup, held: Holdings): Map<string, string> {
+export function evidenceTwins(backup: Backup, held: AccountRecords): Map<string, string> {
   const others = besides(held.evidence, backup.evidence);
   const idsByKey = new Map(others.map((item) => [evidenceKey(item), item.id]));
   return new Map(
@@ -59,7 +59,7 @@ function joined(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-function profileItems({ profile }: Backup, held: Holdings): BackupItem[] {
+function profileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
   if (!profile) return [];
   const whenHeld = held.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
   return [
@@ -74,7 +74,7 @@ function profileItems({ profile }: Backup, held: Holdings): BackupItem[] {
 }
 
 /** Returns one preview row for each top-level record of `backup`. */
-export function buildBackupItems(backup: Backup, stored: Holdings): BackupItem[] {
+export function buildBackupItems(backup: Backup, stored: AccountRecords): BackupItem[] {
   const storedKeys = new Set(
     (['evidence', 'cvs', 'applications'] as const).flatMap((part) =>
       stored[part].map((record) => itemKey(part, record)),

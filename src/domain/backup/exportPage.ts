@@ -1,8 +1,8 @@
 // The request and response of the `exportApplications` callable.
 import * as v from 'valibot';
 import { idSchema } from '../../types/fields.types';
-import type { Identified, Shelf } from '../../types/records.types';
-import { shelves } from '../records/shelves';
+import type { Identified, CollectionDefinition } from '../../types/records.types';
+import { collections } from '../records/collections';
 import type { ApplicationFile } from './backup';
 
 export const exportRequestSchema = v.object({
@@ -24,7 +24,7 @@ interface ExportPage {
 
 /** Omits malformed documents, as the app's lists do. */
 function parseDocuments<Item extends Identified>(
-  { schema }: Shelf<Item>,
+  { schema }: CollectionDefinition<Item>,
   documents: unknown,
 ): Item[] {
   return v.parse(v.array(v.unknown()), documents).flatMap((document) => {
@@ -34,15 +34,15 @@ function parseDocuments<Item extends Identified>(
 }
 
 function parseEntry(entry: ExportResponse['entries'][number]): ApplicationFile[] {
-  return parseDocuments(shelves.applications, [entry.application]).map((application) => ({
+  return parseDocuments(collections.applications, [entry.application]).map((application) => ({
     application,
-    posting: parseDocuments(shelves.posting(application.id), entry.posting),
-    events: parseDocuments(shelves.events(application.id), entry.events),
-    notes: parseDocuments(shelves.notes(application.id), entry.notes),
-    assessments: parseDocuments(shelves.assessments(application.id), entry.assessments),
-    aiHints: parseDocuments(shelves.aiHints(application.id), entry.aiHints),
-    letter: parseDocuments(shelves.letter(application.id), entry.letter),
-    sent: parseDocuments(shelves.sent(application.id), entry.sent),
+    posting: parseDocuments(collections.posting(application.id), entry.posting),
+    events: parseDocuments(collections.events(application.id), entry.events),
+    notes: parseDocuments(collections.notes(application.id), entry.notes),
+    assessments: parseDocuments(collections.assessments(application.id), entry.assessments),
+    aiHints: parseDocuments(collections.aiHints(application.id), entry.aiHints),
+    letter: parseDocuments(collections.letter(application.id), entry.letter),
+    sent: parseDocuments(collections.sent(application.id), entry.sent),
   }));
 }
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import type { Identified, Shelf } from '../../types/records.types';
+import type { Identified, CollectionDefinition } from '../../types/records.types';
 import { ImportError } from '../importing/files/importError';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { BACKUP_VERSION, type Backup } from './backup';
 
 export interface BackupReading {
@@ -46,7 +46,7 @@ export function readBackup(json: unknown): BackupReading {
   const problems: string[] = [];
 
   function soundRecords<Item extends Identified>(
-    { schema }: Shelf<Item>,
+    { schema }: CollectionDefinition<Item>,
     records: readonly unknown[],
     describe: (position: number) => string,
   ): Item[] {
@@ -64,7 +64,7 @@ export function readBackup(json: unknown): BackupReading {
   function readApplication(filed: unknown, index: number): Backup['applications'] {
     const parts = v.safeParse(applicationOutlineSchema, filed);
     const [application] = soundRecords(
-      shelves.applications,
+      collections.applications,
       [parts.success ? parts.output.application : undefined],
       () => `Application ${index + 1}`,
     );
@@ -76,21 +76,29 @@ export function readBackup(json: unknown): BackupReading {
     return [
       {
         application,
-        posting: soundRecords(shelves.posting(id), posting, its('The posting')),
-        events: soundRecords(shelves.events(id), events, its('A timeline entry')),
-        notes: soundRecords(shelves.notes(id), notes, its('A note')),
-        assessments: soundRecords(shelves.assessments(id), assessments, its('A fit assessment')),
-        letter: soundRecords(shelves.letter(id), letter, its('The cover letter')),
-        sent: soundRecords(shelves.sent(id), sent, its('A sent copy')),
+        posting: soundRecords(collections.posting(id), posting, its('The posting')),
+        events: soundRecords(collections.events(id), events, its('A timeline entry')),
+        notes: soundRecords(collections.notes(id), notes, its('A note')),
+        assessments: soundRecords(
+          collections.assessments(id),
+          assessments,
+          its('A fit assessment'),
+        ),
+        letter: soundRecords(collections.letter(id), letter, its('The cover letter')),
+        sent: soundRecords(collections.sent(id), sent, its('A sent copy')),
       },
     ];
   }
 
   const profiles = outline.profile ? [outline.profile] : [];
-  const [profile] = soundRecords(shelves.profile, profiles, () => 'The profile');
-  const evidence = soundRecords(shelves.evidence, outline.evidence, (at) => `Evidence item ${at}`);
+  const [profile] = soundRecords(collections.profile, profiles, () => 'The profile');
+  const evidence = soundRecords(
+    collections.evidence,
+    outline.evidence,
+    (at) => `Evidence item ${at}`,
+  );
   const files = outline.applications.flatMap(readApplication);
   const applications = [...new Map(files.map((file) => [file.application.id, file])).values()];
-  const cvs = soundRecords(shelves.cvs, outline.cvs, (at) => `CV ${at}`);
+  const cvs = soundRecords(collections.cvs, outline.cvs, (at) => `CV ${at}`);
   return { backup: { profile, evidence, applications, cvs }, problems };
 }

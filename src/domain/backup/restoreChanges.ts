@@ -2,8 +2,8 @@ import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Change, Identified } from '../../types/records.types';
 import { put, revised } from '../records/changes';
-import { MAIN, shelves } from '../records/shelves';
-import type { Backup, Holdings } from './backup';
+import { MAIN, collections } from '../records/collections';
+import type { Backup, AccountRecords } from './backup';
 import { evidenceTwins, idsOf, itemKey, type BackupPart } from './backupItems';
 
 function anew<Item>(record: Item): Item & { revision: number } {
@@ -17,13 +17,13 @@ function byId<Item extends Identified>(records: readonly Item[]): Map<string | u
 function applicationChanges(file: Backup['applications'][number], cvId?: string): Change[] {
   const { id } = file.application;
   return [
-    put(shelves.applications, anew({ ...file.application, cvId })),
-    ...file.posting.map((posting) => put(shelves.posting(id), anew({ ...posting, id: MAIN }))),
-    ...file.letter.map((letter) => put(shelves.letter(id), anew({ ...letter, id: MAIN }))),
-    ...file.notes.map((note) => put(shelves.notes(id), anew(note))),
-    ...file.events.map((event) => put(shelves.events(id), event)),
-    ...file.assessments.map((assessment) => put(shelves.assessments(id), assessment)),
-    ...file.sent.map((copy) => put(shelves.sent(id), copy)),
+    put(collections.applications, anew({ ...file.application, cvId })),
+    ...file.posting.map((posting) => put(collections.posting(id), anew({ ...posting, id: MAIN }))),
+    ...file.letter.map((letter) => put(collections.letter(id), anew({ ...letter, id: MAIN }))),
+    ...file.notes.map((note) => put(collections.notes(id), anew(note))),
+    ...file.events.map((event) => put(collections.events(id), event)),
+    ...file.assessments.map((assessment) => put(collections.assessments(id), assessment)),
+    ...file.sent.map((copy) => put(collections.sent(id), copy)),
   ];
 }
 
@@ -31,7 +31,7 @@ function applicationChanges(file: Backup['applications'][number], cvId?: string)
 function linkedChanges(
   files: Backup['applications'],
   cvs: readonly Cv[],
-  held: Holdings,
+  held: AccountRecords,
 ): Change[][] {
   const [unlinkedCvs, freeCvs, freeApplications] = [
     byId(cvs),
@@ -48,16 +48,16 @@ function linkedChanges(
     if (!cv) return applicationChanges(file);
     unlinkedCvs.delete(cvId);
     freeCvs.delete(cvId);
-    return [...applicationChanges(file, cvId), put(shelves.cvs, cv)];
+    return [...applicationChanges(file, cvId), put(collections.cvs, cv)];
   });
 
   const alone = [...unlinkedCvs.values()].map((cv) => {
     const application = freeApplications.get(cv.applicationId);
-    if (!application) return [put(shelves.cvs, anew({ ...cv, applicationId: undefined }))];
+    if (!application) return [put(collections.cvs, anew({ ...cv, applicationId: undefined }))];
     freeApplications.delete(application.id);
     return [
-      put(shelves.cvs, anew(cv)),
-      put(shelves.applications, revised(application, { cvId: cv.id })),
+      put(collections.cvs, anew(cv)),
+      put(collections.applications, revised(application, { cvId: cv.id })),
     ];
   });
   return [...alone, ...withApplications];
@@ -69,7 +69,7 @@ function linkedChanges(
  */
 export function restoreChanges(
   backup: Backup,
-  held: Holdings,
+  held: AccountRecords,
   ticked: ReadonlySet<string>,
 ): Change[][] {
   const heldIds = {
@@ -104,9 +104,9 @@ export function restoreChanges(
   const revision = (held.profile?.revision ?? 0) + 1;
   return [
     ...(profile && ticked.has(itemKey('profile', profile))
-      ? [[put(shelves.profile, { ...profile, id: MAIN, revision })]]
+      ? [[put(collections.profile, { ...profile, id: MAIN, revision })]]
       : []),
-    ...evidence.map((item) => [put(shelves.evidence, anew(relinked(item)))]),
+    ...evidence.map((item) => [put(collections.evidence, anew(relinked(item)))]),
     ...linkedChanges(
       backup.applications.filter(({ application }) => isWanted('applications', application)),
       backup.cvs.filter((cv) => isWanted('cvs', cv)).map(resourced),

@@ -2,7 +2,7 @@ import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
 import { created, put, remove, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
@@ -15,15 +15,15 @@ export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly Cv[]): Chan
     paper,
     sections,
   });
-  return [put(shelves.cvs, copy)];
+  return [put(collections.cvs, copy)];
 }
 
 export function cvRemovalChanges(cvId: string, applications: readonly Application[]): Change[] {
   const linked = applications.filter((application) => application.cvId === cvId);
   return [
-    remove(shelves.cvs, cvId),
+    remove(collections.cvs, cvId),
     ...linked.map((application) =>
-      put(shelves.applications, revised(application, { cvId: undefined })),
+      put(collections.applications, revised(application, { cvId: undefined })),
     ),
   ];
 }

@@ -5,7 +5,7 @@ import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change } from '../../types/records.types';
 import { created, put, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { buildSections } from './buildSections';
 import { defaultCvName, unusedName } from './names';
 
@@ -35,8 +35,8 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   });
   const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
   return [
-    put(shelves.cvs, v.parse(cvSchema, copy)),
-    put(shelves.applications, revised(application, { cvId: id })),
-    ...replaced.map((cv) => put(shelves.cvs, revised(cv, { applicationId: undefined }))),
+    put(collections.cvs, v.parse(cvSchema, copy)),
+    put(collections.applications, revised(application, { cvId: id })),
+    ...replaced.map((cv) => put(collections.cvs, revised(cv, { applicationId: undefined }))),
   ];
 }

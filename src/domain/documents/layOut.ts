@@ -1,5 +1,5 @@
 import type { Block, Column, DesignSpec, Layout } from '../../types/layout.types';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { breakPages } from './breakPages';
 import { cvBlocks } from './cvBlocks';
 import { DESIGN_TABLE, getLetterDesign, PAPER_SIZES, tightened } from './designs';
@@ -9,8 +9,8 @@ import { printable, readsRightToLeft, textOf } from './printable';
 
 const SMALL_SPILL = 100;
 
-// The preview, the page count and the export all ask for the same manuscript.
-const layouts = new WeakMap<Manuscript, Layout>();
+// The preview, the page count and the export all ask for the same snapshot.
+const layouts = new WeakMap<DocumentSnapshot, Layout>();
 
 // A contact line stays left to right, or the groups of its phone number would be reversed.
 function withDirection(block: Block): Block {
@@ -19,23 +19,23 @@ function withDirection(block: Block): Block {
     : block;
 }
 
-function setIn(design: DesignSpec, manuscript: Manuscript): Layout {
-  const paper = PAPER_SIZES[manuscript.paper];
+function setIn(design: DesignSpec, snapshot: DocumentSnapshot): Layout {
+  const paper = PAPER_SIZES[snapshot.paper];
   const column: Column = {
     design,
     width: paper.width - 2 * design.margin.x,
     height: paper.height - 2 * design.margin.y,
   };
   const blocks = [
-    ...letterheadBlocks(column, manuscript.letterhead),
-    ...(manuscript.kind === 'cv'
-      ? cvBlocks(column, manuscript.sections)
-      : letterBlocks(column, manuscript)),
+    ...letterheadBlocks(column, snapshot.letterhead),
+    ...(snapshot.kind === 'cv'
+      ? cvBlocks(column, snapshot.sections)
+      : letterBlocks(column, snapshot)),
   ].map(withDirection);
 
   return {
-    title: printable(manuscript.name),
-    author: printable(manuscript.letterhead.name),
+    title: printable(snapshot.name),
+    author: printable(snapshot.letterhead.name),
     design,
     paper,
     blocks,
@@ -44,12 +44,12 @@ function setIn(design: DesignSpec, manuscript: Manuscript): Layout {
 }
 
 /** Where a few lines spill onto a page of their own, closer spacing may bring them back. */
-function compose(manuscript: Manuscript): Layout {
-  const chosen = DESIGN_TABLE[manuscript.design];
-  const open = setIn(manuscript.kind === 'letter' ? getLetterDesign(chosen) : chosen, manuscript);
+function compose(snapshot: DocumentSnapshot): Layout {
+  const chosen = DESIGN_TABLE[snapshot.design];
+  const open = setIn(snapshot.kind === 'letter' ? getLetterDesign(chosen) : chosen, snapshot);
   const spill = open.pages.slice(1).at(-1)?.at(-1);
   if (!spill || spill.top > SMALL_SPILL) return open;
-  const close = setIn(tightened(open.design), manuscript);
+  const close = setIn(tightened(open.design), snapshot);
   return close.pages.length < open.pages.length ? close : open;
 }
 
@@ -57,8 +57,8 @@ function compose(manuscript: Manuscript): Layout {
  * The one layout step. It decides every line and page, so the preview, the page count and the
  * PDFs of phone and website agree. Word takes the blocks, and flows them itself.
  */
-export function layOut(manuscript: Manuscript): Layout {
-  const layout = layouts.get(manuscript) ?? compose(manuscript);
-  layouts.set(manuscript, layout);
+export function layOut(snapshot: DocumentSnapshot): Layout {
+  const layout = layouts.get(snapshot) ?? compose(snapshot);
+  layouts.set(snapshot, layout);
   return layout;
 }

@@ -1,5 +1,5 @@
 import type { Block, Column } from '../../types/layout.types';
-import type { ManuscriptOf } from '../../types/manuscript.types';
+import type { SnapshotOf } from '../../types/snapshot.types';
 import { dateOf } from '../../utils/days';
 import { bodyBlocks } from './cvBlocks';
 import { printable } from './printable';
@@ -15,7 +15,7 @@ function spaced(before: number, blocks: readonly Block[]): Block[] {
 }
 
 /** Where Letter paper is used, the month is written first. */
-function dateLine({ date, paper }: ManuscriptOf<'letter'>): string {
+function dateLine({ date, paper }: SnapshotOf<'letter'>): string {
   return dateOf(date).toLocaleDateString(paper === 'letter' ? 'en-US' : 'en-GB', {
     day: 'numeric',
     month: 'long',
@@ -53,7 +53,7 @@ function buildBodyBlocks(body: string): Block[] {
   });
 }
 
-export function letterBlocks(column: Column, letter: ManuscriptOf<'letter'>): Block[] {
+export function letterBlocks(column: Column, letter: SnapshotOf<'letter'>): Block[] {
   const parts = [
     bodyBlocks(letter.recipient),
     subjectBlocks(column, letter.subject),

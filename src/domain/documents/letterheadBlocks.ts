@@ -1,5 +1,5 @@
 import type { Block, Column, Span } from '../../types/layout.types';
-import type { Letterhead } from '../../types/manuscript.types';
+import type { Letterhead } from '../../types/snapshot.types';
 import { isWebLink } from '../../utils/links';
 import { INLINE_SEPARATOR } from './designs';
 import { widthOf } from './measure';

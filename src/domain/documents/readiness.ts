@@ -1,15 +1,15 @@
-import type { Letterhead, Manuscript } from '../../types/manuscript.types';
+import type { Letterhead, DocumentSnapshot } from '../../types/snapshot.types';
 import { countContentWords } from '../letter/letterText';
 import { layOut } from './layOut';
 
-/** Returns the message for a `manuscript` with no content to export, otherwise `undefined`. */
-export function getEmptyMessage(manuscript: Manuscript): string | undefined {
-  if (manuscript.kind === 'letter') {
-    return countContentWords(manuscript.body) > 0
+/** Returns the message for a `snapshot` with no content to export, otherwise `undefined`. */
+export function getEmptyMessage(snapshot: DocumentSnapshot): string | undefined {
+  if (snapshot.kind === 'letter') {
+    return countContentWords(snapshot.body) > 0
       ? undefined
       : 'Write the letter before you export it.';
   }
-  return layOut(manuscript).blocks.length > 0
+  return layOut(snapshot).blocks.length > 0
     ? undefined
     : 'This CV is empty. Add something to it first.';
 }

@@ -1,7 +1,7 @@
 import type { Evidence, EvidenceFields, EvidenceOf } from '../../types/evidence.types';
 import type { Change } from '../../types/records.types';
 import { created, put, remove, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { isNamedKind, type EvidenceEntry } from './evidenceForm';
 import { itemsOfKind } from './ordering';
 
@@ -44,7 +44,7 @@ export function entryChanges(
     const record = created(id, fields, new Date(start + index).toISOString());
     const before = stored.get(id);
     return put(
-      shelves.evidence,
+      collections.evidence,
       before ? { ...record, revision: before.revision + 1, createdAt: before.createdAt } : record,
     );
   });
@@ -53,7 +53,7 @@ export function entryChanges(
 /** An experience's achievements outlive it, unlinked. */
 export function deletionChanges(item: Evidence, evidence: readonly Evidence[]): Change[] {
   const unlinked = achievementsOf(item.id, evidence).map((achievement) =>
-    put(shelves.evidence, revised(achievement, { experienceId: undefined })),
+    put(collections.evidence, revised(achievement, { experienceId: undefined })),
   );
-  return [remove(shelves.evidence, item.id), ...unlinked];
+  return [remove(collections.evidence, item.id), ...unlinked];
 }

@@ -3,7 +3,7 @@ import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { sameJson } from '../../utils/sameJson';
 import { put, remove } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 
 function storedRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
   return rows.map(({ requirement, coverage, evidenceIds, hint }) => ({
@@ -25,8 +25,8 @@ interface Outcome {
 export function assessmentChanges({ id, applicationId, rows, stored }: Outcome): Change[] {
   const result = storedRows(rows);
   if (stored.length === 1 && sameJson(stored[0]?.rows, result)) return [];
-  const shelf = shelves.assessments(applicationId);
-  const removals = stored.map((earlier) => remove(shelf, earlier.id));
+  const collection = collections.assessments(applicationId);
+  const removals = stored.map((earlier) => remove(collection, earlier.id));
   if (rows.length === 0) return removals;
-  return [put(shelf, { id, createdAt: now(), rows: result }), ...removals];
+  return [put(collection, { id, createdAt: now(), rows: result }), ...removals];
 }

@@ -1,23 +1,26 @@
 import type { Revised } from '../../types/fields.types';
-import type { Change, Identified, Shelf } from '../../types/records.types';
+import type { Change, Identified, CollectionDefinition } from '../../types/records.types';
 import { now } from '../../utils/days';
 
 /** Writes the whole record. A field that is `undefined` is left out. */
-export function put<Item extends Identified>(shelf: Shelf<Item>, record: NoInfer<Item>): Change {
-  return { action: 'put', path: shelf.path, id: record.id, record };
+export function put<Item extends Identified>(
+  collection: CollectionDefinition<Item>,
+  record: NoInfer<Item>,
+): Change {
+  return { action: 'put', path: collection.path, id: record.id, record };
 }
 
 /** Writes the few fields that the user owns in a record made by the server. */
 export function patch<Item extends Identified>(
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
   id: string,
   fields: Partial<NoInfer<Item>>,
 ): Change {
-  return { action: 'patch', path: shelf.path, id, fields };
+  return { action: 'patch', path: collection.path, id, fields };
 }
 
-export function remove(shelf: Shelf, id: string): Change {
-  return { action: 'remove', path: shelf.path, id };
+export function remove(collection: CollectionDefinition, id: string): Change {
+  return { action: 'remove', path: collection.path, id };
 }
 
 export function created<Fields extends object>(

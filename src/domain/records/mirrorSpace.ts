@@ -21,8 +21,8 @@ export interface Mirrored {
   nested: boolean;
 }
 
-function totalBytes(shelves: readonly Mirrored[]): number {
-  return shelves.reduce((sum, { bytes }) => sum + bytes, 0);
+function totalBytes(collections: readonly Mirrored[]): number {
+  return collections.reduce((sum, { bytes }) => sum + bytes, 0);
 }
 
 export function roomBeside(others: ReadonlyMap<string, Mirrored>, budget: number): number {
@@ -56,19 +56,19 @@ export function packRecords(
   };
 }
 
-/** The nested shelves to drop, longest unseen first, so that `bytes` more stay within the budget. */
-export function shelvesToEvict(
+/** The nested collections to drop, longest unseen first, so that `bytes` more stay within the budget. */
+export function collectionsToEvict(
   others: ReadonlyMap<string, Mirrored>,
   bytes: number,
   budget: number,
 ): string[] {
   let excess = totalBytes([...others.values()]) + bytes - budget;
   const evicted: string[] = [];
-  for (const [key, shelf] of [...others].sort(([, a], [, b]) => a.savedAt - b.savedAt)) {
+  for (const [key, collection] of [...others].sort(([, a], [, b]) => a.savedAt - b.savedAt)) {
     if (excess <= 0) break;
-    if (!shelf.nested) continue;
+    if (!collection.nested) continue;
     evicted.push(key);
-    excess -= shelf.bytes;
+    excess -= collection.bytes;
   }
   return evicted;
 }

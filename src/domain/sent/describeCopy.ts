@@ -1,12 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { DocumentKind, SentCopy } from '../../types/manuscript.types';
+import type { DocumentKind, SentCopy } from '../../types/snapshot.types';
 import { dayOf, formatDay } from '../../utils/days';
 
 export const DOCUMENT_NOUNS: Record<DocumentKind, string> = { cv: 'CV', letter: 'cover letter' };
 
 /** Returns `Sent CV` or `Exported cover letter`, for example. */
-export function getCopyTitle({ manuscript }: SentCopy, isSent: boolean): string {
-  return `${isSent ? 'Sent' : 'Exported'} ${DOCUMENT_NOUNS[manuscript.kind]}`;
+export function getCopyTitle({ snapshot }: SentCopy, isSent: boolean): string {
+  return `${isSent ? 'Sent' : 'Exported'} ${DOCUMENT_NOUNS[snapshot.kind]}`;
 }
 
 /** Formats `exportedAt` as `1 Mar 2027, 14:05` in the local time zone. */

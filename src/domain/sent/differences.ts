@@ -1,5 +1,5 @@
 import type { CvSection } from '../../types/cv.types';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { filledLines } from '../../utils/text';
 import { entryWithText, sectionLabel } from '../cv/describeSection';
 import { DESIGN_TABLE, PAPER_SIZES } from '../documents/designs';
@@ -25,7 +25,7 @@ function createPart(key: string, label: string, texts: (string | undefined)[]): 
 }
 
 /** The text includes the heading only if the same section has a different one in `other`. */
-function createSectionPart(section: CvSection, other: Manuscript): Part {
+function createSectionPart(section: CvSection, other: DocumentSnapshot): Part {
   const text = entryWithText(section.entry, section.body).trim();
   const isRenamed =
     other.kind === 'cv' &&
@@ -34,25 +34,25 @@ function createSectionPart(section: CvSection, other: Manuscript): Part {
   return createPart(`section ${section.key}`, sectionLabel(section), texts);
 }
 
-function getContentParts(manuscript: Manuscript, other: Manuscript): Part[] {
+function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): Part[] {
   const parts =
-    manuscript.kind === 'cv'
-      ? manuscript.sections.map((section) => createSectionPart(section, other))
+    snapshot.kind === 'cv'
+      ? snapshot.sections.map((section) => createSectionPart(section, other))
       : [
-          createPart('recipient', 'Recipient', [manuscript.recipient]),
-          createPart('subject', 'Subject', [manuscript.subject]),
-          createPart('body', 'Letter', [manuscript.body]),
+          createPart('recipient', 'Recipient', [snapshot.recipient]),
+          createPart('subject', 'Subject', [snapshot.subject]),
+          createPart('body', 'Letter', [snapshot.body]),
         ];
   return parts.filter(({ text }) => text !== '');
 }
 
-function getPartsByKey(manuscript: Manuscript, other: Manuscript): Map<string, Part> {
-  const { name, headline, location, phone, email, links } = manuscript.letterhead;
+function getPartsByKey(snapshot: DocumentSnapshot, other: DocumentSnapshot): Map<string, Part> {
+  const { name, headline, location, phone, email, links } = snapshot.letterhead;
   const letterheadLines = [name, headline, location, phone, email, ...links];
-  const designLabel = `${DESIGN_TABLE[manuscript.design].label}, ${PAPER_SIZES[manuscript.paper].label}`;
+  const designLabel = `${DESIGN_TABLE[snapshot.design].label}, ${PAPER_SIZES[snapshot.paper].label}`;
   const parts = [
     createPart('letterhead', 'Name and contact details', letterheadLines),
-    ...getContentParts(manuscript, other),
+    ...getContentParts(snapshot, other),
     createPart('design', 'Design and paper', [designLabel]),
   ];
   return new Map(parts.map((part) => [part.key, part]));
@@ -76,7 +76,10 @@ function compareOrder(before: Map<string, Part>, after: Map<string, Part>): Diff
 }
 
 /** Returns the parts whose text differs between `snapshot` and `current`, then any change of order. */
-export function findDifferences(snapshot: Manuscript, current: Manuscript): Difference[] {
+export function findDifferences(
+  snapshot: DocumentSnapshot,
+  current: DocumentSnapshot,
+): Difference[] {
   const snapshotParts = getPartsByKey(snapshot, current);
   const currentParts = getPartsByKey(current, snapshot);
   const textDifferences = [...new Map([...snapshotParts, ...currentParts]).values()]

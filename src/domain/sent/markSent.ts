@@ -1,27 +1,27 @@
 import type { Application } from '../../types/application.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
 import { put, remove, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
 const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId' } as const;
 
 export function wasSent(application: Application, copy: SentCopy): boolean {
-  return application[SENT_FIELDS[copy.manuscript.kind]] === copy.id;
+  return application[SENT_FIELDS[copy.snapshot.kind]] === copy.id;
 }
 
 /** One CV and one letter were sent at most, so marking a copy unmarks the one before. */
 export function markSentChanges(application: Application, copy: SentCopy, sent: boolean): Change[] {
   if (wasSent(application, copy) === sent) return [];
-  const fields = { [SENT_FIELDS[copy.manuscript.kind]]: sent ? copy.id : undefined };
-  return [put(shelves.applications, revised(application, fields))];
+  const fields = { [SENT_FIELDS[copy.snapshot.kind]]: sent ? copy.id : undefined };
+  return [put(collections.applications, revised(application, fields))];
 }
 
 export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {
   return [
     ...markSentChanges(application, copy, false),
-    remove(shelves.sent(application.id), copy.id),
+    remove(collections.sent(application.id), copy.id),
   ];
 }
 

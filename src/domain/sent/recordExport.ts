@@ -1,9 +1,9 @@
 import type { Cv } from '../../types/cv.types';
-import type { Manuscript, SentCopy } from '../../types/manuscript.types';
+import type { DocumentSnapshot, SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
 import { layOut } from '../documents/layOut';
 import { put, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
 interface Export extends SentCopy {
@@ -14,21 +14,21 @@ interface Export extends SentCopy {
 }
 
 /** All that reaches the file. A stray space, or a section that prints nothing, is no change. */
-function appearance(manuscript: Manuscript): string {
-  const { title, blocks } = layOut(manuscript);
-  return JSON.stringify([title, manuscript.design, manuscript.paper, blocks]);
+function appearance(snapshot: DocumentSnapshot): string {
+  const { title, blocks } = layOut(snapshot);
+  return JSON.stringify([title, snapshot.design, snapshot.paper, blocks]);
 }
 
-function freezeChanges({ id, exportedAt, manuscript, application }: Export): Change[] {
+function freezeChanges({ id, exportedAt, snapshot, application }: Export): Change[] {
   if (!application) return [];
-  const latest = latestCopy(application.copies, manuscript.kind);
-  if (latest && appearance(latest.manuscript) === appearance(manuscript)) return [];
-  return [put(shelves.sent(application.id), { id, exportedAt, manuscript })];
+  const latest = latestCopy(application.copies, snapshot.kind);
+  if (latest && appearance(latest.snapshot) === appearance(snapshot)) return [];
+  return [put(collections.sent(application.id), { id, exportedAt, snapshot })];
 }
 
 /** What a finished export leaves behind: its date on the CV, and a frozen copy. */
 export function exportChanges(finished: Export): Change[] {
   const { cv, exportedAt } = finished;
-  const dated = cv ? [put(shelves.cvs, revised(cv, { lastExportedAt: exportedAt }))] : [];
+  const dated = cv ? [put(collections.cvs, revised(cv, { lastExportedAt: exportedAt }))] : [];
   return [...dated, ...freezeChanges(finished)];
 }

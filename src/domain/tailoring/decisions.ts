@@ -2,7 +2,7 @@ import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
 import { sizeProblem } from '../cv/limits';
 import { patch, put, revised } from '../records/changes';
-import { shelves } from '../records/shelves';
+import { collections } from '../records/collections';
 import { chosenText } from './review';
 import type { Review, ReviewCard } from './review';
 import { runRemovalChanges } from './runRemoval';
@@ -17,7 +17,7 @@ function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Chang
   });
   const sizeError = sizeProblem(sections);
   if (sizeError) throw new RangeError(sizeError);
-  return put(shelves.cvs, revised(cv, { sections }));
+  return put(collections.cvs, revised(cv, { sections }));
 }
 
 /** Whether the choice would replace wording that was put on the CV after the run. */
@@ -40,11 +40,11 @@ export function buildDecisionChanges(
     ({ sectionKey, decision }) => bodyByKey.has(sectionKey) || decision !== 'undecided',
   );
   return [
-    ...decidedSuggestions.map(({ id }) => patch(shelves.suggestions(run.id), id, choice)),
+    ...decidedSuggestions.map(({ id }) => patch(collections.suggestions(run.id), id, choice)),
     // Written even if no body changes, so that the revision check rejects a stale decision.
     createBodyUpdate(cv, bodyByKey),
     ...(isRunDecided && run.state === 'ready'
-      ? [patch(shelves.tailorRuns, run.id, { state: 'reviewed' })]
+      ? [patch(collections.tailorRuns, run.id, { state: 'reviewed' })]
       : []),
   ];
 }

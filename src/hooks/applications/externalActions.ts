@@ -1,7 +1,7 @@
 // Actions that open another app: the browser, mail client, dialer or calendar.
 import { Linking } from 'react-native';
 import type { NextStep } from '../../domain/applications/nextSteps';
-import { handOverFile } from '../../services/files/handOver';
+import { exportFile } from '../../services/files/exportFile';
 import { isWebLink } from '../../utils/links';
 import { notify } from '../feedback';
 
@@ -18,7 +18,7 @@ export function openWebLink(link: string): void {
 export async function addToCalendar(step: NextStep): Promise<void> {
   try {
     const { buildCalendarFile } = await import('../../domain/applications/calendarFile');
-    await handOverFile(buildCalendarFile(step));
+    await exportFile(buildCalendarFile(step));
   } catch {
     notify('The calendar file could not be made.', {
       label: 'Try again',

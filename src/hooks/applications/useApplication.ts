@@ -1,8 +1,8 @@
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { Application } from '../../types/application.types';
 import type { Loadable } from '../../types/records.types';
 import { useRecord } from '../useRecords';
 
 export function useApplication(id: string | undefined): Loadable<Application | undefined> {
-  return useRecord(shelves.applications, id);
+  return useRecord(collections.applications, id);
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { removalChanges } from '../../domain/applications/removal';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { dropRecordDrafts } from '../../sync/drafts';
-import { readShelf } from '../../sync/records';
+import { readCollection } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
@@ -29,7 +29,7 @@ export function useDeleteApplication(): ApplicationDeletion {
     if (!confirmed) return;
     setIsDeleting(true);
     const deleted = await save(
-      async () => removalChanges(id, await readShelf(shelves.cvs), readShelf),
+      async () => removalChanges(id, await readCollection(collections.cvs), readCollection),
       () => router.dismissTo('/applications'),
     );
     if (!deleted) {

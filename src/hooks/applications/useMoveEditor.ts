@@ -5,9 +5,9 @@ import {
   type MoveValues,
 } from '../../domain/applications/dialogForms';
 import { isSending, statusMoveChanges } from '../../domain/applications/statusMoves';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
-import { readShelf } from '../../sync/records';
+import { readCollection } from '../../sync/records';
 import type { Application, Status } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { useEditor, type Editor } from '../useEditor';
@@ -24,7 +24,7 @@ export function useMoveEditor(
     toChanges: async ({ date = today(), ...move }) => {
       // Read at submit time, so that opening the list loads no sent copies.
       const copies = isSending(application, to)
-        ? await readShelf(shelves.sent(application.id))
+        ? await readCollection(collections.sent(application.id))
         : [];
       return statusMoveChanges(application, { ...move, to, date }, newId(), copies);
     },

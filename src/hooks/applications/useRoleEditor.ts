@@ -6,8 +6,8 @@ import {
   type EditorResult,
   type EditorValues,
 } from '../../domain/applications/editorForm';
-import { shelves } from '../../domain/records/shelves';
-import { readShelf } from '../../sync/records';
+import { collections } from '../../domain/records/collections';
+import { readCollection } from '../../sync/records';
 import type { Application, Posting } from '../../types/application.types';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
@@ -31,7 +31,7 @@ export function useNewRoleEditor(onSaved: (id: string) => void): {
     stored: getEditorValues(),
     toChanges: async (result) => {
       if (!existing) return additionChanges(id, result);
-      const [posting] = await readShelf(shelves.posting(id));
+      const [posting] = await readCollection(collections.posting(id));
       return buildEditChanges(existing, posting, result);
     },
     onSaved: () => onSaved(id),

@@ -8,7 +8,7 @@ import { useSessionStore } from '../../store/sessionStore';
 import { dropDraft, keepDraft, readDraft } from '../../sync/drafts';
 import { commit } from '../../sync/writeGate';
 import type { Revised } from '../../types/fields.types';
-import type { Shelf } from '../../types/records.types';
+import type { CollectionDefinition } from '../../types/records.types';
 import { notify } from '../feedback';
 
 /** The members of an autosaver that do not depend on its record type. */
@@ -33,12 +33,12 @@ useConnectionStore.subscribe((connection, previousConnection) => {
   }
 });
 
-export function autosaveKey(shelf: Shelf, id: string): string {
-  return `${shelf.path}/${id}`;
+export function autosaveKey(collection: CollectionDefinition, id: string): string {
+  return `${collection.path}/${id}`;
 }
 
 export function openAutosaver<Item extends Revised>(
-  collection: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
   stored: Item,
   merge: Merge<Item>,
 ): Autosaver<Item> {
@@ -50,7 +50,7 @@ export function openAutosaver<Item extends Revised>(
   // A response that arrives after sign-out or deletion must write neither a draft nor a record.
   const isCurrent = (): boolean => autosavers.get(key) === autosaver;
   const setup: AutosaveSetup<Item> = {
-    shelf: collection,
+    collection: collection,
     merge,
     save: async (changes) => (isCurrent() ? commit(changes) : { status: 'refused' }),
     keepDraft: (unsaved) => {
@@ -80,14 +80,14 @@ export function subscribeToDrafts(listener: () => void): () => void {
 }
 
 /** Whether the record has a local draft and no save in progress. */
-export function hasUnsavedEdits(collection: Shelf, id: string): boolean {
+export function hasUnsavedEdits(collection: CollectionDefinition, id: string): boolean {
   const key = autosaveKey(collection, id);
   const isSaving = autosavers.get(key)?.getState().status === 'saving';
   return !isSaving && hasDraft(key);
 }
 
 /** For a record that has been deleted. */
-export function forgetEdits(shelf: Shelf, id: string): void {
-  autosavers.delete(autosaveKey(shelf, id));
-  dropDraft(autosaveKey(shelf, id));
+export function forgetEdits(collection: CollectionDefinition, id: string): void {
+  autosavers.delete(autosaveKey(collection, id));
+  dropDraft(autosaveKey(collection, id));
 }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Autosaver, AutosaveState } from '../../domain/autosave/autosaver';
 import type { Merge } from '../../domain/autosave/merge';
 import type { Revised } from '../../types/fields.types';
-import type { Shelf } from '../../types/records.types';
+import type { CollectionDefinition } from '../../types/records.types';
 import { useOffline } from '../useOffline';
 import { autosaveKey, closeAutosaver, openAutosaver } from './autosavers';
 
@@ -24,15 +24,15 @@ export type Autosave<Item extends Revised> = Omit<AutosaveControls, 'flush'> &
 
 /** Edits a record that is saved as the user types. Key the component by the record's id. */
 export function useAutosave<Item extends Revised>(
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
   stored: Item,
   merge: Merge<Item>,
 ): Autosave<Item> {
-  const [autosaver] = useState(() => openAutosaver(shelf, stored, merge));
+  const [autosaver] = useState(() => openAutosaver(collection, stored, merge));
   const { subscribe, getState, receive, edit, undo, redo, settle, flush } = autosaver;
   const state = useSyncExternalStore(subscribe, getState);
   const readOnly = useOffline();
-  const key = autosaveKey(shelf, stored.id);
+  const key = autosaveKey(collection, stored.id);
 
   useEffect(() => receive(stored), [receive, stored]);
 
@@ -49,6 +49,6 @@ export function useAutosave<Item extends Revised>(
   }, [flush, key]);
 
   const issues =
-    state.status === 'invalid' ? v.safeParse(shelf.schema, state.value).issues : undefined;
+    state.status === 'invalid' ? v.safeParse(collection.schema, state.value).issues : undefined;
   return { ...state, readOnly, brokenLimit: issues?.[0].message, edit, undo, redo, settle, flush };
 }

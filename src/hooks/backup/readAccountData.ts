@@ -1,21 +1,21 @@
 // Downloads read from the server, because the mirror holds only what was opened on this device.
 import type { AccountData, ApplicationFile } from '../../domain/backup/backup';
 import { parseExportPage } from '../../domain/backup/exportPage';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { callServer } from '../../services/firebase/callServer';
-import { readShelf } from '../../sync/records';
+import { readCollection } from '../../sync/records';
 
 export type ProgressCallback = (completedCount: number, totalCount: number) => void;
 
 const MAX_CONCURRENT_QUERIES = 25;
 
 async function readTailorRuns(): Promise<AccountData['tailorRuns']> {
-  const runs = await readShelf(shelves.tailorRuns);
+  const runs = await readCollection(collections.tailorRuns);
   const results: AccountData['tailorRuns'] = [];
   for (let start = 0; start < runs.length; start += MAX_CONCURRENT_QUERIES) {
     const reads = runs.slice(start, start + MAX_CONCURRENT_QUERIES).map(async (run) => ({
       run,
-      suggestions: await readShelf(shelves.suggestions(run.id)),
+      suggestions: await readCollection(collections.suggestions(run.id)),
     }));
     results.push(...(await Promise.all(reads)));
   }
@@ -23,7 +23,7 @@ async function readTailorRuns(): Promise<AccountData['tailorRuns']> {
 }
 
 export async function readApplications(onProgress: ProgressCallback): Promise<ApplicationFile[]> {
-  const { length: totalCount } = await readShelf(shelves.applications);
+  const { length: totalCount } = await readCollection(collections.applications);
   const applications: ApplicationFile[] = [];
   let cursor: string | null = null;
   do {
@@ -40,14 +40,14 @@ export async function readAccountData(
   onProgress: ProgressCallback,
 ): Promise<AccountData> {
   const [[account], usage, [profile], evidence, cvs, tailorRuns] = await Promise.all([
-    readShelf(shelves.account(userId)),
-    readShelf(shelves.usage),
-    readShelf(shelves.profile),
-    readShelf(shelves.evidence),
-    readShelf(shelves.cvs),
+    readCollection(collections.account(userId)),
+    readCollection(collections.usage),
+    readCollection(collections.profile),
+    readCollection(collections.evidence),
+    readCollection(collections.cvs),
     readTailorRuns(),
   ]);
-  const [plan] = account ? await readShelf(shelves.plan(account.planId)) : [];
+  const [plan] = account ? await readCollection(collections.plan(account.planId)) : [];
   const applications = await readApplications(onProgress);
   return { account, plan, usage, profile, evidence, cvs, applications, tailorRuns };
 }

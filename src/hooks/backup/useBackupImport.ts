@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import type { Backup, Holdings } from '../../domain/backup/backup';
+import type { Backup, AccountRecords } from '../../domain/backup/backup';
 import { buildBackupItems, type BackupItem } from '../../domain/backup/backupItems';
 import { restoreChanges } from '../../domain/backup/restoreChanges';
 import { inBatches } from '../../domain/importing/batches';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import type { Loadable } from '../../types/records.types';
 import { countOf } from '../../utils/text';
 import { notify } from '../feedback';
@@ -22,18 +22,18 @@ export interface BackupImportState {
   importItems: () => void;
 }
 
-export function useHoldings(): Loadable<Holdings> {
+export function useAccountRecords(): Loadable<AccountRecords> {
   return allLoaded({
-    profile: useRecord(shelves.profile, MAIN),
-    evidence: useRecords(shelves.evidence),
-    applications: useRecords(shelves.applications),
-    cvs: useRecords(shelves.cvs),
+    profile: useRecord(collections.profile, MAIN),
+    evidence: useRecords(collections.evidence),
+    applications: useRecords(collections.applications),
+    cvs: useRecords(collections.cvs),
   });
 }
 
 export function useBackupImport(
   backup: Backup,
-  currentRecords: Holdings,
+  currentRecords: AccountRecords,
   onImported: () => void,
 ): BackupImportState {
   const saver = useImportSave();

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { backupJson } from '../../domain/backup/backup';
 import { datedFileName } from '../../domain/documents/fileName';
-import { handOverFile } from '../../services/files/handOver';
-import type { OutgoingFile } from '../../services/files/handOver.types';
+import { exportFile } from '../../services/files/exportFile';
+import type { OutgoingFile } from '../../services/files/exportFile.types';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
-import { memberId } from '../../store/sessionStore';
+import { getUserId } from '../../store/sessionStore';
 import { now, today } from '../../utils/days';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
@@ -53,7 +53,7 @@ export function useDataDownloads(): DataDownloads {
   const isRunning = useRef(false);
 
   const downloadFile = async (kind: DownloadKind): Promise<void> => {
-    const userId = memberId();
+    const userId = getUserId();
     if (!userId || isRunning.current) return;
     isRunning.current = true;
     const onProgress: ProgressCallback = (completedCount, totalCount) =>
@@ -64,9 +64,9 @@ export function useDataDownloads(): DataDownloads {
         ? buildJsonFile(userId, onProgress)
         : buildCsvFile(onProgress));
       // The user may have signed out while the data was being read.
-      if (memberId() === userId) await handOverFile(file);
+      if (getUserId() === userId) await exportFile(file);
     } catch {
-      if (memberId() === userId) notify(FAILURE_MESSAGE);
+      if (getUserId() === userId) notify(FAILURE_MESSAGE);
     }
     isRunning.current = false;
     setBusy(undefined);

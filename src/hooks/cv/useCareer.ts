@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { indexWordings, type Wordings } from '../../domain/cv/corrections';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
@@ -15,8 +15,8 @@ export interface Career {
 }
 
 export function useCareer(): Loadable<Career> {
-  const profiles = useRecords(shelves.profile);
-  const items = useRecords(shelves.evidence);
+  const profiles = useRecords(collections.profile);
+  const items = useRecords(collections.evidence);
   return useMemo(() => {
     const loaded = allLoaded({ profiles, evidence: items });
     if (loaded.state !== 'ready') return loaded;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { cvRemovalChanges, duplicateCvChanges } from '../../domain/cv/cvChanges';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
 import { newId } from '../../services/device/newId';
-import { readShelf } from '../../sync/records';
+import { readCollection } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
@@ -18,9 +18,9 @@ export interface CvActions {
 }
 
 async function runRemovals(cvId: string): Promise<Change[]> {
-  const runs = (await readShelf(shelves.tailorRuns)).filter((run) => run.cvId === cvId);
+  const runs = (await readCollection(collections.tailorRuns)).filter((run) => run.cvId === cvId);
   const removals = runs.map(async (run) =>
-    runRemovalChanges(run, await readShelf(shelves.suggestions(run.id))),
+    runRemovalChanges(run, await readCollection(collections.suggestions(run.id))),
   );
   return (await Promise.all(removals)).flat();
 }
@@ -51,7 +51,7 @@ export function useCvActions(cvs: readonly Cv[], applications: readonly Applicat
       !(await save(async () => [...cvRemovalChanges(id, applications), ...(await runRemovals(id))]))
     )
       return;
-    forgetEdits(shelves.cvs, id);
+    forgetEdits(collections.cvs, id);
     notify('CV deleted.');
   };
 

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { blankSection } from '../../domain/cv/buildSections';
 import { mergeCv } from '../../domain/cv/mergeCv';
 import { placeSection } from '../../domain/cv/pullIn';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { Cv, CvSection, SectionKind } from '../../types/cv.types';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
@@ -29,7 +29,7 @@ export interface CvEditing extends Autosave<Cv>, SectionEditing {
 }
 
 export function useCvEditor(stored: Cv): CvEditing {
-  const autosave = useAutosave(shelves.cvs, stored, mergeCv);
+  const autosave = useAutosave(collections.cvs, stored, mergeCv);
   const { edit } = autosave;
   const editSections = useCallback<EditSections>(
     (change, field) => edit((cv) => ({ ...cv, sections: change(cv.sections) }), field),

@@ -5,7 +5,7 @@ import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
 import { defaultCvName, unusedName } from '../../domain/cv/names';
 import { put, upserted } from '../../domain/records/changes';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { localPaper } from '../../services/locale/localPaper';
 import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
 import type { Revised } from '../../types/fields.types';
@@ -56,7 +56,7 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
       };
       return [
         put(
-          shelves.cvs,
+          collections.cvs,
           upserted(
             cvs.find((cv) => cv.id === id),
             id,

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { oldWordingIn } from '../../domain/cv/usage';
-import { shelves } from '../../domain/records/shelves';
-import { readShelf } from '../../sync/records';
+import { collections } from '../../domain/records/collections';
+import { readCollection } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import type { Loadable } from '../../types/records.types';
 import { useOffline } from '../useOffline';
 
@@ -17,8 +17,8 @@ interface SentCv {
 const fetched = new WeakMap<Application, SentCopy[]>();
 
 async function sentCvOf(application: Application): Promise<SentCv[]> {
-  const shelf = { ...shelves.sent(application.id), onlyId: application.sentCvId };
-  const copies = fetched.get(application) ?? (await readShelf(shelf));
+  const collection = { ...collections.sent(application.id), onlyId: application.sentCvId };
+  const copies = fetched.get(application) ?? (await readCollection(collection));
   fetched.set(application, copies);
   return copies.map((copy) => ({ application, copy }));
 }
@@ -47,7 +47,7 @@ export function useOldWordingSent(
   return useMemo(() => {
     if (sent.state !== 'ready') return sent;
     const value = sent.value.flatMap(({ application, copy }) => {
-      const wording = copy.manuscript.kind === 'cv' && oldWordingIn(copy.manuscript.sections, item);
+      const wording = copy.snapshot.kind === 'cv' && oldWordingIn(copy.snapshot.sections, item);
       return wording ? { application, copy, wording } : [];
     });
     return { state: 'ready', value };

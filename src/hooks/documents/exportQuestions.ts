@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { letterheadGap } from '../../domain/documents/readiness';
 import type { PrintQuestions } from '../../services/pdf/exportPdf.types';
-import type { Letterhead } from '../../types/manuscript.types';
+import type { Letterhead } from '../../types/snapshot.types';
 import { choose, confirm } from '../feedback';
 
 export async function acceptsLetterhead(letterhead: Letterhead): Promise<boolean> {

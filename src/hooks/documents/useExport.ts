@@ -5,7 +5,7 @@ import { layOut } from '../../domain/documents/layOut';
 import { newId } from '../../services/device/newId';
 import { exportDocx } from '../../services/docx/exportDocx';
 import { exportPdf, preloadPdfExport } from '../../services/pdf/exportPdf';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { now, today } from '../../utils/days';
 import { notify } from '../feedback';
 import { acceptsLetterhead, PRINT_QUESTIONS } from './exportQuestions';
@@ -18,7 +18,7 @@ const FAILED_MESSAGE = 'The export failed, and nothing was changed. Please try a
 const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were not saved.';
 
 interface Options extends ExportOwners {
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
   beforeExport?: () => Promise<boolean>;
   /** Preloading blocks the main thread, so pass false while the screen's data is loading. */
   shouldPreload: boolean;
@@ -34,23 +34,18 @@ interface Exporter {
 }
 
 /** Resolves false if the platform reports that the user cancelled. */
-async function exportFile(manuscript: Manuscript, format: ExportFormat): Promise<boolean> {
-  const fileName = datedFileName(manuscript.name, today(), format);
-  if (format === 'pdf') return exportPdf(layOut(manuscript), fileName, PRINT_QUESTIONS);
-  await exportDocx(layOut(manuscript), fileName);
+async function exportFile(snapshot: DocumentSnapshot, format: ExportFormat): Promise<boolean> {
+  const fileName = datedFileName(snapshot.name, today(), format);
+  if (format === 'pdf') return exportPdf(layOut(snapshot), fileName, PRINT_QUESTIONS);
+  await exportDocx(layOut(snapshot), fileName);
   return true;
 }
 
 /**
- * Exports a CV, a letter or a sent copy. With neither `cvId` nor `applicationId`, `manuscript` is a
+ * Exports a CV, a letter or a sent copy. With neither `cvId` nor `applicationId`, `snapshot` is a
  * sent copy, so it is neither checked nor recorded.
  */
-export function useExport({
-  manuscript,
-  beforeExport,
-  shouldPreload,
-  ...owners
-}: Options): Exporter {
+export function useExport({ snapshot, beforeExport, shouldPreload, ...owners }: Options): Exporter {
   const { recordExport, retryRecord } = useExportRecord(owners);
   const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -59,19 +54,19 @@ export function useExport({
   useEffect(() => {
     if (!shouldPreload) return;
     // A failure is ignored here: the export loads the same resources again, and reports it.
-    preloadPdfExport(DESIGN_TABLE[manuscript.design]).catch(() => undefined);
-  }, [manuscript.design, shouldPreload]);
+    preloadPdfExport(DESIGN_TABLE[snapshot.design]).catch(() => undefined);
+  }, [snapshot.design, shouldPreload]);
 
   const runExport = async (format: ExportFormat): Promise<void> => {
     if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);
-    if (!(await exportFile(manuscript, format))) return notify('The export was cancelled.');
+    if (!(await exportFile(snapshot, format))) return notify('The export was cancelled.');
     notify(`Exported as ${FORMAT_LABELS[format]}.`);
-    if (!isSentCopy) recordExport({ id: newId(), exportedAt: now(), manuscript });
+    if (!isSentCopy) recordExport({ id: newId(), exportedAt: now(), snapshot });
   };
 
   const startExport = async (format: ExportFormat): Promise<void> => {
     if (isExporting) return;
-    if (!isSentCopy && !(await acceptsLetterhead(manuscript.letterhead))) return;
+    if (!isSentCopy && !(await acceptsLetterhead(snapshot.letterhead))) return;
     setErrorMessage(undefined);
     setIsExporting(true);
     await runExport(format).catch(() => setErrorMessage(FAILED_MESSAGE));

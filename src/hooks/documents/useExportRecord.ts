@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { exportChanges } from '../../domain/sent/recordExport';
-import { readShelf } from '../../sync/records';
-import type { SentCopy } from '../../types/manuscript.types';
+import { readCollection } from '../../sync/records';
+import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
 import { useSave } from '../useSave';
 
@@ -23,9 +23,9 @@ async function changesFor(
   { cvId, applicationId }: ExportOwners,
 ): Promise<Change[]> {
   const [[cv], [application], copies] = await Promise.all([
-    cvId ? readShelf({ ...shelves.cvs, onlyId: cvId }) : [],
-    applicationId ? readShelf({ ...shelves.applications, onlyId: applicationId }) : [],
-    applicationId ? readShelf(shelves.sent(applicationId)) : [],
+    cvId ? readCollection({ ...collections.cvs, onlyId: cvId }) : [],
+    applicationId ? readCollection({ ...collections.applications, onlyId: applicationId }) : [],
+    applicationId ? readCollection(collections.sent(applicationId)) : [],
   ]);
   return exportChanges({ ...copy, cv, application: application && { id: application.id, copies } });
 }

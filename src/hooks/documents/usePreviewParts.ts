@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { previewParts } from '../../domain/documents/html/previewHtml';
 import { layOut } from '../../domain/documents/layOut';
 import { loadFonts } from '../../services/pdf/fonts';
-import type { Manuscript } from '../../types/manuscript.types';
-import { useSettled } from './useSettled';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
+import { useDebouncedValue } from '../useDebouncedValue';
 
 const FONT_WAIT_MS = 1500;
 
@@ -11,8 +11,8 @@ const FONT_WAIT_MS = 1500;
  * The pages before stay up until a new design's fonts are here. Where those are slow or out of
  * reach, the device's own stand in, so that a document can always be read.
  */
-export function usePreviewParts(manuscript: Manuscript): string[] | undefined {
-  const settled = useSettled(manuscript);
+export function usePreviewParts(snapshot: DocumentSnapshot): string[] | undefined {
+  const settled = useDebouncedValue(snapshot);
   const [parts, setParts] = useState<string[]>();
 
   useEffect(() => {

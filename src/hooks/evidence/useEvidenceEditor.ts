@@ -12,7 +12,7 @@ import { evidenceFormSchema } from '../../domain/evidence/readForm';
 import { suggestEvidenceKind } from '../../domain/fit/checks';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
 import { created } from '../../domain/records/changes';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Coverage } from '../../types/fit.types';
@@ -64,7 +64,7 @@ export function useEvidenceEditor({
 }: EvidenceEditing): Editor<EvidenceForm, EvidenceEntry> {
   const draftKey = `evidence:${item?.id ?? `new:${given.kind ?? 'any'}`}`;
   const newRecord = useNewRecord(draftKey);
-  const cvs = useRecords(item && shelves.cvs).value ?? [];
+  const cvs = useRecords(item && collections.cvs).value ?? [];
   const initialKind = given.kind ?? suggestEvidenceKind(given.name ?? requirement ?? '');
   return useEditor({
     draftKey,

@@ -4,7 +4,7 @@ import {
   type ProfileForm,
 } from '../../domain/evidence/profileForm';
 import { put, upserted } from '../../domain/records/changes';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import type { Profile, ProfileFields } from '../../types/profile.types';
 import { notify } from '../feedback';
 import { goBack } from '../navigation';
@@ -15,7 +15,7 @@ export function useProfileEditor(profile: Profile | undefined): Editor<ProfileFo
     draftKey: 'profile',
     schema: profileFormSchema,
     stored: profileFormOf(profile),
-    toChanges: (fields) => [put(shelves.profile, upserted(profile, MAIN, fields))],
+    toChanges: (fields) => [put(collections.profile, upserted(profile, MAIN, fields))],
     onSaved: () => {
       notify('Profile saved.');
       goBack('/evidence');

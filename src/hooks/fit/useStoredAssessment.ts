@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { assessmentChanges } from '../../domain/fit/assessmentChanges';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { AssessmentRow } from '../../types/fit.types';
 import { useRecords } from '../useRecords';
@@ -11,7 +11,7 @@ export function useStoredAssessment(
   applicationId: string,
   rows: readonly AssessmentRow[],
 ): readonly AssessmentRow[] {
-  const stored = useRecords(shelves.assessments(applicationId)).value;
+  const stored = useRecords(collections.assessments(applicationId)).value;
   const { save, blocked } = useSave();
   const [earlier, setEarlier] = useState<readonly AssessmentRow[]>();
   if (stored && !earlier) setEarlier(stored[0]?.rows ?? rows);

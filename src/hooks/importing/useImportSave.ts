@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { memberId } from '../../store/sessionStore';
+import { getUserId } from '../../store/sessionStore';
 import { pauseListeners } from '../../sync/records';
 import type { Change } from '../../types/records.types';
 import { notify } from '../feedback';
@@ -43,11 +43,11 @@ export function useImportSave(): ImportSaver {
   }, []);
 
   const saveAll = async (batches: readonly Change[][]): Promise<boolean> => {
-    const importer = memberId();
+    const importer = getUserId();
     for (const [index, batch] of batches.entries()) {
       setProgress(index / batches.length);
       // Someone else may have signed in on this device meanwhile.
-      if (memberId() !== importer || !(await gate.save(batch))) return false;
+      if (getUserId() !== importer || !(await gate.save(batch))) return false;
     }
     return true;
   };

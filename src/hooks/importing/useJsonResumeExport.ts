@@ -1,6 +1,6 @@
 import { datedFileName } from '../../domain/documents/fileName';
 import { writeJsonResume } from '../../domain/importing/career/jsonResume/writeJsonResume';
-import { handOverFile } from '../../services/files/handOver';
+import { exportFile } from '../../services/files/exportFile';
 import { today } from '../../utils/days';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
@@ -13,7 +13,7 @@ export function useJsonResumeExport(): { onPress: () => void; disabled: boolean 
 
   const exportResume = async (): Promise<void> => {
     try {
-      await handOverFile({
+      await exportFile({
         name: datedFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
         mimeType: 'application/json',
         content: writeJsonResume(profile, evidence),

@@ -1,15 +1,15 @@
 import { useCallback, useMemo, useRef } from 'react';
 import * as v from 'valibot';
 import { mergeTextFields, type Merge } from '../../domain/autosave/merge';
-import { letterManuscript } from '../../domain/documents/manuscripts';
+import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
 import { created } from '../../domain/records/changes';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import { localPaper } from '../../services/locale/localPaper';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
-import type { Manuscript } from '../../types/manuscript.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
@@ -24,7 +24,7 @@ export interface LetterRecords {
 
 export interface LetterEditorState {
   autosave: Autosave<Letter>;
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
   getFieldError: (field: keyof LetterFields) => string | undefined;
   setField: (field: keyof LetterFields, text: string) => void;
   setCursor: (index: number) => void;
@@ -46,13 +46,14 @@ export function useLetterEditor({
     () => letter ?? { ...created(MAIN, blankLetter(application, profile)), revision: 0 },
     [letter, application, profile],
   );
-  const autosave = useAutosave(shelves.letter(application.id), storedLetter, mergeLetter);
+  const autosave = useAutosave(collections.letter(application.id), storedLetter, mergeLetter);
   const { value, edit } = autosave;
   const date = useToday();
   const cursor = useRef<number>(undefined);
 
-  const manuscript = useMemo(
-    () => letterManuscript({ letter: value, application, cv, profile, paper: localPaper(), date }),
+  const snapshot = useMemo(
+    () =>
+      createLetterSnapshot({ letter: value, application, cv, profile, paper: localPaper(), date }),
     [value, application, cv, profile, date],
   );
 
@@ -68,7 +69,7 @@ export function useLetterEditor({
 
   return {
     autosave,
-    manuscript,
+    snapshot,
     getFieldError: (field) => v.safeParse(letterEntries[field], value[field]).issues?.[0].message,
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
     setCursor: (index) => {

@@ -1,7 +1,7 @@
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { Application } from '../../types/application.types';
-import type { SentCopy } from '../../types/manuscript.types';
+import type { SentCopy } from '../../types/snapshot.types';
 import type { Loadable } from '../../types/records.types';
 import { useRecord } from '../useRecords';
 
@@ -15,8 +15,8 @@ export function useSentCopy(
   applicationId: string,
   copyId: string,
 ): Loadable<SentCopyRecords | undefined> {
-  const applicationRecord = useRecord(shelves.applications, applicationId);
-  const copyRecord = useRecord(applicationRecord.value && shelves.sent(applicationId), copyId);
+  const applicationRecord = useRecord(collections.applications, applicationId);
+  const copyRecord = useRecord(applicationRecord.value && collections.sent(applicationId), copyId);
   const records = allLoaded({ application: applicationRecord, copy: copyRecord });
   if (records.state !== 'ready') return records;
 

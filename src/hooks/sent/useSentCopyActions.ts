@@ -16,7 +16,7 @@ export function useSentCopyActions({ application, copy }: SentCopyRecords): Sent
   const { save, blocked } = useSave();
 
   const deleteCopy = async (): Promise<void> => {
-    const noun = DOCUMENT_NOUNS[copy.manuscript.kind];
+    const noun = DOCUMENT_NOUNS[copy.snapshot.kind];
     const verb = wasSent(application, copy) ? 'sent' : 'exported';
     const isConfirmed = await confirm({
       title: 'Delete this copy?',

@@ -1,5 +1,5 @@
 import { patch } from '../../domain/records/changes';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { now } from '../../utils/days';
 import { useAccount } from '../useAccount';
 import { useSave, type Saver } from '../useSave';
@@ -19,7 +19,7 @@ export function useAiConsent(options?: { inline: boolean }): AiConsent {
     setGranted: (aiConsent, onSaved) => {
       if (!account) return;
       void save(
-        [patch(shelves.account(account.id), account.id, { aiConsent, aiConsentAt: now() })],
+        [patch(collections.account(account.id), account.id, { aiConsent, aiConsentAt: now() })],
         onSaved,
       );
     },

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { planBarrier } from '../../domain/plan/allowance';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { currentAiHints, wantsHint } from '../../domain/tailoring/aiHints';
 import { explainAiProblem } from '../../domain/tailoring/aiProblems';
 import { newId } from '../../services/device/newId';
@@ -24,7 +24,7 @@ export interface AiHints {
 }
 
 export function useAiHints(applicationId: string, rows: readonly AssessmentRow[]): AiHints {
-  const storedHints = useRecords(shelves.aiHints(applicationId)).value;
+  const storedHints = useRecords(collections.aiHints(applicationId)).value;
   const allowance = useAllowance().value;
   const offline = useOffline();
   const { lastRequest, sendRequest } = useAiRequest(`applications/${applicationId}`);

@@ -1,10 +1,10 @@
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { AiProblem } from '../../domain/tailoring/aiProblems';
 import type { SentRequest } from '../../domain/tailoring/runProgress';
 import { followUpRun, requestRun } from '../../services/ai/aiCalls';
 import { useAiRequestsStore } from '../../store/aiRequestsStore';
-import { memberId } from '../../store/sessionStore';
-import { readShelf } from '../../sync/records';
+import { getUserId } from '../../store/sessionStore';
+import { readCollection } from '../../sync/records';
 import type { RunRequest } from '../../types/ai.types';
 import { notify } from '../feedback';
 import { useSession } from '../useSession';
@@ -41,10 +41,12 @@ export function useAiRequest(documentPath: string): AiRequestState {
       const problem = await requestRun(request);
       // The response can arrive before the listeners' snapshots. A server read synchronises them.
       if (!problem)
-        await readShelf({ ...shelves.tailorRuns, onlyId: request.runId }).catch(() => undefined);
+        await readCollection({ ...collections.tailorRuns, onlyId: request.runId }).catch(
+          () => undefined,
+        );
       if (getEntry() !== entry) return;
       setEntry(problem && { request, problem });
-      if (memberId() === userId) onSettled?.(problem);
+      if (getUserId() === userId) onSettled?.(problem);
     },
 
     cancelRun: async (runId) => {

@@ -1,6 +1,6 @@
 import { allowanceOf, type PlanAllowance } from '../../domain/plan/allowance';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import type { Loadable } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { usePlan } from '../useAccount';
@@ -8,7 +8,7 @@ import { useRecords } from '../useRecords';
 
 /** The account's plan and what is left of it. Once ready, `undefined` means that it has no plan. */
 export function useAllowance(): Loadable<PlanAllowance | undefined> {
-  const loaded = allLoaded({ plan: usePlan(), usage: useRecords(shelves.usage) });
+  const loaded = allLoaded({ plan: usePlan(), usage: useRecords(collections.usage) });
   if (loaded.state !== 'ready') return loaded;
   const { plan, usage } = loaded.value;
   return { state: 'ready', value: plan && { plan, ...allowanceOf(plan, usage, now()) } };

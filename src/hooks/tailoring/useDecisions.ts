@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { shelfKey, shelves } from '../../domain/records/shelves';
+import { getCollectionKey, collections } from '../../domain/records/collections';
 import {
   buildDecisionChanges,
   discardChanges,
@@ -8,11 +8,11 @@ import {
 } from '../../domain/tailoring/decisions';
 import { selectAcceptableReorderings } from '../../domain/tailoring/reorderings';
 import { reviewOf, type Review } from '../../domain/tailoring/review';
-import { shelfState } from '../../store/recordsStore';
+import { getCollectionState } from '../../store/recordsStore';
 import { dropDraft } from '../../sync/drafts';
 import { waitForServerRecords } from '../../sync/waitForServerRecords';
 import type { Cv } from '../../types/cv.types';
-import type { Identified, Shelf } from '../../types/records.types';
+import type { Identified, CollectionDefinition } from '../../types/records.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
 import { ownWordingDraftKey } from './useOwnWording';
@@ -42,17 +42,22 @@ const DISCARD_QUESTION = {
   destructive: true,
 };
 
-function getLoadedRecords<Item extends Identified>(collection: Shelf<Item>): Item[] {
+function getLoadedRecords<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
   // Records are validated against the collection's schema before they enter the store.
-  return (shelfState(shelfKey(collection)).records ?? []) as Item[];
+  return (getCollectionState(getCollectionKey(collection)).records ?? []) as Item[];
 }
 
 /** Calls `task` with the store's current CV and review, unless either has been deleted. */
 async function runReviewTask(cvId: string, runId: string, task: ReviewTask): Promise<void> {
-  await waitForServerRecords([shelves.cvs, shelves.tailorRuns, shelves.suggestions(runId)]);
-  const cv = getLoadedRecords(shelves.cvs).find(({ id }) => id === cvId);
-  const run = getLoadedRecords(shelves.tailorRuns).find(({ id }) => id === runId);
-  if (cv && run) await task(cv, reviewOf(cv, run, getLoadedRecords(shelves.suggestions(runId))));
+  await waitForServerRecords([
+    collections.cvs,
+    collections.tailorRuns,
+    collections.suggestions(runId),
+  ]);
+  const cv = getLoadedRecords(collections.cvs).find(({ id }) => id === cvId);
+  const run = getLoadedRecords(collections.tailorRuns).find(({ id }) => id === runId);
+  if (cv && run)
+    await task(cv, reviewOf(cv, run, getLoadedRecords(collections.suggestions(runId))));
 }
 
 /** Every decision writes the CV's next revision, so each one is queued behind the previous write. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { allLoaded } from '../../domain/records/loadables';
-import { shelfKey, shelves } from '../../domain/records/shelves';
+import { getCollectionKey, collections } from '../../domain/records/collections';
 import {
   getExportBlockReason,
   getReviewStatus,
@@ -26,14 +26,14 @@ const LOAD_FAILURE = 'This CV’s suggestions could not be checked.';
 
 /** Blocks export until every suggestion for `cvId` is decided. Open when `cvId` is undefined. */
 export function useReviewGate(cvId: string | undefined): ReviewGate {
-  const cv = useRecord(cvId ? shelves.cvs : undefined, cvId);
+  const cv = useRecord(cvId ? collections.cvs : undefined, cvId);
   const { runs, progress } = useTailorRuns(cvId);
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
   const reviews = useReviews(cv.value?.sections ?? [], readyRuns);
   const loaded = allLoaded({ cv, runs, reviews });
   // The offline mirror may lack a run that was started on another device.
   const areRunsLive = useRecordsStore(
-    (store) => store[shelfKey(shelves.tailorRuns)]?.live === true,
+    (store) => store[getCollectionKey(collections.tailorRuns)]?.live === true,
   );
   // The parameter changes on every call, so that a repeated call scrolls again.
   const showUndecided = (): void => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`);

@@ -1,5 +1,5 @@
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import type { Cv } from '../../types/cv.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
@@ -12,9 +12,9 @@ export interface ReviewRecords {
 
 export function useReviewRecords(cvId: string): Loadable<ReviewRecords | undefined> {
   const loaded = allLoaded({
-    cv: useRecord(shelves.cvs, cvId),
-    profile: useRecord(shelves.profile, MAIN),
-    runs: useRecords(shelves.tailorRuns),
+    cv: useRecord(collections.cvs, cvId),
+    profile: useRecord(collections.profile, MAIN),
+    runs: useRecords(collections.tailorRuns),
   });
   if (loaded.state !== 'ready') return loaded;
   const { cv, profile } = loaded.value;

@@ -1,4 +1,4 @@
-import { shelves } from '../../domain/records/shelves';
+import { collections } from '../../domain/records/collections';
 import { runsOf } from '../../domain/tailoring/review';
 import { runProgress, type RunProgress } from '../../domain/tailoring/runProgress';
 import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
@@ -24,7 +24,7 @@ interface TailorRuns {
 }
 
 export function useTailorRuns(cvId: string | undefined): TailorRuns {
-  const allRuns = useRecords(cvId ? shelves.tailorRuns : undefined);
+  const allRuns = useRecords(cvId ? collections.tailorRuns : undefined);
   const { lastRequest, sendRequest, cancelRun, clearRequest } = useAiRequest(`cvs/${cvId}`);
   const { save } = useSave();
   useOverdueRuns(allRuns.value);

@@ -5,7 +5,7 @@ import { sizeProblem } from '../../domain/cv/limits';
 import { tailoredCopyChanges } from '../../domain/cv/tailoredCopy';
 import type { PlanAllowance } from '../../domain/plan/allowance';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, shelves } from '../../domain/records/shelves';
+import { MAIN, collections } from '../../domain/records/collections';
 import {
   canUseAiTailoring,
   getModeAvailability,
@@ -60,10 +60,10 @@ interface TailorSetup extends Omit<Saver, 'save'> {
 
 export function useSetupRecords(applicationId: string): Loadable<SetupRecords | undefined> {
   const loaded = allLoaded({
-    application: useRecord(shelves.applications, applicationId),
-    cvs: useRecords(shelves.cvs),
-    evidence: useRecords(shelves.evidence),
-    profile: useRecord(shelves.profile, MAIN),
+    application: useRecord(collections.applications, applicationId),
+    cvs: useRecords(collections.cvs),
+    evidence: useRecords(collections.evidence),
+    profile: useRecord(collections.profile, MAIN),
     account: useAccount(),
     allowance: useAllowance(),
   });

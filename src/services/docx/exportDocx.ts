@@ -1,9 +1,9 @@
 import type { Layout } from '../../types/layout.types';
-import { handOverFile } from '../files/handOver';
+import { exportFile } from '../files/exportFile';
 
 const DOCX = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 
 export async function exportDocx(layout: Layout, name: string): Promise<void> {
   const { writeDocx } = await import('./writeDocx');
-  await handOverFile({ name, mimeType: DOCX, content: await writeDocx(layout) });
+  await exportFile({ name, mimeType: DOCX, content: await writeDocx(layout) });
 }

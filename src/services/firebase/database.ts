@@ -1,6 +1,6 @@
 // The only module that imports Firestore. Reach it through loadDatabase.
 import {
-  collection,
+  collection as getCollectionReference,
   disableNetwork,
   doc,
   enableNetwork,
@@ -17,8 +17,8 @@ import {
 } from 'firebase/firestore';
 import * as v from 'valibot';
 import { storedFields } from '../../domain/records/changes';
-import { collectionPath } from '../../domain/records/shelves';
-import type { Change, Identified, Shelf } from '../../types/records.types';
+import { getCollectionPath } from '../../domain/records/collections';
+import type { Change, Identified, CollectionDefinition } from '../../types/records.types';
 import { backend } from './backend';
 
 // The SDK logs every lost connection as an error. The banner says it instead.
@@ -35,11 +35,11 @@ function firestore(): Firestore {
 }
 
 function recordsIn<Item extends Identified>(
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
   document: DocumentSnapshot,
 ): Item[] {
   if (!document.exists()) return [];
-  const read = v.safeParse(shelf.schema, { ...document.data(), id: document.id });
+  const read = v.safeParse(collection.schema, { ...document.data(), id: document.id });
   // One malformed document must not take its whole list down.
   if (!read.success) console.error(`${document.ref.path} does not match its schema.`);
   return read.success ? [read.output] : [];
@@ -54,10 +54,10 @@ export interface Observer<Item> {
 
 export function listen<Item extends Identified>(
   userId: string,
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
   observer: Observer<Item>,
 ): () => void {
-  const source = collection(firestore(), collectionPath(userId, shelf));
+  const source = getCollectionReference(firestore(), getCollectionPath(userId, collection));
   const options = { includeMetadataChanges: true };
   const recordsById = new Map<string, Item[]>();
 
@@ -73,12 +73,12 @@ export function listen<Item extends Identified>(
     observer.onContact(!fromCache);
   };
 
-  if (shelf.onlyId) {
+  if (collection.onlyId) {
     return onSnapshot(
-      doc(source, shelf.onlyId),
+      doc(source, collection.onlyId),
       options,
       (document) => {
-        recordsById.set(document.id, recordsIn(shelf, document));
+        recordsById.set(document.id, recordsIn(collection, document));
         notifyObserver(document.metadata);
       },
       observer.onRefused,
@@ -90,7 +90,7 @@ export function listen<Item extends Identified>(
     (snapshot) => {
       for (const { type, doc: document } of snapshot.docChanges()) {
         if (type === 'removed') removeWhenConfirmed(document);
-        else recordsById.set(document.id, recordsIn(shelf, document));
+        else recordsById.set(document.id, recordsIn(collection, document));
       }
       notifyObserver(snapshot.metadata);
     },
@@ -100,13 +100,13 @@ export function listen<Item extends Identified>(
 
 export async function read<Item extends Identified>(
   userId: string,
-  shelf: Shelf<Item>,
+  collection: CollectionDefinition<Item>,
 ): Promise<Item[]> {
-  const source = collection(firestore(), collectionPath(userId, shelf));
-  const documents = shelf.onlyId
-    ? [await getDocFromServer(doc(source, shelf.onlyId))]
+  const source = getCollectionReference(firestore(), getCollectionPath(userId, collection));
+  const documents = collection.onlyId
+    ? [await getDocFromServer(doc(source, collection.onlyId))]
     : (await getDocsFromServer(source)).docs;
-  return documents.flatMap((document) => recordsIn(shelf, document));
+  return documents.flatMap((document) => recordsIn(collection, document));
 }
 
 /** Settles when the server has answered, however long the connection is down. */
@@ -114,7 +114,7 @@ export async function write(userId: string, changes: readonly Change[]): Promise
   const batch = writeBatch(firestore());
   const deletedPaths: string[] = [];
   for (const change of changes) {
-    const target = doc(firestore(), collectionPath(userId, change), change.id);
+    const target = doc(firestore(), getCollectionPath(userId, change), change.id);
     if (change.action === 'put') batch.set(target, storedFields(change.record));
     else if (change.action === 'patch') batch.update(target, change.fields);
     else {

@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { printMargins } from '../../domain/documents/html/styleSheets';
-import { handOverFile } from '../files/handOver';
+import { exportFile } from '../files/exportFile';
 import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
 import { loadFonts } from './fonts';
 import { withTitleAndAuthor } from './withTitleAndAuthor';
@@ -24,7 +24,7 @@ export const exportPdf: ExportPdf = async (layout, fileName) => {
   });
   const temporaryFile = new File(uri);
   const bytes = await temporaryFile.bytes().finally(() => temporaryFile.delete());
-  await handOverFile({
+  await exportFile({
     name: fileName,
     mimeType: 'application/pdf',
     content: withTitleAndAuthor(bytes, layout),

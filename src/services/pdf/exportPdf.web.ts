@@ -1,6 +1,6 @@
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { missingCharacters } from '../../domain/documents/measure';
-import { handOverFile } from '../files/handOver';
+import { exportFile } from '../files/exportFile';
 import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
 import { loadFonts } from './fonts';
 
@@ -41,7 +41,7 @@ export const exportPdf: ExportPdf = async (layout, fileName, questions) => {
   if (unsupportedCharacters.length === 0) {
     const { writePdf } = await import('./writePdf');
     const content = await writePdf(layout, fonts);
-    await handOverFile({ name: fileName, mimeType: 'application/pdf', content });
+    await exportFile({ name: fileName, mimeType: 'application/pdf', content });
     return true;
   }
 

@@ -5,13 +5,13 @@ import {
   MIRROR_BYTES,
   packRecords,
   roomBeside,
-  shelvesToEvict,
+  collectionsToEvict,
 } from '../../domain/records/mirrorSpace';
-import { isNested, shelfKey } from '../../domain/records/shelves';
-import type { Identified, Shelf } from '../../types/records.types';
+import { isNested, getCollectionKey } from '../../domain/records/collections';
+import type { Identified, CollectionDefinition } from '../../types/records.types';
 import { eraseUnder, readRow, rowsUnder, userPrefix } from './deviceRows';
 
-/** What a shelf's keys and label take, beside its records. */
+/** What a collection's keys and label take, beside its records. */
 const OVERHEAD_BYTES = 300;
 
 const labelSchema = v.object({
@@ -30,17 +30,17 @@ function rowPrefix(userId: string, key: string): string {
   return `${userPrefix(userId, 'mirror')}rows:${key}:`;
 }
 
-/** Nothing, if any part of the shelf is missing or damaged: half a list would mislead. */
+/** Nothing, if any part of the collection is missing or damaged: half a list would mislead. */
 export async function readMirror(
   userId: string,
-  shelf: Shelf,
+  collection: CollectionDefinition,
 ): Promise<{ records: Identified[]; omitted: number } | undefined> {
-  const key = shelfKey(shelf);
+  const key = getCollectionKey(collection);
   const label = await readRow(labelKey(userId, key), labelSchema);
   if (!label || (label.rows === 0 && label.omitted > 0)) return undefined;
   const rows = await Promise.all(
     Array.from({ length: label.rows }, (_, index) =>
-      readRow(`${rowPrefix(userId, key)}${index}`, v.array(shelf.schema)),
+      readRow(`${rowPrefix(userId, key)}${index}`, v.array(collection.schema)),
     ),
   );
   return rows.every((row) => row !== undefined)
@@ -55,16 +55,16 @@ async function forget(userId: string, key: string): Promise<void> {
 
 async function store(
   userId: string,
-  shelf: Shelf,
+  collection: CollectionDefinition,
   records: readonly Identified[],
   budget: number,
 ): Promise<void> {
-  const key = shelfKey(shelf);
+  const key = getCollectionKey(collection);
   await forget(userId, key);
   const others = await rowsUnder(labelKey(userId, ''), labelSchema);
   const packed = packRecords(records, roomBeside(others, budget));
   const bytes = packed.bytes + OVERHEAD_BYTES;
-  for (const evicted of shelvesToEvict(others, bytes, budget)) await forget(userId, evicted);
+  for (const evicted of collectionsToEvict(others, bytes, budget)) await forget(userId, evicted);
 
   for (const [index, row] of packed.rows.entries()) {
     await AsyncStorage.setItem(`${rowPrefix(userId, key)}${index}`, row);
@@ -75,7 +75,7 @@ async function store(
     bytes,
     omitted: packed.omitted,
     savedAt: Date.now(),
-    nested: isNested(shelf),
+    nested: isNested(collection),
   };
   await AsyncStorage.setItem(labelKey(userId, key), JSON.stringify(label));
 }
@@ -90,14 +90,14 @@ function inTurn(job: () => Promise<void>): Promise<void> {
 
 export function writeMirror(
   userId: string,
-  shelf: Shelf,
+  collection: CollectionDefinition,
   records: readonly Identified[],
 ): Promise<void> {
   return inTurn(() =>
-    store(userId, shelf, records, MIRROR_BYTES)
+    store(userId, collection, records, MIRROR_BYTES)
       // Safari counts two bytes for a character.
-      .catch(() => store(userId, shelf, records, MIRROR_BYTES / 2))
-      .catch(() => forget(userId, shelfKey(shelf))),
+      .catch(() => store(userId, collection, records, MIRROR_BYTES / 2))
+      .catch(() => forget(userId, getCollectionKey(collection))),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shelves } from '../../../src/domain/records/shelves';
+import { collections } from '@/domain/records/collections';
 import { expect, type Member } from './fixtures';
 
 export const getSaveStatus = (page: Page) =>
@@ -10,7 +10,7 @@ export async function waitUntilSaved(page: Page) {
 }
 
 export async function readCv(member: Member, cvId = 'base') {
-  const [cv] = await member.read({ ...shelves.cvs, onlyId: cvId });
+  const [cv] = await member.read({ ...collections.cvs, onlyId: cvId });
   return cv;
 }
 

@@ -1,7 +1,7 @@
 // Every editor that saves typed text, described for the table-driven offline and fault tests.
 import type { Locator, Page } from '@playwright/test';
-import { shelves } from '../../../src/domain/records/shelves';
-import type { Shelf } from '../../../src/types/records.types';
+import { collections } from '@/domain/records/collections';
+import type { CollectionDefinition } from '@/types/records.types';
 import type { Member } from './fixtures';
 import { button, field, text } from './locators';
 
@@ -10,7 +10,7 @@ export interface EditorCase {
   path: string;
   /** Prepares the editor, and returns the field to type in. */
   openField: (page: Page) => Promise<Locator>;
-  collection: Shelf;
+  collection: CollectionDefinition;
 }
 
 export const FORM_EDITORS: EditorCase[] = [
@@ -21,7 +21,7 @@ export const FORM_EDITORS: EditorCase[] = [
       await field(page, 'Employer').fill('Northwind');
       return field(page, 'Job title');
     },
-    collection: shelves.applications,
+    collection: collections.applications,
   },
   {
     name: 'note dialog',
@@ -30,19 +30,19 @@ export const FORM_EDITORS: EditorCase[] = [
       await button(page, 'Add note').click();
       return field(page, 'Note');
     },
-    collection: shelves.notes('fabrikam'),
+    collection: collections.notes('fabrikam'),
   },
   {
     name: 'evidence form',
     path: '/evidence/new?kind=achievement',
     openField: async (page) => field(page, 'What you achieved'),
-    collection: shelves.evidence,
+    collection: collections.evidence,
   },
   {
     name: 'profile form',
     path: '/evidence/profile',
     openField: async (page) => field(page, /^Summary/),
-    collection: shelves.profile,
+    collection: collections.profile,
   },
 ];
 
@@ -51,13 +51,13 @@ export const AUTOSAVING_EDITORS: EditorCase[] = [
     name: 'CV editor',
     path: '/cvs/base',
     openField: async (page) => field(page, 'Summary text'),
-    collection: shelves.cvs,
+    collection: collections.cvs,
   },
   {
     name: 'letter editor',
     path: '/applications/fabrikam/letter',
     openField: async (page) => field(page, 'Letter'),
-    collection: shelves.letter('fabrikam'),
+    collection: collections.letter('fabrikam'),
   },
 ];
 
@@ -65,7 +65,11 @@ export const getOfflineBanner = (page: Page) => text(page, 'Offline – changes 
 
 export const getSaveStatus = (page: Page) => page.getByRole('status').first();
 
-export async function countRecordsContaining(member: Member, collection: Shelf, needle: string) {
+export async function countRecordsContaining(
+  member: Member,
+  collection: CollectionDefinition,
+  needle: string,
+) {
   const records = await member.read(collection);
   return records.filter((record) => JSON.stringify(record).includes(needle)).length;
 }

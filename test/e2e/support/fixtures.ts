@@ -9,7 +9,7 @@ import { rememberSignIn } from '../../../dev/browser/signIn';
 import { connectAdmin, createMember, readAsServer, writeAsServer } from '../../../dev/seed/admin';
 import type { AccountOptions } from '../../../dev/seed/plans';
 import { portsFor } from '../../../dev/stack';
-import type { Change, Identified, Shelf } from '../../../src/types/records.types';
+import type { Change, Identified, CollectionDefinition } from '@/types/records.types';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 
 export interface Member {
@@ -17,7 +17,7 @@ export interface Member {
   email: string;
   seed: (changes: Change[]) => Promise<void>;
   /** What the server holds. */
-  read: <Item extends Identified>(shelf: Shelf<Item>) => Promise<Item[]>;
+  read: <Item extends Identified>(collection: CollectionDefinition<Item>) => Promise<Item[]>;
   /** Opens the path in the test's page, signed in. */
   open: (path: string) => Promise<void>;
   openOnAnotherDevice: (path: string, options?: BrowserContextOptions) => Promise<Page>;
@@ -72,7 +72,7 @@ export const test = base.extend<Fixtures>({
       userId,
       email,
       seed: (changes) => writeAsServer(userId, changes),
-      read: (shelf) => readAsServer(userId, shelf),
+      read: (collection) => readAsServer(userId, collection),
       open: async (path) => void (await openIn(page, path)),
       openOnAnotherDevice: async (path, options) => {
         const context = await browser.newContext(options);

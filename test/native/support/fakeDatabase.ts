@@ -1,35 +1,40 @@
 import * as v from 'valibot';
-import { applyChanges } from '../../../src/domain/records/changes';
-import type { Observer } from '../../../src/services/firebase/database';
-import type { Change, Identified, Shelf } from '../../../src/types/records.types';
+import { applyChanges } from '@/domain/records/changes';
+import type { Observer } from '@/services/firebase/database';
+import type { Change, Identified, CollectionDefinition } from '@/types/records.types';
 
 const collections = new Map<string, Identified[]>();
-const listeners = new Map<Observer<Identified>, Shelf>();
+const listeners = new Map<Observer<Identified>, CollectionDefinition>();
 
 /** What the server holds. */
-export function stored<Item extends Identified>(shelf: Shelf<Item>): Item[] {
-  return (collections.get(shelf.path) ?? [])
-    .filter(({ id }) => !shelf.onlyId || id === shelf.onlyId)
-    .map((record) => v.parse(shelf.schema, record));
+export function stored<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
+  return (collections.get(collection.path) ?? [])
+    .filter(({ id }) => !collection.onlyId || id === collection.onlyId)
+    .map((record) => v.parse(collection.schema, record));
 }
 
 export const emptyDatabase = () => collections.clear();
 
-export function listen(_userId: string, shelf: Shelf, observer: Observer<Identified>) {
-  listeners.set(observer, shelf);
-  observer.onRecords(stored(shelf));
+export function listen(
+  _userId: string,
+  collection: CollectionDefinition,
+  observer: Observer<Identified>,
+) {
+  listeners.set(observer, collection);
+  observer.onRecords(stored(collection));
   observer.onContact(true);
   return () => listeners.delete(observer);
 }
 
-export const read = async (_userId: string, shelf: Shelf) => stored(shelf);
+export const read = async (_userId: string, collection: CollectionDefinition) => stored(collection);
 
 export async function write(_userId: string, changes: readonly Change[]) {
   for (const change of changes) {
     collections.set(change.path, applyChanges(collections.get(change.path) ?? [], [change]));
   }
-  for (const [observer, shelf] of listeners) {
-    if (changes.some(({ path }) => path === shelf.path)) observer.onRecords(stored(shelf));
+  for (const [observer, collection] of listeners) {
+    if (changes.some(({ path }) => path === collection.path))
+      observer.onRecords(stored(collection));
   }
 }
 

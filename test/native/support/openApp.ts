@@ -3,9 +3,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
-import { useFeedbackStore } from '../../../src/store/feedbackStore';
-import { signOut, startSession } from '../../../src/sync/session';
-import type { Change } from '../../../src/types/records.types';
+import { useFeedbackStore } from '@/store/feedbackStore';
+import { signOut, startSession } from '@/sync/session';
+import type { Change } from '@/types/records.types';
 import { emptyDatabase, write } from './fakeDatabase';
 import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
 

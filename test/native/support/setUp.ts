@@ -32,9 +32,9 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
 }
 
 // The browser tests run these against the emulators.
-jest.mock('../../../src/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
-jest.mock('../../../src/services/firebase/identity', () => jest.requireActual('./fakeIdentity'));
-jest.mock('../../../src/services/firebase/callServer', () => ({ callServer: jest.fn() }));
-jest.mock('../../../src/services/account/passwords', () => ({ reauthenticateUser: jest.fn() }));
+jest.mock('@/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
+jest.mock('@/services/firebase/identity', () => jest.requireActual('./fakeIdentity'));
+jest.mock('@/services/firebase/callServer', () => ({ callServer: jest.fn() }));
+jest.mock('@/services/account/passwords', () => ({ reauthenticateUser: jest.fn() }));
 
 configure({ asyncUtilTimeout: 5000 });

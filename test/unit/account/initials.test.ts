@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getInitials } from '../../../src/domain/account/initials';
+import { getInitials } from '@/domain/account/initials';
 
 test.each([
   ['Amara Okafor', 'AO'],

@@ -1,7 +1,7 @@
 import { AuthErrorCodes } from 'firebase/auth';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { passwordChangeSchema, toFormError } from '../../../src/domain/account/passwordForms';
+import { passwordChangeSchema, toFormError } from '@/domain/account/passwordForms';
 
 function parseChange(newPassword: string, repeatedPassword = newPassword) {
   const values = { password: 'old password', newPassword, repeatedPassword };

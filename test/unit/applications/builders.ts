@@ -1,5 +1,5 @@
-import type { Application } from '../../../src/types/application.types';
-import type { Change } from '../../../src/types/records.types';
+import type { Application } from '@/types/application.types';
+import type { Change } from '@/types/records.types';
 
 export function application(fields: Partial<Application> = {}): Application {
   return {
@@ -16,7 +16,7 @@ export function application(fields: Partial<Application> = {}): Application {
   };
 }
 
-/** The records that the changes put on one shelf, as they would be stored. */
+/** The records that the changes put on one collection, as they would be stored. */
 export function written(changes: Change[], path: string) {
   return changes.flatMap((change) =>
     change.action === 'put' && change.path === path

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { buildCalendarFile } from '../../../src/domain/applications/calendarFile';
-import { datedSteps } from '../../../src/domain/applications/nextSteps';
+import { buildCalendarFile } from '@/domain/applications/calendarFile';
+import { datedSteps } from '@/domain/applications/nextSteps';
 import { application } from './builders';
 
 const fileOf = (fields: object) => buildCalendarFile(datedSteps(application(fields))[0]);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { upsertItem } from '../../../src/domain/applications/edits';
+import { upsertItem } from '@/domain/applications/edits';
 
 const TOM = { id: 'tom', name: 'Tom' };
 const ANA = { id: 'ana', name: 'Ana' };

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { findLookalike, indexRoles } from '../../../src/domain/applications/duplicates';
-import { searchApplications } from '../../../src/domain/applications/search';
-import { sortApplications } from '../../../src/domain/applications/sorting';
+import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
+import { searchApplications } from '@/domain/applications/search';
+import { sortApplications } from '@/domain/applications/sorting';
 import { application } from './builders';
 
 const ids = (applications) => applications.map(({ id }) => id).join(' ');

@@ -4,13 +4,9 @@ import {
   getMoveValues,
   interviewFormSchema,
   createMoveFormSchema,
-} from '../../../src/domain/applications/dialogForms';
-import {
-  buildEditChanges,
-  editorSchema,
-  getEditorValues,
-} from '../../../src/domain/applications/editorForm';
-import { daysAfter, today } from '../../../src/utils/days';
+} from '@/domain/applications/dialogForms';
+import { buildEditChanges, editorSchema, getEditorValues } from '@/domain/applications/editorForm';
+import { daysAfter, today } from '@/utils/days';
 import { application, written } from './builders';
 
 const typed = (values: object) => ({ ...getEditorValues(application()), ...values });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildMailtoUri, buildTelUri } from '../../../src/domain/applications/contactLinks';
-import { formatLinkHost } from '../../../src/domain/applications/linkLabels';
+import { buildMailtoUri, buildTelUri } from '@/domain/applications/contactLinks';
+import { formatLinkHost } from '@/domain/applications/linkLabels';
 
 describe('buildMailtoUri', () => {
   it('encodes characters that would start a header', () => {

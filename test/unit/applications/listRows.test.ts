@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { findAdjacentId, groupByStatus } from '../../../src/domain/applications/groups';
-import { buildListRows } from '../../../src/domain/applications/listRows';
-import { STATUSES } from '../../../src/types/application.types';
+import { findAdjacentId, groupByStatus } from '@/domain/applications/groups';
+import { buildListRows } from '@/domain/applications/listRows';
+import { STATUSES } from '@/types/application.types';
 import { application } from './builders';
 
 const GROUPS = groupByStatus([

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { newApplicationChanges } from '../../../src/domain/applications/newApplication';
-import { applicationSchema, STATUSES } from '../../../src/types/application.types';
+import { newApplicationChanges } from '@/domain/applications/newApplication';
+import { applicationSchema, STATUSES } from '@/types/application.types';
 import { written } from './builders';
 
 function add(fields: object) {

@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  countByOutcome,
-  countByStage,
-  countByWeek,
-} from '../../../src/domain/applications/progress';
-import { replyWaits } from '../../../src/domain/applications/replyWaits';
+import { countByOutcome, countByStage, countByWeek } from '@/domain/applications/progress';
+import { replyWaits } from '@/domain/applications/replyWaits';
 import { application } from './builders';
 
 const closed = (previousStatus, outcome?, fields = {}) =>

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyProposals } from '../../../src/domain/applications/proposals';
+import { applyProposals } from '@/domain/applications/proposals';
 
 const NONE = { found: [], added: [] };
 

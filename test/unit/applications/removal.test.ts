@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { removalChanges } from '../../../src/domain/applications/removal';
+import { removalChanges } from '@/domain/applications/removal';
 import { written } from './builders';
 
 const cvs = [
@@ -27,8 +27,8 @@ describe('deleting an application', () => {
   });
 
   it('does not start when something under it cannot be read', async () => {
-    const readShelf = ({ path }) =>
+    const readCollection = ({ path }) =>
       path.endsWith('notes') ? Promise.reject(new Error('offline')) : Promise.resolve([]);
-    await expect(removalChanges('a1', cvs, readShelf)).rejects.toThrow('offline');
+    await expect(removalChanges('a1', cvs, readCollection)).rejects.toThrow('offline');
   });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatRequirementsText } from '../../../src/domain/applications/requirementsText';
+import { formatRequirementsText } from '@/domain/applications/requirementsText';
 
 test('short requirements take one line each', () => {
   expect(formatRequirementsText(['SQL', 'Python'])).toBe('SQL\nPython');

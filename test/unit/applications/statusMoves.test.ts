@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { movesFrom, statusMoveChanges } from '../../../src/domain/applications/statusMoves';
-import { timelineOf } from '../../../src/domain/applications/timeline';
+import { movesFrom, statusMoveChanges } from '@/domain/applications/statusMoves';
+import { timelineOf } from '@/domain/applications/timeline';
 import { application, written } from './builders';
 
 function after(start, ...moves) {
@@ -10,7 +10,7 @@ function after(start, ...moves) {
   );
 }
 
-const copy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, manuscript: { kind } });
+const copy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, snapshot: { kind } });
 
 describe('status moves', () => {
   it('go forward by any number of steps, back, or to closed', () => {

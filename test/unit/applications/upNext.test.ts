@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { describeStep } from '../../../src/domain/applications/stepWording';
-import {
-  countUrgentSteps,
-  getSummaryStep,
-  getUpNextSteps,
-} from '../../../src/domain/applications/upNext';
+import { describeStep } from '@/domain/applications/stepWording';
+import { countUrgentSteps, getSummaryStep, getUpNextSteps } from '@/domain/applications/upNext';
 import { application } from './builders';
 
 const TODAY = '2027-01-20';

@@ -1,6 +1,6 @@
-import { Autosaver } from '../../../src/domain/autosave/autosaver';
-import { mergeCv } from '../../../src/domain/cv/mergeCv';
-import { shelves } from '../../../src/domain/records/shelves';
+import { Autosaver } from '@/domain/autosave/autosaver';
+import { mergeCv } from '@/domain/cv/mergeCv';
+import { collections } from '@/domain/records/collections';
 import { bodyOf, cv, withBody } from '../../fixtures/smallCareer';
 
 export const LATENCY = 50;
@@ -43,7 +43,7 @@ const FAULTS = {
 export function openDevice(server, { draft, stored = server.record } = {}) {
   const device = { fault: 'none', lag: LATENCY, draft, writes: 0 };
   const setup = {
-    shelf: shelves.cvs,
+    collection: collections.cvs,
     merge: mergeCv,
     keepDraft: (unsaved) => (device.draft = overTheWire(unsaved)),
     save: ([{ record }]) => {

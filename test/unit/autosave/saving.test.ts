@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { draftSchema } from '../../../src/domain/autosave/draftSchema';
-import { shelves } from '../../../src/domain/records/shelves';
+import { draftSchema } from '@/domain/autosave/draftSchema';
+import { collections } from '@/domain/records/collections';
 import { bodyOf, cv } from '../../fixtures/smallCareer';
 import { LATENCY, openDevice, startServer } from './devices';
 
@@ -99,8 +99,10 @@ describe('saving as you type', () => {
     device.type('summary', 'x'.repeat(20_001));
     await vi.runAllTimersAsync();
     expect([device.status(), device.writes]).toEqual(['invalid', 0]);
-    expect(v.is(draftSchema(shelves.cvs), device.draft)).toBe(true);
-    expect(v.is(draftSchema(shelves.cvs), { ...device.draft, mine: { sections: 3 } })).toBe(false);
+    expect(v.is(draftSchema(collections.cvs), device.draft)).toBe(true);
+    expect(v.is(draftSchema(collections.cvs), { ...device.draft, mine: { sections: 3 } })).toBe(
+      false,
+    );
   });
 });
 

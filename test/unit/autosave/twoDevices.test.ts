@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { mergeTextFields } from '../../../src/domain/autosave/merge';
-import { moveGroup, removeSections } from '../../../src/domain/cv/outline';
-import { pullIn } from '../../../src/domain/cv/pullIn';
-import { revised } from '../../../src/domain/records/changes';
+import { mergeTextFields } from '@/domain/autosave/merge';
+import { moveGroup, removeSections } from '@/domain/cv/outline';
+import { pullIn } from '@/domain/cv/pullIn';
+import { revised } from '@/domain/records/changes';
 import { job, keysOf } from '../../fixtures/smallCareer';
 import { openDevice, startServer } from './devices';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { formatApplicationsCsv } from '../../../src/domain/backup/applicationsCsv';
-import { guardFormula, unguardFormula } from '../../../src/domain/backup/formulaGuard';
-import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
-import { dayOf } from '../../../src/utils/days';
+import { formatApplicationsCsv } from '@/domain/backup/applicationsCsv';
+import { guardFormula, unguardFormula } from '@/domain/backup/formulaGuard';
+import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
+import { dayOf } from '@/utils/days';
 import { preview, recordsIn } from '../tracker/importing';
 import { FILE } from './sampleData';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { backupJson, isBackup } from '../../../src/domain/backup/backup';
-import { buildBackupItems } from '../../../src/domain/backup/backupItems';
-import { readBackup } from '../../../src/domain/backup/readBackup';
-import { restoreChanges } from '../../../src/domain/backup/restoreChanges';
+import { backupJson, isBackup } from '@/domain/backup/backup';
+import { buildBackupItems } from '@/domain/backup/backupItems';
+import { readBackup } from '@/domain/backup/readBackup';
+import { restoreChanges } from '@/domain/backup/restoreChanges';
 import { recordsIn } from '../tracker/importing';
 import { DATA, FILE } from './sampleData';
 

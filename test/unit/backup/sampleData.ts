@@ -1,5 +1,5 @@
-import { created } from '../../../src/domain/records/changes';
-import { MAIN } from '../../../src/domain/records/shelves';
+import { created } from '@/domain/records/changes';
+import { MAIN } from '@/domain/records/collections';
 
 const AT = '2026-03-01T12:00:00.000Z';
 const edited = (id: string, fields: object, at = AT) => ({
@@ -65,7 +65,7 @@ export const FILE = {
     {
       id: 'copy',
       exportedAt: AT,
-      manuscript: {
+      snapshot: {
         kind: 'cv',
         ...PAGE,
         letterhead: { name: 'Łucja', links: [] },

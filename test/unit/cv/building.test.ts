@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { buildSections } from '../../../src/domain/cv/buildSections';
-import { cvRemovalChanges, duplicateCvChanges } from '../../../src/domain/cv/cvChanges';
-import { defaultCvName, unusedName } from '../../../src/domain/cv/names';
-import { paperForRegion } from '../../../src/domain/cv/paper';
-import { tailoredCopyChanges } from '../../../src/domain/cv/tailoredCopy';
-import { achievementWording } from '../../../src/domain/cv/wording';
-import { cvSchema } from '../../../src/types/cv.types';
+import { buildSections } from '@/domain/cv/buildSections';
+import { cvRemovalChanges, duplicateCvChanges } from '@/domain/cv/cvChanges';
+import { defaultCvName, unusedName } from '@/domain/cv/names';
+import { paperForRegion } from '@/domain/cv/paper';
+import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
+import { achievementWording } from '@/domain/cv/wording';
+import { cvSchema } from '@/types/cv.types';
 import {
   achievement,
   bodyOf,

@@ -4,10 +4,10 @@ import {
   indexWordings,
   findCorrections,
   leaveCorrection,
-} from '../../../src/domain/cv/corrections';
-import { updateSections } from '../../../src/domain/cv/outline';
-import { carryOver } from '../../../src/domain/cv/rewording';
-import { oldWordingIn, getUsageStatus } from '../../../src/domain/cv/usage';
+} from '@/domain/cv/corrections';
+import { updateSections } from '@/domain/cv/outline';
+import { carryOver } from '@/domain/cv/rewording';
+import { oldWordingIn, getUsageStatus } from '@/domain/cv/usage';
 import {
   bodyOf,
   evidence,

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { bodyLines } from '../../../src/domain/cv/body';
-import { buildSections } from '../../../src/domain/cv/buildSections';
+import { bodyLines } from '@/domain/cv/body';
+import { buildSections } from '@/domain/cv/buildSections';
 import {
   groupSections,
   moveGroup,
   moveSection,
   moveUnderHeading,
   updateSections,
-} from '../../../src/domain/cv/outline';
-import { createUnusedFilter, pullIn } from '../../../src/domain/cv/pullIn';
+} from '@/domain/cv/outline';
+import { createUnusedFilter, pullIn } from '@/domain/cv/pullIn';
 import {
   achievement,
   bodyOf,

@@ -3,10 +3,10 @@ import {
   buildChecklist,
   matchAddableEvidence,
   relevantBulletsFirst,
-} from '../../../src/domain/cv/handTailoring';
-import { updateSections } from '../../../src/domain/cv/outline';
-import { pullIn } from '../../../src/domain/cv/pullIn';
-import { assessFit } from '../../../src/domain/fit/assessFit';
+} from '@/domain/cv/handTailoring';
+import { updateSections } from '@/domain/cv/outline';
+import { pullIn } from '@/domain/cv/pullIn';
+import { assessFit } from '@/domain/fit/assessFit';
 import { achievement, bodyOf, evidence, sections, withBody } from '../../fixtures/smallCareer';
 
 const buildRow = (requirement, cvSections = sections, items = evidence) =>

@@ -5,7 +5,7 @@ import {
   moveLine,
   toggleBullet,
   type TextState,
-} from '../../../src/domain/cv/lineEditing';
+} from '@/domain/cv/lineEditing';
 
 /** `|` marks the cursor. */
 function parseState(markedText: string): TextState {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { groupCvsByKind, listCvs, searchCvs } from '../../../src/domain/cv/listing';
+import { groupCvsByKind, listCvs, searchCvs } from '@/domain/cv/listing';
 import { cv, keysOf } from '../../fixtures/smallCareer';
 
 const cards = listCvs(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { bodyLines } from '../../../src/domain/cv/body';
-import { compareWording } from '../../../src/domain/diff/compareWording';
+import { bodyLines } from '@/domain/cv/body';
+import { compareWording } from '@/domain/diff/compareWording';
 
 const drawStretch = ({ text, changed, flagged }) => {
   const words = flagged ? `!${text}!` : text;

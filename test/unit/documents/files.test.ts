@@ -3,12 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { tryExport } from '../../../dev/try/export';
-import { datedFileName } from '../../../src/domain/documents/fileName';
-import { layOut } from '../../../src/domain/documents/layOut';
-import { writeDocx } from '../../../src/services/docx/writeDocx';
-import { DESIGNS } from '../../../src/types/cv.types';
+import { datedFileName } from '@/domain/documents/fileName';
+import { layOut } from '@/domain/documents/layOut';
+import { writeDocx } from '@/services/docx/writeDocx';
+import { DESIGNS } from '@/types/cv.types';
 import { readDocx, readPdf } from '../../support/readBack';
-import { cvOf, job } from './manuscripts';
+import { cvOf, job } from './snapshots';
 
 describe('a file name', () => {
   it.each([

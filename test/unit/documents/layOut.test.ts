@@ -1,22 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { measureFont } from '../../../dev/assets/fontFiles';
-import fontWidths from '../../../src/domain/documents/fontWidths.json';
-import { layOut } from '../../../src/domain/documents/layOut';
-import { missingCharacters } from '../../../src/domain/documents/measure';
-import {
-  printable,
-  readsRightToLeft,
-  textOf,
-  withLinks,
-} from '../../../src/domain/documents/printable';
-import { letterheadGap, getEmptyMessage } from '../../../src/domain/documents/readiness';
-import { DESIGNS } from '../../../src/types/cv.types';
-import { FONT_NAMES } from '../../../src/types/layout.types';
-import { cvOf, job, letterOf, section, times, twoLineBullet } from './manuscripts';
+import fontWidths from '@/domain/documents/fontWidths.json';
+import { layOut } from '@/domain/documents/layOut';
+import { missingCharacters } from '@/domain/documents/measure';
+import { printable, readsRightToLeft, textOf, withLinks } from '@/domain/documents/printable';
+import { letterheadGap, getEmptyMessage } from '@/domain/documents/readiness';
+import { DESIGNS } from '@/types/cv.types';
+import { FONT_NAMES } from '@/types/layout.types';
+import { cvOf, job, letterOf, section, times, twoLineBullet } from './snapshots';
 
-const textsOf = (manuscript) => layOut(manuscript).blocks.map((block) => textOf(block.spans));
-const linesOf = (manuscript) =>
-  layOut(manuscript)
+const textsOf = (snapshot) => layOut(snapshot).blocks.map((block) => textOf(block.spans));
+const linesOf = (snapshot) =>
+  layOut(snapshot)
     .pages.flat()
     .flatMap((piece) => piece.lines.map(textOf));
 const filler = (lines: number) => section('Summary', times(lines, (n) => `Line ${n}`).join('\n'));

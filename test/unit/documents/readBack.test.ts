@@ -1,15 +1,15 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readFonts } from '../../../dev/assets/fontFiles';
 import { launchPrinter, printInChromium } from '../../../dev/try/printInChromium';
-import fontWidths from '../../../src/domain/documents/fontWidths.json';
-import { layOut } from '../../../src/domain/documents/layOut';
-import { printable } from '../../../src/domain/documents/printable';
-import { writeDocx } from '../../../src/services/docx/writeDocx';
-import { withTitleAndAuthor } from '../../../src/services/pdf/withTitleAndAuthor';
-import { writePdf } from '../../../src/services/pdf/writePdf';
-import { DESIGNS } from '../../../src/types/cv.types';
+import fontWidths from '@/domain/documents/fontWidths.json';
+import { layOut } from '@/domain/documents/layOut';
+import { printable } from '@/domain/documents/printable';
+import { writeDocx } from '@/services/docx/writeDocx';
+import { withTitleAndAuthor } from '@/services/pdf/withTitleAndAuthor';
+import { writePdf } from '@/services/pdf/writePdf';
+import { DESIGNS } from '@/types/cv.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
-import { cvOf, HARD_CVS, job, letterOf, section, wordsRead, wordsTyped } from './manuscripts';
+import { cvOf, HARD_CVS, job, letterOf, section, wordsRead, wordsTyped } from './snapshots';
 
 let browser;
 beforeAll(async () => {
@@ -28,7 +28,7 @@ const PDFS = Object.entries({
 const FILES = [...PDFS, ['the Word file', wordFile]];
 
 describe.each(DESIGNS)('%s', (design) => {
-  const set = (manuscript) => layOut({ ...manuscript, design });
+  const set = (snapshot) => layOut({ ...snapshot, design });
 
   describe.each(PDFS)('%s', (_, read) => {
     it.each(Object.entries(HARD_CVS))(

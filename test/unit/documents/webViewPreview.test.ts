@@ -4,9 +4,9 @@ import {
   buildUpdateScript,
   PREVIEW_SHELL,
   previewParts,
-} from '../../../src/domain/documents/html/previewHtml';
-import { layOut } from '../../../src/domain/documents/layOut';
-import { cvOf, section } from './manuscripts';
+} from '@/domain/documents/html/previewHtml';
+import { layOut } from '@/domain/documents/layOut';
+import { cvOf, section } from './snapshots';
 
 const TWO_PAGES = 'One line\n'.repeat(60);
 

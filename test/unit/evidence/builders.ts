@@ -1,4 +1,4 @@
-import { created } from '../../../src/domain/records/changes';
+import { created } from '@/domain/records/changes';
 
 let count = 0;
 

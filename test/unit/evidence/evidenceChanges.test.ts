@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { deletionChanges, entryChanges } from '../../../src/domain/evidence/evidenceChanges';
-import { itemsOfKind } from '../../../src/domain/evidence/ordering';
-import { applyChanges } from '../../../src/domain/records/changes';
+import { deletionChanges, entryChanges } from '@/domain/evidence/evidenceChanges';
+import { itemsOfKind } from '@/domain/evidence/ordering';
+import { applyChanges } from '@/domain/records/changes';
 import { achievement, experience } from './builders';
 
 function saveEntry(evidence, { items, achievements = [] }, editedId?) {

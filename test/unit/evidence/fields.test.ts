@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
-import { evidenceFieldsSchema, evidenceSchema } from '../../../src/types/evidence.types';
+import { evidenceFieldsSchema, evidenceSchema } from '@/types/evidence.types';
 import { achievement, education, experience, skill, tool } from './builders';
 
 function problems(fields) {

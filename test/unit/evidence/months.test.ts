@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { compareMonths, formatMonthRange, parseMonth } from '../../../src/utils/months';
+import { compareMonths, formatMonthRange, parseMonth } from '@/utils/months';
 
 describe('a typed month', () => {
   test.each([

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newNames, splitNames } from '../../../src/domain/evidence/nameLists';
+import { newNames, splitNames } from '@/domain/evidence/nameLists';
 
 test.each([
   'SQL, Power BI, Excel',

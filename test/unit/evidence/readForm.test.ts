@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { blankForm, formOf } from '../../../src/domain/evidence/evidenceForm';
-import { readForm } from '../../../src/domain/evidence/readForm';
+import { blankForm, formOf } from '@/domain/evidence/evidenceForm';
+import { readForm } from '@/domain/evidence/readForm';
 import { achievement, course, education, experience, skill, tool } from './builders';
 
 const JOB_FIELDS = {

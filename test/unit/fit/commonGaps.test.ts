@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findCommonGaps, indexRequestedPhrases } from '../../../src/domain/fit/commonGaps';
+import { findCommonGaps, indexRequestedPhrases } from '@/domain/fit/commonGaps';
 import { achievement, skill, tool } from '../evidence/builders';
 
 const createApplication = (...requirements) => ({ status: 'applied', requirements });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { tryFit } from '../../../dev/try/fit';
-import { assessFit } from '../../../src/domain/fit/assessFit';
+import { assessFit } from '@/domain/fit/assessFit';
 import { achievement, course, experience, skill } from '../evidence/builders';
 
 const label = (requirement, ...evidence) => assessFit([requirement], evidence)[0].coverage;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { assessFit } from '../../../src/domain/fit/assessFit';
-import { splitAtPhrases } from '../../../src/domain/fit/phrases';
+import { assessFit } from '@/domain/fit/assessFit';
+import { splitAtPhrases } from '@/domain/fit/phrases';
 import { achievement, course, education, experience, skill, tool } from '../evidence/builders';
 
 const CASELESS_WORDS = `SQL C++ C# .NET Node.js CI/CD A/B R&D P&L Power BI API APIs AWS iOS B.Sc

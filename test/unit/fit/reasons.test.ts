@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { assessFit } from '../../../src/domain/fit/assessFit';
-import { suggestEvidenceKind } from '../../../src/domain/fit/checks';
-import { excerptOf, sortHitsForDisplay } from '../../../src/domain/fit/excerpts';
-import { splitAtPhrases } from '../../../src/domain/fit/phrases';
+import { assessFit } from '@/domain/fit/assessFit';
+import { suggestEvidenceKind } from '@/domain/fit/checks';
+import { excerptOf, sortHitsForDisplay } from '@/domain/fit/excerpts';
+import { splitAtPhrases } from '@/domain/fit/phrases';
 import { achievement, experience, skill, tool } from '../evidence/builders';
 
 const rowFor = (requirement, ...evidence) => assessFit([requirement], evidence)[0];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRelevanceRanker } from '../../../src/domain/fit/relevance';
+import { createRelevanceRanker } from '@/domain/fit/relevance';
 
 function rankTexts(requirement: string, texts: string[]) {
   const rankPassages = createRelevanceRanker(texts.map((text) => ({ text })));

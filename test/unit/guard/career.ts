@@ -1,6 +1,6 @@
-import { createGuard } from '../../../src/domain/guard/checkSuggestion';
-import { created } from '../../../src/domain/records/changes';
-import type { EvidenceFields } from '../../../src/types/evidence.types';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import { created } from '@/domain/records/changes';
+import type { EvidenceFields } from '@/types/evidence.types';
 
 const items: EvidenceFields[] = [
   {

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { tryGuard } from '../../../dev/try/guard';
-import { createGuard } from '../../../src/domain/guard/checkSuggestion';
-import { CV_LIMITS } from '../../../src/types/cv.types';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import { CV_LIMITS } from '@/types/cv.types';
 import { evidence, guard, checkRewrite, posting } from './career';
 
 const fragmentArbitrary = fc.oneof(

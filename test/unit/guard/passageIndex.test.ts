@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createPassageIndex } from '../../../src/domain/guard/passageIndex';
-import { wordsIn } from '../../../src/domain/guard/reading/sentences';
-import { buildTerms } from '../../../src/domain/guard/reading/terms';
+import { createPassageIndex } from '@/domain/guard/passageIndex';
+import { wordsIn } from '@/domain/guard/reading/sentences';
+import { buildTerms } from '@/domain/guard/reading/terms';
 
 const index = createPassageIndex(
   ['Basic Life Support', 'Managed the CRM', 'Wound care'].map((text) => buildTerms(wordsIn(text))),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getNextInterviews } from '../../../src/domain/interview/nextInterviews';
+import { getNextInterviews } from '@/domain/interview/nextInterviews';
 import { application } from '../applications/builders';
 
 const interviews = [

@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { assessFit } from '../../../src/domain/fit/assessFit';
+import { assessFit } from '@/domain/fit/assessFit';
 import {
   blankLetter,
   containsSentence,
   countContentWords,
   insertSentence,
-} from '../../../src/domain/letter/letterText';
-import { getTalkingPoints } from '../../../src/domain/letter/talkingPoints';
+} from '@/domain/letter/letterText';
+import { getTalkingPoints } from '@/domain/letter/talkingPoints';
 import { achievement, skill } from '../evidence/builders';
 
 const blank = blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada Okafor' });

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { allowanceOf, periodOf } from '../../../src/domain/plan/allowance';
+import { allowanceOf, periodOf } from '@/domain/plan/allowance';
 
 const plan = {
   id: 'plus',

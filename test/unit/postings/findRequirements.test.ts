@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findRequirements } from '../../../src/domain/postings/findRequirements';
+import { findRequirements } from '@/domain/postings/findRequirements';
 
 /** Checks a posting in which a `+` marks each line that is a requirement. */
 function expectMarkedLines(marked: string) {

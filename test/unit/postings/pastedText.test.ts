@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findRequirements } from '../../../src/domain/postings/findRequirements';
-import { splitToFit } from '../../../src/domain/postings/splitting';
-import { APPLICATION_LIMITS } from '../../../src/types/application.types';
+import { findRequirements } from '@/domain/postings/findRequirements';
+import { splitToFit } from '@/domain/postings/splitting';
+import { APPLICATION_LIMITS } from '@/types/application.types';
 
 const EXPECTED_LINES = [
   'Experience of JavaScript and ASP.Net services',

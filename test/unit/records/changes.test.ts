@@ -8,10 +8,10 @@ import {
   revised,
   storedFields,
   upserted,
-} from '../../../src/domain/records/changes';
-import { shelves } from '../../../src/domain/records/shelves';
+} from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
 
-const notes = shelves.notes('application');
+const notes = collections.notes('application');
 const note = created('note', { text: 'First' });
 
 test('a put adds the record', () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { clashingFields, editsOf, fieldsToFollow } from '../../../src/domain/records/formMerge';
+import { clashingFields, editsOf, fieldsToFollow } from '@/domain/records/formMerge';
 
 const base = { title: 'Analyst', employer: 'Northwind', location: 'Leeds', salary: '' };
 const local = { title: 'Lead', employer: 'Northwind', location: 'York', salary: '£40k' };

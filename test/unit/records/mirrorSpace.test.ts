@@ -3,8 +3,8 @@ import {
   MIRROR_BYTES,
   packRecords,
   roomBeside,
-  shelvesToEvict,
-} from '../../../src/domain/records/mirrorSpace';
+  collectionsToEvict,
+} from '@/domain/records/mirrorSpace';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 const availableBytes = roomBeside(new Map(), MIRROR_BYTES);
@@ -40,5 +40,5 @@ test('eviction takes the oldest subcollection and never a top-level collection',
     ['newer-notes', { bytes: 200, savedAt: 3, nested: true }],
     ['older-notes', { bytes: 200, savedAt: 2, nested: true }],
   ]);
-  expect(shelvesToEvict(entries, 300, 1000)).toEqual(['older-notes']);
+  expect(collectionsToEvict(entries, 300, 1000)).toEqual(['older-notes']);
 });

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { put } from '../../../src/domain/records/changes';
-import { shelves } from '../../../src/domain/records/shelves';
-import { shelfState } from '../../../src/store/recordsStore';
-import { closeShelves, pauseListeners, showConfirmed, watchShelf } from '../../../src/sync/records';
+import { put } from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
+import { getCollectionState } from '@/store/recordsStore';
+import { closeCollections, pauseListeners, showConfirmed, watchCollection } from '@/sync/records';
 import { application } from '../applications/builders';
 
 const activePaths = new Set<string>();
@@ -13,25 +13,25 @@ function listen(_userId, { path }, observer) {
   return () => activePaths.delete(path);
 }
 
-vi.mock('../../../src/services/firebase/loadDatabase', () => ({
+vi.mock('@/services/firebase/loadDatabase', () => ({
   loadDatabase: () => Promise.resolve({ listen }),
 }));
-vi.mock('../../../src/services/storage/mirror', () => ({
+vi.mock('@/services/storage/mirror', () => ({
   readMirror: vi.fn(),
   writeMirror: vi.fn(),
 }));
-vi.mock('../../../src/store/sessionStore', () => ({ memberId: () => 'user' }));
-vi.mock('../../../src/sync/connection', () => ({}));
+vi.mock('@/store/sessionStore', () => ({ getUserId: () => 'user' }));
+vi.mock('@/sync/connection', () => ({}));
 
 const PAUSED_PATHS = new Set(['applications']);
 
 beforeEach(async () => {
-  watchShelf(shelves.applications);
-  watchShelf(shelves.cvs);
+  watchCollection(collections.applications);
+  watchCollection(collections.cvs);
   await expect.poll(() => activePaths.size).toBe(2);
 });
 
-afterEach(closeShelves);
+afterEach(closeCollections);
 
 test('pausing stops only the listeners of the given paths', () => {
   pauseListeners(PAUSED_PATHS);
@@ -40,8 +40,8 @@ test('pausing stops only the listeners of the given paths', () => {
 
 test('a confirmed write reaches the store while its listener is paused', () => {
   pauseListeners(PAUSED_PATHS);
-  showConfirmed([put(shelves.applications, application({ id: 'a1' }))]);
-  expect(shelfState('applications').records).toMatchObject([{ id: 'a1' }]);
+  showConfirmed([put(collections.applications, application({ id: 'a1' }))]);
+  expect(getCollectionState('applications').records).toMatchObject([{ id: 'a1' }]);
 });
 
 test('the returned function restarts the listeners', async () => {

@@ -1,24 +1,24 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { cvManuscript } from '../../../src/domain/documents/manuscripts';
-import { findDifferences } from '../../../src/domain/sent/differences';
-import { latestSent } from '../../../src/domain/sent/latestSent';
-import { copyRemovalChanges, markSentChanges } from '../../../src/domain/sent/markSent';
-import { exportChanges } from '../../../src/domain/sent/recordExport';
-import { sentCopySchema } from '../../../src/types/manuscript.types';
-import { cvOf, job, letterOf, section } from '../documents/manuscripts';
+import { createCvSnapshot } from '@/domain/documents/snapshots';
+import { findDifferences } from '@/domain/sent/differences';
+import { latestSent } from '@/domain/sent/latestSent';
+import { copyRemovalChanges, markSentChanges } from '@/domain/sent/markSent';
+import { exportChanges } from '@/domain/sent/recordExport';
+import { sentCopySchema } from '@/types/snapshot.types';
+import { cvOf, job, letterOf, section } from '../documents/snapshots';
 
 const summary = section('Summary', 'Careful analyst', { key: 'summary' });
 const work = { ...job('Analyst', ['Cut costs by 10%']), key: 'work' };
 const first = cvOf([summary, work]);
 const second = cvOf([summary, { ...work, body: '• Cut costs by 12%' }]);
-const copy = (day: number, manuscript) => ({
+const copy = (day: number, snapshot) => ({
   id: `day${day}`,
   exportedAt: `2027-03-0${day}T09:00:00.000Z`,
-  manuscript,
+  snapshot,
 });
-const frozenBy = (manuscript, copies) =>
-  exportChanges({ ...copy(9, manuscript), application: { id: 'a', copies } });
+const frozenBy = (snapshot, copies) =>
+  exportChanges({ ...copy(9, snapshot), application: { id: 'a', copies } });
 
 describe('an export', () => {
   it('dates a CV that has no application, and freezes nothing', () => {
@@ -29,7 +29,10 @@ describe('an export', () => {
 
   it('freezes what was printed, without hidden sections or the rest of the profile', () => {
     const cv = { ...first, sections: [summary, { ...work, hidden: true }] };
-    const [change] = frozenBy(cvManuscript(cv, { name: 'Ada', links: [], summary: 'Unused' }), []);
+    const [change] = frozenBy(
+      createCvSnapshot(cv, { name: 'Ada', links: [], summary: 'Unused' }),
+      [],
+    );
 
     expect(change.path).toBe('applications/a/sent');
     expect(v.is(sentCopySchema, change.record)).toBe(true);

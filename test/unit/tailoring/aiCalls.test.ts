@@ -1,8 +1,8 @@
 import { expect, it, vi } from 'vitest';
-import { requestRun } from '../../../src/services/ai/aiCalls';
-import { callServer } from '../../../src/services/firebase/callServer';
+import { requestRun } from '@/services/ai/aiCalls';
+import { callServer } from '@/services/firebase/callServer';
 
-vi.mock('../../../src/services/firebase/callServer', () => ({ callServer: vi.fn() }));
+vi.mock('@/services/firebase/callServer', () => ({ callServer: vi.fn() }));
 
 const REQUEST = { action: 'tailor', runId: 'run', cvId: 'cv', mode: 'guided' };
 const TIMEOUT_ERROR = { code: 'functions/deadline-exceeded' };

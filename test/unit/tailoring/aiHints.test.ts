@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { currentAiHints } from '../../../src/domain/tailoring/aiHints';
+import { currentAiHints } from '@/domain/tailoring/aiHints';
 
 const stored = [{ id: 'r1', requirement: 'SQL', evidenceIds: ['a', 'b'], hint: 'Name a report.' }];
 const row = {

@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { created } from '../../../src/domain/records/changes';
-import {
-  buildDecisionChanges,
-  discardChanges,
-  overwritesEdit,
-} from '../../../src/domain/tailoring/decisions';
-import { selectAcceptableReorderings } from '../../../src/domain/tailoring/reorderings';
-import { reviewOf } from '../../../src/domain/tailoring/review';
-import { runRemovalChanges } from '../../../src/domain/tailoring/runRemoval';
+import { created } from '@/domain/records/changes';
+import { buildDecisionChanges, discardChanges, overwritesEdit } from '@/domain/tailoring/decisions';
+import { selectAcceptableReorderings } from '@/domain/tailoring/reorderings';
+import { reviewOf } from '@/domain/tailoring/review';
+import { runRemovalChanges } from '@/domain/tailoring/runRemoval';
 
 const run = {
   id: 'run',

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isReordering } from '../../../src/domain/tailoring/isReordering';
+import { isReordering } from '@/domain/tailoring/isReordering';
 
 it.each([
   ['reordered bullets', 'job', '• One\n• Two', '• Two\n• One', true],

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { predictsOutcome } from '../../../src/domain/tailoring/predictions';
+import { predictsOutcome } from '@/domain/tailoring/predictions';
 
 it.each([
   'You have a good chance.',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getExportBlockReason, getReviewStatus } from '../../../src/domain/tailoring/reviewStatus';
-import { runProgress } from '../../../src/domain/tailoring/runProgress';
+import { getExportBlockReason, getReviewStatus } from '@/domain/tailoring/reviewStatus';
+import { runProgress } from '@/domain/tailoring/runProgress';
 
 const PENDING = { runId: 'run', mode: 'light' };
 const FAILED = { ...PENDING, problem: { reason: 'timeout' } };

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createGuard } from '../../../src/domain/guard/checkSuggestion';
-import { created } from '../../../src/domain/records/changes';
-import { screenRewrites } from '../../../src/domain/tailoring/screenRewrites';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import { created } from '@/domain/records/changes';
+import { screenRewrites } from '@/domain/tailoring/screenRewrites';
 
 const guard = createGuard({
   evidence: [

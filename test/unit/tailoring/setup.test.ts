@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getModeAvailability, resolveMethod } from '../../../src/domain/tailoring/methods';
-import { listCvSources } from '../../../src/domain/tailoring/sources';
+import { getModeAvailability, resolveMethod } from '@/domain/tailoring/methods';
+import { listCvSources } from '@/domain/tailoring/sources';
 
 const createAllowance = (aiFeatures, left = 1) => ({ plan: { aiFeatures }, left });
 

@@ -7,18 +7,18 @@ import {
   editRow,
   isSameFile,
   previewDraftSchema,
-} from '../../../src/domain/importing/tracker/previewDraft';
+} from '@/domain/importing/tracker/previewDraft';
 import {
   describeIncompleteRows,
   getDefaultableFields,
   isRowSelected,
-} from '../../../src/domain/importing/tracker/previewRows';
-import { getYearEndOptions } from '../../../src/domain/importing/tracker/questions';
+} from '@/domain/importing/tracker/previewRows';
+import { getYearEndOptions } from '@/domain/importing/tracker/questions';
 import {
   getChangedValues,
   getRowFormValues,
   rowFormSchema,
-} from '../../../src/domain/importing/tracker/rowForm';
+} from '@/domain/importing/tracker/rowForm';
 import { preview, rowWith } from './importing';
 
 const COLUMNS = [

@@ -1,8 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
-import { openTracker } from '../../../src/domain/importing/tracker/openTracker';
-import { buildPreviewRows } from '../../../src/domain/importing/tracker/previewRows';
-import { getOpenQuestions } from '../../../src/domain/importing/tracker/questions';
+import { openTracker } from '@/domain/importing/tracker/openTracker';
+import { buildPreviewRows } from '@/domain/importing/tracker/previewRows';
+import { getOpenQuestions } from '@/domain/importing/tracker/questions';
 
 export const TODAY = '2027-01-07';
 

@@ -3,11 +3,11 @@ import Papa from 'papaparse';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { createWorkbook } from '../../../dev/bench/records/workbook';
-import { CSV_COLUMNS } from '../../../src/domain/backup/csvColumns';
-import { ImportError } from '../../../src/domain/importing/files/importError';
-import { canImport } from '../../../src/domain/importing/tracker/previewRows';
-import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
-import { shelves } from '../../../src/domain/records/shelves';
+import { CSV_COLUMNS } from '@/domain/backup/csvColumns';
+import { ImportError } from '@/domain/importing/files/importError';
+import { canImport } from '@/domain/importing/tracker/previewRows';
+import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
+import { collections } from '@/domain/records/collections';
 import { preview } from './importing';
 
 const RUNS = { seed: 2027, numRuns: 300 };
@@ -75,7 +75,7 @@ test('whatever the cells hold, a row that can be ticked saves only valid records
         savedRows += 1;
         for (const { path, record } of buildRowChanges(row, new Date())) {
           const [, , name] = path.split('/');
-          const { schema } = name ? shelves[name](row.id) : shelves.applications;
+          const { schema } = name ? collections[name](row.id) : collections.applications;
           expect(v.parse(schema, record)).toEqual(record);
         }
       }

@@ -1,9 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import {
-  describeDuplicate,
-  describeInvalidFields,
-} from '../../../src/domain/importing/tracker/previewRows';
-import { buildRowChanges } from '../../../src/domain/importing/tracker/rowChanges';
+import { describeDuplicate, describeInvalidFields } from '@/domain/importing/tracker/previewRows';
+import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
 import { preview, recordsIn, rowWith } from './importing';
 
 const SHEET = `Company,Job Title,Status,Date Applied,Link

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { formatStatusQuestion } from '../../../src/domain/importing/tracker/questions';
+import { formatStatusQuestion } from '@/domain/importing/tracker/questions';
 import { preview, rowWith } from './importing';
 
 const APPLIED_CELLS = { 'Date applied': '2026-03-01' };

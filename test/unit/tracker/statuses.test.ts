@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { describeUnknownStatuses } from '../../../src/domain/importing/tracker/questions';
-import { recogniseStatus } from '../../../src/domain/importing/tracker/statusWords';
+import { describeUnknownStatuses } from '@/domain/importing/tracker/questions';
+import { recogniseStatus } from '@/domain/importing/tracker/statusWords';
 import { preview, rowWith } from './importing';
 
 const WORDS = {

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { dateOf, dayOf, daysAfter, daysBetween, formatDay, isDay } from '../../../src/utils/days';
+import { dateOf, dayOf, daysAfter, daysBetween, formatDay, isDay } from '@/utils/days';
 
 test.each(['2027-02-29', '2027-13-01', '2027-3-1', ''])('%j is not a day', (input) => {
   expect(isDay(input)).toBe(false);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { completeLink, isWebLink } from '../../../src/utils/links';
+import { completeLink, isWebLink } from '@/utils/links';
 
 test.each([
   ['example.com/jobs', 'https://example.com/jobs'],

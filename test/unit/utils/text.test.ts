@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { truncateText } from '../../../src/utils/text';
+import { truncateText } from '@/utils/text';
 
 test('truncateText leaves text of the maximum length unchanged', () => {
   expect(truncateText('SQL', 3)).toBe('SQL');

@@ -1,3 +1,3 @@
-import { createLazyRoute } from '../../../../src/components/shell/createLazyRoute';
+import { createLazyRoute } from '@/components/shell/createLazyRoute';
 
 export default createLazyRoute('InterviewNotesScreen');

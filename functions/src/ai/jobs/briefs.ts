@@ -1,6 +1,6 @@
-import { evidenceSubtitle, evidenceTitle } from '../../../../src/domain/evidence/describe';
-import type { CvSection } from '../../../../src/types/cv.types';
-import type { Evidence } from '../../../../src/types/evidence.types';
+import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
+import type { CvSection } from '@/types/cv.types';
+import type { Evidence } from '@/types/evidence.types';
 import type { EvidenceBrief, SectionBrief } from '../model/aiModel';
 
 function placed(title: string, organisation: string): string {

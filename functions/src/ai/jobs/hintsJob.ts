@@ -1,13 +1,13 @@
 import * as v from 'valibot';
-import { assessFit } from '../../../../src/domain/fit/assessFit';
-import { createGuard } from '../../../../src/domain/guard/checkSuggestion';
-import type { Guard } from '../../../../src/domain/guard/checkSuggestion';
-import { put, remove } from '../../../../src/domain/records/changes';
-import { MAIN, shelves } from '../../../../src/domain/records/shelves';
-import { wantsHint } from '../../../../src/domain/tailoring/aiHints';
-import { predictsOutcome } from '../../../../src/domain/tailoring/predictions';
-import type { RunRequest } from '../../../../src/types/ai.types';
-import type { AiHint } from '../../../../src/types/tailoring.types';
+import { assessFit } from '@/domain/fit/assessFit';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import type { Guard } from '@/domain/guard/checkSuggestion';
+import { put, remove } from '@/domain/records/changes';
+import { MAIN, collections } from '@/domain/records/collections';
+import { wantsHint } from '@/domain/tailoring/aiHints';
+import { predictsOutcome } from '@/domain/tailoring/predictions';
+import type { RunRequest } from '@/types/ai.types';
+import type { AiHint } from '@/types/tailoring.types';
 import { byRef, evidenceBriefs } from './briefs';
 import type { Job } from './job';
 
@@ -24,18 +24,19 @@ function isShowable({ requirement, hint }: AiHint, guard: Guard): boolean {
 
 /** Stores hints and nothing else: a row's label always comes from the keyword rule. */
 export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refineHints' }): Job {
-  const shelf = shelves.aiHints(applicationId);
+  const collection = collections.aiHints(applicationId);
   return {
     runId,
     feature: 'assess',
-    hasSubject: async (records) => Boolean(await records.one(shelves.applications, applicationId)),
+    hasSubject: async (records) =>
+      Boolean(await records.one(collections.applications, applicationId)),
 
     async perform(records, ask) {
       const [application, evidence, profile, earlier] = await Promise.all([
-        records.one(shelves.applications, applicationId),
-        records.all(shelves.evidence),
-        records.one(shelves.profile, MAIN),
-        records.all(shelf),
+        records.one(collections.applications, applicationId),
+        records.all(collections.evidence),
+        records.one(collections.profile, MAIN),
+        records.all(collection),
       ]);
       if (!application) return { failure: 'missing' };
 
@@ -70,8 +71,8 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       const outdated = earlier.filter(({ id }) => !hints.some((hint) => hint.id === id));
       return {
         changes: [
-          ...outdated.map(({ id }) => remove(shelf, id)),
-          ...hints.map((hint) => put(shelf, hint)),
+          ...outdated.map(({ id }) => remove(collection, id)),
+          ...hints.map((hint) => put(collection, hint)),
         ],
       };
     },

@@ -1,7 +1,7 @@
-import type { AiFeature } from '../../../../src/types/account.types';
-import type { AiFailure } from '../../../../src/types/ai.types';
-import type { Change } from '../../../../src/types/records.types';
-import type { LeftOut, TailorRun } from '../../../../src/types/tailoring.types';
+import type { AiFeature } from '@/types/account.types';
+import type { AiFailure } from '@/types/ai.types';
+import type { Change } from '@/types/records.types';
+import type { LeftOut, TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { AskModel } from '../model/askModel';
 

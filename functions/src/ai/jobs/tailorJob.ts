@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { createGuard } from '../../../../src/domain/guard/checkSuggestion';
-import { put } from '../../../../src/domain/records/changes';
-import { MAIN, shelves } from '../../../../src/domain/records/shelves';
-import { screenRewrites } from '../../../../src/domain/tailoring/screenRewrites';
-import type { RunRequest } from '../../../../src/types/ai.types';
-import { CV_LIMITS } from '../../../../src/types/cv.types';
-import { freeText } from '../../../../src/types/fields.types';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import { put } from '@/domain/records/changes';
+import { MAIN, collections } from '@/domain/records/collections';
+import { screenRewrites } from '@/domain/tailoring/screenRewrites';
+import type { RunRequest } from '@/types/ai.types';
+import { CV_LIMITS } from '@/types/cv.types';
+import { freeText } from '@/types/fields.types';
 import { byRef, evidenceBriefs, sectionBrief } from './briefs';
 import type { Job } from './job';
 
@@ -19,16 +19,16 @@ export function tailorJob({ runId, cvId, mode }: RunRequest & { action: 'tailor'
     feature: mode,
     tailoring: { cvId, mode },
     // Suggestions are only ever made for a tailored copy, so a base CV cannot change by them.
-    hasSubject: async (records) => (await records.one(shelves.cvs, cvId))?.kind === 'tailored',
+    hasSubject: async (records) => (await records.one(collections.cvs, cvId))?.kind === 'tailored',
 
     async perform(records, ask) {
-      const cv = await records.one(shelves.cvs, cvId);
+      const cv = await records.one(collections.cvs, cvId);
       if (!cv?.applicationId) return { failure: 'missing' };
       const [application, posting, evidence, profile] = await Promise.all([
-        records.one(shelves.applications, cv.applicationId),
-        records.one(shelves.posting(cv.applicationId), MAIN),
-        records.all(shelves.evidence),
-        records.one(shelves.profile, MAIN),
+        records.one(collections.applications, cv.applicationId),
+        records.one(collections.posting(cv.applicationId), MAIN),
+        records.all(collections.evidence),
+        records.one(collections.profile, MAIN),
       ]);
       if (!application) return { failure: 'missing' };
 
@@ -63,7 +63,10 @@ export function tailorJob({ runId, cvId, mode }: RunRequest & { action: 'tailor'
       const { suggestions, leftOut } = screenRewrites(rewrites, mode, guard);
 
       if (suggestions.length > 0) {
-        return { leftOut, changes: suggestions.map((one) => put(shelves.suggestions(runId), one)) };
+        return {
+          leftOut,
+          changes: suggestions.map((one) => put(collections.suggestions(runId), one)),
+        };
       }
       const wasSound = leftOut.length === 0 && rewrites.length === bodies.size;
       return { leftOut, failure: wasSound ? 'nothingToSuggest' : 'unusable' };

@@ -1,7 +1,7 @@
-import type { AiFailure, TailorMode } from '../../../../src/types/ai.types';
-import type { CvSection } from '../../../../src/types/cv.types';
-import type { EvidenceKind } from '../../../../src/types/evidence.types';
-import type { Coverage } from '../../../../src/types/fit.types';
+import type { AiFailure, TailorMode } from '@/types/ai.types';
+import type { CvSection } from '@/types/cv.types';
+import type { EvidenceKind } from '@/types/evidence.types';
+import type { Coverage } from '@/types/fit.types';
 
 export interface RoleBrief {
   title: string;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Profile } from '../../../../src/types/profile.types';
+import type { Profile } from '@/types/profile.types';
 import { RunError } from './aiModel';
 import type { AiModel, Brief } from './aiModel';
 import { createPrivacyMask } from './privacyMask';

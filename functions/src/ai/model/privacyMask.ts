@@ -1,4 +1,4 @@
-import type { Profile } from '../../../../src/types/profile.types';
+import type { Profile } from '@/types/profile.types';
 
 interface PrivacyMask {
   hide: <Value>(value: Value) => Value;

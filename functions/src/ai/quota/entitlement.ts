@@ -1,10 +1,10 @@
-import { allowanceOf, periodOf, planBarrier } from '../../../../src/domain/plan/allowance';
-import type { Allowance } from '../../../../src/domain/plan/allowance';
-import { put } from '../../../../src/domain/records/changes';
-import { shelves } from '../../../../src/domain/records/shelves';
-import type { AiFeature } from '../../../../src/types/account.types';
-import type { AiFailure, AiRefusal } from '../../../../src/types/ai.types';
-import type { Change } from '../../../../src/types/records.types';
+import { allowanceOf, periodOf, planBarrier } from '@/domain/plan/allowance';
+import type { Allowance } from '@/domain/plan/allowance';
+import { put } from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
+import type { AiFeature } from '@/types/account.types';
+import type { AiFailure, AiRefusal } from '@/types/ai.types';
+import type { Change } from '@/types/records.types';
 import type { UserRecords } from '../../userRecords';
 
 type Entitlement =
@@ -17,19 +17,19 @@ export async function readEntitlement(
   feature: AiFeature,
   now: Date,
 ): Promise<Entitlement> {
-  const account = await records.one(shelves.account(records.userId), records.userId);
+  const account = await records.one(collections.account(records.userId), records.userId);
   if (!account) return { refusal: { reason: 'noAccount' } };
-  const plan = await records.one(shelves.plan(account.planId), account.planId);
+  const plan = await records.one(collections.plan(account.planId), account.planId);
   if (!plan) return { refusal: { reason: 'notInPlan' } };
 
   const { periodStart, resetDate } = periodOf(plan, now);
   if (!account.aiConsent) return { refusal: { reason: 'noConsent', resetDate } };
 
-  const usage = await records.one(shelves.usage, periodStart);
+  const usage = await records.one(collections.usage, periodStart);
   const allowance = allowanceOf(plan, usage ? [usage] : [], now);
   const refusal = planBarrier({ ...allowance, plan }, feature);
   if (refusal) return { refusal };
 
-  const charge = put(shelves.usage, { id: periodStart, periodStart, runs: allowance.used + 1 });
+  const charge = put(collections.usage, { id: periodStart, periodStart, runs: allowance.used + 1 });
   return { allowance, charge };
 }

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { put } from '../../../../src/domain/records/changes';
-import { MAIN } from '../../../../src/domain/records/shelves';
-import { AI_WAITS_MS, aiOutcomeSchema } from '../../../../src/types/ai.types';
-import type { AiOutcome } from '../../../../src/types/ai.types';
-import type { Change } from '../../../../src/types/records.types';
+import { put } from '@/domain/records/changes';
+import { MAIN } from '@/domain/records/collections';
+import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
+import type { AiOutcome } from '@/types/ai.types';
+import type { Change } from '@/types/records.types';
 import type { UserRecords } from '../../userRecords';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -18,15 +18,15 @@ const attemptSchema = v.object({
 });
 export type Attempt = v.InferOutput<typeof attemptSchema>;
 
-/** No rule opens this shelf to a client, so deleting a failed run does not reset the count. */
-const ledgerShelf = {
+/** No rule opens this collection to a client, so deleting a failed run does not reset the count. */
+const ledgerCollection = {
   path: 'aiLedger',
   schema: v.object({ id: v.string(), attempts: v.array(attemptSchema) }),
 };
 
 /** The last day's attempts. A hold that outlived its time, as after a crash, reads as timed out. */
 export async function readAttempts(records: UserRecords, now: number): Promise<Attempt[]> {
-  const ledger = await records.one(ledgerShelf, MAIN);
+  const ledger = await records.one(ledgerCollection, MAIN);
   return (ledger?.attempts ?? [])
     .filter(({ startedAt }) => now - startedAt < DAY_MS)
     .map((attempt) =>
@@ -38,7 +38,7 @@ export async function readAttempts(records: UserRecords, now: number): Promise<A
 
 export function recordAttempt(attempts: readonly Attempt[], attempt: Attempt): Change {
   const others = attempts.filter(({ runId }) => runId !== attempt.runId);
-  return put(ledgerShelf, { id: MAIN, attempts: [...others, attempt] });
+  return put(ledgerCollection, { id: MAIN, attempts: [...others, attempt] });
 }
 
 export function countHolds(attempts: readonly Attempt[]): number {

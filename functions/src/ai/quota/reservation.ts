@@ -1,8 +1,8 @@
-import { put, remove } from '../../../../src/domain/records/changes';
-import { shelves } from '../../../../src/domain/records/shelves';
-import type { AiFailure, AiOutcome, AiRefusal } from '../../../../src/types/ai.types';
-import type { Change } from '../../../../src/types/records.types';
-import type { TailorRun } from '../../../../src/types/tailoring.types';
+import { put, remove } from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
+import type { AiFailure, AiOutcome, AiRefusal } from '@/types/ai.types';
+import type { Change } from '@/types/records.types';
+import type { TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job, JobResult } from '../jobs/job';
 import { readEntitlement } from './entitlement';
@@ -26,7 +26,7 @@ interface Standing {
 async function readStanding(records: UserRecords, runId: string, now: number): Promise<Standing> {
   const [attempts, run] = await Promise.all([
     readAttempts(records, now),
-    records.one(shelves.tailorRuns, runId),
+    records.one(collections.tailorRuns, runId),
   ]);
   return { attempts, attempt: attempts.find((attempt) => attempt.runId === runId), run };
 }
@@ -41,7 +41,7 @@ function failed(failure: AiFailure): AiOutcome {
 
 function end({ attempts, attempt, run }: Standing, outcome: AiOutcome): Step<AiOutcome> {
   const changes = attempt ? [recordAttempt(attempts, { ...attempt, outcome })] : [];
-  if (run?.state === 'pending') changes.push(put(shelves.tailorRuns, { ...run, ...outcome }));
+  if (run?.state === 'pending') changes.push(put(collections.tailorRuns, { ...run, ...outcome }));
   return { changes, result: outcome };
 }
 
@@ -82,7 +82,7 @@ export async function reserve(
   if (job.tailoring) {
     const createdAt = new Date(now).toISOString();
     changes.push(
-      put(shelves.tailorRuns, { id: job.runId, ...job.tailoring, ...outcome, createdAt }),
+      put(collections.tailorRuns, { id: job.runId, ...job.tailoring, ...outcome, createdAt }),
     );
   }
   return { changes, result: { state: 'held' } };
@@ -107,7 +107,7 @@ export async function settle(
 
   if (!hasSubject) {
     const step = end({ ...standing, run: undefined }, failed('missing'));
-    return { ...step, changes: [...step.changes, remove(shelves.tailorRuns, job.runId)] };
+    return { ...step, changes: [...step.changes, remove(collections.tailorRuns, job.runId)] };
   }
   if (entitlement.refusal) return end(standing, failed(entitlement.refusal.reason));
 

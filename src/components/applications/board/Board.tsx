@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { moveKind } from '../../../domain/applications/statusMoves';
-import { useOffline } from '../../../hooks/useOffline';
-import { space } from '../../../styles/metrics';
-import { STATUSES, type Application, type Status } from '../../../types/application.types';
+import { moveKind } from '@/domain/applications/statusMoves';
+import { useOffline } from '@/hooks/useOffline';
+import { space } from '@/styles/metrics';
+import { STATUSES, type Application, type Status } from '@/types/application.types';
 import { NoResults } from '../list/NoResults';
 import { RoleCard } from '../list/RoleCard';
 import type { TrackerViewProps } from '../list/trackerView.types';

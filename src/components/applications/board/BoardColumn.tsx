@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import { FAB_CLEARANCE, radius, space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Application, Status } from '../../../types/application.types';
-import { VirtualList } from '../../layout/VirtualList';
-import { Muted } from '../../layout/Muted';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { FAB_CLEARANCE, radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Application, Status } from '@/types/application.types';
+import { VirtualList } from '../../scrolling/VirtualList';
+import { Muted } from '../../display/Muted';
 import { GroupHeading } from '../list/GroupHeading';
 import { STATUS_STYLES } from '../status/statusStyles';
 import { DropZone } from './dragAndDrop';

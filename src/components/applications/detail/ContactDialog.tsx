@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { contactFormSchema } from '../../../domain/applications/dialogForms';
-import { buildFieldChanges, upsertItem, removeItem } from '../../../domain/applications/edits';
-import { useEditor } from '../../../hooks/useEditor';
-import { useNewRecord } from '../../../hooks/useNewRecord';
-import type { Application } from '../../../types/application.types';
+import { contactFormSchema } from '@/domain/applications/dialogForms';
+import { buildFieldChanges, upsertItem, removeItem } from '@/domain/applications/edits';
+import { useEditor } from '@/hooks/useEditor';
+import { useNewRecord } from '@/hooks/useNewRecord';
+import type { Application } from '@/types/application.types';
 import { FormDialog } from '../../forms/FormDialog';
 import { KEYBOARDS } from '../../forms/keyboards';
 import { getNextFieldProps } from '../../forms/nextField';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { buildTelUri, buildMailtoUri } from '../../../domain/applications/contactLinks';
-import { openUri } from '../../../hooks/applications/externalActions';
-import { useOffline } from '../../../hooks/useOffline';
-import type { Contact } from '../../../types/application.types';
-import { IconButton } from '../../layout/IconButton';
-import { Row } from '../../layout/Row';
+import { buildTelUri, buildMailtoUri } from '@/domain/applications/contactLinks';
+import { openUri } from '@/hooks/applications/externalActions';
+import { useOffline } from '@/hooks/useOffline';
+import type { Contact } from '@/types/application.types';
+import { IconButton } from '../../controls/IconButton';
+import { Row } from '../../controls/Row';
 import { DetailRow } from './DetailRow';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useOffline } from '../../../hooks/useOffline';
-import { APPLICATION_LIMITS, type Application } from '../../../types/application.types';
-import { Button } from '../../layout/Button';
-import { Muted } from '../../layout/Muted';
+import { useOffline } from '@/hooks/useOffline';
+import { APPLICATION_LIMITS, type Application } from '@/types/application.types';
+import { Button } from '../../controls/Button';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { ContactDialog } from './ContactDialog';
 import { ContactRow } from './ContactRow';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { confirm } from '../../../hooks/feedback';
-import type { EditorState } from '../../../hooks/useEditor';
-import { useSave, type Writes } from '../../../hooks/useSave';
-import { Button } from '../../layout/Button';
+import { confirm } from '@/hooks/feedback';
+import type { EditorState } from '@/hooks/useEditor';
+import { useSave, type Writes } from '@/hooks/useSave';
+import { Button } from '../../controls/Button';
 
 interface Props {
   recordLabel: string;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import type { Application } from '../../../types/application.types';
-import { space } from '../../../styles/metrics';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import type { Application } from '@/types/application.types';
+import { space } from '@/styles/metrics';
 import { SentCopies } from '../../sent/SentCopies';
 import { MoveDialog } from '../status/MoveDialog';
 import { NextStepsPanel } from '../steps/NextStepsPanel';

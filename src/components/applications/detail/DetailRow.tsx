@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { arrange } from '../../../styles/arrange';
-import { radius, space, TOUCH_TARGET } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import { Touchable } from '../../layout/Touchable';
+import { arrange } from '@/styles/arrange';
+import { radius, space, TOUCH_TARGET } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import { Touchable } from '../../controls/Touchable';
 
 interface Props {
   icon: string;

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useApplication } from '../../../hooks/applications/useApplication';
-import { useDeleteApplication } from '../../../hooks/applications/useDeleteApplication';
-import { useWindowClass } from '../../../hooks/useWindowClass';
-import { IconButton } from '../../layout/IconButton';
+import { useApplication } from '@/hooks/applications/useApplication';
+import { useDeleteApplication } from '@/hooks/applications/useDeleteApplication';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { IconButton } from '../../controls/IconButton';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { Screen } from '../../layout/Screen';
 import { DetailPanels } from './DetailPanels';

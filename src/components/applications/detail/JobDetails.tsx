@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { formatLinkHost } from '../../../domain/applications/linkLabels';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { MAIN, shelves } from '../../../domain/records/shelves';
-import { openWebLink } from '../../../hooks/applications/externalActions';
-import { useToday } from '../../../hooks/applications/useToday';
-import { useRecord, useRecords } from '../../../hooks/useRecords';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Application } from '../../../types/application.types';
-import { formatDay } from '../../../utils/days';
-import { Accordion } from '../../layout/Accordion';
-import { Heading } from '../../layout/Heading';
-import { Muted } from '../../layout/Muted';
+import { formatLinkHost } from '@/domain/applications/linkLabels';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { MAIN, collections } from '@/domain/records/collections';
+import { openWebLink } from '@/hooks/applications/externalActions';
+import { useToday } from '@/hooks/applications/useToday';
+import { useRecord, useRecords } from '@/hooks/useRecords';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Application } from '@/types/application.types';
+import { formatDay } from '@/utils/days';
+import { Accordion } from '../../controls/Accordion';
+import { Heading } from '../../display/Heading';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { StatusChip } from '../status/StatusChip';
 import { StepLine } from '../steps/StepLine';
@@ -32,8 +32,8 @@ interface Props {
  * so it waits for the timeline in order not to delay the visible panels.
  */
 function usePostingPrefetch(applicationId: string): void {
-  const events = useRecords(shelves.events(applicationId));
-  useRecords(events.state === 'ready' ? shelves.posting(applicationId) : undefined);
+  const events = useRecords(collections.events(applicationId));
+  useRecords(events.state === 'ready' ? collections.posting(applicationId) : undefined);
 }
 
 export function JobDetails({ application, onMove }: Props): ReactElement {
@@ -97,7 +97,7 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
 }
 
 function PostingText({ applicationId }: { applicationId: string }): ReactElement {
-  const posting = useRecord(shelves.posting(applicationId), MAIN);
+  const posting = useRecord(collections.posting(applicationId), MAIN);
   return (
     <PanelContent from={posting}>
       {(loaded) =>

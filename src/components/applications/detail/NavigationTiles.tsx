@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../styles/metrics';
-import { Tile } from '../../layout/Tile';
+import { space } from '@/styles/metrics';
+import { Tile } from '../../controls/Tile';
 
 /** Keyed by the route segment under `/applications/[id]`. */
 const TILES = {

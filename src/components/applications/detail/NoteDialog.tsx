@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { noteFormSchema } from '../../../domain/applications/dialogForms';
-import { put, remove, upserted } from '../../../domain/records/changes';
-import { shelves } from '../../../domain/records/shelves';
-import { useEditor } from '../../../hooks/useEditor';
-import { useNewRecord } from '../../../hooks/useNewRecord';
-import { useRecord } from '../../../hooks/useRecords';
+import { noteFormSchema } from '@/domain/applications/dialogForms';
+import { put, remove, upserted } from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
+import { useEditor } from '@/hooks/useEditor';
+import { useNewRecord } from '@/hooks/useNewRecord';
+import { useRecord } from '@/hooks/useRecords';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
 import { DeleteButton } from './DeleteButton';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElement {
-  const noteCollection = shelves.notes(applicationId);
+  const noteCollection = collections.notes(applicationId);
   const draftKey = `note:${applicationId}:${noteId ?? 'new'}`;
   const newRecord = useNewRecord(draftKey);
   const id = noteId ?? newRecord.id;

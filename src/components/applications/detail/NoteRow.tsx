@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useOffline } from '../../../hooks/useOffline';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import type { Note } from '../../../types/application.types';
-import { dayOf, formatDay } from '../../../utils/days';
-import { Button } from '../../layout/Button';
-import { IconButton } from '../../layout/IconButton';
-import { Muted } from '../../layout/Muted';
+import { useOffline } from '@/hooks/useOffline';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import type { Note } from '@/types/application.types';
+import { dayOf, formatDay } from '@/utils/days';
+import { Button } from '../../controls/Button';
+import { IconButton } from '../../controls/IconButton';
+import { Muted } from '../../display/Muted';
 
 interface Props {
   note: Note;

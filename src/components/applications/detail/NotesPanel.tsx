@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { compareText } from '../../../domain/applications/compareText';
-import { shelves } from '../../../domain/records/shelves';
-import { useOffline } from '../../../hooks/useOffline';
-import { useRecords } from '../../../hooks/useRecords';
-import type { Note } from '../../../types/application.types';
-import { Button } from '../../layout/Button';
-import { Muted } from '../../layout/Muted';
+import { compareText } from '@/domain/applications/compareText';
+import { collections } from '@/domain/records/collections';
+import { useOffline } from '@/hooks/useOffline';
+import { useRecords } from '@/hooks/useRecords';
+import type { Note } from '@/types/application.types';
+import { Button } from '../../controls/Button';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { NoteDialog } from './NoteDialog';
 import { NoteRow } from './NoteRow';
@@ -18,7 +18,7 @@ interface Props {
 const COLLAPSED_NOTE_COUNT = 3;
 
 export function NotesPanel({ applicationId }: Props): ReactElement {
-  const notes = useRecords(shelves.notes(applicationId));
+  const notes = useRecords(collections.notes(applicationId));
   const offline = useOffline();
   const [dialogProps, setDialogProps] = useState<{ noteId?: string }>();
   return (

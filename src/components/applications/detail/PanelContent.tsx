@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { arrange } from '../../../styles/arrange';
-import { Button } from '../../layout/Button';
-import { Loaded } from '../../layout/Loaded';
-import { Muted } from '../../layout/Muted';
+import { arrange } from '@/styles/arrange';
+import { Button } from '../../controls/Button';
+import { Loaded } from '../../display/Loaded';
+import { Muted } from '../../display/Muted';
 
 /** `Loaded` with one-line offline and failed states, which several panels can show at once. */
 export function PanelContent<Value>(props: ComponentProps<typeof Loaded<Value>>): ReactNode {

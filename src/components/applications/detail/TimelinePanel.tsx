@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { timelineOf, type TimelineEntry } from '../../../domain/applications/timeline';
-import { shelves } from '../../../domain/records/shelves';
-import { useOffline } from '../../../hooks/useOffline';
-import { useRecords } from '../../../hooks/useRecords';
-import { arrange } from '../../../styles/arrange';
-import { radius, space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Application } from '../../../types/application.types';
-import { formatDay } from '../../../utils/days';
-import { Button } from '../../layout/Button';
-import { Muted } from '../../layout/Muted';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { timelineOf, type TimelineEntry } from '@/domain/applications/timeline';
+import { collections } from '@/domain/records/collections';
+import { useOffline } from '@/hooks/useOffline';
+import { useRecords } from '@/hooks/useRecords';
+import { arrange } from '@/styles/arrange';
+import { radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Application } from '@/types/application.types';
+import { formatDay } from '@/utils/days';
+import { Button } from '../../controls/Button';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { StatusMenu } from '../status/StatusMenu';
 import { PanelContent } from './PanelContent';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function TimelinePanel({ application, onMove }: Props): ReactElement {
-  const events = useRecords(shelves.events(application.id));
+  const events = useRecords(collections.events(application.id));
   const offline = useOffline();
   const renderTrigger = (open: () => void): ReactElement => (
     <Button disabled={offline} onPress={open}>

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useNewRoleEditor } from '../../../hooks/applications/useRoleEditor';
-import { notify } from '../../../hooks/feedback';
-import { goBack } from '../../../hooks/navigation';
+import { useNewRoleEditor } from '@/hooks/applications/useRoleEditor';
+import { notify } from '@/hooks/feedback';
+import { goBack } from '@/hooks/navigation';
 import { FormScreen } from '../../forms/FormScreen';
 import { DuplicateNotice } from './DuplicateNotice';
 import { RoleFields } from './RoleFields';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { findLookalike, indexRoles } from '../../../domain/applications/duplicates';
-import { standingLabel } from '../../../domain/applications/statuses';
-import { shelves } from '../../../domain/records/shelves';
-import { useRecords } from '../../../hooks/useRecords';
-import { formatDay } from '../../../utils/days';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
+import { standingLabel } from '@/domain/applications/statuses';
+import { collections } from '@/domain/records/collections';
+import { useRecords } from '@/hooks/useRecords';
+import { formatDay } from '@/utils/days';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 import type { RoleFormProps } from './roleForm.types';
 
 interface Props extends RoleFormProps {
@@ -16,7 +16,7 @@ interface Props extends RoleFormProps {
 }
 
 export function DuplicateNotice({ form: { control }, excludedId }: Props): ReactNode {
-  const applications = useRecords(shelves.applications).value;
+  const applications = useRecords(collections.applications).value;
   const index = useMemo(
     () => indexRoles(applications?.filter(({ id }) => id !== excludedId) ?? []),
     [applications, excludedId],

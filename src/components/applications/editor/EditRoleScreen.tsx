@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MAIN, shelves } from '../../../domain/records/shelves';
-import { useApplication } from '../../../hooks/applications/useApplication';
-import { useRoleEditor } from '../../../hooks/applications/useRoleEditor';
-import { notify } from '../../../hooks/feedback';
-import { goBack } from '../../../hooks/navigation';
-import { useRecord } from '../../../hooks/useRecords';
-import type { Application, Posting } from '../../../types/application.types';
+import { MAIN, collections } from '@/domain/records/collections';
+import { useApplication } from '@/hooks/applications/useApplication';
+import { useRoleEditor } from '@/hooks/applications/useRoleEditor';
+import { notify } from '@/hooks/feedback';
+import { goBack } from '@/hooks/navigation';
+import { useRecord } from '@/hooks/useRecords';
+import type { Application, Posting } from '@/types/application.types';
 import { FormScreen } from '../../forms/FormScreen';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { RoleFields } from './RoleFields';
@@ -16,7 +16,7 @@ const TITLE = 'Edit application';
 export function EditRoleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const application = useApplication(id);
-  const posting = useRecord(application.value && shelves.posting(id), MAIN);
+  const posting = useRecord(application.value && collections.posting(id), MAIN);
   return (
     <RecordScreen
       from={posting.state === 'ready' ? application : posting}

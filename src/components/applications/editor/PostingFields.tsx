@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useRequirementProposals } from '../../../hooks/applications/useRequirementProposals';
-import { APPLICATION_LIMITS } from '../../../types/application.types';
-import { countOf } from '../../../utils/text';
+import { useRequirementProposals } from '@/hooks/applications/useRequirementProposals';
+import { APPLICATION_LIMITS } from '@/types/application.types';
+import { countOf } from '@/utils/text';
 import { TextField } from '../../forms/TextField';
 import type { RoleFormProps } from './roleForm.types';
 

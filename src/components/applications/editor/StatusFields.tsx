@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { rankOf } from '../../../domain/applications/stages';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import { STATUSES, type Status } from '../../../types/application.types';
+import { rankOf } from '@/domain/applications/stages';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { STATUSES, type Status } from '@/types/application.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { DateField } from '../../forms/DateField';
-import { Heading } from '../../layout/Heading';
+import { Heading } from '../../display/Heading';
 import { OutcomeField } from '../status/OutcomeField';
 import { FieldPair } from './FieldPair';
 import type { RoleFormProps } from './roleForm.types';

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import type { EditorResult, EditorValues } from '../../../domain/applications/editorForm';
+import type { EditorResult, EditorValues } from '@/domain/applications/editorForm';
 
 export interface RoleFormProps {
   form: UseFormReturn<EditorValues, unknown, EditorResult>;

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { shelves } from '../../../domain/records/shelves';
-import { useOffline } from '../../../hooks/useOffline';
-import { useRecords } from '../../../hooks/useRecords';
-import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
-import { Notice } from '../../layout/Notice';
-import { Spinner } from '../../layout/Spinner';
+import { collections } from '@/domain/records/collections';
+import { useOffline } from '@/hooks/useOffline';
+import { useRecords } from '@/hooks/useRecords';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../display/EmptyState';
+import { Notice } from '../../display/Notice';
+import { Spinner } from '../../display/Spinner';
 
 interface Props {
   onAdd: () => void;
@@ -15,7 +15,7 @@ interface Props {
 
 /** The first screen of a new account. It also offers the CV import while there is no evidence. */
 export function EmptyTracker({ onAdd, onImport }: Props): ReactElement {
-  const evidence = useRecords(shelves.evidence);
+  const evidence = useRecords(collections.evidence);
   const offline = useOffline();
   // Rendering the notice after the buttons would move them during a tap.
   if (evidence.state === 'loading') return <Spinner />;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Status } from '../../../types/application.types';
-import { Heading } from '../../layout/Heading';
-import { Muted } from '../../layout/Muted';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Status } from '@/types/application.types';
+import { Heading } from '../../display/Heading';
+import { Muted } from '../../display/Muted';
 import { STATUS_STYLES } from '../status/statusStyles';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildListRows, type ListRow } from '../../../domain/applications/listRows';
-import { getUpNextSteps } from '../../../domain/applications/upNext';
-import { FAB_CLEARANCE, space } from '../../../styles/metrics';
-import { STATUSES, type Application } from '../../../types/application.types';
-import { VirtualList } from '../../layout/VirtualList';
+import { buildListRows, type ListRow } from '@/domain/applications/listRows';
+import { getUpNextSteps } from '@/domain/applications/upNext';
+import { FAB_CLEARANCE, space } from '@/styles/metrics';
+import { STATUSES, type Application } from '@/types/application.types';
+import { VirtualList } from '../../scrolling/VirtualList';
 import { UpNext } from '../steps/UpNext';
 import { GroupHeading } from './GroupHeading';
 import { NoResults } from './NoResults';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
-import { Scroller } from '../../layout/Scroller';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../display/EmptyState';
+import { Scroller } from '../../scrolling/Scroller';
 
 interface Props {
   onReset: () => void;

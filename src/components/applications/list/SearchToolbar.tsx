@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SORT_LABELS, SORT_ORDERS } from '../../../domain/applications/sorting';
-import type { ApplicationSearch } from '../../../hooks/applications/useApplicationSearch';
-import { arrange } from '../../../styles/arrange';
-import { contentWidth, space } from '../../../styles/metrics';
+import { SORT_LABELS, SORT_ORDERS } from '@/domain/applications/sorting';
+import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
+import { arrange } from '@/styles/arrange';
+import { contentWidth, space } from '@/styles/metrics';
 import { SearchField } from '../../forms/SearchField';
-import { IconButton } from '../../layout/IconButton';
-import { Menu } from '../../layout/Menu';
+import { IconButton } from '../../controls/IconButton';
+import { Menu } from '../../overlays/Menu';
 
 interface Props {
   search: ApplicationSearch;

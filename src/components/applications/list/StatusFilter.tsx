@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import type { ApplicationSearch } from '../../../hooks/applications/useApplicationSearch';
-import { space } from '../../../styles/metrics';
-import { STATUSES, type Status } from '../../../types/application.types';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
+import { space } from '@/styles/metrics';
+import { STATUSES, type Status } from '@/types/application.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 
 export type StatusFilterValue = Status | 'all';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { findAdjacentId } from '../../../domain/applications/groups';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { useApplicationSearch } from '../../../hooks/applications/useApplicationSearch';
-import { useCardFocus } from '../../../hooks/applications/useCardFocus';
-import { useToday } from '../../../hooks/applications/useToday';
-import type { Application } from '../../../types/application.types';
+import { findAdjacentId } from '@/domain/applications/groups';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { useApplicationSearch } from '@/hooks/applications/useApplicationSearch';
+import { useCardFocus } from '@/hooks/applications/useCardFocus';
+import { useToday } from '@/hooks/applications/useToday';
+import type { Application } from '@/types/application.types';
 import { Board } from '../board/Board';
 import { MoveDialog } from '../status/MoveDialog';
 import { GroupedList } from './GroupedList';

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { shelves } from '../../../domain/records/shelves';
-import { useOffline } from '../../../hooks/useOffline';
-import { usePreference } from '../../../hooks/usePreference';
-import { useRecords } from '../../../hooks/useRecords';
-import { useWindowClass } from '../../../hooks/useWindowClass';
+import { collections } from '@/domain/records/collections';
+import { useOffline } from '@/hooks/useOffline';
+import { usePreference } from '@/hooks/usePreference';
+import { useRecords } from '@/hooks/useRecords';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { ChoiceChips } from '../../forms/ChoiceChips';
-import { Button } from '../../layout/Button';
-import { IconButton } from '../../layout/IconButton';
-import { Loaded } from '../../layout/Loaded';
+import { Button } from '../../controls/Button';
+import { IconButton } from '../../controls/IconButton';
+import { Loaded } from '../../display/Loaded';
 import { Screen } from '../../layout/Screen';
 import { EmptyTracker } from './EmptyTracker';
 import { Tracker } from './Tracker';
@@ -28,7 +28,7 @@ const HEADER_ACTIONS = [
 ];
 
 export function TrackerScreen(): ReactElement {
-  const applications = useRecords(shelves.applications);
+  const applications = useRecords(collections.applications);
   const offline = useOffline();
   const { wide } = useWindowClass();
   const [view, setView] = usePreference('applicationsView');

@@ -1,6 +1,6 @@
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import type { ApplicationSearch } from '../../../hooks/applications/useApplicationSearch';
-import type { CardFocus } from '../../../hooks/applications/useCardFocus';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
+import type { CardFocus } from '@/hooks/applications/useCardFocus';
 
 /** The props shared by the list view and the board view. */
 export interface TrackerViewProps {

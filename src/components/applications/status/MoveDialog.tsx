@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { moveWording } from '../../../domain/applications/moveWording';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import { moveKind, type MoveRequest } from '../../../domain/applications/statusMoves';
-import { useApplication } from '../../../hooks/applications/useApplication';
-import { useMoveEditor } from '../../../hooks/applications/useMoveEditor';
-import { notify } from '../../../hooks/feedback';
-import type { Application } from '../../../types/application.types';
+import { moveWording } from '@/domain/applications/moveWording';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { moveKind, type MoveRequest } from '@/domain/applications/statusMoves';
+import { useApplication } from '@/hooks/applications/useApplication';
+import { useMoveEditor } from '@/hooks/applications/useMoveEditor';
+import { notify } from '@/hooks/feedback';
+import type { Application } from '@/types/application.types';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
-import { Muted } from '../../layout/Muted';
-import { Notice } from '../../layout/Notice';
+import { Muted } from '../../display/Muted';
+import { Notice } from '../../display/Notice';
 import { OutcomeField } from './OutcomeField';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { OUTCOME_LABELS } from '../../../domain/applications/statuses';
-import { OUTCOMES, type Outcome } from '../../../types/application.types';
+import { OUTCOME_LABELS } from '@/domain/applications/statuses';
+import { OUTCOMES, type Outcome } from '@/types/application.types';
 import type { Bound } from '../../forms/bound.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { FieldNote } from '../../forms/FieldNote';

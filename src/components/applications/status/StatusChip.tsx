@@ -1,12 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { standingLabel } from '../../../domain/applications/statuses';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { useOffline } from '../../../hooks/useOffline';
-import { radius, TOUCH_TARGET } from '../../../styles/metrics';
-import type { Application } from '../../../types/application.types';
-import { Tag } from '../../layout/Tag';
-import { Touchable } from '../../layout/Touchable';
+import { standingLabel } from '@/domain/applications/statuses';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { useOffline } from '@/hooks/useOffline';
+import { radius, TOUCH_TARGET } from '@/styles/metrics';
+import type { Application } from '@/types/application.types';
+import { Tag } from '../../display/Tag';
+import { Touchable } from '../../controls/Touchable';
 import { STATUS_STYLES } from './statusStyles';
 import { StatusMenu } from './StatusMenu';
 

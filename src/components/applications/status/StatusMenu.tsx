@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { moveWording } from '../../../domain/applications/moveWording';
-import { movesFrom, type MoveRequest } from '../../../domain/applications/statusMoves';
-import type { Application } from '../../../types/application.types';
-import { Menu } from '../../layout/Menu';
+import { moveWording } from '@/domain/applications/moveWording';
+import { movesFrom, type MoveRequest } from '@/domain/applications/statusMoves';
+import type { Application } from '@/types/application.types';
+import { Menu } from '../../overlays/Menu';
 import { STATUS_STYLES } from './statusStyles';
 
 interface Props {

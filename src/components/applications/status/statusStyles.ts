@@ -1,5 +1,5 @@
-import type { Status } from '../../../types/application.types';
-import type { Tone } from '../../../styles/theme';
+import type { Status } from '@/types/application.types';
+import type { Tone } from '@/styles/theme';
 
 export const STATUS_STYLES: Record<Status, { tone: Tone; icon: string }> = {
   saved: { tone: 'neutral', icon: 'bookmark-outline' },

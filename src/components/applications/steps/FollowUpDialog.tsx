@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { followUpFormSchema } from '../../../domain/applications/dialogForms';
-import { buildFieldChanges } from '../../../domain/applications/edits';
-import { useEditor } from '../../../hooks/useEditor';
-import type { Application } from '../../../types/application.types';
-import { daysAfter, today } from '../../../utils/days';
+import { followUpFormSchema } from '@/domain/applications/dialogForms';
+import { buildFieldChanges } from '@/domain/applications/edits';
+import { useEditor } from '@/hooks/useEditor';
+import type { Application } from '@/types/application.types';
+import { daysAfter, today } from '@/utils/days';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';

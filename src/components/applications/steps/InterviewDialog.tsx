@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { interviewFormSchema } from '../../../domain/applications/dialogForms';
-import { buildFieldChanges, upsertItem, removeItem } from '../../../domain/applications/edits';
-import { useEditor } from '../../../hooks/useEditor';
-import { useNewRecord } from '../../../hooks/useNewRecord';
-import type { Application } from '../../../types/application.types';
+import { interviewFormSchema } from '@/domain/applications/dialogForms';
+import { buildFieldChanges, upsertItem, removeItem } from '@/domain/applications/edits';
+import { useEditor } from '@/hooks/useEditor';
+import { useNewRecord } from '@/hooks/useNewRecord';
+import type { Application } from '@/types/application.types';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { describeStep } from '../../../domain/applications/stepWording';
-import { getSummaryStep } from '../../../domain/applications/upNext';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Application } from '../../../types/application.types';
+import { describeStep } from '@/domain/applications/stepWording';
+import { getSummaryStep } from '@/domain/applications/upNext';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Application } from '@/types/application.types';
 import { getStepStyle } from './stepStyles';
 
 interface Props {

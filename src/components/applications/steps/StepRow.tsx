@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import type { NextStep } from '../../../domain/applications/nextSteps';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { describeStep } from '../../../domain/applications/stepWording';
-import { formatLinkHost } from '../../../domain/applications/linkLabels';
-import { useStepActions } from '../../../hooks/applications/useStepActions';
-import { isWebLink } from '../../../utils/links';
-import { IconButton } from '../../layout/IconButton';
-import { Menu } from '../../layout/Menu';
-import { Row } from '../../layout/Row';
+import type { NextStep } from '@/domain/applications/nextSteps';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { describeStep } from '@/domain/applications/stepWording';
+import { formatLinkHost } from '@/domain/applications/linkLabels';
+import { useStepActions } from '@/hooks/applications/useStepActions';
+import { isWebLink } from '@/utils/links';
+import { IconButton } from '../../controls/IconButton';
+import { Menu } from '../../overlays/Menu';
+import { Row } from '../../controls/Row';
 import { getStepStyle } from './stepStyles';
 
 interface Props {

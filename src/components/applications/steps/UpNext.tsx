@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { NextStep } from '../../../domain/applications/nextSteps';
-import type { MoveRequest } from '../../../domain/applications/statusMoves';
-import { countUrgentSteps } from '../../../domain/applications/upNext';
-import { space } from '../../../styles/metrics';
-import { Button } from '../../layout/Button';
+import type { NextStep } from '@/domain/applications/nextSteps';
+import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { countUrgentSteps } from '@/domain/applications/upNext';
+import { space } from '@/styles/metrics';
+import { Button } from '../../controls/Button';
 import { Panel } from '../../layout/Panel';
 import { StepRow } from './StepRow';
 

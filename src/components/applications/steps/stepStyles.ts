@@ -1,6 +1,6 @@
-import type { NextStep } from '../../../domain/applications/nextSteps';
-import { isDue } from '../../../domain/applications/stepWording';
-import type { Tone } from '../../../styles/theme';
+import type { NextStep } from '@/domain/applications/nextSteps';
+import { isDue } from '@/domain/applications/stepWording';
+import type { Tone } from '@/styles/theme';
 
 const ICONS: Record<NextStep['kind'], string> = {
   deadline: 'calendar-alert',

@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { withIds } from '../../../domain/cv/evidenceChoices';
-import { sizeProblem } from '../../../domain/cv/limits';
-import { createUnusedFilter, pullIn } from '../../../domain/cv/pullIn';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { notify } from '../../../hooks/feedback';
-import type { CvSection } from '../../../types/cv.types';
-import type { Evidence } from '../../../types/evidence.types';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { Dialog } from '../../layout/Dialog';
-import { Muted } from '../../layout/Muted';
-import { Notice } from '../../layout/Notice';
+import { withIds } from '@/domain/cv/evidenceChoices';
+import { sizeProblem } from '@/domain/cv/limits';
+import { createUnusedFilter, pullIn } from '@/domain/cv/pullIn';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { notify } from '@/hooks/feedback';
+import type { CvSection } from '@/types/cv.types';
+import type { Evidence } from '@/types/evidence.types';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { Dialog } from '../../overlays/Dialog';
+import { Muted } from '../../display/Muted';
+import { Notice } from '../../display/Notice';
 import { EvidencePicker } from '../EvidencePicker';
 
 interface Props extends SectionEditing {

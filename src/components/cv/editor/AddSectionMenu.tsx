@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { HEADINGS } from '../../../domain/cv/buildSections';
-import type { CvSection, SectionKind } from '../../../types/cv.types';
-import { Menu } from '../../layout/Menu';
+import { HEADINGS } from '@/domain/cv/buildSections';
+import type { CvSection, SectionKind } from '@/types/cv.types';
+import { Menu } from '../../overlays/Menu';
 import { HeadingDialog } from './HeadingDialog';
 import { ToolbarButton } from './ToolbarButton';
 

@@ -10,12 +10,12 @@ import {
 } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { sectionLabel } from '../../../domain/cv/describeSection';
-import { problemWith } from '../../../domain/cv/limits';
-import { useBodyInput } from '../../../hooks/cv/useBodyInput';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { radius, space } from '../../../styles/metrics';
-import { cvSectionSchema, type CvSection, type SectionKind } from '../../../types/cv.types';
+import { sectionLabel } from '@/domain/cv/describeSection';
+import { problemWith } from '@/domain/cv/limits';
+import { useBodyInput } from '@/hooks/cv/useBodyInput';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { radius, space } from '@/styles/metrics';
+import { cvSectionSchema, type CvSection, type SectionKind } from '@/types/cv.types';
 import { FieldNote } from '../../forms/FieldNote';
 import { FocusedBodyContext, type BodyFieldHandle } from './focusedBody';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { acceptCorrection, leaveCorrection, type Correction } from '../../../domain/cv/corrections';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { arrange } from '../../../styles/arrange';
-import { radius, space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
+import { acceptCorrection, leaveCorrection, type Correction } from '@/domain/cv/corrections';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { arrange } from '@/styles/arrange';
+import { radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
 import { WordDiff } from '../../diff/WordDiff';
-import { Button } from '../../layout/Button';
-import { Dialog } from '../../layout/Dialog';
-import { Heading } from '../../layout/Heading';
-import { Muted } from '../../layout/Muted';
+import { Button } from '../../controls/Button';
+import { Dialog } from '../../overlays/Dialog';
+import { Heading } from '../../display/Heading';
+import { Muted } from '../../display/Muted';
 
 interface Props extends SectionEditing {
   corrections: Correction[];

@@ -1,10 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
-import { findCorrections, type Wordings } from '../../../domain/cv/corrections';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import type { CvSection } from '../../../types/cv.types';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+import { findCorrections, type Wordings } from '@/domain/cv/corrections';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { CvSection } from '@/types/cv.types';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 import { CorrectionsDialog } from './CorrectionsDialog';
 
 interface Props extends SectionEditing {

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
-import { cvManuscript } from '../../../domain/documents/manuscripts';
-import { shelves } from '../../../domain/records/shelves';
-import type { Career } from '../../../hooks/cv/useCareer';
-import { useCvEditor } from '../../../hooks/cv/useCvEditor';
-import { useRoleChecklist } from '../../../hooks/cv/useRoleChecklist';
-import { useSettled } from '../../../hooks/documents/useSettled';
-import { useRecord } from '../../../hooks/useRecords';
-import type { Cv } from '../../../types/cv.types';
+import { createCvSnapshot } from '@/domain/documents/snapshots';
+import { collections } from '@/domain/records/collections';
+import type { Career } from '@/hooks/cv/useCareer';
+import { useCvEditor } from '@/hooks/cv/useCvEditor';
+import { useRoleChecklist } from '@/hooks/cv/useRoleChecklist';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useRecord } from '@/hooks/useRecords';
+import type { Cv } from '@/types/cv.types';
 import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { Panes, type Pane } from '../../layout/Panes';
@@ -22,10 +22,10 @@ interface Props {
 export function CvEditor({ stored, career }: Props): ReactElement {
   const editor = useCvEditor(stored);
   const { value: cv, editSections, editSettings, readOnly } = editor;
-  const application = useRecord(shelves.applications, stored.applicationId).value;
+  const application = useRecord(collections.applications, stored.applicationId).value;
 
-  const manuscript = useMemo(() => cvManuscript(cv, career.profile), [cv, career.profile]);
-  const debouncedSections = useSettled(cv.sections);
+  const snapshot = useMemo(() => createCvSnapshot(cv, career.profile), [cv, career.profile]);
+  const debouncedSections = useDebouncedValue(cv.sections);
   const rows = useRoleChecklist(application?.requirements, debouncedSections, career.evidence);
 
   const preview = (
@@ -36,7 +36,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
         editSettings={editSettings}
         disabled={readOnly}
       />
-      <DocumentPreview manuscript={manuscript} />
+      <DocumentPreview snapshot={snapshot} />
     </>
   );
   const sidePanes: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
@@ -63,7 +63,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
       subtitle={application ? `For ${application.employer}` : stored.name}
       back="/cvs"
       autosave={editor}
-      exportOptions={{ manuscript, cv: stored }}
+      exportOptions={{ snapshot, cv: stored }}
     >
       <Panes
         main={{

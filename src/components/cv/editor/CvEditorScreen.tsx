@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { shelves } from '../../../domain/records/shelves';
-import { forgetEdits } from '../../../hooks/autosave/autosavers';
-import { useCareer } from '../../../hooks/cv/useCareer';
-import { useRecord } from '../../../hooks/useRecords';
+import { collections } from '@/domain/records/collections';
+import { forgetEdits } from '@/hooks/autosave/autosavers';
+import { useCareer } from '@/hooks/cv/useCareer';
+import { useRecord } from '@/hooks/useRecords';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { CvEditor } from './CvEditor';
 
@@ -11,13 +11,13 @@ const FALLBACK_PROPS = { title: 'Edit CV', noun: 'CV', back: '/cvs' } as const;
 
 export function CvEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const cv = useRecord(shelves.cvs, id);
+  const cv = useRecord(collections.cvs, id);
   const career = useCareer();
 
   // The draft of a CV that another device deleted can never be saved.
   const isDeleted = cv.state === 'ready' && cv.value === undefined;
   useEffect(() => {
-    if (isDeleted) forgetEdits(shelves.cvs, id);
+    if (isDeleted) forgetEdits(collections.cvs, id);
   }, [isDeleted, id]);
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { problemWith } from '../../../domain/cv/limits';
-import { arrange } from '../../../styles/arrange';
-import { cvEntrySchema, type CvEntry } from '../../../types/cv.types';
+import { problemWith } from '@/domain/cv/limits';
+import { arrange } from '@/styles/arrange';
+import { cvEntrySchema, type CvEntry } from '@/types/cv.types';
 import { Input } from '../../forms/Input';
 import { TickBox } from '../../forms/TickBox';
 import { PeriodFields } from './PeriodFields';

@@ -2,11 +2,11 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { CV_LIMITS } from '../../../types/cv.types';
-import { requiredText } from '../../../types/fields.types';
+import { CV_LIMITS } from '@/types/cv.types';
+import { requiredText } from '@/types/fields.types';
 import { TextField } from '../../forms/TextField';
-import { Button } from '../../layout/Button';
-import { Dialog } from '../../layout/Dialog';
+import { Button } from '../../controls/Button';
+import { Dialog } from '../../overlays/Dialog';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { arrange } from '../../../styles/arrange';
-import { Tag } from '../../layout/Tag';
+import { arrange } from '@/styles/arrange';
+import { Tag } from '../../display/Tag';
 
 export function HiddenTag(): ReactElement {
   return (

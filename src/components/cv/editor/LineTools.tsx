@@ -1,8 +1,8 @@
 import type { MouseEvent, ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { moveLine, toggleBullet, type LineCommand } from '../../../domain/cv/lineEditing';
-import { arrange } from '../../../styles/arrange';
-import { IconButton } from '../../layout/IconButton';
+import { moveLine, toggleBullet, type LineCommand } from '@/domain/cv/lineEditing';
+import { arrange } from '@/styles/arrange';
+import { IconButton } from '../../controls/IconButton';
 import { ToolbarButton } from './ToolbarButton';
 
 interface Props {

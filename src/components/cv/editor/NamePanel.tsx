@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
-import { formatContactDetails } from '../../../domain/evidence/describe';
-import { problemWith } from '../../../domain/cv/limits';
-import type { EditSettings } from '../../../hooks/cv/useCvEditor';
-import { cvSchema } from '../../../types/cv.types';
-import type { Profile } from '../../../types/profile.types';
+import { formatContactDetails } from '@/domain/evidence/describe';
+import { problemWith } from '@/domain/cv/limits';
+import type { EditSettings } from '@/hooks/cv/useCvEditor';
+import { cvSchema } from '@/types/cv.types';
+import type { Profile } from '@/types/profile.types';
 import { Input } from '../../forms/Input';
 import { Panel } from '../../layout/Panel';
-import { Row } from '../../layout/Row';
+import { Row } from '../../controls/Row';
 
 interface Props {
   name: string;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DESIGN_TABLE, PAPER_SIZES } from '../../../domain/documents/designs';
-import type { EditSettings } from '../../../hooks/cv/useCvEditor';
-import { space } from '../../../styles/metrics';
-import { DESIGNS, PAPERS, type Design, type Paper } from '../../../types/cv.types';
+import { DESIGN_TABLE, PAPER_SIZES } from '@/domain/documents/designs';
+import type { EditSettings } from '@/hooks/cv/useCvEditor';
+import { space } from '@/styles/metrics';
+import { DESIGNS, PAPERS, type Design, type Paper } from '@/types/cv.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
-import { Menu } from '../../layout/Menu';
+import { Menu } from '../../overlays/Menu';
 import { ToolbarButton } from './ToolbarButton';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { readPeriod, type Period, type TypedPeriod } from '../../../domain/cv/period';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import type { CvEntry } from '../../../types/cv.types';
-import { formatMonth } from '../../../utils/months';
-import { sameJson } from '../../../utils/sameJson';
+import { readPeriod, type Period, type TypedPeriod } from '@/domain/cv/period';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import type { CvEntry } from '@/types/cv.types';
+import { formatMonth } from '@/utils/months';
+import { sameJson } from '@/utils/sameJson';
 import { Input } from '../../forms/Input';
 
 interface Props {

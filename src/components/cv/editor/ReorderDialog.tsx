@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { headingLabel, sectionLabel } from '../../../domain/cv/describeSection';
+import { headingLabel, sectionLabel } from '@/domain/cv/describeSection';
 import {
   groupKey,
   groupSections,
   moveGroup,
   moveSection,
   type Direction,
-} from '../../../domain/cv/outline';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { radius, space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { CvSection } from '../../../types/cv.types';
-import { Button } from '../../layout/Button';
-import { Dialog } from '../../layout/Dialog';
-import { IconButton } from '../../layout/IconButton';
+} from '@/domain/cv/outline';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { CvSection } from '@/types/cv.types';
+import { Button } from '../../controls/Button';
+import { Dialog } from '../../overlays/Dialog';
+import { IconButton } from '../../controls/IconButton';
 
 interface Props extends SectionEditing {
   sections: CvSection[];

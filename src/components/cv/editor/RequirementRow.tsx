@@ -1,18 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { ChecklistRow } from '../../../domain/cv/handTailoring';
-import { sourceOf } from '../../../domain/cv/wording';
-import { KIND_LABELS } from '../../../domain/evidence/describe';
-import { arrange } from '../../../styles/arrange';
-import { radius, space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { Evidence } from '../../../types/evidence.types';
-import { sameJson } from '../../../utils/sameJson';
+import type { ChecklistRow } from '@/domain/cv/handTailoring';
+import { sourceOf } from '@/domain/cv/wording';
+import { KIND_LABELS } from '@/domain/evidence/describe';
+import { arrange } from '@/styles/arrange';
+import { radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { Evidence } from '@/types/evidence.types';
+import { sameJson } from '@/utils/sameJson';
 import { CoverageMark } from '../../fit/CoverageMark';
 import { MatchedText } from '../../fit/MatchedText';
-import { IconButton } from '../../layout/IconButton';
-import { Muted } from '../../layout/Muted';
+import { IconButton } from '../../controls/IconButton';
+import { Muted } from '../../display/Muted';
 
 interface Props extends ChecklistRow {
   readOnly: boolean;

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import { memo, useCallback, type ReactElement } from 'react';
-import { relevantBulletsFirst, type ChecklistRow } from '../../../domain/cv/handTailoring';
-import { pullIn } from '../../../domain/cv/pullIn';
-import { KIND_LABELS } from '../../../domain/evidence/describe';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { notify } from '../../../hooks/feedback';
-import type { Application } from '../../../types/application.types';
-import type { CvSection } from '../../../types/cv.types';
-import type { Evidence } from '../../../types/evidence.types';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
-import { IconButton } from '../../layout/IconButton';
-import { Muted } from '../../layout/Muted';
+import { relevantBulletsFirst, type ChecklistRow } from '@/domain/cv/handTailoring';
+import { pullIn } from '@/domain/cv/pullIn';
+import { KIND_LABELS } from '@/domain/evidence/describe';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { notify } from '@/hooks/feedback';
+import type { Application } from '@/types/application.types';
+import type { CvSection } from '@/types/cv.types';
+import type { Evidence } from '@/types/evidence.types';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../display/EmptyState';
+import { IconButton } from '../../controls/IconButton';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
-import { PaneScroller } from '../../layout/PaneScroller';
+import { PaneScroller } from '../../scrolling/PaneScroller';
 import { RequirementRow } from './RequirementRow';
 
 interface Props extends SectionEditing {

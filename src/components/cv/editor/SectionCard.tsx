@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { headingLabel } from '../../../domain/cv/describeSection';
-import type { SectionGroup } from '../../../domain/cv/outline';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { sameJson } from '../../../utils/sameJson';
+import { headingLabel } from '@/domain/cv/describeSection';
+import type { SectionGroup } from '@/domain/cv/outline';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { sameJson } from '@/utils/sameJson';
 import { Panel } from '../../layout/Panel';
 import { BodyField } from './BodyField';
 import { EntryEditor } from './EntryEditor';

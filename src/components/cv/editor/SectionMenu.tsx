@@ -6,11 +6,11 @@ import {
   removeSections,
   updateSections,
   type SectionGroup,
-} from '../../../domain/cv/outline';
-import type { SectionEditing } from '../../../hooks/cv/useCvEditor';
-import { notify } from '../../../hooks/feedback';
-import { Menu } from '../../layout/Menu';
-import type { MenuItem } from '../../layout/MenuPopup';
+} from '@/domain/cv/outline';
+import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { notify } from '@/hooks/feedback';
+import { Menu } from '../../overlays/Menu';
+import type { MenuItem } from '../../overlays/MenuPopup';
 import { HeadingDialog } from './HeadingDialog';
 
 export interface Position {

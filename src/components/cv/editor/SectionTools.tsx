@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { CvEditing, SectionEditing } from '../../../hooks/cv/useCvEditor';
-import type { CvSection } from '../../../types/cv.types';
-import type { Evidence } from '../../../types/evidence.types';
+import type { CvEditing, SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { CvSection } from '@/types/cv.types';
+import type { Evidence } from '@/types/evidence.types';
 import { AddSectionMenu } from './AddSectionMenu';
 import { AddEvidenceDialog } from './AddEvidenceDialog';
 import { ReorderDialog } from './ReorderDialog';

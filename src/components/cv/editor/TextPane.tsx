@@ -1,19 +1,19 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupKey, groupSections } from '../../../domain/cv/outline';
-import type { Career } from '../../../hooks/cv/useCareer';
-import type { CvEditing } from '../../../hooks/cv/useCvEditor';
-import { useWindowClass } from '../../../hooks/useWindowClass';
-import { arrange } from '../../../styles/arrange';
-import { space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import type { CvSection } from '../../../types/cv.types';
+import { groupKey, groupSections } from '@/domain/cv/outline';
+import type { Career } from '@/hooks/cv/useCareer';
+import type { CvEditing } from '@/hooks/cv/useCvEditor';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import type { CvSection } from '@/types/cv.types';
 import { ReviewLink } from '../../tailoring/ReviewLink';
 import { CorrectionsNotice } from './CorrectionsNotice';
 import { FocusedBodyContext, type BodyFieldRef, type RegisterFocusedBody } from './focusedBody';
 import { LineTools } from './LineTools';
 import { NamePanel } from './NamePanel';
-import { PaneScroller } from '../../layout/PaneScroller';
+import { PaneScroller } from '../../scrolling/PaneScroller';
 import { SectionCard } from './SectionCard';
 import { SectionTools } from './SectionTools';
 

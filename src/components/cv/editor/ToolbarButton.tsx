@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { maxFontScale, radius, space, TOUCH_TARGET } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
-import { Touchable } from '../../layout/Touchable';
+import { maxFontScale, radius, space, TOUCH_TARGET } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
+import { Touchable } from '../../controls/Touchable';
 
 interface Props {
   icon: string;

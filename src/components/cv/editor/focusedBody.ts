@@ -1,5 +1,5 @@
 import { createContext, type RefObject } from 'react';
-import type { LineCommand } from '../../../domain/cv/lineEditing';
+import type { LineCommand } from '@/domain/cv/lineEditing';
 
 export interface BodyFieldHandle {
   runCommand: (command: LineCommand) => void;

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import {
-  CHOOSABLE_FIELDS,
-  FIELD_LABELS,
-  type Field,
-} from '../../../domain/importing/tracker/fields';
-import { assignColumn } from '../../../domain/importing/tracker/previewDraft';
-import { quoteText } from '../../../domain/importing/tracker/quoteText';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
+import { CHOOSABLE_FIELDS, FIELD_LABELS, type Field } from '@/domain/importing/tracker/fields';
+import { assignColumn } from '@/domain/importing/tracker/previewDraft';
+import { quoteText } from '@/domain/importing/tracker/quoteText';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
 import type { Option } from '../../forms/bound.types';
 import { Select } from '../../forms/Select';
-import { Muted } from '../../layout/Muted';
-import { PaneScroller } from '../../layout/PaneScroller';
+import { Muted } from '../../display/Muted';
+import { PaneScroller } from '../../scrolling/PaneScroller';
 
 interface Props {
   preview: TrackerPreviewState;

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import {
-  formatDateQuestions,
-  getYearEndOptions,
-} from '../../../domain/importing/tracker/questions';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
-import { arrange } from '../../../styles/arrange';
-import { today } from '../../../utils/days';
+import { formatDateQuestions, getYearEndOptions } from '@/domain/importing/tracker/questions';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { arrange } from '@/styles/arrange';
+import { today } from '@/utils/days';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { Panel } from '../../layout/Panel';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { getDefaultableFields } from '../../../domain/importing/tracker/previewRows';
-import { defaultsFormSchema } from '../../../domain/importing/tracker/rowForm';
-import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
+import { getDefaultableFields } from '@/domain/importing/tracker/previewRows';
+import { defaultsFormSchema } from '@/domain/importing/tracker/rowForm';
+import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
-import { Muted } from '../../layout/Muted';
+import { Muted } from '../../display/Muted';
 
 interface Props {
   preview: TrackerPreviewState;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { deleteTrackerDraft, readTrackerDraft } from '../../../hooks/importing/useTrackerDraft';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+import { deleteTrackerDraft, readTrackerDraft } from '@/hooks/importing/useTrackerDraft';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 
 /** Names the file of an unfinished import, whose corrections are still on the device. */
 export function DraftReminder(): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { shelves } from '../../../domain/records/shelves';
-import { useTrackerSource } from '../../../hooks/importing/useTrackerSource';
-import { useRecords } from '../../../hooks/useRecords';
-import { Loaded } from '../../layout/Loaded';
+import { collections } from '@/domain/records/collections';
+import { useTrackerSource } from '@/hooks/importing/useTrackerSource';
+import { useRecords } from '@/hooks/useRecords';
+import { Loaded } from '../../display/Loaded';
 import { Screen } from '../../layout/Screen';
 import { BackupPreview } from '../backup/BackupPreview';
 import { PickStep } from '../PickStep';
@@ -15,7 +15,7 @@ const ACCEPTED_FILES =
 
 export function ImportApplicationsScreen(): ReactElement {
   const source = useTrackerSource();
-  const applications = useRecords(shelves.applications);
+  const applications = useRecords(collections.applications);
   const { found, name = '', reset } = source;
 
   if (found?.kind === 'backup') {

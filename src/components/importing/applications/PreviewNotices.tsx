@@ -3,18 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   describeIncompleteRows,
   getDefaultableFields,
-} from '../../../domain/importing/tracker/previewRows';
-import {
-  describeUnknownStatuses,
-  NO_ROLE_COLUMNS,
-} from '../../../domain/importing/tracker/questions';
-import { namesRoles } from '../../../domain/importing/tracker/tracker';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
-import { Muted } from '../../layout/Muted';
-import { Notice } from '../../layout/Notice';
+} from '@/domain/importing/tracker/previewRows';
+import { describeUnknownStatuses, NO_ROLE_COLUMNS } from '@/domain/importing/tracker/questions';
+import { namesRoles } from '@/domain/importing/tracker/tracker';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../display/EmptyState';
+import { Muted } from '../../display/Muted';
+import { Notice } from '../../display/Notice';
 import { ProblemList } from '../ProblemList';
 import { DateQuestions } from './DateQuestions';
 import { StatusQuestion } from './StatusQuestion';

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import type { PreviewRow } from '../../../domain/importing/tracker/previewRows';
+import type { PreviewRow } from '@/domain/importing/tracker/previewRows';
 import {
   getChangedValues,
   getRowFormValues,
   rowFormSchema,
-} from '../../../domain/importing/tracker/rowForm';
-import { STATUS_CODE_OPTIONS } from '../../../domain/importing/tracker/statusCodes';
-import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
+} from '@/domain/importing/tracker/rowForm';
+import { STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statusCodes';
+import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { KEYBOARDS } from '../../forms/keyboards';

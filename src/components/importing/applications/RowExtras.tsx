@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { ImportedApplication } from '../../../domain/importing/tracker/tracker';
-import { formatDay } from '../../../utils/days';
-import { Heading } from '../../layout/Heading';
-import { Muted } from '../../layout/Muted';
+import type { ImportedApplication } from '@/domain/importing/tracker/tracker';
+import { formatDay } from '@/utils/days';
+import { Heading } from '../../display/Heading';
+import { Muted } from '../../display/Muted';
 
 interface Props {
   application: ImportedApplication;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { standingLabel } from '../../../domain/applications/statuses';
+import { standingLabel } from '@/domain/applications/statuses';
 import {
   describeDuplicate,
   describeInvalidFields,
   type PreviewRow,
-} from '../../../domain/importing/tracker/previewRows';
-import { formatDay } from '../../../utils/days';
-import { truncateText } from '../../../utils/text';
+} from '@/domain/importing/tracker/previewRows';
+import { formatDay } from '@/utils/days';
+import { truncateText } from '@/utils/text';
 import { STATUS_STYLES } from '../../applications/status/statusStyles';
-import { Muted } from '../../layout/Muted';
-import { Tag } from '../../layout/Tag';
+import { Muted } from '../../display/Muted';
+import { Tag } from '../../display/Tag';
 import { TickRow } from '../TickRow';
 
 interface Props {

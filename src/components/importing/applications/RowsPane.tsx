@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { editRow, selectRows } from '../../../domain/importing/tracker/previewDraft';
+import { editRow, selectRows } from '@/domain/importing/tracker/previewDraft';
 import {
   canImport,
   isRowSelected,
   needsReview,
   type PreviewRow,
-} from '../../../domain/importing/tracker/previewRows';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
-import { countOf } from '../../../utils/text';
+} from '@/domain/importing/tracker/previewRows';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { countOf } from '@/utils/text';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { PreviewList } from '../PreviewList';
 import { TickAllHeading } from '../TickAllHeading';

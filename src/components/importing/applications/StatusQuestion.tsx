@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { STATUS_LABELS } from '../../../domain/applications/statuses';
-import {
-  formatStatusQuestion,
-  isStatusAnswerRequired,
-} from '../../../domain/importing/tracker/questions';
-import { DEFAULT_STATUSES } from '../../../domain/importing/tracker/tracker';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
-import { arrange } from '../../../styles/arrange';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { formatStatusQuestion, isStatusAnswerRequired } from '@/domain/importing/tracker/questions';
+import { DEFAULT_STATUSES } from '@/domain/importing/tracker/tracker';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { arrange } from '@/styles/arrange';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { Panel } from '../../layout/Panel';
 

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { assignStatusCode } from '../../../domain/importing/tracker/previewDraft';
-import { quoteText } from '../../../domain/importing/tracker/quoteText';
-import { getStatusCode, STATUS_CODE_OPTIONS } from '../../../domain/importing/tracker/statusCodes';
-import type { TrackerPreviewState } from '../../../hooks/importing/useTrackerPreview';
-import { countOf } from '../../../utils/text';
+import { assignStatusCode } from '@/domain/importing/tracker/previewDraft';
+import { quoteText } from '@/domain/importing/tracker/quoteText';
+import { getStatusCode, STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statusCodes';
+import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { countOf } from '@/utils/text';
 import { Select } from '../../forms/Select';
-import { Button } from '../../layout/Button';
-import { EmptyState } from '../../layout/EmptyState';
-import { Muted } from '../../layout/Muted';
-import { PaneScroller } from '../../layout/PaneScroller';
+import { Button } from '../../controls/Button';
+import { EmptyState } from '../../display/EmptyState';
+import { Muted } from '../../display/Muted';
+import { PaneScroller } from '../../scrolling/PaneScroller';
 
 interface Props {
   preview: TrackerPreviewState;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IMPORT_LIMITS } from '../../../domain/importing/files/limits';
-import { countOf } from '../../../utils/text';
-import { Accordion } from '../../layout/Accordion';
-import { Muted } from '../../layout/Muted';
+import { IMPORT_LIMITS } from '@/domain/importing/files/limits';
+import { countOf } from '@/utils/text';
+import { Accordion } from '../../controls/Accordion';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 
 const HELP_TOPICS = [

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { OpenTracker } from '../../../domain/importing/tracker/openTracker';
-import { useTrackerPreview } from '../../../hooks/importing/useTrackerPreview';
-import type { Application } from '../../../types/application.types';
+import type { OpenTracker } from '@/domain/importing/tracker/openTracker';
+import { useTrackerPreview } from '@/hooks/importing/useTrackerPreview';
+import type { Application } from '@/types/application.types';
 import { Panes } from '../../layout/Panes';
 import { Screen } from '../../layout/Screen';
 import { SaveBar } from '../SaveBar';

@@ -5,9 +5,9 @@ import {
   type BackupItem,
   type BackupPart,
   type Novelty,
-} from '../../../domain/backup/backupItems';
-import type { BackupImportState } from '../../../hooks/backup/useBackupImport';
-import { space } from '../../../styles/metrics';
+} from '@/domain/backup/backupItems';
+import type { BackupImportState } from '@/hooks/backup/useBackupImport';
+import { space } from '@/styles/metrics';
 import { PreviewList } from '../PreviewList';
 import { TickAllHeading } from '../TickAllHeading';
 import { TickRow } from '../TickRow';

@@ -1,10 +1,10 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Holdings } from '../../../domain/backup/backup';
-import type { BackupReading } from '../../../domain/backup/readBackup';
-import { useBackupImport, useHoldings } from '../../../hooks/backup/useBackupImport';
-import { Loaded } from '../../layout/Loaded';
-import { Notice } from '../../layout/Notice';
+import type { AccountRecords } from '@/domain/backup/backup';
+import type { BackupReading } from '@/domain/backup/readBackup';
+import { useBackupImport, useAccountRecords } from '@/hooks/backup/useBackupImport';
+import { Loaded } from '../../display/Loaded';
+import { Notice } from '../../display/Notice';
 import { Screen } from '../../layout/Screen';
 import { ProblemList } from '../ProblemList';
 import { SaveBar } from '../SaveBar';
@@ -26,7 +26,7 @@ function LoadedPreview({
   back,
   onStartAgain,
   stored,
-}: Props & { stored: Holdings }): ReactElement {
+}: Props & { stored: AccountRecords }): ReactElement {
   const backupImport = useBackupImport(reading.backup, stored, () => router.dismissTo(back));
   const header = (
     <>
@@ -61,7 +61,7 @@ function LoadedPreview({
 
 /** The preview of our own JSON download, whichever import screen it was chosen on. */
 export function BackupPreview(props: Props): ReactElement {
-  const stored = useHoldings();
+  const stored = useAccountRecords();
   if (stored.state === 'ready') return <LoadedPreview {...props} stored={stored.value} />;
   return (
     <Screen title={TITLE} back={props.back}>

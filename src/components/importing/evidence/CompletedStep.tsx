@@ -1,17 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CareerPreview } from '../../../domain/importing/career/preview/careerPreview';
+import type { CareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import {
   countSelectedItems,
   describeSelection,
-} from '../../../domain/importing/career/preview/previewGroups';
-import { arrange } from '../../../styles/arrange';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+} from '@/domain/importing/career/preview/previewGroups';
+import { arrange } from '@/styles/arrange';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 import { Panel } from '../../layout/Panel';
-import { Row } from '../../layout/Row';
+import { Row } from '../../controls/Row';
 import { Screen } from '../../layout/Screen';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { StoredCareer } from '../../../domain/importing/career/preview/careerPreview';
-import { useCareerSource } from '../../../hooks/importing/useCareerSource';
-import { useStoredCareer } from '../../../hooks/importing/useStoredCareer';
+import type { StoredCareer } from '@/domain/importing/career/preview/careerPreview';
+import { useCareerSource } from '@/hooks/importing/useCareerSource';
+import { useStoredCareer } from '@/hooks/importing/useStoredCareer';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { BackupPreview } from '../backup/BackupPreview';
 import { PreviewStep } from './PreviewStep';

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KIND_LABELS } from '../../../domain/evidence/describe';
-import { blankForm, formOf, type EvidenceForm } from '../../../domain/evidence/evidenceForm';
-import { evidenceFormSchema } from '../../../domain/evidence/readForm';
-import type { PreviewItem } from '../../../domain/importing/career/preview/careerPreview';
-import { created } from '../../../domain/records/changes';
-import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
-import { EVIDENCE_KINDS, type Evidence, type EvidenceFields } from '../../../types/evidence.types';
+import { KIND_LABELS } from '@/domain/evidence/describe';
+import { blankForm, formOf, type EvidenceForm } from '@/domain/evidence/evidenceForm';
+import { evidenceFormSchema } from '@/domain/evidence/readForm';
+import type { PreviewItem } from '@/domain/importing/career/preview/careerPreview';
+import { created } from '@/domain/records/changes';
+import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
+import { EVIDENCE_KINDS, type Evidence, type EvidenceFields } from '@/types/evidence.types';
 import { EvidenceInputs } from '../../evidence/EvidenceInputs';
 import { FormDialog } from '../../forms/FormDialog';
 import { Select } from '../../forms/Select';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 
 interface Props {
   /** The item to edit. Without it, the dialog creates items from `text`. */

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KIND_LABELS } from '../../../domain/evidence/describe';
-import { isNamedKind } from '../../../domain/evidence/evidenceForm';
-import { isIncomplete } from '../../../domain/importing/career/preview/careerPreview';
-import type { PreviewGroup } from '../../../domain/importing/career/preview/previewGroups';
-import { useWindowClass } from '../../../hooks/useWindowClass';
-import { space } from '../../../styles/metrics';
-import { usePalette } from '../../../styles/theme';
+import { KIND_LABELS } from '@/domain/evidence/describe';
+import { isNamedKind } from '@/domain/evidence/evidenceForm';
+import { isIncomplete } from '@/domain/importing/career/preview/careerPreview';
+import type { PreviewGroup } from '@/domain/importing/career/preview/previewGroups';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
 import { FirstFew } from '../../evidence/FirstFew';
 import { KIND_LOOKS } from '../../evidence/kindLooks';
-import { Button } from '../../layout/Button';
+import { Button } from '../../controls/Button';
 import { Panel } from '../../layout/Panel';
 import { ItemRow, type ItemActions } from './ItemRow';
 

@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { evidenceSubtitle, evidenceTitle } from '../../../domain/evidence/describe';
-import {
-  isIncomplete,
-  type PreviewItem,
-} from '../../../domain/importing/career/preview/careerPreview';
-import type { EvidenceFields } from '../../../types/evidence.types';
-import { formatMonthRange } from '../../../utils/months';
-import { truncateText } from '../../../utils/text';
+import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
+import { isIncomplete, type PreviewItem } from '@/domain/importing/career/preview/careerPreview';
+import type { EvidenceFields } from '@/types/evidence.types';
+import { formatMonthRange } from '@/utils/months';
+import { truncateText } from '@/utils/text';
 import { TickRow } from '../TickRow';
 
 export interface ItemActions {

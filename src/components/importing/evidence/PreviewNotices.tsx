@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { CareerPreview } from '../../../domain/importing/career/preview/careerPreview';
-import { countOf } from '../../../utils/text';
-import { Button } from '../../layout/Button';
-import { Notice } from '../../layout/Notice';
+import type { CareerPreview } from '@/domain/importing/career/preview/careerPreview';
+import { countOf } from '@/utils/text';
+import { Button } from '../../controls/Button';
+import { Notice } from '../../display/Notice';
 import { ProblemList } from '../ProblemList';
 
 interface Props {

@@ -5,20 +5,20 @@ import {
   type PreviewItem,
   type ProfilePreview,
   type StoredCareer,
-} from '../../../domain/importing/career/preview/careerPreview';
+} from '@/domain/importing/career/preview/careerPreview';
 import {
   convertUnplacedText,
   setItemsSelected,
   updateItem,
-} from '../../../domain/importing/career/preview/previewEdits';
+} from '@/domain/importing/career/preview/previewEdits';
 import {
   countSelectedItems,
   groupPreviewItems,
-} from '../../../domain/importing/career/preview/previewGroups';
-import { choose } from '../../../hooks/feedback';
-import type { CareerImportDraft } from '../../../hooks/importing/careerImportDraft';
-import { useCareerPreview } from '../../../hooks/importing/useCareerPreview';
-import { countOf } from '../../../utils/text';
+} from '@/domain/importing/career/preview/previewGroups';
+import { choose } from '@/hooks/feedback';
+import type { CareerImportDraft } from '@/hooks/importing/careerImportDraft';
+import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
+import { countOf } from '@/utils/text';
 import { Screen } from '../../layout/Screen';
 import { SaveBar } from '../SaveBar';
 import { CompletedStep } from './CompletedStep';

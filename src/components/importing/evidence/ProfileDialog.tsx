@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { profileFormOf, profileFormSchema } from '../../../domain/evidence/profileForm';
-import type { ProfilePreview } from '../../../domain/importing/career/preview/careerPreview';
-import { created } from '../../../domain/records/changes';
-import { MAIN } from '../../../domain/records/shelves';
-import { usePreviewForm } from '../../../hooks/importing/usePreviewForm';
-import type { ProfileFields } from '../../../types/profile.types';
+import { profileFormOf, profileFormSchema } from '@/domain/evidence/profileForm';
+import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
+import { created } from '@/domain/records/changes';
+import { MAIN } from '@/domain/records/collections';
+import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
+import type { ProfileFields } from '@/types/profile.types';
 import { ProfileInputs } from '../../evidence/ProfileInputs';
 import { FormDialog } from '../../forms/FormDialog';
 

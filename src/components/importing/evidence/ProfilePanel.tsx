@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { ProfilePreview } from '../../../domain/importing/career/preview/careerPreview';
-import { space } from '../../../styles/metrics';
-import { Muted } from '../../layout/Muted';
+import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
+import { space } from '@/styles/metrics';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { TickRow } from '../TickRow';
 

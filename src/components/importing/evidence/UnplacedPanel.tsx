@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { arrange } from '../../../styles/arrange';
+import { arrange } from '@/styles/arrange';
 import { FirstFew } from '../../evidence/FirstFew';
-import { Button } from '../../layout/Button';
-import { Muted } from '../../layout/Muted';
+import { Button } from '../../controls/Button';
+import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 
 interface Props {

@@ -1,4 +1,4 @@
-import type { DesignSpec, Piece, Role, Span } from '../../../types/layout.types';
+import type { DesignSpec, Piece, Role, Span } from '@/types/layout.types';
 import { BULLET } from '../designs';
 import { missingCharacters } from '../measure';
 import { blockCss, inkCss } from './styleSheets';

@@ -1,4 +1,4 @@
-import type { FontFile, Layout } from '../../../types/layout.types';
+import type { FontFile, Layout } from '@/types/layout.types';
 import { pageMarkup } from './pageMarkup';
 import { buildPreviewCss, fontCss, PREVIEW_WIDTH } from './styleSheets';
 

@@ -1,4 +1,4 @@
-import type { FontFile, Layout } from '../../../types/layout.types';
+import type { FontFile, Layout } from '@/types/layout.types';
 import { escapeHtml, pageMarkup } from './pageMarkup';
 import { buildPageRule, buildPrintCss, fontCss } from './styleSheets';
 

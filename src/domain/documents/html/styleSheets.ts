@@ -1,5 +1,5 @@
-import type { Block, DesignSpec, FontFile, Ink, Layout } from '../../../types/layout.types';
-import { ROLES } from '../../../types/layout.types';
+import type { Block, DesignSpec, FontFile, Ink, Layout } from '@/types/layout.types';
+import { ROLES } from '@/types/layout.types';
 import { BAND_OUTSET, BULLET, PAPER_SIZES } from '../designs';
 import { fontOf } from '../measure';
 

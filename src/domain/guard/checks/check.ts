@@ -1,4 +1,4 @@
-import type { Finding } from '../../../types/tailoring.types';
+import type { Finding } from '@/types/tailoring.types';
 import type { Facts } from '../facts';
 import type { PassageIndex } from '../passageIndex';
 import type { PostingTerms } from '../postingTerms';

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { fold } from '../../../utils/text';
+import { fold } from '@/utils/text';
 import { wordSet } from '../../fit/stopWords';
 import { SYNONYMS } from '../vocabulary/synonyms';
 

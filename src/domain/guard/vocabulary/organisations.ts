@@ -7,7 +7,7 @@ export const LEGAL_SUFFIXES = wordSet(`
 
 /** Words that make a capitalised phrase the name of an organisation. */
 export const ORGANISATION_WORDS = wordSet(`
-  ltd limited inc llc llp plc corp corporation company gmbh group holdings partners associates
+  ltd limited inc llc llp plc corp corporation company gmbh group accountRecords partners associates
   consulting bank hospital infirmary clinic hospice trust university college school academy
   institute polytechnic council agency ministry authority foundation society association labs
   laboratories industries technologies enterprises ventures airlines airways motors hotel hotels

@@ -1,6 +1,6 @@
-import type { EvidenceFields } from '../../../types/evidence.types';
-import type { ProfileFields } from '../../../types/profile.types';
-import { completeLink } from '../../../utils/links';
+import type { EvidenceFields } from '@/types/evidence.types';
+import type { ProfileFields } from '@/types/profile.types';
+import { completeLink } from '@/utils/links';
 
 /** An item as a file gives it, not yet checked. A required field that it lacks is empty. */
 export type Finding = EvidenceFields & {

@@ -1,4 +1,4 @@
-import { EVIDENCE_LIMITS } from '../../../types/evidence.types';
+import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Finding } from './career';
 import { sentenceOf, type CvLine } from './lines/cvLine';
 import { textLines } from './lines/textLines';

@@ -1,4 +1,4 @@
-import type { SKILL_LEVELS } from '../../../types/evidence.types';
+import type { SKILL_LEVELS } from '@/types/evidence.types';
 
 type Level = (typeof SKILL_LEVELS)[number];
 

@@ -1,4 +1,4 @@
-import type { Application } from '../../../types/application.types';
+import type { Application } from '@/types/application.types';
 import { linkKey, roleKey } from '../../applications/duplicates';
 
 type Sighting = Pick<Application, 'title' | 'employer' | 'url' | 'appliedDate'>;

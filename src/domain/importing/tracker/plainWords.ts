@@ -1,4 +1,4 @@
-import { fold } from '../../../utils/text';
+import { fold } from '@/utils/text';
 
 const LONGEST_LABEL = 200;
 

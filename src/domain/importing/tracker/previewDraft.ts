@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { daySchema } from '../../../types/fields.types';
-import { sameJson } from '../../../utils/sameJson';
+import { daySchema } from '@/types/fields.types';
+import { sameJson } from '@/utils/sameJson';
 import { FIELD_LABELS, REPEATABLE_FIELDS, type Field } from './fields';
 import { defaultsFormSchema } from './rowForm';
 import { statusCodeSchema, type StatusCode } from './statusCodes';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { roleEntries, type Application } from '../../../types/application.types';
-import { countOf } from '../../../utils/text';
+import { roleEntries, type Application } from '@/types/application.types';
+import { countOf } from '@/utils/text';
 import { findLookalike, indexRoles } from '../../applications/duplicates';
 import { Sightings } from './duplicateRows';
 import type { PreviewDraft } from './previewDraft';

@@ -1,8 +1,8 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { subMonths } from 'date-fns/subMonths';
-import { dateOf, dayOf, daysAfter } from '../../../utils/days';
-import { formatMonth } from '../../../utils/months';
-import { countOf } from '../../../utils/text';
+import { dateOf, dayOf, daysAfter } from '@/utils/days';
+import { formatMonth } from '@/utils/months';
+import { countOf } from '@/utils/text';
 import type { DateQuestions } from './dateColumns';
 import { quoteText } from './quoteText';
 import type { TrackerReading } from './rows/readRows';

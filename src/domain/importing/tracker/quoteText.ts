@@ -1,4 +1,4 @@
-import { truncateText } from '../../../utils/text';
+import { truncateText } from '@/utils/text';
 
 const MAX_QUOTE_LENGTH = 40;
 

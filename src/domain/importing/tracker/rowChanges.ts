@@ -1,10 +1,10 @@
-import type { Status, StatusEvent } from '../../../types/application.types';
-import type { Change } from '../../../types/records.types';
-import { dateOf } from '../../../utils/days';
+import type { Status, StatusEvent } from '@/types/application.types';
+import type { Change } from '@/types/records.types';
+import { dateOf } from '@/utils/days';
 import { newApplicationChanges } from '../../applications/newApplication';
 import { rankOf } from '../../applications/stages';
 import { created, put } from '../../records/changes';
-import { MAIN, shelves } from '../../records/shelves';
+import { MAIN, collections } from '../../records/collections';
 import type { PreviewRow } from './previewRows';
 import type { TimelineStep } from './tracker';
 
@@ -54,11 +54,11 @@ export function buildRowChanges(row: PreviewRow, importTime: Date): Change[] {
   }));
   const noteChanges = notes.map(({ text, date }, index) => {
     const createdAt = instantAfter(date ? dateOf(date) : importTime, index);
-    return put(shelves.notes(id), created(`imported-${index}`, { text }, createdAt));
+    return put(collections.notes(id), created(`imported-${index}`, { text }, createdAt));
   });
   return [
     ...newApplicationChanges(id, { ...fields, statusDate }, events),
     ...noteChanges,
-    ...(letter ? [put(shelves.letter(id), created(MAIN, letter))] : []),
+    ...(letter ? [put(collections.letter(id), created(MAIN, letter))] : []),
   ];
 }

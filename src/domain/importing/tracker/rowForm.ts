@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { roleEntries } from '../../../types/application.types';
-import { daySchema, orAbsent } from '../../../types/fields.types';
+import { roleEntries } from '@/types/application.types';
+import { daySchema, orAbsent } from '@/types/fields.types';
 import { editsOf } from '../../records/formMerge';
 import { getStatusCode, parseStatusCode, statusCodeSchema } from './statusCodes';
 import type { ImportedApplication } from './tracker';

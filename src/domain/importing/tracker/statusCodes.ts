@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { OUTCOMES, STATUSES } from '../../../types/application.types';
+import { OUTCOMES, STATUSES } from '@/types/application.types';
 import { standingLabel } from '../../applications/statuses';
 import type { Standing } from './tracker';
 

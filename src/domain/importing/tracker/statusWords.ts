@@ -1,4 +1,4 @@
-import type { Outcome, Status } from '../../../types/application.types';
+import type { Outcome, Status } from '@/types/application.types';
 import { plainWords } from './plainWords';
 import type { Standing } from './tracker';
 

@@ -1,5 +1,5 @@
-import type { Application, StatusEvent } from '../../../types/application.types';
-import type { LetterFields } from '../../../types/letter.types';
+import type { Application, StatusEvent } from '@/types/application.types';
+import type { LetterFields } from '@/types/letter.types';
 import type { NewApplication } from '../../applications/newApplication';
 import type { Field } from './fields';
 

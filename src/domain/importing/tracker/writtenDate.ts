@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { dayOf, daysAfter, isDay } from '../../../utils/days';
-import { parseMonth } from '../../../utils/months';
-import { fold } from '../../../utils/text';
+import { dayOf, daysAfter, isDay } from '@/utils/days';
+import { parseMonth } from '@/utils/months';
+import { fold } from '@/utils/text';
 import { parseClockTime } from '../../applications/clockTime';
 import type { DateAnswers, DayOrder } from './tracker';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
-import { IMPORT_LIMITS } from '../../../../src/domain/importing/files/limits';
+import { readPastedCareer } from '@/domain/importing/career/readCareer';
+import { IMPORT_LIMITS } from '@/domain/importing/files/limits';
 import { CV_TEXT } from '../../../fixtures/cvFiles';
 import { binaryFile, textFile, zipFile } from '../files/sampleFiles';
 import { createPdfFile, parseFiles } from './parsing';

@@ -5,8 +5,8 @@ import { Header, Paragraph, PositionalTab, TextRun, Table, TableCell, TableRow }
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readCareerFile } from '../../../../dev/try/careerFile';
 import { tryExport } from '../../../../dev/try/export';
-import { createCareerPreview } from '../../../../src/domain/importing/career/preview/careerPreview';
-import { DESIGNS } from '../../../../src/types/cv.types';
+import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
+import { DESIGNS } from '@/types/cv.types';
 import { createParagraphs, createWordFile } from '../../../fixtures/cvFiles';
 import { getFindings, parseFiles } from './parsing';
 

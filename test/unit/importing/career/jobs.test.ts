@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { parseDateField } from '../../../../src/domain/importing/career/cv/periods';
-import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
+import { parseDateField } from '@/domain/importing/career/cv/periods';
+import { readPastedCareer } from '@/domain/importing/career/readCareer';
 import { parseSection } from './parsing';
 
 const parseJobs = (text: string) => parseSection('Experience', text);

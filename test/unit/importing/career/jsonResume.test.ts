@@ -1,9 +1,9 @@
 import { promisify } from 'node:util';
 import { validate } from '@jsonresume/schema';
 import { describe, expect, it } from 'vitest';
-import { readJsonResume } from '../../../../src/domain/importing/career/jsonResume/readJsonResume';
-import { writeJsonResume } from '../../../../src/domain/importing/career/jsonResume/writeJsonResume';
-import { createCareerPreview } from '../../../../src/domain/importing/career/preview/careerPreview';
+import { readJsonResume } from '@/domain/importing/career/jsonResume/readJsonResume';
+import { writeJsonResume } from '@/domain/importing/career/jsonResume/writeJsonResume';
+import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { evidence, job, profile } from '../../../fixtures/smallCareer';
 
 const WORK = { name: 'Northwind', position: 'Analyst', startDate: '2020-03-15' };

@@ -1,10 +1,10 @@
 import pdfmake from 'pdfmake';
-import type { Career } from '../../../../src/domain/importing/career/career';
-import { readCareer, readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
-import type { PickedFile } from '../../../../src/domain/importing/files/pickedFile';
-import { readPdfPages } from '../../../../src/services/importing/pdfPages.web';
-import { readWordDocument } from '../../../../src/services/importing/wordDocument';
-import type { EvidenceKind } from '../../../../src/types/evidence.types';
+import type { Career } from '@/domain/importing/career/career';
+import { readCareer, readPastedCareer } from '@/domain/importing/career/readCareer';
+import type { PickedFile } from '@/domain/importing/files/pickedFile';
+import { readPdfPages } from '@/services/importing/pdfPages.web';
+import { readWordDocument } from '@/services/importing/wordDocument';
+import type { EvidenceKind } from '@/types/evidence.types';
 
 export function parseFiles(...files: PickedFile[]) {
   return readCareer(files, { readPdfPages, readWordDocument });

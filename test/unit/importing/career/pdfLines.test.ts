@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { pdfLines } from '../../../../src/domain/importing/career/lines/pdfLines';
+import { pdfLines } from '@/domain/importing/career/lines/pdfLines';
 import { createPdfFile, parseFiles } from './parsing';
 
 const CHARACTER_WIDTH = 5;

@@ -1,19 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import { buildCareerChanges } from '../../../../src/domain/importing/career/preview/careerChanges';
-import { createCareerPreview } from '../../../../src/domain/importing/career/preview/careerPreview';
+import { buildCareerChanges } from '@/domain/importing/career/preview/careerChanges';
+import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import {
   convertUnplacedText,
   refreshDuplicates,
   setItemsSelected,
   updateItem,
-} from '../../../../src/domain/importing/career/preview/previewEdits';
+} from '@/domain/importing/career/preview/previewEdits';
 import {
   countSelectedItems,
   describeSelection,
   groupPreviewItems,
-} from '../../../../src/domain/importing/career/preview/previewGroups';
-import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
-import { created } from '../../../../src/domain/records/changes';
+} from '@/domain/importing/career/preview/previewGroups';
+import { readPastedCareer } from '@/domain/importing/career/readCareer';
+import { created } from '@/domain/records/changes';
 import { CV_TEXT } from '../../../fixtures/cvFiles';
 import { achievement, job } from '../../../fixtures/smallCareer';
 

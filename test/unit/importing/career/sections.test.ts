@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readPastedCareer } from '../../../../src/domain/importing/career/readCareer';
+import { readPastedCareer } from '@/domain/importing/career/readCareer';
 import { CV_TEXT } from '../../../fixtures/cvFiles';
 import { parseSection } from './parsing';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readCsv } from '../../../../src/domain/importing/files/csv';
+import { readCsv } from '@/domain/importing/files/csv';
 import { textFile } from './sampleFiles';
 
 const cellsOf = (text: string) => readCsv(textFile('sheet.csv', text)).map((row) => row.cells);

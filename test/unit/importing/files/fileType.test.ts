@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { decodeJson, decodeText } from '../../../../src/domain/importing/files/decodeText';
-import { fileTypeOf } from '../../../../src/domain/importing/files/fileType';
-import { openZipMembers } from '../../../../src/domain/importing/files/zip';
+import { decodeJson, decodeText } from '@/domain/importing/files/decodeText';
+import { fileTypeOf } from '@/domain/importing/files/fileType';
+import { openZipMembers } from '@/domain/importing/files/zip';
 import { binaryFile, textFile, zipFile } from './sampleFiles';
 
 const OLD_OFFICE = '\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1';

@@ -1,5 +1,5 @@
-import type { ProfileFields } from '../../../../types/profile.types';
-import { completeLink, isWebLink } from '../../../../utils/links';
+import type { ProfileFields } from '@/types/profile.types';
+import { completeLink, isWebLink } from '@/utils/links';
 import type { Career } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { topicOf } from './headings';

@@ -1,4 +1,4 @@
-import { fold } from '../../../../utils/text';
+import { fold } from '@/utils/text';
 
 const QUALIFICATION_WORD =
   /\b(?:bachelor|master|doctor|associate(?:'?s)? (?:of|in|degree)|diplom|degree|certificate|gcses?|gce|[ao]\W{0,3}levels?|highers|baccalaur|abitur|licen(?:ce|ciatura)|matric|grado|class (?:xi*|1[02])|1[02]th)/;

@@ -1,4 +1,4 @@
-import { fold } from '../../../../utils/text';
+import { fold } from '@/utils/text';
 
 export type Topic =
   | 'contact'

@@ -1,4 +1,4 @@
-import type { EvidenceFieldsOf } from '../../../../types/evidence.types';
+import type { EvidenceFieldsOf } from '@/types/evidence.types';
 import type { Career } from '../career';
 import { parseJobText } from '../jobText';
 import { sentenceOf, type CvLine } from '../lines/cvLine';

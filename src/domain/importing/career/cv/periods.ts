@@ -1,6 +1,6 @@
-import { today } from '../../../../utils/days';
-import { parseMonth } from '../../../../utils/months';
-import { fold } from '../../../../utils/text';
+import { today } from '@/utils/days';
+import { parseMonth } from '@/utils/months';
+import { fold } from '@/utils/text';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {

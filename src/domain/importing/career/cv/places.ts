@@ -1,4 +1,4 @@
-import { fold } from '../../../../utils/text';
+import { fold } from '@/utils/text';
 import { splitClauses, trimMarks } from './pieces';
 import { CITIES, REGIONS, STATE_CODES } from './placeNames';
 import { isDepartment, namesJob, namesOrganisation } from './vocabulary';

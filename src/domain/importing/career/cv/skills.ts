@@ -1,5 +1,5 @@
-import { EVIDENCE_LIMITS } from '../../../../types/evidence.types';
-import { splitNames } from '../../../evidence/nameLists';
+import { EVIDENCE_LIMITS } from '@/types/evidence.types';
+import { splitNames } from '@/domain/evidence/nameLists';
 import type { Career, Finding } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { levelOf } from '../skillLevels';

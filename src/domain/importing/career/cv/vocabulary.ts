@@ -1,5 +1,5 @@
-import { fold } from '../../../../utils/text';
-import { wordSet } from '../../../fit/stopWords';
+import { fold } from '@/utils/text';
+import { wordSet } from '@/domain/fit/stopWords';
 
 const TITLES =
   wordSet(`accountant actuary adjuster administrator adviser advisor advocate agent aide
@@ -46,7 +46,7 @@ const LEGAL_FORMS = wordSet(`inc incorporated ltd limited llc llp lp plc corp co
 const ORGANISATIONS = wordSet(`agency airport alliance bakery federation supermarket takeaway
   airlines airways army associates association authority bank
   bureau cafe capital center centre charity church clinic club commission consultancy consultants
-  consulting council county district enterprises foundation government group holdings hospital hotel
+  consulting council county district enterprises foundation government group accountRecords hospital hotel
   industries infotech international lab laboratories laboratory labs library ministry motors museum
   navy nhs partners pharmacy restaurant services society solutions stores studio studios systems
   technologies trust ventures bistro brewery brothers casino diner grill healthcare homes hospice hotels

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { formatMonth } from '../../../../utils/months';
+import { formatMonth } from '@/utils/months';
 import { checkItemCount } from '../../files/limits';
 import { achievementsIn, achievementTexts, describedJob } from '../jobText';
 import { joinCareers, type Career, type Finding } from '../career';

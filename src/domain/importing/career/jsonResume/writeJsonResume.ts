@@ -1,7 +1,7 @@
-import type { Evidence, EvidenceKind, EvidenceOf } from '../../../../types/evidence.types';
-import type { Profile } from '../../../../types/profile.types';
-import { achievementWording } from '../../../cv/wording';
-import { LEVEL_LABELS } from '../../../evidence/describe';
+import type { Evidence, EvidenceKind, EvidenceOf } from '@/types/evidence.types';
+import type { Profile } from '@/types/profile.types';
+import { achievementWording } from '@/domain/cv/wording';
+import { LEVEL_LABELS } from '@/domain/evidence/describe';
 
 /** The schema asks for URIs, which hold only ASCII. What is already escaped stays as it is. */
 function uriOf(link: string): string {

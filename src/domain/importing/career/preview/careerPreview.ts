@@ -1,10 +1,6 @@
 import * as v from 'valibot';
-import {
-  evidenceFieldsSchema,
-  type Evidence,
-  type EvidenceFields,
-} from '../../../../types/evidence.types';
-import type { Profile, ProfileFields } from '../../../../types/profile.types';
+import { evidenceFieldsSchema, type Evidence, type EvidenceFields } from '@/types/evidence.types';
+import type { Profile, ProfileFields } from '@/types/profile.types';
 import type { Career } from '../career';
 import { importedId, likenessKey } from './identity';
 import { itemNeeds, profileNeeds } from './needs';

@@ -1,6 +1,6 @@
-import type { EvidenceFields } from '../../../../types/evidence.types';
-import { fold } from '../../../../utils/text';
-import { nameKey } from '../../../evidence/nameLists';
+import type { EvidenceFields } from '@/types/evidence.types';
+import { fold } from '@/utils/text';
+import { nameKey } from '@/domain/evidence/nameLists';
 
 function plain(...texts: (string | undefined)[]): string {
   return texts.map((text = '') => fold(text).replace(/[^\p{L}\p{N}+#]/gu, '')).join('/');

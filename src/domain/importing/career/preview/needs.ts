@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { evidenceFieldsSchema, type EvidenceFields } from '../../../../types/evidence.types';
-import { profileFieldsSchema, type ProfileFields } from '../../../../types/profile.types';
+import { evidenceFieldsSchema, type EvidenceFields } from '@/types/evidence.types';
+import { profileFieldsSchema, type ProfileFields } from '@/types/profile.types';
 import { UNREAD } from '../career';
 
 /** `startDate` as `start date`. */

@@ -1,4 +1,4 @@
-import type { Evidence, EvidenceFields } from '../../../../types/evidence.types';
+import type { Evidence, EvidenceFields } from '@/types/evidence.types';
 import { createItemFactory, getJobId, type CareerPreview, type PreviewItem } from './careerPreview';
 
 function findJob(items: readonly PreviewItem[], fields: EvidenceFields): PreviewItem | undefined {

@@ -1,5 +1,5 @@
-import { EVIDENCE_KINDS, type EvidenceKind } from '../../../../types/evidence.types';
-import { countOf } from '../../../../utils/text';
+import { EVIDENCE_KINDS, type EvidenceKind } from '@/types/evidence.types';
+import { countOf } from '@/utils/text';
 import { getJobId, type CareerPreview, type PreviewItem } from './careerPreview';
 
 interface PreviewRow {

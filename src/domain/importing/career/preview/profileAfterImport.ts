@@ -1,4 +1,4 @@
-import type { ProfileFields } from '../../../../types/profile.types';
+import type { ProfileFields } from '@/types/profile.types';
 import { distinctLinks } from '../career';
 
 const LABELS = {

@@ -1,5 +1,5 @@
-import { contactSchema, type Contact } from '../../../../types/application.types';
-import { emailSchema, phoneSchema } from '../../../../types/reach.types';
+import { contactSchema, type Contact } from '@/types/application.types';
+import { emailSchema, phoneSchema } from '@/types/reach.types';
 import { isNo, isYes, oneLine, validated } from './cellValues';
 import type { RowCells } from './rowCells';
 

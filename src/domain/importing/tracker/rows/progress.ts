@@ -1,6 +1,6 @@
-import { APPLICATION_LIMITS, type Status } from '../../../../types/application.types';
-import { rankOf } from '../../../applications/stages';
-import { STATUS_LABELS } from '../../../applications/statuses';
+import { APPLICATION_LIMITS, type Status } from '@/types/application.types';
+import { rankOf } from '@/domain/applications/stages';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statusColumn';

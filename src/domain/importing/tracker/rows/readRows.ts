@@ -1,6 +1,6 @@
-import { APPLICATION_LIMITS } from '../../../../types/application.types';
-import { letterEntries, type LetterFields } from '../../../../types/letter.types';
-import { LIST_CELLS } from '../../../backup/listCells';
+import { APPLICATION_LIMITS } from '@/types/application.types';
+import { letterEntries, type LetterFields } from '@/types/letter.types';
+import { LIST_CELLS } from '@/domain/backup/listCells';
 import { readDateColumns, type DateQuestions } from '../dateColumns';
 import type { Field } from '../fields';
 import { quoteText } from '../quoteText';

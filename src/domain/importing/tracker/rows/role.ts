@@ -3,8 +3,8 @@ import {
   requirementsSchema,
   roleEntries,
   type Role,
-} from '../../../../types/application.types';
-import { filledLines } from '../../../../utils/text';
+} from '@/types/application.types';
+import { filledLines } from '@/utils/text';
 import { oneLine, piecesOf, validated } from './cellValues';
 import { takeDay } from './milestones';
 import type { RowCells } from './rowCells';

@@ -1,5 +1,5 @@
-import { matchOwnCsvHeadings } from '../../../backup/csvColumns';
-import { unguardFormula } from '../../../backup/formulaGuard';
+import { matchOwnCsvHeadings } from '@/domain/backup/csvColumns';
+import { unguardFormula } from '@/domain/backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
 import { parseWrittenDate } from '../writtenDate';
 import { matchHeading } from './headings';

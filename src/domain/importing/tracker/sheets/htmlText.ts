@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { filledLines } from '../../../../utils/text';
+import { filledLines } from '@/utils/text';
 
 const MARKUP =
   /<\/(?:p|div|li|ul|span|strong|b|i|em|a|h\d)>|<(?:p|li|br ?\/?)>|&(?:amp|nbsp|quot|#\d+);/i;

@@ -1,4 +1,4 @@
-import { isWebLink } from '../../../../utils/links';
+import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { isNo, isYes } from '../rows/cellValues';
 import { recogniseStatus } from '../statusWords';

@@ -1,4 +1,4 @@
-import { unguardFormula } from '../../../backup/formulaGuard';
+import { unguardFormula } from '@/domain/backup/formulaGuard';
 import { htmlText, looksLikeHtml } from './htmlText';
 
 const PLACEHOLDER =

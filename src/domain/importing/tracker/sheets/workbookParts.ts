@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { Parser } from 'htmlparser2';
-import { isWebLink } from '../../../../utils/links';
+import { isWebLink } from '@/utils/links';
 
 /** A workbook's XML files by their path. */
 export type WorkbookParts = Record<string, Uint8Array>;

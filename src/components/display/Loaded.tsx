@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Loadable } from '../../types/records.types';
-import { Button } from './Button';
+import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 

@@ -1,4 +1,4 @@
-import type { OutgoingFile } from './handOver.types';
+import type { OutgoingFile } from './exportFile.types';
 
 // Safari reads the address only once the user has allowed the download.
 const KEEP_FOR_MS = 5 * 60_000;
@@ -11,7 +11,7 @@ function release(address: string): void {
 }
 
 /** Starts a download. A browser does not tell us whether the user kept it. */
-export function handOverFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+export function exportFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const part = typeof content === 'string' ? content : new Uint8Array(content);
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));

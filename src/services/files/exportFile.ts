@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { OutgoingFile } from './handOver.types';
+import type { OutgoingFile } from './exportFile.types';
 
 function outbox(): Directory {
   return new Directory(Paths.cache, 'outbox');
@@ -12,7 +12,7 @@ function getExportUri(fileName: string): string {
 }
 
 /** Opens the share sheet. Neither iOS nor Android tells us what the user then chose. */
-export async function handOverFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+export async function exportFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = new File(getExportUri(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(content);

@@ -1,7 +1,7 @@
 import type { Application } from '../../types/application.types';
 import type { Cv, Paper } from '../../types/cv.types';
 import type { Letter } from '../../types/letter.types';
-import type { Letterhead, ManuscriptOf } from '../../types/manuscript.types';
+import type { Letterhead, SnapshotOf } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
 
 interface LetterSources {
@@ -21,10 +21,10 @@ function letterheadOf(profile: Profile | undefined): Letterhead {
   return { name, headline, email, phone, location, links };
 }
 
-export function cvManuscript(
+export function createCvSnapshot(
   cv: Pick<Cv, 'name' | 'design' | 'paper' | 'sections'>,
   profile: Profile | undefined,
-): ManuscriptOf<'cv'> {
+): SnapshotOf<'cv'> {
   return {
     kind: 'cv',
     name: cv.name,
@@ -35,7 +35,7 @@ export function cvManuscript(
   };
 }
 
-export function letterManuscript(sources: LetterSources): ManuscriptOf<'letter'> {
+export function createLetterSnapshot(sources: LetterSources): SnapshotOf<'letter'> {
   const { letter, application, cv, profile, paper, date } = sources;
   return {
     kind: 'letter',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const PAUSE_MS = 80;
 
 /** The value as of the last short pause, so that work done on it never holds up a keystroke. */
-export function useSettled<Value extends object>(value: Value): Value {
+export function useDebouncedValue<Value extends object>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), PAUSE_MS);

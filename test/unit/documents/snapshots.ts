@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatMonthRange } from '../../../src/utils/months';
+import { formatMonthRange } from '@/utils/months';
 import { wordsOf } from '../../support/readBack';
 
 export const times = (count: number, make) =>

@@ -9,32 +9,32 @@ import { cvSchema } from '../../types/cv.types';
 import { evidenceSchema } from '../../types/evidence.types';
 import { assessmentSchema } from '../../types/fit.types';
 import { letterSchema } from '../../types/letter.types';
-import { sentCopySchema } from '../../types/manuscript.types';
+import { sentCopySchema } from '../../types/snapshot.types';
 import { profileSchema } from '../../types/profile.types';
-import type { Identified, Shelf } from '../../types/records.types';
+import type { Identified, CollectionDefinition } from '../../types/records.types';
 import { aiHintSchema, suggestionSchema, tailorRunSchema } from '../../types/tailoring.types';
 
-/** The id of the only document on the profile, posting and letter shelves. */
+/** The id of the only document on the profile, posting and letter collections. */
 export const MAIN = 'main';
 
-function shelf<Item extends Identified>(
+function collection<Item extends Identified>(
   path: string,
-  schema: Shelf<Item>['schema'],
+  schema: CollectionDefinition<Item>['schema'],
   onlyId?: string,
-): Shelf<Item> {
+): CollectionDefinition<Item> {
   return { path, schema, onlyId };
 }
 
 function under<Item extends Identified>(
   parent: string,
   name: string,
-  schema: Shelf<Item>['schema'],
-): (parentId: string) => Shelf<Item> {
-  return (parentId) => shelf(`${parent}/${parentId}/${name}`, schema);
+  schema: CollectionDefinition<Item>['schema'],
+): (parentId: string) => CollectionDefinition<Item> {
+  return (parentId) => collection(`${parent}/${parentId}/${name}`, schema);
 }
 
 /** All that is stored under an application, and goes with it when it is deleted. */
-export const applicationShelves = {
+export const applicationCollections = {
   posting: under('applications', 'posting', postingSchema),
   events: under('applications', 'events', statusEventSchema),
   notes: under('applications', 'notes', noteSchema),
@@ -44,29 +44,29 @@ export const applicationShelves = {
   sent: under('applications', 'sent', sentCopySchema),
 };
 
-export const shelves = {
-  account: (userId: string) => shelf('/accounts', accountSchema, userId),
-  plan: (planId: string) => shelf('/plans', planSchema, planId),
-  usage: shelf('usage', aiUsageSchema),
-  profile: shelf('profile', profileSchema),
-  evidence: shelf('evidence', evidenceSchema),
-  applications: shelf('applications', applicationSchema),
-  cvs: shelf('cvs', cvSchema),
-  tailorRuns: shelf('tailorRuns', tailorRunSchema),
+export const collections = {
+  account: (userId: string) => collection('/accounts', accountSchema, userId),
+  plan: (planId: string) => collection('/plans', planSchema, planId),
+  usage: collection('usage', aiUsageSchema),
+  profile: collection('profile', profileSchema),
+  evidence: collection('evidence', evidenceSchema),
+  applications: collection('applications', applicationSchema),
+  cvs: collection('cvs', cvSchema),
+  tailorRuns: collection('tailorRuns', tailorRunSchema),
   suggestions: under('tailorRuns', 'suggestions', suggestionSchema),
-  ...applicationShelves,
+  ...applicationCollections,
 };
 
-/** The Firestore path of a shelf's collection. */
-export function collectionPath(userId: string, { path }: { path: string }): string {
+/** The Firestore path of a collection's collection. */
+export function getCollectionPath(userId: string, { path }: { path: string }): string {
   return path.startsWith('/') ? path.slice(1) : `accounts/${userId}/${path}`;
 }
 
-export function shelfKey({ path, onlyId }: Shelf): string {
+export function getCollectionKey({ path, onlyId }: CollectionDefinition): string {
   return onlyId ? `${path}/${onlyId}` : path;
 }
 
-/** Whether the shelf belongs to one application or run, and not to the account as a whole. */
-export function isNested({ path }: Shelf): boolean {
+/** Whether the collection belongs to one application or run, and not to the account as a whole. */
+export function isNested({ path }: CollectionDefinition): boolean {
   return path.includes('/', 1);
 }

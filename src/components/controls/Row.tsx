@@ -4,7 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette, type Tone } from '../../styles/theme';
-import { Muted } from './Muted';
+import { Muted } from '../display/Muted';
 import { Touchable } from './Touchable';
 
 interface Props {

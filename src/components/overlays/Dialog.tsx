@@ -6,9 +6,9 @@ import { arrange } from '../../styles/arrange';
 import { maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Backdrop } from './Backdrop';
-import { Heading } from './Heading';
+import { Heading } from '../display/Heading';
 import { Overlay } from './Overlay';
-import { Scroller } from './Scroller';
+import { Scroller } from '../scrolling/Scroller';
 
 interface Props {
   title: string;

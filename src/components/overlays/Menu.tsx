@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
 import { MenuPopup, type MenuItem } from './MenuPopup';
 
 interface Props {

@@ -14,7 +14,7 @@ import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
-import { Touchable } from './Touchable';
+import { Touchable } from '../controls/Touchable';
 import { useAnchorLayout } from './useAnchorLayout';
 
 export interface MenuItem {

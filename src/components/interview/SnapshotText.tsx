@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { entryDetails } from '../../domain/cv/describeSection';
 import { arrange } from '../../styles/arrange';
-import type { Manuscript } from '../../types/manuscript.types';
-import { Heading } from '../layout/Heading';
-import { Muted } from '../layout/Muted';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
 
 interface Props {
-  manuscript: Manuscript;
+  snapshot: DocumentSnapshot;
 }
 
 interface TextSection {
@@ -17,9 +17,9 @@ interface TextSection {
   body: string;
 }
 
-function getTextSections(manuscript: Manuscript): TextSection[] {
-  if (manuscript.kind === 'letter') return [{ title: manuscript.subject, body: manuscript.body }];
-  return manuscript.sections
+function getTextSections(snapshot: DocumentSnapshot): TextSection[] {
+  if (snapshot.kind === 'letter') return [{ title: snapshot.subject, body: snapshot.body }];
+  return snapshot.sections
     .filter(({ entry, body }) => entry !== undefined || body.trim() !== '')
     .map(({ heading, entry, body }) => ({
       title: entry?.title ?? heading,
@@ -29,10 +29,10 @@ function getTextSections(manuscript: Manuscript): TextSection[] {
 }
 
 /** Renders a document as reflowing text. Unlike the page preview, it loads no fonts or code. */
-export function ManuscriptText({ manuscript }: Props): ReactElement {
+export function SnapshotText({ snapshot }: Props): ReactElement {
   return (
     <View style={arrange.stack}>
-      {getTextSections(manuscript).map(({ title, details, body }, index) => (
+      {getTextSections(snapshot).map(({ title, details, body }, index) => (
         <View key={index}>
           {title.trim() !== '' && <Heading level={3}>{title}</Heading>}
           {Boolean(details) && <Muted>{details}</Muted>}

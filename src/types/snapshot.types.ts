@@ -16,7 +16,7 @@ const pageEntries = {
 };
 
 /** All that a writer needs to make a file, with no reference to any other record. */
-const manuscriptSchema = v.variant('kind', [
+const documentSnapshotSchema = v.variant('kind', [
   v.object({
     kind: v.literal('cv'),
     ...pageEntries,
@@ -24,14 +24,14 @@ const manuscriptSchema = v.variant('kind', [
   }),
   v.object({ kind: v.literal('letter'), ...pageEntries, date: daySchema, ...letterEntries }),
 ]);
-export type Manuscript = v.InferOutput<typeof manuscriptSchema>;
-export type DocumentKind = Manuscript['kind'];
-export type ManuscriptOf<Kind extends DocumentKind> = Extract<Manuscript, { kind: Kind }>;
+export type DocumentSnapshot = v.InferOutput<typeof documentSnapshotSchema>;
+export type DocumentKind = DocumentSnapshot['kind'];
+export type SnapshotOf<Kind extends DocumentKind> = Extract<DocumentSnapshot, { kind: Kind }>;
 
 /** An export, frozen under its application. */
 export const sentCopySchema = v.object({
   id: idSchema,
   exportedAt: instantSchema,
-  manuscript: manuscriptSchema,
+  snapshot: documentSnapshotSchema,
 });
 export type SentCopy = v.InferOutput<typeof sentCopySchema>;

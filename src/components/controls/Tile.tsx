@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { CARD_SHADOW, radius, space } from '../../styles/metrics';
 import { usePalette, type Tone } from '../../styles/theme';
-import { Muted } from './Muted';
+import { Muted } from '../display/Muted';
 import { Touchable } from './Touchable';
 
 interface Props {
