@@ -1,10 +1,10 @@
 // The career of a fictional data analyst.
-import { created } from '../../src/domain/records/changes';
+import { createRecord } from '../../src/domain/records/changes';
 import { MAIN } from '../../src/domain/records/collections';
 import type { Evidence, EvidenceFields } from '../../src/types/evidence.types';
 import type { Profile } from '../../src/types/profile.types';
 
-export const ANALYST_PROFILE: Profile = created(MAIN, {
+export const ANALYST_PROFILE: Profile = createRecord(MAIN, {
   name: 'Priya Raman',
   headline: 'Data Analyst',
   email: 'priya.raman@example.test',
@@ -93,5 +93,5 @@ const FIELDS_BY_ID: [string, EvidenceFields][] = [
 
 // Evidence is ordered by createdAt, so each item is 1 ms newer than the previous one.
 export const ANALYST_EVIDENCE: Evidence[] = FIELDS_BY_ID.map(([id, fields], index) =>
-  created(id, fields, new Date(Date.UTC(2026, 0, 1) + index).toISOString()),
+  createRecord(id, fields, new Date(Date.UTC(2026, 0, 1) + index).toISOString()),
 );

@@ -5,7 +5,12 @@ import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
-import { applyChanges, created, put, revised } from '../../src/domain/records/changes';
+import {
+  applyChanges,
+  createRecord,
+  insertRecord,
+  updateRecord,
+} from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { applicationSchema, type Application } from '../../src/types/application.types';
 import type { Cv } from '../../src/types/cv.types';
@@ -13,7 +18,7 @@ import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
 
-const BASE_CV: Cv = created('base', {
+const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
   kind: 'base',
   design: 'modern',
@@ -74,20 +79,20 @@ function buildDocumentChanges(application: Application): Change[] {
   };
   const sentCopy = { id: 'sent-cv', exportedAt, snapshot: createCvSnapshot(cv, ANALYST_PROFILE) };
   return [
-    put(collections.cvs, cv),
-    put(collections.sent(id), sentCopy),
-    put(collections.letter(id), created(MAIN, LETTER)),
-    put(collections.notes(id), created('panel', { text: NOTE })),
-    put(collections.applications, revised(application, { cvId: cv.id, sentCvId: sentCopy.id })),
+    insertRecord(collections.cvs, cv),
+    insertRecord(collections.sent(id), sentCopy),
+    insertRecord(collections.letter(id), createRecord(MAIN, LETTER)),
+    insertRecord(collections.notes(id), createRecord('panel', { text: NOTE })),
+    updateRecord(collections.applications, application, { cvId: cv.id, sentCvId: sentCopy.id }),
   ];
 }
 
 export function buildAnalystChanges(): Change[] {
   const applicationChanges = ANALYST_APPLICATIONS.flatMap(buildApplicationChanges);
   return [
-    put(collections.profile, ANALYST_PROFILE),
-    ...ANALYST_EVIDENCE.map((item) => put(collections.evidence, item)),
-    put(collections.cvs, BASE_CV),
+    insertRecord(collections.profile, ANALYST_PROFILE),
+    ...ANALYST_EVIDENCE.map((item) => insertRecord(collections.evidence, item)),
+    insertRecord(collections.cvs, BASE_CV),
     ...applicationChanges,
     ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
   ];

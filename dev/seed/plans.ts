@@ -1,4 +1,4 @@
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import type { Plan } from '../../src/types/account.types';
 import type { Change } from '../../src/types/records.types';
@@ -21,7 +21,7 @@ export interface AccountOptions {
 export function usageChange(runs: number): Change {
   // The sample plans began on the first of a month, so each period does too.
   const periodStart = `${now().slice(0, 7)}-01`;
-  return put(collections.usage, { id: periodStart, periodStart, runs });
+  return insertRecord(collections.usage, { id: periodStart, periodStart, runs });
 }
 
 /** The records that only the server writes: plan, account and usage. */
@@ -30,8 +30,12 @@ export function accountChanges(
   { email, planId = 'plus', aiConsent = false, runsUsed }: AccountOptions,
 ): Change[] {
   return [
-    put(collections.plan(planId), { id: planId, periodStart: '2026-01-01', ...PLANS[planId] }),
-    put(collections.account(userId), {
+    insertRecord(collections.plan(planId), {
+      id: planId,
+      periodStart: '2026-01-01',
+      ...PLANS[planId],
+    }),
+    insertRecord(collections.account(userId), {
       id: userId,
       email,
       planId,

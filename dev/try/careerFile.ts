@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import * as v from 'valibot';
 import { decodeJson } from '../../src/domain/importing/files/decodeText';
-import { created } from '../../src/domain/records/changes';
+import { createRecord } from '../../src/domain/records/changes';
 import { MAIN } from '../../src/domain/records/collections';
 import {
   endDateProblem,
@@ -96,6 +96,6 @@ export function readCareerFile(path: string): { profile: Profile; evidence: Evid
   const createdAt = new Date().toISOString();
   const evidence = Object.values(lists)
     .flat()
-    .map((fields, index) => created(fields.id ?? `unnamed-${index}`, fields, createdAt));
-  return { profile: created(MAIN, profile), evidence };
+    .map((fields, index) => createRecord(fields.id ?? `unnamed-${index}`, fields, createdAt));
+  return { profile: createRecord(MAIN, profile), evidence };
 }

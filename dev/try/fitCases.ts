@@ -1,6 +1,6 @@
 // Fit cases name only what the rule reads. This fills in the rest of each evidence record.
 import * as v from 'valibot';
-import { created } from '../../src/domain/records/changes';
+import { createRecord } from '../../src/domain/records/changes';
 import {
   fieldSchemas,
   type Evidence,
@@ -48,7 +48,7 @@ const evidenceSchema = v.pipe(
   v.transform((lists): Evidence[] =>
     Object.values(lists)
       .flat()
-      .map((fields, index) => created(`item-${index}`, fields)),
+      .map((fields, index) => createRecord(`item-${index}`, fields)),
   ),
 );
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
@@ -9,12 +9,15 @@ import { getCard, getChoice, getStatusChip } from './support/tracker';
 
 const ID = 'northwind';
 const DETAIL_PATH = `/applications/${ID}`;
-const NOTE = put(collections.notes(ID), created('note', { text: 'Ask about remote work' }));
+const NOTE = insertRecord(
+  collections.notes(ID),
+  createRecord('note', { text: 'Ask about remote work' }),
+);
 const EMPTY_CV = { name: 'Northwind CV', design: 'classic', paper: 'a4', sections: [] } as const;
 
 function buildSentCv(id: string, exportedAt: string) {
   const snapshot = { ...EMPTY_CV, kind: 'cv', letterhead: { name: 'Priya Raman', links: [] } };
-  return put(collections.sent(ID), { id, exportedAt, snapshot });
+  return insertRecord(collections.sent(ID), { id, exportedAt, snapshot });
 }
 
 function getTimelineEntries(page: Page) {
@@ -139,11 +142,11 @@ test('Acceptance 12: deleting an application removes its notes and unlinks its C
   page,
   member,
 }) => {
-  const linkedCv = created('cv', { ...EMPTY_CV, kind: 'tailored', applicationId: ID });
+  const linkedCv = createRecord('cv', { ...EMPTY_CV, kind: 'tailored', applicationId: ID });
   await member.seed([
     ...buildApplication(ID, { cvId: linkedCv.id }),
     NOTE,
-    put(collections.cvs, linkedCv),
+    insertRecord(collections.cvs, linkedCv),
   ]);
   await member.open(DETAIL_PATH);
   await expect(panel(page, 'Linked CV')).toContainText('Northwind CV');

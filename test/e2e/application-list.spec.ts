@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { generateApplications } from '../../dev/bench/records/applications';
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
@@ -26,7 +26,7 @@ const THREE_APPLICATIONS = [
 ];
 
 const MANY_APPLICATIONS = generateApplications(150).map((application) =>
-  put(collections.applications, application),
+  insertRecord(collections.applications, application),
 );
 
 function getCards(page: Page) {

@@ -1,5 +1,5 @@
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
-import { put, revised } from '../../src/domain/records/changes';
+import { insertRecord, updateRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { baseCv, ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -12,7 +12,7 @@ const NEW_WORDING = 'Trained 3 new starters';
 test.beforeEach(async ({ member }) => {
   await member.seed(readyToTailor);
   const [achievement] = await member.read({ ...collections.evidence, onlyId: 'training' });
-  await member.seed([put(collections.evidence, revised(achievement, { text: NEW_WORDING }))]);
+  await member.seed([updateRecord(collections.evidence, achievement, { text: NEW_WORDING })]);
 });
 
 test('an accepted correction updates the CV', async ({ page, member }) => {
@@ -44,12 +44,12 @@ test('an evidence item lists the CVs and employers that have its old wording', a
 }) => {
   const [application] = await member.read(collections.applications);
   await member.seed([
-    put(collections.sent('role'), {
+    insertRecord(collections.sent('role'), {
       id: 'copy',
       exportedAt: baseCv.createdAt,
       snapshot: createCvSnapshot(baseCv, undefined),
     }),
-    put(collections.applications, revised(application, { status: 'applied', sentCvId: 'copy' })),
+    updateRecord(collections.applications, application, { status: 'applied', sentCvId: 'copy' }),
   ]);
   await member.open('/evidence/training');
   await expect(panel(page, 'Used in 1 CV')).toContainText(/Odile Marsh CV.*Has the old wording/);

@@ -1,4 +1,4 @@
-import { created, put, remove } from '../../src/domain/records/changes';
+import { createRecord, insertRecord, remove } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -90,7 +90,7 @@ test('a newer job from evidence is added above the older one', async ({ page, me
     current: true,
     summary: '',
   };
-  await member.seed([put(collections.evidence, created('newer', job))]);
+  await member.seed([insertRecord(collections.evidence, createRecord('newer', job))]);
   await button(page, 'Add from evidence').click();
   await page.getByRole('checkbox', { name: /^Lead/ }).click();
   await expectAccessible(page);

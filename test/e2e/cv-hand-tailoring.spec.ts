@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, withTailoredCv } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -12,12 +12,12 @@ const getCoverageMark = (page: Page, name: string) =>
   panel(page, 'Tableau dashboards').getByRole('img', { name, exact: true });
 
 test.beforeEach(async ({ member }) => {
-  const achievement = created('dashboards', {
+  const achievement = createRecord('dashboards', {
     kind: 'achievement',
     experienceId: 'job',
     text: ACHIEVEMENT_TEXT,
   });
-  await member.seed([...withTailoredCv(), put(collections.evidence, achievement)]);
+  await member.seed([...withTailoredCv(), insertRecord(collections.evidence, achievement)]);
   await member.open('/cvs/tailored?view=role');
 });
 

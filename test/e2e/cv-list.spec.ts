@@ -1,4 +1,4 @@
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import {
   baseCv,
@@ -44,7 +44,10 @@ test('a CV card shows the linked application and the last export date', async ({
 }) => {
   await member.seed([
     ...withTailoredCv(),
-    put(collections.cvs, { ...baseCv, lastExportedAt: new Date(2026, 2, 5, 12).toISOString() }),
+    insertRecord(collections.cvs, {
+      ...baseCv,
+      lastExportedAt: new Date(2026, 2, 5, 12).toISOString(),
+    }),
   ]);
   await member.open('/cvs');
   await expect(panel(page, 'CV for Contoso')).toContainText('For Data Analyst at Contoso');

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { evidence } from '../fixtures/smallCareer';
@@ -202,7 +202,7 @@ test('the import is disabled while offline', async ({ page, member, context }) =
 });
 
 test('evidence is downloaded as JSON Resume', async ({ page, member }) => {
-  await member.seed(evidence.map((item) => put(collections.evidence, item)));
+  await member.seed(evidence.map((item) => insertRecord(collections.evidence, item)));
   await member.open('/evidence');
   await expect(text(page, 'Data Ethics')).toBeVisible();
 

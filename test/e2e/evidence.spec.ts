@@ -1,4 +1,4 @@
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
@@ -54,7 +54,7 @@ test.describe('with no evidence', () => {
 
 test.describe('with evidence', () => {
   test.beforeEach(({ member }) =>
-    member.seed(evidence.map((item) => put(collections.evidence, item))),
+    member.seed(evidence.map((item) => insertRecord(collections.evidence, item))),
   );
 
   test('a pasted list adds each new skill once', async ({ page, member }) => {
@@ -105,11 +105,11 @@ test.describe('with evidence', () => {
 
   test('a common gap disappears once evidence is added for it', async ({ page, member }) => {
     await member.seed([
-      put(
+      insertRecord(
         collections.applications,
         application({ id: 'first', requirements: ['SQL and Tableau'] }),
       ),
-      put(
+      insertRecord(
         collections.applications,
         application({ id: 'second', requirements: ['Advanced Tableau'] }),
       ),

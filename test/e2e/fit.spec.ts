@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { application } from '../unit/applications/builders';
 import { achievement, skill } from '../unit/evidence/builders';
@@ -15,8 +15,8 @@ const WELDING_REQUIREMENTS = Array.from({ length: 12 }, (_, index) => `Welding g
 
 async function openFit(member: Member, requirements: string[], evidence = [sqlSkill]) {
   await member.seed([
-    put(collections.applications, application({ id: 'role', requirements })),
-    ...evidence.map((item) => put(collections.evidence, item)),
+    insertRecord(collections.applications, application({ id: 'role', requirements })),
+    ...evidence.map((item) => insertRecord(collections.evidence, item)),
   ]);
   await member.open('/applications/role/fit');
 }

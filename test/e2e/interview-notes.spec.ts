@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
@@ -11,7 +11,7 @@ import { button, panel, text } from './support/locators';
 const NOTES_PATH = '/applications/role/interview';
 
 const records = [
-  put(
+  insertRecord(
     collections.applications,
     application({
       id: 'role',
@@ -22,13 +22,16 @@ const records = [
       sentCvId: 'copy',
     }),
   ),
-  put(collections.notes('role'), created('note', { text: 'Ask about the night rota.' })),
-  put(collections.sent('role'), {
+  insertRecord(
+    collections.notes('role'),
+    createRecord('note', { text: 'Ask about the night rota.' }),
+  ),
+  insertRecord(collections.sent('role'), {
     id: 'copy',
     exportedAt: '2026-12-18T10:00:00.000Z',
     snapshot: createCvSnapshot(cv, profile),
   }),
-  ...evidence.map((item) => put(collections.evidence, item)),
+  ...evidence.map((item) => insertRecord(collections.evidence, item)),
 ];
 
 test.use({ viewport: { width: 390, height: 844 } });

@@ -1,4 +1,4 @@
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
@@ -14,13 +14,18 @@ test.use({ viewport: { width: 390, height: 844 } });
 
 test.beforeEach(({ member }) =>
   member.seed([
-    put(collections.profile, { ...profile, email: 'ada@example.test' }),
-    put(
+    insertRecord(collections.profile, { ...profile, email: 'ada@example.test' }),
+    insertRecord(
       collections.applications,
       application({ id: 'role', requirements: ['Stock forecasts'], cvId: cv.id }),
     ),
-    put(collections.cvs, { ...cv, kind: 'tailored', applicationId: 'role', design: 'modern' }),
-    ...evidence.map((item) => put(collections.evidence, item)),
+    insertRecord(collections.cvs, {
+      ...cv,
+      kind: 'tailored',
+      applicationId: 'role',
+      design: 'modern',
+    }),
+    ...evidence.map((item) => insertRecord(collections.evidence, item)),
   ]),
 );
 
@@ -60,7 +65,10 @@ test('text typed directly before an export is in the PDF', async ({ page, member
 
 test('a Word export keeps a copy in the linked CV’s design', async ({ page, member }) => {
   await member.seed([
-    put(collections.letter('role'), created(MAIN, { recipient: '', subject: '', body: BODY })),
+    insertRecord(
+      collections.letter('role'),
+      createRecord(MAIN, { recipient: '', subject: '', body: BODY }),
+    ),
   ]);
   await member.open(LETTER_PATH);
   await exportDocument(page, 'Word');

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { patch, put, remove } from '../../src/domain/records/changes';
+import { insertRecord, patch, remove } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
 import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
@@ -84,7 +84,11 @@ describe('a run costs nothing and stores no suggestion', () => {
     const user = await aiUser();
     const job = await user.records.one(collections.evidence, 'job');
     const longJobs = Array.from({ length: 200 }, (_, index) =>
-      put(collections.evidence, { ...job, id: `job${index}`, summary: 'word '.repeat(400) }),
+      insertRecord(collections.evidence, {
+        ...job,
+        id: `job${index}`,
+        summary: 'word '.repeat(400),
+      }),
     );
     await user.write(...longJobs);
     await expectFreeFailure(user, await user.tailor('run'), 'tooLong');

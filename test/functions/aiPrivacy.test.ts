@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { aiUser, answeringAfter, application, cv, section, SUMMARY } from './aiUser';
 import { completion, modelServedBy } from './modelServer';
@@ -20,9 +20,9 @@ const EVIDENCE = [
 async function userWithPrivateDetails() {
   const user = await aiUser();
   await user.write(
-    put(
+    insertRecord(
       collections.profile,
-      created(MAIN, {
+      createRecord(MAIN, {
         name: 'Odile Marsh',
         email: 'odile@example.org',
         phone: '07700 900123',
@@ -30,14 +30,14 @@ async function userWithPrivateDetails() {
         links: ['https://example.org/odile'],
       }),
     ),
-    put(collections.applications, {
+    insertRecord(collections.applications, {
       ...application,
       salaryNote: 'Ask for 48k',
       url: 'https://example.org/job',
       contacts: [{ id: 'c', name: 'Rhys Recruiter' }],
     }),
-    put(collections.notes('role'), created('note', { text: 'The manager was late' })),
-    put(collections.cvs, {
+    insertRecord(collections.notes('role'), createRecord('note', { text: 'The manager was late' })),
+    insertRecord(collections.cvs, {
       ...cv,
       name: 'Odile Marsh CV',
       sections: [

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { standInModel } from '../../dev/functions/standInModel';
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { aiUser, answering, cv, REWRITE, SUMMARY } from './aiUser';
 
@@ -37,7 +37,7 @@ describe('a tailoring run', () => {
 
   it('is never made for a base CV', async () => {
     const user = await aiUser();
-    await user.write(put(collections.cvs, { ...cv, kind: 'base' }));
+    await user.write(insertRecord(collections.cvs, { ...cv, kind: 'base' }));
     await expect(user.tailor('run')).rejects.toMatchObject({ details: { reason: 'missing' } });
   });
 

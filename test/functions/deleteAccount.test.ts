@@ -6,7 +6,7 @@ import { createMember, PASSWORD } from '../../dev/seed/admin';
 import { finishPendingDeletions } from '../../functions/src/account/accountDeletion';
 import { ignoreUserNotFound } from '../../functions/src/account/adminServices';
 import { handleDeleteAccount } from '../../functions/src/account/handleDeleteAccount';
-import { created, storedFields } from '../../src/domain/records/changes';
+import { createRecord, storedFields } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { adminServices, connectClient, createEmail } from './emulatorClients';
 
@@ -114,7 +114,7 @@ describe('the callable', () => {
 describe('while a deletion is pending', () => {
   test('a write from a signed-in client is denied', async () => {
     const { userId, client } = await createUser();
-    const skill = storedFields(created('sql', { kind: 'skill', name: 'SQL' }));
+    const skill = storedFields(createRecord('sql', { kind: 'skill', name: 'SQL' }));
     const saveSkill = (id: string) =>
       setDoc(doc(client.db, `accounts/${userId}/evidence/${id}`), skill);
     await saveSkill('before');

@@ -6,7 +6,7 @@ import {
   handleExportApplications,
 } from '../../functions/src/account/handleExportApplications';
 import { parseExportPage } from '../../src/domain/backup/exportPage';
-import { created, put } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { adminServices, createEmail } from './emulatorClients';
 
@@ -16,8 +16,8 @@ const [APPLICATION] = generateApplications(1);
 async function createUser(applicationIds: string[]) {
   const userId = await createMember({ email: createEmail() });
   const changes = applicationIds.flatMap((id) => [
-    put(collections.applications, { ...APPLICATION, id }),
-    put(collections.notes(id), created('note', { text: `${userId}/${id}` })),
+    insertRecord(collections.applications, { ...APPLICATION, id }),
+    insertRecord(collections.notes(id), createRecord('note', { text: `${userId}/${id}` })),
   ]);
   await writeAsServer(userId, changes);
   return userId;

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { put } from '../../src/domain/records/changes';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
@@ -7,11 +7,11 @@ import { stored } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
 const records = [
-  put(
+  insertRecord(
     collections.applications,
     application({ id: 'role', requirements: ['Stock forecasts', 'Payroll audits'] }),
   ),
-  ...evidence.map((item) => put(collections.evidence, item)),
+  ...evidence.map((item) => insertRecord(collections.evidence, item)),
 ];
 
 async function pressButton(name: string) {
@@ -39,7 +39,10 @@ test('a requirement with URL characters reaches the form unchanged', async () =>
   const requirement = 'C++ & C#? Travel up to 25%';
   await openApp('/applications/role/fit', {
     records: [
-      put(collections.applications, application({ id: 'role', requirements: [requirement] })),
+      insertRecord(
+        collections.applications,
+        application({ id: 'role', requirements: [requirement] }),
+      ),
     ],
   });
   await pressButton(`Add evidence for ${requirement}`);
@@ -56,7 +59,7 @@ test('the requirement’s label follows what is typed in the form', async () => 
 });
 
 test('saving a correction links to the CV with the old wording', async () => {
-  await openApp('/evidence/close', { records: [...records, put(collections.cvs, cv)] });
+  await openApp('/evidence/close', { records: [...records, insertRecord(collections.cvs, cv)] });
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Cut the close by 25%');
   await pressButton('Save');
   await pressButton('Review');

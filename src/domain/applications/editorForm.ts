@@ -6,7 +6,7 @@ import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
 import { bodyLines } from '../cv/body';
-import { put, upserted } from '../records/changes';
+import { insertRecord, upserted } from '../records/changes';
 import { MAIN, collections } from '../records/collections';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
@@ -91,5 +91,5 @@ export function buildEditChanges(
   const changes = buildFieldChanges(application, role);
   if (postingText === (posting?.postingText ?? '')) return changes;
   const next = upserted(posting, MAIN, { postingText });
-  return [...changes, put(collections.posting(application.id), next)];
+  return [...changes, insertRecord(collections.posting(application.id), next)];
 }

@@ -1,13 +1,13 @@
 import type { Application } from '../../types/application.types';
 import type { Change, Identified } from '../../types/records.types';
-import { put, revised } from '../records/changes';
+import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
 export function buildFieldChanges(
   application: Application,
   fields: Partial<Application>,
 ): Change[] {
-  return [put(collections.applications, revised(application, fields))];
+  return [updateRecord(collections.applications, application, fields)];
 }
 
 /** Replaces the element that has the id of `item`, keeping its index, or appends `item`. */

@@ -1,7 +1,7 @@
 import type { Application, Role, StatusEvent } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
-import { created, put } from '../records/changes';
+import { createRecord, insertRecord } from '../records/changes';
 import { MAIN, collections } from '../records/collections';
 import { furthestStage, stageDatesAfter, type StageDates } from './stages';
 
@@ -45,10 +45,14 @@ export function newApplicationChanges(
   };
   const at = now();
   const stageDates = stageDatesAfter(fields, status, statusDate);
-  const application = created(id, { ...fields, ...stageDates, ...closing }, at);
+  const application = createRecord(id, { ...fields, ...stageDates, ...closing }, at);
   return [
-    put(collections.applications, application),
-    ...(postingText ? [put(collections.posting(id), created(MAIN, { postingText }, at))] : []),
-    ...(timeline ?? firstEvents(application)).map((event) => put(collections.events(id), event)),
+    insertRecord(collections.applications, application),
+    ...(postingText
+      ? [insertRecord(collections.posting(id), createRecord(MAIN, { postingText }, at))]
+      : []),
+    ...(timeline ?? firstEvents(application)).map((event) =>
+      insertRecord(collections.events(id), event),
+    ),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Cv } from '../../types/cv.types';
 import type { Change, Identified, CollectionDefinition } from '../../types/records.types';
-import { put, remove, revised } from '../records/changes';
+import { remove, updateRecord } from '../records/changes';
 import { applicationCollections, collections } from '../records/collections';
 
 /** Deletes an application and all that is stored under it. Its CVs stay, unlinked. */
@@ -17,6 +17,6 @@ export async function removalChanges(
   );
   const unlinked = cvs
     .filter((cv) => cv.applicationId === applicationId)
-    .map((cv) => put(collections.cvs, revised(cv, { applicationId: undefined })));
+    .map((cv) => updateRecord(collections.cvs, cv, { applicationId: undefined }));
   return [...contents.flat(), ...unlinked, remove(collections.applications, applicationId)];
 }

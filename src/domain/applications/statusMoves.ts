@@ -2,7 +2,7 @@ import type { Application, Outcome, Status } from '../../types/application.types
 import { STATUSES } from '../../types/application.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
-import { put, revised } from '../records/changes';
+import { insertRecord, revised } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestSent } from '../sent/latestSent';
 import { rankOf, stageDatesAfter } from './stages';
@@ -83,8 +83,8 @@ export function statusMoveChanges(
     statusDate: date,
   });
   return [
-    put(collections.applications, moved),
-    put(collections.events(application.id), {
+    insertRecord(collections.applications, moved),
+    insertRecord(collections.events(application.id), {
       id: eventId,
       from: application.status,
       to,

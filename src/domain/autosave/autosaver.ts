@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Revised } from '../../types/fields.types';
 import type { Change, SaveResult, CollectionDefinition } from '../../types/records.types';
 import { sameJson } from '../../utils/sameJson';
-import { put, revised } from '../records/changes';
+import { insertRecord, revised } from '../records/changes';
 import type { Clash, Merge, Side } from './merge';
 import {
   isEdited,
@@ -124,7 +124,9 @@ export class Autosaver<Item extends Revised> {
       this.setback = 'invalid';
       return undefined;
     }
-    this.writing = save([put(collection, record)]).then((result) => this.hear(record, result));
+    this.writing = save([insertRecord(collection, record)]).then((result) =>
+      this.hear(record, result),
+    );
     this.update(withSent(this.copy, record));
     return this.writing;
   }

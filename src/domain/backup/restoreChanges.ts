@@ -1,7 +1,7 @@
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Change, Identified } from '../../types/records.types';
-import { put, revised } from '../records/changes';
+import { insertRecord, revised, updateRecord } from '../records/changes';
 import { MAIN, collections } from '../records/collections';
 import type { Backup, AccountRecords } from './backup';
 import { evidenceTwins, idsOf, itemKey, type BackupPart } from './backupItems';
@@ -17,13 +17,17 @@ function byId<Item extends Identified>(records: readonly Item[]): Map<string | u
 function applicationChanges(file: Backup['applications'][number], cvId?: string): Change[] {
   const { id } = file.application;
   return [
-    put(collections.applications, anew({ ...file.application, cvId })),
-    ...file.posting.map((posting) => put(collections.posting(id), anew({ ...posting, id: MAIN }))),
-    ...file.letter.map((letter) => put(collections.letter(id), anew({ ...letter, id: MAIN }))),
-    ...file.notes.map((note) => put(collections.notes(id), anew(note))),
-    ...file.events.map((event) => put(collections.events(id), event)),
-    ...file.assessments.map((assessment) => put(collections.assessments(id), assessment)),
-    ...file.sent.map((copy) => put(collections.sent(id), copy)),
+    insertRecord(collections.applications, anew({ ...file.application, cvId })),
+    ...file.posting.map((posting) =>
+      insertRecord(collections.posting(id), anew({ ...posting, id: MAIN })),
+    ),
+    ...file.letter.map((letter) =>
+      insertRecord(collections.letter(id), anew({ ...letter, id: MAIN })),
+    ),
+    ...file.notes.map((note) => insertRecord(collections.notes(id), anew(note))),
+    ...file.events.map((event) => insertRecord(collections.events(id), event)),
+    ...file.assessments.map((assessment) => insertRecord(collections.assessments(id), assessment)),
+    ...file.sent.map((copy) => insertRecord(collections.sent(id), copy)),
   ];
 }
 
@@ -48,16 +52,17 @@ function linkedChanges(
     if (!cv) return applicationChanges(file);
     unlinkedCvs.delete(cvId);
     freeCvs.delete(cvId);
-    return [...applicationChanges(file, cvId), put(collections.cvs, cv)];
+    return [...applicationChanges(file, cvId), insertRecord(collections.cvs, cv)];
   });
 
   const alone = [...unlinkedCvs.values()].map((cv) => {
     const application = freeApplications.get(cv.applicationId);
-    if (!application) return [put(collections.cvs, anew({ ...cv, applicationId: undefined }))];
+    if (!application)
+      return [insertRecord(collections.cvs, anew({ ...cv, applicationId: undefined }))];
     freeApplications.delete(application.id);
     return [
-      put(collections.cvs, anew(cv)),
-      put(collections.applications, revised(application, { cvId: cv.id })),
+      insertRecord(collections.cvs, anew(cv)),
+      updateRecord(collections.applications, application, { cvId: cv.id }),
     ];
   });
   return [...alone, ...withApplications];
@@ -104,9 +109,9 @@ export function restoreChanges(
   const revision = (held.profile?.revision ?? 0) + 1;
   return [
     ...(profile && ticked.has(itemKey('profile', profile))
-      ? [[put(collections.profile, { ...profile, id: MAIN, revision })]]
+      ? [[insertRecord(collections.profile, { ...profile, id: MAIN, revision })]]
       : []),
-    ...evidence.map((item) => [put(collections.evidence, anew(relinked(item)))]),
+    ...evidence.map((item) => [insertRecord(collections.evidence, anew(relinked(item)))]),
     ...linkedChanges(
       backup.applications.filter(({ application }) => isWanted('applications', application)),
       backup.cvs.filter((cv) => isWanted('cvs', cv)).map(resourced),

@@ -1,21 +1,21 @@
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
-import { created, put, remove, revised } from '../records/changes';
+import { createRecord, insertRecord, remove, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
 export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly Cv[]): Change[] {
   const { design, paper, sections } = cv;
-  const copy: Cv = created(id, {
+  const copy: Cv = createRecord(id, {
     name: unusedName(cv.name, cvs),
     kind: 'base',
     design,
     paper,
     sections,
   });
-  return [put(collections.cvs, copy)];
+  return [insertRecord(collections.cvs, copy)];
 }
 
 export function cvRemovalChanges(cvId: string, applications: readonly Application[]): Change[] {
@@ -23,7 +23,7 @@ export function cvRemovalChanges(cvId: string, applications: readonly Applicatio
   return [
     remove(collections.cvs, cvId),
     ...linked.map((application) =>
-      put(collections.applications, revised(application, { cvId: undefined })),
+      updateRecord(collections.applications, application, { cvId: undefined }),
     ),
   ];
 }

@@ -4,7 +4,7 @@ import { cvSchema, type Cv, type Paper } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change } from '../../types/records.types';
-import { created, put, revised } from '../records/changes';
+import { createRecord, insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { buildSections } from './buildSections';
 import { defaultCvName, unusedName } from './names';
@@ -25,7 +25,7 @@ interface TailoredCopyOrder {
 /** Makes an application's tailored CV, or throws if it is too big. An earlier one is unlinked. */
 export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   const { id, application, base, cvs, profile, evidence, paper } = order;
-  const copy: Cv = created(id, {
+  const copy: Cv = createRecord(id, {
     name: unusedName(defaultCvName(profile, application), cvs),
     kind: 'tailored',
     applicationId: application.id,
@@ -35,8 +35,8 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   });
   const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
   return [
-    put(collections.cvs, v.parse(cvSchema, copy)),
-    put(collections.applications, revised(application, { cvId: id })),
-    ...replaced.map((cv) => put(collections.cvs, revised(cv, { applicationId: undefined }))),
+    insertRecord(collections.cvs, v.parse(cvSchema, copy)),
+    updateRecord(collections.applications, application, { cvId: id }),
+    ...replaced.map((cv) => updateRecord(collections.cvs, cv, { applicationId: undefined })),
   ];
 }

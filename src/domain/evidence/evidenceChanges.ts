@@ -1,6 +1,6 @@
 import type { Evidence, EvidenceFields, EvidenceOf } from '../../types/evidence.types';
 import type { Change } from '../../types/records.types';
-import { created, put, remove, revised } from '../records/changes';
+import { createRecord, insertRecord, remove, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { isNamedKind, type EvidenceEntry } from './evidenceForm';
 import { itemsOfKind } from './ordering';
@@ -41,9 +41,9 @@ export function entryChanges(
   const start = Date.now();
   return writes.map(({ id, fields }, index) => {
     // A millisecond each keeps the order in which they were typed.
-    const record = created(id, fields, new Date(start + index).toISOString());
+    const record = createRecord(id, fields, new Date(start + index).toISOString());
     const before = stored.get(id);
-    return put(
+    return insertRecord(
       collections.evidence,
       before ? { ...record, revision: before.revision + 1, createdAt: before.createdAt } : record,
     );
@@ -53,7 +53,7 @@ export function entryChanges(
 /** An experience's achievements outlive it, unlinked. */
 export function deletionChanges(item: Evidence, evidence: readonly Evidence[]): Change[] {
   const unlinked = achievementsOf(item.id, evidence).map((achievement) =>
-    put(collections.evidence, revised(achievement, { experienceId: undefined })),
+    updateRecord(collections.evidence, achievement, { experienceId: undefined }),
   );
   return [remove(collections.evidence, item.id), ...unlinked];
 }

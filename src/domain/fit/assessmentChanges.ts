@@ -2,7 +2,7 @@ import type { Assessment, AssessmentRow } from '../../types/fit.types';
 import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { sameJson } from '../../utils/sameJson';
-import { put, remove } from '../records/changes';
+import { insertRecord, remove } from '../records/changes';
 import { collections } from '../records/collections';
 
 function storedRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
@@ -28,5 +28,5 @@ export function assessmentChanges({ id, applicationId, rows, stored }: Outcome):
   const collection = collections.assessments(applicationId);
   const removals = stored.map((earlier) => remove(collection, earlier.id));
   if (rows.length === 0) return removals;
-  return [put(collection, { id, createdAt: now(), rows: result }), ...removals];
+  return [insertRecord(collection, { id, createdAt: now(), rows: result }), ...removals];
 }

@@ -3,7 +3,7 @@ import type { Change, Identified, CollectionDefinition } from '../../types/recor
 import { now } from '../../utils/days';
 
 /** Writes the whole record. A field that is `undefined` is left out. */
-export function put<Item extends Identified>(
+export function insertRecord<Item extends Identified>(
   collection: CollectionDefinition<Item>,
   record: NoInfer<Item>,
 ): Change {
@@ -14,7 +14,7 @@ export function put<Item extends Identified>(
 export function patch<Item extends Identified>(
   collection: CollectionDefinition<Item>,
   id: string,
-  fields: Partial<NoInfer<Item>>,
+  fields: NoInfer<Partial<Item>>,
 ): Change {
   return { action: 'patch', path: collection.path, id, fields };
 }
@@ -23,7 +23,7 @@ export function remove(collection: CollectionDefinition, id: string): Change {
   return { action: 'remove', path: collection.path, id };
 }
 
-export function created<Fields extends object>(
+export function createRecord<Fields extends object>(
   id: string,
   fields: Fields,
   at = now(),
@@ -32,7 +32,7 @@ export function created<Fields extends object>(
 }
 
 /** The next revision. The rules refuse it if the stored record has moved on since. */
-export function revised<Item extends Revised>(record: Item, fields: Partial<NoInfer<Item>>): Item {
+export function revised<Item extends Revised>(record: Item, fields: NoInfer<Partial<Item>>): Item {
   return { ...record, ...fields, revision: record.revision + 1, updatedAt: now() };
 }
 
@@ -73,5 +73,22 @@ export function upserted<Fields extends object>(
   id: string,
   fields: Fields,
 ): Fields & Revised {
-  return current ? revised({ ...current, ...fields }, {}) : created(id, fields);
+  return current ? revised({ ...current, ...fields }, {}) : createRecord(id, fields);
+}
+
+export function updateRecord<Item extends Revised>(
+  collection: CollectionDefinition<Item>,
+  base: NoInfer<Item>,
+  fields: NoInfer<Partial<Item>>,
+): Change {
+  return insertRecord(collection, revised(base, fields));
+}
+
+export function upsertRecord<Item extends Revised>(
+  collection: CollectionDefinition<Item>,
+  base: NoInfer<Item> | undefined,
+  id: string,
+  fields: Omit<NoInfer<Item>, keyof Revised>,
+): Change {
+  return insertRecord(collection, upserted(base, id, fields) as Item);
 }

@@ -1,7 +1,7 @@
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
-import { put, remove, revised } from '../records/changes';
+import { remove, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
@@ -15,7 +15,7 @@ export function wasSent(application: Application, copy: SentCopy): boolean {
 export function markSentChanges(application: Application, copy: SentCopy, sent: boolean): Change[] {
   if (wasSent(application, copy) === sent) return [];
   const fields = { [SENT_FIELDS[copy.snapshot.kind]]: sent ? copy.id : undefined };
-  return [put(collections.applications, revised(application, fields))];
+  return [updateRecord(collections.applications, application, fields)];
 }
 
 export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {

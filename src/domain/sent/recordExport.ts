@@ -2,7 +2,7 @@ import type { Cv } from '../../types/cv.types';
 import type { DocumentSnapshot, SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
 import { layOut } from '../documents/layOut';
-import { put, revised } from '../records/changes';
+import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
@@ -23,12 +23,12 @@ function freezeChanges({ id, exportedAt, snapshot, application }: Export): Chang
   if (!application) return [];
   const latest = latestCopy(application.copies, snapshot.kind);
   if (latest && appearance(latest.snapshot) === appearance(snapshot)) return [];
-  return [put(collections.sent(application.id), { id, exportedAt, snapshot })];
+  return [insertRecord(collections.sent(application.id), { id, exportedAt, snapshot })];
 }
 
 /** What a finished export leaves behind: its date on the CV, and a frozen copy. */
 export function exportChanges(finished: Export): Change[] {
   const { cv, exportedAt } = finished;
-  const dated = cv ? [put(collections.cvs, revised(cv, { lastExportedAt: exportedAt }))] : [];
+  const dated = cv ? [updateRecord(collections.cvs, cv, { lastExportedAt: exportedAt })] : [];
   return [...dated, ...freezeChanges(finished)];
 }

@@ -1,7 +1,7 @@
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
 import { sizeProblem } from '../cv/limits';
-import { patch, put, revised } from '../records/changes';
+import { patch, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { chosenText } from './review';
 import type { Review, ReviewCard } from './review';
@@ -17,7 +17,7 @@ function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Chang
   });
   const sizeError = sizeProblem(sections);
   if (sizeError) throw new RangeError(sizeError);
-  return put(collections.cvs, revised(cv, { sections }));
+  return updateRecord(collections.cvs, cv, { sections });
 }
 
 /** Whether the choice would replace wording that was put on the CV after the run. */

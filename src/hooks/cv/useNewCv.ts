@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
 import { defaultCvName, unusedName } from '../../domain/cv/names';
-import { put, upserted } from '../../domain/records/changes';
+import { upsertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { localPaper } from '../../services/locale/localPaper';
 import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
@@ -55,13 +55,11 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
         sections: sectionsWithout(leftOut),
       };
       return [
-        put(
+        upsertRecord(
           collections.cvs,
-          upserted(
-            cvs.find((cv) => cv.id === id),
-            id,
-            fields,
-          ),
+          cvs.find((cv) => cv.id === id),
+          id,
+          fields,
         ),
       ];
     },

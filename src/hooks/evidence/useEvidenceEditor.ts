@@ -11,7 +11,7 @@ import {
 import { evidenceFormSchema } from '../../domain/evidence/readForm';
 import { suggestEvidenceKind } from '../../domain/fit/checks';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
-import { created } from '../../domain/records/changes';
+import { createRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
@@ -78,7 +78,7 @@ export function useEvidenceEditor({
         requirement && OUTCOMES[matchWithEntry(requirement, evidence, entry).coverage];
       const message = [savedMessage(entry), outcome].filter(Boolean).join(' ');
       const [fields] = entry.items;
-      if (item && fields) notifyItemUpdated(message, created(item.id, fields), cvs);
+      if (item && fields) notifyItemUpdated(message, createRecord(item.id, fields), cvs);
       else notify(message);
       goBack('/evidence');
     },

@@ -3,7 +3,7 @@ import {
   profileFormSchema,
   type ProfileForm,
 } from '../../domain/evidence/profileForm';
-import { put, upserted } from '../../domain/records/changes';
+import { upsertRecord } from '../../domain/records/changes';
 import { MAIN, collections } from '../../domain/records/collections';
 import type { Profile, ProfileFields } from '../../types/profile.types';
 import { notify } from '../feedback';
@@ -15,7 +15,7 @@ export function useProfileEditor(profile: Profile | undefined): Editor<ProfileFo
     draftKey: 'profile',
     schema: profileFormSchema,
     stored: profileFormOf(profile),
-    toChanges: (fields) => [put(collections.profile, upserted(profile, MAIN, fields))],
+    toChanges: (fields) => [upsertRecord(collections.profile, profile, MAIN, fields)],
     onSaved: () => {
       notify('Profile saved.');
       goBack('/evidence');

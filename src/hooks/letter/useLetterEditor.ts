@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { mergeTextFields, type Merge } from '../../domain/autosave/merge';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
-import { created } from '../../domain/records/changes';
+import { createRecord } from '../../domain/records/changes';
 import { MAIN, collections } from '../../domain/records/collections';
 import { localPaper } from '../../services/locale/localPaper';
 import type { Application } from '../../types/application.types';
@@ -43,7 +43,7 @@ export function useLetterEditor({
 }: LetterRecords): LetterEditorState {
   // Revision 0 is never stored: the first edit writes revision 1.
   const storedLetter = useMemo(
-    () => letter ?? { ...created(MAIN, blankLetter(application, profile)), revision: 0 },
+    () => letter ?? { ...createRecord(MAIN, blankLetter(application, profile)), revision: 0 },
     [letter, application, profile],
   );
   const autosave = useAutosave(collections.letter(application.id), storedLetter, mergeLetter);

@@ -1,9 +1,9 @@
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 
 const AT = '2026-03-01T12:00:00.000Z';
 const edited = (id: string, fields: object, at = AT) => ({
-  ...created(id, fields, at),
+  ...createRecord(id, fields, at),
   revision: 7,
 });
 

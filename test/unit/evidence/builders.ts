@@ -1,11 +1,11 @@
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 
 let count = 0;
 
 function item(fields) {
   count += 1;
   const at = new Date(Date.UTC(2026, 0, 1) + count).toISOString();
-  return created(`item-${String(count).padStart(6, '0')}`, fields, at);
+  return createRecord(`item-${String(count).padStart(6, '0')}`, fields, at);
 }
 
 export const skill = (name, more = {}) => item({ kind: 'skill', name, ...more });

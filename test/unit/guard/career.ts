@@ -1,5 +1,5 @@
 import { createGuard } from '@/domain/guard/checkSuggestion';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import type { EvidenceFields } from '@/types/evidence.types';
 
 const items: EvidenceFields[] = [
@@ -42,7 +42,7 @@ const items: EvidenceFields[] = [
   { kind: 'tool', name: 'PostgreSQL' },
 ];
 
-export const evidence = items.map((fields, index) => created(`item-${index}`, fields));
+export const evidence = items.map((fields, index) => createRecord(`item-${index}`, fields));
 
 export const posting = {
   title: 'Senior Analyst',

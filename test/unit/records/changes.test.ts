@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import {
   applyChanges,
-  created,
+  createRecord,
+  insertRecord,
   patch,
-  put,
   remove,
   revised,
   storedFields,
@@ -12,15 +12,15 @@ import {
 import { collections } from '@/domain/records/collections';
 
 const notes = collections.notes('application');
-const note = created('note', { text: 'First' });
+const note = createRecord('note', { text: 'First' });
 
 test('a put adds the record', () => {
-  expect(applyChanges([], [put(notes, note)])).toEqual([note]);
+  expect(applyChanges([], [insertRecord(notes, note)])).toEqual([note]);
 });
 
 test('a late acknowledgement does not replace a higher revision', () => {
   const newerNote = revised(note, { text: 'Second' });
-  expect(applyChanges([newerNote], [put(notes, note)])).toEqual([newerNote]);
+  expect(applyChanges([newerNote], [insertRecord(notes, note)])).toEqual([newerNote]);
 });
 
 test('a patch does not recreate a removed record', () => {
@@ -29,7 +29,10 @@ test('a patch does not recreate a removed record', () => {
 });
 
 test('an untouched record keeps its identity', () => {
-  const [first] = applyChanges([note], [put(notes, created('other', { text: 'Other' }))]);
+  const [first] = applyChanges(
+    [note],
+    [insertRecord(notes, createRecord('other', { text: 'Other' }))],
+  );
   expect(first).toBe(note);
 });
 

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { put } from '@/domain/records/changes';
+import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import { getCollectionState } from '@/store/recordsStore';
 import { closeCollections, pauseListeners, showConfirmed, watchCollection } from '@/sync/records';
@@ -40,7 +40,7 @@ test('pausing stops only the listeners of the given paths', () => {
 
 test('a confirmed write reaches the store while its listener is paused', () => {
   pauseListeners(PAUSED_PATHS);
-  showConfirmed([put(collections.applications, application({ id: 'a1' }))]);
+  showConfirmed([insertRecord(collections.applications, application({ id: 'a1' }))]);
   expect(getCollectionState('applications').records).toMatchObject([{ id: 'a1' }]);
 });
 

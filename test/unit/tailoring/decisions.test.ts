@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { buildDecisionChanges, discardChanges, overwritesEdit } from '@/domain/tailoring/decisions';
 import { selectAcceptableReorderings } from '@/domain/tailoring/reorderings';
 import { reviewOf } from '@/domain/tailoring/review';
@@ -22,7 +22,7 @@ const suggestion = (key, fields = {}) => ({
   ...fields,
 });
 const cvWith = (bodies) =>
-  created('cv', {
+  createRecord('cv', {
     sections: Object.entries(bodies).map(([key, body]) => ({
       key,
       kind: 'custom',

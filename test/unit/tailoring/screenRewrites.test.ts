@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createGuard } from '@/domain/guard/checkSuggestion';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { screenRewrites } from '@/domain/tailoring/screenRewrites';
 
 const guard = createGuard({
   evidence: [
-    created('job', {
+    createRecord('job', {
       kind: 'experience',
       employer: 'Northwind',
       title: 'Analyst',
@@ -13,7 +13,7 @@ const guard = createGuard({
       current: true,
       summary: '',
     }),
-    created('excel', { kind: 'tool', name: 'Excel' }),
+    createRecord('excel', { kind: 'tool', name: 'Excel' }),
   ],
   posting: {
     title: 'Data Analyst',

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { assessFit } from '@/domain/fit/assessFit';
 import { createGuard } from '@/domain/guard/checkSuggestion';
 import type { Guard } from '@/domain/guard/checkSuggestion';
-import { put, remove } from '@/domain/records/changes';
+import { insertRecord, remove } from '@/domain/records/changes';
 import { MAIN, collections } from '@/domain/records/collections';
 import { wantsHint } from '@/domain/tailoring/aiHints';
 import { predictsOutcome } from '@/domain/tailoring/predictions';
@@ -72,7 +72,7 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       return {
         changes: [
           ...outdated.map(({ id }) => remove(collection, id)),
-          ...hints.map((hint) => put(collection, hint)),
+          ...hints.map((hint) => insertRecord(collection, hint)),
         ],
       };
     },

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createGuard } from '@/domain/guard/checkSuggestion';
-import { put } from '@/domain/records/changes';
+import { insertRecord } from '@/domain/records/changes';
 import { MAIN, collections } from '@/domain/records/collections';
 import { screenRewrites } from '@/domain/tailoring/screenRewrites';
 import type { RunRequest } from '@/types/ai.types';
@@ -65,7 +65,7 @@ export function tailorJob({ runId, cvId, mode }: RunRequest & { action: 'tailor'
       if (suggestions.length > 0) {
         return {
           leftOut,
-          changes: suggestions.map((one) => put(collections.suggestions(runId), one)),
+          changes: suggestions.map((one) => insertRecord(collections.suggestions(runId), one)),
         };
       }
       const wasSound = leftOut.length === 0 && rewrites.length === bodies.size;

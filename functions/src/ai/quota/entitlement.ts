@@ -1,6 +1,6 @@
 import { allowanceOf, periodOf, planBarrier } from '@/domain/plan/allowance';
 import type { Allowance } from '@/domain/plan/allowance';
-import { put } from '@/domain/records/changes';
+import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { AiFeature } from '@/types/account.types';
 import type { AiFailure, AiRefusal } from '@/types/ai.types';
@@ -30,6 +30,10 @@ export async function readEntitlement(
   const refusal = planBarrier({ ...allowance, plan }, feature);
   if (refusal) return { refusal };
 
-  const charge = put(collections.usage, { id: periodStart, periodStart, runs: allowance.used + 1 });
+  const charge = insertRecord(collections.usage, {
+    id: periodStart,
+    periodStart,
+    runs: allowance.used + 1,
+  });
   return { allowance, charge };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { put } from '@/domain/records/changes';
+import { insertRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
 import type { AiOutcome } from '@/types/ai.types';
@@ -38,7 +38,7 @@ export async function readAttempts(records: UserRecords, now: number): Promise<A
 
 export function recordAttempt(attempts: readonly Attempt[], attempt: Attempt): Change {
   const others = attempts.filter(({ runId }) => runId !== attempt.runId);
-  return put(ledgerCollection, { id: MAIN, attempts: [...others, attempt] });
+  return insertRecord(ledgerCollection, { id: MAIN, attempts: [...others, attempt] });
 }
 
 export function countHolds(attempts: readonly Attempt[]): number {

@@ -1,4 +1,4 @@
-import { put, remove } from '@/domain/records/changes';
+import { insertRecord, remove } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { AiFailure, AiOutcome, AiRefusal } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
@@ -41,7 +41,8 @@ function failed(failure: AiFailure): AiOutcome {
 
 function end({ attempts, attempt, run }: Standing, outcome: AiOutcome): Step<AiOutcome> {
   const changes = attempt ? [recordAttempt(attempts, { ...attempt, outcome })] : [];
-  if (run?.state === 'pending') changes.push(put(collections.tailorRuns, { ...run, ...outcome }));
+  if (run?.state === 'pending')
+    changes.push(insertRecord(collections.tailorRuns, { ...run, ...outcome }));
   return { changes, result: outcome };
 }
 
@@ -82,7 +83,12 @@ export async function reserve(
   if (job.tailoring) {
     const createdAt = new Date(now).toISOString();
     changes.push(
-      put(collections.tailorRuns, { id: job.runId, ...job.tailoring, ...outcome, createdAt }),
+      insertRecord(collections.tailorRuns, {
+        id: job.runId,
+        ...job.tailoring,
+        ...outcome,
+        createdAt,
+      }),
     );
   }
   return { changes, result: { state: 'held' } };

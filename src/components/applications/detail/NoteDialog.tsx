@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { noteFormSchema } from '@/domain/applications/dialogForms';
-import { put, remove, upserted } from '@/domain/records/changes';
+import { remove, upsertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import { useEditor } from '@/hooks/useEditor';
 import { useNewRecord } from '@/hooks/useNewRecord';
@@ -27,7 +27,7 @@ export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElem
     newRecord,
     schema: noteFormSchema,
     stored: { text: note?.text ?? '' },
-    toChanges: (fields) => [put(noteCollection, upserted(note, id, fields))],
+    toChanges: (fields) => [upsertRecord(noteCollection, note, id, fields)],
     onSaved: onClose,
   });
 

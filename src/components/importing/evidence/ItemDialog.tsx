@@ -5,7 +5,7 @@ import { KIND_LABELS } from '@/domain/evidence/describe';
 import { blankForm, formOf, type EvidenceForm } from '@/domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '@/domain/evidence/readForm';
 import type { PreviewItem } from '@/domain/importing/career/preview/careerPreview';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import { EVIDENCE_KINDS, type Evidence, type EvidenceFields } from '@/types/evidence.types';
 import { EvidenceInputs } from '../../evidence/EvidenceInputs';
@@ -29,7 +29,7 @@ interface Props {
 const KIND_OPTIONS = EVIDENCE_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind].one }));
 
 function convertToEvidence({ id, fields }: PreviewItem): Evidence {
-  return created(id, fields);
+  return createRecord(id, fields);
 }
 
 /** Copies the name and the organisation to the fields of every kind, for a change of `kind`. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { profileFormOf, profileFormSchema } from '@/domain/evidence/profileForm';
 import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import type { ProfileFields } from '@/types/profile.types';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactElement {
-  const defaultValues = profileFormOf(created(MAIN, profile.fields));
+  const defaultValues = profileFormOf(createRecord(MAIN, profile.fields));
   const editor = usePreviewForm(profileFormSchema, defaultValues, onSubmit, {
     validateOnMount: profile.validationMessage !== undefined,
   });

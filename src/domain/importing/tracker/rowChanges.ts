@@ -3,7 +3,7 @@ import type { Change } from '@/types/records.types';
 import { dateOf } from '@/utils/days';
 import { newApplicationChanges } from '../../applications/newApplication';
 import { rankOf } from '../../applications/stages';
-import { created, put } from '../../records/changes';
+import { createRecord, insertRecord } from '../../records/changes';
 import { MAIN, collections } from '../../records/collections';
 import type { PreviewRow } from './previewRows';
 import type { TimelineStep } from './tracker';
@@ -54,11 +54,14 @@ export function buildRowChanges(row: PreviewRow, importTime: Date): Change[] {
   }));
   const noteChanges = notes.map(({ text, date }, index) => {
     const createdAt = instantAfter(date ? dateOf(date) : importTime, index);
-    return put(collections.notes(id), created(`imported-${index}`, { text }, createdAt));
+    return insertRecord(
+      collections.notes(id),
+      createRecord(`imported-${index}`, { text }, createdAt),
+    );
   });
   return [
     ...newApplicationChanges(id, { ...fields, statusDate }, events),
     ...noteChanges,
-    ...(letter ? [put(collections.letter(id), created(MAIN, letter))] : []),
+    ...(letter ? [insertRecord(collections.letter(id), createRecord(MAIN, letter))] : []),
   ];
 }

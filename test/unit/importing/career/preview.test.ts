@@ -13,7 +13,7 @@ import {
   groupPreviewItems,
 } from '@/domain/importing/career/preview/previewGroups';
 import { readPastedCareer } from '@/domain/importing/career/readCareer';
-import { created } from '@/domain/records/changes';
+import { createRecord } from '@/domain/records/changes';
 import { CV_TEXT } from '../../../fixtures/cvFiles';
 import { achievement, job } from '../../../fixtures/smallCareer';
 
@@ -75,7 +75,7 @@ describe('the initial preview', () => {
 });
 
 describe('the profile', () => {
-  const stored = { evidence: [], profile: created('main', { name: 'A. Byron', links: [] }) };
+  const stored = { evidence: [], profile: createRecord('main', { name: 'A. Byron', links: [] }) };
 
   it('gains the missing fields and keeps the stored ones', () => {
     const [profile] = buildRecords(createPreview(CV_TEXT, stored), stored);

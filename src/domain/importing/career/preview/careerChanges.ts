@@ -1,5 +1,5 @@
 import type { Change } from '@/types/records.types';
-import { created, put, revised } from '@/domain/records/changes';
+import { createRecord, insertRecord, updateRecord } from '@/domain/records/changes';
 import { editsOf } from '@/domain/records/formMerge';
 import { MAIN, collections } from '@/domain/records/collections';
 import type { CareerPreview, StoredCareer } from './careerPreview';
@@ -7,9 +7,10 @@ import type { CareerPreview, StoredCareer } from './careerPreview';
 /** Writes only the fields that the import changes, which preserves a concurrent edit. */
 function buildProfileChanges({ profile }: CareerPreview, stored: StoredCareer): Change[] {
   if (!profile?.selected) return [];
-  if (!stored.profile) return [put(collections.profile, created(MAIN, profile.fields))];
+  if (!stored.profile)
+    return [insertRecord(collections.profile, createRecord(MAIN, profile.fields))];
   const changedFields = editsOf(profile.fields, profile.base ?? {});
-  return [put(collections.profile, revised(stored.profile, changedFields))];
+  return [updateRecord(collections.profile, stored.profile, changedFields)];
 }
 
 /** Builds the writes for the selected items. Skips those that an interrupted attempt has stored. */
@@ -30,7 +31,7 @@ export function buildCareerChanges(
         : fields;
     // A CV sorts items by `createdAt`, so a 1 ms offset per item preserves the file's order.
     const createdAt = new Date(importTime.getTime() + index).toISOString();
-    return put(collections.evidence, created(id, linkedFields, createdAt));
+    return insertRecord(collections.evidence, createRecord(id, linkedFields, createdAt));
   });
   return [...buildProfileChanges(preview, stored), ...evidenceChanges];
 }
