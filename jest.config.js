@@ -10,6 +10,7 @@ const TRANSPILED = [
   '@gorhom',
   '@shopify/flash-list',
   '@?firebase',
+  'unpdf',
   'htmlparser2|entities|dom-serializer|domelementtype|domhandler|domutils',
 ];
 
@@ -22,7 +23,12 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test/native'],
     testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Exported for `import` only, and Jest resolves for `require`.
+      '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs',
+    },
+    transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setUp.ts'],

@@ -12,7 +12,8 @@ import { isSpreadsheet, readCareer } from '../../src/domain/importing/career/rea
 import { fileTypeOf } from '../../src/domain/importing/files/fileType';
 import { checkFileSize } from '../../src/domain/importing/files/limits';
 import type { PickedFile } from '../../src/domain/importing/files/pickedFile';
-import { readPdfPages } from '../../src/services/importing/pdfPages.web';
+import { loadPdfLibrary } from '../../src/services/importing/pdfLibrary.web';
+import { readPdfPages } from '../../src/services/importing/pdfPages';
 import { readWordDocument } from '../../src/services/importing/wordDocument';
 import type { EvidenceFields, EvidenceKind } from '../../src/types/evidence.types';
 import type { ProfileFields } from '../../src/types/profile.types';
@@ -32,7 +33,10 @@ function describeValidationError({ fields, validationMessage }: PreviewItem): st
 }
 
 async function importCareer(file: PickedFile): Promise<ImportResult> {
-  const career = await readCareer([file], { readPdfPages, readWordDocument });
+  const career = await readCareer([file], {
+    readPdfPages: (pdf) => readPdfPages(pdf, loadPdfLibrary),
+    readWordDocument,
+  });
   const { profile, items, problems, unplaced } = createCareerPreview(career, { evidence: [] });
   return {
     profile: profile?.fields,

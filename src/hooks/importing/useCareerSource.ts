@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { BackupReading } from '../../domain/backup/readBackup';
 import type { Career } from '../../domain/importing/career/career';
 import {
   createCareerPreview,
   type StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
+import { loadFileReaders } from '../../services/importing/loadFileReaders';
 import { readImportDraft, type CareerImportDraft } from './careerImportDraft';
 import { useImportSource, type ImportSource } from './useImportSource';
 
@@ -29,6 +30,13 @@ const PASTED_SOURCE_NAME = 'Pasted text';
 /** Parses picked files or pasted text into a preview, or restores the draft of an earlier visit. */
 export function useCareerSource(stored: StoredCareer): CareerSource {
   const [restoredDraft, setRestoredDraft] = useState(() => readImportDraft(stored.evidence));
+
+  useEffect(() => {
+    // Reading a file repeats a failed load, and reports it.
+    loadFileReaders()
+      .then((readers) => readers.prefetchPdfLibrary())
+      .catch(() => undefined);
+  }, []);
 
   const createResult = (sourceName: string, career: Career): ParseResult => ({
     draft: { sourceName, preview: createCareerPreview(career, stored), isEdited: false },

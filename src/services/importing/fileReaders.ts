@@ -3,6 +3,7 @@
 import type { Career } from '../../domain/importing/career/career';
 import { readCareer } from '../../domain/importing/career/readCareer';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
+import { loadPdfLibrary } from './pdfLibrary';
 import { readPdfPages } from './pdfPages';
 import { readWordDocument } from './wordDocument';
 
@@ -10,7 +11,11 @@ export { formatApplicationsCsv } from '../../domain/backup/applicationsCsv';
 export { backupIn } from '../../domain/backup/backupIn';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';
 export { openTracker } from '../../domain/importing/tracker/openTracker';
+export { prefetchPdfLibrary } from './pdfLibrary';
 
 export function readCareerFiles(files: readonly PickedFile[]): Promise<Career> {
-  return readCareer(files, { readPdfPages, readWordDocument });
+  return readCareer(files, {
+    readPdfPages: (pdf) => readPdfPages(pdf, loadPdfLibrary),
+    readWordDocument,
+  });
 }

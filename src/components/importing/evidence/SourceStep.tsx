@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { IMPORT_LIMITS } from '@/domain/importing/files/limits';
 import type { CareerSource } from '@/hooks/importing/useCareerSource';
 import { usePastedCv } from '@/hooks/importing/usePastedCv';
@@ -18,11 +18,7 @@ interface Props {
   source: CareerSource;
 }
 
-const ACCEPTED_FORMATS = Platform.select({
-  web: 'A CV as Word, PDF or text, LinkedIn’s data export, or a JSON Resume.',
-  default:
-    'A CV as Word or text, LinkedIn’s data export, or a JSON Resume. For a PDF, paste its text below or use the website.',
-});
+const ACCEPTED_FORMATS = 'A CV as Word, PDF or text, LinkedIn’s data export, or a JSON Resume.';
 
 const LIMITS_TEXT =
   `A file can be up to ${IMPORT_LIMITS.fileMegabytes} MB, and what is opened from a ZIP up to ` +

@@ -2,12 +2,16 @@ import pdfmake from 'pdfmake';
 import type { Career } from '@/domain/importing/career/career';
 import { readCareer, readPastedCareer } from '@/domain/importing/career/readCareer';
 import type { PickedFile } from '@/domain/importing/files/pickedFile';
-import { readPdfPages } from '@/services/importing/pdfPages.web';
+import { loadPdfLibrary } from '@/services/importing/pdfLibrary.web';
+import { readPdfPages } from '@/services/importing/pdfPages';
 import { readWordDocument } from '@/services/importing/wordDocument';
 import type { EvidenceKind } from '@/types/evidence.types';
 
 export function parseFiles(...files: PickedFile[]) {
-  return readCareer(files, { readPdfPages, readWordDocument });
+  return readCareer(files, {
+    readPdfPages: (pdf) => readPdfPages(pdf, loadPdfLibrary),
+    readWordDocument,
+  });
 }
 
 export function getFindings(career: Career, kind: EvidenceKind) {
