@@ -2,6 +2,7 @@ import { APPLICATION_LIMITS } from '../../types/application.types';
 import { fold } from '../../utils/text';
 import type { Topic } from './headings';
 import { listedRequirements } from './lists';
+import { findLinePriority, getSectionPriorities, type Priority } from './priority';
 import { readSections } from './sections';
 import type { Item } from './sections';
 import { splitToFit } from './splitting';
@@ -11,6 +12,17 @@ const LIMIT = APPLICATION_LIMITS.requirement;
 
 /** With fewer listed requirements than this, a posting says what it wants in its prose. */
 const FEWEST_IN_A_LIST = 3;
+
+interface Requirement {
+  text: string;
+  priority: Priority;
+}
+
+interface PrioritizedRequirements {
+  requirements: string[];
+  /** The subset of `requirements` that a heading or the line's own wording makes optional. */
+  desirableRequirements: string[];
+}
 
 function sentencesOf(item: Item, tones: readonly Tone[]): string[] {
   return item.sentences.filter(({ tone }) => tones.includes(tone)).map(({ text }) => text);
@@ -29,11 +41,11 @@ function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
   return sentencesOf(item, hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish']);
 }
 
-function withoutRepeats(lines: readonly string[]): string[] {
-  const firstByKey = new Map<string, string>();
-  for (const line of lines) {
-    const key = fold(line).replace(/[.;,]$/, '');
-    if (!firstByKey.has(key)) firstByKey.set(key, line);
+function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
+  const firstByKey = new Map<string, Requirement>();
+  for (const requirement of requirements) {
+    const key = fold(requirement.text).replace(/[.;,]$/, '');
+    if (!firstByKey.has(key)) firstByKey.set(key, requirement);
   }
   return [...firstByKey.values()];
 }
@@ -43,12 +55,28 @@ function withoutRepeats(lines: readonly string[]): string[] {
  * legal notices. Supports English, German, French and Spanish, and lists under Dutch, Italian and
  * Portuguese headings.
  */
-export function findRequirements(postingText: string): string[] {
+export function findPrioritizedRequirements(postingText: string): PrioritizedRequirements {
   const sections = readSections(postingText);
+  const sectionPriorities = getSectionPriorities(sections);
   const listed = listedRequirements(sections);
   const hasList = listed.size >= FEWEST_IN_A_LIST;
-  const found = sections.flatMap(({ topic, items }) =>
-    items.flatMap((item) => (listed.has(item) ? fromList(item) : fromProse(item, topic, hasList))),
+  const found = sections.flatMap(({ topic, items }, index) =>
+    items
+      .flatMap((item) => (listed.has(item) ? fromList(item) : fromProse(item, topic, hasList)))
+      .flatMap((line) => {
+        const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';
+        return splitToFit(line, LIMIT).map((text) => ({ text, priority }));
+      }),
   );
-  return withoutRepeats(found.flatMap((text) => splitToFit(text, LIMIT)));
+  const unique = removeRepeats(found);
+  return {
+    requirements: unique.map(({ text }) => text),
+    desirableRequirements: unique
+      .filter(({ priority }) => priority === 'desirable')
+      .map(({ text }) => text),
+  };
+}
+
+export function findRequirements(postingText: string): string[] {
+  return findPrioritizedRequirements(postingText).requirements;
 }

@@ -10,8 +10,12 @@ export interface Item extends Line {
   sentences: { text: string; tone: Tone }[];
 }
 
-export interface Section {
+interface Heading {
+  heading: string;
   topic: Topic;
+}
+
+export interface Section extends Heading {
   items: Item[];
 }
 
@@ -24,9 +28,9 @@ function toItem(sentences: readonly string[], isBullet: boolean): Item {
 }
 
 /** A line is a heading, or an item, or a paragraph with headings run into it. */
-function parseLine(line: Line): (Topic | Item)[] {
+function parseLine(line: Line): (Heading | Item)[] {
   const sentences = splitSentences(line.text);
-  const parts: (Topic | Item)[] = [];
+  const parts: (Heading | Item)[] = [];
   let pendingSentences: string[] = [];
   const flushItem = (): void => {
     if (pendingSentences.length > 0) parts.push(toItem(pendingSentences, line.isBullet));
@@ -39,7 +43,7 @@ function parseLine(line: Line): (Topic | Item)[] {
     const topic = heading ?? (label && !line.isBullet ? topicOfLabel(label) : undefined);
     if (topic) {
       flushItem();
-      parts.push(topic);
+      parts.push({ heading: heading ? text : (label ?? ''), topic });
     }
     if (!heading || asksAsItIntroduces(text)) pendingSentences.push(text);
   }
@@ -48,9 +52,9 @@ function parseLine(line: Line): (Topic | Item)[] {
 }
 
 export function readSections(posting: string): Section[] {
-  const sections: Section[] = [{ topic: 'unknown', items: [] }];
+  const sections: Section[] = [{ heading: '', topic: 'unknown', items: [] }];
   for (const part of readLines(posting).flatMap(parseLine)) {
-    if (typeof part === 'string') sections.push({ topic: part, items: [] });
+    if ('topic' in part) sections.push({ ...part, items: [] });
     else sections.at(-1)?.items.push(part);
   }
   return sections;

@@ -8,7 +8,7 @@ function alternatives(lists: readonly string[]): string {
     .join('|')
     .replace(/\|\n */g, '|')
     .replace(/\s+/g, ' ')
-    .replace(/\(/g, '(?:')
+    .replace(/\((?!\?)/g, '(?:')
     .replace(/\*/g, '[a-z]{0,24}')
     .replace(/~ /g, '(?:[^ ]{1,30} ){0,3}');
 }

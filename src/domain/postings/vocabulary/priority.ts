@@ -1,0 +1,31 @@
+import { anywhere, atStart } from './patterns';
+
+/** Phrases that make a heading, or the clause that holds them, optional. */
+export const DESIRABLE = anywhere(
+  `desirable, desired, preferred, preferable, advantageous, beneficial, helpful$, optional, pluses,
+   (nice|good|great) to haves?, an? ~ (plus|bonus)$, an? (added |distinct |real |big |strong )?(advantage|asset)$,
+   (is|are|be) an? ~ (plus|bonus|advantage), ^bonus, extra credit, stand out, sets? you(rself)? apart, an edge, even better,
+   (not|n't) (strictly )?(essential|required|mandatory|necessary|a must|a requirement), (be|is|are) (useful|ideal|welcome),
+   you might also have, (be|it's) (great|nice) if`,
+  `wunschenswert*, (von|ein) ~ vorteil, vorteilhaft, ein ~ plus(punkt)?, pluspunkte, kein muss, erwunscht,
+   nicht (zwingend|erforderlich|notwendig), keine (voraussetzung|bedingung), gerne? gesehen`,
+  `un ~ (plus|atout|avantage), ^les plus$, apprecie(e|s|es)?$, souhaitables?, (est|sont|serait) souhaitee?s?,
+   (fera|fait|feront) la difference, facultati*`,
+  `deseables?, valorables?, se valora*, valora(re)?mos, un ~ plus, preferibles?, preferid[oa]s?, opcional*,
+   no (es )?(excluyente|imprescindible|indispensable|obligatori[oa])`,
+);
+
+/** Adverbs that make a line optional only as its opening; later in it they qualify one detail. */
+export const DESIRABLE_OPENING = atStart(
+  `ideally, preferably, (you|you'll|you will) ideally`,
+  `idealerweise, vorzugsweise, optimalerweise, im idealfall`,
+  `idealement, de preference`,
+  `idealmente, preferiblemente, preferentemente, de preferencia`,
+);
+
+export const ESSENTIAL = anywhere(
+  `(?<!not |n't |strictly |not a )(essentials?|required|mandatory|must)`,
+  `(?<!nicht |kein |keine |zwingend )(erforderlich|zwingend|voraussetzung|muss)`,
+  `indispensables?, obligatoires?, exigee?s?, requise?s?, imperati*`,
+  `(?<!no |no es )(imprescindibles?|obligatori[oa]s?|excluyentes?)`,
+);
