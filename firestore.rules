@@ -211,13 +211,14 @@ service cloud.firestore {
         && (!('email' in data) || (isText(data.email, 254) && data.email.matches('.+@.+')))
         && isText(data.get('phone', ''), 50)
         && isText(data.get('location', ''), 200)
+        && isText(data.get('extraLine', ''), 300)
         && isList(data.links, 10)
         && areWebLinks(data.links);
     }
 
     function isProfile(data) {
       return hasRevisedFields(data, [
-          'name', 'headline', 'email', 'phone', 'location', 'links', 'summary'
+          'name', 'headline', 'email', 'phone', 'location', 'links', 'extraLine', 'summary'
         ])
         && hasLetterhead(data)
         && isFilled(data.name, 200)
@@ -226,8 +227,9 @@ service cloud.firestore {
 
     // An end that is a lone year counts as its December.
     function hasPeriod(data) {
-      return isMonth(data.startDate)
-        && (!('endDate' in data) || (isMonth(data.endDate) && data.endDate + '-12' >= data.startDate));
+      return (!('startDate' in data) || isMonth(data.startDate))
+        && (!('endDate' in data)
+          || (isMonth(data.endDate) && data.endDate + '-12' >= data.get('startDate', '')));
     }
 
     function isEvidence(data) {
@@ -241,9 +243,13 @@ service cloud.firestore {
 
     function isExperience(data) {
       return hasRevisedFields(data, [
-          'kind', 'employer', 'title', 'location', 'startDate', 'endDate', 'current', 'summary'
+          'kind', 'category', 'employer', 'title', 'location', 'startDate', 'endDate', 'current',
+          'summary'
         ])
-        && isFilled(data.employer, 200)
+        && data.get('category', 'work') in ['work', 'volunteering', 'project']
+        && (data.get('category', 'work') == 'project'
+          ? isText(data.employer, 200)
+          : isFilled(data.employer, 200) && 'startDate' in data)
         && isFilled(data.title, 200)
         && isText(data.get('location', ''), 200)
         && hasPeriod(data)
@@ -278,15 +284,19 @@ service cloud.firestore {
     }
 
     function isSkill(data) {
-      return hasRevisedFields(data, ['kind', 'name', 'level'])
+      return hasRevisedFields(data, ['kind', 'name', 'level', 'group', 'isLanguage', 'proficiency'])
         && isFilled(data.name, 60)
+        && isText(data.get('group', ''), 60)
+        && data.get('isLanguage', false) is bool
+        && isText(data.get('proficiency', ''), 60)
         && (!('level' in data) || data.level in ['basic', 'working', 'advanced']);
     }
 
     function isTool(data) {
       let years = data.get('yearsUsed', 0);
-      return hasRevisedFields(data, ['kind', 'name', 'yearsUsed'])
+      return hasRevisedFields(data, ['kind', 'name', 'yearsUsed', 'group'])
         && isFilled(data.name, 60)
+        && isText(data.get('group', ''), 60)
         && years is number && years >= 0 && years <= 80;
     }
 
@@ -390,7 +400,9 @@ service cloud.firestore {
       let ownFields = data.keys().removeAll(['kind', 'name', 'design', 'paper', 'letterhead']);
       return isText(data.name, 500)
         && hasPage(data)
-        && data.letterhead.keys().hasOnly(['name', 'headline', 'email', 'phone', 'location', 'links'])
+        && data.letterhead.keys().hasOnly([
+          'name', 'headline', 'email', 'phone', 'location', 'links', 'extraLine'
+        ])
         && hasLetterhead(data.letterhead)
         && (data.kind == 'cv'
           ? ownFields == ['sections'] && isList(data.sections, 80)

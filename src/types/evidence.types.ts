@@ -21,7 +21,10 @@ export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
 
 export const SKILL_LEVELS = ['basic', 'working', 'advanced'] as const;
 
-export const EVIDENCE_LIMITS = { summary: 2000, achievement: 500, name: 60 } as const;
+export const EXPERIENCE_CATEGORIES = ['work', 'volunteering', 'project'] as const;
+export type ExperienceCategory = (typeof EXPERIENCE_CATEGORIES)[number];
+
+export const EVIDENCE_LIMITS = { summary: 2000, achievement: 500, name: 60, group: 60 } as const;
 
 const MONTH_HELP = 'Enter a month or a year, such as May 2022, 2022-05 or 2022.';
 const YEARS_HELP = 'Enter a number of years from 0 to 80.';
@@ -52,32 +55,52 @@ interface Period {
 }
 
 export function endDateProblem({ startDate, endDate, current }: Period): string | undefined {
-  if (!startDate || !endDate) return undefined;
+  if (!endDate) return undefined;
   if (current) return 'A current job has no end date.';
-  if (compareMonths(endDate, startDate) < 0) return 'The end date can’t be before the start date.';
-  return undefined;
+  const isReversed = startDate !== undefined && compareMonths(endDate, startDate) < 0;
+  return isReversed ? 'The end date can’t be before the start date.' : undefined;
+}
+
+/** Returns the path that attaches an issue to the field `key` of `input`. */
+export function createFieldPath(input: unknown, key: string): [v.UnknownPathItem] {
+  return [{ type: 'unknown', origin: 'value', input, key, value: undefined }];
 }
 
 function dateRules<Item extends Period>(): v.RawCheckAction<Item> {
   return v.rawCheck(({ dataset, addIssue }) => {
     if (!dataset.typed) return;
     const message = endDateProblem(dataset.value);
-    const { value: input } = dataset;
-    if (message) {
-      addIssue({
-        message,
-        path: [{ type: 'unknown', origin: 'value', input, key: 'endDate', value: input.endDate }],
-      });
+    if (message) addIssue({ message, path: createFieldPath(dataset.value, 'endDate') });
+  });
+}
+
+const jobSchema = v.looseObject({
+  kind: v.literal('experience'),
+  category: v.optional(v.picklist(['work', 'volunteering'])),
+});
+
+/** Only a project may omit these. Runs on invalid input too, so a form shows all its errors. */
+function requireEmployerAndStart<Item>(): v.RawCheckAction<Item> {
+  return v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
+    if (!v.is(jobSchema, value)) return;
+    const invalidFields = issues.map(({ path }) => path?.[0].key);
+    const messages = { employer: 'Enter the employer.', startDate: MONTH_HELP };
+    for (const [field, message] of Object.entries(messages)) {
+      if (value[field] || invalidFields.includes(field)) continue;
+      addIssue({ message, path: createFieldPath(value, field) });
     }
   });
 }
 
 const experienceEntries = {
   kind: v.literal('experience'),
-  employer: requiredText(200, 'Enter the employer.'),
+  /** Absent means `work`. */
+  category: v.optional(v.picklist(EXPERIENCE_CATEGORIES)),
+  /** Empty for a project without one. */
+  employer: v.pipe(v.string('Enter the employer.'), v.trim(), freeText(200)),
   title: requiredText(200, 'Enter the job title.'),
   location: optionalText(200),
-  startDate: monthSchema,
+  startDate: orAbsent(monthSchema),
   endDate: orAbsent(monthSchema),
   current: v.boolean(),
   summary: freeText(EVIDENCE_LIMITS.summary),
@@ -95,7 +118,7 @@ const educationEntries = {
   institution: requiredText(200, 'Enter the institution.'),
   qualification: requiredText(200, 'Enter the qualification.'),
   field: optionalText(200),
-  startDate: monthSchema,
+  startDate: orAbsent(monthSchema),
   endDate: orAbsent(monthSchema),
   grade: optionalText(200),
 };
@@ -111,17 +134,22 @@ const skillEntries = {
   kind: v.literal('skill'),
   name: requiredText(EVIDENCE_LIMITS.name, 'Enter the skill.'),
   level: v.optional(v.picklist(SKILL_LEVELS)),
+  group: optionalText(EVIDENCE_LIMITS.group),
+  isLanguage: v.optional(v.boolean()),
+  /** A language's level in the user's words, such as `C1` or `Native`. */
+  proficiency: optionalText(EVIDENCE_LIMITS.name),
 };
 
 const toolEntries = {
   kind: v.literal('tool'),
   name: requiredText(EVIDENCE_LIMITS.name, 'Enter the tool.'),
   yearsUsed: v.optional(yearsSchema),
+  group: optionalText(EVIDENCE_LIMITS.group),
 };
 
 /** What a form or an importer gives for each kind of item. */
 export const fieldSchemas = {
-  experience: v.pipe(v.object(experienceEntries), dateRules()),
+  experience: v.pipe(v.object(experienceEntries), requireEmployerAndStart(), dateRules()),
   achievement: v.object(achievementEntries),
   education: v.pipe(v.object(educationEntries), dateRules()),
   course: v.object(courseEntries),
@@ -143,6 +171,7 @@ export const evidenceSchema = v.pipe(
     v.object({ ...revisedEntries, ...skillEntries }),
     v.object({ ...revisedEntries, ...toolEntries }),
   ]),
+  requireEmployerAndStart(),
   dateRules(),
 );
 export type Evidence = v.InferOutput<typeof evidenceSchema>;

@@ -9,6 +9,8 @@ export const profileEntries = {
   phone: orAbsent(phoneSchema),
   location: optionalText(200),
   links: v.pipe(v.array(webLinkSchema), v.maxLength(10, 'Keep at most 10 links.')),
+  /** A further line of the header, such as a registration number or a work permit. */
+  extraLine: optionalText(300),
   summary: optionalText(5000),
 };
 

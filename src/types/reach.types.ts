@@ -8,7 +8,19 @@ export const emailSchema = v.pipe(
   v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an e-mail address, such as name@company.com.'),
 );
 
+/** Accepts any stored text, so that a record saved before `typedPhoneSchema` stays readable. */
 export const phoneSchema = freeText(50);
+
+const MIN_PHONE_DIGITS = 5;
+
+/** For forms. Words may stand beside the digits, as in `020 7946 0000 ext. 12`. */
+export const typedPhoneSchema = v.pipe(
+  phoneSchema,
+  v.check(
+    (phone) => (phone.match(/\p{Nd}/gu) ?? []).length >= MIN_PHONE_DIGITS,
+    'Enter a phone number, such as +44 7700 900123.',
+  ),
+);
 
 export const webLinkSchema = v.pipe(
   v.string(),

@@ -30,12 +30,14 @@ const LETTERHEAD = {
   phone: text(50),
   location: text(200),
   links: many(10, LINK),
+  extraLine: text(300),
 };
 export const PROFILE = { ...FIRST_REVISION, ...LETTERHEAD, summary: text(5000) };
 
 export const EVIDENCE = [
   {
     kind: 'experience',
+    category: 'volunteering',
     employer: text(200),
     title: text(200),
     location: text(200),
@@ -53,8 +55,15 @@ export const EVIDENCE = [
     grade: text(200),
   },
   { kind: 'course', name: text(200), provider: text(200), completedDate: '2021-12' },
-  { kind: 'skill', name: text(60), level: 'advanced' },
-  { kind: 'tool', name: text(60), yearsUsed: 80 },
+  {
+    kind: 'skill',
+    name: text(60),
+    level: 'advanced',
+    group: text(60),
+    isLanguage: true,
+    proficiency: text(60),
+  },
+  { kind: 'tool', name: text(60), yearsUsed: 80, group: text(60) },
 ].map((item) => ({ ...FIRST_REVISION, ...item }));
 
 export const APPLICATION = {

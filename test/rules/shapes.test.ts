@@ -103,6 +103,17 @@ test.each([
 });
 
 test.each([
+  ['work', false],
+  ['volunteering', false],
+  ['project', true],
+])('%s without an employer or dates: %s', async (category, expected) => {
+  const { startDate: _start, endDate: _end, ...undated } = EVIDENCE[0];
+  const experience = { ...undated, category, employer: '' };
+  expect(schemaAccepts(collections.evidence, 'one', experience)).toBe(expected);
+  expect(await rulesAccept(collections.evidence, 'one', experience)).toBe(expected);
+});
+
+test.each([
   ['a title of 100 emoji', { title: '🚀'.repeat(100) }, true],
   ['a title of 200 Chinese characters', { title: '東'.repeat(200) }, true],
   ['a requirement with pasted control characters', { requirements: ['a\tb\rc\u2028d\ve'] }, true],

@@ -6,7 +6,7 @@ function datesOf(item: Evidence): string {
   if (item.kind === 'course') return item.completedDate ?? '';
   if (item.kind !== 'experience' && item.kind !== 'education') return '';
   const isCurrent = item.kind === 'experience' && item.current;
-  return `${isCurrent ? 'now' : (item.endDate ?? item.startDate)} ${item.startDate}`;
+  return `${isCurrent ? 'now' : (item.endDate ?? item.startDate ?? '')} ${item.startDate ?? ''}`;
 }
 
 /** The most recent first, and undated items in the order that they were added. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { orAbsent } from '../../types/fields.types';
 import { profileEntries, type Profile } from '../../types/profile.types';
-import { webLinkSchema } from '../../types/reach.types';
+import { typedPhoneSchema, webLinkSchema } from '../../types/reach.types';
 
 const typedLinksSchema = v.pipe(
   v.string(),
@@ -13,7 +14,11 @@ const typedLinksSchema = v.pipe(
   profileEntries.links,
 );
 
-export const profileFormSchema = v.object({ ...profileEntries, links: typedLinksSchema });
+export const profileFormSchema = v.object({
+  ...profileEntries,
+  phone: orAbsent(typedPhoneSchema),
+  links: typedLinksSchema,
+});
 export type ProfileForm = v.InferInput<typeof profileFormSchema>;
 
 export function profileFormOf(profile: Profile | undefined): ProfileForm {
@@ -23,8 +28,9 @@ export function profileFormOf(profile: Profile | undefined): ProfileForm {
     email = '',
     phone = '',
     location = '',
+    extraLine = '',
     summary = '',
     links = [],
   } = profile ?? {};
-  return { name, headline, email, phone, location, summary, links: links.join('\n') };
+  return { name, headline, email, phone, location, extraLine, summary, links: links.join('\n') };
 }

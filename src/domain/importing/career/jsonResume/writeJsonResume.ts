@@ -33,8 +33,8 @@ export function writeJsonResume(
   const items = [...evidence].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   const all = <Kind extends EvidenceKind>(kind: Kind): EvidenceOf<Kind>[] =>
     items.filter((item): item is EvidenceOf<Kind> => item.kind === kind);
-  const newestFirst = (a: { startDate: string }, b: { startDate: string }): number =>
-    b.startDate.localeCompare(a.startDate);
+  const newestFirst = (a: { startDate?: string }, b: { startDate?: string }): number =>
+    (b.startDate ?? '').localeCompare(a.startDate ?? '');
   const jobs = all('experience').sort(newestFirst);
   const tools = all('tool').map(({ name }) => name);
 

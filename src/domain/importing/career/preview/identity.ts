@@ -11,7 +11,7 @@ export function likenessKey(item: EvidenceFields): string {
   switch (item.kind) {
     case 'experience': {
       const employer = item.employer.replace(/ (?:inc|ltd|limited|llc|plc|gmbh)\.?$/i, '');
-      return plain(item.kind, employer, item.title, item.startDate.slice(0, 4));
+      return plain(item.kind, employer, item.title, item.startDate?.slice(0, 4) ?? '');
     }
     case 'achievement':
       return plain(item.kind, item.experienceId, item.text, item.metric);
