@@ -366,18 +366,32 @@ service cloud.firestore {
 
     // Documents
 
-    function hasPage(data) {
-      return data.design in ['classic', 'modern', 'compact'] && data.paper in ['a4', 'letter'];
+    function isDocumentSettings(data) {
+      return data.keys().hasOnly([
+          'design', 'designVersion', 'paper', 'language', 'textSize', 'spacing', 'margins',
+          'accentColor', 'maxPages', 'hasRunningHeader', 'groupsRolesByEmployer', 'inlinesShortSections'
+        ])
+        && data.design in ['classic', 'modern', 'compact']
+        && data.designVersion in [1, 2]
+        && data.paper in ['a4', 'letter']
+        && data.language in ['en-GB', 'en-US', 'de', 'fr', 'es', 'it', 'nl', 'pt']
+        && data.get('textSize', 10) in [9.5, 10, 10.5, 11, 11.5, 12]
+        && [data.spacing, data.margins].hasOnly([-3, -2, -1, 0, 1, 2, 3])
+        && data.get('accentColor', '#000000').matches('#[0-9A-F]{6}')
+        && data.get('maxPages', 1) in [1, 2, 3]
+        && data.hasRunningHeader is bool
+        && data.groupsRolesByEmployer is bool
+        && data.inlinesShortSections is bool;
     }
 
     function isCv(data) {
       return hasRevisedFields(data, [
-          'name', 'kind', 'applicationId', 'design', 'paper', 'sections', 'lastExportedAt'
+          'name', 'kind', 'applicationId', 'settings', 'sections', 'lastExportedAt'
         ])
         && isFilled(data.name, 200)
         && data.kind in ['base', 'tailored']
         && (!('applicationId' in data) || isId(data.applicationId))
-        && hasPage(data)
+        && isDocumentSettings(data.settings)
         && isList(data.sections, 80)
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }
@@ -387,7 +401,9 @@ service cloud.firestore {
     }
 
     function isLetter(data) {
-      return hasRevisedFields(data, ['recipient', 'subject', 'body']) && hasLetterText(data);
+      return hasRevisedFields(data, ['recipient', 'subject', 'body', 'settings'])
+        && hasLetterText(data)
+        && (!('settings' in data) || isDocumentSettings(data.settings));
     }
 
     function isSentCopy(data) {
@@ -397,9 +413,9 @@ service cloud.firestore {
     }
 
     function isSnapshot(data) {
-      let ownFields = data.keys().removeAll(['kind', 'name', 'design', 'paper', 'letterhead']);
+      let ownFields = data.keys().removeAll(['kind', 'name', 'settings', 'letterhead']);
       return isText(data.name, 500)
-        && hasPage(data)
+        && isDocumentSettings(data.settings)
         && data.letterhead.keys().hasOnly([
           'name', 'headline', 'email', 'phone', 'location', 'links', 'extraLine'
         ])

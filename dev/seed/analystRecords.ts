@@ -17,12 +17,12 @@ import type { Cv } from '../../src/types/cv.types';
 import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
   kind: 'base',
-  design: 'modern',
-  paper: 'a4',
+  settings: { ...DEFAULT_SETTINGS, design: 'modern' },
   sections: buildSections(ANALYST_PROFILE, ANALYST_EVIDENCE),
 });
 

@@ -5,12 +5,13 @@ import { defaultCvName } from '../../src/domain/cv/names';
 import { DESIGN_TABLE } from '../../src/domain/documents/designs';
 import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { missingCharacters } from '../../src/domain/documents/measure';
 import { getEmptyMessage } from '../../src/domain/documents/readiness';
 import { writeDocx } from '../../src/services/docx/writeDocx';
 import { writePdf } from '../../src/services/pdf/writePdf';
-import { DESIGNS } from '../../src/types/cv.types';
+import { DESIGNS } from '../../src/types/documentSettings.types';
 import type { Layout } from '../../src/types/layout.types';
 import { today } from '../../src/utils/days';
 import { readFonts } from '../assets/fontFiles';
@@ -31,7 +32,10 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
   const paths: string[] = [];
   for (const design of DESIGNS) {
     const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
-    const snapshot = createCvSnapshot({ name, design, paper: 'a4', sections }, profile);
+    const snapshot = createCvSnapshot(
+      { name, settings: { ...DEFAULT_SETTINGS, design }, sections },
+      profile,
+    );
     const emptyMessage = getEmptyMessage(snapshot);
     if (emptyMessage) throw new Error(emptyMessage);
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { documentSettingsSchema } from './documentSettings.types';
 import { monthSchema } from './evidence.types';
 import {
   freeText,
@@ -8,12 +9,6 @@ import {
   requiredText,
   revisedEntries,
 } from './fields.types';
-
-export const DESIGNS = ['classic', 'modern', 'compact'] as const;
-export type Design = (typeof DESIGNS)[number];
-
-export const PAPERS = ['a4', 'letter'] as const;
-export type Paper = (typeof PAPERS)[number];
 
 const SECTION_KINDS = [
   'summary',
@@ -67,6 +62,7 @@ export const cvSectionSchema = v.object({
   /** Plain text. A line that starts with a bullet mark is a bullet. */
   body: freeText(CV_LIMITS.body),
   hidden: v.optional(v.boolean()),
+  startsNewPage: v.optional(v.boolean()),
   sources: v.array(sourceSchema),
 });
 export type CvSection = v.InferOutput<typeof cvSectionSchema>;
@@ -90,8 +86,7 @@ export const cvSchema = v.object({
   name: requiredText(CV_LIMITS.name, 'Give the CV a name.'),
   kind: v.picklist(['base', 'tailored']),
   applicationId: v.optional(idSchema),
-  design: v.picklist(DESIGNS),
-  paper: v.picklist(PAPERS),
+  settings: documentSettingsSchema,
   sections: cvSectionsSchema,
   lastExportedAt: v.optional(instantSchema),
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { documentSettingsSchema } from './documentSettings.types';
 import { freeText, revisedEntries } from './fields.types';
 
 export const letterEntries = {
@@ -9,6 +10,11 @@ export const letterEntries = {
   body: freeText(10_000),
 };
 
-export const letterSchema = v.object({ ...revisedEntries, ...letterEntries });
+export const letterSchema = v.object({
+  ...revisedEntries,
+  ...letterEntries,
+  /** Absent while the letter inherits its CV's settings. */
+  settings: v.optional(documentSettingsSchema),
+});
 export type Letter = v.InferOutput<typeof letterSchema>;
 export type LetterFields = Pick<Letter, keyof typeof letterEntries>;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { CV_LIMITS, cvSectionSchema, DESIGNS, PAPERS } from './cv.types';
+import { CV_LIMITS, cvSectionSchema } from './cv.types';
+import { documentSettingsSchema } from './documentSettings.types';
 import { daySchema, freeText, idSchema, instantSchema } from './fields.types';
 import { letterEntries } from './letter.types';
 import { profileEntries } from './profile.types';
@@ -10,8 +11,7 @@ export type Letterhead = v.InferOutput<typeof letterheadSchema>;
 const pageEntries = {
   /** Becomes the file name and the document's title. */
   name: freeText(500),
-  design: v.picklist(DESIGNS),
-  paper: v.picklist(PAPERS),
+  settings: documentSettingsSchema,
   letterhead: letterheadSchema,
 };
 

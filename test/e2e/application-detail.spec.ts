@@ -6,6 +6,7 @@ import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
 import { getCard, getChoice, getStatusChip } from './support/tracker';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const ID = 'northwind';
 const DETAIL_PATH = `/applications/${ID}`;
@@ -13,7 +14,7 @@ const NOTE = insertRecord(
   collections.notes(ID),
   createRecord('note', { text: 'Ask about remote work' }),
 );
-const EMPTY_CV = { name: 'Northwind CV', design: 'classic', paper: 'a4', sections: [] } as const;
+const EMPTY_CV = { name: 'Northwind CV', settings: DEFAULT_SETTINGS, sections: [] } as const;
 
 function buildSentCv(id: string, exportedAt: string) {
   const snapshot = { ...EMPTY_CV, kind: 'cv', letterhead: { name: 'Priya Raman', links: [] } };

@@ -106,8 +106,7 @@ test('the name, design and paper are saved', async ({ page, member }) => {
   await waitUntilSaved(page);
   expect(await readCv(member)).toMatchObject({
     name: 'Odile Marsh - Analyst',
-    design: 'compact',
-    paper: 'letter',
+    settings: { design: 'compact', paper: 'letter' },
   });
 });
 

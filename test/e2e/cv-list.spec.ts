@@ -26,7 +26,7 @@ test.describe('the CV builder', () => {
     await button(page, 'Build CV').click();
     await expect(field(page, 'Analyst, Northwind text')).toHaveValue(ORIGINAL.job);
     expect(await member.read(collections.cvs)).toMatchObject([
-      { name: 'Odile Marsh CV', kind: 'base', paper: 'letter' },
+      { name: 'Odile Marsh CV', kind: 'base', settings: { paper: 'letter' } },
     ]);
   });
 

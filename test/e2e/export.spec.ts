@@ -6,6 +6,7 @@ import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
 import { expect, test, type Member } from './support/fixtures';
 import { button, dialog, field, panel, text } from './support/locators';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const CV_TEXT =
   'Ada Reid ada@example.test Summary Careful analyst. Experience Analyst Jan 2021 - Present Contoso Cut reporting time by 40%';
@@ -24,7 +25,9 @@ test('Acceptance 10: a Modern CV downloads as a Word file named by the rule', as
   page,
   member,
 }) => {
-  await openCv(member, { cv: { design: 'modern', name: 'Jürgen: R&D/QA #2 100%?' } });
+  await openCv(member, {
+    cv: { settings: { ...DEFAULT_SETTINGS, design: 'modern' }, name: 'Jürgen: R&D/QA #2 100%?' },
+  });
 
   const file = await exportDocument(page, 'Word');
 

@@ -6,6 +6,7 @@ import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { button, field } from './support/locators';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const LETTER_PATH = '/applications/role/letter';
 const BODY = 'Dear Sam,\n\nI ran reporting for 12 depots.\n\nKind regards,\nAda';
@@ -23,7 +24,7 @@ test.beforeEach(({ member }) =>
       ...cv,
       kind: 'tailored',
       applicationId: 'role',
-      design: 'modern',
+      settings: { ...DEFAULT_SETTINGS, design: 'modern' },
     }),
     ...evidence.map((item) => insertRecord(collections.evidence, item)),
   ]),
@@ -74,7 +75,7 @@ test('a Word export keeps a copy in the linked CV’s design', async ({ page, me
   await exportDocument(page, 'Word');
   await expect
     .poll(() => member.read(collections.sent('role')))
-    .toMatchObject([{ snapshot: { design: 'modern', body: BODY } }]);
+    .toMatchObject([{ snapshot: { settings: { design: 'modern' }, body: BODY } }]);
 });
 
 test('text over the limit gets a field error and survives a reload', async ({ page, member }) => {

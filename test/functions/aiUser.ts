@@ -5,6 +5,7 @@ import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { UserRecords } from '../../functions/src/userRecords';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST)
   throw new Error('These tests need the Firestore emulator: run npm test.');
@@ -47,8 +48,7 @@ export const cv = createRecord('cv', {
   name: 'CV',
   kind: 'tailored',
   applicationId: 'role',
-  design: 'classic',
-  paper: 'a4',
+  settings: DEFAULT_SETTINGS,
   sections: [
     section('summary', 'summary', SUMMARY),
     section('job', 'job', '• Trained staff\n• Wrote SQL reports'),

@@ -9,6 +9,7 @@ import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../
 import { readZipEntry } from '../support/readBack';
 import * as fakeDatabase from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -53,7 +54,7 @@ function getPrintOptions() {
 }
 
 test('Acceptance 10: the share sheet opens with a Modern CV as a .docx named by the rule', async () => {
-  await openCv({ cv: { design: 'modern' } });
+  await openCv({ cv: { settings: { ...DEFAULT_SETTINGS, design: 'modern' } } });
 
   await pressExport('Word');
 
@@ -79,7 +80,7 @@ test('the printed PDF is shared under the CV’s name', async () => {
 });
 
 test('a PDF is printed at the CV’s paper size, whatever the system font size', async () => {
-  await openCv({ cv: { paper: 'a4' } });
+  await openCv({ cv: { settings: { ...DEFAULT_SETTINGS, paper: 'a4' } } });
 
   await pressExport('PDF');
 

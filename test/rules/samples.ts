@@ -104,7 +104,22 @@ export const ASSESSMENT = {
   rows: many(50, { requirement: text(300), coverage: 'partial', evidenceIds: many(20, ID) }),
 };
 
-const PAGE = { design: 'modern', paper: 'a4' };
+const PAGE = {
+  settings: {
+    design: 'modern',
+    designVersion: 2,
+    paper: 'a4',
+    language: 'de',
+    textSize: 12,
+    spacing: 3,
+    margins: 3,
+    accentColor: '#0B6670',
+    maxPages: 3,
+    hasRunningHeader: true,
+    groupsRolesByEmployer: true,
+    inlinesShortSections: true,
+  },
+};
 const SECTIONS = many(80, { key: ID, kind: 'job', heading: 'Work', body: text(200), sources: [] });
 const LETTER_TEXT = { recipient: text(500), subject: text(500), body: text(10_000) };
 
@@ -117,7 +132,7 @@ export const CV = {
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };
-export const LETTER = { ...FIRST_REVISION, ...LETTER_TEXT };
+export const LETTER = { ...FIRST_REVISION, ...PAGE, ...LETTER_TEXT };
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },
   { kind: 'letter', date: DAY, ...LETTER_TEXT },

@@ -71,7 +71,7 @@ export function CvCard(props: Props): ReactElement {
       style={[styles.card, { backgroundColor: palette.elevation.level1 }]}
     >
       <Touchable onPress={() => router.push(`/cvs/${cv.id}`)} style={styles.body}>
-        <DesignThumbnail design={cv.design} />
+        <DesignThumbnail design={cv.settings.design} />
         <View style={[arrange.fill, arrange.tight]}>
           <Text variant="titleMedium" numberOfLines={3} style={styles.name}>
             {cv.name}
@@ -83,7 +83,7 @@ export function CvCard(props: Props): ReactElement {
           )}
           {!application && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
           <Muted variant="labelSmall">
-            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label}
+            {DESIGN_TABLE[cv.settings.design].label} · {PAPER_SIZES[cv.settings.paper].label}
           </Muted>
           <Muted variant="labelSmall">{exportLabel}</Muted>
           {hasUnsavedEdits && (

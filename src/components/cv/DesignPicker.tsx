@@ -5,7 +5,7 @@ import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { arrange } from '../../styles/arrange';
 import { maxFontScale, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { DESIGNS, type Design } from '../../types/cv.types';
+import { DESIGNS, type Design } from '../../types/documentSettings.types';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
 import { Muted } from '../display/Muted';
 import { Touchable } from '../controls/Touchable';

@@ -20,7 +20,7 @@ import { EvidencePicker } from './EvidencePicker';
 function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement {
   const editor = useNewCv(career, cvs);
   const { control, getValues } = editor.form;
-  const { field: design } = useController({ control, name: 'design' });
+  const { field: settings } = useController({ control, name: 'settings' });
   const { field: exclusions, fieldState } = useController({ control, name: 'leftOut' });
   const excludedIds = new Set(exclusions.value);
   const setExcludedIds = exclusions.onChange;
@@ -44,7 +44,10 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
         label="CV name"
         hint="Recruiters see this as the file’s name."
       />
-      <DesignPicker value={design.value} onChange={design.onChange} />
+      <DesignPicker
+        value={settings.value.design}
+        onChange={(design) => settings.onChange({ ...settings.value, design })}
+      />
       {career.evidence.length > 0 ? (
         <Panel title="What goes in">
           <EvidencePicker

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { CARD_SHADOW } from '../../styles/metrics';
-import type { Design } from '../../types/cv.types';
+import type { Design } from '../../types/documentSettings.types';
 import type { BlockStyle, Rule } from '../../types/layout.types';
 
 interface Props {

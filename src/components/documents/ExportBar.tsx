@@ -45,8 +45,8 @@ function PageSummary({ snapshot }: Pick<Props, 'snapshot'>): ReactElement {
     <>
       <Text variant="titleSmall">{countOf(layOut(snapshot).pages.length, 'page')}</Text>
       <Muted variant="bodySmall" numberOfLines={1}>
-        {PAPER_SIZES[snapshot.paper].label}
-        {wide && ` · ${DESIGN_TABLE[snapshot.design].label}`}
+        {PAPER_SIZES[snapshot.settings.paper].label}
+        {wide && ` · ${DESIGN_TABLE[snapshot.settings.design].label}`}
       </Muted>
     </>
   );

@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function LetterPreview({ snapshot, cvName }: Props): ReactElement {
-  const design = DESIGN_TABLE[snapshot.design].label;
+  const design = DESIGN_TABLE[snapshot.settings.design].label;
   return (
     <>
       <Muted variant="bodySmall" numberOfLines={2} style={styles.caption}>

@@ -13,7 +13,7 @@ export function SentCopyRow({ application, copy }: SentCopyRecords): ReactElemen
       icon={isSent ? 'send-check-outline' : 'file-lock-outline'}
       tone={isSent ? 'success' : 'neutral'}
       title={getCopyTitle(copy, isSent)}
-      subtitle={`${formatExportTime(copy)} · ${DESIGN_TABLE[copy.snapshot.design].label}`}
+      subtitle={`${formatExportTime(copy)} · ${DESIGN_TABLE[copy.snapshot.settings.design].label}`}
       onPress={() => router.push(`/applications/${application.id}/sent/${copy.id}`)}
     />
   );

@@ -7,12 +7,11 @@ import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
 export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly Cv[]): Change[] {
-  const { design, paper, sections } = cv;
+  const { settings, sections } = cv;
   const copy: Cv = createRecord(id, {
     name: unusedName(cv.name, cvs),
     kind: 'base',
-    design,
-    paper,
+    settings,
     sections,
   });
   return [insertRecord(collections.cvs, copy)];

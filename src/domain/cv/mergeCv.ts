@@ -37,7 +37,7 @@ function mergeSections(versions: Versions<CvSection[]>, settle: Settle): CvSecti
 
 /** A choice from a picker holds no writing, so the later one simply stands. */
 function laterChoice<Value>({ base, mine, theirs }: Versions<Value>): Value {
-  return mine === base ? theirs : mine;
+  return sameJson(mine, base) ? theirs : mine;
 }
 
 export function mergeCv(versions: Versions<Cv>, settle: Settle): Cv {
@@ -46,8 +46,7 @@ export function mergeCv(versions: Versions<Cv>, settle: Settle): Cv {
   return {
     ...versions.theirs,
     name: mergePart(field('name'), { id: 'name', label: 'CV name', show: String }, settle),
-    design: laterChoice(field('design')),
-    paper: laterChoice(field('paper')),
+    settings: laterChoice(field('settings')),
     sections: mergeSections(field('sections'), settle),
   };
 }

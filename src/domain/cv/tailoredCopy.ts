@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Application } from '../../types/application.types';
-import { cvSchema, type Cv, type Paper } from '../../types/cv.types';
+import { cvSchema, type Cv } from '../../types/cv.types';
+import type { DocumentSettings } from '../../types/documentSettings.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change } from '../../types/records.types';
@@ -18,19 +19,18 @@ interface TailoredCopyOrder {
   cvs: readonly Cv[];
   profile: Profile | undefined;
   evidence: readonly Evidence[];
-  /** Used where there is no base CV to take it from. */
-  paper: Paper;
+  /** Used where there is no base CV to take them from. */
+  defaultSettings: DocumentSettings;
 }
 
 /** Makes an application's tailored CV, or throws if it is too big. An earlier one is unlinked. */
 export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
-  const { id, application, base, cvs, profile, evidence, paper } = order;
+  const { id, application, base, cvs, profile, evidence, defaultSettings } = order;
   const copy: Cv = createRecord(id, {
     name: unusedName(defaultCvName(profile, application), cvs),
     kind: 'tailored',
     applicationId: application.id,
-    design: base?.design ?? 'classic',
-    paper: base?.paper ?? paper,
+    settings: base?.settings ?? defaultSettings,
     sections: base?.sections ?? buildSections(profile, evidence),
   });
   const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);

@@ -1,4 +1,4 @@
-import type { Design, Paper } from '../../types/cv.types';
+import type { Design, Paper } from '../../types/documentSettings.types';
 import type { BlockStyle, DesignSpec } from '../../types/layout.types';
 
 export const PAPER_SIZES: Record<Paper, { label: string; width: number; height: number }> = {

@@ -20,7 +20,7 @@ function withDirection(block: Block): Block {
 }
 
 function setIn(design: DesignSpec, snapshot: DocumentSnapshot): Layout {
-  const paper = PAPER_SIZES[snapshot.paper];
+  const paper = PAPER_SIZES[snapshot.settings.paper];
   const column: Column = {
     design,
     width: paper.width - 2 * design.margin.x,
@@ -45,7 +45,7 @@ function setIn(design: DesignSpec, snapshot: DocumentSnapshot): Layout {
 
 /** Where a few lines spill onto a page of their own, closer spacing may bring them back. */
 function compose(snapshot: DocumentSnapshot): Layout {
-  const chosen = DESIGN_TABLE[snapshot.design];
+  const chosen = DESIGN_TABLE[snapshot.settings.design];
   const open = setIn(snapshot.kind === 'letter' ? getLetterDesign(chosen) : chosen, snapshot);
   const spill = open.pages.slice(1).at(-1)?.at(-1);
   if (!spill || spill.top > SMALL_SPILL) return open;

@@ -1,7 +1,7 @@
 import type { Block, Column } from '../../types/layout.types';
 import type { SnapshotOf } from '../../types/snapshot.types';
-import { dateOf } from '../../utils/days';
 import { bodyBlocks } from './cvBlocks';
+import { formatDocumentDay } from './documentDates';
 import { printable } from './printable';
 
 const BELOW_LETTERHEAD = 28;
@@ -12,15 +12,6 @@ const MAX_CLOSING_LINES = 3;
 
 function spaced(before: number, blocks: readonly Block[]): Block[] {
   return blocks.map((block, index) => (index === 0 ? { ...block, before } : block));
-}
-
-/** Where Letter paper is used, the month is written first. */
-function dateLine({ date, paper }: SnapshotOf<'letter'>): string {
-  return dateOf(date).toLocaleDateString(paper === 'letter' ? 'en-US' : 'en-GB', {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
 }
 
 function subjectBlocks({ design }: Column, subject: string): Block[] {
@@ -60,7 +51,10 @@ export function letterBlocks(column: Column, letter: SnapshotOf<'letter'>): Bloc
     buildBodyBlocks(letter.body),
   ];
   return [
-    ...spaced(BELOW_LETTERHEAD, bodyBlocks(dateLine(letter))),
+    ...spaced(
+      BELOW_LETTERHEAD,
+      bodyBlocks(formatDocumentDay(letter.date, letter.settings.language)),
+    ),
     ...parts.flatMap((blocks) => spaced(BETWEEN_PARTS, blocks)),
   ];
 }

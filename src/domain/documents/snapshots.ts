@@ -1,17 +1,18 @@
 import type { Application } from '../../types/application.types';
-import type { Cv, Paper } from '../../types/cv.types';
+import type { Cv } from '../../types/cv.types';
+import type { DocumentSettings } from '../../types/documentSettings.types';
 import type { Letter } from '../../types/letter.types';
 import type { Letterhead, SnapshotOf } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
 
 interface LetterSources {
-  letter: Pick<Letter, 'recipient' | 'subject' | 'body'>;
+  letter: Pick<Letter, 'recipient' | 'subject' | 'body' | 'settings'>;
   application: Pick<Application, 'employer'>;
-  /** The application's linked CV, whose design and paper the letter takes. */
-  cv?: Pick<Cv, 'design' | 'paper'>;
+  /** The application's linked CV, whose settings a letter without its own inherits. */
+  cv?: Pick<Cv, 'settings'>;
   profile?: Profile;
-  /** The paper to use when no CV is linked. */
-  paper: Paper;
+  /** Used if neither the letter nor a linked CV has settings. */
+  defaultSettings: DocumentSettings;
   date: string;
 }
 
@@ -22,26 +23,24 @@ function letterheadOf(profile: Profile | undefined): Letterhead {
 }
 
 export function createCvSnapshot(
-  cv: Pick<Cv, 'name' | 'design' | 'paper' | 'sections'>,
+  cv: Pick<Cv, 'name' | 'settings' | 'sections'>,
   profile: Profile | undefined,
 ): SnapshotOf<'cv'> {
   return {
     kind: 'cv',
     name: cv.name,
-    design: cv.design,
-    paper: cv.paper,
+    settings: cv.settings,
     letterhead: letterheadOf(profile),
     sections: cv.sections.flatMap(({ hidden, ...section }) => (hidden ? [] : [section])),
   };
 }
 
 export function createLetterSnapshot(sources: LetterSources): SnapshotOf<'letter'> {
-  const { letter, application, cv, profile, paper, date } = sources;
+  const { letter, application, cv, profile, defaultSettings, date } = sources;
   return {
     kind: 'letter',
     name: [profile?.name, 'Cover Letter', '-', application.employer].filter(Boolean).join(' '),
-    design: cv?.design ?? 'classic',
-    paper: cv?.paper ?? paper,
+    settings: letter.settings ?? cv?.settings ?? defaultSettings,
     letterhead: letterheadOf(profile),
     date,
     recipient: letter.recipient,

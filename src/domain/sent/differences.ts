@@ -49,7 +49,7 @@ function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): P
 function getPartsByKey(snapshot: DocumentSnapshot, other: DocumentSnapshot): Map<string, Part> {
   const { name, headline, location, phone, email, links } = snapshot.letterhead;
   const letterheadLines = [name, headline, location, phone, email, ...links];
-  const designLabel = `${DESIGN_TABLE[snapshot.design].label}, ${PAPER_SIZES[snapshot.paper].label}`;
+  const designLabel = `${DESIGN_TABLE[snapshot.settings.design].label}, ${PAPER_SIZES[snapshot.settings.paper].label}`;
   const parts = [
     createPart('letterhead', 'Name and contact details', letterheadLines),
     ...getContentParts(snapshot, other),

@@ -16,7 +16,7 @@ interface Export extends SentCopy {
 /** All that reaches the file. A stray space, or a section that prints nothing, is no change. */
 function appearance(snapshot: DocumentSnapshot): string {
   const { title, blocks } = layOut(snapshot);
-  return JSON.stringify([title, snapshot.design, snapshot.paper, blocks]);
+  return JSON.stringify([title, snapshot.settings, blocks]);
 }
 
 function freezeChanges({ id, exportedAt, snapshot, application }: Export): Change[] {

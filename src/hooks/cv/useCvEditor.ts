@@ -11,7 +11,7 @@ import { useAutosave, type Autosave } from '../autosave/useAutosave';
 type EditSections = (change: (sections: CvSection[]) => CvSection[], field?: string) => void;
 
 export type EditSettings = (
-  settings: Partial<Pick<Cv, 'name' | 'design' | 'paper'>>,
+  settings: Partial<Pick<Cv, 'name' | 'settings'>>,
   field?: string,
 ) => void;
 

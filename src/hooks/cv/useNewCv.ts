@@ -6,7 +6,7 @@ import { sizeProblem } from '../../domain/cv/limits';
 import { defaultCvName, unusedName } from '../../domain/cv/names';
 import { upsertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
-import { localPaper } from '../../services/locale/localPaper';
+import { getLocalSettings } from '../../services/locale/localSettings';
 import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
 import type { Revised } from '../../types/fields.types';
 import { useEditor, type Editor } from '../useEditor';
@@ -14,7 +14,7 @@ import { useNewRecord } from '../useNewRecord';
 import type { Career } from './useCareer';
 
 /** Holds what is left out, so that evidence added in the meantime starts ticked. */
-type NewCv = Pick<Cv, 'name' | 'design'> & { leftOut: string[] };
+type NewCv = Pick<Cv, 'name' | 'settings'> & { leftOut: string[] };
 
 const DRAFT_KEY = 'cv:new';
 
@@ -38,12 +38,12 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
   return useEditor({
     draftKey: DRAFT_KEY,
     schema: v.object({
-      ...v.pick(cvSchema, ['name', 'design']).entries,
+      ...v.pick(cvSchema, ['name', 'settings']).entries,
       leftOut: v.pipe(v.array(v.string()), fitsOneCv),
     }),
     stored: {
       name: unusedName(defaultCvName(profile), earlierCvs),
-      design: 'classic',
+      settings: getLocalSettings(),
       leftOut: [],
     },
     newRecord,
@@ -51,7 +51,6 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
       const fields: Omit<Cv, keyof Revised> = {
         ...chosen,
         kind: 'base',
-        paper: localPaper(),
         sections: sectionsWithout(leftOut),
       };
       return [

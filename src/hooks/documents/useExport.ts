@@ -54,8 +54,8 @@ export function useExport({ snapshot, beforeExport, shouldPreload, ...owners }: 
   useEffect(() => {
     if (!shouldPreload) return;
     // A failure is ignored here: the export loads the same resources again, and reports it.
-    preloadPdfExport(DESIGN_TABLE[snapshot.design]).catch(() => undefined);
-  }, [snapshot.design, shouldPreload]);
+    preloadPdfExport(DESIGN_TABLE[snapshot.settings.design]).catch(() => undefined);
+  }, [snapshot.settings.design, shouldPreload]);
 
   const runExport = async (format: ExportFormat): Promise<void> => {
     if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);

@@ -5,7 +5,7 @@ import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
 import { createRecord } from '../../domain/records/changes';
 import { MAIN, collections } from '../../domain/records/collections';
-import { localPaper } from '../../services/locale/localPaper';
+import { getLocalSettings } from '../../services/locale/localSettings';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
@@ -17,7 +17,7 @@ import { useAutosave, type Autosave } from '../autosave/useAutosave';
 export interface LetterRecords {
   application: Application;
   letter?: Letter;
-  /** The application's linked CV, which sets the letter's design and paper. */
+  /** The application's linked CV, whose settings the letter inherits. */
   cv?: Cv;
   profile?: Profile;
 }
@@ -53,7 +53,14 @@ export function useLetterEditor({
 
   const snapshot = useMemo(
     () =>
-      createLetterSnapshot({ letter: value, application, cv, profile, paper: localPaper(), date }),
+      createLetterSnapshot({
+        letter: value,
+        application,
+        cv,
+        profile,
+        defaultSettings: getLocalSettings(),
+        date,
+      }),
     [value, application, cv, profile, date],
   );
 

@@ -27,9 +27,10 @@ export function useCurrentSnapshot(
   const { profile, cv, letter } = records.value;
   if (snapshot.kind === 'cv') return { state: 'ready', value: cv && createCvSnapshot(cv, profile) };
 
-  const { paper, date } = snapshot;
+  const { settings: defaultSettings, date } = snapshot;
   return {
     state: 'ready',
-    value: letter && createLetterSnapshot({ letter, application, cv, profile, paper, date }),
+    value:
+      letter && createLetterSnapshot({ letter, application, cv, profile, defaultSettings, date }),
   };
 }

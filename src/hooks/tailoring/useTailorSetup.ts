@@ -19,7 +19,7 @@ import {
   type TailorSource,
 } from '../../domain/tailoring/sources';
 import { newId } from '../../services/device/newId';
-import { localPaper } from '../../services/locale/localPaper';
+import { getLocalSettings } from '../../services/locale/localSettings';
 import type { Account } from '../../types/account.types';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
@@ -101,7 +101,13 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const startTailoring = (): void => {
     if (cvs.some(({ id }) => id === cvId)) return openTailoredCv();
     void save(
-      () => tailoredCopyChanges({ ...records, id: cvId, base: source.cv, paper: localPaper() }),
+      () =>
+        tailoredCopyChanges({
+          ...records,
+          id: cvId,
+          base: source.cv,
+          defaultSettings: getLocalSettings(),
+        }),
       openTailoredCv,
     );
   };

@@ -1,5 +1,6 @@
 import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
+import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 
 const AT = '2026-03-01T12:00:00.000Z';
 const edited = (id: string, fields: object, at = AT) => ({
@@ -14,7 +15,7 @@ const SECTION = {
   body: '• Cut waits',
   sources: [{ evidenceId: 'job', text: 'Ran reports' }],
 };
-const PAGE = { name: 'Łucja CV', design: 'modern', paper: 'a4' };
+const PAGE = { name: 'Łucja CV', settings: { ...DEFAULT_SETTINGS, design: 'modern' } };
 
 export const FILE = {
   application: edited('role', {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildSections } from '@/domain/cv/buildSections';
 import { cvRemovalChanges, duplicateCvChanges } from '@/domain/cv/cvChanges';
 import { defaultCvName, unusedName } from '@/domain/cv/names';
-import { paperForRegion } from '@/domain/cv/paper';
+import { DEFAULT_SETTINGS, getRegionSettings } from '@/domain/documents/settings';
 import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { achievementWording } from '@/domain/cv/wording';
 import { cvSchema } from '@/types/cv.types';
@@ -100,28 +100,34 @@ describe('names and paper', () => {
   });
 
   it('starts on the paper of the region', () => {
-    expect(['US', 'ca', 'GB', 'DE', null].map(paperForRegion)).toEqual([
-      'letter',
-      'letter',
-      'a4',
-      'a4',
-      'a4',
-    ]);
+    expect(['US', 'ca', 'GB', 'DE', null].map((region) => getRegionSettings(region).paper)).toEqual(
+      ['letter', 'letter', 'a4', 'a4', 'a4'],
+    );
   });
 });
 
 describe('what gets written', () => {
-  const order = { id: 'new', application, cvs: [], profile, evidence, paper: 'letter' };
+  const order = {
+    id: 'new',
+    application,
+    cvs: [],
+    profile,
+    evidence,
+    defaultSettings: getRegionSettings('US'),
+  };
 
   it('links a tailored copy both ways, in the design of its base', () => {
-    const base = { ...cv, design: 'modern', lastExportedAt: cv.createdAt };
+    const base = {
+      ...cv,
+      settings: { ...DEFAULT_SETTINGS, design: 'modern' },
+      lastExportedAt: cv.createdAt,
+    };
     const [copy, linked, ...others] = tailoredCopyChanges({ ...order, base, cvs: [base] });
     expect(copy.record).toMatchObject({
       id: 'new',
       kind: 'tailored',
       applicationId: 'role',
-      design: 'modern',
-      paper: 'a4',
+      settings: base.settings,
       sections,
     });
     expect(copy.record.lastExportedAt).toBeUndefined();
@@ -132,7 +138,7 @@ describe('what gets written', () => {
   it('builds the copy from evidence, and keeps the CV that it replaces', () => {
     const earlier = { ...cv, kind: 'tailored', applicationId: 'role' };
     const [copy, , unlinked] = tailoredCopyChanges({ ...order, cvs: [earlier] });
-    expect(copy.record).toMatchObject({ paper: 'letter', sections });
+    expect(copy.record).toMatchObject({ settings: { paper: 'letter' }, sections });
     expect(unlinked.record).toMatchObject({ id: 'cv', applicationId: undefined, sections });
   });
 

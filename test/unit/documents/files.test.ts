@@ -6,7 +6,7 @@ import { tryExport } from '../../../dev/try/export';
 import { datedFileName } from '@/domain/documents/fileName';
 import { layOut } from '@/domain/documents/layOut';
 import { writeDocx } from '@/services/docx/writeDocx';
-import { DESIGNS } from '@/types/cv.types';
+import { DESIGNS } from '@/types/documentSettings.types';
 import { readDocx, readPdf } from '../../support/readBack';
 import { cvOf, job } from './snapshots';
 
@@ -32,7 +32,7 @@ describe('a file name', () => {
 
 describe.each(DESIGNS)('the Word file in %s', (design) => {
   const wordFile = async (sections, more = {}) =>
-    readDocx(await writeDocx(layOut(cvOf(sections, { design, ...more }))));
+    readDocx(await writeDocx(layOut(cvOf(sections, { settings: { design }, ...more }))));
 
   it('has real headings, lists and links, and no tables, headers or letter-spacing', async () => {
     const letterhead = { name: 'Ada Reid', email: 'ada@example.com', links: [] };

@@ -5,7 +5,7 @@ import { layOut } from '@/domain/documents/layOut';
 import { missingCharacters } from '@/domain/documents/measure';
 import { printable, readsRightToLeft, textOf, withLinks } from '@/domain/documents/printable';
 import { letterheadGap, getEmptyMessage } from '@/domain/documents/readiness';
-import { DESIGNS } from '@/types/cv.types';
+import { DESIGNS } from '@/types/documentSettings.types';
 import { FONT_NAMES } from '@/types/layout.types';
 import { cvOf, job, letterOf, section, times, twoLineBullet } from './snapshots';
 
@@ -24,7 +24,7 @@ describe.each(DESIGNS)('pages in %s', (design) => {
   it.each(['a4', 'letter'])('never end on a heading or a job’s title, on %s', (paper) => {
     const jobs = times(3, (n) => job(`Analyst ${n}`, times(4, twoLineBullet)));
     const lastRoles = times(70, (lines) =>
-      layOut(cvOf([filler(lines), ...jobs], { design, paper })).pages.map(
+      layOut(cvOf([filler(lines), ...jobs], { settings: { design, paper } })).pages.map(
         (page) => page.at(-1).block.role,
       ),
     );
@@ -33,7 +33,10 @@ describe.each(DESIGNS)('pages in %s', (design) => {
 
   it('never leave one line of a paragraph by itself', () => {
     const paragraph = section('Work', times(4, twoLineBullet).join(' '));
-    const pieces = times(60, (lines) => layOut(cvOf([filler(lines), paragraph], { design })).pages)
+    const pieces = times(
+      60,
+      (lines) => layOut(cvOf([filler(lines), paragraph], { settings: { design } })).pages,
+    )
       .flat(2)
       .filter(({ block }) => textOf(block.spans).startsWith('Rebuilt'));
 
@@ -42,12 +45,17 @@ describe.each(DESIGNS)('pages in %s', (design) => {
   });
 
   it('close up a little sooner than end with one or two lines on a page', () => {
-    const spills = times(70, (lines) => layOut(cvOf([filler(lines)], { design })).pages[1]?.length);
+    const spills = times(
+      70,
+      (lines) => layOut(cvOf([filler(lines)], { settings: { design } })).pages[1]?.length,
+    );
     expect(spills.find(Boolean)).toBeGreaterThan(2);
   });
 
   it('let a long job start on the first page and flow on', () => {
-    const { pages } = layOut(cvOf([filler(5), job('Analyst', times(70, String))], { design }));
+    const { pages } = layOut(
+      cvOf([filler(5), job('Analyst', times(70, String))], { settings: { design } }),
+    );
     expect(pages).toHaveLength(2);
     expect(pages[0].filter(({ block }) => block.bullet).length).toBeGreaterThan(25);
   });
@@ -115,8 +123,10 @@ describe('blocks', () => {
     );
   });
 
-  it('date a letter as its paper’s countries do', () => {
-    expect(textsOf(letterOf('Hello', { paper: 'letter' }))).toContain('March 1, 2027');
+  it('date a letter in its language', () => {
+    expect(textsOf(letterOf('Hello', { settings: { language: 'en-US' } }))).toContain(
+      'March 1, 2027',
+    );
   });
 
   it('name the characters that need the device’s fonts', () => {

@@ -7,7 +7,7 @@ import { printable } from '@/domain/documents/printable';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { withTitleAndAuthor } from '@/services/pdf/withTitleAndAuthor';
 import { writePdf } from '@/services/pdf/writePdf';
-import { DESIGNS } from '@/types/cv.types';
+import { DESIGNS } from '@/types/documentSettings.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
 import { cvOf, HARD_CVS, job, letterOf, section, wordsRead, wordsTyped } from './snapshots';
 
@@ -28,7 +28,7 @@ const PDFS = Object.entries({
 const FILES = [...PDFS, ['the Word file', wordFile]];
 
 describe.each(DESIGNS)('%s', (design) => {
-  const set = (snapshot) => layOut({ ...snapshot, design });
+  const set = (snapshot) => layOut({ ...snapshot, settings: { ...snapshot.settings, design } });
 
   describe.each(PDFS)('%s', (_, read) => {
     it.each(Object.entries(HARD_CVS))(

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { formatMonthRange } from '@/utils/months';
 import { wordsOf } from '../../support/readBack';
+import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 
 export const times = (count: number, make) =>
   Array.from({ length: count }, (_, index) => make(index + 1));
@@ -27,21 +28,19 @@ export const job = (title: string, bullets: string[], entry = {}) =>
     },
   });
 
-export const cvOf = (sections, more = {}) => ({
+export const cvOf = (sections, { settings = {}, ...more } = {}) => ({
   kind: 'cv',
   name: 'Ada Reid CV',
-  design: 'classic',
-  paper: 'a4',
+  settings: { ...DEFAULT_SETTINGS, ...settings },
   letterhead: { name: 'Ada Reid', links: [] },
   sections,
   ...more,
 });
 
-export const letterOf = (body: string, more = {}) => ({
+export const letterOf = (body: string, { settings = {}, ...more } = {}) => ({
   kind: 'letter',
   name: 'Ada Reid Cover Letter - Northwind',
-  design: 'classic',
-  paper: 'a4',
+  settings: { ...DEFAULT_SETTINGS, ...settings },
   letterhead: { name: 'Ada Reid', links: [] },
   date: '2027-03-01',
   recipient: 'Sam Cole\nNorthwind',
@@ -114,7 +113,7 @@ export const HARD_CVS = {
         times(70, (n) => `Closed audit ${n}`),
       ),
     ],
-    { paper: 'letter' },
+    { settings: { paper: 'letter' } },
   ),
   'only a name': cvOf([]),
   'words that fonts join into ligatures': cvOf([

@@ -50,8 +50,8 @@ describe('an export', () => {
 
   it.each([
     ['wording', second],
-    ['design', { ...first, design: 'modern' }],
-    ['paper', { ...first, paper: 'letter' }],
+    ['design', { ...first, settings: { ...first.settings, design: 'modern' } }],
+    ['paper', { ...first, settings: { ...first.settings, paper: 'letter' } }],
     ['contact details', { ...first, letterhead: { ...first.letterhead, phone: '0113 496 0000' } }],
   ])('adds a copy after a change of %s', (_, changed) => {
     expect(frozenBy(changed, [copy(1, first)])).toHaveLength(1);
@@ -114,7 +114,9 @@ describe('how today’s document differs', () => {
   it('notices dates, order, design and contact details', () => {
     const redated = { ...work, entry: { ...work.entry, endDate: '2024' } };
     const letterhead = { name: 'Ada Cole', links: [] };
-    expect(labels(cvOf([redated, summary], { design: 'compact', letterhead }))).toEqual([
+    expect(
+      labels(cvOf([redated, summary], { settings: { design: 'compact' }, letterhead })),
+    ).toEqual([
       'Name and contact details',
       'Analyst, Northwind',
       'Design and paper',

@@ -30,12 +30,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
 
   const preview = (
     <>
-      <PagePickers
-        design={cv.design}
-        paper={cv.paper}
-        editSettings={editSettings}
-        disabled={readOnly}
-      />
+      <PagePickers settings={cv.settings} editSettings={editSettings} disabled={readOnly} />
       <DocumentPreview snapshot={snapshot} />
     </>
   );

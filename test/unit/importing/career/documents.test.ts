@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readCareerFile } from '../../../../dev/try/careerFile';
 import { tryExport } from '../../../../dev/try/export';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
-import { DESIGNS } from '@/types/cv.types';
+import { DESIGNS } from '@/types/documentSettings.types';
 import { createParagraphs, createWordFile } from '../../../fixtures/cvFiles';
 import { getFindings, parseFiles } from './parsing';
 
