@@ -157,16 +157,24 @@ service cloud.firestore {
       return isText(value, max) && value.trim() != '';
     }
 
+    function idPattern() {
+      return '[\\w-]{1,64}';
+    }
+
     function isId(value) {
-      return value.matches('[\\w-]{1,64}');
+      return value.matches(idPattern());
     }
 
     function isMonth(value) {
       return value.matches('\\d{4}(-(0[1-9]|1[0-2]))?');
     }
 
+    function dayPattern() {
+      return '\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
+    }
+
     function isDay(value) {
-      return value.matches('\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])');
+      return value.matches(dayPattern());
     }
 
     function isInstant(value) {
@@ -302,42 +310,73 @@ service cloud.firestore {
 
     // Applications
 
+    // The largest application comes closest to the limit of 1,000 expressions, so fields of one type
+    // are checked as one list, in which an absent field takes a valid default.
     function isApplication(data) {
       return hasRevisedFields(data, [
-          'title', 'employer', 'location', 'url', 'requirements', 'deadline', 'salaryNote',
+          'title', 'employer', 'location', 'url', 'requirements', 'desirableRequirements',
+          'deadline', 'salaryNote', 'source', 'tags', 'priority',
           'status', 'statusDate', 'previousStatus', 'outcome',
-          'appliedDate', 'interviewingDate', 'offerDate',
-          'followUpDate', 'interviews', 'contacts', 'cvId', 'sentCvId', 'sentLetterId'
+          'appliedDate', 'interviewingDate', 'offerDate', 'followUpDate', 'followedUpDate',
+          'interviews', 'contacts', 'offer', 'cvId', 'sentCvId', 'sentLetterId', 'assumedSentIds'
         ])
         && hasRole(data)
+        && hasLabels(data)
         && hasProgress(data)
-        && (!('followUpDate' in data) || isDay(data.followUpDate))
+        && hasDocumentIds(data)
         && isList(data.get('interviews', []), 12)
         && isList(data.get('contacts', []), 12)
-        && (!('cvId' in data) || isId(data.cvId))
-        && (!('sentCvId' in data) || isId(data.sentCvId))
-        && (!('sentLetterId' in data) || isId(data.sentLetterId));
+        && (!('offer' in data) || isOffer(data.offer));
     }
 
     function hasRole(data) {
+      let desirable = data.get('desirableRequirements', []);
       return isFilled(data.title, 200)
         && isFilled(data.employer, 200)
         && isText(data.get('location', ''), 200)
-        && (!('url' in data) || areWebLinks([data.url]))
+        && (!('url' in data) || (isText(data.url, 2000) && data.url.matches('https?://\\S+')))
         && isList(data.requirements, 50)
-        && allMatch(data.requirements, '.{1,300}')
-        && (!('deadline' in data) || isDay(data.deadline))
+        && isList(desirable, 50)
+        && allMatch(data.requirements.concat(desirable), '.{1,300}')
         && isText(data.get('salaryNote', ''), 300);
     }
 
+    function hasLabels(data) {
+      let tags = data.get('tags', []);
+      return isText(data.get('source', ''), 60)
+        && isList(tags, 10)
+        && allMatch(tags, '[^,\\n]{1,30}')
+        && data.get('priority', 'low') in ['high', 'medium', 'low'];
+    }
+
     function hasProgress(data) {
+      let day = data.statusDate;
       return isStatus(data.status)
-        && isDay(data.statusDate)
-        && (!('previousStatus' in data) || isStatus(data.previousStatus))
-        && (!('outcome' in data) || isOutcome(data.outcome))
-        && (!('appliedDate' in data) || isDay(data.appliedDate))
-        && (!('interviewingDate' in data) || isDay(data.interviewingDate))
-        && (!('offerDate' in data) || isDay(data.offerDate));
+        && isStatus(data.get('previousStatus', 'saved'))
+        && isOutcome(data.get('outcome', 'noReply'))
+        && allMatch([
+          day, data.get('deadline', day), data.get('appliedDate', day),
+          data.get('interviewingDate', day), data.get('offerDate', day),
+          data.get('followUpDate', day), data.get('followedUpDate', day)
+        ], dayPattern());
+    }
+
+    function hasDocumentIds(data) {
+      let assumedIds = data.get('assumedSentIds', []);
+      return isList(assumedIds, 2)
+        && allMatch(assumedIds.concat([
+          data.get('cvId', 'id'), data.get('sentCvId', 'id'), data.get('sentLetterId', 'id')
+        ]), idPattern());
+    }
+
+    function isOffer(offer) {
+      let amount = offer.get('amount', 0);
+      return offer.keys().hasOnly(['amount', 'currency', 'period', 'terms', 'replyByDate'])
+        && amount is number && amount >= 0 && amount <= 1000000000000
+        && offer.get('currency', 'EUR').matches('[A-Z]{3}')
+        && offer.get('period', 'year') in ['year', 'month', 'week', 'day', 'hour']
+        && isText(offer.get('terms', ''), 2000)
+        && (!('replyByDate' in offer) || isDay(offer.replyByDate));
     }
 
     function isPosting(data) {

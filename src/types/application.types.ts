@@ -17,6 +17,12 @@ export type Status = (typeof STATUSES)[number];
 export const OUTCOMES = ['accepted', 'declined', 'rejected', 'withdrawn', 'noReply'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
+export const PRIORITIES = ['high', 'medium', 'low'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const PAY_PERIODS = ['year', 'month', 'week', 'day', 'hour'] as const;
+export type PayPeriod = (typeof PAY_PERIODS)[number];
+
 export const APPLICATION_LIMITS = {
   postingText: 20_000,
   requirements: 50,
@@ -25,6 +31,10 @@ export const APPLICATION_LIMITS = {
   eventNote: 1000,
   interviews: 12,
   contacts: 12,
+  source: 60,
+  tags: 10,
+  tag: 30,
+  payAmount: 1e12,
 } as const;
 
 export const interviewSchema = v.object({
@@ -36,6 +46,13 @@ export const interviewSchema = v.object({
   ),
   /** An address, or a link to a call. */
   place: optionalText(2000),
+  round: optionalText(60),
+  people: optionalText(300),
+  /** What the user means to ask. */
+  questions: optionalText(2000),
+  debrief: optionalText(2000),
+  /** Set when the user dismisses the prompt for a debrief. */
+  isDebriefSkipped: v.optional(v.boolean()),
 });
 export type Interview = v.InferOutput<typeof interviewSchema>;
 
@@ -47,6 +64,28 @@ export const contactSchema = v.object({
   phone: orAbsent(phoneSchema),
 });
 export type Contact = v.InferOutput<typeof contactSchema>;
+
+export const offerSchema = v.object({
+  amount: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(APPLICATION_LIMITS.payAmount))),
+  /** An ISO 4217 code. */
+  currency: orAbsent(
+    v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR.')),
+  ),
+  period: v.optional(v.picklist(PAY_PERIODS)),
+  terms: optionalText(2000),
+  replyByDate: orAbsent(daySchema),
+});
+export type Offer = v.InferOutput<typeof offerSchema>;
+
+const tagsSchema = v.pipe(
+  v.array(
+    v.pipe(
+      requiredText(APPLICATION_LIMITS.tag, 'Remove the empty tag.'),
+      v.regex(/^[^,\n]*$/, 'A tag cannot hold a comma.'),
+    ),
+  ),
+  v.maxLength(APPLICATION_LIMITS.tags, `Keep at most ${APPLICATION_LIMITS.tags} tags.`),
+);
 
 export const requirementsSchema = v.pipe(
   v.array(
@@ -68,8 +107,14 @@ export const roleEntries = {
   location: optionalText(200),
   url: orAbsent(webLinkSchema),
   requirements: requirementsSchema,
+  /** Those of `requirements` that are not essential. Readers ignore any other line. */
+  desirableRequirements: v.optional(requirementsSchema),
   deadline: orAbsent(daySchema),
   salaryNote: optionalText(300),
+  /** Where the user found the role. */
+  source: optionalText(APPLICATION_LIMITS.source),
+  tags: v.optional(tagsSchema),
+  priority: v.optional(v.picklist(PRIORITIES)),
 };
 export type Role = v.InferOutput<v.ObjectSchema<typeof roleEntries, undefined>>;
 
@@ -85,7 +130,10 @@ export const applicationSchema = v.object({
   appliedDate: v.optional(daySchema),
   interviewingDate: v.optional(daySchema),
   offerDate: v.optional(daySchema),
+  /** The next follow-up that is due, and the last one that was made. */
   followUpDate: orAbsent(daySchema),
+  followedUpDate: v.optional(daySchema),
+  offer: v.optional(offerSchema),
   interviews: v.optional(
     v.pipe(v.array(interviewSchema), v.maxLength(APPLICATION_LIMITS.interviews)),
   ),
@@ -94,6 +142,8 @@ export const applicationSchema = v.object({
   /** Which of the frozen copies the employer received. */
   sentCvId: v.optional(idSchema),
   sentLetterId: v.optional(idSchema),
+  /** Those of the two that a status move marked, as opposed to the user. */
+  assumedSentIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(2))),
 });
 export type Application = v.InferOutput<typeof applicationSchema>;
 

@@ -21,7 +21,7 @@ const schemaAccepts = (collection, id: string, data: object) =>
 /** A schema's fields, or those of the variant that the sample belongs to. */
 function fieldsOf(schema, sample): [string, unknown][] {
   const variant = schema.options?.find(({ entries }) => entries.kind.literal === sample.kind);
-  return Object.entries((variant ?? schema).entries);
+  return Object.entries((variant ?? schema.wrapped ?? schema).entries);
 }
 
 /** Values near a field's limit, outside its type, and each of its listed choices. */
