@@ -10,6 +10,8 @@ const SUBJECTS: Record<NextStep['kind'], string> = {
   deadline: 'Deadline',
   interview: 'Interview',
   followUp: 'Follow up',
+  offerReply: 'Reply to offer',
+  debrief: 'Debrief',
   silence: 'Follow up',
 };
 

@@ -4,9 +4,9 @@ import { compareText } from './compareText';
 export interface NextStep {
   /** Stays the same when the date moves, so that a calendar can update its entry. */
   key: string;
-  kind: 'deadline' | 'interview' | 'followUp' | 'silence';
+  kind: 'deadline' | 'interview' | 'followUp' | 'offerReply' | 'debrief' | 'silence';
   application: Application;
-  /** When it is due or, for a silence, when it began. */
+  /** When it is due. A silence has the day on which it began, and a debrief its interview's day. */
   date: string;
   interview?: Interview;
 }
@@ -26,17 +26,25 @@ export function bySoonest(a: NextStep, b: NextStep): number {
   );
 }
 
-/** All that an application has on the calendar. A deadline matters only until applying. */
+/** All that an application has on the calendar. A deadline or a reply date ends with its status. */
 export function datedSteps(application: Application): NextStep[] {
-  const { status, deadline, followUpDate, interviews = [] } = application;
+  const { status, deadline, followUpDate, offer, interviews = [] } = application;
   const steps = interviews.map((each) => stepOf(application, 'interview', each.date, each));
   if (deadline && status === 'saved') steps.push(stepOf(application, 'deadline', deadline));
-  if (followUpDate) steps.push(stepOf(application, 'followUp', followUpDate));
+  if (followUpDate && status !== 'closed')
+    steps.push(stepOf(application, 'followUp', followUpDate));
+  if (offer?.replyByDate && status === 'offer') {
+    steps.push(stepOf(application, 'offerReply', offer.replyByDate));
+  }
   return steps.sort(bySoonest);
 }
 
-/** A follow-up stays due until it is dealt with; the others pass. */
+/** A follow-up and a reply to an offer stay due until they are made. Other steps expire. */
+export function canBeOverdue({ kind }: NextStep): boolean {
+  return kind === 'followUp' || kind === 'offerReply';
+}
+
 export function pendingSteps(application: Application, today: string): NextStep[] {
   if (application.status === 'closed') return [];
-  return datedSteps(application).filter(({ kind, date }) => kind === 'followUp' || date >= today);
+  return datedSteps(application).filter((step) => canBeOverdue(step) || step.date >= today);
 }

@@ -1,6 +1,6 @@
 import { dateOf, daysBetween, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
-import type { NextStep } from './nextSteps';
+import { canBeOverdue, type NextStep } from './nextSteps';
 
 const RELATIVE_DAY_LABELS: Record<number, string> = {
   [-1]: 'yesterday',
@@ -32,11 +32,17 @@ export function describeStep({ kind, date, interview }: NextStep, today: string)
         : `Interview ${datePhrase}`;
     case 'followUp':
       return dayOffset < 0 ? `Follow-up due since ${dateLabel}` : `Follow up ${datePhrase}`;
+    case 'offerReply':
+      return dayOffset < 0
+        ? `Offer reply due since ${dateLabel}`
+        : `Reply to offer by ${dateLabel}`;
+    case 'debrief':
+      return 'How did the interview go?';
     case 'silence':
       return `No news for ${countOf(-dayOffset, 'day')}`;
   }
 }
 
-export function isDue({ kind, date }: NextStep, today: string): boolean {
-  return date === today || (kind === 'followUp' && date < today);
+export function isDue(step: NextStep, today: string): boolean {
+  return canBeOverdue(step) ? step.date <= today : step.kind !== 'debrief' && step.date === today;
 }

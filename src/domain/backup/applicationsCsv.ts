@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { dayOf } from '../../utils/days';
 import { compareText } from '../applications/compareText';
+import { formatTags, PRIORITY_LABELS } from '../applications/labels';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
 import { byRecording } from '../applications/timeline';
 import type { ApplicationFile } from './backup';
@@ -23,7 +24,7 @@ function buildCells({
   notes,
   letter: [letter],
 }: ApplicationRow): Record<keyof typeof CSV_COLUMNS, string | undefined> {
-  const { outcome, previousStatus, interviews = [], contacts = [] } = application;
+  const { outcome, previousStatus, priority, offer, interviews = [], contacts = [] } = application;
   const datedNotes = [...notes]
     .sort((a, b) => compareText(a.createdAt, b.createdAt))
     .map(({ createdAt, text }) => ({ date: dayOf(createdAt), text }));
@@ -36,17 +37,27 @@ function buildCells({
     Location: application.location,
     Link: application.url,
     Salary: application.salaryNote,
+    Source: application.source,
+    Tags: formatTags(application.tags),
+    Priority: priority && PRIORITY_LABELS[priority],
     Deadline: application.deadline,
     'Follow-up date': application.followUpDate,
+    'Last followed up': application.followedUpDate,
     'Date applied': application.appliedDate,
     'Date interviews began': application.interviewingDate,
     'Offer date': application.offerDate,
+    'Offer pay': offer?.amount?.toString(),
+    'Offer currency': offer?.currency,
+    'Offer pay period': offer?.period,
+    'Offer terms': offer?.terms,
+    'Offer reply by': offer?.replyByDate,
     'Stage before closing': previousStatus && STATUS_LABELS[previousStatus],
     Interviews: LIST_CELLS.interviews.write(interviews),
     Contacts: LIST_CELLS.contacts.write(contacts),
     Notes: LIST_CELLS.notes.write(datedNotes),
     Timeline: LIST_CELLS.timeline.write([...events].sort(byRecording)),
     Requirements: application.requirements.join('\n'),
+    'Desirable requirements': application.desirableRequirements?.join('\n'),
     'Posting text': posting[0]?.postingText,
     'Letter recipient': letter?.recipient,
     'Letter subject': letter?.subject,

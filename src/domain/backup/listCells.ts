@@ -45,8 +45,25 @@ function listCell<Item>(
 export const LIST_CELLS = {
   interviews: listCell<Interview>(
     applicationSchema.entries.interviews,
-    ({ date, time, place }) => [date, time, place],
-    ([date, time, place], id) => ({ id, date, time, place }),
+    ({ date, time, place, round, people, questions, debrief }) => [
+      date,
+      time,
+      place,
+      round,
+      people,
+      questions,
+      debrief,
+    ],
+    ([date, time, place, round, people, questions, debrief], id) => ({
+      id,
+      date,
+      time,
+      place,
+      round,
+      people,
+      questions,
+      debrief,
+    }),
   ),
   contacts: listCell<Contact>(
     applicationSchema.entries.contacts,

@@ -51,6 +51,7 @@ export function useStepActions(
 
   switch (step.kind) {
     case 'deadline':
+    case 'offerReply':
       return [calendarAction];
     case 'interview': {
       const link = interview?.place ?? '';
@@ -72,6 +73,7 @@ export function useStepActions(
         calendarAction,
         ...closeActions,
       ];
+    case 'debrief':
     case 'silence':
       return [snoozeAction, ...closeActions];
   }

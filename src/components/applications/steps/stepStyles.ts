@@ -6,6 +6,8 @@ const ICONS: Record<NextStep['kind'], string> = {
   deadline: 'calendar-alert',
   interview: 'calendar-clock',
   followUp: 'bell-outline',
+  offerReply: 'trophy-outline',
+  debrief: 'note-text-outline',
   silence: 'timer-sand',
 };
 
