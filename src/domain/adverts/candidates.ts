@@ -1,0 +1,61 @@
+import { fold } from '../../utils/text';
+
+/** A possible value of a field, with the weight of the cue that found it. */
+export interface Candidate {
+  text: string;
+  score: number;
+}
+
+/** A field is filled in from a total of `likely`. Below that, its candidates are only suggested. */
+export const SCORES = { labelled: 20, strong: 8, likely: 5, possible: 3, weak: 1 } as const;
+
+export function getComparisonKey(text: string): string {
+  return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
+}
+
+/**
+ * Merges candidates with the same key, and sorts them best first. A merged candidate has the text
+ * and score of its best cue, plus half the score of each of the next two.
+ */
+export function rankCandidates(
+  candidates: readonly Candidate[],
+  getKey: (text: string) => string = getComparisonKey,
+): Candidate[] {
+  const groups = new Map<string, Candidate[]>();
+  for (const candidate of candidates) {
+    const key = getKey(candidate.text);
+    if (key) groups.set(key, [...(groups.get(key) ?? []), candidate]);
+  }
+  return [...groups.values()]
+    .flatMap((group) => {
+      const [best, ...others] = group.sort(compareScores);
+      const support = others.slice(0, 2).reduce((sum, { score }) => sum + score / 2, 0);
+      return best ? { text: best.text, score: best.score + support } : [];
+    })
+    .sort(compareScores);
+}
+
+/** Returns the best of `ranked`, unless it is unlikely or only as likely as the next. */
+export function selectCandidate([best, next]: readonly Candidate[]): string | undefined {
+  if (!best || best.score < SCORES.likely) return undefined;
+  return best.score >= SCORES.strong || best.score !== next?.score ? best.text : undefined;
+}
+
+function compareScores(a: Candidate, b: Candidate): number {
+  return b.score - a.score;
+}
+
+/** Returns the first capture group of every match of each pattern, with that pattern's score. */
+export function matchCues(text: string, cues: readonly [RegExp, number][]): Candidate[] {
+  return cues.flatMap(([pattern, score]) =>
+    [...text.matchAll(pattern)].map(([, captured = '']) => ({ text: captured, score })),
+  );
+}
+
+export function trimPunctuation(text: string): string {
+  return text.replace(/^[\s,;:|·•–—-]+|[\s,;:|·•!–—-]+$/g, '');
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}

@@ -1,0 +1,71 @@
+import { DomUtils } from 'htmlparser2';
+import { convertHtmlToText, getElementText, type HtmlDocument, type HtmlElement } from './elements';
+
+const NON_CONTENT_TAG =
+  /^(?:head|title|script|style|noscript|template|svg|iframe|nav|footer|dialog|button|select|textarea|label)$/;
+const NON_CONTENT_ROLE = /^(?:navigation|contentinfo|(?:alert)?dialog|search|menu)$/;
+const CONSENT_NAME = /cookie|consent/i;
+const HIDDEN_STYLE = /display: ?none/;
+const BLOCK_TAG = /^(?:main|article|header|aside|dl|dt|dd|form|fieldset|table|figure|address)$/;
+/** A list with more of its text in links than this is a menu, or a list of other jobs. */
+const MAX_LINK_DENSITY = 0.6;
+const MIN_MAIN_TEXT_LENGTH = 400;
+
+function isLinkList(element: HtmlElement): boolean {
+  if (element.name !== 'ul' && element.name !== 'ol') return false;
+  const items = DomUtils.getElementsByTagName('li', element.children, false);
+  const isCard = (item: HtmlElement): boolean =>
+    DomUtils.existsOne(({ name }) => name === 'a', item.children) &&
+    DomUtils.existsOne(({ name }) => /^h\d$/.test(name), item.children);
+  const linkText = DomUtils.getElementsByTagName('a', element).map(getElementText).join(' ');
+  return linkText.length > MAX_LINK_DENSITY * getElementText(element).length || (items.length > 1 && items.every(isCard));
+}
+
+function isConsentBanner(element: HtmlElement): boolean {
+  const { id = '', class: className = '' } = element.attribs;
+  // The page's outer elements often carry a class that records the visitor's consent.
+  return (
+    CONSENT_NAME.test(id + className) &&
+    !/^(?:html|body)$/.test(element.name) &&
+    !DomUtils.existsOne(({ name }) => name === 'h1' || name === 'main', element.children)
+  );
+}
+
+function isNonContent(element: HtmlElement): boolean {
+  const { role = '', style = '', hidden } = element.attribs;
+  return (
+    NON_CONTENT_TAG.test(element.name) ||
+    NON_CONTENT_ROLE.test(role) ||
+    HIDDEN_STYLE.test(style) ||
+    hidden !== undefined ||
+    isConsentBanner(element) ||
+    isLinkList(element)
+  );
+}
+
+/** A `div` of `span`s with no text between them is a row of separate facts. */
+function isFactRow({ name, children }: HtmlElement): boolean {
+  return (
+    name === 'div' &&
+    children.every((child) =>
+      'attribs' in child ? !/^(?:b|strong|em|u|br)$/.test(child.name) : !DomUtils.textContent(child).trim(),
+    )
+  );
+}
+
+/** Returns the page's text without navigation, banners and forms. Removes those from `document`. */
+export function extractMainText(document: HtmlDocument): string {
+  DomUtils.findAll(isNonContent, document).forEach(DomUtils.removeElement);
+  const blocks = [
+    ...DomUtils.findAll(isFactRow, document).flatMap(({ children }) =>
+      DomUtils.getElementsByTagName((name) => name === 'span' || name === 'a', children, false),
+    ),
+    ...DomUtils.getElementsByTagName((name) => BLOCK_TAG.test(name), document),
+  ];
+  const main = DomUtils.findAll(
+    ({ name, attribs }) => name === 'main' || attribs.role === 'main',
+    document,
+  ).find((element) => getElementText(element).length >= MIN_MAIN_TEXT_LENGTH);
+  for (const block of blocks) block.name = 'div';
+  return convertHtmlToText(DomUtils.getInnerHTML(main ?? document));
+}

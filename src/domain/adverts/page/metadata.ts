@@ -1,0 +1,89 @@
+import { DomUtils } from 'htmlparser2';
+import { isWebLink } from '@/utils/links';
+import { getComparisonKey, SCORES, trimPunctuation } from '../candidates';
+import {
+  createHeaderCandidates,
+  mergeHeaderCandidates,
+  parseFactLine,
+  parseHeadline,
+  SEGMENT_SEPARATOR,
+  type HeaderCandidates,
+} from '../text/header';
+import { isHeaderPhrase, isNamePhrase, isTitlePhrase } from '../text/phrases';
+import { collapseSpaces, getElementText, type HtmlDocument } from './elements';
+
+export interface PageMetadata {
+  /** The Open Graph title, then the document's. */
+  titles: string[];
+  /** The text of each `h1`. */
+  headings: string[];
+  siteName: string;
+  url?: string;
+}
+
+const CAREERS_SITE =
+  /\b(?:careers?|jobs|work(?:ing)?|karriere|carrières?|empleo) (?:at|with|bei|chez|en) (.+)$|^(.+) (?:careers?|karriere)$/i;
+
+export function readMetadata(document: HtmlDocument): PageMetadata {
+  const elements = DomUtils.getElementsByTagName((name) => /^(?:meta|link)$/.test(name), document);
+  const getContent = (key: string): string => {
+    const attributes = elements
+      .map(({ attribs }) => attribs)
+      .find(({ property, name, rel }) => [property, name, rel].includes(key));
+    return collapseSpaces(attributes?.content ?? attributes?.href ?? '');
+  };
+  const documentTitles = DomUtils.getElementsByTagName('title', document, true, 1);
+  return {
+    titles: [...new Set([getContent('og:title'), ...documentTitles.map(getElementText)])].filter(Boolean),
+    headings: DomUtils.getElementsByTagName('h1', document).map(getElementText).filter(Boolean),
+    siteName: getContent('og:site_name'),
+    url: [getContent('canonical'), getContent('og:url')].find(isWebLink),
+  };
+}
+
+/** The `h1` that the page's title repeats is the job title, in any language. */
+function findTitleHeading({ titles, headings, siteName }: PageMetadata): string | undefined {
+  const repeated = headings.filter(
+    (heading) => heading !== siteName && titles.some((title) => title.includes(heading)),
+  );
+  const hasKnownTitle = titles.some((title) => parseHeadline(title, 0));
+  return repeated.find(isTitlePhrase) ?? (hasKnownTitle ? undefined : repeated.find(isHeaderPhrase));
+}
+
+function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderCandidates {
+  // A segment that ends in an ellipsis was cut short by the site.
+  const title = pageTitle.split(SEGMENT_SEPARATOR).filter((segment) => !/(?:\.{3}|…)$/.test(segment)).join(' | ');
+  const headline = parseHeadline(title, SCORES.strong) ?? createHeaderCandidates();
+  const namesEmployer = headline.employer.some(({ score }) => score >= SCORES.strong);
+  if (!heading || namesEmployer || !pageTitle.includes(heading)) return headline;
+  return parseFactLine(trimPunctuation(pageTitle.replace(heading, '')), SCORES.likely + 1);
+}
+
+/** Finds the title, employer and location in what a page calls itself. */
+export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates {
+  const { titles, siteName, url = '' } = metadata;
+  const heading = findTitleHeading(metadata);
+  const found = mergeHeaderCandidates(titles.map((title) => parsePageTitle(title, heading)));
+  const careersSiteOwners = [siteName, ...titles]
+    .flatMap((title) => title.split(SEGMENT_SEPARATOR))
+    .flatMap((segment) => CAREERS_SITE.exec(segment)?.slice(1).find(Boolean) ?? [])
+    .filter(isNamePhrase);
+
+  // The site is the employer's own or a job board, so only the advert's text can confirm its name.
+  const siteKey = getComparisonKey(`${siteName} ${url.split('/')[2] ?? ''}`);
+  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name));
+  return {
+    title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
+    employer: [
+      ...found.employer
+        .filter(({ text }) => !CAREERS_SITE.test(text))
+        .map(({ text, score }) => ({
+          text,
+          score: isSiteName(text) && score < SCORES.strong ? Math.min(score, SCORES.possible) : score,
+        })),
+      ...careersSiteOwners.map((text) => ({ text, score: SCORES.strong })),
+      ...(CAREERS_SITE.test(siteName) ? [] : parseFactLine(siteName, SCORES.weak).employer),
+    ],
+    location: found.location,
+  };
+}

@@ -1,0 +1,105 @@
+import { parseDocument } from 'htmlparser2';
+import * as v from 'valibot';
+import {
+  ADVERT_FIELDS,
+  type Advert,
+  type AdvertDetails,
+  type AdvertField,
+} from '../../types/advert.types';
+import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
+import { truncateText } from '../../utils/text';
+import { findPrioritizedRequirements } from '../postings/findRequirements';
+import { readLines } from '../postings/lines';
+import { rankCandidates, SCORES, selectCandidate, type Candidate } from './candidates';
+import { readJobPosting } from './page/jobPosting';
+import { extractMainText } from './page/mainText';
+import { findMetadataCandidates, readMetadata } from './page/metadata';
+import { findSchemaItems } from './page/structuredData';
+import { findEmployerMentions, rankEmployers } from './text/employerMentions';
+import { findAdvertLinks, findDeadlines, findLocations, findSalaries } from './text/facts';
+import { mergeHeaderCandidates, readHeader, type HeaderCandidates } from './text/header';
+import { findLabelledValues, splitAdvertLines } from './text/labels';
+import { isHeaderPhrase } from './text/phrases';
+import { findTitleMentions } from './text/titleMentions';
+
+const MAX_SUGGESTION_COUNT = 3;
+/** A shorter description in structured data is a teaser, and the advert is in the page's text. */
+const MIN_DESCRIPTION_LENGTH = 300;
+/** An advert may quote a tag, but only markup starts with one. */
+const HTML_START = /^\s*<(?:!doctype|!--|\?xml|[a-z][a-z\d]*(?:\s[^<>]*)?>)/i;
+
+interface AdvertSource {
+  postingText: string;
+  /** Values that the page states as data. They take precedence over what its text says. */
+  statedDetails?: AdvertDetails;
+  metadataCandidates?: HeaderCandidates;
+  hasStructuredData?: boolean;
+}
+
+function parsePage(html: string): AdvertSource {
+  const document = parseDocument(html);
+  const metadata = readMetadata(document);
+  const headings = [...metadata.titles, ...metadata.headings].join(' ');
+  const posting = readJobPosting(findSchemaItems(document), headings);
+  const description = posting?.description ?? '';
+  const mainText = description.length < MIN_DESCRIPTION_LENGTH ? extractMainText(document) : '';
+  const text = mainText.length > description.length ? mainText : description;
+  return {
+    postingText: truncateText(text, APPLICATION_LIMITS.postingText - 1),
+    statedDetails: { ...posting?.details, url: metadata.url },
+    metadataCandidates: findMetadataCandidates(metadata),
+    hasStructuredData: posting !== undefined,
+  };
+}
+
+function findCandidates(
+  text: string,
+  metadataCandidates: HeaderCandidates | undefined,
+  today: string,
+): Record<AdvertField, Candidate[]> {
+  const lines = splitAdvertLines(text);
+  const prose = readLines(text).map((line) => line.text).join('\n');
+  const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
+  const findLabelled = (field: AdvertField): Candidate[] =>
+    findLabelledValues(lines, field)
+      .filter(isHeaderPhrase)
+      .slice(0, 1)
+      .map((value) => ({ text: value, score: SCORES.labelled }));
+  return {
+    title: rankCandidates([...header.title, ...findLabelled('title'), ...findTitleMentions(prose)]),
+    employer: rankEmployers(
+      [...header.employer, ...findLabelled('employer'), ...findEmployerMentions(prose)],
+      text,
+    ),
+    location: rankCandidates([...header.location, ...findLocations(lines)]),
+    salaryNote: rankCandidates(findSalaries(lines)),
+    deadline: findDeadlines(lines, today),
+    url: findAdvertLinks(lines),
+  };
+}
+
+/**
+ * Reads an advert given as text or as HTML. A field is left out unless the advert states it clearly.
+ * Labels and phrases are read in English, German, French and Spanish; structured data in any language.
+ */
+export function readAdvert(input: string, today: string): Advert {
+  const source = HTML_START.test(input) ? parsePage(input) : { postingText: input };
+  const text = source.postingText.slice(0, APPLICATION_LIMITS.postingText);
+  const candidates = findCandidates(text, source.metadataCandidates, today);
+  const advert: Advert = {
+    details: {},
+    suggestions: {},
+    postingText: source.postingText,
+    hasStructuredData: source.hasStructuredData ?? false,
+    ...findPrioritizedRequirements(text),
+  };
+  for (const field of ADVERT_FIELDS) {
+    const isValid = (value: string): boolean => v.is(roleEntries[field], value);
+    const ranked = candidates[field].filter((candidate) => isValid(candidate.text));
+    const stated = source.statedDetails?.[field];
+    const value = stated && isValid(stated) ? stated : selectCandidate(ranked);
+    if (value) advert.details[field] = value;
+    advert.suggestions[field] = ranked.slice(0, MAX_SUGGESTION_COUNT).map((candidate) => candidate.text);
+  }
+  return advert;
+}

@@ -1,0 +1,110 @@
+// The location, pay, deadline and link that an advert's text states.
+import { daysBetween, isDay } from '@/utils/days';
+import { isWebLink } from '@/utils/links';
+import { isPlace } from '../../importing/career/cv/places';
+import { parseWrittenDate } from '../../importing/tracker/writtenDate';
+import { countWords, matchCues, SCORES, type Candidate } from '../candidates';
+import { findLabelledValues } from './labels';
+import { isSentence } from './phrases';
+
+const MAX_VALUE_WORD_COUNT = 16;
+
+const PLACE = String.raw`(\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+){0,2}(?:, \p{Lu}[\p{L}-]+(?: \p{Lu}\p{L}+)?)?)`;
+const LOCATION_CUES: [RegExp, number][] = [
+  [new RegExp(String.raw`\b(?:role|position|post|job|[Yy]ou)(?: is| will be|['’]ll be) (?:based|located) in ${PLACE}`, 'gu'), SCORES.likely],
+  [new RegExp(String.raw`\b(?:based|located|office|team|site) in ${PLACE}`, 'gu'), SCORES.weak],
+];
+
+export function findLocations(lines: readonly string[]): Candidate[] {
+  const labelled = findLabelledValues(lines, 'location')
+    .map((value) => value.replace(/(?<=\p{Ll}{3})\.(?: .*)?$/u, ''))
+    .filter((value) => countWords(value) <= MAX_VALUE_WORD_COUNT && !isSentence(value));
+  return [
+    ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
+    ...matchCues(lines.join('\n'), LOCATION_CUES).filter(({ text }) => isPlace(text)),
+  ];
+}
+
+const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|USD|GBP|EUR|CHF|CAD|AUD|[Ee]uros?)`;
+const NUMBER = String.raw`\d{1,6}(?:[,. ]\d{3}){0,2}(?:[.,](?:\d\d?|-))?(?: ?[kK]\b)?`;
+const AMOUNT = String.raw`(?:${CURRENCY} ?${NUMBER}|${NUMBER} ?${CURRENCY})(?![\d,.]*(?:[mMbB]n?\b| ?(?:million|billion|Mio|Mrd)))`;
+const DASH = String.raw`(?: ?[–—-] ?| (?:to|and|bis|à|a) )`;
+const RANGE = String.raw`(?:${AMOUNT}${DASH}(?:${AMOUNT}|${NUMBER})|${NUMBER}${DASH}${AMOUNT})(?: ${CURRENCY})?`;
+const PERIOD = String.raw`(?: (?:gross|brutto|bruts?|brutos))?(?:(?: ?/ ?| (?:per|an?|pro|par|al|por) )(?:annum|year|yr|hour|hr|h|month|day|week|Jahr|Monat|Stunde|an|mois|heure|año|mes|hora)\b| (?:p\.a\.|pa\b|annually|yearly|hourly|monthly|monatlich|jährlich|anuales|mensuales))`;
+const PAY_WORD = String.raw`(?:\b(?:[Ss]alary|[Pp]ay(?:ing|s)?|[Cc]ompensation|[Ww]age|[Ss]alaire|[Ss]alario|[Ss]ueldo)\b|[Gg]ehalt|[Rr]émunération)`;
+const NOT_A_BENEFIT = String.raw`(?![^.\n]{0,25}(?:[Bb]onus|budget|allowance|stipend))`;
+const SALARY_CUES: [RegExp, number][] = [
+  [new RegExp(String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'), SCORES.strong],
+  [new RegExp(String.raw`^((?:Up to |From )?(?:${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD}))${NOT_A_BENEFIT}`, 'gmu'), SCORES.likely],
+  [new RegExp(String.raw`(?<![\d,.])(${RANGE}${PERIOD})${NOT_A_BENEFIT}`, 'gu'), SCORES.likely],
+  [new RegExp(String.raw`${PAY_WORD}(?: of| is)? ((?:up to |from )?${AMOUNT})(?!${DASH}|${PERIOD}|[,.]?\d)`, 'gu'), SCORES.likely],
+  [new RegExp(String.raw`(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'), SCORES.weak],
+];
+
+export function findSalaries(lines: readonly string[]): Candidate[] {
+  const labelled = findLabelledValues(lines, 'salaryNote').filter(
+    (value) =>
+      countWords(value) <= MAX_VALUE_WORD_COUNT &&
+      (/\d/.test(value) || countWords(value) <= 4) &&
+      !isSentence(value.replace(/\.$/, '')),
+  );
+  return [
+    ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
+    ...matchCues(lines.join('\n'), SALARY_CUES),
+  ];
+}
+
+const DEADLINE_PHRASE =
+  /\b(?:closing date|deadline|(?:applications?|advert|vacancy|posting) (?:will )?close[sd]?|closes|apply (?:by|before)|applications? [a-z ]{0,30}(?:by|until|no later than)|bewerbungs(?:frist|schluss)|bewerb\p{L}+ [\p{L} ]{0,30}bis|date limite|(?:candidatures?|postulez) [\p{L} ]{0,20}(?:avant le|jusqu['’]au)|fecha límite|(?:solicitudes|candidaturas) hasta)(?!\p{L})(.{4,60})/giu;
+/** A date without a year means its next occurrence, if that is at most this far ahead. */
+const MAX_DAYS_WITHOUT_YEAR = 183;
+
+/** Returns every day that `text` can mean: two if day and month can be read in either order. */
+function parseDeadline(text: string, isDayFirst: boolean, today: string): string[] {
+  const date = /^\d+$/.test(text) ? undefined : parseWrittenDate(text);
+  if (!date) return [];
+  const usesDots = /\d\.\d\d?\./.test(text);
+  const monthDays =
+    (isDayFirst || usesDots) && date.dayFirst ? [date.dayFirst] : [date.dayFirst, date.monthFirst];
+  return [...new Set(monthDays)].flatMap((monthDay = '') => {
+    const nextYear = parseInt(today) + Number(monthDay < today.slice(5));
+    const day = `${date.year ?? nextYear}-${monthDay}`;
+    return isDay(day) && (date.year || daysBetween(today, day) <= MAX_DAYS_WITHOUT_YEAR) ? day : [];
+  });
+}
+
+export function findDeadlines(lines: readonly string[], today: string): Candidate[] {
+  const text = lines.join('\n');
+  // The countries that use these currencies write the day first.
+  const isDayFirst = /[£€]/.test(text);
+  const phrases = [
+    ...findLabelledValues(lines, 'deadline'),
+    ...[...text.matchAll(DEADLINE_PHRASE)].map(([, rest = '']) => rest.split(/\. \p{Lu}\p{Ll}+ \p{L}/u)[0] ?? ''),
+  ];
+  const days =
+    phrases.map((phrase) => parseDeadline(phrase, isDayFirst, today)).find(({ length }) => length > 0) ?? [];
+  return days.map((day) => ({ text: day, score: days.length === 1 ? SCORES.strong : SCORES.weak }));
+}
+
+/** Text this short is a message that was shared with its link, and not the advert itself. */
+const MAX_MESSAGE_LINE_COUNT = 4;
+
+function findLinks(text: string): string[] {
+  return (text.match(/https?:\/\/[^\s<>"]+/g) ?? [])
+    .map((link) => link.replace(link.includes('(') ? /[.,;:!?]+$/ : /[.,;:!?)\]]+$/, ''))
+    .filter(isWebLink);
+}
+
+export function findAdvertLinks(lines: readonly string[]): Candidate[] {
+  const isMessage = lines.length <= MAX_MESSAGE_LINE_COUNT && countWords(lines.join(' ')) <= 60;
+  const edgeLines = [...lines.slice(0, 3), ...lines.slice(-1)];
+  const likelyLines = [
+    ...findLabelledValues(lines, 'url'),
+    ...edgeLines.filter((line) => isMessage || countWords(line) === 1),
+    ...lines.filter((line) => /\bapply\b.{0,30}https?:/i.test(line)),
+  ];
+  return likelyLines
+    .flatMap(findLinks)
+    .slice(0, 1)
+    .map((text) => ({ text, score: SCORES.strong }));
+}

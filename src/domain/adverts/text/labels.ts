@@ -1,0 +1,91 @@
+import type { AdvertField } from '@/types/advert.types';
+import { filledLines, fold } from '@/utils/text';
+import { trimPunctuation } from '../candidates';
+
+// English, German, French and Spanish, folded.
+const FIELD_LABELS: Record<AdvertField, RegExp> = {
+  title:
+    /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
+  employer:
+    /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?: name)?|arbeitgeber(?:in)?|unternehmen|firma|employeur|entreprise|societe|empresa|compania)$/,
+  location:
+    /^(?:(?:job|work|office|primary|position) )?locations?(?:\(s\))?$|^(?:based?(?: in| at)?|place of work|(?:arbeits|stand|einsatz|dienst|beschaftigungs)?ort|lieu(?: de travail| du poste)?|localisation|ubicacion|localidad|lugar de trabajo)$/,
+  salaryNote:
+    /^(?:(?:(?:annual|base|starting|actual|hourly) )?(?:salary|pay|compensation|wage|remuneration)(?: (?:range|rate|scale))?|(?:hourly|day|daily) rate|rate(?: of pay)?|gehalt|vergutung|entlohnung|lohn|salaire|salario|sueldo|remuneracion)$/,
+  deadline:
+    /^(?:(?:application |job |posting )?(?:clos(?:ing|e|es)|deadline|expiry|expires)(?: date| on)?|apply (?:by|before)|bewerbungs(?:frist|schluss)|date limite(?: de candidature)?|fecha (?:limite|de cierre)|plazo)$/,
+  url: /^(?:(?:job )?(?:url|link)|apply(?: at| here| online)?|source|lien|enlace)$/,
+};
+
+/** Labels of other facts. They end the value before them when line breaks were lost. */
+const OTHER_LABEL =
+  /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|grade|band|ref(?:erence)?|(?:start|interview) date|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
+
+/** A job title under such a line is that of the person to contact. */
+const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
+
+const MAX_LABEL_WORD_COUNT = 4;
+const LABELLED_LINE = /^([^:]{2,32}?) ?:(?!\/\/)[ :-]*(.*)$/;
+/** Matches the lost line break in `AnalystStart Date:`. */
+const ATTACHED_LABEL = /(?=(?:\p{Lu}\p{Ll}{2,20}|\p{Lu}{3,20})(?: \p{L}{2,20}){0,2} ?:)(?<=\p{Ll}{3}|[\d)])/gu;
+/** The capitalised words before a colon, as in `Remote Job Type:`. */
+const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/)/gu;
+const WORD_START = /(?<=^|[\s\p{Ll}\d)])\p{Lu}|(?<=\p{Lu}{2})\p{Lu}(?=\p{Ll}{3})/gu;
+
+function getLabelField(label: string): AdvertField | undefined {
+  const key = fold(label);
+  return (Object.keys(FIELD_LABELS) as AdvertField[]).find((field) =>
+    FIELD_LABELS[field].test(key),
+  );
+}
+
+function isKnownLabel(label: string): boolean {
+  return getLabelField(label) !== undefined || OTHER_LABEL.test(fold(label));
+}
+
+/** Inserts a line break before the longest known label that ends `words`. */
+function breakBeforeLabel(words: string): string {
+  const labelStart = [...words.matchAll(WORD_START)]
+    .slice(-MAX_LABEL_WORD_COUNT)
+    .find(({ index }) => isKnownLabel(words.slice(index, -1).trim()));
+  if (!labelStart) return words;
+  return `${words.slice(0, labelStart.index)}\n${words.slice(labelStart.index)}`;
+}
+
+/** In `Interview Location: Leeds`, the whole start of the line is one label. */
+function splitAtLabels(line: string): string[] {
+  const isOneLabel = (words: string, offset: number): boolean =>
+    offset === 0 && /^\p{Lu}\p{Ll}+ \p{L}+:$/u.test(words) && !/\p{Ll}\p{Lu}/u.test(words);
+  return line
+    .replace(ATTACHED_LABEL, '\n')
+    .replace(INLINE_LABEL, (words, offset: number) =>
+      isOneLabel(words, offset) ? words : breakBeforeLabel(words),
+    )
+    .split('\n');
+}
+
+/** Returns the lines of `text` without Markdown, bullets or emoji, each label starting a line. */
+export function splitAdvertLines(text: string): string[] {
+  return filledLines(text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n'))
+    .map((line) => line.replace(/^([\p{L} ]{2,32}):?\t+/u, '$1: ').replace(/\s+/g, ' '))
+    .flatMap(splitAtLabels)
+    .map((line) => line.replace(/^[^\p{L}\p{N}\p{Sc}(.]+/u, '').trim())
+    .filter(Boolean);
+}
+
+export function isLabelLine(line: string): boolean {
+  return isKnownLabel(LABELLED_LINE.exec(line)?.[1] ?? line);
+}
+
+/** Returns each value that follows a label of `field`, on the label's line or on the next. */
+export function findLabelledValues(lines: readonly string[], field: AdvertField): string[] {
+  return lines.flatMap((line, index) => {
+    const [, label = line, value = ''] =
+      LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [];
+    if (!FIELD_LABELS[field].test(fold(label))) return [];
+    const linesAbove = lines.slice(Math.max(index - 2, 0), index);
+    if (field === 'title' && linesAbove.some((above) => CONTACT_LINE.test(above))) return [];
+    const nextLine = lines[index + 1] ?? '';
+    return trimPunctuation(value || (isLabelLine(nextLine) ? '' : nextLine)) || [];
+  });
+}

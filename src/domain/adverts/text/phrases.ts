@@ -1,0 +1,77 @@
+// Tests for the kind of a short phrase, such as a line of an advert's header.
+import { fold } from '@/utils/text';
+import { isPlace } from '../../importing/career/cv/places';
+import {
+  isDepartment,
+  isJobTitle,
+  isLegalForm,
+  namesJob,
+  namesOrganisation,
+} from '../../importing/career/cv/vocabulary';
+import { getHeadingTopic } from '../../postings/headings';
+import { countWords } from '../candidates';
+import { isLabelLine } from './labels';
+
+const MAX_TITLE_WORD_COUNT = 14;
+const MAX_NAME_WORD_COUNT = 10;
+const MAX_LOWERCASE_WORD_COUNT = 2;
+
+/** `(m/w/d)`, `H/F`, `(all genders)`: only job titles carry these. */
+export const GENDER_MARKER = /\b[mwfhd] ?[/|] ?[mwfhdx]\b(?: ?[/|] ?[mwfdx]\b)?|\(all genders\)/i;
+
+const SENTENCE_WORD =
+  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unsere?|ihre?|deine?|nous|vous|notre|votre|est|somos|buscamos|estamos|nuestr[oa]s?)\b/;
+
+const EMPLOYMENT_TERMS =
+  /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
+
+const INTERFACE_TEXT =
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|job|jobs|careers?|vacanc(?:y|ies)|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|now hiring|hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+
+export function isSentence(text: string): boolean {
+  const endsInFullStop = /\p{Ll}{2}[.?]$/u.test(text) && !isLegalForm(text.split(' ').at(-1) ?? '');
+  return endsInFullStop || SENTENCE_WORD.test(fold(text));
+}
+
+export function statesEmploymentTerms(text: string): boolean {
+  return EMPLOYMENT_TERMS.test(fold(text));
+}
+
+/** True for a short phrase that is not a sentence, link, label, section heading or button. */
+export function isHeaderPhrase(text: string): boolean {
+  return (
+    /\p{L}/u.test(text) &&
+    countWords(text) <= MAX_TITLE_WORD_COUNT &&
+    !/:$|:\/\/|\S@\S/.test(text) &&
+    !isSentence(text) &&
+    !isLabelLine(text) &&
+    (isJobTitle(text) ? !/^(?:about|join|apply)\b/i.test(text) : !INTERFACE_TEXT.test(fold(text)) && !isSectionHeading(text))
+  );
+}
+
+export function isSectionHeading(text: string): boolean {
+  const topic = getHeadingTopic({ text, isBullet: false });
+  return topic !== undefined && topic !== 'unknown' && !namesOrganisation(text);
+}
+
+export function isTitlePhrase(text: string): boolean {
+  if (!isHeaderPhrase(text)) return false;
+  return (
+    GENDER_MARKER.test(text) || isJobTitle(text) || (namesJob(text) && !namesOrganisation(text))
+  );
+}
+
+/** True if `text` could be the name of an employer. */
+export function isNamePhrase(text: string): boolean {
+  return (
+    isHeaderPhrase(text) &&
+    countWords(text) <= MAX_NAME_WORD_COUNT &&
+    !/^\p{Ll}+ \p{Ll}+|[:;*?]|\d{4}/u.test(text) &&
+    (text.match(/ \p{Ll}{4,}/gu) ?? []).length <= MAX_LOWERCASE_WORD_COUNT &&
+    !statesEmploymentTerms(text) &&
+    !GENDER_MARKER.test(text) &&
+    !isJobTitle(text) &&
+    !isPlace(text) &&
+    !isDepartment(text)
+  );
+}
