@@ -7,6 +7,7 @@ const VERBS: Record<string, () => Promise<Verb>> = {
   fit: async () => (await import('./fit')).tryFit,
   guard: async () => (await import('./guard')).tryGuard,
   requirements: async () => (await import('./requirements')).tryRequirements,
+  posting: async () => (await import('./posting')).tryPosting,
   import: async () => (await import('./import')).tryImport,
   export: async () => (await import('./export')).tryExport,
 };

@@ -58,7 +58,9 @@ function findCandidates(
   today: string,
 ): Record<AdvertField, Candidate[]> {
   const lines = splitAdvertLines(text);
-  const prose = readLines(text).map((line) => line.text).join('\n');
+  const prose = readLines(text)
+    .map((line) => line.text)
+    .join('\n');
   const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
   const findLabelled = (field: AdvertField): Candidate[] =>
     findLabelledValues(lines, field)
@@ -99,7 +101,9 @@ export function readAdvert(input: string, today: string): Advert {
     const stated = source.statedDetails?.[field];
     const value = stated && isValid(stated) ? stated : selectCandidate(ranked);
     if (value) advert.details[field] = value;
-    advert.suggestions[field] = ranked.slice(0, MAX_SUGGESTION_COUNT).map((candidate) => candidate.text);
+    advert.suggestions[field] = ranked
+      .slice(0, MAX_SUGGESTION_COUNT)
+      .map((candidate) => candidate.text);
   }
   return advert;
 }

@@ -11,7 +11,11 @@ export interface JobPosting {
 }
 
 const MAX_LOCATION_COUNT = 3;
-const CURRENCY_SYMBOLS = new Map([['GBP', '£'], ['EUR', '€'], ['USD', '$']]);
+const CURRENCY_SYMBOLS = new Map([
+  ['GBP', '£'],
+  ['EUR', '€'],
+  ['USD', '$'],
+]);
 const PAY_PERIOD = /^(?:hour|day|week|month|year)/i;
 
 /** Properties that hold parts of the advert, with the heading that each gets in the text. */
@@ -38,7 +42,10 @@ function getTexts(value: unknown): string[] {
 
 /** Returns `value` as one line: the text itself, or the name of the item. */
 function getName(value: unknown): string | undefined {
-  const [text] = [value, ...['name', 'legalName', '@value'].map((name) => getProperty(value, name))].flatMap(getTexts);
+  const [text] = [
+    value,
+    ...['name', 'legalName', '@value'].map((name) => getProperty(value, name)),
+  ].flatMap(getTexts);
   return text && collapseSpaces(text);
 }
 
@@ -75,7 +82,8 @@ function formatSalary(posting: SchemaItem): string | undefined {
   const currency = getPart('currency') ?? getName(posting.salaryCurrency);
   const prefix = currency ? (CURRENCY_SYMBOLS.get(currency) ?? `${currency} `) : '';
   const formatAmount = (amount: number): string =>
-    prefix + amount.toLocaleString('en', { minimumFractionDigits: Number.isInteger(amount) ? 0 : 2 });
+    prefix +
+    amount.toLocaleString('en', { minimumFractionDigits: Number.isInteger(amount) ? 0 : 2 });
   const period = PAY_PERIOD.exec(getPart('unitText') ?? '')?.[0].toLowerCase();
   return amounts.map(formatAmount).join(' – ') + (period ? ` per ${period}` : '');
 }
@@ -114,7 +122,10 @@ function selectPosting(postings: readonly SchemaItem[], headings: string): Schem
 }
 
 /** Reads the page's schema.org JobPosting from `items`. `headings` is its title and `h1` text. */
-export function readJobPosting(items: readonly SchemaItem[], headings: string): JobPosting | undefined {
+export function readJobPosting(
+  items: readonly SchemaItem[],
+  headings: string,
+): JobPosting | undefined {
   const posting = selectPosting(items.filter(isJobPosting), headings);
   if (!posting) return undefined;
   // In a graph, a property may hold only the `@id` of an item that is described elsewhere.
@@ -127,7 +138,10 @@ export function readJobPosting(items: readonly SchemaItem[], headings: string): 
     details: {
       title: getTitle(posting),
       employer: getName(getValues(posting.hiringOrganization).map(resolveReference)),
-      location: formatLocation(getValues(posting.jobLocation).map(resolveReference), posting.jobLocationType),
+      location: formatLocation(
+        getValues(posting.jobLocation).map(resolveReference),
+        posting.jobLocationType,
+      ),
       salaryNote: formatSalary(posting),
       deadline: parseValidThrough(getName(posting.validThrough)),
     },

@@ -18,7 +18,10 @@ function isLinkList(element: HtmlElement): boolean {
     DomUtils.existsOne(({ name }) => name === 'a', item.children) &&
     DomUtils.existsOne(({ name }) => /^h\d$/.test(name), item.children);
   const linkText = DomUtils.getElementsByTagName('a', element).map(getElementText).join(' ');
-  return linkText.length > MAX_LINK_DENSITY * getElementText(element).length || (items.length > 1 && items.every(isCard));
+  return (
+    linkText.length > MAX_LINK_DENSITY * getElementText(element).length ||
+    (items.length > 1 && items.every(isCard))
+  );
 }
 
 function isConsentBanner(element: HtmlElement): boolean {
@@ -48,7 +51,9 @@ function isFactRow({ name, children }: HtmlElement): boolean {
   return (
     name === 'div' &&
     children.every((child) =>
-      'attribs' in child ? !/^(?:b|strong|em|u|br)$/.test(child.name) : !DomUtils.textContent(child).trim(),
+      'attribs' in child
+        ? !/^(?:b|strong|em|u|br)$/.test(child.name)
+        : !DomUtils.textContent(child).trim(),
     )
   );
 }

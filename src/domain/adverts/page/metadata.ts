@@ -34,7 +34,9 @@ export function readMetadata(document: HtmlDocument): PageMetadata {
   };
   const documentTitles = DomUtils.getElementsByTagName('title', document, true, 1);
   return {
-    titles: [...new Set([getContent('og:title'), ...documentTitles.map(getElementText)])].filter(Boolean),
+    titles: [...new Set([getContent('og:title'), ...documentTitles.map(getElementText)])].filter(
+      Boolean,
+    ),
     headings: DomUtils.getElementsByTagName('h1', document).map(getElementText).filter(Boolean),
     siteName: getContent('og:site_name'),
     url: [getContent('canonical'), getContent('og:url')].find(isWebLink),
@@ -47,12 +49,17 @@ function findTitleHeading({ titles, headings, siteName }: PageMetadata): string 
     (heading) => heading !== siteName && titles.some((title) => title.includes(heading)),
   );
   const hasKnownTitle = titles.some((title) => parseHeadline(title, 0));
-  return repeated.find(isTitlePhrase) ?? (hasKnownTitle ? undefined : repeated.find(isHeaderPhrase));
+  return (
+    repeated.find(isTitlePhrase) ?? (hasKnownTitle ? undefined : repeated.find(isHeaderPhrase))
+  );
 }
 
 function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderCandidates {
   // A segment that ends in an ellipsis was cut short by the site.
-  const title = pageTitle.split(SEGMENT_SEPARATOR).filter((segment) => !/(?:\.{3}|…)$/.test(segment)).join(' | ');
+  const title = pageTitle
+    .split(SEGMENT_SEPARATOR)
+    .filter((segment) => !/(?:\.{3}|…)$/.test(segment))
+    .join(' | ');
   const headline = parseHeadline(title, SCORES.strong) ?? createHeaderCandidates();
   const namesEmployer = headline.employer.some(({ score }) => score >= SCORES.strong);
   if (!heading || namesEmployer || !pageTitle.includes(heading)) return headline;
@@ -79,7 +86,8 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
         .filter(({ text }) => !CAREERS_SITE.test(text))
         .map(({ text, score }) => ({
           text,
-          score: isSiteName(text) && score < SCORES.strong ? Math.min(score, SCORES.possible) : score,
+          score:
+            isSiteName(text) && score < SCORES.strong ? Math.min(score, SCORES.possible) : score,
         })),
       ...careersSiteOwners.map((text) => ({ text, score: SCORES.strong })),
       ...(CAREERS_SITE.test(siteName) ? [] : parseFactLine(siteName, SCORES.weak).employer),

@@ -1,12 +1,6 @@
 import { fold } from '@/utils/text';
 import { isLegalForm, namesOrganisation } from '../../importing/career/cv/vocabulary';
-import {
-  getComparisonKey,
-  matchCues,
-  rankCandidates,
-  SCORES,
-  type Candidate,
-} from '../candidates';
+import { getComparisonKey, matchCues, rankCandidates, SCORES, type Candidate } from '../candidates';
 import { isNamePhrase } from './phrases';
 
 const WORD = String.raw`(?:St\.|(?:\d{1,3}|\p{Ll})?\p{Lu}(?:[\p{L}\d&+]|[.'’-](?=[\p{L}\d])){0,30})`;
@@ -19,18 +13,39 @@ const ABBREVIATION = String.raw`(?: \([^()\n]{1,30}\))?,?`;
 
 const EMPLOYER_CUES = (
   [
-    [String.raw`${NAME}${ABBREVIATION} (?:(?:is|are) (?:\p{Ll}+ly |now )?(?:looking|seeking|hiring|recruiting|searching|on the lookout)|seeks|sucht|recrute|recherche|busca)\b`, SCORES.likely + 1],
+    [
+      String.raw`${NAME}${ABBREVIATION} (?:(?:is|are) (?:\p{Ll}+ly |now )?(?:looking|seeking|hiring|recruiting|searching|on the lookout)|seeks|sucht|recrute|recherche|busca)\b`,
+      SCORES.likely + 1,
+    ],
     [String.raw`${NAME} is (?:proud to be )?an [Ee]qual`, SCORES.likely + 1],
-    [String.raw`\b(?:At|[Hh]ere at|Bei|Wir bei|Chez|En) ${NAME},? (?:we|our|you|\p{Ll}+ wir|nous|vous|\p{Ll}+mos)\b`, SCORES.likely + 1],
+    [
+      String.raw`\b(?:At|[Hh]ere at|Bei|Wir bei|Chez|En) ${NAME},? (?:we|our|you|\p{Ll}+ wir|nous|vous|\p{Ll}+mos)\b`,
+      SCORES.likely + 1,
+    ],
     [String.raw`^(?:About|ABOUT|Über|À propos de|Acerca de|Sobre) ${NAME}:?$`, SCORES.likely],
-    [String.raw`${SENTENCE_START}${NAME}${ABBREVIATION} (?:is (?:an?|the|one of)|ist (?:eine?|der|die|das)|est (?:une?|le|la)|es (?:una?|el|la)) `, SCORES.likely - 1],
+    [
+      String.raw`${SENTENCE_START}${NAME}${ABBREVIATION} (?:is (?:an?|the|one of)|ist (?:eine?|der|die|das)|est (?:une?|le|la)|es (?:una?|el|la)) `,
+      SCORES.likely - 1,
+    ],
     [String.raw`(${NAME_WORDS} NHS(?: Foundation)? Trust)`, SCORES.likely],
     [String.raw`(${NAME_WORDS},? ${LEGAL_FORM})`, SCORES.possible],
     [String.raw`\b(?:wanted|needed|required) (?:at|by) ${NAME}`, SCORES.likely],
-    [String.raw`\b(?:Why(?: join| work (?:at|for))?|Who is|Welcome to|We are|We['’]re|Life at|At|Chez|[Jj]oin(?:ing)?|Rejoignez|Únete a) ${NAME}`, SCORES.possible],
-    [String.raw`${SENTENCE_START}${NAME}${ABBREVIATION} (?:is|was|has|(?<=, )(?:an?|the)|offers|provides|operates|helps|builds|delivers|makes|believes|values|bietet) `, SCORES.possible - 1],
-    [String.raw`\b(?:work(?:ing)?|careers?|team|us|role|position|job) (?:at|for|with) ${NAME}`, SCORES.possible - 1],
-    [String.raw`${INTRODUCTION_START}${NAME}${ABBREVIATION} (?:is|was|has|\p{Ll}+(?:ed|es))\b`, SCORES.likely - 1],
+    [
+      String.raw`\b(?:Why(?: join| work (?:at|for))?|Who is|Welcome to|We are|We['’]re|Life at|At|Chez|[Jj]oin(?:ing)?|Rejoignez|Únete a) ${NAME}`,
+      SCORES.possible,
+    ],
+    [
+      String.raw`${SENTENCE_START}${NAME}${ABBREVIATION} (?:is|was|has|(?<=, )(?:an?|the)|offers|provides|operates|helps|builds|delivers|makes|believes|values|bietet) `,
+      SCORES.possible - 1,
+    ],
+    [
+      String.raw`\b(?:work(?:ing)?|careers?|team|us|role|position|job) (?:at|for|with) ${NAME}`,
+      SCORES.possible - 1,
+    ],
+    [
+      String.raw`${INTRODUCTION_START}${NAME}${ABBREVIATION} (?:is|was|has|\p{Ll}+(?:ed|es))\b`,
+      SCORES.likely - 1,
+    ],
     [String.raw`(?:[/(][dfwx]\)|[*:]in) (?:bei|chez|at) ${NAME}`, SCORES.possible],
     [String.raw`\b(?:at|bei|chez) ${NAME}`, SCORES.weak],
   ] as const
@@ -42,7 +57,10 @@ const GENERIC_NAME =
 
 /** Capitalised words that run into a name: a sentence's first word, or the button after it. */
 const SURROUNDING_TEXT = /^(?:About|At|Join) | (?:Apply|Save|Merken|Jetzt|Vollzeit|Postuler)\b.*/g;
-const SPELLED_OUT_ACRONYM = new RegExp(String.raw`(${NAME_WORDS}) \((\p{Lu}\p{L}{0,4}\p{Lu})\)`, 'gu');
+const SPELLED_OUT_ACRONYM = new RegExp(
+  String.raw`(${NAME_WORDS}) \((\p{Lu}\p{L}{0,4}\p{Lu})\)`,
+  'gu',
+);
 const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
 
 const MAX_MENTION_BONUS = 3;
@@ -80,7 +98,9 @@ function expandShortNames(candidates: readonly Candidate[]): Candidate[] {
     ({ text, score }) => score >= SCORES.possible && namesOrganisation(getCoreName(text)),
   );
   return candidates.map(({ text, score }) => ({
-    text: fullNames.find((fullName) => fullName.text.startsWith(`${text} `) && score < SCORES.strong)?.text ?? text,
+    text:
+      fullNames.find((fullName) => fullName.text.startsWith(`${text} `) && score < SCORES.strong)
+        ?.text ?? text,
     score,
   }));
 }
@@ -93,7 +113,8 @@ export function rankEmployers(candidates: readonly Candidate[], text: string): C
   const getNameKey = (name: string): string => getComparisonKey(getCoreName(name));
   const getBonus = (name: string): number => {
     const key = getNameKey(name);
-    const linkBonus = key.length >= MIN_LINK_NAME_LENGTH && addresses.includes(key) ? LINK_BONUS : 0;
+    const linkBonus =
+      key.length >= MIN_LINK_NAME_LENGTH && addresses.includes(key) ? LINK_BONUS : 0;
     const isCommonWord = /\p{Lu}/u.test(name) && words.has(name.toLowerCase());
     const repeatCount = Math.max(prose.split(getCoreName(name)).length - 2, 0);
     return linkBonus + (isCommonWord ? -1 : Math.min(repeatCount, MAX_MENTION_BONUS));
@@ -101,7 +122,10 @@ export function rankEmployers(candidates: readonly Candidate[], text: string): C
   const merged = rankCandidates(expandShortNames(expandAcronyms(candidates, prose)), getNameKey);
   return rankCandidates(
     // Repetition supports a cue, but cannot outweigh it: products and departments are repeated too.
-    merged.map(({ text: name, score }) => ({ text: name, score: score + Math.min(getBonus(name), score) })),
+    merged.map(({ text: name, score }) => ({
+      text: name,
+      score: score + Math.min(getBonus(name), score),
+    })),
     getNameKey,
   );
 }

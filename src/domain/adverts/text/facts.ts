@@ -11,7 +11,13 @@ const MAX_VALUE_WORD_COUNT = 16;
 
 const PLACE = String.raw`(\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+){0,2}(?:, \p{Lu}[\p{L}-]+(?: \p{Lu}\p{L}+)?)?)`;
 const LOCATION_CUES: [RegExp, number][] = [
-  [new RegExp(String.raw`\b(?:role|position|post|job|[Yy]ou)(?: is| will be|['’]ll be) (?:based|located) in ${PLACE}`, 'gu'), SCORES.likely],
+  [
+    new RegExp(
+      String.raw`\b(?:role|position|post|job|[Yy]ou)(?: is| will be|['’]ll be) (?:based|located) in ${PLACE}`,
+      'gu',
+    ),
+    SCORES.likely,
+  ],
   [new RegExp(String.raw`\b(?:based|located|office|team|site) in ${PLACE}`, 'gu'), SCORES.weak],
 ];
 
@@ -34,11 +40,32 @@ const PERIOD = String.raw`(?: (?:gross|brutto|bruts?|brutos))?(?:(?: ?/ ?| (?:pe
 const PAY_WORD = String.raw`(?:\b(?:[Ss]alary|[Pp]ay(?:ing|s)?|[Cc]ompensation|[Ww]age|[Ss]alaire|[Ss]alario|[Ss]ueldo)\b|[Gg]ehalt|[Rr]émunération)`;
 const NOT_A_BENEFIT = String.raw`(?![^.\n]{0,25}(?:[Bb]onus|budget|allowance|stipend))`;
 const SALARY_CUES: [RegExp, number][] = [
-  [new RegExp(String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'), SCORES.strong],
-  [new RegExp(String.raw`^((?:Up to |From )?(?:${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD}))${NOT_A_BENEFIT}`, 'gmu'), SCORES.likely],
+  [
+    new RegExp(
+      String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`,
+      'gu',
+    ),
+    SCORES.strong,
+  ],
+  [
+    new RegExp(
+      String.raw`^((?:Up to |From )?(?:${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD}))${NOT_A_BENEFIT}`,
+      'gmu',
+    ),
+    SCORES.likely,
+  ],
   [new RegExp(String.raw`(?<![\d,.])(${RANGE}${PERIOD})${NOT_A_BENEFIT}`, 'gu'), SCORES.likely],
-  [new RegExp(String.raw`${PAY_WORD}(?: of| is)? ((?:up to |from )?${AMOUNT})(?!${DASH}|${PERIOD}|[,.]?\d)`, 'gu'), SCORES.likely],
-  [new RegExp(String.raw`(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'), SCORES.weak],
+  [
+    new RegExp(
+      String.raw`${PAY_WORD}(?: of| is)? ((?:up to |from )?${AMOUNT})(?!${DASH}|${PERIOD}|[,.]?\d)`,
+      'gu',
+    ),
+    SCORES.likely,
+  ],
+  [
+    new RegExp(String.raw`(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'),
+    SCORES.weak,
+  ],
 ];
 
 export function findSalaries(lines: readonly string[]): Candidate[] {
@@ -79,10 +106,14 @@ export function findDeadlines(lines: readonly string[], today: string): Candidat
   const isDayFirst = /[£€]/.test(text);
   const phrases = [
     ...findLabelledValues(lines, 'deadline'),
-    ...[...text.matchAll(DEADLINE_PHRASE)].map(([, rest = '']) => rest.split(/\. \p{Lu}\p{Ll}+ \p{L}/u)[0] ?? ''),
+    ...[...text.matchAll(DEADLINE_PHRASE)].map(
+      ([, rest = '']) => rest.split(/\. \p{Lu}\p{Ll}+ \p{L}/u)[0] ?? '',
+    ),
   ];
   const days =
-    phrases.map((phrase) => parseDeadline(phrase, isDayFirst, today)).find(({ length }) => length > 0) ?? [];
+    phrases
+      .map((phrase) => parseDeadline(phrase, isDayFirst, today))
+      .find(({ length }) => length > 0) ?? [];
   return days.map((day) => ({ text: day, score: days.length === 1 ? SCORES.strong : SCORES.weak }));
 }
 

@@ -2,7 +2,13 @@ import { isPlace } from '../../importing/career/cv/places';
 import { namesOrganisation } from '../../importing/career/cv/vocabulary';
 import { countWords, SCORES, trimPunctuation, type Candidate } from '../candidates';
 import { isLabelLine } from './labels';
-import { isHeaderPhrase, isNamePhrase, isSectionHeading, isTitlePhrase, statesEmploymentTerms } from './phrases';
+import {
+  isHeaderPhrase,
+  isNamePhrase,
+  isSectionHeading,
+  isTitlePhrase,
+  statesEmploymentTerms,
+} from './phrases';
 
 export type HeaderCandidates = Record<'title' | 'employer' | 'location', Candidate[]>;
 
@@ -47,7 +53,10 @@ export function parseFactLine(line: string, employerScore: number): HeaderCandid
       })),
     location: segments
       .filter((text) => text !== '' && isLocation(text))
-      .map((text) => ({ text, score: statesEmploymentTerms(text) ? SCORES.likely : SCORES.strong })),
+      .map((text) => ({
+        text,
+        score: statesEmploymentTerms(text) ? SCORES.likely : SCORES.strong,
+      })),
   };
 }
 
@@ -63,7 +72,8 @@ function splitHeadline(line: string): Headline[] {
   const [firstSegment = ''] = line.split(' | ');
   const [, hirer, hiredTitle = '', place = ''] = EMPLOYER_HIRING_TITLE.exec(firstSegment) ?? [];
   const [, titleBeforeAt = '', afterAt = ''] = TITLE_AT_EMPLOYER.exec(line) ?? [];
-  const [titleBeforeIn = '', afterIn = ''] = TITLE_IN_EMPLOYER.exec(line)?.slice(1).filter(Boolean) ?? [];
+  const [titleBeforeIn = '', afterIn = ''] =
+    TITLE_IN_EMPLOYER.exec(line)?.slice(1).filter(Boolean) ?? [];
   const segments = line.split(SEGMENT_SEPARATOR);
   const startsWithName = (facts: string): boolean =>
     isNamePhrase(facts.split(SEGMENT_SEPARATOR)[0] ?? '');
@@ -136,7 +146,9 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
 
 function readNeighbours(lines: readonly string[], titleIndex: number): HeaderCandidates[] {
   const nextLines = lines.slice(titleIndex + 1, titleIndex + 1 + FACT_LINE_COUNT);
-  const linesBelow = nextLines.filter((_, index) => !nextLines.slice(0, index).some(isSectionHeading));
+  const linesBelow = nextLines.filter(
+    (_, index) => !nextLines.slice(0, index).some(isSectionHeading),
+  );
   const lineAbove = lines[titleIndex - 1] ?? '';
   return [
     ...linesBelow.map((line, index) =>

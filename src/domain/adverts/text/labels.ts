@@ -27,7 +27,8 @@ const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
 const MAX_LABEL_WORD_COUNT = 4;
 const LABELLED_LINE = /^([^:]{2,32}?) ?:(?!\/\/)[ :-]*(.*)$/;
 /** Matches the lost line break in `AnalystStart Date:`. */
-const ATTACHED_LABEL = /(?=(?:\p{Lu}\p{Ll}{2,20}|\p{Lu}{3,20})(?: \p{L}{2,20}){0,2} ?:)(?<=\p{Ll}{3}|[\d)])/gu;
+const ATTACHED_LABEL =
+  /(?=(?:\p{Lu}\p{Ll}{2,20}|\p{Lu}{3,20})(?: \p{L}{2,20}){0,2} ?:)(?<=\p{Ll}{3}|[\d)])/gu;
 /** The capitalised words before a colon, as in `Remote Job Type:`. */
 const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/)/gu;
 const WORD_START = /(?<=^|[\s\p{Ll}\d)])\p{Lu}|(?<=\p{Lu}{2})\p{Lu}(?=\p{Ll}{3})/gu;

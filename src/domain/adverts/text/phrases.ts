@@ -45,7 +45,9 @@ export function isHeaderPhrase(text: string): boolean {
     !/:$|:\/\/|\S@\S/.test(text) &&
     !isSentence(text) &&
     !isLabelLine(text) &&
-    (isJobTitle(text) ? !/^(?:about|join|apply)\b/i.test(text) : !INTERFACE_TEXT.test(fold(text)) && !isSectionHeading(text))
+    (isJobTitle(text)
+      ? !/^(?:about|join|apply)\b/i.test(text)
+      : !INTERFACE_TEXT.test(fold(text)) && !isSectionHeading(text))
   );
 }
 

@@ -12,13 +12,28 @@ const SEEKING = String.raw`(?:[Ll]ooking for|[Ss]eek(?:ing|s)?|[Hh]iring(?: for)
 const TITLE_CUES = (
   [
     [String.raw`\b${SEEKING} ${ADJECTIVES}${TITLE}`, SCORES.likely + 1],
-    [String.raw`\b(?:[Pp]osition|post|role|poste|puesto) (?:of|as|de):?\s(?:an? |the )?${TITLE}`, SCORES.likely],
-    [String.raw`\b(?:As(?: an?| the| our)?|Als|En tant que|Como) ${ADJECTIVES}${TITLE}`, SCORES.likely],
-    [String.raw`\b[Jj]oin [^.\n]{0,50}?\bas (?:an? |the |our )?${ADJECTIVES}${TITLE}`, SCORES.likely],
-    [String.raw`\bThe ${TITLE}(?: \(\w+\))? (?:will|is|role|position|\p{Ll}{3,12}s)\b`, SCORES.likely],
+    [
+      String.raw`\b(?:[Pp]osition|post|role|poste|puesto) (?:of|as|de):?\s(?:an? |the )?${TITLE}`,
+      SCORES.likely,
+    ],
+    [
+      String.raw`\b(?:As(?: an?| the| our)?|Als|En tant que|Como) ${ADJECTIVES}${TITLE}`,
+      SCORES.likely,
+    ],
+    [
+      String.raw`\b[Jj]oin [^.\n]{0,50}?\bas (?:an? |the |our )?${ADJECTIVES}${TITLE}`,
+      SCORES.likely,
+    ],
+    [
+      String.raw`\bThe ${TITLE}(?: \(\w+\))? (?:will|is|role|position|\p{Ll}{3,12}s)\b`,
+      SCORES.likely,
+    ],
     [String.raw`^(\p{Lu}[\p{L} -]{2,40}?) (?:wanted|needed|required|gesucht)\b`, SCORES.likely],
     [String.raw`\b(?:an?|our new) ${ADJECTIVES}${TITLE} to join\b`, SCORES.likely],
-    [String.raw`\b(?:[Tt]h(?:is|e)|an?) ${TITLE} (?:role|position|post|job|opportunity)\b`, SCORES.possible],
+    [
+      String.raw`\b(?:[Tt]h(?:is|e)|an?) ${TITLE} (?:role|position|post|job|opportunity)\b`,
+      SCORES.possible,
+    ],
     [String.raw`${TITLE}(?<=\))`, SCORES.likely],
     [String.raw`, the ${TITLE} (?:will|is responsible|\p{Ll}{3,12}s)\b`, SCORES.likely],
     [String.raw`\bAre you (?:an?|our) ${ADJECTIVES}${TITLE}`, SCORES.possible],
