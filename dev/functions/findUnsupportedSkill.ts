@@ -1,4 +1,4 @@
-import type { TailorBrief } from '../../functions/src/ai/model/aiModel';
+import type { TailorInput } from '../../functions/src/ai/model/aiModel';
 import { keywordsOf, type Word } from '../../src/domain/fit/keywords';
 import { phraseText } from '../../src/domain/fit/phrases';
 import { extractTerms, isSpecificWord } from '../../src/domain/fit/terms';
@@ -13,7 +13,7 @@ export function findUnsupportedSkill({
   role,
   evidence,
   sections,
-}: TailorBrief): string | undefined {
+}: TailorInput): string | undefined {
   const ownTexts = [...evidence, ...sections].flatMap((item): unknown[] => Object.values(item));
   const ownKeywords = new Set(keywordsOf(ownTexts.join('\n')));
   const isUnsupportedName = (word: Word): boolean =>

@@ -1,16 +1,16 @@
-import type { EvidenceBrief, HintsBrief } from '../../functions/src/ai/model/aiModel';
+import type { EvidenceInput, HintsInput } from '../../functions/src/ai/model/aiModel';
 import { createRelevanceRanker } from './relevance';
 
 function findClosestEvidence(
   requirement: string,
-  evidence: readonly EvidenceBrief[],
-): EvidenceBrief | undefined {
+  evidence: readonly EvidenceInput[],
+): EvidenceInput | undefined {
   const texts = evidence.map(({ text }) => text);
   const [closestText] = createRelevanceRanker(requirement).findMatches(texts);
   return evidence.find(({ text }) => text === closestText);
 }
 
-function writeHint(closest: EvidenceBrief | undefined): string {
+function writeHint(closest: EvidenceInput | undefined): string {
   if (!closest)
     return 'If you have done this at work, in study or as a volunteer, add it with what came of it.';
   switch (closest.kind) {
@@ -23,7 +23,7 @@ function writeHint(closest: EvidenceBrief | undefined): string {
   }
 }
 
-export function generateHints({ rows, evidence }: HintsBrief): { ref: string; hint: string }[] {
+export function generateHints({ rows, evidence }: HintsInput): { ref: string; hint: string }[] {
   return rows.map(({ ref, requirement }) => ({
     ref,
     hint: writeHint(findClosestEvidence(requirement, evidence)),

@@ -4,10 +4,10 @@ import { generateRewrites } from './standInRewrites';
 
 /** A deterministic, rule-based model. Its one deliberate error is in `rewriteNameList`. */
 export const standInModel: AiModel = {
-  answer: (brief) =>
+  answer: (input) =>
     Promise.resolve(
-      brief.task === 'assess'
-        ? { hints: generateHints(brief) }
-        : { sections: generateRewrites(brief) },
+      input.task === 'assess'
+        ? { hints: generateHints(input) }
+        : { sections: generateRewrites(input) },
     ),
 };

@@ -1,4 +1,4 @@
-import type { SectionBrief, TailorBrief } from '../../functions/src/ai/model/aiModel';
+import type { SectionInput, TailorInput } from '../../functions/src/ai/model/aiModel';
 import { bodyLines, bulletLine, isNameList } from '../../src/domain/cv/body';
 import { keywordsOf } from '../../src/domain/fit/keywords';
 import type { EvidenceKind } from '../../src/types/evidence.types';
@@ -6,7 +6,7 @@ import { findUnsupportedSkill } from './findUnsupportedSkill';
 import { createRelevanceRanker, type RelevanceRanker } from './relevance';
 import { rephraseSentence } from './rephraseSentence';
 
-interface RewriteContext extends TailorBrief {
+interface RewriteContext extends TailorInput {
   ranker: RelevanceRanker;
 }
 
@@ -75,7 +75,7 @@ function rewriteSummary(context: RewriteContext, body: string): string {
  * Sorts a one-line list by relevance. A skills list also gains one unsupported name from the
  * requirements, a common error of real models, so that the fact guard is visible in development.
  */
-function rewriteNameList(context: RewriteContext, { kind, body }: SectionBrief): string {
+function rewriteNameList(context: RewriteContext, { kind, body }: SectionInput): string {
   if (body === '' || body.includes('\n')) return body;
   const names = context.ranker.sortTexts(body.split(/, (?![^(]*\))/));
   const unsupportedSkill = kind === 'skills' ? findUnsupportedSkill(context) : undefined;
@@ -83,7 +83,7 @@ function rewriteNameList(context: RewriteContext, { kind, body }: SectionBrief):
 }
 
 /** Rephrases each line, and appends the job's matching achievements that the CV lacks. */
-function rewriteGuidedBody(context: RewriteContext, section: SectionBrief): string {
+function rewriteGuidedBody(context: RewriteContext, section: SectionInput): string {
   const { evidence, ranker } = context;
   const { kind, title, body } = section;
   if (isNameList(kind)) return rewriteNameList(context, section);
@@ -99,17 +99,17 @@ function rewriteGuidedBody(context: RewriteContext, section: SectionBrief): stri
   return [rephrasedBody, ...addedBullets.map(bulletLine)].join('\n').trim();
 }
 
-function rewriteSection(context: RewriteContext, section: SectionBrief): string {
+function rewriteSection(context: RewriteContext, section: SectionInput): string {
   if (section.kind === 'summary') return rewriteSummary(context, section.body);
   const body = context.task === 'guided' ? rewriteGuidedBody(context, section) : section.body;
   return body.replace(BULLET_LIST, (list) => context.ranker.sortTexts(list.split('\n')).join('\n'));
 }
 
-export function generateRewrites(brief: TailorBrief): Pick<SectionBrief, 'ref' | 'body'>[] {
-  const { title, requirements, posting } = brief.role;
+export function generateRewrites(input: TailorInput): Pick<SectionInput, 'ref' | 'body'>[] {
+  const { title, requirements, posting } = input.role;
   const ranker = createRelevanceRanker(`${title}\n${requirements.join('\n') || posting}`);
-  return brief.sections.flatMap((section) => {
-    const body = rewriteSection({ ...brief, ranker }, section);
+  return input.sections.flatMap((section) => {
+    const body = rewriteSection({ ...input, ranker }, section);
     return body === section.body ? [] : [{ ref: section.ref, body }];
   });
 }

@@ -1,5 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
-import { chatCompletionsModel } from './ai/model/chatCompletionsModel';
+import { createChatCompletionsModel } from './ai/model/chatCompletionsModel';
+import { parseProviderSettings } from './ai/model/providerSettings';
 import { createFunctions } from './createFunctions';
 
 const baseUrl = defineString('AI_BASE_URL', {
@@ -7,16 +8,22 @@ const baseUrl = defineString('AI_BASE_URL', {
   description: 'Address of a chat-completions API, without /chat/completions. Empty turns AI off.',
 });
 const modelName = defineString('AI_MODEL', { default: '', description: 'Name of the AI model.' });
+const requestFields = defineString('AI_REQUEST_FIELDS', {
+  default: '{}',
+  description: 'JSON object of fields to add to each request. A null value removes the field.',
+});
 const apiKey = defineSecret('AI_API_KEY', { description: 'Key for the chat-completions API.' });
 
 export const { runAi, exportApplications, deleteAccount, resumeDeletions } = createFunctions({
   secrets: [apiKey],
-  connectModel: () =>
-    baseUrl.value() && modelName.value()
-      ? chatCompletionsModel({
-          baseUrl: baseUrl.value(),
-          modelName: modelName.value(),
-          apiKey: apiKey.value(),
-        })
-      : undefined,
+  connectModel() {
+    if (!baseUrl.value() || !modelName.value()) return undefined;
+    const settings = parseProviderSettings({
+      AI_BASE_URL: baseUrl.value(),
+      AI_MODEL: modelName.value(),
+      AI_API_KEY: apiKey.value(),
+      AI_REQUEST_FIELDS: requestFields.value() || undefined,
+    });
+    return createChatCompletionsModel(settings);
+  },
 });

@@ -44,6 +44,7 @@ export const aiFailureSchema = v.picklist([
   'cancelled',
   'modelError',
   'modelBusy',
+  'modelExhausted',
   'declined',
   'unusable',
   'nothingToSuggest',

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { aiUser, answeringAfter, application, cv, section, SUMMARY } from './aiUser';
-import { completion, modelServedBy } from './modelServer';
+import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
 
@@ -62,7 +62,7 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
   it('for tailoring', async () => {
     const user = await userWithPrivateDetails();
     const answer = '{"sections":[{"ref":"s1","body":"[[1]] builds SQL reports. Call [[2]]."}]}';
-    const { model, requests } = await modelServedBy((response) => response.end(completion(answer)));
+    const { model, requests } = await startModelServer((response) => response.end(createCompletion(answer)));
     await user.tailor('run', { model });
 
     expect(briefIn(requests)).toEqual({
@@ -85,8 +85,8 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
 
   it('for hints', async () => {
     const user = await userWithPrivateDetails();
-    const { model, requests } = await modelServedBy((response) =>
-      response.end(completion('{"hints":[]}')),
+    const { model, requests } = await startModelServer((response) =>
+      response.end(createCompletion('{"hints":[]}')),
     );
     await user.refineHints('run', { model });
 
@@ -105,9 +105,9 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
 it('logs why a run failed, and none of the CV', async () => {
   const user = await aiUser();
   const served = await Promise.all([
-    modelServedBy((response) => response.writeHead(400).end(SUMMARY)),
-    modelServedBy((response) => response.end(completion(`{${SUMMARY}}`))),
-    modelServedBy((response) => response.end(completion(JSON.stringify({ sections: SUMMARY })))),
+    startModelServer((response) => response.writeHead(400).end(SUMMARY)),
+    startModelServer((response) => response.end(createCompletion(`{${SUMMARY}}`))),
+    startModelServer((response) => response.end(createCompletion(JSON.stringify({ sections: SUMMARY })))),
   ]);
   const models = [
     ...served.map(({ model }) => model),

@@ -13,7 +13,7 @@ import type { Job, JobResult } from './jobs/job';
 import { tailorJob } from './jobs/tailorJob';
 import { RunError } from './model/aiModel';
 import type { AiModel } from './model/aiModel';
-import { askerOf } from './model/askModel';
+import { createAskModel } from './model/askModel';
 import { cancel, check, reserve, settle } from './quota/reservation';
 
 interface AiServer {
@@ -76,7 +76,7 @@ export async function handleAiCall(
   if (reservation.state !== 'held') return reservation;
 
   const result = await job
-    .perform(records, askerOf(model, modelTimeoutMs))
+    .perform(records, createAskModel(model, modelTimeoutMs))
     .catch((error: unknown) => logFailure(job, error));
   return records.transact((transaction) => settle(transaction, job, result, clock()));
 }

@@ -6,7 +6,7 @@ import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Heading } from '../display/Heading';
 
-// The server's Brief type, in words. Change both together.
+// The server's ModelInput type, in words. Change both together.
 const LISTS = [
   {
     title: 'What is sent',

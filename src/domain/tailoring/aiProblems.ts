@@ -22,6 +22,7 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   cancelled: `The request was cancelled. ${FREE}`,
   modelError: `The AI service had a problem. ${FREE}`,
   modelBusy: `The AI service is busy, so give it a minute. ${FREE}`,
+  modelExhausted: `AI is unavailable until we top up our account with the AI service. ${FREE}`,
   declined: `The AI declined to work on this text. ${FREE}`,
   unusable: `The AI’s answer could not be used. ${FREE}`,
   nothingToSuggest: `The AI had nothing to suggest. ${FREE}`,

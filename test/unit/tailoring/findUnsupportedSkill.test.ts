@@ -8,8 +8,8 @@ const createBrief = (requirements) => ({
 });
 
 it('returns the first name that neither the evidence nor the CV has', () => {
-  const brief = createBrief(['Advanced SQL', 'Fluent in Tableau', 'Knowledge of Snowflake']);
-  expect(findUnsupportedSkill(brief)).toBe('Snowflake');
+  const input = createBrief(['Advanced SQL', 'Fluent in Tableau', 'Knowledge of Snowflake']);
+  expect(findUnsupportedSkill(input)).toBe('Snowflake');
 });
 
 it('ignores a capital at the start of a requirement', () => {

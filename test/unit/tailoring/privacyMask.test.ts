@@ -39,7 +39,7 @@ it('hides a name in a script without spaces', () => {
   );
 });
 
-it('leaves the brief’s own labels alone', () => {
+it('leaves the input’s own labels alone', () => {
   expect(createPrivacyMask({ name: 'Light', links: [] }).hide({ task: 'light' })).toEqual({
     task: 'light',
   });

@@ -8,7 +8,7 @@ import { wantsHint } from '@/domain/tailoring/aiHints';
 import { predictsOutcome } from '@/domain/tailoring/predictions';
 import type { RunRequest } from '@/types/ai.types';
 import type { AiHint } from '@/types/tailoring.types';
-import { byRef, evidenceBriefs } from './briefs';
+import { indexByRef, createEvidenceInputs } from './modelInputs';
 import type { Job } from './job';
 
 const LONGEST_HINT = 600;
@@ -41,13 +41,13 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       if (!application) return { failure: 'missing' };
 
       const { title, employer, requirements } = application;
-      const rows = byRef('r', assessFit(requirements, evidence).filter(wantsHint));
+      const rows = indexByRef('r', assessFit(requirements, evidence).filter(wantsHint));
       if (rows.size === 0) return { failure: 'nothingToSuggest' };
       const answer = await ask({
-        brief: {
+        input: {
           task: 'assess',
           role: { title, employer },
-          evidence: evidenceBriefs(evidence),
+          evidence: createEvidenceInputs(evidence),
           rows: Array.from(rows, ([ref, { requirement, coverage }]) => ({
             ref,
             requirement,

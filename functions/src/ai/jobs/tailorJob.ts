@@ -6,7 +6,7 @@ import { screenRewrites } from '@/domain/tailoring/screenRewrites';
 import type { RunRequest } from '@/types/ai.types';
 import { CV_LIMITS } from '@/types/cv.types';
 import { freeText } from '@/types/fields.types';
-import { byRef, evidenceBriefs, sectionBrief } from './briefs';
+import { indexByRef, createEvidenceInputs, createSectionInput } from './modelInputs';
 import type { Job } from './job';
 
 const answerSchema = v.object({
@@ -34,16 +34,16 @@ export function tailorJob({ runId, cvId, mode }: RunRequest & { action: 'tailor'
 
       const { title, employer, requirements } = application;
       const text = posting?.postingText ?? '';
-      const shown = byRef(
+      const shown = indexByRef(
         's',
         cv.sections.filter(({ hidden }) => !hidden),
       );
-      const sections = Array.from(shown, ([ref, section]) => sectionBrief(section, ref));
+      const sections = Array.from(shown, ([ref, section]) => createSectionInput(section, ref));
       const answer = await ask({
-        brief: {
+        input: {
           task: mode,
           role: { title, employer, requirements, posting: text },
-          evidence: evidenceBriefs(evidence),
+          evidence: createEvidenceInputs(evidence),
           sections,
         },
         answerSchema,

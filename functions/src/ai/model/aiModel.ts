@@ -3,14 +3,14 @@ import type { CvSection } from '@/types/cv.types';
 import type { EvidenceKind } from '@/types/evidence.types';
 import type { Coverage } from '@/types/fit.types';
 
-export interface RoleBrief {
+export interface RoleInput {
   title: string;
   employer: string;
   requirements: string[];
   posting: string;
 }
 
-export interface EvidenceBrief {
+export interface EvidenceInput {
   kind: EvidenceKind;
   text: string;
   details?: string;
@@ -19,33 +19,33 @@ export interface EvidenceBrief {
   job?: string;
 }
 
-export interface SectionBrief {
+export interface SectionInput {
   ref: string;
   kind: CvSection['kind'];
   title: string;
   body: string;
 }
 
-export interface TailorBrief {
+export interface TailorInput {
   task: TailorMode;
-  role: RoleBrief;
-  evidence: EvidenceBrief[];
-  sections: SectionBrief[];
+  role: RoleInput;
+  evidence: EvidenceInput[];
+  sections: SectionInput[];
 }
 
-export interface HintsBrief {
+export interface HintsInput {
   task: 'assess';
-  role: Pick<RoleBrief, 'title' | 'employer'>;
-  evidence: EvidenceBrief[];
+  role: Pick<RoleInput, 'title' | 'employer'>;
+  evidence: EvidenceInput[];
   rows: { ref: string; requirement: string; coverage: Coverage }[];
 }
 
 /** All that leaves the server for the model. The consent sheet lists it, so change both together. */
-export type Brief = TailorBrief | HintsBrief;
+export type ModelInput = TailorInput | HintsInput;
 
 export interface AiModel {
-  /** Resolves to the model's answer as parsed JSON, which nobody has checked yet. */
-  answer: (brief: Brief, signal: AbortSignal) => Promise<unknown>;
+  /** Resolves to the model's answer as parsed, unvalidated JSON. */
+  answer: (input: ModelInput, signal: AbortSignal) => Promise<unknown>;
 }
 
 /** Ends a run without a charge. Its message is logged, so it never quotes a CV or an answer. */

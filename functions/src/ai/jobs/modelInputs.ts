@@ -1,13 +1,13 @@
 import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
 import type { CvSection } from '@/types/cv.types';
 import type { Evidence } from '@/types/evidence.types';
-import type { EvidenceBrief, SectionBrief } from '../model/aiModel';
+import type { EvidenceInput, SectionInput } from '../model/aiModel';
 
 function placed(title: string, organisation: string): string {
   return [title, organisation].filter(Boolean).join(' at ');
 }
 
-export function evidenceBriefs(evidence: readonly Evidence[]): EvidenceBrief[] {
+export function createEvidenceInputs(evidence: readonly Evidence[]): EvidenceInput[] {
   const jobs = new Map(
     evidence
       .filter((item) => item.kind === 'experience')
@@ -22,11 +22,11 @@ export function evidenceBriefs(evidence: readonly Evidence[]): EvidenceBrief[] {
   }));
 }
 
-export function sectionBrief({ kind, heading, entry, body }: CvSection, ref: string): SectionBrief {
+export function createSectionInput({ kind, heading, entry, body }: CvSection, ref: string): SectionInput {
   return { ref, kind, title: entry ? placed(entry.title, entry.organisation) : heading, body };
 }
 
 /** Short names for the model to answer by, which it copies more reliably than an id. */
-export function byRef<Item>(prefix: string, items: readonly Item[]): Map<string, Item> {
+export function indexByRef<Item>(prefix: string, items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item, index) => [`${prefix}${index + 1}`, item]));
 }

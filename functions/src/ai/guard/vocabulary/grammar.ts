@@ -1,0 +1,47 @@
+// Each list holds English, German, French and Spanish, in that order.
+import { createWordPattern } from './createWordPattern';
+
+export const ARTICLE = createWordPattern(`a an the der die das dem den des le la les l el los las`);
+
+export const CONJUNCTION = createWordPattern(`and or while whilst und oder sowie et ou puis y e o`);
+
+/** Words that state nothing, and are therefore never marked. */
+export const FUNCTION_WORD = createWordPattern(`
+  a an the i me my we our you your he she they it its their his her them who whom whose which what
+  that this these those each every any both and or but so as than then also if when where while
+  whilst how at by for from in into of on onto to up out off with within via per through throughout
+  across about after along alongside among around before ahead between during over under since until
+  towards including such using am is are was were be been being has have had having do does did will
+  would can could now there here more approximately roughly nearly almost im ive plus well
+  der die das dem den des ein eine einem einen einer eines ich mich mir mein meine meinem meinen
+  meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und oder sowie als auch bei beim mit von
+  vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je jede jeden jeder bin
+  ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund etwa ca
+  le la les l un une du de d j mon ma mes notre nos votre vos vous son sa ses leur leurs ce cet cette
+  ces qui que qu dont et ou puis ainsi aussi egalement au aux en dans sur sous par pour avec chez
+  entre vers depuis lors pendant apres avant aupres sein grace afin tant ai suis est sont ete environ
+  el los las unos unas del al mi mis su sus me se y e o con para por como desde hasta durante
+  mediante tras antes sobre tambien ademas he ha soy fue mas cada traves`);
+
+/** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
+export const GENERIC_WORD = createWordPattern(`
+  experience* background skill* knowledge work* use used uses role roles job provid* serv* act acted
+  acting perform performed performing conduct* complet* carr* cover* handl* hold* held bring* brought
+  give* gave giving mak* made tak* took get* got keep* kept stay* includ* involv* current* previous*
+  former* recent* earlier prior direct directly hands focus* base* span* familiar* comfortable
+  confident* practical strong solid proven professional* track record day daily regular* routine*
+  relevant range various multiple several key core process* task* activit* attend* appl* combin*
+  draw* began begin* start* follow* able ability new own other both side* overall total
+  erfahr* *erfahrung *kenntnis* *umfeld *bereich* rahmen zeit tatig* arbeit* bring* verfug* einsatz
+  eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt aktuell* derzeit* fundiert* praktisch*
+  sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils
+  competence* connaissance* maitris* pratique* travail* realis* assur* effectu* utilis* mise mis
+  place oeuvre cadre actuel* auparavant habitue* solide* secteur domaine poste dote* titulaire
+  experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento
+  sector ambito puesto solid* trayectoria`);
+
+/** Frequent words that tell German, which capitalises every noun, from the other three languages. */
+export const GERMAN_WORD = createWordPattern(
+  `und der die das dem den ein eine[mnrs]? mit fur von bei im auf zur zum durch ich *ung *ungen *iert`,
+);
+export const NON_GERMAN_WORD = createWordPattern(`and the of for with to et de la le les y el con`);

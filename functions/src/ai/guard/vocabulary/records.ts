@@ -1,0 +1,63 @@
+// Words that announce an employer, a date or a qualification, in English, German, French and Spanish.
+import { createWordPattern } from './createWordPattern';
+
+export const LEGAL_FORM = createWordPattern(`
+  ltd limited inc llc llp plc corp corporation co gmbh ag kg se sa sas sarl sl`);
+
+export const ORGANISATION_NOUN = createWordPattern(`
+  group holdings partners associates bank hospital infirmary clinic trust council university college
+  school academy institute foundation airlines airways consulting
+  gruppe klinik* krankenhaus universitat hochschule groupe banque hopital clinique universite ecole
+  grupo banco clinica universidad colegio`);
+
+/** Matches the folded words before a name, less articles, if they present it as an employer. */
+export const EMPLOYER_LEAD_IN = new RegExp(
+  `(?:^| )(?:${[
+    '(?<!(?:skilled|good|adept|expert|proficient|strong|capable|experienced) )at',
+    'ex|former|formerly|joined|joining|rejoined',
+    '(?:employed|hired|recruited|contracted|engaged) (?:by|with|to)',
+    '(?:seconded|secondment|consultant|adviser|advisor) to',
+    '(?:work|works|worked|working|consulted|consulting|interned|freelanced|volunteered) for',
+    '(?:career|role|roles|post|internship|placement|stint|tenure|previously|formerly) with',
+    '(?:clients|employers|companies|brands|firms|accounts) (?:including|include|like|such as)',
+    'chez|au sein (?:de|d|du)|rejoint|ehemalig\\w*',
+    '(?:tatig|tatigkeit|zuvor|davor|zuletzt|erfahrung|stationen|praktikum|jahre|jahren|arbeite|arbeitete|ich) beim?',
+    '(?:trabaj\\w+|practicas|anteriormente|antes|etapa) (?:en|para)',
+  ].join('|')})$`,
+);
+
+export const START_LEAD_IN = createWordPattern(
+  `since joined joining started began seit ab depuis rejoint desde incorpore`,
+);
+
+export const END_LEAD_IN = createWordPattern(`until left graduated graduating bis jusqu hasta`);
+
+/** Each entry is one degree level or distinction, however it is written. */
+export const AWARD_CLASSES = [
+  `phd dphil doctorate doctoral doktor* promoviert* doctorat doctorado`,
+  `msc meng mres mphil llm msn masters master(?:abschluss|studium|grad)* mastere maestria`,
+  `mba`,
+  `bsc ba bs bsn beng bba llb bed bachelor* licenciatura licenciad[oa] grado`,
+  `postgraduate pgdip pgcert pgce posgrado postgrado`,
+  `hons honours honors`,
+  `distinction laude valedictorian auszeichnung mention sobresaliente`,
+].map(createWordPattern);
+
+/** Says that the adjacent words name a course of study. */
+export const DEGREE_WORD = createWordPattern(`
+  degree degrees graduate graduated *abschluss *studium studiert* absolvent* diplomee? titulad[oa]
+  graduad[oa] titulo titulacion`);
+
+/** Says that the adjacent words name a certificate, a licence or a course. */
+export const CREDENTIAL_WORD = createWordPattern(`
+  certified certificate* certification* licen[sc]e[ds]? licensure registered chartered accredited
+  accreditation qualified qualification* credential* diploma belt course courses apprenticeship bootcamp
+  *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein weiterbildung meister*
+  certifiee?s? certificat habilitation* habilitee? agreee? brevet
+  certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
+
+/** Credentials that are written without any word that announces them. */
+export const CREDENTIAL_NAME = createWordPattern(`
+  pmp capm prince2 itil csm psm cpa cfa cma acca aca cima aat cipd cips shrm phr cissp cisa cism ccna
+  ccnp cka comptia nebosh iosh cscs smsts cdl qts celta tefl bls acls pals ccrn tncc toefl toeic ielts
+  delf dalf dele caces bts dut dcg dscg`);
