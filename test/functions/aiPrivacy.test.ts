@@ -49,11 +49,11 @@ async function userWithPrivateDetails() {
   return user;
 }
 
-function briefIn([request]) {
+function getSentInput([request]) {
   expect(JSON.stringify(request)).not.toMatch(
     /odile|marsh|900123|whitby|48k|rhys|was late|referee|example\.org/i,
   );
-  const body = JSON.parse(request.body);
+  const body = request.body;
   expect(Object.keys(body)).toEqual(['model', 'response_format', 'messages']);
   return JSON.parse(body.messages[1].content);
 }
@@ -62,10 +62,12 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
   it('for tailoring', async () => {
     const user = await userWithPrivateDetails();
     const answer = '{"sections":[{"ref":"s1","body":"[[1]] builds SQL reports. Call [[2]]."}]}';
-    const { model, requests } = await startModelServer((response) => response.end(createCompletion(answer)));
+    const { model, requests } = await startModelServer((response) =>
+      response.end(createCompletion(answer)),
+    );
     await user.tailor('run', { model });
 
-    expect(briefIn(requests)).toEqual({
+    expect(getSentInput(requests)).toEqual({
       task: 'guided',
       role: {
         title: 'Data Analyst',
@@ -90,7 +92,7 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
     );
     await user.refineHints('run', { model });
 
-    expect(briefIn(requests)).toEqual({
+    expect(getSentInput(requests)).toEqual({
       task: 'assess',
       role: { title: 'Data Analyst', employer: 'Contoso' },
       evidence: EVIDENCE,
@@ -107,7 +109,9 @@ it('logs why a run failed, and none of the CV', async () => {
   const served = await Promise.all([
     startModelServer((response) => response.writeHead(400).end(SUMMARY)),
     startModelServer((response) => response.end(createCompletion(`{${SUMMARY}}`))),
-    startModelServer((response) => response.end(createCompletion(JSON.stringify({ sections: SUMMARY })))),
+    startModelServer((response) =>
+      response.end(createCompletion(JSON.stringify({ sections: SUMMARY }))),
+    ),
   ]);
   const models = [
     ...served.map(({ model }) => model),
@@ -117,9 +121,9 @@ it('logs why a run failed, and none of the CV', async () => {
 
   const { calls } = vi.mocked(logger.warn).mock;
   expect(calls.map(([, { cause }]) => cause)).toEqual([
-    'The AI service answered 400',
-    'The answer is not JSON',
-    'The answer has the wrong shape',
+    'The provider returned status 400 {}',
+    'The message content holds no valid JSON object',
+    'The answer does not match its schema',
     'TypeError',
   ]);
   expect(JSON.stringify(calls)).not.toContain('Analyst');

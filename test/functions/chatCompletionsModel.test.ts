@@ -105,7 +105,11 @@ describe('the answer', () => {
     ['prose', createCompletion('Sorry, I cannot help.'), 'unusable'],
     ['empty', createCompletion(null), 'unusable'],
     ['only reasoning', createCompletion(`<think>${ANSWER}</think>`), 'unusable'],
-    ['stopped at the token limit', createCompletion(ANSWER, { finish_reason: 'length' }), 'unusable'],
+    [
+      'stopped at the token limit',
+      createCompletion(ANSWER, { finish_reason: 'length' }),
+      'unusable',
+    ],
     ['truncated JSON', createCompletion(ANSWER.slice(0, -2)), 'unusable'],
     ['an empty response', '', 'modelError'],
     ['a response without choices', '{"choices":[]}', 'modelError'],

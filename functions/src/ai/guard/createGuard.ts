@@ -87,7 +87,12 @@ function compareWords(
     const isName = word.isContent && isSpeltAsName(word, sentence, isGerman);
     const isInDate = dates.some(({ start, end }) => start <= word.start && word.start < end);
     if (!word.isContent || isInDate || statedWords.has(word))
-      return { ...word, isName: isName && !isInDate, isContent: word.isContent && !isInDate, support: 'stated' };
+      return {
+        ...word,
+        isName: isName && !isInDate,
+        isContent: word.isContent && !isInDate,
+        support: 'stated',
+      };
     const isRelated =
       contextWords.has(word) ||
       (!isName && GENERIC_WORD.test(word.key)) ||
@@ -135,7 +140,10 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
       const context = { sources, candidates, career, job, listsQualifications, isGerman, posting };
       const comparison = { ...sentence, ...context, words: compareWords(sentence, context) };
       return {
-        findings: removeOverlaps(CHECKS.flatMap((check) => check(comparison)), comparison),
+        findings: removeOverlaps(
+          CHECKS.flatMap((check) => check(comparison)),
+          comparison,
+        ),
         items: [...new Set(sources.flatMap(({ item }) => item ?? []))],
       };
     };

@@ -22,7 +22,10 @@ export function createEvidenceInputs(evidence: readonly Evidence[]): EvidenceInp
   }));
 }
 
-export function createSectionInput({ kind, heading, entry, body }: CvSection, ref: string): SectionInput {
+export function createSectionInput(
+  { kind, heading, entry, body }: CvSection,
+  ref: string,
+): SectionInput {
   return { ref, kind, title: entry ? placed(entry.title, entry.organisation) : heading, body };
 }
 

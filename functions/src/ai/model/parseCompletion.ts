@@ -18,7 +18,10 @@ const completionSchema = v.pipe(
     choices: v.tuple([
       v.object({
         finish_reason: v.nullish(v.string()),
-        message: v.object({ content: v.nullish(contentSchema, ''), refusal: v.nullish(v.string()) }),
+        message: v.object({
+          content: v.nullish(contentSchema, ''),
+          refusal: v.nullish(v.string()),
+        }),
       }),
     ]),
   }),
@@ -47,7 +50,8 @@ function extractAnswer(content: string, listName: string): unknown {
 /** Returns the JSON answer in a chat completion. `listName` is that object's first key. */
 export function parseCompletion(responseText: string, listName: string): unknown {
   const completion = v.safeParse(completionSchema, responseText);
-  if (!completion.success) throw new RunError('modelError', 'The response is not a chat completion');
+  if (!completion.success)
+    throw new RunError('modelError', 'The response is not a chat completion');
 
   const [{ finish_reason: finishReason, message }] = completion.output.choices;
   if (message.refusal || finishReason === 'content_filter') throw new RunError('declined');

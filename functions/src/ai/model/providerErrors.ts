@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { RunError } from './aiModel';
 
 const BUSY_STATUSES = [429, 503, 529];
-const EXHAUSTED_ACCOUNT = /insufficient[_ ](?:quota|credits?|balance|funds)|credit[_ ]balance|billing_/i;
+const EXHAUSTED_ACCOUNT =
+  /insufficient[_ ](?:quota|credits?|balance|funds)|credit[_ ]balance|billing_/i;
 
 /** A field that is not a short identifier may quote the request, so it is discarded. */
 const identifierSchema = v.fallback(

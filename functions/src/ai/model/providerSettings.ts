@@ -23,7 +23,9 @@ export interface ProviderSettings {
 export function parseProviderSettings(variables: Record<string, unknown>): ProviderSettings {
   const result = v.safeParse(settingsSchema, variables, { abortPipeEarly: true });
   if (!result.success)
-    throw new Error(`Missing or invalid: ${result.issues.map(v.getDotPath).join(', ')}`);
+    throw new Error(
+      `Missing or invalid: ${result.issues.map((issue) => v.getDotPath(issue)).join(', ')}`,
+    );
   const { AI_BASE_URL, AI_MODEL, AI_API_KEY, AI_REQUEST_FIELDS } = result.output;
   const url = new URL(AI_BASE_URL);
   url.pathname = `${url.pathname.replace(/\/+$/, '')}/chat/completions`;

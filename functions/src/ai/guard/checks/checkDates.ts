@@ -13,7 +13,8 @@ interface DateMention {
   month: string;
 }
 
-const YEAR = /(?<![\p{L}\p{Sc}\d]|\d[.,](?=\d{3}\b))(?:19[5-9]|20[0-4])\d(?:-[01]\d(?!\d))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
+const YEAR =
+  /(?<![\p{L}\p{Sc}\d]|\d[.,](?=\d{3}\b))(?:19[5-9]|20[0-4])\d(?:-[01]\d(?!\d))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
 const DATE_LEAD_IN = /\b(?:a|the|in|since|from|until|seit|im|en|depuis|desde) $/i;
 

@@ -9,7 +9,9 @@ const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/
 
 /** Whether `word` can only be a name, since it is no ordinary word and no acronym. */
 function isProperName(word: Word, { isGerman }: Comparison): boolean {
-  return !isAcronym(word) && !isEnglishWord(word) && !(isGerman && GERMAN_NOUN_ENDING.test(word.key));
+  return (
+    !isAcronym(word) && !isEnglishWord(word) && !(isGerman && GERMAN_NOUN_ENDING.test(word.key))
+  );
 }
 
 function isOrganisationWord({ key }: Word): boolean {
@@ -85,10 +87,16 @@ export const checkEmployers: Check = (comparison) => {
   const { words, candidates, career } = comparison;
   // A course's provider or a tool's maker is in the evidence, but is no employer.
   const employerSources = candidates.filter(
-    ({ item, isHeading }) => !isHeading || item?.kind === 'experience' || item?.kind === 'education',
+    ({ item, isHeading }) =>
+      !isHeading || item?.kind === 'experience' || item?.kind === 'education',
   );
   const namedCourses = comparison.sources.filter(
-    ({ item }) => item?.kind === 'course' && statesName(splitWords(item.name).filter((word) => word.isContent), comparison),
+    ({ item }) =>
+      item?.kind === 'course' &&
+      statesName(
+        splitWords(item.name).filter((word) => word.isContent),
+        comparison,
+      ),
   );
   // A name in lower case is recognised only directly after these words.
   const isLowerCaseName = (word: ComparedWord): boolean =>
@@ -97,14 +105,22 @@ export const checkEmployers: Check = (comparison) => {
 
   return findRuns(words, (word) => word.isContent && (isCapitalised(word) || isLowerCaseName(word)))
     .map((run) => run.filter(({ key }) => !EMPLOYER_LEAD_IN.test(key)))
-    .map((run) => run.filter((word) => word.start > 0 || word.isName || !isJobTitleWord(word, comparison)))
+    .map((run) =>
+      run.filter((word) => word.start > 0 || word.isName || !isJobTitleWord(word, comparison)),
+    )
     .filter((name) => {
       const ownWords = name.filter((word) => !isJobTitleWord(word, comparison));
       const isStatedBy = (source: Source): boolean => statesName(ownWords, source);
       if ([...employerSources, ...namedCourses].some(isStatedBy)) return false;
       if (namesAdvertiser(name, comparison)) return true;
       if (isPresentedAsEmployer(name, comparison))
-        return EMPLOYER_LEAD_IN.test(getPrecedingWords(name, comparison).map(({ key }) => key).join(' ')) || !career.some(isStatedBy);
+        return (
+          EMPLOYER_LEAD_IN.test(
+            getPrecedingWords(name, comparison)
+              .map(({ key }) => key)
+              .join(' '),
+          ) || !career.some(isStatedBy)
+        );
       return isLikelyEmployer(name, comparison) && !career.some(isStatedBy);
     })
     .flatMap((name) => createFinding(comparison, 'employer', name));

@@ -69,7 +69,9 @@ export const checkFigures: Check = (comparison) => {
     ...findChangedPeriods({ ...comparison, figures: statedFigures }),
   ];
   const placeholders = Array.from(text.matchAll(PLACEHOLDER))
-    .filter(([placeholder]) => !comparison.sources.some((source) => source.text.includes(placeholder)))
+    .filter(
+      ([placeholder]) => !comparison.sources.some((source) => source.text.includes(placeholder)),
+    )
     .map(({ 0: placeholder, index }) => ({ start: index, end: index + placeholder.length }));
   return [
     ...placeholders.flatMap((range) => createFinding(comparison, 'placeholder', [range])),

@@ -1,6 +1,11 @@
 import { findStatedWords, hasRelatedWord, type ParsedText, type Source } from '../sources';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import { AWARD_CLASSES, CREDENTIAL_NAME, CREDENTIAL_WORD, DEGREE_WORD } from '../vocabulary/records';
+import {
+  AWARD_CLASSES,
+  CREDENTIAL_NAME,
+  CREDENTIAL_WORD,
+  DEGREE_WORD,
+} from '../vocabulary/records';
 import { findRuns, isAcronym, isCapitalised, isSameWord, type Word } from '../words';
 import { createFinding, isNew, isUnstated } from './check';
 import type { Check, ComparedWord, Comparison } from './check';
@@ -15,7 +20,8 @@ const AWARD_PHRASES: [RegExp, string][] = [
 /** What may stand between a word such as "degree" and its subject. */
 const SUBJECT_LINK = /^(?: (?:in|of|as an?|en|de|als|zum|zur) | d['’]|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
-const FIGURATIVE_USE = /\b(?:degrees? of|of course|course of|\d[- ]degree|qualified (?:lead|pipeline|opportunit|candidate|prospect))/gi;
+const FIGURATIVE_USE =
+  /\b(?:degrees? of|of course|course of|\d[- ]degree|qualified (?:lead|pipeline|opportunit|candidate|prospect))/gi;
 
 function isQualification({ item }: Source): boolean {
   return item?.kind === 'education' || item?.kind === 'course';
@@ -34,7 +40,13 @@ function getAwardClass(word: Word, { text }: Pick<ParsedText, 'text'>): RegExp |
 function hasAward(source: Source, awardClass: RegExp): boolean {
   if (source.words.some((word) => getAwardClass(word, source) === awardClass)) return true;
   // In a degree's record, these words can only name the award.
-  const names: Record<string, string> = { master: 'msc', ma: 'msc', ms: 'msc', licence: 'bsc', first: 'distinction' };
+  const names: Record<string, string> = {
+    master: 'msc',
+    ma: 'msc',
+    ms: 'msc',
+    licence: 'bsc',
+    first: 'distinction',
+  };
   return (
     source.item?.kind === 'education' &&
     source.words.some(({ key }) => Object.hasOwn(names, key) && awardClass.test(names[key] ?? ''))
@@ -50,7 +62,8 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   const run = runs[index] ?? [];
   const before = run.filter(({ start }) => start < cue.start);
   const after = run.filter(({ start }) => start > cue.start);
-  const linked = after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
+  const linked =
+    after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
   const names = before.filter((word) => word.isName || cue.separator === '-');
 
   // In "AWS-certified engineer who …" the subject ends at the cue. In "Registered Midwife" it follows.
@@ -65,7 +78,11 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
     subjects.push(item);
   }
   return subjects
-    .map((subject) => subject.filter((word) => !isCue(word) && !GENERIC_WORD.test(word.key) && !getAwardClass(word, comparison)))
+    .map((subject) =>
+      subject.filter(
+        (word) => !isCue(word) && !GENERIC_WORD.test(word.key) && !getAwardClass(word, comparison),
+      ),
+    )
     .filter(({ length }) => length > 0);
 }
 
@@ -103,7 +120,9 @@ function isUnrecordedCredential(word: ComparedWord, { career, posting }: Compari
   const isRequiredCredential =
     isAcronym(word) &&
     posting.requirements.some(({ words }) =>
-      words.some(({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? '')),
+      words.some(
+        ({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? ''),
+      ),
     );
   return (
     isUnstated(word) &&
@@ -118,7 +137,9 @@ function findUnrecordedEntry({ words, sources }: Comparison): ComparedWord[] {
   const newWords = contentWords.filter(isNew);
   const isPiecedTogether = sources.some(
     (source, index) =>
-      index > 0 && findStatedWords(contentWords, source).length < 2 && source.item?.kind !== 'course',
+      index > 0 &&
+      findStatedWords(contentWords, source).length < 2 &&
+      source.item?.kind !== 'course',
   );
   const isInvented =
     newWords.some((word) => word.isName) || newWords.length * 2 > contentWords.length;

@@ -8,7 +8,11 @@ function hasWord(words: readonly Word[], pattern: RegExp): boolean {
 }
 
 /** Returns the sources that say most of `clause`, not counting `excludedWord`. */
-function findClauseSources(clause: readonly Word[], excludedWord: Word, sources: readonly Source[]): Source[] {
+function findClauseSources(
+  clause: readonly Word[],
+  excludedWord: Word,
+  sources: readonly Source[],
+): Source[] {
   const otherWords = clause.filter((word) => word !== excludedWord);
   const counts = sources.map((source) => findStatedWords(otherWords, source).length);
   return sources.filter((_, index) => counts[index] === Math.max(...counts));
@@ -40,7 +44,9 @@ function findLostQualifiers({ words, sources, isGerman }: Comparison): ComparedW
       const [first] = sharedWork;
       if (!first || sharedWork.length < 2) return [];
       // The verb precedes its object, except in German, where it may also end the clause.
-      const verbs = words.filter((word) => isUnstated(word) && (isGerman || word.start < first.start));
+      const verbs = words.filter(
+        (word) => isUnstated(word) && (isGerman || word.start < first.start),
+      );
       return verbs.length > 0 ? verbs.slice(-3) : [first];
     });
 }

@@ -41,12 +41,18 @@ export const checkClauses: Check = (comparison) =>
     const claimWords = clause.filter((word) => word.isContent && !GENERIC_WORD.test(word.key));
     const newWords = claimWords.filter(isNew);
     const outcome = claimWords.find(
-      (word) => OUTCOME.test(word.key) && isUnstated(word) && (isNew(word) || (index > 0 && newWords.length > 0)),
+      (word) =>
+        OUTCOME.test(word.key) &&
+        isUnstated(word) &&
+        (isNew(word) || (index > 0 && newWords.length > 0)),
     );
     const isAdded =
-      newWords.length >= NEW_CLAIM_WORD_COUNT || (newWords.length > 0 && claimWords.every(isUnstated));
+      newWords.length >= NEW_CLAIM_WORD_COUNT ||
+      (newWords.length > 0 && claimWords.every(isUnstated));
     if (!outcome && !isAdded) return [];
-    const addedWords = claimWords.filter((word) => isNew(word) || word === outcome || claimWords.every(isUnstated));
+    const addedWords = claimWords.filter(
+      (word) => isNew(word) || word === outcome || claimWords.every(isUnstated),
+    );
     return createFinding(comparison, outcome ? 'outcome' : 'claim', addedWords);
   });
 

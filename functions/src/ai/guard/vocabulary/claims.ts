@@ -41,10 +41,10 @@ export const OUTCOME = createWordPattern(`
   mejor* aument* increment* reduj* logr* asegur* permiti* impuls* consigu* evit* ahorr* agiliz*`);
 
 export const PERIODS = [
-    `year* annual* jahr* an ans annee* annuel* ano anos anual*`,
-    `month* monat* mois mensuel* mes meses mensual*`,
-    `week* woche* semaine* hebdo* semana*`,
-    `day days daily tag tage* taglich* jour* quotidien* dia dias diari*`,
+  `year* annual* jahr* an ans annee* annuel* ano anos anual*`,
+  `month* monat* mois mensuel* mes meses mensual*`,
+  `week* woche* semaine* hebdo* semana*`,
+  `day days daily tag tage* taglich* jour* quotidien* dia dias diari*`,
 ].map(createWordPattern);
 
 /** Words of one group are alternatives for one another. They are marked, and never warned of. */
