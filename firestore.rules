@@ -425,22 +425,23 @@ service cloud.firestore {
 
     function isCv(data) {
       return hasRevisedFields(data, [
-          'name', 'kind', 'applicationId', 'settings', 'sections', 'lastExportedAt'
+          'name', 'kind', 'applicationId', 'settings', 'headline', 'sections', 'lastExportedAt'
         ])
         && isFilled(data.name, 200)
         && data.kind in ['base', 'tailored']
         && (!('applicationId' in data) || isId(data.applicationId))
         && isDocumentSettings(data.settings)
+        && isText(data.get('headline', ''), 300)
         && isList(data.sections, 80)
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }
 
     function hasLetterText(data) {
-      return isText(data.recipient, 500) && isText(data.subject, 500) && isText(data.body, 10000);
+      return isText(data.recipient, 500) && isText(data.subject, 500) && isList(data.lines, 3000);
     }
 
     function isLetter(data) {
-      return hasRevisedFields(data, ['recipient', 'subject', 'body', 'settings'])
+      return hasRevisedFields(data, ['recipient', 'subject', 'lines', 'settings'])
         && hasLetterText(data)
         && (!('settings' in data) || isDocumentSettings(data.settings));
     }
@@ -462,7 +463,7 @@ service cloud.firestore {
         && (data.kind == 'cv'
           ? ownFields == ['sections'] && isList(data.sections, 80)
           : data.kind == 'letter'
-            && ownFields.hasOnly(['date', 'recipient', 'subject', 'body'])
+            && ownFields.hasOnly(['date', 'recipient', 'subject', 'lines'])
             && isDay(data.date)
             && hasLetterText(data));
     }

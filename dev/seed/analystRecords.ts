@@ -2,9 +2,12 @@
 import * as v from 'valibot';
 import { newApplicationChanges } from '../../src/domain/applications/newApplication';
 import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
+import { linkCurrentFigures } from '../../src/domain/corrections/quotedFigures';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
+import { indexWordings } from '../../src/domain/cv/wording';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
+import { parseBody } from '../../src/domain/lines/lineText';
 import {
   applyChanges,
   createRecord,
@@ -31,12 +34,15 @@ const NOTE = 'The panel is Tom and the head of data. Bring an example of a forec
 const LETTER = {
   recipient: 'Tom Okafor\nFabrikam Energy',
   subject: 'Application for Senior Data Analyst',
-  body: [
-    'Dear Tom,',
-    'I would like to join Fabrikam Energy as a Senior Data Analyst. At Northwind Traders I designed the Power BI dashboards that 60 buyers and depot managers use every day, and before that I built a demand forecast that saved Contoso Freight £85,000 a year.',
-    'I would be glad to talk about how that work could help your planning team.',
-    'Yours sincerely,\nPriya Raman',
-  ].join('\n\n'),
+  lines: parseBody(
+    'letter',
+    [
+      'Dear Tom,',
+      'I would like to join Fabrikam Energy as a Senior Data Analyst. At Northwind Traders I designed the Power BI dashboards that 60 buyers and depot managers use every day, and before that I built a demand forecast that saved Contoso Freight £85,000 a year.',
+      'I would be glad to talk about how that work could help your planning team.',
+      'Yours sincerely,\nPriya Raman',
+    ].join('\n\n'),
+  ).map((line) => linkCurrentFigures(line, indexWordings(ANALYST_PROFILE, ANALYST_EVIDENCE))),
 };
 
 function getApplication(changes: Change[], applicationId: string): Application {

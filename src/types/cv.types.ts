@@ -9,21 +9,32 @@ import {
   requiredText,
   revisedEntries,
 } from './fields.types';
+import {
+  countCharacters,
+  createLinesSchema,
+  limitStoredSize,
+  lineSourceSchema,
+} from './line.types';
 
-const SECTION_KINDS = [
+/** In the order in which a CV usually has them. */
+export const SECTION_KINDS = [
   'summary',
   'job',
+  'volunteering',
+  'projects',
   'achievements',
   'education',
   'courses',
   'skills',
   'tools',
+  'languages',
   'custom',
 ] as const;
 export type SectionKind = (typeof SECTION_KINDS)[number];
 
 export const CV_LIMITS = {
   name: 200,
+  headline: 300,
   sections: 80,
   heading: 100,
   body: 20_000,
@@ -43,15 +54,12 @@ export const cvEntrySchema = v.object({
 });
 export type CvEntry = v.InferOutput<typeof cvEntrySchema>;
 
-/** An evidence item that a section drew on, as it was worded at the time. */
-const sourceSchema = v.object({
-  evidenceId: idSchema,
-  text: v.string(),
-  entry: v.optional(cvEntrySchema),
-  /** A later wording that the user chose to leave off this CV. */
-  declined: v.optional(v.string()),
+/** The job or degree that a section stands for, as it was when the section last agreed with it. */
+const entrySourceSchema = v.object({
+  ...v.pick(lineSourceSchema, ['evidenceId', 'declined']).entries,
+  entry: cvEntrySchema,
 });
-export type CvSource = v.InferOutput<typeof sourceSchema>;
+export type EntrySource = v.InferOutput<typeof entrySourceSchema>;
 
 export const cvSectionSchema = v.object({
   key: idSchema,
@@ -59,11 +67,12 @@ export const cvSectionSchema = v.object({
   /** Neighbouring sections with the same heading print under one. */
   heading: freeText(CV_LIMITS.heading),
   entry: v.optional(cvEntrySchema),
-  /** Plain text. A line that starts with a bullet mark is a bullet. */
-  body: freeText(CV_LIMITS.body),
+  entrySource: v.optional(entrySourceSchema),
+  lines: createLinesSchema(CV_LIMITS.body, 'A section'),
   hidden: v.optional(v.boolean()),
   startsNewPage: v.optional(v.boolean()),
-  sources: v.array(sourceSchema),
+  /** Evidence that a format 1 section drew on, whose line the migration could not identify. */
+  unlocatedSources: v.optional(v.array(lineSourceSchema)),
 });
 export type CvSection = v.InferOutput<typeof cvSectionSchema>;
 
@@ -73,12 +82,12 @@ export const cvSectionsSchema = v.pipe(
     CV_LIMITS.sections,
     `A CV holds at most ${CV_LIMITS.sections} sections, and each job or degree is one.`,
   ),
-  // With the wording that its sources repeat, this keeps a CV within one Firestore document.
   v.check(
-    (sections) => sections.reduce((sum, { body }) => sum + body.length, 0) <= CV_LIMITS.allBodies,
+    (sections) => countCharacters(sections.flatMap(({ lines }) => lines)) <= CV_LIMITS.allBodies,
     // A function, because the first toLocaleString call would slow start-up.
     () => `A CV holds at most ${CV_LIMITS.allBodies.toLocaleString('en')} characters.`,
   ),
+  limitStoredSize('A CV', (sections) => sections.flatMap(({ lines }) => lines)),
 );
 
 export const cvSchema = v.object({
@@ -87,6 +96,8 @@ export const cvSchema = v.object({
   kind: v.picklist(['base', 'tailored']),
   applicationId: v.optional(idSchema),
   settings: documentSettingsSchema,
+  /** Absent while the CV prints the profile's headline. */
+  headline: v.optional(freeText(CV_LIMITS.headline)),
   sections: cvSectionsSchema,
   lastExportedAt: v.optional(instantSchema),
 });

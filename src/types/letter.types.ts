@@ -1,13 +1,17 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { freeText, revisedEntries } from './fields.types';
+import { createLinesSchema, limitStoredSize } from './line.types';
 
 export const letterEntries = {
   /** Name and address, a line each. */
   recipient: freeText(500),
   subject: freeText(500),
   /** From the greeting to the signature. */
-  body: freeText(10_000),
+  lines: v.pipe(
+    createLinesSchema(10_000, 'A letter'),
+    limitStoredSize('A letter', (lines) => lines),
+  ),
 };
 
 export const letterSchema = v.object({

@@ -2,12 +2,14 @@ import * as v from 'valibot';
 import { idSchema } from './fields.types';
 
 /** With these two limits a document stays within Firestore's 1 MiB, map overhead included. */
-export const DOCUMENT_LIMITS = { lines: 3000, kilobytes: 800 } as const;
+const DOCUMENT_LIMITS = { lines: 3000, kilobytes: 800 } as const;
 
 /** An evidence item that a line rests on, as it was worded when the line last agreed with it. */
 export const lineSourceSchema = v.object({
   evidenceId: idSchema,
   text: v.string(),
+  /** What the item says beside its wording: a skill's level or a tool's years of use. */
+  details: v.optional(v.string()),
   /** For an achievement, the job that it belonged to. */
   experienceId: v.optional(idSchema),
   /** Set if the line only quotes one figure of the item. The value is that figure's key. */
@@ -28,12 +30,40 @@ export const lineSchema = v.object({
   group: v.optional(v.string()),
   hidden: v.optional(v.boolean()),
   sources: v.optional(v.array(lineSourceSchema)),
+  /** The wording was accepted from an AI run, so a later run does not take it for the user's. */
+  isSuggested: v.optional(v.boolean()),
   /** The keys of the export warnings that the user has already seen for this line. */
   dismissedWarnings: v.optional(v.array(v.string())),
 });
 export type Line = v.InferOutput<typeof lineSchema>;
 
-/** Whether `value`, as UTF-8 JSON, is within `DOCUMENT_LIMITS.kilobytes`. */
-export function isWithinSizeLimit(value: unknown): boolean {
-  return new TextEncoder().encode(JSON.stringify(value)).length <= DOCUMENT_LIMITS.kilobytes * 1000;
+export function countCharacters(lines: readonly Line[]): number {
+  return lines.reduce((sum, { text }) => sum + text.length, 0);
+}
+
+/** `subject` starts the error message, as in "A letter". */
+export function createLinesSchema(maxCharacters: number, subject: string): v.GenericSchema<Line[]> {
+  return v.pipe(
+    v.array(lineSchema),
+    v.check(
+      (lines) => countCharacters(lines) <= maxCharacters,
+      ({ input }) =>
+        `${subject} holds at most ${maxCharacters.toLocaleString('en')} characters. This has ${countCharacters(input).toLocaleString('en')}.`,
+    ),
+  );
+}
+
+/** Enforces `DOCUMENT_LIMITS`. The size includes the evidence wording that the sources record. */
+export function limitStoredSize<Content>(
+  subject: string,
+  getLines: (content: Content) => readonly Line[],
+): v.CheckAction<Content, () => string> {
+  const { lines, kilobytes } = DOCUMENT_LIMITS;
+  return v.check(
+    (content) =>
+      getLines(content).length <= lines &&
+      new TextEncoder().encode(JSON.stringify(content)).length <= kilobytes * 1000,
+    () =>
+      `${subject} holds at most ${lines.toLocaleString('en')} lines and ${kilobytes} KB, counting the evidence behind them. Delete some lines.`,
+  );
 }

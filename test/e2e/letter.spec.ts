@@ -1,3 +1,4 @@
+import { parseBody } from '../../src/domain/lines/lineText';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
@@ -9,6 +10,7 @@ import { button, field } from './support/locators';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const LETTER_PATH = '/applications/role/letter';
+const PARAGRAPH = 'I ran reporting for 12 depots.';
 const BODY = 'Dear Sam,\n\nI ran reporting for 12 depots.\n\nKind regards,\nAda';
 
 test.use({ viewport: { width: 390, height: 844 } });
@@ -32,22 +34,25 @@ test.beforeEach(({ member }) =>
 
 test('typed text is saved automatically', async ({ page, member }) => {
   await member.open(LETTER_PATH);
-  await field(page, 'Letter').fill(BODY);
-  await expect.poll(() => member.read(collections.letter('role'))).toMatchObject([{ body: BODY }]);
+  await field(page, 'Letter, line 3').fill(PARAGRAPH);
+  await expect
+    .poll(async () => (await member.read(collections.letter('role')))[0]?.lines[2].text)
+    .toBe(PARAGRAPH);
   await expectAccessible(page);
 });
 
 test('a matching achievement is inserted at the cursor', async ({ page, member }) => {
   await member.open(LETTER_PATH);
-  await field(page, 'Letter').fill('First.\nSecond.');
+  await field(page, 'Letter, line 3').fill('First.\nSecond.');
+  await page.keyboard.press('Home');
   await page.keyboard.press('ArrowUp');
   await page.getByRole('main').getByRole('tab', { name: 'Evidence' }).click();
   await button(page, 'Insert: Built stock forecasts in Python').click();
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Write' }).click();
-  await expect(field(page, 'Letter')).toHaveValue(
-    'First. Built stock forecasts in Python.\nSecond.',
+  await expect(field(page, 'Letter, line 3')).toHaveValue(
+    'First. Built stock forecasts in Python.',
   );
 });
 
@@ -58,7 +63,7 @@ test('the preview has the profile’s letterhead', async ({ page, member }) => {
 
 test('text typed directly before an export is in the PDF', async ({ page, member }) => {
   await member.open(LETTER_PATH);
-  await field(page, 'Letter').fill(BODY);
+  await field(page, 'Letter, line 3').fill(PARAGRAPH);
   const { fileName, text } = await exportDocument(page, 'PDF');
   expect(fileName).toMatch(/^Ada Byron Cover Letter - Northwind-\d{4}-\d\d-\d\d\.pdf$/);
   expect(text).toContain('I ran reporting for 12 depots.');
@@ -68,21 +73,30 @@ test('a Word export keeps a copy in the linked CV’s design', async ({ page, me
   await member.seed([
     insertRecord(
       collections.letter('role'),
-      createRecord(MAIN, { recipient: '', subject: '', body: BODY }),
+      createRecord(MAIN, { recipient: '', subject: '', lines: parseBody('letter', BODY) }),
     ),
   ]);
   await member.open(LETTER_PATH);
   await exportDocument(page, 'Word');
   await expect
     .poll(() => member.read(collections.sent('role')))
-    .toMatchObject([{ snapshot: { settings: { design: 'modern' }, body: BODY } }]);
+    .toMatchObject([
+      {
+        snapshot: {
+          settings: { design: 'modern' },
+          lines: BODY.split('\n').map((text) => ({ text })),
+        },
+      },
+    ]);
 });
 
 test('text over the limit gets a field error and survives a reload', async ({ page, member }) => {
   const longBody = 'word '.repeat(2001);
   await member.open(LETTER_PATH);
-  await field(page, 'Letter').fill(longBody);
-  await expect(field(page, 'Letter')).toHaveAccessibleDescription(/at most 10,000 characters/);
+  await field(page, 'Letter, line 3').fill(longBody);
+  await expect(field(page, 'Letter, line 3')).toHaveAccessibleDescription(
+    /at most 10,000 characters/,
+  );
   await page.reload();
-  await expect(field(page, 'Letter')).toHaveValue(longBody);
+  await expect(field(page, 'Letter, line 3')).toHaveValue(longBody);
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import fc from 'fast-check';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { portsFor } from '../../dev/stack';
+import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { getSaveStatus } from './support/editors';
 import { FAULTS, startFaultProxy, type FaultProxy } from './support/faultProxy';
@@ -51,7 +52,9 @@ async function appendToken({ page, heading, tokens }: Client, token: string) {
 async function expectTokensStoredOnceSaved({ page, heading, tokens }: Client, member: Member) {
   await expect(getSaveStatus(page)).toHaveText('Saved');
   const { sections } = (await member.read(collections.cvs)).find(({ id }) => id === 'base');
-  const bodies = sections.filter((section) => section.heading === heading).map(({ body }) => body);
+  const bodies = sections
+    .filter((section) => section.heading === heading)
+    .map(({ lines }) => getBody(lines));
   expect(bodies).toEqual([tokens.join(' ')]);
 }
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { expectAccessible } from './support/access';
@@ -62,7 +63,7 @@ test('the application returns the wording that was sent after the CV is correcte
     await button(dialog(page), 'Accept').click();
     await field(page, 'Summary text').fill('A rewritten summary.');
     await expect
-      .poll(async () => (await readCv(member)).sections.map(({ body }) => body))
+      .poll(async () => (await readCv(member)).sections.map(({ lines }) => getBody(lines)))
       .toEqual(['A rewritten summary.', '• Cut reporting time by 25%']);
   });
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -15,7 +16,7 @@ test.use({ account: { aiConsent: true }, viewport: { width: 390, height: 800 } }
 
 async function readBodies(member: Member) {
   const { sections } = (await member.read(collections.cvs)).find(({ id }) => id === 'tailored');
-  return Object.fromEntries(sections.map(({ key, body }) => [key, body]));
+  return Object.fromEntries(sections.map(({ key, lines }) => [key, getBody(lines)]));
 }
 
 async function expectSkillsCardHighlighted(page: Page) {

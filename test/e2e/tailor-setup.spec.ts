@@ -58,7 +58,7 @@ test.describe('without consent', () => {
 
     const cvs = await member.read(collections.cvs);
     expect(cvs.find(({ kind }) => kind === 'base')).toEqual(baseCv);
-    expect(cvs.find(({ kind }) => kind === 'tailored').sections[0].body).toContain('SQL');
+    expect(cvs.find(({ kind }) => kind === 'tailored').sections[0].lines[0].text).toContain('SQL');
   });
 
   test('refining hints asks for consent, then adds AI hints for one run', async ({

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { UserRecords } from '../../functions/src/userRecords';
+import { parseBody } from '../../src/domain/lines/lineText';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
@@ -31,8 +32,7 @@ export const section = (key, kind, body, more = {}) => ({
   key,
   kind,
   heading: kind,
-  body,
-  sources: [],
+  lines: parseBody(key, body),
   ...more,
 });
 

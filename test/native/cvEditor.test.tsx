@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { collections } from '../../src/domain/records/collections';
-import { ORIGINAL, readyToTailor, withTailoredCv } from '../fixtures/tailoring';
+import { readyToTailor, withTailoredCv } from '../fixtures/tailoring';
 import { stored } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
@@ -13,18 +13,19 @@ test('typing saves the CV', async () => {
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await settle(1000);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
-  expect(stored(collections.cvs)[0].sections[0].body).toBe('Analyst and coach.');
+  expect(stored(collections.cvs)[0].sections[0].lines[0].text).toBe('Analyst and coach.');
 });
 
 test('the toolbar moves the line that contains the cursor', async () => {
-  const [firstBullet, secondBullet] = ORIGINAL.job.split('\n');
   await openEditor();
   const input = screen.getByLabelText('Analyst, Northwind text');
   fireEvent(input, 'focus');
   fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
   fireEvent.press(screen.getByRole('button', { name: 'Move line down' }));
   await settle();
-  expect(input).toHaveDisplayValue(`${secondBullet}\n${firstBullet}`);
+  expect(screen.getByLabelText('Analyst, Northwind text, line 2')).toHaveDisplayValue(
+    'Trained 4 new starters',
+  );
 });
 
 test('the export bar is hidden while the keyboard is open', async () => {

@@ -68,16 +68,17 @@ test('saving a correction links to the CV with the old wording', async () => {
 
 test('an achievement is inserted at the letter’s selection', async () => {
   await openApp('/applications/role/letter', { records });
-  const input = screen.getByLabelText('Letter');
+  const input = screen.getByLabelText('Letter, line 3');
+  fireEvent(input, 'focus');
   fireEvent.changeText(input, 'First. Second.');
   fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 6, end: 6 } } });
   fireEvent.press(screen.getByRole('tab', { name: 'Evidence' }));
   await settle();
   await pressButton('Insert: Built stock forecasts in Python');
   await settle(1000);
-  expect(stored(collections.letter('role'))).toMatchObject([
-    { body: 'First. Built stock forecasts in Python. Second.' },
-  ]);
+  expect(stored(collections.letter('role'))[0].lines[2].text).toBe(
+    'First. Built stock forecasts in Python. Second.',
+  );
 });
 
 test('interview notes stay readable in airplane mode', async () => {

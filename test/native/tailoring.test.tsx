@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { readyToTailor, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
@@ -57,7 +58,7 @@ test('Accept writes the suggestion to the CV', async () => {
   await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
   await pressButton('Accept');
   const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
-  expect(sections.at(-1).body).toBe(SUGGESTED.skills);
+  expect(getBody(sections.at(-1).lines)).toBe(SUGGESTED.skills);
 });
 
 test('decisions are disabled offline', async () => {

@@ -137,8 +137,17 @@ const PAGE = {
     inlinesShortSections: true,
   },
 };
-const SECTIONS = many(80, { key: ID, kind: 'job', heading: 'Work', body: text(200), sources: [] });
-const LETTER_TEXT = { recipient: text(500), subject: text(500), body: text(10_000) };
+const SECTIONS = many(80, {
+  key: ID,
+  kind: 'job',
+  heading: 'Work',
+  lines: [{ id: ID, text: text(200) }],
+});
+const LETTER_TEXT = {
+  recipient: text(500),
+  subject: text(500),
+  lines: many(3000, { id: ID, text: 'abc' }),
+};
 
 export const CV = {
   ...FIRST_REVISION,
@@ -146,6 +155,7 @@ export const CV = {
   name: text(200),
   kind: 'tailored',
   applicationId: ID,
+  headline: text(300),
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { findCorrections, type Wordings } from '../../domain/cv/corrections';
+import { buildUsageIndex, hasWaitingUpdates } from '../../domain/corrections/usageIndex';
+import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { collections } from '../../domain/records/collections';
 import { useHasUnsavedEdits } from '../../hooks/autosave/useHasUnsavedEdits';
@@ -13,7 +14,6 @@ import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
-import { countOf } from '../../utils/text';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
 import { Menu } from '../overlays/Menu';
 import type { MenuItem } from '../overlays/MenuPopup';
@@ -55,8 +55,8 @@ function createMenuItems({
 export function CvCard(props: Props): ReactElement {
   const { cv, application, wordings } = props;
   const palette = usePalette();
-  const correctionCount = useMemo(
-    () => (wordings ? findCorrections(cv.sections, wordings).length : 0),
+  const hasUpdates = useMemo(
+    () => wordings && hasWaitingUpdates(buildUsageIndex(cv.sections), wordings),
     [cv.sections, wordings],
   );
   const hasUnsavedEdits = useHasUnsavedEdits(collections.cvs, cv.id);
@@ -91,13 +91,9 @@ export function CvCard(props: Props): ReactElement {
               <Tag tone="warning" icon="cloud-alert-outline" label="Unsaved changes" />
             </View>
           )}
-          {correctionCount > 0 && (
+          {hasUpdates && (
             <View style={arrange.wrap}>
-              <Tag
-                tone="warning"
-                icon="sync-alert"
-                label={`${countOf(correctionCount, 'update')} from evidence`}
-              />
+              <Tag tone="warning" icon="sync-alert" label="Updates from evidence" />
             </View>
           )}
         </View>

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { getUsageStatus, type UsageStatus } from '../../domain/cv/usage';
+import type { ReferenceStatus } from '../../domain/corrections/references';
+import { buildUsageIndex, getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
+import { getWording } from '../../domain/cv/wording';
 import { collections } from '../../domain/records/collections';
 import { useRecords } from '../../hooks/useRecords';
 import type { Evidence } from '../../types/evidence.types';
@@ -14,13 +16,12 @@ interface Props {
   item: Evidence;
 }
 
-const STATUS_LABELS: Record<UsageStatus, string> = {
+const STATUS_LABELS: Record<ReferenceStatus, string> = {
   current: 'Up to date',
   waiting: 'Has the old wording. Open it to review the update.',
-  left: 'Keeps the old wording, as you chose',
+  kept: 'Keeps the old wording, as you chose',
 };
 
-const STATUS_ORDER: UsageStatus[] = ['waiting', 'left', 'current'];
 const INITIAL_ROW_COUNT = 5;
 
 /** The CVs that use an item, and the employers who read it before it was changed. */
@@ -28,7 +29,7 @@ export const EvidenceUsage = memo(function EvidenceUsage({ item }: Props): React
   const cvs = useRecords(collections.cvs).value ?? [];
   const applications = useRecords(collections.applications).value;
   const usages = cvs.flatMap((cv) => {
-    const status = getUsageStatus(cv.sections, item);
+    const status = getUsageStatus(buildUsageIndex(cv.sections), getWording(item));
     return status ? { cv, status } : [];
   });
   usages.sort(

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { entryDetails } from '../../domain/cv/describeSection';
+import { getBody } from '../../domain/lines/lineText';
 import { arrange } from '../../styles/arrange';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { Heading } from '../display/Heading';
@@ -18,8 +19,10 @@ interface TextSection {
 }
 
 function getTextSections(snapshot: DocumentSnapshot): TextSection[] {
-  if (snapshot.kind === 'letter') return [{ title: snapshot.subject, body: snapshot.body }];
+  if (snapshot.kind === 'letter')
+    return [{ title: snapshot.subject, body: getBody(snapshot.lines) }];
   return snapshot.sections
+    .map((section) => ({ ...section, body: getBody(section.lines) }))
     .filter(({ entry, body }) => entry !== undefined || body.trim() !== '')
     .map(({ heading, entry, body }) => ({
       title: entry?.title ?? heading,

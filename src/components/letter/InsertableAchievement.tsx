@@ -5,16 +5,17 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
+import type { LineSource } from '../../types/line.types';
 import { Button } from '../controls/Button';
 
 interface Props {
-  text: string;
+  source: LineSource;
   isInserted: boolean;
-  onInsert: (text: string) => void;
+  onInsert: (source: LineSource) => void;
 }
 
 export const InsertableAchievement = memo(function InsertableAchievement({
-  text,
+  source,
   isInserted,
   onInsert,
 }: Props): ReactElement {
@@ -24,13 +25,13 @@ export const InsertableAchievement = memo(function InsertableAchievement({
   return (
     <View style={[styles.item, { backgroundColor: palette.background }]}>
       <Text variant="bodyMedium" style={[arrange.fill, styles.text]}>
-        {text}
+        {source.text}
       </Text>
       <Button
         compact
-        accessibilityLabel={`${label}: ${text}`}
+        accessibilityLabel={`${label}: ${source.text}`}
         disabled={isOffline || isInserted}
-        onPress={() => onInsert(text)}
+        onPress={() => onInsert(source)}
       >
         {label}
       </Button>

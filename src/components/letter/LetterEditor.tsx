@@ -1,25 +1,25 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Career } from '../../hooks/cv/useCareer';
 import { useLetterEditor, type LetterRecords } from '../../hooks/letter/useLetterEditor';
-import type { Evidence } from '../../types/evidence.types';
 import { DocumentEditorScreen } from '../autosave/DocumentEditorScreen';
 import { Panes } from '../layout/Panes';
 import { LetterEvidence } from './LetterEvidence';
 import { LetterInputs } from './LetterInputs';
 import { LetterPreview } from './LetterPreview';
 
-interface Props extends LetterRecords {
-  evidence: readonly Evidence[];
+interface Props extends Omit<LetterRecords, 'profile'> {
+  career: Career;
 }
 
 /** In a narrower window, the full title wraps beside the save status and the undo buttons. */
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
-export function LetterEditor({ evidence, ...records }: Props): ReactElement {
+export function LetterEditor({ career, ...records }: Props): ReactElement {
   const { application, cv } = records;
-  const editor = useLetterEditor(records);
-  const { autosave, snapshot, insertText } = editor;
-  const deferredBody = useDeferredValue(autosave.value.body);
+  const editor = useLetterEditor({ ...records, profile: career.profile }, career.wordings);
+  const { autosave, snapshot, insertSource } = editor;
+  const deferredLines = useDeferredValue(autosave.value.lines);
   const { width } = useWindowDimensions();
 
   return (
@@ -39,9 +39,9 @@ export function LetterEditor({ evidence, ...records }: Props): ReactElement {
             content: (
               <LetterEvidence
                 application={application}
-                evidence={evidence}
-                body={deferredBody}
-                onInsert={insertText}
+                evidence={career.evidence}
+                lines={deferredLines}
+                onInsert={insertSource}
               />
             ),
           },

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { achievementWording } from '../../domain/cv/wording';
-import { containsSentence } from '../../domain/letter/letterText';
+import { getLineSources } from '../../domain/cv/wording';
+import { usesSource } from '../../domain/letter/letterText';
 import { getTalkingPoints } from '../../domain/letter/talkingPoints';
 import { useFitRows } from '../../hooks/fit/useFitRows';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
@@ -9,6 +9,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { Application } from '../../types/application.types';
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
+import type { Line, LineSource } from '../../types/line.types';
 import { PaneScroller } from '../scrolling/PaneScroller';
 import { addEvidence } from '../evidence/evidenceRoutes';
 import { FirstFew } from '../evidence/FirstFew';
@@ -24,15 +25,15 @@ import { InsertableAchievement } from './InsertableAchievement';
 interface Props {
   application: Application;
   evidence: readonly Evidence[];
-  body: string;
-  onInsert: (text: string) => void;
+  lines: readonly Line[];
+  onInsert: (source: LineSource) => void;
 }
 
-/** Lists each requirement with its best-matching achievements, for insertion into `body`. */
+/** Lists each requirement with its best-matching achievements, for insertion into `lines`. */
 export const LetterEvidence = memo(function LetterEvidence({
   application,
   evidence,
-  body,
+  lines,
   onInsert,
 }: Props): ReactElement {
   const rows = useFitRows(application, evidence);
@@ -41,17 +42,15 @@ export const LetterEvidence = memo(function LetterEvidence({
   const isOffline = useOffline();
   const hasAchievements = evidence.some(({ kind }) => kind === 'achievement');
 
-  const renderAchievement = (item: EvidenceOf<'achievement'>): ReactElement => {
-    const text = achievementWording(item);
-    return (
+  const renderAchievement = (item: EvidenceOf<'achievement'>): ReactElement[] =>
+    getLineSources(item).map((source) => (
       <InsertableAchievement
         key={item.id}
-        text={text}
-        isInserted={containsSentence(body, text)}
+        source={source}
+        isInserted={usesSource(lines, source)}
         onInsert={onInsert}
       />
-    );
-  };
+    ));
 
   return (
     <PaneScroller>

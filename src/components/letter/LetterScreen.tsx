@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { allLoaded } from '../../domain/records/loadables';
 import { MAIN, collections } from '../../domain/records/collections';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useCareer } from '../../hooks/cv/useCareer';
+import { useRecord } from '../../hooks/useRecords';
 import { RecordScreen } from '../layout/RecordScreen';
 import { LetterEditor } from './LetterEditor';
 
@@ -12,8 +13,7 @@ export function LetterScreen(): ReactElement {
   const recordsState = allLoaded({
     letter: useRecord(applicationState.value && collections.letter(id), MAIN),
     cv: useRecord(collections.cvs, applicationState.value?.cvId),
-    profile: useRecord(collections.profile, MAIN),
-    evidence: useRecords(collections.evidence),
+    career: useCareer(),
   });
   return (
     <RecordScreen

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { sectionLabel } from '../../domain/cv/describeSection';
+import { getBody } from '../../domain/lines/lineText';
 import type { Choice } from '../../domain/tailoring/decisions';
 import { isReordering } from '../../domain/tailoring/isReordering';
 import type { ReviewCard } from '../../domain/tailoring/review';
@@ -45,7 +46,7 @@ export function SuggestionCard({
 
   const keepCurrentButton = (
     <Button
-      onPress={() => void onDecide(id, { decision: 'custom', customText: section.body })}
+      onPress={() => void onDecide(id, { decision: 'custom', customText: getBody(section.lines) })}
       disabled={disabled}
     >
       Keep current text
@@ -86,7 +87,7 @@ export function SuggestionCard({
             <Divider />
             <View role="group" aria-label="On your CV now" style={arrange.tight}>
               <Text variant="titleSmall">On your CV now</Text>
-              <Text variant="bodyMedium">{section.body || 'No text'}</Text>
+              <Text variant="bodyMedium">{getBody(section.lines) || 'No text'}</Text>
             </View>
           </>
         )}

@@ -4,6 +4,7 @@ import { compareText } from '../applications/compareText';
 import { formatTags, PRIORITY_LABELS } from '../applications/labels';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
 import { byRecording } from '../applications/timeline';
+import { getBody } from '../lines/lineText';
 import type { ApplicationFile } from './backup';
 import { CSV_COLUMNS } from './csvColumns';
 import { guardFormula } from './formulaGuard';
@@ -61,7 +62,7 @@ function buildCells({
     'Posting text': posting[0]?.postingText,
     'Letter recipient': letter?.recipient,
     'Letter subject': letter?.subject,
-    'Cover letter': letter?.body,
+    'Cover letter': letter && getBody(letter.lines),
   };
 }
 

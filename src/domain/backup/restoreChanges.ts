@@ -1,6 +1,7 @@
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Change, Identified } from '../../types/records.types';
+import { remapEvidenceIds } from '../cv/remapEvidenceIds';
 import { insertRecord, revised, updateRecord } from '../records/changes';
 import { MAIN, collections } from '../records/collections';
 import type { Backup, AccountRecords } from './backup';
@@ -96,13 +97,7 @@ export function restoreChanges(
       : item;
   const resourced = (cv: Cv): Cv => ({
     ...cv,
-    sections: cv.sections.map((section) => ({
-      ...section,
-      sources: section.sources.map((source) => ({
-        ...source,
-        evidenceId: followed(source.evidenceId) ?? source.evidenceId,
-      })),
-    })),
+    sections: remapEvidenceIds(cv.sections, (id) => followed(id) ?? id),
   });
 
   const { profile } = backup;

@@ -35,13 +35,7 @@ export function bulletLine(text: string): string {
   return `• ${oneLine(text)}`;
 }
 
-/** Skills and tools run on with commas, where other sections take a bullet for each item. */
+/** Skills, tools and languages run on with commas, where other sections take a bullet for each item. */
 export function isNameList(kind: SectionKind): boolean {
-  return kind === 'skills' || kind === 'tools';
-}
-
-export function withItems(kind: SectionKind, body: string, items: readonly string[]): string {
-  const kept = body.trimEnd();
-  if (!isNameList(kind)) return [kept, ...items.map(bulletLine)].filter(Boolean).join('\n');
-  return [kept.replace(/[,;]$/, ''), ...items].filter(Boolean).join(', ');
+  return kind === 'skills' || kind === 'tools' || kind === 'languages';
 }

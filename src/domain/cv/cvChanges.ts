@@ -7,11 +7,12 @@ import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
 export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly Cv[]): Change[] {
-  const { settings, sections } = cv;
+  const { settings, headline, sections } = cv;
   const copy: Cv = createRecord(id, {
     name: unusedName(cv.name, cvs),
     kind: 'base',
     settings,
+    headline,
     sections,
   });
   return [insertRecord(collections.cvs, copy)];

@@ -1,4 +1,5 @@
 import { EVIDENCE_KINDS, type Evidence, type EvidenceKind } from '../../types/evidence.types';
+import { getSources } from '../lines/lineSources';
 import { buildSections } from './buildSections';
 
 export interface Choice {
@@ -16,9 +17,10 @@ export interface ChoiceGroup {
 /** Evidence to pick from, in the order in which a CV would have it. */
 export function evidenceChoices(evidence: readonly Evidence[]): ChoiceGroup[] {
   const byId = new Map(evidence.map((item) => [item.id, item]));
-  const sections = buildSections(undefined, evidence).map(({ sources }) =>
-    sources.flatMap(({ evidenceId }) => byId.get(evidenceId) ?? []),
-  );
+  const sections = buildSections(undefined, evidence).map(({ entrySource, lines }) => {
+    const sources = [...(entrySource ? [entrySource] : []), ...getSources(lines)];
+    return [...new Set(sources.flatMap(({ evidenceId }) => byId.get(evidenceId) ?? []))];
+  });
   return EVIDENCE_KINDS.map((kind) => ({
     kind,
     choices: sections

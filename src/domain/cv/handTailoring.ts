@@ -1,12 +1,12 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
-import { splitNames } from '../evidence/nameLists';
+import type { Line } from '../../types/line.types';
 import { evidencePassages, type EvidencePassage } from '../fit/evidencePassages';
 import { getStem } from '../fit/keywords';
 import { createMatcher, type Hit, type Match, type Passage } from '../fit/matcher';
 import { createRelevanceRanker } from '../fit/relevance';
-import { bodyLines, isNameList, readLine } from './body';
-import { createUnusedFilter } from './pullIn';
+import { getPrintedLines } from '../lines/lineText';
+import { isItemVisible } from './unusedEvidence';
 
 /** A requirement as the CV's own text covers it, with evidence that could still be added. */
 export interface ChecklistRow extends Pick<
@@ -20,10 +20,11 @@ type EvidenceMatch = Pick<Match<EvidencePassage>, 'requirement' | 'hits'>;
 
 const MAX_OFFER_COUNT = 3;
 
-function passagesOf({ kind, entry, body }: CvSection): Passage[] {
-  if (!isNameList(kind)) return [{ text: entry?.title ?? '' }, ...bodyLines(body)];
-  // A label, as in "Languages: Python, R", is no part of the first name.
-  return splitNames(body.replace(/:/g, ',')).map((text) => ({ text, isName: true }));
+function passagesOf({ entry, lines }: CvSection): Passage[] {
+  return [
+    { text: entry?.title ?? '' },
+    ...getPrintedLines(lines).map(({ text, kind }) => ({ text, isName: kind === 'name' })),
+  ];
 }
 
 /**
@@ -62,7 +63,7 @@ export function buildChecklist(
 ): ChecklistRow[] {
   const visibleSections = sections.filter(({ hidden }) => !hidden);
   const matchCv = createMatcher(visibleSections.flatMap(passagesOf));
-  const isUnused = createUnusedFilter(visibleSections);
+  const isUnused = (item: Evidence): boolean => !isItemVisible(sections, item);
   return evidenceMatches.map(({ requirement, hits }) => {
     const cvMatch = matchCv(requirement);
     const offers = hits
@@ -75,12 +76,13 @@ export function buildChecklist(
 }
 
 /** Bullets move only within their own list, so none ends up under another paragraph. */
-function sortBullets(body: string, requirements: readonly string[]): string {
+function sortBullets(sectionLines: readonly Line[], requirements: readonly string[]): Line[] {
   let list = 0;
-  const lines = body.split('\n').map((text) => {
-    const { bullet } = readLine(text);
+  const lines = sectionLines.map((line) => {
+    const { text } = line;
+    const bullet = line.kind === 'bullet';
     if (!bullet && text.trim()) list += 1;
-    return { text, bullet, list, relevance: 0 };
+    return { line, text, bullet, list, relevance: 0 };
   });
   const bullets = lines.filter(({ bullet }) => bullet);
   for (const hits of requirements.map(createRelevanceRanker(bullets))) {
@@ -88,7 +90,7 @@ function sortBullets(body: string, requirements: readonly string[]): string {
     for (const { passage, keys } of hits) passage.relevance += keys.length ** 2;
   }
   const sorted = [...bullets].sort((a, b) => a.list - b.list || b.relevance - a.relevance);
-  return lines.map((line) => (line.bullet ? sorted.shift()?.text : line.text)).join('\n');
+  return lines.map(({ line, bullet }) => (bullet ? (sorted.shift()?.line ?? line) : line));
 }
 
 export function relevantBulletsFirst(
@@ -96,7 +98,9 @@ export function relevantBulletsFirst(
   requirements: readonly string[],
 ): CvSection[] {
   return sections.map((section) => {
-    const body = sortBullets(section.body, requirements);
-    return body === section.body ? section : { ...section, body };
+    const lines = sortBullets(section.lines, requirements);
+    return lines.every((line, index) => line === section.lines[index])
+      ? section
+      : { ...section, lines };
   });
 }

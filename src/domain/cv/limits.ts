@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CV_LIMITS, cvSectionsSchema, type CvSection } from '../../types/cv.types';
+import { countCharacters } from '../../types/line.types';
 import { sectionLabel } from './describeSection';
 
 export function problemWith(schema: v.GenericSchema, value: unknown): string | undefined {
@@ -8,7 +9,7 @@ export function problemWith(schema: v.GenericSchema, value: unknown): string | u
 
 /** Why this much evidence will not go into one CV. */
 export function sizeProblem(sections: readonly CvSection[]): string | undefined {
-  const long = sections.find(({ body }) => body.length > CV_LIMITS.body);
+  const long = sections.find(({ lines }) => countCharacters(lines) > CV_LIMITS.body);
   const problem = long
     ? `“${sectionLabel(long)}” would pass ${CV_LIMITS.body.toLocaleString('en')} characters.`
     : problemWith(cvSectionsSchema, sections);

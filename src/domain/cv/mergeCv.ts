@@ -1,12 +1,13 @@
 import type { Cv, CvSection } from '../../types/cv.types';
 import { sameJson } from '../../utils/sameJson';
 import { mergePart, partOf, type Settle, type Versions } from '../autosave/merge';
+import { getBody } from '../lines/lineText';
 import { entryWithText, sectionLabel } from './describeSection';
 
 function showSection(section: CvSection | undefined): string {
   if (!section) return '(Section removed)';
   const heading = section.hidden ? `${section.heading} (hidden)` : section.heading;
-  return `${heading}\n${entryWithText(section.entry, section.body)}`;
+  return `${heading}\n${entryWithText(section.entry, getBody(section.lines))}`;
 }
 
 function isReordered(keys: string[], base: string[]): boolean {
@@ -47,6 +48,11 @@ export function mergeCv(versions: Versions<Cv>, settle: Settle): Cv {
     ...versions.theirs,
     name: mergePart(field('name'), { id: 'name', label: 'CV name', show: String }, settle),
     settings: laterChoice(field('settings')),
+    headline: mergePart(
+      field('headline'),
+      { id: 'headline', label: 'Headline', show: (text = '') => text },
+      settle,
+    ),
     sections: mergeSections(field('sections'), settle),
   };
 }

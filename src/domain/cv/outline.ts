@@ -1,9 +1,9 @@
 import type { CvSection } from '../../types/cv.types';
+import type { Line } from '../../types/line.types';
+import { moveItem, type Direction } from '../../utils/arrays';
 
 /** What stands under one heading: a run of jobs or degrees, or any other section alone. */
 export type SectionGroup = [CvSection, ...CvSection[]];
-
-export type Direction = -1 | 1;
 
 function belongTogether(first: CvSection, second: CvSection): boolean {
   return Boolean(first.entry && second.entry) && first.heading === second.heading;
@@ -24,19 +24,13 @@ export function groupKey(group: SectionGroup): string {
   return group.map(({ key }) => key).reduce((least, key) => (key < least ? key : least));
 }
 
-function moved<Item>(items: readonly Item[], from: number, direction: Direction): Item[] {
-  const result = [...items];
-  if (from >= 0) result.splice(Math.max(from + direction, 0), 0, ...result.splice(from, 1));
-  return result;
-}
-
 export function moveSection(
   sections: readonly CvSection[],
   key: string,
   direction: Direction,
 ): CvSection[] {
   const from = sections.findIndex((section) => section.key === key);
-  return moved(sections, from, direction);
+  return moveItem(sections, from, direction);
 }
 
 /** Moves all that stands under the section's heading past the neighbouring heading. */
@@ -47,7 +41,7 @@ export function moveGroup(
 ): CvSection[] {
   const groups = groupSections(sections);
   const from = groups.findIndex((group) => group.some((section) => section.key === key));
-  return moved(groups, from, direction).flat();
+  return moveItem(groups, from, direction).flat();
 }
 
 export function updateSections(
@@ -58,6 +52,29 @@ export function updateSections(
   return sections.map((section) =>
     keys.includes(section.key) ? { ...section, ...fields } : section,
   );
+}
+
+export function updateSectionLines(
+  sections: readonly CvSection[],
+  key: string,
+  update: (lines: Line[]) => Line[],
+): CvSection[] {
+  return sections.map((section) =>
+    section.key === key ? { ...section, lines: update(section.lines) } : section,
+  );
+}
+
+/** Applies `update` to every line. A section whose lines are all unchanged keeps its identity. */
+export function mapLines(
+  sections: readonly CvSection[],
+  update: (line: Line) => Line,
+): CvSection[] {
+  return sections.map((section) => {
+    const lines = section.lines.map(update);
+    return lines.every((line, index) => line === section.lines[index])
+      ? section
+      : { ...section, lines };
+  });
 }
 
 export function removeSections(

@@ -31,7 +31,8 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
     kind: 'tailored',
     applicationId: application.id,
     settings: base?.settings ?? defaultSettings,
-    sections: base?.sections ?? buildSections(profile, evidence),
+    headline: base?.headline,
+    sections: base?.sections ?? buildSections(profile, evidence, defaultSettings.language),
   });
   const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
   return [

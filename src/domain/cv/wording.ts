@@ -1,20 +1,48 @@
-import type { CvSource } from '../../types/cv.types';
+import type { CvEntry, SectionKind } from '../../types/cv.types';
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
+import type { LineSource } from '../../types/line.types';
 import type { Profile } from '../../types/profile.types';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { formatMonth } from '../../utils/months';
-import { filledLines } from '../../utils/text';
+import { countOf } from '../../utils/text';
+import type { LineFields } from '../lines/lineIds';
+import { getSources } from '../lines/lineSources';
+import { getTextRows, parseBody } from '../lines/lineText';
 import { oneLine } from './body';
 import { findPhrase } from './phrases';
 
-/** Stands in for an evidence id where a section came from the profile's summary. */
-const PROFILE_SOURCE = 'profile';
+/** What one evidence item, or the profile's summary, puts on a CV. */
+export interface Wording {
+  evidenceId: string;
+  sectionKind: Exclude<SectionKind, 'custom'>;
+  /** The facts of a job or a degree. */
+  entry?: CvEntry;
+  /** For an achievement, the id of its job. */
+  experienceId?: string;
+  /** Each line that is not blank has exactly one source. */
+  lines: LineFields[];
+}
 
-function listed(...parts: (string | undefined)[]): string {
+/** The wording of all the user's evidence, by id. An id that it lacks counts as deleted. */
+export type Wordings = ReadonlyMap<string, Wording>;
+
+/** The `evidenceId` of the profile's summary. */
+export const PROFILE_SOURCE_ID = 'profile';
+
+export const GRADE_PREFIX = 'Grade: ';
+
+const SECTION_KINDS_BY_CATEGORY = {
+  work: 'job',
+  volunteering: 'volunteering',
+  project: 'projects',
+} as const;
+
+function joinParts(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(', ');
 }
 
-function paragraphs(text: string): string {
-  return filledLines(text).join('\n');
+function appendInBrackets(text: string, detail: string | undefined): string {
+  return detail ? `${text} (${detail})` : text;
 }
 
 /** An achievement with its metric, unless the text already gives it. */
@@ -24,33 +52,91 @@ export function achievementWording({ text, metric }: EvidenceOf<'achievement'>):
   return line.endsWith('.') ? `${line.slice(0, -1)} (${metric}).` : `${line} (${metric})`;
 }
 
-/** What an item puts on a CV: words for a body and, for a job or a degree, its facts. */
-export function sourceOf(item: Evidence): CvSource {
+function buildLine(kind: LineFields['kind'], source: LineSource, group?: string): LineFields {
+  return { kind, text: source.text, group, sources: [source] };
+}
+
+function buildParagraphs(evidenceId: string, body: string): LineFields[] {
+  return getTextRows(parseBody(evidenceId, body)).map(({ bullet, text }) =>
+    text === '' ? { text } : buildLine(bullet ? 'bullet' : undefined, { evidenceId, text }),
+  );
+}
+
+function buildWording(item: Evidence): Omit<Wording, 'evidenceId'> {
   const evidenceId = item.id;
   switch (item.kind) {
     case 'experience': {
       const { title, employer: organisation, location, startDate, endDate, current } = item;
-      const entry = { title, organisation, location, startDate, endDate, current };
-      return { evidenceId, text: paragraphs(item.summary), entry };
+      return {
+        sectionKind: SECTION_KINDS_BY_CATEGORY[item.category ?? 'work'],
+        entry: { title, organisation, location, startDate, endDate, current },
+        lines: buildParagraphs(evidenceId, item.summary),
+      };
     }
     case 'education': {
       const { institution: organisation, startDate, endDate, grade } = item;
-      const title = listed(item.qualification, item.field);
-      const entry = { title, organisation, startDate, endDate, current: false };
-      return { evidenceId, text: grade ? `Grade: ${grade}` : '', entry };
+      const title = joinParts(item.qualification, item.field);
+      return {
+        sectionKind: 'education',
+        entry: { title, organisation, startDate, endDate, current: false },
+        lines: buildParagraphs(evidenceId, grade ? GRADE_PREFIX + grade : ''),
+      };
     }
-    case 'achievement':
-      return { evidenceId, text: achievementWording(item) };
+    case 'achievement': {
+      const { experienceId } = item;
+      const source = { evidenceId, text: achievementWording(item), experienceId };
+      return { sectionKind: 'achievements', experienceId, lines: [buildLine('bullet', source)] };
+    }
     case 'course': {
-      const date = item.completedDate ? ` (${formatMonth(item.completedDate)})` : '';
-      return { evidenceId, text: oneLine(listed(item.name, item.provider)) + date };
+      const date = item.completedDate && formatMonth(item.completedDate);
+      const text = appendInBrackets(oneLine(joinParts(item.name, item.provider)), date);
+      return { sectionKind: 'courses', lines: [buildLine('bullet', { evidenceId, text })] };
     }
-    case 'skill':
-    case 'tool':
-      return { evidenceId, text: item.name };
+    case 'skill': {
+      const { name, isLanguage, proficiency, level, group } = item;
+      const text = appendInBrackets(name, isLanguage ? proficiency : undefined);
+      const source = { evidenceId, text, details: level };
+      return isLanguage
+        ? { sectionKind: 'languages', lines: [buildLine('name', source)] }
+        : { sectionKind: 'skills', lines: [buildLine('name', source, group)] };
+    }
+    case 'tool': {
+      const { name: text, yearsUsed, group } = item;
+      const details = yearsUsed === undefined ? undefined : countOf(yearsUsed, 'year');
+      return {
+        sectionKind: 'tools',
+        lines: [buildLine('name', { evidenceId, text, details }, group)],
+      };
+    }
   }
 }
 
-export function summarySource(profile: Profile | undefined): CvSource {
-  return { evidenceId: PROFILE_SOURCE, text: paragraphs(profile?.summary ?? '') };
+export const getWording = memoizeByIdentity((item: Evidence): Wording => ({
+  evidenceId: item.id,
+  ...buildWording(item),
+}));
+
+export function getSummaryWording(profile: Pick<Profile, 'summary'> | undefined): Wording {
+  return {
+    evidenceId: PROFILE_SOURCE_ID,
+    sectionKind: 'summary',
+    lines: buildParagraphs(PROFILE_SOURCE_ID, profile?.summary ?? ''),
+  };
+}
+
+/** The sources to record in a line that draws on `item`. */
+export function getLineSources(item: Evidence): LineSource[] {
+  return getSources(getWording(item).lines);
+}
+
+/** `evidence` must be the complete list. The map is in the order in which the items were created. */
+export function indexWordings(
+  profile: Pick<Profile, 'summary'> | undefined,
+  evidence: readonly Evidence[],
+): Wordings {
+  const items = [...evidence].sort((first, second) =>
+    first.createdAt.localeCompare(second.createdAt),
+  );
+  const wordings = [getSummaryWording(profile), ...items.map(getWording)];
+  return new Map(wordings.map((wording) => [wording.evidenceId, wording]));
 }

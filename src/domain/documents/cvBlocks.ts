@@ -1,7 +1,9 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Block, Column } from '../../types/layout.types';
+import type { Line } from '../../types/line.types';
 import { formatMonthRange } from '../../utils/months';
 import { bodyLines } from '../cv/body';
+import { getTextRows } from '../lines/lineText';
 import { INLINE_SEPARATOR } from './designs';
 import { widthOf } from './measure';
 import { printable, withLinks } from './printable';
@@ -10,10 +12,23 @@ type Entry = NonNullable<CvSection['entry']>;
 
 /** Wide enough, too, for the slightly different letters of the Word file. */
 const GAP_BEFORE_DATES = 24;
+const BLANK_LINE_SPACE = 8;
 
 export function bodyBlocks(body: string): Block[] {
   return bodyLines(body)
     .map(({ bullet, text }): Block => ({ role: 'text', bullet, spans: withLinks(printable(text)) }))
+    .filter((block) => block.spans.length > 0);
+}
+
+/** A blank line becomes space before the next block. */
+function buildLineBlocks(lines: readonly Line[]): Block[] {
+  return getTextRows(lines)
+    .map(({ bullet, text }, index, rows): Block => ({
+      role: 'text',
+      bullet,
+      spans: withLinks(printable(text)),
+      ...(rows[index - 1]?.text === '' && { before: BLANK_LINE_SPACE }),
+    }))
     .filter((block) => block.spans.length > 0);
 }
 
@@ -49,9 +64,9 @@ function buildEntryBlocks(column: Column, entry: Entry): Block[] {
     : [...blocks, { role: 'subtitle', spans: [{ text: dates, ink: detail }] }];
 }
 
-function sectionBlocks(column: Column, { entry, body }: CvSection): Block[] {
+function sectionBlocks(column: Column, { entry, lines }: CvSection): Block[] {
   const facts = entry ? buildEntryBlocks(column, entry) : [];
-  return [...facts, ...bodyBlocks(body)].map((block, index, { length }) =>
+  return [...facts, ...buildLineBlocks(lines)].map((block, index, { length }) =>
     index < Math.min(facts.length, length - 1) ? { ...block, keepWithNext: true } : block,
   );
 }

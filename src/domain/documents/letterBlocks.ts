@@ -1,5 +1,6 @@
 import type { Block, Column } from '../../types/layout.types';
 import type { SnapshotOf } from '../../types/snapshot.types';
+import { getBody } from '../lines/lineText';
 import { bodyBlocks } from './cvBlocks';
 import { formatDocumentDay } from './documentDates';
 import { printable } from './printable';
@@ -48,7 +49,7 @@ export function letterBlocks(column: Column, letter: SnapshotOf<'letter'>): Bloc
   const parts = [
     bodyBlocks(letter.recipient),
     subjectBlocks(column, letter.subject),
-    buildBodyBlocks(letter.body),
+    buildBodyBlocks(getBody(letter.lines)),
   ];
   return [
     ...spaced(

@@ -5,7 +5,7 @@ import { layOut } from './layOut';
 /** Returns the message for a `snapshot` with no content to export, otherwise `undefined`. */
 export function getEmptyMessage(snapshot: DocumentSnapshot): string | undefined {
   if (snapshot.kind === 'letter') {
-    return countContentWords(snapshot.body) > 0
+    return countContentWords(snapshot.lines) > 0
       ? undefined
       : 'Write the letter before you export it.';
   }

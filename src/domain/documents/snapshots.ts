@@ -4,9 +4,10 @@ import type { DocumentSettings } from '../../types/documentSettings.types';
 import type { Letter } from '../../types/letter.types';
 import type { Letterhead, SnapshotOf } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
+import { getVisibleLines } from '../lines/lineText';
 
 interface LetterSources {
-  letter: Pick<Letter, 'recipient' | 'subject' | 'body' | 'settings'>;
+  letter: Pick<Letter, 'recipient' | 'subject' | 'lines' | 'settings'>;
   application: Pick<Application, 'employer'>;
   /** The application's linked CV, whose settings a letter without its own inherits. */
   cv?: Pick<Cv, 'settings'>;
@@ -23,15 +24,17 @@ function letterheadOf(profile: Profile | undefined): Letterhead {
 }
 
 export function createCvSnapshot(
-  cv: Pick<Cv, 'name' | 'settings' | 'sections'>,
+  cv: Pick<Cv, 'name' | 'settings' | 'headline' | 'sections'>,
   profile: Profile | undefined,
 ): SnapshotOf<'cv'> {
   return {
     kind: 'cv',
     name: cv.name,
     settings: cv.settings,
-    letterhead: letterheadOf(profile),
-    sections: cv.sections.flatMap(({ hidden, ...section }) => (hidden ? [] : [section])),
+    letterhead: { ...letterheadOf(profile), headline: cv.headline ?? profile?.headline },
+    sections: cv.sections.flatMap(({ hidden, ...section }) =>
+      hidden ? [] : { ...section, lines: getVisibleLines(section.lines) },
+    ),
   };
 }
 
@@ -45,6 +48,6 @@ export function createLetterSnapshot(sources: LetterSources): SnapshotOf<'letter
     date,
     recipient: letter.recipient,
     subject: letter.subject,
-    body: letter.body,
+    lines: letter.lines,
   };
 }

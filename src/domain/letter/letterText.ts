@@ -1,76 +1,99 @@
 import type { Application } from '../../types/application.types';
 import type { LetterFields } from '../../types/letter.types';
+import type { Line, LineSource } from '../../types/line.types';
 import type { Profile } from '../../types/profile.types';
+import { updateLine } from '../lines/lineCommands';
+import { createLine } from '../lines/lineIds';
+import { addSources, getMainSources } from '../lines/lineSources';
+import { getPrintedLines, parseBody } from '../lines/lineText';
+import { setLineText } from '../lines/textEdits';
+import type { Caret, LineEdit } from '../lines/typing';
 
-export const LETTER_LABELS = { recipient: 'Recipient', subject: 'Subject', body: 'Letter' };
+export const LETTER_LABELS = { recipient: 'Recipient', subject: 'Subject', lines: 'Letter' };
 
 const GREETING = 'Dear Hiring Manager,';
-const GREETING_LINE = /^\s*(?:dear|hello|hi|to whom)\b[^\n,:]{0,60}[,:] *(?=\n|$)/i;
+const GREETING_LINE = /^\s*(?:dear|hello|hi|to whom)\b[^,:]{0,60}[,:] *$/i;
 const SIGN_OFF =
-  /^(?:yours (?:faithfully|sincerely|truly)|(?:kind|best|warm) (?:regards|wishes)|sincerely|regards|best|many thanks),? *$/im;
+  /^(?:yours (?:faithfully|sincerely|truly)|(?:kind|best|warm) (?:regards|wishes)|sincerely|regards|best|many thanks),? *$/i;
 
 /** An address, a subject, a greeting and a sign-off. Every claim is left to the user. */
 export function blankLetter(application: Application, profile: Profile | undefined): LetterFields {
   return {
     recipient: application.employer,
     subject: `Application for ${application.title}`,
-    body: `${GREETING}\n\n\n\nYours faithfully,\n${profile?.name ?? ''}`,
+    lines: parseBody('letter', `${GREETING}\n\n\n\nYours faithfully,\n${profile?.name ?? ''}`),
   };
 }
 
-/** Returns the index range of `body` between the greeting line and the sign-off line. */
-function getContentRange(body: string): { start: number; end: number } {
-  const signOffIndex = body.search(SIGN_OFF);
+/** Returns the index range of `lines` between the greeting and the sign-off. `end` is exclusive. */
+function getContentRange(lines: readonly Line[]): { start: number; end: number } {
+  const firstIndex = lines.findIndex(({ text }) => text.trim() !== '');
+  const signOffIndex = lines.findIndex(({ text }) => SIGN_OFF.test(text));
   return {
-    start: GREETING_LINE.exec(body)?.[0].length ?? 0,
-    end: signOffIndex < 0 ? body.length : signOffIndex,
+    start: GREETING_LINE.test(lines[firstIndex]?.text ?? '') ? firstIndex + 1 : 0,
+    end: signOffIndex < 0 ? lines.length : signOffIndex,
   };
 }
 
-/** Counts the words of `body`, excluding the greeting and the sign-off. */
-export function countContentWords(body: string): number {
-  const { start, end } = getContentRange(body);
-  return body.slice(start, end).match(/\S+/g)?.length ?? 0;
+/** Counts the words of `lines`, excluding the greeting and the sign-off. */
+export function countContentWords(lines: readonly Line[]): number {
+  const { start, end } = getContentRange(lines);
+  return lines.slice(start, end).flatMap(({ text }) => text.match(/\S+/g) ?? []).length;
 }
 
-interface Insertion {
-  body: string;
-  /** The index just after the inserted text. */
-  cursor: number;
+/** Inserts `paragraph` at `index`, with one blank line between it and each neighbour. */
+function insertParagraph(lines: readonly Line[], paragraph: Line, index: number): LineEdit {
+  const [before, after] = [lines.slice(0, index), lines.slice(index)];
+  while (before.at(-1)?.text.trim() === '') before.pop();
+  if (before.length > 0) before.push(createLine({ text: '' }));
+  if (after.length > 0) after.unshift(createLine({ text: '' }));
+  return {
+    lines: [...before, paragraph, ...after],
+    caret: { lineId: paragraph.id, offset: paragraph.text.length },
+  };
 }
 
-function insertParagraph(body: string, sentence: string, index: number): Insertion {
-  const before = body.slice(0, index).trimEnd();
-  const after = body.slice(index);
-  const prefix = before ? `${before}\n\n${sentence}` : sentence;
-  return { body: after ? `${prefix}\n\n${after}` : prefix, cursor: prefix.length };
-}
-
-function insertAtWordBoundary(body: string, sentence: string, cursor: number): Insertion {
-  const isInWord = /\S/.test(body.charAt(cursor - 1));
-  const index = isInWord ? cursor + body.slice(cursor).search(/\s|$/) : cursor;
-  const prefix = body.slice(0, index) + (isInWord ? ' ' : '') + sentence;
-  const suffix = body.slice(index).replace(/^\S/, ' $&');
-  return { body: prefix + suffix, cursor: prefix.length };
+function insertAtWordBoundary(text: string, sentence: string, offset: number): [string, string] {
+  const isInWord = /\S/.test(text.charAt(offset - 1));
+  const index = isInWord ? offset + text.slice(offset).search(/\s|$/) : offset;
+  const prefix = text.slice(0, index) + (isInWord ? ' ' : '') + sentence;
+  return [prefix, text.slice(index).replace(/^\S/, ' $&')];
 }
 
 /**
- * Inserts `text` as a sentence at `cursor`, without replacing anything. If `cursor` is undefined, or
- * is in the greeting or the sign-off, the sentence becomes the last paragraph before the sign-off.
+ * Inserts the text of `source` as a sentence at `caret`, and links the paragraph to it. If `caret`
+ * is not between the greeting and the sign-off, it becomes the last paragraph before the sign-off.
  */
-export function insertSentence(body: string, text: string, cursor?: number): Insertion {
-  const sentence = /[.!?。]$/.test(text) ? text : `${text}.`;
-  const { start, end } = getContentRange(body);
-  if (cursor === undefined) return insertParagraph(body, sentence, end);
+export function insertSentence(
+  lines: readonly Line[],
+  source: LineSource,
+  caret?: Caret,
+): LineEdit {
+  const sentence = /[.!?。]$/.test(source.text) ? source.text : `${source.text}.`;
+  const { start, end } = getContentRange(lines);
+  const line = lines.slice(start, end).find(({ id }) => id === caret?.lineId);
+  if (!caret || !line)
+    return insertParagraph(lines, createLine({ text: sentence, sources: [source] }), end);
 
-  const isInGreeting = start > 0 && cursor <= start;
-  const isInSignOff = end < body.length && cursor >= end;
-  return isInGreeting || isInSignOff
-    ? insertParagraph(body, sentence, end)
-    : insertAtWordBoundary(body, sentence, Math.min(cursor, body.length));
+  const [prefix, suffix] = insertAtWordBoundary(
+    line.text,
+    sentence,
+    Math.min(caret.offset, line.text.length),
+  );
+  return {
+    lines: updateLine(lines, line.id, () =>
+      addSources(setLineText(line, prefix + suffix), [source]),
+    ),
+    caret: { lineId: line.id, offset: prefix.length },
+  };
 }
 
-/** Checks whether `body` contains `text`, ignoring case and a final full stop. */
-export function containsSentence(body: string, text: string): boolean {
-  return body.toLowerCase().includes(text.toLowerCase().replace(/\.$/, ''));
+/** Whether a paragraph rests on `source`, or has its text apart from case and a final full stop. */
+export function usesSource(lines: readonly Line[], { evidenceId, text }: LineSource): boolean {
+  const sentence = text.toLowerCase().replace(/\.$/, '');
+  return getPrintedLines(lines).some(
+    (line) =>
+      line.text.toLowerCase().includes(sentence) ||
+      getMainSources(line).some((source) => source.evidenceId === evidenceId),
+  );
 }

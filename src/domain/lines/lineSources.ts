@@ -1,6 +1,6 @@
 import type { Line, LineSource } from '../../types/line.types';
 
-export function getSources(lines: readonly Line[]): LineSource[] {
+export function getSources(lines: readonly Pick<Line, 'sources'>[]): LineSource[] {
   return lines.flatMap(({ sources = [] }) => sources);
 }
 
@@ -23,4 +23,9 @@ export function setSources(line: Line, sources: readonly LineSource[]): Line {
 
 export function addSources(line: Line, sources: readonly LineSource[]): Line {
   return sources.length > 0 ? setSources(line, [...(line.sources ?? []), ...sources]) : line;
+}
+
+/** The sources that `line` rests on as a whole, without those of which it only quotes a figure. */
+export function getMainSources(line: Pick<Line, 'sources'>): LineSource[] {
+  return line.sources?.filter(({ figure }) => figure === undefined) ?? [];
 }

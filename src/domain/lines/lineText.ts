@@ -14,11 +14,16 @@ export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
 const NAME_SEPARATOR = ', ';
 /** A comma inside brackets belongs to the name, as in "Office (Word, Excel)". */
-const NAME_BOUNDARY = /, (?![^(]*\))/;
+export const NAME_BOUNDARY = /, (?![^(]*\))/;
 const LABELLED_ROW = /^([^,;:()]{1,60}): (\S[^:]*)$/;
 
 export function getVisibleLines(lines: readonly Line[]): Line[] {
   return lines.filter(({ hidden }) => !hidden);
+}
+
+/** The visible lines that are not blank. */
+export function getPrintedLines(lines: readonly Line[]): Line[] {
+  return getVisibleLines(lines).filter(({ text }) => text.trim() !== '');
 }
 
 /** The rows that `lines` print as. Blank rows are single, and stand only between other rows. */

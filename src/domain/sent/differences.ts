@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { filledLines } from '../../utils/text';
 import { entryWithText, sectionLabel } from '../cv/describeSection';
 import { DESIGN_TABLE, PAPER_SIZES } from '../documents/designs';
+import { getBody } from '../lines/lineText';
 
 interface Difference {
   key: string;
@@ -26,7 +27,7 @@ function createPart(key: string, label: string, texts: (string | undefined)[]): 
 
 /** The text includes the heading only if the same section has a different one in `other`. */
 function createSectionPart(section: CvSection, other: DocumentSnapshot): Part {
-  const text = entryWithText(section.entry, section.body).trim();
+  const text = entryWithText(section.entry, getBody(section.lines)).trim();
   const isRenamed =
     other.kind === 'cv' &&
     other.sections.some(({ key, heading }) => key === section.key && heading !== section.heading);
@@ -41,7 +42,7 @@ function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): P
       : [
           createPart('recipient', 'Recipient', [snapshot.recipient]),
           createPart('subject', 'Subject', [snapshot.subject]),
-          createPart('body', 'Letter', [snapshot.body]),
+          createPart('body', 'Letter', [getBody(snapshot.lines)]),
         ];
   return parts.filter(({ text }) => text !== '');
 }

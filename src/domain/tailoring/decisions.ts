@@ -1,6 +1,9 @@
 import type { Cv } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
+import { isNameList } from '../cv/body';
 import { sizeProblem } from '../cv/limits';
+import { getBody } from '../lines/lineText';
+import { applyBody } from '../lines/replaceLines';
 import { patch, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { chosenText } from './review';
@@ -13,7 +16,9 @@ export type Choice = { decision: 'accepted' | 'kept' } | { decision: 'custom'; c
 function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Change {
   const sections = cv.sections.map((section) => {
     const body = bodyByKey.get(section.key);
-    return body === undefined ? section : { ...section, body };
+    return body === undefined
+      ? section
+      : { ...section, lines: applyBody(section.lines, body, isNameList(section.kind)) };
   });
   const sizeError = sizeProblem(sections);
   if (sizeError) throw new RangeError(sizeError);
@@ -22,7 +27,10 @@ function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Chang
 
 /** Whether the choice would replace wording that was put on the CV after the run. */
 export function overwritesEdit(card: ReviewCard, choice: Choice): boolean {
-  return card.editedSince && chosenText({ ...card.suggestion, ...choice }) !== card.section.body;
+  return (
+    card.editedSince &&
+    chosenText({ ...card.suggestion, ...choice }) !== getBody(card.section.lines)
+  );
 }
 
 /** Returns the writes that store `choice` for each of `cards` and apply it to the CV. */

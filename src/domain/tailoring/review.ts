@@ -1,5 +1,6 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Suggestion, TailorRun } from '../../types/tailoring.types';
+import { getBody, parseBody } from '../lines/lineText';
 
 export interface ReviewCard {
   suggestion: Suggestion;
@@ -31,7 +32,14 @@ export function reviewOf(
   const cards = cv.sections.flatMap((section): ReviewCard[] => {
     const suggestion = bySection.get(section.key);
     if (!suggestion) return [];
-    return [{ suggestion, section, editedSince: section.body !== chosenText(suggestion) }];
+    return [
+      {
+        suggestion,
+        section,
+        editedSince:
+          getBody(section.lines) !== getBody(parseBody(section.key, chosenText(suggestion))),
+      },
+    ];
   });
   const undecided = cards.filter(({ suggestion }) => suggestion.decision === 'undecided');
   return { run, suggestions, cards, undecided };

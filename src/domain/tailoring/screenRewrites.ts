@@ -3,6 +3,7 @@ import type { CvSection } from '../../types/cv.types';
 import type { LeftOut, Suggestion } from '../../types/tailoring.types';
 import { bodyLines } from '../cv/body';
 import type { Guard } from '../guard/checkSuggestion';
+import { getBody } from '../lines/lineText';
 import { reorderedOnly } from './lightTailoring';
 
 interface Rewrite {
@@ -26,7 +27,8 @@ export function screenRewrites(
   const leftOut: LeftOut[] = [];
 
   for (const { section, body } of rewrites) {
-    const { key: sectionKey, body: original } = section;
+    const sectionKey = section.key;
+    const original = getBody(section.lines);
     if (printsTheSame(body, '') || printsTheSame(body, original)) continue;
 
     const mayReword = mode === 'guided' || section.kind === 'summary';

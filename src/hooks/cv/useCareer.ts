@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { indexWordings, type Wordings } from '../../domain/cv/corrections';
+import { indexWordings, type Wordings } from '../../domain/cv/wording';
 import { allLoaded } from '../../domain/records/loadables';
 import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';

@@ -1,25 +1,18 @@
 import { useCallback, useState } from 'react';
-import { blankSection } from '../../domain/cv/buildSections';
+import { createBlankSection } from '../../domain/cv/buildSections';
+import { getStandardHeading } from '../../domain/cv/localization';
 import { mergeCv } from '../../domain/cv/mergeCv';
-import { placeSection } from '../../domain/cv/pullIn';
+import { insertSection } from '../../domain/cv/placement';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { Cv, CvSection, SectionKind } from '../../types/cv.types';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
-
-/** Name the `field` while typing, so that a run of keystrokes is one step to undo. */
-type EditSections = (change: (sections: CvSection[]) => CvSection[], field?: string) => void;
+import type { EditSections, SectionEditing } from '../lines/useLineEditor';
 
 export type EditSettings = (
-  settings: Partial<Pick<Cv, 'name' | 'settings'>>,
+  settings: Partial<Pick<Cv, 'name' | 'headline' | 'settings'>>,
   field?: string,
 ) => void;
-
-/** What every part of the editor gets. Neither changes with a keystroke. */
-export interface SectionEditing {
-  editSections: EditSections;
-  readOnly: boolean;
-}
 
 export interface CvEditing extends Autosave<Cv>, SectionEditing {
   editSettings: EditSettings;
@@ -40,17 +33,22 @@ export function useCvEditor(stored: Cv): CvEditing {
     [edit],
   );
 
+  const { language } = autosave.value.settings;
   const [addedKey, setAddedKey] = useState<string>();
   const addSection = useCallback(
     (kind: SectionKind, heading?: string): void => {
-      const section = blankSection(newId(), kind, heading);
+      const section = createBlankSection(
+        newId(),
+        kind,
+        heading ?? getStandardHeading(kind, language),
+      );
       setAddedKey(section.key);
-      editSections((sections) => placeSection(sections, section));
+      editSections((sections) => insertSection(sections, section));
     },
-    [editSections],
+    [editSections, language],
   );
   const isBlank = autosave.value.sections.some(
-    ({ key, body, entry }) => key === addedKey && !body && !entry?.title,
+    ({ key, lines, entry }) => key === addedKey && lines.length === 0 && !entry?.title,
   );
 
   return {

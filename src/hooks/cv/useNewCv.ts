@@ -8,6 +8,7 @@ import { upsertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
+import type { Language } from '../../types/documentSettings.types';
 import type { Revised } from '../../types/fields.types';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
@@ -23,15 +24,16 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
   const { id } = newRecord;
   const [earlierCvs] = useState(cvs);
 
-  const sectionsWithout = (leftOut: string[]): CvSection[] => {
-    const unwanted = new Set(leftOut);
+  const buildSectionsWithout = (leftOut: string[], language?: Language): CvSection[] => {
+    const excludedIds = new Set(leftOut);
     return buildSections(
       profile,
-      evidence.filter((item) => !unwanted.has(item.id)),
+      evidence.filter((item) => !excludedIds.has(item.id)),
+      language,
     );
   };
   const fitsOneCv = v.rawCheck<string[]>(({ dataset, addIssue }) => {
-    const message = dataset.typed && sizeProblem(sectionsWithout(dataset.value));
+    const message = dataset.typed && sizeProblem(buildSectionsWithout(dataset.value));
     if (message) addIssue({ message });
   });
 
@@ -51,7 +53,7 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
       const fields: Omit<Cv, keyof Revised> = {
         ...chosen,
         kind: 'base',
-        sections: sectionsWithout(leftOut),
+        sections: buildSectionsWithout(leftOut, chosen.settings.language),
       };
       return [
         upsertRecord(

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { oldWordingIn } from '../../domain/cv/usage';
+import { findOutdatedText } from '../../domain/corrections/findCorrections';
+import { getWording } from '../../domain/cv/wording';
 import { collections } from '../../domain/records/collections';
 import { readCollection } from '../../sync/records';
 import type { Application } from '../../types/application.types';
@@ -47,7 +48,8 @@ export function useOldWordingSent(
   return useMemo(() => {
     if (sent.state !== 'ready') return sent;
     const value = sent.value.flatMap(({ application, copy }) => {
-      const wording = copy.snapshot.kind === 'cv' && oldWordingIn(copy.snapshot.sections, item);
+      const wording =
+        copy.snapshot.kind === 'cv' && findOutdatedText(copy.snapshot.sections, getWording(item));
       return wording ? { application, copy, wording } : [];
     });
     return { state: 'ready', value };

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { getUsageStatus } from '../../domain/cv/usage';
+import { buildUsageIndex, getUsageStatus } from '../../domain/corrections/usageIndex';
+import { getWording } from '../../domain/cv/wording';
 import { KIND_LABELS } from '../../domain/evidence/describe';
 import { entryChanges } from '../../domain/evidence/evidenceChanges';
 import {
@@ -46,7 +47,8 @@ function savedMessage({ items }: EvidenceEntry): string {
 /** Shows `message`, with a link to the `cvs` that have an update to review for `savedItem`. */
 function notifyItemUpdated(message: string, savedItem: Evidence, cvs: readonly Cv[]): void {
   const outdatedCvs = cvs.filter(
-    ({ sections }) => getUsageStatus(sections, savedItem) === 'waiting',
+    ({ sections }) =>
+      getUsageStatus(buildUsageIndex(sections), getWording(savedItem)) === 'waiting',
   );
   const [firstCv] = outdatedCvs;
   if (!firstCv) return notify(message);

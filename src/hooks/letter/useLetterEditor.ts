@@ -1,18 +1,24 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
-import { mergeTextFields, type Merge } from '../../domain/autosave/merge';
+import { mergePart, mergeTextFields, partOf, type Merge } from '../../domain/autosave/merge';
+import type { Wordings } from '../../domain/cv/wording';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
+import { getBody } from '../../domain/lines/lineText';
 import { createRecord } from '../../domain/records/changes';
 import { MAIN, collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
+import type { CvSection } from '../../types/cv.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
+import type { LineSource } from '../../types/line.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
+import { useLineEditor, type LineEditor } from '../lines/useLineEditor';
+import { useSingleSection } from '../lines/useSingleSection';
 
 export interface LetterRecords {
   application: Application;
@@ -26,21 +32,27 @@ export interface LetterEditorState {
   autosave: Autosave<Letter>;
   snapshot: DocumentSnapshot;
   getFieldError: (field: keyof LetterFields) => string | undefined;
-  setField: (field: keyof LetterFields, text: string) => void;
-  setCursor: (index: number) => void;
-  /** Inserts `text` into the body at the last index passed to `setCursor`. */
-  insertText: (text: string) => void;
+  setField: (field: 'recipient' | 'subject', text: string) => void;
+  /** The letter's lines, as the line editor takes them. */
+  sections: [CvSection];
+  lineEditor: LineEditor;
+  /** Inserts the text of `source` where the caret last was. */
+  insertSource: (source: LineSource) => void;
 }
 
-const mergeLetter: Merge<Letter> = (versions, resolveConflict) =>
-  mergeTextFields(versions, LETTER_LABELS, resolveConflict);
+const mergeLetter: Merge<Letter> = (versions, resolveConflict) => {
+  const { lines: label, ...textLabels } = LETTER_LABELS;
+  const lineVersions = partOf(versions, ({ lines }) => lines);
+  return {
+    ...mergeTextFields(versions, textLabels, resolveConflict),
+    lines: mergePart(lineVersions, { id: 'lines', label, show: getBody }, resolveConflict),
+  };
+};
 
-export function useLetterEditor({
-  application,
-  letter,
-  cv,
-  profile,
-}: LetterRecords): LetterEditorState {
+export function useLetterEditor(
+  { application, letter, cv, profile }: LetterRecords,
+  wordings: Wordings,
+): LetterEditorState {
   // Revision 0 is never stored: the first edit writes revision 1.
   const storedLetter = useMemo(
     () => letter ?? { ...createRecord(MAIN, blankLetter(application, profile)), revision: 0 },
@@ -49,7 +61,6 @@ export function useLetterEditor({
   const autosave = useAutosave(collections.letter(application.id), storedLetter, mergeLetter);
   const { value, edit } = autosave;
   const date = useToday();
-  const cursor = useRef<number>(undefined);
 
   const snapshot = useMemo(
     () =>
@@ -64,14 +75,24 @@ export function useLetterEditor({
     [value, application, cv, profile, date],
   );
 
-  const insertText = useCallback(
-    (text: string) =>
+  const { sections, editSections } = useSingleSection(LETTER_LABELS.lines, autosave);
+  const { language } = snapshot.settings;
+  const lineEditor = useLineEditor({
+    editSections,
+    readOnly: autosave.readOnly,
+    wordings,
+    language,
+  });
+
+  const { focus } = lineEditor;
+  const insertSource = useCallback(
+    (source: LineSource) =>
       edit((current) => {
-        const insertion = insertSentence(current.body, text, cursor.current);
-        cursor.current = insertion.cursor;
-        return { ...current, body: insertion.body };
+        const { lines, caret } = insertSentence(current.lines, source, focus.getCaret());
+        focus.rememberCaret(caret);
+        return { ...current, lines };
       }),
-    [edit],
+    [edit, focus],
   );
 
   return {
@@ -79,9 +100,8 @@ export function useLetterEditor({
     snapshot,
     getFieldError: (field) => v.safeParse(letterEntries[field], value[field]).issues?.[0].message,
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
-    setCursor: (index) => {
-      cursor.current = index;
-    },
-    insertText,
+    sections,
+    lineEditor,
+    insertSource,
   };
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getBody } from '../../domain/lines/lineText';
 import { buildDecisionChanges } from '../../domain/tailoring/decisions';
 import type { Review, ReviewCard } from '../../domain/tailoring/review';
 import { CV_LIMITS, type Cv } from '../../types/cv.types';
@@ -22,7 +23,11 @@ export function useOwnWording(
   return useEditor({
     draftKey: ownWordingDraftKey(review.run.id, suggestion.id),
     schema: ownWordingSchema,
-    stored: { customText: editedSince ? section.body : (suggestion.customText ?? section.body) },
+    stored: {
+      customText: editedSince
+        ? getBody(section.lines)
+        : (suggestion.customText ?? getBody(section.lines)),
+    },
     toChanges: ({ customText }) =>
       buildDecisionChanges(cv, review, [card], { decision: 'custom', customText }),
     onSaved,

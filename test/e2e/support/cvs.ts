@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getBody } from '@/domain/lines/lineText';
 import { collections } from '@/domain/records/collections';
 import { expect, type Member } from './fixtures';
 
@@ -17,5 +18,5 @@ export async function readCv(member: Member, cvId = 'base') {
 /** Returns the stored CV's section bodies by section key. */
 export async function readBodies(member: Member, cvId?: string) {
   const { sections } = await readCv(member, cvId);
-  return Object.fromEntries(sections.map(({ key, body }) => [key, body]));
+  return Object.fromEntries(sections.map(({ key, lines }) => [key, getBody(lines)]));
 }

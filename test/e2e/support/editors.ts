@@ -56,7 +56,7 @@ export const AUTOSAVING_EDITORS: EditorCase[] = [
   {
     name: 'letter editor',
     path: '/applications/fabrikam/letter',
-    openField: async (page) => field(page, 'Letter'),
+    openField: async (page) => field(page, 'Letter, line 3'),
     collection: collections.letter('fabrikam'),
   },
 ];

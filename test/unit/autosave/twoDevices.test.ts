@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { mergeTextFields } from '@/domain/autosave/merge';
 import { moveGroup, removeSections } from '@/domain/cv/outline';
-import { pullIn } from '@/domain/cv/pullIn';
+import { addEvidence } from '@/domain/cv/unusedEvidence';
 import { revised } from '@/domain/records/changes';
 import { job, keysOf } from '../../fixtures/smallCareer';
 import { openDevice, startServer } from './devices';
@@ -40,9 +40,11 @@ describe('two devices', () => {
   it('keep a move from one and an addition and a removal from the other', async () => {
     phone.editSections((sections) => moveGroup(sections, 'summary', 1));
     laptop.editSections((sections) =>
-      pullIn(removeSections(sections, ['achievements']), [
-        job('first', 'Clerk', 'Acme', '2010', '2011'),
-      ]),
+      addEvidence(
+        removeSections(sections, ['achievements']),
+        [job('first', 'Clerk', 'Acme', '2010', '2011')],
+        'en-GB',
+      ),
     );
     await vi.runAllTimersAsync();
     expect(keysOf(server.record.sections).slice(0, 5)).toEqual([

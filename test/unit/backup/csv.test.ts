@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { formatApplicationsCsv } from '@/domain/backup/applicationsCsv';
 import { guardFormula, unguardFormula } from '@/domain/backup/formulaGuard';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
+import { getBody, parseBody } from '@/domain/lines/lineText';
 import { dayOf } from '@/utils/days';
 import { preview, recordsIn } from '../tracker/importing';
 import { FILE } from './sampleData';
@@ -43,7 +44,13 @@ test('any text comes back, and no cell starts as a formula does', async () => {
           contacts: [{ id: 'a', name: text, role: text }],
         },
         posting: [{ postingText: text }],
-        letter: [{ recipient: text, subject: '', body: text }],
+        letter: [
+          {
+            recipient: text,
+            subject: '',
+            lines: parseBody('letter', getBody(parseBody('letter', text))),
+          },
+        ],
         notes: [{ ...FILE.notes[0], text }],
         events: FILE.events.map((event) => ({ ...event, note: text })),
       };

@@ -63,7 +63,9 @@ test('a different profile is replaced only when it is ticked', () => {
 test('a job that was typed in again takes the achievements and CV sections of its twin', () => {
   const { changes } = restore({ ...NOTHING, evidence: [{ ...DATA.evidence[0], id: 'twin' }] });
   expect(recordsIn(changes, 'evidence')).toMatchObject([{ id: 'win', experienceId: 'twin' }]);
-  expect(recordsIn(changes, 'cvs')[0].sections[0].sources).toMatchObject([{ evidenceId: 'twin' }]);
+  expect(recordsIn(changes, 'cvs')[0].sections[0].lines[0].sources).toMatchObject([
+    { evidenceId: 'twin' },
+  ]);
 });
 
 test.each([

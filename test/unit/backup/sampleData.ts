@@ -12,8 +12,14 @@ const SECTION = {
   key: 'job',
   kind: 'job',
   heading: 'Experience',
-  body: '• Cut waits',
-  sources: [{ evidenceId: 'job', text: 'Ran reports' }],
+  lines: [
+    {
+      id: 'line',
+      kind: 'bullet',
+      text: 'Cut waits',
+      sources: [{ evidenceId: 'job', text: 'Ran reports' }],
+    },
+  ],
 };
 const PAGE = { name: 'Łucja CV', settings: { ...DEFAULT_SETTINGS, design: 'modern' } };
 
@@ -61,7 +67,13 @@ export const FILE = {
   ],
   assessments: [{ id: 'fit', createdAt: AT, rows: [] }],
   aiHints: [{ id: 'hint', requirement: 'SQL', evidenceIds: [], hint: 'Name the database.' }],
-  letter: [edited(MAIN, { recipient: 'Dana', subject: 'Analyst', body: 'Dear Dana, ' })],
+  letter: [
+    edited(MAIN, {
+      recipient: 'Dana',
+      subject: 'Analyst',
+      lines: [{ id: 'line', text: 'Dear Dana,' }],
+    }),
+  ],
   sent: [
     {
       id: 'copy',

@@ -6,6 +6,7 @@ import { defaultCvName, unusedName } from '@/domain/cv/names';
 import { DEFAULT_SETTINGS, getRegionSettings } from '@/domain/documents/settings';
 import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { achievementWording } from '@/domain/cv/wording';
+import { getBody } from '@/domain/lines/lineText';
 import { cvSchema } from '@/types/cv.types';
 import {
   achievement,
@@ -24,7 +25,9 @@ const application = item('role', { title: 'Data Analyst', employer: 'Fabrikam' }
 
 describe('a CV built from evidence', () => {
   it('holds every item once, in the order that recruiters expect', () => {
-    expect(sections.map(({ heading, entry, body }) => [heading, entry?.title, body])).toEqual([
+    expect(
+      sections.map(({ heading, entry, lines }) => [heading, entry?.title, getBody(lines)]),
+    ).toEqual([
       ['Summary', undefined, 'Analyst of six years.'],
       [
         'Experience',

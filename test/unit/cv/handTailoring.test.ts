@@ -5,7 +5,7 @@ import {
   relevantBulletsFirst,
 } from '@/domain/cv/handTailoring';
 import { updateSections } from '@/domain/cv/outline';
-import { pullIn } from '@/domain/cv/pullIn';
+import { addEvidence } from '@/domain/cv/unusedEvidence';
 import { assessFit } from '@/domain/fit/assessFit';
 import { achievement, bodyOf, evidence, sections, withBody } from '../../fixtures/smallCareer';
 
@@ -42,7 +42,7 @@ describe('the checklist beside a tailored CV', () => {
 
   it('shows a hidden list again without doubling the item', () => {
     const hidden = updateSections(sections, ['tools'], { hidden: true });
-    expect(pullIn(hidden, buildRow('Excel', hidden).offers)).toEqual(sections);
+    expect(addEvidence(hidden, buildRow('Excel', hidden).offers, 'en-GB')).toEqual(sections);
   });
 
   it('offers an achievement that has another form of the word', () => {
@@ -70,7 +70,11 @@ describe('the checklist beside a tailored CV', () => {
     expect(offerIds('Advanced SQL')).toEqual(['queries']);
     expect(offerIds('Regional stock forecasts')).toEqual([]);
 
-    const added = pullIn(sections, buildRow('Dashboards in Tableau', sections, items).offers);
+    const added = addEvidence(
+      sections,
+      buildRow('Dashboards in Tableau', sections, items).offers,
+      'en-GB',
+    );
     expect(buildRow('Dashboards in Tableau', added, items)).toMatchObject({
       coverage: 'covered',
       offers: [],
@@ -87,7 +91,7 @@ describe('the most relevant bullets first', () => {
 
   it('only reorders, and keeps the order of equals', () => {
     expect(sorted('Intro\n• Tea\n• Cake\n- Python jobs\n• SQL reports')).toBe(
-      'Intro\n• SQL reports\n- Python jobs\n• Tea\n• Cake',
+      'Intro\n• SQL reports\n• Python jobs\n• Tea\n• Cake',
     );
   });
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getBody, parseBody } from '@/domain/lines/lineText';
 import { formatMonthRange } from '@/utils/months';
 import { wordsOf } from '../../support/readBack';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
@@ -10,8 +11,7 @@ export const section = (heading: string, body: string, more = {}) => ({
   key: 'section',
   kind: 'custom',
   heading,
-  body,
-  sources: [],
+  lines: parseBody(heading, body),
   ...more,
 });
 
@@ -45,7 +45,7 @@ export const letterOf = (body: string, { settings = {}, ...more } = {}) => ({
   date: '2027-03-01',
   recipient: 'Sam Cole\nNorthwind',
   subject: 'Data Analyst',
-  body,
+  lines: parseBody('letter', body),
   ...more,
 });
 
@@ -54,12 +54,12 @@ export const twoLineBullet = (mark: string) =>
 
 /** The words that a reader should find, worked out without the layout step. */
 export function wordsTyped({ letterhead, sections }) {
-  const parts = sections.flatMap(({ heading, entry, body }, index) => [
+  const parts = sections.flatMap(({ heading, entry, lines }, index) => [
     heading !== sections[index - 1]?.heading && heading,
     entry?.title,
     entry?.organisation,
     entry && formatMonthRange(entry.startDate, entry.endDate, entry.current),
-    body,
+    getBody(lines),
   ]);
   return wordsOf([letterhead.name, ...parts].filter(Boolean).join(' '));
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
+import { parseBody } from '@/domain/lines/lineText';
 import { findDifferences } from '@/domain/sent/differences';
 import { latestSent } from '@/domain/sent/latestSent';
 import { copyRemovalChanges, markSentChanges } from '@/domain/sent/markSent';
@@ -11,7 +12,7 @@ import { cvOf, job, letterOf, section } from '../documents/snapshots';
 const summary = section('Summary', 'Careful analyst', { key: 'summary' });
 const work = { ...job('Analyst', ['Cut costs by 10%']), key: 'work' };
 const first = cvOf([summary, work]);
-const second = cvOf([summary, { ...work, body: '• Cut costs by 12%' }]);
+const second = cvOf([summary, { ...work, lines: parseBody('', '• Cut costs by 12%') }]);
 const copy = (day: number, snapshot) => ({
   id: `day${day}`,
   exportedAt: `2027-03-0${day}T09:00:00.000Z`,
@@ -41,7 +42,7 @@ describe('an export', () => {
 
   it('adds no copy when the file is the same as the latest of its kind', () => {
     const respaced = cvOf([
-      { ...summary, body: 'Careful  analyst \n' },
+      { ...summary, lines: parseBody('', 'Careful  analyst \n') },
       work,
       section('Empty', ''),
     ]);
@@ -90,7 +91,13 @@ describe('how today’s document differs', () => {
 
   it('finds nothing when only spaces or empty sections changed', () => {
     expect(
-      labels(cvOf([{ ...summary, body: ' Careful analyst\n' }, work, section('Empty', '')])),
+      labels(
+        cvOf([
+          { ...summary, lines: parseBody('', ' Careful analyst\n') },
+          work,
+          section('Empty', ''),
+        ]),
+      ),
     ).toEqual([]);
   });
 
@@ -126,7 +133,7 @@ describe('how today’s document differs', () => {
 
   it('omits an unchanged heading from the compared text', () => {
     expect(
-      findDifferences(first, cvOf([{ ...summary, body: 'Bold analyst' }, work])),
+      findDifferences(first, cvOf([{ ...summary, lines: parseBody('', 'Bold analyst') }, work])),
     ).toMatchObject([{ before: 'Careful analyst', after: 'Bold analyst' }]);
   });
 

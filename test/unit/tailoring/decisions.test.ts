@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { getBody, parseBody } from '@/domain/lines/lineText';
 import { createRecord } from '@/domain/records/changes';
 import { buildDecisionChanges, discardChanges, overwritesEdit } from '@/domain/tailoring/decisions';
 import { selectAcceptableReorderings } from '@/domain/tailoring/reorderings';
@@ -27,12 +28,11 @@ const cvWith = (bodies) =>
       key,
       kind: 'custom',
       heading: key,
-      body,
-      sources: [],
+      lines: parseBody(key, body),
     })),
   });
 const bodiesAfter = (changes) =>
-  changes.find(({ path }) => path === 'cvs').record.sections.map(({ body }) => body);
+  changes.find(({ path }) => path === 'cvs').record.sections.map(({ lines }) => getBody(lines));
 
 describe('a review', () => {
   it('has cards in the CV’s order, and none for a removed or untouched section', () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createGuard } from '@/domain/guard/checkSuggestion';
+import { parseBody } from '@/domain/lines/lineText';
 import { createRecord } from '@/domain/records/changes';
 import { screenRewrites } from '@/domain/tailoring/screenRewrites';
 
@@ -25,7 +26,7 @@ const guard = createGuard({
 
 const screen = (mode, original, body, kind = 'job') =>
   screenRewrites(
-    [{ section: { key: 'k', kind, heading: '', body: original, sources: [] }, body }],
+    [{ section: { key: 'k', kind, heading: '', lines: parseBody('k', original) }, body }],
     mode,
     guard,
   );
@@ -86,7 +87,7 @@ describe('light tailoring', () => {
       'Ran reporting.\n\n- One thing\n- Another',
       'Ran reporting.\n• Another\n• One thing',
     );
-    expect(suggestions[0].suggested).toBe('Ran reporting.\n\n- Another\n- One thing');
+    expect(suggestions[0].suggested).toBe('Ran reporting.\n\n• Another\n• One thing');
   });
 
   it.each([

@@ -1,4 +1,5 @@
 import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
+import { getBody } from '@/domain/lines/lineText';
 import type { CvSection } from '@/types/cv.types';
 import type { Evidence } from '@/types/evidence.types';
 import type { EvidenceInput, SectionInput } from '../model/aiModel';
@@ -23,10 +24,15 @@ export function createEvidenceInputs(evidence: readonly Evidence[]): EvidenceInp
 }
 
 export function createSectionInput(
-  { kind, heading, entry, body }: CvSection,
+  { kind, heading, entry, lines }: CvSection,
   ref: string,
 ): SectionInput {
-  return { ref, kind, title: entry ? placed(entry.title, entry.organisation) : heading, body };
+  return {
+    ref,
+    kind,
+    title: entry ? placed(entry.title, entry.organisation) : heading,
+    body: getBody(lines),
+  };
 }
 
 /** Short names for the model to answer by, which it copies more reliably than an id. */

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { withIds } from '@/domain/cv/evidenceChoices';
 import { sizeProblem } from '@/domain/cv/limits';
-import { createUnusedFilter, pullIn } from '@/domain/cv/pullIn';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { addEvidence, isItemVisible } from '@/domain/cv/unusedEvidence';
+import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import { notify } from '@/hooks/feedback';
 import type { CvSection } from '@/types/cv.types';
 import type { Evidence } from '@/types/evidence.types';
@@ -13,7 +13,7 @@ import { Muted } from '../../display/Muted';
 import { Notice } from '../../display/Notice';
 import { EvidencePicker } from '../EvidencePicker';
 
-interface Props extends SectionEditing {
+interface Props extends DocumentEditing {
   sections: CvSection[];
   evidence: readonly Evidence[];
   onClose: () => void;
@@ -23,11 +23,12 @@ export function AddEvidenceDialog({
   sections,
   evidence,
   editSections,
+  language,
   readOnly,
   onClose,
 }: Props): ReactElement {
   const unusedItems = useMemo(
-    () => evidence.filter(createUnusedFilter(sections)),
+    () => evidence.filter((item) => !isItemVisible(sections, item)),
     [sections, evidence],
   );
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -35,10 +36,10 @@ export function AddEvidenceDialog({
   const selectedItems = unusedItems.filter(({ id }) => selectedIds.includes(id));
 
   const addSelectedItems = (): void => {
-    const sizeError = sizeProblem(pullIn(sections, selectedItems));
+    const sizeError = sizeProblem(addEvidence(sections, selectedItems, language));
     setError(sizeError);
     if (sizeError) return;
-    editSections((current) => pullIn(current, selectedItems));
+    editSections((current) => addEvidence(current, selectedItems, language));
     notify(`Added ${countOf(selectedItems.length, 'item')}.`);
     onClose();
   };

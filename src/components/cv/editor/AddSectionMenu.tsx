@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { HEADINGS } from '@/domain/cv/buildSections';
+import { getStandardHeading } from '@/domain/cv/localization';
 import type { CvSection, SectionKind } from '@/types/cv.types';
 import { Menu } from '../../overlays/Menu';
 import { HeadingDialog } from './HeadingDialog';
@@ -12,7 +12,14 @@ interface Props {
 }
 
 /** A CV has at most one of each of these. */
-const SINGLE_KINDS = ['summary', 'achievements', 'courses', 'skills', 'tools'] as const;
+const SINGLE_KINDS = [
+  'summary',
+  'achievements',
+  'courses',
+  'skills',
+  'tools',
+  'languages',
+] as const;
 
 export function AddSectionMenu({ sections, disabled, onAdd }: Props): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -34,9 +41,15 @@ export function AddSectionMenu({ sections, disabled, onAdd }: Props): ReactEleme
         )}
         items={[
           { label: 'Job', icon: 'briefcase-outline', onPress: () => onAdd('job') },
+          {
+            label: 'Volunteering',
+            icon: 'briefcase-outline',
+            onPress: () => onAdd('volunteering'),
+          },
+          { label: 'Project', icon: 'briefcase-outline', onPress: () => onAdd('projects') },
           { label: 'Education', icon: 'school-outline', onPress: () => onAdd('education') },
           ...missingKinds.map((kind) => ({
-            label: HEADINGS[kind],
+            label: getStandardHeading(kind, 'en-GB'),
             icon: 'text-box-outline',
             onPress: () => onAdd(kind),
           })),

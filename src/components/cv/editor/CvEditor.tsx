@@ -4,6 +4,7 @@ import { collections } from '@/domain/records/collections';
 import type { Career } from '@/hooks/cv/useCareer';
 import { useCvEditor } from '@/hooks/cv/useCvEditor';
 import { useRoleChecklist } from '@/hooks/cv/useRoleChecklist';
+import { useLineEditor } from '@/hooks/lines/useLineEditor';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useRecord } from '@/hooks/useRecords';
 import type { Cv } from '@/types/cv.types';
@@ -24,9 +25,19 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   const { value: cv, editSections, editSettings, readOnly } = editor;
   const application = useRecord(collections.applications, stored.applicationId).value;
 
+  const lineEditor = useLineEditor({
+    editSections,
+    readOnly,
+    wordings: career.wordings,
+    language: cv.settings.language,
+  });
   const snapshot = useMemo(() => createCvSnapshot(cv, career.profile), [cv, career.profile]);
   const debouncedSections = useDebouncedValue(cv.sections);
-  const rows = useRoleChecklist(application?.requirements, debouncedSections, career.evidence);
+  const { rows, getRequirements } = useRoleChecklist(
+    application?.requirements,
+    debouncedSections,
+    career.evidence,
+  );
 
   const preview = (
     <>
@@ -45,8 +56,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
           application={application}
           sections={debouncedSections}
           rows={rows}
-          editSections={editSections}
-          readOnly={readOnly}
+          {...lineEditor}
         />
       ),
     });
@@ -65,7 +75,13 @@ export function CvEditor({ stored, career }: Props): ReactElement {
           key: 'text',
           label: 'Text',
           content: (
-            <TextPane editor={editor} career={career} debouncedSections={debouncedSections} />
+            <TextPane
+              cvEditor={editor}
+              lineEditor={lineEditor}
+              getRequirements={getRequirements}
+              career={career}
+              debouncedSections={debouncedSections}
+            />
           ),
         }}
         beside={sidePanes}

@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '@/domain/cv/describeSection';
 import { updateSections } from '@/domain/cv/outline';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
@@ -11,9 +11,9 @@ import { formatMonthRange } from '@/utils/months';
 import { Heading } from '../../display/Heading';
 import { IconButton } from '../../controls/IconButton';
 import { Muted } from '../../display/Muted';
-import { BodyField } from './BodyField';
 import { EntryFields } from './EntryFields';
 import { HiddenTag } from './HiddenTag';
+import { SectionLines } from './SectionLines';
 import { SectionMenu, type Position } from './SectionMenu';
 
 interface Props extends SectionEditing, Position {
@@ -33,7 +33,7 @@ export const EntryEditor = memo(function EntryEditor({
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isNew);
   const borderColor = usePalette().outlineVariant;
-  const isJob = section.kind === 'job';
+  const isJob = section.kind !== 'education';
   const label = sectionLabel(section);
   const organisation = [entry.organisation, entry.location].filter(Boolean).join(', ');
   const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
@@ -75,7 +75,7 @@ export const EntryEditor = memo(function EntryEditor({
           onChange={updateEntry}
         />
       )}
-      {section.hidden ? <HiddenTag /> : <BodyField section={section} {...editing} />}
+      {section.hidden ? <HiddenTag /> : <SectionLines section={section} />}
     </View>
   );
 });

@@ -11,14 +11,16 @@ import { Row } from '../../controls/Row';
 
 interface Props {
   name: string;
+  headline: string | undefined;
   profile: Profile | undefined;
   editSettings: EditSettings;
   readOnly: boolean;
 }
 
-/** The CV's name, and a link to the profile that supplies its letterhead. */
+/** The CV's name and headline, and a link to the profile that supplies its letterhead. */
 export const NamePanel = memo(function NamePanel({
   name,
+  headline,
   profile,
   editSettings,
   readOnly,
@@ -26,6 +28,7 @@ export const NamePanel = memo(function NamePanel({
   // `name` is stored trimmed, so the input keeps its own text to preserve a trailing space.
   const [inputText, setInputText] = useState(name);
   const contactDetails = profile ? formatContactDetails(profile) : '';
+  const profileHeadline = profile?.headline ?? '';
   return (
     <Panel>
       <Input
@@ -42,6 +45,21 @@ export const NamePanel = memo(function NamePanel({
           setInputText(singleLine);
           editSettings({ name: singleLine.trim() }, 'name');
         }}
+      />
+      <Input
+        label="Headline"
+        hint={
+          headline === undefined
+            ? 'From your profile. Change it here for this CV only.'
+            : 'For this CV only.'
+        }
+        value={headline ?? profileHeadline}
+        error={problemWith(cvSchema.entries.headline, headline)}
+        readOnly={readOnly}
+        enterKeyHint="done"
+        onChangeText={(text) =>
+          editSettings({ headline: text === profileHeadline ? undefined : text }, 'headline')
+        }
       />
       <Row
         title={profile?.name ?? 'Add your name'}

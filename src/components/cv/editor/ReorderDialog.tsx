@@ -2,17 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { headingLabel, sectionLabel } from '@/domain/cv/describeSection';
-import {
-  groupKey,
-  groupSections,
-  moveGroup,
-  moveSection,
-  type Direction,
-} from '@/domain/cv/outline';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import { groupKey, groupSections, moveGroup, moveSection } from '@/domain/cv/outline';
+import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { radius, space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import type { CvSection } from '@/types/cv.types';
+import type { Direction } from '@/utils/arrays';
 import { Button } from '../../controls/Button';
 import { Dialog } from '../../overlays/Dialog';
 import { IconButton } from '../../controls/IconButton';

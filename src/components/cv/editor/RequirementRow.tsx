@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ChecklistRow } from '@/domain/cv/handTailoring';
-import { sourceOf } from '@/domain/cv/wording';
+import { getLineSources } from '@/domain/cv/wording';
 import { KIND_LABELS } from '@/domain/evidence/describe';
 import { arrange } from '@/styles/arrange';
 import { radius, space } from '@/styles/metrics';
@@ -48,11 +48,11 @@ export const RequirementRow = memo(function RequirementRow({
           >
             <View style={arrange.fill}>
               <Muted variant="labelSmall">{KIND_LABELS[item.kind].one} not on this CV</Muted>
-              <Text variant="bodyMedium">{sourceOf(item).text}</Text>
+              <Text variant="bodyMedium">{getLineSources(item)[0]?.text}</Text>
             </View>
             <IconButton
               icon="plus-circle-outline"
-              label={`Add to CV: ${sourceOf(item).text}`}
+              label={`Add to CV: ${getLineSources(item)[0]?.text}`}
               color={palette.primary}
               disabled={readOnly}
               onPress={() => onAdd(item)}

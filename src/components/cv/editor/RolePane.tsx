@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { memo, useCallback, type ReactElement } from 'react';
 import { relevantBulletsFirst, type ChecklistRow } from '@/domain/cv/handTailoring';
-import { pullIn } from '@/domain/cv/pullIn';
+import { addEvidence } from '@/domain/cv/unusedEvidence';
 import { KIND_LABELS } from '@/domain/evidence/describe';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import { notify } from '@/hooks/feedback';
 import type { Application } from '@/types/application.types';
 import type { CvSection } from '@/types/cv.types';
@@ -17,7 +17,7 @@ import { Panel } from '../../layout/Panel';
 import { PaneScroller } from '../../scrolling/PaneScroller';
 import { RequirementRow } from './RequirementRow';
 
-interface Props extends SectionEditing {
+interface Props extends DocumentEditing {
   application: Application;
   sections: CvSection[];
   rows: ChecklistRow[];
@@ -29,15 +29,16 @@ export const RolePane = memo(function RolePane({
   sections,
   rows,
   editSections,
+  language,
   readOnly,
 }: Props): ReactElement {
   const { id, title, employer, requirements } = application;
-  const addEvidence = useCallback(
+  const addItem = useCallback(
     (item: Evidence) => {
-      editSections((current) => pullIn(current, [item]));
+      editSections((current) => addEvidence(current, [item], language));
       notify(`${KIND_LABELS[item.kind].one} added to this CV.`);
     },
-    [editSections],
+    [editSections, language],
   );
 
   if (rows.length === 0) {
@@ -90,7 +91,7 @@ export const RolePane = memo(function RolePane({
           Relevant bullets first
         </Button>
         {rows.map((row, index) => (
-          <RequirementRow key={index} {...row} readOnly={readOnly} onAdd={addEvidence} />
+          <RequirementRow key={index} {...row} readOnly={readOnly} onAdd={addItem} />
         ))}
       </Panel>
     </PaneScroller>

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { headingLabel } from '@/domain/cv/describeSection';
 import type { SectionGroup } from '@/domain/cv/outline';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { sameJson } from '@/utils/sameJson';
 import { Panel } from '../../layout/Panel';
-import { BodyField } from './BodyField';
 import { EntryEditor } from './EntryEditor';
 import { HiddenTag } from './HiddenTag';
+import { SectionLines } from './SectionLines';
 import { SectionMenu, type Position } from './SectionMenu';
 
 interface Props extends SectionEditing, Position {
@@ -56,7 +56,7 @@ export const SectionCard = memo(function SectionCard({
         return hidden ? (
           <HiddenTag key={key} />
         ) : (
-          <BodyField key={key} section={section} autoFocus={key === newKey} {...editing} />
+          <SectionLines key={key} section={section} autoFocus={key === newKey} />
         );
       })}
     </Panel>

@@ -7,7 +7,7 @@ import {
   updateSections,
   type SectionGroup,
 } from '@/domain/cv/outline';
-import type { SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { notify } from '@/hooks/feedback';
 import { Menu } from '../../overlays/Menu';
 import type { MenuItem } from '../../overlays/MenuPopup';

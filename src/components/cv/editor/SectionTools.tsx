@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { CvEditing, SectionEditing } from '@/hooks/cv/useCvEditor';
+import type { CvEditing } from '@/hooks/cv/useCvEditor';
+import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import type { CvSection } from '@/types/cv.types';
 import type { Evidence } from '@/types/evidence.types';
 import { AddSectionMenu } from './AddSectionMenu';
@@ -7,13 +8,14 @@ import { AddEvidenceDialog } from './AddEvidenceDialog';
 import { ReorderDialog } from './ReorderDialog';
 import { ToolbarButton } from './ToolbarButton';
 
-interface Props extends SectionEditing, Pick<CvEditing, 'addSection'> {
+interface Props extends Pick<CvEditing, 'addSection'> {
+  editing: DocumentEditing;
   sections: CvSection[];
   evidence: readonly Evidence[];
 }
 
 /** The toolbar buttons that add and reorder sections, with their dialogs. */
-export function SectionTools({ sections, evidence, addSection, ...editing }: Props): ReactElement {
+export function SectionTools({ sections, evidence, addSection, editing }: Props): ReactElement {
   const [openDialog, setOpenDialog] = useState<'evidence' | 'reorder'>();
   const dialogProps = { ...editing, sections, onClose: () => setOpenDialog(undefined) };
   const disabled = editing.readOnly;

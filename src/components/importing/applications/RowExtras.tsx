@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ImportedApplication } from '@/domain/importing/tracker/tracker';
+import { getBody } from '@/domain/lines/lineText';
 import { formatDay } from '@/utils/days';
 import { Heading } from '../../display/Heading';
 import { Muted } from '../../display/Muted';
@@ -22,7 +23,11 @@ export function RowExtras({ application }: Props): ReactNode {
     { label: 'Notes', text: notes.map(({ text }) => text).join('\n\n') },
     { label: 'Requirements', text: application.requirements.join('\n'), isExcerpt: true },
     { label: 'Posting text', text: application.postingText, isExcerpt: true },
-    { label: 'Cover letter', text: application.letter?.body, isExcerpt: true },
+    {
+      label: 'Cover letter',
+      text: application.letter && getBody(application.letter.lines),
+      isExcerpt: true,
+    },
   ].filter(({ text }) => text);
   if (extras.length === 0) return null;
 

@@ -1,3 +1,4 @@
+import { parseBody } from '@/domain/lines/lineText';
 import { APPLICATION_LIMITS } from '@/types/application.types';
 import { letterEntries, type LetterFields } from '@/types/letter.types';
 import { LIST_CELLS } from '@/domain/backup/listCells';
@@ -56,14 +57,17 @@ function takeNotes(cells: RowCells): ImportedNote[] {
 }
 
 function takeLetter(cells: RowCells): LetterFields | undefined {
-  const takePart = (field: Field, part: keyof LetterFields): string =>
+  const takePart = (field: Field, part: 'recipient' | 'subject'): string =>
     cells.take(field, (text) => validated(letterEntries[part], text)) ?? '';
   const letter = {
     recipient: takePart('letterRecipient', 'recipient'),
     subject: takePart('letterSubject', 'subject'),
-    body: takePart('letterBody', 'body'),
+    lines:
+      cells.take('letterBody', (text) =>
+        validated(letterEntries.lines, parseBody('letter', text)),
+      ) ?? [],
   };
-  return Object.values(letter).some(Boolean) ? letter : undefined;
+  return Object.values(letter).some(({ length }) => length > 0) ? letter : undefined;
 }
 
 function readRow(

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Correction } from '../../domain/corrections/findCorrections';
+import { getRemedy } from '../../domain/corrections/remedies';
+import { correctLine, declineCorrections } from '../../domain/corrections/resolveCorrections';
+import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
+import { arrange } from '../../styles/arrange';
+import { Button } from '../controls/Button';
+import { WordingForm } from './WordingForm';
+
+interface Props {
+  correction: Correction;
+  editing: DocumentEditing;
+}
+
+export function CorrectionActions({ correction, editing }: Props): ReactElement {
+  const { editSections, readOnly } = editing;
+  const [isEditing, setIsEditing] = useState(false);
+  const remedy = getRemedy(correction, editing);
+
+  if (isEditing && correction.target === 'line') {
+    return (
+      <WordingForm
+        initialText={correction.proposedText || correction.line.text}
+        evidenceText={correction.evidenceText}
+        readOnly={readOnly}
+        onSave={(text) =>
+          editSections((sections) => correctLine(sections, correction, text, editing))
+        }
+        onCancel={() => setIsEditing(false)}
+      />
+    );
+  }
+  return (
+    <View style={arrange.actions}>
+      <Button
+        compact
+        disabled={readOnly}
+        onPress={() => editSections((sections) => declineCorrections(sections, [correction]))}
+      >
+        Keep mine
+      </Button>
+      {correction.target === 'line' && (
+        <Button
+          compact={Boolean(remedy)}
+          mode={remedy ? 'text' : 'contained-tonal'}
+          disabled={readOnly}
+          onPress={() => setIsEditing(true)}
+        >
+          Edit
+        </Button>
+      )}
+      {remedy && (
+        <Button
+          mode="contained-tonal"
+          disabled={readOnly}
+          onPress={() => editSections(remedy.apply)}
+        >
+          {remedy.label}
+        </Button>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState, type MouseEvent, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { moveLine, toggleBullet, updateLine } from '../../domain/lines/lineCommands';
+import type { LineEditor } from '../../hooks/lines/useLineEditor';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { arrange } from '../../styles/arrange';
+import { space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import type { CvSection } from '../../types/cv.types';
+import type { Line } from '../../types/line.types';
+import { IconButton } from '../controls/IconButton';
+import { LineDialog } from './LineDialog';
+
+interface Props {
+  editor: LineEditor;
+  sections: readonly CvSection[];
+  /** Commands for the whole document. A phone shows them while no line has the focus. */
+  documentTools?: ReactNode;
+  /** The scrolling content that holds the lines. */
+  children: ReactNode;
+}
+
+interface LineTool {
+  label: string;
+  icon: string;
+  command: (lines: Line[], lineId: string) => Line[];
+}
+
+const LINE_TOOLS: LineTool[] = [
+  {
+    label: 'Bullet on or off',
+    icon: 'format-list-bulleted',
+    command: (lines, id) => updateLine(lines, id, toggleBullet),
+  },
+  { label: 'Move line up', icon: 'arrow-up', command: (lines, id) => moveLine(lines, id, -1) },
+  { label: 'Move line down', icon: 'arrow-down', command: (lines, id) => moveLine(lines, id, 1) },
+];
+
+// By default a browser blurs the text input on mousedown.
+const KEEP_FOCUS_PROPS = Platform.select<object>({
+  web: { onMouseDown: (event: MouseEvent) => event.preventDefault() },
+});
+
+/** Commands for the active line: above the content on a wide window, above a phone's keyboard. */
+export function LineToolbar({ editor, sections, documentTools, children }: Props): ReactElement {
+  const { focus, readOnly } = editor;
+  const { activeLine, isFocused } = useStore(focus.store);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { wide } = useWindowClass();
+  const palette = usePalette();
+  const section = sections.find(({ key }) => key === activeLine?.sectionKey);
+  const line = section?.lines.find(({ id }) => id === activeLine?.lineId);
+  const disabled = readOnly || !line;
+
+  const runCommand = ({ command }: LineTool): void => {
+    if (!section || !line) return;
+    const caret = focus.getCaret();
+    editor.editLines(section.key, (lines) => ({ lines: command(lines, line.id), caret }));
+  };
+
+  const lineTools = (
+    <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, wide ? styles.atEnd : arrange.fill]}>
+      {LINE_TOOLS.map((tool) => (
+        <IconButton
+          key={tool.label}
+          label={tool.label}
+          icon={tool.icon}
+          disabled={disabled}
+          onPress={() => runCommand(tool)}
+        />
+      ))}
+      <IconButton
+        label="Line options"
+        icon="dots-vertical"
+        disabled={disabled}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {!wide && (
+        <View style={styles.atEnd}>
+          <IconButton
+            label="Done"
+            icon="check"
+            color={palette.primary}
+            onPress={() => Keyboard.dismiss()}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <View style={[arrange.fill, !wide && styles.toolbarAtBottom]}>
+      <View
+        style={[
+          styles.toolbar,
+          wide ? styles.top : styles.bottom,
+          { borderColor: palette.outlineVariant },
+        ]}
+      >
+        {(wide || !isFocused) && documentTools}
+        {(wide || isFocused) && lineTools}
+      </View>
+      {children}
+      {isDialogOpen && section && line && (
+        <LineDialog
+          editing={editor}
+          sections={sections}
+          section={section}
+          line={line}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
+  top: { paddingLeft: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  toolbarAtBottom: { flexDirection: 'column-reverse' },
+  bottom: {
+    justifyContent: 'space-around',
+    paddingHorizontal: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  lineTools: { flexDirection: 'row', alignItems: 'center' },
+  atEnd: { marginLeft: 'auto' },
+});
