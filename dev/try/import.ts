@@ -65,7 +65,7 @@ async function runImporters(file: PickedFile): Promise<ImportResult[]> {
   if (backup) return [flattenBackup(backup)];
 
   const career = importCareer(file);
-  const tracker = tryApplications(file);
+  const tracker = Promise.resolve(file).then(tryApplications);
   const outcomes = await Promise.allSettled([career, tracker]);
   const results = outcomes.flatMap((outcome) =>
     outcome.status === 'fulfilled' ? outcome.value : [],

@@ -18,16 +18,17 @@ import {
 import { today } from '../../src/utils/days';
 
 /** What the preview of a tracker starts with, in an empty account. */
-export async function tryApplications(
-  file: PickedFile,
-): Promise<{ applications: ImportedApplication[]; problems: string[] }> {
-  const { columns, read } = await openTracker([file]);
+export function tryApplications(file: PickedFile): {
+  applications: ImportedApplication[];
+  problems: string[];
+} {
+  const { columns, read } = openTracker([file]);
   const choices: TrackerChoices = { columns, standings: new Map() };
   if (!namesRoles(choices)) throw new Error(NO_ROLE_COLUMNS);
   const reading = read(choices, today());
   const rows = buildPreviewRows(reading.rows, { rowEdits: {}, defaults: {} }, [], today());
   const rowProblems = rows.flatMap((row) =>
-    [describeInvalidFields(row), describeDuplicate(row), ...row.remarks]
+    [describeInvalidFields(row), describeDuplicate(row), ...row.doubts, ...row.remarks]
       .filter(Boolean)
       .map((text) => `${row.place}: ${text}`),
   );

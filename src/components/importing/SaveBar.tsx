@@ -12,6 +12,8 @@ interface Props {
   /** How many are ticked, and what one is called. */
   count: number;
   noun: string;
+  /** Replaces the button's text, where the import does more than add. */
+  label?: string;
   onSave: () => void;
   onStartAgain: () => void;
   disabled?: boolean;
@@ -22,6 +24,7 @@ export function SaveBar({
   saver,
   count,
   noun,
+  label = `Import ${countOf(count, noun)}`,
   onSave,
   onStartAgain,
   disabled,
@@ -49,7 +52,7 @@ export function SaveBar({
           loading={saving}
           disabled={saver.blocked || count === 0 || disabled}
         >
-          {saving ? 'Importing…' : `Import ${countOf(count, noun)}`}
+          {saving ? 'Importing…' : label}
         </Button>
       </View>
     </>

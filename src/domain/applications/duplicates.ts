@@ -22,6 +22,9 @@ const FULL_SPELLINGS = new Map([
 
 const TRACKING_PARAMETER = /^(utm_\w+|ref|refid|src|source|trk|trackingid|gclid|fbclid|gh_src)=/i;
 
+const LISTING_PAGE =
+  /^(?:[a-z]{2}(?:-[a-z]{2})?|careers?|jobs?|vacancies|openings|positions|search|join-us|work-with-us|karriere|stellen(?:angebote)?|carrieres?|emplois?|recrutement|empleos?|ofertas|vacantes)(?:\.\w{3,4})?$/i;
+
 /** `+` and `#` count as letters, which keeps C, C++ and C# apart. */
 function wordsOf(text: string): string[] {
   const words = fold(text).match(/[\p{L}\p{M}\p{N}+#]+|&/gu) ?? [text.trim()];
@@ -39,7 +42,7 @@ export function roleKey({ title, employer }: RoleIdentity): string {
   return `${wordsOf(title).join('')}\n${employerKey(employer)}`;
 }
 
-/** The same for two links to one posting. A home page identifies no posting, and has no key. */
+/** The same for two links to one posting. A home or careers page has no key. */
 export function linkKey(url: string | undefined): string | undefined {
   const link = completeLink(url ?? '');
   if (!isWebLink(link)) return undefined;
@@ -47,7 +50,9 @@ export function linkKey(url: string | undefined): string | undefined {
     /^\w+:\/\/(?:www\.)?([^/?#]+)([^?#]*)\??([^#]*)(.*)$/i.exec(link) ?? [];
   const parameters = query.split('&').filter((pair) => !TRACKING_PARAMETER.test(pair));
   const page = [...path.split('/'), ...parameters.sort(), fragment].filter(Boolean);
-  return page.length > 0 ? [host.toLowerCase(), ...page].join('/') : undefined;
+  return page.some((part) => !LISTING_PAGE.test(part))
+    ? [host.toLowerCase(), ...page].join('/')
+    : undefined;
 }
 
 /** A saved application with this role's title and employer, or with its link. */

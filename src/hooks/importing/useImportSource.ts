@@ -26,7 +26,7 @@ const LOAD_ERROR_MESSAGE = 'That couldn’t be opened. Check your connection, th
 
 /** The first step of an import: picks files and parses them on the device with `readFiles`. */
 export function useImportSource<Result>(
-  readFiles: (files: PickedFile[], readers: FileReaders) => Promise<Result>,
+  readFiles: (files: PickedFile[], readers: FileReaders) => Result | Promise<Result>,
 ): ImportSource<Result> {
   const [state, setState] = useState<SourceState<Result>>({ reading: false });
 

@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { inBatches } from '../../domain/importing/batches';
+import {
+  buildImportBatches,
+  describeImport,
+  planImport,
+  type ImportPlan,
+} from '../../domain/importing/tracker/importPlan';
 import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
 import type { PreviewDraft } from '../../domain/importing/tracker/previewDraft';
 import {
@@ -10,14 +15,14 @@ import {
   type PreviewRow,
 } from '../../domain/importing/tracker/previewRows';
 import { getOpenQuestions } from '../../domain/importing/tracker/questions';
-import { buildRowChanges } from '../../domain/importing/tracker/rowChanges';
 import type { TrackerReading } from '../../domain/importing/tracker/rows/readRows';
-import { parseStatusCode } from '../../domain/importing/tracker/statusCodes';
+import { parseStatusCode } from '../../domain/importing/tracker/statuses/statusCodes';
 import type { Application } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import { confirm, notify } from '../feedback';
 import { useImportSave, type ImportSaver } from './useImportSave';
+import { useRowDifferences, type ComparisonState } from './useRowDifferences';
 import { useSnapshotWhile } from './useSnapshotWhile';
 import { deleteTrackerDraft, useTrackerDraft, type TrackerDraftState } from './useTrackerDraft';
 
@@ -33,7 +38,8 @@ export interface TrackerPreviewState extends TrackerDraftState {
   /** A question about columns, dates or statuses is unanswered. `rows` is empty until it is. */
   hasOpenQuestion: boolean;
   rows: PreviewRow[];
-  selectedCount: number;
+  comparison: ComparisonState;
+  plan: ImportPlan;
   saver: ImportSaver;
   isSaving: boolean;
   importRows: () => void;
@@ -53,6 +59,15 @@ function confirmOmission(rowCount: number): Promise<boolean> {
     title: `Leave out ${countOf(rowCount, 'row')}?`,
     message: 'A row that still needs a job title, an employer or a date can’t be imported.',
     confirmLabel: 'Import the rest',
+    cancelLabel: 'Go back',
+  });
+}
+
+function confirmDoubts(rowCount: number): Promise<boolean> {
+  return confirm({
+    title: `${countOf(rowCount, 'row')} may be wrong`,
+    message: 'A status or a date is in doubt. You will find the reasons under “To check”.',
+    confirmLabel: 'Import as shown',
     cancelLabel: 'Go back',
   });
 }
@@ -81,22 +96,23 @@ export function useTrackerPreview({
 
   const reading = useReading(tracker, draft);
   const hasOpenQuestion = getOpenQuestions(reading, draft).length > 0;
-  const rows = useMemo(
+  const matchedRows = useMemo(
     () =>
       hasOpenQuestion
         ? []
         : buildPreviewRows(reading.rows, { rowEdits, defaults }, stored, today()),
     [hasOpenQuestion, reading, rowEdits, defaults, stored],
   );
-  const selectedRows = rows.filter((row) => isRowSelected(row, selection));
+  const { rows, comparison } = useRowDifferences(matchedRows);
+  const plan = planImport(rows, selection);
 
   const importRows = async (): Promise<void> => {
     const incompleteCount = rows.filter(isIncomplete).length;
     if (incompleteCount > 0 && !(await confirmOmission(incompleteCount))) return;
-    const importTime = new Date();
-    saver.save(inBatches(selectedRows.map((row) => buildRowChanges(row, importTime))), () => {
+    if (plan.doubtfulCount > 0 && !(await confirmDoubts(plan.doubtfulCount))) return;
+    saver.save(buildImportBatches(plan, selection, new Date()), () => {
       if (isEdited) deleteTrackerDraft();
-      notify(`${countOf(selectedRows.length, 'application')} imported.`);
+      notify(describeImport(plan));
       router.dismissTo('/applications');
     });
   };
@@ -115,7 +131,8 @@ export function useTrackerPreview({
     reading,
     hasOpenQuestion,
     rows,
-    selectedCount: selectedRows.length,
+    comparison,
+    plan,
     saver,
     isSaving,
     importRows: () => void importRows(),

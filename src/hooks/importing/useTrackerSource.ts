@@ -7,9 +7,9 @@ type TrackerSource =
 
 /** Reads the chosen files as the app's own JSON download if they are one, and otherwise as a tracker. */
 export function useTrackerSource(): ImportSource<TrackerSource> {
-  return useImportSource<TrackerSource>(async (files, readers) => {
+  return useImportSource<TrackerSource>((files, readers) => {
     const reading = readers.backupIn(files);
     if (reading) return { kind: 'backup', reading };
-    return { kind: 'tracker', tracker: await readers.openTracker(files) };
+    return { kind: 'tracker', tracker: readers.openTracker(files) };
   });
 }

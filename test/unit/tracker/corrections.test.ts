@@ -19,7 +19,8 @@ import {
   getRowFormValues,
   rowFormSchema,
 } from '@/domain/importing/tracker/rowForm';
-import { preview, rowWith } from './importing';
+import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
+import { preview, recordsIn, rowWith } from './importing';
 
 const COLUMNS = [
   { heading: 'Company', field: 'employer' },
@@ -120,4 +121,67 @@ test('the answers for dates without a year include the year of the file’s othe
     value: '2019-12-31',
     label: '2019',
   });
+});
+
+describe('a corrected date', () => {
+  async function readSavedDates(cells: Record<string, string>, changedValues: object) {
+    const changes = buildRowChanges(await readEditedRow(cells, changedValues), new Date());
+    const [{ statusDate, appliedDate }] = recordsIn(changes, 'applications');
+    return {
+      statusDate,
+      appliedDate,
+      events: recordsIn(changes, 'events').map(({ date }) => date),
+    };
+  }
+  const DAY = '2026-03-05';
+
+  test.each(['statusDate', 'appliedDate'])(
+    'in %s moves an Applied card and its event',
+    async (field) => {
+      expect(await readSavedDates({ Applied: '2026-05-03' }, { [field]: DAY })).toEqual({
+        statusDate: DAY,
+        appliedDate: DAY,
+        events: [DAY],
+      });
+    },
+  );
+
+  test('moves the status that borrowed it', async () => {
+    const cells = { Applied: '2026-05-03', Status: 'Rejected' };
+    expect(await readSavedDates(cells, { appliedDate: DAY })).toEqual({
+      statusDate: DAY,
+      appliedDate: DAY,
+      events: [DAY, DAY],
+    });
+  });
+
+  test('moves the entry in a timeline from the app’s own CSV', async () => {
+    const sheet =
+      'Job title,Employer,Status,Status date,Stage before closing,Timeline\nCook,Dyno,Applied,2026-05-03,,2026-05-03 | Applied';
+    const [{ id }] = (await preview(sheet)).rows;
+    const { applications } = await preview(sheet, {
+      corrections: editRow(DRAFT, id, { statusDate: DAY }),
+    });
+    expect(applications).toMatchObject([{ appliedDate: DAY, timeline: [{ date: DAY }] }]);
+  });
+});
+
+describe('a date of applying in the future', () => {
+  test('is questioned', async () => {
+    const { doubts } = await rowWith({ Applied: '2027-11-25' });
+    expect(doubts).toEqual(['Applied on 25 Nov 2027? That is in the future.']);
+  });
+
+  test('is no longer questioned once corrected', async () => {
+    const { doubts } = await readEditedRow({ Applied: '2027-11-25' }, { statusDate: '2026-11-25' });
+    expect(doubts).toEqual([]);
+  });
+});
+
+test('an edit to a duplicate row leaves it unticked', async () => {
+  const sheet = 'Company,Role\nNorthwind,Nurse\nNorthwind,Nurse';
+  const [, { id }] = (await preview(sheet)).rows;
+  const draft = editRow(DRAFT, id, { salaryNote: '£30k' });
+  const [, row] = (await preview(sheet, { corrections: draft })).rows;
+  expect(isRowSelected(row, draft.selection)).toBe(false);
 });

@@ -18,9 +18,7 @@ export function zipFile(members: Record<string, string | Uint8Array>, name = 'ex
 
 /** A file, or the text of one, as far as its preview. */
 export async function preview(source, { choices: chosen = {}, corrections = {}, saved = [] } = {}) {
-  const tracker = await openTracker(
-    [typeof source === 'string' ? textFile(source) : source].flat(),
-  );
+  const tracker = openTracker([typeof source === 'string' ? textFile(source) : source].flat());
   const choices = { columns: tracker.columns, standings: new Map(), ...chosen };
   const reading = tracker.read(choices, TODAY);
   const allCorrections = { rowEdits: {}, defaults: {}, ...corrections };

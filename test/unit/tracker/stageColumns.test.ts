@@ -54,8 +54,8 @@ describe('tick columns', () => {
   });
 
   test('a tick that contradicts a definite status word is reported', async () => {
-    const { remarks } = await rowWith({ Status: 'Applied', Offer: 'Yes' });
-    expect(remarks).toEqual(['Its status is Applied, but “Offer” says that it went further.']);
+    const { doubts } = await rowWith({ Status: 'Applied', Offer: 'Yes' });
+    expect(doubts).toEqual(['Its status is Applied, but “Offer” says that it went further.']);
   });
 });
 

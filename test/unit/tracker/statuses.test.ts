@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeUnknownStatuses } from '@/domain/importing/tracker/questions';
-import { recogniseStatus } from '@/domain/importing/tracker/statusWords';
+import { readStatusPhrase, recogniseStatus } from '@/domain/importing/tracker/statusWords';
 import { preview, rowWith } from './importing';
 
 const WORDS = {
@@ -10,7 +10,7 @@ const WORDS = {
     'Applied, PENDING, On Hold, Submitted., in_review, Awaiting response, No response yet, Resume screen, Ａｐｐｌｉｅｄ, Beworben',
   interviewing:
     'Interviewing, Phone Screen, 🎯 Final Round, phoneScreen, OA, Take-home, Interview accepted, Awaiting offer, Vorstellungsgespräch',
-  offer: 'Offer, Offer received, Negotiating, Offer pending',
+  offer: 'Offer, Offer received, Negotiating, Offer after final round',
   accepted: 'Accepted, Offer Accepted, Hired',
   declined:
     'Declined, Offer declined, Rejected offer, Turned down the offer, Offer Extended - Did Not Accept',
@@ -27,6 +27,59 @@ test.each(Object.entries(WORDS))('words for %s', (meaning, words) => {
     const standing = recogniseStatus(word);
     expect(standing?.outcome ?? standing?.status, word).toBe(meaning);
   }
+});
+
+test.each([
+  ['Interview offered', 'interviewing'],
+  ['Did not pass interview', 'rejected', 'interviewing'],
+  ['Declined (no interview)', 'rejected', 'applied'],
+  ['Accepted offer elsewhere', 'withdrawn', 'applied'],
+  ['Not offered interview', 'rejected', 'applied'],
+  ['Applied - awaiting call', 'applied'],
+  ['Interviewed, no offer', 'rejected', 'interviewing'],
+  ['Interviewed - not selected', 'rejected', 'interviewing'],
+  ['Offer (declined)', 'declined', 'offer'],
+  ['No response after 2nd interview', 'noReply', 'interviewing'],
+  ['Interviewed - awaiting decision', 'interviewing'],
+  ['Rejected on 3 March', 'rejected'],
+  ['In Bearbeitung', 'applied'],
+  ['Noch keine Rückmeldung', 'applied'],
+  ['Einladung zum Vorstellungsgespräch', 'interviewing'],
+  ['Absage nach Erstgespräch', 'rejected', 'interviewing'],
+  ['Angebot abgelehnt', 'declined', 'offer'],
+  ['Candidature envoyée', 'applied'],
+  ['Non retenue après entretien', 'rejected', 'interviewing'],
+  ['Sans réponse', 'noReply'],
+  ['Offre pourvue', 'closed'],
+  ['Pendiente de respuesta', 'applied'],
+  ['Descartada tras la entrevista', 'rejected', 'interviewing'],
+  ['Oferta aceptada', 'accepted', 'offer'],
+])('“%s” is wholly understood as %s', (phrase, code, previousStatus?: string) => {
+  const { standing, isUnderstood } = readStatusPhrase(phrase);
+  expect([standing?.outcome ?? standing?.status, standing?.previousStatus, isUnderstood]).toEqual([
+    code,
+    previousStatus,
+    true,
+  ]);
+});
+
+test.each([
+  ['Applied through Dana', 'applied'],
+  ['Interview cancelled', 'interviewing'],
+  ['Offer pending', 'interviewing'],
+  ['Rejected?', 'rejected'],
+  ['Rejected / ghosted', 'rejected'],
+  ['Declined', 'closed'],
+  ['Offer unlikely', undefined],
+  ['Accepted into talent pool', undefined],
+])('“%s” is doubtful, and suggests %s', (phrase, code) => {
+  const { standing, isUnderstood } = readStatusPhrase(phrase);
+  expect([standing?.outcome ?? standing?.status, isUnderstood]).toEqual([code, false]);
+});
+
+test('a row whose status is a guess says so', async () => {
+  const { doubts } = await rowWith({ Status: 'Interview postponed' });
+  expect(doubts).toEqual(['Its status is a guess from “Interview postponed”.']);
 });
 
 test.each([

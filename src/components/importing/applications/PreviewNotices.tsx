@@ -48,7 +48,18 @@ function IncompleteRowsNotice({ preview, onEditDefaults }: Props): ReactNode {
 
 function RowWarnings({ preview, onEditDefaults }: Props): ReactElement {
   const unknownStatuses = describeUnknownStatuses(preview.reading);
-  const importedCount = preview.rows.filter(({ isImported }) => isImported).length;
+  const importedCount = preview.rows.filter(
+    ({ isImported, differences }) => isImported && differences.length === 0,
+  ).length;
+  const changedCount = preview.rows.filter(({ differences }) => differences.length > 0).length;
+  const storedSummary = [
+    changedCount > 0 &&
+      `${countOf(changedCount, 'row differs', 'rows differ')} from what you have. Tick the changes that you want.`,
+    importedCount > 0 &&
+      `${countOf(importedCount, 'row is', 'rows are')} already imported, and won’t be added twice.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <>
       {preview.rows.length === 0 && (
@@ -58,9 +69,10 @@ function RowWarnings({ preview, onEditDefaults }: Props): ReactElement {
           message="No row has a job title, an employer or a link. Check the columns, or start again with another file."
         />
       )}
-      {importedCount > 0 && (
-        <Notice tone="info">
-          {`${countOf(importedCount, 'row is', 'rows are')} already imported, and won’t be added twice.`}
+      {storedSummary !== '' && <Notice tone="info">{storedSummary}</Notice>}
+      {preview.comparison === 'failed' && (
+        <Notice tone="warning">
+          Your saved notes and postings couldn’t be read, so changes to them aren’t shown.
         </Notice>
       )}
       {unknownStatuses !== undefined && (

@@ -1,13 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import type { PreviewRow } from '@/domain/importing/tracker/previewRows';
+import { describeFutureDate, type PreviewRow } from '@/domain/importing/tracker/previewRows';
 import {
   getChangedValues,
   getRowFormValues,
   rowFormSchema,
 } from '@/domain/importing/tracker/rowForm';
-import { STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statusCodes';
+import { STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statuses/statusCodes';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
+import { today } from '@/utils/days';
+import { LabelFields } from '../../applications/labels/LabelFields';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
 import { KEYBOARDS } from '../../forms/keyboards';
@@ -32,6 +34,9 @@ export function RowDialog({ row, onSubmit, onClose }: Props): ReactElement {
   });
   const { control, trigger } = editor.form;
   const { field: statusCode } = useController({ control, name: 'statusCode' });
+  const isApplied = statusCode.value === 'applied';
+  const futureHint = describeFutureDate(row.application.appliedDate, today());
+  const inferredHint = row.isDateBorrowed ? INFERRED_DATE_HINT : undefined;
   const textProps = { control, onSubmitEditing: editor.submit };
 
   // Validates on open, so that the fields that block the row show their errors.
@@ -55,14 +60,17 @@ export function RowDialog({ row, onSubmit, onClose }: Props): ReactElement {
       <DateField
         control={control}
         name="statusDate"
-        label="Status date"
-        hint={row.isDateBorrowed ? INFERRED_DATE_HINT : undefined}
+        label={isApplied ? 'Date applied' : 'Status date'}
+        hint={(isApplied && futureHint) || inferredHint}
       />
-      <DateField control={control} name="appliedDate" label="Date applied" />
+      {!isApplied && statusCode.value !== 'saved' && (
+        <DateField control={control} name="appliedDate" label="Date applied" hint={futureHint} />
+      )}
       <TextField {...textProps} name="location" label="Location" autoCapitalize="words" />
       <TextField {...textProps} name="url" label="Link" {...KEYBOARDS.link} />
       <DateField control={control} name="deadline" label="Deadline" />
       <TextField {...textProps} name="salaryNote" label="Salary note" />
+      <LabelFields control={control} />
       <RowExtras application={row.application} />
     </FormDialog>
   );

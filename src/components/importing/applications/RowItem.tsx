@@ -23,7 +23,14 @@ interface Props {
 const MAX_LABEL_LENGTH = 120;
 
 export function RowItem({ row, isSelected, onSelect, onEdit, disabled }: Props): ReactElement {
-  const { title, employer, url = '', status, outcome, statusDate } = row.application;
+  const {
+    title,
+    employer,
+    url = '',
+    status,
+    outcome,
+    statusDate,
+  } = (row.isImported && row.match?.stored) || row.application;
   return (
     <TickRow
       title={truncateText(title, MAX_LABEL_LENGTH) || 'No job title'}
@@ -39,9 +46,14 @@ export function RowItem({ row, isSelected, onSelect, onEdit, disabled }: Props):
       <Muted variant="bodySmall">
         {[statusDate && formatDay(statusDate), row.place].filter(Boolean).join(' · ')}
       </Muted>
-      {row.remarks.map((remark, index) => (
-        <Tag key={index} label={remark} icon="note-text-outline" />
-      ))}
+      {!row.isImported &&
+        row.doubts.map((doubt, index) => (
+          <Tag key={index} label={doubt} tone="warning" icon="alert-outline" />
+        ))}
+      {!row.isImported &&
+        row.remarks.map((remark, index) => (
+          <Tag key={index} label={remark} icon="note-text-outline" />
+        ))}
     </TickRow>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { listBulkSelectionIds, planImport } from '@/domain/importing/tracker/importPlan';
 import { editRow, selectRows } from '@/domain/importing/tracker/previewDraft';
 import {
   canImport,
@@ -7,6 +8,10 @@ import {
   needsReview,
   type PreviewRow,
 } from '@/domain/importing/tracker/previewRows';
+import {
+  getAcceptedDifferences,
+  offersUpdate,
+} from '@/domain/importing/tracker/updates/rowUpdates';
 import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
 import { countOf } from '@/utils/text';
 import { ChoiceChips } from '../../forms/ChoiceChips';
@@ -16,12 +21,29 @@ import { DefaultsDialog } from './DefaultsDialog';
 import { PreviewNotices } from './PreviewNotices';
 import { RowDialog } from './RowDialog';
 import { RowItem } from './RowItem';
+import { RowUpdate } from './RowUpdate';
 
 interface Props {
   preview: TrackerPreviewState;
 }
 
-type RowFilter = 'all' | 'review';
+const ROW_FILTERS = ['all', 'changed', 'review'] as const;
+type RowFilter = (typeof ROW_FILTERS)[number];
+
+function formatFilter(filter: RowFilter, rowCount: number): string {
+  if (filter === 'all') return 'All';
+  return `${filter === 'changed' ? 'Changed' : 'To check'} (${rowCount.toLocaleString('en')})`;
+}
+
+/** Rows that need nothing go last, so that a second import opens on what is new. */
+function groupRows(rows: readonly PreviewRow[]): Record<RowFilter, PreviewRow[]> {
+  const isUpToDate = (row: PreviewRow): boolean => row.isImported && row.differences.length === 0;
+  return {
+    all: [...rows.filter((row) => !isUpToDate(row)), ...rows.filter(isUpToDate)],
+    changed: rows.filter(({ differences }) => differences.length > 0),
+    review: rows.filter(needsReview),
+  };
+}
 
 function getRowKey({ id }: PreviewRow): string {
   return id;
@@ -29,17 +51,17 @@ function getRowKey({ id }: PreviewRow): string {
 
 export function RowsPane({ preview }: Props): ReactElement {
   const { rows, draft, updateDraft, isSaving } = preview;
-  const [filter, setFilter] = useState<RowFilter>('all');
+  const [chosenFilter, setChosenFilter] = useState<RowFilter>('all');
   const [editedRow, setEditedRow] = useState<PreviewRow>();
   const [isEditingDefaults, setIsEditingDefaults] = useState(false);
-  const rowsToReview = useMemo(() => rows.filter(needsReview), [rows]);
-  const visibleRows = filter === 'review' && rowsToReview.length > 0 ? rowsToReview : rows;
-  const selectableRows = visibleRows.filter(canImport);
+  const rowsByFilter = useMemo(() => groupRows(rows), [rows]);
+  const filters = ROW_FILTERS.filter((name) => rowsByFilter[name].length > 0);
+  const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
+  const visibleRows = rowsByFilter[filter];
+  const { added, updated } = planImport(visibleRows, draft.selection);
 
-  const setSelected = (changedRows: readonly PreviewRow[], isSelected: boolean): void => {
-    const rowIds = changedRows.map(({ id }) => id);
-    updateDraft((current) => selectRows(current, rowIds, isSelected));
-  };
+  const setSelected = (ids: readonly string[], isSelected: boolean): void =>
+    updateDraft((current) => selectRows(current, ids, isSelected));
 
   const header = (
     <>
@@ -48,22 +70,23 @@ export function RowsPane({ preview }: Props): ReactElement {
         <View>
           <TickAllHeading
             title={`${countOf(rows.length, 'application')} found`}
-            anyTicked={selectableRows.some((row) => isRowSelected(row, draft.selection))}
-            onTick={(isSelected) => setSelected(selectableRows, isSelected)}
-            disabled={isSaving || selectableRows.length === 0}
+            anyTicked={added.length + updated.length > 0}
+            onTick={(isSelected) =>
+              setSelected(listBulkSelectionIds(visibleRows, isSelected), isSelected)
+            }
+            disabled={
+              isSaving || !visibleRows.some((row) => canImport(row) || row.differences.length > 0)
+            }
           />
-          {rowsToReview.length > 0 && (
+          {filters.length > 1 && (
             <ChoiceChips
               label="Rows to show"
-              options={[
-                { value: 'all', label: 'All' },
-                {
-                  value: 'review',
-                  label: `To check (${rowsToReview.length.toLocaleString('en')})`,
-                },
-              ]}
+              options={filters.map((value) => ({
+                value,
+                label: formatFilter(value, rowsByFilter[value].length),
+              }))}
               value={filter}
-              onChange={setFilter}
+              onChange={setChosenFilter}
             />
           )}
         </View>
@@ -71,22 +94,27 @@ export function RowsPane({ preview }: Props): ReactElement {
     </>
   );
 
+  const renderRow = (row: PreviewRow): ReactElement =>
+    offersUpdate(row, draft.selection) ? (
+      <RowUpdate
+        row={row}
+        accepted={getAcceptedDifferences(row, draft.selection)}
+        onSelect={setSelected}
+        disabled={isSaving}
+      />
+    ) : (
+      <RowItem
+        row={row}
+        isSelected={isRowSelected(row, draft.selection)}
+        onSelect={(isSelected) => setSelected([row.id], isSelected)}
+        onEdit={() => setEditedRow(row)}
+        disabled={isSaving}
+      />
+    );
+
   return (
     <>
-      <PreviewList
-        header={header}
-        rows={visibleRows}
-        getRowKey={getRowKey}
-        renderRow={(row) => (
-          <RowItem
-            row={row}
-            isSelected={isRowSelected(row, draft.selection)}
-            onSelect={(isSelected) => setSelected([row], isSelected)}
-            onEdit={() => setEditedRow(row)}
-            disabled={isSaving}
-          />
-        )}
-      />
+      <PreviewList header={header} rows={visibleRows} getRowKey={getRowKey} renderRow={renderRow} />
       {editedRow && (
         <RowDialog
           row={editedRow}

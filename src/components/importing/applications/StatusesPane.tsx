@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { assignStatusCode } from '@/domain/importing/tracker/previewDraft';
-import { quoteText } from '@/domain/importing/tracker/quoteText';
-import { getStatusCode, STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statusCodes';
 import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
-import { countOf } from '@/utils/text';
-import { Select } from '../../forms/Select';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';
 import { Muted } from '../../display/Muted';
 import { PaneScroller } from '../../scrolling/PaneScroller';
+import { StatusWordField } from './StatusWordField';
 
 interface Props {
   preview: TrackerPreviewState;
@@ -16,8 +13,6 @@ interface Props {
 
 /** A free-text status column can have a distinct value in every row. */
 const PAGE_SIZE = 40;
-const UNRECOGNISED_HINT =
-  'Until you choose, the dates set the status and this word goes into a note.';
 
 export function StatusesPane({ preview }: Props): ReactElement {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -37,14 +32,13 @@ export function StatusesPane({ preview }: Props): ReactElement {
   return (
     <PaneScroller>
       <Muted>Each status word of your file, and what it becomes. Change any that is wrong.</Muted>
-      {statusWords.slice(0, visibleCount).map(({ key, text, count, standing }) => (
-        <Select
-          key={key}
-          label={quoteText(text)}
-          hint={standing ? countOf(count, 'row') : `${countOf(count, 'row')}. ${UNRECOGNISED_HINT}`}
-          options={STATUS_CODE_OPTIONS}
-          value={standing && getStatusCode(standing)}
-          onChange={(code) => preview.updateDraft((draft) => assignStatusCode(draft, key, code))}
+      {statusWords.slice(0, visibleCount).map((word) => (
+        <StatusWordField
+          key={word.key}
+          word={word}
+          onChange={(code) =>
+            preview.updateDraft((draft) => assignStatusCode(draft, word.key, code))
+          }
           disabled={preview.isSaving}
         />
       ))}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatImportAction } from '@/domain/importing/tracker/importPlan';
 import type { OpenTracker } from '@/domain/importing/tracker/openTracker';
 import { useTrackerPreview } from '@/hooks/importing/useTrackerPreview';
 import type { Application } from '@/types/application.types';
@@ -18,6 +19,7 @@ interface Props {
 
 export function TrackerPreview(props: Props): ReactElement {
   const preview = useTrackerPreview(props);
+  const { added, updated } = preview.plan;
   return (
     <Screen
       title="Check what was found"
@@ -28,7 +30,9 @@ export function TrackerPreview(props: Props): ReactElement {
       footer={
         <SaveBar
           saver={preview.saver}
-          count={preview.selectedCount}
+          count={added.length + updated.length}
+          label={formatImportAction(preview.plan)}
+          disabled={preview.comparison === 'loading'}
           noun="row"
           onSave={preview.importRows}
           onStartAgain={preview.restartImport}

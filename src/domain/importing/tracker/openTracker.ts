@@ -12,8 +12,8 @@ export interface OpenTracker {
 }
 
 /** Reads the files once. Their rows can then be read again after each of the user's corrections. */
-export async function openTracker(files: readonly PickedFile[]): Promise<OpenTracker> {
-  const tracker = await readTracker(files);
+export function openTracker(files: readonly PickedFile[]): OpenTracker {
+  const tracker = readTracker(files);
   const { columns, rows } = tracker;
   return {
     columns,

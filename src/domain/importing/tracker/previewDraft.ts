@@ -3,7 +3,7 @@ import { daySchema } from '@/types/fields.types';
 import { sameJson } from '@/utils/sameJson';
 import { FIELD_LABELS, REPEATABLE_FIELDS, type Field } from './fields';
 import { defaultsFormSchema } from './rowForm';
-import { statusCodeSchema, type StatusCode } from './statusCodes';
+import { statusCodeSchema, type StatusCode } from './statuses/statusCodes';
 import { DEFAULT_STATUSES, type TrackerColumn } from './tracker';
 
 /** The user's corrections to one file's preview. The rows are not stored: they can be too large. */

@@ -1,12 +1,15 @@
 import * as v from 'valibot';
 import { roleEntries, type Application } from '@/types/application.types';
+import { formatDay } from '@/utils/days';
 import { countOf } from '@/utils/text';
-import { findLookalike, indexRoles } from '../../applications/duplicates';
-import { Sightings } from './duplicateRows';
+import { matchStored, type MatchKind } from './matching/matchStored';
+import { describeOpening, findTwins } from './matching/openings';
 import type { PreviewDraft } from './previewDraft';
+import { applyRowEdit } from './rowEdits';
 import { parseRowEdit } from './rowForm';
 import type { RowReading } from './rows/readRows';
 import type { ImportedApplication } from './tracker';
+import type { Difference } from './updates/difference';
 
 const REQUIRED_FIELDS = ['title', 'employer', 'statusDate'] as const;
 type RequiredField = (typeof REQUIRED_FIELDS)[number];
@@ -16,10 +19,14 @@ type RowCorrections = Pick<PreviewDraft, 'rowEdits' | 'defaults'>;
 export interface PreviewRow extends RowReading {
   /** The required fields that are empty or too long. */
   invalidFields: RequiredField[];
-  /** An application with this row's id is already stored. */
+  /** The stored application that this row describes. */
+  match?: { stored: Application; kind: MatchKind };
+  /** This row was imported before, so it can update its application but never add another. */
   isImported: boolean;
   /** User-facing name of what the row duplicates: `row 4`, or a stored application. */
   duplicateOf?: string;
+  /** Empty until `addDifferences` has compared the row with its match. */
+  differences: Difference[];
 }
 
 const FIELD_NAMES: Record<RequiredField, string> = {
@@ -27,21 +34,39 @@ const FIELD_NAMES: Record<RequiredField, string> = {
   employer: 'employer',
   statusDate: 'date',
 };
+const STORED_APPLICATION = 'one that you already have';
+
+export function describeFutureDate(
+  appliedDate: string | undefined,
+  today: string,
+): string | undefined {
+  if (!appliedDate || appliedDate <= today) return undefined;
+  return `Applied on ${formatDay(appliedDate)}? That is in the future.`;
+}
 
 function applyCorrections(
-  row: RowReading,
+  reading: RowReading,
   { rowEdits, defaults }: RowCorrections,
   today: string,
-): ImportedApplication {
-  const edit = rowEdits[row.id];
-  const edited = edit ? { ...row.application, ...parseRowEdit(edit) } : row.application;
+): RowReading {
+  const edit = rowEdits[reading.id];
+  const row = edit ? applyRowEdit(reading, parseRowEdit(edit)) : reading;
+  const { title, employer, status, appliedDate } = row.application;
   // For the Saved status, the day of the import is the true status date.
-  const defaultDate = edited.status === 'saved' ? today : defaults.statusDate;
+  const statusDate =
+    row.application.statusDate ?? (status === 'saved' ? today : defaults.statusDate);
+  const futureDate =
+    status !== 'saved' &&
+    describeFutureDate(status === 'applied' ? statusDate : appliedDate, today);
   return {
-    ...edited,
-    title: edited.title || (defaults.title ?? ''),
-    employer: edited.employer || (defaults.employer ?? ''),
-    statusDate: edited.statusDate ?? defaultDate,
+    ...row,
+    application: {
+      ...row.application,
+      title: title || (defaults.title ?? ''),
+      employer: employer || (defaults.employer ?? ''),
+      statusDate,
+    },
+    doubts: futureDate ? [...row.doubts, futureDate] : row.doubts,
   };
 }
 
@@ -52,28 +77,42 @@ function isValidField(application: ImportedApplication, field: RequiredField): b
 }
 
 export function buildPreviewRows(
-  rows: readonly RowReading[],
+  readings: readonly RowReading[],
   corrections: RowCorrections,
-  stored: readonly Application[],
+  applications: readonly Application[],
   today: string,
 ): PreviewRow[] {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  const rowIds = new Set(rows.map(({ id }) => id));
-  // Excluding this file's own rows keeps the default selection the same after an interruption.
-  const otherRoles = indexRoles(stored.filter(({ id }) => !rowIds.has(id)));
-  const earlierRows = new Sightings();
+  const rows = readings.map((reading) => applyCorrections(reading, corrections, today));
+  const rowOpenings = rows.map(({ id, application, jobId }) =>
+    describeOpening(id, application, jobId),
+  );
+  const storedOpenings = applications.map((stored) => describeOpening(stored.id, stored));
+  const matches = matchStored(rowOpenings, storedOpenings);
+  // A matched row stands for its application, as only the row has the job id.
+  const matchedIds = new Set([...matches.values()].map(({ storedId }) => storedId));
+  const twins = findTwins(
+    rowOpenings.filter(({ id }) => !matches.has(id)),
+    [
+      ...rowOpenings.filter(({ id }) => matches.has(id)),
+      ...storedOpenings.filter(({ id }) => !matchedIds.has(id)),
+    ],
+  );
+  const storedById = new Map(applications.map((stored) => [stored.id, stored]));
+  const rowNames = new Map(rows.map(({ id, place }) => [id, place.replace('Row', 'row')]));
 
   return rows.map((row) => {
-    const application = applyCorrections(row, corrections, today);
-    const earlierRow = earlierRows.meet(application, row.place.replace('Row', 'row'));
-    const matchesStored = otherRoles.size > 0 && findLookalike(application, otherRoles);
+    const { storedId = '', kind = 'similar' } = matches.get(row.id) ?? {};
+    const stored = storedById.get(storedId);
+    const twinId = twins.get(row.id);
     return {
       ...row,
-      application,
-      isDateBorrowed: row.isDateBorrowed && application.statusDate === row.application.statusDate,
-      invalidFields: REQUIRED_FIELDS.filter((field) => !isValidField(application, field)),
-      isImported: storedIds.has(row.id),
-      duplicateOf: matchesStored ? 'one that you already have' : earlierRow,
+      invalidFields: REQUIRED_FIELDS.filter((field) => !isValidField(row.application, field)),
+      match: stored && { stored, kind },
+      isImported: kind !== 'similar',
+      duplicateOf: stored
+        ? STORED_APPLICATION
+        : twinId && (rowNames.get(twinId) ?? STORED_APPLICATION),
+      differences: [],
     };
   });
 }
@@ -82,8 +121,8 @@ export function canImport({ invalidFields, isImported }: PreviewRow): boolean {
   return invalidFields.length === 0 && !isImported;
 }
 
-export function isIncomplete({ invalidFields, isImported }: PreviewRow): boolean {
-  return invalidFields.length > 0 && !isImported;
+export function isIncomplete({ invalidFields, match }: PreviewRow): boolean {
+  return invalidFields.length > 0 && !match;
 }
 
 export function isRowSelected(row: PreviewRow, selection: PreviewDraft['selection']): boolean {
@@ -91,8 +130,9 @@ export function isRowSelected(row: PreviewRow, selection: PreviewDraft['selectio
 }
 
 export function needsReview(row: PreviewRow): boolean {
-  if (row.isImported) return false;
-  return isIncomplete(row) || row.duplicateOf !== undefined || row.remarks.length > 0;
+  if (row.isImported || row.differences.length > 0) return false;
+  const noteCount = row.remarks.length + row.doubts.length;
+  return isIncomplete(row) || row.duplicateOf !== undefined || noteCount > 0;
 }
 
 function nameInvalidFields({ invalidFields, application }: PreviewRow): string[] {

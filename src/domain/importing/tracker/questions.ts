@@ -74,9 +74,9 @@ export function getYearEndOptions(
 
 export function describeUnknownStatuses({ statusWords }: TrackerReading): string | undefined {
   const unknown = statusWords
-    .filter(({ standing }) => !standing)
+    .filter(({ isDoubtful }) => isDoubtful)
     .map(({ text }) => quoteText(text));
   if (unknown.length === 0) return undefined;
   const named = unknown.slice(0, MAX_NAMED_STATUSES).join(', ');
-  return `Status not recognised: ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}.`;
+  return `What do you mean by ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}?`;
 }

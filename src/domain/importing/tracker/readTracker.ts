@@ -9,9 +9,9 @@ import { joinTables } from './sheets/joinTables';
 import { withLinkColumns } from './sheets/linkColumns';
 import type { Sheet } from './sheets/sheet';
 import { trackerFilesIn } from './sheets/trackerFiles';
-import { readWorkbook } from './sheets/workbook';
 import { recogniseStatus } from './statusWords';
 import { namesRoles, type Tracker } from './tracker';
+import { readWorkbook } from './workbook/readWorkbook';
 
 /** LinkedIn's lists of past jobs and of connections also name a company and a title. */
 const NOT_APPLICATIONS = new Set(['startedon', 'connectedon']);
@@ -19,7 +19,7 @@ const NOT_APPLICATIONS = new Set(['startedon', 'connectedon']);
 const SIDE_SHEET =
   /contact|network|referral|drop.?down|dashboard|summary|instruction|settings|example/i;
 
-async function sheetsOf(file: PickedFile): Promise<Sheet[]> {
+function readSheets(file: PickedFile): Sheet[] {
   const type = fileTypeOf(file);
   if (type === 'xlsx') return readWorkbook(file);
   if (type === 'text') return [{ name: file.name, rows: readCsv(file) }];
@@ -59,9 +59,9 @@ function tablesToImport(tables: readonly Table[]): Table[] {
 }
 
 /** The applications in CSV, TSV, XLSX and ZIP files, as one table with its columns recognised. */
-export async function readTracker(files: readonly PickedFile[]): Promise<Tracker> {
+export function readTracker(files: readonly PickedFile[]): Tracker {
   const name = files.map((file) => file.name).join('”, “');
-  const sheets = (await Promise.all(files.map(sheetsOf))).flat();
+  const sheets = files.flatMap(readSheets);
   const tables = sheets.map(findTable);
   const chosen = tablesToImport(tables);
   if (chosen.length === 0)

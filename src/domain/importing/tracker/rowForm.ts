@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { roleEntries } from '@/types/application.types';
 import { daySchema, orAbsent } from '@/types/fields.types';
+import { getLabelValues, labelFormEntries } from '../../applications/labels';
 import { editsOf } from '../../records/formMerge';
-import { getStatusCode, parseStatusCode, statusCodeSchema } from './statusCodes';
+import { getStatusCode, parseStatusCode, statusCodeSchema } from './statuses/statusCodes';
 import type { ImportedApplication } from './tracker';
 
 export const rowFormSchema = v.object({
-  ...v.omit(v.object(roleEntries), ['requirements']).entries,
+  ...v.omit(v.object(roleEntries), ['requirements', 'desirableRequirements']).entries,
+  ...labelFormEntries,
   statusCode: statusCodeSchema,
   statusDate: v.pipe(
     v.string(),
@@ -39,6 +41,7 @@ export function getRowFormValues(application: ImportedApplication): RowFormValue
     url: application.url ?? '',
     deadline: application.deadline ?? '',
     salaryNote: application.salaryNote ?? '',
+    ...getLabelValues(application),
   };
 }
 
@@ -48,7 +51,7 @@ export function getChangedValues(
   initialValues: RowFormValues,
 ): Record<string, unknown> {
   const entries = Object.entries(submitted).map(([name, value]) => [name, value ?? ''] as const);
-  return editsOf(Object.fromEntries(entries), initialValues);
+  return editsOf({ ...Object.fromEntries(entries), ...getLabelValues(submitted) }, initialValues);
 }
 
 /** Converts changed form values to application fields. A cleared field becomes `undefined`. */

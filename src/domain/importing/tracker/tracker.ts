@@ -56,7 +56,8 @@ export interface ImportedNote {
 }
 
 /** A title, employer or status date that the row lacks stays empty until the user gives it. */
-export interface ImportedApplication extends Omit<NewApplication, 'statusDate'> {
+export interface ImportedApplication
+  extends Omit<NewApplication, 'statusDate'>, Pick<Application, 'followedUpDate' | 'offer'> {
   statusDate?: string;
   addedDate?: string;
   /** The sheet's own status words, where they say more than ours. */
@@ -69,4 +70,9 @@ export interface ImportedApplication extends Omit<NewApplication, 'statusDate'> 
 
 export function namesRoles({ columns }: Pick<Tracker, 'columns'>): boolean {
   return columns.some(({ field }) => field === 'title' || field === 'employer');
+}
+
+/** Only the app's own CSV download has a column for the stage before closing. */
+export function isOwnCsv({ columns }: Pick<Tracker, 'columns'>): boolean {
+  return columns.some(({ field }) => field === 'previousStatus');
 }

@@ -4,6 +4,7 @@ import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
 import { parseClockTime } from '../../applications/clockTime';
 import type { DateAnswers, DayOrder } from './tracker';
+import { DATE_FILLER } from './vocabulary/cellWords';
 
 /** A date as a cell gives it: its `mm-dd` under each order in which it makes sense. */
 export interface WrittenDate extends Partial<Record<DayOrder, string>> {
@@ -18,13 +19,15 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 const SERIAL_NUMBER = /^[3-5]\d{4}(?:[.,]\d+)?$/;
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d[\d:.]*) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)$/i;
 const TIME = /(?:t|\b)(\d\d?:\d\d|\d\d?(?= ?[ap]m\b))(?::\d\d(?:\.\d+)?)? ?([ap]\.?m\b)?/;
-const WEEKDAY_OR_ZONE = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|at|on|gmt[+\d:-]*|utc)\b/g;
+/** `14h30`, `14 Uhr` and `14.30 Uhr`. */
+const CONTINENTAL_TIME = /(?<![\d:.])(\d\d?)(?:h(\d\d)?|(?:\.(\d\d))? ?uhr)\b/;
+const FILLER = new RegExp(`${DATE_FILLER.source}|gmt[+\\d:-]*`, 'g');
 
 const YEAR = String.raw`((?:19|20)\d\d)`;
 const ANY_YEAR = String.raw`((?:19|20)?\d\d)`;
-const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er)?`;
+const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er|o\b)?`;
 const NAME = '([a-z]{3,10})';
-const GAP = String.raw`(?: de | of |[ ,./'’-]{0,3})`;
+const GAP = String.raw`(?: del? | of |[ ,./'’-]{0,3})`;
 
 /** Each spelling with the order of its parts. `a` and `b` are day and month, in either order. */
 const SPELLINGS = (
@@ -57,9 +60,14 @@ function parseInstant(cell: string): WrittenDate | undefined {
 }
 
 function parseSpelling(cell: string): WrittenDate | undefined {
-  const folded = fold(cell).replace(/[\u2010-\u2015]/g, '-');
+  const folded = fold(cell)
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(
+      CONTINENTAL_TIME,
+      (_, hour: string, french?: string, german?: string) => `${hour}:${french ?? german ?? '00'}`,
+    );
   const [clock = '', digits = '', half = ''] = TIME.exec(folded) ?? [];
-  const text = folded.replace(clock, '').replace(WEEKDAY_OR_ZONE, '').trim();
+  const text = folded.replace(clock, '').replace(FILLER, '').trim();
 
   for (const { parts, pattern } of SPELLINGS) {
     const [whole, ...found] = pattern.exec(text) ?? [];

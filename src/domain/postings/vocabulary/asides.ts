@@ -1,4 +1,4 @@
-import { anywhere, atStart } from './patterns';
+import { anywhere, atStart } from '@/utils/phrasePatterns';
 
 /** Benefits, legal notices and how to apply: never a requirement, under whatever heading. */
 export const ASIDE = anywhere(

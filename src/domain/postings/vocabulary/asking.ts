@@ -1,4 +1,4 @@
-import { anywhere, atStart } from './patterns';
+import { anywhere, atStart } from '@/utils/phrasePatterns';
 
 const QUALITY = `(an? )?([a-z]+ly |rock )?(strong|excellent|good|great|solid|proven|demonstra(ted|ble)|sound|basic|advanced|
   working|deep|thorough|extensive|significant|previous|prior|relevant|recent|exceptional|outstanding|

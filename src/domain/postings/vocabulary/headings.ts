@@ -1,5 +1,5 @@
 import { wordSet } from '../../fit/stopWords';
-import { anywhere, atStart } from './patterns';
+import { anywhere, atStart } from '@/utils/phrasePatterns';
 
 /** A heading made of these words, and of the joining words below, opens requirements. */
 export const REQUIREMENT_TOPICS = wordSet(

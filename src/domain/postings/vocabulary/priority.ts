@@ -1,4 +1,4 @@
-import { anywhere, atStart } from './patterns';
+import { anywhere, atStart } from '@/utils/phrasePatterns';
 
 /** Phrases that make a heading, or the clause that holds them, optional. */
 export const DESIRABLE = anywhere(

@@ -1,10 +1,10 @@
 import { APPLICATION_LIMITS, type Status } from '@/types/application.types';
-import { rankOf } from '@/domain/applications/stages';
+import { furthestStage, rankOf } from '@/domain/applications/stages';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
-import type { StatusWord } from '../statusColumn';
-import { isVagueStatus, recogniseStatus } from '../statusWords';
+import type { StatusWord } from '../statuses/statusColumn';
+import { recogniseStatus } from '../statusWords';
 import type { DefaultStatus, ImportedApplication, Standing } from '../tracker';
 import { isNo } from './cellValues';
 import { takeDay, takeMilestones, type Milestone } from './milestones';
@@ -49,9 +49,10 @@ function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>
   return cells.of('status').flatMap((cell) => {
     const word = words.get(cell.text);
     if (!word?.standing) {
-      cells.remark(cell, 'isn’t a status that we know');
+      cells.doubts.push(`${quoteText(cell.text)} isn’t a status that we know.`);
       return [];
     }
+    if (word.isDoubtful) cells.doubts.push(`Its status is a guess from ${quoteText(cell.text)}.`);
     if (cell.text.length <= LONGEST_STATUS) cells.place(cell);
     return word;
   });
@@ -87,7 +88,7 @@ function resolveStanding(
   reached: Milestones,
   statedPreviousStatus?: Status,
 ): Standing {
-  const definiteWords = words.filter(({ key }) => !isVagueStatus(key));
+  const definiteWords = words.filter(({ isVague }) => !isVague);
   const isDefinite = definiteWords.length > 0;
   const standings = (isDefinite ? definiteWords : words).flatMap((word) => word.standing ?? []);
   const wordStages = standings.map(({ status }) => status);
@@ -108,12 +109,12 @@ function resolveStanding(
   );
   const outcome = [...standings, ...closings].find((standing) => standing.outcome)?.outcome;
   const previousStages = standings.map(({ previousStatus }) => previousStatus);
-  return {
+  const closed: Standing = {
     status: 'closed',
     outcome: outcome ?? (isRejected ? 'rejected' : undefined),
-    previousStatus:
-      statedPreviousStatus ?? furthest([...wordStages, ...milestoneStages, ...previousStages]),
+    previousStatus: furthest([...wordStages, ...milestoneStages, ...previousStages]),
   };
+  return { ...closed, previousStatus: statedPreviousStatus ?? furthestStage(closed) };
 }
 
 /** Describes an offer, or a ticked interview, that is beyond `status`. */
@@ -155,7 +156,7 @@ export function takeProgress(
     ? { status: defaultStatus }
     : resolveStanding(words, reached, previousStatus);
   const conflict = describeStageConflict(standing.status, reached);
-  if (conflict) cells.remarks.push(conflict);
+  if (conflict) cells.doubts.push(conflict);
 
   const interviews = reached.interviewing.flatMap(({ day, time }, index) =>
     day ? { id: `interview-${index}`, date: day, time } : [],
@@ -168,8 +169,13 @@ export function takeProgress(
     offer: getFirstDay(reached.offer),
     closed: getFirstDay([...reached.rejected, ...reached.closed]),
   };
+  // An Applied row's status date is its date of applying, unless it has a timeline of its own.
+  const isDatedByApplying =
+    standing.status === 'applied' && days.applied && cells.of('timeline').length === 0;
   const statedDate =
-    takeDay(cells, 'statusDate') ?? days[standing.status] ?? takeDay(cells, 'updatedDate');
+    (isDatedByApplying ? undefined : takeDay(cells, 'statusDate')) ??
+    days[standing.status] ??
+    takeDay(cells, 'updatedDate');
   const statusDate = statedDate ?? Object.values(days).filter(Boolean).sort().at(-1);
 
   return {

@@ -5,12 +5,14 @@ import { LIST_CELLS } from '@/domain/backup/listCells';
 import { readDateColumns, type DateQuestions } from '../dateColumns';
 import type { Field } from '../fields';
 import { quoteText } from '../quoteText';
-import { readStatusColumns, type StatusWord } from '../statusColumn';
+import { readStatusColumns, type StatusWord } from '../statuses/statusColumn';
 import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
-import { namesRoles } from '../tracker';
+import { isOwnCsv, namesRoles } from '../tracker';
 import { isNo, piecesOf, validated } from './cellValues';
 import { takeContact } from './contacts';
+import { takeLabels } from './labels';
 import { takeDay } from './milestones';
+import { takeOffer } from './offer';
 import { takeProgress, type ProgressContext } from './progress';
 import { takeRole } from './role';
 import { RowCells, type Cell } from './rowCells';
@@ -19,10 +21,14 @@ export interface RowReading {
   id: string;
   place: string;
   application: ImportedApplication;
+  /** The employer's reference, which tells two openings with one title apart. */
+  jobId?: string;
   isDateBorrowed: boolean;
   isStatusMissing: boolean;
   /** What could not be placed, and where it went. */
   remarks: string[];
+  /** What was read, but may be wrong. */
+  doubts: string[];
 }
 
 export interface TrackerReading {
@@ -72,14 +78,17 @@ function takeLetter(cells: RowCells): LetterFields | undefined {
 
 function readRow(
   cells: RowCells,
-  context: ProgressContext,
+  context: ProgressContext & { isOwnCsv: boolean },
 ): Pick<RowReading, 'application' | 'isDateBorrowed' | 'isStatusMissing'> {
   const role = takeRole(cells);
   const { isDateBorrowed, isStatusMissing, ...progress } = takeProgress(cells, context);
   const application = {
     ...role,
+    ...takeLabels(cells, context.isOwnCsv),
     ...progress,
     followUpDate: takeDay(cells, 'followUpDate'),
+    followedUpDate: takeDay(cells, 'followedUpDate'),
+    offer: takeOffer(cells),
     interviews: cells.take('interviewList', LIST_CELLS.interviews.read) ?? progress.interviews,
     contacts: cells.take('contactList', LIST_CELLS.contacts.read) ?? takeContact(cells),
     timeline: cells.take('timeline', LIST_CELLS.timeline.read),
@@ -106,7 +115,12 @@ function isApplicationRow({
 export function readRows(tracker: Tracker, choices: TrackerChoices, today: string): TrackerReading {
   const { dates, questions } = readDateColumns(tracker.rows, choices);
   const words = readStatusColumns(tracker.rows, choices);
-  const context = { statusWords: words, defaultStatus: choices.defaultStatus ?? 'saved', today };
+  const context = {
+    statusWords: words,
+    defaultStatus: choices.defaultStatus ?? 'saved',
+    today,
+    isOwnCsv: isOwnCsv(choices),
+  };
   const rows: RowReading[] = [];
   const problems = [...tracker.problems];
 
@@ -121,8 +135,9 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     const content = cells.leftOver().filter(({ text }) => !isNo(text));
     const reading = readRow(cells, context);
     if (isApplicationRow(reading)) {
-      const remarks = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.remarks] : cells.remarks;
-      rows.push({ id, place, ...reading, remarks });
+      const doubts = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.doubts] : cells.doubts;
+      const jobId = cells.of('jobId')[0]?.text;
+      rows.push({ id, place, ...reading, jobId, remarks: cells.remarks, doubts });
     } else if (content.length > 0) {
       const held = content.map(({ text }) => quoteText(text)).join(', ');
       problems.push(`${place} was left out: it names no job or employer, only ${held}.`);

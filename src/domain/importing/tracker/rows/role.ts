@@ -45,6 +45,10 @@ function takePostingText(cells: RowCells): string {
   return whole ?? piecesOf(overlong?.text ?? '', limit)[0] ?? '';
 }
 
+function parseRequirements(text: string): string[] | undefined {
+  return validated(requirementsSchema, filledLines(text));
+}
+
 export function takeRole(cells: RowCells): Role & { postingText: string } {
   return {
     title: cells.take('title', oneLine) ?? '',
@@ -56,12 +60,8 @@ export function takeRole(cells: RowCells): Role & { postingText: string } {
     ),
     url: cells.take('url', (text) => validated(roleEntries.url, text), 'isn’t a web address'),
     postingText: takePostingText(cells),
-    requirements:
-      cells.take(
-        'requirements',
-        (text) => validated(requirementsSchema, filledLines(text)),
-        TOO_LONG,
-      ) ?? [],
+    requirements: cells.take('requirements', parseRequirements, TOO_LONG) ?? [],
+    desirableRequirements: cells.take('desirableRequirements', parseRequirements, TOO_LONG),
     deadline: takeDay(cells, 'deadline'),
     salaryNote: takeSalary(cells),
   };

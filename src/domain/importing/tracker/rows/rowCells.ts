@@ -11,6 +11,7 @@ export interface Cell extends TrackerColumn {
 /** A row's filled cells. Whatever no field takes is left over for a note, so nothing is dropped. */
 export class RowCells {
   readonly remarks: string[] = [];
+  readonly doubts: string[] = [];
   private readonly cells: Cell[] = [];
   private readonly placed = new Set<Cell>();
 

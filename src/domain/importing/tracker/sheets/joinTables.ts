@@ -1,25 +1,8 @@
+import { hashRow } from '../matching/rowIds';
 import type { Tracker, TrackerColumn } from '../tracker';
 import type { Table } from './findTable';
 import { headingKey } from './headings';
 import { checkColumnCount } from './sheet';
-
-const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca6b, 0xc2b2ae35];
-const HASHED_LENGTH = 200;
-
-/** The same for the same cells, in whichever order the columns stand. */
-function fingerprint(cells: readonly string[]): string {
-  const text = cells
-    .filter(Boolean)
-    .map((cell) => cell.slice(0, HASHED_LENGTH))
-    .sort()
-    .join('\n');
-  return HASH_MULTIPLIERS.map((multiplier) => {
-    let hash = multiplier;
-    for (let index = 0; index < text.length; index += 1)
-      hash = Math.imul(hash ^ (hash >>> 15) ^ text.charCodeAt(index), multiplier);
-    return (hash >>> 0).toString(36).padStart(7, '0');
-  }).join('');
-}
 
 /** Gives `a-1`, `b-1`, `a-2` for `a`, `b`, `a`. */
 function createNumberer(): (key: string) => string {
@@ -46,10 +29,10 @@ export function joinTables(tables: readonly Table[]): Omit<Tracker, 'problems'> 
   });
 
   const numbered = createNumberer();
-  const rows = keyed.flatMap(({ name, keys, rows: ownRows }) => {
+  const rows = keyed.flatMap(({ name, keys, columns: ownColumns, rows: ownRows }) => {
     const sources = [...columns.keys()].map((key) => keys.indexOf(key));
     return ownRows.map(({ number, cells, hasStrayQuote }) => ({
-      id: numbered(fingerprint(cells)),
+      id: numbered(hashRow(cells, ownColumns)),
       place: tables.length > 1 ? `Row ${number} of “${name}”` : `Row ${number}`,
       cells: sources.map((source) => (source < 0 ? '' : (cells[source] ?? ''))),
       hasStrayQuote,

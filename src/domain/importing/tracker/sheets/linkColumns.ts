@@ -1,10 +1,33 @@
+import { isWebLink } from '@/utils/links';
+import { isOwnCsv } from '../tracker';
 import type { Table } from './findTable';
+import type { LinkedRow } from './sheet';
+
+const MAX_LINKED_CELL_LENGTH = 2500;
+/** `Cook - https://…`, `Cook (https://…)` and Markdown's `[Cook](https://…)`. */
+const TEXT_WITH_LINK = /^\[?(.{0,200}?[^\s[])\]?[\s:|(<–—-]{1,5}(https?:\/\/\S+?)[)>]?$/;
+
+/** Treats an address typed after a title or an employer as the link behind that cell. */
+function extractTypedLinks(row: LinkedRow, { columns }: Table): LinkedRow {
+  const links = new Map(row.links);
+  const cells = row.cells.map((cell, index) => {
+    const isName = ['title', 'employer'].includes(columns[index]?.field ?? '');
+    if (!isName || cell.length > MAX_LINKED_CELL_LENGTH) return cell;
+    const [, text = '', link = ''] = TEXT_WITH_LINK.exec(cell) ?? [];
+    if (!isWebLink(link)) return cell;
+    links.set(index, link);
+    return text;
+  });
+  return links.size > 0 ? { ...row, cells, links } : row;
+}
 
 /**
  * Brings a workbook's hidden links into view. In the link column they replace words such as
  * "Apply here"; any other column's links get a column of their own.
  */
-export function withLinkColumns(table: Table): Table {
+export function withLinkColumns(source: Table): Table {
+  if (isOwnCsv(source)) return source;
+  const table = { ...source, rows: source.rows.map((row) => extractTypedLinks(row, source)) };
   const linkColumn = table.columns.findIndex(({ field }) => field === 'url');
   const linked = table.columns
     .map((column, index) => ({ ...column, index }))

@@ -1,7 +1,9 @@
 import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
+import { plainWords } from '../plainWords';
 import { isNo, isYes } from '../rows/cellValues';
 import { recogniseStatus } from '../statusWords';
+import { DATE_HEADING_WORDS, ROLE_HEADING_WORDS } from '../vocabulary/headingWords';
 import { parseWrittenDate } from '../writtenDate';
 import { headingKey, matchHeading, type HeadingMatch } from './headings';
 import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
@@ -15,10 +17,12 @@ export interface SampledColumn {
 const LAST_RESORT = Number.MAX_SAFE_INTEGER;
 const ROW_COUNTER = /^(?:|id|uuid|userid|no|nr|sno|srno|slno|index|number|unnamed0)$/;
 const MAYBE_STATUS =
-  /status|stage|state|progress|response|decision|phase|step$|^list$|^stand$|^etat$/;
+  /status|stage|state|progress|response|decision|phase|step$|outcome|result|^list$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
 const OTHER_STATUS = /next|history|follow|referral|connection|resume|cv|letter|visa/;
 const MAYBE_LINK = /link(?!edin)|url/;
 const OTHER_LINK = /company|employer|logo|resume|cv|letter|contact|recruiter|interview|portfolio/;
+/** `Job posting`, `Job listing` and `Source` often hold nothing but the posting's address. */
+const FIELDS_MISTAKEN_FOR_LINKS = new Set<Field>(['postingText', 'title', 'source']);
 const MAYBE_NAME = /^(?:name|application|nom|nombre)$/;
 /** In LinkedIn's export these are the applicant's own details, not a contact's. */
 const APPLICANTS_OWN = ['contactemail', 'contactphonenumber', 'resumename', 'questionandanswers'];
@@ -53,6 +57,15 @@ function matchStageColumn(
   return field && mostly(sample, isTickOrDate) ? field : undefined;
 }
 
+/** An unlisted heading goes by one telling word, and by whether its cells are dates. */
+function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | undefined {
+  const words = plainWords(heading);
+  const holdsDates = mostly(sample, (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year);
+  const candidates = holdsDates ? DATE_HEADING_WORDS : ROLE_HEADING_WORDS;
+  const field = candidates.find(([, pattern]) => pattern.test(words))?.[0];
+  return field && { field, rank: LAST_RESORT };
+}
+
 function matchColumn(
   column: SampledColumn,
   allHeadings: readonly string[],
@@ -65,14 +78,14 @@ function matchColumn(
   const holdsStatuses = (): boolean =>
     mostly(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
   if (match?.field === 'appliedDate' && holdsStatuses()) return { field: 'status', rank: 0 };
-  if (match && match.field !== 'postingText') return match;
+  if (match && !FIELDS_MISTAKEN_FOR_LINKS.has(match.field)) return match;
 
   const key = headingKey(heading);
   const holdsLinks = MAYBE_LINK.test(key) || mostly(sample, isWebLink);
   if (holdsLinks && !OTHER_LINK.test(key)) return { field: 'url', rank: LAST_RESORT };
   if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
     return { field: 'status', rank: LAST_RESORT };
-  return match;
+  return match ?? matchHeadingWords(column);
 }
 
 /** What each column holds, going by its heading and, where that leaves doubt, by its cells. */

@@ -10,7 +10,7 @@ const AUXILIARY_WORDS = new Set(
 );
 
 const INTERVIEW_QUALIFIER =
-  '(?:\\d\\w{0,2}|first|second|third|final|initial|phone|video|hr|recruiter|hiring|manager|tech|technical|coding|online|panel|on ?site|on campus|in person)';
+  '(?:\\d\\w{0,2}|first|second|third|final|initial|phone|video|hr|recruiter|hiring|manager|tech|technical|coding|online|panel|on ?site|campus|in person)';
 const INTERVIEW_NOUN =
   '(?:interview(?:s|ed|ing)?|screen(?:ing)?|round|call|assessment|challenge|test|take home|oa)';
 
@@ -31,7 +31,7 @@ const STAGE_PATTERNS: [Field, RegExp][] = [
   ],
 ];
 
-const LONE_QUALIFIER = /^(?:phone|technical|final|on ?site|on campus)$/;
+const LONE_QUALIFIER = /^(?:phone|technical|final|on ?site|campus)$/;
 
 /** For example, `accepted` for `Accepted? (Y/N)`. */
 export function getStageWords(heading: string): string {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { OUTCOMES, STATUSES } from '@/types/application.types';
-import { standingLabel } from '../../applications/statuses';
-import type { Standing } from './tracker';
+import { standingLabel } from '@/domain/applications/statuses';
+import type { Standing } from '../tracker';
 
 /** A status and its outcome as one value, so that a single menu can set both. */
 export const statusCodeSchema = v.picklist([...STATUSES, ...OUTCOMES]);

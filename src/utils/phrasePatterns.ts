@@ -1,7 +1,7 @@
-// The vocabulary is written as folded text, with a comma after each phrase. In a phrase, `*` stands
+// A vocabulary is written as folded text, with a comma after each phrase. In a phrase, `*` stands
 // for the rest of a word, `~` for up to three words, and `(a|b)` for a choice.
 
-function alternatives(lists: readonly string[]): string {
+function joinPhrases(lists: readonly string[]): string {
   const phrases = lists.flatMap((list) => list.split(',')).map((phrase) => phrase.trim());
   return phrases
     .filter(Boolean)
@@ -14,9 +14,14 @@ function alternatives(lists: readonly string[]): string {
 }
 
 export function anywhere(...lists: string[]): RegExp {
-  return new RegExp(`\\b(?:${alternatives(lists)})(?![a-z])`);
+  return new RegExp(`\\b(?:${joinPhrases(lists)})(?![a-z])`);
 }
 
+/** Where several phrases match, the one that is listed first wins. */
 export function atStart(...lists: string[]): RegExp {
-  return new RegExp(`^(?:${alternatives(lists)})(?![a-z])`);
+  return new RegExp(`^(?:${joinPhrases(lists)})(?![a-z])`);
+}
+
+export function asWhole(...lists: string[]): RegExp {
+  return new RegExp(`^(?:${joinPhrases(lists)})$`);
 }

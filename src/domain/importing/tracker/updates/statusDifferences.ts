@@ -1,0 +1,96 @@
+import { furthestStage, rankOf, stageDatesAfter, STAGES } from '@/domain/applications/stages';
+import { standingLabel } from '@/domain/applications/statuses';
+import { insertRecord } from '@/domain/records/changes';
+import { collections } from '@/domain/records/collections';
+import type { Application, StatusEvent } from '@/types/application.types';
+import { formatDay } from '@/utils/days';
+import { FIELD_LABELS } from '../fields';
+import type { RowReading } from '../rows/readRows';
+import { createEvents, getTimelineSteps } from '../rowTimeline';
+import type { Standing } from '../tracker';
+import type { Difference } from './difference';
+
+function isSameStanding(row: Standing, stored: Standing): boolean {
+  return row.status === stored.status && (!row.outcome || row.outcome === stored.outcome);
+}
+
+/** A reply supersedes `No reply`, and a reason supersedes none. */
+function hasMovedOn(row: Standing, stored: Standing): boolean {
+  if (stored.status !== 'closed') return rankOf(row.status) > rankOf(stored.status);
+  return row.status === 'closed' && (stored.outcome ?? 'noReply') === 'noReply';
+}
+
+function getMovedFields(
+  { application }: RowReading,
+  stored: Application,
+  statusDate: string,
+): Partial<Application> {
+  const { status, outcome } = application;
+  const knownDates = Object.fromEntries(
+    STAGES.map(({ field }) => [field, stored[field] ?? application[field]]),
+  );
+  const [furthest] = [furthestStage(stored), furthestStage(application)].sort(
+    (a, b) => rankOf(b) - rankOf(a),
+  );
+  return {
+    ...stageDatesAfter(knownDates, status, statusDate),
+    status,
+    statusDate,
+    outcome,
+    previousStatus: status === 'closed' ? furthest : undefined,
+  };
+}
+
+/** A row that is behind its application is offered too, but not suggested. */
+export function compareStatus(row: RowReading, stored: Application): Difference[] {
+  const { application, isDateBorrowed, isStatusMissing, doubts } = row;
+  if (isStatusMissing || isSameStanding(application, stored)) return [];
+  const { statusDate: rowDate = stored.statusDate } = application;
+  const statusDate = isDateBorrowed && rowDate < stored.statusDate ? stored.statusDate : rowDate;
+  const steps = getTimelineSteps(row, statusDate).filter(
+    ({ to }, index, all) => index === all.length - 1 || rankOf(to) > rankOf(stored.status),
+  );
+  const difference: Difference = {
+    key: 'status',
+    label: 'Status',
+    before: standingLabel(stored.status, stored.outcome),
+    after: standingLabel(application.status, application.outcome),
+    isSuggested: hasMovedOn(application, stored) && doubts.length === 0,
+    fields: getMovedFields(row, stored, statusDate),
+    buildChanges: (importTime) =>
+      createEvents(steps, importTime, {
+        from: stored.status,
+        idPrefix: `imported-${importTime.getTime()}`,
+      }).map((event) => insertRecord(collections.events(stored.id), event)),
+  };
+  return [difference];
+}
+
+/** Corrects the card and the timeline together, so it needs the stored `events`. */
+export function compareAppliedDate(
+  { application: { appliedDate } }: RowReading,
+  stored: Application,
+  events: readonly StatusEvent[] | undefined,
+): Difference[] {
+  const before = stored.appliedDate;
+  if (!events || !before || !appliedDate || appliedDate === before) return [];
+  // A later status that borrowed the date of applying follows it.
+  const redated = events.filter(({ to, date }) => to !== 'saved' && date === before);
+  const difference: Difference = {
+    key: 'appliedDate',
+    label: FIELD_LABELS.appliedDate,
+    before: formatDay(before),
+    after: formatDay(appliedDate),
+    isSuggested: false,
+    fields: Object.fromEntries(
+      (['statusDate', ...STAGES.map(({ field }) => field)] as const)
+        .filter((field) => stored[field] === before)
+        .map((field) => [field, appliedDate]),
+    ),
+    buildChanges: () =>
+      redated.map((event) =>
+        insertRecord(collections.events(stored.id), { ...event, date: appliedDate }),
+      ),
+  };
+  return [difference];
+}

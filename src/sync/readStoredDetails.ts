@@ -1,0 +1,30 @@
+import type { StoredDetails } from '../domain/importing/tracker/updates/difference';
+import type { DetailsRequest } from '../domain/importing/tracker/updates/rowUpdates';
+import { collections } from '../domain/records/collections';
+import { readCollection } from './records';
+
+const MAX_CONCURRENT_REQUESTS = 50;
+
+async function readDetails({
+  applicationId,
+  parts,
+}: DetailsRequest): Promise<[string, StoredDetails]> {
+  const [notes, posting, events] = await Promise.all([
+    parts.includes('notes') ? readCollection(collections.notes(applicationId)) : undefined,
+    parts.includes('posting') ? readCollection(collections.posting(applicationId)) : undefined,
+    parts.includes('events') ? readCollection(collections.events(applicationId)) : undefined,
+  ]);
+  return [applicationId, { notes, posting, events }];
+}
+
+/** Reads from the server the records that an import compares its rows with, by application id. */
+export async function readStoredDetails(
+  requests: readonly DetailsRequest[],
+): Promise<Map<string, StoredDetails>> {
+  const entries: [string, StoredDetails][] = [];
+  for (let start = 0; start < requests.length; start += MAX_CONCURRENT_REQUESTS) {
+    const group = requests.slice(start, start + MAX_CONCURRENT_REQUESTS);
+    entries.push(...(await Promise.all(group.map(readDetails))));
+  }
+  return new Map(entries);
+}
