@@ -1,6 +1,5 @@
-import { useKeyboardTop } from './useKeyboardTop';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-/** Whether the on-screen keyboard has opened since mount and is still open. Always false on the web. */
 export function useKeyboardVisible(): boolean {
-  return useKeyboardTop() !== undefined;
+  return useKeyboardState(({ isVisible }) => isVisible);
 }

@@ -94,5 +94,5 @@ test('the calendar fills in the deadline', async ({ page, member }) => {
   await expectAccessible(page);
   await march15.click();
 
-  await expect(field(page, 'Deadline')).toHaveValue('2027-03-15');
+  await expect(field(page, 'Deadline')).toHaveValue('15 Mar 2027');
 });

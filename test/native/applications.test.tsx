@@ -21,7 +21,7 @@ async function pickDate(fieldLabel: string, date: Date) {
   await pressElement('button', `${fieldLabel}: not set`);
   if (Platform.OS === 'ios') {
     fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
-    await pressElement('button', new RegExp(`^${fieldLabel}:`));
+    await pressElement('button', 'Done');
   }
 }
 

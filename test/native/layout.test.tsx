@@ -14,7 +14,7 @@ import {
 import { Snackbar } from 'react-native-paper';
 import { confirm, notify } from '../../src/hooks/feedback';
 import { buildApplication } from '../support/applications';
-import { KEYBOARD_TOP, setKeyboardVisible } from './support/keyboard';
+import { KEYBOARD_HEIGHT, setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
 const WINDOW = { width: 375, height: 667, scale: 2, fontScale: 1 };
@@ -38,7 +38,6 @@ beforeAll(() => Dimensions.set({ window: WINDOW, screen: WINDOW }));
 
 afterEach(async () => {
   await setKeyboardVisible(false);
-  jest.mocked(View.prototype.measureLayout).mockReset();
   jest.mocked(View.prototype.measureInWindow).mockReset();
   jest.clearAllMocks();
 });
@@ -54,6 +53,16 @@ describe('overlays', () => {
     await openApp('/applications', { records });
     await pressButton(/^Sort/);
     expect(screen.getAllByRole('menuitem', { selected: true })).toHaveLength(1);
+  });
+
+  test('a dialog moves the screen reader to its title', async () => {
+    await openApp('/applications');
+
+    await act(async () => void confirm({ title: 'Discard?', message: '', confirmLabel: 'Yes' }));
+    await settle();
+
+    const [view, eventType] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
+    expect([view.props.children.props.children, eventType]).toEqual(['Discard?', 'focus']);
   });
 
   test('a dialog hides the dialog under it from screen readers', async () => {
@@ -82,39 +91,36 @@ describe('overlays', () => {
 });
 
 describe('keyboard', () => {
-  async function focusRequirements(layout: { top: number; height: number }) {
+  const getScroller = () => screen.UNSAFE_getByType(ScrollView);
+
+  test('the caret is kept above the Save bar', async () => {
+    const saveBarHeight = 68;
     await openApp('/applications/new');
-    // React Native's ScrollView mock does not set `innerViewRef`.
-    screen.UNSAFE_getByType(ScrollView).props.innerViewRef.current = {};
+    const initialOffset = getScroller().props.bottomOffset;
     jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementation((_, onSuccess) => onSuccess(0, layout.top, 343, layout.height));
-    fireEvent(screen.getByLabelText('Requirements'), 'focus');
-  }
+      .mocked(View.prototype.measureInWindow)
+      .mockImplementation((onSuccess) => onSuccess(0, 0, WINDOW.width, WINDOW.height));
+    const currentTarget = {
+      measureInWindow: (onSuccess) =>
+        onSuccess(0, 84, WINDOW.width, WINDOW.height - 84 - saveBarHeight),
+    };
 
-  function setViewportHeight(height: number) {
-    fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
-      nativeEvent: { layout: { height } },
-    });
-  }
+    fireEvent(getScroller(), 'layout', { currentTarget });
 
-  test('a focused field scrolls into view when the viewport shrinks', async () => {
-    await focusRequirements({ top: 400, height: 120 });
-    setViewportHeight(250);
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278 });
+    expect(getScroller().props.bottomOffset).toBe(initialOffset + saveBarHeight);
   });
 
-  test('a focused field that is already visible does not scroll', async () => {
-    await focusRequirements({ top: 100, height: 120 });
-    setViewportHeight(250);
-    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
-  });
-
-  test('a focused multiline field fits above the keyboard', async () => {
-    await focusRequirements({ top: 400, height: 120 });
+  test('a form gains no blank space under it while the keyboard is open', async () => {
+    await openApp('/applications/new');
     await setKeyboardVisible(true);
-    const { maxHeight } = StyleSheet.flatten(screen.getByLabelText('Requirements').props.style);
-    expect(maxHeight).toBeLessThan(KEYBOARD_TOP / 2);
+    expect(getScroller().props.extraKeyboardSpace).toBe(-KEYBOARD_HEIGHT);
+  });
+
+  test('a focused field is scrolled into view when it gets an error', async () => {
+    await openApp('/applications/new');
+    fireEvent(screen.getByLabelText('Job title'), 'focus');
+    await pressButton('Save');
+    expect(ScrollView.prototype.assureFocusedInputVisible).toHaveBeenCalledTimes(1);
   });
 
   test.each([

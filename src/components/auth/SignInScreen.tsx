@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -11,6 +11,7 @@ import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
+import { KeyboardAvoider } from '../scrolling/KeyboardAvoider';
 import { Scroller } from '../scrolling/Scroller';
 import { Brand } from '../shell/Brand';
 import { Pitch, TAGLINE } from './Pitch';
@@ -22,7 +23,7 @@ export function SignInScreen(): ReactElement {
   usePageTitle('Sign in');
   return (
     <LinearGradient colors={[palette.tones.primary.tint, palette.background]} style={arrange.fill}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={arrange.fill}>
+      <KeyboardAvoider role="main" style={arrange.fill}>
         <SafeAreaView style={arrange.fill}>
           <Scroller contentContainerStyle={[styles.page, wide && styles.widePage]}>
             {wide ? (
@@ -44,7 +45,7 @@ export function SignInScreen(): ReactElement {
             </Panel>
           </Scroller>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </LinearGradient>
   );
 }

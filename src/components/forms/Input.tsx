@@ -10,9 +10,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
-import { useScrollIntoView } from '../scrolling/useScrollIntoView';
+import { useErrorInView } from '../scrolling/useErrorInView';
 import { FieldNote } from './FieldNote';
 
 export interface InputProps extends Omit<
@@ -33,16 +32,13 @@ export interface InputProps extends Omit<
 
 const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 2 * space.sm;
-/** The height above the keyboard for the status bar, header, footer, field outline and hint. */
-const RESERVED_HEIGHT = 300;
-const MIN_VISIBLE_LINE_COUNT = 3;
+// On a phone a field keeps growing, because `Scroller` cannot follow a caret that scrolls inside it.
+const DEFAULT_MAX_LINES = Platform.select({ web: 14 });
 
-/** Limits the text's height to the space above `keyboardTop`, so that the caret stays visible. */
-function getHeightRange(minLines: number, maxLines: number, keyboardTop = Infinity): TextStyle {
-  const limit = Math.max(keyboardTop - RESERVED_HEIGHT, MIN_VISIBLE_LINE_COUNT * LINE_HEIGHT);
+function getHeightRange(minLines: number, maxLines: number | undefined): TextStyle {
   return {
-    minHeight: Math.min(minLines * LINE_HEIGHT, limit) + VERTICAL_PADDING,
-    maxHeight: Math.min(Math.max(minLines, maxLines) * LINE_HEIGHT, limit) + VERTICAL_PADDING,
+    minHeight: minLines * LINE_HEIGHT + VERTICAL_PADDING,
+    maxHeight: maxLines && Math.max(minLines, maxLines) * LINE_HEIGHT + VERTICAL_PADDING,
   };
 }
 
@@ -52,7 +48,7 @@ export function Input({
   error,
   hint,
   lines,
-  maxLines = 14,
+  maxLines = DEFAULT_MAX_LINES,
   trailing,
   style,
   onFocus,
@@ -61,10 +57,9 @@ export function Input({
 }: InputProps): ReactElement {
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
-  const containerProps = useScrollIntoView(isFocused);
-  const keyboardTop = useKeyboardTop();
+  const containerRef = useErrorInView(isFocused ? error : undefined);
   return (
-    <View {...containerProps} style={style}>
+    <View ref={containerRef} style={style}>
       <TextInput
         mode="outlined"
         // Paper renders the label twice, and `aria-label` already names the input.
@@ -76,10 +71,7 @@ export function Input({
         multiline={lines !== undefined}
         outlineStyle={styles.outline}
         contentStyle={[
-          lines !== undefined && [
-            styles.multiline,
-            getHeightRange(lines, maxLines, isFocused ? keyboardTop : undefined),
-          ],
+          lines !== undefined && [styles.multiline, getHeightRange(lines, maxLines)],
           Boolean(trailing) && styles.clearOfTrailing,
         ]}
         onFocus={(event) => {

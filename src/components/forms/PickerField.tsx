@@ -1,14 +1,13 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
-import { usePalette } from '../../styles/theme';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
-import { useScrollIntoView } from '../scrolling/useScrollIntoView';
 import type { DateFieldProps } from './DateField.types';
 import { Input } from './Input';
+import { PickerDialog } from './PickerDialog';
 
 /** Converts between the string in the form and the `Date` in the system picker. */
 export interface PickerFormat {
@@ -29,7 +28,7 @@ const OPEN_BUTTONS = {
   time: { icon: 'clock-outline', label: 'Choose a time' },
 };
 
-/** A read-only field that opens the system picker: a dialog on Android, an inline view on iOS. */
+/** A read-only field that opens the system picker. */
 export function PickerField<Values extends FieldValues, Output>({
   control,
   name,
@@ -39,39 +38,36 @@ export function PickerField<Values extends FieldValues, Output>({
   format,
 }: Props<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const [isExpanded, setIsExpanded] = useState(false);
-  const containerProps = useScrollIntoView(isExpanded);
-  const palette = usePalette();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const selectedDate = format.parse(field.value ?? '');
   const valueLabel = selectedDate ? format.formatLabel(selectedDate) : '';
-  const pickerProps = {
-    mode: format.mode,
-    value: selectedDate ?? format.getDefault(),
-    onValueChange: (_: unknown, date: Date) => field.onChange(format.serialize(date)),
+  const initialValue = selectedDate ?? format.getDefault();
+
+  const selectDate = (date?: Date): void => {
+    setIsDialogOpen(false);
+    if (date) field.onChange(format.serialize(date));
   };
 
-  const togglePicker = (): void => {
+  const openPicker = (): void => {
+    if (Platform.OS === 'ios') return setIsDialogOpen(true);
     Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open(pickerProps);
-      return;
-    }
-    // iOS preselects the default value and emits no change event when the user taps it.
-    if (!selectedDate) field.onChange(format.serialize(pickerProps.value));
-    setIsExpanded(!isExpanded);
+    DateTimePickerAndroid.open({
+      mode: format.mode,
+      value: initialValue,
+      onValueChange: (_, date) => selectDate(date),
+    });
   };
 
   const renderTrailingButton = (): ReactElement => {
-    if (isExpanded) return <IconButton icon="check" label="Done" onPress={togglePicker} />;
     if (selectedDate)
       return (
         <IconButton icon="close" label={`Clear ${label}`} onPress={() => field.onChange('')} />
       );
-    return <IconButton {...OPEN_BUTTONS[format.mode]} onPress={togglePicker} />;
+    return <IconButton {...OPEN_BUTTONS[format.mode]} onPress={openPicker} />;
   };
 
   return (
-    <View {...containerProps} style={style}>
+    <View style={style}>
       <Input
         label={label}
         hint={hint}
@@ -83,15 +79,15 @@ export function PickerField<Values extends FieldValues, Output>({
       />
       <Touchable
         aria-label={`${label}: ${valueLabel || 'not set'}`}
-        onPress={togglePicker}
+        onPress={openPicker}
         style={styles.overlay}
       />
-      {isExpanded && (
-        <DateTimePicker
-          {...pickerProps}
-          display={format.mode === 'date' ? 'inline' : 'spinner'}
-          accentColor={palette.primary}
-          style={styles.picker}
+      {isDialogOpen && (
+        <PickerDialog
+          label={label}
+          mode={format.mode}
+          initialValue={initialValue}
+          onClose={selectDate}
         />
       )}
     </View>
@@ -107,6 +103,4 @@ const styles = StyleSheet.create({
     height: 50,
     borderRadius: radius.panel,
   },
-  // The iOS calendar has a fixed width, which can exceed a dialog's content width.
-  picker: { alignSelf: 'center' },
 });

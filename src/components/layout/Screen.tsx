@@ -1,5 +1,5 @@
 import { useScrollToTop, type Href } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { arrange } from '../../styles/arrange';
 import { contentWidth, FAB_CLEARANCE, maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { ScreenHeader } from './ScreenHeader';
+import { ToolbarHeightContext } from './toolbarHeightContext';
 import { Scroller } from '../scrolling/Scroller';
 import { ToastAnchor } from '../overlays/ToastAnchor';
 
@@ -56,6 +57,7 @@ export function Screen({
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   const raised = { backgroundColor: palette.elevation.level2 };
   const defaultScrollRef = useRef<ScrollView>(null);
+  const [toolbarHeight, setToolbarHeight] = useState(0);
   useScrollToTop(defaultScrollRef);
   usePageTitle(pageTitle ?? header.title);
 
@@ -72,9 +74,11 @@ export function Screen({
             {children}
           </Scroller>
         ) : (
-          <View style={[column, arrange.fill]}>{children}</View>
+          <View style={[column, arrange.fill]}>
+            <ToolbarHeightContext value={setToolbarHeight}>{children}</ToolbarHeightContext>
+          </View>
         )}
-        <ToastAnchor bottomInset={isFabVisible ? FAB_HEIGHT + space.lg : 0} />
+        <ToastAnchor bottomInset={isFabVisible ? FAB_HEIGHT + space.lg : toolbarHeight} />
         {isFabVisible && (
           <View style={column}>
             <FAB

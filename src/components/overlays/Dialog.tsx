@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
@@ -23,21 +23,24 @@ const EDGES_ABOVE_KEYBOARD: Edge[] = ['top', 'left', 'right'];
 export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const palette = usePalette();
   const isKeyboardVisible = useKeyboardVisible();
+  const titleRef = useRef<View>(null);
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
+    <Overlay label={title} initialFocusRef={titleRef} onDismiss={onDismiss}>
       <Backdrop dimmed onPress={onDismiss} />
       <SafeAreaView
         edges={isKeyboardVisible ? EDGES_ABOVE_KEYBOARD : undefined}
         style={styles.centre}
       >
         <View style={[styles.sheet, { backgroundColor: palette.elevation.level1 }]}>
-          <Heading
-            variant="titleLarge"
-            maxFontSizeMultiplier={maxFontScale.bar}
-            style={styles.title}
-          >
-            {title}
-          </Heading>
+          <View ref={titleRef} accessible>
+            <Heading
+              variant="titleLarge"
+              maxFontSizeMultiplier={maxFontScale.bar}
+              style={styles.title}
+            >
+              {title}
+            </Heading>
+          </View>
           <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
           <View style={[arrange.actions, styles.actions]}>{actions}</View>
         </View>

@@ -1,4 +1,4 @@
-import type { ReactElement, RefObject } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -57,13 +57,14 @@ export function MenuPopup({ label, items, anchorRef, onClose }: Props): ReactEle
   const palette = usePalette();
   const window = useWindowDimensions();
   const anchor = useAnchorLayout(anchorRef);
+  const firstItemRef = useRef<View>(null);
   const getItemColor = ({ disabled, destructive }: MenuItem): string => {
     if (disabled) return palette.onSurfaceDisabled;
     return destructive ? palette.error : palette.onSurface;
   };
 
   return (
-    <Overlay label={label} onDismiss={() => onClose()}>
+    <Overlay label={label} initialFocusRef={firstItemRef} onDismiss={() => onClose()}>
       <Backdrop onPress={() => onClose()} />
       <View
         style={[
@@ -76,6 +77,7 @@ export function MenuPopup({ label, items, anchorRef, onClose }: Props): ReactEle
           {items.map((item, index) => (
             <Touchable
               key={index}
+              ref={index === 0 ? firstItemRef : undefined}
               role="menuitem"
               aria-current={item.selected}
               disabled={item.disabled}

@@ -1,18 +1,16 @@
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOverlayStack } from '../../hooks/useOverlayStack';
+import { KeyboardAvoider } from '../scrolling/KeyboardAvoider';
 import { FadeIn } from './FadeIn';
 import type { OverlayProps } from './Overlay.types';
 
 /** Renders in a portal, because overlays stack and iOS presents only one sibling modal at a time. */
-export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+export function Overlay({ initialFocusRef, onDismiss, children }: OverlayProps): ReactElement {
   const { isTopmost } = useOverlayStack();
-  useAnnouncement(label);
 
-  // KeyboardAvoidingView ignores a keyboard that was open before it mounted. The portal mounts
-  // `children` after this effect, so `autoFocus` still works.
+  // The portal mounts `children` after this effect, so their `autoFocus` still works.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
@@ -24,18 +22,22 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     return () => subscription.remove();
   }, [isTopmost, onDismiss]);
 
+  const moveScreenReaderFocus = (): void => {
+    if (initialFocusRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(initialFocusRef.current, 'focus');
+  };
+
   return (
     <Portal>
-      <FadeIn>
-        <KeyboardAvoidingView
-          behavior="padding"
+      <FadeIn onEnd={moveScreenReaderFocus}>
+        <KeyboardAvoider
           aria-hidden={!isTopmost}
           collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={StyleSheet.absoluteFill}
         >
           {children}
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
       </FadeIn>
     </Portal>
   );

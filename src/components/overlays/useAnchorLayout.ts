@@ -1,5 +1,6 @@
 import { useEffect, useState, type RefObject } from 'react';
-import { Keyboard, useWindowDimensions, type LayoutRectangle, type View } from 'react-native';
+import { useWindowDimensions, type LayoutRectangle, type View } from 'react-native';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 
 /** Returns the window coordinates of the view in `anchorRef`, or `undefined` until it is measured. */
 export function useAnchorLayout(anchorRef: RefObject<View | null>): LayoutRectangle | undefined {
@@ -7,15 +8,11 @@ export function useAnchorLayout(anchorRef: RefObject<View | null>): LayoutRectan
   const windowSize = useWindowDimensions();
 
   // Opening an overlay closes the keyboard, which moves an anchor that is in a footer or a dialog.
-  const [hasKeyboardClosed, setHasKeyboardClosed] = useState(false);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setHasKeyboardClosed(true));
-    return () => subscription.remove();
-  }, []);
+  const isKeyboardVisible = useKeyboardVisible();
 
   useEffect(() => {
     anchorRef.current?.measureInWindow((x, y, width, height) => setLayout({ x, y, width, height }));
-  }, [anchorRef, windowSize, hasKeyboardClosed]);
+  }, [anchorRef, windowSize, isKeyboardVisible]);
 
   return layout;
 }

@@ -1,52 +1,46 @@
+import { useContext, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import {
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
-import { ScrollView, type View } from 'react-native';
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { space } from '../../styles/metrics';
+import { AvoiderContentContext, ScrollerContext } from './keyboardContexts';
 import type { ScrollerProps } from './Scroller.types';
-import { ScrollToViewContext } from './useScrollIntoView';
 
-/**
- * A scroll view whose buttons work while the keyboard is open, and whose fields scroll into view.
- * iOS does not scroll to a focused multiline input, and neither system includes a field's error.
- */
+/** Two lines of a field's error or hint. */
+const FIELD_NOTE_HEIGHT = 32;
+
+/** A scroll view that keeps the caret, and the error under it, above the keyboard and any footer. */
 export function Scroller({ ref, ...scrollViewProps }: ScrollerProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const offsetRef = useRef(0);
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const avoiderContentRef = useContext(AvoiderContentContext);
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const { fontScale } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   useImperativeHandle(ref, () => scrollRef.current as ScrollView, []);
 
-  const scrollToView = useCallback(
-    (view: View) => {
-      if (!contentRef.current) return;
-      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + space.sm - viewportHeight;
-        const maxOffset = Math.max(top - space.sm, 0);
-        const offset = Math.min(Math.max(offsetRef.current, minOffset), maxOffset);
-        if (offset !== offsetRef.current) scrollRef.current?.scrollTo({ y: offset });
-      });
-    },
-    [viewportHeight],
-  );
+  const measureFooter = ({ currentTarget }: LayoutChangeEvent): void => {
+    avoiderContentRef?.current?.measureInWindow((_x, contentTop, _width, contentHeight) =>
+      currentTarget.measureInWindow((_x, top, _width, height) =>
+        setFooterHeight(Math.round(contentTop + contentHeight - top - height)),
+      ),
+    );
+  };
 
   return (
-    <ScrollToViewContext value={scrollToView}>
-      <ScrollView
+    <ScrollerContext value={scrollRef}>
+      <KeyboardAwareScrollView
         ref={scrollRef}
-        innerViewRef={contentRef as RefObject<View>}
+        bottomOffset={footerHeight + space.xl + FIELD_NOTE_HEIGHT * fontScale}
+        // `KeyboardAvoider` has already shortened this view, so it needs no inset for the keyboard.
+        extraKeyboardSpace={-keyboardHeight}
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onScroll={({ nativeEvent }) => {
-          offsetRef.current = nativeEvent.contentOffset.y;
-        }}
+        onLayout={measureFooter}
         {...scrollViewProps}
       />
-    </ScrollToViewContext>
+    </ScrollerContext>
   );
 }

@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
+import { KeyboardAvoider } from '../scrolling/KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { Sidebar } from './Sidebar';
 
@@ -15,13 +16,12 @@ export function MemberShell(): ReactElement {
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       {wide && <Sidebar />}
-      {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
-      <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
+      <KeyboardAvoider style={arrange.fill}>
         {offline && <OfflineBanner />}
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </SafeAreaView>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { PlatformRootProps } from './PlatformRoot.types';
 
 export function PlatformRoot({ appearance, children }: PlatformRootProps): ReactElement {
@@ -9,5 +10,9 @@ export function PlatformRoot({ appearance, children }: PlatformRootProps): React
     () => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     [appearance],
   );
-  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange } from '../../styles/arrange';
@@ -14,8 +14,9 @@ import type { SheetProps } from './Sheet.types';
 export function Sheet({ title, onDismiss, actions, children }: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const titleRef = useRef<View>(null);
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
+    <Overlay label={title} initialFocusRef={titleRef} onDismiss={onDismiss}>
       <Backdrop dimmed onPress={onDismiss} />
       <BottomSheet
         // By default the sheet is one element to VoiceOver, which hides its text and buttons.
@@ -29,7 +30,9 @@ export function Sheet({ title, onDismiss, actions, children }: SheetProps): Reac
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
-          <Heading variant="titleLarge">{title}</Heading>
+          <View ref={titleRef} accessible>
+            <Heading variant="titleLarge">{title}</Heading>
+          </View>
           {children}
           <View style={arrange.actions}>{actions}</View>
         </BottomSheetScrollView>

@@ -1,15 +1,13 @@
 import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { create } from 'zustand';
 
-/** The y coordinate of the open keyboard's top edge on a 667-point screen. */
-export const KEYBOARD_TOP = 407;
+export const KEYBOARD_HEIGHT = 260;
 
-/** Emits the events of the system keyboard. Android has no `Will` events. */
+/** Replaces the constant state in react-native-keyboard-controller's own mock. */
+export const useKeyboardState = create(() => ({ isVisible: false, height: 0 }));
+
 export async function setKeyboardVisible(isVisible: boolean) {
-  const phases = Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did'];
-  const endCoordinates = { screenX: 0, screenY: KEYBOARD_TOP, width: 375, height: 260 };
-  for (const phase of phases) {
-    const eventName = `keyboard${phase}${isVisible ? 'Show' : 'Hide'}`;
-    await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
-  }
+  await act(async () =>
+    useKeyboardState.setState({ isVisible, height: isVisible ? KEYBOARD_HEIGHT : 0 }),
+  );
 }

@@ -10,6 +10,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-keyboard-controller', () => {
+  const keyboardController = jest.requireActual('react-native-keyboard-controller/jest');
+  keyboardController.KeyboardAwareScrollView.prototype.assureFocusedInputVisible = jest.fn();
+  return {
+    ...keyboardController,
+    useKeyboardState: jest.requireActual('./keyboard').useKeyboardState,
+  };
+});
 
 // Nothing has a size under Jest, and a list draws only what fits.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
