@@ -18,7 +18,6 @@ import type { Theme } from '../../styles/theme';
 import type { Line } from '../../types/line.types';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
-import { useScrollIntoView } from '../scrolling/useScrollIntoView';
 import { LineInput } from './LineInput';
 import type { BoundaryAction } from './LineInput.types';
 import { LINE_TEXT_STYLE } from './lineMetrics';
@@ -66,7 +65,6 @@ export const LineRow = memo(function LineRow({
     focus.store,
     (state) => state.isFocused && state.activeLine?.lineId === lineId,
   );
-  const containerProps = useScrollIntoView(isFocused);
   const registerInput = useCallback(
     (input: LineInputHandle) => focus.registerInput(lineId, input),
     [focus, lineId],
@@ -88,7 +86,6 @@ export const LineRow = memo(function LineRow({
 
   return (
     <View
-      {...containerProps}
       style={[
         styles.row,
         !hasTick && styles.withoutTick,

@@ -10,6 +10,7 @@ import { usePalette } from '../../styles/theme';
 import type { CvSection } from '../../types/cv.types';
 import type { Line } from '../../types/line.types';
 import { IconButton } from '../controls/IconButton';
+import { BottomToolbar } from '../layout/BottomToolbar';
 import { LineDialog } from './LineDialog';
 
 interface Props {
@@ -51,6 +52,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
   const palette = usePalette();
   const section = sections.find(({ key }) => key === activeLine?.sectionKey);
   const line = section?.lines.find(({ id }) => id === activeLine?.lineId);
+  const Toolbar = wide ? View : BottomToolbar;
   const disabled = readOnly || !line;
 
   const runCommand = ({ command }: LineTool): void => {
@@ -91,7 +93,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 
   return (
     <View style={[arrange.fill, !wide && styles.toolbarAtBottom]}>
-      <View
+      <Toolbar
         style={[
           styles.toolbar,
           wide ? styles.top : styles.bottom,
@@ -100,7 +102,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
       >
         {(wide || !isFocused) && documentTools}
         {(wide || isFocused) && lineTools}
-      </View>
+      </Toolbar>
       {children}
       {isDialogOpen && section && line && (
         <LineDialog
