@@ -6,7 +6,7 @@ import { findLinePriority, getSectionPriorities, type Priority } from './priorit
 import { readSections } from './sections';
 import type { Item } from './sections';
 import { splitToFit } from './splitting';
-import type { Tone } from './tone';
+import { getTone, type Tone } from './tone';
 
 const LIMIT = APPLICATION_LIMITS.requirement;
 
@@ -28,17 +28,28 @@ function sentencesOf(item: Item, tones: readonly Tone[]): string[] {
   return item.sentences.filter(({ tone }) => tones.includes(tone)).map(({ text }) => text);
 }
 
-/** A listed item stays whole if it can. */
-function fromList(item: Item): string[] {
+/** A listed item stays whole if it can, but a paragraph gives a line for each thing that it asks. */
+function fromList(item: Item, isOnlyItem: boolean): string[] {
   const kept = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
-  return kept.length > 0 && item.text.length <= LIMIT ? [item.text] : kept;
+  // A long paragraph may run on into another subject.
+  const lastAsking = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint']).at(-1);
+  if (!item.isBullet && item.text.length > LIMIT && lastAsking) return kept.slice(0, kept.lastIndexOf(lastAsking) + 1);
+  const askingCount = sentencesOf(item, ['demand', 'criterion', 'wish']).length;
+  const isParagraph = !item.isBullet && (isOnlyItem || askingCount > 1);
+  return kept.length > 0 && item.text.length <= LIMIT && !isParagraph ? [item.text] : kept;
+}
+
+/** A small advert lists its criteria in one sentence: `Good with dogs, own transport`. */
+function splitCriteria(sentence: string): string[] {
+  const parts = sentence.split(', ');
+  return parts.every((part) => getTone(part) === 'criterion') ? parts : [sentence];
 }
 
 function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
   // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
   const isOffer = topic === 'aside' && item.sentences.length === 1;
   if (isOffer) return item.isBullet ? [] : sentencesOf(item, ['demand']);
-  return sentencesOf(item, hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish']);
+  return sentencesOf(item, hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish']).flatMap(splitCriteria);
 }
 
 function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
@@ -62,7 +73,7 @@ export function findPrioritizedRequirements(postingText: string): PrioritizedReq
   const hasList = listed.size >= FEWEST_IN_A_LIST;
   const found = sections.flatMap(({ topic, items }, index) =>
     items
-      .flatMap((item) => (listed.has(item) ? fromList(item) : fromProse(item, topic, hasList)))
+      .flatMap((item) => (listed.has(item) ? fromList(item, items.length === 1) : fromProse(item, topic, hasList)))
       .flatMap((line) => {
         const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';
         return splitToFit(line, LIMIT).map((text) => ({ text, priority }));

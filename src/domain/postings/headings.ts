@@ -1,22 +1,30 @@
-import { plainWords } from './lines';
+import { plainWords } from './plainWords';
 import type { Line } from './lines';
 import { statesRequirement, getTone } from './tone';
 import {
+  ADDRESS,
   ASIDE_HEADING,
   ASKING_HEADING,
+  DISSUADING_HEADING,
   DUTY_HEADING,
+  EMPLOYER_PRONOUN,
   JOINING_WORDS,
+  QUESTION_OPENING,
   REQUIREMENT_TOPICS,
 } from './vocabulary/headings';
+import { PRIORITY_HEADING } from './vocabulary/priority';
 
 export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
-const MOST_WORDS_UNMARKED = 7;
+const MAX_UNMARKED_WORD_COUNT = 7;
 const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
 const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}]{1,4}\ufe0f?$/u;
+/** In `SKILLS (not limited to these)`. */
+const TRAILING_REMARK = /(?<=\p{Lu}{6}) \([^()]*\)$/u;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
 function namesRequirements(text: string): boolean {
+  if (PRIORITY_HEADING.test(plainWords(text))) return true;
   const words = plainWords(text).split(' ');
   return (
     words.some((word) => REQUIREMENT_TOPICS.has(word)) &&
@@ -24,9 +32,10 @@ function namesRequirements(text: string): boolean {
   );
 }
 
-function findKnownTopic(text: string): Topic | undefined {
+export function findKnownTopic(text: string): Topic | undefined {
   const words = plainWords(text);
   if (namesRequirements(text)) return 'requirements';
+  if (DISSUADING_HEADING.test(words)) return 'aside';
   if (ASKING_HEADING.test(words) && !/opportunit\w+ to|responsib|benefit|access to/.test(words))
     return 'requirements';
   if (DUTY_HEADING.test(words)) return 'duties';
@@ -49,52 +58,59 @@ function introducedTopic(text: string): Topic {
 
 function isSetAsTitle(text: string): boolean {
   const isAsked =
-    /^(?:wh(?:at|y|o)|how|about|our|your?|the|we|was|wir|das|ce que|pourquoi|lo que|que)\b/.test(
-      plainWords(text),
-    );
+/^(?:about|our|your?|the|we|wir|das)\b/.test(plainWords(text));
   const lowerCaseWords = text.match(/ \p{Ll}{4}/gu)?.length ?? 0;
   return isAsked || text.endsWith('?') || lowerCaseWords === 0 || text.split(' ').length <= 2;
 }
 
-/** `WHO YOU WILL MEET`, but not `SQL SERVER`. */
-function isBanner(text: string): boolean {
-  const isAddress = /\b(?:OUR|YOUR?|WE|WHAT|WHO|HOW|WIR|UNS|[NV]OUS|QUE?)\b|^THE /.test(text);
-  return isAddress && !/\p{Ll}/u.test(text);
+/** `How we do things` and `THE ROLE`, but not `SQL SERVER`. */
+function isWordedAsHeading(text: string): boolean {
+  const words = plainWords(text);
+  const isInCapitals = !/\p{Ll}/u.test(text);
+  return QUESTION_OPENING.test(words) || (isInCapitals && (ADDRESS.test(words) || EMPLOYER_PRONOUN.test(words)));
 }
 
-/** A heading with no colon looks much like a list item, so it needs familiar words. */
-function getUnmarkedTopic(text: string): Topic | undefined {
+/** A heading that speaks only of the employer is never over requirements. */
+function guessTopic(text: string): Topic {
+  const words = plainWords(text);
+  return EMPLOYER_PRONOUN.test(words) && !ADDRESS.test(words) ? 'aside' : introducedTopic(text);
+}
+
+/** A heading with no colon looks much like a list item, so it needs familiar words or a heading's position. */
+function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined {
   if (namesRequirements(text)) return 'requirements';
-  const isLeadIn = text.endsWith('?') || /\b(?:have|are|if|you)$/.test(text);
-  const maxWordCount = isLeadIn ? MOST_WORDS_UNMARKED + 4 : MOST_WORDS_UNMARKED;
+  const mayBeLong = text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you)$/.test(text);
+  const maxWordCount = mayBeLong ? MAX_UNMARKED_WORD_COUNT + 4 : MAX_UNMARKED_WORD_COUNT;
   if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
-  const topic = findKnownTopic(text) ?? (isBanner(text) ? 'unknown' : undefined);
+  const isShaped = isAboveList || isWordedAsHeading(text);
+  const topic = findKnownTopic(text) ?? (isShaped ? guessTopic(text) : undefined);
   if (!topic) return undefined;
   const tone = getTone(text);
   if (tone === 'criterion') return undefined;
+  if (isShaped && tone !== 'demand') return topic;
   if (topic !== 'requirements') return isSetAsTitle(text) && tone !== 'demand' ? topic : undefined;
   return isSetAsTitle(text) || tone === 'plain' ? topic : undefined;
 }
 
 /** Returns the topic of a heading, or `undefined` if the line is not one. */
-export function getHeadingTopic({ text, isBullet }: Line): Topic | undefined {
+export function getHeadingTopic({ text, isBullet }: Pick<Line, 'text' | 'isBullet'>, isAboveList = false): Topic | undefined {
   if (INTRODUCES.test(text)) return introducedTopic(text);
   if (!isBullet && TRAILS_OFF.test(text) && getTone(text) !== 'criterion')
     return findKnownTopic(text);
   if (/[.,]$/.test(text)) return undefined;
-  if (!isBullet) return getUnmarkedTopic(text.replace(TRAILING_EMOJI, ''));
+  if (!isBullet) return getUnmarkedTopic(text.replace(TRAILING_EMOJI, '').replace(TRAILING_REMARK, ''), isAboveList);
   return namesRequirements(text) && !/ \p{Ll}{4}/u.test(text) ? 'requirements' : undefined;
 }
 
 /** `Five years in payroll, including:` asks for something as well as introducing a list. */
 export function asksAsItIntroduces(text: string): boolean {
-  const isSubstantial = /\d/.test(text) || text.split(' ').length > MOST_WORDS_UNMARKED;
+  const isSubstantial = /\d/.test(text) || text.split(' ').length > MAX_UNMARKED_WORD_COUNT;
   return isSubstantial && getTone(text) === 'criterion';
 }
 
 /** What the label of `Label: text` announces, if it could be a heading of its own. */
 export function topicOfLabel(label: string): Topic | undefined {
-  return label.split(' ').length <= MOST_WORDS_UNMARKED && isSetAsTitle(label)
+  return label.split(' ').length <= MAX_UNMARKED_WORD_COUNT && isSetAsTitle(label)
     ? findKnownTopic(label)
     : undefined;
 }

@@ -1,76 +1,73 @@
-import { filledLines, fold } from '../../utils/text';
-import { HEADING_WORD, LINE_OPENER } from './vocabulary/lineStarts';
+import { hasFusedLines, restoreBreaks } from './lostBreaks';
+import { CONNECTIVE } from './vocabulary/lineStarts';
 
 export interface Line {
   text: string;
   isBullet: boolean;
+  /** A blank line precedes it. */
+  followsGap: boolean;
 }
 
-/** Copying from a web page often loses the line breaks. Matches the positions of those breaks. */
-const LOST_BREAK = new RegExp(
-  [
-    // A bullet in the middle of a line. French also writes `motivé·e`.
-    String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
-    String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
-    // `programs.* Solid`.
-    String.raw`(?=\* [\p{Lu}\d])(?<=\S)`,
-    // `IntegrityTime`, `UnitsBackground`, but not `SalesForce` or `SuccessFactors`.
-    String.raw`(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3}(?:[a-rt-z]s|tion|ment|ity|ing|[ae]nce))`,
-    // `as assigned Requirements:`.
-    String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} |\p{Ll}\p{Lu}\p{Ll}{1,24} )`,
-    // `related field;Experience`.
-    String.raw`(?=[\p{Lu}\d])(?<=\p{Ll}{3};)`,
-    // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
-    String.raw`(?<=\p{Ll}{3}[.!?]|[\p{L} ]:|\)\.?)(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?!N[Ee][Tt]\b|J[Ss]\b)`,
-    // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.
-    String.raw`(?=\p{Lu}|\d{1,2}[+-]|\d{1,2} (?:year|month))(?<=[ /-]\p{Ll}{3,24})(?!OS\b)`,
-    // `SKILLSEducation`, `SQLExperience`, `QualificationsHigh`, `PACU1 year`.
-    String.raw`(?=\p{Lu}\p{Ll}{2})(?<=\p{Lu}{4})`,
-    String.raw`(?=${LINE_OPENER}|${HEADING_WORD}|\d\+? years?\b)(?<=\p{L}\.?)`,
-    String.raw`(?=[\p{Lu}\d])(?<=${HEADING_WORD})`,
-  ].join('|'),
-  'u',
-);
-
-/** In a line too long to be one item, spaces may be all that is left of the breaks. */
-const SPACED_BREAK = new RegExp(
-  [
-    String.raw`(?<=\s)\s(?=[\p{Lu}\d])`,
-    String.raw`\s(?=(?:[*o]|\d{1,2}\)) \p{Lu})`,
-    // `teamwork Ability to`, but not `and Ability to` or `Strong Ability to`.
-    String.raw` (?=${LINE_OPENER}(?:['’]s)? \p{Ll})(?<=(?: \p{Ll}{5,24}|\)) )`,
-  ].join('|'),
-  'u',
-);
-const LONGEST_SINGLE_ITEM = 250;
-
+const MARKUP = /\*\*|__|^#{1,6} |[\u00ad\u200b\ufeff]|(?!\s|\u0085)\p{Cc}/gmu;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}("“'‘¿¡.#]{1,8}|o (?=\p{Lu})|\(?(?:\d{1,2}|[a-z])[.)] )/u;
+const ENDS_OPEN = new RegExp(String.raw`(?<![,;]) ${CONNECTIVE}$|\([^)]{0,80}$`, 'u');
+const ENDS_CLOSED = /[.:;!?]$/;
+const STARTS_LOWER_CASE = /^\(?\p{Ll}+(?![\p{L}])/u;
+/** The line lengths at which e-mail programs and PDF files wrap text. */
+const WRAP_WIDTHS = { min: 55, max: 130 };
+const MIN_WRAPPED_LINE_COUNT = 3;
 
-function restoreBreaks(line: string): string[] {
-  return line
-    .split(LOST_BREAK)
-    .flatMap((part) => (part.length > LONGEST_SINGLE_ITEM ? part.split(SPACED_BREAK) : part));
+/** Returns the greatest line length, if several lines that nearly reach it go on in lower case. */
+function findWrapWidth(rawLines: readonly string[]): number | undefined {
+  const width = rawLines.reduce((max, line) => (line.includes('://') ? max : Math.max(max, line.length)), 0);
+  const wrapped = rawLines.filter(
+    (line, index) => line.length > width * 0.8 && STARTS_LOWER_CASE.test(rawLines[index + 1] ?? ''),
+  );
+  return width <= WRAP_WIDTHS.max && wrapped.length >= MIN_WRAPPED_LINE_COUNT ? width : undefined;
 }
 
-function toLine(raw: string): Line {
+/** `item` is the text joined so far, and `lastLine` its final line. */
+function continuesItem(item: string, lastLine: string, line: string, wrapWidth = Infinity): boolean {
+  if (!lastLine || !line || BULLET.test(line)) return false;
+  if (!item.replace(BULLET, '')) return item.length === 1;
+  // A short line without a bullet may be a heading, such as `What we look for`.
+  const mayWrap = lastLine.length >= WRAP_WIDTHS.min || BULLET.test(item);
+  if (ENDS_OPEN.test(lastLine.slice(-WRAP_WIDTHS.max))) return mayWrap || STARTS_LOWER_CASE.test(line);
+  const [firstWord = ''] = line.split(' ', 1);
+  if (ENDS_CLOSED.test(lastLine)) return BULLET.test(item) && lastLine.length + firstWord.length >= wrapWidth;
+  if (lastLine.length + firstWord.length >= wrapWidth * 0.95) return true;
+  // In a list that is written in lower case, a lower-case start says nothing.
+  return mayWrap && STARTS_LOWER_CASE.test(line) && !STARTS_LOWER_CASE.test(item);
+}
+
+/** Blank lines stay, as empty strings. */
+function joinWrappedLines(rawLines: readonly string[]): string[] {
+  const wrapWidth = findWrapWidth(rawLines);
+  const items: string[] = [];
+  rawLines.forEach((line, index) => {
+    const isContinuation = continuesItem(items.at(-1) ?? '', rawLines[index - 1] ?? '', line, wrapWidth);
+    items.push(isContinuation ? `${items.pop()} ${line}` : line);
+  });
+  return items;
+}
+
+function toLine(raw: string, followsGap: boolean): Line {
   const spaced = raw.replace(/\s+/g, ' ').trim();
   const text = spaced.replace(BULLET, '').trim();
-  return { text, isBullet: text !== spaced };
+  return { text, isBullet: text !== spaced, followsGap };
 }
 
 /** A posting's lines as its author saw them, without their bullets or Markdown. */
 export function readLines(posting: string): Line[] {
-  const plain = posting.replace(/\*\*|__|^#{1,6} |[\u00ad\u200b\ufeff]|(?!\s|\u0085)\p{Cc}/gmu, '');
-  return filledLines(plain)
-    .flatMap(restoreBreaks)
-    .map(toLine)
+  const plain = posting.normalize('NFC').replace(MARKUP, '').replace(/[\u00a0\u202f]/g, ' ');
+  const lines = joinWrappedLines(plain.split(LINE_BREAK).map((line) => line.trim()));
+  const isFused = hasFusedLines(lines.filter(Boolean));
+  return lines
+    .flatMap((line, index) =>
+      restoreBreaks(line, isFused).map((part, partIndex) =>
+        toLine(part, partIndex === 0 && lines[index - 1] === ''),
+      ),
+    )
     .filter(({ text }) => /\p{L}/u.test(text));
-}
-
-/** Text as the vocabulary is written: folded, with only spaces between its words. */
-export function plainWords(text: string): string {
-  return fold(text)
-    .replace(/[’‘`´]/g, "'")
-    .replace(/[^\p{L}\p{N}']+/gu, ' ')
-    .trim();
 }

@@ -16,59 +16,91 @@ const WEIGHTS: Record<Tone, number> = {
 };
 
 /** What standing under a heading of requirements adds to a line's weight. */
-const BENEFIT_OF_THE_DOUBT = 0.6;
-const LONGEST_LIST_ITEM = 220;
-const WEIGHT_OF_A_LIST = 4;
+const HEADING_BIAS = 0.6;
+const LAYOUT_BREAK_BIAS = -0.5;
+const MAX_NEUTRAL_RUN = 10;
+const SAMPLE_SIZE = 6;
+const MAX_KEYWORD_LENGTH = 45;
+const AFTER_BULLETS_BIAS = -1.5;
+const MAX_LIST_ITEM_LENGTH = 220;
+const MIN_LIST_WEIGHT = 4;
 
 function isDemand(item: Item): boolean {
   return item.sentences.some(({ tone }) => statesRequirement(tone));
 }
 
 function isProse(item: Item): boolean {
-  return !item.isBullet && item.text.length > LONGEST_LIST_ITEM;
+  return !item.isBullet && item.text.length > MAX_LIST_ITEM_LENGTH;
 }
 
 function mean(numbers: readonly number[]): number {
   return numbers.reduce((sum, number) => sum + number, 0) / Math.max(1, numbers.length);
 }
 
-function weightOf(item: Item): number {
+function getWeight(item: Item): number {
   const weight = mean(item.sentences.map(({ tone }) => WEIGHTS[tone]));
   return isProse(item) && !isDemand(item) ? weight - 1.2 : weight;
 }
 
 /** A few capitalised words above a paragraph are its title, not the end of the list before it. */
 function headsProse(item: Item | undefined, next: Item | undefined): boolean {
-  if (!item || !next || item.isBullet || weightOf(item) > 0) return false;
+  if (!item || !next || item.isBullet || getWeight(item) > 0) return false;
   return next.text.length > item.text.length * 4 && !/ \p{Ll}{4}|,/u.test(item.text);
 }
 
-/** Nothing marks where a list ends, so it runs as far as makes its total weight greatest. */
-function openingList(items: readonly Item[]): Item[] {
+/** Whether the item at `index` is set differently from the list above it. */
+function breaksLayout(items: readonly Item[], index: number): boolean {
+  const item = items[index];
+  if (!item || item.isBullet || index < 2) return false;
+  // A blank line matters only in a list whose items have none between them.
+  if (item.followsGap && !items[index - 1]?.followsGap) return true;
+  const usualLength = mean(items.slice(0, Math.min(index, SAMPLE_SIZE)).map(({ text }) => text.length));
+  const ratio = item.text.length / usualLength;
+  const isFragment = usualLength >= MAX_KEYWORD_LENGTH && ratio < 0.45 && index < items.length - 1;
+  return isFragment || (ratio > 2 && item.text.length > MAX_KEYWORD_LENGTH * 2);
+}
+
+/**
+ * Nothing marks where a list ends, so it runs as far as makes its total weight greatest. A line that
+ * asks for nothing counts for the list while the layout holds, and against it afterwards.
+ */
+function findOpeningList(items: readonly Item[]): Item[] {
   let [total, best, length] = [0, -Infinity, 0];
-  let bullets = 0;
-  items.forEach((item, place) => {
-    const leavesBullets = bullets >= 2 && !item.isBullet;
-    total += weightOf(item) + (leavesBullets ? -1.5 : BENEFIT_OF_THE_DOUBT);
-    if (item.isBullet) bullets += 1;
-    if (total > best) [best, length] = [total, place + 1];
+  let [bulletCount, neutralCount] = [0, 0];
+  items.forEach((item, index) => {
+    const weight = getWeight(item);
+    if (weight > 0 || item.isBullet) neutralCount = 0;
+    else neutralCount = breaksLayout(items, index) ? Infinity : neutralCount + 1;
+    const bias = neutralCount > MAX_NEUTRAL_RUN ? LAYOUT_BREAK_BIAS : HEADING_BIAS;
+    total += weight + (bulletCount >= 2 && !item.isBullet ? AFTER_BULLETS_BIAS : bias);
+    if (item.isBullet) bulletCount += 1;
+    if (total > best) [best, length] = [total, index + 1];
   });
   return items.slice(0, headsProse(items[length - 1], items[length]) ? length - 1 : length);
+}
+
+/** An unfamiliar heading may be a subheading, and is judged by what stands under it. */
+function continuesRequirements(items: readonly Item[], parent: Section | undefined): boolean {
+  const sample = items.slice(0, SAMPLE_SIZE);
+  const weight = mean(sample.map(getWeight));
+  if (!parent) return weight >= 1;
+  const isKeywordList = mean(sample.map(({ text }) => text.length)) < MAX_KEYWORD_LENGTH;
+  return weight >= (isKeywordList || parent.items.length === 0 ? 0 : 0.3);
 }
 
 /** Runs of short lines that sound like requirements, with no heading to say that they are. */
 function unheadedLists(items: readonly Item[], topic: Topic): Item[] {
   const runs: Item[][] = [[]];
-  items.forEach((item, place) => {
-    const fits = !isProse(item) && weightOf(item) >= 0;
-    if (!fits || item.isBullet !== items[place - 1]?.isBullet) runs.push([]);
+  items.forEach((item, index) => {
+    const fits = !isProse(item) && getWeight(item) >= 0;
+    if (!fits || item.isBullet !== items[index - 1]?.isBullet) runs.push([]);
     if (fits) runs.at(-1)?.push(item);
   });
   return runs.flatMap((run) => {
-    const telling = run.map((item) => weightOf(item) > 0);
+    const telling = run.map((item) => getWeight(item) > 0);
     const list = run.slice(telling.indexOf(true), telling.lastIndexOf(true) + 1);
-    const weight = mean(list.map(weightOf));
-    const needed = topic === 'aside' ? WEIGHT_OF_A_LIST * 1.5 : WEIGHT_OF_A_LIST;
+    const weight = mean(list.map(getWeight));
+    const needed = topic === 'aside' ? MIN_LIST_WEIGHT * 1.5 : MIN_LIST_WEIGHT;
     return list.some(isDemand) && weight >= 0.8 && weight * list.length >= needed ? list : [];
   });
 }
@@ -76,12 +108,10 @@ function unheadedLists(items: readonly Item[], topic: Topic): Item[] {
 /** Every item that stands in a list of requirements. */
 export function listedRequirements(sections: readonly Section[]): Set<Item> {
   let isAsking = false;
-  const lists = sections.map(({ topic, items }, place) => {
-    // An unfamiliar heading may be a subheading, and is judged by what stands under it.
-    const sound = mean(items.slice(0, 6).map(weightOf));
-    const soundsAsking = place > 0 && sound >= (isAsking ? 0 : 1);
-    isAsking = topic === 'requirements' || (topic === 'unknown' && soundsAsking);
-    const opening = isAsking ? openingList(items) : [];
+  const lists = sections.map(({ topic, items }, index) => {
+    const parent = isAsking ? sections[index - 1] : undefined;
+    isAsking = topic === 'requirements' || (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
+    const opening = isAsking ? findOpeningList(items) : [];
     isAsking &&= opening.length === items.length;
     return [...opening, ...unheadedLists(items.slice(opening.length), topic)];
   });

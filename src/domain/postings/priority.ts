@@ -1,4 +1,4 @@
-import { plainWords } from './lines';
+import { plainWords } from './plainWords';
 import type { Section } from './sections';
 import { splitSentences } from './splitting';
 import { DESIRABLE, DESIRABLE_OPENING, ESSENTIAL } from './vocabulary/priority';

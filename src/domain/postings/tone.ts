@@ -1,4 +1,4 @@
-import { plainWords } from './lines';
+import { plainWords } from './plainWords';
 import { ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
 import {
   CANDIDATE_DESCRIPTION,
@@ -16,6 +16,10 @@ import { FACT_LABEL } from './vocabulary/headings';
  */
 export type Tone = 'demand' | 'criterion' | 'wish' | 'hint' | 'plain' | 'duty' | 'pitch' | 'aside';
 
+/** An e-mail address, a hashtag, a price, or a form's mandatory question. */
+const PAGE_TEXT = /\w@\w|^#\w|^\p{Sc}|\? ?[*✱]$/u;
+const LABEL = /^[^:]{1,50}: /;
+
 function isFact(sentence: string): boolean {
   const [, label] = /^([^:]{1,30}):/.exec(sentence) ?? [];
   return label !== undefined && plainWords(label).replace(FACT_LABEL, '') === '';
@@ -23,9 +27,10 @@ function isFact(sentence: string): boolean {
 
 export function getTone(sentence: string): Tone {
   const words = plainWords(sentence);
-  if (isFact(sentence) || /\w@\w|^#\w|^\p{Sc}/u.test(sentence)) return 'aside';
+  if (isFact(sentence) || PAGE_TEXT.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
+  if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(plainWords(sentence.replace(LABEL, '')))) return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);
   const isSelfDescription = SELF_DESCRIPTION.test(words);
   if (DEMAND.test(words) && (hasRequirementWord || !isSelfDescription)) return 'demand';

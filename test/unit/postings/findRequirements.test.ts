@@ -155,3 +155,43 @@ describe('languages', () => {
       Comedor de empresa`);
   });
 });
+
+describe('small adverts', () => {
+  test('gives a line for each criterion in one sentence', () => {
+    const posting =
+      'Kennel hand wanted at Sedge Farm. Early starts, lots of walking. Good with nervous dogs, own transport, happy outdoors in all weathers.';
+    expect(findRequirements(posting)).toEqual(['Good with nervous dogs', 'own transport', 'happy outdoors in all weathers.']);
+  });
+
+  test('gives a line for each sentence of a paragraph under a heading', () => {
+    const sentences = [
+      'You have two years in a craft bakery.',
+      'A Level 2 food hygiene certificate is essential.',
+      'You must be able to lift 25 kg sacks.',
+    ];
+    expect(findRequirements(`About you\n${sentences.join(' ')}\n\nWe offer\n- Bread`)).toEqual(sentences);
+  });
+});
+
+describe('whole pages', () => {
+  const LIST = `What we're looking for
+    +Two years of experience leading a warehouse team of ten or more
+    +A current forklift licence for reach and counterbalance trucks
+    +Knowledge of food safety rules in chilled storage`;
+
+  test.each([
+    ['a button', 'Show more\nShow less\nSeniority level\nMid-Senior level'],
+    ['a German button', 'Jetzt bewerben\nLagerlogistik\nKassel'],
+    ['other jobs', 'Similar jobs\nDriver\nMust hold a category C licence'],
+    ['a form', 'First name*\nDo you have five years of experience in retail?*'],
+    ['a footer', 'Careers\nPress\nInvestors\nOur depots'],
+    ['a blank line', '\nThe depot is ten minutes from the station by bus.'],
+    ['a heading about the employer', 'How we do things\nFinish What You Start\nNobody leaves a pallet half wrapped for the next shift.'],
+  ])('a list ends at %s', (_, tail) => {
+    expectMarkedLines(`${LIST}\n${tail}`);
+  });
+
+  test('a menu above the advert does not end it', () => {
+    expectMarkedLines(`Home\nMore jobs\nYou must have JavaScript enabled.\n${LIST}`);
+  });
+});

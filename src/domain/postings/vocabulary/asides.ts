@@ -4,7 +4,7 @@ import { anywhere, atStart } from '@/utils/phrasePatterns';
 export const ASIDE = anywhere(
   `equal (employment )?opportunit*, affirmative action, without regard, regardless of, sexual orientation,
    national origin, veteran status, reasonable (accommodations?|adjustments?), e verify, does not discriminate,
-   privacy (policy|notice), (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
+   privacy (policy|notice), cookies, (enable|enabled) javascript, javascript enabled, (logged|signed) in, job alerts?, (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
    (this|the above|the preceding) (job )?(description|statements?), (exhaustive|comprehensive|all inclusive) list,
    (requirements|qualifications|criteria|skills) ~ below, are representative of,
    essential dut(y|ies) satisfactorily, reserves? the right, (job description|person specification) (and|for),
@@ -17,7 +17,8 @@ export const ASIDE = anywhere(
    holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
    insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
    per (hour|annum), sign on bonus, job types?, https?, www, ^(none|n a|not applicable)$, ^powered by,
-   to perform this job successfully`,
+   to perform this job successfully, (tick|check|meet)* (every|all)( [a-z]+)? (box*|requirement*),
+   applications close`,
   `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
    tage urlaub, altersvorsorge, flexible arbeitszeit*, lebenslauf`,
   `offrons, proposons, rejoi(ns|gnez), jours? de teletravail, brut annuel, candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,

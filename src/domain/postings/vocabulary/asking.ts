@@ -10,7 +10,7 @@ export const REQUIREMENT_OPENING = atStart(
    communicat*|proficiency|attention|familiarity|expertise),
    experience (in|of|with|working|using|as|[a-z]+ing), experienced (in|with), (an? )?(knowledge|understanding|
    awareness|evidence|mastery) (of|in|and), (the )?ability to, able to, capable of, familiar*, proficien*,
-   fluen(t|cy), expertise (in|with), skilled (in|at), competen(t|ce) in, comfortable, willing*, exposure to,
+   fluen(t|cy), expertise (in|with), skilled (in|at), competen(t|ce) in, comfortable, (good|confident) (with|at|in), happy (to|with|working|outdoors), (your )?own (transport|car|vehicle|van|tools), willing*, exposure to,
    must, requires, (a )?minimum (of )?~ (years?|months|yrs), at least ~ (years?|months|yrs),
    [0-9]+ ~ (years?|yrs|months)'? ~ (experience|in|as|working), (an? )?(bachelor|master|associate)('?s| degree| of),
    (an? )?~ degree (in|or|from), (bs|ba|ms|bsc|msc|phd) (in|or), high school (diploma|graduate|degree|or),
@@ -21,7 +21,7 @@ export const REQUIREMENT_OPENING = atStart(
   `(erfolgreich )?abgeschlossene*, ~ *(erfahrung|erfahrungen|kenntnisse) (in|im|mit|als|der|von), bereitschaft,
    (sehr gute|gute|fundierte|mehrjahrige|ausgepragte|fliessende|verhandlungssichere|sicherer)*,
    (sie|du) (verfug*|besitz*|beherrsch*|bringst|bringen), (sie haben|du hast) ~ ~ *(erfahrung*|kenntnisse|studium|ausbildung)`,
-  `(tres )?(bonnes?|excellentes?|solides?) (maitrise|connaissances?|comprehension|capacites?|experience),
+  `(tres )?(bonnes?|excellentes?|solides?|fortes?) (maitrise|connaissances?|comprehension|capacites?|experience),
    maitrise, connaissances?, capacite a, diplome*, titulaire, (une )?(premiere )?experience ~ (de|en|dans|sur|avec),
    (vous|tu) (maitris*|justifi*|possed*|dispos*|savez|sais), (vous avez|tu as) ~ ~ (experience|ans), bac ?[0-9]`,
   `experiencia ~ (en|de|con|como), conocimientos?, dominio, manejo ~ de, capacidad (de|para), habilidad*,
@@ -36,7 +36,7 @@ export const DEMAND = anywhere(
    educated|comfortable|flexible|confident|familiar|competent)), you('ll| will) (also )?need,
    (you|they|candidates?|applicants?) must (also )?(be|meet),
    (you'll|will) (also |ideally )?be (an? )?(experienced|qualified|registered|educated|knowledgeable),
-   (is|are|be) (also |highly |strongly |absolutely )?(essential|desirable|desired|preferred|preferable|advantageous|
+   (is|are|be) (also |highly |strongly |absolutely )?(essential(?! (in|to) ([a-z]+ing|our|the))|desirable|desired|preferred|preferable|advantageous|
    beneficial|an? ~ (must|plus|advantage|asset|necessity|requirement)), essential that, a (big |huge )?plus,
    (experience|degree|diploma|ged|skills|knowledge|licen[cs]es?|certifications?|registration|qualifications?|
    citizenship|transportation) ~ ~ (required|preferred|essential|desirable),
@@ -77,9 +77,10 @@ export const REQUIREMENT_WORD = anywhere(
    attention to detail, detail oriented, team player, self (starter|motivated), motivated, organi[sz]ed,
    enthusias*, passion*, attitude, mindset, reliable, communicator, work ethic, preferred, desirable, equivalent,
    bachelor*, master's, phd, gcses?, nvq, willing*, background in, track record, years of age, initiative,
-   minimum (of )?~ years`,
+   minimum (of )?~ years, proactive, analytical, curious, curiosity, ambitious, comfortable, teamwork,
+   ^you('re|'ve| are| have| can| know| enjoy| love| like| thrive| care| bring| think| understand| take| communicate)`,
   `*erfahrung*, *kenntnis*, *fahigkeit*, *studium, ausbildung, *verstandnis, *bereitschaft, *affinitat,
-   selbststandig*, arbeitsweise, idealerweise`,
-  `competences?, connaissances?, maitris*, capacites?, diplome*, rigoureu*, rigueur, autonom*, esprit, anglais`,
+   selbststandig*, arbeitsweise, idealerweise, ^(du|sie) (bist|sind|hast|haben|kannst|konnen|sprichst|sprechen)`,
+  `competences?, connaissances?, maitris*, capacites?, diplome*, rigoureu*, rigueur, autonom*, esprit, anglais, ^(vous|tu) (etes|es|avez|as|aime*|faites preuve|fais preuve)`,
   `experiencia, conocimientos?, habilidad*, capacidad, dominio, deseable, indispensable, proactiv*, ingles`,
 );

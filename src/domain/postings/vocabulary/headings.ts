@@ -24,10 +24,11 @@ export const JOINING_WORDS = wordSet(
    minimum min basic additional other general special specific technical professional soft hard
    work related relevant ideal highly but not level years training mandatory necessary needed
    summary physical language academic include includes set s success
-   industry functional behavioral behavioural values registration registrations strongly`,
+   industry functional behavioral behavioural values registration registrations strongly advantageous
+   technologies tools travel personality domain business`,
   `und ihr ihre dein deine unsere fachliche personliche das an sie dich`,
   `et le les vos votre ton tes du de recherche recherchees souhaite souhaitees techniques faire
-   etre candidat poste pre cles attendues personnelles comportementales professionnelle`,
+   etre candidat poste pre cles attendues personnelles comportementales professionnelle professionnelles indispensables appreciees`,
   `y o del tu el los puesto candidato minimos minima tecnicos tecnicas blandas academica academicos
    requerida requeridas requeridos requerido indispensables clave laboral adicionales personales
    obligatorios profesionales profesional basicos basicas preferidas`,
@@ -44,7 +45,7 @@ export const ASKING_HEADING = anywhere(
    ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, bonus (points|if|skills), extra credit, stand out,
    (ideal|successful|right|perfect) (candidates?|applicants?|person)( (will|would))?($| (is|has|have|be|also|ideally|should|must|
    possess*|bring*|demonstrat*|profile|for)), (apply|fit|match|you|role) if,
-   (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes,
+   (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes, who thrives, you('ll| will) (thrive|succeed),
    to (be successful|succeed|qualify|be considered|thrive), (is this|sounds? like) you,
    (good|great|right) (fit|match), we('d| would) (love|like) ~ (see|have), sets? you apart,
    following ~ (skills|criteria|qualifications|requirements|experience|attributes|qualities),
@@ -60,13 +61,15 @@ export const ASKING_HEADING = anywhere(
    zu uns pass*, (solltest du|sollten sie), uns wichtig, unsere erwartungen, ^von vorteil$`,
   `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
    (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
-   profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
+   (aurez|auras) besoin, pour reussir, profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
   `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
   `wie (ben jij|ben je|jij bent|zoeken w*), wat ~ (vragen|zoeken|meebrengt|meeneemt), (breng|neem) j* mee, (dit|dat) ben jij`,
   `(cosa|chi) (cerchiamo|stiamo cercando), (completano|completa) il profilo, candidat[oa] ideale, chi sei`,
   `o que (buscamos|procuramos|esperamos), (voce )?precisa (ter|saber)`,
 );
+
+export const DISSUADING_HEADING = anywhere("(not|isn't) ~ (job|fit|you) if, not looking for");
 
 export const DUTY_HEADING = anywhere(
   `responsibilit*, responsible for$, duties, tasks, accountabilities, functions, day to day, typical day,
@@ -89,13 +92,13 @@ export const ASIDE_HEADING = anywhere(
    equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
    (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
    (job|employment) types?, closing date, ^the (company|team|organi[sz]ation), join (us|our), working (at|for|with us),
-   can expect, (tech|technology) stack, interested`,
+   can expect, success (measures|metrics|looks? like|in this role), you('ll| will) (experience|find), ^footer, (the|of) (company|employer)$, (tech|technology) stack, interested`,
   `(wir|dir|ihnen) ~ bieten, bieten wir, angebot, vorteile, uber uns, warum, kontakt*, *bewerbung*,
    gehalt, vergutung, unsere leistungen, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
   `avantages, offrons, proposons, on ~ (t')?(offre|propose), l'entreprise, remuneration, pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
    (processus|process|etapes|deroulement) ~ (recrutement|entretiens), salaire, informations, stack`,
   `beneficios, ofrecemos, se ofrece, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
-   horario, ubicacion, (tipo|lugar) de, condiciones, postular*, informacion adicional`,
+   horario, ubicacion, (tipo|lugar) de, encontraras, condiciones, postular*, informacion adicional`,
   `aanbod, bieden, krijg*, arbeidsvoorwaarden, over ons, sollicit*`,
   `offriamo, si offre, chi siamo, retribuzione, sede di lavoro, oferecemos, oferece se, informacoes adicionais`,
 );
@@ -110,3 +113,14 @@ export const FACT_LABEL = atStart(
   `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, localisation, salaire, remuneration, fourchette ~ [a-z]+, nota,
    ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
 );
+
+export const QUESTION_OPENING = atStart(
+  "what('s)?, why, who, how, where",
+  'was, warum, wer, wie, womit, darauf, damit',
+  "ce (que?|qui|dont), pourquoi, qui, comment",
+  'lo que, que, por que, quienes, como',
+);
+
+export const EMPLOYER_PRONOUN = anywhere('we, our, us', 'wir, uns(er*)?', 'nous, notre, nos', 'nuestr*');
+
+export const ADDRESS = anywhere('your?, ^the', 'du, dich, dein*, sie, ihre?', 'vous, votre, vos', 'tus?');

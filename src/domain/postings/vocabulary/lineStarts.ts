@@ -6,9 +6,38 @@ function choiceOf(words: string): string {
 export const LINE_OPENER = choiceOf(`
   Experience Ability Able Must Strong Excellent Knowledge Proficiency Proficient Familiarity Proven
   Demonstrated Understanding Minimum Bachelor Previous Prior Valid Willingness Exceptional Solid
-  Current Good`);
+  Current Good Comfortable Fluent Hands-on You We
+  Abgeschlossene[rs]? Gute[rs]? Sehr Fundierte[rs]? Mehrjährige Ausgeprägte[rs]? Sichere[rs]? Erste Hohe[rs]?
+  Fließende Idealerweise Selbstst?ändige[rs]? Analytische[rs]? Praktische Erfolgreich Wir
+  Expérience Maîtrise Bonnes? Excellentes? Connaissances? Capacité Vous Tu Une Nous
+  Experiencia Conocimientos? Dominio Manejo Capacidad Disponibilidad Nivel Buena? Se`);
+
+/** German capitalises every noun, so these start a line only straight after another noun. */
+export const GERMAN_NOUN_OPENER = choiceOf(`
+  Freude Spaß Interesse Bereitschaft Erfahrung(?:en)? Berufserfahrung Kenntnisse Führerschein
+  Teamfähigkeit Zuverlässigkeit Flexibilität Kommunikationsstärke Du Sie`);
 
 /** Capitalised words that end a heading, or the last line before one. */
 export const HEADING_WORD = choiceOf(`
   Qualifications Requirements Responsibilities Duties Skills Abilities Experience Education Benefits
   Description Summary Overview Required Preferred Functions Offer License Certification Degree`);
+
+/** Headings that are unmistakable even in the middle of a line. A dot stands for a space. */
+export const INLINE_HEADING = choiceOf(`
+  (?:(?:Required|Preferred|Minimum|Basic|Key|Job).)?(?:Qualifications|Requirements|Responsibilities)
+  About.(?:[Yy]ou|[Uu]s) Who.[Yy]ou.[Aa]re Nice.[Tt]o.[Hh]aves? Who.[Ww]e.[Aa]re
+  What.[Yy]ou(?:['’]ll|.[Ww]ill)?.(?:[Bb]ring|[Nn]eed|[Dd]o|[Gg]et)
+  What.[Ww]e(?:.[Oo]ffer|(?:['’]re|.[Aa]re).[Ll]ooking.[Ff]or) Show.more Benefits Additional.Information
+  About.[Tt]he.(?:[Rr]ole|[Jj]ob|[Tt]eam|[Cc]ompany) Why.[Jj]oin(?:.[Uu]s)? Über.uns
+  (?:Dein|Ihr)e?.(?:Profil|Aufgaben|Qualifikation(?:en)?|Vorteile|Benefits) Unser.Angebot Anforderungen
+  (?:Was.wir.(?:[Dd]ir.|Ihnen.)?|Wir.)bieten Das.bieten.wir Das.(?:bringst.[Dd]u|bringen.Sie).mit
+  Was.(?:[Dd]u.mitbringst|Sie.mitbringen)
+  Profil.recherché (?:Votre|Ton).profil (?:Vos|Tes).missions Avantages
+  Requisitos(?:.mínimos)? Funciones Responsabilidades Ofrecemos Beneficios`).replaceAll('.', ' ');
+
+/** Words that no sentence or list item ends on. German's separable prefixes are absent. */
+export const CONNECTIVE = choiceOf(`
+  and or of the a an to with for in including such as &
+  und oder der die im von sowie bzw\\.
+  et ou de du des la le les à avec en
+  y o del con para el`);

@@ -1,8 +1,8 @@
-import { anywhere, atStart } from '@/utils/phrasePatterns';
+import { anywhere, asWhole, atStart } from '@/utils/phrasePatterns';
 
 /** Phrases that make a heading, or the clause that holds them, optional. */
 export const DESIRABLE = anywhere(
-  `desirable, desired, preferred, preferable, advantageous, beneficial, helpful$, optional, pluses,
+  `desirable, desired, preferred, preferable, advantageous, beneficial, helpful$, optional, pluses, ^plus$, ^assets?$, ^useful,
    (nice|good|great) to haves?, an? ~ (plus|bonus)$, an? (added |distinct |real |big |strong )?(advantage|asset)$,
    (is|are|be) an? ~ (plus|bonus|advantage), ^bonus, extra credit, stand out, sets? you(rself)? apart, an edge, even better,
    (not|n't) (strictly )?(essential|required|mandatory|necessary|a must|a requirement), (be|is|are) (useful|ideal|welcome),
@@ -28,4 +28,12 @@ export const ESSENTIAL = anywhere(
   `(?<!nicht |kein |keine |zwingend )(erforderlich|zwingend|voraussetzung|muss)`,
   `indispensables?, obligatoires?, exigee?s?, requise?s?, imperati*`,
   `(?<!no |no es )(imprescindibles?|obligatori[oa]s?|excluyentes?)`,
+);
+
+/** Headings that state nothing but a priority. */
+export const PRIORITY_HEADING = asWhole(
+  `bonus, plus, assets?, mandatory, optional, (helpful|useful)( but not [a-z]+)?, ~ (nice to|must) haves?( skills)?`,
+  'von vorteil, pluspunkte, idealerweise',
+  '(les|en) plus, souhaitables?',
+  '(tambien |ademas )?(se )?valora*( positivamente)?, imprescindibles?, indispensables?',
 );

@@ -1,0 +1,86 @@
+import { findKnownTopic } from './headings';
+import { GERMAN_NOUN_OPENER, HEADING_WORD, INLINE_HEADING, LINE_OPENER } from './vocabulary/lineStarts';
+
+// Copying from a web page often loses the line breaks. These patterns match where they were.
+
+/** A bullet, a new sentence or a heading in the middle of a line. */
+const MARKED_BREAK = new RegExp(
+  [
+    // French also writes `motivé·e`.
+    String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
+    String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
+    // `essential.Package`.
+    String.raw`(?=\p{Lu}\p{Ll}{3})(?<= \p{Ll}{3,24}\.)`,
+    // `programs.* Solid`.
+    String.raw`(?=\* [\p{Lu}\d])(?<=\S)`,
+    // `payroll WHAT WE OFFER:`.
+    String.raw` (?=\p{Lu}{3,20}(?: \p{Lu}{2,20}){1,3} ?:$)(?<=\p{Ll}\S{0,9} )`,
+    // `as assigned Requirements:`.
+    String.raw`(?=(?:Qualifications|Requirements|Responsibilities|Benefits) ?:)(?<= \p{Ll}{4,24} |\p{Ll}\p{Lu}\p{Ll}{1,24} )`,
+  ].join('|'),
+  'u',
+);
+
+/** Two lines with nothing between them. A name such as `spaCy` or `Socket.IO` looks the same. */
+const FUSED_BREAK = new RegExp(
+  [
+    // `IntegrityTime`, `UnitsBackground`, but not `SalesForce` or `SuccessFactors`.
+    String.raw`(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3}(?:[a-rt-z]s|tion|ment|ity|ing|[ae]nce))`,
+    // `related field;Experience`.
+    String.raw`(?=[\p{Lu}\d])(?<=\p{Ll}{3};)`,
+    // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
+    String.raw`(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?<=\p{Ll}{3}[.!?]|[\p{L} ]:|\)\.?)(?!N[Ee][Tt]\b|J[Ss]\b|IO\b|AI\b)`,
+    // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.
+    String.raw`(?=\p{Lu}|\d{1,2}[+-]|\d{1,2} (?:year|month))(?<=[ /-]\p{Ll}{3,24})(?!OS\b)`,
+    // `SKILLSEducation`, `SQLExperience`, `QualificationsHigh`, `PACU1 year`.
+    String.raw`(?=\p{Lu}\p{Ll}{2})(?<=\p{Lu}{4})`,
+    String.raw`(?=\p{Lu}|\d)(?<=\p{L}\.?)(?=${LINE_OPENER}(?!\p{Ll})|${HEADING_WORD}|\d\+? years?\b)`,
+    String.raw`(?=[\p{Lu}\d])(?<=${HEADING_WORD})`,
+  ].join('|'),
+  'u',
+);
+
+/** In a line too long to be one item, spaces may be all that is left of the breaks. */
+const SPACED_BREAK = new RegExp(
+  [
+    String.raw`(?<=\s)\s(?=[\p{Lu}\d])`,
+    String.raw`\s(?=(?:[*o]|\d{1,2}\)) \p{Lu})`,
+    // `teamwork Ability to`, but not `and Ability to` or `Strong Ability to`.
+    String.raw` (?=${LINE_OPENER}(?:['’]\p{Ll}{1,2})? \p{L}|\d{1,2}\+ years)(?<=(?: \p{L}{5,30}|\p{Lu}{2}|\)) )(?<!${LINE_OPENER} )(?!Experience \p{Lu})`,
+    String.raw` (?=${GERMAN_NOUN_OPENER}[ ,])(?<=\p{Lu}\p{L}{2,30}\)? )(?<!${LINE_OPENER} )`,
+  ].join('|'),
+  'u',
+);
+
+/** Words in capitals, one of them too long for an acronym, or a familiar heading. */
+const HEADING_IN_LINE = new RegExp(
+  String.raw`(?<=^| )(?:(?:\p{Lu}[\p{Lu}'’]{1,20} ){0,4}\p{Lu}{7,20}(?: [\p{Lu}&]{1,20}(?<! A)){0,3}|${INLINE_HEADING})(?: ?:|(?= (?:\p{Lu}[\p{Ll} ]|\d)))`,
+  'gu',
+);
+
+const MAX_ITEM_LENGTH = 250;
+const MIN_FUSED_BREAK_COUNT = 5;
+
+/** In a text that has kept its breaks, what looks like a fused break is part of a name. */
+export function hasFusedLines(lines: readonly string[]): boolean {
+  const breakCount = lines.flatMap((line) => line.split(FUSED_BREAK)).length - lines.length;
+  return breakCount >= Math.min(MIN_FUSED_BREAK_COUNT, lines.length / 2);
+}
+
+function isolateHeadings(text: string): string[] {
+  const isolate = (candidate: string): string =>
+    candidate.endsWith(':') || findKnownTopic(candidate) ? `\n${candidate}\n` : candidate;
+  return text.replace(HEADING_IN_LINE, isolate).split('\n');
+}
+
+/** `isFused` is the result of `hasFusedLines` for the whole text. */
+export function restoreBreaks(line: string, isFused: boolean): string[] {
+  const isLong = line.length > MAX_ITEM_LENGTH;
+  return line
+    .split(MARKED_BREAK)
+    .flatMap((part) => (isFused || isLong ? part.split(FUSED_BREAK) : part))
+    .flatMap((part) => {
+      const pieces = isLong ? isolateHeadings(part) : [part];
+      return part.length > MAX_ITEM_LENGTH ? pieces.flatMap((piece) => piece.split(SPACED_BREAK)) : pieces;
+    });
+}
