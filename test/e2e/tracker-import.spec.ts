@@ -109,6 +109,55 @@ test('an unknown status word can be matched to a status', async ({ page, member 
   await expect(getRow(page, 'Data Analyst')).toContainText('Closed · Withdrawn');
 });
 
+test('a guessed status is no longer in doubt once confirmed', async ({ page, member }) => {
+  await openPreview(page, member, [
+    HEADER,
+    'Northwind,Data Analyst,Interview postponed,2026-03-24',
+  ]);
+  await button(page, 'Match statuses').click();
+  await button(page, 'Confirm “Interview postponed”').click();
+  await importSelectedRows(page);
+
+  await expect(getCard(page)).toContainText('Interviewing');
+});
+
+test('importing a date of applying in the future needs a confirmation', async ({
+  page,
+  member,
+}) => {
+  await openPreview(page, member, [HEADER, 'Northwind,Data Analyst,Applied,2096-03-24']);
+  await button(page, 'Import 1 row').click();
+
+  await expect(dialog(page, '1 row may be wrong')).toBeVisible();
+});
+
+test('importing a changed sheet updates its application', async ({ page, member }) => {
+  await openPreview(page, member, [HEADER, ANALYST_ROW]);
+  await importSelectedRows(page);
+  await openPreview(page, member, [
+    `${HEADER},Notes`,
+    'Northwind,Data Analyst,Offer,2026-03-24,Rang Dana',
+  ]);
+  await expect(getRow(page, 'New note: Rang Dana')).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Update 1 application').click();
+  await expect(text(page, '1 application updated.')).toBeVisible();
+
+  expect(await member.read(collections.applications)).toMatchObject([{ status: 'offer' }]);
+});
+
+test('a date corrected in the sheet can correct the timeline', async ({ page, member }) => {
+  await openPreview(page, member, [HEADER, 'Northwind,Data Analyst,Applied,2026-03-24']);
+  await importSelectedRows(page);
+  await openPreview(page, member, [HEADER, 'Northwind,Data Analyst,Applied,2026-03-23']);
+  await getRow(page, 'Date applied: 23 Mar 2026').click();
+  await button(page, 'Update 1 application').click();
+  await expect(text(page, '1 application updated.')).toBeVisible();
+
+  const [{ id }] = await member.read(collections.applications);
+  expect(await member.read(collections.events(id))).toMatchObject([{ date: '2026-03-23' }]);
+});
+
 test('a row without a title asks for one', async ({ page, member }) => {
   await openPreview(page, member, [HEADER, UNTITLED_ROW]);
   await getRow(page, 'Needs a job title').click();

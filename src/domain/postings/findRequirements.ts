@@ -33,7 +33,8 @@ function fromList(item: Item, isOnlyItem: boolean): string[] {
   const kept = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
   // A long paragraph may run on into another subject.
   const lastAsking = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint']).at(-1);
-  if (!item.isBullet && item.text.length > LIMIT && lastAsking) return kept.slice(0, kept.lastIndexOf(lastAsking) + 1);
+  if (!item.isBullet && item.text.length > LIMIT && lastAsking)
+    return kept.slice(0, kept.lastIndexOf(lastAsking) + 1);
   const askingCount = sentencesOf(item, ['demand', 'criterion', 'wish']).length;
   const isParagraph = !item.isBullet && (isOnlyItem || askingCount > 1);
   return kept.length > 0 && item.text.length <= LIMIT && !isParagraph ? [item.text] : kept;
@@ -49,7 +50,10 @@ function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
   // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
   const isOffer = topic === 'aside' && item.sentences.length === 1;
   if (isOffer) return item.isBullet ? [] : sentencesOf(item, ['demand']);
-  return sentencesOf(item, hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish']).flatMap(splitCriteria);
+  return sentencesOf(
+    item,
+    hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish'],
+  ).flatMap(splitCriteria);
 }
 
 function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
@@ -73,7 +77,9 @@ export function findPrioritizedRequirements(postingText: string): PrioritizedReq
   const hasList = listed.size >= FEWEST_IN_A_LIST;
   const found = sections.flatMap(({ topic, items }, index) =>
     items
-      .flatMap((item) => (listed.has(item) ? fromList(item, items.length === 1) : fromProse(item, topic, hasList)))
+      .flatMap((item) =>
+        listed.has(item) ? fromList(item, items.length === 1) : fromProse(item, topic, hasList),
+      )
       .flatMap((line) => {
         const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';
         return splitToFit(line, LIMIT).map((text) => ({ text, priority }));

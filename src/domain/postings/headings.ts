@@ -57,8 +57,7 @@ function introducedTopic(text: string): Topic {
 }
 
 function isSetAsTitle(text: string): boolean {
-  const isAsked =
-/^(?:about|our|your?|the|we|wir|das)\b/.test(plainWords(text));
+  const isAsked = /^(?:about|our|your?|the|we|wir|das)\b/.test(plainWords(text));
   const lowerCaseWords = text.match(/ \p{Ll}{4}/gu)?.length ?? 0;
   return isAsked || text.endsWith('?') || lowerCaseWords === 0 || text.split(' ').length <= 2;
 }
@@ -67,7 +66,10 @@ function isSetAsTitle(text: string): boolean {
 function isWordedAsHeading(text: string): boolean {
   const words = plainWords(text);
   const isInCapitals = !/\p{Ll}/u.test(text);
-  return QUESTION_OPENING.test(words) || (isInCapitals && (ADDRESS.test(words) || EMPLOYER_PRONOUN.test(words)));
+  return (
+    QUESTION_OPENING.test(words) ||
+    (isInCapitals && (ADDRESS.test(words) || EMPLOYER_PRONOUN.test(words)))
+  );
 }
 
 /** A heading that speaks only of the employer is never over requirements. */
@@ -79,7 +81,8 @@ function guessTopic(text: string): Topic {
 /** A heading with no colon looks much like a list item, so it needs familiar words or a heading's position. */
 function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined {
   if (namesRequirements(text)) return 'requirements';
-  const mayBeLong = text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you)$/.test(text);
+  const mayBeLong =
+    text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you)$/.test(text);
   const maxWordCount = mayBeLong ? MAX_UNMARKED_WORD_COUNT + 4 : MAX_UNMARKED_WORD_COUNT;
   if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
   const isShaped = isAboveList || isWordedAsHeading(text);
@@ -93,12 +96,19 @@ function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined
 }
 
 /** Returns the topic of a heading, or `undefined` if the line is not one. */
-export function getHeadingTopic({ text, isBullet }: Pick<Line, 'text' | 'isBullet'>, isAboveList = false): Topic | undefined {
+export function getHeadingTopic(
+  { text, isBullet }: Pick<Line, 'text' | 'isBullet'>,
+  isAboveList = false,
+): Topic | undefined {
   if (INTRODUCES.test(text)) return introducedTopic(text);
   if (!isBullet && TRAILS_OFF.test(text) && getTone(text) !== 'criterion')
     return findKnownTopic(text);
   if (/[.,]$/.test(text)) return undefined;
-  if (!isBullet) return getUnmarkedTopic(text.replace(TRAILING_EMOJI, '').replace(TRAILING_REMARK, ''), isAboveList);
+  if (!isBullet)
+    return getUnmarkedTopic(
+      text.replace(TRAILING_EMOJI, '').replace(TRAILING_REMARK, ''),
+      isAboveList,
+    );
   return namesRequirements(text) && !/ \p{Ll}{4}/u.test(text) ? 'requirements' : undefined;
 }
 

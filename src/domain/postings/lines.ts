@@ -20,7 +20,10 @@ const MIN_WRAPPED_LINE_COUNT = 3;
 
 /** Returns the greatest line length, if several lines that nearly reach it go on in lower case. */
 function findWrapWidth(rawLines: readonly string[]): number | undefined {
-  const width = rawLines.reduce((max, line) => (line.includes('://') ? max : Math.max(max, line.length)), 0);
+  const width = rawLines.reduce(
+    (max, line) => (line.includes('://') ? max : Math.max(max, line.length)),
+    0,
+  );
   const wrapped = rawLines.filter(
     (line, index) => line.length > width * 0.8 && STARTS_LOWER_CASE.test(rawLines[index + 1] ?? ''),
   );
@@ -28,14 +31,21 @@ function findWrapWidth(rawLines: readonly string[]): number | undefined {
 }
 
 /** `item` is the text joined so far, and `lastLine` its final line. */
-function continuesItem(item: string, lastLine: string, line: string, wrapWidth = Infinity): boolean {
+function continuesItem(
+  item: string,
+  lastLine: string,
+  line: string,
+  wrapWidth = Infinity,
+): boolean {
   if (!lastLine || !line || BULLET.test(line)) return false;
   if (!item.replace(BULLET, '')) return item.length === 1;
   // A short line without a bullet may be a heading, such as `What we look for`.
   const mayWrap = lastLine.length >= WRAP_WIDTHS.min || BULLET.test(item);
-  if (ENDS_OPEN.test(lastLine.slice(-WRAP_WIDTHS.max))) return mayWrap || STARTS_LOWER_CASE.test(line);
+  if (ENDS_OPEN.test(lastLine.slice(-WRAP_WIDTHS.max)))
+    return mayWrap || STARTS_LOWER_CASE.test(line);
   const [firstWord = ''] = line.split(' ', 1);
-  if (ENDS_CLOSED.test(lastLine)) return BULLET.test(item) && lastLine.length + firstWord.length >= wrapWidth;
+  if (ENDS_CLOSED.test(lastLine))
+    return BULLET.test(item) && lastLine.length + firstWord.length >= wrapWidth;
   if (lastLine.length + firstWord.length >= wrapWidth * 0.95) return true;
   // In a list that is written in lower case, a lower-case start says nothing.
   return mayWrap && STARTS_LOWER_CASE.test(line) && !STARTS_LOWER_CASE.test(item);
@@ -46,7 +56,12 @@ function joinWrappedLines(rawLines: readonly string[]): string[] {
   const wrapWidth = findWrapWidth(rawLines);
   const items: string[] = [];
   rawLines.forEach((line, index) => {
-    const isContinuation = continuesItem(items.at(-1) ?? '', rawLines[index - 1] ?? '', line, wrapWidth);
+    const isContinuation = continuesItem(
+      items.at(-1) ?? '',
+      rawLines[index - 1] ?? '',
+      line,
+      wrapWidth,
+    );
     items.push(isContinuation ? `${items.pop()} ${line}` : line);
   });
   return items;
@@ -60,7 +75,10 @@ function toLine(raw: string, followsGap: boolean): Line {
 
 /** A posting's lines as its author saw them, without their bullets or Markdown. */
 export function readLines(posting: string): Line[] {
-  const plain = posting.normalize('NFC').replace(MARKUP, '').replace(/[\u00a0\u202f]/g, ' ');
+  const plain = posting
+    .normalize('NFC')
+    .replace(MARKUP, '')
+    .replace(/[\u00a0\u202f]/g, ' ');
   const lines = joinWrappedLines(plain.split(LINE_BREAK).map((line) => line.trim()));
   const isFused = hasFusedLines(lines.filter(Boolean));
   return lines

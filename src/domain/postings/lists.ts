@@ -54,7 +54,9 @@ function breaksLayout(items: readonly Item[], index: number): boolean {
   if (!item || item.isBullet || index < 2) return false;
   // A blank line matters only in a list whose items have none between them.
   if (item.followsGap && !items[index - 1]?.followsGap) return true;
-  const usualLength = mean(items.slice(0, Math.min(index, SAMPLE_SIZE)).map(({ text }) => text.length));
+  const usualLength = mean(
+    items.slice(0, Math.min(index, SAMPLE_SIZE)).map(({ text }) => text.length),
+  );
   const ratio = item.text.length / usualLength;
   const isFragment = usualLength >= MAX_KEYWORD_LENGTH && ratio < 0.45 && index < items.length - 1;
   return isFragment || (ratio > 2 && item.text.length > MAX_KEYWORD_LENGTH * 2);
@@ -110,7 +112,9 @@ export function listedRequirements(sections: readonly Section[]): Set<Item> {
   let isAsking = false;
   const lists = sections.map(({ topic, items }, index) => {
     const parent = isAsking ? sections[index - 1] : undefined;
-    isAsking = topic === 'requirements' || (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
+    isAsking =
+      topic === 'requirements' ||
+      (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
     const opening = isAsking ? findOpeningList(items) : [];
     isAsking &&= opening.length === items.length;
     return [...opening, ...unheadedLists(items.slice(opening.length), topic)];

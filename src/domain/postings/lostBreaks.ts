@@ -1,5 +1,10 @@
 import { findKnownTopic } from './headings';
-import { GERMAN_NOUN_OPENER, HEADING_WORD, INLINE_HEADING, LINE_OPENER } from './vocabulary/lineStarts';
+import {
+  GERMAN_NOUN_OPENER,
+  HEADING_WORD,
+  INLINE_HEADING,
+  LINE_OPENER,
+} from './vocabulary/lineStarts';
 
 // Copying from a web page often loses the line breaks. These patterns match where they were.
 
@@ -7,7 +12,7 @@ import { GERMAN_NOUN_OPENER, HEADING_WORD, INLINE_HEADING, LINE_OPENER } from '.
 const MARKED_BREAK = new RegExp(
   [
     // French also writes `motivé·e`.
-    String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}])`,
+    String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\s\p{Lu}]|§ \p{Lu})`,
     String.raw`(?=- ?\p{Lu})(?<=\p{Ll}{2}[.:] ?)`,
     // `essential.Package`.
     String.raw`(?=\p{Lu}\p{Ll}{3})(?<= \p{Ll}{3,24}\.)`,
@@ -81,6 +86,8 @@ export function restoreBreaks(line: string, isFused: boolean): string[] {
     .flatMap((part) => (isFused || isLong ? part.split(FUSED_BREAK) : part))
     .flatMap((part) => {
       const pieces = isLong ? isolateHeadings(part) : [part];
-      return part.length > MAX_ITEM_LENGTH ? pieces.flatMap((piece) => piece.split(SPACED_BREAK)) : pieces;
+      return part.length > MAX_ITEM_LENGTH
+        ? pieces.flatMap((piece) => piece.split(SPACED_BREAK))
+        : pieces;
     });
 }

@@ -40,7 +40,9 @@ function isAboveList(lines: readonly Line[], index: number): boolean {
 /** Cuts a whole pasted page where other jobs or its form begin. A menu above has the same words. */
 function removePageTail(lines: readonly Line[]): readonly Line[] {
   const start = lines.findIndex(({ text }) => statesRequirement(getTone(text)));
-  const end = lines.findIndex(({ text }, index) => index > start && ADVERT_END.test(plainWords(text)));
+  const end = lines.findIndex(
+    ({ text }, index) => index > start && ADVERT_END.test(plainWords(text)),
+  );
   return start >= 0 && end >= 0 ? lines.slice(0, end) : lines;
 }
 
@@ -56,7 +58,9 @@ function parseLine(line: Line, index: number, lines: readonly Line[]): (Heading 
   };
   for (const text of sentences) {
     const heading =
-      sentences.length === 1 || text.endsWith(':') ? getHeadingTopic({ ...line, text }, isAboveList(lines, index)) : undefined;
+      sentences.length === 1 || text.endsWith(':')
+        ? getHeadingTopic({ ...line, text }, isAboveList(lines, index))
+        : undefined;
     const [, label] = /^([^:]{1,60}): /.exec(text) ?? [];
     const topic = heading ?? (label && !line.isBullet ? topicOfLabel(label) : undefined);
     if (topic) {

@@ -30,7 +30,8 @@ export function getTone(sentence: string): Tone {
   if (isFact(sentence) || PAGE_TEXT.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
-  if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(plainWords(sentence.replace(LABEL, '')))) return 'criterion';
+  if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(plainWords(sentence.replace(LABEL, ''))))
+    return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);
   const isSelfDescription = SELF_DESCRIPTION.test(words);
   if (DEMAND.test(words) && (hasRequirementWord || !isSelfDescription)) return 'demand';

@@ -160,7 +160,11 @@ describe('small adverts', () => {
   test('gives a line for each criterion in one sentence', () => {
     const posting =
       'Kennel hand wanted at Sedge Farm. Early starts, lots of walking. Good with nervous dogs, own transport, happy outdoors in all weathers.';
-    expect(findRequirements(posting)).toEqual(['Good with nervous dogs', 'own transport', 'happy outdoors in all weathers.']);
+    expect(findRequirements(posting)).toEqual([
+      'Good with nervous dogs',
+      'own transport',
+      'happy outdoors in all weathers.',
+    ]);
   });
 
   test('gives a line for each sentence of a paragraph under a heading', () => {
@@ -169,7 +173,9 @@ describe('small adverts', () => {
       'A Level 2 food hygiene certificate is essential.',
       'You must be able to lift 25 kg sacks.',
     ];
-    expect(findRequirements(`About you\n${sentences.join(' ')}\n\nWe offer\n- Bread`)).toEqual(sentences);
+    expect(findRequirements(`About you\n${sentences.join(' ')}\n\nWe offer\n- Bread`)).toEqual(
+      sentences,
+    );
   });
 });
 
@@ -186,7 +192,10 @@ describe('whole pages', () => {
     ['a form', 'First name*\nDo you have five years of experience in retail?*'],
     ['a footer', 'Careers\nPress\nInvestors\nOur depots'],
     ['a blank line', '\nThe depot is ten minutes from the station by bus.'],
-    ['a heading about the employer', 'How we do things\nFinish What You Start\nNobody leaves a pallet half wrapped for the next shift.'],
+    [
+      'a heading about the employer',
+      'How we do things\nFinish What You Start\nNobody leaves a pallet half wrapped for the next shift.',
+    ],
   ])('a list ends at %s', (_, tail) => {
     expectMarkedLines(`${LIST}\n${tail}`);
   });

@@ -95,25 +95,43 @@ test.each(['a', ' ', 'A. ', 'aaaB', '•', ':', 'strong ', 'a\n'])(
 );
 
 test.each([
-  ['in lower case', 'Mínimo dos años de experiencia en cocinas de hotel o de comedores escolares,\npreferiblemente con menús para personas alérgicas.'],
-  ['after a conjunction', '- Experience of managing budgets of over £1m and\nreporting to a board of trustees'],
+  [
+    'in lower case',
+    'Mínimo dos años de experiencia en cocinas de hotel o de comedores escolares,\npreferiblemente con menús para personas alérgicas.',
+  ],
+  [
+    'after a conjunction',
+    '- Experience of managing budgets of over £1m and\nreporting to a board of trustees',
+  ],
   ['with a name', '- Two years of experience with\nSage and Xero'],
 ])('joins a wrapped line that goes on %s', (_, wrapped) => {
-  expect(findRequirements(`Requirements:\n${wrapped}`)).toEqual([wrapped.replace('- ', '').replace('\n', ' ')]);
+  expect(findRequirements(`Requirements:\n${wrapped}`)).toEqual([
+    wrapped.replace('- ', '').replace('\n', ' '),
+  ]);
 });
 
 test('keeps apart the lines of a list that is written in lower case', () => {
-  const lines = ['abgeschlossene Ausbildung im Einzelhandel oder in der Gastronomie', 'gute Deutschkenntnisse'];
+  const lines = [
+    'abgeschlossene Ausbildung im Einzelhandel oder in der Gastronomie',
+    'gute Deutschkenntnisse',
+  ];
   expect(findRequirements(`Ihr Profil\n${lines.join('\n')}`)).toEqual(lines);
 });
 
 test('does not cut a name in a text that has its line breaks', () => {
-  const lines = ['5+ years of Python, including spaCy and scikit-learn', 'Real-time services with Socket.IO and Node.js'];
+  const lines = [
+    '5+ years of Python, including spaCy and scikit-learn',
+    'Real-time services with Socket.IO and Node.js',
+  ];
   expect(findRequirements(`Requirements:\n- ${lines.join('\n- ')}`)).toEqual(lines);
 });
 
 test('finds the headings and items of a German advert on one line', () => {
   const posting =
     'Verkäuferin (m/w/d) bei Bäckerei Grünfeld Merken Jetzt bewerben Wir backen seit 1962 in Kassel. DAS BRINGST DU MIT Abgeschlossene Ausbildung im Einzelhandel Gute Deutschkenntnisse Freude am Umgang mit Kunden DEINE AUFGABEN: Verkauf von Backwaren Bedienung der Kasse';
-  expect(findRequirements(posting)).toEqual(['Abgeschlossene Ausbildung im Einzelhandel', 'Gute Deutschkenntnisse', 'Freude am Umgang mit Kunden']);
+  expect(findRequirements(posting)).toEqual([
+    'Abgeschlossene Ausbildung im Einzelhandel',
+    'Gute Deutschkenntnisse',
+    'Freude am Umgang mit Kunden',
+  ]);
 });

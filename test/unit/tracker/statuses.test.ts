@@ -77,6 +77,11 @@ test.each([
   expect([standing?.outcome ?? standing?.status, isUnderstood]).toEqual([code, false]);
 });
 
+test('“Pending” beside an empty date of applying is questioned', async () => {
+  const { doubts } = await rowWith({ Status: 'Pending', 'Date applied': '' });
+  expect(doubts).toEqual(['It has no date of applying. Have you applied?']);
+});
+
 test('a row whose status is a guess says so', async () => {
   const { doubts } = await rowWith({ Status: 'Interview postponed' });
   expect(doubts).toEqual(['Its status is a guess from “Interview postponed”.']);

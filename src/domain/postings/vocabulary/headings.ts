@@ -62,7 +62,7 @@ export const ASKING_HEADING = anywhere(
   `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
    (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
    (aurez|auras) besoin, pour reussir, profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
-  `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti,
+  `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti, ^(es|sera) un plus,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
   `wie (ben jij|ben je|jij bent|zoeken w*), wat ~ (vragen|zoeken|meebrengt|meeneemt), (breng|neem) j* mee, (dit|dat) ben jij`,
   `(cosa|chi) (cerchiamo|stiamo cercando), (completano|completa) il profilo, candidat[oa] ideale, chi sei`,
@@ -117,10 +117,20 @@ export const FACT_LABEL = atStart(
 export const QUESTION_OPENING = atStart(
   "what('s)?, why, who, how, where",
   'was, warum, wer, wie, womit, darauf, damit',
-  "ce (que?|qui|dont), pourquoi, qui, comment",
+  'ce (que?|qui|dont), pourquoi, qui, comment',
   'lo que, que, por que, quienes, como',
 );
 
-export const EMPLOYER_PRONOUN = anywhere('we, our, us', 'wir, uns(er*)?', 'nous, notre, nos', 'nuestr*');
+export const EMPLOYER_PRONOUN = anywhere(
+  'we, our, us',
+  'wir, uns(er*)?',
+  'nous, notre, nos',
+  'nuestr*',
+);
 
-export const ADDRESS = anywhere('your?, ^the', 'du, dich, dein*, sie, ihre?', 'vous, votre, vos', 'tus?');
+export const ADDRESS = anywhere(
+  'your?, ^the',
+  'du, dich, dein*, sie, ihre?',
+  'vous, votre, vos',
+  'tus?',
+);

@@ -7,7 +7,7 @@ import { asWhole } from '@/utils/phrasePatterns';
 export const PAGE_CONTROL = asWhole(
   `(show|see|read|view|load|learn) (more|less|all)( [a-z]+)?, (easy |quick )?apply( now| here| today| online)?,
    apply (for|to|on|with) ~ [a-z]+, (save|share|report|print|email)( ~ (job|position|vacancy|page|ad|role))?,
-   share (on|via|this)( [a-z]+)?, back to ~ [a-z]+, skip to ~ [a-z]+, (sign|log) ?(in|up), join now, follow us( on)?,
+   share (on|via|this)( [a-z]+)?, back to ~ [a-z]+, skip to ~ [a-z]+, (sign|log) ?(in|up)( (to|with) ~ ~ [a-z]+)?, am i ~ ~ [a-z]+, (use ai|see) ~ how you ~ [a-z]+, join now, follow us( on)?,
    (create|set)( an?)?( job)? alert, refer a friend, seniority level, job function, industries, (date )?posted( on)?,
    (job|req*) (id|ref*|number|category), terms (of|and) [a-z]+, cookies? ~ (policy|settings|preferences), site ?map`,
   '(mehr|weniger) (anzeigen|lesen|erfahren), (jetzt |online |hier )+bewerben, (job )?(merken|speichern|teilen|drucken|melden), zuruck( ~ [a-z]+)?, anmelden, impressum, datenschutz*, karrierestufe',

@@ -31,6 +31,7 @@ export interface ProgressContext {
   /** By the text of the cell. */
   statusWords: ReadonlyMap<string, StatusWord>;
   defaultStatus: DefaultStatus;
+  hasAppliedDateColumn: boolean;
   today: string;
 }
 
@@ -138,7 +139,7 @@ function statusNoteOf(words: readonly StatusWord[]): string | undefined {
 
 export function takeProgress(
   cells: RowCells,
-  { statusWords, defaultStatus, today }: ProgressContext,
+  { statusWords, defaultStatus, hasAppliedDateColumn, today }: ProgressContext,
 ): Progress {
   const words = takeStatusWords(cells, statusWords);
   const reached: Milestones = {
@@ -157,6 +158,16 @@ export function takeProgress(
     : resolveStanding(words, reached, previousStatus);
   const conflict = describeStageConflict(standing.status, reached);
   if (conflict) cells.doubts.push(conflict);
+  // `Pending` beside an empty date of applying may mean that applying is what is pending.
+  const isOnlyVague =
+    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
+  if (
+    isOnlyVague &&
+    hasAppliedDateColumn &&
+    standing.status === 'applied' &&
+    reached.applied.length === 0
+  )
+    cells.doubts.push('It has no date of applying. Have you applied?');
 
   const interviews = reached.interviewing.flatMap(({ day, time }, index) =>
     day ? { id: `interview-${index}`, date: day, time } : [],

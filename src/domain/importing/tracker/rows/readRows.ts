@@ -119,6 +119,7 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     statusWords: words,
     defaultStatus: choices.defaultStatus ?? 'saved',
     today,
+    hasAppliedDateColumn: choices.columns.some(({ field }) => field === 'appliedDate'),
     isOwnCsv: isOwnCsv(choices),
   };
   const rows: RowReading[] = [];

@@ -13,6 +13,7 @@ export interface StatusWord {
   isRecognised: boolean;
   /** Neither wholly understood nor answered yet. */
   isDoubtful: boolean;
+  isAnswered: boolean;
   isVague: boolean;
   /** The app has the same word, so the sheet's own need not be kept. */
   isOurs: boolean;
@@ -36,6 +37,7 @@ function createStatusWord(text: string, choices: TrackerChoices): StatusWord {
     standing: standings.get(key) ?? standing,
     isRecognised: isUnderstood,
     isDoubtful: !isUnderstood && !standings.has(key),
+    isAnswered: standings.has(key),
     isVague,
     isOurs,
   };

@@ -84,6 +84,7 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
   [['declined', ['application', 'applied']], REJECTED],
   [['accepted', 'application'], { ...APPLIED, isAmbiguous: true }],
   [['saved', 'application'], SAVED],
+  [['saved', 'applied'], { ...SAVED, isAmbiguous: true }],
 
   [['declined'], { ending: 'declined', isAmbiguous: true }],
   [['rejected'], REJECTED],
@@ -96,6 +97,7 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
   [['awaiting', 'reply'], { ...APPLIED, isVague: true }],
   [[['applied', 'application', 'received', 'shortlisted', 'reply']], APPLIED],
   [[['awaiting', 'ongoing']], { ...APPLIED, isVague: true }],
+  [['open'], { ...APPLIED, isVague: true, isAmbiguous: true }],
   [[['saved', 'apply', 'interested']], SAVED],
   [[['self', 'employer', 'yet']], {}],
 ];

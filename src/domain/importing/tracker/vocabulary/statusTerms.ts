@@ -42,10 +42,11 @@ export const STATUS_TERMS = {
   ),
   ongoing: atStart(
     'in (progress|process), (on )?hold, paused, ongoing, active',
-    'in bearbeitung, laufend, lauft, offen',
+    'in bearbeitung, laufend, lauft',
     'en cours',
     'en (proceso|curso|andamento)',
   ),
+  open: atStart('open', 'offen', 'ouverte?', 'abiert[oa]'),
   awaiting: atStart(
     'a?wait(ing|ed)?, pending, expecting',
     'warten?d?, ausstehend, steht aus',
