@@ -3,7 +3,8 @@ import * as v from 'valibot';
 /** Choices that belong to the device, whoever is signed in. */
 export const preferencesSchema = v.object({
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
-  applicationsView: v.optional(v.picklist(['list', 'board']), 'list'),
+  applicationsView: v.optional(v.picklist(['list', 'board', 'table']), 'list'),
+  isUpNextFolded: v.optional(v.boolean(), false),
 });
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 

@@ -14,6 +14,7 @@ const THREE_APPLICATIONS = [
     title: 'Ingénieur',
     employer: 'L’Oréal',
     statusDate: '2025-01-02',
+    tags: ['remote'],
   }),
   ...buildApplication('contoso', {
     title: 'Nurse',
@@ -44,6 +45,17 @@ test.describe('the list', () => {
 
     await expect(getCards(page)).toHaveText([/Ingénieur/]);
     await expect(getChoice(page, 'Saved (1)')).toBeVisible();
+  });
+
+  test('a tag filter hides the other cards until it is removed', async ({ page }) => {
+    await button(page, 'Filter').click();
+    await getChoice(dialog(page), 'remote (1)').click();
+    await expectAccessible(page);
+    await button(page, 'Show 1 application').click();
+    await expect(getCards(page)).toHaveText([/Ingénieur/]);
+    await button(page, 'Remove the filter Tag: remote').click();
+
+    await expect(getCards(page)).toHaveCount(3);
   });
 
   test('sorting reorders the cards within each group', async ({ page }) => {
@@ -109,5 +121,25 @@ test.describe('the board', () => {
     await button(dialog(page, 'Move to Offer'), 'Move').click();
 
     await expect(getCard(panel(page, 'Offer'))).toBeVisible();
+  });
+
+  test('dragging a closed card to another column gives the reason', async ({ page, member }) => {
+    await member.seed(THREE_APPLICATIONS);
+    await member.open('/applications');
+    await getChoice(page, 'Board').click();
+    await getCard(page, 'Nurse at Contoso').dragTo(panel(page, 'Offer'));
+    await expect(page.getByRole('alert')).toContainText('reopens to where it was: Applied');
+    await button(page, 'Reopen').click();
+
+    await expect(dialog(page, 'Reopen to Applied')).toBeVisible();
+  });
+
+  test('Up next stands above the columns', async ({ page, member }) => {
+    await member.seed(buildApplication('northwind', { followUpDate: '2025-02-01' }));
+    await member.open('/applications');
+    await getChoice(page, 'Board').click();
+
+    await expect(getCard(panel(page, 'Saved'))).toBeVisible();
+    await expect(panel(page, 'Overdue')).toContainText('Northwind');
   });
 });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { daysAfter, today } from '@/utils/days';
 import { buildApplication } from '../support/applications';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -19,18 +20,47 @@ async function downloadCalendarFile(page: Page) {
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-test('scheduling a follow-up removes a silent application from Up next', async ({
+test('following up removes a silent application from Up next', async ({ page, member }) => {
+  await member.seed(buildApplication(ID, { status: 'applied' }));
+  await member.open('/applications');
+  await button(page, 'No news from 1').click();
+  await expectAccessible(page);
+  await chooseFromMenu(button(page, /^Options: No news/), 'I followed up');
+
+  await expect(panel(page, 'Up next')).toBeHidden();
+  await expect(getCard(page)).not.toContainText('No news');
+});
+
+test('a follow-up can be deleted', async ({ page, member }) => {
+  await member.seed(buildApplication(ID, { followUpDate: '2025-02-01' }));
+  await member.open(DETAIL_PATH);
+  await chooseFromMenu(button(page, /^Options: Follow-up due/), 'Delete the follow-up');
+
+  await expect(panel(page, 'Next steps')).not.toContainText('Follow-up due');
+});
+
+test('Up next prompts for a debrief, which the interview notes then show', async ({
   page,
   member,
 }) => {
-  await member.seed(buildApplication(ID, { status: 'applied' }));
+  const interviews = [{ id: 'first', date: daysAfter(today(), -2) }];
+  await member.seed(buildApplication(ID, { status: 'interviewing', interviews }));
   await member.open('/applications');
-  await expect(panel(page, 'Up next')).toContainText('No news for');
+  await button(panel(page, 'Today'), /^How did the interview go/).click();
+  await field(dialog(page), 'Debrief').fill('They asked about SQL.');
   await expectAccessible(page);
-  await chooseFromMenu(button(page, /^Options: No news/), 'Follow up in a week');
-
-  await expect(getCard(page)).toContainText('Follow up on');
+  await button(dialog(page), 'Save').click();
   await expect(panel(page, 'Up next')).toBeHidden();
+  await member.open(`${DETAIL_PATH}/interview`);
+
+  await expect(panel(page, 'Earlier interviews')).toContainText('They asked about SQL.');
+});
+
+test('the detail screen shows a deadline once', async ({ page, member }) => {
+  await member.seed(buildApplication(ID, { deadline: '2999-03-01' }));
+  await member.open(DETAIL_PATH);
+
+  await expect(text(page, '1 Mar 2999')).toHaveCount(1);
 });
 
 test('a follow-up set for tomorrow appears under Up next', async ({ page, member }) => {

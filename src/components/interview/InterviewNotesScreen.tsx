@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { collections } from '../../domain/records/collections';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useApplication } from '../../hooks/applications/useApplication';
+import { useClock } from '../../hooks/applications/useClock';
+import { useRecords } from '../../hooks/useRecords';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { space } from '../../styles/metrics';
 import { ContactsPanel } from '../applications/detail/ContactsPanel';
@@ -11,12 +13,14 @@ import { Loaded } from '../display/Loaded';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
 import { NextInterviewPanel } from './NextInterviewPanel';
+import { PastInterviewsPanel } from './PastInterviewsPanel';
 import { RequirementPanels } from './RequirementPanels';
 import { SentDocumentsPanel } from './SentDocumentsPanel';
 
 export function InterviewNotesScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const applicationState = useRecord(collections.applications, id);
+  const applicationState = useApplication(id);
+  const clock = useClock();
   const evidenceState = useRecords(collections.evidence);
   const { twoPanes } = useWindowClass();
   return (
@@ -35,7 +39,8 @@ export function InterviewNotesScreen(): ReactElement {
         >
           <View style={[styles.column, twoPanes && styles.columns]}>
             <View style={[styles.column, twoPanes && styles.narrowColumn]}>
-              <NextInterviewPanel application={application} />
+              <NextInterviewPanel application={application} clock={clock} />
+              <PastInterviewsPanel application={application} clock={clock} />
               <ContactsPanel application={application} />
               <SentDocumentsPanel application={application} />
               <NotesPanel applicationId={id} />

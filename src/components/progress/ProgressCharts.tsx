@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { countByOutcome, countByStage } from '../../domain/applications/progress';
-import { replyWaits } from '../../domain/applications/replyWaits';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../../domain/applications/statuses';
 import { space } from '../../styles/metrics';
 import type { Tone } from '../../styles/theme';
 import type { Application, Outcome } from '../../types/application.types';
-import { countOf } from '../../utils/text';
 import { STATUS_STYLES } from '../applications/status/statusStyles';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { BarChart } from './BarChart';
+import { ReplyWaitChart } from './ReplyWaitChart';
+import { SourcePanel } from './SourcePanel';
 import { WeeklyPanel } from './WeeklyPanel';
 
 interface Props {
@@ -33,7 +32,6 @@ export function ProgressCharts({ applications }: Props): ReactElement {
       ? { label: OUTCOME_LABELS[outcome], tone: OUTCOME_TONES[outcome], count }
       : { label: 'No reason given', count },
   );
-  const { usualDays, replies, spans } = replyWaits(applications);
 
   return (
     <>
@@ -60,22 +58,10 @@ export function ProgressCharts({ applications }: Props): ReactElement {
           )}
         </Panel>
         <Panel title="Usual wait for a reply" style={styles.cell}>
-          {usualDays === undefined ? (
-            <Muted>
-              No replies yet. This counts the days from applying to an interview, offer or
-              rejection.
-            </Muted>
-          ) : (
-            <>
-              <Text variant="headlineMedium">
-                {countOf(usualDays, 'day')}{' '}
-                <Muted>{`median of ${countOf(replies, 'reply', 'replies')}`}</Muted>
-              </Text>
-              <BarChart bars={spans} />
-            </>
-          )}
+          <ReplyWaitChart applications={applications} />
         </Panel>
       </View>
+      <SourcePanel applications={applications} />
     </>
   );
 }

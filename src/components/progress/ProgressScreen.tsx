@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { collections } from '../../domain/records/collections';
+import { useApplications } from '../../hooks/applications/useApplications';
 import { useOffline } from '../../hooks/useOffline';
-import { useRecords } from '../../hooks/useRecords';
+import { openEditor, openReport } from '../applications/list/trackerRoutes';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../display/EmptyState';
 import { Loaded } from '../display/Loaded';
@@ -12,8 +11,18 @@ import { ProgressCharts } from './ProgressCharts';
 export function ProgressScreen(): ReactElement {
   const offline = useOffline();
   return (
-    <Screen title="Progress" subtitle="Your search so far" back="/applications" width="wide">
-      <Loaded from={useRecords(collections.applications)}>
+    <Screen
+      title="Progress"
+      subtitle="Your search so far"
+      back="/applications"
+      width="wide"
+      actions={
+        <Button icon="file-export-outline" onPress={openReport}>
+          Search report
+        </Button>
+      }
+    >
+      <Loaded from={useApplications()}>
         {(applications) =>
           applications.length > 0 ? (
             <ProgressCharts applications={applications} />
@@ -23,11 +32,7 @@ export function ProgressScreen(): ReactElement {
               title="Nothing to count yet"
               message="The charts fill in as you apply and hear back."
             >
-              <Button
-                mode="contained"
-                disabled={offline}
-                onPress={() => router.navigate('/applications/new')}
-              >
+              <Button mode="contained" disabled={offline} onPress={openEditor}>
                 Add application
               </Button>
             </EmptyState>

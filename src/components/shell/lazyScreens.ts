@@ -9,6 +9,7 @@ import { DetailScreen } from '../applications/detail/DetailScreen';
 import { AddRoleScreen } from '../applications/editor/AddRoleScreen';
 import { EditRoleScreen } from '../applications/editor/EditRoleScreen';
 import { TrackerScreen } from '../applications/list/TrackerScreen';
+import { OffersScreen } from '../applications/offers/OffersScreen';
 import { CvsScreen } from '../cv/CvsScreen';
 import { NewCvScreen } from '../cv/NewCvScreen';
 import { CvEditorScreen } from '../cv/editor/CvEditorScreen';
@@ -45,6 +46,7 @@ export const LAZY_SCREENS = {
   LetterScreen,
   NewCvScreen,
   NewEvidenceScreen,
+  OffersScreen,
   PrivacyScreen,
   ProfileFormScreen,
   ProgressScreen,

@@ -8,6 +8,7 @@ import {
   statusEventSchema,
 } from '../../types/application.types';
 import { daySchema, orAbsent } from '../../types/fields.types';
+import { typedPhoneSchema } from '../../types/reach.types';
 import { today } from '../../utils/days';
 import { completeLink, isWebLink } from '../../utils/links';
 import { parseClockTime } from './clockTime';
@@ -56,6 +57,7 @@ function completePlace(place: string | undefined): string | undefined {
 }
 
 export const interviewFormSchema = v.object({
+  ...v.pick(interviewSchema, ['round', 'people', 'questions', 'debrief']).entries,
   date: daySchema,
   time: orAbsent(
     v.pipe(
@@ -71,8 +73,13 @@ export const interviewFormSchema = v.object({
   ),
 });
 
+export const debriefFormSchema = v.pick(interviewSchema, ['debrief', 'people']);
+
 export const followUpFormSchema = v.object({ followUpDate: daySchema });
 
-export const contactFormSchema = v.omit(contactSchema, ['id']);
+export const contactFormSchema = v.object({
+  ...v.omit(contactSchema, ['id']).entries,
+  phone: orAbsent(typedPhoneSchema),
+});
 
 export const noteFormSchema = v.pick(noteSchema, ['text']);

@@ -1,4 +1,4 @@
-import type { Application } from '../../types/application.types';
+import type { Application, Interview } from '../../types/application.types';
 import type { Change, Identified } from '../../types/records.types';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
@@ -23,4 +23,19 @@ export function removeItem<Item extends Identified>(
   id: string,
 ): Item[] {
   return items.filter((each) => each.id !== id);
+}
+
+export function buildInterviewChanges(application: Application, interview: Interview): Change[] {
+  return buildFieldChanges(application, {
+    interviews: upsertItem(application.interviews, interview),
+  });
+}
+
+export function buildSkipDebriefChanges(application: Application, interview: Interview): Change[] {
+  return buildInterviewChanges(application, { ...interview, isDebriefSkipped: true });
+}
+
+/** Records a follow-up made on `day`, in place of any that is due. */
+export function buildFollowedUpChanges(application: Application, day: string): Change[] {
+  return buildFieldChanges(application, { followUpDate: undefined, followedUpDate: day });
 }

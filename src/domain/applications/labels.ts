@@ -70,10 +70,20 @@ export function suggestTags(applications: readonly Labels[], typedText: string):
     .filter((tag) => !typedKeys.includes(fold(tag)));
 }
 
+const typedTagsSchema = v.pipe(
+  v.string(),
+  v.transform(parseTags),
+  // A nested schema would report a tag's issue under its index, where the form has no field.
+  v.rawCheck(({ dataset, addIssue }) => {
+    const message = v.safeParse(roleEntries.tags, dataset.value).issues?.[0].message;
+    if (message) addIssue({ message });
+  }),
+);
+
 /** Form fields that hold strings, and output the labels as they are stored. */
 export const labelFormEntries = {
   source: roleEntries.source,
-  tags: orAbsent(v.pipe(v.string(), v.transform(parseTags), roleEntries.tags.wrapped)),
+  tags: orAbsent(typedTagsSchema),
   priority: orAbsent(v.pipe(v.string(), v.picklist(PRIORITIES))),
 };
 

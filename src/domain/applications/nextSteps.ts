@@ -1,4 +1,6 @@
 import type { Application, Interview } from '../../types/application.types';
+import { hasInterviewEnded } from '../interview/interviewTimes';
+import type { Clock } from './clock';
 import { compareText } from './compareText';
 
 export interface NextStep {
@@ -47,4 +49,9 @@ export function canBeOverdue({ kind }: NextStep): boolean {
 export function pendingSteps(application: Application, today: string): NextStep[] {
   if (application.status === 'closed') return [];
   return datedSteps(application).filter((step) => canBeOverdue(step) || step.date >= today);
+}
+
+/** Only an interview ends during its day. */
+export function hasStepEnded({ interview }: NextStep, clock: Clock): boolean {
+  return interview !== undefined && hasInterviewEnded(interview, clock);
 }

@@ -2,7 +2,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Application, Outcome, Status } from '../../types/application.types';
 import { OUTCOMES } from '../../types/application.types';
 import { dateOf, dayOf, daysAfter } from '../../utils/days';
-import { furthestStage, rankOf, STAGES } from './stages';
+import { hasReachedStage, STAGES } from './stages';
 
 export interface WeekCount {
   /** The week's Monday. */
@@ -28,14 +28,12 @@ export function countByWeek(days: readonly string[], lastDay: string, weeks: num
   });
 }
 
-/** A stage that was skipped counts as reached. */
 export function countByStage(
   applications: readonly Application[],
 ): { status: Status; count: number }[] {
-  const ranks = applications.map((application) => rankOf(furthestStage(application)));
   return ['saved' as const, ...STAGES.map(({ status }) => status)].map((status) => ({
     status,
-    count: ranks.filter((rank) => rank >= rankOf(status)).length,
+    count: applications.filter((application) => hasReachedStage(application, status)).length,
   }));
 }
 

@@ -34,6 +34,11 @@ export function furthestStage({
   return rankOf(implied) > rankOf(previousStatus) ? implied : previousStatus;
 }
 
+/** A stage that was skipped counts as reached. */
+export function hasReachedStage(application: Application, stage: Status): boolean {
+  return rankOf(furthestStage(application)) >= rankOf(stage);
+}
+
 /** A move back takes back the stages beyond it, so that a slip is not counted for ever. */
 export function stageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
   const after: StageDates = {};

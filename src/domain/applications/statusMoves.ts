@@ -21,6 +21,8 @@ export interface MoveRequest {
   applicationId: string;
   to: Status;
   kind: MoveKind;
+  /** Set where the control that was pressed names the outcome. */
+  outcome?: Outcome;
 }
 
 type Standing = Pick<Application, 'status' | 'previousStatus'>;

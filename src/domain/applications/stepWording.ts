@@ -1,5 +1,8 @@
+import type { Interview } from '../../types/application.types';
 import { dateOf, daysBetween, formatDay } from '../../utils/days';
+import { isWebLink } from '../../utils/links';
 import { countOf } from '../../utils/text';
+import { formatLinkHost } from './linkLabels';
 import { canBeOverdue, type NextStep } from './nextSteps';
 
 const RELATIVE_DAY_LABELS: Record<number, string> = {
@@ -41,6 +44,12 @@ export function describeStep({ kind, date, interview }: NextStep, today: string)
     case 'silence':
       return `No news for ${countOf(-dayOffset, 'day')}`;
   }
+}
+
+/** `Second round · With Tom Okafor · meet.example`. */
+export function describeInterview({ round, people, place }: Interview): string {
+  const location = place && isWebLink(place) ? formatLinkHost(place) : place;
+  return [round, people && `With ${people}`, location].filter(Boolean).join(' · ');
 }
 
 export function isDue(step: NextStep, today: string): boolean {

@@ -1,66 +1,98 @@
 import type { Application } from '../../types/application.types';
 import { daysAfter } from '../../utils/days';
+import { needsDebrief } from '../interview/interviewTimes';
+import type { Clock } from './clock';
 import type { NextStep } from './nextSteps';
-import { bySoonest, datedSteps, pendingSteps, stepOf } from './nextSteps';
+import { bySoonest, datedSteps, hasStepEnded, pendingSteps, stepOf } from './nextSteps';
 
-const SILENT_AFTER_DAYS = 14;
-const SOON_DAYS = 7;
+/** Days without news or a follow-up after which an application counts as silent. */
+const SILENCE_THRESHOLD_DAYS = 14;
+const DEBRIEF_PROMPT_DAYS = 7;
+/** The `thisWeek` group ends before today's weekday recurs. */
+const THIS_WEEK_DAYS = 6;
 
-function silenceOf(application: Application, silentSince: string): NextStep[] {
-  const { status, statusDate, interviews = [] } = application;
+export const DATED_GROUPS = ['overdue', 'today', 'thisWeek', 'later'] as const;
+export type DatedGroup = (typeof DATED_GROUPS)[number];
+export type UpNextGroups = Record<DatedGroup | 'silent', NextStep[]>;
+
+/** Counts from the stage's own date, which closing and reopening does not change. */
+function getSilenceSteps(application: Application, cutoffDay: string): NextStep[] {
+  const { status, statusDate, followedUpDate = '', interviews = [] } = application;
   if (status !== 'applied' && status !== 'interviewing') return [];
-  const lastNews = interviews.reduce((last, { date }) => (date > last ? date : last), statusDate);
-  return lastNews <= silentSince ? [stepOf(application, 'silence', lastNews)] : [];
+  const stageDate = status === 'applied' ? application.appliedDate : application.interviewingDate;
+  const lastNewsDay = interviews.reduce(
+    (latest, { date }) => (date > latest ? date : latest),
+    stageDate ?? statusDate,
+  );
+  const isSilent = lastNewsDay <= cutoffDay && followedUpDate <= cutoffDay;
+  return isSilent ? [stepOf(application, 'silence', lastNewsDay)] : [];
 }
 
-/** Returns steps in date order. An application yields a silence only if it has no pending step. */
-function getNextSteps(applications: readonly Application[], today: string): NextStep[] {
-  const silentSince = daysAfter(today, -SILENT_AFTER_DAYS);
-  const steps = applications.flatMap((application) => {
-    const pending = pendingSteps(application, today);
-    return pending.length > 0 ? pending : silenceOf(application, silentSince);
-  });
-  return steps.sort(bySoonest);
-}
-
-/** Any interview, and any other dated step within `SOON_DAYS` days before or after `today`. */
-function createUrgencyTest(today: string): (step: NextStep) => boolean {
-  const firstDay = daysAfter(today, -SOON_DAYS);
-  const lastDay = daysAfter(today, SOON_DAYS);
-  return ({ kind, date }) => kind === 'interview' || (date >= firstDay && date <= lastDay);
+function getDebriefSteps(application: Application, clock: Clock, cutoffDay: string): NextStep[] {
+  if (application.status === 'closed') return [];
+  return (application.interviews ?? [])
+    .filter((interview) => interview.date >= cutoffDay && needsDebrief(interview, clock))
+    .map((interview) => stepOf(application, 'debrief', interview.date, interview));
 }
 
 /**
- * Returns the Up next steps in priority order, urgent steps first. Overdue and silent steps sort
- * newest first, so that old applications do not outrank recent ones.
+ * Returns a function that lists an application's open steps. A silence is listed only if there is
+ * no other step. The cutoff days are computed once, because date arithmetic is slow.
  */
-export function getUpNextSteps(applications: readonly Application[], today: string): NextStep[] {
-  const tomorrow = daysAfter(today, 1);
-  const isUrgent = createUrgencyTest(today);
+function createStepFinder(clock: Clock): (application: Application) => NextStep[] {
+  const silenceCutoffDay = daysAfter(clock.today, -SILENCE_THRESHOLD_DAYS);
+  const debriefCutoffDay = daysAfter(clock.today, -DEBRIEF_PROMPT_DAYS);
+  return (application) => {
+    const steps = [
+      ...pendingSteps(application, clock.today).filter((step) => !hasStepEnded(step, clock)),
+      ...getDebriefSteps(application, clock, debriefCutoffDay),
+    ];
+    return steps.length > 0 ? steps : getSilenceSteps(application, silenceCutoffDay);
+  };
+}
 
-  const imminent: NextStep[] = [];
-  const overdue: NextStep[] = [];
-  const soon: NextStep[] = [];
-  const longOverdue: NextStep[] = [];
-  const silent: NextStep[] = [];
-  const later: NextStep[] = [];
-  for (const step of getNextSteps(applications, today)) {
-    if (step.kind === 'followUp' && step.date > tomorrow) continue;
-    if (step.kind === 'silence') silent.push(step);
-    else if (step.date < today) (isUrgent(step) ? overdue : longOverdue).push(step);
-    else if (step.date <= tomorrow) imminent.push(step);
-    else if (isUrgent(step)) soon.push(step);
-    else later.push(step);
+function getGroupName(
+  { kind, date }: NextStep,
+  today: string,
+  lastDayOfWeek: string,
+): keyof UpNextGroups {
+  if (kind === 'silence') return 'silent';
+  if (kind === 'debrief' || date === today) return 'today';
+  if (date < today) return 'overdue';
+  return date <= lastDayOfWeek ? 'thisWeek' : 'later';
+}
+
+/** Each group is in date order. */
+export function getUpNextGroups(applications: readonly Application[], clock: Clock): UpNextGroups {
+  const lastDayOfWeek = daysAfter(clock.today, THIS_WEEK_DAYS);
+  const groups: UpNextGroups = { overdue: [], today: [], thisWeek: [], later: [], silent: [] };
+  for (const step of applications.flatMap(createStepFinder(clock)).sort(bySoonest)) {
+    groups[getGroupName(step, clock.today, lastDayOfWeek)].push(step);
   }
-  return [imminent, overdue.reverse(), soon, longOverdue.reverse(), silent.reverse(), later].flat();
+  return groups;
 }
 
-export function countUrgentSteps(steps: readonly NextStep[], today: string): number {
-  return steps.filter(createUrgencyTest(today)).length;
+export function hasUpNextSteps(groups: UpNextGroups): boolean {
+  return Object.values(groups).some((steps) => steps.length > 0);
 }
 
-/** Returns the earliest next step, or the expired deadline of an application that is still saved. */
-export function getSummaryStep(application: Application, today: string): NextStep | undefined {
-  const [nextStep] = getNextSteps([application], today);
-  return nextStep ?? datedSteps(application).find(({ kind }) => kind === 'deadline');
+/**
+ * Returns a function that finds an application's first open step or, failing that, the expired
+ * deadline of one that is still saved.
+ */
+export function createSummaryStepFinder(
+  clock: Clock,
+): (application: Application) => NextStep | undefined {
+  const findSteps = createStepFinder(clock);
+  return (application) =>
+    findSteps(application)[0] ?? datedSteps(application).find(({ kind }) => kind === 'deadline');
+}
+
+/** Returns the steps for an application's own screen: the open ones, and then those that are past. */
+export function getDetailSteps(application: Application, clock: Clock): NextStep[] {
+  const openSteps = createStepFinder(clock)(application);
+  const pastSteps = datedSteps(application).filter(
+    ({ key, kind }) => !openSteps.some((step) => step.key === key && step.kind === kind),
+  );
+  return [...openSteps, ...pastSteps.reverse()];
 }

@@ -1,8 +1,19 @@
 import type { Application } from '../../types/application.types';
-import { pendingSteps, type NextStep } from '../applications/nextSteps';
+import type { Clock } from '../applications/clock';
+import { datedSteps, hasStepEnded, type NextStep } from '../applications/nextSteps';
 
-/** Returns every interview on the earliest interview date from `today` on, sorted by time. */
-export function getNextInterviews(application: Application, today: string): NextStep[] {
-  const interviews = pendingSteps(application, today).filter(({ kind }) => kind === 'interview');
-  return interviews.filter(({ date }) => date === interviews[0]?.date);
+/** Returns the interviews that have not ended on the earliest day that has any, sorted by time. */
+export function getNextInterviews(application: Application, clock: Clock): NextStep[] {
+  if (application.status === 'closed') return [];
+  const steps = datedSteps(application).filter(
+    (step) => step.interview && !hasStepEnded(step, clock),
+  );
+  return steps.filter(({ date }) => date === steps[0]?.date);
+}
+
+/** Returns the interviews that have ended, the latest first. */
+export function getPastInterviews(application: Application, clock: Clock): NextStep[] {
+  return datedSteps(application)
+    .filter((step) => hasStepEnded(step, clock))
+    .reverse();
 }

@@ -4,30 +4,28 @@ import {
   type MoveResult,
   type MoveValues,
 } from '../../domain/applications/dialogForms';
-import { isSending, statusMoveChanges } from '../../domain/applications/statusMoves';
-import { collections } from '../../domain/records/collections';
-import { newId } from '../../services/device/newId';
-import { readCollection } from '../../sync/records';
-import type { Application, Status } from '../../types/application.types';
+import { STATUS_LABELS } from '../../domain/applications/statuses';
+import type { MoveRequest } from '../../domain/applications/statusMoves';
+import type { Application, Outcome } from '../../types/application.types';
 import { today } from '../../utils/days';
+import { notify } from '../feedback';
 import { useEditor, type Editor } from '../useEditor';
+import { prepareMoveChanges } from './moveChanges';
 
 export function useMoveEditor(
   application: Application,
-  to: Status,
-  onSaved: () => void,
+  { to, kind, outcome }: MoveRequest,
+  onSaved: (outcome: Outcome | undefined) => void,
 ): Editor<MoveValues, MoveResult> {
   return useEditor({
-    draftKey: `move:${application.id}:${to}`,
+    draftKey: `move:${application.id}:${outcome ?? to}`,
     schema: createMoveFormSchema(to),
-    stored: getMoveValues(application, to),
-    toChanges: async ({ date = today(), ...move }) => {
-      // Read at submit time, so that opening the list loads no sent copies.
-      const copies = isSending(application, to)
-        ? await readCollection(collections.sent(application.id))
-        : [];
-      return statusMoveChanges(application, { ...move, to, date }, newId(), copies);
+    stored: { outcome, ...getMoveValues(application, to) },
+    toChanges: ({ date = today(), ...move }) =>
+      prepareMoveChanges(application, { ...move, to, date }),
+    onSaved: (move) => {
+      notify(kind === 'changeReason' ? 'Reason changed.' : `Moved to ${STATUS_LABELS[to]}.`);
+      onSaved(move.outcome);
     },
-    onSaved,
   });
 }

@@ -1,7 +1,13 @@
-import { buildFieldChanges } from '../../domain/applications/edits';
+import {
+  buildFieldChanges,
+  buildFollowedUpChanges,
+  buildSkipDebriefChanges,
+} from '../../domain/applications/edits';
 import type { NextStep } from '../../domain/applications/nextSteps';
 import type { MoveRequest } from '../../domain/applications/statusMoves';
-import { daysAfter, formatDay, today } from '../../utils/days';
+import type { Outcome } from '../../types/application.types';
+import type { Change } from '../../types/records.types';
+import { daysAfter, today } from '../../utils/days';
 import { isWebLink } from '../../utils/links';
 import { notify } from '../feedback';
 import { useSave } from '../useSave';
@@ -10,11 +16,16 @@ import { addToCalendar, openWebLink } from './externalActions';
 interface StepAction {
   label: string;
   icon: string;
-  disabled: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-/** Returns the actions available for `step`. Only opening a link stays enabled while offline. */
+interface WriteAction extends Pick<StepAction, 'label' | 'icon'> {
+  message: string;
+  buildChanges: () => Change[];
+}
+
+/** Returns the actions available for `step`. Those that write are disabled while offline. */
 export function useStepActions(
   step: NextStep,
   onMove?: (request: MoveRequest) => void,
@@ -22,59 +33,83 @@ export function useStepActions(
   const { save, blocked } = useSave();
   const { application, interview } = step;
 
-  const createAction = (label: string, icon: string, onPress: () => void): StepAction => ({
-    label,
-    icon,
-    onPress,
+  const createWriteAction = ({ message, buildChanges, ...action }: WriteAction): StepAction => ({
+    ...action,
     disabled: blocked,
+    onPress: () => void save(buildChanges(), () => notify(message)),
   });
-  const setFollowUpDate = (followUpDate: string | undefined): void =>
-    void save(buildFieldChanges(application, { followUpDate }), () =>
-      notify(followUpDate ? `Follow-up set for ${formatDay(followUpDate)}.` : 'Follow-up cleared.'),
-    );
+  const createCloseActions = (label: string, icon: string, outcome?: Outcome): StepAction[] => {
+    const request = {
+      applicationId: application.id,
+      to: 'closed',
+      kind: 'close',
+      outcome,
+    } as const;
+    return onMove ? [{ label, icon, disabled: blocked, onPress: () => onMove(request) }] : [];
+  };
 
-  const calendarAction = createAction(
-    'Add to calendar',
-    'calendar-plus',
-    () => void addToCalendar(step),
-  );
-  const snoozeAction = createAction('Follow up in a week', 'bell-outline', () =>
-    setFollowUpDate(daysAfter(today(), 7)),
-  );
-  const closeActions = onMove
-    ? [
-        createAction('Close the application', 'archive-outline', () =>
-          onMove({ applicationId: application.id, to: 'closed', kind: 'close' }),
-        ),
-      ]
-    : [];
+  const calendarAction = {
+    label: 'Add to calendar',
+    icon: 'calendar-plus',
+    onPress: () => void addToCalendar(step),
+  };
+  const followUpActions = [
+    createWriteAction({
+      label: 'I followed up',
+      icon: 'check',
+      message: 'Followed up today.',
+      buildChanges: () => buildFollowedUpChanges(application, today()),
+    }),
+    createWriteAction({
+      label: 'Follow up in a week',
+      icon: 'bell-outline',
+      message: 'Follow-up set for a week from today.',
+      buildChanges: () => buildFieldChanges(application, { followUpDate: daysAfter(today(), 7) }),
+    }),
+  ];
 
   switch (step.kind) {
     case 'deadline':
-    case 'offerReply':
       return [calendarAction];
+    case 'offerReply':
+      return [
+        ...createCloseActions('Accept the offer', 'check', 'accepted'),
+        ...createCloseActions('Decline the offer', 'close', 'declined'),
+        calendarAction,
+      ];
     case 'interview': {
       const link = interview?.place ?? '';
       if (!isWebLink(link)) return [calendarAction];
       return [
-        {
-          label: 'Open the link',
-          icon: 'open-in-new',
-          disabled: false,
-          onPress: () => openWebLink(link),
-        },
+        { label: 'Open the link', icon: 'open-in-new', onPress: () => openWebLink(link) },
         calendarAction,
       ];
     }
+    case 'debrief':
+      return [
+        createWriteAction({
+          label: 'Skip the debrief',
+          icon: 'close',
+          message: 'Debrief skipped.',
+          buildChanges: () => (interview ? buildSkipDebriefChanges(application, interview) : []),
+        }),
+      ];
     case 'followUp':
       return [
-        createAction('Mark as done', 'check', () => setFollowUpDate(undefined)),
-        snoozeAction,
+        ...followUpActions,
         calendarAction,
-        ...closeActions,
+        createWriteAction({
+          label: 'Delete the follow-up',
+          icon: 'trash-can-outline',
+          message: 'Follow-up deleted.',
+          buildChanges: () => buildFieldChanges(application, { followUpDate: undefined }),
+        }),
+        ...createCloseActions('Close the application', 'archive-outline'),
       ];
-    case 'debrief':
     case 'silence':
-      return [snoozeAction, ...closeActions];
+      return [
+        ...followUpActions,
+        ...createCloseActions('Close the application', 'archive-outline', 'noReply'),
+      ];
   }
 }

@@ -9,8 +9,27 @@ const ids = (applications) => applications.map(({ id }) => id).join(' ');
 describe('search', () => {
   const all = [
     application({ id: 'a', title: 'Ingénieur', employer: 'L’Oréal', location: 'Zürich' }),
-    application({ id: 'b', title: 'C++ Developer', employer: 'Ørsted' }),
-    application({ id: 'c', employer: 'Озон', contacts: [{ id: 'p', name: 'Łucja Nowak' }] }),
+    application({
+      id: 'b',
+      title: 'C++ Developer',
+      employer: 'Ørsted',
+      source: 'LinkedIn',
+      tags: ['remote'],
+      priority: 'high',
+    }),
+    application({
+      id: 'c',
+      employer: 'Озон',
+      contacts: [
+        {
+          id: 'p',
+          name: 'Łucja Nowak',
+          role: 'Talent partner',
+          email: 'ln@ozon.example',
+          phone: '(503) 555-0119',
+        },
+      ],
+    }),
     application({ id: 'd', employer: '楽天', status: 'closed', outcome: 'rejected' }),
   ];
 
@@ -22,6 +41,13 @@ describe('search', () => {
     ['c++', 'b'],
     ['озон', 'c'],
     ['lucja', 'c'],
+    ['talent partner', 'c'],
+    ['ln@ozon', 'c'],
+    ['555-0119', 'c'],
+    ['5035550119', 'c'],
+    ['linkedin', 'b'],
+    ['remote', 'b'],
+    ['high priority', 'b'],
     ['楽天', 'd'],
     ['rejected', 'd'],
     ['ánalyst', 'c d'],
@@ -35,7 +61,14 @@ describe('search', () => {
 
 describe('sorting', () => {
   const all = [
-    application({ id: 'a', employer: 'Zeta', title: 'b', statusDate: '2027-01-02' }),
+    application({
+      id: 'a',
+      employer: 'Zeta',
+      title: 'b',
+      statusDate: '2027-01-02',
+      priority: 'low',
+      followUpDate: '2027-01-05',
+    }),
     application({
       id: 'b',
       employer: 'Épée',
@@ -47,6 +80,7 @@ describe('sorting', () => {
       id: 'c',
       employer: 'acme',
       title: 'C',
+      priority: 'high',
       statusDate: '2027-01-01',
       deadline: '2027-02-01',
     }),
@@ -60,13 +94,17 @@ describe('sorting', () => {
   ];
 
   it.each([
-    ['latest', 'b d a c'],
-    ['oldest', 'c a d b'],
-    ['deadline', 'd c b a'],
-    ['employer', 'c b d a'],
-    ['title', 'd a c b'],
-  ] as const)('by %s', (order, expected) => {
-    expect(ids(sortApplications(all, order, '2027-01-07'))).toBe(expected);
+    ['statusDate', true, 'b d a c'],
+    ['statusDate', false, 'c a d b'],
+    ['deadline', false, 'd c b a'],
+    ['nextStep', false, 'a d c b'],
+    ['employer', false, 'c b d a'],
+    ['title', false, 'd a c b'],
+    ['priority', false, 'c a b d'],
+    ['priority', true, 'a c b d'],
+  ] as const)('by %s, descending: %s', (field, isDescending, expected) => {
+    const clock = { today: '2027-01-07', time: '12:00' };
+    expect(ids(sortApplications(all, { field, isDescending }, clock))).toBe(expected);
   });
 });
 

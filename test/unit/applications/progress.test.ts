@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { countByOutcome, countByStage, countByWeek } from '@/domain/applications/progress';
-import { replyWaits } from '@/domain/applications/replyWaits';
+import { getReplyWaits } from '@/domain/applications/replyWaits';
+import { countResultsBySource } from '@/domain/applications/sourceResults';
 import { application } from './builders';
 
 const closed = (previousStatus, outcome?, fields = {}) =>
@@ -48,20 +49,74 @@ describe('Progress', () => {
 
   it('takes the usual wait as the median time to the first reply', () => {
     const appliedDate = '2026-10-01';
-    const waits = replyWaits([
-      application({ appliedDate, interviewingDate: '2026-10-08', offerDate: '2026-11-20' }),
-      application({ appliedDate, offerDate: '2026-10-11' }),
-      closed('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
-      closed('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
-      closed('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
-      application({ appliedDate, interviewingDate: '2026-09-01' }),
-      application({ interviewingDate: '2026-10-08' }),
-    ]);
-    expect(waits).toMatchObject({ replies: 3, usualDays: 10 });
+    const waits = getReplyWaits(
+      [
+        application({
+          status: 'offer',
+          appliedDate,
+          interviewingDate: '2026-10-08',
+          offerDate: '2026-11-20',
+        }),
+        application({ status: 'offer', appliedDate, offerDate: '2026-10-11' }),
+        closed('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
+        closed('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
+        closed('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
+        application({ status: 'interviewing', appliedDate, interviewingDate: '2026-09-01' }),
+        application({ status: 'interviewing', interviewingDate: '2026-10-08' }),
+      ],
+      '2027-01-20',
+    );
+    expect(waits).toMatchObject({ replyCount: 5, measuredCount: 3, usualDays: 10 });
     expect(waits.spans.map(({ count }) => count)).toEqual([1, 1, 0, 1]);
   });
 
   it('gives no usual wait before the first reply', () => {
-    expect(replyWaits([application({ appliedDate: '2026-10-01' })]).usualDays).toBeUndefined();
+    const waiting = application({ status: 'applied', appliedDate: '2026-10-01' });
+    expect(getReplyWaits([waiting], '2027-01-20')).toMatchObject({
+      replyCount: 0,
+      usualDays: undefined,
+    });
+  });
+
+  it.each(['accepted', 'declined'])(
+    'counts an offer %s straight from Applied as a reply',
+    (outcome) => {
+      const answered = closed('applied', outcome, {
+        appliedDate: '2026-10-01',
+        statusDate: '2026-10-06',
+      });
+      expect(getReplyWaits([answered], '2027-01-20')).toMatchObject({
+        replyCount: 1,
+        usualDays: 5,
+      });
+    },
+  );
+
+  it('counts a booked interview as a reply, without taking its future date for a wait', () => {
+    const invited = application({
+      status: 'applied',
+      appliedDate: '2027-01-10',
+      interviews: [{ id: 'first', date: '2027-02-01' }],
+    });
+    expect(getReplyWaits([invited], '2027-01-20')).toMatchObject({
+      replyCount: 1,
+      usualDays: undefined,
+    });
+  });
+
+  it('counts sent applications, replies and interviews by source', () => {
+    expect(
+      countResultsBySource([
+        application({ source: 'Job board' }),
+        application({ source: 'Job board', status: 'applied' }),
+        closed('applied', 'rejected', { source: 'job board' }),
+        closed('interviewing', 'withdrawn', { source: 'Referral' }),
+        closed('applied', 'noReply'),
+      ]),
+    ).toEqual([
+      { source: 'Job board', appliedCount: 2, replyCount: 1, interviewCount: 0 },
+      { source: 'Referral', appliedCount: 1, replyCount: 1, interviewCount: 1 },
+      { source: undefined, appliedCount: 1, replyCount: 0, interviewCount: 0 },
+    ]);
   });
 });

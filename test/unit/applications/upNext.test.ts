@@ -1,103 +1,177 @@
 import { describe, expect, it } from 'vitest';
 import { describeStep } from '@/domain/applications/stepWording';
-import { countUrgentSteps, getSummaryStep, getUpNextSteps } from '@/domain/applications/upNext';
+import {
+  createSummaryStepFinder,
+  getDetailSteps,
+  getUpNextGroups,
+} from '@/domain/applications/upNext';
 import { application } from './builders';
 
 const TODAY = '2027-01-20';
+const CLOCK = { today: TODAY, time: '12:00' };
 
-function listed(...all: object[]) {
-  const applications = all.map((fields, index) => application({ id: `a${index}`, ...fields }));
-  return getUpNextSteps(applications, TODAY).map((step) => describeStep(step, TODAY));
+const describeSteps = (steps) => steps.map((step) => describeStep(step, TODAY));
+
+/** Returns the wording of each group that has steps. */
+function describeGroups(...fieldSets: object[]) {
+  const applications = fieldSets.map((fields, index) =>
+    application({ id: `a${index}`, ...fields }),
+  );
+  return Object.fromEntries(
+    Object.entries(getUpNextGroups(applications, CLOCK))
+      .filter(([, steps]) => steps.length > 0)
+      .map(([name, steps]) => [name, describeSteps(steps)]),
+  );
 }
 
-const interviewOn = (date: string, time?: string) => ({
+const withInterview = (date: string, fields = {}) => ({
   status: 'interviewing',
-  interviews: [{ id: 'i1', date, time }],
+  interviews: [{ id: 'i1', date, ...fields }],
+});
+const withAppliedDate = (date: string) => ({
+  status: 'applied',
+  statusDate: date,
+  appliedDate: date,
 });
 
 describe('Up next', () => {
-  it('puts the most pressing first', () => {
+  it('groups the steps, each group in date order', () => {
     expect(
-      listed(
-        { deadline: '2027-03-01' },
-        { status: 'applied', statusDate: '2026-10-01' },
-        { status: 'applied', statusDate: '2027-01-04' },
-        { deadline: '2027-01-25' },
-        { followUpDate: '2026-11-01' },
+      describeGroups(
+        withInterview('2027-03-01'),
+        withAppliedDate('2027-01-04'),
+        withAppliedDate('2026-10-01'),
+        { deadline: '2027-01-31' },
         { followUpDate: '2027-01-19' },
-        interviewOn('2027-01-21', '14:30'),
-        interviewOn('2027-01-21', '09:00'),
+        { followUpDate: '2026-11-01' },
+        { followUpDate: '2027-01-27' },
+        { followUpDate: '2027-01-26' },
+        { status: 'offer', offer: { replyByDate: '2027-01-22' } },
+        withInterview('2027-01-21', { time: '14:30' }),
+        withInterview('2027-01-21', { time: '09:00' }),
         { deadline: TODAY },
       ),
-    ).toEqual([
-      'Apply by today',
-      'Interview tomorrow at 09:00',
-      'Interview tomorrow at 14:30',
-      'Follow-up due since yesterday',
-      'Apply by Mon 25 Jan',
-      'Follow-up due since Sun 1 Nov',
-      'No news for 16 days',
-      'No news for 111 days',
-      'Apply by Mon 1 Mar',
-    ]);
+    ).toEqual({
+      overdue: ['Follow-up due since Sun 1 Nov', 'Follow-up due since yesterday'],
+      today: ['Apply by today'],
+      thisWeek: [
+        'Interview tomorrow at 09:00',
+        'Interview tomorrow at 14:30',
+        'Reply to offer by Fri 22 Jan',
+        'Follow up on Tue 26 Jan',
+      ],
+      later: ['Follow up on Wed 27 Jan', 'Apply by Sun 31 Jan', 'Interview on Mon 1 Mar'],
+      silent: ['No news for 111 days', 'No news for 16 days'],
+    });
   });
 
-  it('lists a distant interview before old follow-ups and silent applications', () => {
-    const [firstStep] = listed(
-      { followUpDate: '2026-11-01' },
-      { status: 'applied', statusDate: '2027-01-04' },
-      interviewOn('2027-02-10'),
-    );
-    expect(firstStep).toBe('Interview on Wed 10 Feb');
-  });
-
-  it('calls an application silent from the fourteenth day', () => {
-    expect(listed({ status: 'applied', statusDate: '2027-01-07' })).toEqual([]);
-    expect(listed({ status: 'applied', statusDate: '2027-01-06' })).toEqual([
-      'No news for 14 days',
-    ]);
-  });
-
-  it('counts a silence from the last interview', () => {
-    expect(listed(interviewOn('2027-01-15'))).toEqual([]);
-    expect(listed(interviewOn('2027-01-05'))).toEqual(['No news for 15 days']);
+  it('keeps an unanswered offer as overdue', () => {
+    expect(describeGroups({ status: 'offer', offer: { replyByDate: '2027-01-19' } })).toEqual({
+      overdue: ['Offer reply due since yesterday'],
+    });
   });
 
   it('includes the year for a date more than 90 days ahead', () => {
-    expect(listed({ deadline: '2027-06-01' })).toEqual(['Apply by 1 Jun 2027']);
-  });
-
-  it('counts only dated steps within seven days as urgent', () => {
-    const applications = [
-      application({ deadline: '2027-01-27' }),
-      application({ followUpDate: '2027-01-13' }),
-      application({ followUpDate: '2027-01-12' }),
-      application({ deadline: '2027-01-28' }),
-      application({ status: 'applied', statusDate: '2026-10-01' }),
-    ];
-    expect(countUrgentSteps(getUpNextSteps(applications, TODAY), TODAY)).toBe(2);
+    expect(describeGroups({ deadline: '2027-06-01' })).toEqual({ later: ['Apply by 1 Jun 2027'] });
   });
 
   it.each([
     ['a role that was only saved', { statusDate: '2026-01-01' }],
     ['a deadline that has passed', { deadline: '2027-01-19' }],
-    ['a deadline that was met', { status: 'applied', statusDate: TODAY, deadline: TODAY }],
-    ['a silence with a follow-up planned', { status: 'applied', followUpDate: '2027-02-20' }],
-    ['anything closed', { ...interviewOn(TODAY), status: 'closed', followUpDate: TODAY }],
+    ['a deadline that was met', { ...withAppliedDate(TODAY), deadline: TODAY }],
+    [
+      'anything closed',
+      {
+        ...withInterview(TODAY),
+        status: 'closed',
+        followUpDate: TODAY,
+        offer: { replyByDate: TODAY },
+      },
+    ],
   ])('leaves out %s', (_, fields) => {
-    expect(listed(fields)).toEqual([]);
+    expect(describeGroups(fields)).toEqual({});
   });
 });
 
-describe('getSummaryStep', () => {
-  it('returns the expired deadline of a saved application', () => {
-    const step = getSummaryStep(application({ deadline: '2027-01-19' }), TODAY);
+describe('a silence', () => {
+  it('starts on the fourteenth day', () => {
+    expect(describeGroups(withAppliedDate('2027-01-07'))).toEqual({});
+    expect(describeGroups(withAppliedDate('2027-01-06'))).toEqual({
+      silent: ['No news for 14 days'],
+    });
+  });
+
+  it('counts from the last interview', () => {
+    expect(describeGroups(withInterview('2027-01-10'))).toEqual({});
+    expect(describeGroups(withInterview('2027-01-05'))).toEqual({
+      silent: ['No news for 15 days'],
+    });
+  });
+
+  it('is hidden for fourteen days after a follow-up', () => {
+    const fields = withAppliedDate('2026-12-21');
+    expect(describeGroups({ ...fields, followedUpDate: '2027-01-07' })).toEqual({});
+    expect(describeGroups({ ...fields, followedUpDate: '2027-01-06' })).toEqual({
+      silent: ['No news for 30 days'],
+    });
+  });
+
+  it('is hidden while a follow-up is planned', () => {
+    expect(
+      describeGroups({ ...withAppliedDate('2026-12-21'), followUpDate: '2027-02-20' }),
+    ).toEqual({ later: ['Follow up on Sat 20 Feb'] });
+  });
+
+  it('continues in an application that was reopened today', () => {
+    expect(describeGroups({ ...withAppliedDate('2026-12-21'), statusDate: TODAY })).toEqual({
+      silent: ['No news for 30 days'],
+    });
+  });
+});
+
+describe('the debrief prompt', () => {
+  it('replaces an interview that has ended', () => {
+    expect(describeGroups(withInterview(TODAY, { time: '09:00' }))).toEqual({
+      today: ['How did the interview go?'],
+    });
+  });
+
+  it.each([
+    ['a debrief is written', withInterview('2027-01-19', { debrief: 'Went well.' })],
+    ['it is skipped', withInterview('2027-01-19', { isDebriefSkipped: true })],
+    ['a week has passed', withInterview('2027-01-12')],
+  ])('ends once %s', (_, fields) => {
+    expect(describeGroups(fields)).toEqual({});
+  });
+});
+
+describe('the summary step', () => {
+  const findSummaryStep = createSummaryStepFinder(CLOCK);
+
+  it('is the expired deadline of a saved application', () => {
+    const step = findSummaryStep(application({ deadline: '2027-01-19' }));
     expect(describeStep(step, TODAY)).toBe('Deadline passed yesterday');
   });
 
-  it('returns nothing for a closed application', () => {
+  it('is undefined for a closed application', () => {
     expect(
-      getSummaryStep(application({ status: 'closed', deadline: '2027-01-19' }), TODAY),
+      findSummaryStep(application({ status: 'closed', deadline: '2027-01-19' })),
     ).toBeUndefined();
+  });
+});
+
+describe('the steps on the detail screen', () => {
+  const fields = { ...withInterview('2027-01-05'), followUpDate: '2027-01-21' };
+
+  it('list open steps before past ones', () => {
+    expect(describeSteps(getDetailSteps(application(fields), CLOCK))).toEqual([
+      'Follow up tomorrow',
+      'Interview on Tue 5 Jan',
+    ]);
+  });
+
+  it('have no follow-up once the application is closed', () => {
+    const closed = application({ ...fields, status: 'closed' });
+    expect(describeSteps(getDetailSteps(closed, CLOCK))).toEqual(['Interview on Tue 5 Jan']);
   });
 });

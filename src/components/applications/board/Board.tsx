@@ -1,42 +1,50 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { moveKind } from '@/domain/applications/statusMoves';
+import { notify } from '@/hooks/feedback';
 import { useOffline } from '@/hooks/useOffline';
 import { space } from '@/styles/metrics';
 import { STATUSES, type Application, type Status } from '@/types/application.types';
+import { getItemProps } from '../list/itemProps';
 import { NoResults } from '../list/NoResults';
 import { RoleCard } from '../list/RoleCard';
 import type { TrackerViewProps } from '../list/trackerView.types';
-import { BoardColumn } from './BoardColumn';
+import { BoardColumn, type DropTarget } from './BoardColumn';
 import { Draggable } from './dragAndDrop';
 
-export function Board({ search, cardFocus, today, onMove }: TrackerViewProps): ReactElement {
+export function Board(viewProps: TrackerViewProps): ReactElement {
+  const { search, selection, cardFocus, onMove } = viewProps;
   const offline = useOffline();
   const [draggedApplication, setDraggedApplication] = useState<Application>();
-  if (search.matchCount === 0) return <NoResults onReset={() => search.setQuery('')} />;
+  if (search.matchCount === 0) return <NoResults onReset={search.clearFilters} />;
 
-  const getDropHandler = (to: Status): (() => void) | undefined => {
-    const kind = draggedApplication && moveKind(draggedApplication, to);
-    if (!kind || draggedApplication.status === to) return undefined;
-    return () => {
-      setDraggedApplication(undefined);
-      onMove({ applicationId: draggedApplication.id, to, kind });
+  const dropCard = (application: Application, to: Status): void => {
+    setDraggedApplication(undefined);
+    const kind = moveKind(application, to);
+    if (kind) return onMove({ applicationId: application.id, to, kind });
+    const { previousStatus = 'saved' } = application;
+    notify(`A closed application reopens to where it was: ${STATUS_LABELS[previousStatus]}.`, {
+      label: 'Reopen',
+      onPress: () => onMove({ applicationId: application.id, to: previousStatus, kind: 'reopen' }),
+    });
+  };
+
+  const getDropTarget = (to: Status): DropTarget | undefined => {
+    if (!draggedApplication || draggedApplication.status === to) return undefined;
+    return {
+      isAllowed: moveKind(draggedApplication, to) !== undefined,
+      onDrop: () => dropCard(draggedApplication, to),
     };
   };
 
   const renderCard = (application: Application): ReactElement => (
     <Draggable
-      enabled={!offline}
+      enabled={!offline && !selection.isActive}
       onDragStart={() => setDraggedApplication(application)}
       onDragEnd={() => setDraggedApplication(undefined)}
     >
-      <RoleCard
-        narrow
-        application={application}
-        today={today}
-        onMove={onMove}
-        chipRef={cardFocus.getChipRef(application.id)}
-      />
+      <RoleCard narrow {...getItemProps(application, viewProps)} />
     </Draggable>
   );
 
@@ -52,9 +60,9 @@ export function Board({ search, cardFocus, today, onMove }: TrackerViewProps): R
           status={status}
           applications={search.groups[status]}
           renderCard={renderCard}
-          resetKey={search.order + search.query}
+          resetKey={search.resultsKey}
           pinnedKey={draggedApplication?.id ?? cardFocus.targetId}
-          onDrop={getDropHandler(status)}
+          dropTarget={getDropTarget(status)}
         />
       ))}
     </ScrollView>

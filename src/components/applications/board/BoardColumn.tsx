@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
-import { FAB_CLEARANCE, radius, space } from '@/styles/metrics';
+import { radius, space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import type { Application, Status } from '@/types/application.types';
 import { VirtualList } from '../../scrolling/VirtualList';
@@ -10,14 +10,20 @@ import { GroupHeading } from '../list/GroupHeading';
 import { STATUS_STYLES } from '../status/statusStyles';
 import { DropZone } from './dragAndDrop';
 
+export interface DropTarget {
+  /** A drop that is not allowed is still handled, so that the user gets the reason. */
+  isAllowed: boolean;
+  onDrop: () => void;
+}
+
 interface Props {
   status: Status;
   applications: readonly Application[];
   renderCard: (application: Application) => ReactElement;
   resetKey: string;
   pinnedKey?: string;
-  /** Defined only while the dragged card may move to `status`. */
-  onDrop?: () => void;
+  /** Defined while a card from another column is dragged. */
+  dropTarget?: DropTarget;
 }
 
 const getApplicationId = ({ id }: Application): string => id;
@@ -28,16 +34,16 @@ export function BoardColumn({
   renderCard,
   resetKey,
   pinnedKey,
-  onDrop,
+  dropTarget,
 }: Props): ReactElement {
   const palette = usePalette();
   const { ink, tint } = palette.tones[STATUS_STYLES[status].tone];
-  const borderStyle = onDrop
+  const borderStyle = dropTarget?.isAllowed
     ? [styles.dropTarget, { borderColor: ink, backgroundColor: tint }]
     : { borderColor: palette.outlineVariant };
   return (
     <View role="group" aria-label={STATUS_LABELS[status]} style={[styles.column, borderStyle]}>
-      <DropZone onDrop={onDrop}>
+      <DropZone onDrop={dropTarget?.onDrop}>
         <View style={styles.header}>
           <GroupHeading status={status} count={applications.length} />
         </View>
@@ -50,7 +56,7 @@ export function BoardColumn({
             renderItem={(application) => <View style={styles.cell}>{renderCard(application)}</View>}
             estimatedItemHeight={140}
             overscanCount={1}
-            endPadding={FAB_CLEARANCE}
+            endPadding={space.xs}
             resetKey={resetKey}
             pinnedKey={pinnedKey}
           />

@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hasReachedStage } from '@/domain/applications/stages';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import type { Application } from '@/types/application.types';
 import { space } from '@/styles/metrics';
 import { SentCopies } from '../../sent/SentCopies';
+import { OfferPanel } from '../offers/OfferPanel';
 import { MoveDialog } from '../status/MoveDialog';
 import { NextStepsPanel } from '../steps/NextStepsPanel';
 import { ContactsPanel } from './ContactsPanel';
 import { JobDetails } from './JobDetails';
 import { LinkedCvPanel } from './LinkedCvPanel';
 import { NotesPanel } from './NotesPanel';
+import { PreparePanel } from './PreparePanel';
 import { TimelinePanel } from './TimelinePanel';
-import { NavigationTiles } from './NavigationTiles';
 
 interface Props {
   application: Application;
@@ -20,20 +22,26 @@ interface Props {
 
 export function DetailPanels({ application, twoPanes }: Props): ReactElement {
   const [moveRequest, setMoveRequest] = useState<MoveRequest>();
-  const { id, cvId } = application;
+  const moveProps = { application, onMove: setMoveRequest };
+  const historyPanels = (
+    <>
+      <TimelinePanel {...moveProps} />
+      <NotesPanel applicationId={application.id} />
+    </>
+  );
   return (
     <View style={[styles.stack, twoPanes && styles.panes]}>
       <View style={[styles.stack, twoPanes && styles.mainPane]}>
-        <JobDetails application={application} onMove={setMoveRequest} />
-        <NavigationTiles applicationId={id} segments={['fit', 'tailor']} />
-        <TimelinePanel application={application} onMove={setMoveRequest} />
-        <NotesPanel applicationId={id} />
+        <JobDetails {...moveProps} />
+        {hasReachedStage(application, 'offer') && <OfferPanel {...moveProps} />}
+        <NextStepsPanel application={application} />
+        {twoPanes && historyPanels}
       </View>
       <View style={[styles.stack, twoPanes && styles.sidePane]}>
-        <LinkedCvPanel cvId={cvId} />
+        <PreparePanel application={application} />
+        <LinkedCvPanel cvId={application.cvId} />
         <SentCopies application={application} />
-        <NavigationTiles applicationId={id} segments={['letter', 'interview']} />
-        <NextStepsPanel application={application} onMove={setMoveRequest} />
+        {!twoPanes && historyPanels}
         <ContactsPanel application={application} />
       </View>
       {moveRequest && (

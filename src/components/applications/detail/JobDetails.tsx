@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
+import { formatTags, PRIORITY_LABELS } from '@/domain/applications/labels';
 import { formatLinkHost } from '@/domain/applications/linkLabels';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { MAIN, collections } from '@/domain/records/collections';
 import { openWebLink } from '@/hooks/applications/externalActions';
-import { useToday } from '@/hooks/applications/useToday';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
@@ -16,10 +16,11 @@ import { formatDay } from '@/utils/days';
 import { Accordion } from '../../controls/Accordion';
 import { Heading } from '../../display/Heading';
 import { Muted } from '../../display/Muted';
+import { Tag } from '../../display/Tag';
 import { Panel } from '../../layout/Panel';
 import { StatusChip } from '../status/StatusChip';
-import { StepLine } from '../steps/StepLine';
 import { DetailRow } from './DetailRow';
+import { MainActionButton } from './MainActionButton';
 import { PanelContent } from './PanelContent';
 
 interface Props {
@@ -38,9 +39,9 @@ function usePostingPrefetch(applicationId: string): void {
 
 export function JobDetails({ application, onMove }: Props): ReactElement {
   const palette = usePalette();
-  const today = useToday();
   const { id, title, employer, location, deadline, salaryNote, url, requirements, sentCvId } =
     application;
+  const { status, source, tags = [], priority } = application;
   usePostingPrefetch(id);
   return (
     <Panel style={styles.panel}>
@@ -54,12 +55,17 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
       </View>
       <View style={arrange.wrap}>
         <StatusChip application={application} onMove={onMove} />
-        <StepLine application={application} today={today} />
+        {priority && <Tag icon="flag" label={`${PRIORITY_LABELS[priority]} priority`} />}
       </View>
-      <View>
+      <View style={styles.rows}>
         {location && <DetailRow icon="map-marker-outline" text={location} />}
         {salaryNote && <DetailRow icon="cash" text={salaryNote} />}
-        {deadline && <DetailRow icon="calendar-alert" text={`Deadline: ${formatDay(deadline)}`} />}
+        {source && <DetailRow icon="magnify" text={`Source: ${source}`} />}
+        {tags.length > 0 && <DetailRow icon="tag-outline" text={formatTags(tags)} />}
+        {/* Until the user applies, the deadline is one of the next steps. */}
+        {deadline && status !== 'saved' && (
+          <DetailRow icon="calendar-alert" text={`Deadline: ${formatDay(deadline)}`} />
+        )}
         {url && (
           <DetailRow
             icon="open-in-new"
@@ -75,7 +81,8 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
           />
         )}
       </View>
-      <View>
+      <MainActionButton application={application} onMove={onMove} />
+      <View style={styles.accordions}>
         <Divider />
         <Accordion title={`Requirements (${requirements.length})`}>
           {requirements.length === 0 && (
@@ -117,5 +124,7 @@ function PostingText({ applicationId }: { applicationId: string }): ReactElement
 
 const styles = StyleSheet.create({
   panel: { gap: space.xs, paddingBottom: space.xs },
+  accordions: { marginTop: space.sm },
+  rows: { marginBottom: space.xs },
   posting: { marginBottom: space.sm },
 });

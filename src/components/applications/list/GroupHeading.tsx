@@ -6,9 +6,11 @@ import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import type { Status } from '@/types/application.types';
+import { Button } from '../../controls/Button';
 import { Heading } from '../../display/Heading';
 import { Muted } from '../../display/Muted';
 import { STATUS_STYLES } from '../status/statusStyles';
+import { openOffers } from './trackerRoutes';
 
 interface Props {
   status: Status;
@@ -22,10 +24,21 @@ export function GroupHeading({ status, count }: Props): ReactElement {
       <Icon source={icon} size={18} color={usePalette().tones[tone].ink} />
       <Heading variant="titleSmall">{STATUS_LABELS[status]}</Heading>
       <Muted>{count.toLocaleString('en')}</Muted>
+      {status === 'offer' && count > 1 && (
+        <Button
+          compact
+          accessibilityLabel="Compare offers"
+          onPress={openOffers}
+          style={styles.compareButton}
+        >
+          Compare
+        </Button>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.md, paddingHorizontal: space.xs },
+  compareButton: { marginLeft: 'auto', marginVertical: -space.md, marginRight: -space.sm },
 });

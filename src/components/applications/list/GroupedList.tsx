@@ -1,80 +1,79 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildListRows, type ListRow } from '@/domain/applications/listRows';
-import { getUpNextSteps } from '@/domain/applications/upNext';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { arrange } from '@/styles/arrange';
 import { FAB_CLEARANCE, space } from '@/styles/metrics';
-import { STATUSES, type Application } from '@/types/application.types';
+import { STATUSES } from '@/types/application.types';
+import { Scroller } from '../../scrolling/Scroller';
 import { VirtualList } from '../../scrolling/VirtualList';
-import { UpNext } from '../steps/UpNext';
 import { GroupHeading } from './GroupHeading';
+import { getItemProps } from './itemProps';
 import { NoResults } from './NoResults';
 import { RoleCard } from './RoleCard';
-import { StatusFilter, type StatusFilterValue } from './StatusFilter';
+import { StatusFilter } from './StatusFilter';
 import type { TrackerViewProps } from './trackerView.types';
 
 interface Props extends TrackerViewProps {
-  applications: readonly Application[];
+  /** Rendered beside the cards where there is room, and otherwise above the unfiltered list. */
+  upNext: ReactNode;
 }
 
 const getRowKey = (row: ListRow): string => row.key;
 const getRowType = (row: ListRow): string => row.type;
 
-export function GroupedList({
-  applications,
-  search,
-  cardFocus,
-  today,
-  onMove,
-}: Props): ReactElement {
-  const { groups, query, order } = search;
-  const [filter, setFilter] = useState<StatusFilterValue>('all');
-  const steps = useMemo(() => getUpNextSteps(applications, today), [applications, today]);
-  const includeUpNext = steps.length > 0 && filter === 'all' && query.trim() === '';
+export function GroupedList({ upNext, ...viewProps }: Props): ReactElement {
+  const { search, selection } = viewProps;
+  const { groups, status } = search;
+  const { twoPanes } = useWindowClass();
+  // A selection that starts on a card keeps Up next, so that the card stays under the finger.
+  const includeUpNext =
+    Boolean(upNext) && !twoPanes && !search.isFiltered && !selection.startedEmpty;
   const rows = useMemo(
-    () => buildListRows(groups, filter === 'all' ? STATUSES : [filter], includeUpNext),
-    [groups, filter, includeUpNext],
+    () => buildListRows(groups, status === 'all' ? STATUSES : [status], includeUpNext),
+    [groups, status, includeUpNext],
   );
 
   const renderRow = (row: ListRow): ReactElement => (
     <View style={styles.row}>
-      {row.type === 'upNext' && <UpNext steps={steps} today={today} onMove={onMove} />}
+      {row.type === 'upNext' && upNext}
       {row.type === 'heading' && <GroupHeading status={row.status} count={row.count} />}
-      {row.type === 'card' && (
-        <RoleCard
-          application={row.application}
-          today={today}
-          onMove={onMove}
-          chipRef={cardFocus.getChipRef(row.application.id)}
-        />
-      )}
+      {row.type === 'card' && <RoleCard {...getItemProps(row.application, viewProps)} />}
     </View>
   );
 
-  const clearFilters = (): void => {
-    setFilter('all');
-    search.setQuery('');
-  };
-
   return (
     <>
-      <StatusFilter search={search} value={filter} onChange={setFilter} />
-      {rows.length === 0 ? (
-        <NoResults onReset={clearFilters} />
-      ) : (
-        <VirtualList
-          items={rows}
-          getKey={getRowKey}
-          getItemType={getRowType}
-          renderItem={renderRow}
-          estimatedItemHeight={116}
-          endPadding={FAB_CLEARANCE}
-          resetKey={[filter, order, query].join()}
-        />
-      )}
+      <StatusFilter search={search} />
+      <View style={styles.panes}>
+        <View style={arrange.fill}>
+          {rows.length === 0 ? (
+            <NoResults onReset={search.clearFilters} />
+          ) : (
+            <VirtualList
+              items={rows}
+              getKey={getRowKey}
+              getItemType={getRowType}
+              renderItem={renderRow}
+              estimatedItemHeight={116}
+              endPadding={FAB_CLEARANCE}
+              resetKey={search.resultsKey}
+            />
+          )}
+        </View>
+        {twoPanes && upNext && (
+          <View style={styles.sidePane}>
+            <Scroller contentContainerStyle={styles.sideContent}>{upNext}</Scroller>
+          </View>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  sidePane: { width: 400 },
+  sideContent: { padding: space.lg, paddingLeft: space.xs },
 });

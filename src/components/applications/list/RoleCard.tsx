@@ -1,55 +1,72 @@
-import { router } from 'expo-router';
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { arrange } from '@/styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
-import type { Application } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
 import { Muted } from '../../display/Muted';
 import { Touchable } from '../../controls/Touchable';
+import { SelectionMark } from '../bulk/SelectionMark';
+import { LabelLine } from '../labels/LabelLine';
 import { StatusChip } from '../status/StatusChip';
 import { STATUS_STYLES } from '../status/statusStyles';
 import { StepLine } from '../steps/StepLine';
+import type { ItemProps } from './itemProps';
+import { openApplication } from './trackerRoutes';
 
-interface Props {
-  application: Application;
-  today: string;
-  onMove: (request: MoveRequest) => void;
+interface Props extends ItemProps {
   /** Stacks the content vertically, for a board column. */
   narrow?: boolean;
-  chipRef?: Ref<View>;
 }
 
 const FOOTER_HEIGHT = TOUCH_TARGET + space.xs;
 
 export const RoleCard = memo(function RoleCard({
   application,
-  today,
+  clock,
+  isSelected,
+  onSelect,
   onMove,
   narrow,
   chipRef,
 }: Props): ReactElement {
   const palette = usePalette();
   const { id, title, employer, location, status, statusDate } = application;
-  const stepLine = <StepLine application={application} today={today} />;
+  const stepLine = <StepLine application={application} clock={clock} />;
+  const isSelecting = isSelected !== undefined;
+  const toggleSelected = (): void => onSelect([id], !isSelected);
   return (
     <View
       role="group"
       aria-label={`${title} at ${employer}`}
-      style={[styles.card, { backgroundColor: palette.elevation.level1 }]}
+      style={[
+        styles.card,
+        { backgroundColor: palette.elevation.level1 },
+        isSelected && { boxShadow: `0 0 0 2px ${palette.primary}` },
+      ]}
     >
       <View
         style={[styles.stripe, { backgroundColor: palette.tones[STATUS_STYLES[status].tone].ink }]}
       />
-      <Touchable onPress={() => router.navigate(`/applications/${id}`)} style={styles.body}>
-        <View style={!narrow && styles.titleRow}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        onPress={isSelecting ? toggleSelected : () => openApplication(id)}
+        // On the board, holding a card starts a drag.
+        onLongPress={narrow ? undefined : toggleSelected}
+        style={styles.body}
+      >
+        <View style={styles.titleRow}>
+          {isSelecting && (
+            <View style={styles.selectionMark}>
+              <SelectionMark isSelected={isSelected} />
+            </View>
+          )}
           <Text
             variant={narrow ? 'titleSmall' : 'titleMedium'}
             numberOfLines={narrow ? 3 : 2}
-            style={!narrow && arrange.fill}
+            style={arrange.fill}
           >
             {title}
           </Text>
@@ -59,6 +76,7 @@ export const RoleCard = memo(function RoleCard({
           {employer}
           {!narrow && location && <Muted>{` · ${location}`}</Muted>}
         </Text>
+        <LabelLine application={application} />
         {narrow && (
           <View style={styles.stackedDetails}>
             <Muted variant="labelSmall">{formatDay(statusDate)}</Muted>
@@ -85,6 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  selectionMark: { alignSelf: 'flex-start' },
   stackedDetails: { marginTop: space.xs, gap: space.xs },
   // Buttons cannot nest, so the footer is a sibling that overlaps the body's bottom padding.
   footer: {

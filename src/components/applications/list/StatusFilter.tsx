@@ -3,15 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
 import { space } from '@/styles/metrics';
-import { STATUSES, type Status } from '@/types/application.types';
+import { STATUSES } from '@/types/application.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
-
-export type StatusFilterValue = Status | 'all';
 
 interface Props {
   search: ApplicationSearch;
-  value: StatusFilterValue;
-  onChange: (value: StatusFilterValue) => void;
 }
 
 function formatLabel(name: string, count: number): string {
@@ -19,9 +15,7 @@ function formatLabel(name: string, count: number): string {
 }
 
 export function StatusFilter({
-  search: { groups, matchCount },
-  value,
-  onChange,
+  search: { groups, matchCount, status: selectedStatus, setStatus },
 }: Props): ReactElement {
   const options = [
     { value: 'all' as const, label: formatLabel('All', matchCount) },
@@ -40,8 +34,8 @@ export function StatusFilter({
         <ChoiceChips
           label="Filter by status"
           options={options}
-          value={value}
-          onChange={onChange}
+          value={selectedStatus}
+          onChange={setStatus}
           style={styles.chips}
         />
       </ScrollView>

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
-import { standingLabel } from '@/domain/applications/statuses';
+import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { OUTCOME_LABELS, standingLabel } from '@/domain/applications/statuses';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { useOffline } from '@/hooks/useOffline';
 import { radius, TOUCH_TARGET } from '@/styles/metrics';
@@ -13,10 +13,20 @@ import { StatusMenu } from './StatusMenu';
 interface Props {
   application: Application;
   onMove: (request: MoveRequest) => void;
+  /** Shows a closed application's outcome without the word Closed. */
+  isCompact?: boolean;
+  tabIndex?: 0 | -1;
+  style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
-export function StatusChip({ application, onMove, ref }: Props): ReactElement {
+export function StatusChip({
+  application,
+  onMove,
+  isCompact,
+  style,
+  ...touchableProps
+}: Props): ReactElement {
   const offline = useOffline();
   const { title, status, outcome } = application;
   const label = standingLabel(status, outcome);
@@ -26,15 +36,15 @@ export function StatusChip({ application, onMove, ref }: Props): ReactElement {
       onMove={onMove}
       trigger={(open) => (
         <Touchable
-          ref={ref}
+          {...touchableProps}
           aria-label={`Status of ${title}: ${label}`}
           aria-haspopup="menu"
           disabled={offline}
           onPress={open}
-          style={styles.target}
+          style={[styles.target, style]}
         >
           <Tag
-            label={label}
+            label={isCompact && outcome ? OUTCOME_LABELS[outcome] : label}
             tone={STATUS_STYLES[status].tone}
             icon={offline ? undefined : 'chevron-down'}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { moveWording } from '@/domain/applications/moveWording';
+import { getMoveWording } from '@/domain/applications/moveWording';
 import { movesFrom, type MoveRequest } from '@/domain/applications/statusMoves';
 import type { Application } from '@/types/application.types';
 import { Menu } from '../../overlays/Menu';
@@ -14,7 +14,7 @@ interface Props {
 
 export function StatusMenu({ application, onMove, trigger }: Props): ReactElement {
   const items = movesFrom(application).map(({ to, kind }) => ({
-    label: moveWording(kind, to).menu,
+    label: getMoveWording(kind, to).menu,
     icon: STATUS_STYLES[to].icon,
     onPress: () => onMove({ applicationId: application.id, to, kind }),
   }));

@@ -8,6 +8,7 @@ import { daysAfter, today } from '@/utils/days';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
+import { DeleteButton } from '../detail/DeleteButton';
 
 interface Props {
   application: Application;
@@ -36,7 +37,21 @@ export function FollowUpDialog({ application, onClose }: Props): ReactElement {
   }));
 
   return (
-    <FormDialog title="When to follow up" editor={editor} onClose={onClose}>
+    <FormDialog
+      title="When to follow up"
+      editor={editor}
+      onClose={onClose}
+      secondary={
+        application.followUpDate && (
+          <DeleteButton
+            recordLabel="follow-up"
+            editor={editor}
+            writes={() => buildFieldChanges(application, { followUpDate: undefined })}
+            onDeleted={onClose}
+          />
+        )
+      }
+    >
       <ChoiceChips
         label="Shortcuts"
         options={options}

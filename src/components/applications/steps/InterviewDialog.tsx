@@ -1,56 +1,49 @@
 import type { ReactElement } from 'react';
-import { interviewFormSchema } from '@/domain/applications/dialogForms';
-import { buildFieldChanges, upsertItem, removeItem } from '@/domain/applications/edits';
-import { useEditor } from '@/hooks/useEditor';
-import { useNewRecord } from '@/hooks/useNewRecord';
-import type { Application } from '@/types/application.types';
+import { buildFieldChanges, removeItem } from '@/domain/applications/edits';
+import { useInterviewEditor } from '@/hooks/applications/useInterviewEditor';
+import { useToday } from '@/hooks/applications/useToday';
+import type { Application, Interview } from '@/types/application.types';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
+import { getNextFieldProps } from '../../forms/nextField';
 import { TextField } from '../../forms/TextField';
 import { TimeField } from '../../forms/TimeField';
 import { DeleteButton } from '../detail/DeleteButton';
+import { DEBRIEF_HINT } from './DebriefDialog';
 
 interface Props {
   application: Application;
   /** Undefined for a new interview. */
-  interviewId?: string;
+  interview?: Interview;
+  focusQuestions?: boolean;
   onClose: () => void;
 }
 
-export function InterviewDialog({ application, interviewId, onClose }: Props): ReactElement {
-  const draftKey = `interview:${application.id}:${interviewId ?? 'new'}`;
-  const newRecord = useNewRecord(draftKey);
-  const id = interviewId ?? newRecord.id;
-  const {
-    date = '',
-    time = '',
-    place = '',
-  } = application.interviews?.find((interview) => interview.id === id) ?? {};
-  const editor = useEditor({
-    draftKey,
-    newRecord,
-    schema: interviewFormSchema,
-    stored: { date, time, place },
-    toChanges: (fields) =>
-      buildFieldChanges(application, {
-        interviews: upsertItem(application.interviews, { id, ...fields }),
-      }),
-    onSaved: onClose,
-  });
+export function InterviewDialog({
+  application,
+  interview,
+  focusQuestions,
+  onClose,
+}: Props): ReactElement {
+  const today = useToday();
+  const editor = useInterviewEditor(application, interview?.id, onClose);
   const { control } = editor.form;
+  const canDebrief = interview && (interview.date <= today || Boolean(interview.debrief));
 
   return (
     <FormDialog
-      title={interviewId ? 'Edit interview' : 'Add an interview'}
+      title={interview ? 'Edit interview' : 'Add an interview'}
       editor={editor}
       onClose={onClose}
       secondary={
-        interviewId && (
+        interview && (
           <DeleteButton
             recordLabel="interview"
             editor={editor}
             writes={() =>
-              buildFieldChanges(application, { interviews: removeItem(application.interviews, id) })
+              buildFieldChanges(application, {
+                interviews: removeItem(application.interviews, interview.id),
+              })
             }
             onDeleted={onClose}
           />
@@ -68,8 +61,33 @@ export function InterviewDialog({ application, interviewId, onClose }: Props): R
         control={control}
         name="place"
         label="Place or link"
-        onSubmitEditing={editor.submit}
+        {...getNextFieldProps(editor.form, 'round')}
       />
+      <TextField
+        control={control}
+        name="round"
+        label="Round"
+        placeholder="Phone screen, second round…"
+        {...getNextFieldProps(editor.form, 'people')}
+      />
+      <TextField
+        control={control}
+        name="people"
+        label="People"
+        autoCapitalize="words"
+        {...getNextFieldProps(editor.form, 'questions')}
+      />
+      <TextField
+        control={control}
+        name="questions"
+        label="Questions to ask"
+        hint="One to a line. They show in your interview notes."
+        lines={2}
+        autoFocus={focusQuestions}
+      />
+      {canDebrief && (
+        <TextField control={control} name="debrief" label="Debrief" hint={DEBRIEF_HINT} lines={2} />
+      )}
     </FormDialog>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import type { Clock } from '@/domain/applications/clock';
 import { describeStep } from '@/domain/applications/stepWording';
-import { getSummaryStep } from '@/domain/applications/upNext';
+import { createSummaryStepFinder } from '@/domain/applications/upNext';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
@@ -11,21 +12,27 @@ import { getStepStyle } from './stepStyles';
 
 interface Props {
   application: Application;
-  today: string;
+  clock: Clock;
+  /** For a table cell: one line, and no icon. */
+  isCompact?: boolean;
 }
 
 /** Renders the summary step of `application`, or nothing if it has none. */
-export function StepLine({ application, today }: Props): ReactNode {
+export function StepLine({ application, clock, isCompact }: Props): ReactNode {
   const { tones } = usePalette();
-  const step = getSummaryStep(application, today);
+  const step = createSummaryStepFinder(clock)(application);
   if (!step) return null;
-  const { icon, tone } = getStepStyle(step, today);
+  const { icon, tone } = getStepStyle(step, clock.today);
   const color = tones[tone].ink;
   return (
     <View style={styles.line}>
-      <Icon source={icon} size={16} color={color} />
-      <Text variant="bodySmall" style={[arrange.shrink, { color }]}>
-        {describeStep(step, today)}
+      {!isCompact && <Icon source={icon} size={16} color={color} />}
+      <Text
+        variant="bodySmall"
+        numberOfLines={isCompact ? 1 : undefined}
+        style={[arrange.shrink, { color }]}
+      >
+        {describeStep(step, clock.today)}
       </Text>
     </View>
   );

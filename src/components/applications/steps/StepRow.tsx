@@ -1,52 +1,34 @@
 import type { ReactElement } from 'react';
-import type { NextStep } from '@/domain/applications/nextSteps';
-import type { MoveRequest } from '@/domain/applications/statusMoves';
-import { describeStep } from '@/domain/applications/stepWording';
-import { formatLinkHost } from '@/domain/applications/linkLabels';
-import { useStepActions } from '@/hooks/applications/useStepActions';
-import { isWebLink } from '@/utils/links';
-import { IconButton } from '../../controls/IconButton';
-import { Menu } from '../../overlays/Menu';
+import type { Clock } from '@/domain/applications/clock';
+import { hasStepEnded, type NextStep } from '@/domain/applications/nextSteps';
+import { describeInterview, describeStep } from '@/domain/applications/stepWording';
 import { Row } from '../../controls/Row';
+import { StepActions } from './StepActions';
 import { getStepStyle } from './stepStyles';
 
 interface Props {
   step: NextStep;
-  today: string;
-  /** Shows the employer and job title as the subtitle, instead of the interview's location. */
-  showApplication?: boolean;
-  onPress?: () => void;
-  onMove?: (request: MoveRequest) => void;
+  clock: Clock;
+  onPress: () => void;
 }
 
-function formatLocation(location: string | undefined): string | undefined {
-  return location && isWebLink(location) ? formatLinkHost(location) : location;
-}
-
-export function StepRow({ step, today, showApplication, onPress, onMove }: Props): ReactElement {
-  const { application, interview } = step;
-  const title = describeStep(step, today);
-  const stepLabel = showApplication ? `${title}, ${application.employer}` : title;
-  const actions = useStepActions(step, onMove);
-  const [onlyAction] = actions.length === 1 ? actions : [];
+/** A step on the screens of its own application. */
+export function StepRow({ step, clock, onPress }: Props): ReactElement {
+  const title = describeStep(step, clock.today);
+  const subtitle =
+    step.kind === 'debrief'
+      ? 'Write a debrief while it is fresh.'
+      : step.interview && describeInterview(step.interview);
+  if (step.kind === 'interview' && hasStepEnded(step, clock)) {
+    return <Row title={title} subtitle={subtitle} icon="check" onPress={onPress} />;
+  }
   return (
     <Row
       title={title}
-      subtitle={
-        showApplication
-          ? `${application.employer} · ${application.title}`
-          : formatLocation(interview?.place)
-      }
-      subtitleLineCount={showApplication ? 1 : undefined}
-      {...getStepStyle(step, today)}
+      subtitle={subtitle}
+      {...getStepStyle(step, clock.today)}
       onPress={onPress}
-      trailing={
-        onlyAction ? (
-          <IconButton {...onlyAction} label={`${onlyAction.label}: ${stepLabel}`} />
-        ) : (
-          <Menu label={`Options: ${stepLabel}`} items={actions} />
-        )
-      }
+      trailing={<StepActions step={step} stepLabel={title} />}
     />
   );
 }

@@ -12,5 +12,6 @@ const ICONS: Record<NextStep['kind'], string> = {
 };
 
 export function getStepStyle(step: NextStep, today: string): { icon: string; tone: Tone } {
+  if (step.kind === 'debrief') return { icon: ICONS.debrief, tone: 'primary' };
   return { icon: ICONS[step.kind], tone: isDue(step, today) ? 'warning' : 'neutral' };
 }

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { DatedGroup } from '@/domain/applications/upNext';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
+import { usePalette, type Tone } from '@/styles/theme';
+import { Button } from '../../controls/Button';
+import { Heading } from '../../display/Heading';
+import { STEP_PAGE_SIZE, StepList, type StepListProps } from './StepList';
+
+interface Props extends StepListProps {
+  name: DatedGroup;
+  collapsedCount: number;
+  style: StyleProp<ViewStyle>;
+}
+
+const GROUP_HEADINGS: Record<DatedGroup, { label: string; tone: Tone }> = {
+  overdue: { label: 'Overdue', tone: 'warning' },
+  today: { label: 'Today', tone: 'primary' },
+  thisWeek: { label: 'This week', tone: 'neutral' },
+  later: { label: 'Later', tone: 'neutral' },
+};
+
+export function StepGroup({
+  name,
+  steps,
+  collapsedCount,
+  style,
+  ...listProps
+}: Props): ReactElement {
+  const { label, tone } = GROUP_HEADINGS[name];
+  const color = usePalette().tones[tone].ink;
+  const [pageCount, setPageCount] = useState(0);
+  const visibleSteps = steps.slice(0, collapsedCount + pageCount * STEP_PAGE_SIZE);
+  const hiddenCount = steps.length - visibleSteps.length;
+
+  return (
+    <View role="group" aria-label={label} style={style}>
+      <View style={[arrange.row, styles.header]}>
+        <Heading level={3} style={[arrange.fill, { color }]}>
+          {label}
+        </Heading>
+        {steps.length > collapsedCount && (
+          <Button
+            compact
+            style={styles.moreButton}
+            onPress={() => setPageCount(hiddenCount > 0 ? pageCount + 1 : 0)}
+          >
+            {hiddenCount > 0 ? `${hiddenCount.toLocaleString('en')} more` : 'Show fewer'}
+          </Button>
+        )}
+      </View>
+      <StepList steps={visibleSteps} {...listProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 32 },
+  // The touch area overlaps the rows' padding, so that headings line up with or without a button.
+  moreButton: { marginVertical: -6, marginRight: -space.sm },
+});

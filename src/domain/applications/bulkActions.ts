@@ -1,0 +1,57 @@
+import type { Application, Outcome, Status } from '../../types/application.types';
+import type { Change } from '../../types/records.types';
+import { countOf } from '../../utils/text';
+import { STATUS_LABELS } from './statuses';
+import { moveKind } from './statusMoves';
+
+/** An action on several applications that awaits the user's confirmation. */
+export type BulkRequest = { applicationIds: readonly string[] } & (
+  { action: 'move'; to: Status; outcome?: Outcome } | { action: 'tag' }
+);
+
+export interface BulkWrite {
+  /** One batch for each application, which is saved whole or not at all. */
+  batches: Change[][];
+  /** Says, as a sentence, that `count` of the applications were changed. */
+  describeResult: (count: number) => string;
+}
+
+export interface BulkMovePlan {
+  movable: Application[];
+  backwardCount: number;
+  /** Applications that already have the target status. */
+  unchangedCount: number;
+  /** Closed applications that cannot reopen to the target status. */
+  blockedCount: number;
+}
+
+export function planBulkMove(applications: readonly Application[], to: Status): BulkMovePlan {
+  const candidates = applications.filter(({ status }) => status !== to);
+  const movable = candidates.filter((application) => moveKind(application, to));
+  return {
+    movable,
+    backwardCount: movable.filter((application) => moveKind(application, to) === 'backward').length,
+    unchangedCount: applications.length - candidates.length,
+    blockedCount: candidates.length - movable.length,
+  };
+}
+
+export function formatApplicationCount(count: number): string {
+  return countOf(count, 'application');
+}
+
+export function describeBulkMove(count: number, to: Status): string {
+  return to === 'closed'
+    ? `Closed ${formatApplicationCount(count)}.`
+    : `Moved ${formatApplicationCount(count)} to ${STATUS_LABELS[to]}.`;
+}
+
+const LISTED_EMPLOYER_COUNT = 4;
+
+/** `Contoso, Fabrikam, Litware, Northwind and 15 more`. */
+export function listEmployers(applications: readonly Application[]): string {
+  const names = applications.slice(0, LISTED_EMPLOYER_COUNT).map(({ employer }) => employer);
+  const remainingCount = applications.length - names.length;
+  const suffix = remainingCount > 0 ? ` and ${remainingCount.toLocaleString('en')} more` : '';
+  return names.join(', ') + suffix;
+}

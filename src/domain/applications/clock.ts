@@ -1,0 +1,7 @@
+/** The user's wall clock, to the minute. */
+export interface Clock {
+  /** `yyyy-mm-dd` */
+  today: string;
+  /** `HH:mm` */
+  time: string;
+}
