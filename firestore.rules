@@ -11,74 +11,92 @@ service cloud.firestore {
     match /accounts/{userId} {
       // Also when it is missing, which is how a sign-in learns that it has no account.
       allow get: if isUser(userId);
-      allow update: if isUser(userId) && isConsentChange(incoming());
+      allow update: if isUser(userId) && isNextRevision(incoming()) && isConsentChange(incoming());
 
       match /usage/{periodStart} {
         allow read: if isMember(userId);
       }
 
+      // Every batch creates one, and a second attempt is an update, so no batch is applied twice.
+      match /receipts/{id} {
+        allow get: if isMember(userId);
+        allow create: if isMember(userId) && isId(id) && incoming() == {'syncedAt': request.time};
+      }
+
       match /profile/{id} {
-        allow read, delete: if isMember(userId);
-        allow create, update: if id == 'main' && revises(userId, id) && isProfile(incoming());
+        allow read: if isMember(userId);
+        allow create, update: if id == 'main' && revises(userId, id) && (isTombstone() || isProfile(incoming()));
       }
 
       match /evidence/{id} {
-        allow read, delete: if isMember(userId);
-        allow create, update: if revises(userId, id) && isEvidence(incoming());
+        allow read: if isMember(userId);
+        allow create, update: if revises(userId, id) && (isTombstone() || isEvidence(incoming()));
       }
 
       match /cvs/{id} {
-        allow read, delete: if isMember(userId);
-        allow create, update: if revises(userId, id) && isCv(incoming());
+        allow read: if isMember(userId);
+        allow create, update: if revises(userId, id) && (isTombstone() || isCv(incoming()));
+      }
+
+      // Written in one batch with its CV, whose revision it repeats.
+      match /cvSummaries/{id} {
+        allow read: if isMember(userId);
+        allow create, update: if isMember(userId) && isId(id) && isCurrentFormat(incoming())
+          && incoming().revision is int && (isTombstone() || isCvSummary(incoming()));
       }
 
       match /applications/{applicationId} {
-        allow read, delete: if isMember(userId);
-        allow create, update: if revises(userId, applicationId) && isApplication(incoming());
+        allow read: if isMember(userId);
+        allow create, update: if revises(userId, applicationId) && (isTombstone() || isApplication(incoming()));
 
         match /posting/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if id == 'main' && revises(userId, id) && isPosting(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if id == 'main' && revises(userId, id) && (isTombstone() || isPosting(incoming()));
         }
 
         match /notes/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if revises(userId, id) && isNote(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id) && (isTombstone() || isNote(incoming()));
         }
 
         match /letter/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if id == 'main' && revises(userId, id) && isLetter(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if id == 'main' && revises(userId, id) && (isTombstone() || isLetter(incoming()));
         }
 
         match /events/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if writesOnce(userId, id) && isStatusEvent(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id) && (isTombstone() || isStatusEvent(incoming()));
         }
 
         match /assessments/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if writesOnce(userId, id) && isAssessment(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id)
+            && (isTombstone() || (isAbsent() && isAssessment(incoming())));
         }
 
         match /sent/{id} {
-          allow read, delete: if isMember(userId);
-          allow create, update: if writesOnce(userId, id) && isSentCopy(incoming());
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id)
+            && (isTombstone() || (isAbsent() && isSentCopy(incoming())));
         }
 
         match /aiHints/{id} {
-          allow read, delete: if isMember(userId);
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id) && isTombstone();
         }
       }
 
       match /tailorRuns/{runId} {
         allow read: if isMember(userId);
-        allow update: if isMember(userId) && (isRepeat() || marksReviewed(incoming()));
-        allow delete: if isMember(userId) && (resource == null || resource.data.state != 'pending');
+        allow update: if revises(userId, runId) && marksReviewed(incoming());
+        allow create, update: if revises(userId, runId) && isTombstone()
+          && (isAbsent() || resource.data.state != 'pending');
 
         match /suggestions/{id} {
-          allow read, delete: if isMember(userId);
-          allow update: if isMember(userId) && isDecision(incoming());
+          allow read: if isMember(userId);
+          allow update: if revises(userId, id) && isDecision(incoming());
+          allow create, update: if revises(userId, id) && isTombstone();
         }
       }
     }
@@ -105,30 +123,36 @@ service cloud.firestore {
       return request.resource.data;
     }
 
-    // The SDK sends a batch again when its acknowledgement was lost.
-    function isRepeat() {
-      return incoming() == resource.data;
-    }
-
-    function writesOnce(userId, id) {
-      return isMember(userId) && isId(id) && (resource == null || isRepeat());
+    // Devices read by `syncedAt`, so only the server's own time will do.
+    function isCurrentFormat(data) {
+      return data.schemaVersion == 2 && data.syncedAt == request.time;
     }
 
     // A stale or late write cannot replace a newer one.
+    function isNextRevision(data) {
+      return isCurrentFormat(data)
+        && data.revision == (resource == null ? 1 : resource.data.get('revision', 0) + 1);
+    }
+
     function revises(userId, id) {
-      let data = incoming();
-      return isMember(userId)
-        && isId(id)
-        && isInstant(data.createdAt)
-        && isInstant(data.updatedAt)
-        && data.revision is int
-        && (resource == null
-          ? data.revision == 1
-          : data.revision == resource.data.revision + 1 || isRepeat());
+      return isMember(userId) && isId(id) && isNextRevision(incoming());
+    }
+
+    // No rule allows `delete`: other devices learn of a deletion only from its tombstone.
+    function isTombstone() {
+      return incoming().get('deleted', false) == true && hasOnlyFields(incoming(), ['deleted']);
+    }
+
+    function isAbsent() {
+      return resource == null || 'deleted' in resource.data;
+    }
+
+    function withSyncFields(fields) {
+      return fields.concat(['schemaVersion', 'revision', 'syncedAt']);
     }
 
     function changesOnly(fields) {
-      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+      return incoming().diff(resource.data).affectedKeys().hasOnly(withSyncFields(fields));
     }
 
     function isConsentChange(data) {
@@ -207,8 +231,14 @@ service cloud.firestore {
       return allMatch(links, 'https?://\\S+') && allMatch(links, '(.{1000})?.{1,1000}');
     }
 
-    function hasRevisedFields(data, fields) {
-      return data.keys().hasOnly(fields.concat(['revision', 'createdAt', 'updatedAt']));
+    function hasOnlyFields(data, fields) {
+      return data.keys().hasOnly(withSyncFields(fields));
+    }
+
+    function hasTimestampedFields(data, fields) {
+      return hasOnlyFields(data, fields.concat(['createdAt', 'updatedAt']))
+        && isInstant(data.createdAt)
+        && isInstant(data.updatedAt);
     }
 
     // Profile and evidence
@@ -225,7 +255,7 @@ service cloud.firestore {
     }
 
     function isProfile(data) {
-      return hasRevisedFields(data, [
+      return hasTimestampedFields(data, [
           'name', 'headline', 'email', 'phone', 'location', 'links', 'extraLine', 'summary'
         ])
         && hasLetterhead(data)
@@ -250,7 +280,7 @@ service cloud.firestore {
     }
 
     function isExperience(data) {
-      return hasRevisedFields(data, [
+      return hasTimestampedFields(data, [
           'kind', 'category', 'employer', 'title', 'location', 'startDate', 'endDate', 'current',
           'summary'
         ])
@@ -267,14 +297,14 @@ service cloud.firestore {
     }
 
     function isAchievement(data) {
-      return hasRevisedFields(data, ['kind', 'experienceId', 'text', 'metric'])
+      return hasTimestampedFields(data, ['kind', 'experienceId', 'text', 'metric'])
         && (!('experienceId' in data) || isId(data.experienceId))
         && isFilled(data.text, 500)
         && isText(data.get('metric', ''), 200);
     }
 
     function isEducation(data) {
-      return hasRevisedFields(data, [
+      return hasTimestampedFields(data, [
           'kind', 'institution', 'qualification', 'field', 'startDate', 'endDate', 'grade'
         ])
         && isFilled(data.institution, 200)
@@ -285,14 +315,14 @@ service cloud.firestore {
     }
 
     function isCourse(data) {
-      return hasRevisedFields(data, ['kind', 'name', 'provider', 'completedDate'])
+      return hasTimestampedFields(data, ['kind', 'name', 'provider', 'completedDate'])
         && isFilled(data.name, 200)
         && isText(data.get('provider', ''), 200)
         && (!('completedDate' in data) || isMonth(data.completedDate));
     }
 
     function isSkill(data) {
-      return hasRevisedFields(data, ['kind', 'name', 'level', 'group', 'isLanguage', 'proficiency'])
+      return hasTimestampedFields(data, ['kind', 'name', 'level', 'group', 'isLanguage', 'proficiency'])
         && isFilled(data.name, 60)
         && isText(data.get('group', ''), 60)
         && data.get('isLanguage', false) is bool
@@ -302,7 +332,7 @@ service cloud.firestore {
 
     function isTool(data) {
       let years = data.get('yearsUsed', 0);
-      return hasRevisedFields(data, ['kind', 'name', 'yearsUsed', 'group'])
+      return hasTimestampedFields(data, ['kind', 'name', 'yearsUsed', 'group'])
         && isFilled(data.name, 60)
         && isText(data.get('group', ''), 60)
         && years is number && years >= 0 && years <= 80;
@@ -313,7 +343,7 @@ service cloud.firestore {
     // The largest application comes closest to the limit of 1,000 expressions, so fields of one type
     // are checked as one list, in which an absent field takes a valid default.
     function isApplication(data) {
-      return hasRevisedFields(data, [
+      return hasTimestampedFields(data, [
           'title', 'employer', 'location', 'url', 'requirements', 'desirableRequirements',
           'deadline', 'salaryNote', 'source', 'tags', 'priority',
           'status', 'statusDate', 'previousStatus', 'outcome',
@@ -380,15 +410,15 @@ service cloud.firestore {
     }
 
     function isPosting(data) {
-      return hasRevisedFields(data, ['postingText']) && isText(data.postingText, 20000);
+      return hasTimestampedFields(data, ['postingText']) && isText(data.postingText, 20000);
     }
 
     function isNote(data) {
-      return hasRevisedFields(data, ['text']) && isFilled(data.text, 5000);
+      return hasTimestampedFields(data, ['text']) && isFilled(data.text, 5000);
     }
 
     function isStatusEvent(data) {
-      return data.keys().hasOnly(['from', 'to', 'date', 'at', 'note', 'outcome'])
+      return hasOnlyFields(data, ['from', 'to', 'date', 'at', 'note', 'outcome'])
         && (!('from' in data) || isStatus(data.from))
         && isStatus(data.to)
         && isDay(data.date)
@@ -398,7 +428,7 @@ service cloud.firestore {
     }
 
     function isAssessment(data) {
-      return data.keys().hasOnly(['createdAt', 'rows'])
+      return hasOnlyFields(data, ['createdAt', 'rows'])
         && isInstant(data.createdAt)
         && isList(data.rows, 50);
     }
@@ -424,7 +454,7 @@ service cloud.firestore {
     }
 
     function isCv(data) {
-      return hasRevisedFields(data, [
+      return hasTimestampedFields(data, [
           'name', 'kind', 'applicationId', 'settings', 'headline', 'sections', 'lastExportedAt'
         ])
         && isFilled(data.name, 200)
@@ -436,18 +466,32 @@ service cloud.firestore {
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }
 
+    function isCvSummary(data) {
+      return hasTimestampedFields(data, [
+          'name', 'kind', 'applicationId', 'lastExportedAt', 'design', 'paper', 'usageIndex'
+        ])
+        && data.usageIndex is string
+        && isFilled(data.name, 200)
+        && data.kind in ['base', 'tailored']
+        && (!('applicationId' in data) || isId(data.applicationId))
+        && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt))
+        && data.design in ['classic', 'modern', 'compact']
+        && data.paper in ['a4', 'letter'];
+    }
+
     function hasLetterText(data) {
       return isText(data.recipient, 500) && isText(data.subject, 500) && isList(data.lines, 3000);
     }
 
     function isLetter(data) {
-      return hasRevisedFields(data, ['recipient', 'subject', 'lines', 'settings'])
+      return hasTimestampedFields(data, ['recipient', 'subject', 'lines', 'settings'])
         && hasLetterText(data)
         && (!('settings' in data) || isDocumentSettings(data.settings));
     }
 
     function isSentCopy(data) {
-      return data.keys().hasOnly(['exportedAt', 'snapshot'])
+      return hasOnlyFields(data, ['exportedAt', 'recordedAt', 'snapshot'])
+        && (!('recordedAt' in data) || isInstant(data.recordedAt))
         && isInstant(data.exportedAt)
         && isSnapshot(data.snapshot);
     }

@@ -3,4 +3,4 @@ import { firebaseOptions } from './src/config/firebaseOptions';
 import { connectFirebase } from './src/services/firebase/backend';
 import { startApp } from './src/startApp';
 
-startApp(connectFirebase(firebaseOptions));
+startApp({ ...connectFirebase(firebaseOptions), logError: console.warn });

@@ -19,4 +19,8 @@ const backend = connectFirebase({ apiKey: API_KEY, projectId: PROJECT_ID });
 connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
 connectFunctionsEmulator(backend.functions, host, ports.functions);
 
-startApp({ ...backend, firestoreSettings: { host: `${host}:${ports.firestore}`, ssl: false } });
+startApp({
+  ...backend,
+  logError: console.warn,
+  firestoreSettings: { host: `${host}:${ports.firestore}`, ssl: false },
+});

@@ -5,6 +5,13 @@ import { standInModel } from './standInModel';
 // Google's metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-export const { runAi, exportApplications, deleteAccount, resumeDeletions } = createFunctions({
+export const {
+  runAi,
+  exportRecords,
+  upgradeAccount,
+  getAccountStatus,
+  deleteAccount,
+  resumeDeletions,
+} = createFunctions({
   connectModel: () => standInModel,
 });

@@ -1,11 +1,10 @@
 // Writes to the emulators as the server would, for sample accounts, tests and the benchmark.
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { storedFields } from '../../src/domain/records/changes';
-import { getCollectionPath } from '../../src/domain/records/collections';
-import type { Change, Identified, CollectionDefinition } from '../../src/types/records.types';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { UserRecords } from '../../functions/src/userRecords';
+import { deleteRecord, updateRecord } from '../../src/domain/records/changes';
+import type { Change, CollectionDefinition, Identified } from '../../src/types/records.types';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../stack';
 import { accountChanges, type AccountOptions } from './plans';
 
@@ -21,15 +20,23 @@ export function connectAdmin(ports: Ports): void {
   if (getApps().length === 0) initializeApp({ projectId: PROJECT_ID });
 }
 
-export async function writeAsServer(userId: string, changes: readonly Change[]): Promise<void> {
+const BATCH_SIZE = 250;
+
+/** `syncedAt` backdates the writes. A later change to a record replaces an earlier one. */
+export async function writeAsServer(
+  userId: string,
+  changes: readonly Change[],
+  syncedAt?: Date,
+): Promise<void> {
   const database = getFirestore();
-  for (let first = 0; first < changes.length; first += 500) {
+  const records = new UserRecords(database, userId);
+  for (let start = 0; start < changes.length; start += BATCH_SIZE) {
     const batch = database.batch();
-    for (const change of changes.slice(first, first + 500)) {
-      const document = database.collection(getCollectionPath(userId, change)).doc(change.id);
-      if (change.action === 'put') batch.set(document, storedFields(change.record));
-      else if (change.action === 'patch') batch.update(document, change.fields);
-      else batch.delete(document);
+    for (const write of await records.planWrites(changes.slice(start, start + BATCH_SIZE))) {
+      batch.set(records.getReference(write), {
+        ...write.fields,
+        syncedAt: syncedAt ?? FieldValue.serverTimestamp(),
+      });
     }
     await batch.commit();
   }
@@ -39,13 +46,24 @@ export async function readAsServer<Item extends Identified>(
   userId: string,
   collection: CollectionDefinition<Item>,
 ): Promise<Item[]> {
-  const reference = getFirestore().collection(getCollectionPath(userId, collection));
-  const documents = collection.onlyId
-    ? [await reference.doc(collection.onlyId).get()]
-    : (await reference.get()).docs;
-  return documents
-    .filter((document) => document.exists)
-    .map((document) => v.parse(collection.schema, { ...document.data(), id: document.id }));
+  const records = new UserRecords(getFirestore(), userId);
+  if (!collection.onlyId) return records.all(collection);
+  const record = await records.one(collection, collection.onlyId);
+  return record ? [record] : [];
+}
+
+/** Changes `fields` of a stored record or, without `fields`, deletes it. */
+export async function changeAsServer<Item extends Identified>(
+  userId: string,
+  collection: CollectionDefinition<Item>,
+  id: string,
+  fields?: NoInfer<Partial<Item>>,
+): Promise<void> {
+  const [record] = await readAsServer(userId, { ...collection, onlyId: id });
+  if (!record) throw new Error(`No record has the path ${collection.path}/${id}.`);
+  await writeAsServer(userId, [
+    fields ? updateRecord(collection, record, fields) : deleteRecord(collection, record),
+  ]);
 }
 
 /** Makes a sign-in with its account record, and gives its user id. */

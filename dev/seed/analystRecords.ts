@@ -6,21 +6,16 @@ import { linkCurrentFigures } from '../../src/domain/corrections/quotedFigures';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
 import { indexWordings } from '../../src/domain/cv/wording';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { parseBody } from '../../src/domain/lines/lineText';
-import {
-  applyChanges,
-  createRecord,
-  insertRecord,
-  updateRecord,
-} from '../../src/domain/records/changes';
-import { MAIN, collections } from '../../src/domain/records/collections';
+import { createRecord, insertRecord, updateRecord } from '../../src/domain/records/changes';
+import { collections, MAIN } from '../../src/domain/records/collections';
 import { applicationSchema, type Application } from '../../src/types/application.types';
 import type { Cv } from '../../src/types/cv.types';
 import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
-import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
@@ -49,7 +44,7 @@ function getApplication(changes: Change[], applicationId: string): Application {
   const applicationChanges = changes.filter(
     ({ path, id }) => path === collections.applications.path && id === applicationId,
   );
-  return v.parse(applicationSchema, applyChanges([], applicationChanges)[0]);
+  return v.parse(applicationSchema, applicationChanges.at(-1)?.record);
 }
 
 function buildApplicationChanges({ id, savedDate, moves, ...role }: SampleApplication): Change[] {

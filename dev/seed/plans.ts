@@ -1,5 +1,6 @@
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
+import { SCHEMA_VERSION } from '../../src/domain/records/storedFormat';
 import type { Plan } from '../../src/types/account.types';
 import type { Change } from '../../src/types/records.types';
 import { now } from '../../src/utils/days';
@@ -42,6 +43,7 @@ export function accountChanges(
       aiConsent,
       aiConsentAt: aiConsent ? now() : undefined,
       createdAt: now(),
+      dataVersion: SCHEMA_VERSION,
     }),
     ...(runsUsed ? [usageChange(runsUsed)] : []),
   ];

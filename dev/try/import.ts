@@ -1,17 +1,18 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import type { BackupReading } from '../../src/domain/backup/readBackup';
 import { backupIn } from '../../src/domain/backup/backupIn';
+import type { BackupReading } from '../../src/domain/backup/readBackup';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../src/domain/evidence/describe';
+import { LINKEDIN_MEMBER } from '../../src/domain/importing/career/linkedin/linkedinTables';
 import {
   createCareerPreview,
   type PreviewItem,
 } from '../../src/domain/importing/career/preview/careerPreview';
-import { LINKEDIN_MEMBER } from '../../src/domain/importing/career/linkedin/linkedinTables';
 import { isSpreadsheet, readCareer } from '../../src/domain/importing/career/readCareer';
 import { fileTypeOf } from '../../src/domain/importing/files/fileType';
 import { checkFileSize } from '../../src/domain/importing/files/limits';
 import type { PickedFile } from '../../src/domain/importing/files/pickedFile';
+import { collections, listDependentCollections } from '../../src/domain/records/collections';
 import { loadPdfLibrary } from '../../src/services/importing/pdfLibrary.web';
 import { readPdfPages } from '../../src/services/importing/pdfPages';
 import { readWordDocument } from '../../src/services/importing/wordDocument';
@@ -50,13 +51,21 @@ async function importCareer(file: PickedFile): Promise<ImportResult> {
   };
 }
 
-function flattenBackup({ backup, problems }: BackupReading): ImportResult {
-  const applications = backup.applications.map(({ application, posting, ...childRecords }) => ({
-    ...application,
-    postingText: posting[0]?.postingText ?? '',
-    ...childRecords,
-  }));
-  return { ...backup, applications, problems };
+function flattenBackup({
+  backup: { dependents, ...records },
+  problems,
+}: BackupReading): ImportResult {
+  const applications = records.applications.map((application) => {
+    const changes = dependents.get(`${collections.applications.path}/${application.id}`) ?? [];
+    const { posting, ...nestedLists } = Object.fromEntries(
+      listDependentCollections(collections.applications, application.id).map(({ name, path }) => [
+        name,
+        changes.flatMap((change) => (change.path === path ? (change.record ?? []) : [])),
+      ]),
+    );
+    return { postingText: '', ...posting?.[0], ...application, ...nestedLists };
+  });
+  return { ...records, applications, problems };
 }
 
 /** Runs the importers of both screens, because LinkedIn's ZIP holds data for each. */

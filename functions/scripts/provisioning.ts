@@ -1,9 +1,9 @@
 // The operator's writes: the records that the security rules reserve for the server.
-import { randomUUID } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
-import { storedFields } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
+import { getStoredFields, SCHEMA_VERSION } from '../../src/domain/records/storedFormat';
 import { planSchema, type Account, type Plan } from '../../src/types/account.types';
 import { now } from '../../src/utils/days';
 import {
@@ -36,7 +36,7 @@ export async function definePlan({ db }: AdminServices, definition: PlanDefiniti
   const firstDayOfMonth = `${now().slice(0, 7)}-01`;
   const periodStart = definition.periodStart ?? storedPlan?.periodStart ?? firstDayOfMonth;
   const plan = { ...definition, periodStart };
-  await getPlanReference(db, plan.id).set(storedFields(plan));
+  await getPlanReference(db, plan.id).set(getStoredFields(plan));
   return plan;
 }
 
@@ -57,8 +57,15 @@ export async function createAccount(
 
   // The password is never shown. The suffix satisfies any character-class password policy.
   const { uid } = await auth.createUser({ email, password: `${randomUUID()}Aa1!` });
-  const account: Account = { id: uid, email, planId, aiConsent: false, createdAt: now() };
-  await getAccountReference(db, uid).create(storedFields(account));
+  const account: Account = {
+    id: uid,
+    email,
+    planId,
+    aiConsent: false,
+    createdAt: now(),
+    dataVersion: SCHEMA_VERSION,
+  };
+  await getAccountReference(db, uid).create(getStoredFields(account));
   return auth.generatePasswordResetLink(email);
 }
 

@@ -1,17 +1,20 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall } from 'firebase-functions/https';
 import type { CallableOptions, HttpsFunction } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
 import { finishPendingDeletions } from './account/accountDeletion';
 import { getAdminServices } from './account/adminServices';
+import { handleAccountStatus } from './account/handleAccountStatus';
 import { handleDeleteAccount } from './account/handleDeleteAccount';
-import { handleExportApplications } from './account/handleExportApplications';
+import { handleExportRecords } from './account/handleExportRecords';
+import { handleUpgradeAccount } from './account/upgradeAccount';
 import { handleAiCall } from './ai/handleAiCall';
 import type { AiModel } from './ai/model/aiModel';
+import { purgeExpired } from './purgeExpired';
 
-const DELETION_TIMEOUT_SECONDS = 540;
+const BULK_TIMEOUT_SECONDS = 540;
 
 interface Options {
   /** Called for each request, since parameters and secrets cannot be read during deployment. */
@@ -23,7 +26,13 @@ export function createFunctions({
   connectModel,
   secrets = [],
 }: Options): Record<
-  'runAi' | 'exportApplications' | 'deleteAccount' | 'resumeDeletions',
+  | 'runAi'
+  | 'exportRecords'
+  | 'upgradeAccount'
+  | 'getAccountStatus'
+  | 'purgeExpired'
+  | 'deleteAccount'
+  | 'resumeDeletions',
   HttpsFunction
 > {
   const app = initializeApp();
@@ -31,14 +40,22 @@ export function createFunctions({
     runAi: onCall({ timeoutSeconds: AI_WAITS_MS.server / 1000, secrets }, ({ auth, data }) =>
       handleAiCall({ db: getFirestore(app), model: connectModel() }, auth?.uid, data),
     ),
-    exportApplications: onCall(({ auth, data }) =>
-      handleExportApplications(getFirestore(app), auth?.uid, data),
+    exportRecords: onCall(({ auth, data }) =>
+      handleExportRecords(getFirestore(app), auth?.uid, data),
     ),
-    deleteAccount: onCall({ timeoutSeconds: DELETION_TIMEOUT_SECONDS }, ({ auth }) =>
+    upgradeAccount: onCall({ timeoutSeconds: BULK_TIMEOUT_SECONDS }, ({ auth }) =>
+      handleUpgradeAccount(getFirestore(app), auth?.uid),
+    ),
+    getAccountStatus: onCall(({ data }) => handleAccountStatus(getAdminServices(app), data)),
+    purgeExpired: onSchedule(
+      { schedule: 'every 24 hours', timeoutSeconds: BULK_TIMEOUT_SECONDS },
+      () => purgeExpired(getFirestore(app), Date.now()),
+    ),
+    deleteAccount: onCall({ timeoutSeconds: BULK_TIMEOUT_SECONDS }, ({ auth }) =>
       handleDeleteAccount(getAdminServices(app), auth?.token),
     ),
     resumeDeletions: onSchedule(
-      { schedule: 'every 60 minutes', timeoutSeconds: DELETION_TIMEOUT_SECONDS },
+      { schedule: 'every 60 minutes', timeoutSeconds: BULK_TIMEOUT_SECONDS },
       () => finishPendingDeletions(getAdminServices(app)),
     ),
   };

@@ -14,7 +14,15 @@ const requestFields = defineString('AI_REQUEST_FIELDS', {
 });
 const apiKey = defineSecret('AI_API_KEY', { description: 'Key for the chat-completions API.' });
 
-export const { runAi, exportApplications, deleteAccount, resumeDeletions } = createFunctions({
+export const {
+  runAi,
+  exportRecords,
+  upgradeAccount,
+  getAccountStatus,
+  purgeExpired,
+  deleteAccount,
+  resumeDeletions,
+} = createFunctions({
   secrets: [apiKey],
   connectModel() {
     if (!baseUrl.value() || !modelName.value()) return undefined;

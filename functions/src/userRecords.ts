@@ -1,24 +1,27 @@
+import { getCollectionPath } from '@/domain/records/collections';
+import { createDocumentWrites, parseDocument } from '@/domain/records/storedFormat';
+import type { DocumentAddress, DocumentWrite, RawDocument } from '@/types/database.types';
+import type { Change, CollectionDefinition, Identified } from '@/types/records.types';
 import type {
   DocumentReference,
   DocumentSnapshot,
   Firestore,
+  Timestamp,
   Transaction,
 } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { storedFields } from '../../src/domain/records/changes';
-import { getCollectionPath } from '../../src/domain/records/collections';
-import type { Change, Identified, CollectionDefinition } from '../../src/types/records.types';
+import { FieldValue } from 'firebase-admin/firestore';
 
-function recordOf<Item extends Identified>(
-  collection: CollectionDefinition<Item>,
-  snapshot: DocumentSnapshot,
-): Item[] {
-  if (!snapshot.exists) return [];
-  const parsed = v.safeParse(collection.schema, { ...snapshot.data(), id: snapshot.id });
-  return parsed.success ? [parsed.output] : [];
+export function toRawDocument(snapshot: DocumentSnapshot): RawDocument {
+  const { syncedAt, ...fields } = snapshot.data() ?? {};
+  return { id: snapshot.id, fields, syncedAt: (syncedAt as Timestamp | undefined)?.toMillis() };
 }
 
-/** One user's collections, as the server reads them. A document that fails its schema is left out. */
+type Readable<Item extends Identified> = Pick<
+  CollectionDefinition<Item>,
+  'path' | 'schema' | 'migrate'
+>;
+
+/** One user's collections, as the server reads them. A deleted or unreadable record is left out. */
 export class UserRecords {
   constructor(
     private readonly db: Firestore,
@@ -27,38 +30,59 @@ export class UserRecords {
   ) {}
 
   async one<Item extends Identified>(
-    collection: CollectionDefinition<Item>,
+    collection: Readable<Item>,
     id: string,
   ): Promise<Item | undefined> {
-    const document = this.document(collection, id);
-    return recordOf(collection, await (this.transaction?.get(document) ?? document.get()))[0];
+    const reference = this.getReference({ path: collection.path, id });
+    const snapshot = await (this.transaction?.get(reference) ?? reference.get());
+    return snapshot.exists ? parseDocument(collection, toRawDocument(snapshot)).record : undefined;
   }
 
-  async all<Item extends Identified>(collection: CollectionDefinition<Item>): Promise<Item[]> {
+  async all<Item extends Identified>(collection: Readable<Item>): Promise<Item[]> {
     const reference = this.db.collection(getCollectionPath(this.userId, collection));
     const { docs } = await (this.transaction?.get(reference) ?? reference.get());
-    return docs.flatMap((snapshot) => recordOf(collection, snapshot));
+    return docs.flatMap(
+      (snapshot) => parseDocument(collection, toRawDocument(snapshot)).record ?? [],
+    );
   }
 
-  /** Writes the changes only if nothing that `decide` read has changed; otherwise asks again. */
+  /**
+   * Writes the changes only if nothing that `decide` read has changed; otherwise calls it again.
+   * The transaction makes a merge unnecessary, so each change replaces its record.
+   */
   transact<Result>(
     decide: (records: UserRecords) => Promise<{ changes: Change[]; result: Result }>,
   ): Promise<Result> {
     return this.db.runTransaction(async (transaction) => {
-      const { changes, result } = await decide(new UserRecords(this.db, this.userId, transaction));
-      for (const change of changes) this.write(transaction, change);
+      const records = new UserRecords(this.db, this.userId, transaction);
+      const { changes, result } = await decide(records);
+      for (const write of await records.planWrites(changes)) {
+        transaction.set(this.getReference(write), {
+          ...write.fields,
+          syncedAt: FieldValue.serverTimestamp(),
+        });
+      }
       return result;
     });
   }
 
-  private write(transaction: Transaction, change: Change): void {
-    const document = this.document(change, change.id);
-    if (change.action === 'remove') transaction.delete(document);
-    else if (change.action === 'patch') transaction.update(document, change.fields);
-    else transaction.set(document, storedFields(change.record));
+  getReference({ path, id }: DocumentAddress): DocumentReference {
+    return this.db.collection(getCollectionPath(this.userId, { path })).doc(id);
   }
 
-  private document(collection: { path: string }, id: string): DocumentReference {
-    return this.db.collection(getCollectionPath(this.userId, collection)).doc(id);
+  /** The documents that store `changes`, each with its next revision. */
+  async planWrites(changes: readonly Change[]): Promise<DocumentWrite[]> {
+    if (changes.length === 0) return [];
+    const references = changes.map((change) => this.getReference(change));
+    const snapshots = await (this.transaction ?? this.db).getAll(...references, {
+      fieldMask: ['revision'],
+    });
+    return changes.flatMap((change, index) =>
+      createDocumentWrites(
+        change,
+        change.record,
+        Number(snapshots[index]?.get('revision') ?? 0) + 1,
+      ),
+    );
   }
 }

@@ -9,13 +9,13 @@ export function useFeedback(): FeedbackState {
 export function choose<Answer extends string>(
   question: Question<Answer>,
 ): Promise<Answer | undefined> {
-  useFeedbackStore.getState().question?.settle();
+  useFeedbackStore.getState().question?.submitAnswer();
   return new Promise((resolve) => {
-    const settle = (chosen?: string): void => {
+    const submitAnswer = (chosen?: string): void => {
       useFeedbackStore.setState({ question: undefined });
       resolve(question.choices.find(({ answer }) => answer === chosen)?.answer);
     };
-    useFeedbackStore.setState({ question: { ...question, settle } });
+    useFeedbackStore.setState({ question: { ...question, submitAnswer } });
   });
 }
 

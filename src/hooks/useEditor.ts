@@ -1,11 +1,10 @@
+import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Change } from '../types/records.types';
-import { truncateText } from '../utils/text';
-import { choose, confirm, notify } from './feedback';
-import { useFormDraft, type FormDraftOptions } from './useFormDraft';
+import type { MergeConflict, MergeSide } from '../types/writes.types';
+import { confirm, notify } from './feedback';
+import { useFormDraft, type FieldConflict, type FormDraftOptions } from './useFormDraft';
 import { useSave, type Saver } from './useSave';
-
-const MAX_QUOTE_LENGTH = 400;
 
 export const DISCARD_QUESTION = {
   title: 'Discard your changes?',
@@ -18,6 +17,8 @@ export const DISCARD_QUESTION = {
 interface Options<Values extends FieldValues, Output> extends FormDraftOptions<Values, Output> {
   toChanges: (output: NoInfer<Output>) => readonly Change[] | Promise<readonly Change[]>;
   onSaved?: (output: NoInfer<Output>) => void;
+  /** Shown in the snackbar after a save, with an Undo. */
+  undoMessage?: string;
 }
 
 /** What the parts around a form need: its Save button, its problem line and its draft notice. */
@@ -26,63 +27,65 @@ export interface EditorState extends Omit<Saver, 'save'> {
   /** The form opened with text from an earlier visit. */
   restored: boolean;
   discard: () => void;
-  /** Drops what was typed, after asking, and then closes the form. */
+  /** Drops what was typed, after asking, and then closes the form. A save under way goes on. */
   cancel: (close: () => void) => void;
+  /** Set while the user is asked which version of a field to keep. No `side` postpones the choice. */
+  conflictPrompt?: { conflict: MergeConflict; resolveConflict: (side?: MergeSide) => void };
 }
 
 export interface Editor<Values extends FieldValues, Output = Values> extends EditorState {
   form: UseFormReturn<Values, unknown, Output>;
 }
 
-function promptConflictChoice(
-  theirs: Record<string, unknown>,
-): Promise<'mine' | 'theirs' | undefined> {
-  const quotes = Object.values(theirs)
-    .filter((value) => typeof value === 'string')
-    .map((text) => `“${truncateText(text, MAX_QUOTE_LENGTH)}”`);
-  return choose({
-    title: 'Changed on another device',
-    message: ['While you were editing, the same part was changed elsewhere.', ...quotes].join(
-      '\n\n',
-    ),
-    choices: [
-      { answer: 'theirs', label: 'Use the other version' },
-      { answer: 'mine', label: 'Keep mine' },
-    ],
-  });
-}
-
-/** A form that validates, saves through the gate, and loses neither typed text nor others' edits. */
+/** A form that validates, saves through the queue, and loses neither typed text nor others' edits. */
 export function useEditor<Values extends FieldValues, Output>({
   toChanges,
   onSaved,
+  undoMessage,
   ...options
 }: Options<Values, Output>): Editor<Values, Output> {
-  const { form, restored, discard, isEdited, clashes, takeStored, markSaved } =
-    useFormDraft(options);
+  const { form, restored, discard, ...draft } = useFormDraft(options);
   const { save, ...saver } = useSave({ inline: true });
+  const [fieldConflict, setFieldConflict] = useState<FieldConflict>();
 
   const saveValid = async (output: Output): Promise<void> => {
-    const theirs = clashes();
-    const kept = Object.keys(theirs).length > 0 ? await promptConflictChoice(theirs) : 'mine';
-    if (kept === 'theirs') takeStored(Object.keys(theirs));
-    if (kept !== 'mine') return;
+    const conflict = draft.findConflict();
+    setFieldConflict(conflict);
+    if (conflict) return;
 
     const submitted = structuredClone(form.getValues());
-    let inView = false;
-    const saved = await save(
-      () => toChanges(output),
-      () => (inView = true),
-    );
-    if (!saved) return;
-    if (markSaved(submitted).typedSince) notify('Saved, apart from what you typed since.');
-    else if (inView) onSaved?.(output);
+    let wasQueued = false;
+    const isAccepted = await save(() => toChanges(output), {
+      undoMessage,
+      // The queue holds the text now. A draft of it would be offered, and saved, a second time.
+      onQueued: () => {
+        wasQueued = true;
+        draft.removeDraft();
+      },
+      onSaved: () => {
+        if (draft.markSaved(submitted).typedSince)
+          notify('Saved, apart from what you typed since.');
+        else onSaved?.(output);
+      },
+    });
+    if (wasQueued && !isAccepted) draft.storeDraft();
   };
+  const submit = (): void => void form.handleSubmit(saveValid)();
 
   const cancel = async (close: () => void): Promise<void> => {
-    if (isEdited() && !(await confirm(DISCARD_QUESTION))) return;
+    if (saver.saving) return close();
+    if (draft.isEdited() && !(await confirm(DISCARD_QUESTION))) return;
     discard();
     close();
+  };
+
+  const conflictPrompt = fieldConflict && {
+    conflict: fieldConflict.conflict,
+    resolveConflict: (side?: MergeSide) => {
+      setFieldConflict(undefined);
+      if (side) draft.resolveConflict(fieldConflict.name, side);
+      if (side === 'mine') submit();
+    },
   };
 
   return {
@@ -90,7 +93,8 @@ export function useEditor<Values extends FieldValues, Output>({
     restored,
     discard,
     ...saver,
+    conflictPrompt,
+    submit,
     cancel: (close) => void cancel(close),
-    submit: () => void form.handleSubmit(saveValid)(),
   };
 }

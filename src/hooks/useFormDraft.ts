@@ -5,16 +5,13 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as v from 'valibot';
-import {
-  clashingFields,
-  editsOf,
-  fieldsToFollow,
-  formDraftSchema,
-} from '../domain/records/formMerge';
+import { formDraftSchema, getEditedFields, mergeFormFields } from '../domain/records/formDraft';
 import { dropDraft, keepDraft, readDraft } from '../sync/drafts';
+import type { MergeConflict, MergeSide } from '../types/writes.types';
 import { sameJson } from '../utils/sameJson';
 import type { NewRecord } from './useNewRecord';
 
@@ -27,13 +24,20 @@ export interface FormDraftOptions<Values extends FieldValues, Output> {
   newRecord?: NewRecord;
 }
 
+export interface FieldConflict {
+  name: string;
+  conflict: MergeConflict;
+}
+
 interface FormDraft<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   restored: boolean;
   isEdited: () => boolean;
-  /** What is stored now in the fields that were changed both here and elsewhere. */
-  clashes: () => Record<string, unknown>;
-  takeStored: (names: string[]) => void;
+  /** The first field that was changed both here and elsewhere. */
+  findConflict: () => FieldConflict | undefined;
+  resolveConflict: (name: string, side: MergeSide) => void;
+  storeDraft: () => void;
+  removeDraft: () => void;
   /** Notes that these values are stored now, and tells whether more has been typed since. */
   markSaved: (saved: Values) => { typedSince: boolean };
   discard: () => void;
@@ -47,67 +51,80 @@ export function useFormDraft<Values extends FieldValues, Output>({
   newRecord,
 }: FormDraftOptions<Values, Output>): FormDraft<Values, Output> {
   const [draft, setDraft] = useState(() => readDraft(draftKey, formDraftSchema));
-  const [saves, setSaves] = useState(0);
+  const [saveCount, setSaveCount] = useState(0);
   const form = useForm<Values, unknown, Output>({
     resolver: standardSchemaResolver(schema),
     defaultValues: { ...stored, ...draft?.base, ...draft?.edits } as DefaultValues<Values>,
   });
   const base = useRef<FieldValues>({ ...stored, ...draft?.base });
 
-  const edits = (): FieldValues => editsOf(form.getValues(), base.current);
-  const isEdited = (): boolean => Object.keys(edits()).length > 0;
+  const getEdits = (): FieldValues => getEditedFields(form.getValues(), base.current);
+  const isEdited = (): boolean => Object.keys(getEdits()).length > 0;
+  const removeDraft = (): void => dropDraft(draftKey);
 
-  const remember = (): void => {
+  const storeDraft = (): void => {
     if (isEdited())
-      keepDraft(draftKey, { edits: edits(), base: base.current, newId: newRecord?.id });
-    else dropDraft(draftKey);
+      keepDraft(draftKey, { edits: getEdits(), base: base.current, newId: newRecord?.id });
+    else removeDraft();
   };
 
-  const takeStored = (names: string[]): void => {
-    for (const name of names as Path<Values>[]) {
-      base.current = { ...base.current, [name]: stored[name] };
-      if (!sameJson(form.getValues(name), stored[name])) form.setValue(name, stored[name]);
-    }
-    remember();
+  /** Makes the stored value the field's base, and `value` its content. */
+  const rebaseField = (name: string, value: unknown): void => {
+    base.current = { ...base.current, [name]: stored[name] as unknown };
+    const path = name as Path<Values>;
+    if (!sameJson(form.getValues(path), value))
+      form.setValue(path, value as PathValue<Values, Path<Values>>);
   };
 
-  const onTyped = useEffectEvent(remember);
+  const handleTyping = useEffectEvent(storeDraft);
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => onTyped() }),
+    () => form.subscribe({ formState: { values: true }, callback: () => handleTyping() }),
     [form],
   );
 
-  const follow = useEffectEvent(() =>
-    takeStored(fieldsToFollow(form.getValues(), base.current, stored)),
-  );
+  const mergeStored = useEffectEvent(() => {
+    for (const { name, value, conflict } of mergeFormFields(
+      form.getValues(),
+      base.current,
+      stored,
+    )) {
+      if (!conflict) rebaseField(name, value);
+    }
+    storeDraft();
+  });
   const storedJson = JSON.stringify(stored);
-  useEffect(() => follow(), [storedJson, saves]);
+  useEffect(() => mergeStored(), [storedJson, saveCount]);
 
-  const startAfresh = (values: Values): void => {
+  const resetForm = (values: Values): void => {
     base.current = values;
     form.reset(values);
-    dropDraft(draftKey);
+    removeDraft();
     setDraft(undefined);
-    setSaves((count) => count + 1);
+    setSaveCount((count) => count + 1);
     newRecord?.renew();
   };
 
   return {
     form,
     restored: draft !== undefined,
-    clashes: () =>
-      Object.fromEntries(
-        clashingFields(form.getValues(), base.current, stored).map((name) => [name, stored[name]]),
-      ),
     isEdited,
-    takeStored,
+    storeDraft,
+    removeDraft,
+    findConflict: () =>
+      mergeFormFields(form.getValues(), base.current, stored).flatMap(({ name, conflict }) =>
+        conflict ? { name, conflict } : [],
+      )[0],
+    resolveConflict: (name, side) => {
+      rebaseField(name, (side === 'mine' ? form.getValues() : stored)[name]);
+      storeDraft();
+    },
     markSaved: (saved) => {
-      base.current = { ...base.current, ...editsOf(saved, stored) };
+      base.current = { ...base.current, ...getEditedFields(saved, stored) };
       const typedSince = isEdited();
-      if (typedSince) remember();
-      else startAfresh(form.getValues());
+      if (typedSince) storeDraft();
+      else resetForm(form.getValues());
       return { typedSince };
     },
-    discard: () => startAfresh(stored),
+    discard: () => resetForm(stored),
   };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formDraftSchema } from '../domain/records/formMerge';
+import { formDraftSchema } from '../domain/records/formDraft';
 import { newId } from '../services/device/newId';
 import { readDraft } from '../sync/drafts';
 

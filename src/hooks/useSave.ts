@@ -1,78 +1,103 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { describeSaveResult } from '../domain/records/syncMessages';
+import { backend } from '../services/firebase/backend';
 import { isOffline } from '../store/connectionStore';
-import { commit } from '../sync/writeGate';
-import type { Change, SaveResult } from '../types/records.types';
+import { getUserId } from '../store/sessionStore';
+import { saveChanges } from '../sync/writes';
+import type { Change } from '../types/records.types';
+import type { SaveResult } from '../types/writes.types';
 import { notify } from './feedback';
+import { createUndoAction } from './undo';
 import { useOffline } from './useOffline';
 
-export const SAVE_PROBLEMS = {
-  offline: 'You are offline, so nothing was changed.',
-  refused: 'That could not be saved, and nothing was changed. Please try again.',
-  unconfirmed: 'Not saved yet. Your change is kept, and goes through when the connection returns.',
-} as const;
+/** How long a form waits for the server before it closes and leaves the write to the queue. */
+const CONFIRMATION_TIMEOUT_MS = 4000;
 
-/** The changes, or a function that first reads from the server what it needs to make them. */
+/** The changes, or a function that first reads what it needs to build them. */
 export type Writes = readonly Change[] | (() => readonly Change[] | Promise<readonly Change[]>);
 
+interface SaveOptions {
+  /** Called when `save` resolves true, unless the user has left the screen by then. */
+  onSaved?: () => void;
+  /** Called once the queue holds the changes, before the server has answered. */
+  onQueued?: () => void;
+  /** Shown in the snackbar, with an Undo that reverses the changes. */
+  undoMessage?: string;
+  /** For one-tap changes: shows them at once, and leaves a refusal to the list of unsaved changes. */
+  isOptimistic?: boolean;
+}
+
 export interface Saver {
-  /**
-   * Resolves true once the server has confirmed, which may be after the connection returns.
-   * `onSaved` is skipped for such a late answer if the user has left the screen by then.
-   */
-  save: (writes: Writes, onSaved?: () => void) => Promise<boolean>;
-  /** Show a spinner. It stops when the server stays silent. */
+  /** Resolves true once the server has the changes, or the queue has taken them over. */
+  save: (writes: Writes, options?: SaveOptions) => Promise<boolean>;
   saving: boolean;
-  /** Offline, or the last save is still undecided. */
+  /** Offline, or saving. */
   blocked: boolean;
+  /** Why the last save changed nothing. */
   problem?: string;
 }
 
-async function attempt(writes: Writes): Promise<SaveResult> {
-  try {
-    return await commit(typeof writes === 'function' ? await writes() : writes);
-  } catch {
-    return { status: isOffline() ? 'offline' : 'refused' };
-  }
+function toFailedResult(error: unknown): SaveResult {
+  if (isOffline()) return { status: 'offline' };
+  // The domain throws a RangeError, with a message for the user, when a limit is exceeded.
+  if (error instanceof RangeError)
+    return { status: 'refused', refusal: { reason: 'invalid', message: error.message } };
+  backend().logError('Building the changes of a save failed.', error);
+  return { status: 'refused', refusal: { reason: 'error' } };
 }
 
 /** Saves one thing at a time. Problems go to the snackbar, unless the caller shows them `inline`. */
 export function useSave({ inline = false } = {}): Saver {
   const offline = useOffline();
-  const [status, setStatus] = useState<SaveResult['status'] | 'saving'>('saved');
-  const busy = useRef(false);
-  const mounted = useRef(false);
+  const [saving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const isBusy = useRef(false);
+  const unmountSignal = useRef<AbortSignal>(undefined);
   useEffect(() => {
-    mounted.current = true;
-    return () => {
-      mounted.current = false;
-    };
+    const controller = new AbortController();
+    unmountSignal.current = controller.signal;
+    return () => controller.abort();
   }, []);
 
   const save = useCallback<Saver['save']>(
-    async (writes, onSaved) => {
-      if (busy.current) return false;
-      const report = (reached: SaveResult['status']): void => {
-        setStatus(reached);
-        if (reached !== 'saved' && !(inline && mounted.current)) notify(SAVE_PROBLEMS[reached]);
-      };
-      busy.current = true;
-      setStatus('saving');
-      const result = await attempt(writes);
-      const late = result.status === 'unconfirmed';
-      if (late) report(result.status);
-      const outcome = late ? await result.outcome : result.status;
-      busy.current = false;
-      report(outcome);
-      if (outcome === 'saved' && (!late || mounted.current)) onSaved?.();
-      return outcome === 'saved';
+    async (writes, { onSaved, onQueued, undoMessage, isOptimistic = false } = {}) => {
+      if (isBusy.current) return false;
+      isBusy.current = !isOptimistic;
+      setSaving(!isOptimistic);
+      setProblem(undefined);
+      const userId = getUserId();
+      const signal = unmountSignal.current;
+
+      let result: SaveResult;
+      let undoAction: ReturnType<typeof createUndoAction> | undefined;
+      try {
+        const changes = typeof writes === 'function' ? await writes() : writes;
+        if (getUserId() !== userId) return false;
+        if (undoMessage) undoAction = createUndoAction(changes);
+        const timeoutMs = isOptimistic ? 0 : CONFIRMATION_TIMEOUT_MS;
+        result = await saveChanges(changes, { timeoutMs, signal, onQueued });
+      } catch (error) {
+        if (getUserId() !== userId) return false;
+        result = toFailedResult(error);
+      }
+      isBusy.current = false;
+      setSaving(false);
+      if (getUserId() !== userId) return false;
+
+      const message = describeSaveResult(result);
+      if (result.status === 'offline' || result.status === 'refused') {
+        setProblem(message);
+        if (message && (!inline || signal?.aborted)) notify(message);
+        return false;
+      }
+      if (!signal?.aborted) onSaved?.();
+      // After `onSaved`, so that it replaces any message that calls a waiting write saved.
+      const toastText = (isOptimistic ? undefined : message) ?? undoMessage;
+      if (toastText) notify(toastText, undoAction);
+      return true;
     },
     [inline],
   );
 
-  return {
-    save,
-    saving: status === 'saving',
-    blocked: offline || status === 'saving' || status === 'unconfirmed',
-    problem: status === 'saving' || status === 'saved' ? undefined : SAVE_PROBLEMS[status],
-  };
+  return { save, saving, blocked: offline || saving, problem };
 }

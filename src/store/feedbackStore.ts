@@ -9,10 +9,16 @@ export interface Question<Answer extends string = string> {
 }
 
 export interface FeedbackState {
-  question?: Question & { settle: (answer?: string) => void };
+  question?: Question & { submitAnswer: (answer?: string) => void };
   toast?: { text: string; shownAt: number; action?: { label: string; onPress: () => void } };
   /** The toast's distance from the bottom of the window. */
   toastOffset?: number;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({}));
+
+/** Dismisses the open question and the snackbar, which the next user must not read. */
+export function clearFeedback(): void {
+  useFeedbackStore.getState().question?.submitAnswer();
+  useFeedbackStore.setState({ toast: undefined });
+}

@@ -1,50 +1,35 @@
 // Text that was typed and not yet saved. It outlasts going back, a reload and a crash.
 import * as v from 'valibot';
-import { eraseUnder, rowsUnder, userPrefix, writeRow } from '../services/storage/deviceRows';
-import { getUserId } from '../store/sessionStore';
-
-let drafts = new Map<string, unknown>();
-
-export async function loadDrafts(userId: string): Promise<void> {
-  drafts = await rowsUnder(userPrefix(userId, 'draft'), v.unknown()).catch(
-    () => new Map<string, unknown>(),
-  );
-}
+import { useUnsavedStore } from '../store/unsavedStore';
+import { getEngine } from './currentEngine';
 
 export function readDraft<Draft>(
   key: string,
   schema: v.GenericSchema<unknown, Draft>,
 ): Draft | undefined {
-  const draft = v.safeParse(schema, drafts.get(key));
+  const draft = v.safeParse(schema, getEngine()?.drafts.readDraft(key));
   return draft.success ? draft.output : undefined;
 }
 
-function persist(key: string): void {
-  const userId = getUserId();
-  if (userId) void writeRow(userPrefix(userId, 'draft') + key, drafts.get(key));
-}
-
+/** A draft whose `key` has a record's id as a segment, such as `note:ID:new`, goes with that record. */
 export function keepDraft(key: string, draft: unknown): void {
-  drafts.set(key, draft);
-  persist(key);
+  void getEngine()
+    ?.drafts.writeDraft(key, draft)
+    .then((isStored) => useUnsavedStore.setState({ isStorageFull: !isStored }));
 }
 
 export function dropDraft(key: string): void {
-  if (drafts.delete(key)) persist(key);
+  getEngine()?.drafts.removeDraft(key);
+  useUnsavedStore.setState({ isStorageFull: false });
 }
 
-/** Drops every draft whose key has `recordId` as a segment, such as `note:ID:new`. */
-export function dropRecordDrafts(recordId: string): void {
-  for (const key of [...drafts.keys()]) {
-    if (key.split(/[:/]/).includes(recordId)) dropDraft(key);
-  }
+export function hasUnsavedText(): boolean {
+  const engine = getEngine();
+  return engine !== undefined && (engine.drafts.hasDrafts() || engine.queue.entries.length > 0);
 }
 
-export function hasDrafts(): boolean {
-  return drafts.size > 0;
-}
-
-export function eraseDrafts(userId: string): Promise<void> {
-  drafts.clear();
-  return eraseUnder(userPrefix(userId, 'draft'));
+/** Returns a function that brings back the drafts that deleting `recordIds` removes. */
+export function captureRecordDrafts(recordIds: ReadonlySet<string>): () => void {
+  const rows = [...(getEngine()?.drafts.findRecordDrafts(recordIds).values() ?? [])];
+  return () => rows.forEach(({ key, content }) => keepDraft(key, content));
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readRow, writeRow } from '../services/storage/deviceRows';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { preferencesSchema, type Preferences } from '../types/preferences.types';
@@ -5,10 +6,10 @@ import { preferencesSchema, type Preferences } from '../types/preferences.types'
 const KEY = 'meritfolio:preferences';
 
 export async function loadPreferences(): Promise<void> {
-  usePreferencesStore.setState((await readRow(KEY, preferencesSchema)) ?? {});
+  usePreferencesStore.setState((await readRow(AsyncStorage, KEY, preferencesSchema)) ?? {});
 }
 
 export function changePreferences(changed: Partial<Preferences>): void {
   usePreferencesStore.setState(changed);
-  void writeRow(KEY, usePreferencesStore.getState());
+  void writeRow(AsyncStorage, KEY, usePreferencesStore.getState());
 }

@@ -1,66 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import {
   ACCOUNT_DELETED,
   NO_ACCOUNT,
   NO_CONNECTION,
+  SIGN_OUT_CAUSES,
   type SignInProblem,
 } from '../domain/auth/signInProblems';
-import { getCollectionKey, collections } from '../domain/records/collections';
+import { collections, getCollectionKey } from '../domain/records/collections';
 import { eraseCachedFiles } from '../services/files/exportFile';
 import { callServer } from '../services/firebase/callServer';
+import { createDatabase } from '../services/firebase/database';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
-import { loadDatabase } from '../services/firebase/loadDatabase';
-import { readRow, writeRow } from '../services/storage/deviceRows';
-import { eraseMirror } from '../services/storage/mirror';
+import {
+  findStoredUserIds,
+  getKeyPrefix,
+  getUserPrefix,
+  readRow,
+  removeRows,
+  writeRow,
+} from '../services/storage/deviceRows';
+import { clearFeedback } from '../store/feedbackStore';
 import { useRecordsStore } from '../store/recordsStore';
 import { getUserId, setSession, useSessionStore } from '../store/sessionStore';
-import { watchConnection } from './connection';
-import { eraseDrafts, loadDrafts } from './drafts';
+import { accountStatusSchema } from '../types/account.types';
+import { startEngine, stopEngine } from './currentEngine';
 import { loadPreferences } from './preferences';
-import { closeCollections, watchCollection } from './records';
 
-/** Who was last let in. Firebase asks the network before it says, and the mirror need not wait. */
+/** Who was last signed in. Firebase asks the network before it says, and the cache need not wait. */
 const MEMBER_KEY = 'meritfolio:member';
 
-let stopWatching: (() => void)[] = [];
+let stopWatchingAccount: (() => void) | undefined;
 /** The user whose account this device has asked the server to delete. */
 let deletingUserId: string | undefined;
 
-async function enter(userId: string): Promise<void> {
-  await Promise.all([loadDrafts(userId), writeRow(MEMBER_KEY, userId)]);
+async function openSession(userId: string): Promise<void> {
+  const [engine] = await Promise.all([
+    startEngine(userId),
+    writeRow(AsyncStorage, MEMBER_KEY, userId),
+  ]);
   setSession({ phase: 'member', userId });
   const account = collections.account(userId);
-  stopWatching = [
-    watchConnection(),
-    watchCollection(account),
-    watchCollection(collections.applications),
-    useRecordsStore.subscribe(({ [getCollectionKey(account)]: state }) => {
-      // Only the server, never the cache, can say that the account is gone.
-      if (state?.live && state.records?.length === 0)
-        void signOut(userId === deletingUserId ? ACCOUNT_DELETED : NO_ACCOUNT);
-    }),
-  ];
+  engine.subscriptions.subscribe(collections.applications);
+  engine.subscriptions.subscribe(account);
+  stopWatchingAccount = useRecordsStore.subscribe(({ [getCollectionKey(account)]: state }) => {
+    // Only the server, never the cache, can say that the account is gone.
+    if (state?.isLive && state.records?.length === 0 && !state.problems?.[userId]) {
+      void signOut(userId === deletingUserId ? ACCOUNT_DELETED : SIGN_OUT_CAUSES.deleted);
+    }
+  });
 }
 
-/** Drafts stay: a sign-in that merely expired must not cost the user their text. */
-async function leave(problem?: SignInProblem): Promise<void> {
+/** Drafts and waiting writes stay: a sign-in that merely expired must not cost the user their text. */
+async function closeSession(problem?: SignInProblem): Promise<void> {
   const userId = getUserId();
-  for (const stop of stopWatching.splice(0)) stop();
+  stopWatchingAccount?.();
+  clearFeedback();
   setSession({ phase: 'visitor', problem });
   if (!userId) return;
-  closeCollections();
+  await stopEngine();
   await Promise.allSettled([
-    writeRow(MEMBER_KEY, undefined),
-    eraseMirror(userId),
+    writeRow(AsyncStorage, MEMBER_KEY, undefined),
+    removeRows(AsyncStorage, getKeyPrefix(userId, 'cache')),
     Promise.resolve().then(eraseCachedFiles),
-    loadDatabase().then((database) => database.close()),
   ]);
 }
 
 /** Signs out and erases all that the device holds of the user. */
 export async function signOut(problem?: SignInProblem): Promise<void> {
   const userId = getUserId();
-  await Promise.allSettled([leave(problem), endSignIn(), userId && eraseDrafts(userId)]);
+  await Promise.allSettled([
+    closeSession(problem).then(() =>
+      userId ? removeRows(AsyncStorage, getUserPrefix(userId)) : undefined,
+    ),
+    endSignIn(),
+  ]);
 }
 
 /**
@@ -73,25 +87,57 @@ export async function deleteAccount(): Promise<void> {
   if (getUserId() === deletingUserId) await signOut(ACCOUNT_DELETED);
 }
 
-// Anyone with the API key can make a sign-in. Only the server makes an account record.
-async function admit(userId: string): Promise<void> {
-  setSession({ phase: 'verifying' });
-  const accounts = await loadDatabase()
-    .then((database) => database.read(userId, collections.account(userId)))
-    .catch(() => undefined);
-  if (accounts?.length) await enter(userId);
-  else await signOut(accounts ? NO_ACCOUNT : NO_CONNECTION);
+/**
+ * Auth ends a sign-in without giving the cause, so the server is asked. The text of an account that
+ * is disabled or deleted is erased.
+ */
+async function checkSignedOutAccount(userId: string): Promise<SignInProblem> {
+  const response = await callServer('getAccountStatus', { userId }).catch(() => undefined);
+  if (!v.is(accountStatusSchema, response)) return SIGN_OUT_CAUSES.unknown;
+  if (response !== 'active') await removeRows(AsyncStorage, getUserPrefix(userId));
+  return SIGN_OUT_CAUSES[response];
 }
 
-async function follow(signedIn: string | undefined): Promise<void> {
+async function handleRemoteSignOut(userId: string): Promise<void> {
+  // A sign-out in another tab of this browser has erased the user's rows already.
+  const wasErased = !(await findStoredUserIds(AsyncStorage)).includes(userId);
+  await closeSession(SIGN_OUT_CAUSES.unknown);
+  const cause = await checkSignedOutAccount(userId);
+  if (useSessionStore.getState().problem !== SIGN_OUT_CAUSES.unknown) return;
+  setSession({
+    phase: 'visitor',
+    problem: wasErased && cause === SIGN_OUT_CAUSES.active ? SIGN_OUT_CAUSES.otherTab : cause,
+  });
+}
+
+// Anyone with the API key can make a sign-in. Only the server makes an account record.
+async function verifyAccount(userId: string): Promise<void> {
+  setSession({ phase: 'verifying' });
+  const problem = await createDatabase(userId)
+    .readDocument({ path: collections.account(userId).path, id: userId })
+    .then(
+      (account) => (account ? undefined : NO_ACCOUNT),
+      () => NO_CONNECTION,
+    );
+  await (problem ? signOut(problem) : openSession(userId));
+}
+
+async function handleAuthChange(signedInUserId: string | undefined): Promise<void> {
   const { phase, userId } = useSessionStore.getState();
-  if (signedIn ? signedIn === userId : phase === 'visitor') return;
-  if (userId || !signedIn) await leave();
-  if (signedIn) await admit(signedIn);
+  if (signedInUserId ? signedInUserId === userId : phase === 'visitor') return;
+  if (!signedInUserId) return userId ? handleRemoteSignOut(userId) : closeSession();
+  if (userId) await closeSession();
+  await verifyAccount(signedInUserId);
 }
 
 export async function startSession(): Promise<void> {
-  const [remembered] = await Promise.all([readRow(MEMBER_KEY, v.string()), loadPreferences()]);
-  if (remembered) await enter(remembered);
-  watchSignIn((signedIn) => void follow(signedIn));
+  const [lastUserId] = await Promise.all([
+    readRow(AsyncStorage, MEMBER_KEY, v.string()),
+    loadPreferences(),
+  ]);
+  if (lastUserId) await openSession(lastUserId);
+  watchSignIn((signedInUserId) => void handleAuthChange(signedInUserId));
+
+  const storedUserIds = await findStoredUserIds(AsyncStorage).catch(() => []);
+  for (const userId of storedUserIds) if (userId !== lastUserId) void checkSignedOutAccount(userId);
 }

@@ -12,6 +12,8 @@ export const accountSchema = v.object({
   /** When consent was last given or withdrawn. */
   aiConsentAt: v.optional(instantSchema),
   createdAt: instantSchema,
+  /** The format whose derived records the account has. Absent in format 1. */
+  dataVersion: v.optional(v.number()),
 });
 export type Account = v.InferOutput<typeof accountSchema>;
 
@@ -31,3 +33,6 @@ export const aiUsageSchema = v.object({
   runs: v.number(),
 });
 export type AiUsage = v.InferOutput<typeof aiUsageSchema>;
+
+export const accountStatusSchema = v.picklist(['active', 'disabled', 'deleted']);
+export type AccountStatus = v.InferOutput<typeof accountStatusSchema>;

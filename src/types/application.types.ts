@@ -7,7 +7,7 @@ import {
   optionalText,
   orAbsent,
   requiredText,
-  revisedEntries,
+  timestampedEntries,
 } from './fields.types';
 import { emailSchema, phoneSchema, webLinkSchema } from './reach.types';
 
@@ -119,7 +119,7 @@ export const roleEntries = {
 export type Role = v.InferOutput<v.ObjectSchema<typeof roleEntries, undefined>>;
 
 export const applicationSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   ...roleEntries,
   status: v.picklist(STATUSES),
   statusDate: daySchema,
@@ -149,7 +149,7 @@ export type Application = v.InferOutput<typeof applicationSchema>;
 
 /** Stored apart from its application, which keeps the list light. */
 export const postingSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   postingText: freeText(APPLICATION_LIMITS.postingText),
 });
 export type Posting = v.InferOutput<typeof postingSchema>;
@@ -168,7 +168,7 @@ export const statusEventSchema = v.object({
 export type StatusEvent = v.InferOutput<typeof statusEventSchema>;
 
 export const noteSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   text: requiredText(APPLICATION_LIMITS.note, 'Write the note first.'),
 });
 export type Note = v.InferOutput<typeof noteSchema>;

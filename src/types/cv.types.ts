@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { documentSettingsSchema } from './documentSettings.types';
+import { DESIGNS, documentSettingsSchema, PAPERS } from './documentSettings.types';
 import { monthSchema } from './evidence.types';
 import {
   freeText,
@@ -7,7 +7,7 @@ import {
   instantSchema,
   orAbsent,
   requiredText,
-  revisedEntries,
+  timestampedEntries,
 } from './fields.types';
 import {
   countCharacters,
@@ -91,7 +91,7 @@ export const cvSectionsSchema = v.pipe(
 );
 
 export const cvSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   name: requiredText(CV_LIMITS.name, 'Give the CV a name.'),
   kind: v.picklist(['base', 'tailored']),
   applicationId: v.optional(idSchema),
@@ -102,3 +102,14 @@ export const cvSchema = v.object({
   lastExportedAt: v.optional(instantSchema),
 });
 export type Cv = v.InferOutput<typeof cvSchema>;
+
+/** A CV without its text, for lists. */
+export const cvSummarySchema = v.object({
+  ...timestampedEntries,
+  ...v.pick(cvSchema, ['name', 'kind', 'applicationId', 'lastExportedAt']).entries,
+  design: v.picklist(DESIGNS),
+  paper: v.picklist(PAPERS),
+  /** Which evidence the CV rests on, and in which wording. */
+  usageIndex: v.string(),
+});
+export type CvSummary = v.InferOutput<typeof cvSummarySchema>;

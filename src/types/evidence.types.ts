@@ -6,7 +6,7 @@ import {
   optionalText,
   orAbsent,
   requiredText,
-  revisedEntries,
+  timestampedEntries,
 } from './fields.types';
 
 export const EVIDENCE_KINDS = [
@@ -158,18 +158,18 @@ export const fieldSchemas = {
 };
 
 export const evidenceFieldsSchema = v.variant('kind', Object.values(fieldSchemas));
-/** An item without its id, revision and times. */
+/** An item without its id and times. */
 export type EvidenceFields = v.InferOutput<typeof evidenceFieldsSchema>;
 export type EvidenceFieldsOf<Kind extends EvidenceKind> = Extract<EvidenceFields, { kind: Kind }>;
 
 export const evidenceSchema = v.pipe(
   v.variant('kind', [
-    v.object({ ...revisedEntries, ...experienceEntries }),
-    v.object({ ...revisedEntries, ...achievementEntries }),
-    v.object({ ...revisedEntries, ...educationEntries }),
-    v.object({ ...revisedEntries, ...courseEntries }),
-    v.object({ ...revisedEntries, ...skillEntries }),
-    v.object({ ...revisedEntries, ...toolEntries }),
+    v.object({ ...timestampedEntries, ...experienceEntries }),
+    v.object({ ...timestampedEntries, ...achievementEntries }),
+    v.object({ ...timestampedEntries, ...educationEntries }),
+    v.object({ ...timestampedEntries, ...courseEntries }),
+    v.object({ ...timestampedEntries, ...skillEntries }),
+    v.object({ ...timestampedEntries, ...toolEntries }),
   ]),
   requireEmployerAndStart(),
   dateRules(),

@@ -56,12 +56,11 @@ export const instantSchema = v.pipe(
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
 );
 
-/** What every editable record carries. The rules accept only the next revision. */
-export const revisedEntries = {
+/** By the device's clock, for display. The sync layer keeps the revision and the server's time. */
+export const timestampedEntries = {
   id: idSchema,
-  revision: v.pipe(v.number(), v.integer(), v.minValue(1)),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 };
 
-export type Revised = v.InferOutput<v.ObjectSchema<typeof revisedEntries, undefined>>;
+export type Timestamped = v.InferOutput<v.ObjectSchema<typeof timestampedEntries, undefined>>;

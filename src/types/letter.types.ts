@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
-import { freeText, revisedEntries } from './fields.types';
+import { freeText, timestampedEntries } from './fields.types';
 import { createLinesSchema, limitStoredSize } from './line.types';
 
 export const letterEntries = {
@@ -15,7 +15,7 @@ export const letterEntries = {
 };
 
 export const letterSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   ...letterEntries,
   /** Absent while the letter inherits its CV's settings. */
   settings: v.optional(documentSettingsSchema),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { optionalText, orAbsent, requiredText, revisedEntries } from './fields.types';
+import { optionalText, orAbsent, requiredText, timestampedEntries } from './fields.types';
 import { emailSchema, phoneSchema, webLinkSchema } from './reach.types';
 
 export const profileEntries = {
@@ -17,5 +17,5 @@ export const profileEntries = {
 export const profileFieldsSchema = v.object(profileEntries);
 export type ProfileFields = v.InferOutput<typeof profileFieldsSchema>;
 
-export const profileSchema = v.object({ ...revisedEntries, ...profileEntries });
+export const profileSchema = v.object({ ...timestampedEntries, ...profileEntries });
 export type Profile = v.InferOutput<typeof profileSchema>;

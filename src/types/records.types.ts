@@ -4,28 +4,75 @@ export interface Identified {
   id: string;
 }
 
-/** Where records of one kind are stored, and what they must look like. */
-export interface CollectionDefinition<Item extends Identified = Identified> {
-  /** A collection under the user's account or, with a leading slash, from the database's root. */
+export type Fields = Record<string, unknown>;
+
+export interface MergeRules {
+  /** Fields that depend on each other, so that one version supplies all of a group. */
+  fieldGroups?: readonly (readonly string[])[];
+  /** Fields that hold no writing: the later write wins without a question. */
+  lastWriteWins?: readonly string[];
+}
+
+/** Where records of one kind are stored, and how they are read, merged and migrated. */
+export interface CollectionDefinition<Item extends Identified = Identified> extends MergeRules {
+  /** The last segment of `path`. */
+  name: string;
+  /** Under the user's account or, with a leading slash, from the database's root. */
   path: string;
+  /** What users call one record. */
+  label: string;
   schema: v.GenericSchema<unknown, Item>;
-  /** Set where the user may read one document and not its collection. */
+  /** Who creates a record. A `derived` one is written together with its source. */
+  writer: 'owner' | 'server' | 'derived';
+  /** The top-level collection under whose records this one is nested. */
+  parent?: string;
+  /** The collection whose ids this top-level one shares. Its records are deleted with those. */
+  keyedBy?: string;
+  /** Converts the fields of format 1. */
+  migrate?: (fields: Fields) => unknown;
+  /** Set for large records, which are read one at a time and never listed. */
+  isReadById?: boolean;
+  /** A record can be deleted, but never changed. */
+  isWriteOnce?: boolean;
+  /** Limits a read to one document. */
   onlyId?: string;
 }
 
-/** One write to one document. A list of them is saved whole or not at all. */
+/** One write to one record, with the `base` that it was built from. A list of them is atomic. */
 export type Change = { path: string; id: string } & (
-  { action: 'put'; record: Identified } | { action: 'patch'; fields: object } | { action: 'remove' }
+  | { action: 'insert'; base?: undefined; record: Identified }
+  | { action: 'update'; base: Identified; record: Identified }
+  | { action: 'delete'; base: Identified; record?: undefined }
 );
+
+/** Why a document that exists has no record. */
+export type ReadProblem = 'newerFormat' | 'malformed';
+
+/** A document as last confirmed. With neither `record` nor `problem`, it is deleted or absent. */
+export interface StoredRecord<Item extends Identified = Identified> {
+  id: string;
+  revision: number;
+  record?: Item;
+  problem?: ReadProblem;
+}
 
 export type Loadable<Value> =
   | { state: 'ready'; value: Value }
   | { state: 'loading'; value?: undefined }
   /** Offline, and never loaded on this device. */
   | { state: 'unavailable'; value?: undefined }
-  | { state: 'failed'; value?: undefined; retry: () => void };
+  | { state: 'failed'; value?: undefined; retry: () => void; problem?: ReadProblem };
 
-export type SaveResult =
-  | { status: 'saved' | 'offline' | 'refused' }
-  /** No answer in time. The write is still queued, and `outcome` tells how it ends. */
-  | { status: 'unconfirmed'; outcome: Promise<'saved' | 'refused'> };
+/** What the screens know of one collection. */
+export interface CollectionState {
+  /** The confirmed records, with the waiting writes applied. */
+  records?: Identified[];
+  problems?: Record<string, ReadProblem>;
+  /** The server has confirmed the list since it was opened, so a record not in it does not exist. */
+  isLive?: boolean;
+  /** The offline cache has been read, whether or not it held anything. */
+  isCacheRead?: boolean;
+  /** How many older records the offline cache had no room for. */
+  omittedCount?: number;
+  hasFailed?: boolean;
+}

@@ -32,6 +32,8 @@ export type SnapshotOf<Kind extends DocumentKind> = Extract<DocumentSnapshot, { 
 export const sentCopySchema = v.object({
   id: idSchema,
   exportedAt: instantSchema,
+  /** By the server's clock, which orders the copies. Absent until the server has reported it. */
+  recordedAt: v.optional(instantSchema),
   snapshot: documentSnapshotSchema,
 });
 export type SentCopy = v.InferOutput<typeof sentCopySchema>;

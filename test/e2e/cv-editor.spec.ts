@@ -1,4 +1,4 @@
-import { createRecord, insertRecord, remove } from '../../src/domain/records/changes';
+import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -112,6 +112,6 @@ test('the name, design and paper are saved', async ({ page, member }) => {
 
 test('a CV deleted on another device shows the not-found screen', async ({ page, member }) => {
   await expect(field(page, 'Summary text')).toBeVisible();
-  await member.seed([remove(collections.cvs, 'base')]);
+  await member.change(collections.cvs, 'base');
   await expect(text(page, 'This CV was not found')).toBeVisible();
 });

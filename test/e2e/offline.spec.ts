@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
-import { patch } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
@@ -143,7 +142,7 @@ test('a decision made on a stale cached CV is saved on the current revision', as
   await waitUntilCached(page, 'cvs');
   await waitUntilCached(page, 'tailorRuns/run/suggestions');
   await page.goto('about:blank');
-  await member.seed([patch(collections.cvs, 'tailored', { revision: 50 })]);
+  await member.change(collections.cvs, 'tailored', { name: 'Renamed elsewhere' });
 
   // The Firestore chunk is held back, so the click lands on cached records.
   await page.route(/\/database-/, async (route) => {

@@ -1,9 +1,8 @@
 import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import { submitSignIn } from '../../dev/browser/signIn';
 import { PASSWORD } from '../../dev/seed/admin';
 import { PROJECT_ID } from '../../dev/stack';
-import { remove } from '../../src/domain/records/changes';
-import { collections } from '../../src/domain/records/collections';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, dialog, field, heading, text } from './support/locators';
@@ -126,7 +125,7 @@ test('a sign-in without an account record is turned away', async ({ page }) => {
 test('a member whose account record is removed is signed out', async ({ page, member }) => {
   await member.open('/applications');
   await expect(text(page, '30 AI runs left')).toBeVisible();
-  await member.seed([remove(collections.account(member.userId), member.userId)]);
+  await getFirestore().doc(`accounts/${member.userId}`).delete();
   await expect(page.getByRole('alert')).toHaveText(REGISTRATION_CLOSED);
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { insertRecord, patch, remove } from '../../src/domain/records/changes';
+import { changeAsServer } from '../../dev/seed/admin';
+import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { AI_WAITS_MS } from '../../src/types/ai.types';
 import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
@@ -42,14 +43,14 @@ describe('a run costs nothing and stores no suggestion', () => {
     [
       'consent is withdrawn meanwhile',
       'noConsent',
-      ({ id, write }) =>
-        answeringAfter(() => write(patch(collections.account(id), id, { aiConsent: false }))),
+      ({ id }) =>
+        answeringAfter(() => changeAsServer(id, collections.account(id), id, { aiConsent: false })),
     ],
     [
       'the plan loses the feature meanwhile',
       'notInPlan',
-      ({ id, write }) =>
-        answeringAfter(() => write(patch(collections.plan(id), id, { aiFeatures: [] }))),
+      ({ id }) =>
+        answeringAfter(() => changeAsServer(id, collections.plan(id), id, { aiFeatures: [] })),
     ],
   ])('when %s', async (_, failure, modelFor) => {
     const user = await aiUser();
@@ -153,7 +154,7 @@ describe('a cancel', () => {
 describe('deleting in mid-run', () => {
   it('the CV leaves no run and no charge', async () => {
     const user = await aiUser();
-    const model = answeringAfter(() => user.write(remove(collections.cvs, 'cv')));
+    const model = answeringAfter(() => changeAsServer(user.id, collections.cvs, 'cv'));
     expect(await user.tailor('run', { model })).toEqual({ state: 'failed', failure: 'missing' });
     expect([await user.run('run'), await user.used()]).toEqual([undefined, 0]);
   });

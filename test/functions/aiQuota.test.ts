@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
+import { changeAsServer } from '../../dev/seed/admin';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
-import { remove } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE } from './aiUser';
 
@@ -101,7 +101,7 @@ describe('the quota', () => {
         model: index % 2 ? answering('nonsense') : cancelling,
       });
       expect(state).toBe('failed');
-      await user.write(remove(collections.tailorRuns, runId));
+      await changeAsServer(user.id, collections.tailorRuns, runId);
     }
     await expect(user.tailor('next')).rejects.toMatchObject({
       details: { reason: 'tooManyAttempts' },

@@ -6,8 +6,10 @@ import { createMember, PASSWORD } from '../../dev/seed/admin';
 import { finishPendingDeletions } from '../../functions/src/account/accountDeletion';
 import { ignoreUserNotFound } from '../../functions/src/account/adminServices';
 import { handleDeleteAccount } from '../../functions/src/account/handleDeleteAccount';
-import { createRecord, storedFields } from '../../src/domain/records/changes';
+import { createRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
+import { getStoredFields } from '../../src/domain/records/storedFormat';
+import { addSyncFields } from '../rules/database';
 import { adminServices, connectClient, createEmail } from './emulatorClients';
 
 const { db, auth } = adminServices;
@@ -114,9 +116,9 @@ describe('the callable', () => {
 describe('while a deletion is pending', () => {
   test('a write from a signed-in client is denied', async () => {
     const { userId, client } = await createUser();
-    const skill = storedFields(createRecord('sql', { kind: 'skill', name: 'SQL' }));
+    const skill = getStoredFields(createRecord('sql', { kind: 'skill', name: 'SQL' }));
     const saveSkill = (id: string) =>
-      setDoc(doc(client.db, `accounts/${userId}/evidence/${id}`), skill);
+      setDoc(doc(client.db, `accounts/${userId}/evidence/${id}`), addSyncFields(skill));
     await saveSkill('before');
     failOnce('recursiveDelete');
     await handleDeleteAccount(adminServices, createToken(userId)).catch(() => undefined);

@@ -6,7 +6,7 @@ import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { applicationCollections, collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
-import { stored } from './support/fakeDatabase';
+import { server, stored } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -16,16 +16,15 @@ async function pressControl(role: string, name: string | RegExp) {
   await settle();
 }
 
-/** The response of the `exportApplications` callable for the fake database's records. */
+/** The response of the `exportRecords` callable for the fake database's records. */
 function buildExportResponse() {
-  const entries = stored(collections.applications).map((application) => {
-    const subcollections = Object.entries(applicationCollections).map(([name, getCollection]) => [
-      name,
-      stored(getCollection(application.id)),
-    ]);
-    return { application, ...Object.fromEntries(subcollections) };
-  });
-  return { entries, nextCursor: null };
+  const nestedPaths = stored(collections.applications).flatMap(({ id }) =>
+    Object.values(applicationCollections).map((getCollection) => getCollection(id).path),
+  );
+  const documents = [collections.applications.path, ...nestedPaths].flatMap((path) =>
+    server.listDocuments(path).map((document) => ({ ...document, path })),
+  );
+  return { documents, nextCursor: null };
 }
 
 test('a workbook from the document picker is imported', async () => {

@@ -10,22 +10,25 @@ import {
 import { describe, expect, test } from 'vitest';
 import { collections } from '../../src/domain/records/collections';
 import { COLLECTIONS, OPERATIONS, pathOf } from './collections';
-import { isAllowed, PEOPLE, setUpDatabase } from './database';
+import { addSyncFields, isAllowed, PEOPLE, setUpDatabase, TOMBSTONE } from './database';
 import { ACCOUNT, PLAN } from './samples';
 
 const { store, clientOf } = setUpDatabase('access');
 
 async function operationsOpenTo(person, path: string, { data, edit }) {
   const target = doc(clientOf(person), path);
-  const create = await isAllowed(setDoc(target, data));
+  const create = await isAllowed(setDoc(target, addSyncFields(data)));
   await store(path, data);
   const allowed = {
     create,
     get: await isAllowed(getDoc(target)),
     list: await isAllowed(getDocs(target.parent)),
-    update: await isAllowed(updateDoc(target, edit)),
-    delete: await isAllowed(deleteDoc(target)),
+    update: await isAllowed(updateDoc(target, addSyncFields(edit, 2))),
+    delete: await store(path, data).then(() =>
+      isAllowed(setDoc(target, addSyncFields(TOMBSTONE, 2))),
+    ),
   };
+  expect(await isAllowed(deleteDoc(target)), 'a delete without a tombstone').toBe(false);
   return OPERATIONS.filter((operation) => allowed[operation]);
 }
 

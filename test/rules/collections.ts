@@ -1,4 +1,4 @@
-import { getCollectionPath, MAIN, collections } from '../../src/domain/records/collections';
+import { collections, getCollectionPath, MAIN } from '../../src/domain/records/collections';
 import * as samples from './samples';
 
 export const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'];
@@ -6,7 +6,7 @@ const READ = ['get', 'list'];
 const WRITE_ONCE = [...READ, 'create', 'delete'];
 
 function editable(name: string, collection, data: object, id = 'one') {
-  return { name, collection, id, data, edit: { revision: 2 }, ownerMay: OPERATIONS };
+  return { name, collection, id, data, edit: {}, ownerMay: OPERATIONS };
 }
 
 function limited(name: string, collection, data: object, edit: object, ownerMay: string[]) {
@@ -24,7 +24,8 @@ export const COLLECTIONS = [
   editable('posting', collections.posting('parent'), samples.POSTING, MAIN),
   editable('note', collections.notes('parent'), samples.NOTE),
   editable('letter', collections.letter('parent'), samples.LETTER, MAIN),
-  limited('status event', collections.events('parent'), samples.EVENT, { note: '' }, WRITE_ONCE),
+  editable('status event', collections.events('parent'), samples.EVENT),
+  editable('CV summary', collections.cvSummaries, samples.CV_SUMMARY),
   limited(
     'assessment',
     collections.assessments('parent'),

@@ -1,10 +1,17 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { ACCOUNT } from './samples';
 
 export const PEOPLE = ['owner', 'neighbour', 'accountless', 'visitor'] as const;
+
+export const TOMBSTONE = { deleted: true };
+
+/** Adds what the sync layer stores beside a record's own fields. */
+export function addSyncFields(fields: object, revision = 1) {
+  return { ...fields, schemaVersion: 2, revision, syncedAt: serverTimestamp() };
+}
 
 /** Tells a refusal by the rules from any other failure. */
 export async function isAllowed(request: Promise<unknown>) {
@@ -23,7 +30,9 @@ export function setUpDatabase(name: string) {
   const clients = new Map();
 
   const store = (path: string, data: object) =>
-    environment.withSecurityRulesDisabled((server) => setDoc(doc(server.firestore(), path), data));
+    environment.withSecurityRulesDisabled((server) =>
+      setDoc(doc(server.firestore(), path), addSyncFields(data)),
+    );
 
   beforeAll(async () => {
     setLogLevel('silent');
@@ -48,5 +57,12 @@ export function setUpDatabase(name: string) {
 
   afterAll(() => environment.cleanup());
 
-  return { store, clientOf: (person: (typeof PEOPLE)[number]) => clients.get(person) };
+  const storeFormat1 = (path: string, data: object) =>
+    environment.withSecurityRulesDisabled((server) => setDoc(doc(server.firestore(), path), data));
+
+  return {
+    store,
+    storeFormat1,
+    clientOf: (person: (typeof PEOPLE)[number]) => clients.get(person),
+  };
 }

@@ -2,18 +2,18 @@ import { doc, writeBatch } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import { generateTrackerCsv } from '../../dev/bench/records/trackerFiles';
 import { formatApplicationsCsv } from '../../src/domain/backup/applicationsCsv';
-import { buildBackupItems } from '../../src/domain/backup/backupItems';
-import { restoreChanges } from '../../src/domain/backup/restoreChanges';
+import { readBackup } from '../../src/domain/backup/readBackup';
+import { buildRestoreChanges } from '../../src/domain/backup/restoreChanges';
 import { buildCareerChanges } from '../../src/domain/importing/career/preview/careerChanges';
 import { createCareerPreview } from '../../src/domain/importing/career/preview/careerPreview';
 import { readPastedCareer } from '../../src/domain/importing/career/readCareer';
 import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
-import { storedFields } from '../../src/domain/records/changes';
-import { DATA, FILE } from '../unit/backup/sampleData';
+import { createDocumentWrites } from '../../src/domain/records/storedFormat';
+import { CV_TEXT } from '../fixtures/cvFiles';
+import { BACKUP_JSON, FILE } from '../unit/backup/sampleData';
 import { preview } from '../unit/tracker/importing';
 import { pathOf } from './collections';
-import { CV_TEXT } from '../fixtures/cvFiles';
-import { isAllowed, PEOPLE, setUpDatabase } from './database';
+import { addSyncFields, isAllowed, PEOPLE, setUpDatabase } from './database';
 
 const { clientOf } = setUpDatabase('imports');
 
@@ -28,25 +28,24 @@ async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {
   return rows.flatMap((row) => buildRowChanges(row, importTime));
 }
 
-function buildRestoreChanges() {
+function buildBackupChanges() {
   const emptyAccount = { evidence: [], applications: [], cvs: [] };
-  const keys = buildBackupItems(DATA, emptyAccount).map(({ key }) => key);
-  return restoreChanges(DATA, emptyAccount, new Set(keys)).flat();
+  return buildRestoreChanges(readBackup(BACKUP_JSON).backup, emptyAccount, []).flat();
 }
 
 /** Whether the rules let `person` write `changes` to the owner's account. */
 function commitAs(person, changes) {
   const client = clientOf(person);
   const batch = writeBatch(client);
-  for (const change of changes)
-    batch.set(doc(client, pathOf(change, change.id)), storedFields(change.record));
+  for (const write of changes.flatMap((change) => createDocumentWrites(change, change.record, 1)))
+    batch.set(doc(client, pathOf(write, write.id)), addSyncFields(write.fields));
   return isAllowed(batch.commit());
 }
 
 describe.each([
   ['a spreadsheet', () => buildTrackerChanges(generateTrackerCsv(5))],
   ['the CSV download', () => buildTrackerChanges(formatApplicationsCsv([FILE]))],
-  ['the JSON download', buildRestoreChanges],
+  ['the JSON download', buildBackupChanges],
   ['a CV', buildCvChanges],
 ])('the documents imported from %s', (_source, buildChanges) => {
   test('are accepted from the owner', async () => {

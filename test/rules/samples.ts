@@ -7,7 +7,7 @@ const DAY = '2027-12-31';
 const ID = 'a'.repeat(64);
 const LINK = 'https://example.com/'.padEnd(2000, 'a');
 const EMAIL = 'ada@example.'.padEnd(254, 'a');
-const FIRST_REVISION = { revision: 1, createdAt: INSTANT, updatedAt: INSTANT };
+const TIMESTAMPS = { createdAt: INSTANT, updatedAt: INSTANT };
 const PERIOD = { startDate: '2020-05', endDate: '2022-01' };
 
 export const ACCOUNT = { email: EMAIL, planId: 'plus', aiConsent: false, createdAt: INSTANT };
@@ -32,7 +32,7 @@ const LETTERHEAD = {
   links: many(10, LINK),
   extraLine: text(300),
 };
-export const PROFILE = { ...FIRST_REVISION, ...LETTERHEAD, summary: text(5000) };
+export const PROFILE = { ...TIMESTAMPS, ...LETTERHEAD, summary: text(5000) };
 
 export const EVIDENCE = [
   {
@@ -64,10 +64,10 @@ export const EVIDENCE = [
     proficiency: text(60),
   },
   { kind: 'tool', name: text(60), yearsUsed: 80, group: text(60) },
-].map((item) => ({ ...FIRST_REVISION, ...item }));
+].map((item) => ({ ...TIMESTAMPS, ...item }));
 
 export const APPLICATION = {
-  ...FIRST_REVISION,
+  ...TIMESTAMPS,
   title: text(200),
   employer: text(200),
   location: text(200),
@@ -106,8 +106,8 @@ export const APPLICATION = {
   sentLetterId: ID,
   assumedSentIds: many(2, ID),
 };
-export const POSTING = { ...FIRST_REVISION, postingText: text(20_000) };
-export const NOTE = { ...FIRST_REVISION, text: text(5000) };
+export const POSTING = { ...TIMESTAMPS, postingText: text(20_000) };
+export const NOTE = { ...TIMESTAMPS, text: text(5000) };
 export const EVENT = {
   from: 'offer',
   to: 'closed',
@@ -150,7 +150,7 @@ const LETTER_TEXT = {
 };
 
 export const CV = {
-  ...FIRST_REVISION,
+  ...TIMESTAMPS,
   ...PAGE,
   name: text(200),
   kind: 'tailored',
@@ -159,7 +159,7 @@ export const CV = {
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };
-export const LETTER = { ...FIRST_REVISION, ...PAGE, ...LETTER_TEXT };
+export const LETTER = { ...TIMESTAMPS, ...PAGE, ...LETTER_TEXT };
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },
   { kind: 'letter', date: DAY, ...LETTER_TEXT },
@@ -167,3 +167,14 @@ export const SENT_COPIES = [
   exportedAt: INSTANT,
   snapshot: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
 }));
+
+export const CV_SUMMARY = {
+  usageIndex: '',
+  ...TIMESTAMPS,
+  name: text(200),
+  kind: 'tailored',
+  applicationId: ID,
+  lastExportedAt: INSTANT,
+  design: 'modern',
+  paper: 'a4',
+};

@@ -1,17 +1,26 @@
-import { deleteDoc, doc, setDoc } from 'firebase/firestore';
+import { doc, setDoc } from 'firebase/firestore';
 import * as v from 'valibot';
-import { describe, expect, test } from 'vitest';
-import { MAIN, collections } from '../../src/domain/records/collections';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { collections, MAIN } from '../../src/domain/records/collections';
 import { pathOf, USER_WRITTEN } from './collections';
-import { isAllowed, setUpDatabase } from './database';
+import { addSyncFields, isAllowed, setUpDatabase, TOMBSTONE } from './database';
 import { APPLICATION, EVIDENCE } from './samples';
 
 const { clientOf } = setUpDatabase('shapes');
 
+const revisions = new Map<string, number>();
+beforeEach(() => revisions.clear());
+
 async function rulesAccept(collection, id: string, data: object) {
   const target = doc(clientOf('owner'), pathOf(collection, id));
-  const accepted = await isAllowed(setDoc(target, JSON.parse(JSON.stringify(data))));
-  if (accepted) await deleteDoc(target);
+  const revision = (revisions.get(target.path) ?? 0) + 1;
+  const accepted = await isAllowed(
+    setDoc(target, addSyncFields(JSON.parse(JSON.stringify(data)), revision)),
+  );
+  if (accepted) {
+    await setDoc(target, addSyncFields(TOMBSTONE, revision + 1));
+    revisions.set(target.path, revision + 1);
+  }
   return accepted;
 }
 

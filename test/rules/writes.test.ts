@@ -1,57 +1,105 @@
 import {
-  deleteDoc,
   deleteField,
   doc,
   getDoc,
+  serverTimestamp,
   setDoc,
   updateDoc,
   writeBatch,
 } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
-import { MAIN, collections } from '../../src/domain/records/collections';
+import { collections, MAIN } from '../../src/domain/records/collections';
+import { RECEIPTS_PATH } from '../../src/domain/records/retention';
 import { CV_LIMITS } from '../../src/types/cv.types';
+import { allowsWrite } from '../support/fakeRules';
 import { COLLECTIONS, pathOf, USER_WRITTEN } from './collections';
-import { isAllowed, setUpDatabase } from './database';
+import { addSyncFields, isAllowed, setUpDatabase, TOMBSTONE } from './database';
 import { APPLICATION, EVENT, INSTANT, POSTING, RUN, SUGGESTION } from './samples';
 
-const { store, clientOf } = setUpDatabase('writes');
+const { store, storeFormat1, clientOf } = setUpDatabase('writes');
 const own = (collection, id = 'one') => doc(clientOf('owner'), pathOf(collection, id));
 
-test.each(USER_WRITTEN.filter(({ data }) => 'revision' in data))(
-  '$name takes only its next revision',
-  async ({ collection, id, data }) => {
-    const save = (revision: number, updatedAt = INSTANT) =>
-      isAllowed(setDoc(own(collection, id), { ...data, revision, updatedAt }));
-    const elsewhere = '2027-03-02T00:00:00.000Z';
+const REVISED = USER_WRITTEN.filter(({ collection }) => collection.writer === 'owner');
 
-    expect(await save(2), 'an edit to a record that was deleted').toBe(false);
-    expect(await save(1)).toBe(true);
-    expect(await save(1, elsewhere), 'a second first revision').toBe(false);
-    expect(await save(3), 'a skipped revision').toBe(false);
-    expect(await save(2)).toBe(true);
-    expect(await save(2), 'the same edit, sent again').toBe(true);
-    expect(await save(2, elsewhere), 'a stale edit').toBe(false);
-    expect(await save(1), 'a late write').toBe(false);
+test.each(REVISED)('$name takes only its next revision', async ({ collection, id, data }) => {
+  const write = (fields: object, revision: number) =>
+    isAllowed(setDoc(own(collection, id), addSyncFields(fields, revision)));
+
+  expect(await write(data, 2), 'an edit to a record that does not exist').toBe(false);
+  expect(await write(data, 1)).toBe(true);
+  expect(await write(data, 1), 'a second first revision').toBe(false);
+  expect(await write(TOMBSTONE, 1), 'a stale delete').toBe(false);
+  expect(await write(TOMBSTONE, 3), 'a skipped revision').toBe(false);
+  expect(await write(TOMBSTONE, 2)).toBe(true);
+  expect(await write(data, 2), 'an edit that missed the delete').toBe(false);
+  expect(await write(data, 3), 'an undo').toBe(true);
+});
+
+describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
+  test.each([
+    ['the device’s time', { ...addSyncFields(data), syncedAt: new Date() }],
+    ['format 1', { ...data, revision: 1 }],
+    ['a later format', { ...addSyncFields(data), schemaVersion: 3 }],
+    ['content in its tombstone', addSyncFields({ ...data, ...TOMBSTONE })],
+  ])('is denied with %s', async (_name, fields) => {
+    expect(await isAllowed(setDoc(own(collection, id), fields))).toBe(false);
+  });
+});
+
+test('a format 1 document without a revision takes revision 1', async () => {
+  await storeFormat1(pathOf(collections.events('one'), 'one'), EVENT);
+  expect(await isAllowed(setDoc(own(collections.events('one')), addSyncFields(TOMBSTONE)))).toBe(
+    true,
+  );
+});
+
+describe('a receipt', () => {
+  const receipt = () => own({ path: RECEIPTS_PATH });
+
+  test('can be created only once', async () => {
+    const create = () => isAllowed(setDoc(receipt(), { syncedAt: serverTimestamp() }));
+    expect([await create(), await create()]).toEqual([true, false]);
+  });
+
+  test('holds nothing but the server’s time', async () => {
+    expect(await isAllowed(setDoc(receipt(), { syncedAt: serverTimestamp(), text: 'a' }))).toBe(
+      false,
+    );
+  });
+
+  test('is closed to other users', async () => {
+    const others = doc(clientOf('neighbour'), receipt().path);
+    expect(await isAllowed(getDoc(others))).toBe(false);
+    expect(await isAllowed(setDoc(others, { syncedAt: serverTimestamp() }))).toBe(false);
+  });
+});
+
+test.each(COLLECTIONS)(
+  'the fake database treats writes of a $name as the rules do',
+  async ({ collection, id, data, edit }) => {
+    const attempts = [data, { ...data, ...edit }, { ...data, admin: true }, TOMBSTONE].flatMap(
+      (fields) => [1, 2].map((revision) => ({ ...fields, schemaVersion: 2, revision })),
+    );
+    for (const [index, fields] of attempts.entries()) {
+      await store(pathOf(collection, id), data);
+      const expected = await isAllowed(
+        setDoc(own(collection, id), addSyncFields(fields, fields.revision)),
+      );
+      expect(
+        allowsWrite({ path: collection.path, id, fields }, { ...data, revision: 1 }),
+        `attempt ${index}`,
+      ).toBe(expected);
+    }
   },
 );
 
 describe('a batch', () => {
-  function commit(writes: [ReturnType<typeof own>, object?][]) {
+  function commit(writes: [ReturnType<typeof own>, object?][], revision = 1) {
     const batch = writeBatch(clientOf('owner'));
-    for (const [target, data] of writes) {
-      if (data) batch.set(target, data);
-      else batch.delete(target);
-    }
+    for (const [target, data = TOMBSTONE] of writes)
+      batch.set(target, addSyncFields(data, revision));
     return isAllowed(batch.commit());
   }
-
-  test('is accepted again when its acknowledgement was lost', async () => {
-    const writes = USER_WRITTEN.map(({ collection, id, data }, index) => [
-      own(collection, id === MAIN ? id : `item-${index}`),
-      data,
-    ]);
-    expect([await commit(writes), await commit(writes)]).toEqual([true, true]);
-  });
 
   test('may delete what is already gone', async () => {
     const deletable = COLLECTIONS.filter(({ ownerMay }) => ownerMay.includes('delete'));
@@ -66,13 +114,18 @@ describe('a batch', () => {
       [own(collections.events(id)), EVENT],
     ]);
     expect(await commit(writes)).toBe(true);
-    expect(await commit(writes.map(([target]) => [target]))).toBe(true);
+    expect(
+      await commit(
+        writes.map(([target]) => [target]),
+        2,
+      ),
+    ).toBe(true);
   });
 
   test('with a stale status change leaves no event behind', async () => {
-    await store(pathOf(collections.applications, 'one'), { ...APPLICATION, revision: 2 });
+    await store(pathOf(collections.applications, 'one'), APPLICATION);
     const event = own(collections.events('one'));
-    const stale = { ...APPLICATION, revision: 2, status: 'offer' };
+    const stale = { ...APPLICATION, status: 'offer' };
     const writes = [
       [event, EVENT],
       [own(collections.applications), stale],
@@ -94,7 +147,7 @@ test.each([
   ['take a role', { role: 'admin' }, false],
 ])('on their account, the owner tries to %s', async (_name, fields, expected) => {
   const account = doc(clientOf('owner'), 'accounts/owner');
-  expect(await isAllowed(updateDoc(account, fields))).toBe(expected);
+  expect(await isAllowed(updateDoc(account, addSyncFields(fields, 2)))).toBe(expected);
 });
 
 describe('a run', () => {
@@ -107,26 +160,26 @@ describe('a run', () => {
     for (const from of STATES)
       for (const state of STATES.filter((other) => other !== from)) {
         await storeRun(from);
-        if (await isAllowed(updateDoc(own(collections.tailorRuns), { state })))
+        if (await isAllowed(updateDoc(own(collections.tailorRuns), addSyncFields({ state }, 2))))
           moves.push([from, state]);
       }
     expect(moves).toEqual([['ready', 'reviewed']]);
   });
 
-  test('can be marked reviewed twice, with nothing else changed', async () => {
+  test('can be marked reviewed only with nothing else changed', async () => {
     await storeRun('ready');
     const mark = (more = {}) =>
-      isAllowed(updateDoc(own(collections.tailorRuns), { state: 'reviewed', ...more }));
-    expect([await mark({ cvId: 'other' }), await mark(), await mark()]).toEqual([
-      false,
-      true,
-      true,
-    ]);
+      isAllowed(
+        updateDoc(own(collections.tailorRuns), addSyncFields({ state: 'reviewed', ...more }, 2)),
+      );
+    expect([await mark({ cvId: 'other' }), await mark()]).toEqual([false, true]);
   });
 
   test.each(STATES)('that is %s can be deleted unless it is pending', async (state) => {
     await storeRun(state);
-    expect(await isAllowed(deleteDoc(own(collections.tailorRuns)))).toBe(state !== 'pending');
+    expect(await isAllowed(setDoc(own(collections.tailorRuns), addSyncFields(TOMBSTONE, 2)))).toBe(
+      state !== 'pending',
+    );
   });
 });
 
@@ -142,5 +195,5 @@ test.each([
 ])('on a suggestion, the owner tries to %s', async (_name, fields, expected) => {
   const collection = collections.suggestions('run');
   await store(pathOf(collection, 'one'), SUGGESTION);
-  expect(await isAllowed(updateDoc(own(collection), fields))).toBe(expected);
+  expect(await isAllowed(updateDoc(own(collection), addSyncFields(fields, 2)))).toBe(expected);
 });

@@ -15,7 +15,7 @@ function formatCount(records: readonly unknown[] | undefined): string {
 export function RecordCountTiles(): ReactElement {
   const applications = useRecords(collections.applications).value;
   const evidence = useRecords(collections.evidence).value;
-  const cvs = useRecords(collections.cvs).value;
+  const cvs = useRecords(collections.cvSummaries).value;
   return (
     <View style={[arrange.wrap, styles.tiles]}>
       <View style={styles.pair}>

@@ -19,7 +19,6 @@ export function DocumentEditorScreen({
 }: Props): ReactElement {
   const isKeyboardVisible = useKeyboardVisible();
   const hasSaveProblem = autosave.status !== 'saved' && autosave.status !== 'saving';
-  const savePendingEdits = async (): Promise<boolean> => (await autosave.flush()) !== undefined;
 
   return (
     <Screen
@@ -28,7 +27,7 @@ export function DocumentEditorScreen({
       scroll={false}
       actions={<SaveState autosave={autosave} />}
       banner={hasSaveProblem && <SaveProblem autosave={autosave} />}
-      footer={<ExportBar {...exportOptions} beforeExport={savePendingEdits} />}
+      footer={<ExportBar {...exportOptions} beforeExport={autosave.flush} />}
       footerHidden={isKeyboardVisible}
     />
   );

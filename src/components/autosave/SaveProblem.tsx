@@ -1,67 +1,52 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { describeRefusal, describeWaiting } from '../../domain/records/syncMessages';
 import type { AutosaveControls } from '../../hooks/autosave/useAutosave';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
-import { ConflictDialog } from './ConflictDialog';
+import { ConflictButton } from '../unsaved/ConflictButton';
 
 interface Props {
   autosave: AutosaveControls;
 }
 
-function ConflictPrompt({ autosave: { clashes, settle } }: Props): ReactElement {
-  const [isDialogOpen, setIsDialogOpen] = useState(true);
-  const [conflict] = clashes;
-  return (
-    <>
-      <Notice tone="warning" action={<Button onPress={() => setIsDialogOpen(true)}>Choose</Button>}>
+/** Why edits are not saved, with the action that recovers. */
+export function SaveProblem({
+  autosave: { refusal, isMemoryOnly, readOnly, retry },
+}: Props): ReactNode {
+  if (!refusal) {
+    return (
+      <Notice tone="warning" announce>
+        {describeWaiting(isMemoryOnly)}
+      </Notice>
+    );
+  }
+  if (refusal.reason === 'conflict') {
+    return (
+      <Notice
+        tone="warning"
+        action={<ConflictButton conflicts={refusal.conflicts} onAnswer={retry} isInitiallyOpen />}
+      >
         Another device changed the same part. Saving waits until you choose a version.
       </Notice>
-      {isDialogOpen && conflict && (
-        <ConflictDialog
-          conflict={conflict}
-          onResolve={settle}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-/** Why edits are not saved, with the action that recovers. Renders nothing when saving works. */
-export function SaveProblem({ autosave }: Props): ReactNode {
-  switch (autosave.status) {
-    case 'saved':
-    case 'saving':
-      return null;
-    case 'clash':
-      return <ConflictPrompt autosave={autosave} />;
-    case 'invalid':
-      return (
-        autosave.brokenLimit && (
-          <Notice tone="error" title="This can’t be saved yet">
-            {autosave.brokenLimit}
-          </Notice>
-        )
-      );
-    case 'refused':
-      return (
-        <Notice
-          tone="error"
-          action={
-            <Button disabled={autosave.readOnly} onPress={() => void autosave.flush()}>
-              Try again
-            </Button>
-          }
-        >
-          That could not be saved. Your text is kept on this device.
-        </Notice>
-      );
-    case 'offline':
-    case 'unconfirmed':
-      return (
-        <Notice tone="warning" announce>
-          Your text is kept on this device, and is saved when the connection returns.
-        </Notice>
-      );
+    );
   }
+  if (refusal.reason === 'invalid') {
+    return (
+      <Notice tone="error" title="This can’t be saved yet">
+        {refusal.message}
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      tone="error"
+      action={
+        <Button disabled={readOnly} onPress={() => retry()}>
+          Try again
+        </Button>
+      }
+    >
+      {describeRefusal(refusal)}
+    </Notice>
+  );
 }

@@ -2,27 +2,27 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { buildUsageIndex, hasWaitingUpdates } from '../../domain/corrections/usageIndex';
+import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
 import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { collections } from '../../domain/records/collections';
-import { useHasUnsavedEdits } from '../../hooks/autosave/useHasUnsavedEdits';
+import { useHasUnsavedEdits } from '../../hooks/autosave/useAutosave';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
+import { Touchable } from '../controls/Touchable';
+import { Muted } from '../display/Muted';
+import { Tag } from '../display/Tag';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
 import { Menu } from '../overlays/Menu';
 import type { MenuItem } from '../overlays/MenuPopup';
-import { Muted } from '../display/Muted';
-import { Tag } from '../display/Tag';
-import { Touchable } from '../controls/Touchable';
 
 interface Props {
-  cv: Cv;
+  cv: CvSummary;
   application: Application | undefined;
   /** Absent until the evidence has loaded. */
   wordings: Wordings | undefined;
@@ -56,8 +56,8 @@ export function CvCard(props: Props): ReactElement {
   const { cv, application, wordings } = props;
   const palette = usePalette();
   const hasUpdates = useMemo(
-    () => wordings && hasWaitingUpdates(buildUsageIndex(cv.sections), wordings),
-    [cv.sections, wordings],
+    () => wordings && hasWaitingUpdates(cv.usageIndex, wordings),
+    [cv.usageIndex, wordings],
   );
   const hasUnsavedEdits = useHasUnsavedEdits(collections.cvs, cv.id);
   const exportLabel = cv.lastExportedAt
@@ -71,7 +71,7 @@ export function CvCard(props: Props): ReactElement {
       style={[styles.card, { backgroundColor: palette.elevation.level1 }]}
     >
       <Touchable onPress={() => router.push(`/cvs/${cv.id}`)} style={styles.body}>
-        <DesignThumbnail design={cv.settings.design} />
+        <DesignThumbnail design={cv.design} />
         <View style={[arrange.fill, arrange.tight]}>
           <Text variant="titleMedium" numberOfLines={3} style={styles.name}>
             {cv.name}
@@ -81,9 +81,9 @@ export function CvCard(props: Props): ReactElement {
               For {application.title} at {application.employer}
             </Text>
           )}
-          {!application && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
+          {!cv.applicationId && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
           <Muted variant="labelSmall">
-            {DESIGN_TABLE[cv.settings.design].label} · {PAPER_SIZES[cv.settings.paper].label}
+            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label}
           </Muted>
           <Muted variant="labelSmall">{exportLabel}</Muted>
           {hasUnsavedEdits && (

@@ -5,16 +5,16 @@ import { useCareer } from '../../hooks/cv/useCareer';
 import { useCvActions } from '../../hooks/cv/useCvActions';
 import { FAB_CLEARANCE, space } from '../../styles/metrics';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
-import { SearchField } from '../forms/SearchField';
+import type { CvSummary } from '../../types/cv.types';
 import { EmptyState } from '../display/EmptyState';
 import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
+import { SearchField } from '../forms/SearchField';
 import { VirtualList } from '../scrolling/VirtualList';
 import { CvCard } from './CvCard';
 
 interface Props {
-  cvs: Cv[];
+  cvs: CvSummary[];
   applications: Application[];
 }
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { allLoaded } from '../../domain/records/loadables';
 import { collections } from '../../domain/records/collections';
+import { allLoaded } from '../../domain/records/loadables';
 import { useOffline } from '../../hooks/useOffline';
 import { useRecords } from '../../hooks/useRecords';
 import { Button } from '../controls/Button';
@@ -12,7 +12,7 @@ import { CvList } from './CvList';
 
 export function CvsScreen(): ReactElement {
   const loaded = allLoaded({
-    cvs: useRecords(collections.cvs),
+    cvs: useRecords(collections.cvSummaries),
     applications: useRecords(collections.applications),
   });
   const startNew = { onPress: () => router.push('/cvs/new'), disabled: useOffline() };

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import type { ReferenceStatus } from '../../domain/corrections/references';
-import { buildUsageIndex, getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
+import { getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
 import { collections } from '../../domain/records/collections';
 import { useRecords } from '../../hooks/useRecords';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
+import { Row } from '../controls/Row';
 import { FirstFew } from '../evidence/FirstFew';
 import { Panel } from '../layout/Panel';
-import { Row } from '../controls/Row';
 import { OldWordingSent } from './OldWordingSent';
 
 interface Props {
@@ -26,16 +26,16 @@ const INITIAL_ROW_COUNT = 5;
 
 /** The CVs that use an item, and the employers who read it before it was changed. */
 export const EvidenceUsage = memo(function EvidenceUsage({ item }: Props): ReactElement {
-  const cvs = useRecords(collections.cvs).value ?? [];
+  const cvs = useRecords(collections.cvSummaries).value ?? [];
   const applications = useRecords(collections.applications).value;
   const usages = cvs.flatMap((cv) => {
-    const status = getUsageStatus(buildUsageIndex(cv.sections), getWording(item));
+    const status = getUsageStatus(cv.usageIndex, getWording(item));
     return status ? { cv, status } : [];
   });
   usages.sort(
     (first, second) => STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status),
   );
-  const wasEdited = item.revision > 1 || item.updatedAt !== item.createdAt;
+  const wasEdited = item.updatedAt !== item.createdAt;
 
   return (
     <>

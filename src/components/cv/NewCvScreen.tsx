@@ -2,22 +2,22 @@ import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
-import { allLoaded } from '../../domain/records/loadables';
 import { collections } from '../../domain/records/collections';
+import { allLoaded } from '../../domain/records/loadables';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
 import { useNewCv } from '../../hooks/cv/useNewCv';
 import { useRecords } from '../../hooks/useRecords';
-import type { Cv } from '../../types/cv.types';
-import { FormScreen } from '../forms/FormScreen';
-import { TextField } from '../forms/TextField';
+import type { CvSummary } from '../../types/cv.types';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
+import { FormScreen } from '../forms/FormScreen';
+import { TextField } from '../forms/TextField';
 import { Panel } from '../layout/Panel';
 import { RecordScreen } from '../layout/RecordScreen';
 import { DesignPicker } from './DesignPicker';
 import { EvidencePicker } from './EvidencePicker';
 
-function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement {
+function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): ReactElement {
   const editor = useNewCv(career, cvs);
   const { control, getValues } = editor.form;
   const { field: settings } = useController({ control, name: 'settings' });
@@ -69,7 +69,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: Cv[] }): ReactElement
 }
 
 export function NewCvScreen(): ReactElement {
-  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(collections.cvs) });
+  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(collections.cvSummaries) });
   return (
     <RecordScreen from={loaded} title="New CV" noun="CV" back="/cvs">
       {(records) => <NewCvForm {...records} />}

@@ -9,6 +9,19 @@ interface Props<Value> {
   children: (value: Value) => ReactNode;
 }
 
+const READ_PROBLEMS = {
+  newerFormat: {
+    title: 'This needs a newer version',
+    message:
+      'It was saved by a newer version of Meritfolio, and is kept as it is. Update the app to open it.',
+  },
+  malformed: {
+    title: 'This can’t be read',
+    message:
+      'It is damaged, and is kept as it is. Download all data, under Account, still includes it.',
+  },
+};
+
 /** Shows what has loaded. Loading, failed and offline each look like themselves, never like empty. */
 export function Loaded<Value>({ from, children }: Props<Value>): ReactNode {
   switch (from.state) {
@@ -25,6 +38,8 @@ export function Loaded<Value>({ from, children }: Props<Value>): ReactNode {
         />
       );
     case 'failed':
+      if (from.problem)
+        return <EmptyState icon="alert-circle-outline" {...READ_PROBLEMS[from.problem]} />;
       return (
         <EmptyState icon="alert-circle-outline" title="This could not be loaded">
           <Button mode="contained" onPress={from.retry}>

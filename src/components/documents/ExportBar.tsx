@@ -6,8 +6,8 @@ import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOffline } from '../../hooks/useOffline';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
@@ -25,8 +25,8 @@ interface Props {
   snapshot: DocumentSnapshot;
   cv?: Pick<Cv, 'id' | 'applicationId'>;
   applicationId?: string;
-  /** Saves pending edits. Resolving `false` aborts the export. */
-  beforeExport?: () => Promise<boolean>;
+  /** Saves pending edits. Returning `false` aborts the export. */
+  beforeExport?: () => boolean;
 }
 
 const BUTTONS = [
@@ -60,7 +60,7 @@ export function ExportBar({
 }: Props): ReactElement {
   const reviewGate = useReviewGate(cv?.id);
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
-  const { startExport, isExporting, errorMessage, retryRecord } = useExport({
+  const { startExport, isExporting, errorMessage } = useExport({
     snapshot,
     cvId: cv?.id,
     applicationId,
@@ -79,26 +79,13 @@ export function ExportBar({
 
   const handlePress = async (format: ExportFormat): Promise<void> => {
     if (reviewGate.open) return startExport(format);
-    await beforeExport?.();
+    beforeExport?.();
     reviewGate.showUndecided();
   };
 
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
       {errorMessage && <Notice tone="error">{errorMessage}</Notice>}
-      {retryRecord && (
-        <Notice
-          tone="warning"
-          announce
-          action={
-            <Button onPress={retryRecord} disabled={isOffline}>
-              Record it now
-            </Button>
-          }
-        >
-          You have the file, but this export is not in your records yet.
-        </Notice>
-      )}
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>
         <View style={styles.status}>

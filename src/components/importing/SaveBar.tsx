@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import type { ImportSaver } from '../../hooks/importing/useImportSave';
+import type { BatchSaver } from '../../hooks/useBatchSave';
 import { arrange } from '../../styles/arrange';
 import { countOf } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 
 interface Props {
-  saver: Omit<ImportSaver, 'save'>;
+  saver: Omit<BatchSaver, 'save'>;
   /** How many are ticked, and what one is called. */
   count: number;
   noun: string;

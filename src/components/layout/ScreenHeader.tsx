@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../hooks/navigation';
-import { useOffline } from '../../hooks/useOffline';
+import { useHasSyncBanner } from '../../hooks/unsaved/useSyncStatus';
 import { arrange } from '../../styles/arrange';
 import { maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { Heading } from '../display/Heading';
 import { IconButton } from '../controls/IconButton';
+import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
 
 interface Props {
@@ -23,8 +23,8 @@ interface Props {
 export function ScreenHeader({ title, subtitle, back, actions, style }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  // Offline, the banner above already clears the status bar.
-  const paddingTop = useOffline() ? 0 : insets.top;
+  // The banner above already clears the status bar.
+  const paddingTop = useHasSyncBanner() ? 0 : insets.top;
 
   return (
     <View

@@ -18,16 +18,18 @@ export function FeedbackHost(): ReactElement {
       {question && (
         <Dialog
           title={question.title}
-          onDismiss={() => question.settle()}
+          onDismiss={() => question.submitAnswer()}
           actions={
             <>
-              <Button onPress={() => question.settle()}>{question.cancelLabel ?? 'Cancel'}</Button>
+              <Button onPress={() => question.submitAnswer()}>
+                {question.cancelLabel ?? 'Cancel'}
+              </Button>
               {question.choices.map(({ answer, label, destructive }, index) => (
                 <Button
                   key={answer}
                   mode={index === question.choices.length - 1 ? 'contained' : 'text'}
                   destructive={destructive}
-                  onPress={() => question.settle(answer)}
+                  onPress={() => question.submitAnswer(answer)}
                 >
                   {label}
                 </Button>
@@ -47,7 +49,7 @@ export function FeedbackHost(): ReactElement {
           accessibilityLiveRegion={undefined}
           onDismiss={dismissToast}
           duration={Math.max(
-            MIN_TOAST_DURATION_MS * (toast.action ? 2 : 1),
+            MIN_TOAST_DURATION_MS * (toast.action ? 3 : 1),
             toast.text.length * READING_MS_PER_CHARACTER,
           )}
           action={toast.action}

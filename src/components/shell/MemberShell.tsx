@@ -2,22 +2,22 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useOffline } from '../../hooks/useOffline';
+import { useHasSyncBanner } from '../../hooks/unsaved/useSyncStatus';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { KeyboardAvoider } from '../scrolling/KeyboardAvoider';
-import { OfflineBanner } from './OfflineBanner';
 import { Sidebar } from './Sidebar';
+import { SyncBanner } from './SyncBanner';
 
 /** The frame around every signed-in screen. */
 export function MemberShell(): ReactElement {
   const { wide } = useWindowClass();
-  const offline = useOffline();
+  const hasBanner = useHasSyncBanner();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       {wide && <Sidebar />}
       <KeyboardAvoider style={arrange.fill}>
-        {offline && <OfflineBanner />}
+        {hasBanner && <SyncBanner />}
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>

@@ -1,5 +1,6 @@
 import { Stack, useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useLinkAfterSignIn } from '../../hooks/auth/useLinkAfterSignIn';
 import { useSession } from '../../hooks/useSession';
 
 /** Members get the app. Anyone else gets the sign-in screen, whatever URL they opened. */
@@ -9,6 +10,7 @@ export function SessionGate(): ReactElement {
   // The router leaves the URL unchanged when a guard rejects the initial route.
   // Any navigation state update makes it write the URL of the rendered route.
   useEffect(() => navigation.setParams(undefined), [navigation]);
+  useLinkAfterSignIn(isMember);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isMember}>

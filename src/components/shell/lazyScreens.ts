@@ -11,8 +11,8 @@ import { EditRoleScreen } from '../applications/editor/EditRoleScreen';
 import { TrackerScreen } from '../applications/list/TrackerScreen';
 import { OffersScreen } from '../applications/offers/OffersScreen';
 import { CvsScreen } from '../cv/CvsScreen';
-import { NewCvScreen } from '../cv/NewCvScreen';
 import { CvEditorScreen } from '../cv/editor/CvEditorScreen';
+import { NewCvScreen } from '../cv/NewCvScreen';
 import { EditEvidenceScreen } from '../evidence/EditEvidenceScreen';
 import { EvidenceScreen } from '../evidence/EvidenceScreen';
 import { NewEvidenceScreen } from '../evidence/NewEvidenceScreen';
@@ -26,6 +26,7 @@ import { ProgressScreen } from '../progress/ProgressScreen';
 import { SentCopyScreen } from '../sent/SentCopyScreen';
 import { ReviewScreen } from '../tailoring/ReviewScreen';
 import { TailorSetupScreen } from '../tailoring/TailorSetupScreen';
+import { UnsavedScreen } from '../unsaved/UnsavedScreen';
 
 export const LAZY_SCREENS = {
   AccountScreen,
@@ -54,6 +55,7 @@ export const LAZY_SCREENS = {
   SentCopyScreen,
   TailorSetupScreen,
   TrackerScreen,
+  UnsavedScreen,
 };
 
 export type LazyScreens = typeof LAZY_SCREENS;

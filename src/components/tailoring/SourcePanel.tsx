@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TailorSource } from '../../domain/tailoring/sources';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { RadioList } from './RadioList';
@@ -9,7 +9,7 @@ interface Props {
   sources: readonly TailorSource[];
   source: TailorSource;
   /** The application's current tailored CV, which a new copy would unlink. */
-  linkedCv: Cv | undefined;
+  linkedCv: CvSummary | undefined;
   onSelect: (value: string) => void;
 }
 

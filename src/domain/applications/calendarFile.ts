@@ -34,11 +34,12 @@ export function buildCalendarFile(step: NextStep): {
   mimeType: string;
   content: string;
 } {
-  const { title, employer, url, revision } = step.application;
+  const { title, employer, url, createdAt, updatedAt } = step.application;
   const [dtstart, dtend] = spanOf(step);
   const properties = {
     uid: `${step.key}@meritfolio`,
-    sequence: revision,
+    // It must grow with each change, for a calendar to replace its copy.
+    sequence: Math.max(0, Math.floor((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000)),
     dtstamp: ICAL.Time.fromJSDate(new Date(), true),
     dtstart,
     dtend,

@@ -6,8 +6,8 @@ import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
 import { bodyLines } from '../cv/body';
-import { insertRecord, upserted } from '../records/changes';
-import { MAIN, collections } from '../records/collections';
+import { upsertRecord } from '../records/changes';
+import { collections, MAIN } from '../records/collections';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
 import { newApplicationChanges } from './newApplication';
@@ -90,6 +90,8 @@ export function buildEditChanges(
   const role = { title, employer, location, url, requirements, deadline, salaryNote };
   const changes = buildFieldChanges(application, role);
   if (postingText === (posting?.postingText ?? '')) return changes;
-  const next = upserted(posting, MAIN, { postingText });
-  return [...changes, insertRecord(collections.posting(application.id), next)];
+  return [
+    ...changes,
+    upsertRecord(collections.posting(application.id), posting, MAIN, { postingText }),
+  ];
 }

@@ -1,8 +1,9 @@
 import type { Application, Outcome, Status } from '../../types/application.types';
 import { STATUSES } from '../../types/application.types';
-import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
-import { insertRecord, revised } from '../records/changes';
+import type { SentCopy } from '../../types/snapshot.types';
+import { now } from '../../utils/days';
+import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestSent } from '../sent/latestSent';
 import { rankOf, stageDatesAfter } from './stages';
@@ -78,20 +79,20 @@ export function statusMoveChanges(
 ): Change[] {
   const { to, date, note } = move;
   const sent = isSending(application, to) ? latestSent(sentCopies) : {};
-  const moved = revised(application, {
+  const moved = {
     ...fieldsAfter(application, move),
     ...sent,
     status: to,
     statusDate: date,
-  });
+  };
   return [
-    insertRecord(collections.applications, moved),
+    updateRecord(collections.applications, application, moved),
     insertRecord(collections.events(application.id), {
       id: eventId,
       from: application.status,
       to,
       date,
-      at: moved.updatedAt,
+      at: now(),
       note,
       outcome: moved.outcome,
     }),

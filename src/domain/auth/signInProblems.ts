@@ -4,7 +4,7 @@ export interface SignInProblem {
   message: string;
   advice?: string;
   /** Shown as an error unless set. */
-  tone?: 'success';
+  tone?: 'success' | 'info';
 }
 
 export const NO_ACCOUNT: SignInProblem = { message: 'No account found; registration is closed.' };
@@ -20,12 +20,39 @@ export const NO_CONNECTION: SignInProblem = {
   advice: 'Check your network and try again.',
 };
 
+const UNSAVED_TEXT_ADVICE =
+  'Sign in again. Anything that was not saved yet is kept on this device.';
+
+/** Why a device was signed out without its user asking, by the account's status. */
+export const SIGN_OUT_CAUSES = {
+  active: {
+    message:
+      'You were signed out because your password was changed, or your sign-in was ended elsewhere.',
+    advice: UNSAVED_TEXT_ADVICE,
+    tone: 'info',
+  },
+  disabled: {
+    message: 'This account has been disabled.',
+    advice: 'Ask whoever set it up for you.',
+  },
+  deleted: {
+    message: 'You were signed out because this account has been deleted.',
+    advice: 'Its data has been erased from this device.',
+  },
+  otherTab: { message: 'You signed out in another tab.', tone: 'info' },
+  unknown: {
+    message: 'You were signed out because your password or your account was changed elsewhere.',
+    advice: 'Sign in again to carry on.',
+    tone: 'info',
+  },
+} satisfies Record<string, SignInProblem>;
+
 const PROBLEMS: Record<string, SignInProblem> = {
   'auth/user-not-found': NO_ACCOUNT,
   // With enumeration protection on, an unknown e-mail and a mistyped password both give this.
   'auth/invalid-credential': {
-    ...NO_ACCOUNT,
-    advice: 'Already have an account? Check your e-mail and password.',
+    message: 'Check your e-mail and password.',
+    advice: `If both are right: ${NO_ACCOUNT.message}`,
   },
   'auth/wrong-password': {
     message: 'Wrong e-mail or password.',
@@ -33,10 +60,7 @@ const PROBLEMS: Record<string, SignInProblem> = {
   },
   'auth/invalid-email': { message: 'That is not a valid e-mail address.' },
   'auth/network-request-failed': NO_CONNECTION,
-  'auth/user-disabled': {
-    message: 'This account has been disabled.',
-    advice: 'Ask whoever set it up for you.',
-  },
+  'auth/user-disabled': SIGN_OUT_CAUSES.disabled,
   'auth/too-many-requests': {
     message: 'Too many attempts.',
     advice: 'Wait a few minutes, or reset your password.',

@@ -1,19 +1,28 @@
-import type { Account, AiUsage, Plan } from '../../types/account.types';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
+import type { Cv, CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
-import type { CollectionDefinition } from '../../types/records.types';
-import type { Suggestion, TailorRun } from '../../types/tailoring.types';
-import type { applicationCollections } from '../records/collections';
+import type { Change, CollectionDefinition, Fields, Identified } from '../../types/records.types';
+import {
+  ACCOUNT_COLLECTIONS,
+  collections,
+  listDependentCollections,
+  type applicationCollections,
+} from '../records/collections';
+import { SCHEMA_VERSION } from '../records/storedFormat';
+import type { ExportedRecords } from './exportPage';
 
 const BACKUP_FORMAT = 'meritfolio';
-/** Goes up when an older app could no longer read the file. */
-export const BACKUP_VERSION = 1;
+
+/** In these collections, an entry of the file holds its record under this name, beside the nested lists. */
+export const ENTRY_NAMES: Record<string, string | undefined> = {
+  applications: 'application',
+  tailorRuns: 'run',
+};
 
 type Collections = typeof applicationCollections;
 
-/** An application with each collection that lies under it. */
+/** An application with each collection that is nested under it. */
 export type ApplicationFile = { application: Application } & {
   [Name in keyof Collections]: ReturnType<Collections[Name]> extends CollectionDefinition<
     infer Item
@@ -23,26 +32,59 @@ export type ApplicationFile = { application: Application } & {
 };
 
 /** The user's top-level records. */
-export interface AccountRecords<Filed = Application> {
+export interface AccountRecords<CvRecord = CvSummary> {
   profile?: Profile;
   evidence: readonly Evidence[];
-  applications: readonly Filed[];
-  cvs: readonly Cv[];
+  applications: readonly Application[];
+  cvs: readonly CvRecord[];
 }
 
-export interface AccountData extends AccountRecords<ApplicationFile> {
-  account?: Account;
-  plan?: Plan;
-  usage: AiUsage[];
-  tailorRuns: { run: TailorRun; suggestions: Suggestion[] }[];
+/** What a restore brings back: all that the user wrote, and nothing that the server did. */
+export interface Backup extends AccountRecords<Cv> {
+  /** The inserts of the records that belong to another, by its path and id. */
+  dependents: ReadonlyMap<string, Change[]>;
 }
 
-/** What comes back in: all that the user wrote, and nothing that the server did. */
-export type Backup = AccountRecords<Omit<ApplicationFile, 'aiHints'>>;
+function buildEntry(
+  { recordsByPath }: ExportedRecords,
+  collection: CollectionDefinition,
+  record: Identified,
+): Fields {
+  const nestedLists = listDependentCollections(collection, record.id)
+    .filter(({ parent }) => parent)
+    .map(({ name, path }): [string, Identified[]] => [name, recordsByPath.get(path) ?? []]);
+  const entryName = ENTRY_NAMES[collection.name];
+  return { ...(entryName ? { [entryName]: record } : record), ...Object.fromEntries(nestedLists) };
+}
 
-export function backupJson(data: AccountData, exportedAt: string): string {
-  const heading = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt };
-  return JSON.stringify({ ...heading, ...data }, null, 2);
+function buildEntries(exported: ExportedRecords, collection: CollectionDefinition): Fields[] {
+  return (exported.recordsByPath.get(collection.path) ?? []).map((record) =>
+    buildEntry(exported, collection, record),
+  );
+}
+
+export function buildApplicationFiles(exported: ExportedRecords): ApplicationFile[] {
+  return buildEntries(exported, collections.applications) as ApplicationFile[];
+}
+
+/** The top-level collections of a download. A derived one is made again by the restore. */
+export function listExportedCollections(): CollectionDefinition[] {
+  return ACCOUNT_COLLECTIONS.filter(({ parent, writer }) => !parent && writer !== 'derived');
+}
+
+export function formatBackup(
+  exported: ExportedRecords,
+  header: { exportedAt: string; account?: Identified; plan?: Identified },
+): string {
+  const lists = Object.fromEntries(
+    listExportedCollections().map((collection) => [
+      collection.name,
+      buildEntries(exported, collection),
+    ]),
+  );
+  const { unreadable } = exported;
+  const content = { ...header, ...lists, profile: lists.profile?.[0], unreadable };
+  return JSON.stringify({ format: BACKUP_FORMAT, version: SCHEMA_VERSION, ...content }, null, 2);
 }
 
 export function isBackup(json: unknown): boolean {

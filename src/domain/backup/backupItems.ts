@@ -4,7 +4,8 @@ import { countOf, fold } from '../../utils/text';
 import { findLookalike, indexRoles } from '../applications/duplicates';
 import { standingLabel } from '../applications/statuses';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
-import type { Backup, AccountRecords } from './backup';
+import { collections } from '../records/collections';
+import type { AccountRecords, Backup } from './backup';
 
 export const BACKUP_PARTS = {
   profile: 'Profile',
@@ -59,6 +60,20 @@ function joined(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+function describeDependents(backup: Backup, { id }: Identified): (string | false)[] {
+  const dependents = backup.dependents.get(`${collections.applications.path}/${id}`) ?? [];
+  const [noteCount = 0, letterCount = 0, copyCount = 0] = [
+    collections.notes,
+    collections.letter,
+    collections.sent,
+  ].map((getCollection) => dependents.filter(({ path }) => path === getCollection(id).path).length);
+  return [
+    noteCount > 0 && countOf(noteCount, 'note'),
+    letterCount > 0 && 'Cover letter',
+    copyCount > 0 && countOf(copyCount, 'sent copy', 'sent copies'),
+  ];
+}
+
 function profileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
   if (!profile) return [];
   const whenHeld = held.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
@@ -90,8 +105,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
     return { key, part, novelty: storedKeys.has(key) ? 'present' : noveltyIfAbsent };
   };
   const twins = evidenceTwins(backup, stored);
-  const backupApplications = backup.applications.map(({ application }) => application);
-  const otherRoles = indexRoles(besides(stored.applications, backupApplications));
+  const otherRoles = indexRoles(besides(stored.applications, backup.applications));
 
   return [
     ...profileItems(backup, stored),
@@ -105,7 +119,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
       title: cv.name,
       detail: cv.kind === 'base' ? 'Base CV' : 'Tailored CV',
     })),
-    ...backup.applications.map(({ application, notes, letter, sent }) => ({
+    ...backup.applications.map((application) => ({
       ...classifyRecord(
         'applications',
         application,
@@ -115,9 +129,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
       detail: joined(
         application.employer,
         standingLabel(application.status, application.outcome),
-        notes.length > 0 && countOf(notes.length, 'note'),
-        letter.length > 0 && 'Cover letter',
-        sent.length > 0 && countOf(sent.length, 'sent copy', 'sent copies'),
+        ...describeDependents(backup, application),
       ),
     })),
   ];

@@ -1,52 +1,49 @@
-// The request and response of the `exportApplications` callable.
+// The request and response of the `exportRecords` callable.
 import * as v from 'valibot';
 import { idSchema } from '../../types/fields.types';
-import type { Identified, CollectionDefinition } from '../../types/records.types';
-import { collections } from '../records/collections';
-import type { ApplicationFile } from './backup';
+import type { Identified } from '../../types/records.types';
+import { getCollectionAt } from '../records/collections';
+import { parseDocument } from '../records/storedFormat';
 
 export const exportRequestSchema = v.object({
+  collectionName: v.string(),
   /** The `nextCursor` of the previous page. */
   cursor: v.nullable(idSchema),
 });
 
-const exportResponseSchema = v.object({
-  /** For each application, its document under `application` and each subcollection by name. */
-  entries: v.array(v.record(v.string(), v.unknown())),
+const documentSchema = v.object({
+  path: v.string(),
+  id: v.string(),
+  fields: v.record(v.string(), v.unknown()),
+  // A callable's response holds null for undefined.
+  syncedAt: v.nullish(v.number()),
+});
+export type ExportedDocument = v.InferOutput<typeof documentSchema>;
+
+export const exportResponseSchema = v.object({
+  /** A page of the collection's documents, and all that is nested under them. */
+  documents: v.array(documentSchema),
   nextCursor: v.nullable(idSchema),
 });
 export type ExportResponse = v.InferOutput<typeof exportResponseSchema>;
 
-interface ExportPage {
-  applications: ApplicationFile[];
-  nextCursor: string | null;
+export interface ExportedRecords {
+  recordsByPath: Map<string, Identified[]>;
+  /** In a newer format or malformed. The download holds them as they are stored. */
+  unreadable: ExportedDocument[];
 }
 
-/** Omits malformed documents, as the app's lists do. */
-function parseDocuments<Item extends Identified>(
-  { schema }: CollectionDefinition<Item>,
-  documents: unknown,
-): Item[] {
-  return v.parse(v.array(v.unknown()), documents).flatMap((document) => {
-    const result = v.safeParse(schema, document);
-    return result.success ? [result.output] : [];
-  });
-}
-
-function parseEntry(entry: ExportResponse['entries'][number]): ApplicationFile[] {
-  return parseDocuments(collections.applications, [entry.application]).map((application) => ({
-    application,
-    posting: parseDocuments(collections.posting(application.id), entry.posting),
-    events: parseDocuments(collections.events(application.id), entry.events),
-    notes: parseDocuments(collections.notes(application.id), entry.notes),
-    assessments: parseDocuments(collections.assessments(application.id), entry.assessments),
-    aiHints: parseDocuments(collections.aiHints(application.id), entry.aiHints),
-    letter: parseDocuments(collections.letter(application.id), entry.letter),
-    sent: parseDocuments(collections.sent(application.id), entry.sent),
-  }));
-}
-
-export function parseExportPage(response: unknown): ExportPage {
-  const { entries, nextCursor } = v.parse(exportResponseSchema, response);
-  return { applications: entries.flatMap(parseEntry), nextCursor };
+export function parseExportedDocuments(documents: readonly ExportedDocument[]): ExportedRecords {
+  const exported: ExportedRecords = { recordsByPath: new Map(), unreadable: [] };
+  for (const document of documents) {
+    const { path, syncedAt } = document;
+    const { record, problem } = parseDocument(getCollectionAt(path), {
+      ...document,
+      syncedAt: syncedAt ?? undefined,
+    });
+    if (problem) exported.unreadable.push(document);
+    if (!exported.recordsByPath.has(path)) exported.recordsByPath.set(path, []);
+    if (record) exported.recordsByPath.get(path)?.push(record);
+  }
+  return exported;
 }

@@ -1,116 +1,135 @@
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
-import type { Change, Identified } from '../../types/records.types';
-import { remapEvidenceIds } from '../cv/remapEvidenceIds';
-import { insertRecord, revised, updateRecord } from '../records/changes';
-import { MAIN, collections } from '../records/collections';
-import type { Backup, AccountRecords } from './backup';
+import type { Change, CollectionDefinition, Identified } from '../../types/records.types';
+import { insertRecord, replaceRecord, updateRecord } from '../records/changes';
+import { collections, MAIN } from '../records/collections';
+import type { AccountRecords, Backup } from './backup';
 import { evidenceTwins, idsOf, itemKey, type BackupPart } from './backupItems';
 
-function anew<Item>(record: Item): Item & { revision: number } {
-  return { ...record, revision: 1 };
+/** The fields of any record that can name an evidence item. */
+const REFERENCE_FIELD = /^key$|Ids?$/;
+
+function replaceReferences<Value>(value: Value, newIds: ReadonlyMap<unknown, string>): Value {
+  if (newIds.size === 0) return value;
+  const replaceId = (id: unknown): unknown => newIds.get(id) ?? id;
+  return JSON.parse(JSON.stringify(value), (name, part: unknown) => {
+    if (!REFERENCE_FIELD.test(name)) return part;
+    return Array.isArray(part) ? part.map(replaceId) : replaceId(part);
+  }) as Value;
 }
 
-function byId<Item extends Identified>(records: readonly Item[]): Map<string | undefined, Item> {
-  return new Map(records.map((record) => [record.id, record]));
+/** The ticked records that are not stored already. */
+export function selectRestoredRecords(
+  backup: Backup,
+  stored: AccountRecords,
+  tickedKeys: ReadonlySet<string>,
+): Backup {
+  const selectRecords = <Item extends Identified>(
+    part: Exclude<BackupPart, 'profile'>,
+    records: readonly Item[],
+  ): Item[] => {
+    const storedIds = idsOf(stored[part]);
+    return records.filter(
+      (record) => tickedKeys.has(itemKey(part, record)) && !storedIds.has(record.id),
+    );
+  };
+  const evidence = selectRecords('evidence', backup.evidence);
+  const evidenceIds = idsOf([...stored.evidence, ...evidence]);
+  // What rested on an item that stays out follows the same item as the user entered it again.
+  const twinIds = new Map(
+    [...evidenceTwins(backup, stored)].filter(([id]) => !evidenceIds.has(id)),
+  );
+  const unlinkFromMissingJob = (item: Evidence): Evidence =>
+    item.kind === 'achievement' && !evidenceIds.has(item.experienceId ?? '')
+      ? { ...item, experienceId: undefined }
+      : item;
+
+  return {
+    profile:
+      backup.profile && tickedKeys.has(itemKey('profile', backup.profile))
+        ? backup.profile
+        : undefined,
+    evidence: replaceReferences(evidence, twinIds).map(unlinkFromMissingJob),
+    applications: selectRecords('applications', backup.applications),
+    cvs: replaceReferences(selectRecords('cvs', backup.cvs), twinIds),
+    dependents: new Map(replaceReferences([...backup.dependents], twinIds)),
+  };
 }
 
-function applicationChanges(file: Backup['applications'][number], cvId?: string): Change[] {
-  const { id } = file.application;
+/** The stored tailored CVs that lost their link when a restored application was deleted. */
+export function listCvIdsToRelink(restored: Backup, stored: AccountRecords): string[] {
+  const linkedIds = new Set(restored.applications.map(({ cvId }) => cvId));
+  return stored.cvs
+    .filter(
+      ({ id, kind, applicationId }) => kind === 'tailored' && !applicationId && linkedIds.has(id),
+    )
+    .map(({ id }) => id);
+}
+
+function buildProfileChanges({ profile }: Backup, stored: AccountRecords): Change[][] {
+  if (!profile) return [];
+  const record = { ...profile, id: MAIN };
   return [
-    insertRecord(collections.applications, anew({ ...file.application, cvId })),
-    ...file.posting.map((posting) =>
-      insertRecord(collections.posting(id), anew({ ...posting, id: MAIN })),
-    ),
-    ...file.letter.map((letter) =>
-      insertRecord(collections.letter(id), anew({ ...letter, id: MAIN })),
-    ),
-    ...file.notes.map((note) => insertRecord(collections.notes(id), anew(note))),
-    ...file.events.map((event) => insertRecord(collections.events(id), event)),
-    ...file.assessments.map((assessment) => insertRecord(collections.assessments(id), assessment)),
-    ...file.sent.map((copy) => insertRecord(collections.sent(id), copy)),
+    [
+      stored.profile
+        ? replaceRecord(collections.profile, stored.profile, record)
+        : insertRecord(collections.profile, record),
+    ],
   ];
-}
-
-/** A CV and an application are linked again only where both will be there, and both are free. */
-function linkedChanges(
-  files: Backup['applications'],
-  cvs: readonly Cv[],
-  held: AccountRecords,
-): Change[][] {
-  const [unlinkedCvs, freeCvs, freeApplications] = [
-    byId(cvs),
-    byId(held.cvs.filter((cv) => !cv.applicationId)),
-    byId(held.applications.filter((application) => !application.cvId)),
-  ];
-
-  const withApplications = files.map((file) => {
-    const { id: applicationId, cvId } = file.application;
-    const [brought, free] = [unlinkedCvs.get(cvId), freeCvs.get(cvId)];
-    const cv = brought
-      ? anew({ ...brought, applicationId })
-      : free && revised(free, { applicationId });
-    if (!cv) return applicationChanges(file);
-    unlinkedCvs.delete(cvId);
-    freeCvs.delete(cvId);
-    return [...applicationChanges(file, cvId), insertRecord(collections.cvs, cv)];
-  });
-
-  const alone = [...unlinkedCvs.values()].map((cv) => {
-    const application = freeApplications.get(cv.applicationId);
-    if (!application)
-      return [insertRecord(collections.cvs, anew({ ...cv, applicationId: undefined }))];
-    freeApplications.delete(application.id);
-    return [
-      insertRecord(collections.cvs, anew(cv)),
-      updateRecord(collections.applications, application, { cvId: cv.id }),
-    ];
-  });
-  return [...alone, ...withApplications];
 }
 
 /**
- * The writes that bring back the ticked items, in groups that must each be saved whole. Records
- * keep their ids, so one that is already there is passed over.
+ * The writes that bring back `restored`, in groups that are each saved whole. A link is kept only
+ * if both of its ends will be stored.
  */
-export function restoreChanges(
-  backup: Backup,
-  held: AccountRecords,
-  ticked: ReadonlySet<string>,
+export function buildRestoreChanges(
+  restored: Backup,
+  stored: AccountRecords,
+  cvsToRelink: readonly Cv[],
 ): Change[][] {
-  const heldIds = {
-    evidence: idsOf(held.evidence),
-    cvs: idsOf(held.cvs),
-    applications: idsOf(held.applications),
-  };
-  const isWanted = (part: Exclude<BackupPart, 'profile'>, record: Identified): boolean =>
-    ticked.has(itemKey(part, record)) && !heldIds[part].has(record.id);
+  const cvIds = idsOf([...stored.cvs, ...restored.cvs]);
+  const restoredApplicationIds = idsOf(restored.applications);
+  const unlinkedApplications = new Map(
+    stored.applications.filter(({ cvId }) => !cvId).map((each) => [each.id, each]),
+  );
+  const unlinkedCvs = new Map(cvsToRelink.map((cv) => [cv.id, cv]));
 
-  const evidence = backup.evidence.filter((item) => isWanted('evidence', item));
-  const evidenceIds = idsOf([...held.evidence, ...evidence]);
-  const twins = evidenceTwins(backup, held);
-  const followed = (id: string): string | undefined => (evidenceIds.has(id) ? id : twins.get(id));
+  const insertWithDependents = <Item extends Identified>(
+    collection: CollectionDefinition<Item>,
+    record: Item,
+  ): Change[] => [
+    insertRecord(collection, record),
+    ...(restored.dependents.get(`${collection.path}/${record.id}`) ?? []),
+  ];
 
-  const relinked = (item: Evidence): Evidence =>
-    item.kind === 'achievement' && item.experienceId
-      ? { ...item, experienceId: followed(item.experienceId) }
-      : item;
-  const resourced = (cv: Cv): Cv => ({
-    ...cv,
-    sections: remapEvidenceIds(cv.sections, (id) => followed(id) ?? id),
+  const cvGroups = restored.cvs.map((cv) => {
+    const { applicationId = '' } = cv;
+    if (restoredApplicationIds.has(applicationId)) return insertWithDependents(collections.cvs, cv);
+    const application = unlinkedApplications.get(applicationId);
+    if (!application)
+      return insertWithDependents(collections.cvs, { ...cv, applicationId: undefined });
+    unlinkedApplications.delete(applicationId);
+    return [
+      ...insertWithDependents(collections.cvs, cv),
+      updateRecord(collections.applications, application, { cvId: cv.id }),
+    ];
   });
 
-  const { profile } = backup;
-  const revision = (held.profile?.revision ?? 0) + 1;
+  const applicationGroups = restored.applications.map((application) => {
+    const { id, cvId = '' } = application;
+    const changes = insertWithDependents(
+      collections.applications,
+      cvIds.has(cvId) ? application : { ...application, cvId: undefined },
+    );
+    const cv = unlinkedCvs.get(cvId);
+    unlinkedCvs.delete(cvId);
+    return cv ? [...changes, updateRecord(collections.cvs, cv, { applicationId: id })] : changes;
+  });
+
   return [
-    ...(profile && ticked.has(itemKey('profile', profile))
-      ? [[insertRecord(collections.profile, { ...profile, id: MAIN, revision })]]
-      : []),
-    ...evidence.map((item) => [insertRecord(collections.evidence, anew(relinked(item)))]),
-    ...linkedChanges(
-      backup.applications.filter(({ application }) => isWanted('applications', application)),
-      backup.cvs.filter((cv) => isWanted('cvs', cv)).map(resourced),
-      held,
-    ),
+    ...buildProfileChanges(restored, stored),
+    ...restored.evidence.map((item) => insertWithDependents(collections.evidence, item)),
+    ...cvGroups,
+    ...applicationGroups,
   ];
 }

@@ -1,20 +1,23 @@
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import { createSearch } from '../../utils/search';
 
 interface CardRow {
   type: 'card';
   key: string;
-  cv: Cv;
+  cv: CvSummary;
   application: Application | undefined;
 }
 
-export type CvListRow = CardRow | { type: 'heading'; key: string; kind: Cv['kind'] };
+export type CvListRow = CardRow | { type: 'heading'; key: string; kind: CvSummary['kind'] };
 
 const KIND_ORDER = ['base', 'tailored'] as const;
 
 /** Each CV with its application, most recently updated first. */
-export function listCvs(cvs: readonly Cv[], applications: readonly Application[]): CardRow[] {
+export function listCvs(
+  cvs: readonly CvSummary[],
+  applications: readonly Application[],
+): CardRow[] {
   const applicationsById = new Map(
     applications.map((application) => [application.id, application]),
   );

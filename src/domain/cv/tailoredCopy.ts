@@ -16,7 +16,9 @@ interface TailoredCopyOrder {
   application: Application;
   /** The CV to copy. Without one, the copy is built from all the evidence. */
   base?: Cv;
-  cvs: readonly Cv[];
+  cvs: readonly Pick<Cv, 'name'>[];
+  /** The application's tailored CVs so far. */
+  replacedCvs?: readonly Cv[];
   profile: Profile | undefined;
   evidence: readonly Evidence[];
   /** Used where there is no base CV to take them from. */
@@ -25,7 +27,16 @@ interface TailoredCopyOrder {
 
 /** Makes an application's tailored CV, or throws if it is too big. An earlier one is unlinked. */
 export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
-  const { id, application, base, cvs, profile, evidence, defaultSettings } = order;
+  const {
+    id,
+    application,
+    base,
+    cvs,
+    replacedCvs = [],
+    profile,
+    evidence,
+    defaultSettings,
+  } = order;
   const copy: Cv = createRecord(id, {
     name: unusedName(defaultCvName(profile, application), cvs),
     kind: 'tailored',
@@ -34,10 +45,9 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
     headline: base?.headline,
     sections: base?.sections ?? buildSections(profile, evidence, defaultSettings.language),
   });
-  const replaced = cvs.filter((cv) => cv.applicationId === application.id && cv.id !== id);
   return [
     insertRecord(collections.cvs, v.parse(cvSchema, copy)),
     updateRecord(collections.applications, application, { cvId: id }),
-    ...replaced.map((cv) => updateRecord(collections.cvs, cv, { applicationId: undefined })),
+    ...replacedCvs.map((cv) => updateRecord(collections.cvs, cv, { applicationId: undefined })),
   ];
 }

@@ -1,6 +1,12 @@
 import type { Evidence, EvidenceFields, EvidenceOf } from '../../types/evidence.types';
 import type { Change } from '../../types/records.types';
-import { createRecord, insertRecord, remove, updateRecord } from '../records/changes';
+import {
+  createRecord,
+  deleteRecord,
+  insertRecord,
+  replaceRecord,
+  updateRecord,
+} from '../records/changes';
 import { collections } from '../records/collections';
 import { isNamedKind, type EvidenceEntry } from './evidenceForm';
 import { itemsOfKind } from './ordering';
@@ -43,10 +49,8 @@ export function entryChanges(
     // A millisecond each keeps the order in which they were typed.
     const record = createRecord(id, fields, new Date(start + index).toISOString());
     const before = stored.get(id);
-    return insertRecord(
-      collections.evidence,
-      before ? { ...record, revision: before.revision + 1, createdAt: before.createdAt } : record,
-    );
+    if (!before) return insertRecord(collections.evidence, record);
+    return replaceRecord(collections.evidence, before, { ...record, createdAt: before.createdAt });
   });
 }
 
@@ -55,5 +59,5 @@ export function deletionChanges(item: Evidence, evidence: readonly Evidence[]): 
   const unlinked = achievementsOf(item.id, evidence).map((achievement) =>
     updateRecord(collections.evidence, achievement, { experienceId: undefined }),
   );
-  return [remove(collections.evidence, item.id), ...unlinked];
+  return [deleteRecord(collections.evidence, item), ...unlinked];
 }

@@ -2,7 +2,7 @@ import type { Assessment, AssessmentRow } from '../../types/fit.types';
 import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { sameJson } from '../../utils/sameJson';
-import { insertRecord, remove } from '../records/changes';
+import { deleteRecord, insertRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
 function storedRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
@@ -26,7 +26,7 @@ export function assessmentChanges({ id, applicationId, rows, stored }: Outcome):
   const result = storedRows(rows);
   if (stored.length === 1 && sameJson(stored[0]?.rows, result)) return [];
   const collection = collections.assessments(applicationId);
-  const removals = stored.map((earlier) => remove(collection, earlier.id));
+  const removals = stored.map((earlier) => deleteRecord(collection, earlier));
   if (rows.length === 0) return removals;
   return [insertRecord(collection, { id, createdAt: now(), rows: result }), ...removals];
 }

@@ -1,3 +1,4 @@
+// One definition for each collection. They drive sync, deletion, the download and the restore.
 import { accountSchema, aiUsageSchema, planSchema } from '../../types/account.types';
 import {
   applicationSchema,
@@ -5,68 +6,187 @@ import {
   postingSchema,
   statusEventSchema,
 } from '../../types/application.types';
-import { cvSchema } from '../../types/cv.types';
+import { cvSchema, cvSummarySchema, type Cv } from '../../types/cv.types';
+import type { DocumentAddress } from '../../types/database.types';
 import { evidenceSchema } from '../../types/evidence.types';
 import { assessmentSchema } from '../../types/fit.types';
 import { letterSchema } from '../../types/letter.types';
-import { sentCopySchema } from '../../types/snapshot.types';
 import { profileSchema } from '../../types/profile.types';
-import type { Identified, CollectionDefinition } from '../../types/records.types';
+import type { CollectionDefinition, Identified } from '../../types/records.types';
+import { sentCopySchema } from '../../types/snapshot.types';
 import { aiHintSchema, suggestionSchema, tailorRunSchema } from '../../types/tailoring.types';
+import { summarizeCv } from '../cv/summarizeCv';
+import { defineCollection, defineDocument, defineNestedCollection } from './defineCollection';
+import { migrateCv, migrateLetter, migrateSentCopy } from './migrations/documents';
 
-/** The id of the only document on the profile, posting and letter collections. */
+/** The id of the only document in the profile, posting and letter collections. */
 export const MAIN = 'main';
 
-function collection<Item extends Identified>(
-  path: string,
-  schema: CollectionDefinition<Item>['schema'],
-  onlyId?: string,
-): CollectionDefinition<Item> {
-  return { path, schema, onlyId };
-}
-
-function under<Item extends Identified>(
-  parent: string,
-  name: string,
-  schema: CollectionDefinition<Item>['schema'],
-): (parentId: string) => CollectionDefinition<Item> {
-  return (parentId) => collection(`${parent}/${parentId}/${name}`, schema);
-}
-
-/** All that is stored under an application, and goes with it when it is deleted. */
 export const applicationCollections = {
-  posting: under('applications', 'posting', postingSchema),
-  events: under('applications', 'events', statusEventSchema),
-  notes: under('applications', 'notes', noteSchema),
-  assessments: under('applications', 'assessments', assessmentSchema),
-  aiHints: under('applications', 'aiHints', aiHintSchema),
-  letter: under('applications', 'letter', letterSchema),
-  sent: under('applications', 'sent', sentCopySchema),
+  posting: defineNestedCollection('applications', {
+    name: 'posting',
+    label: 'posting',
+    schema: postingSchema,
+  }),
+  events: defineNestedCollection('applications', {
+    name: 'events',
+    label: 'timeline entry',
+    schema: statusEventSchema,
+  }),
+  notes: defineNestedCollection('applications', {
+    name: 'notes',
+    label: 'note',
+    schema: noteSchema,
+  }),
+  assessments: defineNestedCollection('applications', {
+    name: 'assessments',
+    label: 'fit assessment',
+    schema: assessmentSchema,
+    isWriteOnce: true,
+  }),
+  aiHints: defineNestedCollection('applications', {
+    name: 'aiHints',
+    label: 'AI hint',
+    schema: aiHintSchema,
+    writer: 'server',
+  }),
+  letter: defineNestedCollection('applications', {
+    name: 'letter',
+    label: 'cover letter',
+    schema: letterSchema,
+    migrate: migrateLetter,
+    lastWriteWins: ['settings'],
+  }),
+  sent: defineNestedCollection('applications', {
+    name: 'sent',
+    label: 'sent copy',
+    schema: sentCopySchema,
+    isWriteOnce: true,
+    migrate: migrateSentCopy,
+  }),
 };
 
 export const collections = {
-  account: (userId: string) => collection('/accounts', accountSchema, userId),
-  plan: (planId: string) => collection('/plans', planSchema, planId),
-  usage: collection('usage', aiUsageSchema),
-  profile: collection('profile', profileSchema),
-  evidence: collection('evidence', evidenceSchema),
-  applications: collection('applications', applicationSchema),
-  cvs: collection('cvs', cvSchema),
-  tailorRuns: collection('tailorRuns', tailorRunSchema),
-  suggestions: under('tailorRuns', 'suggestions', suggestionSchema),
+  account: defineDocument({
+    name: 'accounts',
+    label: 'AI consent',
+    schema: accountSchema,
+    lastWriteWins: ['aiConsent', 'aiConsentAt'],
+  }),
+  plan: defineDocument({ name: 'plans', label: 'plan', schema: planSchema }),
+  usage: defineCollection({
+    name: 'usage',
+    label: 'usage count',
+    schema: aiUsageSchema,
+    writer: 'server',
+  }),
+  profile: defineCollection({ name: 'profile', label: 'profile', schema: profileSchema }),
+  evidence: defineCollection({
+    name: 'evidence',
+    label: 'evidence item',
+    schema: evidenceSchema,
+    fieldGroups: [['startDate', 'endDate', 'current']],
+  }),
+  applications: defineCollection({
+    name: 'applications',
+    label: 'application',
+    schema: applicationSchema,
+    fieldGroups: [
+      [
+        'status',
+        'statusDate',
+        'previousStatus',
+        'outcome',
+        'appliedDate',
+        'interviewingDate',
+        'offerDate',
+      ],
+    ],
+    lastWriteWins: ['cvId', 'sentCvId', 'sentLetterId', 'assumedSentIds'],
+  }),
+  cvs: defineCollection({
+    name: 'cvs',
+    label: 'CV',
+    schema: cvSchema,
+    migrate: migrateCv,
+    isReadById: true,
+    lastWriteWins: ['applicationId', 'lastExportedAt', 'settings'],
+  }),
+  cvSummaries: defineCollection({
+    name: 'cvSummaries',
+    label: 'CV',
+    schema: cvSummarySchema,
+    writer: 'derived',
+  }),
+  tailorRuns: defineCollection({
+    name: 'tailorRuns',
+    label: 'AI run',
+    schema: tailorRunSchema,
+    writer: 'server',
+  }),
+  suggestions: defineNestedCollection('tailorRuns', {
+    name: 'suggestions',
+    label: 'suggestion',
+    schema: suggestionSchema,
+    writer: 'server',
+    fieldGroups: [['decision', 'customText']],
+  }),
   ...applicationCollections,
 };
 
-/** The Firestore path of a collection's collection. */
+/** Every definition, for the nested collections under the record `parentId`. */
+function listCollections(parentId: string): CollectionDefinition[] {
+  return Object.values(collections).map((entry) =>
+    typeof entry === 'function' ? entry(parentId) : entry,
+  );
+}
+
+const COLLECTIONS_BY_NAME = new Map(
+  listCollections('*').map((collection) => [collection.name, collection]),
+);
+
+/** All that is stored under an account. A nested collection's path has `*` for its parent's id. */
+export const ACCOUNT_COLLECTIONS = [...COLLECTIONS_BY_NAME.values()].filter(
+  ({ path }) => !path.startsWith('/'),
+);
+
+export function getCollectionAt(path: string): CollectionDefinition {
+  const collection = COLLECTIONS_BY_NAME.get(path.slice(path.lastIndexOf('/') + 1));
+  if (!collection) throw new Error(`No collection is defined for the path ${path}.`);
+  return { ...collection, path, onlyId: undefined };
+}
+
+/** The collections whose records belong to the record `id` of `owner`, and are deleted with it. */
+export function listDependentCollections(
+  owner: CollectionDefinition,
+  id: string,
+): CollectionDefinition[] {
+  return listCollections(id).flatMap((collection) => {
+    if (collection.keyedBy === owner.name) return { ...collection, onlyId: id };
+    return collection.parent === owner.name ? collection : [];
+  });
+}
+
+/** Returns undefined unless `path` is a nested collection. */
+export function getParentAddress(path: string): DocumentAddress | undefined {
+  const [parentPath, id, name] = path.split('/');
+  return parentPath && id && name ? { path: parentPath, id } : undefined;
+}
+
+/** What is written together with the `record` at `path`, or with its tombstone. */
+export function getDerivedRecord(
+  path: string,
+  record?: Identified,
+): { path: string; record: Identified | undefined } | undefined {
+  if (path !== collections.cvs.path) return undefined;
+  return { path: collections.cvSummaries.path, record: record && summarizeCv(record as Cv) };
+}
+
+/** The collection's path from the root of the database. */
 export function getCollectionPath(userId: string, { path }: { path: string }): string {
   return path.startsWith('/') ? path.slice(1) : `accounts/${userId}/${path}`;
 }
 
 export function getCollectionKey({ path, onlyId }: CollectionDefinition): string {
   return onlyId ? `${path}/${onlyId}` : path;
-}
-
-/** Whether the collection belongs to one application or run, and not to the account as a whole. */
-export function isNested({ path }: CollectionDefinition): boolean {
-  return path.includes('/', 1);
 }

@@ -1,8 +1,14 @@
 import type { Application } from '../../types/application.types';
 import type { DocumentKind, SentCopy } from '../../types/snapshot.types';
 
+/** Sorts after every instant. */
+const NOT_RECORDED_YET = '9999';
+
+/** By the server's clock, since a device's may be wrong. */
 export function newestFirst(copies: readonly SentCopy[]): SentCopy[] {
-  return [...copies].sort((a, b) => Date.parse(b.exportedAt) - Date.parse(a.exportedAt));
+  const getSortKey = ({ recordedAt = NOT_RECORDED_YET, exportedAt }: SentCopy): string =>
+    recordedAt + exportedAt;
+  return [...copies].sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 
 export function latestCopy(copies: readonly SentCopy[], kind: DocumentKind): SentCopy | undefined {

@@ -1,7 +1,7 @@
 import type { Application } from '../../types/application.types';
-import type { SentCopy } from '../../types/snapshot.types';
 import type { Change } from '../../types/records.types';
-import { remove, updateRecord } from '../records/changes';
+import type { SentCopy } from '../../types/snapshot.types';
+import { deleteRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
@@ -21,7 +21,7 @@ export function markSentChanges(application: Application, copy: SentCopy, sent: 
 export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {
   return [
     ...markSentChanges(application, copy, false),
-    remove(collections.sent(application.id), copy.id),
+    deleteRecord(collections.sent(application.id), copy),
   ];
 }
 

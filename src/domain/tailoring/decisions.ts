@@ -4,10 +4,10 @@ import { isNameList } from '../cv/body';
 import { sizeProblem } from '../cv/limits';
 import { getBody } from '../lines/lineText';
 import { applyBody } from '../lines/replaceLines';
-import { patch, updateRecord } from '../records/changes';
+import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { chosenText } from './review';
 import type { Review, ReviewCard } from './review';
+import { chosenText } from './review';
 import { runRemovalChanges } from './runRemoval';
 
 export type Choice = { decision: 'accepted' | 'kept' } | { decision: 'custom'; customText: string };
@@ -48,11 +48,12 @@ export function buildDecisionChanges(
     ({ sectionKey, decision }) => bodyByKey.has(sectionKey) || decision !== 'undecided',
   );
   return [
-    ...decidedSuggestions.map(({ id }) => patch(collections.suggestions(run.id), id, choice)),
-    // Written even if no body changes, so that the revision check rejects a stale decision.
+    ...cards.map(({ suggestion }) =>
+      updateRecord(collections.suggestions(run.id), suggestion, choice),
+    ),
     createBodyUpdate(cv, bodyByKey),
     ...(isRunDecided && run.state === 'ready'
-      ? [patch(collections.tailorRuns, run.id, { state: 'reviewed' })]
+      ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })]
       : []),
   ];
 }

@@ -1,4 +1,4 @@
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
 
@@ -7,15 +7,15 @@ export interface TailorSource {
   label: string;
   detail: string;
   /** `undefined` for the evidence. A tailored CV is edited in place, and a base CV is copied. */
-  cv?: Cv;
+  cv?: CvSummary;
 }
 
-function createCvSource(cv: Cv, detail: string): TailorSource {
+function createCvSource(cv: CvSummary, detail: string): TailorSource {
   return { value: `cv:${cv.id}`, label: cv.name, detail, cv };
 }
 
 /** Lists the CV tailored for `applicationId`, then the base CVs, most recently updated first. */
-export function listCvSources(applicationId: string, cvs: readonly Cv[]): TailorSource[] {
+export function listCvSources(applicationId: string, cvs: readonly CvSummary[]): TailorSource[] {
   const tailoredSources = cvs
     .filter((cv) => cv.kind === 'tailored' && cv.applicationId === applicationId)
     .map((cv) => createCvSource(cv, 'This role’s tailored CV, with your changes so far'));

@@ -1,5 +1,5 @@
 import { isOffline } from '../../store/connectionStore';
-import { hasDrafts } from '../../sync/drafts';
+import { hasUnsavedText } from '../../sync/drafts';
 import { signOut } from '../../sync/session';
 import { confirm } from '../feedback';
 
@@ -11,7 +11,9 @@ const OFFLINE_WARNING =
 
 /** Signs out, after a confirmation if that would erase a draft or the only readable data. */
 export async function requestSignOut(): Promise<void> {
-  const warnings = [hasDrafts() && DRAFT_WARNING, isOffline() && OFFLINE_WARNING].filter(Boolean);
+  const warnings = [hasUnsavedText() && DRAFT_WARNING, isOffline() && OFFLINE_WARNING].filter(
+    Boolean,
+  );
   const isConfirmed =
     warnings.length === 0 ||
     (await confirm({

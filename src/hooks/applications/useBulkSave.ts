@@ -13,7 +13,7 @@ export function useBulkSave(): BulkSaver {
 
   const saveBulk = async (buildWrite: BuildWrite, onSaved: () => void): Promise<void> => {
     const write = await buildWrite();
-    if (write && (await save(write.batches.flat(), onSaved))) {
+    if (write && (await save(write.batches.flat(), { onSaved }))) {
       notify(write.describeResult(write.batches.length));
     }
   };

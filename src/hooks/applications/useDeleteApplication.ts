@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { removalChanges } from '../../domain/applications/removal';
+import { updateRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
-import { dropRecordDrafts } from '../../sync/drafts';
-import { readCollection } from '../../sync/records';
+import { readCollection, readDeletionChanges, readRecord } from '../../sync/records';
 import type { Application } from '../../types/application.types';
-import { confirm, notify } from '../feedback';
+import type { Change } from '../../types/records.types';
+import { confirm } from '../feedback';
 import { useSave } from '../useSave';
 
 interface ApplicationDeletion {
@@ -15,29 +15,43 @@ interface ApplicationDeletion {
   blocked: boolean;
 }
 
+/** The changes that delete `application` with all that belongs to it. Its CVs stay, unlinked. */
+export async function readApplicationDeletion(application: Application): Promise<Change[]> {
+  const [deletions, summaries] = await Promise.all([
+    readDeletionChanges(collections.applications, application),
+    readCollection(collections.cvSummaries),
+  ]);
+  const linkedCvs = await Promise.all(
+    summaries
+      .filter(({ applicationId }) => applicationId === application.id)
+      .map(({ id }) => readRecord(collections.cvs, id)),
+  );
+  return [
+    ...deletions,
+    ...linkedCvs.flatMap((cv) =>
+      cv ? updateRecord(collections.cvs, cv, { applicationId: undefined }) : [],
+    ),
+  ];
+}
+
 export function useDeleteApplication(): ApplicationDeletion {
   const { save, blocked } = useSave();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const confirmAndDelete = async ({ id, title, employer }: Application): Promise<void> => {
+  const confirmAndDelete = async (application: Application): Promise<void> => {
     const confirmed = await confirm({
       title: 'Delete this application?',
-      message: `${title} at ${employer} is deleted for good, with its timeline, notes, cover letter and sent copies. A linked CV is kept.`,
+      message: `${application.title} at ${application.employer} is deleted, with its timeline, notes, cover letter and sent copies. A linked CV is kept.`,
       confirmLabel: 'Delete',
       destructive: true,
     });
     if (!confirmed) return;
     setIsDeleting(true);
-    const deleted = await save(
-      async () => removalChanges(id, await readCollection(collections.cvs), readCollection),
-      () => router.dismissTo('/applications'),
-    );
-    if (!deleted) {
-      setIsDeleting(false);
-      return;
-    }
-    dropRecordDrafts(id);
-    notify('Application deleted.');
+    const isDeleted = await save(() => readApplicationDeletion(application), {
+      onSaved: () => router.dismissTo('/applications'),
+      undoMessage: 'Application deleted.',
+    });
+    if (!isDeleted) setIsDeleting(false);
   };
 
   return { confirmAndDelete, isDeleting, blocked };

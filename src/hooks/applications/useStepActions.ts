@@ -36,7 +36,7 @@ export function useStepActions(
   const createWriteAction = ({ message, buildChanges, ...action }: WriteAction): StepAction => ({
     ...action,
     disabled: blocked,
-    onPress: () => void save(buildChanges(), () => notify(message)),
+    onPress: () => void save(buildChanges(), { onSaved: () => notify(message) }),
   });
   const createCloseActions = (label: string, icon: string, outcome?: Outcome): StepAction[] => {
     const request = {

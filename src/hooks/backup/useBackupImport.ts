@@ -1,23 +1,28 @@
 import { useMemo } from 'react';
-import type { Backup, AccountRecords } from '../../domain/backup/backup';
+import type { AccountRecords, Backup } from '../../domain/backup/backup';
 import { buildBackupItems, type BackupItem } from '../../domain/backup/backupItems';
-import { restoreChanges } from '../../domain/backup/restoreChanges';
-import { inBatches } from '../../domain/importing/batches';
+import {
+  buildRestoreChanges,
+  listCvIdsToRelink,
+  selectRestoredRecords,
+} from '../../domain/backup/restoreChanges';
+import { inBatches } from '../../domain/records/batches';
+import { collections, MAIN } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, collections } from '../../domain/records/collections';
-import type { Loadable } from '../../types/records.types';
+import { readRecord } from '../../sync/records';
+import type { Change, Loadable } from '../../types/records.types';
 import { countOf } from '../../utils/text';
 import { notify } from '../feedback';
-import { useImportSave, type ImportSaver } from '../importing/useImportSave';
 import { useSnapshotWhile } from '../importing/useSnapshotWhile';
 import { useTicks } from '../importing/useTicks';
+import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { useRecord, useRecords } from '../useRecords';
 
 export interface BackupImportState {
   items: BackupItem[];
   selectedKeys: ReadonlySet<string>;
   setSelected: (keys: readonly string[], isSelected: boolean) => void;
-  saver: ImportSaver;
+  saver: BatchSaver;
   isSaving: boolean;
   importItems: () => void;
 }
@@ -27,7 +32,7 @@ export function useAccountRecords(): Loadable<AccountRecords> {
     profile: useRecord(collections.profile, MAIN),
     evidence: useRecords(collections.evidence),
     applications: useRecords(collections.applications),
-    cvs: useRecords(collections.cvs),
+    cvs: useRecords(collections.cvSummaries),
   });
 }
 
@@ -36,7 +41,7 @@ export function useBackupImport(
   currentRecords: AccountRecords,
   onImported: () => void,
 ): BackupImportState {
-  const saver = useImportSave();
+  const saver = useBatchSave('import');
   const isSaving = saver.progress !== undefined;
   const stored = useSnapshotWhile(isSaving, currentRecords);
   const { chosen: selection, tick: setSelected } = useTicks();
@@ -49,8 +54,22 @@ export function useBackupImport(
       .map(({ key }) => key),
   );
 
+  const readBatches = async (): Promise<Change[][]> => {
+    const restored = selectRestoredRecords(backup, stored, selectedKeys);
+    const cvs = await Promise.all(
+      listCvIdsToRelink(restored, stored).map((id) => readRecord(collections.cvs, id)),
+    );
+    return inBatches(
+      buildRestoreChanges(
+        restored,
+        stored,
+        cvs.filter((cv) => cv !== undefined),
+      ),
+    );
+  };
+
   const importItems = (): void =>
-    saver.save(inBatches(restoreChanges(backup, stored, selectedKeys)), () => {
+    saver.save(readBatches, () => {
       notify(`${countOf(selectedKeys.size, 'item')} imported.`);
       onImported();
     });

@@ -1,14 +1,21 @@
 import { useRef, useState } from 'react';
-import { backupJson } from '../../domain/backup/backup';
+import {
+  buildApplicationFiles,
+  formatBackup,
+  listExportedCollections,
+} from '../../domain/backup/backup';
 import { datedFileName } from '../../domain/documents/fileName';
+import { collections } from '../../domain/records/collections';
 import { exportFile } from '../../services/files/exportFile';
 import type { OutgoingFile } from '../../services/files/exportFile.types';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
 import { getUserId } from '../../store/sessionStore';
+import { exportRecords } from '../../sync/exportRecords';
+import { readCollection } from '../../sync/records';
 import { now, today } from '../../utils/days';
+import { countOf } from '../../utils/text';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
-import { readAccountData, readApplications, type ProgressCallback } from './readAccountData';
 
 type DownloadKind = 'json' | 'csv';
 
@@ -22,29 +29,33 @@ interface DataDownloads {
 
 const FAILURE_MESSAGE = 'Your download couldn’t be made. Check your connection, then try again.';
 
+type ProgressCallback = (recordCount: number) => void;
+
 async function buildJsonFile(userId: string, onProgress: ProgressCallback): Promise<OutgoingFile> {
+  const [account] = await readCollection(collections.account(userId));
+  const [plan] = account ? await readCollection(collections.plan(account.planId)) : [];
+  const exported = await exportRecords(listExportedCollections(), onProgress);
   return {
     name: datedFileName('Meritfolio data', today(), 'json'),
     mimeType: 'application/json',
-    content: backupJson(await readAccountData(userId, onProgress), now()),
+    content: formatBackup(exported, { exportedAt: now(), account, plan }),
   };
 }
 
 async function buildCsvFile(onProgress: ProgressCallback): Promise<OutgoingFile> {
-  const [{ formatApplicationsCsv }, applications] = await Promise.all([
+  const [{ formatApplicationsCsv }, exported] = await Promise.all([
     loadFileReaders(),
-    readApplications(onProgress),
+    exportRecords([collections.applications], onProgress),
   ]);
   return {
     name: datedFileName('Meritfolio applications', today(), 'csv'),
     mimeType: 'text/csv',
-    content: formatApplicationsCsv(applications),
+    content: formatApplicationsCsv(buildApplicationFiles(exported)),
   };
 }
 
-function formatProgress(completedCount: number, totalCount: number): string {
-  if (completedCount === 0) return 'Preparing your file…';
-  return `Preparing your file… ${Math.floor((100 * completedCount) / totalCount)}%`;
+function formatProgress(recordCount: number): string {
+  return `Preparing your file…${recordCount > 0 ? ` ${countOf(recordCount, 'record')}` : ''}`;
 }
 
 export function useDataDownloads(): DataDownloads {
@@ -56,9 +67,9 @@ export function useDataDownloads(): DataDownloads {
     const userId = getUserId();
     if (!userId || isRunning.current) return;
     isRunning.current = true;
-    const onProgress: ProgressCallback = (completedCount, totalCount) =>
-      setBusy({ kind, progress: formatProgress(completedCount, totalCount) });
-    onProgress(0, 0);
+    const onProgress: ProgressCallback = (recordCount) =>
+      setBusy({ kind, progress: formatProgress(recordCount) });
+    onProgress(0);
     try {
       const file = await (kind === 'json'
         ? buildJsonFile(userId, onProgress)

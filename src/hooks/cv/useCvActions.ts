@@ -1,58 +1,67 @@
 import { router } from 'expo-router';
-import { cvRemovalChanges, duplicateCvChanges } from '../../domain/cv/cvChanges';
+import { buildUnlinkChanges, duplicateCvChanges } from '../../domain/cv/cvChanges';
 import { collections } from '../../domain/records/collections';
-import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
 import { newId } from '../../services/device/newId';
-import { readCollection } from '../../sync/records';
+import { readCollection, readDeletionChanges, readRecord } from '../../sync/records';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
-import { forgetEdits } from '../autosave/autosavers';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
 
 export interface CvActions {
-  duplicate: (cv: Cv) => void;
-  remove: (cv: Cv) => Promise<void>;
+  duplicate: (cv: CvSummary) => void;
+  remove: (cv: CvSummary) => Promise<void>;
   blocked: boolean;
 }
 
-async function runRemovals(cvId: string): Promise<Change[]> {
-  const runs = (await readCollection(collections.tailorRuns)).filter((run) => run.cvId === cvId);
-  const removals = runs.map(async (run) =>
-    runRemovalChanges(run, await readCollection(collections.suggestions(run.id))),
-  );
-  return (await Promise.all(removals)).flat();
+async function readCvDeletion(
+  cvId: string,
+  applications: readonly Application[],
+): Promise<Change[]> {
+  const [cv, runs] = await Promise.all([
+    readRecord(collections.cvs, cvId),
+    readCollection(collections.tailorRuns),
+  ]);
+  if (!cv) return [];
+  // A pending run belongs to the server, which removes it on finding that its CV has gone.
+  const endedRuns = runs.filter((run) => run.cvId === cvId && run.state !== 'pending');
+  const deletions = await Promise.all([
+    readDeletionChanges(collections.cvs, cv),
+    ...endedRuns.map((run) => readDeletionChanges(collections.tailorRuns, run)),
+  ]);
+  return [...deletions.flat(), ...buildUnlinkChanges(cvId, applications)];
 }
 
-export function useCvActions(cvs: readonly Cv[], applications: readonly Application[]): CvActions {
+export function useCvActions(
+  cvs: readonly CvSummary[],
+  applications: readonly Application[],
+): CvActions {
   const { save, blocked } = useSave();
 
-  const duplicate = (cv: Cv): void => {
+  const duplicate = (summary: CvSummary): void => {
     const id = newId();
-    void save(duplicateCvChanges(id, cv, cvs), () =>
-      notify('Duplicated as a base CV.', {
-        label: 'Open',
-        onPress: () => router.push(`/cvs/${id}`),
-      }),
-    );
+    const readChanges = async (): Promise<Change[]> => {
+      const cv = await readRecord(collections.cvs, summary.id);
+      if (!cv) throw new RangeError('This CV has been deleted.');
+      return duplicateCvChanges(id, cv, cvs);
+    };
+    void save(readChanges, {
+      onSaved: () =>
+        notify('Duplicated as a base CV.', {
+          label: 'Open',
+          onPress: () => router.push(`/cvs/${id}`),
+        }),
+    });
   };
 
-  const remove = async ({ id, name, applicationId }: Cv): Promise<void> => {
+  const remove = async ({ id, name, applicationId }: CvSummary): Promise<void> => {
     const kept = applicationId
       ? 'Your evidence, the application and the copies you sent stay.'
       : 'Your evidence stays.';
-    const question = {
-      title: 'Delete this CV?',
-      message: `“${name}” will be deleted for good. ${kept}`,
-    };
+    const question = { title: 'Delete this CV?', message: `“${name}” will be deleted. ${kept}` };
     if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
-    if (
-      !(await save(async () => [...cvRemovalChanges(id, applications), ...(await runRemovals(id))]))
-    )
-      return;
-    forgetEdits(collections.cvs, id);
-    notify('CV deleted.');
+    await save(() => readCvDeletion(id, applications), { undoMessage: 'CV deleted.' });
   };
 
   return { duplicate, remove, blocked };

@@ -1,11 +1,10 @@
 import { useCallback, useState } from 'react';
 import { createBlankSection } from '../../domain/cv/buildSections';
 import { getStandardHeading } from '../../domain/cv/localization';
-import { mergeCv } from '../../domain/cv/mergeCv';
 import { insertSection } from '../../domain/cv/placement';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
-import type { Cv, CvSection, SectionKind } from '../../types/cv.types';
+import type { Cv, SectionKind } from '../../types/cv.types';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
 import type { EditSections, SectionEditing } from '../lines/useLineEditor';
 
@@ -22,7 +21,7 @@ export interface CvEditing extends Autosave<Cv>, SectionEditing {
 }
 
 export function useCvEditor(stored: Cv): CvEditing {
-  const autosave = useAutosave(collections.cvs, stored, mergeCv);
+  const autosave = useAutosave(collections.cvs, stored);
   const { edit } = autosave;
   const editSections = useCallback<EditSections>(
     (change, field) => edit((cv) => ({ ...cv, sections: change(cv.sections) }), field),

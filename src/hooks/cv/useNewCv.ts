@@ -4,12 +4,12 @@ import * as v from 'valibot';
 import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
 import { defaultCvName, unusedName } from '../../domain/cv/names';
-import { upsertRecord } from '../../domain/records/changes';
+import { createRecord, insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
-import { cvSchema, type Cv, type CvSection } from '../../types/cv.types';
+import { cvSchema, type Cv, type CvSection, type CvSummary } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
-import type { Revised } from '../../types/fields.types';
+import type { Timestamped } from '../../types/fields.types';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import type { Career } from './useCareer';
@@ -19,7 +19,7 @@ type NewCv = Pick<Cv, 'name' | 'settings'> & { leftOut: string[] };
 
 const DRAFT_KEY = 'cv:new';
 
-export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Editor<NewCv> {
+export function useNewCv({ profile, evidence }: Career, cvs: readonly CvSummary[]): Editor<NewCv> {
   const newRecord = useNewRecord(DRAFT_KEY);
   const { id } = newRecord;
   const [earlierCvs] = useState(cvs);
@@ -50,19 +50,12 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly Cv[]): Edi
     },
     newRecord,
     toChanges: ({ leftOut, ...chosen }) => {
-      const fields: Omit<Cv, keyof Revised> = {
+      const fields: Omit<Cv, keyof Timestamped> = {
         ...chosen,
         kind: 'base',
         sections: buildSectionsWithout(leftOut, chosen.settings.language),
       };
-      return [
-        upsertRecord(
-          collections.cvs,
-          cvs.find((cv) => cv.id === id),
-          id,
-          fields,
-        ),
-      ];
+      return [insertRecord(collections.cvs, createRecord(id, fields))];
     },
     onSaved: () => router.replace(`/cvs/${id}`),
   });

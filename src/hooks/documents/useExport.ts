@@ -19,7 +19,7 @@ const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were 
 
 interface Options extends ExportOwners {
   snapshot: DocumentSnapshot;
-  beforeExport?: () => Promise<boolean>;
+  beforeExport?: () => boolean;
   /** Preloading blocks the main thread, so pass false while the screen's data is loading. */
   shouldPreload: boolean;
 }
@@ -29,8 +29,6 @@ interface Exporter {
   isExporting: boolean;
   /** Set if the last export failed. */
   errorMessage?: string;
-  /** Set if the last export succeeded but could not be stored. */
-  retryRecord?: () => void;
 }
 
 /** Resolves false if the platform reports that the user cancelled. */
@@ -46,7 +44,7 @@ async function exportFile(snapshot: DocumentSnapshot, format: ExportFormat): Pro
  * sent copy, so it is neither checked nor recorded.
  */
 export function useExport({ snapshot, beforeExport, shouldPreload, ...owners }: Options): Exporter {
-  const { recordExport, retryRecord } = useExportRecord(owners);
+  const recordExport = useExportRecord(owners);
   const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSentCopy = !owners.cvId && !owners.applicationId;
@@ -58,10 +56,18 @@ export function useExport({ snapshot, beforeExport, shouldPreload, ...owners }: 
   }, [snapshot.settings.design, shouldPreload]);
 
   const runExport = async (format: ExportFormat): Promise<void> => {
-    if (beforeExport && !(await beforeExport())) return notify(UNSAVED_MESSAGE);
-    if (!(await exportFile(snapshot, format))) return notify('The export was cancelled.');
-    notify(`Exported as ${FORMAT_LABELS[format]}.`);
-    if (!isSentCopy) recordExport({ id: newId(), exportedAt: now(), snapshot });
+    if (beforeExport && !beforeExport()) return notify(UNSAVED_MESSAGE);
+    // Recorded first, because the app may never return from the share sheet.
+    const revertRecord = isSentCopy
+      ? undefined
+      : await recordExport({ id: newId(), exportedAt: now(), snapshot });
+    let isExported = false;
+    try {
+      isExported = await exportFile(snapshot, format);
+    } finally {
+      if (!isExported) revertRecord?.();
+    }
+    notify(isExported ? `Exported as ${FORMAT_LABELS[format]}.` : 'The export was cancelled.');
   };
 
   const startExport = async (format: ExportFormat): Promise<void> => {
@@ -73,5 +79,5 @@ export function useExport({ snapshot, beforeExport, shouldPreload, ...owners }: 
     setIsExporting(false);
   };
 
-  return { startExport, isExporting, errorMessage, retryRecord };
+  return { startExport, isExporting, errorMessage };
 }

@@ -1,8 +1,7 @@
 import { evidenceTitle } from '../../domain/evidence/describe';
 import { achievementsOf, deletionChanges } from '../../domain/evidence/evidenceChanges';
-import { dropDraft } from '../../sync/drafts';
 import type { Evidence } from '../../types/evidence.types';
-import { confirm, notify } from '../feedback';
+import { confirm } from '../feedback';
 import { goBack } from '../navigation';
 import { useSave } from '../useSave';
 
@@ -32,10 +31,10 @@ export function useDeleteEvidence(
       destructive: true,
     });
     if (!agreed) return;
-    const deleted = await save(deletionChanges(item, evidence), () => goBack('/evidence'));
-    if (!deleted) return;
-    dropDraft(`evidence:${item.id}`);
-    notify(`The ${item.kind} was deleted.`);
+    await save(deletionChanges(item, evidence), {
+      onSaved: () => goBack('/evidence'),
+      undoMessage: `The ${item.kind} was deleted.`,
+    });
   };
 
   return { askToDelete: () => void askToDelete(), blocked };

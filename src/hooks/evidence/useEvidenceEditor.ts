@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { buildUsageIndex, getUsageStatus } from '../../domain/corrections/usageIndex';
+import { getUsageStatus } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
 import { KIND_LABELS } from '../../domain/evidence/describe';
 import { entryChanges } from '../../domain/evidence/evidenceChanges';
@@ -14,7 +14,7 @@ import { suggestEvidenceKind } from '../../domain/fit/checks';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
 import { createRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Coverage } from '../../types/fit.types';
 import { countOf } from '../../utils/text';
@@ -45,10 +45,9 @@ function savedMessage({ items }: EvidenceEntry): string {
 }
 
 /** Shows `message`, with a link to the `cvs` that have an update to review for `savedItem`. */
-function notifyItemUpdated(message: string, savedItem: Evidence, cvs: readonly Cv[]): void {
+function notifyItemUpdated(message: string, savedItem: Evidence, cvs: readonly CvSummary[]): void {
   const outdatedCvs = cvs.filter(
-    ({ sections }) =>
-      getUsageStatus(buildUsageIndex(sections), getWording(savedItem)) === 'waiting',
+    ({ usageIndex }) => getUsageStatus(usageIndex, getWording(savedItem)) === 'waiting',
   );
   const [firstCv] = outdatedCvs;
   if (!firstCv) return notify(message);
@@ -66,7 +65,7 @@ export function useEvidenceEditor({
 }: EvidenceEditing): Editor<EvidenceForm, EvidenceEntry> {
   const draftKey = `evidence:${item?.id ?? `new:${given.kind ?? 'any'}`}`;
   const newRecord = useNewRecord(draftKey);
-  const cvs = useRecords(item && collections.cvs).value ?? [];
+  const cvs = useRecords(item && collections.cvSummaries).value ?? [];
   const initialKind = given.kind ?? suggestEvidenceKind(given.name ?? requirement ?? '');
   return useEditor({
     draftKey,

@@ -1,19 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
-import { inBatches } from '../../domain/importing/batches';
 import { buildCareerChanges } from '../../domain/importing/career/preview/careerChanges';
 import type {
   CareerPreview,
   StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
+import { inBatches } from '../../domain/records/batches';
 import { confirm } from '../feedback';
+import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { deleteImportDraft, writeImportDraft, type CareerImportDraft } from './careerImportDraft';
-import { useImportSave, type ImportSaver } from './useImportSave';
 import { deletePastedCv } from './usePastedCv';
 
 interface CareerPreviewState {
   preview: CareerPreview;
   updatePreview: (update: (preview: CareerPreview) => CareerPreview) => void;
-  saver: ImportSaver;
+  saver: BatchSaver;
   saveSelection: () => void;
   isSaved: boolean;
   /** Asks for confirmation if the preview was edited, then calls `onDiscarded`. */
@@ -35,7 +35,7 @@ export function useCareerPreview(
 ): CareerPreviewState {
   const [draft, setDraft] = useState(initialDraft);
   const [isSaved, setIsSaved] = useState(false);
-  const saver = useImportSave();
+  const saver = useBatchSave('import');
 
   useEffect(() => {
     if (draft.isEdited) writeImportDraft(draft);

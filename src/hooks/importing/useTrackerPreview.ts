@@ -11,7 +11,6 @@ import type { PreviewDraft } from '../../domain/importing/tracker/previewDraft';
 import {
   buildPreviewRows,
   isIncomplete,
-  isRowSelected,
   type PreviewRow,
 } from '../../domain/importing/tracker/previewRows';
 import { getOpenQuestions } from '../../domain/importing/tracker/questions';
@@ -21,7 +20,7 @@ import type { Application } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import { confirm, notify } from '../feedback';
-import { useImportSave, type ImportSaver } from './useImportSave';
+import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { useRowDifferences, type ComparisonState } from './useRowDifferences';
 import { useSnapshotWhile } from './useSnapshotWhile';
 import { deleteTrackerDraft, useTrackerDraft, type TrackerDraftState } from './useTrackerDraft';
@@ -40,7 +39,7 @@ export interface TrackerPreviewState extends TrackerDraftState {
   rows: PreviewRow[];
   comparison: ComparisonState;
   plan: ImportPlan;
-  saver: ImportSaver;
+  saver: BatchSaver;
   isSaving: boolean;
   importRows: () => void;
   restartImport: () => void;
@@ -90,7 +89,7 @@ export function useTrackerPreview({
   const draftState = useTrackerDraft(fileName, tracker.columns);
   const { draft, isEdited } = draftState;
   const { rowEdits, defaults, selection } = draft;
-  const saver = useImportSave();
+  const saver = useBatchSave('import');
   const isSaving = saver.progress !== undefined;
   const stored = useSnapshotWhile(isSaving, applications);
 

@@ -1,20 +1,17 @@
 import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
-import { mergePart, mergeTextFields, partOf, type Merge } from '../../domain/autosave/merge';
 import type { Wordings } from '../../domain/cv/wording';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
-import { getBody } from '../../domain/lines/lineText';
 import { createRecord } from '../../domain/records/changes';
-import { MAIN, collections } from '../../domain/records/collections';
+import { collections, MAIN } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
-import type { CvSection } from '../../types/cv.types';
+import type { Cv, CvSection } from '../../types/cv.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
 import type { LineSource } from '../../types/line.types';
-import type { DocumentSnapshot } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
+import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
 import { useLineEditor, type LineEditor } from '../lines/useLineEditor';
@@ -40,25 +37,16 @@ export interface LetterEditorState {
   insertSource: (source: LineSource) => void;
 }
 
-const mergeLetter: Merge<Letter> = (versions, resolveConflict) => {
-  const { lines: label, ...textLabels } = LETTER_LABELS;
-  const lineVersions = partOf(versions, ({ lines }) => lines);
-  return {
-    ...mergeTextFields(versions, textLabels, resolveConflict),
-    lines: mergePart(lineVersions, { id: 'lines', label, show: getBody }, resolveConflict),
-  };
-};
-
 export function useLetterEditor(
   { application, letter, cv, profile }: LetterRecords,
   wordings: Wordings,
 ): LetterEditorState {
   // Revision 0 is never stored: the first edit writes revision 1.
   const storedLetter = useMemo(
-    () => letter ?? { ...createRecord(MAIN, blankLetter(application, profile)), revision: 0 },
+    () => letter ?? createRecord(MAIN, blankLetter(application, profile)),
     [letter, application, profile],
   );
-  const autosave = useAutosave(collections.letter(application.id), storedLetter, mergeLetter);
+  const autosave = useAutosave(collections.letter(application.id), storedLetter);
   const { value, edit } = autosave;
   const date = useToday();
 

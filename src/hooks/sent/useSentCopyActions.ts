@@ -1,6 +1,6 @@
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
 import { copyRemovalChanges, markSentChanges, wasSent } from '../../domain/sent/markSent';
-import { confirm, notify } from '../feedback';
+import { confirm } from '../feedback';
 import { goBack } from '../navigation';
 import { useSave } from '../useSave';
 import type { SentCopyRecords } from './useSentCopy';
@@ -25,9 +25,9 @@ export function useSentCopyActions({ application, copy }: SentCopyRecords): Sent
       destructive: true,
     });
     if (!isConfirmed) return;
-    await save(copyRemovalChanges(application, copy), () => {
-      goBack(`/applications/${application.id}`);
-      notify('Copy deleted.');
+    await save(copyRemovalChanges(application, copy), {
+      onSaved: () => goBack(`/applications/${application.id}`),
+      undoMessage: 'Copy deleted.',
     });
   };
 

@@ -1,4 +1,4 @@
-import { patch } from '../../domain/records/changes';
+import { updateRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { now } from '../../utils/days';
 import { useAccount } from '../useAccount';
@@ -19,8 +19,8 @@ export function useAiConsent(options?: { inline: boolean }): AiConsent {
     setGranted: (aiConsent, onSaved) => {
       if (!account) return;
       void save(
-        [patch(collections.account(account.id), account.id, { aiConsent, aiConsentAt: now() })],
-        onSaved,
+        [updateRecord(collections.account(account.id), account, { aiConsent, aiConsentAt: now() })],
+        { onSaved },
       );
     },
   };

@@ -4,7 +4,7 @@ import type { SentRequest } from '../../domain/tailoring/runProgress';
 import { followUpRun, requestRun } from '../../services/ai/aiCalls';
 import { useAiRequestsStore } from '../../store/aiRequestsStore';
 import { getUserId } from '../../store/sessionStore';
-import { readCollection } from '../../sync/records';
+import { refreshCollection } from '../../sync/records';
 import type { RunRequest } from '../../types/ai.types';
 import { notify } from '../feedback';
 import { useSession } from '../useSession';
@@ -41,7 +41,7 @@ export function useAiRequest(documentPath: string): AiRequestState {
       const problem = await requestRun(request);
       // The response can arrive before the listeners' snapshots. A server read synchronises them.
       if (!problem)
-        await readCollection({ ...collections.tailorRuns, onlyId: request.runId }).catch(
+        await refreshCollection({ ...collections.tailorRuns, onlyId: request.runId }).catch(
           () => undefined,
         );
       if (getEntry() !== entry) return;

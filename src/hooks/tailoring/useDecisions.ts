@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { getCollectionKey, collections } from '../../domain/records/collections';
+import { collections } from '../../domain/records/collections';
 import {
   buildDecisionChanges,
   discardChanges,
@@ -8,11 +8,9 @@ import {
 } from '../../domain/tailoring/decisions';
 import { selectAcceptableReorderings } from '../../domain/tailoring/reorderings';
 import { reviewOf, type Review } from '../../domain/tailoring/review';
-import { getCollectionState } from '../../store/recordsStore';
 import { dropDraft } from '../../sync/drafts';
-import { waitForServerRecords } from '../../sync/waitForServerRecords';
+import { readCollection, readRecord } from '../../sync/records';
 import type { Cv } from '../../types/cv.types';
-import type { Identified, CollectionDefinition } from '../../types/records.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
 import { ownWordingDraftKey } from './useOwnWording';
@@ -42,25 +40,19 @@ const DISCARD_QUESTION = {
   destructive: true,
 };
 
-function getLoadedRecords<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
-  // Records are validated against the collection's schema before they enter the store.
-  return (getCollectionState(getCollectionKey(collection)).records ?? []) as Item[];
-}
-
 /** Calls `task` with the store's current CV and review, unless either has been deleted. */
 async function runReviewTask(cvId: string, runId: string, task: ReviewTask): Promise<void> {
-  await waitForServerRecords([
-    collections.cvs,
-    collections.tailorRuns,
-    collections.suggestions(runId),
-  ]);
-  const cv = getLoadedRecords(collections.cvs).find(({ id }) => id === cvId);
-  const run = getLoadedRecords(collections.tailorRuns).find(({ id }) => id === runId);
-  if (cv && run)
-    await task(cv, reviewOf(cv, run, getLoadedRecords(collections.suggestions(runId))));
+  const records = await Promise.all([
+    readRecord(collections.cvs, cvId),
+    readRecord(collections.tailorRuns, runId),
+    readCollection(collections.suggestions(runId)),
+  ]).catch(() => undefined);
+  if (!records) return notify('The server could not be reached, so nothing was changed.');
+  const [cv, run, suggestions] = records;
+  if (cv && run) await task(cv, reviewOf(cv, run, suggestions));
 }
 
-/** Every decision writes the CV's next revision, so each one is queued behind the previous write. */
+/** Each decision is built on the result of the one before. */
 export function useDecisions(cvId: string): Decisions {
   const { save, saving, blocked } = useSave();
   const queue = useRef(Promise.resolve());

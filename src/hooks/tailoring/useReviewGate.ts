@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
+import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
-import { getCollectionKey, collections } from '../../domain/records/collections';
 import {
   getExportBlockReason,
   getReviewStatus,
   type ReviewStatus,
 } from '../../domain/tailoring/reviewStatus';
-import { useRecordsStore } from '../../store/recordsStore';
-import { useRecord } from '../useRecords';
+import { useIsComplete, useRecord } from '../useRecords';
 import { useReviews } from './useReviews';
 import { useTailorRuns } from './useTailorRuns';
 
@@ -26,15 +25,14 @@ const LOAD_FAILURE = 'This CV’s suggestions could not be checked.';
 
 /** Blocks export until every suggestion for `cvId` is decided. Open when `cvId` is undefined. */
 export function useReviewGate(cvId: string | undefined): ReviewGate {
-  const cv = useRecord(cvId ? collections.cvs : undefined, cvId);
   const { runs, progress } = useTailorRuns(cvId);
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
+  // The CV's text is read only if there is something to review.
+  const cv = useRecord(collections.cvs, readyRuns.length > 0 ? cvId : undefined);
   const reviews = useReviews(cv.value?.sections ?? [], readyRuns);
   const loaded = allLoaded({ cv, runs, reviews });
-  // The offline mirror may lack a run that was started on another device.
-  const areRunsLive = useRecordsStore(
-    (store) => store[getCollectionKey(collections.tailorRuns)]?.live === true,
-  );
+  // The offline cache may lack a run that was started on another device.
+  const areRunsLive = useIsComplete(cvId ? collections.tailorRuns : undefined);
   // The parameter changes on every call, so that a repeated call scrolls again.
   const showUndecided = (): void => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`);
 
@@ -47,5 +45,5 @@ export function useReviewGate(cvId: string | undefined): ReviewGate {
     progress,
   });
   const reason = getExportBlockReason(status);
-  return { open: reason === undefined && (areRunsLive || !cvId), reason, status, showUndecided };
+  return { open: reason === undefined && areRunsLive, reason, status, showUndecided };
 }

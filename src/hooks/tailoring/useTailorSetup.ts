@@ -4,8 +4,8 @@ import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
 import { tailoredCopyChanges } from '../../domain/cv/tailoredCopy';
 import type { PlanAllowance } from '../../domain/plan/allowance';
+import { collections, MAIN } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, collections } from '../../domain/records/collections';
 import {
   canUseAiTailoring,
   getModeAvailability,
@@ -20,12 +20,13 @@ import {
 } from '../../domain/tailoring/sources';
 import { newId } from '../../services/device/newId';
 import { getLocalSettings } from '../../services/locale/localSettings';
+import { readRecord } from '../../sync/records';
 import type { Account } from '../../types/account.types';
 import type { Application } from '../../types/application.types';
-import type { Cv } from '../../types/cv.types';
+import type { CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
-import type { Loadable } from '../../types/records.types';
+import type { Change, Loadable } from '../../types/records.types';
 import { useAccount } from '../useAccount';
 import { useRecord, useRecords } from '../useRecords';
 import { useSave, type Saver } from '../useSave';
@@ -34,7 +35,7 @@ import { useTailorRuns } from './useTailorRuns';
 
 export interface SetupRecords {
   application: Application;
-  cvs: Cv[];
+  cvs: CvSummary[];
   evidence: Evidence[];
   profile: Profile | undefined;
   account: Account | undefined;
@@ -61,7 +62,7 @@ interface TailorSetup extends Omit<Saver, 'save'> {
 export function useSetupRecords(applicationId: string): Loadable<SetupRecords | undefined> {
   const loaded = allLoaded({
     application: useRecord(collections.applications, applicationId),
-    cvs: useRecords(collections.cvs),
+    cvs: useRecords(collections.cvSummaries),
     evidence: useRecords(collections.evidence),
     profile: useRecord(collections.profile, MAIN),
     account: useAccount(),
@@ -100,16 +101,20 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
 
   const startTailoring = (): void => {
     if (cvs.some(({ id }) => id === cvId)) return openTailoredCv();
-    void save(
-      () =>
-        tailoredCopyChanges({
-          ...records,
-          id: cvId,
-          base: source.cv,
-          defaultSettings: getLocalSettings(),
-        }),
-      openTailoredCv,
-    );
+    const readChanges = async (): Promise<Change[]> => {
+      const linkedCvs = cvs.filter(({ applicationId }) => applicationId === application.id);
+      const [base, ...replacedCvs] = await Promise.all(
+        [source.cv, ...linkedCvs].map(async (cv) => cv && readRecord(collections.cvs, cv.id)),
+      );
+      return tailoredCopyChanges({
+        ...records,
+        id: cvId,
+        base,
+        replacedCvs: replacedCvs.filter((cv) => cv !== undefined),
+        defaultSettings: getLocalSettings(),
+      });
+    };
+    void save(readChanges, { onSaved: openTailoredCv });
   };
 
   return {

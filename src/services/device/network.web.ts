@@ -1,8 +1,10 @@
-export function watchNetwork(onChange: (connected: boolean) => void): () => void {
-  const watching = new AbortController();
-  const report = (): void => onChange(navigator.onLine);
-  window.addEventListener('online', report, { signal: watching.signal });
-  window.addEventListener('offline', report, { signal: watching.signal });
-  report();
-  return () => watching.abort();
+/** Calls `onChange` now and on each change, with undefined while there is no network. */
+export function watchNetwork(onChange: (networkType: string | undefined) => void): () => void {
+  const controller = new AbortController();
+  // A browser closes its own connections when the type of network changes.
+  const reportState = (): void => onChange(navigator.onLine ? 'unknown' : undefined);
+  window.addEventListener('online', reportState, { signal: controller.signal });
+  window.addEventListener('offline', reportState, { signal: controller.signal });
+  reportState();
+  return () => controller.abort();
 }

@@ -1,7 +1,8 @@
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import type { FirestoreSettings } from 'firebase/firestore';
+import type { Settings } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
+import type { ErrorLogger } from '../../types/database.types';
 import { signInPersistence } from './signInPersistence';
 
 export interface Backend {
@@ -9,12 +10,15 @@ export interface Backend {
   auth: Auth;
   functions: Functions;
   /** Firestore itself loads later, and only for someone who is signed in. */
-  firestoreSettings?: FirestoreSettings;
+  firestoreSettings?: Settings;
+  logError: ErrorLogger;
 }
 
 let provided: Backend | undefined;
 
-export function connectFirebase(options: FirebaseOptions): Backend {
+export function connectFirebase(
+  options: FirebaseOptions,
+): Pick<Backend, 'app' | 'auth' | 'functions'> {
   const app = initializeApp(options);
   return {
     app,

@@ -1,12 +1,31 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
-/** The start of the keys that hold one kind of a user's data, in format 1. */
-export function userPrefix(userId: string, kind: 'mirror' | 'draft'): string {
-  return `meritfolio:${userId}:${kind}:1:`;
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
 }
 
-/** A row's content, or nothing if the row is missing or damaged. */
+export function getUserPrefix(userId: string): string {
+  return `meritfolio:${userId}:`;
+}
+
+/** The start of the keys that hold one kind of a user's data. */
+export function getKeyPrefix(userId: string, kind: 'cache' | 'draft' | 'write'): string {
+  return `${getUserPrefix(userId)}${kind}:2:`;
+}
+
+/** The users who have data on this device. */
+export async function findStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => /^meritfolio:([^:]+):\w+:\d+:/.exec(key)?.[1] ?? []))];
+}
+
+/** Returns undefined if the row is missing or malformed. */
 function parseRow<Content>(
   row: string | null,
   schema: v.GenericSchema<unknown, Content>,
@@ -15,42 +34,47 @@ function parseRow<Content>(
   return parsed.success ? parsed.output : undefined;
 }
 
-async function keysUnder(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+async function findKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-/** The sound rows under a prefix, by the rest of their key. */
-export async function rowsUnder<Content>(
+/** The valid rows under `prefix`, by the rest of their key. */
+export async function readRows<Content>(
+  storage: KeyValueStorage,
   prefix: string,
   schema: v.GenericSchema<unknown, Content>,
 ): Promise<Map<string, Content>> {
   const rows = new Map<string, Content>();
-  for (const [key, row] of await AsyncStorage.multiGet(await keysUnder(prefix))) {
+  const keys = await findKeys(storage, prefix);
+  for (const [key, row] of keys.length > 0 ? await storage.multiGet(keys) : []) {
     const content = parseRow(row, schema);
     if (content !== undefined) rows.set(key.slice(prefix.length), content);
   }
   return rows;
 }
 
-export async function eraseUnder(prefix: string): Promise<void> {
-  const keys = await keysUnder(prefix);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+export async function removeRows(storage: KeyValueStorage, prefix: string): Promise<void> {
+  const keys = await findKeys(storage, prefix);
+  if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 export async function readRow<Content>(
+  storage: KeyValueStorage,
   key: string,
   schema: v.GenericSchema<unknown, Content>,
 ): Promise<Content | undefined> {
-  return parseRow(await AsyncStorage.getItem(key).catch(() => null), schema);
+  return parseRow(await storage.getItem(key).catch(() => null), schema);
 }
 
-/** Writes a row, or removes it when given nothing. Tells whether the storage allowed it. */
-export function writeRow(key: string, content: unknown): Promise<boolean> {
-  const writing =
-    content === undefined
-      ? AsyncStorage.removeItem(key)
-      : AsyncStorage.setItem(key, JSON.stringify(content));
-  return writing.then(
+/** Writes a row, or removes it if `content` is undefined. Resolves false if the storage refused. */
+export function writeRow(
+  storage: KeyValueStorage,
+  key: string,
+  content: unknown,
+): Promise<boolean> {
+  const request =
+    content === undefined ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(content));
+  return request.then(
     () => true,
     () => false,
   );

@@ -23,7 +23,8 @@ export interface FaultProxy {
   close: () => void;
 }
 
-const WRITE_MARKER = encodeURIComponent('"writes":[{');
+/** Part of every commit that writes a record, and not of the one that only reads the server's time. */
+const WRITE_MARKER = '"schemaVersion"';
 
 /** Starts an HTTP proxy for one browser context. It forwards only to the stack's loopback ports. */
 export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {

@@ -1,3 +1,4 @@
+import type { Change, CollectionDefinition, Identified } from '@/types/records.types';
 import {
   test as base,
   expect,
@@ -6,16 +7,23 @@ import {
   type Page,
 } from '@playwright/test';
 import { rememberSignIn } from '../../../dev/browser/signIn';
-import { connectAdmin, createMember, readAsServer, writeAsServer } from '../../../dev/seed/admin';
+import {
+  changeAsServer,
+  connectAdmin,
+  createMember,
+  readAsServer,
+  writeAsServer,
+} from '../../../dev/seed/admin';
 import type { AccountOptions } from '../../../dev/seed/plans';
 import { portsFor } from '../../../dev/stack';
-import type { Change, Identified, CollectionDefinition } from '@/types/records.types';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 
 export interface Member {
   userId: string;
   email: string;
   seed: (changes: Change[]) => Promise<void>;
+  /** Changes `fields` of a stored record or, without `fields`, deletes it. */
+  change: (collection: CollectionDefinition, id: string, fields?: object) => Promise<void>;
   /** What the server holds. */
   read: <Item extends Identified>(collection: CollectionDefinition<Item>) => Promise<Item[]>;
   /** Opens the path in the test's page, signed in. */
@@ -72,6 +80,7 @@ export const test = base.extend<Fixtures>({
       userId,
       email,
       seed: (changes) => writeAsServer(userId, changes),
+      change: (collection, id, fields) => changeAsServer(userId, collection, id, fields),
       read: (collection) => readAsServer(userId, collection),
       open: async (path) => void (await openIn(page, path)),
       openOnAnotherDevice: async (path, options) => {

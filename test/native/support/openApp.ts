@@ -1,12 +1,13 @@
+import { provideBackend } from '@/services/firebase/backend';
+import { useFeedbackStore } from '@/store/feedbackStore';
+import { signOut, startSession } from '@/sync/session';
+import type { Change } from '@/types/records.types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
-import { useFeedbackStore } from '@/store/feedbackStore';
-import { signOut, startSession } from '@/sync/session';
-import type { Change } from '@/types/records.types';
-import { emptyDatabase, write } from './fakeDatabase';
+import { link, server, write } from './fakeDatabase';
 import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
 
 interface Options {
@@ -28,7 +29,9 @@ export async function openApp(
   await signOut();
   await AsyncStorage.clear();
   useFeedbackStore.setState({}, true);
-  emptyDatabase();
+  server.clearDocuments();
+  link.setFault(undefined);
+  provideBackend({ logError: console.error });
 
   await write(MEMBER.userId, [
     ...accountChanges(MEMBER.userId, { email: MEMBER.email, ...account }),
@@ -45,6 +48,7 @@ export async function openApp(
 
 export async function setAirplaneMode(on: boolean) {
   const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  await act(async () => report({ isConnected: !on }));
+  link.setFault(on ? 'refuse' : undefined);
+  await act(async () => report({ isConnected: !on, type: on ? 'none' : 'cellular' }));
   await settle();
 }

@@ -4,7 +4,7 @@ import type { Change } from '@/types/records.types';
 export function application(fields: Partial<Application> = {}): Application {
   return {
     id: 'a1',
-    revision: 1,
+
     createdAt: '2027-01-04T09:00:00.000Z',
     updatedAt: '2027-01-04T09:00:00.000Z',
     title: 'Data Analyst',
@@ -19,8 +19,6 @@ export function application(fields: Partial<Application> = {}): Application {
 /** The records that the changes put on one collection, as they would be stored. */
 export function written(changes: Change[], path: string) {
   return changes.flatMap((change) =>
-    change.action === 'put' && change.path === path
-      ? [JSON.parse(JSON.stringify(change.record))]
-      : [],
+    change.record && change.path === path ? [JSON.parse(JSON.stringify(change.record))] : [],
   );
 }

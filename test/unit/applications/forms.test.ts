@@ -1,12 +1,12 @@
-import * as v from 'valibot';
-import { describe, expect, it } from 'vitest';
 import {
+  createMoveFormSchema,
   getMoveValues,
   interviewFormSchema,
-  createMoveFormSchema,
 } from '@/domain/applications/dialogForms';
 import { buildEditChanges, editorSchema, getEditorValues } from '@/domain/applications/editorForm';
 import { daysAfter, today } from '@/utils/days';
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
 import { application, written } from './builders';
 
 const typed = (values: object) => ({ ...getEditorValues(application()), ...values });
@@ -61,11 +61,7 @@ describe('the application editor', () => {
   it('saves an edit without touching the status or an unchanged posting', () => {
     const stored = application({ status: 'offer', location: 'Leeds' });
     const result = v.parse(editorSchema, typed({ title: 'Lead', postingText: 'Same' }));
-    const changes = buildEditChanges(
-      stored,
-      { id: 'main', revision: 1, postingText: 'Same' },
-      result,
-    );
+    const changes = buildEditChanges(stored, { id: 'main', postingText: 'Same' }, result);
     const [saved] = written(changes, 'applications');
     expect(changes).toHaveLength(1);
     expect(saved).toMatchObject({ title: 'Lead', status: 'offer', statusDate: stored.statusDate });

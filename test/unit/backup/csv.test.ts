@@ -1,15 +1,15 @@
-import fc from 'fast-check';
-import Papa from 'papaparse';
-import { expect, test } from 'vitest';
 import { formatApplicationsCsv } from '@/domain/backup/applicationsCsv';
 import { guardFormula, unguardFormula } from '@/domain/backup/formulaGuard';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { dayOf } from '@/utils/days';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
 import { preview, recordsIn } from '../tracker/importing';
 import { FILE } from './sampleData';
 
-const BOOKKEEPING = ['id', 'revision', 'createdAt', 'updatedAt', 'at', 'cvId', 'sentCvId'];
+const BOOKKEEPING = ['id', 'createdAt', 'updatedAt', 'at', 'cvId', 'sentCvId'];
 const written = (records: unknown) =>
   JSON.parse(
     JSON.stringify(records, (key, value) => (BOOKKEEPING.includes(key) ? undefined : value)),

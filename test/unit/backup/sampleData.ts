@@ -1,11 +1,10 @@
+import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
-import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 
 const AT = '2026-03-01T12:00:00.000Z';
 const edited = (id: string, fields: object, at = AT) => ({
   ...createRecord(id, fields, at),
-  revision: 7,
 });
 
 const SECTION = {
@@ -118,3 +117,5 @@ export const DATA = {
     },
   ],
 };
+
+export const BACKUP_JSON = { format: 'meritfolio', version: 2, ...DATA };

@@ -1,9 +1,9 @@
-import * as v from 'valibot';
-import { expect, test } from 'vitest';
 import { assessFit } from '@/domain/fit/assessFit';
 import { assessmentChanges } from '@/domain/fit/assessmentChanges';
-import { applyChanges } from '@/domain/records/changes';
 import { assessmentSchema } from '@/types/fit.types';
+import * as v from 'valibot';
+import { expect, test } from 'vitest';
+import { applyChanges } from '../../support/applyChanges';
 import { achievement, skill } from '../evidence/builders';
 
 const sql = skill('SQL');

@@ -1,15 +1,15 @@
-import * as v from 'valibot';
 import { assessFit } from '@/domain/fit/assessFit';
-import { createGuard } from '@/domain/guard/checkSuggestion';
 import type { Guard } from '@/domain/guard/checkSuggestion';
-import { insertRecord, remove } from '@/domain/records/changes';
-import { MAIN, collections } from '@/domain/records/collections';
+import { createGuard } from '@/domain/guard/checkSuggestion';
+import { deleteRecord, insertRecord } from '@/domain/records/changes';
+import { collections, MAIN } from '@/domain/records/collections';
 import { wantsHint } from '@/domain/tailoring/aiHints';
 import { predictsOutcome } from '@/domain/tailoring/predictions';
 import type { RunRequest } from '@/types/ai.types';
 import type { AiHint } from '@/types/tailoring.types';
-import { indexByRef, createEvidenceInputs } from './modelInputs';
+import * as v from 'valibot';
 import type { Job } from './job';
+import { createEvidenceInputs, indexByRef } from './modelInputs';
 
 const LONGEST_HINT = 600;
 
@@ -71,7 +71,7 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       const outdated = earlier.filter(({ id }) => !hints.some((hint) => hint.id === id));
       return {
         changes: [
-          ...outdated.map(({ id }) => remove(collection, id)),
+          ...outdated.map((hint) => deleteRecord(collection, hint)),
           ...hints.map((hint) => insertRecord(collection, hint)),
         ],
       };

@@ -1,9 +1,10 @@
-import * as v from 'valibot';
 import { insertRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
-import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
+import { defineCollection } from '@/domain/records/defineCollection';
 import type { AiOutcome } from '@/types/ai.types';
+import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
+import * as v from 'valibot';
 import type { UserRecords } from '../../userRecords';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -19,10 +20,11 @@ const attemptSchema = v.object({
 export type Attempt = v.InferOutput<typeof attemptSchema>;
 
 /** No rule opens this collection to a client, so deleting a failed run does not reset the count. */
-const ledgerCollection = {
-  path: 'aiLedger',
+const ledgerCollection = defineCollection({
+  name: 'aiLedger',
+  label: 'ledger',
   schema: v.object({ id: v.string(), attempts: v.array(attemptSchema) }),
-};
+});
 
 /** The last day's attempts. A hold that outlived its time, as after a crash, reads as timed out. */
 export async function readAttempts(records: UserRecords, now: number): Promise<Attempt[]> {

@@ -1,4 +1,4 @@
-import { insertRecord, remove } from '@/domain/records/changes';
+import { deleteRecord, insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { AiFailure, AiOutcome, AiRefusal } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
@@ -6,8 +6,8 @@ import type { TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job, JobResult } from '../jobs/job';
 import { readEntitlement } from './entitlement';
-import { countHolds, isCapped, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
 import type { Attempt } from './ledger';
+import { countHolds, isCapped, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
 
 // Each exported function is the body of one transaction: it reads, then says what to write.
 interface Step<Result> {
@@ -113,7 +113,8 @@ export async function settle(
 
   if (!hasSubject) {
     const step = end({ ...standing, run: undefined }, failed('missing'));
-    return { ...step, changes: [...step.changes, remove(collections.tailorRuns, job.runId)] };
+    const deletions = standing.run ? [deleteRecord(collections.tailorRuns, standing.run)] : [];
+    return { ...step, changes: [...step.changes, ...deletions] };
   }
   if (entitlement.refusal) return end(standing, failed(entitlement.refusal.reason));
 

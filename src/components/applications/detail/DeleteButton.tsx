@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { confirm } from '@/hooks/feedback';
 import type { EditorState } from '@/hooks/useEditor';
 import { useSave, type Writes } from '@/hooks/useSave';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../controls/Button';
 
 interface Props {
@@ -20,11 +20,12 @@ export function DeleteButton({ recordLabel, writes, editor, onDeleted }: Props):
   const confirmAndDelete = async (): Promise<void> => {
     const confirmed = await confirm({
       title: `Delete this ${recordLabel}?`,
-      message: 'This cannot be undone.',
+      message: 'You can undo this for a few seconds afterwards.',
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (!confirmed || !(await save(writes))) return;
+    if (!confirmed || !(await save(writes, { undoMessage: `The ${recordLabel} was deleted.` })))
+      return;
     editor.discard();
     onDeleted();
   };

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
 import { collections } from '@/domain/records/collections';
 import { useRecord } from '@/hooks/useRecords';
 import { dayOf, formatDay } from '@/utils/days';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Row } from '../../controls/Row';
 import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
-import { Row } from '../../controls/Row';
 import { ReviewLink } from '../../tailoring/ReviewLink';
 import { PanelContent } from './PanelContent';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function LinkedCvPanel({ cvId }: Props): ReactElement {
-  const linkedCv = useRecord(cvId ? collections.cvs : undefined, cvId);
+  const linkedCv = useRecord(cvId ? collections.cvSummaries : undefined, cvId);
   return (
     <Panel title="Linked CV" icon="file-document-outline">
       <PanelContent from={linkedCv}>

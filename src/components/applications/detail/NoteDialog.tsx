@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
 import { noteFormSchema } from '@/domain/applications/dialogForms';
-import { remove, upsertRecord } from '@/domain/records/changes';
+import { deleteRecord, upsertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import { useEditor } from '@/hooks/useEditor';
 import { useNewRecord } from '@/hooks/useNewRecord';
 import { useRecord } from '@/hooks/useRecords';
+import type { ReactElement } from 'react';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
 import { DeleteButton } from './DeleteButton';
@@ -37,11 +37,12 @@ export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElem
       editor={editor}
       onClose={onClose}
       secondary={
-        noteId && (
+        noteId &&
+        note && (
           <DeleteButton
             recordLabel="note"
             editor={editor}
-            writes={[remove(noteCollection, id)]}
+            writes={[deleteRecord(noteCollection, note)]}
             onDeleted={onClose}
           />
         )

@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
 import { collections } from '@/domain/records/collections';
-import { forgetEdits } from '@/hooks/autosave/autosavers';
 import { useCareer } from '@/hooks/cv/useCareer';
 import { useRecord } from '@/hooks/useRecords';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement } from 'react';
 import { RecordScreen } from '../../layout/RecordScreen';
 import { CvEditor } from './CvEditor';
 
@@ -13,12 +12,6 @@ export function CvEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const cv = useRecord(collections.cvs, id);
   const career = useCareer();
-
-  // The draft of a CV that another device deleted can never be saved.
-  const isDeleted = cv.state === 'ready' && cv.value === undefined;
-  useEffect(() => {
-    if (isDeleted) forgetEdits(collections.cvs, id);
-  }, [isDeleted, id]);
 
   return (
     <RecordScreen from={cv} {...FALLBACK_PROPS}>

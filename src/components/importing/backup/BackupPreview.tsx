@@ -1,8 +1,8 @@
-import { router, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
 import type { AccountRecords } from '@/domain/backup/backup';
 import type { BackupReading } from '@/domain/backup/readBackup';
-import { useBackupImport, useAccountRecords } from '@/hooks/backup/useBackupImport';
+import { useAccountRecords, useBackupImport } from '@/hooks/backup/useBackupImport';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
 import { Loaded } from '../../display/Loaded';
 import { Notice } from '../../display/Notice';
 import { Screen } from '../../layout/Screen';
@@ -32,7 +32,7 @@ function LoadedPreview({
     <>
       <Notice tone="info" title="A Meritfolio download">
         {backupImport.items.length > 0
-          ? 'All that you wrote comes back, with its notes, timelines, letters and sent copies. Your plan, AI consent and AI runs stay as they are.'
+          ? `All that you wrote comes back, with its notes, timelines, letters and sent copies. ${reading.omissions ?? ''}`
           : 'There is nothing in it to bring back.'}
       </Notice>
       <ProblemList problems={reading.problems} />

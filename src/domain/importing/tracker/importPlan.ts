@@ -1,6 +1,6 @@
 import type { Change } from '@/types/records.types';
 import { countOf } from '@/utils/text';
-import { inBatches } from '../batches';
+import { inBatches } from '../../records/batches';
 import type { PreviewDraft } from './previewDraft';
 import { isRowSelected, type PreviewRow } from './previewRows';
 import { buildRowChanges } from './rowChanges';

@@ -1,8 +1,8 @@
-import * as v from 'valibot';
 import { roleEntries } from '@/types/application.types';
 import { daySchema, orAbsent } from '@/types/fields.types';
+import * as v from 'valibot';
 import { getLabelValues, labelFormEntries } from '../../applications/labels';
-import { editsOf } from '../../records/formMerge';
+import { getEditedFields } from '../../records/formDraft';
 import { getStatusCode, parseStatusCode, statusCodeSchema } from './statuses/statusCodes';
 import type { ImportedApplication } from './tracker';
 
@@ -51,7 +51,10 @@ export function getChangedValues(
   initialValues: RowFormValues,
 ): Record<string, unknown> {
   const entries = Object.entries(submitted).map(([name, value]) => [name, value ?? ''] as const);
-  return editsOf({ ...Object.fromEntries(entries), ...getLabelValues(submitted) }, initialValues);
+  return getEditedFields(
+    { ...Object.fromEntries(entries), ...getLabelValues(submitted) },
+    initialValues,
+  );
 }
 
 /** Converts changed form values to application fields. A cleared field becomes `undefined`. */

@@ -1,7 +1,7 @@
-import type { Change } from '@/types/records.types';
 import { createRecord, insertRecord, updateRecord } from '@/domain/records/changes';
-import { editsOf } from '@/domain/records/formMerge';
-import { MAIN, collections } from '@/domain/records/collections';
+import { collections, MAIN } from '@/domain/records/collections';
+import { getEditedFields } from '@/domain/records/formDraft';
+import type { Change } from '@/types/records.types';
 import type { CareerPreview, StoredCareer } from './careerPreview';
 
 /** Writes only the fields that the import changes, which preserves a concurrent edit. */
@@ -9,7 +9,7 @@ function buildProfileChanges({ profile }: CareerPreview, stored: StoredCareer): 
   if (!profile?.selected) return [];
   if (!stored.profile)
     return [insertRecord(collections.profile, createRecord(MAIN, profile.fields))];
-  const changedFields = editsOf(profile.fields, profile.base ?? {});
+  const changedFields = getEditedFields(profile.fields, profile.base ?? {});
   return [updateRecord(collections.profile, stored.profile, changedFields)];
 }
 

@@ -1,0 +1,20 @@
+import { invertChanges } from '../domain/records/invertChanges';
+import { captureRecordDrafts } from '../sync/drafts';
+import { enqueueChanges } from '../sync/writes';
+import type { Change } from '../types/records.types';
+
+/** The snackbar action that reverses `batches` from memory. Create it before they are saved. */
+export function createUndoAction(...batches: (readonly Change[])[]): {
+  label: string;
+  onPress: () => void;
+} {
+  const deletedIds = batches.flat().flatMap(({ action, id }) => (action === 'delete' ? id : []));
+  const restoreDrafts = captureRecordDrafts(new Set(deletedIds));
+  return {
+    label: 'Undo',
+    onPress: () => {
+      for (const changes of batches) void enqueueChanges(invertChanges(changes));
+      restoreDrafts();
+    },
+  };
+}

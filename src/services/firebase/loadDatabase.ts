@@ -1,5 +1,0 @@
-import type * as database from './database';
-
-export function loadDatabase(): Promise<typeof database> {
-  return import('./database');
-}

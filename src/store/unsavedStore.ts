@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+import type { UnsavedWrite } from '../types/writes.types';
+
+interface UnsavedState {
+  writes: UnsavedWrite[];
+  /** The last draft did not fit on the device. */
+  isStorageFull: boolean;
+}
+
+export const useUnsavedStore = create<UnsavedState>(() => ({ writes: [], isStorageFull: false }));

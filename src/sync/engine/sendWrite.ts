@@ -1,0 +1,83 @@
+import { getCollectionAt } from '../../domain/records/collections';
+import { getRequiredParents, planWrite } from '../../domain/records/planWrite';
+import { parseDocument } from '../../domain/records/storedFormat';
+import type { DocumentWrite, ErrorLogger } from '../../types/database.types';
+import type { PendingWrite, WriteOutcome } from '../../types/writes.types';
+import { codeOf } from '../../utils/errors';
+import { sameJson } from '../../utils/sameJson';
+import { isRejection } from './connectionMonitor';
+import type { LocalStore } from './localStore';
+import type { RemoteStore } from './remoteStore';
+
+interface Context {
+  local: LocalStore;
+  remote: RemoteStore;
+  logError: ErrorLogger;
+}
+
+/** Reads what `write` depends on from the server. Resolves true if it has been applied already. */
+async function refreshRecords({ local, remote }: Context, write: PendingWrite): Promise<boolean> {
+  const addresses = [...write.changes, ...getRequiredParents(write)];
+  const readAll = (): Promise<unknown> =>
+    Promise.all(
+      addresses.map(({ path, id }) => {
+        const collection = { ...getCollectionAt(path), onlyId: id };
+        return local.replaceRecords(collection, () => remote.readCollection(collection));
+      }),
+    );
+  await readAll();
+  // Read last: otherwise the records could hold this very write, and look like another device's.
+  const isApplied = (await remote.readReceipt(write.id)) !== undefined;
+  if (isApplied) await readAll();
+  return isApplied;
+}
+
+function storeConfirmed(local: LocalStore, writes: readonly DocumentWrite[]): void {
+  for (const path of new Set(writes.map((write) => write.path))) {
+    const collection = getCollectionAt(path);
+    const documents = writes.filter((write) => write.path === path);
+    local.mergeRecords(
+      path,
+      documents.map((document) => parseDocument(collection, document)),
+    );
+  }
+}
+
+async function commitOnCurrentRecords(
+  context: Context,
+  write: PendingWrite,
+): Promise<WriteOutcome> {
+  const { local, remote } = context;
+  let plan = planWrite(write, local.findStored);
+  for (;;) {
+    let rejection: unknown;
+    if (!plan.refusal) {
+      try {
+        await remote.commitOnce(write.id, plan.writes);
+        storeConfirmed(local, plan.writes);
+        return { status: 'saved' };
+      } catch (error) {
+        if (!isRejection(error)) throw error;
+        rejection = error;
+      }
+    }
+    // A refusal or a denial is final only if the server's own records give the same plan.
+    if (await refreshRecords(context, write)) return { status: 'saved' };
+    const previousPlan = plan;
+    plan = planWrite(write, local.findStored);
+    if (plan.refusal) return { status: 'refused', refusal: plan.refusal };
+    if (sameJson(plan, previousPlan)) throw rejection;
+  }
+}
+
+/** Applies `write` at most once. Rejects if the outcome is unknown; it is then safe to call again. */
+export async function sendWrite(context: Context, write: PendingWrite): Promise<WriteOutcome> {
+  try {
+    return await commitOnCurrentRecords(context, write);
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    context.logError(`The server rejected the write ${write.id}.`, error);
+    const reason = codeOf(error) === 'permission-denied' ? 'denied' : 'error';
+    return { status: 'refused', refusal: { reason } };
+  }
+}
