@@ -1,21 +1,28 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {
-  isLetterSpaced,
-  removeLetterSpacing,
-} from '../../domain/importing/career/lines/letterSpacing';
+import { insertDrawnBullets } from '../../domain/importing/career/lines/drawnBullets';
+import { removeLetterSpacing } from '../../domain/importing/career/lines/letterSpacing';
 import type { PdfRun } from '../../domain/importing/career/lines/pdfRows';
 import { damagedFile, ImportError } from '../../domain/importing/files/importError';
 import { checkCvLength, checkPageCount } from '../../domain/importing/files/limits';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import type { PdfLibrary } from './pdfLibrary.types';
+import { readPageDrawing } from './pdfOperators';
+
+interface LoadedFont {
+  name?: string;
+  isType3Font?: boolean;
+}
 
 interface Annotation {
   url?: string;
   rect: [left: number, bottom: number, right: number, top: number];
 }
 
-/** Glyphs, with numeric position adjustments between them. */
-type ShowTextArguments = [({ unicode: string } | number)[]];
+/** Returns a name such as "Lato-Bold", which all subsets of a font share. Needs the operator list. */
+function getFontName(page: PDFPageProxy, fontId: string): string {
+  const font = page.commonObjs.has(fontId) ? (page.commonObjs.get(fontId) as LoadedFont) : {};
+  return !font.name || font.isType3Font ? fontId : font.name.replace(/^[A-Z]{6}\+/, '');
+}
 
 async function readTextRuns(page: PDFPageProxy): Promise<PdfRun[]> {
   const { items } = await page.getTextContent();
@@ -35,25 +42,20 @@ async function readTextRuns(page: PDFPageProxy): Promise<PdfRun[]> {
       right: left + item.width,
       baseline,
       size,
-      font: item.fontName,
+      font: getFontName(page, item.fontName),
       links,
     };
   });
 }
 
-/** Reads the operator list, which is slow, only if one of `runs` is letter-spaced. */
-async function restoreWordSpacing(
-  runs: PdfRun[],
-  page: PDFPageProxy,
-  showTextOperator: number,
-): Promise<PdfRun[]> {
-  if (!runs.some(({ text }) => isLetterSpaced(text))) return runs;
-  const { fnArray, argsArray } = await page.getOperatorList();
-  const glyphText = (argsArray as ShowTextArguments[])
-    .filter((_arguments, index) => fnArray[index] === showTextOperator)
-    .flatMap(([glyphs]) => glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)))
-    .join('');
-  return runs.map((run) => ({ ...run, text: removeLetterSpacing(run.text, glyphText) }));
+async function readPage(page: PDFPageProxy, pdfLibrary: PdfLibrary): Promise<PdfRun[]> {
+  const { glyphText, shapes } = await readPageDrawing(page, pdfLibrary);
+  const runs = await readTextRuns(page);
+  checkCvLength(glyphText.length);
+  return insertDrawnBullets(
+    runs.map((run) => ({ ...run, text: removeLetterSpacing(run.text, glyphText) })),
+    shapes,
+  );
 }
 
 function explained(error: unknown, name: string): ImportError {
@@ -68,15 +70,15 @@ export async function readPdfPages(
   file: PickedFile,
   loadPdfLibrary: () => Promise<PdfLibrary>,
 ): Promise<PdfRun[][]> {
-  const { getDocument, OPS, VerbosityLevel } = await loadPdfLibrary();
-  const task = getDocument({
+  const pdfLibrary = await loadPdfLibrary();
+  const task = pdfLibrary.getDocument({
     // Copied, because pdf.js detaches the buffer.
     data: new Uint8Array(file.bytes),
     isEvalSupported: false,
     // Nothing is rendered, so fonts are not installed and images are not decoded.
     disableFontFace: true,
     maxImageSize: 1,
-    verbosity: VerbosityLevel.ERRORS,
+    verbosity: pdfLibrary.VerbosityLevel.ERRORS,
   });
   try {
     const pdf = await task.promise;
@@ -84,11 +86,10 @@ export async function readPdfPages(
     const pages: PdfRun[][] = [];
     let characterCount = 0;
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
-      const page = await pdf.getPage(pageNumber);
-      const runs = await readTextRuns(page);
+      const runs = await readPage(await pdf.getPage(pageNumber), pdfLibrary);
       characterCount += runs.reduce((sum, run) => sum + run.text.length, 0);
       checkCvLength(characterCount);
-      pages.push(await restoreWordSpacing(runs, page, OPS.showText));
+      pages.push(runs);
     }
     return pages;
   } catch (error) {

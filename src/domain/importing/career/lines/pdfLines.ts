@@ -139,6 +139,7 @@ function lineOf(row: readonly Phrase[]): CvLine[] {
   return cvLine(restoreLigatures(row.map(({ text }) => text).join('\t')), {
     look: `${first.font},${Math.round(first.size)}`,
     size: first.size,
+    isBold: /bold|black|heavy|demi|medium|bx|sx|-?bd/i.test(first.font),
     leads: row.flatMap(({ leads }) => leads.map(tidy)),
     links: row.flatMap(({ links }) => links),
   });
