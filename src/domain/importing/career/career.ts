@@ -1,16 +1,36 @@
+import type { HeadingKey } from '@/domain/documents/languages';
+import type { Language } from '@/types/documentSettings.types';
 import type { EvidenceFields } from '@/types/evidence.types';
 import type { ProfileFields } from '@/types/profile.types';
 import { completeLink } from '@/utils/links';
 
+/** What the preview shows beside an item, so that the user can check it. */
+export interface Provenance {
+  /** The lines of the file that it was read from. */
+  sourceLines?: string[];
+  /** Questions about what may have been misread. */
+  doubts?: string[];
+}
+
 /** An item as a file gives it, not yet checked. A required field that it lacks is empty. */
-export type Finding = EvidenceFields & {
-  /** A job's achievements. */
-  bullets?: string[];
-};
+export type Finding = EvidenceFields &
+  Provenance & {
+    /** A job's achievements. */
+    bullets?: string[];
+  };
+
+/** How a CV is arranged. */
+export interface Outline {
+  /** A CV's words do not show which English it is in. */
+  language: Exclude<Language, `en-${string}`> | 'en';
+  sections: { key: HeadingKey; heading: string }[];
+}
 
 /** What a file, or a part of one, says about a career. */
 export interface Career {
   profile: Partial<ProfileFields>;
+  profileProvenance?: Provenance;
+  outline?: Outline;
   findings: Finding[];
   /** Text that fits no field. */
   unplaced: string[];
@@ -44,6 +64,8 @@ export function joinCareers(parts: readonly Partial<Career>[]): Career {
       links: distinctLinks(profiles.flatMap((profile) => profile.links ?? [])),
       summary: first('summary'),
     },
+    profileProvenance: parts.find((part) => part.profile?.name)?.profileProvenance,
+    outline: parts.find((part) => part.outline)?.outline,
     findings: parts.flatMap((part) => part.findings ?? []),
     unplaced: parts.flatMap((part) => part.unplaced ?? []).filter(Boolean),
     problems: parts.flatMap((part) => part.problems ?? []),

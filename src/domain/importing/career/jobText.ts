@@ -1,7 +1,10 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
+import { fold } from '@/utils/text';
 import type { Finding } from './career';
 import { sentenceOf, type CvLine } from './lines/cvLine';
 import { textLines } from './lines/textLines';
+import { LIST_LABEL_WORDS } from './words/labelWords';
+import { createAlternation } from './words/wordTable';
 
 interface JobText {
   summary: string;
@@ -9,12 +12,11 @@ interface JobText {
 }
 
 const MIN_WORDS_PER_BULLET = 3;
-const LIST_LABEL =
-  /^(?:(?:key|main|major|selected|job|roles?|and|&|responsibilit(?:y|ies)|duties|achievements?|accomplishments?|highlights|description|tasks)\b[\s/:：-]*){1,5}$/i;
+const LIST_LABEL = new RegExp(`^(?:${createAlternation(LIST_LABEL_WORDS)}\\b[\\s/:;：&-]*){1,5}$`);
 
 /** "Key responsibilities:" says nothing of its own. */
 export function isListLabel(text: string): boolean {
-  return LIST_LABEL.test(text);
+  return LIST_LABEL.test(fold(text));
 }
 
 /** Text too long for one achievement becomes several, cut between sentences. */

@@ -1,18 +1,23 @@
-import type { SKILL_LEVELS } from '@/types/evidence.types';
+import { SKILL_LEVELS } from '@/types/evidence.types';
+import type { Finding } from './career';
+import { LEVEL_FILLERS, LEVEL_WORDS } from './words/languageWords';
+import { createAlternation, createMatcher } from './words/wordTable';
 
 type Level = (typeof SKILL_LEVELS)[number];
 
-const LEVEL_WORDS: [Level, RegExp][] = [
-  ['basic', /^(basic|beginner|elementary|novice|a[12])$/],
-  ['working', /^((limited |professional )?working|intermediate|conversational|b[12])$/],
-  [
-    'advanced',
-    /^(advanced|expert|master|fluent|native( or bilingual)?|mother tongue|full professional|c[12])$/,
-  ],
-];
+const FILLER = new RegExp(`\\b${createAlternation(LEVEL_FILLERS)}\\b`, 'gi');
+const LEVEL_MATCHERS = SKILL_LEVELS.map((level) => ({
+  level,
+  matches: createMatcher(LEVEL_WORDS[level]),
+}));
 
 /** Our level for the words that others use. */
 export function levelOf(words: string): Level | undefined {
-  const level = words.toLowerCase().replace(/ (proficiency|speaker|level)$/, '');
-  return LEVEL_WORDS.find(([, pattern]) => pattern.test(level))?.[0];
+  const level = words.replace(FILLER, '');
+  return LEVEL_MATCHERS.find(({ matches }) => matches(level))?.level;
+}
+
+/** A language keeps its level in the source's words, such as "C1". */
+export function createLanguage(name: string, proficiency: string): Finding {
+  return { kind: 'skill', name, isLanguage: true, proficiency: proficiency || undefined };
 }

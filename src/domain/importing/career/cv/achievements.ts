@@ -3,7 +3,7 @@ import { achievementsIn } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
 import { classifyLine } from './entryLines';
 
-/** Projects, awards and publications. A project's name and dates open the first line about it. */
+/** Awards and publications. A name and its date open the first line about it. */
 export function readAchievements(lines: readonly CvLine[]): Partial<Career> {
   const texts: string[] = [];
   let top: CvLine | undefined;

@@ -1,11 +1,11 @@
 import type { EvidenceFieldsOf } from '@/types/evidence.types';
-import type { Career } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import type { Career, Provenance } from '../career';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { findPeriod, isOnlyPeriod } from './periods';
 import { piecesOf, trimMarks } from './pieces';
 import { namesOrganisation } from './vocabulary';
 
-type Course = EvidenceFieldsOf<'course'>;
+type Course = EvidenceFieldsOf<'course'> & Provenance;
 
 const LONGEST_NAME = 200;
 const COURSE_WORD = /certif|course|licen[cs]e|training|diploma/i;
@@ -34,6 +34,7 @@ function courseOn(line: CvLine): Course {
     name,
     provider: provider || undefined,
     completedDate: isCompletion ? found.end : undefined,
+    sourceLines: formatSourceLines([line]),
   };
 }
 
@@ -61,6 +62,7 @@ export function readCourses(sectionLines: readonly CvLine[]): Partial<Career> {
     if (last && (!course.name || (isProvider && !last.provider))) {
       last.provider ??= course.name || undefined;
       last.completedDate ??= course.completedDate;
+      last.sourceLines?.push(...formatSourceLines([line]));
     } else findings.push(course);
   }
   return { findings, unplaced: lines.filter((line) => !isCourse(line)).map(sentenceOf) };

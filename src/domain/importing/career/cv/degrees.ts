@@ -1,11 +1,12 @@
 import { fold } from '@/utils/text';
+import { GRADE_WORDS, QUALIFICATION_WORDS } from '../words/studyWords';
+import { createAlternation } from '../words/wordTable';
 
-const QUALIFICATION_WORD =
-  /\b(?:bachelor|master|doctor|associate(?:'?s)? (?:of|in|degree)|diplom|degree|certificate|gcses?|gce|[ao]\W{0,3}levels?|highers|baccalaur|abitur|licen(?:ce|ciatura)|matric|grado|class (?:xi*|1[02])|1[02]th)/;
+const QUALIFICATION_WORD = new RegExp(`\\b${createAlternation(QUALIFICATION_WORDS)}`);
 const QUALIFICATION_LETTERS =
-  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SC)(?!\p{L})/u;
-const GRADE =
-  /(?:\b|\d)(?:c?gpa|cpi|grades?|percentage|cum laude|(?:first|1st|second|2nd|third)[- ]class|distinction|merit)\b|\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;
+  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SL?C|PUC|B[Tt][Ss]|[BD]UT|BEP|CAP|DEUG|CFG[MS]|ESO)(?!\p{L})/u;
+const GRADE_WORD = new RegExp(`(?:\\b|\\d)${createAlternation(GRADE_WORDS)}\\b`);
+const GRADE_VALUE = /\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;
 
 export function namesQualification(text: string): boolean {
   return (
@@ -14,7 +15,7 @@ export function namesQualification(text: string): boolean {
 }
 
 export function namesGrade(text: string): boolean {
-  return GRADE.test(text);
+  return GRADE_WORD.test(fold(text)) || GRADE_VALUE.test(text);
 }
 
 /** Splits the field of study from "BSc in Physics", "BSc, Physics" or "BSc (Hons) Physics". */

@@ -1,173 +1,163 @@
 import type { Career, Finding } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
-import { namesGrade, namesQualification, splitField } from './degrees';
-import { classifyLine } from './entryLines';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { splitField } from './degrees';
+import { DOUBTS } from './doubts';
+import { joinSplitPeriods } from './entryLines';
 import type { Period } from './periods';
-import { splitClauses, isProse, trimMarks } from './pieces';
-import { isPlace, splitPlace } from './places';
+import { splitClauses, trimMarks } from './pieces';
+import { parseStudyLine, type Fact, type Slot } from './studyFacts';
 import { namesSchool } from './vocabulary';
 
-type Slot = 'institution' | 'qualification' | 'grade';
-
-interface Fact {
-  slot?: Slot;
-  text: string;
+interface PlacedFact extends Fact {
+  line: CvLine;
 }
 
-interface Study extends Partial<Record<Slot, string>> {
+interface Study {
+  facts: PlacedFact[];
+  lines: CvLine[];
   period?: Period;
-  /** Names that don't say what they are. */
-  unknown: string[];
-  opensWith?: Slot;
 }
 
-const ASIDE =
-  /^[\w/ ]{0,20}\b(?:course\w*|modules|thesis|dissertation|minors?|honou?rs|awards|activities|advis[eo]r|supervisor)\s?:/i;
+const MAIN_SLOTS = ['institution', 'qualification'] as const;
 
-const FIELD_LABEL = /^(?:qualification|degree|institution|school|university)s?\s?:\s/i;
-/** Excludes the full stop of a short abbreviation, such as "B.Sc." */
-const FULL_STOP_BEFORE_TAB = /(?<=\p{Ll}{4})\.(?=\t)/gu;
-const MAX_STUDY_LINE_LENGTH = 200;
-
-function slotOf(text: string): Slot | undefined {
-  if (namesQualification(text)) return 'qualification';
-  if (namesSchool(text)) return 'institution';
-  return namesGrade(text) ? 'grade' : undefined;
+function findFact(study: Study, slot: Fact['slot']): PlacedFact | undefined {
+  return study.facts.find((fact) => fact.slot === slot);
 }
 
-/** Cuts "BSc, Physics, University of York, 2:1" where it turns from one fact to another. */
-function factsIn(piece: string): Fact[] {
-  const whole = namesQualification(piece) && !piece.includes(' ') ? piece : splitPlace(piece).name;
-  const starts: { slot?: Slot; start: number }[] = [];
-  for (const { text, start } of splitClauses(whole)) {
-    const slot = slotOf(text);
-    const last = starts.at(-1);
-    if (!last || (slot && slot !== last.slot)) starts.push({ slot, start });
-  }
-  return starts.map(({ slot, start }, index) => {
-    const text = trimMarks(whole.slice(start, starts[index + 1]?.start));
-    return { slot, text: slot === 'institution' ? splitPlace(text).name : text };
+function isMain({ slot }: Fact): boolean {
+  return slot === 'institution' || slot === 'qualification';
+}
+
+function isName(fact: Fact): boolean {
+  return isMain(fact) || fact.slot === 'name';
+}
+
+function isSetAlike(line: CvLine, other: CvLine | undefined): boolean {
+  return line.look === other?.look && line.bullet === other?.bullet;
+}
+
+/** Entries often have no dates, so one starts where a field or the first line's style recurs. */
+function startsEntry(study: Study, next: Study): boolean {
+  const [line] = next.lines;
+  if (!line || (next.period && study.period)) return true;
+  const isLikeFirstLine = isSetAlike(line, study.lines[0]);
+  const repeatsField = next.facts.filter(isMain).some(({ slot }) => {
+    const earlier = findFact(study, slot);
+    return earlier && (isLikeFirstLine || isSetAlike(line, earlier.line));
   });
+  const nameCount = study.facts.filter(isName).length;
+  // A faculty can follow its university.
+  if (repeatsField) return nameCount > 1 || !isFaculty(next.facts[0]) || study.period !== undefined && isLikeFirstLine && line.look !== undefined;
+  const followsText = study.facts.at(-1)?.slot === 'aside' && next.period !== undefined;
+  const styleRecurs = isLikeFirstLine && (followsText || !isSetAlike(line, study.lines.at(-1)));
+  return styleRecurs && nameCount > 1 && next.facts.some(isName);
 }
 
-function isFull(study: Study): boolean {
-  return Number(!study.institution) + Number(!study.qualification) < study.unknown.length;
+function isFaculty(fact: Fact | undefined): boolean {
+  return /\b(?:college|school|faculty|department) of\b/i.test(fact?.text ?? '');
+}
+
+/** Returns the last line of `study` if it holds a spare name, which then heads the next entry. */
+function takeSpareName(study: Study): Study {
+  const line = study.lines.at(-1);
+  const lastFacts = study.facts.filter((fact) => fact.line === line);
+  const isSpare = study.facts.filter(isName).length > 2 && lastFacts[0]?.slot === 'name';
+  if (!line || !isSpare || !isSetAlike(line, study.lines[0]) || /\d{4}/.test(line.text))
+    return { facts: [], lines: [] };
+  return { facts: study.facts.splice(-lastFacts.length), lines: study.lines.splice(-1) };
+}
+
+/** A bullet such as "College Algebra" is a detail, unless the entries themselves are bulleted. */
+function isDetail(study: Study, next: Study): boolean {
+  const [line] = next.lines;
+  if (!line?.bullet || study.lines[0]?.bullet || !next.facts.some(isName)) return false;
+  if (next.period && (!study.period || (next.period.isRange && next.facts.slice(0, 1).some(isMain)))) return false;
+  const isListedQualification =
+    next.facts[0]?.slot === 'qualification' && findFact(study, 'qualification')?.line.bullet;
+  return !isListedQualification && !next.facts.some((fact) => isMain(fact) && !findFact(study, fact.slot));
+}
+
+function groupStudies(lines: readonly CvLine[]): Study[] {
+  const studies: Study[] = [];
+  for (const line of lines) {
+    const { facts, period } = parseStudyLine(line);
+    const next: Study = { facts: facts.map((fact) => ({ ...fact, line })), lines: [line], period };
+    const study = studies.at(-1);
+    if (!study) studies.push(next);
+    else if (isDetail(study, next)) {
+      study.facts.push({ slot: 'aside', text: sentenceOf(line), line });
+      study.lines.push(line);
+    } else if (startsEntry(study, next)) {
+      const spare = takeSpareName(study);
+      studies.push({ facts: [...spare.facts, ...next.facts], lines: [...spare.lines, line], period });
+    } else {
+      study.facts.push(...next.facts);
+      study.lines.push(line);
+      study.period ??= period;
+    }
+  }
+  return studies;
+}
+
+/** Returns the order of the two main slots in an entry whose words show both. */
+function findSlotOrder(studies: readonly Study[]): readonly Slot[] {
+  const [firstSlot] = studies.flatMap(({ facts }) => {
+    const [first, second] = facts.filter(isName);
+    if (!first || !second || first.slot === second.slot) return [];
+    return first.slot === 'qualification' || second.slot === 'institution' ? 1 : 0;
+  });
+  return firstSlot ? [...MAIN_SLOTS].reverse() : MAIN_SLOTS;
 }
 
 /** Beside a bare "PhD", what follows the institution's name is the field. */
-function fieldAfterName({ institution = '', qualification = '' }: Study): [string, string?] {
+function splitFieldAfterName(institution: string, qualification: string): [string, string?] {
   const last = splitClauses(institution).at(-1);
-  if (
-    !last?.start ||
-    namesSchool(last.text) ||
-    !/^\S+$/.test(qualification) ||
-    institution.endsWith(')')
-  )
+  if (!last?.start || namesSchool(last.text) || /\s/.test(qualification) || institution.endsWith(')'))
     return [institution];
+  if (!qualification && !/[-–—] $/.test(institution.slice(0, last.start))) return [institution];
   return [trimMarks(institution.slice(0, last.start)), last.text];
 }
 
-function findingOf(study: Study, above: Study | undefined): Finding {
-  study.institution ??= study.unknown.shift();
-  study.qualification ??= study.unknown.shift();
-  if (!study.institution && above?.opensWith === 'institution') {
-    study.institution = above.institution;
-    study.opensWith = 'institution';
-  }
-  const [institution, fieldAfter] = fieldAfterName(study);
-  const { qualification, field } = splitField(study.qualification ?? '');
-  const { period, grade } = study;
-  return {
-    kind: 'education',
-    institution,
-    qualification,
-    field: field ?? fieldAfter,
-    // A lone date is when it was awarded, and says nothing of when it began.
-    startDate: (period?.isRange && period.start) || '',
-    endDate: period?.end,
-    grade: grade?.replace(/^grade: /i, ''),
-  };
-}
-
-/** Also accepts a qualification written in sentence case, which `classifyLine` takes for prose. */
-function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
-  const text = line.text.replace(FIELD_LABEL, '').replace(FULL_STOP_BEFORE_TAB, '');
-  const { isHeader, pieces, period } = classifyLine({ ...line, text, bullet: false });
-  if (isHeader)
-    return {
-      facts: pieces.flatMap(splitAfterPlace).flatMap(splitBeforeInstitution).flatMap(factsIn),
-      period,
-    };
-  if (line.bullet || text.length > MAX_STUDY_LINE_LENGTH || /\d{4}/.test(text))
-    return { facts: [] };
-
-  const phrase = text.replace(/\.$/, '');
-  const [firstWord = ''] = phrase.split(' ', 1);
-  const hasProse = splitClauses(phrase).some((clause) => isProse(clause.text));
-  return { facts: namesQualification(firstWord) && !hasProse ? factsIn(phrase) : [] };
-}
-
-/** Splits "Otley College, Leeds, UK - Catering" at the dash that follows the place. */
-function splitAfterPlace(piece: string): string[] {
-  const [first = '', ...rest] = piece.split(/ [-–—] /);
-  return rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece];
-}
-
-/** Splits "BSc from the University of York" at the preposition. */
-function splitBeforeInstitution(piece: string): string[] {
-  const [, degree = '', institution = ''] = /^(.+?) (?:from|at) (?:the )?(.+)$/.exec(piece) ?? [];
-  const isSplit =
-    namesQualification(degree) && !/universi/i.test(degree) && namesSchool(institution);
-  return isSplit ? [degree, institution] : [piece];
-}
-
-/** True for "School of Business" below a university whose qualification has not been read yet. */
-function isFaculty({ slot, text }: Fact, study: Study | undefined): boolean {
-  if (slot !== 'institution' || !study?.institution || study.qualification) return false;
-  return /\b(?:college|school|faculty|department) of\b/i.test(text);
-}
-
-/** Entries often have no dates, so a new entry starts wherever a field occurs a second time. */
 export function readEducation(lines: readonly CvLine[]): Partial<Career> {
-  const studies: Study[] = [];
+  const studies = groupStudies(joinSplitPeriods(lines));
+  const slotOrder = findSlotOrder(studies);
+  const findings: Finding[] = [];
   const unplaced: string[] = [];
-  let followsUnknown = false;
-  for (const line of lines) {
-    const previous = studies.at(-1);
-    const { facts: allFacts, period } = parseStudyLine(line);
-    const faculties = period ? [] : allFacts.filter((fact) => isFaculty(fact, previous));
-    const facts = allFacts.filter((fact) => !faculties.includes(fact));
-    const hasKnownFact = facts.some(({ slot }) => slot);
-    const repeatsField =
-      (period && previous?.period) ??
-      facts.some(({ slot }) => slot && slot !== 'grade' && previous?.[slot]);
+  let heading: PlacedFact | undefined;
+  for (const study of studies) {
+    const names = study.facts.filter(({ slot }) => slot === 'name');
+    const missingSlots = slotOrder.filter((slot) => !findFact(study, slot));
+    const isEntry = study.period !== undefined || missingSlots.length < MAIN_SLOTS.length || study.lines[0]?.isBold;
+    names.slice(0, isEntry ? missingSlots.length : 0).forEach((fact, index) => {
+      fact.slot = missingSlots[index] ?? fact.slot;
+    });
+    const [ownInstitution, qualification, field, grade] = [...MAIN_SLOTS, 'field', 'grade'].map((slot) =>
+      study.facts.find((fact) => fact.slot === slot),
+    );
+    // An institution on a line of its own heads the qualifications below it.
+    const institution = ownInstitution ?? (qualification && heading);
+    if (ownInstitution)
+      heading = study.facts[0] === ownInstitution && qualification?.line !== ownInstitution.line ? ownInstitution : undefined;
+    const used = [ownInstitution, qualification, field, grade];
+    unplaced.push(...study.facts.filter((fact) => !used.includes(fact)).map(({ text }) => text));
+    if (!institution && !qualification) continue;
 
-    // A bullet such as "College Algebra" is a detail, unless the entries themselves are bulleted.
-    const canStartEntry =
-      lines[0]?.bullet || period || facts.some(({ slot }) => slot === 'qualification');
-    const isDetailBullet =
-      line.bullet && facts.length > 0 && (!hasKnownFact || (repeatsField && !canStartEntry));
-    if ((facts.length === 0 && !period) || ASIDE.test(line.text) || isDetailBullet) {
-      if (!isPlace(line.text.slice(0, MAX_STUDY_LINE_LENGTH))) unplaced.push(sentenceOf(line));
-      continue;
-    }
-
-    const study: Study =
-      previous && !repeatsField ? previous : { unknown: [], opensWith: facts[0]?.slot };
-    if (study !== previous) {
-      if (previous && followsUnknown && isFull(previous))
-        study.unknown = previous.unknown.splice(-1);
-      studies.push(study);
-    }
-    study.period ??= period;
-    unplaced.push(...faculties.map(({ text }) => text));
-    for (const { slot, text } of facts) {
-      if (!slot) study.unknown.push(text);
-      else if (study[slot]) unplaced.push(text);
-      else study[slot] = text;
-    }
-    followsUnknown = !hasKnownFact && !period;
+    const [name, fieldAfterName] = splitFieldAfterName(institution?.text ?? '', qualification?.text ?? '');
+    const degree = splitField(qualification?.text ?? '');
+    const isGuessed = missingSlots.includes('institution') && names.length > 1;
+    findings.push({
+      kind: 'education',
+      institution: name,
+      qualification: degree.qualification,
+      field: degree.field ?? field?.text ?? fieldAfterName,
+      // A lone date is when it was awarded, and says nothing of when it began.
+      startDate: study.period?.isRange ? study.period.start : undefined,
+      endDate: study.period?.end,
+      grade: grade?.text,
+      sourceLines: formatSourceLines(study.lines),
+      doubts: isGuessed ? [DOUBTS.institution] : undefined,
+    });
+    if (degree.field && field) unplaced.push(field.line.text);
   }
-  const findings = studies.map((study, index) => findingOf(study, studies[index - 1]));
-  return { findings, unplaced: [...unplaced, ...studies.flatMap(({ unknown }) => unknown)] };
+  return { findings, unplaced };
 }

@@ -1,21 +1,27 @@
 import { isListLabel } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
+import { DURATION_UNITS } from '../words/dateWords';
+import { REDUNDANT_LABELS } from '../words/labelWords';
+import { createAlternation } from '../words/wordTable';
 import { getFieldLabel } from './fieldLabels';
 import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
 import { countLowercaseWords, isProse, piecesOf, trimMarks } from './pieces';
 import { isPlace, splitPlace, splitUnpunctuatedPlace } from './places';
-import { namesJob, namesOrganisation } from './vocabulary';
+import { isJobTitle, namesJob, namesOrganisation } from './vocabulary';
 
 /** A line of a list of jobs, degrees or projects. */
 export interface EntryLine extends CvLine {
   /** It names things, as the top of an entry does, and doesn't describe them. */
   isHeader: boolean;
+  /** It is larger or bolder than the running text of its section. */
+  isEmphasised?: boolean;
   /** Only a header has these. */
   period?: Period;
   pieces: string[];
 }
 
-const IDLE_LABEL = /^(?:dates?|duration|period|years?|location|city|country|from|to)(?: ?: ?|$)/i;
+const IDLE_LABEL = new RegExp(`^${createAlternation(REDUNDANT_LABELS)}(?: ?: ?|$)`, 'i');
+const LEADING_AT = /^(?:at|bei|chez|à) (?=\p{Lu})/iu;
 const ANNOTATION =
   /^(?:https?:|www\.|business\W{1,3}(?:or )?sector|name of unit|\S{1,64}@\w+\.|(?:e-?mail|website|links?|phone|tel)(?::|$|\s\S*[@.\d])|(?:tech\w*|tool\w*|stack|skills|environment|client|project|report\w* to|reason for|salary|hours)\b[\w ]{0,12}:)/i;
 const REFEREE_OR_PHONE =
@@ -25,13 +31,18 @@ const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
 const BEFORE_ANNOTATION =
   / \(?(?=https?:\/\/|www\.|client: )| [-–—] (?=(?:(?:full|part)[- ]time|seasonal|contract)(?:\t|$))/gi;
-const LENGTH_OF_TIME =
-  /(?<=^|[\t()·|] ?)(?:(?:\d\d?|less than a) (?:years?|yrs?|months?|mos?)\b[ ,]{0,2}){1,2}(?:\)|(?=\t|$))/gi;
+const LENGTH_OF_TIME = new RegExp(
+  `(?<=^|[\\t()·|] ?)(?:(?:\\d\\d?|less than a) ${createAlternation(DURATION_UNITS)}\\b[ ,]{0,2}){1,2}(?:\\)|(?=\\t|$))`,
+  'gi',
+);
 const TERMS =
-  /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer)\)?$/i;
+  /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer|(?:voll|teil)zeit|cd[id])\)?$/i;
 const EMPLOYMENT_TERM =
-  /^(?:(?:(?:full|part)[- ]?time|permanent|contract|temporary|casual|seasonal)(?: employment)?$|[\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\b(?! \p{L}{5}))/iu;
+  /^(?:(?:(?:full|part)[- ]?time|permanent|contract|temporary|casual|seasonal|(?:voll|teil)zeit|cd[id])(?: employment)?$|[\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\b(?! \p{L}{5}))/iu;
 const LONGEST_HEADER = 300;
+const MAX_EMPHASISED_LENGTH = 140;
+/** In points. */
+const MIN_SIZE_DIFFERENCE = 0.4;
 
 /** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
 export function isAnnotation(text: string): boolean {
@@ -62,7 +73,7 @@ function namesRole(text: string): boolean {
   return namesJob(text) || namesOrganisation(text);
 }
 
-export function classifyLine(line: CvLine): EntryLine {
+export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): EntryLine {
   const body = { ...line, isHeader: false, pieces: [] };
   if (line.text.length > LONGEST_HEADER) return body;
   const text = line.text
@@ -76,12 +87,12 @@ export function classifyLine(line: CvLine): EntryLine {
   const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
   const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
     .flatMap(splitUnpunctuatedPlace)
-    .map((piece) => piece.replace(IDLE_LABEL, ''))
+    .map((piece) => piece.replace(IDLE_LABEL, '').replace(LEADING_AT, ''))
     .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
     .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 
-  if (label === 'employer' || (period && standsApart(period))) return header;
+  if (label === 'employer' || line.isEmphasised || (period && standsApart(period))) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
     const isDatedRole =
@@ -93,7 +104,7 @@ export function classifyLine(line: CvLine): EntryLine {
 }
 
 /** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
-function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
+export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
   const rows = lines.map((line) => ({ line, cells: line.text.split('\t') }));
   rows.forEach(({ cells }, index) => {
     const below = rows[index + 1]?.cells ?? [];
@@ -109,6 +120,12 @@ function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
 
 /** Splits "Analyst, Contoso (2019-2021): Ran the weekly reports" into a header and a description. */
 function splitRunOn(line: CvLine): CvLine[] {
+  const [, title = '', description = ''] = /^([^:\d]{4,40}?) ?: (.{60,})$/.exec(line.text) ?? [];
+  if (!line.bullet && isJobTitle(title) && !findPeriod(description)?.isRange && !isAnnotation(`${title}: `))
+    return [
+      { ...line, text: title },
+      { text: description, bullet: true },
+    ];
   const period = findPeriod(line.text.slice(0, LONGEST_HEADER));
   if (
     !period?.isRange ||
@@ -135,11 +152,33 @@ function splitRunOn(line: CvLine): CvLine[] {
   ];
 }
 
+/** Returns a line in the style that most of the text of `lines` has. */
+function findRunningText(lines: readonly CvLine[]): CvLine | undefined {
+  const lengths = new Map<string | undefined, number>();
+  for (const { look, text } of lines) lengths.set(look, (lengths.get(look) ?? 0) + text.length);
+  const maxLength = Math.max(...lengths.values());
+  return lines.find(({ look }) => lengths.get(look) === maxLength);
+}
+
+function isEmphasised(line: CvLine, runningText: CvLine | undefined): boolean {
+  const { text, size = 0, isBold, leads = [] } = line;
+  const isLarger = size > (runningText?.size ?? Infinity) + MIN_SIZE_DIFFERENCE;
+  if (!isLarger && !(isBold && !runningText?.isBold)) return false;
+  // The style is that of the first words, which may only lead into a sentence.
+  const isRunIn = leads.length > 0 && (line.bullet || isProse(text) || text.includes(':'));
+  return text.length <= MAX_EMPHASISED_LENGTH && !isRunIn && !/\p{Ll}{4}[.:]$/u.test(text);
+}
+
 /** Classifies a section's lines. Omits those without content, such as column headings. */
-export function classifyLines(lines: readonly CvLine[]): EntryLine[] {
+export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = false): EntryLine[] {
+  const runningText = findRunningText(lines);
   return joinSplitPeriods(lines)
     .flatMap(splitRunOn)
-    .map(classifyLine)
+    .map((line) => {
+      const bullet = line.bullet && !hasBulletedHeaders;
+      const classified = classifyLine({ ...line, bullet, isEmphasised: isEmphasised(line, runningText) });
+      return { ...classified, bullet: line.bullet };
+    })
     .filter(
       ({ isHeader, period, pieces }) =>
         !isHeader || period !== undefined || !pieces.every(getFieldLabel),

@@ -24,6 +24,7 @@ export const SEPARATOR_COSTS: Record<Separator, Record<'split' | RoleField, numb
   comma: { split: 0.625, title: 0.25, employer: 1.5 },
   bracket: { split: 1.75, title: 0, employer: 0 },
   slash: { split: 1.25, title: 0, employer: 0.5 },
+  locative: { split: 1, title: 0.25, employer: 0 },
   preposition: { split: 2, title: 0, employer: 0 },
   space: { split: 2.5, title: 0, employer: 0 },
 };
@@ -42,6 +43,7 @@ const SCORES = {
   /** Other words and a dash before a title, as in "Otley - Cook". */
   titlePrefix: -2,
   innerFontChange: -1.5,
+  emphasised: 1,
 };
 const FRAGMENT = /^(?:(?:an?|and|in|of|or|to|via|with) |\P{L}*$|\p{Ll}.*\p{Ll}{4}\.$)/u;
 const MAX_SEGMENT_COUNT = 5;
@@ -61,8 +63,11 @@ function getJoinCost(field: RoleField, run: readonly Segment[], segment: Segment
     return Infinity;
   const isTitlePrefix =
     field === 'title' && segment.separator === 'dash' && run.every((part) => part.titleScore <= 0);
+  // Text that one style sets apart on a line of its own is more likely one field.
+  const { isEmphasised, period, leads = [] } = segment.line;
+  const weight = isEmphasised && !period && leads.length === 0 ? 0.5 : 1;
   return (
-    SEPARATOR_COSTS[segment.separator][field] -
+    weight * SEPARATOR_COSTS[segment.separator][field] -
     (segment.hasFontChange ? SCORES.innerFontChange : 0) -
     (isTitlePrefix ? SCORES.titlePrefix : 0)
   );
@@ -84,7 +89,8 @@ function scoreWords(field: RoleField, text: string, segments: readonly Segment[]
   if (isAnnotation(text) || isEmploymentTerm(text) || FRAGMENT.test(text)) return -Infinity;
   if (segments.every(({ placeScore }) => placeScore === PLACE_SCORES.certain)) return -Infinity;
   const wordScore = scoreTitle(text);
-  if (isProse(text) && Math.abs(wordScore) <= 2) return -Infinity;
+  const isEmphasised = segments.some(({ line }) => line.isEmphasised);
+  if (isProse(text) && Math.abs(wordScore) <= 2 && !isEmphasised) return -Infinity;
   const lowercaseScore = SCORES.lowercaseWord * Math.min(countLowercaseWords(text), 3);
   if (field === 'title') {
     const innerScores = segments.map((segment) => segment.titleScore + SCORES.innerTitle);
@@ -101,7 +107,7 @@ function scoreWords(field: RoleField, text: string, segments: readonly Segment[]
 function scorePosition(field: RoleField, first: Segment, next: Segment | undefined): number {
   if (first.label) return first.label === field ? SCORES.labelled : -Infinity;
   if (field === 'title') {
-    if (first.separator === 'at' || first.separator === 'preposition') return -Infinity;
+    if (['at', 'locative', 'preposition'].includes(first.separator)) return -Infinity;
     return first.separator === 'as' ? SCORES.introduced : 0;
   }
   return (
@@ -129,7 +135,11 @@ export function findFieldCandidates(
       const endCost = !next || isLikelyPlace(next) ? 0 : getSplitCost(next);
       const text = trimMarks(joinSegments(run));
       const score =
-        scoreWords(field, text, run) + scorePosition(field, first, next) - cost - endCost;
+        scoreWords(field, text, run) +
+        scorePosition(field, first, next) +
+        (first.line.isEmphasised && first.separator === 'line' ? SCORES.emphasised : 0) -
+        cost -
+        endCost;
       if (score > -Infinity) candidates.push({ text, segments: [...run], first, last, score });
     }
   });

@@ -1,12 +1,13 @@
+import { EMPLOYER_LABELS, TITLE_LABELS } from '../words/labelWords';
+import { createMatcher } from '../words/wordTable';
+
 export type RoleField = 'title' | 'employer';
 
-const EMPLOYER_LABEL =
-  /^(?:name (?:and address )?of (?:the )?)?(?:company|employer|organi[sz]ation|branch)(?: name)?$/i;
-const TITLE_LABEL =
-  /^(?:job |occupation or )?(?:title|position|role|designation|appointment|post|occupation|rank)(?: last)?(?: held)?$/i;
+const isEmployerLabel = createMatcher(EMPLOYER_LABELS);
+const isTitleLabel = createMatcher(TITLE_LABELS);
 
 /** Returns the field that `text` labels, such as `title` for "Position held". */
 export function getFieldLabel(text: string): RoleField | undefined {
-  if (EMPLOYER_LABEL.test(text)) return 'employer';
-  return TITLE_LABEL.test(text) ? 'title' : undefined;
+  if (isEmployerLabel(text)) return 'employer';
+  return isTitleLabel(text) ? 'title' : undefined;
 }

@@ -1,3 +1,4 @@
+import { isFunctionWord } from '../words/functionWords';
 import type { EntryLine } from './entryLines';
 import { getFieldLabel, type RoleField } from './fieldLabels';
 import { findTownOffset, PLACE_SCORES, scorePlace } from './places';
@@ -5,7 +6,7 @@ import { isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabula
 
 /** What separates a segment from the previous one. `space` is a join without punctuation. */
 export type Separator =
-  'line' | 'gap' | 'at' | 'as' | 'dash' | 'comma' | 'bracket' | 'slash' | 'preposition' | 'space';
+  'line' | 'gap' | 'at' | 'as' | 'dash' | 'comma' | 'bracket' | 'slash' | 'locative' | 'preposition' | 'space';
 
 interface TextRange {
   separator: Separator;
@@ -28,12 +29,13 @@ export interface Segment extends TextRange {
 }
 
 const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
-  ['at', /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |bei |chez |@ ?)/],
+  ['at', /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:m| der)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/],
   ['as', /,? as (?:an? )?/],
-  ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- |[:;] |(?<=\p{Ll}{5})\. /u],
+  ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5})\. /u],
   ['comma', / ?,(?!\d) ?/],
   ['bracket', / ?(?=\()|(?<=\)) /],
   ['slash', / \/ ?|\/ /],
+  ['locative', / (?:[ia]m|in der|an der|à|au|en|para|EN|À) (?:la |l['’]|el )?(?=\p{Lu})/u],
   ['preposition', / (?:for|with|in) (?:the )?(?=\p{Lu})/u],
   ['space', /[ /-]/],
 ];
@@ -45,13 +47,17 @@ const SEPARATOR = new RegExp(
 const TRAILING_MARKS = /[\s,:;–—-]{1,4}$/;
 /** A campus is part of the name, as in "University of Texas at Austin". */
 const UNIVERSITY_AT_END = /university of [a-z ]{1,20}$/i;
-const NAME_CONTINUATION = /^(?:of|for|in|to|and|de|&|i+|\d+)(?: |$)/i;
+const NAME_CONTINUATION = /^(?:&|i+|\d+)$/i;
 const MAX_RANGES_PER_PIECE = 12;
 
 /** True if the last word of `before` can end a title or an employer and `after` can start one. */
 function canSplitAtSpace(before: string, after: string): boolean {
   const lastWord = before.split(' ').at(-1) ?? '';
-  return !NAME_CONTINUATION.test(after) && (namesJob(lastWord) || namesOrganisation(lastWord));
+  const [nextWord = ''] = after.split(' ', 1);
+  if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The')) return false;
+  // The town in "Universität Bonn" is part of the name.
+  const endsEmployer = isLegalForm(lastWord) || (namesOrganisation(lastWord) && namesJob(after));
+  return endsEmployer || namesJob(lastWord);
 }
 
 function splitAtSeparators(piece: string, leads: readonly string[] = []): TextRange[] {

@@ -1,5 +1,6 @@
 import type { CvLine } from '../lines/cvLine';
-import { topicOf, type Topic } from './headings';
+import type { Topic } from '../words/headingWords';
+import { topicOf } from './headings';
 
 /** A line that may be a heading, with what follows it on the same line. */
 export interface Candidate {

@@ -1,75 +1,104 @@
 import { isListLabel } from '../jobText';
+import type { Topic } from '../words/headingWords';
 import type { Candidate } from './headingCandidates';
-import { looseTopicOf, type Topic } from './headings';
+import { isJobTopic, looseTopicOf } from './headings';
 import { findPeriod } from './periods';
 import { namesJob, namesOrganisation, namesSchool } from './vocabulary';
 
 type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic | undefined;
 
-/** Words that are seldom anything but a heading, however they are set. */
-const SURE_HEADING =
-  /experience|employment|history|education|qualifications|skills|certifications|references|referees|hobbies|honou?rs|aboutme/i;
-/** "Hospital Experience" is a heading, although it contains a word for an organisation. */
-const HEADING_ENDING = / (?:experience|attended)$/i;
-const MOST_WORDS = 5;
-
-function isSure({ words }: Candidate): boolean {
-  return SURE_HEADING.test(words.replace(/\s/g, ''));
-}
+const MAX_WORD_COUNT = 7;
 
 function standsAlone({ line, rest }: Candidate): boolean {
   return !rest && !line.bullet;
 }
 
-/** How this CV sets its headings, as its surest ones show. */
-function headingStyles(named: readonly Candidate[]): Set<string> {
-  const main = named
-    .filter(isSure)
-    .filter(({ topic }) => topic === 'experience' || topic === 'education');
-  return new Set((main.length > 0 ? main : named).map(({ style }) => style));
+function isMainTopic(topic: Topic | undefined): boolean {
+  return topic === 'experience' || topic === 'education';
 }
 
-/** Tells headings from lines that only read like one. */
+function hasEntries(topic: Topic): boolean {
+  return isJobTopic(topic) || topic === 'education' || topic === 'projects';
+}
+
+/** Returns the styles that this CV reserves for headings: most lines in them name a topic. */
+function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
+  const namedStyles = new Set(candidates.flatMap(({ topic, style }) => (topic ? style : [])));
+  return new Set(
+    [...namedStyles].filter((style) => {
+      const alike = candidates.filter((candidate) => candidate.style === style && candidate.words);
+      const topics = alike.flatMap(({ topic, words }) => topic ?? findCustomTopic(words) ?? []);
+      // Labels such as "Tools: Excel" have a style of their own too.
+      const isLabelStyle = !alike.some(standsAlone) && !topics.includes('education');
+      return !isLabelStyle && new Set(topics).size > 1 && topics.length * 2 > alike.length;
+    }),
+  );
+}
+
+function findCustomTopic(words: string): Topic | undefined {
+  if (!isShortPhrase(words)) return undefined;
+  // "Hospital Experience" is a heading, although it contains a word for an organisation.
+  const endsInTopic = looseTopicOf(words.split(' ').at(-1) ?? '') === 'experience';
+  const isName = (namesOrganisation(words) || namesJob(words)) && !/ attended$/i.test(words);
+  return isName && !endsInTopic ? undefined : looseTopicOf(words);
+}
+
+function isShortPhrase(words: string): boolean {
+  return words.split(' ', MAX_WORD_COUNT + 1).length <= MAX_WORD_COUNT && /^[^\d.|@]+\.?$/.test(words);
+}
+
+/** Tells headings from lines that only read like one. The style decides where the CV has one. */
 export function headingTest(candidates: readonly Candidate[]): HeadingTest {
-  const named = candidates.filter(({ topic }) => topic);
-  const styles = headingStyles(named);
-  const alike = candidates.filter(({ style }) => styles.has(style));
-  const isStyleDistinctive = alike.filter(({ topic }) => topic).length * 2 > alike.length;
+  const headingStyles = findHeadingStyles(candidates);
+  const mainHeadings = candidates.filter(({ topic, words }) => isMainTopic(topic) && !isListLabel(words));
+  const hasStyledHeadings = mainHeadings.some(({ style }) => headingStyles.has(style));
+  const mainStyles = new Set(mainHeadings.map(({ style }) => style));
   const isDated = candidates.map(({ line }) => findPeriod(line.text)?.isRange);
   const isNearDate = (index: number): boolean => isDated.slice(index - 1, index + 3).includes(true);
-  const timesUsed = new Map<string, number>();
-  for (const { words } of named) timesUsed.set(words, (timesUsed.get(words) ?? 0) + 1);
+  const useCounts = new Map<string, number>();
+  for (const { words } of candidates) useCounts.set(words, (useCounts.get(words) ?? 0) + 1);
 
-  const classifyKnownHeading: HeadingTest = (candidate, index, within) => {
+  /** For a line in a style that other text shares. */
+  const classifyByWords: HeadingTest = (candidate, index, within) => {
     const { words, style, topic } = candidate;
+    if (!topic) {
+      const isJobList = /\b(Experience|EXPERIENCE|History)\b/.test(words) && standsAlone(candidate);
+      return isJobList && mainStyles.has(style) ? findCustomTopic(words) : undefined;
+    }
     // "Achievements" under every job is part of each job.
-    const recurs = within === 'experience' && topic !== within && timesUsed.get(words) !== 1;
-    if (styles.has(style)) return recurs && !isStyleDistinctive ? undefined : topic;
+    if (isJobTopic(within) && topic !== within && useCounts.get(words) !== 1) return undefined;
+    if (!hasStyledHeadings && mainStyles.has(style)) return topic;
     if (within === 'contact' && (standsAlone(candidate) || topic === 'summary')) return topic;
-    if (/skills$/i.test(words) && within !== 'skills' && within !== 'experience') return topic;
-    if (recurs || !standsAlone(candidate)) return undefined;
-    if (isSure(candidate)) return topic;
-    if (within === 'experience' && (topic === 'other' || isListLabel(words))) return undefined;
+    if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
+    if (!standsAlone(candidate)) return undefined;
+    if (isMainTopic(topic) && !hasStyledHeadings) return topic;
+    if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
     const isInPassing = within === 'skills' || words.endsWith(':') || isNearDate(index);
-    return words === words.toUpperCase() || !isInPassing ? topic : undefined;
+    const isEmphasised = words === words.toUpperCase();
+    if (hasStyledHeadings && hasEntries(within)) return isEmphasised && !isInPassing ? topic : undefined;
+    return isEmphasised || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
   };
 
-  const classifyCustomHeading: HeadingTest = (candidate, index, within) => {
-    const { line, words, style } = candidate;
-    const isShort = words.split(' ').length <= MOST_WORDS && /^[^\d,.|@]+$/.test(words);
-    if (!isShort || !standsAlone(candidate)) return undefined;
-    const isName = (namesOrganisation(words) || namesJob(words)) && !HEADING_ENDING.test(words);
-    const topic = isName ? undefined : looseTopicOf(words);
-    if (!styles.has(style)) return /^(work|employment) history/i.test(words) ? topic : undefined;
-    if (!isStyleDistinctive)
-      return /\b(Experience|EXPERIENCE|History)\b/.test(words) ? topic : undefined;
+  const classifyByStyle: HeadingTest = (candidate, index, within) => {
+    const { line, words } = candidate;
+    if (candidate.topic) return candidate.topic;
+    if (!isShortPhrase(words) || !standsAlone(candidate)) return undefined;
+    const topic = findCustomTopic(words);
     const mayNameEntry =
-      (within === 'experience' || within === 'education') &&
-      (isNearDate(index) || namesSchool(words));
+      hasEntries(within) &&
+      (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.size));
     const mayBeSkill = within === 'skills' && !line.look;
-    return topic ?? (within === 'contact' || mayNameEntry || mayBeSkill ? undefined : 'other');
+    if (topic ?? (mayNameEntry || mayBeSkill)) return topic;
+    if (within !== 'contact') return 'other';
+    // Without a type size, this may be the name or the headline.
+    const isAboveProse = (candidates[index + 1]?.line.text.length ?? 0) > 60;
+    return line.size && index > 1 && isAboveProse && !namesJob(words) ? 'summary' : undefined;
   };
 
   return (candidate, index, within) =>
-    (candidate.topic ? classifyKnownHeading : classifyCustomHeading)(candidate, index, within);
+    (headingStyles.has(candidate.style) ? classifyByStyle : classifyByWords)(
+      candidate,
+      index,
+      within,
+    );
 }

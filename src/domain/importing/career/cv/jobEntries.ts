@@ -15,7 +15,7 @@ export interface JobEntry {
   body: EntryLine[];
 }
 
-const WEAK_SEPARATORS: Separator[] = ['space', 'slash', 'preposition', 'as'];
+const WEAK_SEPARATORS: Separator[] = ['space', 'slash', 'locative', 'preposition', 'as'];
 const MAX_SENTENCE_LENGTH = 120;
 const MAX_BULLETED_TITLE_LENGTH = 40;
 const MAX_UNDATED_HEADER_LINE_COUNT = 3;

@@ -1,12 +1,13 @@
-import type { EvidenceFieldsOf } from '@/types/evidence.types';
-import type { Career } from '../career';
+import type { EvidenceFieldsOf, ExperienceCategory } from '@/types/evidence.types';
+import type { Career, Provenance } from '../career';
 import { parseJobText } from '../jobText';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { joinSegments, segmentLine, type Segment } from './headerSegments';
+import { findJobDoubts } from './jobDoubts';
 import { findJobEntries, type JobEntry } from './jobEntries';
 import { trimMarks } from './pieces';
 
-type Job = EvidenceFieldsOf<'experience'> & { bullets: string[] };
+type Job = EvidenceFieldsOf<'experience'> & Provenance & { bullets: string[] };
 
 /** Returns the text of each run of consecutive segments in one piece that satisfy `predicate`. */
 function collectRuns(
@@ -52,28 +53,19 @@ function createJob({ role, period, header, body }: JobEntry): Job {
     current: period?.current ?? false,
     summary: [...details, summary].filter(Boolean).join('\n'),
     bullets,
+    sourceLines: formatSourceLines([...header, ...body]),
   };
 }
 
-function describeInheritedEmployer({ title, employer }: Job): string {
-  return `“${title}” names no employer of its own, so it is listed under “${employer}”, from the job above it. Edit it if that is wrong.`;
-}
-
-export function readJobs(
-  lines: readonly CvLine[],
-): Pick<Career, 'unplaced' | 'problems'> & { findings: Job[] } {
+export function readJobs(lines: readonly CvLine[], category?: ExperienceCategory): Partial<Career> {
   const { leadingLines, entries } = findJobEntries(lines);
   const findings: Job[] = [];
-  const problems: string[] = [];
   for (const entry of entries) {
-    const job = createJob(entry);
+    const job = { ...createJob(entry), category, doubts: findJobDoubts(entry, entries) };
     const previous = findings.at(-1);
     if (previous && entry.role.sharedEmployer) {
       job.location ??= previous.location;
-      if (previous.title) {
-        // A promotion and a job that omits its employer have the same layout.
-        problems.push(describeInheritedEmployer(job));
-      } else {
+      if (!previous.title) {
         // An entry without a title only groups the roles below it, so it is merged into the first.
         findings.pop();
         job.summary = [previous.summary, job.summary].filter(Boolean).join('\n');
@@ -82,5 +74,5 @@ export function readJobs(
     }
     findings.push(job);
   }
-  return { findings, problems, unplaced: leadingLines.map(sentenceOf) };
+  return { findings, unplaced: leadingLines.map(sentenceOf) };
 }

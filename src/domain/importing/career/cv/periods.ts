@@ -1,6 +1,16 @@
+import { LANGUAGE_TABLE } from '@/domain/documents/languages';
 import { today } from '@/utils/days';
 import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
+import {
+  DATE_PARTICLES,
+  DATE_QUALIFIERS,
+  PRESENT_WORDS,
+  SEASON_WORDS,
+  SINCE_WORDS,
+  UNTIL_WORDS,
+} from '../words/dateWords';
+import { createMatcher } from '../words/wordTable';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {
@@ -18,42 +28,69 @@ export interface FoundPeriod extends Period {
 
 // Dates are found in a text's shape, where each letter is replaced by its word's part in a date:
 // month, season, present, to, from, expected, ordinal, or x for none.
-const WORD_PARTS: [string, RegExp][] = [
-  ['s', /^(spring|summers?|autumn|fall|winter|early|mid|late)$/],
-  [
-    'p',
-    /^(present(ly|e)?|current(ly)?|now|today|date|ongoing|running|continuing|onwards?|heute|aktuell|actual(idad)?|actuel)$/,
-  ],
-  ['t', /^(to|till?|until|through|thru|bis|hasta|au?)$/],
-  ['f', /^(from|since|seit|depuis|desde)$/],
-  ['e', /^(expected|anticipated|graduat(ed|ing|ion)|completed|issued|awarded|obtained)$/],
-  ['o', /^(st|nd|rd|th|de)$/],
-];
+const WORD_PARTS = Object.entries({
+  s: createMatcher(SEASON_WORDS),
+  p: createMatcher(PRESENT_WORDS),
+  t: createMatcher(UNTIL_WORDS),
+  f: createMatcher(SINCE_WORDS),
+  e: createMatcher(DATE_QUALIFIERS),
+  o: createMatcher(DATE_PARTICLES),
+});
+/** Covers every language that the app writes CVs in. */
+const MONTH_NUMBERS = new Map(
+  Object.values(LANGUAGE_TABLE).flatMap(({ monthNames, monthAbbreviations }) =>
+    [...monthNames, ...monthAbbreviations].map((name, index): [string, string] => [
+      fold(name).replace('.', ''),
+      String((index % 12) + 1),
+    ]),
+  ),
+);
 
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
-const DAY = '\\d\\d?(?:oo|\\.)?';
+const DAY = '\\d\\d?(?: ?oo|\\.)?';
+const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
-  `(?:${DAY}[ -]?)?m{3,10}\\.?(?: ${DAY}(?=[, ]{1,2}${YEAR})| oo)?[\\s,./'’‘-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
-  `s{3,7}(?:/s{3,7})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
-  `${YEAR}(?:[/.-]| / )(?:0?[1-9]|1[0-2])(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/])`,
-  `(?:\\d\\d?(?:[/.-]| ?/ ?)){0,2}${YEAR}`,
-  '(?:\\d\\d?/\\d\\d?|0?[1-9]|1[0-2])/\\d\\d(?![\\d/])',
+  `(?:${DAY}[ /-]?)?m{3,10}\\.?(?: ${DAY}(?=[, ]{1,2}${YEAR})| ooo?)?[\\s,./'’‘-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `s{3,8}(?:/s{3,8})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
+  `${YEAR}(?:[/.-]| / )${MONTH_NUMBER}(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/]|\\.\\d)`,
+  `${YEAR},? m{3,10}(?!m|\\.?,? ?\\d)`,
+  `(?:\\d\\d?(?:-|\\. ?| ?/ ?)){0,2}${YEAR}`,
+  `(?:\\d\\d?/\\d\\d?|${MONTH_NUMBER})/\\d\\d(?![\\d/])`,
 ].join('|');
 const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
-const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}|\\|(?= [mp])|t{1,7}\\b)){1,2}\\s?';
+/** The 4 of "4 - 9/2021". */
+const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
+const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}>?|\\|(?= [mp])|t{1,8}\\b)){1,3}\\s?(?:e+\\.? |oo )?';
 const PERIOD = new RegExp(
-  `(?<![a-z\\d/#$£€])(?:(f{4,6}):?\\s|e{6,11}:? ){0,2}(?:` +
-    `(${DATE}|${MONTH_WITHOUT_YEAR}|s{3,7})(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/))(${DATE}|p{3,10}|\\d\\d(?![\\d%a-z]))` +
-    `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e{6,11}\\))?(?![a-z\\d%+])`,
+  `(?<![a-z\\d/#$£€])(?:(f{2,6}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
+    `(${DATE}|${MONTH_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,8})` +
+    `(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=\\d{4}|[mp]))` +
+    `(${DATE}|p{3,16}|\\d\\d(?![\\d%a-z])|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
+    `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
 );
 const LONGEST_DATED_LINE = 400;
+const LONGEST_DATE_WORD = 16;
 
 function partOf(word: string): string {
-  if (word.length > 11) return 'x';
-  const folded = fold(word);
-  const part = WORD_PARTS.find(([, pattern]) => pattern.test(folded))?.[0];
-  return part ?? (parseMonth(`${word} 2000`) ? 'm' : 'x');
+  if (word.length > LONGEST_DATE_WORD) return 'x';
+  const [part] = WORD_PARTS.find(([, matches]) => matches(word)) ?? [];
+  return part ?? (MONTH_NUMBERS.has(fold(word)) || parseMonth(`${word} 2000`) ? 'm' : 'x');
+}
+
+function getShape(text: string): string {
+  let phraseEnd = 0;
+  let phrasePart = '';
+  return text
+    .replace(/\p{L}+(?=([ '’]\p{L}+)?)/gu, (word, nextWord: string | undefined, index: number) => {
+      // Two words can form one part, as in "en cours" and "jusqu'au".
+      const pairPart = nextWord ? partOf(word + nextWord) : 'x';
+      if (nextWord && /[pt]/.test(pairPart))
+        [phrasePart, phraseEnd] = [pairPart, index + word.length + nextWord.length];
+      return (index < phraseEnd ? phrasePart : partOf(word)).repeat(word.length);
+    })
+    .replace(/(?<=p)[ '’](?=p)/g, 'p')
+    .replace(/(?<=t)['’](?=t)/g, 't');
 }
 
 /** Two digits mean the latest such year, short of ten years from now. */
@@ -80,23 +117,31 @@ function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): s
   const year = yearDigits?.length === 2 ? fullYear(yearDigits) : (yearDigits ?? defaultYear);
   const monthName = text.match(/\p{L}+/gu)?.find((word) => partOf(word) === 'm');
   const shortNumbers = numbers.filter((number) => number.length < 3);
-  const month = monthName ?? findNumericMonth(text, shortNumbers, dateOrder);
+  const month = monthName
+    ? (MONTH_NUMBERS.get(fold(monthName)) ?? monthName)
+    : findNumericMonth(text, shortNumbers, dateOrder);
   return parseMonth(`${month} ${year}`) ?? parseMonth(`${year}`);
 }
 
-/** In "May 23 - August 2, 2018", 23 is a day and not a two-digit year. Returns `from` without it. */
-function removeDayWithoutYear(from: string, until: string): string {
+/** Rewrites a start date without a year, so that none of its numbers is read as a two-digit year. */
+function completeStartDate(from: string, until: string): string {
   const hasDayAndYear = /(?<!\d)\d\d?\D+\d{4}$/.test(until);
-  return hasDayAndYear && /^\D*\d\d?\D*$/.test(from) ? from.replace(/\d+/, '') : from;
+  if (!hasDayAndYear) return from;
+  // "4 - 9/2021" and "18/02 - 17/05/2013" share the year.
+  const numberCount = (text: string): number => text.split(/[/.](?=\d)/).length;
+  if (/^[\d/.]+$/.test(from) && !/\d{4}/.test(from) && numberCount(from) < numberCount(until))
+    return `${from.replace(/\.$/, '')}${until.slice(-5)}`;
+  // "May 23 - August 2, 2018".
+  return /^\D*\d\d?\D*$/.test(from) ? from.replace(/\d+/, '') : from;
 }
 
 function parseRange(from: string, until: string, dateOrder?: DateOrder): Period | undefined {
   if (partOf(until) === 'p') {
-    const start = /\d$/.test(from) && parseDate(from, dateOrder);
+    const start = /\d$|\d{4}/.test(from) && parseDate(from, dateOrder);
     return start ? { start, current: true, isRange: true } : undefined;
   }
-  const startText = removeDayWithoutYear(from, until);
-  const end = parseDate(until, dateOrder);
+  const startText = completeStartDate(from, until);
+  const end = parseDate(until, dateOrder, /\d{4}/.exec(from)?.[0]);
   if (!end || (!/\d/.test(startText) && /^\d\d$/.test(until))) return undefined;
   const startInEndYear = parseDate(startText, dateOrder, end.slice(0, 4));
   // "Nov - Feb 2020" starts in 2019.
@@ -116,8 +161,7 @@ function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): 
 /** Returns the first date range in `text` or, if it has none, its last date. */
 export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | undefined {
   if (text.length > LONGEST_DATED_LINE || !/\d\d/.test(text)) return undefined;
-  const shape = text.replace(/\p{L}+/gu, (word) => partOf(word).repeat(word.length));
-  const periods = [...shape.matchAll(PERIOD)].flatMap((match) => {
+  const periods = [...getShape(text).matchAll(PERIOD)].flatMap((match) => {
     const [whole, since, from, until, single = '', openEnd] = match;
     const getSourceText = (part: string, offset = whole.indexOf(part)): string =>
       text.slice(match.index + offset, match.index + offset + part.length);
@@ -129,6 +173,16 @@ export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | u
     return period ? { ...period, before, after } : [];
   });
   return periods.find((period) => period.isRange) ?? periods.at(-1);
+}
+
+/** True for text such as "Current" or "Expected", which is left over from a date. */
+export function isDateWord(text: string): boolean {
+  return /^[pe .]+$/.test(getShape(text));
+}
+
+/** True if `text` has a year, or starts or ends like a part of a date. */
+export function hasDateWord(text: string): boolean {
+  return /^[tp]+ p+\b|^[mp]+$|^\d\d?(?: o+)?$|\b(?:19|20)\d\d\b/.test(getShape(text));
 }
 
 export function isOnlyPeriod(text: string): boolean {

@@ -1,3 +1,4 @@
+import { isFunctionWord } from '../words/functionWords';
 import { isLegalForm } from './vocabulary';
 
 interface Clause {
@@ -6,10 +7,8 @@ interface Clause {
 }
 
 const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
-const CLAUSE_SEPARATOR = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- |,)| ?\(|\)[ ,–—-]*/gu;
+const CLAUSE_SEPARATOR = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- (?!und |oder |& )|,)| ?\(|\)[ ,–—-]*/gu;
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
-const SMALL_WORDS =
-  /^(?:a|an|and|as|at|de|del|der|di|des|du|en|et|for|für|in|la|of|on|the|to|und|via|with|y)$/;
 const OPENING_VERB =
   /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Analy[sz]e|Assist|Collaborate|Conduct|Coordinate|Create|Develop|Ensure|Handle|Implement|Integrate|Maintain|Manage|Oversee|Perform|Prepare|Provide|Supervise|Write|Responsible|I) /u;
 const BRACKETED_TEXT = / ?\([^()]*\)/g;
@@ -59,7 +58,7 @@ export function countLowercaseWords(text: string): number {
   return text
     .replace(BRACKETED_TEXT, '')
     .split(' ')
-    .filter((word) => /^[\p{Ll}-]{2,}[,.]?$/u.test(word) && !SMALL_WORDS.test(word)).length;
+    .filter((word) => /^[\p{Ll}-]{2,}[,.]?$/u.test(word) && !isFunctionWord(word)).length;
 }
 
 /** True if `text` is a sentence, and not the name of a job, an employer or a degree. */

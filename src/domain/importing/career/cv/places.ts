@@ -1,6 +1,6 @@
 import { fold } from '@/utils/text';
+import { CITIES, REGIONS, STATE_CODES } from '../words/placeNames';
 import { splitClauses, trimMarks } from './pieces';
-import { CITIES, REGIONS, STATE_CODES } from './placeNames';
 import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
 
 interface Placed {
@@ -11,6 +11,7 @@ interface Placed {
 
 const POSTCODE = / (?:\d[\d-]{3,9}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/;
 
+const TOWN_WITH_POSTCODE = /^(?:\d{4,5} \p{Lu}[\p{L} -]{2,25}|\p{Lu}[\p{L}-]{2,25} \d{5,6})$/u;
 const STREET_ADDRESS =
   /^\d+\w? .{2,30} (?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|ln|way|hwy|pkwy)\b/i;
 /** The last word of a text, with any prefix or suffix that is common in the names of towns. */
@@ -93,7 +94,8 @@ export function findTownOffset(text: string, nextClause: string): number {
   const [name, region] = isState(code) ? [beforeCode, code] : [text, nextClause];
   if (isRegion(name)) return 0;
   if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
-  const town = cityAtEnd(name) ?? (isState(region) ? TOWN_AT_END.exec(name)?.[0] : undefined);
+  // Without a comma, the code of an unknown town's state may be part of a name: "Alder Finch MD".
+  const town = cityAtEnd(name) ?? (isState(region) && !isState(code) ? TOWN_AT_END.exec(name)?.[0] : undefined);
   if (!town || !couldBeTown(town)) return 0;
   const offset = name.length - town.length;
   return /(?:\b(?:of|at|and)|&) $|\S$/i.test(name.slice(0, offset)) ? 0 : offset;
@@ -114,8 +116,10 @@ function isUnlistedAddress(text: string): boolean {
 /** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
 export function scorePlace(text: string, before: string, after: string): number {
   const name = trimMarks(text);
-  if (isPlace(name) || STREET_ADDRESS.test(name) || isTownWithRegion(name))
+  if (isPlace(name) || STREET_ADDRESS.test(name) || (before && TOWN_WITH_POSTCODE.test(name)))
     return PLACE_SCORES.certain;
+  if (isTownWithRegion(name))
+    return before || name.includes(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
   if (!couldBeTown(name) || / of /.test(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
 
   const followsComma = /, ?$/.test(before);

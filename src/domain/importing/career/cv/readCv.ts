@@ -1,23 +1,26 @@
 import { joinCareers, type Career } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import type { Topic } from '../words/headingWords';
 import { readAchievements } from './achievements';
 import { readContact } from './contact';
 import { readCourses } from './courses';
 import { namesQualification } from './degrees';
 import { readEducation } from './education';
-import { classifyLines } from './entryLines';
-import type { Topic } from './headings';
+import { DOUBTS } from './doubts';
 import { findJobEntries, type JobEntry } from './jobEntries';
 import { readJobs } from './jobs';
-import { findAmbiguousDates, inferDateOrder } from './numericDates';
+import { hasLanguageName, readLanguages } from './languages';
+import { inferDateOrder } from './numericDates';
+import { readOutline } from './outline';
 import { findPeriod } from './periods';
+import { findPersonName } from './personName';
+import { readProjects } from './projects';
 import { sectionsOf, type Section } from './sections';
 import { readSkills } from './skills';
 import { namesJob } from './vocabulary';
 
 /** Sections that can hold jobs or degrees whose own heading is missing or was not recognised. */
 const TOPICS_WITH_UNHEADED_ENTRIES: Topic[] = ['contact', 'summary', 'skills', 'tools', 'other'];
-const DATED_TOPICS: Topic[] = ['experience', 'education', 'courses'];
 
 /** Returns the topic that an entry's header shows. `previousTopic` is that of the entry above it. */
 function inferTopic({ period, header, role }: JobEntry, previousTopic?: Topic): Topic | undefined {
@@ -47,6 +50,12 @@ function readSection({ topic, heading, lines }: Section): Partial<Career> {
   switch (topic) {
     case 'experience':
       return readJobs(lines);
+    case 'volunteering':
+      return readJobs(lines, 'volunteering');
+    case 'projects':
+      return readProjects(lines);
+    case 'languages':
+      return readLanguages(lines);
     case 'education':
       return readEducation(lines);
     case 'courses':
@@ -64,34 +73,32 @@ function readSection({ topic, heading, lines }: Section): Partial<Career> {
   }
 }
 
-/** Returns a note for each entry date that loses its month because the date order is unknown. */
-function describeAmbiguousDates(sections: readonly Section[]): string[] {
-  const dates = sections
-    .filter(({ topic }) => DATED_TOPICS.includes(topic))
-    .flatMap(({ topic, lines }) => {
-      const ambiguousLines = lines.filter(({ text }) => findAmbiguousDates(text).length > 0);
-      return classifyLines(ambiguousLines).filter(({ period }) => topic !== 'experience' || period);
-    })
-    .flatMap(({ text }) => findAmbiguousDates(text));
-  return [...new Set(dates)].map(
-    (date) =>
-      `In “${date}”, either number could be the month, so only the year was kept. Edit that item to add the month.`,
-  );
+/** "Languages" can also head programming languages. */
+function resolveLanguagesTopic(section: Section): Section {
+  const isSkillList =
+    section.topic === 'languages' && !section.lines.some(({ text }) => hasLanguageName(text));
+  return isSkillList ? { ...section, topic: 'skills' } : section;
 }
 
 /** Parses the lines of a CV from any file format. */
-export function readCv(lines: readonly CvLine[]): Career {
-  const dateOrder = inferDateOrder(lines.map(sentenceOf).join('\n'));
-  const sections = sectionsOf(lines)
-    .flatMap(extractUnheadedEntries)
-    .map((section) => ({
-      ...section,
-      lines: section.lines.map((line) => ({ ...line, dateOrder })),
-    }));
+export function readCv(sourceLines: readonly CvLine[]): Career {
+  const dateOrder = inferDateOrder(sourceLines.map(sentenceOf).join('\n'));
+  const lines = sourceLines.map((line) => ({ ...line, dateOrder }));
+  const name = findPersonName(lines);
+  const sections = sectionsOf(lines, name?.lines[0])
+    .map(resolveLanguagesTopic)
+    .flatMap(extractUnheadedEntries);
   const getLines = (topic: Topic): CvLine[] =>
     sections.flatMap((section) => (section.topic === topic ? section.lines : []));
-  const contact = readContact(getLines('contact'));
+  const contact = readContact(getLines('contact'), name);
   const summary = [...contact.prose, ...getLines('summary').map(sentenceOf)].join('\n');
-  const problems = dateOrder ? [] : describeAmbiguousDates(sections);
-  return joinCareers([contact, { profile: { summary }, problems }, ...sections.map(readSection)]);
+  const profileProvenance = {
+    sourceLines: formatSourceLines(getLines('contact')),
+    doubts: name && !name.isCertain ? [DOUBTS.name] : undefined,
+  };
+  return joinCareers([
+    { ...contact, profileProvenance },
+    { profile: { summary }, outline: readOutline(sections) },
+    ...sections.map(readSection),
+  ]);
 }

@@ -1,7 +1,7 @@
 import { cvLine, type CvLine } from '../lines/cvLine';
-import { findNameLine } from './contact';
+import type { Topic } from '../words/headingWords';
 import { headingCandidates } from './headingCandidates';
-import type { Topic } from './headings';
+import { topicOf } from './headings';
 import { headingTest } from './headingTest';
 import { findPeriod } from './periods';
 import { namesJob } from './vocabulary';
@@ -12,12 +12,8 @@ export interface Section {
   lines: CvLine[];
 }
 
-/** A sidebar is read first, so the name can come late. It is then the largest text of all. */
-function lateNameLine(lines: readonly CvLine[]): CvLine | undefined {
-  const largest = lines.reduce((size, line) => Math.max(size, line.size ?? 0), 0);
-  const atThatSize = lines.filter(({ size }) => size === largest);
-  return atThatSize.length === 1 ? findNameLine(atThatSize) : undefined;
-}
+const TOPICS_WITH_LABELLED_LISTS: Topic[] = ['contact', 'skills', 'courses', 'other'];
+const LIST_TOPICS: Topic[] = ['languages', 'courses', 'achievements', 'skills', 'tools', 'other'];
 
 /** "Leadership" in a list of skills opens no section of jobs. */
 function isFalseStart({ topic, lines }: Section, above: Section | undefined): boolean {
@@ -28,10 +24,30 @@ function isFalseStart({ topic, lines }: Section, above: Section | undefined): bo
   );
 }
 
-export function sectionsOf(lines: readonly CvLine[]): Section[] {
+/** Returns a section for a line such as "Certifications: First Aid, AAT" under another heading. */
+function parseLabelledList(line: CvLine, within: Topic): Section | undefined {
+  const [, label = '', list = ''] = /^([^:\t]{3,40}?) ?[:\t]\s?(.+)$/.exec(line.text) ?? [];
+  const topic = topicOf(label);
+  if (!topic || topic === within || !LIST_TOPICS.includes(topic)) return undefined;
+  if (topic === 'courses' || topic === 'achievements') {
+    const items = list.split(/[,;] (?![^()]{0,80}\)|\d{4})/);
+    return { topic, lines: items.map((text) => ({ text: text.replace(/\.$/, ''), bullet: true })) };
+  }
+  // The reader of skills takes other labels for group names.
+  return within === 'skills' && topic !== 'other' ? undefined : { topic, lines: [line] };
+}
+
+function extractLabelledLists(section: Section): Section[] {
+  if (!TOPICS_WITH_LABELLED_LISTS.includes(section.topic)) return [section];
+  const lists = section.lines.map((line) => parseLabelledList(line, section.topic));
+  const lines = section.lines.filter((_line, index) => !lists[index]);
+  return [{ ...section, lines }, ...lists.flatMap((list) => list ?? [])];
+}
+
+/** Splits `lines` at their headings. `nameLine` starts a contact section, since it can follow a sidebar. */
+export function sectionsOf(lines: readonly CvLine[], nameLine?: CvLine): Section[] {
   const candidates = headingCandidates(lines);
   const topicAt = headingTest(candidates);
-  const nameLine = lateNameLine(lines);
   let section: Section = { topic: 'contact', lines: [] };
   const sections = [section];
   candidates.forEach((candidate, index) => {
@@ -42,14 +58,16 @@ export function sectionsOf(lines: readonly CvLine[]): Section[] {
       section = {
         topic,
         heading: { ...line, text: words },
-        lines: cvLine(rest, { links: line.links }),
+        lines: cvLine(rest, { links: line.links, dateOrder: line.dateOrder }),
       };
     else if (line.text) section.lines.push(line);
     if (sections.at(-1) !== section) sections.push(section);
   });
-  return sections.map((found, index) =>
-    found.heading && isFalseStart(found, sections[index - 1])
-      ? { topic: 'skills', lines: [found.heading, ...found.lines] }
-      : found,
-  );
+  return sections
+    .map((found, index): Section =>
+      found.heading && isFalseStart(found, sections[index - 1])
+        ? { topic: 'skills', lines: [found.heading, ...found.lines] }
+        : found,
+    )
+    .flatMap(extractLabelledLists);
 }

@@ -12,7 +12,7 @@ interface Path {
 /** Bonuses for an entry that repeats the layout of the entry above it. */
 const LAYOUT_SCORES = {
   sameLine: 0.75,
-  sameFont: 0.5,
+  sameFont: 1.25,
   sameSeparator: 1,
   sameOrder: 0.75,
   sameDistance: 1.25,
@@ -55,13 +55,32 @@ function scoreLayout(previous: Role, role: Role): number {
 
 function extendPath(previous: Path, candidate: RoleCandidate): Path {
   const sharedEmployer = findSharedEmployer(previous.role, candidate);
-  const role = sharedEmployer ? { ...candidate, sharedEmployer } : candidate;
+  const role = { ...candidate, sharedEmployer };
   return { role, previous, score: previous.score + role.score + scoreLayout(previous.role, role) };
 }
 
 function findBestPath(paths: readonly Path[]): Path | undefined {
   const maxScore = Math.max(...paths.map(({ score }) => score));
   return paths.find(({ score }) => score === maxScore);
+}
+
+function scoreSequence([first, ...later]: readonly Role[]): number {
+  if (!first) return 0;
+  return later.reduce<Path>(extendPath, { role: first, score: first.score }).score;
+}
+
+/** Compares `roles[index]` with each of `candidates` that fits between its neighbours. */
+function findMargin(roles: readonly Role[], index: number, candidates: readonly Role[]): number {
+  const [previous, role, next] = [roles[index - 1], roles[index], roles[index + 1]];
+  const scoreInContext = (candidate: Role | undefined): number =>
+    scoreSequence([previous, candidate, next].flatMap((item) => item ?? []));
+  const alternatives = candidates.filter(
+    ({ title, employer, startIndex, endIndex }) =>
+      (title?.text !== role?.title?.text || employer?.text !== role?.employer?.text) &&
+      startIndex >= (previous?.endIndex ?? 0) &&
+      endIndex <= (next?.startIndex ?? Infinity),
+  );
+  return scoreInContext(role) - Math.max(...alternatives.map(scoreInContext));
 }
 
 /**
@@ -79,6 +98,9 @@ export function selectRoles(candidatesByEntry: readonly RoleCandidate[][]): Role
     });
   }
   const roles: Role[] = [];
-  for (let path = findBestPath(paths); path; path = path.previous) roles.push(path.role);
-  return roles.reverse();
+  for (let path = findBestPath(paths); path; path = path.previous) roles.unshift(path.role);
+  return roles.map((role, index) => ({
+    ...role,
+    margin: findMargin(roles, index, candidatesByEntry[index] ?? []),
+  }));
 }

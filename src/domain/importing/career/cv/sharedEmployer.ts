@@ -9,6 +9,8 @@ import { scoreTitle } from './vocabulary';
 export interface Role extends RoleCandidate {
   /** The employer of an earlier entry that heads this one. Set only if `employer` is not. */
   sharedEmployer?: FieldCandidate;
+  /** How much lower the best reading with another title or employer scores. */
+  margin?: number;
 }
 
 const SELF_EMPLOYED = /freelanc|self[- ]employed/i;

@@ -1,10 +1,12 @@
-import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { splitNames } from '@/domain/evidence/nameLists';
-import type { Career, Finding } from '../career';
+import { EVIDENCE_LIMITS } from '@/types/evidence.types';
+import { joinCareers, type Career, type Finding } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { levelOf } from '../skillLevels';
 import { topicOf } from './headings';
+import { hasLanguageName, readLanguages } from './languages';
 import { isOnlyPeriod } from './periods';
+import { trimMarks } from './pieces';
 
 type Kind = 'skill' | 'tool';
 
@@ -14,18 +16,29 @@ const LEAD_IN =
   /^(?:(?:proficient|fluent|skilled|experienced?|familiar|competent) (?:in|with)|(?:working )?knowledge of) /i;
 const MAX_WORD_COUNT = 7;
 
-function findingOf(written: string, kind: Kind): Finding {
+function createFinding(written: string, kind: Kind, group: string | undefined): Finding {
   const [, name = written, note = ''] = /^(.+?)(?: \(| [-–—] |: )([^()]+)\)?$/.exec(written) ?? [];
   const years = /^(\d\d?(?:\.\d)?) years?$/.exec(note)?.[1];
-  if (kind === 'tool')
-    return years ? { kind, name, yearsUsed: Number(years) } : { kind, name: written };
   const level = levelOf(note);
-  return level ? { kind, name, level } : { kind, name: written };
+  if (kind === 'tool' && years) return { kind, name, group, yearsUsed: Number(years) };
+  return kind === 'skill' && level ? { kind, name, group, level } : { kind, name: written, group };
 }
 
-function namesIn(list: string): string[] {
+/** True for a bullet such as "Full, clean driving licence": only its first word has a capital. */
+function isOnePhrase({ text, bullet }: CvLine): boolean {
+  const [, ...laterClauses] = text.split(', ');
+  return (
+    bullet &&
+    /^\p{Lu}\p{Ll}[^:;|\t]+$/u.test(text) &&
+    laterClauses.every((clause) => /^\p{Ll}/u.test(clause)) &&
+    laterClauses.some((clause) => clause.split(' ').length > 2)
+  );
+}
+
+function splitList(list: string): string[] {
   const isSentence = LEAD_IN.test(list);
-  return splitNames(isSentence ? list.replace(LEAD_IN, '').replaceAll(' and ', ', ') : list);
+  const separated = list.replace(/ [/–] (?=.* [/–] )|(?<= [/–] .{1,60}) [/–] /g, ', ');
+  return splitNames(isSentence ? list.replace(LEAD_IN, '').replaceAll(' and ', ', ') : separated);
 }
 
 function isSkillName(text: string): boolean {
@@ -41,42 +54,55 @@ function findGroupLabel({ text, leads: [lead] = [] }: CvLine): string {
   return /^ \p{Lu}.*,/u.test(text.slice(lead.length)) ? lead : '';
 }
 
-/** True for a category name on its own line, styled differently from the list below it. */
+/** True for a group's name on its own line, styled differently from the list below it. */
 function isSubheading(line: CvLine, nextLine: CvLine | undefined): boolean {
+  if (!nextLine || !isSkillName(line.text) || /[,•|\t]|:./.test(line.text)) return false;
   const topic = topicOf(line.text);
-  if (topic === 'skills' || topic === 'tools') return true;
-  if (!nextLine || line.bullet || /[,:•|]/.test(line.text)) return false;
-  return line.look !== nextLine.look && /[,•|]/.test(nextLine.text) && !findGroupLabel(nextLine);
+  if (topic === 'skills' || topic === 'tools' || topic === 'languages') return true;
+  if (line.text.endsWith(':')) return true;
+  const isAboveList = nextLine.bullet || /[,•|]/.test(nextLine.text);
+  const isStyled = line.look !== nextLine.look && (isAboveList || (line.isBold && !nextLine.isBold));
+  return !line.bullet && isStyled === true && !findGroupLabel(nextLine);
+}
+
+function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<Career> {
+  const label = isOnePhrase(line) ? '' : findGroupLabel(line);
+  const list = line.text.slice(label.length).trim();
+  const groupName = trimMarks(label) || subheading;
+  const groupTopic = topicOf(groupName);
+  if ((groupTopic === 'languages' || topicOf(subheading) === 'languages') && hasLanguageName(line.text))
+    return readLanguages([line]);
+
+  const listedNames = isOnePhrase(line) ? [list.replace(/\.$/, '')] : splitList(list);
+  // In "Excel: advanced" the label is the skill.
+  const isRating = levelOf(listedNames[0] ?? '') !== undefined;
+  const names = isRating ? splitNames(line.text.replaceAll(':\t', ': ')) : listedNames;
+  const invalidNames = names.filter((name) => !isSkillName(name));
+  if (invalidNames.length > 0 && invalidNames.length * 3 >= names.length)
+    return { unplaced: [sentenceOf(line)] };
+
+  const isToolList = groupTopic === 'tools' || /\b(tools|software)$/i.test(groupName);
+  const kind = isToolList && !/technolog|librar|stack/i.test(groupName) ? 'tool' : sectionKind;
+  // "Tools" only repeats the name of the kind.
+  const group = [isRating ? subheading : groupName].find((name) => !/^(tools|skills|)$/i.test(name));
+  return {
+    findings: names
+      .filter((name) => isSkillName(name) && !levelOf(name))
+      .map((name) => createFinding(name, kind, group)),
+    unplaced: invalidNames,
+  };
 }
 
 export function readSkills(lines: readonly CvLine[], sectionKind: Kind): Partial<Career> {
-  const findings: Finding[] = [];
-  const unplaced: string[] = [];
+  const parts: Partial<Career>[] = [];
+  let subheading = '';
   for (const [index, line] of lines.entries()) {
-    const previous = findings.at(-1);
-    if (levelOf(line.text)) {
-      if (previous?.kind === 'skill') previous.level ??= levelOf(line.text);
-      continue;
-    }
-    if (isSubheading(line, lines[index + 1])) continue;
-
-    const label = findGroupLabel(line);
-    const listedNames = namesIn(line.text.slice(label.length).trim());
-    // In "Spanish: fluent" the label is the skill.
-    const names = levelOf(listedNames[0] ?? '')
-      ? splitNames(line.text.replaceAll(':\t', ': '))
-      : listedNames;
-    const kind = /\b(tools|software)\W?$/i.test(label) ? 'tool' : sectionKind;
-    const invalidNames = names.filter((name) => !isSkillName(name));
-    const isSentence = invalidNames.length > 0 && invalidNames.length * 3 >= names.length;
-    if (isSentence) {
-      unplaced.push(sentenceOf(line));
-      continue;
-    }
-    for (const name of names) {
-      if (!isSkillName(name)) unplaced.push(name);
-      else if (!levelOf(name)) findings.push(findingOf(name, kind));
-    }
+    const previous = parts.at(-1)?.findings?.at(-1);
+    if (isSubheading(line, lines[index + 1])) subheading = trimMarks(line.text);
+    else if (!levelOf(line.text)) parts.push(readList(line, sectionKind, subheading));
+    else if (previous?.kind !== 'skill') continue;
+    else if (previous.isLanguage) previous.proficiency ??= line.text;
+    else previous.level ??= levelOf(line.text);
   }
-  return { findings, unplaced };
+  return joinCareers(parts);
 }

@@ -8,6 +8,7 @@ export interface CvLine {
   look?: string;
   /** In points. */
   size?: number;
+  isBold?: boolean;
   /** For each change of font, the text before it. */
   leads?: string[];
   /** Where its hyperlinks go. */
@@ -19,12 +20,12 @@ export interface CvLine {
 export const MAX_LEAD_COUNT = 5;
 
 const LIGATURES = /[\uFB00-\uFB06]/g;
-const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]|\uFE0F/g;
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0F/g;
 /** Controls, and the private characters in which symbol fonts keep their icons. */
 const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
 // The ranges are geometric shapes, miscellaneous symbols and dingbats.
 const BULLET =
-  /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*+>§oØü]|\d\d?[.)])(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
+  /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*>§oØü]|\+(?! \d\d)|\d\d?[.)](?! (?:\d\d?\.|\p{L}{3,9}\.?) \d{4}))(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
 
 export function startsWithBullet(text: string): boolean {
   return BULLET.test(text);
@@ -52,4 +53,9 @@ export function cvLine(written: string, style: Partial<Omit<CvLine, 'text'>> = {
 
 export function sentenceOf(line: Pick<CvLine, 'text'>): string {
   return line.text.replaceAll('\t', ' ');
+}
+
+/** Formats `lines` as the preview quotes them. */
+export function formatSourceLines(lines: readonly CvLine[]): string[] {
+  return lines.map(({ text, bullet }) => `${bullet ? '• ' : ''}${text.replaceAll('\t', '   ')}`);
 }

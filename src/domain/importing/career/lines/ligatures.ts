@@ -28,3 +28,22 @@ function restored(word: string): string {
 export function restoreLigatures(text: string): string {
   return text.includes('\0') ? text.replace(/[\p{L}\0]+/gu, restored) : text;
 }
+
+const COMBINING_ACCENTS: Record<string, string> = {
+  '`': '\u0300',
+  '´': '\u0301',
+  ˆ: '\u0302',
+  '˜': '\u0303',
+  '¨': '\u0308',
+  ˇ: '\u030C',
+  '¸': '\u0327',
+};
+
+/** TeX draws an accent as a glyph of its own, before the letter: "B¨ackerei". */
+export function composeAccents(text: string): string {
+  return text
+    .replace(/([cC])¸/g, '¸$1')
+    .replace(/[`´ˆ¨] ?[aeiouıAEIOU]|˜ ?[anoN]|ˇ ?[cerszCSZ]|¸ ?[cC]/g, (pair) =>
+      `${pair.slice(-1).replace('ı', 'i')}${COMBINING_ACCENTS[pair.charAt(0)] ?? ''}`.normalize(),
+    );
+}

@@ -1,4 +1,4 @@
-import { topicOf } from '../cv/headings';
+import { looseTopicOf, topicOf } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { byBaseline, type Phrase, type Row } from './pdfRows';
 
@@ -35,8 +35,16 @@ function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
 
 /** A margin of dates is no column: each side of a real gutter has headings of its own. */
 function findGutter(rows: readonly Row[]): Gutter | undefined {
+  const getStyle = ({ font, size }: Phrase): string => `${font},${Math.round(size)}`;
+  const knownHeadings = new Set(rows.flat().filter(({ text }) => topicOf(text)));
+  const headingStyles = new Set([...knownHeadings].map(getStyle));
+  const isHeading = (phrase: Phrase): boolean =>
+    knownHeadings.has(phrase) ||
+    (headingStyles.has(getStyle(phrase)) &&
+      phrase.text === phrase.text.toUpperCase() &&
+      looseTopicOf(phrase.text) !== undefined);
   const headings = rows.flatMap((row, index) =>
-    row.filter(({ text }) => topicOf(text)).map(({ left, size }) => ({ left, size, index })),
+    row.filter(isHeading).map(({ left, size }) => ({ left, size, index })),
   );
   const hasHeadingsOnBothSides = ({ x, from, to }: Gutter): boolean => {
     const beside = headings.filter(({ index }) => index >= from && index < to);

@@ -1,9 +1,11 @@
+import { namesQualification } from '../cv/degrees';
 import { classifyLine, isDuration } from '../cv/entryLines';
 import { topicOf } from '../cv/headings';
 import { findPeriod, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
+import { namesSchool } from '../cv/vocabulary';
 import { cvLine, startsWithBullet, tidy, type CvLine } from './cvLine';
-import { restoreLigatures } from './ligatures';
+import { composeAccents, restoreLigatures } from './ligatures';
 import { pdfColumns } from './pdfColumns';
 import { withoutPageFurniture } from './pageFurniture';
 import { pdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
@@ -19,11 +21,16 @@ interface Paragraph extends Phrase {
 const WIDEST_LEADING = 2.3;
 const HANGING_INDENT = 2;
 const MIN_UNWRAPPED_GAP = 12;
+const MAX_GUTTER = 4;
 /** A line this short may be the longest of its kind without having been wrapped. */
 const SHORTEST_FULL_LINE = 45;
+/** The same, for a line that ends beside another column. */
+const SHORTEST_COLUMN_LINE = 22;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
 const TALLEST_PAGE = 14_400;
+/** TeX's bold fonts have names such as CMBX10 and SFSX1200. */
+const BOLD_FONT = /bold|black|heavy|demi|medium|[bs]x\d/i;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
 /** How far right the text reaches from each indent. */
@@ -34,6 +41,10 @@ function measuresOf(rows: readonly Row[]): Map<number, number> {
   return measures;
 }
 
+function isBoldFont(font: string): boolean {
+  return BOLD_FONT.test(font);
+}
+
 function isDatedHeader(text: string): boolean {
   return classifyLine({ text: tidy(text), bullet: false }).period !== undefined;
 }
@@ -42,9 +53,12 @@ function isDatedHeader(text: string): boolean {
 function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number): boolean {
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
-  if (isSplitPeriod(line.text, next.text)) return true;
+  if (isSplitPeriod(line.text.replace(/^.{20,} (?=\S+\d ?[-–]$)/, ''), next.text)) return true;
   if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > 0.6) return false;
-  if (isOnlyPeriod(paragraph.text)) return false;
+  if (isOnlyPeriod(paragraph.text.replace(/ \([^()]*\)$/, ''))) return false;
+  // A name in one font is not continued in another, even by a lowercase word.
+  const isNewField = paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
+  if (isNewField && !startsWithBullet(paragraph.text) && !hasOpenEnding(line.text)) return false;
   if (isContinuation(line.text, next.text))
     return !paragraph.isShortHeader || hasOpenEnding(line.text);
   const isAligned = Math.abs(next.left - paragraph.indent) <= HANGING_INDENT * line.size;
@@ -60,7 +74,11 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number):
   if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
   if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
-  return isFull && line.text.length >= SHORTEST_FULL_LINE && !endsSentence(line.text);
+  if (!isFull || endsSentence(line.text)) return false;
+  if (line.text.length >= SHORTEST_FULL_LINE) return true;
+  const fillsColumn = line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);
+  const isOwnField = namesSchool(next.text) || namesQualification(next.text);
+  return fillsColumn && line.text.length >= SHORTEST_COLUMN_LINE && !isOwnField;
 }
 
 /** True if a wide gap separates `phrase` from a date on its right, so `phrase` did not wrap. */
@@ -133,14 +151,16 @@ function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
   return outputRows;
 }
 
-function lineOf(row: readonly Phrase[]): CvLine[] {
-  const first = row.find(({ text }) => tidy(text));
-  if (!first) return [];
-  return cvLine(restoreLigatures(row.map(({ text }) => text).join('\t')), {
-    look: `${first.font},${Math.round(first.size)}`,
-    size: first.size,
-    isBold: /bold|black|heavy|demi|medium|bx|sx|-?bd/i.test(first.font),
-    leads: row.flatMap(({ leads }) => leads.map(tidy)),
+function createLine(row: readonly Phrase[], repairText: (text: string) => string): CvLine[] {
+  const phrases = row.filter(({ text }) => tidy(text));
+  // A date in the margin has a style of its own.
+  const main = phrases.find(({ text }) => !isOnlyPeriod(text)) ?? phrases[0];
+  if (!main) return [];
+  return cvLine(repairText(row.map(({ text }) => text).join('\t')), {
+    look: `${main.font},${Math.round(main.size * 2) / 2}`,
+    size: main.size,
+    isBold: isBoldFont(main.font),
+    leads: row.flatMap(({ leads }) => leads.map((lead) => tidy(repairText(lead)))),
     links: row.flatMap(({ links }) => links),
   });
 }
@@ -152,7 +172,11 @@ function belowEarlierPages(rows: readonly Row[], page: number): Row[] {
 }
 
 export function pdfLines(pages: readonly PdfRun[][]): CvLine[] {
+  // Beside precomposed letters, a loose accent is a typed apostrophe, as in "l´entreprise".
+  const hasAccentedLetters = pages.flat().some(({ text }) => /[à-ÿ]/.test(text));
+  const repairText = (text: string): string =>
+    restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
   return pdfColumns(withoutPageFurniture(pages.map(pdfRows)).map(belowEarlierPages)).flatMap(
-    (column) => liftMarginNotes(groupParagraphs(column)).flatMap(lineOf),
+    (column) => liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
   );
 }

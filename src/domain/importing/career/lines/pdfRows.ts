@@ -1,3 +1,4 @@
+import { isFunctionWord } from '../words/functionWords';
 import { MAX_LEAD_COUNT, startsWithBullet } from './cvLine';
 
 /** A run of text in one font. Positions are points from the page's top left corner. */
@@ -23,6 +24,8 @@ export interface Phrase extends PlacedRun {
   indent: number;
   lastFont: string;
   leads: string[];
+  /** Where the nearest text to its right starts, on its own row or a close one. */
+  neighborLeft?: number;
 }
 
 export type Row = Phrase[];
@@ -33,6 +36,9 @@ const COLUMN_GAP = 0.4;
 const PHRASE_GAP = 0.95;
 const BULLET_GAP = 4;
 const SAME_LINE = 0.45;
+const MAX_JUSTIFIED_GAP = 4;
+const NEIGHBOR_ROW_COUNT = 3;
+const MIN_BULLET_COUNT = 3;
 
 function isLoneMark(text: string): boolean {
   return startsWithBullet(text) && /^(\S|\d+[.)])\s*$/.test(text);
@@ -47,7 +53,8 @@ function extended(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   if (isLoneMark(phrase.text) && gap < BULLET_GAP)
     return { ...phraseFrom(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
   if (phrase.isIcon && gap > WORD_GAP) return phraseFrom(run);
-  if (gap > (Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP)) return undefined;
+  const maxGap = Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
+  if (gap > maxGap && !isJustifiedGap(phrase, run)) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
   const changesFont = gap > WORD_GAP && run.font !== phrase.lastFont;
@@ -80,18 +87,49 @@ export function byBaseline<Text extends PdfRun>(texts: readonly Text[]): Text[][
 function placed(page: readonly PdfRun[]): PlacedRun[] {
   const runs = page.filter((run) => run.text.trim());
   const textFonts = new Set(runs.filter(({ text }) => /\S\S/u.test(text)).map(({ font }) => font));
-  return runs.map((run, turn) => ({ ...run, turn, isIcon: !textFonts.has(run.font) }));
+  const icons = runs.filter(({ font }) => !textFonts.has(font));
+  const iconCounts = new Map<string, number>();
+  const getKey = ({ text, left }: PdfRun): string => `${text}${Math.round(left)}`;
+  for (const icon of icons) iconCounts.set(getKey(icon), (iconCounts.get(getKey(icon)) ?? 0) + 1);
+  return runs.map((run, turn) => {
+    const isIcon = !textFonts.has(run.font);
+    // The same icon down one edge marks a list.
+    const isBullet = isIcon && (iconCounts.get(getKey(run)) ?? 0) >= MIN_BULLET_COUNT;
+    return { ...run, text: isBullet ? '•' : run.text, turn, isIcon };
+  });
+}
+
+/** True for two words of justified text, whose spaces can be as wide as a gap between columns. */
+function isJustifiedGap(phrase: Phrase, run: PlacedRun): boolean {
+  const gap = (run.left - phrase.right) / run.size;
+  if (run.turn !== phrase.turn + 1 || run.font !== phrase.lastFont) return false;
+  if (gap > MAX_JUSTIFIED_GAP || run.text.includes(' ')) return false;
+  return [phrase.text.split(' ').at(-1) ?? '', run.text].some(
+    (word) => isFunctionWord(word) && !/^\p{Lu}\p{Ll}*$/u.test(word),
+  );
+}
+
+function joinRuns(runs: readonly PlacedRun[]): Row {
+  const row: Row = [];
+  for (const run of runs) {
+    const last = row.at(-1);
+    const longer = last && extended(last, run);
+    if (longer) row[row.length - 1] = longer;
+    else row.push(phraseFrom(run));
+  }
+  return row;
 }
 
 export function pdfRows(page: readonly PdfRun[]): Row[] {
-  return byBaseline(placed(page)).map((runs) => {
-    const row: Row = [];
-    for (const run of runs) {
-      const last = row.at(-1);
-      const longer = last && extended(last, run);
-      if (longer) row[row.length - 1] = longer;
-      else row.push(phraseFrom(run));
-    }
-    return row;
+  const rows = byBaseline(placed(page)).map(joinRuns);
+  return rows.map((row, index) => {
+    const nearbyLefts = rows
+      .slice(Math.max(0, index - NEIGHBOR_ROW_COUNT), index + NEIGHBOR_ROW_COUNT + 1)
+      .flatMap((nearbyRow) => nearbyRow.map(({ left }) => left))
+      .sort((a, b) => a - b);
+    return row.map((phrase) => ({
+      ...phrase,
+      neighborLeft: nearbyLefts.find((left) => left > phrase.right),
+    }));
   });
 }

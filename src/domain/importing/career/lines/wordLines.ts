@@ -58,6 +58,7 @@ function paragraphLines(paragraph: WordElement): CvLine[] {
       bullet: Boolean(paragraph.numbering) || /bullet/i.test(styleName),
       look: first && `${styleName},${lookOf(first)}`,
       size: first?.fontSize ?? undefined,
+      isBold: first?.isBold === true || /^heading/i.test(styleName),
       leads: findLeads(runs),
       links: descendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
     }),

@@ -1,4 +1,5 @@
-const OPEN_ENDING = /(?:[,&/(]|\p{Ll}-|\s(?:and|or|of|the|an?|to|for|with|in|on|by|as|at|from))$/u;
+import { isFunctionWord } from '../words/functionWords';
+
 const ADDRESS = /^\S{0,64}(?:@|:\/\/|\.[a-z]{2,4}(?:\/|$))/;
 const WORD_ENDING =
   /^[a-z]{0,2}(?:tions?|tional|sions?|ments?|ings?|ity|ities|ance|ence|ive|ture|ly)\b/;
@@ -6,7 +7,10 @@ const SHORTEST_WRAPPED = 20;
 
 /** True if `text` ends in a comma, a hyphen, a conjunction or a preposition. */
 export function hasOpenEnding(text: string): boolean {
-  return OPEN_ENDING.test(text.slice(-8));
+  const ending = text.slice(-8);
+  // "DE" and "IN" after a comma are places.
+  const [, lastWord = ''] = /(?:\s(?=\p{Ll})|\p{Lu} (?=\p{Lu}{2}|Y))(\p{L}+)$/u.exec(ending) ?? [];
+  return /(?:[,&/(]|\p{L}-)$/u.test(ending) || isFunctionWord(lastWord);
 }
 
 /** True if the wording alone shows that `below` continues `above`. */
@@ -23,8 +27,9 @@ export function endsSentence(text: string): boolean {
 
 /** A hyphen at a line's end may be the writer's own, so it goes only before a word's ending. */
 export function joinWrapped(above: string, below: string): string {
-  if (above.endsWith('\u00AD')) return above + below;
+  // Layout engines insert these two characters, and keyboards lack them.
+  if (/[\u00AD\u2010]$/.test(above)) return above.slice(0, -1) + below;
   if (/\p{Ll}-/u.test(above.slice(-2)) && WORD_ENDING.test(below))
     return above.slice(0, -1) + below;
-  return /\p{L}[-\u2010]/u.test(above.slice(-2)) ? above + below : `${above} ${below}`;
+  return /\p{L}-/u.test(above.slice(-2)) ? above + below : `${above} ${below}`;
 }

@@ -1,15 +1,13 @@
-function nameSet(names: string): Set<string> {
-  return new Set(names.split(/\s+/).map((name) => name.replaceAll('_', ' ')));
-}
+import { createWordSet } from './wordTable';
 
 /** States and provinces of the United States, Canada and Australia, as in an address. */
 export const STATE_CODES =
-  nameSet(`AL AK AZ AR CA CO CT DC DE FL GA HI ID IL IN IA KS KY LA ME MD MA
+  createWordSet({ en: `AL AK AZ AR CA CO CT DC DE FL GA HI ID IL IN IA KS KY LA ME MD MA
   MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY AB BC MB NB
-  NS ON QC SK NSW VIC QLD ACT`);
+  NS ON QC SK NSW VIC QLD ACT` });
 
 export const REGIONS =
-  nameSet(`afghanistan albania algeria armenia azerbaijan bahrain belarus bolivia bosnia botswana
+  createWordSet({ en: `afghanistan albania algeria armenia azerbaijan bahrain belarus bolivia bosnia botswana
   cambodia cameroon costa_rica cuba cyprus dominican_republic ecuador el_salvador ethiopia guatemala
   honduras iceland iraq jamaica kazakhstan kosovo kuwait latvia lithuania malta mauritius moldova
   mongolia montenegro myanmar namibia north_macedonia oman palestine panama paraguay puerto_rico rwanda
@@ -37,9 +35,13 @@ export const REGIONS =
   dorset east_sussex essex gloucestershire hampshire hertfordshire kent lancashire leicestershire
   lincolnshire merseyside middlesex north_yorkshire northamptonshire nottinghamshire oxfordshire
   shropshire somerset south_yorkshire staffordshire suffolk surrey warwickshire west_midlands
-  west_sussex west_yorkshire wiltshire worcestershire south_australia tasmania western_australia`);
+  west_sussex west_yorkshire wiltshire worcestershire south_australia tasmania western_australia`,
+  de: 'osterreich schweiz frankreich spanien italien polen turkei syrien marokko kamerun bayern hessen',
+  fr: `allemagne algerie belgique cameroun cote_d’ivoire cote_d'ivoire espagne ile-de-france italie maroc suisse tunisie`,
+  es: 'alemania estados_unidos francia reino_unido republica_dominicana caba cdmx',
+});
 
-export const CITIES = nameSet(`remote online hybrid onsite on-site virtual various_locations
+export const CITIES = createWordSet({ en: `remote online hybrid onsite on-site virtual various_locations
   multiple_locations remote_work work_from_home abuja accra adelaide albuquerque ann_arbor boise
   boulder buffalo canberra chandigarh christchurch cincinnati cleveland coimbatore columbus coventry
   cupertino durban edmonton el_paso fort_worth honolulu indianapolis indore irvine islamabad
@@ -58,4 +60,12 @@ export const CITIES = nameSet(`remote online hybrid onsite on-site virtual vario
   philadelphia phoenix pittsburgh portland prague pune redmond riyadh rome salt_lake_city
   san_antonio san_diego san_francisco san_jose santa_clara sao_paulo seattle seoul shanghai sheffield
   shenzhen singapore southampton stockholm sunnyvale sydney taipei tel_aviv tokyo toronto vancouver
-  vienna warsaw washington_dc wellington york zurich`);
+  vienna warsaw washington_dc wellington york zurich`,
+  de: `aachen augsburg basel bern bielefeld bochum bonn bremen darmstadt dortmund dresden duisburg
+    dusseldorf essen frankfurt_am_main freiburg graz hannover heidelberg innsbruck karlsruhe kassel kiel
+    leipzig linz mainz mannheim munster nurnberg salzburg wien wiesbaden`,
+  fr: `teletravail abidjan alger bordeaux bruxelles casablanca dakar douala geneve grenoble lausanne lille
+    marrakech marseille montpellier nantes nice rabat rennes rouen strasbourg toulouse tunis yaounde`,
+  es: `remoto alicante bilbao bogota caracas ciudad_de_mexico cordoba granada guadalajara lima malaga
+    medellin monterrey montevideo murcia quito rosario santiago sevilla valencia valladolid zaragoza`,
+});

@@ -1,0 +1,68 @@
+import { today } from '@/utils/days';
+import { namesQualification } from './degrees';
+import { describeAmbiguousDate, DOUBTS } from './doubts';
+import type { FieldCandidate } from './fieldCandidates';
+import type { JobEntry } from './jobEntries';
+import { findAmbiguousDates } from './numericDates';
+import { hasDateWord } from './periods';
+import { countLowercaseWords } from './pieces';
+import { isJobTitle, namesOrganisation, scoreTitle } from './vocabulary';
+
+/** Another reading that scores within this of the selected one is a real alternative. */
+const MIN_MARGIN = 1.5;
+const MAX_UNKNOWN_TITLE_LENGTH = 45;
+
+/** Returns a positive score if the words of `entry` show which field is the title. */
+function scoreOrder({ role: { title, employer } }: JobEntry): number {
+  return title && employer ? scoreTitle(title.text) - scoreTitle(employer.text) : 0;
+}
+
+function getLayout({ role: { title, employer, anchorIndex } }: JobEntry): string {
+  return [title?.first, employer?.first]
+    .map((first) => first && [first.lineIndex - anchorIndex, first.separator].join())
+    .join();
+}
+
+/** True if nothing but a guess at a space separates `field` from the text before it. */
+function isCutAtSpace({ first }: FieldCandidate): boolean {
+  return ['space', 'locative'].includes(first.separator) && !first.hasFontChange;
+}
+
+function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string | undefined {
+  const { title, employer, sharedEmployer, margin = Infinity } = entry.role;
+  if (title && sharedEmployer) {
+    // A promotion and a job that omits its employer differ only if employers have their own style.
+    const { look, isEmphasised } = sharedEmployer.first.line;
+    const isStyled = isEmphasised && look !== title.first.line.look;
+    return isStyled && margin >= MIN_MARGIN ? undefined : DOUBTS.inheritedEmployer;
+  }
+  if (!title || !employer || (title.first.label && employer.first.label)) return undefined;
+  const isOrderProven =
+    employer.first.separator === 'at' ||
+    entries.some((other) => getLayout(other) === getLayout(entry) && scoreOrder(other) > 2);
+  if (!isOrderProven || scoreOrder(entry) < 0) return DOUBTS.swapped;
+  const isOddEmployer =
+    !namesOrganisation(employer.text) &&
+    (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1);
+  const hasInnerName = title.segments.slice(1).some(({ separator }) => separator === 'locative') && !namesOrganisation(employer.text);
+  const isOddTitle = hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
+  const isUnsure = margin < MIN_MARGIN || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
+  return isUnsure ? DOUBTS.fields : undefined;
+}
+
+function findDateDoubts({ period, header }: JobEntry): string[] {
+  const ambiguousDates = header.flatMap(({ text, dateOrder }) =>
+    dateOrder ? [] : findAmbiguousDates(text),
+  );
+  if (ambiguousDates.length > 0) return ambiguousDates.slice(0, 1).map(describeAmbiguousDate);
+  const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
+  return hasUnreadDate || (period?.start ?? '') > today() ? [DOUBTS.dates] : [];
+}
+
+/** Returns the questions to put to the user about `entry`, one of the `entries` of a section. */
+export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
+  const title = entry.role.title?.text ?? '';
+  const mayBeStudy = !isJobTitle(title) && (namesQualification(title) || !entry.period?.isRange);
+  const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
+  return [...(fieldDoubt ? [fieldDoubt] : []), ...findDateDoubts(entry)];
+}

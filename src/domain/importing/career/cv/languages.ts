@@ -1,0 +1,82 @@
+import { EVIDENCE_LIMITS } from '@/types/evidence.types';
+import type { Career } from '../career';
+import type { CvLine } from '../lines/cvLine';
+import { createLanguage, levelOf } from '../skillLevels';
+import { LANGUAGE_NAMES } from '../words/languageWords';
+import { createMatcher } from '../words/wordTable';
+import { trimMarks } from './pieces';
+
+interface Mention {
+  name: string;
+  notes: string[];
+  /** The level in the label of its line, as in "Mother tongue(s): Slovak". */
+  labelLevel?: string;
+}
+
+const ITEM = /(?:\([^()]{0,80}\)|[^,;|\t•·])+/g;
+const CONJUNCTION = / (?:and|und|et|y|&|\/) /i;
+const CEFR_LEVEL = /\b[ABC][12]\b/g;
+const MAX_NAME_WORD_COUNT = 3;
+const MAX_LINE_LENGTH = 400;
+
+const isLanguageName = createMatcher(LANGUAGE_NAMES);
+
+/** Splits "German (fluent)". A name that the table lacks counts if a level follows it. */
+function parseMention(item: string): Mention | undefined {
+  const [words = ''] = /^[\p{L} ]+/u.exec(item) ?? [];
+  const prefixes = words
+    .trim()
+    .split(' ', MAX_NAME_WORD_COUNT)
+    .map((_word, index, all) => all.slice(0, index + 1).join(' '));
+  const hasLevel = prefixes.length === 1 && levelOf(trimMarks(item.slice(words.length)));
+  const name = prefixes.findLast(isLanguageName) ?? (hasLevel && !levelOf(words) && words.trim());
+  return name ? { name, notes: [item.slice(name.length)] } : undefined;
+}
+
+function splitItems(text: string): string[] {
+  return (text.match(ITEM) ?? []).flatMap((item) => {
+    const parts = item.trim().split(CONJUNCTION);
+    return parts.every(parseMention) ? parts : item.trim();
+  });
+}
+
+/** A grid with a level for each of listening, reading and writing becomes their range. */
+function formatProficiency({ notes, labelLevel = '' }: Mention): string {
+  const gridLevels = notes.join(' ').match(CEFR_LEVEL) ?? [];
+  if (gridLevels.length > 2) {
+    const sorted = [...gridLevels].sort();
+    return [...new Set([sorted[0], sorted.at(-1)])].join('–');
+  }
+  const [note = labelLevel] = notes
+    .map((text) => trimMarks(text.replace(/\.$/, '')))
+    .filter((text) => /\p{L}/u.test(text));
+  return note.length <= EVIDENCE_LIMITS.name ? note : '';
+}
+
+export function hasLanguageName(text: string): boolean {
+  return (text.slice(0, MAX_LINE_LENGTH).match(/\p{L}+/gu) ?? []).some(isLanguageName);
+}
+
+/** Reads spoken languages. Any other text belongs to the language before it, as its level. */
+export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
+  const mentions: Mention[] = [];
+  const unplaced: string[] = [];
+  for (const line of lines) {
+    const text = line.text.slice(0, MAX_LINE_LENGTH);
+    const [, label = '', list = text] = parseMention(text) ? [] : (/^([^:\t]+)[:\t](.*)/.exec(text) ?? []);
+    const labelLevel = [label.replaceAll('(s)', '').trim()].find(levelOf);
+    const items = splitItems(list);
+    const mentionCount = mentions.length;
+    for (const item of items) {
+      // One word in a list of languages is a language too.
+      const isListed = /^\p{Lu}\p{L}+$/u.test(item) && !levelOf(item) && list.includes(',');
+      const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
+      if (mention) mentions.push({ ...mention, labelLevel });
+      else if (mentions.length > mentionCount || item.split(/[ ()]/).some(levelOf) || levelOf(item))
+        mentions.at(-1)?.notes.push(item);
+      else if (items.length === 1 && !label) unplaced.push(line.text);
+    }
+  }
+  const findings = mentions.map((mention) => createLanguage(mention.name, formatProficiency(mention)));
+  return { findings, unplaced };
+}

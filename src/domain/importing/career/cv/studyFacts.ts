@@ -1,0 +1,127 @@
+import type { CvLine } from '../lines/cvLine';
+import {
+  INSTITUTION_LABELS,
+  QUALIFICATION_LABELS,
+  STUDY_FIELD_LABELS,
+} from '../words/studyWords';
+import { createMatcher } from '../words/wordTable';
+import { namesGrade, namesQualification } from './degrees';
+import { isAnnotation } from './entryLines';
+import { findPeriod, isDateWord, type Period } from './periods';
+import { isProse, piecesOf, splitClauses, trimMarks } from './pieces';
+import { isPlace, splitPlace } from './places';
+import { isLegalForm, namesSchool } from './vocabulary';
+
+export type Slot = 'institution' | 'qualification' | 'field' | 'grade';
+
+/** `name` is text that could be an institution or a qualification. `aside` is neither. */
+export interface Fact {
+  slot: Slot | 'name' | 'aside';
+  text: string;
+}
+
+const LABELS: [Slot, (label: string) => boolean][] = [
+  ['qualification', createMatcher(QUALIFICATION_LABELS)],
+  ['institution', createMatcher(INSTITUTION_LABELS)],
+  ['field', createMatcher(STUDY_FIELD_LABELS)],
+];
+const BEFORE_INSTITUTION = / (?:from|at|an der|am|bei|an|à l’|à l'|à|au|en la|en el|por la) ?(?:the )?(?=\p{Lu})/gu;
+/** These words start a name, whereas "College" and "School" often end one. */
+const INSTITUTION_START = / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |Lycée |[ÉE]cole |Instituto )/;
+const SCHOOL_LEVEL = /\b(?:high(?:er)?|senior|junior|secondary|primary|middle) /gi;
+const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
+const MAX_LINE_LENGTH = 250;
+
+function findSlot(text: string): Fact['slot'] {
+  const words = text.split(' ');
+  const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
+  // "High School" alone is a level of education as often as it is a place.
+  if (namesSchool(text) && !text.replace(SCHOOL_LEVEL, '').includes(' ') && /^[\p{L} ]+$/u.test(text) && !isAcronym(text))
+    return 'name';
+  const isSchoolName = namesSchool(firstWord) || (namesSchool(lastWord) && !namesQualification(firstWord));
+  const isQualification =
+    AWARD_WORD.test(text) || (!isSchoolName && [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
+  if (isQualification && !namesSchool(lastWord)) return 'qualification';
+  if (namesSchool(text) || (words.length > 1 && words.slice(1).some(isLegalForm))) return 'institution';
+  return namesGrade(text) ? 'grade' : 'name';
+}
+
+function isAcronym(text: string): boolean {
+  return /^\p{Lu}{3,6}$/u.test(text);
+}
+
+/** Inserts a tab before an institution that follows its qualification without punctuation. */
+function separateInstitution(piece: string, leads: readonly string[]): string {
+  const boundaries = [
+    ...[...piece.matchAll(/ /g)].filter(({ index }) =>
+      leads.some((lead) => lead.endsWith(piece.slice(0, index))),
+    ),
+    ...piece.matchAll(BEFORE_INSTITUTION),
+    ...piece.matchAll(new RegExp(INSTITUTION_START, 'g')),
+  ];
+  const boundary = boundaries.find(({ index, 0: separator }, order) => {
+    const [before, after] = [piece.slice(0, index), piece.slice(index + separator.length)];
+    const isFontChange = order === 0 && leads.some((lead) => lead.endsWith(before));
+    const [clause] = splitClauses(after);
+    if (findSlot(clause?.text ?? '') !== 'institution') return false;
+    return namesQualification(before) || (isFontChange && before === before.toUpperCase());
+  });
+  if (!boundary) return piece;
+  return `${piece.slice(0, boundary.index)}\t${piece.slice(boundary.index + boundary[0].length)}`;
+}
+
+/** Cuts "BSc, Physics, University of York, 2:1" where it turns from one fact to another. */
+function splitFacts(piece: string): Fact[] {
+  const whole = namesQualification(piece) && !piece.includes(' ') ? piece : splitPlace(piece).name;
+  const starts: { slot: Fact['slot']; start: number }[] = [];
+  for (const { text, start } of splitClauses(whole)) {
+    const last = starts.at(-1);
+    const found = findSlot(text);
+    const isAddress = last?.slot === 'institution' && found === 'name' && /\d{4}/.test(text);
+    const isLabel = last && found === 'name' && whole.charAt(start + text.length) === ':';
+    const slot = isAddress || isLabel ? 'aside' : found;
+    const isBracketed = whole.charAt(start - 1) === '(' && slot !== 'grade' && !isLabel;
+    const isShortName = last?.slot === 'qualification' && isAcronym(text) && /\p{Ll}/u.test(whole);
+    const isNewFact = slot !== last?.slot && !isBracketed && (slot !== 'name' || isShortName);
+    if (!last || isNewFact) starts.push({ slot, start });
+  }
+  return starts.map(({ slot, start }, index) => {
+    const text = trimMarks(whole.slice(start, starts[index + 1]?.start));
+    return { slot, text: (slot === 'institution' && splitPlace(text).name) || text };
+  });
+}
+
+function parsePiece(piece: string, leads: readonly string[]): Fact[] {
+  const [, colonLabel] = /^([^:,(]{2,40}(?:\(s\)[^:]{0,12})?) ?:(?: |$)/.exec(piece) ?? [];
+  const fontLabel = leads.find((lead) => piece.startsWith(lead) && lead !== lead.toUpperCase());
+  const label = colonLabel ?? fontLabel ?? '';
+  const value = trimMarks(piece.slice(label.length));
+  const [slot] = LABELS.find(([, matches]) => matches(label)) ?? [];
+  if (slot && (colonLabel ?? slot === 'field')) return value ? [{ slot, text: value }] : [];
+  if (namesGrade(label)) return [{ slot: 'grade', text: /gpa/i.test(label) ? piece : value }];
+  if (isPlace(value) && colonLabel) return [];
+
+  const isKnown = (text: string): boolean => findSlot(text) !== 'name';
+  const opening = piece.split(' ', 3).join(' ');
+  const isAside = colonLabel ? !isKnown(colonLabel.split(' ', 2).join(' ')) : isProse(piece) && !isKnown(opening);
+  if (isAside || /^\p{L}?\P{L}*$/u.test(piece) && !namesGrade(piece) || (isAnnotation(piece) && !isKnown(opening))) return [{ slot: 'aside', text: piece }];
+  const [first = '', ...rest] = piece.split(/ [-–—] /);
+  // A dash after a place ends the institution: "Otley College, Leeds, UK - Catering".
+  return (rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece])
+    .flatMap((part) => separateInstitution(part, leads).split('\t'))
+    .flatMap(splitFacts);
+}
+
+/** Returns what one line of an education section states. */
+export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
+  if (line.text.length > MAX_LINE_LENGTH) return { facts: [{ slot: 'aside', text: line.text }] };
+  const period = findPeriod(line.text, line.dateOrder);
+  const text = period ? `${period.before}\t${period.after}` : line.text;
+  const facts = piecesOf(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'))
+    // Keeps the full stop of a short abbreviation, such as "B.Sc."
+    .map((piece) => piece.replace(/(?<=\p{Ll}{3})\.$/u, ''))
+    .filter((piece) => !isDateWord(piece) && !(line.text === `${piece}:` && LABELS.some(([, matches]) => matches(piece))))
+    .flatMap((piece) => parsePiece(piece, line.leads ?? []));
+  const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;
+  return { facts, period: isInSentence ? undefined : period };
+}

@@ -1,0 +1,44 @@
+export const SEASON_WORDS = {
+  en: 'spring summers? autumn fall winter early mid late',
+  de: 'fruhjahr sommer herbst',
+  fr: 'ete automne hiver',
+  es: 'verano otono',
+};
+
+export const PRESENT_WORDS = {
+  en: 'present(?:ly)? current(?:ly)? now today date yet ongoing running continu(?:e|ed|ing) onwards? pursuing in_progress present_day',
+  de: 'heute aktuell jetzt laufend andauernd dato derzeit gegenwart',
+  fr: "aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste",
+  es: 'presente actual(?:mente)? (?:la_)?actualidad hoy en_curso cursando la_fecha',
+  it: 'oggi attuale in_corso',
+  nl: 'heden huidig',
+  pt: 'atual(?:mente)?',
+};
+
+export const UNTIL_WORDS = {
+  en: 'to till? until through thru',
+  de: 'bis',
+  fr: "au? jusqu'(?:au?|en)",
+  es: 'al? hasta',
+};
+
+/** A date after one of these is the start of a period that continues. */
+export const SINCE_WORDS = { en: 'from since', de: 'seit ab', fr: 'depuis', es: 'desde' };
+
+/** These belong to a date without changing its value. */
+export const DATE_QUALIFIERS = {
+  en: 'expected anticipated graduat(?:ed|ing|ion) completed issued awarded obtained',
+  de: 'voraussichtlich vorauss vsl',
+  fr: 'annee prevu obtenu',
+  es: 'finalizado previsto',
+};
+
+/** Ordinal endings, and the particles of "7 de marzo" and "du 3 mai". */
+export const DATE_PARTICLES = { en: 'st nd rd th', de: 'vo[mn]', fr: 'd[eu]? er le', es: 'del?' };
+
+export const DURATION_UNITS = {
+  en: 'years? yrs? months? mos? weeks?',
+  de: 'jahre? monate? wochen',
+  fr: 'ans? mois semaines',
+  es: 'a[nñ]os? mes(?:es)? semanas',
+};

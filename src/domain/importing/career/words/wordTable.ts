@@ -1,0 +1,37 @@
+import { fold } from '@/utils/text';
+
+/** Space-separated words by language, folded: in lower case and without accents. */
+export type WordTable = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'nl' | 'pt', string>>;
+
+/** An underscore in `table` stands for a space within a phrase. */
+export function listWords(table: WordTable): string[] {
+  return Object.values(table)
+    .flatMap((words) => words.trim().split(/\s+/))
+    .map((word) => word.replaceAll('_', ' '));
+}
+
+export function createWordSet(table: WordTable): ReadonlySet<string> {
+  return new Set(listWords(table));
+}
+
+/** Returns the source of a group that matches any entry of `table`. Entries may be patterns. */
+export function createAlternation(table: WordTable): string {
+  return `(?:${listWords(table)
+    .sort((a, b) => b.length - a.length)
+    .join('|')})`;
+}
+
+/** Returns a predicate for text that consists of one entry of `table`. */
+export function createMatcher(table: WordTable): (text: string) => boolean {
+  const pattern = new RegExp(`^${createAlternation(table)}$`);
+  return (text) => pattern.test(fold(text).replaceAll('’', "'").trim());
+}
+
+/** Returns the folded words of `text`. An abbreviation such as "S.L." is one word. */
+export function splitWords(text: string): string[] {
+  return (
+    fold(text)
+      .replace(/(?<=\b\p{L})\.(?=\p{L}\b)/gu, '')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
