@@ -90,7 +90,7 @@ describe('education', () => {
 
   it('has no start date when only the graduation date is given', () => {
     expect(parseSection('Education', 'BSc Physics, University of York, May 2017')).toMatchObject([
-      { startDate: '', endDate: '2017-05' },
+      { startDate: undefined, endDate: '2017-05' },
     ]);
   });
 });
@@ -127,13 +127,15 @@ describe('skills', () => {
   });
 
   it('keep a stated level', () => {
-    expect(parseSection('Languages', 'French (fluent)')).toEqual([
-      { kind: 'skill', name: 'French', level: 'advanced' },
+    expect(parseSection('Skills', 'Welding (expert)')).toEqual([
+      { kind: 'skill', name: 'Welding', level: 'advanced' },
     ]);
   });
 
   it('are tools when their label says so', () => {
-    expect(parseSection('Skills', 'Software: Excel')).toEqual([{ kind: 'tool', name: 'Excel' }]);
+    expect(parseSection('Skills', 'Software: Excel')).toEqual([
+      { kind: 'tool', name: 'Excel', group: 'Software' },
+    ]);
   });
 
   it('exclude a sentence, which is returned as unplaced text', () => {

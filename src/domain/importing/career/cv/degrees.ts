@@ -21,8 +21,10 @@ export function namesGrade(text: string): boolean {
 /** Splits the field of study from "BSc in Physics", "BSc, Physics" or "BSc (Hons) Physics". */
 export function splitField(text: string): { qualification: string; field?: string } {
   const separator =
-    /,? major(?:ing in| in|:) | in |, | [-–—] |: /i.exec(text) ??
-    /(?<=^\S{2,8}(?: \(Hons\))?) (?!\(|of |degree)/i.exec(text);
+    // LinkedIn writes "Bachelor of Arts - BA, History".
+    /,? [Mm]ajor(?:ing in| in|:) | (?:in|IN|In|en|EN) |, | [-–—] (?![A-Z][\w.]{1,5}(?:,|$))|: /.exec(
+      text,
+    ) ?? /(?<=^\S{2,8}(?: \(Hons\))?) (?!\(|of |degree)/i.exec(text);
   if (!separator) return { qualification: text };
   const qualification = text.slice(0, separator.index);
   const field = text.slice(separator.index + separator[0].length);

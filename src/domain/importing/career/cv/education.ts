@@ -47,7 +47,12 @@ function startsEntry(study: Study, next: Study): boolean {
   });
   const nameCount = study.facts.filter(isName).length;
   // A faculty can follow its university.
-  if (repeatsField) return nameCount > 1 || !isFaculty(next.facts[0]) || study.period !== undefined && isLikeFirstLine && line.look !== undefined;
+  if (repeatsField)
+    return (
+      nameCount > 1 ||
+      !isFaculty(next.facts[0]) ||
+      (study.period !== undefined && isLikeFirstLine && line.look !== undefined)
+    );
   const followsText = study.facts.at(-1)?.slot === 'aside' && next.period !== undefined;
   const styleRecurs = isLikeFirstLine && (followsText || !isSetAlike(line, study.lines.at(-1)));
   return styleRecurs && nameCount > 1 && next.facts.some(isName);
@@ -71,10 +76,17 @@ function takeSpareName(study: Study): Study {
 function isDetail(study: Study, next: Study): boolean {
   const [line] = next.lines;
   if (!line?.bullet || study.lines[0]?.bullet || !next.facts.some(isName)) return false;
-  if (next.period && (!study.period || (next.period.isRange && next.facts.slice(0, 1).some(isMain)))) return false;
+  if (
+    next.period &&
+    (!study.period || (next.period.isRange && next.facts.slice(0, 1).some(isMain)))
+  )
+    return false;
   const isListedQualification =
     next.facts[0]?.slot === 'qualification' && findFact(study, 'qualification')?.line.bullet;
-  return !isListedQualification && !next.facts.some((fact) => isMain(fact) && !findFact(study, fact.slot));
+  return (
+    !isListedQualification &&
+    !next.facts.some((fact) => isMain(fact) && !findFact(study, fact.slot))
+  );
 }
 
 function groupStudies(lines: readonly CvLine[]): Study[] {
@@ -89,7 +101,11 @@ function groupStudies(lines: readonly CvLine[]): Study[] {
       study.lines.push(line);
     } else if (startsEntry(study, next)) {
       const spare = takeSpareName(study);
-      studies.push({ facts: [...spare.facts, ...next.facts], lines: [...spare.lines, line], period });
+      studies.push({
+        facts: [...spare.facts, ...next.facts],
+        lines: [...spare.lines, line],
+        period,
+      });
     } else {
       study.facts.push(...next.facts);
       study.lines.push(line);
@@ -112,7 +128,12 @@ function findSlotOrder(studies: readonly Study[]): readonly Slot[] {
 /** Beside a bare "PhD", what follows the institution's name is the field. */
 function splitFieldAfterName(institution: string, qualification: string): [string, string?] {
   const last = splitClauses(institution).at(-1);
-  if (!last?.start || namesSchool(last.text) || /\s/.test(qualification) || institution.endsWith(')'))
+  if (
+    !last?.start ||
+    namesSchool(last.text) ||
+    /\s/.test(qualification) ||
+    institution.endsWith(')')
+  )
     return [institution];
   if (!qualification && !/[-–—] $/.test(institution.slice(0, last.start))) return [institution];
   return [trimMarks(institution.slice(0, last.start)), last.text];
@@ -127,22 +148,31 @@ export function readEducation(lines: readonly CvLine[]): Partial<Career> {
   for (const study of studies) {
     const names = study.facts.filter(({ slot }) => slot === 'name');
     const missingSlots = slotOrder.filter((slot) => !findFact(study, slot));
-    const isEntry = study.period !== undefined || missingSlots.length < MAIN_SLOTS.length || study.lines[0]?.isBold;
+    const isEntry =
+      study.period !== undefined ||
+      missingSlots.length < MAIN_SLOTS.length ||
+      study.lines[0]?.isBold;
     names.slice(0, isEntry ? missingSlots.length : 0).forEach((fact, index) => {
       fact.slot = missingSlots[index] ?? fact.slot;
     });
-    const [ownInstitution, qualification, field, grade] = [...MAIN_SLOTS, 'field', 'grade'].map((slot) =>
-      study.facts.find((fact) => fact.slot === slot),
+    const [ownInstitution, qualification, field, grade] = [...MAIN_SLOTS, 'field', 'grade'].map(
+      (slot) => study.facts.find((fact) => fact.slot === slot),
     );
     // An institution on a line of its own heads the qualifications below it.
     const institution = ownInstitution ?? (qualification && heading);
     if (ownInstitution)
-      heading = study.facts[0] === ownInstitution && qualification?.line !== ownInstitution.line ? ownInstitution : undefined;
+      heading =
+        study.facts[0] === ownInstitution && qualification?.line !== ownInstitution.line
+          ? ownInstitution
+          : undefined;
     const used = [ownInstitution, qualification, field, grade];
     unplaced.push(...study.facts.filter((fact) => !used.includes(fact)).map(({ text }) => text));
     if (!institution && !qualification) continue;
 
-    const [name, fieldAfterName] = splitFieldAfterName(institution?.text ?? '', qualification?.text ?? '');
+    const [name, fieldAfterName] = splitFieldAfterName(
+      institution?.text ?? '',
+      qualification?.text ?? '',
+    );
     const degree = splitField(qualification?.text ?? '');
     const isGuessed = missingSlots.includes('institution') && names.length > 1;
     findings.push({

@@ -42,7 +42,7 @@ const EMPLOYMENT_TERM =
 const LONGEST_HEADER = 300;
 const MAX_EMPHASISED_LENGTH = 140;
 /** In points. */
-const MIN_SIZE_DIFFERENCE = 0.4;
+const MIN_SIZE_DIFFERENCE = 0.75;
 
 /** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
 export function isAnnotation(text: string): boolean {
@@ -121,7 +121,12 @@ export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
 /** Splits "Analyst, Contoso (2019-2021): Ran the weekly reports" into a header and a description. */
 function splitRunOn(line: CvLine): CvLine[] {
   const [, title = '', description = ''] = /^([^:\d]{4,40}?) ?: (.{60,})$/.exec(line.text) ?? [];
-  if (!line.bullet && isJobTitle(title) && !findPeriod(description)?.isRange && !isAnnotation(`${title}: `))
+  if (
+    !line.bullet &&
+    isJobTitle(title) &&
+    !findPeriod(description)?.isRange &&
+    !isAnnotation(`${title}: `)
+  )
     return [
       { ...line, text: title },
       { text: description, bullet: true },
@@ -176,7 +181,11 @@ export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = fal
     .flatMap(splitRunOn)
     .map((line) => {
       const bullet = line.bullet && !hasBulletedHeaders;
-      const classified = classifyLine({ ...line, bullet, isEmphasised: isEmphasised(line, runningText) });
+      const classified = classifyLine({
+        ...line,
+        bullet,
+        isEmphasised: isEmphasised(line, runningText),
+      });
       return { ...classified, bullet: line.bullet };
     })
     .filter(

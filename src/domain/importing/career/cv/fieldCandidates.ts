@@ -43,7 +43,7 @@ const SCORES = {
   /** Other words and a dash before a title, as in "Otley - Cook". */
   titlePrefix: -2,
   innerFontChange: -1.5,
-  emphasised: 1,
+  emphasised: 3,
 };
 const FRAGMENT = /^(?:(?:an?|and|in|of|or|to|via|with) |\P{L}*$|\p{Ll}.*\p{Ll}{4}\.$)/u;
 const MAX_SEGMENT_COUNT = 5;

@@ -6,7 +6,17 @@ import { isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabula
 
 /** What separates a segment from the previous one. `space` is a join without punctuation. */
 export type Separator =
-  'line' | 'gap' | 'at' | 'as' | 'dash' | 'comma' | 'bracket' | 'slash' | 'locative' | 'preposition' | 'space';
+  | 'line'
+  | 'gap'
+  | 'at'
+  | 'as'
+  | 'dash'
+  | 'comma'
+  | 'bracket'
+  | 'slash'
+  | 'locative'
+  | 'preposition'
+  | 'space';
 
 interface TextRange {
   separator: Separator;
@@ -29,7 +39,10 @@ export interface Segment extends TextRange {
 }
 
 const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
-  ['at', /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:m| der)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/],
+  [
+    'at',
+    /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:m| der)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/,
+  ],
   ['as', /,? as (?:an? )?/],
   ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5})\. /u],
   ['comma', / ?,(?!\d) ?/],
@@ -49,12 +62,14 @@ const TRAILING_MARKS = /[\s,:;–—-]{1,4}$/;
 const UNIVERSITY_AT_END = /university of [a-z ]{1,20}$/i;
 const NAME_CONTINUATION = /^(?:&|i+|\d+)$/i;
 const MAX_RANGES_PER_PIECE = 12;
+const MAX_PLACE_WORD_COUNT = 5;
 
 /** True if the last word of `before` can end a title or an employer and `after` can start one. */
 function canSplitAtSpace(before: string, after: string): boolean {
   const lastWord = before.split(' ').at(-1) ?? '';
   const [nextWord = ''] = after.split(' ', 1);
-  if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The')) return false;
+  if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The'))
+    return false;
   // The town in "Universität Bonn" is part of the name.
   const endsEmployer = isLegalForm(lastWord) || (namesOrganisation(lastWord) && namesJob(after));
   return endsEmployer || namesJob(lastWord);
@@ -132,5 +147,16 @@ export function isLikelyPlace(segment: Segment | undefined): boolean {
 
 /** True for a header line that holds only a location. */
 export function isPlaceLine(line: EntryLine): boolean {
-  return line.isHeader && segmentLine(line, 0).every(isLikelyPlace);
+  if (!line.isHeader) return false;
+  const segments = segmentLine(line, 0);
+  // No list knows every town, but an address ends in a country or a city.
+  const isAddress =
+    segments.at(-1)?.placeScore === PLACE_SCORES.certain &&
+    segments.every(
+      ({ separator, text }) =>
+        ['line', 'comma'].includes(separator) &&
+        !namesJob(text) &&
+        text.split(' ').length <= MAX_PLACE_WORD_COUNT,
+    );
+  return isAddress || segments.every(isLikelyPlace);
 }

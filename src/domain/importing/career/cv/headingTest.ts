@@ -44,13 +44,17 @@ function findCustomTopic(words: string): Topic | undefined {
 }
 
 function isShortPhrase(words: string): boolean {
-  return words.split(' ', MAX_WORD_COUNT + 1).length <= MAX_WORD_COUNT && /^[^\d.|@]+\.?$/.test(words);
+  return (
+    words.split(' ', MAX_WORD_COUNT + 1).length <= MAX_WORD_COUNT && /^[^\d.|@]+\.?$/.test(words)
+  );
 }
 
 /** Tells headings from lines that only read like one. The style decides where the CV has one. */
 export function headingTest(candidates: readonly Candidate[]): HeadingTest {
   const headingStyles = findHeadingStyles(candidates);
-  const mainHeadings = candidates.filter(({ topic, words }) => isMainTopic(topic) && !isListLabel(words));
+  const mainHeadings = candidates.filter(
+    ({ topic, words }) => isMainTopic(topic) && !isListLabel(words),
+  );
   const hasStyledHeadings = mainHeadings.some(({ style }) => headingStyles.has(style));
   const mainStyles = new Set(mainHeadings.map(({ style }) => style));
   const isDated = candidates.map(({ line }) => findPeriod(line.text)?.isRange);
@@ -75,7 +79,8 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
     const isInPassing = within === 'skills' || words.endsWith(':') || isNearDate(index);
     const isEmphasised = words === words.toUpperCase();
-    if (hasStyledHeadings && hasEntries(within)) return isEmphasised && !isInPassing ? topic : undefined;
+    if (hasStyledHeadings && hasEntries(within))
+      return isEmphasised && !isInPassing ? topic : undefined;
     return isEmphasised || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
   };
 

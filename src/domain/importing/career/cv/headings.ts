@@ -28,7 +28,7 @@ const EXPORTED_HEADINGS = new Map(
 );
 /** Alone, these label one line of an entry or are its title. */
 const FIELD_LABEL =
-  /^(position|role|job|degree|course|internship|volunteer|tool|link|stage|emploi|diplome|praktikum|practicas|benevole|zertifikat)$/;
+  /^(position|role|job|degree|course|internship|volunteer|tool|stage|emploi|diplome|praktikum|practicas|benevole|zertifikat)$/;
 const MAX_HEADING_LENGTH = 70;
 
 function findTopicOfLetters(letters: string): Topic | undefined {
@@ -40,7 +40,8 @@ function findTopicOfLetters(letters: string): Topic | undefined {
 export function looseTopicOf(text: string): Topic | undefined {
   const topics = splitWords(text).flatMap((word) => findTopicOfLetters(word) ?? []);
   const [first] = topics;
-  const isJobList = topics.includes('experience') && first !== 'projects' && first !== 'volunteering';
+  const isJobList =
+    topics.includes('experience') && first !== 'projects' && first !== 'volunteering';
   return isJobList && !topics.includes('skills') ? 'experience' : first;
 }
 

@@ -6,7 +6,7 @@ import type { JobEntry } from './jobEntries';
 import { findAmbiguousDates } from './numericDates';
 import { hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
-import { isJobTitle, namesOrganisation, scoreTitle } from './vocabulary';
+import { isJobTitle, namesOrganisation, namesSchool, scoreTitle } from './vocabulary';
 
 /** Another reading that scores within this of the selected one is a real alternative. */
 const MIN_MARGIN = 1.5;
@@ -44,9 +44,13 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
   const isOddEmployer =
     !namesOrganisation(employer.text) &&
     (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1);
-  const hasInnerName = title.segments.slice(1).some(({ separator }) => separator === 'locative') && !namesOrganisation(employer.text);
-  const isOddTitle = hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
-  const isUnsure = margin < MIN_MARGIN || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
+  const hasInnerName =
+    title.segments.slice(1).some(({ separator }) => separator === 'locative') &&
+    !namesOrganisation(employer.text);
+  const isOddTitle =
+    hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
+  const isUnsure =
+    margin < MIN_MARGIN || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
   return isUnsure ? DOUBTS.fields : undefined;
 }
 
@@ -62,7 +66,10 @@ function findDateDoubts({ period, header }: JobEntry): string[] {
 /** Returns the questions to put to the user about `entry`, one of the `entries` of a section. */
 export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
   const title = entry.role.title?.text ?? '';
-  const mayBeStudy = !isJobTitle(title) && (namesQualification(title) || !entry.period?.isRange);
+  const mayBeStudy =
+    !isJobTitle(title) &&
+    ((namesQualification(title) && namesSchool(entry.role.employer?.text ?? '')) ||
+      !entry.period?.isRange);
   const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
   return [...(fieldDoubt ? [fieldDoubt] : []), ...findDateDoubts(entry)];
 }

@@ -12,6 +12,8 @@ export interface JobEntry {
   role: Role;
   period?: Period;
   header: EntryLine[];
+  /** A line below the header that holds only the location. */
+  placeLine?: EntryLine;
   body: EntryLine[];
 }
 
@@ -94,8 +96,8 @@ export function findJobEntries(sectionLines: readonly CvLine[]): {
   const entries = roles.map((role, index): JobEntry => {
     const header = lines.slice(role.startIndex, role.endIndex);
     const body = lines.slice(role.endIndex, roles[index + 1]?.startIndex);
-    if (body[0] && isPlaceLine(body[0])) header.push(...body.splice(0, 1));
-    return { role, period: lines[role.anchorIndex]?.period, header, body };
+    const placeLine = body[0] && isPlaceLine(body[0]) ? body.shift() : undefined;
+    return { role, period: lines[role.anchorIndex]?.period, header, placeLine, body };
   });
   return { leadingLines: lines.slice(0, roles[0]?.startIndex), entries };
 }

@@ -32,7 +32,7 @@ function removeRepeatedPlaces(places: readonly string[]): string[] {
 }
 
 /** Header text that is not the title or the employer becomes the location or starts the summary. */
-function createJob({ role, period, header, body }: JobEntry): Job {
+function createJob({ role, period, header, placeLine, body }: JobEntry): Job {
   const fieldSegments = [role.title, role.employer].flatMap((field) => field?.segments ?? []);
   const isUnused = ({ line, piece, start }: Segment): boolean =>
     !fieldSegments.some(
@@ -47,13 +47,14 @@ function createJob({ role, period, header, body }: JobEntry): Job {
     kind: 'experience',
     title: role.title?.text ?? '',
     employer: (role.employer ?? role.sharedEmployer)?.text ?? '',
-    location: removeRepeatedPlaces(places).join(', ') || undefined,
+    location:
+      removeRepeatedPlaces([...places, ...(placeLine?.pieces ?? [])]).join(', ') || undefined,
     startDate: period?.start ?? '',
     endDate: period?.end,
     current: period?.current ?? false,
     summary: [...details, summary].filter(Boolean).join('\n'),
     bullets,
-    sourceLines: formatSourceLines([...header, ...body]),
+    sourceLines: formatSourceLines([header, placeLine ?? [], body].flat()),
   };
 }
 

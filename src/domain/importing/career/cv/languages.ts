@@ -1,8 +1,8 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Career } from '../career';
-import type { CvLine } from '../lines/cvLine';
+import { sentenceOf, type CvLine } from '../lines/cvLine';
 import { createLanguage, levelOf } from '../skillLevels';
-import { LANGUAGE_NAMES } from '../words/languageWords';
+import { GRID_HEADINGS, LANGUAGE_NAMES } from '../words/languageWords';
 import { createMatcher } from '../words/wordTable';
 import { trimMarks } from './pieces';
 
@@ -14,11 +14,13 @@ interface Mention {
 }
 
 const ITEM = /(?:\([^()]{0,80}\)|[^,;|\t•·])+/g;
+const LABELLED_LIST = /^([^:\t]+?(?=[:\t])|[^:\t]+\(s\)$)[:\t]?(.*)/;
 const CONJUNCTION = / (?:and|und|et|y|&|\/) /i;
 const CEFR_LEVEL = /\b[ABC][12]\b/g;
 const MAX_NAME_WORD_COUNT = 3;
 const MAX_LINE_LENGTH = 400;
 
+const isGridHeading = createMatcher(GRID_HEADINGS);
 const isLanguageName = createMatcher(LANGUAGE_NAMES);
 
 /** Splits "German (fluent)". A name that the table lacks counts if a level follows it. */
@@ -28,8 +30,11 @@ function parseMention(item: string): Mention | undefined {
     .trim()
     .split(' ', MAX_NAME_WORD_COUNT)
     .map((_word, index, all) => all.slice(0, index + 1).join(' '));
-  const hasLevel = prefixes.length === 1 && levelOf(trimMarks(item.slice(words.length)));
-  const name = prefixes.findLast(isLanguageName) ?? (hasLevel && !levelOf(words) && words.trim());
+  const [firstWord = ''] = prefixes;
+  const hasLevel = levelOf(trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')));
+  const name =
+    prefixes.findLast(isLanguageName) ??
+    (hasLevel && !levelOf(firstWord) && !isGridHeading(firstWord) && firstWord);
   return name ? { name, notes: [item.slice(name.length)] } : undefined;
 }
 
@@ -48,7 +53,7 @@ function formatProficiency({ notes, labelLevel = '' }: Mention): string {
     return [...new Set([sorted[0], sorted.at(-1)])].join('–');
   }
   const [note = labelLevel] = notes
-    .map((text) => trimMarks(text.replace(/\.$/, '')))
+    .map((text) => trimMarks(text.replace(/\.$/, '').replace(/^ ?\((.*)\)$/, '$1')))
     .filter((text) => /\p{L}/u.test(text));
   return note.length <= EVIDENCE_LIMITS.name ? note : '';
 }
@@ -61,22 +66,32 @@ export function hasLanguageName(text: string): boolean {
 export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
   const mentions: Mention[] = [];
   const unplaced: string[] = [];
+  let labelLevel: string | undefined;
   for (const line of lines) {
     const text = line.text.slice(0, MAX_LINE_LENGTH);
-    const [, label = '', list = text] = parseMention(text) ? [] : (/^([^:\t]+)[:\t](.*)/.exec(text) ?? []);
-    const labelLevel = [label.replaceAll('(s)', '').trim()].find(levelOf);
-    const items = splitItems(list);
+    const [, label = '', list = text] = parseMention(text) ? [] : (LABELLED_LIST.exec(text) ?? []);
+    if (label) labelLevel = [label.replaceAll('(s)', '').trim()].find(levelOf);
+    // Europass explains its levels below the grid.
+    if (label && !hasLanguageName(list) && list.includes(':')) continue;
     const mentionCount = mentions.length;
+    const items = splitItems(list);
     for (const item of items) {
       // One word in a list of languages is a language too.
-      const isListed = /^\p{Lu}\p{L}+$/u.test(item) && !levelOf(item) && list.includes(',');
+      const isListed =
+        /^\p{Lu}\p{L}+$/u.test(item) &&
+        !levelOf(item) &&
+        list.includes(',') &&
+        hasLanguageName(list);
       const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
+      const isNote =
+        mentions.length > mentionCount || levelOf(item) || item.split(/[ ()]/).some(levelOf);
       if (mention) mentions.push({ ...mention, labelLevel });
-      else if (mentions.length > mentionCount || item.split(/[ ()]/).some(levelOf) || levelOf(item))
-        mentions.at(-1)?.notes.push(item);
-      else if (items.length === 1 && !label) unplaced.push(line.text);
+      else if (isNote) mentions.at(-1)?.notes.push(item);
+      else if (!isGridHeading(item)) unplaced.push(sentenceOf(line));
     }
   }
-  const findings = mentions.map((mention) => createLanguage(mention.name, formatProficiency(mention)));
+  const findings = mentions.map((mention) =>
+    createLanguage(mention.name, formatProficiency(mention)),
+  );
   return { findings, unplaced };
 }

@@ -24,7 +24,10 @@ export const isContactLabel = createMatcher(CONTACT_LABELS);
 export const isNameLabel = createMatcher(NAME_LABELS);
 
 const NAME =
-  /^[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*(?: (?:[("“]?[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*[)"”]?|\p{Ll}{1,3})){0,5}$/u;
+  /^[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*,?(?: (?:[("“]?[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*[)"”]?|\p{Ll}{1,3})){0,5}$/u;
+/** A comma after the first word follows a surname, as in "DOE, Jane". */
+const NAME_END = /(?<= \S{1,30}),| [-–—] /;
+const SINGLE_WORD = /^\p{Lu}\S*$/u;
 const INITIALS = /^\p{Lu}{1,3}$/u;
 const MAX_LINE_LENGTH = 400;
 const MAX_LINE_COUNT = 3;
@@ -51,7 +54,7 @@ function findLabelledPart({ text }: CvLine): string | undefined {
 
 function findUnlabelledPart({ text, bullet }: CvLine): string | undefined {
   if (bullet || text.length > MAX_LINE_LENGTH) return undefined;
-  const [name = ''] = piecesOf(text.replace(DOCUMENT_NAME, '').replace(/,| [-–—] /, '\t')).filter(
+  const [name = ''] = piecesOf(text.replace(DOCUMENT_NAME, '').replace(NAME_END, '\t')).filter(
     (piece, index, pieces) =>
       !isContactLabel(piece) && !(INITIALS.test(piece) && index < pieces.length - 1),
   );
@@ -72,8 +75,12 @@ function readName(
     const part = findPart(line);
     if (!part) break;
     const hasOwnStyle = line.size === first?.size && (line.size ?? 0) > LARGE_TYPE * bodySize;
-    const isSurname = line.look === first?.look && !`${parts.join(' ')}${line.text}`.includes(' ');
-    const continues = findPart === findLabelledPart || ((hasOwnStyle || isSurname) && !namesJob(part) && !looseTopicOf(part));
+    const isSurname =
+      (index < MAX_LINE_COUNT || line.look === first?.look) &&
+      !`${parts.join(' ')}${line.text}`.includes(' ');
+    const continues =
+      findPart === findLabelledPart ||
+      ((hasOwnStyle || isSurname) && !namesJob(part) && !looseTopicOf(part));
     if (line !== first && !continues) break;
     parts.push(part);
   }
@@ -96,24 +103,31 @@ export function findPersonName(lines: readonly CvLine[]): PersonName | undefined
       .filter((token) => /@|\.com\//.test(token))
       .join(' '),
   );
-  const sizeRange = Math.max(...names.map(({ line }) => line.size ?? 0), LARGE_TYPE * bodySize) - bodySize;
-  const firstHeadingIndex = lines.findIndex(({ text }) => (topicOf(text) ?? 'contact') !== 'contact');
+  const sizeRange =
+    Math.max(...names.map(({ line }) => line.size ?? 0), LARGE_TYPE * bodySize) - bodySize;
+  const firstHeadingIndex = lines.findIndex(
+    ({ text }) => (topicOf(text) ?? 'contact') !== 'contact',
+  );
 
   const scored = names.map(({ line, index, ...name }, rank) => {
     const words = splitWords(name.text);
-    const addressWords = words.filter((word) => word.length > 2 && addresses.includes(word));
+    const addressWords = words.filter(
+      (word) => word.length > 2 && !namesJob(word) && addresses.includes(word),
+    );
     const isAtTop = firstHeadingIndex < 0 || index < firstHeadingIndex;
+    const isOtherText = namesJob(name.text) || looseTopicOf(name.text);
     const score =
       (findLabelledPart(line) && (isAtTop || addressWords.length > 0) ? SCORES.labelled : 0) +
       (SCORES.size * Math.max(0, (line.size ?? 0) - bodySize)) / sizeRange +
       SCORES.wordInAddress * Math.min(addressWords.length, 2) +
       (isAtTop ? SCORES.aboveFirstHeading : 0) +
       (isAtTop && rank === 0 ? SCORES.firstCandidate : 0) +
-      (/^\p{Lu}\S*$/u.test(name.text) ? SCORES.singleWord : 0) +
-      (namesJob(name.text) || looseTopicOf(name.text) ? SCORES.jobTitle : 0);
+      (SINGLE_WORD.test(name.text) ? SCORES.singleWord : 0) +
+      (isOtherText && addressWords.length === 0 ? SCORES.jobTitle : 0);
     return { name, score, isPossible: score > 0 || (isAtTop && score === 0) };
   });
   const [best] = scored.sort((a, b) => b.score - a.score);
   if (!best?.isPossible) return undefined;
-  return { ...best.name, isCertain: best.score >= SCORES.certain };
+  const isCertain = best.score >= SCORES.certain && !SINGLE_WORD.test(best.name.text);
+  return { ...best.name, isCertain };
 }

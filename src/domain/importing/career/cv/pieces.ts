@@ -7,7 +7,8 @@ interface Clause {
 }
 
 const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
-const CLAUSE_SEPARATOR = /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- (?!und |oder |& )|,)| ?\(|\)[ ,–—-]*/gu;
+const CLAUSE_SEPARATOR =
+  /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- (?!und |oder |& )|,)| ?\(|\)[ ,–—-]*/gu;
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
 const OPENING_VERB =
   /^(?:(?!United|Allied|Applied|Advanced|Associated|Registered|Certified|Chartered|Licensed|Qualified|Embedded|Integrated)\p{Lu}\p{Ll}{2,}ed|Led|Built|Ran|Won|Wrote|Taught|Cut|Grew|Drove|Made|Sold|Oversaw|Analy[sz]e|Assist|Collaborate|Conduct|Coordinate|Create|Develop|Ensure|Handle|Implement|Integrate|Maintain|Manage|Oversee|Perform|Prepare|Provide|Supervise|Write|Responsible|I) /u;
@@ -68,6 +69,7 @@ export function isProse(text: string): boolean {
   const lowercaseCount = countLowercaseWords(text);
   if (OPENING_VERB.test(text) && (lowercaseCount > 0 || /^[\p{Ll}\d]/u.test(words[1] ?? '')))
     return true;
-  if (text.endsWith('.') && lowercaseCount > 0 && words.length > 2) return true;
+  const endsSentence = text.endsWith('.') && !isLegalForm(words.at(-1) ?? '');
+  if (endsSentence && lowercaseCount > 0 && words.length > 2) return true;
   return lowercaseCount >= 3 && words.length > 5 && lowercaseCount / words.length > 0.35;
 }

@@ -95,7 +95,9 @@ export function findTownOffset(text: string, nextClause: string): number {
   if (isRegion(name)) return 0;
   if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
   // Without a comma, the code of an unknown town's state may be part of a name: "Alder Finch MD".
-  const town = cityAtEnd(name) ?? (isState(region) && !isState(code) ? TOWN_AT_END.exec(name)?.[0] : undefined);
+  const town =
+    cityAtEnd(name) ??
+    (isState(region) && !isState(code) ? TOWN_AT_END.exec(name)?.[0] : undefined);
   if (!town || !couldBeTown(town)) return 0;
   const offset = name.length - town.length;
   return /(?:\b(?:of|at|and)|&) $|\S$/i.test(name.slice(0, offset)) ? 0 : offset;
@@ -113,6 +115,12 @@ function isUnlistedAddress(text: string): boolean {
   return couldBeTown(area) && !isCity(area) && isRegion(country) && !isState(country);
 }
 
+/** True for ", England, United Kingdom": a region and its country follow a town. */
+function isRegionWithCountry(text: string): boolean {
+  const regions = text.split(', ').slice(1);
+  return regions.length === 2 && regions.every((region) => isRegion(region) && !isCity(region));
+}
+
 /** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
 export function scorePlace(text: string, before: string, after: string): number {
   const name = trimMarks(text);
@@ -122,6 +130,7 @@ export function scorePlace(text: string, before: string, after: string): number 
     return before || name.includes(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
   if (!couldBeTown(name) || / of /.test(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
 
+  if (isRegionWithCountry(after)) return PLACE_SCORES.certain;
   const followsComma = /, ?$/.test(before);
   if (isPlace(name + after.split(/ [-–—] /, 1).join()))
     return followsComma || after.startsWith(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;

@@ -16,8 +16,12 @@ const NAME_AND_TEXT = /^([^:.]{3,60}?)(?: ?: | [-–—] )(.{20,})$/;
 
 /** Splits "Rota app: Built a tool for…" into a header and a bullet. */
 function splitRunInName(line: EntryLine): [EntryLine, CvLine] | undefined {
-  const [, name, text] = NAME_AND_TEXT.exec(sentenceOf(line)) ?? [];
-  if (!name || !text || isProse(name) || !isProse(text) || isAnnotation(line.text)) return undefined;
+  const lead = line.isBold ? line.leads?.find((text) => line.text.startsWith(text)) : undefined;
+  const [name, text] = lead
+    ? [lead, line.text.slice(lead.length)].map(trimMarks)
+    : (NAME_AND_TEXT.exec(sentenceOf(line))?.slice(1) ?? []);
+  if (!name || !text || (!lead && isProse(name)) || !isProse(text) || isAnnotation(line.text))
+    return undefined;
   return [
     { ...line, text: name, isHeader: true, pieces: [name] },
     { text, bullet: true },
@@ -58,12 +62,16 @@ export function readProjects(sectionLines: readonly CvLine[]): Partial<Career> {
     const entry = entries.at(-1);
     const model = entry?.header[0] ?? line;
     const isLikeFirst = line.look === model.look && line.bullet === model.bullet;
-    const runIn = isLikeFirst && hasRunInNames ? splitRunInName(line) : undefined;
+    const lacksName = entry?.header.every(({ pieces }) => pieces.length === 0);
+    const runIn = lacksName || (isLikeFirst && hasRunInNames) ? splitRunInName(line) : undefined;
     const isComplete =
       !entry || entry.body.length > 0 || (line.period && entry.header.some(({ period }) => period));
     const isName = line.isHeader && isLikeFirst && (isComplete ?? line.isEmphasised);
 
-    if (runIn) entries.push({ header: [runIn[0]], body: [runIn[1]], sourceLines: [] });
+    if (runIn && entry && lacksName) {
+      entry.header.push(runIn[0]);
+      entry.body.push(runIn[1]);
+    } else if (runIn) entries.push({ header: [runIn[0]], body: [runIn[1]], sourceLines: [] });
     else if (isName) entries.push({ header: [line], body: [], sourceLines: [] });
     else if (!entry) achievements.push(...achievementsIn(sentenceOf(line)));
     else if (line.isHeader && (entry.body.length === 0 || line.period)) entry.header.push(line);

@@ -41,7 +41,8 @@ function extractUnheadedEntries(section: Section): Section[] {
   for (const entry of entries) {
     const topic = inferTopic(entry, sections.at(-1)?.topic) ?? section.topic;
     if (sections.at(-1)?.topic !== topic) sections.push({ ...section, topic, lines: [] });
-    for (const line of [...entry.header, ...entry.body]) sections.at(-1)?.lines.push(line);
+    for (const line of [entry.header, entry.placeLine ?? [], entry.body].flat())
+      sections.at(-1)?.lines.push(line);
   }
   return sections.length > 1 ? sections : [section];
 }

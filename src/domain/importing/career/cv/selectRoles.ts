@@ -13,6 +13,7 @@ interface Path {
 const LAYOUT_SCORES = {
   sameLine: 0.75,
   sameFont: 1.25,
+  lostEmphasis: -2,
   sameSeparator: 1,
   sameOrder: 0.75,
   sameDistance: 1.25,
@@ -37,6 +38,7 @@ function scoreFieldLayout(field: RoleField, previous: Role, role: Role): number 
   return (
     (isSameLine ? LAYOUT_SCORES.sameLine : 0) +
     (above.line.look === below.line.look ? LAYOUT_SCORES.sameFont : 0) +
+    (above.line.isEmphasised && !below.line.isEmphasised ? LAYOUT_SCORES.lostEmphasis : 0) +
     (above.separator === below.separator ? LAYOUT_SCORES.sameSeparator : 0)
   );
 }
@@ -76,7 +78,9 @@ function findMargin(roles: readonly Role[], index: number, candidates: readonly 
     scoreSequence([previous, candidate, next].flatMap((item) => item ?? []));
   const alternatives = candidates.filter(
     ({ title, employer, startIndex, endIndex }) =>
-      (title?.text !== role?.title?.text || employer?.text !== role?.employer?.text) &&
+      // A title that keeps a qualifier, such as its team, is not misread.
+      (!role?.title?.text.startsWith(title?.text ?? '') ||
+        employer?.text !== role?.employer?.text) &&
       startIndex >= (previous?.endIndex ?? 0) &&
       endIndex <= (next?.startIndex ?? Infinity),
   );

@@ -23,6 +23,8 @@ function mayNameEmployer(
 ): boolean {
   const textAfterTitle = trimMarks(title.last.piece.slice(title.last.end));
   if (!isPlace(textAfterTitle) || SELF_EMPLOYED.test(title.text)) return true;
+  if (title.segments.some(({ separator }) => separator === 'locative'))
+    return !title.first.line.look || title.first.line.look === employerLook;
   return lineAbove?.isHeader === true && lineAbove.look === employerLook && !isPlaceLine(lineAbove);
 }
 

@@ -61,7 +61,8 @@ function isSubheading(line: CvLine, nextLine: CvLine | undefined): boolean {
   if (topic === 'skills' || topic === 'tools' || topic === 'languages') return true;
   if (line.text.endsWith(':')) return true;
   const isAboveList = nextLine.bullet || /[,•|]/.test(nextLine.text);
-  const isStyled = line.look !== nextLine.look && (isAboveList || (line.isBold && !nextLine.isBold));
+  const isStyled =
+    line.look !== nextLine.look && (isAboveList || (line.isBold && !nextLine.isBold));
   return !line.bullet && isStyled === true && !findGroupLabel(nextLine);
 }
 
@@ -70,7 +71,10 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const list = line.text.slice(label.length).trim();
   const groupName = trimMarks(label) || subheading;
   const groupTopic = topicOf(groupName);
-  if ((groupTopic === 'languages' || topicOf(subheading) === 'languages') && hasLanguageName(line.text))
+  if (
+    (groupTopic === 'languages' || topicOf(subheading) === 'languages') &&
+    hasLanguageName(line.text)
+  )
     return readLanguages([line]);
 
   const listedNames = isOnePhrase(line) ? [list.replace(/\.$/, '')] : splitList(list);
@@ -84,7 +88,9 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const isToolList = groupTopic === 'tools' || /\b(tools|software)$/i.test(groupName);
   const kind = isToolList && !/technolog|librar|stack/i.test(groupName) ? 'tool' : sectionKind;
   // "Tools" only repeats the name of the kind.
-  const group = [isRating ? subheading : groupName].find((name) => !/^(tools|skills|)$/i.test(name));
+  const group = [isRating ? subheading : groupName].find(
+    (name) => !/^(tools|skills|)$/i.test(name),
+  );
   return {
     findings: names
       .filter((name) => isSkillName(name) && !levelOf(name))

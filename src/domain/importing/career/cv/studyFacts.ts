@@ -1,9 +1,5 @@
 import type { CvLine } from '../lines/cvLine';
-import {
-  INSTITUTION_LABELS,
-  QUALIFICATION_LABELS,
-  STUDY_FIELD_LABELS,
-} from '../words/studyWords';
+import { INSTITUTION_LABELS, QUALIFICATION_LABELS, STUDY_FIELD_LABELS } from '../words/studyWords';
 import { createMatcher } from '../words/wordTable';
 import { namesGrade, namesQualification } from './degrees';
 import { isAnnotation } from './entryLines';
@@ -25,9 +21,11 @@ const LABELS: [Slot, (label: string) => boolean][] = [
   ['institution', createMatcher(INSTITUTION_LABELS)],
   ['field', createMatcher(STUDY_FIELD_LABELS)],
 ];
-const BEFORE_INSTITUTION = / (?:from|at|an der|am|bei|an|à l’|à l'|à|au|en la|en el|por la) ?(?:the )?(?=\p{Lu})/gu;
+const BEFORE_INSTITUTION =
+  / (?:from|at|an der|am|bei|an|à l’|à l'|à|au|en la|en el|por la) ?(?:the )?(?=\p{Lu})/gu;
 /** These words start a name, whereas "College" and "School" often end one. */
-const INSTITUTION_START = / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |Lycée |[ÉE]cole |Instituto )/;
+const INSTITUTION_START =
+  / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |Lycée |[ÉE]cole |Instituto )/;
 const SCHOOL_LEVEL = /\b(?:high(?:er)?|senior|junior|secondary|primary|middle) /gi;
 const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
 const MAX_LINE_LENGTH = 250;
@@ -36,13 +34,21 @@ function findSlot(text: string): Fact['slot'] {
   const words = text.split(' ');
   const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
   // "High School" alone is a level of education as often as it is a place.
-  if (namesSchool(text) && !text.replace(SCHOOL_LEVEL, '').includes(' ') && /^[\p{L} ]+$/u.test(text) && !isAcronym(text))
+  if (
+    namesSchool(text) &&
+    !text.replace(SCHOOL_LEVEL, '').includes(' ') &&
+    /^[\p{L} ]+$/u.test(text) &&
+    !isAcronym(text)
+  )
     return 'name';
-  const isSchoolName = namesSchool(firstWord) || (namesSchool(lastWord) && !namesQualification(firstWord));
+  const isSchoolName =
+    namesSchool(firstWord) || (namesSchool(lastWord) && !namesQualification(firstWord));
   const isQualification =
-    AWARD_WORD.test(text) || (!isSchoolName && [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
+    AWARD_WORD.test(text) ||
+    (!isSchoolName && [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
   if (isQualification && !namesSchool(lastWord)) return 'qualification';
-  if (namesSchool(text) || (words.length > 1 && words.slice(1).some(isLegalForm))) return 'institution';
+  if (namesSchool(text) || (words.length > 1 && words.slice(1).some(isLegalForm)))
+    return 'institution';
   return namesGrade(text) ? 'grade' : 'name';
 }
 
@@ -103,8 +109,15 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
 
   const isKnown = (text: string): boolean => findSlot(text) !== 'name';
   const opening = piece.split(' ', 3).join(' ');
-  const isAside = colonLabel ? !isKnown(colonLabel.split(' ', 2).join(' ')) : isProse(piece) && !isKnown(opening);
-  if (isAside || /^\p{L}?\P{L}*$/u.test(piece) && !namesGrade(piece) || (isAnnotation(piece) && !isKnown(opening))) return [{ slot: 'aside', text: piece }];
+  const isAside = colonLabel
+    ? !isKnown(colonLabel.split(' ', 2).join(' '))
+    : isProse(piece) && !isKnown(opening);
+  if (
+    isAside ||
+    (/^\p{L}?\P{L}*$/u.test(piece) && !namesGrade(piece)) ||
+    (isAnnotation(piece) && !isKnown(opening))
+  )
+    return [{ slot: 'aside', text: piece }];
   const [first = '', ...rest] = piece.split(/ [-–—] /);
   // A dash after a place ends the institution: "Otley College, Leeds, UK - Catering".
   return (rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece])
@@ -120,7 +133,11 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
   const facts = piecesOf(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'))
     // Keeps the full stop of a short abbreviation, such as "B.Sc."
     .map((piece) => piece.replace(/(?<=\p{Ll}{3})\.$/u, ''))
-    .filter((piece) => !isDateWord(piece) && !(line.text === `${piece}:` && LABELS.some(([, matches]) => matches(piece))))
+    .filter(
+      (piece) =>
+        !isDateWord(piece) &&
+        !(line.text === `${piece}:` && LABELS.some(([, matches]) => matches(piece))),
+    )
     .flatMap((piece) => parsePiece(piece, line.leads ?? []));
   const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;
   return { facts, period: isInSentence ? undefined : period };

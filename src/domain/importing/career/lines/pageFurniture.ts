@@ -1,6 +1,7 @@
 import type { Row } from './pdfRows';
 
-const PAGE_NUMBER = /^(?:[-–] ?)?(?:(?:page|seite|p[aá]gina) ?)?\d{1,2}(?: ?(?:\/|of|v[ao]n|sur|d[ei]) ?\d{1,2})?(?: ?[-–])?$/i;
+const PAGE_NUMBER =
+  /^(?:[-–] ?)?(?:(?:page|seite|p[aá]gina) ?)?\d{1,2}(?: ?(?:\/|of|v[ao]n|sur|d[ei]) ?\d{1,2})?(?: ?[-–])?$/i;
 const ROWS_AT_AN_EDGE = 2;
 
 export function isPageNumber(text: string): boolean {

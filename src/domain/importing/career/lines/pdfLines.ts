@@ -1,11 +1,11 @@
-import { namesQualification } from '../cv/degrees';
+import { namesGrade, namesQualification } from '../cv/degrees';
 import { classifyLine, isDuration } from '../cv/entryLines';
 import { topicOf } from '../cv/headings';
-import { findPeriod, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
-import { isProse } from '../cv/pieces';
+import { isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
 import { cvLine, startsWithBullet, tidy, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
+import { liftMarginNotes } from './marginNotes';
 import { pdfColumns } from './pdfColumns';
 import { withoutPageFurniture } from './pageFurniture';
 import { pdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
@@ -21,11 +21,14 @@ interface Paragraph extends Phrase {
 const WIDEST_LEADING = 2.3;
 const HANGING_INDENT = 2;
 const MIN_UNWRAPPED_GAP = 12;
-const MAX_GUTTER = 4;
+const MAX_GUTTER = 6;
+const TIGHT_LEADING = 1.36;
+/** As a multiple of the leading within a paragraph. */
+const PARAGRAPH_SPACING = 1.2;
 /** A line this short may be the longest of its kind without having been wrapped. */
 const SHORTEST_FULL_LINE = 45;
 /** The same, for a line that ends beside another column. */
-const SHORTEST_COLUMN_LINE = 22;
+const SHORTEST_COLUMN_LINE = 18;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
 const TALLEST_PAGE = 14_400;
@@ -33,12 +36,35 @@ const TALLEST_PAGE = 14_400;
 const BOLD_FONT = /bold|black|heavy|demi|medium|[bs]x\d/i;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
-/** How far right the text reaches from each indent. */
-function measuresOf(rows: readonly Row[]): Map<number, number> {
-  const measures = new Map<number, number>();
-  for (const { indent, right } of rows.flat())
-    measures.set(Math.round(indent), Math.max(right, measures.get(Math.round(indent)) ?? 0));
-  return measures;
+/** How text is set at one indent of a column. */
+interface TextBlock {
+  /** How far right it reaches. */
+  rightMargin: number;
+  /** The smallest distance between two lines, by type size. Paragraphs stand further apart. */
+  leadings: Map<number, number>;
+}
+
+function measureTextBlocks(rows: readonly Row[]): Map<number, TextBlock> {
+  const blocks = new Map<number, TextBlock & { last: Phrase }>();
+  for (const phrase of rows.flat()) {
+    const indent = Math.round(phrase.indent);
+    const {
+      rightMargin = 0,
+      leadings = new Map<number, number>(),
+      last,
+    } = blocks.get(indent) ?? {};
+    if (last?.size === phrase.size && last.lastFont === phrase.font)
+      leadings.set(
+        phrase.size,
+        Math.min(phrase.baseline - last.baseline, leadings.get(phrase.size) ?? Infinity),
+      );
+    blocks.set(indent, {
+      rightMargin: Math.max(rightMargin, phrase.right),
+      leadings,
+      last: phrase,
+    });
+  }
+  return blocks;
 }
 
 function isBoldFont(font: string): boolean {
@@ -49,15 +75,16 @@ function isDatedHeader(text: string): boolean {
   return classifyLine({ text: tidy(text), bullet: false }).period !== undefined;
 }
 
-/** Decides whether `next` is a wrapped line of `paragraph`, whose column ends at `rightMargin`. */
-function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number): boolean {
+/** Decides whether `next` is a wrapped line of `paragraph`, which is set in `block`. */
+function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
   if (isSplitPeriod(line.text.replace(/^.{20,} (?=\S+\d ?[-–]$)/, ''), next.text)) return true;
   if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > 0.6) return false;
   if (isOnlyPeriod(paragraph.text.replace(/ \([^()]*\)$/, ''))) return false;
   // A name in one font is not continued in another, even by a lowercase word.
-  const isNewField = paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
+  const isNewField =
+    paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
   if (isNewField && !startsWithBullet(paragraph.text) && !hasOpenEnding(line.text)) return false;
   if (isContinuation(line.text, next.text))
     return !paragraph.isShortHeader || hasOpenEnding(line.text);
@@ -69,16 +96,23 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, rightMargin: number):
   if (isBullet && next.left < paragraph.left + 0.3 * line.size) return false;
   const [firstWord = ''] = next.text.split(' ', 1);
   const wordWidth = ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
-  const isFull = line.right + wordWidth > rightMargin;
+  const leading = next.baseline - line.baseline;
+  if (leading > PARAGRAPH_SPACING * (block?.leadings.get(next.size) ?? Infinity)) return false;
+  const isFull = line.right + wordWidth > (block?.rightMargin ?? 0);
   if (isBullet) return isFull;
   if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
   if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
   if (!isFull || endsSentence(line.text)) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
-  const fillsColumn = line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);
-  const isOwnField = namesSchool(next.text) || namesQualification(next.text);
-  return fillsColumn && line.text.length >= SHORTEST_COLUMN_LINE && !isOwnField;
+  const fillsColumn =
+    line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);
+  const isOwnField =
+    namesSchool(next.text) || namesQualification(next.text) || namesGrade(next.text);
+  // The items of a sidebar's list fill their column too.
+  const mayBeList =
+    line.text.endsWith(')') || (leading > TIGHT_LEADING * line.size && !isBoldFont(next.font));
+  return fillsColumn && line.text.length >= SHORTEST_COLUMN_LINE && !isOwnField && !mayBeList;
 }
 
 /** True if a wide gap separates `phrase` from a date on its right, so `phrase` did not wrap. */
@@ -89,7 +123,7 @@ function endsWellBeforeDate(phrase: Phrase, next: Phrase | undefined): boolean {
 
 /** Joins wrapped lines. Returns, for each row, the paragraphs that start on it. */
 function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
-  const rightMargins = measuresOf(rows);
+  const blocks = measureTextBlocks(rows);
   let openParagraphs: Paragraph[] = [];
   return rows.map((row) => {
     const baseline = row[0]?.baseline ?? 0;
@@ -103,7 +137,7 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
           (!startsEntry ||
             startsWithBullet(paragraph.text) ||
             isSplitPeriod(paragraph.text, phrase.text)) &&
-          isWrappedLine(paragraph, phrase, rightMargins.get(Math.round(paragraph.indent)) ?? 0),
+          isWrappedLine(paragraph, phrase, blocks.get(Math.round(paragraph.indent))),
       );
       if (!continued) {
         const isShortHeader = endsWellBeforeDate(phrase, row[index + 1]);
@@ -121,34 +155,6 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
     ];
     return newParagraphs.filter(({ text }) => !isDuration(text));
   });
-}
-
-/** True for a header that has text in the margin, such as a place, but no date yet. */
-function isAwaitingDate(header: readonly Phrase[] = []): boolean {
-  return (
-    header.length > 1 && !header.some(({ text }) => startsWithBullet(text) || findPeriod(text))
-  );
-}
-
-/** Moves dates and places from the margin beside an entry's bullets into the entry's header. */
-function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
-  const outputRows: Phrase[][] = [];
-  let header: Phrase[] | undefined;
-  for (const row of rows) {
-    const bullets = row.filter(({ text }) => startsWithBullet(text));
-    const others = row.filter(({ text }) => !startsWithBullet(text));
-    const [first] = row;
-    const isBulletedHeader = bullets.length === 1 && first === bullets[0] && others.length > 0;
-    if (first && isBulletedHeader && !isProse(first.text.slice(2)) && !isAwaitingDate(header)) {
-      outputRows.push((header = [...row]));
-      continue;
-    }
-    if (header && bullets.length > 0 && !others.some(({ text }) => topicOf(text)))
-      header.push(...others);
-    else if (others.length > 0) outputRows.push((header = others));
-    outputRows.push(...bullets.map((bullet) => [bullet]));
-  }
-  return outputRows;
 }
 
 function createLine(row: readonly Phrase[], repairText: (text: string) => string): CvLine[] {
@@ -177,6 +183,7 @@ export function pdfLines(pages: readonly PdfRun[][]): CvLine[] {
   const repairText = (text: string): string =>
     restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
   return pdfColumns(withoutPageFurniture(pages.map(pdfRows)).map(belowEarlierPages)).flatMap(
-    (column) => liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
+    (column) =>
+      liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
   );
 }

@@ -99,7 +99,7 @@ export function createProfilePreview(fields: ProfileFields, base?: ProfileFields
 export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
   const createItem = createItemFactory(stored.evidence);
   const itemsById = new Map<string, PreviewItem>();
-  for (const { bullets = [], ...fields } of career.findings) {
+  for (const { bullets = [], sourceLines: _lines, doubts: _doubts, ...fields } of career.findings) {
     const parsedItem = createItem(fields);
     // An item that the source repeats is merged into its first occurrence.
     const parent = itemsById.get(parsedItem.id) ?? parsedItem;
@@ -115,6 +115,6 @@ export function createCareerPreview(career: Career, stored: StoredCareer): Caree
     profile: fields && createProfilePreview(fields, stored.profile),
     items: [...itemsById.values()],
     unplaced: [...new Set([...passedOver, ...career.unplaced])],
-    problems: career.problems,
+    problems: [...career.problems, ...career.findings.flatMap(({ doubts = [] }) => doubts)],
   };
 }

@@ -71,7 +71,7 @@ export const TOPIC_WORDS: Record<Topic, WordTable> = {
     es: 'perfil resumen extracto objetivo sobremim? acercade',
   },
   contact: {
-    en: 'contact detail particular link',
+    en: 'contact detail particular links',
     de: 'kontakt angaben daten personalien',
     fr: 'coordonnee',
     es: 'contact(?:o|ar) datos',

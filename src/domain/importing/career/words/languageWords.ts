@@ -44,3 +44,11 @@ export const LEVEL_FILLERS = {
   fr: 'niveau',
   es: 'nivel',
 };
+
+/** The headings of Europass's grid of language levels. */
+export const GRID_HEADINGS = {
+  en: 'understanding speaking writing listening reading written spoken(?:_production|_interaction)? level',
+  de: 'verstehen (?:zusammenhangendes_)?sprechen schreiben horen lesen an_gesprachen_teilnehmen',
+  fr: 'comprendre parler ecrire ecouter lire (?:comprehension|expression|interaction)(?:_\\w+)? niveau',
+  es: 'comprender hablar escribir (?:comprension|expresion|interaccion|produccion)(?:_\\w+){0,2} nivel',
+};

@@ -1,13 +1,14 @@
 import { createWordSet } from './wordTable';
 
 /** States and provinces of the United States, Canada and Australia, as in an address. */
-export const STATE_CODES =
-  createWordSet({ en: `AL AK AZ AR CA CO CT DC DE FL GA HI ID IL IN IA KS KY LA ME MD MA
+export const STATE_CODES = createWordSet({
+  en: `AL AK AZ AR CA CO CT DC DE FL GA HI ID IL IN IA KS KY LA ME MD MA
   MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY AB BC MB NB
-  NS ON QC SK NSW VIC QLD ACT` });
+  NS ON QC SK NSW VIC QLD ACT`,
+});
 
-export const REGIONS =
-  createWordSet({ en: `afghanistan albania algeria armenia azerbaijan bahrain belarus bolivia bosnia botswana
+export const REGIONS = createWordSet({
+  en: `afghanistan albania algeria armenia azerbaijan bahrain belarus bolivia bosnia botswana
   cambodia cameroon costa_rica cuba cyprus dominican_republic ecuador el_salvador ethiopia guatemala
   honduras iceland iraq jamaica kazakhstan kosovo kuwait latvia lithuania malta mauritius moldova
   mongolia montenegro myanmar namibia north_macedonia oman palestine panama paraguay puerto_rico rwanda
@@ -41,7 +42,8 @@ export const REGIONS =
   es: 'alemania estados_unidos francia reino_unido republica_dominicana caba cdmx',
 });
 
-export const CITIES = createWordSet({ en: `remote online hybrid onsite on-site virtual various_locations
+export const CITIES = createWordSet({
+  en: `remote online hybrid onsite on-site virtual various_locations
   multiple_locations remote_work work_from_home abuja accra adelaide albuquerque ann_arbor boise
   boulder buffalo canberra chandigarh christchurch cincinnati cleveland coimbatore columbus coventry
   cupertino durban edmonton el_paso fort_worth honolulu indianapolis indore irvine islamabad

@@ -53,7 +53,9 @@ export const TITLE_WORDS = {
   pt: 'desenvolvedora? estagi(?:o|ari[ao]) assistente',
 };
 
-export const RANK_WORDS = { en: 'senior junior sr jr deputy acting interim graduate temporary ii iii' };
+export const RANK_WORDS = {
+  en: 'senior junior sr jr deputy acting interim graduate temporary ii iii',
+};
 
 export const LEGAL_FORMS = {
   en: 'inc incorporated ltd limited llc llp lp plc corp corporation co company pte pty pvt sdn bhd ab oy',

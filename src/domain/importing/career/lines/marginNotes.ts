@@ -1,0 +1,58 @@
+import { topicOf } from '../cv/headings';
+import { findPeriod, isOnlyPeriod } from '../cv/periods';
+import { isProse } from '../cv/pieces';
+import { startsWithBullet } from './cvLine';
+import type { Phrase } from './pdfRows';
+
+function isBullet({ text }: Phrase): boolean {
+  return startsWithBullet(text);
+}
+
+function isDated(phrases: readonly Phrase[]): boolean {
+  return phrases.some(({ text }) => findPeriod(text));
+}
+
+/** True for a header that has text in the margin, such as a place, but no date yet. */
+function isAwaitingDate(header: readonly Phrase[] = []): boolean {
+  return header.length > 1 && !header.some(isBullet) && !isDated(header);
+}
+
+/** True if `notes` start a section or an entry, rather than add to `header`. */
+function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): boolean {
+  if ([...notes, ...header.slice(-1)].some(({ text }) => topicOf(text))) return true;
+  const [note, first] = [notes[0], header[0]];
+  return (
+    isDated(header) &&
+    note?.font === first?.font &&
+    note?.left === first?.left &&
+    !isOnlyPeriod(first?.text ?? '')
+  );
+}
+
+/** Moves dates and places from the margin beside an entry's bullets into the entry's header. */
+export function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
+  const outputRows: Phrase[][] = [];
+  let header: Phrase[] | undefined;
+  let isHeaderInMargin = false;
+  for (const row of rows) {
+    const bullets = row.filter(isBullet);
+    const notes = row.filter((phrase) => !isBullet(phrase));
+    const [first] = row;
+    const isBulletedHeader = bullets.length === 1 && first === bullets[0] && notes.length > 0;
+    if (first && isBulletedHeader && !isProse(first.text.slice(2)) && !isAwaitingDate(header)) {
+      outputRows.push((header = [...row]));
+      continue;
+    }
+    // A header in the margin can be taller than its bullets.
+    const isLateDate =
+      isHeaderInMargin && !isDated(header ?? []) && row.every(({ text }) => isOnlyPeriod(text));
+    if (header && (bullets.length > 0 || isLateDate) && !startsHeader(notes, header))
+      header.push(...notes);
+    else if (notes.length > 0) {
+      outputRows.push((header = notes));
+      isHeaderInMargin = bullets.length > 0;
+    }
+    outputRows.push(...bullets.map((bullet) => [bullet]));
+  }
+  return outputRows;
+}
