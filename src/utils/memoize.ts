@@ -9,3 +9,20 @@ export function memoizeByIdentity<Input extends object, Output>(
     return entry.output;
   };
 }
+
+/** Caches `compute` by its text. The cache is emptied when it reaches `maxSize` entries. */
+export function memoizeByText<Result extends object | string>(
+  compute: (text: string) => Result,
+  maxSize = 50_000,
+): (text: string) => Result {
+  const cache = new Map<string, Result>();
+  return (text) => {
+    let result = cache.get(text);
+    if (result === undefined) {
+      if (cache.size >= maxSize) cache.clear();
+      result = compute(text);
+      cache.set(text, result);
+    }
+    return result;
+  };
+}

@@ -1,0 +1,106 @@
+import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
+import { isEverydayUse } from '../everydayWords';
+import { BROAD_WORDS, isSpecificWord } from '../generalWords';
+import { wordsOf, type Word } from '../keywords';
+import { findDemands } from '../requirementDemands';
+import { splitCompound } from './compounds';
+import { findPhrases, type Phrase, type PhraseMatch } from './concepts';
+import type { Feature } from './evidenceIndex';
+
+/** One thing that a requirement mentions: a keyword, or a phrase of the vocabulary. */
+export interface Topic {
+  words: Word[];
+  /** Its share of the requirement's meaning. An ordinary keyword has 1. */
+  weight: number;
+  /** How well each feature of an item shows the topic, from 0 to 1. */
+  strengths: Map<Feature, number>;
+}
+
+export const STRENGTHS = {
+  sameWord: 1,
+  synonym: 0.9,
+  example: 0.75,
+  synonymOfExample: 0.65,
+  compoundPart: 0.6,
+  similarProduct: 0.55,
+  exampleOfExample: 0.4,
+} as const;
+
+const WEIGHTS = { phrase: 1.5, specific: 1, broad: 0.5, general: 0.2 } as const;
+/** Scales a word inside a known phrase: "life" alone says little about "basic life support". */
+const PHRASE_WORD_FACTOR = 0.4;
+const COMPOUND_PART_FACTOR = 0.8;
+
+function raiseStrength(strengths: Map<Feature, number>, feature: Feature, strength: number): void {
+  if (strength > (strengths.get(feature) ?? 0)) strengths.set(feature, strength);
+}
+
+/** Returns the phrases that show what `phrase` names, following examples two levels deep. */
+const expandPhrase = memoizeByIdentity((phrase: Phrase) => {
+  const strengths = new Map<Feature, number>([[phrase, STRENGTHS.sameWord]]);
+  const addAll = (phrases: readonly Phrase[], strength: number): void =>
+    phrases.forEach((each) => raiseStrength(strengths, each, strength));
+  for (const { names, examples } of phrase.nameOf) {
+    addAll(names, STRENGTHS.synonym);
+    addAll(examples, STRENGTHS.example);
+    for (const narrower of examples.flatMap(({ nameOf }) => nameOf)) {
+      addAll(narrower.names, STRENGTHS.synonymOfExample);
+      addAll(narrower.examples, STRENGTHS.exampleOfExample);
+    }
+  }
+  return strengths;
+});
+
+function getWordWeight(word: Word, namesConcept: boolean): number {
+  if (!isSpecificWord(word)) return namesConcept ? WEIGHTS.broad : WEIGHTS.general;
+  return BROAD_WORDS.has(word.key) ? WEIGHTS.broad : WEIGHTS.specific;
+}
+
+function createWordTopic(
+  word: Word,
+  matches: readonly PhraseMatch<Word>[],
+  acceptsSimilar: boolean,
+): Topic {
+  const strengths = new Map<Feature, number>([[word.stem, STRENGTHS.sameWord]]);
+  for (const part of splitCompound(word)) raiseStrength(strengths, part, STRENGTHS.compoundPart);
+  for (const { phrase, isCompoundPart } of matches) {
+    const factor = isCompoundPart ? COMPOUND_PART_FACTOR : 1;
+    expandPhrase(phrase).forEach((strength, feature) =>
+      raiseStrength(strengths, feature, strength * factor),
+    );
+    const isProduct = phrase.nameOf.length === 0 && word.text !== word.text.toLowerCase();
+    if (!acceptsSimilar || !isProduct || isCompoundPart) continue;
+    for (const sibling of phrase.exampleOf.flatMap(({ examples }) => examples)) {
+      raiseStrength(strengths, sibling, STRENGTHS.similarProduct);
+    }
+  }
+  const namesConcept = matches.some(({ phrase }) => phrase.nameOf.length > 0);
+  return { words: [word], weight: getWordWeight(word, namesConcept), strengths };
+}
+
+/** Splits a requirement into its topics. A word that only looks like a tool's name is none. */
+export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
+  const words = wordsOf(requirement).filter(
+    (word, index, all) => !isSpecificWord(word) || !isEverydayUse(requirement, all, index),
+  );
+  const matches = findPhrases(words);
+  const { acceptsSimilar } = findDemands(requirement);
+
+  const phraseTopics = matches
+    .filter((match) => match.words.length > 1)
+    .map((match): Topic => ({
+      words: match.words,
+      weight: WEIGHTS.phrase,
+      strengths: expandPhrase(match.phrase),
+    }));
+
+  const wordTopics = new Map<string, Topic>();
+  for (const word of words) {
+    const ownMatches = matches.filter((match) => match.words.length === 1 && match.words[0] === word);
+    if (!word.isKeyword || wordTopics.has(word.stem)) continue;
+    const topic = createWordTopic(word, ownMatches, acceptsSimilar);
+    if (phraseTopics.some((phrase) => phrase.words.includes(word))) topic.weight *= PHRASE_WORD_FACTOR;
+    wordTopics.set(word.stem, topic);
+  }
+  return [...phraseTopics, ...wordTopics.values()];
+}, 5000);

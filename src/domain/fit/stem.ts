@@ -1,0 +1,90 @@
+// One stemmer serves English, German, French and Spanish, because a requirement is too short for
+// its language to be detected, and often mixes two. Stems never affect a coverage label.
+
+const IRREGULAR_FORMS = new Map(
+  Object.entries({
+    bought: 'buy',
+    brought: 'bring',
+    built: 'build',
+    caught: 'catch',
+    chose: 'choose',
+    dealt: 'deal',
+    drew: 'draw',
+    drove: 'drive',
+    found: 'find',
+    gave: 'give',
+    grew: 'grow',
+    growth: 'grow',
+    kept: 'keep',
+    laid: 'lay',
+    led: 'lead',
+    made: 'make',
+    met: 'meet',
+    oversaw: 'oversee',
+    ran: 'run',
+    rebuilt: 'rebuild',
+    rewrote: 'rewrite',
+    safety: 'safe',
+    sold: 'sell',
+    spoke: 'speak',
+    spoken: 'speak',
+    taught: 'teach',
+    took: 'take',
+    won: 'win',
+    written: 'write',
+    wrote: 'write',
+  }),
+);
+
+/**
+ * A word that starts with one of these has it as its stem. That joins forms which no suffix rule
+ * would (analyst, analysis), and separates words which one would join (mental, mentor).
+ */
+const FIXED_STEM = new RegExp(
+  `^(?:${`accountab analy animal authenticat authorit committee communit customer customs deci(?=[ds])
+    diagnos engineer executive hospitality initial internal international maint marketing media$
+    medicat mental officer organic patience personal personnel physical physician police positiv
+    production productiv publicat resol responsib responsiv prescri securit server servic
+    statement station statisti`
+    .split(/\s+/)
+    .join('|')})`,
+);
+
+/** Applied in order: variant spellings, then forms that need more than a suffix removed. */
+const REWRITES: readonly [RegExp, string][] = [
+  [/(?<=\D{3})(?:js|\d\d?)$/, ''],
+  [/(?<=.{3}[iy])z(?=[aeio])/, 's'],
+  [/(?<=^(?:behavi|col|lab|neighb|hon|fav|flav))our/, 'or'],
+  [/ae(?=[cdms])/, 'e'],
+  [/^licen[cs]/, 'licens'],
+  [/^account(?:ing|an).*/, 'accountan'],
+  [/^form(?:ee?r?|ar|a[ct]ion|at(?:eur|rice)|adora?)$/, 'formacn'],
+  [/^(a[bn]|au[fs]|durch|ein|mit|um|vor|weiter)?ge(?!ner|st[ai]|ran)(.{4,}?)e?t$/, '$1$2'],
+];
+
+const SUFFIXES = `ship ness e?ment [ai]miento ung(?:en)? [hk]eit ion iv if ity ite idad itat er or eur
+  euse rice erin ist ian al ic iqu isch lich [ae]nc [ae]nt [ai]bl ur ad id [ai]e?ndo ar ir ier iert
+  ing ed en is at ac (?<![bp])ly [aeioy]`.split(/\s+/);
+const SUFFIX = new RegExp(`(?<=[a-z]{4})(?:${SUFFIXES.join('|')})$`);
+
+/** "caring" and "cared" restore the "e" of "care". "fixing" and "buyer" have none to restore. */
+const SHORT_VERB_WITH_E = /^([^aeiou][aeiou][^aeiouwxy])(?:ing|ed|er)$/;
+const SHORT_VERB = /^(.[aeiou][wxy])(?:ing|ed|er)$/;
+const DOUBLED_CONSONANT = /([bgmnprtl])\1$|(m)m/;
+
+function stripSuffixes(word: string): string {
+  const stripped = word.replace(SUFFIX, '');
+  return stripped === word ? word : stripSuffixes(stripped);
+}
+
+/** Returns what the forms of a word have in common. `key` is folded and singular. */
+export function getStem(key: string): string {
+  const fixedStem = FIXED_STEM.exec(key)?.[0];
+  if (fixedStem) return fixedStem;
+  const word = REWRITES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    IRREGULAR_FORMS.get(key) ?? key,
+  );
+  const base = word.replace(SHORT_VERB_WITH_E, '$1e').replace(SHORT_VERB, '$1');
+  return stripSuffixes(base).replace(DOUBLED_CONSONANT, '$1$2');
+}
