@@ -1,39 +1,135 @@
+import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
-import { COVERAGES, type AssessmentRow, type Coverage } from '../../types/fit.types';
-import { getChecks } from './checks';
-import { evidencePassages, type EvidencePassage } from './evidencePassages';
-import { getHint } from './hints';
-import { createMatcher, type Match } from './matcher';
+import type { AnswerState, AssessmentRow, FitAnswers } from '../../types/fit.types';
+import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
+import { findAnswer, getAnswerState, listDecidedItems } from './answers';
+import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
+import { getAdvice, type Advice } from './hints';
+import type { Word } from './keywords';
+import { findLearnedItems } from './learning';
+import { rankEvidence } from './related/rankEvidence';
 
-/** A stored row, with the reasons that the screen shows. */
-export interface FitRow extends AssessmentRow, Match<EvidencePassage> {
-  checks: string[];
+/**
+ * Why an item is listed. `learned`: confirmed for a like requirement. `strong` and `related`: found
+ * by the ranker. `ai`: named by an AI hint. `keyword`: it only shares a keyword.
+ */
+export type EvidenceSource = 'confirmed' | 'learned' | 'ai' | 'strong' | 'related' | 'keyword';
+
+export interface ListedEvidence {
+  item: Evidence;
+  source: EvidenceSource;
 }
+
+interface Analysis extends AssessmentRow, Advice {
+  /** Each place in the requirement where the keyword rule matched. */
+  matchedWords: Word[];
+  /** Confirmed items first, then suggestions, the most likely first. Never a dismissed item. */
+  evidence: ListedEvidence[];
+}
+
+/** `coverage`, `evidenceIds` and `hint` come from the keyword rule, and no answer changes them. */
+export interface FitRow extends Analysis {
+  priority: 'essential' | 'desirable';
+  answer: AnswerState | undefined;
+  /**
+   * What other features may rely on: the confirmed items or, while there is no answer, the learned
+   * and strong suggestions. Empty for a gap and for a requirement that does not apply.
+   */
+  support: Evidence[];
+  dismissed: Evidence[];
+}
+
+export type FitSubject = Pick<Application, 'id' | 'requirements' | 'desirableRequirements'>;
 
 /** Keeps a stored assessment small, however many items share a common word. */
-const MOST_STORED_MATCHES = 20;
+const MAX_STORED_MATCHES = 20;
+const MAX_LISTED_KEYWORD_MATCHES = 2;
 
+function listAs(source: EvidenceSource, items: readonly Evidence[]): ListedEvidence[] {
+  return items.map((item) => ({ item, source }));
+}
+
+/** Keeps the first listing of each item, and none of an `excluded` one. */
+function deduplicate(listings: readonly ListedEvidence[], excluded: readonly Evidence[]): ListedEvidence[] {
+  const seenIds = new Set(excluded.map(({ id }) => id));
+  return listings.filter(({ item }) => !seenIds.has(item.id) && seenIds.add(item.id));
+}
+
+function analyseRequirement({ matcher, index }: EvidenceSearch, requirement: string): Analysis {
+  const match = matcher.match(requirement);
+  const matchedItems = match.hits.slice(0, MAX_STORED_MATCHES).map(({ passage }) => passage.item);
+  const namedItems = match.hits.filter(({ isExact }) => isExact).map(({ passage }) => passage.item);
+  const rankedItems = rankEvidence(index, requirement).map(
+    ({ item, isStrong }): ListedEvidence => ({
+      item,
+      source: isStrong || namedItems.includes(item) ? 'strong' : 'related',
+    }),
+  );
+  return {
+    requirement,
+    coverage: match.coverage,
+    matchedWords: match.matchedWords,
+    evidenceIds: matchedItems.map(({ id }) => id),
+    ...getAdvice(match, index),
+    evidence: [
+      ...rankedItems,
+      ...listAs('strong', namedItems.slice(0, MAX_STORED_MATCHES)),
+      ...listAs('keyword', matchedItems.slice(0, MAX_LISTED_KEYWORD_MATCHES)),
+    ],
+  };
+}
+
+/** The analysis does not depend on the answers, so it is kept until the evidence changes. */
+const getAnalyser = memoizeByIdentity((search: EvidenceSearch) =>
+  memoizeByText((requirement) => analyseRequirement(search, requirement), 1000),
+);
+
+/**
+ * Returns one row per requirement, essentials first. This is the only source of fit results.
+ * `answerRecords` holds the answers of every application, because the suggestions learn from them.
+ */
 export function assessFit(
-  requirements: readonly string[],
+  application: FitSubject,
   evidence: readonly Evidence[],
+  answerRecords: readonly FitAnswers[],
 ): FitRow[] {
-  return requirements.map(createMatcher(evidencePassages(evidence))).map((match) => ({
-    ...match,
-    evidenceIds: match.hits.slice(0, MOST_STORED_MATCHES).map(({ passage }) => passage.item.id),
-    hint: getHint(match),
-    checks: getChecks(match),
-  }));
+  const search = getEvidenceSearch(evidence);
+  const { itemsById } = search;
+  const record = answerRecords.find(({ id }) => id === application.id);
+
+  const rows = application.requirements.map((requirement): FitRow => {
+    const analysis = getAnalyser(search)(requirement);
+    const storedAnswer = findAnswer(record, requirement);
+    const answer = getAnswerState(storedAnswer, itemsById);
+    const confirmed = listDecidedItems(storedAnswer, 'confirmed', itemsById);
+    const dismissed = listDecidedItems(storedAnswer, 'dismissed', itemsById);
+    const learned = findLearnedItems(requirement, answerRecords, itemsById);
+    const listings = deduplicate(
+      [...listAs('confirmed', confirmed), ...listAs('learned', learned), ...analysis.evidence],
+      dismissed,
+    );
+    const likelyItems = listings
+      .filter(({ source }) => source === 'learned' || source === 'strong')
+      .map(({ item }) => item);
+    return {
+      ...analysis,
+      priority: application.desirableRequirements?.includes(requirement) ? 'desirable' : 'essential',
+      answer,
+      evidence: listings,
+      support: answer ? confirmed : likelyItems,
+      dismissed,
+    };
+  });
+  return [
+    ...rows.filter(({ priority }) => priority === 'essential'),
+    ...rows.filter(({ priority }) => priority === 'desirable'),
+  ];
 }
 
-export interface FitGroup {
-  coverage: Coverage;
-  rows: FitRow[];
-}
-
-/** Returns one group per coverage label, including empty groups. */
-export function groupByCoverage(rows: readonly FitRow[]): FitGroup[] {
-  return COVERAGES.map((coverage) => ({
-    coverage,
-    rows: rows.filter((row) => row.coverage === coverage),
-  }));
+/** Lists the `items` that an AI hint names after the user's own. They stay out of `support`. */
+export function addAiSuggestions(row: FitRow, items: readonly Evidence[]): FitRow {
+  if (items.length === 0) return row;
+  const ownListings = row.evidence.filter(({ source }) => source === 'confirmed' || source === 'learned');
+  const listings = [...ownListings, ...listAs('ai', items), ...row.evidence];
+  return { ...row, evidence: deduplicate(listings, row.dismissed) };
 }

@@ -1,144 +1,139 @@
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
+import type { FitAnswers } from '../../types/fit.types';
+import { memoizeByText } from '../../utils/memoize';
+import { appendToList } from '../../utils/multimap';
 import { compareText } from '../applications/compareText';
-import { evidencePassages } from './evidencePassages';
-import { keywordTermsOf, type Word } from './keywords';
+import { findAnswer, getAnswerState } from './answers';
+import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
+import { BROAD_WORDS, isSpecificWord } from './generalWords';
+import type { Word } from './keywords';
+import { findMissingTerms } from './missingTerms';
 import { phraseText } from './phrases';
-import { wordSet } from './stopWords';
-import { extractTerms, isHyphenatedToPrevious, isSpecificWord } from './terms';
+import { extractTerms, isHyphenatedToPrevious } from './terms';
+
+export interface GapSource {
+  application: Application;
+  requirement: string;
+  /** The user answered that this requirement is a real gap. */
+  isMarked: boolean;
+}
 
 export interface Gap {
   /** A word or a phrase, as a posting wrote it. */
   term: string;
   /** Each application that asks for it, with the first requirement that does. */
-  askedBy: { application: Application; requirement: string }[];
+  askedBy: GapSource[];
 }
 
-/** A phrase that occurs in the requirements of open applications. */
-interface RequestedPhrase extends Gap {
-  wordCount: number;
-  /** The stems of its specific words. It is a gap if the evidence lacks any of them. */
-  stems: string[];
-  /** Some requirement has it as a whole term, and not only as part of a longer one. */
-  isWholeTerm: boolean;
-  isAlwaysCapitalised: boolean;
+/** A name under which a term can be counted: the whole term, or a part that others may share. */
+interface GapName {
+  key: string;
+  text: string;
 }
 
-const MAX_GAPS = 6;
-const MAX_PHRASE_WORDS = 3;
+/** The names of one term, the whole term first. */
+type TermNames = [GapName, ...GapName[]];
 
-/** Too ambiguous to be a gap alone, but valid in a phrase such as "responsive design". */
-const AMBIGUOUS_WORDS = wordSet(`
-  adobe amazon apache certificate certification code data delivery department design development
-  google management microsoft ms oral organisational organizational power software technical uk
-  verbal written`);
+const MAX_PART_WORDS = 3;
 
-/** Returns each run of up to MAX_PHRASE_WORDS words of `term` that splits no hyphenated compound. */
-function getSubphrases(requirement: string, term: Word[]): Word[][] {
+/** Returns the shorter runs of `term` that split no hyphenated compound, the longest first. */
+function listParts(requirement: string, term: readonly Word[]): Word[][] {
   const isBoundary = (index: number): boolean => {
     const [previous, word] = [term[index - 1], term[index]];
     if (!previous || !word) return true;
     return previous.isKeyword && word.isKeyword && !isHyphenatedToPrevious(requirement, word);
   };
-  const subphrases: Word[][] = [];
-  for (let start = 0; start < term.length; start += 1) {
-    const maxEnd = Math.min(term.length, start + MAX_PHRASE_WORDS);
-    for (let end = start + 1; end <= maxEnd; end += 1) {
-      if (isBoundary(start) && isBoundary(end)) subphrases.push(term.slice(start, end));
+  const parts: Word[][] = [];
+  for (let length = Math.min(term.length - 1, MAX_PART_WORDS); length > 0; length -= 1) {
+    for (let start = 0; start + length <= term.length; start += 1) {
+      if (isBoundary(start) && isBoundary(start + length)) parts.push(term.slice(start, start + length));
     }
   }
-  return subphrases;
+  return parts;
 }
 
-function addRequirement(
-  phrasesByKey: Map<string, RequestedPhrase>,
-  application: Application,
-  requirement: string,
-): void {
-  const source = { application, requirement };
-  for (const term of extractTerms(requirement)) {
-    for (const words of getSubphrases(requirement, term)) {
-      const key = words.map((word) => word.key).join(' ');
-      if (AMBIGUOUS_WORDS.has(key)) continue;
-      const phrase: RequestedPhrase = phrasesByKey.get(key) ?? {
-        term: phraseText(requirement, words),
-        askedBy: [],
-        wordCount: words.length,
-        stems: words.filter(isSpecificWord).map(({ stem }) => stem),
-        isWholeTerm: false,
-        isAlwaysCapitalised: true,
-      };
-      phrasesByKey.set(key, phrase);
-      phrase.isWholeTerm ||= words.length === term.length;
-      phrase.isAlwaysCapitalised &&= words.every(({ text }) => text !== text.toLowerCase());
-      if (phrase.askedBy.at(-1)?.application !== application) phrase.askedBy.push(source);
-    }
-  }
+/** Returns the terms that the requirement's row lacks. A row without evidence lacks them all. */
+function listGapTerms({ matcher, index }: EvidenceSearch, requirement: string): TermNames[] {
+  const toName = (words: readonly Word[]): GapName => ({
+    key: words.map(({ stem }) => stem).join(' '),
+    text: phraseText(requirement, words),
+  });
+  const isMissing = (word: Word): boolean =>
+    isSpecificWord(word) && !BROAD_WORDS.has(word.key) && !index.primary.has(word.stem);
+  // One word of a term stands for it only if it is a name, such as "Tableau".
+  const isMeaningful = (part: readonly Word[]): boolean =>
+    part.some(isMissing) && (part.length > 1 || part.some(({ text }) => text !== text.toLowerCase()));
+
+  const terms =
+    matcher.getCoverage(requirement) === 'none'
+      ? extractTerms(requirement)
+      : findMissingTerms(index, requirement);
+  return terms.map((term) => [
+    toName(term),
+    ...listParts(requirement, term).filter(isMeaningful).map(toName),
+  ]);
 }
 
-/** Part of a term counts only if it recurs, as a phrase or as a name such as "Tableau". */
-function isMeaningful({
-  isWholeTerm,
-  askedBy,
-  wordCount,
-  isAlwaysCapitalised,
-}: RequestedPhrase): boolean {
-  return isWholeTerm || (askedBy.length > 1 && (wordCount > 1 || isAlwaysCapitalised));
-}
-
-/** Returns the fraction of its first requirement that `term` makes up. */
-function getProminence({ term, askedBy }: Gap): number {
-  return term.length / (askedBy[0]?.requirement ?? term).length;
-}
-
-/** Returns the phrases that open applications ask for, sorted by application count, descending. */
-export function indexRequestedPhrases(applications: readonly Application[]): RequestedPhrase[] {
-  const phrasesByKey = new Map<string, RequestedPhrase>();
+/** Returns the requirements of open applications that have no answer, or are marked as gaps. */
+function listSources(
+  applications: readonly Application[],
+  { itemsById }: EvidenceSearch,
+  answerRecords: readonly FitAnswers[],
+): GapSource[] {
+  const recordsById = new Map(answerRecords.map((record) => [record.id, record]));
   // The store's order differs between sessions, and a gap is spelt as in its first application.
   const openApplications = applications
     .filter(({ status }) => status !== 'closed')
     .sort((first, second) => compareText(first.id, second.id));
+  const sources: GapSource[] = [];
   for (const application of openApplications) {
-    for (const requirement of application.requirements)
-      addRequirement(phrasesByKey, application, requirement);
+    for (const requirement of application.requirements) {
+      const answer = findAnswer(recordsById.get(application.id), requirement);
+      const state = answer && getAnswerState(answer, itemsById);
+      if (!state || state === 'gap') sources.push({ application, requirement, isMarked: state === 'gap' });
+    }
   }
-  return [...phrasesByKey.values()]
-    .filter(isMeaningful)
-    .sort(
-      (first, second) =>
-        second.askedBy.length - first.askedBy.length ||
-        getProminence(second) - getProminence(first),
-    );
+  return sources;
 }
 
-function isSubset(subset: readonly string[], superset: readonly string[]): boolean {
-  return subset.every((value) => superset.includes(value));
+export function isMarkedGap({ askedBy }: Gap): boolean {
+  return askedBy.some(({ isMarked }) => isMarked);
 }
 
-/**
- * Returns the most requested `phrases` that have a word missing from `evidence`. A phrase from a
- * single application is returned only if no gap is shared by two.
- */
+/** Returns every gap of the open applications: the most requested first, then those marked as gaps. */
 export function findCommonGaps(
-  phrases: readonly RequestedPhrase[],
+  applications: readonly Application[],
   evidence: readonly Evidence[],
+  answerRecords: readonly FitAnswers[],
 ): Gap[] {
-  const evidenceStems = new Set(
-    evidencePassages(evidence).flatMap(({ text }) => keywordTermsOf(text).map(({ stem }) => stem)),
-  );
-  const reportedStemLists: string[][] = [];
-  const gaps: Gap[] = [];
-  for (const { term, askedBy, stems } of phrases) {
-    const missingStems = stems.filter((stem) => !evidenceStems.has(stem));
-    // "Tableau Server" adds nothing after "Tableau", nor "BI" after "Power BI".
-    const isRedundant = reportedStemLists.some(
-      (reported) => isSubset(reported, missingStems) || isSubset(missingStems, reported),
-    );
-    if (missingStems.length === 0 || isRedundant) continue;
-    reportedStemLists.push(missingStems);
-    gaps.push({ term, askedBy });
-    if (gaps.length === MAX_GAPS) break;
+  const search = getEvidenceSearch(evidence);
+  const getGapTerms = memoizeByText((requirement) => listGapTerms(search, requirement));
+  const mentions: { source: GapSource; names: TermNames }[] = [];
+  const applicationsByKey = new Map<string, Application[]>();
+  for (const source of listSources(applications, search, answerRecords)) {
+    const { application, requirement, isMarked } = source;
+    const terms = getGapTerms(requirement);
+    const wholeRequirement: TermNames = [{ key: requirement, text: requirement }];
+    for (const names of isMarked && terms.length === 0 ? [wholeRequirement] : terms) {
+      mentions.push({ source, names });
+      for (const { key } of names) appendToList(applicationsByKey, key, application);
+    }
   }
-  const sharedGaps = gaps.filter(({ askedBy }) => askedBy.length > 1);
-  return sharedGaps.length > 0 ? sharedGaps : gaps;
+
+  const countApplications = ({ key }: GapName): number => applicationsByKey.get(key)?.length ?? 0;
+  const gapsByKey = new Map<string, Gap>();
+  for (const { source, names } of mentions) {
+    const { key, text } = names.reduce((best, name) =>
+      countApplications(name) > countApplications(best) ? name : best,
+    );
+    const gap = gapsByKey.get(key) ?? { term: text, askedBy: [] };
+    gapsByKey.set(key, gap);
+    if (gap.askedBy.at(-1)?.application !== source.application) gap.askedBy.push(source);
+  }
+  return [...gapsByKey.values()].sort(
+    (first, second) =>
+      second.askedBy.length - first.askedBy.length ||
+      Number(isMarkedGap(second)) - Number(isMarkedGap(first)),
+  );
 }

@@ -1,13 +1,24 @@
 import { predictsOutcome } from '../tailoring/predictions';
+import { getDemandCheck, getWeakMatchCheck } from './checks';
 import type { EvidencePassage } from './evidencePassages';
+import { isSpecificWord } from './generalWords';
+import { keywordsOf } from './keywords';
 import type { Hit, Match } from './matcher';
+import { findMissingTerms } from './missingTerms';
 import { phraseText } from './phrases';
-import { extractTerms, isSpecificWord } from './terms';
+import type { EvidenceIndex } from './related/evidenceIndex';
 
 type EvidenceMatch = Match<EvidencePassage>;
 
+export interface Advice {
+  /** The spec's "more detail may help", for a partial row or a thinly covered one. */
+  hint?: string;
+  /** The one remark that the row shows: its hint if it has one. */
+  remark?: string;
+}
+
 const THIN_BELOW_WORDS = 15;
-const MOST_QUOTED = 4;
+const MAX_QUOTED_TERMS = 3;
 
 /** Even in quotation marks, some words could make a hint read as a prediction. */
 function isQuotable(text: string): boolean {
@@ -15,17 +26,17 @@ function isQuotable(text: string): boolean {
 }
 
 /** `“a”, “b” or “c”`. */
-function anyOf(words: readonly string[]): string {
-  const quoted = words.slice(0, MOST_QUOTED).map((word) => `“${word}”`);
+function quoteAlternatives(terms: readonly string[]): string {
+  const quoted = terms.slice(0, MAX_QUOTED_TERMS).map((term) => `“${term}”`);
   const last = quoted.pop() ?? '';
   return quoted.length > 0 ? `${quoted.join(', ')} or ${last}` : last;
 }
 
 function isThin({ hits }: EvidenceMatch): boolean {
-  let words = 0;
+  let wordCount = 0;
   return hits.every(({ passage }) => {
-    words += passage.text.trim().split(/\s+/, THIN_BELOW_WORDS).length;
-    return words < THIN_BELOW_WORDS;
+    wordCount += passage.text.trim().split(/\s+/, THIN_BELOW_WORDS).length;
+    return wordCount < THIN_BELOW_WORDS;
   });
 }
 
@@ -37,24 +48,19 @@ function isShownInUse(name: Hit<EvidencePassage>, { hits }: EvidenceMatch): bool
   );
 }
 
-function onlyListedAdvice(match: EvidenceMatch): string | undefined {
+function describeListedOnly(match: EvidenceMatch): string | undefined {
   const listed = match.hits.find((hit) => hit.isExact && !isShownInUse(hit, match))?.passage;
   if (!listed) return undefined;
   const name = isQuotable(listed.text) ? listed.text : 'This';
   return `${name} is listed as a ${listed.item.kind}; add an achievement that shows it in use.`;
 }
 
-/** Returns a sentence quoting the requirement's terms that have a word absent from the evidence. */
-export function describeMissingTerms({
-  requirement,
-  missingWords,
-}: EvidenceMatch): string | undefined {
-  const absentWords = missingWords.filter((word) => isSpecificWord(word) && !word.otherForm);
-  const terms = extractTerms(requirement)
-    .filter((term) => term.some((word) => absentWords.some(({ start }) => start === word.start)))
+function describeMissingTerms(index: EvidenceIndex, requirement: string): string | undefined {
+  const terms = findMissingTerms(index, requirement)
     .map((term) => phraseText(requirement, term))
     .filter(isQuotable);
-  return terms.length > 0 ? `Nothing in your evidence mentions ${anyOf(terms)}.` : undefined;
+  if (terms.length === 0) return undefined;
+  return `Nothing in your evidence mentions ${quoteAlternatives([...new Set(terms)])}.`;
 }
 
 function describeOtherForm({ missingWords }: EvidenceMatch): string | undefined {
@@ -70,23 +76,29 @@ function describeOtherForm({ missingWords }: EvidenceMatch): string | undefined 
 /** Returns the advice for a row that has no listed-only name, missing term or other word form. */
 function getFallbackAdvice({ coverage, hits, missingWords }: EvidenceMatch): string {
   if (coverage === 'covered') return 'Say what you did, and what came of it.';
-  if (missingWords.length > 0) return 'Only one word matches. Add an achievement that shows this.';
+  if (missingWords.length > 0) return 'Only one word matches.';
 
   // The requirement has a single keyword, so only an exact name can cover it.
-  const longerName = hits.find(({ passage }) => passage.isName)?.passage.text;
-  return longerName !== undefined && isQuotable(longerName)
+  const longerName = hits.find(({ passage }) => passage.isName)?.passage.text ?? '';
+  return keywordsOf(longerName).length > 1 && isQuotable(longerName)
     ? `Only part of “${longerName}” matches. If it is the same thing, list it as the role names it.`
     : 'If this is one of your skills or tools, list it as one.';
 }
 
-/** Returns the row's hint, or undefined for a covered row with at least THIN_BELOW_WORDS words. */
-export function getHint(match: EvidenceMatch): string | undefined {
-  if (match.coverage === 'none') {
-    return match.missingWords.length > 0
-      ? describeOtherForm(match)
-      : 'This has no keywords to look for, so judge it for yourself.';
+export function getAdvice(match: EvidenceMatch, index: EvidenceIndex): Advice {
+  const { requirement, coverage, missingWords } = match;
+  if (coverage === 'none') {
+    const hasKeywords = missingWords.length > 0;
+    return hasKeywords ? {} : { remark: 'This has no keywords to look for, so judge it for yourself.' };
   }
-  if (match.coverage === 'covered' && !isThin(match)) return undefined;
-  const advice = [onlyListedAdvice(match), describeMissingTerms(match), describeOtherForm(match)];
-  return `More detail may help. ${advice.filter(Boolean).join(' ') || getFallbackAdvice(match)}`;
+  const warning = describeMissingTerms(index, requirement) ?? getDemandCheck(requirement);
+  if (coverage === 'covered' && !isThin(match)) return { remark: warning ?? getWeakMatchCheck(match) };
+
+  const advice =
+    warning ??
+    describeListedOnly(match) ??
+    (coverage === 'covered' ? getWeakMatchCheck(match) : describeOtherForm(match)) ??
+    getFallbackAdvice(match);
+  const hint = `More detail may help. ${advice}`;
+  return { hint, remark: hint };
 }

@@ -1,5 +1,7 @@
+import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 import { singular } from './singular';
+import { getStem } from './stem';
 import { isStopWord, PAIRS, type Pair } from './stopWords';
 import { simplified, WORD } from './wordShapes';
 
@@ -23,36 +25,22 @@ const CAPITALISED = /^(?:C|R|G[Oo]|IT|ALS)(?:'s)?$/;
 
 /** Possessives, and marks that writers put in or leave out: Node.js and NodeJS, CI/CD and CI-CD. */
 const NOT_COMPARED = /'(?:s|d|m|ll|re|ve)?|(?!^)[ .,\u00ad-]|\/(?=..)/g;
-/** Matches two stacked suffixes too, so that "mentor" and "mentored" have one stem. */
-const STEM_SUFFIX = /(?<=\D{4})(?:(?:e?ment|ion|er|or)(?:ing|ed|ship)?|ing|ed|e|js|\d\d?)$/;
-const DOUBLED_CONSONANT = /([lnp])\1$/;
-
-/** Returns the stem of a keyword's `key`. */
-export function getStem(key: string): string {
-  return key.replace(STEM_SUFFIX, '').replace(DOUBLED_CONSONANT, '$1');
-}
 
 // A career uses a few thousand distinct words many times over.
-const knownTerms = new Map<string, Term & { pair?: Pair }>();
-const MOST_KNOWN_TERMS = 50_000;
-
-function learn(text: string): Term & { pair?: Pair } {
+const parseTerm = memoizeByText((text): Term & { pair?: Pair } => {
   const folded = /\W/.test(text) ? fold(text).replace(NOT_COMPARED, '') : text.toLowerCase();
   const key = singular(folded);
-  const term = {
+  return {
     text,
     key,
     stem: getStem(key),
     isKeyword: !isStopWord(folded) || CAPITALISED.test(text),
     pair: PAIRS.get(key),
   };
-  if (knownTerms.size >= MOST_KNOWN_TERMS) knownTerms.clear();
-  knownTerms.set(text, term);
-  return term;
-}
+});
 
 function termsIn(simpleText: string): Term[] {
-  const terms = simpleText.match(WORD)?.map((text) => knownTerms.get(text) ?? learn(text)) ?? [];
+  const terms = simpleText.match(WORD)?.map(parseTerm) ?? [];
   terms.forEach((term, at) => {
     const next = term.pair && terms[at + 1];
     if (!term.pair || next?.key !== term.pair.next) return;
@@ -62,9 +50,14 @@ function termsIn(simpleText: string): Term[] {
   return terms;
 }
 
+/** Like `wordsOf`, but faster, as it finds no offsets. */
+export function listTerms(text: string): Term[] {
+  return termsIn(simplified(text));
+}
+
 /** Each use of a keyword in the text. */
 export function keywordTermsOf(text: string): Term[] {
-  return termsIn(simplified(text)).filter(({ isKeyword }) => isKeyword);
+  return listTerms(text).filter(({ isKeyword }) => isKeyword);
 }
 
 /** The distinct keywords of a text, in the form that they compare by. */

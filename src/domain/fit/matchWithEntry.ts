@@ -9,5 +9,5 @@ export function matchWithEntry(
   evidence: readonly EvidenceFields[],
   { items, achievements }: EvidenceEntry,
 ): Match<Passage> {
-  return createMatcher([...evidence, ...items, ...achievements].map(passageOf))(requirement);
+  return createMatcher([...evidence, ...items, ...achievements].map(passageOf)).match(requirement);
 }

@@ -1,8 +1,10 @@
 import type { Coverage } from '../../types/fit.types';
+import { appendToList } from '../../utils/multimap';
+import { isEverydayUse } from './everydayWords';
 import { spellingsOf, standsAt, type Spelling } from './exactNames';
 import { distinctWords, keywordTermsOf, wordsOf, type Word } from './keywords';
 
-/** A piece of text to match against: an evidence item, or a line of a CV. */
+/** The text of an evidence item, to match against. */
 export interface Passage {
   text: string;
   /** The name of a skill or tool, which covers any requirement that it stands in. */
@@ -40,12 +42,6 @@ interface Index<Source> {
   formByStem: Map<string, string>;
 }
 
-function listUnder<Value>(lists: Map<string, Value[]>, key: string): Value[] {
-  let list = lists.get(key);
-  if (!list) lists.set(key, (list = []));
-  return list;
-}
-
 function buildIndex<Source extends Passage>(passages: readonly Source[]): Index<Source> {
   const index: Index<Source> = {
     passages,
@@ -55,12 +51,11 @@ function buildIndex<Source extends Passage>(passages: readonly Source[]): Index<
   };
   passages.forEach((passage, position) => {
     for (const { text, key, stem } of keywordTermsOf(passage.text)) {
-      const positions = listUnder(index.positionsByKeyword, key);
-      if (positions.length === 0) index.formByStem.set(stem, text);
-      if (positions.at(-1) !== position) positions.push(position);
+      if (!index.positionsByKeyword.has(key)) index.formByStem.set(stem, text);
+      appendToList(index.positionsByKeyword, key, position);
     }
     for (const spelling of passage.isName ? spellingsOf(passage.text) : []) {
-      listUnder(index.namesByFirstWord, spelling.keys[0] ?? '').push({ position, spelling });
+      appendToList(index.namesByFirstWord, spelling.keys[0] ?? '', { position, spelling });
     }
   });
   return index;
@@ -74,6 +69,7 @@ function coverageOf(sharedKeywords: number, hasExactName: boolean): Coverage {
 /** Finds the skill and tool names that occur whole in `words`. */
 function findExactNames(
   index: Index<unknown>,
+  requirement: string,
   words: readonly Word[],
 ): { exactWords: Set<Word>; exactPositions: Set<number> } {
   const exactWords = new Set<Word>();
@@ -81,6 +77,7 @@ function findExactNames(
   words.forEach(({ key }, wordIndex) => {
     for (const { position, spelling } of index.namesByFirstWord.get(key) ?? []) {
       if (!standsAt(spelling, words, wordIndex)) continue;
+      if (spelling.keys.length === 1 && isEverydayUse(requirement, words, wordIndex)) continue;
       exactPositions.add(position);
       for (const word of words.slice(wordIndex, wordIndex + spelling.keys.length))
         exactWords.add(word);
@@ -131,17 +128,31 @@ function findHits<Source>(
   return hitsByRank.reduceRight((hits, bucket) => hits.concat(bucket));
 }
 
-function matchRequirement<Source>(index: Index<Source>, requirement: string): Match<Source> {
+function isShared({ positionsByKeyword }: Index<unknown>, word: Word): boolean {
+  return word.isKeyword && positionsByKeyword.has(word.key);
+}
+
+interface RuleResult extends ReturnType<typeof findExactNames> {
+  coverage: Coverage;
+  words: Word[];
+  sharedWords: Word[];
+}
+
+function applyRule(index: Index<unknown>, requirement: string): RuleResult {
   const words = wordsOf(requirement);
-  const { exactWords, exactPositions } = findExactNames(index, words);
-  const isShared = (word: Word): boolean =>
-    word.isKeyword && index.positionsByKeyword.has(word.key);
-  const isMatched = (word: Word): boolean => exactWords.has(word) || isShared(word);
-  const sharedWords = distinctWords(words.filter(isShared));
+  const exactNames = findExactNames(index, requirement, words);
+  const sharedWords = distinctWords(words.filter((word) => isShared(index, word)));
+  const coverage = coverageOf(sharedWords.length, exactNames.exactWords.size > 0);
+  return { ...exactNames, coverage, words, sharedWords };
+}
+
+function matchRequirement<Source>(index: Index<Source>, requirement: string): Match<Source> {
+  const { coverage, words, sharedWords, exactWords, exactPositions } = applyRule(index, requirement);
+  const isMatched = (word: Word): boolean => exactWords.has(word) || isShared(index, word);
 
   return {
     requirement,
-    coverage: coverageOf(sharedWords.length, exactWords.size > 0),
+    coverage,
     hits: findHits(index, sharedWords, exactPositions),
     matchedWords: words.filter(isMatched),
     missingWords: distinctWords(words.filter((word) => word.isKeyword && !isMatched(word))).map(
@@ -150,10 +161,17 @@ function matchRequirement<Source>(index: Index<Source>, requirement: string): Ma
   };
 }
 
+export interface Matcher<Source> {
+  match: (requirement: string) => Match<Source>;
+  /** Returns only the label, in time that does not grow with the number of passages. */
+  getCoverage: (requirement: string) => Coverage;
+}
+
 /** The keyword rule. The passages are read once, however many requirements follow. */
-export function createMatcher<Source extends Passage>(
-  passages: readonly Source[],
-): (requirement: string) => Match<Source> {
+export function createMatcher<Source extends Passage>(passages: readonly Source[]): Matcher<Source> {
   const index = buildIndex(passages);
-  return (requirement) => matchRequirement(index, requirement);
+  return {
+    match: (requirement) => matchRequirement(index, requirement),
+    getCoverage: (requirement) => applyRule(index, requirement).coverage,
+  };
 }

@@ -1,0 +1,100 @@
+import type { Evidence } from '../../types/evidence.types';
+import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { appendToList } from '../../utils/multimap';
+import { compareText } from '../applications/compareText';
+import { isNamedKind } from '../evidence/evidenceForm';
+import { listDecidedItems } from './answers';
+import { passageOf } from './evidencePassages';
+import { keywordTermsOf } from './keywords';
+import type { Feature } from './related/evidenceIndex';
+import { extractTopics, STRENGTHS, type Topic } from './related/topics';
+import { findDemands } from './requirementDemands';
+
+/** Bounds the work for a large account. The most recently answered applications come first. */
+const MAX_LEARNED_ANSWERS = 500;
+const MAX_LEARNED_ITEMS = 3;
+const MIN_SIMILARITY = 0.5;
+
+/** Returns the features that mean the same as `topic`: its stem and its synonyms. */
+const listEquivalents = memoizeByIdentity((topic: Topic): Feature[] =>
+  [...topic.strengths]
+    .filter(([, strength]) => strength >= STRENGTHS.synonym)
+    .map(([feature]) => feature),
+);
+
+const indexAnswers = memoizeByIdentity((records: readonly FitAnswers[]) => {
+  const answers = [...records]
+    .sort((first, second) => compareText(second.updatedAt, first.updatedAt))
+    .flatMap((record) => record.answers)
+    .filter(({ items }) => items.some(({ decision }) => decision === 'confirmed'))
+    .slice(0, MAX_LEARNED_ANSWERS);
+  const answersByFeature = new Map<Feature, RequirementAnswer[]>();
+  for (const answer of answers) {
+    for (const feature of [answer.key, ...extractTopics(answer.key).flatMap(listEquivalents)]) {
+      appendToList(answersByFeature, feature, answer);
+    }
+  }
+  return answersByFeature;
+});
+
+const sumWeights = (topics: readonly Topic[]): number =>
+  topics.reduce((sum, { weight }) => sum + weight, 0);
+
+/** Returns the weight of those `topics` that `otherTopics` have too, alone or within a phrase. */
+function sumSharedWeights(topics: readonly Topic[], otherTopics: readonly Topic[]): number {
+  const otherFeatures = new Set(otherTopics.flatMap(listEquivalents));
+  const sharedWords = topics
+    .filter((topic) => listEquivalents(topic).some((feature) => otherFeatures.has(feature)))
+    .flatMap(({ words }) => words);
+  return sumWeights(topics.filter(({ words }) => words.every((word) => sharedWords.includes(word))));
+}
+
+/** Returns the weighted Dice coefficient of two requirements' topics, from 0 to 1. */
+function measureSimilarity(first: string, second: string): number {
+  if (first === second) return 1;
+  const [firstTopics, secondTopics] = [extractTopics(first), extractTopics(second)];
+  const sharedWeight =
+    sumSharedWeights(firstTopics, secondTopics) + sumSharedWeights(secondTopics, firstTopics);
+  return sharedWeight / sumWeights([...firstTopics, ...secondTopics]);
+}
+
+function mentionsItem(requirement: string, item: Evidence): boolean {
+  const stems = keywordTermsOf(passageOf(item).text).map(({ stem }) => stem);
+  const features = extractTopics(requirement).flatMap(listEquivalents);
+  return features.some((feature) =>
+    typeof feature === 'string' ? stems.includes(feature) : feature.stems.every((stem) => stems.includes(stem)),
+  );
+}
+
+/** The tool Python, confirmed for "Python and SQL", says nothing about "SQL and Tableau". */
+function answersOtherPart(item: Evidence, answered: string, requirement: string): boolean {
+  return isNamedKind(item.kind) && mentionsItem(answered, item) && !mentionsItem(requirement, item);
+}
+
+function asksForHigherLevel(requirement: string, answered: string): boolean {
+  const { requiredLevel = 0 } = findDemands(requirement);
+  return requiredLevel > (findDemands(answered).requiredLevel ?? Infinity);
+}
+
+/** Returns the items that the user confirmed for requirements like `requirement`, the closest first. */
+export function findLearnedItems(
+  requirement: string,
+  answerRecords: readonly FitAnswers[],
+  itemsById: ReadonlyMap<string, Evidence>,
+): Evidence[] {
+  const answersByFeature = indexAnswers(answerRecords);
+  if (answersByFeature.size === 0) return [];
+  const features = [requirement, ...extractTopics(requirement).flatMap(listEquivalents)];
+  const candidates = new Set(features.flatMap((feature) => answersByFeature.get(feature) ?? []));
+  const items = [...candidates]
+    .map((answer) => ({ answer, similarity: measureSimilarity(requirement, answer.key) }))
+    .filter(({ answer, similarity }) => similarity >= MIN_SIMILARITY && !asksForHigherLevel(requirement, answer.key))
+    .sort((first, second) => second.similarity - first.similarity)
+    .flatMap(({ answer }) =>
+      listDecidedItems(answer, 'confirmed', itemsById).filter(
+        (item) => !answersOtherPart(item, answer.key, requirement),
+      ),
+    );
+  return [...new Set(items)].slice(0, MAX_LEARNED_ITEMS);
+}
