@@ -13,7 +13,7 @@ export async function tryFit(file: string): Promise<Record<string, Coverage | un
   return Object.fromEntries(
     cases.output.map(({ id, requirement, evidence }) => [
       id,
-      assessFit([requirement], evidence)[0]?.coverage,
+      assessFit({ id, requirements: [requirement] }, evidence, [])[0]?.coverage,
     ]),
   );
 }

@@ -17,7 +17,7 @@ const DEFAULT_FIELDS = {
 };
 
 /** An item is its fields, or just its name or text. */
-function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, EvidenceFields[]> {
+function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, (EvidenceFields & { id?: string })[]> {
   const itemSchema = v.pipe(
     v.union([
       v.string(),
@@ -31,7 +31,7 @@ function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, Evidence
       ...(typeof input === 'string' ? { name: input, text: input } : input),
       kind,
     })),
-    fieldSchemas[kind],
+    v.intersect([v.object({ id: v.optional(v.string()) }), fieldSchemas[kind]]),
   );
   return v.optional(v.array(itemSchema), []);
 }
@@ -48,7 +48,7 @@ const evidenceSchema = v.pipe(
   v.transform((lists): Evidence[] =>
     Object.values(lists)
       .flat()
-      .map((fields, index) => createRecord(`item-${index}`, fields)),
+      .map((fields, index) => createRecord(fields.id ?? `item-${index}`, fields)),
   ),
 );
 
@@ -56,4 +56,15 @@ export const fitCasesSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.array(v.object({ id: v.string(), requirement: v.string(), evidence: evidenceSchema })),
+);
+
+export const supportCasesSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(
+    v.object({
+      evidence: evidenceSchema,
+      requirements: v.array(v.object({ id: v.string(), text: v.string() })),
+    }),
+  ),
 );

@@ -1,5 +1,5 @@
 import { isDay, MONTH_ABBREVIATIONS } from './days';
-import { fold } from './text';
+import { countOf, fold } from './text';
 
 // English, German, French and Spanish, folded.
 const MONTH_NAMES = [
@@ -59,4 +59,21 @@ export function compareMonths(first: string, second: string): number {
   const length = Math.min(first.length, second.length);
   const [left, right] = [first.slice(0, length), second.slice(0, length)];
   return Number(left > right) - Number(left < right);
+}
+
+/** Counts months from year 0. A lone year counts as its July, which halves the possible error. */
+function toMonthIndex(month: string): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7) || 7);
+}
+
+/** `2 years 3 months`, counting both ends. With a lone year at either end, `about 2 years`. */
+export function formatMonthSpan(start: string, end: string): string {
+  const monthCount = Math.max(1, toMonthIndex(end) - toMonthIndex(start) + 1);
+  if (start.length === 4 || end.length === 4) {
+    return monthCount < 12 ? 'up to a year' : `about ${countOf(Math.round(monthCount / 12), 'year')}`;
+  }
+  const [years, months] = [Math.floor(monthCount / 12), monthCount % 12];
+  return [years > 0 && countOf(years, 'year'), months > 0 && countOf(months, 'month')]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,39 +1,42 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { Gap } from '../../domain/fit/commonGaps';
-import { useOffline } from '../../hooks/useOffline';
-import { countOf } from '../../utils/text';
+import { useState, type ReactElement } from 'react';
+import { isMarkedGap, type Gap } from '../../domain/fit/commonGaps';
+import type { Evidence } from '../../types/evidence.types';
+import { countOf, truncateText } from '../../utils/text';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { CHIP_LIST_STYLE, EvidenceChip } from './EvidenceChip';
-import { addEvidence } from './evidenceRoutes';
+import { FirstFew } from './FirstFew';
+import { GapDialog } from './GapDialog';
 
 interface Props {
   gaps: readonly Gap[];
+  evidence: readonly Evidence[];
 }
 
-export function CommonGaps({ gaps }: Props): ReactElement {
-  const isOffline = useOffline();
+const MAX_LABEL_LENGTH = 60;
+
+export function CommonGaps({ gaps, evidence }: Props): ReactElement {
+  const [openGap, setOpenGap] = useState<Gap>();
   return (
     <Panel title="Common gaps" icon="puzzle-outline">
       <Muted>
         {gaps.length > 0
-          ? 'Your open applications ask for these. Tap one to add your evidence for it.'
+          ? `Your open applications ask for ${countOf(gaps.length, 'thing')} that your evidence doesn’t name.`
           : 'None so far. What your open applications ask for and your evidence lacks will show here.'}
       </Muted>
       {gaps.length > 0 && (
-        <View style={CHIP_LIST_STYLE}>
-          {gaps.map(({ term, askedBy }) => (
+        <FirstFew items={gaps} count={6} style={CHIP_LIST_STYLE}>
+          {(gap) => (
             <EvidenceChip
-              key={term}
-              label={term}
-              detail={countOf(askedBy.length, 'role')}
-              disabled={isOffline}
-              onPress={() => addEvidence({ requirement: askedBy[0]?.requirement, name: term })}
+              key={gap.term}
+              label={truncateText(gap.term, MAX_LABEL_LENGTH)}
+              detail={countOf(gap.askedBy.length, 'role') + (isMarkedGap(gap) ? ' · real gap' : '')}
+              onPress={() => setOpenGap(gap)}
             />
-          ))}
-        </View>
+          )}
+        </FirstFew>
       )}
+      {openGap && <GapDialog gap={openGap} evidence={evidence} onClose={() => setOpenGap(undefined)} />}
     </Panel>
   );
 }

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { EvidenceForm } from '../../domain/evidence/evidenceForm';
 import { readForm } from '../../domain/evidence/readForm';
-import { assessFit } from '../../domain/fit/assessFit';
+import { getEvidenceSearch } from '../../domain/fit/evidenceSearch';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -29,9 +29,7 @@ export function RequirementInView({
   const backgroundColor = usePalette().elevation.level1;
   const matchedItems = useMemo(
     () =>
-      assessFit([requirement], evidence).flatMap(({ hits }) =>
-        hits.map(({ passage }) => passage.item),
-      ),
+      getEvidenceSearch(evidence).matcher.match(requirement).hits.map(({ passage }) => passage.item),
     [requirement, evidence],
   );
   const entry = useWatch({

@@ -7,7 +7,7 @@ export function openEvidence({ id }: Evidence): void {
 
 /** Without a kind, the form asks for one. */
 export function addEvidence(
-  params: { kind?: EvidenceKind; requirement?: string; name?: string } = {},
+  params: { kind?: EvidenceKind; requirement?: string; applicationId?: string; name?: string } = {},
 ): void {
   router.push({ pathname: '/evidence/new', params });
 }

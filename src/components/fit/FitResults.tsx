@@ -1,91 +1,85 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupByCoverage, type FitRow } from '../../domain/fit/assessFit';
-import { COVERAGE_LABELS } from '../../domain/fit/labels';
-import type { FitScroll } from '../../hooks/fit/useFitScroll';
+import type { FitRow } from '../../domain/fit/assessFit';
+import type { AnswerQueue } from '../../hooks/fit/useAnswerQueue';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
-import { useStoredAssessment } from '../../hooks/fit/useStoredAssessment';
 import { useAiHints } from '../../hooks/tailoring/useAiHints';
-import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
-import { addEvidence } from '../evidence/evidenceRoutes';
+import type { Application } from '../../types/application.types';
 import { Accordion } from '../controls/Accordion';
 import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 import { RefineHintsButton } from '../tailoring/RefineHintsButton';
-import { CoverageSummary } from './CoverageSummary';
-import { FitCard } from './FitCard';
+import { FitListRow } from './FitListRow';
 
-interface Props extends Omit<FitScroll, 'scrollRef'> {
-  applicationId: string;
+interface Props {
+  application: Application;
   rows: readonly FitRow[];
+  queue: AnswerQueue;
+  contentRef: Ref<View>;
+  /** Receives the view that `queue.scrollRequest` names. */
+  targetRef: Ref<View>;
 }
 
-export function FitResults({
-  applicationId,
-  rows,
-  target,
-  contentRef,
-  cardRef,
-  scrollToGroup,
-  trackRow,
-}: Props): ReactElement {
-  const previousRows = useStoredAssessment(applicationId, rows);
-  const aiHints = useAiHints(applicationId, rows);
+export function FitResults({ application, rows, queue, contentRef, targetRef }: Props): ReactElement {
+  const { pendingRows, answeredRows, unansweredCount, openRequirement, scrollRequest } = queue;
+  const aiHints = useAiHints(application.id, rows);
   const rowLimit = useRowLimit();
-  const groups = groupByCoverage(rows);
+  const isFinished = unansweredCount === 0 && openRequirement === undefined;
 
-  const addEvidenceForRow = useCallback(
-    (row: FitRow) => {
-      trackRow(row);
-      addEvidence({ requirement: row.requirement });
-    },
-    [trackRow],
-  );
-
-  const renderRow = (row: FitRow): ReactElement => (
-    <FitCard
-      key={rows.indexOf(row)}
-      ref={row.requirement === target.requirement ? cardRef : undefined}
-      row={row}
-      aiHint={aiHints.hints.get(row.requirement)}
-      previousCoverage={
-        previousRows.find(({ requirement }) => requirement === row.requirement)?.coverage
-      }
-      onAddEvidence={addEvidenceForRow}
-    />
+  const renderList = (title: string, listRows: readonly FitRow[]): ReactElement => (
+    <View role="list" aria-label={title} style={styles.list}>
+      {listRows.slice(0, scrollRequest ? Infinity : rowLimit).map((row) => (
+        <FitListRow
+          key={row.requirement}
+          ref={!isFinished && row.requirement === scrollRequest?.requirement ? targetRef : undefined}
+          application={application}
+          row={row}
+          aiHint={aiHints.hints.get(row.requirement)}
+          isOpen={row.requirement === openRequirement}
+          onToggle={() => queue.toggleRow(row)}
+        />
+      ))}
+    </View>
   );
 
   return (
     <View ref={contentRef} collapsable={false} style={styles.content}>
-      <CoverageSummary groups={groups} onSelect={scrollToGroup} />
-      <RefineHintsButton aiHints={aiHints} />
-      {groups
-        .filter((group) => group.rows.length > 0)
-        .map(({ coverage, rows: groupRows }) => (
-          <View key={coverage} style={arrange.stack}>
-            <View
-              ref={coverage === target.group ? cardRef : undefined}
-              collapsable={false}
-              tabIndex={-1}
-            >
-              <Heading>{`${COVERAGE_LABELS[coverage]} (${groupRows.length})`}</Heading>
-            </View>
-            <View role="list" aria-label={COVERAGE_LABELS[coverage]} style={arrange.stack}>
-              {groupRows.slice(0, rowLimit).map(renderRow)}
-            </View>
+      {unansweredCount > 0 ? (
+        <View style={styles.section}>
+          <View>
+            <Heading aria-live="polite">{`To answer (${unansweredCount})`}</Heading>
+            <Muted variant="bodySmall">
+              Confirm what shows each one. Your CV, letter and interview notes use your answers.
+            </Muted>
           </View>
-        ))}
+          {renderList('To answer', pendingRows)}
+        </View>
+      ) : (
+        <View ref={isFinished ? targetRef : undefined} collapsable={false} tabIndex={-1}>
+          <Notice tone="success" title="Every requirement has your answer">
+            Your CV, letter and interview notes now use them.
+          </Notice>
+        </View>
+      )}
+      <RefineHintsButton aiHints={aiHints} />
+      {answeredRows.length > 0 && (
+        <View style={styles.section}>
+          <Heading>Answered</Heading>
+          {renderList('Answered', answeredRows)}
+        </View>
+      )}
       <Accordion title="How the labels are worked out">
         <Muted>
           A requirement is covered when it names one of your skills or tools, or shares two keywords
           with your evidence. With one keyword it is partial. Capitals, accents and plurals make no
-          difference, and filler such as “strong” or “experience” is ignored. Your profile, and the
-          names of employers and institutions, are not compared.
+          difference, and filler such as “strong” or “experience” is ignored.
         </Muted>
         <Muted>
-          The rule compares words, not meaning. Covered does not mean qualified, so read the matches
-          yourself.
+          The labels compare words, not meaning, so covered does not mean qualified. “May be related”
+          also looks for synonyms, acronyms, degree levels and what you confirmed for other roles.
+          Your answer never changes a label, but it counts first everywhere else.
         </Muted>
       </Accordion>
     </View>
@@ -94,4 +88,6 @@ export function FitResults({
 
 const styles = StyleSheet.create({
   content: { gap: space.lg },
+  section: { gap: space.sm },
+  list: { gap: space.xs },
 });

@@ -1,8 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
-import { describeMissingTerms } from '../../domain/fit/hints';
-import { isRelevantHit } from '../../domain/fit/relevance';
 import { useFitRows } from '../../hooks/fit/useFitRows';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { arrange } from '../../styles/arrange';
@@ -10,11 +9,13 @@ import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
+import { FirstFew } from '../evidence/FirstFew';
+import { ListedItem } from '../fit/ListedItem';
 import { NoRequirements } from '../fit/NoRequirements';
 import { Remark } from '../fit/Remark';
 import { RequirementLine } from '../fit/RequirementLine';
-import { RowEvidence } from '../fit/RowEvidence';
-import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 
 interface Props {
@@ -28,16 +29,19 @@ function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
   return (
     <View role="list" style={arrange.stack}>
       {rows.slice(0, rowLimit).map((row, index) => {
-        const missingTerms = row.coverage === 'none' ? undefined : describeMissingTerms(row);
+        const { requirement, answer, support, missingTermsRemark } = row;
+        const isSuggested = !answer && support.length > 0;
         return (
           <View key={index} role="listitem" style={[styles.item, { borderColor }]}>
-            <RequirementLine row={row} />
-            {row.coverage === 'covered' ? (
-              <RowEvidence hits={row.hits} checks={row.checks} />
-            ) : (
-              <RowEvidence hits={row.hits.filter(isRelevantHit)} checks={[]} />
+            <RequirementLine row={row} note={isSuggested ? 'Not confirmed yet' : undefined} />
+            {support.length > 0 && (
+              <FirstFew items={support} count={2} style={arrange.tight}>
+                {(item) => <ListedItem key={item.id} item={item} requirement={requirement} />}
+              </FirstFew>
             )}
-            {missingTerms !== undefined && <Remark icon="puzzle-outline">{missingTerms}</Remark>}
+            {!answer && missingTermsRemark !== undefined && (
+              <Remark icon="puzzle-outline">{missingTermsRemark}</Remark>
+            )}
           </View>
         );
       })}
@@ -45,7 +49,7 @@ function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
   );
 }
 
-/** Renders the covered requirements with their evidence, and all others as gaps. */
+/** Renders the requirements that have supporting evidence, and all others that apply as gaps. */
 export function RequirementPanels({ application, evidence }: Props): ReactElement {
   const rows = useFitRows(application, evidence);
   if (rows.length === 0) {
@@ -56,13 +60,21 @@ export function RequirementPanels({ application, evidence }: Props): ReactElemen
     );
   }
 
-  const coveredRows = rows.filter(({ coverage }) => coverage === 'covered');
-  const gapRows = rows.filter(({ coverage }) => coverage !== 'covered');
+  const supportedRows = rows.filter(({ support }) => support.length > 0);
+  const gapRows = rows.filter(({ support, answer }) => support.length === 0 && answer !== 'notApplicable');
   return (
     <>
-      <Panel title="Your evidence" icon="format-list-checks">
-        {coveredRows.length > 0 ? (
-          <RequirementList rows={coveredRows} />
+      <Panel
+        title="Your evidence"
+        icon="format-list-checks"
+        action={
+          <Button accessibilityLabel="Change your evidence" onPress={() => router.push(`/applications/${application.id}/fit`)}>
+            Change
+          </Button>
+        }
+      >
+        {supportedRows.length > 0 ? (
+          <RequirementList rows={supportedRows} />
         ) : (
           <Muted>Your evidence covers no requirement yet.</Muted>
         )}
@@ -76,9 +88,7 @@ export function RequirementPanels({ application, evidence }: Props): ReactElemen
             <RequirementList rows={gapRows} />
           </>
         ) : (
-          <Muted>
-            None found. The match compares words, so read your evidence through as well.
-          </Muted>
+          <Muted>None found. Read the posting through once more as well.</Muted>
         )}
       </Panel>
     </>

@@ -1,4 +1,4 @@
-import type { EvidenceFields, EvidenceKind } from '../../types/evidence.types';
+import type { EvidenceFields, EvidenceKind, ExperienceCategory } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import { formatMonth, formatMonthRange } from '../../utils/months';
 import { countOf } from '../../utils/text';
@@ -13,6 +13,19 @@ export const KIND_LABELS: Record<EvidenceKind, { one: string; section: string }>
 };
 
 export const LEVEL_LABELS = { basic: 'Basic', working: 'Working', advanced: 'Advanced' } as const;
+
+export const CATEGORY_LABELS: Record<ExperienceCategory, string> = {
+  work: 'Work',
+  volunteering: 'Volunteering',
+  project: 'Project',
+};
+
+/** Like the label of the item's kind, but `Project`, `Volunteering` or `Language` where that fits. */
+export function getKindLabel(item: EvidenceFields): string {
+  if (item.kind === 'skill' && item.isLanguage) return 'Language';
+  const category = item.kind === 'experience' ? item.category : undefined;
+  return category && category !== 'work' ? CATEGORY_LABELS[category] : KIND_LABELS[item.kind].one;
+}
 
 export function evidenceTitle(item: EvidenceFields): string {
   switch (item.kind) {

@@ -1,15 +1,16 @@
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
-import type { FitAnswers } from '../../types/fit.types';
+import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
 import { memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
 import { compareText } from '../applications/compareText';
-import { findAnswer, getAnswerState } from './answers';
+import { findAnswer, getAnswerState, listDecidedItems } from './answers';
 import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
 import { BROAD_WORDS, isSpecificWord } from './generalWords';
 import type { Word } from './keywords';
 import { findMissingTerms } from './missingTerms';
 import { phraseText } from './phrases';
+import { rankEvidence } from './related/rankEvidence';
 import { extractTerms, isHyphenatedToPrevious } from './terms';
 
 export interface GapSource {
@@ -17,6 +18,7 @@ export interface GapSource {
   requirement: string;
   /** The user answered that this requirement is a real gap. */
   isMarked: boolean;
+  answer: RequirementAnswer | undefined;
 }
 
 export interface Gap {
@@ -36,6 +38,7 @@ interface GapName {
 type TermNames = [GapName, ...GapName[]];
 
 const MAX_PART_WORDS = 3;
+const MAX_GAP_SUGGESTIONS = 3;
 
 /** Returns the shorter runs of `term` that split no hyphenated compound, the longest first. */
 function listParts(requirement: string, term: readonly Word[]): Word[][] {
@@ -91,7 +94,7 @@ function listSources(
     for (const requirement of application.requirements) {
       const answer = findAnswer(recordsById.get(application.id), requirement);
       const state = answer && getAnswerState(answer, itemsById);
-      if (!state || state === 'gap') sources.push({ application, requirement, isMarked: state === 'gap' });
+      if (!state || state === 'gap') sources.push({ application, requirement, answer, isMarked: state === 'gap' });
     }
   }
   return sources;
@@ -136,4 +139,14 @@ export function findCommonGaps(
       second.askedBy.length - first.askedBy.length ||
       Number(isMarkedGap(second)) - Number(isMarkedGap(first)),
   );
+}
+
+/** Returns the items that may show a gap's term in other words, less any that the user dismissed. */
+export function findGapSuggestions({ term, askedBy }: Gap, evidence: readonly Evidence[]): Evidence[] {
+  const { index, itemsById } = getEvidenceSearch(evidence);
+  const dismissed = askedBy.flatMap(({ answer }) => listDecidedItems(answer, 'dismissed', itemsById));
+  return rankEvidence(index, term)
+    .filter(({ item, isStrong }) => isStrong && !dismissed.includes(item))
+    .slice(0, MAX_GAP_SUGGESTIONS)
+    .map(({ item }) => item);
 }

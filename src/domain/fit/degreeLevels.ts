@@ -1,11 +1,4 @@
 import { fold } from '../../utils/text';
-import { DEGREES, type DegreeLevel } from '../guard/vocabulary/degrees';
-
-function listAbbreviations(...levels: DegreeLevel[]): string {
-  return DEGREES.filter(([level]) => levels.includes(level))
-    .flatMap(([, abbreviations]) => abbreviations.split(' '))
-    .join('|');
-}
 
 function createPattern(...alternatives: string[]): RegExp {
   return new RegExp(`\\b(?:${alternatives.join('|')})(?![a-z])`, 'g');
@@ -15,11 +8,11 @@ const LEVELS = { school: 1, vocational: 2, associate: 3, bachelor: 4, master: 5,
 
 /** Each pattern reads folded text, less what the patterns before it matched. */
 const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
-  [LEVELS.doctor, createPattern(listAbbreviations('doctor'), 'doctor(?:ate|al|at|ado| of)|promoviert')],
+  [LEVELS.doctor, createPattern('phd|dphil|edd|md|dnp|pharmd|dpt|psyd|jd', 'doctor(?:ate|al|at|ado| of)|promoviert')],
   [
     LEVELS.master,
     createPattern(
-      listAbbreviations('master', 'postgraduate'),
+      'm(?:sc|sci|s|sn|a|eng|ba|com|tech|ed|fa|ph|pa|sw|phil|res|pharm|chem|phys)|emba|llm|pg(?:ce|cert|dip|de)',
       "(?<!scrum )master(?:'?s|e|abschluss|studium)?(?! data)|(?:post-?graduate|(?:graduate|advanced) degree)",
       "bac ?\\+ ?[45]|diplome d'ingenieure?|ecole (?:d'ingenieurs?|de commerce)|maestria|staatsexamen|diplom|dipl",
     ),
@@ -27,7 +20,7 @@ const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
   [
     LEVELS.associate,
     createPattern(
-      listAbbreviations('associate', 'diploma'),
+      'aa|aas|adn|asn|hnc|hnd',
       "associate(?:'s|s? degree| of)|foundation degree|diphe|diploma of higher education",
       'bac ?\\+ ?2|bts|dut|(?:grado|tecnic[oa]) superior|\\w*meister(?:in|brief)?|techniker(?:in)?|\\w*fachwirt(?:in)?',
     ),
@@ -42,7 +35,7 @@ const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
   [
     LEVELS.bachelor,
     createPattern(
-      listAbbreviations('bachelor'),
+      'b(?:sc|s|sn|a|eng|tech|ba|comm?|ed|fa|sw|arch)|llb|mbbs|mbchb',
       "bachelor\\w*|undergraduate|bac ?\\+ ?3|licence (?:pro\\w*|en)|diplome d'etat|licenciatura|diplomatura|grado|graduad[oa]",
     ),
   ],
@@ -66,7 +59,7 @@ const UNSPECIFIC_LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
 
 /** Abbreviations that are also words or products: "MS Office", "a 24-bed ward", "LLM agents". */
 const AMBIGUOUS_ABBREVIATION =
-  /\b(?:aa|bed|md|med|ms|ma|llm|mfa|mph|asc|asn|edd)\b(?! ?\/| (?:in|or|degree|required|preferred)\b)(?<!\/..)/g;
+  /\b(?:aa|bed|md|med|ms|ma|llm|mfa|mph|asn|edd)\b(?! ?\/| (?:in|or|degree|required|preferred)\b)(?<!\/..)/g;
 
 function findLevels(foldedText: string): number[] {
   let remainder = foldedText;

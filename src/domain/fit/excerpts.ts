@@ -1,16 +1,25 @@
-import type { EvidencePassage } from './evidencePassages';
-import { wordsOf, type Word } from './keywords';
-import type { Hit } from './matcher';
+import type { Evidence } from '../../types/evidence.types';
+import { formatMonthSpan } from '../../utils/months';
+import { evidenceSubtitle, evidenceTitle, getKindLabel } from '../evidence/describe';
+import { keywordTermsOf, wordsOf, type Word } from './keywords';
+import { findPhrases } from './related/concepts';
+import { extractTopics } from './related/topics';
 
 const EXCERPT_LENGTH = 140;
 const LEAD_IN = 40;
 
-/** The words to highlight where a matched item's text is shown. */
-export function sharedWordsIn(text: string, { keys, isExact }: Hit<unknown>): Word[] {
-  return wordsOf(text).filter((word) => isExact || (word.isKeyword && keys.includes(word.key)));
+/** Returns the words of `text` that relate it to `requirement`, for highlighting. */
+export function findRelatedWords(text: string, requirement: string): Word[] {
+  const words = wordsOf(text);
+  const stems = new Set(keywordTermsOf(requirement).map(({ stem }) => stem));
+  const topics = extractTopics(requirement);
+  const phraseWords = findPhrases(words)
+    .filter(({ phrase }) => topics.some(({ strengths }) => strengths.has(phrase)))
+    .flatMap((match) => match.words);
+  return words.filter((word) => (word.isKeyword && stems.has(word.stem)) || phraseWords.includes(word));
 }
 
-function shortened(sentence: string, firstMatch: number): string {
+function shortenSentence(sentence: string, firstMatch: number): string {
   if (sentence.length <= EXCERPT_LENGTH) return sentence;
   const start = sentence.lastIndexOf(' ', Math.max(0, firstMatch - LEAD_IN)) + 1;
   const end = sentence.indexOf(' ', Math.max(start + EXCERPT_LENGTH, firstMatch));
@@ -19,31 +28,40 @@ function shortened(sentence: string, firstMatch: number): string {
   );
 }
 
-/** The sentence that shares most, from the part of an item that its title does not show. */
-export function excerptOf(hit: Hit<EvidencePassage>): string | undefined {
-  const { item } = hit.passage;
-  const beyondTitle =
-    (item.kind === 'experience' && item.summary) ||
-    (item.kind === 'achievement' && item.metric) ||
-    (item.kind === 'education' && item.grade) ||
-    '';
-  const [best] = beyondTitle
+/** Returns the sentence of a job's summary that relates most to `requirement`. */
+export function findExcerpt(item: Evidence, requirement: string): string | undefined {
+  if (item.kind !== 'experience') return undefined;
+  const [best] = item.summary
     .split(/(?<=[.!?])\s|\n/)
     .map((sentence) => sentence.trim())
-    .map((sentence) => ({ sentence, shared: sharedWordsIn(sentence, hit) }))
-    .sort((first, second) => second.shared.length - first.shared.length);
-  return best?.shared[0] && shortened(best.sentence, best.shared[0].start);
+    .map((sentence) => ({ sentence, related: findRelatedWords(sentence, requirement) }))
+    .sort((first, second) => second.related.length - first.related.length);
+  return best?.related[0] && shortenSentence(best.sentence, best.related[0].start);
 }
 
-/** Moves hits that add no keyword to the end, so that the first few explain every highlighted word. */
-export function sortHitsForDisplay<Source>(hits: readonly Hit<Source>[]): Hit<Source>[] {
-  const seenKeys = new Set<string>();
-  const distinctHits: Hit<Source>[] = [];
-  const redundantHits: Hit<Source>[] = [];
-  for (const hit of hits) {
-    const isDistinct = hit.isExact || hit.keys.some((key) => !seenKeys.has(key));
-    (isDistinct ? distinctHits : redundantHits).push(hit);
-    for (const key of hit.keys) seenKeys.add(key);
-  }
-  return [...distinctHits, ...redundantHits];
+interface ListingContext {
+  requirement: string;
+  /** The job that an achievement belongs to. */
+  job: Evidence | undefined;
+  today: string;
+}
+
+function formatJobLength(item: Evidence, today: string): string | undefined {
+  if (item.kind !== 'experience') return undefined;
+  const endDate = item.current ? today : item.endDate;
+  return item.startDate && endDate && formatMonthSpan(item.startDate, endDate);
+}
+
+/** Returns how an item reads under a requirement. A job shows its own length, and never a total. */
+export function describeListedItem(
+  item: Evidence,
+  { requirement, job, today }: ListingContext,
+): { text: string; caption: string } {
+  const employer = job?.kind === 'experience' && (job.employer || job.title);
+  const details = [evidenceSubtitle(item), formatJobLength(item, today), employer].filter(Boolean);
+  const isSelfEvident = item.kind === 'achievement' || (item.kind === 'experience' && !item.category);
+  return {
+    text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
+    caption: (isSelfEvident && details.length > 0 ? details : [getKindLabel(item), ...details]).join(' · '),
+  };
 }

@@ -15,6 +15,8 @@ export interface Advice {
   hint?: string;
   /** The one remark that the row shows: its hint if it has one. */
   remark?: string;
+  /** Names what a covered or partial row asks for and the evidence lacks. */
+  missingTermsRemark?: string;
 }
 
 const THIN_BELOW_WORDS = 15;
@@ -91,8 +93,9 @@ export function getAdvice(match: EvidenceMatch, index: EvidenceIndex): Advice {
     const hasKeywords = missingWords.length > 0;
     return hasKeywords ? {} : { remark: 'This has no keywords to look for, so judge it for yourself.' };
   }
-  const warning = describeMissingTerms(index, requirement) ?? getDemandCheck(requirement);
-  if (coverage === 'covered' && !isThin(match)) return { remark: warning ?? getWeakMatchCheck(match) };
+  const missingTermsRemark = describeMissingTerms(index, requirement);
+  const warning = missingTermsRemark ?? getDemandCheck(requirement);
+  if (coverage === 'covered' && !isThin(match)) return { remark: warning ?? getWeakMatchCheck(match), missingTermsRemark };
 
   const advice =
     warning ??
@@ -100,5 +103,5 @@ export function getAdvice(match: EvidenceMatch, index: EvidenceIndex): Advice {
     (coverage === 'covered' ? getWeakMatchCheck(match) : describeOtherForm(match)) ??
     getFallbackAdvice(match);
   const hint = `More detail may help. ${advice}`;
-  return { hint, remark: hint };
+  return { hint, remark: hint, missingTermsRemark };
 }

@@ -10,7 +10,7 @@ import {
   type EvidenceForm,
 } from '../../domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '../../domain/evidence/readForm';
-import { suggestEvidenceKind } from '../../domain/fit/checks';
+import { suggestEvidenceKind } from '../../domain/fit/requirementDemands';
 import { matchWithEntry } from '../../domain/fit/matchWithEntry';
 import { createRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';

@@ -1,18 +1,16 @@
 import { useDeferredValue, useMemo } from 'react';
-import { findCommonGaps, indexRequestedPhrases, type Gap } from '../../domain/fit/commonGaps';
+import { findCommonGaps, type Gap } from '../../domain/fit/commonGaps';
 import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';
 import { useRecords } from '../useRecords';
+import { useFitAnswers } from './useFitAnswers';
 
-/** Returns undefined on the first render: indexing reads every open application, so it is deferred. */
+/** Returns undefined on the first render: it reads every open application, so it is deferred. */
 export function useCommonGaps(evidence: readonly Evidence[]): Gap[] | undefined {
   const applications = useDeferredValue(useRecords(collections.applications).value ?? null, null);
-  const phrases = useMemo(
-    () => applications && indexRequestedPhrases(applications),
-    [applications],
-  );
+  const answerRecords = useFitAnswers().value;
   return useMemo(
-    () => (phrases ? findCommonGaps(phrases, evidence) : undefined),
-    [phrases, evidence],
+    () => (applications && answerRecords ? findCommonGaps(applications, evidence, answerRecords) : undefined),
+    [applications, evidence, answerRecords],
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { assessmentChanges } from '../../domain/fit/assessmentChanges';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
@@ -6,15 +6,13 @@ import type { AssessmentRow } from '../../types/fit.types';
 import { useRecords } from '../useRecords';
 import { useSave } from '../useSave';
 
-/** Stores each new result, and gives the rows as they stood before this visit. */
+/** Stores each new result of the keyword rule as the application's assessment. */
 export function useStoredAssessment(
   applicationId: string,
   rows: readonly AssessmentRow[],
-): readonly AssessmentRow[] {
+): void {
   const stored = useRecords(collections.assessments(applicationId)).value;
   const { save, blocked } = useSave();
-  const [earlier, setEarlier] = useState<readonly AssessmentRow[]>();
-  if (stored && !earlier) setEarlier(stored[0]?.rows ?? rows);
 
   // Once for each result, so that two devices that disagree never answer each other for ever.
   const offered = useRef<readonly AssessmentRow[]>(undefined);
@@ -24,6 +22,4 @@ export function useStoredAssessment(
     const changes = assessmentChanges({ id: newId(), applicationId, rows, stored });
     if (changes.length > 0) void save(changes);
   }, [applicationId, rows, stored, blocked, save]);
-
-  return earlier ?? rows;
 }
