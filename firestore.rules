@@ -33,6 +33,11 @@ service cloud.firestore {
         allow create, update: if revises(userId, id) && (isTombstone() || isEvidence(incoming()));
       }
 
+      match /fitAnswers/{id} {
+        allow read: if isMember(userId);
+        allow create, update: if revises(userId, id) && (isTombstone() || isFitAnswers(incoming()));
+      }
+
       match /cvs/{id} {
         allow read: if isMember(userId);
         allow create, update: if revises(userId, id) && (isTombstone() || isCv(incoming()));
@@ -425,6 +430,10 @@ service cloud.firestore {
         && isInstant(data.at)
         && isText(data.get('note', ''), 1000)
         && (!('outcome' in data) || isOutcome(data.outcome));
+    }
+
+    function isFitAnswers(data) {
+      return hasTimestampedFields(data, ['answers']) && isList(data.answers, 100);
     }
 
     function isAssessment(data) {

@@ -1,7 +1,8 @@
 import type { TailorInput } from '../../functions/src/ai/model/aiModel';
 import { keywordsOf, type Word } from '../../src/domain/fit/keywords';
 import { phraseText } from '../../src/domain/fit/phrases';
-import { extractTerms, isSpecificWord } from '../../src/domain/fit/terms';
+import { isSpecificWord } from '../../src/domain/fit/generalWords';
+import { extractTerms } from '../../src/domain/fit/terms';
 
 /** A capital at the start of a requirement does not mark a name. */
 function isProperName({ text, start }: Word): boolean {

@@ -5,6 +5,7 @@ type Verb = (file: string, ...more: string[]) => unknown;
 
 const VERBS: Record<string, () => Promise<Verb>> = {
   fit: async () => (await import('./fit')).tryFit,
+  support: async () => (await import('./support')).trySupport,
   guard: async () => (await import('./guard')).tryGuard,
   requirements: async () => (await import('./requirements')).tryRequirements,
   posting: async () => (await import('./posting')).tryPosting,

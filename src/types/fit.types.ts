@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { APPLICATION_LIMITS } from './application.types';
-import { idSchema, instantSchema, revisedEntries } from './fields.types';
+import { idSchema, instantSchema, timestampedEntries } from './fields.types';
 
 export const COVERAGES = ['covered', 'partial', 'none'] as const;
 export type Coverage = (typeof COVERAGES)[number];
@@ -39,7 +39,7 @@ export type AnswerState = 'confirmed' | Verdict;
 
 /** The user's answers for one application. Its id is the application's. */
 export const fitAnswersSchema = v.object({
-  ...revisedEntries,
+  ...timestampedEntries,
   answers: v.pipe(v.array(requirementAnswerSchema), v.maxLength(FIT_LIMITS.answers)),
 });
 export type FitAnswers = v.InferOutput<typeof fitAnswersSchema>;

@@ -21,6 +21,7 @@ export const COLLECTIONS = [
   ...samples.EVIDENCE.map((item) => editable(item.kind, collections.evidence, item)),
   editable('CV', collections.cvs, samples.CV),
   editable('application', collections.applications, samples.APPLICATION),
+  editable('fit answers', collections.fitAnswers, samples.FIT_ANSWERS),
   editable('posting', collections.posting('parent'), samples.POSTING, MAIN),
   editable('note', collections.notes('parent'), samples.NOTE),
   editable('letter', collections.letter('parent'), samples.LETTER, MAIN),

@@ -116,6 +116,10 @@ export const EVENT = {
   note: text(1000),
   outcome: 'declined',
 };
+export const FIT_ANSWERS = {
+  ...TIMESTAMPS,
+  answers: many(100, { key: text(300), verdict: 'gap', items: [{ id: ID, decision: 'dismissed' }] }),
+};
 export const ASSESSMENT = {
   createdAt: INSTANT,
   rows: many(50, { requirement: text(300), coverage: 'partial', evidenceIds: many(20, ID) }),

@@ -75,7 +75,8 @@ function FitAssessment({ application, evidence }: Props): ReactElement {
 }
 
 export function FitScreen(): ReactElement {
-  const applicationState = useApplication();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const applicationState = useApplication(id);
   const records = allLoaded({ evidence: useEvidence(), answers: useFitAnswers() });
   return (
     <RecordScreen from={applicationState} title={TITLE} noun="application" back="/applications">

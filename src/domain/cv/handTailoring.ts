@@ -2,7 +2,7 @@ import type { CvSection } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Line } from '../../types/line.types';
 import { evidencePassages, type EvidencePassage } from '../fit/evidencePassages';
-import { getStem } from '../fit/keywords';
+import { getStem } from '../fit/stem';
 import { createMatcher, type Hit, type Match, type Passage } from '../fit/matcher';
 import { createRelevanceRanker } from '../fit/relevance';
 import { getPrintedLines } from '../lines/lineText';
@@ -62,7 +62,7 @@ export function buildChecklist(
   sections: readonly CvSection[],
 ): ChecklistRow[] {
   const visibleSections = sections.filter(({ hidden }) => !hidden);
-  const matchCv = createMatcher(visibleSections.flatMap(passagesOf));
+  const matchCv = createMatcher(visibleSections.flatMap(passagesOf)).match;
   const isUnused = (item: Evidence): boolean => !isItemVisible(sections, item);
   return evidenceMatches.map(({ requirement, hits }) => {
     const cvMatch = matchCv(requirement);

@@ -3,10 +3,12 @@ import type { Evidence } from '../../types/evidence.types';
 import type { AnswerState, AssessmentRow, FitAnswers } from '../../types/fit.types';
 import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { findAnswer, getAnswerState, listDecidedItems } from './answers';
+import type { EvidencePassage } from './evidencePassages';
 import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
 import { getAdvice, type Advice } from './hints';
 import type { Word } from './keywords';
 import { findLearnedItems } from './learning';
+import type { Hit } from './matcher';
 import { rankEvidence } from './related/rankEvidence';
 
 /**
@@ -55,11 +57,17 @@ function deduplicate(listings: readonly ListedEvidence[], excluded: readonly Evi
   return listings.filter(({ item }) => !seenIds.has(item.id) && seenIds.add(item.id));
 }
 
+/** The requirement has a tool's whole name, but as an everyday word: Teams in "works with teams". */
+function isHomonym({ passage: { item }, isExact }: Hit<EvidencePassage>): boolean {
+  return item.kind === 'tool' && !isExact && /^\w+$/.test(item.name);
+}
+
 function analyseRequirement({ matcher, index }: EvidenceSearch, requirement: string): Analysis {
   const match = matcher.match(requirement);
   const matchedItems = match.hits.slice(0, MAX_STORED_MATCHES).map(({ passage }) => passage.item);
   const namedItems = match.hits.filter(({ isExact }) => isExact).map(({ passage }) => passage.item);
-  const rankedItems = rankEvidence(index, requirement).map(
+  const homonyms = match.hits.filter(isHomonym).map(({ passage }) => passage.item);
+  const rankedItems = rankEvidence(index, requirement).filter(({ item }) => !homonyms.includes(item)).map(
     ({ item, isStrong }): ListedEvidence => ({
       item,
       source: isStrong || namedItems.includes(item) ? 'strong' : 'related',

@@ -9,11 +9,12 @@ const VERB_NAMES = wordSet('excel react zoom');
 
 /** Tools that are also nouns, adjectives or transitive verbs, so the context must show the tool. */
 const OTHER_NAMES = wordSet(`
-  access asana athena bash blackboard box buffer canvas chef clay concur confluence cucumber dart
-  drift eclipse elastic electron ember epic express flask flutter glue greenhouse hive illustrator
-  jasmine karma lever make monday notion office opera outlook outreach pivotal project publisher
-  puppet rust ruby sage shell sketch slack spark spring square stripe swift team toast unity vault
-  window word workday`);
+  access box buffer canvas chef express glue greenhouse lever make monday notion office outlook
+  outreach pivotal project publisher sketch slack spark spring square swift team unity window word
+  workday`);
+
+/** As a preposition's object these are still everyday words: "works well with teams". */
+const COMMON_NOUNS = /^(?:words|teams?|projects?|office|box(?:es)?|outreach|chefs?)$/;
 
 const BEFORE_VERB = wordSet(
   'you we they who that to will would can could must should shall',
@@ -65,7 +66,8 @@ function isVerbUse(text: string, { previous, beforePrevious, next }: Neighbours)
 }
 
 /** True for an entry of a list, as in "word, excel and outlook", or the object of "with". */
-function isStandaloneNoun({ previous, next }: Neighbours): boolean {
+function isStandaloneNoun(word: Word, { previous, next }: Neighbours): boolean {
+  if (previous && COMMON_NOUNS.test(word.text)) return false;
   const opensPhrase = !previous || isIn(PREPOSITIONS, previous) || isIn(CONJUNCTIONS, previous);
   const closesPhrase =
     !next ||
@@ -92,5 +94,5 @@ export function isEverydayUse(text: string, words: readonly Word[], index: numbe
   if (VERB_NAMES.has(word.key)) return false;
   const startsLongerName =
     isCapitalised(word) && next?.isKeyword === true && isCapitalised(next) && (isSentenceCase || words.length === 2);
-  return !startsLongerName && !isStandaloneNoun(neighbours);
+  return !startsLongerName && !isStandaloneNoun(word, neighbours);
 }

@@ -1,5 +1,5 @@
 import { createMatcher, type Hit, type Passage } from './matcher';
-import { isSpecificKey, isSpecificWord } from './terms';
+import { isSpecificKey, isSpecificWord } from './generalWords';
 
 /** Returns false for a hit whose only shared keyword is a general word, such as "basic". */
 export function isRelevantHit({ keys, isExact }: Hit<unknown>): boolean {
@@ -13,7 +13,7 @@ export function isRelevantHit({ keys, isExact }: Hit<unknown>): boolean {
 export function createRelevanceRanker<Source extends Passage>(
   passages: readonly Source[],
 ): (requirement: string) => Hit<Source>[] {
-  const matchRequirement = createMatcher(passages);
+  const matchRequirement = createMatcher(passages).match;
   return (requirement) => {
     const match = matchRequirement(requirement);
     const otherForms = match.missingWords

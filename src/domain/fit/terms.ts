@@ -1,14 +1,15 @@
 import { memoizeByText } from '../../utils/memoize';
+import { fold } from '../../utils/text';
 import { isEverydayUse } from './everydayWords';
 import { BROAD_WORDS, GENERAL_MODIFIERS, isSpecificWord } from './generalWords';
 import { wordsOf, type Word } from './keywords';
 import { getPhraseSpan, phrasesOf } from './phrases';
-import { findPhrases } from './related/concepts';
+import { findPhrases, type PhraseMatch } from './related/concepts';
 import { wordSet } from './stopWords';
 
 const MAX_TERM_WORDS = 5;
 
-const ADVERB = /(?<!assemb|supp|fami|anoma|elder|ita|ear)ly$|(?:[ae]mment|ivement|amente|weise)$/;
+const ADVERB = /(?<!assemb|supp|fami|anoma|elder|ita|ear)ly$|(?:[ae]mment|(?:ive|aite|ide|ale|ile|cace|ecte|euse)ment|amente|weise)$/;
 const TRAIT_SUFFIX =
   /(?:ous|ful|(?<!pay|receiv|renew|\bc|\bt)[ai]ble|(?:ig|lich|isch|iert)(?:e[mnr]?)?|eu[sx]e?)$/;
 const TRAITS = wordSet(`
@@ -19,6 +20,9 @@ const TRAITS = wordSet(`
 /** Folded text after which a posting names what it asks for: "experience of", "such as". */
 const TERM_INTRODUCTION =
   /\b(?:(?:experienced?|knowledge|understanding|familiar(?:ity)?|proficien(?:t|cy)|competent|confident|skilled|skills|background|expertise|exposure|awareness|degree|qualifications?|certificates?|trained|erfahrung(?:en)?|kenntnisse|umgang|connaissances?|maitrise|experiencia|conocimientos?|manejo|dominio) (?:of|in|with|to|as|using|mit|im|en|de|des|du|sur|con|del)|experience|such as|including|like|using|use|have|hold|possess|e\.?g\.?,?)(?: (?:an?|the|der|la|le|les))? $/;
+/** In a sentence, "and" joins verbs as often as things. */
+const SENTENCE_MARKER = /\b(?:you|we|who|able|ability|willing(?:ness)?|will|must be|sie|du|vous|que)\b/i;
+const BEFORE_VERB = /\b(?:to|you|who|will|can|must|sie|du|vous) (?:\w+ly )?$/i;
 const LIST_ITEM_START = /(?:^|[,;:/(•+&]|\b(?:and|or|und|oder|et|ou|y|o))\s*(?:an? )?$/i;
 const LIST_ITEM_END =
   /^\s*(?:$|[,;./()+&]|(?:and|or|und|oder|et|ou|y|o|for|in|is|experience|skills|knowledge|required|preferred|essential|desirable)\b)/i;
@@ -46,14 +50,34 @@ function endsInNoun(term: readonly Word[]): boolean {
   return !isDescriptive(asLowercase) && !/[^e]ed$/.test(last.key);
 }
 
-/** Returns the runs of adjacent keywords, less their modifiers. A known phrase stays whole. */
-function findKeywordRuns(requirement: string, words: Word[], knownWords: Set<Word>): Word[][] {
-  const termWords = words.filter((word, index) => {
-    if (knownWords.has(word) || isInCompound(requirement, word)) return true;
-    if (!word.isKeyword || GENERAL_MODIFIERS.has(word.key) || ADVERB.test(word.key)) return false;
-    return !isSpecificWord(word) || !isEverydayUse(requirement, words, index);
-  });
-  return phrasesOf(requirement, termWords);
+/** A capital shows a name, except where it only starts a sentence. */
+function isName(requirement: string, { text, start }: Word): boolean {
+  if (text === text.toLowerCase()) return /[#+]/.test(text);
+  return /[\p{Lu}\d]/u.test(text.slice(1)) || !/(?:^|[.!?•])\s*$/.test(requirement.slice(0, start));
+}
+
+function isVerb(sentence: string, { text, start }: Word): boolean {
+  return text === text.toLowerCase() && BEFORE_VERB.test(sentence.slice(0, start));
+}
+
+/** Returns the words of each known phrase, such as "attention to detail", stop words included. */
+function findSetPhraseWords(requirement: string, words: Word[], matches: PhraseMatch<Word>[]): Set<Word> {
+  const spans = matches
+    .filter((match) => match.words.length > 1 && match.words.some(isSpecificWord))
+    .map((match) => {
+      const [start, end] = getPhraseSpan(match.words);
+      return words.filter((word) => word.start >= start && word.start < end);
+    });
+  const isSetPhrase = (span: Word[]): boolean =>
+    phrasesOf(requirement, span).length === 1 && [span[0], span.at(-1)].every((word) => word?.isKeyword);
+  return new Set(spans.filter(isSetPhrase).flat());
+}
+
+/** Returns the text before `term`, less the modifiers that stand directly before it. */
+function getLeadIn(requirement: string, words: readonly Word[], term: readonly Word[]): string {
+  let index = words.findIndex((word) => word === term[0]);
+  while (GENERAL_MODIFIERS.has(words[index - 1]?.key ?? '')) index -= 1;
+  return requirement.slice(0, words[index]?.start);
 }
 
 /**
@@ -65,45 +89,30 @@ function findKeywordRuns(requirement: string, words: Word[], knownWords: Set<Wor
 export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
   const words = wordsOf(requirement);
   const matches = findPhrases(words);
-  const knownWords = new Set(
-    matches.flatMap(({ words: [first, ...rest] }) => {
-      const last = rest.at(-1);
-      return first?.isKeyword && last?.isKeyword
-        ? words.slice(words.indexOf(first), words.indexOf(last) + 1)
-        : [];
-    }),
-  );
-  const isSentence = /\b(?:you|we|who|able|ability|will|must be|sie|du|vous|que)\b/i.test(requirement);
+  const setPhraseWords = findSetPhraseWords(requirement, words, matches);
+  const isSentence = SENTENCE_MARKER.test(requirement);
 
-  const namesThing = (term: Word[]): boolean => {
-    const [start, end] = getPhraseSpan(term);
-    const before = words
-      .filter((word) => word.start < start && GENERAL_MODIFIERS.has(word.key))
-      .reduceRight(
-        (text, word) => (text.slice(word.start).trim() === word.text ? text.slice(0, word.start) : text),
-        requirement.slice(0, start),
-      );
-    const hasName = term.some((word) => isName(requirement, word));
-    const isListItem = LIST_ITEM_START.test(before) && LIST_ITEM_END.test(requirement.slice(end));
-    return (
-      hasName ||
-      term.some((word) => knownWords.has(word)) ||
-      TERM_INTRODUCTION.test(before.toLowerCase()) ||
-      (isListItem && !isSentence)
-    );
+  const isTermWord = (word: Word, index: number): boolean => {
+    if (setPhraseWords.has(word) || isInCompound(requirement, word)) return true;
+    if (!word.isKeyword || GENERAL_MODIFIERS.has(word.key) || ADVERB.test(word.key)) return false;
+    if (isSentence && isVerb(requirement, word)) return false;
+    return !isSpecificWord(word) || !isEverydayUse(requirement, words, index);
   };
 
-  return findKeywordRuns(requirement, words, knownWords).filter(
-    (term) =>
-      term.length <= MAX_TERM_WORDS &&
-      term.some((word) => knownWords.has(word) || (isSpecificWord(word) && !BROAD_WORDS.has(word.key))) &&
-      endsInNoun(term) &&
-      namesThing(term),
+  const namesThing = (term: Word[]): boolean => {
+    if (term.some((word) => setPhraseWords.has(word))) return true;
+    const specificWords = term.filter((word) => isSpecificWord(word) && !BROAD_WORDS.has(word.key));
+    if (specificWords.length === 0) return false;
+    if (term.some((word) => isName(requirement, word))) return true;
+
+    const leadIn = getLeadIn(requirement, words, term);
+    if (TERM_INTRODUCTION.test(fold(leadIn))) return true;
+    if (isSentence || !LIST_ITEM_END.test(requirement.slice(getPhraseSpan(term)[1]))) return false;
+    const isKnown = matches.some((match) => match.words.some((word) => specificWords.includes(word)));
+    return isKnown || LIST_ITEM_START.test(leadIn);
+  };
+
+  return phrasesOf(requirement, words.filter(isTermWord)).filter(
+    (term) => term.length <= MAX_TERM_WORDS && endsInNoun(term) && namesThing(term),
   );
 });
-
-/** A capital shows a name, except where it only starts a sentence. */
-function isName(requirement: string, { text, start }: Word): boolean {
-  const startsSentence = /(?:^|[.!?•])\s*$/.test(requirement.slice(0, start));
-  return /[\p{Lu}#+]/u.test(startsSentence ? text.slice(1) : text);
-}

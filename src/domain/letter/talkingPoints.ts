@@ -1,32 +1,29 @@
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
 import { itemsOfKind } from '../evidence/ordering';
 import type { FitRow } from '../fit/assessFit';
-import { passageOf } from '../fit/evidencePassages';
-import { createRelevanceRanker } from '../fit/relevance';
 
 type Achievement = EvidenceOf<'achievement'>;
 
 export interface TalkingPoints {
-  /** Each requirement in the posting's order, with its most relevant achievements. */
+  /** Each requirement that applies, essentials first, with the achievements that support it. */
   points: { row: FitRow; achievements: Achievement[] }[];
   /** The achievements that no requirement lists. */
   others: Achievement[];
 }
 
-const MAX_ACHIEVEMENTS_PER_REQUIREMENT = 2;
+const MAX_SUGGESTED_ACHIEVEMENTS = 2;
 
 export function getTalkingPoints(
   rows: readonly FitRow[],
   evidence: readonly Evidence[],
 ): TalkingPoints {
   const achievements = itemsOfKind('achievement', evidence);
-  const rankAchievements = createRelevanceRanker(achievements.map(passageOf));
-  const points = rows.map((row) => ({
-    row,
-    achievements: rankAchievements(row.requirement)
-      .slice(0, MAX_ACHIEVEMENTS_PER_REQUIREMENT)
-      .map(({ passage }) => passage.item),
-  }));
+  const points = rows
+    .filter(({ answer }) => answer !== 'notApplicable')
+    .map((row) => {
+      const supporting = row.support.filter((item) => item.kind === 'achievement');
+      return { row, achievements: row.answer ? supporting : supporting.slice(0, MAX_SUGGESTED_ACHIEVEMENTS) };
+    });
   const listedItems = new Set(points.flatMap((point) => point.achievements));
   return { points, others: achievements.filter((item) => !listedItems.has(item)) };
 }

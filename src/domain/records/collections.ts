@@ -9,7 +9,7 @@ import {
 import { cvSchema, cvSummarySchema, type Cv } from '../../types/cv.types';
 import type { DocumentAddress } from '../../types/database.types';
 import { evidenceSchema } from '../../types/evidence.types';
-import { assessmentSchema } from '../../types/fit.types';
+import { assessmentSchema, fitAnswersSchema } from '../../types/fit.types';
 import { letterSchema } from '../../types/letter.types';
 import { profileSchema } from '../../types/profile.types';
 import type { CollectionDefinition, Identified } from '../../types/records.types';
@@ -103,6 +103,12 @@ export const collections = {
       ],
     ],
     lastWriteWins: ['cvId', 'sentCvId', 'sentLetterId', 'assumedSentIds'],
+  }),
+  fitAnswers: defineCollection({
+    name: 'fitAnswers',
+    label: 'fit answer',
+    schema: fitAnswersSchema,
+    keyedBy: 'applications',
   }),
   cvs: defineCollection({
     name: 'cvs',

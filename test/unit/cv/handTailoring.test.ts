@@ -6,7 +6,7 @@ import {
 } from '@/domain/cv/handTailoring';
 import { updateSections } from '@/domain/cv/outline';
 import { addEvidence } from '@/domain/cv/unusedEvidence';
-import { assessFit } from '@/domain/fit/assessFit';
+import { assessRequirements } from '../fit/builders';
 import { achievement, bodyOf, evidence, sections, withBody } from '../../fixtures/smallCareer';
 
 const buildRow = (requirement, cvSections = sections, items = evidence) =>
@@ -26,7 +26,7 @@ describe('the checklist beside a tailored CV', () => {
     expect(
       coverages(buildChecklist(matchAddableEvidence(requirements, evidence), sections)),
     ).toEqual(expected);
-    expect(coverages(assessFit(requirements, evidence))).toEqual(expected);
+    expect(coverages(assessRequirements(requirements, evidence))).toEqual(expected);
   });
 
   it('ticks off what is typed, and not what is hidden', () => {

@@ -1,4 +1,4 @@
-import { assessFit } from '@/domain/fit/assessFit';
+import { assessRequirements } from './builders';
 import { assessmentChanges } from '@/domain/fit/assessmentChanges';
 import { assessmentSchema } from '@/types/fit.types';
 import * as v from 'valibot';
@@ -11,7 +11,7 @@ const changes = (id, evidence, stored) =>
   assessmentChanges({
     id,
     applicationId: 'app',
-    rows: assessFit(['SQL', 'Welding'], evidence),
+    rows: assessRequirements(['SQL', 'Welding'], evidence),
     stored,
   });
 const first = applyChanges([], changes('first', [sql], []));

@@ -1,11 +1,12 @@
-import { expect, test } from 'vitest';
-import { findCommonGaps, indexRequestedPhrases } from '@/domain/fit/commonGaps';
+import { describe, expect, test } from 'vitest';
+import { findCommonGaps, findGapSuggestions } from '@/domain/fit/commonGaps';
 import { achievement, skill, tool } from '../evidence/builders';
+import { confirmItems, createAnswers, dismissItems, giveVerdict } from './builders';
 
 const createApplication = (...requirements) => ({ status: 'applied', requirements });
 
 function listGaps(applications, ...evidence) {
-  return findCommonGaps(indexRequestedPhrases(applications), evidence).map(
+  return findCommonGaps(applications, evidence, []).map(
     ({ term, askedBy }) => `${term}: ${askedBy.length}`,
   );
 }
@@ -25,17 +26,30 @@ test('gaps are sorted by the number of applications that ask for them', () => {
     'Tableau: 3',
     'Attention to detail: 2',
     'Power BI: 2',
+    'Forklift licence: 1',
   ]);
 });
 
 test('a term that the evidence mentions is not a gap', () => {
-  expect(listGaps(applications, skill('SQL'), tool('Tableau'), tool('Power BI'))).toEqual([
+  expect(listGaps(applications, skill('SQL'), tool('Tableau Server'), tool('Power BI'))).toEqual([
     'Attention to detail: 2',
+    'Forklift licence: 1',
   ]);
 });
 
-test('another form of the word counts as a mention', () => {
-  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual([]);
+test('a requirement labelled "none" stays a gap, even with another form of its word', () => {
+  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual(['Mentoring: 1']);
+});
+
+test('"Registered" is no gap of its own', () => {
+  expect(listGapsAcross('Registered Midwife', 'Registered Paramedic')).toEqual([
+    'Registered Midwife: 1',
+    'Registered Paramedic: 1',
+  ]);
+});
+
+test('an alternative is no gap when the other is met', () => {
+  expect(listGaps([createApplication('Oracle or SAP')], tool('SAP'))).toEqual([]);
 });
 
 test('closed applications are ignored', () => {
@@ -68,7 +82,7 @@ test('a hyphenated compound stays whole', () => {
 test('a gap carries the requirement that asks for it', () => {
   const requirement = 'Must have a forklift licence';
   const application = createApplication(requirement);
-  expect(findCommonGaps(indexRequestedPhrases([application]), [])).toEqual([
+  expect(findCommonGaps([application], [], [])).toMatchObject([
     { term: 'forklift licence', askedBy: [{ application, requirement }] },
   ]);
 });
@@ -77,4 +91,35 @@ test('the order of the applications does not change the result', () => {
   const first = { ...createApplication('Diploma'), id: 'first' };
   const second = { ...createApplication('A diploma'), id: 'second' };
   expect(listGaps([second, first])).toEqual(listGaps([first, second]));
+});
+
+describe('with answers', () => {
+  const mentored = achievement('Mentored two');
+  const findGaps = (requirement, answer) =>
+    findCommonGaps([{ ...createApplication(requirement), id: 'role' }], [mentored], [createAnswers('role', answer)]);
+
+  test('a confirmed requirement is no gap', () => {
+    expect(findGaps('Mentoring', confirmItems('Mentoring', mentored))).toEqual([]);
+  });
+
+  test('a requirement that does not apply is no gap', () => {
+    expect(findGaps('Mentoring', giveVerdict('Mentoring', 'notApplicable'))).toEqual([]);
+  });
+
+  test('a real gap is listed although it names no missing term', () => {
+    const requirement = '10 years of experience';
+    expect(findGaps(requirement, giveVerdict(requirement, 'gap'))).toMatchObject([
+      { term: requirement, askedBy: [{ isMarked: true }] },
+    ]);
+  });
+
+  test('a gap suggests the evidence that words it differently', () => {
+    const [gap] = findGaps('Mentoring', dismissItems('Mentoring'));
+    expect(findGapSuggestions(gap, [mentored])).toEqual([mentored]);
+  });
+
+  test('a gap never suggests a dismissed item', () => {
+    const [gap] = findGaps('Mentoring', dismissItems('Mentoring', mentored));
+    expect(findGapSuggestions(gap, [mentored])).toEqual([]);
+  });
 });

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { tryFit } from '../../../dev/try/fit';
-import { assessFit } from '@/domain/fit/assessFit';
+import { assessRequirements } from './builders';
 import { achievement, course, experience, skill } from '../evidence/builders';
 
-const label = (requirement, ...evidence) => assessFit([requirement], evidence)[0].coverage;
+const label = (requirement, ...evidence) => assessRequirements([requirement], evidence)[0].coverage;
 
 test('every model-labelled case holds', async () => {
   const file = 'test/fixtures/fit.json';
@@ -15,7 +15,7 @@ test('every model-labelled case holds', async () => {
 });
 
 test('C++, R and Java cover C++ and nothing that merely looks like them', () => {
-  const rows = assessFit(
+  const rows = assessRequirements(
     ['C++', 'C#', 'R&D budgeting', 'JavaScript'],
     [skill('C++'), skill('R'), skill('Java')],
   );

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { assessFit } from '@/domain/fit/assessFit';
+import { assessRequirements } from './builders';
 import { splitAtPhrases } from '@/domain/fit/phrases';
 import { achievement, course, education, experience, skill, tool } from '../evidence/builders';
 
 const CASELESS_WORDS = `SQL C++ C# .NET Node.js CI/CD A/B R&D P&L Power BI API APIs AWS iOS B.Sc
   policy policies nurse’s nurses Sécurité Straße Учёт ΟΔΟΣ 簿記 the of and with experience years 5 27001
-  track record social work Teams team managed managing e-mail`.split(/\s+/);
-const CASED_WORDS = ['C', 'R', 'Go', 'go', 'IT', 'it', '(BLS)', 'BLS', 'grade'];
+  track record social work managed managing e-mail`.split(/\s+/);
+const CASED_WORDS = ['C', 'R', 'Go', 'go', 'IT', 'it', '(BLS)', 'BLS', 'grade', 'Teams', 'team'];
 
 const textOf = (words, maxLength) =>
   fc
@@ -32,7 +32,7 @@ const withShuffle = (lists) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
   );
 
-const labels = (...input) => assessFit(...input).map(({ coverage }) => coverage);
+const labels = (...input) => assessRequirements(...input).map(({ coverage }) => coverage);
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
 
 test('more evidence never lowers a label', () => {
@@ -50,8 +50,8 @@ test('the order of the evidence and of the requirements changes nothing in a row
     withShuffle(requirements),
     withShuffle(evidence),
     ([asked, askedAgain], [held, heldAgain]) => {
-      const rows = assessFit(asked, held);
-      expect(assessFit(askedAgain, heldAgain)).toEqual(
+      const rows = assessRequirements(asked, held);
+      expect(assessRequirements(askedAgain, heldAgain)).toEqual(
         askedAgain.map((line) => rows[asked.indexOf(line)]),
       );
     },
@@ -82,7 +82,7 @@ test('letter case changes no label', () => {
 test('highlighting gives back any text whole', () => {
   const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), textOf(CASELESS_WORDS, 8));
   holds(anyText, (text) => {
-    const [{ matchedWords }] = assessFit([text], [achievement(text), skill(text)]);
+    const [{ matchedWords }] = assessRequirements([text], [achievement(text), skill(text)]);
     expect(splitAtPhrases(text, matchedWords).join('')).toBe(text);
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { assessFit } from '@/domain/fit/assessFit';
+import { assessRequirements } from '../fit/builders';
 import {
   blankLetter,
   countContentWords,
@@ -79,11 +79,11 @@ describe('inserting an achievement', () => {
 });
 
 test('each requirement offers its two best achievements, and the rest stay at hand', () => {
-  const texts = ['Ran payroll', 'Fixed payroll', 'Monthly payroll audits', 'Hung doors'];
+  const texts = ['Audited payroll', 'Fixed payroll', 'Monthly payroll audits', 'Hung doors'];
   const [first, second, best, unrelated] = texts.map((text) => achievement(text));
   const evidence = [skill('Payroll'), first, second, best, unrelated];
   const { points, others } = getTalkingPoints(
-    assessFit(['Payroll audits', 'Welding'], evidence),
+    assessRequirements(['Payroll audits', 'Welding'], evidence),
     evidence,
   );
   expect(points.map(({ achievements }) => achievements)).toEqual([[best, first], []]);

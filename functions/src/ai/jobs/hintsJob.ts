@@ -32,16 +32,17 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       Boolean(await records.one(collections.applications, applicationId)),
 
     async perform(records, ask) {
-      const [application, evidence, profile, earlier] = await Promise.all([
+      const [application, evidence, answerRecords, profile, earlier] = await Promise.all([
         records.one(collections.applications, applicationId),
         records.all(collections.evidence),
+        records.all(collections.fitAnswers),
         records.one(collections.profile, MAIN),
         records.all(collection),
       ]);
       if (!application) return { failure: 'missing' };
 
       const { title, employer, requirements } = application;
-      const rows = indexByRef('r', assessFit(requirements, evidence).filter(wantsHint));
+      const rows = indexByRef('r', assessFit(application, evidence, answerRecords).filter(wantsHint));
       if (rows.size === 0) return { failure: 'nothingToSuggest' };
       const answer = await ask({
         input: {

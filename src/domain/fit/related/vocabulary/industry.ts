@@ -7,6 +7,7 @@ health and safety, h&s, hse, ehs, safety, occupational safety, arbeitssicherheit
 risk assessment, method statement, RAMS, gefährdungsbeurteilung, job hazard analysis
 lockout, loto, lock out, safe isolation, consignation
 cscs, construction skills certification scheme, site card > ecs, cpcs, jib
+city and guilds, c&g
 work at height, mewp, powered access, aerial lift, nacelle > ipaf, pasma, scaffold, cherry picker,
   scissor lift, harness, roof
 construction, building site, bau, baustelle, chantier, btp, bâtiment, obra, construcción > site, new

@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { achievement, education, tool } from '../evidence/builders';
+import { assessRequirements, confirmItems, createAnswers, dismissItems } from './builders';
+
+/** Shares no word or concept with any requirement below, so only learning can suggest it. */
+const deed = achievement('Walked Priya through her first fortnight');
+
+function listLearned(answered, requirement, items = [deed]) {
+  const records = [createAnswers('earlier', confirmItems(answered, ...items))];
+  const [row] = assessRequirements([requirement], items, records);
+  return row.evidence.filter(({ source }) => source === 'learned').map(({ item }) => item);
+}
+
+test.each([
+  ['Mentoring junior staff', 'Experience of mentoring students'],
+  ['Mentorship', 'Able to coach others'],
+  ['Able to work under pressure', 'Stays calm under pressure'],
+  ['Works well as part of a team', 'A team player'],
+  ['Basic Life Support', 'Current BLS certificate'],
+  ['18 months post registration experience', 'A minimum of 12 months post registration experience'],
+  ['Excellent communication skills', 'Strong written and verbal communication'],
+  ['5 years of experience', '5 years of experience'],
+])('evidence confirmed for "%s" is suggested for "%s"', (answered, requirement) => {
+  expect(listLearned(answered, requirement)).toEqual([deed]);
+});
+
+test.each([
+  ['Stock control', 'Infection control'],
+  ['Time management', 'Budget management'],
+  ['Driving licence', 'Forklift licence'],
+  ['Experience of welding', 'Experience of payroll'],
+])('evidence confirmed for "%s" is not suggested for "%s"', (answered, requirement) => {
+  expect(listLearned(answered, requirement)).toEqual([]);
+});
+
+test('a learned item comes before a keyword match, and is not yet an answer', () => {
+  const match = achievement('Mentoring');
+  const records = [createAnswers('earlier', confirmItems('Mentoring', deed))];
+  expect(assessRequirements(['Mentoring'], [match, deed], records)).toMatchObject([
+    { answer: undefined, support: [deed, match] },
+  ]);
+});
+
+test('a tool that answered another part of the requirement is not carried over', () => {
+  const [python, sql] = [tool('Python'), tool('SQL')];
+  expect(listLearned('Python and SQL', 'SQL and Tableau', [python, sql])).toEqual([sql]);
+});
+
+test('a degree is not carried over to a higher level', () => {
+  const degree = education('BSc', { field: 'Adult Nursing' });
+  expect(listLearned('Bachelor’s in adult nursing', 'Master’s in adult nursing', [degree])).toEqual([]);
+});
+
+test('a dismissal in this application outranks a confirmation in another', () => {
+  const records = [
+    createAnswers('earlier', confirmItems('Mentoring', deed)),
+    createAnswers('role', dismissItems('Mentoring', deed)),
+  ];
+  expect(assessRequirements(['Mentoring'], [deed], records)[0].evidence).toEqual([]);
+});
