@@ -93,9 +93,11 @@ async function addApplication(page: Page, { press, enterText }: InputDevice) {
 
 async function assessFit(page: Page, { press }: InputDevice) {
   await press(button(page, /^Assess fit/));
-  await expect(heading(page, 'Covered (2)')).toBeVisible();
+  await expect(heading(page, 'To answer (3)')).toBeVisible();
+  await press(page.getByRole('checkbox', { name: 'A real gap' }));
+  await expect(heading(page, 'To answer (2)')).toBeVisible();
   await page.reload();
-  await expect(heading(page, 'No evidence found (1)')).toBeVisible();
+  await expect(heading(page, 'To answer (2)')).toBeVisible();
   await press(button(page, 'Back'));
 }
 

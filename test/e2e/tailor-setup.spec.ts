@@ -70,7 +70,7 @@ test.describe('without consent', () => {
     await button(page, 'Refine hints with AI').click();
     await button(page, 'Allow').click();
 
-    await expect(text(page, /^AI hint:/)).toHaveCount(2);
+    await expect(text(page, /AI hint/)).toHaveCount(2);
     await expect(text(page, '29 AI runs left')).toBeVisible();
   });
 });

@@ -27,12 +27,12 @@ test('Acceptance 4: an end date before the start date shows a date error', async
   expect(screen.getByText('The end date can’t be before the start date.')).toBeOnTheScreen();
 });
 
-test('evidence added for a gap changes its row', async () => {
+test('evidence added for a requirement is confirmed for it', async () => {
   await openApp('/applications/role/fit', { records });
-  await pressButton('Add evidence for Payroll audits');
+  await pressButton('Add evidence');
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Led the payroll audit');
   await pressButton('Save');
-  expect(screen.getByText('Covered (2)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Payroll audits')).toHaveTextContent(/Confirmed by you.*Covered/);
 });
 
 test('a requirement with URL characters reaches the form unchanged', async () => {
@@ -45,7 +45,7 @@ test('a requirement with URL characters reaches the form unchanged', async () =>
       ),
     ],
   });
-  await pressButton(`Add evidence for ${requirement}`);
+  await pressButton('Add evidence');
   expect(
     within(screen.getByLabelText('The role asks for')).getByText(requirement),
   ).toBeOnTheScreen();

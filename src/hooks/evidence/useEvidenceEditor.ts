@@ -11,14 +11,15 @@ import {
 } from '../../domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '../../domain/evidence/readForm';
 import { suggestEvidenceKind } from '../../domain/fit/requirementDemands';
-import { matchWithEntry } from '../../domain/fit/matchWithEntry';
+import { buildAnswerChange } from '../../domain/fit/answers';
 import { createRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import type { CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
-import type { Coverage } from '../../types/fit.types';
+import type { Application } from '../../types/application.types';
 import { countOf } from '../../utils/text';
 import { notify } from '../feedback';
+import { useFitAnswers } from '../fit/useFitAnswers';
 import { goBack } from '../navigation';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
@@ -31,13 +32,9 @@ export interface EvidenceEditing {
   given?: Partial<EvidenceForm>;
   /** The requirement that the new item is meant to answer. */
   requirement?: string;
+  /** With `requirement`, saving also confirms the new items as that requirement's answer. */
+  application?: Application;
 }
-
-const OUTCOMES: Record<Coverage, string> = {
-  covered: 'The requirement is covered.',
-  partial: 'The requirement is partly covered.',
-  none: 'It shares no keyword with the requirement.',
-};
 
 function savedMessage({ items }: EvidenceEntry): string {
   const kind = items[0]?.kind ?? 'achievement';
@@ -62,8 +59,11 @@ export function useEvidenceEditor({
   item,
   given = {},
   requirement,
+  application,
 }: EvidenceEditing): Editor<EvidenceForm, EvidenceEntry> {
-  const draftKey = `evidence:${item?.id ?? `new:${given.kind ?? 'any'}`}`;
+  const draftScope = item ? [item.id] : ['new', given.kind ?? 'any', application?.id, requirement, given.name];
+  const draftKey = ['evidence', ...draftScope].filter(Boolean).join(':');
+  const answerRecords = useFitAnswers().value ?? [];
   const newRecord = useNewRecord(draftKey);
   const cvs = useRecords(item && collections.cvSummaries).value ?? [];
   const initialKind = given.kind ?? suggestEvidenceKind(given.name ?? requirement ?? '');
@@ -72,11 +72,14 @@ export function useEvidenceEditor({
     newRecord,
     schema: evidenceFormSchema({ others: evidence.filter((each) => each !== item), isNew: !item }),
     stored: item ? formOf(item) : blankForm({ ...given, kind: initialKind }),
-    toChanges: (entry) =>
-      entryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence }),
+    toChanges: (entry) => {
+      const changes = entryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence });
+      if (!application || !requirement) return changes;
+      const edit = { evidenceIds: changes.map(({ id }) => id), decision: 'confirmed' } as const;
+      return [...changes, buildAnswerChange({ application, requirement, answerRecords }, edit)];
+    },
     onSaved: (entry) => {
-      const outcome =
-        requirement && OUTCOMES[matchWithEntry(requirement, evidence, entry).coverage];
+      const outcome = application && 'It is confirmed for this requirement.';
       const message = [savedMessage(entry), outcome].filter(Boolean).join(' ');
       const [fields] = entry.items;
       if (item && fields) notifyItemUpdated(message, createRecord(item.id, fields), cvs);
