@@ -17,7 +17,9 @@ const DEFAULT_FIELDS = {
 };
 
 /** An item is its fields, or just its name or text. */
-function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, (EvidenceFields & { id?: string })[]> {
+function createListSchema(
+  kind: EvidenceKind,
+): v.GenericSchema<unknown, (EvidenceFields & { id?: string })[]> {
   const itemSchema = v.pipe(
     v.union([
       v.string(),

@@ -23,7 +23,10 @@ export const assessmentSchema = v.object({
 export type Assessment = v.InferOutput<typeof assessmentSchema>;
 export type AssessmentRow = Assessment['rows'][number];
 
-export const FIT_LIMITS = { answers: 2 * APPLICATION_LIMITS.requirements, itemsPerAnswer: 40 } as const;
+export const FIT_LIMITS = {
+  answers: 2 * APPLICATION_LIMITS.requirements,
+  itemsPerAnswer: 40,
+} as const;
 
 const requirementAnswerSchema = v.object({
   /** The requirement's text when it was first answered. */

@@ -70,7 +70,9 @@ function toMonthIndex(month: string): number {
 export function formatMonthSpan(start: string, end: string): string {
   const monthCount = Math.max(1, toMonthIndex(end) - toMonthIndex(start) + 1);
   if (start.length === 4 || end.length === 4) {
-    return monthCount < 12 ? 'up to a year' : `about ${countOf(Math.round(monthCount / 12), 'year')}`;
+    return monthCount < 12
+      ? 'up to a year'
+      : `about ${countOf(Math.round(monthCount / 12), 'year')}`;
   }
   const [years, months] = [Math.floor(monthCount / 12), monthCount % 12];
   return [years > 0 && countOf(years, 'year'), months > 0 && countOf(months, 'month')]

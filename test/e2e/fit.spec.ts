@@ -27,7 +27,10 @@ function getCheckbox(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name });
 }
 
-test('Acceptance 5: the skill SQL covers "Advanced SQL", under the disclaimer', async ({ page, member }) => {
+test('Acceptance 5: the skill SQL covers "Advanced SQL", under the disclaimer', async ({
+  page,
+  member,
+}) => {
   await openFit(member, ['Advanced SQL', 'Forklift licence']);
   await expect(getRow(page, 'Advanced SQL')).toContainText('Covered');
   await expect(text(page, 'It is not a hiring prediction.')).toBeInViewport();
@@ -42,9 +45,16 @@ test('opening the screen stores the assessment', async ({ member }) => {
     .toMatchObject([{ rows: [{ coverage: 'covered', evidenceIds: [sqlSkill.id] }] }]);
 });
 
-test('seventeen requirements take seventeen taps, each without scrolling', async ({ page, member }) => {
+test('seventeen requirements take seventeen taps, each without scrolling', async ({
+  page,
+  member,
+}) => {
   const names = Array.from({ length: 17 }, (_, index) => `Machine${100 + index}x`);
-  await openFit(member, names, names.map((name) => skill(name)));
+  await openFit(
+    member,
+    names,
+    names.map((name) => skill(name)),
+  );
   for (const name of names) {
     await expect(getCheckbox(page, `Confirm ${name}`)).toBeInViewport();
     await getCheckbox(page, `Confirm ${name}`).click();
@@ -55,13 +65,18 @@ test('seventeen requirements take seventeen taps, each without scrolling', async
     .toBe(17);
 });
 
-test('any existing item can be chosen as the answer, and the label stays', async ({ page, member }) => {
+test('any existing item can be chosen as the answer, and the label stays', async ({
+  page,
+  member,
+}) => {
   await openFit(member, ['Resilience'], [sqlSkill, achievement('Rebuilt the shop after a flood')]);
   await button(page, 'Choose evidence').click();
   await page.getByRole('searchbox').fill('flood');
   await expectAccessible(page);
   await button(page, /^Rebuilt the shop/).click();
-  await expect(getRow(page, 'Resilience')).toContainText('Confirmed by you · By keywords: No evidence found');
+  await expect(getRow(page, 'Resilience')).toContainText(
+    'Confirmed by you · By keywords: No evidence found',
+  );
 });
 
 test('each requirement keeps its own draft of new evidence', async ({ page, member }) => {

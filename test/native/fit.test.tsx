@@ -41,7 +41,9 @@ test('a dismissed suggestion can be restored', async () => {
 
 test('a length of time lists the related job with its length', async () => {
   await openRole('fit', ['18 months post registration experience']);
-  expect(screen.getByLabelText('May be related')).toHaveTextContent(/Staff Nurse.*2 years 3 months/);
+  expect(screen.getByLabelText('May be related')).toHaveTextContent(
+    /Staff Nurse.*2 years 3 months/,
+  );
 });
 
 test('answers are disabled in airplane mode', async () => {
@@ -52,7 +54,9 @@ test('answers are disabled in airplane mode', async () => {
 
 test('interview notes list the confirmed item', async () => {
   await openRole('interview', ['Resilience'], confirmItems('Resilience', floodRepair));
-  expect(within(screen.getByLabelText('Your evidence')).getByText('Reopened after a flood')).toBeOnTheScreen();
+  expect(
+    within(screen.getByLabelText('Your evidence')).getByText('Reopened after a flood'),
+  ).toBeOnTheScreen();
 });
 
 test('interview notes list a real gap although its keywords match', async () => {

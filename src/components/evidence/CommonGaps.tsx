@@ -36,7 +36,9 @@ export function CommonGaps({ gaps, evidence }: Props): ReactElement {
           )}
         </FirstFew>
       )}
-      {openGap && <GapDialog gap={openGap} evidence={evidence} onClose={() => setOpenGap(undefined)} />}
+      {openGap && (
+        <GapDialog gap={openGap} evidence={evidence} onClose={() => setOpenGap(undefined)} />
+      )}
     </Panel>
   );
 }

@@ -45,7 +45,9 @@ export function EvidenceHub({ evidence, query }: Props): ReactElement {
     );
   }
 
-  const gapsPanel = gaps && (gaps.length > 0 || evidence.length > 0) && <CommonGaps gaps={gaps} evidence={evidence} />;
+  const gapsPanel = gaps && (gaps.length > 0 || evidence.length > 0) && (
+    <CommonGaps gaps={gaps} evidence={evidence} />
+  );
   const columnStyle = [styles.column, twoPanes && arrange.fill];
   return (
     <View style={[styles.column, twoPanes && styles.panes]}>

@@ -34,7 +34,8 @@ export function GapDialog({ gap, evidence, onClose }: Props): ReactElement {
   };
   const openFitRow = ({ application: { id }, requirement }: GapSource): void =>
     router.push({ pathname: '/applications/[id]/fit', params: { id, requirement } });
-  const addEvidenceForGap = (): void => addEvidence({ requirement: askedBy[0]?.requirement, name: term });
+  const addEvidenceForGap = (): void =>
+    addEvidence({ requirement: askedBy[0]?.requirement, name: term });
 
   return (
     <Dialog
@@ -51,10 +52,17 @@ export function GapDialog({ gap, evidence, onClose }: Props): ReactElement {
     >
       {suggestions.length > 0 && (
         <View style={arrange.tight}>
-          <Muted variant="labelMedium">May be related. Confirming one answers each requirement below.</Muted>
+          <Muted variant="labelMedium">
+            May be related. Confirming one answers each requirement below.
+          </Muted>
           {suggestions.map((item) => (
             <ListedItem key={item.id} item={item} requirement={term} onOpen={onClose}>
-              <ConfirmToggle item={item} isConfirmed={false} disabled={isDisabled} onPress={closeAndRun(() => confirmItem(item))} />
+              <ConfirmToggle
+                item={item}
+                isConfirmed={false}
+                disabled={isDisabled}
+                onPress={closeAndRun(() => confirmItem(item))}
+              />
             </ListedItem>
           ))}
         </View>

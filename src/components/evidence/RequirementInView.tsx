@@ -29,7 +29,9 @@ export function RequirementInView({
   const backgroundColor = usePalette().elevation.level1;
   const matchedItems = useMemo(
     () =>
-      getEvidenceSearch(evidence).matcher.match(requirement).hits.map(({ passage }) => passage.item),
+      getEvidenceSearch(evidence)
+        .matcher.match(requirement)
+        .hits.map(({ passage }) => passage.item),
     [requirement, evidence],
   );
   const entry = useWatch({

@@ -33,7 +33,11 @@ export function AnswerButton({ icon, label, isSelected, disabled, onPress }: Pro
       ]}
     >
       <Icon source={isSelected ? 'check' : icon} size={18} color={color} />
-      <Text variant="labelLarge" maxFontSizeMultiplier={maxFontScale.control} style={[arrange.shrink, { color }]}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={maxFontScale.control}
+        style={[arrange.shrink, { color }]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -44,7 +44,12 @@ export function AnswerPanel({ application, row, aiHint }: AnswerPanelProps): Rea
       )}
       <SuggestedEvidence row={row} actions={actions} />
       <View style={styles.buttons}>
-        <AnswerButton icon="text-search" label="Choose evidence" disabled={isDisabled} onPress={() => setIsChoosing(true)} />
+        <AnswerButton
+          icon="text-search"
+          label="Choose evidence"
+          disabled={isDisabled}
+          onPress={() => setIsChoosing(true)}
+        />
         <AnswerButton
           icon="plus"
           label="Add evidence"

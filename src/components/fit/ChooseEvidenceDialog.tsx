@@ -45,11 +45,17 @@ export function ChooseEvidenceDialog({ row, onChoose, onClose }: Props): ReactEl
   };
 
   return (
-    <Dialog title="Choose evidence" onDismiss={onClose} actions={<Button onPress={onClose}>Cancel</Button>}>
+    <Dialog
+      title="Choose evidence"
+      onDismiss={onClose}
+      actions={<Button onPress={onClose}>Cancel</Button>}
+    >
       <Muted numberOfLines={3}>{row.requirement}</Muted>
       <SearchField label="Search evidence" value={query} onChangeText={setQuery} />
       {sections.length === 0 && (
-        <Muted>{query.trim() ? 'No evidence matches. Try fewer words.' : 'You have no evidence yet.'}</Muted>
+        <Muted>
+          {query.trim() ? 'No evidence matches. Try fewer words.' : 'You have no evidence yet.'}
+        </Muted>
       )}
       {sections.map(({ kind, items }) => (
         <View key={kind}>

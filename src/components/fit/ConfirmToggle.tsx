@@ -27,7 +27,11 @@ export function ConfirmToggle({ item, isConfirmed, disabled, onPress }: Props): 
       style={[styles.centred, styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.centred, styles.circle, { backgroundColor }]}>
-        <Icon source="check" size={20} color={isConfirmed ? palette.background : palette.onPrimaryContainer} />
+        <Icon
+          source="check"
+          size={20}
+          color={isConfirmed ? palette.background : palette.onPrimaryContainer}
+        />
       </View>
     </Touchable>
   );

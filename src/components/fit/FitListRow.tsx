@@ -32,10 +32,20 @@ export function FitListRow({ isOpen, onToggle, ref, ...panelProps }: Props): Rea
     borderColor: isOpen ? palette.primary : palette.elevation.level1,
   };
   return (
-    <View ref={ref} role="listitem" aria-label={row.requirement} tabIndex={-1} style={[styles.row, surface]}>
+    <View
+      ref={ref}
+      role="listitem"
+      aria-label={row.requirement}
+      tabIndex={-1}
+      style={[styles.row, surface]}
+    >
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
         <View style={arrange.fill}>
-          <RequirementLine row={row} lineCount={isOpen ? undefined : 2} note={isOpen || row.answer ? undefined : hintNote}>
+          <RequirementLine
+            row={row}
+            lineCount={isOpen ? undefined : 2}
+            note={isOpen || row.answer ? undefined : hintNote}
+          >
             {!isOpen && summary !== '' && (
               <Muted variant="bodySmall" numberOfLines={1}>
                 {summary}
@@ -43,7 +53,11 @@ export function FitListRow({ isOpen, onToggle, ref, ...panelProps }: Props): Rea
             )}
           </RequirementLine>
         </View>
-        <Icon source={isOpen ? 'chevron-up' : 'chevron-down'} size={20} color={palette.onSurfaceVariant} />
+        <Icon
+          source={isOpen ? 'chevron-up' : 'chevron-down'}
+          size={20}
+          color={palette.onSurfaceVariant}
+        />
       </Touchable>
       {isOpen && <AnswerPanel {...panelProps} />}
     </View>

@@ -22,7 +22,13 @@ interface Props {
   targetRef: Ref<View>;
 }
 
-export function FitResults({ application, rows, queue, contentRef, targetRef }: Props): ReactElement {
+export function FitResults({
+  application,
+  rows,
+  queue,
+  contentRef,
+  targetRef,
+}: Props): ReactElement {
   const { pendingRows, answeredRows, unansweredCount, openRequirement, scrollRequest } = queue;
   const aiHints = useAiHints(application.id, rows);
   const rowLimit = useRowLimit();
@@ -33,7 +39,9 @@ export function FitResults({ application, rows, queue, contentRef, targetRef }: 
       {listRows.slice(0, scrollRequest ? Infinity : rowLimit).map((row) => (
         <FitListRow
           key={row.requirement}
-          ref={!isFinished && row.requirement === scrollRequest?.requirement ? targetRef : undefined}
+          ref={
+            !isFinished && row.requirement === scrollRequest?.requirement ? targetRef : undefined
+          }
           application={application}
           row={row}
           aiHint={aiHints.hints.get(row.requirement)}
@@ -77,9 +85,9 @@ export function FitResults({ application, rows, queue, contentRef, targetRef }: 
           difference, and filler such as “strong” or “experience” is ignored.
         </Muted>
         <Muted>
-          The labels compare words, not meaning, so covered does not mean qualified. “May be related”
-          also looks for synonyms, acronyms, degree levels and what you confirmed for other roles.
-          Your answer never changes a label, but it counts first everywhere else.
+          The labels compare words, not meaning, so covered does not mean qualified. “May be
+          related” also looks for synonyms, acronyms, degree levels and what you confirmed for other
+          roles. Your answer never changes a label, but it counts first everywhere else.
         </Muted>
       </Accordion>
     </View>

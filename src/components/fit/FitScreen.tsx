@@ -57,7 +57,14 @@ function FitAssessment({ application, evidence }: Props): ReactElement {
       subtitle={`${title} · ${employer}`}
       back={`/applications/${id}`}
       scrollRef={scroll.scrollRef}
-      actions={<IconButton icon="plus" label="Add other evidence" disabled={isOffline} onPress={() => addEvidence()} />}
+      actions={
+        <IconButton
+          icon="plus"
+          label="Add other evidence"
+          disabled={isOffline}
+          onPress={() => addEvidence()}
+        />
+      }
       banner={
         <Notice tone="info">
           This assessment describes your CV evidence. It is not a hiring prediction.
@@ -68,7 +75,13 @@ function FitAssessment({ application, evidence }: Props): ReactElement {
       {rows.length === 0 ? (
         <NoRequirements applicationId={id} />
       ) : (
-        <FitResults application={application} rows={rows} queue={queue} contentRef={scroll.contentRef} targetRef={scroll.cardRef} />
+        <FitResults
+          application={application}
+          rows={rows}
+          queue={queue}
+          contentRef={scroll.contentRef}
+          targetRef={scroll.cardRef}
+        />
       )}
     </Screen>
   );
@@ -82,7 +95,11 @@ export function FitScreen(): ReactElement {
     <RecordScreen from={applicationState} title={TITLE} noun="application" back="/applications">
       {(application) =>
         records.state === 'ready' ? (
-          <FitAssessment key={application.id} application={application} evidence={records.value.evidence} />
+          <FitAssessment
+            key={application.id}
+            application={application}
+            evidence={records.value.evidence}
+          />
         ) : (
           <Screen title={TITLE} back={`/applications/${application.id}`}>
             <Loaded from={records}>{() => null}</Loaded>

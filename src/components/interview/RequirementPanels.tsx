@@ -61,14 +61,19 @@ export function RequirementPanels({ application, evidence }: Props): ReactElemen
   }
 
   const supportedRows = rows.filter(({ support }) => support.length > 0);
-  const gapRows = rows.filter(({ support, answer }) => support.length === 0 && answer !== 'notApplicable');
+  const gapRows = rows.filter(
+    ({ support, answer }) => support.length === 0 && answer !== 'notApplicable',
+  );
   return (
     <>
       <Panel
         title="Your evidence"
         icon="format-list-checks"
         action={
-          <Button accessibilityLabel="Change your evidence" onPress={() => router.push(`/applications/${application.id}/fit`)}>
+          <Button
+            accessibilityLabel="Change your evidence"
+            onPress={() => router.push(`/applications/${application.id}/fit`)}
+          >
             Change
           </Button>
         }

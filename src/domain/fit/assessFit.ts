@@ -52,7 +52,10 @@ function listAs(source: EvidenceSource, items: readonly Evidence[]): ListedEvide
 }
 
 /** Keeps the first listing of each item, and none of an `excluded` one. */
-function deduplicate(listings: readonly ListedEvidence[], excluded: readonly Evidence[]): ListedEvidence[] {
+function deduplicate(
+  listings: readonly ListedEvidence[],
+  excluded: readonly Evidence[],
+): ListedEvidence[] {
   const seenIds = new Set(excluded.map(({ id }) => id));
   return listings.filter(({ item }) => !seenIds.has(item.id) && seenIds.add(item.id));
 }
@@ -67,12 +70,12 @@ function analyseRequirement({ matcher, index }: EvidenceSearch, requirement: str
   const matchedItems = match.hits.slice(0, MAX_STORED_MATCHES).map(({ passage }) => passage.item);
   const namedItems = match.hits.filter(({ isExact }) => isExact).map(({ passage }) => passage.item);
   const homonyms = match.hits.filter(isHomonym).map(({ passage }) => passage.item);
-  const rankedItems = rankEvidence(index, requirement).filter(({ item }) => !homonyms.includes(item)).map(
-    ({ item, isStrong }): ListedEvidence => ({
+  const rankedItems = rankEvidence(index, requirement)
+    .filter(({ item }) => !homonyms.includes(item))
+    .map(({ item, isStrong }): ListedEvidence => ({
       item,
       source: isStrong || namedItems.includes(item) ? 'strong' : 'related',
-    }),
-  );
+    }));
   return {
     requirement,
     coverage: match.coverage,
@@ -121,7 +124,9 @@ export function assessFit(
       .map(({ item }) => item);
     return {
       ...analysis,
-      priority: application.desirableRequirements?.includes(requirement) ? 'desirable' : 'essential',
+      priority: application.desirableRequirements?.includes(requirement)
+        ? 'desirable'
+        : 'essential',
       answer,
       evidence: listings,
       support: answer ? confirmed : likelyItems,
@@ -137,7 +142,9 @@ export function assessFit(
 /** Lists the `items` that an AI hint names after the user's own. They stay out of `support`. */
 export function addAiSuggestions(row: FitRow, items: readonly Evidence[]): FitRow {
   if (items.length === 0) return row;
-  const ownListings = row.evidence.filter(({ source }) => source === 'confirmed' || source === 'learned');
+  const ownListings = row.evidence.filter(
+    ({ source }) => source === 'confirmed' || source === 'learned',
+  );
   const listings = [...ownListings, ...listAs('ai', items), ...row.evidence];
   return { ...row, evidence: deduplicate(listings, row.dismissed) };
 }

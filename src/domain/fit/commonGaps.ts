@@ -50,7 +50,8 @@ function listParts(requirement: string, term: readonly Word[]): Word[][] {
   const parts: Word[][] = [];
   for (let length = Math.min(term.length - 1, MAX_PART_WORDS); length > 0; length -= 1) {
     for (let start = 0; start + length <= term.length; start += 1) {
-      if (isBoundary(start) && isBoundary(start + length)) parts.push(term.slice(start, start + length));
+      if (isBoundary(start) && isBoundary(start + length))
+        parts.push(term.slice(start, start + length));
     }
   }
   return parts;
@@ -66,7 +67,8 @@ function listGapTerms({ matcher, index }: EvidenceSearch, requirement: string): 
     isSpecificWord(word) && !BROAD_WORDS.has(word.key) && !index.primary.has(word.stem);
   // One word of a term stands for it only if it is a name, such as "Tableau".
   const isMeaningful = (part: readonly Word[]): boolean =>
-    part.some(isMissing) && (part.length > 1 || part.some(({ text }) => text !== text.toLowerCase()));
+    part.some(isMissing) &&
+    (part.length > 1 || part.some(({ text }) => text !== text.toLowerCase()));
 
   const terms =
     matcher.getCoverage(requirement) === 'none'
@@ -94,7 +96,8 @@ function listSources(
     for (const requirement of application.requirements) {
       const answer = findAnswer(recordsById.get(application.id), requirement);
       const state = answer && getAnswerState(answer, itemsById);
-      if (!state || state === 'gap') sources.push({ application, requirement, answer, isMarked: state === 'gap' });
+      if (!state || state === 'gap')
+        sources.push({ application, requirement, answer, isMarked: state === 'gap' });
     }
   }
   return sources;
@@ -142,9 +145,14 @@ export function findCommonGaps(
 }
 
 /** Returns the items that may show a gap's term in other words, less any that the user dismissed. */
-export function findGapSuggestions({ term, askedBy }: Gap, evidence: readonly Evidence[]): Evidence[] {
+export function findGapSuggestions(
+  { term, askedBy }: Gap,
+  evidence: readonly Evidence[],
+): Evidence[] {
   const { index, itemsById } = getEvidenceSearch(evidence);
-  const dismissed = askedBy.flatMap(({ answer }) => listDecidedItems(answer, 'dismissed', itemsById));
+  const dismissed = askedBy.flatMap(({ answer }) =>
+    listDecidedItems(answer, 'dismissed', itemsById),
+  );
   return rankEvidence(index, term)
     .filter(({ item, isStrong }) => isStrong && !dismissed.includes(item))
     .slice(0, MAX_GAP_SUGGESTIONS)

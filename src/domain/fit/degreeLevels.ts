@@ -8,7 +8,13 @@ const LEVELS = { school: 1, vocational: 2, associate: 3, bachelor: 4, master: 5,
 
 /** Each pattern reads folded text, less what the patterns before it matched. */
 const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
-  [LEVELS.doctor, createPattern('phd|dphil|edd|md|dnp|pharmd|dpt|psyd|jd', 'doctor(?:ate|al|at|ado| of)|promoviert')],
+  [
+    LEVELS.doctor,
+    createPattern(
+      'phd|dphil|edd|md|dnp|pharmd|dpt|psyd|jd',
+      'doctor(?:ate|al|at|ado| of)|promoviert',
+    ),
+  ],
   [
     LEVELS.master,
     createPattern(
@@ -85,7 +91,9 @@ export function findRequiredLevel(requirement: string): number | undefined {
 
 /** Returns the highest level that an education item's `qualification` names. */
 export function findHeldLevel(qualification: string): number | undefined {
-  const text = normalize(qualification).replace(/^licence\b/, 'bachelor').replace(/^cap\b/, 'bep');
+  const text = normalize(qualification)
+    .replace(/^licence\b/, 'bachelor')
+    .replace(/^cap\b/, 'bep');
   const levels = findLevels(text);
   return levels.length > 0 ? Math.max(...levels) : undefined;
 }

@@ -16,9 +16,7 @@ const OTHER_NAMES = wordSet(`
 /** As a preposition's object these are still everyday words: "works well with teams". */
 const COMMON_NOUNS = /^(?:words|teams?|projects?|office|box(?:es)?|outreach|chefs?)$/;
 
-const BEFORE_VERB = wordSet(
-  'you we they who that to will would can could must should shall',
-);
+const BEFORE_VERB = wordSet('you we they who that to will would can could must should shall');
 const AFTER_VERB = wordSet('at in under to when as on well fast within');
 /** After these, "to" is a preposition: "exposure to excel". */
 const BEFORE_PREPOSITION_TO = wordSet('exposure introduction migration migrating new data');
@@ -93,6 +91,9 @@ export function isEverydayUse(text: string, words: readonly Word[], index: numbe
   if (isVerbUse(text, neighbours)) return true;
   if (VERB_NAMES.has(word.key)) return false;
   const startsLongerName =
-    isCapitalised(word) && next?.isKeyword === true && isCapitalised(next) && (isSentenceCase || words.length === 2);
+    isCapitalised(word) &&
+    next?.isKeyword === true &&
+    isCapitalised(next) &&
+    (isSentenceCase || words.length === 2);
   return !startsLongerName && !isStandaloneNoun(word, neighbours);
 }

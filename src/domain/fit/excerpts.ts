@@ -16,7 +16,9 @@ export function findRelatedWords(text: string, requirement: string): Word[] {
   const phraseWords = findPhrases(words)
     .filter(({ phrase }) => topics.some(({ strengths }) => strengths.has(phrase)))
     .flatMap((match) => match.words);
-  return words.filter((word) => (word.isKeyword && stems.has(word.stem)) || phraseWords.includes(word));
+  return words.filter(
+    (word) => (word.isKeyword && stems.has(word.stem)) || phraseWords.includes(word),
+  );
 }
 
 function shortenSentence(sentence: string, firstMatch: number): string {
@@ -59,9 +61,13 @@ export function describeListedItem(
 ): { text: string; caption: string } {
   const employer = job?.kind === 'experience' && (job.employer || job.title);
   const details = [evidenceSubtitle(item), formatJobLength(item, today), employer].filter(Boolean);
-  const isSelfEvident = item.kind === 'achievement' || (item.kind === 'experience' && !item.category);
+  const isSelfEvident =
+    item.kind === 'achievement' || (item.kind === 'experience' && !item.category);
   return {
     text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
-    caption: (isSelfEvident && details.length > 0 ? details : [getKindLabel(item), ...details]).join(' · '),
+    caption: (isSelfEvident && details.length > 0
+      ? details
+      : [getKindLabel(item), ...details]
+    ).join(' · '),
   };
 }

@@ -91,11 +91,14 @@ export function getAdvice(match: EvidenceMatch, index: EvidenceIndex): Advice {
   const { requirement, coverage, missingWords } = match;
   if (coverage === 'none') {
     const hasKeywords = missingWords.length > 0;
-    return hasKeywords ? {} : { remark: 'This has no keywords to look for, so judge it for yourself.' };
+    return hasKeywords
+      ? {}
+      : { remark: 'This has no keywords to look for, so judge it for yourself.' };
   }
   const missingTermsRemark = describeMissingTerms(index, requirement);
   const warning = missingTermsRemark ?? getDemandCheck(requirement);
-  if (coverage === 'covered' && !isThin(match)) return { remark: warning ?? getWeakMatchCheck(match), missingTermsRemark };
+  if (coverage === 'covered' && !isThin(match))
+    return { remark: warning ?? getWeakMatchCheck(match), missingTermsRemark };
 
   const advice =
     warning ??

@@ -47,7 +47,9 @@ function sumSharedWeights(topics: readonly Topic[], otherTopics: readonly Topic[
   const sharedWords = topics
     .filter((topic) => listEquivalents(topic).some((feature) => otherFeatures.has(feature)))
     .flatMap(({ words }) => words);
-  return sumWeights(topics.filter(({ words }) => words.every((word) => sharedWords.includes(word))));
+  return sumWeights(
+    topics.filter(({ words }) => words.every((word) => sharedWords.includes(word))),
+  );
 }
 
 /** Returns the weighted Dice coefficient of two requirements' topics, from 0 to 1. */
@@ -63,7 +65,9 @@ function mentionsItem(requirement: string, item: Evidence): boolean {
   const stems = keywordTermsOf(passageOf(item).text).map(({ stem }) => stem);
   const features = extractTopics(requirement).flatMap(listEquivalents);
   return features.some((feature) =>
-    typeof feature === 'string' ? stems.includes(feature) : feature.stems.every((stem) => stems.includes(stem)),
+    typeof feature === 'string'
+      ? stems.includes(feature)
+      : feature.stems.every((stem) => stems.includes(stem)),
   );
 }
 
@@ -89,7 +93,10 @@ export function findLearnedItems(
   const candidates = new Set(features.flatMap((feature) => answersByFeature.get(feature) ?? []));
   const items = [...candidates]
     .map((answer) => ({ answer, similarity: measureSimilarity(requirement, answer.key) }))
-    .filter(({ answer, similarity }) => similarity >= MIN_SIMILARITY && !asksForHigherLevel(requirement, answer.key))
+    .filter(
+      ({ answer, similarity }) =>
+        similarity >= MIN_SIMILARITY && !asksForHigherLevel(requirement, answer.key),
+    )
     .sort((first, second) => second.similarity - first.similarity)
     .flatMap(({ answer }) =>
       listDecidedItems(answer, 'confirmed', itemsById).filter(

@@ -147,7 +147,10 @@ function applyRule(index: Index<unknown>, requirement: string): RuleResult {
 }
 
 function matchRequirement<Source>(index: Index<Source>, requirement: string): Match<Source> {
-  const { coverage, words, sharedWords, exactWords, exactPositions } = applyRule(index, requirement);
+  const { coverage, words, sharedWords, exactWords, exactPositions } = applyRule(
+    index,
+    requirement,
+  );
   const isMatched = (word: Word): boolean => exactWords.has(word) || isShared(index, word);
 
   return {
@@ -168,7 +171,9 @@ export interface Matcher<Source> {
 }
 
 /** The keyword rule. The passages are read once, however many requirements follow. */
-export function createMatcher<Source extends Passage>(passages: readonly Source[]): Matcher<Source> {
+export function createMatcher<Source extends Passage>(
+  passages: readonly Source[],
+): Matcher<Source> {
   const index = buildIndex(passages);
   return {
     match: (requirement) => matchRequirement(index, requirement),

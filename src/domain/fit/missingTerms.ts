@@ -8,7 +8,8 @@ import { extractTerms } from './terms';
 const ALTERNATIVE_SEPARATOR = /^\s*\/\s*$|\b(?:or|oder|ou|o|bzw)\b/i;
 const LIST_SEPARATOR = /^\s*,\s*$/;
 /** What stands between a category and its examples, any one of which shows it. */
-const EXAMPLES_OPENER = /^[\s,]*(?:\(|such as\b|like\b|e\.?g\b|for example\b|z\. ?b\b|wie\b|como\b)/i;
+const EXAMPLES_OPENER =
+  /^[\s,]*(?:\(|such as\b|like\b|e\.?g\b|for example\b|z\. ?b\b|wie\b|como\b)/i;
 const EXAMPLES_SEPARATOR = /^[\s,]*(?:and|und|et|y)?\s*$/i;
 const MAX_SEPARATOR_LENGTH = 24;
 
@@ -31,8 +32,11 @@ function groupAlternatives(requirement: string): Word[][][] {
     const continuesExamples: boolean = isInExamples && EXAMPLES_SEPARATOR.test(separator);
     // A comma means whatever the word that ends its list means.
     const listEnd = separators.slice(index).find((each) => !LIST_SEPARATOR.test(each));
-    const joinsGroup = continuesExamples || EXAMPLES_OPENER.test(separator) || isAlternative(listEnd);
-    isInExamples = continuesExamples || /\b(?:such as|like|e\.?g\.?|for example|z\. ?b\.?)[\s,:]*$/i.test(leadIn);
+    const joinsGroup =
+      continuesExamples || EXAMPLES_OPENER.test(separator) || isAlternative(listEnd);
+    isInExamples =
+      continuesExamples ||
+      /\b(?:such as|like|e\.?g\.?|for example|z\. ?b\.?)[\s,:]*$/i.test(leadIn);
     const group = groups.at(-1);
     if (group && joinsGroup) group.push(term);
     else groups.push([term]);
@@ -52,15 +56,19 @@ export function isTermShown(index: EvidenceIndex, term: string): boolean {
   const topics = extractTopics(term);
   const phraseTopics = topics.filter(({ words }) => words.length > 1);
   const hasWord = (word: Word): boolean => !isSpecificWord(word) || index.primary.has(word.stem);
-  const isInPhrase = (word: Word): boolean => phraseTopics.some(({ words }) => words.includes(word));
+  const isInPhrase = (word: Word): boolean =>
+    phraseTopics.some(({ words }) => words.includes(word));
   const hasEveryPhrase = phraseTopics.every(
     (topic) =>
-      isTopicShown(index, topic) || (topic.words.some(isSpecificWord) && topic.words.every(hasWord)),
+      isTopicShown(index, topic) ||
+      (topic.words.some(isSpecificWord) && topic.words.every(hasWord)),
   );
   return (
     hasEveryPhrase &&
     topics.every(
-      (topic) => topic.words.every((word) => isInPhrase(word) || hasWord(word)) || isTopicShown(index, topic),
+      (topic) =>
+        topic.words.every((word) => isInPhrase(word) || hasWord(word)) ||
+        isTopicShown(index, topic),
     )
   );
 }

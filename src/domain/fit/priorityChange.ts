@@ -10,7 +10,9 @@ export function buildPriorityChange(
   priority: FitRow['priority'],
 ): Change {
   const desirableRequirements = application.requirements.filter((each) =>
-    each === requirement ? priority === 'desirable' : application.desirableRequirements?.includes(each),
+    each === requirement
+      ? priority === 'desirable'
+      : application.desirableRequirements?.includes(each),
   );
   return updateRecord(collections.applications, application, { desirableRequirements });
 }

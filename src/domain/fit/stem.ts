@@ -62,7 +62,8 @@ const REWRITES: readonly [RegExp, string][] = [
   [/^(a[bn]|au[fs]|durch|ein|mit|um|vor|weiter)?ge(?!ner|st[ai]|ran)(.{4,}?)e?t$/, '$1$2'],
 ];
 
-const SUFFIXES = `ship ness e?ment [ai]miento ung(?:en)? [hk]eit ion iv if ity ite idad itat er or eur
+const SUFFIXES =
+  `ship ness e?ment [ai]miento ung(?:en)? [hk]eit ion iv if ity ite idad itat er or eur
   euse rice erin ist ian al ic iqu isch lich [ae]nc [ae]nt [ai]bl ur ad id [ai]e?ndo ar ir ier iert
   ing ed en is at ac (?<![bp])ly [aeioy]`.split(/\s+/);
 const SUFFIX = new RegExp(`(?<=[a-z]{4})(?:${SUFFIXES.join('|')})$`);

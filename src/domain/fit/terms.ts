@@ -9,7 +9,8 @@ import { wordSet } from './stopWords';
 
 const MAX_TERM_WORDS = 5;
 
-const ADVERB = /(?<!assemb|supp|fami|anoma|elder|ita|ear)ly$|(?:[ae]mment|(?:ive|aite|ide|ale|ile|cace|ecte|euse)ment|amente|weise)$/;
+const ADVERB =
+  /(?<!assemb|supp|fami|anoma|elder|ita|ear)ly$|(?:[ae]mment|(?:ive|aite|ide|ale|ile|cace|ecte|euse)ment|amente|weise)$/;
 const TRAIT_SUFFIX =
   /(?:ous|ful|(?<!pay|receiv|renew|\bc|\bt)[ai]ble|(?:ig|lich|isch|iert)(?:e[mnr]?)?|eu[sx]e?)$/;
 const TRAITS = wordSet(`
@@ -21,7 +22,8 @@ const TRAITS = wordSet(`
 const TERM_INTRODUCTION =
   /\b(?:(?:experienced?|knowledge|understanding|familiar(?:ity)?|proficien(?:t|cy)|competent|confident|skilled|skills|background|expertise|exposure|awareness|degree|qualifications?|certificates?|trained|erfahrung(?:en)?|kenntnisse|umgang|connaissances?|maitrise|experiencia|conocimientos?|manejo|dominio) (?:of|in|with|to|as|using|mit|im|en|de|des|du|sur|con|del)|experience|such as|including|like|using|use|have|hold|possess|e\.?g\.?,?)(?: (?:an?|the|der|la|le|les))? $/;
 /** In a sentence, "and" joins verbs as often as things. */
-const SENTENCE_MARKER = /\b(?:you|we|who|able|ability|willing(?:ness)?|will|must be|sie|du|vous|que)\b/i;
+const SENTENCE_MARKER =
+  /\b(?:you|we|who|able|ability|willing(?:ness)?|will|must be|sie|du|vous|que)\b/i;
 const BEFORE_VERB = /\b(?:to|you|who|will|can|must|sie|du|vous) (?:\w+ly )?$/i;
 const LIST_ITEM_START = /(?:^|[,;:/(•+&]|\b(?:and|or|und|oder|et|ou|y|o))\s*(?:an? )?$/i;
 const LIST_ITEM_END =
@@ -61,7 +63,11 @@ function isVerb(sentence: string, { text, start }: Word): boolean {
 }
 
 /** Returns the words of each known phrase, such as "attention to detail", stop words included. */
-function findSetPhraseWords(requirement: string, words: Word[], matches: PhraseMatch<Word>[]): Set<Word> {
+function findSetPhraseWords(
+  requirement: string,
+  words: Word[],
+  matches: PhraseMatch<Word>[],
+): Set<Word> {
   const spans = matches
     .filter((match) => match.words.length > 1 && match.words.some(isSpecificWord))
     .map((match) => {
@@ -69,7 +75,8 @@ function findSetPhraseWords(requirement: string, words: Word[], matches: PhraseM
       return words.filter((word) => word.start >= start && word.start < end);
     });
   const isSetPhrase = (span: Word[]): boolean =>
-    phrasesOf(requirement, span).length === 1 && [span[0], span.at(-1)].every((word) => word?.isKeyword);
+    phrasesOf(requirement, span).length === 1 &&
+    [span[0], span.at(-1)].every((word) => word?.isKeyword);
   return new Set(spans.filter(isSetPhrase).flat());
 }
 
@@ -108,7 +115,9 @@ export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
     const leadIn = getLeadIn(requirement, words, term);
     if (TERM_INTRODUCTION.test(fold(leadIn))) return true;
     if (isSentence || !LIST_ITEM_END.test(requirement.slice(getPhraseSpan(term)[1]))) return false;
-    const isKnown = matches.some((match) => match.words.some((word) => specificWords.includes(word)));
+    const isKnown = matches.some((match) =>
+      match.words.some((word) => specificWords.includes(word)),
+    );
     return isKnown || LIST_ITEM_START.test(leadIn);
   };
 

@@ -22,7 +22,10 @@ export function getTalkingPoints(
     .filter(({ answer }) => answer !== 'notApplicable')
     .map((row) => {
       const supporting = row.support.filter((item) => item.kind === 'achievement');
-      return { row, achievements: row.answer ? supporting : supporting.slice(0, MAX_SUGGESTED_ACHIEVEMENTS) };
+      return {
+        row,
+        achievements: row.answer ? supporting : supporting.slice(0, MAX_SUGGESTED_ACHIEVEMENTS),
+      };
     });
   const listedItems = new Set(points.flatMap((point) => point.achievements));
   return { points, others: achievements.filter((item) => !listedItems.has(item)) };

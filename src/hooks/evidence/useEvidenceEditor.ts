@@ -61,7 +61,9 @@ export function useEvidenceEditor({
   requirement,
   application,
 }: EvidenceEditing): Editor<EvidenceForm, EvidenceEntry> {
-  const draftScope = item ? [item.id] : ['new', given.kind ?? 'any', application?.id, requirement, given.name];
+  const draftScope = item
+    ? [item.id]
+    : ['new', given.kind ?? 'any', application?.id, requirement, given.name];
   const draftKey = ['evidence', ...draftScope].filter(Boolean).join(':');
   const answerRecords = useFitAnswers().value ?? [];
   const newRecord = useNewRecord(draftKey);

@@ -10,7 +10,10 @@ export function useCommonGaps(evidence: readonly Evidence[]): Gap[] | undefined 
   const applications = useDeferredValue(useRecords(collections.applications).value ?? null, null);
   const answerRecords = useFitAnswers().value;
   return useMemo(
-    () => (applications && answerRecords ? findCommonGaps(applications, evidence, answerRecords) : undefined),
+    () =>
+      applications && answerRecords
+        ? findCommonGaps(applications, evidence, answerRecords)
+        : undefined,
     [applications, evidence, answerRecords],
   );
 }

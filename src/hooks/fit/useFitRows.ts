@@ -7,7 +7,10 @@ import { useFitAnswers } from './useFitAnswers';
 const NO_ANSWERS: FitAnswers[] = [];
 
 /** Returns the fit result of `application`. It holds no answers until `useFitAnswers` is ready. */
-export function useFitRows(application: FitSubject | undefined, evidence: readonly Evidence[]): FitRow[] {
+export function useFitRows(
+  application: FitSubject | undefined,
+  evidence: readonly Evidence[],
+): FitRow[] {
   const answerRecords = useFitAnswers().value ?? NO_ANSWERS;
   return useMemo(
     () => (application ? assessFit(application, evidence, answerRecords) : []),

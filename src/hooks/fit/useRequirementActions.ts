@@ -12,13 +12,17 @@ export interface RequirementActions {
   isDisabled: boolean;
 }
 
-export function useRequirementActions(application: Application, requirement: string): RequirementActions {
+export function useRequirementActions(
+  application: Application,
+  requirement: string,
+): RequirementActions {
   const answerRecords = useFitAnswers().value;
   const { save } = useSave();
   const isOffline = useOffline();
   return {
     editAnswer: (edit) => {
-      if (answerRecords) void save([buildAnswerChange({ application, requirement, answerRecords }, edit)]);
+      if (answerRecords)
+        void save([buildAnswerChange({ application, requirement, answerRecords }, edit)]);
     },
     setPriority: (priority) => void save([buildPriorityChange(application, requirement, priority)]),
     isDisabled: isOffline || !answerRecords,

@@ -7,10 +7,7 @@ import { useRecords } from '../useRecords';
 import { useSave } from '../useSave';
 
 /** Stores each new result of the keyword rule as the application's assessment. */
-export function useStoredAssessment(
-  applicationId: string,
-  rows: readonly AssessmentRow[],
-): void {
+export function useStoredAssessment(applicationId: string, rows: readonly AssessmentRow[]): void {
   const stored = useRecords(collections.assessments(applicationId)).value;
   const { save, blocked } = useSave();
 

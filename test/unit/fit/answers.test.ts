@@ -17,9 +17,13 @@ const confirm = ({ id }) => ({ evidenceIds: [id], decision: 'confirmed' });
 const dismiss = ({ id }) => ({ evidenceIds: [id], decision: 'dismissed' });
 
 function applyEdits(edits, initialRecords = []) {
-  const target = { application: { id: 'role', requirements: [REQUIREMENT] }, requirement: REQUIREMENT };
+  const target = {
+    application: { id: 'role', requirements: [REQUIREMENT] },
+    requirement: REQUIREMENT,
+  };
   return edits.reduce(
-    (answerRecords, edit) => applyChanges(answerRecords, [buildAnswerChange({ ...target, answerRecords }, edit)]),
+    (answerRecords, edit) =>
+      applyChanges(answerRecords, [buildAnswerChange({ ...target, answerRecords }, edit)]),
     initialRecords,
   );
 }
@@ -43,11 +47,19 @@ test('confirmed items replace the suggestions as support', () => {
 });
 
 test('a dismissed item is neither listed nor support', () => {
-  expect(assessAfter(dismiss(mentored))).toMatchObject({ answer: undefined, evidence: [], support: [], dismissed: [mentored] });
+  expect(assessAfter(dismiss(mentored))).toMatchObject({
+    answer: undefined,
+    evidence: [],
+    support: [],
+    dismissed: [mentored],
+  });
 });
 
 test.each(['gap', 'notApplicable'])('the verdict %s withdraws a confirmation', (verdict) => {
-  expect(assessAfter(confirm(mentored), { verdict })).toMatchObject({ answer: verdict, support: [] });
+  expect(assessAfter(confirm(mentored), { verdict })).toMatchObject({
+    answer: verdict,
+    support: [],
+  });
 });
 
 test('a withdrawn confirmation does not bring back an earlier verdict', () => {
@@ -78,9 +90,14 @@ describe('an answer', () => {
 });
 
 test('a full record drops the oldest answer of a removed requirement', () => {
-  const oldAnswers = Array.from({ length: FIT_LIMITS.answers }, (_, index) => giveVerdict(`Old ${index}`, 'gap'));
+  const oldAnswers = Array.from({ length: FIT_LIMITS.answers }, (_, index) =>
+    giveVerdict(`Old ${index}`, 'gap'),
+  );
   const [{ answers }] = applyEdits([confirm(mentored)], [createAnswers('role', ...oldAnswers)]);
-  expect(answers.map(({ key }) => key)).toEqual([...oldAnswers.slice(1).map(({ key }) => key), REQUIREMENT]);
+  expect(answers.map(({ key }) => key)).toEqual([
+    ...oldAnswers.slice(1).map(({ key }) => key),
+    REQUIREMENT,
+  ]);
 });
 
 describe('an item that an AI hint names', () => {
@@ -92,7 +109,9 @@ describe('an item that an AI hint names', () => {
   });
 
   test('is not listed once dismissed', () => {
-    expect(listItems(addAiSuggestions(assessAfter(dismiss(firstAid)), [firstAid]))).toEqual([mentored]);
+    expect(listItems(addAiSuggestions(assessAfter(dismiss(firstAid)), [firstAid]))).toEqual([
+      mentored,
+    ]);
   });
 });
 

@@ -7,11 +7,14 @@ export const assessRequirements = (requirements, evidence, answerRecords = []) =
 export const assessRequirement = (requirement, ...evidence) =>
   assessRequirements([requirement], evidence)[0];
 
-const decide = (decision) => (key, ...items) => ({ key, items: items.map(({ id }) => ({ id, decision })) });
+const decide =
+  (decision) =>
+  (key, ...items) => ({ key, items: items.map(({ id }) => ({ id, decision })) });
 export const confirmItems = decide('confirmed');
 export const dismissItems = decide('dismissed');
 export const giveVerdict = (key, verdict) => ({ key, verdict, items: [] });
 
-export const createAnswers = (applicationId, ...answers) => createRecord(applicationId, { answers });
+export const createAnswers = (applicationId, ...answers) =>
+  createRecord(applicationId, { answers });
 
 export const listItems = (row) => row.evidence.map(({ item }) => item);

@@ -38,7 +38,9 @@ test('a term that the evidence mentions is not a gap', () => {
 });
 
 test('a requirement labelled "none" stays a gap, even with another form of its word', () => {
-  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual(['Mentoring: 1']);
+  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual([
+    'Mentoring: 1',
+  ]);
 });
 
 test('"Registered" is no gap of its own', () => {
@@ -96,7 +98,11 @@ test('the order of the applications does not change the result', () => {
 describe('with answers', () => {
   const mentored = achievement('Mentored two');
   const findGaps = (requirement, answer) =>
-    findCommonGaps([{ ...createApplication(requirement), id: 'role' }], [mentored], [createAnswers('role', answer)]);
+    findCommonGaps(
+      [{ ...createApplication(requirement), id: 'role' }],
+      [mentored],
+      [createAnswers('role', answer)],
+    );
 
   test('a confirmed requirement is no gap', () => {
     expect(findGaps('Mentoring', confirmItems('Mentoring', mentored))).toEqual([]);

@@ -21,7 +21,10 @@ test.each([
   ['Working across several teams', 'Teams'],
   ['Experience of working with teams', 'Teams'],
 ])('"%s" does not name the tool %s', (requirement, name) => {
-  expect(assessRequirement(requirement, tool(name))).toMatchObject({ coverage: 'partial', support: [] });
+  expect(assessRequirement(requirement, tool(name))).toMatchObject({
+    coverage: 'partial',
+    support: [],
+  });
 });
 
 test.each([

@@ -48,7 +48,9 @@ test('a tool that answered another part of the requirement is not carried over',
 
 test('a degree is not carried over to a higher level', () => {
   const degree = education('BSc', { field: 'Adult Nursing' });
-  expect(listLearned('Bachelor’s in adult nursing', 'Master’s in adult nursing', [degree])).toEqual([]);
+  expect(listLearned('Bachelor’s in adult nursing', 'Master’s in adult nursing', [degree])).toEqual(
+    [],
+  );
 });
 
 test('a dismissal in this application outranks a confirmation in another', () => {

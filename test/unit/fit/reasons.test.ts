@@ -10,14 +10,17 @@ const padded = (text, words) => text + ' word'.repeat(words - text.split(' ').le
 describe('matches', () => {
   test('the item that shares most comes first', () => {
     const [one, three] = [achievement('Ran payroll'), achievement('Monthly payroll audits')];
-    expect(assessRequirement('Monthly payroll audit', one, skill('Welding'), three).evidenceIds).toEqual([
-      three.id,
-      one.id,
-    ]);
+    expect(
+      assessRequirement('Monthly payroll audit', one, skill('Welding'), three).evidenceIds,
+    ).toEqual([three.id, one.id]);
   });
 
   test('the matched words are marked in the requirement as it was typed', () => {
-    const row = assessRequirement('Power BI’s dashboards, up to 25% in SQL', tool('Power BI'), skill('sql'));
+    const row = assessRequirement(
+      'Power BI’s dashboards, up to 25% in SQL',
+      tool('Power BI'),
+      skill('sql'),
+    );
     expect(splitAtPhrases(row.requirement, row.matchedWords)).toEqual([
       '',
       'Power BI’s',
@@ -28,8 +31,7 @@ describe('matches', () => {
   });
 
   test('a job is quoted by the sentence that matched, cut to length', () => {
-    const quote = (summary) =>
-      findExcerpt(experience('Stock clerk', { summary }), 'Stock audits');
+    const quote = (summary) => findExcerpt(experience('Stock clerk', { summary }), 'Stock audits');
     expect(quote('Opened the shop. Ran stock audits. Moved stock.')).toBe('Ran stock audits.');
     expect(quote(`${'before '.repeat(50)}stock ${'after '.repeat(50)}`)).toMatch(
       /^…(before ){6}stock( after){16}…$/,
@@ -40,7 +42,8 @@ describe('matches', () => {
 
 describe('hints', () => {
   test('a covered row has one until its matched text reaches 15 words', () => {
-    const hint = (words) => assessRequirement('Stock audits', achievement(padded('Stock audits', words))).hint;
+    const hint = (words) =>
+      assessRequirement('Stock audits', achievement(padded('Stock audits', words))).hint;
     expect(hint(14)).toBe('More detail may help. Say what you did, and what came of it.');
     expect(hint(15)).toBeUndefined();
   });
@@ -58,13 +61,15 @@ describe('hints', () => {
     expect(assessRequirement('Strong SQL', skill('SQL')).hint).toBe(
       'More detail may help. SQL is listed as a skill; add an achievement that shows it in use.',
     );
-    expect(assessRequirement('Strong SQL', skill('SQL'), achievement('Tuned SQL')).hint).not.toContain(
-      'listed',
-    );
+    expect(
+      assessRequirement('Strong SQL', skill('SQL'), achievement('Tuned SQL')).hint,
+    ).not.toContain('listed');
   });
 
   test('a one-word requirement that is mentioned asks to be listed', () => {
-    expect(assessRequirement('Docker', achievement('Moved billing into Docker')).hint).toContain('list it');
+    expect(assessRequirement('Docker', achievement('Moved billing into Docker')).hint).toContain(
+      'list it',
+    );
   });
 
   test('a missing word is quoted within its whole term', () => {
@@ -80,14 +85,18 @@ describe('hints', () => {
   });
 
   test('another form of a word is pointed out, and never counted', () => {
-    expect(assessRequirement('Mentoring students', achievement('Mentored students'))).toMatchObject({
-      coverage: 'partial',
-      hint: 'More detail may help. You wrote “Mentored” where this says “Mentoring”, and only the same word counts.',
-    });
+    expect(assessRequirement('Mentoring students', achievement('Mentored students'))).toMatchObject(
+      {
+        coverage: 'partial',
+        hint: 'More detail may help. You wrote “Mentored” where this says “Mentoring”, and only the same word counts.',
+      },
+    );
   });
 
   test('a requirement made of filler says that there is nothing to look for', () => {
-    expect(assessRequirement('5+ years of relevant experience', skill('SQL')).remark).toContain('no keywords');
+    expect(assessRequirement('5+ years of relevant experience', skill('SQL')).remark).toContain(
+      'no keywords',
+    );
   });
 
   test('none repeats a word of chance, score or percentage', () => {
@@ -117,7 +126,9 @@ describe('what to check', () => {
     ['State nursing license', 'you hold this'],
     ['Nursing with NMC registration', 'you hold this'],
   ])('"%s" asks to check %s', (requirement, what) => {
-    expect(assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark).toContain(`Check that ${what}`);
+    expect(
+      assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark,
+    ).toContain(`Check that ${what}`);
   });
 
   test.each([
@@ -127,16 +138,25 @@ describe('what to check', () => {
     'Nursing within the NMC Code',
     'Coaching nursing graduates',
   ])('"%s" names none', (requirement) =>
-    expect(assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark).not.toContain('Check'),
+    expect(
+      assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark,
+    ).not.toContain('Check'),
   );
 
   test('a match on general words alone is flagged', () => {
-    const { remark } = assessRequirement('You thrive on building tools that delight', achievement('Chose building tools'));
+    const { remark } = assessRequirement(
+      'You thrive on building tools that delight',
+      achievement('Chose building tools'),
+    );
     expect(remark).toContain('Only general words');
   });
 
   test('words that match only across unrelated items are flagged', () => {
-    const { remark } = assessRequirement('Shift management', experience('Shift supervisor'), skill('Vendor management'));
+    const { remark } = assessRequirement(
+      'Shift management',
+      experience('Shift supervisor'),
+      skill('Vendor management'),
+    );
     expect(remark).toContain('unrelated');
   });
 
@@ -152,8 +172,15 @@ describe('missing terms', () => {
     assessRequirement(requirement, ...names.map((name) => tool(name))).missingTermsRemark;
 
   test('a covered row names the thing that is missing', () => {
-    const row = assessRequirement('SQL and Tableau', tool('SQL'), achievement(padded('Tuned SQL', 20)));
-    expect(row).toMatchObject({ coverage: 'covered', remark: 'Nothing in your evidence mentions “Tableau”.' });
+    const row = assessRequirement(
+      'SQL and Tableau',
+      tool('SQL'),
+      achievement(padded('Tuned SQL', 20)),
+    );
+    expect(row).toMatchObject({
+      coverage: 'covered',
+      remark: 'Nothing in your evidence mentions “Tableau”.',
+    });
   });
 
   test.each([
@@ -167,7 +194,9 @@ describe('missing terms', () => {
   });
 
   test('an alternative does not excuse a term outside it', () => {
-    expect(getRemark('Oracle or SAP, and Tableau', 'SAP')).toBe('Nothing in your evidence mentions “Tableau”.');
+    expect(getRemark('Oracle or SAP, and Tableau', 'SAP')).toBe(
+      'Nothing in your evidence mentions “Tableau”.',
+    );
   });
 
   test('a term that the evidence has as an acronym is not missing', () => {

@@ -42,7 +42,10 @@ export function hintsJob({ runId, applicationId }: RunRequest & { action: 'refin
       if (!application) return { failure: 'missing' };
 
       const { title, employer, requirements } = application;
-      const rows = indexByRef('r', assessFit(application, evidence, answerRecords).filter(wantsHint));
+      const rows = indexByRef(
+        'r',
+        assessFit(application, evidence, answerRecords).filter(wantsHint),
+      );
       if (rows.size === 0) return { failure: 'nothingToSuggest' };
       const answer = await ask({
         input: {

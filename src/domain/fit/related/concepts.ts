@@ -42,7 +42,9 @@ function compileVocabulary(): Map<string, Phrase[]> {
   const phrasesByFirstStem = new Map<string, Phrase[]>();
 
   const internPhrase = (text: string): Phrase => {
-    const stems = listTerms(text).filter(isSignificant).map(({ stem }) => stem);
+    const stems = listTerms(text)
+      .filter(isSignificant)
+      .map(({ stem }) => stem);
     const needsCapitals = text !== text.toLowerCase();
     const key = `${stems.join(' ')}${needsCapitals ? '!' : ''}`;
     let phrase = phrasesByKey.get(key);
@@ -73,7 +75,11 @@ function listPhrasesStartingWith(stem: string): readonly Phrase[] {
   return compiledVocabulary.get(stem) ?? [];
 }
 
-function startsAt({ stems, needsCapitals }: Phrase, words: readonly Term[], index: number): boolean {
+function startsAt(
+  { stems, needsCapitals }: Phrase,
+  words: readonly Term[],
+  index: number,
+): boolean {
   const first = words[index];
   if (!first || (needsCapitals && !/^[^a-z]+s?$/.test(first.text))) return false;
   if (stems.length === 1) return first.isKeyword || needsCapitals;
@@ -92,7 +98,8 @@ export function findPhrases<Word extends Term>(allWords: readonly Word[]): Phras
     }
     for (const part of splitCompound(word)) {
       const phrase = listPhrasesStartingWith(part).find(({ stems }) => stems.length === 1);
-      if (phrase && !phrase.needsCapitals) matches.push({ phrase, words: [word], isCompoundPart: true });
+      if (phrase && !phrase.needsCapitals)
+        matches.push({ phrase, words: [word], isCompoundPart: true });
     }
   });
   return matches;

@@ -86,8 +86,22 @@ function scoreDuration({ items }: EvidenceIndex): ScoredTopic {
 
 const KIND_FACTORS = {
   duration: { experience: 2.5, achievement: 1, education: 0.5, course: 0.5, skill: 0.8, tool: 1 },
-  qualification: { experience: 0.5, achievement: 0.4, education: 1.6, course: 1, skill: 0.4, tool: 0.4 },
-  licence: { experience: 0.8, achievement: 0.7, education: 1.2, course: 1.6, skill: 0.9, tool: 0.7 },
+  qualification: {
+    experience: 0.5,
+    achievement: 0.4,
+    education: 1.6,
+    course: 1,
+    skill: 0.4,
+    tool: 0.4,
+  },
+  licence: {
+    experience: 0.8,
+    achievement: 0.7,
+    education: 1.2,
+    course: 1.6,
+    skill: 0.9,
+    tool: 0.7,
+  },
   other: { experience: 1, achievement: 1.05, education: 0.8, course: 0.9, skill: 1, tool: 1 },
 } satisfies Record<string, Record<EvidenceKind, number>>;
 
@@ -127,14 +141,19 @@ function findCandidates(
 }
 
 /** Picks greedily, discounting the topics that the items already picked show. */
-function pickDiverse(candidates: readonly Candidate[], topics: readonly ScoredTopic[]): Candidate[] {
+function pickDiverse(
+  candidates: readonly Candidate[],
+  topics: readonly ScoredTopic[],
+): Candidate[] {
   const remaining = new Set(candidates);
   const discountedTopics = topics.map((topic) => ({ ...topic }));
   const getGain = ({ position, factor }: Candidate): number =>
     sumScores(discountedTopics, position) * factor;
   const picked: Candidate[] = [];
   while (remaining.size > 0 && picked.length < MAX_SUGGESTIONS) {
-    const best = [...remaining].reduce((left, right) => (getGain(right) > getGain(left) ? right : left));
+    const best = [...remaining].reduce((left, right) =>
+      getGain(right) > getGain(left) ? right : left,
+    );
     remaining.delete(best);
     picked.push(best);
     for (const topic of discountedTopics) {

@@ -96,10 +96,13 @@ export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
 
   const wordTopics = new Map<string, Topic>();
   for (const word of words) {
-    const ownMatches = matches.filter((match) => match.words.length === 1 && match.words[0] === word);
+    const ownMatches = matches.filter(
+      (match) => match.words.length === 1 && match.words[0] === word,
+    );
     if (!word.isKeyword || wordTopics.has(word.stem)) continue;
     const topic = createWordTopic(word, ownMatches, acceptsSimilar);
-    if (phraseTopics.some((phrase) => phrase.words.includes(word))) topic.weight *= PHRASE_WORD_FACTOR;
+    if (phraseTopics.some((phrase) => phrase.words.includes(word)))
+      topic.weight *= PHRASE_WORD_FACTOR;
     wordTopics.set(word.stem, topic);
   }
   return [...phraseTopics, ...wordTopics.values()];
