@@ -118,7 +118,11 @@ export const EVENT = {
 };
 export const FIT_ANSWERS = {
   ...TIMESTAMPS,
-  answers: many(100, { key: text(300), verdict: 'gap', items: [{ id: ID, decision: 'dismissed' }] }),
+  answers: many(100, {
+    key: text(300),
+    verdict: 'gap',
+    items: [{ id: ID, decision: 'dismissed' }],
+  }),
 };
 export const ASSESSMENT = {
   createdAt: INSTANT,

@@ -2,7 +2,6 @@ import { buildAnswerChange } from '../../domain/fit/answers';
 import type { Gap } from '../../domain/fit/commonGaps';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
-import { notify } from '../feedback';
 import { useSave } from '../useSave';
 import { useFitAnswers } from './useFitAnswers';
 
@@ -20,7 +19,7 @@ export function useGapActions({ askedBy }: Gap): GapActions {
     const changes = askedBy.map((source) =>
       buildAnswerChange({ ...source, answerRecords }, { evidenceIds: [id], decision: 'confirmed' }),
     );
-    void save(changes, () => notify(`Confirmed for ${countOf(askedBy.length, 'role')}.`));
+    void save(changes, { undoMessage: `Confirmed for ${countOf(askedBy.length, 'role')}.` });
   };
   return { confirmItem, isDisabled: blocked || !answerRecords };
 }

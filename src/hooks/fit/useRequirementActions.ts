@@ -1,10 +1,10 @@
 import { buildAnswerChange, type AnswerEdit } from '../../domain/fit/answers';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { buildPriorityChange } from '../../domain/fit/priorityChange';
+import { collections } from '../../domain/records/collections';
+import { getLoadedRecords } from '../../sync/records';
 import type { Application } from '../../types/application.types';
-import { useOffline } from '../useOffline';
 import { useSave } from '../useSave';
-import { useFitAnswers } from './useFitAnswers';
 
 export interface RequirementActions {
   editAnswer: (edit: AnswerEdit) => void;
@@ -16,15 +16,15 @@ export function useRequirementActions(
   application: Application,
   requirement: string,
 ): RequirementActions {
-  const answerRecords = useFitAnswers().value;
-  const { save } = useSave();
-  const isOffline = useOffline();
+  const { save, blocked } = useSave();
   return {
     editAnswer: (edit) => {
-      if (answerRecords)
-        void save([buildAnswerChange({ application, requirement, answerRecords }, edit)]);
+      const answerRecords = getLoadedRecords(collections.fitAnswers);
+      const change = buildAnswerChange({ application, requirement, answerRecords }, edit);
+      void save([change], { isOptimistic: true });
     },
-    setPriority: (priority) => void save([buildPriorityChange(application, requirement, priority)]),
-    isDisabled: isOffline || !answerRecords,
+    setPriority: (priority) =>
+      void save([buildPriorityChange(application, requirement, priority)], { isOptimistic: true }),
+    isDisabled: blocked,
   };
 }
