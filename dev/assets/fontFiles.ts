@@ -1,15 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, type Font } from 'fontkit';
-import type { DesignSpec, FontFile, FontName } from '../../src/types/layout.types';
+import { getUsedFonts } from '../../src/domain/documents/textStyles';
+import { FONT_FACES, FONT_FAMILIES, type FontFile, type FontName, type Layout } from '../../src/types/layout.types';
+
+export const FONT_NAMES = FONT_FAMILIES.flatMap((family) => FONT_FACES.map((face): FontName => `${family}-${face}`));
 
 function fontBytes(name: FontName): Buffer {
   return readFileSync(join(__dirname, '../../assets/fonts', `${name}.ttf`));
 }
 
 /** What the app loads as assets, read from disk. */
-export function readFonts(design: DesignSpec): FontFile[] {
-  return Object.values(design.fonts).map((name) => ({
+export function readFonts(layout: Layout): FontFile[] {
+  return getUsedFonts(layout).map((name) => ({
     name,
     base64: fontBytes(name).toString('base64'),
   }));

@@ -72,8 +72,6 @@ runScript(async () => {
     ['start', 'dev', '--port', `${ports.site}`, lan ? '--lan' : '--localhost'],
     {
       env: {
-        // Metro cannot serve a lazy chunk from outside dev/, so it builds a single bundle.
-        EXPO_NO_METRO_LAZY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         // Without --lan, the QR code would hold a loopback address.
         EXPO_NO_QR_CODE: lan ? '0' : '1',

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import * as v from 'valibot';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { decodeJson } from '../../src/domain/importing/files/decodeText';
 import { createRecord } from '../../src/domain/records/changes';
 import { MAIN } from '../../src/domain/records/collections';
+import { documentSettingsSchema, type DocumentSettings } from '../../src/types/documentSettings.types';
 import {
   endDateProblem,
   fieldSchemas,
@@ -74,6 +76,7 @@ const careerSchema = v.object({
     ),
     {},
   ),
+  settings: v.nullish(v.pipe(createDefaultsSchema(DEFAULT_SETTINGS), documentSettingsSchema), {}),
   experiences: createListSchema('experience'),
   achievements: createListSchema('achievement'),
   education: createListSchema('education'),
@@ -82,8 +85,8 @@ const careerSchema = v.object({
   tools: createListSchema('tool'),
 });
 
-/** Reads a profile and the six evidence arrays, as `import` prints them. */
-export function readCareerFile(path: string): { profile: Profile; evidence: Evidence[] } {
+/** Reads a profile and the six evidence arrays, as `import` prints them, and any `settings`. */
+export function readCareerFile(path: string): { profile: Profile; evidence: Evidence[]; settings: DocumentSettings } {
   const json = decodeJson({ name: basename(path), bytes: readFileSync(path) });
   const career = v.safeParse(careerSchema, json);
   if (!career.success) {
@@ -92,10 +95,10 @@ export function readCareerFile(path: string): { profile: Profile; evidence: Evid
     );
     throw new Error(lines.join('\n'));
   }
-  const { profile, ...lists } = career.output;
+  const { profile, settings, ...lists } = career.output;
   const createdAt = new Date().toISOString();
   const evidence = Object.values(lists)
     .flat()
     .map((fields, index) => createRecord(fields.id ?? `unnamed-${index}`, fields, createdAt));
-  return { profile: createRecord(MAIN, profile), evidence };
+  return { profile: createRecord(MAIN, profile), evidence, settings };
 }

@@ -5,7 +5,6 @@ import { defaultCvName } from '../../src/domain/cv/names';
 import { DESIGN_TABLE } from '../../src/domain/documents/designs';
 import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
-import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { missingCharacters } from '../../src/domain/documents/measure';
 import { getEmptyMessage } from '../../src/domain/documents/readiness';
@@ -18,7 +17,7 @@ import { readFonts } from '../assets/fontFiles';
 import { readCareerFile } from './careerFile';
 
 async function websitePdf(layout: Layout): Promise<Uint8Array> {
-  if (missingCharacters(layout).length === 0) return writePdf(layout, readFonts(layout.design));
+  if (missingCharacters(layout).length === 0) return writePdf(layout, readFonts(layout));
   const { launchPrinter, printInChromium } = await import('./printInChromium');
   const browser = await launchPrinter();
   return printInChromium(browser, layout).finally(() => browser.close());
@@ -26,14 +25,14 @@ async function websitePdf(layout: Layout): Promise<Uint8Array> {
 
 export async function tryExport(file: string, outputDirectory?: string): Promise<string[]> {
   if (!outputDirectory) throw new Error('Usage: npm run -s try -- export FILE OUTPUT_DIRECTORY');
-  const { profile, evidence } = readCareerFile(file);
-  const sections = buildSections(profile, evidence);
+  const { profile, evidence, settings } = readCareerFile(file);
+  const sections = buildSections(profile, evidence, settings.language);
 
   const paths: string[] = [];
   for (const design of DESIGNS) {
     const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
     const snapshot = createCvSnapshot(
-      { name, settings: { ...DEFAULT_SETTINGS, design }, sections },
+      { name, settings: { ...settings, design }, sections },
       profile,
     );
     const emptyMessage = getEmptyMessage(snapshot);

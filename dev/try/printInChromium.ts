@@ -11,6 +11,6 @@ export function launchPrinter(): Promise<Browser> {
 /** What "Save as PDF" in the print dialog gives, and what Android's WebView prints. */
 export async function printInChromium(browser: Browser, layout: Layout): Promise<Uint8Array> {
   const page = browser.contexts()[0]?.pages()[0] ?? (await browser.newPage());
-  await page.setContent(buildPrintHtml(layout, readFonts(layout.design)));
+  await page.setContent(buildPrintHtml(layout, readFonts(layout)));
   return page.pdf({ preferCSSPageSize: true });
 }

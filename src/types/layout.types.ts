@@ -1,15 +1,10 @@
-// Lengths are in points, and colours are `#RRGGBB`.
+// Lengths are in points, and colors are `#RRGGBB`.
 
-export const FONT_NAMES = [
-  'Inter-Regular',
-  'Inter-SemiBold',
-  'MeritfolioSans-Regular',
-  'MeritfolioSans-SemiBold',
-  'MeritfolioSerif-Italic',
-  'MeritfolioSerif-Regular',
-  'MeritfolioSerif-SemiBold',
-] as const;
-export type FontName = (typeof FONT_NAMES)[number];
+export const FONT_FAMILIES = ['Inter', 'MeritfolioSans', 'MeritfolioSerif'] as const;
+export const FONT_FACES = ['Regular', 'SemiBold', 'Italic', 'SemiBoldItalic'] as const;
+type FontFamily = (typeof FONT_FAMILIES)[number];
+export type FontFace = (typeof FONT_FACES)[number];
+export type FontName = `${FontFamily}-${FontFace}`;
 
 export interface FontFile {
   name: FontName;
@@ -22,17 +17,21 @@ export const ROLES = [
   'contact',
   'heading',
   'title',
+  'position',
   'subtitle',
   'text',
+  'pageHeader',
 ] as const;
+/** `position` is a job title under its employer's name, which is then the `title`. */
 export type Role = (typeof ROLES)[number];
 
-export interface Ink {
-  face: 'regular' | 'bold' | 'italic';
-  colour: string;
+export interface TextStyle {
+  face: FontFace;
+  color: string;
+  underlineColor?: string;
 }
 
-export interface BlockStyle extends Ink {
+export interface BlockStyle extends TextStyle {
   size: number;
   leading: number;
   before: number;
@@ -40,31 +39,44 @@ export interface BlockStyle extends Ink {
 }
 
 export interface Rule {
-  colour: string;
+  color: string;
   thickness: number;
+  /** The distance from the text. */
   gap: number;
+  /** The rule runs from the end of the text to the margin, instead of below the text. */
+  isInline?: boolean;
+}
+
+export interface Band {
+  color: string;
+  /** The color of a stripe along the band's leading edge. */
+  edgeColor: string;
 }
 
 export interface DesignSpec {
-  label: string;
-  description: string;
-  fonts: { regular: FontName; bold: FontName; italic?: FontName };
+  fontFamily: FontFamily;
   /** What the Word file uses: a like typeface that comes with Word itself. */
   officeFont: string;
   margin: { x: number; y: number };
   afterHeading: number;
+  /** The space that a blank line adds. */
+  paragraphGap: number;
   letterTextSize: number;
   styles: Record<Role, BlockStyle>;
-  /** Dates, and an employer that shares the title's line. */
-  detail: Ink;
+  /** Dates and places. */
+  detail: TextStyle;
+  /** The label at the start of a line, such as a group of skills. */
+  label?: Partial<TextStyle>;
+  link?: Partial<TextStyle>;
+  separator?: Partial<TextStyle>;
   headingRule?: Rule;
-  headingBand?: string;
+  headingBand?: Band;
   letterheadRule?: Rule;
   /** The employer follows the title on one line, where both fit. */
   runsIn?: boolean;
 }
 
-/** The room between the margins, and the design that is set in it. */
+/** The area between the margins, and the design that is set in it. */
 export interface Column {
   design: DesignSpec;
   width: number;
@@ -74,8 +86,8 @@ export interface Column {
 export interface Span {
   text: string;
   link?: string;
-  /** In place of the block's own. */
-  ink?: Ink;
+  /** Overrides the style of the block's role. */
+  style?: Partial<TextStyle>;
 }
 
 /** One paragraph. */
@@ -88,16 +100,17 @@ export interface Block {
   /** Set against the far margin. Only a block of one line has them. */
   dates?: string;
   keepWithNext?: boolean;
+  startsNewPage?: boolean;
   rightToLeft?: boolean;
   rule?: Rule;
-  band?: string;
+  band?: Band;
 }
 
-/** As much of a block as stands on one page. */
-export interface Piece {
+/** The part of a block that is on one page. */
+export interface BlockFragment {
   block: Block;
   lines: Span[][];
-  /** Distance from the top margin, and from the piece above. */
+  /** Distance from the top margin, and from the fragment above. Negative for a page header. */
   top: number;
   before: number;
   /** The block began on the page before. */
@@ -106,11 +119,23 @@ export interface Piece {
   dates?: string;
 }
 
+export interface RunningHeader {
+  name: string;
+  /** Holds the placeholders `PAGE_NUMBER_FIELD` and `PAGE_COUNT_FIELD`. */
+  pageLabel: string;
+}
+
+/** Plain data, so that it can be posted to a worker. */
 export interface Layout {
   title: string;
   author: string;
+  /** A BCP 47 tag with a region. */
+  locale: string;
   design: DesignSpec;
   paper: { width: number; height: number };
+  runningHeader?: RunningHeader;
+  /** The content, for a writer that paginates it itself. */
   blocks: Block[];
-  pages: Piece[][];
+  /** The content and the running headers. */
+  pages: BlockFragment[][];
 }

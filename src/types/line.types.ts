@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { idSchema } from './fields.types';
+import { webLinkSchema } from './reach.types';
 
 /** With these two limits a document stays within Firestore's 1 MiB, map overhead included. */
 const DOCUMENT_LIMITS = { lines: 3000, kilobytes: 800 } as const;
@@ -19,6 +20,16 @@ export const lineSourceSchema = v.object({
 });
 export type LineSource = v.InferOutput<typeof lineSourceSchema>;
 
+/** It quotes the text that it applies to, so that it can be found again after a rewrite. */
+const textFormatSchema = v.object({
+  kind: v.picklist(['bold', 'italic', 'link']),
+  /** The offset of `text` in the line. */
+  start: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  text: v.pipe(v.string(), v.nonEmpty()),
+  url: v.optional(webLinkSchema),
+});
+export type TextFormat = v.InferOutput<typeof textFormatSchema>;
+
 export const lineSchema = v.object({
   /** Unique within its document. */
   id: idSchema,
@@ -26,6 +37,7 @@ export const lineSchema = v.object({
   kind: v.optional(v.picklist(['bullet', 'name'])),
   /** Plain text without a bullet mark or a line break. An empty paragraph is a blank line. */
   text: v.string(),
+  formats: v.optional(v.array(textFormatSchema)),
   /** The label of the row that a name prints in. */
   group: v.optional(v.string()),
   hidden: v.optional(v.boolean()),

@@ -101,8 +101,8 @@ test('a newer job from evidence is added above the older one', async ({ page, me
 test('the name, design and paper are saved', async ({ page, member }) => {
   await field(page, 'CV name').fill('Odile Marsh - Analyst ');
   await page.getByRole('radio', { name: 'Compact' }).click();
-  await chooseFromMenu(button(page, 'Paper: A4'), 'Letter');
-  await expect(button(page, 'Paper: Letter')).toBeVisible();
+  await button(page, 'Layout').click();
+  await page.getByRole('radio', { name: 'Letter' }).click();
   await waitUntilSaved(page);
   expect(await readCv(member)).toMatchObject({
     name: 'Odile Marsh - Analyst',

@@ -3,7 +3,7 @@ import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-nat
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { CARD_SHADOW } from '../../styles/metrics';
 import type { Design } from '../../types/documentSettings.types';
-import type { BlockStyle, Rule } from '../../types/layout.types';
+import type { BlockStyle } from '../../types/layout.types';
 
 interface Props {
   design: Design;
@@ -13,36 +13,30 @@ const SCALE = 0.2;
 const SECTIONS = [1, 2, 3, 4, 5];
 const LINE_LENGTHS = ['100%', '92%', '64%'] as const;
 
-function stroke({ size, leading, colour, centred }: BlockStyle, width: DimensionValue): ViewStyle {
+function stroke({ size, leading, color, centred }: BlockStyle, width: DimensionValue): ViewStyle {
   const height = size * SCALE * 0.7;
   return {
     width,
     height,
     marginVertical: (leading * SCALE - height) / 2,
     alignSelf: centred ? 'center' : 'flex-start',
-    backgroundColor: colour,
+    backgroundColor: color,
   };
-}
-
-function ruled(rule: Rule | undefined): ViewStyle | undefined {
-  return (
-    rule && { paddingBottom: rule.gap * SCALE, borderBottomWidth: 1, borderColor: rule.colour }
-  );
 }
 
 /** A sketch of the design, drawn from its own row of the table. */
 export function DesignThumbnail({ design }: Props): ReactElement {
-  const { styles: type, letterheadRule, headingRule, headingBand } = DESIGN_TABLE[design];
+  const { createSpec, accentColor } = DESIGN_TABLE[design];
+  const { styles: type, headingRule, headingBand } = createSpec(accentColor);
   return (
     <View aria-hidden style={styles.sheet}>
       <View style={styles.column}>
-        <View style={ruled(letterheadRule)}>
           <View style={stroke(type.name, '58%')} />
           <View style={[stroke(type.contact, '76%'), styles.faint]} />
-        </View>
         {SECTIONS.map((key) => (
           <View key={key} style={{ marginTop: type.heading.before * SCALE }}>
-            <View style={[ruled(headingRule), { backgroundColor: headingBand }]}>
+            <View style={{ backgroundColor: headingBand?.color }}>
+{headingRule && <View style={[headingRule.isInline ? styles.inlineRule : styles.rule, { backgroundColor: headingRule.color }]} />}
               <View style={stroke(type.heading, '32%')} />
             </View>
             {LINE_LENGTHS.map((length) => (
@@ -65,5 +59,7 @@ const styles = StyleSheet.create({
     boxShadow: CARD_SHADOW,
   },
   column: { flex: 1, overflow: 'hidden' },
+  rule: { position: 'absolute', left: 0, right: 0, bottom: -0.5, height: 0.5 },
+  inlineRule: { position: 'absolute', left: '38%', right: 0, top: 1, height: 1 },
   faint: { opacity: 0.25 },
 });

@@ -25,6 +25,8 @@ interface Props {
   snapshot: DocumentSnapshot;
   cv?: Pick<Cv, 'id' | 'applicationId'>;
   applicationId?: string;
+  /** Set for a sent copy, whose file keeps the date of its first export. */
+  exportedAt?: string;
   /** Saves pending edits. Returning `false` aborts the export. */
   beforeExport?: () => boolean;
 }
@@ -41,13 +43,16 @@ const REVIEW_LOADING_MESSAGE_DELAY_MS = 500;
 
 function PageSummary({ snapshot }: Pick<Props, 'snapshot'>): ReactElement {
   const { wide } = useWindowClass();
+  const { tones } = usePalette();
+  const { paper, design, maxPages = Infinity } = snapshot.settings;
+  const pageCount = layOut(snapshot).pages.length;
   return (
     <>
-      <Text variant="titleSmall">{countOf(layOut(snapshot).pages.length, 'page')}</Text>
-      <Muted variant="bodySmall" numberOfLines={1}>
-        {PAPER_SIZES[snapshot.settings.paper].label}
-        {wide && ` · ${DESIGN_TABLE[snapshot.settings.design].label}`}
-      </Muted>
+      <Text variant="titleSmall">{countOf(pageCount, 'page')}</Text>
+      {pageCount > maxPages ? <Text variant="bodySmall" style={{ color: tones.warning.ink }}>Over limit</Text> : <Muted variant="bodySmall" numberOfLines={1}>
+        {PAPER_SIZES[paper].label}
+        {wide && ` · ${DESIGN_TABLE[design].label}`}
+      </Muted>}
     </>
   );
 }
@@ -56,16 +61,18 @@ export function ExportBar({
   snapshot,
   cv,
   applicationId = cv?.applicationId,
+  exportedAt,
   beforeExport,
 }: Props): ReactElement {
   const reviewGate = useReviewGate(cv?.id);
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
-  const { startExport, isExporting, errorMessage } = useExport({
+  const { startExport, pendingFormats, errorMessage } = useExport({
     snapshot,
     cvId: cv?.id,
     applicationId,
     beforeExport,
-    shouldPreload: !isReviewLoading,
+    exportedAt,
+    shouldPrepare: !isReviewLoading,
   });
   const debouncedSnapshot = useDebouncedValue(snapshot);
   const isOffline = useOffline();
@@ -89,11 +96,7 @@ export function ExportBar({
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>
         <View style={styles.status}>
-          {isExporting ? (
-            <ActivityIndicator aria-label="Exporting" color={palette.primary} />
-          ) : (
-            <PageSummary snapshot={debouncedSnapshot} />
-          )}
+{pendingFormats.length > 0 ? <ActivityIndicator aria-label="Exporting" color={palette.primary} /> : <PageSummary snapshot={debouncedSnapshot} />}
         </View>
         {BUTTONS.map(({ format, icon, mode }) => (
           <Button

@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 import type { Career } from '../../hooks/cv/useCareer';
 import { useLetterEditor, type LetterRecords } from '../../hooks/letter/useLetterEditor';
 import { DocumentEditorScreen } from '../autosave/DocumentEditorScreen';
+import { DocumentDesigner } from '../documents/DocumentDesigner';
 import { Panes } from '../layout/Panes';
 import { LetterEvidence } from './LetterEvidence';
 import { LetterInputs } from './LetterInputs';
-import { LetterPreview } from './LetterPreview';
 
 interface Props extends Omit<LetterRecords, 'profile'> {
   career: Career;
@@ -16,7 +16,7 @@ interface Props extends Omit<LetterRecords, 'profile'> {
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 export function LetterEditor({ career, ...records }: Props): ReactElement {
-  const { application, cv } = records;
+  const { application } = records;
   const editor = useLetterEditor({ ...records, profile: career.profile }, career.wordings);
   const { autosave, snapshot, insertSource } = editor;
   const deferredLines = useDeferredValue(autosave.value.lines);
@@ -48,7 +48,7 @@ export function LetterEditor({ career, ...records }: Props): ReactElement {
           {
             key: 'preview',
             label: 'Preview',
-            content: <LetterPreview snapshot={snapshot} cvName={cv?.name} />,
+            content: <DocumentDesigner snapshot={snapshot} onChangeSettings={editor.setSettings} disabled={autosave.readOnly} />,
           },
         ]}
       />

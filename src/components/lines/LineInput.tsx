@@ -1,10 +1,12 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { Text, TextInput } from 'react-native';
+import { FormattedText } from '../formats/FormattedText';
 import type { LineInputProps } from './LineInput.types';
 
 /** The selection is never a prop, because controlling it interferes with IME composition. */
-export function LineInput({ ref, onBoundaryAction, ...inputProps }: LineInputProps): ReactElement {
-  const { value, onChangeText } = inputProps;
+export function LineInput(props: LineInputProps): ReactElement {
+  const { ref, value, formats, onBoundaryAction, onToggleEmphasis, ...inputProps } = props;
+  const { onChangeText } = inputProps;
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef({ start: value.length, end: value.length });
 
@@ -25,6 +27,8 @@ export function LineInput({ ref, onBoundaryAction, ...inputProps }: LineInputPro
     <TextInput
       {...inputProps}
       ref={inputRef}
+      // An input takes either a value or styled children.
+      value={formats ? undefined : value}
       multiline
       // The input grows with its text, so that only the pane scrolls.
       scrollEnabled={false}
@@ -42,6 +46,6 @@ export function LineInput({ ref, onBoundaryAction, ...inputProps }: LineInputPro
           onBoundaryAction('deleteBackward');
         }
       }}
-    />
+    >{formats && <Text><FormattedText text={value} formats={formats} /></Text>}</TextInput>
   );
 }

@@ -1,5 +1,8 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet, Text, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import type { Emphasis } from '../../domain/formats/formatCommands';
+import { usePalette } from '../../styles/theme';
+import { FormattedText } from '../formats/FormattedText';
 import type { BoundaryAction, LineInputProps } from './LineInput.types';
 
 const ACTIONS_AT_START: Record<string, BoundaryAction> = {
@@ -12,15 +15,22 @@ const ACTIONS_AT_END: Record<string, BoundaryAction> = {
   ArrowDown: 'focusNext',
   ArrowRight: 'focusNext',
 };
+const EMPHASIS_SHORTCUTS: Record<string, Emphasis> = { b: 'bold', i: 'italic' };
 
-/** A hidden copy of the text gives the textarea its height, which no browser's default does. */
+/**
+ * A copy of the text gives the textarea its height, which no browser's default does. For a line
+ * with formats, the copy is what the user sees.
+ */
 export function LineInput({
   ref,
   style,
+  formats,
   onBoundaryAction,
+  onToggleEmphasis,
   ...inputProps
 }: LineInputProps): ReactElement {
   const { value, placeholder } = inputProps;
+  const transparentStyle = { color: 'transparent', caretColor: usePalette().onSurface };
   const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
 
   useImperativeHandle(
@@ -39,7 +49,12 @@ export function LineInput({
   );
 
   const handleKeyPress = (event: TextInputKeyPressEvent): void => {
-    const { key } = event.nativeEvent;
+    const { key, ctrlKey, metaKey } = event.nativeEvent as Partial<KeyboardEvent> & { key: string };
+    const emphasis = ctrlKey || metaKey ? EMPHASIS_SHORTCUTS[key] : undefined;
+    if (emphasis) {
+      event.preventDefault();
+      return onToggleEmphasis(emphasis);
+    }
     const startAction = inputRef.current?.selectionEnd === 0 ? ACTIONS_AT_START[key] : undefined;
     const endAction =
       inputRef.current?.selectionStart === value.length ? ACTIONS_AT_END[key] : undefined;
@@ -52,15 +67,15 @@ export function LineInput({
 
   return (
     <View>
-      <Text aria-hidden style={[style, HIDDEN_STYLE]}>
-        {value || placeholder || ' '}
+      <Text aria-hidden style={[style, !formats && HIDDEN_STYLE]}>
+        {formats ? <FormattedText text={value} formats={formats} /> : value || placeholder || ' '}
       </Text>
       <TextInput
         {...inputProps}
         ref={inputRef}
         multiline
         onKeyPress={handleKeyPress}
-        style={[style, styles.input]}
+        style={[style, styles.input, formats && transparentStyle]}
       />
     </View>
   );

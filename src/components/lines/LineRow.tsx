@@ -11,6 +11,7 @@ import {
   type LineEdit,
 } from '../../domain/lines/typing';
 import type { LineInputHandle } from '../../hooks/lines/lineFocus';
+import { toggleLineEmphasis } from '../../hooks/lines/toggleLineEmphasis';
 import type { LineEditor } from '../../hooks/lines/useLineEditor';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -110,6 +111,7 @@ export const LineRow = memo(function LineRow({
           {...inputProps}
           ref={registerInput}
           value={text}
+          formats={line.formats}
           aria-label={label}
           readOnly={readOnly}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -120,6 +122,7 @@ export const LineRow = memo(function LineRow({
             if (!readOnly)
               editLines(section.key, (lines) => BOUNDARY_EDITS[action](lines, lineId), section.key);
           }}
+          onToggleEmphasis={(emphasis) => toggleLineEmphasis(editor, address, emphasis)}
           onFocus={() => focus.handleFocus(address)}
           onBlur={() => focus.handleBlur(lineId)}
         />

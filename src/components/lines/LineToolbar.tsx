@@ -11,6 +11,8 @@ import type { CvSection } from '../../types/cv.types';
 import type { Line } from '../../types/line.types';
 import { IconButton } from '../controls/IconButton';
 import { BottomToolbar } from '../layout/BottomToolbar';
+import { FormatButtons } from '../formats/FormatButtons';
+import { LinkDialog } from '../formats/LinkDialog';
 import { LineDialog } from './LineDialog';
 
 interface Props {
@@ -48,6 +50,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
   const { focus, readOnly } = editor;
   const { activeLine, isFocused } = useStore(focus.store);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isLinkDialogOpen, setIsLinkDialogOpen] = useState(false);
   const { wide } = useWindowClass();
   const palette = usePalette();
   const section = sections.find(({ key }) => key === activeLine?.sectionKey);
@@ -63,6 +66,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 
   const lineTools = (
     <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, wide ? styles.atEnd : arrange.fill]}>
+      <FormatButtons editor={editor} address={line && activeLine} onEditLink={() => setIsLinkDialogOpen(true)} />
       {LINE_TOOLS.map((tool) => (
         <IconButton
           key={tool.label}
@@ -104,6 +108,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
         {(wide || isFocused) && lineTools}
       </Toolbar>
       {children}
+      {isLinkDialogOpen && section && line && <LinkDialog editor={editor} sectionKey={section.key} line={line} onClose={() => setIsLinkDialogOpen(false)} />}
       {isDialogOpen && section && line && (
         <LineDialog
           editing={editor}
@@ -126,6 +131,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  lineTools: { flexDirection: 'row', alignItems: 'center' },
+  lineTools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   atEnd: { marginLeft: 'auto' },
 });

@@ -54,7 +54,7 @@ export function SentCopyView({ application, copy }: SentCopyRecords): ReactEleme
           onChange={(isChecked) => void setSent(isChecked)}
         />
       }
-      footer={<ExportBar snapshot={snapshot} />}
+      footer={<ExportBar snapshot={snapshot} exportedAt={copy.exportedAt} />}
     >
       <Panes
         main={{

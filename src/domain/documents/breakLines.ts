@@ -1,7 +1,7 @@
 import type { Block, Column, Span } from '../../types/layout.types';
-import { BULLET } from './designs';
 import { measureEach, widthOf } from './measure';
 import { textOf } from './printable';
+import { BULLET } from './textStyles';
 
 /** In characters. A shorter last line, such as "7%", takes words from the line above. */
 const MIN_LAST_LINE_LENGTH = 10;
@@ -16,17 +16,23 @@ function findLineStarts(column: Column, block: Block): number[] {
   let line = { start: 0, width: 0 };
   // The text since the last break opportunity.
   let segment = { start: 0, width: 0 };
+  // In a name, the text since the last hyphen.
+  let afterHyphen = { start: 0, width: 0 };
 
   measureEach(column.design, block, (character, width) => {
     while (character !== ' ' && line.width + width > maxWidth) {
       const segmentFillsLine = segment.start === line.start;
-      if (segmentFillsLine) segment = { start: offset, width: 0 };
+      if (segmentFillsLine) {
+        segment = afterHyphen.start > line.start ? { ...afterHyphen } : { start: offset, width: 0 };
+      }
       line = { ...segment };
       starts.push(line.start);
     }
     line.width += width;
     segment.width += width;
+    afterHyphen.width += width;
     offset += character.length;
+    if (character === '-' && block.role === 'name') afterHyphen = { start: offset, width: 0 };
 
     const endsWord = character === ' ' && previousCharacter !== '-';
     // A wide segment, such as a URL, is not extended: it could exceed maxWidth and be split.
@@ -49,7 +55,7 @@ function sliceSpans(spans: readonly Span[], start: number, end = Infinity): Span
 /**
  * Breaks only at spaces, and never after a hyphen: a parser takes a hyphen at a line's end for a
  * split word, and reads "cross-" over "functional" as "crossfunctional". Only a word that is wider
- * than the column is cut.
+ * than the column is cut: a name at its hyphen, and anything else at the margin.
  */
 export function breakLines(column: Column, block: Block): Span[][] {
   return findLineStarts(column, block).map((start, index, starts) =>
@@ -65,7 +71,7 @@ export function breakLines(column: Column, block: Block): Span[][] {
 export function bridgedDates({ design, width }: Column, block: Block): string | undefined {
   if (!block.dates) return undefined;
   const widthAsDates = (text: string): number =>
-    widthOf(design, { ...block, spans: [{ text, ink: design.detail }] });
+    widthOf(design, { ...block, spans: [{ text, style: design.detail }] });
   const gap = width - widthOf(design, block) - widthAsDates(block.dates);
   return '  '.repeat(Math.floor(gap / widthAsDates('  '))) + block.dates;
 }

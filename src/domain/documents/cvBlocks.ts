@@ -1,92 +1,112 @@
 import type { CvSection } from '../../types/cv.types';
-import type { Block, Column } from '../../types/layout.types';
-import type { Line } from '../../types/line.types';
-import { formatMonthRange } from '../../utils/months';
-import { bodyLines } from '../cv/body';
+import type { Language } from '../../types/documentSettings.types';
+import type { Block, Column, DesignSpec } from '../../types/layout.types';
+import type { SnapshotOf } from '../../types/snapshot.types';
+import { isNameList } from '../cv/body';
 import { getTextRows } from '../lines/lineText';
-import { INLINE_SEPARATOR } from './designs';
-import { widthOf } from './measure';
-import { printable, withLinks } from './printable';
+import { groupByEmployer } from './employerGroups';
+import { buildEmployerBlock, buildEntryBlocks, buildPositionBlocks } from './entryBlocks';
+import { printable } from './printable';
+import { buildLabelSpans, buildParagraphGroups, updateFirstBlock } from './textBlocks';
 
-type Entry = NonNullable<CvSection['entry']>;
+/** Such as "Power BI". A longer text is a sentence, even in a list of names. */
+const MAX_NAME_WORDS = 3;
 
-/** Wide enough, too, for the slightly different letters of the Word file. */
-const GAP_BEFORE_DATES = 24;
-const BLANK_LINE_SPACE = 8;
-
-export function bodyBlocks(body: string): Block[] {
-  return bodyLines(body)
-    .map(({ bullet, text }): Block => ({ role: 'text', bullet, spans: withLinks(printable(text)) }))
-    .filter((block) => block.spans.length > 0);
+/** A section that prints something, with any further roles at its employer. */
+interface PrintedSection {
+  section: CvSection;
+  heading: string;
+  blocks: Block[];
 }
 
-/** A blank line becomes space before the next block. */
-function buildLineBlocks(lines: readonly Line[]): Block[] {
-  return getTextRows(lines)
-    .map(({ bullet, text }, index, rows): Block => ({
-      role: 'text',
-      bullet,
-      spans: withLinks(printable(text)),
-      ...(rows[index - 1]?.text === '' && { before: BLANK_LINE_SPACE }),
-    }))
-    .filter((block) => block.spans.length > 0);
-}
-
-function hasRoomFor(dates: string, { design, width }: Column, block: Block): boolean {
-  const spans = [...block.spans, { text: dates, ink: design.detail }];
-  return widthOf(design, { ...block, spans }) + GAP_BEFORE_DATES <= width;
-}
-
-/** Attaches the dates to the first block that fits on one line with them. */
-function buildEntryBlocks(column: Column, entry: Entry): Block[] {
-  const { runsIn, detail } = column.design;
-  const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
-  const organisation = [entry.organisation, entry.location ?? '']
-    .map(printable)
-    .filter(Boolean)
-    .join(', ');
-  const [title, subtitle] = [printable(entry.title), organisation].filter(Boolean);
-
-  const blocks: Block[] = title ? [{ role: 'title', spans: [{ text: title }] }] : [];
-  if (title && subtitle) {
-    const combinedBlock: Block = {
-      role: 'title',
-      spans: [{ text: title }, { text: INLINE_SEPARATOR + subtitle, ink: detail }],
-    };
-    if (runsIn && hasRoomFor(dates, column, combinedBlock)) return [{ ...combinedBlock, dates }];
-    blocks.push({ role: 'subtitle', spans: [{ text: subtitle }] });
-  }
-  if (!dates) return blocks;
-
-  const datedBlock = blocks.find((block) => hasRoomFor(dates, column, block));
-  return datedBlock
-    ? blocks.map((block) => (block === datedBlock ? { ...block, dates } : block))
-    : [...blocks, { role: 'subtitle', spans: [{ text: dates, ink: detail }] }];
-}
-
-function sectionBlocks(column: Column, { entry, lines }: CvSection): Block[] {
-  const facts = entry ? buildEntryBlocks(column, entry) : [];
-  return [...facts, ...buildLineBlocks(lines)].map((block, index, { length }) =>
-    index < Math.min(facts.length, length - 1) ? { ...block, keepWithNext: true } : block,
+/** Puts the text of `section` below `entryBlocks`, which stay on the page of its first line. */
+function appendText(design: DesignSpec, entryBlocks: readonly Block[], section: CvSection, language: Language): Block[] {
+  const before = design.styles.text.before + design.paragraphGap;
+  const textBlocks = buildParagraphGroups(design, section.lines, language).flatMap((blocks, index) =>
+    index > 0 ? updateFirstBlock(blocks, { before }) : blocks,
+  );
+  return [...entryBlocks, ...textBlocks].map((block, index, { length }) =>
+    index < Math.min(entryBlocks.length, length - 1) ? { ...block, keepWithNext: true } : block,
   );
 }
 
+function buildEmployerGroupBlocks(column: Column, roles: readonly CvSection[], language: Language): Block[] {
+  const { design } = column;
+  const sharesLocation = new Set(roles.map(({ entry }) => entry?.location ?? '')).size === 1;
+  return roles.flatMap((section, index) => {
+    const { entry } = section;
+    if (!entry) return [];
+    const location = sharesLocation ? undefined : entry.location;
+    const positionBlocks = buildPositionBlocks(column, { ...entry, location }, language);
+    if (index > 0) return appendText(design, positionBlocks, section, language);
+    const entryBlocks = [
+      buildEmployerBlock(design, entry.organisation, sharesLocation ? entry.location : undefined),
+      ...updateFirstBlock(positionBlocks, { before: design.styles.text.before }),
+    ];
+    return appendText(design, entryBlocks, section, language);
+  });
+}
+
+function listPrintedSections(column: Column, { sections, settings }: SnapshotOf<'cv'>): PrintedSection[] {
+  const { language, groupsRolesByEmployer } = settings;
+  const buildSectionBlocks = (section: CvSection): Block[] => {
+    const entryBlocks = section.entry ? buildEntryBlocks(column, section.entry, language) : [];
+    return appendText(column.design, entryBlocks, section, language);
+  };
+  const groups = groupsRolesByEmployer ? groupByEmployer(sections) : sections.map((section) => [section]);
+  return groups.flatMap((group) => {
+    const [section] = group;
+    const blocks = group.length > 1 ? buildEmployerGroupBlocks(column, group, language) : group.flatMap(buildSectionBlocks);
+    return section && blocks.length > 0 ? { section, heading: printable(section.heading), blocks } : [];
+  });
+}
+
+/** Whether `section` holds one word, or one skill or tool without a group. */
+export function isShortSection({ entry, lines }: CvSection): boolean {
+  const [row, nextRow] = entry ? [] : getTextRows(lines);
+  if (!row || nextRow) return false;
+  const [line, nextLine] = row.lines;
+  const isOneName = line?.kind === 'name' && !line.group && !nextLine;
+  return row.text.split(/\s+/).length <= (isOneName ? MAX_NAME_WORDS : 1);
+}
+
+/** After a list of names, the line joins that list. Elsewhere it is set apart like a heading. */
+function buildInlineSection(design: DesignSpec, { section, heading, blocks }: PrintedSection, previous: PrintedSection | undefined, language: Language): Block {
+  const textSpans = blocks.flatMap((block) => block.spans);
+  if (previous && isNameList(previous.section.kind) && isNameList(section.kind) && !isShortSection(previous.section)) {
+    return { role: 'text', spans: [...buildLabelSpans(design, heading, language), ...textSpans] };
+  }
+  const { face, color, before } = design.styles.heading;
+  const labelSpans = buildLabelSpans({ ...design, label: { face, color } }, heading, language);
+  const followsInlineSection = previous && isShortSection(previous.section);
+  return { role: 'text', spans: [...labelSpans, ...textSpans], before: followsInlineSection ? undefined : before };
+}
+
 /** An empty section prints nothing, and neighbours with the same heading print under one. */
-export function cvBlocks(column: Column, sections: readonly CvSection[]): Block[] {
-  const { headingRule: rule, headingBand: band, afterHeading, styles } = column.design;
+export function buildCvBlocks(column: Column, cv: SnapshotOf<'cv'>): Block[] {
+  const { design } = column;
+  const printedSections = listPrintedSections(column, cv);
   let openHeading = '';
 
-  return sections.flatMap((section): Block[] => {
-    const [first, ...rest] = sectionBlocks(column, section);
-    if (!first) return [];
-    const text = printable(section.heading);
-    const continues = text === '' || text === openHeading;
-    if (continues) return [{ ...first, before: styles.title.before }, ...rest];
-    openHeading = text;
+  const addHeading = (printed: PrintedSection, index: number): Block[] => {
+    const { section, heading, blocks } = printed;
+    if (heading === '' || heading === openHeading) {
+      return updateFirstBlock(blocks, { before: design.styles.title.before });
+    }
+    openHeading = heading;
+    const nextHeading = printedSections[index + 1]?.heading;
+    const isAlone = nextHeading !== heading && nextHeading !== '';
+    if (cv.settings.inlinesShortSections && isAlone && isShortSection(section)) {
+      return [buildInlineSection(design, printed, printedSections[index - 1], cv.settings.language)];
+    }
+    const { headingRule: rule, headingBand: band } = design;
     return [
-      { role: 'heading', spans: [{ text }], keepWithNext: true, rule, band },
-      { ...first, before: afterHeading },
-      ...rest,
+      { role: 'heading', spans: [{ text: heading }], keepWithNext: true, rule, band },
+      ...updateFirstBlock(blocks, { before: design.afterHeading }),
     ];
-  });
+  };
+
+  return printedSections.flatMap((printed, index) =>
+    updateFirstBlock(addHeading(printed, index), { startsNewPage: printed.section.startsNewPage }),
+  );
 }

@@ -1,126 +1,120 @@
-import type { Design, Paper } from '../../types/documentSettings.types';
-import type { BlockStyle, DesignSpec } from '../../types/layout.types';
+import type { Design, DocumentSettings, Paper } from '../../types/documentSettings.types';
+import type { DesignSpec } from '../../types/layout.types';
+import { getTint } from './colors';
+
+interface DesignDefinition {
+  label: string;
+  description: string;
+  accentColor: string;
+  createSpec: (accent: string) => DesignSpec;
+}
 
 export const PAPER_SIZES: Record<Paper, { label: string; width: number; height: number }> = {
   a4: { label: 'A4', width: 595.28, height: 841.89 },
   letter: { label: 'Letter', width: 612, height: 792 },
 };
 
-export const BULLET = { mark: '•', inset: 2, hang: 12 };
+export const BLACK = '#1A1A1A';
+export const GRAY = '#4A5360';
 
-/** Separates items that share a line. HTML would collapse a second ordinary space. */
-export const INLINE_SEPARATOR = ' \u00A0|\u00A0 ';
+export const ACCENT_COLORS = { Black: BLACK, Navy: '#1C4478', Blue: '#1559C4', Teal: '#0B6670', Green: '#276738', Rust: '#A3430F', Burgundy: '#7A1F2B', Purple: '#5B3596' };
 
-/** How far a heading's band reaches into the margins, so that its text lines up with the rest. */
-export const BAND_OUTSET = 5;
+function createInlineStyles(accent: string): Pick<DesignSpec, 'detail' | 'label' | 'link' | 'separator'> {
+  return {
+    detail: { face: 'Regular', color: GRAY },
+    label: { face: 'SemiBold' },
+    link: { color: accent, underlineColor: getTint(accent, 0.5) },
+    separator: { face: 'Regular', color: getTint(GRAY, 0.5) },
+  };
+}
 
-const INK = '#1A1A1A';
-const SLATE = '#4A5360';
-const TEAL = '#0B6670';
-const NAVY = '#1C3557';
-
-/** Every writer draws from this table. Lengths are in points. */
-export const DESIGN_TABLE: Record<Design, DesignSpec> = {
+/**
+ * Every writer draws from this table. A change to a length moves the page breaks of stored
+ * documents, so it needs a new `designVersion`.
+ */
+export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
   classic: {
     label: 'Classic',
     description: 'A centred name, serif type and fine rules',
-    fonts: {
-      regular: 'MeritfolioSerif-Regular',
-      bold: 'MeritfolioSerif-SemiBold',
-      italic: 'MeritfolioSerif-Italic',
-    },
-    officeFont: 'Cambria',
-    margin: { x: 58, y: 50 },
-    afterHeading: 6,
-    letterTextSize: 11,
-    styles: {
-      name: { face: 'bold', colour: INK, size: 24, leading: 30, before: 0, centred: true },
-      headline: { face: 'italic', colour: INK, size: 12, leading: 16, before: 0, centred: true },
-      contact: { face: 'regular', colour: INK, size: 9.5, leading: 12, before: 3, centred: true },
-      heading: { face: 'bold', colour: INK, size: 13, leading: 17, before: 15 },
-      title: { face: 'bold', colour: INK, size: 10.5, leading: 14, before: 10 },
-      subtitle: { face: 'italic', colour: INK, size: 10.5, leading: 14, before: 0 },
-      text: { face: 'regular', colour: INK, size: 10.5, leading: 14, before: 2.5 },
-    },
-    detail: { face: 'regular', colour: INK },
-    headingRule: { colour: INK, thickness: 0.5, gap: 1 },
+accentColor: ACCENT_COLORS.Burgundy,
+    createSpec: (accent) => ({
+      fontFamily: 'MeritfolioSerif',
+      officeFont: 'Cambria',
+      margin: { x: 58, y: 50 },
+      afterHeading: 6,
+      paragraphGap: 4,
+      letterTextSize: 11,
+      styles: {
+        name: { face: 'SemiBold', color: accent, size: 28, leading: 34, before: 0, centred: true },
+        headline: { face: 'Italic', color: BLACK, size: 13, leading: 18, before: 0, centred: true },
+        contact: { face: 'Regular', color: GRAY, size: 9.5, leading: 11.5, before: 3.5, centred: true },
+        heading: { face: 'SemiBold', color: accent, size: 13.5, leading: 17, before: 15 },
+        title: { face: 'SemiBold', color: BLACK, size: 11, leading: 14, before: 10 },
+        position: { face: 'SemiBoldItalic', color: BLACK, size: 10.5, leading: 14, before: 6 },
+        subtitle: { face: 'Italic', color: BLACK, size: 10.5, leading: 14, before: 0 },
+        text: { face: 'Regular', color: BLACK, size: 10.5, leading: 13.75, before: 2.5 },
+        pageHeader: { face: 'Regular', color: GRAY, size: 9.5, leading: 12, before: 0 },
+      },
+      ...createInlineStyles(accent),
+      headingRule: { color: accent, thickness: 0.5, gap: 1.5 },
+    }),
   },
   modern: {
     label: 'Modern',
-    description: 'A large name, open spacing and a teal accent',
-    fonts: { regular: 'Inter-Regular', bold: 'Inter-SemiBold' },
-    officeFont: 'Arial',
-    margin: { x: 56, y: 50 },
-    afterHeading: 5,
-    letterTextSize: 10.5,
-    styles: {
-      name: { face: 'bold', colour: INK, size: 27, leading: 32, before: 0 },
-      headline: { face: 'regular', colour: TEAL, size: 13, leading: 19, before: 0 },
-      contact: { face: 'regular', colour: SLATE, size: 9, leading: 11, before: 4 },
-      heading: { face: 'bold', colour: TEAL, size: 12.5, leading: 16, before: 15 },
-      title: { face: 'bold', colour: INK, size: 10, leading: 14, before: 10 },
-      subtitle: { face: 'regular', colour: SLATE, size: 10, leading: 14, before: 0 },
-      text: { face: 'regular', colour: INK, size: 10, leading: 14, before: 3 },
-    },
-    detail: { face: 'regular', colour: SLATE },
-    letterheadRule: { colour: TEAL, thickness: 2.25, gap: 12 },
+    description: 'A large name, open spacing and a clear accent',
+accentColor: ACCENT_COLORS.Teal,
+    createSpec: (accent) => ({
+      fontFamily: 'Inter',
+      officeFont: 'Arial',
+      margin: { x: 56, y: 50 },
+      afterHeading: 6,
+      paragraphGap: 4,
+      letterTextSize: 10.5,
+      styles: {
+        name: { face: 'SemiBold', color: BLACK, size: 30, leading: 36, before: 0 },
+        headline: { face: 'Regular', color: accent, size: 14, leading: 19, before: 0 },
+        contact: { face: 'Regular', color: GRAY, size: 9.5, leading: 11.5, before: 4.5 },
+        heading: { face: 'SemiBold', color: accent, size: 13, leading: 16, before: 17 },
+        title: { face: 'SemiBold', color: BLACK, size: 10.5, leading: 14, before: 11 },
+        position: { face: 'SemiBold', color: accent, size: 10, leading: 14, before: 7 },
+        subtitle: { face: 'Regular', color: accent, size: 10, leading: 14, before: 0 },
+        text: { face: 'Regular', color: BLACK, size: 10, leading: 13.75, before: 3 },
+        pageHeader: { face: 'Regular', color: GRAY, size: 9.5, leading: 12, before: 0 },
+      },
+      ...createInlineStyles(accent),
+      headingRule: { color: getTint(accent, 0.35), thickness: 1.5, gap: 8, isInline: true },
+    }),
   },
   compact: {
     label: 'Compact',
     description: 'Banded headings, and more on each page',
-    fonts: { regular: 'MeritfolioSans-Regular', bold: 'MeritfolioSans-SemiBold' },
-    officeFont: 'Calibri',
-    margin: { x: 46, y: 40 },
-    afterHeading: 4,
-    letterTextSize: 11.5,
-    styles: {
-      name: { face: 'bold', colour: NAVY, size: 20, leading: 24, before: 0 },
-      headline: { face: 'bold', colour: SLATE, size: 11, leading: 14, before: 0 },
-      contact: { face: 'regular', colour: INK, size: 9.5, leading: 12, before: 1 },
-      heading: { face: 'bold', colour: NAVY, size: 11, leading: 16, before: 9 },
-      title: { face: 'bold', colour: INK, size: 10, leading: 12.5, before: 6 },
-      subtitle: { face: 'regular', colour: SLATE, size: 10, leading: 12.5, before: 0 },
-      text: { face: 'regular', colour: INK, size: 10, leading: 12.5, before: 1 },
-    },
-    detail: { face: 'regular', colour: SLATE },
-    headingBand: '#E6ECF4',
-    runsIn: true,
+accentColor: ACCENT_COLORS.Navy,
+    createSpec: (accent) => ({
+      fontFamily: 'MeritfolioSans',
+      officeFont: 'Calibri',
+      margin: { x: 46, y: 42 },
+      afterHeading: 5,
+      paragraphGap: 4,
+      letterTextSize: 11.5,
+      styles: {
+        name: { face: 'SemiBold', color: accent, size: 25, leading: 28, before: 0 },
+        headline: { face: 'SemiBold', color: BLACK, size: 12, leading: 15, before: 0 },
+        contact: { face: 'Regular', color: GRAY, size: 10, leading: 12, before: 2 },
+        heading: { face: 'SemiBold', color: accent, size: 11.5, leading: 17, before: 11 },
+        title: { face: 'SemiBold', color: BLACK, size: 10.5, leading: 13, before: 7 },
+        position: { face: 'SemiBold', color: accent, size: 10, leading: 12.5, before: 4 },
+        subtitle: { face: 'Regular', color: accent, size: 10, leading: 12.5, before: 0 },
+        text: { face: 'Regular', color: BLACK, size: 10, leading: 12.5, before: 1.5 },
+        pageHeader: { face: 'Regular', color: GRAY, size: 9.5, leading: 12, before: 0 },
+      },
+      ...createInlineStyles(accent),
+      headingBand: { color: getTint(accent, 0.1), edgeColor: accent },
+      runsIn: true,
+    }),
   },
 };
 
-/**
- * Returns `design` with the larger type and margins of a letter. A letter has no headings to
- * separate its text from the letterhead, so every design gets a letterhead rule.
- */
-export function getLetterDesign(design: DesignSpec): DesignSpec {
-  const { text, heading } = design.styles;
-  return {
-    ...design,
-    margin: { x: 68, y: 54 },
-    letterheadRule: design.letterheadRule ?? { colour: heading.colour, thickness: 0.5, gap: 10 },
-    styles: {
-      ...design.styles,
-      text: { ...text, size: design.letterTextSize, leading: 15.5, before: 0 },
-    },
-  };
-}
-
-/** The same type, with less air between its lines and paragraphs. */
-export function tightened(design: DesignSpec): DesignSpec {
-  const closer = (style: BlockStyle): BlockStyle => ({
-    ...style,
-    before: Math.round(style.before * 0.7),
-    leading: style.leading - 0.5,
-  });
-  const { heading, title, text } = design.styles;
-  return {
-    ...design,
-    afterHeading: design.afterHeading - 1,
-    styles: {
-      ...design.styles,
-      heading: closer(heading),
-      title: closer(title),
-      text: closer(text),
-    },
-  };
+/** Returns the accent as chosen. It prints darker if it would not be readable. */
+export function getAccentColor({ design, accentColor }: DocumentSettings): string {
+  return accentColor ?? DESIGN_TABLE[design].accentColor;
 }

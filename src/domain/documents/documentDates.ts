@@ -1,3 +1,4 @@
+import type { CvEntry } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
 import { LANGUAGE_TABLE } from './languages';
 
@@ -15,4 +16,14 @@ export function formatDocumentMonth(month: string, language: Language): string {
   const abbreviation = monthAbbreviations[Number(monthNumber) - 1];
   if (!abbreviation) return month;
   return usesNumericMonths ? `${monthNumber}/${year}` : `${abbreviation} ${year}`;
+}
+
+/** Formats the period of a job or a degree, such as `Feb 2023 - Present`, or its only date. */
+export function formatDocumentPeriod(
+  { startDate, endDate, current }: Pick<CvEntry, 'startDate' | 'endDate' | 'current'>,
+  language: Language,
+): string {
+  const start = startDate && formatDocumentMonth(startDate, language);
+  const end = current ? LANGUAGE_TABLE[language].present : endDate && formatDocumentMonth(endDate, language);
+  return [start, end !== start && end].filter(Boolean).join(' - ');
 }

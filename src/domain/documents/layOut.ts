@@ -1,56 +1,82 @@
-import type { Block, Column, DesignSpec, Layout } from '../../types/layout.types';
+import { SCALE_STEPS, TEXT_SIZES, type DocumentSettings } from '../../types/documentSettings.types';
+import type { Layout } from '../../types/layout.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
-import { breakPages } from './breakPages';
-import { cvBlocks } from './cvBlocks';
-import { DESIGN_TABLE, getLetterDesign, PAPER_SIZES, tightened } from './designs';
-import { letterBlocks } from './letterBlocks';
-import { letterheadBlocks } from './letterheadBlocks';
-import { printable, readsRightToLeft, textOf } from './printable';
+import { buildCvBlocks } from './cvBlocks';
+import { layOutBlocks } from './layOutBlocks';
+import { buildLetterBlocks } from './letterBlocks';
+import { buildLetterheadBlocks } from './letterheadBlocks';
 
-const SMALL_SPILL = 100;
+interface FittedLayout {
+  layout: Layout;
+  /** The snapshot's settings, after the reductions that `maxPages` needed. */
+  settings: DocumentSettings;
+}
 
 // The preview, the page count and the export all ask for the same snapshot.
-const layouts = new WeakMap<DocumentSnapshot, Layout>();
+const fittedLayouts = new WeakMap<DocumentSnapshot, FittedLayout>();
 
-// A contact line stays left to right, or the groups of its phone number would be reversed.
-function withDirection(block: Block): Block {
-  return block.role !== 'contact' && readsRightToLeft(textOf(block.spans))
-    ? { ...block, rightToLeft: true }
-    : block;
+/** Lays out the content of `snapshot` with exactly `settings`, whatever their `maxPages`. */
+export function layOutWithSettings(snapshot: DocumentSnapshot, settings: DocumentSettings): Layout {
+  return layOutBlocks({
+    title: snapshot.name,
+    author: snapshot.letterhead.name,
+    settings,
+    isLetter: snapshot.kind === 'letter',
+    buildBlocks: (column) => [
+      ...buildLetterheadBlocks(column, snapshot.letterhead),
+      ...(snapshot.kind === 'cv' ? buildCvBlocks(column, snapshot) : buildLetterBlocks(column, snapshot)),
+    ],
+  });
 }
 
-function setIn(design: DesignSpec, snapshot: DocumentSnapshot): Layout {
-  const paper = PAPER_SIZES[snapshot.settings.paper];
-  const column: Column = {
-    design,
-    width: paper.width - 2 * design.margin.x,
-    height: paper.height - 2 * design.margin.y,
-  };
-  const blocks = [
-    ...letterheadBlocks(column, snapshot.letterhead),
-    ...(snapshot.kind === 'cv'
-      ? cvBlocks(column, snapshot.sections)
-      : letterBlocks(column, snapshot)),
-  ].map(withDirection);
-
-  return {
-    title: printable(snapshot.name),
-    author: printable(snapshot.letterhead.name),
-    design,
-    paper,
-    blocks,
-    pages: breakPages(column, blocks),
-  };
+export function getTightestSettings(settings: DocumentSettings): DocumentSettings {
+  return { ...settings, spacing: SCALE_STEPS[0], margins: SCALE_STEPS[0], textSize: TEXT_SIZES[0] };
 }
 
-/** Where a few lines spill onto a page of their own, closer spacing may bring them back. */
-function compose(snapshot: DocumentSnapshot): Layout {
-  const chosen = DESIGN_TABLE[snapshot.settings.design];
-  const open = setIn(snapshot.kind === 'letter' ? getLetterDesign(chosen) : chosen, snapshot);
-  const spill = open.pages.slice(1).at(-1)?.at(-1);
-  if (!spill || spill.top > SMALL_SPILL) return open;
-  const close = setIn(tightened(open.design), snapshot);
-  return close.pages.length < open.pages.length ? close : open;
+/** Lists ever tighter settings: spacing is reduced first, then margins, then the text size. */
+function listReductions(settings: DocumentSettings, currentTextSize: number): DocumentSettings[] {
+  const tightest = getTightestSettings(settings);
+  const listBelow = <Value extends number>(values: readonly Value[], limit: number): Value[] =>
+    values.filter((value) => value < limit).reverse();
+  return [
+    ...listBelow(SCALE_STEPS, settings.spacing).map((spacing) => ({ ...settings, spacing })),
+    ...listBelow(SCALE_STEPS, settings.margins).map((margins) => ({ ...settings, spacing: tightest.spacing, margins })),
+    ...listBelow(TEXT_SIZES, currentTextSize).map((textSize) => ({ ...tightest, textSize })),
+  ];
+}
+
+function computeFittedLayout(snapshot: DocumentSnapshot): FittedLayout {
+  const tryLayout = (settings: DocumentSettings): FittedLayout => ({
+    layout: layOutWithSettings(snapshot, settings),
+    settings,
+  });
+  const { maxPages = Infinity } = snapshot.settings;
+  const unreduced = tryLayout(snapshot.settings);
+  if (unreduced.layout.pages.length <= maxPages) return unreduced;
+
+  // If `maxPages` is out of reach, the target is the lowest page count that is within it.
+  let best = tryLayout(getTightestSettings(snapshot.settings));
+  const targetPageCount = Math.max(maxPages, best.layout.pages.length);
+  if (unreduced.layout.pages.length <= targetPageCount) return unreduced;
+
+  // Binary search for the first reduction that reaches the target.
+  let reductions = listReductions(snapshot.settings, unreduced.layout.design.styles.text.size);
+  for (;;) {
+    const middleIndex = Math.floor(reductions.length / 2);
+    const settings = reductions[middleIndex];
+    if (!settings) return best;
+    const candidate = tryLayout(settings);
+    const reachesTarget = candidate.layout.pages.length <= targetPageCount;
+    if (reachesTarget) best = candidate;
+    reductions = reachesTarget ? reductions.slice(0, middleIndex) : reductions.slice(middleIndex + 1);
+  }
+}
+
+/** Lays out `snapshot` with the smallest reduction of its settings that meets their `maxPages`. */
+export function getFittedLayout(snapshot: DocumentSnapshot): FittedLayout {
+  const fittedLayout = fittedLayouts.get(snapshot) ?? computeFittedLayout(snapshot);
+  fittedLayouts.set(snapshot, fittedLayout);
+  return fittedLayout;
 }
 
 /**
@@ -58,7 +84,5 @@ function compose(snapshot: DocumentSnapshot): Layout {
  * PDFs of phone and website agree. Word takes the blocks, and flows them itself.
  */
 export function layOut(snapshot: DocumentSnapshot): Layout {
-  const layout = layouts.get(snapshot) ?? compose(snapshot);
-  layouts.set(snapshot, layout);
-  return layout;
+  return getFittedLayout(snapshot).layout;
 }

@@ -1,11 +1,9 @@
 import type { Block, Column, Span } from '../../types/layout.types';
 import type { Letterhead } from '../../types/snapshot.types';
 import { isWebLink } from '../../utils/links';
-import { INLINE_SEPARATOR } from './designs';
 import { widthOf } from './measure';
 import { printable, textOf } from './printable';
-
-const SEPARATOR: Span = { text: INLINE_SEPARATOR };
+import { buildSpans, createSeparatorSpan } from './spans';
 
 function mailLink(email: string): string {
   return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
@@ -36,7 +34,7 @@ function contactLines({ design, width }: Column, details: readonly Span[]): Bloc
   const lines: Block[] = [];
   for (const detail of details) {
     const line = lines.at(-1);
-    const spans = [...(line?.spans ?? []), SEPARATOR, detail];
+    const spans = [...(line?.spans ?? []), createSeparatorSpan(design), detail];
     if (line && widthOf(design, { ...line, spans }) <= width) line.spans = spans;
     else lines.push({ role: 'contact', spans: [detail] });
   }
@@ -44,23 +42,26 @@ function contactLines({ design, width }: Column, details: readonly Span[]): Bloc
 }
 
 function contactBlocks(column: Column, { location, phone, email, links }: Letterhead): Block[] {
+  // A phone number is a link too, but readers do not expect it to look like one.
+  const addLinkStyle = (span: Span): Span => (span.link ? { ...span, style: column.design.link } : span);
   const direct = [
     ...contactSpan(location),
     ...contactSpan(phone, phoneLink),
-    ...contactSpan(email, mailLink),
+    ...contactSpan(email, mailLink).map(addLinkStyle),
   ];
-  const web = links.map(webSpan);
+  const web = links.map(webSpan).map(addLinkStyle);
   const together = contactLines(column, [...direct, ...web]);
   return together.length > 1
     ? [direct, web].flatMap((group) => contactLines(column, group))
     : together;
 }
 
-export function letterheadBlocks(column: Column, letterhead: Letterhead): Block[] {
+export function buildLetterheadBlocks(column: Column, letterhead: Letterhead): Block[] {
   const blocks: Block[] = [
     { role: 'name', spans: [{ text: printable(letterhead.name) }] },
     { role: 'headline', spans: [{ text: printable(letterhead.headline ?? '') }] },
     ...contactBlocks(column, letterhead),
+    { role: 'contact', spans: buildSpans(column.design, letterhead.extraLine ?? '') },
   ];
   return blocks
     .filter((block) => textOf(block.spans) !== '')

@@ -1,6 +1,7 @@
-import type { Block, DesignSpec, FontName, Ink, Layout, Span } from '../../types/layout.types';
+import type { Block, DesignSpec, FontName, Layout, Span } from '../../types/layout.types';
 import fontWidths from './fontWidths.json';
 import { hasRightToLeft } from './printable';
+import { getFontName, getSpanStyle } from './textStyles';
 
 const tables = new Map<FontName, Map<string, number>>();
 
@@ -25,12 +26,8 @@ function guessWidth(character: string): number {
   return /[ -\u0AFF\u0E00-\u0EFF]/.test(character) ? 0.68 : 1.04;
 }
 
-export function fontOf(design: DesignSpec, { face }: Ink): FontName {
-  return design.fonts[face] ?? design.fonts.regular;
-}
-
 function spanWidths(design: DesignSpec, { role }: Block, span: Span): Map<string, number> {
-  return widthsOf(fontOf(design, span.ink ?? design.styles[role]));
+  return widthsOf(getFontName(design, getSpanStyle(design, role, span)));
 }
 
 /** Gives each character of a block with its width in points. Kerning is left out. */

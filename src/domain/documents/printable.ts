@@ -15,8 +15,8 @@ export function hasRightToLeft(text: string): boolean {
   return RTL_LETTER.test(text);
 }
 
-/** One line of typed or pasted text, as a reader sees it and as a parser should find it. */
-export function printable(typed: string): string {
+/** Replaces the characters of `typed` that would print or parse wrongly. It does not trim. */
+export function normalizeCharacters(typed: string): string {
   const text = typed
     .replace(/[\u2007\u202F]/g, '\u00A0')
     .replace(/[^\S \u00A0\uFEFF]|\u0085/g, ' ')
@@ -25,8 +25,12 @@ export function printable(typed: string): string {
     .replace(/[\u0132\u0133\u2126\uFB00-\uFB06]/g, (joined) => joined.normalize('NFKC'));
   return (hasRightToLeft(text) ? text : text.replace(DIRECTION_MARKS, ''))
     .replace(/ {2,}/g, ' ')
-    .trim()
     .normalize('NFC');
+}
+
+/** One line of typed or pasted text, as a reader sees it and as a parser should find it. */
+export function printable(typed: string): string {
+  return normalizeCharacters(typed).trim();
 }
 
 /** By most of its words, so an Arabic sentence may open with "SQL". A tie goes to the first. */

@@ -19,8 +19,8 @@ interface LetterSources {
 
 function letterheadOf(profile: Profile | undefined): Letterhead {
   if (!profile) return { name: '', links: [] };
-  const { name, headline, email, phone, location, links } = profile;
-  return { name, headline, email, phone, location, links };
+  const { name, headline, email, phone, location, links, extraLine } = profile;
+  return { name, headline, email, phone, location, links, extraLine };
 }
 
 export function createCvSnapshot(

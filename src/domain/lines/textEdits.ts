@@ -1,5 +1,7 @@
 // Every change to the text of an existing line goes through this module.
 import type { Line } from '../../types/line.types';
+import { getRangesAfterEdit, shiftRange } from '../formats/followEdits';
+import { getFormatRanges, setFormatRanges } from '../formats/formatRanges';
 import { addSources } from './lineSources';
 
 /** The lengths of the prefix and of the suffix that two texts share. They never overlap. */
@@ -23,19 +25,24 @@ export function measureCommonEnds(
 }
 
 export function setLineText(line: Line, text: string): Line {
-  return text === line.text ? line : { ...line, text };
+  if (text === line.text) return line;
+  const { prefixLength, suffixLength } = measureCommonEnds(line.text, text);
+  const ranges = getRangesAfterEdit(line, { start: prefixLength, end: line.text.length - suffixLength, insertedText: text.slice(prefixLength, text.length - suffixLength) });
+  return setFormatRanges({ ...line, text }, ranges);
 }
 
 /** The part of `line` from `start` to `end`, exclusive. */
 export function sliceLine(line: Line, start: number, end = line.text.length): Line {
-  return { ...line, text: line.text.slice(start, end) };
+  const ranges = getFormatRanges(line).map((range) => shiftRange(range, -start));
+  return setFormatRanges({ ...line, text: line.text.slice(start, end) }, ranges);
 }
 
 /** Appends `second` to `first`. The result rests on the evidence of both. */
 export function joinLines(first: Line, second: Line): Line {
   const isSuggested = first.isSuggested ?? second.isSuggested;
+  const ranges = [...getFormatRanges(first), ...getFormatRanges(second).map((range) => shiftRange(range, first.text.length))];
   return addSources(
-    { ...first, text: first.text + second.text, isSuggested },
+    setFormatRanges({ ...first, text: first.text + second.text, isSuggested }, ranges),
     second.sources ?? [],
   );
 }

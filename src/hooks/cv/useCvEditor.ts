@@ -2,19 +2,22 @@ import { useCallback, useState } from 'react';
 import { createBlankSection } from '../../domain/cv/buildSections';
 import { getStandardHeading } from '../../domain/cv/localization';
 import { insertSection } from '../../domain/cv/placement';
+import { applyCvSettings } from '../../domain/documents/applySettings';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { Cv, SectionKind } from '../../types/cv.types';
+import type { DocumentSettings } from '../../types/documentSettings.types';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
 import type { EditSections, SectionEditing } from '../lines/useLineEditor';
 
 export type EditSettings = (
-  settings: Partial<Pick<Cv, 'name' | 'headline' | 'settings'>>,
+  settings: Partial<Pick<Cv, 'name' | 'headline'>>,
   field?: string,
 ) => void;
 
 export interface CvEditing extends Autosave<Cv>, SectionEditing {
   editSettings: EditSettings;
+  setDocumentSettings: (settings: DocumentSettings) => void;
   addSection: (kind: SectionKind, heading?: string) => void;
   /** The section that was just added, for as long as it is blank. */
   newKey: string | undefined;
@@ -31,6 +34,8 @@ export function useCvEditor(stored: Cv): CvEditing {
     (settings, field) => edit((cv) => ({ ...cv, ...settings }), field),
     [edit],
   );
+
+  const setDocumentSettings = useCallback((settings: DocumentSettings) => edit((cv) => applyCvSettings(cv, settings)), [edit]);
 
   const { language } = autosave.value.settings;
   const [addedKey, setAddedKey] = useState<string>();
@@ -54,6 +59,7 @@ export function useCvEditor(stored: Cv): CvEditing {
     ...autosave,
     editSections,
     editSettings,
+    setDocumentSettings,
     addSection,
     newKey: isBlank ? addedKey : undefined,
   };

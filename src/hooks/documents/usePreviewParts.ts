@@ -8,28 +8,28 @@ import { useDebouncedValue } from '../useDebouncedValue';
 const FONT_WAIT_MS = 1500;
 
 /**
- * The pages before stay up until a new design's fonts are here. Where those are slow or out of
- * reach, the device's own stand in, so that a document can always be read.
+ * Keeps the previous pages until a new design's fonts have loaded. If they are slow or fail, it
+ * falls back to the device's fonts, so that a document can always be read.
  */
 export function usePreviewParts(snapshot: DocumentSnapshot): string[] | undefined {
-  const settled = useDebouncedValue(snapshot);
+  const debouncedSnapshot = useDebouncedValue(snapshot);
   const [parts, setParts] = useState<string[]>();
 
   useEffect(() => {
-    const layout = layOut(settled);
-    let wanted = true;
-    const impatience = setTimeout(() => setParts(previewParts(layout, [])), FONT_WAIT_MS);
-    void loadFonts(layout.design.fonts)
+    const layout = layOut(debouncedSnapshot);
+    let isCurrent = true;
+    const fallbackTimer = setTimeout(() => setParts(previewParts(layout, [])), FONT_WAIT_MS);
+    void loadFonts(layout)
       .catch(() => [])
       .then((fonts) => {
-        clearTimeout(impatience);
-        if (wanted) setParts(previewParts(layout, fonts));
+        clearTimeout(fallbackTimer);
+        if (isCurrent) setParts(previewParts(layout, fonts));
       });
     return () => {
-      wanted = false;
-      clearTimeout(impatience);
+      isCurrent = false;
+      clearTimeout(fallbackTimer);
     };
-  }, [settled]);
+  }, [debouncedSnapshot]);
 
   return parts;
 }

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
 import type { Wordings } from '../../domain/cv/wording';
+import { localizeLetter } from '../../domain/documents/applySettings';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
 import { createRecord } from '../../domain/records/changes';
@@ -8,6 +9,7 @@ import { collections, MAIN } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import type { Application } from '../../types/application.types';
 import type { Cv, CvSection } from '../../types/cv.types';
+import type { DocumentSettings } from '../../types/documentSettings.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
 import type { LineSource } from '../../types/line.types';
 import type { Profile } from '../../types/profile.types';
@@ -30,6 +32,8 @@ export interface LetterEditorState {
   snapshot: DocumentSnapshot;
   getFieldError: (field: keyof LetterFields) => string | undefined;
   setField: (field: 'recipient' | 'subject', text: string) => void;
+  /** Gives the letter settings of its own, in place of its CV's. */
+  setSettings: (settings: DocumentSettings) => void;
   /** The letter's lines, as the line editor takes them. */
   sections: [CvSection];
   lineEditor: LineEditor;
@@ -41,10 +45,10 @@ export function useLetterEditor(
   { application, letter, cv, profile }: LetterRecords,
   wordings: Wordings,
 ): LetterEditorState {
-  // Revision 0 is never stored: the first edit writes revision 1.
+  const inheritedLanguage = (cv?.settings ?? getLocalSettings()).language;
   const storedLetter = useMemo(
-    () => letter ?? createRecord(MAIN, blankLetter(application, profile)),
-    [letter, application, profile],
+    () => letter ?? createRecord(MAIN, blankLetter(application, profile, inheritedLanguage)),
+    [letter, application, profile, inheritedLanguage],
   );
   const autosave = useAutosave(collections.letter(application.id), storedLetter);
   const { value, edit } = autosave;
@@ -83,9 +87,20 @@ export function useLetterEditor(
     [edit, focus],
   );
 
+  const { title } = application;
+  const setSettings = useCallback(
+    (settings: DocumentSettings) =>
+      edit((current) => ({
+        ...(settings.language === language ? current : localizeLetter(current, title, settings.language)),
+        settings,
+      })),
+    [edit, language, title],
+  );
+
   return {
     autosave,
     snapshot,
+    setSettings,
     getFieldError: (field) => v.safeParse(letterEntries[field], value[field]).issues?.[0].message,
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
     sections,

@@ -5,8 +5,8 @@ import type {
   IRunStylePropertiesOptions,
   IStylesOptions,
 } from 'docx';
-import { BAND_OUTSET, BULLET } from '../../domain/documents/designs';
-import type { Block, DesignSpec, Ink, Role } from '../../types/layout.types';
+import { BAND, BULLET } from '../../domain/documents/textStyles';
+import type { Block, DesignSpec, Role, TextStyle } from '../../types/layout.types';
 
 type ParagraphStyle = NonNullable<IStylesOptions['paragraphStyles']>[number];
 
@@ -17,6 +17,8 @@ export const STYLE_IDS = {
   contact: 'Contact',
   heading: 'Heading1',
   title: 'Heading2',
+  position: 'Heading3',
+  pageHeader: 'Header',
   subtitle: 'Organisation',
   text: 'Normal',
   bullet: 'ListBullet',
@@ -28,25 +30,30 @@ export function twips(points: number): number {
   return Math.round(points * 20);
 }
 
-export function inkOptions({ face, colour }: Ink): IRunStylePropertiesOptions {
-  return { bold: face === 'bold', italics: face === 'italic', color: colour };
+export function getRunOptions({ face, color, underlineColor }: Partial<TextStyle>): IRunStylePropertiesOptions {
+  return {
+    bold: face?.startsWith('SemiBold'),
+    italics: face?.endsWith('Italic'),
+    color,
+    underline: underlineColor ? { color: underlineColor } : undefined,
+  };
 }
 
 function border(color: string, thickness: number, space: number): IBorderOptions {
-  return { style: 'single', color, size: thickness * 8, space };
+  return { style: 'single', color, size: thickness * 8, space: Math.floor(space) };
 }
 
 export function ornamentOptions({
   rule,
   band,
 }: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
-  if (rule) return { border: { bottom: border(rule.colour, rule.thickness, rule.gap) } };
+  // Word has no rule beside text, so an inline rule goes below it.
+  if (rule) return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 1 : rule.gap) } };
   if (!band) return {};
   // Shading reaches as far as a paragraph's borders do.
-  const side = border(band, 1, BAND_OUTSET - 1);
   return {
-    shading: { type: 'clear', fill: band },
-    border: { left: side, bottom: border(band, 1, 0), right: side },
+    shading: { type: 'clear', fill: band.color },
+    border: { left: border(band.edgeColor, BAND.edgeWidth, BAND.outset - BAND.edgeWidth), bottom: border(band.color, 0.25, 0), right: border(band.color, 1, BAND.outset - 1) },
   };
 }
 
@@ -58,7 +65,7 @@ function styleOf(
   const style = design.styles[role];
   return {
     quickFormat: true,
-    run: { ...inkOptions(style), size: style.size * 2 },
+    run: { ...getRunOptions(style), size: style.size * 2 },
     paragraph: {
       alignment: style.centred ? 'center' : undefined,
       spacing: {
@@ -73,13 +80,13 @@ function styleOf(
   };
 }
 
-export function wordStyles(design: DesignSpec): IStylesOptions {
+export function wordStyles(design: DesignSpec, locale: string): IStylesOptions {
   const { officeFont, headingRule: rule, headingBand: band } = design;
   const basedOn = STYLE_IDS.text;
   return {
     default: {
       // No East Asian font is named, so Word takes the one that suits the text.
-      document: { run: { font: { ascii: officeFont, hAnsi: officeFont, cs: 'Arial' } } },
+      document: { run: { font: { ascii: officeFont, hAnsi: officeFont, cs: 'Arial' }, language: { value: locale } } },
       title: styleOf(design, 'name'),
       heading1: styleOf(design, 'heading', {
         outlineLevel: 0,
@@ -87,12 +94,14 @@ export function wordStyles(design: DesignSpec): IStylesOptions {
         ...ornamentOptions({ rule, band }),
       }),
       heading2: styleOf(design, 'title', { outlineLevel: 1 }),
+      heading3: styleOf(design, 'position', { outlineLevel: 2 }),
     },
     paragraphStyles: [
       { id: STYLE_IDS.text, name: 'Normal', ...styleOf(design, 'text') },
       { id: STYLE_IDS.headline, name: 'Subtitle', basedOn, ...styleOf(design, 'headline') },
       { id: STYLE_IDS.contact, name: 'Contact', basedOn, ...styleOf(design, 'contact') },
       { id: STYLE_IDS.subtitle, name: 'Organisation', basedOn, ...styleOf(design, 'subtitle') },
+      { id: STYLE_IDS.pageHeader, name: 'header', basedOn, ...styleOf(design, 'pageHeader') },
       { id: STYLE_IDS.bullet, name: 'List Bullet', basedOn, quickFormat: true },
     ],
   };
@@ -100,7 +109,7 @@ export function wordStyles(design: DesignSpec): IStylesOptions {
 
 export function wordNumbering(design: DesignSpec): INumberingOptions {
   const indent = { left: twips(BULLET.hang), hanging: twips(BULLET.hang - BULLET.inset) };
-  const style = { paragraph: { indent }, run: { color: design.styles.heading.colour } };
+  const style = { paragraph: { indent }, run: { color: design.styles.heading.color } };
   return {
     config: [
       { reference: BULLETS, levels: [{ level: 0, format: 'bullet', text: BULLET.mark, style }] },

@@ -1,44 +1,48 @@
-import { Document, ExternalHyperlink, Packer, Paragraph, Tab, TextRun } from 'docx';
-import type { ParagraphChild } from 'docx';
+import { Document, ExternalHyperlink, Header, Packer, PageNumber, Paragraph, Tab, TextRun } from 'docx';
+import type { IParagraphOptions, ISectionOptions, ParagraphChild } from 'docx';
 import { hasRightToLeft, splitByDirection } from '../../domain/documents/printable';
-import type { Block, Layout, Span } from '../../types/layout.types';
-import {
-  BULLETS,
-  inkOptions,
-  ornamentOptions,
-  STYLE_IDS,
-  twips,
-  wordNumbering,
-  wordStyles,
-} from './wordStyles';
+import { getHeaderRise, PAGE_COUNT_FIELD, PAGE_NUMBER_FIELD } from '../../domain/documents/textStyles';
+import type { Block, Layout, RunningHeader, Span } from '../../types/layout.types';
+import { BULLETS, getRunOptions, ornamentOptions, STYLE_IDS, twips, wordNumbering, wordStyles } from './wordStyles';
 
-function runsOf({ text, link, ink }: Span): ParagraphChild[] {
+const WORD_FIELDS: Record<string, string> = {
+  [PAGE_NUMBER_FIELD]: PageNumber.CURRENT,
+  [PAGE_COUNT_FIELD]: PageNumber.TOTAL_PAGES,
+};
+const GAP_BELOW_HEADER = 8;
+
+function buildRuns({ text, link, style }: Span): ParagraphChild[] {
   // Word orders a run's words by the run's own flag, whatever its letters are.
   const children = splitByDirection(text).map(
     (part) =>
       new TextRun({
         text: part,
         rightToLeft: hasRightToLeft(part) || undefined,
-        ...(ink && inkOptions(ink)),
+        ...(style && getRunOptions(style)),
       }),
   );
   return link ? [new ExternalHyperlink({ link, children })] : children;
 }
 
-function paragraphOf({ design, paper }: Layout, block: Block): Paragraph {
-  const { role, bullet, before, dates } = block;
-  const children = block.spans.flatMap(runsOf);
-  if (dates)
-    children.push(new TextRun({ children: [new Tab(), dates], ...inkOptions(design.detail) }));
+/** Builds the runs and the tab stop that set `parts` against the right margin. */
+function buildRightAlignedContent({ design, paper }: Layout, spans: readonly Span[], parts: readonly string[]): Pick<IParagraphOptions, 'children' | 'tabStops'> {
+  const options = getRunOptions(design.detail);
+  const runs = [new Tab(), ...parts].map((part) => new TextRun({ children: [part], ...options }));
+  return {
+    children: [...spans.flatMap(buildRuns), ...runs],
+    tabStops: [{ type: 'right', position: twips(paper.width - 2 * design.margin.x) }],
+  };
+}
+
+function buildParagraph(layout: Layout, block: Block): Paragraph {
+  const { role, spans, bullet, before, dates } = block;
   return new Paragraph({
-    children,
+    ...(dates ? buildRightAlignedContent(layout, spans, [dates]) : { children: spans.flatMap(buildRuns) }),
     style: STYLE_IDS[bullet ? 'bullet' : role],
     numbering: bullet ? { reference: BULLETS, level: 0 } : undefined,
     spacing: before === undefined ? undefined : { before: twips(before) },
-    tabStops: dates
-      ? [{ type: 'right', position: twips(paper.width - 2 * design.margin.x) }]
-      : undefined,
     keepNext: block.keepWithNext,
+    pageBreakBefore: block.startsNewPage,
     widowControl: true,
     bidirectional: block.rightToLeft,
     // A heading has its rule or band from its style.
@@ -46,21 +50,39 @@ function paragraphOf({ design, paper }: Layout, block: Block): Paragraph {
   });
 }
 
+/** The first page's header is empty: parsers skip headers, so the letterhead is in the body. */
+function buildHeaders(layout: Layout, { name, pageLabel }: RunningHeader): ISectionOptions['headers'] {
+  const labelParts = pageLabel.split(/(\{\w+\})/).filter(Boolean).map((part) => WORD_FIELDS[part] ?? part);
+  const paragraph = new Paragraph({
+    ...buildRightAlignedContent(layout, [{ text: name }], labelParts),
+    style: STYLE_IDS.pageHeader,
+    spacing: { after: twips(GAP_BELOW_HEADER) },
+  });
+  const emptyParagraph = new Paragraph({ style: STYLE_IDS.pageHeader, spacing: { line: twips(1), lineRule: 'exact' } });
+  return { first: new Header({ children: [emptyParagraph] }), default: new Header({ children: [paragraph] }) };
+}
+
 export async function writeDocx(layout: Layout): Promise<Uint8Array> {
-  const { title, author, design, paper, blocks } = layout;
+  const { title, author, locale, design, paper, blocks, pages, runningHeader } = layout;
   const [x, y] = [twips(design.margin.x), twips(design.margin.y)];
   const page = {
     size: { width: twips(paper.width), height: twips(paper.height) },
-    margin: { top: y, right: x, bottom: y, left: x },
+    margin: { top: y, right: x, bottom: y, left: x, header: y - twips(getHeaderRise(design)), footer: 0 },
   };
+  // Some CV checkers warn of any header, so a document of one page has none.
+  const headers = runningHeader && pages.length > 1 ? buildHeaders(layout, runningHeader) : undefined;
   const document = new Document({
     title,
     creator: author,
     lastModifiedBy: author,
-    styles: wordStyles(design),
+    styles: wordStyles(design, locale),
     numbering: wordNumbering(design),
     sections: [
-      { properties: { page }, children: blocks.map((block) => paragraphOf(layout, block)) },
+      {
+        properties: { page, titlePage: headers && true },
+        headers,
+        children: blocks.map((block) => buildParagraph(layout, block)),
+      },
     ],
   });
   return new Uint8Array(await Packer.toArrayBuffer(document));

@@ -1,7 +1,7 @@
-import type { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import type { ReadAssetAsBase64 } from './assetAsBase64.types';
 
-export async function readAssetAsBase64(asset: Asset): Promise<string> {
+export const readAssetAsBase64: ReadAssetAsBase64 = async (asset) => {
   const { localUri, uri } = await asset.downloadAsync();
   return new File(localUri ?? uri).base64();
 }

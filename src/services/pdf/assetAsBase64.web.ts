@@ -1,4 +1,4 @@
-import type { Asset } from 'expo-asset';
+import type { ReadAssetAsBase64 } from './assetAsBase64.types';
 
 function readDataUrl(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -9,8 +9,8 @@ function readDataUrl(blob: Blob): Promise<string> {
   });
 }
 
-export async function readAssetAsBase64({ uri }: Asset): Promise<string> {
-  const response = await fetch(uri);
+export const readAssetAsBase64: ReadAssetAsBase64 = async ({ uri }, signal) => {
+  const response = await fetch(uri, { signal });
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
   const dataUrl = await readDataUrl(await response.blob());
   return dataUrl.slice(dataUrl.indexOf(',') + 1);

@@ -4,14 +4,14 @@ import { Platform } from 'react-native';
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { printMargins } from '../../domain/documents/html/styleSheets';
 import { exportFile } from '../files/exportFile';
-import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
+import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
-import { withTitleAndAuthor } from './withTitleAndAuthor';
+import { addPdfMetadata } from './addPdfMetadata';
 
-export const preloadPdfExport: PreloadPdfExport = (design) => loadFonts(design.fonts);
+export const preparePdf: PreparePdf = loadFonts;
 
 export const exportPdf: ExportPdf = async (layout, fileName) => {
-  const fonts = await loadFonts(layout.design.fonts);
+  const fonts = await loadFonts(layout);
   const { uri } = await printToFileAsync({
     // Android reads margins only from `@page`. iOS reads `margins`, and recent WebKit versions
     // also read `@page`, which could apply them twice.
@@ -27,7 +27,7 @@ export const exportPdf: ExportPdf = async (layout, fileName) => {
   await exportFile({
     name: fileName,
     mimeType: 'application/pdf',
-    content: withTitleAndAuthor(bytes, layout),
+    content: addPdfMetadata(bytes, layout),
   });
   return true;
 };

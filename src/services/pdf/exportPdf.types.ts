@@ -1,4 +1,4 @@
-import type { DesignSpec, Layout } from '../../types/layout.types';
+import type { Layout } from '../../types/layout.types';
 
 /** What the user is asked on each side of a print dialog, which only the website ever opens. */
 export interface PrintQuestions {
@@ -9,5 +9,5 @@ export interface PrintQuestions {
 /** Resolves false where the user is known to have cancelled. */
 export type ExportPdf = (layout: Layout, fileName: string, ask: PrintQuestions) => Promise<boolean>;
 
-/** Loads the code and fonts that a PDF in `design` needs. Later calls use the cached result. */
-export type PreloadPdfExport = (design: DesignSpec) => Promise<unknown>;
+/** Does ahead of an export whatever can be done off the main thread. The result is cached. */
+export type PreparePdf = (layout: Layout) => Promise<unknown>;

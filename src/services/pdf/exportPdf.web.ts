@@ -1,8 +1,12 @@
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { missingCharacters } from '../../domain/documents/measure';
+import type { Layout } from '../../types/layout.types';
 import { exportFile } from '../files/exportFile';
-import type { ExportPdf, PreloadPdfExport } from './exportPdf.types';
+import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
+import { writePdfInWorker } from './pdfWorkerClient';
+
+const pdfCache = new WeakMap<Layout, Promise<Uint8Array>>();
 
 /** Returns a function that tidies up, since only some browsers wait for the dialog to close. */
 async function openPrintDialog(html: string, title: string): Promise<() => void> {
@@ -27,24 +31,29 @@ async function openPrintDialog(html: string, title: string): Promise<() => void>
   };
 }
 
-export const preloadPdfExport: PreloadPdfExport = async (design) => {
-  const [{ warmUpPdfWriter }, fonts] = await Promise.all([
-    import('./writePdf'),
-    loadFonts(design.fonts),
-  ]);
-  await warmUpPdfWriter(fonts);
-};
+function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
+  const pdf =
+    pdfCache.get(layout) ??
+    writePdfInWorker(layout, loadFonts(layout)).catch((error: unknown) => {
+      pdfCache.delete(layout);
+      throw error;
+    });
+  pdfCache.set(layout, pdf);
+  return pdf;
+}
+
+export const preparePdf: PreparePdf = (layout) =>
+  missingCharacters(layout).length === 0 ? writeCachedPdf(layout) : loadFonts(layout);
 
 export const exportPdf: ExportPdf = async (layout, fileName, questions) => {
-  const fonts = await loadFonts(layout.design.fonts);
   const unsupportedCharacters = missingCharacters(layout);
   if (unsupportedCharacters.length === 0) {
-    const { writePdf } = await import('./writePdf');
-    const content = await writePdf(layout, fonts);
+    const content = await writeCachedPdf(layout);
     await exportFile({ name: fileName, mimeType: 'application/pdf', content });
     return true;
   }
 
+  const fonts = await loadFonts(layout);
   if (!(await questions.mayOpen(unsupportedCharacters))) return false;
   const title = fileName.replace(/\.pdf$/, '');
   const removePrintFrame = await openPrintDialog(

@@ -1,27 +1,61 @@
-import pdfMake from 'pdfmake/build/pdfmake';
-import type { FontFile, Layout } from '../../types/layout.types';
-import { pdfDefinition } from './pdfDefinition';
+import { strToU8 } from 'fflate';
+import { create, type Font } from 'fontkit';
+import PDFDocument from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
+import type { FontFile, FontName, Layout, Role } from '../../types/layout.types';
+import { drawDecoration, drawText } from './drawFragment';
 
-const WARM_UP_TEXT = 'Quickly fixed 12 bugs, and drew a major overview of the project’s size.';
+const STRUCTURE_TYPES: Partial<Record<Role, string>> = { name: 'H1', heading: 'H2', title: 'H3', position: 'H4' };
 
-function registerFont({ name, base64 }: FontFile): void {
-  if (name in pdfMake.fonts) return;
-  pdfMake.addFontContainer({ vfs: { [name]: base64 }, fonts: { [name]: { normal: name } } });
-}
+/** Decoding a font's tables takes longer than writing a page, so it is done once. */
+const parsedFonts = new Map<FontName, Font>();
 
-/** The website's PDF. A character that the fonts lack would be lost, so check for those first. */
-export function writePdf(layout: Layout, fonts: readonly FontFile[]): Promise<Uint8Array> {
-  fonts.forEach(registerFont);
-  return pdfMake.createPdf(pdfDefinition(layout)).getBuffer();
+function parseFont({ name, base64 }: FontFile): Font {
+  const font = parsedFonts.get(name) ?? (create(strToU8(atob(base64), true)) as Font);
+  parsedFonts.set(name, font);
+  return font;
 }
 
 /**
- * Writes and discards a short PDF, unless `fonts` have been used already. pdfmake's first document
- * pays for lazy compilation and table set-up, which this moves out of the first export.
+ * Writes the website's PDF, tagged for screen readers and parsers. A character that `fonts` lack
+ * would be lost, so check `missingCharacters` first.
  */
-export async function warmUpPdfWriter(fonts: readonly FontFile[]): Promise<void> {
-  if (fonts.every(({ name }) => name in pdfMake.fonts)) return;
-  fonts.forEach(registerFont);
-  const content = fonts.map(({ name }) => ({ text: WARM_UP_TEXT, font: name }));
-  await pdfMake.createPdf({ content }).getBuffer();
+export function writePdf(layout: Layout, fonts: readonly FontFile[]): Promise<Uint8Array> {
+  const pdf = new PDFDocument({
+    info: { Title: layout.title, Author: layout.author, Creator: 'Meritfolio' },
+    lang: layout.locale,
+    displayTitle: true,
+    tagged: true,
+    pdfVersion: '1.5',
+    autoFirstPage: false,
+    // Otherwise PDFKit loads Helvetica.
+    font: '',
+  });
+  const bytes = toBytes(pdf);
+  const context = { pdf, layout, baselineShift: 0 };
+  for (const fontFile of fonts) {
+    const font = parseFont(fontFile);
+    pdf.registerFont(fontFile.name, font);
+    // Centres text in its line as a browser does. The faces of a family share these metrics.
+    context.baselineShift = (font.ascent + font.descent) / 2 / font.unitsPerEm;
+  }
+
+  const root = pdf.struct('Document');
+  pdf.addStructure(root);
+  for (const page of layout.pages) {
+    pdf.addPage({ size: [layout.paper.width, layout.paper.height], margin: 0 });
+    pdf.markContent('Artifact', { type: 'Pagination' });
+    for (const fragment of page) {
+      drawDecoration(context, fragment);
+      if (fragment.block.role === 'pageHeader') drawText(context, fragment);
+    }
+    pdf.endMarkedContent();
+    for (const fragment of page.filter(({ block }) => block.role !== 'pageHeader')) {
+      const type = STRUCTURE_TYPES[fragment.block.role] ?? 'P';
+      root.add(pdf.struct(type, {}, () => drawText(context, fragment)));
+    }
+  }
+  root.end();
+  pdf.end();
+  return bytes;
 }

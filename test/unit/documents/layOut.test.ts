@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { measureFont } from '../../../dev/assets/fontFiles';
+import { FONT_NAMES, measureFont } from '../../../dev/assets/fontFiles';
 import fontWidths from '@/domain/documents/fontWidths.json';
 import { layOut } from '@/domain/documents/layOut';
 import { missingCharacters } from '@/domain/documents/measure';
 import { printable, readsRightToLeft, textOf, withLinks } from '@/domain/documents/printable';
 import { letterheadGap, getEmptyMessage } from '@/domain/documents/readiness';
 import { DESIGNS } from '@/types/documentSettings.types';
-import { FONT_NAMES } from '@/types/layout.types';
 import { cvOf, job, letterOf, section, times, twoLineBullet } from './snapshots';
 
 const textsOf = (snapshot) => layOut(snapshot).blocks.map((block) => textOf(block.spans));
@@ -32,7 +31,7 @@ describe.each(DESIGNS)('pages in %s', (design) => {
   });
 
   it('never leave one line of a paragraph by itself', () => {
-    const paragraph = section('Work', times(4, twoLineBullet).join(' '));
+    const paragraph = section('Work', times(8, twoLineBullet).join(' '));
     const pieces = times(
       60,
       (lines) => layOut(cvOf([filler(lines), paragraph], { settings: { design } })).pages,

@@ -5,7 +5,7 @@ import fontWidths from '@/domain/documents/fontWidths.json';
 import { layOut } from '@/domain/documents/layOut';
 import { printable } from '@/domain/documents/printable';
 import { writeDocx } from '@/services/docx/writeDocx';
-import { withTitleAndAuthor } from '@/services/pdf/withTitleAndAuthor';
+import { addPdfMetadata } from '@/services/pdf/addPdfMetadata';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS } from '@/types/documentSettings.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
@@ -17,9 +17,9 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-const websitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout.design)));
+const websitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout)));
 const printedPdf = async (layout) =>
-  readPdf(withTitleAndAuthor(await printInChromium(browser, layout), layout));
+  readPdf(addPdfMetadata(await printInChromium(browser, layout), layout));
 const wordFile = async (layout) => readDocx(await writeDocx(layout));
 const PDFS = Object.entries({
   'the website’s PDF': websitePdf,
@@ -100,7 +100,7 @@ describe.each(DESIGNS)('%s', (design) => {
   });
 
   it('the website’s PDF gives back every character that its font has', async () => {
-    const characters = Object.values(fontWidths[set(cvOf([])).design.fonts.regular]).join('');
+    const characters = Object.values(fontWidths[`${set(cvOf([])).design.fontFamily}-Regular`]).join('');
     const body = printable(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );

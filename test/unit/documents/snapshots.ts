@@ -4,6 +4,9 @@ import { formatMonthRange } from '@/utils/months';
 import { wordsOf } from '../../support/readBack';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 
+/** Prints only the content's own words. The tests of these two options turn them on. */
+const BASE_SETTINGS = { ...DEFAULT_SETTINGS, hasRunningHeader: false, inlinesShortSections: false };
+
 export const times = (count: number, make) =>
   Array.from({ length: count }, (_, index) => make(index + 1));
 
@@ -31,7 +34,7 @@ export const job = (title: string, bullets: string[], entry = {}) =>
 export const cvOf = (sections, { settings = {}, ...more } = {}) => ({
   kind: 'cv',
   name: 'Ada Reid CV',
-  settings: { ...DEFAULT_SETTINGS, ...settings },
+  settings: { ...BASE_SETTINGS, ...settings },
   letterhead: { name: 'Ada Reid', links: [] },
   sections,
   ...more,
@@ -40,7 +43,7 @@ export const cvOf = (sections, { settings = {}, ...more } = {}) => ({
 export const letterOf = (body: string, { settings = {}, ...more } = {}) => ({
   kind: 'letter',
   name: 'Ada Reid Cover Letter - Northwind',
-  settings: { ...DEFAULT_SETTINGS, ...settings },
+  settings: { ...BASE_SETTINGS, ...settings },
   letterhead: { name: 'Ada Reid', links: [] },
   date: '2027-03-01',
   recipient: 'Sam Cole\nNorthwind',

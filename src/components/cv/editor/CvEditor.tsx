@@ -9,9 +9,8 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useRecord } from '@/hooks/useRecords';
 import type { Cv } from '@/types/cv.types';
 import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
-import { DocumentPreview } from '../../documents/DocumentPreview';
+import { DocumentDesigner } from '../../documents/DocumentDesigner';
 import { Panes, type Pane } from '../../layout/Panes';
-import { PagePickers } from './PagePickers';
 import { RolePane } from './RolePane';
 import { TextPane } from './TextPane';
 
@@ -22,7 +21,7 @@ interface Props {
 
 export function CvEditor({ stored, career }: Props): ReactElement {
   const editor = useCvEditor(stored);
-  const { value: cv, editSections, editSettings, readOnly } = editor;
+  const { value: cv, editSections, setDocumentSettings, readOnly } = editor;
   const application = useRecord(collections.applications, stored.applicationId).value;
 
   const lineEditor = useLineEditor({
@@ -40,10 +39,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   );
 
   const preview = (
-    <>
-      <PagePickers settings={cv.settings} editSettings={editSettings} disabled={readOnly} />
-      <DocumentPreview snapshot={snapshot} />
-    </>
+<DocumentDesigner snapshot={snapshot} onChangeSettings={setDocumentSettings} disabled={readOnly} />
   );
   const sidePanes: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
   if (application) {

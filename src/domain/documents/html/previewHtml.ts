@@ -1,5 +1,5 @@
 import type { FontFile, Layout } from '@/types/layout.types';
-import { pageMarkup } from './pageMarkup';
+import { buildPagesMarkup } from './pageMarkup';
 import { buildPreviewCss, fontCss, PREVIEW_WIDTH } from './styleSheets';
 
 /** Shows 10 pt text at about 15 px. */
@@ -21,7 +21,7 @@ export function previewParts(layout: Layout, fonts: readonly FontFile[]): string
   return [
     `<style>${fontCss(fonts)}</style>`,
     `<style>${buildPreviewCss(layout)}</style>`,
-    ...layout.pages.map((page) => pageMarkup(layout.design, page)),
+    ...buildPagesMarkup(layout),
   ];
 }
 
@@ -36,8 +36,8 @@ export function buildReflowStyle(frameScale: number): string {
     html body{box-sizing:border-box;width:${100 / zoom}%;padding:8px 16px 72px;transform:scale(${zoom});transform-origin:0 0}
     html .page{width:auto;min-height:0;margin:6px 0;padding:0;box-shadow:none;content-visibility:visible}
     html .page>*,html .dates{white-space:normal;overflow-wrap:anywhere}
-    html .page>.title,html .page>.subtitle{flex-direction:column}
-    html br{display:none}
+    html .page>.title,html .page>.position,html .page>.subtitle{flex-direction:column}
+    html br,html .page>.pageHeader{display:none}
   </style>`;
 }
 
@@ -59,7 +59,7 @@ export function findEditedBlockSelector(
 ): string | undefined {
   const partIndex = nextParts.findIndex((part, index) => part !== renderedParts[index]);
   const nextPart = nextParts[partIndex];
-  if (!nextPart?.startsWith('<div class="page">')) return undefined;
+  if (!nextPart?.startsWith('<div class="page"')) return undefined;
 
   // A page's markup has one line for each block.
   const renderedBlocks = renderedParts[partIndex]?.split('\n') ?? [];

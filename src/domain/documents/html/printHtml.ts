@@ -1,5 +1,5 @@
 import type { FontFile, Layout } from '@/types/layout.types';
-import { escapeHtml, pageMarkup } from './pageMarkup';
+import { buildPagesMarkup, escapeHtml } from './pageMarkup';
 import { buildPageRule, buildPrintCss, fontCss } from './styleSheets';
 
 /**
@@ -12,13 +12,13 @@ export function buildPrintHtml(
   { includePageRule = true } = {},
 ): string {
   return `<!doctype html>
-<html>
+<html lang="${layout.locale}">
 <head>
 <meta charset="utf-8">
 <meta name="author" content="${escapeHtml(layout.author)}">
 <title>${escapeHtml(layout.title)}</title>
 <style>${fontCss(fonts)}${buildPrintCss(layout)}${includePageRule ? buildPageRule(layout) : ''}</style>
 </head>
-<body>${layout.pages.map((page) => pageMarkup(layout.design, page)).join('\n')}</body>
+<body>${buildPagesMarkup(layout).join('\n')}</body>
 </html>`;
 }

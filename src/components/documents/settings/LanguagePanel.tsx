@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LANGUAGE_TABLE } from '@/domain/documents/languages';
+import { arrange } from '@/styles/arrange';
+import { LANGUAGES } from '@/types/documentSettings.types';
+import { Muted } from '../../display/Muted';
+import { ChoiceChips } from '../../forms/ChoiceChips';
+import type { SettingsPanelProps } from './settingsPanel.types';
+
+export function LanguagePanel({ snapshot, onChange, disabled }: SettingsPanelProps): ReactElement {
+  const scope = snapshot.kind === 'cv' ? 'the standard headings and the dates' : 'the date, greeting and sign-off';
+  return (
+    <View style={arrange.tight}>
+      <ChoiceChips
+        label="Document language"
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_TABLE[value].label, disabled }))}
+        value={snapshot.settings.language}
+        onChange={(language) => onChange({ language })}
+      />
+      <Muted>{`Sets ${scope}. Your own words are not translated.`}</Muted>
+    </View>
+  );
+}

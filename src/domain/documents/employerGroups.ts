@@ -1,0 +1,21 @@
+import type { CvSection } from '../../types/cv.types';
+import { fold } from '../../utils/text';
+
+/** Returns a key that is equal for roles that can print under one employer's name. */
+function getEmployerKey({ kind, heading, entry }: CvSection): string | undefined {
+  if (kind === 'education' || !entry?.title.trim() || !entry.organisation.trim()) return undefined;
+  return `${heading}\n${fold(entry.organisation.trim())}`;
+}
+
+/** Splits `sections` into runs of consecutive roles at one employer. Any other section is alone. */
+export function groupByEmployer(sections: readonly CvSection[]): CvSection[][] {
+  const groups: CvSection[][] = [];
+  let previousKey: string | undefined;
+  for (const section of sections) {
+    const key = getEmployerKey(section);
+    if (key !== undefined && key === previousKey && !section.startsNewPage) groups.at(-1)?.push(section);
+    else groups.push([section]);
+    previousKey = key;
+  }
+  return groups;
+}

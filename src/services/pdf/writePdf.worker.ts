@@ -1,0 +1,5 @@
+import './importMetaPolyfill';
+import { expose } from 'comlink';
+import { writePdf } from './writePdf';
+
+expose(writePdf);
