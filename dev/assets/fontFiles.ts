@@ -2,9 +2,17 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, type Font } from 'fontkit';
 import { getUsedFonts } from '../../src/domain/documents/textStyles';
-import { FONT_FACES, FONT_FAMILIES, type FontFile, type FontName, type Layout } from '../../src/types/layout.types';
+import {
+  FONT_FACES,
+  FONT_FAMILIES,
+  type FontFile,
+  type FontName,
+  type Layout,
+} from '../../src/types/layout.types';
 
-export const FONT_NAMES = FONT_FAMILIES.flatMap((family) => FONT_FACES.map((face): FontName => `${family}-${face}`));
+export const FONT_NAMES = FONT_FAMILIES.flatMap((family) =>
+  FONT_FACES.map((face): FontName => `${family}-${face}`),
+);
 
 function fontBytes(name: FontName): Buffer {
   return readFileSync(join(__dirname, '../../assets/fonts', `${name}.ttf`));

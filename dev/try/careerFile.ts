@@ -5,7 +5,10 @@ import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { decodeJson } from '../../src/domain/importing/files/decodeText';
 import { createRecord } from '../../src/domain/records/changes';
 import { MAIN } from '../../src/domain/records/collections';
-import { documentSettingsSchema, type DocumentSettings } from '../../src/types/documentSettings.types';
+import {
+  documentSettingsSchema,
+  type DocumentSettings,
+} from '../../src/types/documentSettings.types';
 import {
   endDateProblem,
   fieldSchemas,
@@ -86,7 +89,11 @@ const careerSchema = v.object({
 });
 
 /** Reads a profile and the six evidence arrays, as `import` prints them, and any `settings`. */
-export function readCareerFile(path: string): { profile: Profile; evidence: Evidence[]; settings: DocumentSettings } {
+export function readCareerFile(path: string): {
+  profile: Profile;
+  evidence: Evidence[];
+  settings: DocumentSettings;
+} {
   const json = decodeJson({ name: basename(path), bytes: readFileSync(path) });
   const career = v.safeParse(careerSchema, json);
   if (!career.success) {

@@ -18,7 +18,9 @@ export function CopyTextButton({ snapshot }: Props): ReactElement {
   return (
     <>
       {wide ? (
-        <Button compact icon="content-copy" onPress={openDialog}>{LABEL}</Button>
+        <Button compact icon="content-copy" onPress={openDialog}>
+          {LABEL}
+        </Button>
       ) : (
         <IconButton icon="content-copy" label={LABEL} onPress={openDialog} />
       )}

@@ -37,15 +37,21 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
       actions={
         <>
           <Button onPress={onClose}>Close</Button>
-          <Button mode="contained" onPress={() => void copyDocument()}>Copy all</Button>
+          <Button mode="contained" onPress={() => void copyDocument()}>
+            Copy all
+          </Button>
         </>
       }
     >
-      <Muted>For application forms. These are the words that an employer’s software reads from your file.</Muted>
+      <Muted>
+        For application forms. These are the words that an employer’s software reads from your file.
+      </Muted>
       {parts.map(({ key, label, text }) => (
         <View key={key} style={[styles.part, { backgroundColor: tones.neutral.tint }]}>
           <View style={arrange.row}>
-            <Text variant="titleSmall" style={arrange.fill}>{label}</Text>
+            <Text variant="titleSmall" style={arrange.fill}>
+              {label}
+            </Text>
             <IconButton
               icon={key === copiedKey ? 'check' : 'content-copy'}
               label={`Copy ${label}`}
@@ -53,7 +59,9 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
               onPress={() => void copyPart(key, text)}
             />
           </View>
-          <Text selectable variant="bodySmall" style={styles.text}>{text}</Text>
+          <Text selectable variant="bodySmall" style={styles.text}>
+            {text}
+          </Text>
         </View>
       ))}
     </Dialog>

@@ -31,12 +31,19 @@ export function DesignThumbnail({ design }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.sheet}>
       <View style={styles.column}>
-          <View style={stroke(type.name, '58%')} />
-          <View style={[stroke(type.contact, '76%'), styles.faint]} />
+        <View style={stroke(type.name, '58%')} />
+        <View style={[stroke(type.contact, '76%'), styles.faint]} />
         {SECTIONS.map((key) => (
           <View key={key} style={{ marginTop: type.heading.before * SCALE }}>
             <View style={{ backgroundColor: headingBand?.color }}>
-{headingRule && <View style={[headingRule.isInline ? styles.inlineRule : styles.rule, { backgroundColor: headingRule.color }]} />}
+              {headingRule && (
+                <View
+                  style={[
+                    headingRule.isInline ? styles.inlineRule : styles.rule,
+                    { backgroundColor: headingRule.color },
+                  ]}
+                />
+              )}
               <View style={stroke(type.heading, '32%')} />
             </View>
             {LINE_LENGTHS.map((length) => (

@@ -20,7 +20,11 @@ interface Props {
   disabled: boolean;
 }
 
-const DesignBar = memo(function DesignBar({ snapshot, onChangeSettings, disabled }: Props): ReactElement {
+const DesignBar = memo(function DesignBar({
+  snapshot,
+  onChangeSettings,
+  disabled,
+}: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <ChoiceChips
@@ -36,14 +40,20 @@ const DesignBar = memo(function DesignBar({ snapshot, onChangeSettings, disabled
 });
 
 const Dock = memo(function Dock({ onChangeSettings, ...props }: Props): ReactNode {
-  return <SettingsDock {...props} onChange={(changes) => onChangeSettings(updateSettings(props.snapshot.settings, changes))} />;
+  return (
+    <SettingsDock
+      {...props}
+      onChange={(changes) => onChangeSettings(updateSettings(props.snapshot.settings, changes))}
+    />
+  );
 });
 
 /** The preview of a CV or a letter, with every control of its settings. It fills its parent. */
 export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
   // The controls need a layout, so they follow typing after a pause, but a setting at once.
   const debouncedSnapshot = useDebouncedValue(snapshot);
-  const controlsSnapshot = debouncedSnapshot.settings === snapshot.settings ? debouncedSnapshot : snapshot;
+  const controlsSnapshot =
+    debouncedSnapshot.settings === snapshot.settings ? debouncedSnapshot : snapshot;
   return (
     <>
       <DesignBar {...props} snapshot={controlsSnapshot} />
@@ -54,6 +64,12 @@ export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
   designs: { flex: 1 },
 });

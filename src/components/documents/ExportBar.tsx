@@ -49,10 +49,16 @@ function PageSummary({ snapshot }: Pick<Props, 'snapshot'>): ReactElement {
   return (
     <>
       <Text variant="titleSmall">{countOf(pageCount, 'page')}</Text>
-      {pageCount > maxPages ? <Text variant="bodySmall" style={{ color: tones.warning.ink }}>Over limit</Text> : <Muted variant="bodySmall" numberOfLines={1}>
-        {PAPER_SIZES[paper].label}
-        {wide && ` · ${DESIGN_TABLE[design].label}`}
-      </Muted>}
+      {pageCount > maxPages ? (
+        <Text variant="bodySmall" style={{ color: tones.warning.ink }}>
+          Over limit
+        </Text>
+      ) : (
+        <Muted variant="bodySmall" numberOfLines={1}>
+          {PAPER_SIZES[paper].label}
+          {wide && ` · ${DESIGN_TABLE[design].label}`}
+        </Muted>
+      )}
     </>
   );
 }
@@ -96,7 +102,11 @@ export function ExportBar({
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>
         <View style={styles.status}>
-{pendingFormats.length > 0 ? <ActivityIndicator aria-label="Exporting" color={palette.primary} /> : <PageSummary snapshot={debouncedSnapshot} />}
+          {pendingFormats.length > 0 ? (
+            <ActivityIndicator aria-label="Exporting" color={palette.primary} />
+          ) : (
+            <PageSummary snapshot={debouncedSnapshot} />
+          )}
         </View>
         {BUTTONS.map(({ format, icon, mode }) => (
           <Button

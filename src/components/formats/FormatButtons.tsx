@@ -15,8 +15,18 @@ export function FormatButtons({ editor, address, onEditLink }: Props): ReactElem
   const disabled = editor.readOnly || !address;
   return (
     <>
-      <IconButton label="Bold" icon="format-bold" disabled={disabled} onPress={() => address && toggleLineEmphasis(editor, address, 'bold')} />
-      <IconButton label="Italic" icon="format-italic" disabled={disabled} onPress={() => address && toggleLineEmphasis(editor, address, 'italic')} />
+      <IconButton
+        label="Bold"
+        icon="format-bold"
+        disabled={disabled}
+        onPress={() => address && toggleLineEmphasis(editor, address, 'bold')}
+      />
+      <IconButton
+        label="Italic"
+        icon="format-italic"
+        disabled={disabled}
+        onPress={() => address && toggleLineEmphasis(editor, address, 'italic')}
+      />
       <IconButton label="Link" icon="link-variant" disabled={disabled} onPress={onEditLink} />
     </>
   );

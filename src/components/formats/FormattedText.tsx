@@ -7,11 +7,16 @@ import type { Line } from '../../types/line.types';
 /** The styled content of a text input. */
 export function FormattedText(line: Pick<Line, 'text' | 'formats'>): ReactNode {
   const linkStyle = [styles.link, { color: usePalette().primary }];
-  return splitAtFormats(line.text.length, getFormatRanges(line)).map(({ start, end, isBold, isItalic, url }) => (
-    <Text key={start} style={[isBold && styles.bold, isItalic && styles.italic, url !== undefined && linkStyle]}>
-      {line.text.slice(start, end)}
-    </Text>
-  ));
+  return splitAtFormats(line.text.length, getFormatRanges(line)).map(
+    ({ start, end, isBold, isItalic, url }) => (
+      <Text
+        key={start}
+        style={[isBold && styles.bold, isItalic && styles.italic, url !== undefined && linkStyle]}
+      >
+        {line.text.slice(start, end)}
+      </Text>
+    ),
+  );
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,10 @@ interface Props {
   onClose: () => void;
 }
 
-const linkFormSchema = v.object({ label: requiredText(500, 'Enter the words to show.'), url: webLinkSchema });
+const linkFormSchema = v.object({
+  label: requiredText(500, 'Enter the words to show.'),
+  url: webLinkSchema,
+});
 
 /** Links the selected words of `line`, or edits the link that the caret is in. */
 export function LinkDialog({ editor, sectionKey, line, onClose }: Props): ReactElement {
@@ -37,7 +40,10 @@ export function LinkDialog({ editor, sectionKey, line, onClose }: Props): ReactE
     editor.editLines(sectionKey, (lines) => ({ lines: updateLine(lines, line.id, change) }));
     onClose();
   };
-  const saveLink = (): void => void handleSubmit(({ label, url }) => editLine((current) => setLink(current, target, label, url)))();
+  const saveLink = (): void =>
+    void handleSubmit(({ label, url }) =>
+      editLine((current) => setLink(current, target, label, url)),
+    )();
 
   return (
     <Dialog
@@ -46,10 +52,14 @@ export function LinkDialog({ editor, sectionKey, line, onClose }: Props): ReactE
       actions={
         <>
           {target.url && (
-            <Button destructive onPress={() => editLine((current) => removeLink(current, target))}>Remove</Button>
+            <Button destructive onPress={() => editLine((current) => removeLink(current, target))}>
+              Remove
+            </Button>
           )}
           <Button onPress={onClose}>Cancel</Button>
-          <Button mode="contained" onPress={saveLink}>Save</Button>
+          <Button mode="contained" onPress={saveLink}>
+            Save
+          </Button>
         </>
       }
     >

@@ -48,7 +48,13 @@ export function LetterEditor({ career, ...records }: Props): ReactElement {
           {
             key: 'preview',
             label: 'Preview',
-            content: <DocumentDesigner snapshot={snapshot} onChangeSettings={editor.setSettings} disabled={autosave.readOnly} />,
+            content: (
+              <DocumentDesigner
+                snapshot={snapshot}
+                onChangeSettings={editor.setSettings}
+                disabled={autosave.readOnly}
+              />
+            ),
           },
         ]}
       />

@@ -46,6 +46,12 @@ export function LineInput(props: LineInputProps): ReactElement {
           onBoundaryAction('deleteBackward');
         }
       }}
-    >{formats && <Text><FormattedText text={value} formats={formats} /></Text>}</TextInput>
+    >
+      {formats && (
+        <Text>
+          <FormattedText text={value} formats={formats} />
+        </Text>
+      )}
+    </TextInput>
   );
 }

@@ -66,7 +66,11 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 
   const lineTools = (
     <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, wide ? styles.atEnd : arrange.fill]}>
-      <FormatButtons editor={editor} address={line && activeLine} onEditLink={() => setIsLinkDialogOpen(true)} />
+      <FormatButtons
+        editor={editor}
+        address={line && activeLine}
+        onEditLink={() => setIsLinkDialogOpen(true)}
+      />
       {LINE_TOOLS.map((tool) => (
         <IconButton
           key={tool.label}
@@ -108,7 +112,14 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
         {(wide || isFocused) && lineTools}
       </Toolbar>
       {children}
-      {isLinkDialogOpen && section && line && <LinkDialog editor={editor} sectionKey={section.key} line={line} onClose={() => setIsLinkDialogOpen(false)} />}
+      {isLinkDialogOpen && section && line && (
+        <LinkDialog
+          editor={editor}
+          sectionKey={section.key}
+          line={line}
+          onClose={() => setIsLinkDialogOpen(false)}
+        />
+      )}
       {isDialogOpen && section && line && (
         <LineDialog
           editing={editor}

@@ -20,15 +20,23 @@ export function applyCvSettings(cv: Cv, settings: DocumentSettings): Cv {
 }
 
 /** Translates the subject, greeting and sign-off of `letter`, unless the user has reworded them. */
-export function localizeLetter<Fields extends LetterFields>(letter: Fields, jobTitle: string, language: Language): Fields {
+export function localizeLetter<Fields extends LetterFields>(
+  letter: Fields,
+  jobTitle: string,
+  language: Language,
+): Fields {
   const languages = Object.values(LANGUAGE_TABLE);
   const target = LANGUAGE_TABLE[language];
-  const hasStandardSubject = languages.some(({ formatSubject }) => formatSubject(jobTitle) === letter.subject);
+  const hasStandardSubject = languages.some(
+    ({ formatSubject }) => formatSubject(jobTitle) === letter.subject,
+  );
   return {
     ...letter,
     subject: hasStandardSubject ? target.formatSubject(jobTitle) : letter.subject,
     lines: letter.lines.map((line) => {
-      const phrase = (['greeting', 'signOff'] as const).find((name) => languages.some((words) => words[name] === line.text.trim()));
+      const phrase = (['greeting', 'signOff'] as const).find((name) =>
+        languages.some((words) => words[name] === line.text.trim()),
+      );
       return phrase ? setLineText(line, target[phrase]) : line;
     }),
   };

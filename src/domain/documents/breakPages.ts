@@ -49,7 +49,12 @@ function findPageEnd(rows: readonly Row[], start: number, pageHeight: number): n
 }
 
 /** Appends `rows` to `fragments`. The first row has `firstGap` above it, in place of its own. */
-function appendRows(column: Column, fragments: BlockFragment[], rows: readonly Row[], firstGap: number): void {
+function appendRows(
+  column: Column,
+  fragments: BlockFragment[],
+  rows: readonly Row[],
+  firstGap: number,
+): void {
   const header = fragments.at(-1);
   let top = header ? header.top + column.design.styles.pageHeader.leading : 0;
   rows.forEach((row, index) => {
@@ -70,10 +75,16 @@ function appendRows(column: Column, fragments: BlockFragment[], rows: readonly R
 }
 
 /** Always returns a first page. `buildHeader` gives the one-line block at the top of each later one. */
-export function breakPages(column: Column, blocks: readonly Block[], buildHeader?: BuildHeader): BlockFragment[][] {
+export function breakPages(
+  column: Column,
+  blocks: readonly Block[],
+  buildHeader?: BuildHeader,
+): BlockFragment[][] {
   const { design, height } = column;
   const headerRise = getHeaderRise(design);
-  const headerHeight = buildHeader ? design.styles.pageHeader.leading + GAP_BELOW_HEADER - headerRise : 0;
+  const headerHeight = buildHeader
+    ? design.styles.pageHeader.leading + GAP_BELOW_HEADER - headerRise
+    : 0;
 
   const rows = blocks.flatMap((block) => buildRows(column, block));
   const rowsByPage: Row[][] = [];

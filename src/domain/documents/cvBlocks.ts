@@ -20,17 +20,26 @@ interface PrintedSection {
 }
 
 /** Puts the text of `section` below `entryBlocks`, which stay on the page of its first line. */
-function appendText(design: DesignSpec, entryBlocks: readonly Block[], section: CvSection, language: Language): Block[] {
+function appendText(
+  design: DesignSpec,
+  entryBlocks: readonly Block[],
+  section: CvSection,
+  language: Language,
+): Block[] {
   const before = design.styles.text.before + design.paragraphGap;
-  const textBlocks = buildParagraphGroups(design, section.lines, language).flatMap((blocks, index) =>
-    index > 0 ? updateFirstBlock(blocks, { before }) : blocks,
+  const textBlocks = buildParagraphGroups(design, section.lines, language).flatMap(
+    (blocks, index) => (index > 0 ? updateFirstBlock(blocks, { before }) : blocks),
   );
   return [...entryBlocks, ...textBlocks].map((block, index, { length }) =>
     index < Math.min(entryBlocks.length, length - 1) ? { ...block, keepWithNext: true } : block,
   );
 }
 
-function buildEmployerGroupBlocks(column: Column, roles: readonly CvSection[], language: Language): Block[] {
+function buildEmployerGroupBlocks(
+  column: Column,
+  roles: readonly CvSection[],
+  language: Language,
+): Block[] {
   const { design } = column;
   const sharesLocation = new Set(roles.map(({ entry }) => entry?.location ?? '')).size === 1;
   return roles.flatMap((section, index) => {
@@ -47,17 +56,27 @@ function buildEmployerGroupBlocks(column: Column, roles: readonly CvSection[], l
   });
 }
 
-function listPrintedSections(column: Column, { sections, settings }: SnapshotOf<'cv'>): PrintedSection[] {
+function listPrintedSections(
+  column: Column,
+  { sections, settings }: SnapshotOf<'cv'>,
+): PrintedSection[] {
   const { language, groupsRolesByEmployer } = settings;
   const buildSectionBlocks = (section: CvSection): Block[] => {
     const entryBlocks = section.entry ? buildEntryBlocks(column, section.entry, language) : [];
     return appendText(column.design, entryBlocks, section, language);
   };
-  const groups = groupsRolesByEmployer ? groupByEmployer(sections) : sections.map((section) => [section]);
+  const groups = groupsRolesByEmployer
+    ? groupByEmployer(sections)
+    : sections.map((section) => [section]);
   return groups.flatMap((group) => {
     const [section] = group;
-    const blocks = group.length > 1 ? buildEmployerGroupBlocks(column, group, language) : group.flatMap(buildSectionBlocks);
-    return section && blocks.length > 0 ? { section, heading: printable(section.heading), blocks } : [];
+    const blocks =
+      group.length > 1
+        ? buildEmployerGroupBlocks(column, group, language)
+        : group.flatMap(buildSectionBlocks);
+    return section && blocks.length > 0
+      ? { section, heading: printable(section.heading), blocks }
+      : [];
   });
 }
 
@@ -71,15 +90,29 @@ export function isShortSection({ entry, lines }: CvSection): boolean {
 }
 
 /** After a list of names, the line joins that list. Elsewhere it is set apart like a heading. */
-function buildInlineSection(design: DesignSpec, { section, heading, blocks }: PrintedSection, previous: PrintedSection | undefined, language: Language): Block {
+function buildInlineSection(
+  design: DesignSpec,
+  { section, heading, blocks }: PrintedSection,
+  previous: PrintedSection | undefined,
+  language: Language,
+): Block {
   const textSpans = blocks.flatMap((block) => block.spans);
-  if (previous && isNameList(previous.section.kind) && isNameList(section.kind) && !isShortSection(previous.section)) {
+  if (
+    previous &&
+    isNameList(previous.section.kind) &&
+    isNameList(section.kind) &&
+    !isShortSection(previous.section)
+  ) {
     return { role: 'text', spans: [...buildLabelSpans(design, heading, language), ...textSpans] };
   }
   const { face, color, before } = design.styles.heading;
   const labelSpans = buildLabelSpans({ ...design, label: { face, color } }, heading, language);
   const followsInlineSection = previous && isShortSection(previous.section);
-  return { role: 'text', spans: [...labelSpans, ...textSpans], before: followsInlineSection ? undefined : before };
+  return {
+    role: 'text',
+    spans: [...labelSpans, ...textSpans],
+    before: followsInlineSection ? undefined : before,
+  };
 }
 
 /** An empty section prints nothing, and neighbours with the same heading print under one. */
@@ -97,7 +130,9 @@ export function buildCvBlocks(column: Column, cv: SnapshotOf<'cv'>): Block[] {
     const nextHeading = printedSections[index + 1]?.heading;
     const isAlone = nextHeading !== heading && nextHeading !== '';
     if (cv.settings.inlinesShortSections && isAlone && isShortSection(section)) {
-      return [buildInlineSection(design, printed, printedSections[index - 1], cv.settings.language)];
+      return [
+        buildInlineSection(design, printed, printedSections[index - 1], cv.settings.language),
+      ];
     }
     const { headingRule: rule, headingBand: band } = design;
     return [

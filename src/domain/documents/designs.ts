@@ -17,9 +17,20 @@ export const PAPER_SIZES: Record<Paper, { label: string; width: number; height: 
 export const BLACK = '#1A1A1A';
 export const GRAY = '#4A5360';
 
-export const ACCENT_COLORS = { Black: BLACK, Navy: '#1C4478', Blue: '#1559C4', Teal: '#0B6670', Green: '#276738', Rust: '#A3430F', Burgundy: '#7A1F2B', Purple: '#5B3596' };
+export const ACCENT_COLORS = {
+  Black: BLACK,
+  Navy: '#1C4478',
+  Blue: '#1559C4',
+  Teal: '#0B6670',
+  Green: '#276738',
+  Rust: '#A3430F',
+  Burgundy: '#7A1F2B',
+  Purple: '#5B3596',
+};
 
-function createInlineStyles(accent: string): Pick<DesignSpec, 'detail' | 'label' | 'link' | 'separator'> {
+function createInlineStyles(
+  accent: string,
+): Pick<DesignSpec, 'detail' | 'label' | 'link' | 'separator'> {
   return {
     detail: { face: 'Regular', color: GRAY },
     label: { face: 'SemiBold' },
@@ -36,7 +47,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
   classic: {
     label: 'Classic',
     description: 'A centred name, serif type and fine rules',
-accentColor: ACCENT_COLORS.Burgundy,
+    accentColor: ACCENT_COLORS.Burgundy,
     createSpec: (accent) => ({
       fontFamily: 'MeritfolioSerif',
       officeFont: 'Cambria',
@@ -47,7 +58,14 @@ accentColor: ACCENT_COLORS.Burgundy,
       styles: {
         name: { face: 'SemiBold', color: accent, size: 28, leading: 34, before: 0, centred: true },
         headline: { face: 'Italic', color: BLACK, size: 13, leading: 18, before: 0, centred: true },
-        contact: { face: 'Regular', color: GRAY, size: 9.5, leading: 11.5, before: 3.5, centred: true },
+        contact: {
+          face: 'Regular',
+          color: GRAY,
+          size: 9.5,
+          leading: 11.5,
+          before: 3.5,
+          centred: true,
+        },
         heading: { face: 'SemiBold', color: accent, size: 13.5, leading: 17, before: 15 },
         title: { face: 'SemiBold', color: BLACK, size: 11, leading: 14, before: 10 },
         position: { face: 'SemiBoldItalic', color: BLACK, size: 10.5, leading: 14, before: 6 },
@@ -62,7 +80,7 @@ accentColor: ACCENT_COLORS.Burgundy,
   modern: {
     label: 'Modern',
     description: 'A large name, open spacing and a clear accent',
-accentColor: ACCENT_COLORS.Teal,
+    accentColor: ACCENT_COLORS.Teal,
     createSpec: (accent) => ({
       fontFamily: 'Inter',
       officeFont: 'Arial',
@@ -88,7 +106,7 @@ accentColor: ACCENT_COLORS.Teal,
   compact: {
     label: 'Compact',
     description: 'Banded headings, and more on each page',
-accentColor: ACCENT_COLORS.Navy,
+    accentColor: ACCENT_COLORS.Navy,
     createSpec: (accent) => ({
       fontFamily: 'MeritfolioSans',
       officeFont: 'Calibri',

@@ -24,6 +24,8 @@ export function formatDocumentPeriod(
   language: Language,
 ): string {
   const start = startDate && formatDocumentMonth(startDate, language);
-  const end = current ? LANGUAGE_TABLE[language].present : endDate && formatDocumentMonth(endDate, language);
+  const end = current
+    ? LANGUAGE_TABLE[language].present
+    : endDate && formatDocumentMonth(endDate, language);
   return [start, end !== start && end].filter(Boolean).join(' - ');
 }

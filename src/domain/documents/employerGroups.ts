@@ -13,7 +13,8 @@ export function groupByEmployer(sections: readonly CvSection[]): CvSection[][] {
   let previousKey: string | undefined;
   for (const section of sections) {
     const key = getEmployerKey(section);
-    if (key !== undefined && key === previousKey && !section.startsNewPage) groups.at(-1)?.push(section);
+    if (key !== undefined && key === previousKey && !section.startsNewPage)
+      groups.at(-1)?.push(section);
     else groups.push([section]);
     previousKey = key;
   }

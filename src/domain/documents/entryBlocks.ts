@@ -24,10 +24,16 @@ function attachDates(column: Column, blocks: Block[], dates: string): Block[] {
 }
 
 /** Builds "name, location", with `locationStyle` on the second part. */
-function buildLocatedSpans(name: string, location: string | undefined, locationStyle: Span['style']): Span[] {
+function buildLocatedSpans(
+  name: string,
+  location: string | undefined,
+  locationStyle: Span['style'],
+): Span[] {
   const [first, second] = [name, location ?? ''].map(printable).filter(Boolean);
   if (!first) return [];
-  return second ? [{ text: first }, { text: `, ${second}`, style: locationStyle }] : [{ text: first }];
+  return second
+    ? [{ text: first }, { text: `, ${second}`, style: locationStyle }]
+    : [{ text: first }];
 }
 
 /** Builds the title, organisation, location and dates of a job or a degree. */
@@ -35,7 +41,9 @@ export function buildEntryBlocks(column: Column, entry: CvEntry, language: Langu
   const { design } = column;
   const dates = formatDocumentPeriod(entry, language);
   const title = printable(entry.title);
-  const organisationSpans = buildLocatedSpans(entry.organisation, entry.location, { color: design.detail.color });
+  const organisationSpans = buildLocatedSpans(entry.organisation, entry.location, {
+    color: design.detail.color,
+  });
   if (!title || organisationSpans.length === 0) {
     const spans = title ? [{ text: title }] : organisationSpans;
     return attachDates(column, spans.length > 0 ? [{ role: 'title', spans }] : [], dates);
@@ -59,7 +67,11 @@ export function buildEntryBlocks(column: Column, entry: CvEntry, language: Langu
 }
 
 /** Builds the line above several roles at one employer. */
-export function buildEmployerBlock(design: DesignSpec, organisation: string, location: string | undefined): Block {
+export function buildEmployerBlock(
+  design: DesignSpec,
+  organisation: string,
+  location: string | undefined,
+): Block {
   return { role: 'title', spans: buildLocatedSpans(organisation, location, design.detail) };
 }
 

@@ -24,7 +24,9 @@ export function layOutWithSettings(snapshot: DocumentSnapshot, settings: Documen
     isLetter: snapshot.kind === 'letter',
     buildBlocks: (column) => [
       ...buildLetterheadBlocks(column, snapshot.letterhead),
-      ...(snapshot.kind === 'cv' ? buildCvBlocks(column, snapshot) : buildLetterBlocks(column, snapshot)),
+      ...(snapshot.kind === 'cv'
+        ? buildCvBlocks(column, snapshot)
+        : buildLetterBlocks(column, snapshot)),
     ],
   });
 }
@@ -40,7 +42,11 @@ function listReductions(settings: DocumentSettings, currentTextSize: number): Do
     values.filter((value) => value < limit).reverse();
   return [
     ...listBelow(SCALE_STEPS, settings.spacing).map((spacing) => ({ ...settings, spacing })),
-    ...listBelow(SCALE_STEPS, settings.margins).map((margins) => ({ ...settings, spacing: tightest.spacing, margins })),
+    ...listBelow(SCALE_STEPS, settings.margins).map((margins) => ({
+      ...settings,
+      spacing: tightest.spacing,
+      margins,
+    })),
     ...listBelow(TEXT_SIZES, currentTextSize).map((textSize) => ({ ...tightest, textSize })),
   ];
 }
@@ -68,7 +74,9 @@ function computeFittedLayout(snapshot: DocumentSnapshot): FittedLayout {
     const candidate = tryLayout(settings);
     const reachesTarget = candidate.layout.pages.length <= targetPageCount;
     if (reachesTarget) best = candidate;
-    reductions = reachesTarget ? reductions.slice(0, middleIndex) : reductions.slice(middleIndex + 1);
+    reductions = reachesTarget
+      ? reductions.slice(0, middleIndex)
+      : reductions.slice(middleIndex + 1);
   }
 }
 

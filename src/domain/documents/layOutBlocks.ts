@@ -51,7 +51,8 @@ function layOutInDesign(design: DesignSpec, input: LayoutInput): Layout {
     pages: breakPages(
       column,
       blocks,
-      runningHeader && ((pageNumber, pageCount) => buildHeaderBlock(runningHeader, pageNumber, pageCount)),
+      runningHeader &&
+        ((pageNumber, pageCount) => buildHeaderBlock(runningHeader, pageNumber, pageCount)),
     ),
   };
 }

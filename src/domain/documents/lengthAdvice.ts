@@ -1,4 +1,10 @@
-import { PAGE_LIMITS, SCALE_STEPS, TEXT_SIZES, type DocumentSettings, type PageLimit } from '../../types/documentSettings.types';
+import {
+  PAGE_LIMITS,
+  SCALE_STEPS,
+  TEXT_SIZES,
+  type DocumentSettings,
+  type PageLimit,
+} from '../../types/documentSettings.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
 import { getFittedLayout } from './layOut';
@@ -8,7 +14,10 @@ export type LengthAdvice = {
   message: string;
   /** The advice is shown without being asked for. */
   needsAttention?: boolean;
-} & ({ kind: 'overflow'; pageLimit: PageLimit } | { kind: 'tooLong' | 'pageBreaks' | 'underfilled' | 'fits' });
+} & (
+  | { kind: 'overflow'; pageLimit: PageLimit }
+  | { kind: 'tooLong' | 'pageBreaks' | 'underfilled' | 'fits' }
+);
 
 /** Fractions of a page's height. */
 const NEARLY_EMPTY_FILL = 0.35;
@@ -33,13 +42,24 @@ export function getLengthAdvice(snapshot: DocumentSnapshot): LengthAdvice {
   if (maxPages && pageCount > maxPages) {
     const pageBreakCount = layout.blocks.filter(({ startsNewPage }) => startsNewPage).length;
     if (pageBreakCount >= maxPages) {
-      return { kind: 'pageBreaks', needsAttention: true, message: `It cannot fit on ${countOf(maxPages, 'page')}, because of “Start on a new page”.` };
+      return {
+        kind: 'pageBreaks',
+        needsAttention: true,
+        message: `It cannot fit on ${countOf(maxPages, 'page')}, because of “Start on a new page”.`,
+      };
     }
     const excess = countOf(countExcessLines(snapshot, maxPages), 'line');
-    return { kind: 'tooLong', needsAttention: true, message: `${excess} over ${countOf(maxPages, 'page')}, even with ${TEXT_SIZES[0]} pt text.` };
+    return {
+      kind: 'tooLong',
+      needsAttention: true,
+      message: `${excess} over ${countOf(maxPages, 'page')}, even with ${TEXT_SIZES[0]} pt text.`,
+    };
   }
   if (settings !== snapshot.settings) {
-    return { kind: 'fits', message: `Fitted to ${countOf(pageCount, 'page')} with ${describeReduction(snapshot.settings, settings)}.` };
+    return {
+      kind: 'fits',
+      message: `Fitted to ${countOf(pageCount, 'page')} with ${describeReduction(snapshot.settings, settings)}.`,
+    };
   }
 
   const pageLimit = PAGE_LIMITS.filter((limit) => limit < pageCount).at(-1);
@@ -48,12 +68,16 @@ export function getLengthAdvice(snapshot: DocumentSnapshot): LengthAdvice {
     return {
       kind: 'overflow',
       pageLimit,
-      needsAttention: pageCount === pageLimit + 1 && lastPageFill < NEARLY_EMPTY_FILL && !isLastPageForced,
+      needsAttention:
+        pageCount === pageLimit + 1 && lastPageFill < NEARLY_EMPTY_FILL && !isLastPageForced,
       message: `${countOf(countOverflowLines(layout, pageLimit), 'line')} over ${countOf(pageLimit, 'page')}.`,
     };
   }
   if (lastPageFill < FULL_FILL && settings.spacing !== SCALE_STEPS.at(-1)) {
-    return { kind: 'underfilled', message: `${pageCount === 1 ? 'The' : 'The last'} page has room to spare.` };
+    return {
+      kind: 'underfilled',
+      message: `${pageCount === 1 ? 'The' : 'The last'} page has room to spare.`,
+    };
   }
   return { kind: 'fits', message: `It takes ${countOf(pageCount, 'page')}.` };
 }

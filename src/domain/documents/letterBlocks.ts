@@ -14,7 +14,9 @@ const MAX_CLOSING_LINES = 3;
 function buildSubjectBlocks(design: DesignSpec, subject: string): Block[] {
   const text = printable(subject);
   const { face, color } = design.styles.heading;
-  return text ? [{ role: 'text', spans: [{ text, style: { face, color } }], keepWithNext: true }] : [];
+  return text
+    ? [{ role: 'text', spans: [{ text, style: { face, color } }], keepWithNext: true }]
+    : [];
 }
 
 /** Lines are set without spacing, as in an address, except around bullets. */
@@ -29,7 +31,9 @@ function joinParagraphs(paragraphs: readonly Block[][]): Block[] {
   return paragraphs.map(addBulletSpacing).flatMap((blocks, index) => {
     const isClosing = index === paragraphs.length - 1 && blocks.length <= MAX_CLOSING_LINES;
     return updateFirstBlock(
-      isClosing ? blocks.map((block) => ({ ...block, keepWithNext: block !== blocks.at(-1) })) : blocks,
+      isClosing
+        ? blocks.map((block) => ({ ...block, keepWithNext: block !== blocks.at(-1) }))
+        : blocks,
       { before: BETWEEN_PARAGRAPHS },
     );
   });
@@ -43,7 +47,11 @@ export function buildLetterBlocks({ design }: Column, letter: SnapshotOf<'letter
     joinParagraphs(buildParagraphGroups(design, letter.lines, language)),
   ];
   return [
-    { role: 'text', spans: [{ text: formatDocumentDay(letter.date, language) }], before: BELOW_LETTERHEAD },
+    {
+      role: 'text',
+      spans: [{ text: formatDocumentDay(letter.date, language) }],
+      before: BELOW_LETTERHEAD,
+    },
     ...parts.flatMap((blocks) => updateFirstBlock(blocks, { before: BETWEEN_PARTS })),
   ];
 }

@@ -43,7 +43,8 @@ function contactLines({ design, width }: Column, details: readonly Span[]): Bloc
 
 function contactBlocks(column: Column, { location, phone, email, links }: Letterhead): Block[] {
   // A phone number is a link too, but readers do not expect it to look like one.
-  const addLinkStyle = (span: Span): Span => (span.link ? { ...span, style: column.design.link } : span);
+  const addLinkStyle = (span: Span): Span =>
+    span.link ? { ...span, style: column.design.link } : span;
   const direct = [
     ...contactSpan(location),
     ...contactSpan(phone, phoneLink),

@@ -1,4 +1,9 @@
-import { PAGE_LIMITS, SCALE_STEPS, TEXT_SIZES, type DocumentSettings } from '../../types/documentSettings.types';
+import {
+  PAGE_LIMITS,
+  SCALE_STEPS,
+  TEXT_SIZES,
+  type DocumentSettings,
+} from '../../types/documentSettings.types';
 import type { Layout } from '../../types/layout.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { getFittedLayout, getTightestSettings, layOutWithSettings } from './layOut';
@@ -15,7 +20,10 @@ export function countOverflowLines({ pages }: Layout, pageCount: number): number
 
 /** Counts the lines that exceed `pageCount` pages even with the tightest settings. */
 export function countExcessLines(snapshot: DocumentSnapshot, pageCount: number): number {
-  return countOverflowLines(layOutWithSettings(snapshot, getTightestSettings(snapshot.settings)), pageCount);
+  return countOverflowLines(
+    layOutWithSettings(snapshot, getTightestSettings(snapshot.settings)),
+    pageCount,
+  );
 }
 
 /** Returns the fraction of the last page's height that holds content. */
@@ -57,8 +65,13 @@ export function findFillSettings(snapshot: DocumentSnapshot): DocumentSettings {
  * Applies `changes` to the settings that the pages have after fitting. The page limit is dropped if
  * it would undo `changes`.
  */
-export function adjustFittedSettings(snapshot: DocumentSnapshot, changes: Partial<DocumentSettings>): DocumentSettings {
+export function adjustFittedSettings(
+  snapshot: DocumentSnapshot,
+  changes: Partial<DocumentSettings>,
+): DocumentSettings {
   const settings = updateSettings(getFittedLayout(snapshot).settings, changes);
-  const exceedsLimit = settings.maxPages !== undefined && layOutWithSettings(snapshot, settings).pages.length > settings.maxPages;
+  const exceedsLimit =
+    settings.maxPages !== undefined &&
+    layOutWithSettings(snapshot, settings).pages.length > settings.maxPages;
   return exceedsLimit ? { ...settings, maxPages: undefined } : settings;
 }

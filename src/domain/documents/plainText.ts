@@ -32,7 +32,11 @@ function formatBlocks({ design, blocks }: Pick<Layout, 'design' | 'blocks'>): st
     const before = block.before ?? design.styles[block.role].before;
     const continuesList = block.bullet && blocks[index - 1]?.bullet;
     const startsParagraph =
-      previousRole !== undefined && previousRole !== 'heading' && !LETTERHEAD_ROLES.includes(block.role) && before > design.styles.text.before && !continuesList;
+      previousRole !== undefined &&
+      previousRole !== 'heading' &&
+      !LETTERHEAD_ROLES.includes(block.role) &&
+      before > design.styles.text.before &&
+      !continuesList;
     return (startsParagraph ? '\n' : '') + formatBlock(block);
   });
   return lines.join('\n');
@@ -50,7 +54,8 @@ export function getPlainText(snapshot: DocumentSnapshot): string {
 
 function listContentParts(snapshot: DocumentSnapshot): TextPart[] {
   const letterhead = EMPTY_LETTERHEAD;
-  if (snapshot.kind !== 'cv') return [{ key: 'content', label: 'Letter', text: getPlainText({ ...snapshot, letterhead }) }];
+  if (snapshot.kind !== 'cv')
+    return [{ key: 'content', label: 'Letter', text: getPlainText({ ...snapshot, letterhead }) }];
   return snapshot.sections.map((section) => ({
     key: `section ${section.key}`,
     label: sectionLabel(section),
@@ -64,7 +69,11 @@ export function listTextParts(snapshot: DocumentSnapshot): TextPart[] {
   const { design, blocks } = layOut(snapshot);
   const letterheadBlocks = blocks.filter(({ role }) => LETTERHEAD_ROLES.includes(role));
   return [
-    { key: 'letterhead', label: 'Name and contact details', text: formatBlocks({ design, blocks: letterheadBlocks }) },
+    {
+      key: 'letterhead',
+      label: 'Name and contact details',
+      text: formatBlocks({ design, blocks: letterheadBlocks }),
+    },
     ...listContentParts(snapshot),
   ].filter(({ text }) => text !== '');
 }

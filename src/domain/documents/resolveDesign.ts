@@ -1,4 +1,8 @@
-import { TEXT_SIZES, type DocumentSettings, type ScaleStep } from '../../types/documentSettings.types';
+import {
+  TEXT_SIZES,
+  type DocumentSettings,
+  type ScaleStep,
+} from '../../types/documentSettings.types';
 import { ROLES, type BlockStyle, type DesignSpec } from '../../types/layout.types';
 import { getReadableColor } from './colors';
 import { DESIGN_TABLE, getAccentColor } from './designs';
@@ -16,7 +20,10 @@ function roundToMultiple(value: number, unit: number): number {
   return Math.round(value / unit) * unit;
 }
 
-function mapStyles(design: DesignSpec, getChanges: (style: BlockStyle) => Partial<BlockStyle>): DesignSpec {
+function mapStyles(
+  design: DesignSpec,
+  getChanges: (style: BlockStyle) => Partial<BlockStyle>,
+): DesignSpec {
   const styles = { ...design.styles };
   for (const role of ROLES) styles[role] = { ...styles[role], ...getChanges(styles[role]) };
   return { ...design, styles };
@@ -42,7 +49,11 @@ function applySpacing(design: DesignSpec, step: ScaleStep): DesignSpec {
       leading: roundToMultiple(Math.max(leading * (1 + 0.035 * step), minLeading), 0.25),
     };
   });
-  return { ...spacedDesign, afterHeading: scaleGap(design.afterHeading), paragraphGap: scaleGap(design.paragraphGap) };
+  return {
+    ...spacedDesign,
+    afterHeading: scaleGap(design.afterHeading),
+    paragraphGap: scaleGap(design.paragraphGap),
+  };
 }
 
 function applyMargins(design: DesignSpec, step: ScaleStep): DesignSpec {

@@ -8,7 +8,11 @@ import { PAGE_COUNT_FIELD, PAGE_NUMBER_FIELD } from './textStyles';
 const PAGE_LABEL_WIDTH = 120;
 
 /** Truncates `author` to the part of one line that the page label leaves free. */
-export function createRunningHeader(column: Column, author: string, language: Language): RunningHeader {
+export function createRunningHeader(
+  column: Column,
+  author: string,
+  language: Language,
+): RunningHeader {
   const [firstLine = [], secondLine] = breakLines(
     { ...column, width: column.width - PAGE_LABEL_WIDTH },
     { role: 'pageHeader', spans: [{ text: author }] },
@@ -19,10 +23,16 @@ export function createRunningHeader(column: Column, author: string, language: La
   };
 }
 
-export function buildHeaderBlock({ name, pageLabel }: RunningHeader, pageNumber: number, pageCount: number): Block {
+export function buildHeaderBlock(
+  { name, pageLabel }: RunningHeader,
+  pageNumber: number,
+  pageCount: number,
+): Block {
   return {
     role: 'pageHeader',
     spans: [{ text: name }],
-    dates: pageLabel.replace(PAGE_NUMBER_FIELD, String(pageNumber)).replace(PAGE_COUNT_FIELD, String(pageCount)),
+    dates: pageLabel
+      .replace(PAGE_NUMBER_FIELD, String(pageNumber))
+      .replace(PAGE_COUNT_FIELD, String(pageCount)),
   };
 }

@@ -3,9 +3,25 @@ import { countOf } from '../../utils/text';
 import { ACCENT_COLORS, DESIGN_TABLE, PAPER_SIZES } from './designs';
 import { LANGUAGE_TABLE } from './languages';
 
-export const SPACING_LABELS: Record<ScaleStep, string> = { [-3]: 'Tightest', [-2]: 'Tighter', [-1]: 'Tight', 0: 'Normal', 1: 'Loose', 2: 'Looser', 3: 'Loosest' };
+export const SPACING_LABELS: Record<ScaleStep, string> = {
+  [-3]: 'Tightest',
+  [-2]: 'Tighter',
+  [-1]: 'Tight',
+  0: 'Normal',
+  1: 'Loose',
+  2: 'Looser',
+  3: 'Loosest',
+};
 
-export const MARGIN_LABELS: Record<ScaleStep, string> = { [-3]: 'Narrowest', [-2]: 'Narrower', [-1]: 'Narrow', 0: 'Normal', 1: 'Wide', 2: 'Wider', 3: 'Widest' };
+export const MARGIN_LABELS: Record<ScaleStep, string> = {
+  [-3]: 'Narrowest',
+  [-2]: 'Narrower',
+  [-1]: 'Narrow',
+  0: 'Normal',
+  1: 'Wide',
+  2: 'Wider',
+  3: 'Widest',
+};
 
 export const OPTION_LABELS = {
   groupsRolesByEmployer: 'Group roles at one employer',

@@ -21,12 +21,18 @@ function buildSegmentSpans(design: DesignSpec, text: string, segment: FormattedS
   const { url } = segment;
   const spans = url && isWebLink(url) ? [{ text, link: url }] : withLinks(text);
   return spans.map((span) =>
-    face || span.link ? { ...span, style: { ...(face && { face }), ...(span.link && design.link) } } : span,
+    face || span.link
+      ? { ...span, style: { ...(face && { face }), ...(span.link && design.link) } }
+      : span,
   );
 }
 
 /** Splits `typed` at the edges of `ranges`. The spans' text is that of `printable(typed)`. */
-export function buildSpans(design: DesignSpec, typed: string, ranges: readonly FormatRange[] = []): Span[] {
+export function buildSpans(
+  design: DesignSpec,
+  typed: string,
+  ranges: readonly FormatRange[] = [],
+): Span[] {
   const spans: Span[] = [];
   for (const segment of splitAtFormats(typed.length, ranges)) {
     let text = normalizeCharacters(typed.slice(segment.start, segment.end));

@@ -8,7 +8,10 @@ import { printable } from './printable';
 import { buildSpans } from './spans';
 
 export function buildLabelSpans(design: DesignSpec, label: string, language: Language): Span[] {
-  return [{ text: printable(label) + LANGUAGE_TABLE[language].colon, style: design.label }, { text: ' ' }];
+  return [
+    { text: printable(label) + LANGUAGE_TABLE[language].colon, style: design.label },
+    { text: ' ' },
+  ];
 }
 
 function buildRowSpans(design: DesignSpec, { lines }: TextRow, language: Language): Span[] {
@@ -23,7 +26,11 @@ function buildRowSpans(design: DesignSpec, { lines }: TextRow, language: Languag
 }
 
 /** Builds a block for each printed row of `lines`, in groups that blank lines separate. */
-export function buildParagraphGroups(design: DesignSpec, lines: readonly Line[], language: Language): Block[][] {
+export function buildParagraphGroups(
+  design: DesignSpec,
+  lines: readonly Line[],
+  language: Language,
+): Block[][] {
   const groups: Block[][] = [[]];
   for (const row of getTextRows(lines)) {
     const spans = buildRowSpans(design, row, language);

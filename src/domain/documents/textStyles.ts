@@ -1,5 +1,14 @@
 // The lazily loaded writers import this module, so it must not import the font widths.
-import type { BlockStyle, DesignSpec, FontName, Layout, Role, Rule, Span, TextStyle } from '../../types/layout.types';
+import type {
+  BlockStyle,
+  DesignSpec,
+  FontName,
+  Layout,
+  Role,
+  Rule,
+  Span,
+  TextStyle,
+} from '../../types/layout.types';
 
 export const BULLET = { mark: '•', inset: 2, hang: 12 };
 
@@ -37,9 +46,11 @@ export function getFontName(design: DesignSpec, { face }: TextStyle): FontName {
 
 /** Returns the fonts that `layout` prints with, so that no other has to be loaded. */
 export function getUsedFonts({ design, pages }: Layout): FontName[] {
-  const spanFonts = pages.flat().flatMap(({ block }) =>
-    block.spans.map((span) => getFontName(design, getSpanStyle(design, block.role, span))),
-  );
+  const spanFonts = pages
+    .flat()
+    .flatMap(({ block }) =>
+      block.spans.map((span) => getFontName(design, getSpanStyle(design, block.role, span))),
+    );
   // Dates and bullet marks are not spans.
   return [...new Set([getFontName(design, design.detail), ...spanFonts])].sort();
 }

@@ -35,6 +35,9 @@ export function getRangesAfterEdit(line: Line, edit: TextEdit): FormatRange[] {
   return getFormatRanges(line).flatMap(
     (range) =>
       followEdit(range, edit) ??
-      getFormatRanges({ text, formats: [{ ...range, text: line.text.slice(range.start, range.end) }] }),
+      getFormatRanges({
+        text,
+        formats: [{ ...range, text: line.text.slice(range.start, range.end) }],
+      }),
   );
 }

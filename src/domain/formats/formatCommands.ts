@@ -12,12 +12,17 @@ function getTargetRange(text: string, { start, end }: TextRange): TextRange {
     return { start: trimmedStart, end: trimmedStart + selectedText.trim().length };
   }
   for (const { 0: word, index } of text.matchAll(/[^\s("“][^\s]*?(?=[.,;:!?)"”]*(?:\s|$))/g)) {
-    if (index <= start && start <= index + word.length) return { start: index, end: index + word.length };
+    if (index <= start && start <= index + word.length)
+      return { start: index, end: index + word.length };
   }
   return { start, end };
 }
 
-function removeFormat(ranges: readonly FormatRange[], kind: TextFormat['kind'], target: TextRange): FormatRange[] {
+function removeFormat(
+  ranges: readonly FormatRange[],
+  kind: TextFormat['kind'],
+  target: TextRange,
+): FormatRange[] {
   return ranges.flatMap((range) =>
     range.kind === kind
       ? [
@@ -32,21 +37,39 @@ function removeFormat(ranges: readonly FormatRange[], kind: TextFormat['kind'], 
 export function toggleEmphasis(line: Line, kind: Emphasis, selection: TextRange): Line {
   const target = getTargetRange(line.text, selection);
   const ranges = getFormatRanges(line);
-  const isApplied = ranges.some((range) => range.kind === kind && range.start <= target.start && target.end <= range.end);
-  return setFormatRanges(line, isApplied ? removeFormat(ranges, kind, target) : [...ranges, { kind, ...target }]);
+  const isApplied = ranges.some(
+    (range) => range.kind === kind && range.start <= target.start && target.end <= range.end,
+  );
+  return setFormatRanges(
+    line,
+    isApplied ? removeFormat(ranges, kind, target) : [...ranges, { kind, ...target }],
+  );
 }
 
 /** Returns the link that `selection` touches, or else the range that a new link would take. */
 export function findLinkTarget(line: Line, selection: TextRange): FormatRange {
-  const link = getFormatRanges(line).find(({ kind, start, end }) => kind === 'link' && start <= selection.end && selection.start <= end);
+  const link = getFormatRanges(line).find(
+    ({ kind, start, end }) => kind === 'link' && start <= selection.end && selection.start <= end,
+  );
   return link ?? { kind: 'link', ...getTargetRange(line.text, selection) };
 }
 
 /** Replaces the text of `target` with `label`, and links it to `url`. */
 export function setLink(line: Line, target: TextRange, label: string, url: string): Line {
-  const labelledLine = setLineText(line, line.text.slice(0, target.start) + label + line.text.slice(target.end));
-  const link: FormatRange = { kind: 'link', url, start: target.start, end: target.start + label.length };
-  return setFormatRanges(labelledLine, [...removeFormat(getFormatRanges(labelledLine), 'link', link), link]);
+  const labelledLine = setLineText(
+    line,
+    line.text.slice(0, target.start) + label + line.text.slice(target.end),
+  );
+  const link: FormatRange = {
+    kind: 'link',
+    url,
+    start: target.start,
+    end: target.start + label.length,
+  };
+  return setFormatRanges(labelledLine, [
+    ...removeFormat(getFormatRanges(labelledLine), 'link', link),
+    link,
+  ]);
 }
 
 export function removeLink(line: Line, target: TextRange): Line {

@@ -13,7 +13,11 @@ const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 /** Returns the offset of the whole-word occurrence of `format.text` nearest to `format.start`. */
 function findMovedOffset(text: string, format: TextFormat): number | undefined {
   const offsets: number[] = [];
-  for (let offset = text.indexOf(format.text); offset >= 0; offset = text.indexOf(format.text, offset + 1)) {
+  for (
+    let offset = text.indexOf(format.text);
+    offset >= 0;
+    offset = text.indexOf(format.text, offset + 1)
+  ) {
     const neighbors = text.charAt(offset - 1) + text.charAt(offset + format.text.length);
     if (!WORD_CHARACTER.test(neighbors)) offsets.push(offset);
   }
@@ -25,9 +29,14 @@ function findMovedOffset(text: string, format: TextFormat): number | undefined {
  * Locates the formats of `line`. A correction, a suggestion or a merge replaces the text without
  * updating them, so a format follows its words, and is dropped if they are gone.
  */
-export function getFormatRanges({ text, formats = [] }: Pick<Line, 'text' | 'formats'>): FormatRange[] {
+export function getFormatRanges({
+  text,
+  formats = [],
+}: Pick<Line, 'text' | 'formats'>): FormatRange[] {
   return formats.flatMap((format) => {
-    const start = text.startsWith(format.text, format.start) ? format.start : findMovedOffset(text, format);
+    const start = text.startsWith(format.text, format.start)
+      ? format.start
+      : findMovedOffset(text, format);
     if (start === undefined) return [];
     return { kind: format.kind, url: format.url, start, end: start + format.text.length };
   });
@@ -38,12 +47,20 @@ export function setFormatRanges(line: Line, ranges: readonly FormatRange[]): Lin
   if (ranges.length === 0 && !line.formats) return line;
   const joinedRanges: FormatRange[] = [];
   for (const range of [...ranges].sort((first, second) => first.start - second.start)) {
-    const overlapping = joinedRanges.find(({ kind, url, end }) => kind === range.kind && url === range.url && end >= range.start);
+    const overlapping = joinedRanges.find(
+      ({ kind, url, end }) => kind === range.kind && url === range.url && end >= range.start,
+    );
     if (overlapping) overlapping.end = Math.max(overlapping.end, range.end);
-    else joinedRanges.push({ ...range, start: Math.max(range.start, 0), end: Math.max(range.end, 0) });
+    else
+      joinedRanges.push({ ...range, start: Math.max(range.start, 0), end: Math.max(range.end, 0) });
   }
   const formats = joinedRanges
-    .map(({ kind, url, start, end }) => ({ kind, start, text: line.text.slice(start, end), ...(url && { url }) }))
+    .map(({ kind, url, start, end }) => ({
+      kind,
+      start,
+      text: line.text.slice(start, end),
+      ...(url && { url }),
+    }))
     .filter(({ text }) => text.trim() !== '');
   return { ...line, formats: formats.length > 0 ? formats : undefined };
 }

@@ -13,12 +13,17 @@ import type { Caret, LineEdit } from '../lines/typing';
 
 export const LETTER_LABELS = { recipient: 'Recipient', subject: 'Subject', lines: 'Letter' };
 
-const GREETING_LINE = /^\s*(?:dear|hello|hi|to whom|sehr geehrter?|liebe[rs]?|guten tag|hallo|madame|monsieur|bonjour|estimad[oa]s?|hola|gentil[ei]|egregi[oa]|spettabile|geachte|beste|prezad[oa]s?|car[oa]s?|exm[oa]s?)\b[^,:]{0,60}(?:, (?:monsieur|mevrouw))?[,:] *$/i;
+const GREETING_LINE =
+  /^\s*(?:dear|hello|hi|to whom|sehr geehrter?|liebe[rs]?|guten tag|hallo|madame|monsieur|bonjour|estimad[oa]s?|hola|gentil[ei]|egregi[oa]|spettabile|geachte|beste|prezad[oa]s?|car[oa]s?|exm[oa]s?)\b[^,:]{0,60}(?:, (?:monsieur|mevrouw))?[,:] *$/i;
 const SIGN_OFF =
   /^(?:yours (?:faithfully|sincerely|truly)|(?:kind|best|warm) (?:regards|wishes)|sincerely|regards|best|many thanks|mit freundlichen grüßen|(?:freundliche|viele|beste) grüße|(?:veuillez agréer|je vous prie d.agréer).*|(?:bien )?cordialement|atentamente|un (?:cordial )?saludo|(?:cordiali|distinti) saluti|met vriendelijke groet(?:en)?|hoogachtend|atenciosamente|com os melhores cumprimentos),? *$/i;
 
 /** An address, a subject, a greeting and a sign-off. Every claim is left to the user. */
-export function blankLetter(application: Application, profile: Profile | undefined, language: Language): LetterFields {
+export function blankLetter(
+  application: Application,
+  profile: Profile | undefined,
+  language: Language,
+): LetterFields {
   const { greeting, signOff, formatSubject } = LANGUAGE_TABLE[language];
   return {
     recipient: application.employer,

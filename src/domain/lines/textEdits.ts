@@ -27,7 +27,11 @@ export function measureCommonEnds(
 export function setLineText(line: Line, text: string): Line {
   if (text === line.text) return line;
   const { prefixLength, suffixLength } = measureCommonEnds(line.text, text);
-  const ranges = getRangesAfterEdit(line, { start: prefixLength, end: line.text.length - suffixLength, insertedText: text.slice(prefixLength, text.length - suffixLength) });
+  const ranges = getRangesAfterEdit(line, {
+    start: prefixLength,
+    end: line.text.length - suffixLength,
+    insertedText: text.slice(prefixLength, text.length - suffixLength),
+  });
   return setFormatRanges({ ...line, text }, ranges);
 }
 
@@ -40,7 +44,10 @@ export function sliceLine(line: Line, start: number, end = line.text.length): Li
 /** Appends `second` to `first`. The result rests on the evidence of both. */
 export function joinLines(first: Line, second: Line): Line {
   const isSuggested = first.isSuggested ?? second.isSuggested;
-  const ranges = [...getFormatRanges(first), ...getFormatRanges(second).map((range) => shiftRange(range, first.text.length))];
+  const ranges = [
+    ...getFormatRanges(first),
+    ...getFormatRanges(second).map((range) => shiftRange(range, first.text.length)),
+  ];
   return addSources(
     setFormatRanges({ ...first, text: first.text + second.text, isSuggested }, ranges),
     second.sources ?? [],

@@ -1,8 +1,10 @@
 import type { CvSection } from '../../types/cv.types';
+import type { TextFormat } from '../../types/line.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { filledLines } from '../../utils/text';
 import { entryWithText, sectionLabel } from '../cv/describeSection';
-import { DESIGN_TABLE, PAPER_SIZES } from '../documents/designs';
+import { describeSettings } from '../documents/settingLabels';
+import { getFormatRanges } from '../formats/formatRanges';
 import { getBody } from '../lines/lineText';
 
 interface Difference {
@@ -48,21 +50,61 @@ function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): P
 }
 
 function getPartsByKey(snapshot: DocumentSnapshot, other: DocumentSnapshot): Map<string, Part> {
-  const { name, headline, location, phone, email, links } = snapshot.letterhead;
-  const letterheadLines = [name, headline, location, phone, email, ...links];
-  const designLabel = `${DESIGN_TABLE[snapshot.settings.design].label}, ${PAPER_SIZES[snapshot.settings.paper].label}`;
+  const { name, headline, location, phone, email, links, extraLine } = snapshot.letterhead;
+  const letterheadLines = [name, headline, location, phone, email, ...links, extraLine];
   const parts = [
     createPart('letterhead', 'Name and contact details', letterheadLines),
     ...getContentParts(snapshot, other),
-    createPart('design', 'Design and paper', [designLabel]),
   ];
   return new Map(parts.map((part) => [part.key, part]));
 }
 
-/** Compares only the parts in both maps, so an addition or a removal is not a change of order. */
-function compareOrder(before: Map<string, Part>, after: Map<string, Part>): Difference[] {
-  const beforeParts = [...before.values()].filter(({ key }) => after.has(key));
-  const afterParts = [...after.values()].filter(({ key }) => before.has(key));
+/** Returns everything about the look of `snapshot` in words, by label. */
+function describeAppearance(snapshot: DocumentSnapshot): Record<string, string> {
+  const sections = snapshot.kind === 'cv' ? snapshot.sections : [];
+  const lines =
+    snapshot.kind === 'cv' ? sections.flatMap((section) => section.lines) : snapshot.lines;
+  const joinList = (items: string[]): string => items.join(', ') || 'None';
+  const listFormatted = (formatKind: TextFormat['kind']): string =>
+    joinList(
+      lines.flatMap((line) =>
+        getFormatRanges(line)
+          .filter(({ kind }) => kind === formatKind)
+          .map(({ start, end, url }) => line.text.slice(start, end) + (url ? ` (${url})` : '')),
+      ),
+    );
+  return {
+    ...describeSettings(snapshot.settings),
+    'On a new page': joinList(
+      sections.filter(({ startsNewPage }) => startsNewPage).map(sectionLabel),
+    ),
+    Bold: listFormatted('bold'),
+    Italic: listFormatted('italic'),
+    Links: listFormatted('link'),
+  };
+}
+
+/** Lists only the settings that differ. */
+function compareAppearance(snapshot: DocumentSnapshot, current: DocumentSnapshot): Difference[] {
+  const [before, after] = [describeAppearance(snapshot), describeAppearance(current)];
+  const changedLabels = Object.keys(before).filter((label) => before[label] !== after[label]);
+  if (changedLabels.length === 0) return [];
+  const listValues = (values: Record<string, string>): string =>
+    changedLabels.map((label) => `${label}: ${values[label]}`).join('\n');
+  return [
+    {
+      key: 'design',
+      label: 'Design and paper',
+      before: listValues(before),
+      after: listValues(after),
+    },
+  ];
+}
+
+/** Compares only the parts in both lists, so an addition or a removal is not a change of order. */
+function compareOrder(before: readonly Part[], after: readonly Part[]): Difference[] {
+  const beforeParts = before.filter(({ key }) => after.some((part) => part.key === key));
+  const afterParts = after.filter(({ key }) => before.some((part) => part.key === key));
   if (beforeParts.every(({ key }, index) => key === afterParts[index]?.key)) return [];
 
   const listLabels = (parts: Part[]): string => parts.map(({ label }) => label).join('\n');
@@ -76,7 +118,7 @@ function compareOrder(before: Map<string, Part>, after: Map<string, Part>): Diff
   ];
 }
 
-/** Returns the parts whose text differs between `snapshot` and `current`, then any change of order. */
+/** Returns the parts whose text differs between `snapshot` and `current`, then changes of look and order. */
 export function findDifferences(
   snapshot: DocumentSnapshot,
   current: DocumentSnapshot,
@@ -91,5 +133,9 @@ export function findDifferences(
       after: currentParts.get(key)?.text ?? '',
     }))
     .filter(({ before, after }) => before !== after);
-  return [...textDifferences, ...compareOrder(snapshotParts, currentParts)];
+  return [
+    ...textDifferences,
+    ...compareAppearance(snapshot, current),
+    ...compareOrder(getContentParts(snapshot, current), getContentParts(current, snapshot)),
+  ];
 }

@@ -35,7 +35,10 @@ export function useCvEditor(stored: Cv): CvEditing {
     [edit],
   );
 
-  const setDocumentSettings = useCallback((settings: DocumentSettings) => edit((cv) => applyCvSettings(cv, settings)), [edit]);
+  const setDocumentSettings = useCallback(
+    (settings: DocumentSettings) => edit((cv) => applyCvSettings(cv, settings)),
+    [edit],
+  );
 
   const { language } = autosave.value.settings;
   const [addedKey, setAddedKey] = useState<string>();

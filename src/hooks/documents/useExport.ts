@@ -17,7 +17,8 @@ export const FORMAT_LABELS = { pdf: 'PDF', docx: 'Word' } as const;
 export type ExportFormat = keyof typeof FORMAT_LABELS;
 
 const FAILED_MESSAGE = 'The export failed, and nothing was changed. Please try again.';
-const TIMEOUT_MESSAGE = 'The export failed, because the PDF’s fonts did not load. Check your connection and try again, or export as Word.';
+const TIMEOUT_MESSAGE =
+  'The export failed, because the PDF’s fonts did not load. Check your connection and try again, or export as Word.';
 const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were not saved.';
 
 interface Options extends ExportOwners {
@@ -37,7 +38,11 @@ interface Exporter {
 }
 
 /** Resolves false if the platform reports that the user cancelled. */
-async function exportFile(snapshot: DocumentSnapshot, format: ExportFormat, day: string): Promise<boolean> {
+async function exportFile(
+  snapshot: DocumentSnapshot,
+  format: ExportFormat,
+  day: string,
+): Promise<boolean> {
   const fileName = datedFileName(snapshot.name, day, format);
   if (format === 'pdf') return exportPdf(layOut(snapshot), fileName, PRINT_QUESTIONS);
   await exportDocx(layOut(snapshot), fileName);
@@ -48,7 +53,13 @@ async function exportFile(snapshot: DocumentSnapshot, format: ExportFormat, day:
  * Exports a CV, a letter or a sent copy. With neither `cvId` nor `applicationId`, `snapshot` is a
  * sent copy, so it is neither checked nor recorded.
  */
-export function useExport({ snapshot, exportedAt, beforeExport, shouldPrepare, ...owners }: Options): Exporter {
+export function useExport({
+  snapshot,
+  exportedAt,
+  beforeExport,
+  shouldPrepare,
+  ...owners
+}: Options): Exporter {
   const recordExport = useExportRecord(owners);
   const { pendingFormats, runOnce } = useExportLock<ExportFormat>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -82,7 +93,8 @@ export function useExport({ snapshot, exportedAt, beforeExport, shouldPrepare, .
   };
 
   return {
-    startExport: (format) => runOnce(format, snapshot, () => runExport(format).catch(reportFailure)),
+    startExport: (format) =>
+      runOnce(format, snapshot, () => runExport(format).catch(reportFailure)),
     pendingFormats,
     errorMessage,
   };

@@ -91,7 +91,9 @@ export function useLetterEditor(
   const setSettings = useCallback(
     (settings: DocumentSettings) =>
       edit((current) => ({
-        ...(settings.language === language ? current : localizeLetter(current, title, settings.language)),
+        ...(settings.language === language
+          ? current
+          : localizeLetter(current, title, settings.language)),
         settings,
       })),
     [edit, language, title],

@@ -30,7 +30,11 @@ export function twips(points: number): number {
   return Math.round(points * 20);
 }
 
-export function getRunOptions({ face, color, underlineColor }: Partial<TextStyle>): IRunStylePropertiesOptions {
+export function getRunOptions({
+  face,
+  color,
+  underlineColor,
+}: Partial<TextStyle>): IRunStylePropertiesOptions {
   return {
     bold: face?.startsWith('SemiBold'),
     italics: face?.endsWith('Italic'),
@@ -48,12 +52,17 @@ export function ornamentOptions({
   band,
 }: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
   // Word has no rule beside text, so an inline rule goes below it.
-  if (rule) return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 1 : rule.gap) } };
+  if (rule)
+    return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 1 : rule.gap) } };
   if (!band) return {};
   // Shading reaches as far as a paragraph's borders do.
   return {
     shading: { type: 'clear', fill: band.color },
-    border: { left: border(band.edgeColor, BAND.edgeWidth, BAND.outset - BAND.edgeWidth), bottom: border(band.color, 0.25, 0), right: border(band.color, 1, BAND.outset - 1) },
+    border: {
+      left: border(band.edgeColor, BAND.edgeWidth, BAND.outset - BAND.edgeWidth),
+      bottom: border(band.color, 0.25, 0),
+      right: border(band.color, 1, BAND.outset - 1),
+    },
   };
 }
 
@@ -86,7 +95,12 @@ export function wordStyles(design: DesignSpec, locale: string): IStylesOptions {
   return {
     default: {
       // No East Asian font is named, so Word takes the one that suits the text.
-      document: { run: { font: { ascii: officeFont, hAnsi: officeFont, cs: 'Arial' }, language: { value: locale } } },
+      document: {
+        run: {
+          font: { ascii: officeFont, hAnsi: officeFont, cs: 'Arial' },
+          language: { value: locale },
+        },
+      },
       title: styleOf(design, 'name'),
       heading1: styleOf(design, 'heading', {
         outlineLevel: 0,

@@ -1,9 +1,30 @@
-import { Document, ExternalHyperlink, Header, Packer, PageNumber, Paragraph, Tab, TextRun } from 'docx';
+import {
+  Document,
+  ExternalHyperlink,
+  Header,
+  Packer,
+  PageNumber,
+  Paragraph,
+  Tab,
+  TextRun,
+} from 'docx';
 import type { IParagraphOptions, ISectionOptions, ParagraphChild } from 'docx';
 import { hasRightToLeft, splitByDirection } from '../../domain/documents/printable';
-import { getHeaderRise, PAGE_COUNT_FIELD, PAGE_NUMBER_FIELD } from '../../domain/documents/textStyles';
+import {
+  getHeaderRise,
+  PAGE_COUNT_FIELD,
+  PAGE_NUMBER_FIELD,
+} from '../../domain/documents/textStyles';
 import type { Block, Layout, RunningHeader, Span } from '../../types/layout.types';
-import { BULLETS, getRunOptions, ornamentOptions, STYLE_IDS, twips, wordNumbering, wordStyles } from './wordStyles';
+import {
+  BULLETS,
+  getRunOptions,
+  ornamentOptions,
+  STYLE_IDS,
+  twips,
+  wordNumbering,
+  wordStyles,
+} from './wordStyles';
 
 const WORD_FIELDS: Record<string, string> = {
   [PAGE_NUMBER_FIELD]: PageNumber.CURRENT,
@@ -25,7 +46,11 @@ function buildRuns({ text, link, style }: Span): ParagraphChild[] {
 }
 
 /** Builds the runs and the tab stop that set `parts` against the right margin. */
-function buildRightAlignedContent({ design, paper }: Layout, spans: readonly Span[], parts: readonly string[]): Pick<IParagraphOptions, 'children' | 'tabStops'> {
+function buildRightAlignedContent(
+  { design, paper }: Layout,
+  spans: readonly Span[],
+  parts: readonly string[],
+): Pick<IParagraphOptions, 'children' | 'tabStops'> {
   const options = getRunOptions(design.detail);
   const runs = [new Tab(), ...parts].map((part) => new TextRun({ children: [part], ...options }));
   return {
@@ -37,7 +62,9 @@ function buildRightAlignedContent({ design, paper }: Layout, spans: readonly Spa
 function buildParagraph(layout: Layout, block: Block): Paragraph {
   const { role, spans, bullet, before, dates } = block;
   return new Paragraph({
-    ...(dates ? buildRightAlignedContent(layout, spans, [dates]) : { children: spans.flatMap(buildRuns) }),
+    ...(dates
+      ? buildRightAlignedContent(layout, spans, [dates])
+      : { children: spans.flatMap(buildRuns) }),
     style: STYLE_IDS[bullet ? 'bullet' : role],
     numbering: bullet ? { reference: BULLETS, level: 0 } : undefined,
     spacing: before === undefined ? undefined : { before: twips(before) },
@@ -51,15 +78,27 @@ function buildParagraph(layout: Layout, block: Block): Paragraph {
 }
 
 /** The first page's header is empty: parsers skip headers, so the letterhead is in the body. */
-function buildHeaders(layout: Layout, { name, pageLabel }: RunningHeader): ISectionOptions['headers'] {
-  const labelParts = pageLabel.split(/(\{\w+\})/).filter(Boolean).map((part) => WORD_FIELDS[part] ?? part);
+function buildHeaders(
+  layout: Layout,
+  { name, pageLabel }: RunningHeader,
+): ISectionOptions['headers'] {
+  const labelParts = pageLabel
+    .split(/(\{\w+\})/)
+    .filter(Boolean)
+    .map((part) => WORD_FIELDS[part] ?? part);
   const paragraph = new Paragraph({
     ...buildRightAlignedContent(layout, [{ text: name }], labelParts),
     style: STYLE_IDS.pageHeader,
     spacing: { after: twips(GAP_BELOW_HEADER) },
   });
-  const emptyParagraph = new Paragraph({ style: STYLE_IDS.pageHeader, spacing: { line: twips(1), lineRule: 'exact' } });
-  return { first: new Header({ children: [emptyParagraph] }), default: new Header({ children: [paragraph] }) };
+  const emptyParagraph = new Paragraph({
+    style: STYLE_IDS.pageHeader,
+    spacing: { line: twips(1), lineRule: 'exact' },
+  });
+  return {
+    first: new Header({ children: [emptyParagraph] }),
+    default: new Header({ children: [paragraph] }),
+  };
 }
 
 export async function writeDocx(layout: Layout): Promise<Uint8Array> {
@@ -67,10 +106,18 @@ export async function writeDocx(layout: Layout): Promise<Uint8Array> {
   const [x, y] = [twips(design.margin.x), twips(design.margin.y)];
   const page = {
     size: { width: twips(paper.width), height: twips(paper.height) },
-    margin: { top: y, right: x, bottom: y, left: x, header: y - twips(getHeaderRise(design)), footer: 0 },
+    margin: {
+      top: y,
+      right: x,
+      bottom: y,
+      left: x,
+      header: y - twips(getHeaderRise(design)),
+      footer: 0,
+    },
   };
   // Some CV checkers warn of any header, so a document of one page has none.
-  const headers = runningHeader && pages.length > 1 ? buildHeaders(layout, runningHeader) : undefined;
+  const headers =
+    runningHeader && pages.length > 1 ? buildHeaders(layout, runningHeader) : undefined;
   const document = new Document({
     title,
     creator: author,

@@ -27,7 +27,10 @@ function buildCatalog(source: string, trailerEntries: string, locale: string): P
  * A phone's printing engine sets no author or language, and on iOS no title. This appends them as
  * an incremental update, which leaves every printed byte as it is.
  */
-export function addPdfMetadata(pdf: Uint8Array, { title, author, locale }: Pick<Layout, 'title' | 'author' | 'locale'>): Uint8Array {
+export function addPdfMetadata(
+  pdf: Uint8Array,
+  { title, author, locale }: Pick<Layout, 'title' | 'author' | 'locale'>,
+): Uint8Array {
   // Latin-1, so that string offsets are byte offsets.
   let source = strFromU8(pdf, true);
   const [, trailerEntries, previousOffset] = TRAILER.exec(source.slice(-TRAILER_BYTES)) ?? [];
@@ -44,7 +47,10 @@ export function addPdfMetadata(pdf: Uint8Array, { title, author, locale }: Pick<
     crossReferences += `${id} 1\n${String(source.length).padStart(10, '0')} 00000 n \n`;
     source += `${id} 0 obj\n<< ${dictionary} >>\nendobj\n`;
   }
-  const keptEntries = trailerEntries.replace(/\/Size\s+\d+|\/Prev\s+\d+|\/Info\s+\d+\s+\d+\s+R/g, '');
+  const keptEntries = trailerEntries.replace(
+    /\/Size\s+\d+|\/Prev\s+\d+|\/Info\s+\d+\s+\d+\s+R/g,
+    '',
+  );
   const trailer = `trailer\n<<${keptEntries} /Size ${infoId + 1} /Info ${infoId} 0 R /Prev ${previousOffset} >>\n`;
   return strToU8(`${source}${crossReferences}${trailer}startxref\n${source.length}\n%%EOF\n`, true);
 }

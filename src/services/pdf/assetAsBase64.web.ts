@@ -14,4 +14,4 @@ export const readAssetAsBase64: ReadAssetAsBase64 = async ({ uri }, signal) => {
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
   const dataUrl = await readDataUrl(await response.blob());
   return dataUrl.slice(dataUrl.indexOf(',') + 1);
-}
+};

@@ -1,4 +1,11 @@
-import { BAND, BULLET, getFontName, getInlineRuleOffset, getSpanStyle, UNDERLINE } from '../../domain/documents/textStyles';
+import {
+  BAND,
+  BULLET,
+  getFontName,
+  getInlineRuleOffset,
+  getSpanStyle,
+  UNDERLINE,
+} from '../../domain/documents/textStyles';
 import type { BlockFragment, Layout, Role, Span } from '../../types/layout.types';
 
 export interface PdfContext {
@@ -12,7 +19,12 @@ export interface PdfContext {
 const PAIRED_SPACES: PDFKit.Mixins.TextOptions = { features: ['liga'] };
 
 /** Selects the font of `span`, and returns the span's width. */
-function measureSpan({ pdf, layout: { design } }: PdfContext, role: Role, span: Span, options?: PDFKit.Mixins.TextOptions): number {
+function measureSpan(
+  { pdf, layout: { design } }: PdfContext,
+  role: Role,
+  span: Span,
+  options?: PDFKit.Mixins.TextOptions,
+): number {
   return pdf
     .font(getFontName(design, getSpanStyle(design, role, span)), design.styles[role].size)
     .widthOfString(span.text, options);
@@ -26,7 +38,13 @@ function measureLine(context: PdfContext, role: Role, spans: readonly Span[]): n
 }
 
 /** Draws one line whose box has its top left corner at `left`, `top`. */
-function drawLine(context: PdfContext, role: Role, spans: readonly Span[], [left, top]: [number, number], options?: PDFKit.Mixins.TextOptions): void {
+function drawLine(
+  context: PdfContext,
+  role: Role,
+  spans: readonly Span[],
+  [left, top]: [number, number],
+  options?: PDFKit.Mixins.TextOptions,
+): void {
   const { pdf, layout, baselineShift } = context;
   const { size, leading } = layout.design.styles[role];
   const baseline = top + leading / 2 + baselineShift * size;
@@ -34,10 +52,14 @@ function drawLine(context: PdfContext, role: Role, spans: readonly Span[], [left
   for (const span of spans) {
     const { color, underlineColor } = getSpanStyle(layout.design, role, span);
     const width = measureSpan(context, role, span, options);
-    pdf.fillColor(color).text(span.text, x, baseline, { ...options, lineBreak: false, baseline: 'alphabetic' });
+    pdf
+      .fillColor(color)
+      .text(span.text, x, baseline, { ...options, lineBreak: false, baseline: 'alphabetic' });
     if (underlineColor) {
       const underlineWidth = span === spans.at(-1) ? measureLine(context, role, [span]) : width;
-      pdf.rect(x, baseline + UNDERLINE.offset, underlineWidth, UNDERLINE.thickness).fill(underlineColor);
+      pdf
+        .rect(x, baseline + UNDERLINE.offset, underlineWidth, UNDERLINE.thickness)
+        .fill(underlineColor);
     }
     if (span.link) pdf.link(x, top, width, leading, span.link);
     x += width;
@@ -58,9 +80,11 @@ export function drawDecoration(context: PdfContext, fragment: BlockFragment): vo
     pdf.rect(margin.x - BAND.outset, top, BAND.edgeWidth, height).fill(band.edgeColor);
   }
   if (rule?.isInline) {
-    const indent = Math.max(...fragment.lines.map((spans) => measureLine(context, role, spans))) + rule.gap;
+    const indent =
+      Math.max(...fragment.lines.map((spans) => measureLine(context, role, spans))) + rule.gap;
     const y = top + getInlineRuleOffset(rule, styles[role]);
-    if (indent < width) pdf.rect(margin.x + indent, y, width - indent, rule.thickness).fill(rule.color);
+    if (indent < width)
+      pdf.rect(margin.x + indent, y, width - indent, rule.thickness).fill(rule.color);
   } else if (rule) {
     pdf.rect(margin.x, top + height + rule.gap, width, rule.thickness).fill(rule.color);
   }

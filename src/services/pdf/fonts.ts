@@ -39,7 +39,9 @@ const fontCache = new Map<FontName, Promise<string>>();
 async function loadFont(name: FontName): Promise<FontFile> {
   const request =
     fontCache.get(name) ??
-    rejectAfterTimeout(FONT_TIMEOUT_MS, (signal) => readAssetAsBase64(Asset.fromModule(ASSETS[name]), signal));
+    rejectAfterTimeout(FONT_TIMEOUT_MS, (signal) =>
+      readAssetAsBase64(Asset.fromModule(ASSETS[name]), signal),
+    );
   fontCache.set(name, request);
   try {
     return { name, base64: await request };

@@ -21,7 +21,9 @@ function startWorker(): WorkerClient {
   // Metro bundles a worker only if it is created with exactly this expression.
   const worker = new Worker(new URL('./writePdf.worker', window.location.href));
   const failure = new Promise<never>((_, reject) => {
-    worker.addEventListener('error', ({ message }) => reject(new Error(`The PDF worker failed: ${message}`)));
+    worker.addEventListener('error', ({ message }) =>
+      reject(new Error(`The PDF worker failed: ${message}`)),
+    );
   });
   // It can reject while no write is waiting for it.
   failure.catch(() => undefined);
@@ -29,12 +31,17 @@ function startWorker(): WorkerClient {
 }
 
 /** Writes a PDF off the main thread. The worker's script loads while `fontsRequest` is pending. */
-export async function writePdfInWorker(layout: Layout, fontsRequest: Promise<FontFile[]>): Promise<Uint8Array> {
+export async function writePdfInWorker(
+  layout: Layout,
+  fontsRequest: Promise<FontFile[]>,
+): Promise<Uint8Array> {
   const currentClient = (client ??= startWorker());
   const fonts = await fontsRequest;
   try {
     const result = currentClient.writePdf(layout, fonts);
-    return await rejectAfterTimeout(WORKER_TIMEOUT_MS, () => Promise.race([result, currentClient.failure]));
+    return await rejectAfterTimeout(WORKER_TIMEOUT_MS, () =>
+      Promise.race([result, currentClient.failure]),
+    );
   } catch (error) {
     // The next call starts a new worker, which requests the script again.
     currentClient.worker.terminate();

@@ -5,7 +5,12 @@ import { toBytes } from 'pdfkit/output';
 import type { FontFile, FontName, Layout, Role } from '../../types/layout.types';
 import { drawDecoration, drawText } from './drawFragment';
 
-const STRUCTURE_TYPES: Partial<Record<Role, string>> = { name: 'H1', heading: 'H2', title: 'H3', position: 'H4' };
+const STRUCTURE_TYPES: Partial<Record<Role, string>> = {
+  name: 'H1',
+  heading: 'H2',
+  title: 'H3',
+  position: 'H4',
+};
 
 /** Decoding a font's tables takes longer than writing a page, so it is done once. */
 const parsedFonts = new Map<FontName, Font>();

@@ -100,7 +100,9 @@ describe.each(DESIGNS)('%s', (design) => {
   });
 
   it('the website’s PDF gives back every character that its font has', async () => {
-    const characters = Object.values(fontWidths[`${set(cvOf([])).design.fontFamily}-Regular`]).join('');
+    const characters = Object.values(fontWidths[`${set(cvOf([])).design.fontFamily}-Regular`]).join(
+      '',
+    );
     const body = printable(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );

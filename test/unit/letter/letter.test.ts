@@ -12,7 +12,11 @@ import { achievement, skill } from '../evidence/builders';
 
 const BLANK_BODY = 'Dear Hiring Manager,\n\n\n\nYours faithfully,\nAda Okafor';
 const SOURCE = { evidenceId: 'saving', text: 'Saved $& more' };
-const blank = blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada Okafor' }, 'en-GB');
+const blank = blankLetter(
+  { title: 'Analyst', employer: 'Northwind' },
+  { name: 'Ada Okafor' },
+  'en-GB',
+);
 
 test('a new letter makes no claim', () => {
   expect(blank).toEqual({

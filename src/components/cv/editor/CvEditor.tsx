@@ -39,7 +39,11 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   );
 
   const preview = (
-<DocumentDesigner snapshot={snapshot} onChangeSettings={setDocumentSettings} disabled={readOnly} />
+    <DocumentDesigner
+      snapshot={snapshot}
+      onChangeSettings={setDocumentSettings}
+      disabled={readOnly}
+    />
   );
   const sidePanes: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
   if (application) {

@@ -9,6 +9,8 @@ import { usePalette } from '@/styles/theme';
 import type { CvSection } from '@/types/cv.types';
 import type { Direction } from '@/utils/arrays';
 import { Button } from '../../controls/Button';
+import { Muted } from '../../display/Muted';
+import { Tag } from '../../display/Tag';
 import { Dialog } from '../../overlays/Dialog';
 import { IconButton } from '../../controls/IconButton';
 
@@ -20,17 +22,27 @@ interface Props extends SectionEditing {
 interface RowProps {
   label: string;
   variant: 'titleSmall' | 'bodyMedium';
+  isHidden: boolean;
   canMoveUp: boolean;
   canMoveDown: boolean;
   onMove: (direction: Direction) => void;
 }
 
-function ReorderRow({ label, variant, canMoveUp, canMoveDown, onMove }: RowProps): ReactElement {
+function ReorderRow({
+  label,
+  variant,
+  isHidden,
+  canMoveUp,
+  canMoveDown,
+  onMove,
+}: RowProps): ReactElement {
+  const Label = isHidden ? Muted : Text;
   return (
     <View style={styles.row}>
-      <Text variant={variant} numberOfLines={3} style={styles.label}>
+      <Label variant={variant} numberOfLines={3} style={styles.label}>
         {label}
-      </Text>
+      </Label>
+      {isHidden && <Tag icon="eye-off-outline" label="Hidden" />}
       <IconButton
         icon="arrow-up"
         label={`Move ${label} up`}
@@ -67,6 +79,7 @@ export function ReorderDialog({ sections, editSections, readOnly, onClose }: Pro
             <ReorderRow
               label={headingLabel(group[0].heading)}
               variant="titleSmall"
+              isHidden={group.every(({ hidden }) => hidden)}
               canMoveUp={!readOnly && groupIndex > 0}
               canMoveDown={!readOnly && groupIndex < groups.length - 1}
               onMove={(direction) =>
@@ -80,6 +93,7 @@ export function ReorderDialog({ sections, editSections, readOnly, onClose }: Pro
                     key={section.key}
                     label={sectionLabel(section)}
                     variant="bodyMedium"
+                    isHidden={Boolean(section.hidden)}
                     canMoveUp={!readOnly && index > 0}
                     canMoveDown={!readOnly && index < group.length - 1}
                     onMove={(direction) =>

@@ -35,7 +35,7 @@ export function SectionMenu({
   readOnly,
 }: Props): ReactElement {
   const [renaming, setRenaming] = useState(false);
-  const [{ key, heading }] = sections;
+  const [{ key, heading, startsNewPage }] = sections;
   const keys = sections.map((section) => section.key);
   const hidden = sections.every((section) => section.hidden);
   const move = scope === 'heading' ? moveGroup : moveSection;
@@ -66,6 +66,14 @@ export function SectionMenu({
       onPress: () => editSections((all) => move(all, key, 1)),
     },
     { label: renameLabel, icon: 'format-title', onPress: () => setRenaming(true) },
+    {
+      label: startsNewPage ? 'Continue on the same page' : 'Start on a new page',
+      icon: 'format-page-break',
+      onPress: () =>
+        editSections((all) =>
+          updateSections(all, [key], { startsNewPage: !startsNewPage || undefined }),
+        ),
+    },
     {
       label: hidden ? 'Show' : 'Hide',
       icon: hidden ? 'eye-outline' : 'eye-off-outline',

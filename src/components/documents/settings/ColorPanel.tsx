@@ -42,10 +42,16 @@ export function ColorPanel({ snapshot, onChange, disabled }: SettingsPanelProps)
           {getColorName(selectedColor)}
           {isDarkened && ', darkened so that it stays readable'}
         </Muted>
-        <Button compact disabled={disabled} onPress={() => setIsDialogOpen(true)}>Other colour</Button>
+        <Button compact disabled={disabled} onPress={() => setIsDialogOpen(true)}>
+          Other colour
+        </Button>
       </View>
       {isDialogOpen && (
-        <CustomColorDialog color={selectedColor} onSubmit={(accentColor) => onChange({ accentColor })} onClose={() => setIsDialogOpen(false)} />
+        <CustomColorDialog
+          color={selectedColor}
+          onSubmit={(accentColor) => onChange({ accentColor })}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </View>
   );
@@ -53,7 +59,20 @@ export function ColorPanel({ snapshot, onChange, disabled }: SettingsPanelProps)
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  swatch: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: radius.pill },
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  swatch: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
   disabled: { opacity: 0.45 },
 });

@@ -28,7 +28,9 @@ export function CustomColorDialog({ color, onSubmit, onClose }: Props): ReactEle
       actions={
         <>
           <Button onPress={onClose}>Cancel</Button>
-          <Button mode="contained" onPress={submitColor}>Use colour</Button>
+          <Button mode="contained" onPress={submitColor}>
+            Use colour
+          </Button>
         </>
       }
     >

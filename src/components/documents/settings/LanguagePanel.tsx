@@ -8,12 +8,19 @@ import { ChoiceChips } from '../../forms/ChoiceChips';
 import type { SettingsPanelProps } from './settingsPanel.types';
 
 export function LanguagePanel({ snapshot, onChange, disabled }: SettingsPanelProps): ReactElement {
-  const scope = snapshot.kind === 'cv' ? 'the standard headings and the dates' : 'the date, greeting and sign-off';
+  const scope =
+    snapshot.kind === 'cv'
+      ? 'the standard headings and the dates'
+      : 'the date, greeting and sign-off';
   return (
     <View style={arrange.tight}>
       <ChoiceChips
         label="Document language"
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_TABLE[value].label, disabled }))}
+        options={LANGUAGES.map((value) => ({
+          value,
+          label: LANGUAGE_TABLE[value].label,
+          disabled,
+        }))}
         value={snapshot.settings.language}
         onChange={(language) => onChange({ language })}
       />

@@ -17,19 +17,41 @@ interface Props extends SettingsPanelProps {
 }
 
 /** States the document's length, beside the one action that would improve it. */
-export function LengthStatus({ advice, snapshot, onChange, onShorten, disabled }: Props): ReactElement {
+export function LengthStatus({
+  advice,
+  snapshot,
+  onChange,
+  onShorten,
+  disabled,
+}: Props): ReactElement {
   const { tones } = usePalette();
   const renderAction = (label: string, onPress: () => void): ReactElement => (
-    <Button mode="contained-tonal" compact contentStyle={styles.action} disabled={disabled} onPress={onPress}>{label}</Button>
+    <Button
+      mode="contained-tonal"
+      compact
+      contentStyle={styles.action}
+      disabled={disabled}
+      onPress={onPress}
+    >
+      {label}
+    </Button>
   );
   return (
     <View style={[arrange.actions, styles.status]}>
       <View style={[arrange.row, styles.message]}>
-        {advice.kind === 'tooLong' && <Icon source="alert-outline" size={20} color={tones.warning.ink} />}
-        <Text variant="bodyMedium" style={arrange.fill}>{advice.message}</Text>
+        {advice.kind === 'tooLong' && (
+          <Icon source="alert-outline" size={20} color={tones.warning.ink} />
+        )}
+        <Text variant="bodyMedium" style={arrange.fill}>
+          {advice.message}
+        </Text>
       </View>
-      {advice.kind === 'overflow' && renderAction(`Fit to ${countOf(advice.pageLimit, 'page')}`, () => onChange({ maxPages: advice.pageLimit }))}
-      {advice.kind === 'underfilled' && renderAction('Fill the page', () => onChange(findFillSettings(snapshot)))}
+      {advice.kind === 'overflow' &&
+        renderAction(`Fit to ${countOf(advice.pageLimit, 'page')}`, () =>
+          onChange({ maxPages: advice.pageLimit }),
+        )}
+      {advice.kind === 'underfilled' &&
+        renderAction('Fill the page', () => onChange(findFillSettings(snapshot)))}
       {advice.kind === 'tooLong' && onShorten && renderAction('Shorten', onShorten)}
     </View>
   );

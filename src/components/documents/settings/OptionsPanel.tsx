@@ -13,16 +13,18 @@ const OPTIONS = [
 export function OptionsPanel({ snapshot, onChange, disabled }: SettingsPanelProps): ReactElement {
   return (
     <View>
-      {OPTIONS.filter(({ isForCvOnly }) => !isForCvOnly || snapshot.kind === 'cv').map(({ name, detail }) => (
-        <TickBox
-          key={name}
-          label={OPTION_LABELS[name]}
-          detail={detail}
-          checked={snapshot.settings[name]}
-          onChange={(isChecked) => onChange({ [name]: isChecked })}
-          disabled={disabled}
-        />
-      ))}
+      {OPTIONS.filter(({ isForCvOnly }) => !isForCvOnly || snapshot.kind === 'cv').map(
+        ({ name, detail }) => (
+          <TickBox
+            key={name}
+            label={OPTION_LABELS[name]}
+            detail={detail}
+            checked={snapshot.settings[name]}
+            onChange={(isChecked) => onChange({ [name]: isChecked })}
+            disabled={disabled}
+          />
+        ),
+      )}
     </View>
   );
 }

@@ -12,10 +12,16 @@ export function PageLimitChips({ snapshot, onChange, disabled }: SettingsPanelPr
       label="Fit to"
       options={[
         { value: NO_LIMIT, label: 'Any', disabled },
-        ...PAGE_LIMITS.map((limit) => ({ value: String(limit), label: countOf(limit, 'page'), disabled })),
+        ...PAGE_LIMITS.map((limit) => ({
+          value: String(limit),
+          label: countOf(limit, 'page'),
+          disabled,
+        })),
       ]}
       value={String(snapshot.settings.maxPages ?? NO_LIMIT)}
-      onChange={(value) => onChange({ maxPages: PAGE_LIMITS.find((limit) => String(limit) === value) })}
+      onChange={(value) =>
+        onChange({ maxPages: PAGE_LIMITS.find((limit) => String(limit) === value) })
+      }
     />
   );
 }

@@ -39,14 +39,30 @@ export function SettingsDock({ onShorten, ...panelProps }: Props): ReactElement 
 
   return (
     <View role="group" aria-label="Document settings" style={[styles.dock, { borderColor }]}>
-      <SettingsTabs openTab={openTab} onToggle={(tab) => setOpenTab(tab === openTab ? undefined : tab)} />
-      {content && <Scroller key={openTab} contentContainerStyle={styles.panel}>{content}</Scroller>}
+      <SettingsTabs
+        openTab={openTab}
+        onToggle={(tab) => setOpenTab(tab === openTab ? undefined : tab)}
+      />
+      {content && (
+        <Scroller key={openTab} contentContainerStyle={styles.panel}>
+          {content}
+        </Scroller>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The panel follows its tab in focus order, but opens above it, so that the tabs never move.
-  dock: { flexDirection: 'column-reverse', maxHeight: '55%', borderTopWidth: StyleSheet.hairlineWidth },
-  panel: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  dock: {
+    flexDirection: 'column-reverse',
+    maxHeight: '55%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  panel: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
 });

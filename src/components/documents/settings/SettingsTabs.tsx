@@ -34,7 +34,14 @@ export function SettingsTabs({ openTab, onToggle }: Props): ReactElement {
             style={[styles.tab, isOpen && { backgroundColor: palette.primaryContainer }]}
           >
             <Icon source={icon} size={20} color={color} />
-            <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={maxFontScale.bar} style={{ color }}>{name}</Text>
+            <Text
+              variant="labelSmall"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.bar}
+              style={{ color }}
+            >
+              {name}
+            </Text>
           </Touchable>
         );
       })}
@@ -44,5 +51,13 @@ export function SettingsTabs({ openTab, onToggle }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: space.sm, paddingVertical: space.xs },
-  tab: { flexGrow: 1, flexBasis: 'auto', minHeight: TOUCH_TARGET + space.xs, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.card },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minHeight: TOUCH_TARGET + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.card,
+  },
 });

@@ -16,7 +16,14 @@ interface Props<Value extends number> {
   disabled: boolean;
 }
 
-export function Stepper<Value extends number>({ label, values, value, valueLabel, onChange, disabled }: Props<Value>): ReactElement {
+export function Stepper<Value extends number>({
+  label,
+  values,
+  value,
+  valueLabel,
+  onChange,
+  disabled,
+}: Props<Value>): ReactElement {
   const palette = usePalette();
   const renderButton = (icon: string, verb: string, nextValue: Value | undefined): ReactElement => (
     <IconButton
@@ -29,13 +36,24 @@ export function Stepper<Value extends number>({ label, values, value, valueLabel
   );
   return (
     <View role="group" aria-label={label} style={arrange.row}>
-      <Text variant="bodyLarge" style={arrange.fill}>{label}</Text>
+      <Text variant="bodyLarge" style={arrange.fill}>
+        {label}
+      </Text>
       <View style={[styles.control, { backgroundColor: palette.tones.neutral.tint }]}>
         {renderButton('minus', 'Reduce', values.filter((other) => other < value).at(-1))}
-        <Text aria-live="polite" variant="labelLarge" maxFontSizeMultiplier={maxFontScale.control} style={styles.value}>
+        <Text
+          aria-live="polite"
+          variant="labelLarge"
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.value}
+        >
           {valueLabel}
         </Text>
-        {renderButton('plus', 'Increase', values.find((other) => other > value))}
+        {renderButton(
+          'plus',
+          'Increase',
+          values.find((other) => other > value),
+        )}
       </View>
     </View>
   );

@@ -3,7 +3,12 @@ import { missingCharacters } from '../measure';
 import { BULLET, getSpanStyle } from '../textStyles';
 import { buildBlockCss, buildInlineRuleCss, buildTextStyleCss } from './styleSheets';
 
-const TAGS: Partial<Record<Role, string>> = { name: 'h1', heading: 'h2', title: 'h3', position: 'h4' };
+const TAGS: Partial<Record<Role, string>> = {
+  name: 'h1',
+  heading: 'h2',
+  title: 'h3',
+  position: 'h4',
+};
 
 /** Users' text reaches HTML only through here. */
 export function escapeHtml(text: string): string {
@@ -20,7 +25,10 @@ function buildSpanMarkup(design: DesignSpec, role: Role, span: Span): string {
     : content;
 }
 
-function buildFragmentMarkup(design: DesignSpec, { block, lines, before, continued, dates }: BlockFragment): string {
+function buildFragmentMarkup(
+  design: DesignSpec,
+  { block, lines, before, continued, dates }: BlockFragment,
+): string {
   // Our line breaks are only guesses for a font that the device chooses, so the browser wraps those.
   const wraps = missingCharacters({ design, blocks: [block] }).length > 0;
   const text = lines
@@ -31,7 +39,8 @@ function buildFragmentMarkup(design: DesignSpec, { block, lines, before, continu
   const content = [
     block.bullet && `<span class="mark">${continued ? '' : BULLET.mark}</span>`,
     `<span class="${classNames.join(' ')}">${text}</span>`,
-    inlineRule && `<span style="${buildInlineRuleCss(inlineRule, design.styles[block.role])}"></span>`,
+    inlineRule &&
+      `<span style="${buildInlineRuleCss(inlineRule, design.styles[block.role])}"></span>`,
     dates && `<span class="dates" dir="ltr">${escapeHtml(wraps ? dates.trim() : dates)}</span>`,
   ].filter(Boolean);
 

@@ -1,7 +1,22 @@
-import type { Block, BlockStyle, DesignSpec, FontFile, Layout, Rule, TextStyle } from '@/types/layout.types';
+import type {
+  Block,
+  BlockStyle,
+  DesignSpec,
+  FontFile,
+  Layout,
+  Rule,
+  TextStyle,
+} from '@/types/layout.types';
 import { ROLES } from '@/types/layout.types';
 import { PAPER_SIZES } from '../designs';
-import { BAND, BULLET, getFontName, getHeaderRise, getInlineRuleOffset, UNDERLINE } from '../textStyles';
+import {
+  BAND,
+  BULLET,
+  getFontName,
+  getHeaderRise,
+  getInlineRuleOffset,
+  UNDERLINE,
+} from '../textStyles';
 
 const PIXELS_PER_POINT = 96 / 72;
 const PREVIEW_GUTTER = 18;
@@ -33,7 +48,9 @@ export function buildBlockCss({ rule, band }: Block, before: number): string {
     band &&
       `padding:0 ${BAND.outset}pt 0 ${BAND.outset - BAND.edgeWidth}pt;background:${band.color};` +
         `border-left:${BAND.edgeWidth}pt solid ${band.edgeColor}`,
-    rule && !rule.isInline && `padding-bottom:${rule.gap}pt;border-bottom:${rule.thickness}pt solid ${rule.color}`,
+    rule &&
+      !rule.isInline &&
+      `padding-bottom:${rule.gap}pt;border-bottom:${rule.thickness}pt solid ${rule.color}`,
   ]
     .filter(Boolean)
     .join(';');
@@ -77,7 +94,9 @@ function typeCss(design: DesignSpec): string {
  * engine which rounds line heights up cannot push a last line onto a page of its own. The top margin
  * is smaller too, because an engine would clip a running header that reaches into it.
  */
-export function printMargins(design: DesignSpec): Record<'top' | 'right' | 'bottom' | 'left', number> {
+export function printMargins(
+  design: DesignSpec,
+): Record<'top' | 'right' | 'bottom' | 'left', number> {
   const { margin } = design;
   const side = margin.x - BAND.outset;
   return { top: margin.y - getHeaderRise(design), right: side, bottom: margin.y / 2, left: side };
