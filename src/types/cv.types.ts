@@ -11,7 +11,7 @@ import {
 } from './fields.types';
 import {
   countCharacters,
-  createLinesSchema,
+  createLinesSchema, dismissedWarningsSchema,
   limitStoredSize,
   lineSourceSchema,
 } from './line.types';
@@ -41,6 +41,7 @@ export const CV_LIMITS = {
   allBodies: 120_000,
   title: 500,
   place: 200,
+  typedDate: 40,
 } as const;
 
 /** The facts of a job or a degree. They stand outside the body, where the AI cannot rewrite them. */
@@ -67,6 +68,8 @@ export const cvSectionSchema = v.object({
   /** Neighbouring sections with the same heading print under one. */
   heading: freeText(CV_LIMITS.heading),
   entry: v.optional(cvEntrySchema),
+  /** Both dates as typed, while one has an error. `entry` keeps the last that could be read. */
+  unreadableDates: v.optional(v.object({ startDate: freeText(CV_LIMITS.typedDate), endDate: freeText(CV_LIMITS.typedDate) })),
   entrySource: v.optional(entrySourceSchema),
   lines: createLinesSchema(CV_LIMITS.body, 'A section'),
   hidden: v.optional(v.boolean()),
@@ -99,6 +102,7 @@ export const cvSchema = v.object({
   /** Absent while the CV prints the profile's headline. */
   headline: v.optional(freeText(CV_LIMITS.headline)),
   sections: cvSectionsSchema,
+  dismissedWarnings: dismissedWarningsSchema,
   lastExportedAt: v.optional(instantSchema),
 });
 export type Cv = v.InferOutput<typeof cvSchema>;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { freeText, timestampedEntries } from './fields.types';
-import { createLinesSchema, limitStoredSize } from './line.types';
+import { createLinesSchema, dismissedWarningsSchema, limitStoredSize } from './line.types';
 
 export const letterEntries = {
   /** Name and address, a line each. */
@@ -17,6 +17,7 @@ export const letterEntries = {
 export const letterSchema = v.object({
   ...timestampedEntries,
   ...letterEntries,
+  dismissedWarnings: dismissedWarningsSchema,
   /** Absent while the letter inherits its CV's settings. */
   settings: v.optional(documentSettingsSchema),
 });

@@ -44,10 +44,13 @@ export const lineSchema = v.object({
   sources: v.optional(v.array(lineSourceSchema)),
   /** The wording was accepted from an AI run, so a later run does not take it for the user's. */
   isSuggested: v.optional(v.boolean()),
-  /** The keys of the export warnings that the user has already seen for this line. */
-  dismissedWarnings: v.optional(v.array(v.string())),
 });
 export type Line = v.InferOutput<typeof lineSchema>;
+
+export const MAX_DISMISSED_WARNING_COUNT = 500;
+
+/** The keys of what the check before an export has raised already for a document. */
+export const dismissedWarningsSchema = v.optional(v.pipe(v.array(v.string()), v.maxLength(MAX_DISMISSED_WARNING_COUNT)));
 
 export function countCharacters(lines: readonly Line[]): number {
   return lines.reduce((sum, { text }) => sum + text.length, 0);

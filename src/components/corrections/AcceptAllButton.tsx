@@ -7,15 +7,16 @@ import { Button } from '../controls/Button';
 interface Props {
   corrections: readonly Correction[];
   editing: DocumentEditing;
+  mode: 'contained' | 'contained-tonal';
 }
 
 /** Accepts the certain corrections. Its label says so if others will still need a decision. */
-export function AcceptAllButton({ corrections, editing }: Props): ReactNode {
+export function AcceptAllButton({ corrections, editing, mode }: Props): ReactNode {
   const certainCount = corrections.filter(isCertain).length;
   if (certainCount < 2) return null;
   return (
     <Button
-      mode="contained"
+      mode={mode}
       disabled={editing.readOnly}
       onPress={() =>
         editing.editSections((sections) => acceptCertainCorrections(sections, editing))

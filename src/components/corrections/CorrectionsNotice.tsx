@@ -39,7 +39,7 @@ export function CorrectionsNotice({ review, editing, noun }: Props): ReactNode {
           actions={
             <>
               <Button onPress={close}>Later</Button>
-              <AcceptAllButton corrections={corrections} editing={editing} />
+              <AcceptAllButton corrections={corrections} editing={editing} mode="contained" />
             </>
           }
         >

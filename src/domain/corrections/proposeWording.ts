@@ -4,7 +4,7 @@ import { findPhrase } from '../cv/phrases';
 import { findFigures, isSameFigure } from '../figures/findFigures';
 import { findFigureEdit } from './figureEdits';
 import {
-  findSubstitutions,
+  findSubstitutions, splitSentences,
   tokenize,
   type Substitution,
   type TextEdit,
@@ -21,16 +21,14 @@ interface Rewording {
   otherSources?: readonly string[];
 }
 
-const SENTENCE_BOUNDARY = /(?<=[.!?])\s+(?=\p{Lu})/u;
-
 /** Words that restate or judge an amount, and so may stop being true when it changes. */
 const AMOUNT_WORD =
   /^(?:thirds?|quarters?|fifths?|tenths?|double|triple|quadrupl\w+|figures?|digits?|majority|most|all|every|entire|whole|both|single|sole|one|only|record|\w*(?:larg|bigg|high|low|fast|b)est|exceed\w*|beat\w*|ahead|above|below|over|under|nearly|almost|than|multi\w*)$/;
 
 /** Drops the leading and trailing sentences that the correction left as they were. */
 function isolateChangedSentences(before: string, after: string): [string, string] {
-  const oldSentences = before.split(SENTENCE_BOUNDARY);
-  const newSentences = after.split(SENTENCE_BOUNDARY);
+  const oldSentences = splitSentences(before);
+  const newSentences = splitSentences(after);
   const canDrop = (index: number): boolean =>
     Math.min(oldSentences.length, newSentences.length) > 1 &&
     oldSentences.at(index) === newSentences.at(index);

@@ -1,21 +1,66 @@
 import * as v from 'valibot';
-import type { CvEntry } from '../../types/cv.types';
+import type { CvEntry, CvSection } from '../../types/cv.types';
 import { endDateProblem, monthSchema } from '../../types/evidence.types';
 import { orAbsent } from '../../types/fields.types';
+import { formatMonth, isPresentWord, parseMonth } from '../../utils/months';
 
-export type TypedPeriod = Record<'startDate' | 'endDate', string>;
-export type Period = Pick<CvEntry, keyof TypedPeriod>;
+export const DATE_FIELDS = ['startDate', 'endDate'] as const;
+export type DateField = (typeof DATE_FIELDS)[number];
+export type TypedPeriod = Record<DateField, string>;
+export type Period = Pick<CvEntry, DateField | 'current'>;
 
-const typedMonth = orAbsent(monthSchema);
+interface PeriodReading {
+  /** The dates that can be printed. One with an error keeps its value from `fallback`. */
+  period: Period;
+  errors: Partial<TypedPeriod>;
+}
 
-/** The dates of a job as typed. There is a period only while both make sense together. */
-export function readPeriod(typed: TypedPeriod): { period?: Period; errors?: Partial<TypedPeriod> } {
-  const start = v.safeParse(typedMonth, typed.startDate);
-  const end = v.safeParse(typedMonth, typed.endDate);
-  if (!start.success || !end.success) {
-    return { errors: { startDate: start.issues?.[0].message, endDate: end.issues?.[0].message } };
-  }
-  const period = { startDate: start.output, endDate: end.output };
-  const problem = endDateProblem({ kind: 'experience', ...period });
-  return problem ? { errors: { endDate: problem } } : { period };
+const typedMonthSchema = orAbsent(monthSchema);
+
+/** What the date fields of a job or a degree show. */
+export function getTypedPeriod(entry: CvEntry, unreadableDates: CvSection['unreadableDates']): TypedPeriod {
+  return (
+    unreadableDates ?? {
+      startDate: formatMonth(entry.startDate ?? ''),
+      endDate: entry.current ? 'Present' : formatMonth(entry.endDate ?? ''),
+    }
+  );
+}
+
+/** A current period retains its end date, so that the date returns when "Present" is taken back. */
+export function readPeriod(typed: TypedPeriod, fallback: Period): PeriodReading {
+  const isCurrent = isPresentWord(typed.endDate);
+  const start = v.safeParse(typedMonthSchema, typed.startDate);
+  const end = v.safeParse(typedMonthSchema, isCurrent ? '' : typed.endDate);
+  const orderError =
+    start.success && end.success
+      ? endDateProblem({ kind: 'experience', startDate: start.output, endDate: end.output })
+      : undefined;
+  const isEndValid = end.success && !orderError;
+  return {
+    period: {
+      startDate: start.success && !orderError ? start.output : fallback.startDate,
+      endDate: isEndValid && !isCurrent ? end.output : fallback.endDate,
+      current: isEndValid ? isCurrent : fallback.current,
+    },
+    errors: { startDate: start.issues?.[0].message, endDate: end.issues?.[0].message ?? orderError },
+  };
+}
+
+/** Takes the readable dates of `typed`. If one has an error, the section keeps what was typed. */
+export function applyTypedPeriod(section: CvSection, typed: TypedPeriod, fallback: Period): CvSection {
+  const { period, errors } = readPeriod(typed, fallback);
+  return {
+    ...section,
+    entry: section.entry && { ...section.entry, ...period },
+    unreadableDates: (errors.startDate ?? errors.endDate) ? typed : undefined,
+  };
+}
+
+/** Reads a month with a two-digit year, such as `Sept 19`, as the latest one up to `maxYear`. */
+export function guessMonth(typed: string, maxYear: number): string | undefined {
+  const [, month, shortYear] = /^(.+?)[\s'’/.-]+(\d\d)$/.exec(typed.trim()) ?? [];
+  if (!month) return undefined;
+  const year = maxYear - ((maxYear - Number(shortYear)) % 100);
+  return parseMonth(`${month} ${year}`);
 }

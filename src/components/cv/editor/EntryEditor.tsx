@@ -1,7 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '@/domain/cv/describeSection';
-import { updateSections } from '@/domain/cv/outline';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
@@ -9,8 +8,10 @@ import { usePalette } from '@/styles/theme';
 import type { CvEntry, CvSection } from '@/types/cv.types';
 import { formatMonthRange } from '@/utils/months';
 import { Heading } from '../../display/Heading';
+import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { Muted } from '../../display/Muted';
+import { Notice } from '../../display/Notice';
 import { EntryFields } from './EntryFields';
 import { HiddenTag } from './HiddenTag';
 import { SectionLines } from './SectionLines';
@@ -33,15 +34,14 @@ export const EntryEditor = memo(function EntryEditor({
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isNew);
   const borderColor = usePalette().outlineVariant;
-  const isJob = section.kind !== 'education';
   const label = sectionLabel(section);
   const organisation = [entry.organisation, entry.location].filter(Boolean).join(', ');
   const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
 
-  const updateEntry = (fields: Partial<CvEntry>, field?: string): void =>
+  const editSection = (change: (current: CvSection) => CvSection, undoGroup?: string): void =>
     editing.editSections(
-      (sections) => updateSections(sections, [section.key], { entry: { ...entry, ...fields } }),
-      field && `${section.key}.${field}`,
+      (sections) => sections.map((other) => (other.key === section.key ? change(other) : other)),
+      undoGroup && `${section.key}.${undoGroup}`,
     );
 
   return (
@@ -66,13 +66,18 @@ export const EntryEditor = memo(function EntryEditor({
           {...editing}
         />
       </View>
+      {!isExpanded && section.unreadableDates && (
+        <Notice tone="warning" action={<Button compact onPress={() => setIsExpanded(true)}>Fix date</Button>}>
+          A date that you typed can’t be used, so the CV keeps the one it had.
+        </Notice>
+      )}
       {isExpanded && (
         <EntryFields
           entry={entry}
-          isJob={isJob}
+          section={section}
           readOnly={editing.readOnly}
           autoFocus={isNew}
-          onChange={updateEntry}
+          onEdit={editSection}
         />
       )}
       {section.hidden ? <HiddenTag /> : <SectionLines section={section} />}

@@ -2,24 +2,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { problemWith } from '@/domain/cv/limits';
 import { arrange } from '@/styles/arrange';
-import { cvEntrySchema, type CvEntry } from '@/types/cv.types';
+import { cvEntrySchema, type CvEntry, type CvSection, type SectionKind } from '@/types/cv.types';
 import { Input } from '../../forms/Input';
-import { TickBox } from '../../forms/TickBox';
 import { PeriodFields } from './PeriodFields';
 
 interface Props {
+  section: CvSection;
   entry: CvEntry;
-  isJob: boolean;
   readOnly: boolean;
   autoFocus: boolean;
-  onChange: (fields: Partial<CvEntry>, field?: string) => void;
+  onEdit: (change: (section: CvSection) => CvSection, undoGroup?: string) => void;
 }
 
-export function EntryFields({ entry, isJob, readOnly, autoFocus, onChange }: Props): ReactElement {
-  const renderInput = (
-    name: 'title' | 'organisation' | 'location',
-    label: string,
-  ): ReactElement => (
+const JOB_LABELS = { title: 'Job title', organisation: 'Employer', current: 'I work here now' };
+
+const LABELS_BY_KIND: Partial<Record<SectionKind, typeof JOB_LABELS>> = {
+  volunteering: { title: 'Role', organisation: 'Organisation', current: 'I volunteer here now' },
+  projects: { title: 'Project', organisation: 'Organisation', current: 'I am still working on this' },
+  education: { title: 'Qualification', organisation: 'Institution', current: 'I study here now' },
+};
+
+export function EntryFields({ autoFocus, ...props }: Props): ReactElement {
+  const { section, entry, readOnly, onEdit } = props;
+  const labels = LABELS_BY_KIND[section.kind] ?? JOB_LABELS;
+  const renderInput = (name: 'title' | 'organisation' | 'location', label: string): ReactElement => (
     <Input
       label={label}
       value={entry[name] ?? ''}
@@ -27,25 +33,15 @@ export function EntryFields({ entry, isJob, readOnly, autoFocus, onChange }: Pro
       readOnly={readOnly}
       autoCapitalize="words"
       autoFocus={autoFocus && name === 'title'}
-      onChangeText={(text) => onChange({ [name]: text }, name)}
+      onChangeText={(text) => onEdit((current) => ({ ...current, entry: { ...entry, [name]: text } }), name)}
     />
   );
   return (
     <View style={arrange.stack}>
-      {renderInput('title', isJob ? 'Job title' : 'Qualification')}
-      {renderInput('organisation', isJob ? 'Employer' : 'Institution')}
+      {renderInput('title', labels.title)}
+      {renderInput('organisation', labels.organisation)}
       {renderInput('location', 'Location')}
-      <PeriodFields
-        entry={entry}
-        readOnly={readOnly}
-        onChange={(period) => onChange(period, 'dates')}
-      />
-      <TickBox
-        label={isJob ? 'I work here now' : 'I study here now'}
-        checked={entry.current}
-        disabled={readOnly}
-        onChange={(current) => onChange({ current, endDate: undefined })}
-      />
+      <PeriodFields {...props} currentLabel={labels.current} />
     </View>
   );
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { checkDocument, countFindings } from '../../domain/exportCheck/checkDocument';
+import type { ExportCheck } from '../../hooks/lines/exportCheck';
+import { countOf } from '../../utils/text';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
+import { Dialog } from '../overlays/Dialog';
+import { AcceptAllButton } from './AcceptAllButton';
+import { CorrectionCard } from './CorrectionCard';
+import { WarningCard } from './WarningCard';
+
+interface Props {
+  check: ExportCheck;
+  onExport: () => void;
+  onClose: () => void;
+}
+
+export function ExportCheckDialog({ check, onExport, onClose }: Props): ReactElement {
+  const { document, editing, setDismissedWarnings } = check;
+  const result = checkDocument(document, editing);
+  const findingCount = countFindings(result);
+
+  const exportDocument = (): void => {
+    if (findingCount > 0) setDismissedWarnings(result.dismissedWarnings);
+    onClose();
+    onExport();
+  };
+
+  return (
+    <Dialog
+      title="Before you send"
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button onPress={onClose}>Cancel</Button>
+          <Button mode="contained" disabled={editing.readOnly} onPress={exportDocument}>
+            {findingCount > 0 ? 'Export anyway' : 'Export'}
+          </Button>
+        </>
+      }
+    >
+      {findingCount > 0 ? (
+        <Muted>{countOf(findingCount, 'thing')} to check. What you leave is not mentioned again.</Muted>
+      ) : (
+        <Notice tone="success" announce>
+          Nothing is left to check.
+        </Notice>
+      )}
+      <AcceptAllButton corrections={result.corrections} editing={editing} mode="contained-tonal" />
+      {result.corrections.map((correction) => (
+        <CorrectionCard key={correction.key} correction={correction} editing={editing} />
+      ))}
+      {result.warnings.map((warning) => (
+        <WarningCard key={warning.key} warning={warning} editing={editing} />
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Remedy } from '../../domain/corrections/remedies';
+import { sectionLabel } from '../../domain/cv/describeSection';
+import type { ExportWarning, SentenceWarning } from '../../domain/exportCheck/findWarnings';
+import { describeWarning, getDateRemedy, getOmissionRemedy } from '../../domain/exportCheck/warningRemedies';
+import { applyTyping } from '../../domain/lines/applyTyping';
+import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
+import { useSaveAsEvidence } from '../../hooks/lines/useSaveAsEvidence';
+import { arrange } from '../../styles/arrange';
+import { Button } from '../controls/Button';
+import { ReviewItem } from './ReviewItem';
+import { WordingForm } from './WordingForm';
+
+interface Props<Warning> {
+  warning: Warning;
+  editing: DocumentEditing;
+}
+
+function RemedyButton({ remedy, editing }: { remedy: Remedy; editing: DocumentEditing }): ReactElement {
+  return (
+    <Button mode="contained-tonal" disabled={editing.readOnly} onPress={() => editing.editSections(remedy.apply)}>
+      {remedy.label}
+    </Button>
+  );
+}
+
+function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactElement {
+  const { kind, section, line, sentence } = warning;
+  const { editSections, readOnly } = editing;
+  const { saveAsEvidence, isBlocked } = useSaveAsEvidence(editing);
+  const [isEditing, setIsEditing] = useState(false);
+
+  const saveText = (text: string): void => {
+    setIsEditing(false);
+    const address = { sectionKey: section.key, lineId: line.id };
+    editSections((sections) => applyTyping(sections, address, text, editing).sections);
+  };
+
+  if (isEditing) {
+    return <WordingForm initialText={line.text} readOnly={readOnly} onSave={saveText} onCancel={() => setIsEditing(false)} />;
+  }
+  return (
+    <>
+      <Text variant="bodyMedium">{sentence}</Text>
+      <View style={arrange.actions}>
+        <Button compact disabled={readOnly} onPress={() => setIsEditing(true)}>
+          {kind === 'figure' ? 'Edit' : 'Fill it in'}
+        </Button>
+        {kind === 'figure' ? (
+          <Button compact mode="contained-tonal" disabled={isBlocked} onPress={() => void saveAsEvidence(section, line, sentence)}>
+            This is true: add it to my evidence
+          </Button>
+        ) : (
+          <RemedyButton remedy={getOmissionRemedy(warning)} editing={editing} />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function WarningCard({ warning, editing }: Props<ExportWarning>): ReactElement {
+  return (
+    <ReviewItem title={sectionLabel(warning.section)} reason={describeWarning(warning)}>
+      {warning.kind === 'date' ? (
+        <View style={arrange.actions}>
+          <RemedyButton remedy={getDateRemedy(warning, new Date().getFullYear())} editing={editing} />
+        </View>
+      ) : (
+        <SentenceRemedies warning={warning} editing={editing} />
+      )}
+    </ReviewItem>
+  );
+}

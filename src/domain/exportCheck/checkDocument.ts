@@ -1,0 +1,53 @@
+import type { CvSection } from '../../types/cv.types';
+import { MAX_DISMISSED_WARNING_COUNT } from '../../types/line.types';
+import { hashText } from '../../utils/hash';
+import { findCorrections, type Correction, type CorrectionContext } from '../corrections/findCorrections';
+import { linkRecordedFigures } from '../corrections/quotedFigures';
+import { getVersionFingerprint } from '../corrections/references';
+import { findWarnings, type ExportWarning } from './findWarnings';
+import { wrapHeadline } from './headlineSection';
+
+export interface CheckedDocument {
+  sections: readonly CvSection[];
+  headline?: string;
+  dismissedWarnings?: readonly string[];
+  /** Text outside the evidence whose figures the document may repeat, such as the job title. */
+  knownTexts: readonly (string | undefined)[];
+}
+
+export interface CheckResult {
+  corrections: Correction[];
+  warnings: ExportWarning[];
+  /** The document's `dismissedWarnings` once the user has seen this result and exported anyway. */
+  dismissedWarnings: string[];
+}
+
+const DISMISSAL_KEY_LENGTH = 6;
+
+function getDismissalKey(finding: Correction | ExportWarning): string {
+  const version = 'target' in finding ? getVersionFingerprint(finding.wording) : '';
+  return hashText(finding.key + version, DISMISSAL_KEY_LENGTH);
+}
+
+/** What the user should know before they send a document, less what they have dismissed already. */
+export function checkDocument(
+  { sections, headline = '', dismissedWarnings = [], knownTexts }: CheckedDocument,
+  context: CorrectionContext,
+): CheckResult {
+  const corrections = findCorrections(sections, context);
+  const warnings = findWarnings(
+    [wrapHeadline(headline), ...linkRecordedFigures(sections)],
+    context.wordings,
+    knownTexts.filter((text) => text !== undefined),
+  );
+  const isNew = (finding: Correction | ExportWarning): boolean => !dismissedWarnings.includes(getDismissalKey(finding));
+  return {
+    corrections: corrections.filter(isNew),
+    warnings: warnings.filter(isNew),
+    dismissedWarnings: [...corrections, ...warnings].map(getDismissalKey).slice(0, MAX_DISMISSED_WARNING_COUNT),
+  };
+}
+
+export function countFindings({ corrections, warnings }: CheckResult): number {
+  return corrections.length + warnings.length;
+}

@@ -1,0 +1,109 @@
+import type { CvEntry, CvSection } from '../../types/cv.types';
+import type { Line } from '../../types/line.types';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { splitSentences } from '../corrections/tokens';
+import { getFigureKey, getFigureKeys } from '../corrections/quotedFigures';
+import { entryWithText } from '../cv/describeSection';
+import { DATE_FIELDS, readPeriod, type DateField } from '../cv/period';
+import type { Wordings } from '../cv/wording';
+import { findFigures } from '../figures/findFigures';
+import { getSources } from '../lines/lineSources';
+import { getPrintedLines } from '../lines/lineText';
+
+/** A sentence with placeholders, or with figures that the evidence lacks. */
+export interface SentenceWarning {
+  kind: 'placeholder' | 'figure';
+  key: string;
+  section: CvSection;
+  line: Line;
+  sentence: string;
+  /** The placeholders or the figures, as the sentence writes them. */
+  quotes: string[];
+}
+
+export interface DateWarning {
+  kind: 'date';
+  key: string;
+  section: CvSection;
+  entry: CvEntry;
+  field: DateField;
+  typedText: string;
+}
+
+export type ExportWarning = SentenceWarning | DateWarning;
+
+const PLACEHOLDER = new RegExp(
+  [
+    String.raw`\[[^\]]*[\p{L}_….?][^\]]*\](?!\()%?`,
+    String.raw`\{+[\p{L}_ ]+\}+`,
+    String.raw`<[\p{L}_ ]{4,}>`,
+    String.raw`\p{Sc}[Xx]+(?:,[Xx]+)*[km]?\b`,
+    String.raw`\b(?:[XxN]+ ?%|(?:20)?X{2,}\b|x{3,}\b|X(?= (?:years|months|people)\b))`,
+    String.raw`\b(?:TODO|TB[ACD]|[Ll]orem ipsum)\b`,
+    String.raw`\?{2,}|_{3,}`,
+  ].join('|'),
+  'gu',
+);
+
+/** The digits in a web or e-mail address are not figures. */
+const ADDRESS = /\S*(?:@|:\/\/|www\.|\.[a-z]{2,}\/)\S*/g;
+
+/** An amount may be repeated without its currency sign, so each figure is also known by its value. */
+function listKnownKeys(text: string): string[] {
+  return findFigures(text).flatMap((figure) =>
+    figure.unit === 'currency' ? [getFigureKey(figure), String(figure.value)] : getFigureKey(figure),
+  );
+}
+
+const listEvidenceFigureKeys = memoizeByIdentity((wordings: Wordings) =>
+  [...wordings.values()]
+    .flatMap(({ entry, lines }) => [
+      entryWithText(entry, ''),
+      ...getSources(lines).flatMap(({ text, details = '' }) => [text, details]),
+    ])
+    .flatMap(listKnownKeys),
+);
+
+function findLineWarnings(section: CvSection, line: Line, knownKeys: ReadonlySet<string>): SentenceWarning[] {
+  // A figure that a source once had is a correction's subject, whether waiting or declined.
+  const recordedKeys = [...getSources([line]), ...(section.unlocatedSources ?? [])].flatMap(getFigureKeys);
+  return splitSentences(line.text.trim()).flatMap((sentence): SentenceWarning | [] => {
+    const placeholders = sentence.match(PLACEHOLDER);
+    const unknownFigures = findFigures(sentence.replace(ADDRESS, '')).filter(
+      (figure) => !knownKeys.has(getFigureKey(figure)) && !recordedKeys.includes(getFigureKey(figure)),
+    );
+    const kind = placeholders ? 'placeholder' : 'figure';
+    const quotes = [...new Set(placeholders ?? unknownFigures.map(({ text }) => text))];
+    const key = [line.id, ...quotes].join('/');
+    return quotes.length > 0 ? { kind, key, section, line, sentence, quotes } : [];
+  });
+}
+
+function findDateWarnings(section: CvSection): DateWarning[] {
+  const { entry, unreadableDates } = section;
+  if (!entry || !unreadableDates) return [];
+  const { errors } = readPeriod(unreadableDates, entry);
+  return DATE_FIELDS.filter((field) => errors[field]).map((field) => {
+    const typedText = unreadableDates[field].trim();
+    return { kind: 'date', key: `${section.key}/${field}/${typedText}`, section, entry, field, typedText };
+  });
+}
+
+/**
+ * Finds unreadable dates, left-over placeholders, and figures that are neither in the evidence nor
+ * in `knownTexts`, in what `sections` print.
+ */
+export function findWarnings(
+  sections: readonly CvSection[],
+  wordings: Wordings,
+  knownTexts: readonly string[],
+): ExportWarning[] {
+  const knownKeys = new Set([...listEvidenceFigureKeys(wordings), ...knownTexts.flatMap(listKnownKeys)]);
+  const warnings = sections
+    .filter(({ hidden }) => !hidden)
+    .flatMap((section) => [
+      ...findDateWarnings(section),
+      ...getPrintedLines(section.lines).flatMap((line) => findLineWarnings(section, line, knownKeys)),
+    ]);
+  return [...new Map(warnings.map((warning) => [warning.key, warning])).values()];
+}

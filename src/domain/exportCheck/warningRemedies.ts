@@ -1,0 +1,51 @@
+import type { Line } from '../../types/line.types';
+import { formatMonth, formatMonthRange } from '../../utils/months';
+import type { Remedy } from '../corrections/remedies';
+import { splitSentences } from '../corrections/tokens';
+import { updateSectionLines } from '../cv/outline';
+import { applyTypedPeriod, getTypedPeriod, guessMonth } from '../cv/period';
+import { removeLine, setLineHidden, updateLine } from '../lines/lineCommands';
+import { setLineText } from '../lines/textEdits';
+import type { DateWarning, ExportWarning, SentenceWarning } from './findWarnings';
+
+/** An expected graduation can be this many years ahead. */
+const MAX_YEARS_AHEAD = 6;
+
+export function describeWarning(warning: ExportWarning): string {
+  if (warning.kind === 'date') {
+    const { startDate, endDate, current } = warning.entry;
+    const dateName = warning.field === 'startDate' ? 'start' : 'end';
+    const printedDates = formatMonthRange(startDate, endDate, current) || 'no dates';
+    return `“${warning.typedText}” can’t be used as the ${dateName} date, so the CV prints ${printedDates}.`;
+  }
+  const quotes = warning.quotes.map((quote) => `“${quote}”`).join(' and ');
+  const isPlural = warning.quotes.length > 1;
+  if (warning.kind === 'figure') return `${quotes} ${isPlural ? 'are' : 'is'} nowhere in your evidence.`;
+  return `${quotes} ${isPlural ? 'look like placeholders' : 'looks like a placeholder'}.`;
+}
+
+/** Takes the likely reading of the date, or else goes back to the dates that the CV prints. */
+export function getDateRemedy({ section, entry, field, typedText }: DateWarning, currentYear: number): Remedy {
+  const month = guessMonth(typedText, currentYear + MAX_YEARS_AHEAD);
+  const typed = month
+    ? { ...getTypedPeriod(entry, section.unreadableDates), [field]: formatMonth(month) }
+    : getTypedPeriod(entry, undefined);
+  return {
+    label: month ? `Use ${formatMonth(month)}` : 'Keep what it prints',
+    apply: (sections) =>
+      sections.map((other) => (other.key === section.key ? applyTypedPeriod(other, typed, entry) : other)),
+  };
+}
+
+/** Removes the sentence. A bullet of one sentence is only unticked, so it can be finished later. */
+export function getOmissionRemedy({ section, line, sentence }: SentenceWarning): Remedy {
+  const remainingText = splitSentences(line.text.trim()).filter((other) => other !== sentence).join(' ');
+  const omitSentence = (lines: Line[]): Line[] => {
+    if (remainingText) return updateLine(lines, line.id, (current) => setLineText(current, remainingText));
+    return line.kind ? updateLine(lines, line.id, (current) => setLineHidden(current, true)) : removeLine(lines, line.id);
+  };
+  return {
+    label: 'Leave it out',
+    apply: (sections) => updateSectionLines(sections, section.key, omitSentence),
+  };
+}
