@@ -7,6 +7,7 @@ const VERBS: Record<string, () => Promise<Verb>> = {
   fit: async () => (await import('./fit')).tryFit,
   support: async () => (await import('./support')).trySupport,
   guard: async () => (await import('./guard')).tryGuard,
+  corrections: async () => (await import('./corrections')).tryCorrections,
   requirements: async () => (await import('./requirements')).tryRequirements,
   posting: async () => (await import('./posting')).tryPosting,
   import: async () => (await import('./import')).tryImport,

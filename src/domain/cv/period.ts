@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import type { CvEntry, CvSection } from '../../types/cv.types';
 import { endDateProblem, monthSchema } from '../../types/evidence.types';
 import { orAbsent } from '../../types/fields.types';
-import { formatMonth, isPresentWord, parseMonth } from '../../utils/months';
+import { formatMonth, parseMonth } from '../../utils/months';
+import { fold } from '../../utils/text';
+import { LANGUAGE_TABLE } from '../documents/languages';
 
 export const DATE_FIELDS = ['startDate', 'endDate'] as const;
 export type DateField = (typeof DATE_FIELDS)[number];
@@ -16,6 +18,13 @@ interface PeriodReading {
 }
 
 const typedMonthSchema = orAbsent(monthSchema);
+
+const PRESENT_WORDS = ['now', 'current', 'today', 'ongoing', 'to date'];
+
+function isPresentWord(text: string): boolean {
+  const words = [...PRESENT_WORDS, ...Object.values(LANGUAGE_TABLE).map(({ present }) => present)];
+  return words.map(fold).includes(fold(text.trim()));
+}
 
 /** What the date fields of a job or a degree show. */
 export function getTypedPeriod(entry: CvEntry, unreadableDates: CvSection['unreadableDates']): TypedPeriod {
