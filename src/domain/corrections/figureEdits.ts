@@ -1,5 +1,6 @@
-import { isSameFigure, type Figure } from '../figures/findFigures';
+import { findFigures, isSameFigure, type Figure } from '../figures/findFigures';
 import { PERCENTAGE_WORDS } from '../figures/numberWords';
+import { isYear } from './quotedFigures';
 import { tokenize, type TextEdit } from './tokens';
 
 interface FigureCorrection {
@@ -20,6 +21,11 @@ interface Occurrence {
 /** "By 5%", "to 5%" and "from 5%" are three different claims. */
 const RANGE_WORDS = ['from', 'to', 'between', 'von', 'auf', 'bis'];
 const DIFFERENCE_WORDS = ['by', 'um'];
+
+const MAX_CHANGE_FACTOR = 3;
+const TIME_UNIT = /^(?:second|minute|hour|day|overnight|week|weekend|fortnight|month|quarter|term|year)s?$/;
+const ARTICLE = /\b([Aa])n? $/;
+const VOWEL_SOUND = /^(?:8|1[18](?!\d))/;
 
 const DIGITS = /\d(?:[\d.,:'’ \u00a0\u202f]*\d)?/;
 const SEPARATOR = /\D/;
@@ -75,6 +81,8 @@ function findRestatedFigure({ before, line, oldFigure }: FigureCorrection): Figu
     figure: inLine.figure,
     origins: evidenceOccurrences.filter((inEvidence) => restates(inLine, inEvidence)),
   }));
+  // An occurrence that the line lacks may have become a word such as "each".
+  if (matches.length !== evidenceOccurrences.length) return undefined;
   if (matches.some(({ origins }) => origins.length !== 1)) return undefined;
   const restatements = matches.filter(({ origins }) => origins[0] === corrected);
   return restatements.length === 1 ? restatements[0]?.figure : undefined;
@@ -110,9 +118,49 @@ function formatFigure(
   return newFigure.text;
 }
 
+/**
+ * Whether the change can make a description of the old figure false: "accident-free" for 0,
+ * "smashed quota" for 120%, "mid-pandemic" for 2021 or "a large team" for 12.
+ */
+function changesCharacter({ before, oldFigure, newFigure }: FigureCorrection): boolean {
+  const low = Math.min(oldFigure.value, newFigure.value);
+  const high = Math.max(oldFigure.value, newFigure.value);
+  const comparableValues = findFigures(before)
+ .filter(({ unit, value }) => unit === oldFigure.unit && value !== oldFigure.value)
+ .map(({ value }) => value);
+  const thresholds = [...(oldFigure.unit === 'percent' ? [0, 50, 100] : [0, 1]), ...comparableValues];
+  return (
+    isYear(oldFigure) ||
+    high > low * MAX_CHANGE_FACTOR ||
+    thresholds.some((threshold) => low <= threshold && threshold <= high)
+  );
+}
+
+/** Whether words that the user added to the line may depend on the old figure. */
+function hasDependentWords(correction: FigureCorrection): boolean {
+  const { before, line, oldFigure } = correction;
+  const evidenceTokens = tokenize(before);
+  const ownWords = tokenize(line).filter(({ key }) => evidenceTokens.every((token) => token.key !== key));
+  const isDuration = TIME_UNIT.test(evidenceTokens.find(({ start }) => start >= oldFigure.end)?.key ?? '');
+  if (isDuration && ownWords.some(({ key }) => TIME_UNIT.test(key))) return true;
+  return ownWords.length > 0 && changesCharacter(correction);
+}
+
+/** Includes a preceding "a" or "an", which has to agree with the new figure: "an 8% rise". */
+function includeArticle(line: string, edit: TextEdit): TextEdit {
+  const [article, letter] = ARTICLE.exec(line.slice(0, edit.start)) ?? [];
+  const needsAn = VOWEL_SOUND.test(edit.text);
+  if (!article || needsAn === VOWEL_SOUND.test(line.slice(edit.start))) return edit;
+  return { ...edit, start: edit.start - article.length, text: `${letter}${needsAn ? 'n' : ''} ${edit.text}` };
+}
+
 export function findFigureEdit(correction: FigureCorrection): TextEdit | undefined {
-  const { oldFigure, newFigure } = correction;
-  const lineFigure = oldFigure.unit === newFigure.unit ? findRestatedFigure(correction) : undefined;
+  const { line, oldFigure, newFigure } = correction;
+  if (oldFigure.unit !== newFigure.unit || hasDependentWords(correction)) return undefined;
+  const lineFigure = findRestatedFigure(correction);
   const text = lineFigure && formatFigure(lineFigure, oldFigure, newFigure);
-  return lineFigure && text ? { start: lineFigure.start, end: lineFigure.end, text } : undefined;
+  if (!lineFigure || !text) return undefined;
+  const edit = { start: lineFigure.start, end: lineFigure.end, text };
+  // In other languages "a" is a preposition, and their percentages have a space before the sign.
+  return /\d%$/.test(text) ? includeArticle(line, edit) : edit;
 }

@@ -21,9 +21,11 @@ interface Rewording {
   otherSources?: readonly string[];
 }
 
+const CLAUSE_BOUNDARY = /[,;:.] |[()–—]| - /;
+
 /** Words that restate or judge an amount, and so may stop being true when it changes. */
 const AMOUNT_WORD =
-  /^(?:thirds?|quarters?|fifths?|tenths?|double|triple|quadrupl\w+|figures?|digits?|majority|most|all|every|entire|whole|both|single|sole|one|only|record|\w*(?:larg|bigg|high|low|fast|b)est|exceed\w*|beat\w*|ahead|above|below|over|under|nearly|almost|than|multi\w*)$/;
+  /^(?:thirds?|quarters?|fifths?|tenths?|double|triple|quadrupl\w+|figures?|digits?|majority|most|all|each|every|full|top|entire|whole|both|single|sole|one|only|record|\w*(?:larg|bigg|high|low|fast|b)est|exceed\w*|beat\w*|ahead|above|below|over|under|nearly|almost|than|multi\w*)$/;
 
 /** Drops the leading and trailing sentences that the correction left as they were. */
 function isolateChangedSentences(before: string, after: string): [string, string] {
@@ -37,13 +39,26 @@ function isolateChangedSentences(before: string, after: string): [string, string
   return [oldSentences.join(' '), newSentences.join(' ')];
 }
 
+function collectEvidenceKeys({ before, otherSources = [] }: Rewording): Set<string> {
+  return new Set([before, ...otherSources].flatMap(tokenize).map(({ key }) => key));
+}
+
 /** Whether the line states an amount of its own, which may be derived from the corrected one. */
-function hasOwnAmounts({ before, line, otherSources = [] }: Rewording): boolean {
-  const evidence = [before, ...otherSources].join('\n');
-  const evidenceKeys = new Set(tokenize(evidence).map(({ key }) => key));
-  return tokenize(line).some(
+function hasOwnAmounts(rewording: Rewording): boolean {
+  const evidenceKeys = collectEvidenceKeys(rewording);
+  return tokenize(rewording.line).some(
     ({ key, figure }) => !evidenceKeys.has(key) && (figure !== undefined || AMOUNT_WORD.test(key)),
   );
+}
+
+/** Whether a clause shares nothing with the evidence. It may be a comment on the corrected fact. */
+function hasOwnClause(rewording: Rewording): boolean {
+  const evidenceKeys = collectEvidenceKeys(rewording);
+  const isContent = ({ figure, text }: Token): boolean => figure !== undefined || text.length > 3;
+  return rewording.line
+    .split(CLAUSE_BOUNDARY)
+    .map((clause) => tokenize(clause).filter(isContent))
+    .some((tokens) => tokens.length > 0 && tokens.every(({ key }) => !evidenceKeys.has(key)));
 }
 
 /** Replaces the corrected sentences where the line has them word for word, as whole sentences. */
@@ -113,6 +128,7 @@ function findEdit(substitution: Substitution, rewording: Rewording): TextEdit | 
 
 /** Applies a correction that only replaces figures and names, if the line has each of them. */
 function applySubstitutions(rewording: Rewording): string | undefined {
+  if (hasOwnClause(rewording)) return undefined;
   const substitutions = findSubstitutions(rewording.before, rewording.after);
   const edits = substitutions.flatMap((substitution) => findEdit(substitution, rewording) ?? []);
   const editedRangeCount = new Set(edits.map(({ start }) => start)).size;

@@ -24,7 +24,7 @@ export function getFigureKey({ value, unit }: Figure): string {
   return unit ? `${value} ${unit}` : String(value);
 }
 
-function isYear({ text }: Figure): boolean {
+export function isYear({ text }: Figure): boolean {
   return /^(?:19|20)\d\d$/.test(text);
 }
 
