@@ -464,7 +464,8 @@ service cloud.firestore {
 
     function isCv(data) {
       return hasTimestampedFields(data, [
-          'name', 'kind', 'applicationId', 'settings', 'headline', 'sections', 'lastExportedAt'
+          'name', 'kind', 'applicationId', 'settings', 'headline', 'sections',
+          'dismissedWarnings', 'lastExportedAt'
         ])
         && isFilled(data.name, 200)
         && data.kind in ['base', 'tailored']
@@ -472,6 +473,7 @@ service cloud.firestore {
         && isDocumentSettings(data.settings)
         && isText(data.get('headline', ''), 300)
         && isList(data.sections, 80)
+        && isList(data.get('dismissedWarnings', []), 500)
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }
 
@@ -493,8 +495,11 @@ service cloud.firestore {
     }
 
     function isLetter(data) {
-      return hasTimestampedFields(data, ['recipient', 'subject', 'lines', 'settings'])
+      return hasTimestampedFields(data, [
+          'recipient', 'subject', 'lines', 'settings', 'dismissedWarnings'
+        ])
         && hasLetterText(data)
+        && isList(data.get('dismissedWarnings', []), 500)
         && (!('settings' in data) || isDocumentSettings(data.settings));
     }
 

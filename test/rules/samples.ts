@@ -164,10 +164,11 @@ export const CV = {
   kind: 'tailored',
   applicationId: ID,
   headline: text(300),
+  dismissedWarnings: many(500, 'abcdef'),
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };
-export const LETTER = { ...TIMESTAMPS, ...PAGE, ...LETTER_TEXT };
+export const LETTER = { ...TIMESTAMPS, ...PAGE, ...LETTER_TEXT, dismissedWarnings: CV.dismissedWarnings };
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },
   { kind: 'letter', date: DAY, ...LETTER_TEXT },

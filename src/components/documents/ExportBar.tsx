@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
@@ -6,6 +6,7 @@ import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
+import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOffline } from '../../hooks/useOffline';
@@ -17,6 +18,7 @@ import type { Cv } from '../../types/cv.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
 import { Button } from '../controls/Button';
+import { ExportCheckDialog } from '../corrections/ExportCheckDialog';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 
@@ -27,6 +29,8 @@ interface Props {
   applicationId?: string;
   /** Set for a sent copy, whose file keeps the date of its first export. */
   exportedAt?: string;
+  /** What to check before the export. A sent copy has no check. */
+  check?: ExportCheck;
   /** Saves pending edits. Returning `false` aborts the export. */
   beforeExport?: () => boolean;
 }
@@ -68,6 +72,7 @@ export function ExportBar({
   cv,
   applicationId = cv?.applicationId,
   exportedAt,
+  check,
   beforeExport,
 }: Props): ReactElement {
   const reviewGate = useReviewGate(cv?.id);
@@ -81,6 +86,7 @@ export function ExportBar({
     shouldPrepare: !isReviewLoading,
   });
   const debouncedSnapshot = useDebouncedValue(snapshot);
+  const [checkedFormat, setCheckedFormat] = useState<ExportFormat>();
   const isOffline = useOffline();
   const palette = usePalette();
   const { wide } = useWindowClass();
@@ -91,6 +97,7 @@ export function ExportBar({
     disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);
 
   const handlePress = async (format: ExportFormat): Promise<void> => {
+    if (reviewGate.open && check && hasFindings(check)) return setCheckedFormat(format);
     if (reviewGate.open) return startExport(format);
     beforeExport?.();
     reviewGate.showUndecided();
@@ -98,6 +105,9 @@ export function ExportBar({
 
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
+      {check && checkedFormat && (
+<ExportCheckDialog check={check} onExport={() => void startExport(checkedFormat)} onClose={() => setCheckedFormat(undefined)} />
+)}
       {errorMessage && <Notice tone="error">{errorMessage}</Notice>}
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>

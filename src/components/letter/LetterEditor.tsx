@@ -18,7 +18,7 @@ const MIN_WIDTH_FOR_FULL_TITLE = 360;
 export function LetterEditor({ career, ...records }: Props): ReactElement {
   const { application } = records;
   const editor = useLetterEditor({ ...records, profile: career.profile }, career.wordings);
-  const { autosave, snapshot, insertSource } = editor;
+  const { autosave, snapshot, check, insertSource } = editor;
   const deferredLines = useDeferredValue(autosave.value.lines);
   const { width } = useWindowDimensions();
 
@@ -28,7 +28,7 @@ export function LetterEditor({ career, ...records }: Props): ReactElement {
       subtitle={`For ${application.employer}`}
       back={`/applications/${application.id}`}
       autosave={autosave}
-      exportOptions={{ snapshot, applicationId: application.id }}
+      exportOptions={{ snapshot, applicationId: application.id, check }}
     >
       <Panes
         main={{ key: 'write', label: 'Write', content: <LetterInputs editor={editor} /> }}

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { createCvSnapshot } from '../../domain/documents/snapshots';
+import { useCvEditor } from '../../hooks/cv/useCvEditor';
+import { useCvExportCheck } from '../../hooks/cv/useCvExportCheck';
 import type { ReviewRecords } from '../../hooks/tailoring/useReviewRecords';
 import { DocumentPreview } from '../documents/DocumentPreview';
 import { ExportBar } from '../documents/ExportBar';
@@ -15,6 +17,7 @@ interface Props extends ReviewRecords {
 
 export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElement {
   const snapshot = useMemo(() => createCvSnapshot(cv, profile), [cv, profile]);
+  const check = useCvExportCheck(useCvEditor(cv));
   return (
     <Screen
       title="Suggestions"
@@ -23,7 +26,7 @@ export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElemen
       actions={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Edit CV</Button>}
       width="full"
       scroll={false}
-      footer={<ExportBar snapshot={snapshot} cv={cv} />}
+      footer={<ExportBar snapshot={snapshot} cv={cv} check={check} />}
     >
       <Panes
         main={{

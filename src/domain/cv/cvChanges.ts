@@ -7,13 +7,14 @@ import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
 export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly CvSummary[]): Change[] {
-  const { settings, headline, sections } = cv;
+  const { settings, headline, sections, dismissedWarnings } = cv;
   const copy: Cv = createRecord(id, {
     name: unusedName(cv.name, cvs),
     kind: 'base',
     settings,
     headline,
     sections,
+    dismissedWarnings,
   });
   return [insertRecord(collections.cvs, copy)];
 }

@@ -43,6 +43,7 @@ export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
     applicationId: application.id,
     settings: base?.settings ?? defaultSettings,
     headline: base?.headline,
+    dismissedWarnings: base?.dismissedWarnings,
     sections: base?.sections ?? buildSections(profile, evidence, defaultSettings.language),
   });
   return [

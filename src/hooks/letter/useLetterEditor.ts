@@ -16,6 +16,7 @@ import type { Profile } from '../../types/profile.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
+import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
 import { useLineEditor, type LineEditor } from '../lines/useLineEditor';
 import { useSingleSection } from '../lines/useSingleSection';
 
@@ -37,6 +38,7 @@ export interface LetterEditorState {
   /** The letter's lines, as the line editor takes them. */
   sections: [CvSection];
   lineEditor: LineEditor;
+  check: ExportCheck;
   /** Inserts the text of `source` where the caret last was. */
   insertSource: (source: LineSource) => void;
 }
@@ -107,6 +109,11 @@ export function useLetterEditor(
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
     sections,
     lineEditor,
+    check: {
+ document: { sections, dismissedWarnings: value.dismissedWarnings, knownTexts: listKnownTexts(profile, application) },
+ editing: lineEditor,
+ setDismissedWarnings: (dismissedWarnings) => edit((current) => ({ ...current, dismissedWarnings })),
+ },
     insertSource,
   };
 }

@@ -1,4 +1,4 @@
-import type { CheckedDocument } from '../../domain/exportCheck/checkDocument';
+import { checkDocument, countFindings, type CheckedDocument } from '../../domain/exportCheck/checkDocument';
 import type { Application } from '../../types/application.types';
 import type { Profile } from '../../types/profile.types';
 import type { DocumentEditing } from './useLineEditor';
@@ -8,6 +8,10 @@ export interface ExportCheck {
   document: CheckedDocument;
   editing: DocumentEditing;
   setDismissedWarnings: (keys: string[]) => void;
+}
+
+export function hasFindings({ document, editing }: ExportCheck): boolean {
+  return countFindings(checkDocument(document, editing)) > 0;
 }
 
 /** The facts outside the evidence that a document may repeat. */

@@ -3,6 +3,7 @@ import { createCvSnapshot } from '@/domain/documents/snapshots';
 import { collections } from '@/domain/records/collections';
 import type { Career } from '@/hooks/cv/useCareer';
 import { useCvEditor } from '@/hooks/cv/useCvEditor';
+import { useCvExportCheck } from '@/hooks/cv/useCvExportCheck';
 import { useRoleChecklist } from '@/hooks/cv/useRoleChecklist';
 import { useLineEditor } from '@/hooks/lines/useLineEditor';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -30,6 +31,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
     wordings: career.wordings,
     language: cv.settings.language,
   });
+  const check = useCvExportCheck(editor);
   const snapshot = useMemo(() => createCvSnapshot(cv, career.profile), [cv, career.profile]);
   const debouncedSections = useDebouncedValue(cv.sections);
   const { rows, getRequirements } = useRoleChecklist(
@@ -68,7 +70,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
       subtitle={application ? `For ${application.employer}` : stored.name}
       back="/cvs"
       autosave={editor}
-      exportOptions={{ snapshot, cv: stored }}
+      exportOptions={{ snapshot, cv: stored, check }}
     >
       <Panes
         main={{

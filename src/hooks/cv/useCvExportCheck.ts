@@ -1,0 +1,23 @@
+import { editWithHeadline } from '../../domain/exportCheck/headlineSection';
+import { collections } from '../../domain/records/collections';
+import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
+import { useRecord } from '../useRecords';
+import { useCareer } from './useCareer';
+import type { CvEditing } from './useCvEditor';
+
+/** Returns `undefined` until all the evidence has loaded. */
+export function useCvExportCheck({ value: cv, edit, readOnly }: CvEditing): ExportCheck | undefined {
+  const career = useCareer().value;
+  const application = useRecord(collections.applications, cv.applicationId).value;
+  if (!career) return undefined;
+  return {
+    document: { ...cv, knownTexts: listKnownTexts(career.profile, application) },
+    editing: {
+      editSections: (change) => edit((current) => editWithHeadline(current, change)),
+      readOnly,
+      wordings: career.wordings,
+      language: cv.settings.language,
+    },
+    setDismissedWarnings: (dismissedWarnings) => edit((current) => ({ ...current, dismissedWarnings })),
+  };
+}
