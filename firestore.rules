@@ -38,9 +38,21 @@ service cloud.firestore {
         allow create, update: if revises(userId, id) && (isTombstone() || isFitAnswers(incoming()));
       }
 
-      match /cvs/{id} {
+      match /cvs/{cvId} {
         allow read: if isMember(userId);
-        allow create, update: if revises(userId, id) && (isTombstone() || isCv(incoming()));
+        allow create, update: if revises(userId, cvId) && (isTombstone() || isCv(incoming()));
+
+        match /versions/{id} {
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id)
+            && (isTombstone() || (isAbsent() && isCvVersion(incoming())));
+        }
+
+        match /versionSummaries/{id} {
+          allow read: if isMember(userId);
+          allow create, update: if revises(userId, id)
+            && (isTombstone() || (isAbsent() && isVersionSummary(incoming())));
+        }
       }
 
       // Written in one batch with its CV, whose revision it repeats.
@@ -462,6 +474,25 @@ service cloud.firestore {
         && data.inlinesShortSections is bool;
     }
 
+    function hasCvContent(data) {
+      return isDocumentSettings(data.settings)
+        && isText(data.get('headline', ''), 300)
+        && isList(data.sections, 80);
+    }
+
+    function isCvVersion(data) {
+      return hasOnlyFields(data, ['settings', 'headline', 'sections']) && hasCvContent(data);
+    }
+
+    function isVersionSummary(data) {
+      return hasOnlyFields(data, ['createdAt', 'sequence', 'reason', 'fingerprint', 'kilobytes'])
+        && isInstant(data.createdAt)
+        && data.sequence is int && data.sequence >= 1
+        && data.reason in ['edit', 'suggestions', 'corrections', 'restore', 'export']
+        && isId(data.fingerprint)
+        && data.kilobytes is int && data.kilobytes >= 1;
+    }
+
     function isCv(data) {
       return hasTimestampedFields(data, [
           'name', 'kind', 'applicationId', 'settings', 'headline', 'sections',
@@ -470,9 +501,7 @@ service cloud.firestore {
         && isFilled(data.name, 200)
         && data.kind in ['base', 'tailored']
         && (!('applicationId' in data) || isId(data.applicationId))
-        && isDocumentSettings(data.settings)
-        && isText(data.get('headline', ''), 300)
-        && isList(data.sections, 80)
+        && hasCvContent(data)
         && isList(data.get('dismissedWarnings', []), 500)
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }

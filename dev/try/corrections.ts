@@ -8,7 +8,12 @@ import { applyTyping } from '../../src/domain/lines/applyTyping';
 import { createRecord } from '../../src/domain/records/changes';
 import type { Evidence } from '../../src/types/evidence.types';
 
-const caseSchema = v.object({ id: v.string(), before: v.string(), line: v.string(), after: v.string() });
+const caseSchema = v.object({
+  id: v.string(),
+  before: v.string(),
+  line: v.string(),
+  after: v.string(),
+});
 const casesSchema = v.pipe(v.string(), v.parseJson(), v.array(caseSchema));
 
 interface CaseResult {
@@ -20,8 +25,19 @@ const JOB_ID = 'job';
 
 function buildEvidence(achievementText: string): Evidence[] {
   return [
-    createRecord(JOB_ID, { kind: 'experience', title: 'Analyst', employer: 'Northwind', startDate: '2021', current: true, summary: '' }),
-    createRecord('achievement', { kind: 'achievement', experienceId: JOB_ID, text: achievementText }),
+    createRecord(JOB_ID, {
+      kind: 'experience',
+      title: 'Analyst',
+      employer: 'Northwind',
+      startDate: '2021',
+      current: true,
+      summary: '',
+    }),
+    createRecord('achievement', {
+      kind: 'achievement',
+      experienceId: JOB_ID,
+      text: achievementText,
+    }),
   ];
 }
 

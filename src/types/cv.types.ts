@@ -11,7 +11,8 @@ import {
 } from './fields.types';
 import {
   countCharacters,
-  createLinesSchema, dismissedWarningsSchema,
+  createLinesSchema,
+  dismissedWarningsSchema,
   limitStoredSize,
   lineSourceSchema,
 } from './line.types';
@@ -69,7 +70,9 @@ export const cvSectionSchema = v.object({
   heading: freeText(CV_LIMITS.heading),
   entry: v.optional(cvEntrySchema),
   /** Both dates as typed, while one has an error. `entry` keeps the last that could be read. */
-  unreadableDates: v.optional(v.object({ startDate: freeText(CV_LIMITS.typedDate), endDate: freeText(CV_LIMITS.typedDate) })),
+  unreadableDates: v.optional(
+    v.object({ startDate: freeText(CV_LIMITS.typedDate), endDate: freeText(CV_LIMITS.typedDate) }),
+  ),
   entrySource: v.optional(entrySourceSchema),
   lines: createLinesSchema(CV_LIMITS.body, 'A section'),
   hidden: v.optional(v.boolean()),

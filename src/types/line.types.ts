@@ -50,7 +50,9 @@ export type Line = v.InferOutput<typeof lineSchema>;
 export const MAX_DISMISSED_WARNING_COUNT = 500;
 
 /** The keys of what the check before an export has raised already for a document. */
-export const dismissedWarningsSchema = v.optional(v.pipe(v.array(v.string()), v.maxLength(MAX_DISMISSED_WARNING_COUNT)));
+export const dismissedWarningsSchema = v.optional(
+  v.pipe(v.array(v.string()), v.maxLength(MAX_DISMISSED_WARNING_COUNT)),
+);
 
 export function countCharacters(lines: readonly Line[]): number {
   return lines.reduce((sum, { text }) => sum + text.length, 0);
@@ -68,6 +70,11 @@ export function createLinesSchema(maxCharacters: number, subject: string): v.Gen
   );
 }
 
+/** The size of `value` as UTF-8 JSON. */
+export function measureKilobytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length / 1000;
+}
+
 /** Enforces `DOCUMENT_LIMITS`. The size includes the evidence wording that the sources record. */
 export function limitStoredSize<Content>(
   subject: string,
@@ -75,9 +82,7 @@ export function limitStoredSize<Content>(
 ): v.CheckAction<Content, () => string> {
   const { lines, kilobytes } = DOCUMENT_LIMITS;
   return v.check(
-    (content) =>
-      getLines(content).length <= lines &&
-      new TextEncoder().encode(JSON.stringify(content)).length <= kilobytes * 1000,
+    (content) => getLines(content).length <= lines && measureKilobytes(content) <= kilobytes,
     () =>
       `${subject} holds at most ${lines.toLocaleString('en')} lines and ${kilobytes} KB, counting the evidence behind them. Delete some lines.`,
   );

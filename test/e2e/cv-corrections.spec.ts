@@ -1,8 +1,9 @@
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { insertRecord, updateRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { baseCv, ORIGINAL, readyToTailor } from '../fixtures/tailoring';
+import { baseCv, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
+import { readVersionReasons } from './support/cvs';
 import { expect, test } from './support/fixtures';
 import { button, dialog, field, panel, text } from './support/locators';
 
@@ -17,14 +18,13 @@ test.beforeEach(async ({ member }) => {
 
 test('an accepted correction updates the CV', async ({ page, member }) => {
   await member.open('/cvs');
-  await text(page, '1 update from evidence').click();
+  await text(page, 'Updates from evidence').click();
   await button(page, 'Review').click();
-  await expect(panel(page, 'After')).toContainText(NEW_WORDING);
+  await expect(panel(page, 'Evidence now')).toContainText(NEW_WORDING);
   await expectAccessible(page);
   await button(dialog(page), 'Accept').click();
-  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(
-    ORIGINAL.job.replace(OLD_WORDING, NEW_WORDING),
-  );
+  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(NEW_WORDING);
+  await expect.poll(() => readVersionReasons(member)).toEqual(['corrections']);
 });
 
 test('a declined correction keeps the wording and is not offered again', async ({
@@ -33,9 +33,30 @@ test('a declined correction keeps the wording and is not offered again', async (
 }) => {
   await member.open('/cvs/base');
   await button(page, 'Review').click();
-  await button(dialog(page), 'Leave as is').click();
+  await button(dialog(page), 'Keep mine').click();
   await expect(text(page, 'Your evidence has changed')).toBeHidden();
-  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(ORIGINAL.job);
+  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(OLD_WORDING);
+});
+
+test('a reworded line with no certain correction is edited in place', async ({ page, member }) => {
+  await member.open('/cvs/base');
+  await field(page, 'Analyst, Northwind text').fill('Vier Neue eingearbeitet');
+  await button(page, 'Review update: Vier Neue eingearbeitet').click();
+  await expect(button(dialog(page), 'Accept')).toBeHidden();
+  await button(dialog(page), 'Edit').click();
+  await field(page, 'Your wording').fill('Drei Neue eingearbeitet');
+  await button(dialog(page), 'Save').click();
+  await expect(text(page, 'Your evidence has changed')).toBeHidden();
+  await expect(field(page, 'Analyst, Northwind text')).toHaveValue('Drei Neue eingearbeitet');
+});
+
+test('a figure typed into a letter is corrected with its evidence', async ({ page, member }) => {
+  await member.open('/applications/role/letter');
+  await field(page, 'Letter, line 3').fill('I trained three new starters.');
+  await member.change(collections.evidence, 'training', { text: 'Trained 5 new starters' });
+  await button(page, 'Review').click();
+  await button(dialog(page), 'Accept').click();
+  await expect(field(page, 'Letter, line 3')).toHaveValue('I trained 5 new starters.');
 });
 
 test('an evidence item lists the CVs and employers that have its old wording', async ({

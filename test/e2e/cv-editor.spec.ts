@@ -2,13 +2,13 @@ import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
-import { readCv, waitUntilSaved } from './support/cvs';
+import { expectLines, readCv, waitUntilSaved } from './support/cvs';
 import { getPreview } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, text } from './support/locators';
 
 const JOB_FIELD = 'Analyst, Northwind text';
-const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.split('\n');
+const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.replaceAll('• ', '').split('\n');
 
 test.beforeEach(async ({ member }) => {
   await member.seed(readyToTailor);
@@ -22,26 +22,69 @@ test('the preview follows typing', async ({ page }) => {
 });
 
 test('Enter continues a list in the middle of a section', async ({ page }) => {
-  await field(page, JOB_FIELD).press('ControlOrMeta+Home');
-  await page.keyboard.press('End');
+  await field(page, JOB_FIELD).press('End');
   await page.keyboard.type('\nLed audits');
-  await expect(field(page, JOB_FIELD)).toHaveValue(
-    `${FIRST_BULLET}\n• Led audits\n${SECOND_BULLET}`,
-  );
+  await expectLines(page, JOB_FIELD, [FIRST_BULLET, 'Led audits', SECOND_BULLET]);
+});
+
+test('Backspace at the start of a line joins it, with the cursor at the join', async ({ page }) => {
+  await field(page, `${JOB_FIELD}, line 2`).press('ControlOrMeta+Home');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('; ');
+  await expectLines(page, JOB_FIELD, [`${FIRST_BULLET}; ${SECOND_BULLET}`]);
+});
+
+test('pasted lines become bullets, with the cursor after them', async ({ page }) => {
+  await button(page, 'Add a line to Analyst, Northwind').click();
+  await page.keyboard.insertText('- One\n- Two');
+  await page.keyboard.type('!');
+  await expectLines(page, JOB_FIELD, [FIRST_BULLET, SECOND_BULLET, 'One', 'Two!']);
 });
 
 test('a moved line keeps the cursor', async ({ page }) => {
-  await field(page, JOB_FIELD).press('ControlOrMeta+End');
+  await field(page, `${JOB_FIELD}, line 2`).press('ControlOrMeta+End');
   await button(page, 'Move line up').click();
   await page.keyboard.type('!');
-  await expect(field(page, JOB_FIELD)).toHaveValue(`${SECOND_BULLET}!\n${FIRST_BULLET}`);
+  await expectLines(page, JOB_FIELD, [`${SECOND_BULLET}!`, FIRST_BULLET]);
+});
+
+test('a line is moved to another section from its options', async ({ page }) => {
+  await field(page, JOB_FIELD).click();
+  await button(page, 'Line options').click();
+  await expectAccessible(page);
+  await chooseFromMenu(button(page, 'Move to…'), 'Summary');
+  await expectLines(page, 'Summary text', [ORIGINAL.summary, FIRST_BULLET]);
+});
+
+test('an unticked skill leaves the preview and stays in the editor', async ({ page }) => {
+  await expect(getPreview(page)).toContainText('Forecasting');
+  await page.getByRole('checkbox', { name: 'Forecasting' }).click();
+  await expect(getPreview(page)).not.toContainText('Forecasting');
+  await expectLines(page, 'Skills text', ['Forecasting', 'SQL']);
+});
+
+test('a new line is saved as evidence under its job', async ({ page, member }) => {
+  await button(page, 'Add a line to Analyst, Northwind').click();
+  await page.keyboard.type('Led audits');
+  await button(page, 'Save as evidence: Led audits').click();
+  await expect(button(page, 'Save as evidence: Led audits')).toBeHidden();
+  await expect
+    .poll(() => member.read(collections.evidence))
+    .toContainEqual(expect.objectContaining({ text: 'Led audits', experienceId: 'job' }));
+});
+
+test('a headline belongs to one CV', async ({ page, member }) => {
+  await field(page, 'Headline').fill('Pricing analyst');
+  await expect(getPreview(page)).toContainText('Pricing analyst');
+  await expect.poll(() => readCv(member)).toMatchObject({ headline: 'Pricing analyst' });
+  expect((await member.read(collections.profile))[0].headline).toBeUndefined();
 });
 
 test('the undo shortcut restores a removed section', async ({ page }) => {
   await chooseFromMenu(button(page, 'Options for Skills'), 'Remove');
   await expect(field(page, 'Skills text')).toBeHidden();
   await page.keyboard.press('ControlOrMeta+z');
-  await expect(field(page, 'Skills text')).toHaveValue(ORIGINAL.skills);
+  await expectLines(page, 'Skills text', ['Forecasting', 'SQL']);
 });
 
 test('a hidden section is omitted from the preview', async ({ page }) => {

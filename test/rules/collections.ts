@@ -28,6 +28,20 @@ export const COLLECTIONS = [
   editable('status event', collections.events('parent'), samples.EVENT),
   editable('CV summary', collections.cvSummaries, samples.CV_SUMMARY),
   limited(
+    'CV version',
+    collections.versions('parent'),
+    samples.CV_VERSION,
+    { sections: [] },
+    WRITE_ONCE,
+  ),
+  limited(
+    'version summary',
+    collections.versionSummaries('parent'),
+    samples.VERSION_SUMMARY,
+    { createdAt: LATER },
+    WRITE_ONCE,
+  ),
+  limited(
     'assessment',
     collections.assessments('parent'),
     samples.ASSESSMENT,

@@ -168,7 +168,20 @@ export const CV = {
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };
-export const LETTER = { ...TIMESTAMPS, ...PAGE, ...LETTER_TEXT, dismissedWarnings: CV.dismissedWarnings };
+export const CV_VERSION = { ...PAGE, headline: CV.headline, sections: SECTIONS };
+export const VERSION_SUMMARY = {
+  createdAt: INSTANT,
+  sequence: 1,
+  reason: 'export',
+  fingerprint: ID,
+  kilobytes: 1,
+};
+export const LETTER = {
+  ...TIMESTAMPS,
+  ...PAGE,
+  ...LETTER_TEXT,
+  dismissedWarnings: CV.dismissedWarnings,
+};
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },
   { kind: 'letter', date: DAY, ...LETTER_TEXT },

@@ -8,7 +8,10 @@ import { SaveState } from './SaveState';
 
 interface Props extends Pick<ScreenProps, 'title' | 'subtitle' | 'back' | 'children'> {
   autosave: AutosaveControls;
-  exportOptions: Pick<ComponentProps<typeof ExportBar>, 'snapshot' | 'cv' | 'applicationId' | 'check'>;
+  exportOptions: Pick<
+    ComponentProps<typeof ExportBar>,
+    'snapshot' | 'cv' | 'applicationId' | 'check'
+  >;
 }
 
 /** The screen of an autosaved document: save status, undo, save errors and the export bar. */

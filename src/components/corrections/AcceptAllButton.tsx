@@ -12,15 +12,14 @@ interface Props {
 
 /** Accepts the certain corrections. Its label says so if others will still need a decision. */
 export function AcceptAllButton({ corrections, editing, mode }: Props): ReactNode {
+  const { editSections, correctSections = editSections } = editing;
   const certainCount = corrections.filter(isCertain).length;
   if (certainCount < 2) return null;
   return (
     <Button
       mode={mode}
       disabled={editing.readOnly}
-      onPress={() =>
-        editing.editSections((sections) => acceptCertainCorrections(sections, editing))
-      }
+      onPress={() => correctSections((sections) => acceptCertainCorrections(sections, editing))}
     >
       {certainCount === corrections.length
         ? 'Accept all'

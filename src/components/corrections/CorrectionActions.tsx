@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function CorrectionActions({ correction, editing }: Props): ReactElement {
-  const { editSections, readOnly } = editing;
+  const { editSections, correctSections = editSections, readOnly } = editing;
   const [isEditing, setIsEditing] = useState(false);
   const remedy = getRemedy(correction, editing);
 
@@ -25,7 +25,7 @@ export function CorrectionActions({ correction, editing }: Props): ReactElement 
         evidenceText={correction.evidenceText}
         readOnly={readOnly}
         onSave={(text) =>
-          editSections((sections) => correctLine(sections, correction, text, editing))
+          correctSections((sections) => correctLine(sections, correction, text, editing))
         }
         onCancel={() => setIsEditing(false)}
       />
@@ -54,7 +54,7 @@ export function CorrectionActions({ correction, editing }: Props): ReactElement 
         <Button
           mode="contained-tonal"
           disabled={readOnly}
-          onPress={() => editSections(remedy.apply)}
+          onPress={() => correctSections(remedy.apply)}
         >
           {remedy.label}
         </Button>

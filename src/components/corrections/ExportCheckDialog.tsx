@@ -41,7 +41,9 @@ export function ExportCheckDialog({ check, onExport, onClose }: Props): ReactEle
       }
     >
       {findingCount > 0 ? (
-        <Muted>{countOf(findingCount, 'thing')} to check. What you leave is not mentioned again.</Muted>
+        <Muted>
+          {countOf(findingCount, 'thing')} to check. What you leave is not mentioned again.
+        </Muted>
       ) : (
         <Notice tone="success" announce>
           Nothing is left to check.

@@ -4,7 +4,11 @@ import { Text } from 'react-native-paper';
 import type { Remedy } from '../../domain/corrections/remedies';
 import { sectionLabel } from '../../domain/cv/describeSection';
 import type { ExportWarning, SentenceWarning } from '../../domain/exportCheck/findWarnings';
-import { describeWarning, getDateRemedy, getOmissionRemedy } from '../../domain/exportCheck/warningRemedies';
+import {
+  describeWarning,
+  getDateRemedy,
+  getOmissionRemedy,
+} from '../../domain/exportCheck/warningRemedies';
 import { applyTyping } from '../../domain/lines/applyTyping';
 import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
 import { useSaveAsEvidence } from '../../hooks/lines/useSaveAsEvidence';
@@ -18,9 +22,19 @@ interface Props<Warning> {
   editing: DocumentEditing;
 }
 
-function RemedyButton({ remedy, editing }: { remedy: Remedy; editing: DocumentEditing }): ReactElement {
+function RemedyButton({
+  remedy,
+  editing,
+}: {
+  remedy: Remedy;
+  editing: DocumentEditing;
+}): ReactElement {
   return (
-    <Button mode="contained-tonal" disabled={editing.readOnly} onPress={() => editing.editSections(remedy.apply)}>
+    <Button
+      mode="contained-tonal"
+      disabled={editing.readOnly}
+      onPress={() => editing.editSections(remedy.apply)}
+    >
       {remedy.label}
     </Button>
   );
@@ -39,7 +53,14 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
   };
 
   if (isEditing) {
-    return <WordingForm initialText={line.text} readOnly={readOnly} onSave={saveText} onCancel={() => setIsEditing(false)} />;
+    return (
+      <WordingForm
+        initialText={line.text}
+        readOnly={readOnly}
+        onSave={saveText}
+        onCancel={() => setIsEditing(false)}
+      />
+    );
   }
   return (
     <>
@@ -49,7 +70,12 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
           {kind === 'figure' ? 'Edit' : 'Fill it in'}
         </Button>
         {kind === 'figure' ? (
-          <Button compact mode="contained-tonal" disabled={isBlocked} onPress={() => void saveAsEvidence(section, line, sentence)}>
+          <Button
+            compact
+            mode="contained-tonal"
+            disabled={isBlocked}
+            onPress={() => void saveAsEvidence(section, line, sentence)}
+          >
             This is true: add it to my evidence
           </Button>
         ) : (
@@ -65,7 +91,10 @@ export function WarningCard({ warning, editing }: Props<ExportWarning>): ReactEl
     <ReviewItem title={sectionLabel(warning.section)} reason={describeWarning(warning)}>
       {warning.kind === 'date' ? (
         <View style={arrange.actions}>
-          <RemedyButton remedy={getDateRemedy(warning, new Date().getFullYear())} editing={editing} />
+          <RemedyButton
+            remedy={getDateRemedy(warning, new Date().getFullYear())}
+            editing={editing}
+          />
         </View>
       ) : (
         <SentenceRemedies warning={warning} editing={editing} />

@@ -24,7 +24,7 @@ import type { MenuItem } from '../overlays/MenuPopup';
 interface Props {
   cv: CvSummary;
   application: Application | undefined;
-  /** Absent until the evidence has loaded. */
+  /** Absent until the server has confirmed the evidence. */
   wordings: Wordings | undefined;
   actions: CvActions;
 }

@@ -27,7 +27,8 @@ const getRowType = (row: CvListRow): string => row.type;
 
 export function CvList({ cvs, applications }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const wordings = useCareer().value?.wordings;
+  const career = useCareer().value;
+  const wordings = career?.isEvidenceUnconfirmed ? undefined : career?.wordings;
   const actions = useCvActions(cvs, applications);
   const cards = useMemo(() => listCvs(cvs, applications), [cvs, applications]);
   const rows = useMemo(() => groupCvsByKind(searchCvs(cards, query)), [cards, query]);

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
+import { useApplications } from '../../hooks/applications/useApplications';
+import { useCvSummaries } from '../../hooks/cv/useCv';
 import { useOffline } from '../../hooks/useOffline';
-import { useRecords } from '../../hooks/useRecords';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../display/EmptyState';
 import { Loaded } from '../display/Loaded';
@@ -12,8 +12,8 @@ import { CvList } from './CvList';
 
 export function CvsScreen(): ReactElement {
   const loaded = allLoaded({
-    cvs: useRecords(collections.cvSummaries),
-    applications: useRecords(collections.applications),
+    cvs: useCvSummaries(),
+    applications: useApplications(),
   });
   const startNew = { onPress: () => router.push('/cvs/new'), disabled: useOffline() };
   return (

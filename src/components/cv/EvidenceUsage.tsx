@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import type { ReferenceStatus } from '../../domain/corrections/references';
 import { getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
-import { collections } from '../../domain/records/collections';
-import { useRecords } from '../../hooks/useRecords';
+import { useApplications } from '../../hooks/applications/useApplications';
+import { useCvSummaries } from '../../hooks/cv/useCv';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
 import { Row } from '../controls/Row';
@@ -26,8 +26,8 @@ const INITIAL_ROW_COUNT = 5;
 
 /** The CVs that use an item, and the employers who read it before it was changed. */
 export const EvidenceUsage = memo(function EvidenceUsage({ item }: Props): ReactElement {
-  const cvs = useRecords(collections.cvSummaries).value ?? [];
-  const applications = useRecords(collections.applications).value;
+  const cvs = useCvSummaries().value ?? [];
+  const applications = useApplications().value;
   const usages = cvs.flatMap((cv) => {
     const status = getUsageStatus(cv.usageIndex, getWording(item));
     return status ? { cv, status } : [];

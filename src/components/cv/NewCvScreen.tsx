@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
-import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
+import { useCvSummaries } from '../../hooks/cv/useCv';
 import { useNewCv } from '../../hooks/cv/useNewCv';
-import { useRecords } from '../../hooks/useRecords';
 import type { CvSummary } from '../../types/cv.types';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
@@ -69,7 +68,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
 }
 
 export function NewCvScreen(): ReactElement {
-  const loaded = allLoaded({ career: useCareer(), cvs: useRecords(collections.cvSummaries) });
+  const loaded = allLoaded({ career: useCareer(), cvs: useCvSummaries() });
   return (
     <RecordScreen from={loaded} title="New CV" noun="CV" back="/cvs">
       {(records) => <NewCvForm {...records} />}

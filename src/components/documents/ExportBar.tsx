@@ -106,8 +106,12 @@ export function ExportBar({
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
       {check && checkedFormat && (
-<ExportCheckDialog check={check} onExport={() => void startExport(checkedFormat)} onClose={() => setCheckedFormat(undefined)} />
-)}
+        <ExportCheckDialog
+          check={check}
+          onExport={() => void startExport(checkedFormat)}
+          onClose={() => setCheckedFormat(undefined)}
+        />
+      )}
       {errorMessage && <Notice tone="error">{errorMessage}</Notice>}
       {blockedReason && <Muted style={wide && styles.wideReason}>{blockedReason}</Muted>}
       <View style={arrange.actions}>

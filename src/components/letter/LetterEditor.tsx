@@ -8,7 +8,7 @@ import { Panes } from '../layout/Panes';
 import { LetterEvidence } from './LetterEvidence';
 import { LetterInputs } from './LetterInputs';
 
-interface Props extends Omit<LetterRecords, 'profile'> {
+interface Props extends LetterRecords {
   career: Career;
 }
 
@@ -17,7 +17,7 @@ const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 export function LetterEditor({ career, ...records }: Props): ReactElement {
   const { application } = records;
-  const editor = useLetterEditor({ ...records, profile: career.profile }, career.wordings);
+  const editor = useLetterEditor(records, career);
   const { autosave, snapshot, check, insertSource } = editor;
   const deferredLines = useDeferredValue(autosave.value.lines);
   const { width } = useWindowDimensions();

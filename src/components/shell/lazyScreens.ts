@@ -13,6 +13,8 @@ import { OffersScreen } from '../applications/offers/OffersScreen';
 import { CvsScreen } from '../cv/CvsScreen';
 import { CvEditorScreen } from '../cv/editor/CvEditorScreen';
 import { NewCvScreen } from '../cv/NewCvScreen';
+import { HistoryScreen } from '../cv/history/HistoryScreen';
+import { VersionScreen } from '../cv/history/VersionScreen';
 import { EditEvidenceScreen } from '../evidence/EditEvidenceScreen';
 import { EvidenceScreen } from '../evidence/EvidenceScreen';
 import { NewEvidenceScreen } from '../evidence/NewEvidenceScreen';
@@ -42,6 +44,7 @@ export const LAZY_SCREENS = {
   EvidenceScreen,
   FitScreen,
   HelpScreen,
+  HistoryScreen,
   ImportApplicationsScreen,
   InterviewNotesScreen,
   LetterScreen,
@@ -55,6 +58,7 @@ export const LAZY_SCREENS = {
   SentCopyScreen,
   TailorSetupScreen,
   TrackerScreen,
+  VersionScreen,
   UnsavedScreen,
 };
 

@@ -23,7 +23,8 @@ const RANGE_WORDS = ['from', 'to', 'between', 'von', 'auf', 'bis'];
 const DIFFERENCE_WORDS = ['by', 'um'];
 
 const MAX_CHANGE_FACTOR = 3;
-const TIME_UNIT = /^(?:second|minute|hour|day|overnight|week|weekend|fortnight|month|quarter|term|year)s?$/;
+const TIME_UNIT =
+  /^(?:second|minute|hour|day|overnight|week|weekend|fortnight|month|quarter|term|year)s?$/;
 const ARTICLE = /\b([Aa])n? $/;
 const VOWEL_SOUND = /^(?:8|1[18](?!\d))/;
 
@@ -126,9 +127,12 @@ function changesCharacter({ before, oldFigure, newFigure }: FigureCorrection): b
   const low = Math.min(oldFigure.value, newFigure.value);
   const high = Math.max(oldFigure.value, newFigure.value);
   const comparableValues = findFigures(before)
- .filter(({ unit, value }) => unit === oldFigure.unit && value !== oldFigure.value)
- .map(({ value }) => value);
-  const thresholds = [...(oldFigure.unit === 'percent' ? [0, 50, 100] : [0, 1]), ...comparableValues];
+    .filter(({ unit, value }) => unit === oldFigure.unit && value !== oldFigure.value)
+    .map(({ value }) => value);
+  const thresholds = [
+    ...(oldFigure.unit === 'percent' ? [0, 50, 100] : [0, 1]),
+    ...comparableValues,
+  ];
   return (
     isYear(oldFigure) ||
     high > low * MAX_CHANGE_FACTOR ||
@@ -140,8 +144,12 @@ function changesCharacter({ before, oldFigure, newFigure }: FigureCorrection): b
 function hasDependentWords(correction: FigureCorrection): boolean {
   const { before, line, oldFigure } = correction;
   const evidenceTokens = tokenize(before);
-  const ownWords = tokenize(line).filter(({ key }) => evidenceTokens.every((token) => token.key !== key));
-  const isDuration = TIME_UNIT.test(evidenceTokens.find(({ start }) => start >= oldFigure.end)?.key ?? '');
+  const ownWords = tokenize(line).filter(({ key }) =>
+    evidenceTokens.every((token) => token.key !== key),
+  );
+  const isDuration = TIME_UNIT.test(
+    evidenceTokens.find(({ start }) => start >= oldFigure.end)?.key ?? '',
+  );
   if (isDuration && ownWords.some(({ key }) => TIME_UNIT.test(key))) return true;
   return ownWords.length > 0 && changesCharacter(correction);
 }
@@ -151,7 +159,11 @@ function includeArticle(line: string, edit: TextEdit): TextEdit {
   const [article, letter] = ARTICLE.exec(line.slice(0, edit.start)) ?? [];
   const needsAn = VOWEL_SOUND.test(edit.text);
   if (!article || needsAn === VOWEL_SOUND.test(line.slice(edit.start))) return edit;
-  return { ...edit, start: edit.start - article.length, text: `${letter}${needsAn ? 'n' : ''} ${edit.text}` };
+  return {
+    ...edit,
+    start: edit.start - article.length,
+    text: `${letter}${needsAn ? 'n' : ''} ${edit.text}`,
+  };
 }
 
 export function findFigureEdit(correction: FigureCorrection): TextEdit | undefined {

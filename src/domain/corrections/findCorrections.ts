@@ -44,6 +44,8 @@ export type Correction = LineCorrection | EntryCorrection | SectionCorrection;
 export interface CorrectionContext {
   wordings: Wordings;
   language: Language;
+  /** `wordings` may be partial or older than the document, so it proves no change or deletion. */
+  isEvidenceUnconfirmed?: boolean;
 }
 
 /** A line that quotes a figure is about the same fact if it also shares this many words. */
@@ -85,7 +87,7 @@ function analyzeEntry(
   return { correctedEntry, isCertain };
 }
 
-/** Whether the line's place on the CV says which job it belongs to. */
+/** Whether the line's section on the CV says which job it belongs to. */
 export function isFiledByJob({ section, source }: LineUse): boolean {
   return !source.figure && (section.entry !== undefined || section.kind === 'achievements');
 }
@@ -118,8 +120,9 @@ function proposeText(
 /** The corrections that await the user's decision, in the document's order. */
 export function findCorrections(
   sections: readonly CvSection[],
-  { wordings, language }: CorrectionContext,
+  { wordings, language, isEvidenceUnconfirmed }: CorrectionContext,
 ): Correction[] {
+  if (isEvidenceUnconfirmed) return [];
   const recordedSources = sections.flatMap(({ lines }) => getSources(lines));
   return listEvidenceUses(sections).flatMap((use): Correction | [] => {
     const wording = wordings.get(use.source.evidenceId);

@@ -4,7 +4,8 @@ import { findPhrase } from '../cv/phrases';
 import { findFigures, isSameFigure } from '../figures/findFigures';
 import { findFigureEdit } from './figureEdits';
 import {
-  findSubstitutions, splitSentences,
+  findSubstitutions,
+  splitSentences,
   tokenize,
   type Substitution,
   type TextEdit,

@@ -87,7 +87,12 @@ export function correctEntry(
 
   const kind = wording.sectionKind;
   const entrySource = { evidenceId: source.evidenceId, entry: wording.entry };
-  const updated = updateSections(sections, keys, { kind, entry: correctedEntry, entrySource, unreadableDates: undefined });
+  const updated = updateSections(sections, keys, {
+    kind,
+    entry: correctedEntry,
+    entrySource,
+    unreadableDates: undefined,
+  });
   const updatedSection = updated.find(({ key }) => key === section.key);
   if (!updatedSection || kind === section.kind || !hasStandardHeading(section)) return updated;
   const heading = getStandardHeading(kind, language);

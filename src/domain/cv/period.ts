@@ -27,7 +27,10 @@ function isPresentWord(text: string): boolean {
 }
 
 /** What the date fields of a job or a degree show. */
-export function getTypedPeriod(entry: CvEntry, unreadableDates: CvSection['unreadableDates']): TypedPeriod {
+export function getTypedPeriod(
+  entry: CvEntry,
+  unreadableDates: CvSection['unreadableDates'],
+): TypedPeriod {
   return (
     unreadableDates ?? {
       startDate: formatMonth(entry.startDate ?? ''),
@@ -52,12 +55,19 @@ export function readPeriod(typed: TypedPeriod, fallback: Period): PeriodReading 
       endDate: isEndValid && !isCurrent ? end.output : fallback.endDate,
       current: isEndValid ? isCurrent : fallback.current,
     },
-    errors: { startDate: start.issues?.[0].message, endDate: end.issues?.[0].message ?? orderError },
+    errors: {
+      startDate: start.issues?.[0].message,
+      endDate: end.issues?.[0].message ?? orderError,
+    },
   };
 }
 
 /** Takes the readable dates of `typed`. If one has an error, the section keeps what was typed. */
-export function applyTypedPeriod(section: CvSection, typed: TypedPeriod, fallback: Period): CvSection {
+export function applyTypedPeriod(
+  section: CvSection,
+  typed: TypedPeriod,
+  fallback: Period,
+): CvSection {
   const { period, errors } = readPeriod(typed, fallback);
   return {
     ...section,

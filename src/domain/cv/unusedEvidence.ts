@@ -87,7 +87,9 @@ export function findUnusedLines(
 
 function showWording(sections: CvSection[], wording: Wording, language: Language): CvSection[] {
   // A hidden job stays hidden, so its achievement is added to the general section instead.
-  const existing = wording.entry ? undefined : findOwnLines(sections, wording).find(({ section }) => !section.hidden || !section.entry);
+  const existing = wording.entry
+    ? undefined
+    : findOwnLines(sections, wording).find(({ section }) => !section.hidden || !section.entry);
   const target = existing?.section ?? findTargetSection(sections, wording);
   const newLines = getLocalizedLines(wording, language).map(createLine);
   if (!target) {

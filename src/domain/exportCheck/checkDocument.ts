@@ -1,7 +1,11 @@
 import type { CvSection } from '../../types/cv.types';
 import { MAX_DISMISSED_WARNING_COUNT } from '../../types/line.types';
 import { hashText } from '../../utils/hash';
-import { findCorrections, type Correction, type CorrectionContext } from '../corrections/findCorrections';
+import {
+  findCorrections,
+  type Correction,
+  type CorrectionContext,
+} from '../corrections/findCorrections';
 import { linkRecordedFigures } from '../corrections/quotedFigures';
 import { getVersionFingerprint } from '../corrections/references';
 import { findWarnings, type ExportWarning } from './findWarnings';
@@ -40,11 +44,14 @@ export function checkDocument(
     context.wordings,
     knownTexts.filter((text) => text !== undefined),
   );
-  const isNew = (finding: Correction | ExportWarning): boolean => !dismissedWarnings.includes(getDismissalKey(finding));
+  const isNew = (finding: Correction | ExportWarning): boolean =>
+    !dismissedWarnings.includes(getDismissalKey(finding));
   return {
     corrections: corrections.filter(isNew),
     warnings: warnings.filter(isNew),
-    dismissedWarnings: [...corrections, ...warnings].map(getDismissalKey).slice(0, MAX_DISMISSED_WARNING_COUNT),
+    dismissedWarnings: [...corrections, ...warnings]
+      .map(getDismissalKey)
+      .slice(0, MAX_DISMISSED_WARNING_COUNT),
   };
 }
 

@@ -51,7 +51,9 @@ const ADDRESS = /\S*(?:@|:\/\/|www\.|\.[a-z]{2,}\/)\S*/g;
 /** An amount may be repeated without its currency sign, so each figure is also known by its value. */
 function listKnownKeys(text: string): string[] {
   return findFigures(text).flatMap((figure) =>
-    figure.unit === 'currency' ? [getFigureKey(figure), String(figure.value)] : getFigureKey(figure),
+    figure.unit === 'currency'
+      ? [getFigureKey(figure), String(figure.value)]
+      : getFigureKey(figure),
   );
 }
 
@@ -64,13 +66,20 @@ const listEvidenceFigureKeys = memoizeByIdentity((wordings: Wordings) =>
     .flatMap(listKnownKeys),
 );
 
-function findLineWarnings(section: CvSection, line: Line, knownKeys: ReadonlySet<string>): SentenceWarning[] {
+function findLineWarnings(
+  section: CvSection,
+  line: Line,
+  knownKeys: ReadonlySet<string>,
+): SentenceWarning[] {
   // A figure that a source once had is a correction's subject, whether waiting or declined.
-  const recordedKeys = [...getSources([line]), ...(section.unlocatedSources ?? [])].flatMap(getFigureKeys);
+  const recordedKeys = [...getSources([line]), ...(section.unlocatedSources ?? [])].flatMap(
+    getFigureKeys,
+  );
   return splitSentences(line.text.trim()).flatMap((sentence): SentenceWarning | [] => {
     const placeholders = sentence.match(PLACEHOLDER);
     const unknownFigures = findFigures(sentence.replace(ADDRESS, '')).filter(
-      (figure) => !knownKeys.has(getFigureKey(figure)) && !recordedKeys.includes(getFigureKey(figure)),
+      (figure) =>
+        !knownKeys.has(getFigureKey(figure)) && !recordedKeys.includes(getFigureKey(figure)),
     );
     const kind = placeholders ? 'placeholder' : 'figure';
     const quotes = [...new Set(placeholders ?? unknownFigures.map(({ text }) => text))];
@@ -85,7 +94,14 @@ function findDateWarnings(section: CvSection): DateWarning[] {
   const { errors } = readPeriod(unreadableDates, entry);
   return DATE_FIELDS.filter((field) => errors[field]).map((field) => {
     const typedText = unreadableDates[field].trim();
-    return { kind: 'date', key: `${section.key}/${field}/${typedText}`, section, entry, field, typedText };
+    return {
+      kind: 'date',
+      key: `${section.key}/${field}/${typedText}`,
+      section,
+      entry,
+      field,
+      typedText,
+    };
   });
 }
 
@@ -98,12 +114,17 @@ export function findWarnings(
   wordings: Wordings,
   knownTexts: readonly string[],
 ): ExportWarning[] {
-  const knownKeys = new Set([...listEvidenceFigureKeys(wordings), ...knownTexts.flatMap(listKnownKeys)]);
+  const knownKeys = new Set([
+    ...listEvidenceFigureKeys(wordings),
+    ...knownTexts.flatMap(listKnownKeys),
+  ]);
   const warnings = sections
     .filter(({ hidden }) => !hidden)
     .flatMap((section) => [
       ...findDateWarnings(section),
-      ...getPrintedLines(section.lines).flatMap((line) => findLineWarnings(section, line, knownKeys)),
+      ...getPrintedLines(section.lines).flatMap((line) =>
+        findLineWarnings(section, line, knownKeys),
+      ),
     ]);
   return [...new Map(warnings.map((warning) => [warning.key, warning])).values()];
 }

@@ -5,7 +5,12 @@ import { getBody } from '../lines/lineText';
 const HEADLINE_KEY = 'headline';
 
 export function wrapHeadline(headline: string): CvSection {
-  return { key: HEADLINE_KEY, kind: 'custom', heading: 'Headline', lines: [{ id: HEADLINE_KEY, text: headline }] };
+  return {
+    key: HEADLINE_KEY,
+    kind: 'custom',
+    heading: 'Headline',
+    lines: [{ id: HEADLINE_KEY, text: headline }],
+  };
 }
 
 /** Applies `change` to the sections of `cv` and to the section that stands for its headline. */

@@ -20,12 +20,16 @@ export function describeWarning(warning: ExportWarning): string {
   }
   const quotes = warning.quotes.map((quote) => `“${quote}”`).join(' and ');
   const isPlural = warning.quotes.length > 1;
-  if (warning.kind === 'figure') return `${quotes} ${isPlural ? 'are' : 'is'} nowhere in your evidence.`;
+  if (warning.kind === 'figure')
+    return `${quotes} ${isPlural ? 'are' : 'is'} nowhere in your evidence.`;
   return `${quotes} ${isPlural ? 'look like placeholders' : 'looks like a placeholder'}.`;
 }
 
 /** Takes the likely reading of the date, or else goes back to the dates that the CV prints. */
-export function getDateRemedy({ section, entry, field, typedText }: DateWarning, currentYear: number): Remedy {
+export function getDateRemedy(
+  { section, entry, field, typedText }: DateWarning,
+  currentYear: number,
+): Remedy {
   const month = guessMonth(typedText, currentYear + MAX_YEARS_AHEAD);
   const typed = month
     ? { ...getTypedPeriod(entry, section.unreadableDates), [field]: formatMonth(month) }
@@ -33,16 +37,23 @@ export function getDateRemedy({ section, entry, field, typedText }: DateWarning,
   return {
     label: month ? `Use ${formatMonth(month)}` : 'Keep what it prints',
     apply: (sections) =>
-      sections.map((other) => (other.key === section.key ? applyTypedPeriod(other, typed, entry) : other)),
+      sections.map((other) =>
+        other.key === section.key ? applyTypedPeriod(other, typed, entry) : other,
+      ),
   };
 }
 
 /** Removes the sentence. A bullet of one sentence is only unticked, so it can be finished later. */
 export function getOmissionRemedy({ section, line, sentence }: SentenceWarning): Remedy {
-  const remainingText = splitSentences(line.text.trim()).filter((other) => other !== sentence).join(' ');
+  const remainingText = splitSentences(line.text.trim())
+    .filter((other) => other !== sentence)
+    .join(' ');
   const omitSentence = (lines: Line[]): Line[] => {
-    if (remainingText) return updateLine(lines, line.id, (current) => setLineText(current, remainingText));
-    return line.kind ? updateLine(lines, line.id, (current) => setLineHidden(current, true)) : removeLine(lines, line.id);
+    if (remainingText)
+      return updateLine(lines, line.id, (current) => setLineText(current, remainingText));
+    return line.kind
+      ? updateLine(lines, line.id, (current) => setLineHidden(current, true))
+      : removeLine(lines, line.id);
   };
   return {
     label: 'Leave it out',

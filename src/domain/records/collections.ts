@@ -7,6 +7,7 @@ import {
   statusEventSchema,
 } from '../../types/application.types';
 import { cvSchema, cvSummarySchema, type Cv } from '../../types/cv.types';
+import { cvVersionSchema, versionSummarySchema } from '../../types/cvVersion.types';
 import type { DocumentAddress } from '../../types/database.types';
 import { evidenceSchema } from '../../types/evidence.types';
 import { assessmentSchema, fitAnswersSchema } from '../../types/fit.types';
@@ -55,7 +56,7 @@ export const applicationCollections = {
     label: 'cover letter',
     schema: letterSchema,
     migrate: migrateLetter,
-    lastWriteWins: ['settings'],
+    lastWriteWins: ['settings', 'dismissedWarnings'],
   }),
   sent: defineNestedCollection('applications', {
     name: 'sent',
@@ -116,13 +117,26 @@ export const collections = {
     schema: cvSchema,
     migrate: migrateCv,
     isReadById: true,
-    lastWriteWins: ['applicationId', 'lastExportedAt', 'settings'],
+    lastWriteWins: ['applicationId', 'lastExportedAt', 'settings', 'dismissedWarnings'],
   }),
   cvSummaries: defineCollection({
     name: 'cvSummaries',
     label: 'CV',
     schema: cvSummarySchema,
     writer: 'derived',
+  }),
+  versions: defineNestedCollection('cvs', {
+    name: 'versions',
+    label: 'CV version',
+    schema: cvVersionSchema,
+    isReadById: true,
+    isWriteOnce: true,
+  }),
+  versionSummaries: defineNestedCollection('cvs', {
+    name: 'versionSummaries',
+    label: 'CV version',
+    schema: versionSummarySchema,
+    isWriteOnce: true,
   }),
   tailorRuns: defineCollection({
     name: 'tailorRuns',

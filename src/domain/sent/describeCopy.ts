@@ -1,6 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { DocumentKind, SentCopy } from '../../types/snapshot.types';
-import { dayOf, formatDay } from '../../utils/days';
+import { formatInstant } from '../../utils/instants';
 
 export const DOCUMENT_NOUNS: Record<DocumentKind, string> = { cv: 'CV', letter: 'cover letter' };
 
@@ -11,5 +10,5 @@ export function getCopyTitle({ snapshot }: SentCopy, isSent: boolean): string {
 
 /** Formats `exportedAt` as `1 Mar 2027, 14:05` in the local time zone. */
 export function formatExportTime({ exportedAt }: SentCopy): string {
-  return `${formatDay(dayOf(exportedAt))}, ${lightFormat(exportedAt, 'HH:mm')}`;
+  return formatInstant(exportedAt);
 }

@@ -3,19 +3,18 @@ import { createBlankSection } from '../../domain/cv/buildSections';
 import { getStandardHeading } from '../../domain/cv/localization';
 import { insertSection } from '../../domain/cv/placement';
 import { applyCvSettings } from '../../domain/documents/applySettings';
-import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { Cv, SectionKind } from '../../types/cv.types';
 import type { DocumentSettings } from '../../types/documentSettings.types';
-import { useAutosave, type Autosave } from '../autosave/useAutosave';
 import type { EditSections, SectionEditing } from '../lines/useLineEditor';
+import { useVersionedAutosave, type VersionedAutosave } from './useVersionedAutosave';
 
 export type EditSettings = (
   settings: Partial<Pick<Cv, 'name' | 'headline'>>,
   field?: string,
 ) => void;
 
-export interface CvEditing extends Autosave<Cv>, SectionEditing {
+export interface CvEditing extends VersionedAutosave, SectionEditing {
   editSettings: EditSettings;
   setDocumentSettings: (settings: DocumentSettings) => void;
   addSection: (kind: SectionKind, heading?: string) => void;
@@ -24,7 +23,7 @@ export interface CvEditing extends Autosave<Cv>, SectionEditing {
 }
 
 export function useCvEditor(stored: Cv): CvEditing {
-  const autosave = useAutosave(collections.cvs, stored);
+  const autosave = useVersionedAutosave(stored);
   const { edit } = autosave;
   const editSections = useCallback<EditSections>(
     (change, field) => edit((cv) => ({ ...cv, sections: change(cv.sections) }), field),

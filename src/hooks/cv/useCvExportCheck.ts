@@ -6,7 +6,12 @@ import { useCareer } from './useCareer';
 import type { CvEditing } from './useCvEditor';
 
 /** Returns `undefined` until all the evidence has loaded. */
-export function useCvExportCheck({ value: cv, edit, readOnly }: CvEditing): ExportCheck | undefined {
+export function useCvExportCheck({
+  value: cv,
+  edit,
+  correctSections,
+  readOnly,
+}: CvEditing): ExportCheck | undefined {
   const career = useCareer().value;
   const application = useRecord(collections.applications, cv.applicationId).value;
   if (!career) return undefined;
@@ -15,9 +20,11 @@ export function useCvExportCheck({ value: cv, edit, readOnly }: CvEditing): Expo
     editing: {
       editSections: (change) => edit((current) => editWithHeadline(current, change)),
       readOnly,
-      wordings: career.wordings,
+      correctSections,
+      ...career,
       language: cv.settings.language,
     },
-    setDismissedWarnings: (dismissedWarnings) => edit((current) => ({ ...current, dismissedWarnings })),
+    setDismissedWarnings: (dismissedWarnings) =>
+      edit((current) => ({ ...current, dismissedWarnings })),
   };
 }

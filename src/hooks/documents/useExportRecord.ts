@@ -1,6 +1,7 @@
 import { collections } from '../../domain/records/collections';
 import { invertChanges } from '../../domain/records/invertChanges';
 import { exportChanges } from '../../domain/sent/recordExport';
+import { getVersionChanges } from '../../sync/cvVersions';
 import { getLoadedRecords } from '../../sync/records';
 import { enqueueChanges } from '../../sync/writes';
 import type { SentCopy } from '../../types/snapshot.types';
@@ -15,8 +16,8 @@ export interface ExportOwners {
 type ExportRecorder = (copy: SentCopy) => Promise<() => void>;
 
 /**
- * Queues the CV's export date and the application's copy. It makes no request first, because a
- * phone may cut the app's network as soon as the share sheet opens.
+ * Queues the CV's export date and version, and the application's copy. It makes no request first,
+ * because a phone may cut the app's network as soon as the share sheet opens.
  */
 export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRecorder {
   const application = useRecord(collections.applications, applicationId);
@@ -30,7 +31,10 @@ export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRe
       applicationId && !isApplicationDeleted
         ? { id: applicationId, copies: getLoadedRecords(collections.sent(applicationId)) }
         : undefined;
-    const changes = exportChanges({ ...copy, cv, application: owner });
+    const changes = [
+      ...exportChanges({ ...copy, cv, application: owner }),
+      ...(cv ? getVersionChanges(cv, 'export') : []),
+    ];
     await enqueueChanges(changes);
     return () => void enqueueChanges(invertChanges(changes));
   };

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
-import type { Wordings } from '../../domain/cv/wording';
 import { localizeLetter } from '../../domain/documents/applySettings';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
@@ -12,10 +11,10 @@ import type { Cv, CvSection } from '../../types/cv.types';
 import type { DocumentSettings } from '../../types/documentSettings.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
 import type { LineSource } from '../../types/line.types';
-import type { Profile } from '../../types/profile.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
+import type { Career } from '../cv/useCareer';
 import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
 import { useLineEditor, type LineEditor } from '../lines/useLineEditor';
 import { useSingleSection } from '../lines/useSingleSection';
@@ -25,7 +24,6 @@ export interface LetterRecords {
   letter?: Letter;
   /** The application's linked CV, whose settings the letter inherits. */
   cv?: Cv;
-  profile?: Profile;
 }
 
 export interface LetterEditorState {
@@ -44,11 +42,12 @@ export interface LetterEditorState {
 }
 
 export function useLetterEditor(
-  { application, letter, cv, profile }: LetterRecords,
-  wordings: Wordings,
+  { application, letter, cv }: LetterRecords,
+  career: Career,
 ): LetterEditorState {
+  const { profile } = career;
   const inheritedLanguage = (cv?.settings ?? getLocalSettings()).language;
-  const storedLetter = useMemo(
+  const storedLetter = useMemo<Letter>(
     () => letter ?? createRecord(MAIN, blankLetter(application, profile, inheritedLanguage)),
     [letter, application, profile, inheritedLanguage],
   );
@@ -74,7 +73,7 @@ export function useLetterEditor(
   const lineEditor = useLineEditor({
     editSections,
     readOnly: autosave.readOnly,
-    wordings,
+    ...career,
     language,
   });
 
@@ -110,10 +109,15 @@ export function useLetterEditor(
     sections,
     lineEditor,
     check: {
- document: { sections, dismissedWarnings: value.dismissedWarnings, knownTexts: listKnownTexts(profile, application) },
- editing: lineEditor,
- setDismissedWarnings: (dismissedWarnings) => edit((current) => ({ ...current, dismissedWarnings })),
- },
+      document: {
+        sections,
+        dismissedWarnings: value.dismissedWarnings,
+        knownTexts: listKnownTexts(profile, application),
+      },
+      editing: lineEditor,
+      setDismissedWarnings: (dismissedWarnings) =>
+        edit((current) => ({ ...current, dismissedWarnings })),
+    },
     insertSource,
   };
 }

@@ -1,4 +1,8 @@
-import { checkDocument, countFindings, type CheckedDocument } from '../../domain/exportCheck/checkDocument';
+import {
+  checkDocument,
+  countFindings,
+  type CheckedDocument,
+} from '../../domain/exportCheck/checkDocument';
 import type { Application } from '../../types/application.types';
 import type { Profile } from '../../types/profile.types';
 import type { DocumentEditing } from './useLineEditor';

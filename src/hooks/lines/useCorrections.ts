@@ -22,12 +22,12 @@ export interface CorrectionReview {
 /** Pass debounced `sections`, so that the comparison never delays a keystroke. */
 export function useCorrections(
   sections: readonly CvSection[],
-  { wordings, language }: CorrectionContext,
+  { wordings, language, isEvidenceUnconfirmed }: CorrectionContext,
 ): CorrectionReview {
   const [isOpen, setIsOpen] = useState(false);
   const corrections = useMemo(
-    () => findCorrections(sections, { wordings, language }),
-    [sections, wordings, language],
+    () => findCorrections(sections, { wordings, language, isEvidenceUnconfirmed }),
+    [sections, wordings, language, isEvidenceUnconfirmed],
   );
   if (isOpen && corrections.length === 0) setIsOpen(false);
 

@@ -20,7 +20,10 @@ export interface SectionEditing {
 }
 
 /** What is needed to edit a document and to compare it with the evidence. */
-export type DocumentEditing = SectionEditing & CorrectionContext;
+export interface DocumentEditing extends SectionEditing, CorrectionContext {
+  /** Replaces `editSections` for a correction, in a document that keeps a version first. */
+  correctSections?: EditSections;
+}
 
 /** Its identity is stable while the user types, so memoized rows do not render again. */
 export interface LineEditor extends DocumentEditing {
@@ -34,6 +37,8 @@ export function useLineEditor({
   readOnly,
   wordings,
   language,
+  isEvidenceUnconfirmed,
+  correctSections,
 }: DocumentEditing): LineEditor {
   const [focus] = useState(() => new LineFocus());
   const cutLineRef = useRef<Line>(undefined);
@@ -61,6 +66,16 @@ export function useLineEditor({
         return result.sections;
       }, address.sectionKey);
 
-    return { editSections, readOnly, wordings, language, focus, editLines, setInputText };
-  }, [editSections, readOnly, wordings, language, focus]);
+    return {
+      editSections,
+      readOnly,
+      wordings,
+      language,
+      isEvidenceUnconfirmed,
+      correctSections,
+      focus,
+      editLines,
+      setInputText,
+    };
+  }, [editSections, readOnly, wordings, language, isEvidenceUnconfirmed, correctSections, focus]);
 }

@@ -1,16 +1,36 @@
 import { describe, expect, it } from 'vitest';
 import { describeCorrection } from '@/domain/corrections/describeCorrection';
-import { findOutdatedText } from '@/domain/corrections/findCorrections';
+import { findCorrections, findOutdatedText } from '@/domain/corrections/findCorrections';
 import { getRemedy } from '@/domain/corrections/remedies';
 import { correctLine, declineCorrections } from '@/domain/corrections/resolveCorrections';
-import { buildUsageIndex, getUsageStatus, hasWaitingUpdates } from '@/domain/corrections/usageIndex';
+import {
+  buildUsageIndex,
+  getUsageStatus,
+  hasWaitingUpdates,
+} from '@/domain/corrections/usageIndex';
 import { buildSections } from '@/domain/cv/buildSections';
 import { mapLines, updateSections } from '@/domain/cv/outline';
 import { moveLineToSection } from '@/domain/cv/placement';
 import { applyTyping } from '@/domain/lines/applyTyping';
 import { wrapInSection } from '@/domain/lines/singleSection';
-import { acceptAll, createContext, findLine, listCorrections, listFlaggedTexts, retypeLine } from '../../fixtures/corrections';
-import { bodyOf, evidence, evidenceWith, evidenceWithout, keysOf, profile, sectionOf, sections } from '../../fixtures/smallCareer';
+import {
+  acceptAll,
+  createContext,
+  findLine,
+  listCorrections,
+  listFlaggedTexts,
+  retypeLine,
+} from '../../fixtures/corrections';
+import {
+  bodyOf,
+  evidence,
+  evidenceWith,
+  evidenceWithout,
+  keysOf,
+  profile,
+  sectionOf,
+  sections,
+} from '../../fixtures/smallCareer';
 
 const CLOSE = 'Cut the month-end close by 30% with SQL';
 const CORRECTED_CLOSE = 'Cut the month-end close by 25% with SQL';
@@ -27,9 +47,12 @@ describe('a line whose evidence was corrected', () => {
     expect(listCorrections(accepted, corrected)).toEqual([]);
   });
 
-  it.each(['Faster closes', 'Monatsabschluss um fast ein Drittel verkürzt'])('is pointed out as %j', (text) => {
-    expect(listFlaggedTexts(retypeLine(sections, CLOSE, text), corrected)).toEqual([text]);
-  });
+  it.each(['Faster closes', 'Monatsabschluss um fast ein Drittel verkürzt'])(
+    'is pointed out as %j',
+    (text) => {
+      expect(listFlaggedTexts(retypeLine(sections, CLOSE, text), corrected)).toEqual([text]);
+    },
+  );
 
   it('is pointed out in another section', () => {
     const moved = moveLineToSection(sections, findLine(sections, CLOSE).id, 'summary');
@@ -41,7 +64,10 @@ describe('a line whose evidence was corrected', () => {
     const reworded = retypeLine(sections, CLOSE, 'Faster closes');
     const address = { sectionKey: 'northwind', lineId: findLine(sections, CLOSE).id };
     const { sections: emptied, cutLine } = applyTyping(reworded, address, '', context);
-    const pasted = retypeLine(emptied, profile.summary, `${profile.summary}\nFaster closes`, { ...context, cutLine });
+    const pasted = retypeLine(emptied, profile.summary, `${profile.summary}\nFaster closes`, {
+      ...context,
+      cutLine,
+    });
     expect(listFlaggedTexts(pasted, corrected)).toEqual(['Faster closes']);
   });
 
@@ -79,13 +105,21 @@ describe('deleted evidence', () => {
     expect(listFlaggedTexts(acceptAll(advanced, items), items)).toEqual(['Advanced Excel']);
   });
 
+  it('is never inferred from a list that the server has not confirmed', () => {
+    expect(
+      findCorrections(sections, { ...createContext([]), isEvidenceUnconfirmed: true }),
+    ).toEqual([]);
+  });
+
   it('takes its section with it', () => {
     expect(keysOf(acceptAll(sections, evidenceWithout('degree')))).not.toContain('degree');
   });
 
   it('leaves a section that holds the user’s words', () => {
     const written = retypeLine(sections, 'Grade: 2:1', 'Grade: 2:1\nThesis on queues');
-    expect(bodyOf(acceptAll(written, evidenceWithout('degree')), 'degree')).toBe('Thesis on queues');
+    expect(bodyOf(acceptAll(written, evidenceWithout('degree')), 'degree')).toBe(
+      'Thesis on queues',
+    );
   });
 });
 
@@ -94,8 +128,14 @@ describe('a changed level', () => {
   const built = buildSections(profile, createItems('advanced'));
 
   it('is pointed out in a line that says more than the name', () => {
-    const [correction] = listCorrections(retypeLine(built, 'SQL', 'Expert SQL'), createItems('basic'));
-    expect(describeCorrection(correction, new Map())).toMatchObject({ oldEvidence: 'SQL (advanced)', newEvidence: 'SQL (basic)' });
+    const [correction] = listCorrections(
+      retypeLine(built, 'SQL', 'Expert SQL'),
+      createItems('basic'),
+    );
+    expect(describeCorrection(correction, new Map())).toMatchObject({
+      oldEvidence: 'SQL (advanced)',
+      newEvidence: 'SQL (basic)',
+    });
   });
 
   it('does not concern the bare name', () => {
@@ -125,7 +165,9 @@ describe('a figure that left the evidence', () => {
   const SUMMARY = 'Analyst who cut the month-end close by 30%.';
 
   it('is pointed out in a summary that was never linked to it, also after the bullet is corrected', () => {
-    const quoting = mapLines(sections, (line) => (line.text === profile.summary ? { ...line, text: SUMMARY } : line));
+    const quoting = mapLines(sections, (line) =>
+      line.text === profile.summary ? { ...line, text: SUMMARY } : line,
+    );
     const [, bullet] = listCorrections(quoting, corrected);
     const partlyCorrected = getRemedy(bullet, createContext(corrected)).apply(quoting);
     expect(listFlaggedTexts(partlyCorrected, corrected)).toEqual([SUMMARY]);
@@ -137,7 +179,11 @@ describe('a figure that left the evidence', () => {
   });
 
   it('is pointed out in a letter typed by hand', () => {
-    const letter = retypeLine([wrapInSection('Letter', [{ id: 'a', text: '' }])], '', 'I saved 30%.');
+    const letter = retypeLine(
+      [wrapInSection('Letter', [{ id: 'a', text: '' }])],
+      '',
+      'I saved 30%.',
+    );
     expect(listCorrections(letter, corrected)).toMatchObject([{ proposedText: undefined }]);
   });
 
@@ -149,26 +195,37 @@ describe('a figure that left the evidence', () => {
 
   it('is not pointed out when only the words around it change', () => {
     const quoting = retypeLine(sections, profile.summary, SUMMARY);
-    expect(listFlaggedTexts(quoting, evidenceWith('close', { text: 'Closed 30% sooner' }))).toEqual([CLOSE]);
+    expect(listFlaggedTexts(quoting, evidenceWith('close', { text: 'Closed 30% sooner' }))).toEqual(
+      [CLOSE],
+    );
   });
 });
 
 describe('the user’s own words', () => {
   it('survive a change of grade', () => {
     const written = retypeLine(sections, 'Grade: 2:1', 'Grade: 2:1\nThesis\nPrize\nChoir');
-    expect(bodyOf(acceptAll(written, evidenceWith('degree', { grade: 'First' })), 'degree')).toBe('Grade: First\nThesis\nPrize\nChoir');
+    expect(bodyOf(acceptAll(written, evidenceWith('degree', { grade: 'First' })), 'degree')).toBe(
+      'Grade: First\nThesis\nPrize\nChoir',
+    );
   });
 
   it('survive a change to the profile’s summary', () => {
     const tailored = retypeLine(sections, profile.summary, 'Numbers person for Fabrikam.');
     const owner = { ...profile, summary: 'Statistician of six years.' };
-    expect(listFlaggedTexts(acceptAll(tailored, evidence, owner), evidence, owner)).toEqual(['Numbers person for Fabrikam.']);
+    expect(listFlaggedTexts(acceptAll(tailored, evidence, owner), evidence, owner)).toEqual([
+      'Numbers person for Fabrikam.',
+    ]);
   });
 
-  const retitled = updateSections(sections, ['contoso'], { entry: { ...sectionOf(sections, 'contoso').entry, title: 'Stock Analyst' } });
+  const retitled = updateSections(sections, ['contoso'], {
+    entry: { ...sectionOf(sections, 'contoso').entry, title: 'Stock Analyst' },
+  });
 
   it('in a job title survive a corrected date', () => {
-    expect(sectionOf(acceptAll(retitled, evidenceWith('contoso', { endDate: '2020-12' })), 'contoso').entry).toMatchObject({ title: 'Stock Analyst', endDate: '2020-12' });
+    expect(
+      sectionOf(acceptAll(retitled, evidenceWith('contoso', { endDate: '2020-12' })), 'contoso')
+        .entry,
+    ).toMatchObject({ title: 'Stock Analyst', endDate: '2020-12' });
   });
 
   it('in a job title are not replaced by Accept all', () => {
@@ -184,7 +241,10 @@ it('only the edited paragraph of a summary is pointed out', () => {
 
 it('a job that became volunteering moves under that heading', () => {
   const accepted = acceptAll(sections, evidenceWith('northwind', { category: 'volunteering' }));
-  expect(accepted.slice(1, 3).map(({ key, heading }) => [key, heading])).toEqual([['contoso', 'Experience'], ['northwind', 'Volunteering']]);
+  expect(accepted.slice(1, 3).map(({ key, heading }) => [key, heading])).toEqual([
+    ['contoso', 'Experience'],
+    ['northwind', 'Volunteering'],
+  ]);
 });
 
 describe('the usage index', () => {
@@ -201,7 +261,9 @@ describe('the usage index', () => {
   });
 
   it('shows that an item was deleted', () => {
-    expect(hasWaitingUpdates(buildUsageIndex(sections), createContext(evidenceWithout('sql')).wordings)).toBe(true);
+    expect(
+      hasWaitingUpdates(buildUsageIndex(sections), createContext(evidenceWithout('sql')).wordings),
+    ).toBe(true);
   });
 
   it('holds none of the CV’s text', () => {
@@ -211,5 +273,7 @@ describe('the usage index', () => {
 
 it('a sent copy is quoted where it has the old wording', () => {
   const wording = createContext(corrected).wordings.get('close');
-  expect(findOutdatedText(retypeLine(sections, CLOSE, 'Closed 30% sooner'), wording)).toBe('Closed 30% sooner');
+  expect(findOutdatedText(retypeLine(sections, CLOSE, 'Closed 30% sooner'), wording)).toBe(
+    'Closed 30% sooner',
+  );
 });

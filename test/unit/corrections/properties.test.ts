@@ -29,31 +29,47 @@ const EVIDENCE = [
 ];
 const context = createContext(EVIDENCE);
 
-const listTargets = (sections) => sections.flatMap((section) => section.lines.map((line) => ({ section, line })));
+const listTargets = (sections) =>
+  sections.flatMap((section) => section.lines.map((line) => ({ section, line })));
 const type = (sections, { section, line }, text, cutLine?) =>
-  applyTyping(sections, { sectionKey: section.key, lineId: line.id }, text, { ...context, cutLine });
-const editLines = (change) => (sections, { section, line }) =>
-  updateSectionLines(sections, section.key, (lines) => change(lines, line.id, section));
+  applyTyping(sections, { sectionKey: section.key, lineId: line.id }, text, {
+    ...context,
+    cutLine,
+  });
+const editLines =
+  (change) =>
+  (sections, { section, line }) =>
+    updateSectionLines(sections, section.key, (lines) => change(lines, line.id, section));
 const translate = (text) => text.replace(/\b[A-Z]?[a-z]+/g, 'eigenwort');
 
 const EDITS = {
   translate: (sections, target) => type(sections, target, translate(target.line.text)).sections,
-  shorten: (sections, target) => type(sections, target, target.line.text.replace(/[^A-Z]+/g, ' ')).sections,
-  split: (sections, target) => type(sections, target, target.line.text.replace(' ', ' \n')).sections,
+  shorten: (sections, target) =>
+    type(sections, target, target.line.text.replace(/[^A-Z]+/g, ' ')).sections,
+  split: (sections, target) =>
+    type(sections, target, target.line.text.replace(' ', ' \n')).sections,
   addLine: (sections, target) => type(sections, target, `${target.line.text}\neigenwort`).sections,
-  copyAndPaste: (sections, target, other) => type(sections, other, `${other.line.text}\n${target.line.text}`).sections,
+  copyAndPaste: (sections, target, other) =>
+    type(sections, other, `${other.line.text}\n${target.line.text}`).sections,
   cutAndPaste: (sections, target, other) => {
     if (target.line === other.line) return sections;
     const cut = type(sections, target, '');
-    return type(cut.sections, other, `${other.line.text} ${target.line.text}`, cut.cutLine).sections;
+    return type(cut.sections, other, `${other.line.text} ${target.line.text}`, cut.cutLine)
+      .sections;
   },
   join: editLines((lines, id) => deleteBackward(lines, id).lines),
   moveDown: editLines((lines, id) => moveLine(lines, id, 1)),
   toggleBullet: editLines((lines, id) => updateLine(lines, id, toggleBullet)),
-  toggleTick: editLines((lines, id) => updateLine(lines, id, (line) => setLineHidden(line, !line.hidden))),
-  rewriteSection: editLines((lines, _, { kind }) => applyBody(lines, translate(getBody(lines)), isNameList(kind))),
-  moveToSection: (sections, { line }, other) => moveLineToSection(sections, line.id, other.section.key),
-  toggleSection: (sections, { section }) => updateSections(sections, [section.key], { hidden: !section.hidden }),
+  toggleTick: editLines((lines, id) =>
+    updateLine(lines, id, (line) => setLineHidden(line, !line.hidden)),
+  ),
+  rewriteSection: editLines((lines, _, { kind }) =>
+    applyBody(lines, translate(getBody(lines)), isNameList(kind)),
+  ),
+  moveToSection: (sections, { line }, other) =>
+    moveLineToSection(sections, line.id, other.section.key),
+  toggleSection: (sections, { section }) =>
+    updateSections(sections, [section.key], { hidden: !section.hidden }),
   addEvidence: (sections) => addEvidence(sections, EVIDENCE, 'en-GB'),
   changeLanguage: (sections) => localizeSections(sections, 'de'),
 };
@@ -63,7 +79,13 @@ function applyEdits(steps) {
   for (const [name, index, otherIndex] of steps) {
     const targets = listTargets(history.at(-1));
     if (name !== 'undo') {
-      history.push(EDITS[name](history.at(-1), targets[index % targets.length], targets[otherIndex % targets.length]));
+      history.push(
+        EDITS[name](
+          history.at(-1),
+          targets[index % targets.length],
+          targets[otherIndex % targets.length],
+        ),
+      );
     } else if (history.length > 1) history.pop();
   }
   return history.at(-1);
@@ -71,7 +93,9 @@ function applyEdits(steps) {
 
 function correctItem(id, isDeleted) {
   const correction = { text: 'Corrected by 25%', name: 'Corrected' };
-  return EVIDENCE.flatMap((other) => (other.id !== id ? other : isDeleted ? [] : { ...other, ...correction }));
+  return EVIDENCE.flatMap((other) =>
+    other.id !== id ? other : isDeleted ? [] : { ...other, ...correction },
+  );
 }
 
 function checkProperty(assertResult) {
@@ -85,18 +109,22 @@ function checkProperty(assertResult) {
   );
 }
 
-const listPrintedLines = (sections) => sections.filter(({ hidden }) => !hidden).flatMap(({ lines }) => getPrintedLines(lines));
+const listPrintedLines = (sections) =>
+  sections.filter(({ hidden }) => !hidden).flatMap(({ lines }) => getPrintedLines(lines));
 
 test('after any edits and one correction, every visible line that rests on the item is pointed out', () => {
   checkProperty((sections, items, marker) => {
     const flaggedIds = listCorrections(sections, items).map(({ line }) => line.id);
-    const missedLines = listPrintedLines(sections).filter(({ id, text }) => text.includes(marker) && !flaggedIds.includes(id));
+    const missedLines = listPrintedLines(sections).filter(
+      ({ id, text }) => text.includes(marker) && !flaggedIds.includes(id),
+    );
     expect(missedLines).toEqual([]);
   });
 });
 
 test('Accept all removes none of the user’s own words', () => {
-  const countOwnWords = (sections) => listPrintedLines(sections).flatMap(({ text }) => text.match(/eigenwort/g) ?? []).length;
+  const countOwnWords = (sections) =>
+    listPrintedLines(sections).flatMap(({ text }) => text.match(/eigenwort/g) ?? []).length;
   checkProperty((sections, items) => {
     expect(countOwnWords(acceptAll(sections, items))).toBe(countOwnWords(sections));
   });
@@ -104,7 +132,9 @@ test('Accept all removes none of the user’s own words', () => {
 
 test('the usage index shows waiting updates exactly when the editor does', () => {
   checkProperty((sections, items) => {
-    expect(hasWaitingUpdates(buildUsageIndex(sections), createContext(items).wordings)).toBe(listCorrections(sections, items).length > 0);
+    expect(hasWaitingUpdates(buildUsageIndex(sections), createContext(items).wordings)).toBe(
+      listCorrections(sections, items).length > 0,
+    );
   });
 });
 

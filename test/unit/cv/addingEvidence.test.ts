@@ -6,7 +6,19 @@ import { mapLines, moveGroup, moveUnderHeading, updateSections } from '@/domain/
 import { addEvidence, findUnusedLines } from '@/domain/cv/unusedEvidence';
 import { getBody } from '@/domain/lines/lineText';
 import { createContext, retypeLine } from '../../fixtures/corrections';
-import { achievement, bodyOf, evidence, evidenceWithout, item, itemOf, job, keysOf, profile, sectionOf, sections } from '../../fixtures/smallCareer';
+import {
+  achievement,
+  bodyOf,
+  evidence,
+  evidenceWithout,
+  item,
+  itemOf,
+  job,
+  keysOf,
+  profile,
+  sectionOf,
+  sections,
+} from '../../fixtures/smallCareer';
 
 const NEW_JOB = job('lead', 'Lead', 'Fabrikam', '2025');
 const addItems = (cvSections, ...items) => addEvidence(cvSections, items, 'en-GB');
@@ -14,7 +26,9 @@ const outline = (cvSections) => cvSections.map(({ heading, lines }) => [heading,
 
 describe('unused evidence', () => {
   const listUnused = (cvSections) =>
-    [...findUnusedLines(cvSections, createContext().wordings, 'en-GB')].flatMap(([key, lines]) => lines.map(({ text }) => [key, text]));
+    [...findUnusedLines(cvSections, createContext().wordings, 'en-GB')].flatMap(([key, lines]) =>
+      lines.map(({ text }) => [key, text]),
+    );
 
   it('stands under the section where it belongs', () => {
     expect(listUnused(buildSections(profile, evidenceWithout('stock', 'sql')))).toEqual([
@@ -24,7 +38,9 @@ describe('unused evidence', () => {
   });
 
   it('does not include an item that was reworded', () => {
-    expect(listUnused(retypeLine(sections, 'Built stock forecasts in Python', 'Prognosen'))).toEqual([]);
+    expect(
+      listUnused(retypeLine(sections, 'Built stock forecasts in Python', 'Prognosen')),
+    ).toEqual([]);
   });
 });
 
@@ -40,8 +56,14 @@ describe('adding evidence', () => {
   });
 
   it.each([
-    ['comes first', moveGroup(moveUnderHeading(sections, 'contoso', 'Volunteering'), 'contoso', -1)],
-    ['is the only one', updateSections(sections, ['northwind', 'contoso'], { heading: 'Volunteering' })],
+    [
+      'comes first',
+      moveGroup(moveUnderHeading(sections, 'contoso', 'Volunteering'), 'contoso', -1),
+    ],
+    [
+      'is the only one',
+      updateSections(sections, ['northwind', 'contoso'], { heading: 'Volunteering' }),
+    ],
   ])('never puts a job under a Volunteering heading that %s', (_, cvSections) => {
     expect(sectionOf(addItems(cvSections, NEW_JOB), 'lead').heading).toBe('Experience');
   });
@@ -49,25 +71,42 @@ describe('adding evidence', () => {
   it('shows only the added item of a hidden section', () => {
     const hidden = updateSections(sections, ['skills'], { hidden: true });
     const result = addItems(hidden, item('r', { kind: 'skill', name: 'R' }));
-    expect([sectionOf(result, 'skills').hidden, bodyOf(result, 'skills')]).toEqual([undefined, 'R']);
+    expect([sectionOf(result, 'skills').hidden, bodyOf(result, 'skills')]).toEqual([
+      undefined,
+      'R',
+    ]);
   });
 
   it('leaves a hidden job hidden when one of its achievements is added', () => {
-    const result = addItems(updateSections(sections, ['contoso'], { hidden: true }), itemOf('stock'));
+    const result = addItems(
+      updateSections(sections, ['contoso'], { hidden: true }),
+      itemOf('stock'),
+    );
     expect(sectionOf(result, 'contoso').hidden).toBe(true);
     expect(bodyOf(result, 'achievements')).toContain('Built stock forecasts in Python');
   });
 
   it('ticks an unticked line instead of repeating it', () => {
-    const unticked = mapLines(sections, (line) => (line.text === 'SQL' ? { ...line, hidden: true } : line));
+    const unticked = mapLines(sections, (line) =>
+      line.text === 'SQL' ? { ...line, hidden: true } : line,
+    );
     expect(addItems(unticked, itemOf('sql'))).toEqual(sections);
   });
 });
 
 describe('the structure of a built CV', () => {
   it('has a heading for each category of experience', () => {
-    const items = ['project', 'volunteering', 'work'].map((category) => ({ ...NEW_JOB, id: category, category }));
-    expect(keysOf(buildSections(undefined, items))).toEqual(['summary', 'work', 'volunteering', 'project']);
+    const items = ['project', 'volunteering', 'work'].map((category) => ({
+      ...NEW_JOB,
+      id: category,
+      category,
+    }));
+    expect(keysOf(buildSections(undefined, items))).toEqual([
+      'summary',
+      'work',
+      'volunteering',
+      'project',
+    ]);
   });
 
   it('labels groups of skills, and gives languages their level', () => {
@@ -84,7 +123,9 @@ describe('the structure of a built CV', () => {
   });
 
   it('keeps the blank line between paragraphs', () => {
-    expect(bodyOf(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary')).toBe('One.\n\nTwo.');
+    expect(bodyOf(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary')).toBe(
+      'One.\n\nTwo.',
+    );
   });
 
   it('is the same in German whether built or translated', () => {
@@ -96,6 +137,12 @@ describe('the structure of a built CV', () => {
 
 it('a CV that would pass the size of a Firestore document is refused with its limit', () => {
   const sources = [{ evidenceId: 'long', text: '語'.repeat(2000) }];
-  const lines = Array.from({ length: 140 }, (_, index) => ({ id: `line${index}`, text: 'Short', sources }));
-  expect(sizeProblem(updateSections(sections, ['summary'], { lines }))).toMatch(/^A CV holds at most 3,000 lines and 800 KB/);
+  const lines = Array.from({ length: 140 }, (_, index) => ({
+    id: `line${index}`,
+    text: 'Short',
+    sources,
+  }));
+  expect(sizeProblem(updateSections(sections, ['summary'], { lines }))).toMatch(
+    /^A CV holds at most 3,000 lines and 800 KB/,
+  );
 });

@@ -6,18 +6,28 @@ const section = sectionOf(sections, 'contoso');
 
 /** Clears the End field, then types each of `texts` in turn. */
 const typeEndDate = (...texts) =>
-  ['', ...texts].reduce((current, endDate) => applyTypedPeriod(current, { startDate: 'Sep 2018', endDate }, section.entry), section);
+  ['', ...texts].reduce(
+    (current, endDate) =>
+      applyTypedPeriod(current, { startDate: 'Sep 2018', endDate }, section.entry),
+    section,
+  );
 
 it.each(['Present', 'now', 'heute'])('%j as the end makes the job current', (text) => {
   expect(typeEndDate(text)).toMatchObject({ entry: { current: true }, unreadableDates: undefined });
 });
 
 it.each(['Sept 19', 'May 2017'])('%j as the end keeps the old date, and what was typed', (text) => {
-  expect(typeEndDate(text)).toMatchObject({ entry: { endDate: '2021-01' }, unreadableDates: { endDate: text } });
+  expect(typeEndDate(text)).toMatchObject({
+    entry: { endDate: '2021-01' },
+    unreadableDates: { endDate: text },
+  });
 });
 
 it('a date that becomes readable replaces the old one', () => {
-  expect(typeEndDate('Sept 20', 'Sept 2019')).toMatchObject({ entry: { endDate: '2019-09' }, unreadableDates: undefined });
+  expect(typeEndDate('Sept 20', 'Sept 2019')).toMatchObject({
+    entry: { endDate: '2019-09' },
+    unreadableDates: undefined,
+  });
 });
 
 it('the end date returns when the job is no longer current', () => {

@@ -10,12 +10,14 @@ const MARKS = { bullet: '• ', name: '# ' };
 /** One row for each line, with a bar at the caret. */
 function formatEdit({ lines, caret }) {
   return lines.map(({ id, kind, text }) => {
-    const markedText = id === caret?.lineId ? `${text.slice(0, caret.offset)}|${text.slice(caret.offset)}` : text;
+    const markedText =
+      id === caret?.lineId ? `${text.slice(0, caret.offset)}|${text.slice(caret.offset)}` : text;
     return (MARKS[kind] ?? '') + markedText;
   });
 }
 
-const typeInto = (kind, text, typedText) => typeText([{ id: 'a', kind, text, sources: SOURCES }], 'a', typedText);
+const typeInto = (kind, text, typedText) =>
+  typeText([{ id: 'a', kind, text, sources: SOURCES }], 'a', typedText);
 
 describe('typing', () => {
   it.each([
@@ -28,12 +30,30 @@ describe('typing', () => {
     ['a dash before a figure stays', undefined, '-', '-5', ['-5']],
     ['a dash in a bullet adds no second mark', 'bullet', '-', '- ', ['• |']],
     ['pasted lines become bullets', 'bullet', '', 'One\r\n\r\nTwo', ['• One', '• Two|']],
-    ['pasted marks are removed', undefined, '', 'Intro\n• One\n- Two', ['Intro', '• One', '• Two|']],
+    [
+      'pasted marks are removed',
+      undefined,
+      '',
+      'Intro\n• One\n- Two',
+      ['Intro', '• One', '• Two|'],
+    ],
     ['pasted paragraphs keep their blank line', undefined, '', 'One\n\nTwo', ['One', '', 'Two|']],
     ['a paste leaves the caret after it', undefined, 'ad', 'ab\ncd', ['ab', 'c|d']],
     ['a comma starts the next name', 'name', 'SQL,', 'SQL, ', ['# SQL', '# |']],
-    ['a pasted list becomes names', 'name', '', 'R, Office (Word, Excel)', ['# R', '# Office (Word, Excel)|']],
-    ['a name that has a comma stays whole', 'name', 'Cuts, fades', 'Cuts, fades!', ['# Cuts, fades!']],
+    [
+      'a pasted list becomes names',
+      'name',
+      '',
+      'R, Office (Word, Excel)',
+      ['# R', '# Office (Word, Excel)|'],
+    ],
+    [
+      'a name that has a comma stays whole',
+      'name',
+      'Cuts, fades',
+      'Cuts, fades!',
+      ['# Cuts, fades!'],
+    ],
   ])('%s', (_, kind, text, typedText, expected) => {
     expect(formatEdit(typeInto(kind, text, typedText))).toEqual(expected);
   });
@@ -46,7 +66,9 @@ describe('typing', () => {
     ['lines pasted after it', 'One', 'One\nTwo\nThree', [true, false, false]],
     ['lines pasted over it', 'One', 'Eins\nZwei', [true, true]],
   ])('the evidence follows the text through %s', (_, text, typedText, expected) => {
-    expect(typeInto('bullet', text, typedText).lines.map(({ sources }) => sources === SOURCES)).toEqual(expected);
+    expect(
+      typeInto('bullet', text, typedText).lines.map(({ sources }) => sources === SOURCES),
+    ).toEqual(expected);
   });
 });
 
@@ -62,7 +84,10 @@ describe('deleting at the edge of a line', () => {
   });
 
   it('keeps the evidence of both', () => {
-    expect(deleteBackward(createPair(), 'b').lines[0].sources).toEqual([...SOURCES, ...OTHER_SOURCES]);
+    expect(deleteBackward(createPair(), 'b').lines[0].sources).toEqual([
+      ...SOURCES,
+      ...OTHER_SOURCES,
+    ]);
   });
 
   it('removes an emptied line with its evidence', () => {
@@ -81,15 +106,20 @@ describe('deleting at the edge of a line', () => {
 });
 
 describe('the body of lines', () => {
-  it.each(['SQL, Python', 'Front end: React, Vue\nBack end: Go', 'SQL, Python\nGo, Rust', '• SQL, advanced\nGo; Rust'])(
-    'reads back the name list %j',
-    (body) => {
-      expect(getBody(parseBody('skills', body, true))).toBe(body);
-    },
-  );
+  it.each([
+    'SQL, Python',
+    'Front end: React, Vue\nBack end: Go',
+    'SQL, Python\nGo, Rust',
+    '• SQL, advanced\nGo; Rust',
+  ])('reads back the name list %j', (body) => {
+    expect(getBody(parseBody('skills', body, true))).toBe(body);
+  });
 
   it('omits hidden lines and empty bullets, and keeps one blank line between paragraphs', () => {
-    const lines = [...parseBody('a', '\nOne\n\n\nTwo\n• \n'), { id: 'b', text: 'Off', hidden: true }];
+    const lines = [
+      ...parseBody('a', '\nOne\n\n\nTwo\n• \n'),
+      { id: 'b', text: 'Off', hidden: true },
+    ];
     expect(getBody(lines)).toBe('One\n\nTwo');
   });
 

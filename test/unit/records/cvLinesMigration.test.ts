@@ -3,7 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { locateSource } from '@/domain/corrections/resolveCorrections';
 import { bodyLines } from '@/domain/cv/body';
 import { getBody } from '@/domain/lines/lineText';
-import { migrateCvLines, migrateLetterLines, migrateSnapshotLines } from '@/domain/records/migrations/cvLines';
+import {
+  migrateCvLines,
+  migrateLetterLines,
+  migrateSnapshotLines,
+} from '@/domain/records/migrations/cvLines';
 import { cvSectionsSchema } from '@/types/cv.types';
 import { listCorrections, listFlaggedTexts } from '../../fixtures/corrections';
 import account from '../../fixtures/format-1/firestore.json';
@@ -25,7 +29,9 @@ describe.each(listRecords('cvs'))('the format 1 CV $id', (cv) => {
   });
 
   it('has the same paragraphs and bullets', () => {
-    expect(sections.map(({ lines }) => bodyLines(getBody(lines)))).toEqual(cv.sections.map(({ body }) => bodyLines(body)));
+    expect(sections.map(({ lines }) => bodyLines(getBody(lines)))).toEqual(
+      cv.sections.map(({ body }) => bodyLines(body)),
+    );
   });
 
   it('gets the same line ids on every device', () => {
@@ -52,19 +58,26 @@ describe('an achievement’s line', () => {
     body,
     sources: [{ evidenceId: 'time', text: TEXT, declined }],
   });
-  const migrate = (body, declined?) => migrateCvLines({ sections: [createSection(body, declined)] }).sections;
+  const migrate = (body, declined?) =>
+    migrateCvLines({ sections: [createSection(body, declined)] }).sections;
 
   it.each([TEXT, 'Trimmed weekly reporting time by 40%'])('is linked where it reads %j', (text) => {
     expect(listFlaggedTexts(migrate(`• Other\n• ${text}`), corrected)).toEqual([text]);
   });
 
   it('is not guessed, so a correction points at the section', () => {
-    expect(listCorrections(migrate('• Other\n• Berichte beschleunigt'), corrected)).toMatchObject([{ target: 'section' }]);
+    expect(listCorrections(migrate('• Other\n• Berichte beschleunigt'), corrected)).toMatchObject([
+      { target: 'section' },
+    ]);
   });
 
   it('can be chosen by the user', () => {
     const sections = migrate('• Other\n• Berichte beschleunigt');
-    const located = locateSource(sections, listCorrections(sections, corrected)[0], sections[0].lines[1].id);
+    const located = locateSource(
+      sections,
+      listCorrections(sections, corrected)[0],
+      sections[0].lines[1].id,
+    );
     expect(listFlaggedTexts(located, corrected)).toEqual(['Berichte beschleunigt']);
   });
 
@@ -77,7 +90,10 @@ describe('an achievement’s line', () => {
   });
 
   it('has no blank line before it in a sent copy, as none was printed', () => {
-    const { sections } = migrateSnapshotLines({ kind: 'cv', sections: [createSection(`Intro\n\n• ${TEXT}`)] });
+    const { sections } = migrateSnapshotLines({
+      kind: 'cv',
+      sections: [createSection(`Intro\n\n• ${TEXT}`)],
+    });
     expect(getBody(sections[0].lines)).toBe(`Intro\n• ${TEXT}`);
   });
 });

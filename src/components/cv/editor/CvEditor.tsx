@@ -1,13 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
-import { collections } from '@/domain/records/collections';
+import { useApplication } from '@/hooks/applications/useApplication';
 import type { Career } from '@/hooks/cv/useCareer';
 import { useCvEditor } from '@/hooks/cv/useCvEditor';
 import { useCvExportCheck } from '@/hooks/cv/useCvExportCheck';
 import { useRoleChecklist } from '@/hooks/cv/useRoleChecklist';
 import { useLineEditor } from '@/hooks/lines/useLineEditor';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useRecord } from '@/hooks/useRecords';
 import type { Cv } from '@/types/cv.types';
 import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
 import { DocumentDesigner } from '../../documents/DocumentDesigner';
@@ -23,12 +22,13 @@ interface Props {
 export function CvEditor({ stored, career }: Props): ReactElement {
   const editor = useCvEditor(stored);
   const { value: cv, editSections, setDocumentSettings, readOnly } = editor;
-  const application = useRecord(collections.applications, stored.applicationId).value;
+  const application = useApplication(stored.applicationId).value;
 
   const lineEditor = useLineEditor({
     editSections,
     readOnly,
-    wordings: career.wordings,
+    correctSections: editor.correctSections,
+    ...career,
     language: cv.settings.language,
   });
   const check = useCvExportCheck(editor);

@@ -1,6 +1,5 @@
-import { collections } from '@/domain/records/collections';
 import { useCareer } from '@/hooks/cv/useCareer';
-import { useRecord } from '@/hooks/useRecords';
+import { useCv } from '@/hooks/cv/useCv';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { RecordScreen } from '../../layout/RecordScreen';
@@ -10,7 +9,7 @@ const FALLBACK_PROPS = { title: 'Edit CV', noun: 'CV', back: '/cvs' } as const;
 
 export function CvEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const cv = useRecord(collections.cvs, id);
+  const cv = useCv(id);
   const career = useCareer();
 
   return (

@@ -67,7 +67,14 @@ export const EntryEditor = memo(function EntryEditor({
         />
       </View>
       {!isExpanded && section.unreadableDates && (
-        <Notice tone="warning" action={<Button compact onPress={() => setIsExpanded(true)}>Fix date</Button>}>
+        <Notice
+          tone="warning"
+          action={
+            <Button compact onPress={() => setIsExpanded(true)}>
+              Fix date
+            </Button>
+          }
+        >
           A date that you typed can’t be used, so the CV keeps the one it had.
         </Notice>
       )}

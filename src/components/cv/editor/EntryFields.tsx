@@ -18,14 +18,21 @@ const JOB_LABELS = { title: 'Job title', organisation: 'Employer', current: 'I w
 
 const LABELS_BY_KIND: Partial<Record<SectionKind, typeof JOB_LABELS>> = {
   volunteering: { title: 'Role', organisation: 'Organisation', current: 'I volunteer here now' },
-  projects: { title: 'Project', organisation: 'Organisation', current: 'I am still working on this' },
+  projects: {
+    title: 'Project',
+    organisation: 'Organisation',
+    current: 'I am still working on this',
+  },
   education: { title: 'Qualification', organisation: 'Institution', current: 'I study here now' },
 };
 
 export function EntryFields({ autoFocus, ...props }: Props): ReactElement {
   const { section, entry, readOnly, onEdit } = props;
   const labels = LABELS_BY_KIND[section.kind] ?? JOB_LABELS;
-  const renderInput = (name: 'title' | 'organisation' | 'location', label: string): ReactElement => (
+  const renderInput = (
+    name: 'title' | 'organisation' | 'location',
+    label: string,
+  ): ReactElement => (
     <Input
       label={label}
       value={entry[name] ?? ''}
@@ -33,7 +40,9 @@ export function EntryFields({ autoFocus, ...props }: Props): ReactElement {
       readOnly={readOnly}
       autoCapitalize="words"
       autoFocus={autoFocus && name === 'title'}
-      onChangeText={(text) => onEdit((current) => ({ ...current, entry: { ...entry, [name]: text } }), name)}
+      onChangeText={(text) =>
+        onEdit((current) => ({ ...current, entry: { ...entry, [name]: text } }), name)
+      }
     />
   );
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatContactDetails } from '@/domain/evidence/describe';
 import { problemWith } from '@/domain/cv/limits';
 import type { EditSettings } from '@/hooks/cv/useCvEditor';
@@ -10,6 +11,7 @@ import { Panel } from '../../layout/Panel';
 import { Row } from '../../controls/Row';
 
 interface Props {
+  cvId: string;
   name: string;
   headline: string | undefined;
   profile: Profile | undefined;
@@ -17,8 +19,9 @@ interface Props {
   readOnly: boolean;
 }
 
-/** The CV's name and headline, and a link to the profile that supplies its letterhead. */
+/** The CV's name and headline, with links to its profile and its history. */
 export const NamePanel = memo(function NamePanel({
+  cvId,
   name,
   headline,
   profile,
@@ -61,11 +64,15 @@ export const NamePanel = memo(function NamePanel({
           editSettings({ headline: text === profileHeadline ? undefined : text }, 'headline')
         }
       />
-      <Row
-        title={profile?.name ?? 'Add your name'}
-        subtitle={contactDetails || 'Your profile heads every CV.'}
-        onPress={() => router.push('/evidence/profile')}
-      />
+      <View>
+        <Row
+          icon="account-outline"
+          title={profile?.name ?? 'Add your name'}
+          subtitle={contactDetails || 'Your profile heads every CV.'}
+          onPress={() => router.push('/evidence/profile')}
+        />
+        <Row icon="history" title="History" onPress={() => router.push(`/cvs/${cvId}/history`)} />
+      </View>
     </Panel>
   );
 });

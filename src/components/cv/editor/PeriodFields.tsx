@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyTypedPeriod, getTypedPeriod, readPeriod, type DateField, type Period } from '@/domain/cv/period';
+import {
+  applyTypedPeriod,
+  getTypedPeriod,
+  readPeriod,
+  type DateField,
+  type Period,
+} from '@/domain/cv/period';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { CV_LIMITS, type CvEntry, type CvSection } from '@/types/cv.types';
@@ -23,10 +29,18 @@ interface ActiveField {
   initialPeriod: Period;
 }
 
-export function PeriodFields({ section, entry, currentLabel, readOnly, onEdit }: Props): ReactElement {
+export function PeriodFields({
+  section,
+  entry,
+  currentLabel,
+  readOnly,
+  onEdit,
+}: Props): ReactElement {
   const [activeField, setActiveField] = useState<ActiveField>();
   const storedTexts = getTypedPeriod(entry, section.unreadableDates);
-  const typed = activeField ? { ...storedTexts, [activeField.name]: activeField.text } : storedTexts;
+  const typed = activeField
+    ? { ...storedTexts, [activeField.name]: activeField.text }
+    : storedTexts;
   const { errors } = readPeriod(typed, entry);
 
   const setDateText = (name: DateField, text: string, undoGroup?: string): void => {
@@ -60,7 +74,9 @@ export function PeriodFields({ section, entry, currentLabel, readOnly, onEdit }:
         label={currentLabel}
         checked={entry.current}
         disabled={readOnly}
-        onChange={(current) => setDateText('endDate', getTypedPeriod({ ...entry, current }, undefined).endDate)}
+        onChange={(current) =>
+          setDateText('endDate', getTypedPeriod({ ...entry, current }, undefined).endDate)
+        }
       />
     </>
   );

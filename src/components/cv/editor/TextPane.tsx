@@ -68,6 +68,7 @@ export function TextPane({
         <CorrectionsNotice review={review} editing={lineEditor} noun="CV" />
         {children}
         <NamePanel
+          cvId={id}
           name={name}
           headline={headline}
           profile={career.profile}

@@ -1,0 +1,7 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { dayOf, formatDay } from './days';
+
+/** Formats `instant` as `1 Mar 2027, 14:05` in the local time zone. */
+export function formatInstant(instant: string): string {
+  return `${formatDay(dayOf(instant))}, ${lightFormat(instant, 'HH:mm')}`;
+}
