@@ -1,9 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { collections } from '../../src/domain/records/collections';
-import { readyToTailor, withTailoredCv } from '../fixtures/tailoring';
+import { ORIGINAL, readyToTailor, withTailoredCv } from '../fixtures/tailoring';
 import { stored } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
+
+const JOB_LABEL = 'Analyst, Northwind text';
+const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.replaceAll('• ', '').split('\n');
+const BACKSPACE = { nativeEvent: { key: 'Backspace' } };
+
+const getJobLines = () =>
+  screen.getAllByLabelText(JOB_LABEL, { exact: false }).map(({ props }) => props.value);
+
+function setCursor(label: string, offset: number) {
+  const input = screen.getByLabelText(label);
+  fireEvent(input, 'focus');
+  fireEvent(input, 'selectionChange', {
+    nativeEvent: { selection: { start: offset, end: offset } },
+  });
+  return input;
+}
 
 const openEditor = () => openApp('/cvs/base', { records: readyToTailor });
 
@@ -18,14 +34,10 @@ test('typing saves the CV', async () => {
 
 test('the toolbar moves the line that contains the cursor', async () => {
   await openEditor();
-  const input = screen.getByLabelText('Analyst, Northwind text');
-  fireEvent(input, 'focus');
-  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
+  setCursor(JOB_LABEL, 3);
   fireEvent.press(screen.getByRole('button', { name: 'Move line down' }));
   await settle();
-  expect(screen.getByLabelText('Analyst, Northwind text, line 2')).toHaveDisplayValue(
-    'Trained 4 new starters',
-  );
+  expect(getJobLines()).toEqual([SECOND_BULLET, FIRST_BULLET]);
 });
 
 test('the export bar is hidden while the keyboard is open', async () => {
@@ -35,13 +47,60 @@ test('the export bar is hidden while the keyboard is open', async () => {
   expect(screen.queryByText('Export PDF')).toBeNull();
 });
 
-test('the Role tab ticks off what was typed in the Text tab', async () => {
+test('Enter splits a bullet at the cursor', async () => {
+  await openEditor();
+  const input = setCursor(JOB_LABEL, 'Trained 4 '.length);
+  fireEvent(input, 'submitEditing');
+  await settle();
+  expect(getJobLines()).toEqual(['Trained 4 ', 'new starters', SECOND_BULLET]);
+});
+
+test('Backspace at the start of a bullet joins it to the one before', async () => {
+  await openEditor();
+  fireEvent(setCursor(`${JOB_LABEL}, line 2`, 0), 'keyPress', BACKSPACE);
+  await settle();
+  expect(getJobLines()).toEqual([FIRST_BULLET + SECOND_BULLET]);
+});
+
+test('Backspace inside a bullet is left to the input', async () => {
+  await openEditor();
+  fireEvent(setCursor(`${JOB_LABEL}, line 2`, 1), 'keyPress', BACKSPACE);
+  await settle();
+  expect(getJobLines()).toEqual([FIRST_BULLET, SECOND_BULLET]);
+});
+
+test('pasted lines become bullets', async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText(JOB_LABEL), `${FIRST_BULLET}\n- One\n- Two`);
+  await settle();
+  expect(getJobLines()).toEqual([FIRST_BULLET, 'One', 'Two', SECOND_BULLET]);
+});
+
+test('one tap puts the bullet that answers the role first', async () => {
   await openApp('/cvs/tailored', { records: withTailoredCv() });
-  fireEvent.changeText(screen.getByLabelText('Summary text'), 'I build Tableau dashboards.');
+  fireEvent.press(screen.getByRole('button', { name: 'Pick for this role' }));
   await settle();
-  fireEvent.press(screen.getByRole('tab', { name: 'Role 2/2' }));
+  expect(getJobLines()).toEqual([SECOND_BULLET, FIRST_BULLET]);
+});
+
+test('Export mentions a figure that the evidence lacks', async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText('Summary text'), 'Saved 99% of costs.');
   await settle();
-  expect(screen.getAllByLabelText('Covered')).toHaveLength(2);
+  fireEvent.press(screen.getByText('Export PDF'));
+  await settle();
+  expect(screen.getByText('“99%” is nowhere in your evidence.')).toBeOnTheScreen();
+});
+
+test('a version is restored from History', async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText('Summary text'), 'A summary that I regret.');
+  for (const name of ['History', /^Before the day’s edits/, 'Restore']) {
+    await settle(1000);
+    fireEvent.press(screen.getByRole('button', { name }));
+  }
+  await settle(1000);
+  expect(screen.getByLabelText('Summary text')).toHaveDisplayValue(ORIGINAL.summary);
 });
 
 test('the editor is read-only in airplane mode', async () => {

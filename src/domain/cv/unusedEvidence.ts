@@ -4,9 +4,12 @@ import type { Evidence } from '../../types/evidence.types';
 import type { Line } from '../../types/line.types';
 import { groupItems } from '../../utils/arrays';
 import { findCurrentSource } from '../corrections/currentSource';
+import { setLineHidden } from '../lines/lineCommands';
 import { assignStableIds, createLine, type LineFields } from '../lines/lineIds';
 import { getMainSources } from '../lines/lineSources';
+import { getPrintedLines } from '../lines/lineText';
 import { buildSection, getLocalizedLines } from './buildSections';
+import { mapLines, updateSections } from './outline';
 import { findEntrySection, findTargetSection, insertSection, showLine } from './placement';
 import { getWording, type Wording, type Wordings } from './wording';
 
@@ -32,16 +35,27 @@ function findOwnLines(
     );
 }
 
-/** Whether the CV prints `item`. */
-export function isItemVisible(sections: readonly CvSection[], item: Evidence): boolean {
-  const wording = getWording(item);
-  if (!wording.entry) {
-    return findOwnLines(sections, wording).some(
-      ({ section, line }) => !section.hidden && !line.hidden,
-    );
-  }
-  const section = findEntrySection(sections, item.id);
-  return section !== undefined && !section.hidden;
+/** Returns a predicate for whether `sections` print an item. */
+export function createVisibilityCheck(sections: readonly CvSection[]): (item: Evidence) => boolean {
+  const visibleSections = sections.filter(({ hidden, kind }) => !hidden && kind !== 'summary');
+  const printedLines = visibleSections.flatMap(({ lines }) => getPrintedLines(lines));
+  const printedIds = new Set(
+    printedLines.flatMap(getMainSources).map(({ evidenceId }) => evidenceId),
+  );
+  const printedTexts = new Set(printedLines.map(({ text }) => text.trim()));
+  return (item) => {
+    const { entry, lines } = getWording(item);
+    if (entry) return findEntrySection(visibleSections, item.id) !== undefined;
+    return printedIds.has(item.id) || lines.some(({ text }) => printedTexts.has(text));
+  };
+}
+
+/** Unticks the lines of `item`, or hides its section if it is a job or a degree. */
+export function hideItem(sections: readonly CvSection[], item: Evidence): CvSection[] {
+  const entrySection = findEntrySection(sections, item.id);
+  if (entrySection) return updateSections(sections, [entrySection.key], { hidden: true });
+  const ownLines = findOwnLines(sections, getWording(item)).map(({ line }) => line);
+  return mapLines(sections, (line) => (ownLines.includes(line) ? setLineHidden(line, true) : line));
 }
 
 /** Returns a function that lists the lines of a wording that `sections` lack, even switched off. */

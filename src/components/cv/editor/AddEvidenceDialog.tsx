@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { withIds } from '@/domain/cv/evidenceChoices';
 import { sizeProblem } from '@/domain/cv/limits';
-import { addEvidence, isItemVisible } from '@/domain/cv/unusedEvidence';
+import { addEvidence, createVisibilityCheck } from '@/domain/cv/unusedEvidence';
 import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import { notify } from '@/hooks/feedback';
 import type { CvSection } from '@/types/cv.types';
@@ -27,10 +27,10 @@ export function AddEvidenceDialog({
   readOnly,
   onClose,
 }: Props): ReactElement {
-  const unusedItems = useMemo(
-    () => evidence.filter((item) => !isItemVisible(sections, item)),
-    [sections, evidence],
-  );
+  const unusedItems = useMemo(() => {
+    const isVisible = createVisibilityCheck(sections);
+    return evidence.filter((item) => !isVisible(item));
+  }, [sections, evidence]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [error, setError] = useState<string>();
   const selectedItems = unusedItems.filter(({ id }) => selectedIds.includes(id));

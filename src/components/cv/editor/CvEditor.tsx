@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
+import { createRelevance } from '@/domain/cv/relevance';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
 import { useApplication } from '@/hooks/applications/useApplication';
 import type { Career } from '@/hooks/cv/useCareer';
 import { useCvEditor } from '@/hooks/cv/useCvEditor';
 import { useCvExportCheck } from '@/hooks/cv/useCvExportCheck';
-import { useRoleChecklist } from '@/hooks/cv/useRoleChecklist';
+import { useFitRows } from '@/hooks/fit/useFitRows';
 import { useLineEditor } from '@/hooks/lines/useLineEditor';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Cv } from '@/types/cv.types';
@@ -12,6 +13,7 @@ import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
 import { DocumentDesigner } from '../../documents/DocumentDesigner';
 import { Panes, type Pane } from '../../layout/Panes';
 import { RolePane } from './RolePane';
+import { SelectionPanel } from './SelectionPanel';
 import { TextPane } from './TextPane';
 
 interface Props {
@@ -34,11 +36,8 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   const check = useCvExportCheck(editor);
   const snapshot = useMemo(() => createCvSnapshot(cv, career.profile), [cv, career.profile]);
   const debouncedSections = useDebouncedValue(cv.sections);
-  const { rows, getRequirements } = useRoleChecklist(
-    application?.requirements,
-    debouncedSections,
-    career.evidence,
-  );
+  const rows = useFitRows(application, career.evidence);
+  const relevance = useMemo(() => createRelevance(rows), [rows]);
 
   const preview = (
     <DocumentDesigner
@@ -49,16 +48,15 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   );
   const sidePanes: Pane[] = [{ key: 'preview', label: 'Preview', content: preview }];
   if (application) {
-    const coveredCount = rows.filter(({ coverage }) => coverage === 'covered').length;
     sidePanes.push({
       key: 'role',
-      label: rows.length > 0 ? `Role ${coveredCount}/${rows.length}` : 'Role',
+      label: 'Role',
       content: (
         <RolePane
           application={application}
           sections={debouncedSections}
           rows={rows}
-          {...lineEditor}
+          editing={lineEditor}
         />
       ),
     });
@@ -80,10 +78,14 @@ export function CvEditor({ stored, career }: Props): ReactElement {
             <TextPane
               cvEditor={editor}
               lineEditor={lineEditor}
-              getRequirements={getRequirements}
+              getRequirements={relevance.getRequirements}
               career={career}
               debouncedSections={debouncedSections}
-            />
+            >
+              {rows.some(({ support }) => support.length > 0) && (
+                <SelectionPanel relevance={relevance} editing={lineEditor} />
+              )}
+            </TextPane>
           ),
         }}
         beside={sidePanes}

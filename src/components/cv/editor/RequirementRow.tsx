@@ -1,83 +1,67 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import type { ChecklistRow } from '@/domain/cv/handTailoring';
-import { getLineSources } from '@/domain/cv/wording';
-import { KIND_LABELS } from '@/domain/evidence/describe';
-import { arrange } from '@/styles/arrange';
-import { radius, space } from '@/styles/metrics';
+import { sectionLabel } from '@/domain/cv/describeSection';
+import { addEvidence, hideItem } from '@/domain/cv/unusedEvidence';
+import { getWording } from '@/domain/cv/wording';
+import type { FitRow } from '@/domain/fit/assessFit';
+import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
+import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import type { Evidence } from '@/types/evidence.types';
 import { sameJson } from '@/utils/sameJson';
-import { CoverageMark } from '../../fit/CoverageMark';
-import { MatchedText } from '../../fit/MatchedText';
-import { IconButton } from '../../controls/IconButton';
-import { Muted } from '../../display/Muted';
+import { FirstFew } from '../../evidence/FirstFew';
+import { RequirementLine } from '../../fit/RequirementLine';
+import { TickBox } from '../../forms/TickBox';
 
-interface Props extends ChecklistRow {
-  readOnly: boolean;
-  onAdd: (item: Evidence) => void;
+interface Props extends Pick<DocumentEditing, 'editSections' | 'language' | 'readOnly'> {
+  row: FitRow;
+  /** The items of `row.support` that the CV prints. */
+  visibleIds: string[];
 }
 
-/** The checklist is recomputed after each edit, so the props are compared by value. */
+const INITIAL_ITEM_COUNT = 3;
+
+function getItemLabel(item: Evidence): string {
+  const { entry, lines } = getWording(item);
+  return sectionLabel({ entry, heading: lines[0]?.text ?? '' });
+}
+
+/** `visibleIds` is recomputed after each edit, so the props are compared by value. */
 export const RequirementRow = memo(function RequirementRow({
-  requirement,
-  coverage,
-  matchedWords,
-  offers,
-  onAdd,
+  row,
+  visibleIds,
+  editSections,
+  language,
   readOnly,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const borderColor = usePalette().outlineVariant;
+  const presenceNote = visibleIds.length > 0 ? 'On this CV' : 'Not on this CV';
+  const setItemVisible = (item: Evidence, isVisible: boolean): void =>
+    editSections((sections) =>
+      isVisible ? addEvidence(sections, [item], language) : hideItem(sections, item),
+    );
   return (
-    <View
-      role="group"
-      aria-label={requirement}
-      style={[styles.row, { borderColor: palette.outlineVariant }]}
-    >
-      <CoverageMark
-        coverage={coverage}
-        label={coverage === 'none' ? 'Not on this CV' : undefined}
-      />
-      <View style={styles.body}>
-        <MatchedText text={requirement} words={matchedWords} />
-        {offers.map((item) => (
-          <View
-            key={item.id}
-            style={[styles.offer, { backgroundColor: palette.tones.neutral.tint }]}
-          >
-            <View style={arrange.fill}>
-              <Muted variant="labelSmall">{KIND_LABELS[item.kind].one} not on this CV</Muted>
-              <Text variant="bodyMedium">{getLineSources(item)[0]?.text}</Text>
-            </View>
-            <IconButton
-              icon="plus-circle-outline"
-              label={`Add to CV: ${getLineSources(item)[0]?.text}`}
-              color={palette.primary}
+    <View role="group" aria-label={row.requirement} style={[styles.row, { borderColor }]}>
+      <RequirementLine row={row} note={row.support.length > 0 ? presenceNote : undefined}>
+        <FirstFew items={row.support} count={INITIAL_ITEM_COUNT}>
+          {(item) => (
+            <TickBox
+              key={item.id}
+              label={getItemLabel(item)}
+              labelVariant="bodyMedium"
+              checked={visibleIds.includes(item.id)}
               disabled={readOnly}
-              onPress={() => onAdd(item)}
+              style={styles.item}
+              onChange={(isChecked) => setItemVisible(item, isChecked)}
             />
-          </View>
-        ))}
-      </View>
+          )}
+        </FirstFew>
+      </RequirementLine>
     </View>
   );
 }, sameJson);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.md,
-    paddingTop: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  body: { flex: 1, gap: space.sm },
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.panel,
-  },
+  row: { paddingTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
+  item: { marginLeft: -space.xs },
 });

@@ -1,52 +1,40 @@
 import { router } from 'expo-router';
-import { memo, useCallback, type ReactElement } from 'react';
-import { relevantBulletsFirst, type ChecklistRow } from '@/domain/cv/handTailoring';
-import { addEvidence } from '@/domain/cv/unusedEvidence';
-import { KIND_LABELS } from '@/domain/evidence/describe';
+import { memo, type ReactElement } from 'react';
+import { createVisibilityCheck } from '@/domain/cv/unusedEvidence';
+import type { FitRow } from '@/domain/fit/assessFit';
 import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
-import { notify } from '@/hooks/feedback';
 import type { Application } from '@/types/application.types';
 import type { CvSection } from '@/types/cv.types';
-import type { Evidence } from '@/types/evidence.types';
-import { countOf } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';
-import { IconButton } from '../../controls/IconButton';
 import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';
 import { PaneScroller } from '../../scrolling/PaneScroller';
 import { RequirementRow } from './RequirementRow';
 
-interface Props extends DocumentEditing {
+interface Props {
   application: Application;
   sections: CvSection[];
-  rows: ChecklistRow[];
+  rows: readonly FitRow[];
+  editing: DocumentEditing;
 }
 
-/** Tailoring by hand: the role's requirements, each with its coverage by the CV's text. */
+/** The role's requirements, each with the evidence that answers it, ticked where the CV has it. */
 export const RolePane = memo(function RolePane({
   application,
   sections,
   rows,
-  editSections,
-  language,
-  readOnly,
+  editing,
 }: Props): ReactElement {
-  const { id, title, employer, requirements } = application;
-  const addItem = useCallback(
-    (item: Evidence) => {
-      editSections((current) => addEvidence(current, [item], language));
-      notify(`${KIND_LABELS[item.kind].one} added to this CV.`);
-    },
-    [editSections, language],
-  );
+  const { id, title, employer } = application;
+  const { editSections, language, readOnly } = editing;
 
   if (rows.length === 0) {
     return (
       <EmptyState
         icon="playlist-plus"
         title="No requirements yet"
-        message="Add them to the application, and they tick off here as you write."
+        message="Add them to the application, and each line shows which of them it answers."
       >
         <Button mode="contained" onPress={() => router.push(`/applications/${id}/edit`)}>
           Add requirements
@@ -55,44 +43,30 @@ export const RolePane = memo(function RolePane({
     );
   }
 
-  const sortBullets = (): void => {
-    const changedSections = relevantBulletsFirst(sections, requirements).filter(
-      (section) => !sections.includes(section),
-    );
-    editSections((current) => relevantBulletsFirst(current, requirements));
-    notify(
-      changedSections.length > 0
-        ? `Reordered the bullets in ${countOf(changedSections.length, 'section')}.`
-        : 'The most relevant bullets already come first.',
-    );
-  };
-
+  const isVisible = createVisibilityCheck(sections);
   return (
     <PaneScroller>
       <Panel
         title={`${title} at ${employer}`}
         action={
-          <IconButton
-            icon="briefcase-outline"
-            label="Open application"
-            onPress={() => router.push(`/applications/${id}`)}
-          />
+          <Button compact onPress={() => router.push(`/applications/${id}/fit`)}>
+            Assess fit
+          </Button>
         }
       >
-        <Muted>
-          A tick means that this CV has the requirement’s words. It is not a hiring prediction.
-        </Muted>
-        <Button
-          mode="contained-tonal"
-          icon="sort-descending"
-          disabled={readOnly}
-          onPress={sortBullets}
-        >
-          Relevant bullets first
-        </Button>
-        {rows.map((row, index) => (
-          <RequirementRow key={index} {...row} readOnly={readOnly} onAdd={addItem} />
-        ))}
+        <Muted>Tick the evidence that this CV should show. This is not a hiring prediction.</Muted>
+        {rows
+          .filter(({ answer }) => answer !== 'notApplicable')
+          .map((row, index) => (
+            <RequirementRow
+              key={index}
+              row={row}
+              visibleIds={row.support.filter(isVisible).map((item) => item.id)}
+              editSections={editSections}
+              language={language}
+              readOnly={readOnly}
+            />
+          ))}
       </Panel>
     </PaneScroller>
   );
