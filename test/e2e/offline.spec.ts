@@ -6,15 +6,9 @@ import { expectAccessible } from './support/access';
 import { getOfflineBanner } from './support/editors';
 import { expect, testWithFaults as test } from './support/fixtures';
 import { button, field, panel, text } from './support/locators';
+import { fillStorage, waitUntilCached } from './support/storage';
 
 const getCard = (page: Page) => page.getByRole('group', { name: /Insight Analyst at Lamna/ });
-
-function waitUntilCached(page: Page, getCollectionPath: string) {
-  return page.waitForFunction(
-    (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
-    `:label:${getCollectionPath}`,
-  );
-}
 
 test.beforeEach(({ member }) => member.seed(buildAnalystChanges()));
 
@@ -101,15 +95,7 @@ test('a corrupt cache is ignored', async ({ page, member }) => {
 test('saving works when device storage is full', async ({ page, member }) => {
   await member.open('/applications/new');
   await field(page, 'Job title').waitFor();
-  await page.evaluate(() => {
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
-      } catch {
-        // Over quota: continue with a smaller size.
-      }
-    }
-  });
+  await fillStorage(page);
   await field(page, 'Job title').fill('Archivist');
   await field(page, 'Employer').fill('Northwind');
   await button(page, 'Save').click();
@@ -139,13 +125,13 @@ test('a decision made on a stale cached CV is saved on the current revision', as
 }) => {
   await member.seed(withReadyRun());
   await member.open('/cvs/tailored/review');
-  await waitUntilCached(page, 'cvs');
+  await waitUntilCached(page, 'cvs/tailored');
   await waitUntilCached(page, 'tailorRuns/run/suggestions');
   await page.goto('about:blank');
   await member.change(collections.cvs, 'tailored', { name: 'Renamed elsewhere' });
 
-  // The Firestore chunk is held back, so the click lands on cached records.
-  await page.route(/\/database-/, async (route) => {
+  // The listeners' chunk is held back, so the click lands on cached records.
+  await page.route(/\/firestoreListeners-/, async (route) => {
     await button(panel(page, 'Summary'), 'Accept').click();
     await route.continue();
   });

@@ -1,6 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { buildDocumentRecords } from '../fixtures/documents';
+import { link, server } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, restartInAirplaneMode, setAirplaneMode, settle } from './support/openApp';
 
 async function signIn(email: string, password: string) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
@@ -34,4 +38,45 @@ test('airplane mode raises the banner, which clears by itself', async () => {
   expect(screen.getByText('Offline – changes disabled')).toBeOnTheScreen();
   await setAirplaneMode(false);
   expect(screen.queryByText('Offline – changes disabled')).toBeNull();
+});
+
+test('a cold start in airplane mode shows the last data, read-only', async () => {
+  await openApp('/applications', { records: buildDocumentRecords() });
+  await restartInAirplaneMode('/applications');
+
+  expect(screen.getByText('Northwind')).toBeOnTheScreen();
+  expect(screen.getByText('Offline – changes disabled')).toBeOnTheScreen();
+});
+
+describe('a change that the listeners missed', () => {
+  beforeEach(async () => {
+    await openApp('/applications', { records: buildDocumentRecords() });
+    await setAirplaneMode(false);
+    link.setFault('stall');
+    link.setFault(undefined);
+    server.seedRecords(buildDocumentRecords({ application: { employer: 'Fabrikam' } }));
+    await settle();
+    expect(screen.queryByText('Fabrikam')).toBeNull();
+  });
+
+  test('arrives on return from the background', async () => {
+    const reportAppState = (appState: string) =>
+      act(async () =>
+        jest
+          .mocked(AppState.addEventListener)
+          .mock.calls.forEach(([, listener]) => listener(appState)),
+      );
+    await reportAppState('background');
+    await settle(60_000);
+    await reportAppState('active');
+
+    expect(await screen.findByText('Fabrikam')).toBeOnTheScreen();
+  });
+
+  test('arrives when the phone changes to another network', async () => {
+    const [reportNetwork] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+    await act(async () => reportNetwork({ isConnected: true, type: 'wifi' }));
+
+    expect(await screen.findByText('Fabrikam')).toBeOnTheScreen();
+  });
 });

@@ -71,8 +71,14 @@ async function commitOnCurrentRecords(
 }
 
 /** Applies `write` at most once. Rejects if the outcome is unknown; it is then safe to call again. */
-export async function sendWrite(context: Context, write: PendingWrite): Promise<WriteOutcome> {
+export async function sendWrite(
+  context: Context,
+  write: PendingWrite,
+  isRetry: boolean,
+): Promise<WriteOutcome> {
   try {
+    // The rules cannot check a parent, which may have been deleted while the write waited.
+    if (isRetry && (await refreshRecords(context, write))) return { status: 'saved' };
     return await commitOnCurrentRecords(context, write);
   } catch (error) {
     if (!isRejection(error)) throw error;

@@ -82,7 +82,7 @@ export class SyncEngine {
       queue,
       connection,
       logError,
-      sendWrite: (write) => sendWrite({ local, remote, logError }, write),
+      sendWrite: (write, isRetry) => sendWrite({ local, remote, logError }, write, isRetry),
     });
     this.subscriptions = new SubscriptionPool({
       database,

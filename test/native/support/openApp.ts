@@ -1,10 +1,12 @@
 import { provideBackend } from '@/services/firebase/backend';
 import { useFeedbackStore } from '@/store/feedbackStore';
+import { setSession } from '@/store/sessionStore';
+import { stopEngine } from '@/sync/currentEngine';
 import { signOut, startSession } from '@/sync/session';
 import type { Change } from '@/types/records.types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
 import { link, server, write } from './fakeDatabase';
@@ -51,4 +53,15 @@ export async function setAirplaneMode(on: boolean) {
   link.setFault(on ? 'refuse' : undefined);
   await act(async () => report({ isConnected: !on, type: on ? 'none' : 'cellular' }));
   await settle();
+}
+
+/** Ends the app's process, and starts it again without a network. */
+export async function restartInAirplaneMode(path: string) {
+  screen.unmount();
+  await stopEngine();
+  setSession({ phase: 'starting' });
+  link.setFault('refuse');
+  await startSession();
+  renderRouter('./app', { initialUrl: path });
+  await setAirplaneMode(true);
 }
