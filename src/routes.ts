@@ -1,1 +1,1 @@
-export const routes = require.context('../app', true, /\.tsx$/);
+export const routes = require.context('../app', true, /\.tsx?$/);

@@ -20,5 +20,4 @@ export interface Advert {
   postingText: string;
   requirements: string[];
   desirableRequirements: string[];
-  hasStructuredData: boolean;
 }

@@ -80,19 +80,13 @@ function findCandidates(
   };
 }
 
-/**
- * Reads an advert given as text or as HTML. A field is left out unless the advert states it clearly.
- * Labels and phrases are read in English, German, French and Spanish; structured data in any language.
- */
-export function readAdvert(input: string, today: string): Advert {
-  const source = HTML_START.test(input) ? parsePage(input) : { postingText: input };
+function readSource(source: AdvertSource, today: string): Advert {
   const text = source.postingText.slice(0, APPLICATION_LIMITS.postingText);
   const candidates = findCandidates(text, source.metadataCandidates, today);
   const advert: Advert = {
     details: {},
     suggestions: {},
     postingText: source.postingText,
-    hasStructuredData: source.hasStructuredData ?? false,
     ...findPrioritizedRequirements(text),
   };
   for (const field of ADVERT_FIELDS) {
@@ -106,4 +100,26 @@ export function readAdvert(input: string, today: string): Advert {
       .map((candidate) => candidate.text);
   }
   return advert;
+}
+
+/**
+ * Reads an advert given as text or as HTML. A field is left out unless the advert states it clearly.
+ * Labels and phrases are read in English, German, French and Spanish; structured data in any language.
+ */
+export function readAdvert(input: string, today: string): Advert {
+  return readSource(HTML_START.test(input) ? parsePage(input) : { postingText: input }, today);
+}
+
+/** A page with more U+FFFD characters than this is not UTF-8. */
+const MAX_UNDECODED_CHARACTER_COUNT = 2;
+
+/** Reads a downloaded page. Returns `undefined` for a sign-in form, a bot check or an empty shell. */
+export function readAdvertPage(html: string, today: string): Advert | undefined {
+  const source = parsePage(html);
+  const advert = readSource(source, today);
+  const { details, postingText, requirements } = advert;
+  if (postingText.split('\ufffd').length - 1 > MAX_UNDECODED_CHARACTER_COUNT) return undefined;
+  const hasBody = postingText.length >= MIN_DESCRIPTION_LENGTH;
+  const signalCount = [details.title, details.employer, requirements[0]].filter(Boolean).length;
+  return source.hasStructuredData || (hasBody && signalCount >= 2) ? advert : undefined;
 }

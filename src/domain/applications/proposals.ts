@@ -1,29 +1,66 @@
+import { ADVERT_FIELDS, type Advert, type AdvertDetails } from '../../types/advert.types';
 import { filledLines, fold } from '../../utils/text';
 import { formatRequirementsText } from './requirementsText';
 
+const LIST_FIELDS = ['requirements', 'desirableRequirements'] as const;
+
+type ProposedValues = AdvertDetails & Record<(typeof LIST_FIELDS)[number], string>;
+
 export interface Proposals {
-  /** All that the posting gave last time. One that is missing from the form was deleted on purpose. */
-  found: readonly string[];
-  /** Those that were put into the form, and may be taken out again while they stand untouched. */
-  added: readonly string[];
+  /** The last advert that was read. What it gave and the form now lacks, the user deleted. */
+  advert?: Advert;
+  /** What was written to the form. It follows the advert for as long as the user leaves it alone. */
+  filledDetails: AdvertDetails;
+  filledLines: readonly string[];
 }
 
-/** The requirements field after the posting has changed. A line that the user wrote never changes. */
+export const NO_PROPOSALS: Proposals = { filledDetails: {}, filledLines: [] };
+
+function proposeDetails(values: AdvertDetails, previous: Proposals, advert: Advert): AdvertDetails {
+  const entries = ADVERT_FIELDS.flatMap((field) => {
+    const current = values[field] ?? '';
+    const proposed = advert.details[field] ?? '';
+    const isUntouched = current !== '' && current === previous.filledDetails[field];
+    const isNew = current === '' && proposed !== (previous.advert?.details[field] ?? '');
+    if (!isUntouched && !isNew) return [];
+    // A link is often pasted first, and the text of its page afterwards.
+    return [[field, field === 'url' ? proposed || current : proposed]];
+  });
+  return Object.fromEntries(entries) as AdvertDetails;
+}
+
+/** Returns the form's values after `advert` was read. What the user typed never changes. */
 export function applyProposals(
-  requirementsText: string,
+  values: ProposedValues,
   previous: Proposals,
-  found: readonly string[],
-): { text: string; proposals: Proposals } {
-  const lines = filledLines(requirementsText);
-  const keptLines = lines.filter((line) => found.includes(line) || !previous.added.includes(line));
-  const knownLines = new Set([...keptLines, ...previous.found].map(fold));
-  const newLines = found.filter((line) => !knownLines.has(fold(line)));
-  const isUnchanged = newLines.length === 0 && keptLines.length === lines.length;
+  advert: Advert,
+): { values: ProposedValues; proposals: Proposals } {
+  const isKept = (line: string): boolean =>
+    advert.requirements.includes(line) || !previous.filledLines.includes(line);
+  const keptLines = LIST_FIELDS.flatMap((field) => filledLines(values[field])).filter(isKept);
+  const knownKeys = new Set([...keptLines, ...(previous.advert?.requirements ?? [])].map(fold));
+  const newLines = advert.requirements.filter((line) => !knownKeys.has(fold(line)));
+
+  const updateList = (text: string, isDesirable: boolean): string => {
+    const lines = filledLines(text);
+    const addedLines = newLines.filter(
+      (line) => advert.desirableRequirements.includes(line) === isDesirable,
+    );
+    const isUnchanged = addedLines.length === 0 && lines.every(isKept);
+    return isUnchanged ? text : formatRequirementsText([...lines.filter(isKept), ...addedLines]);
+  };
+
+  const filledDetails = proposeDetails(values, previous, advert);
   return {
-    text: isUnchanged ? requirementsText : formatRequirementsText([...keptLines, ...newLines]),
+    values: {
+      ...filledDetails,
+      requirements: updateList(values.requirements, false),
+      desirableRequirements: updateList(values.desirableRequirements, true),
+    },
     proposals: {
-      found,
-      added: [...previous.added.filter((line) => keptLines.includes(line)), ...newLines],
+      advert,
+      filledDetails,
+      filledLines: [...previous.filledLines.filter((line) => keptLines.includes(line)), ...newLines],
     },
   };
 }

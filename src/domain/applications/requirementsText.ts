@@ -1,3 +1,5 @@
+import { bodyLines } from '../cv/body';
+
 /** About the number of characters that fit on one line of a phone's text field. */
 const PHONE_LINE_LENGTH = 35;
 
@@ -5,4 +7,19 @@ const PHONE_LINE_LENGTH = 35;
 export function formatRequirementsText(requirements: readonly string[]): string {
   const mayWrap = requirements.some((requirement) => requirement.length > PHONE_LINE_LENGTH);
   return requirements.join(mayWrap ? '\n\n' : '\n');
+}
+
+export function parseRequirementsText(text: string): string[] {
+  return bodyLines(text).map((line) => line.text);
+}
+
+/** Returns the editor's two fields. `desirable` is the subset of `requirements` for the second. */
+export function formatRequirementLists(
+  requirements: readonly string[] = [],
+  desirable: readonly string[] = [],
+): { requirements: string; desirableRequirements: string } {
+  return {
+    requirements: formatRequirementsText(requirements.filter((line) => !desirable.includes(line))),
+    desirableRequirements: formatRequirementsText(requirements.filter((line) => desirable.includes(line))),
+  };
 }

@@ -1,20 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useNewRoleEditor } from '@/hooks/applications/useRoleEditor';
 import { notify } from '@/hooks/feedback';
-import { goBack } from '@/hooks/navigation';
+import { useSharedAdvert } from '@/hooks/sharing/useSharedAdvert';
+import { Row } from '../../controls/Row';
 import { FormScreen } from '../../forms/FormScreen';
+import { LabelFields } from '../labels/LabelFields';
+import { AdvertBox } from './AdvertBox';
+import { DetailFields } from './DetailFields';
 import { DuplicateNotice } from './DuplicateNotice';
 import { RoleFields } from './RoleFields';
 import { StatusFields } from './StatusFields';
 
-function handleSaved(id: string): void {
-  goBack('/applications');
-  notify('Application added.', {
-    label: 'Open',
-    onPress: () => router.navigate(`/applications/${id}`),
-  });
+function openApplication(id: string): void {
+  router.replace(`/applications/${id}`);
+  notify('Application added.');
 }
 
 /** Pushes tailor setup over the detail screen, so that Back leads to the new application. */
@@ -25,8 +26,11 @@ function openTailorSetup(id: string): void {
 
 export function AddRoleScreen(): ReactElement {
   const { next } = useLocalSearchParams<{ next?: string }>();
-  const { editor, id } = useNewRoleEditor(next === 'tailor' ? openTailorSetup : handleSaved);
-  const { form } = editor;
+  const { editor, id } = useNewRoleEditor(next === 'tailor' ? openTailorSetup : openApplication);
+  const { form, reader } = editor;
+  const { wasOpenedByShare } = useSharedAdvert(editor);
+  const [showsDetails, setShowsDetails] = useState(editor.restored);
+  if (reader.advert && !showsDetails) setShowsDetails(true);
   // These fields cannot take focus, so a failed submit does not scroll them into view.
   const { errors } = useFormState({ control: form.control });
   const hasStatusError = Boolean(errors.outcome ?? errors.statusDate ?? errors.appliedDate);
@@ -38,13 +42,25 @@ export function AddRoleScreen(): ReactElement {
       subtitle="A title and employer are enough"
       editor={{ ...editor, problem }}
     >
-      <RoleFields
-        form={form}
-        onSubmit={editor.submit}
-        autoFocus
-        duplicateNotice={<DuplicateNotice form={form} excludedId={id} />}
-        statusFields={<StatusFields form={form} />}
-      />
+      <AdvertBox form={form} reader={reader} />
+      <RoleFields form={form} reader={reader} onSubmit={editor.submit} autoFocus={!wasOpenedByShare} />
+      <DuplicateNotice form={form} excludedId={id} />
+      {showsDetails ? (
+        <>
+          <DetailFields form={form} reader={reader} />
+          <StatusFields form={form} />
+          <LabelFields control={form.control} />
+        </>
+      ) : (
+        <Row
+          icon="plus"
+          tone="primary"
+          title="More details"
+          subtitle="Deadline, requirements, status and tags"
+          trailing={null}
+          onPress={() => setShowsDetails(true)}
+        />
+      )}
     </FormScreen>
   );
 }

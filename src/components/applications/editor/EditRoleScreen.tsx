@@ -9,6 +9,9 @@ import { useRecord } from '@/hooks/useRecords';
 import type { Application, Posting } from '@/types/application.types';
 import { FormScreen } from '../../forms/FormScreen';
 import { RecordScreen } from '../../layout/RecordScreen';
+import { LabelFields } from '../labels/LabelFields';
+import { AdvertBox } from './AdvertBox';
+import { DetailFields } from './DetailFields';
 import { RoleFields } from './RoleFields';
 
 const TITLE = 'Edit application';
@@ -41,9 +44,13 @@ function EditRoleForm({
     goBack(back);
     notify('Application saved.');
   });
+  const { form, reader } = editor;
   return (
     <FormScreen title={TITLE} back={back} editor={editor}>
-      <RoleFields form={editor.form} onSubmit={editor.submit} />
+      <RoleFields form={form} reader={reader} onSubmit={editor.submit} />
+      <AdvertBox form={form} reader={reader} />
+      <DetailFields form={form} reader={reader} />
+      <LabelFields control={form.control} />
     </FormScreen>
   );
 }

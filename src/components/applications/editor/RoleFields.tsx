@@ -1,75 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
-import { DateField } from '../../forms/DateField';
-import { KEYBOARDS } from '../../forms/keyboards';
+import type { ReactElement } from 'react';
 import { getNextFieldProps } from '../../forms/nextField';
 import { TextField } from '../../forms/TextField';
 import { FieldPair } from './FieldPair';
-import { PostingFields } from './PostingFields';
-import type { RoleFormProps } from './roleForm.types';
+import { PasteTarget } from './PasteTarget';
+import type { AdvertFormProps } from './roleForm.types';
+import { Suggestions } from './Suggestions';
 
-interface Props extends RoleFormProps {
+interface Props extends AdvertFormProps {
   onSubmit: () => void;
   autoFocus?: boolean;
-  duplicateNotice?: ReactNode;
-  statusFields?: ReactNode;
 }
 
-export function RoleFields({
-  form,
-  onSubmit,
-  autoFocus,
-  duplicateNotice,
-  statusFields,
-}: Props): ReactElement {
-  const { control } = form;
+/** The two fields that every application needs. */
+export function RoleFields({ onSubmit, autoFocus, ...props }: Props): ReactElement {
+  const { form, reader } = props;
   return (
-    <>
-      <FieldPair>
-        <TextField
-          control={control}
-          name="title"
-          label="Job title"
-          autoFocus={autoFocus}
-          autoCapitalize="words"
-          {...getNextFieldProps(form, 'employer')}
-        />
-        <TextField
-          control={control}
-          name="employer"
-          label="Employer"
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...getNextFieldProps(form, 'url')}
-        />
-      </FieldPair>
-      {duplicateNotice}
-      <FieldPair>
-        <TextField
-          control={control}
-          name="url"
-          label="Link"
-          {...KEYBOARDS.link}
-          {...getNextFieldProps(form, 'location')}
-        />
-        <TextField
-          control={control}
-          name="location"
-          label="Location"
-          autoCapitalize="words"
-          {...getNextFieldProps(form, 'postingText')}
-        />
-      </FieldPair>
-      {statusFields}
-      <PostingFields form={form} />
-      <FieldPair>
-        <DateField control={control} name="deadline" label="Deadline" />
-        <TextField
-          control={control}
-          name="salaryNote"
-          label="Salary note"
-          onSubmitEditing={onSubmit}
-        />
-      </FieldPair>
-    </>
+    <FieldPair>
+      <Suggestions {...props} name="title">
+        <PasteTarget onPaste={reader.pasteIfEmpty}>
+          <TextField control={form.control} name="title" label="Job title" autoFocus={autoFocus} autoCapitalize="words" {...getNextFieldProps(form, 'employer')} />
+        </PasteTarget>
+      </Suggestions>
+      <Suggestions {...props} name="employer">
+        <TextField control={form.control} name="employer" label="Employer" autoCapitalize="words" autoCorrect={false} enterKeyHint="done" onSubmitEditing={onSubmit} />
+      </Suggestions>
+    </FieldPair>
   );
 }

@@ -1,6 +1,9 @@
-import type { UseFormReturn } from 'react-hook-form';
-import type { EditorResult, EditorValues } from '@/domain/applications/editorForm';
+import type { AdvertReader, RoleForm } from '@/hooks/adverts/useAdvertReader';
 
 export interface RoleFormProps {
-  form: UseFormReturn<EditorValues, unknown, EditorResult>;
+  form: RoleForm;
+}
+
+export interface AdvertFormProps extends RoleFormProps {
+  reader: AdvertReader;
 }

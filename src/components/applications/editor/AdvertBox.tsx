@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { describeAdvert } from '@/domain/applications/describeAdvert';
+import { pasteAdvert } from '@/hooks/adverts/pasteAdvert';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { Button } from '../../controls/Button';
+import { TextField } from '../../forms/TextField';
+import { Panel } from '../../layout/Panel';
+import { LinkNotice } from './LinkNotice';
+import { PasteTarget } from './PasteTarget';
+import type { AdvertFormProps } from './roleForm.types';
+
+const EMPTY_HINT = 'The details fill in from it, on this device and without AI.';
+
+export function AdvertBox({ form, reader }: AdvertFormProps): ReactElement {
+  const { control } = form;
+  const isEmpty = useWatch({ control, name: 'postingText', compute: (text) => text === '' });
+  const summary = isEmpty ? undefined : reader.advert && describeAdvert(reader.advert);
+  useAnnouncement(summary);
+  return (
+    <Panel
+      title={isEmpty ? 'Start with the advert' : 'The advert'}
+      action={
+        isEmpty && (
+          <Button icon="clipboard-text-outline" onPress={() => void pasteAdvert(reader)}>
+            Paste
+          </Button>
+        )
+      }
+    >
+      <LinkNotice form={form} reader={reader} />
+      <PasteTarget onPaste={reader.pasteIfEmpty}>
+        <TextField
+          control={control}
+          name="postingText"
+          label="Posting text"
+          placeholder="Paste the whole advert, or its link"
+          hint={isEmpty ? EMPTY_HINT : summary}
+          lines={4}
+          maxLines={4}
+          onChangeText={reader.onPostingChange}
+        />
+      </PasteTarget>
+    </Panel>
+  );
+}

@@ -1,0 +1,43 @@
+import { isWebLink } from '../../utils/links';
+
+export const PAGE_LIMITS = { timeoutMs: 15_000, byteCount: 3_000_000 };
+
+/** The request got a response that cannot be read as a page. */
+export class PageRefusedError extends Error {
+  override name = 'PageRefusedError';
+}
+
+async function readBody(body: ReadableStream<Uint8Array>, maxByteCount: number): Promise<string> {
+  const reader = body.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  let byteCount = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    byteCount += chunk.value.length;
+    if (byteCount > maxByteCount) throw new PageRefusedError(`Body exceeds ${maxByteCount} bytes.`);
+    text += decoder.decode(chunk.value, { stream: true });
+  }
+  return text;
+}
+
+/** Downloads the HTML at `url` as UTF-8, without cookies. A browser blocks this for other sites. */
+export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<string> {
+  if (!isWebLink(url)) throw new PageRefusedError(`url is not an http or https address: ${url}`);
+  const controller = new AbortController();
+  const timeoutId = setTimeout(() => controller.abort(), limits.timeoutMs);
+  try {
+    const { ok, status, headers, body } = await fetch(url, {
+      headers: { Accept: 'text/html,application/xhtml+xml' },
+      credentials: 'omit',
+      signal: controller.signal,
+    });
+    const contentType = headers.get('content-type') ?? '';
+    if (!ok || !body || !/html/i.test(contentType))
+      throw new PageRefusedError(`Expected HTML, got status ${status} and type "${contentType}".`);
+    return await readBody(body, limits.byteCount);
+  } finally {
+    clearTimeout(timeoutId);
+    // Stops the download of a body that was not read to its end.
+    controller.abort();
+  }
+}
