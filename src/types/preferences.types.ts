@@ -5,6 +5,7 @@ export const preferencesSchema = v.object({
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   applicationsView: v.optional(v.picklist(['list', 'board', 'table']), 'list'),
   isUpNextFolded: v.optional(v.boolean(), false),
+  reminders: v.optional(v.picklist(['unasked', 'on', 'off']), 'unasked'),
 });
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 

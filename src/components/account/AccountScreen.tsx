@@ -14,6 +14,7 @@ import { ConsentSwitch } from './ConsentSwitch';
 import { DownloadsPanel } from './DownloadsPanel';
 import { PlanPanel } from './PlanPanel';
 import { RecordCountTiles } from './RecordCountTiles';
+import { RemindersSwitch } from './RemindersSwitch';
 import { WebsiteNote } from './WebsiteNote';
 
 export function AccountScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function AccountScreen(): ReactElement {
       <Panel title="Settings">
         <View>
           <ConsentSwitch />
+<RemindersSwitch />
           <AppearancePicker />
           <Row
             icon="key-outline"

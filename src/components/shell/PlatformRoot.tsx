@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { DeviceIntegration } from './DeviceIntegration';
 import type { PlatformRootProps } from './PlatformRoot.types';
 
 export function PlatformRoot({ appearance, children }: PlatformRootProps): ReactElement {
@@ -12,7 +13,7 @@ export function PlatformRoot({ appearance, children }: PlatformRootProps): React
   );
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardProvider>{children}</KeyboardProvider><DeviceIntegration />
     </GestureHandlerRootView>
   );
 }

@@ -1,51 +1,21 @@
-import { addHours } from 'date-fns/addHours';
-import { parseISO } from 'date-fns/parseISO';
 import ICAL from 'ical.js';
 import { daysAfter } from '../../utils/days';
-import { isWebLink } from '../../utils/links';
-import { datedFileName } from '../documents/fileName';
-import type { NextStep } from './nextSteps';
+import type { CalendarEvent } from './calendarEvent';
 
-const SUBJECTS: Record<NextStep['kind'], string> = {
-  deadline: 'Deadline',
-  interview: 'Interview',
-  followUp: 'Follow up',
-  offerReply: 'Reply to offer',
-  debrief: 'Debrief',
-  silence: 'Follow up',
-};
-
-/** ical.js escapes a line feed, but lets a carriage return start a line of its own. */
-function withoutBreaks(text: string): string {
-  return text.replace(/[\p{Cc}\s]+/gu, ' ');
-}
-
-/** An hour from the interview's time on the user's clock, or else the whole day. */
-function spanOf({ date, interview }: NextStep): [ICAL.Time, ICAL.Time] {
-  if (!interview?.time) {
-    return [ICAL.Time.fromDateString(date), ICAL.Time.fromDateString(daysAfter(date, 1))];
-  }
-  const start = parseISO(`${date}T${interview.time}`);
-  return [ICAL.Time.fromJSDate(start, true), ICAL.Time.fromJSDate(addHours(start, 1), true)];
-}
-
-export function buildCalendarFile(step: NextStep): {
+export function buildCalendarFile({ uid, sequence, title, fileName, day, interval, location, url }: CalendarEvent): {
   name: string;
   mimeType: string;
   content: string;
 } {
-  const { title, employer, url, createdAt, updatedAt } = step.application;
-  const [dtstart, dtend] = spanOf(step);
   const properties = {
-    uid: `${step.key}@meritfolio`,
-    // It must grow with each change, for a calendar to replace its copy.
-    sequence: Math.max(0, Math.floor((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000)),
+    uid,
+    sequence,
     dtstamp: ICAL.Time.fromJSDate(new Date(), true),
-    dtstart,
-    dtend,
-    summary: withoutBreaks(`${SUBJECTS[step.kind]}: ${title} at ${employer}`),
-    location: withoutBreaks(step.interview?.place ?? ''),
-    url: [step.interview?.place, url].find((link) => link && isWebLink(link)),
+    dtstart: interval ? ICAL.Time.fromJSDate(interval.start, true) : ICAL.Time.fromDateString(day),
+    dtend: interval ? ICAL.Time.fromJSDate(interval.end, true) : ICAL.Time.fromDateString(daysAfter(day, 1)),
+    summary: title,
+    location,
+    url,
   };
 
   const event = new ICAL.Component('vevent');
@@ -57,7 +27,7 @@ export function buildCalendarFile(step: NextStep): {
   calendar.addPropertyWithValue('prodid', '-//Meritfolio//Applications//EN');
   calendar.addSubcomponent(event);
   return {
-    name: datedFileName(`${SUBJECTS[step.kind]} ${employer}`, step.date, 'ics'),
+    name: fileName,
     mimeType: 'text/calendar',
     content: `${calendar.toString()}\r\n`,
   };

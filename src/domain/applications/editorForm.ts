@@ -5,28 +5,25 @@ import { freeText } from '../../types/fields.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
-import { bodyLines } from '../cv/body';
 import { upsertRecord } from '../records/changes';
 import { collections, MAIN } from '../records/collections';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
+import { getLabelValues, labelFormEntries } from './labels';
 import { newApplicationChanges } from './newApplication';
-import { formatRequirementsText } from './requirementsText';
+import { formatRequirementLists, parseRequirementsText } from './requirementsText';
 
-const { requirements: MOST_LINES, requirement: LONGEST_LINE } = APPLICATION_LIMITS;
+const { requirements: MAX_LINE_COUNT, requirement: MAX_LINE_LENGTH } = APPLICATION_LIMITS;
 
 function getRequirementsError(lines: readonly string[]): string | undefined {
-  if (lines.length > MOST_LINES) {
-    return `Keep at most ${MOST_LINES} requirements. There are ${lines.length}.`;
-  }
-  const overlongLine = lines.find((line) => line.length > LONGEST_LINE);
+  const overlongLine = lines.find((line) => line.length > MAX_LINE_LENGTH);
   if (overlongLine === undefined) return undefined;
-  return `Keep each line to ${LONGEST_LINE} characters. “${truncateText(overlongLine, 24)}” has ${overlongLine.length}.`;
+  return `Keep each line to ${MAX_LINE_LENGTH} characters. “${truncateText(overlongLine, 24)}” has ${overlongLine.length}.`;
 }
 
 const requirementLinesSchema = v.pipe(
   v.string(),
-  v.transform((typed) => bodyLines(typed).map(({ text }) => text)),
+  v.transform(parseRequirementsText),
   v.rawCheck(({ dataset, addIssue }) => {
     const message = dataset.typed && getRequirementsError(dataset.value);
     if (message) addIssue({ message });
@@ -36,8 +33,10 @@ const requirementLinesSchema = v.pipe(
 export const editorSchema = v.pipe(
   v.object({
     ...roleEntries,
+    ...labelFormEntries,
     postingText: freeText(APPLICATION_LIMITS.postingText),
     requirements: requirementLinesSchema,
+    desirableRequirements: requirementLinesSchema,
     status: v.picklist(STATUSES),
     statusDate: pastDaySchema,
     appliedDate: pastDaySchema,
@@ -54,6 +53,19 @@ export const editorSchema = v.pipe(
     ),
     ['appliedDate'],
   ),
+  // The form has two lists. A record has one, and names its desirable lines.
+  v.transform(({ requirements, desirableRequirements, ...values }) => ({
+    ...values,
+    requirements: [...new Set([...requirements, ...desirableRequirements])],
+    desirableRequirements: desirableRequirements.length > 0 ? [...new Set(desirableRequirements)] : undefined,
+  })),
+  v.forward(
+    v.check(
+      ({ requirements }) => requirements.length <= MAX_LINE_COUNT,
+      ({ input }) => `Keep at most ${MAX_LINE_COUNT} requirements. There are ${input.requirements.length}.`,
+    ),
+    ['requirements'],
+  ),
 );
 
 export type EditorValues = v.InferInput<typeof editorSchema>;
@@ -67,9 +79,10 @@ export function getEditorValues(application?: Application, posting?: Posting): E
     location: application?.location ?? '',
     url: application?.url ?? '',
     postingText: posting?.postingText ?? '',
-    requirements: formatRequirementsText(application?.requirements ?? []),
+    ...formatRequirementLists(application?.requirements, application?.desirableRequirements),
     deadline: application?.deadline ?? '',
     salaryNote: application?.salaryNote ?? '',
+    ...getLabelValues(application),
     status: 'saved',
     statusDate: today(),
     appliedDate: '',
@@ -85,9 +98,7 @@ export function buildEditChanges(
   posting: Posting | undefined,
   result: EditorResult,
 ): Change[] {
-  const { title, employer, location, url, requirements, deadline, salaryNote, postingText } =
-    result;
-  const role = { title, employer, location, url, requirements, deadline, salaryNote };
+  const { postingText, status, statusDate, appliedDate, outcome, ...role } = result;
   const changes = buildFieldChanges(application, role);
   if (postingText === (posting?.postingText ?? '')) return changes;
   return [

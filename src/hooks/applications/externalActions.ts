@@ -1,7 +1,8 @@
 // Actions that open another app: the browser, mail client, dialer or calendar.
 import { Linking } from 'react-native';
+import { buildCalendarEvent } from '../../domain/applications/calendarEvent';
 import type { NextStep } from '../../domain/applications/nextSteps';
-import { exportFile } from '../../services/files/exportFile';
+import { addCalendarEvent } from '../../services/device/calendar';
 import { isWebLink } from '../../utils/links';
 import { notify } from '../feedback';
 
@@ -15,12 +16,16 @@ export function openWebLink(link: string): void {
   else notify('Only web links can be opened.');
 }
 
+export function notifyPermissionDenied(message: string): void {
+  notify(message, { label: 'Open Settings', onPress: () => void Linking.openSettings() });
+}
+
 export async function addToCalendar(step: NextStep): Promise<void> {
   try {
-    const { buildCalendarFile } = await import('../../domain/applications/calendarFile');
-    await exportFile(buildCalendarFile(step));
+    if ((await addCalendarEvent(buildCalendarEvent(step))) === 'denied')
+      notifyPermissionDenied('Allow Meritfolio to use your calendar in Settings.');
   } catch {
-    notify('The calendar file could not be made.', {
+    notify('This could not be added to your calendar.', {
       label: 'Try again',
       onPress: () => void addToCalendar(step),
     });

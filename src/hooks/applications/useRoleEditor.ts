@@ -9,11 +9,19 @@ import {
 import { collections } from '../../domain/records/collections';
 import { readCollection } from '../../sync/records';
 import type { Application, Posting } from '../../types/application.types';
+import { useAdvertReader, type AdvertReader } from '../adverts/useAdvertReader';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import { useApplication } from './useApplication';
 
-type RoleEditor = Editor<EditorValues, EditorResult>;
+export interface RoleEditor extends Editor<EditorValues, EditorResult> {
+  reader: AdvertReader;
+}
+
+function useEditorWithReader(editor: Editor<EditorValues, EditorResult>): RoleEditor {
+  const reader = useAdvertReader(editor.form);
+  return { ...editor, reader, submit: () => void reader.flush().then(editor.submit) };
+}
 
 export function useNewRoleEditor(onSaved: (id: string) => void): {
   editor: RoleEditor;
@@ -36,7 +44,7 @@ export function useNewRoleEditor(onSaved: (id: string) => void): {
     },
     onSaved: () => onSaved(id),
   });
-  return { editor, id };
+  return { editor: useEditorWithReader(editor), id };
 }
 
 export function useRoleEditor(
@@ -44,11 +52,12 @@ export function useRoleEditor(
   posting: Posting | undefined,
   onSaved: () => void,
 ): RoleEditor {
-  return useEditor({
+  const editor = useEditor({
     draftKey: `application:${application.id}`,
     schema: editorSchema,
     stored: getEditorValues(application, posting),
     toChanges: (result) => buildEditChanges(application, posting, result),
     onSaved,
   });
+  return useEditorWithReader(editor);
 }

@@ -7,6 +7,7 @@ import { loadPdfLibrary } from './pdfLibrary';
 import { readPdfPages } from './pdfPages';
 import { readWordDocument } from './wordDocument';
 
+export { readAdvert, readAdvertPage } from '../../domain/adverts/readAdvert';
 export { formatApplicationsCsv } from '../../domain/backup/applicationsCsv';
 export { backupIn } from '../../domain/backup/backupIn';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';

@@ -1,0 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { settle } from './openApp';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
+
+export async function returnFromBackground() {
+  await act(async () => {
+    for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
+  });
+  await settle();
+}
