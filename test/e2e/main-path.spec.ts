@@ -82,7 +82,6 @@ async function addApplication(page: Page, { press, enterText }: InputDevice) {
   );
   await press(button(page, 'Save'));
 
-  await press(button(getCard(page, 'Data Analyst at Contoso'), /^Data Analyst/));
   await press(button(page, 'Change status'));
   await press(page.getByRole('menuitem', { name: 'Applied' }));
   await press(button(dialog(page), 'Move'));

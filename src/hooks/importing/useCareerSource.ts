@@ -6,6 +6,7 @@ import {
   type StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
+import { useIncomingShare } from '../sharing/useIncomingShare';
 import { readImportDraft, type CareerImportDraft } from './careerImportDraft';
 import { useImportSource, type ImportSource } from './useImportSource';
 
@@ -49,6 +50,14 @@ export function useCareerSource(stored: StoredCareer): CareerSource {
     return createResult(fileNames, await readers.readCareerFiles(files));
   });
   const isPasted = source.name === PASTED_SOURCE_NAME;
+
+  useIncomingShare('/import/evidence', {
+    hasUnsavedWork: () => Boolean(restoredDraft ?? source.found),
+    onShare: ({ files }) => {
+      setRestoredDraft(undefined);
+      source.parseFiles(Promise.resolve(files));
+    },
+  });
 
   return {
     draft: restoredDraft ?? source.found?.draft,

@@ -1,5 +1,6 @@
 import type { BackupReading } from '../../domain/backup/readBackup';
 import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
+import { useIncomingShare } from '../sharing/useIncomingShare';
 import { useImportSource, type ImportSource } from './useImportSource';
 
 type TrackerSource =
@@ -7,9 +8,14 @@ type TrackerSource =
 
 /** Reads the chosen files as the app's own JSON download if they are one, and otherwise as a tracker. */
 export function useTrackerSource(): ImportSource<TrackerSource> {
-  return useImportSource<TrackerSource>((files, readers) => {
+  const source = useImportSource<TrackerSource>((files, readers) => {
     const reading = readers.backupIn(files);
     if (reading) return { kind: 'backup', reading };
     return { kind: 'tracker', tracker: readers.openTracker(files) };
   });
+  useIncomingShare('/import/applications', {
+    hasUnsavedWork: () => source.found !== undefined,
+    onShare: ({ files }) => source.parseFiles(Promise.resolve(files)),
+  });
+  return source;
 }

@@ -49,7 +49,7 @@ describe('the application editor', () => {
     ['url', 'javascript:alert(1)', 'Enter a web address'],
     ['deadline', '2027-02-30', 'Enter a real date'],
     ['postingText', 'p'.repeat(20_001), 'This has 20,001.'],
-    ['requirements', 'SQL\n'.repeat(51), 'There are 51.'],
+    ['requirements', [...Array(51).keys()].join('\n'), 'There are 51.'],
     ['requirements', `SQL\n${'Long '.repeat(61)}`, '“Long Long Long Long Long…” has 304.'],
     ['statusDate', daysAfter(today(), 2), 'Choose today or an earlier day.'],
   ])('puts a message at %s (case %#)', (field, value, message) => {
