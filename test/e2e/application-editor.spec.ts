@@ -70,7 +70,13 @@ test('a pasted advert is saved with its details', async ({ page, member }) => {
 
   await expect(heading(page, 'Night Baker')).toBeVisible();
   expect(await member.read(collections.applications)).toMatchObject([
-    { employer: 'Hollin Loaf Ltd', location: 'Leeds', salaryNote: '£27,000 - £29,500 a year', deadline: '2099-01-24', desirableRequirements: ['Experience with sourdough'] },
+    {
+      employer: 'Hollin Loaf Ltd',
+      location: 'Leeds',
+      salaryNote: '£27,000 - £29,500 a year',
+      deadline: '2099-01-24',
+      desirableRequirements: ['Experience with sourdough'],
+    },
   ]);
 });
 
@@ -87,7 +93,9 @@ test('a page’s pasted HTML is replaced by its text', async ({ page, member }) 
   await field(page, 'Posting text').fill(buildJobPage());
 
   await expect(field(page, 'Employer')).toHaveValue('Hollin Loaf');
-  await expect(field(page, 'Posting text')).toHaveValue('Requirements\n• Two years in a craft bakery');
+  await expect(field(page, 'Posting text')).toHaveValue(
+    'Requirements\n• Two years in a craft bakery',
+  );
 });
 
 test('a likely phrase fills its field with one tap', async ({ page, member }) => {
@@ -117,7 +125,10 @@ test('a field’s error is scrolled clear of the Save bar', async ({ page, membe
   await field(page, 'Job title').fill('Data Analyst');
   const employerBox = await field(page, 'Employer').boundingBox();
   const saveBarHeight = 68;
-  await page.setViewportSize({ width: 390, height: Math.ceil(employerBox.y + employerBox.height) + saveBarHeight });
+  await page.setViewportSize({
+    width: 390,
+    height: Math.ceil(employerBox.y + employerBox.height) + saveBarHeight,
+  });
   await button(page, 'Save').click();
 
   await expect(text(page, 'Enter the employer.')).toBeInViewport({ ratio: 0.9 });

@@ -4,7 +4,6 @@ import { exportDocument } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { KEYBOARD, TOUCHSCREEN, type InputDevice } from './support/inputDevices';
 import { button, dialog, field, heading, panel, text } from './support/locators';
-import { getCard } from './support/tracker';
 
 const POSTING = `About Contoso
 We move freight across the north of England.

@@ -116,11 +116,11 @@ for (const { timezoneId, localTime } of [
       await member.open('/applications/new');
       await field(page, 'Job title').fill('Data Analyst');
       await field(page, 'Employer').fill('Northwind');
-  await button(page, /^More details/).click();
+      await button(page, /^More details/).click();
       await field(page, 'Deadline').fill('2027-03-01');
       await button(page, 'Save').click();
- await expect(text(page, 'Application added.')).toBeVisible();
- await button(page, 'Back').click();
+      await expect(text(page, 'Application added.')).toBeVisible();
+      await button(page, 'Back').click();
 
       await expect(text(getCard(page), '20 Feb 2025')).toBeVisible();
       await expect(text(getCard(page), 'Apply by 1 Mar 2027')).toBeVisible();

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+// Transpiles pdf.js, which takes longer than a test may.
+import 'unpdf/pdfjs';
 import { collections } from '@/domain/records/collections';
 import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
@@ -23,9 +25,14 @@ trailer << /Root 1 0 R ${trailerEntries} >>
 
 test('a PDF CV is saved as evidence', async () => {
   await openApp('/import/evidence');
-  await chooseFile('cv.pdf', buildPdf(['Ada Marsh', 'Experience', 'Night Baker, Hollin Loaf Ltd, 2019 - 2023']));
+  await chooseFile(
+    'cv.pdf',
+    buildPdf(['Ada Marsh', 'Experience', 'Night Baker, Hollin Loaf Ltd, 2019 - 2023']),
+  );
   await pressButton(/^Import \d/);
-  expect(stored(collections.evidence)).toMatchObject([{ title: 'Night Baker', employer: 'Hollin Loaf Ltd' }]);
+  expect(stored(collections.evidence)).toMatchObject([
+    { title: 'Night Baker', employer: 'Hollin Loaf Ltd' },
+  ]);
 });
 
 test.each([

@@ -62,7 +62,9 @@ test('a permission given in Settings takes effect on the return from the backgro
 test('a date changed on another device moves its reminder', async () => {
   await openApp('/applications', { records });
   const [application] = stored(collections.applications);
-  await act(() => write(MEMBER.userId, buildFieldChanges(application, { followUpDate: '2099-04-02' })));
+  await act(() =>
+    write(MEMBER.userId, buildFieldChanges(application, { followUpDate: '2099-04-02' })),
+  );
   await settle();
   expect(getScheduledTimes()).toEqual([new Date(2099, 3, 2, 9)]);
 });

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
-import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
 import { Platform } from 'react-native';
 import { collections } from '@/domain/records/collections';
 import { redirectSystemPath } from '../../app/+native-intent';
@@ -34,7 +38,13 @@ function setSharedFile(name: string, content: string) {
     android: { value: 'content://downloads/7', shareType: 'text' },
   });
   jest.mocked(getSharedPayloads).mockReturnValue([payload]);
-  jest.mocked(getResolvedSharedPayloadsAsync).mockResolvedValue([{ ...payload, contentUri: copy.uri, originalName: name }]);
+  jest
+    .mocked(getResolvedSharedPayloadsAsync)
+    .mockResolvedValue([{ ...payload, contentUri: copy.uri, originalName: name }]);
+}
+
+function startAppByShare(options?: { signedIn: boolean }) {
+  return openApp(redirectSystemPath({ path: SHARE_URL, initial: true }), options);
 }
 
 async function shareToRunningApp() {
@@ -62,7 +72,7 @@ describe('a shared advert', () => {
   beforeEach(() => setSharedText(ADVERT_TEXT));
 
   test('that starts the app is saved with one tap', async () => {
-    const app = await openApp(SHARE_URL);
+    const app = await startAppByShare();
     await pressButton('Save');
 
     const [application] = stored(collections.applications);
@@ -71,7 +81,7 @@ describe('a shared advert', () => {
   });
 
   test('waits until the user has signed in', async () => {
-    await openApp(SHARE_URL, { signedIn: false });
+    await startAppByShare({ signedIn: false });
     await act(async () => setSignedIn(MEMBER.userId));
     await settle();
     expect(await screen.findByDisplayValue('Hollin Loaf Ltd')).toBeOnTheScreen();
@@ -100,7 +110,7 @@ describe('a shared link', () => {
   beforeEach(() => setSharedText(LINK));
 
   test('is not requested before the user asks', async () => {
-    await openApp(SHARE_URL);
+    await startAppByShare();
     expect(await screen.findByRole('button', { name: 'Read the page' })).toBeOnTheScreen();
     expect(fetchMock).not.toHaveBeenCalled();
     expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
@@ -108,7 +118,7 @@ describe('a shared link', () => {
 
   test('is read and saved with two taps', async () => {
     setResponse(200, buildJobPage());
-    await openApp(SHARE_URL);
+    await startAppByShare();
     await pressButton('Read the page');
     await pressButton('Save');
     expect(stored(collections.applications)).toMatchObject([
@@ -121,7 +131,7 @@ describe('a shared link', () => {
     [200, '<title>Sign in</title><form><input type="password"></form>'],
   ])('is kept, and a paste is asked for, after status %i and "%s"', async (status, html) => {
     setResponse(status, html);
-    await openApp(SHARE_URL);
+    await startAppByShare();
     await pressButton('Read the page');
     expect(screen.getByText(/copy the advert and paste it here/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Link')).toHaveDisplayValue(LINK);
@@ -130,7 +140,7 @@ describe('a shared link', () => {
   test('can be tried again after a network failure', async () => {
     setResponse(200, buildJobPage());
     fetchMock.mockRejectedValueOnce(new Error('fetch failed'));
-    await openApp(SHARE_URL);
+    await startAppByShare();
     await pressButton('Read the page');
     await pressButton('Try again');
     expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Night Baker');
@@ -139,14 +149,14 @@ describe('a shared link', () => {
 
 test('a shared sheet opens in the import of applications', async () => {
   setSharedFile('jobs.csv', 'Company,Job title\nContoso,Joiner');
-  const app = await openApp(SHARE_URL);
+  const app = await startAppByShare();
   expect(await screen.findByRole('button', { name: /^Import 1/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/import/applications');
 });
 
 test('a shared CV opens in the import of evidence', async () => {
   setSharedFile('resume.json', JSON.stringify({ skills: [{ name: 'Welding' }] }));
-  const app = await openApp(SHARE_URL);
+  const app = await startAppByShare();
   expect(await screen.findByRole('button', { name: /^Import 1/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/import/evidence');
 });

@@ -26,7 +26,7 @@ export function AccountScreen(): ReactElement {
       <Panel title="Settings">
         <View>
           <ConsentSwitch />
-<RemindersSwitch />
+          <RemindersSwitch />
           <AppearancePicker />
           <Row
             icon="key-outline"

@@ -17,7 +17,18 @@ export function ConsentSwitch(): ReactElement {
 
   return (
     <>
-      <SwitchRow icon="creation" title="Allow AI help" subtitle={granted ? 'Text is sent to the AI service only when you ask for help.' : 'Nothing is sent to the AI service.'} value={granted} disabled={isDisabled} onToggle={toggleConsent} />
+      <SwitchRow
+        icon="creation"
+        title="Allow AI help"
+        subtitle={
+          granted
+            ? 'Text is sent to the AI service only when you ask for help.'
+            : 'Nothing is sent to the AI service.'
+        }
+        value={granted}
+        disabled={isDisabled}
+        onToggle={toggleConsent}
+      />
       {isSheetOpen && <ConsentSheet onClose={() => setSheetOpen(false)} />}
     </>
   );

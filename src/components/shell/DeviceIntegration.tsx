@@ -1,6 +1,9 @@
 import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEraseRemindersOnSignOut, useReminderRoute } from '../../hooks/reminders/useReminderLifecycle';
+import {
+  useEraseRemindersOnSignOut,
+  useReminderRoute,
+} from '../../hooks/reminders/useReminderLifecycle';
 import { useReminderSchedule } from '../../hooks/reminders/useReminderSchedule';
 import { useShareRoute } from '../../hooks/sharing/useShareRoute';
 import { useSession } from '../../hooks/useSession';

@@ -13,7 +13,8 @@ export function PlatformRoot({ appearance, children }: PlatformRootProps): React
   );
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>{children}</KeyboardProvider><DeviceIntegration />
+      <KeyboardProvider>{children}</KeyboardProvider>
+      <DeviceIntegration />
     </GestureHandlerRootView>
   );
 }

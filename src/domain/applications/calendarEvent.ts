@@ -32,7 +32,13 @@ function removeLineBreaks(text: string): string {
 }
 
 /** An interview with a time lasts an hour on the user's clock. Any other step takes the whole day. */
-export function buildCalendarEvent({ key, kind, date, interview, application }: NextStep): CalendarEvent {
+export function buildCalendarEvent({
+  key,
+  kind,
+  date,
+  interview,
+  application,
+}: NextStep): CalendarEvent {
   const { title, employer, url, createdAt, updatedAt } = application;
   const start = interview?.time ? parseISO(`${date}T${interview.time}`) : undefined;
   return {

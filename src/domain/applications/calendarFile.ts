@@ -2,7 +2,16 @@ import ICAL from 'ical.js';
 import { daysAfter } from '../../utils/days';
 import type { CalendarEvent } from './calendarEvent';
 
-export function buildCalendarFile({ uid, sequence, title, fileName, day, interval, location, url }: CalendarEvent): {
+export function buildCalendarFile({
+  uid,
+  sequence,
+  title,
+  fileName,
+  day,
+  interval,
+  location,
+  url,
+}: CalendarEvent): {
   name: string;
   mimeType: string;
   content: string;
@@ -12,7 +21,9 @@ export function buildCalendarFile({ uid, sequence, title, fileName, day, interva
     sequence,
     dtstamp: ICAL.Time.fromJSDate(new Date(), true),
     dtstart: interval ? ICAL.Time.fromJSDate(interval.start, true) : ICAL.Time.fromDateString(day),
-    dtend: interval ? ICAL.Time.fromJSDate(interval.end, true) : ICAL.Time.fromDateString(daysAfter(day, 1)),
+    dtend: interval
+      ? ICAL.Time.fromJSDate(interval.end, true)
+      : ICAL.Time.fromDateString(daysAfter(day, 1)),
     summary: title,
     location,
     url,

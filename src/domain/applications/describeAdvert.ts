@@ -12,7 +12,9 @@ export const ADVERT_FIELD_NOUNS: Record<AdvertField, string> = {
 
 /** `Found the job title, employer and 6 requirements. Check them before you save.` */
 export function describeAdvert({ details, requirements }: Advert): string {
-  const nouns = ADVERT_FIELDS.filter((field) => details[field]).map((field) => ADVERT_FIELD_NOUNS[field]);
+  const nouns = ADVERT_FIELDS.filter((field) => details[field]).map(
+    (field) => ADVERT_FIELD_NOUNS[field],
+  );
   const article = nouns.length > 0 ? 'the ' : '';
   if (requirements.length > 0) nouns.push(countOf(requirements.length, 'requirement'));
   if (nouns.length === 0) return 'No details were clear from this text. Fill them in yourself.';

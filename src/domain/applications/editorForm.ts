@@ -57,12 +57,14 @@ export const editorSchema = v.pipe(
   v.transform(({ requirements, desirableRequirements, ...values }) => ({
     ...values,
     requirements: [...new Set([...requirements, ...desirableRequirements])],
-    desirableRequirements: desirableRequirements.length > 0 ? [...new Set(desirableRequirements)] : undefined,
+    desirableRequirements:
+      desirableRequirements.length > 0 ? [...new Set(desirableRequirements)] : undefined,
   })),
   v.forward(
     v.check(
       ({ requirements }) => requirements.length <= MAX_LINE_COUNT,
-      ({ input }) => `Keep at most ${MAX_LINE_COUNT} requirements. There are ${input.requirements.length}.`,
+      ({ input }) =>
+        `Keep at most ${MAX_LINE_COUNT} requirements. There are ${input.requirements.length}.`,
     ),
     ['requirements'],
   ),

@@ -60,7 +60,10 @@ export function applyProposals(
     proposals: {
       advert,
       filledDetails,
-      filledLines: [...previous.filledLines.filter((line) => keptLines.includes(line)), ...newLines],
+      filledLines: [
+        ...previous.filledLines.filter((line) => keptLines.includes(line)),
+        ...newLines,
+      ],
     },
   };
 }

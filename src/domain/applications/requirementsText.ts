@@ -20,6 +20,8 @@ export function formatRequirementLists(
 ): { requirements: string; desirableRequirements: string } {
   return {
     requirements: formatRequirementsText(requirements.filter((line) => !desirable.includes(line))),
-    desirableRequirements: formatRequirementsText(requirements.filter((line) => desirable.includes(line))),
+    desirableRequirements: formatRequirementsText(
+      requirements.filter((line) => desirable.includes(line)),
+    ),
   };
 }

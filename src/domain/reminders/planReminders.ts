@@ -27,7 +27,9 @@ function getReminderTimes({ kind, date, interview }: NextStep): Date[] {
   if (kind !== 'interview') return [getTime(2, '09:00'), getTime(0, '09:00')];
   return [
     getTime(1, '18:00'),
-    interview?.time ? addHours(getTime(0, interview.time), -HOURS_BEFORE_INTERVIEW) : getTime(0, '08:00'),
+    interview?.time
+      ? addHours(getTime(0, interview.time), -HOURS_BEFORE_INTERVIEW)
+      : getTime(0, '08:00'),
   ];
 }
 

@@ -12,5 +12,7 @@ const SPREADSHEET_NAME = /\.(?:csv|tsv|xlsx?|ods|numbers)$/i;
 
 export function getShareRoute({ files }: IncomingShare): ShareRoute {
   if (files.length === 0) return '/applications/new';
-  return files.every(({ name }) => SPREADSHEET_NAME.test(name)) ? '/import/applications' : '/import/evidence';
+  return files.every(({ name }) => SPREADSHEET_NAME.test(name))
+    ? '/import/applications'
+    : '/import/evidence';
 }

@@ -68,7 +68,8 @@ export function useAdvertReader(form: RoleForm): AdvertReader {
     const { postingText } = nextAdvert;
     for (const [key, value] of Object.entries({ ...values, postingText })) {
       const name = key as keyof typeof values | 'postingText';
-      if (value !== form.getValues(name)) form.setValue(name, value, { shouldValidate: value !== '' });
+      if (value !== form.getValues(name))
+        form.setValue(name, value, { shouldValidate: value !== '' });
     }
     void form.trigger('postingText');
     proposalsRef.current = proposals;
@@ -108,7 +109,11 @@ export function useAdvertReader(form: RoleForm): AdvertReader {
       lengthRef.current = postingText.length;
       clearTimeout(timeoutRef.current);
       if (isPaste) startRead(postingText, true);
-      else timeoutRef.current = setTimeout(() => startRead(form.getValues('postingText'), false), TYPING_PAUSE_MS);
+      else
+        timeoutRef.current = setTimeout(
+          () => startRead(form.getValues('postingText'), false),
+          TYPING_PAUSE_MS,
+        );
     },
     flush: () => {
       if (timeoutRef.current !== undefined) startRead(form.getValues('postingText'), false);

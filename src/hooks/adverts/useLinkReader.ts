@@ -19,8 +19,13 @@ const MIN_ADVERT_LENGTH = 300;
 
 /** Reads the page at the form's link. Returns `undefined` unless there is a link and no advert. */
 export function useLinkReader(form: RoleForm, reader: AdvertReader): LinkReader | undefined {
-  const getUnreadUrl = ({ url = '', postingText }: { url?: string; postingText: string }): string =>
-    postingText.length < MIN_ADVERT_LENGTH ? completeLink(url) : '';
+  const getUnreadUrl = ({
+    url = '',
+    postingText,
+  }: {
+    url?: string;
+    postingText: string;
+  }): string => (postingText.length < MIN_ADVERT_LENGTH ? completeLink(url) : '');
   const url = useWatch({ control: form.control, compute: getUnreadUrl });
   const [result, setResult] = useState<{ url: string; status: LinkStatus | 'read' }>();
 

@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { getNotificationPermission, type NotificationPermission } from '../../services/device/notifications';
+import {
+  getNotificationPermission,
+  type NotificationPermission,
+} from '../../services/device/notifications';
 import { usePreference } from '../usePreference';
 
 /**

@@ -8,7 +8,9 @@ export async function setRemindersEnabled(isEnabled: boolean): Promise<void> {
   const isGranted = isEnabled && (await requestNotificationPermission());
   changePreferences({ reminders: isGranted ? 'on' : 'off' });
   if (isEnabled && !isGranted)
-    notifyPermissionDenied('Reminders are off. Allow notifications in Settings, then turn them on under Account.');
+    notifyPermissionDenied(
+      'Reminders are off. Allow notifications in Settings, then turn them on under Account.',
+    );
 }
 
 export function useRemindersEnabled(): boolean {

@@ -1,6 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { getShareRoute, type IncomingShare, type ShareRoute } from '../../domain/sharing/incomingShare';
+import {
+  getShareRoute,
+  type IncomingShare,
+  type ShareRoute,
+} from '../../domain/sharing/incomingShare';
 import { useShareStore } from '../../store/shareStore';
 import { confirm } from '../feedback';
 

@@ -6,7 +6,9 @@ import type { RoleEditor } from '../applications/useRoleEditor';
 import { useIncomingShare } from './useIncomingShare';
 
 /** Fills the form for a new application from shared text or a shared link. */
-export function useSharedAdvert({ form, reader, discard }: RoleEditor): { wasOpenedByShare: boolean } {
+export function useSharedAdvert({ form, reader, discard }: RoleEditor): {
+  wasOpenedByShare: boolean;
+} {
   const [wasOpenedByShare] = useState(() => useShareStore.getState().share !== undefined);
   useIncomingShare('/applications/new', {
     hasUnsavedWork: () => !sameJson(form.getValues(), getEditorValues()),

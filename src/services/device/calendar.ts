@@ -9,7 +9,8 @@ const IOS_VERSION_WITHOUT_PERMISSION = 17;
 
 /** Opens the calendar's own form for a new event. Android does not report whether it was saved. */
 export async function addCalendarEvent(event: CalendarEvent): Promise<'opened' | 'denied'> {
-  const needsPermission = Platform.OS === 'ios' && parseInt(Platform.Version) < IOS_VERSION_WITHOUT_PERMISSION;
+  const needsPermission =
+    Platform.OS === 'ios' && parseInt(Platform.Version) < IOS_VERSION_WITHOUT_PERMISSION;
   if (needsPermission && !(await requestCalendarPermissionsAsync()).granted) return 'denied';
 
   const { title, day, interval, location, url } = event;

@@ -27,21 +27,35 @@ export async function requestNotificationPermission(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-function isRequestFor(reminder: Reminder, { identifier, content }: Notifications.NotificationRequest): boolean {
-  return identifier === reminder.id && content.title === reminder.title && content.body === reminder.body;
+function isRequestFor(
+  reminder: Reminder,
+  { identifier, content }: Notifications.NotificationRequest,
+): boolean {
+  return (
+    identifier === reminder.id && content.title === reminder.title && content.body === reminder.body
+  );
 }
 
 async function updateSchedule(reminders: readonly Reminder[]): Promise<void> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  const stale = requests.filter((request) => !reminders.some((each) => isRequestFor(each, request)));
-  const missing = reminders.filter((each) => !requests.some((request) => isRequestFor(each, request)));
-  for (const { identifier } of stale) await Notifications.cancelScheduledNotificationAsync(identifier);
+  const stale = requests.filter(
+    (request) => !reminders.some((each) => isRequestFor(each, request)),
+  );
+  const missing = reminders.filter(
+    (each) => !requests.some((request) => isRequestFor(each, request)),
+  );
+  for (const { identifier } of stale)
+    await Notifications.cancelScheduledNotificationAsync(identifier);
   if (missing.length > 0) await createChannel();
   for (const { id, applicationId, time, title, body } of missing) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { applicationId } },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time, channelId: CHANNEL_ID },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time,
+        channelId: CHANNEL_ID,
+      },
     });
   }
 }
@@ -65,7 +79,12 @@ export function watchOpenedReminders(onOpen: (applicationId: string) => void): (
   // Without a handler, a notification that is due while the app is open is not shown.
   Notifications.setNotificationHandler({
     handleNotification: () =>
-      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
   const handleResponse = (response: Notifications.NotificationResponse | null): void => {
     const applicationId = response?.notification.request.content.data?.applicationId;

@@ -1,4 +1,8 @@
-import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import type { IncomingShare } from '../../domain/sharing/incomingShare';
 import { readTemporaryFiles } from './readTemporaryFiles';
@@ -10,7 +14,9 @@ async function readSharedFiles(): Promise<PickedFile[]> {
   const payloads = await getResolvedSharedPayloadsAsync();
   return readTemporaryFiles(
     payloads.flatMap(({ value, contentUri, originalName }) =>
-      FILE_URI.test(value) && contentUri ? { name: originalName ?? 'Shared file', uri: contentUri } : [],
+      FILE_URI.test(value) && contentUri
+        ? { name: originalName ?? 'Shared file', uri: contentUri }
+        : [],
     ),
   );
 }
@@ -20,7 +26,8 @@ export async function readIncomingShare(): Promise<IncomingShare> {
   const values = getSharedPayloads().map(({ value }) => value);
   try {
     // Resolving requests every shared link, which must wait for the user's tap.
-    if (values.some((value) => FILE_URI.test(value))) return { text: '', files: await readSharedFiles() };
+    if (values.some((value) => FILE_URI.test(value)))
+      return { text: '', files: await readSharedFiles() };
     return { text: [...new Set(values)].join('\n'), files: [] };
   } finally {
     clearSharedPayloads();

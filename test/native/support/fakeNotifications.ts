@@ -45,7 +45,9 @@ export const scheduleNotificationAsync = async (request: NotificationRequest) =>
 export const getLastNotificationResponse = () => device.lastResponse;
 export const clearLastNotificationResponse = () => (device.lastResponse = null);
 
-export function addNotificationResponseReceivedListener(listener: (response: NotificationResponse) => void) {
+export function addNotificationResponseReceivedListener(
+  listener: (response: NotificationResponse) => void,
+) {
   responseListeners.add(listener);
   return { remove: () => responseListeners.delete(listener) };
 }

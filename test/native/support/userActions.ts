@@ -9,7 +9,8 @@ export async function pressButton(name: string | RegExp) {
 
 export async function returnFromBackground() {
   await act(async () => {
-    for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
+    for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls)
+      onChange('active');
   });
   await settle();
 }

@@ -30,12 +30,16 @@ test.each([
   [403, 'text/html'],
   [200, 'application/pdf'],
 ])('refuses status %i with type %s', async (status, contentType) => {
-  const url = await serve((_, response) => response.writeHead(status, { 'Content-Type': contentType }).end('x'));
+  const url = await serve((_, response) =>
+    response.writeHead(status, { 'Content-Type': contentType }).end('x'),
+  );
   await expect(fetchPage(url)).rejects.toThrow(PageRefusedError);
 });
 
 test('stops reading at the size limit', async () => {
-  const url = await serve((_, response) => response.writeHead(200, HTML_HEADERS).write('x'.repeat(PAGE_LIMITS.byteCount + 1)));
+  const url = await serve((_, response) =>
+    response.writeHead(200, HTML_HEADERS).write('x'.repeat(PAGE_LIMITS.byteCount + 1)),
+  );
   await expect(fetchPage(url)).rejects.toThrow('Body exceeds');
 });
 

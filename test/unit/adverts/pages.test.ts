@@ -7,27 +7,44 @@ const TODAY = '2027-01-09';
 const ROLE = { title: 'Night Baker', employer: 'Hollin Loaf' };
 const BODY = `<p>${'We bake for forty cafés. '.repeat(20)}</p>`;
 
-const readPosting = (fields: object) => readAdvert(buildJobPage({ ...JOB_POSTING, ...fields }), TODAY);
+const readPosting = (fields: object) =>
+  readAdvert(buildJobPage({ ...JOB_POSTING, ...fields }), TODAY);
 
 describe('JSON-LD', () => {
   const { hiringOrganization, ...withoutEmployer } = JOB_POSTING;
 
   test.each([
     ['an array', [{ '@type': 'WebSite', name: 'Job Board' }, JOB_POSTING]],
-    ['a graph with a reference', { '@graph': [{ ...withoutEmployer, hiringOrganization: { '@id': '#o' } }, { ...hiringOrganization, '@id': '#o' }] }],
+    [
+      'a graph with a reference',
+      {
+        '@graph': [
+          { ...withoutEmployer, hiringOrganization: { '@id': '#o' } },
+          { ...hiringOrganization, '@id': '#o' },
+        ],
+      },
+    ],
     ['an employer that is only a name', { ...JOB_POSTING, hiringOrganization: 'Hollin Loaf' }],
-    ['raw line breaks and a trailing comma', '{"@type":"JobPosting","title":"Night\nBaker","hiringOrganization":"Hollin Loaf",}'],
+    [
+      'raw line breaks and a trailing comma',
+      '{"@type":"JobPosting","title":"Night\nBaker","hiringOrganization":"Hollin Loaf",}',
+    ],
   ])('is read from %s', (_, jsonLd) => {
     expect(readAdvert(buildJobPage(jsonLd), TODAY).details).toMatchObject(ROLE);
   });
 
   test('of related jobs gives way to that of the page’s heading', () => {
-    const page = buildJobPage([{ ...JOB_POSTING, title: 'Driver' }, JOB_POSTING], '<h1>Night Baker</h1>');
+    const page = buildJobPage(
+      [{ ...JOB_POSTING, title: 'Driver' }, JOB_POSTING],
+      '<h1>Night Baker</h1>',
+    );
     expect(readAdvert(page, TODAY).details.title).toBe('Night Baker');
   });
 
   test('has its entities decoded', () => {
-    expect(readPosting({ title: 'Baker &amp; Pastry Cook' }).details.title).toBe('Baker & Pastry Cook');
+    expect(readPosting({ title: 'Baker &amp; Pastry Cook' }).details.title).toBe(
+      'Baker & Pastry Cook',
+    );
   });
 
   test('gives requirements from a description that was escaped twice', () => {
@@ -36,7 +53,10 @@ describe('JSON-LD', () => {
   });
 
   test.each([
-    [{ currency: 'GBP', value: { minValue: 27000, maxValue: '29500', unitText: 'YEAR' } }, '£27,000 – £29,500 per year'],
+    [
+      { currency: 'GBP', value: { minValue: 27000, maxValue: '29500', unitText: 'YEAR' } },
+      '£27,000 – £29,500 per year',
+    ],
     [{ currency: 'CHF', value: { value: 28.5, unitText: 'HOUR' } }, 'CHF 28.50 per hour'],
     [{ currency: 'GBP', value: { value: 'Competitive' } }, 'Competitive'],
     [{ currency: 'USD', value: { minValue: 0, maxValue: 0 } }, undefined],
@@ -45,7 +65,10 @@ describe('JSON-LD', () => {
   });
 
   test.each([
-    [{ jobLocation: { address: { addressLocality: 'Leeds', addressCountry: { name: 'UK' } } } }, 'Leeds, UK'],
+    [
+      { jobLocation: { address: { addressLocality: 'Leeds', addressCountry: { name: 'UK' } } } },
+      'Leeds, UK',
+    ],
     [{ jobLocation: [{ address: 'Leeds' }, { address: 'York' }] }, 'Leeds; York'],
     [{ jobLocationType: 'TELECOMMUTE' }, 'Remote'],
   ])('gives the location %j as %s', (fields, expected) => {
@@ -53,7 +76,9 @@ describe('JSON-LD', () => {
   });
 
   test('gives the closing day as written, whatever its time zone', () => {
-    expect(readPosting({ validThrough: '2027-01-24T23:59:00-08:00' }).details.deadline).toBe('2027-01-24');
+    expect(readPosting({ validThrough: '2027-01-24T23:59:00-08:00' }).details.deadline).toBe(
+      '2027-01-24',
+    );
   });
 });
 
@@ -79,7 +104,9 @@ describe('a page without structured data', () => {
 
   test('does not give a job board as the employer', () => {
     const head = '<title>Night Baker | Jobly</title><meta property="og:site_name" content="Jobly">';
-    expect(readAdvert(`<html>${head}<h1>Night Baker</h1>${BODY}</html>`, TODAY).details).toEqual({ title: 'Night Baker' });
+    expect(readAdvert(`<html>${head}<h1>Night Baker</h1>${BODY}</html>`, TODAY).details).toEqual({
+      title: 'Night Baker',
+    });
   });
 
   test('gives its text without navigation, scripts and banners', () => {
@@ -90,13 +117,21 @@ describe('a page without structured data', () => {
 });
 
 test('a long page is cut to the limit of a posting', () => {
-  expect(readAdvert(BODY.repeat(100), TODAY).postingText).toHaveLength(APPLICATION_LIMITS.postingText);
+  expect(readAdvert(BODY.repeat(100), TODAY).postingText).toHaveLength(
+    APPLICATION_LIMITS.postingText,
+  );
 });
 
 test.each([
-  ['a sign-in form', `<title>Sign in | Jobly</title><h1>Sign in</h1>${BODY}<input type="password">`],
+  [
+    'a sign-in form',
+    `<title>Sign in | Jobly</title><h1>Sign in</h1>${BODY}<input type="password">`,
+  ],
   ['a page that scripts fill', '<title>Night Baker at Hollin Loaf</title><div id="root"></div>'],
-  ['a page that is not UTF-8', buildJobPage({ ...JOB_POSTING, description: 'B\ufffdcker f\ufffdr Br\ufffdtchen' })],
+  [
+    'a page that is not UTF-8',
+    buildJobPage({ ...JOB_POSTING, description: 'B\ufffdcker f\ufffdr Br\ufffdtchen' }),
+  ],
 ])('%s is not taken for an advert', (_, html) => {
   expect(readAdvertPage(html, TODAY)).toBeUndefined();
 });

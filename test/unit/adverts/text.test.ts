@@ -88,7 +88,10 @@ describe('the deadline', () => {
 
   test('is suggested both ways where day and month could be swapped', () => {
     const { details, suggestions } = readAdvert('Deadline: 05/02/2027', TODAY);
-    expect([details.deadline, suggestions.deadline]).toEqual([undefined, ['2027-02-05', '2027-05-02']]);
+    expect([details.deadline, suggestions.deadline]).toEqual([
+      undefined,
+      ['2027-02-05', '2027-05-02'],
+    ]);
   });
 });
 

@@ -5,7 +5,8 @@ import { buildCalendarFile } from '@/domain/applications/calendarFile';
 import { datedSteps } from '@/domain/applications/nextSteps';
 import { application } from './builders';
 
-const fileOf = (fields: object) => buildCalendarFile(buildCalendarEvent(datedSteps(application(fields))[0]));
+const fileOf = (fields: object) =>
+  buildCalendarFile(buildCalendarEvent(datedSteps(application(fields))[0]));
 const linesOf = (fields: object) => fileOf(fields).content.split('\r\n');
 
 afterEach(() => vi.unstubAllEnvs());

@@ -33,7 +33,10 @@ describe('the application editor', () => {
 
   it('stores both lists as one, with its desirable lines named', () => {
     const values = { requirements: 'SQL', desirableRequirements: 'dbt' };
-    expect(v.parse(editorSchema, typed(values))).toMatchObject({ requirements: ['SQL', 'dbt'], desirableRequirements: ['dbt'] });
+    expect(v.parse(editorSchema, typed(values))).toMatchObject({
+      requirements: ['SQL', 'dbt'],
+      desirableRequirements: ['dbt'],
+    });
   });
 
   it('takes every field at its limit', () => {

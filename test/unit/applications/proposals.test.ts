@@ -31,7 +31,9 @@ describe('a proposed detail', () => {
   });
 
   test('stays once the user has edited it', () => {
-    expect(runSteps(first, { typed: { title: 'Head Baker' }, advert: {} }).title).toBe('Head Baker');
+    expect(runSteps(first, { typed: { title: 'Head Baker' }, advert: {} }).title).toBe(
+      'Head Baker',
+    );
   });
 
   test('stays deleted when the posting is edited', () => {
@@ -48,11 +50,16 @@ describe('proposed requirements', () => {
   const advert = { requirements: ['SQL', 'Python'] };
 
   test('go after the lines that the user typed, without repeating one', () => {
-    expect(runSteps({ typed: { requirements: 'sql\nA licence' }, advert }).requirements).toBe('sql\nA licence\nPython');
+    expect(runSteps({ typed: { requirements: 'sql\nA licence' }, advert }).requirements).toBe(
+      'sql\nA licence\nPython',
+    );
   });
 
   test('are split into essential and desirable', () => {
-    expect(runSteps({ advert: { ...advert, desirableRequirements: ['Python'] } })).toEqual({ requirements: 'SQL', desirableRequirements: 'Python' });
+    expect(runSteps({ advert: { ...advert, desirableRequirements: ['Python'] } })).toEqual({
+      requirements: 'SQL',
+      desirableRequirements: 'Python',
+    });
   });
 
   test('stay in the list to which the user moved them', () => {
@@ -61,20 +68,30 @@ describe('proposed requirements', () => {
   });
 
   test('are replaced by those of another posting, unless they were edited', () => {
-    const next = { typed: { requirements: 'SQL\nPython 3' }, advert: { requirements: ['Welding'] } };
+    const next = {
+      typed: { requirements: 'SQL\nPython 3' },
+      advert: { requirements: ['Welding'] },
+    };
     expect(runSteps({ advert }, next).requirements).toBe('Python 3\nWelding');
   });
 
   test('never remove a typed line that the posting also had', () => {
-    expect(runSteps({ typed: { requirements: 'SQL' }, advert }, { advert: {} }).requirements).toBe('SQL');
+    expect(runSteps({ typed: { requirements: 'SQL' }, advert }, { advert: {} }).requirements).toBe(
+      'SQL',
+    );
   });
 
   test('stay deleted when the posting is edited', () => {
-    const next = { typed: { requirements: 'SQL' }, advert: { requirements: ['SQL', 'Python', 'Excel'] } };
+    const next = {
+      typed: { requirements: 'SQL' },
+      advert: { requirements: ['SQL', 'Python', 'Excel'] },
+    };
     expect(runSteps({ advert }, next).requirements).toBe('SQL\nExcel');
   });
 
   test('leave the field exactly as typed when there is nothing to add', () => {
-    expect(runSteps({ typed: { requirements: ' Mine \n\n' }, advert: {} }).requirements).toBe(' Mine \n\n');
+    expect(runSteps({ typed: { requirements: ' Mine \n\n' }, advert: {} }).requirements).toBe(
+      ' Mine \n\n',
+    );
   });
 });

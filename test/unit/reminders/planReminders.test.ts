@@ -15,7 +15,9 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   'in %s, an interview has a reminder the evening before and two hours before',
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);
-    expect(describeReminders({ interviews: [{ id: 'i', date: '2027-03-01', time: '14:30' }] })).toEqual([
+    expect(
+      describeReminders({ interviews: [{ id: 'i', date: '2027-03-01', time: '14:30' }] }),
+    ).toEqual([
       '2027-02-28 18:00 Interview tomorrow at 14:30',
       '2027-03-01 12:30 Interview today at 14:30',
     ]);

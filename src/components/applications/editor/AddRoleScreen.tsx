@@ -43,7 +43,12 @@ export function AddRoleScreen(): ReactElement {
       editor={{ ...editor, problem }}
     >
       <AdvertBox form={form} reader={reader} />
-      <RoleFields form={form} reader={reader} onSubmit={editor.submit} autoFocus={!wasOpenedByShare} />
+      <RoleFields
+        form={form}
+        reader={reader}
+        onSubmit={editor.submit}
+        autoFocus={!wasOpenedByShare}
+      />
       <DuplicateNotice form={form} excludedId={id} />
       {showsDetails ? (
         <>

@@ -10,7 +10,8 @@ import { LinkNotice } from './LinkNotice';
 import { PasteTarget } from './PasteTarget';
 import type { AdvertFormProps } from './roleForm.types';
 
-const EMPTY_HINT = 'The details fill in from it, on this device and without AI.';
+const EMPTY_HINT =
+  'Paste it, and the details fill in below. It is read on this device, without AI.';
 
 export function AdvertBox({ form, reader }: AdvertFormProps): ReactElement {
   const { control } = form;

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { formatRequirementLists, parseRequirementsText } from '@/domain/applications/requirementsText';
+import {
+  formatRequirementLists,
+  parseRequirementsText,
+} from '@/domain/applications/requirementsText';
 import { Button } from '../../controls/Button';
 import { Muted } from '../../display/Muted';
 import { TickBox } from '../../forms/TickBox';
@@ -15,7 +18,9 @@ interface Props extends RoleFormProps {
 export function DesirableDialog({ form, onClose }: Props): ReactElement {
   // Read once, so that a row keeps its position when it is ticked.
   const [requirements] = useState(() => [
-    ...new Set(form.getValues(['requirements', 'desirableRequirements']).flatMap(parseRequirementsText)),
+    ...new Set(
+      form.getValues(['requirements', 'desirableRequirements']).flatMap(parseRequirementsText),
+    ),
   ]);
   const desirable = parseRequirementsText(
     useWatch({ control: form.control, name: 'desirableRequirements' }),
@@ -23,7 +28,10 @@ export function DesirableDialog({ form, onClose }: Props): ReactElement {
 
   const setDesirable = (requirement: string, isDesirable: boolean): void => {
     const others = desirable.filter((each) => each !== requirement);
-    const lists = formatRequirementLists(requirements, isDesirable ? [...others, requirement] : others);
+    const lists = formatRequirementLists(
+      requirements,
+      isDesirable ? [...others, requirement] : others,
+    );
     form.setValue('requirements', lists.requirements);
     form.setValue('desirableRequirements', lists.desirableRequirements);
   };

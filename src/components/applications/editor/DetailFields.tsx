@@ -16,7 +16,13 @@ export function DetailFields(props: AdvertFormProps): ReactElement {
     <>
       <FieldPair>
         <Suggestions {...props} name="location">
-          <TextField control={control} name="location" label="Location" autoCapitalize="words" {...getNextFieldProps(form, 'salaryNote')} />
+          <TextField
+            control={control}
+            name="location"
+            label="Location"
+            autoCapitalize="words"
+            {...getNextFieldProps(form, 'salaryNote')}
+          />
         </Suggestions>
         <Suggestions {...props} name="salaryNote">
           <TextField control={control} name="salaryNote" label="Salary note" />
@@ -26,7 +32,13 @@ export function DetailFields(props: AdvertFormProps): ReactElement {
         <Suggestions {...props} name="deadline">
           <DateField control={control} name="deadline" label="Deadline" />
         </Suggestions>
-        <TextField control={control} name="url" label="Link" {...KEYBOARDS.link} {...getNextFieldProps(form, 'requirements')} />
+        <TextField
+          control={control}
+          name="url"
+          label="Link"
+          {...KEYBOARDS.link}
+          {...getNextFieldProps(form, 'requirements')}
+        />
       </FieldPair>
       <RequirementFields form={form} />
     </>

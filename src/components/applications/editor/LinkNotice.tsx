@@ -33,7 +33,12 @@ export function LinkNotice({ form, reader }: AdvertFormProps): ReactNode {
   }
   if (status === 'unreachable') {
     return (
-      <Notice tone="warning" title="The page didn’t answer" announce action={<Button onPress={readLink}>Try again</Button>}>
+      <Notice
+        tone="warning"
+        title="The page didn’t answer"
+        announce
+        action={<Button onPress={readLink}>Try again</Button>}
+      >
         The link is kept. Check your connection, or paste the advert here.
       </Notice>
     );

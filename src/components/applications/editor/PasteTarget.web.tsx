@@ -7,7 +7,9 @@ import type { PasteTargetProps } from './PasteTarget.types';
 const MIN_ONE_LINE_ADVERT_LENGTH = 200;
 
 function isAdvert(text: string): boolean {
-  return filledLines(text).length > 1 || text.length > MIN_ONE_LINE_ADVERT_LENGTH || isWebLink(text);
+  return (
+    filledLines(text).length > 1 || text.length > MIN_ONE_LINE_ADVERT_LENGTH || isWebLink(text)
+  );
 }
 
 /** Intercepts an advert or a link that is pasted into a field among `children`. */

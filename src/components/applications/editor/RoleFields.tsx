@@ -18,11 +18,26 @@ export function RoleFields({ onSubmit, autoFocus, ...props }: Props): ReactEleme
     <FieldPair>
       <Suggestions {...props} name="title">
         <PasteTarget onPaste={reader.pasteIfEmpty}>
-          <TextField control={form.control} name="title" label="Job title" autoFocus={autoFocus} autoCapitalize="words" {...getNextFieldProps(form, 'employer')} />
+          <TextField
+            control={form.control}
+            name="title"
+            label="Job title"
+            autoFocus={autoFocus}
+            autoCapitalize="words"
+            {...getNextFieldProps(form, 'employer')}
+          />
         </PasteTarget>
       </Suggestions>
       <Suggestions {...props} name="employer">
-        <TextField control={form.control} name="employer" label="Employer" autoCapitalize="words" autoCorrect={false} enterKeyHint="done" onSubmitEditing={onSubmit} />
+        <TextField
+          control={form.control}
+          name="employer"
+          label="Employer"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={onSubmit}
+        />
       </Suggestions>
     </FieldPair>
   );
