@@ -41,6 +41,7 @@ test('the native switch withdraws consent', async () => {
 test('signing out deletes cached exports', async () => {
   await openApp('/account', { records: buildDocumentRecords() });
   await pressButton(/JSON Resume/);
+  await pressButton('Share');
   const [fileUri] = jest.mocked(shareAsync).mock.lastCall;
   expect(new File(fileUri).exists).toBe(true);
 

@@ -59,6 +59,7 @@ test('the JSON file from the share sheet restores a sent copy in an empty accoun
   await openApp('/account', { records: buildAnalystChanges() });
   jest.mocked(callServer).mockResolvedValue(buildExportResponse());
   await pressControl('button', /^All my data/);
+  await pressControl('button', 'Share');
   const [sharedUri] = jest.mocked(shareAsync).mock.lastCall;
   const json = await new File(sharedUri).text();
   screen.unmount();

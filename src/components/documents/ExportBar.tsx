@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
-import { FORMAT_LABELS, useExport, type ExportFormat } from '../../hooks/documents/useExport';
+import { FORMAT_LABELS, useExport, type ExportRequest } from '../../hooks/documents/useExport';
 import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -18,9 +18,12 @@ import type { Cv } from '../../types/cv.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
 import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { ExportCheckDialog } from '../corrections/ExportCheckDialog';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
+import { Menu } from '../overlays/Menu';
+import { MarkAsAppliedPrompt } from './MarkAsAppliedPrompt';
 
 interface Props {
   /** The content to export, including edits that are not saved yet. */
@@ -77,39 +80,48 @@ export function ExportBar({
 }: Props): ReactElement {
   const reviewGate = useReviewGate(cv?.id);
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
+  const [showsPrompt, setShowsPrompt] = useState(false);
   const { startExport, pendingFormats, errorMessage } = useExport({
     snapshot,
     cvId: cv?.id,
     applicationId,
     beforeExport,
     exportedAt,
+    onExported: () => setShowsPrompt(true),
     shouldPrepare: !isReviewLoading,
   });
   const debouncedSnapshot = useDebouncedValue(snapshot);
-  const [checkedFormat, setCheckedFormat] = useState<ExportFormat>();
+  const [checkedRequest, setCheckedRequest] = useState<ExportRequest>();
   const isOffline = useOffline();
   const palette = usePalette();
   const { wide } = useWindowClass();
 
   const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedSnapshot);
+  const isDisabled = disabledReason !== undefined || isReviewLoading;
   const isReviewSlow = useDelayedFlag(isReviewLoading, REVIEW_LOADING_MESSAGE_DELAY_MS);
   const blockedReason =
     disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);
 
-  const handlePress = async (format: ExportFormat): Promise<void> => {
-    if (reviewGate.open && check && hasFindings(check)) return setCheckedFormat(format);
-    if (reviewGate.open) return startExport(format);
+  const handlePress = async (request: ExportRequest): Promise<void> => {
+    if (reviewGate.open && check && hasFindings(check)) return setCheckedRequest(request);
+    if (reviewGate.open) return startExport(request);
     beforeExport?.();
     reviewGate.showUndecided();
   };
 
   return (
     <View role="group" aria-label="Export" style={styles.bar}>
-      {check && checkedFormat && (
+      {check && checkedRequest && (
         <ExportCheckDialog
           check={check}
-          onExport={() => void startExport(checkedFormat)}
-          onClose={() => setCheckedFormat(undefined)}
+          onExport={() => void startExport(checkedRequest)}
+          onClose={() => setCheckedRequest(undefined)}
+        />
+      )}
+      {showsPrompt && (
+        <MarkAsAppliedPrompt
+          applicationId={applicationId}
+          onDismiss={() => setShowsPrompt(false)}
         />
       )}
       {errorMessage && <Notice tone="error">{errorMessage}</Notice>}
@@ -122,6 +134,25 @@ export function ExportBar({
             <PageSummary snapshot={debouncedSnapshot} />
           )}
         </View>
+        {Platform.OS !== 'web' && (
+          <Menu
+            label="Save to device"
+            items={BUTTONS.map(({ format, icon }) => ({
+              label: `Save ${FORMAT_LABELS[format]} to device`,
+              icon,
+              onPress: () => void handlePress({ format, destination: 'device' }),
+            }))}
+            trigger={(open) => (
+              <IconButton
+                icon="tray-arrow-down"
+                label="Save to device"
+                color={palette.primary}
+                disabled={isDisabled}
+                onPress={open}
+              />
+            )}
+          />
+        )}
         {BUTTONS.map(({ format, icon, mode }) => (
           <Button
             key={format}
@@ -129,8 +160,8 @@ export function ExportBar({
             icon={wide ? icon : undefined}
             compact={!wide}
             contentStyle={!wide && styles.narrowButton}
-            disabled={disabledReason !== undefined || isReviewLoading}
-            onPress={() => void handlePress(format)}
+            disabled={isDisabled}
+            onPress={() => void handlePress({ format, destination: 'share' })}
           >
             {`Export ${FORMAT_LABELS[format]}`}
           </Button>

@@ -14,6 +14,7 @@ import { exportRecords } from '../../sync/exportRecords';
 import { readCollection } from '../../sync/records';
 import { now, today } from '../../utils/days';
 import { countOf } from '../../utils/text';
+import { chooseDestination } from '../chooseDestination';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
 
@@ -64,8 +65,9 @@ export function useDataDownloads(): DataDownloads {
   const isRunning = useRef(false);
 
   const downloadFile = async (kind: DownloadKind): Promise<void> => {
+    const destination = await chooseDestination();
     const userId = getUserId();
-    if (!userId || isRunning.current) return;
+    if (!destination || !userId || isRunning.current) return;
     isRunning.current = true;
     const onProgress: ProgressCallback = (recordCount) =>
       setBusy({ kind, progress: formatProgress(recordCount) });
@@ -75,7 +77,7 @@ export function useDataDownloads(): DataDownloads {
         ? buildJsonFile(userId, onProgress)
         : buildCsvFile(onProgress));
       // The user may have signed out while the data was being read.
-      if (getUserId() === userId) await exportFile(file);
+      if (getUserId() === userId) await exportFile(file, destination);
     } catch {
       if (getUserId() === userId) notify(FAILURE_MESSAGE);
     }

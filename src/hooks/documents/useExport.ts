@@ -3,6 +3,7 @@ import { datedFileName } from '../../domain/documents/fileName';
 import { layOut } from '../../domain/documents/layOut';
 import { newId } from '../../services/device/newId';
 import { exportDocx } from '../../services/docx/exportDocx';
+import type { FileDestination } from '../../services/files/exportFile.types';
 import { exportPdf } from '../../services/pdf/exportPdf';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { dayOf, now } from '../../utils/days';
@@ -16,6 +17,11 @@ import { usePdfPreparation } from './usePdfPreparation';
 export const FORMAT_LABELS = { pdf: 'PDF', docx: 'Word' } as const;
 export type ExportFormat = keyof typeof FORMAT_LABELS;
 
+export interface ExportRequest {
+  format: ExportFormat;
+  destination: FileDestination;
+}
+
 const FAILED_MESSAGE = 'The export failed, and nothing was changed. Please try again.';
 const TIMEOUT_MESSAGE =
   'The export failed, because the PDF’s fonts did not load. Check your connection and try again, or export as Word.';
@@ -24,6 +30,7 @@ const UNSAVED_MESSAGE = 'Nothing was exported, because your latest changes were 
 interface Options extends ExportOwners {
   snapshot: DocumentSnapshot;
   beforeExport?: () => boolean;
+  onExported: () => void;
   /** A sent copy's own time of export, which dates its file. */
   exportedAt?: string;
   /** Pass false while the screen's data is loading, so that the PDF writer's download waits. */
@@ -31,22 +38,21 @@ interface Options extends ExportOwners {
 }
 
 interface Exporter {
-  startExport: (format: ExportFormat) => Promise<void>;
+  startExport: (request: ExportRequest) => Promise<void>;
   pendingFormats: readonly ExportFormat[];
   /** Set if the last export failed. */
   errorMessage?: string;
 }
 
 /** Resolves false if the platform reports that the user cancelled. */
-async function exportFile(
+function exportFile(
   snapshot: DocumentSnapshot,
-  format: ExportFormat,
+  { format, destination }: ExportRequest,
   day: string,
 ): Promise<boolean> {
   const fileName = datedFileName(snapshot.name, day, format);
-  if (format === 'pdf') return exportPdf(layOut(snapshot), fileName, PRINT_QUESTIONS);
-  await exportDocx(layOut(snapshot), fileName);
-  return true;
+  if (format === 'pdf') return exportPdf(layOut(snapshot), fileName, destination, PRINT_QUESTIONS);
+  return exportDocx(layOut(snapshot), fileName, destination);
 }
 
 /**
@@ -57,6 +63,7 @@ export function useExport({
   snapshot,
   exportedAt,
   beforeExport,
+  onExported,
   shouldPrepare,
   ...owners
 }: Options): Exporter {
@@ -66,7 +73,7 @@ export function useExport({
   const isSentCopy = !owners.cvId && !owners.applicationId;
   usePdfPreparation(snapshot, shouldPrepare);
 
-  const runExport = async (format: ExportFormat): Promise<boolean> => {
+  const runExport = async (request: ExportRequest): Promise<boolean> => {
     if (!isSentCopy && !(await acceptsLetterhead(snapshot.letterhead))) return false;
     setErrorMessage(undefined);
     if (beforeExport && !beforeExport()) {
@@ -79,11 +86,14 @@ export function useExport({
       : await recordExport({ id: newId(), exportedAt: now(), snapshot });
     let isExported = false;
     try {
-      isExported = await exportFile(snapshot, format, dayOf(exportedAt ?? now()));
+      isExported = await exportFile(snapshot, request, dayOf(exportedAt ?? now()));
     } finally {
       if (!isExported) revertRecord?.();
     }
-    notify(isExported ? `Exported as ${FORMAT_LABELS[format]}.` : 'The export was cancelled.');
+    if (isExported) onExported();
+    notify(
+      isExported ? `Exported as ${FORMAT_LABELS[request.format]}.` : 'The export was cancelled.',
+    );
     return isExported;
   };
 
@@ -93,8 +103,8 @@ export function useExport({
   };
 
   return {
-    startExport: (format) =>
-      runOnce(format, snapshot, () => runExport(format).catch(reportFailure)),
+    startExport: (request) =>
+      runOnce(request.format, snapshot, () => runExport(request).catch(reportFailure)),
     pendingFormats,
     errorMessage,
   };

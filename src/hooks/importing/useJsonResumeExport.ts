@@ -2,6 +2,7 @@ import { datedFileName } from '../../domain/documents/fileName';
 import { writeJsonResume } from '../../domain/importing/career/jsonResume/writeJsonResume';
 import { exportFile } from '../../services/files/exportFile';
 import { today } from '../../utils/days';
+import { chooseDestination } from '../chooseDestination';
 import { notify } from '../feedback';
 import { useOffline } from '../useOffline';
 import { useStoredCareer } from './useStoredCareer';
@@ -12,12 +13,17 @@ export function useJsonResumeExport(): { onPress: () => void; disabled: boolean 
   const { profile, evidence = [] } = useStoredCareer().value ?? {};
 
   const exportResume = async (): Promise<void> => {
+    const destination = await chooseDestination();
+    if (!destination) return;
     try {
-      await exportFile({
-        name: datedFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
-        mimeType: 'application/json',
-        content: writeJsonResume(profile, evidence),
-      });
+      await exportFile(
+        {
+          name: datedFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
+          mimeType: 'application/json',
+          content: writeJsonResume(profile, evidence),
+        },
+        destination,
+      );
     } catch {
       notify('The file could not be made. Please try again.');
     }

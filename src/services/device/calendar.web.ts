@@ -4,6 +4,6 @@ import { buildCalendarFile } from '../../domain/applications/calendarFile';
 import { exportFile } from '../files/exportFile';
 
 export async function addCalendarEvent(event: CalendarEvent): Promise<'opened' | 'denied'> {
-  await exportFile(buildCalendarFile(event));
+  await exportFile(buildCalendarFile(event), 'device');
   return 'opened';
 }

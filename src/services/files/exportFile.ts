@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { OutgoingFile } from './exportFile.types';
+import type { FileDestination, OutgoingFile } from './exportFile.types';
+import { saveToDevice } from './saveToDevice';
 
 function outbox(): Directory {
   return new Directory(Paths.cache, 'outbox');
@@ -12,11 +13,21 @@ function getExportUri(fileName: string): string {
 }
 
 /** Opens the share sheet. Neither iOS nor Android tells us what the user then chose. */
-export async function exportFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = new File(getExportUri(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Resolves false if the user is known to have cancelled. */
+export async function exportFile(
+  file: OutgoingFile,
+  destination: FileDestination,
+): Promise<boolean> {
+  if (destination === 'device') return saveToDevice(file);
+  await shareFile(file);
+  return true;
 }
 
 /** The receiving app may read a file long after the sheet closes, so files stay until sign-out. */

@@ -11,7 +11,7 @@ function release(address: string): void {
 }
 
 /** Starts a download. A browser does not tell us whether the user kept it. */
-export function exportFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+export function exportFile({ name, mimeType, content }: OutgoingFile): Promise<boolean> {
   const part = typeof content === 'string' ? content : new Uint8Array(content);
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
@@ -19,7 +19,7 @@ export function exportFile({ name, mimeType, content }: OutgoingFile): Promise<v
   link.click();
   addresses.add(link.href);
   setTimeout(release, KEEP_FOR_MS, link.href);
-  return Promise.resolve();
+  return Promise.resolve(true);
 }
 
 export function eraseCachedFiles(): void {

@@ -10,7 +10,7 @@ import { addPdfMetadata } from './addPdfMetadata';
 
 export const preparePdf: PreparePdf = loadFonts;
 
-export const exportPdf: ExportPdf = async (layout, fileName) => {
+export const exportPdf: ExportPdf = async (layout, fileName, destination) => {
   const fonts = await loadFonts(layout);
   const { uri } = await printToFileAsync({
     // Android reads margins only from `@page`. iOS reads `margins`, and recent WebKit versions
@@ -24,10 +24,12 @@ export const exportPdf: ExportPdf = async (layout, fileName) => {
   });
   const temporaryFile = new File(uri);
   const bytes = await temporaryFile.bytes().finally(() => temporaryFile.delete());
-  await exportFile({
-    name: fileName,
-    mimeType: 'application/pdf',
-    content: addPdfMetadata(bytes, layout),
-  });
-  return true;
+  return exportFile(
+    {
+      name: fileName,
+      mimeType: 'application/pdf',
+      content: addPdfMetadata(bytes, layout),
+    },
+    destination,
+  );
 };

@@ -45,12 +45,11 @@ function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
 export const preparePdf: PreparePdf = (layout) =>
   missingCharacters(layout).length === 0 ? writeCachedPdf(layout) : loadFonts(layout);
 
-export const exportPdf: ExportPdf = async (layout, fileName, questions) => {
+export const exportPdf: ExportPdf = async (layout, fileName, destination, questions) => {
   const unsupportedCharacters = missingCharacters(layout);
   if (unsupportedCharacters.length === 0) {
     const content = await writeCachedPdf(layout);
-    await exportFile({ name: fileName, mimeType: 'application/pdf', content });
-    return true;
+    return exportFile({ name: fileName, mimeType: 'application/pdf', content }, destination);
   }
 
   const fonts = await loadFonts(layout);
