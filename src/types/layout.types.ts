@@ -72,6 +72,8 @@ export interface DesignSpec {
   headingRule?: Rule;
   headingBand?: Band;
   letterheadRule?: Rule;
+  /** A section's last bullet never starts a page by itself. */
+  avoidsLoneBullet?: boolean;
   /** The employer follows the title on one line, where both fit. */
   runsIn?: boolean;
 }

@@ -30,9 +30,11 @@ function appendText(
   const textBlocks = buildParagraphGroups(design, section.lines, language).flatMap(
     (blocks, index) => (index > 0 ? updateFirstBlock(blocks, { before }) : blocks),
   );
-  return [...entryBlocks, ...textBlocks].map((block, index, { length }) =>
-    index < Math.min(entryBlocks.length, length - 1) ? { ...block, keepWithNext: true } : block,
-  );
+  return [...entryBlocks, ...textBlocks].map((block, index, blocks) => {
+    const isEntryBlock = index < Math.min(entryBlocks.length, blocks.length - 1);
+    const precedesLastBullet = index === blocks.length - 2 && blocks.at(-1)?.bullet;
+    return isEntryBlock || (design.avoidsLoneBullet && precedesLastBullet) ? { ...block, keepWithNext: true } : block;
+  });
 }
 
 function buildEmployerGroupBlocks(

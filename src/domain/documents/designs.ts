@@ -54,6 +54,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
       margin: { x: 58, y: 50 },
       afterHeading: 6,
       paragraphGap: 4,
+      avoidsLoneBullet: true,
       letterTextSize: 11,
       styles: {
         name: { face: 'SemiBold', color: accent, size: 28, leading: 34, before: 0, centred: true },
@@ -87,6 +88,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
       margin: { x: 56, y: 50 },
       afterHeading: 6,
       paragraphGap: 4,
+      avoidsLoneBullet: true,
       letterTextSize: 10.5,
       styles: {
         name: { face: 'SemiBold', color: BLACK, size: 30, leading: 36, before: 0 },
@@ -94,7 +96,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
         contact: { face: 'Regular', color: GRAY, size: 9.5, leading: 11.5, before: 4.5 },
         heading: { face: 'SemiBold', color: accent, size: 13, leading: 16, before: 17 },
         title: { face: 'SemiBold', color: BLACK, size: 10.5, leading: 14, before: 11 },
-        position: { face: 'SemiBold', color: accent, size: 10, leading: 14, before: 7 },
+        position: { face: 'SemiBold', color: BLACK, size: 10, leading: 14, before: 7 },
         subtitle: { face: 'Regular', color: accent, size: 10, leading: 14, before: 0 },
         text: { face: 'Regular', color: BLACK, size: 10, leading: 13.75, before: 3 },
         pageHeader: { face: 'Regular', color: GRAY, size: 9.5, leading: 12, before: 0 },
@@ -113,6 +115,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
       margin: { x: 46, y: 42 },
       afterHeading: 5,
       paragraphGap: 4,
+      avoidsLoneBullet: true,
       letterTextSize: 11.5,
       styles: {
         name: { face: 'SemiBold', color: accent, size: 25, leading: 28, before: 0 },
@@ -120,7 +123,7 @@ export const DESIGN_TABLE: Record<Design, DesignDefinition> = {
         contact: { face: 'Regular', color: GRAY, size: 10, leading: 12, before: 2 },
         heading: { face: 'SemiBold', color: accent, size: 11.5, leading: 17, before: 11 },
         title: { face: 'SemiBold', color: BLACK, size: 10.5, leading: 13, before: 7 },
-        position: { face: 'SemiBold', color: accent, size: 10, leading: 12.5, before: 4 },
+        position: { face: 'SemiBold', color: BLACK, size: 10, leading: 12.5, before: 4 },
         subtitle: { face: 'Regular', color: accent, size: 10, leading: 12.5, before: 0 },
         text: { face: 'Regular', color: BLACK, size: 10, leading: 12.5, before: 1.5 },
         pageHeader: { face: 'Regular', color: GRAY, size: 9.5, leading: 12, before: 0 },

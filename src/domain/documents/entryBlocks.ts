@@ -72,7 +72,9 @@ export function buildEmployerBlock(
   organisation: string,
   location: string | undefined,
 ): Block {
-  return { role: 'title', spans: buildLocatedSpans(organisation, location, design.detail) };
+  const style = { color: design.styles.subtitle.color };
+  const spans = buildLocatedSpans(organisation, location, design.detail);
+  return { role: 'title', spans: spans.map((span) => ({ style, ...span })) };
 }
 
 /** Builds the title, location and dates of a role that stands under its employer's name. */

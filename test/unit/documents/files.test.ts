@@ -7,6 +7,7 @@ import { datedFileName } from '@/domain/documents/fileName';
 import { layOut } from '@/domain/documents/layOut';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { DESIGNS } from '@/types/documentSettings.types';
+import seniorCareer from '../../fixtures/seniorCareer.json';
 import { readDocx, readPdf } from '../../support/readBack';
 import { cvOf, job } from './snapshots';
 
@@ -86,6 +87,17 @@ describe('try export', () => {
       const { text } = await (path.endsWith('.pdf') ? readPdf : readDocx)(readFileSync(path));
       expect(text).toMatch(/Contoso Freight[^]*Traced late deliveries[^]*Tailspin Toys/);
     }
+  });
+
+  it('takes a language and a page limit', async () => {
+    const file = join(outputDirectory, 'german.json');
+    writeFileSync(file, JSON.stringify({ ...seniorCareer, settings: { language: 'de', maxPages: 1 } }));
+
+    const [pdfPath] = await tryExport(file, outputDirectory);
+
+    const { text, pages } = await readPdf(readFileSync(pdfPath));
+    expect(pages).toHaveLength(1);
+    expect(text).toMatch(/Berufserfahrung[^]*10\/2022 - heute[^]*Note: First class/);
   });
 
   it('prints a degree that the import left without a start date', async () => {
