@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { layOut } from '@/domain/documents/layOut';
-import { createCareerPreview } from '@/domain/importing/career/preview';
+import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS, LANGUAGES } from '@/types/documentSettings.types';
