@@ -5,23 +5,33 @@ import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
 import { linkCurrentFigures } from '../../src/domain/corrections/quotedFigures';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
+import { mapLines } from '../../src/domain/cv/outline';
 import { indexWordings } from '../../src/domain/cv/wording';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
+import { toggleEmphasis } from '../../src/domain/formats/formatCommands';
 import { parseBody } from '../../src/domain/lines/lineText';
 import { createRecord, insertRecord, updateRecord } from '../../src/domain/records/changes';
 import { collections, MAIN } from '../../src/domain/records/collections';
 import { applicationSchema, type Application } from '../../src/types/application.types';
 import type { Cv } from '../../src/types/cv.types';
+import type { Line } from '../../src/types/line.types';
 import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
 
+const SAVING = '£85,000 a year';
+
+function emphasizeSaving(line: Line): Line {
+  const start = line.text.indexOf(SAVING);
+  return start < 0 ? line : toggleEmphasis(line, 'bold', { start, end: start + SAVING.length });
+}
+
 const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
   kind: 'base',
-  settings: { ...DEFAULT_SETTINGS, design: 'modern' },
-  sections: buildSections(ANALYST_PROFILE, ANALYST_EVIDENCE),
+  settings: { ...DEFAULT_SETTINGS, design: 'modern', maxPages: 1 },
+  sections: mapLines(buildSections(ANALYST_PROFILE, ANALYST_EVIDENCE), emphasizeSaving),
 });
 
 const NOTE = 'The panel is Tom and the head of data. Bring an example of a forecast that I built.';

@@ -5,6 +5,7 @@ import { defaultCvName } from '../../src/domain/cv/names';
 import { DESIGN_TABLE } from '../../src/domain/documents/designs';
 import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
+import { getLengthAdvice } from '../../src/domain/documents/lengthAdvice';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { missingCharacters } from '../../src/domain/documents/measure';
 import { getEmptyMessage } from '../../src/domain/documents/readiness';
@@ -37,6 +38,9 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
     );
     const emptyMessage = getEmptyMessage(snapshot);
     if (emptyMessage) throw new Error(emptyMessage);
+
+    const { kind, message } = getLengthAdvice(snapshot);
+    if (kind === 'tooLong') console.error(`${name}: ${message}`);
 
     const layout = layOut(snapshot);
     const files = { pdf: await websitePdf(layout), docx: await writeDocx(layout) };

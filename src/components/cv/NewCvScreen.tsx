@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
+import { LANGUAGE_OPTIONS } from '../../domain/documents/settingLabels';
 import { allLoaded } from '../../domain/records/loadables';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
 import { useCvSummaries } from '../../hooks/cv/useCv';
@@ -10,6 +11,7 @@ import type { CvSummary } from '../../types/cv.types';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 import { FormScreen } from '../forms/FormScreen';
+import { Select } from '../forms/Select';
 import { TextField } from '../forms/TextField';
 import { Panel } from '../layout/Panel';
 import { RecordScreen } from '../layout/RecordScreen';
@@ -46,6 +48,12 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
       <DesignPicker
         value={settings.value.design}
         onChange={(design) => settings.onChange({ ...settings.value, design })}
+      />
+      <Select
+        label="Language of headings and dates"
+        options={LANGUAGE_OPTIONS}
+        value={settings.value.language}
+        onChange={(language) => settings.onChange({ ...settings.value, language })}
       />
       {career.evidence.length > 0 ? (
         <Panel title="What goes in">

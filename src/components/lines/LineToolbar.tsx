@@ -65,7 +65,7 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
   };
 
   const lineTools = (
-    <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, wide ? styles.atEnd : arrange.fill]}>
+    <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, !wide && arrange.fill]}>
       <FormatButtons
         editor={editor}
         address={line && activeLine}
@@ -135,7 +135,11 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
-  top: { paddingLeft: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  top: {
+    justifyContent: 'space-between',
+    paddingLeft: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   toolbarAtBottom: { flexDirection: 'column-reverse' },
   bottom: {
     justifyContent: 'space-around',

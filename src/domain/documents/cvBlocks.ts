@@ -33,7 +33,9 @@ function appendText(
   return [...entryBlocks, ...textBlocks].map((block, index, blocks) => {
     const isEntryBlock = index < Math.min(entryBlocks.length, blocks.length - 1);
     const precedesLastBullet = index === blocks.length - 2 && blocks.at(-1)?.bullet;
-    return isEntryBlock || (design.avoidsLoneBullet && precedesLastBullet) ? { ...block, keepWithNext: true } : block;
+    return isEntryBlock || (design.avoidsLoneBullet && precedesLastBullet)
+      ? { ...block, keepWithNext: true }
+      : block;
   });
 }
 
@@ -83,7 +85,7 @@ function listPrintedSections(
 }
 
 /** Whether `section` holds one word, or one skill or tool without a group. */
-export function isShortSection({ entry, lines }: CvSection): boolean {
+function isShortSection({ entry, lines }: CvSection): boolean {
   const [row, nextRow] = entry ? [] : getTextRows(lines);
   if (!row || nextRow) return false;
   const [line, nextLine] = row.lines;

@@ -52,7 +52,7 @@ export function getLengthAdvice(snapshot: DocumentSnapshot): LengthAdvice {
     return {
       kind: 'tooLong',
       needsAttention: true,
-      message: `${excess} over ${countOf(maxPages, 'page')}, even with ${TEXT_SIZES[0]} pt text.`,
+      message: `Runs over ${countOf(maxPages, 'page')} by ${excess}, even with ${TEXT_SIZES[0]} pt text.`,
     };
   }
   if (settings !== snapshot.settings) {
@@ -70,7 +70,7 @@ export function getLengthAdvice(snapshot: DocumentSnapshot): LengthAdvice {
       pageLimit,
       needsAttention:
         pageCount === pageLimit + 1 && lastPageFill < NEARLY_EMPTY_FILL && !isLastPageForced,
-      message: `${countOf(countOverflowLines(layout, pageLimit), 'line')} over ${countOf(pageLimit, 'page')}.`,
+      message: `Runs over ${countOf(pageLimit, 'page')} by ${countOf(countOverflowLines(layout, pageLimit), 'line')}.`,
     };
   }
   if (lastPageFill < FULL_FILL && settings.spacing !== SCALE_STEPS.at(-1)) {

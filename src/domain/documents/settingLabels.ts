@@ -1,4 +1,8 @@
-import type { DocumentSettings, ScaleStep } from '../../types/documentSettings.types';
+import {
+  LANGUAGES,
+  type DocumentSettings,
+  type ScaleStep,
+} from '../../types/documentSettings.types';
 import { countOf } from '../../utils/text';
 import { ACCENT_COLORS, DESIGN_TABLE, PAPER_SIZES } from './designs';
 import { LANGUAGE_TABLE } from './languages';
@@ -28,6 +32,11 @@ export const OPTION_LABELS = {
   inlinesShortSections: 'One-word sections on one line',
   hasRunningHeader: 'Name and page number',
 } as const;
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
+  value,
+  label: LANGUAGE_TABLE[value].label,
+}));
 
 const DESIGN_DEFAULT = 'The design’s own';
 

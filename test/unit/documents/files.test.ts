@@ -91,7 +91,10 @@ describe('try export', () => {
 
   it('takes a language and a page limit', async () => {
     const file = join(outputDirectory, 'german.json');
-    writeFileSync(file, JSON.stringify({ ...seniorCareer, settings: { language: 'de', maxPages: 1 } }));
+    writeFileSync(
+      file,
+      JSON.stringify({ ...seniorCareer, settings: { language: 'de', maxPages: 1 } }),
+    );
 
     const [pdfPath] = await tryExport(file, outputDirectory);
 

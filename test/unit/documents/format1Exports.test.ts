@@ -12,7 +12,11 @@ import { readPdf, wordsOf } from '../../support/readBack';
 const getDocument = (path: string) => documents[`accounts/${uid}/${path}`];
 const profile = getDocument('profile/main');
 
-const splitLines = (text: string) => text.trim().split('\n').map((line) => wordsOf(line).join(' '));
+const splitLines = (text: string) =>
+  text
+    .trim()
+    .split('\n')
+    .map((line) => wordsOf(line).join(' '));
 
 /** `pdftotext` ends each page with a form feed. */
 const splitPages = (text: string) => text.split('\f').slice(0, -1).map(splitLines);
@@ -30,7 +34,9 @@ describe('a format 1 document keeps its words, lines and pages', () => {
   });
 
   it.each(Object.entries(expected.sent))('sent copy %s', async (path, { text, pages }) => {
-    const { snapshot } = migrateSentCopy(getDocument(`applications/${path.replace('/', '/sent/')}`));
+    const { snapshot } = migrateSentCopy(
+      getDocument(`applications/${path.replace('/', '/sent/')}`),
+    );
     const exportedPages = await exportPages(snapshot);
 
     expect(exportedPages).toEqual(splitPages(text));

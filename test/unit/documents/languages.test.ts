@@ -17,16 +17,25 @@ it.each([
   ['nl', 'okt. 2022 - heden', '1 maart 2027'],
   ['pt', 'out. 2022 - atualmente', '1 de março de 2027'],
 ])('%s writes %s and %s', (language, expectedPeriod, expectedDay) => {
-  expect(formatDocumentPeriod({ startDate: '2022-10', current: true }, language)).toBe(expectedPeriod);
+  expect(formatDocumentPeriod({ startDate: '2022-10', current: true }, language)).toBe(
+    expectedPeriod,
+  );
   expect(formatDocumentDay('2027-03-01', language)).toBe(expectedDay);
 });
 
 describe('changing a CV’s language', () => {
   const setLanguage = (cv, language) => applyCvSettings(cv, { ...cv.settings, language });
-  const renameSkills = (cv, heading) => ({ ...cv, sections: cv.sections.map((section) => (section.kind === 'skills' ? { ...section, heading } : section)) });
+  const renameSkills = (cv, heading) => ({
+    ...cv,
+    sections: cv.sections.map((section) =>
+      section.kind === 'skills' ? { ...section, heading } : section,
+    ),
+  });
 
   it.each(LANGUAGES)('to %s gives the text of a CV that was built in it', (language) => {
-    expect(getPlainText(setLanguage(createSeniorCv({ language: 'fr' }), language))).toBe(getPlainText(createSeniorCv({ language })));
+    expect(getPlainText(setLanguage(createSeniorCv({ language: 'fr' }), language))).toBe(
+      getPlainText(createSeniorCv({ language })),
+    );
   });
 
   it.each(['Was ich kann', 'Skills'])('keeps a heading that was renamed to %j', (heading) => {
@@ -36,7 +45,8 @@ describe('changing a CV’s language', () => {
 });
 
 describe('a letter', () => {
-  const createLetter = (language) => blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada' }, language);
+  const createLetter = (language) =>
+    blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada' }, language);
 
   it.each(LANGUAGES)('that is blank in %s has no content words', (language) => {
     expect(countContentWords(createLetter(language).lines)).toBe(0);
@@ -50,7 +60,11 @@ describe('a letter', () => {
   });
 
   it('keeps a subject, greeting and sign-off that the user wrote', () => {
-    const letter = { recipient: '', subject: 'Your advert', lines: parseBody('', 'Dear Sam,\nCheers') };
+    const letter = {
+      recipient: '',
+      subject: 'Your advert',
+      lines: parseBody('', 'Dear Sam,\nCheers'),
+    };
     expect(localizeLetter(letter, 'Analyst', 'de')).toEqual(letter);
   });
 });

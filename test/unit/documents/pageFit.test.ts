@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { getFittedLayout, layOut } from '@/domain/documents/layOut';
 import { getLengthAdvice } from '@/domain/documents/lengthAdvice';
-import { adjustFittedSettings, findFillSettings, getLastPageFill } from '@/domain/documents/pageFit';
+import {
+  adjustFittedSettings,
+  findFillSettings,
+  getLastPageFill,
+} from '@/domain/documents/pageFit';
 import { textOf } from '@/domain/documents/printable';
 import { countExcessWithout, proposeLinesToHide } from '@/domain/documents/shortening';
 import { DESIGNS, PAGE_LIMITS, PAPERS } from '@/types/documentSettings.types';
@@ -11,7 +15,9 @@ import { cvOf, job, section, times, twoLineBullet } from './snapshots';
 /** Has `bulletCount` two-line bullets, five to a job. */
 function createCv(bulletCount: number, settings = {}) {
   const bullets = times(bulletCount, twoLineBullet);
-  const jobs = times(Math.ceil(bulletCount / 5), (n) => job(`Analyst ${n}`, bullets.slice(n * 5 - 5, n * 5)));
+  const jobs = times(Math.ceil(bulletCount / 5), (n) =>
+    job(`Analyst ${n}`, bullets.slice(n * 5 - 5, n * 5)),
+  );
   return cvOf(jobs, { settings: { hasRunningHeader: true, ...settings } });
 }
 
@@ -28,7 +34,9 @@ function findBulletCount(length: number, settings = {}) {
 }
 
 function getPrintedWords(cv) {
-  const fragments = layOut(cv).pages.flat().filter(({ block }) => block.role !== 'pageHeader');
+  const fragments = layOut(cv)
+    .pages.flat()
+    .filter(({ block }) => block.role !== 'pageHeader');
   return fragments.flatMap(({ lines }) => lines.flatMap((spans) => wordsOf(textOf(spans))));
 }
 
@@ -39,14 +47,20 @@ describe.each(DESIGNS)('%s', (design) => {
       const fittedCv = createCv(bulletCount, { design, paper, maxPages });
 
       expect(layOut(fittedCv).pages).toHaveLength(maxPages);
-      expect(getPrintedWords(fittedCv)).toEqual(getPrintedWords(createCv(bulletCount, { design, paper })));
+      expect(getPrintedWords(fittedCv)).toEqual(
+        getPrintedWords(createCv(bulletCount, { design, paper })),
+      );
     });
   });
 
-  const fittedLayouts = times(25, (n) => getFittedLayout(createCv(15 + n, { design, maxPages: 1 })));
+  const fittedLayouts = times(25, (n) =>
+    getFittedLayout(createCv(15 + n, { design, maxPages: 1 })),
+  );
 
   it('margins shrink only once the spacing is tightest', () => {
-    const spacings = fittedLayouts.filter(({ settings }) => settings.margins < 0).map(({ settings }) => settings.spacing);
+    const spacings = fittedLayouts
+      .filter(({ settings }) => settings.margins < 0)
+      .map(({ settings }) => settings.spacing);
     expect(new Set(spacings)).toEqual(new Set([-3]));
   });
 
@@ -65,8 +79,13 @@ describe.each(DESIGNS)('%s', (design) => {
 });
 
 it('the text shrinks only once the margins are narrowest', () => {
-  const fittedSettings = times(25, (n) => getFittedLayout(createCv(15 + n, { maxPages: 1 })).settings);
-  const margins = fittedSettings.filter(({ textSize }) => textSize).map((settings) => settings.margins);
+  const fittedSettings = times(
+    25,
+    (n) => getFittedLayout(createCv(15 + n, { maxPages: 1 })).settings,
+  );
+  const margins = fittedSettings
+    .filter(({ textSize }) => textSize)
+    .map((settings) => settings.margins);
   expect(new Set(margins)).toEqual(new Set([-3]));
 });
 
@@ -86,17 +105,27 @@ describe('a manual change to a fitted CV', () => {
   });
 
   it('drops a limit that would undo it', () => {
-    expect(adjustFittedSettings(cv, { textSize: 12 })).toMatchObject({ textSize: 12, maxPages: undefined });
+    expect(adjustFittedSettings(cv, { textSize: 12 })).toMatchObject({
+      textSize: 12,
+      maxPages: undefined,
+    });
   });
 });
 
 describe('the advice on length', () => {
   const createListCv = (lineCount: number, settings = {}) =>
-    cvOf([section('', times(lineCount, String).join('\n'))], { settings: { hasRunningHeader: true, spacing: 1, ...settings } });
+    cvOf([section('', times(lineCount, String).join('\n'))], {
+      settings: { hasRunningHeader: true, spacing: 1, ...settings },
+    });
 
   it('counts the lines that run over, without the running header', () => {
     const firstPageLineCount = layOut(createListCv(60)).pages[0].length - 1;
-    expect(getLengthAdvice(createListCv(firstPageLineCount + 3))).toEqual({ kind: 'overflow', pageLimit: 1, needsAttention: true, message: '3 lines over 1 page.' });
+    expect(getLengthAdvice(createListCv(firstPageLineCount + 3))).toEqual({
+      kind: 'overflow',
+      pageLimit: 1,
+      needsAttention: true,
+      message: 'Runs over 1 page by 3 lines.',
+    });
   });
 
   it('is not urgent for a last page that is well filled', () => {
@@ -104,11 +133,15 @@ describe('the advice on length', () => {
   });
 
   it('says what fitting changed', () => {
-    expect(getLengthAdvice(createCv(findBulletCount(1.2), { maxPages: 1 })).message).toBe('Fitted to 1 page with tighter spacing and narrower margins.');
+    expect(getLengthAdvice(createCv(findBulletCount(1.2), { maxPages: 1 })).message).toBe(
+      'Fitted to 1 page with tighter spacing and narrower margins.',
+    );
   });
 
   it('says if the smallest text is not enough', () => {
-    expect(getLengthAdvice(createCv(35, { maxPages: 1 })).message).toMatch(/^\d+ lines over 1 page, even with 9.5 pt text.$/);
+    expect(getLengthAdvice(createCv(35, { maxPages: 1 })).message).toMatch(
+      /^Runs over 1 page by \d+ lines, even with 9.5 pt text.$/,
+    );
   });
 
   it('names a page break that makes the limit impossible', () => {

@@ -1,6 +1,10 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { buildUpdateScript, PREVIEW_SHELL, previewParts } from '@/domain/documents/html/previewHtml';
+import {
+  buildUpdateScript,
+  PREVIEW_SHELL,
+  previewParts,
+} from '@/domain/documents/html/previewHtml';
 import { layOut } from '@/domain/documents/layOut';
 import { getPlainText } from '@/domain/documents/plainText';
 import { writeDocx } from '@/services/docx/writeDocx';
@@ -20,8 +24,12 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 const writeWebsitePdf = (layout) => writePdf(layout, readFonts(layout));
-const printPhonePdf = async (layout) => addPdfMetadata(await printInChromium(browser, layout), layout);
-const PDF_WRITERS = Object.entries({ 'the website’s PDF': writeWebsitePdf, 'the phone’s PDF': printPhonePdf });
+const printPhonePdf = async (layout) =>
+  addPdfMetadata(await printInChromium(browser, layout), layout);
+const PDF_WRITERS = Object.entries({
+  'the website’s PDF': writeWebsitePdf,
+  'the phone’s PDF': printPhonePdf,
+});
 const EXTREMES = Object.entries(EXTREME_SETTINGS);
 
 async function readWordsWithoutHeaders(pdf: Uint8Array) {
@@ -40,7 +48,9 @@ const FORMATTED_LINE = {
 };
 
 describe.each(DESIGNS)('%s', (design) => {
-  const formattedLayout = layOut(cvOf([section('Work', '', { lines: [FORMATTED_LINE] })], { settings: { design } }));
+  const formattedLayout = layOut(
+    cvOf([section('Work', '', { lines: [FORMATTED_LINE] })], { settings: { design } }),
+  );
 
   describe.each(EXTREMES)('with the %s settings', (_, settings) => {
     const cv = createSeniorCv({ design, ...settings });
@@ -122,13 +132,20 @@ describe('the Word file', () => {
   describe.each(DESIGNS)('in %s', (design) => {
     let parts;
     beforeAll(async () => {
-      parts = await readParts(createSeniorCv({ design, ...EXTREME_SETTINGS.loosest, ...EXTREME_SETTINGS.grouped }));
+      parts = await readParts(
+        createSeniorCv({ design, ...EXTREME_SETTINGS.loosest, ...EXTREME_SETTINGS.grouped }),
+      );
     });
 
     it('has only well-formed parts', async () => {
       const page = await browser.newPage();
       const malformedNames = await page.evaluate(
-        (entries) => entries.filter(([, xml]) => new DOMParser().parseFromString(xml, 'text/xml').querySelector('parsererror')).map(([name]) => name),
+        (entries) =>
+          entries
+            .filter(([, xml]) =>
+              new DOMParser().parseFromString(xml, 'text/xml').querySelector('parsererror'),
+            )
+            .map(([name]) => name),
         Object.entries(parts),
       );
       await page.close();
@@ -136,7 +153,11 @@ describe('the Word file', () => {
     });
 
     it('has whole numbers wherever the schema requires them', () => {
-      expect(Object.values(parts).join('').match(/ w:\w+="-?\d*\.\d+"/g)).toBeNull();
+      expect(
+        Object.values(parts)
+          .join('')
+          .match(/ w:\w+="-?\d*\.\d+"/g),
+      ).toBeNull();
     });
 
     it('defines every style and relationship that it refers to', () => {
@@ -153,7 +174,9 @@ describe('the Word file', () => {
 
   it('numbers later pages with fields', async () => {
     const parts = await readParts(createSeniorCv({ language: 'de' }));
-    expect(parts['word/header1.xml']).toMatch(/Priya Raman-Whitlock.*Seite .*>PAGE<.* von .*>NUMPAGES</);
+    expect(parts['word/header1.xml']).toMatch(
+      /Priya Raman-Whitlock.*Seite .*>PAGE<.* von .*>NUMPAGES</,
+    );
   });
 
   it('breaks the page before a section that starts a new one', async () => {

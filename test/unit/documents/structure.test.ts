@@ -10,7 +10,10 @@ import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { createSeniorCv } from './seniorCv';
 import { cvOf, job, letterOf, section, times } from './snapshots';
 
-const listTexts = (cv, role: string) => layOut(cv).blocks.filter((block) => block.role === role).map(({ spans }) => textOf(spans));
+const listTexts = (cv, role: string) =>
+  layOut(cv)
+    .blocks.filter((block) => block.role === role)
+    .map(({ spans }) => textOf(spans));
 
 describe('a CV built from evidence', () => {
   const text = getPlainText(createSeniorCv());
@@ -19,7 +22,10 @@ describe('a CV built from evidence', () => {
     ['the extra line', 'priya.example.org\nRight to work in the UK and the EU\n\nSummary'],
     ['volunteering under its heading', 'Volunteering\nMentor | Jan 2020 - Present\nCode Steps\n'],
     ['a project without an employer or dates', 'Projects\nTallybook\nAn open-source'],
-    ['skill groups as labelled lines', 'Skills\nProgramming: Go, Java, TypeScript, SQL\nData: PostgreSQL, Kafka, Redis\n'],
+    [
+      'skill groups as labelled lines',
+      'Skills\nProgramming: Go, Java, TypeScript, SQL\nData: PostgreSQL, Kafka, Redis\n',
+    ],
     ['a lone tool in the list of skills', 'Incident command\nTools: Grafana\n'],
     ['languages with their level', 'Languages\nEnglish (Native), German (B2)'],
   ])('prints %s', (_, expected) => {
@@ -33,29 +39,47 @@ describe('a CV built from evidence', () => {
 
   it('underlines web and e-mail links, but not the phone number', () => {
     const spans = layOut(createSeniorCv()).blocks.flatMap((block) => block.spans);
-    expect(spans.filter(({ style }) => style?.underlineColor).map((span) => span.text)).toEqual(['priya@example.com', 'github.example/priyarw', 'priya.example.org', 'https://tallybook.example.org']);
+    expect(spans.filter(({ style }) => style?.underlineColor).map((span) => span.text)).toEqual([
+      'priya@example.com',
+      'github.example/priyarw',
+      'priya.example.org',
+      'https://tallybook.example.org',
+    ]);
   });
 });
 
 describe('roles at one employer', () => {
-  const printGrouped = (...jobs) => getPlainText(cvOf(jobs, { settings: { groupsRolesByEmployer: true } })).replace(/ \| .*/g, '');
+  const printGrouped = (...jobs) =>
+    getPlainText(cvOf(jobs, { settings: { groupsRolesByEmployer: true } })).replace(/ \| .*/g, '');
 
   it('print under its name once', () => {
-    expect(printGrouped(job('Lead', ['One']), job('Analyst', ['Two']))).toContain('Experience\nNorthwind\nLead\n• One\n\nAnalyst\n• Two');
+    expect(printGrouped(job('Lead', ['One']), job('Analyst', ['Two']))).toContain(
+      'Experience\nNorthwind\nLead\n• One\n\nAnalyst\n• Two',
+    );
   });
 
   it('keep their own locations if those differ', () => {
-    expect(printGrouped(job('Lead', [], { location: 'York' }), job('Analyst', [], { location: 'Leeds' }))).toContain('Northwind\nLead, York\n\nAnalyst, Leeds');
+    expect(
+      printGrouped(
+        job('Lead', [], { location: 'York' }),
+        job('Analyst', [], { location: 'Leeds' }),
+      ),
+    ).toContain('Northwind\nLead, York\n\nAnalyst, Leeds');
   });
 
   it('stay apart if another employer came between them', () => {
-    const text = printGrouped(job('Lead', []), job('Clerk', [], { organisation: 'Contoso' }), job('Analyst', []));
+    const text = printGrouped(
+      job('Lead', []),
+      job('Clerk', [], { organisation: 'Contoso' }),
+      job('Analyst', []),
+    );
     expect(text.match(/Northwind/g)).toHaveLength(2);
   });
 });
 
 describe('a section of one word', () => {
-  const createCv = (body: string, inlinesShortSections: boolean) => cvOf([section('Interests', body)], { settings: { inlinesShortSections } });
+  const createCv = (body: string, inlinesShortSections: boolean) =>
+    cvOf([section('Interests', body)], { settings: { inlinesShortSections } });
 
   it('prints as a labelled line', () => {
     expect(listTexts(createCv('Chess', true), 'text')).toEqual(['Interests: Chess']);
@@ -72,13 +96,19 @@ describe('a section of one word', () => {
 
 describe('pages', () => {
   it('break before a section that starts a new one', () => {
-    const { pages } = layOut(cvOf([job('Analyst', []), section('Talks', 'One', { startsNewPage: true })]));
+    const { pages } = layOut(
+      cvOf([job('Analyst', []), section('Talks', 'One', { startsNewPage: true })]),
+    );
     expect(textOf(pages[1][0].block.spans)).toBe('Talks');
   });
 
   it('never start with a job’s last bullet alone', () => {
     const pageStarts = times(20, (n) => {
-      const sections = [section('', times(25 + n, String).join('\n')), job('Lead', ['A', 'B', 'Last']), job('Analyst', times(20, String))];
+      const sections = [
+        section('', times(25 + n, String).join('\n')),
+        job('Lead', ['A', 'B', 'Last']),
+        job('Analyst', times(20, String)),
+      ];
       return textOf(layOut(cvOf(sections)).pages[1][0].block.spans);
     });
     expect(pageStarts).toContain('B');
@@ -86,23 +116,39 @@ describe('pages', () => {
   });
 
   it('keep the running header of a very long name on one line', () => {
-    const cv = cvOf([section('', times(60, String).join('\n'))], { letterhead: { name: 'Wilhelmina '.repeat(18), links: [] }, settings: { hasRunningHeader: true } });
-    expect(layOut(cv).pages[1][0].lines.map(textOf)).toEqual([expect.stringMatching(/Wilhelmina…$/)]);
+    const cv = cvOf([section('', times(60, String).join('\n'))], {
+      letterhead: { name: 'Wilhelmina '.repeat(18), links: [] },
+      settings: { hasRunningHeader: true },
+    });
+    expect(layOut(cv).pages[1][0].lines.map(textOf)).toEqual([
+      expect.stringMatching(/Wilhelmina…$/),
+    ]);
   });
 });
 
 it('a name that is wider than the page breaks at its hyphen', () => {
   const letterhead = { name: 'Wolfeschlegelsteinhausen-Featherstonehaugh', links: [] };
-  expect(layOut(cvOf([], { letterhead })).pages[0][0].lines.map(textOf)).toEqual(['Wolfeschlegelsteinhausen-', 'Featherstonehaugh']);
+  expect(layOut(cvOf([], { letterhead })).pages[0][0].lines.map(textOf)).toEqual([
+    'Wolfeschlegelsteinhausen-',
+    'Featherstonehaugh',
+  ]);
 });
 
 describe('the accent colour', () => {
   it('is readable on its band, whatever was chosen', () => {
-    const colors = fc.integer({ min: 0, max: 0xffffff }).map((value) => `#${value.toString(16).padStart(6, '0')}`);
-    const ratios = [...fc.sample(colors, { seed: 1, numRuns: 300 }), '#FFFFFF'].map((accentColor) => {
-      const { styles, headingBand } = resolveDesign({ ...DEFAULT_SETTINGS, design: 'compact', accentColor });
-      return getContrastRatio(styles.heading.color, headingBand.color);
-    });
+    const colors = fc
+      .integer({ min: 0, max: 0xffffff })
+      .map((value) => `#${value.toString(16).padStart(6, '0')}`);
+    const ratios = [...fc.sample(colors, { seed: 1, numRuns: 300 }), '#FFFFFF'].map(
+      (accentColor) => {
+        const { styles, headingBand } = resolveDesign({
+          ...DEFAULT_SETTINGS,
+          design: 'compact',
+          accentColor,
+        });
+        return getContrastRatio(styles.heading.color, headingBand.color);
+      },
+    );
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
 
@@ -110,7 +156,12 @@ describe('the accent colour', () => {
     expect(getReadableColor(color)).toBe(color);
   });
 
-  it.each([[' 1c4478 ', '#1C4478'], ['#17a', '#1177AA'], ['red', undefined], ['#12345', undefined]])('typed as %j is %s', (typed, expected) => {
+  it.each([
+    [' 1c4478 ', '#1C4478'],
+    ['#17a', '#1177AA'],
+    ['red', undefined],
+    ['#12345', undefined],
+  ])('typed as %j is %s', (typed, expected) => {
     expect(parseHexColor(typed)).toBe(expected);
   });
 });
@@ -119,18 +170,27 @@ describe('plain text', () => {
   it('of a section has no heading or letterhead', () => {
     expect(listTextParts(cvOf([job('Analyst', ['Ran reports'])]))).toMatchObject([
       { label: 'Name and contact details', text: 'Ada Reid' },
-      { label: 'Analyst, Northwind', text: 'Analyst | Feb 2023 - May 2023\nNorthwind\n• Ran reports' },
+      {
+        label: 'Analyst, Northwind',
+        text: 'Analyst | Feb 2023 - May 2023\nNorthwind\n• Ran reports',
+      },
     ]);
   });
 
   it('gives the address of a labelled link', () => {
     const formats = [{ kind: 'link', start: 4, text: 'my talk', url: 'https://example.com/talk' }];
-    const cv = cvOf([section('', '', { lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }] })]);
-    expect(getPlainText(cv)).toMatch(/See my talk \(https:\/\/example.com\/talk\) or www.example.org$/);
+    const cv = cvOf([
+      section('', '', { lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }] }),
+    ]);
+    expect(getPlainText(cv)).toMatch(
+      /See my talk \(https:\/\/example.com\/talk\) or www.example.org$/,
+    );
   });
 
   it('of a letter keeps its paragraphs, whatever the spacing', () => {
     const letter = letterOf('Dear Sam,\n\nHello.\n\nYours,\nAda', { settings: { spacing: -3 } });
-    expect(getPlainText(letter)).toBe('Ada Reid\n\n1 March 2027\n\nSam Cole\nNorthwind\n\nData Analyst\n\nDear Sam,\n\nHello.\n\nYours,\nAda');
+    expect(getPlainText(letter)).toBe(
+      'Ada Reid\n\n1 March 2027\n\nSam Cole\nNorthwind\n\nData Analyst\n\nDear Sam,\n\nHello.\n\nYours,\nAda',
+    );
   });
 });

@@ -5,7 +5,12 @@ import { printable, textOf } from '@/domain/documents/printable';
 import { resolveDesign } from '@/domain/documents/resolveDesign';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { buildSpans } from '@/domain/documents/spans';
-import { findLinkTarget, removeLink, setLink, toggleEmphasis } from '@/domain/formats/formatCommands';
+import {
+  findLinkTarget,
+  removeLink,
+  setLink,
+  toggleEmphasis,
+} from '@/domain/formats/formatCommands';
 import { getFormatRanges } from '@/domain/formats/formatRanges';
 import { setLineText } from '@/domain/lines/textEdits';
 import { deleteBackward, typeText } from '@/domain/lines/typing';
@@ -16,10 +21,14 @@ const URL = 'https://example.com/talk';
 /** Creates a line in which the text between square brackets is bold. */
 function createBoldLine(markedText: string) {
   const line = { id: 'line', text: markedText.replace(/[[\]]/g, '') };
-  return toggleEmphasis(line, 'bold', { start: markedText.indexOf('['), end: markedText.indexOf(']') - 1 });
+  return toggleEmphasis(line, 'bold', {
+    start: markedText.indexOf('['),
+    end: markedText.indexOf(']') - 1,
+  });
 }
 
-const listFormattedTexts = (line) => getFormatRanges(line).map(({ start, end }) => line.text.slice(start, end));
+const listFormattedTexts = (line) =>
+  getFormatRanges(line).map(({ start, end }) => line.text.slice(start, end));
 
 describe('toggling bold', () => {
   const line = { id: 'line', text: 'Cut costs (by £1,200).' };
@@ -34,11 +43,17 @@ describe('toggling bold', () => {
   });
 
   it('twice leaves no format', () => {
-    expect(toggleEmphasis(createBoldLine('Cut [costs]'), 'bold', { start: 4, end: 9 }).formats).toBeUndefined();
+    expect(
+      toggleEmphasis(createBoldLine('Cut [costs]'), 'bold', { start: 4, end: 9 }).formats,
+    ).toBeUndefined();
   });
 
   it('in the middle of a bold phrase splits it', () => {
-    expect(listFormattedTexts(toggleEmphasis(createBoldLine('[Cut all costs]'), 'bold', { start: 4, end: 7 }))).toEqual(['Cut ', ' costs']);
+    expect(
+      listFormattedTexts(
+        toggleEmphasis(createBoldLine('[Cut all costs]'), 'bold', { start: 4, end: 7 }),
+      ),
+    ).toEqual(['Cut ', ' costs']);
   });
 });
 
@@ -62,34 +77,57 @@ it('a format follows its words if the text is replaced without it', () => {
 });
 
 describe('Enter inside a bold phrase', () => {
-  const { lines } = typeText([createBoldLine('Cut [all costs] fast')], 'line', 'Cut all\n costs fast');
+  const { lines } = typeText(
+    [createBoldLine('Cut [all costs] fast')],
+    'line',
+    'Cut all\n costs fast',
+  );
 
   it('keeps both halves bold', () => {
     expect(lines.flatMap(listFormattedTexts).map((text) => text.trim())).toEqual(['all', 'costs']);
   });
 
   it('is undone by Backspace', () => {
-    expect(deleteBackward(lines, lines[1].id).lines.flatMap(listFormattedTexts)).toEqual([expect.stringMatching(/^all ?costs$/)]);
+    expect(deleteBackward(lines, lines[1].id).lines.flatMap(listFormattedTexts)).toEqual([
+      expect.stringMatching(/^all ?costs$/),
+    ]);
   });
 });
 
 describe('a link', () => {
-  const linkedLine = setLink({ id: 'line', text: 'See it here' }, { start: 4, end: 6 }, 'my talk', URL);
+  const linkedLine = setLink(
+    { id: 'line', text: 'See it here' },
+    { start: 4, end: 6 },
+    'my talk',
+    URL,
+  );
 
   it('replaces the selection with its label', () => {
-    expect(linkedLine).toMatchObject({ text: 'See my talk here', formats: [{ text: 'my talk', url: URL }] });
+    expect(linkedLine).toMatchObject({
+      text: 'See my talk here',
+      formats: [{ text: 'my talk', url: URL }],
+    });
   });
 
   it('is found whole from a caret inside it', () => {
-    expect(findLinkTarget(linkedLine, { start: 9, end: 9 })).toMatchObject({ start: 4, end: 11, url: URL });
+    expect(findLinkTarget(linkedLine, { start: 9, end: 9 })).toMatchObject({
+      start: 4,
+      end: 11,
+      url: URL,
+    });
   });
 
   it('is removed without its text', () => {
-    expect(removeLink(linkedLine, { start: 4, end: 11 })).toEqual({ id: 'line', text: 'See my talk here' });
+    expect(removeLink(linkedLine, { start: 4, end: 11 })).toEqual({
+      id: 'line',
+      text: 'See my talk here',
+    });
   });
 
   it('that runs a script cannot be stored', () => {
-    expect(v.is(lineSchema, setLink(linkedLine, { start: 0, end: 3 }, 'See', 'javascript:alert(1)'))).toBe(false);
+    expect(
+      v.is(lineSchema, setLink(linkedLine, { start: 0, end: 3 }, 'See', 'javascript:alert(1)')),
+    ).toBe(false);
   });
 });
 
@@ -100,9 +138,15 @@ it('formats never change the printed text', () => {
   fc.assert(
     fc.property(texts, toggles, texts, (text, steps, editedText) => {
       const clamp = (offset: number) => Math.min(offset, text.length);
-      const formattedLine = steps.reduce((line, [kind, start, length]) => toggleEmphasis(line, kind, { start: clamp(start), end: clamp(start + length) }), { id: 'line', text });
+      const formattedLine = steps.reduce(
+        (line, [kind, start, length]) =>
+          toggleEmphasis(line, kind, { start: clamp(start), end: clamp(start + length) }),
+        { id: 'line', text },
+      );
       for (const line of [formattedLine, setLineText(formattedLine, editedText)]) {
-        expect(textOf(buildSpans(design, line.text, getFormatRanges(v.parse(lineSchema, line))))).toBe(printable(line.text));
+        expect(
+          textOf(buildSpans(design, line.text, getFormatRanges(v.parse(lineSchema, line)))),
+        ).toBe(printable(line.text));
       }
     }),
     { seed: 1, numRuns: 500 },

@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { createRelevance } from '@/domain/cv/relevance';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { createRelevance, listLeastRelevantLines } from '@/domain/cv/relevance';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
 import { useApplication } from '@/hooks/applications/useApplication';
 import type { Career } from '@/hooks/cv/useCareer';
@@ -11,6 +11,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Cv } from '@/types/cv.types';
 import { DocumentEditorScreen } from '../../autosave/DocumentEditorScreen';
 import { DocumentDesigner } from '../../documents/DocumentDesigner';
+import { ShortenDialog } from '../../documents/settings/ShortenDialog';
 import { Panes, type Pane } from '../../layout/Panes';
 import { RolePane } from './RolePane';
 import { SelectionPanel } from './SelectionPanel';
@@ -39,10 +40,14 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   const rows = useFitRows(application, career.evidence);
   const relevance = useMemo(() => createRelevance(rows), [rows]);
 
+  const [isShortening, setIsShortening] = useState(false);
+  const startShortening = useCallback(() => setIsShortening(true), []);
+
   const preview = (
     <DocumentDesigner
       snapshot={snapshot}
       onChangeSettings={setDocumentSettings}
+      onShorten={startShortening}
       disabled={readOnly}
     />
   );
@@ -90,6 +95,14 @@ export function CvEditor({ stored, career }: Props): ReactElement {
         }}
         beside={sidePanes}
       />
+      {isShortening && (
+        <ShortenDialog
+          cv={snapshot}
+          candidates={listLeastRelevantLines(cv.sections, rows)}
+          editSections={editSections}
+          onClose={() => setIsShortening(false)}
+        />
+      )}
     </DocumentEditorScreen>
   );
 }

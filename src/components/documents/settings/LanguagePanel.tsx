@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LANGUAGE_TABLE } from '@/domain/documents/languages';
+import { LANGUAGE_OPTIONS } from '@/domain/documents/settingLabels';
 import { arrange } from '@/styles/arrange';
-import { LANGUAGES } from '@/types/documentSettings.types';
 import { Muted } from '../../display/Muted';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import type { SettingsPanelProps } from './settingsPanel.types';
@@ -16,11 +15,7 @@ export function LanguagePanel({ snapshot, onChange, disabled }: SettingsPanelPro
     <View style={arrange.tight}>
       <ChoiceChips
         label="Document language"
-        options={LANGUAGES.map((value) => ({
-          value,
-          label: LANGUAGE_TABLE[value].label,
-          disabled,
-        }))}
+        options={LANGUAGE_OPTIONS.map((option) => ({ ...option, disabled }))}
         value={snapshot.settings.language}
         onChange={(language) => onChange({ language })}
       />

@@ -5,7 +5,7 @@ import { TickBox } from '../../forms/TickBox';
 import type { SettingsPanelProps } from './settingsPanel.types';
 
 const OPTIONS = [
-  { name: 'groupsRolesByEmployer', detail: 'Promotions read as one stay.', isForCvOnly: true },
+  { name: 'groupsRolesByEmployer', detail: 'The employer’s name prints once.', isForCvOnly: true },
   { name: 'inlinesShortSections', detail: 'Prints as “Tools: Excel”.', isForCvOnly: true },
   { name: 'hasRunningHeader', detail: 'At the top, from page 2.', isForCvOnly: false },
 ] as const;

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sectionLabel } from '@/domain/cv/describeSection';
 import { withIds } from '@/domain/cv/evidenceChoices';
-import { countExcessWithout, proposeLinesToHide } from '@/domain/documents/shortening';
+import { countExcessWithout, hideLines, proposeLinesToHide } from '@/domain/documents/shortening';
+import type { EditSections } from '@/hooks/lines/useLineEditor';
 import { usePalette } from '@/styles/theme';
 import type { Line } from '@/types/line.types';
 import type { SnapshotOf } from '@/types/snapshot.types';
@@ -17,19 +18,26 @@ interface Props {
   cv: SnapshotOf<'cv'>;
   /** The bullets that may be hidden, least relevant first. */
   candidates: readonly Line[];
-  onHide: (lineIds: string[]) => void;
+  editSections: EditSections;
   onClose: () => void;
 }
 
-export function ShortenDialog({ cv, candidates, onHide, onClose }: Props): ReactElement {
+export function ShortenDialog({ cv, candidates, editSections, onClose }: Props): ReactElement {
   const { tones } = usePalette();
-  const [hiddenIds, setHiddenIds] = useState(() => proposeLinesToHide(cv, candidates.map(({ id }) => id)));
+  const [hiddenIds, setHiddenIds] = useState(() =>
+    proposeLinesToHide(
+      cv,
+      candidates.map(({ id }) => id),
+    ),
+  );
   const excessLineCount = countExcessWithout(cv, hiddenIds);
   const pageLimit = countOf(cv.settings.maxPages ?? 1, 'page');
-  const labelsByLineId = new Map(cv.sections.flatMap((section) => section.lines.map(({ id }) => [id, sectionLabel(section)])));
+  const labelsByLineId = new Map(
+    cv.sections.flatMap((section) => section.lines.map(({ id }) => [id, sectionLabel(section)])),
+  );
 
-  const hideLines = (): void => {
-    onHide(hiddenIds);
+  const applyChoice = (): void => {
+    editSections((sections) => hideLines(sections, hiddenIds));
     onClose();
   };
 
@@ -39,11 +47,20 @@ export function ShortenDialog({ cv, candidates, onHide, onClose }: Props): React
       onDismiss={onClose}
       actions={
         <>
-          <Text aria-live="polite" variant="labelLarge" style={[styles.result, { color: tones[excessLineCount > 0 ? 'warning' : 'success'].ink }]}>
-            {excessLineCount > 0 ? `Still ${countOf(excessLineCount, 'line')} over` : `Fits on ${pageLimit}`}
+          <Text
+            aria-live="polite"
+            variant="labelLarge"
+            style={[
+              styles.result,
+              { color: tones[excessLineCount > 0 ? 'warning' : 'success'].ink },
+            ]}
+          >
+            {excessLineCount > 0
+              ? `Still ${countOf(excessLineCount, 'line')} over`
+              : `Fits on ${pageLimit}`}
           </Text>
           <Button onPress={onClose}>Cancel</Button>
-          <Button mode="contained" disabled={hiddenIds.length === 0} onPress={hideLines}>
+          <Button mode="contained" disabled={hiddenIds.length === 0} onPress={applyChoice}>
             {`Untick ${countOf(hiddenIds.length, 'bullet')}`}
           </Button>
         </>
@@ -63,7 +80,9 @@ export function ShortenDialog({ cv, candidates, onHide, onClose }: Props): React
             checked={!hiddenIds.includes(id)}
             onChange={(isChecked) => setHiddenIds(withIds(hiddenIds, [id], !isChecked))}
           >
-            <Muted variant="bodySmall" numberOfLines={1}>{labelsByLineId.get(id)}</Muted>
+            <Muted variant="bodySmall" numberOfLines={1}>
+              {labelsByLineId.get(id)}
+            </Muted>
           </TickBox>
         ))}
       </View>
