@@ -1,7 +1,7 @@
 // Builds the sample records with the app's own domain functions, so they match what users store.
 import * as v from 'valibot';
 import { newApplicationChanges } from '../../src/domain/applications/newApplication';
-import { statusMoveChanges } from '../../src/domain/applications/statusMoves';
+import { buildMoveChanges } from '../../src/domain/applications/statusMoves';
 import { linkCurrentFigures } from '../../src/domain/corrections/quotedFigures';
 import { buildSections } from '../../src/domain/cv/buildSections';
 import { defaultCvName } from '../../src/domain/cv/names';
@@ -71,7 +71,7 @@ function buildApplicationChanges({ id, savedDate, moves, ...role }: SampleApplic
     statusDate: savedDate,
   });
   for (const move of moves) {
-    changes.push(...statusMoveChanges(getApplication(changes, id), move, move.to));
+    changes.push(...buildMoveChanges(getApplication(changes, id), move, move.to));
   }
   return changes;
 }

@@ -11,7 +11,7 @@ import { createUndoAction } from './undo';
 import { useOffline } from './useOffline';
 
 /** How long a form waits for the server before it closes and leaves the write to the queue. */
-const CONFIRMATION_TIMEOUT_MS = 4000;
+export const CONFIRMATION_TIMEOUT_MS = 4000;
 
 /** The changes, or a function that first reads what it needs to build them. */
 export type Writes = readonly Change[] | (() => readonly Change[] | Promise<readonly Change[]>);
@@ -37,7 +37,7 @@ export interface Saver {
   problem?: string;
 }
 
-function toFailedResult(error: unknown): SaveResult {
+export function toFailedResult(error: unknown): SaveResult {
   if (isOffline()) return { status: 'offline' };
   // The domain throws a RangeError, with a message for the user, when a limit is exceeded.
   if (error instanceof RangeError)

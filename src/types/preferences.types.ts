@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LANGUAGES } from './documentSettings.types';
 
 /** Choices that belong to the device, whoever is signed in. */
 export const preferencesSchema = v.object({
@@ -6,6 +7,7 @@ export const preferencesSchema = v.object({
   applicationsView: v.optional(v.picklist(['list', 'board', 'table']), 'list'),
   isUpNextFolded: v.optional(v.boolean(), false),
   reminders: v.optional(v.picklist(['unasked', 'on', 'off']), 'unasked'),
+  reportLanguage: v.optional(v.picklist(LANGUAGES)),
 });
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 

@@ -168,3 +168,17 @@ test('an unknown id shows the not-found screen', async ({ page, member }) => {
 
   await expect(text(page, 'This application was not found')).toBeVisible();
 });
+
+test('a base CV can be linked and recorded as sent', async ({ page, member }) => {
+  const baseCv = createRecord('base', { ...EMPTY_CV, name: 'My CV', kind: 'base' });
+  await member.seed([...buildApplication(ID), insertRecord(collections.cvs, baseCv)]);
+  await member.open(DETAIL_PATH);
+  await button(page, 'Link a CV').click();
+  await getChoice(dialog(page), /^My CV/).click();
+  await dialog(page).getByRole('checkbox', { name: 'This is the CV I sent' }).click();
+  await expectAccessible(page);
+  await button(dialog(page), 'Link').click();
+
+  await expect(panel(page, 'Linked CV')).toContainText('My CV');
+  await expect(panel(page, 'What you sent')).toContainText('Sent CV');
+});

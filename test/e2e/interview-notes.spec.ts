@@ -78,3 +78,17 @@ test('once opened, the notes load without the server', async ({ page, context, m
   await expect(text(page, 'Offline – changes disabled')).toBeVisible();
   await expectAllPanels(page);
 });
+
+test('an export that is not marked as sent is not listed as sent', async ({ page, member }) => {
+  await member.seed([
+    insertRecord(collections.applications, application({ id: 'unsent' })),
+    insertRecord(collections.sent('unsent'), {
+      id: 'copy',
+      exportedAt: '2026-12-18T10:00:00.000Z',
+      snapshot: createCvSnapshot(cv, profile),
+    }),
+  ]);
+  await member.open('/applications/unsent/interview');
+
+  await expect(panel(page, 'What you sent')).toContainText('Nothing is marked as sent');
+});

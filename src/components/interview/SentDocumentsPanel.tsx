@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { collections } from '../../domain/records/collections';
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
-import { selectPrimaryCopies } from '../../domain/sent/markSent';
-import { useRecords } from '../../hooks/useRecords';
+import { selectPrimaryCopies, wasSent } from '../../domain/sent/markSent';
+import { useSentCopies } from '../../hooks/applications/useApplicationRecords';
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import { PanelContent } from '../applications/detail/PanelContent';
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function SentDocumentsPanel({ application }: Props): ReactElement {
-  const copiesState = useRecords(collections.sent(application.id));
+  const copiesState = useSentCopies(application.id);
 
   const renderCopy = (copy: SentCopy): ReactElement => (
     <View key={copy.id}>
@@ -32,15 +31,18 @@ export function SentDocumentsPanel({ application }: Props): ReactElement {
   return (
     <Panel title="What you sent" icon="send-outline">
       <PanelContent from={copiesState}>
-        {(copies) =>
-          copies.length === 0 ? (
+        {(copies) => {
+          const sentCopies = selectPrimaryCopies(application, copies).filter((copy) =>
+            wasSent(application, copy),
+          );
+          if (sentCopies.length > 0) return sentCopies.map(renderCopy);
+          return (
             <Muted>
-              Nothing yet. When you export this application’s CV or letter, a copy is kept here.
+              Nothing is marked as sent. On the application, record its CV as sent, or open an
+              export and tick it.
             </Muted>
-          ) : (
-            selectPrimaryCopies(application, copies).map(renderCopy)
-          )
-        }
+          );
+        }}
       </PanelContent>
     </Panel>
   );

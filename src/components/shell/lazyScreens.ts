@@ -25,6 +25,7 @@ import { EvidenceImportScreen } from '../importing/evidence/EvidenceImportScreen
 import { InterviewNotesScreen } from '../interview/InterviewNotesScreen';
 import { LetterScreen } from '../letter/LetterScreen';
 import { ProgressScreen } from '../progress/ProgressScreen';
+import { ReportScreen } from '../report/ReportScreen';
 import { SentCopyScreen } from '../sent/SentCopyScreen';
 import { ReviewScreen } from '../tailoring/ReviewScreen';
 import { TailorSetupScreen } from '../tailoring/TailorSetupScreen';
@@ -54,6 +55,7 @@ export const LAZY_SCREENS = {
   PrivacyScreen,
   ProfileFormScreen,
   ProgressScreen,
+  ReportScreen,
   ReviewScreen,
   SentCopyScreen,
   TailorSetupScreen,

@@ -10,13 +10,22 @@ export type BulkRequest = { applicationIds: readonly string[] } & (
 );
 
 export interface BulkWrite {
-  /** One batch for each application, which is saved whole or not at all. */
-  batches: Change[][];
+  /** The changes of each application, which are saved together or not at all. */
+  changeGroups: Change[][];
   /** Says, as a sentence, that `count` of the applications were changed. */
   describeResult: (count: number) => string;
 }
 
-export interface BulkMovePlan {
+/** Counts applications. */
+export interface BulkProgress {
+  savedCount: number;
+  waitingCount: number;
+  refusedCount: number;
+  /** The device had no room to store some of the waiting changes. */
+  isMemoryOnly: boolean;
+}
+
+interface BulkMovePlan {
   movable: Application[];
   backwardCount: number;
   /** Applications that already have the target status. */
@@ -44,6 +53,24 @@ export function describeBulkMove(count: number, to: Status): string {
   return to === 'closed'
     ? `Closed ${formatApplicationCount(count)}.`
     : `Moved ${formatApplicationCount(count)} to ${STATUS_LABELS[to]}.`;
+}
+
+export function describeBulkProgress(
+  { savedCount, waitingCount, refusedCount, isMemoryOnly }: BulkProgress,
+  describeResult: BulkWrite['describeResult'],
+): string {
+  const sentences = savedCount > 0 ? [describeResult(savedCount)] : [];
+  if (refusedCount > 0)
+    sentences.push(`${formatApplicationCount(refusedCount)} could not be changed.`);
+  if (waitingCount > 0) {
+    sentences.push(
+      `Still to be saved: ${formatApplicationCount(waitingCount)}.`,
+      isMemoryOnly
+        ? 'Leave the app open until that is done.'
+        : 'That finishes by itself when the connection allows.',
+    );
+  }
+  return sentences.join(' ');
 }
 
 const LISTED_EMPLOYER_COUNT = 4;

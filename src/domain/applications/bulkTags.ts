@@ -53,7 +53,7 @@ export function createBulkTagSchema(applications: readonly Application[]): BulkT
 
 export function buildTagWrite(applications: readonly Application[], edit: TagEdit): BulkWrite {
   return {
-    batches: applications
+    changeGroups: applications
       .filter((application) => changesTags(application, edit))
       .map((application) =>
         buildFieldChanges(application, { tags: applyTagEdit(application, edit) }),

@@ -15,12 +15,17 @@ import { parseClockTime } from './clockTime';
 
 export const CHOOSE_OUTCOME = 'Choose why it closed.';
 
-export const pastDaySchema = orAbsent(
-  v.pipe(
-    daySchema,
-    v.check((day) => day <= today(), 'Choose today or an earlier day.'),
-  ),
+const requiredPastDaySchema = v.pipe(
+  daySchema,
+  v.check((day) => day <= today(), 'Choose today or an earlier day.'),
 );
+
+export const pastDaySchema = orAbsent(requiredPastDaySchema);
+
+export const eventFormSchema = v.object({
+  date: requiredPastDaySchema,
+  note: statusEventSchema.entries.note,
+});
 
 const moveFieldsSchema = v.object({
   outcome: v.optional(v.picklist(OUTCOMES)),

@@ -5,8 +5,8 @@ import type { SentCopy } from '../../types/snapshot.types';
 import { now } from '../../utils/days';
 import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { latestSent } from '../sent/latestSent';
-import { rankOf, stageDatesAfter } from './stages';
+import { assumeLatestCopies } from '../sent/markSent';
+import { rankOf, stageDatesAfter, type StageDates } from './stages';
 
 export interface StatusMove {
   to: Status;
@@ -51,50 +51,51 @@ export function isSending(application: Standing, to: Status): boolean {
   return application.status === 'saved' && moveKind(application, to) === 'forward';
 }
 
-function fieldsAfter(
-  application: Application,
-  { to, date, outcome }: StatusMove,
-): Partial<Application> {
-  switch (moveKind(application, to)) {
-    case 'forward':
-    case 'backward':
-      return stageDatesAfter(application, to, date);
-    case 'close':
-      return { previousStatus: application.status, outcome };
-    case 'changeReason':
-      return { outcome };
-    case 'reopen':
-      return { previousStatus: undefined, outcome: undefined };
-    case undefined:
-      throw new RangeError(`No move leads from ${application.status} to ${to}.`);
+/** The fields of an application that its timeline determines. */
+export type Progress = StageDates &
+  Pick<Application, 'status' | 'statusDate' | 'previousStatus' | 'outcome'>;
+
+function getMoveFields(progress: Progress, { to, date, outcome }: StatusMove): Progress {
+  const fields = { status: to, statusDate: date };
+  const isClosed = progress.status === 'closed';
+  if (to === 'closed') {
+    return {
+      ...fields,
+      outcome,
+      previousStatus: isClosed ? progress.previousStatus : progress.status,
+    };
   }
+  if (isClosed) return { ...fields, outcome: undefined, previousStatus: undefined };
+  return { ...fields, ...stageDatesAfter(progress, to, date) };
+}
+
+export function applyMove(progress: Progress, move: StatusMove): Progress {
+  return { ...progress, ...getMoveFields(progress, move) };
 }
 
 /** The new status and its timeline entry, which are saved together or not at all. */
-export function statusMoveChanges(
+export function buildMoveChanges(
   application: Application,
   move: StatusMove,
   eventId: string,
   sentCopies: readonly SentCopy[] = [],
 ): Change[] {
   const { to, date, note } = move;
-  const sent = isSending(application, to) ? latestSent(sentCopies) : {};
-  const moved = {
-    ...fieldsAfter(application, move),
-    ...sent,
-    status: to,
-    statusDate: date,
-  };
+  const from = application.status;
+  if (!moveKind(application, to))
+    throw new Error(`No move leads from status ${from} to status ${to}.`);
+  const fields = getMoveFields(application, move);
+  const sentFields = isSending(application, to) && assumeLatestCopies(application, sentCopies);
   return [
-    updateRecord(collections.applications, application, moved),
+    updateRecord(collections.applications, application, { ...fields, ...sentFields }),
     insertRecord(collections.events(application.id), {
       id: eventId,
-      from: application.status,
+      from,
       to,
       date,
       at: now(),
       note,
-      outcome: moved.outcome,
+      outcome: fields.outcome,
     }),
   ];
 }

@@ -13,11 +13,19 @@ export interface TimelineEntry {
   isCurrent: boolean;
 }
 
-export function byRecording(a: StatusEvent, b: StatusEvent): number {
-  return compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to);
+export function sortByRecording(events: readonly StatusEvent[]): StatusEvent[] {
+  return [...events].sort((a, b) => compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to));
 }
 
-function labelOf({ from, to, outcome }: StatusEvent): string {
+/** Returns the move that gave the application its `status`. */
+export function findCurrentEvent(
+  events: readonly StatusEvent[],
+  status: Status,
+): StatusEvent | undefined {
+  return sortByRecording(events).findLast(({ to }) => to === status);
+}
+
+export function getEventLabel({ from, to, outcome }: StatusEvent): string {
   const label = standingLabel(to, outcome);
   const kind = from && moveKind({ status: from, previousStatus: to }, to);
   if (kind === 'reopen') return `Reopened to ${label}`;
@@ -25,14 +33,13 @@ function labelOf({ from, to, outcome }: StatusEvent): string {
 }
 
 /** Oldest first, by the day each move happened. */
-export function timelineOf(events: readonly StatusEvent[], status: Status): TimelineEntry[] {
-  const recorded = [...events].sort(byRecording);
-  const current = recorded.findLast(({ to }) => to === status);
-  return recorded
-    .sort((a, b) => compareText(a.date, b.date) || byRecording(a, b))
+export function buildTimeline(events: readonly StatusEvent[], status: Status): TimelineEntry[] {
+  const current = findCurrentEvent(events, status);
+  return sortByRecording(events)
+    .sort((a, b) => compareText(a.date, b.date))
     .map((event) => ({
       id: event.id,
-      label: labelOf(event),
+      label: getEventLabel(event),
       date: event.date,
       note: event.note,
       isCurrent: event === current,

@@ -1,22 +1,18 @@
-import Papa from 'papaparse';
 import { dayOf } from '../../utils/days';
 import { compareText } from '../applications/compareText';
 import { formatTags, PRIORITY_LABELS } from '../applications/labels';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
-import { byRecording } from '../applications/timeline';
+import { sortByRecording } from '../applications/timeline';
 import { getBody } from '../lines/lineText';
 import type { ApplicationFile } from './backup';
 import { CSV_COLUMNS } from './csvColumns';
-import { guardFormula } from './formulaGuard';
+import { formatCsv } from './formatCsv';
 import { LIST_CELLS } from './listCells';
 
 type ApplicationRow = Pick<
   ApplicationFile,
   'application' | 'posting' | 'events' | 'notes' | 'letter'
 >;
-
-/** Without it, Excel reads UTF-8 as its local encoding. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 function buildCells({
   application,
@@ -56,7 +52,7 @@ function buildCells({
     Interviews: LIST_CELLS.interviews.write(interviews),
     Contacts: LIST_CELLS.contacts.write(contacts),
     Notes: LIST_CELLS.notes.write(datedNotes),
-    Timeline: LIST_CELLS.timeline.write([...events].sort(byRecording)),
+    Timeline: LIST_CELLS.timeline.write(sortByRecording(events)),
     Requirements: application.requirements.join('\n'),
     'Desirable requirements': application.desirableRequirements?.join('\n'),
     'Posting text': posting[0]?.postingText,
@@ -73,13 +69,12 @@ function compareRows(
   return compareText(b.statusDate, a.statusDate) || compareText(a.employer, b.employer);
 }
 
-/** One row per application, newest status first. No cell can be evaluated as a formula. */
+/** One row per application, newest status first. */
 export function formatApplicationsCsv(applications: readonly ApplicationRow[]): string {
   const headings = Object.keys(CSV_COLUMNS);
   const rows = [...applications]
     .sort(compareRows)
     .map<Partial<Record<string, string>>>(buildCells)
-    .map((cells) => headings.map((heading) => guardFormula(cells[heading] ?? '')));
-  // Quoting every cell keeps a semicolon or a tab in it from starting a cell of its own.
-  return BYTE_ORDER_MARK + Papa.unparse([headings, ...rows], { quotes: true });
+    .map((cells) => headings.map((heading) => cells[heading] ?? ''));
+  return formatCsv([headings, ...rows]);
 }

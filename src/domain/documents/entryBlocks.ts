@@ -15,7 +15,7 @@ function fitsWithDates({ design, width }: Column, block: Block, dates: string): 
 }
 
 /** Attaches `dates` to the first of `blocks` that fits on one line with them. */
-function attachDates(column: Column, blocks: Block[], dates: string): Block[] {
+export function attachDates(column: Column, blocks: Block[], dates: string): Block[] {
   if (!dates) return blocks;
   const datedBlock = blocks.find((block) => fitsWithDates(column, block, dates));
   return datedBlock

@@ -6,16 +6,62 @@ import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
 const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId' } as const;
+const DOCUMENT_KINDS = ['cv', 'letter'] as const;
+
+type SentFields = Pick<Application, 'sentCvId' | 'sentLetterId' | 'assumedSentIds'>;
 
 export function wasSent(application: Application, copy: SentCopy): boolean {
   return application[SENT_FIELDS[copy.snapshot.kind]] === copy.id;
 }
 
 /** One CV and one letter were sent at most, so marking a copy unmarks the one before. */
+export function getMarkedFields(
+  application: Application,
+  copy: SentCopy,
+  isSent: boolean,
+): SentFields {
+  const field = SENT_FIELDS[copy.snapshot.kind];
+  return {
+    [field]: isSent ? copy.id : undefined,
+    assumedSentIds: application.assumedSentIds?.filter((id) => id !== application[field]),
+  };
+}
+
 export function markSentChanges(application: Application, copy: SentCopy, sent: boolean): Change[] {
   if (wasSent(application, copy) === sent) return [];
-  const fields = { [SENT_FIELDS[copy.snapshot.kind]]: sent ? copy.id : undefined };
-  return [updateRecord(collections.applications, application, fields)];
+  return [
+    updateRecord(collections.applications, application, getMarkedFields(application, copy, sent)),
+  ];
+}
+
+/** Keeps only the marks that the user set. */
+export function clearAssumedCopies({
+  sentCvId,
+  sentLetterId,
+  assumedSentIds = [],
+}: SentFields): SentFields {
+  const keepIfChosen = (id: string | undefined): string | undefined =>
+    id && assumedSentIds.includes(id) ? undefined : id;
+  return {
+    sentCvId: keepIfChosen(sentCvId),
+    sentLetterId: keepIfChosen(sentLetterId),
+    assumedSentIds: undefined,
+  };
+}
+
+/** What a move to Applied records: the newest copy of each kind of which the user has marked none. */
+export function assumeLatestCopies(
+  application: Application,
+  copies: readonly SentCopy[],
+): SentFields {
+  const fields = clearAssumedCopies(application);
+  for (const kind of DOCUMENT_KINDS) {
+    const copy = latestCopy(copies, kind);
+    if (!copy || fields[SENT_FIELDS[kind]]) continue;
+    fields[SENT_FIELDS[kind]] = copy.id;
+    fields.assumedSentIds = [...(fields.assumedSentIds ?? []), copy.id];
+  }
+  return fields;
 }
 
 export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {
@@ -31,7 +77,7 @@ export function selectPrimaryCopies(
   copies: readonly SentCopy[],
 ): SentCopy[] {
   const markedCopies = copies.filter((copy) => wasSent(application, copy));
-  return (['cv', 'letter'] as const).flatMap(
+  return DOCUMENT_KINDS.flatMap(
     (kind) => latestCopy(markedCopies, kind) ?? latestCopy(copies, kind) ?? [],
   );
 }

@@ -8,8 +8,7 @@ import { useBulkSave } from './useBulkSave';
 interface Options<Values, Output> {
   schema: v.GenericSchema<Values, Output>;
   defaultValues: DefaultValues<Values>;
-  /** Resolves `undefined` if the user cancels. */
-  buildWrite: (output: Output) => BulkWrite | Promise<BulkWrite | undefined>;
+  buildWrite: (output: Output) => BulkWrite | Promise<BulkWrite>;
   onSaved: () => void;
 }
 

@@ -9,8 +9,9 @@ import type { StatusMove } from '../../domain/applications/statusMoves';
 import type { Application } from '../../types/application.types';
 import { today } from '../../utils/days';
 import type { Editor } from '../useEditor';
-import { confirmEventDate } from './confirmEventDate';
+import { addDateConfirmation } from './confirmEventDate';
 import { prepareMoveChanges } from './moveChanges';
+import { prepareChangeGroups } from './prepareChangeGroups';
 import { useBulkEditor } from './useBulkEditor';
 
 export function useBulkMoveEditor(
@@ -18,15 +19,18 @@ export function useBulkMoveEditor(
   { to, outcome }: Pick<StatusMove, 'to' | 'outcome'>,
   onSaved: () => void,
 ): Editor<MoveValues, MoveResult> {
-  return useBulkEditor({
+  const editor = useBulkEditor<MoveValues, MoveResult>({
     schema: createMoveFormSchema(to),
     defaultValues: { date: today(), note: '', outcome },
-    buildWrite: async ({ date = today(), ...fields }) => {
-      if (!(await confirmEventDate(findMoveDateConflict(applications, date)))) return undefined;
-      const move = { ...fields, to, date };
-      const batches = await Promise.all(applications.map((each) => prepareMoveChanges(each, move)));
-      return { batches, describeResult: (count) => describeBulkMove(count, to) };
-    },
+    buildWrite: async ({ date = today(), ...fields }) => ({
+      changeGroups: await prepareChangeGroups(applications, (application) =>
+        prepareMoveChanges(application, { ...fields, to, date }),
+      ),
+      describeResult: (count) => describeBulkMove(count, to),
+    }),
     onSaved,
   });
+  return addDateConfirmation(editor, ({ date = today() }) =>
+    findMoveDateConflict(applications, date),
+  );
 }

@@ -9,7 +9,6 @@ import type { Outcome } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
 import { daysAfter, today } from '../../utils/days';
 import { isWebLink } from '../../utils/links';
-import { notify } from '../feedback';
 import { useSave } from '../useSave';
 import { addToCalendar, openWebLink } from './externalActions';
 
@@ -36,7 +35,7 @@ export function useStepActions(
   const createWriteAction = ({ message, buildChanges, ...action }: WriteAction): StepAction => ({
     ...action,
     disabled: blocked,
-    onPress: () => void save(buildChanges(), { onSaved: () => notify(message) }),
+    onPress: () => void save(buildChanges(), { undoMessage: message }),
   });
   const createCloseActions = (label: string, icon: string, outcome?: Outcome): StepAction[] => {
     const request = {

@@ -4,6 +4,7 @@ import type { Application } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { prepareMoveChanges } from './moveChanges';
+import { prepareChangeGroups } from './prepareChangeGroups';
 import { useBulkSave } from './useBulkSave';
 
 interface Withdrawal {
@@ -26,7 +27,7 @@ export function useWithdrawal(onSaved: () => void): Withdrawal {
   const withdraw: Withdrawal['withdraw'] = (applications) =>
     saveBulk(
       async () => ({
-        batches: await Promise.all(applications.map(prepareWithdrawalChanges)),
+        changeGroups: await prepareChangeGroups(applications, prepareWithdrawalChanges),
         describeResult: (count) => `Withdrew from ${formatApplicationCount(count)}.`,
       }),
       onSaved,

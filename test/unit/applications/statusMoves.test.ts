@@ -1,11 +1,11 @@
-import { movesFrom, statusMoveChanges } from '@/domain/applications/statusMoves';
-import { timelineOf } from '@/domain/applications/timeline';
+import { movesFrom, buildMoveChanges } from '@/domain/applications/statusMoves';
+import { buildTimeline } from '@/domain/applications/timeline';
 import { describe, expect, it } from 'vitest';
 import { application, written } from './builders';
 
 function after(start, ...moves) {
   return moves.reduce(
-    (current, move) => written(statusMoveChanges(current, move, 'e1'), 'applications')[0],
+    (current, move) => written(buildMoveChanges(current, move, 'e1'), 'applications')[0],
     start,
   );
 }
@@ -24,7 +24,7 @@ describe('status moves', () => {
 
   it('write the status and its event in one batch', () => {
     const move = { to: 'interviewing', date: '2027-01-06', note: 'Call with Sam' } as const;
-    const changes = statusMoveChanges(application(), move, 'e1');
+    const changes = buildMoveChanges(application(), move, 'e1');
     expect(written(changes, 'applications')).toMatchObject([
       { status: 'interviewing', statusDate: '2027-01-06' },
     ]);
@@ -38,7 +38,7 @@ describe('status moves', () => {
       { to: 'closed', date: '2027-01-06', outcome: 'rejected' },
     );
     expect(closed).toMatchObject({ previousStatus: 'interviewing', outcome: 'rejected' });
-    expect(() => after(closed, { to: 'offer', date: '2027-01-07' })).toThrow(RangeError);
+    expect(() => after(closed, { to: 'offer', date: '2027-01-07' })).toThrow('No move leads');
 
     const reopened = after(closed, { to: 'interviewing', date: '2027-01-07' });
     expect(reopened.status).toBe('interviewing');
@@ -65,12 +65,24 @@ describe('status moves', () => {
     ];
     const toApplied = (start) =>
       written(
-        statusMoveChanges(start, { to: 'applied', date: '2027-01-06' }, 'e1', copies),
+        buildMoveChanges(start, { to: 'applied', date: '2027-01-06' }, 'e1', copies),
         'applications',
       )[0];
 
     it('record the latest copies on applying', () => {
       expect(toApplied(application())).toMatchObject({ sentCvId: 'new', sentLetterId: 'letter' });
+    });
+
+    it('keep the copy that the user marked', () => {
+      expect(toApplied(application({ sentCvId: 'old' }))).toMatchObject({
+        sentCvId: 'old',
+        sentLetterId: 'letter',
+      });
+    });
+
+    it('replace a copy that an earlier move marked', () => {
+      const movedBack = application({ sentCvId: 'old', assumedSentIds: ['old'] });
+      expect(toApplied(movedBack).sentCvId).toBe('new');
     });
 
     it.each([{ status: 'offer' }, { status: 'closed', previousStatus: 'applied' }])(
@@ -98,7 +110,7 @@ describe('the timeline', () => {
       event(undefined, 'saved', '2027-01-01', 1),
       event('saved', 'applied', '2027-01-05', 2),
     ];
-    expect(timelineOf(events, 'interviewing')).toMatchObject([
+    expect(buildTimeline(events, 'interviewing')).toMatchObject([
       { label: 'Saved', isCurrent: false },
       { label: 'Interviewing', isCurrent: true },
       { label: 'Applied', isCurrent: false },
@@ -112,7 +124,7 @@ describe('the timeline', () => {
       event(undefined, 'offer', '2027-01-07', 1),
       event('applied', 'closed', '2027-01-07', 3, 'noReply'),
     ];
-    expect(timelineOf(events, 'applied').map(({ label }) => label)).toEqual([
+    expect(buildTimeline(events, 'applied').map(({ label }) => label)).toEqual([
       'Offer',
       'Back to Applied',
       'Closed · No reply',

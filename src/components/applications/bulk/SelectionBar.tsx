@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { planBulkMove, type BulkRequest } from '@/domain/applications/bulkActions';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { useBulkDelete } from '@/hooks/applications/useBulkDelete';
 import { useCancelKey } from '@/hooks/applications/useCancelKey';
 import type { Selection } from '@/hooks/applications/useSelection';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -25,7 +26,8 @@ interface Props {
 
 export function SelectionBar({ selection, results, onRequest }: Props): ReactElement {
   const { applications } = selection;
-  const isDisabled = useOffline() || applications.length === 0;
+  const { confirmAndDelete, isDeleting } = useBulkDelete(applications, selection.stop);
+  const isDisabled = useOffline() || isDeleting || applications.length === 0;
   const applicationIds = applications.map(({ id }) => id);
   const resultIds = results.map(({ id }) => id);
   const shownCount = resultIds.filter(selection.isSelected).length;
@@ -84,6 +86,17 @@ export function SelectionBar({ selection, results, onRequest }: Props): ReactEle
           onPress={() => onRequest({ action: 'tag', applicationIds })}
         >
           Tag
+        </Button>
+        <Button
+          compact
+          destructive
+          mode="outlined"
+          style={styles.action}
+          loading={isDeleting}
+          disabled={isDisabled}
+          onPress={confirmAndDelete}
+        >
+          Delete
         </Button>
       </View>
     </View>

@@ -8,12 +8,12 @@ import { SentCopies } from '../../sent/SentCopies';
 import { OfferPanel } from '../offers/OfferPanel';
 import { MoveDialog } from '../status/MoveDialog';
 import { NextStepsPanel } from '../steps/NextStepsPanel';
+import { TimelinePanel } from '../timeline/TimelinePanel';
 import { ContactsPanel } from './ContactsPanel';
 import { JobDetails } from './JobDetails';
 import { LinkedCvPanel } from './LinkedCvPanel';
 import { NotesPanel } from './NotesPanel';
 import { PreparePanel } from './PreparePanel';
-import { TimelinePanel } from './TimelinePanel';
 
 interface Props {
   application: Application;
@@ -39,7 +39,7 @@ export function DetailPanels({ application, twoPanes }: Props): ReactElement {
       </View>
       <View style={[styles.stack, twoPanes && styles.sidePane]}>
         <PreparePanel application={application} />
-        <LinkedCvPanel cvId={application.cvId} />
+        <LinkedCvPanel application={application} />
         <SentCopies application={application} />
         {!twoPanes && historyPanels}
         <ContactsPanel application={application} />

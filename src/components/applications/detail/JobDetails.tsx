@@ -5,9 +5,8 @@ import { Divider, Text } from 'react-native-paper';
 import { formatTags, PRIORITY_LABELS } from '@/domain/applications/labels';
 import { formatLinkHost } from '@/domain/applications/linkLabels';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
-import { MAIN, collections } from '@/domain/records/collections';
 import { openWebLink } from '@/hooks/applications/externalActions';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { usePosting, usePostingPrefetch } from '@/hooks/applications/useApplicationRecords';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
@@ -26,15 +25,6 @@ import { PanelContent } from './PanelContent';
 interface Props {
   application: Application;
   onMove: (request: MoveRequest) => void;
-}
-
-/**
- * Loads the collapsed posting into the offline mirror. Firestore sends listen requests in sequence,
- * so it waits for the timeline in order not to delay the visible panels.
- */
-function usePostingPrefetch(applicationId: string): void {
-  const events = useRecords(collections.events(applicationId));
-  useRecords(events.state === 'ready' ? collections.posting(applicationId) : undefined);
 }
 
 export function JobDetails({ application, onMove }: Props): ReactElement {
@@ -104,7 +94,7 @@ export function JobDetails({ application, onMove }: Props): ReactElement {
 }
 
 function PostingText({ applicationId }: { applicationId: string }): ReactElement {
-  const posting = useRecord(collections.posting(applicationId), MAIN);
+  const posting = usePosting(applicationId);
   return (
     <PanelContent from={posting}>
       {(loaded) =>

@@ -1,10 +1,5 @@
-import { noteFormSchema } from '@/domain/applications/dialogForms';
-import { deleteRecord, upsertRecord } from '@/domain/records/changes';
-import { collections } from '@/domain/records/collections';
-import { useEditor } from '@/hooks/useEditor';
-import { useNewRecord } from '@/hooks/useNewRecord';
-import { useRecord } from '@/hooks/useRecords';
 import type { ReactElement } from 'react';
+import { useNoteEditor } from '@/hooks/applications/useNoteEditor';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
 import { DeleteButton } from './DeleteButton';
@@ -17,32 +12,18 @@ interface Props {
 }
 
 export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElement {
-  const noteCollection = collections.notes(applicationId);
-  const draftKey = `note:${applicationId}:${noteId ?? 'new'}`;
-  const newRecord = useNewRecord(draftKey);
-  const id = noteId ?? newRecord.id;
-  const note = useRecord(noteCollection, id).value;
-  const editor = useEditor({
-    draftKey,
-    newRecord,
-    schema: noteFormSchema,
-    stored: { text: note?.text ?? '' },
-    toChanges: (fields) => [upsertRecord(noteCollection, note, id, fields)],
-    onSaved: onClose,
-  });
-
+  const { editor, deletionChanges } = useNoteEditor(applicationId, noteId, onClose);
   return (
     <FormDialog
       title={noteId ? 'Edit note' : 'Add a note'}
       editor={editor}
       onClose={onClose}
       secondary={
-        noteId &&
-        note && (
+        deletionChanges && (
           <DeleteButton
             recordLabel="note"
             editor={editor}
-            writes={[deleteRecord(noteCollection, note)]}
+            writes={deletionChanges}
             onDeleted={onClose}
           />
         )

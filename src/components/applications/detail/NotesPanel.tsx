@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { compareText } from '@/domain/applications/compareText';
-import { collections } from '@/domain/records/collections';
+import { useNotes } from '@/hooks/applications/useApplicationRecords';
 import { useOffline } from '@/hooks/useOffline';
-import { useRecords } from '@/hooks/useRecords';
 import type { Note } from '@/types/application.types';
 import { Button } from '../../controls/Button';
 import { Muted } from '../../display/Muted';
@@ -18,7 +17,7 @@ interface Props {
 const COLLAPSED_NOTE_COUNT = 3;
 
 export function NotesPanel({ applicationId }: Props): ReactElement {
-  const notes = useRecords(collections.notes(applicationId));
+  const notes = useNotes(applicationId);
   const offline = useOffline();
   const [dialogProps, setDialogProps] = useState<{ noteId?: string }>();
   return (

@@ -1,0 +1,3 @@
+import { createLazyRoute } from '../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('ReportScreen');

@@ -1,0 +1,19 @@
+import { MAIN, collections } from '../../domain/records/collections';
+import { allLoaded } from '../../domain/records/loadables';
+import type { Application } from '../../types/application.types';
+import type { Profile } from '../../types/profile.types';
+import type { Loadable } from '../../types/records.types';
+import { useApplications } from '../applications/useApplications';
+import { useRecord } from '../useRecords';
+
+export interface ReportRecords {
+  applications: Application[];
+  profile: Profile | undefined;
+}
+
+export function useReportRecords(): Loadable<ReportRecords> {
+  return allLoaded({
+    applications: useApplications(),
+    profile: useRecord(collections.profile, MAIN),
+  });
+}
