@@ -41,8 +41,8 @@ const IRREGULAR_FORMS = new Map(
  * would (analyst, analysis), and separates words which one would join (mental, mentor).
  */
 const FIXED_STEM = new RegExp(
-  `^(?:${`accountab analy animal authenticat authorit committee communit customer customs deci(?=[ds])
-    diagnos engineer executive hospitality initial internal international maint marketing media$
+  `^(?:${`accountab analy animal authenticat integrity ownership authorit committee communit customer customs deci(?=[ds])
+    diagnos engineer executive hospitality informati(?=[ckq]) initial internal international maint marketing media$
     medicat mental officer organic patience personal personnel physical physician police positiv
     production productiv publicat resol responsib responsiv prescri securit server servic
     statement station statisti`
@@ -50,15 +50,18 @@ const FIXED_STEM = new RegExp(
     .join('|')})`,
 );
 
-/** Applied in order: variant spellings, then forms that need more than a suffix removed. */
+/** Variant spellings, and forms that need more than a suffix removed. A final `_` keeps the rest. */
 const REWRITES: readonly [RegExp, string][] = [
   [/(?<=\D{3})(?:js|\d\d?)$/, ''],
   [/(?<=.{3}[iy])z(?=[aeio])/, 's'],
   [/(?<=^(?:behavi|col|lab|neighb|hon|fav|flav))our/, 'or'],
   [/ae(?=[cdms])/, 'e'],
+  [/(?<=.{3})el[nt]$/, 'l'],
+  [/(?<=.{4}er)n$/, ''],
+  [/^programm(?:ing|er|ier|ation).*/, 'programm_'],
   [/^licen[cs]/, 'licens'],
   [/^account(?:ing|an).*/, 'accountan'],
-  [/^form(?:ee?r?|ar|a[ct]ion|at(?:eur|rice)|adora?)$/, 'formacn'],
+  [/^form(?:ee?r?|ar|a[ct]ion|at(?:eur|rice)|adora?)$/, 'formation_'],
   [/^(a[bn]|au[fs]|durch|ein|mit|um|vor|weiter)?ge(?!ner|st[ai]|ran)(.{4,}?)e?t$/, '$1$2'],
 ];
 

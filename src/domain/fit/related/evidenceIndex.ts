@@ -1,12 +1,14 @@
 import type { Evidence } from '@/types/evidence.types';
 import { appendToList } from '@/utils/multimap';
+import { evidenceTitle } from '../../evidence/describe';
 import { findHeldLevel } from '../degreeLevels';
 import type { EvidencePassage } from '../evidencePassages';
 import { listTerms } from '../keywords';
+import { listInitialisms, parseAcronym } from './acronyms';
 import { splitCompound } from './compounds';
 import { findPhrases, type Phrase } from './concepts';
 
-/** A stem, or a phrase of the vocabulary. */
+/** A stem, a phrase of the vocabulary, `acronym:ABC` or `initials:ABC`. */
 export type Feature = string | Phrase;
 
 /** An inverted index. A position is an index into `items`. */
@@ -53,6 +55,8 @@ export function buildEvidenceIndex(passages: readonly EvidencePassage[]): Eviden
     for (const word of words) {
       if (!word.isKeyword) continue;
       appendToList(postings, word.stem, position);
+      const acronym = parseAcronym(word);
+      if (acronym) appendToList(postings, `acronym:${acronym}`, position);
       for (const part of splitCompound(word)) appendToList(index.secondary, part, position);
     }
     for (const { phrase, isCompoundPart } of findPhrases(words)) {
@@ -64,6 +68,11 @@ export function buildEvidenceIndex(passages: readonly EvidencePassage[]): Eviden
   passages.forEach(({ item, text }, position) => {
     addText(text, position, index.primary);
     addText(getContextText(item), position, index.secondary);
+    // In a sentence, some three words would spell almost any acronym.
+    const titleWords = item.kind === 'achievement' ? [] : listTerms(evidenceTitle(item));
+    for (const { initials } of listInitialisms(titleWords)) {
+      appendToList(index.primary, `initials:${initials}`, position);
+    }
     if (item.kind === 'education') {
       index.educationLevels.set(position, findHeldLevel(item.qualification));
     }

@@ -26,6 +26,8 @@ interface Candidate {
 const MAX_SUGGESTIONS = 5;
 const MAX_CANDIDATES = 16;
 const SECONDARY_FACTOR = 0.7;
+/** How much a further sign of one topic adds to an item's strongest. */
+const SECOND_SIGN_FACTOR = 0.4;
 /** A job shows what its achievements show, a little less directly. */
 const INHERITED_FACTOR = 0.7;
 /** Scales a topic that an earlier suggestion shows, so that the first few differ. */
@@ -33,16 +35,21 @@ const REPEATED_TOPIC_FACTOR = 0.7;
 const LEVEL_WEIGHT = 1;
 const MIN_SCORE = 0.25;
 const MIN_FRACTION_OF_BEST = 0.35;
-const STRONG_FRACTION_OF_REQUIREMENT = 0.35;
+const STRONG_FRACTION_OF_REQUIREMENT = 0.3;
 const STRONG_FRACTION_OF_BEST = 0.6;
+/** A strong item also shows one of the weightier topics directly, and not by a chain of examples. */
+const MAIN_TOPIC_FRACTION = 0.52;
+const MIN_DIRECT_STRENGTH = 0.7;
 
 /** Returns the strength with which each item shows `topic`, by position. */
-export function measureTopic(index: EvidenceIndex, topic: Topic): Float32Array {
+function measureTopic(index: EvidenceIndex, topic: Topic): Float32Array {
   const strengths = new Float32Array(index.items.length);
   const raise = (positions: readonly number[] | undefined, strength: number): void => {
     if (!positions) return;
     for (const position of positions) {
-      if (strength > (strengths[position] ?? 0)) strengths[position] = strength;
+      const previous = strengths[position] ?? 0;
+      const stronger = Math.max(previous, strength);
+      strengths[position] = stronger + (1 - stronger) * Math.min(previous, strength) * SECOND_SIGN_FACTOR;
     }
   };
   topic.strengths.forEach((strength, feature) => {
@@ -176,8 +183,11 @@ export function rankEvidence(index: EvidenceIndex, requirement: string): RankedI
     totalWeight * STRONG_FRACTION_OF_REQUIREMENT,
     (candidates[0]?.score ?? 0) * STRONG_FRACTION_OF_BEST,
   );
-  return pickDiverse(candidates, topics).map(({ item, score }) => ({
+  const maxWeight = Math.max(...topics.map(({ weight }) => weight));
+  const hasDirectSign = (position: number): boolean =>
+    topics.some(({ weight, strengths }) => weight > maxWeight * MAIN_TOPIC_FRACTION && (strengths[position] ?? 0) >= MIN_DIRECT_STRENGTH);
+  return pickDiverse(candidates, topics).map(({ item, position, score }) => ({
     item,
-    isStrong: score >= minStrongScore,
+    isStrong: score >= minStrongScore && hasDirectSign(position),
   }));
 }

@@ -3,6 +3,7 @@ import { isEverydayUse } from '../everydayWords';
 import { BROAD_WORDS, isSpecificWord } from '../generalWords';
 import { wordsOf, type Word } from '../keywords';
 import { findDemands } from '../requirementDemands';
+import { listInitialisms, parseAcronym } from './acronyms';
 import { splitCompound } from './compounds';
 import { findPhrases, type Phrase, type PhraseMatch } from './concepts';
 import type { Feature } from './evidenceIndex';
@@ -23,7 +24,8 @@ export const STRENGTHS = {
   synonymOfExample: 0.65,
   compoundPart: 0.6,
   similarProduct: 0.55,
-  exampleOfExample: 0.4,
+  broaderConcept: 0.45,
+  exampleOfExample: 0.35,
 } as const;
 
 const WEIGHTS = { phrase: 1.5, specific: 1, broad: 0.5, general: 0.2 } as const;
@@ -48,6 +50,8 @@ const expandPhrase = memoizeByIdentity((phrase: Phrase) => {
       addAll(narrower.examples, STRENGTHS.exampleOfExample);
     }
   }
+  // "Food hygiene" may show "allergens", though less surely than the reverse.
+  for (const { names } of phrase.exampleOf) addAll(names, STRENGTHS.broaderConcept / Math.sqrt(phrase.exampleOf.length));
   return strengths;
 });
 
@@ -62,6 +66,8 @@ function createWordTopic(
   acceptsSimilar: boolean,
 ): Topic {
   const strengths = new Map<Feature, number>([[word.stem, STRENGTHS.sameWord]]);
+  const acronym = parseAcronym(word);
+  if (acronym && matches.length === 0) strengths.set(`initials:${acronym}`, STRENGTHS.example);
   for (const part of splitCompound(word)) raiseStrength(strengths, part, STRENGTHS.compoundPart);
   for (const { phrase, isCompoundPart } of matches) {
     const factor = isCompoundPart ? COMPOUND_PART_FACTOR : 1;
@@ -104,6 +110,9 @@ export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
     if (phraseTopics.some((phrase) => phrase.words.includes(word)))
       topic.weight *= PHRASE_WORD_FACTOR;
     wordTopics.set(word.stem, topic);
+  }
+  for (const { initials, words: longForm } of listInitialisms(words)) {
+    for (const { stem } of longForm) wordTopics.get(stem)?.strengths.set(`acronym:${initials}`, STRENGTHS.example);
   }
   return [...phraseTopics, ...wordTopics.values()];
 }, 5000);

@@ -1,3 +1,4 @@
+import { ACTIONS } from './actions';
 import { BUSINESS } from './business';
 import { CARE } from './care';
 import { COMMERCE } from './commerce';
@@ -18,6 +19,7 @@ import { TECHNOLOGY } from './technology';
  * - A phrase in capitals matches only in capitals.
  */
 export const VOCABULARY = [
+  ACTIONS,
   PERSONAL_SKILLS,
   LANGUAGES,
   CARE,
