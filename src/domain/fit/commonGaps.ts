@@ -64,7 +64,7 @@ function listGapTerms({ matcher, index }: EvidenceSearch, requirement: string): 
     text: phraseText(requirement, words),
   });
   const isMissing = (word: Word): boolean =>
-    isSpecificWord(word) && !BROAD_WORDS.has(word.key) && !index.primary.has(word.stem);
+    isSpecificWord(word) && !BROAD_WORDS.has(word.key) && !index.postings.has(word.stem);
   // One word of a term stands for it only if it is a name, such as "Tableau".
   const isMeaningful = (part: readonly Word[]): boolean =>
     part.some(isMissing) &&

@@ -4,7 +4,7 @@ function createPattern(...alternatives: string[]): RegExp {
   return new RegExp(`\\b(?:${alternatives.join('|')})(?![a-z])`, 'g');
 }
 
-const LEVELS = { school: 1, vocational: 2, associate: 3, bachelor: 4, master: 5, doctor: 6 };
+export const LEVELS = { school: 1, vocational: 2, associate: 3, bachelor: 4, master: 5, doctor: 6 };
 
 /** Each pattern reads folded text, less what the patterns before it matched. */
 const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
@@ -20,7 +20,7 @@ const LEVEL_PATTERNS: readonly [level: number, pattern: RegExp][] = [
     createPattern(
       'm(?:sc|sci|s|sn|a|eng|ba|com|tech|ed|fa|ph|pa|sw|phil|res|pharm|chem|phys)|emba|llm|pg(?:ce|cert|dip|de)',
       "(?<!scrum )master(?:'?s|e|abschluss|studium)?(?! data)|(?:post-?graduate|(?:graduate|advanced) degree)",
-      "bac ?\\+ ?[45]|diplome d'ingenieure?|ecole (?:d'ingenieurs?|de commerce)|maestria|staatsexamen|diplom|dipl",
+      "bac ?\\+ ?[45]|diplome d'ingenieure?|ecole (?:d'ingenieurs?|de commerce)|maestria|post?grado|staatsexamen|diplom|dipl",
     ),
   ],
   [

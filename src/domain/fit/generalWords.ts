@@ -14,6 +14,7 @@ const MODIFIERS = `
   passionate perform positive practical provide providing quickly recent recognised recognized
   specific successful successfully suitable take thorough thrive understand valid varied want wide
 
+  compelling consistent flair grasp updating
   accredited acquire act become considered considering earned gain gained genuine give handle
   involving keep know limited love natural remain show stay therefore think thus unencumbered
 
@@ -58,7 +59,9 @@ export const BROAD_WORDS = wordSet(`
   delivery department design designing development external gestion google handling internal junior
   maintaining manage management manager managing microsoft monthly ms national operating operation
   oral order organisational organizational performance platform power preparing producing program
-  programme review running senior software state technical uk verbal written`);
+  programme review running senior software state technical uk verbal written
+  anwendung anwendungen bearbeitung betreuung durchfuhrung entwicklung erstellung
+  developpement mise realisation desarrollo elaboracion realizacion tecnica`);
 
 /** Checks whether a keyword's `key` can name a skill: it is neither a general word nor a number. */
 export function isSpecificKey(key: string): boolean {

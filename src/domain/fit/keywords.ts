@@ -50,10 +50,8 @@ function termsIn(simpleText: string): Term[] {
   return terms;
 }
 
-/** Like `wordsOf`, but faster, as it finds no offsets. */
-export function listTerms(text: string): Term[] {
-  return termsIn(simplified(text));
-}
+/** Like `wordsOf`, without offsets. Cached, as an edit to the evidence changes only one text. */
+export const listTerms = memoizeByText((text): readonly Term[] => termsIn(simplified(text)), 20_000);
 
 /** Each use of a keyword in the text. */
 export function keywordTermsOf(text: string): Term[] {

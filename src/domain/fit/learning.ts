@@ -1,12 +1,12 @@
 import type { Evidence } from '../../types/evidence.types';
 import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
-import { memoizeByIdentity } from '../../utils/memoize';
+import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
 import { compareText } from '../applications/compareText';
+import { evidenceTitle } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { listDecidedItems } from './answers';
-import { passageOf } from './evidencePassages';
-import { keywordTermsOf } from './keywords';
+import type { Word } from './keywords';
 import type { Feature } from './related/evidenceIndex';
 import { extractTopics, STRENGTHS, type Topic } from './related/topics';
 import { findDemands } from './requirementDemands';
@@ -23,6 +23,16 @@ const listEquivalents = memoizeByIdentity((topic: Topic): Feature[] =>
     .map(([feature]) => feature),
 );
 
+/** Returns the features that the topic's own words have. */
+const listOwnFeatures = memoizeByIdentity((topic: Topic): Feature[] =>
+  listEquivalents(topic).filter((feature) => topic.strengths.get(feature) === STRENGTHS.sameWord),
+);
+
+const getFeatureSet = memoizeByText(
+  (requirement): ReadonlySet<Feature> => new Set(extractTopics(requirement).flatMap(listEquivalents)),
+  5000,
+);
+
 const indexAnswers = memoizeByIdentity((records: readonly FitAnswers[]) => {
   const answers = [...records]
     .sort((first, second) => compareText(second.updatedAt, first.updatedAt))
@@ -31,7 +41,7 @@ const indexAnswers = memoizeByIdentity((records: readonly FitAnswers[]) => {
     .slice(0, MAX_LEARNED_ANSWERS);
   const answersByFeature = new Map<Feature, RequirementAnswer[]>();
   for (const answer of answers) {
-    for (const feature of [answer.key, ...extractTopics(answer.key).flatMap(listEquivalents)]) {
+    for (const feature of [answer.key, ...extractTopics(answer.key).flatMap(listOwnFeatures)]) {
       appendToList(answersByFeature, feature, answer);
     }
   }
@@ -41,34 +51,31 @@ const indexAnswers = memoizeByIdentity((records: readonly FitAnswers[]) => {
 const sumWeights = (topics: readonly Topic[]): number =>
   topics.reduce((sum, { weight }) => sum + weight, 0);
 
-/** Returns the weight of those `topics` that `otherTopics` have too, alone or within a phrase. */
-function sumSharedWeights(topics: readonly Topic[], otherTopics: readonly Topic[]): number {
-  const otherFeatures = new Set(otherTopics.flatMap(listEquivalents));
-  const sharedWords = topics
-    .filter((topic) => listEquivalents(topic).some((feature) => otherFeatures.has(feature)))
-    .flatMap(({ words }) => words);
-  return sumWeights(
-    topics.filter(({ words }) => words.every((word) => sharedWords.includes(word))),
-  );
+/** Returns the weight of the topics that `other` has too, alone or within a phrase. */
+function sumSharedWeights(requirement: string, other: string): number {
+  const topics = extractTopics(requirement);
+  const otherFeatures = getFeatureSet(other);
+  const sharedTopics = topics.filter((topic) => listOwnFeatures(topic).some((feature) => otherFeatures.has(feature)));
+  const isShared = (word: Word): boolean => sharedTopics.some(({ words }) => words.includes(word));
+  return sumWeights(topics.filter(({ words }) => words.every(isShared)));
 }
 
 /** Returns the weighted Dice coefficient of two requirements' topics, from 0 to 1. */
 function measureSimilarity(first: string, second: string): number {
   if (first === second) return 1;
-  const [firstTopics, secondTopics] = [extractTopics(first), extractTopics(second)];
-  const sharedWeight =
-    sumSharedWeights(firstTopics, secondTopics) + sumSharedWeights(secondTopics, firstTopics);
-  return sharedWeight / sumWeights([...firstTopics, ...secondTopics]);
+  const totalWeight = sumWeights(extractTopics(first)) + sumWeights(extractTopics(second));
+  return (sumSharedWeights(first, second) + sumSharedWeights(second, first)) / totalWeight;
 }
 
+/** Cached by pair, because every answer runs the same comparisons again. */
+const getSimilarityMeasure = memoizeByText(
+  (requirement) => memoizeByText((other) => measureSimilarity(requirement, other)),
+  200,
+);
+
 function mentionsItem(requirement: string, item: Evidence): boolean {
-  const stems = keywordTermsOf(passageOf(item).text).map(({ stem }) => stem);
-  const features = extractTopics(requirement).flatMap(listEquivalents);
-  return features.some((feature) =>
-    typeof feature === 'string'
-      ? stems.includes(feature)
-      : feature.stems.every((stem) => stems.includes(stem)),
-  );
+  const requirementFeatures = getFeatureSet(requirement);
+  return extractTopics(evidenceTitle(item)).flatMap(listOwnFeatures).some((feature) => requirementFeatures.has(feature));
 }
 
 /** The tool Python, confirmed for "Python and SQL", says nothing about "SQL and Tableau". */
@@ -89,10 +96,10 @@ export function findLearnedItems(
 ): Evidence[] {
   const answersByFeature = indexAnswers(answerRecords);
   if (answersByFeature.size === 0) return [];
-  const features = [requirement, ...extractTopics(requirement).flatMap(listEquivalents)];
+  const features = [requirement, ...getFeatureSet(requirement)];
   const candidates = new Set(features.flatMap((feature) => answersByFeature.get(feature) ?? []));
   const items = [...candidates]
-    .map((answer) => ({ answer, similarity: measureSimilarity(requirement, answer.key) }))
+    .map((answer) => ({ answer, similarity: getSimilarityMeasure(requirement)(answer.key) }))
     .filter(
       ({ answer, similarity }) =>
         similarity >= MIN_SIMILARITY && !asksForHigherLevel(requirement, answer.key),

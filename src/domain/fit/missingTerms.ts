@@ -1,8 +1,9 @@
 import { isSpecificWord } from './generalWords';
-import type { Word } from './keywords';
+import { keywordTermsOf, type Word } from './keywords';
 import { getPhraseSpan, phraseText } from './phrases';
 import type { EvidenceIndex } from './related/evidenceIndex';
 import { extractTopics, STRENGTHS, type Topic } from './related/topics';
+import { findDemands } from './requirementDemands';
 import { extractTerms } from './terms';
 
 const ALTERNATIVE_SEPARATOR = /^\s*\/\s*$|\b(?:or|oder|ou|o|bzw)\b/i;
@@ -44,18 +45,23 @@ function groupAlternatives(requirement: string): Word[][][] {
   return groups;
 }
 
-function isTopicShown({ primary }: EvidenceIndex, { strengths }: Topic): boolean {
+function isTopicShown(index: EvidenceIndex, { strengths }: Topic): boolean {
   for (const [feature, strength] of strengths) {
-    if (strength >= STRENGTHS.synonymOfExample && primary.has(feature)) return true;
+    if (strength >= STRENGTHS.synonymOfExample && index.postings.has(feature)) return true;
   }
   return false;
 }
 
 /** Checks whether the evidence has `term` in any form: another word form, a synonym or an example. */
-export function isTermShown(index: EvidenceIndex, term: string): boolean {
+function isTermShown(index: EvidenceIndex, term: string): boolean {
+  const { requiredLevel } = findDemands(term);
+  if (requiredLevel !== undefined) {
+    const hasLevel = [...index.educationLevels.values()].some((level = 0) => level >= requiredLevel);
+    return hasLevel || keywordTermsOf(term).every(({ stem }) => index.postings.has(stem));
+  }
   const topics = extractTopics(term);
   const phraseTopics = topics.filter(({ words }) => words.length > 1);
-  const hasWord = (word: Word): boolean => !isSpecificWord(word) || index.primary.has(word.stem);
+  const hasWord = (word: Word): boolean => !isSpecificWord(word) || index.postings.has(word.stem);
   const isInPhrase = (word: Word): boolean =>
     phraseTopics.some(({ words }) => words.includes(word));
   const hasEveryPhrase = phraseTopics.every(

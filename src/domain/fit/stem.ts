@@ -41,11 +41,12 @@ const IRREGULAR_FORMS = new Map(
  * would (analyst, analysis), and separates words which one would join (mental, mentor).
  */
 const FIXED_STEM = new RegExp(
-  `^(?:${`accountab analy animal authenticat integrity ownership authorit committee communit customer customs deci(?=[ds])
-    diagnos engineer executive hospitality informati(?=[ckq]) initial internal international maint marketing media$
-    medicat mental officer organic patience personal personnel physical physician police positiv
+  `^(?:${`accountab analy animal authenticat integrity ownership authorit committee confidential communit customer customs deci(?=[ds])
+    desarrollador developer developpeu diagnos engineer entwickler
+    executive hospitality informati(?=[ckq]) initial internal international maint marketing media$
+    medicat mental nursery officer organic patience personal personnel physical physician police positiv
     production productiv publicat resol responsib responsiv prescri securit server servic
-    statement station statisti`
+    statement station statisti surger trustee`
     .split(/\s+/)
     .join('|')})`,
 );
@@ -65,11 +66,12 @@ const REWRITES: readonly [RegExp, string][] = [
   [/^(a[bn]|au[fs]|durch|ein|mit|um|vor|weiter)?ge(?!ner|st[ai]|ran)(.{4,}?)e?t$/, '$1$2'],
 ];
 
-const SUFFIXES =
-  `ship ness e?ment [ai]miento ung(?:en)? [hk]eit ion iv if ity ite idad itat er or eur
-  euse rice erin ist ian al ic iqu isch lich [ae]nc [ae]nt [ai]bl ur ad id [ai]e?ndo ar ir ier iert
-  ing ed en is at ac (?<![bp])ly [aeioy]`.split(/\s+/);
-const SUFFIX = new RegExp(`(?<=[a-z]{4})(?:${SUFFIXES.join('|')})$`);
+const INFLECTIONS = 'ing|ed|en|er|or|ar|ir|e?ment|ung(?:en)?|eur|euse|erin|(?<![bp])ly|[aeioy]';
+/** These must leave five letters, or "appraisal" and "apprentice" would share a stem. */
+const DERIVATIONS =
+  'ship|ness|[ai]miento|[hk]eit|ion|i[vf]|it[ye]|idad|itat|rice|ist|ian|al|ic|iqu|isch|lich|' +
+  '[ae]n[ct]|[ai]bl|ur|[ai]d|[ai]e?ndo|iert?|is|a[ct]';
+const SUFFIX = new RegExp(`(?<=[a-z]{4})(?:${INFLECTIONS})$|(?<=[a-z]{5})(?:${DERIVATIONS})$`);
 
 /** "caring" and "cared" restore the "e" of "care". "fixing" and "buyer" have none to restore. */
 const SHORT_VERB_WITH_E = /^([^aeiou][aeiou][^aeiouwxy])(?:ing|ed|er)$/;

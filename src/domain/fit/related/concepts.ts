@@ -1,10 +1,10 @@
 import { appendToList } from '@/utils/multimap';
-import { listTerms, type Term } from '../keywords';
+import type { Term } from '../keywords';
 import { wordSet } from '../stopWords';
 import { splitCompound } from './compounds';
-import { VOCABULARY } from './vocabulary';
+import vocabularyLines from './vocabulary.json';
 
-/** One entry of the vocabulary. */
+/** One entry of the vocabulary, whose source is in dev/assets/vocabulary. */
 export interface Concept {
   /** Phrases that mean the concept: synonyms, acronyms and translations. */
   names: Phrase[];
@@ -30,36 +30,33 @@ export interface PhraseMatch<Word extends Term> {
 
 /** Ignored inside a phrase, so that "led the team" is "lead team". */
 const IGNORED_WORDS = wordSet(`
-  a an the and of to in on for with at as my our their your own
+  a an the and of to for with as my our their your own
   der die das den dem des ein eine einer eines von und im mit zu zur zum fur
   le la les un une de du d l et en au aux el los las del una y al con`);
 
-const isSignificant = ({ text }: Term): boolean =>
-  !IGNORED_WORDS.has(text.toLowerCase()) && !/^\d\d?$/.test(text);
+/** Returns false for the articles, prepositions and small numbers that a phrase skips. */
+export function isPhraseWord({ key, isKeyword }: Term): boolean {
+  return isKeyword || !(IGNORED_WORDS.has(key) || Number(key) > 0);
+}
 
-function compileVocabulary(): Map<string, Phrase[]> {
-  const phrasesByKey = new Map<string, Phrase>();
+/** A line is `names>examples`. A phrase is its stems, and ends in `!` if it needs capitals. */
+function parseVocabulary(): Map<string, Phrase[]> {
+  const phrasesByText = new Map<string, Phrase>();
   const phrasesByFirstStem = new Map<string, Phrase[]>();
 
   const internPhrase = (text: string): Phrase => {
-    const stems = listTerms(text)
-      .filter(isSignificant)
-      .map(({ stem }) => stem);
-    const needsCapitals = text !== text.toLowerCase();
-    const key = `${stems.join(' ')}${needsCapitals ? '!' : ''}`;
-    let phrase = phrasesByKey.get(key);
+    let phrase = phrasesByText.get(text);
     if (!phrase) {
-      phrase = { stems, needsCapitals, nameOf: [], exampleOf: [] };
-      phrasesByKey.set(key, phrase);
+      const stems = text.replace('!', '').split(' ');
+      phrase = { stems, needsCapitals: text.endsWith('!'), nameOf: [], exampleOf: [] };
+      phrasesByText.set(text, phrase);
       appendToList(phrasesByFirstStem, stems[0] ?? '', phrase);
     }
     return phrase;
   };
 
-  for (const entry of VOCABULARY.trim().split(/\n+(?=\S)/)) {
-    const [names = [], examples = []] = entry
-      .split('>')
-      .map((list) => list.split(',').map(internPhrase));
+  for (const line of vocabularyLines) {
+    const [names = [], examples = []] = line.split('>').map((list) => list.split(',').map(internPhrase));
     const concept = { names, examples };
     for (const name of names) name.nameOf.push(concept);
     for (const example of examples) example.exampleOf.push(concept);
@@ -67,12 +64,13 @@ function compileVocabulary(): Map<string, Phrase[]> {
   return phrasesByFirstStem;
 }
 
-// Compiled on first use, so that screens without a fit result do not pay for it.
-let compiledVocabulary: Map<string, Phrase[]> | undefined;
+// Parsed on first use, so that screens without a fit result do not pay for it.
+let vocabulary: Map<string, Phrase[]> | undefined;
+const NO_PHRASES: readonly Phrase[] = [];
 
 function listPhrasesStartingWith(stem: string): readonly Phrase[] {
-  compiledVocabulary ??= compileVocabulary();
-  return compiledVocabulary.get(stem) ?? [];
+  vocabulary ??= parseVocabulary();
+  return vocabulary.get(stem) ?? NO_PHRASES;
 }
 
 function startsAt(
@@ -88,7 +86,7 @@ function startsAt(
 
 /** Finds every phrase of the vocabulary in `allWords`. Matches may overlap. */
 export function findPhrases<Word extends Term>(allWords: readonly Word[]): PhraseMatch<Word>[] {
-  const words = allWords.filter((word) => word.isKeyword || isSignificant(word));
+  const words = allWords.filter(isPhraseWord);
   const matches: PhraseMatch<Word>[] = [];
   words.forEach((word, index) => {
     for (const phrase of listPhrasesStartingWith(word.stem)) {

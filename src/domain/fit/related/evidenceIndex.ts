@@ -1,5 +1,5 @@
 import type { Evidence } from '@/types/evidence.types';
-import { appendToList } from '@/utils/multimap';
+import { memoizeByText } from '@/utils/memoize';
 import { evidenceTitle } from '../../evidence/describe';
 import { findHeldLevel } from '../degreeLevels';
 import type { EvidencePassage } from '../evidencePassages';
@@ -11,13 +11,18 @@ import { findPhrases, type Phrase } from './concepts';
 /** A stem, a phrase of the vocabulary, `acronym:ABC` or `initials:ABC`. */
 export type Feature = string | Phrase;
 
+/** The positions of the items that have one feature. */
+interface Postings {
+  /** In what the item claims. */
+  primary: number[];
+  /** As a weaker sign: in part of a compound, or in the employer, provider or group. */
+  secondary: number[];
+}
+
 /** An inverted index. A position is an index into `items`. */
 export interface EvidenceIndex {
   items: readonly Evidence[];
-  /** Features of what an item claims. */
-  primary: Map<Feature, number[]>;
-  /** Weaker signs: parts of compounds, and the employer, provider or group. */
-  secondary: Map<Feature, number[]>;
+  postings: Map<Feature, Postings>;
   /** By an achievement's position, its job's. */
   jobPositions: Map<number, number>;
   /** By an education item's position, its level, if that is recognised. */
@@ -40,39 +45,57 @@ function getContextText(item: Evidence): string {
   }
 }
 
+const extractFeatures = memoizeByText((text) => {
+  const words = listTerms(text);
+  const whole: Feature[] = [];
+  const compoundParts: Feature[] = [];
+  for (const word of words) {
+    if (!word.isKeyword) continue;
+    const acronym = parseAcronym(word);
+    if (acronym) whole.push(`acronym:${acronym}`);
+    whole.push(word.stem);
+    compoundParts.push(...splitCompound(word));
+  }
+  for (const { phrase, isCompoundPart } of findPhrases(words)) {
+    (isCompoundPart ? compoundParts : whole).push(phrase);
+  }
+  return { whole, compoundParts };
+}, 20_000);
+
+const extractInitials = memoizeByText((title) =>
+  listInitialisms(listTerms(title)).map(({ initials }) => `initials:${initials}`),
+);
+
 export function buildEvidenceIndex(passages: readonly EvidencePassage[]): EvidenceIndex {
   const items = passages.map(({ item }) => item);
   const index: EvidenceIndex = {
     items,
-    primary: new Map(),
-    secondary: new Map(),
+    postings: new Map(),
     jobPositions: new Map(),
     educationLevels: new Map(),
   };
 
-  const addText = (text: string, position: number, postings: Map<Feature, number[]>): void => {
-    const words = listTerms(text);
-    for (const word of words) {
-      if (!word.isKeyword) continue;
-      appendToList(postings, word.stem, position);
-      const acronym = parseAcronym(word);
-      if (acronym) appendToList(postings, `acronym:${acronym}`, position);
-      for (const part of splitCompound(word)) appendToList(index.secondary, part, position);
-    }
-    for (const { phrase, isCompoundPart } of findPhrases(words)) {
-      appendToList(isCompoundPart ? index.secondary : postings, phrase, position);
+  const addFeatures = (tier: keyof Postings, features: readonly Feature[], position: number): void => {
+    for (const feature of features) {
+      let postings = index.postings.get(feature);
+      if (!postings) {
+        postings = { primary: [], secondary: [] };
+        index.postings.set(feature, postings);
+      }
+      if (postings[tier].at(-1) !== position) postings[tier].push(position);
     }
   };
 
   const positionsById = new Map(items.map(({ id }, position) => [id, position]));
   passages.forEach(({ item, text }, position) => {
-    addText(text, position, index.primary);
-    addText(getContextText(item), position, index.secondary);
+    const claimed = extractFeatures(text);
+    addFeatures('primary', claimed.whole, position);
+    addFeatures('secondary', claimed.compoundParts, position);
+    const context = extractFeatures(getContextText(item));
+    addFeatures('secondary', context.whole, position);
+    addFeatures('secondary', context.compoundParts, position);
     // In a sentence, some three words would spell almost any acronym.
-    const titleWords = item.kind === 'achievement' ? [] : listTerms(evidenceTitle(item));
-    for (const { initials } of listInitialisms(titleWords)) {
-      appendToList(index.primary, `initials:${initials}`, position);
-    }
+    if (item.kind !== 'achievement') addFeatures('primary', extractInitials(evidenceTitle(item)), position);
     if (item.kind === 'education') {
       index.educationLevels.set(position, findHeldLevel(item.qualification));
     }

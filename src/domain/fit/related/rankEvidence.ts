@@ -1,18 +1,15 @@
 import type { Evidence, EvidenceKind } from '@/types/evidence.types';
+import { LEVELS } from '../degreeLevels';
+import { isSpecificWord } from '../generalWords';
 import { findDemands, type Demands } from '../requirementDemands';
+import { parseAcronym } from './acronyms';
 import type { EvidenceIndex } from './evidenceIndex';
-import { extractTopics, type Topic } from './topics';
+import { scoreTopics, type TopicScores } from './topicScores';
 
 export interface RankedItem {
   item: Evidence;
   /** It shows enough of the requirement to be used before the user has confirmed it. */
   isStrong: boolean;
-}
-
-/** A topic with, by item position, how well each item shows it. */
-interface ScoredTopic {
-  weight: number;
-  strengths: Float32Array;
 }
 
 interface Candidate {
@@ -24,72 +21,19 @@ interface Candidate {
 }
 
 const MAX_SUGGESTIONS = 5;
-const MAX_CANDIDATES = 16;
-const SECONDARY_FACTOR = 0.7;
-/** How much a further sign of one topic adds to an item's strongest. */
-const SECOND_SIGN_FACTOR = 0.4;
-/** A job shows what its achievements show, a little less directly. */
-const INHERITED_FACTOR = 0.7;
+const MAX_CANDIDATES = 10;
 /** Scales a topic that an earlier suggestion shows, so that the first few differ. */
 const REPEATED_TOPIC_FACTOR = 0.7;
-const LEVEL_WEIGHT = 1;
 const MIN_SCORE = 0.25;
 const MIN_FRACTION_OF_BEST = 0.35;
-const STRONG_FRACTION_OF_REQUIREMENT = 0.3;
-const STRONG_FRACTION_OF_BEST = 0.6;
-/** A strong item also shows one of the weightier topics directly, and not by a chain of examples. */
+const STRONG_FRACTION_OF_REQUIREMENT = 0.35;
+const STRONG_FRACTION_OF_NEAR_MISS = 0.5;
+const STRONG_FRACTION_OF_BEST = 0.75;
+/** No one item shows all of a long requirement. */
+const MAX_EXPECTED_WEIGHT = 3;
 const MAIN_TOPIC_FRACTION = 0.52;
-const MIN_DIRECT_STRENGTH = 0.7;
-
-/** Returns the strength with which each item shows `topic`, by position. */
-function measureTopic(index: EvidenceIndex, topic: Topic): Float32Array {
-  const strengths = new Float32Array(index.items.length);
-  const raise = (positions: readonly number[] | undefined, strength: number): void => {
-    if (!positions) return;
-    for (const position of positions) {
-      const previous = strengths[position] ?? 0;
-      const stronger = Math.max(previous, strength);
-      strengths[position] = stronger + (1 - stronger) * Math.min(previous, strength) * SECOND_SIGN_FACTOR;
-    }
-  };
-  topic.strengths.forEach((strength, feature) => {
-    raise(index.primary.get(feature), strength);
-    raise(index.secondary.get(feature), strength * SECONDARY_FACTOR);
-  });
-  return strengths;
-}
-
-function scoreTopic(index: EvidenceIndex, topic: Topic, demands: Demands): ScoredTopic {
-  const strengths = measureTopic(index, topic);
-  if (demands.asksForDuration) {
-    index.jobPositions.forEach((jobPosition, position) => {
-      const inherited = (strengths[position] ?? 0) * INHERITED_FACTOR;
-      if (inherited > (strengths[jobPosition] ?? 0)) strengths[jobPosition] = inherited;
-    });
-  }
-  // A topic that much of the career shows, as "patient" for a nurse, tells its items apart less.
-  const share = strengths.reduce((sum, strength) => sum + strength, 0) / (strengths.length + 10);
-  return { weight: topic.weight / (1 + 3 * share), strengths };
-}
-
-/** Treats "a degree of this level" as one more topic, which any education that reaches it shows. */
-function scoreLevel(index: EvidenceIndex, { requiredLevel }: Demands): ScoredTopic {
-  const strengths = new Float32Array(index.items.length);
-  index.educationLevels.forEach((level, position) => {
-    if (level === undefined || requiredLevel === undefined) strengths[position] = 0.3;
-    else if (level >= requiredLevel) strengths[position] = level === requiredLevel ? 1 : 0.8;
-  });
-  return { weight: LEVEL_WEIGHT, strengths };
-}
-
-/** Treats time served as one more topic, which every job shows a little. */
-function scoreDuration({ items }: EvidenceIndex): ScoredTopic {
-  const strengths = Float32Array.from(items, (item) => {
-    if (item.kind !== 'experience' || item.category === 'project') return 0;
-    return item.current ? 1 : 0.9;
-  });
-  return { weight: 0.15, strengths };
-}
+/** One example is enough in a title. In prose it may be chance, so a second sign is needed. */
+const MIN_DIRECT_STRENGTH = { title: 0.62, prose: 0.77 };
 
 const KIND_FACTORS = {
   duration: { experience: 2.5, achievement: 1, education: 0.5, course: 0.5, skill: 0.8, tool: 1 },
@@ -121,7 +65,7 @@ function getKindFactor(kind: EvidenceKind, demands: Demands): number {
   return factor || KIND_FACTORS.other[kind];
 }
 
-function sumScores(topics: readonly ScoredTopic[], position: number): number {
+function sumScores(topics: readonly TopicScores[], position: number): number {
   let score = 0;
   for (const { weight, strengths } of topics) score += weight * (strengths[position] ?? 0);
   return score;
@@ -129,28 +73,39 @@ function sumScores(topics: readonly ScoredTopic[], position: number): number {
 
 function findCandidates(
   index: EvidenceIndex,
-  topics: readonly ScoredTopic[],
+  topics: readonly TopicScores[],
   demands: Demands,
 ): Candidate[] {
+  const topicSums = new Float32Array(index.items.length);
+  for (const { weight, strengths, positions } of topics) {
+    for (const position of positions) {
+      topicSums[position] = (topicSums[position] ?? 0) + weight * (strengths[position] ?? 0);
+    }
+  }
+  index.educationLevels.forEach((level = Infinity, position) => {
+    if (level < (demands.requiredLevel ?? 0)) topicSums[position] = 0;
+  });
+
+  // Kept sorted and short, so that a word which hundreds of items share costs no large sort.
   const candidates: Candidate[] = [];
   index.items.forEach((item, position) => {
-    const topicScore = sumScores(topics, position);
-    if (topicScore === 0) return;
-    const isBelowLevel =
-      (index.educationLevels.get(position) ?? Infinity) < (demands.requiredLevel ?? 0);
+    const topicSum = topicSums[position] ?? 0;
+    if (topicSum === 0) return;
     const factor = getKindFactor(item.kind, demands);
-    const score = topicScore * factor;
-    if (score >= MIN_SCORE && !isBelowLevel) candidates.push({ item, position, factor, score });
+    const score = topicSum * factor;
+    if (score <= (candidates[MAX_CANDIDATES - 1]?.score ?? MIN_SCORE)) return;
+    const rank = candidates.filter((candidate) => candidate.score >= score).length;
+    candidates.splice(rank, 0, { item, position, factor, score });
+    if (candidates.length > MAX_CANDIDATES) candidates.pop();
   });
-  candidates.sort((first, second) => second.score - first.score);
   const minScore = (candidates[0]?.score ?? 0) * MIN_FRACTION_OF_BEST;
-  return candidates.slice(0, MAX_CANDIDATES).filter(({ score }) => score >= minScore);
+  return candidates.filter(({ score }) => score >= minScore);
 }
 
 /** Picks greedily, discounting the topics that the items already picked show. */
 function pickDiverse(
   candidates: readonly Candidate[],
-  topics: readonly ScoredTopic[],
+  topics: readonly TopicScores[],
 ): Candidate[] {
   const remaining = new Set(candidates);
   const discountedTopics = topics.map((topic) => ({ ...topic }));
@@ -170,24 +125,42 @@ function pickDiverse(
   return picked;
 }
 
+/** Returns the topics of which a strong item must show one. */
+function listMainTopics({ kind }: Evidence, topics: readonly TopicScores[]): readonly TopicScores[] {
+  // One certificate does not stand for another, though both come from the same body.
+  const acronyms = topics.filter(({ words }) => words.some(parseAcronym));
+  if (kind === 'course' && acronyms.length > 0) return acronyms;
+  const subjects = topics.filter(({ words }) => words.length > 1 || words.some(isSpecificWord));
+  const eligible = subjects.length > 0 ? subjects : topics;
+  const maxWeight = Math.max(...eligible.map(({ weight }) => weight));
+  return eligible.filter(({ weight }) => weight > maxWeight * MAIN_TOPIC_FRACTION);
+}
+
+/** Checks that the item shows enough of the requirement, and one of its main topics directly. */
+function showsRequirement({ item, position, factor }: Candidate, topics: readonly TopicScores[], demands: Demands): boolean {
+  const asksOnlyForDegree = (demands.requiredLevel ?? 0) >= LEVELS.bachelor && !demands.asksForLicence && !demands.asksForDuration;
+  if (asksOnlyForDegree && item.kind !== 'education') return false;
+  const mainTopics = listMainTopics(item, topics);
+  const mainWeight = mainTopics.reduce((sum, { weight }) => sum + weight, 0);
+  // "Caring for neonatal patients" is not shown by caring for patients.
+  const isNearMiss = !demands.hasAlternatives && mainTopics.some(({ positions }) => positions.length === 0);
+  const minScore = Math.min(mainWeight, MAX_EXPECTED_WEIGHT) * (isNearMiss ? STRONG_FRACTION_OF_NEAR_MISS : STRONG_FRACTION_OF_REQUIREMENT);
+  const isProse = item.kind === 'achievement' || (item.kind === 'experience' && factor <= 1);
+  const minStrength = isProse ? MIN_DIRECT_STRENGTH.prose : MIN_DIRECT_STRENGTH.title;
+  return (
+    sumScores(topics, position) * Math.min(factor, 1) >= minScore &&
+    mainTopics.some(({ strengths }) => (strengths[position] ?? 0) >= minStrength)
+  );
+}
+
 /** Returns the few items that may support `requirement`, the most likely first. */
 export function rankEvidence(index: EvidenceIndex, requirement: string): RankedItem[] {
+  const topics = scoreTopics(index, requirement);
   const demands = findDemands(requirement);
-  const topics = extractTopics(requirement).map((topic) => scoreTopic(index, topic, demands));
-  if (demands.asksForQualification) topics.push(scoreLevel(index, demands));
-  if (demands.asksForDuration) topics.push(scoreDuration(index));
-
   const candidates = findCandidates(index, topics, demands);
-  const totalWeight = topics.reduce((sum, { weight }) => sum + weight, 0);
-  const minStrongScore = Math.max(
-    totalWeight * STRONG_FRACTION_OF_REQUIREMENT,
-    (candidates[0]?.score ?? 0) * STRONG_FRACTION_OF_BEST,
-  );
-  const maxWeight = Math.max(...topics.map(({ weight }) => weight));
-  const hasDirectSign = (position: number): boolean =>
-    topics.some(({ weight, strengths }) => weight > maxWeight * MAIN_TOPIC_FRACTION && (strengths[position] ?? 0) >= MIN_DIRECT_STRENGTH);
-  return pickDiverse(candidates, topics).map(({ item, position, score }) => ({
-    item,
-    isStrong: score >= minStrongScore && hasDirectSign(position),
+  const minStrongScore = (candidates[0]?.score ?? 0) * STRONG_FRACTION_OF_BEST;
+  return pickDiverse(candidates, topics).map((candidate) => ({
+    item: candidate.item,
+    isStrong: candidate.score >= minStrongScore && showsRequirement(candidate, topics, demands),
   }));
 }

@@ -3,6 +3,7 @@ import { isEverydayUse } from '../everydayWords';
 import { BROAD_WORDS, isSpecificWord } from '../generalWords';
 import { wordsOf, type Word } from '../keywords';
 import { findDemands } from '../requirementDemands';
+import { wordSet } from '../stopWords';
 import { listInitialisms, parseAcronym } from './acronyms';
 import { splitCompound } from './compounds';
 import { findPhrases, type Phrase, type PhraseMatch } from './concepts';
@@ -32,6 +33,13 @@ const WEIGHTS = { phrase: 1.5, specific: 1, broad: 0.5, general: 0.2 } as const;
 /** Scales a word inside a known phrase: "life" alone says little about "basic life support". */
 const PHRASE_WORD_FACTOR = 0.4;
 const COMPOUND_PART_FACTOR = 0.8;
+
+/** Where a qualification is asked for, these state its level, which is compared separately. */
+const LEVEL_WORDS = wordSet(`
+  associate bachelor college diploma doctorate educated ged graduate graduation honour honor master
+  postgraduate program programme school undergraduate university
+  abschluss ausbildung berufsausbildung hochschulabschluss hochschulstudium studium
+  bac diplome ecole formation superieure grado licenciatura titulacion universitaria universitario`);
 
 function raiseStrength(strengths: Map<Feature, number>, feature: Feature, strength: number): void {
   if (strength > (strengths.get(feature) ?? 0)) strengths.set(feature, strength);
@@ -86,11 +94,11 @@ function createWordTopic(
 
 /** Splits a requirement into its topics. A word that only looks like a tool's name is none. */
 export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
-  const words = wordsOf(requirement).filter(
-    (word, index, all) => !isSpecificWord(word) || !isEverydayUse(requirement, all, index),
-  );
+  const { acceptsSimilar, asksForQualification } = findDemands(requirement);
+  const words = wordsOf(requirement)
+    .filter((word, index, all) => !isSpecificWord(word) || !isEverydayUse(requirement, all, index))
+    .filter(({ key }) => !asksForQualification || !LEVEL_WORDS.has(key));
   const matches = findPhrases(words);
-  const { acceptsSimilar } = findDemands(requirement);
 
   const phraseTopics = matches
     .filter((match) => match.words.length > 1)

@@ -8,7 +8,7 @@ leadership, lead a team, team lead, manage a team, team management, people manag
   > supervise, headed, in charge, charge nurse, captain, foreman, chargehand, deputy, delegate,
   appraisal, rota, mentor, chaired, chef d'équipe, responsable, dirigir, diriger, jefe, encargado,
   a cargo, vorarbeiter, mitarbeitende, collaborateurs, hired, one to ones, brigade,
-  second in command, team, crew, staff
+  second in command
 supervise, oversee, oversight, aufsicht, beaufsichtigen > lead, in charge, charge nurse, foreman,
   team lead, manage a team, assessor, mentor, shift leader
 mentor, coach, preceptor, develop others, develop staff, staff development, develop people, tutorat,
@@ -26,24 +26,24 @@ teamwork, team player, team work, work in a team, part of a team, work within a 
   team oriented, team environment, collaborate, cooperate, work with others, teamfähig, teamgeist,
   teamplayer, teamarbeit, zusammenarbeit, travail en équipe, travailler en équipe, esprit d'équipe,
   trabajo en equipo, work as part, team spirit, supportive colleague, works well with,
-  collaboratively > worked closely, alongside, partnered, jointly, together, cross functional,
-  colleague, coworker, member, liaise, committee, helped, paired, covered for, squad, crew, team,
-  gemeinsam, kollegen, équipe, collègue, equipo, compañero, junto, multidisciplinary, handover,
-  agreed with, supported, huddle, working group, cover
+  collaboratively > worked closely, partnered, jointly, cross functional, colleague, coworker,
+  member, liaise, committee, helped, paired, covered for, squad, crew, team, gemeinsam, kollegen,
+  équipe, collègue, equipo, compañero, junto, multidisciplinary, handover, agreed with, supported,
+  huddle, working group, cover, worked alongside, worked with
 cross functional, multidisciplinary, multi disciplinary, interdisciplinary, mdt, multi agency,
   cross team, across teams, across departments, other departments, other teams, other professionals,
   interdisziplinär, abteilungsübergreifend, pluridisciplinaire, transverse, multidisciplinar,
   multi skilled, non engineers, other disciplines, other functions > liaise, partnered,
-  worked closely, alongside, collaborate, jointly, ward round, stakeholder, meetings, handover,
-  case conference
+  worked closely, collaborate, jointly, ward round, stakeholder, meetings, handover,
+  case conference, worked with
 communication, communicator, articulate, kommunikation, kommunikationsstark, aisance relationnelle
   > present, explain, write, brief, liaise, negotiate, teach, train, advise, speak, talk,
   newsletter, interview, interpret, workshop, facilitate, complaint, chaired, handover, updates,
   meeting, relatives, phoned, translated, article, reassured, calmed, answered, informer, informar,
-  beraten
+  beraten, abstimmen, klären, échanger
 explain, erklären, erläutern, expliquer, explicar, non technical, plain english, plain language,
   non specialist, non finance, vulgariser, communicate complex, non experts, lay audience > present,
-  teach, train, brief, workshop, guide, advise, showed, walk through, demonstrate
+  teach, train, brief, workshop, guide, advise, showed, walk through
 presentation, public speaking, präsentation, vortrag, prise de parole, hablar en público, ponencia
   > speak, talk, speaker, conference, pitch, brief, webinar, keynote, demo, lecture, meetup,
   workshop
@@ -57,9 +57,10 @@ interpersonal, people skills, rapport, relationship, relationship building, rela
   reassured, befriend
 stakeholder, business partner, senior leadership, senior management, senior leaders, executive,
   c suite, c level, geschäftsführung, geschäftsleitung, fachbereich, parties prenantes, dirección,
-  comité de direction, budget holder, opérationnels > board, director, ceo, cfo, cto, coo, vp,
-  trustee, governor, department heads, budget holder, leadership team, steering, sponsor, liaise,
-  vorstand, founder, investor, managers, partner, presented
+  comité de direction, budget holder, opérationnels, fachabteilung, business users, métiers,
+  áreas de negocio > board, director, ceo, cfo, cto, coo, vp, trustee, governor, department heads,
+  budget holder, leadership team, steering, sponsor, liaise, vorstand, founder, investor, managers,
+  partner, presented
 negotiate, verhandeln, verhandlung, verhandlungsgeschick, négocier, negociar > renegotiate, deal,
   contract, agreed, terms, discount, settlement, tender, persuade, payment plan
 influence, persuade, persuasive, convince, buy in, überzeugen, durchsetzungsvermögen, convaincre,
@@ -87,15 +88,15 @@ deadline, timely, termingerecht, fristgerecht, délai, plazo > ahead of schedule
 under pressure, calm, composure, resilience, stress, high pressure, belastbar, sous pression,
   sang froid, bajo presión, estrés, level headed, demanding, pressure, pression, presión,
   stressresistent > emergency, crisis, urgent, incident, outage, peak, busy, rapid response,
-  on call, de escalate, deadline, rush, short staffed, resuscitation, cardiac arrest, surge, vacant,
-  understaffed, winter, pandemic, covid, high season, temporada alta, haute saison, overdose,
-  trauma, critical care, breakdown, covers
+  de escalate, deadline, rush, short staffed, resuscitation, cardiac arrest, surge, vacant,
+  understaffed, winter, pandemic, high season, temporada alta, haute saison, overdose, trauma,
+  critical care, breakdown, covers, on call
 fast paced, high volume, busy, dynamic environment, demanding environment > peak, rush, emergency,
   startup, covers, black friday, deadline, day, shift, hour, night, daily, morning, high season,
   surge
 adaptable, adapt, flexible, flexibility, versatile, ambiguity, changing environment, flexibel,
-  polyvalent, polivalente > covered, switched, redeployed, stepped, transition, rotation, relief,
-  float, retrained, short notice, vertretung, remplacement
+  polyvalent, polivalente > covered, switched, redeployed, transition, relief, float, retrained,
+  short notice, vertretung, remplacement, stepped in, stepped up
 initiative, proactive, self starter, self motivated, ownership, entrepreneurial, eigeninitiative,
   force de proposition, iniciativa, can do, drive change, hands on attitude > introduce, set up,
   launch, founded, started, proposed, volunteer, pioneered, created, from scratch, suggested, pilot,
@@ -135,8 +136,8 @@ confidential, discretion, discreet, integrity, sensitive information, vertraulic
 willing to learn, eager to learn, quick learner, fast learner, learn quickly, learn new, curious,
   curiosity, growth mindset, professional development, continuous learning, cpd, lernbereitschaft,
   weiterbildung, fortbildung, curieux, ganas de aprender, keep up to date, stay current,
-  self development > self taught, learned, learnt, taught myself, studied, course, certificate,
-  retrained, conference, evening class, bootcamp
+  self development > self taught, learned, learnt, taught myself, course, certificate, retrained,
+  conference, evening class, bootcamp
 results driven, results oriented, target driven, goal oriented, target, quota,
   key performance indicator, zielorientiert, ergebnisorientiert, objectif, objetivo,
   orientación a resultados, kpi, competitive, high achiever > exceeded, beat, top performer,

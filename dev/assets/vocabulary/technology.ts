@@ -21,8 +21,9 @@ front end, frontend, client side, web interface, single page application, javasc
 back end, backend, server side > api, node, django, spring boot, rails, microservice, database,
   java, golang, .net, fastapi, laravel, flask, service
 full stack, fullstack > front end, back end
-web development, web application, web technologies, web app, webentwicklung > front end, website,
-  html, javascript, react, django, php
+web development, web application, web technologies, web app, webentwicklung, webanwendung,
+  application web, développement web, desarrollo web, aplicación web > front end, website, html,
+  javascript, react, django, php
 css, styling > sass, scss, tailwind, styled components, bootstrap
 responsive design, mobile first > css, media queries
 mobile, mobile app > ios, android, react native, flutter, swift, kotlin, app store, google play
@@ -36,9 +37,9 @@ architecture, system design, architektur, arquitectura > microservice, designed,
 scalable, scalability, at scale, high traffic, high availability, large scale > million, requests,
   throughput, uptime, load, latency
 performance tuning, performance optimisation, web performance, query optimisation,
-  optimise performance, bottleneck, performant, high performance, page speed > latency, load time,
-  cache, faster, profiling, index, p95, p99, core web vitals, response time, speed, slow, seconds,
-  optimise
+  optimise performance, bottleneck, performant, high performance, page speed, leistungsoptimierung
+  > latency, load time, cache, faster, profiling, index, p95, p99, core web vitals, response time,
+  speed, slow, seconds, optimise, ladezeit, antwortzeit, laufzeit, temps de réponse
 database, datenbank, base de données, base de datos, data store > sql, nosql
 sql, relational database, rdbms, structured query language, query language > postgresql, mysql,
   sql server, oracle, sqlite, mariadb, bigquery, snowflake, query
@@ -93,7 +94,8 @@ agile, agil > scrum, kanban, sprint, retrospective, stand up, product owner, jir
 scrum > sprint, csm, psm, retrospective
 product management, product manager, product owner > roadmap, backlog, user story, discovery, launch
 requirements gathering, gather requirements, business analysis, business requirements,
-  anforderungsanalyse, recueil des besoins > user story, workshop, specification, process map
+  anforderungsanalyse, recueil des besoins, anforderungen, requisitos, cahier des charges
+  > user story, workshop, specification, process map
 embedded, firmware > microcontroller, rtos, stm32, arduino, fpga
 data analysis, analyse data, data analytics, datenanalyse, analyse de données, análisis de datos,
   data driven > sql, pandas, dashboard, statistics, analyse, insight, excel, a/b test, cohort
@@ -102,8 +104,9 @@ data visualisation, visualise, business intelligence, BI, dashboard, reporting t
   matplotlib, d3
 data warehouse, dwh, data lake, lakehouse, data platform, entrepôt de données > snowflake, bigquery,
   redshift, databricks, synapse, teradata, dbt
-etl, elt, data pipeline, data engineering, data integration, orchestration, flux de données
-  > airflow, dbt, spark, fivetran, ssis, talend, informatica, dagster, data factory, pipeline
+etl, elt, data pipeline, data engineering, data integration, orchestration, flux de données,
+  datenintegration, intégration de données, integración de datos, datenpipeline > airflow, dbt,
+  spark, fivetran, ssis, talend, informatica, dagster, data factory, pipeline
 data model, dimensional model, datenmodell, modélisation > star schema, dbt, schema, data mart
 big data, large datasets, large data sets > spark, hadoop, databricks, million rows, terabyte,
   bigquery

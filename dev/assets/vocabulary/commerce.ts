@@ -44,8 +44,8 @@ paid media, paid search, paid social, pay per click, ppc, SEM, SEA, advertising,
 social media, social channels, social network, community management, soziale medien,
   réseaux sociaux, redes sociales, rrss > instagram, tiktok, facebook, linkedin, twitter, youtube,
   followers, hootsuite
-email marketing, email campaign, marketing automation, lifecycle marketing, emailing > newsletter,
-  mailchimp, klaviyo, hubspot, marketo, braze, brevo, open rate, nurture
+email marketing, email campaign, marketing automation, lifecycle marketing, emailing, eblast,
+  e blast > newsletter, mailchimp, klaviyo, hubspot, marketo, braze, brevo, open rate, nurture
 copywriting, content, copy, storytelling, editorial, contenu, contenido, texte > blog, article,
   write, newsletter, case study, white paper, video, podcast
 edit, proofread, copyedit, lektorat, relecture > style guide, manuscript
@@ -94,4 +94,9 @@ baking, pastry, dessert, patisserie, bäckerei, repostería > bread, cake
 fine dining, high end, luxury, premium, gastronomique, lujo > michelin, rosette, tasting menu,
   five star, vip
 bartender, bar, drinks, beverage > cocktail, wine, barista, sommelier, cellar
+print, printed materials, publications, collateral > brochure, leaflet, catalogue, magazine, flyer,
+  annual report, indesign
+data, daten, données, datos
+team, équipe, equipo
+staff, employee, personnel, mitarbeiter, beschäftigte, salarié, empleado
 `;

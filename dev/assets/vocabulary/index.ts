@@ -1,3 +1,5 @@
+import { listTerms } from '@/domain/fit/keywords';
+import { isPhraseWord } from '@/domain/fit/related/concepts';
 import { ACTIONS } from './actions';
 import { BUSINESS } from './business';
 import { CARE } from './care';
@@ -18,7 +20,7 @@ import { TECHNOLOGY } from './technology';
  * - Phrases compare by stem, without accents, articles or common prepositions.
  * - A phrase in capitals matches only in capitals.
  */
-export const VOCABULARY = [
+const VOCABULARY = [
   ACTIONS,
   PERSONAL_SKILLS,
   LANGUAGES,
@@ -29,3 +31,16 @@ export const VOCABULARY = [
   COMMERCE,
   INDUSTRY,
 ].join('');
+
+function compilePhrase(phrase: string): string {
+  const stems = listTerms(phrase).filter(isPhraseWord).map(({ stem }) => stem);
+  return stems.join(' ') + (phrase === phrase.toLowerCase() ? '' : '!');
+}
+
+/** Returns one line per concept, in the form that `src/domain/fit/related/concepts.ts` reads. */
+export function compileVocabulary(): string[] {
+  const compileList = (list: string): string => [...new Set(list.split(',').map(compilePhrase))].join(',');
+  return VOCABULARY.trim()
+    .split(/\n+(?=\S)/)
+    .map((entry) => entry.split('>').map(compileList).join('>'));
+}
