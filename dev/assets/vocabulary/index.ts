@@ -33,13 +33,16 @@ const VOCABULARY = [
 ].join('');
 
 function compilePhrase(phrase: string): string {
-  const stems = listTerms(phrase).filter(isPhraseWord).map(({ stem }) => stem);
+  const stems = listTerms(phrase)
+    .filter(isPhraseWord)
+    .map(({ stem }) => stem);
   return stems.join(' ') + (phrase === phrase.toLowerCase() ? '' : '!');
 }
 
 /** Returns one line per concept, in the form that `src/domain/fit/related/concepts.ts` reads. */
 export function compileVocabulary(): string[] {
-  const compileList = (list: string): string => [...new Set(list.split(',').map(compilePhrase))].join(',');
+  const compileList = (list: string): string =>
+    [...new Set(list.split(',').map(compilePhrase))].join(',');
   return VOCABULARY.trim()
     .split(/\n+(?=\S)/)
     .map((entry) => entry.split('>').map(compileList).join('>'));

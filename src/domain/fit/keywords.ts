@@ -51,7 +51,10 @@ function termsIn(simpleText: string): Term[] {
 }
 
 /** Like `wordsOf`, without offsets. Cached, as an edit to the evidence changes only one text. */
-export const listTerms = memoizeByText((text): readonly Term[] => termsIn(simplified(text)), 20_000);
+export const listTerms = memoizeByText(
+  (text): readonly Term[] => termsIn(simplified(text)),
+  20_000,
+);
 
 /** Each use of a keyword in the text. */
 export function keywordTermsOf(text: string): Term[] {

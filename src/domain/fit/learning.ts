@@ -29,7 +29,8 @@ const listOwnFeatures = memoizeByIdentity((topic: Topic): Feature[] =>
 );
 
 const getFeatureSet = memoizeByText(
-  (requirement): ReadonlySet<Feature> => new Set(extractTopics(requirement).flatMap(listEquivalents)),
+  (requirement): ReadonlySet<Feature> =>
+    new Set(extractTopics(requirement).flatMap(listEquivalents)),
   5000,
 );
 
@@ -55,7 +56,9 @@ const sumWeights = (topics: readonly Topic[]): number =>
 function sumSharedWeights(requirement: string, other: string): number {
   const topics = extractTopics(requirement);
   const otherFeatures = getFeatureSet(other);
-  const sharedTopics = topics.filter((topic) => listOwnFeatures(topic).some((feature) => otherFeatures.has(feature)));
+  const sharedTopics = topics.filter((topic) =>
+    listOwnFeatures(topic).some((feature) => otherFeatures.has(feature)),
+  );
   const isShared = (word: Word): boolean => sharedTopics.some(({ words }) => words.includes(word));
   return sumWeights(topics.filter(({ words }) => words.every(isShared)));
 }
@@ -75,7 +78,9 @@ const getSimilarityMeasure = memoizeByText(
 
 function mentionsItem(requirement: string, item: Evidence): boolean {
   const requirementFeatures = getFeatureSet(requirement);
-  return extractTopics(evidenceTitle(item)).flatMap(listOwnFeatures).some((feature) => requirementFeatures.has(feature));
+  return extractTopics(evidenceTitle(item))
+    .flatMap(listOwnFeatures)
+    .some((feature) => requirementFeatures.has(feature));
 }
 
 /** The tool Python, confirmed for "Python and SQL", says nothing about "SQL and Tableau". */

@@ -56,7 +56,9 @@ function isTopicShown(index: EvidenceIndex, { strengths }: Topic): boolean {
 function isTermShown(index: EvidenceIndex, term: string): boolean {
   const { requiredLevel } = findDemands(term);
   if (requiredLevel !== undefined) {
-    const hasLevel = [...index.educationLevels.values()].some((level = 0) => level >= requiredLevel);
+    const hasLevel = [...index.educationLevels.values()].some(
+      (level = 0) => level >= requiredLevel,
+    );
     return hasLevel || keywordTermsOf(term).every(({ stem }) => index.postings.has(stem));
   }
   const topics = extractTopics(term);

@@ -32,7 +32,10 @@ test.each([
   ['Capacidad de negociación', achievement('Negocié contratos')],
 ])('"%s" suggests evidence that shares no keyword', (requirement, item) => {
   const row = assessRequirement(requirement, item, achievement('Hung doors'));
-  expect({ coverage: row.coverage, items: listItems(row) }).toEqual({ coverage: 'none', items: [item] });
+  expect({ coverage: row.coverage, items: listItems(row) }).toEqual({
+    coverage: 'none',
+    items: [item],
+  });
 });
 
 test('another product is not suggested for a named one', () => {
@@ -41,7 +44,10 @@ test('another product is not suggested for a named one', () => {
 
 test('an item that shares only a general word is listed as a keyword match, and is not support', () => {
   const item = achievement('Tidied the practice');
-  expect(assessRequirement('Cytology best practice', item)).toMatchObject({ evidence: [{ item, source: 'keyword' }], support: [] });
+  expect(assessRequirement('Cytology best practice', item)).toMatchObject({
+    evidence: [{ item, source: 'keyword' }],
+    support: [],
+  });
 });
 
 describe('degree levels', () => {
@@ -74,7 +80,9 @@ test('a licence lists the certificate before the deed', () => {
 
 test('a length of time lists the related jobs, and no other', () => {
   const [nurse, florist] = [experience('Staff Nurse'), experience('Florist')];
-  expect(listSuggestions('18 months post registration experience', florist, nurse)).toEqual([nurse]);
+  expect(listSuggestions('18 months post registration experience', florist, nurse)).toEqual([
+    nurse,
+  ]);
 });
 
 test('a length of time with no subject lists every job', () => {
@@ -96,22 +104,29 @@ describe('stems', () => {
     'encadrer encadré encadrement',
   ])('"%s" share one', (words) => expect(countStems(words)).toBe(1));
 
-  test.each(['mental mentor', 'hospital hospitality', 'appraisal apprentice', 'conference confidential'])(
-    '"%s" do not share one',
-    (words) => expect(countStems(words)).toBe(2),
-  );
+  test.each([
+    'mental mentor',
+    'hospital hospitality',
+    'appraisal apprentice',
+    'conference confidential',
+  ])('"%s" do not share one', (words) => expect(countStems(words)).toBe(2));
 });
 
 // Model-labelled careers. Tune on the first file only.
 test.each([
   ['tuning', 0.9],
   ['heldOut', 0.7],
-])('in the %s careers, a supporting item is among the first three for at least %d of them', async (name, minShare) => {
-  const file = `test/fixtures/support/${name}.json`;
-  const listedIds = await trySupport(file);
-  const supported = JSON.parse(readFileSync(file, 'utf8'))
-    .flatMap(({ requirements }) => requirements)
-    .filter(({ supportedBy }) => supportedBy.length > 0);
-  const found = supported.filter(({ id, supportedBy }) => listedIds[id].slice(0, 3).some((evidenceId) => supportedBy.includes(evidenceId)));
-  expect(found.length / supported.length).toBeGreaterThanOrEqual(minShare);
-});
+])(
+  'in the %s careers, a supporting item is among the first three for at least %d of them',
+  async (name, minShare) => {
+    const file = `test/fixtures/support/${name}.json`;
+    const listedIds = await trySupport(file);
+    const supported = JSON.parse(readFileSync(file, 'utf8'))
+      .flatMap(({ requirements }) => requirements)
+      .filter(({ supportedBy }) => supportedBy.length > 0);
+    const found = supported.filter(({ id, supportedBy }) =>
+      listedIds[id].slice(0, 3).some((evidenceId) => supportedBy.includes(evidenceId)),
+    );
+    expect(found.length / supported.length).toBeGreaterThanOrEqual(minShare);
+  },
+);

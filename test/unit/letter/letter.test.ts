@@ -85,7 +85,7 @@ describe('inserting an achievement', () => {
 test('each requirement offers its two best achievements, and the rest stay at hand', () => {
   const texts = ['Audited payroll', 'Fixed payroll', 'Monthly payroll audits', 'Hung doors'];
   const [first, weak, second, unrelated] = texts.map((text) => achievement(text));
-  const evidence = [skill('Payroll'), first, second, best, unrelated];
+  const evidence = [skill('Payroll'), first, weak, second, unrelated];
   const { points, others } = getTalkingPoints(
     assessRequirements(['Payroll audits', 'Welding'], evidence),
     evidence,

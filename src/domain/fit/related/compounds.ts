@@ -14,8 +14,10 @@ const GERMAN_SPELLING =
 
 /** Parts that many unrelated compounds share. */
 const GENERIC_PARTS = new Set(
-  [...wordSet(`abteilung arbeit bereich bereitschaft entwicklung erfahrung fahigkeit kenntnis kenntnisse
-  management prozess starke system weise`)].map(getStem),
+  [
+    ...wordSet(`abteilung arbeit bereich bereitschaft entwicklung erfahrung fahigkeit kenntnis kenntnisse
+  management prozess starke system weise`),
+  ].map(getStem),
 );
 
 const listParts = memoizeByText((text): readonly string[] => {

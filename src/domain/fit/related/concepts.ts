@@ -56,7 +56,9 @@ function parseVocabulary(): Map<string, Phrase[]> {
   };
 
   for (const line of vocabularyLines) {
-    const [names = [], examples = []] = line.split('>').map((list) => list.split(',').map(internPhrase));
+    const [names = [], examples = []] = line
+      .split('>')
+      .map((list) => list.split(',').map(internPhrase));
     const concept = { names, examples };
     for (const name of names) name.nameOf.push(concept);
     for (const example of examples) example.exampleOf.push(concept);

@@ -75,7 +75,11 @@ export function buildEvidenceIndex(passages: readonly EvidencePassage[]): Eviden
     educationLevels: new Map(),
   };
 
-  const addFeatures = (tier: keyof Postings, features: readonly Feature[], position: number): void => {
+  const addFeatures = (
+    tier: keyof Postings,
+    features: readonly Feature[],
+    position: number,
+  ): void => {
     for (const feature of features) {
       let postings = index.postings.get(feature);
       if (!postings) {
@@ -95,7 +99,8 @@ export function buildEvidenceIndex(passages: readonly EvidencePassage[]): Eviden
     addFeatures('secondary', context.whole, position);
     addFeatures('secondary', context.compoundParts, position);
     // In a sentence, some three words would spell almost any acronym.
-    if (item.kind !== 'achievement') addFeatures('primary', extractInitials(evidenceTitle(item)), position);
+    if (item.kind !== 'achievement')
+      addFeatures('primary', extractInitials(evidenceTitle(item)), position);
     if (item.kind === 'education') {
       index.educationLevels.set(position, findHeldLevel(item.qualification));
     }

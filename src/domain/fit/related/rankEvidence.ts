@@ -126,7 +126,10 @@ function pickDiverse(
 }
 
 /** Returns the topics of which a strong item must show one. */
-function listMainTopics({ kind }: Evidence, topics: readonly TopicScores[]): readonly TopicScores[] {
+function listMainTopics(
+  { kind }: Evidence,
+  topics: readonly TopicScores[],
+): readonly TopicScores[] {
   // One certificate does not stand for another, though both come from the same body.
   const acronyms = topics.filter(({ words }) => words.some(parseAcronym));
   if (kind === 'course' && acronyms.length > 0) return acronyms;
@@ -137,14 +140,24 @@ function listMainTopics({ kind }: Evidence, topics: readonly TopicScores[]): rea
 }
 
 /** Checks that the item shows enough of the requirement, and one of its main topics directly. */
-function showsRequirement({ item, position, factor }: Candidate, topics: readonly TopicScores[], demands: Demands): boolean {
-  const asksOnlyForDegree = (demands.requiredLevel ?? 0) >= LEVELS.bachelor && !demands.asksForLicence && !demands.asksForDuration;
+function showsRequirement(
+  { item, position, factor }: Candidate,
+  topics: readonly TopicScores[],
+  demands: Demands,
+): boolean {
+  const asksOnlyForDegree =
+    (demands.requiredLevel ?? 0) >= LEVELS.bachelor &&
+    !demands.asksForLicence &&
+    !demands.asksForDuration;
   if (asksOnlyForDegree && item.kind !== 'education') return false;
   const mainTopics = listMainTopics(item, topics);
   const mainWeight = mainTopics.reduce((sum, { weight }) => sum + weight, 0);
   // "Caring for neonatal patients" is not shown by caring for patients.
-  const isNearMiss = !demands.hasAlternatives && mainTopics.some(({ positions }) => positions.length === 0);
-  const minScore = Math.min(mainWeight, MAX_EXPECTED_WEIGHT) * (isNearMiss ? STRONG_FRACTION_OF_NEAR_MISS : STRONG_FRACTION_OF_REQUIREMENT);
+  const isNearMiss =
+    !demands.hasAlternatives && mainTopics.some(({ positions }) => positions.length === 0);
+  const minScore =
+    Math.min(mainWeight, MAX_EXPECTED_WEIGHT) *
+    (isNearMiss ? STRONG_FRACTION_OF_NEAR_MISS : STRONG_FRACTION_OF_REQUIREMENT);
   const isProse = item.kind === 'achievement' || (item.kind === 'experience' && factor <= 1);
   const minStrength = isProse ? MIN_DIRECT_STRENGTH.prose : MIN_DIRECT_STRENGTH.title;
   return (

@@ -21,7 +21,11 @@ const DURATION_WEIGHT = 0.15;
 /** A topic that a third of the items show has half its weight. The padding steadies a short career. */
 const COMMONNESS = { slope: 3, paddingCount: 10 };
 
-function createScores({ items }: EvidenceIndex, weight: number, words: Topic['words'] = []): TopicScores {
+function createScores(
+  { items }: EvidenceIndex,
+  weight: number,
+  words: Topic['words'] = [],
+): TopicScores {
   return { words, weight, strengths: new Float32Array(items.length), positions: [] };
 }
 
@@ -29,7 +33,8 @@ function addSign({ strengths, positions }: TopicScores, position: number, streng
   const previous = strengths[position] ?? 0;
   if (previous === 0) positions.push(position);
   const stronger = Math.max(previous, strength);
-  strengths[position] = stronger + (1 - stronger) * Math.min(previous, strength) * SECOND_SIGN_FACTOR;
+  strengths[position] =
+    stronger + (1 - stronger) * Math.min(previous, strength) * SECOND_SIGN_FACTOR;
 }
 
 function scoreTopic(index: EvidenceIndex, topic: Topic, jobsInherit: boolean): TopicScores {
@@ -38,7 +43,8 @@ function scoreTopic(index: EvidenceIndex, topic: Topic, jobsInherit: boolean): T
     const postings = index.postings.get(feature);
     if (!postings) continue;
     for (const position of postings.primary) addSign(scores, position, strength);
-    for (const position of postings.secondary) addSign(scores, position, strength * SECONDARY_FACTOR);
+    for (const position of postings.secondary)
+      addSign(scores, position, strength * SECONDARY_FACTOR);
   }
 
   let totalStrength = 0;
@@ -49,7 +55,8 @@ function scoreTopic(index: EvidenceIndex, topic: Topic, jobsInherit: boolean): T
     if (jobPosition !== undefined) addSign(scores, jobPosition, strength * INHERITED_FACTOR);
   }
   // A topic that much of the career shows, as "patient" for a nurse, tells its items apart less.
-  scores.weight /= 1 + (COMMONNESS.slope * totalStrength) / (index.items.length + COMMONNESS.paddingCount);
+  scores.weight /=
+    1 + (COMMONNESS.slope * totalStrength) / (index.items.length + COMMONNESS.paddingCount);
   return scores;
 }
 
@@ -60,7 +67,11 @@ function scoreLevel(index: EvidenceIndex, requiredLevel: number | undefined): To
     if (level === undefined || requiredLevel === undefined) {
       addSign(scores, position, LEVEL_STRENGTHS.unknown);
     } else if (level >= requiredLevel) {
-      addSign(scores, position, level === requiredLevel ? LEVEL_STRENGTHS.same : LEVEL_STRENGTHS.higher);
+      addSign(
+        scores,
+        position,
+        level === requiredLevel ? LEVEL_STRENGTHS.same : LEVEL_STRENGTHS.higher,
+      );
     }
   });
   return scores;
@@ -78,7 +89,9 @@ function scoreDuration(index: EvidenceIndex): TopicScores {
 
 export function scoreTopics(index: EvidenceIndex, requirement: string): TopicScores[] {
   const { asksForDuration, asksForQualification, requiredLevel } = findDemands(requirement);
-  const topics = extractTopics(requirement).map((topic) => scoreTopic(index, topic, asksForDuration));
+  const topics = extractTopics(requirement).map((topic) =>
+    scoreTopic(index, topic, asksForDuration),
+  );
   if (asksForQualification) topics.push(scoreLevel(index, requiredLevel));
   if (asksForDuration) topics.push(scoreDuration(index));
   return topics;

@@ -59,7 +59,8 @@ const expandPhrase = memoizeByIdentity((phrase: Phrase) => {
     }
   }
   // "Food hygiene" may show "allergens", though less surely than the reverse.
-  for (const { names } of phrase.exampleOf) addAll(names, STRENGTHS.broaderConcept / Math.sqrt(phrase.exampleOf.length));
+  for (const { names } of phrase.exampleOf)
+    addAll(names, STRENGTHS.broaderConcept / Math.sqrt(phrase.exampleOf.length));
   return strengths;
 });
 
@@ -120,7 +121,8 @@ export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
     wordTopics.set(word.stem, topic);
   }
   for (const { initials, words: longForm } of listInitialisms(words)) {
-    for (const { stem } of longForm) wordTopics.get(stem)?.strengths.set(`acronym:${initials}`, STRENGTHS.example);
+    for (const { stem } of longForm)
+      wordTopics.get(stem)?.strengths.set(`acronym:${initials}`, STRENGTHS.example);
   }
   return [...phraseTopics, ...wordTopics.values()];
 }, 5000);
