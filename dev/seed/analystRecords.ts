@@ -26,6 +26,7 @@ function emphasizeSaving(line: Line): Line {
   const start = line.text.indexOf(SAVING);
   return start < 0 ? line : toggleEmphasis(line, 'bold', { start, end: start + SAVING.length });
 }
+import { buildHistoryChanges, buildTailoredSections } from './analystTailoring';
 
 const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
@@ -86,11 +87,14 @@ function buildDocumentChanges(application: Application): Change[] {
     name: defaultCvName(ANALYST_PROFILE, application),
     kind: 'tailored',
     applicationId: id,
+    headline: 'Data Analyst: forecasting, SQL and Power BI',
+    sections: buildTailoredSections(application),
     lastExportedAt: exportedAt,
   };
   const sentCopy = { id: 'sent-cv', exportedAt, snapshot: createCvSnapshot(cv, ANALYST_PROFILE) };
   return [
     insertRecord(collections.cvs, cv),
+    ...buildHistoryChanges({ ...BASE_CV, id: cv.id }, cv, exportedAt),
     insertRecord(collections.sent(id), sentCopy),
     insertRecord(collections.letter(id), createRecord(MAIN, LETTER)),
     insertRecord(collections.notes(id), createRecord('panel', { text: NOTE })),

@@ -1,46 +1,47 @@
-import type { Page } from '@playwright/test';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, withTailoredCv } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
+import { expectLines } from './support/cvs';
 import { expect, test } from './support/fixtures';
-import { button, field, panel } from './support/locators';
+import { button, panel } from './support/locators';
 
-const ACHIEVEMENT_TEXT = 'Built Tableau dashboards for 12 depots';
-
-const getCoverageMark = (page: Page, name: string) =>
-  panel(page, 'Tableau dashboards').getByRole('img', { name, exact: true });
+const JOB_FIELD = 'Analyst, Northwind text';
+const UNUSED_TEXT = 'Built Tableau dashboards for 12 depots';
+const BULLETS = ORIGINAL.job.replaceAll('• ', '').split('\n');
 
 test.beforeEach(async ({ member }) => {
   const achievement = createRecord('dashboards', {
     kind: 'achievement',
     experienceId: 'job',
-    text: ACHIEVEMENT_TEXT,
+    text: UNUSED_TEXT,
   });
   await member.seed([...withTailoredCv(), insertRecord(collections.evidence, achievement)]);
   await member.open('/cvs/tailored?view=role');
 });
 
-test('a requirement is ticked off when the text covers it', async ({ page }) => {
-  await expect(getCoverageMark(page, 'Not on this CV')).toBeVisible();
-  await field(page, 'Summary text').fill('I build Tableau dashboards.');
-  await expect(getCoverageMark(page, 'Covered')).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Role 2/2' })).toBeVisible();
+test('unused evidence is ticked under its job, where it shows what it answers', async ({
+  page,
+}) => {
+  const tickBox = panel(page, 'Analyst, Northwind').getByRole('checkbox', { name: UNUSED_TEXT });
+  await expect(tickBox).toContainText('Answers: Tableau dashboards');
   await expectAccessible(page);
+  await tickBox.click();
+  await expectLines(page, JOB_FIELD, [...BULLETS, UNUSED_TEXT]);
 });
 
-test('an offered achievement is added under its job', async ({ page }) => {
-  await button(page, `Add to CV: ${ACHIEVEMENT_TEXT}`).click();
-  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(
-    `${ORIGINAL.job}\n• ${ACHIEVEMENT_TEXT}`,
-  );
-  await expect(button(page, /^Add to CV/)).toBeHidden();
+test('evidence is put on the CV from its requirement', async ({ page }) => {
+  const requirement = panel(page, 'Tableau dashboards');
+  await expect(requirement).toContainText('Not on this CV');
+  await requirement.getByRole('checkbox', { name: UNUSED_TEXT }).click();
+  await expect(requirement).toContainText('On this CV');
+  await expectLines(page, JOB_FIELD, [...BULLETS, UNUSED_TEXT]);
 });
 
-test('the most relevant bullets can be put first', async ({ page }) => {
-  const [trainingBullet, sqlBullet] = ORIGINAL.job.split('\n');
-  await button(page, 'Relevant bullets first').click();
-  await expect(field(page, 'Analyst, Northwind text')).toHaveValue(
-    `${sqlBullet}\n${trainingBullet}`,
-  );
+test('the pick for the role is undone from its message', async ({ page }) => {
+  await button(page, 'Pick for this role').click();
+  await expectLines(page, 'Skills text', ['SQL', 'Forecasting']);
+  await button(page, 'Undo').filter({ hasText: 'Undo' }).click();
+  await expectLines(page, 'Skills text', ['Forecasting', 'SQL']);
+  await expectLines(page, JOB_FIELD, BULLETS);
 });

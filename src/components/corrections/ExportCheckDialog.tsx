@@ -34,7 +34,11 @@ export function ExportCheckDialog({ check, onExport, onClose }: Props): ReactEle
       actions={
         <>
           <Button onPress={onClose}>Cancel</Button>
-          <Button mode="contained" disabled={editing.readOnly} onPress={exportDocument}>
+          <Button
+            mode={findingCount > 0 ? 'outlined' : 'contained'}
+            disabled={editing.readOnly}
+            onPress={exportDocument}
+          >
             {findingCount > 0 ? 'Export anyway' : 'Export'}
           </Button>
         </>

@@ -12,7 +12,7 @@ interface Props {
 export function LabelledText({ label, text }: Props): ReactElement {
   return (
     <View style={arrange.tight}>
-      <Muted variant="labelMedium">{label}</Muted>
+      <Muted variant="titleSmall">{label}</Muted>
       <Text variant="bodyMedium">{text}</Text>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Remedy } from '../../domain/corrections/remedies';
 import { sectionLabel } from '../../domain/cv/describeSection';
@@ -13,6 +13,7 @@ import { applyTyping } from '../../domain/lines/applyTyping';
 import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
 import { useSaveAsEvidence } from '../../hooks/lines/useSaveAsEvidence';
 import { arrange } from '../../styles/arrange';
+import { space } from '../../styles/metrics';
 import { Button } from '../controls/Button';
 import { ReviewItem } from './ReviewItem';
 import { WordingForm } from './WordingForm';
@@ -73,6 +74,7 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
           <Button
             compact
             mode="contained-tonal"
+            contentStyle={styles.longButton}
             disabled={isBlocked}
             onPress={() => void saveAsEvidence(section, line, sentence)}
           >
@@ -102,3 +104,7 @@ export function WarningCard({ warning, editing }: Props<ExportWarning>): ReactEl
     </ReviewItem>
   );
 }
+
+const styles = StyleSheet.create({
+  longButton: { paddingHorizontal: space.xs },
+});

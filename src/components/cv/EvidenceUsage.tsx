@@ -19,7 +19,7 @@ interface Props {
 const STATUS_LABELS: Record<ReferenceStatus, string> = {
   current: 'Up to date',
   waiting: 'Has the old wording. Open it to review the update.',
-  kept: 'Keeps the old wording, as you chose',
+  kept: 'Keeps its own wording, as you chose',
 };
 
 const INITIAL_ROW_COUNT = 5;

@@ -21,6 +21,8 @@ export interface LineInputProps extends Pick<
 > {
   ref: Ref<LineInputHandle>;
   value: string;
+  'aria-invalid': boolean;
+  'aria-describedby': string | undefined;
   formats: Line['formats'];
   /** Called for a hardware keyboard's shortcut, which only the website receives. */
   onToggleEmphasis: (kind: Emphasis) => void;

@@ -1,4 +1,11 @@
-import { Fragment, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LineFlags } from '../../hooks/lines/useCorrections';
@@ -48,6 +55,7 @@ export function LineList({
   const { key, kind, entrySource } = section;
   const lineSection = useMemo(() => ({ key, kind, entrySource }), [key, kind, entrySource]);
   const lines = getEditableLines(section);
+  const noteId = useId();
   const palette = usePalette();
   const isFocused = useStore(
     editor.focus.store,
@@ -85,13 +93,14 @@ export function LineList({
               placeholder={index === placeholderIndex ? placeholder : undefined}
               autoFocus={autoFocus && index === 0}
               requirements={getRequirements?.(line).join(' · ')}
+              errorId={error && noteId}
               onReview={flags?.lineIds.has(line.id) ? flags.onReview : undefined}
             />
           </Fragment>
         ))}
         {children}
       </View>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote id={noteId} error={error} hint={hint} />
     </View>
   );
 }

@@ -37,6 +37,8 @@ interface Props {
   autoFocus?: boolean;
   /** The requirements that the line answers, as one text. */
   requirements?: string;
+  /** The id of the element that shows the list's error, if it has one. */
+  errorId?: string;
   /** Set while the line has a correction waiting. */
   onReview?: () => void;
 }
@@ -55,6 +57,7 @@ export const LineRow = memo(function LineRow({
   label,
   isProse,
   requirements,
+  errorId,
   onReview,
   ...inputProps
 }: Props): ReactElement {
@@ -113,6 +116,8 @@ export const LineRow = memo(function LineRow({
           value={text}
           formats={line.formats}
           aria-label={label}
+          aria-invalid={errorId !== undefined}
+          aria-describedby={errorId}
           readOnly={readOnly}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}

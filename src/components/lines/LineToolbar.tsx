@@ -55,7 +55,6 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
   const palette = usePalette();
   const section = sections.find(({ key }) => key === activeLine?.sectionKey);
   const line = section?.lines.find(({ id }) => id === activeLine?.lineId);
-  const Toolbar = wide ? View : BottomToolbar;
   const disabled = readOnly || !line;
 
   const runCommand = ({ command }: LineTool): void => {
@@ -99,19 +98,18 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
     </View>
   );
 
+  const bottomTools = !wide && isFocused ? lineTools : documentTools;
+  const borderColor = palette.outlineVariant;
+
   return (
-    <View style={[arrange.fill, !wide && styles.toolbarAtBottom]}>
-      <Toolbar
-        style={[
-          styles.toolbar,
-          wide ? styles.top : styles.bottom,
-          { borderColor: palette.outlineVariant },
-        ]}
-      >
-        {(wide || !isFocused) && documentTools}
-        {(wide || isFocused) && lineTools}
-      </Toolbar>
+    <View style={arrange.fill}>
+      {wide && <View style={[styles.toolbar, styles.top, { borderColor }]}>{lineTools}</View>}
       {children}
+      {bottomTools !== undefined && (
+        <BottomToolbar style={[styles.toolbar, styles.bottom, { borderColor }]}>
+          {bottomTools}
+        </BottomToolbar>
+      )}
       {isLinkDialogOpen && section && line && (
         <LinkDialog
           editor={editor}
@@ -134,18 +132,9 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
-  top: {
-    justifyContent: 'space-between',
-    paddingLeft: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  toolbarAtBottom: { flexDirection: 'column-reverse' },
-  bottom: {
-    justifyContent: 'space-around',
-    paddingHorizontal: space.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs },
+  top: { borderBottomWidth: StyleSheet.hairlineWidth },
+  bottom: { justifyContent: 'space-around', borderTopWidth: StyleSheet.hairlineWidth },
   lineTools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   atEnd: { marginLeft: 'auto' },
 });

@@ -56,8 +56,12 @@ export function getVersionFingerprint(wording: Wording | undefined): string {
   return createVersionFingerprint(entryWithText(entry, texts.join('\n')), experienceId ?? category);
 }
 
-export function createEntryReference({ kind }: CvSection, source: EntrySource): Reference {
-  return { fingerprints: [getEntryFingerprint(kind, source.entry)], declined: source.declined };
+/** An entry that the user has already corrected is current. */
+export function createEntryReference({ kind, entry }: CvSection, source: EntrySource): Reference {
+  const fingerprints = [source.entry, entry ?? source.entry].map((facts) =>
+    getEntryFingerprint(kind, facts),
+  );
+  return { fingerprints: [...new Set(fingerprints)], declined: source.declined };
 }
 
 /** `lineText` is what the document says. A line that the user has already corrected is current. */

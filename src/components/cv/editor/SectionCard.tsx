@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { headingLabel } from '@/domain/cv/describeSection';
 import type { SectionGroup } from '@/domain/cv/outline';
+import { useRowLimit } from '@/hooks/fit/useRowLimit';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { sameJson } from '@/utils/sameJson';
 import { Panel } from '../../layout/Panel';
@@ -24,6 +25,7 @@ export const SectionCard = memo(function SectionCard({
   ...editing
 }: Props): ReactElement {
   const label = headingLabel(sections[0].heading);
+  const entryLimit = useRowLimit();
   return (
     <Panel
       title={label}
@@ -38,7 +40,7 @@ export const SectionCard = memo(function SectionCard({
         />
       }
     >
-      {sections.map((section, index) => {
+      {sections.slice(0, entryLimit).map((section, index) => {
         const { key, entry, hidden } = section;
         if (entry) {
           const position = { isFirst: index === 0, isLast: index === sections.length - 1 };

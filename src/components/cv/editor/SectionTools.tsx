@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { CvEditing } from '@/hooks/cv/useCvEditor';
 import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import type { CvSection } from '@/types/cv.types';
@@ -9,15 +11,26 @@ import { ReorderDialog } from './ReorderDialog';
 import { ToolbarButton } from './ToolbarButton';
 
 interface Props extends Pick<CvEditing, 'addSection'> {
+  cvId: string;
   editing: DocumentEditing;
   sections: CvSection[];
   evidence: readonly Evidence[];
 }
 
-/** The toolbar buttons that add and reorder sections, with their dialogs. */
-export function SectionTools({ sections, evidence, addSection, editing }: Props): ReactElement {
+/** In a narrower window, the label would wrap the toolbar. */
+const MIN_WIDTH_FOR_LABEL = { reorder: 360, history: 410 };
+
+/** The toolbar buttons for the whole CV, with their dialogs. */
+export function SectionTools({
+  cvId,
+  sections,
+  evidence,
+  addSection,
+  editing,
+}: Props): ReactElement {
   const [openDialog, setOpenDialog] = useState<'evidence' | 'reorder'>();
   const dialogProps = { ...editing, sections, onClose: () => setOpenDialog(undefined) };
+  const { width } = useWindowDimensions();
   const disabled = editing.readOnly;
   return (
     <>
@@ -32,8 +45,15 @@ export function SectionTools({ sections, evidence, addSection, editing }: Props)
       <ToolbarButton
         icon="swap-vertical"
         label="Reorder"
+        isIconOnly={width < MIN_WIDTH_FOR_LABEL.reorder}
         disabled={disabled || sections.length < 2}
         onPress={() => setOpenDialog('reorder')}
+      />
+      <ToolbarButton
+        icon="history"
+        label="History"
+        isIconOnly={width < MIN_WIDTH_FOR_LABEL.history}
+        onPress={() => router.push(`/cvs/${cvId}/history`)}
       />
       {openDialog === 'evidence' && <AddEvidenceDialog evidence={evidence} {...dialogProps} />}
       {openDialog === 'reorder' && <ReorderDialog {...dialogProps} />}

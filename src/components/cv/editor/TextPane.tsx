@@ -12,6 +12,7 @@ import { LineToolbar } from '../../lines/LineToolbar';
 import { PaneScroller } from '../../scrolling/PaneScroller';
 import { ReviewLink } from '../../tailoring/ReviewLink';
 import { CvLinesContext, UnusedLinesContext } from './cvLinesContext';
+import { HeadlinePanel } from './HeadlinePanel';
 import { NamePanel } from './NamePanel';
 import { SectionCard } from './SectionCard';
 import { SectionTools } from './SectionTools';
@@ -56,6 +57,7 @@ export function TextPane({
       sections={sections}
       documentTools={
         <SectionTools
+          cvId={id}
           sections={sections}
           evidence={career.evidence}
           addSection={addSection}
@@ -67,9 +69,7 @@ export function TextPane({
         {kind === 'tailored' && <ReviewLink cvId={id} />}
         <CorrectionsNotice review={review} editing={lineEditor} noun="CV" />
         {children}
-        <NamePanel
-          cvId={id}
-          name={name}
+        <HeadlinePanel
           headline={headline}
           profile={career.profile}
           editSettings={editSettings}
@@ -90,6 +90,7 @@ export function TextPane({
             ))}
           </UnusedLinesContext>
         </CvLinesContext>
+        <NamePanel name={name} editSettings={editSettings} readOnly={readOnly} />
       </PaneScroller>
     </LineToolbar>
   );

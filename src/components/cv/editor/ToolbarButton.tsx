@@ -3,20 +3,23 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { maxFontScale, radius, space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
+import { IconButton } from '../../controls/IconButton';
 import { Touchable } from '../../controls/Touchable';
 
 interface Props {
   icon: string;
   label: string;
   'aria-label'?: string;
+  isIconOnly?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
-/** A text button with narrow padding, so that three fit on a 320-point screen. */
-export function ToolbarButton({ icon, label, ...touchableProps }: Props): ReactElement {
+/** A text button with narrow padding, so that several fit across a phone. */
+export function ToolbarButton({ icon, label, isIconOnly, ...touchableProps }: Props): ReactElement {
   const palette = usePalette();
   const color = touchableProps.disabled ? palette.onSurfaceDisabled : palette.primary;
+  if (isIconOnly) return <IconButton icon={icon} label={label} color={color} {...touchableProps} />;
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon source={icon} size={20} color={color} />
