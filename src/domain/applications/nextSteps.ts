@@ -13,7 +13,7 @@ export interface NextStep {
   interview?: Interview;
 }
 
-export function stepOf(
+export function createStep(
   application: Application,
   kind: NextStep['kind'],
   date: string,
@@ -22,23 +22,23 @@ export function stepOf(
   return { key: `${application.id}-${interview?.id ?? kind}`, kind, application, date, interview };
 }
 
-export function bySoonest(a: NextStep, b: NextStep): number {
+export function compareSteps(a: NextStep, b: NextStep): number {
   return (
     compareText(a.date, b.date) || compareText(a.interview?.time ?? '', b.interview?.time ?? '')
   );
 }
 
 /** All that an application has on the calendar. A deadline or a reply date ends with its status. */
-export function datedSteps(application: Application): NextStep[] {
+export function getDatedSteps(application: Application): NextStep[] {
   const { status, deadline, followUpDate, offer, interviews = [] } = application;
-  const steps = interviews.map((each) => stepOf(application, 'interview', each.date, each));
-  if (deadline && status === 'saved') steps.push(stepOf(application, 'deadline', deadline));
+  const steps = interviews.map((each) => createStep(application, 'interview', each.date, each));
+  if (deadline && status === 'saved') steps.push(createStep(application, 'deadline', deadline));
   if (followUpDate && status !== 'closed')
-    steps.push(stepOf(application, 'followUp', followUpDate));
+    steps.push(createStep(application, 'followUp', followUpDate));
   if (offer?.replyByDate && status === 'offer') {
-    steps.push(stepOf(application, 'offerReply', offer.replyByDate));
+    steps.push(createStep(application, 'offerReply', offer.replyByDate));
   }
-  return steps.sort(bySoonest);
+  return steps.sort(compareSteps);
 }
 
 /** A follow-up and a reply to an offer stay due until they are made. Other steps expire. */
@@ -46,9 +46,9 @@ export function canBeOverdue({ kind }: NextStep): boolean {
   return kind === 'followUp' || kind === 'offerReply';
 }
 
-export function pendingSteps(application: Application, today: string): NextStep[] {
+export function getPendingSteps(application: Application, today: string): NextStep[] {
   if (application.status === 'closed') return [];
-  return datedSteps(application).filter((step) => canBeOverdue(step) || step.date >= today);
+  return getDatedSteps(application).filter((step) => canBeOverdue(step) || step.date >= today);
 }
 
 /** Only an interview ends during its day. */

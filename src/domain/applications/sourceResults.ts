@@ -1,6 +1,5 @@
 import type { Application } from '../../types/application.types';
-import { filterByLabels } from './labelFilter';
-import { countSources } from './labels';
+import { fold } from '../../utils/text';
 import { hasReachedStage } from './stages';
 import { hasInterview, hasReply } from './replyWaits';
 
@@ -12,9 +11,9 @@ export interface SourceResult {
   interviewCount: number;
 }
 
-function countResults(source: string | undefined, applied: readonly Application[]): SourceResult {
+function countResults(applied: readonly Application[]): SourceResult {
   return {
-    source,
+    source: applied[0]?.source,
     appliedCount: applied.length,
     replyCount: applied.filter(hasReply).length,
     interviewCount: applied.filter(hasInterview).length,
@@ -23,10 +22,15 @@ function countResults(source: string | undefined, applied: readonly Application[
 
 /** Counts sent applications by source, the most used first and those without a source last. */
 export function countResultsBySource(applications: readonly Application[]): SourceResult[] {
-  const applied = applications.filter((application) => hasReachedStage(application, 'applied'));
-  const results = countSources(applied).map(({ label }) =>
-    countResults(label, filterByLabels(applied, { source: label })),
-  );
-  const unsourced = applied.filter(({ source }) => !source);
-  return unsourced.length > 0 ? [...results, countResults(undefined, unsourced)] : results;
+  const groupsByKey = new Map<string, Application[]>();
+  for (const application of applications) {
+    if (!hasReachedStage(application, 'applied')) continue;
+    const key = fold(application.source ?? '');
+    const group = groupsByKey.get(key) ?? [];
+    group.push(application);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()]
+    .map(countResults)
+    .sort((a, b) => Number(!a.source) - Number(!b.source) || b.appliedCount - a.appliedCount);
 }

@@ -13,8 +13,17 @@ export interface TimelineEntry {
   isCurrent: boolean;
 }
 
+/** `at` comes from a device's clock, which may be wrong, so each move follows the one that it continues. */
 export function sortByRecording(events: readonly StatusEvent[]): StatusEvent[] {
-  return [...events].sort((a, b) => compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to));
+  const remaining = [...events].sort(
+    (a, b) => compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to),
+  );
+  const sorted: StatusEvent[] = [];
+  while (remaining.length > 0) {
+    const index = remaining.findIndex(({ from }) => from === sorted.at(-1)?.to);
+    sorted.push(...remaining.splice(Math.max(index, 0), 1));
+  }
+  return sorted;
 }
 
 /** Returns the move that gave the application its `status`. */

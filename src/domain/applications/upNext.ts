@@ -3,7 +3,13 @@ import { daysAfter } from '../../utils/days';
 import { needsDebrief } from '../interview/interviewTimes';
 import type { Clock } from './clock';
 import type { NextStep } from './nextSteps';
-import { bySoonest, datedSteps, hasStepEnded, pendingSteps, stepOf } from './nextSteps';
+import {
+  compareSteps,
+  getDatedSteps,
+  hasStepEnded,
+  getPendingSteps,
+  createStep,
+} from './nextSteps';
 
 /** Days without news or a follow-up after which an application counts as silent. */
 const SILENCE_THRESHOLD_DAYS = 14;
@@ -25,14 +31,14 @@ function getSilenceSteps(application: Application, cutoffDay: string): NextStep[
     stageDate ?? statusDate,
   );
   const isSilent = lastNewsDay <= cutoffDay && followedUpDate <= cutoffDay;
-  return isSilent ? [stepOf(application, 'silence', lastNewsDay)] : [];
+  return isSilent ? [createStep(application, 'silence', lastNewsDay)] : [];
 }
 
 function getDebriefSteps(application: Application, clock: Clock, cutoffDay: string): NextStep[] {
   if (application.status === 'closed') return [];
   return (application.interviews ?? [])
     .filter((interview) => interview.date >= cutoffDay && needsDebrief(interview, clock))
-    .map((interview) => stepOf(application, 'debrief', interview.date, interview));
+    .map((interview) => createStep(application, 'debrief', interview.date, interview));
 }
 
 /**
@@ -44,7 +50,7 @@ function createStepFinder(clock: Clock): (application: Application) => NextStep[
   const debriefCutoffDay = daysAfter(clock.today, -DEBRIEF_PROMPT_DAYS);
   return (application) => {
     const steps = [
-      ...pendingSteps(application, clock.today).filter((step) => !hasStepEnded(step, clock)),
+      ...getPendingSteps(application, clock.today).filter((step) => !hasStepEnded(step, clock)),
       ...getDebriefSteps(application, clock, debriefCutoffDay),
     ];
     return steps.length > 0 ? steps : getSilenceSteps(application, silenceCutoffDay);
@@ -66,7 +72,7 @@ function getGroupName(
 export function getUpNextGroups(applications: readonly Application[], clock: Clock): UpNextGroups {
   const lastDayOfWeek = daysAfter(clock.today, THIS_WEEK_DAYS);
   const groups: UpNextGroups = { overdue: [], today: [], thisWeek: [], later: [], silent: [] };
-  for (const step of applications.flatMap(createStepFinder(clock)).sort(bySoonest)) {
+  for (const step of applications.flatMap(createStepFinder(clock)).sort(compareSteps)) {
     groups[getGroupName(step, clock.today, lastDayOfWeek)].push(step);
   }
   return groups;
@@ -85,13 +91,13 @@ export function createSummaryStepFinder(
 ): (application: Application) => NextStep | undefined {
   const findSteps = createStepFinder(clock);
   return (application) =>
-    findSteps(application)[0] ?? datedSteps(application).find(({ kind }) => kind === 'deadline');
+    findSteps(application)[0] ?? getDatedSteps(application).find(({ kind }) => kind === 'deadline');
 }
 
 /** Returns the steps for an application's own screen: the open ones, and then those that are past. */
 export function getDetailSteps(application: Application, clock: Clock): NextStep[] {
   const openSteps = createStepFinder(clock)(application);
-  const pastSteps = datedSteps(application).filter(
+  const pastSteps = getDatedSteps(application).filter(
     ({ key, kind }) => !openSteps.some((step) => step.key === key && step.kind === kind),
   );
   return [...openSteps, ...pastSteps.reverse()];

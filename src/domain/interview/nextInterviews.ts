@@ -1,11 +1,11 @@
 import type { Application } from '../../types/application.types';
 import type { Clock } from '../applications/clock';
-import { datedSteps, hasStepEnded, type NextStep } from '../applications/nextSteps';
+import { getDatedSteps, hasStepEnded, type NextStep } from '../applications/nextSteps';
 
 /** Returns the interviews that have not ended on the earliest day that has any, sorted by time. */
 export function getNextInterviews(application: Application, clock: Clock): NextStep[] {
   if (application.status === 'closed') return [];
-  const steps = datedSteps(application).filter(
+  const steps = getDatedSteps(application).filter(
     (step) => step.interview && !hasStepEnded(step, clock),
   );
   return steps.filter(({ date }) => date === steps[0]?.date);
@@ -13,7 +13,7 @@ export function getNextInterviews(application: Application, clock: Clock): NextS
 
 /** Returns the interviews that have ended, the latest first. */
 export function getPastInterviews(application: Application, clock: Clock): NextStep[] {
-  return datedSteps(application)
+  return getDatedSteps(application)
     .filter((step) => hasStepEnded(step, clock))
     .reverse();
 }

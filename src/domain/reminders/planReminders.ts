@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import type { Application } from '../../types/application.types';
 import { dayOf, daysAfter } from '../../utils/days';
-import { pendingSteps, type NextStep } from '../applications/nextSteps';
+import { getPendingSteps, type NextStep } from '../applications/nextSteps';
 import { describeStep } from '../applications/stepWording';
 
 export interface Reminder {
@@ -36,7 +36,7 @@ function getReminderTimes({ kind, date, interview }: NextStep): Date[] {
 /** Returns the earliest reminders after `now`, in time order. */
 export function planReminders(applications: readonly Application[], now: Date): Reminder[] {
   return applications
-    .flatMap((application) => pendingSteps(application, dayOf(now)))
+    .flatMap((application) => getPendingSteps(application, dayOf(now)))
     .flatMap((step) => getReminderTimes(step).map((time) => ({ step, time })))
     .filter(({ time }) => time > now)
     .sort((a, b) => a.time.getTime() - b.time.getTime())

@@ -1,35 +1,35 @@
 import type { DocumentSettings, Language } from '../../types/documentSettings.types';
-import type { Block, Column, Layout } from '../../types/layout.types';
+import type { Block, Column, Layout, Span } from '../../types/layout.types';
 import { formatDocumentDay } from '../documents/documentDates';
 import { attachDates } from '../documents/entryBlocks';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import { layOutBlocks } from '../documents/layOutBlocks';
 import { buildLetterheadBlocks } from '../documents/letterheadBlocks';
 import { printable } from '../documents/printable';
+import { createSeparatorSpan } from '../documents/spans';
 import { REPORT_WORDING } from './reportWording';
 import type { ReportRow, SearchReport } from './searchReport';
 
-const LABELLED_COLUMNS = ['source', 'contact', 'result'] as const;
+function buildDetailSpans({ design }: Column, row: ReportRow, language: Language): Span[] {
+  const { colon } = LANGUAGE_TABLE[language];
+  const filledColumns = (['result', 'source', 'contact'] as const).filter((name) => row[name]);
+  return filledColumns.flatMap((name, index) => [
+    ...(index > 0 ? [createSeparatorSpan(design)] : []),
+    { text: `${REPORT_WORDING[language].columns[name]}${colon} `, style: design.detail },
+    { text: printable(row[name]) },
+  ]);
+}
 
 function buildRowBlocks(column: Column, row: ReportRow, language: Language): Block[] {
-  const { columns: labels } = REPORT_WORDING[language];
   const titleBlocks: Block[] = [
     { role: 'title', spans: [{ text: printable(row.employer) }] },
     { role: 'subtitle', spans: [{ text: printable(row.role) }] },
   ];
-  const detailBlocks = LABELLED_COLUMNS.filter((name) => row[name]).map((name): Block => ({
-    role: 'text',
-    before: 0,
-    spans: [
-      { text: `${labels[name]}${LANGUAGE_TABLE[language].colon} `, style: column.design.detail },
-      { text: printable(row[name]) },
-    ],
-  }));
-  const blocks = [
-    ...attachDates(column, titleBlocks, formatDocumentDay(row.date, language)),
-    ...detailBlocks,
+  const datedBlocks = attachDates(column, titleBlocks, formatDocumentDay(row.date, language));
+  return [
+    ...datedBlocks.map((block) => ({ ...block, keepWithNext: true })),
+    { role: 'text', before: 0, spans: buildDetailSpans(column, row, language) },
   ];
-  return blocks.map((block, index) => ({ ...block, keepWithNext: index < blocks.length - 1 }));
 }
 
 /** `settings` gives the paper size. */

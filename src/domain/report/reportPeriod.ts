@@ -29,7 +29,7 @@ export function getDefaultPeriod(today: string): ReportPeriod {
 export function getPeriodPresets(today: string, firstDay: string): PeriodPreset[] {
   const lastMonthEnd = daysAfter(getMonthStart(today), -1);
   return [
-    { label: 'Last 4 weeks', period: getDefaultPeriod(today) },
+    { label: '4 weeks', period: getDefaultPeriod(today) },
     { label: 'This month', period: { from: getMonthStart(today), to: today } },
     { label: 'Last month', period: { from: getMonthStart(lastMonthEnd), to: lastMonthEnd } },
     { label: 'All', period: { from: firstDay, to: today } },

@@ -27,7 +27,11 @@ export function getMarkedFields(
   };
 }
 
-export function markSentChanges(application: Application, copy: SentCopy, sent: boolean): Change[] {
+export function buildMarkSentChanges(
+  application: Application,
+  copy: SentCopy,
+  sent: boolean,
+): Change[] {
   if (wasSent(application, copy) === sent) return [];
   return [
     updateRecord(collections.applications, application, getMarkedFields(application, copy, sent)),
@@ -66,7 +70,7 @@ export function assumeLatestCopies(
 
 export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {
   return [
-    ...markSentChanges(application, copy, false),
+    ...buildMarkSentChanges(application, copy, false),
     deleteRecord(collections.sent(application.id), copy),
   ];
 }

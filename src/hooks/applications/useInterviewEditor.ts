@@ -1,23 +1,25 @@
-import type * as v from 'valibot';
 import { interviewFormSchema } from '../../domain/applications/dialogForms';
-import { buildInterviewChanges } from '../../domain/applications/edits';
+import {
+  buildFieldChanges,
+  buildInterviewChanges,
+  removeItem,
+} from '../../domain/applications/edits';
 import type { Application } from '../../types/application.types';
-import { useEditor, type Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
-
-type Schema = typeof interviewFormSchema;
+import type { ItemEditor } from './itemEditor.types';
 
 /** Edits the interview with `interviewId`, or a new one if that is undefined. */
 export function useInterviewEditor(
   application: Application,
   interviewId: string | undefined,
   onSaved: () => void,
-): Editor<v.InferInput<Schema>, v.InferOutput<Schema>> {
+): ItemEditor<typeof interviewFormSchema> {
   const draftKey = `interview:${application.id}:${interviewId ?? 'new'}`;
   const newRecord = useNewRecord(draftKey);
   const id = interviewId ?? newRecord.id;
   const interview = application.interviews?.find((each) => each.id === id);
-  return useEditor({
+  const editor = useEditor({
     draftKey,
     newRecord,
     schema: interviewFormSchema,
@@ -33,4 +35,7 @@ export function useInterviewEditor(
     toChanges: (fields) => buildInterviewChanges(application, { ...interview, ...fields, id }),
     onSaved,
   });
+  if (!interviewId) return { editor };
+  const interviews = removeItem(application.interviews, id);
+  return { editor, buildDeletion: () => buildFieldChanges(application, { interviews }) };
 }

@@ -1,23 +1,16 @@
 import { noteFormSchema } from '../../domain/applications/dialogForms';
 import { deleteRecord, upsertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
-import type { Note } from '../../types/application.types';
-import type { Change } from '../../types/records.types';
-import { useEditor, type Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import { useRecord } from '../useRecords';
-
-interface NoteEditor {
-  editor: Editor<Pick<Note, 'text'>>;
-  /** Undefined for a new note. */
-  deletionChanges: Change[] | undefined;
-}
+import type { ItemEditor } from './itemEditor.types';
 
 export function useNoteEditor(
   applicationId: string,
   noteId: string | undefined,
   onSaved: () => void,
-): NoteEditor {
+): ItemEditor<typeof noteFormSchema> {
   const collection = collections.notes(applicationId);
   const draftKey = `note:${applicationId}:${noteId ?? 'new'}`;
   const newRecord = useNewRecord(draftKey);
@@ -31,5 +24,6 @@ export function useNoteEditor(
     toChanges: (fields) => [upsertRecord(collection, note, id, fields)],
     onSaved,
   });
-  return { editor, deletionChanges: noteId && note ? [deleteRecord(collection, note)] : undefined };
+  if (!noteId || !note) return { editor };
+  return { editor, buildDeletion: () => [deleteRecord(collection, note)] };
 }

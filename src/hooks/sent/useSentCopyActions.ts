@@ -1,5 +1,5 @@
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
-import { copyRemovalChanges, markSentChanges, wasSent } from '../../domain/sent/markSent';
+import { copyRemovalChanges, buildMarkSentChanges, wasSent } from '../../domain/sent/markSent';
 import { confirm } from '../feedback';
 import { goBack } from '../navigation';
 import { useSave } from '../useSave';
@@ -33,7 +33,7 @@ export function useSentCopyActions({ application, copy }: SentCopyRecords): Sent
 
   return {
     isBlocked: blocked,
-    setSent: (isSent) => save(markSentChanges(application, copy, isSent)),
+    setSent: (isSent) => save(buildMarkSentChanges(application, copy, isSent)),
     deleteCopy,
   };
 }

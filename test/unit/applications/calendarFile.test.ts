@@ -2,11 +2,11 @@ import ICAL from 'ical.js';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { buildCalendarEvent } from '@/domain/applications/calendarEvent';
 import { buildCalendarFile } from '@/domain/applications/calendarFile';
-import { datedSteps } from '@/domain/applications/nextSteps';
+import { getDatedSteps } from '@/domain/applications/nextSteps';
 import { application } from './builders';
 
 const fileOf = (fields: object) =>
-  buildCalendarFile(buildCalendarEvent(datedSteps(application(fields))[0]));
+  buildCalendarFile(buildCalendarEvent(getDatedSteps(application(fields))[0]));
 const linesOf = (fields: object) => fileOf(fields).content.split('\r\n');
 
 afterEach(() => vi.unstubAllEnvs());
@@ -60,4 +60,17 @@ describe('a calendar file', () => {
     );
     expect(content).not.toMatch(/^ATTENDEE/m);
   });
+});
+
+it('writes an offer’s reply date as an all-day event without its pay', () => {
+  const { content } = fileOf({
+    status: 'offer',
+    offer: { amount: 47_500, terms: 'Car', replyByDate: '2027-03-01' },
+  });
+  const event = new ICAL.Event(ICAL.Component.fromString(content).getFirstSubcomponent('vevent'));
+  expect([event.summary, event.startDate.toString(), event.description]).toEqual([
+    'Reply to offer: Data Analyst at Northwind',
+    '2027-03-01',
+    null,
+  ]);
 });

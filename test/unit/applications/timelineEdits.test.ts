@@ -137,6 +137,14 @@ describe('undoing the last move', () => {
     expect([restored.sentCvId, restored.sentLetterId]).toEqual(['cv', undefined]);
   });
 
+  it('is right when the last move came from a device with a slow clock', () => {
+    const { record, events } = INTERVIEWING;
+    const skewedEvents = events.with(2, { ...events[2], at: '2020-01-01T00:00:00.000Z' });
+    expect(getProgress(undoMove({ record, events: skewedEvents }))).toEqual(
+      getProgress(APPLIED.record),
+    );
+  });
+
   it('is not possible for the first entry', () => {
     expect(buildUndoMoveChanges(START.record, START.events)).toEqual([]);
   });

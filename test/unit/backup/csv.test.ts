@@ -3,13 +3,24 @@ import { guardFormula, unguardFormula } from '@/domain/backup/formulaGuard';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { dayOf } from '@/utils/days';
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import format1Download from '../../fixtures/format-1/download.json';
 import { preview, recordsIn } from '../tracker/importing';
 import { FILE } from './sampleData';
 
-const BOOKKEEPING = ['id', 'createdAt', 'updatedAt', 'at', 'cvId', 'sentCvId'];
+const BOOKKEEPING = [
+  'id',
+  'revision',
+  'createdAt',
+  'updatedAt',
+  'at',
+  'cvId',
+  'sentCvId',
+  'sentLetterId',
+];
 const written = (records: unknown) =>
   JSON.parse(
     JSON.stringify(records, (key, value) => (BOOKKEEPING.includes(key) ? undefined : value)),
@@ -32,6 +43,57 @@ test('all that the user wrote comes back in', async () => {
   const days = (notes) => notes.map(({ createdAt }) => dayOf(createdAt));
   expect(days(recordsIn(changes, 'notes'))).toEqual(days(FILE.notes));
 });
+
+test('labels, an offer and interview details come back in', async () => {
+  const application = {
+    ...FILE.application,
+    source: '=Job board',
+    tags: ['-remote', 'part; time'],
+    priority: 'high',
+    desirableRequirements: ['Excel | Sheets'],
+    followedUpDate: '2026-03-16',
+    offer: {
+      amount: 1234.5,
+      currency: 'EUR',
+      period: 'week',
+      terms: '+5% bonus\n30 days',
+      replyByDate: '2026-04-02',
+    },
+    interviews: [
+      {
+        id: 'first',
+        date: '2026-03-12',
+        round: 'Panel',
+        people: 'Dana "D" | Lee',
+        questions: 'Why?\nWhen?',
+        debrief: 'Went well.',
+      },
+    ],
+  };
+  const changes = await reimported(formatApplicationsCsv([{ ...FILE, application }]));
+  expect(written(recordsIn(changes, 'applications'))).toEqual(written([application]));
+});
+
+test.each(format1Download.applications)(
+  'a format 1 CSV imports $application.employer whole',
+  async (expected) => {
+    const { rows } = await preview(readFileSync('test/fixtures/format-1/applications.csv', 'utf8'));
+    const row = rows.find(
+      ({ application }) => application.employer === expected.application.employer,
+    );
+    const changes = buildRowChanges(row, new Date());
+    const letters = recordsIn(changes, 'letter').map(({ lines, ...letter }) => ({
+      ...letter,
+      body: getBody(lines).replaceAll('• ', '- '),
+    }));
+
+    expect(written(recordsIn(changes, 'applications'))).toEqual(written([expected.application]));
+    expect(written(letters)).toEqual(written(expected.letter));
+    for (const name of ['posting', 'events', 'notes']) {
+      expect(new Set(written(recordsIn(changes, name)))).toEqual(new Set(written(expected[name])));
+    }
+  },
+);
 
 test('any text comes back, and no cell starts as a formula does', async () => {
   const texts = awkwardText.map((text) => text.trim()).filter(Boolean);

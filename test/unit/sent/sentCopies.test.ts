@@ -1,7 +1,11 @@
 import { createCvSnapshot } from '@/domain/documents/snapshots';
 import { parseBody } from '@/domain/lines/lineText';
 import { findDifferences } from '@/domain/sent/differences';
-import { assumeLatestCopies, copyRemovalChanges, markSentChanges } from '@/domain/sent/markSent';
+import {
+  assumeLatestCopies,
+  copyRemovalChanges,
+  buildMarkSentChanges,
+} from '@/domain/sent/markSent';
 import { exportChanges } from '@/domain/sent/recordExport';
 import { sentCopySchema } from '@/types/snapshot.types';
 import * as v from 'valibot';
@@ -74,7 +78,7 @@ describe('which copy was sent', () => {
   });
 
   it('can be corrected for the CV alone', () => {
-    expect(markSentChanges(application, copy(1, first), true)).toMatchObject([
+    expect(buildMarkSentChanges(application, copy(1, first), true)).toMatchObject([
       { record: { sentCvId: 'day1', sentLetterId: 'day3' } },
     ]);
   });

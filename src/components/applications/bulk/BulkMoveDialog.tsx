@@ -4,7 +4,7 @@ import {
   listEmployers,
   planBulkMove,
 } from '@/domain/applications/bulkActions';
-import { STATUS_LABELS } from '@/domain/applications/statuses';
+import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
 import type { StatusMove } from '@/domain/applications/statusMoves';
 import { useBulkMoveEditor } from '@/hooks/applications/useBulkMoveEditor';
 import { Muted } from '../../display/Muted';
@@ -27,10 +27,13 @@ export function BulkMoveDialog({
   const isClosing = to === 'closed';
   const countLabel = formatApplicationCount(movable.length);
   const statusLabel = STATUS_LABELS[to];
+  const closingTitle = outcome
+    ? `Close ${countLabel} as “${OUTCOME_LABELS[outcome]}”?`
+    : `Close ${countLabel}`;
 
   return (
     <FormDialog
-      title={isClosing ? `Close ${countLabel}` : `Move ${countLabel} to ${statusLabel}`}
+      title={isClosing ? closingTitle : `Move ${countLabel} to ${statusLabel}`}
       saveLabel={`${isClosing ? 'Close' : 'Move'} ${movable.length.toLocaleString('en')}`}
       editor={{ ...editor, blocked: editor.blocked || movable.length === 0 }}
       onClose={onClose}
@@ -49,7 +52,11 @@ export function BulkMoveDialog({
       {unchangedCount > 0 && (
         <Notice>{`Left out: ${formatApplicationCount(unchangedCount)} already in ${statusLabel}.`}</Notice>
       )}
-      <MoveFields control={editor.form.control} hasOutcome={isClosing} onSubmit={editor.submit} />
+      <MoveFields
+        control={editor.form.control}
+        hasOutcome={isClosing && !outcome}
+        onSubmit={editor.submit}
+      />
     </FormDialog>
   );
 }

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { contactFormSchema } from '@/domain/applications/dialogForms';
-import { buildFieldChanges, upsertItem, removeItem } from '@/domain/applications/edits';
-import { useEditor } from '@/hooks/useEditor';
-import { useNewRecord } from '@/hooks/useNewRecord';
+import { useContactEditor } from '@/hooks/applications/useContactEditor';
 import type { Application } from '@/types/application.types';
 import { FormDialog } from '../../forms/FormDialog';
 import { KEYBOARDS } from '../../forms/keyboards';
@@ -18,25 +15,7 @@ interface Props {
 }
 
 export function ContactDialog({ application, contactId, onClose }: Props): ReactElement {
-  const { contacts } = application;
-  const draftKey = `contact:${application.id}:${contactId ?? 'new'}`;
-  const newRecord = useNewRecord(draftKey);
-  const id = contactId ?? newRecord.id;
-  const {
-    name = '',
-    role = '',
-    email = '',
-    phone = '',
-  } = contacts?.find((contact) => contact.id === id) ?? {};
-  const editor = useEditor({
-    draftKey,
-    newRecord,
-    schema: contactFormSchema,
-    stored: { name, role, email, phone },
-    toChanges: (fields) =>
-      buildFieldChanges(application, { contacts: upsertItem(contacts, { id, ...fields }) }),
-    onSaved: onClose,
-  });
+  const { editor, buildDeletion } = useContactEditor(application, contactId, onClose);
   const { control } = editor.form;
 
   return (
@@ -45,11 +24,11 @@ export function ContactDialog({ application, contactId, onClose }: Props): React
       editor={editor}
       onClose={onClose}
       secondary={
-        contactId && (
+        buildDeletion && (
           <DeleteButton
             recordLabel="contact"
             editor={editor}
-            writes={() => buildFieldChanges(application, { contacts: removeItem(contacts, id) })}
+            writes={buildDeletion}
             onDeleted={onClose}
           />
         )

@@ -12,18 +12,18 @@ interface Props {
 }
 
 export function NoteDialog({ applicationId, noteId, onClose }: Props): ReactElement {
-  const { editor, deletionChanges } = useNoteEditor(applicationId, noteId, onClose);
+  const { editor, buildDeletion } = useNoteEditor(applicationId, noteId, onClose);
   return (
     <FormDialog
       title={noteId ? 'Edit note' : 'Add a note'}
       editor={editor}
       onClose={onClose}
       secondary={
-        deletionChanges && (
+        buildDeletion && (
           <DeleteButton
             recordLabel="note"
             editor={editor}
-            writes={deletionChanges}
+            writes={buildDeletion}
             onDeleted={onClose}
           />
         )

@@ -23,6 +23,7 @@ interface Props {
 
 /** A longer label would overflow its chip on a phone. */
 const MAX_LABEL_LENGTH = 24;
+const MAX_OPTION_COUNT = 30;
 
 export function FilterDialog({ applications, search, onClose }: Props): ReactElement {
   const { labelFilter, setLabelFilter, results } = search;
@@ -54,7 +55,7 @@ export function FilterDialog({ applications, search, onClose }: Props): ReactEle
             label={FILTER_FIELD_LABELS[field]}
             options={[
               { value: '', label: 'Any' },
-              ...options[field].map(({ label, count }) => ({
+              ...options[field].slice(0, MAX_OPTION_COUNT).map(({ label, count }) => ({
                 value: label,
                 label: `${truncateText(label, MAX_LABEL_LENGTH)} (${count.toLocaleString('en')})`,
               })),
@@ -62,6 +63,9 @@ export function FilterDialog({ applications, search, onClose }: Props): ReactEle
             value={labelFilter[field] ?? ''}
             onChange={(label) => setLabelFilter({ ...labelFilter, [field]: label || undefined })}
           />
+          {options[field].length > MAX_OPTION_COUNT && (
+            <Muted variant="bodySmall">These are the most used. Search finds the rest.</Muted>
+          )}
         </View>
       ))}
     </Dialog>

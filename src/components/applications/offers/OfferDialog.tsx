@@ -62,7 +62,7 @@ export function OfferDialog({ application, onClose }: Props): ReactElement {
         control={control}
         name="terms"
         label="Other terms"
-        hint="Holiday, hours, bonus, start date… One to a line."
+        hint="Holiday, hours, bonus, start date…"
         lines={3}
       />
     </FormDialog>

@@ -50,6 +50,16 @@ export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
         tell each employer too.
       </Muted>
       <View>
+        {applications.length > 1 && (
+          <TickBox
+            label={`All ${applications.length.toLocaleString('en')}`}
+            labelVariant="titleMedium"
+            checked={selected.length === applications.length}
+            onChange={(isSelected) =>
+              setKeptIds(isSelected ? [] : applications.map(({ id }) => id))
+            }
+          />
+        )}
         {applications.slice(0, visibleCount).map((application) => (
           <TickBox
             key={application.id}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { followUpFormSchema } from '@/domain/applications/dialogForms';
-import { buildFieldChanges } from '@/domain/applications/edits';
-import { useEditor } from '@/hooks/useEditor';
+import { useFollowUpEditor } from '@/hooks/applications/useFollowUpEditor';
 import type { Application } from '@/types/application.types';
 import { daysAfter, today } from '@/utils/days';
 import { ChoiceChips } from '../../forms/ChoiceChips';
@@ -22,13 +20,7 @@ const DATE_PRESETS = [
 ];
 
 export function FollowUpDialog({ application, onClose }: Props): ReactElement {
-  const editor = useEditor({
-    draftKey: `followUp:${application.id}`,
-    schema: followUpFormSchema,
-    stored: { followUpDate: application.followUpDate ?? '' },
-    toChanges: (fields) => buildFieldChanges(application, fields),
-    onSaved: onClose,
-  });
+  const { editor, buildDeletion } = useFollowUpEditor(application, onClose);
   const { control } = editor.form;
   const { field } = useController({ control, name: 'followUpDate' });
   const options = DATE_PRESETS.map(({ label, days }) => ({
@@ -42,11 +34,11 @@ export function FollowUpDialog({ application, onClose }: Props): ReactElement {
       editor={editor}
       onClose={onClose}
       secondary={
-        application.followUpDate && (
+        buildDeletion && (
           <DeleteButton
             recordLabel="follow-up"
             editor={editor}
-            writes={() => buildFieldChanges(application, { followUpDate: undefined })}
+            writes={buildDeletion}
             onDeleted={onClose}
           />
         )

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { buildFieldChanges, removeItem } from '@/domain/applications/edits';
 import { useInterviewEditor } from '@/hooks/applications/useInterviewEditor';
 import { useToday } from '@/hooks/applications/useToday';
 import type { Application, Interview } from '@/types/application.types';
@@ -26,7 +25,7 @@ export function InterviewDialog({
   onClose,
 }: Props): ReactElement {
   const today = useToday();
-  const editor = useInterviewEditor(application, interview?.id, onClose);
+  const { editor, buildDeletion } = useInterviewEditor(application, interview?.id, onClose);
   const { control } = editor.form;
   const canDebrief = interview && (interview.date <= today || Boolean(interview.debrief));
 
@@ -36,15 +35,11 @@ export function InterviewDialog({
       editor={editor}
       onClose={onClose}
       secondary={
-        interview && (
+        buildDeletion && (
           <DeleteButton
             recordLabel="interview"
             editor={editor}
-            writes={() =>
-              buildFieldChanges(application, {
-                interviews: removeItem(application.interviews, interview.id),
-              })
-            }
+            writes={buildDeletion}
             onDeleted={onClose}
           />
         )
@@ -81,7 +76,7 @@ export function InterviewDialog({
         control={control}
         name="questions"
         label="Questions to ask"
-        hint="One to a line. They show in your interview notes."
+        hint="They show in your interview notes."
         lines={2}
         autoFocus={focusQuestions}
       />

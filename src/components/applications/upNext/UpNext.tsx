@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { DATED_GROUPS, type DatedGroup, type UpNextGroups } from '@/domain/applications/upNext';
 import { usePreference } from '@/hooks/usePreference';
-import { space } from '@/styles/metrics';
+import { radius, space } from '@/styles/metrics';
+import { usePalette } from '@/styles/theme';
 import { IconButton } from '../../controls/IconButton';
 import { Tag } from '../../display/Tag';
 import { Panel } from '../../layout/Panel';
@@ -35,6 +36,7 @@ export const UpNext = memo(function UpNext({
   ...listProps
 }: Props): ReactElement {
   const [prefersFolded, setFolded] = usePreference('isUpNextFolded');
+  const backgroundColor = usePalette().background;
   const canFold = placement === 'aboveList';
   const isBand = placement === 'band';
   const isFolded = canFold && prefersFolded;
@@ -67,7 +69,7 @@ export const UpNext = memo(function UpNext({
             steps={groups[name]}
             collapsedCount={COLLAPSED_COUNTS[placement][name]}
             isDense={isBand}
-            style={isBand && styles.column}
+            style={isBand && [styles.column, { backgroundColor }]}
             {...listProps}
           />
         ))}
@@ -90,6 +92,18 @@ const styles = StyleSheet.create({
   foldedPanel: { paddingBottom: space.md },
   band: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   bandContent: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
-  column: { flexGrow: 1, flexBasis: 210, maxWidth: 420 },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    marginTop: space.xs,
+    marginHorizontal: -space.sm,
+  },
+  column: {
+    flexGrow: 1,
+    flexBasis: 210,
+    maxWidth: 420,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.panel,
+  },
 });
