@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createWorkbook } from '../../dev/bench/records/workbook';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
+import { newApplicationChanges } from '../../src/domain/applications/newApplication';
 import { applicationCollections, collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
@@ -42,6 +43,17 @@ test('a workbook from the document picker is imported', async () => {
   expect(stored(collections.applications)).toMatchObject([
     { title: 'Data Analyst', status: 'interviewing', appliedDate: '2026-03-24' },
   ]);
+});
+
+test('a row whose status has moved on updates its application', async () => {
+  const role = { title: 'Cook', employer: 'Dyno', requirements: [], postingText: '' };
+  const records = newApplicationChanges('cook', { ...role, status: 'applied', statusDate: '2026-11-28' });
+  await openApp('/import/applications', { records });
+  await chooseFile('jobs.csv', 'Company,Role,Status,Date applied\nDyno,Cook,Rejected,2026-11-28');
+
+  await pressControl('button', 'Update 1 application');
+
+  expect(stored(collections.applications)).toMatchObject([{ id: 'cook', outcome: 'rejected' }]);
 });
 
 test('a missing title is entered in the row’s dialog', async () => {

@@ -1,6 +1,7 @@
 import { formatApplicationsCsv } from '@/domain/backup/applicationsCsv';
 import { guardFormula, unguardFormula } from '@/domain/backup/formulaGuard';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
+import { addDifferences } from '@/domain/importing/tracker/updates/rowUpdates';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { dayOf } from '@/utils/days';
 import { readFileSync } from 'node:fs';
@@ -94,6 +95,12 @@ test.each(format1Download.applications)(
     }
   },
 );
+
+test('the download offers no difference to the account that it came from', async () => {
+  const { rows } = await preview(formatApplicationsCsv([FILE]), { saved: [FILE.application] });
+  const row = addDifferences(rows[0], new Map([[FILE.application.id, FILE]]));
+  expect(row).toMatchObject({ duplicateOf: 'one that you already have', differences: [], doubts: [] });
+});
 
 test('any text comes back, and no cell starts as a formula does', async () => {
   const texts = awkwardText.map((text) => text.trim()).filter(Boolean);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { collections } from '@/domain/records/collections';
+import { useApplications } from '@/hooks/applications/useApplications';
 import { useTrackerSource } from '@/hooks/importing/useTrackerSource';
-import { useRecords } from '@/hooks/useRecords';
 import { Loaded } from '../../display/Loaded';
 import { Screen } from '../../layout/Screen';
 import { BackupPreview } from '../backup/BackupPreview';
@@ -15,7 +14,7 @@ const ACCEPTED_FILES =
 
 export function ImportApplicationsScreen(): ReactElement {
   const source = useTrackerSource();
-  const applications = useRecords(collections.applications);
+  const applications = useApplications();
   const { found, name = '', reset } = source;
 
   if (found?.kind === 'backup') {

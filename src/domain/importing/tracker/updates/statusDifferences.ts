@@ -1,6 +1,6 @@
 import { furthestStage, rankOf, stageDatesAfter, STAGES } from '@/domain/applications/stages';
 import { standingLabel } from '@/domain/applications/statuses';
-import { insertRecord } from '@/domain/records/changes';
+import { insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application, StatusEvent } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
@@ -89,7 +89,7 @@ export function compareAppliedDate(
     ),
     buildChanges: () =>
       redated.map((event) =>
-        insertRecord(collections.events(stored.id), { ...event, date: appliedDate }),
+        updateRecord(collections.events(stored.id), event, { date: appliedDate }),
       ),
   };
   return [difference];
