@@ -6,19 +6,17 @@ import {
 } from '@/domain/importing/tracker/importPlan';
 import { getContentHash } from '@/domain/importing/tracker/matching/rowIds';
 import { addDifferences } from '@/domain/importing/tracker/updates/rowUpdates';
-import { applyChanges } from '@/domain/records/changes';
-import { preview } from './importing';
+import { preview, recordsIn } from './importing';
 
 const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job ID,Salary';
 
 /** An account that sheets are imported into, one after another. */
 function createAccount() {
   const changes = [];
-  const read = (path: string) =>
-    applyChanges(
-      [],
-      changes.filter((change) => change.path === path),
-    );
+  const read = (path: string) => {
+    const records = recordsIn(changes, path);
+    return [...new Map(records.map((record) => [record.id, record])).values()];
+  };
   const readDetails = (id: string) => ({
     notes: read(`applications/${id}/notes`),
     posting: read(`applications/${id}/posting`),

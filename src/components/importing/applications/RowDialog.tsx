@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { describeFutureDate, type PreviewRow } from '@/domain/importing/tracker/previewRows';
 import {
   getChangedValues,
@@ -8,7 +8,7 @@ import {
 } from '@/domain/importing/tracker/rowForm';
 import { STATUS_CODE_OPTIONS } from '@/domain/importing/tracker/statuses/statusCodes';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
-import { today } from '@/utils/days';
+import { isDay, today } from '@/utils/days';
 import { LabelFields } from '../../applications/labels/LabelFields';
 import { DateField } from '../../forms/DateField';
 import { FormDialog } from '../../forms/FormDialog';
@@ -35,7 +35,8 @@ export function RowDialog({ row, onSubmit, onClose }: Props): ReactElement {
   const { control, trigger } = editor.form;
   const { field: statusCode } = useController({ control, name: 'statusCode' });
   const isApplied = statusCode.value === 'applied';
-  const futureHint = describeFutureDate(row.application.appliedDate, today());
+  const appliedDate = useWatch({ control, name: isApplied ? 'statusDate' : 'appliedDate' }) ?? '';
+  const futureHint = isDay(appliedDate) ? describeFutureDate(appliedDate, today()) : undefined;
   const inferredHint = row.isDateBorrowed ? INFERRED_DATE_HINT : undefined;
   const textProps = { control, onSubmitEditing: editor.submit };
 

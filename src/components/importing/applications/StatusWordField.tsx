@@ -42,7 +42,6 @@ export function StatusWordField({ word, onChange, disabled }: Props): ReactEleme
         <View style={styles.action}>
           <Button
             compact
-            mode="contained-tonal"
             accessibilityLabel={`Confirm ${quoteText(text)}`}
             onPress={() => onChange(code)}
             disabled={disabled}

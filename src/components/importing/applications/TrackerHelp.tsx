@@ -18,6 +18,10 @@ const HELP_TOPICS = [
       'In Google Sheets or Numbers, download it as Excel, which keeps its links. In Teal, Huntr, Simplify or Notion, export your jobs and choose the CSV or ZIP as it arrives.',
   },
   {
+    question: 'Can I import the same sheet again?',
+    answer: 'Yes. New rows are added, and where a row has changed you choose what to update. Nothing is added twice or removed.',
+  },
+  {
     question: 'I applied through LinkedIn',
     answer:
       'In LinkedIn’s settings, under Data privacy, ask for the larger copy of your data, and choose the ZIP that it sends you. Only your job applications and saved jobs are opened.',

@@ -3,7 +3,9 @@ import { collections, MAIN } from '@/domain/records/collections';
 import type { Note, Posting } from '@/types/application.types';
 import { filledLines } from '@/utils/text';
 import { FIELD_LABELS } from '../fields';
+import { getContentHash } from '../matching/rowIds';
 import { buildNoteChanges } from '../rowChanges';
+import type { RowReading } from '../rows/readRows';
 import type { ImportedApplication } from '../tracker';
 import type { Difference } from './difference';
 
@@ -18,7 +20,7 @@ function removeKnownText(line: string, knownLines: readonly string[]): string {
 }
 
 export function compareNotes(
-  { notes }: ImportedApplication,
+  { id: rowId, application: { notes } }: RowReading,
   applicationId: string,
   storedNotes: readonly Note[] | undefined,
 ): Difference[] {
@@ -37,8 +39,9 @@ export function compareNotes(
     label: 'New note',
     after: newNotes.map(({ text }) => text).join('\n'),
     isSuggested: true,
+    // The ids come from the row, so a retry cannot add a note twice.
     buildChanges: (importTime) =>
-      buildNoteChanges(applicationId, newNotes, importTime, `imported-${importTime.getTime()}`),
+      buildNoteChanges(applicationId, newNotes, importTime, getContentHash(rowId)),
   };
   return [difference];
 }
