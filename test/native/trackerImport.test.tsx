@@ -47,7 +47,11 @@ test('a workbook from the document picker is imported', async () => {
 
 test('a row whose status has moved on updates its application', async () => {
   const role = { title: 'Cook', employer: 'Dyno', requirements: [], postingText: '' };
-  const records = newApplicationChanges('cook', { ...role, status: 'applied', statusDate: '2026-11-28' });
+  const records = newApplicationChanges('cook', {
+    ...role,
+    status: 'applied',
+    statusDate: '2026-11-28',
+  });
   await openApp('/import/applications', { records });
   await chooseFile('jobs.csv', 'Company,Role,Status,Date applied\nDyno,Cook,Rejected,2026-11-28');
 

@@ -99,7 +99,11 @@ test.each(format1Download.applications)(
 test('the download offers no difference to the account that it came from', async () => {
   const { rows } = await preview(formatApplicationsCsv([FILE]), { saved: [FILE.application] });
   const row = addDifferences(rows[0], new Map([[FILE.application.id, FILE]]));
-  expect(row).toMatchObject({ duplicateOf: 'one that you already have', differences: [], doubts: [] });
+  expect(row).toMatchObject({
+    duplicateOf: 'one that you already have',
+    differences: [],
+    doubts: [],
+  });
 });
 
 test('any text comes back, and no cell starts as a formula does', async () => {

@@ -19,7 +19,8 @@ const HELP_TOPICS = [
   },
   {
     question: 'Can I import the same sheet again?',
-    answer: 'Yes. New rows are added, and where a row has changed you choose what to update. Nothing is added twice or removed.',
+    answer:
+      'Yes. New rows are added, and where a row has changed you choose what to update. Nothing is added twice or removed.',
   },
   {
     question: 'I applied through LinkedIn',

@@ -52,7 +52,7 @@ export function addDifferences(
     ...compareAppliedDate(row, stored, events),
     ...compareStatus(row, stored),
     ...compareFields(row.application, stored, getSkippedFields(row, stored)),
-    ...compareNotes(row.application, stored.id, notes),
+    ...compareNotes(row, stored.id, notes),
     ...comparePosting(row.application, stored.id, posting),
   ];
   return { ...row, differences };
