@@ -23,9 +23,9 @@ function writeHint(closest: EvidenceInput | undefined): string {
   }
 }
 
-export function generateHints({ rows, evidence }: HintsInput): { ref: string; hint: string }[] {
-  return rows.map(({ ref, requirement }) => ({
-    ref,
-    hint: writeHint(findClosestEvidence(requirement, evidence)),
-  }));
+export function generateHints({ rows, evidence }: HintsInput): object[] {
+  return rows.map(({ ref, requirement }) => {
+    const closest = findClosestEvidence(requirement, evidence);
+    return { ref, hint: writeHint(closest), support: closest ? [closest.ref] : [] };
+  });
 }

@@ -8,6 +8,7 @@ const VERBS: Record<string, () => Promise<Verb>> = {
   support: async () => (await import('./support')).trySupport,
   guard: async () => (await import('./guard')).tryGuard,
   corrections: async () => (await import('./corrections')).tryCorrections,
+  marks: async () => (await import('./marks')).tryMarks,
   requirements: async () => (await import('./requirements')).tryRequirements,
   posting: async () => (await import('./posting')).tryPosting,
   import: async () => (await import('./import')).tryImport,

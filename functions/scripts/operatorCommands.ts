@@ -5,6 +5,9 @@ import { daySchema, idSchema } from '../../src/types/fields.types';
 import { emailSchema } from '../../src/types/reach.types';
 import { deleteAccount } from '../src/account/accountDeletion';
 import type { AdminServices } from '../src/account/adminServices';
+import { createChatCompletionsModel } from '../src/ai/model/chatCompletionsModel';
+import { parseProviderSettings } from '../src/ai/model/providerSettings';
+import { checkAi } from './checkAi';
 import { changePlan, createAccount, definePlan, getUserId } from './provisioning';
 
 const USAGE = `Usage: npm run operator -- COMMAND --project PROJECT_ID OPTIONS
@@ -14,7 +17,10 @@ const USAGE = `Usage: npm run operator -- COMMAND --project PROJECT_ID OPTIONS
   change-plan     --email EMAIL --plan ID
   delete-account  --email EMAIL --confirm EMAIL
 
-LIST is "none" or a comma-separated subset of: ${AI_FEATURES.join(', ')}`;
+LIST is "none" or a comma-separated subset of: ${AI_FEATURES.join(', ')}
+
+  check-ai        Takes no option. Runs each AI prompt on a fictional career, with the provider in the
+                  environment variables AI_BASE_URL, AI_MODEL, AI_API_KEY and AI_REQUEST_FIELDS.`;
 
 type Connect = (projectId: string) => AdminServices;
 
@@ -85,6 +91,8 @@ export async function runCommand([command, ...args]: string[], connect: Connect)
       await deleteAccount(services, await getUserId(services, email));
       return `Deleted ${email} and all of its documents.`;
     }
+    case 'check-ai':
+      return checkAi(createChatCompletionsModel(parseProviderSettings(process.env)));
     default:
       throw new Error(USAGE);
   }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { documentSettingsSchema } from './documentSettings.types';
 import { daySchema, idSchema } from './fields.types';
 
 /** Each wait outlasts the one before it, so a run that the app gave up on cannot be charged. */
@@ -7,20 +8,37 @@ export const AI_WAITS_MS = { model: 50_000, hold: 55_000, app: 60_000, server: 9
 export const TAILOR_MODES = ['guided', 'light'] as const;
 export type TailorMode = (typeof TAILOR_MODES)[number];
 
-/** The app makes the run's id, so that a request sent twice is one run. */
-export const aiRequestSchema = v.variant('action', [
+/** Asks the server to create the tailored CV together with its suggestions, or not at all. */
+export const cvCopySchema = v.object({
+  applicationId: idSchema,
+  /** Absent if the CV is built from the evidence. */
+  sourceCvId: v.optional(idSchema),
+  defaultSettings: documentSettingsSchema,
+});
+
+/** One option for each job. The app makes the run's id, so that a request sent twice is one run. */
+const runRequestSchema = v.variant('action', [
   v.object({
     action: v.literal('tailor'),
     runId: idSchema,
     cvId: idSchema,
     mode: v.picklist(TAILOR_MODES),
+    copy: v.optional(cvCopySchema),
   }),
   v.object({ action: v.literal('refineHints'), runId: idSchema, applicationId: idSchema }),
+]);
+export type RunRequest = v.InferOutput<typeof runRequestSchema>;
+export type JobName = RunRequest['action'];
+export type JobRequest<Name extends JobName> = Extract<RunRequest, { action: Name }>;
+
+export const JOB_NAMES = runRequestSchema.options.map(({ entries }) => entries.action.literal);
+
+export const aiRequestSchema = v.variant('action', [
+  runRequestSchema,
   v.object({ action: v.literal('cancel'), runId: idSchema }),
   v.object({ action: v.literal('check'), runId: idSchema }),
 ]);
 export type AiRequest = v.InferOutput<typeof aiRequestSchema>;
-export type RunRequest = Extract<AiRequest, { action: 'tailor' | 'refineHints' }>;
 
 /** Why the server would not start a run. It travels as the details of the callable's error. */
 export const aiRefusalSchema = v.object({
@@ -30,6 +48,7 @@ export const aiRefusalSchema = v.object({
     'notInPlan',
     'quota',
     'lastRunInUse',
+    'alreadyRunning',
     'tooManyAttempts',
     'notAvailable',
     'missing',

@@ -8,13 +8,13 @@ import { explainAiProblem } from '@/domain/tailoring/aiProblems';
 import { AI_WAITS_MS, aiRequestSchema } from '@/types/ai.types';
 import type { AiOutcome, AiRefusal } from '@/types/ai.types';
 import { UserRecords } from '../userRecords';
-import { hintsJob } from './jobs/hintsJob';
+import { createJob } from './jobs/createJob';
 import type { Job, JobResult } from './jobs/job';
-import { tailorJob } from './jobs/tailorJob';
+
 import { RunError } from './model/aiModel';
 import type { AiModel } from './model/aiModel';
 import { createAskModel } from './model/askModel';
-import { cancel, check, reserve, settle } from './quota/reservation';
+import { cancelRun, checkRun, finishRun, reserveRun } from './quota/reservation';
 
 interface AiServer {
   db: Firestore;
@@ -38,12 +38,12 @@ function refusalError(refusal: AiRefusal): HttpsError {
   return new HttpsError(REFUSAL_CODES[refusal.reason], explainAiProblem(refusal), refusal);
 }
 
-function logFailure({ runId, feature }: Job, error: unknown): JobResult {
+function logFailure({ run }: Job, error: unknown): JobResult {
   const known = error instanceof RunError;
   const failure = known ? error.failure : 'serverError';
   // Any other error's message might quote a CV, so only its type is logged.
   const cause = known ? error.message : error instanceof Error && error.name;
-  logger.warn('AI run failed', { runId, feature, failure, cause });
+  logger.warn('AI run failed', { runId: run.id, feature: run.mode, failure, cause });
   return { failure };
 }
 
@@ -60,7 +60,7 @@ export async function handleAiCall(
   const records = new UserRecords(db, userId);
 
   if (request.action === 'cancel' || request.action === 'check') {
-    const applyAction = request.action === 'cancel' ? cancel : check;
+    const applyAction = request.action === 'cancel' ? cancelRun : checkRun;
     return records.transact(async (transaction) => {
       // Read in the transaction, so that a cancel cannot write to an account deleted concurrently.
       if (!(await transaction.one(collections.account(userId), userId)))
@@ -70,13 +70,13 @@ export async function handleAiCall(
   }
 
   if (!model) throw refusalError({ reason: 'notAvailable' });
-  const job = request.action === 'tailor' ? tailorJob(request) : hintsJob(request);
-  const reservation = await records.transact((transaction) => reserve(transaction, job, clock()));
+  const job = createJob(request.action, request);
+  const reservation = await records.transact((transaction) => reserveRun(transaction, job, clock()));
   if (reservation.state === 'refused') throw refusalError(reservation.refusal);
   if (reservation.state !== 'held') return reservation;
 
   const result = await job
     .perform(records, createAskModel(model, modelTimeoutMs))
     .catch((error: unknown) => logFailure(job, error));
-  return records.transact((transaction) => settle(transaction, job, result, clock()));
+  return records.transact((transaction) => finishRun(transaction, job, result, clock()));
 }

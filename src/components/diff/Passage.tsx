@@ -5,14 +5,13 @@ import type { MarkedLine, Stretch } from '../../domain/diff/compareWording';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette, type Tone } from '../../styles/theme';
+import { MoveLabel } from './MoveLabel';
 
 interface Props {
   label: string;
   lines: readonly MarkedLine[];
   side: 'before' | 'after';
 }
-
-const MOVES = { up: '↑\u00a0moved\u00a0up', down: '↓\u00a0moved\u00a0down' };
 
 /** One side of a comparison. A change is struck out or bold as well as coloured. */
 export function Passage({ label, lines, side }: Props): ReactElement {
@@ -25,18 +24,8 @@ export function Passage({ label, lines, side }: Props): ReactElement {
     side === 'before' ? [styles.removed, inked('error')] : [styles.added, inked('success')];
   const accent = { color: side === 'before' ? palette.onSurfaceVariant : palette.primary };
 
-  const draw = ({ text, changed, flagged }: Stretch, index: number): ReactElement | string =>
-    changed || flagged ? (
-      <Text
-        key={index}
-        variant="bodyMedium"
-        style={flagged ? [styles.added, styles.flagged, inked('warning')] : changeLook}
-      >
-        {text}
-      </Text>
-    ) : (
-      text
-    );
+  const renderStretch = ({ text, changed }: Stretch, index: number): ReactElement | string =>
+    changed ? <Text key={index} variant="bodyMedium" style={changeLook}>{text}</Text> : text;
 
   return (
     <View role="group" aria-label={label} style={arrange.tight}>
@@ -52,12 +41,8 @@ export function Passage({ label, lines, side }: Props): ReactElement {
         <View key={index} style={styles.line}>
           {bullet && <Text variant="bodyMedium">•</Text>}
           <Text variant="bodyMedium" selectable style={arrange.fill}>
-            {stretches.map(draw)}
-            {moved && (
-              <Text variant="labelMedium" style={{ color: palette.info }}>
-                {`  ${MOVES[moved]}`}
-              </Text>
-            )}
+            {stretches.map(renderStretch)}
+            <MoveLabel direction={moved} />
           </Text>
         </View>
       ))}
@@ -69,6 +54,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
   removed: { textDecorationLine: 'line-through' },
   added: { fontWeight: '700' },
-  flagged: { textDecorationLine: 'underline' },
+  
   empty: { fontStyle: 'italic' },
 });

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { compareWording } from '../../domain/diff/compareWording';
-import type { Span } from '../../domain/diff/lines';
+
 import { arrange } from '../../styles/arrange';
 import { Passage } from './Passage';
 
@@ -11,8 +11,7 @@ interface Props {
   after: string;
   beforeLabel?: string;
   afterLabel?: string;
-  /** Character ranges of `after` to underline. */
-  flags?: readonly Span[];
+  
 }
 
 /** Renders `before` above `after`, with the words that differ highlighted in both. */
@@ -21,9 +20,8 @@ export const WordDiff = memo(function WordDiff({
   after,
   beforeLabel = 'Before',
   afterLabel = 'After',
-  flags,
-}: Props): ReactElement {
-  const diff = useMemo(() => compareWording(before, after, flags), [before, after, flags]);
+  }: Props): ReactElement {
+  const diff = useMemo(() => compareWording(before, after), [before, after]);
   return (
     <View style={arrange.stack}>
       <Passage side="before" label={beforeLabel} lines={diff.before} />

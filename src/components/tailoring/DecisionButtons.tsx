@@ -1,17 +1,15 @@
-import { memo, useState, type ReactElement } from 'react';
+import {  useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice } from '../../domain/tailoring/decisions';
+import type { Choice } from '../../domain/tailoring/applyChoice';
 import { arrange } from '../../styles/arrange';
-import type { Suggestion } from '../../types/tailoring.types';
+import type { Suggestion } from '../../types/suggestion.types';
 import { Button } from '../controls/Button';
 import { DECISION_TAGS } from './decisionTags';
 
 interface Props {
-  suggestionId: string;
   storedDecision: Suggestion['decision'];
   disabled: boolean;
-  onDecide: (suggestionId: string, choice: Choice) => Promise<void>;
-  onWriteOwn: (suggestionId: string) => void;
+  onChoose: (decision: Choice['decision']) => Promise<void>;
 }
 
 const BUTTONS = [
@@ -20,20 +18,14 @@ const BUTTONS = [
   { decision: 'custom', label: 'Write my own' },
 ] as const;
 
-export const DecisionButtons = memo(function DecisionButtons({
-  suggestionId,
-  storedDecision,
-  disabled,
-  onDecide,
-  onWriteOwn,
-}: Props): ReactElement {
+export function DecisionButtons({ storedDecision, disabled, onChoose }: Props): ReactElement {
   const [pendingDecision, setPendingDecision] = useState<Choice['decision']>();
 
   const handlePress = async (decision: Choice['decision']): Promise<void> => {
-    if (decision === 'custom') return onWriteOwn(suggestionId);
+    
     if (decision === pendingDecision) return;
     setPendingDecision(decision);
-    await onDecide(suggestionId, { decision });
+    await onChoose(decision);
     setPendingDecision(undefined);
   };
 
@@ -54,7 +46,7 @@ export const DecisionButtons = memo(function DecisionButtons({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The same border in both modes, so that a decision does not change the layout.

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { sectionLabel } from '../../domain/cv/describeSection';
+import { getBody } from '../../domain/lines/lineText';
+import { applyEdits } from '../../domain/tailoring/applyEdits';
+import type { ReviewedDocument } from '../../domain/tailoring/decisions';
 import type { Review, ReviewCard } from '../../domain/tailoring/review';
 import { confirm } from '../../hooks/feedback';
 import { useOwnWording } from '../../hooks/tailoring/useOwnWording';
 import { arrange } from '../../styles/arrange';
-import type { Cv } from '../../types/cv.types';
+
 import { FormDialog } from '../forms/FormDialog';
 import { TextField } from '../forms/TextField';
 import { Button } from '../controls/Button';
 
 interface Props {
-  cv: Cv;
+  document: ReviewedDocument;
   review: Review;
   card: ReviewCard;
+  /** The edits that Start from suggestion leaves out. */
+  excludedEditIds: readonly string[];
   onClose: () => void;
 }
 
@@ -24,9 +29,10 @@ const START_AGAIN_QUESTION = {
   destructive: true,
 };
 
-export function OwnWordingDialog({ cv, review, card, onClose }: Props): ReactElement {
-  const editor = useOwnWording(cv, review, card, onClose);
-  const { original, suggested } = card.suggestion;
+export function OwnWordingDialog({ document, review, card, excludedEditIds, onClose }: Props): ReactElement {
+  const editor = useOwnWording(document, review, card, onClose);
+  const { original, originalLines, edits } = card.suggestion;
+  const suggested = getBody(applyEdits(originalLines, edits, excludedEditIds));
 
   const startFromSuggestion = async (): Promise<void> => {
     const isUnwritten = ['', original, suggested].includes(editor.form.getValues('customText'));

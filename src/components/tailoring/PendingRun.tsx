@@ -1,37 +1,31 @@
-import { useTransition, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { usePalette } from '../../styles/theme';
-import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
+import { CancelRunButton } from './CancelRunButton';
 
 interface Props {
+  title?: string;
+  message?: string;
   onCancel: () => Promise<void>;
 }
 
-export function PendingRun({ onCancel }: Props): ReactElement {
+export function PendingRun({
+  title = 'Working on your suggestions',
+  message = 'This can take up to a minute. You can leave: the suggestions will wait for you.',
+  onCancel,
+}: Props): ReactElement {
   const palette = usePalette();
-  const offline = useOffline();
-  const [cancelling, startCancelling] = useTransition();
   return (
-    <Panel title="Working on your suggestions" icon="creation">
+    <Panel title={title} icon="creation">
       <View style={arrange.row}>
         <ActivityIndicator color={palette.primary} aria-label="Waiting for the AI" />
-        <Muted role="status" style={arrange.fill}>
-          This can take up to a minute. You can leave: the suggestions will wait for you with this
-          CV.
-        </Muted>
+        <Muted role="status" style={arrange.fill}>{message}</Muted>
       </View>
       <View style={arrange.actions}>
-        <Button
-          onPress={() => startCancelling(onCancel)}
-          loading={cancelling}
-          disabled={offline || cancelling}
-        >
-          Cancel run
-        </Button>
+        <CancelRunButton onCancel={onCancel} />
       </View>
     </Panel>
   );

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { selectAcceptableReorderings, selectReorderings } from '../../domain/tailoring/reorderings';
-import type { Review } from '../../domain/tailoring/review';
+import { isReordering, selectUndecidedReorderings, type Review } from '../../domain/tailoring/review';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 
@@ -12,9 +11,9 @@ interface Props {
 
 /** Stays mounted once its cards are decided, so that the list below it does not shift. */
 export function ReorderingsNotice({ review, disabled, onAccept }: Props): ReactNode {
-  const reorderingCount = selectReorderings(review).length;
+  const reorderingCount = review.cards.filter(({ suggestion }) => isReordering(suggestion)).length;
   if (reorderingCount < 2) return null;
-  const canAccept = !disabled && selectAcceptableReorderings(review).length > 0;
+  const canAccept = !disabled && selectUndecidedReorderings(review).length > 0;
   return (
     <Notice
       icon="swap-vertical"

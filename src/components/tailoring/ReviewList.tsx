@@ -1,35 +1,38 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDecisions } from '../../hooks/tailoring/useDecisions';
+import { createReviewedCv } from '../../domain/tailoring/decisions';
+import { useCvDecisions } from '../../hooks/tailoring/useCvDecisions';
 import { useReviews } from '../../hooks/tailoring/useReviews';
 import { useScrollToCard } from '../../hooks/tailoring/useScrollToCard';
 import { useTailorRuns } from '../../hooks/tailoring/useTailorRuns';
 import { contentWidth, space } from '../../styles/metrics';
 import type { Cv } from '../../types/cv.types';
+import type { Evidence } from '../../types/evidence.types';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../display/EmptyState';
 import { Loaded } from '../display/Loaded';
 import { Notice } from '../display/Notice';
 import { Scroller } from '../scrolling/Scroller';
-import { FailedRun } from './FailedRun';
-import { LeftOutNotice } from './LeftOutNotice';
-import { PendingRun } from './PendingRun';
+import { ReviewReminder } from './ReviewReminder';
 import { RunReview } from './RunReview';
+import { RunStatus } from './RunStatus';
 
 interface Props {
   cv: Cv;
+  evidence: readonly Evidence[];
   /** Changes each time a blocked export navigates here. Highlights the undecided cards. */
   exportAttemptId: string | undefined;
 }
 
 /** The CV's pending or failed run, followed by its completed runs, newest first. */
-export function ReviewList({ cv, exportAttemptId }: Props): ReactElement {
-  const { runs, progress, startRun, cancelRun, clearFailures } = useTailorRuns(cv.id);
+export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactElement {
+  const aiRuns = useTailorRuns(cv.id);
+  const { runs, progress } = aiRuns;
   const completedRuns =
     runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
   const reviews = useReviews(cv.sections, completedRuns);
-  const decisions = useDecisions(cv.id);
+  const decisions = useCvDecisions(cv.id);
   const firstUndecidedReview = reviews.value?.find(({ undecided }) => undecided.length > 0);
   const { scrollRef, contentRef, cardRef } = useScrollToCard(
     firstUndecidedReview && exportAttemptId,
@@ -39,33 +42,16 @@ export function ReviewList({ cv, exportAttemptId }: Props): ReactElement {
   return (
     <Scroller ref={scrollRef} contentContainerStyle={styles.scroll}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {progress && !progress.problem && <PendingRun onCancel={() => cancelRun(progress.runId)} />}
-        {progress?.problem && (
-          <FailedRun
-            cv={cv}
-            mode={progress.mode}
-            problem={progress.problem}
-            onRetry={() => startRun(progress.mode)}
-            onDismiss={clearFailures}
-          />
-        )}
-        <LeftOutNotice cv={cv} leftOut={progress?.leftOut} />
-        {completedRuns.length > 0 && (
-          <Notice
-            tone="info"
-            icon="eye-check-outline"
-            title="Check each suggestion against your real experience"
-          >
-            Your CV changes only where you accept one or write your own.
-          </Notice>
-        )}
+        <RunStatus aiRuns={aiRuns} sections={cv.sections} alternative={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Tailor by hand</Button>} />
+        {completedRuns.length > 0 && <ReviewReminder />}
         <Loaded from={reviews}>
           {(loadedReviews) =>
             loadedReviews.map((review, index) => (
               <RunReview
                 key={review.run.id}
-                cv={cv}
-                review={review}
+                document={createReviewedCv(cv)}
+evidence={evidence}
+review={review}
                 decisions={decisions}
                 collapsible={index > 0}
                 exportAttemptId={exportAttemptId}

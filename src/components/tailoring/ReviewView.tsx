@@ -15,7 +15,7 @@ interface Props extends ReviewRecords {
   exportAttemptId: string | undefined;
 }
 
-export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElement {
+export function ReviewView({ cv, profile, evidence, exportAttemptId }: Props): ReactElement {
   const snapshot = useMemo(() => createCvSnapshot(cv, profile), [cv, profile]);
   const check = useCvExportCheck(useCvEditor(cv));
   return (
@@ -32,7 +32,7 @@ export function ReviewView({ cv, profile, exportAttemptId }: Props): ReactElemen
         main={{
           key: 'review',
           label: 'Review',
-          content: <ReviewList cv={cv} exportAttemptId={exportAttemptId} />,
+          content: <ReviewList cv={cv} evidence={evidence} exportAttemptId={exportAttemptId} />,
         }}
         beside={[
           {

@@ -19,8 +19,8 @@ interface Props {
 /** A run's mode, date and Discard button, above a progress bar with one segment per card. */
 export function RunHeader({ review, disabled, onDiscard }: Props): ReactElement {
   const { primary, outlineVariant } = usePalette();
-  const { run, cards, undecided } = review;
-  const decidedCount = cards.length - undecided.length;
+  const { run, cards } = review;
+  const decidedCount = cards.filter(({ suggestion }) => suggestion.decision !== 'undecided').length;
   return (
     <View style={styles.header}>
       <View style={arrange.row}>

@@ -1,12 +1,12 @@
-import { useCallback, useDeferredValue, useState, type ReactElement, type Ref } from 'react';
+import {  useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '../../domain/cv/describeSection';
-import type { Choice } from '../../domain/tailoring/decisions';
+import type { ReviewedDocument } from '../../domain/tailoring/decisions';
 import type { Review } from '../../domain/tailoring/review';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
 import type { Decisions } from '../../hooks/tailoring/useDecisions';
 import { space } from '../../styles/metrics';
-import type { Cv } from '../../types/cv.types';
+import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
 import { Accordion } from '../controls/Accordion';
 import { Muted } from '../display/Muted';
@@ -17,7 +17,8 @@ import { RunHeader } from './RunHeader';
 import { SuggestionCard } from './SuggestionCard';
 
 interface Props {
-  cv: Cv;
+  document: ReviewedDocument;
+  evidence: readonly Evidence[];
   review: Review;
   decisions: Decisions;
   /** Puts the cards in an accordion, which starts closed if all of them are decided. */
@@ -30,8 +31,7 @@ interface Props {
 const INITIAL_CARD_COUNT = 3;
 
 /** One run's header and cards. */
-export function RunReview({
-  cv,
+export function RunReview({ document, evidence,
   review,
   decisions: { disabled, saveDecision, acceptReorderings, discardRun },
   collapsible,
@@ -42,18 +42,14 @@ export function RunReview({
   // A blocked export scrolls to a card on mount, so every card has to be in the first render.
   const shouldRenderAll = useDeferredValue(true, exportAttemptId !== undefined);
   const renderedCards = shouldRenderAll ? cards : cards.slice(0, INITIAL_CARD_COUNT);
-  const [editedSuggestionId, setEditedSuggestionId] = useState<string>();
-  const editedCard = cards.find(({ suggestion }) => suggestion.id === editedSuggestionId);
+  const [ownWording, setOwnWording] = useState<{ suggestionId: string; excludedEditIds: string[] }>();
+  const editedCard = cards.find(({ suggestion }) => suggestion.id === ownWording?.suggestionId);
   const suggestedKeys = new Set(cards.map(({ section }) => section.key));
-  const otherSections = cv.sections.filter(({ key, hidden }) => !hidden && !suggestedKeys.has(key));
-  const handleDecision = useCallback(
-    (suggestionId: string, choice: Choice) => saveDecision(run.id, suggestionId, choice),
-    [saveDecision, run.id],
-  );
+  const otherSections = document.sections.filter(({ key, hidden }) => !hidden && !suggestedKeys.has(key));
 
   const cardList = (
     <View style={styles.list}>
-      <LeftOutNotice cv={cv} leftOut={run.leftOut} />
+      <LeftOutNotice sections={document.sections} leftOut={run.leftOut} />
       <ReorderingsNotice
         review={review}
         disabled={disabled}
@@ -66,8 +62,9 @@ export function RunReview({
           card={card}
           highlighted={exportAttemptId !== undefined && undecided.includes(card)}
           disabled={disabled}
-          onDecide={handleDecision}
-          onWriteOwn={setEditedSuggestionId}
+          evidence={evidence}
+onDecide={(suggestionId, choice) => saveDecision(run.id, suggestionId, choice)}
+onWriteOwn={(suggestionId, excludedEditIds) => setOwnWording({ suggestionId, excludedEditIds })}
         />
       ))}
       {otherSections.length > 0 && (
@@ -91,13 +88,14 @@ export function RunReview({
       ) : (
         cardList
       )}
-      {editedCard && (
+      {ownWording && editedCard && (
         <OwnWordingDialog
-          key={editedSuggestionId}
-          cv={cv}
+          key={ownWording.suggestionId}
+document={document}
+excludedEditIds={ownWording.excludedEditIds}
           review={review}
           card={editedCard}
-          onClose={() => setEditedSuggestionId(undefined)}
+          onClose={() => setOwnWording(undefined)}
         />
       )}
     </View>

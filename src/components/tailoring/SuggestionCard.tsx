@@ -1,108 +1,92 @@
-import type { ReactElement, Ref } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { sectionLabel } from '../../domain/cv/describeSection';
+import { compareWording } from '../../domain/diff/compareWording';
 import { getBody } from '../../domain/lines/lineText';
-import type { Choice } from '../../domain/tailoring/decisions';
-import { isReordering } from '../../domain/tailoring/isReordering';
-import type { ReviewCard } from '../../domain/tailoring/review';
-import { explainFlag } from '../../domain/tailoring/wording';
+import type { Choice } from '../../domain/tailoring/applyChoice';
+import { findOutdatedEditIds, isReordering, type ReviewCard } from '../../domain/tailoring/review';
 import { arrange } from '../../styles/arrange';
 import { radius } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import { WordDiff } from '../diff/WordDiff';
-import { Button } from '../controls/Button';
+import type { Evidence } from '../../types/evidence.types';
+import { Passage } from '../diff/Passage';
 import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
-import { Panel } from '../layout/Panel';
 import { Tag } from '../display/Tag';
+import { Panel } from '../layout/Panel';
 import { DecisionButtons } from './DecisionButtons';
 import { DECISION_TAGS } from './decisionTags';
+import { SuggestedLines } from './SuggestedLines';
 
 interface Props {
   card: ReviewCard;
+  evidence: readonly Evidence[];
   /** This card has blocked an export. */
   highlighted: boolean;
   disabled: boolean;
   onDecide: (suggestionId: string, choice: Choice) => Promise<void>;
-  onWriteOwn: (suggestionId: string) => void;
+  /** `excludedEditIds` are the edits that the user has unticked, or that are outdated. */
+  onWriteOwn: (suggestionId: string, excludedEditIds: string[]) => void;
   /** Set only on the first undecided card, which a blocked export scrolls to. */
   ref?: Ref<View>;
 }
 
-export function SuggestionCard({
-  card,
-  highlighted,
-  disabled,
-  onDecide,
-  onWriteOwn,
-  ref,
-}: Props): ReactElement {
+export function SuggestionCard({ card, evidence, highlighted, disabled, onDecide, onWriteOwn, ref }: Props): ReactElement {
   const palette = usePalette();
-  const { section, editedSince } = card;
-  const { id, original, suggested, flags, decision } = card.suggestion;
+  const { section, editedSince, suggestion } = card;
+  const { id, original, suggested, edits, decision } = suggestion;
   const title = sectionLabel(section);
+  const diff = useMemo(() => compareWording(original, suggested), [original, suggested]);
+  const moves = new Map(diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]));
 
-  const keepCurrentButton = (
-    <Button
-      onPress={() => void onDecide(id, { decision: 'custom', customText: getBody(section.lines) })}
-      disabled={disabled}
-    >
-      Keep current text
-    </Button>
-  );
+  const storedIds = suggestion.excludedEditIds ?? [];
+  const [untickedIds, setUntickedIds] = useState(storedIds);
+  const outdatedIds = findOutdatedEditIds(card, evidence);
+  const excludedEditIds = decision === 'accepted' ? storedIds : [...untickedIds, ...outdatedIds];
+
+  const toggleEdit = (editId: string): void => {
+    const ids = excludedEditIds.includes(editId) ? excludedEditIds.filter((other) => other !== editId) : [...excludedEditIds, editId];
+    setUntickedIds(ids);
+    if (decision === 'accepted') void onDecide(id, { decision, excludedEditIds: ids });
+  };
+
+  const handleChoice = async (choice: Choice['decision']): Promise<void> => {
+    if (choice === 'custom') return onWriteOwn(id, [...excludedEditIds, ...outdatedIds]);
+    await onDecide(id, choice === 'kept' ? { decision: choice } : { decision: choice, excludedEditIds });
+  };
 
   return (
     <View ref={ref} role="group" aria-label={title} tabIndex={-1} style={styles.container}>
       <Panel style={highlighted && { boxShadow: `0 0 0 3px ${palette.warning}` }}>
         <View aria-live="polite" style={[arrange.wrap, styles.header]}>
-          <Heading level={3} variant="titleMedium" style={arrange.shrink}>
-            {title}
-          </Heading>
+          <Heading level={3} variant="titleMedium" style={arrange.shrink}>{title}</Heading>
           <Tag {...DECISION_TAGS[decision]} />
         </View>
         {highlighted && ref !== undefined && (
-          <Notice tone="warning" announce>
-            Decide this one before you export.
-          </Notice>
+          <Notice tone="warning" announce>Decide this one before you export.</Notice>
         )}
-        <WordDiff
-          before={original}
-          after={suggested}
-          beforeLabel="Original"
-          afterLabel="Suggested"
-          flags={flags}
-        />
-        {isReordering(section.kind, original, suggested) && (
-          <Muted>Only the order changes. The words are all yours.</Muted>
-        )}
-        {flags.length > 0 && (
-          <Notice tone="warning" icon="flag-outline" title="Check the underlined words">
-            {[...new Set(flags.map(explainFlag))].join('\n')}
-          </Notice>
-        )}
+        {section.hidden && <Notice icon="eye-off-outline">This section is hidden, so you can export without deciding.</Notice>}
+        <Passage side="before" label="Original" lines={diff.before} />
+        <Divider />
+        <SuggestedLines edits={edits} excludedIds={excludedEditIds} outdatedIds={outdatedIds} moves={moves} disabled={disabled} onToggle={toggleEdit} />
+        {isReordering(suggestion) && <Muted>Only the order changes. The words are all yours.</Muted>}
         {(editedSince || decision === 'custom') && (
           <>
             <Divider />
-            <View role="group" aria-label="On your CV now" style={arrange.tight}>
-              <Text variant="titleSmall">On your CV now</Text>
+            <View role="group" aria-label="Your text now" style={arrange.tight}>
+              <Text variant="titleSmall">Your text now</Text>
               <Text variant="bodyMedium">{getBody(section.lines) || 'No text'}</Text>
             </View>
           </>
         )}
         {editedSince && (
-          <Notice tone="info" action={decision === 'undecided' && keepCurrentButton}>
-            This section was changed after the suggestion was made.
+          <Notice tone="info">
+            {`This section was changed after the suggestion was made.${decision === 'undecided' ? ' Keep original leaves it as it is now.' : ''}`}
           </Notice>
         )}
-        <DecisionButtons
-          suggestionId={id}
-          storedDecision={decision}
-          disabled={disabled}
-          onDecide={onDecide}
-          onWriteOwn={onWriteOwn}
-        />
+        <DecisionButtons storedDecision={decision} disabled={disabled} onChoose={handleChoice} />
       </Panel>
     </View>
   );

@@ -8,6 +8,7 @@ import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
 import { AiButton } from './AiButton';
+import { ApplicationRun } from './ApplicationRun';
 import { ConsentSheet } from './ConsentSheet';
 import { MethodPanel } from './MethodPanel';
 import { ReviewLink } from './ReviewLink';
@@ -27,7 +28,7 @@ export function TailorSetupForm({ records }: Props): ReactElement {
     mode: 'contained',
     onPress: setup.startTailoring,
     loading: setup.saving,
-    disabled: setup.blocked || setup.sizeError !== undefined,
+    disabled: setup.blocked || setup.sizeError !== undefined || setup.pendingRun !== undefined,
   } as const;
   const footer = (
     <View style={arrange.row}>
@@ -49,7 +50,7 @@ export function TailorSetupForm({ records }: Props): ReactElement {
       back={`/applications/${id}`}
       footer={footer}
     >
-      {linkedCv && <ReviewLink cvId={linkedCv.id} />}
+      {setup.pendingRun ? <ApplicationRun run={setup.pendingRun} /> : linkedCv && <ReviewLink cvId={linkedCv.id} />}
       {setup.isSourceEmpty && (
         <Notice
           tone="info"

@@ -13,9 +13,9 @@ const LISTS = [
     icon: 'arrow-top-right',
     tone: 'primary',
     items: [
-      'All your evidence, on the CV or not: jobs, achievements, education, courses, skills and tools',
-      'The role’s title, employer, requirements and posting text',
-      'The sections of the CV being tailored or, for hints, each requirement’s fit label',
+      'Your evidence: jobs, achievements, education, courses, skills and tools. Hints use all of it, even what you have hidden on a CV',
+      'The role’s title, employer, requirements and posting text, with your fit labels and answers',
+      'The visible text of the CV being tailored',
     ],
   },
   {
@@ -24,7 +24,7 @@ const LISTS = [
     tone: 'success',
     items: [
       'The name and contact details in your profile',
-      'Your notes, contacts, salary notes, letters and hidden CV sections',
+      'Your notes, contacts, salary notes and letters',
     ],
   },
 ] as const;

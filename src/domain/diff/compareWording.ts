@@ -11,7 +11,7 @@ export interface Stretch {
   text: string;
   /** Removed, in the earlier text; added, in the later. */
   changed: boolean;
-  flagged: boolean;
+  
 }
 
 export interface MarkedLine {
@@ -32,31 +32,12 @@ function changedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[] {
   return spans;
 }
 
-function coverOf(length: number, spans: readonly Span[]): Uint8Array {
-  const cover = new Uint8Array(length);
-  for (const { start, end } of spans) cover.fill(1, start, end);
-  return cover;
-}
-
-function stretchesIn(
-  text: string,
-  changes: Span[],
-  flags: readonly Span[],
-): (line: Line) => Stretch[] {
-  const [changed, flagged] = [coverOf(text.length, changes), coverOf(text.length, flags)];
-  return ({ start, end }) => {
-    const stretches: Stretch[] = [];
-    for (let from = start, to = start + 1; to <= end; to += 1) {
-      if (to < end && changed[to] === changed[from] && flagged[to] === flagged[from]) continue;
-      stretches.push({
-        text: text.slice(from, to),
-        changed: changed[from] === 1,
-        flagged: flagged[from] === 1,
-      });
-      from = to;
-    }
-    return stretches;
-  };
+/** Splits `line` at the ends of its changed spans. */
+function splitStretches(text: string, line: Line, unchanged: ReadonlySet<Span>): Stretch[] {
+  const offsets = [line.start, ...changedSpans(line, unchanged).flatMap(({ start, end }) => [start, end])];
+  return offsets
+    .map((start, index) => ({ text: text.slice(start, offsets[index + 1] ?? line.end), changed: index % 2 === 1 }))
+    .filter((stretch) => stretch.text !== '');
 }
 
 /** Returns the smallest set of moved lines that gives the new order, each with its direction. */
@@ -99,28 +80,12 @@ function alignLines(
   return { unchangedWords: pairedWords, moves: findMoves(origins) };
 }
 
-/** Returns the lines of both texts with their changes marked. `flags` are ranges of `after`. */
-export function compareWording(
-  before: string,
-  after: string,
-  flags: readonly Span[] = [],
-): Record<'before' | 'after', MarkedLine[]> {
+/** Returns the lines of both texts with their changes marked. */
+export function compareWording(before: string, after: string): Record<'before' | 'after', MarkedLine[]> {
   const [earlierLines, laterLines] = [linesOf(before), linesOf(after)];
   const { unchangedWords, moves } = alignLines(earlierLines, laterLines);
   const unchanged = new Set(unchangedWords);
-  const findChanges = (lines: Line[]): Span[] =>
-    lines.flatMap((line) => changedSpans(line, unchanged));
-  const splitEarlierLine = stretchesIn(before, findChanges(earlierLines), []);
-  const splitLaterLine = stretchesIn(after, findChanges(laterLines), flags);
-  return {
-    before: earlierLines.map((line) => ({
-      bullet: line.bullet,
-      stretches: splitEarlierLine(line),
-    })),
-    after: laterLines.map((line) => ({
-      bullet: line.bullet,
-      stretches: splitLaterLine(line),
-      moved: moves?.get(line),
-    })),
-  };
+  const markLines = (text: string, lines: readonly Line[]): MarkedLine[] =>
+    lines.map((line) => ({ bullet: line.bullet, stretches: splitStretches(text, line, unchanged), moved: moves?.get(line) }));
+  return { before: markLines(before, earlierLines), after: markLines(after, laterLines) };
 }

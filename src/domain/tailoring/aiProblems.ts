@@ -3,7 +3,7 @@ import { formatDay } from '../../utils/days';
 
 export interface AiProblem {
   /** `unreachable`: the server gave no answer, so the app cannot tell how the run ended. */
-  reason: AiRefusal['reason'] | AiFailure | 'interrupted' | 'unreachable';
+  reason: AiRefusal['reason'] | AiFailure | 'interrupted' | 'unreachable' | 'notStarted';
   resetDate?: string;
 }
 
@@ -15,6 +15,8 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   notInPlan: 'Your plan does not include this AI feature.',
   quota: 'You have used all your AI runs.',
   lastRunInUse: 'Your last AI run is in use by another request. Wait for that one to finish.',
+  alreadyRunning: 'The AI is already working on this. Wait for that run to finish.',
+  notStarted: `This run did not start, and you can now try again. ${FREE}`,
   tooManyAttempts: 'Too many AI runs have failed or been cancelled today. Try again tomorrow.',
   notAvailable: `AI is not available. ${FREE}`,
   missing: `The CV or its application has been deleted. ${FREE}`,
@@ -38,4 +40,9 @@ export function explainAiProblem({ reason, resetDate }: AiProblem): string {
   return showsReset
     ? `${EXPLANATIONS[reason]} Your runs reset on ${formatDay(resetDate)}.`
     : EXPLANATIONS[reason];
+}
+
+/** Whether something went wrong, as opposed to a run that ended as it should without a result. */
+export function isAiError({ reason }: AiProblem): boolean {
+  return reason !== 'cancelled' && reason !== 'nothingToSuggest' && reason !== 'notStarted';
 }

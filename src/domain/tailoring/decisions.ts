@@ -1,69 +1,73 @@
-import type { Cv } from '../../types/cv.types';
+import type { Cv, CvSection } from '../../types/cv.types';
+import type { Evidence } from '../../types/evidence.types';
+import type { Line } from '../../types/line.types';
 import type { Change } from '../../types/records.types';
-import { isNameList } from '../cv/body';
 import { sizeProblem } from '../cv/limits';
-import { getBody } from '../lines/lineText';
-import { applyBody } from '../lines/replaceLines';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import type { Review, ReviewCard } from './review';
-import { chosenText } from './review';
+import { applyChoice, losesEditedText, type Choice } from './applyChoice';
+import { findOutdatedEditIds, type Review, type ReviewCard } from './review';
 import { runRemovalChanges } from './runRemoval';
 
-export type Choice = { decision: 'accepted' | 'kept' } | { decision: 'custom'; customText: string };
-
-/** Throws if the result exceeds the CV size limit, since such a CV could not be read back. */
-function createBodyUpdate(cv: Cv, bodyByKey: ReadonlyMap<string, string>): Change {
-  const sections = cv.sections.map((section) => {
-    const body = bodyByKey.get(section.key);
-    return body === undefined
-      ? section
-      : { ...section, lines: applyBody(section.lines, body, isNameList(section.kind)) };
-  });
-  const sizeError = sizeProblem(sections);
-  if (sizeError) throw new RangeError(sizeError);
-  return updateRecord(collections.cvs, cv, { sections });
+/** A document whose sections can be reviewed. */
+export interface ReviewedDocument {
+  sections: readonly CvSection[];
+  /** Returns the writes that store `sections`. Throws a RangeError if they exceed a limit. */
+  buildChanges: (sections: CvSection[]) => Change[];
 }
 
-/** Whether the choice would replace wording that was put on the CV after the run. */
-export function overwritesEdit(card: ReviewCard, choice: Choice): boolean {
-  return (
-    card.editedSince &&
-    chosenText({ ...card.suggestion, ...choice }) !== getBody(card.section.lines)
+/** A choice for one card, and the lines that it gives the card's section. */
+export interface Decision {
+  card: ReviewCard;
+  choice: Choice;
+  lines: Line[];
+}
+
+export function createReviewedCv(cv: Cv): ReviewedDocument {
+  return {
+    sections: cv.sections,
+    buildChanges(sections) {
+      const sizeError = sizeProblem(sections);
+      if (sizeError) throw new RangeError(sizeError);
+      return [updateRecord(collections.cvs, cv, { sections })];
+    },
+  };
+}
+
+/** An edit that was written from evidence that has changed since is never accepted. */
+export function createDecision(card: ReviewCard, requestedChoice: Choice, evidence: readonly Evidence[]): Decision {
+  const outdatedIds = findOutdatedEditIds(card, evidence);
+  const choice =
+    requestedChoice.decision === 'accepted'
+      ? { ...requestedChoice, excludedEditIds: [...new Set([...requestedChoice.excludedEditIds, ...outdatedIds])] }
+      : requestedChoice;
+  return { card, choice, lines: applyChoice(card, choice, outdatedIds) };
+}
+
+function buildDocumentChanges(document: ReviewedDocument, decisions: readonly Decision[]): Change[] {
+  const linesByKey = new Map(decisions.map(({ card, lines }) => [card.section.key, lines]));
+  return document.buildChanges(
+    document.sections.map((section) => ({ ...section, lines: linesByKey.get(section.key) ?? section.lines })),
   );
 }
 
-/** Returns the writes that store `choice` for each of `cards` and apply it to the CV. */
-export function buildDecisionChanges(
-  cv: Cv,
-  { run, suggestions }: Review,
-  cards: readonly ReviewCard[],
-  choice: Choice,
-): Change[] {
-  const decidedSuggestions = cards.map(({ suggestion }) => ({ ...suggestion, ...choice }));
-  const bodyByKey = new Map(
-    decidedSuggestions.map((suggestion) => [suggestion.sectionKey, chosenText(suggestion)]),
-  );
-  const isRunDecided = suggestions.every(
-    ({ sectionKey, decision }) => bodyByKey.has(sectionKey) || decision !== 'undecided',
+/** Returns the writes that store `decisions` and apply them to the document. */
+export function buildDecisionChanges(document: ReviewedDocument, { run, cards }: Review, decisions: readonly Decision[]): Change[] {
+  const isRunDecided = cards.every(
+    (card) => card.suggestion.decision !== 'undecided' || decisions.some((decision) => decision.card === card),
   );
   return [
-    ...cards.map(({ suggestion }) =>
-      updateRecord(collections.suggestions(run.id), suggestion, choice),
-    ),
-    createBodyUpdate(cv, bodyByKey),
-    ...(isRunDecided && run.state === 'ready'
-      ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })]
-      : []),
+    ...decisions.map(({ card, choice }) => updateRecord(collections.suggestions(run.id), card.suggestion, choice)),
+    ...buildDocumentChanges(document, decisions),
+    ...(isRunDecided && run.state === 'ready' ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })] : []),
   ];
 }
 
-/** Accepted suggestions give way to their originals. What the user wrote themselves stays. */
-export function discardChanges(cv: Cv, { run, suggestions, cards }: Review): Change[] {
-  const originals = new Map(
-    cards
-      .filter(({ suggestion, editedSince }) => suggestion.decision === 'accepted' && !editedSince)
-      .map(({ suggestion }) => [suggestion.sectionKey, suggestion.original]),
-  );
-  return [createBodyUpdate(cv, originals), ...runRemovalChanges(run, suggestions)];
+/** Deletes the run, and reverts its accepted suggestions where that loses none of the user's text. */
+export function buildDiscardChanges(document: ReviewedDocument, { run, suggestions, cards }: Review, evidence: readonly Evidence[]): Change[] {
+  const reversals = cards
+    .filter(({ suggestion }) => suggestion.decision === 'accepted')
+    .map((card) => createDecision(card, { decision: 'kept' }, evidence))
+    .filter(({ card, lines }) => !losesEditedText(card, lines));
+  return [...buildDocumentChanges(document, reversals), ...runRemovalChanges(run, suggestions)];
 }

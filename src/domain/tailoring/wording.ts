@@ -1,31 +1,44 @@
-import type { TailorMode } from '../../types/ai.types';
-import type { Finding, LeftOut } from '../../types/tailoring.types';
+import type { AiFeature } from '../../types/account.types';
+import type { Finding } from '../../types/guard.types';
+import type { LeftOut } from '../../types/tailoring.types';
+import { groupItems } from '../../utils/arrays';
+import { isWarning, type Warning } from './findings';
 
-export const MODE_LABELS: Record<TailorMode, string> = {
+export const MODE_LABELS: Record<AiFeature, string> = {
   guided: 'Guided improvement',
   light: 'Light tailoring',
+  assess: 'AI hints',
 };
 
-const INVENTED = { employer: 'an employer', date: 'a date', qualification: 'a qualification' };
-
-const DOUBTS: Record<Finding['kind'], string> = {
-  employer: 'is not an employer in your evidence',
-  date: 'is not a date in your evidence',
-  qualification: 'is not a qualification in your evidence',
-  number: 'is a number that your evidence does not give for this',
-  skill: 'is not in your evidence',
-  seniority: 'claims a bigger title or part than you wrote',
+const WARNING_LABELS: Record<Warning['kind'], string> = {
+  number: 'A figure that the source does not give',
+  placeholder: 'A blank that the AI left to be filled in',
+  skill: 'Not in the source',
+  seniority: 'A bigger part than you wrote',
+  outcome: 'A result that the source does not state',
+  claim: 'Not in the source',
+  otherJob: 'Not recorded under this job',
 };
 
-export function explainFlag({ kind, text }: Finding): string {
-  return `“${text}” ${DOUBTS[kind]}.`;
+const LEFT_OUT_REASONS: Record<LeftOut['reasons'][number], string> = {
+  employer: 'an employer that your evidence does not give here',
+  date: 'a date that your evidence does not give here',
+  qualification: 'a qualification that is not in your evidence',
+  number: 'a figure that is not in your evidence',
+  prediction: 'a forecast or a grade',
+  beyondLight: 'more than a new order of bullets',
+  tooLong: 'too much text',
+};
+
+/** Returns one message for each kind of warning among `findings`. */
+export function describeWarnings(findings: readonly Finding[]): string[] {
+  const warningsByLabel = groupItems(findings.filter(isWarning), ({ kind }) => WARNING_LABELS[kind]);
+  return Array.from(warningsByLabel, ([label, warnings]) => `${label}: ${warnings.map(({ text }) => `“${text}”`).join(', ')}`);
 }
 
-export function explainLeftOut({ reasons }: LeftOut): string {
-  const invented = reasons.flatMap((reason) =>
-    reason === 'beyondLight' ? [] : [INVENTED[reason]],
+export function describeLeftOut({ reasons, quotes = [] }: LeftOut): string {
+  const parts = reasons.map((reason, index) =>
+    quotes[index] ? `“${quotes[index]}”, ${LEFT_OUT_REASONS[reason]}` : LEFT_OUT_REASONS[reason],
   );
-  return invented.length > 0
-    ? `it added ${invented.join(' and ')} not found in your evidence`
-    : 'it did more than reorder the bullets';
+  return `the AI wrote ${[...new Set(parts)].join(', and ')}`;
 }

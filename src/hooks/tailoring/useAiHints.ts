@@ -1,45 +1,49 @@
 import { useMemo } from 'react';
-import { planBarrier } from '../../domain/plan/allowance';
+import type { FitRow } from '../../domain/fit/assessFit';
+import { getEntitlementError } from '../../domain/plan/allowance';
 import { collections } from '../../domain/records/collections';
-import { currentAiHints, wantsHint } from '../../domain/tailoring/aiHints';
-import { explainAiProblem } from '../../domain/tailoring/aiProblems';
+import { getCurrentHints, needsHint, type CurrentHint } from '../../domain/tailoring/aiHints';
+import { explainAiProblem, isAiError } from '../../domain/tailoring/aiProblems';
 import { newId } from '../../services/device/newId';
-import type { AssessmentRow } from '../../types/fit.types';
 import { useOffline } from '../useOffline';
 import { useRecords } from '../useRecords';
-import { useAiRequest } from './useAiRequest';
+import { useAiRuns } from './useAiRuns';
 import { useAllowance } from './useAllowance';
 
 export interface AiHints {
   /** By requirement. A row without one shows the keyword rule's own hint. */
-  hints: ReadonlyMap<string, string>;
+  hints: ReadonlyMap<string, CurrentHint>;
+  /** How many hints of the last run the server did not store. */
+  leftOutCount: number;
   /** The plan includes refining, and at least one row takes a hint. */
   available: boolean;
   /** The cost of a run, or why the plan refuses one. */
   costMessage: string;
   blocked: boolean;
   refining: boolean;
-  problem?: string;
+  problem?: { message: string; isError: boolean };
   refineHints: () => void;
+  cancelRun: () => Promise<void>;
 }
 
-export function useAiHints(applicationId: string, rows: readonly AssessmentRow[]): AiHints {
+export function useAiHints(applicationId: string, rows: readonly FitRow[]): AiHints {
   const storedHints = useRecords(collections.aiHints(applicationId)).value;
+  const evidence = useRecords(collections.evidence).value;
   const allowance = useAllowance().value;
   const offline = useOffline();
-  const { lastRequest, sendRequest } = useAiRequest(`applications/${applicationId}`);
-  const planRefusal = planBarrier(allowance, 'assess');
-  const refining = lastRequest !== undefined && !lastRequest.problem;
+  const { runs, progress, isPending, startRun, cancelRun } = useAiRuns('refineHints', applicationId);
+  const refusal = getEntitlementError(allowance, 'assess');
+  const problem = progress?.problem;
 
   return {
-    hints: useMemo(() => currentAiHints(rows, storedHints ?? []), [rows, storedHints]),
-    available: planRefusal?.reason !== 'notInPlan' && rows.some(wantsHint),
-    costMessage: planRefusal
-      ? explainAiProblem(planRefusal)
-      : `Uses one AI run (${allowance?.left} left). The labels do not change.`,
-    blocked: offline || refining || planRefusal !== undefined,
-    refining,
-    problem: lastRequest?.problem && explainAiProblem(lastRequest.problem),
-    refineHints: () => void sendRequest({ action: 'refineHints', runId: newId(), applicationId }),
+    hints: useMemo(() => getCurrentHints(rows, storedHints ?? [], evidence ?? []), [rows, storedHints, evidence]),
+    leftOutCount: isPending ? 0 : (runs.value?.[0]?.leftOut?.length ?? 0),
+    available: isPending || (refusal?.reason !== 'notInPlan' && rows.some(needsHint)),
+    costMessage: refusal ? explainAiProblem(refusal) : `Uses one AI run (${allowance?.left} left). The labels do not change.`,
+    blocked: offline || isPending || refusal !== undefined,
+    refining: isPending,
+    problem: problem && { message: explainAiProblem(problem), isError: isAiError(problem) },
+    refineHints: () => startRun({ action: 'refineHints', runId: newId(), applicationId }),
+    cancelRun,
   };
 }

@@ -1,33 +1,31 @@
 import { useCallback, useRef } from 'react';
 import { collections } from '../../domain/records/collections';
-import {
-  buildDecisionChanges,
-  discardChanges,
-  overwritesEdit,
-  type Choice,
-} from '../../domain/tailoring/decisions';
-import { selectAcceptableReorderings } from '../../domain/tailoring/reorderings';
-import { reviewOf, type Review } from '../../domain/tailoring/review';
+import { losesEditedText, type Choice } from '../../domain/tailoring/applyChoice';
+import { buildDecisionChanges, buildDiscardChanges, createDecision, type ReviewedDocument } from '../../domain/tailoring/decisions';
+import { createReview, selectUndecidedReorderings, type Review } from '../../domain/tailoring/review';
 import { dropDraft } from '../../sync/drafts';
 import { readCollection, readRecord } from '../../sync/records';
-import type { Cv } from '../../types/cv.types';
+import type { Evidence } from '../../types/evidence.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
-import { ownWordingDraftKey } from './useOwnWording';
+import { getOwnWordingDraftKey } from './useOwnWording';
 
 export interface Decisions {
-  /** Offline, or an earlier write is unconfirmed. */
+  /** Offline. */
   disabled: boolean;
   saveDecision: (runId: string, suggestionId: string, choice: Choice) => Promise<void>;
   acceptReorderings: (runId: string) => Promise<void>;
   discardRun: (runId: string) => Promise<void>;
 }
 
-type ReviewTask = (cv: Cv, review: Review) => Promise<void>;
+/** Resolves to `undefined` if the document has been deleted. */
+export type ReadDocument = () => Promise<ReviewedDocument | undefined>;
+
+type ReviewTask = (document: ReviewedDocument, review: Review, evidence: readonly Evidence[]) => Promise<void>;
 
 const REPLACE_QUESTION = {
   title: 'Replace your edit?',
-  message: 'This section was changed after the suggestion was made. That wording will be lost.',
+  message: 'You changed a line of this section after the suggestion was made. That wording will be lost.',
   confirmLabel: 'Replace',
   destructive: true,
 };
@@ -40,54 +38,57 @@ const DISCARD_QUESTION = {
   destructive: true,
 };
 
-/** Calls `task` with the store's current CV and review, unless either has been deleted. */
-async function runReviewTask(cvId: string, runId: string, task: ReviewTask): Promise<void> {
+/** Calls `task` with the current document and review, unless either has been deleted. */
+async function runReviewTask(readDocument: ReadDocument, runId: string, task: ReviewTask): Promise<void> {
   const records = await Promise.all([
-    readRecord(collections.cvs, cvId),
+    readDocument(),
     readRecord(collections.tailorRuns, runId),
     readCollection(collections.suggestions(runId)),
+    readCollection(collections.evidence),
   ]).catch(() => undefined);
   if (!records) return notify('The server could not be reached, so nothing was changed.');
-  const [cv, run, suggestions] = records;
-  if (cv && run) await task(cv, reviewOf(cv, run, suggestions));
+  const [document, run, suggestions, evidence] = records;
+  if (document && run) await task(document, createReview(document.sections, run, suggestions), evidence);
 }
 
-/** Each decision is built on the result of the one before. */
-export function useDecisions(cvId: string): Decisions {
+/** Each decision is built on the result of the one before. `readDocument` must be memoised. */
+export function useDecisions(readDocument: ReadDocument): Decisions {
   const { save, saving, blocked } = useSave();
   const queue = useRef(Promise.resolve());
 
   const enqueueTask = useCallback(
     (runId: string, task: ReviewTask) => {
-      queue.current = queue.current.then(() => runReviewTask(cvId, runId, task));
+      queue.current = queue.current.then(() => runReviewTask(readDocument, runId, task));
       return queue.current;
     },
-    [cvId],
+    [readDocument],
   );
 
   const saveDecision = useCallback<Decisions['saveDecision']>(
     (runId, suggestionId, choice) =>
-      enqueueTask(runId, async (cv, review) => {
+      enqueueTask(runId, async (document, review, evidence) => {
         const card = review.cards.find(({ suggestion }) => suggestion.id === suggestionId);
         if (!card) return;
-        if (overwritesEdit(card, choice) && !(await confirm(REPLACE_QUESTION))) return;
-        await save(() => buildDecisionChanges(cv, review, [card], choice));
+        const decision = createDecision(card, choice, evidence);
+        if (losesEditedText(card, decision.lines) && !(await confirm(REPLACE_QUESTION))) return;
+        await save(() => buildDecisionChanges(document, review, [decision]));
       }),
     [enqueueTask, save],
   );
 
   const acceptReorderings = (runId: string): Promise<void> =>
-    enqueueTask(runId, async (cv, review) => {
-      const cards = selectAcceptableReorderings(review);
-      if (cards.length === 0) return;
-      await save(() => buildDecisionChanges(cv, review, cards, { decision: 'accepted' }));
+    enqueueTask(runId, async (document, review, evidence) => {
+      const decisions = selectUndecidedReorderings(review).map((card) =>
+        createDecision(card, { decision: 'accepted', excludedEditIds: [] }, evidence),
+      );
+      if (decisions.length > 0) await save(() => buildDecisionChanges(document, review, decisions));
     });
 
   const discardRun = async (runId: string): Promise<void> => {
     if (!(await confirm(DISCARD_QUESTION))) return;
-    await enqueueTask(runId, async (cv, review) => {
-      if (!(await save(() => discardChanges(cv, review)))) return;
-      for (const { id } of review.suggestions) dropDraft(ownWordingDraftKey(runId, id));
+    await enqueueTask(runId, async (document, review, evidence) => {
+      if (!(await save(() => buildDiscardChanges(document, review, evidence)))) return;
+      for (const { id } of review.suggestions) dropDraft(getOwnWordingDraftKey(runId, id));
       notify('Suggestions discarded.');
     });
   };

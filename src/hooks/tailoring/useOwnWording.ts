@@ -1,35 +1,42 @@
 import * as v from 'valibot';
 import { getBody } from '../../domain/lines/lineText';
-import { buildDecisionChanges } from '../../domain/tailoring/decisions';
+import { buildDecisionChanges, createDecision, type ReviewedDocument } from '../../domain/tailoring/decisions';
 import type { Review, ReviewCard } from '../../domain/tailoring/review';
-import { CV_LIMITS, type Cv } from '../../types/cv.types';
+import { CV_LIMITS } from '../../types/cv.types';
 import { freeText } from '../../types/fields.types';
+import { confirm } from '../feedback';
 import { useEditor, type Editor } from '../useEditor';
 
 const ownWordingSchema = v.object({ customText: freeText(CV_LIMITS.body) });
 
-export function ownWordingDraftKey(runId: string, suggestionId: string): string {
+const EMPTY_QUESTION = {
+  title: 'Leave this section empty?',
+  message: 'You have written nothing, so all of its text will be removed.',
+  confirmLabel: 'Remove text',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+export function getOwnWordingDraftKey(runId: string, suggestionId: string): string {
   return `wording:${runId}:${suggestionId}`;
 }
 
 /** The form's stored value is the section's current body, so a concurrent edit is a conflict. */
-export function useOwnWording(
-  cv: Cv,
-  review: Review,
-  card: ReviewCard,
-  onSaved: () => void,
-): Editor<{ customText: string }> {
+export function useOwnWording(document: ReviewedDocument, review: Review, card: ReviewCard, onSaved: () => void): Editor<{ customText: string }> {
   const { suggestion, section, editedSince } = card;
-  return useEditor({
-    draftKey: ownWordingDraftKey(review.run.id, suggestion.id),
+  const body = getBody(section.lines);
+  const editor = useEditor({
+    draftKey: getOwnWordingDraftKey(review.run.id, suggestion.id),
     schema: ownWordingSchema,
-    stored: {
-      customText: editedSince
-        ? getBody(section.lines)
-        : (suggestion.customText ?? getBody(section.lines)),
-    },
+    stored: { customText: editedSince ? body : (suggestion.customText ?? body) },
     toChanges: ({ customText }) =>
-      buildDecisionChanges(cv, review, [card], { decision: 'custom', customText }),
+      buildDecisionChanges(document, review, [createDecision(card, { decision: 'custom', customText }, [])]),
     onSaved,
   });
+
+  const confirmAndSubmit = async (): Promise<void> => {
+    const removesText = body !== '' && editor.form.getValues('customText').trim() === '';
+    if (!removesText || (await confirm(EMPTY_QUESTION))) editor.submit();
+  };
+  return { ...editor, submit: () => void confirmAndSubmit() };
 }

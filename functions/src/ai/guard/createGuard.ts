@@ -1,5 +1,6 @@
 import type { Evidence } from '@/types/evidence.types';
 import type { Finding } from '@/types/guard.types';
+import { splitSentences } from '@/utils/sentences';
 import { createFinding, isUnstated } from './checks/check';
 import type { Check, ComparedWord, Comparison } from './checks/check';
 import { checkDates, findDates } from './checks/checkDates';
@@ -8,10 +9,17 @@ import { checkFigures } from './checks/checkFigures';
 import { checkQualifications } from './checks/checkQualifications';
 import { checkSeniority } from './checks/checkSeniority';
 import { checkClauses, checkNames, checkOtherJobs, markNewWords } from './checks/checkWording';
+import { maskApplication } from './maskApplication';
 import { createItemSources, createSentenceSources, findStatedWords } from './sources';
 import { hasRelatedWord, parseText, selectSources, type ParsedText, type Source } from './sources';
-import { GENERIC_WORD, GERMAN_WORD, NON_GERMAN_WORD } from './vocabulary/grammar';
-import { findRuns, isAcronym, isCapitalised, isEnglishWord, type Word } from './words';
+import { GENERIC_WORD, LANGUAGE_WORDS, type GuardLanguage } from './vocabulary/grammar';
+import {
+  AWARD_CLASSES,
+  CREDENTIAL_WORD,
+  DEGREE_WORD,
+  OPTIONAL_NAME_PART,
+} from './vocabulary/records';
+import { findRuns, isCapitalised, isEnglishWord, type Word } from './words';
 
 export interface Posting {
   title: string;
@@ -19,25 +27,30 @@ export interface Posting {
   requirements?: readonly string[];
 }
 
-/** Where a sentence stands, which decides what it may rest on. */
+/** Where a text stands, which decides what it may rest on. */
 export interface GuardScope {
-  /** The kind of its section. Any kind but `job`, `education` and `courses` may rest on all evidence. */
-  kind: string;
-  /** The job or degree that the section describes. */
-  evidenceId?: string;
-  /** What the user wrote there. Text accepted from an earlier run must not be included. */
+  /**
+   * `entry`: under one job or degree. `courses`: in the list of courses. `application`: in a letter or a hint, which may
+   * name the advertiser and the role as what is applied for. `general`: anywhere else.
+   */
+  kind: Comparison['scopeKind'];
+  /** For an entry: its job or degree first, then any other item that the user put under it. */
+  evidenceIds?: readonly string[];
+  /** What the user typed there. Text accepted from an earlier run must not be included. */
   ownTexts: readonly string[];
 }
 
-export interface SentenceResult {
-  /** In text order, and never overlapping. */
-  findings: Finding[];
-  /** The evidence that the sentence rests on, best first. */
-  items: Evidence[];
+/** One statement of the evidence that a text rests on. */
+export interface Citation {
+  item: Evidence;
+  text: string;
 }
 
-export type CheckSentence = (text: string) => SentenceResult;
-export type Guard = (scope: GuardScope) => CheckSentence;
+/** Returns the findings in text order. They never overlap. */
+export type CheckText = (text: string) => { findings: Finding[]; citations: Citation[] };
+export type Guard = (scope: GuardScope) => CheckText;
+
+type ScopeContext = Omit<Comparison, keyof ParsedText | 'sources' | 'language'>;
 
 /** Where two findings overlap, that of the earlier check is kept. */
 const CHECKS: Check[] = [
@@ -52,39 +65,55 @@ const CHECKS: Check[] = [
   markNewWords,
 ];
 
-function isInScope({ item }: Source, { kind, evidenceId }: GuardScope): boolean {
-  if (kind === 'courses') return item?.kind === 'course';
-  if (kind === 'education' && !evidenceId) return item?.kind === 'education';
-  if (kind !== 'job' && kind !== 'education') return true;
-  const ownerId = item?.kind === 'achievement' ? item.experienceId : item?.id;
-  return evidenceId !== undefined && ownerId === evidenceId;
+/** Words that claim nothing, or whose claim `checkEmployers` or `checkQualifications` verifies. */
+const NO_CLAIM_WORDS = [
+  GENERIC_WORD,
+  OPTIONAL_NAME_PART,
+  DEGREE_WORD,
+  CREDENTIAL_WORD,
+  ...AWARD_CLASSES,
+];
+
+/** The checks take more than linear time, so a sentence of over 600 characters is checked in parts. */
+const SENTENCE_PART = /.{1,600}(?: |$)|.{1,600}/gs;
+
+function isInScope({ item }: Source, { kind, evidenceIds = [] }: GuardScope): boolean {
+  if (kind === 'courses') return item?.kind === 'course' || item?.kind === 'education';
+  if (kind !== 'entry') return true;
+  const jobId = item?.kind === 'achievement' ? item.experienceId : undefined;
+  return evidenceIds.some((id, index) => id === item?.id || (index === 0 && id === jobId));
 }
 
-function isGermanText(texts: readonly ParsedText[]): boolean {
-  const countWords = (pattern: RegExp): number =>
-    texts.flatMap(({ words }) => words).filter(({ key }) => pattern.test(key)).length;
-  return countWords(GERMAN_WORD) > countWords(NON_GERMAN_WORD);
+function detectLanguage(texts: readonly ParsedText[]): GuardLanguage {
+  const words = texts.flatMap((text) => text.words);
+  const countWords = (language: GuardLanguage): number =>
+    words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
+  const languages: GuardLanguage[] = ['en', 'de', 'other'];
+  return languages.reduce((best, next) => (countWords(next) > countWords(best) ? next : best));
 }
 
-/** An initial capital proves nothing at the start of a sentence, or in German. */
-function isSpeltAsName(word: Word, { words }: ParsedText, isGerman: boolean): boolean {
-  if (isAcronym(word) || /.[\p{Lu}\d+#]/u.test(word.text)) return true;
-  return isCapitalised(word) && word !== words[0] && (!isGerman || isEnglishWord(word));
+/** An initial capital proves little at the start of a sentence, or in German. */
+function isSpeltAsName(word: Word, { words }: ParsedText, language: GuardLanguage): boolean {
+  if (/.[\p{Lu}\d+#]/u.test(word.text)) return true;
+  if (!isCapitalised(word)) return false;
+  if (word === words[0])
+    return language === 'en' && !isEnglishWord(word) && !/(?:ed|ing)$/.test(word.key);
+  return language !== 'de' || isEnglishWord(word);
 }
 
 function compareWords(
   sentence: ParsedText,
-  { sources, candidates, job, isGerman }: Omit<Comparison, keyof ParsedText>,
+  { sources, candidates, entry, language }: Omit<Comparison, keyof ParsedText>,
 ): ComparedWord[] {
   const findStatedIn = (texts: readonly Source[]): Set<Word> =>
     new Set(texts.flatMap((source) => findStatedWords(sentence.words, source)));
   const statedWords = findStatedIn(sources);
   // Under a job, only its title and description are context for every line.
-  const contextWords = findStatedIn(candidates.filter(({ item }) => !job || item === job));
+  const contextWords = findStatedIn(candidates.filter(({ item }) => !entry || item === entry));
   const dates = findDates(sentence.text);
 
   return sentence.words.map((word) => {
-    const isName = word.isContent && isSpeltAsName(word, sentence, isGerman);
+    const isName = word.isContent && isSpeltAsName(word, sentence, language);
     const isInDate = dates.some(({ start, end }) => start <= word.start && word.start < end);
     if (!word.isContent || isInDate || statedWords.has(word))
       return {
@@ -95,7 +124,7 @@ function compareWords(
       };
     const isRelated =
       contextWords.has(word) ||
-      (!isName && GENERIC_WORD.test(word.key)) ||
+      NO_CLAIM_WORDS.some((pattern) => pattern.test(word.key)) ||
       sources.some((source) => hasRelatedWord(word, source));
     return { ...word, isName, support: isRelated ? 'related' : 'new' };
   });
@@ -117,6 +146,17 @@ function removeOverlaps(findings: readonly Finding[], { text, words }: Compariso
   return kept.sort((a, b) => a.start - b.start);
 }
 
+function compareSentence(text: string, scopeContext: ScopeContext): Comparison {
+  const sentence = parseText(text);
+  const evidenceSources = scopeContext.candidates.filter(({ item }) => item);
+  const ownSources = scopeContext.candidates.filter(({ item }) => !item);
+  // Selected apart, so that the user's own copy of an achievement does not displace the item itself.
+  const sources = [evidenceSources, ownSources].flatMap((group) => selectSources(sentence, group));
+  const language = detectLanguage([sentence, ...sources, ...ownSources]);
+  const context = { ...scopeContext, sources, language };
+  return { ...sentence, ...context, words: compareWords(sentence, context) };
+}
+
 /** Creates the guard, which compares each suggested sentence with the evidence that it rests on. */
 export function createGuard(evidence: readonly Evidence[], advert: Posting): Guard {
   const career = evidence.flatMap(createItemSources);
@@ -126,26 +166,33 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
   };
 
   return (scope) => {
-    const ownSources = scope.ownTexts.flatMap((text) => createSentenceSources(text));
-    const candidates = [...career.filter((source) => isInScope(source, scope)), ...ownSources];
-    const job = evidence
-      .filter((item) => item.kind === 'experience')
-      .find(({ id }) => id === scope.evidenceId);
-    const listsQualifications = scope.kind === 'courses';
+    const mask = (text: string): string => maskApplication(text, advert, scope.kind === 'application');
+    const ownSources = scope.ownTexts
+      .flatMap(splitSentences)
+      .flatMap((text) => createSentenceSources(mask(text)));
+    const context: ScopeContext = {
+      career,
+      posting,
+      candidates: [...career.filter((source) => isInScope(source, scope)), ...ownSources],
+      entry: evidence.find(({ id }) => id === scope.evidenceIds?.[0]),
+      scopeKind: scope.kind,
+    };
 
     return (text) => {
-      const sentence = parseText(text);
-      const sources = selectSources(sentence, candidates);
-      const isGerman = isGermanText([sentence, ...sources, ...ownSources]);
-      const context = { sources, candidates, career, job, listsQualifications, isGerman, posting };
-      const comparison = { ...sentence, ...context, words: compareWords(sentence, context) };
-      return {
-        findings: removeOverlaps(
-          CHECKS.flatMap((check) => check(comparison)),
-          comparison,
-        ),
-        items: [...new Set(sources.flatMap(({ item }) => item ?? []))],
-      };
+      const findings: Finding[] = [];
+      const sources = new Set<Source>();
+      let offset = 0;
+      for (const sentence of splitSentences(text).flatMap((whole) => whole.match(SENTENCE_PART) ?? [])) {
+        offset = text.indexOf(sentence, offset);
+        const comparison = compareSentence(mask(sentence), context);
+        const allFindings = CHECKS.flatMap((check) => check(comparison));
+        for (const { kind, start, end } of removeOverlaps(allFindings, comparison))
+          findings.push(...createFinding({ text }, kind, [{ start: start + offset, end: end + offset }]));
+        for (const source of comparison.sources) sources.add(source);
+        offset += sentence.length;
+      }
+      const citations = [...sources].flatMap(({ item, text }) => (item ? { item, text } : []));
+      return { findings, citations };
     };
   };
 }

@@ -1,9 +1,11 @@
+import { bodyLines } from '@/domain/cv/body';
 import { getEvidenceDetails, evidenceTitle } from '@/domain/evidence/describe';
 import { findFigures, isSameFigure, type Figure } from '@/domain/figures/findFigures';
 import type { Evidence } from '@/types/evidence.types';
+import { splitSentences } from '@/utils/sentences';
 import { GENERIC_WORD } from './vocabulary/grammar';
 import { findExpansion, isAcronym, isRelatedWord, isSameWord } from './words';
-import { splitSentences, splitWords, type Word } from './words';
+import { splitWords, type Word } from './words';
 
 export interface ParsedText {
   text: string;
@@ -26,10 +28,8 @@ export function parseText(text: string): ParsedText {
 }
 
 export function createSentenceSources(text: string, item?: Evidence): Source[] {
-  return text
-    .split('\n')
-    .flatMap(splitSentences)
-    .filter((sentence) => sentence.trim() !== '')
+  return bodyLines(text)
+    .flatMap((line) => splitSentences(line.text))
     .map((sentence) => ({ ...parseText(sentence), item, isHeading: false }));
 }
 

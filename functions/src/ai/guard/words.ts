@@ -31,6 +31,17 @@ function toKey(text: string): string {
   return folded.replace(/['’.]/g, '');
 }
 
+/** Unifies British and American spelling, and the two spellings of an umlaut. */
+function getStem(key: string): string {
+  const spelling = key
+    .replace(/^saint$/, 'st')
+    .replace(/([iy])z(?=[eai])/, '$1s')
+    .replace(/(?<=..)our(?=s?$)/, 'or')
+    .replace(/tre(?=s?$)/, 'ter')
+    .replace(/(?<=[aou])e(?=[^aeiou]{2})/, '');
+  return stemmer(spelling);
+}
+
 export function isAcronym({ text }: Word): boolean {
   return /^\p{Lu}[\p{Lu}\d&/]+s?$/u.test(text);
 }
@@ -53,7 +64,7 @@ export function splitWords(text: string): Word[] {
       start,
       end: previousEnd,
       key,
-      stem: stemmer(key.replace(/iz(?=[eai])/, 'is')),
+      stem: getStem(key),
       separator,
       isContent: !isFigure && !isFunctionWord,
       synonymGroups: SYNONYM_GROUPS.flatMap((group, index) => (group.test(key) ? [index] : [])),
@@ -141,11 +152,4 @@ export function isEnglishWord({ key }: Word): boolean {
     else high = middle;
   }
   return dictionary[low] === key;
-}
-
-/** Splits a paragraph after each full stop that does not end an abbreviation. */
-export function splitSentences(text: string): string[] {
-  return text.split(
-    /(?<=[.!?。])(?<!(?:^|[\s.(])(?:\p{L}|\p{Lu}\p{Ll}|ca|vs|bzw|inkl|Mio|Mrs|Hons|approx)\.)\s+(?=[\p{Lu}¿¡])/u,
-  );
 }

@@ -1,4 +1,3 @@
-import type { AiFeature } from '@/types/account.types';
 import type { AiFailure } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
 import type { LeftOut, TailorRun } from '@/types/tailoring.types';
@@ -7,17 +6,16 @@ import type { AskModel } from '../model/askModel';
 
 export type JobResult = { leftOut?: LeftOut[] } & (
   | { failure: AiFailure }
-  /** Written together with the charge, or not at all. */
-  | { failure?: undefined; changes: Change[] }
+  /** Called in the transaction that charges for the run, so both are written or neither. */
+  | { failure?: undefined; readChanges: (records: UserRecords) => Promise<Change[]> }
 );
 
-/** What one run does, apart from how it is paid for. */
+/** What one run does, apart from how it is recorded and paid for. */
 export interface Job {
-  runId: string;
-  feature: AiFeature;
-  /** Set where the app follows the run through a stored TailorRun. */
-  tailoring?: Pick<TailorRun, 'cvId' | 'mode'>;
-  /** Whether the CV or application that the run is for is still there. */
-  hasSubject: (records: UserRecords) => Promise<boolean>;
-  perform: (records: UserRecords, ask: AskModel) => Promise<JobResult>;
+  run: Pick<TailorRun, 'id' | 'job' | 'mode' | 'cvId' | 'copy'>;
+  /** A run is refused while another with the same key is pending. */
+  lockKey?: string;
+  /** Resolves to `undefined` if what the run is for has been deleted. */
+  readApplicationId: (records: UserRecords) => Promise<string | undefined>;
+  perform: (records: UserRecords, askModel: AskModel) => Promise<JobResult>;
 }

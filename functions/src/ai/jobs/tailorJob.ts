@@ -1,75 +1,67 @@
-import * as v from 'valibot';
-import { createGuard } from '@/domain/guard/checkSuggestion';
+import { buildSections } from '@/domain/cv/buildSections';
+import { sizeProblem } from '@/domain/cv/limits';
+import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { insertRecord } from '@/domain/records/changes';
-import { MAIN, collections } from '@/domain/records/collections';
-import { screenRewrites } from '@/domain/tailoring/screenRewrites';
-import type { RunRequest } from '@/types/ai.types';
-import { CV_LIMITS } from '@/types/cv.types';
-import { freeText } from '@/types/fields.types';
-import { indexByRef, createEvidenceInputs, createSectionInput } from './modelInputs';
+import { collections } from '@/domain/records/collections';
+import type { JobRequest } from '@/types/ai.types';
+import type { Cv } from '@/types/cv.types';
+import type { Change } from '@/types/records.types';
+import type { UserRecords } from '../../userRecords';
 import type { Job } from './job';
+import { readRoleContext, type RoleContext } from './roleContext';
+import { suggestRewrites } from './suggestRewrites';
 
-const answerSchema = v.object({
-  sections: v.array(v.object({ ref: v.string(), body: freeText(CV_LIMITS.body) })),
-});
+type TailorRequest = JobRequest<'tailor'>;
 
-export function tailorJob({ runId, cvId, mode }: RunRequest & { action: 'tailor' }): Job {
+/** Suggestions are made only for a tailored CV, and a copy never overwrites a CV. */
+async function readApplicationId(records: UserRecords, { cvId, copy }: TailorRequest): Promise<string | undefined> {
+  const cv = await records.one(collections.cvs, cvId);
+  if (!copy) return cv?.kind === 'tailored' ? cv.applicationId : undefined;
+  return cv ? undefined : (await records.one(collections.applications, copy.applicationId))?.id;
+}
+
+/** Builds the copy from what the model saw, and links it to the application as it is now. */
+async function readCopyChanges(
+  records: UserRecords,
+  { cvId, copy }: TailorRequest,
+  source: Pick<RoleContext, 'profile' | 'evidence'> & { base: Cv | undefined },
+): Promise<Change[]> {
+  const application = copy && (await records.one(collections.applications, copy.applicationId));
+  if (!application) return [];
+  const cvs = await records.all(collections.cvSummaries);
+  const linkedCvs = await Promise.all(
+    cvs.filter(({ applicationId }) => applicationId === application.id).map(({ id }) => records.one(collections.cvs, id)),
+  );
+  const replacedCvs = linkedCvs.filter((cv) => cv !== undefined);
+  const { defaultSettings } = copy;
+  return tailoredCopyChanges({ ...source, id: cvId, application, cvs, replacedCvs, defaultSettings });
+}
+
+export function createTailorJob(request: TailorRequest): Job {
+  const { runId, cvId, mode, copy } = request;
+  const sourceCvId = copy ? copy.sourceCvId : cvId;
   return {
-    runId,
-    feature: mode,
-    tailoring: { cvId, mode },
-    // Suggestions are only ever made for a tailored copy, so a base CV cannot change by them.
-    hasSubject: async (records) => (await records.one(collections.cvs, cvId))?.kind === 'tailored',
+    run: { id: runId, job: 'tailor', mode, cvId, copy },
+    readApplicationId: (records) => readApplicationId(records, request),
 
-    async perform(records, ask) {
-      const cv = await records.one(collections.cvs, cvId);
-      if (!cv?.applicationId) return { failure: 'missing' };
-      const [application, posting, evidence, profile] = await Promise.all([
-        records.one(collections.applications, cv.applicationId),
-        records.one(collections.posting(cv.applicationId), MAIN),
-        records.all(collections.evidence),
-        records.one(collections.profile, MAIN),
-      ]);
-      if (!application) return { failure: 'missing' };
+    async perform(records, askModel) {
+      const applicationId = await readApplicationId(records, request);
+      const base = sourceCvId ? await records.one(collections.cvs, sourceCvId) : undefined;
+      if (!applicationId || (sourceCvId && !base)) return { failure: 'missing' };
+      const context = await readRoleContext(records, applicationId);
+      const { profile, evidence } = context;
+      const sections = base?.sections ?? buildSections(profile, evidence, copy?.defaultSettings.language);
+      if (sizeProblem(sections)) return { failure: 'tooLong' };
 
-      const { title, employer, requirements } = application;
-      const text = posting?.postingText ?? '';
-      const shown = indexByRef(
-        's',
-        cv.sections.filter(({ hidden }) => !hidden),
-      );
-      const sections = Array.from(shown, ([ref, section]) => createSectionInput(section, ref));
-      const answer = await ask({
-        input: {
-          task: mode,
-          role: { title, employer, requirements, posting: text },
-          evidence: createEvidenceInputs(evidence),
-          sections,
-        },
-        answerSchema,
-        profile,
-      });
-
-      const bodies = new Map(answer.sections.map(({ ref, body }) => [ref, body]));
-      const rewrites = [...shown].flatMap(([ref, section]) => {
-        const body = bodies.get(ref);
-        return body === undefined ? [] : [{ section, body }];
-      });
-      const guard = createGuard({
-        evidence,
-        posting: { title, employer, requirements, text },
-        ownWords: sections.flatMap((section) => [section.title, section.body]),
-      });
-      const { suggestions, leftOut } = screenRewrites(rewrites, mode, guard);
-
-      if (suggestions.length > 0) {
-        return {
-          leftOut,
-          changes: suggestions.map((one) => insertRecord(collections.suggestions(runId), one)),
-        };
-      }
-      const wasSound = leftOut.length === 0 && rewrites.length === bodies.size;
-      return { leftOut, failure: wasSound ? 'nothingToSuggest' : 'unusable' };
+      const { suggestions, leftOut } = await suggestRewrites(askModel, context, sections, mode);
+      if (suggestions.length === 0) return { leftOut, failure: leftOut.length > 0 ? 'unusable' : 'nothingToSuggest' };
+      return {
+        leftOut,
+        readChanges: async (transaction) => [
+          ...(await readCopyChanges(transaction, request, { base, profile, evidence })),
+          ...suggestions.map((suggestion) => insertRecord(collections.suggestions(runId), suggestion)),
+        ],
+      };
     },
   };
 }

@@ -6,17 +6,28 @@ import type { Coverage } from '@/types/fit.types';
 export interface RoleInput {
   title: string;
   employer: string;
+  /** Essentials first, without those that the user marked as not applying. */
   requirements: string[];
   posting: string;
 }
 
 export interface EvidenceInput {
+  ref: string;
   kind: EvidenceKind;
   text: string;
   details?: string;
   summary?: string;
   /** For an achievement: the job in which it was made. */
   job?: string;
+}
+
+/** What is known about one requirement. */
+export interface FitInput {
+  requirement: string;
+  /** `confirmed` and `gap` are the user's answers. `likely` is the app's own suggestion. */
+  status: 'confirmed' | 'gap' | 'likely';
+  /** The refs of the evidence that supports it. */
+  support: string[];
 }
 
 export interface SectionInput {
@@ -30,6 +41,7 @@ export interface TailorInput {
   task: TailorMode;
   role: RoleInput;
   evidence: EvidenceInput[];
+  fit: FitInput[];
   sections: SectionInput[];
 }
 

@@ -6,7 +6,7 @@ interface PrivacyMask {
 }
 
 const MARK = String.raw`\[\[\d{1,6}\]\]`;
-const LABEL_FIELDS = new Set(['task', 'kind', 'ref', 'coverage']);
+const LABEL_FIELDS = new Set(['task', 'kind', 'ref', 'coverage', 'status']);
 /** The end of a number, which stays the same with or without a country code or a leading zero. */
 const SUBSCRIBER_DIGITS = 9;
 const SHORTEST_PHONE = 6;

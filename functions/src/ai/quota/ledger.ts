@@ -3,6 +3,8 @@ import { MAIN } from '@/domain/records/collections';
 import { defineCollection } from '@/domain/records/defineCollection';
 import type { AiOutcome } from '@/types/ai.types';
 import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
+import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
+import type { AiFailure, AiOutcome } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
 import * as v from 'valibot';
 import type { UserRecords } from '../../userRecords';
@@ -10,12 +12,18 @@ import type { UserRecords } from '../../userRecords';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNCHARGED_ATTEMPTS_A_DAY = 20;
 
+/** Failures of the provider or of this server, which do not count towards the user's cap. */
+const OUTAGE_FAILURES: AiFailure[] = ['modelError', 'modelBusy', 'modelExhausted', 'timeout', 'serverError'];
+/** Bounds the size of the ledger, since the cap does not bound the number of these attempts. */
+const MAX_STORED_OUTAGES = 100;
+
 export const TIMED_OUT: AiOutcome = { state: 'failed', failure: 'timeout' };
 
 const attemptSchema = v.object({
   runId: v.string(),
   startedAt: v.number(),
   outcome: aiOutcomeSchema,
+  lockKey: v.optional(v.string()),
 });
 export type Attempt = v.InferOutput<typeof attemptSchema>;
 
@@ -38,8 +46,13 @@ export async function readAttempts(records: UserRecords, now: number): Promise<A
     );
 }
 
+function isOutage({ outcome }: Attempt): boolean {
+  return outcome.state === 'failed' && OUTAGE_FAILURES.includes(outcome.failure);
+}
+
 export function recordAttempt(attempts: readonly Attempt[], attempt: Attempt): Change {
-  const others = attempts.filter(({ runId }) => runId !== attempt.runId);
+  const oldOutages = attempts.filter(isOutage).slice(0, -MAX_STORED_OUTAGES);
+  const others = attempts.filter((other) => other.runId !== attempt.runId && !oldOutages.includes(other));
   return insertRecord(ledgerCollection, { id: MAIN, attempts: [...others, attempt] });
 }
 
@@ -49,6 +62,6 @@ export function countHolds(attempts: readonly Attempt[]): number {
 
 /** Holds count as well, or many calls at once could all fail past the cap. */
 export function isCapped(attempts: readonly Attempt[]): boolean {
-  const uncharged = attempts.filter(({ outcome }) => outcome.state !== 'ready');
+  const uncharged = attempts.filter((attempt) => attempt.outcome.state !== 'ready' && !isOutage(attempt));
   return uncharged.length >= UNCHARGED_ATTEMPTS_A_DAY;
 }

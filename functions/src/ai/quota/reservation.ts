@@ -6,8 +6,8 @@ import type { TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job, JobResult } from '../jobs/job';
 import { readEntitlement } from './entitlement';
-import type { Attempt } from './ledger';
 import { countHolds, isCapped, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
+import type { Attempt } from './ledger';
 
 // Each exported function is the body of one transaction: it reads, then says what to write.
 interface Step<Result> {
@@ -17,13 +17,13 @@ interface Step<Result> {
 
 export type Refused = { state: 'refused'; refusal: AiRefusal };
 
-interface Standing {
+interface RunState {
   attempts: Attempt[];
   attempt?: Attempt;
   run?: TailorRun;
 }
 
-async function readStanding(records: UserRecords, runId: string, now: number): Promise<Standing> {
+async function readRunState(records: UserRecords, runId: string, now: number): Promise<RunState> {
   const [attempts, run] = await Promise.all([
     readAttempts(records, now),
     records.one(collections.tailorRuns, runId),
@@ -31,122 +31,98 @@ async function readStanding(records: UserRecords, runId: string, now: number): P
   return { attempts, attempt: attempts.find((attempt) => attempt.runId === runId), run };
 }
 
-function refuse(refusal: AiRefusal): Step<Refused> {
+function refuseRun(refusal: AiRefusal): Step<Refused> {
   return { changes: [], result: { state: 'refused', refusal } };
 }
 
-function failed(failure: AiFailure): AiOutcome {
+function createFailure(failure: AiFailure): AiOutcome {
   return { state: 'failed', failure };
 }
 
-function end({ attempts, attempt, run }: Standing, outcome: AiOutcome): Step<AiOutcome> {
+function endRun({ attempts, attempt, run }: RunState, outcome: AiOutcome, otherChanges: Change[] = []): Step<AiOutcome> {
   const changes = attempt ? [recordAttempt(attempts, { ...attempt, outcome })] : [];
-  if (run?.state === 'pending')
-    changes.push(insertRecord(collections.tailorRuns, { ...run, ...outcome }));
-  return { changes, result: outcome };
+  if (run?.state === 'pending') changes.push(insertRecord(collections.tailorRuns, { ...run, ...outcome }));
+  return { changes: [...changes, ...otherChanges], result: outcome };
 }
 
-/** A run that the ledger has forgotten is over a day old, so it cannot still be at work. */
-function outcomeOfOld(run: TailorRun | undefined): AiOutcome {
+/** A run that is no longer in the ledger cannot still be in progress. */
+function getStoredOutcome(run: TailorRun | undefined): AiOutcome {
   if (!run || run.state === 'pending') return TIMED_OUT;
-  return run.state === 'failed' ? failed(run.failure ?? 'serverError') : { state: 'ready' };
+  return run.state === 'failed' ? createFailure(run.failure ?? 'serverError') : { state: 'ready' };
 }
 
-/** How a run stands, which also ends it if it was left pending by a crash. */
-function report(standing: Standing): Step<AiOutcome> {
-  const outcome = standing.attempt?.outcome ?? outcomeOfOld(standing.run);
-  const wasAbandoned = standing.run?.state === 'pending' && outcome.state !== 'pending';
-  return wasAbandoned ? end(standing, outcome) : { changes: [], result: outcome };
+/** Returns a run's outcome, and ends the run if a crash left it pending. */
+function reportOutcome(state: RunState): Step<AiOutcome> {
+  const outcome = state.attempt?.outcome ?? getStoredOutcome(state.run);
+  const wasAbandoned = state.run?.state === 'pending' && outcome.state !== 'pending';
+  return wasAbandoned ? endRun(state, outcome) : { changes: [], result: outcome };
 }
 
-/** Takes a hold on one run. A request seen before is told how its run stands. */
-export async function reserve(
+/** Takes a hold on one run and records it as pending. A repeated request gets its run's outcome. */
+export async function reserveRun(
   records: UserRecords,
-  job: Job,
+  { run, lockKey, readApplicationId }: Job,
   now: number,
 ): Promise<Step<{ state: 'held' } | AiOutcome | Refused>> {
-  const [standing, entitlement, hasSubject] = await Promise.all([
-    readStanding(records, job.runId, now),
-    readEntitlement(records, job.feature, new Date(now)),
-    job.hasSubject(records),
+  const [state, entitlement, applicationId] = await Promise.all([
+    readRunState(records, run.id, now),
+    readEntitlement(records, run.mode, new Date(now)),
+    readApplicationId(records),
   ]);
-  if (standing.attempt ?? standing.run) return report(standing);
-  if (entitlement.refusal) return refuse(entitlement.refusal);
+  if (state.attempt ?? state.run) return reportOutcome(state);
+  if (entitlement.refusal) return refuseRun(entitlement.refusal);
 
+  const { attempts } = state;
   const { left, resetDate } = entitlement.allowance;
-  if (countHolds(standing.attempts) >= left) return refuse({ reason: 'lastRunInUse', resetDate });
-  if (isCapped(standing.attempts)) return refuse({ reason: 'tooManyAttempts' });
-  if (!hasSubject) return refuse({ reason: 'missing' });
+  const isLocked = attempts.some((other) => lockKey && other.lockKey === lockKey && other.outcome.state === 'pending');
+  if (isLocked) return refuseRun({ reason: 'alreadyRunning' });
+  if (countHolds(attempts) >= left) return refuseRun({ reason: 'lastRunInUse', resetDate });
+  if (isCapped(attempts)) return refuseRun({ reason: 'tooManyAttempts' });
+  if (!applicationId) return refuseRun({ reason: 'missing' });
 
   const outcome = { state: 'pending' } as const;
-  const changes = [recordAttempt(standing.attempts, { runId: job.runId, startedAt: now, outcome })];
-  if (job.tailoring) {
-    const createdAt = new Date(now).toISOString();
-    changes.push(
-      insertRecord(collections.tailorRuns, {
-        id: job.runId,
-        ...job.tailoring,
-        ...outcome,
-        createdAt,
-      }),
-    );
-  }
+  const createdAt = new Date(now).toISOString();
+  const changes = [
+    recordAttempt(attempts, { runId: run.id, startedAt: now, outcome, lockKey }),
+    insertRecord(collections.tailorRuns, { ...run, ...outcome, applicationId, createdAt }),
+  ];
   return { changes, result: { state: 'held' } };
 }
 
-/** Checks everything again, then turns the hold into the result and its charge, or lets it go. */
-export async function settle(
-  records: UserRecords,
-  job: Job,
-  result: JobResult,
-  now: number,
-): Promise<Step<AiOutcome>> {
-  const [standing, entitlement, hasSubject] = await Promise.all([
-    readStanding(records, job.runId, now),
-    readEntitlement(records, job.feature, new Date(now)),
-    job.hasSubject(records),
+/** Checks everything again, then turns the hold into the result and its charge, or releases it. */
+export async function finishRun(records: UserRecords, job: Job, result: JobResult, now: number): Promise<Step<AiOutcome>> {
+  const [state, entitlement, applicationId] = await Promise.all([
+    readRunState(records, job.run.id, now),
+    readEntitlement(records, job.run.mode, new Date(now)),
+    job.readApplicationId(records),
   ]);
   // Any write would bring back part of an account that is being deleted.
-  if (entitlement.refusal?.reason === 'noAccount')
-    return { changes: [], result: failed('noAccount') };
-  if (standing.attempt?.outcome.state !== 'pending') return report(standing);
+  if (entitlement.refusal?.reason === 'noAccount') return { changes: [], result: createFailure('noAccount') };
+  if (state.attempt?.outcome.state !== 'pending') return reportOutcome(state);
 
-  if (!hasSubject) {
-    const step = end({ ...standing, run: undefined }, failed('missing'));
-    const deletions = standing.run ? [deleteRecord(collections.tailorRuns, standing.run)] : [];
-    return { ...step, changes: [...step.changes, ...deletions] };
+  if (!applicationId) {
+    const deletions = state.run ? [deleteRecord(collections.tailorRuns, state.run)] : [];
+    return endRun({ ...state, run: undefined }, createFailure('missing'), deletions);
   }
-  if (entitlement.refusal) return end(standing, failed(entitlement.refusal.reason));
+  if (entitlement.refusal) return endRun(state, createFailure(entitlement.refusal.reason));
 
-  const screened = {
-    ...standing,
-    run: standing.run && { ...standing.run, leftOut: result.leftOut },
-  };
-  if (result.failure) return end(screened, failed(result.failure));
-  const step = end(screened, { state: 'ready' });
-  return { ...step, changes: [...step.changes, ...result.changes, entitlement.charge] };
+  const screened = { ...state, run: state.run && { ...state.run, leftOut: result.leftOut } };
+  if (result.failure) return endRun(screened, createFailure(result.failure));
+  return endRun(screened, { state: 'ready' }, [...(await result.readChanges(records)), entitlement.charge]);
 }
 
-export async function check(
-  records: UserRecords,
-  runId: string,
-  now: number,
-): Promise<Step<AiOutcome>> {
-  return report(await readStanding(records, runId, now));
+export async function checkRun(records: UserRecords, runId: string, now: number): Promise<Step<AiOutcome>> {
+  return reportOutcome(await readRunState(records, runId, now));
 }
 
 /** A run that has already ended keeps its outcome, and its charge. */
-export async function cancel(
-  records: UserRecords,
-  runId: string,
-  now: number,
-): Promise<Step<AiOutcome>> {
-  const standing = await readStanding(records, runId, now);
-  const outcome = failed('cancelled');
-  if (standing.attempt?.outcome.state === 'pending') return end(standing, outcome);
-  if (standing.attempt ?? standing.run) return report(standing);
+export async function cancelRun(records: UserRecords, runId: string, now: number): Promise<Step<AiOutcome>> {
+  const state = await readRunState(records, runId, now);
+  const outcome = createFailure('cancelled');
+  if (state.attempt?.outcome.state === 'pending') return endRun(state, outcome);
+  if (state.attempt ?? state.run) return reportOutcome(state);
 
   // The request may still be on its way. It will find this entry, or be stopped by the cap.
-  const entry = recordAttempt(standing.attempts, { runId, startedAt: now, outcome });
-  return { changes: isCapped(standing.attempts) ? [] : [entry], result: outcome };
+  const entry = recordAttempt(state.attempts, { runId, startedAt: now, outcome });
+  return { changes: isCapped(state.attempts) ? [] : [entry], result: outcome };
 }

@@ -1,7 +1,8 @@
 import type { Figure } from '@/domain/figures/findFigures';
-import type { EvidenceOf } from '@/types/evidence.types';
+import type { Evidence } from '@/types/evidence.types';
 import type { Finding } from '@/types/guard.types';
 import type { ParsedText, Source } from '../sources';
+import type { GuardLanguage } from '../vocabulary/grammar';
 import type { Word } from '../words';
 
 export interface ComparedWord extends Word {
@@ -22,10 +23,10 @@ export interface Comparison {
   candidates: Source[];
   /** The sources of all evidence items. */
   career: Source[];
-  job?: EvidenceOf<'experience'>;
-  /** The section lists courses or describes a degree. */
-  listsQualifications: boolean;
-  isGerman: boolean;
+  /** The job or degree that the sentence stands under. */
+  entry?: Evidence;
+  scopeKind: 'entry' | 'courses' | 'application' | 'general';
+  language: GuardLanguage;
   posting: { employer: ParsedText; requirements: ParsedText[] };
 }
 

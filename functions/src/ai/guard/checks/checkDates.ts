@@ -1,7 +1,7 @@
 import { isSameFigure } from '@/domain/figures/findFigures';
 import type { Evidence } from '@/types/evidence.types';
 import { parseMonth } from '@/utils/months';
-import { findStatedWords } from '../sources';
+import { findStatedWords, type Source } from '../sources';
 import { DEGREE_WORD, END_LEAD_IN, START_LEAD_IN } from '../vocabulary/records';
 import { splitClauses, type Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
@@ -14,9 +14,10 @@ interface DateMention {
 }
 
 const YEAR =
-  /(?<![\p{L}\p{Sc}\d]|\d[.,](?=\d{3}\b))(?:19[5-9]|20[0-4])\d(?:-[01]\d(?!\d))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
+  /(?<![\p{L}\p{Sc}\d])(?:19[5-9]|20[0-4])\d(?:-(?:0\d|1[0-2])(?![\d/]))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
-const DATE_LEAD_IN = /\b(?:a|the|in|since|from|until|seit|im|en|depuis|desde) $/i;
+const DATE_LEAD_IN = /\b(?:a|the|in|since|from|to|until|seit|im|en|depuis|desde) $/i;
+const OPEN_END = /^ ?(?:[-–—]|to|bis) ?(?:present|date|now|heute)\b/i;
 
 export function findDates(text: string): DateMention[] {
   return Array.from(text.matchAll(YEAR)).flatMap(({ 0: year, index }) => {
@@ -24,7 +25,9 @@ export function findDates(text: string): DateMention[] {
     const [prefix = ''] = MONTH_PREFIX.exec(before) ?? [];
     const month = prefix && parseMonth(prefix + year);
     if (month) return [{ start: index - prefix.length, end, month }];
-    const countsPlural = /^ \p{Ll}{3,}s\b/u.test(text.slice(end)) && !DATE_LEAD_IN.test(before);
+    const countsPlural =
+      /^(?: (?!with|from)\p{Ll}{4,})? (?!across)\p{Ll}{3,}s\b/u.test(text.slice(end)) &&
+      !DATE_LEAD_IN.test(before);
     return countsPlural ? [] : [{ start: index, end, month: parseMonth(year) ?? year }];
   });
 }
@@ -39,34 +42,48 @@ function getRecordDates(item: Evidence, leadIn: readonly Word[]): (string | unde
   return END_LEAD_IN.test(key) ? [item.endDate] : [item.startDate, item.endDate];
 }
 
-/** Returns the dated records that `words` name best. */
-function findNamedRecords(words: readonly Word[], { candidates }: Comparison): Evidence[] {
-  const mentionsDegree = words.some(({ key }) => DEGREE_WORD.test(key));
-  const matches = candidates.flatMap(({ item, isHeading, ...source }) => {
-    if (!item || !isHeading || item.kind === 'skill' || item.kind === 'tool') return [];
-    const degreeScore = mentionsDegree && item.kind === 'education' ? 2 : 0;
-    return [{ item, score: findStatedWords(words, source).length + degreeScore }];
-  });
-  const bestScore = Math.max(1, ...matches.map(({ score }) => score));
-  return matches.filter(({ score }) => score === bestScore).map(({ item }) => item);
+/** Scores how well the words near `date` name `source`. Those in its own clause count most. */
+function scoreRecord(source: Source, date: DateMention, { words }: Comparison): number {
+  const dateIndex = words.findLastIndex(({ start }) => start <= date.start);
+  const clause = splitClauses(words).findLast(([first]) => first && first.start <= date.start);
+  const isDegree = source.item?.kind === 'education';
+  const degreeWords = words.filter(({ key }) => isDegree && DEGREE_WORD.test(key));
+  return [...findStatedWords(words, source), ...degreeWords].reduce((score, word) => {
+    const distance = dateIndex - words.indexOf(word);
+    const weight = (clause?.includes(word) ? 100 : 1) * (distance > 0 ? 4 : 1);
+    return score + weight / distance ** 2;
+  }, 0);
 }
 
-/** Returns the records that the date's own clause names, or else the nearest clause that names any. */
+/** Returns the record that the sentence stands under, or else the one that it names nearest to `date`. */
 function findDatedRecords(date: DateMention, comparison: Comparison): Evidence[] {
-  if (comparison.job) return [comparison.job];
-  const clauses = splitClauses(comparison.words);
-  const index = clauses.findLastIndex(([first]) => first && first.start <= date.start);
-  const nearestFirst = [...clauses.slice(0, index + 1).reverse(), ...clauses.slice(index + 1)];
-  const records = nearestFirst.map((clause) => findNamedRecords(clause, comparison));
-  return records.find(({ length }) => length > 0) ?? [];
+  if (comparison.entry) return [comparison.entry];
+  const records = comparison.candidates.flatMap((source) =>
+    source.item && source.isHeading && source.item.kind !== 'skill' && source.item.kind !== 'tool'
+      ? { item: source.item, score: scoreRecord(source, date, comparison) }
+      : [],
+  );
+  const bestScore = Math.max(...records.map(({ score }) => score));
+  return records.flatMap(({ item, score }) => (score > 0 && score === bestScore ? item : []));
 }
 
-function isInSourceText(date: DateMention, { sources, figures }: Comparison): boolean {
-  const figure = figures.find(({ start, end }) => start === date.start && end === date.end);
+/** Returns the start of the first job if the sentence dates a whole career, as "experience since" does. */
+function getCareerStart(leadIn: readonly Word[], { candidates }: Comparison): string | undefined {
+  if (!leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key))) return undefined;
+  return candidates
+    .map(({ item }) => (item?.kind === 'experience' ? item.startDate : undefined))
+    .sort()[0];
+}
+
+function isInSourceText(date: DateMention, { text, sources, figures }: Comparison): boolean {
+  const couldBeCount = !DATE_LEAD_IN.test(text.slice(0, date.start));
+  const count = figures.find(
+    ({ start, end }) => couldBeCount && start === date.start && end === date.end,
+  );
   return sources.some(
     (source) =>
       findDates(source.text).some(({ month }) => month.startsWith(date.month)) ||
-      (figure && source.figures.some((other) => isSameFigure(figure, other))),
+      source.figures.some((figure) => count && isSameFigure(figure, count)),
   );
 }
 
@@ -77,9 +94,20 @@ export const checkDates: Check = (comparison) =>
       const leadIn = comparison.words.filter(
         ({ start }) => start >= (dates[index - 1]?.end ?? 0) && start < date.start,
       );
-      const isRecordDate = findDatedRecords(date, comparison)
-        .flatMap((item) => getRecordDates(item, leadIn))
-        .some((month) => month?.startsWith(date.month));
-      return !isRecordDate && !isInSourceText(date, comparison);
+      const records = findDatedRecords(date, comparison);
+      const isOpenEnded = OPEN_END.test(comparison.text.slice(date.end));
+      if (
+        isOpenEnded &&
+        records.length > 0 &&
+        records.every((item) => 'endDate' in item && item.endDate)
+      )
+        return true;
+      const months = [
+        ...records.flatMap((item) => getRecordDates(item, leadIn)),
+        getCareerStart(leadIn, comparison),
+      ];
+      return (
+        !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)
+      );
     })
     .flatMap((date) => createFinding(comparison, 'date', [date]));

@@ -1,127 +1,137 @@
 import { findStatedWords, type Source } from '../sources';
 import { ARTICLE } from '../vocabulary/grammar';
-import { EMPLOYER_LEAD_IN, LEGAL_FORM, ORGANISATION_NOUN } from '../vocabulary/records';
+import { DEPARTMENT, EMPLOYER_LEAD_IN, LEGAL_FORM, ORGANISATION_NOUN } from '../vocabulary/records';
 import { findRuns, isAcronym, isCapitalised, isEnglishWord, splitWords } from '../words';
 import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
 
+/** A run of capitalised words, with its surroundings. */
+interface Name {
+  words: ComparedWord[];
+  /** The folded words before it, less articles. */
+  leadIn: string;
+  precedingText: string;
+  followingText: string;
+  followsJobTitle: boolean;
+  precedesJobTitle: boolean;
+}
+
 const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
+/** A name in lower case is recognised only directly after these words. */
+const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
 
-/** Whether `word` can only be a name, since it is no ordinary word and no acronym. */
-function isProperName(word: Word, { isGerman }: Comparison): boolean {
+function isProperName(word: Word, { language }: Comparison): boolean {
+  const isCommonNoun =
+    isEnglishWord(word) || (language === 'de' && GERMAN_NOUN_ENDING.test(word.key));
+  return !isCommonNoun && !isAcronym(word);
+}
+
+function findNames(comparison: Comparison): Name[] {
+  const { text, words, career } = comparison;
+  const jobTitles = new Set(
+    career.map(({ item }) => (item?.kind === 'experience' ? item.title : '')),
+  );
+  const titleWords = splitWords([...jobTitles].join(' ')).filter(({ isContent }) => isContent);
+  const isTitleWord = (word: Word | undefined): boolean =>
+    titleWords.some(({ key }) => key === word?.key);
+  const isNameWord = (word: ComparedWord): boolean =>
+    word.isContent &&
+    !EMPLOYER_LEAD_IN.test(word.key) &&
+    !isTitleWord(word) &&
+    !(word.start === 0 && !word.isName && /(?:ed|ing|lt)$/.test(word.key)) &&
+    (isCapitalised(word) ||
+      (LOWER_CASE_LEAD_IN.test(text.slice(0, word.start)) && isProperName(word, comparison)));
+
+  return findRuns(words, isNameWord).map((run) => {
+    const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];
+    const leadIn = words.filter((word) => word.start < start && !ARTICLE.test(word.key));
+    return {
+      words: run,
+      leadIn: leadIn.map(({ key }) => key).join(' '),
+      precedingText: text.slice(0, start),
+      followingText: text.slice(end),
+      followsJobTitle: isTitleWord(leadIn.findLast(({ isContent }) => isContent)),
+      precedesJobTitle: isTitleWord(words.find((word) => word.start >= end)),
+    };
+  });
+}
+
+function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boolean {
+  const statedWords = findStatedWords(words, source);
+  return words.every(
+    (word) => !word.isContent || statedWords.includes(word) || LEGAL_FORM.test(word.key),
+  );
+}
+
+/** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
+function canNameEmployer({ item }: Source, name: Name, comparison: Comparison): boolean {
+  if (item?.kind === 'course') return statesAll(comparison, splitWords(item.name).slice(0, 2));
+  if (item?.kind === 'education')
+    return !/\b(?:work|employ|hired|taught|ex\b|former)/.test(name.leadIn);
+  return item?.kind !== 'tool' && item?.kind !== 'skill';
+}
+
+/** Whether the sentence says outright that the writer worked or studied at `name`. */
+function isCalledEmployer({ leadIn, followingText }: Name): boolean {
+  if (/^[ -](?:levels?|stage|\d{1,2}\b)/i.test(followingText)) return false;
   return (
-    !isAcronym(word) && !isEnglishWord(word) && !(isGerman && GERMAN_NOUN_ENDING.test(word.key))
+    EMPLOYER_LEAD_IN.test(leadIn) ||
+    /^[ -](?:hired|employed|recruited|trained|alum|veteran)/.test(followingText)
   );
 }
 
-function isOrganisationWord({ key }: Word): boolean {
-  return LEGAL_FORM.test(key) || ORGANISATION_NOUN.test(key);
-}
-
-function isJobTitleWord(word: Word | undefined, { career }: Comparison): boolean {
-  return career.some(
-    ({ item, isHeading }) =>
-      isHeading &&
-      item?.kind === 'experience' &&
-      splitWords(item.title).some(({ key, isContent }) => isContent && key === word?.key),
+function isAdvertiser({ words }: Name, { posting }: Comparison): boolean {
+  const employerKeys = posting.employer.words.flatMap(({ key, isContent }) =>
+    isContent ? key : [],
   );
-}
-
-function statesName(name: readonly Word[], source: Pick<Source, 'words'>): boolean {
-  const statedWords = findStatedWords(name, source);
-  return name.every((word) => statedWords.includes(word) || LEGAL_FORM.test(word.key));
-}
-
-function getPrecedingWords(name: readonly ComparedWord[], { words }: Comparison): ComparedWord[] {
-  const start = name[0]?.start ?? 0;
-  return words.filter((word) => word.start < start && !ARTICLE.test(word.key));
-}
-
-/** Whether the words around `name` say outright that the writer worked or studied there. */
-function isPresentedAsEmployer(name: readonly ComparedWord[], comparison: Comparison): boolean {
-  const leadIn = getPrecedingWords(name, comparison).map(({ key }) => key);
-  const followingText = comparison.text.slice(name.at(-1)?.end);
-  if (/^[ -](?:levels?|stage|\d)/i.test(followingText)) return false;
-  return (
-    EMPLOYER_LEAD_IN.test(leadIn.join(' ')) ||
-    /^ (?:hired|employed|recruited|alum|veteran)/.test(followingText) ||
-    (name.length > 1 && name.some(isOrganisationWord))
-  );
-}
-
-/** Whether `name` stands where an employer or a client would, though a tool could too. */
-function isLikelyEmployer(name: readonly ComparedWord[], comparison: Comparison): boolean {
-  const { text, words, isGerman } = comparison;
-  const [beforePrevious, previous] = [-2, -1].map((i) => getPrecedingWords(name, comparison).at(i));
-  const next = words.find(({ start }) => start > (name.at(-1)?.start ?? 0));
-  const isInJobHeading =
-    (/[|–—]| - /.test(next?.separator ?? '') && isJobTitleWord(next, comparison)) ||
-    (/[|–—@]| - /.test(name[0]?.separator ?? '') && isJobTitleWord(previous, comparison));
-  const followsJobTitle =
-    /^(?:bei|beim|en)$/.test(previous?.key ?? '') && isJobTitleWord(beforePrevious, comparison);
-  if (isInJobHeading || followsJobTitle) return true;
-
-  const preposition = isGerman ? /^bei$/ : /^(?:for|pour|para)$/;
-  const isPossessive = /['’]s$/.test(text.slice(0, name.at(-1)?.end));
-  const hasArticle = words.some(
-    ({ start }) => start > (previous?.start ?? 0) && start < (name[0]?.start ?? 0),
-  );
-  return (
-    name.some((word) => isProperName(word, comparison)) &&
-    (isPossessive || (preposition.test(previous?.key ?? '') && !hasArticle))
-  );
-}
-
-function namesAdvertiser(name: readonly ComparedWord[], comparison: Comparison): boolean {
-  const employer = comparison.posting.employer.words.filter(
-    (word) => word.isContent && !LEGAL_FORM.test(word.key),
-  );
-  const matches = name.filter(({ key }) => employer.some((word) => word.key === key));
+  const matches = words.filter(({ key }) => employerKeys.includes(key));
   const [first] = matches;
-  if (!first || first.key !== employer[0]?.key || !matches.some(isUnstated)) return false;
-  return matches.length > 1 || first.isName || !isEnglishWord(first);
+  if (!first || first.key !== employerKeys[0] || !matches.some(isUnstated)) return false;
+  return matches.length > 1 || first.isName;
+}
+
+function isListedWithEmployer({ precedingText, followingText }: Name, { career }: Comparison): boolean {
+  const [, neighbour] =
+    /(\p{Lu}\S+) (?:and|und|et|y) $/u.exec(precedingText) ?? /^ (?:and|und|et|y) (\p{Lu}\p{L}+)/u.exec(followingText) ?? [];
+  return career.some(({ item }) => item?.kind === 'experience' && neighbour && item.employer.split(' ').includes(neighbour));
+}
+
+/** Whether `name` is formed like an organisation's, or stands where an employer or a client would. */
+function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
+  const { words, precedingText, followingText, followsJobTitle, precedesJobTitle } = name;
+  const hasLegalForm = LEGAL_FORM.test(words.at(-1)?.key ?? '');
+  const isLongName =
+    words.some((word) => word.start > 0 && word !== words[0]) || /^ of \p{Lu}/u.test(followingText);
+  if (isLongName && (hasLegalForm || words.some(({ key }) => ORGANISATION_NOUN.test(key))))
+    return true;
+  if (precedesJobTitle && /^ ?[|–—]|^ - /.test(followingText)) return true;
+  if (comparison.posting.requirements.some((requirement) => statesAll(requirement, words)))
+    return false;
+  if (followsJobTitle && /(?:[|–—@]| -| beim?| en) ?$/.test(precedingText)) return true;
+
+  const isUncommon = words.some((word) => isProperName(word, comparison));
+  if (comparison.language === 'de') return isUncommon && /\bbei $/i.test(precedingText);
+  const modifiesNoun = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '')[0]?.isContent;
+  return (
+    (/\b(?:for|pour|para) $/.test(precedingText) && !modifiesNoun && !words.every(isAcronym)) ||
+    (isUncommon &&
+      comparison.language === 'en' &&
+      precedesJobTitle &&
+      followingText.startsWith(' ')) ||
+    (isUncommon && /['’]s$/.test(words.at(-1)?.text ?? '')) ||
+    isListedWithEmployer(name, comparison)
+  );
 }
 
 /** Finds organisations that the sentence presents as the writer's, and that are not. */
-export const checkEmployers: Check = (comparison) => {
-  const { words, candidates, career } = comparison;
-  // A course's provider or a tool's maker is in the evidence, but is no employer.
-  const employerSources = candidates.filter(
-    ({ item, isHeading }) =>
-      !isHeading || item?.kind === 'experience' || item?.kind === 'education',
-  );
-  const namedCourses = comparison.sources.filter(
-    ({ item }) =>
-      item?.kind === 'course' &&
-      statesName(
-        splitWords(item.name).filter((word) => word.isContent),
-        comparison,
-      ),
-  );
-  // A name in lower case is recognised only directly after these words.
-  const isLowerCaseName = (word: ComparedWord): boolean =>
-    /\b(?:ex-|at |joined |worked for )$/i.test(comparison.text.slice(0, word.start)) &&
-    isProperName(word, comparison);
-
-  return findRuns(words, (word) => word.isContent && (isCapitalised(word) || isLowerCaseName(word)))
-    .map((run) => run.filter(({ key }) => !EMPLOYER_LEAD_IN.test(key)))
-    .map((run) =>
-      run.filter((word) => word.start > 0 || word.isName || !isJobTitleWord(word, comparison)),
-    )
+export const checkEmployers: Check = (comparison) =>
+  findNames(comparison)
     .filter((name) => {
-      const ownWords = name.filter((word) => !isJobTitleWord(word, comparison));
-      const isStatedBy = (source: Source): boolean => statesName(ownWords, source);
-      if ([...employerSources, ...namedCourses].some(isStatedBy)) return false;
-      if (namesAdvertiser(name, comparison)) return true;
-      if (isPresentedAsEmployer(name, comparison))
-        return (
-          EMPLOYER_LEAD_IN.test(
-            getPrecedingWords(name, comparison)
-              .map(({ key }) => key)
-              .join(' '),
-          ) || !career.some(isStatedBy)
-        );
-      return isLikelyEmployer(name, comparison) && !career.some(isStatedBy);
+      const statesName = (source: Source): boolean => statesAll(source, name.words);
+      const records = comparison.candidates.filter(statesName);
+      if (records.some((source) => canNameEmployer(source, name, comparison))) return false;
+      if (name.words.every(({ key }) => DEPARTMENT.test(key))) return false;
+      if (isCalledEmployer(name) || isAdvertiser(name, comparison)) return true;
+      return isLikelyEmployer(name, comparison) && !comparison.career.some(statesName);
     })
-    .flatMap((name) => createFinding(comparison, 'employer', name));
-};
+    .flatMap(({ words }) => createFinding(comparison, 'employer', words));

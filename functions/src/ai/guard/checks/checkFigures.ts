@@ -1,5 +1,5 @@
 import { isSameFigure, type Figure } from '@/domain/figures/findFigures';
-import type { ParsedText } from '../sources';
+import { hasRelatedWord, type ParsedText } from '../sources';
 import { PERIODS } from '../vocabulary/claims';
 import { isRelatedWord, isSameWord, type Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
@@ -44,14 +44,12 @@ function isStated(figure: Figure, comparison: Comparison): boolean {
   );
 }
 
-/** Finds a unit of time beside a figure that replaces the source's, as "a day" for "a week". */
-function findChangedPeriods(comparison: Comparison): Word[] {
-  const getPeriods = (words: readonly Word[]): RegExp[] =>
-    PERIODS.filter((period) => words.some(({ key }) => period.test(key)));
-  const sourcePeriods = getPeriods(comparison.sources.flatMap(({ words }) => words));
-  return comparison.figures
-    .flatMap((figure) => getContextWords(figure, comparison))
-    .filter((word) => getPeriods([word]).some((period) => !sourcePeriods.includes(period)));
+/** Finds a unit of time that replaces the source's, as "a day" for "a week". */
+function findChangedPeriods({ words, figures, sources }: Comparison): Word[] {
+  const sourceWords = sources.flatMap((source) => source.words);
+  const isPeriod = ({ key }: Word): boolean => PERIODS.some((period) => period.test(key));
+  if (figures.length === 0 || !sourceWords.some(isPeriod)) return [];
+  return words.filter((word) => word.isContent && isPeriod(word) && !hasRelatedWord(word, { words: sourceWords }));
 }
 
 /** Finds amounts that the sources do not give for the same thing, and placeholders for amounts. */

@@ -1,56 +1,23 @@
-import { findStatedWords, hasRelatedWord, type ParsedText, type Source } from '../sources';
+import { isSameFigure } from '@/domain/figures/findFigures';
+import { findStatedWords, hasRelatedWord, parseText, type Source } from '../sources';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import {
-  AWARD_CLASSES,
-  CREDENTIAL_NAME,
-  CREDENTIAL_WORD,
-  DEGREE_WORD,
-} from '../vocabulary/records';
-import { findRuns, isAcronym, isCapitalised, isSameWord, type Word } from '../words';
+import { CREDENTIAL_NAME, CREDENTIAL_WORD, DEGREE_WORD } from '../vocabulary/records';
+import { INTRODUCTORY_COURSE, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
+import { findRuns, isAcronym, isCapitalised, type Word } from '../words';
+import { getAwardClass, hasAward } from './awards';
 import { createFinding, isNew, isUnstated } from './check';
 import type { Check, ComparedWord, Comparison } from './check';
 
-/** Spellings of an award that one word does not identify, with a word of the same class. */
-const AWARD_PHRASES: [RegExp, string][] = [
-  [/^(?:(?<!Scrum )M[aá]ster (?:of|in|en|de|degree|[12])\b|M\.?[AS]\.? in\b)/, 'msc'],
-  [/^licence (?:en|de|d|pro)/i, 'bsc'],
-  [/^first[- ]class (?:hono|degree|B|M|graduate)/i, 'distinction'],
-];
-
 /** What may stand between a word such as "degree" and its subject. */
-const SUBJECT_LINK = /^(?: (?:in|of|as an?|en|de|als|zum|zur) | d['’]|: )$/;
+const SUBJECT_LINK = /^(?: (?:in|of|by|from|as an?|en|de|du|als|zum|zur) | d['’](?:une? )?|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
-const FIGURATIVE_USE =
-  /\b(?:degrees? of|of course|course of|\d[- ]degree|qualified (?:lead|pipeline|opportunit|candidate|prospect))/gi;
-
-function isQualification({ item }: Source): boolean {
-  return item?.kind === 'education' || item?.kind === 'course';
-}
+const HOLDING_LEAD_IN = /\b(?:holds?|holding|earned|with) (?:an?|my) $/i;
+/** Uses of a cue word that claim no qualification for the writer. */
+const OTHER_SENSE =
+  /\b(?:degrees? of|of course|course of|\d[- ]degree|software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
 
 function isCue({ key }: Word): boolean {
   return DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key);
-}
-
-function getAwardClass(word: Word, { text }: Pick<ParsedText, 'text'>): RegExp | undefined {
-  const [, key = word.key] =
-    AWARD_PHRASES.find(([phrase]) => phrase.test(text.slice(word.start))) ?? [];
-  return AWARD_CLASSES.find((awardClass) => awardClass.test(key));
-}
-
-function hasAward(source: Source, awardClass: RegExp): boolean {
-  if (source.words.some((word) => getAwardClass(word, source) === awardClass)) return true;
-  // In a degree's record, these words can only name the award.
-  const names: Record<string, string> = {
-    master: 'msc',
-    ma: 'msc',
-    ms: 'msc',
-    licence: 'bsc',
-    first: 'distinction',
-  };
-  return (
-    source.item?.kind === 'education' &&
-    source.words.some(({ key }) => Object.hasOwn(names, key) && awardClass.test(names[key] ?? ''))
-  );
 }
 
 /** Returns what `cue` is about: one subject, or several as in "BLS, ACLS and PALS certification". */
@@ -60,103 +27,143 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
     comparison.text.slice(runs[index]?.at(-1)?.end ?? Infinity, runs[index + 1]?.[0]?.start ?? 0);
   const index = runs.findIndex((run) => run.includes(cue));
   const run = runs[index] ?? [];
-  const before = run.filter(({ start }) => start < cue.start);
+  // In French and Spanish, a subject never precedes its cue.
+  const before = run.filter(({ start }) => start < cue.start && comparison.language !== 'other');
   const after = run.filter(({ start }) => start > cue.start);
   const linked =
     after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
-  const names = before.filter((word) => word.isName || cue.separator === '-');
+  const names = before.filter(
+    (word) => word.isName || (cue.separator === '-' && word === before.at(-1)),
+  );
 
-  // In "AWS-certified engineer who …" the subject ends at the cue. In "Registered Midwife" it follows.
+  // In "AWS-certified engineer" the subject ends at the cue. In "chartered engineer" it follows.
   const trailing = (linked ?? after).filter(
     (word, position) => isCapitalised(word) || (position === 0 && (linked ?? names.length === 0)),
   );
   const subjects = [names.length > 0 || trailing.length > 0 ? names : before.slice(-1), trailing];
   if (run.length === 1 && getLink(index - 1) === ' (') subjects.push(runs[index - 1] ?? []);
-  for (let previous = index - 1; names.some(isAcronym); previous -= 1) {
-    const item = runs[previous];
-    if (!item?.every(isAcronym) || !LIST_LINK.test(getLink(previous))) break;
-    subjects.push(item);
-  }
+  const isListedName = (position: number, link: string): boolean =>
+    LIST_LINK.test(link) && runs[position]?.every(({ isName }) => isName) === true;
+  for (
+    let position = index - 1;
+    names.length > 0 && isListedName(position, getLink(position));
+    position -= 1
+  )
+    subjects.push(runs[position] ?? []);
+  for (
+    let position = index + 2;
+    linked && CREDENTIAL_WORD.test(cue.key) && isListedName(position, getLink(position - 1));
+    position += 1
+  )
+    subjects.push(runs[position] ?? []);
+  const isSubjectWord = (word: Word): boolean =>
+    !isCue(word) && !GENERIC_WORD.test(word.key) && !getAwardClass(word, comparison);
   return subjects
-    .map((subject) =>
-      subject.filter(
-        (word) => !isCue(word) && !GENERIC_WORD.test(word.key) && !getAwardClass(word, comparison),
-      ),
-    )
-    .filter(({ length }) => length > 0);
+    .map((subject) => subject.filter(isSubjectWord))
+    .filter((subject) => !subject.every(({ key }) => /^(?:science|arts)$/.test(key)));
 }
 
 /** Whether `source` is a record of the sort that `cue` announces, or uses the same word. */
-function canSupport(source: Source, cue: Word, comparison: Comparison): boolean {
+function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): boolean {
   const awardClass = getAwardClass(cue, comparison);
-  if (awardClass) return hasAward(source, awardClass);
-  if (source.words.some((word) => isSameWord(word, cue))) return true;
-  return DEGREE_WORD.test(cue.key) ? source.item?.kind === 'education' : isQualification(source);
+  if (awardClass) return hasAward(source, cue, awardClass);
+  const hasWord = (pattern: RegExp): boolean => source.words.some(({ key }) => pattern.test(key));
+  const kind = source.item?.kind;
+  const usesCue = findStatedWords(comparison.words, source).includes(cue);
+  if (usesCue || (kind !== 'education' && kind !== 'course')) return usesCue;
+  if (DEGREE_WORD.test(cue.key)) return kind === 'education';
+
+  const protectedTitle = PROTECTED_TITLES.find((title) => title.test(cue.key));
+  if (protectedTitle) return hasWord(protectedTitle);
+  const admitsLevel = comparison.words.some(({ key }) => INTRODUCTORY_COURSE.test(key));
+  return !hasWord(INTRODUCTORY_COURSE) || admitsLevel;
 }
 
+/** A course's provider must be named exactly: the Midwifery Council makes nobody a midwife. */
 function statesSubject(source: Source, subject: readonly Word[], { words }: Comparison): boolean {
-  const statedWords: Word[] = findStatedWords(words, source);
-  return subject.every((word) => statedWords.includes(word) || hasRelatedWord(word, source));
+  const record = source.item?.kind === 'course' ? parseText(source.item.name) : source;
+  const statedWords: Word[] = findStatedWords(words, record);
+  return subject.every(
+    (word) =>
+      statedWords.includes(word) ||
+      hasRelatedWord(word, record) ||
+      source.words.some(({ key }) => key === word.key),
+  );
 }
 
 /** Returns the words of the claim at `cue` that no single record supports. */
 function findUnsupportedClaim(cue: ComparedWord, comparison: Comparison): ComparedWord[] {
-  const records = [...comparison.career, ...comparison.candidates].filter((source) =>
+  const records = [...new Set([...comparison.career, ...comparison.candidates])].filter((source) =>
     canSupport(source, cue, comparison),
   );
-  // "New graduate nurses" or "the ISO certification project" is the source's own phrase.
+  // "The ISO certification project" is the source's own phrase, and claims nothing.
   const isSourcePhrase = comparison.sources.some(
     (source) => !source.isHeading && records.includes(source),
   );
+  const jobTitles = comparison.career.filter(({ item, isHeading }) => TRAINED.test(cue.key) && isHeading && item?.kind === 'experience');
   const unsupportedWords = findSubjects(cue, comparison)
-    .filter((subject) => !isSourcePhrase || subject.some((word) => word.isName && isNew(word)))
-    .filter((subject) => !records.some((source) => statesSubject(source, subject, comparison)))
+    .filter((subject) => !isSourcePhrase || subject.some(({ isName }) => isName))
+    .filter((subject) => ![...records, ...jobTitles].some((source) => statesSubject(source, subject, comparison)))
     .flat();
   if (records.length > 0 && unsupportedWords.length === 0) return [];
   return [...unsupportedWords, cue].sort((a, b) => a.start - b.start);
 }
 
-function isUnrecordedCredential(word: ComparedWord, { career, posting }: Comparison): boolean {
-  const isRequiredCredential =
-    isAcronym(word) &&
-    posting.requirements.some(({ words }) =>
-      words.some(
-        ({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? ''),
-      ),
-    );
-  return (
-    isUnstated(word) &&
-    ((CREDENTIAL_NAME.test(word.key) && word.isName) || isRequiredCredential) &&
-    !career.some((source) => findStatedWords([word], source).length > 0)
+function isUnrecordedCredential(word: ComparedWord, { text, career, posting }: Comparison): boolean {
+  if (!word.isName || !isUnstated(word)) return false;
+  const isRequired = posting.requirements.some(({ words }) =>
+    words.some(({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? '')),
   );
+  const isHeld = HOLDING_LEAD_IN.test(text.slice(0, word.start)) && /^(?: in | from |[,.]|$)/.test(text.slice(word.end));
+  const isCredential =
+    CREDENTIAL_NAME.test(word.key) || /^ Level \d/.test(text.slice(word.end)) || (isAcronym(word) && (isRequired || isHeld));
+  return isCredential && !career.some((source) => findStatedWords([word], source).length > 0);
 }
 
-/** In a list of qualifications, each entry must be one record: returns the words that are not. */
-function findUnrecordedEntry({ words, sources }: Comparison): ComparedWord[] {
+/** Finds names that are a recorded course with a word or a level changed, as "Advanced" for "Basic". */
+function findAlteredCourses({ words, figures, career }: Comparison): ComparedWord[][] {
+  return findRuns(words, ({ isName }) => isName).filter((name) => {
+    const level = figures.find(({ start }) => start === (name.at(-1)?.end ?? 0) + 1);
+    const isExact = (source: Source): boolean =>
+      findStatedWords(name, source).length === name.length &&
+      (!level || source.figures.some((figure) => isSameFigure(figure, level)));
+    const isSimilar = ({ item }: Source): boolean => {
+      const course = parseText(item?.kind === 'course' ? item.name : '');
+      const isLevelled = level !== undefined && course.figures.length > 0;
+      const minCount = isLevelled ? 2 : Math.max(2, course.words.length * 0.5);
+      return findStatedWords(name, course).length >= minCount;
+    };
+    return (level ?? name.some(isNew)) && career.some(isSimilar) && !career.some(isExact);
+  });
+}
+
+/** In the list of courses, an entry must name a recorded course, and add no other name to it. */
+function findUnrecordedCourse({ words, sources }: Comparison): ComparedWord[] {
   const contentWords = words.filter(({ isContent }) => isContent);
-  const newWords = contentWords.filter(isNew);
-  const isPiecedTogether = sources.some(
-    (source, index) =>
-      index > 0 &&
-      findStatedWords(contentWords, source).length < 2 &&
-      source.item?.kind !== 'course',
-  );
-  const isInvented =
-    newWords.some((word) => word.isName) || newWords.length * 2 > contentWords.length;
-  return isInvented || isPiecedTogether ? contentWords : [];
+  const isNamed = (source: Source): boolean => {
+    const name = source.item?.kind === 'course' ? parseText(source.item.name) : source;
+    return findStatedWords(name.words, { words }).length * 3 >= name.words.length;
+  };
+  const recordSources = sources.filter(({ item }) => item);
+  const isRecorded = sources.some(isNamed) && recordSources.slice(1).every(isNamed);
+  return isRecorded && !contentWords.some((word) => isNew(word) && isCapitalised(word))
+    ? []
+    : contentWords;
 }
 
 /** Finds degrees, certificates, licences and courses that are not one record of the evidence. */
 export const checkQualifications: Check = (comparison) => {
-  const figurativeUses = Array.from(comparison.text.matchAll(FIGURATIVE_USE));
-  const isFigurative = ({ start }: Word): boolean =>
-    figurativeUses.some(({ 0: phrase, index }) => index <= start && start < index + phrase.length);
+  const otherSenses = Array.from(comparison.text.toLowerCase().matchAll(OTHER_SENSE));
+  const hasOtherSense = ({ start }: Word): boolean =>
+    otherSenses.some(({ 0: phrase, index }) => index <= start && start < index + phrase.length);
 
   const claims = comparison.words.map((word) => {
     if (isUnrecordedCredential(word, comparison)) return [word];
-    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !isFigurative(word));
+    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !hasOtherSense(word));
     return isClaim ? findUnsupportedClaim(word, comparison) : [];
   });
-  if (comparison.listsQualifications) claims.push(findUnrecordedEntry(comparison));
-  return claims.flatMap((words) => createFinding(comparison, 'qualification', words));
+  const listEntry = comparison.scopeKind === 'courses' ? findUnrecordedCourse(comparison) : [];
+  return [listEntry, ...claims, ...findAlteredCourses(comparison)].flatMap((words) =>
+    createFinding(comparison, 'qualification', words),
+  );
 };

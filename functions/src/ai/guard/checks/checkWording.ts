@@ -1,16 +1,23 @@
-import { findStatedWords, selectSources } from '../sources';
+import { findStatedWords, hasRelatedWord, selectSources } from '../sources';
 import { OUTCOME } from '../vocabulary/claims';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import { findRuns, isSameWord, splitClauses } from '../words';
-import { createFinding, isNew, isUnstated, type Check, type ComparedWord } from './check';
+import { findRuns, groupWords, isSameWord, splitClauses } from '../words';
+import {
+  createFinding,
+  isNew,
+  isUnstated,
+  type Check,
+  type ComparedWord,
+  type Comparison,
+} from './check';
 
 /** This many new words in one clause are a new claim more often than a rewording. */
 const NEW_CLAIM_WORD_COUNT = 2;
 
 /** Finds a sentence that another job's item explains clearly better than this job's items do. */
 export const checkOtherJobs: Check = (comparison) => {
-  const { job, words, career, candidates } = comparison;
-  if (!job) return [];
+  const { scopeKind, words, career, candidates } = comparison;
+  if (scopeKind !== 'entry') return [];
   const otherSources = career.filter((source) => !source.isHeading && !candidates.includes(source));
   const [best] = selectSources(comparison, otherSources);
   const borrowedWords = best ? findStatedWords(words, best) : [];
@@ -35,26 +42,44 @@ export const checkNames: Check = (comparison) => {
     .flatMap((run) => createFinding(comparison, 'skill', run));
 };
 
+/** Whether the sentence replaces at least as many words of its best source as it adds. */
+function isSubstitution({ words, sources }: Comparison): boolean {
+  const sourceWords = sources.find(({ isHeading }) => !isHeading)?.words ?? [];
+  const keptWords = findStatedWords(sourceWords, { words });
+  const lostWords = sourceWords.filter(
+    (word) => word.isContent && !keptWords.includes(word) && !hasRelatedWord(word, { words }),
+  );
+  return lostWords.length >= words.filter(isNew).length && lostWords.length <= keptWords.length;
+}
+
 /** Finds clauses and list items that add a result or a duty. */
-export const checkClauses: Check = (comparison) =>
-  splitClauses(comparison.words).flatMap((clause, index) => {
+export const checkClauses: Check = (comparison) => {
+  const minNewWordCount = NEW_CLAIM_WORD_COUNT + Number(isSubstitution(comparison));
+  return splitClauses(comparison.words).flatMap((clause, index) => {
     const claimWords = clause.filter((word) => word.isContent && !GENERIC_WORD.test(word.key));
     const newWords = claimWords.filter(isNew);
-    const outcome = claimWords.find(
-      (word) =>
-        OUTCOME.test(word.key) &&
-        isUnstated(word) &&
-        (isNew(word) || (index > 0 && newWords.length > 0)),
+    const hasFigure = comparison.figures.some((figure) =>
+      clause.some(({ end }) => figure.start < end && end <= figure.end),
     );
-    const isAdded =
-      newWords.length >= NEW_CLAIM_WORD_COUNT ||
-      (newWords.length > 0 && claimWords.every(isUnstated));
-    if (!outcome && !isAdded) return [];
-    const addedWords = claimWords.filter(
-      (word) => isNew(word) || word === outcome || claimWords.every(isUnstated),
+    const isUnsourced = newWords.length > 0 && claimWords.every(isUnstated) && !hasFigure;
+    const addedWords = isUnsourced ? claimWords : newWords;
+    const outcome = addedWords.find(({ key }) => OUTCOME.test(key));
+    const startsWithOutcome = outcome !== undefined && outcome === claimWords[0] && index > 0;
+    const [first] = clause;
+    const isAddedParticiple = index > 0 && first?.key.endsWith('ing') && isUnstated(first) && !hasFigure;
+    const isAdded = isUnsourced || startsWithOutcome || newWords.length >= (isAddedParticiple ? 1 : minNewWordCount);
+    if (!isAdded) return [];
+    const kind = outcome ? 'outcome' : 'claim';
+    // A finding does not span words that the source has.
+    return groupWords(clause, (word) => word.isContent && !isUnstated(word)).flatMap((group) =>
+      createFinding(
+        comparison,
+        kind,
+        group.filter((word) => addedWords.includes(word)),
+      ),
     );
-    return createFinding(comparison, outcome ? 'outcome' : 'claim', addedWords);
   });
+};
 
 export const markNewWords: Check = (comparison) =>
   findRuns(comparison.words, isUnstated).flatMap((run) => createFinding(comparison, 'word', run));

@@ -12,7 +12,7 @@ export const FUNCTION_WORD = createWordPattern(`
   whilst how at by for from in into of on onto to up out off with within via per through throughout
   across about after along alongside among around before ahead between during over under since until
   towards including such using am is are was were be been being has have had having do does did will
-  would can could now there here more approximately roughly nearly almost im ive plus well
+  would can could now there here more approximately roughly nearly almost im ive plus well regarding
   der die das dem den des ein eine einem einen einer eines ich mich mir mein meine meinem meinen
   meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und oder sowie als auch bei beim mit von
   vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je jede jeden jeder bin
@@ -25,13 +25,13 @@ export const FUNCTION_WORD = createWordPattern(`
 
 /** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
 export const GENERIC_WORD = createWordPattern(`
-  experience* background skill* knowledge work* use used uses role roles job provid* serv* act acted
-  acting perform performed performing conduct* complet* carr* cover* handl* hold* held bring* brought
-  give* gave giving mak* made tak* took get* got keep* kept stay* includ* involv* current* previous*
-  former* recent* earlier prior direct directly hands focus* base* span* familiar* comfortable
-  confident* practical strong solid proven professional* track record day daily regular* routine*
-  relevant range various multiple several key core process* task* activit* attend* appl* combin*
-  draw* began begin* start* follow* able ability new own other both side* overall total
+  experienc~ background skill~ knowledge work~ use used uses role roles job provid~ serv~ act acted
+  acting perform performed performing conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held bring~ brought
+  give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~
+  former~ recent~ earlier prior direct directly hands focus~ based spann?~ familiar~ comfortable
+  confident~ practical strong solid proven professional~ track record day daily regular~ routine~
+  relevant range various multiple several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
+  draw~ began begin~ start~ follow~ able ability new own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join keen eager seeking execut~ result(?:ed|ing)
   erfahr* *erfahrung *kenntnis* *umfeld *bereich* rahmen zeit tatig* arbeit* bring* verfug* einsatz
   eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt aktuell* derzeit* fundiert* praktisch*
   sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils
@@ -40,8 +40,12 @@ export const GENERIC_WORD = createWordPattern(`
   experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento
   sector ambito puesto solid* trayectoria`);
 
-/** Frequent words that tell German, which capitalises every noun, from the other three languages. */
-export const GERMAN_WORD = createWordPattern(
-  `und der die das dem den ein eine[mnrs]? mit fur von bei im auf zur zum durch ich *ung *ungen *iert`,
-);
-export const NON_GERMAN_WORD = createWordPattern(`and the of for with to et de la le les y el con`);
+/** Frequent words and endings of each language. `other` stands for French and Spanish. */
+export const LANGUAGE_WORDS = {
+  en: createWordPattern(`and the of for with to who at *ing *ed`),
+  de: createWordPattern(
+    `und der die das dem den eine?[mnrs]? mit fur von bei im auf zu[mr] durch ich *ung *ungen *iert`,
+  ),
+  other: createWordPattern(`et de du la le les une? en pour y el los con para *cion`),
+};
+export type GuardLanguage = keyof typeof LANGUAGE_WORDS;

@@ -2,13 +2,25 @@
 import { createWordPattern } from './createWordPattern';
 
 export const LEGAL_FORM = createWordPattern(`
-  ltd limited inc llc llp plc corp corporation co gmbh ag kg se sa sas sarl sl`);
+  ltd limited inc llc llp plc corp corporation co private pvt pty gmbh ag kg se sa sas sarl sl`);
+
+/** Can be added to a name without changing it, as in "Microsoft Excel" and "Northwind Ltd". */
+export const OPTIONAL_NAME_PART = createWordPattern(`microsoft adobe ltd limited inc gmbh`);
 
 export const ORGANISATION_NOUN = createWordPattern(`
   group holdings partners associates bank hospital infirmary clinic trust council university college
-  school academy institute foundation airlines airways consulting
-  gruppe klinik* krankenhaus universitat hochschule groupe banque hopital clinique universite ecole
+  school academy institute foundation airlines airways consulting company industries technologies
+  solutions international foods energy logistics motors insurance capital healthcare pharma* hotels?
+  stores cent(?:re|er)
+  gruppe *klinik(?:um)? *krankenhaus universitat hochschule groupe banque hopital clinique universite ecole
   grupo banco clinica universidad colegio`);
+
+/** Capitalised out of habit, and never an employer. */
+export const DEPARTMENT = createWordPattern(`
+  finance marketing sales operations human resources legal product engineering procurement compliance
+  payroll accounts customer services? success support board executive leadership teams? department
+  committee head office directors? quarterly business reviews? christmas easter black friday
+  english spanish french german`);
 
 /** Matches the folded words before a name, less articles, if they present it as an employer. */
 export const EMPLOYER_LEAD_IN = new RegExp(
@@ -16,7 +28,7 @@ export const EMPLOYER_LEAD_IN = new RegExp(
     '(?<!(?:skilled|good|adept|expert|proficient|strong|capable|experienced) )at',
     'ex|former|formerly|joined|joining|rejoined',
     '(?:employed|hired|recruited|contracted|engaged) (?:by|with|to)',
-    '(?:seconded|secondment|consultant|adviser|advisor) to',
+    '(?:seconded|secondment|consultant|adviser|advisor) to|on behalf of|partnership with|roles? in',
     '(?:work|works|worked|working|consulted|consulting|interned|freelanced|volunteered) for',
     '(?:career|role|roles|post|internship|placement|stint|tenure|previously|formerly) with',
     '(?:clients|employers|companies|brands|firms|accounts) (?:including|include|like|such as)',
@@ -37,7 +49,8 @@ export const AWARD_CLASSES = [
   `phd dphil doctorate doctoral doktor* promoviert* doctorat doctorado`,
   `msc meng mres mphil llm msn masters master(?:abschluss|studium|grad)* mastere maestria`,
   `mba`,
-  `bsc ba bs bsn beng bba llb bed bachelor* licenciatura licenciad[oa] grado`,
+  `jd`,
+  `bsc ba bs bsn beng bba llb bachelor* licenciatura licenciad[oa] grado`,
   `postgraduate pgdip pgcert pgce posgrado postgrado`,
   `hons honours honors`,
   `distinction laude valedictorian auszeichnung mention sobresaliente`,
@@ -56,8 +69,24 @@ export const CREDENTIAL_WORD = createWordPattern(`
   certifiee?s? certificat habilitation* habilitee? agreee? brevet
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
 
+/** Before the writer's own job title, these words need only some qualification. */
+export const TRAINED = createWordPattern(`qualified examiniert* gelernte* ausgebildete*`);
+
+/** A claim with one of these words needs a record with a word of the same group. */
+export const PROTECTED_TITLES = [
+  `chartered`,
+  `diploma*`,
+  `belt`,
+  `licen* regist* permit rn cdl`,
+].map(createWordPattern);
+
+/** A course with one of these words supports a claim only if the claim has one too. */
+export const INTRODUCTORY_COURSE = createWordPattern(
+  `intro* fundamentals basics beginner* courses? *grundlagen initiation cursos?`,
+);
+
 /** Credentials that are written without any word that announces them. */
 export const CREDENTIAL_NAME = createWordPattern(`
-  pmp capm prince2 itil csm psm cpa cfa cma acca aca cima aat cipd cips shrm phr cissp cisa cism ccna
+  hnc hnd nvq btec ilm cmi pmp rn lpn cna emt capm prince2 itil csm psm cpa cfa cma acca aca cima aat cipd cips shrm phr cissp cisa cism ccna
   ccnp cka comptia nebosh iosh cscs smsts cdl qts celta tefl bls acls pals ccrn tncc toefl toeic ielts
   delf dalf dele caces bts dut dcg dscg`);

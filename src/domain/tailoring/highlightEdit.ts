@@ -1,0 +1,46 @@
+import type { LineEdit } from '../../types/suggestion.types';
+import { findUnchangedWords } from '../diff/findUnchangedWords';
+import { linesOf, type Word } from '../diff/lines';
+import { isUnchanged } from './alignLines';
+
+/** `changed`: not in the original. `marked`: not in the source either. `warned`: likely to be untrue. */
+export type Highlight = 'changed' | 'marked' | 'warned';
+
+interface HighlightedText {
+  text: string;
+  highlight: Highlight | undefined;
+}
+
+function getWords(text: string): Word[] {
+  return linesOf(text).flatMap(({ words }) => words);
+}
+
+/** Splits the text of `edit` wherever its highlight changes. */
+export function highlightEdit({ text, originals, findings = [] }: LineEdit): HighlightedText[] {
+  const words = getWords(text);
+  const unchangedWords = findUnchangedWords(originals.flatMap((original) => getWords(original.text)), words);
+  const highlights = Array.from({ length: text.length }, (): Highlight | undefined => undefined);
+  for (const word of words) if (!unchangedWords.includes(word)) highlights.fill('changed', word.start, word.end);
+  for (const { kind, start, end } of findings) highlights.fill(kind === 'word' ? 'marked' : 'warned', start, end);
+
+  const parts: HighlightedText[] = [];
+  highlights.forEach((highlight, index) => {
+    const last = parts.at(-1);
+    if (last && last.highlight === highlight) last.text += text.charAt(index);
+    else parts.push({ text: text.charAt(index), highlight });
+  });
+  return parts;
+}
+
+/** Returns the edits to list on a card. Blank lines go, and neighbouring unchanged names share a row. */
+export function listEditRows(edits: readonly LineEdit[]): { edit: LineEdit; isChanged: boolean }[] {
+  const rows: { edit: LineEdit; isChanged: boolean }[] = [];
+  for (const edit of edits) {
+    const isChanged = !isUnchanged(edit);
+    const last = rows.at(-1);
+    if (!isChanged && edit.kind === 'name' && last?.edit.kind === 'name' && !last.isChanged)
+      last.edit = { ...last.edit, text: `${last.edit.text}, ${edit.text}` };
+    else if (isChanged || edit.text !== '') rows.push({ edit, isChanged });
+  }
+  return rows;
+}
