@@ -183,7 +183,9 @@ service cloud.firestore {
     }
 
     function isDecision(data) {
-      return changesOnly(['decision', 'customText'])
+      return changesOnly(['decision', 'excludedEditIds', 'customText'])
+        && data.get('excludedEditIds', []) is list
+        && data.get('excludedEditIds', []).join(',').matches('[a-z0-9,-]*')
         && data.decision in ['undecided', 'accepted', 'kept', 'custom']
         && isText(data.get('customText', ''), 20000);
     }

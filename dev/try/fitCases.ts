@@ -38,7 +38,7 @@ function createListSchema(
   return v.optional(v.array(itemSchema), []);
 }
 
-const evidenceSchema = v.pipe(
+export const caseEvidenceSchema = v.pipe(
   v.object({
     experiences: createListSchema('experience'),
     achievements: createListSchema('achievement'),
@@ -57,7 +57,7 @@ const evidenceSchema = v.pipe(
 export const fitCasesSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.array(v.object({ id: v.string(), requirement: v.string(), evidence: evidenceSchema })),
+  v.array(v.object({ id: v.string(), requirement: v.string(), evidence: caseEvidenceSchema })),
 );
 
 export const supportCasesSchema = v.pipe(
@@ -65,7 +65,7 @@ export const supportCasesSchema = v.pipe(
   v.parseJson(),
   v.array(
     v.object({
-      evidence: evidenceSchema,
+      evidence: caseEvidenceSchema,
       requirements: v.array(v.object({ id: v.string(), text: v.string() })),
     }),
   ),

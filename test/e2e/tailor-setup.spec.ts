@@ -114,14 +114,14 @@ test.describe('with consent', () => {
     await member.open(SETUP_PATH);
     const route = await startDelayedRun(page);
     await button(page, 'Back').click();
-    await expect(text(page, 'The AI is still working')).toBeVisible();
+    await expect(button(page, /^Tailor CV/)).toBeVisible();
 
     await route.continue();
     await button(page, 'Review').click();
     await expect(text(page, '0 of 3 decided')).toBeVisible();
   });
 
-  test('a cancelled run is not charged', async ({ page, member }) => {
+  test('a cancelled run is not charged, and creates no CV', async ({ page, member }) => {
     await member.seed(readyToTailor);
     await member.open(SETUP_PATH);
     const route = await startDelayedRun(page);
@@ -131,6 +131,7 @@ test.describe('with consent', () => {
 
     await Promise.all([page.waitForResponse(CALLABLE_URL), route.continue()]);
     expect(await member.read(collections.usage)).toEqual([]);
+    expect(await member.read(collections.cvs)).toEqual([baseCv]);
   });
 
   test('a quota refusal from the server shows the reset date', async ({ page, member }) => {
@@ -142,6 +143,25 @@ test.describe('with consent', () => {
 
     await expect(text(page, /used all your AI runs\. Your runs reset on 1 \w{3}/)).toBeVisible();
     await expect(button(page, 'Try again')).toBeHidden();
+  });
+
+  test('a pending run is named, and must be cancelled before another starts', async ({ page, member }) => {
+    await member.seed([...withTailoredCv(), storedRun({ state: 'pending' })]);
+    await member.open(SETUP_PATH);
+    await expect(heading(page, 'Guided improvement is running')).toBeVisible();
+    await expect(button(page, 'Get suggestions')).toBeDisabled();
+
+    await button(page, 'Cancel run').click();
+    await expect(button(page, 'Get suggestions')).toBeEnabled();
+  });
+
+  test('a hints run that was started before a reload cannot be started again', async ({ page, member }) => {
+    const run = storedRun({ job: 'refineHints', mode: 'assess', cvId: undefined, state: 'pending' });
+    await member.seed([...readyToTailor, run]);
+    await member.open('/applications/role/fit');
+
+    await expect(button(page, 'Cancel run')).toBeVisible();
+    await expect(button(page, 'Refine hints with AI')).toBeDisabled();
   });
 
   test('a run left pending by a crash times out, and can be retried', async ({ page, member }) => {

@@ -77,7 +77,7 @@ describe('a run costs nothing and stores no suggestion', () => {
     const obeying = answering({ sections: [{ ref: 's1', body: 'Analyst with a PhD.' }] });
     await expectFreeFailure(user, await user.tailor('run', { model: obeying }), 'unusable');
     expect((await user.run('run')).leftOut).toEqual([
-      { sectionKey: 'summary', reasons: ['qualification'] },
+      { sectionKey: 'summary', reasons: ['qualification'], quotes: ['PhD'] },
     ]);
   });
 

@@ -2,7 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { changeAsServer } from '../../dev/seed/admin';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { collections } from '../../src/domain/records/collections';
-import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE } from './aiUser';
+import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE, REWRITE } from './aiUser';
+import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
 
@@ -91,6 +92,34 @@ describe('the quota', () => {
       state: 'ready',
     });
     expect([await user.used(), await user.used(RESET_DATE)]).toEqual([5, 1]);
+  });
+
+  it('is still used up a millisecond before the reset', async () => {
+    const user = await aiUser({ used: 5 });
+    await expect(user.tailor('run', { clock: () => Date.parse(RESET_DATE) - 1 })).rejects.toMatchObject({
+      details: { reason: 'quota', resetDate: RESET_DATE },
+    });
+  });
+
+  it('charges a run that spans the reset once, to the new period', async () => {
+    const user = await aiUser({ used: 4 });
+    let time = Date.parse(RESET_DATE) - 1000;
+    const { model } = await startModelServer((response) => {
+      time += 2000;
+      response.end(createCompletion(JSON.stringify(REWRITE)));
+    });
+    await user.tailor('run', { model, clock: () => time });
+    expect([await user.used(), await user.used(RESET_DATE)]).toEqual([4, 1]);
+  });
+
+  it('does not count a provider’s outage towards the uncharged attempts', async () => {
+    const user = await aiUser();
+    const statuses = [500, 503, 402];
+    const { model } = await startModelServer((response, { length }) =>
+      response.writeHead(statuses[length % statuses.length], { 'retry-after': '60' }).end(),
+    );
+    for (const runId of runIds(21)) expect(await user.tailor(runId, { model })).toMatchObject({ state: 'failed' });
+    expect(await user.tailor('next')).toEqual({ state: 'ready' });
   });
 
   it('allows 20 uncharged attempts a day, cancels included, though their runs are deleted', async () => {

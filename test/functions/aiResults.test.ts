@@ -1,8 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { standInModel } from '../../dev/functions/standInModel';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { aiUser, answering, cv, REWRITE, SUMMARY } from './aiUser';
+import { aiUser, answering, answeringAfter, application, cv, REWRITE, SUMMARY } from './aiUser';
+import { createCompletion, startModelServer } from './modelServer';
+
+vi.mock('firebase-functions/logger');
 
 describe('a tailoring run', () => {
   it('stores undecided suggestions, charges once and leaves the CV alone', async () => {
@@ -21,18 +24,28 @@ describe('a tailoring run', () => {
     expect(await user.used()).toBe(1);
   });
 
-  it.each([
-    ['guided', '• Trained staff at Fabrikam\n• Wrote SQL reports', 'employer'],
-    ['light', '• Wrote SQL reports\n• Coached staff', 'beyondLight'],
-  ])('in %s mode says what it left out', async (mode, body, reason) => {
+  it('drops one line, quotes its words, and offers the rest of the section', async () => {
     const user = await aiUser();
-    await user.tailor(
-      'run',
-      { model: answering({ sections: [...REWRITE.sections, { ref: 's2', body }] }) },
-      mode,
-    );
-    expect((await user.run('run')).leftOut).toEqual([{ sectionKey: 'job', reasons: [reason] }]);
+    const body = '• Wrote reports in SQL\n• Trained staff at Fabrikam';
+    await user.tailor('run', { model: answering({ sections: [{ ref: 's2', body }] }) });
+    expect((await user.run('run')).leftOut).toEqual([{ sectionKey: 'job', reasons: ['employer'], quotes: ['Fabrikam'] }]);
+    expect(await user.suggestions('run')).toMatchObject([{ suggested: '• Wrote reports in SQL\n• Trained staff' }]);
+  });
+
+  it('ignores a null body among good ones', async () => {
+    const user = await aiUser();
+    const content = JSON.stringify({ sections: [{ ref: 's2', body: null }, ...REWRITE.sections] });
+    const { model } = await startModelServer((response) => response.end(createCompletion(content)));
+    await user.tailor('run', { model });
     expect(await user.suggestions('run')).toMatchObject([{ sectionKey: 'summary' }]);
+  });
+
+  it('stores a body without the model’s Markdown', async () => {
+    const user = await aiUser();
+    const content = JSON.stringify({ sections: [{ ref: 's2', body: '1. Wrote **SQL** reports\n2. _Trained_ staff' }] });
+    const { model } = await startModelServer((response) => response.end(createCompletion(content)));
+    await user.tailor('run', { model });
+    expect(await user.suggestions('run')).toMatchObject([{ suggested: '• Wrote SQL reports\n• Trained staff' }]);
   });
 
   it('is never made for a base CV', async () => {
@@ -45,9 +58,40 @@ describe('a tailoring run', () => {
     const user = await aiUser();
     await user.tailor('run', { model: standInModel }, mode);
     expect(await user.suggestions('run')).toMatchObject([
-      { suggested: '• Wrote SQL reports\n• Trained staff', flags: [] },
-      { suggested: `${SUMMARY} Strengths include SQL.`, flags: [] },
+      { suggested: '• Wrote SQL reports\n• Trained staff' },
+      { suggested: `${SUMMARY} Strengths include SQL.` },
     ]);
+  });
+});
+
+describe('a tailoring run that starts from another CV', () => {
+  async function tailorCopy(createModel) {
+    const user = await aiUser();
+    await user.write(
+      insertRecord(collections.applications, { ...application, cvId: 'cv' }),
+      insertRecord(collections.cvs, { ...cv, id: 'base', kind: 'base', applicationId: undefined }),
+    );
+    const copy = { applicationId: 'role', sourceCvId: 'base', defaultSettings: cv.settings };
+    await user.call({ action: 'tailor', runId: 'run', cvId: 'copy', mode: 'guided', copy }, { model: createModel(user) });
+    const cvs = await user.records.all(collections.cvSummaries);
+    return {
+      linkedCvId: (await user.records.one(collections.applications, 'role')).cvId,
+      applicationIds: Object.fromEntries(cvs.map(({ id, applicationId }) => [id, applicationId])),
+    };
+  }
+
+  it('creates and links the copy when it succeeds', async () => {
+    expect(await tailorCopy(() => answering(REWRITE))).toStrictEqual({
+      linkedCvId: 'copy',
+      applicationIds: { base: undefined, copy: 'role', cv: undefined },
+    });
+  });
+
+  it.each([
+    ['fails', () => answering({})],
+    ['is cancelled', (user) => answeringAfter(() => user.call({ action: 'cancel', runId: 'run' }))],
+  ])('changes nothing when it %s', async (_, createModel) => {
+    expect(await tailorCopy(createModel)).toStrictEqual({ linkedCvId: 'cv', applicationIds: { base: undefined, cv: 'role' } });
   });
 });
 
@@ -68,7 +112,8 @@ describe('refining hints', () => {
   ])('stores a sound hint with no label, and not “%s”', async (unsound) => {
     const user = await aiUser();
     expect(await user.refineHints('run', hinting(HINT, unsound))).toEqual({ state: 'ready' });
-    expect(await storedHints(user)).toEqual([
+    expect((await user.run('run')).leftOut).toHaveLength(1);
+    expect(await storedHints(user)).toMatchObject([
       { id: 'r1', requirement: 'Advanced SQL', evidenceIds: ['sql'], hint: HINT },
     ]);
     expect(await user.used()).toBe(1);
@@ -83,6 +128,34 @@ describe('refining hints', () => {
     });
     expect(await storedHints(user)).toHaveLength(2);
     expect(await user.used()).toBe(1);
+  });
+
+  it('stores the known items that the model names as support', async () => {
+    const user = await aiUser();
+    await user.refineHints('run', { model: answering({ hints: [{ ref: 'r2', hint: HINT, support: ['e1', 'e9'] }] }) });
+    expect(await storedHints(user)).toMatchObject([{ supportIds: ['job'] }]);
+  });
+
+  it('has a pending run while the model works', async () => {
+    const user = await aiUser();
+    const readRun = vi.fn(() => user.run('run'));
+    await user.refineHints('run', { model: answeringAfter(readRun) });
+    expect(readRun).toHaveResolvedWith(expect.objectContaining({ job: 'refineHints', applicationId: 'role', state: 'pending' }));
+  });
+
+  it('refuses a second run for the application while one is pending', async () => {
+    const user = await aiUser();
+    const startSecondRun = vi.fn(() => user.refineHints('second', hinting(HINT)).catch(({ details }) => details));
+    await user.refineHints('first', { model: answeringAfter(startSecondRun, { hints: [{ ref: 'r1', hint: HINT }] }) });
+    expect(startSecondRun).toHaveResolvedWith({ reason: 'alreadyRunning' });
+    expect(await user.used()).toBe(1);
+  });
+
+  it('can be cancelled without a charge', async () => {
+    const user = await aiUser();
+    const cancelRun = () => user.call({ action: 'cancel', runId: 'run' });
+    await user.refineHints('run', { model: answeringAfter(cancelRun, { hints: [{ ref: 'r1', hint: HINT }] }) });
+    expect([await storedHints(user), await user.used()]).toEqual([[], 0]);
   });
 
   it('charges a repeated request once', async () => {

@@ -61,6 +61,23 @@ test('Accept writes the suggestion to the CV', async () => {
   expect(getBody(sections.at(-1).lines)).toBe(SUGGESTED.skills);
 });
 
+test('unticking a line of an accepted suggestion restores its original', async () => {
+  await openApp('/cvs/tailored/review', { records: withReadyRun({ decisions: { job: 'accepted' } }) });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Trained 14 new starters' }));
+  await settle();
+  const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
+  expect(sections[1].lines.at(-1).text).toBe('Trained 4 new starters');
+});
+
+test('saving empty own wording asks first', async () => {
+  await openApp('/cvs/tailored/review', { records: withReadyRun() });
+  await pressButton('Write my own');
+  fireEvent.changeText(screen.getByLabelText('Your wording'), ' ');
+  await pressButton('Save');
+  expect(screen.getByText('Leave this section empty?')).toBeOnTheScreen();
+  expect(stored(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain('custom');
+});
+
 test('decisions are disabled offline', async () => {
   await openApp('/cvs/tailored/review', { records: withReadyRun() });
   await setAirplaneMode(true);

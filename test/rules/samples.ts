@@ -14,12 +14,13 @@ export const ACCOUNT = { email: EMAIL, planId: 'plus', aiConsent: false, created
 export const PLAN = { name: 'Plus', aiFeatures: ['light'], monthlyAiRuns: 5, periodStart: DAY };
 export const USAGE = { periodStart: DAY, runs: 5 };
 export const AI_HINT = { requirement: 'SQL', evidenceIds: [ID], hint: 'Name the database.' };
-export const RUN = { cvId: ID, mode: 'guided', state: 'ready', createdAt: INSTANT };
+export const RUN = { job: 'tailor', cvId: ID, mode: 'guided', state: 'ready', createdAt: INSTANT };
 export const SUGGESTION = {
   sectionKey: ID,
   original: 'Made reports',
   suggested: 'Built reports',
-  flags: [],
+  originalLines: [],
+  edits: [],
   decision: 'undecided',
 };
 

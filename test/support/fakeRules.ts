@@ -14,7 +14,7 @@ const SYNC_FIELDS = ['schemaVersion', 'revision'];
 const OWNER_RIGHTS = {
   accounts: { fields: ['aiConsent', 'aiConsentAt'], mayDelete: false },
   tailorRuns: { fields: ['state'], mayDelete: true },
-  suggestions: { fields: ['decision', 'customText'], mayDelete: true },
+  suggestions: { fields: ['decision', 'excludedEditIds', 'customText'], mayDelete: true },
   aiHints: { fields: [], mayDelete: true },
 };
 

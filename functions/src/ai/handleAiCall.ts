@@ -29,6 +29,7 @@ const REFUSAL_CODES: Record<AiRefusal['reason'], FunctionsErrorCode> = {
   notInPlan: 'permission-denied',
   quota: 'resource-exhausted',
   lastRunInUse: 'resource-exhausted',
+  alreadyRunning: 'already-exists',
   tooManyAttempts: 'resource-exhausted',
   notAvailable: 'unavailable',
   missing: 'not-found',

@@ -20,6 +20,7 @@ import { Tag } from '../display/Tag';
 import { DesignThumbnail } from '../documents/DesignThumbnail';
 import { Menu } from '../overlays/Menu';
 import type { MenuItem } from '../overlays/MenuPopup';
+import { WaitingSuggestionsTag } from '../tailoring/WaitingSuggestionsTag';
 
 interface Props {
   cv: CvSummary;
@@ -91,7 +92,8 @@ export function CvCard(props: Props): ReactElement {
               <Tag tone="warning" icon="cloud-alert-outline" label="Unsaved changes" />
             </View>
           )}
-          {hasUpdates && (
+          <WaitingSuggestionsTag cvId={cv.id} />
+{hasUpdates && (
             <View style={arrange.wrap}>
               <Tag tone="warning" icon="sync-alert" label="Updates from evidence" />
             </View>

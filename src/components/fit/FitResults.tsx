@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FitRow } from '../../domain/fit/assessFit';
+import { addAiSuggestions, type FitRow } from '../../domain/fit/assessFit';
 import type { AnswerQueue } from '../../hooks/fit/useAnswerQueue';
 import { useRowLimit } from '../../hooks/fit/useRowLimit';
 import { useAiHints } from '../../hooks/tailoring/useAiHints';
@@ -43,8 +43,8 @@ export function FitResults({
             !isFinished && row.requirement === scrollRequest?.requirement ? targetRef : undefined
           }
           application={application}
-          row={row}
-          aiHint={aiHints.hints.get(row.requirement)}
+          row={addAiSuggestions(row, aiHints.hints.get(row.requirement)?.support ?? [])}
+aiHint={aiHints.hints.get(row.requirement)?.hint}
           isOpen={row.requirement === openRequirement}
           onToggle={() => queue.toggleRow(row)}
         />

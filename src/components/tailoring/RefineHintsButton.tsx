@@ -6,6 +6,7 @@ import { countOf } from '../../utils/text';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 import { AiButton } from './AiButton';
+import { CancelRunButton } from './CancelRunButton';
 
 interface Props {
   aiHints: AiHints;
@@ -13,24 +14,30 @@ interface Props {
 
 /** Starts a hints run and shows its cost. Renders nothing unless `aiHints.available`. */
 export function RefineHintsButton({ aiHints }: Props): ReactNode {
-  const { hints, available, costMessage, blocked, refining, problem, refineHints } = aiHints;
+  const { hints, leftOutCount, available, costMessage, blocked, refining, problem } = aiHints;
   if (!available) return null;
   return (
     <View style={arrange.stack}>
       {hints.size > 0 && (
         <Notice tone="primary" icon="creation" announce>
-          {`AI has refined ${countOf(hints.size, 'hint')} below. Add only what is true of you.`}
+          {`AI has refined ${countOf(hints.size, 'hint')}. Add only what is true of you.`}
         </Notice>
       )}
       <View style={arrange.wrap}>
-        <AiButton mode="outlined" onPress={refineHints} loading={refining} disabled={blocked}>
+        <AiButton mode="outlined" onPress={aiHints.refineHints} loading={refining} disabled={blocked}>
           {hints.size > 0 ? 'Refine hints again' : 'Refine hints with AI'}
         </AiButton>
+{refining && <CancelRunButton onCancel={aiHints.cancelRun} />}
         <Muted aria-live="polite" style={arrange.fillOrWrap}>
           {refining ? 'Refining the hints. This can take up to a minute.' : costMessage}
         </Muted>
       </View>
-      {problem !== undefined && problem !== costMessage && <Notice tone="error">{problem}</Notice>}
+      {problem && problem.message !== costMessage && <Notice tone={problem.isError ? 'error' : 'neutral'}>{problem.message}</Notice>}
+      {leftOutCount > 0 && (
+        <Notice icon="shield-check-outline">
+          {`${countOf(leftOutCount, 'hint was', 'hints were')} left out for going beyond your evidence.`}
+        </Notice>
+      )}
     </View>
   );
 }

@@ -38,13 +38,13 @@ export interface PlanAllowance extends Allowance {
   plan: Plan;
 }
 
-export type PlanBarrier = AiRefusal & { reason: 'notInPlan' | 'quota' };
+export type EntitlementError = AiRefusal & { reason: 'notInPlan' | 'quota' };
 
 /** What in the plan stops a run of this feature, if anything does. */
-export function planBarrier(
+export function getEntitlementError(
   allowance: PlanAllowance | undefined,
   feature: AiFeature,
-): PlanBarrier | undefined {
+): EntitlementError | undefined {
   if (!allowance) return { reason: 'notInPlan' };
   const { plan, left, resetDate } = allowance;
   if (!plan.aiFeatures.includes(feature)) return { reason: 'notInPlan', resetDate };

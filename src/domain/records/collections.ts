@@ -15,9 +15,11 @@ import { letterSchema } from '../../types/letter.types';
 import { profileSchema } from '../../types/profile.types';
 import type { CollectionDefinition, Identified } from '../../types/records.types';
 import { sentCopySchema } from '../../types/snapshot.types';
-import { aiHintSchema, suggestionSchema, tailorRunSchema } from '../../types/tailoring.types';
+import { suggestionSchema } from '../../types/suggestion.types';
+import { aiHintSchema, tailorRunSchema } from '../../types/tailoring.types';
 import { summarizeCv } from '../cv/summarizeCv';
 import { defineCollection, defineDocument, defineNestedCollection } from './defineCollection';
+import { migrateRun, migrateSuggestion } from './migrations/aiRecords';
 import { migrateCv, migrateLetter, migrateSentCopy } from './migrations/documents';
 
 /** The id of the only document in the profile, posting and letter collections. */
@@ -142,14 +144,16 @@ export const collections = {
     name: 'tailorRuns',
     label: 'AI run',
     schema: tailorRunSchema,
+    migrate: migrateRun,
     writer: 'server',
   }),
   suggestions: defineNestedCollection('tailorRuns', {
     name: 'suggestions',
     label: 'suggestion',
     schema: suggestionSchema,
+    migrate: migrateSuggestion,
     writer: 'server',
-    fieldGroups: [['decision', 'customText']],
+    fieldGroups: [['decision', 'excludedEditIds', 'customText']],
   }),
   ...applicationCollections,
 };

@@ -2,7 +2,7 @@ import type { Line } from '../../types/line.types';
 import { isNameList } from '../cv/body';
 import { createLine } from '../lines/lineIds';
 import { addSources, getSources, isSameSource, setSources } from '../lines/lineSources';
-import { getBody, getVisibleLines, parseBody } from '../lines/lineText';
+import { getBody, getPrintedLines, getVisibleLines, parseBody } from '../lines/lineText';
 import { applyBody, replaceVisibleLines } from '../lines/replaceLines';
 import { setLineText } from '../lines/textEdits';
 import { isUnchanged, pairByText } from './alignLines';
@@ -64,7 +64,7 @@ export function applyChoice(card: ReviewCard, choice: Choice, outdatedEditIds: r
   const targetLines = getChosenLines({ ...suggestion, ...choice }, section);
   const currentByBase = trackLines(baseLines, section.lines);
   // Format 1 did not say which suggestions are lists of names, so their lines may not correspond.
-  if (!editedSince && currentByBase.size < baseLines.length)
+  if (!editedSince && getPrintedLines(section.lines).length !== getPrintedLines(baseLines).length)
     return applyBody(section.lines, getBody(targetLines), isNameList(section.kind));
 
   // Own wording is stored as plain text, without line ids.

@@ -1,5 +1,5 @@
 import { TAILOR_MODES, type TailorMode } from '../../types/ai.types';
-import { planBarrier, type PlanAllowance } from '../plan/allowance';
+import { getEntitlementError, type PlanAllowance } from '../plan/allowance';
 
 export type TailorMethod = TailorMode | 'manual';
 
@@ -16,7 +16,7 @@ export function getModeAvailability(
   return TAILOR_MODES.map((mode) => ({
     mode,
     disabledReason:
-      planBarrier(allowance, mode)?.reason ?? (isSourceEmpty ? 'emptySource' : undefined),
+      getEntitlementError(allowance, mode)?.reason ?? (isSourceEmpty ? 'emptySource' : undefined),
   }));
 }
 
@@ -38,5 +38,5 @@ export function resolveMethod(
 
 /** Whether the plan and its remaining quota allow a run in at least one mode. */
 export function canUseAiTailoring(allowance: PlanAllowance | undefined): boolean {
-  return TAILOR_MODES.some((mode) => !planBarrier(allowance, mode));
+  return TAILOR_MODES.some((mode) => !getEntitlementError(allowance, mode));
 }

@@ -1,5 +1,6 @@
 import type { Change } from '../../types/records.types';
-import type { Suggestion, TailorRun } from '../../types/tailoring.types';
+import type { Suggestion } from '../../types/suggestion.types';
+import type { TailorRun } from '../../types/tailoring.types';
 import { deleteRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
@@ -10,4 +11,11 @@ export function runRemovalChanges(run: TailorRun, suggestions: readonly Suggesti
     ...suggestions.map((suggestion) => deleteRecord(collections.suggestions(run.id), suggestion)),
     deleteRecord(collections.tailorRuns, run),
   ];
+}
+
+/** Deletes an application's runs that have no suggestions. The others stay with their CV. */
+export function buildApplicationRunDeletions(runs: readonly TailorRun[], applicationId: string): Change[] {
+  return runs
+    .filter((run) => run.applicationId === applicationId && (run.job === 'refineHints' || run.state === 'failed'))
+    .flatMap((run) => runRemovalChanges(run, []));
 }

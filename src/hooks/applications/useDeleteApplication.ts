@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { updateRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
+import { buildApplicationRunDeletions } from '../../domain/tailoring/runRemoval';
 import { readCollection, readDeletionChanges, readRecord } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
@@ -17,9 +18,10 @@ interface ApplicationDeletion {
 
 /** The changes that delete `application` with all that belongs to it. Its CVs stay, unlinked. */
 export async function readApplicationDeletion(application: Application): Promise<Change[]> {
-  const [deletions, summaries] = await Promise.all([
+  const [deletions, summaries, runs] = await Promise.all([
     readDeletionChanges(collections.applications, application),
     readCollection(collections.cvSummaries),
+    readCollection(collections.tailorRuns),
   ]);
   const linkedCvs = await Promise.all(
     summaries
@@ -28,6 +30,7 @@ export async function readApplicationDeletion(application: Application): Promise
   );
   return [
     ...deletions,
+    ...buildApplicationRunDeletions(runs, application.id),
     ...linkedCvs.flatMap((cv) =>
       cv ? updateRecord(collections.cvs, cv, { applicationId: undefined }) : [],
     ),

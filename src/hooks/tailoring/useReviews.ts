@@ -1,5 +1,5 @@
 import { collections } from '../../domain/records/collections';
-import { reviewOf, type Review } from '../../domain/tailoring/review';
+import { createReview, type Review } from '../../domain/tailoring/review';
 import type { CvSection } from '../../types/cv.types';
 import type { Loadable } from '../../types/records.types';
 import type { TailorRun } from '../../types/tailoring.types';
@@ -14,6 +14,6 @@ export function useReviews(
   if (lists.state !== 'ready') return lists;
   return {
     state: 'ready',
-    value: runs.map((run, index) => reviewOf({ sections }, run, lists.value[index] ?? [])),
+    value: runs.map((run, index) => createReview(sections, run, lists.value[index] ?? [])),
   };
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
@@ -22,15 +22,18 @@ import { newId } from '../../services/device/newId';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import { readRecord } from '../../sync/records';
 import type { Account } from '../../types/account.types';
+import type { TailorMode } from '../../types/ai.types';
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change, Loadable } from '../../types/records.types';
+import type { TailorRun } from '../../types/tailoring.types';
 import { useAccount } from '../useAccount';
 import { useRecord, useRecords } from '../useRecords';
 import { useSave, type Saver } from '../useSave';
 import { useAllowance } from './useAllowance';
+import { useApplicationRuns } from './useApplicationRuns';
 import { useTailorRuns } from './useTailorRuns';
 
 export interface SetupRecords {
@@ -55,7 +58,9 @@ interface TailorSetup extends Omit<Saver, 'save'> {
   selectMethod: (method: TailorMethod) => void;
   /** The plan allows a run, and consent is off. */
   needsConsent: boolean;
-  /** Creates the tailored CV if needed, then opens the editor or starts a run. */
+  /** A run for this application. No other tailoring can start until it ends. */
+  pendingRun: TailorRun | undefined;
+  /** Opens the editor on a tailored CV, which it creates if needed, or starts a run. */
   startTailoring: () => void;
 }
 
@@ -77,7 +82,8 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const { application, cvs, evidence, profile } = records;
   const [copyId] = useState(newId);
   const [selectedSource, selectSource] = useState(`cv:${application.cvId}`);
-  const [selectedMethod, selectMethod] = useState<TailorMethod>();
+  const parameters = useLocalSearchParams<{ method?: 'manual' }>();
+  const [selectedMethod, selectMethod] = useState<TailorMethod | undefined>(parameters.method);
   const { save, ...saver } = useSave();
 
   const cvSources = listCvSources(application.id, cvs);
@@ -88,18 +94,24 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const isSourceEmpty = source === evidenceSource && evidence.length === 0;
   const cvId = source.cv?.kind === 'tailored' ? source.cv.id : copyId;
   const { startRun } = useTailorRuns(cvId);
+  const { pendingRun, deleteFailedRuns } = useApplicationRuns(application.id);
 
   const hasConsent = account?.aiConsent === true;
   const modes = getModeAvailability(allowance, isSourceEmpty);
   const method = resolveMethod(modes, selectedMethod, hasConsent);
 
-  const openTailoredCv = (): void => {
-    if (method === 'manual') return router.replace(`/cvs/${cvId}?view=role`);
-    startRun(method);
+  const openTailoredCv = (): void => router.replace(`/cvs/${cvId}?view=role`);
+
+  // The server creates a new CV together with its suggestions, so a failed run changes nothing.
+  const requestSuggestions = (mode: TailorMode): void => {
+    const copy = { applicationId: application.id, sourceCvId: source.cv?.id, defaultSettings: getLocalSettings() };
+    deleteFailedRuns();
+    startRun({ action: 'tailor', runId: newId(), cvId, mode, ...(cvId === copyId && { copy }) });
     router.replace(`/cvs/${cvId}/review`);
   };
 
   const startTailoring = (): void => {
+    if (method !== 'manual') return requestSuggestions(method);
     if (cvs.some(({ id }) => id === cvId)) return openTailoredCv();
     const readChanges = async (): Promise<Change[]> => {
       const linkedCvs = cvs.filter(({ applicationId }) => applicationId === application.id);
@@ -128,6 +140,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
     method,
     selectMethod,
     needsConsent: !hasConsent && canUseAiTailoring(allowance),
+    pendingRun,
     startTailoring,
   };
 }

@@ -1,5 +1,5 @@
 import { now } from '../../utils/days';
-import { useClockValue } from '../useClockValue';
+import { usePolledValue } from '../applications/usePolledValue';
 
 function getUtcDay(): string {
   return now().slice(0, 'yyyy-mm-dd'.length);
@@ -7,5 +7,5 @@ function getUtcDay(): string {
 
 /** Returns the day by which plan periods count, and re-renders when it changes. */
 export function useUtcDay(): string {
-  return useClockValue(getUtcDay);
+  return usePolledValue(getUtcDay);
 }

@@ -16,7 +16,9 @@ const FOLLOW_UP_WAIT_MS = 10_000;
 const refusedSchema = v.object({ details: aiRefusalSchema });
 
 async function send(request: AiRequest, waitMs: number): Promise<AiOutcome> {
-  return v.parse(aiOutcomeSchema, await callServer('runAi', request, waitMs));
+  // The SDK would send an undefined field as null, which the request's schema rejects.
+  const data = JSON.parse(JSON.stringify(request)) as AiRequest;
+  return v.parse(aiOutcomeSchema, await callServer('runAi', data, waitMs));
 }
 
 /** Asks about a run, or to cancel it. There is no outcome when the server cannot be reached. */

@@ -112,7 +112,7 @@ export const DATA = {
   cvs: [edited('cv', { ...PAGE, kind: 'tailored', applicationId: 'role', sections: [SECTION] })],
   tailorRuns: [
     {
-      run: { id: 'run', cvId: 'cv', mode: 'light', state: 'ready', createdAt: AT },
+      run: { id: 'run', job: 'tailor', cvId: 'cv', mode: 'light', state: 'ready', createdAt: AT },
       suggestions: [],
     },
   ],

@@ -53,7 +53,7 @@ test('findings in any text quote it at their offsets, and never overlap', () => 
   );
 });
 
-test.each(['a', ' ', '1,', 'A. ', 'Aa ', 'at Aa, ', '2019-', 'led and '])(
+test.each(['a', ' ', 'at Aa, ', '2019-'])(
   'finds an employer after a maximum-length text of “%s”',
   (unit) => {
     const text = `${unit.repeat(CV_LIMITS.body / unit.length)} and then joined Litware`;

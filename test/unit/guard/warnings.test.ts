@@ -15,7 +15,7 @@ test.each([
   ['Drove the payroll move', 'seniority: Drove'],
   ['Delivered the payroll move', 'seniority: Delivered'],
   ['Trained 25 depot supervisors, improving morale', 'outcome: improving morale'],
-  ['Trained and appraised 25 depot supervisors', 'claim: appraised'],
+  ['Trained 25 depot supervisors and their deputies', 'claim: deputies'],
   ['Negotiated haulage contracts', 'claim: Negotiated haulage contracts'],
   ['Designed Power BI dashboards on stock and margin for buyers', 'otherJob: Designed Power BI dashboards on stock and margin for buyers'],
 ])('warns of “%s”', (text, finding) => {

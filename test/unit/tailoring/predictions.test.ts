@@ -30,3 +30,15 @@ it.each([
 ])('lets through “%s”', (hint) => {
   expect(predictsOutcome(hint)).toBe(false);
 });
+
+it.each([
+  ['Say what your credit scoring work decided.', 'Credit scoring'],
+  ['Name the scoring models that you built.', 'Credit scoring'],
+  ['Say whether you can travel up to 25%.', 'Travel up to 25%'],
+])('lets “%s” use the words of “%s”', (hint, requirement) => {
+  expect(predictsOutcome(hint, [requirement])).toBe(false);
+});
+
+it('catches a prediction beside the requirement’s own words', () => {
+  expect(predictsOutcome('Credit scoring gives you a good chance.', ['Credit scoring'])).toBe(true);
+});

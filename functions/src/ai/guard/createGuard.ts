@@ -74,6 +74,9 @@ const NO_CLAIM_WORDS = [
   ...AWARD_CLASSES,
 ];
 
+/** In detecting a sentence's language, its whole context counts as this many words. */
+const CONTEXT_WEIGHT = 5;
+
 /** The checks take more than linear time, so a sentence of over 600 characters is checked in parts. */
 const SENTENCE_PART = /.{1,600}(?: |$)|.{1,600}/gs;
 
@@ -84,12 +87,15 @@ function isInScope({ item }: Source, { kind, evidenceIds = [] }: GuardScope): bo
   return evidenceIds.some((id, index) => id === item?.id || (index === 0 && id === jobId));
 }
 
-function detectLanguage(texts: readonly ParsedText[]): GuardLanguage {
-  const words = texts.flatMap((text) => text.words);
-  const countWords = (language: GuardLanguage): number =>
-    words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
+/** A short sentence may have no telling word, so its context counts too, though for little. */
+function detectLanguage(sentence: ParsedText, context: readonly ParsedText[]): GuardLanguage {
+  const contextWords = context.flatMap(({ words }) => words);
+  const getScore = (language: GuardLanguage): number => {
+    const countWords = (words: readonly Word[]): number => words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
+    return countWords(sentence.words) + (CONTEXT_WEIGHT * countWords(contextWords)) / (contextWords.length + 1);
+  };
   const languages: GuardLanguage[] = ['en', 'de', 'other'];
-  return languages.reduce((best, next) => (countWords(next) > countWords(best) ? next : best));
+  return languages.reduce((best, next) => (getScore(next) > getScore(best) ? next : best));
 }
 
 /** An initial capital proves little at the start of a sentence, or in German. */
@@ -152,7 +158,7 @@ function compareSentence(text: string, scopeContext: ScopeContext): Comparison {
   const ownSources = scopeContext.candidates.filter(({ item }) => !item);
   // Selected apart, so that the user's own copy of an achievement does not displace the item itself.
   const sources = [evidenceSources, ownSources].flatMap((group) => selectSources(sentence, group));
-  const language = detectLanguage([sentence, ...sources, ...ownSources]);
+  const language = detectLanguage(sentence, [...sources, ...ownSources]);
   const context = { ...scopeContext, sources, language };
   return { ...sentence, ...context, words: compareWords(sentence, context) };
 }

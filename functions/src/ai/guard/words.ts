@@ -1,6 +1,7 @@
 import dictionary from 'an-array-of-english-words';
 import { stemmer } from 'stemmer';
 import { findFigures } from '@/domain/figures/findFigures';
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { SYNONYM_GROUPS } from './vocabulary/claims';
 import { CONJUNCTION, FUNCTION_WORD } from './vocabulary/grammar';
@@ -26,6 +27,7 @@ const WORD =
 
 const MIN_COMPOUND_PART_LENGTH = 5;
 
+
 function toKey(text: string): string {
   const folded = fold(text).replace(/(?<!master|bachelor)['’]s$/, '');
   return folded.replace(/['’.]/g, '');
@@ -50,6 +52,14 @@ export function isCapitalised({ text }: Word): boolean {
   return /\p{Lu}/u.test(text);
 }
 
+const analyseKey = memoizeByText(
+  (key) => ({
+    stem: getStem(key),
+    synonymGroups: SYNONYM_GROUPS.flatMap((group, index) => (group.test(key) ? [index] : [])),
+  }),
+  
+);
+
 export function splitWords(text: string): Word[] {
   const figures = findFigures(text);
   let previousEnd = 0;
@@ -64,10 +74,9 @@ export function splitWords(text: string): Word[] {
       start,
       end: previousEnd,
       key,
-      stem: getStem(key),
-      separator,
+...analyseKey(key),
+separator,
       isContent: !isFigure && !isFunctionWord,
-      synonymGroups: SYNONYM_GROUPS.flatMap((group, index) => (group.test(key) ? [index] : [])),
     };
   });
 }

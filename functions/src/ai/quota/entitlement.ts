@@ -1,4 +1,4 @@
-import { allowanceOf, periodOf, planBarrier } from '@/domain/plan/allowance';
+import { allowanceOf, periodOf, getEntitlementError } from '@/domain/plan/allowance';
 import type { Allowance } from '@/domain/plan/allowance';
 import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
@@ -27,7 +27,7 @@ export async function readEntitlement(
 
   const usage = await records.one(collections.usage, periodStart);
   const allowance = allowanceOf(plan, usage ? [usage] : [], now);
-  const refusal = planBarrier({ ...allowance, plan }, feature);
+  const refusal = getEntitlementError({ ...allowance, plan }, feature);
   if (refusal) return { refusal };
 
   const charge = insertRecord(collections.usage, {

@@ -1,8 +1,6 @@
 import { insertRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 import { defineCollection } from '@/domain/records/defineCollection';
-import type { AiOutcome } from '@/types/ai.types';
-import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
 import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
 import type { AiFailure, AiOutcome } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';

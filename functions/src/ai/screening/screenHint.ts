@@ -18,11 +18,12 @@ export function screenHint(
   if (hint.length > MAX_HINT_LENGTH) return { reasons: ['tooLong'], citations: [] };
   const checkText = guard({ kind: 'application', ownTexts: [requirement] });
   const { citations } = checkText(hint);
-  const reasons: LeftOut['reasons'] = splitSentences(hint)
+  const findings = splitSentences(hint)
     .filter((sentence) => !NO_CLAIM.test(sentence))
-    .flatMap((sentence) => checkText(sentence).findings)
-    // A hint has no card on which to warn of a number.
-    .flatMap((finding) => (isDropped(finding) || finding.kind === 'number' ? finding.kind : []));
+    .flatMap((sentence) => checkText(sentence).findings);
+  const reasons: LeftOut['reasons'] = findings.filter(isDropped).map(({ kind }) => kind);
+  // A hint has no card on which to warn of a number.
+  if (findings.some(({ kind }) => kind === 'number')) reasons.push('number');
   if (predictsOutcome(hint, [requirement, ...citations.map(({ text }) => text)])) reasons.push('prediction');
   return { reasons, citations };
 }

@@ -7,6 +7,7 @@ import { usePalette } from '@/styles/theme';
 import { formatDay } from '@/utils/days';
 import { Muted } from '../../display/Muted';
 import { Touchable } from '../../controls/Touchable';
+import { WaitingSuggestionsTag } from '../../tailoring/WaitingSuggestionsTag';
 import { SelectionMark } from '../bulk/SelectionMark';
 import { LabelLine } from '../labels/LabelLine';
 import { StatusChip } from '../status/StatusChip';
@@ -77,6 +78,7 @@ export const RoleCard = memo(function RoleCard({
           {!narrow && location && <Muted>{` · ${location}`}</Muted>}
         </Text>
         <LabelLine application={application} />
+{application.cvId !== undefined && <WaitingSuggestionsTag cvId={application.cvId} style={styles.stackedDetails} />}
         {narrow && (
           <View style={styles.stackedDetails}>
             <Muted variant="labelSmall">{formatDay(statusDate)}</Muted>

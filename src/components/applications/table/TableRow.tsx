@@ -6,6 +6,7 @@ import { usePalette } from '@/styles/theme';
 import { formatDay } from '@/utils/days';
 import { Touchable } from '../../controls/Touchable';
 import { Muted } from '../../display/Muted';
+import { WaitingSuggestionsTag } from '../../tailoring/WaitingSuggestionsTag';
 import { SelectionMark } from '../bulk/SelectionMark';
 import { PriorityFlag } from '../labels/PriorityFlag';
 import type { ItemProps } from '../list/itemProps';
@@ -59,8 +60,9 @@ export const TableRow = memo(function TableRow({
           >
             <Text variant="labelLarge" numberOfLines={1}>
               {title}
-            </Text>
-          </Touchable>
+</Text>
+{application.cvId !== undefined && <WaitingSuggestionsTag cvId={application.cvId} isCompact />}
+</Touchable>
         );
       case 'employer':
         return (

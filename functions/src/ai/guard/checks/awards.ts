@@ -5,6 +5,7 @@ import type { Word } from '../words';
 /** Spellings of an award that one word does not identify, each with a word of the same class. */
 const AWARD_PHRASES: [RegExp, string][] = [
   [/^M[aá]ster (?:of|in|en|de|degree|[12])\b|^M\.?A\.? in\b|^M\.S\./, 'masters'],
+  [/^mention (?:très |assez )?bien/i, 'distinction'],
   [/^licence (?:en|de|d|pro)/i, 'bachelors'],
   [/^first[- ]class (?:hono|degree|graduate|[BM](?:A|Sc|Eng)\b)/i, 'distinction'],
 ];

@@ -38,8 +38,10 @@ export function createFinding(
   kind: Finding['kind'],
   parts: readonly { start: number; end: number }[],
 ): Finding[] {
-  const [start, end] = [parts[0]?.start, parts.at(-1)?.end];
-  if (start === undefined || end === undefined) return [];
+  const [start, lastEnd] = [parts[0]?.start, parts.at(-1)?.end];
+  if (start === undefined || lastEnd === undefined) return [];
+  const closesBracket = /\([^)]*\)$/.test(text.slice(start, lastEnd + 1)) && text[lastEnd] === ')';
+  const end = lastEnd + Number(closesBracket);
   return [{ kind, text: text.slice(start, end), start, end }];
 }
 

@@ -11,6 +11,8 @@ import type { Check, ComparedWord, Comparison } from './check';
 /** What may stand between a word such as "degree" and its subject. */
 const SUBJECT_LINK = /^(?: (?:in|of|by|from|as an?|en|de|du|als|zum|zur) | d['’](?:une? )?|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
+const NOT_A_SUBJECT = /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean)$/;
+const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
 const HOLDING_LEAD_IN = /\b(?:holds?|holding|earned|with) (?:an?|my) $/i;
 /** Uses of a cue word that claim no qualification for the writer. */
 const OTHER_SENSE =
@@ -32,15 +34,15 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   const after = run.filter(({ start }) => start > cue.start);
   const linked =
     after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
-  const names = before.filter(
-    (word) => word.isName || (cue.separator === '-' && word === before.at(-1)),
-  );
+  const isFirstWordOfName = (word: ComparedWord): boolean =>
+    word.start === 0 && before[1]?.isName === true && !isAcronym(before[1]) && !NOT_A_SUBJECT.test(word.key);
+  const names = before.filter((word) => word.isName || isFirstWordOfName(word) || (cue.separator === '-' && word === before.at(-1)));
 
-  // In "AWS-certified engineer" the subject ends at the cue. In "chartered engineer" it follows.
-  const trailing = (linked ?? after).filter(
-    (word, position) => isCapitalised(word) || (position === 0 && (linked ?? names.length === 0)),
-  );
-  const subjects = [names.length > 0 || trailing.length > 0 ? names : before.slice(-1), trailing];
+  // The subject follows in "chartered engineer", but precedes in "AWS-certified" and "law graduate".
+  const takesNextWord = linked !== undefined || (names.length === 0 && CREDENTIAL_WORD.test(cue.key));
+  const trailing = (linked ?? after).filter((word, position) => isCapitalised(word) || (position === 0 && takesNextWord));
+  const previousNoun = before.slice(-1).filter(({ key }) => !NOT_A_SUBJECT.test(key));
+  const subjects = [names.length > 0 || trailing.length > 0 ? names : previousNoun, trailing];
   if (run.length === 1 && getLink(index - 1) === ' (') subjects.push(runs[index - 1] ?? []);
   const isListedName = (position: number, link: string): boolean =>
     LIST_LINK.test(link) && runs[position]?.every(({ isName }) => isName) === true;
@@ -56,11 +58,13 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
     position += 1
   )
     subjects.push(runs[position] ?? []);
+  const isAward = getAwardClass(cue, comparison) !== undefined;
   const isSubjectWord = (word: Word): boolean =>
-    !isCue(word) && !GENERIC_WORD.test(word.key) && !getAwardClass(word, comparison);
-  return subjects
-    .map((subject) => subject.filter(isSubjectWord))
-    .filter((subject) => !subject.every(({ key }) => /^(?:science|arts)$/.test(key)));
+    !isCue(word) &&
+    !GENERIC_WORD.test(word.key) &&
+    !getAwardClass(word, comparison) &&
+    !(isAward && /^(?:science|arts)$/.test(word.key));
+  return subjects.map((subject) => subject.filter(isSubjectWord));
 }
 
 /** Whether `source` is a record of the sort that `cue` announces, or uses the same word. */
@@ -71,6 +75,7 @@ function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): 
   const kind = source.item?.kind;
   const usesCue = findStatedWords(comparison.words, source).includes(cue);
   if (usesCue || (kind !== 'education' && kind !== 'course')) return usesCue;
+  if (cue.key === 'degree') return kind === 'education' && [UNIVERSITY_STUDY, ...AWARD_CLASSES].some(hasWord);
   if (DEGREE_WORD.test(cue.key)) return kind === 'education';
 
   const protectedTitle = PROTECTED_TITLES.find((title) => title.test(cue.key));

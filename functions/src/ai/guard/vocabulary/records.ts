@@ -53,7 +53,7 @@ export const AWARD_CLASSES = [
   `bsc ba bs bsn beng bba llb bachelor* licenciatura licenciad[oa] grado`,
   `postgraduate pgdip pgcert pgce posgrado postgrado`,
   `hons honours honors`,
-  `distinction laude valedictorian auszeichnung mention sobresaliente`,
+  `distinction laude valedictorian auszeichnung sobresaliente`,
 ].map(createWordPattern);
 
 /** Says that the adjacent words name a course of study. */
