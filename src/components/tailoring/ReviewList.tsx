@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createReviewedCv } from '../../domain/tailoring/decisions';
 import { useCvDecisions } from '../../hooks/tailoring/useCvDecisions';
 import { useReviews } from '../../hooks/tailoring/useReviews';
 import { useScrollToCard } from '../../hooks/tailoring/useScrollToCard';
@@ -32,7 +31,7 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
   const completedRuns =
     runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
   const reviews = useReviews(cv.sections, completedRuns);
-  const decisions = useCvDecisions(cv.id);
+  const { document, decisions } = useCvDecisions(cv);
   const firstUndecidedReview = reviews.value?.find(({ undecided }) => undecided.length > 0);
   const { scrollRef, contentRef, cardRef } = useScrollToCard(
     firstUndecidedReview && exportAttemptId,
@@ -49,7 +48,7 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
             loadedReviews.map((review, index) => (
               <RunReview
                 key={review.run.id}
-                document={createReviewedCv(cv)}
+                document={document}
 evidence={evidence}
 review={review}
                 decisions={decisions}

@@ -14,6 +14,8 @@ export interface ReviewedDocument {
   sections: readonly CvSection[];
   /** Returns the writes that store `sections`. Throws a RangeError if they exceed a limit. */
   buildChanges: (sections: CvSection[]) => Change[];
+  /** Returns the writes that add the current text to the document's history, if it has one. */
+  buildVersionChanges?: () => Change[];
 }
 
 /** A choice for one card, and the lines that it gives the card's section. */
@@ -56,7 +58,11 @@ export function buildDecisionChanges(document: ReviewedDocument, { run, cards }:
   const isRunDecided = cards.every(
     (card) => card.suggestion.decision !== 'undecided' || decisions.some((decision) => decision.card === card),
   );
+  const needsVersion =
+    cards.every(({ suggestion }) => suggestion.decision === 'undecided') ||
+    decisions.some(({ card, lines }) => losesEditedText(card, lines));
   return [
+    ...(needsVersion ? (document.buildVersionChanges?.() ?? []) : []),
     ...decisions.map(({ card, choice }) => updateRecord(collections.suggestions(run.id), card.suggestion, choice)),
     ...buildDocumentChanges(document, decisions),
     ...(isRunDecided && run.state === 'ready' ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })] : []),
@@ -69,5 +75,5 @@ export function buildDiscardChanges(document: ReviewedDocument, { run, suggestio
     .filter(({ suggestion }) => suggestion.decision === 'accepted')
     .map((card) => createDecision(card, { decision: 'kept' }, evidence))
     .filter(({ card, lines }) => !losesEditedText(card, lines));
-  return [...buildDocumentChanges(document, reversals), ...runRemovalChanges(run, suggestions)];
+  return [...(document.buildVersionChanges?.() ?? []), ...buildDocumentChanges(document, reversals), ...runRemovalChanges(run, suggestions)];
 }

@@ -1,7 +1,7 @@
 import { isSameFigure } from '@/domain/figures/findFigures';
 import { findStatedWords, hasRelatedWord, parseText, type Source } from '../sources';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import { CREDENTIAL_NAME, CREDENTIAL_WORD, DEGREE_WORD } from '../vocabulary/records';
+import { AWARD_CLASSES, CREDENTIAL_NAME, CREDENTIAL_WORD, DEGREE_WORD } from '../vocabulary/records';
 import { INTRODUCTORY_COURSE, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
 import { findRuns, isAcronym, isCapitalised, type Word } from '../words';
 import { getAwardClass, hasAward } from './awards';
