@@ -12,7 +12,7 @@ if (!process.env.FIRESTORE_EMULATOR_HOST)
   throw new Error('These tests need the Firestore emulator: run npm test.');
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-export const db = getFirestore(initializeApp({ projectId: 'demo-meritfolio' }, 'ai-tests'));
+export const db = getFirestore(initializeApp({ projectId: 'demo-meritfolio' }));
 
 export const NOW = Date.parse('2027-03-20T12:00:00.000Z');
 const PERIOD = '2027-03-15';
