@@ -19,6 +19,7 @@ import type { Line } from '../../src/types/line.types';
 import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
+import { buildSuggestionChanges } from './analystSuggestions';
 
 const SAVING = '£85,000 a year';
 
@@ -111,4 +112,10 @@ export function buildAnalystChanges(): Change[] {
     ...applicationChanges,
     ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
   ];
+}
+
+/** The same account, with AI suggestions waiting for one application. */
+export function buildAnalystChangesWithRun(): Change[] {
+  const changes = buildAnalystChanges();
+  return [...changes, ...buildSuggestionChanges(getApplication(changes, 'lamna'))];
 }

@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { Change } from '../../src/types/records.types';
 import { createMember, writeAsServer } from './admin';
-import { buildAnalystChanges } from './analystRecords';
+import { buildAnalystChangesWithRun } from './analystRecords';
 import { usageChange, type AccountOptions } from './plans';
 
 interface SampleAccount extends AccountOptions {
@@ -10,7 +10,7 @@ interface SampleAccount extends AccountOptions {
 }
 
 export const SAMPLE_ACCOUNTS: SampleAccount[] = [
-  { email: 'priya@example.test', description: 'in mid-search', changes: buildAnalystChanges() },
+  { email: 'priya@example.test', description: 'in mid-search', changes: buildAnalystChangesWithRun() },
   { email: 'new@example.test', description: 'an empty account', changes: [] },
   {
     email: 'quota@example.test',
@@ -18,13 +18,13 @@ export const SAMPLE_ACCOUNTS: SampleAccount[] = [
     planId: 'starter',
     aiConsent: true,
     runsUsed: 5,
-    changes: buildAnalystChanges(),
+    changes: buildAnalystChangesWithRun(),
   },
   {
     email: 'basic@example.test',
     description: 'on a plan without AI',
     planId: 'basic',
-    changes: buildAnalystChanges(),
+    changes: buildAnalystChangesWithRun(),
   },
 ];
 

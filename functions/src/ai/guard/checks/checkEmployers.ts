@@ -1,7 +1,7 @@
 import { findStatedWords, type Source } from '../sources';
 import { ARTICLE } from '../vocabulary/grammar';
 import { DEPARTMENT, EMPLOYER_LEAD_IN, LEGAL_FORM, ORGANISATION_NOUN } from '../vocabulary/records';
-import { findRuns, isAcronym, isCapitalised, isEnglishWord, splitWords } from '../words';
+import { findRuns, groupWords, isAcronym, isCapitalised, isEnglishWord, splitWords } from '../words';
 import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
 
@@ -17,6 +17,7 @@ interface Name {
 }
 
 const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
+const WORKPLACE_LEAD_IN = /\b(?:(?:work|employ|hired|taught)\w* \w+|ex|former|formerly|joined)$/;
 /** A name in lower case is recognised only directly after these words. */
 const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
 
@@ -42,7 +43,11 @@ function findNames(comparison: Comparison): Name[] {
     (isCapitalised(word) ||
       (LOWER_CASE_LEAD_IN.test(text.slice(0, word.start)) && isProperName(word, comparison)));
 
-  return findRuns(words, isNameWord).map((run) => {
+  // German capitalises the noun after a name too, so a legal form has to end the run.
+  const runs = findRuns(words, isNameWord).flatMap((run) =>
+    groupWords(run, (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key)),
+  );
+  return runs.map((run) => {
     const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];
     const leadIn = words.filter((word) => word.start < start && !ARTICLE.test(word.key));
     return {
@@ -65,9 +70,9 @@ function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boole
 
 /** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
 function canNameEmployer({ item }: Source, name: Name, comparison: Comparison): boolean {
-  if (item?.kind === 'course') return statesAll(comparison, splitWords(item.name).slice(0, 2));
-  if (item?.kind === 'education')
-    return !/\b(?:work|employ|hired|taught|ex\b|former)/.test(name.leadIn);
+  const isWorkplace = WORKPLACE_LEAD_IN.test(name.leadIn);
+  if (item?.kind === 'course') return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
+  if (item?.kind === 'education') return !isWorkplace;
   return item?.kind !== 'tool' && item?.kind !== 'skill';
 }
 

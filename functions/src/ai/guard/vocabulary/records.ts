@@ -64,7 +64,7 @@ export const DEGREE_WORD = createWordPattern(`
 /** Says that the adjacent words name a certificate, a licence or a course. */
 export const CREDENTIAL_WORD = createWordPattern(`
   certified certificate* certification* licen[sc]e[ds]? licensure registered chartered accredited
-  accreditation qualified qualification* credential* diploma belt course courses apprenticeship bootcamp
+  accreditation qualified qualification* credential* diploma? belt course courses apprenticeship bootcamp
   *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein weiterbildung meister*
   certifiee?s? certificat habilitation* habilitee? agreee? brevet
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
@@ -75,7 +75,7 @@ export const TRAINED = createWordPattern(`qualified examiniert* gelernte* ausgeb
 /** A claim with one of these words needs a record with a word of the same group. */
 export const PROTECTED_TITLES = [
   `chartered`,
-  `diploma*`,
+  `diploma?`,
   `belt`,
   `licen* regist* permit rn cdl`,
 ].map(createWordPattern);
