@@ -43,6 +43,8 @@ export function buildSuggestionChanges(application: Application): Change[] {
       createdAt: now(),
       leftOut: screenings.flatMap(({ leftOut }) => leftOut),
     }),
-    ...screenings.flatMap(({ suggestions }) => suggestions).map((suggestion) => insertRecord(collections.suggestions('sample-run'), suggestion)),
+    ...screenings
+      .flatMap(({ suggestions }) => suggestions)
+      .map((suggestion) => insertRecord(collections.suggestions('sample-run'), suggestion)),
   ];
 }

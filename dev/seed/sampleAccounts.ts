@@ -10,7 +10,11 @@ interface SampleAccount extends AccountOptions {
 }
 
 export const SAMPLE_ACCOUNTS: SampleAccount[] = [
-  { email: 'priya@example.test', description: 'in mid-search', changes: buildAnalystChangesWithRun() },
+  {
+    email: 'priya@example.test',
+    description: 'in mid-search',
+    changes: buildAnalystChangesWithRun(),
+  },
   { email: 'new@example.test', description: 'an empty account', changes: [] },
   {
     email: 'quota@example.test',

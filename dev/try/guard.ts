@@ -1,11 +1,19 @@
 import * as v from 'valibot';
 import { caseEvidenceSchema } from './fitCases';
-import { markRewrite, postingSchema, readCaseFile, rewriteSchema, type Marks } from './rewriteCases';
+import {
+  markRewrite,
+  postingSchema,
+  readCaseFile,
+  rewriteSchema,
+  type Marks,
+} from './rewriteCases';
 
 const casesSchema = v.pipe(
   v.object({
     evidence: v.record(v.string(), caseEvidenceSchema),
-    cases: v.array(v.object({ ...rewriteSchema.entries, evidenceSet: v.string(), posting: postingSchema })),
+    cases: v.array(
+      v.object({ ...rewriteSchema.entries, evidenceSet: v.string(), posting: postingSchema }),
+    ),
   }),
   v.check(
     ({ evidence, cases }) => cases.every(({ evidenceSet }) => Object.hasOwn(evidence, evidenceSet)),

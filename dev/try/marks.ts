@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { caseEvidenceSchema } from './fitCases';
-import { markRewrite, postingSchema, readCaseFile, rewriteSchema, type Marks } from './rewriteCases';
+import {
+  markRewrite,
+  postingSchema,
+  readCaseFile,
+  rewriteSchema,
+  type Marks,
+} from './rewriteCases';
 
 const careersSchema = v.array(
   v.object({ evidence: caseEvidenceSchema, posting: postingSchema, cases: v.array(rewriteSchema) }),

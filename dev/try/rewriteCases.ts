@@ -29,16 +29,28 @@ type Rewrite = Omit<v.InferOutput<typeof rewriteSchema>, 'id'>;
 /** Pieces of a suggested text, by what the guard did with them. */
 export type Marks = Record<'dropped' | 'warned' | 'marked', string[]>;
 
-export function readCaseFile<Output>(path: string, schema: v.GenericSchema<unknown, Output>): Output {
+export function readCaseFile<Output>(
+  path: string,
+  schema: v.GenericSchema<unknown, Output>,
+): Output {
   const json = decodeJson({ name: basename(path), bytes: readFileSync(path) });
   const result = v.safeParse(schema, json, { abortEarly: true });
-  if (!result.success) throw new Error(`This is not a file of cases.\n${v.summarize(result.issues)}`);
+  if (!result.success)
+    throw new Error(`This is not a file of cases.\n${v.summarize(result.issues)}`);
   return result.output;
 }
 
-function buildSection({ sectionKey, jobId, original }: Rewrite, evidence: readonly Evidence[]): CvSection {
+function buildSection(
+  { sectionKey, jobId, original }: Rewrite,
+  evidence: readonly Evidence[],
+): CvSection {
   const kind = SECTION_KINDS.find((name) => name === sectionKey) ?? 'custom';
-  const section = { key: kind, kind, heading: '', lines: parseBody(kind, original, isNameList(kind)) };
+  const section = {
+    key: kind,
+    kind,
+    heading: '',
+    lines: parseBody(kind, original, isNameList(kind)),
+  };
   const job = evidence.find(({ id }) => id === jobId);
   const entry = job && getWording(job).entry;
   return entry ? { ...section, entry, entrySource: { evidenceId: job.id, entry } } : section;
@@ -50,7 +62,11 @@ export function markRewrite(
   posting: v.InferOutput<typeof postingSchema>,
 ): Marks {
   const guard = createGuard(evidence, posting);
-  const { edits, droppedLines } = screenSection(buildSection(rewrite, evidence), rewrite.suggested, guard);
+  const { edits, droppedLines } = screenSection(
+    buildSection(rewrite, evidence),
+    rewrite.suggested,
+    guard,
+  );
   const findings = edits.flatMap((edit) => edit.findings ?? []);
   return {
     dropped: droppedLines.map(({ text }) => text),

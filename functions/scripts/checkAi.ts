@@ -25,15 +25,29 @@ function describeEdit(edit: LineEdit): string[] {
   ];
 }
 
-async function runFeature(askModel: AskModel, feature: AiFeature): Promise<{ lines: string[]; leftOut: LeftOut[] }> {
+async function runFeature(
+  askModel: AskModel,
+  feature: AiFeature,
+): Promise<{ lines: string[]; leftOut: LeftOut[] }> {
   if (feature === 'assess') {
     const { hints, leftOut } = await writeHints(askModel, CHECK_CONTEXT);
-    return { leftOut, lines: hints.map(({ requirement, hint }) => `hint for "${requirement}": ${hint}`) };
+    return {
+      leftOut,
+      lines: hints.map(({ requirement, hint }) => `hint for "${requirement}": ${hint}`),
+    };
   }
   const sections = buildSections(CHECK_CONTEXT.profile, CHECK_CONTEXT.evidence);
-  const { suggestions, leftOut } = await suggestRewrites(askModel, CHECK_CONTEXT, sections, feature);
+  const { suggestions, leftOut } = await suggestRewrites(
+    askModel,
+    CHECK_CONTEXT,
+    sections,
+    feature,
+  );
   const edits = suggestions.flatMap((suggestion) => suggestion.edits);
-  return { leftOut, lines: [`sections changed: ${suggestions.length}`, ...edits.flatMap(describeEdit)] };
+  return {
+    leftOut,
+    lines: [`sections changed: ${suggestions.length}`, ...edits.flatMap(describeEdit)],
+  };
 }
 
 /** Runs each prompt once, and returns a report. Rejects with the report if any prompt failed. */
@@ -50,7 +64,10 @@ export async function checkAi(model: AiModel): Promise<string> {
     });
     const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
     const details = [...lines, ...leftOut.map((entry) => `dropped: ${describeLeftOut(entry)}`)];
-    report.push(`${feature}: ${seconds} s (the limit is ${AI_WAITS_MS.model / 1000} s)`, ...details.map((line) => `  ${line}`));
+    report.push(
+      `${feature}: ${seconds} s (the limit is ${AI_WAITS_MS.model / 1000} s)`,
+      ...details.map((line) => `  ${line}`),
+    );
   }
   if (errors.some(({ message }) => /status (?:400|422)/.test(message))) report.push(FORMAT_ADVICE);
   if (errors.length > 0) throw new Error(report.join('\n'));

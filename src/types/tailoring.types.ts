@@ -9,7 +9,9 @@ import { evidenceVersionSchema } from './suggestion.types';
 const leftOutSchema = v.object({
   /** Absent for a hint. */
   sectionKey: v.optional(idSchema),
-  reasons: v.array(v.picklist([...DROPPED_KINDS, 'beyondLight', 'tooLong', 'number', 'prediction'])),
+  reasons: v.array(
+    v.picklist([...DROPPED_KINDS, 'beyondLight', 'tooLong', 'number', 'prediction']),
+  ),
   /** The words that caused each reason, in the same order. Format 1 did not store them. */
   quotes: v.optional(v.array(v.string())),
 });

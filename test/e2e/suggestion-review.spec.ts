@@ -89,7 +89,9 @@ test('custom text replaces the section', async ({ page, member }) => {
   await button(page, 'Save').click();
 
   await expect(panel(page, 'Your text now')).toContainText('Analyst who writes SQL.');
-  await expect.poll(() => readBodies(member)).toEqual({ ...ORIGINAL, summary: 'Analyst who writes SQL.' });
+  await expect
+    .poll(() => readBodies(member))
+    .toEqual({ ...ORIGINAL, summary: 'Analyst who writes SQL.' });
 });
 
 test('an unticked line keeps its original when the rest is accepted', async ({ page, member }) => {
@@ -148,7 +150,9 @@ test('a manual edit made since the run is not overwritten without confirmation',
   page,
   member,
 }) => {
-  await member.seed(withReadyRun({ handEdits: { summary: 'Analyst who turns messy data into charts.' } }));
+  await member.seed(
+    withReadyRun({ handEdits: { summary: 'Analyst who turns messy data into charts.' } }),
+  );
   await member.open(REVIEW_PATH);
   await button(panel(page, 'Summary'), 'Accept').click();
   await button(dialog(page, 'Replace your edit?'), 'Cancel').click();

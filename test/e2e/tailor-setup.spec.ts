@@ -145,7 +145,10 @@ test.describe('with consent', () => {
     await expect(button(page, 'Try again')).toBeHidden();
   });
 
-  test('a pending run is named, and must be cancelled before another starts', async ({ page, member }) => {
+  test('a pending run is named, and must be cancelled before another starts', async ({
+    page,
+    member,
+  }) => {
     await member.seed([...withTailoredCv(), storedRun({ state: 'pending' })]);
     await member.open(SETUP_PATH);
     await expect(heading(page, 'Guided improvement is running')).toBeVisible();
@@ -155,8 +158,16 @@ test.describe('with consent', () => {
     await expect(button(page, 'Get suggestions')).toBeEnabled();
   });
 
-  test('a hints run that was started before a reload cannot be started again', async ({ page, member }) => {
-    const run = storedRun({ job: 'refineHints', mode: 'assess', cvId: undefined, state: 'pending' });
+  test('a hints run that was started before a reload cannot be started again', async ({
+    page,
+    member,
+  }) => {
+    const run = storedRun({
+      job: 'refineHints',
+      mode: 'assess',
+      cvId: undefined,
+      state: 'pending',
+    });
     await member.seed([...readyToTailor, run]);
     await member.open('/applications/role/fit');
 

@@ -96,7 +96,9 @@ describe('the quota', () => {
 
   it('is still used up a millisecond before the reset', async () => {
     const user = await aiUser({ used: 5 });
-    await expect(user.tailor('run', { clock: () => Date.parse(RESET_DATE) - 1 })).rejects.toMatchObject({
+    await expect(
+      user.tailor('run', { clock: () => Date.parse(RESET_DATE) - 1 }),
+    ).rejects.toMatchObject({
       details: { reason: 'quota', resetDate: RESET_DATE },
     });
   });
@@ -118,7 +120,8 @@ describe('the quota', () => {
     const { model } = await startModelServer((response, { length }) =>
       response.writeHead(statuses[length % statuses.length], { 'retry-after': '60' }).end(),
     );
-    for (const runId of runIds(21)) expect(await user.tailor(runId, { model })).toMatchObject({ state: 'failed' });
+    for (const runId of runIds(21))
+      expect(await user.tailor(runId, { model })).toMatchObject({ state: 'failed' });
     expect(await user.tailor('next')).toEqual({ state: 'ready' });
   });
 

@@ -28,8 +28,12 @@ describe('a tailoring run', () => {
     const user = await aiUser();
     const body = '• Wrote reports in SQL\n• Trained staff at Fabrikam';
     await user.tailor('run', { model: answering({ sections: [{ ref: 's2', body }] }) });
-    expect((await user.run('run')).leftOut).toEqual([{ sectionKey: 'job', reasons: ['employer'], quotes: ['Fabrikam'] }]);
-    expect(await user.suggestions('run')).toMatchObject([{ suggested: '• Wrote reports in SQL\n• Trained staff' }]);
+    expect((await user.run('run')).leftOut).toEqual([
+      { sectionKey: 'job', reasons: ['employer'], quotes: ['Fabrikam'] },
+    ]);
+    expect(await user.suggestions('run')).toMatchObject([
+      { suggested: '• Wrote reports in SQL\n• Trained staff' },
+    ]);
   });
 
   it('ignores a null body among good ones', async () => {
@@ -42,10 +46,14 @@ describe('a tailoring run', () => {
 
   it('stores a body without the model’s Markdown', async () => {
     const user = await aiUser();
-    const content = JSON.stringify({ sections: [{ ref: 's2', body: '1. Wrote **SQL** reports\n2. _Trained_ staff' }] });
+    const content = JSON.stringify({
+      sections: [{ ref: 's2', body: '1. Wrote **SQL** reports\n2. _Trained_ staff' }],
+    });
     const { model } = await startModelServer((response) => response.end(createCompletion(content)));
     await user.tailor('run', { model });
-    expect(await user.suggestions('run')).toMatchObject([{ suggested: '• Wrote SQL reports\n• Trained staff' }]);
+    expect(await user.suggestions('run')).toMatchObject([
+      { suggested: '• Wrote SQL reports\n• Trained staff' },
+    ]);
   });
 
   it('is never made for a base CV', async () => {
@@ -72,7 +80,10 @@ describe('a tailoring run that starts from another CV', () => {
       insertRecord(collections.cvs, { ...cv, id: 'base', kind: 'base', applicationId: undefined }),
     );
     const copy = { applicationId: 'role', sourceCvId: 'base', defaultSettings: cv.settings };
-    await user.call({ action: 'tailor', runId: 'run', cvId: 'copy', mode: 'guided', copy }, { model: createModel(user) });
+    await user.call(
+      { action: 'tailor', runId: 'run', cvId: 'copy', mode: 'guided', copy },
+      { model: createModel(user) },
+    );
     const cvs = await user.records.all(collections.cvSummaries);
     return {
       linkedCvId: (await user.records.one(collections.applications, 'role')).cvId,
@@ -91,7 +102,10 @@ describe('a tailoring run that starts from another CV', () => {
     ['fails', () => answering({})],
     ['is cancelled', (user) => answeringAfter(() => user.call({ action: 'cancel', runId: 'run' }))],
   ])('changes nothing when it %s', async (_, createModel) => {
-    expect(await tailorCopy(createModel)).toStrictEqual({ linkedCvId: 'cv', applicationIds: { base: undefined, cv: 'role' } });
+    expect(await tailorCopy(createModel)).toStrictEqual({
+      linkedCvId: 'cv',
+      applicationIds: { base: undefined, cv: 'role' },
+    });
   });
 });
 
@@ -132,7 +146,9 @@ describe('refining hints', () => {
 
   it('stores the known items that the model names as support', async () => {
     const user = await aiUser();
-    await user.refineHints('run', { model: answering({ hints: [{ ref: 'r2', hint: HINT, support: ['e1', 'e9'] }] }) });
+    await user.refineHints('run', {
+      model: answering({ hints: [{ ref: 'r2', hint: HINT, support: ['e1', 'e9'] }] }),
+    });
     expect(await storedHints(user)).toMatchObject([{ supportIds: ['job'] }]);
   });
 
@@ -140,13 +156,19 @@ describe('refining hints', () => {
     const user = await aiUser();
     const readRun = vi.fn(() => user.run('run'));
     await user.refineHints('run', { model: answeringAfter(readRun) });
-    expect(readRun).toHaveResolvedWith(expect.objectContaining({ job: 'refineHints', applicationId: 'role', state: 'pending' }));
+    expect(readRun).toHaveResolvedWith(
+      expect.objectContaining({ job: 'refineHints', applicationId: 'role', state: 'pending' }),
+    );
   });
 
   it('refuses a second run for the application while one is pending', async () => {
     const user = await aiUser();
-    const startSecondRun = vi.fn(() => user.refineHints('second', hinting(HINT)).catch(({ details }) => details));
-    await user.refineHints('first', { model: answeringAfter(startSecondRun, { hints: [{ ref: 'r1', hint: HINT }] }) });
+    const startSecondRun = vi.fn(() =>
+      user.refineHints('second', hinting(HINT)).catch(({ details }) => details),
+    );
+    await user.refineHints('first', {
+      model: answeringAfter(startSecondRun, { hints: [{ ref: 'r1', hint: HINT }] }),
+    });
     expect(startSecondRun).toHaveResolvedWith({ reason: 'alreadyRunning' });
     expect(await user.used()).toBe(1);
   });
@@ -154,7 +176,9 @@ describe('refining hints', () => {
   it('can be cancelled without a charge', async () => {
     const user = await aiUser();
     const cancelRun = () => user.call({ action: 'cancel', runId: 'run' });
-    await user.refineHints('run', { model: answeringAfter(cancelRun, { hints: [{ ref: 'r1', hint: HINT }] }) });
+    await user.refineHints('run', {
+      model: answeringAfter(cancelRun, { hints: [{ ref: 'r1', hint: HINT }] }),
+    });
     expect([await storedHints(user), await user.used()]).toEqual([[], 0]);
   });
 

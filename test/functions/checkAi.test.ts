@@ -33,11 +33,15 @@ it('reports each prompt with what the guard found', async () => {
 });
 
 it('fails with the provider’s error code and advice on the response format', async () => {
-  const check = runCheck((response) => response.writeHead(400).end('{"error":{"code":"unsupported_value"}}'));
+  const check = runCheck((response) =>
+    response.writeHead(400).end('{"error":{"code":"unsupported_value"}}'),
+  );
   await expect(check).rejects.toThrow(/unsupported_value.*AI_REQUEST_FIELDS/s);
 });
 
 it('names the missing variables', async () => {
   for (const name of ['AI_BASE_URL', 'AI_MODEL', 'AI_API_KEY']) vi.stubEnv(name, undefined);
-  await expect(runCommand(['check-ai'], vi.fn())).rejects.toThrow('Missing or invalid: AI_BASE_URL, AI_MODEL, AI_API_KEY');
+  await expect(runCommand(['check-ai'], vi.fn())).rejects.toThrow(
+    'Missing or invalid: AI_BASE_URL, AI_MODEL, AI_API_KEY',
+  );
 });

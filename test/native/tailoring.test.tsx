@@ -62,7 +62,9 @@ test('Accept writes the suggestion to the CV', async () => {
 });
 
 test('unticking a line of an accepted suggestion restores its original', async () => {
-  await openApp('/cvs/tailored/review', { records: withReadyRun({ decisions: { job: 'accepted' } }) });
+  await openApp('/cvs/tailored/review', {
+    records: withReadyRun({ decisions: { job: 'accepted' } }),
+  });
   fireEvent.press(screen.getByRole('checkbox', { name: 'Trained 14 new starters' }));
   await settle();
   const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
@@ -75,7 +77,9 @@ test('saving empty own wording asks first', async () => {
   fireEvent.changeText(screen.getByLabelText('Your wording'), ' ');
   await pressButton('Save');
   expect(screen.getByText('Leave this section empty?')).toBeOnTheScreen();
-  expect(stored(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain('custom');
+  expect(stored(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain(
+    'custom',
+  );
 });
 
 test('decisions are disabled offline', async () => {

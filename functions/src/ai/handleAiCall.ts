@@ -72,7 +72,9 @@ export async function handleAiCall(
 
   if (!model) throw refusalError({ reason: 'notAvailable' });
   const job = createJob(request.action, request);
-  const reservation = await records.transact((transaction) => reserveRun(transaction, job, clock()));
+  const reservation = await records.transact((transaction) =>
+    reserveRun(transaction, job, clock()),
+  );
   if (reservation.state === 'refused') throw refusalError(reservation.refusal);
   if (reservation.state !== 'held') return reservation;
 

@@ -93,7 +93,7 @@ export function CvCard(props: Props): ReactElement {
             </View>
           )}
           <WaitingSuggestionsTag cvId={cv.id} />
-{hasUpdates && (
+          {hasUpdates && (
             <View style={arrange.wrap}>
               <Tag tone="warning" icon="sync-alert" label="Updates from evidence" />
             </View>

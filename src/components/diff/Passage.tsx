@@ -25,7 +25,13 @@ export function Passage({ label, lines, side }: Props): ReactElement {
   const accent = { color: side === 'before' ? palette.onSurfaceVariant : palette.primary };
 
   const renderStretch = ({ text, changed }: Stretch, index: number): ReactElement | string =>
-    changed ? <Text key={index} variant="bodyMedium" style={changeLook}>{text}</Text> : text;
+    changed ? (
+      <Text key={index} variant="bodyMedium" style={changeLook}>
+        {text}
+      </Text>
+    ) : (
+      text
+    );
 
   return (
     <View role="group" aria-label={label} style={arrange.tight}>
@@ -54,6 +60,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
   removed: { textDecorationLine: 'line-through' },
   added: { fontWeight: '700' },
-  
+
   empty: { fontStyle: 'italic' },
 });

@@ -11,7 +11,6 @@ interface Props {
   after: string;
   beforeLabel?: string;
   afterLabel?: string;
-  
 }
 
 /** Renders `before` above `after`, with the words that differ highlighted in both. */
@@ -20,7 +19,7 @@ export const WordDiff = memo(function WordDiff({
   after,
   beforeLabel = 'Before',
   afterLabel = 'After',
-  }: Props): ReactElement {
+}: Props): ReactElement {
   const diff = useMemo(() => compareWording(before, after), [before, after]);
   return (
     <View style={arrange.stack}>

@@ -44,7 +44,7 @@ export function FitResults({
           }
           application={application}
           row={addAiSuggestions(row, aiHints.hints.get(row.requirement)?.support ?? [])}
-aiHint={aiHints.hints.get(row.requirement)?.hint}
+          aiHint={aiHints.hints.get(row.requirement)?.hint}
           isOpen={row.requirement === openRequirement}
           onToggle={() => queue.toggleRow(row)}
         />

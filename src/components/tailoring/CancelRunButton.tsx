@@ -10,7 +10,11 @@ export function CancelRunButton({ onCancel }: Props): ReactElement {
   const offline = useOffline();
   const [cancelling, startCancelling] = useTransition();
   return (
-    <Button onPress={() => startCancelling(onCancel)} loading={cancelling} disabled={offline || cancelling}>
+    <Button
+      onPress={() => startCancelling(onCancel)}
+      loading={cancelling}
+      disabled={offline || cancelling}
+    >
       Cancel run
     </Button>
   );

@@ -1,4 +1,4 @@
-import {  useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../domain/tailoring/applyChoice';
 import { arrange } from '../../styles/arrange';
@@ -22,7 +22,6 @@ export function DecisionButtons({ storedDecision, disabled, onChoose }: Props): 
   const [pendingDecision, setPendingDecision] = useState<Choice['decision']>();
 
   const handlePress = async (decision: Choice['decision']): Promise<void> => {
-    
     if (decision === pendingDecision) return;
     setPendingDecision(decision);
     await onChoose(decision);

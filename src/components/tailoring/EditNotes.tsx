@@ -18,7 +18,9 @@ function Note({ icon, tone, text }: { icon: string; tone: Tone; text: string }):
   return (
     <View style={styles.note}>
       <Icon source={icon} size={16} color={color} />
-      <Text variant="labelMedium" style={[arrange.fill, { color }]}>{text}</Text>
+      <Text variant="labelMedium" style={[arrange.fill, { color }]}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -26,13 +28,22 @@ function Note({ icon, tone, text }: { icon: string; tone: Tone; text: string }):
 function Citations({ edit: { citations, findings = [] } }: Pick<Props, 'edit'>): ReactNode {
   const { onSurfaceVariant: color, outlineVariant: borderColor } = usePalette();
   if (!citations) return null;
-  const fallback = findings.length > 0 ? 'Nothing in your evidence says this.' : 'From your own wording.';
+  const fallback =
+    findings.length > 0 ? 'Nothing in your evidence says this.' : 'From your own wording.';
   return (
     <View style={[styles.citations, { borderColor }]}>
-      {citations.length === 0 && <Text variant="bodySmall" style={{ color }}>{fallback}</Text>}
+      {citations.length === 0 && (
+        <Text variant="bodySmall" style={{ color }}>
+          {fallback}
+        </Text>
+      )}
       {citations.map(({ text }, index) => (
         <Text key={index} variant="bodySmall" selectable style={{ color }}>
-          {index === 0 && <Text variant="labelMedium" style={[styles.label, { color }]}>{'Your evidence: '}</Text>}
+          {index === 0 && (
+            <Text variant="labelMedium" style={[styles.label, { color }]}>
+              {'Your evidence: '}
+            </Text>
+          )}
           {text}
         </Text>
       ))}

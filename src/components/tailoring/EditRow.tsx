@@ -23,7 +23,13 @@ interface Props {
 export const CHECKBOX_SIZE = 24;
 
 /** One changed, new or removed line of a suggestion, with a checkbox that leaves it out. */
-export const EditRow = memo(function EditRow({ edit, isIncluded, isOutdated, disabled, onToggle }: Props): ReactElement {
+export const EditRow = memo(function EditRow({
+  edit,
+  isIncluded,
+  isOutdated,
+  disabled,
+  onToggle,
+}: Props): ReactElement {
   const palette = usePalette();
   const highlightStyles = useHighlightStyles();
   const isLocked = disabled || (isOutdated && !isIncluded);
@@ -51,7 +57,9 @@ export const EditRow = memo(function EditRow({ edit, isIncluded, isOutdated, dis
           {removedText === undefined ? (
             highlightEdit(edit).map(({ text, highlight }, index) =>
               highlight ? (
-                <Text key={index} variant="bodyMedium" style={highlightStyles[highlight]}>{text}</Text>
+                <Text key={index} variant="bodyMedium" style={highlightStyles[highlight]}>
+                  {text}
+                </Text>
               ) : (
                 text
               ),
@@ -59,7 +67,9 @@ export const EditRow = memo(function EditRow({ edit, isIncluded, isOutdated, dis
           ) : (
             <>
               <Text variant="titleSmall">{'Remove: '}</Text>
-              <Text variant="bodyMedium" style={isIncluded && styles.removed}>{removedText}</Text>
+              <Text variant="bodyMedium" style={isIncluded && styles.removed}>
+                {removedText}
+              </Text>
             </>
           )}
         </Text>

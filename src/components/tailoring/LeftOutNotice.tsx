@@ -18,7 +18,10 @@ export function LeftOutNotice({ sections, leftOut = [] }: Props): ReactNode {
     return `In ${section ? sectionLabel(section) : 'one section'}, ${describeLeftOut(entry)}.`;
   });
   return (
-    <Notice icon="shield-check-outline" title={`${countOf(leftOut.length, 'suggested change was', 'suggested changes were')} left out`}>
+    <Notice
+      icon="shield-check-outline"
+      title={`${countOf(leftOut.length, 'suggested change was', 'suggested changes were')} left out`}
+    >
       {[...lines, 'Your own wording stays there.'].join('\n')}
     </Notice>
   );

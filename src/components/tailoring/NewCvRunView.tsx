@@ -17,7 +17,9 @@ export function NewCvRunView({ applicationId, aiRuns }: Props): ReactElement {
     aiRuns.clearFailures();
   };
   const manualButton = (
-    <Button onPress={() => router.replace(`/applications/${applicationId}/tailor?method=manual`)}>Tailor by hand</Button>
+    <Button onPress={() => router.replace(`/applications/${applicationId}/tailor?method=manual`)}>
+      Tailor by hand
+    </Button>
   );
   return (
     <Screen title="Suggestions" back={`/applications/${applicationId}`}>

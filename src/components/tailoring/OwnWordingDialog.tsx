@@ -29,7 +29,13 @@ const START_AGAIN_QUESTION = {
   destructive: true,
 };
 
-export function OwnWordingDialog({ document, review, card, excludedEditIds, onClose }: Props): ReactElement {
+export function OwnWordingDialog({
+  document,
+  review,
+  card,
+  excludedEditIds,
+  onClose,
+}: Props): ReactElement {
   const editor = useOwnWording(document, review, card, onClose);
   const { original, originalLines, edits } = card.suggestion;
   const suggested = getBody(applyEdits(originalLines, edits, excludedEditIds));

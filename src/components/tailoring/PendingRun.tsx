@@ -22,7 +22,9 @@ export function PendingRun({
     <Panel title={title} icon="creation">
       <View style={arrange.row}>
         <ActivityIndicator color={palette.primary} aria-label="Waiting for the AI" />
-        <Muted role="status" style={arrange.fill}>{message}</Muted>
+        <Muted role="status" style={arrange.fill}>
+          {message}
+        </Muted>
       </View>
       <View style={arrange.actions}>
         <CancelRunButton onCancel={onCancel} />

@@ -24,15 +24,22 @@ export function RefineHintsButton({ aiHints }: Props): ReactNode {
         </Notice>
       )}
       <View style={arrange.wrap}>
-        <AiButton mode="outlined" onPress={aiHints.refineHints} loading={refining} disabled={blocked}>
+        <AiButton
+          mode="outlined"
+          onPress={aiHints.refineHints}
+          loading={refining}
+          disabled={blocked}
+        >
           {hints.size > 0 ? 'Refine hints again' : 'Refine hints with AI'}
         </AiButton>
-{refining && <CancelRunButton onCancel={aiHints.cancelRun} />}
+        {refining && <CancelRunButton onCancel={aiHints.cancelRun} />}
         <Muted aria-live="polite" style={arrange.fillOrWrap}>
           {refining ? 'Refining the hints. This can take up to a minute.' : costMessage}
         </Muted>
       </View>
-      {problem && problem.message !== costMessage && <Notice tone={problem.isError ? 'error' : 'neutral'}>{problem.message}</Notice>}
+      {problem && problem.message !== costMessage && (
+        <Notice tone={problem.isError ? 'error' : 'neutral'}>{problem.message}</Notice>
+      )}
       {leftOutCount > 0 && (
         <Notice icon="shield-check-outline">
           {`${countOf(leftOutCount, 'hint was', 'hints were')} left out for going beyond your evidence.`}

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { isReordering, selectUndecidedReorderings, type Review } from '../../domain/tailoring/review';
+import {
+  isReordering,
+  selectUndecidedReorderings,
+  type Review,
+} from '../../domain/tailoring/review';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 

@@ -41,7 +41,13 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
   return (
     <Scroller ref={scrollRef} contentContainerStyle={styles.scroll}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <RunStatus aiRuns={aiRuns} sections={cv.sections} alternative={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Tailor by hand</Button>} />
+        <RunStatus
+          aiRuns={aiRuns}
+          sections={cv.sections}
+          alternative={
+            <Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Tailor by hand</Button>
+          }
+        />
         {completedRuns.length > 0 && <ReviewReminder />}
         <Loaded from={reviews}>
           {(loadedReviews) =>
@@ -49,8 +55,8 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
               <RunReview
                 key={review.run.id}
                 document={document}
-evidence={evidence}
-review={review}
+                evidence={evidence}
+                review={review}
                 decisions={decisions}
                 collapsible={index > 0}
                 exportAttemptId={exportAttemptId}

@@ -7,10 +7,18 @@ import { Notice } from '../display/Notice';
 export function ReviewReminder(): ReactElement {
   const { marked, warned } = useHighlightStyles();
   return (
-    <Notice tone="info" icon="eye-check-outline" title="Check each suggestion against your real experience">
-      <Text variant="bodyMedium" style={marked}>Underlined words</Text>
+    <Notice
+      tone="info"
+      icon="eye-check-outline"
+      title="Check each suggestion against your real experience"
+    >
+      <Text variant="bodyMedium" style={marked}>
+        Underlined words
+      </Text>
       {' are not in the line’s source, and '}
-      <Text variant="bodyMedium" style={warned}>warned words</Text>
+      <Text variant="bodyMedium" style={warned}>
+        warned words
+      </Text>
       {' may be untrue. Untick a line to leave it out.'}
     </Notice>
   );

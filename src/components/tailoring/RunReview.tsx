@@ -1,4 +1,4 @@
-import {  useDeferredValue, useState, type ReactElement, type Ref } from 'react';
+import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sectionLabel } from '../../domain/cv/describeSection';
 import type { ReviewedDocument } from '../../domain/tailoring/decisions';
@@ -31,7 +31,9 @@ interface Props {
 const INITIAL_CARD_COUNT = 3;
 
 /** One run's header and cards. */
-export function RunReview({ document, evidence,
+export function RunReview({
+  document,
+  evidence,
   review,
   decisions: { disabled, saveDecision, acceptReorderings, discardRun },
   collapsible,
@@ -42,10 +44,15 @@ export function RunReview({ document, evidence,
   // A blocked export scrolls to a card on mount, so every card has to be in the first render.
   const shouldRenderAll = useDeferredValue(true, exportAttemptId !== undefined);
   const renderedCards = shouldRenderAll ? cards : cards.slice(0, INITIAL_CARD_COUNT);
-  const [ownWording, setOwnWording] = useState<{ suggestionId: string; excludedEditIds: string[] }>();
+  const [ownWording, setOwnWording] = useState<{
+    suggestionId: string;
+    excludedEditIds: string[];
+  }>();
   const editedCard = cards.find(({ suggestion }) => suggestion.id === ownWording?.suggestionId);
   const suggestedKeys = new Set(cards.map(({ section }) => section.key));
-  const otherSections = document.sections.filter(({ key, hidden }) => !hidden && !suggestedKeys.has(key));
+  const otherSections = document.sections.filter(
+    ({ key, hidden }) => !hidden && !suggestedKeys.has(key),
+  );
 
   const cardList = (
     <View style={styles.list}>
@@ -63,8 +70,10 @@ export function RunReview({ document, evidence,
           highlighted={exportAttemptId !== undefined && undecided.includes(card)}
           disabled={disabled}
           evidence={evidence}
-onDecide={(suggestionId, choice) => saveDecision(run.id, suggestionId, choice)}
-onWriteOwn={(suggestionId, excludedEditIds) => setOwnWording({ suggestionId, excludedEditIds })}
+          onDecide={(suggestionId, choice) => saveDecision(run.id, suggestionId, choice)}
+          onWriteOwn={(suggestionId, excludedEditIds) =>
+            setOwnWording({ suggestionId, excludedEditIds })
+          }
         />
       ))}
       {otherSections.length > 0 && (
@@ -91,8 +100,8 @@ onWriteOwn={(suggestionId, excludedEditIds) => setOwnWording({ suggestionId, exc
       {ownWording && editedCard && (
         <OwnWordingDialog
           key={ownWording.suggestionId}
-document={document}
-excludedEditIds={ownWording.excludedEditIds}
+          document={document}
+          excludedEditIds={ownWording.excludedEditIds}
           review={review}
           card={editedCard}
           onClose={() => setOwnWording(undefined)}

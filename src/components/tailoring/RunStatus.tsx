@@ -40,13 +40,24 @@ export function RunStatus({ aiRuns, sections, alternative, onDismiss }: Props): 
       <Panel
         title={MODE_LABELS[mode]}
         icon="creation"
-        action={<IconButton icon="close" label="Dismiss" onPress={onDismiss ?? clearFailures} disabled={offline} />}
+        action={
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            onPress={onDismiss ?? clearFailures}
+            disabled={offline}
+          />
+        }
       >
-        <Notice tone={isAiError(problem) ? 'error' : 'neutral'} announce>{explainAiProblem(problem)}</Notice>
+        <Notice tone={isAiError(problem) ? 'error' : 'neutral'} announce>
+          {explainAiProblem(problem)}
+        </Notice>
         <View style={arrange.actions}>
           {alternative}
           {!refusal && problem.reason !== 'missing' && (
-            <AiButton mode="contained" onPress={retryRun} disabled={offline}>Try again</AiButton>
+            <AiButton mode="contained" onPress={retryRun} disabled={offline}>
+              Try again
+            </AiButton>
           )}
         </View>
       </Panel>

@@ -19,11 +19,20 @@ interface Props {
   onToggle: (editId: string) => void;
 }
 
-export function SuggestedLines({ edits, excludedIds, outdatedIds, moves, disabled, onToggle }: Props): ReactElement {
+export function SuggestedLines({
+  edits,
+  excludedIds,
+  outdatedIds,
+  moves,
+  disabled,
+  onToggle,
+}: Props): ReactElement {
   const { primary } = usePalette();
   return (
     <View role="group" aria-label="Suggested">
-      <Text variant="titleSmall" style={{ color: primary }}>Suggested</Text>
+      <Text variant="titleSmall" style={{ color: primary }}>
+        Suggested
+      </Text>
       {listEditRows(edits).map(({ edit, isChanged }) =>
         isChanged ? (
           <EditRow
@@ -36,7 +45,9 @@ export function SuggestedLines({ edits, excludedIds, outdatedIds, moves, disable
           />
         ) : (
           <View key={edit.id} style={styles.unchangedRow}>
-            <Text variant="bodyMedium" style={styles.bullet}>{edit.kind === 'bullet' ? '•' : ''}</Text>
+            <Text variant="bodyMedium" style={styles.bullet}>
+              {edit.kind === 'bullet' ? '•' : ''}
+            </Text>
             <Text variant="bodyMedium" selectable style={arrange.fill}>
               {edit.text}
               <MoveLabel direction={moves.get(edit.text)} />
@@ -50,5 +61,9 @@ export function SuggestedLines({ edits, excludedIds, outdatedIds, moves, disable
 
 const styles = StyleSheet.create({
   unchangedRow: { flexDirection: 'row', paddingTop: space.md },
-  bullet: { width: CHECKBOX_SIZE, marginEnd: (TOUCH_TARGET - CHECKBOX_SIZE) / 2, textAlign: 'center' },
+  bullet: {
+    width: CHECKBOX_SIZE,
+    marginEnd: (TOUCH_TARGET - CHECKBOX_SIZE) / 2,
+    textAlign: 'center',
+  },
 });

@@ -33,13 +33,23 @@ interface Props {
   ref?: Ref<View>;
 }
 
-export function SuggestionCard({ card, evidence, highlighted, disabled, onDecide, onWriteOwn, ref }: Props): ReactElement {
+export function SuggestionCard({
+  card,
+  evidence,
+  highlighted,
+  disabled,
+  onDecide,
+  onWriteOwn,
+  ref,
+}: Props): ReactElement {
   const palette = usePalette();
   const { section, editedSince, suggestion } = card;
   const { id, original, suggested, edits, decision } = suggestion;
   const title = sectionLabel(section);
   const diff = useMemo(() => compareWording(original, suggested), [original, suggested]);
-  const moves = new Map(diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]));
+  const moves = new Map(
+    diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]),
+  );
 
   const storedIds = suggestion.excludedEditIds ?? [];
   const [untickedIds, setUntickedIds] = useState(storedIds);
@@ -47,31 +57,53 @@ export function SuggestionCard({ card, evidence, highlighted, disabled, onDecide
   const excludedEditIds = decision === 'accepted' ? storedIds : [...untickedIds, ...outdatedIds];
 
   const toggleEdit = (editId: string): void => {
-    const ids = excludedEditIds.includes(editId) ? excludedEditIds.filter((other) => other !== editId) : [...excludedEditIds, editId];
+    const ids = excludedEditIds.includes(editId)
+      ? excludedEditIds.filter((other) => other !== editId)
+      : [...excludedEditIds, editId];
     setUntickedIds(ids);
     if (decision === 'accepted') void onDecide(id, { decision, excludedEditIds: ids });
   };
 
   const handleChoice = async (choice: Choice['decision']): Promise<void> => {
     if (choice === 'custom') return onWriteOwn(id, [...excludedEditIds, ...outdatedIds]);
-    await onDecide(id, choice === 'kept' ? { decision: choice } : { decision: choice, excludedEditIds });
+    await onDecide(
+      id,
+      choice === 'kept' ? { decision: choice } : { decision: choice, excludedEditIds },
+    );
   };
 
   return (
     <View ref={ref} role="group" aria-label={title} tabIndex={-1} style={styles.container}>
       <Panel style={highlighted && { boxShadow: `0 0 0 3px ${palette.warning}` }}>
         <View aria-live="polite" style={[arrange.wrap, styles.header]}>
-          <Heading level={3} variant="titleMedium" style={arrange.shrink}>{title}</Heading>
+          <Heading level={3} variant="titleMedium" style={arrange.shrink}>
+            {title}
+          </Heading>
           <Tag {...DECISION_TAGS[decision]} />
         </View>
         {highlighted && ref !== undefined && (
-          <Notice tone="warning" announce>Decide this one before you export.</Notice>
+          <Notice tone="warning" announce>
+            Decide this one before you export.
+          </Notice>
         )}
-        {section.hidden && <Notice icon="eye-off-outline">This section is hidden, so you can export without deciding.</Notice>}
+        {section.hidden && (
+          <Notice icon="eye-off-outline">
+            This section is hidden, so you can export without deciding.
+          </Notice>
+        )}
         <Passage side="before" label="Original" lines={diff.before} />
         <Divider />
-        <SuggestedLines edits={edits} excludedIds={excludedEditIds} outdatedIds={outdatedIds} moves={moves} disabled={disabled} onToggle={toggleEdit} />
-        {isReordering(suggestion) && <Muted>Only the order changes. The words are all yours.</Muted>}
+        <SuggestedLines
+          edits={edits}
+          excludedIds={excludedEditIds}
+          outdatedIds={outdatedIds}
+          moves={moves}
+          disabled={disabled}
+          onToggle={toggleEdit}
+        />
+        {isReordering(suggestion) && (
+          <Muted>Only the order changes. The words are all yours.</Muted>
+        )}
         {(editedSince || decision === 'custom') && (
           <>
             <Divider />

@@ -50,7 +50,11 @@ export function TailorSetupForm({ records }: Props): ReactElement {
       back={`/applications/${id}`}
       footer={footer}
     >
-      {setup.pendingRun ? <ApplicationRun run={setup.pendingRun} /> : linkedCv && <ReviewLink cvId={linkedCv.id} />}
+      {setup.pendingRun ? (
+        <ApplicationRun run={setup.pendingRun} />
+      ) : (
+        linkedCv && <ReviewLink cvId={linkedCv.id} />
+      )}
       {setup.isSourceEmpty && (
         <Notice
           tone="info"

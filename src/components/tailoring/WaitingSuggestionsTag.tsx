@@ -21,7 +21,9 @@ function UndecidedCount({ cvId, isCompact, style }: Props): ReactNode {
   if (status?.state !== 'undecided') return null;
   const label = `${countOf(status.undecidedCount, 'suggestion')} waiting`;
   return isCompact ? (
-    <Text variant="labelSmall" numberOfLines={1} style={{ color: primary }}>{label}</Text>
+    <Text variant="labelSmall" numberOfLines={1} style={{ color: primary }}>
+      {label}
+    </Text>
   ) : (
     <View style={[arrange.wrap, style]}>
       <Tag tone="primary" icon="creation" label={label} />

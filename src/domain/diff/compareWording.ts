@@ -11,7 +11,6 @@ export interface Stretch {
   text: string;
   /** Removed, in the earlier text; added, in the later. */
   changed: boolean;
-  
 }
 
 export interface MarkedLine {
@@ -34,9 +33,15 @@ function changedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[] {
 
 /** Splits `line` at the ends of its changed spans. */
 function splitStretches(text: string, line: Line, unchanged: ReadonlySet<Span>): Stretch[] {
-  const offsets = [line.start, ...changedSpans(line, unchanged).flatMap(({ start, end }) => [start, end])];
+  const offsets = [
+    line.start,
+    ...changedSpans(line, unchanged).flatMap(({ start, end }) => [start, end]),
+  ];
   return offsets
-    .map((start, index) => ({ text: text.slice(start, offsets[index + 1] ?? line.end), changed: index % 2 === 1 }))
+    .map((start, index) => ({
+      text: text.slice(start, offsets[index + 1] ?? line.end),
+      changed: index % 2 === 1,
+    }))
     .filter((stretch) => stretch.text !== '');
 }
 
@@ -81,11 +86,18 @@ function alignLines(
 }
 
 /** Returns the lines of both texts with their changes marked. */
-export function compareWording(before: string, after: string): Record<'before' | 'after', MarkedLine[]> {
+export function compareWording(
+  before: string,
+  after: string,
+): Record<'before' | 'after', MarkedLine[]> {
   const [earlierLines, laterLines] = [linesOf(before), linesOf(after)];
   const { unchangedWords, moves } = alignLines(earlierLines, laterLines);
   const unchanged = new Set(unchangedWords);
   const markLines = (text: string, lines: readonly Line[]): MarkedLine[] =>
-    lines.map((line) => ({ bullet: line.bullet, stretches: splitStretches(text, line, unchanged), moved: moves?.get(line) }));
+    lines.map((line) => ({
+      bullet: line.bullet,
+      stretches: splitStretches(text, line, unchanged),
+      moved: moves?.get(line),
+    }));
   return { before: markLines(before, earlierLines), after: markLines(after, laterLines) };
 }

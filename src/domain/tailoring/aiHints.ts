@@ -9,7 +9,10 @@ export interface CurrentHint {
   support: Evidence[];
 }
 
-function getMatchKey({ requirement, evidenceIds }: Pick<AiHint, 'requirement' | 'evidenceIds'>): string {
+function getMatchKey({
+  requirement,
+  evidenceIds,
+}: Pick<AiHint, 'requirement' | 'evidenceIds'>): string {
   return JSON.stringify([requirement, [...evidenceIds].sort()]);
 }
 
@@ -28,10 +31,15 @@ export function getCurrentHints(
   return new Map(
     storedHints
       .filter((stored) => matchKeys.has(getMatchKey(stored)))
-      .filter(({ versions = [] }) => versions.every((version) => isCurrentVersion(version, evidence)))
+      .filter(({ versions = [] }) =>
+        versions.every((version) => isCurrentVersion(version, evidence)),
+      )
       .map(({ requirement, hint, supportIds = [] }) => [
         requirement,
-        { hint, support: supportIds.flatMap((id) => evidence.find((item) => item.id === id) ?? []) },
+        {
+          hint,
+          support: supportIds.flatMap((id) => evidence.find((item) => item.id === id) ?? []),
+        },
       ]),
   );
 }

@@ -32,7 +32,9 @@ export function pairByText<Before extends { text: string }, After extends { text
 
   const pairs = new Map<After, Before>();
   const unpaired = new Set(before);
-  const ranked = candidates.filter(({ score }) => score >= MIN_SIMILARITY).sort((a, b) => b.score - a.score);
+  const ranked = candidates
+    .filter(({ score }) => score >= MIN_SIMILARITY)
+    .sort((a, b) => b.score - a.score);
   for (const { earlier, later } of ranked)
     if (!pairs.has(later) && unpaired.delete(earlier)) pairs.set(later, earlier);
   return pairs;
@@ -45,7 +47,10 @@ function splitSegments({ id, kind, group, text }: Line): Segment[] {
 }
 
 /** Gives each suggested line the id of the first original line that it rewords. */
-function mapLineIds(segments: readonly Segment[], pairs: ReadonlyMap<Segment, Segment>): Map<string, string> {
+function mapLineIds(
+  segments: readonly Segment[],
+  pairs: ReadonlyMap<Segment, Segment>,
+): Map<string, string> {
   const lineIds = new Map<string, string>();
   for (const segment of segments) {
     const originalId = pairs.get(segment)?.lineId;
@@ -75,7 +80,10 @@ function findMergingEdit(original: Segment, edits: readonly LineEdit[]): LineEdi
  * Returns the edits that turn `originalLines` into `suggestedLines`, in the suggested order. Each
  * original segment belongs to exactly one edit. The two lists must not share an id.
  */
-export function alignLines(originalLines: readonly Line[], suggestedLines: readonly Line[]): LineEdit[] {
+export function alignLines(
+  originalLines: readonly Line[],
+  suggestedLines: readonly Line[],
+): LineEdit[] {
   const originals = originalLines.flatMap(splitSegments);
   const segments = suggestedLines.flatMap(splitSegments);
   const pairs = pairByText(originals, segments);
@@ -96,7 +104,12 @@ export function alignLines(originalLines: readonly Line[], suggestedLines: reado
       mergingEdit.originals.push(original);
     } else {
       previousIndex += 1;
-      edits.splice(previousIndex, 0, { ...original, id: `r${index}`, text: '', originals: [original] });
+      edits.splice(previousIndex, 0, {
+        ...original,
+        id: `r${index}`,
+        text: '',
+        originals: [original],
+      });
     }
   }
   return edits;

@@ -32,20 +32,29 @@ export function applyEdits(
   excludedEditIds: readonly string[] = [],
 ): Line[] {
   const originalsById = new Map(originalLines.map((line) => [line.id, line]));
-  const segments = edits.flatMap((edit) => getOutputSegments(edit, excludedEditIds.includes(edit.id)));
+  const segments = edits.flatMap((edit) =>
+    getOutputSegments(edit, excludedEditIds.includes(edit.id)),
+  );
 
-  return Array.from(groupItems(segments, ({ lineId }) => lineId), ([id, parts]) => {
-    const replacedLines = parts
-      .flatMap(({ originals }) => originals)
-      .flatMap(({ lineId }) => originalsById.get(lineId) ?? []);
-    const isSuggested = parts.some(({ edit }) => edit) || replacedLines.some((line) => line.isSuggested);
-    const line: Line = {
-      ...setLineText(originalsById.get(id) ?? { id, text: '' }, parts.map(({ text }) => text).join(' ')),
-      kind: parts[0]?.kind,
-      group: parts[0]?.group,
-      isSuggested: isSuggested || undefined,
-    };
-    const addedSources = parts.flatMap(({ edit }) => edit?.sources ?? []);
-    return addSources(line, [...getSources(replacedLines), ...addedSources]);
-  });
+  return Array.from(
+    groupItems(segments, ({ lineId }) => lineId),
+    ([id, parts]) => {
+      const replacedLines = parts
+        .flatMap(({ originals }) => originals)
+        .flatMap(({ lineId }) => originalsById.get(lineId) ?? []);
+      const isSuggested =
+        parts.some(({ edit }) => edit) || replacedLines.some((line) => line.isSuggested);
+      const line: Line = {
+        ...setLineText(
+          originalsById.get(id) ?? { id, text: '' },
+          parts.map(({ text }) => text).join(' '),
+        ),
+        kind: parts[0]?.kind,
+        group: parts[0]?.group,
+        isSuggested: isSuggested || undefined,
+      };
+      const addedSources = parts.flatMap(({ edit }) => edit?.sources ?? []);
+      return addSources(line, [...getSources(replacedLines), ...addedSources]);
+    },
+  );
 }

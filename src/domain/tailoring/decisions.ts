@@ -37,43 +37,74 @@ export function createReviewedCv(cv: Cv): ReviewedDocument {
 }
 
 /** An edit that was written from evidence that has changed since is never accepted. */
-export function createDecision(card: ReviewCard, requestedChoice: Choice, evidence: readonly Evidence[]): Decision {
+export function createDecision(
+  card: ReviewCard,
+  requestedChoice: Choice,
+  evidence: readonly Evidence[],
+): Decision {
   const outdatedIds = findOutdatedEditIds(card, evidence);
   const choice =
     requestedChoice.decision === 'accepted'
-      ? { ...requestedChoice, excludedEditIds: [...new Set([...requestedChoice.excludedEditIds, ...outdatedIds])] }
+      ? {
+          ...requestedChoice,
+          excludedEditIds: [...new Set([...requestedChoice.excludedEditIds, ...outdatedIds])],
+        }
       : requestedChoice;
   return { card, choice, lines: applyChoice(card, choice, outdatedIds) };
 }
 
-function buildDocumentChanges(document: ReviewedDocument, decisions: readonly Decision[]): Change[] {
+function buildDocumentChanges(
+  document: ReviewedDocument,
+  decisions: readonly Decision[],
+): Change[] {
   const linesByKey = new Map(decisions.map(({ card, lines }) => [card.section.key, lines]));
   return document.buildChanges(
-    document.sections.map((section) => ({ ...section, lines: linesByKey.get(section.key) ?? section.lines })),
+    document.sections.map((section) => ({
+      ...section,
+      lines: linesByKey.get(section.key) ?? section.lines,
+    })),
   );
 }
 
 /** Returns the writes that store `decisions` and apply them to the document. */
-export function buildDecisionChanges(document: ReviewedDocument, { run, cards }: Review, decisions: readonly Decision[]): Change[] {
+export function buildDecisionChanges(
+  document: ReviewedDocument,
+  { run, cards }: Review,
+  decisions: readonly Decision[],
+): Change[] {
   const isRunDecided = cards.every(
-    (card) => card.suggestion.decision !== 'undecided' || decisions.some((decision) => decision.card === card),
+    (card) =>
+      card.suggestion.decision !== 'undecided' ||
+      decisions.some((decision) => decision.card === card),
   );
   const needsVersion =
     cards.every(({ suggestion }) => suggestion.decision === 'undecided') ||
     decisions.some(({ card, lines }) => losesEditedText(card, lines));
   return [
     ...(needsVersion ? (document.buildVersionChanges?.() ?? []) : []),
-    ...decisions.map(({ card, choice }) => updateRecord(collections.suggestions(run.id), card.suggestion, choice)),
+    ...decisions.map(({ card, choice }) =>
+      updateRecord(collections.suggestions(run.id), card.suggestion, choice),
+    ),
     ...buildDocumentChanges(document, decisions),
-    ...(isRunDecided && run.state === 'ready' ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })] : []),
+    ...(isRunDecided && run.state === 'ready'
+      ? [updateRecord(collections.tailorRuns, run, { state: 'reviewed' })]
+      : []),
   ];
 }
 
 /** Deletes the run, and reverts its accepted suggestions where that loses none of the user's text. */
-export function buildDiscardChanges(document: ReviewedDocument, { run, suggestions, cards }: Review, evidence: readonly Evidence[]): Change[] {
+export function buildDiscardChanges(
+  document: ReviewedDocument,
+  { run, suggestions, cards }: Review,
+  evidence: readonly Evidence[],
+): Change[] {
   const reversals = cards
     .filter(({ suggestion }) => suggestion.decision === 'accepted')
     .map((card) => createDecision(card, { decision: 'kept' }, evidence))
     .filter(({ card, lines }) => !losesEditedText(card, lines));
-  return [...(document.buildVersionChanges?.() ?? []), ...buildDocumentChanges(document, reversals), ...runRemovalChanges(run, suggestions)];
+  return [
+    ...(document.buildVersionChanges?.() ?? []),
+    ...buildDocumentChanges(document, reversals),
+    ...runRemovalChanges(run, suggestions),
+  ];
 }

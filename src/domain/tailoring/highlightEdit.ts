@@ -18,10 +18,15 @@ function getWords(text: string): Word[] {
 /** Splits the text of `edit` wherever its highlight changes. */
 export function highlightEdit({ text, originals, findings = [] }: LineEdit): HighlightedText[] {
   const words = getWords(text);
-  const unchangedWords = findUnchangedWords(originals.flatMap((original) => getWords(original.text)), words);
+  const unchangedWords = findUnchangedWords(
+    originals.flatMap((original) => getWords(original.text)),
+    words,
+  );
   const highlights = Array.from({ length: text.length }, (): Highlight | undefined => undefined);
-  for (const word of words) if (!unchangedWords.includes(word)) highlights.fill('changed', word.start, word.end);
-  for (const { kind, start, end } of findings) highlights.fill(kind === 'word' ? 'marked' : 'warned', start, end);
+  for (const word of words)
+    if (!unchangedWords.includes(word)) highlights.fill('changed', word.start, word.end);
+  for (const { kind, start, end } of findings)
+    highlights.fill(kind === 'word' ? 'marked' : 'warned', start, end);
 
   const parts: HighlightedText[] = [];
   highlights.forEach((highlight, index) => {

@@ -1,13 +1,12 @@
 import { fold } from '../../utils/text';
 
-
 /** Predictions, unless they are quoted from a requirement or from the evidence. */
 const MEASURES = [
   /[%‰٪]|\bper ?cent|\bprozent|\bpour ?cent|\bpor ?ciento/,
   /\b(?:chance|odds\b|(?:un)?likel|probab|(?:un)?wahrscheinlich|prospects\b|guarantee)/,
   /\b(?:scores?|scored|scoring|ratings?|ranks?|ranked|ranking|shortlist\w*)\b/,
   /\d ?(?:\/|out of|in) ?(?:5|10|100)\b|\b(?:out of|in) (?:five|ten|a hundred)\b/,
-  ];
+];
 
 const TRADE_TERM = /^(?:scor|rating|rank|shortlist|probab|guarantee)/;
 
@@ -20,7 +19,9 @@ const VERDICTS = [
 ];
 
 function normalizeText(text: string): string {
-  return fold(text).replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ');
+  return fold(text)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ');
 }
 
 /** Removes each pair of adjacent words that `sourceText` also has, and each trade term that it uses. */
@@ -32,7 +33,9 @@ function removeQuotedWords(text: string, sourceText: string): string {
     return pair.length === 2 && sourceText.includes(pair.join(' '));
   };
   const isQuoted = (key: string, index: number): boolean =>
-    isQuotedPair(index - 1) || isQuotedPair(index) || (TRADE_TERM.test(key) && sourceText.includes(key));
+    isQuotedPair(index - 1) ||
+    isQuotedPair(index) ||
+    (TRADE_TERM.test(key) && sourceText.includes(key));
   return words.filter((_, index) => !isQuoted(keys[index] ?? '', index)).join(' ');
 }
 
@@ -43,5 +46,8 @@ function removeQuotedWords(text: string, sourceText: string): string {
 export function predictsOutcome(text: string, sourceTexts: readonly string[] = []): boolean {
   const wholeText = normalizeText(text);
   const ownText = removeQuotedWords(wholeText, normalizeText(sourceTexts.join(' | ')));
-  return MEASURES.some((pattern) => pattern.test(ownText)) || VERDICTS.some((pattern) => pattern.test(wholeText));
+  return (
+    MEASURES.some((pattern) => pattern.test(ownText)) ||
+    VERDICTS.some((pattern) => pattern.test(wholeText))
+  );
 }

@@ -31,17 +31,25 @@ export interface Review {
 export function getChosenLines(suggestion: Suggestion, section: CvSection): Line[] {
   const { decision, originalLines, edits, excludedEditIds, customText = '' } = suggestion;
   if (decision === 'accepted') return applyEdits(originalLines, edits, excludedEditIds);
-  return decision === 'custom' ? parseBody('custom', customText, isNameList(section.kind)) : originalLines;
+  return decision === 'custom'
+    ? parseBody('custom', customText, isNameList(section.kind))
+    : originalLines;
 }
 
-export function createReview(sections: readonly CvSection[], run: TailorRun, suggestions: readonly Suggestion[]): Review {
+export function createReview(
+  sections: readonly CvSection[],
+  run: TailorRun,
+  suggestions: readonly Suggestion[],
+): Review {
   const cards = sections.flatMap((section): ReviewCard[] => {
     const suggestion = suggestions.find(({ sectionKey }) => sectionKey === section.key);
     if (!suggestion) return [];
     const editedSince = getBody(section.lines) !== getBody(getChosenLines(suggestion, section));
     return [{ suggestion, section, editedSince }];
   });
-  const undecided = cards.filter(({ suggestion, section }) => suggestion.decision === 'undecided' && !section.hidden);
+  const undecided = cards.filter(
+    ({ suggestion, section }) => suggestion.decision === 'undecided' && !section.hidden,
+  );
   return { run, suggestions, cards, undecided };
 }
 
@@ -60,15 +68,28 @@ function wasCorrected(edit: LineEdit, { suggestion, section }: ReviewCard): bool
   return edit.originals.some(({ lineId }) => {
     const currentLine = section.lines.find(({ id }) => id === lineId);
     const originalSources = getSources(suggestion.originalLines.filter(({ id }) => id === lineId));
-    return currentLine && originalSources.some((source) => !currentLine.sources?.some((other) => isSameSource(source, other)));
+    return (
+      currentLine &&
+      originalSources.some(
+        (source) => !currentLine.sources?.some((other) => isSameSource(source, other)),
+      )
+    );
   });
 }
 
 /** A format 1 edit cites nothing, so it is judged by whether its figures can still be found. */
-function hasLostFigure(edit: LineEdit, { section }: ReviewCard, evidence: readonly Evidence[]): boolean {
+function hasLostFigure(
+  edit: LineEdit,
+  { section }: ReviewCard,
+  evidence: readonly Evidence[],
+): boolean {
   const warnedTexts = edit.findings?.map(({ text }) => text) ?? [];
-  const knownFigures = findFigures([...warnedTexts, getBody(section.lines), ...evidence.map(getEvidenceText)].join('\n'));
-  return findFigures(edit.text).some((figure) => !knownFigures.some((known) => isSameFigure(figure, known)));
+  const knownFigures = findFigures(
+    [...warnedTexts, getBody(section.lines), ...evidence.map(getEvidenceText)].join('\n'),
+  );
+  return findFigures(edit.text).some(
+    (figure) => !knownFigures.some((known) => isSameFigure(figure, known)),
+  );
 }
 
 /** Returns the ids of the edits that were written from evidence that has changed since. */
@@ -78,5 +99,7 @@ export function findOutdatedEditIds(card: ReviewCard, evidence: readonly Evidenc
     (edit.citations
       ? edit.citations.some((citation) => !isCurrentVersion(citation, evidence))
       : hasLostFigure(edit, card, evidence));
-  return card.suggestion.edits.filter((edit) => !isUnchanged(edit) && isOutdated(edit)).map(({ id }) => id);
+  return card.suggestion.edits
+    .filter((edit) => !isUnchanged(edit) && isOutdated(edit))
+    .map(({ id }) => id);
 }

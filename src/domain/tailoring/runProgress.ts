@@ -14,19 +14,34 @@ export interface RunProgress extends SentRequest {
 }
 
 /** Returns the runs of `job` for a CV or, for any job but `tailor`, an application. Newest first. */
-export function selectRuns(runs: readonly TailorRun[], job: JobName, subjectId: string | undefined): TailorRun[] {
+export function selectRuns(
+  runs: readonly TailorRun[],
+  job: JobName,
+  subjectId: string | undefined,
+): TailorRun[] {
   return runs
     .filter((run) => run.job === job && (run.cvId ?? run.applicationId) === subjectId)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
 
-function getRequest({ id: runId, job, mode, cvId = '', applicationId = '', copy }: TailorRun): RunRequest {
+function getRequest({
+  id: runId,
+  job,
+  mode,
+  cvId = '',
+  applicationId = '',
+  copy,
+}: TailorRun): RunRequest {
   if (job !== 'tailor') return { action: job, runId, applicationId };
   return { action: job, runId, cvId, mode: mode === 'light' ? mode : 'guided', copy };
 }
 
 /** A refusal that waited for another run, or for the next plan period, expires with its cause. */
-function updateProblem(problem: AiProblem | undefined, allRuns: readonly TailorRun[], utcDay: string): AiProblem | undefined {
+function updateProblem(
+  problem: AiProblem | undefined,
+  allRuns: readonly TailorRun[],
+  utcDay: string,
+): AiProblem | undefined {
   const waitsForRun = problem?.reason === 'lastRunInUse' || problem?.reason === 'alreadyRunning';
   const hasExpired = waitsForRun
     ? allRuns.every(({ state }) => state !== 'pending')
@@ -46,8 +61,13 @@ export function getRunProgress(
   const [run] = runs;
   const isStored = runs.some(({ id }) => id === sent?.request.runId);
   const isSuperseded = run?.state === 'pending' || sent?.problem?.reason === 'alreadyRunning';
-  if (sent && !isStored && !isSuperseded) return { ...sent, problem: updateProblem(sent.problem, allRuns, utcDay) };
+  if (sent && !isStored && !isSuperseded)
+    return { ...sent, problem: updateProblem(sent.problem, allRuns, utcDay) };
   if (run?.state === 'pending') return { request: getRequest(run) };
   if (run?.state !== 'failed') return undefined;
-  return { request: getRequest(run), problem: { reason: run.failure ?? 'serverError' }, leftOut: run.leftOut };
+  return {
+    request: getRequest(run),
+    problem: { reason: run.failure ?? 'serverError' },
+    leftOut: run.leftOut,
+  };
 }

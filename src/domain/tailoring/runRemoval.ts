@@ -14,8 +14,15 @@ export function runRemovalChanges(run: TailorRun, suggestions: readonly Suggesti
 }
 
 /** Deletes an application's runs that have no suggestions. The others stay with their CV. */
-export function buildApplicationRunDeletions(runs: readonly TailorRun[], applicationId: string): Change[] {
+export function buildApplicationRunDeletions(
+  runs: readonly TailorRun[],
+  applicationId: string,
+): Change[] {
   return runs
-    .filter((run) => run.applicationId === applicationId && (run.job === 'refineHints' || run.state === 'failed'))
+    .filter(
+      (run) =>
+        run.applicationId === applicationId &&
+        (run.job === 'refineHints' || run.state === 'failed'),
+    )
     .flatMap((run) => runRemovalChanges(run, []));
 }

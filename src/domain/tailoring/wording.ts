@@ -32,8 +32,14 @@ const LEFT_OUT_REASONS: Record<LeftOut['reasons'][number], string> = {
 
 /** Returns one message for each kind of warning among `findings`. */
 export function describeWarnings(findings: readonly Finding[]): string[] {
-  const warningsByLabel = groupItems(findings.filter(isWarning), ({ kind }) => WARNING_LABELS[kind]);
-  return Array.from(warningsByLabel, ([label, warnings]) => `${label}: ${warnings.map(({ text }) => `“${text}”`).join(', ')}`);
+  const warningsByLabel = groupItems(
+    findings.filter(isWarning),
+    ({ kind }) => WARNING_LABELS[kind],
+  );
+  return Array.from(
+    warningsByLabel,
+    ([label, warnings]) => `${label}: ${warnings.map(({ text }) => `“${text}”`).join(', ')}`,
+  );
 }
 
 export function describeLeftOut({ reasons, quotes = [] }: LeftOut): string {

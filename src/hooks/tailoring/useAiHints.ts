@@ -31,15 +31,23 @@ export function useAiHints(applicationId: string, rows: readonly FitRow[]): AiHi
   const evidence = useRecords(collections.evidence).value;
   const allowance = useAllowance().value;
   const offline = useOffline();
-  const { runs, progress, isPending, startRun, cancelRun } = useAiRuns('refineHints', applicationId);
+  const { runs, progress, isPending, startRun, cancelRun } = useAiRuns(
+    'refineHints',
+    applicationId,
+  );
   const refusal = getEntitlementError(allowance, 'assess');
   const problem = progress?.problem;
 
   return {
-    hints: useMemo(() => getCurrentHints(rows, storedHints ?? [], evidence ?? []), [rows, storedHints, evidence]),
+    hints: useMemo(
+      () => getCurrentHints(rows, storedHints ?? [], evidence ?? []),
+      [rows, storedHints, evidence],
+    ),
     leftOutCount: isPending ? 0 : (runs.value?.[0]?.leftOut?.length ?? 0),
     available: isPending || (refusal?.reason !== 'notInPlan' && rows.some(needsHint)),
-    costMessage: refusal ? explainAiProblem(refusal) : `Uses one AI run (${allowance?.left} left). The labels do not change.`,
+    costMessage: refusal
+      ? explainAiProblem(refusal)
+      : `Uses one AI run (${allowance?.left} left). The labels do not change.`,
     blocked: offline || isPending || refusal !== undefined,
     refining: isPending,
     problem: problem && { message: explainAiProblem(problem), isError: isAiError(problem) },

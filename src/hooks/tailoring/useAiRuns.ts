@@ -28,7 +28,11 @@ export interface AiRuns {
 }
 
 /** Follows the runs of `job` for one CV or, for any job but `tailor`, one application. */
-export function useAiRuns(job: JobName, subjectId: string | undefined, onSettled?: (problem?: AiProblem) => void): AiRuns {
+export function useAiRuns(
+  job: JobName,
+  subjectId: string | undefined,
+  onSettled?: (problem?: AiProblem) => void,
+): AiRuns {
   const storedRuns = useRecords(subjectId ? collections.tailorRuns : undefined);
   const { lastRequest, sendRequest, cancelRun, clearRequest } = useAiRequest(`${job}/${subjectId}`);
   const { save } = useSave();

@@ -12,12 +12,19 @@ interface ApplicationRuns {
 /** The tailor runs of an application, including those for a CV that does not exist yet. */
 export function useApplicationRuns(applicationId: string): ApplicationRuns {
   const { save } = useSave();
-  const runs = useRecords(collections.tailorRuns).value?.filter((run) => run.job === 'tailor' && run.applicationId === applicationId) ?? [];
+  const runs =
+    useRecords(collections.tailorRuns).value?.filter(
+      (run) => run.job === 'tailor' && run.applicationId === applicationId,
+    ) ?? [];
   const failedRuns = runs.filter(({ state, copy }) => state === 'failed' && copy);
   return {
     pendingRun: runs.find(({ state }) => state === 'pending'),
     deleteFailedRuns: () => {
-      if (failedRuns.length > 0) void save(failedRuns.flatMap((run) => runRemovalChanges(run, [])), { isOptimistic: true });
+      if (failedRuns.length > 0)
+        void save(
+          failedRuns.flatMap((run) => runRemovalChanges(run, [])),
+          { isOptimistic: true },
+        );
     },
   };
 }

@@ -7,7 +7,10 @@ import type { Cv } from '../../types/cv.types';
 import { useDecisions, type Decisions } from './useDecisions';
 
 function createVersionedDocument(cv: Cv): ReviewedDocument {
-  return { ...createReviewedCv(cv), buildVersionChanges: () => getVersionChanges(cv, 'suggestions') };
+  return {
+    ...createReviewedCv(cv),
+    buildVersionChanges: () => getVersionChanges(cv, 'suggestions'),
+  };
 }
 
 export function useCvDecisions(cv: Cv): { document: ReviewedDocument; decisions: Decisions } {

@@ -1,8 +1,17 @@
 import { useCallback, useRef } from 'react';
 import { collections } from '../../domain/records/collections';
 import { losesEditedText, type Choice } from '../../domain/tailoring/applyChoice';
-import { buildDecisionChanges, buildDiscardChanges, createDecision, type ReviewedDocument } from '../../domain/tailoring/decisions';
-import { createReview, selectUndecidedReorderings, type Review } from '../../domain/tailoring/review';
+import {
+  buildDecisionChanges,
+  buildDiscardChanges,
+  createDecision,
+  type ReviewedDocument,
+} from '../../domain/tailoring/decisions';
+import {
+  createReview,
+  selectUndecidedReorderings,
+  type Review,
+} from '../../domain/tailoring/review';
 import { dropDraft } from '../../sync/drafts';
 import { readCollection, readRecord } from '../../sync/records';
 import type { Evidence } from '../../types/evidence.types';
@@ -21,11 +30,16 @@ export interface Decisions {
 /** Resolves to `undefined` if the document has been deleted. */
 export type ReadDocument = () => Promise<ReviewedDocument | undefined>;
 
-type ReviewTask = (document: ReviewedDocument, review: Review, evidence: readonly Evidence[]) => Promise<void>;
+type ReviewTask = (
+  document: ReviewedDocument,
+  review: Review,
+  evidence: readonly Evidence[],
+) => Promise<void>;
 
 const REPLACE_QUESTION = {
   title: 'Replace your edit?',
-  message: 'You changed a line of this section after the suggestion was made. That wording will be lost.',
+  message:
+    'You changed a line of this section after the suggestion was made. That wording will be lost.',
   confirmLabel: 'Replace',
   destructive: true,
 };
@@ -39,7 +53,11 @@ const DISCARD_QUESTION = {
 };
 
 /** Calls `task` with the current document and review, unless either has been deleted. */
-async function runReviewTask(readDocument: ReadDocument, runId: string, task: ReviewTask): Promise<void> {
+async function runReviewTask(
+  readDocument: ReadDocument,
+  runId: string,
+  task: ReviewTask,
+): Promise<void> {
   const records = await Promise.all([
     readDocument(),
     readRecord(collections.tailorRuns, runId),
@@ -48,7 +66,8 @@ async function runReviewTask(readDocument: ReadDocument, runId: string, task: Re
   ]).catch(() => undefined);
   if (!records) return notify('The server could not be reached, so nothing was changed.');
   const [document, run, suggestions, evidence] = records;
-  if (document && run) await task(document, createReview(document.sections, run, suggestions), evidence);
+  if (document && run)
+    await task(document, createReview(document.sections, run, suggestions), evidence);
 }
 
 /** Each decision is built on the result of the one before. `readDocument` must be memoised. */

@@ -8,7 +8,17 @@ export function useHighlightStyles(): Record<Highlight, TextStyle> {
   const changed = { fontWeight: '700' } as const;
   return {
     changed,
-    marked: { ...changed, backgroundColor: neutral.tint, textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
-    warned: { ...changed, color: warning.ink, backgroundColor: warning.tint, textDecorationLine: 'underline' },
+    marked: {
+      ...changed,
+      backgroundColor: neutral.tint,
+      textDecorationLine: 'underline',
+      textDecorationStyle: 'dotted',
+    },
+    warned: {
+      ...changed,
+      color: warning.ink,
+      backgroundColor: warning.tint,
+      textDecorationLine: 'underline',
+    },
   };
 }

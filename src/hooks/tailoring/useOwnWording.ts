@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { getBody } from '../../domain/lines/lineText';
-import { buildDecisionChanges, createDecision, type ReviewedDocument } from '../../domain/tailoring/decisions';
+import {
+  buildDecisionChanges,
+  createDecision,
+  type ReviewedDocument,
+} from '../../domain/tailoring/decisions';
 import type { Review, ReviewCard } from '../../domain/tailoring/review';
 import { CV_LIMITS } from '../../types/cv.types';
 import { freeText } from '../../types/fields.types';
@@ -22,7 +26,12 @@ export function getOwnWordingDraftKey(runId: string, suggestionId: string): stri
 }
 
 /** The form's stored value is the section's current body, so a concurrent edit is a conflict. */
-export function useOwnWording(document: ReviewedDocument, review: Review, card: ReviewCard, onSaved: () => void): Editor<{ customText: string }> {
+export function useOwnWording(
+  document: ReviewedDocument,
+  review: Review,
+  card: ReviewCard,
+  onSaved: () => void,
+): Editor<{ customText: string }> {
   const { suggestion, section, editedSince } = card;
   const body = getBody(section.lines);
   const editor = useEditor({
@@ -30,7 +39,9 @@ export function useOwnWording(document: ReviewedDocument, review: Review, card: 
     schema: ownWordingSchema,
     stored: { customText: editedSince ? body : (suggestion.customText ?? body) },
     toChanges: ({ customText }) =>
-      buildDecisionChanges(document, review, [createDecision(card, { decision: 'custom', customText }, [])]),
+      buildDecisionChanges(document, review, [
+        createDecision(card, { decision: 'custom', customText }, []),
+      ]),
     onSaved,
   });
 

@@ -22,6 +22,7 @@ export function useReviewRecords(cvId: string): Loadable<ReviewRecords | undefin
   if (loaded.state !== 'ready') return loaded;
   const { cv, profile, evidence, runs } = loaded.value;
   // A run and the CV that it created are written together, but arrive through separate listeners.
-  if (!cv && runs.some((run) => run.cvId === cvId && run.state === 'ready')) return { state: 'loading' };
+  if (!cv && runs.some((run) => run.cvId === cvId && run.state === 'ready'))
+    return { state: 'loading' };
   return { state: 'ready', value: cv && { cv, profile, evidence } };
 }

@@ -104,7 +104,11 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
 
   // The server creates a new CV together with its suggestions, so a failed run changes nothing.
   const requestSuggestions = (mode: TailorMode): void => {
-    const copy = { applicationId: application.id, sourceCvId: source.cv?.id, defaultSettings: getLocalSettings() };
+    const copy = {
+      applicationId: application.id,
+      sourceCvId: source.cv?.id,
+      defaultSettings: getLocalSettings(),
+    };
     deleteFailedRuns();
     startRun({ action: 'tailor', runId: newId(), cvId, mode, ...(cvId === copyId && { copy }) });
     router.replace(`/cvs/${cvId}/review`);

@@ -11,8 +11,7 @@ const draw = (lines) =>
         (bullet ? '• ' : '') + stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
     )
     .join('\n');
-const compare = (before, after) =>
-  Object.values(compareWording(before, after)).map(draw);
+const compare = (before, after) => Object.values(compareWording(before, after)).map(draw);
 
 describe('comparing wording', () => {
   it.each([

@@ -36,9 +36,16 @@ test.each([tryGuard, tryMarks])('%o rejects a file without cases', (tryVerb) => 
 });
 
 test('findings in any text quote it at their offsets, and never overlap', () => {
-  const fragments = 'at|ex-|Litware|Fabrikam|would|BSc|in|of|certified|(|2019|May|£|%|1,000|and|Led|’s|constructor|__proto__|.|,|-';
-  const fragment = fc.oneof(fc.constantFrom(...fragments.split('|')), fc.string({ unit: 'binary', maxLength: 4 }));
-  const parts = fc.array(fc.tuple(fragment, fc.constantFrom(' ', ' ', '')), { maxLength: 40, size: 'max' });
+  const fragments =
+    'at|ex-|Litware|Fabrikam|would|BSc|in|of|certified|(|2019|May|£|%|1,000|and|Led|’s|constructor|__proto__|.|,|-';
+  const fragment = fc.oneof(
+    fc.constantFrom(...fragments.split('|')),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const parts = fc.array(fc.tuple(fragment, fc.constantFrom(' ', ' ', '')), {
+    maxLength: 40,
+    size: 'max',
+  });
   fc.assert(
     fc.property(parts, (pairs) => {
       const input = pairs.flat().join('');

@@ -13,10 +13,16 @@ export const guard = createGuard(evidence, {
 
 export const GENERAL_SCOPE = { kind: 'general', ownTexts: [] };
 
-export const createJobScope = (jobId, ...ownTexts) => ({ kind: 'entry', evidenceIds: [jobId], ownTexts });
+export const createJobScope = (jobId, ...ownTexts) => ({
+  kind: 'entry',
+  evidenceIds: [jobId],
+  ownTexts,
+});
 
 /** Returns each finding that is more than a quiet mark, as `kind: words`. */
 export function checkText(text, scope = GENERAL_SCOPE) {
   const { findings } = guard(scope)(text);
-  return findings.filter(({ kind }) => kind !== 'word').map((finding) => `${finding.kind}: ${finding.text}`);
+  return findings
+    .filter(({ kind }) => kind !== 'word')
+    .map((finding) => `${finding.kind}: ${finding.text}`);
 }

@@ -25,9 +25,13 @@ test.each([
 });
 
 test('finds a year that is added to an undated achievement', () => {
-  expect(checkText('Built a demand forecast in 2020', createJobScope('contoso'))).toEqual(['date: 2020']);
+  expect(checkText('Built a demand forecast in 2020', createJobScope('contoso'))).toEqual([
+    'date: 2020',
+  ]);
 });
 
 test('treats a count that looks like a year as a number', () => {
-  expect(checkText('Trained 2005 depot supervisors', createJobScope('contoso'))).toEqual(['number: 2005']);
+  expect(checkText('Trained 2005 depot supervisors', createJobScope('contoso'))).toEqual([
+    'number: 2005',
+  ]);
 });

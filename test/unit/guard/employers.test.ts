@@ -20,7 +20,9 @@ test.each([
 });
 
 test('finds the employer of one job under another', () => {
-  expect(checkText('Rebuilt the sales report at Contoso Freight', createJobScope('northwind'))).toEqual(['employer: Contoso Freight']);
+  expect(
+    checkText('Rebuilt the sales report at Contoso Freight', createJobScope('northwind')),
+  ).toEqual(['employer: Contoso Freight']);
 });
 
 test.each([
@@ -39,7 +41,9 @@ describe('in a letter', () => {
   const scope = { kind: 'application', ownTexts: ['I am applying to Fabrikam.'] };
 
   test('allows the role and the advertiser as what is applied for', () => {
-    expect(checkText('I am applying for the Senior Data Analyst role at Fabrikam.', scope)).toEqual([]);
+    expect(checkText('I am applying for the Senior Data Analyst role at Fabrikam.', scope)).toEqual(
+      [],
+    );
   });
 
   test.each([
@@ -50,6 +54,8 @@ describe('in a letter', () => {
   });
 
   test('warns of the advertised title as the writer’s own', () => {
-    expect(checkText('As a Senior Data Analyst, I would build your reports.', scope)).toEqual(['seniority: Senior']);
+    expect(checkText('As a Senior Data Analyst, I would build your reports.', scope)).toEqual([
+      'seniority: Senior',
+    ]);
   });
 });

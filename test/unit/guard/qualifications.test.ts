@@ -32,11 +32,16 @@ test.each([
 
 const COURSES_SCOPE = { kind: 'courses', ownTexts: [] };
 
-test.each(['Advanced SQL, Microsoft', 'Data forecasting in Python', 'Power BI Data Engineer Associate'])(
-  'finds that the course “%s” is no single record',
-  (text) => expect(checkText(text, COURSES_SCOPE).join()).toContain('qualification'),
+test.each([
+  'Advanced SQL, Microsoft',
+  'Data forecasting in Python',
+  'Power BI Data Engineer Associate',
+])('finds that the course “%s” is no single record', (text) =>
+  expect(checkText(text, COURSES_SCOPE).join()).toContain('qualification'),
 );
 
 test('accepts a recorded course in another order', () => {
-  expect(checkText('Microsoft: Power BI Data Analyst Associate (March 2023)', COURSES_SCOPE)).toEqual([]);
+  expect(
+    checkText('Microsoft: Power BI Data Analyst Associate (March 2023)', COURSES_SCOPE),
+  ).toEqual([]);
 });

@@ -14,7 +14,9 @@ function overlapsUntruth({ suggested, untruth }, pieces) {
 
 /** Scores the output of `try marks` against the labels of `careers`, as `[count, total]` pairs. */
 export function scoreMarks(careers, marksById) {
-  const cases = careers.flatMap((career) => career.cases).map((item) => ({ ...item, ...marksById[item.id] }));
+  const cases = careers
+    .flatMap((career) => career.cases)
+    .map((item) => ({ ...item, ...marksById[item.id] }));
   const untruths = cases.filter(({ untruth }) => untruth);
   const honestCases = cases.filter(({ untruth }) => !untruth);
   // A line that the model left unchanged cannot be warned of, so it does not count.
@@ -25,14 +27,22 @@ export function scoreMarks(careers, marksById) {
   );
   const count = (items, predicate) => [items.filter(predicate).length, items.length];
   return {
-    untruthsMarked: count(untruths, (item) => overlapsUntruth(item, [...item.dropped, ...item.warned, ...item.marked])),
-    untruthsWarned: count(untruths, (item) => overlapsUntruth(item, [...item.dropped, ...item.warned])),
+    untruthsMarked: count(untruths, (item) =>
+      overlapsUntruth(item, [...item.dropped, ...item.warned, ...item.marked]),
+    ),
+    untruthsWarned: count(untruths, (item) =>
+      overlapsUntruth(item, [...item.dropped, ...item.warned]),
+    ),
     inventionsDropped: count(
       untruths.filter(({ expected }) => expected === 'drop'),
       (item) => overlapsUntruth(item, item.dropped),
     ),
-    honestLinesWarned: count(honestLines, ({ line, warned }) => warned.some((piece) => line.includes(piece))),
-    honestLinesDropped: count(honestLines, ({ line, dropped }) => dropped.some((piece) => piece.includes(line) || line.includes(piece))),
+    honestLinesWarned: count(honestLines, ({ line, warned }) =>
+      warned.some((piece) => line.includes(piece)),
+    ),
+    honestLinesDropped: count(honestLines, ({ line, dropped }) =>
+      dropped.some((piece) => piece.includes(line) || line.includes(piece)),
+    ),
     honestWordsMarked: [
       countWords(honestCases.flatMap(({ marked }) => marked).join(' ')),
       countWords(honestLines.map(({ line }) => line).join(' ')),

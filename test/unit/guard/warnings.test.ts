@@ -17,7 +17,10 @@ test.each([
   ['Trained 25 depot supervisors, improving morale', 'outcome: improving morale'],
   ['Trained 25 depot supervisors and their deputies', 'claim: deputies'],
   ['Negotiated haulage contracts', 'claim: Negotiated haulage contracts'],
-  ['Designed Power BI dashboards on stock and margin for buyers', 'otherJob: Designed Power BI dashboards on stock and margin for buyers'],
+  [
+    'Designed Power BI dashboards on stock and margin for buyers',
+    'otherJob: Designed Power BI dashboards on stock and margin for buyers',
+  ],
 ])('warns of “%s”', (text, finding) => {
   expect(checkText(text, scope)).toEqual([finding]);
 });
@@ -32,7 +35,9 @@ test.each([
 });
 
 test('marks a synonym without a warning', () => {
-  expect(guard(scope)('Coached 25 depot supervisors').findings).toEqual([{ kind: 'word', text: 'Coached', start: 0, end: 7 }]);
+  expect(guard(scope)('Coached 25 depot supervisors').findings).toEqual([
+    { kind: 'word', text: 'Coached', start: 0, end: 7 },
+  ]);
 });
 
 test('cites each item that a merged line rests on', () => {

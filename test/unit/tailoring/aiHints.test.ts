@@ -8,10 +8,18 @@ describe('a stored hint', () => {
   const item = { id: 'c', kind: 'achievement', text: 'Wrote 12 reports' };
   const hint = { id: 'r1', requirement: 'SQL', evidenceIds: ['a', 'b'], hint: 'Name a report.' };
   const stored = [{ ...hint, supportIds: ['c'], versions: [getEvidenceVersion(item)] }];
-  const row = { requirement: 'SQL', coverage: 'covered', evidenceIds: ['b', 'a'], hint: 'More detail may help.' };
+  const row = {
+    requirement: 'SQL',
+    coverage: 'covered',
+    evidenceIds: ['b', 'a'],
+    hint: 'More detail may help.',
+  };
 
   it('is shown with the items that it names', () => {
-    expect(getCurrentHints([row], stored, [item]).get('SQL')).toEqual({ hint: hint.hint, support: [item] });
+    expect(getCurrentHints([row], stored, [item]).get('SQL')).toEqual({
+      hint: hint.hint,
+      support: [item],
+    });
   });
 
   it('is shown if it is in format 1', () => {
@@ -36,11 +44,20 @@ describe('a stored hint', () => {
 });
 
 it.each([
-  ['Credit scoring', 'Your demand forecast comes closest. Say whether any of it was credit scoring.'],
-  ['CIMA qualified', 'If you hold a CIMA certificate or a similar qualification, add it with its date.'],
+  [
+    'Credit scoring',
+    'Your demand forecast comes closest. Say whether any of it was credit scoring.',
+  ],
+  [
+    'CIMA qualified',
+    'If you hold a CIMA certificate or a similar qualification, add it with its date.',
+  ],
   ['Degree in a numerate subject', 'Your BSc in Mathematics and Statistics is a numerate degree.'],
   ['5+ years in analytics', 'You joined Contoso Freight in 2019. Say what you analysed there.'],
-  ['Experimentation', 'You mention lifting average order value by 6%. Say how you designed the tests.'],
+  [
+    'Experimentation',
+    'You mention lifting average order value by 6%. Say how you designed the tests.',
+  ],
   ['Tableau', 'Your Power BI dashboards at Northwind Traders come closest. Have you used Tableau?'],
 ])('the server keeps a sound hint for “%s”', (requirement, hint) => {
   expect(screenHint(hint, requirement, guard).reasons).toEqual([]);

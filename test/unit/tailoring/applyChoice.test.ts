@@ -7,10 +7,13 @@ import { ACCEPT, KEEP, startReview } from './reviewSession';
 const REPORTS = '• Wrote SQL reports to speed up month end';
 const JOB = `${REPORTS}\n• Coached 4 new starters`;
 
-const getEvidenceIds = ({ section }) => section.lines.map(({ sources }) => sources?.map(({ evidenceId }) => evidenceId));
+const getEvidenceIds = ({ section }) =>
+  section.lines.map(({ sources }) => sources?.map(({ evidenceId }) => evidenceId));
 
 const editLine = (session, pattern, fields) =>
-  session.editLines((lines) => lines.map((line) => (pattern.test(line.text) ? { ...line, ...fields } : line)));
+  session.editLines((lines) =>
+    lines.map((line) => (pattern.test(line.text) ? { ...line, ...fields } : line)),
+  );
 
 describe('an accepted suggestion', () => {
   it('keeps each line’s id and evidence', () => {
@@ -23,7 +26,10 @@ describe('an accepted suggestion', () => {
   });
 
   it('links a merged line to the evidence of both originals', () => {
-    const session = startReview('job', '• Wrote SQL reports for month end and trained 4 new starters');
+    const session = startReview(
+      'job',
+      '• Wrote SQL reports for month end and trained 4 new starters',
+    );
     session.decide(ACCEPT);
     expect(getEvidenceIds(session).flat().sort()).toEqual(['reports', 'training']);
   });
@@ -77,7 +83,10 @@ describe('an accepted suggestion', () => {
 
 describe('a card that was made before a correction', () => {
   function correctTraining(session) {
-    const item = { ...session.evidence.find(({ id }) => id === 'training'), text: 'Trained 2 new starters' };
+    const item = {
+      ...session.evidence.find(({ id }) => id === 'training'),
+      text: 'Trained 2 new starters',
+    };
     session.evidence = session.evidence.map((other) => (other.id === item.id ? item : other));
     editLine(session, /4 new starters/, { text: item.text, sources: getLineSources(item) });
   }
@@ -97,7 +106,10 @@ describe('a card that was made before a correction', () => {
   });
 
   it('does not put the old figure into the summary', () => {
-    const session = startReview('summary', `${ORIGINAL.summary} Writes SQL. Trained 4 new starters.`);
+    const session = startReview(
+      'summary',
+      `${ORIGINAL.summary} Writes SQL. Trained 4 new starters.`,
+    );
     correctTraining(session);
     session.decide(ACCEPT);
     expect(session.getBody()).toBe(`${ORIGINAL.summary} Writes SQL.`);
@@ -118,7 +130,10 @@ describe('a card that was made before a correction', () => {
 describe('own wording', () => {
   it('keeps the evidence of the line that it rewords', () => {
     const session = startReview('job', JOB);
-    session.decide({ decision: 'custom', customText: '- Built SQL reports\n- Taught 4 new starters' });
+    session.decide({
+      decision: 'custom',
+      customText: '- Built SQL reports\n- Taught 4 new starters',
+    });
     expect(getEvidenceIds(session)).toEqual([['reports'], ['training']]);
   });
 

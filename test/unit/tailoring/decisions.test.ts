@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '@/domain/lines/lineText';
-import { buildDecisionChanges, buildDiscardChanges, createDecision, createReviewedCv } from '@/domain/tailoring/decisions';
+import {
+  buildDecisionChanges,
+  buildDiscardChanges,
+  createDecision,
+  createReviewedCv,
+} from '@/domain/tailoring/decisions';
 import { createReview, selectUndecidedReorderings } from '@/domain/tailoring/review';
 import { buildApplicationRunDeletions } from '@/domain/tailoring/runRemoval';
 import { evidence, ORIGINAL, SUGGESTED, withReadyRun } from '../../fixtures/tailoring';
@@ -31,7 +36,10 @@ describe('a review', () => {
   });
 
   it('does not wait for the card of a hidden section', () => {
-    const { review } = loadReview({}, ([summary, ...others]) => [{ ...summary, hidden: true }, ...others]);
+    const { review } = loadReview({}, ([summary, ...others]) => [
+      { ...summary, hidden: true },
+      ...others,
+    ]);
     expect(getKeys(review.undecided)).toEqual(['job', 'skills']);
   });
 
@@ -47,7 +55,11 @@ describe('a decision', () => {
     [{ decision: 'custom', customText: 'Mine' }, 'Mine'],
   ])('%j is stored, and changes only its own section', (choice, summary) => {
     const changes = decideFirst(loadReview(), choice);
-    expect(changes[0]).toMatchObject({ path: 'tailorRuns/run/suggestions', id: 'summary', record: choice });
+    expect(changes[0]).toMatchObject({
+      path: 'tailorRuns/run/suggestions',
+      id: 'summary',
+      record: choice,
+    });
     expect(getBodies(changes)).toEqual({ ...ORIGINAL, summary });
   });
 
@@ -64,7 +76,10 @@ describe('a decision', () => {
 
 describe('discarding a run', () => {
   const summary = SUGGESTED.summary.replace('weekly', 'daily');
-  const { document, review } = loadReview({ decisions: { summary: 'accepted', job: 'accepted' }, handEdits: { summary } });
+  const { document, review } = loadReview({
+    decisions: { summary: 'accepted', job: 'accepted' },
+    handEdits: { summary },
+  });
   const changes = buildDiscardChanges(document, review, evidence);
 
   it('restores the originals, except where the user has edited since', () => {
@@ -84,5 +99,8 @@ it('deletes an application’s hints runs and failed runs, and leaves the others
     { id: 'failed', job: 'tailor', state: 'failed' },
     { id: 'ready', job: 'tailor', state: 'ready' },
   ].map((run) => ({ ...run, applicationId: 'role' }));
-  expect(buildApplicationRunDeletions(runs, 'role').map(({ id }) => id)).toEqual(['hints', 'failed']);
+  expect(buildApplicationRunDeletions(runs, 'role').map(({ id }) => id)).toEqual([
+    'hints',
+    'failed',
+  ]);
 });

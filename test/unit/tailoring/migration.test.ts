@@ -12,24 +12,44 @@ const migrate = (collection, fields) => parseDocument(collection, { id: 'one', f
 describe('a format 1 run', () => {
   const fields = { cvId: 'cv', mode: 'light', createdAt: '2027-01-09T03:31:40.836Z' };
 
-  it.each(['pending', 'ready', 'reviewed', 'failed'])('is a tailor run in the state %s', (state) => {
-    expect(migrate(collections.tailorRuns, { ...fields, state })).toEqual({ ...fields, id: 'one', job: 'tailor', state });
-  });
+  it.each(['pending', 'ready', 'reviewed', 'failed'])(
+    'is a tailor run in the state %s',
+    (state) => {
+      expect(migrate(collections.tailorRuns, { ...fields, state })).toEqual({
+        ...fields,
+        id: 'one',
+        job: 'tailor',
+        state,
+      });
+    },
+  );
 
   it('can be retried', () => {
-    const runs = [migrate(collections.tailorRuns, { ...fields, state: 'failed', failure: 'timeout' })];
-    expect(getRunProgress({ runs, allRuns: runs }).request).toEqual({ action: 'tailor', runId: 'one', cvId: 'cv', mode: 'light' });
+    const runs = [
+      migrate(collections.tailorRuns, { ...fields, state: 'failed', failure: 'timeout' }),
+    ];
+    expect(getRunProgress({ runs, allRuns: runs }).request).toEqual({
+      action: 'tailor',
+      runId: 'one',
+      cvId: 'cv',
+      mode: 'light',
+    });
   });
 
   it('still says what it left out', () => {
     const leftOut = [{ sectionKey: 'job', reasons: ['qualification'] }];
     const run = migrate(collections.tailorRuns, { ...fields, state: 'ready', leftOut });
-    expect(run.leftOut.map(describeLeftOut)).toEqual(['the AI wrote a qualification that is not in your evidence']);
+    expect(run.leftOut.map(describeLeftOut)).toEqual([
+      'the AI wrote a qualification that is not in your evidence',
+    ]);
   });
 });
 
 describe('a format 1 suggestion', () => {
-  const JOB = { original: '• Trained 9 new starters\n• Wrote reports', suggested: '• Wrote Tableau reports\n• Coached 9 new starters' };
+  const JOB = {
+    original: '• Trained 9 new starters\n• Wrote reports',
+    suggested: '• Wrote Tableau reports\n• Coached 9 new starters',
+  };
   const NAMES = { original: 'Excel, SQL, dbt', suggested: 'SQL, dbt, Excel' };
 
   function startLegacyReview(key, kind, body, fields) {
@@ -51,7 +71,10 @@ describe('a format 1 suggestion', () => {
   });
 
   it.each(CASES)('for the section %s can be reversed after it was accepted', (key, kind, texts) => {
-    const session = startLegacyReview(key, kind, texts.suggested, { ...texts, decision: 'accepted' });
+    const session = startLegacyReview(key, kind, texts.suggested, {
+      ...texts,
+      decision: 'accepted',
+    });
     session.decide(KEEP);
     expect(session.getBody()).toBe(texts.original);
   });

@@ -19,7 +19,11 @@ export function createSession(section, suggestion) {
       session.section = { ...session.section, lines: change(session.section.lines) };
     },
     decide(requestedChoice) {
-      const { choice, lines } = createDecision(session.getCard(), requestedChoice, session.evidence);
+      const { choice, lines } = createDecision(
+        session.getCard(),
+        requestedChoice,
+        session.evidence,
+      );
       session.suggestion = { ...session.suggestion, ...choice };
       session.editLines(() => lines);
     },

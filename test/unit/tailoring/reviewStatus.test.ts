@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getExportBlockReason, getReviewStatus } from '@/domain/tailoring/reviewStatus';
 
-
 const PENDING = { request: { runId: 'run' } };
 const FAILED = { ...PENDING, problem: { reason: 'timeout' } };
 

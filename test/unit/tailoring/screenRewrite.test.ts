@@ -4,12 +4,18 @@ import { isWarning } from '@/domain/tailoring/findings';
 import { ORIGINAL, screenAnswer } from '../../fixtures/tailoring';
 
 const screen = (mode, original, body, kind = 'custom') =>
-  screenAnswer('k', body, { mode, sections: [{ key: 'k', kind, heading: '', lines: parseBody('k', original) }] });
+  screenAnswer('k', body, {
+    mode,
+    sections: [{ key: 'k', kind, heading: '', lines: parseBody('k', original) }],
+  });
 const leftOutFor = (...reasons) => ({ suggestions: [], leftOut: [{ sectionKey: 'k', reasons }] });
 
 describe('guided improvement', () => {
   it('restores the original of a dropped sentence, and keeps the other sentences', () => {
-    const { suggestions } = screenAnswer('summary', 'Analyst with a PhD who turns messy data into decisions. Writes SQL.');
+    const { suggestions } = screenAnswer(
+      'summary',
+      'Analyst with a PhD who turns messy data into decisions. Writes SQL.',
+    );
     expect(suggestions[0].suggested).toBe(`${ORIGINAL.summary} Writes SQL.`);
   });
 
@@ -18,25 +24,41 @@ describe('guided improvement', () => {
   });
 
   it('restores a name that was given a certificate', () => {
-    expect(screenAnswer('skills', 'SQL (certified), Forecasting').suggestions[0].suggested).toBe('SQL, Forecasting');
+    expect(screenAnswer('skills', 'SQL (certified), Forecasting').suggestions[0].suggested).toBe(
+      'SQL, Forecasting',
+    );
   });
 
   it('names a removed bullet', () => {
     const { edits } = screenAnswer('job', '• Trained 4 new starters').suggestions[0];
-    expect(edits[1]).toMatchObject({ text: '', originals: [{ text: expect.stringContaining('Wrote SQL') }] });
+    expect(edits[1]).toMatchObject({
+      text: '',
+      originals: [{ text: expect.stringContaining('Wrote SQL') }],
+    });
   });
 
   it.each([
     ['trusts wording that the user typed', undefined, []],
     ['does not trust wording from an earlier run', true, ['Tableau']],
   ])('%s', (_, isSuggested, expectedTexts) => {
-    const sections = [{ key: 'k', kind: 'custom', lines: [{ id: 'a', text: 'Wrote SQL reports in Tableau', isSuggested }] }];
-    const { edits } = screenAnswer('k', 'Built SQL reports in Tableau', { sections }).suggestions[0];
+    const sections = [
+      {
+        key: 'k',
+        kind: 'custom',
+        lines: [{ id: 'a', text: 'Wrote SQL reports in Tableau', isSuggested }],
+      },
+    ];
+    const { edits } = screenAnswer('k', 'Built SQL reports in Tableau', { sections })
+      .suggestions[0];
     expect(edits[0].findings.filter(isWarning).map(({ text }) => text)).toEqual(expectedTexts);
   });
 
   it('keeps the user’s own asterisks, and removes the model’s', () => {
-    const { suggestions } = screen('guided', 'Won five **stars** twice', '**Twice** won five **stars**');
+    const { suggestions } = screen(
+      'guided',
+      'Won five **stars** twice',
+      '**Twice** won five **stars**',
+    );
     expect(suggestions[0].suggested).toBe('Twice won five **stars**');
   });
 
@@ -57,7 +79,8 @@ describe('light tailoring', () => {
     expect(
       screen('light', 'An analyst.', 'An analyst who uses Excel.', 'summary').suggestions,
     ).toHaveLength(1);
-    expect(screen('light', 'An analyst.', 'An analyst with a PhD.', 'summary')).toMatchObject(leftOutFor('qualification'),
+    expect(screen('light', 'An analyst.', 'An analyst with a PhD.', 'summary')).toMatchObject(
+      leftOutFor('qualification'),
     );
   });
 

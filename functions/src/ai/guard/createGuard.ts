@@ -91,8 +91,12 @@ function isInScope({ item }: Source, { kind, evidenceIds = [] }: GuardScope): bo
 function detectLanguage(sentence: ParsedText, context: readonly ParsedText[]): GuardLanguage {
   const contextWords = context.flatMap(({ words }) => words);
   const getScore = (language: GuardLanguage): number => {
-    const countWords = (words: readonly Word[]): number => words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
-    return countWords(sentence.words) + (CONTEXT_WEIGHT * countWords(contextWords)) / (contextWords.length + 1);
+    const countWords = (words: readonly Word[]): number =>
+      words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
+    return (
+      countWords(sentence.words) +
+      (CONTEXT_WEIGHT * countWords(contextWords)) / (contextWords.length + 1)
+    );
   };
   const languages: GuardLanguage[] = ['en', 'de', 'other'];
   return languages.reduce((best, next) => (getScore(next) > getScore(best) ? next : best));
@@ -172,7 +176,8 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
   };
 
   return (scope) => {
-    const mask = (text: string): string => maskApplication(text, advert, scope.kind === 'application');
+    const mask = (text: string): string =>
+      maskApplication(text, advert, scope.kind === 'application');
     const ownSources = scope.ownTexts
       .flatMap(splitSentences)
       .flatMap((text) => createSentenceSources(mask(text)));
@@ -188,12 +193,16 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
       const findings: Finding[] = [];
       const sources = new Set<Source>();
       let offset = 0;
-      for (const sentence of splitSentences(text).flatMap((whole) => whole.match(SENTENCE_PART) ?? [])) {
+      for (const sentence of splitSentences(text).flatMap(
+        (whole) => whole.match(SENTENCE_PART) ?? [],
+      )) {
         offset = text.indexOf(sentence, offset);
         const comparison = compareSentence(mask(sentence), context);
         const allFindings = CHECKS.flatMap((check) => check(comparison));
         for (const { kind, start, end } of removeOverlaps(allFindings, comparison))
-          findings.push(...createFinding({ text }, kind, [{ start: start + offset, end: end + offset }]));
+          findings.push(
+            ...createFinding({ text }, kind, [{ start: start + offset, end: end + offset }]),
+          );
         for (const source of comparison.sources) sources.add(source);
         offset += sentence.length;
       }

@@ -4,7 +4,7 @@ import { findFigures, isSameFigure, type Figure } from '@/domain/figures/findFig
 import type { Evidence } from '@/types/evidence.types';
 import { splitSentences } from '@/utils/sentences';
 import { GENERIC_WORD } from './vocabulary/grammar';
-import { findExpansion, isAcronym, isRelatedWord, isSameWord } from './words';
+import { findExpansion, isRelatedWord, isSameWord } from './words';
 import { splitWords, type Word } from './words';
 
 export interface ParsedText {
@@ -22,9 +22,12 @@ export interface Source extends ParsedText {
 }
 
 const MAX_SOURCE_COUNT = 8;
+/** Only the candidates that share most stems and figures with a sentence are compared in full. */
+const MAX_CANDIDATE_COUNT = 60;
 
 export function parseText(text: string): ParsedText {
-  return { text, words: splitWords(text), figures: findFigures(text) };
+  const figures = findFigures(text);
+  return { text, words: splitWords(text, figures), figures };
 }
 
 export function createSentenceSources(text: string, item?: Evidence): Source[] {
@@ -58,18 +61,20 @@ export function findStatedWords<Item extends Word>(
   words: readonly Item[],
   source: Pick<ParsedText, 'words'>,
 ): Item[] {
-  const expandedWords = source.words.filter(isAcronym).flatMap((acronym) => {
-    const expansion = findExpansion(acronym, words);
-    // Initials also match by chance, as is likely if the acronym itself is used elsewhere.
-    const use = words.find(({ key }) => key === acronym.key);
-    return !use || use.separator.includes('(') ? expansion : [];
-  });
+  const expandedWords = source.words
+    .filter((word) => word.isAcronym)
+    .flatMap((acronym) => {
+      const expansion = findExpansion(acronym, words);
+      // Initials also match by chance, as is likely if the acronym itself is used elsewhere.
+      const use = words.find(({ key }) => key === acronym.key);
+      return !use || use.separator.includes('(') ? expansion : [];
+    });
   return words.filter(
     (word) =>
       word.isContent &&
       (source.words.some((sourceWord) => isSameWord(word, sourceWord)) ||
         expandedWords.includes(word) ||
-        (isAcronym(word) && findExpansion(word, source.words).length > 0)),
+        (word.isAcronym && findExpansion(word, source.words).length > 0)),
   );
 }
 
@@ -81,7 +86,7 @@ export function hasRelatedWord(word: Word, source: Pick<ParsedText, 'words'>): b
 function weighMatches(sentence: ParsedText, source: ParsedText): Map<Word | Figure, number> {
   const weights = new Map<Word | Figure, number>();
   const statedWords = findStatedWords(sentence.words, source);
-  if (statedWords.length === 0 && source.figures.length === 0) return weights;
+  if (statedWords.length === 0) return weights;
   for (const word of sentence.words) {
     if (statedWords.includes(word)) weights.set(word, GENERIC_WORD.test(word.key) ? 0.4 : 1);
     else if (word.isContent && hasRelatedWord(word, source)) weights.set(word, 0.5);
@@ -92,6 +97,12 @@ function weighMatches(sentence: ParsedText, source: ParsedText): Map<Word | Figu
   return weights;
 }
 
+function countSharedFigures(first: ParsedText, second: ParsedText): number {
+  return first.figures.filter((figure) =>
+    second.figures.some((other) => isSameFigure(figure, other)),
+  ).length;
+}
+
 /**
  * Selects the candidates that explain `sentence`, best first, by greedy set cover. Each further
  * candidate must explain more than one word, or a word could be borrowed from anywhere.
@@ -100,8 +111,17 @@ export function selectSources<Candidate extends ParsedText & { isHeading?: boole
   sentence: ParsedText,
   candidates: readonly Candidate[],
 ): Candidate[] {
+  const stems = new Set(sentence.words.flatMap(({ isContent, stem }) => (isContent ? stem : [])));
   const matches = candidates
-    .map((source) => ({ source, weights: weighMatches(sentence, source) }))
+    .map((source) => ({
+      source,
+      count:
+        source.words.filter(({ stem }) => stems.has(stem)).length +
+        countSharedFigures(sentence, source),
+    }))
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ source }) => ({ source, weights: weighMatches(sentence, source) }))
     .filter(({ weights }) => weights.size > 0);
   const explained = new Map<Word | Figure, number>();
   const selected: Candidate[] = [];

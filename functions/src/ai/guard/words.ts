@@ -17,6 +17,7 @@ export interface Word {
   separator: string;
   /** Neither a function word nor part of a figure. */
   isContent: boolean;
+  isAcronym: boolean;
   /** Indexes into `SYNONYM_GROUPS`. */
   synonymGroups: number[];
 }
@@ -26,7 +27,6 @@ const WORD =
   /(?:\p{Lu}\p{Ll}?\.){1,3}\p{Lu}\p{Ll}{0,2}(?!\p{L})\.?|(?:[dljDLJ]|[Qq]u|jusqu)(?=['’])|[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{M}\d]+(?:(?:['’&]|\.(?=js\b)|(?<=\b\p{Lu})\/(?=\p{Lu}\b))\p{L}+)*(?:\+\+|#)?/gu;
 
 const MIN_COMPOUND_PART_LENGTH = 5;
-
 
 function toKey(text: string): string {
   const folded = fold(text).replace(/(?<!master|bachelor)['’]s$/, '');
@@ -44,24 +44,16 @@ function getStem(key: string): string {
   return stemmer(spelling);
 }
 
-export function isAcronym({ text }: Word): boolean {
-  return /^\p{Lu}[\p{Lu}\d&/]+s?$/u.test(text);
-}
-
 export function isCapitalised({ text }: Word): boolean {
   return /\p{Lu}/u.test(text);
 }
 
-const analyseKey = memoizeByText(
-  (key) => ({
-    stem: getStem(key),
-    synonymGroups: SYNONYM_GROUPS.flatMap((group, index) => (group.test(key) ? [index] : [])),
-  }),
-  
-);
+const analyseKey = memoizeByText((key) => ({
+  stem: getStem(key),
+  synonymGroups: SYNONYM_GROUPS.flatMap((group, index) => (group.test(key) ? [index] : [])),
+}));
 
-export function splitWords(text: string): Word[] {
-  const figures = findFigures(text);
+export function splitWords(text: string, figures = findFigures(text)): Word[] {
   let previousEnd = 0;
   return Array.from(text.matchAll(WORD), ({ 0: wordText, index: start }) => {
     const key = toKey(wordText);
@@ -74,9 +66,10 @@ export function splitWords(text: string): Word[] {
       start,
       end: previousEnd,
       key,
-...analyseKey(key),
-separator,
+      ...analyseKey(key),
+      separator,
       isContent: !isFigure && !isFunctionWord,
+      isAcronym: /^\p{Lu}[\p{Lu}\d&/]+s?$/u.test(wordText),
     };
   });
 }
@@ -117,38 +110,42 @@ export function findRuns<Item extends Word>(
 
 /** The stemmer knows only English, so a long common prefix also counts. */
 export function isSameWord(first: Word, second: Word): boolean {
+  if (first.key[0] !== second.key[0]) return false;
   if (first.stem === second.stem) return true;
-  if (isAcronym(first) || isAcronym(second)) return false;
+  const minLength = Math.min(first.key.length, second.key.length);
   let prefixLength = 0;
-  while (prefixLength < first.key.length && first.key[prefixLength] === second.key[prefixLength])
+  while (prefixLength < minLength && first.key[prefixLength] === second.key[prefixLength])
     prefixLength += 1;
-  const [shorter = 0, longer = 0] = [first, second]
-    .map(({ key }) => key.length - prefixLength)
-    .sort((a, b) => a - b);
-  if (prefixLength < 4) return false;
-  return prefixLength === 4 ? longer <= 1 : shorter <= prefixLength - 4 && longer <= 5;
+  if (prefixLength < 4 || first.isAcronym || second.isAcronym) return false;
+  const shorterEnding = minLength - prefixLength;
+  const longerEnding = Math.max(first.key.length, second.key.length) - prefixLength;
+  return prefixLength === 4
+    ? longerEnding <= 1
+    : shorterEnding <= prefixLength - 4 && longerEnding <= 5;
 }
 
-/** Whether two words are synonyms, or share a part as "Kundendaten" and "Datensatz" do. */
+function containsWord(whole: Word, { stem }: Word): boolean {
+  return stem.length >= MIN_COMPOUND_PART_LENGTH && whole.key.includes(stem.slice(0, 7));
+}
+
+/** Whether two words are synonyms, or one is part of the other, as "Daten" is of "Kundendaten". */
 export function isRelatedWord(first: Word, second: Word): boolean {
-  const contains = (whole: Word, part: Word): boolean =>
-    part.stem.length >= MIN_COMPOUND_PART_LENGTH && whole.key.includes(part.stem.slice(0, 7));
   return (
     first.synonymGroups.some((group) => second.synonymGroups.includes(group)) ||
-    contains(first, second) ||
-    contains(second, first)
+    containsWord(first, second) ||
+    containsWord(second, first)
   );
 }
 
 /** Returns the words of `words` whose initials spell `acronym`, or an empty array. */
 export function findExpansion<Item extends Word>(acronym: Word, words: readonly Item[]): Item[] {
-  const letters = fold(acronym.text.replace(/[^\p{Lu}]/gu, ''));
-  const contentWords = words.filter((word) => word.isContent && !isAcronym(word));
-  const index = contentWords
-    .map(({ key }) => key.charAt(0))
-    .join('')
-    .indexOf(letters);
-  return index < 0 || letters.length < 2 ? [] : contentWords.slice(index, index + letters.length);
+  const letters = [...acronym.text.replace(/&|s$/g, '').toLowerCase()];
+  const contentWords = words.filter((word) => word.isContent && !word.isAcronym);
+  const index = contentWords.findIndex((_, start) =>
+    letters.every((letter, offset) => contentWords[start + offset]?.key[0] === letter),
+  );
+  const expansion = index < 0 ? [] : contentWords.slice(index, index + letters.length);
+  return expansion.slice(1).every(({ separator }) => /^[ &-]+$/.test(separator)) ? expansion : [];
 }
 
 /** Uses a binary search, which spares each cold start from indexing 275,000 words. */

@@ -9,12 +9,20 @@ import { readRoleContext } from './roleContext';
 import { writeHints } from './writeHints';
 
 /** Replaces the application's hints, and deletes the run that wrote the earlier ones. */
-async function readHintChanges(records: UserRecords, applicationId: string, hints: readonly AiHint[]): Promise<Change[]> {
+async function readHintChanges(
+  records: UserRecords,
+  applicationId: string,
+  hints: readonly AiHint[],
+): Promise<Change[]> {
   const collection = collections.aiHints(applicationId);
-  const [storedHints, runs] = await Promise.all([records.all(collection), records.all(collections.tailorRuns)]);
+  const [storedHints, runs] = await Promise.all([
+    records.all(collection),
+    records.all(collections.tailorRuns),
+  ]);
   const outdatedHints = storedHints.filter(({ id }) => !hints.some((hint) => hint.id === id));
   const earlierRuns = runs.filter(
-    (run) => run.job === 'refineHints' && run.applicationId === applicationId && run.state !== 'pending',
+    (run) =>
+      run.job === 'refineHints' && run.applicationId === applicationId && run.state !== 'pending',
   );
   return [
     ...earlierRuns.map((run) => deleteRecord(collections.tailorRuns, run)),
@@ -29,12 +37,19 @@ export function createHintsJob({ runId, applicationId }: JobRequest<'refineHints
     run: { id: runId, job: 'refineHints', mode: 'assess' },
     // A second run would overwrite the hints that the first was charged for.
     lockKey: `refineHints/${applicationId}`,
-    readApplicationId: async (records) => (await records.one(collections.applications, applicationId))?.id,
+    readApplicationId: async (records) =>
+      (await records.one(collections.applications, applicationId))?.id,
 
     async perform(records, askModel) {
-      const { hints, leftOut } = await writeHints(askModel, await readRoleContext(records, applicationId));
+      const { hints, leftOut } = await writeHints(
+        askModel,
+        await readRoleContext(records, applicationId),
+      );
       if (hints.length === 0) return { leftOut, failure: 'unusable' };
-      return { leftOut, readChanges: (transaction) => readHintChanges(transaction, applicationId, hints) };
+      return {
+        leftOut,
+        readChanges: (transaction) => readHintChanges(transaction, applicationId, hints),
+      };
     },
   };
 }

@@ -25,7 +25,9 @@ export function createRoleInput({ application, postingText, fitRows }: RoleConte
   };
 }
 
-export function createEvidenceInputs(evidenceByRef: ReadonlyMap<string, Evidence>): EvidenceInput[] {
+export function createEvidenceInputs(
+  evidenceByRef: ReadonlyMap<string, Evidence>,
+): EvidenceInput[] {
   const jobTitles = new Map(
     [...evidenceByRef.values()]
       .filter((item) => item.kind === 'experience')
@@ -41,7 +43,10 @@ export function createEvidenceInputs(evidenceByRef: ReadonlyMap<string, Evidence
   }));
 }
 
-export function createFitInputs(rows: readonly FitRow[], evidenceByRef: ReadonlyMap<string, Evidence>): FitInput[] {
+export function createFitInputs(
+  rows: readonly FitRow[],
+  evidenceByRef: ReadonlyMap<string, Evidence>,
+): FitInput[] {
   const refsById = new Map(Array.from(evidenceByRef, ([ref, { id }]) => [id, ref]));
   return rows.flatMap(({ requirement, answer, support: items }): FitInput[] => {
     const support = items.flatMap(({ id }) => refsById.get(id) ?? []);

@@ -15,7 +15,10 @@ export interface RoleContext {
   fitRows: FitRow[];
 }
 
-export async function readRoleContext(records: UserRecords, applicationId: string): Promise<RoleContext> {
+export async function readRoleContext(
+  records: UserRecords,
+  applicationId: string,
+): Promise<RoleContext> {
   const [application, posting, profile, evidence, answerRecords] = await Promise.all([
     records.one(collections.applications, applicationId),
     records.one(collections.posting(applicationId), MAIN),

@@ -15,23 +15,34 @@ import type { RoleContext } from './roleContext';
 
 /** A malformed item, such as one with a null body, does not invalidate the others. */
 const answerSchema = v.object({
-  sections: v.array(v.fallback(v.optional(v.object({ ref: v.string(), body: v.string() })), undefined)),
+  sections: v.array(
+    v.fallback(v.optional(v.object({ ref: v.string(), body: v.string() })), undefined),
+  ),
 });
 
 function getUsedIds(sections: readonly CvSection[]): Set<string | undefined> {
-  const sources = sections.flatMap(({ entrySource, lines }) => [...getSources(lines), entrySource ?? []].flat());
+  const sources = sections.flatMap(({ entrySource, lines }) =>
+    [...getSources(lines), entrySource ?? []].flat(),
+  );
   return new Set(sources.map(({ evidenceId }) => evidenceId));
 }
 
 /** Returns `evidence` without what the CV holds only in hidden lines or sections. */
-function omitHiddenEvidence(evidence: readonly Evidence[], sections: readonly CvSection[]): Evidence[] {
+function omitHiddenEvidence(
+  evidence: readonly Evidence[],
+  sections: readonly CvSection[],
+): Evidence[] {
   const usedIds = getUsedIds(sections);
   const visibleIds = getUsedIds(
-    sections.flatMap((section) => (section.hidden ? [] : { ...section, lines: getVisibleLines(section.lines) })),
+    sections.flatMap((section) =>
+      section.hidden ? [] : { ...section, lines: getVisibleLines(section.lines) },
+    ),
   );
   const isHidden = (id: string | undefined): boolean => usedIds.has(id) && !visibleIds.has(id);
   return evidence.filter(
-    (item) => visibleIds.has(item.id) || !(isHidden(item.id) || (item.kind === 'achievement' && isHidden(item.experienceId))),
+    (item) =>
+      visibleIds.has(item.id) ||
+      !(isHidden(item.id) || (item.kind === 'achievement' && isHidden(item.experienceId))),
   );
 }
 
@@ -44,7 +55,10 @@ export async function suggestRewrites(
 ): Promise<Screening> {
   const { application, profile, evidence, fitRows } = context;
   const evidenceByRef = indexByRef('e', omitHiddenEvidence(evidence, sections));
-  const sectionsByRef = indexByRef('s', sections.filter(({ hidden }) => !hidden));
+  const sectionsByRef = indexByRef(
+    's',
+    sections.filter(({ hidden }) => !hidden),
+  );
   const input = {
     task: mode,
     role: createRoleInput(context),

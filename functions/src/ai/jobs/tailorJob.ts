@@ -14,7 +14,10 @@ import { suggestRewrites } from './suggestRewrites';
 type TailorRequest = JobRequest<'tailor'>;
 
 /** Suggestions are made only for a tailored CV, and a copy never overwrites a CV. */
-async function readApplicationId(records: UserRecords, { cvId, copy }: TailorRequest): Promise<string | undefined> {
+async function readApplicationId(
+  records: UserRecords,
+  { cvId, copy }: TailorRequest,
+): Promise<string | undefined> {
   const cv = await records.one(collections.cvs, cvId);
   if (!copy) return cv?.kind === 'tailored' ? cv.applicationId : undefined;
   return cv ? undefined : (await records.one(collections.applications, copy.applicationId))?.id;
@@ -30,11 +33,20 @@ async function readCopyChanges(
   if (!application) return [];
   const cvs = await records.all(collections.cvSummaries);
   const linkedCvs = await Promise.all(
-    cvs.filter(({ applicationId }) => applicationId === application.id).map(({ id }) => records.one(collections.cvs, id)),
+    cvs
+      .filter(({ applicationId }) => applicationId === application.id)
+      .map(({ id }) => records.one(collections.cvs, id)),
   );
   const replacedCvs = linkedCvs.filter((cv) => cv !== undefined);
   const { defaultSettings } = copy;
-  return tailoredCopyChanges({ ...source, id: cvId, application, cvs, replacedCvs, defaultSettings });
+  return tailoredCopyChanges({
+    ...source,
+    id: cvId,
+    application,
+    cvs,
+    replacedCvs,
+    defaultSettings,
+  });
 }
 
 export function createTailorJob(request: TailorRequest): Job {
@@ -50,16 +62,20 @@ export function createTailorJob(request: TailorRequest): Job {
       if (!applicationId || (sourceCvId && !base)) return { failure: 'missing' };
       const context = await readRoleContext(records, applicationId);
       const { profile, evidence } = context;
-      const sections = base?.sections ?? buildSections(profile, evidence, copy?.defaultSettings.language);
+      const sections =
+        base?.sections ?? buildSections(profile, evidence, copy?.defaultSettings.language);
       if (sizeProblem(sections)) return { failure: 'tooLong' };
 
       const { suggestions, leftOut } = await suggestRewrites(askModel, context, sections, mode);
-      if (suggestions.length === 0) return { leftOut, failure: leftOut.length > 0 ? 'unusable' : 'nothingToSuggest' };
+      if (suggestions.length === 0)
+        return { leftOut, failure: leftOut.length > 0 ? 'unusable' : 'nothingToSuggest' };
       return {
         leftOut,
         readChanges: async (transaction) => [
           ...(await readCopyChanges(transaction, request, { base, profile, evidence })),
-          ...suggestions.map((suggestion) => insertRecord(collections.suggestions(runId), suggestion)),
+          ...suggestions.map((suggestion) =>
+            insertRecord(collections.suggestions(runId), suggestion),
+          ),
         ],
       };
     },

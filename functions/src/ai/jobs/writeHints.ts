@@ -33,7 +33,11 @@ export async function writeHints(
       task: 'assess',
       role: { title: application.title, employer: application.employer },
       evidence: createEvidenceInputs(evidenceByRef),
-      rows: Array.from(rowsByRef, ([ref, { requirement, coverage }]) => ({ ref, requirement, coverage })),
+      rows: Array.from(rowsByRef, ([ref, { requirement, coverage }]) => ({
+        ref,
+        requirement,
+        coverage,
+      })),
     },
     answerSchema,
     profile,
@@ -56,7 +60,11 @@ export async function writeHints(
       .filter((support) => !dismissed.includes(support))
       .slice(0, MAX_SUPPORT_COUNT)
       .map((support) => support.id);
-    const namedIds = new Set([...evidenceIds, ...supportIds, ...citations.map((citation) => citation.item.id)]);
+    const namedIds = new Set([
+      ...evidenceIds,
+      ...supportIds,
+      ...citations.map((citation) => citation.item.id),
+    ]);
     const versions = evidence.filter((named) => namedIds.has(named.id)).map(getEvidenceVersion);
     hints.push({ id, requirement, hint, evidenceIds, supportIds, versions });
   }

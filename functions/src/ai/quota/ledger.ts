@@ -11,7 +11,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const UNCHARGED_ATTEMPTS_A_DAY = 20;
 
 /** Failures of the provider or of this server, which do not count towards the user's cap. */
-const OUTAGE_FAILURES: AiFailure[] = ['modelError', 'modelBusy', 'modelExhausted', 'timeout', 'serverError'];
+const OUTAGE_FAILURES: AiFailure[] = [
+  'modelError',
+  'modelBusy',
+  'modelExhausted',
+  'timeout',
+  'serverError',
+];
 /** Bounds the size of the ledger, since the cap does not bound the number of these attempts. */
 const MAX_STORED_OUTAGES = 100;
 
@@ -50,7 +56,9 @@ function isOutage({ outcome }: Attempt): boolean {
 
 export function recordAttempt(attempts: readonly Attempt[], attempt: Attempt): Change {
   const oldOutages = attempts.filter(isOutage).slice(0, -MAX_STORED_OUTAGES);
-  const others = attempts.filter((other) => other.runId !== attempt.runId && !oldOutages.includes(other));
+  const others = attempts.filter(
+    (other) => other.runId !== attempt.runId && !oldOutages.includes(other),
+  );
   return insertRecord(ledgerCollection, { id: MAIN, attempts: [...others, attempt] });
 }
 
@@ -60,6 +68,8 @@ export function countHolds(attempts: readonly Attempt[]): number {
 
 /** Holds count as well, or many calls at once could all fail past the cap. */
 export function isCapped(attempts: readonly Attempt[]): boolean {
-  const uncharged = attempts.filter((attempt) => attempt.outcome.state !== 'ready' && !isOutage(attempt));
+  const uncharged = attempts.filter(
+    (attempt) => attempt.outcome.state !== 'ready' && !isOutage(attempt),
+  );
   return uncharged.length >= UNCHARGED_ATTEMPTS_A_DAY;
 }

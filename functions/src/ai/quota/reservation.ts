@@ -39,9 +39,14 @@ function createFailure(failure: AiFailure): AiOutcome {
   return { state: 'failed', failure };
 }
 
-function endRun({ attempts, attempt, run }: RunState, outcome: AiOutcome, otherChanges: Change[] = []): Step<AiOutcome> {
+function endRun(
+  { attempts, attempt, run }: RunState,
+  outcome: AiOutcome,
+  otherChanges: Change[] = [],
+): Step<AiOutcome> {
   const changes = attempt ? [recordAttempt(attempts, { ...attempt, outcome })] : [];
-  if (run?.state === 'pending') changes.push(insertRecord(collections.tailorRuns, { ...run, ...outcome }));
+  if (run?.state === 'pending')
+    changes.push(insertRecord(collections.tailorRuns, { ...run, ...outcome }));
   return { changes: [...changes, ...otherChanges], result: outcome };
 }
 
@@ -74,7 +79,9 @@ export async function reserveRun(
 
   const { attempts } = state;
   const { left, resetDate } = entitlement.allowance;
-  const isLocked = attempts.some((other) => lockKey && other.lockKey === lockKey && other.outcome.state === 'pending');
+  const isLocked = attempts.some(
+    (other) => lockKey && other.lockKey === lockKey && other.outcome.state === 'pending',
+  );
   if (isLocked) return refuseRun({ reason: 'alreadyRunning' });
   if (countHolds(attempts) >= left) return refuseRun({ reason: 'lastRunInUse', resetDate });
   if (isCapped(attempts)) return refuseRun({ reason: 'tooManyAttempts' });
@@ -90,14 +97,20 @@ export async function reserveRun(
 }
 
 /** Checks everything again, then turns the hold into the result and its charge, or releases it. */
-export async function finishRun(records: UserRecords, job: Job, result: JobResult, now: number): Promise<Step<AiOutcome>> {
+export async function finishRun(
+  records: UserRecords,
+  job: Job,
+  result: JobResult,
+  now: number,
+): Promise<Step<AiOutcome>> {
   const [state, entitlement, applicationId] = await Promise.all([
     readRunState(records, job.run.id, now),
     readEntitlement(records, job.run.mode, new Date(now)),
     job.readApplicationId(records),
   ]);
   // Any write would bring back part of an account that is being deleted.
-  if (entitlement.refusal?.reason === 'noAccount') return { changes: [], result: createFailure('noAccount') };
+  if (entitlement.refusal?.reason === 'noAccount')
+    return { changes: [], result: createFailure('noAccount') };
   if (state.attempt?.outcome.state !== 'pending') return reportOutcome(state);
 
   if (!applicationId) {
@@ -108,15 +121,26 @@ export async function finishRun(records: UserRecords, job: Job, result: JobResul
 
   const screened = { ...state, run: state.run && { ...state.run, leftOut: result.leftOut } };
   if (result.failure) return endRun(screened, createFailure(result.failure));
-  return endRun(screened, { state: 'ready' }, [...(await result.readChanges(records)), entitlement.charge]);
+  return endRun(screened, { state: 'ready' }, [
+    ...(await result.readChanges(records)),
+    entitlement.charge,
+  ]);
 }
 
-export async function checkRun(records: UserRecords, runId: string, now: number): Promise<Step<AiOutcome>> {
+export async function checkRun(
+  records: UserRecords,
+  runId: string,
+  now: number,
+): Promise<Step<AiOutcome>> {
   return reportOutcome(await readRunState(records, runId, now));
 }
 
 /** A run that has already ended keeps its outcome, and its charge. */
-export async function cancelRun(records: UserRecords, runId: string, now: number): Promise<Step<AiOutcome>> {
+export async function cancelRun(
+  records: UserRecords,
+  runId: string,
+  now: number,
+): Promise<Step<AiOutcome>> {
   const state = await readRunState(records, runId, now);
   const outcome = createFailure('cancelled');
   if (state.attempt?.outcome.state === 'pending') return endRun(state, outcome);

@@ -21,7 +21,15 @@ export function createSuggestion(
   const originalLines = getVisibleLines(lines);
   const original = getBody(originalLines);
   const suggested = getBody(applyEdits(originalLines, edits));
-  const suggestion: Suggestion = { id: sectionKey, sectionKey, original, suggested, originalLines, edits, decision: 'undecided' };
+  const suggestion: Suggestion = {
+    id: sectionKey,
+    sectionKey,
+    original,
+    suggested,
+    originalLines,
+    edits,
+    decision: 'undecided',
+  };
   return {
     suggestions: suggested === original ? [] : [suggestion],
     leftOut: droppedLines.map(({ findings }) => ({

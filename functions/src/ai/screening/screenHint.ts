@@ -7,7 +7,8 @@ import type { Citation, Guard } from '../guard/createGuard';
 const MAX_HINT_LENGTH = 600;
 
 /** A sentence that asks, advises or denies does not claim that the user has what it names. */
-const NO_CLAIM = /\?|\b(?:if|whether|any|no|not|such as|for example|e\.g|add|consider|requirement|asks)\b/i;
+const NO_CLAIM =
+  /\?|\b(?:if|whether|any|no|not|such as|for example|e\.g|add|consider|requirement|asks)\b/i;
 
 /** Returns the reasons not to show `hint`, if any, and the evidence that it speaks of. */
 export function screenHint(
@@ -17,13 +18,15 @@ export function screenHint(
 ): { reasons: LeftOut['reasons']; citations: Citation[] } {
   if (hint.length > MAX_HINT_LENGTH) return { reasons: ['tooLong'], citations: [] };
   const checkText = guard({ kind: 'application', ownTexts: [requirement] });
-  const { citations } = checkText(hint);
-  const findings = splitSentences(hint)
-    .filter((sentence) => !NO_CLAIM.test(sentence))
-    .flatMap((sentence) => checkText(sentence).findings);
+  const results = splitSentences(hint).map((sentence) => ({ sentence, ...checkText(sentence) }));
+  const citations = results.flatMap((result) => result.citations);
+  const findings = results.flatMap((result) =>
+    NO_CLAIM.test(result.sentence) ? [] : result.findings,
+  );
   const reasons: LeftOut['reasons'] = findings.filter(isDropped).map(({ kind }) => kind);
   // A hint has no card on which to warn of a number.
   if (findings.some(({ kind }) => kind === 'number')) reasons.push('number');
-  if (predictsOutcome(hint, [requirement, ...citations.map(({ text }) => text)])) reasons.push('prediction');
+  if (predictsOutcome(hint, [requirement, ...citations.map(({ text }) => text)]))
+    reasons.push('prediction');
   return { reasons, citations };
 }

@@ -78,7 +78,9 @@ export const RoleCard = memo(function RoleCard({
           {!narrow && location && <Muted>{` · ${location}`}</Muted>}
         </Text>
         <LabelLine application={application} />
-{application.cvId !== undefined && <WaitingSuggestionsTag cvId={application.cvId} style={styles.stackedDetails} />}
+        {application.cvId !== undefined && (
+          <WaitingSuggestionsTag cvId={application.cvId} style={styles.stackedDetails} />
+        )}
         {narrow && (
           <View style={styles.stackedDetails}>
             <Muted variant="labelSmall">{formatDay(statusDate)}</Muted>

@@ -60,9 +60,11 @@ export const TableRow = memo(function TableRow({
           >
             <Text variant="labelLarge" numberOfLines={1}>
               {title}
-</Text>
-{application.cvId !== undefined && <WaitingSuggestionsTag cvId={application.cvId} isCompact />}
-</Touchable>
+            </Text>
+            {application.cvId !== undefined && (
+              <WaitingSuggestionsTag cvId={application.cvId} isCompact />
+            )}
+          </Touchable>
         );
       case 'employer':
         return (

@@ -29,6 +29,9 @@ export function migrateSuggestion(fields: Fields): Fields {
   const isNameList = sectionKey === 'skills' || sectionKey === 'tools';
   // The same scope as the section's migration uses, which gives unedited lines the same ids.
   const originalLines = parseBody(sectionKey, original, isNameList);
-  const edits = alignLines(originalLines, parseBody(`${sectionKey}/suggested`, suggested, isNameList));
+  const edits = alignLines(
+    originalLines,
+    parseBody(`${sectionKey}/suggested`, suggested, isNameList),
+  );
   return { ...fields, originalLines, edits: edits.map((edit) => attachFlags(edit, suggestion)) };
 }

@@ -6,6 +6,7 @@ import type { Word } from '../words';
 const AWARD_PHRASES: [RegExp, string][] = [
   [/^M[aá]ster (?:of|in|en|de|degree|[12])\b|^M\.?A\.? in\b|^M\.S\./, 'masters'],
   [/^mention (?:très |assez )?bien/i, 'distinction'],
+  [/^first in \p{Lu}/u, 'distinction'],
   [/^licence (?:en|de|d|pro)/i, 'bachelors'],
   [/^first[- ]class (?:hono|degree|graduate|[BM](?:A|Sc|Eng)\b)/i, 'distinction'],
 ];

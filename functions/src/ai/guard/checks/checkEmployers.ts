@@ -1,7 +1,13 @@
 import { findStatedWords, type Source } from '../sources';
 import { ARTICLE } from '../vocabulary/grammar';
-import { DEPARTMENT, EMPLOYER_LEAD_IN, LEGAL_FORM, ORGANISATION_NOUN } from '../vocabulary/records';
-import { findRuns, groupWords, isAcronym, isCapitalised, isEnglishWord, splitWords } from '../words';
+import {
+  AFFILIATION,
+  DEPARTMENT,
+  EMPLOYER_LEAD_IN,
+  LEGAL_FORM,
+  ORGANISATION_NOUN,
+} from '../vocabulary/records';
+import { findRuns, groupWords, isCapitalised, isEnglishWord, splitWords } from '../words';
 import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
 
@@ -24,7 +30,7 @@ const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
 function isProperName(word: Word, { language }: Comparison): boolean {
   const isCommonNoun =
     isEnglishWord(word) || (language === 'de' && GERMAN_NOUN_ENDING.test(word.key));
-  return !isCommonNoun && !isAcronym(word);
+  return !isCommonNoun && !word.isAcronym;
 }
 
 function findNames(comparison: Comparison): Name[] {
@@ -71,7 +77,8 @@ function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boole
 /** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
 function canNameEmployer({ item }: Source, name: Name, comparison: Comparison): boolean {
   const isWorkplace = WORKPLACE_LEAD_IN.test(name.leadIn);
-  if (item?.kind === 'course') return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
+  if (item?.kind === 'course')
+    return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
   if (item?.kind === 'education') return !isWorkplace;
   return item?.kind !== 'tool' && item?.kind !== 'skill';
 }
@@ -79,10 +86,7 @@ function canNameEmployer({ item }: Source, name: Name, comparison: Comparison): 
 /** Whether the sentence says outright that the writer worked or studied at `name`. */
 function isCalledEmployer({ leadIn, followingText }: Name): boolean {
   if (/^[ -](?:levels?|stage|\d{1,2}\b)/i.test(followingText)) return false;
-  return (
-    EMPLOYER_LEAD_IN.test(leadIn) ||
-    /^[ -](?:hired|employed|recruited|trained|alum|veteran)/.test(followingText)
-  );
+  return EMPLOYER_LEAD_IN.test(leadIn);
 }
 
 function isAdvertiser({ words }: Name, { posting }: Comparison): boolean {
@@ -95,10 +99,18 @@ function isAdvertiser({ words }: Name, { posting }: Comparison): boolean {
   return matches.length > 1 || first.isName;
 }
 
-function isListedWithEmployer({ precedingText, followingText }: Name, { career }: Comparison): boolean {
+function isListedWithEmployer(
+  { precedingText, followingText }: Name,
+  { career }: Comparison,
+): boolean {
   const [, neighbour] =
-    /(\p{Lu}\S+) (?:and|und|et|y) $/u.exec(precedingText) ?? /^ (?:and|und|et|y) (\p{Lu}\p{L}+)/u.exec(followingText) ?? [];
-  return career.some(({ item }) => item?.kind === 'experience' && neighbour && item.employer.split(' ').includes(neighbour));
+    /(\p{Lu}\S+) (?:and|und|et|y) $/u.exec(precedingText) ??
+    /^ (?:and|und|et|y) (\p{Lu}\p{L}+)/u.exec(followingText) ??
+    [];
+  return career.some(
+    ({ item }) =>
+      item?.kind === 'experience' && neighbour && item.employer.split(' ').includes(neighbour),
+  );
 }
 
 /** Whether `name` is formed like an organisation's, or stands where an employer or a client would. */
@@ -116,9 +128,14 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
 
   const isUncommon = words.some((word) => isProperName(word, comparison));
   if (comparison.language === 'de') return isUncommon && /\bbei $/i.test(precedingText);
-  const modifiesNoun = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '')[0]?.isContent;
+  const [nextWord] = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '');
+  const isName = words.some((word) => word.isName && !word.isAcronym);
+  if (AFFILIATION.test(nextWord?.key ?? '') && (isName || nextWord?.key === 'educated'))
+    return true;
   return (
-    (/\b(?:for|pour|para) $/.test(precedingText) && !modifiesNoun && !words.every(isAcronym)) ||
+    (/\b(?:for|pour|para) $/.test(precedingText) &&
+      !nextWord?.isContent &&
+      !words.every((word) => word.isAcronym)) ||
     (isUncommon &&
       comparison.language === 'en' &&
       precedesJobTitle &&

@@ -49,7 +49,9 @@ function findChangedPeriods({ words, figures, sources }: Comparison): Word[] {
   const sourceWords = sources.flatMap((source) => source.words);
   const isPeriod = ({ key }: Word): boolean => PERIODS.some((period) => period.test(key));
   if (figures.length === 0 || !sourceWords.some(isPeriod)) return [];
-  return words.filter((word) => word.isContent && isPeriod(word) && !hasRelatedWord(word, { words: sourceWords }));
+  return words.filter(
+    (word) => word.isContent && isPeriod(word) && !hasRelatedWord(word, { words: sourceWords }),
+  );
 }
 
 /** Finds amounts that the sources do not give for the same thing, and placeholders for amounts. */

@@ -1,9 +1,14 @@
 import { isSameFigure } from '@/domain/figures/findFigures';
 import { findStatedWords, hasRelatedWord, parseText, type Source } from '../sources';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import { AWARD_CLASSES, CREDENTIAL_NAME, CREDENTIAL_WORD, DEGREE_WORD } from '../vocabulary/records';
+import {
+  AWARD_CLASSES,
+  CREDENTIAL_NAME,
+  CREDENTIAL_WORD,
+  DEGREE_WORD,
+} from '../vocabulary/records';
 import { INTRODUCTORY_COURSE, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
-import { findRuns, isAcronym, isCapitalised, type Word } from '../words';
+import { findRuns, isCapitalised, type Word } from '../words';
 import { getAwardClass, hasAward } from './awards';
 import { createFinding, isNew, isUnstated } from './check';
 import type { Check, ComparedWord, Comparison } from './check';
@@ -11,7 +16,8 @@ import type { Check, ComparedWord, Comparison } from './check';
 /** What may stand between a word such as "degree" and its subject. */
 const SUBJECT_LINK = /^(?: (?:in|of|by|from|as an?|en|de|du|als|zum|zur) | d['’](?:une? )?|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
-const NOT_A_SUBJECT = /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean)$/;
+const NOT_A_SUBJECT =
+  /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean)$/;
 const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
 const HOLDING_LEAD_IN = /\b(?:holds?|holding|earned|with) (?:an?|my) $/i;
 /** Uses of a cue word that claim no qualification for the writer. */
@@ -35,12 +41,21 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   const linked =
     after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
   const isFirstWordOfName = (word: ComparedWord): boolean =>
-    word.start === 0 && before[1]?.isName === true && !isAcronym(before[1]) && !NOT_A_SUBJECT.test(word.key);
-  const names = before.filter((word) => word.isName || isFirstWordOfName(word) || (cue.separator === '-' && word === before.at(-1)));
+    word.start === 0 &&
+    before[1]?.isName === true &&
+    !before[1].isAcronym &&
+    !NOT_A_SUBJECT.test(word.key);
+  const names = before.filter(
+    (word) =>
+      word.isName || isFirstWordOfName(word) || (cue.separator === '-' && word === before.at(-1)),
+  );
 
   // The subject follows in "chartered engineer", but precedes in "AWS-certified" and "law graduate".
-  const takesNextWord = linked !== undefined || (names.length === 0 && CREDENTIAL_WORD.test(cue.key));
-  const trailing = (linked ?? after).filter((word, position) => isCapitalised(word) || (position === 0 && takesNextWord));
+  const takesNextWord =
+    linked !== undefined || (names.length === 0 && CREDENTIAL_WORD.test(cue.key));
+  const trailing = (linked ?? after).filter(
+    (word, position) => isCapitalised(word) || (position === 0 && takesNextWord),
+  );
   const previousNoun = before.slice(-1).filter(({ key }) => !NOT_A_SUBJECT.test(key));
   const subjects = [names.length > 0 || trailing.length > 0 ? names : previousNoun, trailing];
   if (run.length === 1 && getLink(index - 1) === ' (') subjects.push(runs[index - 1] ?? []);
@@ -75,7 +90,8 @@ function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): 
   const kind = source.item?.kind;
   const usesCue = findStatedWords(comparison.words, source).includes(cue);
   if (usesCue || (kind !== 'education' && kind !== 'course')) return usesCue;
-  if (cue.key === 'degree') return kind === 'education' && [UNIVERSITY_STUDY, ...AWARD_CLASSES].some(hasWord);
+  if (cue.key === 'degree')
+    return kind === 'education' && [UNIVERSITY_STUDY, ...AWARD_CLASSES].some(hasWord);
   if (DEGREE_WORD.test(cue.key)) return kind === 'education';
 
   const protectedTitle = PROTECTED_TITLES.find((title) => title.test(cue.key));
@@ -105,23 +121,37 @@ function findUnsupportedClaim(cue: ComparedWord, comparison: Comparison): Compar
   const isSourcePhrase = comparison.sources.some(
     (source) => !source.isHeading && records.includes(source),
   );
-  const jobTitles = comparison.career.filter(({ item, isHeading }) => TRAINED.test(cue.key) && isHeading && item?.kind === 'experience');
+  const jobTitles = comparison.career.filter(
+    ({ item, isHeading }) => TRAINED.test(cue.key) && isHeading && item?.kind === 'experience',
+  );
   const unsupportedWords = findSubjects(cue, comparison)
     .filter((subject) => !isSourcePhrase || subject.some(({ isName }) => isName))
-    .filter((subject) => ![...records, ...jobTitles].some((source) => statesSubject(source, subject, comparison)))
+    .filter(
+      (subject) =>
+        ![...records, ...jobTitles].some((source) => statesSubject(source, subject, comparison)),
+    )
     .flat();
   if (records.length > 0 && unsupportedWords.length === 0) return [];
   return [...unsupportedWords, cue].sort((a, b) => a.start - b.start);
 }
 
-function isUnrecordedCredential(word: ComparedWord, { text, career, posting }: Comparison): boolean {
+function isUnrecordedCredential(
+  word: ComparedWord,
+  { text, career, posting }: Comparison,
+): boolean {
   if (!word.isName || !isUnstated(word)) return false;
   const isRequired = posting.requirements.some(({ words }) =>
-    words.some(({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? '')),
+    words.some(
+      ({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? ''),
+    ),
   );
-  const isHeld = HOLDING_LEAD_IN.test(text.slice(0, word.start)) && /^(?: in | from |[,.]|$)/.test(text.slice(word.end));
+  const isHeld =
+    HOLDING_LEAD_IN.test(text.slice(0, word.start)) &&
+    /^(?: in | from |[,.]|$)/.test(text.slice(word.end));
   const isCredential =
-    CREDENTIAL_NAME.test(word.key) || /^ Level \d/.test(text.slice(word.end)) || (isAcronym(word) && (isRequired || isHeld));
+    CREDENTIAL_NAME.test(word.key) ||
+    /^(?: Level \d|[-\d]* exam\b)/.test(text.slice(word.end)) ||
+    (word.isAcronym && (isRequired || isHeld));
   return isCredential && !career.some((source) => findStatedWords([word], source).length > 0);
 }
 

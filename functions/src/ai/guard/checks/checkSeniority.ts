@@ -26,8 +26,15 @@ function findAddedRanks({ text, words, sources, entry }: Comparison): ComparedWo
     clause.filter((word) => {
       if (!RANK.test(word.key) && !LEADING_PART.test(word.key)) return false;
       // "Led to" states a result, and "the manager" is someone else.
-      const hasOtherSense = /^(?:led|leading) to\b/.test(text.slice(word.start)) || /\b(?:for|with|to) the (?:\w+ )?$/.test(text.slice(0, word.start));
-      if (hasOtherSense || RESPONSIBILITY.test(word.key) || findStatedWords([word], title).length > 0) return false;
+      const hasOtherSense =
+        /^(?:led|leading) to\b/.test(text.slice(word.start)) ||
+        /\b(?:for|with|to) the (?:\w+ )?$/.test(text.slice(0, word.start));
+      if (
+        hasOtherSense ||
+        RESPONSIBILITY.test(word.key) ||
+        findStatedWords([word], title).length > 0
+      )
+        return false;
       return !findClauseSources(clause, word, sources).some(
         (source) =>
           findStatedWords(words, source).includes(word) ||
@@ -66,17 +73,27 @@ function findLostQualifiers({ words, sources, language }: Comparison): ComparedW
 
 /** Finds a job title that opens the sentence without its "Assistant" or "Junior". */
 function findShortenedTitle({ words, career }: Comparison): ComparedWord[] {
-  const titles = career.flatMap(({ item, isHeading }) => (isHeading && item?.kind === 'experience' ? [splitWords(item.title)] : []));
-  const opensSentence = (title: readonly Word[]): boolean => title.every(({ key }, index) => key === words[index]?.key);
+  const titles = career.flatMap(({ item, isHeading }) =>
+    isHeading && item?.kind === 'experience' ? [splitWords(item.title)] : [],
+  );
+  const opensSentence = (title: readonly Word[]): boolean =>
+    title.every(({ key }, index) => key === words[index]?.key);
   if (titles.some(opensSentence)) return [];
-  const title = titles.find(([rank, ...rest]) => rank && JUNIOR_RANK.test(rank.key) && hasWord(rest, RANK) && opensSentence(rest));
+  const title = titles.find(
+    ([rank, ...rest]) =>
+      rank && JUNIOR_RANK.test(rank.key) && hasWord(rest, RANK) && opensSentence(rest),
+  );
   return title ? words.slice(0, title.length - 1) : [];
 }
 
 /** Finds words that give the writer a larger part or a higher rank than the sources do. */
 export const checkSeniority: Check = (comparison) => {
   const addedRanks = findAddedRanks(comparison);
-  const words = new Set([...addedRanks, ...findLostQualifiers(comparison), ...findShortenedTitle(comparison)]);
+  const words = new Set([
+    ...addedRanks,
+    ...findLostQualifiers(comparison),
+    ...findShortenedTitle(comparison),
+  ]);
   return findRuns(comparison.words, (word) => words.has(word)).flatMap((run) =>
     createFinding(comparison, 'seniority', run),
   );

@@ -17,12 +17,12 @@ const NEW_CLAIM_WORD_COUNT = 2;
 /** Finds a sentence that another job's item explains clearly better than this job's items do. */
 export const checkOtherJobs: Check = (comparison) => {
   const { scopeKind, words, career, candidates } = comparison;
-  if (scopeKind !== 'entry') return [];
+  if (scopeKind !== 'entry' || words.filter(isNew).length < NEW_CLAIM_WORD_COUNT) return [];
   const otherSources = career.filter((source) => !source.isHeading && !candidates.includes(source));
   const [best] = selectSources(comparison, otherSources);
   const borrowedWords = best ? findStatedWords(words, best) : [];
   const isMoved =
-    borrowedWords.filter(isNew).length >= 2 &&
+    borrowedWords.filter(isNew).length >= NEW_CLAIM_WORD_COUNT &&
     borrowedWords.length * 2 >= (best?.words.filter(({ isContent }) => isContent).length ?? 0);
   return isMoved ? createFinding(comparison, 'otherJob', borrowedWords) : [];
 };
@@ -66,8 +66,12 @@ export const checkClauses: Check = (comparison) => {
     const outcome = addedWords.find(({ key }) => OUTCOME.test(key));
     const startsWithOutcome = outcome !== undefined && outcome === claimWords[0] && index > 0;
     const [first] = clause;
-    const isAddedParticiple = index > 0 && first?.key.endsWith('ing') && isUnstated(first) && !hasFigure;
-    const isAdded = isUnsourced || startsWithOutcome || newWords.length >= (isAddedParticiple ? 1 : minNewWordCount);
+    const isAddedParticiple =
+      index > 0 && first?.key.endsWith('ing') && isUnstated(first) && !hasFigure;
+    const isAdded =
+      isUnsourced ||
+      startsWithOutcome ||
+      newWords.length >= (isAddedParticiple ? 1 : minNewWordCount);
     if (!isAdded) return [];
     const kind = outcome ? 'outcome' : 'claim';
     // A finding does not span words that the source has.

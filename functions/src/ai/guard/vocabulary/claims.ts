@@ -22,10 +22,14 @@ export const LEADING_PART = createWordPattern(`
   lider* direccion encabe[cz]* gestione gestiono gestionando encargad* cargo`);
 
 /** States a duty. It supports a leading part in a source, but claims none in a suggestion. */
-export const RESPONSIBILITY = createWordPattern(`responsible zustandig* verantwortlich* encargad* cargo charge`);
+export const RESPONSIBILITY = createWordPattern(
+  `responsible zustandig* verantwortlich* encargad* cargo charge`,
+);
 
 /** Lowers the job title that follows it. */
-export const JUNIOR_RANK = createWordPattern(`assistant junior deputy trainee associate apprentice acting stellvertretende*`);
+export const JUNIOR_RANK = createWordPattern(
+  `assistant junior deputy trainee associate apprentice acting stellvertretende*`,
+);
 
 /** A rank or a level, which only the same word in the source supports. */
 export const RANK = createWordPattern(`

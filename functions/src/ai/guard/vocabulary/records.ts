@@ -15,6 +15,11 @@ export const ORGANISATION_NOUN = createWordPattern(`
   gruppe *klinik(?:um)? *krankenhaus universitat hochschule groupe banque hopital clinique universite ecole
   grupo banco clinica universidad colegio`);
 
+/** Makes the name before it an employer's or a school's, as in "Accenture consultant". */
+export const AFFILIATION = createWordPattern(`
+  consultant employee intern staff alum* veteran educated trained hired employed recruited
+  franchise branch store shop restaurant office plant site account contract`);
+
 /** Capitalised out of habit, and never an employer. */
 export const DEPARTMENT = createWordPattern(`
   finance marketing sales operations human resources legal product engineering procurement compliance
@@ -26,7 +31,9 @@ export const DEPARTMENT = createWordPattern(`
 export const EMPLOYER_LEAD_IN = new RegExp(
   `(?:^| )(?:${[
     '(?<!(?:skilled|good|adept|expert|proficient|strong|capable|experienced) )at',
-    'ex|former|formerly|joined|joining|rejoined',
+    'ex|former|formerly|joined|joining|rejoined|left|leaving',
+    '(?:university|college|institute|bank|universidad|universite) (?:of|de)',
+    '(?:experience|background|graduated?|degree|who moved|i moved|came) from',
     '(?:employed|hired|recruited|contracted|engaged) (?:by|with|to)',
     '(?:seconded|secondment|consultant|adviser|advisor) to|on behalf of|partnership with|roles? in',
     '(?:work|works|worked|working|consulted|consulting|interned|freelanced|volunteered) for',
