@@ -4,7 +4,7 @@ import type { ReferenceStatus } from '../../domain/corrections/references';
 import { getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
 import { useApplications } from '../../hooks/applications/useApplications';
-import { useCvSummaries } from '../../hooks/cv/useCv';
+import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
 import { Row } from '../controls/Row';

@@ -5,7 +5,7 @@ import { withIds } from '../../domain/cv/evidenceChoices';
 import { LANGUAGE_OPTIONS } from '../../domain/documents/settingLabels';
 import { allLoaded } from '../../domain/records/loadables';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
-import { useCvSummaries } from '../../hooks/cv/useCv';
+import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import { useNewCv } from '../../hooks/cv/useNewCv';
 import type { CvSummary } from '../../types/cv.types';
 import { Button } from '../controls/Button';

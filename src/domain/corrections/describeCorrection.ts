@@ -47,7 +47,8 @@ function describeEntry({
 }
 
 function getLineReason({ source, current }: LineCorrection, wordings: Wordings): string {
-  if (source.figure) return 'This quotes a figure that has left your evidence.';
+  if (source.figure)
+    return `This quotes a figure that you ${current ? 'changed in' : 'deleted from'} your evidence.`;
   if (!current) return DELETED_REASON;
   if (current.experienceId === source.experienceId)
     return 'You changed the evidence behind this line.';

@@ -4,9 +4,9 @@ import { groupItems } from '../../utils/arrays';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 import { mapLines } from '../cv/outline';
-import type { Wordings } from '../cv/wording';
+import { PROFILE_SOURCE_ID, type Wordings } from '../cv/wording';
 import { findFigures, type Figure } from '../figures/findFigures';
-import { getSources, setSources } from '../lines/lineSources';
+import { getMainSources, getSources, setSources } from '../lines/lineSources';
 
 interface FigureMention {
   figureKey: string;
@@ -68,12 +68,17 @@ function linkFigures(line: Line, index: FigureIndex): Line {
   const { sources = [] } = line;
   const figureKeys = getFigureKeys(line);
   const keptSources = sources.filter(({ figure }) => !figure || figureKeys.includes(figure));
-  const statedKeys = keptSources.flatMap((source) => source.figure ?? getFigureKeys(source));
+  // The profile's summary repeats the figures of other items, so it does not account for them.
+  const statedKeys = keptSources
+    .filter(({ evidenceId, figure }) => figure !== undefined || evidenceId !== PROFILE_SOURCE_ID)
+    .flatMap((source) => source.figure ?? getFigureKeys(source));
+  const mainIds = getMainSources(line).map(({ evidenceId }) => evidenceId);
   const newSources = findMentions(line)
     .filter(({ figureKey }) => !statedKeys.includes(figureKey))
     .flatMap(({ figureKey, matchKeys }) =>
       matchKeys
         .flatMap((key) => index.get(key) ?? [])
+        .filter(({ source }) => !mainIds.includes(source.evidenceId))
         .map(({ source: { evidenceId, text } }) => ({ evidenceId, text, figure: figureKey })),
     );
   const isUnchanged = newSources.length === 0 && keptSources.length === sources.length;

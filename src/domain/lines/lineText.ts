@@ -14,7 +14,7 @@ export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
 const NAME_SEPARATOR = ', ';
 /** A comma inside brackets belongs to the name, as in "Office (Word, Excel)". */
-export const NAME_BOUNDARY = /, (?![^(]*\))/;
+export const NAME_BOUNDARY = /, (?<!\([^)]*)/;
 const LABELLED_ROW = /^([^,;:()]{1,60}): (\S[^:]*)$/;
 
 export function getVisibleLines(lines: readonly Line[]): Line[] {
@@ -60,13 +60,13 @@ export function getBody(lines: readonly Line[]): string {
 }
 
 /** Reads one line of typed or pasted text. A leading bullet mark sets its kind. */
-export function parseLine(typedLine: string): LineFields {
+function parseLine(typedLine: string): LineFields {
   const { bullet, text } = readLine(typedLine);
   return bullet ? { kind: 'bullet', text } : { text };
 }
 
 /** Splits a row such as `Front end: React, Vue` into names. */
-export function parseNames(row: string): LineFields[] {
+function parseNames(row: string): LineFields[] {
   const [, group, names = row] = LABELLED_ROW.exec(row) ?? [];
   return names.split(NAME_BOUNDARY).map((text) => ({ kind: 'name', text, group }));
 }

@@ -173,6 +173,14 @@ describe('a figure that left the evidence', () => {
     expect(listFlaggedTexts(partlyCorrected, corrected)).toEqual([SUMMARY]);
   });
 
+  it('is pointed out where the profile’s summary still repeats it', () => {
+    const owner = { ...profile, summary: SUMMARY };
+    expect(listFlaggedTexts(buildSections(owner, evidence), corrected, owner)).toEqual([
+      SUMMARY,
+      CLOSE,
+    ]);
+  });
+
   it('is corrected everywhere by Accept all', () => {
     const accepted = acceptAll(retypeLine(sections, profile.summary, SUMMARY), corrected);
     expect(bodyOf(accepted, 'summary')).toBe('Analyst who cut the month-end close by 25%.');
@@ -237,6 +245,16 @@ it('only the edited paragraph of a summary is pointed out', () => {
   const built = buildSections({ ...profile, summary: 'Careful analyst.\n\nLeads teams.' }, []);
   const owner = { ...profile, summary: 'New opening.\nCareful analyst.\n\nCoaches teams.' };
   expect(bodyOf(acceptAll(built, [], owner), 'summary')).toBe('Careful analyst.\n\nCoaches teams.');
+});
+
+it('a date that the user has corrected already is not pointed out', () => {
+  const entry = { ...sectionOf(sections, 'contoso').entry, endDate: '2020-12' };
+  expect(
+    listCorrections(
+      updateSections(sections, ['contoso'], { entry }),
+      evidenceWith('contoso', { endDate: '2020-12' }),
+    ),
+  ).toEqual([]);
 });
 
 it('a job that became volunteering moves under that heading', () => {

@@ -39,6 +39,7 @@ describe('typing', () => {
     ],
     ['pasted paragraphs keep their blank line', undefined, '', 'One\n\nTwo', ['One', '', 'Two|']],
     ['a paste leaves the caret after it', undefined, 'ad', 'ab\ncd', ['ab', 'c|d']],
+    ['a comma in brackets stays', 'name', 'Office (Word,', 'Office (Word, ', ['# Office (Word, ']],
     ['a comma starts the next name', 'name', 'SQL,', 'SQL, ', ['# SQL', '# |']],
     [
       'a pasted list becomes names',
