@@ -148,7 +148,7 @@ describe('a shared link', () => {
 });
 
 test('a shared sheet opens in the import of applications', async () => {
-  setSharedFile('jobs.csv', 'Company,Job title\nContoso,Joiner');
+  setSharedFile('jobs.csv', 'Company,Job title,Status\nContoso,Joiner,Saved');
   const app = await startAppByShare();
   expect(await screen.findByRole('button', { name: /^Import 1/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/import/applications');

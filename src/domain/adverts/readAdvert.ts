@@ -17,10 +17,10 @@ import { findMetadataCandidates, readMetadata } from './page/metadata';
 import { findSchemaItems } from './page/structuredData';
 import { findEmployerMentions, rankEmployers } from './text/employerMentions';
 import { findAdvertLinks, findDeadlines, findLocations, findSalaries } from './text/facts';
-import { mergeHeaderCandidates, readHeader, type HeaderCandidates } from './text/header';
+import { mergeHeaderCandidates, readHeader, trimTitle, type HeaderCandidates } from './text/header';
 import { findLabelledValues, splitAdvertLines } from './text/labels';
 import { isHeaderPhrase } from './text/phrases';
-import { findTitleMentions } from './text/titleMentions';
+import { findTitleMentions, rankTitles } from './text/titleMentions';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** A shorter description in structured data is a teaser, and the advert is in the page's text. */
@@ -66,9 +66,9 @@ function findCandidates(
     findLabelledValues(lines, field)
       .filter(isHeaderPhrase)
       .slice(0, 1)
-      .map((value) => ({ text: value, score: SCORES.labelled }));
+      .map((value) => ({ text: trimTitle(value), score: SCORES.labelled }));
   return {
-    title: rankCandidates([...header.title, ...findLabelled('title'), ...findTitleMentions(prose)]),
+    title: rankTitles([...header.title, ...findLabelled('title'), ...findTitleMentions(prose)], text),
     employer: rankEmployers(
       [...header.employer, ...findLabelled('employer'), ...findEmployerMentions(prose)],
       text,

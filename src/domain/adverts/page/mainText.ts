@@ -58,9 +58,10 @@ function isFactRow({ name, children }: HtmlElement): boolean {
   );
 }
 
-/** Returns the page's text without navigation, banners and forms. Removes those from `document`. */
+/** Returns the page's text without navigation, banners and forms. Empties those in `document`. */
 export function extractMainText(document: HtmlDocument): string {
-  DomUtils.findAll(isNonContent, document).forEach(DomUtils.removeElement);
+  // `removeElement` would take quadratic time among many siblings.
+  for (const element of DomUtils.findAll(isNonContent, document)) element.children = [];
   const blocks = [
     ...DomUtils.findAll(isFactRow, document).flatMap(({ children }) =>
       DomUtils.getElementsByTagName((name) => name === 'span' || name === 'a', children, false),

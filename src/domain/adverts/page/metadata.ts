@@ -24,6 +24,10 @@ export interface PageMetadata {
 const CAREERS_SITE =
   /\b(?:careers?|jobs|work(?:ing)?|karriere|carrières?|empleo) (?:at|with|bei|chez|en) (.+)$|^(.+) (?:careers?|karriere)$/i;
 
+/** `at` in a language that `parseHeadline` does not read: `bij Acme, Utrecht`. */
+const PREPOSITION_AND_NAME = /^(?!in )\p{Ll}{1,6} ([^,|]+),?/u;
+const JOB_BOARD_NAME = /job|stellen|emploi|empleo|^\S+\.[a-z]{2,3}$/i;
+
 export function readMetadata(document: HtmlDocument): PageMetadata {
   const elements = DomUtils.getElementsByTagName((name) => /^(?:meta|link)$/.test(name), document);
   const getContent = (key: string): string => {
@@ -63,7 +67,8 @@ function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderC
   const headline = parseHeadline(title, SCORES.strong) ?? createHeaderCandidates();
   const namesEmployer = headline.employer.some(({ score }) => score >= SCORES.strong);
   if (!heading || namesEmployer || !pageTitle.includes(heading)) return headline;
-  return parseFactLine(trimPunctuation(pageTitle.replace(heading, '')), SCORES.likely + 1);
+  const rest = trimPunctuation(pageTitle.replace(heading, ''));
+  return parseFactLine(rest.replace(PREPOSITION_AND_NAME, '$1 | '), SCORES.likely + 1);
 }
 
 /** Finds the title, employer and location in what a page calls itself. */
@@ -78,7 +83,7 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
 
   // The site is the employer's own or a job board, so only the advert's text can confirm its name.
   const siteKey = getComparisonKey(`${siteName} ${url.split('/')[2] ?? ''}`);
-  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name));
+  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name)) || JOB_BOARD_NAME.test(name);
   return {
     title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
     employer: [

@@ -18,6 +18,8 @@ const EMPLOYER_CUES = (
       SCORES.likely + 1,
     ],
     [String.raw`${NAME} is (?:proud to be )?an [Ee]qual`, SCORES.likely + 1],
+    [String.raw`${NAME} is (?:committed|proud|dedicated) to`, SCORES.likely - 1],
+    [String.raw`\b(?:At|As (?:an?|the|our) [^.,\n]{3,60} (?:at|with)|Greetings from) ${NAME}(?:,| \()`, SCORES.likely - 1],
     [
       String.raw`\b(?:At|[Hh]ere at|Bei|Wir bei|Chez|En) ${NAME},? (?:we|our|you|\p{Ll}+ wir|nous|vous|\p{Ll}+mos)\b`,
       SCORES.likely + 1,
@@ -53,7 +55,7 @@ const EMPLOYER_CUES = (
 
 /** Capitalised words that adverts use where an employer's name could stand. */
 const GENERIC_NAME =
-  /^(?:the )?(?:company|organi[sz]ation|trust|group|firm|practice|hospital|school|university|college|council|client|employer|candidates?|applicants?|opportunity|post|project|program(?:me)?|work|salary|pay|base|travel|training|diversity|safety|experience|quality|nhs|ai|us|me|here|there|it|they|that|these|each|all|one|as|now|english|eeo|equal .*|das|dies|es|er|il|elle|ce)$|^(?:an?|if|as|in|at|with|when|my|join|about|why) /;
+  /^(?:the )?(?:company|organi[sz]ation|trust|group|firm|practice|hospital|school|university|college|council|client|employer|candidates?|applicants?|opportunity|post|project|program(?:me)?|work|salary|pay|base|travel|training|diversity|safety|experience|quality|nhs|ai|us|me|here|there|it|they|that|these|each|all|one|as|now|english|b corp|eeo|equal .*|das|dies|es|er|il|elle|ce)$|^(?:an?|if|as|in|at|with|when|my|join|about|why) /;
 
 /** Capitalised words that run into a name: a sentence's first word, or the button after it. */
 const SURROUNDING_TEXT = /^(?:About|At|Join) | (?:Apply|Save|Merken|Jetzt|Vollzeit|Postuler)\b.*/g;
@@ -116,7 +118,8 @@ export function rankEmployers(candidates: readonly Candidate[], text: string): C
     const linkBonus =
       key.length >= MIN_LINK_NAME_LENGTH && addresses.includes(key) ? LINK_BONUS : 0;
     const isCommonWord = /\p{Lu}/u.test(name) && words.has(name.toLowerCase());
-    const repeatCount = Math.max(prose.split(getCoreName(name)).length - 2, 0);
+    // A single word needs a second mention to count.
+    const repeatCount = Math.max(prose.split(getCoreName(name)).length - (name.includes(' ') ? 1 : 2), 0);
     return linkBonus + (isCommonWord ? -1 : Math.min(repeatCount, MAX_MENTION_BONUS));
   };
   const merged = rankCandidates(expandShortNames(expandAcronyms(candidates, prose)), getNameKey);

@@ -24,6 +24,8 @@ const TITLE_IN_EMPLOYER = /^(.+) (?:en|with|for) (\p{Lu}.+)$|^([^,]+), (\p{Lu}.+
 const EMPLOYER_HIRING_TITLE =
   /^(.+?) (?:(?:is )?hiring|sucht|recrute|busca):?(?: an?| eine?n?| une?| una)? (.+?)(?: in (\p{Lu}.+))?$/u;
 const SHARED_MESSAGE = /\b(?:job|role|vacancy) at ([^:]+): (.+)$/;
+/** `Baker job with Hollin Loaf`, `Baker Job in Leeds`, `Baker Job Details`. */
+const TITLE_THEN_JOB = /^(.+?) [Jj]ob(?: Details)?(?: in ([^|]+?))?(?: (?:with|at) (.+?))?( [|–-] .+)?$/;
 const TITLE_PREFIX =
   /^(?:job application for|(?:we(?:['’]re| are) |now )?hiring|wanted|wir suchen|se busca)\b[:! –-]+(?:an? )?/i;
 
@@ -74,12 +76,18 @@ function splitHeadline(line: string): Headline[] {
   const [, titleBeforeAt = '', afterAt = ''] = TITLE_AT_EMPLOYER.exec(line) ?? [];
   const [titleBeforeIn = '', afterIn = ''] =
     TITLE_IN_EMPLOYER.exec(line)?.slice(1).filter(Boolean) ?? [];
+  const [, titleBeforeJob = '', jobPlace = '', jobEmployer = '', jobRest = ''] = TITLE_THEN_JOB.exec(line) ?? [];
   const segments = line.split(SEGMENT_SEPARATOR);
   const startsWithName = (facts: string): boolean =>
     isNamePhrase(facts.split(SEGMENT_SEPARATOR)[0] ?? '');
   return [
     { title: sharedTitle, facts: sharedEmployer ?? '', employerScore: SCORES.strong },
     { title: hiredTitle, facts: `${hirer} | ${place}`, employerScore: SCORES.strong },
+    {
+      title: titleBeforeJob,
+      facts: `${jobEmployer}${jobRest} | ${isPlace(jobPlace) ? jobPlace : ''}`,
+      employerScore: jobEmployer ? SCORES.strong : SCORES.possible,
+    },
     ...(startsWithName(afterAt)
       ? [{ title: titleBeforeAt, facts: afterAt, employerScore: SCORES.strong }]
       : []),
@@ -94,10 +102,15 @@ function splitHeadline(line: string): Headline[] {
   ];
 }
 
+/** Removes the pay that some adverts append to their title. */
+export function trimTitle(title: string): string {
+  return trimPunctuation(title.replace(/ \(?(?:[Uu]p to )?\p{Sc}\d.*/u, ''));
+}
+
 /** Reads a line that holds the job title, and perhaps the employer and location beside it. */
 export function parseHeadline(line: string, titleScore: number): HeaderCandidates | undefined {
   const headline = splitHeadline(line.replace(/ ?https?:\/\/\S+/, '').replace(TITLE_PREFIX, ''))
-    .map((parts) => ({ ...parts, title: trimPunctuation(parts.title) }))
+    .map((parts) => ({ ...parts, title: trimTitle(parts.title) }))
     .find(({ title }) => isTitlePhrase(title));
   return (
     headline && {
@@ -126,7 +139,10 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
   const lines = allLines
     .slice(0, MAX_HEADER_LINE_COUNT)
     .filter((line) => !/^(?:\p{L}+: )?https?:\S+$/u.test(line));
-  const foundIndex = lines.findIndex((line) => parseHeadline(line, 0));
+  // Further down, a single word such as `Volunteer` is more often a navigation link.
+  const foundIndex = lines.findIndex(
+    (line, index) => (index < 2 || countWords(line) > 1 || lines.lastIndexOf(line) > index) && parseHeadline(line, 0),
+  );
   const paragraphCount = countParagraphs(lines.slice(0, foundIndex));
   const isAtTop = foundIndex !== -1 && paragraphCount === 0;
   const unknownTitle = isAtTop && foundIndex <= 2 ? undefined : parseUnknownTitle(lines);
@@ -137,7 +153,7 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
   if (unknownTitle?.title[0]?.score === SCORES.likely) {
     sources.push(...readNeighbours(lines, 0));
   } else if (isKnown) {
-    const score = isAtTop ? SCORES.strong : SCORES.possible;
+    const score = isAtTop || /^Location:/i.test(lines[foundIndex + 1] ?? '') ? SCORES.strong : SCORES.possible;
     sources.push(parseHeadline(lines[foundIndex] ?? '', score) ?? createHeaderCandidates());
     if (isAtTop) sources.push(...readNeighbours(lines, foundIndex));
   }

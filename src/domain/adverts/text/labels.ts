@@ -5,7 +5,7 @@ import { trimPunctuation } from '../candidates';
 // English, German, French and Spanish, folded.
 const FIELD_LABELS: Record<AdvertField, RegExp> = {
   title:
-    /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
+    /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)(?: and grade)?|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
   employer:
     /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?: name)?|arbeitgeber(?:in)?|unternehmen|firma|employeur|entreprise|societe|empresa|compania)$/,
   location:

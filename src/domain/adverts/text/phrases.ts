@@ -26,7 +26,7 @@ const EMPLOYMENT_TERMS =
   /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
 
 const INTERFACE_TEXT =
-  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|job|jobs|careers?|vacanc(?:y|ies)|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|now hiring|hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|job|jobs|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|now hiring|hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
 
 export function isSentence(text: string): boolean {
   const endsInFullStop = /\p{Ll}{2}[.?]$/u.test(text) && !isLegalForm(text.split(' ').at(-1) ?? '');
@@ -57,7 +57,7 @@ export function isSectionHeading(text: string): boolean {
 }
 
 export function isTitlePhrase(text: string): boolean {
-  if (!isHeaderPhrase(text)) return false;
+  if (!isHeaderPhrase(text) || /^\p{Ll}+ \p{Ll}|\d\+? years/u.test(text)) return false;
   return (
     GENDER_MARKER.test(text) || isJobTitle(text) || (namesJob(text) && !namesOrganisation(text))
   );
@@ -68,12 +68,14 @@ export function isNamePhrase(text: string): boolean {
   return (
     isHeaderPhrase(text) &&
     countWords(text) <= MAX_NAME_WORD_COUNT &&
-    !/^\p{Ll}+ \p{Ll}+|[:;*?]|\d{4}/u.test(text) &&
+    !/^\p{Ll}+ \p{Ll}+|^\(|^\d+\. |^.$|[:;*?]|\d{4}/u.test(text) &&
     (text.match(/ \p{Ll}{4,}/gu) ?? []).length <= MAX_LOWERCASE_WORD_COUNT &&
     !statesEmploymentTerms(text) &&
     !GENDER_MARKER.test(text) &&
     !isJobTitle(text) &&
     !isPlace(text) &&
+    !isLegalForm(text) &&
+    text.split(',').length <= 2 &&
     !isDepartment(text)
   );
 }
