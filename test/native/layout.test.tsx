@@ -12,7 +12,9 @@ import {
   View,
 } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { BottomToolbar } from '../../src/components/layout/BottomToolbar';
 import { confirm, notify } from '../../src/hooks/feedback';
+import { buildDocumentRecords } from '../fixtures/documents';
 import { buildApplication } from '../support/applications';
 import { KEYBOARD_HEIGHT, setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
@@ -147,6 +149,21 @@ test('the toast is positioned above the Add button', async () => {
 
   const { bottom } = StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle);
   expect(bottom).toBe(addButtonTop);
+});
+
+test('the toast is positioned above the editor’s toolbar', async () => {
+  const toolbarHeight = 45;
+  jest
+    .mocked(View.prototype.measureInWindow)
+    .mockImplementation((onSuccess) => onSuccess(0, 0, 1, WINDOW.height));
+  await openApp('/cvs/cv', { records: buildDocumentRecords() });
+  const toolbar = screen.UNSAFE_getByType(BottomToolbar).findByType(View);
+  fireEvent(toolbar, 'layout', { nativeEvent: { layout: { height: toolbarHeight } } });
+
+  await act(async () => notify('Section deleted.'));
+
+  const { bottom } = StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle);
+  expect(bottom).toBe(toolbarHeight);
 });
 
 test('a field error is announced to screen readers', async () => {

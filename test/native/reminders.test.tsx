@@ -85,7 +85,7 @@ test('a reminder that starts the app opens its application', async () => {
 test('the switch under Account cancels every reminder', async () => {
   await openApp('/account', { records });
   expect(getScheduledTimes()).toHaveLength(1);
-  fireEvent(screen.getByRole('switch', { name: 'Reminders' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Reminders'), 'valueChange', false);
   await settle();
   expect(getScheduledTimes()).toEqual([]);
 });

@@ -12,7 +12,9 @@ const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 const directory = new Directory(Paths.document, 'picked');
 const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
 
-const getSavedNames = () => directory.list().map(({ name }) => name);
+// The mock's `createFile` also leaves an empty file, under the name without percent-encoding.
+const getSavedFiles = () => directory.list().filter(({ size }) => size > 0);
+const getSavedNames = () => getSavedFiles().map(({ name }) => name);
 const openCv = () => openApp('/cvs/cv', { records: buildDocumentRecords() });
 
 async function saveWordFile() {
@@ -30,7 +32,7 @@ beforeEach(() => {
 test('a CV is written to the picked folder', async () => {
   await openCv();
   await saveWordFile();
-  const [file] = directory.list();
+  const [file] = getSavedFiles();
   expect(readZipEntry(await file.bytes(), 'word/document.xml')).toContain(ACHIEVEMENT_TEXT);
 });
 

@@ -6,7 +6,7 @@ import {
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { collections } from '@/domain/records/collections';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { ADVERT_TEXT, buildJobPage } from '../fixtures/adverts';
@@ -78,6 +78,12 @@ describe('a shared advert', () => {
     const [application] = stored(collections.applications);
     expect(application).toMatchObject({ title: 'Night Baker', deadline: '2099-01-24' });
     expect(app.getPathname()).toBe(`/applications/${application.id}`);
+  });
+
+  test('is received when the system reports its address late', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(SHARE_URL);
+    await openApp('/');
+    expect(await screen.findByDisplayValue('Hollin Loaf Ltd')).toBeOnTheScreen();
   });
 
   test('waits until the user has signed in', async () => {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -32,7 +32,7 @@ export function LinkDialog({ editor, sectionKey, line, onClose }: Props): ReactE
     return findLinkTarget(line, editor.focus.getSelection(line.id) ?? lineEnd);
   });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(linkFormSchema),
+    resolver: standardSchemaResolver(linkFormSchema),
     defaultValues: { label: line.text.slice(target.start, target.end), url: target.url ?? '' },
   });
 

@@ -68,7 +68,10 @@ function findCandidates(
       .slice(0, 1)
       .map((value) => ({ text: trimTitle(value), score: SCORES.labelled }));
   return {
-    title: rankTitles([...header.title, ...findLabelled('title'), ...findTitleMentions(prose)], text),
+    title: rankTitles(
+      [...header.title, ...findLabelled('title'), ...findTitleMentions(prose)],
+      text,
+    ),
     employer: rankEmployers(
       [...header.employer, ...findLabelled('employer'), ...findEmployerMentions(prose)],
       text,

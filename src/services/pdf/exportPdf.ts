@@ -6,11 +6,11 @@ import { printMargins } from '../../domain/documents/html/styleSheets';
 import { exportFile } from '../files/exportFile';
 import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
-import { addPdfMetadata } from './addPdfMetadata';
 
 export const preparePdf: PreparePdf = loadFonts;
 
 export const exportPdf: ExportPdf = async (layout, fileName, destination) => {
+  const { addPdfMetadata } = await import('./addPdfMetadata');
   const fonts = await loadFonts(layout);
   const { uri } = await printToFileAsync({
     // Android reads margins only from `@page`. iOS reads `margins`, and recent WebKit versions

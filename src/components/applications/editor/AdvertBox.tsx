@@ -13,14 +13,18 @@ import type { AdvertFormProps } from './roleForm.types';
 const EMPTY_HINT =
   'Paste it, and the details fill in below. It is read on this device, without AI.';
 
-export function AdvertBox({ form, reader }: AdvertFormProps): ReactElement {
+interface Props extends AdvertFormProps {
+  title: string;
+}
+
+export function AdvertBox({ title, form, reader }: Props): ReactElement {
   const { control } = form;
   const isEmpty = useWatch({ control, name: 'postingText', compute: (text) => text === '' });
   const summary = isEmpty ? undefined : reader.advert && describeAdvert(reader.advert);
   useAnnouncement(summary);
   return (
     <Panel
-      title={isEmpty ? 'Start with the advert' : 'The advert'}
+      title={title}
       action={
         isEmpty && (
           <Button icon="clipboard-text-outline" onPress={() => void pasteAdvert(reader)}>

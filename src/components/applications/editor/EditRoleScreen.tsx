@@ -48,7 +48,7 @@ function EditRoleForm({
   return (
     <FormScreen title={TITLE} back={back} editor={editor}>
       <RoleFields form={form} reader={reader} onSubmit={editor.submit} />
-      <AdvertBox form={form} reader={reader} />
+      <AdvertBox title="The advert" form={form} reader={reader} />
       <DetailFields form={form} reader={reader} />
       <LabelFields control={form.control} />
     </FormScreen>

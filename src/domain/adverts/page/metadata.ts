@@ -83,7 +83,8 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
 
   // The site is the employer's own or a job board, so only the advert's text can confirm its name.
   const siteKey = getComparisonKey(`${siteName} ${url.split('/')[2] ?? ''}`);
-  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name)) || JOB_BOARD_NAME.test(name);
+  const isSiteName = (name: string): boolean =>
+    siteKey.includes(getComparisonKey(name)) || JOB_BOARD_NAME.test(name);
   return {
     title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
     employer: [

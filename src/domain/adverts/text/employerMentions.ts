@@ -19,7 +19,10 @@ const EMPLOYER_CUES = (
     ],
     [String.raw`${NAME} is (?:proud to be )?an [Ee]qual`, SCORES.likely + 1],
     [String.raw`${NAME} is (?:committed|proud|dedicated) to`, SCORES.likely - 1],
-    [String.raw`\b(?:At|As (?:an?|the|our) [^.,\n]{3,60} (?:at|with)|Greetings from) ${NAME}(?:,| \()`, SCORES.likely - 1],
+    [
+      String.raw`\b(?:At|As (?:an?|the|our) [^.,\n]{3,60} (?:at|with)|Greetings from) ${NAME}(?:,| \()`,
+      SCORES.likely - 1,
+    ],
     [
       String.raw`\b(?:At|[Hh]ere at|Bei|Wir bei|Chez|En) ${NAME},? (?:we|our|you|\p{Ll}+ wir|nous|vous|\p{Ll}+mos)\b`,
       SCORES.likely + 1,
@@ -119,7 +122,10 @@ export function rankEmployers(candidates: readonly Candidate[], text: string): C
       key.length >= MIN_LINK_NAME_LENGTH && addresses.includes(key) ? LINK_BONUS : 0;
     const isCommonWord = /\p{Lu}/u.test(name) && words.has(name.toLowerCase());
     // A single word needs a second mention to count.
-    const repeatCount = Math.max(prose.split(getCoreName(name)).length - (name.includes(' ') ? 1 : 2), 0);
+    const repeatCount = Math.max(
+      prose.split(getCoreName(name)).length - (name.includes(' ') ? 1 : 2),
+      0,
+    );
     return linkBonus + (isCommonWord ? -1 : Math.min(repeatCount, MAX_MENTION_BONUS));
   };
   const merged = rankCandidates(expandShortNames(expandAcronyms(candidates, prose)), getNameKey);

@@ -25,7 +25,8 @@ const EMPLOYER_HIRING_TITLE =
   /^(.+?) (?:(?:is )?hiring|sucht|recrute|busca):?(?: an?| eine?n?| une?| una)? (.+?)(?: in (\p{Lu}.+))?$/u;
 const SHARED_MESSAGE = /\b(?:job|role|vacancy) at ([^:]+): (.+)$/;
 /** `Baker job with Hollin Loaf`, `Baker Job in Leeds`, `Baker Job Details`. */
-const TITLE_THEN_JOB = /^(.+?) [Jj]ob(?: Details)?(?: in ([^|]+?))?(?: (?:with|at) (.+?))?( [|–-] .+)?$/;
+const TITLE_THEN_JOB =
+  /^(.+?) [Jj]ob(?: Details)?(?: in ([^|]+?))?(?: (?:with|at) (.+?))?( [|–-] .+)?$/;
 const TITLE_PREFIX =
   /^(?:job application for|(?:we(?:['’]re| are) |now )?hiring|wanted|wir suchen|se busca)\b[:! –-]+(?:an? )?/i;
 
@@ -76,7 +77,8 @@ function splitHeadline(line: string): Headline[] {
   const [, titleBeforeAt = '', afterAt = ''] = TITLE_AT_EMPLOYER.exec(line) ?? [];
   const [titleBeforeIn = '', afterIn = ''] =
     TITLE_IN_EMPLOYER.exec(line)?.slice(1).filter(Boolean) ?? [];
-  const [, titleBeforeJob = '', jobPlace = '', jobEmployer = '', jobRest = ''] = TITLE_THEN_JOB.exec(line) ?? [];
+  const [, titleBeforeJob = '', jobPlace = '', jobEmployer = '', jobRest = ''] =
+    TITLE_THEN_JOB.exec(line) ?? [];
   const segments = line.split(SEGMENT_SEPARATOR);
   const startsWithName = (facts: string): boolean =>
     isNamePhrase(facts.split(SEGMENT_SEPARATOR)[0] ?? '');
@@ -141,7 +143,9 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
     .filter((line) => !/^(?:\p{L}+: )?https?:\S+$/u.test(line));
   // Further down, a single word such as `Volunteer` is more often a navigation link.
   const foundIndex = lines.findIndex(
-    (line, index) => (index < 2 || countWords(line) > 1 || lines.lastIndexOf(line) > index) && parseHeadline(line, 0),
+    (line, index) =>
+      (index < 2 || countWords(line) > 1 || lines.lastIndexOf(line) > index) &&
+      parseHeadline(line, 0),
   );
   const paragraphCount = countParagraphs(lines.slice(0, foundIndex));
   const isAtTop = foundIndex !== -1 && paragraphCount === 0;
@@ -153,7 +157,8 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
   if (unknownTitle?.title[0]?.score === SCORES.likely) {
     sources.push(...readNeighbours(lines, 0));
   } else if (isKnown) {
-    const score = isAtTop || /^Location:/i.test(lines[foundIndex + 1] ?? '') ? SCORES.strong : SCORES.possible;
+    const score =
+      isAtTop || /^Location:/i.test(lines[foundIndex + 1] ?? '') ? SCORES.strong : SCORES.possible;
     sources.push(parseHeadline(lines[foundIndex] ?? '', score) ?? createHeaderCandidates());
     if (isAtTop) sources.push(...readNeighbours(lines, foundIndex));
   }

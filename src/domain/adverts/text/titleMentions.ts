@@ -55,7 +55,10 @@ export function findTitleMentions(prose: string): Candidate[] {
       text: text.replace(LEADING_ADJECTIVES, '').replace(/[:*’' .-]+$/, ''),
       score,
     }))
-    .filter(({ text }) => isJobTitle(text) || isJobTitle(text.replace(/s$/i, '')) || GENDER_MARKER.test(text))
+    .filter(
+      ({ text }) =>
+        isJobTitle(text) || isJobTitle(text.replace(/s$/i, '')) || GENDER_MARKER.test(text),
+    )
     .filter(({ text }) => !INCOMPLETE_TITLE.test(text));
 }
 
