@@ -2,7 +2,7 @@ import { buildSections } from '@/domain/cv/buildSections';
 import { isRemoval, isUnchanged } from '@/domain/tailoring/alignLines';
 import { describeLeftOut, describeWarnings } from '@/domain/tailoring/wording';
 import { AI_FEATURES, type AiFeature } from '@/types/account.types';
-import { AI_WAITS_MS } from '@/types/ai.types';
+import { AI_TIMEOUTS_MS } from '@/types/ai.types';
 import type { LineEdit } from '@/types/suggestion.types';
 import type { LeftOut } from '@/types/tailoring.types';
 import { suggestRewrites } from '../src/ai/jobs/suggestRewrites';
@@ -52,7 +52,7 @@ async function runFeature(
 
 /** Runs each prompt once, and returns a report. Rejects with the report if any prompt failed. */
 export async function checkAi(model: AiModel): Promise<string> {
-  const askModel = createAskModel(model, AI_WAITS_MS.model);
+  const askModel = createAskModel(model, AI_TIMEOUTS_MS.model);
   const report: string[] = [];
   const errors: RunError[] = [];
   for (const feature of AI_FEATURES) {
@@ -65,7 +65,7 @@ export async function checkAi(model: AiModel): Promise<string> {
     const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
     const details = [...lines, ...leftOut.map((entry) => `dropped: ${describeLeftOut(entry)}`)];
     report.push(
-      `${feature}: ${seconds} s (the limit is ${AI_WAITS_MS.model / 1000} s)`,
+      `${feature}: ${seconds} s (the limit is ${AI_TIMEOUTS_MS.model / 1000} s)`,
       ...details.map((line) => `  ${line}`),
     );
   }

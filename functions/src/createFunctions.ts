@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableOptions, HttpsFunction } from 'firebase-functions/https';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { AI_WAITS_MS } from '../../src/types/ai.types';
+import { AI_TIMEOUTS_MS } from '../../src/types/ai.types';
 import { finishPendingDeletions } from './account/accountDeletion';
 import { getAdminServices } from './account/adminServices';
 import { handleAccountStatus } from './account/handleAccountStatus';
@@ -37,7 +37,7 @@ export function createFunctions({
 > {
   const app = initializeApp();
   return {
-    runAi: onCall({ timeoutSeconds: AI_WAITS_MS.server / 1000, secrets }, ({ auth, data }) =>
+    runAi: onCall({ timeoutSeconds: AI_TIMEOUTS_MS.server / 1000, secrets }, ({ auth, data }) =>
       handleAiCall({ db: getFirestore(app), model: connectModel() }, auth?.uid, data),
     ),
     exportRecords: onCall(({ auth, data }) =>

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { daySchema, idSchema } from './fields.types';
 
-/** Each wait outlasts the one before it, so a run that the app gave up on cannot be charged. */
-export const AI_WAITS_MS = { model: 50_000, hold: 55_000, app: 60_000, server: 90_000 } as const;
+/** Each timeout outlasts the one before it, so a run that the app gave up on cannot be charged. */
+export const AI_TIMEOUTS_MS = { model: 50_000, hold: 55_000, app: 60_000, server: 90_000 } as const;
 
 export const TAILOR_MODES = ['guided', 'light'] as const;
 export type TailorMode = (typeof TAILOR_MODES)[number];

@@ -2,13 +2,13 @@ import { describe, expect, it, vi } from 'vitest';
 import { changeAsServer } from '../../dev/seed/admin';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { AI_WAITS_MS } from '../../src/types/ai.types';
+import { AI_TIMEOUTS_MS } from '../../src/types/ai.types';
 import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
 
 vi.mock('firebase-functions/logger');
 
 const forever = () => new Promise(() => undefined);
-const afterHold = { clock: () => NOW + AI_WAITS_MS.hold };
+const afterHold = { clock: () => NOW + AI_TIMEOUTS_MS.hold };
 
 async function expectFreeFailure(user, outcome, failure) {
   expect(outcome).toEqual({ state: 'failed', failure });

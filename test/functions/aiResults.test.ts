@@ -2,7 +2,17 @@ import { describe, expect, it, vi } from 'vitest';
 import { standInModel } from '../../dev/functions/standInModel';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { aiUser, answering, answeringAfter, application, cv, REWRITE, SUMMARY } from './aiUser';
+import {
+  aiUser,
+  answering,
+  answeringAfter,
+  application,
+  cv,
+  db,
+  section,
+  REWRITE,
+  SUMMARY,
+} from './aiUser';
 import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
@@ -53,6 +63,38 @@ describe('a tailoring run', () => {
     await user.tailor('run', { model });
     expect(await user.suggestions('run')).toMatchObject([
       { suggested: '• Wrote SQL reports\n• Trained staff' },
+    ]);
+  });
+
+  it('does not trust wording that was accepted from a format 1 run', async () => {
+    const user = await aiUser();
+    const suggested = 'Analyst who builds Tableau reports.';
+    const run = db.doc(`accounts/${user.id}/tailorRuns/old`);
+    await run.set({ cvId: 'cv', mode: 'guided', state: 'reviewed', createdAt: cv.createdAt });
+    await run
+      .collection('suggestions')
+      .doc('summary')
+      .set({
+        sectionKey: 'summary',
+        original: SUMMARY,
+        suggested,
+        flags: [],
+        decision: 'accepted',
+      });
+    await user.write(
+      insertRecord(collections.cvs, {
+        ...cv,
+        sections: [section('summary', 'summary', suggested)],
+      }),
+    );
+
+    await user.tailor('run', {
+      model: answering({
+        sections: [{ ref: 's1', body: 'Analyst who builds reports in Tableau.' }],
+      }),
+    });
+    expect(await user.suggestions('run')).toMatchObject([
+      { edits: [{ findings: [{ kind: 'skill', text: 'Tableau' }] }] },
     ]);
   });
 

@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { collections } from '@/domain/records/collections';
 import { explainAiProblem } from '@/domain/tailoring/aiProblems';
-import { AI_WAITS_MS, aiRequestSchema } from '@/types/ai.types';
+import { AI_TIMEOUTS_MS, aiRequestSchema } from '@/types/ai.types';
 import type { AiOutcome, AiRefusal } from '@/types/ai.types';
 import { UserRecords } from '../userRecords';
 import { createJob } from './jobs/createJob';
@@ -50,7 +50,7 @@ function logFailure({ run }: Job, error: unknown): JobResult {
 
 /** Handles every AI request. `data` holds ids only; consent, plan and text are read from Firestore. */
 export async function handleAiCall(
-  { db, model, clock = Date.now, modelTimeoutMs = AI_WAITS_MS.model }: AiServer,
+  { db, model, clock = Date.now, modelTimeoutMs = AI_TIMEOUTS_MS.model }: AiServer,
   userId: string | undefined,
   data: unknown,
 ): Promise<AiOutcome> {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { explainAiProblem } from '../../domain/tailoring/aiProblems';
 import { useTailorSetup, type SetupRecords } from '../../hooks/tailoring/useTailorSetup';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
@@ -54,6 +55,11 @@ export function TailorSetupForm({ records }: Props): ReactElement {
         <ApplicationRun run={setup.pendingRun} />
       ) : (
         linkedCv && <ReviewLink cvId={linkedCv.id} />
+      )}
+      {setup.failure && setup.failure !== 'cancelled' && (
+        <Notice title="The last run gave no suggestions" announce>
+          {explainAiProblem({ reason: setup.failure })}
+        </Notice>
       )}
       {setup.isSourceEmpty && (
         <Notice

@@ -18,7 +18,7 @@ export interface Allowance {
 }
 
 /** Whole months from the plan's first day, changing at midnight UTC: 31 Jan, 28 Feb, 31 Mar. */
-export function periodOf(plan: Pick<Plan, 'periodStart'>, now: Date | string): PlanPeriod {
+export function getPlanPeriod(plan: Pick<Plan, 'periodStart'>, now: Date | string): PlanPeriod {
   const utcDay = new Date(now).toISOString().slice(0, 10);
   const anchor = dateOf(plan.periodStart);
   const startOf = (index: number): string => dayOf(addMonths(anchor, index));
@@ -27,8 +27,8 @@ export function periodOf(plan: Pick<Plan, 'periodStart'>, now: Date | string): P
   return { periodStart: startOf(index), resetDate: startOf(index + 1) };
 }
 
-export function allowanceOf(plan: Plan, usage: readonly AiUsage[], now: Date | string): Allowance {
-  const { periodStart, resetDate } = periodOf(plan, now);
+export function getAllowance(plan: Plan, usage: readonly AiUsage[], now: Date | string): Allowance {
+  const { periodStart, resetDate } = getPlanPeriod(plan, now);
   const used = usage.find((period) => period.periodStart === periodStart)?.runs ?? 0;
   const limit = plan.monthlyAiRuns;
   return { used, limit, left: Math.max(0, limit - used), resetDate };

@@ -7,7 +7,7 @@ import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { applyChoice, losesEditedText, type Choice } from './applyChoice';
 import { findOutdatedEditIds, type Review, type ReviewCard } from './review';
-import { runRemovalChanges } from './runRemoval';
+import { buildRunDeletion } from './runRemoval';
 
 /** A document whose sections can be reviewed. */
 export interface ReviewedDocument {
@@ -105,6 +105,6 @@ export function buildDiscardChanges(
   return [
     ...(document.buildVersionChanges?.() ?? []),
     ...buildDocumentChanges(document, reversals),
-    ...runRemovalChanges(run, suggestions),
+    ...buildRunDeletion(run, suggestions),
   ];
 }

@@ -5,7 +5,7 @@ import { deleteRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
 /** A pending run belongs to the server, which removes it on finding that its CV has gone. */
-export function runRemovalChanges(run: TailorRun, suggestions: readonly Suggestion[]): Change[] {
+export function buildRunDeletion(run: TailorRun, suggestions: readonly Suggestion[]): Change[] {
   if (run.state === 'pending') return [];
   return [
     ...suggestions.map((suggestion) => deleteRecord(collections.suggestions(run.id), suggestion)),
@@ -24,5 +24,5 @@ export function buildApplicationRunDeletions(
         run.applicationId === applicationId &&
         (run.job === 'refineHints' || run.state === 'failed'),
     )
-    .flatMap((run) => runRemovalChanges(run, []));
+    .flatMap((run) => buildRunDeletion(run, []));
 }

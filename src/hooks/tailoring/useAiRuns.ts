@@ -1,7 +1,7 @@
 import { collections } from '../../domain/records/collections';
 import type { AiProblem } from '../../domain/tailoring/aiProblems';
 import { getRunProgress, selectRuns, type RunProgress } from '../../domain/tailoring/runProgress';
-import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
+import { buildRunDeletion } from '../../domain/tailoring/runRemoval';
 import { newId } from '../../services/device/newId';
 import type { JobName, RunRequest } from '../../types/ai.types';
 import type { Loadable } from '../../types/records.types';
@@ -46,7 +46,7 @@ export function useAiRuns(
   const clearFailures = (): void => {
     clearRequest();
     const failedRuns = runs.filter(({ state }) => state === 'failed');
-    if (failedRuns.length > 0) void save(failedRuns.flatMap((run) => runRemovalChanges(run, [])));
+    if (failedRuns.length > 0) void save(failedRuns.flatMap((run) => buildRunDeletion(run, [])));
   };
 
   const startRun = (request: RunRequest): void => {

@@ -1,4 +1,4 @@
-import { allowanceOf, type PlanAllowance } from '../../domain/plan/allowance';
+import { getAllowance, type PlanAllowance } from '../../domain/plan/allowance';
 import { allLoaded } from '../../domain/records/loadables';
 import { collections } from '../../domain/records/collections';
 import type { Loadable } from '../../types/records.types';
@@ -13,5 +13,5 @@ export function useAllowance(): Loadable<PlanAllowance | undefined> {
   const utcDay = useUtcDay();
   if (loaded.state !== 'ready') return loaded;
   const { plan, usage } = loaded.value;
-  return { state: 'ready', value: plan && { plan, ...allowanceOf(plan, usage, utcDay) } };
+  return { state: 'ready', value: plan && { plan, ...getAllowance(plan, usage, utcDay) } };
 }

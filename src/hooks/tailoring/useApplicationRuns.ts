@@ -1,11 +1,14 @@
 import { collections } from '../../domain/records/collections';
-import { runRemovalChanges } from '../../domain/tailoring/runRemoval';
+import { buildRunDeletion } from '../../domain/tailoring/runRemoval';
+import type { AiFailure } from '../../types/ai.types';
 import type { TailorRun } from '../../types/tailoring.types';
 import { useRecords } from '../useRecords';
 import { useSave } from '../useSave';
 
 interface ApplicationRuns {
   pendingRun: TailorRun | undefined;
+  /** Why the last run that was to create a CV did not. */
+  failure: AiFailure | undefined;
   deleteFailedRuns: () => void;
 }
 
@@ -19,10 +22,11 @@ export function useApplicationRuns(applicationId: string): ApplicationRuns {
   const failedRuns = runs.filter(({ state, copy }) => state === 'failed' && copy);
   return {
     pendingRun: runs.find(({ state }) => state === 'pending'),
+    failure: failedRuns[0]?.failure,
     deleteFailedRuns: () => {
       if (failedRuns.length > 0)
         void save(
-          failedRuns.flatMap((run) => runRemovalChanges(run, [])),
+          failedRuns.flatMap((run) => buildRunDeletion(run, [])),
           { isOptimistic: true },
         );
     },

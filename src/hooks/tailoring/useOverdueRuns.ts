@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { followUpRun } from '../../services/ai/aiCalls';
-import { AI_WAITS_MS } from '../../types/ai.types';
+import { AI_TIMEOUTS_MS } from '../../types/ai.types';
 import type { TailorRun } from '../../types/tailoring.types';
 import { useOffline } from '../useOffline';
 
@@ -18,7 +18,7 @@ export function useOverdueRuns(runs: readonly TailorRun[] | undefined): void {
       timer = setTimeout(ask, ASK_AGAIN_MS);
     };
     const age = Math.max(0, Date.now() - Date.parse(createdAt));
-    let timer = setTimeout(ask, Math.max(0, AI_WAITS_MS.app - age));
+    let timer = setTimeout(ask, Math.max(0, AI_TIMEOUTS_MS.app - age));
     return () => clearTimeout(timer);
   }, [id, createdAt, offline]);
 }

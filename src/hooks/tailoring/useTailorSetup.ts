@@ -22,7 +22,7 @@ import { newId } from '../../services/device/newId';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import { readRecord } from '../../sync/records';
 import type { Account } from '../../types/account.types';
-import type { TailorMode } from '../../types/ai.types';
+import type { AiFailure, TailorMode } from '../../types/ai.types';
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
@@ -60,6 +60,7 @@ interface TailorSetup extends Omit<Saver, 'save'> {
   needsConsent: boolean;
   /** A run for this application. No other tailoring can start until it ends. */
   pendingRun: TailorRun | undefined;
+  failure: AiFailure | undefined;
   /** Opens the editor on a tailored CV, which it creates if needed, or starts a run. */
   startTailoring: () => void;
 }
@@ -94,7 +95,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const isSourceEmpty = source === evidenceSource && evidence.length === 0;
   const cvId = source.cv?.kind === 'tailored' ? source.cv.id : copyId;
   const { startRun } = useTailorRuns(cvId);
-  const { pendingRun, deleteFailedRuns } = useApplicationRuns(application.id);
+  const { pendingRun, failure, deleteFailedRuns } = useApplicationRuns(application.id);
 
   const hasConsent = account?.aiConsent === true;
   const modes = getModeAvailability(allowance, isSourceEmpty);
@@ -109,12 +110,12 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
       sourceCvId: source.cv?.id,
       defaultSettings: getLocalSettings(),
     };
-    deleteFailedRuns();
     startRun({ action: 'tailor', runId: newId(), cvId, mode, ...(cvId === copyId && { copy }) });
     router.replace(`/cvs/${cvId}/review`);
   };
 
   const startTailoring = (): void => {
+    deleteFailedRuns();
     if (method !== 'manual') return requestSuggestions(method);
     if (cvs.some(({ id }) => id === cvId)) return openTailoredCv();
     const readChanges = async (): Promise<Change[]> => {
@@ -145,6 +146,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
     selectMethod,
     needsConsent: !hasConsent && canUseAiTailoring(allowance),
     pendingRun,
+    failure,
     startTailoring,
   };
 }

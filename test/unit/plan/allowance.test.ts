@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { allowanceOf, periodOf } from '@/domain/plan/allowance';
+import { getAllowance, getPlanPeriod } from '@/domain/plan/allowance';
 
 const plan = {
   id: 'plus',
@@ -21,7 +21,7 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])('plan periods 
     ['2027-01-05T12:00:00.000Z', '2026-12-31', '2027-01-31'],
   ])('%s lies between %s and %s', (now, periodStart, resetDate) => {
     vi.stubEnv('TZ', zone);
-    expect(periodOf(plan, now)).toEqual({ periodStart, resetDate });
+    expect(getPlanPeriod(plan, now)).toEqual({ periodStart, resetDate });
   });
 });
 
@@ -29,7 +29,7 @@ describe('the allowance', () => {
   const usage = (runs) => [{ id: '2027-01-31', periodStart: '2027-01-31', runs }];
 
   it('counts this period’s runs', () => {
-    expect(allowanceOf(plan, usage(2), '2027-02-10T09:00:00.000Z')).toEqual({
+    expect(getAllowance(plan, usage(2), '2027-02-10T09:00:00.000Z')).toEqual({
       used: 2,
       limit: 5,
       left: 3,
@@ -38,13 +38,13 @@ describe('the allowance', () => {
   });
 
   it('starts again with a new period', () => {
-    expect(allowanceOf(plan, usage(5), '2027-02-28T00:00:00.000Z')).toMatchObject({
+    expect(getAllowance(plan, usage(5), '2027-02-28T00:00:00.000Z')).toMatchObject({
       used: 0,
       left: 5,
     });
   });
 
   it('is never negative after a move to a smaller plan', () => {
-    expect(allowanceOf(plan, usage(9), '2027-02-10T09:00:00.000Z').left).toBe(0);
+    expect(getAllowance(plan, usage(9), '2027-02-10T09:00:00.000Z').left).toBe(0);
   });
 });

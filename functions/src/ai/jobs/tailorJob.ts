@@ -8,6 +8,7 @@ import type { Cv } from '@/types/cv.types';
 import type { Change } from '@/types/records.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job } from './job';
+import { markFormat1Suggestions } from './markFormat1Suggestions';
 import { readRoleContext, type RoleContext } from './roleContext';
 import { suggestRewrites } from './suggestRewrites';
 
@@ -58,8 +59,9 @@ export function createTailorJob(request: TailorRequest): Job {
 
     async perform(records, askModel) {
       const applicationId = await readApplicationId(records, request);
-      const base = sourceCvId ? await records.one(collections.cvs, sourceCvId) : undefined;
-      if (!applicationId || (sourceCvId && !base)) return { failure: 'missing' };
+      const sourceCv = sourceCvId ? await records.one(collections.cvs, sourceCvId) : undefined;
+      if (!applicationId || (sourceCvId && !sourceCv)) return { failure: 'missing' };
+      const base = sourceCv && (await markFormat1Suggestions(records, sourceCv));
       const context = await readRoleContext(records, applicationId);
       const { profile, evidence } = context;
       const sections =

@@ -1,4 +1,4 @@
-import { allowanceOf, periodOf, getEntitlementError } from '@/domain/plan/allowance';
+import { getAllowance, getPlanPeriod, getEntitlementError } from '@/domain/plan/allowance';
 import type { Allowance } from '@/domain/plan/allowance';
 import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
@@ -22,11 +22,11 @@ export async function readEntitlement(
   const plan = await records.one(collections.plan(account.planId), account.planId);
   if (!plan) return { refusal: { reason: 'notInPlan' } };
 
-  const { periodStart, resetDate } = periodOf(plan, now);
+  const { periodStart, resetDate } = getPlanPeriod(plan, now);
   if (!account.aiConsent) return { refusal: { reason: 'noConsent', resetDate } };
 
   const usage = await records.one(collections.usage, periodStart);
-  const allowance = allowanceOf(plan, usage ? [usage] : [], now);
+  const allowance = getAllowance(plan, usage ? [usage] : [], now);
   const refusal = getEntitlementError({ ...allowance, plan }, feature);
   if (refusal) return { refusal };
 

@@ -1,7 +1,7 @@
 import { insertRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 import { defineCollection } from '@/domain/records/defineCollection';
-import { AI_WAITS_MS, aiOutcomeSchema } from '@/types/ai.types';
+import { AI_TIMEOUTS_MS, aiOutcomeSchema } from '@/types/ai.types';
 import type { AiFailure, AiOutcome } from '@/types/ai.types';
 import type { Change } from '@/types/records.types';
 import * as v from 'valibot';
@@ -44,7 +44,7 @@ export async function readAttempts(records: UserRecords, now: number): Promise<A
   return (ledger?.attempts ?? [])
     .filter(({ startedAt }) => now - startedAt < DAY_MS)
     .map((attempt) =>
-      attempt.outcome.state === 'pending' && now - attempt.startedAt >= AI_WAITS_MS.hold
+      attempt.outcome.state === 'pending' && now - attempt.startedAt >= AI_TIMEOUTS_MS.hold
         ? { ...attempt, outcome: TIMED_OUT }
         : attempt,
     );
