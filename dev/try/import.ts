@@ -27,10 +27,9 @@ interface ImportResult {
   problems: string[];
 }
 
-function describeValidationError({ fields, validationMessage }: PreviewItem): string[] {
-  if (!validationMessage) return [];
+function describeQuestions({ fields, validationMessage, doubts = [] }: PreviewItem): string[] {
   const name = evidenceTitle(fields) || evidenceSubtitle(fields);
-  return [`${KIND_LABELS[fields.kind].one} “${name}”: ${validationMessage}`];
+  return [validationMessage ?? [], doubts].flat().map((text) => `${KIND_LABELS[fields.kind].one} “${name}”: ${text}`);
 }
 
 async function importCareer(file: PickedFile): Promise<ImportResult> {
@@ -44,8 +43,8 @@ async function importCareer(file: PickedFile): Promise<ImportResult> {
     evidence: items.map(({ id, fields }) => ({ id, ...fields })),
     problems: [
       ...problems,
-      ...(profile?.validationMessage ? [`Profile: ${profile.validationMessage}`] : []),
-      ...items.flatMap(describeValidationError),
+      ...[profile?.validationMessage ?? [], profile?.doubts ?? []].flat().map((text) => `Profile: ${text}`),
+      ...items.flatMap(describeQuestions),
       ...unplaced.map((text) => `Not placed: ${text}`),
     ],
   };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { CareerPreview } from '../../domain/importing/career/preview/careerPreview';
-import { refreshDuplicates } from '../../domain/importing/career/preview/previewEdits';
+import { restorePreview } from '../../domain/importing/career/preview/previewEdits';
 import { dropDraft, keepDraft, readDraft } from '../../sync/drafts';
 import { EVIDENCE_KINDS, type Evidence } from '../../types/evidence.types';
 
@@ -30,7 +30,7 @@ const draftSchema = v.object({
 
 export function readImportDraft(evidence: readonly Evidence[]): CareerImportDraft | undefined {
   const draft = readDraft(DRAFT_KEY, draftSchema);
-  return draft && { ...draft, preview: refreshDuplicates(draft.preview, evidence) };
+  return draft && { ...draft, preview: restorePreview(draft.preview, evidence) };
 }
 
 export function writeImportDraft(draft: CareerImportDraft): void {

@@ -1,21 +1,44 @@
-import { useCallback, useEffect, useState } from 'react';
-import { buildCareerChanges } from '../../domain/importing/career/preview/careerChanges';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { planImport } from '../../domain/importing/career/preview/careerChanges';
 import type {
   CareerPreview,
   StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
 import { inBatches } from '../../domain/records/batches';
-import { confirm } from '../feedback';
+import { defaultCvName } from '../../domain/cv/names';
+import { buildFirstCv } from '../../domain/importing/career/preview/firstCv';
+import { countSelectedItems, describeSelection } from '../../domain/importing/career/preview/previewGroups';
+import { findUpdates, type Update } from '../../domain/importing/career/preview/updates';
+import { insertRecord } from '../../domain/records/changes';
+import { collections } from '../../domain/records/collections';
+import { newId } from '../../services/device/newId';
+import { getLocalSettings } from '../../services/locale/localSettings';
+import { confirm, dismissToast, notify } from '../feedback';
+import { useRecords } from '../useRecords';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { deleteImportDraft, writeImportDraft, type CareerImportDraft } from './careerImportDraft';
 import { deletePastedCv } from './usePastedCv';
 
-interface CareerPreviewState {
+export interface ImportResult {
+  itemCount: number;
+  /** Such as `2 jobs`. */
+  labels: string[];
+  firstCvId?: string;
+}
+
+type PreviewEdit = (preview: CareerPreview) => CareerPreview;
+
+export interface CareerPreviewState {
   preview: CareerPreview;
-  updatePreview: (update: (preview: CareerPreview) => CareerPreview) => void;
+  updates: Update[];
+  /** With `undoMessage`, a snackbar offers to take the edit back. */
+  updatePreview: (edit: PreviewEdit, undoMessage?: string) => void;
+  /** The file is a CV, and the account has none yet. */
+  offersFirstCv: boolean;
   saver: BatchSaver;
   saveSelection: () => void;
-  isSaved: boolean;
+  /** Set once the selection is saved. */
+  result?: ImportResult;
   /** Asks for confirmation if the preview was edited, then calls `onDiscarded`. */
   discardPreview: () => void;
 }
@@ -33,24 +56,47 @@ export function useCareerPreview(
   stored: StoredCareer,
   onDiscarded: () => void,
 ): CareerPreviewState {
-  const [draft, setDraft] = useState(initialDraft);
-  const [isSaved, setIsSaved] = useState(false);
+  const [{ draft }, setHistory] = useState({ draft: initialDraft, undoDraft: initialDraft });
+  const [result, setResult] = useState<ImportResult>();
+  const [firstCvId] = useState(newId);
+  const hasNoCv = useRecords(collections.cvSummaries).value?.length === 0;
   const saver = useBatchSave('import');
 
   useEffect(() => {
     if (draft.isEdited) writeImportDraft(draft);
   }, [draft]);
 
-  const updatePreview = useCallback<CareerPreviewState['updatePreview']>((update) => {
-    setDraft((current) => ({ ...current, preview: update(current.preview), isEdited: true }));
+  const { preview } = draft;
+  const { profile, evidence } = stored;
+  const updates = useMemo(() => findUpdates(preview, { profile, evidence }), [preview, profile, evidence]);
+  const offersFirstCv = hasNoCv && preview.outline !== undefined;
+
+  const updatePreview = useCallback<CareerPreviewState['updatePreview']>((edit, undoMessage) => {
+    setHistory((history) => ({
+      draft: { ...history.draft, preview: edit(history.draft.preview), isEdited: true },
+      undoDraft: undoMessage ? { ...history.draft, isEdited: true } : history.undoDraft,
+    }));
+    const undoEdit = (): void => setHistory(({ undoDraft }) => ({ draft: undoDraft, undoDraft }));
+    if (undoMessage) notify(undoMessage, { label: 'Undo', onPress: undoEdit });
+    // Undoing an earlier edit would lose this one.
+    else dismissToast();
   }, []);
 
   const saveSelection = (): void => {
-    const changes = buildCareerChanges(draft.preview, stored, new Date());
+    const { changes, career } = planImport(preview, stored, new Date());
+    const cvFields = { id: firstCvId, name: defaultCvName(career.profile), settings: getLocalSettings() };
+    const firstCv =
+      offersFirstCv && !preview.skipsFirstCv ? buildFirstCv(cvFields, career, preview.outline) : undefined;
+    if (firstCv) changes.push(insertRecord(collections.cvs, firstCv));
+    dismissToast();
     saver.save(inBatches(changes.map((change) => [change])), () => {
       deleteImportDraft();
       deletePastedCv();
-      setIsSaved(true);
+      setResult({
+        itemCount: countSelectedItems(preview, updates),
+        labels: describeSelection(preview, updates),
+        firstCvId: firstCv?.id,
+      });
     });
   };
 
@@ -61,11 +107,13 @@ export function useCareerPreview(
   };
 
   return {
-    preview: draft.preview,
+    preview,
+    updates,
     updatePreview,
+    offersFirstCv,
     saver,
     saveSelection,
-    isSaved,
+    result,
     discardPreview: () => void discardPreview(),
   };
 }

@@ -1,11 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CareerPreview } from '@/domain/importing/career/preview/careerPreview';
-import {
-  countSelectedItems,
-  describeSelection,
-} from '@/domain/importing/career/preview/previewGroups';
+import type { ImportResult } from '@/hooks/importing/useCareerPreview';
 import { arrange } from '@/styles/arrange';
 import { countOf } from '@/utils/text';
 import { Button } from '../../controls/Button';
@@ -15,10 +11,10 @@ import { Row } from '../../controls/Row';
 import { Screen } from '../../layout/Screen';
 
 interface Props {
-  preview: CareerPreview;
+  result: ImportResult;
 }
 
-export function CompletedStep({ preview }: Props): ReactElement {
+export function CompletedStep({ result: { itemCount, labels, firstCvId } }: Props): ReactElement {
   // Set if the import was opened from that application's tailor setup.
   const { applicationId } = useLocalSearchParams<{ applicationId?: string }>();
   const openTailoring = (): void => {
@@ -41,17 +37,17 @@ export function CompletedStep({ preview }: Props): ReactElement {
       <Notice
         tone="success"
         announce
-        title={`${countOf(countSelectedItems(preview), 'item')} imported`}
+        title={`${countOf(itemCount, 'item')} imported`}
       >
-        {describeSelection(preview).join('\n')}
+        {labels.join('\n')}
       </Notice>
       <Panel title="What next?">
         <Row
           icon="file-document-outline"
           tone="primary"
-          title="Build a CV"
-          subtitle="A general one, for when you have no role in mind yet."
-          onPress={() => router.dismissTo('/cvs/new')}
+          title={firstCvId ? 'Open your first CV' : 'Build a CV'}
+          subtitle={firstCvId ? 'It is ready, in the order of the CV that you imported.' : 'A general one, for when you have no role in mind yet.'}
+          onPress={() => router.dismissTo(`/cvs/${firstCvId ?? 'new'}`)}
         />
         <Row
           icon="table-arrow-down"

@@ -13,6 +13,7 @@ import { FormDialog } from '../../forms/FormDialog';
 import { Select } from '../../forms/Select';
 import { Button } from '../../controls/Button';
 import { Notice } from '../../display/Notice';
+import { SourceLines } from './SourceLines';
 
 interface Props {
   /** The item to edit. Without it, the dialog creates items from `text`. */
@@ -26,6 +27,7 @@ interface Props {
   onClose: () => void;
 }
 
+const SOURCE_LINE_COUNT = 4;
 const KIND_OPTIONS = EVIDENCE_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind].one }));
 
 function convertToEvidence({ id, fields }: PreviewItem): Evidence {
@@ -54,6 +56,8 @@ export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Pro
   const { field: kind } = useController({ control: editor.form.control, name: 'kind' });
   const jobs = items.filter(({ id, fields }) => fields.kind === 'experience' && id !== item?.id);
 
+  const questions = [item?.validationMessage ?? [], item?.doubts ?? []].flat().join(' ');
+
   const swapTitleAndEmployer = (): void => {
     const { title, employer } = editor.form.getValues();
     const options = { shouldDirty: true, shouldValidate: true };
@@ -69,9 +73,8 @@ export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Pro
       saveLabel={onSkip ? 'Next' : 'Done'}
       secondary={onSkip && <Button onPress={() => editor.cancel(onSkip)}>Skip</Button>}
     >
-      {item?.validationMessage !== undefined && (
-        <Notice tone="warning">{item.validationMessage}</Notice>
-      )}
+      {questions !== '' && <Notice tone="warning">{questions}</Notice>}
+      <SourceLines lines={item?.sourceLines?.slice(0, SOURCE_LINE_COUNT)} />
       <Select
         label="Import as"
         options={KIND_OPTIONS}

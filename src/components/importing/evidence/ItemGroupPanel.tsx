@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KIND_LABELS } from '@/domain/evidence/describe';
-import { isNamedKind } from '@/domain/evidence/evidenceForm';
 import { isIncomplete } from '@/domain/importing/career/preview/careerPreview';
-import type { PreviewGroup } from '@/domain/importing/career/preview/previewGroups';
+import { GROUP_LABELS, type PreviewGroup } from '@/domain/importing/career/preview/previewGroups';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import { FirstFew } from '../../evidence/FirstFew';
-import { KIND_LOOKS } from '../../evidence/kindLooks';
 import { Button } from '../../controls/Button';
 import { Panel } from '../../layout/Panel';
-import { ItemRow, type ItemActions } from './ItemRow';
+import { GROUP_ICONS } from './groupIcons';
+import { ItemRow, type RowProps } from './ItemRow';
+import { SourceLines } from './SourceLines';
 
-interface Props extends ItemActions {
+interface Props extends RowProps {
   group: PreviewGroup;
 }
 
@@ -22,7 +22,7 @@ const INITIAL_ROW_COUNT = 12;
 const NARROW_ACHIEVEMENT_COUNT = 2;
 
 /** Deselects the group or, if nothing in it is selected, selects its valid new items. */
-function SelectAllButton({ group, onSelect, disabled }: Props): ReactElement | null {
+function SelectAllButton({ group, actions, disabled }: Props): ReactElement | null {
   const items = group.rows
     .filter(({ item }) => !isIncomplete(item))
     .flatMap(({ item, achievements }) => [item, ...achievements]);
@@ -36,42 +36,46 @@ function SelectAllButton({ group, onSelect, disabled }: Props): ReactElement | n
   return (
     <Button
       compact
-      accessibilityLabel={`${label}: ${KIND_LABELS[group.kind].section}`}
+      accessibilityLabel={`${label}: ${GROUP_LABELS[group.key].heading}`}
       disabled={disabled}
-      onPress={() => onSelect(targetIds, !hasSelection)}
+      onPress={() => actions.selectItems(targetIds, !hasSelection)}
     >
       {label}
     </Button>
   );
 }
 
-export function ItemGroupPanel({ group, ...actions }: Props): ReactElement {
-  const { kind, rows } = group;
+export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
+  const { key, rows } = group;
   const palette = usePalette();
-  const { wide } = useWindowClass();
-  const hasTwoColumns = wide && isNamedKind(kind);
+  const { wide, twoPanes } = useWindowClass();
+  const hasTwoColumns = wide && (key === 'skill' || key === 'tool' || key === 'language');
+  const hasSourceColumn = twoPanes && !hasTwoColumns && rows.some(({ item }) => item.sourceLines);
   const achievementCount = wide ? INITIAL_ROW_COUNT : NARROW_ACHIEVEMENT_COUNT;
   return (
     <Panel
-      title={`${KIND_LABELS[kind].section} (${rows.length})`}
-      icon={KIND_LOOKS[kind].icon}
-      action={<SelectAllButton group={group} {...actions} />}
+      title={`${GROUP_LABELS[key].heading} (${rows.length})`}
+      icon={GROUP_ICONS[key]}
+      action={<SelectAllButton group={group} {...rowProps} />}
     >
-      <FirstFew
-        items={rows}
-        count={INITIAL_ROW_COUNT}
-        style={[styles.list, hasTwoColumns && styles.columns]}
-      >
+      <FirstFew items={rows} count={INITIAL_ROW_COUNT} style={[styles.list, hasTwoColumns && styles.columns]}>
         {({ item, achievements }) => (
-          <View key={item.id} style={hasTwoColumns && styles.column}>
-            <ItemRow item={item} {...actions} />
-            {achievements.length > 0 && (
-              <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
-                <FirstFew key={achievementCount} items={achievements} count={achievementCount}>
-                  {(achievement) => (
-                    <ItemRow key={achievement.id} item={achievement} {...actions} />
-                  )}
-                </FirstFew>
+          <View key={item.id} style={[styles.entry, hasTwoColumns && styles.column]}>
+            <View style={arrange.fill}>
+              <ItemRow item={item} hasSourceColumn={hasSourceColumn} {...rowProps} />
+              {achievements.length > 0 && (
+                <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
+                  <FirstFew key={achievementCount} items={achievements} count={achievementCount}>
+                    {(achievement) => (
+                      <ItemRow key={achievement.id} item={achievement} hasSourceColumn={hasSourceColumn} {...rowProps} />
+                    )}
+                  </FirstFew>
+                </View>
+              )}
+            </View>
+            {hasSourceColumn && (
+              <View style={styles.source}>
+                <SourceLines lines={item.sourceLines} />
               </View>
             )}
           </View>
@@ -86,6 +90,8 @@ const styles = StyleSheet.create({
   list: { marginLeft: -space.xs, marginRight: -space.md },
   columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   column: { width: '48%' },
+  entry: { flexDirection: 'row' },
+  source: { width: '38%', marginHorizontal: space.md, marginVertical: space.xs },
   achievements: {
     marginLeft: space.lg - 1,
     marginBottom: space.md,

@@ -1,19 +1,34 @@
-import { memo, type ReactElement } from 'react';
-import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
-import { isIncomplete, type PreviewItem } from '@/domain/importing/career/preview/careerPreview';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { evidenceTitle, getEvidenceDetails } from '@/domain/evidence/describe';
+import {
+  getJobId,
+  isDoubtful,
+  isIncomplete,
+  type PreviewItem,
+} from '@/domain/importing/career/preview/careerPreview';
+import type { ItemActions } from '@/hooks/importing/useItemActions';
+import { arrange } from '@/styles/arrange';
+import { space } from '@/styles/metrics';
 import type { EvidenceFields } from '@/types/evidence.types';
 import { formatMonthRange } from '@/utils/months';
 import { truncateText } from '@/utils/text';
+import { IconButton } from '../../controls/IconButton';
+import { Tag } from '../../display/Tag';
 import { TickRow } from '../TickRow';
+import { ItemCorrections } from './ItemCorrections';
+import { SourceLines } from './SourceLines';
 
-export interface ItemActions {
-  onSelect: (ids: readonly string[], selected: boolean) => void;
+export interface RowProps {
+  actions: ItemActions;
   onEdit: (item: PreviewItem) => void;
   disabled: boolean;
 }
 
-interface Props extends ItemActions {
+interface Props extends RowProps {
   item: PreviewItem;
+  /** The source lines stand in a column beside the row. */
+  hasSourceColumn: boolean;
 }
 
 const MAX_SUMMARY_LENGTH = 160;
@@ -29,7 +44,11 @@ function formatTitle(fields: EvidenceFields): string {
 }
 
 function formatDetail(fields: EvidenceFields): string {
-  if (fields.kind !== 'experience') return evidenceSubtitle(fields);
+  if (fields.kind !== 'experience') {
+    const proficiency = fields.kind === 'skill' ? fields.proficiency : undefined;
+    const group = 'group' in fields ? fields.group : undefined;
+    return [...new Set([proficiency, ...getEvidenceDetails(fields), group])].filter(Boolean).join(' · ');
+  }
   const employer = [fields.employer, fields.location].filter(Boolean).join(' · ');
   const period = formatMonthRange(fields.startDate, fields.endDate, fields.current);
   const summary = truncateText(fields.summary, MAX_SUMMARY_LENGTH);
@@ -38,21 +57,55 @@ function formatDetail(fields: EvidenceFields): string {
 
 export const ItemRow = memo(function ItemRow({
   item,
-  onSelect,
+  hasSourceColumn,
+  actions,
   onEdit,
   disabled,
 }: Props): ReactElement {
+  const [isOpenByChoice, setIsOpenByChoice] = useState<boolean>();
+  const isOpen = (isOpenByChoice ?? isDoubtful(item)) && !disabled;
+  const title = formatTitle(item.fields);
+  // A bullet needs the width more than a second button.
+  const hasEditButton = getJobId(item.fields) === undefined;
+  const editItem = (): void => onEdit(item);
   return (
-    <TickRow
-      title={formatTitle(item.fields)}
-      titleVariant={getTitleVariant(item.fields)}
-      detail={formatDetail(item.fields)}
-      needs={isIncomplete(item) ? item.validationMessage : undefined}
-      note={item.duplicateId && 'Already in your evidence'}
-      ticked={item.selected}
-      onTick={(selected) => (item.validationMessage ? onEdit(item) : onSelect([item.id], selected))}
-      onEdit={() => onEdit(item)}
-      disabled={disabled}
-    />
+    <View>
+      <View style={styles.row}>
+        <View style={arrange.fill}>
+          <TickRow
+            title={title}
+            titleVariant={getTitleVariant(item.fields)}
+            detail={formatDetail(item.fields)}
+            needs={isIncomplete(item) ? item.validationMessage : undefined}
+            note={item.duplicateId && 'Already in your evidence'}
+            ticked={item.selected}
+            onTick={(selected) => (item.validationMessage ? editItem() : actions.selectItems([item.id], selected))}
+            onEdit={hasEditButton ? editItem : undefined}
+            disabled={disabled}
+          >
+            {isDoubtful(item)
+              ? item.doubts?.map((doubt) => <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />)
+              : undefined}
+          </TickRow>
+        </View>
+        <IconButton
+          icon={isOpen ? 'chevron-up' : 'chevron-down'}
+          label={`${isOpen ? 'Close' : 'Check'} ${title}`}
+          onPress={() => setIsOpenByChoice(!isOpen)}
+          disabled={disabled}
+        />
+      </View>
+      {isOpen && (
+        <View style={styles.corrections}>
+          {!hasSourceColumn && <SourceLines lines={item.sourceLines} />}
+          <ItemCorrections item={item} actions={actions} onEdit={hasEditButton ? undefined : editItem} />
+        </View>
+      )}
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  corrections: { gap: space.xs, marginLeft: space.xs, marginRight: space.md, marginVertical: space.xs },
 });

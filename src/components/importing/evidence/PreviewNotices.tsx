@@ -9,7 +9,10 @@ interface Props {
   preview: CareerPreview;
   isRestored: boolean;
   incompleteCount: number;
+  doubtfulCount: number;
+  hasUpdates: boolean;
   onFillIn: () => void;
+  onCheck: () => void;
   disabled: boolean;
 }
 
@@ -17,7 +20,10 @@ export function PreviewNotices({
   preview: { items, problems },
   isRestored,
   incompleteCount,
+  doubtfulCount,
+  hasUpdates,
   onFillIn,
+  onCheck,
   disabled,
 }: Props): ReactElement {
   const duplicateCount = items.filter((item) => item.duplicateId && !item.selected).length;
@@ -43,9 +49,21 @@ export function PreviewNotices({
           A missing title or date is never guessed.
         </Notice>
       )}
+      {doubtfulCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="help-circle-outline"
+          title={`${countOf(doubtfulCount, 'item')} may be misread`}
+          action={
+            <Button onPress={onCheck} disabled={disabled}>
+              Check
+            </Button>
+          }
+        />
+      )}
       {duplicateCount > 0 && (
         <Notice icon="content-copy">
-          {duplicateCount === items.length
+          {duplicateCount === items.length && !hasUpdates
             ? 'You already have all of this evidence.'
             : `${countOf(duplicateCount, 'item is', 'items are')} in your evidence already, so left unticked.`}
         </Notice>

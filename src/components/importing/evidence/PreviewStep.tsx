@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import {
   createProfilePreview,
+  isDoubtful,
   isIncomplete,
   type PreviewItem,
   type ProfilePreview,
@@ -8,8 +9,6 @@ import {
 } from '@/domain/importing/career/preview/careerPreview';
 import {
   convertUnplacedText,
-  setItemsSelected,
-  updateItem,
 } from '@/domain/importing/career/preview/previewEdits';
 import {
   countSelectedItems,
@@ -18,16 +17,21 @@ import {
 import { choose } from '@/hooks/feedback';
 import type { CareerImportDraft } from '@/hooks/importing/careerImportDraft';
 import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
+import { useItemActions } from '@/hooks/importing/useItemActions';
 import { countOf } from '@/utils/text';
+import { TickBox } from '../../forms/TickBox';
+import { Panel } from '../../layout/Panel';
 import { Screen } from '../../layout/Screen';
 import { SaveBar } from '../SaveBar';
 import { CompletedStep } from './CompletedStep';
 import { ItemDialog } from './ItemDialog';
 import { ItemGroupPanel } from './ItemGroupPanel';
+import { PreviewItemsContext } from './previewItemsContext';
 import { PreviewNotices } from './PreviewNotices';
 import { ProfileDialog } from './ProfileDialog';
 import { ProfilePanel } from './ProfilePanel';
 import { UnplacedPanel } from './UnplacedPanel';
+import { UpdatesPanel } from './UpdatesPanel';
 
 interface Props {
   draft: CareerImportDraft;
@@ -36,19 +40,31 @@ interface Props {
   onDiscarded: () => void;
 }
 
-function askAboutIncompleteItems(count: number): Promise<'skip' | 'edit' | undefined> {
+function askBeforeImport(incompleteCount: number, doubtfulCount: number): Promise<'skip' | 'edit' | undefined> {
+  if (doubtfulCount === 0) {
+    return choose({
+      title: `${countOf(incompleteCount, 'item needs', 'items need')} a detail`,
+      message: 'What lacks a name, a title or a date can’t be imported until you add it.',
+      choices: [
+        { answer: 'skip', label: 'Import the rest' },
+        { answer: 'edit', label: 'Fill in' },
+      ],
+    });
+  }
   return choose({
-    title: `${countOf(count, 'item needs', 'items need')} a detail`,
-    message: 'What lacks a name, a title or a date can’t be imported until you add it.',
+    title: `${countOf(doubtfulCount, 'item')} may be misread`,
+    message:
+      'Your CVs are built from what you import, so a mistake here would reach them.' +
+      (incompleteCount > 0 ? ` ${countOf(incompleteCount, 'item lacks', 'items lack')} a detail, and will stay out.` : ''),
     choices: [
-      { answer: 'skip', label: 'Import the rest' },
-      { answer: 'edit', label: 'Fill in' },
+      { answer: 'skip', label: 'Import anyway' },
+      { answer: 'edit', label: 'Check' },
     ],
   });
 }
 
 export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): ReactElement {
-  const { preview, updatePreview, saver, saveSelection, isSaved, discardPreview } =
+  const { preview, updates, updatePreview, offersFirstCv, saver, saveSelection, result, discardPreview } =
     useCareerPreview(draft, stored, onDiscarded);
   // The dialog shows the first item. Submitting it advances to the next.
   const [editQueue, setEditQueue] = useState<PreviewItem[]>([]);
@@ -56,31 +72,34 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
   const [isEditingProfile, setIsEditingProfile] = useState(false);
 
   const editItem = useCallback((item: PreviewItem) => setEditQueue([item]), []);
-  const selectItems = useCallback(
-    (ids: readonly string[], selected: boolean) =>
-      updatePreview((current) => setItemsSelected(current, ids, selected)),
-    [updatePreview],
-  );
+  const actions = useItemActions(updatePreview, stored.evidence);
 
-  if (isSaved) return <CompletedStep preview={preview} />;
+  if (result) return <CompletedStep result={result} />;
 
   const { profile, items, unplaced } = preview;
   const [editedItem, ...queuedItems] = editQueue;
-  const incompleteItems = items.filter(isIncomplete);
-  const incompleteCount = incompleteItems.length + (profile?.validationMessage ? 1 : 0);
+  const isProfileIncomplete = profile?.validationMessage !== undefined;
+  const isProfileDoubtful = profile !== undefined && isDoubtful(profile);
+  const incompleteCount = items.filter(isIncomplete).length + Number(isProfileIncomplete);
+  const doubtfulCount = items.filter(isDoubtful).length + Number(isProfileDoubtful);
   const isSaving = saver.progress !== undefined;
 
   const setProfile = (newProfile: ProfilePreview): void =>
     updatePreview((current) => ({ ...current, profile: newProfile }));
 
-  const editIncompleteItems = (): void => {
-    setIsEditingProfile(profile?.validationMessage !== undefined);
-    setEditQueue(incompleteItems);
+  const selectUpdate = (key: string, selected: boolean): void =>
+    updatePreview((current) => ({ ...current, updateChoices: { ...current.updateChoices, [key]: selected } }));
+
+  const startEditQueue = (includesProfile: boolean, predicate: (item: PreviewItem) => boolean): void => {
+    setIsEditingProfile(includesProfile);
+    setEditQueue(items.filter(predicate));
   };
 
   const confirmAndSave = async (): Promise<void> => {
-    const answer = incompleteCount > 0 ? await askAboutIncompleteItems(incompleteCount) : 'skip';
-    if (answer === 'edit') editIncompleteItems();
+    const hasQuestions = incompleteCount + doubtfulCount > 0;
+    const answer = hasQuestions ? await askBeforeImport(incompleteCount, doubtfulCount) : 'skip';
+    if (answer === 'edit')
+      startEditQueue(isProfileIncomplete || isProfileDoubtful, (item) => isIncomplete(item) || isDoubtful(item));
     if (answer === 'skip') saveSelection();
   };
 
@@ -89,10 +108,11 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
       title="Check what was found"
       subtitle={draft.sourceName}
       back="/evidence"
+      width={preview.outline ? 'wide' : 'readable'}
       footer={
         <SaveBar
           saver={saver}
-          count={countSelectedItems(preview)}
+          count={countSelectedItems(preview, updates)}
           noun="item"
           onSave={() => void confirmAndSave()}
           onStartAgain={discardPreview}
@@ -103,9 +123,13 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         preview={preview}
         isRestored={isRestored}
         incompleteCount={incompleteCount}
-        onFillIn={editIncompleteItems}
+        doubtfulCount={doubtfulCount}
+        hasUpdates={updates.length > 0}
+        onFillIn={() => startEditQueue(isProfileIncomplete, isIncomplete)}
+        onCheck={() => startEditQueue(isProfileDoubtful, isDoubtful)}
         disabled={isSaving}
       />
+      {updates.length > 0 && <UpdatesPanel updates={updates} onSelect={selectUpdate} disabled={isSaving} />}
       {profile && (
         <ProfilePanel
           profile={profile}
@@ -114,17 +138,24 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
           disabled={isSaving}
         />
       )}
-      {groupPreviewItems(items).map((group) => (
-        <ItemGroupPanel
-          key={group.kind}
-          group={group}
-          onSelect={selectItems}
-          onEdit={editItem}
-          disabled={isSaving}
-        />
-      ))}
+      <PreviewItemsContext value={items}>
+        {groupPreviewItems(items).map((group) => (
+          <ItemGroupPanel key={group.key} group={group} actions={actions} onEdit={editItem} disabled={isSaving} />
+        ))}
+      </PreviewItemsContext>
       {unplaced.length > 0 && (
         <UnplacedPanel texts={unplaced} onAdd={setTextToConvert} disabled={isSaving} />
+      )}
+      {offersFirstCv && (
+        <Panel>
+          <TickBox
+            label="Make my first CV from this"
+            detail="It keeps this CV’s order, headings and language."
+            checked={!preview.skipsFirstCv}
+            onChange={(checked) => updatePreview((current) => ({ ...current, skipsFirstCv: !checked }))}
+            disabled={isSaving}
+          />
+        </Panel>
       )}
 
       {profile && isEditingProfile && (
@@ -135,7 +166,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
             setEditQueue([]);
           }}
           onSubmit={(fields) => {
-            setProfile(createProfilePreview(fields, profile.base));
+            setProfile({ ...createProfilePreview(fields, profile.base), sourceLines: profile.sourceLines });
             setIsEditingProfile(false);
           }}
         />
@@ -148,7 +179,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
           onClose={() => setEditQueue([])}
           onSkip={queuedItems.length > 0 ? () => setEditQueue(queuedItems) : undefined}
           onSubmit={([fields = editedItem.fields]) => {
-            updatePreview((current) => updateItem(current, editedItem, fields, stored.evidence));
+            actions.replaceFields(editedItem, [fields]);
             setEditQueue(queuedItems);
           }}
         />

@@ -5,14 +5,18 @@ import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import type { ProfileFields } from '@/types/profile.types';
+import { Notice } from '../../display/Notice';
 import { ProfileInputs } from '../../evidence/ProfileInputs';
 import { FormDialog } from '../../forms/FormDialog';
+import { SourceLines } from './SourceLines';
 
 interface Props {
   profile: ProfilePreview;
   onSubmit: (fields: ProfileFields) => void;
   onClose: () => void;
 }
+
+const SOURCE_LINE_COUNT = 8;
 
 export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactElement {
   const defaultValues = profileFormOf(createRecord(MAIN, profile.fields));
@@ -21,6 +25,8 @@ export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactEleme
   });
   return (
     <FormDialog title="Edit profile" editor={editor} onClose={onClose} saveLabel="Done">
+      {profile.doubts && <Notice tone="warning">{profile.doubts.join(' ')}</Notice>}
+      <SourceLines lines={profile.sourceLines?.slice(0, SOURCE_LINE_COUNT)} />
       <ProfileInputs form={editor.form} />
     </FormDialog>
   );

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
 import { space } from '@/styles/metrics';
 import { Muted } from '../../display/Muted';
+import { Tag } from '../../display/Tag';
 import { Panel } from '../../layout/Panel';
 import { TickRow } from '../TickRow';
 
@@ -32,7 +33,9 @@ export function ProfilePanel({ profile, onSelect, onEdit, disabled }: Props): Re
           onTick={onSelect}
           onEdit={onEdit}
           disabled={disabled}
-        />
+        >
+{profile.doubts?.map((doubt) => <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />)}
+</TickRow>
       </View>
       {contactDetails !== '' && <Muted>{contactDetails}</Muted>}
       {summary !== undefined && (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IMPORT_LIMITS } from '@/domain/importing/files/limits';
@@ -8,6 +9,7 @@ import { countOf } from '@/utils/text';
 import { Input } from '../../forms/Input';
 import { Accordion } from '../../controls/Accordion';
 import { Button } from '../../controls/Button';
+import { Row } from '../../controls/Row';
 import { Muted } from '../../display/Muted';
 import { Notice } from '../../display/Notice';
 import { Panel } from '../../layout/Panel';
@@ -60,6 +62,15 @@ export function SourceStep({ source }: Props): ReactElement {
           autoCorrect={false}
         />
       </Panel>
+      <Panel>
+        <Row
+          icon="pencil-outline"
+          tone="primary"
+          title="I have no CV yet"
+          subtitle="Answer a few questions, and get your first one."
+          onPress={() => router.replace('/cvs/first')}
+        />
+      </Panel>
       <Panel style={arrange.tight}>
         <Accordion title="How do I get LinkedIn’s export?">
           <Muted>
@@ -67,8 +78,7 @@ export function SourceStep({ source }: Props): ReactElement {
             that it sends you, or the CSV files inside.
           </Muted>
           <Muted>
-            Only your profile, contact details, positions, education, certificates, skills and
-            languages are read. Messages and connections never are.
+            Only your profile, contact details, positions, volunteering, projects, education, certificates, skills and languages are read. Messages and connections never are.
           </Muted>
         </Accordion>
         <Accordion title="What can’t be imported?">

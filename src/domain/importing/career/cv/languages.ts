@@ -1,6 +1,6 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Career } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { createLanguage, levelOf } from '../skillLevels';
 import { GRID_HEADINGS, LANGUAGE_NAMES } from '../words/languageWords';
 import { createMatcher } from '../words/wordTable';
@@ -11,6 +11,7 @@ interface Mention {
   notes: string[];
   /** The level in the label of its line, as in "Mother tongue(s): Slovak". */
   labelLevel?: string;
+  sourceLines?: string[];
 }
 
 const ITEM = /(?:\([^()]{0,80}\)|[^,;|\t•·])+/g;
@@ -85,13 +86,14 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
       const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
       const isNote =
         mentions.length > mentionCount || levelOf(item) || item.split(/[ ()]/).some(levelOf);
-      if (mention) mentions.push({ ...mention, labelLevel });
+      if (mention) mentions.push({ ...mention, labelLevel, sourceLines: formatSourceLines([line]) });
       else if (isNote) mentions.at(-1)?.notes.push(item);
       else if (!isGridHeading(item)) unplaced.push(sentenceOf(line));
     }
   }
-  const findings = mentions.map((mention) =>
-    createLanguage(mention.name, formatProficiency(mention)),
-  );
+  const findings = mentions.map((mention) => ({
+    ...createLanguage(mention.name, formatProficiency(mention)),
+    sourceLines: mention.sourceLines,
+  }));
   return { findings, unplaced };
 }

@@ -1,7 +1,7 @@
 import { splitNames } from '@/domain/evidence/nameLists';
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { joinCareers, type Career, type Finding } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { levelOf } from '../skillLevels';
 import { topicOf } from './headings';
 import { hasLanguageName, readLanguages } from './languages';
@@ -91,10 +91,11 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const group = [isRating ? subheading : groupName].find(
     (name) => !/^(tools|skills|)$/i.test(name),
   );
+  const sourceLines = formatSourceLines([line]);
   return {
     findings: names
       .filter((name) => isSkillName(name) && !levelOf(name))
-      .map((name) => createFinding(name, kind, group)),
+      .map((name) => ({ ...createFinding(name, kind, group), sourceLines })),
     unplaced: invalidNames,
   };
 }

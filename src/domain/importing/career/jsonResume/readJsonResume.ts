@@ -1,11 +1,12 @@
 import * as v from 'valibot';
+import type { ExperienceCategory } from '@/types/evidence.types';
 import { formatMonth } from '@/utils/months';
 import { checkItemCount } from '../../files/limits';
 import { achievementsIn, achievementTexts, describedJob } from '../jobText';
 import { joinCareers, type Career, type Finding } from '../career';
 import { topicOf } from '../cv/headings';
 import { jobDates, parseDateField } from '../cv/periods';
-import { levelOf } from '../skillLevels';
+import { createLanguage, levelOf } from '../skillLevels';
 import * as schemas from './resumeSchema';
 
 type Reader = (entry: unknown, place: string) => Partial<Career>;
@@ -40,26 +41,51 @@ function honour(name: string, from: string, date: string, summary: string): Part
   };
 }
 
-const readWork = reader(schemas.workSchema, (job) => {
+type Work = v.InferOutput<typeof schemas.workSchema>;
+
+function createExperience(
+  job: Pick<Work, 'location' | 'startDate' | 'endDate' | 'current' | 'summary' | 'highlights'>,
+  names: { title: string; employer: string; category?: ExperienceCategory },
+): Finding {
   const dates = jobDates(job.startDate, job.endDate);
   const text =
     job.highlights.length > 0
       ? { summary: job.summary, bullets: job.highlights.flatMap(achievementTexts) }
       : describedJob(job.summary);
-  const finding: Finding = {
-    kind: 'experience',
-    employer: job.name || job.company || job.organization,
-    title: job.position,
-    location: job.location,
-    ...dates,
-    current: dates.current && job.current !== false,
-    ...text,
-  };
+  const current = dates.current && job.current !== false;
+  return { kind: 'experience', ...names, location: job.location, ...dates, current, ...text };
+}
+
+function readWork(job: Work, category?: ExperienceCategory): Partial<Career> {
+  const employer = job.name || job.company || job.organization;
   return {
-    findings: [finding],
-    unplaced: [job.description && `${finding.employer}: ${job.description}`],
+    findings: [createExperience(job, { title: job.position, employer, category })],
+    unplaced: [job.description && `${employer}: ${job.description}`],
   };
-});
+}
+
+function readProject(project: v.InferOutput<typeof schemas.projectSchema>): Partial<Career> {
+  const { name, entity, description, highlights, url, keywords, roles } = project;
+  if (!name || topicOf(name)) return { findings: [description, ...highlights].flatMap(achievementsIn) };
+  const names = { title: name, employer: entity, category: 'project' as const };
+  const details = joined([...roles, ...keywords, url]);
+  return {
+    findings: [createExperience({ ...project, summary: description }, names)],
+    unplaced: [details && `${name}: ${details}`],
+  };
+}
+
+function readSkillGroup(entry: v.InferOutput<typeof schemas.keywordGroupSchema>): Partial<Career> {
+  const { name, level, keywords } = entry;
+  const kind = entry.kind === 'tool' || topicOf(name) === 'tools' ? 'tool' : 'skill';
+  const group = /^(?:tools|skills)$/i.test(name) ? undefined : name;
+  // A name with a level is a skill as well as the group of its keywords.
+  const isSkill = name !== '' && (keywords.length === 0 || (level !== '' && !topicOf(name)));
+  const own: Finding = { kind: 'skill', name, level: levelOf(level), group: entry.group };
+  return {
+    findings: [...(isSkill ? [own] : []), ...keywords.map((keyword): Finding => ({ kind, name: keyword, group }))],
+  };
+}
 
 const READERS: Record<string, Reader> = {
   basics: reader(
@@ -76,8 +102,8 @@ const READERS: Record<string, Reader> = {
       },
     }),
   ),
-  work: readWork,
-  volunteer: readWork,
+  work: reader(schemas.workSchema, readWork),
+  volunteer: reader(schemas.workSchema, (role) => readWork(role, 'volunteering')),
   education: reader(schemas.educationSchema, (study) => ({
     findings: [
       {
@@ -105,21 +131,10 @@ const READERS: Record<string, Reader> = {
   publications: reader(schemas.publicationSchema, (paper) =>
     honour(paper.name, paper.publisher, paper.releaseDate, paper.summary),
   ),
-  projects: reader(schemas.projectSchema, ({ name, description, highlights }) => ({
-    findings: [joined([topicOf(name) ? '' : name, description], ': '), ...highlights].flatMap(
-      achievementsIn,
-    ),
-  })),
-  skills: reader(schemas.keywordGroupSchema, ({ name, level, keywords }) => {
-    // A name such as "Tools" or "Soft skills" only heads its keywords.
-    const topic = keywords.length > 0 ? topicOf(name) : undefined;
-    const isHeading = !name || topic === 'tools' || topic === 'skills';
-    const own: Finding[] = isHeading ? [] : [{ kind: 'skill', name, level: levelOf(level) }];
-    const kind = topic === 'tools' ? 'tool' : 'skill';
-    return { findings: [...own, ...keywords.map((keyword): Finding => ({ kind, name: keyword }))] };
-  }),
+  projects: reader(schemas.projectSchema, readProject),
+  skills: reader(schemas.keywordGroupSchema, readSkillGroup),
   languages: reader(schemas.languageSchema, ({ language, fluency }) => ({
-    findings: [{ kind: 'skill', name: language, level: levelOf(fluency) }],
+    findings: [createLanguage(language, fluency)],
   })),
   interests: reader(schemas.keywordGroupSchema, ({ name, keywords }) => ({
     unplaced: [`Interests: ${joined([name, ...keywords])}`],

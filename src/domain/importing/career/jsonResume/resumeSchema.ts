@@ -43,14 +43,18 @@ export const publicationSchema = v.object(
   textFields('name', 'publisher', 'releaseDate', 'summary'),
 );
 export const projectSchema = v.object({
-  ...textFields('name', 'description'),
+  ...textFields('name', 'entity', 'description', 'location', 'startDate', 'endDate', 'url'),
   highlights: optionalTexts,
+  keywords: optionalTexts,
+  roles: optionalTexts,
+  current: v.nullish(v.boolean()),
 });
 export const languageSchema = v.object(textFields('language', 'fluency'));
 export const referenceSchema = v.object(textFields('name', 'reference'));
 
+/** `group` and `kind` are the app's own additions to the format. */
 export const keywordGroupSchema = v.pipe(
   v.unknown(),
   v.transform((group) => (typeof group === 'string' ? { name: group } : group)),
-  v.object({ ...textFields('name', 'level'), keywords: optionalTexts }),
+  v.object({ ...textFields('name', 'level', 'group', 'kind'), keywords: optionalTexts }),
 );

@@ -1,4 +1,5 @@
-import type { Evidence, EvidenceKind, EvidenceOf } from '@/types/evidence.types';
+import type { Evidence, EvidenceKind, EvidenceOf, ExperienceCategory } from '@/types/evidence.types';
+import { groupItems } from '@/utils/arrays';
 import type { Profile } from '@/types/profile.types';
 import { achievementWording } from '@/domain/cv/wording';
 import { LEVEL_LABELS } from '@/domain/evidence/describe';
@@ -25,6 +26,21 @@ function basicsOf({ name, headline, email, phone, summary, location, links }: Pr
   };
 }
 
+/** A group becomes a list of keywords, unless that would lose a level. */
+function formatSkills(skills: readonly EvidenceOf<'skill'>[], tools: readonly EvidenceOf<'tool'>[]): object[] {
+  const skillEntries = [...groupItems(skills, ({ group }) => group)].flatMap(([group, members]): object[] =>
+    group && members.every(({ level }) => !level)
+      ? [{ name: group, keywords: members.map(({ name }) => name) }]
+      : members.map(({ name, level }) => ({ name, level: level && LEVEL_LABELS[level], group })),
+  );
+  const toolEntries = [...groupItems(tools, ({ group }) => group)].map(([group, members]) => ({
+    name: group ?? 'Tools',
+    keywords: members.map(({ name }) => name),
+    kind: group && 'tool',
+  }));
+  return [...skillEntries, ...toolEntries];
+}
+
 /** The profile and all evidence in the JSON Resume format (jsonresume.org). */
 export function writeJsonResume(
   profile: Profile | undefined,
@@ -36,22 +52,34 @@ export function writeJsonResume(
   const newestFirst = (a: { startDate?: string }, b: { startDate?: string }): number =>
     (b.startDate ?? '').localeCompare(a.startDate ?? '');
   const jobs = all('experience').sort(newestFirst);
-  const tools = all('tool').map(({ name }) => name);
+  const getJobs = (category: ExperienceCategory): EvidenceOf<'experience'>[] =>
+    jobs.filter((job) => (job.category ?? 'work') === category);
+  const formatDetails = (job: EvidenceOf<'experience'>): object => ({
+    location: job.location,
+    startDate: job.startDate,
+    endDate: job.endDate,
+    // The format reads a job with no end as current, and allows fields of our own.
+    current: job.current || job.endDate || !job.startDate ? undefined : false,
+    highlights: all('achievement')
+      .filter(({ experienceId }) => experienceId === job.id)
+      .map(achievementWording),
+  });
+  const languages = all('skill').filter(({ isLanguage }) => isLanguage);
+  const skills = all('skill').filter(({ isLanguage }) => !isLanguage);
 
   const resume = {
     basics: profile && basicsOf(profile),
-    work: jobs.map((job) => ({
+    work: getJobs('work').map((job) => ({
       name: job.employer,
       position: job.title,
-      location: job.location,
-      startDate: job.startDate,
-      endDate: job.endDate,
-      // The format reads a job with no end as current, and allows fields of our own.
-      current: job.current || job.endDate ? undefined : false,
       summary: job.summary || undefined,
-      highlights: all('achievement')
-        .filter(({ experienceId }) => experienceId === job.id)
-        .map(achievementWording),
+      ...formatDetails(job),
+    })),
+    volunteer: getJobs('volunteering').map((role) => ({
+      organization: role.employer,
+      position: role.title,
+      summary: role.summary || undefined,
+      ...formatDetails(role),
     })),
     education: all('education')
       .sort(newestFirst)
@@ -68,13 +96,22 @@ export function writeJsonResume(
       issuer: provider,
       date: completedDate,
     })),
-    projects: all('achievement')
-      .filter(({ experienceId }) => !jobs.some((job) => job.id === experienceId))
-      .map((achievement) => ({ description: achievementWording(achievement) })),
-    skills: [
-      ...all('skill').map(({ name, level }) => ({ name, level: level && LEVEL_LABELS[level] })),
-      ...(tools.length > 0 ? [{ name: 'Tools', keywords: tools }] : []),
+    projects: [
+      ...getJobs('project').map((project) => ({
+        name: project.title,
+        entity: project.employer || undefined,
+        description: project.summary || undefined,
+        ...formatDetails(project),
+      })),
+      ...all('achievement')
+        .filter(({ experienceId }) => !jobs.some((job) => job.id === experienceId))
+        .map((achievement) => ({ description: achievementWording(achievement) })),
     ],
+    skills: formatSkills(skills, all('tool')),
+    languages: languages.map(({ name, proficiency, level }) => ({
+      language: name,
+      fluency: proficiency ?? (level && LEVEL_LABELS[level]),
+    })),
   };
   return JSON.stringify(resume, null, 2);
 }

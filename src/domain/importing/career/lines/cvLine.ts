@@ -1,3 +1,4 @@
+import { truncateText } from '@/utils/text';
 import type { DateOrder } from '../cv/numericDates';
 
 /** One paragraph of a CV, whatever its format. What stands side by side is parted by tabs. */
@@ -18,6 +19,7 @@ export interface CvLine {
 }
 
 export const MAX_LEAD_COUNT = 5;
+const MAX_QUOTED_LENGTH = 520;
 
 const LIGATURES = /[\uFB00-\uFB06]/g;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0F/g;
@@ -59,5 +61,7 @@ export function sentenceOf(line: Pick<CvLine, 'text'>): string {
 
 /** Formats `lines` as the preview quotes them. */
 export function formatSourceLines(lines: readonly CvLine[]): string[] {
-  return lines.map(({ text, bullet }) => `${bullet ? '• ' : ''}${text.replaceAll('\t', '   ')}`);
+  return lines.map(({ text, bullet }) =>
+    truncateText(`${bullet ? '• ' : ''}${text.replaceAll('\t', '   ')}`, MAX_QUOTED_LENGTH),
+  );
 }

@@ -1,20 +1,39 @@
+import type { ExperienceCategory } from '@/types/evidence.types';
 import type { Career } from '../career';
 import { splitField } from '../cv/degrees';
 import { jobDates, parseDateField } from '../cv/periods';
 import { describedJob } from '../jobText';
-import { levelOf } from '../skillLevels';
+import { createLanguage } from '../skillLevels';
+
+type CellReader = (column: string) => string;
 
 export interface LinkedinTable {
   /** The columns that tell this file from the others, whatever it has been renamed. */
   columns: string[];
   /** Set where those columns are so common that no other may stand beside them. */
   allColumns?: string[];
-  readRow: (cell: (column: string) => string) => Partial<Career>;
+  readRow: (cell: CellReader, fileName: string) => Partial<Career>;
 }
 
 /** The only members of LinkedIn's ZIP that are opened. Others hold messages and other people's details. */
 export const LINKEDIN_MEMBER =
-  /^(?:Profile|Email Addresses|PhoneNumbers|Positions|Education|Certifications|Skills|Languages)\.csv$/i;
+  /^(?:Profile|Email Addresses|PhoneNumbers|Positions|Education|Certifications|Skills|Languages|Projects|Volunteering)\.csv$/i;
+
+function readExperience(cell: CellReader, category?: ExperienceCategory): Partial<Career> {
+  return {
+    findings: [
+      {
+        kind: 'experience',
+        category,
+        employer: cell('Company Name'),
+        title: cell('Title') || cell('Role'),
+        location: cell('Location'),
+        ...jobDates(cell('Started On'), cell('Finished On')),
+        ...describedJob(cell('Description')),
+      },
+    ],
+  };
+}
 
 export const LINKEDIN_TABLES: LinkedinTable[] = [
   {
@@ -47,17 +66,17 @@ export const LINKEDIN_TABLES: LinkedinTable[] = [
   },
   {
     columns: ['Company Name', 'Title', 'Started On'],
+    readRow: (cell) => readExperience(cell),
+  },
+  {
+    columns: ['Company Name', 'Role', 'Cause'],
+    readRow: (cell) => readExperience(cell, 'volunteering'),
+  },
+  {
+    columns: ['Title', 'Url', 'Started On'],
     readRow: (cell) => ({
-      findings: [
-        {
-          kind: 'experience',
-          employer: cell('Company Name'),
-          title: cell('Title'),
-          location: cell('Location'),
-          ...jobDates(cell('Started On'), cell('Finished On')),
-          ...describedJob(cell('Description')),
-        },
-      ],
+      ...readExperience(cell, 'project'),
+      unplaced: [cell('Url') && `${cell('Title')}: ${cell('Url')}`],
     }),
   },
   {
@@ -94,8 +113,12 @@ export const LINKEDIN_TABLES: LinkedinTable[] = [
   {
     columns: ['Name'],
     allColumns: ['Name', 'Proficiency'],
-    readRow: (cell) => ({
-      findings: [{ kind: 'skill', name: cell('Name'), level: levelOf(cell('Proficiency')) }],
+    readRow: (cell, fileName) => ({
+      findings: [
+        cell('Proficiency') || /languages/i.test(fileName)
+          ? createLanguage(cell('Name'), cell('Proficiency'))
+          : { kind: 'skill', name: cell('Name') },
+      ],
     }),
   },
 ];

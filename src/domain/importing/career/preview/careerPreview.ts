@@ -1,14 +1,17 @@
 import * as v from 'valibot';
 import { evidenceFieldsSchema, type Evidence, type EvidenceFields } from '@/types/evidence.types';
 import type { Profile, ProfileFields } from '@/types/profile.types';
-import type { Career } from '../career';
-import { importedId, likenessKey } from './identity';
+import type { Career, Finding, Outline, Provenance } from '../career';
+import { getSourceKey, importedId } from './identity';
 import { itemNeeds, profileNeeds } from './needs';
 import { profileAfterImport } from './profileAfterImport';
+import { findStoredMatches } from './storedMatches';
 
-export interface PreviewItem {
+export interface PreviewItem extends Provenance {
   /** The document id to write. An achievement's `experienceId` refers to its job's preview id. */
   id: string;
+  /** The id that an earlier import of the same text gave its record. */
+  sourceId?: string;
   fields: EvidenceFields;
   selected: boolean;
   /** Names the missing or invalid fields. An item that has one cannot be selected. */
@@ -17,7 +20,7 @@ export interface PreviewItem {
   duplicateId?: string;
 }
 
-export interface ProfilePreview {
+export interface ProfilePreview extends Provenance {
   fields: ProfileFields;
   /** The stored profile that `fields` was merged into. */
   base?: ProfileFields;
@@ -28,7 +31,13 @@ export interface ProfilePreview {
 export interface CareerPreview {
   /** Undefined when the file adds nothing to the stored profile. */
   profile?: ProfilePreview;
+  /** The profile as the file gives it, which may differ from the stored one. */
+  foundProfile?: Career['profile'];
   items: PreviewItem[];
+  /** Whether to apply each update that the user has ticked or unticked, by its key. */
+  updateChoices?: Record<string, boolean>;
+  outline?: Outline;
+  skipsFirstCv?: boolean;
   /** Source text that was not mapped to any field. */
   unplaced: string[];
   problems: string[];
@@ -39,55 +48,71 @@ export interface StoredCareer {
   evidence: readonly Evidence[];
 }
 
-type ItemFactory = (fields: EvidenceFields, job?: PreviewItem) => PreviewItem;
-
-/** Stricter than `likenessKey`, so that two periods in one job within a year get distinct ids. */
-function getSourceKey(fields: EvidenceFields): string {
-  const dates = 'startDate' in fields ? `${fields.startDate}/${fields.endDate ?? ''}` : '';
-  const provider = fields.kind === 'course' ? `${fields.provider}/${fields.completedDate}` : '';
-  return likenessKey(fields) + dates + provider;
-}
-
-/** Returns a function that validates parsed fields and checks them for duplicates in `evidence`. */
-export function createItemFactory(evidence: readonly Evidence[]): ItemFactory {
-  const storedIds = new Set(evidence.map(({ id }) => id));
-  const storedIdsByKey = new Map<string, string>();
-  for (const item of evidence) {
-    storedIdsByKey.set(likenessKey(item), item.id);
-    if (item.kind === 'achievement')
-      storedIdsByKey.set(likenessKey({ ...item, metric: undefined }), item.id);
-  }
-
-  return (parsedFields, job) => {
-    const result = v.safeParse(evidenceFieldsSchema, parsedFields);
-    const fields = result.success ? result.output : parsedFields;
-    // Achievements of a duplicate job are compared with those of the stored job.
-    const comparedFields =
-      fields.kind === 'achievement'
-        ? { ...fields, experienceId: job?.duplicateId ?? job?.id }
-        : fields;
-    const contentId = importedId(getSourceKey(comparedFields));
-    const duplicateId = storedIds.has(contentId)
-      ? contentId
-      : storedIdsByKey.get(likenessKey(comparedFields));
-
-    // A duplicate that the user selects must not overwrite the stored item.
-    let id = contentId;
-    while (storedIds.has(id)) id = importedId(id);
-
-    const validationMessage = itemNeeds(fields);
-    const selected = !validationMessage && !duplicateId && !(job && isIncomplete(job));
-    return { id, fields, selected, validationMessage, duplicateId };
-  };
-}
-
 /** True for an item that is not stored yet and cannot be saved until the user corrects it. */
 export function isIncomplete({ validationMessage, duplicateId }: PreviewItem): boolean {
   return validationMessage !== undefined && duplicateId === undefined;
 }
 
+/** True for an item that is about to be saved although a question about it is open. */
+export function isDoubtful({ selected, doubts = [] }: PreviewItem | ProfilePreview): boolean {
+  return selected && doubts.length > 0;
+}
+
 export function getJobId(fields: EvidenceFields): string | undefined {
   return fields.kind === 'achievement' ? fields.experienceId : undefined;
+}
+
+export function validateFields(
+  parsedFields: EvidenceFields,
+): Pick<PreviewItem, 'fields' | 'validationMessage'> {
+  const result = v.safeParse(evidenceFieldsSchema, parsedFields);
+  const fields = result.success ? result.output : parsedFields;
+  return { fields, validationMessage: itemNeeds(fields) };
+}
+
+/** Derives the id from the content, and avoids `takenIds`: a new item must overwrite no other. */
+export function createItem(
+  { bullets: _bullets, sourceLines, doubts, ...parsedFields }: Finding,
+  takenIds: ReadonlySet<string>,
+  storedJobId?: string,
+): PreviewItem {
+  const { fields, validationMessage } = validateFields(parsedFields);
+  const isRelinked = fields.kind === 'achievement' && storedJobId !== undefined;
+  const sourceId = importedId(getSourceKey(isRelinked ? { ...fields, experienceId: storedJobId } : fields));
+  let id = sourceId;
+  while (takenIds.has(id)) id = importedId(id);
+  return { id, sourceId, fields, validationMessage, selected: false, sourceLines, doubts };
+}
+
+/** Returns the ids of the items that are valid and new, and whose job is not incomplete. */
+function findAddableIds(items: readonly PreviewItem[]): Set<string> {
+  const incompleteIds = new Set<string | undefined>(items.filter(isIncomplete).map(({ id }) => id));
+  const addableItems = items.filter(
+    ({ fields, validationMessage, duplicateId }) =>
+      !validationMessage && !duplicateId && !incompleteIds.has(getJobId(fields)),
+  );
+  return new Set(addableItems.map(({ id }) => id));
+}
+
+/**
+ * Matches `items` with the stored evidence. An item is selected when it becomes addable and
+ * deselected when it stops being so, compared with `previousItems`. Other selections stay.
+ */
+export function reconcileItems(
+  items: readonly PreviewItem[],
+  previousItems: readonly PreviewItem[],
+  evidence: readonly Evidence[],
+): PreviewItem[] {
+  const matches = findStoredMatches(items, evidence);
+  const matchedItems = items.map((item) => {
+    const duplicateId = matches.get(item.id)?.id;
+    return duplicateId === item.duplicateId ? item : { ...item, duplicateId };
+  });
+  const [previousIds, addableIds] = [findAddableIds(previousItems), findAddableIds(matchedItems)];
+  return matchedItems.map((item) => {
+    const isAddable = addableIds.has(item.id);
+    return isAddable === previousIds.has(item.id) ? item : { ...item, selected: isAddable };
+  });
 }
 
 export function createProfilePreview(fields: ProfileFields, base?: ProfileFields): ProfilePreview {
@@ -95,26 +120,35 @@ export function createProfilePreview(fields: ProfileFields, base?: ProfileFields
   return { fields, base, validationMessage, selected: !validationMessage };
 }
 
-/** Selects every item except probable duplicates and items that fail validation. */
-export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
-  const createItem = createItemFactory(stored.evidence);
+function createItems(findings: readonly Finding[], evidence: readonly Evidence[]): PreviewItem[] {
+  const storedIds = new Set(evidence.map(({ id }) => id));
+  const parents = findings.map((finding) => createItem(finding, storedIds));
+  const storedParents = findStoredMatches(parents, evidence);
   const itemsById = new Map<string, PreviewItem>();
-  for (const { bullets = [], sourceLines: _lines, doubts: _doubts, ...fields } of career.findings) {
-    const parsedItem = createItem(fields);
+  parents.forEach((parent, index) => {
+    const achievements = (findings[index]?.bullets ?? []).map((text) => {
+      const sourceLines = parent.sourceLines?.filter((line) => line.includes(text));
+      const finding: Finding = { kind: 'achievement', experienceId: parent.id, text, sourceLines };
+      return createItem(finding, storedIds, storedParents.get(parent.id)?.id);
+    });
     // An item that the source repeats is merged into its first occurrence.
-    const parent = itemsById.get(parsedItem.id) ?? parsedItem;
-    const achievements = bullets.map((text) =>
-      createItem({ kind: 'achievement', experienceId: parent.id, text }, parent),
-    );
     for (const item of [parent, ...achievements]) {
       if (!itemsById.has(item.id)) itemsById.set(item.id, item);
     }
-  }
-  const { fields, passedOver } = profileAfterImport(stored.profile, career.profile);
+  });
+  return [...itemsById.values()];
+}
+
+/** Selects every item except probable duplicates and items that fail validation. */
+export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
+  const { fields, extraLinks } = profileAfterImport(stored.profile, career.profile);
+  const provenance = { ...career.profileProvenance, ...(stored.profile && { doubts: undefined }) };
   return {
-    profile: fields && createProfilePreview(fields, stored.profile),
-    items: [...itemsById.values()],
-    unplaced: [...new Set([...passedOver, ...career.unplaced])],
-    problems: [...career.problems, ...career.findings.flatMap(({ doubts = [] }) => doubts)],
+    profile: fields && { ...createProfilePreview(fields, stored.profile), ...provenance },
+    foundProfile: stored.profile && career.profile,
+    items: reconcileItems(createItems(career.findings, stored.evidence), [], stored.evidence),
+    outline: career.outline,
+    unplaced: [...new Set([...extraLinks, ...career.unplaced])],
+    problems: career.problems,
   };
 }

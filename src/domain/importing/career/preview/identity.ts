@@ -2,12 +2,17 @@ import type { EvidenceFields } from '@/types/evidence.types';
 import { fold } from '@/utils/text';
 import { nameKey } from '@/domain/evidence/nameLists';
 
+/** Drops case, accents, spaces and punctuation. */
+export function normalizeText(text: string): string {
+  return fold(text).replace(/[^\p{L}\p{N}+#]/gu, '');
+}
+
 function plain(...texts: (string | undefined)[]): string {
-  return texts.map((text = '') => fold(text).replace(/[^\p{L}\p{N}+#]/gu, '')).join('/');
+  return texts.map((text = '') => normalizeText(text)).join('/');
 }
 
 /** Items with the same key are very likely one item, however they are spelt or punctuated. */
-export function likenessKey(item: EvidenceFields): string {
+function likenessKey(item: EvidenceFields): string {
   switch (item.kind) {
     case 'experience': {
       const employer = item.employer.replace(/ (?:inc|ltd|limited|llc|plc|gmbh)\.?$/i, '');
@@ -23,6 +28,14 @@ export function likenessKey(item: EvidenceFields): string {
     case 'tool':
       return `name/${nameKey(item.name)}`;
   }
+}
+
+/** Stricter than `likenessKey`, so that two periods in one job within a year get distinct ids. */
+export function getSourceKey(fields: EvidenceFields): string {
+  const hasPeriod = fields.kind === 'experience' || fields.kind === 'education';
+  const dates = hasPeriod ? `${fields.startDate ?? ''}/${fields.endDate ?? ''}` : '';
+  const provider = fields.kind === 'course' ? `${fields.provider}/${fields.completedDate}` : '';
+  return likenessKey(fields) + dates + provider;
 }
 
 const LARGEST_45_BIT_PRIME = 2 ** 45 - 55;

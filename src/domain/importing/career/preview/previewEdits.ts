@@ -1,10 +1,13 @@
 import type { Evidence, EvidenceFields } from '@/types/evidence.types';
-import { createItemFactory, getJobId, type CareerPreview, type PreviewItem } from './careerPreview';
-
-function findJob(items: readonly PreviewItem[], fields: EvidenceFields): PreviewItem | undefined {
-  const jobId = getJobId(fields);
-  return jobId === undefined ? undefined : items.find(({ id }) => id === jobId);
-}
+import {
+  createItem,
+  getJobId,
+  reconcileItems,
+  validateFields,
+  type CareerPreview,
+  type PreviewItem,
+} from './careerPreview';
+import { getSourceKey } from './identity';
 
 /**
  * Selects or deselects `ids`. A new job's achievements follow it. Those of a duplicate job do not,
@@ -29,34 +32,46 @@ export function setItemsSelected(
   return { ...preview, items };
 }
 
-/** Replaces the fields of `original`, then repeats validation and duplicate detection. */
-export function updateItem(
+function createNewItems(
   preview: CareerPreview,
-  original: PreviewItem,
-  fields: EvidenceFields,
+  fieldsList: readonly EvidenceFields[],
+  sourceLines: string[] | undefined,
+  evidence: readonly Evidence[],
+): PreviewItem[] {
+  const takenIds = new Set([...preview.items, ...evidence].map(({ id }) => id));
+  return fieldsList.map((fields) => {
+    const item = createItem({ ...fields, sourceLines }, takenIds);
+    takenIds.add(item.id);
+    return item;
+  });
+}
+
+/**
+ * Gives the item `id` the first of `fieldsList`, which answers its doubts, and inserts the others
+ * after it. An empty list removes the item.
+ */
+export function replaceItem(
+  preview: CareerPreview,
+  id: string,
+  [fields, ...laterFields]: readonly EvidenceFields[],
   evidence: readonly Evidence[],
 ): CareerPreview {
-  const createItem = createItemFactory(evidence);
-  const checked = createItem(fields, findJob(preview.items, fields));
-  // The id stays, so that a second import of the same file recognises the edited item.
-  const updated = {
-    ...checked,
-    id: original.id,
-    selected: checked.selected || (original.selected && !checked.validationMessage),
-  };
-  const affectsAchievements =
-    fields.kind !== original.fields.kind ||
-    updated.validationMessage !== original.validationMessage ||
-    updated.duplicateId !== original.duplicateId;
-  const job = fields.kind === 'experience' ? updated : undefined;
-
-  const items = preview.items.map((item) => {
-    if (item.id === updated.id) return updated;
-    if (item.fields.kind !== 'achievement' || item.fields.experienceId !== updated.id) return item;
-    if (!affectsAchievements) return item;
-    return { ...createItem({ ...item.fields, experienceId: job?.id }, job), id: item.id };
+  const items = preview.items.flatMap((item): PreviewItem[] => {
+    if (item.id !== id) {
+      const losesJob = getJobId(item.fields) === id && fields?.kind !== 'experience';
+      return losesJob && item.fields.kind === 'achievement'
+        ? [{ ...item, fields: { ...item.fields, experienceId: undefined } }]
+        : [item];
+    }
+    if (!fields) return [];
+    // The id stays, so that a second import of the same file recognises the edited item.
+    const sourceId = getSourceKey(fields) === getSourceKey(item.fields) ? item.sourceId : undefined;
+    return [
+      { ...item, ...validateFields(fields), sourceId, doubts: undefined },
+      ...createNewItems(preview, laterFields, item.sourceLines, evidence),
+    ];
   });
-  return { ...preview, items };
+  return { ...preview, items: reconcileItems(items, preview.items, evidence) };
 }
 
 /** Removes `text` from `preview.unplaced` and adds the items that the user made from it. */
@@ -66,30 +81,23 @@ export function convertUnplacedText(
   fieldsList: readonly EvidenceFields[],
   evidence: readonly Evidence[],
 ): CareerPreview {
-  const createItem = createItemFactory(evidence);
-  const newItems = fieldsList.map((fields) => createItem(fields, findJob(preview.items, fields)));
-  const itemsById = new Map([...preview.items, ...newItems].map((item) => [item.id, item]));
+  const listedKeys = new Set(preview.items.map(({ fields }) => getSourceKey(fields)));
+  const newFields = fieldsList.filter((fields) => !listedKeys.has(getSourceKey(fields)));
+  const items = [...preview.items, ...createNewItems(preview, newFields, [text], evidence)];
   return {
     ...preview,
-    items: [...itemsById.values()],
+    items: reconcileItems(items, preview.items, evidence),
     unplaced: preview.unplaced.filter((unplacedText) => unplacedText !== text),
   };
 }
 
-/** Repeats duplicate detection for a restored draft, and deselects items stored in the meantime. */
-export function refreshDuplicates(
-  preview: CareerPreview,
-  evidence: readonly Evidence[],
-): CareerPreview {
-  const createItem = createItemFactory(evidence);
-  const storedIds = new Set<string | undefined>(evidence.map(({ id }) => id));
-  const items: PreviewItem[] = [];
-  for (const item of preview.items) {
-    const duplicateId =
-      [item.id, item.duplicateId].find((id) => storedIds.has(id)) ??
-      createItem(item.fields, findJob(items, item.fields)).duplicateId;
-    const isNewDuplicate = duplicateId !== undefined && duplicateId !== item.duplicateId;
-    items.push({ ...item, duplicateId, selected: item.selected && !isNewDuplicate });
-  }
-  return { ...preview, items };
+/** Validates a restored draft by today's rules, and deselects the items stored in the meantime. */
+export function restorePreview(preview: CareerPreview, evidence: readonly Evidence[]): CareerPreview {
+  const items = preview.items.map((item) => ({
+    ...item,
+    ...validateFields(item.fields),
+    // A draft in format 1 has no `sourceId`.
+    sourceId: item.sourceId ?? item.duplicateId,
+  }));
+  return { ...preview, items: reconcileItems(items, preview.items, evidence) };
 }

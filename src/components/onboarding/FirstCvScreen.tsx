@@ -1,0 +1,101 @@
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import type { StoredCareer } from '../../domain/importing/career/preview/careerPreview';
+import type { FirstCvForm } from '../../domain/onboarding/firstCvForm';
+import { useStoredCareer } from '../../hooks/importing/useStoredCareer';
+import { useFirstCvEditor } from '../../hooks/onboarding/useFirstCvEditor';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { arrange } from '../../styles/arrange';
+import { Button } from '../controls/Button';
+import { Heading } from '../display/Heading';
+import { Muted } from '../display/Muted';
+import { EditorNotices } from '../forms/EditorNotices';
+import { SaveButton } from '../forms/SaveButton';
+import { RecordScreen } from '../layout/RecordScreen';
+import { Screen } from '../layout/Screen';
+import { AboutStep } from './AboutStep';
+import { EducationStep } from './EducationStep';
+import { ExperienceStep } from './ExperienceStep';
+import { SkillsStep } from './SkillsStep';
+import type { StepProps } from './steps.types';
+
+interface Step {
+  question: string;
+  help: string;
+  /** The part of the form that must be valid before the next step. */
+  name: keyof FirstCvForm;
+  Inputs: ComponentType<StepProps>;
+}
+
+const TITLE = 'Your first CV';
+const STEPS: [Step, ...Step[]] = [
+  { question: 'Who are you?', help: 'This goes at the top, so that an employer can reach you.', name: 'profile', Inputs: AboutStep },
+  { question: 'What have you done?', help: 'A weekend job, volunteering or a project of your own all count. Leave this empty if there is nothing yet.', name: 'jobs', Inputs: ExperienceStep },
+  { question: 'What have you studied?', help: 'Start with your highest qualification, or leave this empty.', name: 'studies', Inputs: EducationStep },
+  { question: 'What are you good at?', help: 'Fill in what applies. You can change everything later.', name: 'skills', Inputs: SkillsStep },
+];
+
+function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
+  const editor = useFirstCvEditor(stored);
+  const scrollRef = useRef<ScrollView>(null);
+  const [stepIndex, setStepIndex] = useState(0);
+  const { question, help, name, Inputs } = STEPS[stepIndex] ?? STEPS[0];
+  useAnnouncement(question);
+
+  const showStep = (index: number): void => {
+    Keyboard.dismiss();
+    setStepIndex(index);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  };
+
+  const validateAndAdvance = async (): Promise<void> => {
+    if (await editor.form.trigger(name, { shouldFocus: true })) showStep(stepIndex + 1);
+  };
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={`Step ${stepIndex + 1} of ${STEPS.length}`}
+      back="/cvs"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <EditorNotices editor={editor} />
+          <View style={arrange.actions}>
+            {stepIndex > 0 && <Button onPress={() => showStep(stepIndex - 1)}>Previous</Button>}
+            {stepIndex < STEPS.length - 1 ? (
+              <Button mode="contained" onPress={() => void validateAndAdvance()}>
+                Next
+              </Button>
+            ) : (
+              <SaveButton editor={editor} label="Make my CV" />
+            )}
+          </View>
+        </>
+      }
+    >
+      <View style={styles.track}>
+        <ProgressBar progress={(stepIndex + 1) / STEPS.length} aria-label="Progress" />
+      </View>
+      <View role="status" style={arrange.tight}>
+        <Heading variant="headlineSmall">{question}</Heading>
+        <Muted>{help}</Muted>
+      </View>
+      <Inputs form={editor.form} />
+    </Screen>
+  );
+}
+
+export function FirstCvScreen(): ReactElement {
+  const loaded = useStoredCareer();
+  return (
+    <RecordScreen from={loaded} title={TITLE} noun="evidence" back="/cvs">
+      {(stored) => <FirstCvSteps stored={stored} />}
+    </RecordScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 4 },
+});
