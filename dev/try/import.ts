@@ -29,7 +29,9 @@ interface ImportResult {
 
 function describeQuestions({ fields, validationMessage, doubts = [] }: PreviewItem): string[] {
   const name = evidenceTitle(fields) || evidenceSubtitle(fields);
-  return [validationMessage ?? [], doubts].flat().map((text) => `${KIND_LABELS[fields.kind].one} “${name}”: ${text}`);
+  return [validationMessage ?? [], doubts]
+    .flat()
+    .map((text) => `${KIND_LABELS[fields.kind].one} “${name}”: ${text}`);
 }
 
 async function importCareer(file: PickedFile): Promise<ImportResult> {
@@ -43,7 +45,9 @@ async function importCareer(file: PickedFile): Promise<ImportResult> {
     evidence: items.map(({ id, fields }) => ({ id, ...fields })),
     problems: [
       ...problems,
-      ...[profile?.validationMessage ?? [], profile?.doubts ?? []].flat().map((text) => `Profile: ${text}`),
+      ...[profile?.validationMessage ?? [], profile?.doubts ?? []]
+        .flat()
+        .map((text) => `Profile: ${text}`),
       ...items.flatMap(describeQuestions),
       ...unplaced.map((text) => `Not placed: ${text}`),
     ],

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { insertRecord } from '../../src/domain/records/changes';
+import { deleteRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { evidence } from '../fixtures/smallCareer';
@@ -15,7 +15,7 @@ const INCOMPLETE_CV_TEXT = `Experience
 Data Analyst, Northwind Ltd
 • Coached four graduates
 Education
-BSc Physics, University of York, 2017
+BSc Physics, 2017
 Skills
 SQL`;
 
@@ -127,7 +127,7 @@ test('pasted text that is not a CV gets advice', async ({ page, member }) => {
   await expect(text(page, /No jobs, education or skills were found/)).toBeVisible();
 });
 
-test('missing dates are asked for one after the other', async ({ page, member }) => {
+test('missing details are asked for one after the other', async ({ page, member }) => {
   await member.open(IMPORT_PATH);
   await pasteCv(page, INCOMPLETE_CV_TEXT);
 
@@ -136,7 +136,7 @@ test('missing dates are asked for one after the other', async ({ page, member })
   await expectAccessible(page);
   await field(page, 'Start date').fill('Feb 2021');
   await button(page, 'Next').click();
-  await field(dialog(page, 'Edit education'), 'Start date').fill('2014');
+  await field(dialog(page, 'Edit education'), 'Institution').fill('University of York');
   await button(page, 'Done').click();
 
   await expect(button(page, 'Import 4 items')).toBeVisible();
@@ -189,6 +189,87 @@ test('a second import of the same CV has nothing to save', async ({ page, member
 
   await expect(text(page, 'You already have all of this evidence.')).toBeVisible();
   await expect(button(page, 'Import 0 items')).toBeDisabled();
+});
+
+test('a newer CV ends the stored job', async ({ page, member }) => {
+  await member.open(IMPORT_PATH);
+  await pasteCv(page);
+  await saveImport(page);
+  await page.reload();
+
+  await pasteCv(page, CV_TEXT.replace('Present', 'Jun 2025'));
+  await expect(panel(page, 'Updates (1)').getByRole('checkbox')).toBeChecked();
+  await expectAccessible(page);
+  await saveImport(page);
+
+  const jobs = (await member.read(collections.evidence)).filter(
+    ({ kind }) => kind === 'experience',
+  );
+  expect(jobs).toMatchObject([{ current: false }, { current: false }]);
+});
+
+test('a deleted job is imported again with its bullets', async ({ page, member }) => {
+  await member.open(IMPORT_PATH);
+  await pasteCv(page);
+  await saveImport(page);
+  const stored = await member.read(collections.evidence);
+  const job = stored.find(({ kind }) => kind === 'experience');
+  await member.change([deleteRecord(collections.evidence, job)]);
+  await page.reload();
+
+  await pasteCv(page);
+  await saveImport(page);
+
+  expect(await member.read(collections.evidence)).toHaveLength(stored.length);
+});
+
+test('a doubtful job is swapped with one tap', async ({ page, member }) => {
+  await member.open(IMPORT_PATH);
+  await pasteCv(page, 'Experience\nBrindlewick\nFront of House\n2019 - 2021');
+  await expect(text(page, '1 item may be misread')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Swap title and employer').click();
+  await saveImport(page);
+
+  expect(await member.read(collections.evidence)).toMatchObject([{ employer: 'Brindlewick' }]);
+});
+
+test('a bullet is split at a chosen word, and the split can be undone', async ({
+  page,
+  member,
+}) => {
+  await member.open(IMPORT_PATH);
+  await pasteCv(page);
+  await button(page, 'Check Coached four graduates').click();
+
+  await button(page, 'Split').click();
+  await button(dialog(page, 'Split in two'), 'graduates').click();
+  await expect(getCheckbox(page, /^graduates/)).toBeChecked();
+  await button(page, 'Undo').click();
+
+  await expect(getCheckbox(page, /^Coached four graduates/)).toBeChecked();
+});
+
+test('someone without a CV is led from their name to their first CV', async ({ page, member }) => {
+  await member.open('/applications');
+  await button(page, 'I have no CV yet').click();
+  await field(page, 'Full name').fill('Nia Corbell');
+  await button(page, 'Next').click();
+  await field(page, 'Job title').fill('Barista');
+  await button(page, 'Next').click();
+  await expect(field(page, 'Employer')).toBeFocused();
+  await expectAccessible(page);
+  await field(page, 'Employer').fill('Larkspur');
+  await field(page, 'Start date').fill('2024');
+  await button(page, 'Next').click();
+  await expect(field(page, 'Qualification')).toBeVisible();
+  await button(page, 'Next').click();
+
+  await button(page, 'Make my CV').click();
+
+  await expect(page).not.toHaveURL(/first/);
+  expect(JSON.stringify(await member.read(collections.cvs))).toContain('Larkspur');
 });
 
 test('the import is disabled while offline', async ({ page, member, context }) => {

@@ -26,15 +26,15 @@ test('a Word CV from the document picker is saved as evidence', async () => {
   expect(stored(collections.evidence)).toHaveLength(8);
 });
 
-test('an import of pasted text leads on to the CV builder', async () => {
+test('an import of pasted text leads on to the first CV', async () => {
   const app = await openApp('/import/evidence');
   fireEvent.changeText(screen.getByLabelText('Text of your CV'), CV_TEXT);
   await pressButton('Read this text');
   await pressButton('Import 9 items');
 
-  await pressButton(/^Build a CV/);
+  await pressButton(/^Open your first CV/);
 
-  expect(app.getPathname()).toBe('/cvs/new');
+  expect(app.getPathname()).toBe(`/cvs/${stored(collections.cvs)[0].id}`);
 });
 
 test('the picker’s copy of a file is deleted once it is read', async () => {
@@ -43,4 +43,32 @@ test('the picker’s copy of a file is deleted once it is read', async () => {
   const cachedCopy = await chooseFile('cv.txt', CV_TEXT);
 
   expect(cachedCopy.exists).toBe(false);
+});
+
+test('a bullet is moved to another job from its menu', async () => {
+  await openApp('/import/evidence');
+  await chooseFile(
+    'cv.txt',
+    'Experience\nCook, Northwind Ltd\t2021 - 2023\n• Baked bread\nBaker, Fabrikam Ltd\t2019 - 2021',
+  );
+
+  await pressButton('Check Baked bread');
+  await pressButton('Move');
+  fireEvent.press(await screen.findByText('Baker, Fabrikam Ltd'));
+  await settle();
+  await pressButton('Import 3 items');
+
+  const evidence = stored(collections.evidence);
+  const { experienceId } = evidence.find(({ kind }) => kind === 'achievement');
+  expect(evidence.find(({ id }) => id === experienceId).title).toBe('Baker');
+});
+
+test('the guided steps make a first CV', async () => {
+  const app = await openApp('/cvs/first');
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Nia Corbell');
+  for (let step = 1; step < 4; step += 1) await pressButton('Next');
+
+  await pressButton('Make my CV');
+
+  expect(app.getPathname()).toBe(`/cvs/${stored(collections.cvs)[0].id}`);
 });

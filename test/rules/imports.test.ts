@@ -4,7 +4,7 @@ import { generateTrackerCsv } from '../../dev/bench/records/trackerFiles';
 import { formatApplicationsCsv } from '../../src/domain/backup/applicationsCsv';
 import { readBackup } from '../../src/domain/backup/readBackup';
 import { buildRestoreChanges } from '../../src/domain/backup/restoreChanges';
-import { buildCareerChanges } from '../../src/domain/importing/career/preview/careerChanges';
+import { planImport } from '../../src/domain/importing/career/preview/careerChanges';
 import { createCareerPreview } from '../../src/domain/importing/career/preview/careerPreview';
 import { readPastedCareer } from '../../src/domain/importing/career/readCareer';
 import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
@@ -20,7 +20,7 @@ const { clientOf } = setUpDatabase('imports');
 function buildCvChanges() {
   const emptyAccount = { evidence: [] };
   const preview = createCareerPreview(readPastedCareer(CV_TEXT), emptyAccount);
-  return buildCareerChanges(preview, emptyAccount, new Date(2027, 0, 7));
+  return planImport(preview, emptyAccount, new Date(2027, 0, 7)).changes;
 }
 
 async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {

@@ -15,6 +15,7 @@ import { Select } from '../forms/Select';
 import { TextField } from '../forms/TextField';
 import { Panel } from '../layout/Panel';
 import { RecordScreen } from '../layout/RecordScreen';
+import { NoCvButton } from '../onboarding/NoCvButton';
 import { DesignPicker } from './DesignPicker';
 import { EvidencePicker } from './EvidencePicker';
 
@@ -66,9 +67,14 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
       ) : (
         <Notice
           title="You have no evidence yet"
-          action={<Button onPress={() => router.push('/import/evidence')}>Import a CV</Button>}
+          action={
+            <>
+              <NoCvButton />
+              <Button onPress={() => router.push('/import/evidence')}>Import a CV</Button>
+            </>
+          }
         >
-          Import the CV you have, or build an empty one and write it by hand.
+          Import the CV you have, answer a few questions, or build an empty one to write by hand.
         </Notice>
       )}
     </FormScreen>

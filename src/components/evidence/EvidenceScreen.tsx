@@ -9,6 +9,7 @@ import { Loaded } from '../display/Loaded';
 import { Menu } from '../overlays/Menu';
 import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
+import { NoCvButton } from '../onboarding/NoCvButton';
 import { EvidenceHub } from './EvidenceHub';
 
 const openImport = (): void => router.push('/import/evidence');
@@ -41,9 +42,12 @@ export function EvidenceScreen(): ReactElement {
           icon="file-import-outline"
           title="Start from your CV"
           action={
-            <Button mode="contained" onPress={openImport}>
-              Import
-            </Button>
+            <>
+              <NoCvButton />
+              <Button mode="contained" onPress={openImport}>
+                Import
+              </Button>
+            </>
           }
         >
           Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.

@@ -32,14 +32,26 @@ export function EntryList({ form, name, noun, children }: Props): ReactElement {
           <Panel
             key={id}
             title={title}
-            action={title && <IconButton icon="close" label={`Remove ${title}`} onPress={() => removeEntry(index)} />}
+            action={
+              title && (
+                <IconButton
+                  icon="close"
+                  label={`Remove ${title}`}
+                  onPress={() => removeEntry(index)}
+                />
+              )
+            }
           >
             {children(index)}
           </Panel>
         );
       })}
       {fields.length < MAX_ENTRY_COUNT && (
-        <Button icon="plus" style={styles.add} onPress={() => append(name === 'jobs' ? BLANK_JOB : BLANK_STUDY)}>
+        <Button
+          icon="plus"
+          style={styles.add}
+          onPress={() => append(name === 'jobs' ? BLANK_JOB : BLANK_STUDY)}
+        >
           Add another
         </Button>
       )}

@@ -30,10 +30,30 @@ interface Step {
 
 const TITLE = 'Your first CV';
 const STEPS: [Step, ...Step[]] = [
-  { question: 'Who are you?', help: 'This goes at the top, so that an employer can reach you.', name: 'profile', Inputs: AboutStep },
-  { question: 'What have you done?', help: 'A weekend job, volunteering or a project of your own all count. Leave this empty if there is nothing yet.', name: 'jobs', Inputs: ExperienceStep },
-  { question: 'What have you studied?', help: 'Start with your highest qualification, or leave this empty.', name: 'studies', Inputs: EducationStep },
-  { question: 'What are you good at?', help: 'Fill in what applies. You can change everything later.', name: 'skills', Inputs: SkillsStep },
+  {
+    question: 'Who are you?',
+    help: 'This goes at the top, so that an employer can reach you.',
+    name: 'profile',
+    Inputs: AboutStep,
+  },
+  {
+    question: 'What have you done?',
+    help: 'A weekend job, volunteering or a project of your own all count. Leave this empty if there is nothing yet.',
+    name: 'jobs',
+    Inputs: ExperienceStep,
+  },
+  {
+    question: 'What have you studied?',
+    help: 'Start with your highest qualification, or leave this empty.',
+    name: 'studies',
+    Inputs: EducationStep,
+  },
+  {
+    question: 'What are you good at?',
+    help: 'Fill in what applies. You can change everything later.',
+    name: 'skills',
+    Inputs: SkillsStep,
+  },
 ];
 
 function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {

@@ -19,7 +19,10 @@ const LABELS = {
   volunteering: { category: 'Volunteering', title: 'Your role', employer: 'Organisation' },
   project: { category: 'Project', title: 'Project name', employer: 'Who was it for? (optional)' },
 };
-const CATEGORY_OPTIONS = EXPERIENCE_CATEGORIES.map((value) => ({ value, label: LABELS[value].category }));
+const CATEGORY_OPTIONS = EXPERIENCE_CATEGORIES.map((value) => ({
+  value,
+  label: LABELS[value].category,
+}));
 
 export function JobInputs({ form, index }: Props): ReactElement {
   const { control } = form;
@@ -29,21 +32,56 @@ export function JobInputs({ form, index }: Props): ReactElement {
   const labels = LABELS[category.value];
   return (
     <>
-      <ChoiceChips label="Kind of experience" options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />
-      <TextField control={control} name={`${path}.title`} label={labels.title} autoCapitalize="words" {...getNextFieldProps(form, `${path}.employer`)} />
-      <TextField control={control} name={`${path}.employer`} label={labels.employer} autoCapitalize="words" autoCorrect={false} {...getNextFieldProps(form, `${path}.startDate`)} />
+      <ChoiceChips
+        label="Kind of experience"
+        options={CATEGORY_OPTIONS}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <TextField
+        control={control}
+        name={`${path}.title`}
+        label={labels.title}
+        autoCapitalize="words"
+        {...getNextFieldProps(form, `${path}.employer`)}
+      />
+      <TextField
+        control={control}
+        name={`${path}.employer`}
+        label={labels.employer}
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...getNextFieldProps(form, `${path}.startDate`)}
+      />
       <View style={styles.dates}>
         <View style={arrange.fill}>
-          <TextField control={control} name={`${path}.startDate`} label="Start date" hint="May 2022, or 2022" {...getNextFieldProps(form, `${path}.${current.value ? 'duties' : 'endDate'}`)} />
+          <TextField
+            control={control}
+            name={`${path}.startDate`}
+            label="Start date"
+            hint="May 2022, or 2022"
+            {...getNextFieldProps(form, `${path}.${current.value ? 'duties' : 'endDate'}`)}
+          />
         </View>
         {!current.value && (
           <View style={arrange.fill}>
-            <TextField control={control} name={`${path}.endDate`} label="End date" {...getNextFieldProps(form, `${path}.duties`)} />
+            <TextField
+              control={control}
+              name={`${path}.endDate`}
+              label="End date"
+              {...getNextFieldProps(form, `${path}.duties`)}
+            />
           </View>
         )}
       </View>
       <TickBox label="I still do this" checked={current.value} onChange={current.onChange} />
-      <TextField control={control} name={`${path}.duties`} label="What did you do?" hint="One thing a line, such as “Served 100 customers a day”." lines={3} />
+      <TextField
+        control={control}
+        name={`${path}.duties`}
+        label="What did you do?"
+        hint="One thing a line, such as “Served 100 customers a day”."
+        lines={3}
+      />
     </>
   );
 }

@@ -23,6 +23,7 @@ import { FitScreen } from '../fit/FitScreen';
 import { ImportApplicationsScreen } from '../importing/applications/ImportApplicationsScreen';
 import { EvidenceImportScreen } from '../importing/evidence/EvidenceImportScreen';
 import { InterviewNotesScreen } from '../interview/InterviewNotesScreen';
+import { FirstCvScreen } from '../onboarding/FirstCvScreen';
 import { LetterScreen } from '../letter/LetterScreen';
 import { ProgressScreen } from '../progress/ProgressScreen';
 import { ReportScreen } from '../report/ReportScreen';
@@ -43,6 +44,7 @@ export const LAZY_SCREENS = {
   EditRoleScreen,
   EvidenceImportScreen,
   EvidenceScreen,
+  FirstCvScreen,
   FitScreen,
   HelpScreen,
   HistoryScreen,

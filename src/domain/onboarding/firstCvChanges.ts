@@ -13,7 +13,10 @@ export function buildFirstCvChanges(
   cvFields: Pick<Cv, 'id' | 'name' | 'settings'>,
   stored: StoredCareer,
 ): Change[] {
-  const preview = createCareerPreview({ profile: {}, findings, unplaced: [], problems: [] }, stored);
+  const preview = createCareerPreview(
+    { profile: {}, findings, unplaced: [], problems: [] },
+    stored,
+  );
   const { changes, career } = planImport(preview, stored, new Date());
   const cv = buildFirstCv(cvFields, { ...career, profile: createRecord(MAIN, profile) });
   if (!cv) throw new RangeError('That is more than one CV can hold. Shorten what you wrote.');

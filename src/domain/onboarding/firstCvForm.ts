@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import { createFieldPath, EVIDENCE_LIMITS, fieldSchemas, type ExperienceCategory } from '../../types/evidence.types';
+import {
+  createFieldPath,
+  EVIDENCE_LIMITS,
+  fieldSchemas,
+  type ExperienceCategory,
+} from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import { filledLines } from '../../utils/text';
 import { splitNames } from '../evidence/nameLists';
@@ -48,7 +53,8 @@ const dutiesSchema = createListSchema(splitBullets, EVIDENCE_LIMITS.achievement)
 const jobSchema = v.pipe(
   v.custom<JobForm>(Boolean),
   v.rawTransform(({ dataset: { value: job }, addIssue }): Finding[] => {
-    if (![job.title, job.employer, job.startDate, job.endDate, job.duties].join('').trim()) return [];
+    if (![job.title, job.employer, job.startDate, job.endDate, job.duties].join('').trim())
+      return [];
     const fields = v.safeParse(fieldSchemas.experience, {
       ...job,
       kind: 'experience',
@@ -57,7 +63,8 @@ const jobSchema = v.pipe(
     });
     const duties = v.safeParse(dutiesSchema, job.duties);
     for (const { message, path } of fields.issues ?? []) addIssue({ message, path });
-    for (const { message } of duties.issues ?? []) addIssue({ message, path: createFieldPath(job, 'duties') });
+    for (const { message } of duties.issues ?? [])
+      addIssue({ message, path: createFieldPath(job, 'duties') });
     return fields.success && duties.success ? [{ ...fields.output, bullets: duties.output }] : [];
   }),
 );

@@ -7,7 +7,10 @@ import type {
 import { inBatches } from '../../domain/records/batches';
 import { defaultCvName } from '../../domain/cv/names';
 import { buildFirstCv } from '../../domain/importing/career/preview/firstCv';
-import { countSelectedItems, describeSelection } from '../../domain/importing/career/preview/previewGroups';
+import {
+  countSelectedItems,
+  describeSelection,
+} from '../../domain/importing/career/preview/previewGroups';
 import { findUpdates, type Update } from '../../domain/importing/career/preview/updates';
 import { insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
@@ -68,7 +71,10 @@ export function useCareerPreview(
 
   const { preview } = draft;
   const { profile, evidence } = stored;
-  const updates = useMemo(() => findUpdates(preview, { profile, evidence }), [preview, profile, evidence]);
+  const updates = useMemo(
+    () => findUpdates(preview, { profile, evidence }),
+    [preview, profile, evidence],
+  );
   const offersFirstCv = hasNoCv && preview.outline !== undefined;
 
   const updatePreview = useCallback<CareerPreviewState['updatePreview']>((edit, undoMessage) => {
@@ -84,9 +90,15 @@ export function useCareerPreview(
 
   const saveSelection = (): void => {
     const { changes, career } = planImport(preview, stored, new Date());
-    const cvFields = { id: firstCvId, name: defaultCvName(career.profile), settings: getLocalSettings() };
+    const cvFields = {
+      id: firstCvId,
+      name: defaultCvName(career.profile),
+      settings: getLocalSettings(),
+    };
     const firstCv =
-      offersFirstCv && !preview.skipsFirstCv ? buildFirstCv(cvFields, career, preview.outline) : undefined;
+      offersFirstCv && !preview.skipsFirstCv
+        ? buildFirstCv(cvFields, career, preview.outline)
+        : undefined;
     if (firstCv) changes.push(insertRecord(collections.cvs, firstCv));
     dismissToast();
     saver.save(inBatches(changes.map((change) => [change])), () => {

@@ -6,7 +6,13 @@ import { BLANK_JOB, createFirstCvForm, firstCvFormSchema } from '@/domain/onboar
 
 const BLANK_FORM = createFirstCvForm(undefined);
 const NAMED_FORM = { ...BLANK_FORM, profile: { ...BLANK_FORM.profile, name: 'Nia Corbell' } };
-const JOB = { ...BLANK_JOB, title: 'Barista', employer: 'Larkspur', startDate: 'May 2024', duties: '- Opened the shop\nTrained two staff' };
+const JOB = {
+  ...BLANK_JOB,
+  title: 'Barista',
+  employer: 'Larkspur',
+  startDate: 'May 2024',
+  duties: '- Opened the shop\nTrained two staff',
+};
 
 function buildRecords(values: object, evidence = []) {
   const answers = v.parse(firstCvFormSchema, { ...NAMED_FORM, ...values });
@@ -28,7 +34,11 @@ describe('the guided first CV', () => {
   });
 
   it('saves a language with its level', () => {
-    expect(buildRecords({ languages: 'Polish (B2)' })[1]).toMatchObject({ name: 'Polish', isLanguage: true, proficiency: 'B2' });
+    expect(buildRecords({ languages: 'Polish (B2)' })[1]).toMatchObject({
+      name: 'Polish',
+      isLanguage: true,
+      proficiency: 'B2',
+    });
   });
 
   it('does not add a stored skill again', () => {
@@ -37,7 +47,12 @@ describe('the guided first CV', () => {
   });
 
   it('reports a missing field at that field', () => {
-    const { issues } = v.safeParse(firstCvFormSchema, { ...NAMED_FORM, jobs: [{ ...JOB, employer: '' }] });
-    expect(issues.map((issue) => issue.path.map(({ key }) => key).join('.'))).toEqual(['jobs.0.employer']);
+    const { issues } = v.safeParse(firstCvFormSchema, {
+      ...NAMED_FORM,
+      jobs: [{ ...JOB, employer: '' }],
+    });
+    expect(issues.map((issue) => issue.path.map(({ key }) => key).join('.'))).toEqual([
+      'jobs.0.employer',
+    ]);
   });
 });

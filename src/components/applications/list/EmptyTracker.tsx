@@ -7,6 +7,7 @@ import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';
 import { Notice } from '../../display/Notice';
 import { Spinner } from '../../display/Spinner';
+import { NoCvButton } from '../../onboarding/NoCvButton';
 
 interface Props {
   onAdd: () => void;
@@ -28,13 +29,16 @@ export function EmptyTracker({ onAdd, onImport }: Props): ReactElement {
           icon="file-import-outline"
           title="Start with your CV"
           action={
-            <Button
-              mode="contained"
-              disabled={offline}
-              onPress={() => router.navigate('/import/evidence')}
-            >
-              Import a CV
-            </Button>
+            <>
+              <NoCvButton />
+              <Button
+                mode="contained"
+                disabled={offline}
+                onPress={() => router.navigate('/import/evidence')}
+              >
+                Import a CV
+              </Button>
+            </>
           }
         >
           It becomes your evidence, which every tailored CV is made from.

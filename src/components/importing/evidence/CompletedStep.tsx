@@ -34,11 +34,7 @@ export function CompletedStep({ result: { itemCount, labels, firstCvId } }: Prop
         </View>
       }
     >
-      <Notice
-        tone="success"
-        announce
-        title={`${countOf(itemCount, 'item')} imported`}
-      >
+      <Notice tone="success" announce title={`${countOf(itemCount, 'item')} imported`}>
         {labels.join('\n')}
       </Notice>
       <Panel title="What next?">
@@ -46,7 +42,11 @@ export function CompletedStep({ result: { itemCount, labels, firstCvId } }: Prop
           icon="file-document-outline"
           tone="primary"
           title={firstCvId ? 'Open your first CV' : 'Build a CV'}
-          subtitle={firstCvId ? 'It is ready, in the order of the CV that you imported.' : 'A general one, for when you have no role in mind yet.'}
+          subtitle={
+            firstCvId
+              ? 'It is ready, in the order of the CV that you imported.'
+              : 'A general one, for when you have no role in mind yet.'
+          }
           onPress={() => router.dismissTo(`/cvs/${firstCvId ?? 'new'}`)}
         />
         <Row

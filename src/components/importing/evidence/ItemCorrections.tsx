@@ -9,7 +9,11 @@ import {
   splitAchievement,
   swapNames,
 } from '@/domain/importing/career/preview/itemCorrections';
-import { getGroupKey, GROUP_KEYS, GROUP_LABELS } from '@/domain/importing/career/preview/previewGroups';
+import {
+  getGroupKey,
+  GROUP_KEYS,
+  GROUP_LABELS,
+} from '@/domain/importing/career/preview/previewGroups';
 import { describeItem } from '@/domain/importing/career/preview/updates';
 import type { ItemActions } from '@/hooks/importing/useItemActions';
 import { space } from '@/styles/metrics';
@@ -38,15 +42,22 @@ function listDestinations(item: PreviewItem, items: readonly PreviewItem[]): Des
   const achievement = item.fields.kind === 'achievement' ? item.fields : undefined;
   const text = achievement?.text ?? describeItem(item.fields);
   const jobs = items
-    .filter(({ id, fields }) => fields.kind === 'experience' && id !== item.id && id !== achievement?.experienceId)
+    .filter(
+      ({ id, fields }) =>
+        fields.kind === 'experience' && id !== item.id && id !== achievement?.experienceId,
+    )
     .map((job): Destination => ({
       label: describeItem(job.fields) || 'Untitled job',
       icon: 'subdirectory-arrow-right',
       fields: { ...achievement, kind: 'achievement', text, experienceId: job.id },
     }));
-  const groups = GROUP_KEYS.filter((key) => key !== getGroupKey(item.fields) || achievement?.experienceId).map(
-    (key) => ({ label: GROUP_LABELS[key].heading, icon: GROUP_ICONS[key], fields: convertToGroup(item.fields, key) }),
-  );
+  const groups = GROUP_KEYS.filter(
+    (key) => key !== getGroupKey(item.fields) || achievement?.experienceId,
+  ).map((key) => ({
+    label: GROUP_LABELS[key].heading,
+    icon: GROUP_ICONS[key],
+    fields: convertToGroup(item.fields, key),
+  }));
   return achievement ? [...jobs, ...groups] : [...groups, ...jobs];
 }
 
@@ -81,7 +92,9 @@ export function ItemCorrections({ item, actions, onEdit }: Props): ReactElement 
           compact
           icon="swap-vertical"
           accessibilityLabel={
-            fields.kind === 'education' ? 'Swap qualification and institution' : 'Swap title and employer'
+            fields.kind === 'education'
+              ? 'Swap qualification and institution'
+              : 'Swap title and employer'
           }
           onPress={() => replaceFields([swapNames(fields)], 'Swapped')}
         >
@@ -115,13 +128,19 @@ export function ItemCorrections({ item, actions, onEdit }: Props): ReactElement 
         <Button
           compact
           icon="format-list-bulleted"
-          onPress={() => replaceFields(convertSummaryToBullets(item.id, fields), 'Made into bullets')}
+          onPress={() =>
+            replaceFields(convertSummaryToBullets(item.id, fields), 'Made into bullets')
+          }
         >
           Summary to bullets
         </Button>
       )}
       {isChoosingWord && (
-        <SplitDialog text={evidenceTitle(fields)} onSplit={splitBullet} onClose={() => setIsChoosingWord(false)} />
+        <SplitDialog
+          text={evidenceTitle(fields)}
+          onSplit={splitBullet}
+          onClose={() => setIsChoosingWord(false)}
+        />
       )}
     </View>
   );

@@ -58,7 +58,11 @@ export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
       icon={GROUP_ICONS[key]}
       action={<SelectAllButton group={group} {...rowProps} />}
     >
-      <FirstFew items={rows} count={INITIAL_ROW_COUNT} style={[styles.list, hasTwoColumns && styles.columns]}>
+      <FirstFew
+        items={rows}
+        count={INITIAL_ROW_COUNT}
+        style={[styles.list, hasTwoColumns && styles.columns]}
+      >
         {({ item, achievements }) => (
           <View key={item.id} style={[styles.entry, hasTwoColumns && styles.column]}>
             <View style={arrange.fill}>
@@ -67,7 +71,12 @@ export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
                 <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
                   <FirstFew key={achievementCount} items={achievements} count={achievementCount}>
                     {(achievement) => (
-                      <ItemRow key={achievement.id} item={achievement} hasSourceColumn={hasSourceColumn} {...rowProps} />
+                      <ItemRow
+                        key={achievement.id}
+                        item={achievement}
+                        hasSourceColumn={hasSourceColumn}
+                        {...rowProps}
+                      />
                     )}
                   </FirstFew>
                 </View>

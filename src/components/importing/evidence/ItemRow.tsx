@@ -47,7 +47,9 @@ function formatDetail(fields: EvidenceFields): string {
   if (fields.kind !== 'experience') {
     const proficiency = fields.kind === 'skill' ? fields.proficiency : undefined;
     const group = 'group' in fields ? fields.group : undefined;
-    return [...new Set([proficiency, ...getEvidenceDetails(fields), group])].filter(Boolean).join(' · ');
+    return [...new Set([proficiency, ...getEvidenceDetails(fields), group])]
+      .filter(Boolean)
+      .join(' · ');
   }
   const employer = [fields.employer, fields.location].filter(Boolean).join(' · ');
   const period = formatMonthRange(fields.startDate, fields.endDate, fields.current);
@@ -79,12 +81,16 @@ export const ItemRow = memo(function ItemRow({
             needs={isIncomplete(item) ? item.validationMessage : undefined}
             note={item.duplicateId && 'Already in your evidence'}
             ticked={item.selected}
-            onTick={(selected) => (item.validationMessage ? editItem() : actions.selectItems([item.id], selected))}
+            onTick={(selected) =>
+              item.validationMessage ? editItem() : actions.selectItems([item.id], selected)
+            }
             onEdit={hasEditButton ? editItem : undefined}
             disabled={disabled}
           >
             {isDoubtful(item)
-              ? item.doubts?.map((doubt) => <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />)
+              ? item.doubts?.map((doubt) => (
+                  <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />
+                ))
               : undefined}
           </TickRow>
         </View>
@@ -98,7 +104,11 @@ export const ItemRow = memo(function ItemRow({
       {isOpen && (
         <View style={styles.corrections}>
           {!hasSourceColumn && <SourceLines lines={item.sourceLines} />}
-          <ItemCorrections item={item} actions={actions} onEdit={hasEditButton ? undefined : editItem} />
+          <ItemCorrections
+            item={item}
+            actions={actions}
+            onEdit={hasEditButton ? undefined : editItem}
+          />
         </View>
       )}
     </View>
@@ -107,5 +117,10 @@ export const ItemRow = memo(function ItemRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  corrections: { gap: space.xs, marginLeft: space.xs, marginRight: space.md, marginVertical: space.xs },
+  corrections: {
+    gap: space.xs,
+    marginLeft: space.xs,
+    marginRight: space.md,
+    marginVertical: space.xs,
+  },
 });

@@ -7,9 +7,7 @@ import {
   type ProfilePreview,
   type StoredCareer,
 } from '@/domain/importing/career/preview/careerPreview';
-import {
-  convertUnplacedText,
-} from '@/domain/importing/career/preview/previewEdits';
+import { convertUnplacedText } from '@/domain/importing/career/preview/previewEdits';
 import {
   countSelectedItems,
   groupPreviewItems,
@@ -40,7 +38,10 @@ interface Props {
   onDiscarded: () => void;
 }
 
-function askBeforeImport(incompleteCount: number, doubtfulCount: number): Promise<'skip' | 'edit' | undefined> {
+function askBeforeImport(
+  incompleteCount: number,
+  doubtfulCount: number,
+): Promise<'skip' | 'edit' | undefined> {
   if (doubtfulCount === 0) {
     return choose({
       title: `${countOf(incompleteCount, 'item needs', 'items need')} a detail`,
@@ -55,7 +56,9 @@ function askBeforeImport(incompleteCount: number, doubtfulCount: number): Promis
     title: `${countOf(doubtfulCount, 'item')} may be misread`,
     message:
       'Your CVs are built from what you import, so a mistake here would reach them.' +
-      (incompleteCount > 0 ? ` ${countOf(incompleteCount, 'item lacks', 'items lack')} a detail, and will stay out.` : ''),
+      (incompleteCount > 0
+        ? ` ${countOf(incompleteCount, 'item lacks', 'items lack')} a detail, and will stay out.`
+        : ''),
     choices: [
       { answer: 'skip', label: 'Import anyway' },
       { answer: 'edit', label: 'Check' },
@@ -64,8 +67,16 @@ function askBeforeImport(incompleteCount: number, doubtfulCount: number): Promis
 }
 
 export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): ReactElement {
-  const { preview, updates, updatePreview, offersFirstCv, saver, saveSelection, result, discardPreview } =
-    useCareerPreview(draft, stored, onDiscarded);
+  const {
+    preview,
+    updates,
+    updatePreview,
+    offersFirstCv,
+    saver,
+    saveSelection,
+    result,
+    discardPreview,
+  } = useCareerPreview(draft, stored, onDiscarded);
   // The dialog shows the first item. Submitting it advances to the next.
   const [editQueue, setEditQueue] = useState<PreviewItem[]>([]);
   const [textToConvert, setTextToConvert] = useState<string>();
@@ -88,9 +99,15 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
     updatePreview((current) => ({ ...current, profile: newProfile }));
 
   const selectUpdate = (key: string, selected: boolean): void =>
-    updatePreview((current) => ({ ...current, updateChoices: { ...current.updateChoices, [key]: selected } }));
+    updatePreview((current) => ({
+      ...current,
+      updateChoices: { ...current.updateChoices, [key]: selected },
+    }));
 
-  const startEditQueue = (includesProfile: boolean, predicate: (item: PreviewItem) => boolean): void => {
+  const startEditQueue = (
+    includesProfile: boolean,
+    predicate: (item: PreviewItem) => boolean,
+  ): void => {
     setIsEditingProfile(includesProfile);
     setEditQueue(items.filter(predicate));
   };
@@ -99,7 +116,10 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
     const hasQuestions = incompleteCount + doubtfulCount > 0;
     const answer = hasQuestions ? await askBeforeImport(incompleteCount, doubtfulCount) : 'skip';
     if (answer === 'edit')
-      startEditQueue(isProfileIncomplete || isProfileDoubtful, (item) => isIncomplete(item) || isDoubtful(item));
+      startEditQueue(
+        isProfileIncomplete || isProfileDoubtful,
+        (item) => isIncomplete(item) || isDoubtful(item),
+      );
     if (answer === 'skip') saveSelection();
   };
 
@@ -129,7 +149,9 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         onCheck={() => startEditQueue(isProfileDoubtful, isDoubtful)}
         disabled={isSaving}
       />
-      {updates.length > 0 && <UpdatesPanel updates={updates} onSelect={selectUpdate} disabled={isSaving} />}
+      {updates.length > 0 && (
+        <UpdatesPanel updates={updates} onSelect={selectUpdate} disabled={isSaving} />
+      )}
       {profile && (
         <ProfilePanel
           profile={profile}
@@ -140,7 +162,13 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
       )}
       <PreviewItemsContext value={items}>
         {groupPreviewItems(items).map((group) => (
-          <ItemGroupPanel key={group.key} group={group} actions={actions} onEdit={editItem} disabled={isSaving} />
+          <ItemGroupPanel
+            key={group.key}
+            group={group}
+            actions={actions}
+            onEdit={editItem}
+            disabled={isSaving}
+          />
         ))}
       </PreviewItemsContext>
       {unplaced.length > 0 && (
@@ -152,7 +180,9 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
             label="Make my first CV from this"
             detail="It keeps this CV’s order, headings and language."
             checked={!preview.skipsFirstCv}
-            onChange={(checked) => updatePreview((current) => ({ ...current, skipsFirstCv: !checked }))}
+            onChange={(checked) =>
+              updatePreview((current) => ({ ...current, skipsFirstCv: !checked }))
+            }
             disabled={isSaving}
           />
         </Panel>
@@ -166,7 +196,10 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
             setEditQueue([]);
           }}
           onSubmit={(fields) => {
-            setProfile({ ...createProfilePreview(fields, profile.base), sourceLines: profile.sourceLines });
+            setProfile({
+              ...createProfilePreview(fields, profile.base),
+              sourceLines: profile.sourceLines,
+            });
             setIsEditingProfile(false);
           }}
         />

@@ -34,8 +34,10 @@ export function ProfilePanel({ profile, onSelect, onEdit, disabled }: Props): Re
           onEdit={onEdit}
           disabled={disabled}
         >
-{profile.doubts?.map((doubt) => <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />)}
-</TickRow>
+          {profile.doubts?.map((doubt) => (
+            <Tag key={doubt} label={doubt} tone="warning" icon="help-circle-outline" />
+          ))}
+        </TickRow>
       </View>
       {contactDetails !== '' && <Muted>{contactDetails}</Muted>}
       {summary !== undefined && (

@@ -14,7 +14,12 @@ export function SourceLines({ lines = [] }: Props): ReactElement | null {
   if (lines.length === 0) return null;
   const color = palette.onSurfaceVariant;
   return (
-    <View style={[styles.quote, { backgroundColor: palette.background, borderColor: palette.outlineVariant }]}>
+    <View
+      style={[
+        styles.quote,
+        { backgroundColor: palette.background, borderColor: palette.outlineVariant },
+      ]}
+    >
       <Text variant="labelSmall" style={{ color }}>
         In your CV
       </Text>

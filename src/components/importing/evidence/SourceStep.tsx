@@ -78,7 +78,8 @@ export function SourceStep({ source }: Props): ReactElement {
             that it sends you, or the CSV files inside.
           </Muted>
           <Muted>
-            Only your profile, contact details, positions, volunteering, projects, education, certificates, skills and languages are read. Messages and connections never are.
+            Only your profile, contact details, positions, volunteering, projects, education,
+            certificates, skills and languages are read. Messages and connections never are.
           </Muted>
         </Accordion>
         <Accordion title="What can’t be imported?">

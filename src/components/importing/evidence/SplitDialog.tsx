@@ -12,11 +12,20 @@ interface Props {
 
 export function SplitDialog({ text, onSplit, onClose }: Props): ReactElement {
   return (
-    <Dialog title="Split in two" onDismiss={onClose} actions={<Button onPress={onClose}>Cancel</Button>}>
+    <Dialog
+      title="Split in two"
+      onDismiss={onClose}
+      actions={<Button onPress={onClose}>Cancel</Button>}
+    >
       <Muted>Choose the word that starts the second bullet.</Muted>
       <View style={styles.words}>
         {text.split(' ').map((word, index) => (
-          <Button key={`${index}:${word}`} compact disabled={index === 0} onPress={() => onSplit(index)}>
+          <Button
+            key={`${index}:${word}`}
+            compact
+            disabled={index === 0}
+            onPress={() => onSplit(index)}
+          >
             {word}
           </Button>
         ))}

@@ -20,12 +20,15 @@ describe('a job', () => {
   });
 
   it('that inherits its employer is questioned', () => {
-    const text = 'Sunnybank Care Home\nHealthcare Assistant\n2014 - 2016\n• Gave personal care\nWaitress\n2012 - 2014';
+    const text =
+      'Sunnybank Care Home\nHealthcare Assistant\n2014 - 2016\n• Gave personal care\nWaitress\n2012 - 2014';
     expect(getLastDoubts(text)).toEqual([DOUBTS.inheritedEmployer]);
   });
 
   it('whose title and employer are split at a bare space is questioned', () => {
-    expect(getLastDoubts('Sales Assistant Brindlewick Farm Ltd\t2019 - 2021')).toEqual([DOUBTS.fields]);
+    expect(getLastDoubts('Sales Assistant Brindlewick Farm Ltd\t2019 - 2021')).toEqual([
+      DOUBTS.fields,
+    ]);
   });
 
   it('that starts in the future is questioned', () => {

@@ -26,7 +26,9 @@ describe('a bullet', () => {
   ])('%j split at word %s is %j', (text, wordIndex, expected) => {
     const preview = createPreview(`${JOB_TEXT}\n• ${text}`);
     const [, { id, fields }] = preview.items;
-    expect(getBullets(replaceItem(preview, id, splitAchievement(fields, wordIndex), []))).toEqual(expected);
+    expect(getBullets(replaceItem(preview, id, splitAchievement(fields, wordIndex), []))).toEqual(
+      expected,
+    );
   });
 
   it('is joined with the next', () => {
@@ -44,7 +46,9 @@ describe('a bullet', () => {
 it('a summary becomes bullets of its job', () => {
   const preview = createPreview(`${JOB_TEXT}\nResponsible for reporting at 12 depots.`);
   const [{ id, fields }] = preview.items;
-  expect(buildRecords(replaceItem(preview, id, convertSummaryToBullets(id, fields), []))).toMatchObject([
+  expect(
+    buildRecords(replaceItem(preview, id, convertSummaryToBullets(id, fields), [])),
+  ).toMatchObject([
     { summary: '' },
     { text: 'Responsible for reporting at 12 depots.', experienceId: id },
   ]);

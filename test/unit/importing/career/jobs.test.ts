@@ -125,7 +125,17 @@ describe('dates', () => {
     ]);
   });
 
-  it.each(['2019 - present', 'Since 2019', '2019 to date', '2019 -', 'seit 2019', '2019 - bis jetzt', '2019 à aujourd’hui', '2019 - en cours', '2019 – En curso'])('%s is current', (period) => {
+  it.each([
+    '2019 - present',
+    'Since 2019',
+    '2019 to date',
+    '2019 -',
+    'seit 2019',
+    '2019 - bis jetzt',
+    '2019 à aujourd’hui',
+    '2019 - en cours',
+    '2019 – En curso',
+  ])('%s is current', (period) => {
     expect(parseJobs(`Analyst, Northwind\t${period}`)).toMatchObject([
       { startDate: '2019', endDate: undefined, current: true },
     ]);

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { readJsonResume } from '@/domain/importing/career/jsonResume/readJsonResume';
 import { writeJsonResume } from '@/domain/importing/career/jsonResume/writeJsonResume';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
+import { createRecord } from '@/domain/records/changes';
 import { evidence, job, profile } from '../../../fixtures/smallCareer';
 
 const WORK = { name: 'Northwind', position: 'Analyst', startDate: '2020-03-15' };
@@ -30,7 +31,7 @@ describe('readJsonResume', () => {
     ['volunteer', { organization: 'Food Bank' }, 'experience'],
     ['certificates', { name: 'First Aid' }, 'course'],
     ['awards', { title: 'Nurse of the Year' }, 'achievement'],
-    ['projects', { name: 'Stock tracker' }, 'achievement'],
+    ['projects', { description: 'Built a stock tracker' }, 'achievement'],
     ['languages', { language: 'French' }, 'skill'],
   ])('maps an entry of %s, %j, to the kind %s', (section, entry, kind) => {
     expect(readJsonResume({ [section]: [entry] }).findings).toMatchObject([{ kind }]);
@@ -72,6 +73,33 @@ describe('writeJsonResume', () => {
       (item) => item.duplicateId,
     );
     expect(duplicateIds.sort()).toEqual(evidence.map(({ id }) => id).sort());
+  });
+
+  it.each([
+    {
+      kind: 'experience',
+      category: 'project',
+      title: 'Rota App',
+      employer: '',
+      current: false,
+      summary: 'A planner.',
+    },
+    {
+      kind: 'experience',
+      category: 'volunteering',
+      title: 'Treasurer',
+      employer: 'Food Bank',
+      startDate: '2019',
+      current: true,
+      summary: '',
+    },
+    { kind: 'skill', name: 'Triage', group: 'Clinical' },
+    { kind: 'skill', name: 'Triage', group: 'Clinical', level: 'advanced' },
+    { kind: 'tool', name: 'Excel', group: 'Office' },
+    { kind: 'skill', name: 'Polish', isLanguage: true, proficiency: 'B2' },
+  ])('keeps the structure of %j', (fields) => {
+    const json = writeJsonResume(undefined, [createRecord('item', fields)]);
+    expect(readJsonResume(JSON.parse(json)).findings).toMatchObject([fields]);
   });
 
   it('does not turn a past job without an end date into a current one', () => {

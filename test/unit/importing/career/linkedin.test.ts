@@ -44,7 +44,7 @@ describe('LinkedIn’s export', () => {
     ],
     ['education', [{ institution: 'University of York', qualification: 'BSc', startDate: '2014' }]],
     ['course', [{ name: 'First Aid', provider: 'Red Cross', completedDate: '2022-03' }]],
-    ['skill', [{ name: 'SQL' }, { name: 'French', level: 'basic' }]],
+    ['skill', [{ name: 'SQL' }, { name: 'French', isLanguage: true }]],
   ])('gives items of the kind %s', async (kind, expected) => {
     expect(getFindings(await parseExport(), kind)).toMatchObject(expected);
   });
@@ -83,4 +83,26 @@ describe('LinkedIn’s export', () => {
       problems: [expect.stringContaining('Row 2 of “Positions.csv”')],
     });
   });
+});
+
+it.each([
+  [
+    'Projects.csv',
+    'Title,Description,Url,Started On,Finished On\nRota App,,,,',
+    { category: 'project', title: 'Rota App' },
+  ],
+  [
+    'Volunteering.csv',
+    'Company Name,Role,Cause,Started On,Finished On,Description\nFood Bank,Treasurer,,2019,,',
+    { category: 'volunteering', title: 'Treasurer' },
+  ],
+  [
+    'Languages.csv',
+    'Name,Proficiency\nFrench,Elementary proficiency',
+    { isLanguage: true, proficiency: 'Elementary proficiency' },
+  ],
+  ['Languages.csv', 'Name\nFrench', { isLanguage: true }],
+])('%s in the ZIP keeps its structure', async (name, text, expected) => {
+  const { findings } = await parseFiles(zipFile('export.zip', { [name]: text }));
+  expect(findings).toMatchObject([expected]);
 });

@@ -17,7 +17,7 @@ import { buildRecords, createPreview, getSelection } from './previews';
 
 const JOB_TEXT = 'Experience\nAnalyst, Northwind Ltd\tFeb 2021 - Present\n• Cut costs';
 const UNDATED_JOB_TEXT = 'Experience\nAnalyst, Northwind Ltd\n• Cut costs';
-const STORED_JOB = job('stored', 'ANALYST', 'Northwind', '2021');
+const STORED_JOB = job('stored', 'ANALYST', 'Northwind', '2021-02');
 
 describe('the initial preview', () => {
   it('selects everything in an empty account', () => {
@@ -32,7 +32,7 @@ describe('the initial preview', () => {
 
   it('nests achievements under their job', () => {
     expect(groupPreviewItems(createPreview(JOB_TEXT).items)).toMatchObject([
-      { kind: 'experience', rows: [{ achievements: [{ fields: { text: 'Cut costs' } }] }] },
+      { key: 'experience', rows: [{ achievements: [{ fields: { text: 'Cut costs' } }] }] },
     ]);
   });
 
@@ -110,7 +110,12 @@ describe('editing the preview', () => {
 
   it('unlinks the achievements of a job that becomes another kind', () => {
     const preview = createPreview(JOB_TEXT);
-    const edited = replaceItem(preview, preview.items[0].id, [{ kind: 'course', name: 'Analyst' }], []);
+    const edited = replaceItem(
+      preview,
+      preview.items[0].id,
+      [{ kind: 'course', name: 'Analyst' }],
+      [],
+    );
     expect(buildRecords(edited)[1].experienceId).toBeUndefined();
   });
 
@@ -167,10 +172,21 @@ describe('saving', () => {
 });
 
 describe('a draft in format 1', () => {
-  const degree = { kind: 'education', qualification: 'BA', institution: 'Wexcombe', startDate: '', endDate: '2018' };
+  const degree = {
+    kind: 'education',
+    qualification: 'BA',
+    institution: 'Wexcombe',
+    startDate: '',
+    endDate: '2018',
+  };
   const draft = {
     items: [
-      { id: 'imported-a', fields: degree, selected: false, validationMessage: 'Add the start date.' },
+      {
+        id: 'imported-a',
+        fields: degree,
+        selected: false,
+        validationMessage: 'Add the start date.',
+      },
       { id: 'imported-b', fields: { kind: 'skill', name: 'SQL' }, selected: false },
       { id: 'imported-c', fields: { kind: 'skill', name: 'Excel' }, selected: true },
     ],

@@ -99,7 +99,9 @@ describe('an import yields valid records or a message', { timeout: 60_000 }, () 
     'for a line of 30,000 characters that repeats %j',
     (unit) => {
       const longLine = `${unit.repeat(30_000 / unit.length)}x`;
-      const input = ['', 'Experience', 'Education', 'Projects', 'Skills', 'Languages', ''].join(`\n${longLine}\n`);
+      const input = ['', 'Experience', 'Education', 'Projects', 'Skills', 'Languages', ''].join(
+        `\n${longLine}\n`,
+      );
       return expectValidRecords(() => readPastedCareer(input));
     },
   );

@@ -15,7 +15,10 @@ function listUpdates(storedText: string, text: string) {
 describe('a difference from a stored record', () => {
   it('is shown with both values', () => {
     expect(listUpdates(CURRENT_JOB, ENDED_JOB)).toMatchObject([
-      { storedText: expect.stringContaining('Present'), newText: expect.stringContaining('Jun 2024') },
+      {
+        storedText: expect.stringContaining('Present'),
+        newText: expect.stringContaining('Jun 2024'),
+      },
     ]);
   });
 
@@ -36,10 +39,17 @@ describe('a difference from a stored record', () => {
   it.each([
     ['a job that is current again', ENDED_JOB, CURRENT_JOB],
     ['another figure', CURRENT_JOB, CURRENT_JOB.replace('5%', '7%')],
-    ['another phone number', 'Ada Byron\n0113 496 0000\nSkills\nSQL', 'Ada Byron\n0113 496 0001\nSkills\nSQL'],
-  ])('is offered unselected for %s, since the file may be the older one', (_name, storedText, text) => {
-    expect(listUpdates(storedText, text)).toMatchObject([{ selected: false }]);
-  });
+    [
+      'another phone number',
+      'Ada Byron\n0113 496 0000\nSkills\nSQL',
+      'Ada Byron\n0113 496 0001\nSkills\nSQL',
+    ],
+  ])(
+    'is offered unselected for %s, since the file may be the older one',
+    (_name, storedText, text) => {
+      expect(listUpdates(storedText, text)).toMatchObject([{ selected: false }]);
+    },
+  );
 
   it('is not written once it is deselected', () => {
     const stored = importText(CURRENT_JOB);
@@ -57,9 +67,21 @@ describe('nothing is added twice', () => {
   it.each([
     ['a lone bullet has lost its mark', CURRENT_JOB, CURRENT_JOB.replace('• ', '')],
     ['a summary has become a bullet', CURRENT_JOB.replace('• ', ''), CURRENT_JOB],
-    ['two bullets are fused', `${CURRENT_JOB}\n• Coached four graduates a year`, `${CURRENT_JOB} Coached four graduates a year`],
-    ['a fused bullet is split', `${CURRENT_JOB} Coached four graduates a year`, `${CURRENT_JOB}\n• Coached four graduates a year`],
-    ['the employer has a longer name', CURRENT_JOB, CURRENT_JOB.replace('Northwind', 'Northwind Foods')],
+    [
+      'two bullets are fused',
+      `${CURRENT_JOB}\n• Coached four graduates a year`,
+      `${CURRENT_JOB} Coached four graduates a year`,
+    ],
+    [
+      'a fused bullet is split',
+      `${CURRENT_JOB} Coached four graduates a year`,
+      `${CURRENT_JOB}\n• Coached four graduates a year`,
+    ],
+    [
+      'the employer has a longer name',
+      CURRENT_JOB,
+      CURRENT_JOB.replace('Northwind', 'Northwind Foods'),
+    ],
   ])('when %s', (_name, storedText, text) => {
     const stored = importText(storedText);
     expect(buildRecords(createPreview(text, stored), stored)).toEqual([]);
@@ -69,13 +91,21 @@ describe('nothing is added twice', () => {
     const stored = importText(CURRENT_JOB);
     const preview = createPreview(CURRENT_JOB.replace('Northwind', 'Nrthwnd'), stored);
     const [{ id, fields }] = preview.items;
-    const corrected = replaceItem(preview, id, [{ ...fields, employer: 'Northwind Ltd' }], stored.evidence);
+    const corrected = replaceItem(
+      preview,
+      id,
+      [{ ...fields, employer: 'Northwind Ltd' }],
+      stored.evidence,
+    );
     expect(buildRecords(corrected, stored)).toEqual([]);
   });
 });
 
 it.each([
-  ['a promotion in the same year', 'Senior Analyst, Northwind Ltd\t2021 - Present\nAnalyst, Northwind Ltd\t2021'],
+  [
+    'a promotion in the same year',
+    'Senior Analyst, Northwind Ltd\t2021 - Present\nAnalyst, Northwind Ltd\t2021',
+  ],
   ['a second period in the same job', 'Analyst, Northwind Ltd\t2023 - 2024'],
 ])('%s is a new job', (_name, text) => {
   const stored = importText('Experience\nAnalyst, Northwind Ltd\t2021');
@@ -84,7 +114,12 @@ it.each([
 
 it('a deleted job comes back with the achievement that it left behind', () => {
   const [, achievement] = importText(CURRENT_JOB).evidence;
-  const stored = { evidence: [{ ...achievement, experienceId: undefined, updatedAt: '2026-01-01' }] };
+  const stored = {
+    evidence: [{ ...achievement, experienceId: undefined, updatedAt: '2026-01-01' }],
+  };
   const { evidence } = importText(CURRENT_JOB, stored);
-  expect(evidence).toMatchObject([{ title: 'Analyst' }, { id: achievement.id, experienceId: evidence[0].id }]);
+  expect(evidence).toMatchObject([
+    { title: 'Analyst' },
+    { id: achievement.id, experienceId: evidence[0].id },
+  ]);
 });

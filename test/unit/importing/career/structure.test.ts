@@ -8,21 +8,29 @@ import { parseSection } from './parsing';
 
 describe('projects', () => {
   it('have a name, dates and bullets', () => {
-    const text = 'Rota App\t2022 - 2023\n• Built the shift planner\nSeed Library\n• Catalogued 300 varieties';
+    const text =
+      'Rota App\t2022 - 2023\n• Built the shift planner\nSeed Library\n• Catalogued 300 varieties';
     expect(parseSection('Projects', text)).toMatchObject([
-      { category: 'project', title: 'Rota App', startDate: '2022', bullets: ['Built the shift planner'] },
+      {
+        category: 'project',
+        title: 'Rota App',
+        startDate: '2022',
+        bullets: ['Built the shift planner'],
+      },
       { category: 'project', title: 'Seed Library', startDate: undefined },
     ]);
   });
 
   it('take their name from the start of a bullet', () => {
-    expect(parseSection('Projects', '• Rota App: Built a shift planner for the ward')).toMatchObject([
-      { title: 'Rota App', bullets: ['Built a shift planner for the ward'] },
-    ]);
+    expect(
+      parseSection('Projects', '• Rota App: Built a shift planner for the ward'),
+    ).toMatchObject([{ title: 'Rota App', bullets: ['Built a shift planner for the ward'] }]);
   });
 
   it('are achievements if they have no name', () => {
-    expect(parseSection('Projects', '• Built a shift planner for the ward')).toMatchObject([{ kind: 'achievement' }]);
+    expect(parseSection('Projects', '• Built a shift planner for the ward')).toMatchObject([
+      { kind: 'achievement' },
+    ]);
   });
 });
 
@@ -36,12 +44,15 @@ it.each(['Volunteering', 'Ehrenamtliches Engagement', 'Bénévolat', 'Voluntaria
 );
 
 describe('skill groups', () => {
-  it.each(['Clinical: Triage, Suturing', 'Clinical:\n• Triage\n• Suturing'])('are read from %j', (text) => {
-    expect(parseSection('Skills', text)).toMatchObject([
-      { name: 'Triage', group: 'Clinical' },
-      { name: 'Suturing', group: 'Clinical' },
-    ]);
-  });
+  it.each(['Clinical: Triage, Suturing', 'Clinical:\n• Triage\n• Suturing'])(
+    'are read from %j',
+    (text) => {
+      expect(parseSection('Skills', text)).toMatchObject([
+        { name: 'Triage', group: 'Clinical' },
+        { name: 'Suturing', group: 'Clinical' },
+      ]);
+    },
+  );
 
   it('named Languages hold no spoken language if they list programming languages', () => {
     const [skill] = parseSection('Skills', 'Languages: Python, SQL');

@@ -75,13 +75,16 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
     if (within === 'contact' && (standsAlone(candidate) || topic === 'summary')) return topic;
     if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
     if (!standsAlone(candidate)) return undefined;
-    if (isMainTopic(topic) && !hasStyledHeadings) return topic;
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
+    if (mainStyles.has(style) && (within !== 'skills' || isMainTopic(topic))) return topic;
     const isInPassing = within === 'skills' || words.endsWith(':') || isNearDate(index);
-    const isEmphasised = words === words.toUpperCase();
-    if (hasStyledHeadings && hasEntries(within))
-      return isEmphasised && !isInPassing ? topic : undefined;
-    return isEmphasised || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
+    const isCapitals = words === words.toUpperCase();
+    if (!hasStyledHeadings || !hasEntries(within))
+      return isCapitals || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
+    const isSetApart = isCapitals || candidate.line.look !== candidates[index + 1]?.line.look;
+    return isSetApart && !namesJob(words) && (!words.endsWith(':') || topic === 'skills')
+      ? topic
+      : undefined;
   };
 
   const classifyByStyle: HeadingTest = (candidate, index, within) => {

@@ -57,6 +57,11 @@ export function topicOf(text: string): Topic | undefined {
   );
 }
 
+/** True for a heading that the app itself writes, in any language. */
+export function isStandardHeading(text: string): boolean {
+  return EXPORTED_HEADINGS.has(splitWords(text).join(''));
+}
+
 /** True for a section whose entries have a title, an organisation and dates. */
 export function isJobTopic(topic: Topic | undefined): boolean {
   return topic === 'experience' || topic === 'volunteering';

@@ -35,7 +35,7 @@ function parseMention(item: string): Mention | undefined {
   const hasLevel = levelOf(trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')));
   const name =
     prefixes.findLast(isLanguageName) ??
-    (hasLevel && !levelOf(firstWord) && !isGridHeading(firstWord) && firstWord);
+    (hasLevel && ![firstWord, item].some(levelOf) && !isGridHeading(firstWord) && firstWord);
   return name ? { name, notes: [item.slice(name.length)] } : undefined;
 }
 
@@ -86,7 +86,8 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
       const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
       const isNote =
         mentions.length > mentionCount || levelOf(item) || item.split(/[ ()]/).some(levelOf);
-      if (mention) mentions.push({ ...mention, labelLevel, sourceLines: formatSourceLines([line]) });
+      if (mention)
+        mentions.push({ ...mention, labelLevel, sourceLines: formatSourceLines([line]) });
       else if (isNote) mentions.at(-1)?.notes.push(item);
       else if (!isGridHeading(item)) unplaced.push(sentenceOf(line));
     }

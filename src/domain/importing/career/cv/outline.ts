@@ -1,8 +1,8 @@
 import { LANGUAGE_TABLE, type HeadingKey } from '@/domain/documents/languages';
 import type { Outline } from '../career';
 import { FUNCTION_WORDS } from '../words/functionWords';
-import type { Topic } from '../words/headingWords';
-import { splitWords } from '../words/wordTable';
+import { TOPIC_WORDS, type Topic } from '../words/headingWords';
+import { createAlternation, splitWords } from '../words/wordTable';
 import { trimMarks } from './pieces';
 import type { Section } from './sections';
 
@@ -15,14 +15,20 @@ function getHeadingKey(topic: Topic): HeadingKey | undefined {
   return topic === 'experience' ? 'job' : topic;
 }
 
-/** Counts function words, and the words of the headings that the app writes in `language`. */
+/** Counts function words, and the heading words, of `language`. */
 function scoreLanguage(language: BaseLanguage, words: string[], headingWords: string[]): number {
   const functionWords = new Set(FUNCTION_WORDS[language].split(' '));
   const { headings } = LANGUAGE_TABLE[language === 'en' ? 'en-GB' : language];
-  const knownHeadingWords = new Set(Object.values(headings).flatMap(splitWords));
+  const knownWords = [
+    ...Object.values(headings).flatMap(splitWords),
+    ...Object.values(TOPIC_WORDS).flatMap((table) => table[language] ?? []),
+  ];
+  const headingWord = new RegExp(
+    `^${createAlternation({ [language]: knownWords.join(' ') })}(?:e?[ns]?)$`,
+  );
   return (
     words.filter((word) => functionWords.has(word)).length +
-    HEADING_WEIGHT * headingWords.filter((word) => knownHeadingWords.has(word)).length
+    HEADING_WEIGHT * headingWords.filter((word) => headingWord.test(word)).length
   );
 }
 

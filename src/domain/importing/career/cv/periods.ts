@@ -58,12 +58,14 @@ const DATE = [
   `(?:\\d\\d?/\\d\\d?|${MONTH_NUMBER})/\\d\\d(?![\\d/])`,
 ].join('|');
 const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
+/** The 18/02 of "18/02 - 17/05/2019". */
+const DAY_WITHOUT_YEAR = `\\d\\d?[/.]\\d\\d?\\.?(?= ?(?:[-–]|t+) ?\\d\\d?[/.]\\d\\d?[/.]${YEAR})`;
 /** The 4 of "4 - 9/2021". */
 const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
 const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}>?|\\|(?= [mp])|t{1,8}\\b)){1,3}\\s?(?:e+\\.? |oo )?';
 const PERIOD = new RegExp(
   `(?<![a-z\\d/#$£€])(?:(f{2,6}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
-    `(${DATE}|${MONTH_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,8})` +
+    `(${DATE}|${MONTH_WITHOUT_YEAR}|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,8})` +
     `(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=\\d{4}|[mp]))` +
     `(${DATE}|p{3,16}|\\d\\d(?![\\d%a-z])|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
     `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,

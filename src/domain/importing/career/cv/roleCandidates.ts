@@ -42,10 +42,10 @@ function getNeighbors(
   );
 }
 
-/** Counts the `neighbors` before the first bullet or date. */
+/** Counts the `neighbors` before the first date, or the first bullet that holds no name. */
 function countUsableLines(neighbors: Neighbors): number {
   const index = neighbors.findIndex(
-    (line) => !line || line.period !== undefined || (line.bullet && !line.isHeader),
+    (line) => !line || line.period !== undefined || (line.bullet && line.pieces.length === 0),
   );
   return index < 0 ? neighbors.length : index;
 }

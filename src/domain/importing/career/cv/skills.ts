@@ -3,7 +3,7 @@ import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { joinCareers, type Career, type Finding } from '../career';
 import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { levelOf } from '../skillLevels';
-import { topicOf } from './headings';
+import { isStandardHeading, topicOf } from './headings';
 import { hasLanguageName, readLanguages } from './languages';
 import { isOnlyPeriod } from './periods';
 import { trimMarks } from './pieces';
@@ -89,7 +89,7 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const kind = isToolList && !/technolog|librar|stack/i.test(groupName) ? 'tool' : sectionKind;
   // "Tools" only repeats the name of the kind.
   const group = [isRating ? subheading : groupName].find(
-    (name) => !/^(tools|skills|)$/i.test(name),
+    (name) => name && !isStandardHeading(name),
   );
   const sourceLines = formatSourceLines([line]);
   return {

@@ -25,7 +25,7 @@ const BEFORE_INSTITUTION =
   / (?:from|at|an der|am|bei|an|à l’|à l'|à|au|en la|en el|por la) ?(?:the )?(?=\p{Lu})/gu;
 /** These words start a name, whereas "College" and "School" often end one. */
 const INSTITUTION_START =
-  / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |Lycée |[ÉE]cole |Instituto )/;
+  / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |\S+(?:schule|gymnasium)\b|Lycée |[ÉE]cole |Instituto )/g;
 const SCHOOL_LEVEL = /\b(?:high(?:er)?|senior|junior|secondary|primary|middle) /gi;
 const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
 const MAX_LINE_LENGTH = 250;
@@ -45,35 +45,50 @@ function findSlot(text: string): Fact['slot'] {
     namesSchool(firstWord) || (namesSchool(lastWord) && !namesQualification(firstWord));
   const isQualification =
     AWARD_WORD.test(text) ||
-    (!isSchoolName && [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
+    (!isSchoolName &&
+      namesQualification(text) &&
+      [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
   if (isQualification && !namesSchool(lastWord)) return 'qualification';
   if (namesSchool(text) || (words.length > 1 && words.slice(1).some(isLegalForm)))
     return 'institution';
   return namesGrade(text) ? 'grade' : 'name';
 }
 
+function isInstitution(text: string): boolean {
+  return (
+    findSlot(text) !== 'qualification' && (namesSchool(text) || findSlot(text) === 'institution')
+  );
+}
+
 function isAcronym(text: string): boolean {
   return /^\p{Lu}{3,6}$/u.test(text);
 }
 
-/** Inserts a tab before an institution that follows its qualification without punctuation. */
-function separateInstitution(piece: string, leads: readonly string[]): string {
-  const boundaries = [
-    ...[...piece.matchAll(/ /g)].filter(({ index }) =>
-      leads.some((lead) => lead.endsWith(piece.slice(0, index))),
-    ),
-    ...piece.matchAll(BEFORE_INSTITUTION),
-    ...piece.matchAll(new RegExp(INSTITUTION_START, 'g')),
+/** Splits before an institution that follows its qualification without punctuation. */
+function splitBeforeInstitution(
+  piece: string,
+  leads: readonly string[],
+): [string, string] | undefined {
+  const splitAt = ({ index, 0: separator }: RegExpExecArray): [string, string] => [
+    piece.slice(0, index),
+    piece.slice(index + separator.length),
   ];
-  const boundary = boundaries.find(({ index, 0: separator }, order) => {
-    const [before, after] = [piece.slice(0, index), piece.slice(index + separator.length)];
-    const isFontChange = order === 0 && leads.some((lead) => lead.endsWith(before));
-    const [clause] = splitClauses(after);
-    if (findSlot(clause?.text ?? '') !== 'institution') return false;
-    return namesQualification(before) || (isFontChange && before === before.toUpperCase());
-  });
-  if (!boundary) return piece;
-  return `${piece.slice(0, boundary.index)}\t${piece.slice(boundary.index + boundary[0].length)}`;
+  const atFontChange = [...piece.matchAll(/ /g)]
+    .map(splitAt)
+    .filter(([before]) => leads.some((lead) => lead.endsWith(before)));
+  const atWords = [...piece.matchAll(BEFORE_INSTITUTION), ...piece.matchAll(INSTITUTION_START)].map(
+    splitAt,
+  );
+  return (
+    // Europass sets the qualification in bold capitals.
+    atFontChange.find(([before, after]) => /^\P{Ll}{9,}$/u.test(before) && /\p{Ll}/u.test(after)) ??
+    [...atFontChange, ...atWords].find(
+      ([before, after]) =>
+        namesQualification(before) &&
+        !namesSchool(before) &&
+        isInstitution(splitClauses(after)[0]?.text ?? ''),
+    )
+  );
 }
 
 /** Cuts "BSc, Physics, University of York, 2:1" where it turns from one fact to another. */
@@ -104,8 +119,15 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
   const value = trimMarks(piece.slice(label.length));
   const [slot] = LABELS.find(([, matches]) => matches(label)) ?? [];
   if (slot && (colonLabel ?? slot === 'field')) return value ? [{ slot, text: value }] : [];
-  if (namesGrade(label)) return [{ slot: 'grade', text: /gpa/i.test(label) ? piece : value }];
+  if (value && namesGrade(label))
+    return [{ slot: 'grade', text: /gpa/i.test(label) ? piece : value }];
   if (isPlace(value) && colonLabel) return [];
+  const [firstWord = ''] = piece.split(/[ :]/, 1);
+  if (
+    (colonLabel && !value) ||
+    (leads.includes(firstWord) && /^(?:address|website|link)$/i.test(firstWord))
+  )
+    return [{ slot: 'aside', text: piece }];
 
   const isKnown = (text: string): boolean => findSlot(text) !== 'name';
   const opening = piece.split(' ', 3).join(' ');
@@ -120,9 +142,16 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
     return [{ slot: 'aside', text: piece }];
   const [first = '', ...rest] = piece.split(/ [-–—] /);
   // A dash after a place ends the institution: "Otley College, Leeds, UK - Catering".
-  return (rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece])
-    .flatMap((part) => separateInstitution(part, leads).split('\t'))
-    .flatMap(splitFacts);
+  return (rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece]).flatMap(
+    (part) => {
+      const [qualification, institution] = splitBeforeInstitution(part, leads) ?? [];
+      if (!qualification || !institution) return splitFacts(part);
+      const facts = splitFacts(qualification).map((fact, index): Fact =>
+        index === 0 ? { ...fact, slot: 'qualification' } : fact,
+      );
+      return [...facts, ...splitFacts(institution)];
+    },
+  );
 }
 
 /** Returns what one line of an education section states. */
@@ -130,14 +159,15 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
   if (line.text.length > MAX_LINE_LENGTH) return { facts: [{ slot: 'aside', text: line.text }] };
   const period = findPeriod(line.text, line.dateOrder);
   const text = period ? `${period.before}\t${period.after}` : line.text;
-  const facts = piecesOf(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'))
+  const pieces = piecesOf(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'));
+  const labelCount = pieces.filter((piece) => LABELS.some(([, matches]) => matches(piece))).length;
+  // A table's column headings, or a line that only introduces the next.
+  if (!period && (labelCount > 1 || line.text.endsWith(':')))
+    return { facts: [{ slot: 'aside', text: pieces.join(', ') }] };
+  const facts = pieces
     // Keeps the full stop of a short abbreviation, such as "B.Sc."
     .map((piece) => piece.replace(/(?<=\p{Ll}{3})\.$/u, ''))
-    .filter(
-      (piece) =>
-        !isDateWord(piece) &&
-        !(line.text === `${piece}:` && LABELS.some(([, matches]) => matches(piece))),
-    )
+    .filter((piece) => !isDateWord(piece))
     .flatMap((piece) => parsePiece(piece, line.leads ?? []));
   const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;
   return { facts, period: isInSentence ? undefined : period };

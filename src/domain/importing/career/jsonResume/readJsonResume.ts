@@ -4,7 +4,7 @@ import { formatMonth } from '@/utils/months';
 import { checkItemCount } from '../../files/limits';
 import { achievementsIn, achievementTexts, describedJob } from '../jobText';
 import { joinCareers, type Career, type Finding } from '../career';
-import { topicOf } from '../cv/headings';
+import { isStandardHeading, topicOf } from '../cv/headings';
 import { jobDates, parseDateField } from '../cv/periods';
 import { createLanguage, levelOf } from '../skillLevels';
 import * as schemas from './resumeSchema';
@@ -66,7 +66,8 @@ function readWork(job: Work, category?: ExperienceCategory): Partial<Career> {
 
 function readProject(project: v.InferOutput<typeof schemas.projectSchema>): Partial<Career> {
   const { name, entity, description, highlights, url, keywords, roles } = project;
-  if (!name || topicOf(name)) return { findings: [description, ...highlights].flatMap(achievementsIn) };
+  if (!name || topicOf(name))
+    return { findings: [description, ...highlights].flatMap(achievementsIn) };
   const names = { title: name, employer: entity, category: 'project' as const };
   const details = joined([...roles, ...keywords, url]);
   return {
@@ -78,12 +79,15 @@ function readProject(project: v.InferOutput<typeof schemas.projectSchema>): Part
 function readSkillGroup(entry: v.InferOutput<typeof schemas.keywordGroupSchema>): Partial<Career> {
   const { name, level, keywords } = entry;
   const kind = entry.kind === 'tool' || topicOf(name) === 'tools' ? 'tool' : 'skill';
-  const group = /^(?:tools|skills)$/i.test(name) ? undefined : name;
+  const group = isStandardHeading(name) ? undefined : name;
   // A name with a level is a skill as well as the group of its keywords.
   const isSkill = name !== '' && (keywords.length === 0 || (level !== '' && !topicOf(name)));
   const own: Finding = { kind: 'skill', name, level: levelOf(level), group: entry.group };
   return {
-    findings: [...(isSkill ? [own] : []), ...keywords.map((keyword): Finding => ({ kind, name: keyword, group }))],
+    findings: [
+      ...(isSkill ? [own] : []),
+      ...keywords.map((keyword): Finding => ({ kind, name: keyword, group })),
+    ],
   };
 }
 

@@ -1,4 +1,9 @@
-import type { Evidence, EvidenceKind, EvidenceOf, ExperienceCategory } from '@/types/evidence.types';
+import type {
+  Evidence,
+  EvidenceKind,
+  EvidenceOf,
+  ExperienceCategory,
+} from '@/types/evidence.types';
 import { groupItems } from '@/utils/arrays';
 import type { Profile } from '@/types/profile.types';
 import { achievementWording } from '@/domain/cv/wording';
@@ -27,11 +32,15 @@ function basicsOf({ name, headline, email, phone, summary, location, links }: Pr
 }
 
 /** A group becomes a list of keywords, unless that would lose a level. */
-function formatSkills(skills: readonly EvidenceOf<'skill'>[], tools: readonly EvidenceOf<'tool'>[]): object[] {
-  const skillEntries = [...groupItems(skills, ({ group }) => group)].flatMap(([group, members]): object[] =>
-    group && members.every(({ level }) => !level)
-      ? [{ name: group, keywords: members.map(({ name }) => name) }]
-      : members.map(({ name, level }) => ({ name, level: level && LEVEL_LABELS[level], group })),
+function formatSkills(
+  skills: readonly EvidenceOf<'skill'>[],
+  tools: readonly EvidenceOf<'tool'>[],
+): object[] {
+  const skillEntries = [...groupItems(skills, ({ group }) => group)].flatMap(
+    ([group, members]): object[] =>
+      group && members.every(({ level }) => !level)
+        ? [{ name: group, keywords: members.map(({ name }) => name) }]
+        : members.map(({ name, level }) => ({ name, level: level && LEVEL_LABELS[level], group })),
   );
   const toolEntries = [...groupItems(tools, ({ group }) => group)].map(([group, members]) => ({
     name: group ?? 'Tools',

@@ -1,6 +1,6 @@
 import { topicOf } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { cvLine, MAX_LEAD_COUNT, tidy, type CvLine } from './cvLine';
+import { cvLine, MAX_LEAD_COUNT, sentenceOf, tidy, type CvLine } from './cvLine';
 import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
@@ -18,6 +18,9 @@ export interface WordElement {
 }
 
 const MIN_WRAPPED_LINE_LENGTH = 60;
+/** A table with this many columns lists records, and its paragraphs are only line breaks. */
+const MIN_GRID_COLUMN_COUNT = 4;
+const MAX_GRID_CELL_LINE_COUNT = 3;
 
 function textOf(element: WordElement): string {
   if (element.type === 'tab') return '\t';
@@ -81,6 +84,16 @@ function isDateCell(cell: readonly CvLine[]): boolean {
 function rowLines(row: WordElement): CvLine[] {
   const cells = (row.children ?? []).map(wordLines).filter((cell) => cell.length > 0);
   if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return sideBySide(cells.flat());
+  if (
+    cells.length >= MIN_GRID_COLUMN_COUNT &&
+    cells.some(isDateCell) &&
+    cells.every(({ length }) => length <= MAX_GRID_CELL_LINE_COUNT)
+  )
+    return sideBySide(
+      cells.flatMap((cell) =>
+        sideBySide(cell).map((line) => ({ ...line, text: sentenceOf(line) })),
+      ),
+    );
   const [first = [], ...others] = cells;
   const last = others.at(-1) ?? [];
   if (!isDateCell(last) || topicOf(first[0]?.text ?? '')) return cells.flat();

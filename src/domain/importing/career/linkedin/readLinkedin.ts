@@ -34,7 +34,10 @@ export function readLinkedinCsv(file: PickedFile): Career | undefined {
     rows.slice(rows.indexOf(header) + 1).map(({ number, cells, hasStrayQuote }) => {
       if (cells.map(keyOf).join() === keys.join()) return {};
       if (!hasStrayQuote && !cells.slice(keys.length).some(Boolean))
-        return table.readRow((column) => cells[keys.indexOf(keyOf(column))]?.trim() ?? '', file.name);
+        return table.readRow(
+          (column) => cells[keys.indexOf(keyOf(column))]?.trim() ?? '',
+          file.name,
+        );
       const fault = hasStrayQuote ? 'a stray quotation mark' : 'more cells than there are columns';
       return {
         problems: [`Row ${number} of “${file.name}” couldn’t be read: it has ${fault}.`],

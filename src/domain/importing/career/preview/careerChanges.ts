@@ -14,7 +14,11 @@ interface ImportPlan {
 }
 
 /** Skips the items that an interrupted attempt has stored. */
-function createNewEvidence(preview: CareerPreview, stored: StoredCareer, importTime: Date): Evidence[] {
+function createNewEvidence(
+  preview: CareerPreview,
+  stored: StoredCareer,
+  importTime: Date,
+): Evidence[] {
   const storedIds = new Set(stored.evidence.map(({ id }) => id));
   const documentIds = new Map<string | undefined, string | undefined>(
     preview.items.map(({ id, selected, duplicateId }) => [id, selected ? id : duplicateId]),
@@ -44,7 +48,11 @@ function collectChangedFields(preview: CareerPreview, stored: StoredCareer): Map
 }
 
 /** Builds the writes for the selected items and updates. */
-export function planImport(preview: CareerPreview, stored: StoredCareer, importTime: Date): ImportPlan {
+export function planImport(
+  preview: CareerPreview,
+  stored: StoredCareer,
+  importTime: Date,
+): ImportPlan {
   const changes: Change[] = [];
   const changedFields = collectChangedFields(preview, stored);
 
@@ -72,5 +80,8 @@ export function planImport(preview: CareerPreview, stored: StoredCareer, importT
   const listedRecords = preview.items.flatMap(
     ({ id, duplicateId }) => recordsById.get(id) ?? recordsById.get(duplicateId) ?? [],
   );
-  return { changes, career: { profile, evidence: [...new Set([...listedRecords, ...recordsById.values()])] } };
+  return {
+    changes,
+    career: { profile, evidence: [...new Set([...listedRecords, ...recordsById.values()])] },
+  };
 }

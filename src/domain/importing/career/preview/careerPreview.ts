@@ -78,7 +78,9 @@ export function createItem(
 ): PreviewItem {
   const { fields, validationMessage } = validateFields(parsedFields);
   const isRelinked = fields.kind === 'achievement' && storedJobId !== undefined;
-  const sourceId = importedId(getSourceKey(isRelinked ? { ...fields, experienceId: storedJobId } : fields));
+  const sourceId = importedId(
+    getSourceKey(isRelinked ? { ...fields, experienceId: storedJobId } : fields),
+  );
   let id = sourceId;
   while (takenIds.has(id)) id = importedId(id);
   return { id, sourceId, fields, validationMessage, selected: false, sourceLines, doubts };

@@ -1,7 +1,13 @@
 import { buildSections } from '@/domain/cv/buildSections';
 import { sizeProblem } from '@/domain/cv/limits';
 import { createRecord } from '@/domain/records/changes';
-import { CV_LIMITS, SECTION_KINDS, type Cv, type CvSection, type SectionKind } from '@/types/cv.types';
+import {
+  CV_LIMITS,
+  SECTION_KINDS,
+  type Cv,
+  type CvSection,
+  type SectionKind,
+} from '@/types/cv.types';
 import type { DocumentSettings } from '@/types/documentSettings.types';
 import type { Outline } from '../career';
 import type { StoredCareer } from './careerPreview';
@@ -32,11 +38,15 @@ function applyOutline(
   return sections
     .map((section) => ({ ...section, heading: getHeading(section) }))
     .sort(
-      (a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind) || ids.indexOf(a.key) - ids.indexOf(b.key),
+      (a, b) =>
+        kinds.indexOf(a.kind) - kinds.indexOf(b.kind) || ids.indexOf(a.key) - ids.indexOf(b.key),
     );
 }
 
-function chooseLanguage({ language }: DocumentSettings, outline?: Outline): DocumentSettings['language'] {
+function chooseLanguage(
+  { language }: DocumentSettings,
+  outline?: Outline,
+): DocumentSettings['language'] {
   if (outline?.language !== 'en') return outline?.language ?? language;
   return language.startsWith('en') ? language : 'en-GB';
 }
@@ -51,5 +61,10 @@ export function buildFirstCv(
   const standardSections = buildSections(career.profile, career.evidence, language);
   const sections = outline ? applyOutline(standardSections, outline, career) : standardSections;
   if (sizeProblem(sections)) return undefined;
-  return createRecord(id, { name, kind: 'base' as const, settings: { ...settings, language }, sections });
+  return createRecord(id, {
+    name,
+    kind: 'base' as const,
+    settings: { ...settings, language },
+    sections,
+  });
 }

@@ -24,7 +24,11 @@ export function splitAchievement(fields: Achievement, wordIndex?: number): Achie
     wordIndex === undefined
       ? fields.text.split(SENTENCE_BOUNDARY)
       : [words.slice(0, wordIndex).join(' '), words.slice(wordIndex).join(' ')];
-  return texts.map((text, index) => ({ ...fields, text, metric: index === 0 ? fields.metric : undefined }));
+  return texts.map((text, index) => ({
+    ...fields,
+    text,
+    metric: index === 0 ? fields.metric : undefined,
+  }));
 }
 
 /** Turns each line of the summary of the job `jobId` into an achievement. */
@@ -45,7 +49,10 @@ export function findNextAchievement(
 ): PreviewItem | undefined {
   return items
     .slice(items.findIndex(({ id }) => id === item.id) + 1)
-    .find(({ fields }) => fields.kind === 'achievement' && fields.experienceId === getJobId(item.fields));
+    .find(
+      ({ fields }) =>
+        fields.kind === 'achievement' && fields.experienceId === getJobId(item.fields),
+    );
 }
 
 export function joinWithNextAchievement(
@@ -82,7 +89,14 @@ export function convertToGroup(fields: EvidenceFields, group: GroupKey): Evidenc
       const category = group === 'experience' ? undefined : group;
       if (fields.kind === 'experience') return { ...fields, category };
       const period = { startDate, endDate, current: false };
-      return { kind: 'experience', category, title: name, employer: organisation, summary: '', ...period };
+      return {
+        kind: 'experience',
+        category,
+        title: name,
+        employer: organisation,
+        summary: '',
+        ...period,
+      };
     }
     case 'education':
       return { kind: group, qualification: name, institution: organisation, startDate, endDate };

@@ -92,7 +92,10 @@ export function convertUnplacedText(
 }
 
 /** Validates a restored draft by today's rules, and deselects the items stored in the meantime. */
-export function restorePreview(preview: CareerPreview, evidence: readonly Evidence[]): CareerPreview {
+export function restorePreview(
+  preview: CareerPreview,
+  evidence: readonly Evidence[],
+): CareerPreview {
   const items = preview.items.map((item) => ({
     ...item,
     ...validateFields(item.fields),

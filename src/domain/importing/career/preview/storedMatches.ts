@@ -27,7 +27,8 @@ function endsBefore(first: Job, second: Job): boolean {
 function isSameJob(job: Job, stored: Job): boolean {
   const isSameEmployer = !job.employer || isSameName(job.employer, stored.employer);
   if (job.startDate && stored.startDate && compareMonths(job.startDate, stored.startDate) === 0) {
-    const isSwapped = isSameName(job.title, stored.employer) && isSameName(job.employer, stored.title);
+    const isSwapped =
+      isSameName(job.title, stored.employer) && isSameName(job.employer, stored.title);
     return isSwapped || (isSameEmployer && isSameName(job.title, stored.title));
   }
   const overlaps = !endsBefore(job, stored) && !endsBefore(stored, job);
@@ -50,7 +51,8 @@ function isReworded(first: string, second: string): boolean {
 }
 
 function isSimilar(fields: EvidenceFields, stored: Evidence): boolean {
-  if (fields.kind === 'experience' && stored.kind === 'experience') return isSameJob(fields, stored);
+  if (fields.kind === 'experience' && stored.kind === 'experience')
+    return isSameJob(fields, stored);
   if (fields.kind === 'achievement' && stored.kind === 'achievement')
     return isReworded(fields.text, stored.text);
   if (fields.kind === 'course' && stored.kind === 'course')
@@ -80,7 +82,9 @@ function matchItems(
     recordsByKey.set(getSourceKey(record), record).set(record.id, record);
   }
   for (const { id, sourceId, fields } of items) {
-    const [record] = [id, sourceId, getSourceKey(fields)].flatMap((key) => recordsByKey.get(key) ?? []);
+    const [record] = [id, sourceId, getSourceKey(fields)].flatMap(
+      (key) => recordsByKey.get(key) ?? [],
+    );
     if (record) matches.set(id, record);
   }
   const matchedRecords = new Set(matches.values());
@@ -116,7 +120,9 @@ export function findStoredMatches(
   matchItems(achievements, evidence, matches);
 
   const storedAchievements = evidence.filter((record) => record.kind === 'achievement');
-  const recordsByText = new Map(storedAchievements.map((record) => [normalizeText(record.text), record]));
+  const recordsByText = new Map(
+    storedAchievements.map((record) => [normalizeText(record.text), record]),
+  );
   const recordsByScope = groupItems(storedAchievements, getScope);
   const storedIds = new Set<string | undefined>(evidence.map(({ id }) => id));
   for (const { id, job, fields } of achievements.filter((item) => !matches.has(item.id))) {

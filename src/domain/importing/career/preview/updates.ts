@@ -20,7 +20,9 @@ export interface Update {
 }
 
 /** `isNewer` is set if it fills a gap or moves a date on. Otherwise the file may be the older one. */
-type Difference = Pick<Update, 'label' | 'storedText' | 'newText' | 'values'> & { isNewer: boolean };
+type Difference = Pick<Update, 'label' | 'storedText' | 'newText' | 'values'> & {
+  isNewer: boolean;
+};
 
 interface Dates {
   startDate?: string;
@@ -59,11 +61,18 @@ function getText(fields: object, name: string): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
 }
 
-function compareTexts(fields: object, stored: object, labels: Record<string, string>): Difference[] {
+function compareTexts(
+  fields: object,
+  stored: object,
+  labels: Record<string, string>,
+): Difference[] {
   return Object.entries(labels).flatMap(([name, label]) => {
     const [newText, storedText] = [getText(fields, name), getText(stored, name)];
     if (!newText || normalizeText(newText) === normalizeText(storedText)) return [];
-    const values = { [name]: Reflect.get(fields, name) as unknown, ...(name === 'proficiency' && { isLanguage: true }) };
+    const values = {
+      [name]: Reflect.get(fields, name) as unknown,
+      ...(name === 'proficiency' && { isLanguage: true }),
+    };
     return { label, storedText, newText, values, isNewer: !storedText && name !== 'category' };
   });
 }
@@ -74,7 +83,9 @@ function isOtherMonth(month: string | undefined, storedMonth: string | undefined
 }
 
 function compareDates(dates: Dates, stored: Dates): Difference[] {
-  const startDate = isOtherMonth(dates.startDate, stored.startDate) ? dates.startDate : stored.startDate;
+  const startDate = isOtherMonth(dates.startDate, stored.startDate)
+    ? dates.startDate
+    : stored.startDate;
   const hasOtherEnd = dates.current ? !stored.current : isOtherMonth(dates.endDate, stored.endDate);
   if (startDate === stored.startDate && !hasOtherEnd) return [];
   const { endDate, current } = hasOtherEnd ? dates : stored;
@@ -95,13 +106,21 @@ function compareEvidence(fields: EvidenceFields, stored: Evidence): Difference[]
   if (fields.kind === 'course' && stored.kind === 'course') {
     const { completedDate } = fields;
     const dates = compareDates({ endDate: completedDate }, { endDate: stored.completedDate });
-    return [...dates.map((date) => ({ ...date, label: 'Completed', values: { completedDate } })), ...texts];
+    return [
+      ...dates.map((date) => ({ ...date, label: 'Completed', values: { completedDate } })),
+      ...texts,
+    ];
   }
   if (fields.kind === 'education' && stored.kind === 'education') {
     // Formats split "BSc Physics" between the two fields differently.
-    const isSameDegree = normalizeText(evidenceTitle(fields)) === normalizeText(evidenceTitle(stored));
-    const isDegreePart = ({ values }: Difference): boolean => 'qualification' in values || 'field' in values;
-    return [...compareDates(fields, stored), ...texts.filter((text) => !isSameDegree || !isDegreePart(text))];
+    const isSameDegree =
+      normalizeText(evidenceTitle(fields)) === normalizeText(evidenceTitle(stored));
+    const isDegreePart = ({ values }: Difference): boolean =>
+      'qualification' in values || 'field' in values;
+    return [
+      ...compareDates(fields, stored),
+      ...texts.filter((text) => !isSameDegree || !isDegreePart(text)),
+    ];
   }
   const isJob = fields.kind === 'experience' && stored.kind === 'experience';
   return isJob ? [...compareDates(fields, stored), ...texts] : texts;
@@ -123,26 +142,37 @@ function compareJobLink(
   return [{ label: 'Job', storedText: '', newText, values: { experienceId }, isNewer: true }];
 }
 
-/** True if `text` only repeats achievements: a lone bullet in one format is a summary in another. */
-function repeatsAchievement(text: string, jobId: string, evidence: readonly Evidence[]): boolean {
-  return evidence.some(
-    (record) =>
-      record.kind === 'achievement' &&
-      record.experienceId === jobId &&
-      normalizeText(text).includes(normalizeText(record.text)),
+/** True if a job's `summary` is stored elsewhere: a lone bullet in one format is a summary in another. */
+function isRepeatedSummary(summary: string, job: Evidence, evidence: readonly Evidence[]): boolean {
+  const text = normalizeText(summary);
+  return (
+    text === normalizeText(getText(job, 'employer')) ||
+    evidence.some(
+      (record) =>
+        record.kind === 'achievement' &&
+        record.experienceId === job.id &&
+        text.includes(normalizeText(record.text)),
+    )
   );
 }
 
-function describeRecord(record: Evidence): string {
-  const employer = record.kind === 'experience' ? record.employer : '';
-  return [evidenceTitle(record), employer].filter(Boolean).join(', ');
+/** Names an item, and a job's employer. */
+export function describeItem(fields: EvidenceFields): string {
+  const employer = fields.kind === 'experience' ? fields.employer : '';
+  return [evidenceTitle(fields), employer].filter(Boolean).join(', ');
 }
 
 /** Lists where the file differs from the stored records, as they are now. */
 export function findUpdates(preview: CareerPreview, { profile, evidence }: StoredCareer): Update[] {
-  const recordsById = new Map<string | undefined, Evidence>(evidence.map((item) => [item.id, item]));
+  const recordsById = new Map<string | undefined, Evidence>(
+    evidence.map((item) => [item.id, item]),
+  );
   const updates = new Map<string, Update>();
-  const addUpdate = (record: Update['record'], title: string, { isNewer, ...difference }: Difference): void => {
+  const addUpdate = (
+    record: Update['record'],
+    title: string,
+    { isNewer, ...difference }: Difference,
+  ): void => {
     const key = `${record.id}/${difference.label}`;
     const selected = preview.updateChoices?.[key] ?? isNewer;
     if (!updates.has(key)) updates.set(key, { ...difference, key, record, title, selected });
@@ -162,11 +192,15 @@ export function findUpdates(preview: CareerPreview, { profile, evidence }: Store
     const isCorrected = record.id === item.sourceId && record.updatedAt !== record.createdAt;
     for (const difference of compareEvidence(item.fields, record)) {
       if (itemNeeds({ ...record, ...difference.values })) continue;
-      if ('summary' in difference.values && repeatsAchievement(difference.newText, record.id, evidence)) continue;
-      addUpdate(record, describeRecord(record), { ...difference, isNewer: difference.isNewer && !isCorrected });
+      if ('summary' in difference.values && isRepeatedSummary(difference.newText, record, evidence))
+        continue;
+      addUpdate(record, describeItem(record), {
+        ...difference,
+        isNewer: difference.isNewer && !isCorrected,
+      });
     }
     for (const link of compareJobLink(item, record, preview, recordsById))
-      addUpdate(record, describeRecord(record), link);
+      addUpdate(record, describeItem(record), link);
   }
   return [...updates.values()];
 }

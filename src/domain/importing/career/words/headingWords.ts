@@ -18,7 +18,7 @@ export type Topic =
 export const TOPIC_WORDS: Record<Topic, WordTable> = {
   experience: {
     en: 'exp[ei]{1,2}r[aei]{1,2}nce employe?ment history position appointment internship leadership placement job role',
-    de: 'erfahrung werdegang laufbahn praktika praktikum praxis berufstatigkeit tatigkeiten stationen beschaftigung nebentatigkeit',
+    de: 'erfah?rung werdegang laufbahn praktika praktikum praxis berufstatigkeit tatigkeiten stationen beschaftigung nebentatigkeit',
     fr: 'stage emploi',
     es: 'experiencia trayectoria practicas historial',
     it: 'esperienz[ae]',
@@ -51,7 +51,7 @@ export const TOPIC_WORDS: Record<Topic, WordTable> = {
     fr: 'compet[ae]nce qualites atout aptitude connaissance langages savoir(?:faire|etre)',
     es: 'habilidad competencia conocimiento cualidad destreza lenguaje',
   },
-  languages: { en: 'language', de: 'sprach(?:e|kenntnis)', fr: 'langue', es: 'idioma lengua' },
+  languages: { en: 'language', de: 'sprach(?:e|kenntniss)', fr: 'langue', es: 'idioma lengua' },
   tools: {
     en: 'tool technologies stack libraries',
     de: 'werkzeug technologien',

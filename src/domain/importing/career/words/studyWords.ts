@@ -5,14 +5,14 @@ export const SCHOOL_WORDS = {
     seminary campus faculty vidh?ya\\w* sixth_form secondary$ [in]?iit nit mit uc ucla?`,
   de: `\\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum institut eth tu fh th htl htwg? htbla
     rwth dhbw ihk`,
-  fr: 'ecole lycee faculte iut iae cfa ufr cnam afpa greta centre_de_formation groupe_scolaire',
+  fr: 'ecole lycee faculte iut iae cfa ufr cnam afpa greta centre_de_formation (?:groupe|complexe)_scolaire',
   es: 'escuela colegio instituto liceo facultad politecnic[ao] academia centro ies preparatoria',
   nl: 'hogeschool lyceum',
   pt: 'escola faculdade',
 };
 
 export const QUALIFICATION_WORDS = {
-  en: `bachelor master doctor associate(?:'?s)?_(?:of|in|degree) diplom degree certifica[td] i?gcse gce\\b
+  en: `(?:bachelor|master)(?!arbeit) doctor associate(?:'?s)?_(?:of|in|degree) diplom degree certifica[td] i?gcse gce\\b
     [ao]\\W{0,3}levels? (?:advanced|ordinary)_level highers matric class_(?:xi*|1[02])\\b 1[02]th intermediate foundation_in
     (?:higher|senior)_secondary(?!_school) (?:under|post)[-_]?graduate`,
   de: `(?:fach)?abitur matura \\w*schulreife mittlere_reife \\w*schulabschluss \\w*studium ausbildung
