@@ -16,8 +16,8 @@ interface Props {
 }
 
 export function ProfilePanel({ profile, onSelect, onEdit, disabled }: Props): ReactElement {
-  const { name, headline, email, phone, location, links, summary } = profile.fields;
-  const contactDetails = [email, phone, location, ...links].filter(Boolean).join('\n');
+  const { name, headline, email, phone, location, links, extraLine, summary } = profile.fields;
+  const contactDetails = [email, phone, location, ...links, extraLine].filter(Boolean).join('\n');
   return (
     <Panel title="Profile" icon="account-outline">
       {profile.base && (

@@ -61,6 +61,7 @@ export function joinCareers(parts: readonly Partial<Career>[]): Career {
       email: first('email'),
       phone: first('phone'),
       location: first('location'),
+      extraLine: first('extraLine'),
       links: distinctLinks(profiles.flatMap((profile) => profile.links ?? [])),
       summary: first('summary'),
     },

@@ -25,6 +25,16 @@ describe('pdfLines', () => {
     expect(getLineTexts(page)).toEqual(['Led the warehouse automation project']);
   });
 
+  it('joins an email address that a narrow column cuts', () => {
+    const page = [createRun('rosalind.achterberg@example.co', 1), createRun('m', 2)];
+    expect(getLineTexts(page)).toEqual(['rosalind.achterberg@example.com']);
+  });
+
+  it('joins the words of a justified line', () => {
+    const page = [createRun('Projet', 1), createRun('de', 1, 95), createRun('recherche', 1, 120)];
+    expect(getLineTexts(page)).toEqual(['Projet de recherche']);
+  });
+
   it('does not join a lowercase line to a short dated header', () => {
     const page = [
       createRun('Web Developer – Northwind', 1),

@@ -2,6 +2,7 @@ import type { ProfileFields } from '@/types/profile.types';
 import { completeLink, isWebLink } from '@/utils/links';
 import type { Career } from '../career';
 import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { hasOpenEnding, joinWrapped } from '../lines/wrapping';
 import { ADDRESS_LABELS } from '../words/labelWords';
 import { createMatcher } from '../words/wordTable';
 import { isOnlyPeriod } from './periods';
@@ -16,7 +17,10 @@ const LINK =
 const PHONE = /(?<![\w#])(?:\(?\+ ?|\()?\d(?:[ ().–-]{0,3}\d){7,14}(?!\d)/g;
 /** A one-word label whose value was extracted and replaced by a tab, such as "Home: ". */
 const EMPTY_LABEL = /[\p{L}-]{1,20}: ?(?=\t)/gu;
+const POSTCODE_AND_TOWN = /\b\d{4,5},? \p{Lu}[\p{L} -]{2,30}$/u;
+const MAX_STREET_WORD_COUNT = 5;
 const LONGEST_CONTACT_LINE = 400;
+const MAX_EXTRA_LINE_LENGTH = 100;
 
 const isAddressLabel = createMatcher(ADDRESS_LABELS);
 
@@ -25,6 +29,25 @@ function splitLabel(piece: string): { label: string; value: string } {
   const [label = '', ...rest] = piece.split(/\.?: ?|\.$/);
   const isLabel = isContactLabel(label) || isAddressLabel(label) || isNameLabel(label);
   return isLabel ? { label, value: rest.join(': ') } : { label: '', value: piece };
+}
+
+/** Returns the location in `piece`, with the town or street before it, and the text that is left. */
+function splitLocation(piece: string): { text: string; location?: string } {
+  const { name, place } = splitPlace(piece);
+  if (!place && !POSTCODE_AND_TOWN.test(piece)) return { text: piece };
+  const isAddress = !namesJob(name) && name.split(' ').length <= MAX_STREET_WORD_COUNT;
+  return isAddress ? { text: '', location: piece } : { text: name, location: place };
+}
+
+/** True for a remark such as "Right to work in the UK" below a line of contact details. */
+function isExtraLine({ text }: CvLine, previousLine: CvLine | undefined): boolean {
+  const contacts = previousLine?.text ?? '';
+  const followsContacts = contacts.search(EMAIL) >= 0 || contacts.search(LINK) >= 0;
+  return (
+    followsContacts &&
+    text.length <= MAX_EXTRA_LINE_LENGTH &&
+    /^\p{Lu}[^:\t]* \p{Ll}+ [^:\t]*\D$/u.test(text)
+  );
 }
 
 /** Reads the headline and contact details. `prose` holds the sentences among them. */
@@ -44,9 +67,8 @@ export function readContact(
     return '\t';
   }
 
-  lines.forEach((line, index) => {
-    if (line.text.length > LONGEST_CONTACT_LINE) return void prose.push(sentenceOf(line));
-    const rest = line.text
+  function extractContacts(text: string): string {
+    return text
       .replace(/\s?:\s/g, ': ')
       .replace(EMAIL, (email) => extractField('email', email))
       .replace(LINK, (link) => {
@@ -55,32 +77,50 @@ export function readContact(
       })
       .replace(PHONE, (phone) => (isOnlyPeriod(phone) ? phone : extractField('phone', phone)))
       .replace(EMPTY_LABEL, '');
-    const namePart = name?.parts[nameLines.indexOf(line)] ?? '';
-    const fields = piecesOf(rest.replace(namePart, '').replace(DOCUMENT_NAME, '')).map(splitLabel);
+  }
+
+  lines.forEach((line, index) => {
+    if (line.text.length > LONGEST_CONTACT_LINE) return void prose.push(sentenceOf(line));
+    const previousLine = lines[index - 1];
+    const rest = extractContacts(line.text);
+    const hasContacts = rest !== line.text.replace(/\s?:\s/g, ': ');
+    const namePart = name?.parts[nameLines.indexOf(line)];
+    const fields = piecesOf(
+      rest
+        .replace(namePart ?? name?.text ?? '', '')
+        .replace(DOCUMENT_NAME, '')
+        .replace(/\p{So}/gu, ''),
+    ).map(splitLabel);
     const pieces = fields.flatMap(({ value }) => value || []);
     const firstLabel = fields[0]?.label ?? '';
-    if (namePart && isNameLabel(firstLabel) && pieces.length === 1) return;
-    if (isAddressLabel(firstLabel) && pieces.length === 1 && rest === line.text)
+    if (pieces.length === 0 || (namePart && isNameLabel(firstLabel) && pieces.length === 1)) return;
+    if (isAddressLabel(firstLabel) && pieces.length === 1 && !hasContacts)
       return void extractField('location', pieces.join());
-    const followsName = lines[index - 1] === nameLines.at(-1) && rest === line.text;
     if (pieces.some(isProse) && (line.text.length > 100 || line.text.endsWith('.')))
       return void prose.push(sentenceOf(line));
 
     const others = pieces.flatMap((piece) => {
-      const { name: text, place } = splitPlace(piece);
-      if (place) extractField('location', place);
+      // A place after another label is a birthplace or a nationality.
+      const { text, location } = piece.includes(':') ? { text: piece } : splitLocation(piece);
+      if (location) extractField('location', location);
       return text || [];
     });
-    const remainingText = others.join(' | ');
-    const isBesideContacts =
-      !namePart &&
-      rest !== line.text &&
-      others.length === 1 &&
-      /^\p{Lu}[\p{L} ,.-]+$/u.test(remainingText);
-    if (!/[:\d]/.test(remainingText) && (namesJob(remainingText) || (remainingText && followsName)))
-      extractField('headline', remainingText);
-    else if (isBesideContacts) extractField('location', remainingText);
-    else unplaced.push(remainingText);
+    const text = others.join(' | ');
+    const followsName = previousLine === nameLines.at(-1) && !hasContacts && text !== '';
+    const continuesHeadline =
+      previousLine?.size !== undefined &&
+      previousLine.text === profile.headline &&
+      previousLine.look === line.look &&
+      line.text === line.text.toUpperCase();
+    const isTown =
+      hasContacts && !namePart && /^\p{Lu}[\p{L} ,.-]+$/u.test(text) && !hasOpenEnding(text);
+    if (continuesHeadline && text === line.text)
+      profile.headline = joinWrapped(previousLine.text, text);
+    else if (!/[:\d]/.test(text) && (namesJob(text) || followsName)) extractField('headline', text);
+    else if (isTown) extractField('location', text);
+    else if (line === lines.at(-1) && text === line.text && isExtraLine(line, previousLine))
+      profile.extraLine = text;
+    else unplaced.push(text);
   });
   return {
     profile: { ...profile, links: links.map(completeLink).filter(isWebLink) },

@@ -1,11 +1,22 @@
 import type { Row } from './pdfRows';
 
-const PAGE_NUMBER =
-  /^(?:[-–] ?)?(?:(?:page|seite|p[aá]gina) ?)?\d{1,2}(?: ?(?:\/|of|v[ao]n|sur|d[ei]) ?\d{1,2})?(?: ?[-–])?$/i;
+const PAGE = '(?:page|seite|p[aá]gina)';
+const OF = '(?:/|of|v[ao]n|sur|d[ei])';
+const PAGE_NUMBER = new RegExp(
+  `^(?:[-–] ?)?(?:${PAGE} ?)?\\d{1,2}(?: ?${OF} ?\\d{1,2})?(?: ?[-–])?$`,
+  'i',
+);
+/** Word computes the numbers, so its files may lack them. */
+const RUNNING_HEADER = new RegExp(`\\t${PAGE}[\\d\\s]{1,5}${OF}[\\d\\s]{0,4}$`, 'i');
 const ROWS_AT_AN_EDGE = 2;
 
 export function isPageNumber(text: string): boolean {
   return PAGE_NUMBER.test(text.trim());
+}
+
+/** True for a line such as "Ada Byron<tab>Page 2 of 3". */
+export function isRunningHeader(text: string): boolean {
+  return RUNNING_HEADER.test(text);
 }
 
 function placeAndWords(row: Row): string {
@@ -24,6 +35,7 @@ export function withoutPageFurniture(pages: readonly Row[][]): Row[][] {
       const isLast = index === rows.length - 1;
       const numbers = row.filter(({ text }) => isPageNumber(text));
       if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
+      if (page > 0 && isRunningHeader(row.map(({ text }) => text).join('\t'))) return false;
       const key = placeAndWords(row);
       return (
         edges.indexOf(key) === edges.lastIndexOf(key) || (page === 0 && index < ROWS_AT_AN_EDGE)

@@ -9,7 +9,13 @@ import { liftMarginNotes } from './marginNotes';
 import { pdfColumns } from './pdfColumns';
 import { withoutPageFurniture } from './pageFurniture';
 import { pdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
-import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
+import {
+  endsInAddress,
+  endsSentence,
+  hasOpenEnding,
+  isContinuation,
+  joinWrapped,
+} from './wrapping';
 
 /** A phrase with the lines that it wraps onto. */
 interface Paragraph extends Phrase {
@@ -103,7 +109,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
   if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
-  if (!isFull || endsSentence(line.text)) return false;
+  if (!isFull || endsSentence(line.text) || endsInAddress(line.text)) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
   const fillsColumn =
     line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);

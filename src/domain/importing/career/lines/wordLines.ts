@@ -1,6 +1,7 @@
 import { topicOf } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { cvLine, MAX_LEAD_COUNT, sentenceOf, tidy, type CvLine } from './cvLine';
+import { isRunningHeader } from './pageFurniture';
 import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
@@ -121,7 +122,7 @@ function isHardWrapped(previous: CvLine, line: CvLine): boolean {
 
 export function readWordLines(trees: readonly WordElement[]): CvLine[] {
   const lines: CvLine[] = [];
-  for (const line of trees.flatMap(wordLines)) {
+  for (const line of trees.flatMap(wordLines).filter(({ text }) => !isRunningHeader(text))) {
     const previous = lines.at(-1);
     if (previous && isHardWrapped(previous, line))
       previous.text = joinWrapped(previous.text, line.text);

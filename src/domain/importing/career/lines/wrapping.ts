@@ -21,6 +21,11 @@ export function isContinuation(above: string, below: string): boolean {
   return hasOpenEnding(above) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
 }
 
+/** True if the last word of `text` is a web or an email address. */
+export function endsInAddress(text: string): boolean {
+  return ADDRESS.test(text.slice(text.lastIndexOf(' ') + 1));
+}
+
 export function endsSentence(text: string): boolean {
   return /[.!?:]/.test(text.slice(-1));
 }
@@ -29,6 +34,9 @@ export function endsSentence(text: string): boolean {
 export function joinWrapped(above: string, below: string): string {
   // Layout engines insert these two characters, and keyboards lack them.
   if (/[\u00AD\u2010]$/.test(above)) return above.slice(0, -1) + below;
+  // A narrow column cuts a long address anywhere.
+  if (!above.includes(' ') && endsInAddress(above) && /^\S+(?: \(\w+\))?$/.test(below))
+    return above + below;
   if (/\p{Ll}-/u.test(above.slice(-2)) && WORD_ENDING.test(below))
     return above.slice(0, -1) + below;
   return /\p{L}-/u.test(above.slice(-2)) ? above + below : `${above} ${below}`;

@@ -1,7 +1,15 @@
 import type { ProfileFields } from '@/types/profile.types';
 import { distinctLinks } from '../career';
 
-const TEXT_FIELDS = ['name', 'headline', 'email', 'phone', 'location', 'summary'] as const;
+const TEXT_FIELDS = [
+  'name',
+  'headline',
+  'email',
+  'phone',
+  'location',
+  'extraLine',
+  'summary',
+] as const;
 const MOST_LINKS = 10;
 
 /** Fills the profile's gaps, and writes over nothing. There are no `fields` when none would change. */

@@ -53,6 +53,7 @@ const PROFILE_LABELS = {
   email: 'E-mail',
   phone: 'Phone',
   location: 'Location',
+  extraLine: 'Extra line',
   summary: 'Summary',
 };
 
