@@ -11,6 +11,7 @@ export const ANALYST_PROFILE: Profile = createRecord(MAIN, {
   phone: '+44 7700 900123',
   location: 'Leeds, UK',
   links: ['https://priyaraman.example'],
+  extraLine: 'Full right to work in the UK',
   summary:
     'Data analyst with a background in retail and logistics. I turn untidy operational data into reports that managers act on. Happiest when a slow manual process becomes a tested SQL model.',
 });
@@ -60,6 +61,10 @@ const FIELDS_BY_ID: [string, EvidenceFields][] = [
     'Trained 25 depot supervisors to answer their own questions with pivot tables',
   ]),
   [
+    'code-club',
+    { kind: 'experience', category: 'volunteering', title: 'Mentor', employer: 'Leeds Code Club', startDate: '2021-01', endDate: '2023-07', current: false, summary: 'Weekly Python sessions for teenagers.' },
+  ],
+  [
     'degree',
     {
       kind: 'education',
@@ -80,11 +85,13 @@ const FIELDS_BY_ID: [string, EvidenceFields][] = [
       completedDate: '2023-03',
     },
   ],
-  ['sql', { kind: 'skill', name: 'SQL', level: 'advanced' }],
-  ['python', { kind: 'skill', name: 'Python', level: 'working' }],
-  ['forecasting', { kind: 'skill', name: 'Forecasting', level: 'working' }],
-  ['data-modelling', { kind: 'skill', name: 'Data modelling', level: 'working' }],
-  ['ab-testing', { kind: 'skill', name: 'A/B testing', level: 'working' }],
+  ['sql', { kind: 'skill', name: 'SQL', level: 'advanced', group: 'Programming' }],
+  ['python', { kind: 'skill', name: 'Python', level: 'working', group: 'Programming' }],
+  ['forecasting', { kind: 'skill', name: 'Forecasting', level: 'working', group: 'Analysis' }],
+  ['data-modelling', { kind: 'skill', name: 'Data modelling', level: 'working', group: 'Analysis' }],
+  ['ab-testing', { kind: 'skill', name: 'A/B testing', level: 'working', group: 'Analysis' }],
+  ['tamil', { kind: 'skill', name: 'Tamil', isLanguage: true, proficiency: 'Fluent' }],
+  ['french', { kind: 'skill', name: 'French', isLanguage: true, proficiency: 'B1' }],
   ['power-bi', { kind: 'tool', name: 'Power BI', yearsUsed: 4 }],
   ['excel', { kind: 'tool', name: 'Excel', yearsUsed: 7 }],
   ['dbt', { kind: 'tool', name: 'dbt', yearsUsed: 2 }],

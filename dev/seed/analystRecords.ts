@@ -15,6 +15,7 @@ import { createRecord, insertRecord, updateRecord } from '../../src/domain/recor
 import { collections, MAIN } from '../../src/domain/records/collections';
 import { applicationSchema, type Application } from '../../src/types/application.types';
 import type { Cv } from '../../src/types/cv.types';
+import type { FitAnswers } from '../../src/types/fit.types';
 import type { Line } from '../../src/types/line.types';
 import type { Change } from '../../src/types/records.types';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
@@ -51,6 +52,13 @@ const LETTER = {
     ].join('\n\n'),
   ).map((line) => linkCurrentFigures(line, indexWordings(ANALYST_PROFILE, ANALYST_EVIDENCE))),
 };
+
+const FIT_ANSWERS: FitAnswers = createRecord('tailspin', {
+  answers: [
+    { key: 'Version control with Git', items: [{ id: 'git', decision: 'confirmed' }] },
+    { key: 'Experience with Snowflake', verdict: 'gap', items: [] },
+  ],
+});
 
 function getApplication(changes: Change[], applicationId: string): Application {
   const applicationChanges = changes.filter(
@@ -110,6 +118,7 @@ export function buildAnalystChanges(): Change[] {
     ...ANALYST_EVIDENCE.map((item) => insertRecord(collections.evidence, item)),
     insertRecord(collections.cvs, BASE_CV),
     ...applicationChanges,
+    insertRecord(collections.fitAnswers, FIT_ANSWERS),
     ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
   ];
 }

@@ -84,7 +84,7 @@ function requireEmployerAndStart<Item>(): v.RawCheckAction<Item> {
   return v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
     if (!v.is(jobSchema, value)) return;
     const invalidFields = issues.map(({ path }) => path?.[0].key);
-    const messages = { employer: 'Enter the employer.', startDate: MONTH_HELP };
+    const messages = { employer: `Enter the ${value.category === 'volunteering' ? 'organisation' : 'employer'}.`, startDate: MONTH_HELP };
     for (const [field, message] of Object.entries(messages)) {
       if (value[field] || invalidFields.includes(field)) continue;
       addIssue({ message, path: createFieldPath(value, field) });

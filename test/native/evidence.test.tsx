@@ -3,6 +3,7 @@ import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
+import { skill } from '../unit/evidence/builders';
 import { stored } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
@@ -85,4 +86,38 @@ test('interview notes stay readable in airplane mode', async () => {
   await openApp('/applications/role/interview', { records });
   await setAirplaneMode(true);
   expect(screen.getByText('Built stock forecasts in Python')).toBeOnTheScreen();
+});
+
+test('"Present" as the end date ticks the box', async () => {
+  await openApp('/evidence/new?kind=experience', { records });
+  fireEvent.changeText(screen.getByLabelText('End date'), 'Present');
+  await settle();
+  expect(screen.getByRole('checkbox', { name: 'I currently work here' })).toBeChecked();
+});
+
+test('a project is saved with only its name', async () => {
+  await openApp('/evidence/new?kind=experience', { records: [] });
+  fireEvent.press(screen.getByRole('radio', { name: 'Project' }));
+  fireEvent.changeText(screen.getByLabelText('Project name'), 'Bus tracker');
+  await pressButton('Save');
+  expect(stored(collections.evidence)).toMatchObject([{ category: 'project', title: 'Bus tracker' }]);
+});
+
+test('a language is saved with its level', async () => {
+  await openApp('/evidence/new?kind=skill', { records: [] });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'This is a language that I speak' }));
+  fireEvent.changeText(screen.getByLabelText('Language'), 'German');
+  fireEvent.changeText(screen.getByLabelText('Level (optional)'), 'B2');
+  await pressButton('Save');
+  expect(stored(collections.evidence)).toMatchObject([{ name: 'German', isLanguage: true, proficiency: 'B2' }]);
+});
+
+test('existing skills are put in a group together', async () => {
+  const skills = [skill('SQL'), skill('Python')];
+  await openApp('/evidence', { records: skills.map((item) => insertRecord(collections.evidence, item)) });
+  await pressButton('Group skills');
+  fireEvent.changeText(screen.getByLabelText('Group name'), 'Data');
+  for (const { name } of skills) fireEvent.press(screen.getByRole('checkbox', { name }));
+  await pressButton('Save');
+  expect(stored(collections.evidence)).toMatchObject([{ group: 'Data' }, { group: 'Data' }]);
 });

@@ -9,7 +9,7 @@ export function AchievementInputs({ form: { control }, evidence }: InputsProps):
   const { field: link } = useController({ control, name: 'experienceId' });
   const jobs = itemsOfKind('experience', evidence).map(({ id, title, employer }) => ({
     value: id,
-    label: `${title}, ${employer}`,
+    label: employer ? `${title}, ${employer}` : title,
   }));
   return (
     <>

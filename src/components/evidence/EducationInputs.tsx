@@ -29,7 +29,7 @@ export function EducationInputs({ form }: InputsProps): ReactElement {
         {...getNextFieldProps(form, 'startDate')}
         autoCapitalize="words"
       />
-      <PeriodInputs form={form} nextName="grade" />
+      <PeriodInputs form={form} nextName="grade" isOptional endHint="Or when you expect to finish" />
       <TextField control={control} name="grade" label="Grade (optional)" />
     </>
   );

@@ -29,11 +29,12 @@ export function EvidenceHub({ evidence, query }: Props): ReactElement {
   const sections = useMemo(() => hubSections(evidence), [evidence]);
   const captions = useMemo(() => linkCaptions(evidence), [evidence]);
   const gaps = useCommonGaps(evidence);
+  const isSearching = query.trim() !== '';
   const renderSection = (section: HubSection): ReactElement => (
-    <EvidenceSection key={section.kind} section={section} captions={captions} />
+    <EvidenceSection key={section.kind} section={section} captions={captions} isSearchResult={isSearching} />
   );
 
-  if (query.trim()) {
+  if (isSearching) {
     const results = searchSections(sections, query);
     if (results.length > 0) return <View style={styles.column}>{results.map(renderSection)}</View>;
     return (

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { collections } from '../../domain/records/collections';
 import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
-import { useRecords } from '../../hooks/useRecords';
+import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { SearchField } from '../forms/SearchField';
 import { Button } from '../controls/Button';
 import { Loaded } from '../display/Loaded';
@@ -15,7 +14,7 @@ import { EvidenceHub } from './EvidenceHub';
 const openImport = (): void => router.push('/import/evidence');
 
 export function EvidenceScreen(): ReactElement {
-  const loaded = useRecords(collections.evidence);
+  const loaded = useEvidence();
   const [query, setQuery] = useState('');
   const jsonResumeExport = useJsonResumeExport();
   const isEmpty = loaded.value?.length === 0;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import {
-  evidenceSubtitle,
   evidenceTitle,
   getEvidenceDetails,
   KIND_LABELS,
@@ -13,15 +12,16 @@ import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
 import { Row } from '../controls/Row';
-import { CHIP_LIST_STYLE, EvidenceChip } from './EvidenceChip';
 import { addEvidence, openEvidence } from './evidenceRoutes';
 import { FirstFew } from './FirstFew';
 import { KIND_LOOKS } from './kindLooks';
+import { NameGroups } from './NameGroups';
 
 interface Props {
   section: HubSection;
   /** Maps an item id to an achievement's employer, or to a job's achievement count. */
   captions: ReadonlyMap<string, string>;
+  isSearchResult: boolean;
 }
 
 /** Puts the first detail, such as the employer, on its own line above the dates and `caption`. */
@@ -30,21 +30,13 @@ function formatSubtitle(item: Evidence, caption: string | undefined): string {
   return [firstDetail, otherDetails.join(' · ')].filter(Boolean).join('\n');
 }
 
-export function EvidenceSection({ section: { kind, items }, captions }: Props): ReactElement {
+export function EvidenceSection({ section, captions, isSearchResult }: Props): ReactElement {
+  const { kind, items } = section;
   const isOffline = useOffline();
   const { section: title } = KIND_LABELS[kind];
   const { icon, also: description } = KIND_LOOKS[kind];
-  const isChipList = isNamedKind(kind);
 
-  const renderItem = (item: Evidence): ReactElement =>
-    isChipList ? (
-      <EvidenceChip
-        key={item.id}
-        label={evidenceTitle(item)}
-        detail={evidenceSubtitle(item)}
-        onPress={() => openEvidence(item)}
-      />
-    ) : (
+  const renderItem = (item: Evidence): ReactElement => (
       <Row
         key={item.id}
         title={evidenceTitle(item)}
@@ -68,13 +60,13 @@ export function EvidenceSection({ section: { kind, items }, captions }: Props): 
         </Button>
       }
     >
-      {items.length === 0 ? (
-        <Muted>{`No ${title.toLowerCase()} yet. ${description}`}</Muted>
-      ) : (
-        <FirstFew items={items} count={isChipList ? 20 : 4} style={isChipList && CHIP_LIST_STYLE}>
-          {renderItem}
-        </FirstFew>
-      )}
+      {items.length === 0 && <Muted>{`No ${title.toLowerCase()} yet. ${description}`}</Muted>}
+      {items.length > 0 &&
+        (isNamedKind(kind) ? (
+          <NameGroups section={section} isSearchResult={isSearchResult} />
+        ) : (
+          <FirstFew items={items} count={4}>{renderItem}</FirstFew>
+        ))}
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { achievementsOf } from '../../domain/evidence/evidenceChanges';
 import { BLANK_ACHIEVEMENT } from '../../domain/evidence/evidenceForm';
@@ -13,16 +13,17 @@ import { Panel } from '../layout/Panel';
 import { Row } from '../controls/Row';
 import { openEvidence } from './evidenceRoutes';
 import type { InputsProps } from './inputs.types';
-import { KIND_LOOKS } from './kindLooks';
+import { CATEGORY_WORDING, KIND_LOOKS } from './kindLooks';
 
 /** A job's achievements, and new ones that are saved with it. */
 export function JobAchievements({ form: { control }, evidence, item }: InputsProps): ReactElement {
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'achievements' });
+  const { noun } = CATEGORY_WORDING[useWatch({ control, name: 'category' })];
   const saved = item ? achievementsOf(item.id, evidence) : [];
   return (
-    <Panel title="Achievements in this job" icon={KIND_LOOKS.achievement.icon}>
+    <Panel title={`Achievements in this ${noun}`} icon={KIND_LOOKS.achievement.icon}>
       {saved.length + rows.length === 0 && (
-        <Muted>None yet. Each becomes a bullet under this job on your CV.</Muted>
+        <Muted>{`None yet. Each becomes a bullet under this ${noun} on your CV.`}</Muted>
       )}
       {saved.length > 0 && (
         <View>

@@ -9,6 +9,8 @@ import { countOf } from '../../utils/text';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { TextField } from '../forms/TextField';
 import { Muted } from '../display/Muted';
+import { TickBox } from '../forms/TickBox';
+import { GroupInput } from './GroupInput';
 import type { InputsProps } from './inputs.types';
 
 const LEVELS = [
@@ -25,42 +27,33 @@ function listHint(kind: EvidenceKind, list: string, evidence: readonly Evidence[
   return `This adds ${countOf(fresh, kind)}${skipped}.`;
 }
 
-/** A skill or a tool. A new one may be a whole list. */
-export function NameInputs({ form: { control }, evidence, item }: InputsProps): ReactElement {
+/** A skill, a language or a tool. A new one may be a whole list. */
+export function NameInputs({ form, evidence, item }: InputsProps): ReactElement {
+  const { control } = form;
   const [kind, list] = useWatch({ control, name: ['kind', 'name'] });
   const { field: level } = useController({ control, name: 'level' });
+  const { field: languageField } = useController({ control, name: 'isLanguage' });
+  const isLanguage = kind === 'skill' && languageField.value;
   const { one, section } = KIND_LABELS[kind];
   return (
     <>
-      {item ? (
-        <TextField control={control} name="name" label={one} />
+      {item || isLanguage ? (
+        <TextField control={control} name="name" label={isLanguage ? 'Language' : one} />
       ) : (
-        <TextField
-          control={control}
-          name="name"
-          label={section}
-          hint={listHint(kind, list, evidence)}
-          lines={2}
-        />
+        <TextField control={control} name="name" label={section} hint={listHint(kind, list, evidence)} lines={2} />
       )}
-      {kind === 'skill' ? (
+      {kind === 'skill' && <TickBox label="This is a language that I speak" checked={isLanguage} onChange={languageField.onChange} />}
+      {isLanguage && (
+        <TextField control={control} name="proficiency" label="Level (optional)" hint="As it should print, such as Native, Fluent or B2." />
+      )}
+      {kind === 'skill' && !isLanguage && (
         <View>
           <Muted>Level</Muted>
-          <ChoiceChips
-            label="Level"
-            options={LEVELS}
-            value={level.value}
-            onChange={level.onChange}
-          />
+          <ChoiceChips label="Level" options={LEVELS} value={level.value} onChange={level.onChange} />
         </View>
-      ) : (
-        <TextField
-          control={control}
-          name="yearsUsed"
-          label="Years used (optional)"
-          inputMode="decimal"
-        />
       )}
+      {kind === 'tool' && <TextField control={control} name="yearsUsed" label="Years used (optional)" inputMode="decimal" />}
+      {!isLanguage && <GroupInput form={form} evidence={evidence} />}
     </>
   );
 }

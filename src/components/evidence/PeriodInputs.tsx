@@ -9,11 +9,14 @@ interface Props extends Pick<InputsProps, 'form'> {
   /** The field that the return key focuses after the last date. */
   nextName: 'summary' | 'grade';
   isOngoing?: boolean;
+  isOptional?: boolean;
+  endHint?: string;
+  onChangeEnd?: (text: string) => void;
 }
 
 export const MONTH_INPUT = { hint: 'May 2022, 05/2022 or just 2022', autoCorrect: false };
 
-export function PeriodInputs({ form, nextName, isOngoing }: Props): ReactElement {
+export function PeriodInputs({ form, nextName, isOngoing, isOptional, endHint, onChangeEnd }: Props): ReactElement {
   const recheckEnd = (): void => {
     if (form.getFieldState('endDate').invalid) void form.trigger('endDate');
   };
@@ -23,7 +26,7 @@ export function PeriodInputs({ form, nextName, isOngoing }: Props): ReactElement
       <TextField
         {...shared}
         name="startDate"
-        label="Start date"
+        label={isOptional ? 'Start date (optional)' : 'Start date'}
         {...getNextFieldProps(form, isOngoing ? nextName : 'endDate')}
         onChangeText={recheckEnd}
       />
@@ -33,7 +36,8 @@ export function PeriodInputs({ form, nextName, isOngoing }: Props): ReactElement
           name="endDate"
           label="End date"
           {...getNextFieldProps(form, nextName)}
-          hint={undefined}
+          hint={endHint}
+ onChangeText={onChangeEnd}
         />
       )}
     </View>

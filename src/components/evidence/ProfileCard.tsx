@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatContactDetails } from '../../domain/evidence/describe';
-import { MAIN, collections } from '../../domain/records/collections';
-import { useRecord } from '../../hooks/useRecords';
+import { useProfile } from '../../hooks/evidence/useEvidence';
 import type { Profile } from '../../types/profile.types';
 import { Loaded } from '../display/Loaded';
 import { Panel } from '../layout/Panel';
@@ -10,11 +9,11 @@ import { Row } from '../controls/Row';
 
 function formatSubtitle(profile: Profile): string {
   const contactDetails = formatContactDetails(profile) || 'No contact details yet';
-  return [profile.headline, contactDetails].filter(Boolean).join('\n');
+  return [profile.headline, contactDetails, profile.extraLine].filter(Boolean).join('\n');
 }
 
 export function ProfileCard(): ReactElement {
-  const loaded = useRecord(collections.profile, MAIN);
+  const loaded = useProfile();
   return (
     <Panel title="Profile" icon="account-outline">
       <Loaded from={loaded}>

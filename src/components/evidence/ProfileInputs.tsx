@@ -62,6 +62,13 @@ export function ProfileInputs({ form }: Props): ReactElement {
       />
       <TextField
         control={control}
+        name="extraLine"
+        label="Extra line (optional)"
+        {...getNextFieldProps(form, 'summary')}
+        hint="Printed under your contact details: a registration number, a work permit."
+      />
+      <TextField
+        control={control}
         name="summary"
         label="Summary (optional)"
         hint="Each new CV opens with this, and you can tailor it there."

@@ -30,10 +30,9 @@ function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
     <View role="list" style={arrange.stack}>
       {rows.slice(0, rowLimit).map((row, index) => {
         const { requirement, answer, support, missingTermsRemark } = row;
-        const isSuggested = !answer && support.length > 0;
         return (
           <View key={index} role="listitem" style={[styles.item, { borderColor }]}>
-            <RequirementLine row={row} note={isSuggested ? 'Not confirmed yet' : undefined} />
+            <RequirementLine row={row} note={answer ? undefined : 'Not answered yet'} />
             {support.length > 0 && (
               <FirstFew items={support} count={2} style={arrange.tight}>
                 {(item) => <ListedItem key={item.id} item={item} requirement={requirement} />}

@@ -20,13 +20,6 @@ export const CATEGORY_LABELS: Record<ExperienceCategory, string> = {
   project: 'Project',
 };
 
-/** Like the label of the item's kind, but `Project`, `Volunteering` or `Language` where that fits. */
-export function getKindLabel(item: EvidenceFields): string {
-  if (item.kind === 'skill' && item.isLanguage) return 'Language';
-  const category = item.kind === 'experience' ? item.category : undefined;
-  return category && category !== 'work' ? CATEGORY_LABELS[category] : KIND_LABELS[item.kind].one;
-}
-
 export function evidenceTitle(item: EvidenceFields): string {
   switch (item.kind) {
     case 'experience':
@@ -42,8 +35,11 @@ export function evidenceTitle(item: EvidenceFields): string {
 
 export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[] {
   switch (item.kind) {
-    case 'experience':
-      return [item.employer, formatMonthRange(item.startDate, item.endDate, item.current)];
+    case 'experience': {
+      const { category = 'work' } = item;
+      const origin = [category !== 'work' && CATEGORY_LABELS[category], item.employer];
+      return [origin.filter(Boolean).join(' · '), formatMonthRange(item.startDate, item.endDate, item.current)];
+    }
     case 'achievement':
       return [item.metric];
     case 'education':
@@ -51,7 +47,7 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
     case 'course':
       return [item.provider, item.completedDate && formatMonth(item.completedDate)];
     case 'skill':
-      return [item.level && LEVEL_LABELS[item.level]];
+      return [item.proficiency ?? (item.level && LEVEL_LABELS[item.level])];
     case 'tool':
       return [item.yearsUsed === undefined ? undefined : countOf(item.yearsUsed, 'year')];
   }

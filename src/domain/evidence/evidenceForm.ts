@@ -3,6 +3,7 @@ import type {
   EvidenceFields,
   EvidenceFieldsOf,
   EvidenceKind,
+  ExperienceCategory,
 } from '../../types/evidence.types';
 import { formatMonth } from '../../utils/months';
 
@@ -27,11 +28,15 @@ const BLANK_FIELDS = {
   completedDate: '',
   level: '',
   yearsUsed: '',
+  group: '',
+  isLanguage: false,
+  proficiency: '',
 };
 
 /** The fields of all six kinds as they are typed, so that a change of kind loses no text. */
 export type EvidenceForm = typeof BLANK_FIELDS & {
   kind: EvidenceKind;
+  category: ExperienceCategory;
   /** New achievements typed under an experience. */
   achievements: (typeof BLANK_ACHIEVEMENT)[];
 };
@@ -44,12 +49,12 @@ export interface EvidenceEntry {
 
 export function blankForm(given: Partial<EvidenceForm>): EvidenceForm {
   const stated = Object.entries(given).filter(([, value]) => value !== undefined);
-  return { ...BLANK_FIELDS, kind: 'achievement', achievements: [], ...Object.fromEntries(stated) };
+  return { ...BLANK_FIELDS, kind: 'achievement', category: 'work', achievements: [], ...Object.fromEntries(stated) };
 }
 
 export function formOf(item: Evidence): EvidenceForm {
   const typed = Object.entries(item)
-    .filter(([name]) => name in BLANK_FIELDS)
+    .filter(([name]) => name in BLANK_FIELDS || name === 'category')
     .map(([name, value]): [string, unknown] => {
       if (typeof value === 'number') return [name, String(value)];
       return [

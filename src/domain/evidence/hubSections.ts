@@ -16,6 +16,7 @@ export function hubSections(evidence: readonly Evidence[]): HubSection[] {
 const searchEvidence = createSearch<Evidence>((item) => [
   evidenceTitle(item),
   evidenceSubtitle(item),
+  'group' in item ? item.group : undefined,
   ...(item.kind === 'experience' ? [item.location, item.summary] : []),
 ]);
 

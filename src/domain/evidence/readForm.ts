@@ -1,14 +1,18 @@
 import * as v from 'valibot';
 import {
+  createFieldPath,
   EVIDENCE_LIMITS,
   evidenceFieldsSchema,
   fieldSchemas,
   type Evidence,
   type EvidenceKind,
 } from '../../types/evidence.types';
+import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
 import { heldNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
+import { resolveGroupName } from './groups';
 import { newNames, splitNames } from './nameLists';
+import { findDateErrors, isOngoingWord } from './typedDates';
 
 const MOST_NAMES_AT_ONCE = 200;
 
@@ -40,6 +44,24 @@ interface Setting {
   isNew: boolean;
 }
 
+/** A current job has no end date, and "Present" as its end date makes a job current. */
+function resolveOngoing(form: EvidenceForm): EvidenceForm {
+  const isCurrent = form.kind === 'experience' && (form.current || isOngoingWord(form.endDate));
+  return isCurrent ? { ...form, current: true, endDate: '' } : form;
+}
+
+/** Leaves out defaults, and the fields that the form hides for a language or for another skill. */
+function getApplicableFields({ kind, category, level, group, proficiency, ...form }: EvidenceForm): object {
+  const isLanguage = kind === 'skill' && form.isLanguage;
+  return {
+    category: category === 'work' ? undefined : category,
+    isLanguage: isLanguage || undefined,
+    level: isLanguage ? undefined : level || undefined,
+    group: isLanguage ? undefined : group,
+    proficiency: isLanguage ? proficiency : undefined,
+  };
+}
+
 /** All that is valid in the form, and what is wrong with the rest. */
 export function readForm(
   form: EvidenceForm,
@@ -50,17 +72,15 @@ export function readForm(
   const fresh = isNamedKind(kind) ? newNames(typed, heldNames(kind, others)) : typed;
   const message = getNamesError(kind, typed, fresh);
   if (message) {
-    const path: Problem['path'] = [
-      { type: 'unknown', origin: 'value', input: form, key: 'name', value: form.name },
-    ];
+    const path = createFieldPath(form, 'name');
     return { entry: { items: [], achievements: [] }, problems: [{ message, path }] };
   }
 
-  const shared = {
-    ...form,
-    endDate: kind === 'experience' && form.current ? '' : form.endDate,
-    level: form.level || undefined,
-  };
+  const dated = resolveOngoing(form);
+  const shared = { ...dated, ...getApplicableFields({ ...form, group: resolveGroupName(form.group, others) }) };
+  const dateProblems = Object.entries(findDateErrors(dated, today())).map(
+    ([field, dateMessage]): Problem => ({ message: dateMessage, path: createFieldPath(form, field) }),
+  );
   const items = (fresh.length > 0 ? fresh : ['']).map((name) =>
     v.safeParse(evidenceFieldsSchema, { ...shared, name }),
   );
@@ -73,7 +93,7 @@ export function readForm(
       items: items.flatMap((item) => (item.success ? [item.output] : [])),
       achievements: rows.success ? rows.output.achievements.filter((row) => row !== undefined) : [],
     },
-    problems: [...items, rows].flatMap(({ issues }): Problem[] => issues ?? []),
+    problems: [...dateProblems, ...[...items, rows].flatMap(({ issues }): Problem[] => issues ?? [])],
   };
 }
 

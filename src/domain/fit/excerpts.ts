@@ -1,6 +1,6 @@
 import type { Evidence } from '../../types/evidence.types';
 import { formatMonthSpan } from '../../utils/months';
-import { evidenceSubtitle, evidenceTitle, getKindLabel } from '../evidence/describe';
+import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
 import { keywordTermsOf, wordsOf, type Word } from './keywords';
 import { findPhrases } from './related/concepts';
 import { extractTopics } from './related/topics';
@@ -62,12 +62,12 @@ export function describeListedItem(
   const employer = job?.kind === 'experience' && (job.employer || job.title);
   const details = [evidenceSubtitle(item), formatJobLength(item, today), employer].filter(Boolean);
   const isSelfEvident =
-    item.kind === 'achievement' || (item.kind === 'experience' && !item.category);
+    item.kind === 'achievement' || item.kind === 'experience';
   return {
     text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
     caption: (isSelfEvident && details.length > 0
       ? details
-      : [getKindLabel(item), ...details]
+      : [KIND_LABELS[item.kind].one, ...details]
     ).join(' · '),
   };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { compareMonths, formatMonthRange, parseMonth } from '@/utils/months';
+import { compareMonths, formatMonthRange, formatMonthSpan, parseMonth } from '@/utils/months';
 
 describe('a typed month', () => {
   test.each([
@@ -43,4 +43,14 @@ test('beside a lone year, dates compare by year', () => {
   expect(compareMonths('2022', '2022-05')).toBe(0);
   expect(compareMonths('2021', '2022-05')).toBe(-1);
   expect(compareMonths('2022-06', '2022-05')).toBe(1);
+});
+
+test.each([
+  ['2020-01', '2020-01', '1 month'],
+  ['2020-01', '2020-12', '1 year'],
+  ['2020-01', '2022-03', '2 years 3 months'],
+  ['2018', '2021', 'about 3 years'],
+  ['2021', '2021', 'up to a year'],
+])('%s to %s lasts %s', (start, end, expected) => {
+  expect(formatMonthSpan(start, end)).toBe(expected);
 });

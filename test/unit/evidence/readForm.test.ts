@@ -1,6 +1,6 @@
 import { blankForm, formOf } from '@/domain/evidence/evidenceForm';
 import { readForm } from '@/domain/evidence/readForm';
-import { expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { achievement, course, education, experience, skill, tool } from './builders';
 
 const JOB_FIELDS = {
@@ -18,7 +18,10 @@ test.each([
   education('BSc', { field: 'Maths', endDate: '2017-06', grade: '2:1' }),
   course('First aid', { provider: 'Red Cross', completedDate: '2022-05' }),
   skill('Planning, long-term', { level: 'advanced' }),
-  tool('Excel', { yearsUsed: 2.5 }),
+  tool('Excel', { yearsUsed: 2.5, group: 'Office' }),
+  skill('Tamil', { isLanguage: true, proficiency: 'Native' }),
+  experience('Bus tracker', { category: 'project', employer: '', startDate: undefined }),
+  education('MSc', { startDate: undefined, endDate: '2019' }),
 ])('an unedited $kind form parses back to the same fields', (item) => {
   const [fields] = readForm(formOf(item), { others: [], isNew: false }).entry.items;
   const { id, createdAt, updatedAt } = item;
@@ -54,4 +57,43 @@ test('the error for a list quotes the name that is too long', () => {
   expect(problems).toMatchObject([
     { message: `“${'x'.repeat(20)}…” is longer than 60 characters.` },
   ]);
+});
+
+const listInvalidFields = (fields) => parseNewForm(fields).problems.map(({ path }) => path[0].key);
+
+test('an empty job reports all its required fields at once', () => {
+  expect(listInvalidFields({ kind: 'experience' })).toEqual(['title', 'employer', 'startDate']);
+});
+
+test.each(['Present', 'now', 'heute'])('"%s" as an end date makes the job current', (endDate) => {
+  expect(parseNewForm({ ...JOB_FIELDS, endDate }).entry.items).toMatchObject([{ current: true }]);
+});
+
+test('a group typed in another case joins the existing group', () => {
+  const { entry } = parseNewForm({ kind: 'tool', name: 'Vue', group: 'front-end' }, [tool('React', { group: 'Front end' })]);
+  expect(entry.items).toMatchObject([{ group: 'Front end' }]);
+});
+
+describe('dates in the future', () => {
+  const DEGREE_FIELDS = { kind: 'education', qualification: 'BSc', institution: 'Calder' };
+  const COURSE_FIELDS = { kind: 'course', name: 'First aid' };
+  beforeAll(() => void vi.setSystemTime(new Date(2027, 2, 15)));
+  afterAll(() => void vi.useRealTimers());
+
+  test.each([
+    ['a current job from 2092', { ...JOB_FIELDS, startDate: 'May 2092', current: true }, 'startDate'],
+    ['a current job from next month', { ...JOB_FIELDS, startDate: '2027-04', current: true }, 'startDate'],
+    ['a job that ends in 2092', { ...JOB_FIELDS, endDate: '2092' }, 'endDate'],
+    ['a course completed in 2099', { ...COURSE_FIELDS, completedDate: '2099' }, 'completedDate'],
+  ])('%s is questioned', (_name, fields, expectedField) => {
+    expect(listInvalidFields(fields)).toEqual([expectedField]);
+  });
+
+  test.each([
+    ['an expected graduation', { ...DEGREE_FIELDS, endDate: 'June 2030' }],
+    ['a signed internship', { ...JOB_FIELDS, startDate: '2027-07', endDate: '2027-09' }],
+    ['a course completed this year', { ...COURSE_FIELDS, completedDate: '2027' }],
+  ])('%s is accepted', (_name, fields) => {
+    expect(listInvalidFields(fields)).toEqual([]);
+  });
 });
