@@ -62,7 +62,16 @@ const FIELDS_BY_ID: [string, EvidenceFields][] = [
   ]),
   [
     'code-club',
-    { kind: 'experience', category: 'volunteering', title: 'Mentor', employer: 'Leeds Code Club', startDate: '2021-01', endDate: '2023-07', current: false, summary: 'Weekly Python sessions for teenagers.' },
+    {
+      kind: 'experience',
+      category: 'volunteering',
+      title: 'Mentor',
+      employer: 'Leeds Code Club',
+      startDate: '2021-01',
+      endDate: '2023-07',
+      current: false,
+      summary: 'Weekly Python sessions for teenagers.',
+    },
   ],
   [
     'degree',
@@ -88,7 +97,10 @@ const FIELDS_BY_ID: [string, EvidenceFields][] = [
   ['sql', { kind: 'skill', name: 'SQL', level: 'advanced', group: 'Programming' }],
   ['python', { kind: 'skill', name: 'Python', level: 'working', group: 'Programming' }],
   ['forecasting', { kind: 'skill', name: 'Forecasting', level: 'working', group: 'Analysis' }],
-  ['data-modelling', { kind: 'skill', name: 'Data modelling', level: 'working', group: 'Analysis' }],
+  [
+    'data-modelling',
+    { kind: 'skill', name: 'Data modelling', level: 'working', group: 'Analysis' },
+  ],
   ['ab-testing', { kind: 'skill', name: 'A/B testing', level: 'working', group: 'Analysis' }],
   ['tamil', { kind: 'skill', name: 'Tamil', isLanguage: true, proficiency: 'Fluent' }],
   ['french', { kind: 'skill', name: 'French', isLanguage: true, proficiency: 'B1' }],

@@ -84,7 +84,10 @@ function requireEmployerAndStart<Item>(): v.RawCheckAction<Item> {
   return v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
     if (!v.is(jobSchema, value)) return;
     const invalidFields = issues.map(({ path }) => path?.[0].key);
-    const messages = { employer: `Enter the ${value.category === 'volunteering' ? 'organisation' : 'employer'}.`, startDate: MONTH_HELP };
+    const messages = {
+      employer: `Enter the ${value.category === 'volunteering' ? 'organisation' : 'employer'}.`,
+      startDate: MONTH_HELP,
+    };
     for (const [field, message] of Object.entries(messages)) {
       if (value[field] || invalidFields.includes(field)) continue;
       addIssue({ message, path: createFieldPath(value, field) });
@@ -98,7 +101,7 @@ const experienceEntries = {
   category: v.optional(v.picklist(EXPERIENCE_CATEGORIES)),
   /** Empty for a project without one. */
   employer: v.pipe(v.string('Enter the employer.'), v.trim(), freeText(200)),
-  title: requiredText(200, 'Enter the job title.'),
+  title: requiredText(200, 'Enter the title.'),
   location: optionalText(200),
   startDate: orAbsent(monthSchema),
   endDate: orAbsent(monthSchema),

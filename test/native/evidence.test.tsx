@@ -100,7 +100,9 @@ test('a project is saved with only its name', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Project' }));
   fireEvent.changeText(screen.getByLabelText('Project name'), 'Bus tracker');
   await pressButton('Save');
-  expect(stored(collections.evidence)).toMatchObject([{ category: 'project', title: 'Bus tracker' }]);
+  expect(stored(collections.evidence)).toMatchObject([
+    { category: 'project', title: 'Bus tracker' },
+  ]);
 });
 
 test('a language is saved with its level', async () => {
@@ -109,12 +111,16 @@ test('a language is saved with its level', async () => {
   fireEvent.changeText(screen.getByLabelText('Language'), 'German');
   fireEvent.changeText(screen.getByLabelText('Level (optional)'), 'B2');
   await pressButton('Save');
-  expect(stored(collections.evidence)).toMatchObject([{ name: 'German', isLanguage: true, proficiency: 'B2' }]);
+  expect(stored(collections.evidence)).toMatchObject([
+    { name: 'German', isLanguage: true, proficiency: 'B2' },
+  ]);
 });
 
 test('existing skills are put in a group together', async () => {
   const skills = [skill('SQL'), skill('Python')];
-  await openApp('/evidence', { records: skills.map((item) => insertRecord(collections.evidence, item)) });
+  await openApp('/evidence', {
+    records: skills.map((item) => insertRecord(collections.evidence, item)),
+  });
   await pressButton('Group skills');
   fireEvent.changeText(screen.getByLabelText('Group name'), 'Data');
   for (const { name } of skills) fireEvent.press(screen.getByRole('checkbox', { name }));

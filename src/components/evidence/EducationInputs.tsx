@@ -29,7 +29,12 @@ export function EducationInputs({ form }: InputsProps): ReactElement {
         {...getNextFieldProps(form, 'startDate')}
         autoCapitalize="words"
       />
-      <PeriodInputs form={form} nextName="grade" isOptional endHint="Or when you expect to finish" />
+      <PeriodInputs
+        form={form}
+        nextName="grade"
+        isOptional
+        endHint="Or when you expect to finish"
+      />
       <TextField control={control} name="grade" label="Grade (optional)" />
     </>
   );

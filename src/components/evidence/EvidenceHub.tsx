@@ -31,7 +31,12 @@ export function EvidenceHub({ evidence, query }: Props): ReactElement {
   const gaps = useCommonGaps(evidence);
   const isSearching = query.trim() !== '';
   const renderSection = (section: HubSection): ReactElement => (
-    <EvidenceSection key={section.kind} section={section} captions={captions} isSearchResult={isSearching} />
+    <EvidenceSection
+      key={section.kind}
+      section={section}
+      captions={captions}
+      isSearchResult={isSearching}
+    />
   );
 
   if (isSearching) {

@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  evidenceTitle,
-  getEvidenceDetails,
-  KIND_LABELS,
-} from '../../domain/evidence/describe';
+import { evidenceTitle, getEvidenceDetails, KIND_LABELS } from '../../domain/evidence/describe';
 import { isNamedKind } from '../../domain/evidence/evidenceForm';
 import type { HubSection } from '../../domain/evidence/hubSections';
 import { useOffline } from '../../hooks/useOffline';
@@ -37,13 +33,13 @@ export function EvidenceSection({ section, captions, isSearchResult }: Props): R
   const { icon, also: description } = KIND_LOOKS[kind];
 
   const renderItem = (item: Evidence): ReactElement => (
-      <Row
-        key={item.id}
-        title={evidenceTitle(item)}
-        subtitle={formatSubtitle(item, captions.get(item.id))}
-        onPress={() => openEvidence(item)}
-      />
-    );
+    <Row
+      key={item.id}
+      title={evidenceTitle(item)}
+      subtitle={formatSubtitle(item, captions.get(item.id))}
+      onPress={() => openEvidence(item)}
+    />
+  );
 
   return (
     <Panel
@@ -65,7 +61,9 @@ export function EvidenceSection({ section, captions, isSearchResult }: Props): R
         (isNamedKind(kind) ? (
           <NameGroups section={section} isSearchResult={isSearchResult} />
         ) : (
-          <FirstFew items={items} count={4}>{renderItem}</FirstFew>
+          <FirstFew items={items} count={4}>
+            {renderItem}
+          </FirstFew>
         ))}
     </Panel>
   );

@@ -15,8 +15,16 @@ const CATEGORIES = EXPERIENCE_CATEGORIES.map((value) => ({ value, label: CATEGOR
 
 export function ExperienceInputs({ form }: InputsProps): ReactElement {
   const { control } = form;
-  const { field: current } = useController({ control, name: 'current', rules: { deps: ['startDate'] } });
-  const { field: category } = useController({ control, name: 'category', rules: { deps: ['employer', 'startDate'] } });
+  const { field: current } = useController({
+    control,
+    name: 'current',
+    rules: { deps: ['startDate'] },
+  });
+  const { field: category } = useController({
+    control,
+    name: 'category',
+    rules: { deps: ['employer', 'startDate'] },
+  });
   const wording = CATEGORY_WORDING[category.value];
 
   const tickIfOngoing = (endDate: string): void => {
@@ -27,13 +35,49 @@ export function ExperienceInputs({ form }: InputsProps): ReactElement {
 
   return (
     <>
-      <ChoiceChips label="Category" options={CATEGORIES} value={category.value} onChange={category.onChange} />
-      <TextField control={control} name="title" label={wording.title} {...getNextFieldProps(form, 'employer')} autoCapitalize="words" />
-      <TextField control={control} name="employer" autoCorrect={false} label={wording.employer} {...getNextFieldProps(form, 'location')} autoCapitalize="words" />
-      <TextField control={control} name="location" label="Location (optional)" {...getNextFieldProps(form, 'startDate')} autoCapitalize="words" />
-      <PeriodInputs form={form} nextName="summary" isOngoing={current.value} isOptional={category.value === 'project'} onChangeEnd={tickIfOngoing} />
+      <ChoiceChips
+        label="Category"
+        options={CATEGORIES}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <TextField
+        control={control}
+        name="title"
+        label={wording.title}
+        {...getNextFieldProps(form, 'employer')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="employer"
+        autoCorrect={false}
+        label={wording.employer}
+        {...getNextFieldProps(form, 'location')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="location"
+        label="Location (optional)"
+        {...getNextFieldProps(form, 'startDate')}
+        autoCapitalize="words"
+      />
+      <PeriodInputs
+        form={form}
+        nextName="summary"
+        isOngoing={current.value}
+        isOptional={category.value === 'project'}
+        onChangeEnd={tickIfOngoing}
+      />
       <TickBox label={wording.current} checked={current.value} onChange={current.onChange} />
-      <TextField control={control} name="summary" label="Summary (optional)" hint={`What the ${wording.noun} involved, in a sentence or two.`} lines={3} />
+      <TextField
+        control={control}
+        name="summary"
+        label="Summary (optional)"
+        hint={`What the ${wording.noun} involved, in a sentence or two.`}
+        lines={3}
+      />
     </>
   );
 }

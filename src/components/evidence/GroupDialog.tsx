@@ -12,11 +12,18 @@ export function GroupDialog(props: GroupEditing): ReactElement {
   const { control } = editor.form;
   const { field: itemIds } = useController({ control, name: 'itemIds' });
   const setTicked = (id: string, isTicked: boolean): void =>
-    itemIds.onChange(isTicked ? [...itemIds.value, id] : itemIds.value.filter((each) => each !== id));
+    itemIds.onChange(
+      isTicked ? [...itemIds.value, id] : itemIds.value.filter((each) => each !== id),
+    );
 
   return (
     <FormDialog title={group ? 'Edit group' : `Group ${kind}s`} editor={editor} onClose={onClose}>
-      <TextField control={control} name="name" label="Group name" hint="A group prints as one labelled line on your CV." />
+      <TextField
+        control={control}
+        name="name"
+        label="Group name"
+        hint="A group prints as one labelled line on your CV."
+      />
       <View>
         {items.map((item) => (
           <TickBox

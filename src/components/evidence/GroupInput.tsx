@@ -16,8 +16,20 @@ export function GroupInput({ form: { control }, evidence }: InputsProps): ReactE
     .map(({ name }) => ({ value: name, label: name }));
   return (
     <View>
-      <TextField control={control} name="group" label="Group (optional)" hint="A group prints as one labelled line on your CV." />
-      {options.length > 0 && <ChoiceChips label="Your groups" options={options} value={group.value} onChange={group.onChange} />}
+      <TextField
+        control={control}
+        name="group"
+        label="Group (optional)"
+        hint="A group prints as one labelled line on your CV."
+      />
+      {options.length > 0 && (
+        <ChoiceChips
+          label="Your groups"
+          options={options}
+          value={group.value}
+          onChange={group.onChange}
+        />
+      )}
     </View>
   );
 }

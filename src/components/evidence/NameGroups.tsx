@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { evidenceSubtitle, evidenceTitle } from '../../domain/evidence/describe';
-import { isLanguage, listGroupableItems, listGroups, type NameGroup } from '../../domain/evidence/groups';
+import {
+  isLanguage,
+  listGroupableItems,
+  listGroups,
+  type NameGroup,
+} from '../../domain/evidence/groups';
 import type { HubSection } from '../../domain/evidence/hubSections';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
@@ -25,7 +30,12 @@ function ChipList({ items }: { items: readonly Evidence[] }): ReactElement {
   return (
     <FirstFew items={items} count={20} style={CHIP_LIST_STYLE}>
       {(item) => (
-        <EvidenceChip key={item.id} label={evidenceTitle(item)} detail={evidenceSubtitle(item)} onPress={() => openEvidence(item)} />
+        <EvidenceChip
+          key={item.id}
+          label={evidenceTitle(item)}
+          detail={evidenceSubtitle(item)}
+          onPress={() => openEvidence(item)}
+        />
       )}
     </FirstFew>
   );
@@ -48,7 +58,12 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
               </Heading>
               {!isSearchResult && (
                 <View style={styles.edit}>
-                  <IconButton icon="pencil-outline" label={`Edit the group ${group.name}`} disabled={isOffline} onPress={() => setEditing({ group })} />
+                  <IconButton
+                    icon="pencil-outline"
+                    label={`Edit the group ${group.name}`}
+                    disabled={isOffline}
+                    onPress={() => setEditing({ group })}
+                  />
                 </View>
               )}
             </View>
@@ -67,7 +82,14 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
           {`Group ${kind}s`}
         </Button>
       )}
-      {editing && <GroupDialog kind={kind} items={groupableItems} group={editing.group} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <GroupDialog
+          kind={kind}
+          items={groupableItems}
+          group={editing.group}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -40,19 +40,48 @@ export function NameInputs({ form, evidence, item }: InputsProps): ReactElement 
       {item || isLanguage ? (
         <TextField control={control} name="name" label={isLanguage ? 'Language' : one} />
       ) : (
-        <TextField control={control} name="name" label={section} hint={listHint(kind, list, evidence)} lines={2} />
+        <TextField
+          control={control}
+          name="name"
+          label={section}
+          hint={listHint(kind, list, evidence)}
+          lines={2}
+        />
       )}
-      {kind === 'skill' && <TickBox label="This is a language that I speak" checked={isLanguage} onChange={languageField.onChange} />}
+      {kind === 'skill' && (
+        <TickBox
+          label="This is a language that I speak"
+          checked={isLanguage}
+          onChange={languageField.onChange}
+        />
+      )}
       {isLanguage && (
-        <TextField control={control} name="proficiency" label="Level (optional)" hint="As it should print, such as Native, Fluent or B2." />
+        <TextField
+          control={control}
+          name="proficiency"
+          label="Level (optional)"
+          hint="As it should print, such as Native, Fluent or B2."
+        />
       )}
       {kind === 'skill' && !isLanguage && (
         <View>
           <Muted>Level</Muted>
-          <ChoiceChips label="Level" options={LEVELS} value={level.value} onChange={level.onChange} />
+          <ChoiceChips
+            label="Level"
+            options={LEVELS}
+            value={level.value}
+            onChange={level.onChange}
+          />
         </View>
       )}
-      {kind === 'tool' && <TextField control={control} name="yearsUsed" label="Years used (optional)" inputMode="decimal" />}
+      {kind === 'tool' && (
+        <TextField
+          control={control}
+          name="yearsUsed"
+          label="Years used (optional)"
+          inputMode="decimal"
+        />
+      )}
       {!isLanguage && <GroupInput form={form} evidence={evidence} />}
     </>
   );

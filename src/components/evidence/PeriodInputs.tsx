@@ -16,7 +16,14 @@ interface Props extends Pick<InputsProps, 'form'> {
 
 export const MONTH_INPUT = { hint: 'May 2022, 05/2022 or just 2022', autoCorrect: false };
 
-export function PeriodInputs({ form, nextName, isOngoing, isOptional, endHint, onChangeEnd }: Props): ReactElement {
+export function PeriodInputs({
+  form,
+  nextName,
+  isOngoing,
+  isOptional,
+  endHint,
+  onChangeEnd,
+}: Props): ReactElement {
   const recheckEnd = (): void => {
     if (form.getFieldState('endDate').invalid) void form.trigger('endDate');
   };
@@ -37,7 +44,7 @@ export function PeriodInputs({ form, nextName, isOngoing, isOptional, endHint, o
           label="End date"
           {...getNextFieldProps(form, nextName)}
           hint={endHint}
- onChangeText={onChangeEnd}
+          onChangeText={onChangeEnd}
         />
       )}
     </View>

@@ -29,6 +29,16 @@ type CategoryWording = Record<'noun' | 'title' | 'employer' | 'current', string>
 
 export const CATEGORY_WORDING: Record<ExperienceCategory, CategoryWording> = {
   work: { noun: 'job', title: 'Job title', employer: 'Employer', current: 'I currently work here' },
-  volunteering: { noun: 'role', title: 'Role', employer: 'Organisation', current: 'I currently volunteer here' },
-  project: { noun: 'project', title: 'Project name', employer: 'Organisation (optional)', current: 'I am still working on this' },
+  volunteering: {
+    noun: 'role',
+    title: 'Role',
+    employer: 'Organisation',
+    current: 'I currently volunteer here',
+  },
+  project: {
+    noun: 'project',
+    title: 'Project name',
+    employer: 'Organisation (optional)',
+    current: 'I am still working on this',
+  },
 };

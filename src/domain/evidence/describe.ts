@@ -38,7 +38,10 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
     case 'experience': {
       const { category = 'work' } = item;
       const origin = [category !== 'work' && CATEGORY_LABELS[category], item.employer];
-      return [origin.filter(Boolean).join(' · '), formatMonthRange(item.startDate, item.endDate, item.current)];
+      return [
+        origin.filter(Boolean).join(' · '),
+        formatMonthRange(item.startDate, item.endDate, item.current),
+      ];
     }
     case 'achievement':
       return [item.metric];

@@ -49,7 +49,13 @@ export interface EvidenceEntry {
 
 export function blankForm(given: Partial<EvidenceForm>): EvidenceForm {
   const stated = Object.entries(given).filter(([, value]) => value !== undefined);
-  return { ...BLANK_FIELDS, kind: 'achievement', category: 'work', achievements: [], ...Object.fromEntries(stated) };
+  return {
+    ...BLANK_FIELDS,
+    kind: 'achievement',
+    category: 'work',
+    achievements: [],
+    ...Object.fromEntries(stated),
+  };
 }
 
 export function formOf(item: Evidence): EvidenceForm {

@@ -27,14 +27,19 @@ export function isLanguage(item: Evidence): boolean {
 
 /** Languages print under their own heading, so they take no group. */
 export function listGroupableItems(evidence: readonly Evidence[]): GroupableItem[] {
-  return evidence.filter((item) => item.kind === 'skill' || item.kind === 'tool').filter((item) => !isLanguage(item));
+  return evidence
+    .filter((item) => item.kind === 'skill' || item.kind === 'tool')
+    .filter((item) => !isLanguage(item));
 }
 
 /** Returns the items without a group first, then each group in the order of its first item. */
 export function listGroups(evidence: readonly Evidence[]): NameGroup[] {
   const itemsByGroup = new Map<string, GroupableItem[]>([['', []]]);
-  for (const item of listGroupableItems(evidence)) appendToList(itemsByGroup, item.group ?? '', item);
-  return [...itemsByGroup].map(([name, items]) => ({ name, items })).filter(({ items }) => items.length > 0);
+  for (const item of listGroupableItems(evidence))
+    appendToList(itemsByGroup, item.group ?? '', item);
+  return [...itemsByGroup]
+    .map(([name, items]) => ({ name, items }))
+    .filter(({ items }) => items.length > 0);
 }
 
 /** Returns the spelling of the existing group that `typed` names, so that no second one is made. */
@@ -48,7 +53,10 @@ export function buildGroupChanges(
   previousName: string | undefined,
   { name, itemIds }: GroupForm,
 ): Change[] {
-  const groupName = resolveGroupName(name, items.filter(({ group }) => group !== previousName));
+  const groupName = resolveGroupName(
+    name,
+    items.filter(({ group }) => group !== previousName),
+  );
   return items.flatMap((item) => {
     const groupIfUnticked = item.group === previousName ? undefined : item.group;
     const group = itemIds.includes(item.id) ? groupName : groupIfUnticked;

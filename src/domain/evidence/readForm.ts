@@ -51,7 +51,14 @@ function resolveOngoing(form: EvidenceForm): EvidenceForm {
 }
 
 /** Leaves out defaults, and the fields that the form hides for a language or for another skill. */
-function getApplicableFields({ kind, category, level, group, proficiency, ...form }: EvidenceForm): object {
+function getApplicableFields({
+  kind,
+  category,
+  level,
+  group,
+  proficiency,
+  ...form
+}: EvidenceForm): object {
   const isLanguage = kind === 'skill' && form.isLanguage;
   return {
     category: category === 'work' ? undefined : category,
@@ -77,9 +84,15 @@ export function readForm(
   }
 
   const dated = resolveOngoing(form);
-  const shared = { ...dated, ...getApplicableFields({ ...form, group: resolveGroupName(form.group, others) }) };
+  const shared = {
+    ...dated,
+    ...getApplicableFields({ ...form, group: resolveGroupName(form.group, others) }),
+  };
   const dateProblems = Object.entries(findDateErrors(dated, today())).map(
-    ([field, dateMessage]): Problem => ({ message: dateMessage, path: createFieldPath(form, field) }),
+    ([field, dateMessage]): Problem => ({
+      message: dateMessage,
+      path: createFieldPath(form, field),
+    }),
   );
   const items = (fresh.length > 0 ? fresh : ['']).map((name) =>
     v.safeParse(evidenceFieldsSchema, { ...shared, name }),
@@ -93,7 +106,10 @@ export function readForm(
       items: items.flatMap((item) => (item.success ? [item.output] : [])),
       achievements: rows.success ? rows.output.achievements.filter((row) => row !== undefined) : [],
     },
-    problems: [...dateProblems, ...[...items, rows].flatMap(({ issues }): Problem[] => issues ?? [])],
+    problems: [
+      ...dateProblems,
+      ...[...items, rows].flatMap(({ issues }): Problem[] => issues ?? []),
+    ],
   };
 }
 

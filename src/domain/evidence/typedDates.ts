@@ -23,7 +23,10 @@ function isLaterThan(typed: string, today: string, yearsAhead = 0): boolean {
 }
 
 /** Returns a message for each date of `form` that is readable, but cannot be true on `today`. */
-export function findDateErrors(form: EvidenceForm, today: string): Partial<Record<DateField, string>> {
+export function findDateErrors(
+  form: EvidenceForm,
+  today: string,
+): Partial<Record<DateField, string>> {
   const errors: Partial<Record<DateField, string>> = {};
   if (form.kind === 'course' && isLaterThan(form.completedDate, today)) {
     errors.completedDate = 'This is in the future. Leave it empty until you have finished.';

@@ -61,8 +61,7 @@ export function describeListedItem(
 ): { text: string; caption: string } {
   const employer = job?.kind === 'experience' && (job.employer || job.title);
   const details = [evidenceSubtitle(item), formatJobLength(item, today), employer].filter(Boolean);
-  const isSelfEvident =
-    item.kind === 'achievement' || item.kind === 'experience';
+  const isSelfEvident = item.kind === 'achievement' || item.kind === 'experience';
   return {
     text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
     caption: (isSelfEvident && details.length > 0

@@ -1,4 +1,10 @@
-import { buildGroupChanges, groupFormSchema, type GroupableItem, type GroupForm, type NameGroup } from '../../domain/evidence/groups';
+import {
+  buildGroupChanges,
+  groupFormSchema,
+  type GroupableItem,
+  type GroupForm,
+  type NameGroup,
+} from '../../domain/evidence/groups';
 import type { EvidenceKind } from '../../types/evidence.types';
 import { useEditor, type Editor } from '../useEditor';
 

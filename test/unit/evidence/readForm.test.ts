@@ -70,7 +70,9 @@ test.each(['Present', 'now', 'heute'])('"%s" as an end date makes the job curren
 });
 
 test('a group typed in another case joins the existing group', () => {
-  const { entry } = parseNewForm({ kind: 'tool', name: 'Vue', group: 'front-end' }, [tool('React', { group: 'Front end' })]);
+  const { entry } = parseNewForm({ kind: 'tool', name: 'Vue', group: 'front-end' }, [
+    tool('React', { group: 'Front end' }),
+  ]);
   expect(entry.items).toMatchObject([{ group: 'Front end' }]);
 });
 
@@ -81,8 +83,16 @@ describe('dates in the future', () => {
   afterAll(() => void vi.useRealTimers());
 
   test.each([
-    ['a current job from 2092', { ...JOB_FIELDS, startDate: 'May 2092', current: true }, 'startDate'],
-    ['a current job from next month', { ...JOB_FIELDS, startDate: '2027-04', current: true }, 'startDate'],
+    [
+      'a current job from 2092',
+      { ...JOB_FIELDS, startDate: 'May 2092', current: true },
+      'startDate',
+    ],
+    [
+      'a current job from next month',
+      { ...JOB_FIELDS, startDate: '2027-04', current: true },
+      'startDate',
+    ],
     ['a job that ends in 2092', { ...JOB_FIELDS, endDate: '2092' }, 'endDate'],
     ['a course completed in 2099', { ...COURSE_FIELDS, completedDate: '2099' }, 'completedDate'],
   ])('%s is questioned', (_name, fields, expectedField) => {
