@@ -140,3 +140,40 @@ test('a sent copy is printed with its own wording', async () => {
 
   expect(getPrintOptions().html).toContain('Junior analyst.');
 });
+
+test.each([
+  ['before the first export has finished', 0],
+  ['after it has finished', 300],
+])('the second half of a double tap, %s, shares nothing', async (_, intervalMs) => {
+  await openCv();
+  const exportButton = screen.getByRole('button', { name: 'Export PDF' });
+
+  fireEvent.press(exportButton);
+  if (intervalMs > 0) await settle(intervalMs);
+  fireEvent.press(exportButton);
+  await settle();
+
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a word made bold in the editor is printed in the semibold font', async () => {
+  await openCv();
+  const input = screen.getByLabelText('Summary text');
+  fireEvent(input, 'focus');
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 0, end: 7 } } });
+  fireEvent.press(screen.getByRole('button', { name: 'Bold' }));
+
+  await pressExport('PDF');
+
+  expect(getPrintOptions().html).toMatch(/font-family:Inter-SemiBold[^>]*>Careful<\/span> analyst/);
+});
+
+test('a language chosen below the preview is printed', async () => {
+  await openApp('/cvs/cv?view=preview', { records: buildDocumentRecords() });
+  fireEvent.press(screen.getByRole('button', { name: 'Language' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'German' }));
+
+  await pressExport('PDF');
+
+  expect(getPrintOptions().html).toMatch(/<html lang="de-DE">[^]*Berufserfahrung[^]*01\/2021 - heute/);
+});
