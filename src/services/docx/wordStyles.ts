@@ -53,7 +53,7 @@ export function ornamentOptions({
 }: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
   // Word has no rule beside text, so an inline rule goes below it.
   if (rule)
-    return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 1 : rule.gap) } };
+    return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 0 : rule.gap) } };
   if (!band) return {};
   // Shading reaches as far as a paragraph's borders do.
   return {
@@ -72,6 +72,8 @@ function styleOf(
   more: ParagraphStyle['paragraph'] = {},
 ): Omit<ParagraphStyle, 'id'> {
   const style = design.styles[role];
+  // An inline rule is drawn below the heading, and must not make the page longer.
+  const ruleHeight = role === 'heading' && design.headingRule?.isInline ? design.headingRule.thickness : 0;
   return {
     quickFormat: true,
     run: { ...getRunOptions(style), size: style.size * 2 },
@@ -80,7 +82,7 @@ function styleOf(
       spacing: {
         before: twips(style.before),
         after: 0,
-        line: twips(style.leading),
+        line: twips(style.leading - ruleHeight),
         // An exact height would crop the stacked accents of a name in large type.
         lineRule: role === 'name' ? 'atLeast' : 'exact',
       },

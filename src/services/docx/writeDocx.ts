@@ -109,7 +109,8 @@ export async function writeDocx(layout: Layout): Promise<Uint8Array> {
     margin: {
       top: y,
       right: x,
-      bottom: y,
+      // Word's fonts differ from ours, so a page that is exactly full needs room to spare.
+      bottom: y - twips(getHeaderRise(design)),
       left: x,
       header: y - twips(getHeaderRise(design)),
       footer: 0,

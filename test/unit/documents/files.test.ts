@@ -96,8 +96,9 @@ describe('try export', () => {
       JSON.stringify({ ...seniorCareer, settings: { language: 'de', maxPages: 1 } }),
     );
 
-    const [pdfPath] = await tryExport(file, outputDirectory);
+    const paths = await tryExport(file, outputDirectory);
 
+    const pdfPath = paths.find((path) => /Compact.*pdf$/.test(path));
     const { text, pages } = await readPdf(readFileSync(pdfPath));
     expect(pages).toHaveLength(1);
     expect(text).toMatch(/Berufserfahrung[^]*10\/2022 - heute[^]*Note: First class/);

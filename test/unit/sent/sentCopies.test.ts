@@ -137,6 +137,19 @@ describe('how today’s document differs', () => {
     ]);
   });
 
+  it('lists only the settings that changed', () => {
+    const settings = { ...first.settings, design: 'compact', margins: -1 };
+    expect(findDifferences(first, { ...first, settings })).toMatchObject([
+      { before: 'Design: Classic\nMargins: Normal', after: 'Design: Compact\nMargins: Narrow' },
+    ]);
+  });
+
+  it('lists only sections in a change of order', () => {
+    expect(findDifferences(first, cvOf([work, summary]))).toMatchObject([
+      { label: 'Order of sections', after: 'Analyst, Northwind\nSummary' },
+    ]);
+  });
+
   it('omits an unchanged heading from the compared text', () => {
     expect(
       findDifferences(first, cvOf([{ ...summary, lines: parseBody('', 'Bold analyst') }, work])),
