@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { updateSettings } from '../../domain/documents/settings';
@@ -6,6 +6,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { space } from '../../styles/metrics';
 import { DESIGNS, type DocumentSettings } from '../../types/documentSettings.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
+import { sameJson } from '../../utils/sameJson';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { CopyTextButton } from './CopyTextButton';
 import { DocumentPreview } from './DocumentPreview';
@@ -39,7 +40,7 @@ const DesignBar = memo(function DesignBar({
   );
 });
 
-const Dock = memo(function Dock({ onChangeSettings, ...props }: Props): ReactNode {
+const Dock = memo(function Dock({ onChangeSettings, ...props }: Props): ReactElement {
   return (
     <SettingsDock
       {...props}
@@ -53,7 +54,7 @@ export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
   // The controls need a layout, so they follow typing after a pause, but a setting at once.
   const debouncedSnapshot = useDebouncedValue(snapshot);
   const controlsSnapshot =
-    debouncedSnapshot.settings === snapshot.settings ? debouncedSnapshot : snapshot;
+    sameJson(debouncedSnapshot.settings, snapshot.settings) ? debouncedSnapshot : snapshot;
   return (
     <>
       <DesignBar {...props} snapshot={controlsSnapshot} />

@@ -1,4 +1,5 @@
 import type { Language } from '../../types/documentSettings.types';
+import { MONTH_ABBREVIATIONS } from '../../utils/days';
 
 export type HeadingKey =
   | 'summary'
@@ -54,7 +55,7 @@ const BRITISH_ENGLISH: LanguageSpec = {
   monthNames: splitWords(
     'January February March April May June July August September October November December',
   ),
-  monthAbbreviations: splitWords('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
+  monthAbbreviations: MONTH_ABBREVIATIONS,
   present: 'Present',
   grade: 'Grade',
   colon: ':',

@@ -4,7 +4,7 @@ import { layOut } from '../../domain/documents/layOut';
 import { newId } from '../../services/device/newId';
 import { exportDocx } from '../../services/docx/exportDocx';
 import type { FileDestination } from '../../services/files/exportFile.types';
-import { exportPdf } from '../../services/pdf/exportPdf';
+import { exportPdf, preparePdf } from '../../services/pdf/exportPdf';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { dayOf, now } from '../../utils/days';
 import { TimeoutError } from '../../utils/timeout';
@@ -80,6 +80,8 @@ export function useExport({
       notify(UNSAVED_MESSAGE);
       return false;
     }
+    // Before the record: reverting that after a timeout would delete a concurrent Word export's copy.
+    if (request.format === 'pdf') await preparePdf(layOut(snapshot));
     // Recorded first, because the app may never return from the share sheet.
     const revertRecord = isSentCopy
       ? undefined

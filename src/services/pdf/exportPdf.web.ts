@@ -6,7 +6,8 @@ import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
 import { writePdfInWorker } from './pdfWorkerClient';
 
-const pdfCache = new WeakMap<Layout, Promise<Uint8Array>>();
+/** Keyed by content, because every autosave gives an unchanged document a new layout object. */
+let latestPdf: { layoutJson: string; bytes: Promise<Uint8Array> } | undefined;
 
 /** Returns a function that tidies up, since only some browsers wait for the dialog to close. */
 async function openPrintDialog(html: string, title: string): Promise<() => void> {
@@ -32,14 +33,14 @@ async function openPrintDialog(html: string, title: string): Promise<() => void>
 }
 
 function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
-  const pdf =
-    pdfCache.get(layout) ??
-    writePdfInWorker(layout, loadFonts(layout)).catch((error: unknown) => {
-      pdfCache.delete(layout);
-      throw error;
-    });
-  pdfCache.set(layout, pdf);
-  return pdf;
+  const layoutJson = JSON.stringify(layout);
+  if (latestPdf?.layoutJson === layoutJson) return latestPdf.bytes;
+  const bytes: Promise<Uint8Array> = writePdfInWorker(layout, loadFonts(layout)).catch((error: unknown) => {
+    if (latestPdf?.bytes === bytes) latestPdf = undefined;
+    throw error;
+  });
+  latestPdf = { layoutJson, bytes };
+  return bytes;
 }
 
 export const preparePdf: PreparePdf = (layout) =>
