@@ -29,7 +29,7 @@ test('a CV that cannot fit offers bullets to untick', async ({ page, member }) =
 
   await button(page, 'Shorten').click();
   await expectAccessible(page);
-  await button(page, /^Untick \d+ bullets$/).click();
+  await button(page, /^Leave out \d+ bullets$/).click();
 
   await expect(panel(page, 'Export')).toContainText('1 page');
 });

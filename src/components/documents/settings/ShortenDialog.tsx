@@ -61,7 +61,7 @@ export function ShortenDialog({ cv, candidates, editSections, onClose }: Props):
           </Text>
           <Button onPress={onClose}>Cancel</Button>
           <Button mode="contained" disabled={hiddenIds.length === 0} onPress={applyChoice}>
-            {`Untick ${countOf(hiddenIds.length, 'bullet')}`}
+            {`Leave out ${countOf(hiddenIds.length, 'bullet')}`}
           </Button>
         </>
       }
