@@ -13,6 +13,7 @@ import { copyPublicDirectory } from './publicDirectory';
 
 const SITE = `http://localhost:${DEV_SITE_PORT}`;
 const LABEL_WIDTH = 24;
+const CHUNK_PATH = /(?<=")\/[\w@./-]+\.bundle\?platform=web[^"]+/g;
 
 /** Returns the `host:port` that Expo advertises to phones. */
 async function fetchHostUri(): Promise<string> {
@@ -32,11 +33,20 @@ async function printPhoneUrls(): Promise<void> {
   console.log('Expo Go on an iPhone needs a signed-in Expo CLI, and this one runs offline.');
 }
 
+/** Requests the bundle at `entryPath`, and every lazy chunk and worker that it can load. */
+async function requestBundles(entryPath: string): Promise<void> {
+  const paths = new Set([entryPath]);
+  for (const path of paths) {
+    const bundle = await (await fetch(SITE + path)).text();
+    for (const [chunkPath] of bundle.matchAll(CHUNK_PATH)) paths.add(chunkPath);
+  }
+}
+
 async function printUrlsWhenReady(isLan: boolean): Promise<void> {
   while (!(await fetch(SITE).catch(() => undefined))?.ok) await pause(500);
   // Metro bundles on the first request. Making it here spares the visitor a blank page.
   const script = /<script src="([^"]+)"/.exec(await (await fetch(SITE)).text());
-  await (await fetch(`${SITE}${script?.[1] ?? ''}`)).arrayBuffer();
+  await requestBundles(script?.[1] ?? '');
   console.log(`\nMeritfolio is at ${SITE}\n\nSample logins, all with the password ${PASSWORD}`);
   for (const { email, description } of SAMPLE_ACCOUNTS)
     console.log(`  ${email.padEnd(LABEL_WIDTH)}${description}`);
@@ -72,6 +82,8 @@ runScript(async () => {
     ['start', 'dev', '--port', `${ports.site}`, lan ? '--lan' : '--localhost'],
     {
       env: {
+        // Read by dev/metro.config.js.
+        MERITFOLIO_DEV_SERVER: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         // Without --lan, the QR code would hold a loopback address.
         EXPO_NO_QR_CODE: lan ? '0' : '1',

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
+import { collections } from '@/domain/records/collections';
 import { buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { readDocx, readPdf } from '../support/readBack';
 import { expectAccessible } from './support/access';
@@ -25,7 +26,10 @@ test('one tap fits a CV that runs over to one page', async ({ page, member }) =>
 });
 
 test('a CV that cannot fit offers bullets to untick', async ({ page, member }) => {
-  await openCv(member, { profile: { summary: '• One line\n'.repeat(60) }, cv: { settings: { ...DEFAULT_SETTINGS, maxPages: 1 } } });
+  await openCv(member, {
+    profile: { summary: '• One line\n'.repeat(60) },
+    cv: { settings: { ...DEFAULT_SETTINGS, maxPages: 1 } },
+  });
 
   await button(page, 'Shorten').click();
   await expectAccessible(page);
@@ -49,10 +53,18 @@ test('each settings panel is accessible, and its change is saved', async ({ page
     await expectAccessible(page);
   }
 
-  await expect.poll(() => readCv(member, 'cv')).toMatchObject({
-    settings: { maxPages: 2, textSize: 10.5, accentColor: '#276738', language: 'de', groupsRolesByEmployer: true },
-    sections: [{ heading: 'Profil' }, { heading: 'Berufserfahrung' }],
-  });
+  await expect
+    .poll(() => readCv(member, 'cv'))
+    .toMatchObject({
+      settings: {
+        maxPages: 2,
+        textSize: 10.5,
+        accentColor: '#276738',
+        language: 'de',
+        groupsRolesByEmployer: true,
+      },
+      sections: [{ heading: 'Profil' }, { heading: 'Berufserfahrung' }],
+    });
 });
 
 test('a section starts on a new page', async ({ page, member }) => {
@@ -63,7 +75,10 @@ test('a section starts on a new page', async ({ page, member }) => {
   await expect(getPreview(page).locator('.page').nth(1)).toContainText(/Page 2 of 2\s+Experience/);
 });
 
-test('bold, italic and a link reach the Word file after further typing', async ({ page, member }) => {
+test('bold, italic and a link reach the Word file after further typing', async ({
+  page,
+  member,
+}) => {
   await openCv(member);
   const summary = field(page, 'Summary text');
 
@@ -80,7 +95,9 @@ test('bold, italic and a link reach the Word file after further typing', async (
   await summary.pressSequentially('A ');
 
   const file = await readDocx((await exportDocument(page, 'Word')).bytes);
-  expect(await file.html()).toContain('A <strong><em>Careful</em></strong> <a href="https://example.com/ada">analyst</a>.');
+  expect(await file.html()).toContain(
+    'A <strong><em>Careful</em></strong> <a href="https://example.com/ada">analyst</a>.',
+  );
 });
 
 test('a section is copied as text', async ({ page, context, member }) => {
@@ -91,11 +108,15 @@ test('a section is copied as text', async ({ page, context, member }) => {
   await expectAccessible(page);
   await button(page, 'Copy Summary').click();
 
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Careful analyst.');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Careful analyst.');
 });
 
 test('a letter inherits its CV’s language', async ({ page, member }) => {
-  await member.seed(buildDocumentRecords({ cv: { settings: { ...DEFAULT_SETTINGS, language: 'de' } } }));
+  await member.seed(
+    buildDocumentRecords({ cv: { settings: { ...DEFAULT_SETTINGS, language: 'de' } } }),
+  );
 
   await member.open('/applications/northwind/letter?view=preview');
 
@@ -120,7 +141,17 @@ test.describe('while a font request hangs', () => {
     expect((await exportDocument(page, 'Word')).text).toContain('Careful analyst.');
   });
 
-  test('the PDF export ends in a message, and a retry loads the fonts again', async ({ page, context }) => {
+  test('a Word export keeps its copy when the PDF export times out', async ({ page, member }) => {
+    await exportDocument(page, 'Word');
+    await expect(text(page, 'fonts did not load')).toBeVisible({ timeout: 30_000 });
+
+    await expect.poll(() => member.read(collections.sent('northwind'))).toHaveLength(1);
+  });
+
+  test('the PDF export ends in a message, and a retry loads the fonts again', async ({
+    page,
+    context,
+  }) => {
     await expect(text(page, 'fonts did not load')).toBeVisible({ timeout: 30_000 });
     await context.unroute(/\.ttf/);
 

@@ -175,5 +175,7 @@ test('a language chosen below the preview is printed', async () => {
 
   await pressExport('PDF');
 
-  expect(getPrintOptions().html).toMatch(/<html lang="de-DE">[^]*Berufserfahrung[^]*01\/2021 - heute/);
+  expect(getPrintOptions().html).toMatch(
+    /<html lang="de-DE">[^]*Berufserfahrung[^]*01\/2021 - heute/,
+  );
 });

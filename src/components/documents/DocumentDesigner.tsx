@@ -53,8 +53,9 @@ const Dock = memo(function Dock({ onChangeSettings, ...props }: Props): ReactEle
 export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
   // The controls need a layout, so they follow typing after a pause, but a setting at once.
   const debouncedSnapshot = useDebouncedValue(snapshot);
-  const controlsSnapshot =
-    sameJson(debouncedSnapshot.settings, snapshot.settings) ? debouncedSnapshot : snapshot;
+  const controlsSnapshot = sameJson(debouncedSnapshot.settings, snapshot.settings)
+    ? debouncedSnapshot
+    : snapshot;
   return (
     <>
       <DesignBar {...props} snapshot={controlsSnapshot} />

@@ -73,7 +73,8 @@ function styleOf(
 ): Omit<ParagraphStyle, 'id'> {
   const style = design.styles[role];
   // An inline rule is drawn below the heading, and must not make the page longer.
-  const ruleHeight = role === 'heading' && design.headingRule?.isInline ? design.headingRule.thickness : 0;
+  const ruleHeight =
+    role === 'heading' && design.headingRule?.isInline ? design.headingRule.thickness : 0;
   return {
     quickFormat: true,
     run: { ...getRunOptions(style), size: style.size * 2 },

@@ -35,10 +35,12 @@ async function openPrintDialog(html: string, title: string): Promise<() => void>
 function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
   const layoutJson = JSON.stringify(layout);
   if (latestPdf?.layoutJson === layoutJson) return latestPdf.bytes;
-  const bytes: Promise<Uint8Array> = writePdfInWorker(layout, loadFonts(layout)).catch((error: unknown) => {
-    if (latestPdf?.bytes === bytes) latestPdf = undefined;
-    throw error;
-  });
+  const bytes: Promise<Uint8Array> = writePdfInWorker(layout, loadFonts(layout)).catch(
+    (error: unknown) => {
+      if (latestPdf?.bytes === bytes) latestPdf = undefined;
+      throw error;
+    },
+  );
   latestPdf = { layoutJson, bytes };
   return bytes;
 }
