@@ -20,7 +20,7 @@ service cloud.firestore {
       // Every batch creates one, and a second attempt is an update, so no batch is applied twice.
       match /receipts/{id} {
         allow get: if isMember(userId);
-        allow create: if isMember(userId) && isId(id) && incoming() == {'syncedAt': request.time};
+        allow create: if isMember(userId) && isId(id) && isReceipt(userId, incoming());
       }
 
       match /profile/{id} {
@@ -129,7 +129,7 @@ service cloud.firestore {
     }
 
     // Only the server makes account records. A batch may look up 20 distinct documents, so this is
-    // the only one that a write ever looks up.
+    // the only one that the write of a record looks up.
     function isMember(userId) {
       return isUser(userId) && exists(accountOf(userId));
     }
@@ -158,6 +158,18 @@ service cloud.firestore {
     // No rule allows `delete`: other devices learn of a deletion only from its tombstone.
     function isTombstone() {
       return incoming().get('deleted', false) == true && hasOnlyFields(incoming(), ['deleted']);
+    }
+
+    // A batch that writes under a record names it, so that nothing is saved under a deleted one.
+    function isReceipt(userId, data) {
+      return data.keys().hasOnly(['syncedAt', 'parent'])
+        && data.syncedAt == request.time
+        && (!('parent' in data) || isStored(userId, data.parent));
+    }
+
+    function isStored(userId, address) {
+      let record = get(/databases/$(database)/documents/accounts/$(userId)/$(address.path)/$(address.id));
+      return address.size() == 2 && !('deleted' in record.data);
     }
 
     function isAbsent() {

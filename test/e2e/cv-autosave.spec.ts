@@ -75,11 +75,11 @@ test('text left unsaved in a closed editor is saved on reconnection', async ({
   await expect(field(page, 'Summary text')).not.toBeEditable();
   await page.unroute(COMMIT_URL);
   await button(page, 'Back').click();
-  await expect(text(page, 'Unsaved changes')).toBeVisible();
+  await expect(text(page, 'waiting to be saved')).toBeVisible();
 
   await context.setOffline(false);
   await expect.poll(() => readBodies(member)).toMatchObject({ summary: LONG_TEXT });
-  await expect(text(page, 'Unsaved changes')).toBeHidden();
+  await expect(text(page, 'waiting to be saved')).toBeHidden();
 });
 
 test('typing directly after an export keeps both the text and the export date', async ({
@@ -98,7 +98,7 @@ test('edits to different sections on two devices are both kept', async ({ page, 
   await waitUntilSaved(page);
   expect(await readBodies(member)).toMatchObject({
     summary: 'From the laptop',
-    skills: 'From the phone',
+    skills: 'From the phone, SQL',
   });
 });
 

@@ -104,5 +104,6 @@ test('a write that the rules deny shows an error and changes nothing', async ({ 
   await expect(input).toHaveValue(TYPED_TEXT);
   expect(await countRecordsContaining(member, collection, TYPED_TEXT)).toBe(0);
   await button(page, 'Back').click();
-  await expect(page.getByRole('radio', { name: 'All (8)' })).toBeVisible();
+  const { length: expectedCount } = await member.read(collection);
+  await expect(page.getByRole('radio', { name: `All (${expectedCount})` })).toBeVisible();
 });

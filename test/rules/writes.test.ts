@@ -67,6 +67,18 @@ describe('a receipt', () => {
     );
   });
 
+  test.each([
+    ['stored', APPLICATION, true],
+    ['deleted', TOMBSTONE, false],
+  ])(
+    'that names a %s parent is allowed only if that is stored',
+    async (_state, parentFields, expected) => {
+      await store(pathOf(collections.applications, 'one'), parentFields);
+      const fields = { syncedAt: serverTimestamp(), parent: { path: 'applications', id: 'one' } };
+      expect(await isAllowed(setDoc(receipt(), fields))).toBe(expected);
+    },
+  );
+
   test('is closed to other users', async () => {
     const others = doc(clientOf('neighbour'), receipt().path);
     expect(await isAllowed(getDoc(others))).toBe(false);

@@ -91,7 +91,14 @@ export class FakeServer {
         );
       },
       commitWrites: async (writes) => {
-        if (!writes.every((write) => allowsWrite(write, this.findDocument(write)?.fields))) {
+        const hasDeletedParent = writes.some(
+          ({ fields: { parent } }) =>
+            parent && (this.findDocument(parent)?.fields ?? { deleted: true }).deleted,
+        );
+        if (
+          hasDeletedParent ||
+          !writes.every((write) => allowsWrite(write, this.findDocument(write)?.fields))
+        ) {
           throw createFirestoreError('permission-denied');
         }
         this.storeDocuments(writes);

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { describeRefusal, describeWaiting } from '../../domain/records/syncMessages';
-import { notify } from '../../hooks/feedback';
+import { copyText } from '../../hooks/copyText';
 import type { UnsavedItem } from '../../hooks/unsaved/useUnsavedWrites';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
@@ -33,9 +32,6 @@ export function UnsavedCard({ item }: Props): ReactElement {
   const { title, subject, text, refusal, retry } = item;
   const isOffline = useOffline();
   const retryAction = refusal && RETRIES[refusal.reason];
-  const copyText = async (): Promise<void> => {
-    notify((await setStringAsync(text)) ? 'Copied.' : 'The text could not be copied.');
-  };
 
   return (
     <Panel title={title} icon={refusal ? 'cloud-alert-outline' : 'cloud-upload-outline'}>
@@ -49,7 +45,7 @@ export function UnsavedCard({ item }: Props): ReactElement {
         {refusal ? describeRefusal(refusal) : describeWaiting(item.isMemoryOnly)}
       </Notice>
       <View style={arrange.actions}>
-        {text !== '' && <Button onPress={() => void copyText()}>Copy text</Button>}
+        {text !== '' && <Button onPress={() => void copyText(text)}>Copy text</Button>}
         {refusal && (
           <Button destructive onPress={() => void item.confirmAndDiscard()}>
             Discard

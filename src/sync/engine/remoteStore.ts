@@ -41,9 +41,16 @@ export class RemoteStore {
     }
   }
 
-  /** Commits `writes` with the receipt for `writeId`, so that the rules deny a second commit. */
-  commitOnce(writeId: string, writes: readonly DocumentWrite[]): Promise<void> {
-    const receipt = { path: RECEIPTS_PATH, id: writeId, fields: {} };
+  /**
+   * Commits `writes` with the receipt for `writeId`. The rules deny a second commit, and one whose
+   * `parent` has been deleted.
+   */
+  commitOnce(
+    writeId: string,
+    writes: readonly DocumentWrite[],
+    parent?: DocumentAddress,
+  ): Promise<void> {
+    const receipt = { path: RECEIPTS_PATH, id: writeId, fields: parent ? { parent } : {} };
     const timeoutMs = SERVER_TIMEOUT_MS + JSON.stringify(writes).length / MIN_UPLOAD_BYTES_PER_MS;
     return this.connection.sendRequest(
       () => this.database.commitWrites([...writes, receipt]),

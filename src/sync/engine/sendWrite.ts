@@ -53,7 +53,7 @@ async function commitOnCurrentRecords(
     let rejection: unknown;
     if (!plan.refusal) {
       try {
-        await remote.commitOnce(write.id, plan.writes);
+        await remote.commitOnce(write.id, plan.writes, getRequiredParents(write)[0]);
         storeConfirmed(local, plan.writes);
         return { status: 'saved' };
       } catch (error) {
@@ -71,14 +71,8 @@ async function commitOnCurrentRecords(
 }
 
 /** Applies `write` at most once. Rejects if the outcome is unknown; it is then safe to call again. */
-export async function sendWrite(
-  context: Context,
-  write: PendingWrite,
-  isRetry: boolean,
-): Promise<WriteOutcome> {
+export async function sendWrite(context: Context, write: PendingWrite): Promise<WriteOutcome> {
   try {
-    // The rules cannot check a parent, which may have been deleted while the write waited.
-    if (isRetry && (await refreshRecords(context, write))) return { status: 'saved' };
     return await commitOnCurrentRecords(context, write);
   } catch (error) {
     if (!isRejection(error)) throw error;

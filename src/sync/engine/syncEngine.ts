@@ -82,7 +82,7 @@ export class SyncEngine {
       queue,
       connection,
       logError,
-      sendWrite: (write, isRetry) => sendWrite({ local, remote, logError }, write, isRetry),
+      sendWrite: (write) => sendWrite({ local, remote, logError }, write),
     });
     this.subscriptions = new SubscriptionPool({
       database,

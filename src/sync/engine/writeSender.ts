@@ -9,7 +9,7 @@ const RETRY_DELAY_MS = 2000;
 interface Options {
   queue: WriteQueue;
   connection: ConnectionMonitor;
-  sendWrite: (write: PendingWrite, isRetry: boolean) => Promise<WriteOutcome>;
+  sendWrite: (write: PendingWrite) => Promise<WriteOutcome>;
   logError: ErrorLogger;
 }
 
@@ -45,14 +45,13 @@ export class WriteSender {
 
   private async sendEntry(entry: QueueEntry): Promise<void> {
     const { queue, connection, sendWrite, logError } = this.options;
-    const isRetry = Boolean(entry.wasSent ?? entry.isAdopted);
     entry.isSending = true;
     entry.wasSent = true;
     try {
       await entry.storing;
       // A tab that was frozen may not have heard that the entry was replaced.
       if (entry.isAdopted) await queue.reloadEntry(entry.write.id);
-      if (this.isWaiting(entry)) this.handleOutcome(entry, await sendWrite(entry.write, isRetry));
+      if (this.isWaiting(entry)) this.handleOutcome(entry, await sendWrite(entry.write));
     } catch (error) {
       if (!connection.isOffline) {
         logError(

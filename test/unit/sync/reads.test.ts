@@ -133,6 +133,7 @@ test.each([
 });
 
 test('the latest sent copy is the last one saved, even from a device whose clock is a day slow', async () => {
+  server.seedRecords([insertRecord(applications, { ...APPLICATION, id: 'northwind' })]);
   const tab = await new TestTab(server).open([]);
   await tab.engine.saveChanges([buildSentCopyRecord('draft', '2027-01-04')]);
   await advanceTime();
