@@ -57,15 +57,20 @@ export function useFormDraft<Values extends FieldValues, Output>({
     defaultValues: { ...stored, ...draft?.base, ...draft?.edits } as DefaultValues<Values>,
   });
   const base = useRef<FieldValues>({ ...stored, ...draft?.base });
+  const isDraftStored = useRef(draft !== undefined);
 
   const getEdits = (): FieldValues => getEditedFields(form.getValues(), base.current);
   const isEdited = (): boolean => Object.keys(getEdits()).length > 0;
-  const removeDraft = (): void => dropDraft(draftKey);
+
+  const removeDraft = (): void => {
+    isDraftStored.current = false;
+    dropDraft(draftKey);
+  };
 
   const storeDraft = (): void => {
-    if (isEdited())
-      keepDraft(draftKey, { edits: getEdits(), base: base.current, newId: newRecord?.id });
-    else removeDraft();
+    if (!isEdited()) return removeDraft();
+    isDraftStored.current = true;
+    keepDraft(draftKey, { edits: getEdits(), base: base.current, newId: newRecord?.id });
   };
 
   /** Makes the stored value the field's base, and `value` its content. */
@@ -90,7 +95,7 @@ export function useFormDraft<Values extends FieldValues, Output>({
     )) {
       if (!conflict) rebaseField(name, value);
     }
-    storeDraft();
+    if (isDraftStored.current) storeDraft();
   });
   const storedJson = JSON.stringify(stored);
   useEffect(() => mergeStored(), [storedJson, saveCount]);

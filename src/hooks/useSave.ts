@@ -90,9 +90,10 @@ export function useSave({ inline = false } = {}): Saver {
         if (message && (!inline || signal?.aborted)) notify(message);
         return false;
       }
-      if (!signal?.aborted) onSaved?.();
+      const hasUserLeft = result.status === 'waiting' && !isOptimistic && signal?.aborted;
+      if (!hasUserLeft) onSaved?.();
       // After `onSaved`, so that it replaces any message that calls a waiting write saved.
-      const toastText = (isOptimistic ? undefined : message) ?? undoMessage;
+      const toastText = (isOptimistic || hasUserLeft ? undefined : message) ?? undoMessage;
       if (toastText) notify(toastText, undoAction);
       return true;
     },

@@ -119,7 +119,14 @@ describe('a batch', () => {
   });
 
   test('may create, and delete, hundreds of documents', async () => {
-    const small = { ...APPLICATION, requirements: [], desirableRequirements: [], offer: {}, interviews: [], contacts: [] };
+    const small = {
+      ...APPLICATION,
+      requirements: [],
+      desirableRequirements: [],
+      offer: {},
+      interviews: [],
+      contacts: [],
+    };
     const writes = Array.from({ length: 200 }, (_, index) => `role-${index}`).flatMap((id) => [
       [own(collections.applications, id), small],
       [own(collections.posting(id), MAIN), { ...POSTING, postingText: '' }],

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+/** Android accepts a larger row, and then cannot read it back. */
+const MAX_ROW_BYTES = 1_900_000;
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -67,13 +70,14 @@ export async function readRow<Content>(
 }
 
 /** Writes a row, or removes it if `content` is undefined. Resolves false if the storage refused. */
-export function writeRow(
+export async function writeRow(
   storage: KeyValueStorage,
   key: string,
   content: unknown,
 ): Promise<boolean> {
-  const request =
-    content === undefined ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(content));
+  const row = content === undefined ? undefined : JSON.stringify(content);
+  if (row && new TextEncoder().encode(row).length > MAX_ROW_BYTES) return false;
+  const request = row === undefined ? storage.removeItem(key) : storage.setItem(key, row);
   return request.then(
     () => true,
     () => false,

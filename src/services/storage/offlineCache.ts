@@ -101,6 +101,16 @@ export class OfflineCache {
     });
   }
 
+  /** Removes what is cached of the deleted records `ids` at `path`, and of all under them. */
+  removeRecordContents(path: string, ids: ReadonlySet<string>): Promise<void> {
+    return this.enqueueTask(async () => {
+      for (const key of (await this.readIndexes()).keys()) {
+        const [rootPath, id = ''] = key.split('/');
+        if (rootPath === path && ids.has(id)) await this.removeCollection(key);
+      }
+    });
+  }
+
   /** Writes a draft or a waiting write, evicting the cache as needed. Resolves false if it did not fit. */
   async writePriorityRow(key: string, content: unknown): Promise<boolean> {
     if (this.isClosed) return false;

@@ -14,6 +14,7 @@ const MIN_UPLOAD_BYTES_PER_MS = 5;
 export class RemoteStore {
   /** The server's time minus `performance.now()`, or slightly less. */
   private clockOffset: Promise<number | undefined> | undefined;
+  private accountUpgrade: Promise<void> | undefined;
 
   constructor(
     private readonly database: Database,
@@ -86,7 +87,10 @@ export class RemoteStore {
   }
 
   upgradeAccount(): Promise<void> {
-    return this.connection.sendRequest(() => this.database.upgradeAccount());
+    this.accountUpgrade ??= this.connection
+      .sendRequest(() => this.database.upgradeAccount())
+      .finally(() => (this.accountUpgrade = undefined));
+    return this.accountUpgrade;
   }
 
   // The SDK exposes the server's time only as a written timestamp.

@@ -134,6 +134,9 @@ export class SyncEngine {
     { timeoutMs = 0, signal, onQueued }: SaveOptions = {},
   ): Promise<SaveResult> {
     if (changes.length === 0) return { status: 'saved' };
+    const storedBefore = changes.map(this.local.findStored);
+    const hasStoredChange = (): boolean =>
+      changes.some((change, index) => this.local.findStored(change) !== storedBefore[index]);
     let onOutcome: (outcome: WriteOutcome) => void = () => undefined;
     const outcome = new Promise<WriteOutcome>((resolve) => (onOutcome = resolve));
     const entry = this.queue.addWrite(
@@ -146,7 +149,8 @@ export class SyncEngine {
     if (timeoutMs > 0) {
       const timeout = new Promise<void>((resolve) => {
         setTimeout(resolve, signal?.aborted ? 0 : timeoutMs);
-        signal?.addEventListener('abort', () => resolve());
+        // A form also closes when a listener reports this write, just before its acknowledgement.
+        signal?.addEventListener('abort', () => hasStoredChange() || resolve());
       });
       const promptOutcome = await Promise.race([outcome, timeout]);
       if (promptOutcome) return promptOutcome;
@@ -225,7 +229,11 @@ export class SyncEngine {
     const deleted = changed.filter(
       ({ id, revision, record, problem }) => revision > 0 && !record && !problem && id !== MAIN,
     );
-    if (deleted.length > 0) this.drafts.removeRecordDrafts(new Set(deleted.map(({ id }) => id)));
+    if (deleted.length > 0) {
+      const deletedIds = new Set(deleted.map(({ id }) => id));
+      this.drafts.removeRecordDrafts(deletedIds);
+      void this.cache.removeRecordContents(path, deletedIds);
+    }
     const affected = this.subscriptions.findAffected(
       path,
       changed.map(({ id }) => id),

@@ -6,7 +6,16 @@ import { latestCopy } from '@/domain/sent/latestSent';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { buildSentCopyRecord } from '../../fixtures/documents';
 import type { FakeServer } from '../../support/fakeServer';
-import { advanceTime, APPLICATION, createServer, CV, TestTab, useFakeClock } from './testTab';
+import {
+  advanceTime,
+  APPLICATION,
+  createServer,
+  CV,
+  insertNote,
+  NOTES,
+  TestTab,
+  useFakeClock,
+} from './testTab';
 
 useFakeClock();
 
@@ -142,4 +151,14 @@ test('the latest sent copy is the last one saved, even from a device whose clock
   await advanceTime();
 
   expect(latestCopy(server.listRecords(collections.sent('northwind')), 'cv').id).toBe('final');
+});
+
+test('the cached notes of an application that another device deleted are erased', async () => {
+  server.seedRecords([insertNote('note', 'A private remark')]);
+  const tab = await createCachedDevice([applications, NOTES]);
+  server.seedRecords([deleteRecord(applications, APPLICATION)]);
+  await tab.open([applications]);
+  await advanceTime();
+
+  expect([...tab.storage.rows.values()].join()).not.toContain('A private remark');
 });
