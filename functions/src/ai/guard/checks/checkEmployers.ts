@@ -132,17 +132,10 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
   const isName = words.some((word) => word.isName && !word.isAcronym);
   if (AFFILIATION.test(nextWord?.key ?? '') && (isName || nextWord?.key === 'educated'))
     return true;
-  return (
-    (/\b(?:for|pour|para) $/.test(precedingText) &&
-      !nextWord?.isContent &&
-      !words.every((word) => word.isAcronym)) ||
-    (isUncommon &&
-      comparison.language === 'en' &&
-      precedesJobTitle &&
-      followingText.startsWith(' ')) ||
-    (isUncommon && /['’]s$/.test(words.at(-1)?.text ?? '')) ||
-    isListedWithEmployer(name, comparison)
-  );
+  const isClient = /\b(?:for|pour|para) $/.test(precedingText) && !nextWord?.isContent && isName;
+  const modifiesJobTitle = comparison.language === 'en' && precedesJobTitle && followingText.startsWith(' ');
+  const isPossessive = /['’]s$/.test(words.at(-1)?.text ?? '');
+  return isClient || (isUncommon && (modifiesJobTitle || isPossessive)) || isListedWithEmployer(name, comparison);
 }
 
 /** Finds organisations that the sentence presents as the writer's, and that are not. */
