@@ -11,6 +11,7 @@ const TRANSPILED = [
   '@shopify/flash-list',
   '@?firebase',
   'unpdf',
+  'stemmer',
   'htmlparser2|entities|dom-serializer|domelementtype|domhandler|domutils',
 ];
 

@@ -3,7 +3,12 @@ import { findDates } from './checks/checkDates';
 import { findStatedWords, hasRelatedWord, parseText, selectSources } from './sources';
 import type { ParsedText, Source } from './sources';
 import { GENERIC_WORD, LANGUAGE_WORDS, type GuardLanguage } from './vocabulary/grammar';
-import { AWARD_CLASSES, CREDENTIAL_WORD, DEGREE_WORD, OPTIONAL_NAME_PART } from './vocabulary/records';
+import {
+  AWARD_CLASSES,
+  CREDENTIAL_WORD,
+  DEGREE_WORD,
+  OPTIONAL_NAME_PART,
+} from './vocabulary/records';
 import { isCapitalised, isEnglishWord, type Word } from './words';
 
 export type ScopeContext = Omit<Comparison, keyof ParsedText | 'sources' | 'language'>;
@@ -84,4 +89,3 @@ export function compareSentence(text: string, scopeContext: ScopeContext): Compa
   const context = { ...scopeContext, sources, language };
   return { ...sentence, ...context, words: compareWords(sentence, context) };
 }
-

@@ -108,7 +108,7 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
       const findings: Finding[] = [];
       const sources = new Set<Source>();
       const sentences = splitSentences(text).flatMap((whole) => whole.match(SENTENCE_PART) ?? []);
-let offset = 0;
+      let offset = 0;
       for (const sentence of sentences) {
         offset = text.indexOf(sentence, offset);
         const comparison = compareSentence(mask(sentence), context);

@@ -133,9 +133,14 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
   if (AFFILIATION.test(nextWord?.key ?? '') && (isName || nextWord?.key === 'educated'))
     return true;
   const isClient = /\b(?:for|pour|para) $/.test(precedingText) && !nextWord?.isContent && isName;
-  const modifiesJobTitle = comparison.language === 'en' && precedesJobTitle && followingText.startsWith(' ');
+  const modifiesJobTitle =
+    comparison.language === 'en' && precedesJobTitle && followingText.startsWith(' ');
   const isPossessive = /['’]s$/.test(words.at(-1)?.text ?? '');
-  return isClient || (isUncommon && (modifiesJobTitle || isPossessive)) || isListedWithEmployer(name, comparison);
+  return (
+    isClient ||
+    (isUncommon && (modifiesJobTitle || isPossessive)) ||
+    isListedWithEmployer(name, comparison)
+  );
 }
 
 /** Finds organisations that the sentence presents as the writer's, and that are not. */
