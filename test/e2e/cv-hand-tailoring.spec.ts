@@ -1,8 +1,10 @@
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, withTailoredCv } from '../fixtures/tailoring';
+import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
-import { expectLines } from './support/cvs';
+import { expectLines, readCv } from './support/cvs';
+import { exportDocument } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { button, panel } from './support/locators';
 
@@ -44,4 +46,35 @@ test('the pick for the role is undone from its message', async ({ page }) => {
   await button(page, 'Undo').filter({ hasText: 'Undo' }).click();
   await expectLines(page, 'Skills text', ['Forecasting', 'SQL']);
   await expectLines(page, JOB_FIELD, BULLETS);
+});
+
+test.describe('a new application on a phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test.beforeEach(async ({ page, member }) => {
+    await member.seed([
+      insertRecord(
+        collections.applications,
+        application({ id: 'second', requirements: ['Advanced SQL'] }),
+      ),
+    ]);
+    await member.open('/applications/second');
+    await button(page, /^Tailor CV/).click();
+    await button(page, 'Not now').click();
+  });
+
+  test('has a tailored PDF after five taps', async ({ page }) => {
+    await button(page, 'Tailor by hand').click();
+    await button(page, 'Pick for this role').click();
+    expect((await exportDocument(page, 'PDF')).text).toContain('SQL, Forecasting');
+  });
+
+  test('starts from a copy of another role’s CV', async ({ page, member }) => {
+    await page.getByRole('radio', { name: /^CV for Contoso/ }).click();
+    await button(page, 'Tailor by hand').click();
+    await expect
+      .poll(() => member.read(collections.cvs))
+      .toContainEqual(expect.objectContaining({ applicationId: 'second' }));
+    expect((await readCv(member, 'tailored')).applicationId).toBe('role');
+  });
 });

@@ -17,8 +17,8 @@ export function SourcePanel({ sources, source, linkedCv, onSelect }: Props): Rea
   return (
     <Panel title="Start from">
       <RadioList label="Start from" options={sources} value={source.value} onChange={onSelect} />
-      {source.cv?.kind === 'base' && (
-        <Muted>You work on a copy, so the base CV does not change.</Muted>
+      {source.cv && source.cv !== linkedCv && (
+        <Muted>You work on a copy, so the original does not change.</Muted>
       )}
       {linkedCv && source.cv !== linkedCv && (
         <Muted>{`The new CV becomes this role’s. “${linkedCv.name}” stays in your CVs.`}</Muted>

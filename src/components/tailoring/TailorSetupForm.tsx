@@ -21,9 +21,8 @@ interface Props {
 
 export function TailorSetupForm({ records }: Props): ReactElement {
   const { id, title, employer, requirements } = records.application;
-  const { source, sources, method, ...setup } = useTailorSetup(records);
+  const { source, sources, linkedCv, method, ...setup } = useTailorSetup(records);
   const [isConsentSheetOpen, setConsentSheetOpen] = useState(setup.needsConsent);
-  const linkedCv = sources.find(({ cv }) => cv?.kind === 'tailored')?.cv;
 
   const submitProps = {
     mode: 'contained',

@@ -1,11 +1,11 @@
 // Carries a correction into a line that the user reworded. Every rule here prefers no proposal to
 // one that could be false.
+import { splitSentences } from '../../utils/sentences';
 import { findPhrase } from '../cv/phrases';
 import { findFigures, isSameFigure } from '../figures/findFigures';
 import { findFigureEdit } from './figureEdits';
 import {
   findSubstitutions,
-  splitSentences,
   tokenize,
   type Substitution,
   type TextEdit,

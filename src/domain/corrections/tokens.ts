@@ -25,12 +25,6 @@ export interface Substitution {
 
 const WORD_OR_SIGN = /[\p{L}\p{M}\p{N}]+|[+#<>~≤≥−]|(?<!\S)-(?=\S)/gu;
 
-const SENTENCE_BOUNDARY = /(?<=[.!?]\]?)\s+(?=[\p{Lu}[])/u;
-
-export function splitSentences(text: string): string[] {
-  return text.split(SENTENCE_BOUNDARY);
-}
-
 export function tokenize(text: string): Token[] {
   const figures = findFigures(text).map((figure) => ({
     ...figure,

@@ -3,8 +3,7 @@ import type { CvEntry, CvSection } from '../../types/cv.types';
 import { endDateProblem, monthSchema } from '../../types/evidence.types';
 import { orAbsent } from '../../types/fields.types';
 import { formatMonth, parseMonth } from '../../utils/months';
-import { fold } from '../../utils/text';
-import { LANGUAGE_TABLE } from '../documents/languages';
+import { isOngoingWord } from '../evidence/typedDates';
 
 export const DATE_FIELDS = ['startDate', 'endDate'] as const;
 export type DateField = (typeof DATE_FIELDS)[number];
@@ -18,13 +17,6 @@ interface PeriodReading {
 }
 
 const typedMonthSchema = orAbsent(monthSchema);
-
-const PRESENT_WORDS = ['now', 'current', 'today', 'ongoing', 'to date'];
-
-function isPresentWord(text: string): boolean {
-  const words = [...PRESENT_WORDS, ...Object.values(LANGUAGE_TABLE).map(({ present }) => present)];
-  return words.map(fold).includes(fold(text.trim()));
-}
 
 /** What the date fields of a job or a degree show. */
 export function getTypedPeriod(
@@ -41,7 +33,7 @@ export function getTypedPeriod(
 
 /** A current period retains its end date, so that the date returns when "Present" is taken back. */
 export function readPeriod(typed: TypedPeriod, fallback: Period): PeriodReading {
-  const isCurrent = isPresentWord(typed.endDate);
+  const isCurrent = isOngoingWord(typed.endDate);
   const start = v.safeParse(typedMonthSchema, typed.startDate);
   const end = v.safeParse(typedMonthSchema, isCurrent ? '' : typed.endDate);
   const orderError =

@@ -1,7 +1,7 @@
 import type { CvEntry, CvSection } from '../../types/cv.types';
 import type { Line } from '../../types/line.types';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { splitSentences } from '../corrections/tokens';
+import { splitSentences } from '../../utils/sentences';
 import { getFigureKey, getFigureKeys } from '../corrections/quotedFigures';
 import { entryWithText } from '../cv/describeSection';
 import { DATE_FIELDS, readPeriod, type DateField } from '../cv/period';

@@ -1,7 +1,7 @@
 import type { Line } from '../../types/line.types';
 import { formatMonth, formatMonthRange } from '../../utils/months';
+import { splitSentences } from '../../utils/sentences';
 import type { Remedy } from '../corrections/remedies';
-import { splitSentences } from '../corrections/tokens';
 import { updateSectionLines } from '../cv/outline';
 import { applyTypedPeriod, getTypedPeriod, guessMonth } from '../cv/period';
 import { removeLine, setLineHidden, updateLine } from '../lines/lineCommands';

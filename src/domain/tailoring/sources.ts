@@ -6,7 +6,7 @@ export interface TailorSource {
   value: string;
   label: string;
   detail: string;
-  /** `undefined` for the evidence. A tailored CV is edited in place, and a base CV is copied. */
+  /** `undefined` for the evidence. The role's own tailored CV is edited in place. Any other is copied. */
   cv?: CvSummary;
 }
 
@@ -14,16 +14,28 @@ function createCvSource(cv: CvSummary, detail: string): TailorSource {
   return { value: `cv:${cv.id}`, label: cv.name, detail, cv };
 }
 
-/** Lists the CV tailored for `applicationId`, then the base CVs, most recently updated first. */
+const MAX_RECENT_CV_COUNT = 5;
+
+export function findTailoredCv(
+  applicationId: string,
+  cvs: readonly CvSummary[],
+): CvSummary | undefined {
+  return cvs.find((cv) => cv.kind === 'tailored' && cv.applicationId === applicationId);
+}
+
+/** Lists the CV tailored for `applicationId`, the base CVs, then other roles' recent CVs. */
 export function listCvSources(applicationId: string, cvs: readonly CvSummary[]): TailorSource[] {
-  const tailoredSources = cvs
-    .filter((cv) => cv.kind === 'tailored' && cv.applicationId === applicationId)
-    .map((cv) => createCvSource(cv, 'This role’s tailored CV, with your changes so far'));
-  const baseSources = cvs
-    .filter(({ kind }) => kind === 'base')
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
-    .map((cv) => createCvSource(cv, `Base CV, updated ${formatDay(dayOf(cv.updatedAt))}`));
-  return [...tailoredSources, ...baseSources];
+  const ownCv = findTailoredCv(applicationId, cvs);
+  const listSources = (kind: CvSummary['kind'], description: string): TailorSource[] =>
+    cvs
+      .filter((cv) => cv.kind === kind && cv !== ownCv)
+      .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+      .map((cv) => createCvSource(cv, `${description}, updated ${formatDay(dayOf(cv.updatedAt))}`));
+  return [
+    ...(ownCv ? [createCvSource(ownCv, 'This role’s tailored CV, with your changes so far')] : []),
+    ...listSources('base', 'Base CV'),
+    ...listSources('tailored', 'Tailored for another role').slice(0, MAX_RECENT_CV_COUNT),
+  ];
 }
 
 export function createEvidenceSource(evidenceCount: number): TailorSource {

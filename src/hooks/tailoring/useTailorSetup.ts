@@ -15,6 +15,7 @@ import {
 } from '../../domain/tailoring/methods';
 import {
   createEvidenceSource,
+  findTailoredCv,
   listCvSources,
   type TailorSource,
 } from '../../domain/tailoring/sources';
@@ -32,6 +33,7 @@ import type { TailorRun } from '../../types/tailoring.types';
 import { useAccount } from '../useAccount';
 import { useRecord, useRecords } from '../useRecords';
 import { useSave, type Saver } from '../useSave';
+import { useWindowClass } from '../useWindowClass';
 import { useAllowance } from './useAllowance';
 import { useApplicationRuns } from './useApplicationRuns';
 import { useTailorRuns } from './useTailorRuns';
@@ -48,6 +50,8 @@ export interface SetupRecords {
 interface TailorSetup extends Omit<Saver, 'save'> {
   sources: TailorSource[];
   source: TailorSource;
+  /** The application's own tailored CV. */
+  linkedCv: CvSummary | undefined;
   selectSource: (value: string) => void;
   /** The selected source is the evidence, and the account has none. */
   isSourceEmpty: boolean;
@@ -93,7 +97,8 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const source =
     sources.find(({ value }) => value === selectedSource) ?? cvSources[0] ?? evidenceSource;
   const isSourceEmpty = source === evidenceSource && evidence.length === 0;
-  const cvId = source.cv?.kind === 'tailored' ? source.cv.id : copyId;
+  const linkedCv = findTailoredCv(application.id, cvs);
+  const cvId = linkedCv && source.cv === linkedCv ? linkedCv.id : copyId;
   const { startRun } = useTailorRuns(cvId);
   const { pendingRun, failure, deleteFailedRuns } = useApplicationRuns(application.id);
 
@@ -101,7 +106,10 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
   const modes = getModeAvailability(allowance, isSourceEmpty);
   const method = resolveMethod(modes, selectedMethod, hasConsent);
 
-  const openTailoredCv = (): void => router.replace(`/cvs/${cvId}?view=role`);
+  // The ticks are in the text pane, so the role's pane opens only where it stands beside that.
+  const { twoPanes } = useWindowClass();
+  const openTailoredCv = (): void =>
+    router.replace(`/cvs/${cvId}?view=${twoPanes ? 'role' : 'text'}`);
 
   // The server creates a new CV together with its suggestions, so a failed run changes nothing.
   const requestSuggestions = (mode: TailorMode): void => {
@@ -138,6 +146,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
     ...saver,
     sources,
     source,
+    linkedCv,
     selectSource,
     isSourceEmpty,
     sizeError: source.cv ? undefined : sizeProblem(buildSections(profile, evidence)),

@@ -29,12 +29,17 @@ describe('resolveMethod', () => {
   });
 });
 
-it('lists the application’s own tailored CV, then base CVs by last update', () => {
+it('lists the application’s own CV, base CVs by last update, then other roles’ CVs', () => {
   const cvs = [
     { id: 'old', kind: 'base', updatedAt: '2026-01-01T12:00:00.000Z' },
     { id: 'new', kind: 'base', updatedAt: '2026-06-01T12:00:00.000Z' },
-    { id: 'other', kind: 'tailored', applicationId: 'otherRole' },
+    {
+      id: 'other',
+      kind: 'tailored',
+      applicationId: 'otherRole',
+      updatedAt: '2026-09-01T12:00:00.000Z',
+    },
     { id: 'own', kind: 'tailored', applicationId: 'role' },
   ];
-  expect(listCvSources('role', cvs).map(({ cv }) => cv.id)).toEqual(['own', 'new', 'old']);
+  expect(listCvSources('role', cvs).map(({ cv }) => cv.id)).toEqual(['own', 'new', 'old', 'other']);
 });
