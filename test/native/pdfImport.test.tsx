@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 // Transpiles pdf.js, which takes longer than a test may.
 import 'unpdf/pdfjs';
 import { collections } from '@/domain/records/collections';
+import { loadPdfLibrary } from '@/services/importing/pdfLibrary';
 import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
 import { openApp } from './support/openApp';
@@ -33,6 +34,14 @@ test('a PDF CV is saved as evidence', async () => {
   expect(stored(collections.evidence)).toMatchObject([
     { title: 'Night Baker', employer: 'Hollin Loaf Ltd' },
   ]);
+});
+
+test('a page’s operator list is read past its first font', async () => {
+  jest.useRealTimers();
+  const { getDocument, OPS } = await loadPdfLibrary();
+  const data = new TextEncoder().encode(buildPdf(['Ada Marsh']));
+  const page = await (await getDocument({ data, disableFontFace: true, verbosity: 0 }).promise).getPage(1);
+  expect((await page.getOperatorList()).fnArray).toContain(OPS.showText);
 });
 
 test.each([
