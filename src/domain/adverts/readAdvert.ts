@@ -1,11 +1,6 @@
 import { parseDocument } from 'htmlparser2';
 import * as v from 'valibot';
-import {
-  ADVERT_FIELDS,
-  type Advert,
-  type AdvertDetails,
-  type AdvertField,
-} from '../../types/advert.types';
+import type { Advert, AdvertDetails, AdvertField } from '../../types/advert.types';
 import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
 import { truncateText } from '../../utils/text';
 import { findPrioritizedRequirements } from '../postings/findRequirements';
@@ -27,6 +22,9 @@ const MAX_SUGGESTION_COUNT = 3;
 const MIN_DESCRIPTION_LENGTH = 300;
 /** An advert may quote a tag, but only markup starts with one. */
 const HTML_START = /^\s*<(?:!doctype|!--|\?xml|[a-z][a-z\d]*(?:\s[^<>]*)?>)/i;
+
+/** `Role:` may also introduce duties, such as `Building pipelines`. */
+const DUTY = /^\w+ing [a-z]+ /;
 
 interface AdvertSource {
   postingText: string;
@@ -64,7 +62,7 @@ function findCandidates(
   const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
   const findLabelled = (field: AdvertField): Candidate[] =>
     findLabelledValues(lines, field)
-      .filter(isHeaderPhrase)
+      .filter((value) => isHeaderPhrase(value) && !DUTY.test(value))
       .slice(0, 1)
       .map((value) => ({ text: trimTitle(value), score: SCORES.labelled }));
   return {
@@ -92,7 +90,7 @@ function readSource(source: AdvertSource, today: string): Advert {
     postingText: source.postingText,
     ...findPrioritizedRequirements(text),
   };
-  for (const field of ADVERT_FIELDS) {
+  for (const field of Object.keys(candidates) as AdvertField[]) {
     const isValid = (value: string): boolean => v.is(roleEntries[field], value);
     const ranked = candidates[field].filter((candidate) => isValid(candidate.text));
     const stated = source.statedDetails?.[field];

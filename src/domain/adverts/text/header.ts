@@ -106,7 +106,7 @@ function splitHeadline(line: string): Headline[] {
 
 /** Removes the pay that some adverts append to their title. */
 export function trimTitle(title: string): string {
-  return trimPunctuation(title.replace(/ \(?(?:[Uu]p to )?\p{Sc}\d.*/u, ''));
+  return trimPunctuation(title.replace(/ (?:\([^()]*|[Uu]p to )?\p{Sc}\d.*/u, ''));
 }
 
 /** Reads a line that holds the job title, and perhaps the employer and location beside it. */

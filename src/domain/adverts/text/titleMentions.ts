@@ -7,7 +7,7 @@ const TITLE = String.raw`(${WORD}(?: (?:(?:of|and|&|/|de|\d) )?${WORD}){0,6}(?: 
 const LOWERCASE_TITLE = String.raw`((?:[\p{Ll}-]{2,20} ){1,2}\p{Ll}{3,20})(?= (?:to|who|with|for|at|in)\b|[.,])`;
 /** `experienced and motivated`, `full-time, permanent`. */
 const ADJECTIVES = String.raw`(?:(?!(?:to|who|with|for|in|at|of|our|the|as)\b)[\p{Ll}\d][\p{L}\d./-]{0,20},? ){0,6}`;
-const SEEKING = String.raw`(?:[Ll]ooking for|[Ss]eek(?:ing|s)?|[Hh]iring(?: for)?|[Rr]ecruit(?:ing)?(?: for)?|search(?:ing)? (?:for|of)|(?:lookout|hunt|invited|advertise) for|need of|to (?:hire|appoint|employ|add)|(?:opportunity|opening|vacancy|role|position|arisen|available) for|suchen(?: wir)?|sucht|recherch(?:ons|e)|recrut(?:ons|e)|[Bb]usca(?:mos|ndo)?)`;
+const SEEKING = String.raw`(?:[Ll]ooking for|[Ss]eek(?:ing|s)?|[Hh]iring(?! Manager)(?: for)?|[Rr]ecruit(?:ing)?(?: for)?|search(?:ing)? (?:for|of)|(?:lookout|hunt|invited|advertise) for|need of|to (?:hire|appoint|employ|add)|(?:opportunity|opening|vacancy|role|position|arisen|available) for|suchen(?: wir)?|sucht|recherch(?:ons|e)|recrut(?:ons|e)|[Bb]usca(?:mos|ndo)?)`;
 
 const TITLE_CUES = (
   [
@@ -38,7 +38,7 @@ const TITLE_CUES = (
     [String.raw`, the ${TITLE} (?:will|is responsible|\p{Ll}{3,12}s)\b`, SCORES.likely],
     [String.raw`\bAre you (?:an?|our) ${ADJECTIVES}${TITLE}`, SCORES.possible],
     [String.raw`\bas an? ${TITLE}`, SCORES.weak],
-    [String.raw`\b${SEEKING} (?:an?|one) ${LOWERCASE_TITLE}`, SCORES.likely],
+    [String.raw`\b${SEEKING} (?:an?|one) ${LOWERCASE_TITLE}`, SCORES.likely - 1],
   ] as const
 ).map(([source, score]): [RegExp, number] => [new RegExp(source, 'gu'), score]);
 
@@ -69,7 +69,7 @@ export function rankTitles(candidates: readonly Candidate[], text: string): Cand
   const getTitleKey = (title: string): string =>
     getComparisonKey(title.replace(GENDER_MARKER, '')).replace(/s$/, '');
   const supported = rankCandidates(candidates, getTitleKey).map(({ text: title, score }) => {
-    const repeatCount = isJobTitle(title) && title.includes(' ') ? text.split(title).length - 2 : 0;
+    const repeatCount = isJobTitle(title) && title.includes(' ') ? text.toLowerCase().split(title.toLowerCase()).length - 2 : 0;
     return { text: title, score: score + Math.min(Math.max(repeatCount, 0), MAX_REPEAT_BONUS) };
   });
   return rankCandidates(supported, getTitleKey);
