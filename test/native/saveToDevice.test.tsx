@@ -12,9 +12,8 @@ const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 const directory = new Directory(Paths.document, 'picked');
 const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
 
-// The mock's `createFile` also leaves an empty file, under the name without percent-encoding.
-const getSavedFiles = () => directory.list().filter(({ size }) => size > 0);
-const getSavedNames = () => getSavedFiles().map(({ name }) => name);
+// The mock lists a created file twice: with and without percent-encoding.
+const getSavedNames = () => [...new Set(directory.list().map(({ name }) => name))];
 const openCv = () => openApp('/cvs/cv', { records: buildDocumentRecords() });
 
 async function saveWordFile() {
@@ -32,7 +31,7 @@ beforeEach(() => {
 test('a CV is written to the picked folder', async () => {
   await openCv();
   await saveWordFile();
-  const [file] = getSavedFiles();
+  const [file] = directory.list();
   expect(readZipEntry(await file.bytes(), 'word/document.xml')).toContain(ACHIEVEMENT_TEXT);
 });
 
