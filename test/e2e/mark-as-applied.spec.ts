@@ -6,7 +6,10 @@ import { button } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-test('after an export, one tap marks the application as applied with that copy', async ({ page, member }) => {
+test('after an export, one tap marks the application as applied with that copy', async ({
+  page,
+  member,
+}) => {
   await member.seed(buildDocumentRecords());
   await member.open('/cvs/cv');
   await button(page, 'Export Word').click();

@@ -40,7 +40,9 @@ test('a page’s operator list is read past its first font', async () => {
   jest.useRealTimers();
   const { getDocument, OPS } = await loadPdfLibrary();
   const data = new TextEncoder().encode(buildPdf(['Ada Marsh']));
-  const page = await (await getDocument({ data, disableFontFace: true, verbosity: 0 }).promise).getPage(1);
+  const page = await (
+    await getDocument({ data, disableFontFace: true, verbosity: 0 }).promise
+  ).getPage(1);
   expect((await page.getOperatorList()).fnArray).toContain(OPS.showText);
 });
 

@@ -1,15 +1,17 @@
-import { useContext, useEffect, type ReactElement } from 'react';
+import { useCallback, useContext, useEffect, useId, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { ToolbarHeightContext } from './toolbarHeightContext';
 
-/** A bar at the bottom of a `Screen`'s content. Toasts appear above it. */
+/** A bar at the bottom of a `Screen`'s content, or of one of its panes. Toasts appear above it. */
 export function BottomToolbar(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {
-  const setToolbarHeight = useContext(ToolbarHeightContext);
-  useEffect(() => () => setToolbarHeight?.(0), [setToolbarHeight]);
+  const id = useId();
+  const setHeights = useContext(ToolbarHeightContext);
+  const setHeight = useCallback(
+    (height: number) => setHeights?.((heights) => ({ ...heights, [id]: height })),
+    [id, setHeights],
+  );
+  useEffect(() => () => setHeight(0), [setHeight]);
   return (
-    <View
-      {...viewProps}
-      onLayout={({ nativeEvent }) => setToolbarHeight?.(nativeEvent.layout.height)}
-    />
+    <View {...viewProps} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
   );
 }

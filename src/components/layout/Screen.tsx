@@ -57,7 +57,8 @@ export function Screen({
   const column = [styles.column, { maxWidth: contentWidth[width] }];
   const raised = { backgroundColor: palette.elevation.level2 };
   const defaultScrollRef = useRef<ScrollView>(null);
-  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const [toolbarHeights, setToolbarHeights] = useState<Record<string, number>>({});
+  const toolbarHeight = Math.max(0, ...Object.values(toolbarHeights));
   useScrollToTop(defaultScrollRef);
   usePageTitle(pageTitle ?? header.title);
 
@@ -75,7 +76,7 @@ export function Screen({
           </Scroller>
         ) : (
           <View style={[column, arrange.fill]}>
-            <ToolbarHeightContext value={setToolbarHeight}>{children}</ToolbarHeightContext>
+            <ToolbarHeightContext value={setToolbarHeights}>{children}</ToolbarHeightContext>
           </View>
         )}
         <ToastAnchor bottomInset={isFabVisible ? FAB_HEIGHT + space.lg : toolbarHeight} />

@@ -1,6 +1,6 @@
-import { createContext } from 'react';
+import { createContext, type Dispatch, type SetStateAction } from 'react';
 
-/** Reports the height of a `BottomToolbar` to its `Screen`. */
-export const ToolbarHeightContext = createContext<((height: number) => void) | undefined>(
-  undefined,
-);
+/** Updates a `Screen`'s record of the height of each of its `BottomToolbar`s, by id. */
+export const ToolbarHeightContext = createContext<
+  Dispatch<SetStateAction<Record<string, number>>> | undefined
+>(undefined);

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { maxFontScale, radius, space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import { Touchable } from '../../controls/Touchable';
+import { BottomToolbar } from '../../layout/BottomToolbar';
 
 const TABS = [
   { name: 'Length', icon: 'arrow-collapse-vertical' },
@@ -22,7 +23,7 @@ interface Props {
 export function SettingsTabs({ openTab, onToggle }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <View style={styles.tabs}>
+    <BottomToolbar style={styles.tabs}>
       {TABS.map(({ name, icon }) => {
         const isOpen = name === openTab;
         const color = isOpen ? palette.onPrimaryContainer : palette.onSurfaceVariant;
@@ -45,7 +46,7 @@ export function SettingsTabs({ openTab, onToggle }: Props): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </BottomToolbar>
   );
 }
 

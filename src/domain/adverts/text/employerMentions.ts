@@ -61,7 +61,8 @@ const GENERIC_NAME =
   /^(?:the )?(?:company|organi[sz]ation|trust|group|firm|practice|hospital|school|university|college|council|client|employer|candidates?|applicants?|opportunity|post|project|program(?:me)?|work|salary|pay|base|travel|training|diversity|safety|experience|quality|nhs|ai|us|me|here|there|it|they|that|these|each|everyone|all|one|as|now|english|b corp|eeo|equal .*|das|dies|es|er|il|elle|ce)$|^(?:an?|if|as|in|at|with|when|my|join|about|why) /;
 
 /** Capitalised words that run into a name: a sentence's first word, or the button after it. */
-const SURROUNDING_TEXT = /^(?:About )?Us(?=[A-Z])|^(?:About|At|Join) | (?:Apply|Save|Merken|Jetzt|Vollzeit|Postuler)\b.*/g;
+const SURROUNDING_TEXT =
+  /^(?:About )?Us(?=[A-Z])|^(?:About|At|Join) | (?:Apply|Save|Merken|Jetzt|Vollzeit|Postuler)\b.*/g;
 const SPELLED_OUT_ACRONYM = new RegExp(
   String.raw`(${NAME_WORDS}) \((\p{Lu}\p{L}{0,4}\p{Lu})\)`,
   'gu',

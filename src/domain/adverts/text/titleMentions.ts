@@ -69,7 +69,10 @@ export function rankTitles(candidates: readonly Candidate[], text: string): Cand
   const getTitleKey = (title: string): string =>
     getComparisonKey(title.replace(GENDER_MARKER, '')).replace(/s$/, '');
   const supported = rankCandidates(candidates, getTitleKey).map(({ text: title, score }) => {
-    const repeatCount = isJobTitle(title) && title.includes(' ') ? text.toLowerCase().split(title.toLowerCase()).length - 2 : 0;
+    const repeatCount =
+      isJobTitle(title) && title.includes(' ')
+        ? text.toLowerCase().split(title.toLowerCase()).length - 2
+        : 0;
     return { text: title, score: score + Math.min(Math.max(repeatCount, 0), MAX_REPEAT_BONUS) };
   });
   return rankCandidates(supported, getTitleKey);
