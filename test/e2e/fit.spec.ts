@@ -75,7 +75,7 @@ test('any existing item can be chosen as the answer, and the label stays', async
   await expectAccessible(page);
   await button(page, /^Rebuilt the shop/).click();
   await expect(getRow(page, 'Resilience')).toContainText(
-    'Confirmed by you · By keywords: No evidence found',
+    'Confirmed by you · Keywords: No evidence found',
   );
 });
 

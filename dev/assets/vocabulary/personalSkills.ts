@@ -136,8 +136,8 @@ confidential, discretion, discreet, integrity, sensitive information, vertraulic
 willing to learn, eager to learn, quick learner, fast learner, learn quickly, learn new, curious,
   curiosity, growth mindset, professional development, continuous learning, cpd, lernbereitschaft,
   weiterbildung, fortbildung, curieux, ganas de aprender, keep up to date, stay current,
-  self development > self taught, learned, learnt, taught myself, course, certificate, retrained,
-  conference, evening class, bootcamp
+  self development > self taught, learnt, taught myself, course, certificate, retrained, conference,
+  evening class, bootcamp
 results driven, results oriented, target driven, goal oriented, target, quota,
   key performance indicator, zielorientiert, ergebnisorientiert, objectif, objetivo,
   orientación a resultados, kpi, competitive, high achiever > exceeded, beat, top performer,

@@ -53,7 +53,7 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
         <View key={group.name}>
           {group.name !== '' && (
             <View style={arrange.row}>
-              <Heading level={3} style={arrange.fill}>
+              <Heading level={3} style={[arrange.fill, styles.heading]}>
                 {group.name}
               </Heading>
               {!isSearchResult && (
@@ -73,7 +73,7 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
       ))}
       {languages.length > 0 && (
         <View>
-          <Heading level={3}>Languages</Heading>
+          <Heading level={3} style={styles.heading}>Languages</Heading>
           <ChipList items={languages} />
         </View>
       )}
@@ -96,7 +96,8 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
 
 // The touch targets overlap their neighbours' spacing, so that headings keep an even rhythm.
 const styles = StyleSheet.create({
-  groups: { gap: space.sm },
-  edit: { marginVertical: -space.md, marginRight: -space.sm },
-  add: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm },
+  groups: { gap: space.xs },
+  heading: { paddingTop: space.sm },
+  edit: { marginBottom: -space.sm, marginRight: -space.sm },
+  add: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.sm },
 });

@@ -33,7 +33,7 @@ export function PeriodInputs({
       <TextField
         {...shared}
         name="startDate"
-        label={isOptional ? 'Start date (optional)' : 'Start date'}
+        label={isOptional ? 'Start (optional)' : 'Start date'}
         {...getNextFieldProps(form, isOngoing ? nextName : 'endDate')}
         onChangeText={recheckEnd}
       />

@@ -18,8 +18,9 @@ interface Props extends AnswerPanelProps {
 }
 
 function summarizeEvidence({ answer, support, evidence }: FitRow): string {
-  const items = answer ? support : evidence.slice(0, 2).map(({ item }) => item);
-  return items.map(evidenceTitle).join(' · ');
+  if (answer) return support.map(evidenceTitle).join(' · ');
+  const titles = evidence.slice(0, 2).map(({ item }) => evidenceTitle(item));
+  return titles.length > 0 ? `May be related: ${titles.join(' · ')}` : '';
 }
 
 export function FitListRow({ isOpen, onToggle, ref, ...panelProps }: Props): ReactElement {

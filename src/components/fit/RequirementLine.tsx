@@ -24,7 +24,7 @@ export function RequirementLine({ row, note, lineCount, children }: Props): Reac
   const { icon, tone } = answer ? ANSWER_LOOKS[answer] : COVERAGE_LOOKS[coverage];
   const { ink } = usePalette().tones[tone];
   const details = [
-    answer && `By keywords: ${COVERAGE_LABELS[coverage]}`,
+    answer && `Keywords: ${COVERAGE_LABELS[coverage]}`,
     priority === 'desirable' && 'Desirable',
     note,
   ].filter(Boolean);

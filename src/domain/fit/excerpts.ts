@@ -60,7 +60,7 @@ export function describeListedItem(
   { requirement, job, today }: ListingContext,
 ): { text: string; caption: string } {
   const employer = job?.kind === 'experience' && (job.employer || job.title);
-  const details = [evidenceSubtitle(item), formatJobLength(item, today), employer].filter(Boolean);
+  const details = [formatJobLength(item, today), evidenceSubtitle(item), employer].filter(Boolean);
   const isSelfEvident = item.kind === 'achievement' || item.kind === 'experience';
   return {
     text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),

@@ -35,7 +35,7 @@ function getContextText(item: Evidence): string {
     case 'experience':
       return item.category === 'volunteering' ? `${item.employer}\nvolunteer` : item.employer;
     case 'course':
-      return item.provider ?? '';
+      return `${item.provider ?? ''}\ncourse`;
     case 'skill':
       return item.isLanguage ? 'foreign language' : (item.group ?? '');
     case 'tool':
