@@ -55,7 +55,7 @@ const LETTER = {
 
 const FIT_ANSWERS: FitAnswers = createRecord('tailspin', {
   answers: [
-    { key: 'Version control with Git', items: [{ id: 'git', decision: 'confirmed' }] },
+    { key: 'Version control with Git', items: [{ key: 'git', decision: 'confirmed' }] },
     { key: 'Experience with Snowflake', verdict: 'gap', items: [] },
   ],
 });

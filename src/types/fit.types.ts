@@ -32,8 +32,8 @@ const requirementAnswerSchema = v.object({
   /** The requirement's text when it was first answered. */
   key: v.string(),
   verdict: v.optional(v.picklist(['gap', 'notApplicable'])),
-  /** An `id` is an evidence item's. It stays when the item is deleted, so that Undo restores it. */
-  items: v.array(v.object({ id: idSchema, decision: v.picklist(['confirmed', 'dismissed']) })),
+  /** A `key` is an evidence item's id. It stays when the item is deleted, so that Undo restores it. */
+  items: v.array(v.object({ key: idSchema, decision: v.picklist(['confirmed', 'dismissed']) })),
 });
 export type RequirementAnswer = v.InferOutput<typeof requirementAnswerSchema>;
 export type Verdict = NonNullable<RequirementAnswer['verdict']>;

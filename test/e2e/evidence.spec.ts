@@ -62,7 +62,7 @@ test.describe('with evidence', () => {
     await field(page, 'Skills').fill('sql, Forecasting\n• Coaching; forecasting');
     await expectAccessible(page);
     await button(page, 'Save').click();
-    await expect(button(panel(page, 'Skills (4)'), /^(?!Add)/)).toHaveText([
+    await expect(button(panel(page, 'Skills (4)'), /^(?!Add|Group)/)).toHaveText([
       'SQL Server',
       'SQL',
       'Forecasting',
@@ -120,6 +120,7 @@ test.describe('with evidence', () => {
     await expectAccessible(page);
 
     await gap.click();
+    await button(page, 'Add evidence').click();
     await page.getByRole('radio', { name: 'Tool' }).click();
     await button(page, 'Save').click();
     await expect(panel(page, 'Common gaps')).toContainText('None so far');

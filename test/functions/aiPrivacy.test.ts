@@ -139,7 +139,7 @@ describe('the input for tailoring', () => {
   it('gives the user’s fit answers in place of the app’s suggestions', async () => {
     const answers = [
       { key: 'Advanced SQL', verdict: 'gap', items: [] },
-      { key: 'Tableau dashboards', items: [{ id: 'job', decision: 'confirmed' }] },
+      { key: 'Tableau dashboards', items: [{ key: 'job', decision: 'confirmed' }] },
     ];
     const input = await getInput(
       insertRecord(collections.fitAnswers, createRecord('role', { answers })),

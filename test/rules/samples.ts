@@ -122,7 +122,7 @@ export const FIT_ANSWERS = {
   answers: many(100, {
     key: text(300),
     verdict: 'gap',
-    items: [{ id: ID, decision: 'dismissed' }],
+    items: [{ key: ID, decision: 'dismissed' }],
   }),
 };
 export const ASSESSMENT = {

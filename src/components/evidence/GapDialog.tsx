@@ -34,8 +34,14 @@ export function GapDialog({ gap, evidence, onClose }: Props): ReactElement {
   };
   const openFitRow = ({ application: { id }, requirement }: GapSource): void =>
     router.push({ pathname: '/applications/[id]/fit', params: { id, requirement } });
+  // Matching words alone would not lift a "real gap" answer, so the new item is confirmed for it.
+  const markedSource = askedBy.find(({ isMarked }) => isMarked);
   const addEvidenceForGap = (): void =>
-    addEvidence({ requirement: askedBy[0]?.requirement, name: term });
+    addEvidence({
+      name: term,
+      requirement: (markedSource ?? askedBy[0])?.requirement,
+      ...(markedSource && { applicationId: markedSource.application.id }),
+    });
 
   return (
     <Dialog

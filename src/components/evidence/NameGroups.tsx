@@ -73,7 +73,9 @@ export function NameGroups({ section: { kind, items }, isSearchResult }: Props):
       ))}
       {languages.length > 0 && (
         <View>
-          <Heading level={3} style={styles.heading}>Languages</Heading>
+          <Heading level={3} style={styles.heading}>
+            Languages
+          </Heading>
           <ChipList items={languages} />
         </View>
       )}

@@ -41,7 +41,7 @@ export function listDecidedItems(
 ): Evidence[] {
   return (answer?.items ?? [])
     .filter((item) => item.decision === decision)
-    .flatMap(({ id }) => itemsById.get(id) ?? []);
+    .flatMap(({ key }) => itemsById.get(key) ?? []);
 }
 
 /** Returns undefined while the requirement needs an answer, as it does if its evidence is deleted. */
@@ -61,8 +61,8 @@ function applyEdit(answer: RequirementAnswer, edit: AnswerEdit): RequirementAnsw
   }
   const { evidenceIds, decision } = edit;
   const items = [
-    ...answer.items.filter(({ id }) => !evidenceIds.includes(id)),
-    ...(decision ? evidenceIds.map((id) => ({ id, decision })) : []),
+    ...answer.items.filter(({ key }) => !evidenceIds.includes(key)),
+    ...(decision ? evidenceIds.map((key) => ({ key, decision })) : []),
   ];
   return {
     ...answer,

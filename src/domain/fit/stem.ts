@@ -1,5 +1,6 @@
 // One stemmer serves English, German, French and Spanish, because a requirement is too short for
 // its language to be detected, and often mixes two. Stems never affect a coverage label.
+import { wordSet } from './stopWords';
 
 const IRREGULAR_FORMS = new Map(
   Object.entries({
@@ -40,16 +41,14 @@ const IRREGULAR_FORMS = new Map(
  * A word that starts with one of these has it as its stem. That joins forms which no suffix rule
  * would (analyst, analysis), and separates words which one would join (mental, mentor).
  */
-const FIXED_STEM = new RegExp(
-  `^(?:${`accountab analy animal authenticat integrity ownership authorit committee confidential communit customer customs deci(?=[ds])
-    desarrollador developer developpeu diagnos engineer entwickler
-    executive hospitality informati(?=[ckq]) initial internal international maint marketing media$
-    medicat mental nursery officer organic patience personal personnel physical physician police positiv
-    production productiv publicat resol responsib responsiv prescri securit server servic
-    statement station statisti surger trustee`
-    .split(/\s+/)
-    .join('|')})`,
-);
+const FIXED_STEMS = wordSet(`
+  accountab analy animal assessor authenticat authorit committee communit confidential customer
+  customs deci(?=[ds]) desarrollador developer developpeu diagnos engineer entwickler executive
+  hospitality informati(?=[ckq]) initial integrity internal international maint marketing media$
+  medicat mental nursery officer organic ownership patience personal personnel physical physician
+  police positiv prescri production productiv publicat resol responsib responsiv securit server
+  servic statement station statisti surger trustee`);
+const FIXED_STEM = new RegExp(`^(?:${[...FIXED_STEMS].join('|')})`);
 
 /** Variant spellings, and forms that need more than a suffix removed. A final `_` keeps the rest. */
 const REWRITES: readonly [RegExp, string][] = [

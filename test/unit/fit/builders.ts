@@ -9,7 +9,7 @@ export const assessRequirement = (requirement, ...evidence) =>
 
 const decide =
   (decision) =>
-  (key, ...items) => ({ key, items: items.map(({ id }) => ({ id, decision })) });
+  (key, ...items) => ({ key, items: items.map(({ id }) => ({ key: id, decision })) });
 export const confirmItems = decide('confirmed');
 export const dismissItems = decide('dismissed');
 export const giveVerdict = (key, verdict) => ({ key, verdict, items: [] });

@@ -10,7 +10,8 @@ const keywordMatch = achievement('Filed the payroll audits');
 const chosenItem = achievement('Checked every wage slip');
 const evidence = [keywordMatch, chosenItem];
 
-const assessWith = (answer) => assessRequirements([REQUIREMENT], evidence, [createAnswers('role', answer)]);
+const assessWith = (answer) =>
+  assessRequirements([REQUIREMENT], evidence, [createAnswers('role', answer)]);
 
 function listAnsweringLines(rows, items) {
   const { getRequirements } = createRelevance(rows);
@@ -36,6 +37,9 @@ test('a letter is offered the confirmed item', () => {
 });
 
 test('a letter is never offered a dismissed item', () => {
-  const { points } = getTalkingPoints(assessWith(dismissItems(REQUIREMENT, keywordMatch)), evidence);
+  const { points } = getTalkingPoints(
+    assessWith(dismissItems(REQUIREMENT, keywordMatch)),
+    evidence,
+  );
   expect(points[0].achievements).not.toContain(keywordMatch);
 });
