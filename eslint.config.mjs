@@ -4,7 +4,7 @@ import importPlugin from 'eslint-plugin-import';
 import reactHooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
-const SOURCE = ['{app,src,functions,dev}/**/*.{ts,tsx}', 'index.ts', 'app.config.ts'];
+const SOURCE = ['{app,src,functions,scripts,dev}/**/*.{ts,tsx}', 'index.ts', 'app.config.ts'];
 const PURE = ['src/domain', 'src/types', 'src/utils'];
 
 /** What each folder may import, beside itself and libraries. */
@@ -21,7 +21,8 @@ const LAYERS = {
   'src/utils': [],
   functions: PURE,
   'index.ts': ['src'],
-  dev: ['src', 'functions', 'assets', 'app.json', 'babel.config.js'],
+  scripts: [],
+  dev: ['src', 'functions', 'scripts', 'assets', 'app.json', 'babel.config.js'],
 };
 
 // These need an icon font, are too small for a thumb, or take no keyboard focus on the web.

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 import sirv from 'sirv';
+import { postProcessSite } from '../../scripts/postProcessSite';
 import { connectAdmin } from '../seed/admin';
 import { LOOPBACK, portsFor } from '../stack';
 import { startEmulators } from './emulators';
@@ -21,19 +20,16 @@ async function buildSite(name: string): Promise<string> {
     cwd: join(ROOT, 'dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  for (const file of readdirSync(siteDirectory, { recursive: true, encoding: 'utf8' })) {
-    const path = join(siteDirectory, file);
-    if (/\.(m?js|html|css|ttf)$/.test(file))
-      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
-  }
+  await postProcessSite(siteDirectory);
   return siteDirectory;
 }
 
-/** Serves a build as a static host should: gzipped, hashed files cached, any other path the app. */
+/** Serves a build as a static host should: compressed, hashed files cached, any other path the app. */
 async function serveSite(siteDirectory: string, port: number): Promise<Server> {
   const server = createServer(
     sirv(siteDirectory, {
       single: true,
+      brotli: true,
       gzip: true,
       dotfiles: true,
       setHeaders: (response, path) => {

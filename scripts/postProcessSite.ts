@@ -1,0 +1,6 @@
+import { compressFiles } from './compressFiles';
+
+/** Turns the output of `expo export` in `siteDirectory` into the files that a host serves. */
+export async function postProcessSite(siteDirectory: string): Promise<void> {
+  await compressFiles(siteDirectory);
+}
