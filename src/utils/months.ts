@@ -48,9 +48,14 @@ export function formatMonth(month: string): string {
 }
 
 /** `Feb 2023 - May 2023`, `2014 - Present`, or the one date that there is. */
-export function formatMonthRange(start?: string, end?: string, current = false): string {
-  const from = start && formatMonth(start);
-  const until = current ? 'Present' : end && formatMonth(end);
+export function formatMonthRange(
+  start?: string,
+  end?: string,
+  current = false,
+  wording = { formatMonth, present: 'Present' },
+): string {
+  const from = start && wording.formatMonth(start);
+  const until = current ? wording.present : end && wording.formatMonth(end);
   return [from, until !== from && until].filter(Boolean).join(' - ');
 }
 

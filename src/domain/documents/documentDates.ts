@@ -1,5 +1,6 @@
 import type { CvEntry } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
+import { formatMonthRange } from '../../utils/months';
 import { LANGUAGE_TABLE } from './languages';
 
 /** Formats a `yyyy-mm-dd` day as a letter in `language` is dated. */
@@ -23,9 +24,8 @@ export function formatDocumentPeriod(
   { startDate, endDate, current }: Pick<CvEntry, 'startDate' | 'endDate' | 'current'>,
   language: Language,
 ): string {
-  const start = startDate && formatDocumentMonth(startDate, language);
-  const end = current
-    ? LANGUAGE_TABLE[language].present
-    : endDate && formatDocumentMonth(endDate, language);
-  return [start, end !== start && end].filter(Boolean).join(' - ');
+  return formatMonthRange(startDate, endDate, current, {
+    formatMonth: (month) => formatDocumentMonth(month, language),
+    present: LANGUAGE_TABLE[language].present,
+  });
 }
