@@ -71,16 +71,13 @@ describe('a tailoring run', () => {
     const suggested = 'Analyst who builds Tableau reports.';
     const run = db.doc(`accounts/${user.id}/tailorRuns/old`);
     await run.set({ cvId: 'cv', mode: 'guided', state: 'reviewed', createdAt: cv.createdAt });
-    await run
-      .collection('suggestions')
-      .doc('summary')
-      .set({
-        sectionKey: 'summary',
-        original: SUMMARY,
-        suggested,
-        flags: [],
-        decision: 'accepted',
-      });
+    await run.collection('suggestions').doc('summary').set({
+      sectionKey: 'summary',
+      original: SUMMARY,
+      suggested,
+      flags: [],
+      decision: 'accepted',
+    });
     await user.write(
       insertRecord(collections.cvs, {
         ...cv,
@@ -94,7 +91,7 @@ describe('a tailoring run', () => {
       }),
     });
     expect(await user.suggestions('run')).toMatchObject([
-      { edits: [{ findings: [{ kind: 'skill', text: 'Tableau' }] }] },
+      { edits: [{ findings: [{ kind: 'claim', text: 'builds reports in Tableau' }] }] },
     ]);
   });
 

@@ -1,4 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { addMonths } from 'date-fns/addMonths';
+import { usageChange } from '../../dev/seed/plans';
 import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
@@ -87,4 +89,13 @@ test('decisions are disabled offline', async () => {
   await setAirplaneMode(true);
   for (const name of ['Accept', 'Keep original', 'Write my own', 'Discard'])
     expect(getLastButton(name)).toBeDisabled();
+});
+
+test('the runs come back at the reset while the screen is open', async () => {
+  await openApp('/applications/role/tailor', { records: [...readyToTailor, usageChange(30)] });
+  expect(screen.getByText('0 of 30 AI runs left')).toBeOnTheScreen();
+
+  jest.setSystemTime(addMonths(Date.now(), 1));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText('30 of 30 AI runs left')).toBeOnTheScreen();
 });

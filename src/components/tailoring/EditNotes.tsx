@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { isWarning } from '../../domain/tailoring/findings';
 import { describeWarnings } from '../../domain/tailoring/wording';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -28,8 +29,9 @@ function Note({ icon, tone, text }: { icon: string; tone: Tone; text: string }):
 function Citations({ edit: { citations, findings = [] } }: Pick<Props, 'edit'>): ReactNode {
   const { onSurfaceVariant: color, outlineVariant: borderColor } = usePalette();
   if (!citations) return null;
-  const fallback =
-    findings.length > 0 ? 'Nothing in your evidence says this.' : 'From your own wording.';
+  const fallback = findings.some(isWarning)
+    ? 'Nothing in your evidence says this.'
+    : 'Rests on your own wording.';
   return (
     <View style={[styles.citations, { borderColor }]}>
       {citations.length === 0 && (

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { isRemoval } from '../../domain/tailoring/alignLines';
-import { highlightEdit } from '../../domain/tailoring/highlightEdit';
+import { highlightEdit } from '../../domain/tailoring/cardContent';
 import { useHighlightStyles } from '../../hooks/tailoring/useHighlightStyles';
 import { arrange } from '../../styles/arrange';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';

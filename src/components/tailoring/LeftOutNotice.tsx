@@ -22,7 +22,7 @@ export function LeftOutNotice({ sections, leftOut = [] }: Props): ReactNode {
       icon="shield-check-outline"
       title={`${countOf(leftOut.length, 'suggested change was', 'suggested changes were')} left out`}
     >
-      {[...lines, 'Your own wording stays there.'].join('\n')}
+      {lines.join('\n')}
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { listEditRows } from '../../domain/tailoring/highlightEdit';
+import { listEditRows } from '../../domain/tailoring/cardContent';
 import { arrange } from '../../styles/arrange';
 import { space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -28,12 +28,14 @@ export function SuggestedLines({
   onToggle,
 }: Props): ReactElement {
   const { primary } = usePalette();
+  const rows = listEditRows(edits);
+  const hasGutter = rows.some(({ edit, isChanged }) => isChanged || edit.kind === 'bullet');
   return (
     <View role="group" aria-label="Suggested">
       <Text variant="titleSmall" style={{ color: primary }}>
         Suggested
       </Text>
-      {listEditRows(edits).map(({ edit, isChanged }) =>
+      {rows.map(({ edit, isChanged }) =>
         isChanged ? (
           <EditRow
             key={edit.id}
@@ -45,9 +47,11 @@ export function SuggestedLines({
           />
         ) : (
           <View key={edit.id} style={styles.unchangedRow}>
-            <Text variant="bodyMedium" style={styles.bullet}>
-              {edit.kind === 'bullet' ? '•' : ''}
-            </Text>
+            {hasGutter && (
+              <Text variant="bodyMedium" style={styles.bullet}>
+                {edit.kind === 'bullet' ? '•' : ''}
+              </Text>
+            )}
             <Text variant="bodyMedium" selectable style={arrange.fill}>
               {edit.text}
               <MoveLabel direction={moves.get(edit.text)} />

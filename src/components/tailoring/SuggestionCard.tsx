@@ -2,9 +2,9 @@ import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { sectionLabel } from '../../domain/cv/describeSection';
-import { compareWording } from '../../domain/diff/compareWording';
 import { getBody } from '../../domain/lines/lineText';
 import type { Choice } from '../../domain/tailoring/applyChoice';
+import { compareSuggestion } from '../../domain/tailoring/cardContent';
 import { findOutdatedEditIds, isReordering, type ReviewCard } from '../../domain/tailoring/review';
 import { arrange } from '../../styles/arrange';
 import { radius } from '../../styles/metrics';
@@ -44,9 +44,9 @@ export function SuggestionCard({
 }: Props): ReactElement {
   const palette = usePalette();
   const { section, editedSince, suggestion } = card;
-  const { id, original, suggested, edits, decision } = suggestion;
+  const { id, edits, decision } = suggestion;
   const title = sectionLabel(section);
-  const diff = useMemo(() => compareWording(original, suggested), [original, suggested]);
+  const diff = useMemo(() => compareSuggestion(suggestion), [suggestion]);
   const moves = new Map(
     diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]),
   );

@@ -83,13 +83,13 @@ function hasLostFigure(
   { section }: ReviewCard,
   evidence: readonly Evidence[],
 ): boolean {
+  const figures = findFigures(edit.text);
+  if (figures.length === 0) return false;
   const warnedTexts = edit.findings?.map(({ text }) => text) ?? [];
   const knownFigures = findFigures(
     [...warnedTexts, getBody(section.lines), ...evidence.map(getEvidenceText)].join('\n'),
   );
-  return findFigures(edit.text).some(
-    (figure) => !knownFigures.some((known) => isSameFigure(figure, known)),
-  );
+  return figures.some((figure) => !knownFigures.some((known) => isSameFigure(figure, known)));
 }
 
 /** Returns the ids of the edits that were written from evidence that has changed since. */

@@ -1,5 +1,5 @@
 import type { TextStyle } from 'react-native';
-import type { Highlight } from '../../domain/tailoring/highlightEdit';
+import type { Highlight } from '../../domain/tailoring/cardContent';
 import { usePalette } from '../../styles/theme';
 
 /** No highlight uses the success colour, because a new word is not known to be an improvement. */

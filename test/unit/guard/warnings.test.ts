@@ -44,3 +44,8 @@ test('cites each item that a merged line rests on', () => {
   const { citations } = guard(scope)('Built a demand forecast and trained 25 depot supervisors');
   expect(citations.map(({ item }) => item.id).sort()).toEqual(['contoso-2', 'contoso-3']);
 });
+
+test('cites no item for a sentence that rests on the user’s own wording', () => {
+  const checkSummary = guard({ kind: 'general', ownTexts: ['I turn untidy data into reports.'] });
+  expect(checkSummary('I turn messy data into reports.').citations).toEqual([]);
+});

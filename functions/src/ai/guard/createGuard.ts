@@ -11,7 +11,8 @@ import { checkSeniority } from './checks/checkSeniority';
 import { checkClauses, checkNames, checkOtherJobs, markNewWords } from './checks/checkWording';
 import { compareSentence, type ScopeContext } from './compareSentence';
 import { maskApplication } from './maskApplication';
-import { createItemSources, createSentenceSources, parseText, type Source } from './sources';
+import { countSharedFigures, createItemSources, createSentenceSources } from './sources';
+import { findStatedWords, parseText, type Source } from './sources';
 import { findRuns } from './words';
 
 export interface Posting {
@@ -82,6 +83,19 @@ function removeOverlaps(findings: readonly Finding[], { text, words }: Compariso
   return kept.sort((a, b) => a.start - b.start);
 }
 
+/** Omits an item that only shares a word or two with what the user's own wording already says. */
+function selectCitedSources({ words, figures, sources }: Comparison): Source[] {
+  const ownWords = sources.flatMap((source) => (source.item ? [] : findStatedWords(words, source)));
+  return sources.filter((source) => {
+    const statedWords = findStatedWords(words, source);
+    return (
+      statedWords.some((word) => !ownWords.includes(word)) ||
+      statedWords.length * 2 > source.words.filter(({ isContent }) => isContent).length ||
+      countSharedFigures({ figures }, source) > 0
+    );
+  });
+}
+
 /** Creates the guard, which compares each suggested sentence with the evidence that it rests on. */
 export function createGuard(evidence: readonly Evidence[], advert: Posting): Guard {
   const career = evidence.flatMap(createItemSources);
@@ -117,7 +131,7 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
           findings.push(
             ...createFinding({ text }, kind, [{ start: start + offset, end: end + offset }]),
           );
-        for (const source of comparison.sources) sources.add(source);
+        for (const source of selectCitedSources(comparison)) sources.add(source);
         offset += sentence.length;
       }
       const citations = [...sources].flatMap(({ item, text }) => (item ? { item, text } : []));

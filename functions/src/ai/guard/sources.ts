@@ -97,7 +97,7 @@ function weighMatches(sentence: ParsedText, source: ParsedText): Map<Word | Figu
   return weights;
 }
 
-function countSharedFigures(first: ParsedText, second: ParsedText): number {
+export function countSharedFigures(first: Pick<ParsedText, 'figures'>, second: ParsedText): number {
   return first.figures.filter((figure) =>
     second.figures.some((other) => isSameFigure(figure, other)),
   ).length;

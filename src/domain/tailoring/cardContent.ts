@@ -1,7 +1,10 @@
-import type { LineEdit } from '../../types/suggestion.types';
+import type { LineEdit, Suggestion } from '../../types/suggestion.types';
+import { compareWording } from '../diff/compareWording';
 import { findUnchangedWords } from '../diff/findUnchangedWords';
 import { linesOf, type Word } from '../diff/lines';
+import { getBody } from '../lines/lineText';
 import { isUnchanged } from './alignLines';
+import { applyEdits } from './applyEdits';
 
 /** `changed`: not in the original. `marked`: not in the source either. `warned`: likely to be untrue. */
 export type Highlight = 'changed' | 'marked' | 'warned';
@@ -48,4 +51,18 @@ export function listEditRows(edits: readonly LineEdit[]): { edit: LineEdit; isCh
     else if (isChanged || edit.text !== '') rows.push({ edit, isChanged });
   }
   return rows;
+}
+
+/** Names share one row, where a moved one would read as removed, so their order is not compared. */
+export function compareSuggestion({
+  original,
+  suggested,
+  originalLines,
+  edits,
+}: Suggestion): ReturnType<typeof compareWording> {
+  if (!edits.some(({ kind }) => kind === 'name')) return compareWording(original, suggested);
+  const getIndex = ({ lineId }: LineEdit): number =>
+    originalLines.findIndex(({ id }) => id === lineId);
+  const sortedEdits = [...edits].sort((a, b) => getIndex(a) - getIndex(b));
+  return compareWording(original, getBody(applyEdits(originalLines, sortedEdits)));
 }

@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { compareSuggestion, highlightEdit, listEditRows } from '@/domain/tailoring/cardContent';
+import { screenAnswer } from '../../fixtures/tailoring';
+
+const suggest = (key, body) => screenAnswer(key, body).suggestions[0];
+
+it('highlights changed, unsourced and warned words differently', () => {
+  const [edit] = suggest('job', '• Coached the 14 new starters').edits;
+  expect(highlightEdit(edit).filter(({ highlight }) => highlight)).toEqual([
+    { text: 'Coached', highlight: 'marked' },
+    { text: 'the', highlight: 'changed' },
+    { text: '14', highlight: 'warned' },
+  ]);
+});
+
+it('lists unchanged names in one row, and a new name in its own', () => {
+  const rows = listEditRows(suggest('skills', 'SQL, Forecasting, Tableau').edits);
+  expect(rows.map(({ edit }) => edit.text)).toEqual(['SQL, Forecasting', 'Tableau']);
+});
+
+it('does not show a moved name as removed', () => {
+  const { before } = compareSuggestion(suggest('skills', 'SQL, Forecasting'));
+  expect(before[0].stretches).toEqual([{ text: 'Forecasting, SQL', changed: false }]);
+});
