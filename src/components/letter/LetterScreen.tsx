@@ -1,37 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, collections } from '../../domain/records/collections';
-import { useCareer } from '../../hooks/cv/useCareer';
-import { useRecord } from '../../hooks/useRecords';
-import { RecordScreen } from '../layout/RecordScreen';
+import { useLetter } from '../../hooks/letter/useLetter';
 import { LetterEditor } from './LetterEditor';
+import { WritingScreen } from './WritingScreen';
 
 export function LetterScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const applicationState = useRecord(collections.applications, id);
-  const recordsState = allLoaded({
-    letter: useRecord(applicationState.value && collections.letter(id), MAIN),
-    cv: useRecord(collections.cvs, applicationState.value?.cvId),
-    career: useCareer(),
-  });
   return (
-    <RecordScreen
-      from={applicationState}
-      title="Cover letter"
-      noun="application"
-      back="/applications"
-    >
-      {(application) => (
-        <RecordScreen
-          from={recordsState}
-          title="Cover letter"
-          noun="letter"
-          back={`/applications/${id}`}
-        >
-          {(records) => <LetterEditor key={id} application={application} {...records} />}
-        </RecordScreen>
-      )}
-    </RecordScreen>
+    <WritingScreen applicationId={id} title="Cover letter" from={useLetter(id)}>
+      {(context, letter) => <LetterEditor key={id} context={context} letter={letter} />}
+    </WritingScreen>
   );
 }

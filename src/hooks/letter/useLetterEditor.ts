@@ -1,54 +1,45 @@
 import { useCallback, useMemo } from 'react';
-import * as v from 'valibot';
-import { localizeLetter } from '../../domain/documents/applySettings';
+import { problemWith } from '../../domain/cv/limits';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
-import { blankLetter, insertSentence, LETTER_LABELS } from '../../domain/letter/letterText';
+import { draftLetter, type DraftContext } from '../../domain/letter/draftLetter';
+import { buildLetter } from '../../domain/letter/letterFrame';
+import { localizeLetter } from '../../domain/letter/localizeLetter';
+import { reuseLetter } from '../../domain/letter/reuseLetter';
+import { isOpenPrompt } from '../../domain/lines/prompts';
 import { createRecord } from '../../domain/records/changes';
 import { collections, MAIN } from '../../domain/records/collections';
-import { getLocalSettings } from '../../services/locale/localSettings';
-import type { Application } from '../../types/application.types';
-import type { Cv, CvSection } from '../../types/cv.types';
 import type { DocumentSettings } from '../../types/documentSettings.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
-import type { LineSource } from '../../types/line.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
-import type { Career } from '../cv/useCareer';
-import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
-import { useLineEditor, type LineEditor } from '../lines/useLineEditor';
-import { useSingleSection } from '../lines/useSingleSection';
+import type { EarlierLetter } from './useEarlierLetters';
+import { useProseEditor, type ProseEditor } from './useProseEditor';
+import type { WritingContext } from './useWritingContext';
 
-export interface LetterRecords {
-  application: Application;
-  letter?: Letter;
-  /** The application's linked CV, whose settings the letter inherits. */
-  cv?: Cv;
-}
-
-export interface LetterEditorState {
+export interface LetterEditorState extends ProseEditor {
   autosave: Autosave<Letter>;
   snapshot: DocumentSnapshot;
   getFieldError: (field: keyof LetterFields) => string | undefined;
   setField: (field: 'recipient' | 'subject', text: string) => void;
-  /** Gives the letter settings of its own, in place of its CV's. */
-  setSettings: (settings: DocumentSettings) => void;
-  /** The letter's lines, as the line editor takes them. */
-  sections: [CvSection];
-  lineEditor: LineEditor;
-  check: ExportCheck;
-  /** Inserts the text of `source` where the caret last was. */
-  insertSource: (source: LineSource) => void;
+  /** With `undefined`, the letter inherits its settings again. */
+  setSettings: (settings: DocumentSettings | undefined) => void;
+  /** Replaces the text, and puts the caret where the user's own words belong. */
+  applyFirstDraft: () => void;
+  applyEarlierLetter: (earlier: EarlierLetter) => void;
 }
 
 export function useLetterEditor(
-  { application, letter, cv }: LetterRecords,
-  career: Career,
+  context: WritingContext,
+  letter: Letter | undefined,
 ): LetterEditorState {
-  const { profile } = career;
-  const inheritedLanguage = (cv?.settings ?? getLocalSettings()).language;
+  const { application, rows, inheritedSettings } = context;
+  const { profile, evidence } = context.career;
+  const inheritedLanguage = inheritedSettings.language;
   const storedLetter = useMemo<Letter>(
-    () => letter ?? createRecord(MAIN, blankLetter(application, profile, inheritedLanguage)),
+    () =>
+      letter ??
+      createRecord(MAIN, buildLetter({ application, profile, language: inheritedLanguage })),
     [letter, application, profile, inheritedLanguage],
   );
   const autosave = useAutosave(collections.letter(application.id), storedLetter);
@@ -56,68 +47,60 @@ export function useLetterEditor(
   const date = useToday();
 
   const snapshot = useMemo(
-    () =>
-      createLetterSnapshot({
-        letter: value,
-        application,
-        cv,
-        profile,
-        defaultSettings: getLocalSettings(),
-        date,
-      }),
-    [value, application, cv, profile, date],
+    () => createLetterSnapshot(value, { application, profile, inheritedSettings, date }),
+    [value, application, profile, inheritedSettings, date],
   );
-
-  const { sections, editSections } = useSingleSection(LETTER_LABELS.lines, autosave);
   const { language } = snapshot.settings;
-  const lineEditor = useLineEditor({
-    editSections,
-    readOnly: autosave.readOnly,
-    ...career,
-    language,
-  });
-
-  const { focus } = lineEditor;
-  const insertSource = useCallback(
-    (source: LineSource) =>
-      edit((current) => {
-        const { lines, caret } = insertSentence(current.lines, source, focus.getCaret());
-        focus.rememberCaret(caret);
-        return { ...current, lines };
-      }),
-    [edit, focus],
+  const prose = useProseEditor({ ...autosave, label: 'Letter', language }, context);
+  const draftContext = useMemo<DraftContext>(
+    () => ({ application, profile, evidence, rows, language }),
+    [application, profile, evidence, rows, language],
   );
 
-  const { title } = application;
   const setSettings = useCallback(
-    (settings: DocumentSettings) =>
+    (settings: DocumentSettings | undefined) => {
+      const newLanguage = settings?.language ?? inheritedLanguage;
       edit((current) => ({
-        ...(settings.language === language
+        ...(newLanguage === draftContext.language
           ? current
-          : localizeLetter(current, title, settings.language)),
+          : localizeLetter(current, draftContext, newLanguage)),
         settings,
-      })),
-    [edit, language, title],
+      }));
+    },
+    [edit, draftContext, inheritedLanguage],
   );
+
+  const applyFirstDraft = (): void => {
+    const draft = draftLetter(draftContext);
+    const promptLine = draft.lines.find(isOpenPrompt);
+    if (promptLine) prose.lineEditor.focus.requestCaret({ lineId: promptLine.id, offset: 0 });
+    edit((current) => ({ ...current, ...draft, earlierNames: undefined }));
+  };
+
+  const applyEarlierLetter = (earlier: EarlierLetter): void => {
+    const { language: earlierLanguage, ...fields } = reuseLetter(
+      earlier.letter,
+      { from: earlier.application, to: application, evidence },
+      earlier.letter.settings?.language ?? language,
+    );
+    edit((current) => ({
+      ...current,
+      ...fields,
+      settings:
+        earlierLanguage === language
+          ? current.settings
+          : { ...snapshot.settings, language: earlierLanguage },
+    }));
+  };
 
   return {
+    ...prose,
     autosave,
     snapshot,
     setSettings,
-    getFieldError: (field) => v.safeParse(letterEntries[field], value[field]).issues?.[0].message,
+    applyFirstDraft,
+    applyEarlierLetter,
+    getFieldError: (field) => problemWith(letterEntries[field], value[field]),
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
-    sections,
-    lineEditor,
-    check: {
-      document: {
-        sections,
-        dismissedWarnings: value.dismissedWarnings,
-        knownTexts: listKnownTexts(profile, application),
-      },
-      editing: lineEditor,
-      setDismissedWarnings: (dismissedWarnings) =>
-        edit((current) => ({ ...current, dismissedWarnings })),
-    },
-    insertSource,
   };
 }

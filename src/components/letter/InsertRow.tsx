@@ -1,46 +1,40 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
-import type { LineSource } from '../../types/line.types';
 import { Button } from '../controls/Button';
 
 interface Props {
-  source: LineSource;
-  isInserted: boolean;
-  onInsert: (source: LineSource) => void;
+  /** Follows "Insert" in the button's accessible name. */
+  name: string;
+  isInserted?: boolean;
+  onInsert: () => void;
+  children: ReactNode;
 }
 
-export const InsertableAchievement = memo(function InsertableAchievement({
-  source,
-  isInserted,
-  onInsert,
-}: Props): ReactElement {
+export function InsertRow({ name, isInserted = false, onInsert, children }: Props): ReactElement {
   const palette = usePalette();
   const isOffline = useOffline();
   const label = isInserted ? 'Inserted' : 'Insert';
   return (
-    <View style={[styles.item, { backgroundColor: palette.background }]}>
-      <Text variant="bodyMedium" style={[arrange.fill, styles.text]}>
-        {source.text}
-      </Text>
+    <View style={[styles.row, { backgroundColor: palette.background }]}>
+      <View style={[arrange.fill, styles.content]}>{children}</View>
       <Button
         compact
-        accessibilityLabel={`${label}: ${source.text}`}
+        accessibilityLabel={`${label}: ${name}`}
         disabled={isOffline || isInserted}
-        onPress={() => onInsert(source)}
+        onPress={onInsert}
       >
         {label}
       </Button>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  item: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
@@ -48,5 +42,5 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.panel,
   },
-  text: { paddingVertical: space.sm },
+  content: { gap: space.xs, paddingVertical: space.sm },
 });

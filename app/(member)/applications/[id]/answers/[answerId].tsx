@@ -1,0 +1,3 @@
+import { createLazyRoute } from '@/components/shell/createLazyRoute';
+
+export default createLazyRoute('AnswerScreen');

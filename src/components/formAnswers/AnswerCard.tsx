@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { oneLine } from '../../domain/cv/body';
+import { getBody } from '../../domain/lines/lineText';
+import { CARD_SHADOW, radius, space } from '../../styles/metrics';
+import { usePalette } from '../../styles/theme';
+import type { FormAnswer } from '../../types/formAnswer.types';
+import { truncateText } from '../../utils/text';
+import { Touchable } from '../controls/Touchable';
+import { Muted } from '../display/Muted';
+import { LengthMeter } from './LengthMeter';
+
+interface Props {
+  answer: FormAnswer;
+  onOpen: (answerId: string) => void;
+}
+
+/** A screen reader reads the excerpt as part of the card's name. */
+const MAX_EXCERPT_LENGTH = 240;
+
+export function AnswerCard({ answer, onOpen }: Props): ReactElement {
+  const backgroundColor = usePalette().elevation.level1;
+  const excerpt = truncateText(oneLine(getBody(answer.lines)), MAX_EXCERPT_LENGTH);
+  return (
+    <Touchable onPress={() => onOpen(answer.id)} style={[styles.card, { backgroundColor }]}>
+      <Text variant="titleMedium" numberOfLines={3}>
+        {answer.question}
+      </Text>
+      <Muted numberOfLines={2}>{excerpt || 'Not answered yet'}</Muted>
+      <LengthMeter answer={answer} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg, borderRadius: radius.card, boxShadow: CARD_SHADOW },
+});

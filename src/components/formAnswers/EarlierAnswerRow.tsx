@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
+import { oneLine } from '../../domain/cv/body';
+import type { EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
+import { Muted } from '../display/Muted';
+import { InsertRow } from '../letter/InsertRow';
+
+interface Props {
+  answer: EarlierAnswer;
+  onInsert: () => void;
+}
+
+export function EarlierAnswerRow({ answer, onInsert }: Props): ReactElement {
+  const { application, question, body } = answer;
+  const origin = `Your answer for ${application.employer}`;
+  return (
+    <InsertRow name={`${origin}, ${question}`} onInsert={onInsert}>
+      <Text variant="titleSmall" numberOfLines={2}>
+        {question}
+      </Text>
+      <Text variant="bodyMedium" numberOfLines={4}>
+        {oneLine(body)}
+      </Text>
+      <Muted variant="bodySmall">{origin}</Muted>
+    </InsertRow>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { arrange } from '../../styles/arrange';
+import { Button } from '../controls/Button';
+import { Muted } from '../display/Muted';
+import { Panel } from '../layout/Panel';
+
+export interface StartActions {
+  onWriteDraft: () => void;
+  onChooseLetter: () => void;
+}
+
+interface Props extends StartActions {
+  disabled: boolean;
+}
+
+export function StartPanel({ disabled, onWriteDraft, onChooseLetter }: Props): ReactElement {
+  const { wide } = useWindowClass();
+  return (
+    <Panel title="Start with your evidence" icon="email-edit-outline">
+      <Muted>
+        The draft takes the achievements that best answer this role, and you add why you want it. It
+        uses no AI.
+      </Muted>
+      <View style={wide ? arrange.wrap : arrange.tight}>
+        <Button mode="contained" disabled={disabled} onPress={onWriteDraft}>
+          Write a first draft
+        </Button>
+        <Button disabled={disabled} onPress={onChooseLetter}>
+          Start from an earlier letter
+        </Button>
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Application } from '../../types/application.types';
+import { STATEMENT_ID, type FormAnswer, type FormAnswers } from '../../types/formAnswer.types';
+import type { Line } from '../../types/line.types';
+import { getBody } from '../lines/lineText';
+import { getQuestionTopics, listStems } from './questionTopics';
+import { splitStatement } from './statement';
+
+export interface EarlierAnswer {
+  key: string;
+  application: Application;
+  question: string;
+  lines: Line[];
+  body: string;
+}
+
+const MIN_SIMILARITY = 0.4;
+/** An answer that only mentions what is asked counts for less than one to the same question. */
+const BODY_WEIGHT = 0.6;
+
+/** Each part of a supporting statement is an answer to its heading. */
+function splitAnswer(answer: FormAnswer): Pick<FormAnswer, 'id' | 'question' | 'lines'>[] {
+  const parts = answer.id === STATEMENT_ID ? splitStatement(answer.lines) : [];
+  if (parts.length === 0) return [answer];
+  return parts.map(({ heading, lines }) => ({ id: heading.id, question: heading.text, lines }));
+}
+
+/** Lists what the user wrote for applications other than `applicationId`, the newest first. */
+export function listEarlierAnswers(
+  records: readonly FormAnswers[],
+  applications: readonly Application[],
+  applicationId: string,
+): EarlierAnswer[] {
+  const applicationsById = new Map(applications.map((item) => [item.id, item]));
+  return records
+    .filter(({ id }) => id !== applicationId)
+    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+    .flatMap((record) => {
+      const application = applicationsById.get(record.id);
+      if (!application) return [];
+      return record.answers.flatMap(splitAnswer).map(({ id, question, lines }) => ({
+        key: `${record.id}/${id}`,
+        application,
+        question,
+        lines,
+        body: getBody(lines),
+      }));
+    })
+    .filter(({ body }) => body !== '');
+}
+
+function countShared(first: readonly string[], second: readonly string[]): number {
+  return first.filter((item) => second.includes(item)).length;
+}
+
+/** From 0 to 2: the Dice coefficient of the keywords, plus 1 for the same stock question. */
+function measureSimilarity(firstQuestion: string, secondQuestion: string): number {
+  const [first, second] = [getQuestionTopics(firstQuestion), getQuestionTopics(secondQuestion)];
+  const stemCount = Math.max(first.stems.length + second.stems.length, 1);
+  const isSameStockQuestion = countShared(first.stockTopics, second.stockTopics) > 0;
+  return (2 * countShared(first.stems, second.stems)) / stemCount + Number(isSameStockQuestion);
+}
+
+export function isSimilarQuestion(firstQuestion: string, secondQuestion: string): boolean {
+  return measureSimilarity(firstQuestion, secondQuestion) >= MIN_SIMILARITY;
+}
+
+/** Returns those of `answers` that suit `question`, the best first. */
+export function findSuitedAnswers(
+  question: string,
+  answers: readonly EarlierAnswer[],
+): EarlierAnswer[] {
+  const { stems } = getQuestionTopics(question);
+  const getScore = (answer: EarlierAnswer): number =>
+    measureSimilarity(question, answer.question) +
+    (BODY_WEIGHT * countShared(stems, listStems(answer.body))) / Math.max(stems.length, 1);
+  return answers
+    .map((answer) => ({ answer, score: getScore(answer) }))
+    .filter(({ score }) => score >= MIN_SIMILARITY)
+    .sort((first, second) => second.score - first.score)
+    .map(({ answer }) => answer);
+}

@@ -1,0 +1,142 @@
+// Puts evidence into running text. Every line records the evidence that it states.
+import type { Language } from '../../types/documentSettings.types';
+import type { Evidence, EvidenceOf } from '../../types/evidence.types';
+import type { LineSource } from '../../types/line.types';
+import { groupItems } from '../../utils/arrays';
+import { splitSentences } from '../../utils/sentences';
+import { getEntrySources, getLineSources, getWording } from '../cv/wording';
+import { LANGUAGE_TABLE } from '../documents/languages';
+import type { LineFields } from '../lines/lineIds';
+import { convertToClause } from './clauseRules';
+import { LETTER_PHRASES, type LetterPhrases } from './letterPhrases';
+
+type Job = EvidenceOf<'experience'>;
+
+/** Lines with no blank line between them. */
+export type Paragraph = LineFields[];
+
+export function endSentence(text: string): string {
+  return /[.!?。…]$/.test(text) ? text : `${text.replace(/[,;]$/, '')}.`;
+}
+
+function formatSentence(text: string): string {
+  return endSentence(text.charAt(0).toUpperCase() + text.slice(1));
+}
+
+export function joinParagraphs(paragraphs: readonly Paragraph[]): LineFields[] {
+  return paragraphs.flatMap((lines, index) => (index === 0 ? lines : [{ text: '' }, ...lines]));
+}
+
+/** Returns the wording of an evidence item as sentences, in the first person where that is certain. */
+export function convertToSentences(text: string, language: Language): string {
+  const { clauseOpener = '' } = LETTER_PHRASES[language];
+  return splitSentences(text)
+    .map((sentence) => {
+      const clause = convertToClause(sentence, language);
+      return clause ? formatSentence(clauseOpener + clause) : endSentence(sentence);
+    })
+    .join(' ');
+}
+
+/** Converts the first sentence of `text` to a clause, and the others to sentences. */
+function convertAchievement(text: string, language: Language): string | undefined {
+  const [firstSentence = '', ...otherSentences] = splitSentences(text);
+  const clause = convertToClause(firstSentence, language);
+  const continuation = otherSentences.map((sentence) => convertToSentences(sentence, language));
+  return clause && [clause, ...continuation].join(' ');
+}
+
+function formatWorkplace({ category, title, employer }: Job, phrases: LetterPhrases): string {
+  if (category === 'project') return phrases.formatProject(title);
+  if (category === 'volunteering') return phrases.formatVolunteering(employer);
+  return phrases.formatJob(title, employer);
+}
+
+export function isPaidWork({ category = 'work' }: Job): boolean {
+  return category === 'work';
+}
+
+function formatFirstClause(clause: string, job: Job | undefined, phrases: LetterPhrases): string {
+  if (!job) return (phrases.clauseOpener ?? '') + clause;
+  const leadIn = job.current && isPaidWork(job) ? `${phrases.leadIns.currentJob} ` : '';
+  return leadIn + formatWorkplace(job, phrases) + phrases.clauseSeparator + clause;
+}
+
+/** An achievement that cannot become a clause is quoted after a colon. Several make a list. */
+function buildJobParagraph(
+  sources: readonly LineSource[],
+  job: Job | undefined,
+  language: Language,
+  isFirstParagraph: boolean,
+): Paragraph {
+  const phrases = LETTER_PHRASES[language];
+  const { colon } = LANGUAGE_TABLE[language];
+  const jobSources = job ? getEntrySources(getWording(job)) : [];
+  const clauses = sources.flatMap(({ text }) => convertAchievement(text, language) ?? []);
+  const quotedSources = sources.filter(({ text }) => !convertAchievement(text, language));
+  const formatLeadIn = (name: 'example' | 'examples'): string => {
+    const leadIn = phrases.leadIns[isFirstParagraph ? name : 'laterExamples'];
+    return (job ? `${leadIn} ${formatWorkplace(job, phrases)}` : leadIn) + colon;
+  };
+
+  if (quotedSources.length > 1) {
+    return [
+      { text: formatLeadIn('examples'), sources: jobSources },
+      ...sources.map(buildBullet),
+    ];
+  }
+  const sentences = clauses.map((clause, index) => {
+    if (index === 0 && (job ?? isFirstParagraph)) return formatFirstClause(clause, job, phrases);
+    return index % 2 === 1 ? phrases.formatSecondClause(clause) : phrases.formatThirdClause(clause);
+  });
+  const quoteLeadIn = clauses.length > 0 ? phrases.anotherExample + colon : formatLeadIn('example');
+  const quotes = quotedSources.map(({ text }) => `${quoteLeadIn} ${text}`);
+  return [
+    {
+      text: [...sentences, ...quotes].map(formatSentence).join(' '),
+      sources: [...sources, ...jobSources],
+    },
+  ];
+}
+
+export function buildBullet(source: LineSource): LineFields {
+  return { kind: 'bullet', text: source.text, sources: [source] };
+}
+
+/** Builds one paragraph for each job, so that no achievement seems to belong to another. */
+export function buildAchievementParagraphs(
+  achievements: readonly EvidenceOf<'achievement'>[],
+  evidence: readonly Evidence[],
+  language: Language,
+): Paragraph[] {
+  const jobs = evidence.filter((item) => item.kind === 'experience');
+  const achievementsByJob = groupItems(achievements, ({ experienceId }) =>
+    jobs.find(({ id }) => id === experienceId),
+  );
+  return Array.from(achievementsByJob, ([job, items], index) =>
+    buildJobParagraph(items.flatMap(getLineSources), job, language, index === 0),
+  );
+}
+
+export function buildJobSentence(job: Job, language: Language): LineFields {
+  const phrases = LETTER_PHRASES[language];
+  const leadIn = phrases.leadIns[job.current ? 'worksNow' : 'hasWorked'];
+  return {
+    text: endSentence(`${leadIn} ${formatWorkplace(job, phrases)}`),
+    sources: getEntrySources(getWording(job)),
+  };
+}
+
+/** `namesByItem` holds at least one skill or tool, with the spelling to use for it. */
+export function buildSkillsSentence(
+  namesByItem: ReadonlyMap<Evidence, string>,
+  language: Language,
+): LineFields {
+  const { conjunction, formatSkills } = LETTER_PHRASES[language];
+  const names = [...namesByItem.values()];
+  const list = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean);
+  return {
+    text: endSentence(formatSkills(list.join(` ${conjunction} `))),
+    sources: [...namesByItem.keys()].flatMap(getLineSources),
+  };
+}

@@ -1,0 +1,59 @@
+import type { Application, Contact } from '../../types/application.types';
+import type { Language } from '../../types/documentSettings.types';
+import type { LetterFields } from '../../types/letter.types';
+import type { Profile } from '../../types/profile.types';
+import { LANGUAGE_TABLE } from '../documents/languages';
+import { assignStableIds } from '../lines/lineIds';
+import { joinParagraphs, type Paragraph } from './evidenceParagraphs';
+import { LETTER_PHRASES } from './letterPhrases';
+
+export type Addressee = Pick<Application, 'title' | 'employer' | 'contacts'>;
+
+export interface LetterContext {
+  application: Addressee;
+  profile: Pick<Profile, 'name'> | undefined;
+  language: Language;
+}
+
+const HIRING_ROLE = /hiring|recrui?t|reclut|talent|\b(?:HR|RH|RRHH)\b|personal/i;
+
+/** The blank lines between the sign-off and the name. */
+const SIGNATURE_SPACE = [{ text: '' }, { text: '' }];
+
+/** The contact who handles the hiring, or else the first. */
+export function selectContact({ contacts = [] }: Addressee): Contact | undefined {
+  return contacts.find(({ role = '' }) => HIRING_ROLE.test(role)) ?? contacts[0];
+}
+
+/** What stands around the paragraphs of a letter. */
+export function getLetterFrame(
+  application: Addressee,
+  language: Language,
+): Record<'recipient' | 'subject' | 'greeting' | 'signOff', string> {
+  const { greeting, signOff, formatSubject } = LANGUAGE_TABLE[language];
+  const { formatGreeting, namedSignOff = signOff } = LETTER_PHRASES[language];
+  const { title, employer } = application;
+  const subject = formatSubject(title);
+  const name = selectContact(application)?.name;
+  if (!name) return { recipient: employer, subject, greeting, signOff };
+  return {
+    recipient: `${name}\n${employer}`,
+    subject,
+    greeting: formatGreeting(name),
+    signOff: namedSignOff,
+  };
+}
+
+/** Without `paragraphs`, the letter has one empty line to write in. */
+export function buildLetter(
+  { application, profile, language }: LetterContext,
+  paragraphs: readonly Paragraph[] = [[{ text: '' }]],
+): LetterFields {
+  const { recipient, subject, greeting, signOff } = getLetterFrame(application, language);
+  const lines = joinParagraphs([
+    [{ text: greeting }],
+    ...paragraphs,
+    [{ text: signOff }, ...SIGNATURE_SPACE, { text: profile?.name ?? '' }],
+  ]);
+  return { recipient, subject, lines: assignStableIds('letter', lines) };
+}
