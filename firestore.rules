@@ -38,6 +38,11 @@ service cloud.firestore {
         allow create, update: if revises(userId, id) && (isTombstone() || isFitAnswers(incoming()));
       }
 
+      match /formAnswers/{id} {
+        allow read: if isMember(userId);
+        allow create, update: if revises(userId, id) && (isTombstone() || isFormAnswers(incoming()));
+      }
+
       match /cvs/{cvId} {
         allow read: if isMember(userId);
         allow create, update: if revises(userId, cvId) && (isTombstone() || isCv(incoming()));
@@ -379,7 +384,8 @@ service cloud.firestore {
           'deadline', 'salaryNote', 'source', 'tags', 'priority',
           'status', 'statusDate', 'previousStatus', 'outcome',
           'appliedDate', 'interviewingDate', 'offerDate', 'followUpDate', 'followedUpDate',
-          'interviews', 'contacts', 'offer', 'cvId', 'sentCvId', 'sentLetterId', 'assumedSentIds'
+          'interviews', 'contacts', 'offer', 'cvId', 'sentCvId', 'sentLetterId', 'sentStatementId',
+          'assumedSentIds'
         ])
         && hasRole(data)
         && hasLabels(data)
@@ -424,9 +430,10 @@ service cloud.firestore {
 
     function hasDocumentIds(data) {
       let assumedIds = data.get('assumedSentIds', []);
-      return isList(assumedIds, 2)
+      return isList(assumedIds, 3)
         && allMatch(assumedIds.concat([
-          data.get('cvId', 'id'), data.get('sentCvId', 'id'), data.get('sentLetterId', 'id')
+          data.get('cvId', 'id'), data.get('sentCvId', 'id'), data.get('sentLetterId', 'id'),
+          data.get('sentStatementId', 'id')
         ]), idPattern());
     }
 
@@ -460,6 +467,10 @@ service cloud.firestore {
 
     function isFitAnswers(data) {
       return hasTimestampedFields(data, ['answers']) && isList(data.answers, 100);
+    }
+
+    function isFormAnswers(data) {
+      return hasTimestampedFields(data, ['answers']) && isList(data.answers, 40);
     }
 
     function isAssessment(data) {
@@ -539,10 +550,12 @@ service cloud.firestore {
 
     function isLetter(data) {
       return hasTimestampedFields(data, [
-          'recipient', 'subject', 'lines', 'settings', 'dismissedWarnings'
+          'recipient', 'subject', 'lines', 'settings', 'dismissedWarnings', 'earlierNames'
         ])
         && hasLetterText(data)
         && isList(data.get('dismissedWarnings', []), 500)
+        && isList(data.get('earlierNames', []), 30)
+        && allMatch(data.get('earlierNames', []), '.{1,200}')
         && (!('settings' in data) || isDocumentSettings(data.settings));
     }
 
@@ -563,7 +576,7 @@ service cloud.firestore {
         && hasLetterhead(data.letterhead)
         && (data.kind == 'cv'
           ? ownFields == ['sections'] && isList(data.sections, 80)
-          : data.kind == 'letter'
+          : data.kind in ['letter', 'statement']
             && ownFields.hasOnly(['date', 'recipient', 'subject', 'lines'])
             && isDay(data.date)
             && hasLetterText(data));

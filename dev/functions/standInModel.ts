@@ -1,13 +1,13 @@
-import type { AiModel } from '../../functions/src/ai/model/aiModel';
+import type { AiModel, ModelInput } from '../../functions/src/ai/model/aiModel';
 import { generateHints } from './standInHints';
+import { generateLetterRewrites } from './standInLetter';
 import { generateRewrites } from './standInRewrites';
 
-/** A deterministic, rule-based model. Its one deliberate error is in `rewriteNameList`. */
-export const standInModel: AiModel = {
-  answer: (input) =>
-    Promise.resolve(
-      input.task === 'assess'
-        ? { hints: generateHints(input) }
-        : { sections: generateRewrites(input) },
-    ),
-};
+function generateAnswer(input: ModelInput): object {
+  if (input.task === 'assess') return { hints: generateHints(input) };
+  if (input.task === 'letter') return { sections: generateLetterRewrites(input) };
+  return { sections: generateRewrites(input) };
+}
+
+/** A deterministic, rule-based model. Its one deliberate error comes from `findUnsupportedSkill`. */
+export const standInModel: AiModel = { answer: (input) => Promise.resolve(generateAnswer(input)) };

@@ -18,6 +18,7 @@ import type { Cv } from '../../src/types/cv.types';
 import type { FitAnswers } from '../../src/types/fit.types';
 import type { Line } from '../../src/types/line.types';
 import type { Change } from '../../src/types/records.types';
+import { buildFormAnswerChanges } from './analystAnswers';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
 import { buildSuggestionChanges } from './analystSuggestions';
@@ -118,6 +119,7 @@ export function buildAnalystChanges(): Change[] {
     ...ANALYST_EVIDENCE.map((item) => insertRecord(collections.evidence, item)),
     insertRecord(collections.cvs, BASE_CV),
     ...applicationChanges,
+    ...buildFormAnswerChanges(),
     insertRecord(collections.fitAnswers, FIT_ANSWERS),
     ...buildDocumentChanges(getApplication(applicationChanges, 'fabrikam')),
   ];

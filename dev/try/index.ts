@@ -11,6 +11,7 @@ const VERBS: Record<string, () => Promise<Verb>> = {
   marks: async () => (await import('./marks')).tryMarks,
   requirements: async () => (await import('./requirements')).tryRequirements,
   posting: async () => (await import('./posting')).tryPosting,
+  letter: async () => (await import('./letter')).tryLetter,
   import: async () => (await import('./import')).tryImport,
   export: async () => (await import('./export')).tryExport,
 };

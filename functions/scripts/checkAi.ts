@@ -1,15 +1,19 @@
 import { buildSections } from '@/domain/cv/buildSections';
+import { draftLetter } from '@/domain/letter/draftLetter';
 import { isRemoval, isUnchanged } from '@/domain/tailoring/alignLines';
 import { describeLeftOut, describeWarnings } from '@/domain/tailoring/wording';
-import { AI_FEATURES, type AiFeature } from '@/types/account.types';
+import { AI_FEATURES } from '@/types/account.types';
 import { AI_TIMEOUTS_MS } from '@/types/ai.types';
 import type { LineEdit } from '@/types/suggestion.types';
 import type { LeftOut } from '@/types/tailoring.types';
+import { suggestLetterRewrites } from '../src/ai/jobs/suggestLetterRewrites';
 import { suggestRewrites } from '../src/ai/jobs/suggestRewrites';
 import { writeHints } from '../src/ai/jobs/writeHints';
-import { RunError, type AiModel } from '../src/ai/model/aiModel';
+import { RunError, type AiModel, type ModelInput } from '../src/ai/model/aiModel';
 import { createAskModel, type AskModel } from '../src/ai/model/askModel';
 import { CHECK_CONTEXT } from './checkAiCareer';
+
+const TASKS: ModelInput['task'][] = [...AI_FEATURES, 'letter'];
 
 const FORMAT_ADVICE = `If the provider rejects json_schema, set AI_REQUEST_FIELDS to {"response_format":{"type":"json_object"}} or {"response_format":null}.`;
 
@@ -25,24 +29,22 @@ function describeEdit(edit: LineEdit): string[] {
   ];
 }
 
-async function runFeature(
+async function runTask(
   askModel: AskModel,
-  feature: AiFeature,
+  task: ModelInput['task'],
 ): Promise<{ lines: string[]; leftOut: LeftOut[] }> {
-  if (feature === 'assess') {
+  if (task === 'assess') {
     const { hints, leftOut } = await writeHints(askModel, CHECK_CONTEXT);
     return {
       leftOut,
       lines: hints.map(({ requirement, hint }) => `hint for "${requirement}": ${hint}`),
     };
   }
-  const sections = buildSections(CHECK_CONTEXT.profile, CHECK_CONTEXT.evidence);
-  const { suggestions, leftOut } = await suggestRewrites(
-    askModel,
-    CHECK_CONTEXT,
-    sections,
-    feature,
-  );
+  const { profile, evidence, fitRows: rows } = CHECK_CONTEXT;
+  const letter = draftLetter({ ...CHECK_CONTEXT, rows, language: 'en-GB' });
+  const { suggestions, leftOut } = await (task === 'letter'
+    ? suggestLetterRewrites(askModel, CHECK_CONTEXT, letter.lines)
+    : suggestRewrites(askModel, CHECK_CONTEXT, buildSections(profile, evidence), task));
   const edits = suggestions.flatMap((suggestion) => suggestion.edits);
   return {
     leftOut,
@@ -55,9 +57,9 @@ export async function checkAi(model: AiModel): Promise<string> {
   const askModel = createAskModel(model, AI_TIMEOUTS_MS.model);
   const report: string[] = [];
   const errors: RunError[] = [];
-  for (const feature of AI_FEATURES) {
+  for (const task of TASKS) {
     const startTime = performance.now();
-    const { lines, leftOut } = await runFeature(askModel, feature).catch((error: unknown) => {
+    const { lines, leftOut } = await runTask(askModel, task).catch((error: unknown) => {
       if (!(error instanceof RunError)) throw error;
       errors.push(error);
       return { lines: [`failed (${error.failure}): ${error.message}`], leftOut: [] };
@@ -65,7 +67,7 @@ export async function checkAi(model: AiModel): Promise<string> {
     const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
     const details = [...lines, ...leftOut.map((entry) => `dropped: ${describeLeftOut(entry)}`)];
     report.push(
-      `${feature}: ${seconds} s (the limit is ${AI_TIMEOUTS_MS.model / 1000} s)`,
+      `${task}: ${seconds} s (the limit is ${AI_TIMEOUTS_MS.model / 1000} s)`,
       ...details.map((line) => `  ${line}`),
     );
   }

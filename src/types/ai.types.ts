@@ -26,9 +26,12 @@ const runRequestSchema = v.variant('action', [
     copy: v.optional(cvCopySchema),
   }),
   v.object({ action: v.literal('refineHints'), runId: idSchema, applicationId: idSchema }),
+  v.object({ action: v.literal('improveLetter'), runId: idSchema, applicationId: idSchema }),
 ]);
 export type RunRequest = v.InferOutput<typeof runRequestSchema>;
 export type JobName = RunRequest['action'];
+/** A job whose result is reviewed card by card. Its subject is a CV's id, or an application's. */
+export type ReviewedJob = Exclude<JobName, 'refineHints'>;
 export type JobRequest<Name extends JobName> = Extract<RunRequest, { action: Name }>;
 
 export const JOB_NAMES = runRequestSchema.options.map(({ entries }) => entries.action.literal);

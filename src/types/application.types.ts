@@ -142,8 +142,9 @@ export const applicationSchema = v.object({
   /** Which of the frozen copies the employer received. */
   sentCvId: v.optional(idSchema),
   sentLetterId: v.optional(idSchema),
-  /** Those of the two that a status move marked, as opposed to the user. */
-  assumedSentIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(2))),
+  sentStatementId: v.optional(idSchema),
+  /** Those of the three that a status move marked, as opposed to the user. */
+  assumedSentIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(3))),
 });
 export type Application = v.InferOutput<typeof applicationSchema>;
 

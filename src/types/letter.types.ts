@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { freeText, timestampedEntries } from './fields.types';
-import { createLinesSchema, dismissedWarningsSchema, limitStoredSize } from './line.types';
+import { createLinesSchema, dismissedWarningsSchema, earlierNamesSchema, limitStoredSize } from './line.types';
+
+export const MAX_LETTER_LENGTH = 10_000;
 
 export const letterEntries = {
   /** Name and address, a line each. */
@@ -9,7 +11,7 @@ export const letterEntries = {
   subject: freeText(500),
   /** From the greeting to the signature. */
   lines: v.pipe(
-    createLinesSchema(10_000, 'A letter'),
+    createLinesSchema(MAX_LETTER_LENGTH, 'A letter'),
     limitStoredSize('A letter', (lines) => lines),
   ),
 };
@@ -18,6 +20,7 @@ export const letterSchema = v.object({
   ...timestampedEntries,
   ...letterEntries,
   dismissedWarnings: dismissedWarningsSchema,
+  earlierNames: earlierNamesSchema,
   /** Absent while the letter inherits its CV's settings. */
   settings: v.optional(documentSettingsSchema),
 });

@@ -15,6 +15,8 @@ export const lineSourceSchema = v.object({
   experienceId: v.optional(idSchema),
   /** Set if the line only quotes one figure of the item. The value is that figure's key. */
   figure: v.optional(v.string()),
+  /** Set if the line names a job or a degree, as opposed to stating a paragraph of it. */
+  isEntry: v.optional(v.boolean()),
   /** The fingerprint of a later version of the item, against which the user kept their wording. */
   declined: v.optional(v.string()),
 });
@@ -44,6 +46,8 @@ export const lineSchema = v.object({
   sources: v.optional(v.array(lineSourceSchema)),
   /** The wording was accepted from an AI run, so a later run does not take it for the user's. */
   isSuggested: v.optional(v.boolean()),
+  /** What the user is asked to write here. It never prints, and blocks export while `text` is empty. */
+  prompt: v.optional(v.string()),
 });
 export type Line = v.InferOutput<typeof lineSchema>;
 
@@ -52,6 +56,13 @@ export const MAX_DISMISSED_WARNING_COUNT = 500;
 /** The keys of what the check before an export has raised already for a document. */
 export const dismissedWarningsSchema = v.optional(
   v.pipe(v.array(v.string()), v.maxLength(MAX_DISMISSED_WARNING_COUNT)),
+);
+
+export const MAX_EARLIER_NAME_COUNT = 30;
+
+/** The words of reused text that refer to the application that it was first written for. */
+export const earlierNamesSchema = v.optional(
+  v.pipe(v.array(v.pipe(v.string(), v.regex(/^.{1,200}$/))), v.maxLength(MAX_EARLIER_NAME_COUNT)),
 );
 
 export function countCharacters(lines: readonly Line[]): number {

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { CV_LIMITS, cvSectionSchema } from './cv.types';
 import { documentSettingsSchema } from './documentSettings.types';
 import { daySchema, freeText, idSchema, instantSchema } from './fields.types';
+import { formAnswerSchema } from './formAnswer.types';
 import { letterEntries } from './letter.types';
 import { profileEntries } from './profile.types';
 
@@ -23,10 +24,13 @@ const documentSnapshotSchema = v.variant('kind', [
     sections: v.pipe(v.array(v.omit(cvSectionSchema, ['hidden'])), v.maxLength(CV_LIMITS.sections)),
   }),
   v.object({ kind: v.literal('letter'), ...pageEntries, date: daySchema, ...letterEntries }),
+  v.object({ kind: v.literal('statement'), ...pageEntries, date: daySchema, ...letterEntries, lines: formAnswerSchema.entries.lines }),
 ]);
 export type DocumentSnapshot = v.InferOutput<typeof documentSnapshotSchema>;
 export type DocumentKind = DocumentSnapshot['kind'];
 export type SnapshotOf<Kind extends DocumentKind> = Extract<DocumentSnapshot, { kind: Kind }>;
+/** A supporting statement is set like a letter. */
+export type ProseSnapshot = SnapshotOf<'letter' | 'statement'>;
 
 /** An export, frozen under its application. */
 export const sentCopySchema = v.object({

@@ -39,3 +39,13 @@ export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '')}…`;
 }
+
+/** The words of `text` as a word processor or a web form counts them. */
+export function listWords(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+/** Escapes `text` for use as a literal in a regular expression. */
+export function escapePattern(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, String.raw`\$&`);
+}

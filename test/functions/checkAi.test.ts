@@ -10,6 +10,7 @@ const ANSWERS = {
     ],
   },
   light: { sections: [] },
+  letter: { sections: [] },
   assess: { hints: [{ ref: 'r1', hint: 'Say what the contracts covered.', support: [] }] },
 };
 
@@ -26,7 +27,7 @@ it('reports each prompt with what the guard found', async () => {
     const { task } = JSON.parse(requests.at(-1).body.messages[1].content);
     response.end(createCompletion(JSON.stringify(ANSWERS[task])));
   });
-  expect(report.match(/^\w+(?=: [\d.]+ s)/gm)).toEqual(['guided', 'light', 'assess']);
+  expect(report.match(/^\w+(?=: [\d.]+ s)/gm)).toEqual(['guided', 'light', 'assess', 'letter']);
   expect(report).toContain('warned: A bigger part than you wrote: “Led”');
   expect(report).toContain('dropped: the AI wrote “CIPS”');
   expect(report).toContain('Say what the contracts covered.');

@@ -78,7 +78,7 @@ test('an achievement is inserted at the letter’s selection', async () => {
   await pressButton('Insert: Built stock forecasts in Python');
   await settle(1000);
   expect(stored(collections.letter('role'))[0].lines[2].text).toBe(
-    'First. Built stock forecasts in Python. Second.',
+    'First. I built stock forecasts in Python. Second.',
   );
 });
 

@@ -22,6 +22,7 @@ export const COLLECTIONS = [
   editable('CV', collections.cvs, samples.CV),
   editable('application', collections.applications, samples.APPLICATION),
   editable('fit answers', collections.fitAnswers, samples.FIT_ANSWERS),
+  editable('form answers', collections.formAnswers, samples.FORM_ANSWERS),
   editable('posting', collections.posting('parent'), samples.POSTING, MAIN),
   editable('note', collections.notes('parent'), samples.NOTE),
   editable('letter', collections.letter('parent'), samples.LETTER, MAIN),

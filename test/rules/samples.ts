@@ -105,7 +105,8 @@ export const APPLICATION = {
   cvId: ID,
   sentCvId: ID,
   sentLetterId: ID,
-  assumedSentIds: many(2, ID),
+  sentStatementId: ID,
+  assumedSentIds: many(3, ID),
 };
 export const POSTING = { ...TIMESTAMPS, postingText: text(20_000) };
 export const NOTE = { ...TIMESTAMPS, text: text(5000) };
@@ -182,10 +183,16 @@ export const LETTER = {
   ...PAGE,
   ...LETTER_TEXT,
   dismissedWarnings: CV.dismissedWarnings,
+  earlierNames: many(30, text(200)),
+};
+export const FORM_ANSWERS = {
+  ...TIMESTAMPS,
+  answers: many(40, { id: ID, question: text(1000), limit: { count: 250, unit: 'words' }, lines: [{ id: ID, text: 'abc' }] }),
 };
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },
   { kind: 'letter', date: DAY, ...LETTER_TEXT },
+  { kind: 'statement', date: DAY, ...LETTER_TEXT },
 ].map((content) => ({
   exportedAt: INSTANT,
   snapshot: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { checkDocument, countFindings } from '../../domain/exportCheck/checkDocument';
+import { blocksExport, checkDocument, countFindings } from '../../domain/exportCheck/checkDocument';
 import type { ExportCheck } from '../../hooks/lines/exportCheck';
 import { countOf } from '../../utils/text';
 import { Button } from '../controls/Button';
@@ -12,14 +12,17 @@ import { WarningCard } from './WarningCard';
 
 interface Props {
   check: ExportCheck;
+  /** Names the button that sends the text on its way. */
+  verb?: string;
   onExport: () => void;
   onClose: () => void;
 }
 
-export function ExportCheckDialog({ check, onExport, onClose }: Props): ReactElement {
+export function ExportCheckDialog({ check, verb = 'Export', onExport, onClose }: Props): ReactElement {
   const { document, editing, setDismissedWarnings } = check;
   const result = checkDocument(document, editing);
   const findingCount = countFindings(result);
+  const isBlocked = blocksExport(result);
 
   const exportDocument = (): void => {
     if (findingCount > 0) setDismissedWarnings(result.dismissedWarnings);
@@ -36,17 +39,18 @@ export function ExportCheckDialog({ check, onExport, onClose }: Props): ReactEle
           <Button onPress={onClose}>Cancel</Button>
           <Button
             mode={findingCount > 0 ? 'outlined' : 'contained'}
-            disabled={editing.readOnly}
+            disabled={editing.readOnly || isBlocked}
             onPress={exportDocument}
           >
-            {findingCount > 0 ? 'Export anyway' : 'Export'}
+            {findingCount > 0 ? `${verb} anyway` : verb}
           </Button>
         </>
       }
     >
       {findingCount > 0 ? (
         <Muted>
-          {countOf(findingCount, 'thing')} to check. What you leave is not mentioned again.
+          {countOf(findingCount, 'thing')} to check.{' '}
+{isBlocked ? 'Fill in each empty place, or leave it out.' : 'What you leave is not mentioned again.'}
         </Muted>
       ) : (
         <Notice tone="success" announce>

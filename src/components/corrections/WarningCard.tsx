@@ -68,7 +68,7 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
       <Text variant="bodyMedium">{sentence}</Text>
       <View style={arrange.actions}>
         <Button compact disabled={readOnly} onPress={() => setIsEditing(true)}>
-          {kind === 'figure' ? 'Edit' : 'Fill it in'}
+          {kind === 'placeholder' || kind === 'prompt' ? 'Fill it in' : 'Edit'}
         </Button>
         {kind === 'figure' ? (
           <Button

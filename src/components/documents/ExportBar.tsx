@@ -78,7 +78,8 @@ export function ExportBar({
   check,
   beforeExport,
 }: Props): ReactElement {
-  const reviewGate = useReviewGate(cv?.id);
+  const isLetter = snapshot.kind === 'letter';
+  const reviewGate = useReviewGate(isLetter ? applicationId : cv?.id, isLetter ? 'improveLetter' : 'tailor');
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
   const [showsPrompt, setShowsPrompt] = useState(false);
   const { startExport, pendingFormats, errorMessage } = useExport({

@@ -12,6 +12,7 @@ import { NotesPanel } from '../applications/detail/NotesPanel';
 import { Loaded } from '../display/Loaded';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
+import { FormAnswersPanel } from './FormAnswersPanel';
 import { NextInterviewPanel } from './NextInterviewPanel';
 import { PastInterviewsPanel } from './PastInterviewsPanel';
 import { RequirementPanels } from './RequirementPanels';
@@ -43,6 +44,7 @@ export function InterviewNotesScreen(): ReactElement {
               <PastInterviewsPanel application={application} clock={clock} />
               <ContactsPanel application={application} />
               <SentDocumentsPanel application={application} />
+              <FormAnswersPanel applicationId={id} />
               <NotesPanel applicationId={id} />
             </View>
             <View style={[styles.column, twoPanes && styles.wideColumn]}>

@@ -19,7 +19,7 @@ interface TextSection {
 }
 
 function getTextSections(snapshot: DocumentSnapshot): TextSection[] {
-  if (snapshot.kind === 'letter')
+  if (snapshot.kind !== 'cv')
     return [{ title: snapshot.subject, body: getBody(snapshot.lines) }];
   return snapshot.sections
     .map((section) => ({ ...section, body: getBody(section.lines) }))

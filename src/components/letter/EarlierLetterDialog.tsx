@@ -22,8 +22,9 @@ function getEmptyMessage(hasQuery: boolean, hasMore: boolean): string {
 }
 
 export function EarlierLetterDialog({ applicationId, onChoose, onClose }: Props): ReactElement {
-  const [query, setQuery] = useState('');
-  const { letters, loadMore } = useEarlierLetters(applicationId, useDebouncedValue(query));
+  const [search, setSearch] = useState({ query: '' });
+  const { query } = useDebouncedValue(search);
+  const { letters, loadMore } = useEarlierLetters(applicationId, query);
 
   const renderLetter = (earlier: EarlierLetter): ReactElement => (
     <Row
@@ -42,7 +43,7 @@ export function EarlierLetterDialog({ applicationId, onChoose, onClose }: Props)
       actions={<Button onPress={onClose}>Cancel</Button>}
     >
       <Muted>You get a copy with this role, employer and contact in it.</Muted>
-      <SearchField label="Search by role or employer" value={query} onChangeText={setQuery} />
+      <SearchField label="Search by role or employer" value={search.query} onChangeText={(text) => setSearch({ query: text })} />
       <PanelContent from={letters}>
         {(items) =>
           items.length > 0 ? (

@@ -75,7 +75,7 @@ export function LetterInputs({ applicationId, editor }: Props): ReactElement {
     >
       <PaneScroller>
         {isBlank && <StartPanel disabled={autosave.readOnly} {...startActions} />}
-        <ReviewLink subjectId={applicationId} job="improveLetter" />
+        <ReviewLink applicationId={applicationId} />
         <ProseNotices editor={editor} review={review} noun="letter" />
         <Input
           {...getInputProps('recipient')}

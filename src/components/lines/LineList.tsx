@@ -90,7 +90,7 @@ export function LineList({
               line={line}
               label={index === 0 ? label : `${label}, line ${index + 1}`}
               isProse={isProse}
-              placeholder={index === placeholderIndex ? placeholder : undefined}
+              placeholder={line.prompt ?? (index === placeholderIndex ? placeholder : undefined)}
               autoFocus={autoFocus && index === 0}
               requirements={getRequirements?.(line).join(' · ')}
               errorId={error && noteId}

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { setLineHidden, updateLine } from '../../domain/lines/lineCommands';
 import { isUnlinked, type LineSection } from '../../domain/lines/lineEvidence';
+import { isOpenPrompt } from '../../domain/lines/prompts';
 import {
   deleteBackward,
   deleteForward,
@@ -94,6 +95,7 @@ export const LineRow = memo(function LineRow({
         styles.row,
         !hasTick && styles.withoutTick,
         isFocused && { backgroundColor: colors.elevation.level2 },
+        isOpenPrompt(line) && [styles.prompt, { backgroundColor: colors.tones.warning.tint }],
       ]}
     >
       {hasTick && (
@@ -151,6 +153,7 @@ export const LineRow = memo(function LineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   withoutTick: { paddingLeft: space.md },
+  prompt: { paddingVertical: space.sm },
   tick: { borderRadius: radius.pill },
   bullet: { paddingRight: space.sm },
   content: { marginRight: space.sm },

@@ -20,10 +20,13 @@ import { EvidenceScreen } from '../evidence/EvidenceScreen';
 import { NewEvidenceScreen } from '../evidence/NewEvidenceScreen';
 import { ProfileFormScreen } from '../evidence/ProfileFormScreen';
 import { FitScreen } from '../fit/FitScreen';
+import { AnswerScreen } from '../formAnswers/AnswerScreen';
+import { FormAnswersScreen } from '../formAnswers/FormAnswersScreen';
 import { ImportApplicationsScreen } from '../importing/applications/ImportApplicationsScreen';
 import { EvidenceImportScreen } from '../importing/evidence/EvidenceImportScreen';
 import { InterviewNotesScreen } from '../interview/InterviewNotesScreen';
 import { FirstCvScreen } from '../onboarding/FirstCvScreen';
+import { LetterReviewScreen } from '../letter/LetterReviewScreen';
 import { LetterScreen } from '../letter/LetterScreen';
 import { ProgressScreen } from '../progress/ProgressScreen';
 import { ReportScreen } from '../report/ReportScreen';
@@ -35,6 +38,7 @@ import { UnsavedScreen } from '../unsaved/UnsavedScreen';
 export const LAZY_SCREENS = {
   AccountScreen,
   AddRoleScreen,
+  AnswerScreen,
   ChangePasswordScreen,
   CvEditorScreen,
   CvsScreen,
@@ -46,10 +50,12 @@ export const LAZY_SCREENS = {
   EvidenceScreen,
   FirstCvScreen,
   FitScreen,
+  FormAnswersScreen,
   HelpScreen,
   HistoryScreen,
   ImportApplicationsScreen,
   InterviewNotesScreen,
+  LetterReviewScreen,
   LetterScreen,
   NewCvScreen,
   NewEvidenceScreen,

@@ -2,19 +2,21 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeReviewStatus } from '../../domain/tailoring/reviewStatus';
+import { getReviewPath } from '../../hooks/tailoring/runNotifications';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Row } from '../controls/Row';
 
-interface Props {
-  cvId: string;
-}
+/** With `applicationId`, the link is for that application's letter. */
+type Props = { cvId: string } | { applicationId: string };
 
-/** Links to the review of `cvId` and shows its status. Renders nothing if the CV has no run. */
-export function ReviewLink({ cvId }: Props): ReactNode {
+/** Links to a document's review and shows its status. Renders nothing if it has no run. */
+export function ReviewLink(props: Props): ReactNode {
+  const subjectId = 'cvId' in props ? props.cvId : props.applicationId;
+  const job = 'cvId' in props ? 'tailor' : 'improveLetter';
   const { tones } = usePalette();
-  const { reason, status } = useReviewGate(cvId);
+  const { reason, status } = useReviewGate(subjectId, job);
   if (!status || status.state === 'none') return null;
   const tone = reason ? 'primary' : 'neutral';
   return (
@@ -24,7 +26,7 @@ export function ReviewLink({ cvId }: Props): ReactNode {
         tone={tone}
         title="Review suggestions"
         subtitle={describeReviewStatus(status)}
-        onPress={() => router.navigate(`/cvs/${cvId}/review`)}
+        onPress={() => router.navigate(getReviewPath(subjectId, job))}
       />
     </View>
   );

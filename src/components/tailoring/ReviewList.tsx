@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCvDecisions } from '../../hooks/tailoring/useCvDecisions';
+import type { ReviewedDocument } from '../../domain/tailoring/decisions';
+import type { AiRuns } from '../../hooks/tailoring/useAiRuns';
+import type { Decisions } from '../../hooks/tailoring/useDecisions';
 import { useReviews } from '../../hooks/tailoring/useReviews';
 import { useScrollToCard } from '../../hooks/tailoring/useScrollToCard';
-import { useTailorRuns } from '../../hooks/tailoring/useTailorRuns';
 import { contentWidth, space } from '../../styles/metrics';
-import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
-import { Button } from '../controls/Button';
 import { EmptyState } from '../display/EmptyState';
 import { Loaded } from '../display/Loaded';
 import { Notice } from '../display/Notice';
@@ -18,20 +16,25 @@ import { RunReview } from './RunReview';
 import { RunStatus } from './RunStatus';
 
 interface Props {
-  cv: Cv;
+  /** What the user calls the document, such as "CV". */
+  noun: string;
+  aiRuns: AiRuns;
+  document: ReviewedDocument;
+  decisions: Decisions;
   evidence: readonly Evidence[];
   /** Changes each time a blocked export navigates here. Highlights the undecided cards. */
   exportAttemptId: string | undefined;
+  /** A button to offer beside Try again, and one for a document without runs. */
+  alternative: ReactNode;
+  emptyAction?: ReactNode;
 }
 
-/** The CV's pending or failed run, followed by its completed runs, newest first. */
-export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactElement {
-  const aiRuns = useTailorRuns(cv.id);
+/** The document's pending or failed run, followed by its completed runs, newest first. */
+export function ReviewList({ noun, aiRuns, document, decisions, evidence, exportAttemptId, alternative, emptyAction = alternative }: Props): ReactElement {
   const { runs, progress } = aiRuns;
   const completedRuns =
     runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
-  const reviews = useReviews(cv.sections, completedRuns);
-  const { document, decisions } = useCvDecisions(cv);
+  const reviews = useReviews(document.sections, completedRuns);
   const firstUndecidedReview = reviews.value?.find(({ undecided }) => undecided.length > 0);
   const { scrollRef, contentRef, cardRef } = useScrollToCard(
     firstUndecidedReview && exportAttemptId,
@@ -43,10 +46,7 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <RunStatus
           aiRuns={aiRuns}
-          sections={cv.sections}
-          alternative={
-            <Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Tailor by hand</Button>
-          }
+          sections={document.sections} alternative={alternative}
         />
         {completedRuns.length > 0 && <ReviewReminder />}
         <Loaded from={reviews}>
@@ -66,18 +66,11 @@ export function ReviewList({ cv, evidence, exportAttemptId }: Props): ReactEleme
           }
         </Loaded>
         {isComplete && (
-          <Notice tone="success">Every suggestion is decided. Your CV is ready to export.</Notice>
+          <Notice tone="success">{`Every suggestion is decided. Your ${noun} is ready to export.`}</Notice>
         )}
         {!progress && completedRuns.length === 0 && (
           <EmptyState icon="creation" title="No suggestions to review">
-            {cv.applicationId !== undefined && (
-              <Button
-                mode="contained"
-                onPress={() => router.dismissTo(`/applications/${cv.applicationId}/tailor`)}
-              >
-                Tailor CV
-              </Button>
-            )}
+            {emptyAction}
           </EmptyState>
         )}
       </View>

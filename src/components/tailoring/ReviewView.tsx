@@ -3,12 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { createCvSnapshot } from '../../domain/documents/snapshots';
 import { useCvEditor } from '../../hooks/cv/useCvEditor';
 import { useCvExportCheck } from '../../hooks/cv/useCvExportCheck';
+import { useCvDecisions } from '../../hooks/tailoring/useCvDecisions';
 import type { ReviewRecords } from '../../hooks/tailoring/useReviewRecords';
-import { DocumentPreview } from '../documents/DocumentPreview';
-import { ExportBar } from '../documents/ExportBar';
+import { useTailorRuns } from '../../hooks/tailoring/useTailorRuns';
 import { Button } from '../controls/Button';
-import { Panes } from '../layout/Panes';
-import { Screen } from '../layout/Screen';
+import { ReviewLayout } from './ReviewLayout';
 import { ReviewList } from './ReviewList';
 
 interface Props extends ReviewRecords {
@@ -18,30 +17,27 @@ interface Props extends ReviewRecords {
 export function ReviewView({ cv, profile, evidence, exportAttemptId }: Props): ReactElement {
   const snapshot = useMemo(() => createCvSnapshot(cv, profile), [cv, profile]);
   const check = useCvExportCheck(useCvEditor(cv));
+  const aiRuns = useTailorRuns(cv.id);
+  const { document, decisions } = useCvDecisions(cv);
+  const editorPath = `/cvs/${cv.id}`;
   return (
-    <Screen
-      title="Suggestions"
-      subtitle={cv.name}
-      back={`/cvs/${cv.id}`}
-      actions={<Button onPress={() => router.dismissTo(`/cvs/${cv.id}`)}>Edit CV</Button>}
-      width="full"
-      scroll={false}
-      footer={<ExportBar snapshot={snapshot} cv={cv} check={check} />}
-    >
-      <Panes
-        main={{
-          key: 'review',
-          label: 'Review',
-          content: <ReviewList cv={cv} evidence={evidence} exportAttemptId={exportAttemptId} />,
-        }}
-        beside={[
-          {
-            key: 'preview',
-            label: 'Preview',
-            content: <DocumentPreview snapshot={snapshot} />,
-          },
-        ]}
+    <ReviewLayout noun="CV" subtitle={cv.name} editorPath={editorPath} exportOptions={{ snapshot, cv, check }}>
+      <ReviewList
+        noun="CV"
+        aiRuns={aiRuns}
+        document={document}
+        decisions={decisions}
+        evidence={evidence}
+        exportAttemptId={exportAttemptId}
+        alternative={<Button onPress={() => router.dismissTo(editorPath)}>Tailor by hand</Button>}
+        emptyAction={
+          cv.applicationId !== undefined && (
+            <Button mode="contained" onPress={() => router.dismissTo(`/applications/${cv.applicationId}/tailor`)}>
+              Tailor CV
+            </Button>
+          )
+        }
       />
-    </Screen>
+    </ReviewLayout>
   );
 }

@@ -13,9 +13,10 @@ const LISTS = [
     icon: 'arrow-top-right',
     tone: 'primary',
     items: [
-      'Your evidence: jobs, achievements, education, courses, skills and tools. Hints use all of it, even what you have hidden on a CV',
+      'Your evidence: jobs, achievements, education, courses, skills and tools. Hints and letters use all of it, even what you have hidden on a CV',
       'The role’s title, employer, requirements and posting text, with your fit labels and answers',
       'The visible text of the CV being tailored',
+      'The cover letter being improved, without its recipient, greeting and sign-off',
     ],
   },
   {
@@ -24,7 +25,7 @@ const LISTS = [
     tone: 'success',
     items: [
       'The name and contact details in your profile',
-      'Your notes, contacts, salary notes and letters',
+      'Your notes, contacts, salary notes and form answers',
     ],
   },
 ] as const;

@@ -1,6 +1,6 @@
 import type { LineSource } from '../../types/line.types';
 import { fold } from '../../utils/text';
-import type { Wording } from '../cv/wording';
+import { getEntrySources, type Wording } from '../cv/wording';
 import { getSources } from '../lines/lineSources';
 
 const LONG_WORD = /[\p{L}\p{N}]{4,}/gu;
@@ -21,6 +21,7 @@ export function findCurrentSource(
   wording: Wording | undefined,
   recordedSources: readonly LineSource[],
 ): LineSource | undefined {
+  if (source.isEntry) return wording && getEntrySources(wording)[0];
   const currentSources = getSources(wording?.lines ?? []);
   const hasParagraphs = wording?.entry !== undefined || wording?.sectionKind === 'summary';
   if (!hasParagraphs) return currentSources[0];

@@ -5,7 +5,7 @@ import type { LineSource } from '../../types/line.types';
 import { hashText } from '../../utils/hash';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { entryWithText } from '../cv/describeSection';
-import type { Wording } from '../cv/wording';
+import { getEntrySources, type Wording } from '../cv/wording';
 import { getSources } from '../lines/lineSources';
 import { getFigureKeys } from './quotedFigures';
 
@@ -30,8 +30,9 @@ function getEntryFingerprint(kind: SectionKind, entry: CvEntry): string {
   return createFingerprint(kind, title, organisation, location, startDate, endDate, current);
 }
 
-const getCurrentFingerprints = memoizeByIdentity(({ sectionKind, entry, lines }: Wording) => {
-  const lineFingerprints = getSources(lines).flatMap((source) => [
+const getCurrentFingerprints = memoizeByIdentity((wording: Wording) => {
+  const { sectionKind, entry, lines } = wording;
+  const lineFingerprints = [...getSources(lines), ...getEntrySources(wording)].flatMap((source) => [
     createFingerprint(source.text, source.experienceId),
     createFingerprint(source.text, source.experienceId, source.details),
     ...getFigureKeys(source).map((figure) => createFingerprint(figure)),

@@ -129,6 +129,14 @@ export function getLineSources(item: Evidence): LineSource[] {
   return getSources(getWording(item).lines);
 }
 
+/** The source to record in running text that names a job or a degree. Other items have none. */
+export function getEntrySources({ evidenceId, entry }: Wording): LineSource[] {
+  if (!entry) return [];
+  const name = joinParts(entry.title, entry.organisation);
+  const text = appendInBrackets(name, entry.current ? 'current' : undefined);
+  return [{ evidenceId, text, isEntry: true }];
+}
+
 /** `evidence` must be the complete list. The map is in the order in which the items were created. */
 export function indexWordings(
   profile: Pick<Profile, 'summary'> | undefined,

@@ -1,9 +1,6 @@
 import type { Cv } from '../../types/cv.types';
-import type { DocumentSettings, Language } from '../../types/documentSettings.types';
-import type { LetterFields } from '../../types/letter.types';
+import type { DocumentSettings } from '../../types/documentSettings.types';
 import { getStandardHeading, localizeSections } from '../cv/localization';
-import { setLineText } from '../lines/textEdits';
-import { LANGUAGE_TABLE } from './languages';
 
 /** Sets the settings of `cv`. A new language also translates the words that the app wrote. */
 export function applyCvSettings(cv: Cv, settings: DocumentSettings): Cv {
@@ -17,27 +14,4 @@ export function applyCvSettings(cv: Cv, settings: DocumentSettings): Cv {
     );
   });
   return { ...cv, settings, sections };
-}
-
-/** Translates the subject, greeting and sign-off of `letter`, unless the user has reworded them. */
-export function localizeLetter<Fields extends LetterFields>(
-  letter: Fields,
-  jobTitle: string,
-  language: Language,
-): Fields {
-  const languages = Object.values(LANGUAGE_TABLE);
-  const target = LANGUAGE_TABLE[language];
-  const hasStandardSubject = languages.some(
-    ({ formatSubject }) => formatSubject(jobTitle) === letter.subject,
-  );
-  return {
-    ...letter,
-    subject: hasStandardSubject ? target.formatSubject(jobTitle) : letter.subject,
-    lines: letter.lines.map((line) => {
-      const phrase = (['greeting', 'signOff'] as const).find((name) =>
-        languages.some((words) => words[name] === line.text.trim()),
-      );
-      return phrase ? setLineText(line, target[phrase]) : line;
-    }),
-  };
 }

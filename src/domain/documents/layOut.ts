@@ -21,7 +21,7 @@ export function layOutWithSettings(snapshot: DocumentSnapshot, settings: Documen
     title: snapshot.name,
     author: snapshot.letterhead.name,
     settings,
-    isLetter: snapshot.kind === 'letter',
+    isLetter: snapshot.kind !== 'cv',
     buildBlocks: (column) => [
       ...buildLetterheadBlocks(column, snapshot.letterhead),
       ...(snapshot.kind === 'cv'

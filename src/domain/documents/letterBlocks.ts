@@ -1,8 +1,10 @@
 import type { Block, Column, DesignSpec } from '../../types/layout.types';
-import type { SnapshotOf } from '../../types/snapshot.types';
+import type { ProseSnapshot } from '../../types/snapshot.types';
+import { findLetterParts } from '../letter/letterParts';
 import { parseBody } from '../lines/lineText';
+import { isHeading } from '../lines/prompts';
 import { formatDocumentDay } from './documentDates';
-import { printable } from './printable';
+import { printable, textOf } from './printable';
 import { buildParagraphGroups, updateFirstBlock } from './textBlocks';
 
 const BELOW_LETTERHEAD = 28;
@@ -10,6 +12,7 @@ const BETWEEN_PARTS = 16;
 const BETWEEN_PARAGRAPHS = 10;
 const BULLET_SPACING = 4;
 const MAX_CLOSING_LINES = 3;
+const MAX_SIGNATURE_LINES = 6;
 
 function buildSubjectBlocks(design: DesignSpec, subject: string): Block[] {
   const text = printable(subject);
@@ -39,12 +42,37 @@ function joinParagraphs(paragraphs: readonly Block[][]): Block[] {
   });
 }
 
-export function buildLetterBlocks({ design }: Column, letter: SnapshotOf<'letter'>): Block[] {
+/**
+ * Blank lines elsewhere only separate paragraphs, but those below the sign-off keep their height,
+ * as room for a signature. Design version 1 had no such room, and is never repaginated.
+ */
+function buildBodyBlocks(design: DesignSpec, { lines, settings }: ProseSnapshot): Block[] {
+  const buildBlocks = (startIndex: number, endIndex?: number): Block[] =>
+    joinParagraphs(buildParagraphGroups(design, lines.slice(startIndex, endIndex), settings.language));
+  const { signOffIndex, signatureIndex } = findLetterParts(lines);
+  const blankCount = Math.min(signatureIndex - signOffIndex - 1, MAX_SIGNATURE_LINES);
+  if (blankCount <= 0 || settings.designVersion === 1) return buildBlocks(0);
+
+  const textBlocks = buildBlocks(0, signatureIndex);
+  return [
+    ...textBlocks.map((block) => (block === textBlocks.at(-1) ? { ...block, keepWithNext: true } : block)),
+    ...updateFirstBlock(buildBlocks(signatureIndex), { before: blankCount * design.styles.text.leading }),
+  ];
+}
+
+function keepHeadingsWithText(blocks: readonly Block[], { lines }: ProseSnapshot): Block[] {
+  const headings = new Set(lines.filter(isHeading).map(({ text }) => printable(text)));
+  return blocks.map((block) =>
+    headings.has(textOf(block.spans)) && block !== blocks.at(-1) ? { ...block, keepWithNext: true } : block,
+  );
+}
+
+export function buildLetterBlocks({ design }: Column, letter: ProseSnapshot): Block[] {
   const { language } = letter.settings;
   const parts = [
     buildParagraphGroups(design, parseBody('recipient', letter.recipient), language).flat(),
     buildSubjectBlocks(design, letter.subject),
-    joinParagraphs(buildParagraphGroups(design, letter.lines, language)),
+    keepHeadingsWithText(buildBodyBlocks(design, letter), letter),
   ];
   return [
     {

@@ -54,8 +54,15 @@ export function getPlainText(snapshot: DocumentSnapshot): string {
 
 function listContentParts(snapshot: DocumentSnapshot): TextPart[] {
   const letterhead = EMPTY_LETTERHEAD;
-  if (snapshot.kind !== 'cv')
-    return [{ key: 'content', label: 'Letter', text: getPlainText({ ...snapshot, letterhead }) }];
+  if (snapshot.kind !== 'cv') {
+    const { design, blocks } = layOutForText({ ...snapshot, letterhead, recipient: '', subject: '' });
+    // The first block is the date, which a form's field does not need.
+    const text = formatBlocks({ design, blocks: blocks.slice(1) });
+    return [
+      { key: 'subject', label: 'Subject', text: snapshot.subject.trim() },
+      { key: 'content', label: snapshot.kind === 'letter' ? 'Letter' : 'Statement', text },
+    ];
+  }
   return snapshot.sections.map((section) => ({
     key: `section ${section.key}`,
     label: sectionLabel(section),

@@ -1,13 +1,13 @@
 import type { Letterhead, DocumentSnapshot } from '../../types/snapshot.types';
-import { countContentWords } from '../letter/letterText';
+import { countContentWords } from '../letter/letterParts';
 import { layOut } from './layOut';
 
 /** Returns the message for a `snapshot` with no content to export, otherwise `undefined`. */
 export function getEmptyMessage(snapshot: DocumentSnapshot): string | undefined {
-  if (snapshot.kind === 'letter') {
-    return countContentWords(snapshot.lines) > 0
+  if (snapshot.kind !== 'cv') {
+    return countContentWords(snapshot.lines, snapshot.letterhead.name) > 0
       ? undefined
-      : 'Write the letter before you export it.';
+      : `Write the ${snapshot.kind} before you export it.`;
   }
   return layOut(snapshot).blocks.length > 0
     ? undefined

@@ -1,19 +1,19 @@
 import type { Application } from '../../types/application.types';
 import type { Cv } from '../../types/cv.types';
 import type { DocumentSettings } from '../../types/documentSettings.types';
+import type { FormAnswer } from '../../types/formAnswer.types';
 import type { Letter } from '../../types/letter.types';
 import type { Letterhead, SnapshotOf } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
+import { LETTER_PHRASES } from '../letter/letterPhrases';
 import { getVisibleLines } from '../lines/lineText';
+import { LANGUAGE_TABLE } from './languages';
 
-interface LetterSources {
-  letter: Pick<Letter, 'recipient' | 'subject' | 'lines' | 'settings'>;
-  application: Pick<Application, 'employer'>;
-  /** The application's linked CV, whose settings a letter without its own inherits. */
-  cv?: Pick<Cv, 'settings'>;
-  profile?: Profile;
-  /** Used if neither the letter nor a linked CV has settings. */
-  defaultSettings: DocumentSettings;
+interface ProseContext {
+  application: Pick<Application, 'title' | 'employer'>;
+  profile: Profile | undefined;
+  /** Used if the text has no settings of its own. */
+  inheritedSettings: DocumentSettings;
   date: string;
 }
 
@@ -38,16 +38,36 @@ export function createCvSnapshot(
   };
 }
 
-export function createLetterSnapshot(sources: LetterSources): SnapshotOf<'letter'> {
-  const { letter, application, cv, profile, defaultSettings, date } = sources;
+function formatDocumentName(noun: string, { profile, application }: ProseContext): string {
+  return [profile?.name, noun, '-', application.employer].filter(Boolean).join(' ');
+}
+
+export function createLetterSnapshot(
+  letter: Pick<Letter, 'recipient' | 'subject' | 'lines' | 'settings'>,
+  context: ProseContext,
+): SnapshotOf<'letter'> {
   return {
     kind: 'letter',
-    name: [profile?.name, 'Cover Letter', '-', application.employer].filter(Boolean).join(' '),
-    settings: letter.settings ?? cv?.settings ?? defaultSettings,
-    letterhead: letterheadOf(profile),
-    date,
+    name: formatDocumentName('Cover Letter', context),
+    settings: letter.settings ?? context.inheritedSettings,
+    letterhead: letterheadOf(context.profile),
+    date: context.date,
     recipient: letter.recipient,
     subject: letter.subject,
     lines: letter.lines,
+  };
+}
+
+export function createStatementSnapshot(
+  { lines, settings }: Pick<FormAnswer, 'lines' | 'settings'>,
+  context: ProseContext,
+): SnapshotOf<'statement'> {
+  const { title, employer: recipient } = context.application;
+  const { language } = settings ?? context.inheritedSettings;
+  const label = LETTER_PHRASES[language].statementTitle + LANGUAGE_TABLE[language].colon;
+  return {
+    ...createLetterSnapshot({ recipient, subject: `${label} ${title}`, lines, settings }, context),
+    kind: 'statement',
+    name: formatDocumentName('Supporting Statement', context),
   };
 }

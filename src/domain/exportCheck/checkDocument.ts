@@ -8,6 +8,8 @@ import {
 } from '../corrections/findCorrections';
 import { linkRecordedFigures } from '../corrections/quotedFigures';
 import { getVersionFingerprint } from '../corrections/references';
+import { isHeading } from '../lines/prompts';
+import { findProseWarnings } from './findProseWarnings';
 import { findWarnings, type ExportWarning } from './findWarnings';
 import { wrapHeadline } from './headlineSection';
 
@@ -17,6 +19,9 @@ export interface CheckedDocument {
   dismissedWarnings?: readonly string[];
   /** Text outside the evidence whose figures the document may repeat, such as the job title. */
   knownTexts: readonly (string | undefined)[];
+  /** A heading that quotes one of these is the advert's wording, and is not checked. */
+  requirements?: readonly string[];
+  earlierNames?: readonly string[];
 }
 
 export interface CheckResult {
@@ -35,15 +40,22 @@ function getDismissalKey(finding: Correction | ExportWarning): string {
 
 /** What the user should know before they send a document, less what they have dismissed already. */
 export function checkDocument(
-  { sections, headline = '', dismissedWarnings = [], knownTexts }: CheckedDocument,
+  document: CheckedDocument,
   context: CorrectionContext,
 ): CheckResult {
+  const { sections, headline = '', dismissedWarnings = [], knownTexts } = document;
+  const { requirements = [], earlierNames = [] } = document;
   const corrections = findCorrections(sections, context);
-  const warnings = findWarnings(
-    [wrapHeadline(headline), ...linkRecordedFigures(sections)],
-    context.wordings,
-    knownTexts.filter((text) => text !== undefined),
-  );
+  const isInQuotedHeading = (warning: ExportWarning): boolean =>
+    'line' in warning && requirements.includes(warning.line.text) && isHeading(warning.line);
+  const warnings = [
+    ...sections.flatMap((section) => findProseWarnings(section, earlierNames)),
+    ...findWarnings(
+      [wrapHeadline(headline), ...linkRecordedFigures(sections)],
+      context.wordings,
+      knownTexts.filter((text) => text !== undefined),
+    ),
+  ].filter((warning) => !isInQuotedHeading(warning));
   const isNew = (finding: Correction | ExportWarning): boolean =>
     !dismissedWarnings.includes(getDismissalKey(finding));
   return {
@@ -57,4 +69,9 @@ export function checkDocument(
 
 export function countFindings({ corrections, warnings }: CheckResult): number {
   return corrections.length + warnings.length;
+}
+
+/** An empty prompt cannot be sent anyway: it has to be filled in or removed. */
+export function blocksExport({ warnings }: CheckResult): boolean {
+  return warnings.some(({ kind }) => kind === 'prompt');
 }

@@ -10,14 +10,17 @@ import { findFigures } from '../figures/findFigures';
 import { getSources } from '../lines/lineSources';
 import { getPrintedLines } from '../lines/lineText';
 
-/** A sentence with placeholders, or with figures that the evidence lacks. */
+/**
+ * A sentence with placeholders, with figures that the evidence lacks, or with names from an earlier
+ * application. For a `prompt`, the sentence is the question that is still unanswered.
+ */
 export interface SentenceWarning {
-  kind: 'placeholder' | 'figure';
+  kind: 'placeholder' | 'figure' | 'earlierName' | 'prompt';
   key: string;
   section: CvSection;
   line: Line;
   sentence: string;
-  /** The placeholders or the figures, as the sentence writes them. */
+  /** The placeholders, figures or names, as the sentence writes them. */
   quotes: string[];
 }
 

@@ -5,6 +5,7 @@ import type { Remedy } from '../corrections/remedies';
 import { updateSectionLines } from '../cv/outline';
 import { applyTypedPeriod, getTypedPeriod, guessMonth } from '../cv/period';
 import { removeLine, setLineHidden, updateLine } from '../lines/lineCommands';
+import { removePrompt } from '../lines/prompts';
 import { setLineText } from '../lines/textEdits';
 import type { DateWarning, ExportWarning, SentenceWarning } from './findWarnings';
 
@@ -18,8 +19,11 @@ export function describeWarning(warning: ExportWarning): string {
     const printedDates = formatMonthRange(startDate, endDate, current) || 'no dates';
     return `“${warning.typedText}” can’t be used as the ${dateName} date, so the CV prints ${printedDates}.`;
   }
+  if (warning.kind === 'prompt') return 'This still needs your own words.';
   const quotes = warning.quotes.map((quote) => `“${quote}”`).join(' and ');
   const isPlural = warning.quotes.length > 1;
+  if (warning.kind === 'earlierName')
+    return `${quotes} ${isPlural ? 'are' : 'is'} left from the earlier application.`;
   if (warning.kind === 'figure')
     return `${quotes} ${isPlural ? 'are' : 'is'} nowhere in your evidence.`;
   return `${quotes} ${isPlural ? 'look like placeholders' : 'looks like a placeholder'}.`;
@@ -44,11 +48,12 @@ export function getDateRemedy(
 }
 
 /** Removes the sentence. A bullet of one sentence is only unticked, so it can be finished later. */
-export function getOmissionRemedy({ section, line, sentence }: SentenceWarning): Remedy {
+export function getOmissionRemedy({ kind, section, line, sentence }: SentenceWarning): Remedy {
   const remainingText = splitSentences(line.text.trim())
     .filter((other) => other !== sentence)
     .join(' ');
   const omitSentence = (lines: Line[]): Line[] => {
+    if (kind === 'prompt') return removePrompt(lines, line.id);
     if (remainingText)
       return updateLine(lines, line.id, (current) => setLineText(current, remainingText));
     return line.kind

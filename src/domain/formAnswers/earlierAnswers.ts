@@ -1,9 +1,12 @@
 import type { Application } from '../../types/application.types';
+import type { Evidence } from '../../types/evidence.types';
 import { STATEMENT_ID, type FormAnswer, type FormAnswers } from '../../types/formAnswer.types';
-import type { Line } from '../../types/line.types';
+import { MAX_EARLIER_NAME_COUNT, type Line } from '../../types/line.types';
+import { adaptLines } from '../letter/adaptLines';
+import { insertParagraph } from '../letter/insertSentence';
 import { getBody } from '../lines/lineText';
 import { getQuestionTopics, listStems } from './questionTopics';
-import { splitStatement } from './statement';
+import { insertUnderHeading, splitStatement } from './statement';
 
 export interface EarlierAnswer {
   key: string;
@@ -78,4 +81,22 @@ export function findSuitedAnswers(
     .filter(({ score }) => score >= MIN_SIMILARITY)
     .sort((first, second) => second.score - first.score)
     .map(({ answer }) => answer);
+}
+
+/** Adds `earlier`, adapted to `application`, under the heading `requirement` or else at the end. */
+export function addEarlierAnswer(
+  answer: FormAnswer,
+  earlier: EarlierAnswer,
+  target: { application: Application; evidence: readonly Evidence[]; requirement?: string },
+): FormAnswer {
+  const { application, evidence, requirement } = target;
+  const adapted = adaptLines(earlier.lines, { from: earlier.application, to: application, evidence });
+  const earlierNames = new Set([...adapted.earlierNames, ...(answer.earlierNames ?? [])]);
+  return {
+    ...answer,
+    lines: requirement
+      ? insertUnderHeading(answer.lines, requirement, adapted.lines)
+      : insertParagraph(answer.lines, adapted.lines),
+    earlierNames: [...earlierNames].slice(0, MAX_EARLIER_NAME_COUNT),
+  };
 }

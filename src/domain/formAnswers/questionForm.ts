@@ -7,7 +7,7 @@ import {
   type FormAnswer,
 } from '../../types/formAnswer.types';
 
-export type QuestionFields = Pick<FormAnswer, 'question' | 'limit'>;
+type QuestionFields = Pick<FormAnswer, 'question' | 'limit'>;
 
 const INVALID_LIMIT = `Enter a whole number from 1 to ${FORM_ANSWER_LIMITS.characters.toLocaleString('en')}.`;
 
@@ -32,7 +32,7 @@ export const questionFormSchema = v.pipe(
     }),
   ),
 );
-export type QuestionValues = v.InferInput<typeof questionFormSchema>;
+type QuestionValues = v.InferInput<typeof questionFormSchema>;
 
 export function getQuestionValues(answer: QuestionFields | undefined): QuestionValues {
   return {

@@ -21,7 +21,7 @@ import { isHeading, isOpenPrompt } from '../lines/prompts';
 
 export const STATEMENT_LABEL = 'Supporting statement';
 
-export interface StatementContext {
+interface StatementContext {
   rows: readonly FitRow[];
   evidence: readonly Evidence[];
   language: Language;
@@ -115,7 +115,7 @@ export function splitStatement(lines: readonly Line[]): StatementPart[] {
   return parts;
 }
 
-export function findStatementPart(
+function findStatementPart(
   lines: readonly Line[],
   requirement: string,
 ): StatementPart | undefined {

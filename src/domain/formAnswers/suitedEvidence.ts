@@ -1,5 +1,6 @@
 import type { Evidence } from '../../types/evidence.types';
 import { getLineSources } from '../cv/wording';
+import { itemsOfKind } from '../evidence/ordering';
 import { assessFit, type FitRow } from '../fit/assessFit';
 import { isSimilarQuestion } from './earlierAnswers';
 import { getQuestionSubject } from './questionTopics';
@@ -28,4 +29,14 @@ export function findSuitedEvidence(
   return [...new Set([...confirmedItems, ...foundItems])]
     .filter(hasSentences)
     .slice(0, MAX_ITEM_COUNT);
+}
+
+/** The achievements that are not among `suitedItems`, those that support the role first. */
+export function listOtherAchievements(
+  suitedItems: readonly Evidence[],
+  rows: readonly FitRow[],
+  evidence: readonly Evidence[],
+): Evidence[] {
+  const items = new Set([...rows.flatMap(({ support }) => support), ...itemsOfKind('achievement', evidence)]);
+  return [...items].filter((item) => item.kind === 'achievement' && !suitedItems.includes(item));
 }

@@ -3,7 +3,7 @@
 import type { Evidence } from '../../types/evidence.types';
 import { MAX_EARLIER_NAME_COUNT, type Line } from '../../types/line.types';
 import { splitSentences } from '../../utils/sentences';
-import { fold } from '../../utils/text';
+import { escapePattern, fold } from '../../utils/text';
 import { findPhrase } from '../cv/phrases';
 import { getEntrySources, getLineSources, getWording } from '../cv/wording';
 import { keywordTermsOf } from '../fit/keywords';
@@ -20,7 +20,7 @@ export interface Adaptation {
   evidence: readonly Evidence[];
 }
 
-export interface AdaptedLines {
+interface AdaptedLines {
   lines: Line[];
   /** The words of `lines` that still refer to the earlier application. */
   earlierNames: string[];
@@ -36,8 +36,7 @@ function includesPhrase(text: string, phrase: string): boolean {
 
 /** The whole-word occurrences of `name` in any case. */
 function findMentions(text: string, name: string): { offset: number; mention: string }[] {
-  const literal = name.replace(/[$()*+.?[\\\]^{|}]/g, String.raw`\$&`);
-  const pattern = new RegExp(String.raw`(?<![\p{L}\d])${literal}(?![\p{L}\d])`, 'giu');
+  const pattern = new RegExp(String.raw`(?<![\p{L}\d])${escapePattern(name)}(?![\p{L}\d])`, 'giu');
   return Array.from(text.matchAll(pattern), ({ 0: mention, index }) => ({
     offset: index,
     mention,

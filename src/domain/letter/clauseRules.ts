@@ -52,7 +52,8 @@ const ENGLISH_AMBIGUOUS = joinWords(`accepted accredited admitted advanced aged 
   un(?!covered|ified|locked|blocked|loaded)[a-z]+ed voted [a-z]+(?<!co|re|cross|fine)-[a-z]+ed`);
 /** A finite verb this early makes the first word part of the subject: "Damaged stock fell by 5%". */
 const ENGLISH_OWN_SUBJECT = String.raw`\S+(?<!,)(?: (?!and |that |which |who |when )[\w'’-]+){1,4} ${joinWords(
-  'are came dropped fell grew halved has have is now rose was went were (?:de|in)creased improved',
+  String.raw`are came dropped fell grew halved has have is now rose was went were (?:de|in)creased
+  improved (?:cut|reduced)\s(?:by|from|to) (?:down|up)\s(?:by\s)?\d\S*`,
 )}`;
 
 const ENGLISH_RULES: ClauseRule[] = [
@@ -62,7 +63,7 @@ const ENGLISH_RULES: ClauseRule[] = [
   { pattern: /^\p{Lu}{2}/u },
   { pattern: matchStart(ENGLISH_PASSIVE, 'i'), convert: addSubject('I was') },
   { pattern: matchStart(ENGLISH_ADVERB + ENGLISH_AMBIGUOUS, 'i') },
-  { pattern: matchStart(String.raw`\w+ by|(?:hired|recruited|brought in) (?:to|as)`, 'i') },
+  { pattern: matchStart(String.raw`\w+ by|(?:hired|recruited|brought in) (?:to|as)|(?:trained|published|educated) (?:in|at)`, 'i') },
   { pattern: matchStart(ENGLISH_OWN_SUBJECT) },
   {
     pattern: matchStart(
@@ -83,7 +84,7 @@ function matchFinalParticiple(firstWord: string, participle: string): RegExp {
   return new RegExp(String.raw`^(?=${firstWord})${clause} ${participle}(?:[.,;:] | \(|\.?$)`, 'u');
 }
 
-const GERMAN_PARTICIPLE = String.raw`(?!insgesamt)(?:\p{Ll}*ge\p{Ll}{2,}(?:t|en)|\p{Ll}+iert|(?:be|ent|er|über|unter|ver)\p{Ll}{3,}t|übernommen|entworfen|beraten)`;
+const GERMAN_PARTICIPLE = String.raw`(?!insgesamt|largest|urgent|\p{L}+ment\b)(?:\p{Ll}*ge\p{Ll}{2,}(?:t|en)|\p{Ll}+iert|(?:be|ent|er|über|unter|ver)\p{Ll}{3,}t|übernommen|entworfen|beraten)`;
 const GERMAN_LOWER_CASE_WORD = String.raw`${joinWords(`Der Die Das Den Dem Ein(?:e[mnrs]?)? Alle Mehrere
   An Am Auf Bei Beim Durch Für Im In Mit Pro Über Rund Etwa Zwei Drei Vier Fünf Sechs Sieben Acht Neun
   Zehn Elf Zwölf Täglich Wöchentlich Monatlich Jährlich`)} |(?:Neu|Offen|\p{L}+(?:lich|ig|isch|tal|nal|ell|iv|tern))e[mnrs]? \p{Lu}`;
@@ -183,6 +184,7 @@ const ITALIAN_RULES: ClauseRule[] = [
 ];
 
 const PORTUGUESE_RULES: ClauseRule[] = [
+  { pattern: matchStart('Aqui|Foi|Júri|Lei|Táxi') },
   {
     pattern: matchStart(String.raw`\p{Lu}\p{Ll}{2,}[ií]|(?:T|Obt|Mant|Est)ive|Fiz|Fui|Dei|Sou|Faço`),
     convert: lowerFirst,

@@ -21,7 +21,7 @@ const HIRING_ROLE = /hiring|recrui?t|reclut|talent|\b(?:HR|RH|RRHH)\b|personal/i
 const SIGNATURE_SPACE = [{ text: '' }, { text: '' }];
 
 /** The contact who handles the hiring, or else the first. */
-export function selectContact({ contacts = [] }: Addressee): Contact | undefined {
+function selectContact({ contacts = [] }: Addressee): Contact | undefined {
   return contacts.find(({ role = '' }) => HIRING_ROLE.test(role)) ?? contacts[0];
 }
 

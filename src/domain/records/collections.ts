@@ -11,6 +11,7 @@ import { cvVersionSchema, versionSummarySchema } from '../../types/cvVersion.typ
 import type { DocumentAddress } from '../../types/database.types';
 import { evidenceSchema } from '../../types/evidence.types';
 import { assessmentSchema, fitAnswersSchema } from '../../types/fit.types';
+import { formAnswersSchema } from '../../types/formAnswer.types';
 import { letterSchema } from '../../types/letter.types';
 import { profileSchema } from '../../types/profile.types';
 import type { CollectionDefinition, Identified } from '../../types/records.types';
@@ -58,7 +59,7 @@ export const applicationCollections = {
     label: 'cover letter',
     schema: letterSchema,
     migrate: migrateLetter,
-    lastWriteWins: ['settings', 'dismissedWarnings'],
+    lastWriteWins: ['settings', 'dismissedWarnings', 'earlierNames'],
   }),
   sent: defineNestedCollection('applications', {
     name: 'sent',
@@ -105,12 +106,18 @@ export const collections = {
         'offerDate',
       ],
     ],
-    lastWriteWins: ['cvId', 'sentCvId', 'sentLetterId', 'assumedSentIds'],
+    lastWriteWins: ['cvId', 'sentCvId', 'sentLetterId', 'sentStatementId', 'assumedSentIds'],
   }),
   fitAnswers: defineCollection({
     name: 'fitAnswers',
     label: 'fit answer',
     schema: fitAnswersSchema,
+    keyedBy: 'applications',
+  }),
+  formAnswers: defineCollection({
+    name: 'formAnswers',
+    label: 'form answer',
+    schema: formAnswersSchema,
     keyedBy: 'applications',
   }),
   cvs: defineCollection({

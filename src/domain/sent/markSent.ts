@@ -5,16 +5,16 @@ import { deleteRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
-const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId' } as const;
-const DOCUMENT_KINDS = ['cv', 'letter'] as const;
+const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId', statement: 'sentStatementId' } as const;
+const DOCUMENT_KINDS = ['cv', 'letter', 'statement'] as const;
 
-type SentFields = Pick<Application, 'sentCvId' | 'sentLetterId' | 'assumedSentIds'>;
+type SentFields = Pick<Application, 'sentCvId' | 'sentLetterId' | 'sentStatementId' | 'assumedSentIds'>;
 
 export function wasSent(application: Application, copy: SentCopy): boolean {
   return application[SENT_FIELDS[copy.snapshot.kind]] === copy.id;
 }
 
-/** One CV and one letter were sent at most, so marking a copy unmarks the one before. */
+/** One document of each kind was sent at most, so marking a copy unmarks the one before. */
 export function getMarkedFields(
   application: Application,
   copy: SentCopy,
@@ -42,6 +42,7 @@ export function buildMarkSentChanges(
 export function clearAssumedCopies({
   sentCvId,
   sentLetterId,
+  sentStatementId,
   assumedSentIds = [],
 }: SentFields): SentFields {
   const keepIfChosen = (id: string | undefined): string | undefined =>
@@ -49,6 +50,7 @@ export function clearAssumedCopies({
   return {
     sentCvId: keepIfChosen(sentCvId),
     sentLetterId: keepIfChosen(sentLetterId),
+    sentStatementId: keepIfChosen(sentStatementId),
     assumedSentIds: undefined,
   };
 }

@@ -19,7 +19,7 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   notStarted: `This run did not start, and you can now try again. ${FREE}`,
   tooManyAttempts: 'Too many AI runs have failed or been cancelled today. Try again tomorrow.',
   notAvailable: `AI is not available. ${FREE}`,
-  missing: `The CV or its application has been deleted. ${FREE}`,
+  missing: `The document or its application has been deleted. ${FREE}`,
   timeout: `The AI did not answer within a minute. ${FREE}`,
   cancelled: `The request was cancelled. ${FREE}`,
   modelError: `The AI service had a problem. ${FREE}`,
@@ -28,7 +28,7 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   declined: `The AI declined to work on this text. ${FREE}`,
   unusable: `The AI’s answer could not be used. ${FREE}`,
   nothingToSuggest: `The AI had nothing to suggest. ${FREE}`,
-  tooLong: `The CV, posting and evidence come to more than 400,000 characters, which is too much to send. ${FREE}`,
+  tooLong: `The document, posting and evidence come to more than 400,000 characters, which is too much to send. ${FREE}`,
   serverError: `Something went wrong on our side. ${FREE}`,
   interrupted: `The request did not get through. ${FREE}`,
   unreachable:

@@ -13,16 +13,12 @@ export function buildRunDeletion(run: TailorRun, suggestions: readonly Suggestio
   ];
 }
 
-/** Deletes an application's runs that have no suggestions. The others stay with their CV. */
-export function buildApplicationRunDeletions(
+/** The runs that are deleted with an application. Completed tailor runs stay with their CV. */
+export function selectApplicationRuns(
   runs: readonly TailorRun[],
   applicationId: string,
-): Change[] {
-  return runs
-    .filter(
-      (run) =>
-        run.applicationId === applicationId &&
-        (run.job === 'refineHints' || run.state === 'failed'),
-    )
-    .flatMap((run) => buildRunDeletion(run, []));
+): TailorRun[] {
+  return runs.filter(
+    (run) => run.applicationId === applicationId && (run.job !== 'tailor' || run.state === 'failed'),
+  );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { updateRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
-import { buildApplicationRunDeletions } from '../../domain/tailoring/runRemoval';
+import { buildRunDeletion, selectApplicationRuns } from '../../domain/tailoring/runRemoval';
 import { readCollection, readDeletionChanges, readRecord } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
@@ -28,9 +28,14 @@ export async function readApplicationDeletion(application: Application): Promise
       .filter(({ applicationId }) => applicationId === application.id)
       .map(({ id }) => readRecord(collections.cvs, id)),
   );
+  const runDeletions = await Promise.all(
+    selectApplicationRuns(runs, application.id).map(async (run) =>
+      buildRunDeletion(run, await readCollection(collections.suggestions(run.id))),
+    ),
+  );
   return [
     ...deletions,
-    ...buildApplicationRunDeletions(runs, application.id),
+    ...runDeletions.flat(),
     ...linkedCvs.flatMap((cv) =>
       cv ? updateRecord(collections.cvs, cv, { applicationId: undefined }) : [],
     ),
@@ -44,7 +49,7 @@ export function useDeleteApplication(): ApplicationDeletion {
   const confirmAndDelete = async (application: Application): Promise<void> => {
     const confirmed = await confirm({
       title: 'Delete this application?',
-      message: `${application.title} at ${application.employer} is deleted, with its timeline, notes, cover letter and sent copies. A linked CV is kept.`,
+      message: `${application.title} at ${application.employer} is deleted, with its timeline, notes, cover letter, form answers and sent copies. A linked CV is kept.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -17,7 +17,7 @@ export function useFormAnswers(
 /** Empty until they have loaded. */
 export function useEarlierAnswers(applicationId: string): EarlierAnswer[] {
   // The list holds the answer that is being typed, so it changes with every keystroke.
-  const records = useDebouncedValue(useRecords(collections.formAnswers).value);
+  const records = useDebouncedValue(useRecords(collections.formAnswers)).value;
   const applications = useApplications().value;
   return useMemo(
     () => listEarlierAnswers(records ?? [], applications ?? [], applicationId),

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { insertSentence } from '../../domain/letter/insertSentence';
-import { isHeading } from '../../domain/lines/prompts';
 import type { CvSection } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
 import type { Letter } from '../../types/letter.types';
@@ -51,10 +50,6 @@ export function useProseEditor<Item extends Prose>(
     [edit, focus, language],
   );
 
-  // A figure in a heading that quotes a requirement is the advert's, not a claim.
-  const checkedLines = value.lines.filter(
-    (line) => !(application.requirements.includes(line.text) && isHeading(line)),
-  );
   return {
     sections,
     lineEditor,
@@ -62,7 +57,8 @@ export function useProseEditor<Item extends Prose>(
     keepEarlierNames: () => edit((current) => ({ ...current, earlierNames: undefined })),
     check: {
       document: {
-        sections: [{ ...sections[0], lines: checkedLines }],
+        sections,
+ requirements: application.requirements,
         dismissedWarnings: value.dismissedWarnings,
         earlierNames: value.earlierNames,
         knownTexts: listKnownTexts(career.profile, application),

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { getLetterSections } from '../../domain/letter/letterSections';
 import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import {
@@ -6,7 +7,10 @@ import {
   getReviewStatus,
   type ReviewStatus,
 } from '../../domain/tailoring/reviewStatus';
+import type { ReviewedJob } from '../../types/ai.types';
+import { useLetter } from '../letter/useLetter';
 import { useIsComplete, useRecord } from '../useRecords';
+import { getReviewPath } from './runNotifications';
 import { useReviews } from './useReviews';
 import { useTailorRuns } from './useTailorRuns';
 
@@ -21,20 +25,25 @@ interface ReviewGate {
   showUndecided: () => void;
 }
 
-const LOAD_FAILURE = 'This CV’s suggestions could not be checked.';
+const LOAD_FAILURE = 'The AI suggestions could not be checked.';
 
-/** Blocks export until every suggestion for `cvId` is decided. Open when `cvId` is undefined. */
-export function useReviewGate(cvId: string | undefined): ReviewGate {
-  const { runs, progress } = useTailorRuns(cvId);
+/** Blocks export until every suggestion for a document is decided. Open without a `subjectId`. */
+export function useReviewGate(subjectId: string | undefined, job: ReviewedJob = 'tailor'): ReviewGate {
+  const { runs, progress } = useTailorRuns(subjectId, job);
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
-  // The CV's text is read only if there is something to review.
-  const cv = useRecord(collections.cvs, readyRuns.length > 0 ? cvId : undefined);
-  const reviews = useReviews(cv.value?.sections ?? [], readyRuns);
-  const loaded = allLoaded({ cv, runs, reviews });
+  // The text is read only if there is something to review.
+  const reviewedId = readyRuns.length > 0 ? subjectId : undefined;
+  const cv = useRecord(collections.cvs, job === 'tailor' ? reviewedId : undefined);
+  const letter = useLetter(job === 'improveLetter' ? reviewedId : undefined);
+  const sections = cv.value?.sections ?? getLetterSections(letter.value?.lines ?? []);
+  const reviews = useReviews(sections, readyRuns);
+  const loaded = allLoaded({ cv, letter, runs, reviews });
   // The offline cache may lack a run that was started on another device.
-  const areRunsLive = useIsComplete(cvId ? collections.tailorRuns : undefined);
+  const areRunsLive = useIsComplete(subjectId ? collections.tailorRuns : undefined);
   // The parameter changes on every call, so that a repeated call scrolls again.
-  const showUndecided = (): void => router.navigate(`/cvs/${cvId}/review?undecided=${Date.now()}`);
+  const showUndecided = (): void => {
+ if (subjectId) router.navigate(`${getReviewPath(subjectId, job)}?undecided=${Date.now()}`);
+};
 
   if (loaded.state === 'failed') return { open: false, reason: LOAD_FAILURE, showUndecided };
   if (loaded.state !== 'ready') return { open: false, showUndecided };

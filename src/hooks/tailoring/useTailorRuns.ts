@@ -1,8 +1,9 @@
-import { notifyRunResult } from './runNotifications';
+import type { ReviewedJob } from '../../types/ai.types';
+import { getReviewPath, notifyRunResult } from './runNotifications';
 import { useAiRuns, type AiRuns } from './useAiRuns';
 
-export function useTailorRuns(cvId: string | undefined): AiRuns {
-  return useAiRuns('tailor', cvId, (problem) => {
-    if (cvId) notifyRunResult(cvId, problem);
+export function useTailorRuns(subjectId: string | undefined, job: ReviewedJob = 'tailor'): AiRuns {
+  return useAiRuns(job, subjectId, (problem) => {
+    if (subjectId) notifyRunResult(getReviewPath(subjectId, job), problem);
   });
 }

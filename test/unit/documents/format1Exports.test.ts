@@ -45,12 +45,12 @@ describe('a format 1 document keeps its words, lines and pages', () => {
 
   it.each(Object.entries(expected.letters))('letter of application %s', async (id, text) => {
     const application = getDocument(`applications/${id}`);
-    const snapshot = createLetterSnapshot({
-      letter: migrateLetter(getDocument(`applications/${id}/letter/main`)),
+    const letter = migrateLetter(getDocument(`applications/${id}/letter/main`));
+    const cv = application.cvId && migrateCv(getDocument(`cvs/${application.cvId}`));
+    const snapshot = createLetterSnapshot(letter, {
       application,
-      cv: application.cvId && migrateCv(getDocument(`cvs/${application.cvId}`)),
       profile,
-      defaultSettings: getRegionSettings('US'),
+      inheritedSettings: cv?.settings ?? getRegionSettings('US'),
       date: '2027-01-08',
     });
     expect(await exportPages(snapshot)).toEqual(splitPages(text));

@@ -1,10 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { applyCvSettings, localizeLetter } from '@/domain/documents/applySettings';
+import { applyCvSettings } from '@/domain/documents/applySettings';
 import { formatDocumentDay, formatDocumentPeriod } from '@/domain/documents/documentDates';
 import { getPlainText } from '@/domain/documents/plainText';
-import { blankLetter, countContentWords } from '@/domain/letter/letterText';
-import { getBody, parseBody } from '@/domain/lines/lineText';
-import { LANGUAGES } from '@/types/documentSettings.types';
 import { createSeniorCv } from './seniorCv';
 
 it.each([
@@ -41,30 +38,5 @@ describe('changing a CV’s language', () => {
   it.each(['Was ich kann', 'Skills'])('keeps a heading that was renamed to %j', (heading) => {
     const cv = setLanguage(renameSkills(createSeniorCv({ language: 'de' }), heading), 'fr');
     expect(cv.sections.find(({ kind }) => kind === 'skills').heading).toBe(heading);
-  });
-});
-
-describe('a letter', () => {
-  const createLetter = (language) =>
-    blankLetter({ title: 'Analyst', employer: 'Northwind' }, { name: 'Ada' }, language);
-
-  it.each(LANGUAGES)('that is blank in %s has no content words', (language) => {
-    expect(countContentWords(createLetter(language).lines)).toBe(0);
-  });
-
-  it('takes the subject, greeting and sign-off of a new language', () => {
-    const { subject, lines } = localizeLetter(createLetter('en-GB'), 'Analyst', 'de');
-
-    expect(subject).toBe('Bewerbung als Analyst');
-    expect(getBody(lines)).toBe('Sehr geehrte Damen und Herren,\n\nMit freundlichen Grüßen\nAda');
-  });
-
-  it('keeps a subject, greeting and sign-off that the user wrote', () => {
-    const letter = {
-      recipient: '',
-      subject: 'Your advert',
-      lines: parseBody('', 'Dear Sam,\nCheers'),
-    };
-    expect(localizeLetter(letter, 'Analyst', 'de')).toEqual(letter);
   });
 });

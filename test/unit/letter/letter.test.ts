@@ -1,37 +1,52 @@
 import { describe, expect, test } from 'vitest';
 import { assessRequirements } from '../fit/builders';
-import {
-  blankLetter,
-  countContentWords,
-  insertSentence,
-  usesSource,
-} from '@/domain/letter/letterText';
+import { getEmptyMessage } from '@/domain/documents/readiness';
+import { insertSentence, usesSource } from '@/domain/letter/insertSentence';
+import { buildLetter } from '@/domain/letter/letterFrame';
+import { countContentWords } from '@/domain/letter/letterParts';
 import { getTalkingPoints } from '@/domain/letter/talkingPoints';
 import { parseBody } from '@/domain/lines/lineText';
+import { createRecord, insertRecord } from '@/domain/records/changes';
+import { collections, MAIN } from '@/domain/records/collections';
+import { planWrite } from '@/domain/records/planWrite';
+import { LANGUAGES } from '@/types/documentSettings.types';
+import { application } from '../applications/builders';
+import { letterOf } from '../documents/snapshots';
 import { achievement, skill } from '../evidence/builders';
 
 const BLANK_BODY = 'Dear Hiring Manager,\n\n\n\nYours faithfully,\nAda Okafor';
 const SOURCE = { evidenceId: 'saving', text: 'Saved $& more' };
-const blank = blankLetter(
-  { title: 'Analyst', employer: 'Northwind' },
-  { name: 'Ada Okafor' },
-  'en-GB',
-);
 
-test('a new letter makes no claim', () => {
-  expect(blank).toEqual({
-    recipient: 'Northwind',
-    subject: 'Application for Analyst',
-    lines: parseBody('letter', BLANK_BODY),
+test.each(LANGUAGES)('a blank letter in %s has no words, with or without a contact', (language) => {
+  const wordCounts = [[], [{ name: 'Dr. Sam Lee' }]].map((contacts) => {
+    const { lines } = buildLetter({ application: application({ contacts }), profile: { name: 'Ada Okafor' }, language });
+    return countContentWords(lines, 'Ada Okafor');
   });
+  expect(wordCounts).toEqual([0, 0]);
 });
 
 test.each([
-  [BLANK_BODY, 0],
   ['Dear Sam,\n\nI am applying.\n\nKind regards,\nAda', 3],
+  [`${BLANK_BODY}\nP.S. Call me.`, 3],
   ['Bonjour à tous', 3],
-])('%j has %i words between greeting and sign-off', (body, expected) => {
-  expect(countContentWords(parseBody('letter', body))).toBe(expected);
+])('%j has %i words', (body, expected) => {
+  expect(countContentWords(parseBody('letter', body), 'Ada Okafor')).toBe(expected);
+});
+
+test('a letter with text only below its sign-off can be exported', () => {
+  expect(getEmptyMessage(letterOf('Dear Sam,\n\nYours faithfully,\nI am applying.'))).toBeUndefined();
+});
+
+test('a letter over its limit is refused with the limit and its length', () => {
+  const letter = createRecord(MAIN, { recipient: '', subject: '', lines: parseBody('', 'a'.repeat(10_050)) });
+  const changes = [
+    insertRecord(collections.applications, application({ id: 'role' })),
+    insertRecord(collections.letter('role'), letter),
+  ];
+  expect(planWrite({ changes }, () => undefined).refusal).toEqual({
+    reason: 'invalid',
+    message: 'A letter holds at most 10,000 characters. This has 10,050.',
+  });
 });
 
 describe('inserting an achievement', () => {
@@ -42,6 +57,7 @@ describe('inserting an achievement', () => {
     const { lines, caret } = insertSentence(
       markedLines.map(({ id, text }) => ({ id, text: text.replace('|', '') })),
       SOURCE,
+      'en-GB',
       caretLine && { lineId: caretLine.id, offset: caretLine.text.indexOf('|') },
     );
     return lines
@@ -52,21 +68,21 @@ describe('inserting an achievement', () => {
   }
 
   test.each([
-    ['', 'Saved $& more.|'],
-    ['Hello.\n', 'Hello.\n\nSaved $& more.|'],
-    [BLANK_BODY, 'Dear Hiring Manager,\n\nSaved $& more.|\n\nYours faithfully,\nAda Okafor'],
-    ['Hi.\nKind regards,\nAda|', 'Hi.\n\nSaved $& more.|\n\nKind regards,\nAda'],
-    ['|Dear Sam,\n\nOne.', 'Dear Sam,\n\nOne.\n\nSaved $& more.|'],
-    ['One.| Two.', 'One. Saved $& more.| Two.'],
-    ['One. |Two.', 'One. Saved $& more.| Two.'],
-    ['O|ne. Two.', 'One. Saved $& more.| Two.'],
-    ['One.\n\n|\n\nTwo.', 'One.\n\nSaved $& more.|\n\nTwo.'],
+    ['', 'I saved $& more.|'],
+    ['Hello.\n', 'Hello.\n\nI saved $& more.|'],
+    [BLANK_BODY, 'Dear Hiring Manager,\n\nI saved $& more.|\n\nYours faithfully,\nAda Okafor'],
+    ['Hi.\nKind regards,\nAda|', 'Hi.\n\nI saved $& more.|\n\nKind regards,\nAda'],
+    ['|Dear Sam,\n\nOne.', 'Dear Sam,\n\nOne.\n\nI saved $& more.|'],
+    ['One.| Two.', 'One. I saved $& more.| Two.'],
+    ['One. |Two.', 'One. I saved $& more.| Two.'],
+    ['O|ne. Two.', 'One. I saved $& more.| Two.'],
+    ['One.\n\n|\n\nTwo.', 'One.\n\nI saved $& more.|\n\nTwo.'],
   ])('%j becomes %j', (before, after) => {
     expect(insert(before)).toBe(after);
   });
 
   test('the paragraph rests on the achievement', () => {
-    const { lines } = insertSentence([{ id: 'a', text: 'One.' }], SOURCE, {
+    const { lines } = insertSentence([{ id: 'a', text: 'One.' }], SOURCE, 'en-GB', {
       lineId: 'a',
       offset: 4,
     });

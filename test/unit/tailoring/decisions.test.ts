@@ -7,7 +7,7 @@ import {
   createReviewedCv,
 } from '@/domain/tailoring/decisions';
 import { createReview, selectUndecidedReorderings } from '@/domain/tailoring/review';
-import { buildApplicationRunDeletions } from '@/domain/tailoring/runRemoval';
+import { buildRunDeletion, selectApplicationRuns } from '@/domain/tailoring/runRemoval';
 import { evidence, ORIGINAL, SUGGESTED, withReadyRun } from '../../fixtures/tailoring';
 import { ACCEPT, KEEP, RUN } from './reviewSession';
 
@@ -92,15 +92,18 @@ describe('discarding a run', () => {
   });
 });
 
-it('deletes an application’s hints runs and failed runs, and leaves the others', () => {
+it('deletes an application’s hints runs, letter runs and failed runs, and leaves the others', () => {
   const runs = [
     { id: 'hints', job: 'refineHints', state: 'ready' },
     { id: 'pending', job: 'refineHints', state: 'pending' },
+    { id: 'letter', job: 'improveLetter', state: 'ready' },
     { id: 'failed', job: 'tailor', state: 'failed' },
     { id: 'ready', job: 'tailor', state: 'ready' },
   ].map((run) => ({ ...run, applicationId: 'role' }));
-  expect(buildApplicationRunDeletions(runs, 'role').map(({ id }) => id)).toEqual([
+  const deletions = selectApplicationRuns(runs, 'role').flatMap((run) => buildRunDeletion(run, []));
+  expect(deletions.map(({ id }) => id)).toEqual([
     'hints',
+    'letter',
     'failed',
   ]);
 });

@@ -38,7 +38,8 @@ export interface SectionInput {
 }
 
 export interface TailorInput {
-  task: TailorMode;
+  /** For `letter`, each section is one paragraph of a cover letter. */
+  task: TailorMode | 'letter';
   role: RoleInput;
   evidence: EvidenceInput[];
   fit: FitInput[];

@@ -1,4 +1,5 @@
 import type { Profile } from '@/types/profile.types';
+import { escapePattern } from '@/utils/text';
 
 interface PrivacyMask {
   hide: <Value>(value: Value) => Value;
@@ -12,7 +13,7 @@ const SUBSCRIBER_DIGITS = 9;
 const SHORTEST_PHONE = 6;
 
 function wholeWords(text: string): string {
-  const literal = text.replace(/[$()*+.?[\\\]^{|}]/g, String.raw`\$&`).replace(/\s+/g, '\\s+');
+  const literal = escapePattern(text).replace(/\s+/g, '\\s+');
   // Scripts without case, such as Chinese, put no space around a name.
   return String.raw`(?<![\p{LC}\d])${literal}(?![\p{LC}\d])`;
 }

@@ -6,7 +6,7 @@ const TAILOR_INPUT = `The document has:
 - "role": the job being applied for. It tells you what matters to the employer. It is never a source of facts about the candidate.
 - "evidence": the candidate's own record of their career. An achievement's "job" says where it was made.
 - "fit": what is known about some requirements, with the refs of the supporting evidence. Where the status is "confirmed", the candidate chose that evidence: use it before any other. "likely" is only a guess. A "gap" is something that the candidate does not have: never imply it.
-- "sections": the CV, in order. Only a section's "body" can change. A body is plain text, and a line that starts with "• " is a bullet.`;
+- "sections": the text to edit, in order. Only a section's "body" can change. A body is plain text, and a line that starts with "• " is a bullet.`;
 
 const TRUTH = `The candidate will have to defend every word at interview, so:
 - State only what the evidence or the section already states. If the role asks for something that they do not show, leave it out.
@@ -14,8 +14,12 @@ const TRUTH = `The candidate will have to defend every word at interview, so:
 - Add no number, and do not round, total or convert one.
 - Add no skill or tool because the role names it.
 - Keep the candidate's real part and rank: "helped with" never becomes "led", and "Analyst" never becomes "Senior Analyst".
-- Keep each achievement under the job in which it was made.
-- Do not name the employer who is advertising, or give the candidate the advertised title.`;
+- Keep each achievement under the job in which it was made.`;
+
+const CV_NAMES = `- Do not name the employer who is advertising, or give the candidate the advertised title.`;
+
+const LETTER_NAMES = `- Name the advertising employer and the role only as what is applied for, never as the candidate's past or present.
+- Add no reason, feeling or plan of the candidate's, and no fact about the employer.`;
 
 const STYLE = `Write in the language, spelling and grammatical person of the section. Use plain, specific words, with no self-praise and no Markdown.`;
 
@@ -31,6 +35,10 @@ const LIGHT = `You are a careful CV editor. Tailor a CV lightly to one role. Onl
 1. In a section whose kind is "summary", rewrite the body as two to four sentences that lead with the evidence most relevant to the role.
 2. In any other section, reorder neighbouring bullets so that the most relevant come first. Copy each bullet character for character, and add, drop, merge or reword none. Every line that is not a bullet stays where it is.
 Any other change is thrown away.`;
+
+const LETTER = `You are a careful editor of cover letters. Each section is one paragraph or bullet of a letter for one role, without its greeting and sign-off. Suggest how each could read more naturally and speak more clearly to that role.
+
+Keep the candidate's voice, and their own reasons for applying. You may reword, shorten and reorder within a paragraph, and bring in evidence that answers a requirement if you say in which job it was done. Move nothing from one paragraph to another, because each is accepted or refused alone. A body stays one paragraph, close to its present length. Leave alone one that already works.`;
 
 const ASSESS = `You help a job seeker to record their career more fully. A keyword rule has compared a role's requirements with their evidence. For each row, write one hint on what detail they could add, if it is true of them.
 
@@ -55,9 +63,10 @@ interface Prompt {
 
 const TEXT = { type: 'string' };
 
-function createTailorPrompt(task: string): Prompt {
+function createTailorPrompt(task: string, nameRules = CV_NAMES): Prompt {
+  const truth = `${TRUTH}\n${nameRules}`;
   return {
-    instructions: [task, TAILOR_INPUT, INPUT_IS_DATA, TRUTH, STYLE, TAILOR_ANSWER].join('\n\n'),
+    instructions: [task, TAILOR_INPUT, INPUT_IS_DATA, truth, STYLE, TAILOR_ANSWER].join('\n\n'),
     listName: 'sections',
     itemProperties: { ref: TEXT, body: TEXT },
   };
@@ -66,6 +75,7 @@ function createTailorPrompt(task: string): Prompt {
 export const PROMPTS: Record<ModelInput['task'], Prompt> = {
   guided: createTailorPrompt(GUIDED),
   light: createTailorPrompt(LIGHT),
+  letter: createTailorPrompt(LETTER, LETTER_NAMES),
   assess: {
     instructions: [ASSESS, INPUT_IS_DATA].join('\n\n'),
     listName: 'hints',

@@ -10,7 +10,7 @@ export function LanguagePanel({ snapshot, onChange, disabled }: SettingsPanelPro
   const scope =
     snapshot.kind === 'cv'
       ? 'the standard headings and the dates'
-      : 'the date, greeting and sign-off';
+      : 'the date and the standard wording';
   return (
     <View style={arrange.tight}>
       <ChoiceChips
