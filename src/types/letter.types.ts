@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { freeText, timestampedEntries } from './fields.types';
-import { createLinesSchema, dismissedWarningsSchema, earlierNamesSchema, limitStoredSize } from './line.types';
+import {
+  createLinesSchema,
+  dismissedWarningsSchema,
+  earlierNamesSchema,
+  limitStoredSize,
+} from './line.types';
 
 export const MAX_LETTER_LENGTH = 10_000;
 

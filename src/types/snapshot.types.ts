@@ -24,7 +24,13 @@ const documentSnapshotSchema = v.variant('kind', [
     sections: v.pipe(v.array(v.omit(cvSectionSchema, ['hidden'])), v.maxLength(CV_LIMITS.sections)),
   }),
   v.object({ kind: v.literal('letter'), ...pageEntries, date: daySchema, ...letterEntries }),
-  v.object({ kind: v.literal('statement'), ...pageEntries, date: daySchema, ...letterEntries, lines: formAnswerSchema.entries.lines }),
+  v.object({
+    kind: v.literal('statement'),
+    ...pageEntries,
+    date: daySchema,
+    ...letterEntries,
+    lines: formAnswerSchema.entries.lines,
+  }),
 ]);
 export type DocumentSnapshot = v.InferOutput<typeof documentSnapshotSchema>;
 export type DocumentKind = DocumentSnapshot['kind'];

@@ -6,7 +6,7 @@ import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { button, dialog, field, text } from './support/locators';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 const LETTER_PATH = '/applications/role/letter';
@@ -32,6 +32,64 @@ test.beforeEach(({ member }) =>
   ]),
 );
 
+test('three taps and one sentence lead from the application to an exported letter', async ({
+  page,
+  member,
+}) => {
+  await member.open('/applications/role');
+  await button(page, /^Cover letter/).click();
+  await button(page, 'Write a first draft').click();
+  await expect(page.getByPlaceholder(/^Why do you want this job/)).toBeFocused();
+  await page.keyboard.type('I like your shops.');
+  const pdf = await exportDocument(page, 'PDF');
+  expect(pdf.text).toContain(
+    'Data Analyst at Northwind. I like your shops. As Junior Analyst at Contoso, I built stock forecasts in Python.',
+  );
+});
+
+test('a draft is not exported until its empty prompt is dealt with', async ({ page, member }) => {
+  await member.open(LETTER_PATH);
+  await button(page, 'Write a first draft').click();
+  await expectAccessible(page);
+  await button(page, 'Export PDF').click();
+  await expect(button(page, 'Export anyway')).toBeDisabled();
+  await button(page, 'Leave it out').click();
+  await expect(button(dialog(page), 'Export')).toBeEnabled();
+});
+
+test('an earlier letter is readdressed, and a name that remains is pointed out', async ({
+  page,
+  member,
+}) => {
+  const lines = parseBody(
+    'letter',
+    'Dear Tom,\nI hope to join Fabrikam Energy. I like Fabrikam’s work.',
+  );
+  await member.seed([
+    insertRecord(collections.applications, application({ id: 'old', employer: 'Fabrikam Energy' })),
+    insertRecord(
+      collections.letter('old'),
+      createRecord(MAIN, { recipient: '', subject: '', lines }),
+    ),
+  ]);
+  await member.open(LETTER_PATH);
+  await button(page, 'Start from an earlier letter').click();
+  await expect(button(dialog(page), /Fabrikam Energy/)).toBeVisible();
+  await expectAccessible(page);
+  await button(dialog(page), /Fabrikam Energy/).click();
+  await expect(field(page, 'Letter, line 2')).toHaveValue(/^I hope to join Northwind\./);
+  await expect(text(page, 'This letter still mentions “Fabrikam”.')).toBeVisible();
+});
+
+test('without a linked CV, the letter has the design of the user’s only CV', async ({
+  page,
+  member,
+}) => {
+  await member.seed([insertRecord(collections.applications, application({ id: 'other' }))]);
+  await member.open('/applications/other/letter?view=preview');
+  await expect(page.getByRole('radio', { name: 'Modern' })).toBeChecked();
+});
+
 test('typed text is saved automatically', async ({ page, member }) => {
   await member.open(LETTER_PATH);
   await field(page, 'Letter, line 3').fill(PARAGRAPH);
@@ -52,7 +110,7 @@ test('a matching achievement is inserted at the cursor', async ({ page, member }
 
   await page.getByRole('tab', { name: 'Write' }).click();
   await expect(field(page, 'Letter, line 3')).toHaveValue(
-    'First. Built stock forecasts in Python.',
+    'First. I built stock forecasts in Python.',
   );
 });
 
@@ -64,9 +122,9 @@ test('the preview has the profile’s letterhead', async ({ page, member }) => {
 test('text typed directly before an export is in the PDF', async ({ page, member }) => {
   await member.open(LETTER_PATH);
   await field(page, 'Letter, line 3').fill(PARAGRAPH);
-  const { fileName, text } = await exportDocument(page, 'PDF');
-  expect(fileName).toMatch(/^Ada Byron Cover Letter - Northwind-\d{4}-\d\d-\d\d\.pdf$/);
-  expect(text).toContain('I ran reporting for 12 depots.');
+  const pdf = await exportDocument(page, 'PDF');
+  expect(pdf.fileName).toMatch(/^Ada Byron Cover Letter - Northwind-\d{4}-\d\d-\d\d\.pdf$/);
+  expect(pdf.text).toContain('I ran reporting for 12 depots.');
 });
 
 test('a Word export keeps a copy in the linked CV’s design', async ({ page, member }) => {
@@ -97,6 +155,9 @@ test('text over the limit gets a field error and survives a reload', async ({ pa
   await expect(field(page, 'Letter, line 3')).toHaveAccessibleDescription(
     /at most 10,000 characters/,
   );
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'This can’t be saved yet' }),
+  ).toContainText('A letter holds at most 10,000 characters. This has 10,051.');
   await page.reload();
   await expect(field(page, 'Letter, line 3')).toHaveValue(longBody);
 });

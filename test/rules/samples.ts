@@ -187,7 +187,12 @@ export const LETTER = {
 };
 export const FORM_ANSWERS = {
   ...TIMESTAMPS,
-  answers: many(40, { id: ID, question: text(1000), limit: { count: 250, unit: 'words' }, lines: [{ id: ID, text: 'abc' }] }),
+  answers: many(40, {
+    id: ID,
+    question: text(1000),
+    limit: { count: 250, unit: 'words' },
+    lines: [{ id: ID, text: 'abc' }],
+  }),
 };
 export const SENT_COPIES = [
   { kind: 'cv', sections: SECTIONS },

@@ -18,7 +18,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function ExportCheckDialog({ check, verb = 'Export', onExport, onClose }: Props): ReactElement {
+export function ExportCheckDialog({
+  check,
+  verb = 'Export',
+  onExport,
+  onClose,
+}: Props): ReactElement {
   const { document, editing, setDismissedWarnings } = check;
   const result = checkDocument(document, editing);
   const findingCount = countFindings(result);
@@ -50,7 +55,9 @@ export function ExportCheckDialog({ check, verb = 'Export', onExport, onClose }:
       {findingCount > 0 ? (
         <Muted>
           {countOf(findingCount, 'thing')} to check.{' '}
-{isBlocked ? 'Fill in each empty place, or leave it out.' : 'What you leave is not mentioned again.'}
+          {isBlocked
+            ? 'Fill in each empty place, or leave it out.'
+            : 'What you leave is not mentioned again.'}
         </Muted>
       ) : (
         <Notice tone="success" announce>

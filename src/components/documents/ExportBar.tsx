@@ -79,7 +79,10 @@ export function ExportBar({
   beforeExport,
 }: Props): ReactElement {
   const isLetter = snapshot.kind === 'letter';
-  const reviewGate = useReviewGate(isLetter ? applicationId : cv?.id, isLetter ? 'improveLetter' : 'tailor');
+  const reviewGate = useReviewGate(
+    isLetter ? applicationId : cv?.id,
+    isLetter ? 'improveLetter' : 'tailor',
+  );
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
   const [showsPrompt, setShowsPrompt] = useState(false);
   const { startExport, pendingFormats, errorMessage } = useExport({

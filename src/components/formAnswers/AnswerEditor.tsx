@@ -51,7 +51,13 @@ export function AnswerEditor({ context, record, ...props }: AnswerRecords): Reac
         main={{ key: 'write', label: 'Write', content: inputs }}
         beside={
           twoPanes
-            ? [{ key: 'evidence', label: 'Evidence', content: <PaneScroller>{suggestions}</PaneScroller> }]
+            ? [
+                {
+                  key: 'evidence',
+                  label: 'Evidence',
+                  content: <PaneScroller>{suggestions}</PaneScroller>,
+                },
+              ]
             : []
         }
       />

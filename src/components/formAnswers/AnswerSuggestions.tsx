@@ -47,7 +47,11 @@ export const AnswerSuggestions = memo(function AnswerSuggestions({
   const renderAnswers = (answers: readonly EarlierAnswer[]): ReactElement => (
     <FirstFew items={answers} count={2} style={arrange.tight}>
       {(answer) => (
-        <EarlierAnswerRow key={answer.key} answer={answer} onInsert={() => onInsertAnswer(answer)} />
+        <EarlierAnswerRow
+          key={answer.key}
+          answer={answer}
+          onInsert={() => onInsertAnswer(answer)}
+        />
       )}
     </FirstFew>
   );
@@ -76,7 +80,9 @@ export const AnswerSuggestions = memo(function AnswerSuggestions({
       {suitedItems.length + otherItems.length === 0 && <NoAchievements />}
       {otherAnswers.length > 0 && (
         <Panel>
-          <Accordion title="Your answers to other questions">{renderAnswers(otherAnswers)}</Accordion>
+          <Accordion title="Your answers to other questions">
+            {renderAnswers(otherAnswers)}
+          </Accordion>
         </Panel>
       )}
     </>

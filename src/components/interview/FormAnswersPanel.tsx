@@ -27,7 +27,9 @@ export function FormAnswersPanel({ applicationId }: Props): ReactNode {
   );
   return (
     <Panel title="Your form answers" icon="text-box-outline">
-      <PanelContent from={recordState}>{() => <View>{answers.map(renderAnswer)}</View>}</PanelContent>
+      <PanelContent from={recordState}>
+        {() => <View>{answers.map(renderAnswer)}</View>}
+      </PanelContent>
     </Panel>
   );
 }

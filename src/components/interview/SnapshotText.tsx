@@ -19,8 +19,7 @@ interface TextSection {
 }
 
 function getTextSections(snapshot: DocumentSnapshot): TextSection[] {
-  if (snapshot.kind !== 'cv')
-    return [{ title: snapshot.subject, body: getBody(snapshot.lines) }];
+  if (snapshot.kind !== 'cv') return [{ title: snapshot.subject, body: getBody(snapshot.lines) }];
   return snapshot.sections
     .map((section) => ({ ...section, body: getBody(section.lines) }))
     .filter(({ entry, body }) => entry !== undefined || body.trim() !== '')

@@ -43,7 +43,11 @@ export function EarlierLetterDialog({ applicationId, onChoose, onClose }: Props)
       actions={<Button onPress={onClose}>Cancel</Button>}
     >
       <Muted>You get a copy with this role, employer and contact in it.</Muted>
-      <SearchField label="Search by role or employer" value={search.query} onChangeText={(text) => setSearch({ query: text })} />
+      <SearchField
+        label="Search by role or employer"
+        value={search.query}
+        onChangeText={(text) => setSearch({ query: text })}
+      />
       <PanelContent from={letters}>
         {(items) =>
           items.length > 0 ? (

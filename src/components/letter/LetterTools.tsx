@@ -40,7 +40,12 @@ export function LetterTools({
         label="Letter options"
         items={[
           { label: 'Copy as text', icon: 'content-copy', onPress: () => setIsCopying(true) },
-          { label: 'Write a new draft', icon: 'email-edit-outline', disabled, onPress: onWriteDraft },
+          {
+            label: 'Write a new draft',
+            icon: 'email-edit-outline',
+            disabled,
+            onPress: onWriteDraft,
+          },
           {
             label: 'Start from an earlier letter',
             icon: 'history',

@@ -38,7 +38,9 @@ function CopyList({ application, copies }: Props & { copies: SentCopy[] }): Reac
 /** Renders nothing until the application is known to have a copy. */
 export function SentCopies({ application }: Props): ReactElement | null {
   const copies = useRecords(collections.sent(application.id));
-  const hasSentCopy = Boolean(application.sentCvId ?? application.sentLetterId ?? application.sentStatementId);
+  const hasSentCopy = Boolean(
+    application.sentCvId ?? application.sentLetterId ?? application.sentStatementId,
+  );
   const hasCopies = copies.state === 'ready' ? copies.value.length > 0 : hasSentCopy;
   if (!hasCopies) return null;
 

@@ -30,7 +30,16 @@ interface Props {
 }
 
 /** The document's pending or failed run, followed by its completed runs, newest first. */
-export function ReviewList({ noun, aiRuns, document, decisions, evidence, exportAttemptId, alternative, emptyAction = alternative }: Props): ReactElement {
+export function ReviewList({
+  noun,
+  aiRuns,
+  document,
+  decisions,
+  evidence,
+  exportAttemptId,
+  alternative,
+  emptyAction = alternative,
+}: Props): ReactElement {
   const { runs, progress } = aiRuns;
   const completedRuns =
     runs.value?.filter(({ state }) => state === 'ready' || state === 'reviewed') ?? [];
@@ -44,10 +53,7 @@ export function ReviewList({ noun, aiRuns, document, decisions, evidence, export
   return (
     <Scroller ref={scrollRef} contentContainerStyle={styles.scroll}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <RunStatus
-          aiRuns={aiRuns}
-          sections={document.sections} alternative={alternative}
-        />
+        <RunStatus aiRuns={aiRuns} sections={document.sections} alternative={alternative} />
         {completedRuns.length > 0 && <ReviewReminder />}
         <Loaded from={reviews}>
           {(loadedReviews) =>

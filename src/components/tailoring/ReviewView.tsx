@@ -21,7 +21,12 @@ export function ReviewView({ cv, profile, evidence, exportAttemptId }: Props): R
   const { document, decisions } = useCvDecisions(cv);
   const editorPath = `/cvs/${cv.id}`;
   return (
-    <ReviewLayout noun="CV" subtitle={cv.name} editorPath={editorPath} exportOptions={{ snapshot, cv, check }}>
+    <ReviewLayout
+      noun="CV"
+      subtitle={cv.name}
+      editorPath={editorPath}
+      exportOptions={{ snapshot, cv, check }}
+    >
       <ReviewList
         noun="CV"
         aiRuns={aiRuns}
@@ -32,7 +37,10 @@ export function ReviewView({ cv, profile, evidence, exportAttemptId }: Props): R
         alternative={<Button onPress={() => router.dismissTo(editorPath)}>Tailor by hand</Button>}
         emptyAction={
           cv.applicationId !== undefined && (
-            <Button mode="contained" onPress={() => router.dismissTo(`/applications/${cv.applicationId}/tailor`)}>
+            <Button
+              mode="contained"
+              onPress={() => router.dismissTo(`/applications/${cv.applicationId}/tailor`)}
+            >
               Tailor CV
             </Button>
           )

@@ -72,7 +72,9 @@ function linkFigures(line: Line, index: FigureIndex): Line {
   const statedKeys = keptSources
     .filter(({ evidenceId, figure }) => figure !== undefined || evidenceId !== PROFILE_SOURCE_ID)
     .flatMap((source) => source.figure ?? getFigureKeys(source));
-  const mainIds = getMainSources(line).filter(({ isEntry }) => !isEntry).map(({ evidenceId }) => evidenceId);
+  const mainIds = getMainSources(line)
+    .filter(({ isEntry }) => !isEntry)
+    .map(({ evidenceId }) => evidenceId);
   const newSources = findMentions(line)
     .filter(({ figureKey }) => !statedKeys.includes(figureKey))
     .flatMap(({ figureKey, matchKeys }) =>

@@ -42,28 +42,33 @@ function joinParagraphs(paragraphs: readonly Block[][]): Block[] {
   });
 }
 
-/**
- * Blank lines elsewhere only separate paragraphs, but those below the sign-off keep their height,
- * as room for a signature. Design version 1 had no such room, and is never repaginated.
- */
+/** Blank lines only separate paragraphs, but several below the sign-off are room for a signature. */
 function buildBodyBlocks(design: DesignSpec, { lines, settings }: ProseSnapshot): Block[] {
   const buildBlocks = (startIndex: number, endIndex?: number): Block[] =>
-    joinParagraphs(buildParagraphGroups(design, lines.slice(startIndex, endIndex), settings.language));
+    joinParagraphs(
+      buildParagraphGroups(design, lines.slice(startIndex, endIndex), settings.language),
+    );
   const { signOffIndex, signatureIndex } = findLetterParts(lines);
   const blankCount = Math.min(signatureIndex - signOffIndex - 1, MAX_SIGNATURE_LINES);
-  if (blankCount <= 0 || settings.designVersion === 1) return buildBlocks(0);
+  if (blankCount <= 1) return buildBlocks(0);
 
   const textBlocks = buildBlocks(0, signatureIndex);
   return [
-    ...textBlocks.map((block) => (block === textBlocks.at(-1) ? { ...block, keepWithNext: true } : block)),
-    ...updateFirstBlock(buildBlocks(signatureIndex), { before: blankCount * design.styles.text.leading }),
+    ...textBlocks.map((block) =>
+      block === textBlocks.at(-1) ? { ...block, keepWithNext: true } : block,
+    ),
+    ...updateFirstBlock(buildBlocks(signatureIndex), {
+      before: blankCount * design.styles.text.leading,
+    }),
   ];
 }
 
 function keepHeadingsWithText(blocks: readonly Block[], { lines }: ProseSnapshot): Block[] {
   const headings = new Set(lines.filter(isHeading).map(({ text }) => printable(text)));
   return blocks.map((block) =>
-    headings.has(textOf(block.spans)) && block !== blocks.at(-1) ? { ...block, keepWithNext: true } : block,
+    headings.has(textOf(block.spans)) && block !== blocks.at(-1)
+      ? { ...block, keepWithNext: true }
+      : block,
   );
 }
 

@@ -55,7 +55,12 @@ export function getPlainText(snapshot: DocumentSnapshot): string {
 function listContentParts(snapshot: DocumentSnapshot): TextPart[] {
   const letterhead = EMPTY_LETTERHEAD;
   if (snapshot.kind !== 'cv') {
-    const { design, blocks } = layOutForText({ ...snapshot, letterhead, recipient: '', subject: '' });
+    const { design, blocks } = layOutForText({
+      ...snapshot,
+      letterhead,
+      recipient: '',
+      subject: '',
+    });
     // The first block is the date, which a form's field does not need.
     const text = formatBlocks({ design, blocks: blocks.slice(1) });
     return [

@@ -39,10 +39,7 @@ function getDismissalKey(finding: Correction | ExportWarning): string {
 }
 
 /** What the user should know before they send a document, less what they have dismissed already. */
-export function checkDocument(
-  document: CheckedDocument,
-  context: CorrectionContext,
-): CheckResult {
+export function checkDocument(document: CheckedDocument, context: CorrectionContext): CheckResult {
   const { sections, headline = '', dismissedWarnings = [], knownTexts } = document;
   const { requirements = [], earlierNames = [] } = document;
   const corrections = findCorrections(sections, context);

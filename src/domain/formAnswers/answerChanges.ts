@@ -3,7 +3,10 @@ import type { Change } from '../../types/records.types';
 import { updateRecord, upsertRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
-export function findFormAnswer(record: FormAnswers | undefined, id: string): FormAnswer | undefined {
+export function findFormAnswer(
+  record: FormAnswers | undefined,
+  id: string,
+): FormAnswer | undefined {
   return record?.answers.find((answer) => answer.id === id);
 }
 

@@ -90,7 +90,11 @@ export function addEarlierAnswer(
   target: { application: Application; evidence: readonly Evidence[]; requirement?: string },
 ): FormAnswer {
   const { application, evidence, requirement } = target;
-  const adapted = adaptLines(earlier.lines, { from: earlier.application, to: application, evidence });
+  const adapted = adaptLines(earlier.lines, {
+    from: earlier.application,
+    to: application,
+    evidence,
+  });
   const earlierNames = new Set([...adapted.earlierNames, ...(answer.earlierNames ?? [])]);
   return {
     ...answer,

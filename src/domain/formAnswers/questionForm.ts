@@ -25,12 +25,10 @@ export const questionFormSchema = v.pipe(
     limit: orAbsent(countSchema),
     unit: v.picklist(LENGTH_UNITS),
   }),
-  v.transform(
-    ({ question, limit, unit }): QuestionFields => ({
-      question,
-      limit: limit === undefined ? undefined : { count: limit, unit },
-    }),
-  ),
+  v.transform(({ question, limit, unit }): QuestionFields => ({
+    question,
+    limit: limit === undefined ? undefined : { count: limit, unit },
+  })),
 );
 type QuestionValues = v.InferInput<typeof questionFormSchema>;
 

@@ -115,10 +115,7 @@ export function splitStatement(lines: readonly Line[]): StatementPart[] {
   return parts;
 }
 
-function findStatementPart(
-  lines: readonly Line[],
-  requirement: string,
-): StatementPart | undefined {
+function findStatementPart(lines: readonly Line[], requirement: string): StatementPart | undefined {
   return splitStatement(lines).find(({ heading }) => heading.text.trim() === requirement);
 }
 

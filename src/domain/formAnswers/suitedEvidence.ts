@@ -37,6 +37,9 @@ export function listOtherAchievements(
   rows: readonly FitRow[],
   evidence: readonly Evidence[],
 ): Evidence[] {
-  const items = new Set([...rows.flatMap(({ support }) => support), ...itemsOfKind('achievement', evidence)]);
+  const items = new Set([
+    ...rows.flatMap(({ support }) => support),
+    ...itemsOfKind('achievement', evidence),
+  ]);
   return [...items].filter((item) => item.kind === 'achievement' && !suitedItems.includes(item));
 }

@@ -10,7 +10,7 @@ import { keywordTermsOf } from '../fit/keywords';
 import { createLine } from '../lines/lineIds';
 import { getBody } from '../lines/lineText';
 import { setLineText } from '../lines/textEdits';
-import { hasApplicationCue, isHistoryLeadIn } from './applicationCues';
+import { hasApplicationCue, isHistoryMention } from './applicationCues';
 import { endSentence } from './evidenceParagraphs';
 import type { Addressee } from './letterFrame';
 
@@ -48,9 +48,10 @@ function replaceName(sentence: string, name: string, newName: string, isInCareer
   return findMentions(sentence, name)
     .filter(({ offset, mention }, index) => {
       const leadIn = sentence.slice(0, offset);
-      const isName = mention === name || ROLE_NOUN.test(sentence.slice(offset + mention.length));
+      const followingText = sentence.slice(offset + mention.length);
+      const isName = mention === name || ROLE_NOUN.test(followingText);
       const isAppliedFor = !isInCareer || (index === 0 && hasApplicationCue(leadIn));
-      return isName && isAppliedFor && !isHistoryLeadIn(leadIn);
+      return isName && isAppliedFor && !isHistoryMention(leadIn, followingText);
     })
     .reduceRight((text, { offset, mention }) => {
       const rest = text.slice(offset + mention.length);
@@ -89,7 +90,9 @@ function findEarlierNames(body: string, { from, to }: Adaptation, careerText: st
     .flatMap((name) => findMentions(body, name))
     .filter(isUsedAsName)
     .filter(({ offset }) =>
-      fullNames.every((full) => offset < full.offset || offset >= full.offset + full.mention.length),
+      fullNames.every(
+        (full) => offset < full.offset || offset >= full.offset + full.mention.length,
+      ),
     );
   const mentions = [...fullNames, ...partialNames].map(({ mention }) => mention);
   return [...new Set(mentions)].slice(0, MAX_EARLIER_NAME_COUNT);

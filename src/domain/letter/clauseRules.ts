@@ -29,13 +29,15 @@ function invertSubject(text: string): string {
 const ENGLISH_ADVERB = '(?:[a-z-]{3,}ly )?';
 const ENGLISH_PAST = joinWords(`[a-z-]+[a-df-z]ed agreed freed guaranteed refereed beat became began
   bought broke brought built caught chose cut dealt did drew drove fought found gave got grew held hit
-  kept laid led made met oversaw paid put ran rebuilt redid rewrote sat sent set shot sold spent spoke
-  stood taught took undertook won wrote`);
-const ENGLISH_PRESENT = joinWords(`administer advise analy[sz]e assess assist carry conduct coordinate
+  kept laid led made met outsold overcame oversaw paid put ran rebuilt redid rewrote sat sent set shot sold spent spoke
+  shrank shut sped split spun stood struck taught took undertook upheld won wrote`);
+const ENGLISH_PRESENT =
+  joinWords(`administer advise analy[sz]e assess assist carry conduct coordinate
   create deliver develop do ensure find handle inspect keep maintain make manage negotiate operate
   organi[sz]e oversee perform prepare produce provide resolve sell serve supervise take teach write`);
 /** Also nouns, as in "Lead nurse". An article or a number after one shows that it is the verb. */
-const ENGLISH_VERB_OR_NOUN = joinWords(`answer build chair check coach design drive help install lead
+const ENGLISH_VERB_OR_NOUN =
+  joinWords(`answer build chair check coach design drive help install lead
   mentor monitor own plan process repair review run schedule support test train`);
 const ENGLISH_PASSIVE = [
   'promoted (?:to|from|twice|after|within)',
@@ -63,7 +65,12 @@ const ENGLISH_RULES: ClauseRule[] = [
   { pattern: /^\p{Lu}{2}/u },
   { pattern: matchStart(ENGLISH_PASSIVE, 'i'), convert: addSubject('I was') },
   { pattern: matchStart(ENGLISH_ADVERB + ENGLISH_AMBIGUOUS, 'i') },
-  { pattern: matchStart(String.raw`\w+ by|(?:hired|recruited|brought in) (?:to|as)|(?:trained|published|educated) (?:in|at)`, 'i') },
+  {
+    pattern: matchStart(
+      String.raw`\w+ by|(?:hired|recruited|brought in) (?:to|as)|(?:trained|published|educated) (?:in|at)`,
+      'i',
+    ),
+  },
   { pattern: matchStart(ENGLISH_OWN_SUBJECT) },
   {
     pattern: matchStart(
@@ -84,7 +91,7 @@ function matchFinalParticiple(firstWord: string, participle: string): RegExp {
   return new RegExp(String.raw`^(?=${firstWord})${clause} ${participle}(?:[.,;:] | \(|\.?$)`, 'u');
 }
 
-const GERMAN_PARTICIPLE = String.raw`(?!insgesamt|largest|urgent|\p{L}+ment\b)(?:\p{Ll}*ge\p{Ll}{2,}(?:t|en)|\p{Ll}+iert|(?:be|ent|er|über|unter|ver)\p{Ll}{3,}t|übernommen|entworfen|beraten)`;
+const GERMAN_PARTICIPLE = String.raw`(?!insgesamt|largest|urgent|\p{L}+ment\b)(?:\p{Ll}*ge\p{Ll}{2,}(?:t|en)|\p{Ll}+iert|(?:auf|mit|nach|vor|weiter)?(?:be|ent|er|über|unter|ver)\p{Ll}{3,}t|übernommen|entworfen|beraten)`;
 const GERMAN_LOWER_CASE_WORD = String.raw`${joinWords(`Der Die Das Den Dem Ein(?:e[mnrs]?)? Alle Mehrere
   An Am Auf Bei Beim Durch Für Im In Mit Pro Über Rund Etwa Zwei Drei Vier Fünf Sechs Sieben Acht Neun
   Zehn Elf Zwölf Täglich Wöchentlich Monatlich Jährlich`)} |(?:Neu|Offen|\p{L}+(?:lich|ig|isch|tal|nal|ell|iv|tern))e[mnrs]? \p{Lu}`;
@@ -147,7 +154,7 @@ const FRENCH_RULES: ClauseRule[] = [
     pattern: matchStart(
       joinWords(String.raw`\p{Lu}\p{Ll}+é Accru Accueilli Atteint Conclu Conçu Conduit Construit Défini
         Écrit Établi Fait Introduit Maintenu Mis Obtenu Ouvert Pris Réduit Refait Répondu Repris Résolu
-        Réussi Tenu Vendu`),
+        Réussi Saisi Tenu Vendu`),
     ),
     convert: addSubject('j’ai'),
   },
@@ -186,7 +193,9 @@ const ITALIAN_RULES: ClauseRule[] = [
 const PORTUGUESE_RULES: ClauseRule[] = [
   { pattern: matchStart('Aqui|Foi|Júri|Lei|Táxi') },
   {
-    pattern: matchStart(String.raw`\p{Lu}\p{Ll}{2,}[ií]|(?:T|Obt|Mant|Est)ive|Fiz|Fui|Dei|Sou|Faço`),
+    pattern: matchStart(
+      String.raw`\p{Lu}\p{Ll}{2,}[ií]|(?:T|Obt|Mant|Est)ive|Fiz|Fui|Dei|Sou|Faço`,
+    ),
     convert: lowerFirst,
   },
 ];

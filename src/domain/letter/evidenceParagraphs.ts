@@ -80,10 +80,7 @@ function buildJobParagraph(
   };
 
   if (quotedSources.length > 1) {
-    return [
-      { text: formatLeadIn('examples'), sources: jobSources },
-      ...sources.map(buildBullet),
-    ];
+    return [{ text: formatLeadIn('examples'), sources: jobSources }, ...sources.map(buildBullet)];
   }
   const sentences = clauses.map((clause, index) => {
     if (index === 0 && (job ?? isFirstParagraph)) return formatFirstClause(clause, job, phrases);

@@ -51,7 +51,8 @@ const ENGLISH: LetterPhrases = {
     laterExamples: 'I can also point to my work',
   },
   clauseSeparator: ', ',
-  formatSecondClause: (clause) => clause.replace(/^I (?:(?:am|was|have|can) )?(?!also )/, '$&also '),
+  formatSecondClause: (clause) =>
+    clause.replace(/^I (?:(?:am|was|have|can) )?(?!also )/, '$&also '),
   formatThirdClause: (clause) => `In addition, ${clause}`,
   anotherExample: 'Another example',
   conjunction: 'and',

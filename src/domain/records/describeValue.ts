@@ -2,7 +2,8 @@
 import type { Fields } from '../../types/records.types';
 
 /** Fields that hold no writing of the user's. */
-const INTERNAL_FIELD = /^(id|key|kind|at|from|settings|sources?|formats|prompt|letterhead)$|(Id|Ids|At)$/;
+const INTERNAL_FIELD =
+  /^(id|key|kind|at|from|settings|sources?|formats|prompt|letterhead)$|(Id|Ids|At)$/;
 
 export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -1,7 +1,11 @@
 import type { DocumentKind, SentCopy } from '../../types/snapshot.types';
 import { formatInstant } from '../../utils/instants';
 
-export const DOCUMENT_NOUNS: Record<DocumentKind, string> = { cv: 'CV', letter: 'cover letter', statement: 'supporting statement' };
+export const DOCUMENT_NOUNS: Record<DocumentKind, string> = {
+  cv: 'CV',
+  letter: 'cover letter',
+  statement: 'supporting statement',
+};
 
 /** Returns `Sent CV` or `Exported cover letter`, for example. */
 export function getCopyTitle({ snapshot }: SentCopy, isSent: boolean): string {

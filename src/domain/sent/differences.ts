@@ -44,7 +44,9 @@ function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): P
       : [
           createPart('recipient', 'Recipient', [snapshot.recipient]),
           createPart('subject', 'Subject', [snapshot.subject]),
-          createPart('body', snapshot.kind === 'letter' ? 'Letter' : 'Statement', [getBody(snapshot.lines)]),
+          createPart('body', snapshot.kind === 'letter' ? 'Letter' : 'Statement', [
+            getBody(snapshot.lines),
+          ]),
         ];
   return parts.filter(({ text }) => text !== '');
 }

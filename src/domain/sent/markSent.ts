@@ -5,10 +5,17 @@ import { deleteRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { latestCopy } from './latestSent';
 
-const SENT_FIELDS = { cv: 'sentCvId', letter: 'sentLetterId', statement: 'sentStatementId' } as const;
+const SENT_FIELDS = {
+  cv: 'sentCvId',
+  letter: 'sentLetterId',
+  statement: 'sentStatementId',
+} as const;
 const DOCUMENT_KINDS = ['cv', 'letter', 'statement'] as const;
 
-type SentFields = Pick<Application, 'sentCvId' | 'sentLetterId' | 'sentStatementId' | 'assumedSentIds'>;
+type SentFields = Pick<
+  Application,
+  'sentCvId' | 'sentLetterId' | 'sentStatementId' | 'assumedSentIds'
+>;
 
 export function wasSent(application: Application, copy: SentCopy): boolean {
   return application[SENT_FIELDS[copy.snapshot.kind]] === copy.id;

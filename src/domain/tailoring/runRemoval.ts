@@ -19,6 +19,7 @@ export function selectApplicationRuns(
   applicationId: string,
 ): TailorRun[] {
   return runs.filter(
-    (run) => run.applicationId === applicationId && (run.job !== 'tailor' || run.state === 'failed'),
+    (run) =>
+      run.applicationId === applicationId && (run.job !== 'tailor' || run.state === 'failed'),
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { updateSettings } from '../../domain/documents/settings';
 import { detectLanguage, selectDefaultCv } from '../../domain/letter/inheritedSettings';
 import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
@@ -25,7 +24,7 @@ export function useInheritedSettings(
   const cvSettings = cv.value?.settings;
 
   const value = useMemo(() => {
-    if (cvSettings) return updateSettings(cvSettings, {});
+    if (cvSettings) return cvSettings;
     const settings = getLocalSettings();
     return { ...settings, language: detectLanguage(evidence ?? [], settings.language) };
   }, [cvSettings, evidence]);

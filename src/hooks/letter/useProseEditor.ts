@@ -58,7 +58,7 @@ export function useProseEditor<Item extends Prose>(
     check: {
       document: {
         sections,
- requirements: application.requirements,
+        requirements: application.requirements,
         dismissedWarnings: value.dismissedWarnings,
         earlierNames: value.earlierNames,
         knownTexts: listKnownTexts(career.profile, application),

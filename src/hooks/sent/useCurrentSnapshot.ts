@@ -1,4 +1,8 @@
-import { createCvSnapshot, createLetterSnapshot, createStatementSnapshot } from '../../domain/documents/snapshots';
+import {
+  createCvSnapshot,
+  createLetterSnapshot,
+  createStatementSnapshot,
+} from '../../domain/documents/snapshots';
 import { findFormAnswer } from '../../domain/formAnswers/answerChanges';
 import { allLoaded } from '../../domain/records/loadables';
 import { MAIN, collections } from '../../domain/records/collections';
@@ -34,7 +38,8 @@ export function useCurrentSnapshot(
   if (kind === 'cv') return { state: 'ready', value: cv && createCvSnapshot(cv, profile) };
 
   const context = { application, profile, inheritedSettings, date: snapshot.date };
-  if (kind === 'letter') return { state: 'ready', value: letter && createLetterSnapshot(letter, context) };
+  if (kind === 'letter')
+    return { state: 'ready', value: letter && createLetterSnapshot(letter, context) };
   const statement = findFormAnswer(formAnswers, STATEMENT_ID);
   return { state: 'ready', value: statement && createStatementSnapshot(statement, context) };
 }

@@ -28,7 +28,10 @@ interface ReviewGate {
 const LOAD_FAILURE = 'The AI suggestions could not be checked.';
 
 /** Blocks export until every suggestion for a document is decided. Open without a `subjectId`. */
-export function useReviewGate(subjectId: string | undefined, job: ReviewedJob = 'tailor'): ReviewGate {
+export function useReviewGate(
+  subjectId: string | undefined,
+  job: ReviewedJob = 'tailor',
+): ReviewGate {
   const { runs, progress } = useTailorRuns(subjectId, job);
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
   // The text is read only if there is something to review.
@@ -42,8 +45,8 @@ export function useReviewGate(subjectId: string | undefined, job: ReviewedJob = 
   const areRunsLive = useIsComplete(subjectId ? collections.tailorRuns : undefined);
   // The parameter changes on every call, so that a repeated call scrolls again.
   const showUndecided = (): void => {
- if (subjectId) router.navigate(`${getReviewPath(subjectId, job)}?undecided=${Date.now()}`);
-};
+    if (subjectId) router.navigate(`${getReviewPath(subjectId, job)}?undecided=${Date.now()}`);
+  };
 
   if (loaded.state === 'failed') return { open: false, reason: LOAD_FAILURE, showUndecided };
   if (loaded.state !== 'ready') return { open: false, showUndecided };

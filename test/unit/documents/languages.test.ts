@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { applyCvSettings } from '@/domain/documents/applySettings';
 import { formatDocumentDay, formatDocumentPeriod } from '@/domain/documents/documentDates';
 import { getPlainText } from '@/domain/documents/plainText';
+import { LANGUAGES } from '@/types/documentSettings.types';
 import { createSeniorCv } from './seniorCv';
 
 it.each([

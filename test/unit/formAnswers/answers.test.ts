@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { measureAnswer } from '@/domain/formAnswers/answerLength';
-import { addEarlierAnswer, findSuitedAnswers, listEarlierAnswers } from '@/domain/formAnswers/earlierAnswers';
+import {
+  addEarlierAnswer,
+  findSuitedAnswers,
+  listEarlierAnswers,
+} from '@/domain/formAnswers/earlierAnswers';
 import { questionFormSchema } from '@/domain/formAnswers/questionForm';
 import { findSuitedEvidence } from '@/domain/formAnswers/suitedEvidence';
 import { getBody, parseBody } from '@/domain/lines/lineText';
@@ -12,15 +16,27 @@ import { assessRequirements, confirmItems, createAnswers } from '../fit/builders
 
 test.each([
   [undefined, { label: '3 words · 14 characters' }],
-  [{ count: 3, unit: 'words' }, { label: '3 of 3 words', balance: '0 left' }],
-  [{ count: 2, unit: 'words' }, { label: '3 of 2 words', balance: '1 over the limit' }],
-  [{ count: 4000, unit: 'characters' }, { label: '14 of 4,000 characters', balance: '3,986 left' }],
+  [
+    { count: 3, unit: 'words' },
+    { label: '3 of 3 words', balance: '0 left' },
+  ],
+  [
+    { count: 2, unit: 'words' },
+    { label: '3 of 2 words', balance: '1 over the limit' },
+  ],
+  [
+    { count: 4000, unit: 'characters' },
+    { label: '14 of 4,000 characters', balance: '3,986 left' },
+  ],
 ])('with the limit %j, two paragraphs measure %j', (limit, expected) => {
-  expect(measureAnswer({ lines: parseBody('', 'One two \n\n\nthree'), limit })).toMatchObject(expected);
+  expect(measureAnswer({ lines: parseBody('', 'One two \n\n\nthree'), limit })).toMatchObject(
+    expected,
+  );
 });
 
 describe('the question form', () => {
-  const parseLimit = (limit) => v.safeParse(questionFormSchema, { question: 'Why?', limit, unit: 'words' });
+  const parseLimit = (limit) =>
+    v.safeParse(questionFormSchema, { question: 'Why?', limit, unit: 'words' });
 
   test.each([
     ['', undefined],
@@ -35,9 +51,17 @@ describe('the question form', () => {
 });
 
 describe('earlier answers', () => {
-  const applications = [application({ id: 'old', employer: 'Fabrikam Energy' }), application({ id: 'new', employer: 'Lamna' })];
-  const createAnswer = (question, body = 'Text.') => ({ id: question, question, lines: parseBody('', body) });
-  const listAnswers = (...answers) => listEarlierAnswers([createRecord('old', { answers })], applications, 'new');
+  const applications = [
+    application({ id: 'old', employer: 'Fabrikam Energy' }),
+    application({ id: 'new', employer: 'Lamna' }),
+  ];
+  const createAnswer = (question, body = 'Text.') => ({
+    id: question,
+    question,
+    lines: parseBody('', body),
+  });
+  const listAnswers = (...answers) =>
+    listEarlierAnswers([createRecord('old', { answers })], applications, 'new');
   const QUESTIONS = [
     'Why do you want to work at Fabrikam Energy?',
     'Tell us about a time when you led a team.',
@@ -66,9 +90,17 @@ describe('earlier answers', () => {
   });
 
   test('are appended with the employer replaced, and what remains of it noted', () => {
-    const [earlier] = listAnswers(createAnswer('Why?', 'I admire Fabrikam Energy. Fabrikam leads.'));
-    const answer = addEarlierAnswer(createAnswer('Why us?', 'Mine.'), earlier, { application: applications[1], evidence });
-    expect([getBody(answer.lines), answer.earlierNames]).toEqual(['Mine.\n\nI admire Lamna. Fabrikam leads.', ['Fabrikam']]);
+    const [earlier] = listAnswers(
+      createAnswer('Why?', 'I admire Fabrikam Energy. Fabrikam leads.'),
+    );
+    const answer = addEarlierAnswer(createAnswer('Why us?', 'Mine.'), earlier, {
+      application: applications[1],
+      evidence,
+    });
+    expect([getBody(answer.lines), answer.earlierNames]).toEqual([
+      'Mine.\n\nI admire Lamna. Fabrikam leads.',
+      ['Fabrikam'],
+    ]);
   });
 });
 
@@ -81,6 +113,8 @@ describe('the evidence that suits a question', () => {
   test('starts with what is confirmed for a like requirement', () => {
     const answers = [createAnswers('role', confirmItems('Strategic thinking', itemOf('prize')))];
     const rows = assessRequirements(['Strategic thinking'], evidence, answers);
-    expect(findSuitedEvidence('Show your strategic thinking.', rows, evidence)[0]).toBe(itemOf('prize'));
+    expect(findSuitedEvidence('Show your strategic thinking.', rows, evidence)[0]).toBe(
+      itemOf('prize'),
+    );
   });
 });

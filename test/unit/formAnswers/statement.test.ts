@@ -28,7 +28,11 @@ const statement = draftStatement(CONTEXT);
 
 const check = (lines, items = evidence) =>
   checkDocument(
-    { sections: [wrapInSection('Statement', lines)], knownTexts: [], requirements: CONTEXT.application.requirements },
+    {
+      sections: [wrapInSection('Statement', lines)],
+      knownTexts: [],
+      requirements: CONTEXT.application.requirements,
+    },
     { wordings: indexWordings(profile, items), language: 'en-GB' },
   );
 
@@ -55,13 +59,15 @@ test('leaving out an empty prompt removes its heading', () => {
 });
 
 test('a corrected degree is proposed', () => {
-  expect(check(statement.lines, evidenceWith('degree', { qualification: 'BA' })).corrections).toMatchObject([
-    { proposedText: 'BA, Maths, Leeds' },
-  ]);
+  expect(
+    check(statement.lines, evidenceWith('degree', { qualification: 'BA' })).corrections,
+  ).toMatchObject([{ proposedText: 'BA, Maths, Leeds' }]);
 });
 
 test('an inserted line replaces the prompt of its heading', () => {
-  const lines = insertUnderHeading(statement.lines, 'Stock forecasts', [{ id: 'new', text: 'Mine.' }]);
+  const lines = insertUnderHeading(statement.lines, 'Stock forecasts', [
+    { id: 'new', text: 'Mine.' },
+  ]);
   expect(check(lines).warnings).toMatchObject([{ sentence: 'Welding' }]);
 });
 
@@ -74,7 +80,12 @@ test.each([
 });
 
 test('a heading stays on the page of its text', () => {
-  const snapshot = createStatementSnapshot(statement, { ...CONTEXT, profile, inheritedSettings: DEFAULT_SETTINGS, date: '2027-03-01' });
+  const snapshot = createStatementSnapshot(statement, {
+    ...CONTEXT,
+    profile,
+    inheritedSettings: DEFAULT_SETTINGS,
+    date: '2027-03-01',
+  });
   const heading = layOut(snapshot).blocks.find(({ spans }) => spans[0].text === 'A degree');
   expect(heading.keepWithNext).toBe(true);
 });
@@ -88,6 +99,13 @@ test('each written part is an earlier answer for other applications', () => {
 });
 
 test('a statement is recorded as sent beside the cover letter', () => {
-  const copies = ['letter', 'statement'].map((kind) => ({ id: kind, exportedAt: '', snapshot: { kind } }));
-  expect(assumeLatestCopies({}, copies)).toMatchObject({ sentLetterId: 'letter', sentStatementId: 'statement' });
+  const copies = ['letter', 'statement'].map((kind) => ({
+    id: kind,
+    exportedAt: '',
+    snapshot: { kind },
+  }));
+  expect(assumeLatestCopies({}, copies)).toMatchObject({
+    sentLetterId: 'letter',
+    sentStatementId: 'statement',
+  });
 });

@@ -29,8 +29,8 @@ test('a draft addresses the contact, and keeps each achievement under its job', 
   expect(body.split('\n\n')).toEqual([
     'Dear Sam Lee,',
     'I am writing to apply for the position of Planner at Fabrikam.',
-    'In my current role as Analyst at Northwind, I cut the month-end close by 30% with SQL. I also coached four graduates.',
     'As Junior Analyst at Contoso, I built stock forecasts in Python.',
+    'In my current role as Analyst at Northwind, I cut the month-end close by 30% with SQL. I also coached four graduates.',
     'I would welcome the chance to talk about what I could bring to Fabrikam. Thank you for considering my application.',
     'Yours sincerely,',
     'Ada Byron',
@@ -79,12 +79,18 @@ describe('the selection', () => {
 
   test('puts a confirmed achievement before a suggested one', () => {
     const requirements = ['Payroll audits', 'Care'];
-    expect(select({ requirements, answers: [confirmItems('Care', doors)] })).toEqual([doors, payroll]);
+    expect(select({ requirements, answers: [confirmItems('Care', doors)] })).toEqual([
+      doors,
+      payroll,
+    ]);
   });
 
   test('puts an essential before a desirable', () => {
     const requirements = ['Payroll audits', 'Welding'];
-    expect(select({ requirements, desirableRequirements: ['Payroll audits'] })).toEqual([welding, payroll]);
+    expect(select({ requirements, desirableRequirements: ['Payroll audits'] })).toEqual([
+      welding,
+      payroll,
+    ]);
   });
 
   test('answers another requirement before it repeats one', () => {
@@ -104,7 +110,10 @@ describe('the selection', () => {
 
 describe('the wording', () => {
   const job = experience('Buyer');
-  const underJob = (...texts) => [job, ...texts.map((text) => achievement(text, { experienceId: job.id }))];
+  const underJob = (...texts) => [
+    job,
+    ...texts.map((text) => achievement(text, { experienceId: job.id })),
+  ];
 
   test('quotes an achievement that has its own subject', () => {
     expect(draftBody(underJob('Missed deliveries fell by 20%'))).toContain(
@@ -126,7 +135,12 @@ describe('the wording', () => {
   });
 
   test('names only the supporting skills that are above basic', () => {
-    const items = [tool('Excel'), skill('Negotiation'), skill('SQL', { level: 'basic' }), tool('Git')];
+    const items = [
+      tool('Excel'),
+      skill('Negotiation'),
+      skill('SQL', { level: 'basic' }),
+      tool('Git'),
+    ];
     expect(draftBody(items, { requirements: ['Excel', 'Strong negotiation', 'SQL'] })).toContain(
       'My skills include Excel and negotiation.',
     );

@@ -19,7 +19,11 @@ const SOURCE = { evidenceId: 'saving', text: 'Saved $& more' };
 
 test.each(LANGUAGES)('a blank letter in %s has no words, with or without a contact', (language) => {
   const wordCounts = [[], [{ name: 'Dr. Sam Lee' }]].map((contacts) => {
-    const { lines } = buildLetter({ application: application({ contacts }), profile: { name: 'Ada Okafor' }, language });
+    const { lines } = buildLetter({
+      application: application({ contacts }),
+      profile: { name: 'Ada Okafor' },
+      language,
+    });
     return countContentWords(lines, 'Ada Okafor');
   });
   expect(wordCounts).toEqual([0, 0]);
@@ -34,11 +38,17 @@ test.each([
 });
 
 test('a letter with text only below its sign-off can be exported', () => {
-  expect(getEmptyMessage(letterOf('Dear Sam,\n\nYours faithfully,\nI am applying.'))).toBeUndefined();
+  expect(
+    getEmptyMessage(letterOf('Dear Sam,\n\nYours faithfully,\nI am applying.')),
+  ).toBeUndefined();
 });
 
 test('a letter over its limit is refused with the limit and its length', () => {
-  const letter = createRecord(MAIN, { recipient: '', subject: '', lines: parseBody('', 'a'.repeat(10_050)) });
+  const letter = createRecord(MAIN, {
+    recipient: '',
+    subject: '',
+    lines: parseBody('', 'a'.repeat(10_050)),
+  });
   const changes = [
     insertRecord(collections.applications, application({ id: 'role' })),
     insertRecord(collections.letter('role'), letter),

@@ -33,11 +33,18 @@ describe('a change of language', () => {
   test('translates all that the app wrote', () => {
     const localized = localizeLetter(draftLetter(context), context, 'de');
     const expected = draftLetter({ ...context, language: 'de' });
-    expect([localized.subject, getBody(localized.lines)]).toEqual([expected.subject, getBody(expected.lines)]);
+    expect([localized.subject, getBody(localized.lines)]).toEqual([
+      expected.subject,
+      getBody(expected.lines),
+    ]);
   });
 
   test('keeps what the user wrote', () => {
-    const letter = { recipient: '', subject: 'Your advert', lines: parseBody('', 'Dear Sam,\nCheers') };
+    const letter = {
+      recipient: '',
+      subject: 'Your advert',
+      lines: parseBody('', 'Dear Sam,\nCheers'),
+    };
     expect(localizeLetter(letter, context, 'de')).toEqual(letter);
   });
 });

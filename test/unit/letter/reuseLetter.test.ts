@@ -11,11 +11,19 @@ import { evidence } from '../../fixtures/smallCareer';
 import { application } from '../applications/builders';
 import { createDraftContext } from './builders';
 
-const EARLIER = { title: 'Planner', employer: 'Fabrikam Wind Energy Ltd', contacts: [{ name: 'Tom Okafor' }] };
+const EARLIER = {
+  title: 'Planner',
+  employer: 'Fabrikam Wind Energy Ltd',
+  contacts: [{ name: 'Tom Okafor' }],
+};
 const NEW = { title: 'Buyer', employer: 'A$& Co', contacts: [{ name: 'Sam Lee' }] };
 
 const reuseBody = (body, from = {}) =>
-  reuseLetter({ lines: parseBody('', body) }, { from: { ...EARLIER, ...from }, to: NEW, evidence }, 'en-GB');
+  reuseLetter(
+    { lines: parseBody('', body) },
+    { from: { ...EARLIER, ...from }, to: NEW, evidence },
+    'en-GB',
+  );
 
 test('the role, the employer and the contact are replaced', () => {
   const { recipient, subject, lines } = reuseBody(
@@ -28,12 +36,26 @@ test('the role, the employer and the contact are replaced', () => {
   ]);
 });
 
-test.each(LANGUAGES)('in %s, a draft for the user’s own job and employer is readdressed truthfully', (language) => {
-  const from = { title: 'Analyst', employer: 'Northwind' };
-  const draft = (role) => draftLetter(createDraftContext(evidence, { ...role, language, requirements: ['Month-end close', 'Coaching graduates'] }));
-  const reused = reuseLetter(draft(from), { from, to: { ...NEW, title: 'Auditor' }, evidence }, language);
-  expect(getBody(reused.lines)).toBe(getBody(draft({ ...NEW, title: 'Auditor' }).lines));
-});
+test.each(LANGUAGES)(
+  'in %s, a draft for the user’s own job and employer is readdressed truthfully',
+  (language) => {
+    const from = { title: 'Analyst', employer: 'Northwind' };
+    const draft = (role) =>
+      draftLetter(
+        createDraftContext(evidence, {
+          ...role,
+          language,
+          requirements: ['Month-end close', 'Coaching graduates'],
+        }),
+      );
+    const reused = reuseLetter(
+      draft(from),
+      { from, to: { ...NEW, title: 'Auditor' }, evidence },
+      language,
+    );
+    expect(getBody(reused.lines)).toBe(getBody(draft({ ...NEW, title: 'Auditor' }).lines));
+  },
+);
 
 test.each([
   ['I have been a Planner for years.', {}],
@@ -61,7 +83,9 @@ test('the check before sending raises a name that remains', () => {
     { sections: [wrapInSection('Letter', lines)], earlierNames, knownTexts: [] },
     { wordings: indexWordings(undefined, evidence), language: 'en-GB' },
   );
-  expect(warnings).toMatchObject([{ kind: 'earlierName', sentence: 'Fabrikam’s turbines impress me.' }]);
+  expect(warnings).toMatchObject([
+    { kind: 'earlierName', sentence: 'Fabrikam’s turbines impress me.' },
+  ]);
 });
 
 test('the copy keeps its evidence', () => {

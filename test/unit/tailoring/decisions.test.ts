@@ -101,9 +101,5 @@ it('deletes an application’s hints runs, letter runs and failed runs, and leav
     { id: 'ready', job: 'tailor', state: 'ready' },
   ].map((run) => ({ ...run, applicationId: 'role' }));
   const deletions = selectApplicationRuns(runs, 'role').flatMap((run) => buildRunDeletion(run, []));
-  expect(deletions.map(({ id }) => id)).toEqual([
-    'hints',
-    'letter',
-    'failed',
-  ]);
+  expect(deletions.map(({ id }) => id)).toEqual(['hints', 'letter', 'failed']);
 });

@@ -8,7 +8,13 @@ import { checkEmployers } from './checks/checkEmployers';
 import { checkFigures } from './checks/checkFigures';
 import { checkQualifications } from './checks/checkQualifications';
 import { checkSeniority } from './checks/checkSeniority';
-import { checkClauses, checkNames, checkOtherJobs, markNewWords } from './checks/checkWording';
+import {
+  checkClauses,
+  checkNamedJob,
+  checkNames,
+  checkOtherJobs,
+  markNewWords,
+} from './checks/checkWording';
 import { compareSentence, type ScopeContext } from './compareSentence';
 import { maskApplication } from './maskApplication';
 import { countSharedFigures, createItemSources, createSentenceSources } from './sources';
@@ -50,6 +56,7 @@ const CHECKS: Check[] = [
   checkDates,
   checkQualifications,
   checkOtherJobs,
+  checkNamedJob,
   checkFigures,
   checkSeniority,
   checkClauses,
@@ -105,11 +112,15 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
   };
 
   return (scope) => {
+    const isApplication = scope.kind === 'application';
     const mask = (text: string): string =>
-      maskApplication(text, advert, scope.kind === 'application');
+      maskApplication(text, advert, isApplication ? 'discussed' : 'cued');
+    // That the user writes about the advertiser is no evidence that they worked there.
     const ownSources = scope.ownTexts
       .flatMap(splitSentences)
-      .flatMap((text) => createSentenceSources(mask(text)));
+      .flatMap((text) =>
+        createSentenceSources(maskApplication(text, advert, isApplication ? 'all' : 'cued')),
+      );
     const context: ScopeContext = {
       career,
       posting,

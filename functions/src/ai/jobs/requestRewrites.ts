@@ -4,7 +4,13 @@ import type { Evidence } from '@/types/evidence.types';
 import { RunError, type TailorInput } from '../model/aiModel';
 import type { AskModel } from '../model/askModel';
 import type { Screening } from '../screening/createSuggestion';
-import { createEvidenceInputs, createFitInputs, createRoleInput, createSectionInputs, indexByRef } from './modelInputs';
+import {
+  createEvidenceInputs,
+  createFitInputs,
+  createRoleInput,
+  createSectionInputs,
+  indexByRef,
+} from './modelInputs';
 import type { RoleContext } from './roleContext';
 
 interface RewriteRequest {

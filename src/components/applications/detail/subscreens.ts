@@ -8,8 +8,16 @@ export const SUBSCREENS = {
     title: 'Tailor CV',
     subtitle: 'With AI, or by hand',
   },
-  letter: { icon: 'email-edit-outline', title: 'Cover letter', subtitle: 'Drafted from your evidence' },
-  answers: { icon: 'text-box-outline', title: 'Form answers', subtitle: 'Questions, supporting statement' },
+  letter: {
+    icon: 'email-edit-outline',
+    title: 'Cover letter',
+    subtitle: 'Drafted from your evidence',
+  },
+  answers: {
+    icon: 'text-box-outline',
+    title: 'Form answers',
+    subtitle: 'Questions, supporting statement',
+  },
   interview: {
     icon: 'clipboard-text-outline',
     title: 'Interview notes',

@@ -70,7 +70,10 @@ export function migrateLetterLines<Document extends { body: string }>({
 
 /** Format 1 printed no blank lines in a CV, so a sent copy drops them to keep its page breaks. */
 export function migrateSnapshotLines(snapshot: Format1Snapshot): object {
-  if (snapshot.kind === 'letter') return migrateLetterLines(snapshot);
+  if (snapshot.kind === 'letter') {
+    // Format 1 printed several blank lines as one, and a sent copy must not gain a page.
+    return migrateLetterLines({ ...snapshot, body: snapshot.body.replace(/\n\s*\n/g, '\n\n') });
+  }
   const sections = snapshot.sections.map((section) => ({
     ...section,
     body: filledLines(section.body).join('\n'),

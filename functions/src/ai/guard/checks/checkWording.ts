@@ -1,3 +1,4 @@
+import { findPhrase } from '@/domain/cv/phrases';
 import { findStatedWords, hasRelatedWord, selectSources } from '../sources';
 import { OUTCOME } from '../vocabulary/claims';
 import { GENERIC_WORD } from '../vocabulary/grammar';
@@ -25,6 +26,19 @@ export const checkOtherJobs: Check = (comparison) => {
     borrowedWords.filter(isNew).length >= NEW_CLAIM_WORD_COUNT &&
     borrowedWords.length * 2 >= (best?.words.filter(({ isContent }) => isContent).length ?? 0);
   return isMoved ? createFinding(comparison, 'otherJob', borrowedWords) : [];
+};
+
+/** Finds a sentence of a letter that names one employer and states an achievement from another. */
+export const checkNamedJob: Check = (comparison) => {
+  const { scopeKind, text, sources, career } = comparison;
+  if (scopeKind !== 'application') return [];
+  const jobs = career.map(({ item }) => item).filter((item) => item?.kind === 'experience');
+  const achievement = sources.map(({ item }) => item).find((item) => item?.kind === 'achievement');
+  const actualJob = jobs.find(({ id }) => id === achievement?.experienceId);
+  const namedJob = jobs.find(({ employer }) => findPhrase(text, employer) >= 0);
+  if (!actualJob || !namedJob || findPhrase(text, actualJob.employer) >= 0) return [];
+  const start = findPhrase(text, namedJob.employer);
+  return createFinding(comparison, 'otherJob', [{ start, end: start + namedJob.employer.length }]);
 };
 
 /** Finds names, tools and the advert's own terms that the sources lack. */

@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getBody } from '../../src/domain/lines/lineText';
+import { collections } from '../../src/domain/records/collections';
+import { insertAnswer, readyToWrite } from '../fixtures/letters';
+import { stored } from './support/fakeDatabase';
+import { setKeyboardVisible } from './support/keyboard';
+import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { pressButton } from './support/userActions';
+
+const openAnswer = () =>
+  openApp('/applications/role/answers/coaching', {
+    records: [...readyToWrite, insertAnswer('role', 'I listen.')],
+  });
+
+test('a first draft is saved with the sentence typed into its prompt', async () => {
+  await openApp('/applications/role/letter', { records: readyToWrite });
+  await pressButton('Write a first draft');
+  fireEvent.changeText(screen.getByPlaceholderText(/^Why do you want/), 'I like your shops.');
+  await settle(1000);
+  expect(getBody(stored(collections.letter('role'))[0].lines)).toContain(
+    'I like your shops.\n\nAs Junior Analyst at Contoso, I built stock forecasts in Python.',
+  );
+});
+
+test('an answer’s count stays in view while the keyboard is open', async () => {
+  await openAnswer();
+  await setKeyboardVisible(true);
+  fireEvent.changeText(screen.getByDisplayValue('I listen.'), 'I listen first.');
+  expect(screen.getByText('3 of 5 words')).toBeOnTheScreen();
+});
+
+test('an answer can be copied in airplane mode', async () => {
+  await openAnswer();
+  await setAirplaneMode(true);
+  expect(screen.getByRole('button', { name: 'Copy answer' })).toBeEnabled();
+});
