@@ -32,6 +32,22 @@ export function flushEdits(): void {
 }
 
 /**
+ * Stops the listeners of the collections in `changes`, and returns the function that restarts them.
+ * A listener reprocesses its whole result after every batch, which makes a long save quadratic.
+ */
+export function pauseListeners(changes: readonly Change[]): () => void {
+  const paths = new Set(changes.map(({ path }) => path));
+  const paused = (getEngine()?.subscriptions.listActive() ?? []).filter(
+    ({ collection, state }) => paths.has(collection.path) && state.isLive,
+  );
+  for (const subscription of paused) subscription.stop();
+  return () => {
+    const active = getEngine()?.subscriptions.listActive() ?? [];
+    for (const subscription of paused) if (active.includes(subscription)) subscription.start();
+  };
+}
+
+/**
  * Saves `batches`, each atomically, and resolves with how many were saved. Only a few are queued at
  * a time, since the device cannot hold a large import. After a refusal no more are started.
  */
@@ -41,14 +57,7 @@ export async function saveBatches(
 ): Promise<number> {
   const engine = getEngine();
   if (!engine || isOffline()) return 0;
-  // A listener reprocesses its whole result after every batch, which makes a long import quadratic.
-  const paths = new Set(
-    batches.length > MAX_CONCURRENT_WRITES ? batches.flat().map(({ path }) => path) : [],
-  );
-  const paused = engine.subscriptions
-    .listActive()
-    .filter(({ collection, state }) => paths.has(collection.path) && state.isLive);
-  for (const subscription of paused) subscription.stop();
+  const resumeListeners = pauseListeners(batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : []);
 
   const remaining = [...batches];
   let savedCount = 0;
@@ -62,7 +71,7 @@ export async function saveBatches(
     }
   };
   await Promise.all(Array.from({ length: MAX_CONCURRENT_WRITES }, saveRemaining));
-  for (const subscription of paused) subscription.start();
+  resumeListeners();
   return savedCount;
 }
 

@@ -106,6 +106,7 @@ test.describe('the board', () => {
     // The oldest date sorts the card to the end of its new column.
     await field(dialog(page), 'Date').fill('2020-01-01');
     await page.keyboard.press('Enter');
+    await button(page, 'Keep the date').press('Enter');
 
     const movedChip = getStatusChip(panel(page, 'Interviewing'), 'Buyer');
     await expect(movedChip).toBeFocused();

@@ -5,12 +5,8 @@ import { Platform } from 'react-native';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { stored } from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
-
-async function pressElement(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
+import { openApp } from './support/openApp';
+import { pressElement } from './support/userActions';
 
 async function pickDate(fieldLabel: string, date: Date) {
   if (Platform.OS === 'android') mockAndroidDialogDateChange(date);

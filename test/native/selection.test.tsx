@@ -4,11 +4,7 @@ import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { stored } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
-
-async function pressElement(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
+import { pressElement } from './support/userActions';
 
 async function startSelecting() {
   const titles = ['Baker', 'Nurse', 'Pilot'];

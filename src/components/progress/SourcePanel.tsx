@@ -32,7 +32,7 @@ function SourceRow({ result, maxCount }: { result: SourceResult; maxCount: numbe
         {result.source ?? 'No source'}
       </Text>
       {COLUMNS.map(({ field, tone }) => (
-        <View key={field} role="cell" style={[arrange.row, arrange.fill]}>
+        <View key={field} role="cell" style={[arrange.row, styles.countColumn]}>
           <Text variant="titleSmall" style={styles.count}>
             {result[field].toLocaleString('en')}
           </Text>
@@ -63,7 +63,7 @@ export function SourcePanel({ applications }: Props): ReactElement {
               Source
             </Muted>
             {COLUMNS.map(({ label }) => (
-              <Muted key={label} role="columnheader" variant="labelMedium" style={arrange.fill}>
+              <Muted key={label} role="columnheader" variant="labelMedium" style={styles.countColumn}>
                 {label}
               </Muted>
             ))}
@@ -86,9 +86,10 @@ export function SourcePanel({ applications }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.sm },
-  row: { paddingVertical: space.md, borderTopWidth: StyleSheet.hairlineWidth },
+  header: { gap: 0, paddingBottom: space.sm },
+  row: { gap: 0, paddingVertical: space.md, borderTopWidth: StyleSheet.hairlineWidth },
   source: { flex: 1.5, minWidth: 0 },
+  countColumn: { flex: 1, minWidth: 64 },
   count: { minWidth: space.xl },
   bar: { height: space.md, borderRadius: space.xs },
 });

@@ -13,6 +13,8 @@ export interface VirtualListProps<Item> {
   endPadding?: number;
   /** The list scrolls to the top when this value changes. */
   resetKey?: string;
+  /** Web only: reuses the mounted rows when `resetKey` changes, as FlashList always does. */
+  reusesRows?: boolean;
   /** Web only: the item with this key stays mounted outside the viewport, so it can take focus. */
   pinnedKey?: string;
 }

@@ -7,6 +7,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useRowSlots } from './useRowSlots';
 import type { VirtualListProps } from './VirtualList.types';
 
 function getRenderedIndexes(range: Range, pinnedIndex: number): number[] {
@@ -27,15 +28,17 @@ export function VirtualList<Item>({
   overscanCount = 2,
   endPadding,
   resetKey,
+  reusesRows,
   pinnedKey,
 }: VirtualListProps<Item>): ReactElement {
   const scrollRef = useRef<HTMLDivElement>(null);
+  const slots = useRowSlots(reusesRows ? items : [], getKey, resetKey);
   const getItemKey = useCallback(
     (index: number) => {
       const item = items[index];
-      return item === undefined ? index : getKey(item);
+      return item === undefined ? index : (slots.get(getKey(item)) ?? getKey(item));
     },
-    [items, getKey],
+    [items, getKey, slots],
   );
   const pinnedIndex =
     pinnedKey === undefined ? -1 : items.findIndex((item) => getKey(item) === pinnedKey);
@@ -62,6 +65,10 @@ export function VirtualList<Item>({
   });
   useLayoutEffect(() => {
     if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
+    // The resize observer would report a reused row's new height one frame late.
+    for (const row of virtualizer.elementsCache.values()) {
+      if (row.clientHeight) virtualizer.resizeItem(virtualizer.indexFromElement(row), row.clientHeight);
+    }
   }, [virtualizer, resetKey]);
 
   return (

@@ -68,13 +68,14 @@ function getGroupName(
   return date <= lastDayOfWeek ? 'thisWeek' : 'later';
 }
 
-/** Each group is in date order. */
+/** Each group is in date order. Debriefs come last, so that they never hide a step that is due. */
 export function getUpNextGroups(applications: readonly Application[], clock: Clock): UpNextGroups {
   const lastDayOfWeek = daysAfter(clock.today, THIS_WEEK_DAYS);
   const groups: UpNextGroups = { overdue: [], today: [], thisWeek: [], later: [], silent: [] };
   for (const step of applications.flatMap(createStepFinder(clock)).sort(compareSteps)) {
     groups[getGroupName(step, clock.today, lastDayOfWeek)].push(step);
   }
+  groups.today.sort((a, b) => Number(a.kind === 'debrief') - Number(b.kind === 'debrief'));
   return groups;
 }
 

@@ -6,7 +6,7 @@ import {
 import { inBatches } from '../../domain/records/batches';
 import { collections } from '../../domain/records/collections';
 import { getUserId } from '../../store/sessionStore';
-import { enqueueChanges } from '../../sync/writes';
+import { enqueueChanges, pauseListeners } from '../../sync/writes';
 import type { Change } from '../../types/records.types';
 import { notify } from '../feedback';
 import { createUndoAction } from '../undo';
@@ -55,8 +55,10 @@ export async function queueBulkWrite({ changeGroups, describeResult }: BulkWrite
     }
   };
 
+  const resumeListeners = pauseListeners(batches.length > 1 ? batches.flat() : []);
   const timer = setTimeout(reportProgress, CONFIRMATION_TIMEOUT_MS);
   await Promise.all(batches.map(saveBatch));
   clearTimeout(timer);
+  resumeListeners();
   reportProgress();
 }

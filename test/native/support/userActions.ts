@@ -2,9 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { settle } from './openApp';
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export async function pressElement(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
   await settle();
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressElement('button', name);
 }
 
 export async function returnFromBackground() {

@@ -136,6 +136,10 @@ describe('the debrief prompt', () => {
     });
   });
 
+  it('follows the steps that are due today', () => {
+    expect(describeGroups(withInterview('2027-01-19'), withInterview(TODAY))).toEqual({ today: ['Interview today', 'How did the interview go?'] });
+  });
+
   it.each([
     ['a debrief is written', withInterview('2027-01-19', { debrief: 'Went well.' })],
     ['it is skipped', withInterview('2027-01-19', { isDebriefSkipped: true })],

@@ -54,10 +54,10 @@ export function BoardColumn({
             items={applications}
             getKey={getApplicationId}
             renderItem={(application) => <View style={styles.cell}>{renderCard(application)}</View>}
-            estimatedItemHeight={140}
+            estimatedItemHeight={160}
             overscanCount={1}
             endPadding={space.xs}
-            resetKey={resetKey}
+            reusesRows resetKey={resetKey}
             pinnedKey={pinnedKey}
           />
         )}
