@@ -57,7 +57,9 @@ export async function saveBatches(
 ): Promise<number> {
   const engine = getEngine();
   if (!engine || isOffline()) return 0;
-  const resumeListeners = pauseListeners(batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : []);
+  const resumeListeners = pauseListeners(
+    batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : [],
+  );
 
   const remaining = [...batches];
   let savedCount = 0;

@@ -63,7 +63,12 @@ export function SourcePanel({ applications }: Props): ReactElement {
               Source
             </Muted>
             {COLUMNS.map(({ label }) => (
-              <Muted key={label} role="columnheader" variant="labelMedium" style={styles.countColumn}>
+              <Muted
+                key={label}
+                role="columnheader"
+                variant="labelMedium"
+                style={styles.countColumn}
+              >
                 {label}
               </Muted>
             ))}

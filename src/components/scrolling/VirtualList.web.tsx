@@ -67,7 +67,8 @@ export function VirtualList<Item>({
     if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
     // The resize observer would report a reused row's new height one frame late.
     for (const row of virtualizer.elementsCache.values()) {
-      if (row.clientHeight) virtualizer.resizeItem(virtualizer.indexFromElement(row), row.clientHeight);
+      if (row.clientHeight)
+        virtualizer.resizeItem(virtualizer.indexFromElement(row), row.clientHeight);
     }
   }, [virtualizer, resetKey]);
 

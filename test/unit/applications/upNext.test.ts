@@ -137,7 +137,9 @@ describe('the debrief prompt', () => {
   });
 
   it('follows the steps that are due today', () => {
-    expect(describeGroups(withInterview('2027-01-19'), withInterview(TODAY))).toEqual({ today: ['Interview today', 'How did the interview go?'] });
+    expect(describeGroups(withInterview('2027-01-19'), withInterview(TODAY))).toEqual({
+      today: ['Interview today', 'How did the interview go?'],
+    });
   });
 
   it.each([

@@ -57,7 +57,8 @@ export function BoardColumn({
             estimatedItemHeight={160}
             overscanCount={1}
             endPadding={space.xs}
-            reusesRows resetKey={resetKey}
+            reusesRows
+            resetKey={resetKey}
             pinnedKey={pinnedKey}
           />
         )}

@@ -54,7 +54,11 @@ export function SelectionBar({ selection, results, onRequest }: Props): ReactEle
           {countLabel}
           {hiddenCount > 0 && <Muted>{` (${hiddenCount.toLocaleString('en')} not shown)`}</Muted>}
         </Text>
-        <Button onPress={() => selection.setSelected(isAllSelected ? applicationIds : resultIds, !isAllSelected)}>
+        <Button
+          onPress={() =>
+            selection.setSelected(isAllSelected ? applicationIds : resultIds, !isAllSelected)
+          }
+        >
           {isAllSelected ? 'Select none' : 'Select all'}
         </Button>
       </View>

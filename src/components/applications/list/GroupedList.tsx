@@ -57,7 +57,8 @@ export function GroupedList({ upNext, ...viewProps }: Props): ReactElement {
               renderItem={renderRow}
               estimatedItemHeight={116}
               endPadding={FAB_CLEARANCE}
-              reusesRows resetKey={search.resultsKey}
+              reusesRows
+              resetKey={search.resultsKey}
             />
           )}
         </View>

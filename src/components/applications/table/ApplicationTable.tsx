@@ -66,7 +66,8 @@ export function ApplicationTable(viewProps: TrackerViewProps): ReactElement {
               renderItem={renderRow}
               estimatedItemHeight={ROW_HEIGHT + StyleSheet.hairlineWidth}
               overscanCount={1}
-              reusesRows resetKey={search.resultsKey}
+              reusesRows
+              resetKey={search.resultsKey}
               pinnedKey={tabStopId}
             />
           </TableBody>
