@@ -32,7 +32,7 @@ const TITLE = 'Your first CV';
 const STEPS: [Step, ...Step[]] = [
   {
     question: 'Who are you?',
-    help: 'This goes at the top, so that an employer can reach you.',
+    help: 'This is how an employer will reach you.',
     name: 'profile',
     Inputs: AboutStep,
   },
@@ -69,9 +69,14 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   };
 
-  const validateAndAdvance = async (): Promise<void> => {
-    if (await editor.form.trigger(name, { shouldFocus: true })) showStep(stepIndex + 1);
-  };
+  // Unlike `trigger`, a submit also makes each field revalidate as the user types.
+  const validateAndAdvance = (): Promise<void> =>
+    editor.form.handleSubmit(
+      () => showStep(stepIndex + 1),
+      (errors) => {
+        if (!errors[name]) showStep(stepIndex + 1);
+      },
+    )();
 
   return (
     <Screen

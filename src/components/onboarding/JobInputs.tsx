@@ -79,7 +79,7 @@ export function JobInputs({ form, index }: Props): ReactElement {
         control={control}
         name={`${path}.duties`}
         label="What did you do?"
-        hint="One thing a line, such as “Served 100 customers a day”."
+        hint="One a line, such as “Trained new staff”."
         lines={3}
       />
     </>

@@ -9,7 +9,7 @@ export function SkillsStep({ form: { control } }: StepProps): ReactElement {
         control={control}
         name="skills"
         label="Skills"
-        hint="With commas between them, such as “Cash handling, Excel”."
+        hint="Such as “Cash handling, Excel”."
         lines={2}
       />
       <TextField

@@ -45,11 +45,8 @@ function formatTitle(fields: EvidenceFields): string {
 
 function formatDetail(fields: EvidenceFields): string {
   if (fields.kind !== 'experience') {
-    const proficiency = fields.kind === 'skill' ? fields.proficiency : undefined;
     const group = 'group' in fields ? fields.group : undefined;
-    return [...new Set([proficiency, ...getEvidenceDetails(fields), group])]
-      .filter(Boolean)
-      .join(' · ');
+    return [...getEvidenceDetails(fields), group].filter(Boolean).join(' · ');
   }
   const employer = [fields.employer, fields.location].filter(Boolean).join(' · ');
   const period = formatMonthRange(fields.startDate, fields.endDate, fields.current);

@@ -1,6 +1,7 @@
 import type { EvidenceFieldsOf } from '@/types/evidence.types';
 import type { Career, Provenance } from '../career';
 import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { describeAmbiguousDate } from './doubts';
 import { findPeriod, isOnlyPeriod } from './periods';
 import { piecesOf, trimMarks } from './pieces';
 import { namesOrganisation } from './vocabulary';
@@ -35,6 +36,7 @@ function courseOn(line: CvLine): Course {
     provider: provider || undefined,
     completedDate: isCompletion ? found.end : undefined,
     sourceLines: formatSourceLines([line]),
+    doubts: [describeAmbiguousDate([line]) ?? []].flat(),
   };
 }
 

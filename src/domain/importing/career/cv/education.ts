@@ -1,7 +1,7 @@
 import type { Career, Finding } from '../career';
 import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
 import { splitField } from './degrees';
-import { DOUBTS } from './doubts';
+import { describeAmbiguousDate, DOUBTS } from './doubts';
 import { joinSplitPeriods } from './entryLines';
 import type { Period } from './periods';
 import { splitClauses, trimMarks } from './pieces';
@@ -19,6 +19,7 @@ interface Study {
 }
 
 const MAIN_SLOTS = ['institution', 'qualification'] as const;
+const SLOTS: Slot[] = [...MAIN_SLOTS, 'field', 'grade'];
 
 function findFact(study: Study, slot: Fact['slot']): PlacedFact | undefined {
   return study.facts.find((fact) => fact.slot === slot);
@@ -46,13 +47,9 @@ function startsEntry(study: Study, next: Study): boolean {
     return earlier && (isLikeFirstLine || isSetAlike(line, earlier.line));
   });
   const nameCount = study.facts.filter(isName).length;
-  // A faculty can follow its university.
-  if (repeatsField)
-    return (
-      nameCount > 1 ||
-      !isFaculty(next.facts[0]) ||
-      (study.period !== undefined && isLikeFirstLine && line.look !== undefined)
-    );
+  const isStyledAsNewEntry = isLikeFirstLine && line.look !== undefined && study.period !== undefined;
+  const isFacultyOfUniversity = nameCount <= 1 && isFaculty(next.facts[0]) && !isStyledAsNewEntry;
+  if (repeatsField) return !isFacultyOfUniversity;
   const followsText = study.facts.at(-1)?.slot === 'aside' && next.period !== undefined;
   const styleRecurs = isLikeFirstLine && (followsText || !isSetAlike(line, study.lines.at(-1)));
   return styleRecurs && nameCount > 1 && next.facts.some(isName);
@@ -139,55 +136,57 @@ function splitFieldAfterName(institution: string, qualification: string): [strin
   return [trimMarks(institution.slice(0, last.start)), last.text];
 }
 
+/** Gives the unidentified names of `study` its empty slots. Returns true if that was a guess. */
+function assignNames(study: Study, slotOrder: readonly Slot[]): boolean {
+  const names = study.facts.filter(({ slot }) => slot === 'name');
+  const emptySlots = slotOrder.filter((slot) => !findFact(study, slot));
+  const isEntry = study.period !== undefined || study.facts.some(isMain) || study.lines[0]?.isBold;
+  if (!isEntry) return false;
+  names.forEach((fact, index) => {
+    fact.slot = emptySlots[index] ?? fact.slot;
+  });
+  return emptySlots.includes('institution') && names.length > 1;
+}
+
+function createFinding(study: Study, institution = ''): Finding {
+  const qualification = findFact(study, 'qualification')?.text ?? '';
+  const [name, fieldAfterName] = splitFieldAfterName(institution, qualification);
+  const degree = splitField(qualification);
+  const fields = [degree.field, findFact(study, 'field')?.text, fieldAfterName];
+  return {
+    kind: 'education',
+    institution: name,
+    qualification: degree.qualification,
+    field: [...new Set(fields)].filter(Boolean).join(', ') || undefined,
+    // A lone date is when it was awarded, and says nothing of when it began.
+    startDate: study.period?.isRange ? study.period.start : undefined,
+    endDate: study.period?.end,
+    grade: findFact(study, 'grade')?.text,
+    sourceLines: formatSourceLines(study.lines),
+  };
+}
+
 export function readEducation(lines: readonly CvLine[]): Partial<Career> {
   const studies = groupStudies(joinSplitPeriods(lines));
   const slotOrder = findSlotOrder(studies);
   const findings: Finding[] = [];
   const unplaced: string[] = [];
-  let heading: PlacedFact | undefined;
+  // An institution on a line of its own heads the qualifications below it.
+  let sharedInstitution: PlacedFact | undefined;
   for (const study of studies) {
-    const names = study.facts.filter(({ slot }) => slot === 'name');
-    const missingSlots = slotOrder.filter((slot) => !findFact(study, slot));
-    const isEntry =
-      study.period !== undefined ||
-      missingSlots.length < MAIN_SLOTS.length ||
-      study.lines[0]?.isBold;
-    names.slice(0, isEntry ? missingSlots.length : 0).forEach((fact, index) => {
-      fact.slot = missingSlots[index] ?? fact.slot;
-    });
-    const [ownInstitution, qualification, field, grade] = [...MAIN_SLOTS, 'field', 'grade'].map(
-      (slot) => study.facts.find((fact) => fact.slot === slot),
-    );
-    // An institution on a line of its own heads the qualifications below it.
-    const institution = ownInstitution ?? (qualification && heading);
-    if (ownInstitution)
-      heading =
-        study.facts[0] === ownInstitution && qualification?.line !== ownInstitution.line
-          ? ownInstitution
-          : undefined;
-    const used = [ownInstitution, qualification, field, grade];
-    unplaced.push(...study.facts.filter((fact) => !used.includes(fact)).map(({ text }) => text));
-    if (!institution && !qualification) continue;
+    const isGuessed = assignNames(study, slotOrder);
+    const usedFacts = SLOTS.map((slot) => findFact(study, slot));
+    const [institution, qualification] = usedFacts;
+    const isEntry = institution !== undefined || qualification !== undefined;
+    unplaced.push(...study.facts.flatMap((fact) => (isEntry && usedFacts.includes(fact) ? [] : fact.text)));
+    if (!isEntry) continue;
 
-    const [name, fieldAfterName] = splitFieldAfterName(
-      institution?.text ?? '',
-      qualification?.text ?? '',
-    );
-    const degree = splitField(qualification?.text ?? '');
-    const isGuessed = missingSlots.includes('institution') && names.length > 1;
-    findings.push({
-      kind: 'education',
-      institution: name,
-      qualification: degree.qualification,
-      field: degree.field ?? field?.text ?? fieldAfterName,
-      // A lone date is when it was awarded, and says nothing of when it began.
-      startDate: study.period?.isRange ? study.period.start : undefined,
-      endDate: study.period?.end,
-      grade: grade?.text,
-      sourceLines: formatSourceLines(study.lines),
-      doubts: isGuessed ? [DOUBTS.institution] : undefined,
-    });
-    if (degree.field && field) unplaced.push(field.line.text);
+    const doubts = [isGuessed ? DOUBTS.institution : [], describeAmbiguousDate(study.lines) ?? []].flat();
+    findings.push({ ...createFinding(study, (institution ?? sharedInstitution)?.text), doubts });
+    if (institution) {
+      const isHeading = study.facts[0] === institution && qualification?.line !== institution.line;
+      sharedInstitution = isHeading ? institution : undefined;
+    }
   }
   return { findings, unplaced };
 }

@@ -3,8 +3,7 @@ import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import type { FieldCandidate } from './fieldCandidates';
 import type { JobEntry } from './jobEntries';
-import { findAmbiguousDates } from './numericDates';
-import { hasDateWord } from './periods';
+import { findPeriod, hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
 import { isJobTitle, namesOrganisation, namesSchool, scoreTitle } from './vocabulary';
 
@@ -26,6 +25,20 @@ function getLayout({ role: { title, employer, anchorIndex } }: JobEntry): string
 /** True if nothing but a guess at a space separates `field` from the text before it. */
 function isCutAtSpace({ first }: FieldCandidate): boolean {
   return ['space', 'locative'].includes(first.separator) && !first.hasFontChange;
+}
+
+/** True if the line below the header, set like the employer, is only an organisation's name. */
+function hasRivalEmployer({ role: { employer }, body: [line] }: JobEntry): boolean {
+  if (!line?.isHeader || line.bullet || line.look !== employer?.first.line.look) return false;
+  return namesOrganisation(line.text) && countLowercaseWords(line.text) === 0;
+}
+
+/** True if the description has a line that starts or ends with a period, as a job's header does. */
+function mayContainJob({ body }: JobEntry): boolean {
+  return body.some(({ text }) => {
+    const period = findPeriod(text);
+    return period?.isRange && [period.before, period.after].some((side) => !/\p{L}/u.test(side));
+  });
 }
 
 function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string | undefined {
@@ -50,15 +63,13 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
   const isOddTitle =
     hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
   const isUnsure =
-    margin < MIN_MARGIN || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
+    margin < MIN_MARGIN || hasRivalEmployer(entry) || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
   return isUnsure ? DOUBTS.fields : undefined;
 }
 
 function findDateDoubts({ period, header }: JobEntry): string[] {
-  const ambiguousDates = header.flatMap(({ text, dateOrder }) =>
-    dateOrder ? [] : findAmbiguousDates(text),
-  );
-  if (ambiguousDates.length > 0) return ambiguousDates.slice(0, 1).map(describeAmbiguousDate);
+  const ambiguity = describeAmbiguousDate(header);
+  if (ambiguity) return [ambiguity];
   const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
   return hasUnreadDate || (period?.start ?? '') > today() ? [DOUBTS.dates] : [];
 }
@@ -71,5 +82,5 @@ export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): st
     ((namesQualification(title) && namesSchool(entry.role.employer?.text ?? '')) ||
       !entry.period?.isRange);
   const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
-  return [...(fieldDoubt ? [fieldDoubt] : []), ...findDateDoubts(entry)];
+  return [fieldDoubt ?? [], findDateDoubts(entry), mayContainJob(entry) ? DOUBTS.mergedJob : []].flat();
 }
