@@ -15,6 +15,8 @@ import { SourceLines } from './SourceLines';
 
 interface Props extends RowProps {
   group: PreviewGroup;
+  /** The stored records that the file differs from. */
+  updatedIds: ReadonlySet<string | undefined>;
 }
 
 const INITIAL_ROW_COUNT = 12;
@@ -22,7 +24,11 @@ const INITIAL_ROW_COUNT = 12;
 const NARROW_ACHIEVEMENT_COUNT = 2;
 
 /** Deselects the group or, if nothing in it is selected, selects its valid new items. */
-function SelectAllButton({ group, actions, disabled }: Props): ReactElement | null {
+function SelectAllButton({
+  group,
+  actions,
+  disabled,
+}: Omit<Props, 'updatedIds'>): ReactElement | null {
   const items = group.rows
     .filter(({ item }) => !isIncomplete(item))
     .flatMap(({ item, achievements }) => [item, ...achievements]);
@@ -45,7 +51,7 @@ function SelectAllButton({ group, actions, disabled }: Props): ReactElement | nu
   );
 }
 
-export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
+export function ItemGroupPanel({ group, updatedIds, ...rowProps }: Props): ReactElement {
   const { key, rows } = group;
   const palette = usePalette();
   const { wide, twoPanes } = useWindowClass();
@@ -66,7 +72,12 @@ export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
         {({ item, achievements }) => (
           <View key={item.id} style={[styles.entry, hasTwoColumns && styles.column]}>
             <View style={arrange.fill}>
-              <ItemRow item={item} hasSourceColumn={hasSourceColumn} {...rowProps} />
+              <ItemRow
+                item={item}
+                hasUpdate={updatedIds.has(item.duplicateId)}
+                hasSourceColumn={hasSourceColumn}
+                {...rowProps}
+              />
               {achievements.length > 0 && (
                 <View style={[styles.achievements, { borderColor: palette.outlineVariant }]}>
                   <FirstFew key={achievementCount} items={achievements} count={achievementCount}>
@@ -74,6 +85,7 @@ export function ItemGroupPanel({ group, ...rowProps }: Props): ReactElement {
                       <ItemRow
                         key={achievement.id}
                         item={achievement}
+                        hasUpdate={updatedIds.has(achievement.duplicateId)}
                         hasSourceColumn={hasSourceColumn}
                         {...rowProps}
                       />

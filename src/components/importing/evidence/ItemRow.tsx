@@ -29,6 +29,8 @@ interface Props extends RowProps {
   item: PreviewItem;
   /** The source lines stand in a column beside the row. */
   hasSourceColumn: boolean;
+  /** Its stored record differs from it. */
+  hasUpdate: boolean;
 }
 
 const MAX_SUMMARY_LENGTH = 160;
@@ -57,6 +59,7 @@ function formatDetail(fields: EvidenceFields): string {
 export const ItemRow = memo(function ItemRow({
   item,
   hasSourceColumn,
+  hasUpdate,
   actions,
   onEdit,
   disabled,
@@ -76,7 +79,9 @@ export const ItemRow = memo(function ItemRow({
             titleVariant={getTitleVariant(item.fields)}
             detail={formatDetail(item.fields)}
             needs={isIncomplete(item) ? item.validationMessage : undefined}
-            note={item.duplicateId && 'Already in your evidence'}
+            note={
+              item.duplicateId && (hasUpdate ? 'Changed: see Updates' : 'Already in your evidence')
+            }
             ticked={item.selected}
             onTick={(selected) =>
               item.validationMessage ? editItem() : actions.selectItems([item.id], selected)

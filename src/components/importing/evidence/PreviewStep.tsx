@@ -93,6 +93,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
   const isProfileDoubtful = profile !== undefined && isDoubtful(profile);
   const incompleteCount = items.filter(isIncomplete).length + Number(isProfileIncomplete);
   const doubtfulCount = items.filter(isDoubtful).length + Number(isProfileDoubtful);
+  const updatedIds = new Set(updates.map(({ record }) => record.id));
   const isSaving = saver.progress !== undefined;
 
   const setProfile = (newProfile: ProfilePreview): void =>
@@ -165,6 +166,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
           <ItemGroupPanel
             key={group.key}
             group={group}
+            updatedIds={updatedIds}
             actions={actions}
             onEdit={editItem}
             disabled={isSaving}

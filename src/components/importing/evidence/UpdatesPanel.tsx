@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Update } from '@/domain/importing/career/preview/updates';
 import { space } from '@/styles/metrics';
-import { truncateText } from '@/utils/text';
+import { usePalette } from '@/styles/theme';
 import { Muted } from '../../display/Muted';
 import { FirstFew } from '../../evidence/FirstFew';
 import { TickBox } from '../../forms/TickBox';
@@ -16,9 +16,9 @@ interface Props {
 }
 
 const INITIAL_ROW_COUNT = 8;
-const MAX_TITLE_LENGTH = 70;
 
 export function UpdatesPanel({ updates, onSelect, disabled }: Props): ReactElement {
+  const palette = usePalette();
   return (
     <Panel title={`Updates (${updates.length})`} icon="update">
       <Muted>The file differs from what you have. Tick what should change.</Muted>
@@ -26,13 +26,15 @@ export function UpdatesPanel({ updates, onSelect, disabled }: Props): ReactEleme
         {({ key, title, label, storedText, newText, selected }) => (
           <TickBox
             key={key}
-            label={truncateText(title, MAX_TITLE_LENGTH)}
-            detail={`${label} now: ${storedText || 'none'}`}
+            label={title}
+            detail={storedText === title ? undefined : `${label} now: ${storedText || 'none'}`}
             checked={selected}
             onChange={(checked) => onSelect(key, checked)}
             disabled={disabled}
           >
-            <Text variant="labelLarge">In the file: {newText}</Text>
+            <Text variant="labelLarge" style={{ color: palette.primary }}>
+              In the file: {newText}
+            </Text>
           </TickBox>
         )}
       </FirstFew>

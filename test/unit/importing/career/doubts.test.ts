@@ -32,7 +32,8 @@ describe('a job', () => {
   });
 
   it('with a dated line among its bullets is questioned', () => {
-    const text = 'Cashier\nNorthwind Ltd\n2019 - 2021\n• Picked fruit on a farm in France, 2017 - 2018';
+    const text =
+      'Cashier\nNorthwind Ltd\n2019 - 2021\n• Picked fruit on a farm in France, 2017 - 2018';
     expect(getLastDoubts(text)).toEqual([DOUBTS.mergedJob]);
   });
 

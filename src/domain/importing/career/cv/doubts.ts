@@ -15,6 +15,8 @@ export const DOUBTS = {
 
 /** Describes the first date of `lines` that loses its month because the date order is unknown. */
 export function describeAmbiguousDate(lines: readonly CvLine[]): string | undefined {
-  const [date] = lines.flatMap(({ text, dateOrder }) => (dateOrder ? [] : findAmbiguousDates(text)));
+  const [date] = lines.flatMap(({ text, dateOrder }) =>
+    dateOrder ? [] : findAmbiguousDates(text),
+  );
   return date && `In “${date}”, either number could be the month, so only the year was kept.`;
 }

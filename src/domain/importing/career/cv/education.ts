@@ -47,7 +47,8 @@ function startsEntry(study: Study, next: Study): boolean {
     return earlier && (isLikeFirstLine || isSetAlike(line, earlier.line));
   });
   const nameCount = study.facts.filter(isName).length;
-  const isStyledAsNewEntry = isLikeFirstLine && line.look !== undefined && study.period !== undefined;
+  const isStyledAsNewEntry =
+    isLikeFirstLine && line.look !== undefined && study.period !== undefined;
   const isFacultyOfUniversity = nameCount <= 1 && isFaculty(next.facts[0]) && !isStyledAsNewEntry;
   if (repeatsField) return !isFacultyOfUniversity;
   const followsText = study.facts.at(-1)?.slot === 'aside' && next.period !== undefined;
@@ -178,10 +179,15 @@ export function readEducation(lines: readonly CvLine[]): Partial<Career> {
     const usedFacts = SLOTS.map((slot) => findFact(study, slot));
     const [institution, qualification] = usedFacts;
     const isEntry = institution !== undefined || qualification !== undefined;
-    unplaced.push(...study.facts.flatMap((fact) => (isEntry && usedFacts.includes(fact) ? [] : fact.text)));
+    unplaced.push(
+      ...study.facts.flatMap((fact) => (isEntry && usedFacts.includes(fact) ? [] : fact.text)),
+    );
     if (!isEntry) continue;
 
-    const doubts = [isGuessed ? DOUBTS.institution : [], describeAmbiguousDate(study.lines) ?? []].flat();
+    const doubts = [
+      isGuessed ? DOUBTS.institution : [],
+      describeAmbiguousDate(study.lines) ?? [],
+    ].flat();
     findings.push({ ...createFinding(study, (institution ?? sharedInstitution)?.text), doubts });
     if (institution) {
       const isHeading = study.facts[0] === institution && qualification?.line !== institution.line;

@@ -63,7 +63,11 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
   const isOddTitle =
     hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
   const isUnsure =
-    margin < MIN_MARGIN || hasRivalEmployer(entry) || isOddTitle || isOddEmployer || [title, employer].some(isCutAtSpace);
+    margin < MIN_MARGIN ||
+    hasRivalEmployer(entry) ||
+    isOddTitle ||
+    isOddEmployer ||
+    [title, employer].some(isCutAtSpace);
   return isUnsure ? DOUBTS.fields : undefined;
 }
 
@@ -82,5 +86,9 @@ export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): st
     ((namesQualification(title) && namesSchool(entry.role.employer?.text ?? '')) ||
       !entry.period?.isRange);
   const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
-  return [fieldDoubt ?? [], findDateDoubts(entry), mayContainJob(entry) ? DOUBTS.mergedJob : []].flat();
+  return [
+    fieldDoubt ?? [],
+    findDateDoubts(entry),
+    mayContainJob(entry) ? DOUBTS.mergedJob : [],
+  ].flat();
 }

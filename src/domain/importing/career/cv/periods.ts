@@ -10,7 +10,7 @@ import {
   SINCE_WORDS,
   UNTIL_WORDS,
 } from '../words/dateWords';
-import { createMatcher } from '../words/wordTable';
+import { createAlternation } from '../words/wordTable';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {
@@ -29,22 +29,30 @@ export interface FoundPeriod extends Period {
 // Dates are found in a text's shape, where each letter is replaced by its word's part in a date:
 // month, season, present, to, from, expected, ordinal, or x for none.
 const WORD_PARTS = Object.entries({
-  s: createMatcher(SEASON_WORDS),
-  p: createMatcher(PRESENT_WORDS),
-  t: createMatcher(UNTIL_WORDS),
-  f: createMatcher(SINCE_WORDS),
-  e: createMatcher(DATE_QUALIFIERS),
-  o: createMatcher(DATE_PARTICLES),
+  s: SEASON_WORDS,
+  p: PRESENT_WORDS,
+  t: UNTIL_WORDS,
+  f: SINCE_WORDS,
+  e: DATE_QUALIFIERS,
+  o: DATE_PARTICLES,
 });
-/** Covers every language that the app writes CVs in. */
+/** Has one capture group for each entry of `WORD_PARTS`. */
+const DATE_WORD = new RegExp(
+  `^(?:${WORD_PARTS.map(([, words]) => `(${createAlternation(words)})`).join('|')})$`,
+);
+/** Covers every language that the app writes CVs in, and the first three or four letters of a name. */
 const MONTH_NUMBERS = new Map(
   Object.values(LANGUAGE_TABLE).flatMap(({ monthNames, monthAbbreviations }) =>
-    [...monthNames, ...monthAbbreviations].map((name, index): [string, string] => [
-      fold(name).replace('.', ''),
-      String((index % 12) + 1),
-    ]),
+    [...monthNames, ...monthAbbreviations].flatMap((name, index) =>
+      [3, 4, Infinity].map((length): [string, string] => [
+        fold(name).replace('.', '').slice(0, length),
+        String((index % 12) + 1),
+      ]),
+    ),
   ),
 );
+// French "juin" and "juillet" share it.
+MONTH_NUMBERS.delete('jui');
 
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?: ?oo|\\.)?';
@@ -76,8 +84,10 @@ const LONGEST_DATE_WORD = 16;
 
 function partOf(word: string): string {
   if (word.length > LONGEST_DATE_WORD) return 'x';
-  const [part] = WORD_PARTS.find(([, matches]) => matches(word)) ?? [];
-  return part ?? (MONTH_NUMBERS.has(fold(word)) || parseMonth(`${word} 2000`) ? 'm' : 'x');
+  const folded = fold(word).replace('’', "'");
+  const match = DATE_WORD.exec(folded);
+  const [part] = (match && WORD_PARTS.find((_entry, index) => match[index + 1])) ?? [];
+  return part ?? (MONTH_NUMBERS.has(folded) ? 'm' : 'x');
 }
 
 function getShape(text: string): string {
@@ -120,7 +130,7 @@ function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): s
   const monthName = text.match(/\p{L}+/gu)?.find((word) => partOf(word) === 'm');
   const shortNumbers = numbers.filter((number) => number.length < 3);
   const month = monthName
-    ? (MONTH_NUMBERS.get(fold(monthName)) ?? monthName)
+    ? MONTH_NUMBERS.get(fold(monthName))
     : findNumericMonth(text, shortNumbers, dateOrder);
   return parseMonth(`${month} ${year}`) ?? parseMonth(`${year}`);
 }

@@ -105,6 +105,8 @@ function splitFacts(piece: string): Fact[] {
     const isShortName = last?.slot === 'qualification' && isAcronym(text) && /\p{Ll}/u.test(whole);
     const isNewFact = slot !== last?.slot && !isBracketed && (slot !== 'name' || isShortName);
     if (!last || isNewFact) starts.push({ slot, start });
+    // The brackets spell out an abbreviation.
+    else if (last.slot === 'name' && slot === 'institution') last.slot = slot;
   }
   return starts.map(({ slot, start }, index) => {
     const text = trimMarks(whole.slice(start, starts[index + 1]?.start));
