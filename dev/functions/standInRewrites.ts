@@ -1,6 +1,7 @@
 import type { SectionInput, TailorInput } from '../../functions/src/ai/model/aiModel';
 import { bodyLines, bulletLine, isNameList } from '../../src/domain/cv/body';
 import { keywordsOf } from '../../src/domain/fit/keywords';
+import { getBody, parseBody } from '../../src/domain/lines/lineText';
 import type { EvidenceKind } from '../../src/types/evidence.types';
 import { findUnsupportedSkill } from './findUnsupportedSkill';
 import { createRelevanceRanker, type RelevanceRanker } from './relevance';
@@ -72,14 +73,15 @@ function rewriteSummary(context: RewriteContext, body: string): string {
 }
 
 /**
- * Sorts a one-line list by relevance. A skills list also gains one unsupported name from the
+ * Sorts a list by relevance. A skills list also gains one unsupported name from the
  * requirements, a common error of real models, so that the fact guard is visible in development.
  */
 function rewriteNameList(context: RewriteContext, { kind, body }: SectionInput): string {
-  if (body === '' || body.includes('\n')) return body;
-  const names = context.ranker.sortTexts(body.split(/, (?![^(]*\))/));
-  const unsupportedSkill = kind === 'skills' ? findUnsupportedSkill(context) : undefined;
-  return (unsupportedSkill ? [...names, unsupportedSkill] : names).join(', ');
+  const lines = parseBody(kind, body, true);
+  const sortedTexts = context.ranker.sortTexts(lines.map(({ text }) => text));
+  lines.sort((a, b) => sortedTexts.indexOf(a.text) - sortedTexts.indexOf(b.text));
+  const text = kind === 'skills' && lines.length > 0 ? findUnsupportedSkill(context) : undefined;
+  return getBody(text ? [...lines, { ...lines.at(-1), id: 'added', text }] : lines);
 }
 
 /** Rephrases each line, and appends the job's matching achievements that the CV lacks. */

@@ -21,7 +21,7 @@ const BODIES: Record<string, string> = {
     '• Designed Power BI and Tableau dashboards on stock and margin that 60 buyers and depot managers use every day',
     '• Rebuilt the weekly sales report as SQL models in dbt, cutting its preparation from two days to 40 minutes and improving forecast accuracy',
   ].join('\n'),
-  skills: 'Python, SQL, Forecasting, Data modelling, A/B testing',
+  skills: 'Programming: Python, SQL\nAnalysis: Forecasting, Data modelling, A/B testing',
 };
 
 export function buildSuggestionChanges(application: Application): Change[] {

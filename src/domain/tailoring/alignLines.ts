@@ -91,7 +91,9 @@ export function alignLines(
   const edits = segments.map((segment, index): LineEdit => {
     const original = pairs.get(segment);
     const lineId = lineIds.get(segment.lineId) ?? segment.lineId;
-    return { ...segment, id: `e${index}`, lineId, originals: original ? [original] : [] };
+    // The user's grouping of names is not for a suggestion to change.
+    const { group } = original ?? segment;
+    return { ...segment, id: `e${index}`, lineId, group, originals: original ? [original] : [] };
   });
 
   let previousIndex = -1;

@@ -1,4 +1,5 @@
 import type { LineEdit, Suggestion } from '../../types/suggestion.types';
+import { groupItems } from '../../utils/arrays';
 import { compareWording } from '../diff/compareWording';
 import { findUnchangedWords } from '../diff/findUnchangedWords';
 import { linesOf, type Word } from '../diff/lines';
@@ -40,15 +41,26 @@ export function highlightEdit({ text, originals, findings = [] }: LineEdit): Hig
   return parts;
 }
 
-/** Returns the edits to list on a card. Blank lines go, and neighbouring unchanged names share a row. */
-export function listEditRows(edits: readonly LineEdit[]): { edit: LineEdit; isChanged: boolean }[] {
-  const rows: { edit: LineEdit; isChanged: boolean }[] = [];
-  for (const edit of edits) {
-    const isChanged = !isUnchanged(edit);
+interface CardRow {
+  edit: LineEdit;
+  isChanged: boolean;
+}
+
+/** Returns the rows of a card, without blank lines. A group's adjacent unchanged names share a row. */
+export function listEditRows(edits: readonly LineEdit[]): CardRow[] {
+  const rows: CardRow[] = [];
+  for (const edit of [...groupItems(edits, ({ group }) => group).values()].flat()) {
     const last = rows.at(-1);
-    if (!isChanged && edit.kind === 'name' && last?.edit.kind === 'name' && !last.isChanged)
+    const continuesNames =
+      edit.kind === 'name' && last?.edit.kind === 'name' && last.edit.group === edit.group;
+    if (!isUnchanged(edit)) {
+      rows.push({ edit, isChanged: true });
+    } else if (continuesNames && !last.isChanged) {
       last.edit = { ...last.edit, text: `${last.edit.text}, ${edit.text}` };
-    else if (isChanged || edit.text !== '') rows.push({ edit, isChanged });
+    } else if (edit.text !== '') {
+      const text = edit.group ? `${edit.group}: ${edit.text}` : edit.text;
+      rows.push({ edit: { ...edit, text }, isChanged: false });
+    }
   }
   return rows;
 }

@@ -49,3 +49,7 @@ test('cites no item for a sentence that rests on the user’s own wording', () =
   const checkSummary = guard({ kind: 'general', ownTexts: ['I turn untidy data into reports.'] });
   expect(checkSummary('I turn messy data into reports.').citations).toEqual([]);
 });
+
+test('accepts a figure whose subject is abbreviated', () => {
+  expect(checkText('Ran A/B tests on checkout offers, lifting AOV by 6%')).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { parseBody } from '@/domain/lines/lineText';
 import { compareSuggestion, highlightEdit, listEditRows } from '@/domain/tailoring/cardContent';
 import { screenAnswer } from '../../fixtures/tailoring';
 
@@ -21,4 +22,13 @@ it('lists unchanged names in one row, and a new name in its own', () => {
 it('does not show a moved name as removed', () => {
   const { before } = compareSuggestion(suggest('skills', 'SQL, Forecasting'));
   expect(before[0].stretches).toEqual([{ text: 'Forecasting, SQL', changed: false }]);
+});
+
+it('keeps the user’s groups when an answer omits their labels', () => {
+  const lines = parseBody('skills', 'Code: SQL, R\nAnalysis: Forecasting', true);
+  const sections = [{ key: 'skills', kind: 'skills', lines }];
+  const { edits, suggested } = screenAnswer('skills', 'R, Forecasting, SQL', { sections })
+    .suggestions[0];
+  expect(suggested).toBe('Code: R, SQL\nAnalysis: Forecasting');
+  expect(listEditRows(edits).map(({ edit }) => edit.text)).toEqual(suggested.split('\n'));
 });

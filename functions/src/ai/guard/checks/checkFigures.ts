@@ -1,7 +1,7 @@
 import { isSameFigure, type Figure } from '@/domain/figures/findFigures';
-import { hasRelatedWord, type ParsedText } from '../sources';
+import { findStatedWords, hasRelatedWord, type ParsedText } from '../sources';
 import { PERIODS } from '../vocabulary/claims';
-import { isRelatedWord, isSameWord, type Word } from '../words';
+import type { Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
 import { findDates } from './checkDates';
 
@@ -32,13 +32,14 @@ function isLowerBound(figure: Figure, text: string): boolean {
 
 function isStated(figure: Figure, comparison: Comparison): boolean {
   const context = getContextWords(figure, comparison);
-  const isInContext = (other: Word): boolean =>
-    context.some((word) => isSameWord(word, other) || isRelatedWord(word, other));
+  const sharesContext = (words: Word[]): boolean =>
+    findStatedWords(context, { words }).length > 0 ||
+    context.some((word) => hasRelatedWord(word, { words }));
   return comparison.sources.some((source) =>
     source.figures.some(
       (other) =>
         isSameFigure(figure, other) &&
-        getContextWords(other, source).some(isInContext) &&
+        sharesContext(getContextWords(other, source)) &&
         (!isLowerBound(figure, comparison.text) || isLowerBound(other, source.text)),
     ),
   );
