@@ -527,7 +527,7 @@ service cloud.firestore {
         && data.kind in ['base', 'tailored']
         && (!('applicationId' in data) || isId(data.applicationId))
         && hasCvContent(data)
-        && isList(data.get('dismissedWarnings', []), 500)
+        && isText(data.get('dismissedWarnings', ''), 3500)
         && (!('lastExportedAt' in data) || isInstant(data.lastExportedAt));
     }
 
@@ -545,7 +545,7 @@ service cloud.firestore {
     }
 
     function hasLetterText(data) {
-      return isText(data.recipient, 500) && isText(data.subject, 500) && isList(data.lines, 3000);
+      return isText(data.recipient, 500) && isText(data.subject, 500) && isList(data.lines, 500);
     }
 
     function isLetter(data) {
@@ -553,7 +553,7 @@ service cloud.firestore {
           'recipient', 'subject', 'lines', 'settings', 'dismissedWarnings', 'earlierNames'
         ])
         && hasLetterText(data)
-        && isList(data.get('dismissedWarnings', []), 500)
+        && isText(data.get('dismissedWarnings', ''), 3500)
         && isList(data.get('earlierNames', []), 30)
         && allMatch(data.get('earlierNames', []), '.{1,200}')
         && (!('settings' in data) || isDocumentSettings(data.settings));

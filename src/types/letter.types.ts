@@ -17,7 +17,7 @@ export const letterEntries = {
   /** From the greeting to the signature. */
   lines: v.pipe(
     createLinesSchema(MAX_LETTER_LENGTH, 'A letter'),
-    limitStoredSize('A letter', (lines) => lines),
+    limitStoredSize('A letter', (lines) => lines, 500),
   ),
 };
 

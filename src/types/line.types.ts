@@ -1,9 +1,10 @@
 import * as v from 'valibot';
-import { idSchema } from './fields.types';
+import { freeText, idSchema } from './fields.types';
 import { webLinkSchema } from './reach.types';
 
-/** With these two limits a document stays within Firestore's 1 MiB, map overhead included. */
-const DOCUMENT_LIMITS = { lines: 3000, kilobytes: 800 } as const;
+/** These two limits keep a document within Firestore's 1 MiB, overhead included. */
+const MAX_LINE_COUNT = 3000;
+const MAX_KILOBYTES = 800;
 
 /** An evidence item that a line rests on, as it was worded when the line last agreed with it. */
 export const lineSourceSchema = v.object({
@@ -51,12 +52,10 @@ export const lineSchema = v.object({
 });
 export type Line = v.InferOutput<typeof lineSchema>;
 
-export const MAX_DISMISSED_WARNING_COUNT = 500;
+export const MAX_DISMISSED_WARNINGS_LENGTH = 3500;
 
-/** The keys of what the check before an export has raised already for a document. */
-export const dismissedWarningsSchema = v.optional(
-  v.pipe(v.array(v.string()), v.maxLength(MAX_DISMISSED_WARNING_COUNT)),
-);
+/** The space-separated keys of what the check before an export has raised already. */
+export const dismissedWarningsSchema = v.optional(freeText(MAX_DISMISSED_WARNINGS_LENGTH));
 
 export const MAX_EARLIER_NAME_COUNT = 30;
 
@@ -86,15 +85,16 @@ export function measureKilobytes(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length / 1000;
 }
 
-/** Enforces `DOCUMENT_LIMITS`. The size includes the evidence wording that the sources record. */
+/** The size includes the evidence wording that the sources record. */
 export function limitStoredSize<Content>(
   subject: string,
   getLines: (content: Content) => readonly Line[],
+  maxLineCount = MAX_LINE_COUNT,
 ): v.CheckAction<Content, () => string> {
-  const { lines, kilobytes } = DOCUMENT_LIMITS;
   return v.check(
-    (content) => getLines(content).length <= lines && measureKilobytes(content) <= kilobytes,
+    (content) =>
+      getLines(content).length <= maxLineCount && measureKilobytes(content) <= MAX_KILOBYTES,
     () =>
-      `${subject} holds at most ${lines.toLocaleString('en')} lines and ${kilobytes} KB, counting the evidence behind them. Delete some lines.`,
+      `${subject} holds at most ${maxLineCount.toLocaleString('en')} lines and ${MAX_KILOBYTES} KB, counting the evidence behind them. Delete some lines.`,
   );
 }

@@ -156,7 +156,7 @@ const SECTIONS = many(80, {
 const LETTER_TEXT = {
   recipient: text(500),
   subject: text(500),
-  lines: many(3000, { id: ID, text: 'abc' }),
+  lines: many(500, { id: ID, text: text(20) }),
 };
 
 export const CV = {
@@ -166,7 +166,7 @@ export const CV = {
   kind: 'tailored',
   applicationId: ID,
   headline: text(300),
-  dismissedWarnings: many(500, 'abcdef'),
+  dismissedWarnings: text(3500),
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };

@@ -28,7 +28,7 @@ export interface SectionUse extends BaseUse {
   source: LineSource;
 }
 
-export type EvidenceUse = EntryUse | LineUse | SectionUse;
+type EvidenceUse = EntryUse | LineUse | SectionUse;
 
 function listSectionUses(section: CvSection): EvidenceUse[] {
   const { entry, entrySource, unlocatedSources = [] } = section;

@@ -1,7 +1,7 @@
 import type { SectionKind } from '../../types/cv.types';
 import { filledLines } from '../../utils/text';
 
-export interface BodyLine {
+interface BodyLine {
   bullet: boolean;
   text: string;
 }

@@ -7,7 +7,7 @@ import { isOngoingWord } from '../evidence/typedDates';
 
 export const DATE_FIELDS = ['startDate', 'endDate'] as const;
 export type DateField = (typeof DATE_FIELDS)[number];
-export type TypedPeriod = Record<DateField, string>;
+type TypedPeriod = Record<DateField, string>;
 export type Period = Pick<CvEntry, DateField | 'current'>;
 
 interface PeriodReading {

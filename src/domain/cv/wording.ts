@@ -116,7 +116,7 @@ export const getWording = memoizeByIdentity((item: Evidence): Wording => ({
   ...buildWording(item),
 }));
 
-export function getSummaryWording(profile: Pick<Profile, 'summary'> | undefined): Wording {
+function getSummaryWording(profile: Pick<Profile, 'summary'> | undefined): Wording {
   return {
     evidenceId: PROFILE_SOURCE_ID,
     sectionKind: 'summary',

@@ -1,5 +1,5 @@
 import type { CvSection } from '../../types/cv.types';
-import { MAX_DISMISSED_WARNING_COUNT } from '../../types/line.types';
+import { MAX_DISMISSED_WARNINGS_LENGTH } from '../../types/line.types';
 import { hashText } from '../../utils/hash';
 import {
   findCorrections,
@@ -16,7 +16,7 @@ import { wrapHeadline } from './headlineSection';
 export interface CheckedDocument {
   sections: readonly CvSection[];
   headline?: string;
-  dismissedWarnings?: readonly string[];
+  dismissedWarnings?: string;
   /** Text outside the evidence whose figures the document may repeat, such as the job title. */
   knownTexts: readonly (string | undefined)[];
   /** A heading that quotes one of these is the advert's wording, and is not checked. */
@@ -24,11 +24,11 @@ export interface CheckedDocument {
   earlierNames?: readonly string[];
 }
 
-export interface CheckResult {
+interface CheckResult {
   corrections: Correction[];
   warnings: ExportWarning[];
   /** The document's `dismissedWarnings` once the user has seen this result and exported anyway. */
-  dismissedWarnings: string[];
+  dismissedWarnings: string;
 }
 
 const DISMISSAL_KEY_LENGTH = 6;
@@ -40,7 +40,7 @@ function getDismissalKey(finding: Correction | ExportWarning): string {
 
 /** What the user should know before they send a document, less what they have dismissed already. */
 export function checkDocument(document: CheckedDocument, context: CorrectionContext): CheckResult {
-  const { sections, headline = '', dismissedWarnings = [], knownTexts } = document;
+  const { sections, headline = '', dismissedWarnings = '', knownTexts } = document;
   const { requirements = [], earlierNames = [] } = document;
   const corrections = findCorrections(sections, context);
   const isInQuotedHeading = (warning: ExportWarning): boolean =>
@@ -60,7 +60,8 @@ export function checkDocument(document: CheckedDocument, context: CorrectionCont
     warnings: warnings.filter(isNew),
     dismissedWarnings: [...corrections, ...warnings]
       .map(getDismissalKey)
-      .slice(0, MAX_DISMISSED_WARNING_COUNT),
+      .join(' ')
+      .slice(0, MAX_DISMISSED_WARNINGS_LENGTH),
   };
 }
 

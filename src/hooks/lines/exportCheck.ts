@@ -11,7 +11,7 @@ import type { DocumentEditing } from './useLineEditor';
 export interface ExportCheck {
   document: CheckedDocument;
   editing: DocumentEditing;
-  setDismissedWarnings: (keys: string[]) => void;
+  setDismissedWarnings: (keys: string) => void;
 }
 
 export function hasFindings({ document, editing }: ExportCheck): boolean {

@@ -38,9 +38,14 @@ export const HeadlinePanel = memo(function HeadlinePanel({
         value={headline ?? profileHeadline}
         error={problemWith(cvSchema.entries.headline, headline)}
         readOnly={readOnly}
+        lines={1}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         onChangeText={(text) =>
-          editSettings({ headline: text === profileHeadline ? undefined : text }, 'headline')
+          editSettings(
+            { headline: text === profileHeadline ? undefined : text.replace(/\n/g, ' ') },
+            'headline',
+          )
         }
       />
     </Panel>
