@@ -26,13 +26,15 @@ interface Props<Warning> {
 function RemedyButton({
   remedy,
   editing,
+  isSecondary = false,
 }: {
   remedy: Remedy;
+  isSecondary?: boolean;
   editing: DocumentEditing;
 }): ReactElement {
   return (
     <Button
-      mode="contained-tonal"
+      mode={isSecondary ? 'text' : 'contained-tonal'}
       disabled={editing.readOnly}
       onPress={() => editing.editSections(remedy.apply)}
     >
@@ -43,6 +45,7 @@ function RemedyButton({
 
 function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactElement {
   const { kind, section, line, sentence } = warning;
+  const isPrompt = kind === 'prompt';
   const { editSections, readOnly } = editing;
   const { saveAsEvidence, isBlocked } = useSaveAsEvidence(editing);
   const [isEditing, setIsEditing] = useState(false);
@@ -67,8 +70,13 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
     <>
       <Text variant="bodyMedium">{sentence}</Text>
       <View style={arrange.actions}>
-        <Button compact disabled={readOnly} onPress={() => setIsEditing(true)}>
-          {kind === 'placeholder' || kind === 'prompt' ? 'Fill it in' : 'Edit'}
+        <Button
+          compact={!isPrompt}
+          mode={isPrompt ? 'contained-tonal' : 'text'}
+          disabled={readOnly}
+          onPress={() => setIsEditing(true)}
+        >
+          {kind === 'placeholder' || isPrompt ? 'Fill it in' : 'Edit'}
         </Button>
         {kind === 'figure' ? (
           <Button
@@ -81,7 +89,11 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
             This is true: add it to my evidence
           </Button>
         ) : (
-          <RemedyButton remedy={getOmissionRemedy(warning)} editing={editing} />
+          <RemedyButton
+            remedy={getOmissionRemedy(warning)}
+            editing={editing}
+            isSecondary={isPrompt}
+          />
         )}
       </View>
     </>

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { getPlainText, listTextParts } from '../../domain/documents/plainText';
+import { isOpenPrompt } from '../../domain/lines/prompts';
 import { copyText } from '../../hooks/copyText';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -10,6 +11,7 @@ import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Muted } from '../display/Muted';
+import { Notice } from '../display/Notice';
 import { Dialog } from '../overlays/Dialog';
 
 interface Props {
@@ -43,6 +45,9 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
         </>
       }
     >
+      {snapshot.kind !== 'cv' && snapshot.lines.some(isOpenPrompt) && (
+        <Notice tone="warning">{`A marked place in this ${snapshot.kind} still needs your own words.`}</Notice>
+      )}
       <Muted>
         For application forms. These are the words that an employer’s software reads from your file.
       </Muted>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { getBody } from '../../domain/lines/lineText';
+import { getBody, getTextRows, type TextRow } from '../../domain/lines/lineText';
+import { isHeading } from '../../domain/lines/prompts';
 import { useFormAnswers } from '../../hooks/formAnswers/useFormAnswers';
 import { STATEMENT_ID, type FormAnswer } from '../../types/formAnswer.types';
 import { PanelContent } from '../applications/detail/PanelContent';
@@ -10,6 +11,14 @@ import { Panel } from '../layout/Panel';
 
 interface Props {
   applicationId: string;
+}
+
+function renderRow({ lines }: TextRow, index: number): ReactNode {
+  return (
+    <Text key={index} variant={lines.some(isHeading) ? 'titleSmall' : 'bodyMedium'}>
+      {(index > 0 ? '\n' : '') + getBody(lines)}
+    </Text>
+  );
 }
 
 /** Renders nothing while loading, or if no question has been answered. */
@@ -21,7 +30,7 @@ export function FormAnswersPanel({ applicationId }: Props): ReactNode {
   const renderAnswer = ({ id, question, lines }: FormAnswer): ReactNode => (
     <Accordion key={id} title={question} initiallyOpen={id !== STATEMENT_ID}>
       <Text variant="bodyMedium" selectable>
-        {getBody(lines)}
+        {getTextRows(lines).map(renderRow)}
       </Text>
     </Accordion>
   );

@@ -20,8 +20,8 @@ export function StartPanel({ disabled, onWriteDraft, onChooseLetter }: Props): R
   return (
     <Panel title="Start with your evidence" icon="email-edit-outline">
       <Muted>
-        The draft takes the achievements that best answer this role, and you add why you want it. It
-        uses no AI.
+        Your best achievements for this role, put into a letter without AI. You add why you want the
+        job.
       </Muted>
       <View style={wide ? arrange.wrap : arrange.tight}>
         <Button mode="contained" disabled={disabled} onPress={onWriteDraft}>

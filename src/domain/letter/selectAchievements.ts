@@ -23,6 +23,11 @@ function getRowWeight({ priority, answer }: FitRow): number {
   return (priority === 'essential' ? 3 : 1) + Number(answer === 'confirmed');
 }
 
+function bearsOn(achievement: Achievement, { answer, support, evidence }: FitRow): boolean {
+  if (answer) return support.includes(achievement);
+  return evidence.some(({ item, source }) => item === achievement && source !== 'keyword');
+}
+
 /** The sum of the reciprocal ranks of `item` in `lists`. */
 function sumRanks(item: Evidence, lists: readonly Evidence[][]): number {
   return lists
@@ -81,6 +86,7 @@ export function selectAchievements(
     candidates = candidates.filter(({ text }) => fold(text) !== fold(best.item.text));
   }
 
-  const supportingCount = selected.filter((item) => listSupportedRows(item).length > 0).length;
-  return supportingCount === 0 ? selected : selected.slice(0, Math.max(supportingCount, MIN_COUNT));
+  // Two achievements that bear on the role are not padded with a third that does not.
+  const relevantCount = selected.filter((item) => rows.some((row) => bearsOn(item, row))).length;
+  return relevantCount === 0 ? selected : selected.slice(0, Math.max(relevantCount, MIN_COUNT));
 }

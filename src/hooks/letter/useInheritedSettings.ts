@@ -24,7 +24,8 @@ export function useInheritedSettings(
   const cvSettings = cv.value?.settings;
 
   const value = useMemo(() => {
-    if (cvSettings) return cvSettings;
+    // A page limit is chosen for the CV's own length.
+    if (cvSettings) return { ...cvSettings, maxPages: undefined };
     const settings = getLocalSettings();
     return { ...settings, language: detectLanguage(evidence ?? [], settings.language) };
   }, [cvSettings, evidence]);

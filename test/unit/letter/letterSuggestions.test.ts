@@ -88,6 +88,14 @@ test.each([
   expect([...leftOut, ...findings.filter(({ kind }) => kind !== 'word')]).not.toEqual([]);
 });
 
+test.each([
+  'I would like to apply for the Head of Planning role at Fabrikam Energy.',
+  'I would be glad to discuss my application, and look forward to hearing from you.',
+])('the courtesy %j has no finding', async (body) => {
+  const { suggestions } = await rewrite('s1', body);
+  expect(suggestions[0].edits.find(({ text }) => text === body).findings).toEqual([]);
+});
+
 test('the stand-in model’s unsupported skill is warned of', async () => {
   const { suggestions } = await suggest(standInModel);
   expect(suggestions.at(-1).edits[0].findings).toContainEqual(

@@ -1,8 +1,14 @@
+import { hasApplicationCue } from '@/domain/letter/applicationCues';
 import type { ComparedWord, Comparison } from './checks/check';
 import { findDates } from './checks/checkDates';
 import { findStatedWords, hasRelatedWord, parseText, selectSources } from './sources';
 import type { ParsedText, Source } from './sources';
-import { GENERIC_WORD, LANGUAGE_WORDS, type GuardLanguage } from './vocabulary/grammar';
+import {
+  COURTESY_WORD,
+  GENERIC_WORD,
+  LANGUAGE_WORDS,
+  type GuardLanguage,
+} from './vocabulary/grammar';
 import {
   AWARD_CLASSES,
   CREDENTIAL_WORD,
@@ -51,7 +57,7 @@ function isSpeltAsName(word: Word, { words }: ParsedText, language: GuardLanguag
 
 function compareWords(
   sentence: ParsedText,
-  { sources, candidates, entry, language }: Omit<Comparison, keyof ParsedText>,
+  { sources, candidates, entry, language, scopeKind }: Omit<Comparison, keyof ParsedText>,
 ): ComparedWord[] {
   const findStatedIn = (texts: readonly Source[]): Set<Word> =>
     new Set(texts.flatMap((source) => findStatedWords(sentence.words, source)));
@@ -59,17 +65,15 @@ function compareWords(
   // Under a job, only its title and description are context for every line.
   const contextWords = findStatedIn(candidates.filter(({ item }) => !entry || item === entry));
   const dates = findDates(sentence.text);
+  const isAddressedToEmployer = scopeKind === 'application' && hasApplicationCue(sentence.text);
 
   return sentence.words.map((word) => {
     const isName = word.isContent && isSpeltAsName(word, sentence, language);
     const isInDate = dates.some(({ start, end }) => start <= word.start && word.start < end);
-    if (!word.isContent || isInDate || statedWords.has(word))
-      return {
-        ...word,
-        isName: isName && !isInDate,
-        isContent: word.isContent && !isInDate,
-        support: 'stated',
-      };
+    const isCourtesy = isAddressedToEmployer && !isName && COURTESY_WORD.test(word.key);
+    const isContent = word.isContent && !isInDate && !isCourtesy;
+    if (!isContent || statedWords.has(word))
+      return { ...word, isName: isName && !isInDate, isContent, support: 'stated' };
     const isRelated =
       contextWords.has(word) ||
       NO_CLAIM_WORDS.some((pattern) => pattern.test(word.key)) ||

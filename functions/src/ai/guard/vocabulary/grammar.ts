@@ -40,6 +40,15 @@ export const GENERIC_WORD = createWordPattern(`
   experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento
   sector ambito puesto solid* trayectoria`);
 
+/** The words with which a letter applies, offers and thanks. They state nothing about a career. */
+export const COURTESY_WORD = createWordPattern(`
+  apply applying application role position post vacancy like glad happy pleased delighted welcome chance
+  opportunity discuss talk speak hear hearing look forward hope please thank thanks consider considering
+  consideration contribute bring further
+  bewerb* stelle gern* mochte freue* gesprach* personlich* einbringen vorstellen dank*
+  candidature postul* souhait* serais entretien echanger disposition remercie apporter
+  candidatura solicit* gustaria encantaria entrevista conversar gracias aportar`);
+
 /** Frequent words and endings of each language. `other` stands for French and Spanish. */
 export const LANGUAGE_WORDS = {
   en: createWordPattern(`and the of for with to who at *ing *ed`),
