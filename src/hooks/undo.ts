@@ -1,6 +1,5 @@
-import { invertChanges } from '../domain/records/invertChanges';
 import { captureRecordDrafts } from '../sync/drafts';
-import { enqueueChanges } from '../sync/writes';
+import { undoChanges } from '../sync/writes';
 import type { Change } from '../types/records.types';
 
 /** The snackbar action that reverses `batches` from memory. Create it before they are saved. */
@@ -13,7 +12,7 @@ export function createUndoAction(...batches: (readonly Change[])[]): {
   return {
     label: 'Undo',
     onPress: () => {
-      for (const changes of batches) void enqueueChanges(invertChanges(changes));
+      for (const changes of batches) undoChanges(changes);
       restoreDrafts();
     },
   };

@@ -28,6 +28,8 @@ export function useBatchSave(taskName: string): BatchSaver {
     return () => void (isMounted.current = false);
   }, []);
 
+  const stoppedMessage = `The ${taskName} stopped before the end. Try again: what was saved won’t be added twice.`;
+
   const saveAll = async (source: BatchSource): Promise<boolean> => {
     const batches = typeof source === 'function' ? await source() : source;
     const savedCount = await saveBatches(batches, (count) => setProgress(count / batches.length));
@@ -42,15 +44,14 @@ export function useBatchSave(taskName: string): BatchSaver {
     const isSaved = await saveAll(source).catch(() => false);
     isBusy.current = false;
     setProgress(undefined);
-    if (!isSaved) setHasStopped(true);
-    else if (isMounted.current) onSaved();
-    else notify(`Your ${taskName} has finished.`);
+    if (!isMounted.current) notify(isSaved ? `Your ${taskName} has finished.` : stoppedMessage);
+    else if (isSaved) onSaved();
+    else setHasStopped(true);
   };
 
   const isSaving = progress !== undefined;
   let problem: string | undefined;
-  if (hasStopped)
-    problem = `The ${taskName} stopped before the end. Try again: what was saved won’t be added twice.`;
+  if (hasStopped) problem = stoppedMessage;
   if (isSaving && isOffline)
     problem = `Waiting for the connection. Leave the app open, and the ${taskName} carries on when it returns.`;
   return {

@@ -5,6 +5,12 @@ interface UnsavedState {
   writes: UnsavedWrite[];
   /** The last draft did not fit on the device. */
   isStorageFull: boolean;
+  /** An import was under way when the app last closed. */
+  hasUnfinishedImport: boolean;
 }
 
-export const useUnsavedStore = create<UnsavedState>(() => ({ writes: [], isStorageFull: false }));
+export const useUnsavedStore = create<UnsavedState>(() => ({
+  writes: [],
+  isStorageFull: false,
+  hasUnfinishedImport: false,
+}));

@@ -55,6 +55,8 @@ export async function startEngine(userId: string): Promise<SyncEngine> {
     onCollectionChange: (collection, state) =>
       useRecordsStore.setState({ [getCollectionKey(collection)]: state }),
     onWritesChange: (writes) => useUnsavedStore.setState({ writes }),
+    onUnfinishedImportChange: (hasUnfinishedImport) =>
+      useUnsavedStore.setState({ hasUnfinishedImport }),
   });
   const unsubscribers = [
     watchNetworkChanges(engine),

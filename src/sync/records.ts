@@ -1,6 +1,4 @@
-import { deleteRecord } from '../domain/records/changes';
-import { listDependentCollections } from '../domain/records/collections';
-import type { Change, CollectionDefinition, Identified } from '../types/records.types';
+import type { CollectionDefinition, Identified } from '../types/records.types';
 import { getEngine } from './currentEngine';
 import type { SyncEngine } from './engine/syncEngine';
 
@@ -48,17 +46,4 @@ export function getLoadedRecords<Item extends Identified>(
   collection: CollectionDefinition<Item>,
 ): Item[] {
   return getEngine()?.local.listRecords(collection) ?? [];
-}
-
-/** The changes that delete `record` and every record that belongs to it. */
-export async function readDeletionChanges<Item extends Identified>(
-  collection: CollectionDefinition<Item>,
-  record: NoInfer<Item>,
-): Promise<Change[]> {
-  const dependentDeletions = await Promise.all(
-    listDependentCollections(collection, record.id).map(async (dependent) =>
-      (await readCollection(dependent)).map((item) => deleteRecord(dependent, item)),
-    ),
-  );
-  return [deleteRecord(collection, record), ...dependentDeletions.flat()];
 }

@@ -3,8 +3,7 @@ import { isOffline } from '../store/connectionStore';
 import type { Change } from '../types/records.types';
 import type { ConflictAnswer, SaveResult } from '../types/writes.types';
 import { getEngine } from './currentEngine';
-import type { SaveOptions } from './engine/syncEngine';
-import { MAX_CONCURRENT_WRITES } from './engine/writeSender';
+import type { SaveOptions } from './engine/recordWriter';
 
 /** Starts a new save, which the spec disables while offline. */
 export async function saveChanges(
@@ -14,67 +13,45 @@ export async function saveChanges(
   return isOffline() ? { status: 'offline' } : enqueueChanges(changes, options);
 }
 
-/** Queues changes even while offline, for the rest of an action that began online, or its undo. */
+/** Queues changes even while offline, for the rest of an action that began online. */
 export async function enqueueChanges(
   changes: readonly Change[],
   options?: SaveOptions,
 ): Promise<SaveResult> {
-  return getEngine()?.saveChanges(changes, options) ?? { status: 'offline' };
+  return getEngine()?.writer.saveChanges(changes, options) ?? { status: 'offline' };
+}
+
+/** Reverses a save, even while offline. `changes` must be the very list that was saved. */
+export function undoChanges(changes: readonly Change[]): void {
+  getEngine()?.writer.undoChanges(changes);
 }
 
 /** Queues a keystroke in an autosaving editor. It is sent after a pause. */
 export function saveEdit(change: Change): void {
-  getEngine()?.saveEdit(change);
+  getEngine()?.writer.saveEdit(change);
 }
 
 export function flushEdits(): void {
   getEngine()?.sender.flushEdits();
 }
 
-/**
- * Stops the listeners of the collections in `changes`, and returns the function that restarts them.
- * A listener reprocesses its whole result after every batch, which makes a long save quadratic.
- */
+/** Stops the listeners of the collections in `changes`, and returns the function that restarts them. */
 export function pauseListeners(changes: readonly Change[]): () => void {
-  const paths = new Set(changes.map(({ path }) => path));
-  const paused = (getEngine()?.subscriptions.listActive() ?? []).filter(
-    ({ collection, state }) => paths.has(collection.path) && state.isLive,
-  );
-  for (const subscription of paused) subscription.stop();
-  return () => {
-    const active = getEngine()?.subscriptions.listActive() ?? [];
-    for (const subscription of paused) if (active.includes(subscription)) subscription.start();
-  };
+  return getEngine()?.subscriptions.pauseListeners(changes) ?? (() => undefined);
 }
 
-/**
- * Saves `batches`, each atomically, and resolves with how many were saved. Only a few are queued at
- * a time, since the device cannot hold a large import. After a refusal no more are started.
- */
+/** Saves `batches`, each atomically, and resolves with how many were saved. */
 export async function saveBatches(
   batches: readonly (readonly Change[])[],
   onProgress: (savedCount: number) => void,
 ): Promise<number> {
   const engine = getEngine();
   if (!engine || isOffline()) return 0;
-  const resumeListeners = pauseListeners(
-    batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : [],
-  );
+  return engine.batchSaver.saveBatches(batches, onProgress);
+}
 
-  const remaining = [...batches];
-  let savedCount = 0;
-  const saveRemaining = async (): Promise<void> => {
-    for (let batch = remaining.shift(); batch; batch = remaining.shift()) {
-      const result = await engine.saveChanges(batch);
-      const { status } = result.status === 'waiting' ? await result.outcome : result;
-      if (status === 'saved') savedCount += 1;
-      else remaining.length = 0;
-      onProgress(savedCount);
-    }
-  };
-  await Promise.all(Array.from({ length: MAX_CONCURRENT_WRITES }, saveRemaining));
-  resumeListeners();
-  return savedCount;
+export function dismissUnfinishedImport(): void {
+  getEngine()?.batchSaver.clearMarker();
 }
 
 /** Sends a refused write again, with the user's answer to a conflict or their choice to override. */

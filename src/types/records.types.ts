@@ -34,16 +34,31 @@ export interface CollectionDefinition<Item extends Identified = Identified> exte
   isReadById?: boolean;
   /** A record can be deleted, but never changed. */
   isWriteOnce?: boolean;
+  /** The app writes it unasked, so it is never shown as an unsaved change. */
+  isAutomatic?: boolean;
   /** Limits a read to one document. */
   onlyId?: string;
 }
 
+export const EXPANSIONS = ['deleteApplication', 'deleteCv', 'assumeSentCopies'] as const;
+export type Expansion = (typeof EXPANSIONS)[number];
+
+interface ChangeTarget {
+  path: string;
+  id: string;
+  /** Names the part that needs other records. The queue reads them, so the save need not wait. */
+  expansion?: Expansion;
+  /** Earlier states that format 1 sent without a receipt. One that was stored is the real base. */
+  unconfirmedBases?: Identified[];
+}
+
 /** One write to one record, with the `base` that it was built from. A list of them is atomic. */
-export type Change = { path: string; id: string } & (
-  | { action: 'insert'; base?: undefined; record: Identified }
-  | { action: 'update'; base: Identified; record: Identified }
-  | { action: 'delete'; base: Identified; record?: undefined }
-);
+export type Change = ChangeTarget &
+  (
+    | { action: 'insert'; base?: undefined; record: Identified }
+    | { action: 'update'; base: Identified; record: Identified }
+    | { action: 'delete'; base: Identified; record?: undefined }
+  );
 
 /** Why a document that exists has no record. */
 export type ReadProblem = 'newerFormat' | 'malformed';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Change } from './records.types';
+import { EXPANSIONS, type Change } from './records.types';
 
 const conflictSchema = v.object({
   /** The record's id, then the field names and item ids that lead to the value. */
@@ -31,17 +31,22 @@ const refusalSchema = v.variant('reason', [
 export type Refusal = v.InferOutput<typeof refusalSchema>;
 
 const recordSchema = v.looseObject({ id: v.string() });
-const addressEntries = { path: v.string(), id: v.string() };
+const targetEntries = {
+  path: v.string(),
+  id: v.string(),
+  expansion: v.optional(v.picklist(EXPANSIONS)),
+  unconfirmedBases: v.optional(v.array(recordSchema)),
+};
 
 const changeSchema: v.GenericSchema<unknown, Change> = v.variant('action', [
-  v.object({ ...addressEntries, action: v.literal('insert'), record: recordSchema }),
+  v.object({ ...targetEntries, action: v.literal('insert'), record: recordSchema }),
   v.object({
-    ...addressEntries,
+    ...targetEntries,
     action: v.literal('update'),
     base: recordSchema,
     record: recordSchema,
   }),
-  v.object({ ...addressEntries, action: v.literal('delete'), base: recordSchema }),
+  v.object({ ...targetEntries, action: v.literal('delete'), base: recordSchema }),
 ]);
 
 /** A save that the server has not confirmed. */
@@ -53,6 +58,8 @@ export const pendingWriteSchema = v.object({
   changes: v.array(changeSchema),
   /** Typed into an autosaving editor: it has one change, and stays visible even when refused. */
   isEdit: v.optional(v.boolean()),
+  /** The edits that it includes. Their rows are removed only after its own is stored. */
+  replacedIds: v.optional(v.array(v.string())),
   refusal: v.optional(refusalSchema),
   answers: v.optional(v.array(answerSchema)),
   /** The user chose to restore a record that was deleted, or to delete one that has changed. */
@@ -64,7 +71,7 @@ export type PendingWrite = v.InferOutput<typeof pendingWriteSchema>;
 export interface UnsavedWrite extends PendingWrite {
   /** The device had no room for it, so it ends with the process. */
   isMemoryOnly: boolean;
-  /** Its form closed before the server answered. */
+  /** Its form closed before the server answered, or an attempt has failed. */
   isOverdue: boolean;
 }
 

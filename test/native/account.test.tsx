@@ -57,7 +57,7 @@ test('signing out with a draft asks first, then empties the storage', async () =
   expect(await AsyncStorage.getAllKeys()).toEqual(
     expect.arrayContaining([
       expect.stringContaining(':draft:'),
-      expect.stringContaining(':mirror:'),
+      expect.stringContaining(':cache:'),
     ]),
   );
 

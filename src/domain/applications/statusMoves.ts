@@ -99,3 +99,16 @@ export function buildMoveChanges(
     }),
   ];
 }
+
+/** `buildMoveChanges` for a caller without the sent copies, which the write queue then reads. */
+export function buildQueuedMoveChanges(
+  application: Application,
+  move: StatusMove,
+  eventId: string,
+): Change[] {
+  return buildMoveChanges(application, move, eventId).map((change) =>
+    change.path === collections.applications.path && isSending(application, move.to)
+      ? { ...change, expansion: 'assumeSentCopies' }
+      : change,
+  );
+}

@@ -5,6 +5,13 @@ const MAX_CHANGE_COUNT = 100;
 /** Small enough to be confirmed in time on a slow mobile connection. */
 const MAX_CHARACTER_COUNT = 300_000;
 
+/** A change that is still to be expanded needs about this many requests. */
+const EXPANSION_WEIGHT = 10;
+
+function estimateChangeCount(changes: readonly Change[]): number {
+  return changes.reduce((sum, { expansion }) => sum + (expansion ? EXPANSION_WEIGHT : 1), 0);
+}
+
 /** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */
 export function inBatches(groups: readonly Change[][]): Change[][] {
   const batches: Change[][] = [];
@@ -14,7 +21,7 @@ export function inBatches(groups: readonly Change[][]): Change[][] {
     const open = batches.at(-1);
     if (
       open &&
-      open.length + group.length <= MAX_CHANGE_COUNT &&
+      estimateChangeCount([...open, ...group]) <= MAX_CHANGE_COUNT &&
       filled + size <= MAX_CHARACTER_COUNT
     ) {
       open.push(...group);

@@ -46,6 +46,7 @@ export const applicationCollections = {
     name: 'assessments',
     label: 'fit assessment',
     schema: assessmentSchema,
+    isAutomatic: true,
     isWriteOnce: true,
   }),
   aiHints: defineNestedCollection('applications', {
@@ -138,6 +139,7 @@ export const collections = {
     name: 'versions',
     label: 'CV version',
     schema: cvVersionSchema,
+    isAutomatic: true,
     isReadById: true,
     isWriteOnce: true,
   }),
@@ -145,6 +147,7 @@ export const collections = {
     name: 'versionSummaries',
     label: 'CV version',
     schema: versionSummarySchema,
+    isAutomatic: true,
     isWriteOnce: true,
   }),
   tailorRuns: defineCollection({
@@ -198,10 +201,12 @@ export function listDependentCollections(
   });
 }
 
-/** Returns undefined unless `path` is a nested collection. */
-export function getParentAddress(path: string): DocumentAddress | undefined {
-  const [parentPath, id, name] = path.split('/');
-  return parentPath && id && name ? { path: parentPath, id } : undefined;
+/** The record that another belongs to, if there is one. */
+export function getParentAddress({ path, id }: DocumentAddress): DocumentAddress | undefined {
+  const { keyedBy, parent } = getCollectionAt(path);
+  if (keyedBy) return { path: keyedBy, id };
+  const [, parentId] = path.split('/');
+  return parent && parentId ? { path: parent, id: parentId } : undefined;
 }
 
 /** What is written together with the `record` at `path`, or with its tombstone. */

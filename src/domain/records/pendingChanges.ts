@@ -1,13 +1,16 @@
 import type { Change, Identified } from '../../types/records.types';
 import type { PendingWrite } from '../../types/writes.types';
-import { getCollectionAt, getDerivedRecord } from './collections';
+import { getCollectionAt, getDerivedRecord, getParentAddress } from './collections';
 import { mergeWithAnswers } from './merge';
+import { findBase } from './planWrite';
 
 function applyChange(
   theirs: Identified | undefined,
-  { path, base, record: mine }: Change,
+  change: Change,
   answers?: PendingWrite['answers'],
 ): Identified | undefined {
+  const { path, record: mine } = change;
+  const base = findBase(change, theirs);
   if (!mine) return undefined;
   if (!theirs) return base ? undefined : mine;
   return mergeWithAnswers({ base, mine, theirs }, answers, getCollectionAt(path)).merged;
@@ -37,6 +40,11 @@ export function combineEdits(first: Change, second: Change): Change {
 }
 
 /** The top-level record that a change writes, or writes under. Writes that share one keep their order. */
-export function getRootKey({ path, id }: Change): string {
-  return `${path}/${id}`.split('/', 2).join('/');
+export function getRootKey(change: Change): string {
+  const { path, id } = getParentAddress(change) ?? change;
+  return `${path}/${id}`;
+}
+
+export function isAutomaticWrite({ changes }: PendingWrite): boolean {
+  return changes.every(({ path }) => getCollectionAt(path).isAutomatic);
 }

@@ -47,6 +47,21 @@ function getChangedValues(
     .map((name) => newFields[name]);
 }
 
+/** The latest state that both `change` and `theirs` descend from. */
+export function findBase(
+  { path, base, unconfirmedBases }: Change,
+  theirs: Identified | undefined,
+): Identified | undefined {
+  if (!unconfirmedBases || !theirs) return base;
+  const collection = getCollectionAt(path);
+  const wasStored = (record: Identified): boolean => {
+    const mine = normalizeRecord(collection, record);
+    const { merged } = mergeWithAnswers({ base, mine, theirs }, [], collection);
+    return getChangedValues(collection, theirs, merged).length === 0;
+  };
+  return unconfirmedBases.findLast(wasStored) ?? base;
+}
+
 function planRecord(change: Change, record: Identified, revision: number): WritePlan {
   const result = v.safeParse(getCollectionAt(change.path).schema, record);
   if (!result.success) return { refusal: { reason: 'invalid', message: result.issues[0].message } };
@@ -62,9 +77,10 @@ function planChange(
 ): WritePlan {
   if (stored?.problem) return { refusal: { reason: 'unreadable' } };
   const collection = getCollectionAt(change.path);
-  const base = change.base && normalizeRecord(collection, change.base);
-  const mine = change.record && normalizeRecord(collection, change.record);
   const theirs = stored?.record;
+  const [base, mine] = [findBase(change, theirs), change.record].map(
+    (record) => record && normalizeRecord(collection, record),
+  );
   const revision = (stored?.revision ?? 0) + 1;
 
   if (!mine) {
@@ -93,7 +109,7 @@ function planChange(
 export function getRequiredParents({ changes }: PendingWrite): DocumentAddress[] {
   const writtenKeys = new Set(changes.map(({ path, id }) => `${path}/${id}`));
   return changes
-    .flatMap(({ path, record }) => (record && getParentAddress(path)) ?? [])
+    .flatMap((change) => (change.record && getParentAddress(change)) ?? [])
     .filter(({ path, id }) => !writtenKeys.has(`${path}/${id}`));
 }
 

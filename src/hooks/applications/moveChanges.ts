@@ -1,7 +1,6 @@
 import {
-  isSending,
+  buildQueuedMoveChanges,
   moveKind,
-  buildMoveChanges,
   type StatusMove,
 } from '../../domain/applications/statusMoves';
 import { buildReasonChanges } from '../../domain/applications/timelineEdits';
@@ -11,17 +10,14 @@ import { readCollection } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
 
-/** Reads the events or the sent copies only if `move` needs them, so that opening the list loads none. */
+/** Makes a request only to correct the closing entry of a timeline that is not on screen. */
 export async function prepareMoveChanges(
   application: Application,
   move: StatusMove,
 ): Promise<Change[]> {
-  if (moveKind(application, move.to) === 'changeReason') {
+  if (moveKind(application, move.to) === 'changeReason' && move.outcome === application.outcome) {
     const events = await readCollection(collections.events(application.id));
     return buildReasonChanges(application, events, move, newId());
   }
-  const copies = isSending(application, move.to)
-    ? await readCollection(collections.sent(application.id))
-    : [];
-  return buildMoveChanges(application, move, newId(), copies);
+  return buildQueuedMoveChanges(application, move, newId());
 }

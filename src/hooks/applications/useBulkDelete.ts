@@ -1,9 +1,8 @@
 import { formatApplicationCount, listEmployers } from '../../domain/applications/bulkActions';
+import { buildApplicationDeletion } from '../../domain/records/deletions';
 import type { Application } from '../../types/application.types';
 import { confirm } from '../feedback';
-import { prepareChangeGroups } from './prepareChangeGroups';
 import { useBulkSave } from './useBulkSave';
-import { readApplicationDeletion } from './useDeleteApplication';
 
 interface BulkDeletion {
   confirmAndDelete: () => void;
@@ -25,8 +24,8 @@ export function useBulkDelete(
     });
     if (!isConfirmed) return;
     saveBulk(
-      async () => ({
-        changeGroups: await prepareChangeGroups(applications, readApplicationDeletion),
+      () => ({
+        changeGroups: applications.map((application) => [buildApplicationDeletion(application)]),
         describeResult: (count) => `Deleted ${formatApplicationCount(count)}.`,
       }),
       onDeleted,

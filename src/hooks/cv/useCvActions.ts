@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { buildUnlinkChanges, duplicateCvChanges } from '../../domain/cv/cvChanges';
 import { collections } from '../../domain/records/collections';
+import { buildCvDeletion } from '../../domain/records/deletions';
 import { newId } from '../../services/device/newId';
-import { readCollection, readDeletionChanges, readRecord } from '../../sync/records';
+import { readRecord } from '../../sync/records';
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
@@ -13,24 +14,6 @@ export interface CvActions {
   duplicate: (cv: CvSummary) => void;
   remove: (cv: CvSummary) => Promise<void>;
   blocked: boolean;
-}
-
-async function readCvDeletion(
-  cvId: string,
-  applications: readonly Application[],
-): Promise<Change[]> {
-  const [cv, runs] = await Promise.all([
-    readRecord(collections.cvs, cvId),
-    readCollection(collections.tailorRuns),
-  ]);
-  if (!cv) return [];
-  // A pending run belongs to the server, which removes it on finding that its CV has gone.
-  const endedRuns = runs.filter((run) => run.cvId === cvId && run.state !== 'pending');
-  const deletions = await Promise.all([
-    readDeletionChanges(collections.cvs, cv),
-    ...endedRuns.map((run) => readDeletionChanges(collections.tailorRuns, run)),
-  ]);
-  return [...deletions.flat(), ...buildUnlinkChanges(cvId, applications)];
 }
 
 export function useCvActions(
@@ -55,13 +38,16 @@ export function useCvActions(
     });
   };
 
-  const remove = async ({ id, name, applicationId }: CvSummary): Promise<void> => {
+  const remove = async (summary: CvSummary): Promise<void> => {
+    const { id, name, applicationId } = summary;
     const kept = applicationId
       ? 'Your evidence, the application and the copies you sent stay.'
       : 'Your evidence stays.';
     const question = { title: 'Delete this CV?', message: `“${name}” will be deleted. ${kept}` };
     if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
-    await save(() => readCvDeletion(id, applications), { undoMessage: 'CV deleted.' });
+    await save([buildCvDeletion(summary), ...buildUnlinkChanges(id, applications)], {
+      undoMessage: 'CV deleted.',
+    });
   };
 
   return { duplicate, remove, blocked };

@@ -1,9 +1,8 @@
 import { collections } from '../../domain/records/collections';
-import { invertChanges } from '../../domain/records/invertChanges';
 import { exportChanges } from '../../domain/sent/recordExport';
 import { getVersionChanges } from '../../sync/cvVersions';
 import { getLoadedRecords } from '../../sync/records';
-import { enqueueChanges } from '../../sync/writes';
+import { enqueueChanges, undoChanges } from '../../sync/writes';
 import type { SentCopy } from '../../types/snapshot.types';
 import { useRecord, useRecords } from '../useRecords';
 
@@ -36,6 +35,6 @@ export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRe
       ...(cv ? getVersionChanges(cv, 'export') : []),
     ];
     await enqueueChanges(changes);
-    return () => void enqueueChanges(invertChanges(changes));
+    return () => undoChanges(changes);
   };
 }

@@ -17,6 +17,6 @@ export function useStoredAssessment(applicationId: string, rows: readonly Assess
     if (!stored || blocked || offered.current === rows) return;
     offered.current = rows;
     const changes = assessmentChanges({ id: newId(), applicationId, rows, stored });
-    if (changes.length > 0) void save(changes);
+    if (changes.length > 0) void save(changes, { isOptimistic: true });
   }, [applicationId, rows, stored, blocked, save]);
 }

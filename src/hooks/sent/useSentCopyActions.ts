@@ -20,7 +20,7 @@ export function useSentCopyActions({ application, copy }: SentCopyRecords): Sent
     const verb = wasSent(application, copy) ? 'sent' : 'exported';
     const isConfirmed = await confirm({
       title: 'Delete this copy?',
-      message: `It is your record of the ${noun} that you ${verb}, and cannot be brought back.`,
+      message: `It is your record of the ${noun} that you ${verb}. You can undo this for a few seconds afterwards.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -3,6 +3,8 @@ import {
   collection,
   doc,
   initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   onSnapshot,
   query,
   setLogLevel,
@@ -23,7 +25,11 @@ setLogLevel('silent');
 let firestore: Firestore | undefined;
 
 export function addListener(target: ListenTarget, observer: DocumentObserver): () => void {
-  firestore ??= initializeFirestore(backend().app, backend().firestoreSettings ?? {});
+  firestore ??= initializeFirestore(backend().app, {
+    ...backend().firestoreSettings,
+    // The default cache outlives a listener, and would answer the next one as if it were offline.
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
   const options = { includeMetadataChanges: true };
 
   // No two listeners share a document, so the SDK answers from its cache only when it is offline.

@@ -18,7 +18,7 @@ export function getUserPrefix(userId: string): string {
 }
 
 /** The start of the keys that hold one kind of a user's data. */
-export function getKeyPrefix(userId: string, kind: 'cache' | 'draft' | 'write'): string {
+export function getKeyPrefix(userId: string, kind: 'cache' | 'draft' | 'write' | 'import'): string {
   return `${getUserPrefix(userId)}${kind}:2:`;
 }
 
@@ -69,6 +69,10 @@ export async function readRow<Content>(
   return parseRow(await storage.getItem(key).catch(() => null), schema);
 }
 
+export function isOversized(row: string): boolean {
+  return new TextEncoder().encode(row).length > MAX_ROW_BYTES;
+}
+
 /** Writes a row, or removes it if `content` is undefined. Resolves false if the storage refused. */
 export async function writeRow(
   storage: KeyValueStorage,
@@ -76,7 +80,7 @@ export async function writeRow(
   content: unknown,
 ): Promise<boolean> {
   const row = content === undefined ? undefined : JSON.stringify(content);
-  if (row && new TextEncoder().encode(row).length > MAX_ROW_BYTES) return false;
+  if (row && isOversized(row)) return false;
   const request = row === undefined ? storage.removeItem(key) : storage.setItem(key, row);
   return request.then(
     () => true,

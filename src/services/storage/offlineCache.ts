@@ -12,6 +12,7 @@ import { getCollectionKey } from '../../domain/records/collections';
 import type { CollectionDefinition, StoredRecord } from '../../types/records.types';
 import {
   getKeyPrefix,
+  isOversized,
   readRow,
   readRows,
   removeRows,
@@ -101,12 +102,12 @@ export class OfflineCache {
     });
   }
 
-  /** Removes what is cached of the deleted records `ids` at `path`, and of all under them. */
-  removeRecordContents(path: string, ids: ReadonlySet<string>): Promise<void> {
+  /** Removes what is cached of the deleted records `ids`, and of all under them. */
+  removeRecordContents(ids: ReadonlySet<string>): Promise<void> {
     return this.enqueueTask(async () => {
       for (const key of (await this.readIndexes()).keys()) {
-        const [rootPath, id = ''] = key.split('/');
-        if (rootPath === path && ids.has(id)) await this.removeCollection(key);
+        const [, id = ''] = key.split('/');
+        if (ids.has(id)) await this.removeCollection(key);
       }
     });
   }
@@ -117,7 +118,7 @@ export class OfflineCache {
     this.latestContents.set(key, content);
     const isLatest = (): boolean => !this.isClosed && this.latestContents.get(key) === content;
     let isWritten = await writeRow(this.storage, key, content);
-    if (!isWritten) {
+    if (!isWritten && !isOversized(JSON.stringify(content))) {
       await this.enqueueTask(async () => {
         for (const evictedKey of getEvictionOrder(await this.readIndexes())) {
           await this.removeCollection(evictedKey);

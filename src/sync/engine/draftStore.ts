@@ -6,6 +6,7 @@ import {
   type KeyValueStorage,
 } from '../../services/storage/deviceRows';
 import type { OfflineCache } from '../../services/storage/offlineCache';
+import { sameJson } from '../../utils/sameJson';
 
 const draftRowSchema = v.object({ key: v.string(), sequence: v.number(), content: v.unknown() });
 type DraftRow = v.InferOutput<typeof draftRowSchema>;
@@ -55,6 +56,9 @@ export class DraftStore {
 
   /** Resolves false if the device had no room. */
   async writeDraft(key: string, content: unknown): Promise<boolean> {
+    // A copy of another tab's unchanged draft would be offered again after that tab has saved it.
+    const [adoptedName = ''] = this.adoptedRows.get(key) ?? [];
+    if (sameJson(this.rows.get(adoptedName)?.content, content)) return true;
     const sequence = Math.max(0, ...Array.from(this.rows.values(), (row) => row.sequence)) + 1;
     const isStored = await this.setRow(this.getOwnName(key), { key, sequence, content });
     if (isStored) this.removeAdoptedRow(key);

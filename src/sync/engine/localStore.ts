@@ -25,11 +25,13 @@ export class LocalStore {
   }
 
   /** The records as the user sees them: confirmed, with the waiting writes applied. */
-  listRecords<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
+  listRecords<Item extends Identified>(
+    collection: CollectionDefinition<Item>,
+    writes = this.options.getVisibleWrites(),
+  ): Item[] {
     const { path, onlyId } = collection;
     const recordsById = new Map(this.listStored(collection).map(({ id, record }) => [id, record]));
-    for (const write of this.options.getVisibleWrites())
-      applyPendingWrite(recordsById, path, write);
+    for (const write of writes) applyPendingWrite(recordsById, path, write);
     const records = onlyId ? [recordsById.get(onlyId)] : [...recordsById.values()];
     // Every record at a path was parsed by, or built for, that path's schema.
     return records.filter((record) => record !== undefined) as Item[];

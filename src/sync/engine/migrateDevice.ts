@@ -17,7 +17,11 @@ const recordSchema = v.looseObject({ id: v.string(), revision: v.optional(v.numb
 type Format1Record = v.InferOutput<typeof recordSchema>;
 
 const labelSchema = v.object({ omitted: v.number() });
-const editorDraftSchema = v.object({ base: recordSchema, mine: recordSchema });
+const editorDraftSchema = v.object({
+  base: recordSchema,
+  mine: recordSchema,
+  sent: v.array(recordSchema),
+});
 
 interface Context {
   userId: string;
@@ -34,10 +38,15 @@ function createEditChange(key: string, draft: v.InferOutput<typeof editorDraftSc
   const path = key.slice(0, -id.length - 1);
   const migrateRecord = (fields: Format1Record): Format1Record =>
     v.parse(recordSchema, getCollectionAt(path).migrate?.(fields) ?? fields);
-  const record = migrateRecord(draft.mine);
+  const edit = {
+    path,
+    id,
+    record: migrateRecord(draft.mine),
+    unconfirmedBases: draft.sent.map(migrateRecord),
+  };
   // Revision 0 stood for a letter that had never been stored.
-  if (draft.base.revision === 0) return { action: 'insert', path, id, record };
-  return { action: 'update', path, id, base: migrateRecord(draft.base), record };
+  if (draft.base.revision === 0) return { ...edit, action: 'insert' };
+  return { ...edit, action: 'update', base: migrateRecord(draft.base) };
 }
 
 async function migrateDrafts({ userId, storage, drafts, log, createId }: Context): Promise<void> {

@@ -35,7 +35,10 @@ async function refreshRecords({ local, remote }: Context, write: PendingWrite): 
 function storeConfirmed(local: LocalStore, writes: readonly DocumentWrite[]): void {
   for (const path of new Set(writes.map((write) => write.path))) {
     const collection = getCollectionAt(path);
-    const documents = writes.filter((write) => write.path === path);
+    // A listener may have reported the same revision already, and only its copy has the server's time.
+    const documents = writes.filter(
+      (write) => write.path === path && write.fields.revision !== local.findStored(write)?.revision,
+    );
     local.mergeRecords(
       path,
       documents.map((document) => parseDocument(collection, document)),

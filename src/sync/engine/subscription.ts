@@ -7,10 +7,10 @@ import { sameJson } from '../../utils/sameJson';
 import { isRejection, type ConnectionMonitor } from './connectionMonitor';
 import type { LocalStore } from './localStore';
 import type { RemoteStore } from './remoteStore';
+import { getRetryDelayMs } from './retryDelay';
 
 /** `syncedAt` is the time of a request, which may commit after a later one. */
 const CURSOR_OVERLAP_MS = 30_000;
-const RETRY_DELAY_MS = 1000;
 const MAX_ATTEMPT_COUNT = 4;
 const MAX_CACHE_DELAY_MS = 500;
 
@@ -21,8 +21,8 @@ export interface SubscriptionContext {
   local: LocalStore;
   cache: OfflineCache;
   logError: ErrorLogger;
-  /** Resolves once the account has its derived records. */
-  ensureAccountUpgraded: () => Promise<void>;
+  /** Replaces the collection in `local` with the server's. */
+  refreshRecords: (collection: CollectionDefinition) => Promise<void>;
   onStateChange: (collection: CollectionDefinition, state: CollectionState) => void;
 }
 
@@ -34,6 +34,8 @@ export class Subscription {
   private isLoaded = false;
   private hasUncachedChanges = false;
   private failureCount = 0;
+  /** Restarts since a listener last answered. */
+  private retryCount = 0;
   /** Aborted when the subscription stops or restarts. */
   private run: AbortController | undefined;
   private cacheTimer: ReturnType<typeof setTimeout> | undefined;
@@ -127,10 +129,7 @@ export class Subscription {
   }
 
   private async readAfresh(signal: AbortSignal): Promise<void> {
-    const { local, remote, ensureAccountUpgraded } = this.context;
-    if (this.collection.writer !== 'owner' && !this.collection.onlyId)
-      await ensureAccountUpgraded();
-    await local.replaceRecords(this.collection, () => remote.readCollection(this.collection));
+    await this.context.refreshRecords(this.collection);
     if (!signal.aborted) this.markLive();
   }
 
@@ -140,6 +139,7 @@ export class Subscription {
     const onError = (error: unknown): void => this.handleError(error, signal);
 
     const onDocuments = (documents: RawDocument[]): void => {
+      this.retryCount = 0;
       // Only a tombstone or a direct read proves that a document is gone.
       if ('id' in target && documents.length === 0)
         return void this.readAfresh(signal).catch(onError);
@@ -185,7 +185,8 @@ export class Subscription {
   private scheduleRestart(signal: AbortSignal): void {
     setTimeout(() => {
       if (!signal.aborted) this.start();
-    }, RETRY_DELAY_MS);
+    }, getRetryDelayMs(this.retryCount));
+    this.retryCount += 1;
   }
 
   private scheduleCacheWrite(): void {

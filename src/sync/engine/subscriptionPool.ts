@@ -1,5 +1,5 @@
 import { getCollectionKey } from '../../domain/records/collections';
-import type { CollectionDefinition, CollectionState } from '../../types/records.types';
+import type { Change, CollectionDefinition, CollectionState } from '../../types/records.types';
 import { Subscription, type SubscriptionContext } from './subscription';
 
 /** A listener outlives its screen by this long, so that going back and forth costs no reads. */
@@ -52,6 +52,19 @@ export class SubscriptionPool {
   findAffected(path: string, ids: readonly string[]): Subscription[] {
     const keys = [path, ...ids.map((id) => `${path}/${id}`)];
     return keys.flatMap((key) => this.entries.get(key)?.subscription ?? []);
+  }
+
+  /**
+   * Returns the function that restarts them. A listener reprocesses its whole result after every
+   * batch, which makes a long save quadratic.
+   */
+  pauseListeners(changes: readonly Change[]): () => void {
+    const paths = new Set(changes.map(({ path }) => path));
+    const paused = this.listActive().filter(({ collection, state }) => paths.has(collection.path) && state.isLive);
+    for (const subscription of paused) subscription.stop();
+    return () => {
+      for (const subscription of this.listActive()) if (paused.includes(subscription)) subscription.start();
+    };
   }
 
   listActive(): Subscription[] {

@@ -1,26 +1,24 @@
-import { collections, getDerivedRecord, MAIN } from '../../domain/records/collections';
-import { planWrite } from '../../domain/records/planWrite';
+import { collections, getDerivedRecord } from '../../domain/records/collections';
+import { listDeletedIds } from '../../domain/records/deletions';
+import { expandChanges } from '../../domain/records/expandChanges';
+import { isAutomaticWrite } from '../../domain/records/pendingChanges';
 import { SCHEMA_VERSION } from '../../domain/records/storedFormat';
 import type { KeyValueStorage } from '../../services/storage/deviceRows';
 import { OfflineCache } from '../../services/storage/offlineCache';
 import type { Database, ErrorLogger } from '../../types/database.types';
 import type {
-  Change,
   CollectionDefinition,
   CollectionState,
   Identified,
   StoredRecord,
 } from '../../types/records.types';
-import type {
-  PendingWrite,
-  SaveResult,
-  UnsavedWrite,
-  WriteOutcome,
-} from '../../types/writes.types';
+import type { PendingWrite, UnsavedWrite } from '../../types/writes.types';
+import { BatchSaver } from './batchSaver';
 import { ConnectionMonitor } from './connectionMonitor';
 import { DraftStore } from './draftStore';
 import { LocalStore } from './localStore';
 import { migrateDevice } from './migrateDevice';
+import { RecordWriter } from './recordWriter';
 import { RemoteStore } from './remoteStore';
 import { sendWrite } from './sendWrite';
 import { SubscriptionPool } from './subscriptionPool';
@@ -37,14 +35,7 @@ export interface EngineOptions {
   onOfflineChange: (isOffline: boolean) => void;
   onCollectionChange: (collection: CollectionDefinition, state: CollectionState) => void;
   onWritesChange: (writes: UnsavedWrite[]) => void;
-}
-
-export interface SaveOptions {
-  /** How long to wait for the server before the records show the changes as waiting. */
-  timeoutMs?: number;
-  /** Ends that wait early. It never withdraws the write. */
-  signal?: AbortSignal;
-  onQueued?: () => void;
+  onUnfinishedImportChange: (hasUnfinishedImport: boolean) => void;
 }
 
 /** One user's records in one app process or browser tab. Every read and write passes through it. */
@@ -54,6 +45,8 @@ export class SyncEngine {
   readonly subscriptions: SubscriptionPool;
   readonly queue: WriteQueue;
   readonly sender: WriteSender;
+  readonly writer: RecordWriter;
+  readonly batchSaver: BatchSaver;
   readonly drafts: DraftStore;
   private readonly remote: RemoteStore;
   private readonly cache: OfflineCache;
@@ -82,6 +75,8 @@ export class SyncEngine {
       queue,
       connection,
       logError,
+      expandChanges: (changes) =>
+        expandChanges(changes, (collection) => this.readConfirmedRecords(collection)),
       sendWrite: (write) => sendWrite({ local, remote, logError }, write),
     });
     this.subscriptions = new SubscriptionPool({
@@ -91,10 +86,17 @@ export class SyncEngine {
       local,
       cache,
       logError,
-      ensureAccountUpgraded: () => this.ensureAccountUpgraded(),
+      refreshRecords: (collection) => this.refreshRecords(collection),
       onStateChange: (collection, state) => {
         if (!this.isClosed) options.onCollectionChange(collection, state);
       },
+    });
+    this.writer = new RecordWriter(queue, local);
+    this.batchSaver = new BatchSaver({
+      ...options,
+      cache,
+      subscriptions: this.subscriptions,
+      saveChanges: (changes) => this.writer.saveChanges(changes),
     });
   }
 
@@ -104,7 +106,11 @@ export class SyncEngine {
     const logFailure = (error: unknown): void =>
       options.logError('Reading the device storage failed.', error);
     await migrateDevice({ ...options, cache, drafts, log }).catch(logFailure);
-    await Promise.all([drafts.loadDrafts(), this.queue.loadEntries()]).catch(logFailure);
+    await Promise.all([
+      drafts.loadDrafts(),
+      this.queue.loadEntries(),
+      this.batchSaver.loadMarker(),
+    ]).catch(logFailure);
   }
 
   /** Resolves once the engine will write no more to the device. */
@@ -119,56 +125,19 @@ export class SyncEngine {
   async readRecords<Item extends Identified>(
     collection: CollectionDefinition<Item>,
   ): Promise<Item[]> {
-    const scopes = [collection, { ...collection, onlyId: undefined }];
-    if (!scopes.some((scope) => this.subscriptions.getState(scope).isLive))
-      await this.refreshRecords(collection);
+    await this.refreshUnlessLive(collection);
     return this.local.listRecords(collection);
   }
 
-  refreshRecords(collection: CollectionDefinition): Promise<void> {
-    return this.local.replaceRecords(collection, () => this.remote.readCollection(collection));
-  }
-
-  async saveChanges(
-    changes: readonly Change[],
-    { timeoutMs = 0, signal, onQueued }: SaveOptions = {},
-  ): Promise<SaveResult> {
-    if (changes.length === 0) return { status: 'saved' };
-    const storedBefore = changes.map(this.local.findStored);
-    const hasStoredChange = (): boolean =>
-      changes.some((change, index) => this.local.findStored(change) !== storedBefore[index]);
-    let onOutcome: (outcome: WriteOutcome) => void = () => undefined;
-    const outcome = new Promise<WriteOutcome>((resolve) => (onOutcome = resolve));
-    const entry = this.queue.addWrite(
-      changes.map((change) => this.discardEditsOfDeleted(change)),
-      { isHidden: timeoutMs > 0, onOutcome },
-    );
-    await entry.storing;
-    onQueued?.();
-
-    if (timeoutMs > 0) {
-      const timeout = new Promise<void>((resolve) => {
-        setTimeout(resolve, signal?.aborted ? 0 : timeoutMs);
-        // A form also closes when a listener reports this write, just before its acknowledgement.
-        signal?.addEventListener('abort', () => hasStoredChange() || resolve());
-      });
-      const promptOutcome = await Promise.race([outcome, timeout]);
-      if (promptOutcome) return promptOutcome;
-      this.queue.revealEntry(entry);
-    }
-    return { status: 'waiting', isMemoryOnly: entry.isMemoryOnly === true, outcome };
-  }
-
-  /** Queues a keystroke in an autosaving editor. */
-  saveEdit(change: Change): void {
-    const wasRefused = this.queue.findRefusedEdits(change).length > 0;
-    const entry = this.queue.addEdit(change);
-    // A refusal that still holds stays in view, and is not raised anew after each pause.
-    const refusal = wasRefused ? planWrite(entry.write, this.local.findStored).refusal : undefined;
-    if (refusal) this.queue.updateEntry(entry, { refusal });
+  async refreshRecords(collection: CollectionDefinition): Promise<void> {
+    // The server adds or rewrites these records for a format 1 account.
+    if (collection.writer !== 'owner' && !collection.path.startsWith('/'))
+      await this.ensureAccountUpgraded();
+    await this.local.replaceRecords(collection, () => this.remote.readCollection(collection));
   }
 
   async handleStorageChange(key: string): Promise<void> {
+    this.batchSaver.handleStorageChange(key);
     const writeId = this.log.getWriteId(key);
     await (writeId ? this.queue.reloadEntry(writeId) : this.drafts.handleStorageChange(key));
   }
@@ -192,13 +161,17 @@ export class SyncEngine {
       }));
   }
 
-  /** A refused edit goes with its record, and is then no part of the delete's base. */
-  private discardEditsOfDeleted(change: Change): Change {
-    if (change.action !== 'delete') return change;
-    const refusedEdits = this.queue.findRefusedEdits(change);
-    for (const entry of refusedEdits) this.queue.removeEntry(entry);
-    const stored = refusedEdits.length > 0 ? this.local.findStored(change)?.record : undefined;
-    return { ...change, base: stored ?? change.base };
+  private async refreshUnlessLive(collection: CollectionDefinition): Promise<void> {
+    const scopes = [collection, { ...collection, onlyId: undefined }];
+    if (!scopes.some((scope) => this.subscriptions.getState(scope).isLive))
+      await this.refreshRecords(collection);
+  }
+
+  private async readConfirmedRecords<Item extends Identified>(
+    collection: CollectionDefinition<Item>,
+  ): Promise<Item[]> {
+    await this.refreshUnlessLive(collection);
+    return this.local.listRecords(collection, []);
   }
 
   private async ensureAccountUpgraded(): Promise<void> {
@@ -221,19 +194,23 @@ export class SyncEngine {
       );
     });
     for (const subscription of new Set(affected)) subscription.publishState();
-    this.options.onWritesChange(this.listUnsavedWrites());
+    this.options.onWritesChange(
+      this.listUnsavedWrites().filter((write) => !isAutomaticWrite(write)),
+    );
     this.sender.sendDueEntries();
   }
 
+  /** Erases the drafts and the cache of the records `ids`, unless a waiting Undo brings them back. */
+  private eraseDeletedRecords(ids: Set<string>): void {
+    if (ids.size === 0) return;
+    for (const { action, id } of this.queue.entries.flatMap(({ write }) => write.changes))
+      if (action === 'insert') ids.delete(id);
+    this.drafts.removeRecordDrafts(ids);
+    void this.cache.removeRecordContents(ids);
+  }
+
   private handleStoredChange(path: string, changed: readonly StoredRecord[]): void {
-    const deleted = changed.filter(
-      ({ id, revision, record, problem }) => revision > 0 && !record && !problem && id !== MAIN,
-    );
-    if (deleted.length > 0) {
-      const deletedIds = new Set(deleted.map(({ id }) => id));
-      this.drafts.removeRecordDrafts(deletedIds);
-      void this.cache.removeRecordContents(path, deletedIds);
-    }
+    this.eraseDeletedRecords(new Set(listDeletedIds(path, changed)));
     const affected = this.subscriptions.findAffected(
       path,
       changed.map(({ id }) => id),

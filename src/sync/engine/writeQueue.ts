@@ -1,4 +1,5 @@
 import { combineEdits, getRootKey } from '../../domain/records/pendingChanges';
+import type { DocumentAddress } from '../../types/database.types';
 import type { Change } from '../../types/records.types';
 import type { PendingWrite, WriteOutcome } from '../../types/writes.types';
 import type { WriteLog } from './writeLog';
@@ -21,6 +22,7 @@ export interface QueueEntry {
   isHidden?: boolean;
   isOverdue?: boolean;
   isSending?: boolean;
+  retryCount?: number;
   /** A request may have reached the server, so its content must not change. */
   wasSent?: boolean;
   isMemoryOnly?: boolean;
@@ -28,10 +30,12 @@ export interface QueueEntry {
   storing?: Promise<void>;
   /** Edits that it replaces, whose rows stay until its own is stored. */
   replacedIds?: string[];
+  /** Refused edits that were removed with the records that it deleted. */
+  discardedEdits?: Change[];
   onOutcome?: (outcome: WriteOutcome) => void;
 }
 
-function writesRecord({ write }: QueueEntry, { path, id }: Change): boolean {
+function writesRecord({ write }: QueueEntry, { path, id }: DocumentAddress): boolean {
   return write.changes.some((change) => change.path === path && change.id === id);
 }
 
@@ -46,7 +50,12 @@ export class WriteQueue {
   ) {}
 
   async loadEntries(): Promise<void> {
-    for (const write of await this.log.readWrites()) this.adoptWrite(write);
+    const writes = await this.log.readWrites();
+    const replacedIds = new Set(writes.flatMap((write) => write.replacedIds ?? []));
+    for (const write of writes) {
+      if (replacedIds.has(write.id)) void this.log.removeWrite(write.id);
+      else this.adoptWrite(write);
+    }
   }
 
   /** Follows what another tab did to the write `id`. */
@@ -58,6 +67,8 @@ export class WriteQueue {
     } else if (write) {
       entry.write = write;
       this.onChange(write);
+      if (write.refusal && !entry.isHidden)
+        entry.onOutcome?.({ status: 'refused', refusal: write.refusal });
     } else if (entry.isAdopted || entry.write.refusal) {
       // This tab's own waiting write stays until its receipt shows what became of it.
       this.removeEntry(entry);
@@ -66,6 +77,10 @@ export class WriteQueue {
 
   findEntry(id: string): QueueEntry | undefined {
     return this.entries.find(({ write }) => write.id === id);
+  }
+
+  findLastEntry(address: DocumentAddress): QueueEntry | undefined {
+    return this.entries.findLast((entry) => writesRecord(entry, address));
   }
 
   addWrite(
@@ -79,7 +94,7 @@ export class WriteQueue {
   /** Queues a keystroke. It joins the record's last edit, unless that may have reached the server. */
   addEdit(change: Change): QueueEntry {
     const now = performance.now();
-    const previous = this.entries.findLast((entry) => writesRecord(entry, change));
+    const previous = this.findLastEntry(change);
     const isUnsent = previous && !previous.isAdopted && !previous.wasSent && now < previous.sendAt;
     const deadline = (isUnsent ? previous.deadline : undefined) ?? now + MAX_EDIT_DELAY_MS;
     const timing = { sendAt: Math.min(now + EDIT_PAUSE_MS, deadline), deadline };
@@ -148,6 +163,14 @@ export class WriteQueue {
     this.onChange(entry.write);
   }
 
+  /** Removes a saved entry, and the refused edits of the records that it deleted. */
+  confirmEntry(entry: QueueEntry): void {
+    const deletions = entry.write.changes.filter(({ action }) => action === 'delete');
+    const edits = [...new Set(deletions.flatMap((change) => this.findRefusedEdits(change)))];
+    entry.discardedEdits = edits.flatMap(({ write }) => write.changes);
+    for (const removed of [...edits, entry]) this.removeEntry(removed);
+  }
+
   private getNextSequence(): number {
     return (this.entries.at(-1)?.write.sequence ?? 0) + 1;
   }
@@ -169,7 +192,13 @@ export class WriteQueue {
     );
     const replacedIds = replaced.flatMap((entry) => [...(entry.replacedIds ?? []), entry.write.id]);
     this.entries = this.entries.filter((entry) => !replaced.includes(entry));
-    const write = { ...first.write, id: this.createId(), changes: [change], refusal: undefined };
+    const write = {
+      ...first.write,
+      id: this.createId(),
+      changes: [change],
+      replacedIds: [...replacedIds],
+      refusal: undefined,
+    };
     return this.insertEntry({ write, replacedIds, isMemoryOnly: first.isMemoryOnly, ...timing });
   }
 

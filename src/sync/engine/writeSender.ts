@@ -1,14 +1,18 @@
+import { needsExpansion } from '../../domain/records/expandChanges';
+import { isAutomaticWrite } from '../../domain/records/pendingChanges';
 import type { ErrorLogger } from '../../types/database.types';
+import type { Change } from '../../types/records.types';
 import type { PendingWrite, WriteOutcome } from '../../types/writes.types';
 import type { ConnectionMonitor } from './connectionMonitor';
+import { getRetryDelayMs } from './retryDelay';
 import type { QueueEntry, WriteQueue } from './writeQueue';
 
 export const MAX_CONCURRENT_WRITES = 4;
-const RETRY_DELAY_MS = 2000;
 
 interface Options {
   queue: WriteQueue;
   connection: ConnectionMonitor;
+  expandChanges: (changes: readonly Change[]) => Promise<Change[]>;
   sendWrite: (write: PendingWrite) => Promise<WriteOutcome>;
   logError: ErrorLogger;
 }
@@ -44,36 +48,52 @@ export class WriteSender {
   }
 
   private async sendEntry(entry: QueueEntry): Promise<void> {
-    const { queue, connection, sendWrite, logError } = this.options;
+    const { connection, sendWrite } = this.options;
     entry.isSending = true;
     entry.wasSent = true;
     try {
       await entry.storing;
-      // A tab that was frozen may not have heard that the entry was replaced.
-      if (entry.isAdopted) await queue.reloadEntry(entry.write.id);
-      if (this.isWaiting(entry)) this.handleOutcome(entry, await sendWrite(entry.write));
-    } catch (error) {
-      if (!connection.isOffline) {
-        logError(
-          `The write ${entry.write.id} failed, and is retried in ${RETRY_DELAY_MS} ms.`,
-          error,
-        );
-        entry.sendAt = performance.now() + RETRY_DELAY_MS;
+      if (await this.isStillWaiting(entry)) {
+        // An expanded entry is sent on the next pass, since its new records may have earlier writes.
+        if (needsExpansion(entry.write.changes)) await this.expandEntry(entry);
+        else this.handleOutcome(entry, await sendWrite(entry.write));
       }
+    } catch (error) {
+      if (!connection.isOffline) this.scheduleRetry(entry, error);
     }
     entry.isSending = false;
     this.sendDueEntries();
   }
 
-  private isWaiting(entry: QueueEntry): boolean {
-    return this.options.queue.entries.includes(entry) && !entry.write.refusal;
+  private async isStillWaiting(entry: QueueEntry): Promise<boolean> {
+    const { queue } = this.options;
+    // A tab that was frozen may not have heard that the entry was replaced.
+    if (entry.isAdopted) await queue.reloadEntry(entry.write.id);
+    return queue.entries.includes(entry) && !entry.write.refusal;
+  }
+
+  private async expandEntry(entry: QueueEntry): Promise<void> {
+    const changes = await this.options.expandChanges(entry.write.changes);
+    // Meanwhile the user may have undone it, or another tab expanded it.
+    if ((await this.isStillWaiting(entry)) && needsExpansion(entry.write.changes))
+      this.options.queue.updateEntry(entry, { changes });
+  }
+
+  private scheduleRetry(entry: QueueEntry, error: unknown): void {
+    const { retryCount = 0, write } = entry;
+    const delayMs = getRetryDelayMs(retryCount);
+    this.options.logError(`The write ${write.id} failed, and is retried in ${delayMs} ms.`, error);
+    entry.retryCount = retryCount + 1;
+    entry.sendAt = performance.now() + delayMs;
+    if (!entry.isHidden) this.options.queue.revealEntry(entry);
   }
 
   private handleOutcome(entry: QueueEntry, outcome: WriteOutcome): void {
     const { queue } = this.options;
     if (!queue.entries.includes(entry)) return;
+    if (outcome.status === 'saved') queue.confirmEntry(entry);
     // The open form of a hidden entry still has its text, and shows the refusal itself.
-    if (outcome.status === 'saved' || entry.isHidden) queue.removeEntry(entry);
+    else if (entry.isHidden || isAutomaticWrite(entry.write)) queue.removeEntry(entry);
     else if (!queue.joinLaterEdits(entry)) queue.updateEntry(entry, { refusal: outcome.refusal });
     entry.onOutcome?.(outcome);
   }

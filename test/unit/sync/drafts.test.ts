@@ -48,3 +48,33 @@ test('the drafts of an application that another device deleted are removed', asy
 
   expect([...tab.storage.rows.values()].join()).not.toContain('First tab');
 });
+
+test('a draft that another tab only opened is gone once its own tab has saved it', async () => {
+  const { drafts } = (await new TestTab(server, tab.storage).open()).engine;
+  await drafts.writeDraft(KEY, drafts.readDraft(KEY));
+  await advanceTime(10);
+  tab.engine.drafts.removeDraft(KEY);
+  await tab.restart();
+
+  expect(tab.engine.drafts.hasDrafts()).toBe(false);
+});
+
+test.each([collections.fitAnswers, collections.suggestions('run')])(
+  'a draft outlives a deleted record of $name that has its owner’s id',
+  async (collection) => {
+    server.seedRecords([deleteRecord(collection, { id: 'role' })]);
+    await tab.restart([collection]);
+
+    expect(tab.engine.drafts.readDraft(KEY)).toBe('First tab');
+  },
+);
+
+test('a draft outlives a delete that was undone before the server confirmed it', async () => {
+  const changes = [deleteRecord(collections.applications, APPLICATION)];
+  tab.link.getLatencyMs = () => 500;
+  await tab.engine.writer.saveChanges(changes);
+  tab.engine.writer.undoChanges(changes);
+  await advanceTime();
+
+  expect(tab.engine.drafts.readDraft(KEY)).toBe('First tab');
+});

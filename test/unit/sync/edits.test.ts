@@ -1,5 +1,6 @@
-import { deleteRecord, updateRecord } from '@/domain/records/changes';
-import { collections } from '@/domain/records/collections';
+import { duplicateCvChanges } from '@/domain/cv/cvChanges';
+import { createRecord, deleteRecord, insertRecord, updateRecord } from '@/domain/records/changes';
+import { collections, MAIN } from '@/domain/records/collections';
 import { beforeEach, expect, test } from 'vitest';
 import type { FakeServer } from '../../support/fakeServer';
 import {
@@ -27,7 +28,7 @@ beforeEach(async () => {
 const getStoredTexts = () => getLineTexts(server.listRecords(collections.cvs));
 
 function typeName(name: string) {
-  tab.engine.saveEdit(updateRecord(collections.cvs, tab.getRecords(CV_SCOPE)[0], { name }));
+  tab.engine.writer.saveEdit(updateRecord(collections.cvs, tab.getRecords(CV_SCOPE)[0], { name }));
 }
 
 async function typeConflictingText() {
@@ -126,8 +127,76 @@ test('an edit over a limit is saved once it is shortened', async () => {
 
 test('deleting a CV discards its refused edit', async () => {
   await typeConflictingText();
-  await tab.engine.saveChanges([deleteRecord(collections.cvs, tab.getRecords(CV_SCOPE)[0])]);
+  await tab.engine.writer.saveChanges([deleteRecord(collections.cvs, tab.getRecords(CV_SCOPE)[0])]);
   await advanceTime();
 
   expect([server.listRecords(collections.cvs), tab.unsavedWrites]).toEqual([[], []]);
+});
+
+test('Undo after deleting a CV brings back its refused edit', async () => {
+  await typeConflictingText();
+  const changes = [deleteRecord(collections.cvs, tab.getRecords(CV_SCOPE)[0])];
+  await tab.engine.writer.saveChanges(changes);
+  await advanceTime();
+  tab.engine.writer.undoChanges(changes);
+  await advanceTime();
+
+  expect(getLineTexts(tab.getRecords(CV_SCOPE))[0]).toBe('Mine, continued');
+});
+
+test('a duplicate includes the edit that is waiting from a closed editor', async () => {
+  tab.link.setFault('stall');
+  tab.typeInCv('first', 'Waiting');
+  await advanceTime(10);
+  await tab.restart([]);
+  tab.link.setFault(undefined);
+  const [cv] = await tab.engine.readRecords(CV_SCOPE);
+
+  expect(getStoredTexts()).toEqual(['Start', 'Start']);
+  expect(getLineTexts([duplicateCvChanges('copy', cv, [])[0].record])).toEqual([
+    'Waiting',
+    'Start',
+  ]);
+});
+
+test('a keystroke whose row a crash left behind does not conflict with the next one', async () => {
+  tab.typeInCv('first', 'A');
+  await advanceTime(10);
+  const earlierRows = [...tab.storage.rows].filter(([key]) => key.includes(':write:'));
+  tab.typeInCv('first', 'An');
+  await advanceTime(10);
+  for (const [key, row] of earlierRows) tab.storage.rows.set(key, row);
+  await tab.restart();
+  await advanceTime();
+
+  expect([getStoredTexts()[0], tab.unsavedWrites]).toEqual(['An', []]);
+});
+
+test('a CV that is too large to store is refused with the limit', async () => {
+  const [cv] = tab.getRecords(CV_SCOPE);
+  const lines = [
+    { id: 'line', text: 'Short', sources: [{ evidenceId: 'item', text: 'x'.repeat(1_100_000) }] },
+  ];
+  tab.engine.writer.saveEdit(
+    updateRecord(collections.cvs, cv, { sections: [{ ...cv.sections[0], lines }] }),
+  );
+  await advanceTime();
+
+  expect(tab.unsavedWrites[0].refusal.message).toMatch(
+    /^A CV holds at most 3,000 lines and 800 KB/,
+  );
+});
+
+test('a letter over its limit is refused with the limit and its length', async () => {
+  const letter = createRecord(MAIN, {
+    recipient: '',
+    subject: '',
+    lines: [{ id: 'line', text: 'x'.repeat(10_001) }],
+  });
+  tab.engine.writer.saveEdit(insertRecord(collections.letter('role'), letter));
+  await advanceTime();
+
+  expect(tab.unsavedWrites[0].refusal.message).toBe(
+    'A letter holds at most 10,000 characters. This has 10,001.',
+  );
 });

@@ -56,6 +56,48 @@ test('the unsaved CV edit reaches the server', async () => {
   );
 });
 
+const CV_ID = 'ptfkp33xx5ruazbzdrzi';
+const CV_DRAFT_KEY = `meritfolio:${FORMAT_1_USER_ID}:draft:1:cvs/${CV_ID}`;
+
+test.each([
+  { outcome: 'was stored', storedBody: 'One two' },
+  { outcome: 'never arrived', storedBody: 'One' },
+])('a CV edit is saved once if its unconfirmed write $outcome', async ({ storedBody }) => {
+  const { server, tab } = createUpgradedDevice();
+  const { base } = JSON.parse(deviceRows[CV_DRAFT_KEY]);
+  const createCv = (body: string) => ({ ...base, sections: [{ ...base.sections[0], body }] });
+  const draft = {
+    base: createCv('One'),
+    sent: [createCv('One two')],
+    mine: createCv('One two three'),
+  };
+  tab.storage.rows.set(CV_DRAFT_KEY, JSON.stringify(draft));
+  server.storeDocuments(
+    [{ path: 'cvs', id: CV_ID, fields: { ...createCv(storedBody), name: 'Renamed' } }],
+    {},
+  );
+  tab.link.setFault('refuse');
+  await tab.open([]);
+  await tab.restart([]);
+  tab.link.setFault(undefined);
+  await advanceTime();
+
+  expect(server.listRecords({ ...collections.cvs, onlyId: CV_ID })).toMatchObject([
+    { name: 'Renamed', sections: [{ lines: [{ text: 'One two three' }] }] },
+  ]);
+});
+
+test('the unsaved CV edit is shown without a connection', async () => {
+  const { tab } = createUpgradedDevice();
+  const scope = { ...collections.cvs, onlyId: CV_ID };
+  tab.link.setFault('refuse');
+  await tab.open([scope]);
+
+  expect(tab.getRecords(scope)[0].sections[0].lines).toMatchObject([
+    { text: expect.stringMatching(/laser certifi$/) },
+  ]);
+});
+
 test('no format 1 row is left', async () => {
   const { tab } = createUpgradedDevice();
   await tab.open([]);

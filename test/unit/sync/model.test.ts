@@ -32,7 +32,7 @@ class Model {
   }
 
   async saveToken(tab: TestTab, token: string, change: Change) {
-    const result = await tab.engine.saveChanges([change]);
+    const result = await tab.engine.writer.saveChanges([change]);
     if (result.status !== 'waiting') return;
     if (!result.isMemoryOnly) this.promisedTokens.add(token);
     void result.outcome.then(({ status }) => status === 'saved' && this.promisedTokens.add(token));
@@ -57,7 +57,7 @@ const SAVING_ACTIONS = {
     const note = pickItem(tab.getRecords(NOTES), choice);
     if (!note) return;
     for (const token of findTokens(note)) model.deletedTokens.add(token);
-    await tab.engine.saveChanges([deleteRecord(NOTES, note)]);
+    await tab.engine.writer.saveChanges([deleteRecord(NOTES, note)]);
   },
   async typeCvLine(model: Model, tab: TestTab, choice: number) {
     const [cv] = tab.getRecords(CV_SCOPE) ?? [];
@@ -68,7 +68,7 @@ const SAVING_ACTIONS = {
     const sections = cv.sections.map((section) =>
       section === edited ? { ...section, lines } : section,
     );
-    tab.engine.saveEdit(updateRecord(collections.cvs, cv, { sections }));
+    tab.engine.writer.saveEdit(updateRecord(collections.cvs, cv, { sections }));
     await advanceTime(0);
     if (!tab.unsavedWrites.some(({ isMemoryOnly }) => isMemoryOnly))
       model.promisedTokens.add(token);

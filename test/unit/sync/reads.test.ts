@@ -11,6 +11,7 @@ import {
   APPLICATION,
   createServer,
   CV,
+  CV_SCOPE,
   insertNote,
   NOTES,
   TestTab,
@@ -144,10 +145,10 @@ test.each([
 test('the latest sent copy is the last one saved, even from a device whose clock is a day slow', async () => {
   server.seedRecords([insertRecord(applications, { ...APPLICATION, id: 'northwind' })]);
   const tab = await new TestTab(server).open([]);
-  await tab.engine.saveChanges([buildSentCopyRecord('draft', '2027-01-04')]);
+  await tab.engine.writer.saveChanges([buildSentCopyRecord('draft', '2027-01-04')]);
   await advanceTime();
   vi.setSystemTime('2027-01-03');
-  await tab.engine.saveChanges([buildSentCopyRecord('final', '2027-01-03')]);
+  await tab.engine.writer.saveChanges([buildSentCopyRecord('final', '2027-01-03')]);
   await advanceTime();
 
   expect(latestCopy(server.listRecords(collections.sent('northwind')), 'cv').id).toBe('final');
@@ -161,4 +162,27 @@ test('the cached notes of an application that another device deleted are erased'
   await advanceTime();
 
   expect([...tab.storage.rows.values()].join()).not.toContain('A private remark');
+});
+
+test('the cached text of a CV that another device deleted is erased', async () => {
+  const tab = await createCachedDevice([collections.cvSummaries, CV_SCOPE]);
+  server.seedRecords([deleteRecord(collections.cvs, CV)]);
+  await tab.open([collections.cvSummaries]);
+  await advanceTime();
+
+  expect([...tab.storage.rows.values()].join()).not.toContain('"Start"');
+});
+
+test('a copy that was acknowledged after its snapshot is older than another device’s later copy', async () => {
+  const sent = collections.sent('northwind');
+  server.seedRecords([insertRecord(applications, { ...APPLICATION, id: 'northwind' })]);
+  const tab = await new TestTab(server).open([sent]);
+  const isResponse = (payload) => 'status' in payload;
+  tab.link.getLatencyMs = (payload) => (isResponse(payload) ? 100 : 0);
+  await tab.engine.writer.saveChanges([buildSentCopyRecord('draft', '2027-01-04')]);
+  await advanceTime();
+  server.seedRecords([buildSentCopyRecord('final', '2027-01-04')]);
+  await advanceTime();
+
+  expect(latestCopy(tab.getRecords(sent), 'cv').id).toBe('final');
 });

@@ -71,6 +71,7 @@ export const insertNote = (id: string, text = id) =>
 export class TestTab {
   engine: SyncEngine;
   unsavedWrites: UnsavedWrite[] = [];
+  hasUnfinishedImport = false;
   private disconnectStorage: () => void;
 
   constructor(
@@ -91,6 +92,8 @@ export class TestTab {
       onOfflineChange: () => undefined,
       onCollectionChange: () => undefined,
       onWritesChange: (writes) => (this.unsavedWrites = writes),
+      onUnfinishedImportChange: (hasUnfinishedImport) =>
+        (this.hasUnfinishedImport = hasUnfinishedImport),
     });
     this.engine = engine;
     this.unsavedWrites = [];
@@ -122,7 +125,7 @@ export class TestTab {
     const sections = cv.sections.map((section) =>
       section.key === sectionKey ? { ...section, lines: [{ id: sectionKey, text }] } : section,
     );
-    this.engine.saveEdit(updateRecord(collections.cvs, cv, { sections }));
+    this.engine.writer.saveEdit(updateRecord(collections.cvs, cv, { sections }));
   }
 }
 

@@ -1,8 +1,7 @@
-import { deleteRecord, updateRecord } from '@/domain/records/changes';
+import { createRecord, deleteRecord, insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
-import { invertChanges } from '@/domain/records/invertChanges';
-import { beforeEach, describe, expect, test } from 'vitest';
-import type { FakeServer } from '../../support/fakeServer';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { createFirestoreError, type FakeServer } from '../../support/fakeServer';
 import {
   advanceTime,
   APPLICATION,
@@ -32,7 +31,7 @@ const getRefusalReasons = () => tab.unsavedWrites.map(({ refusal }) => refusal?.
 /** Saves `changes` on a stalled link, has another device write `otherChanges`, and reconnects. */
 async function saveConcurrently(changes, otherChanges) {
   tab.link.setFault('stall');
-  await tab.engine.saveChanges(changes);
+  await tab.engine.writer.saveChanges(changes);
   server.seedRecords(otherChanges);
   await advanceTime();
   tab.link.setFault(undefined);
@@ -44,7 +43,7 @@ describe.each(['refuse', 'stall', 'dropAcknowledgement'] as const)(
   (fault) => {
     test('a waiting write is applied once after a restart, with no screen open', async () => {
       tab.link.setFault(fault);
-      await tab.engine.saveChanges([insertNote('note')]);
+      await tab.engine.writer.saveChanges([insertNote('note')]);
       await advanceTime();
       tab.kill();
       tab.link.setFault(undefined);
@@ -59,7 +58,7 @@ describe.each(['refuse', 'stall', 'dropAcknowledgement'] as const)(
 
     test('the app is offline within 10 s of a save', async () => {
       tab.link.setFault(fault);
-      await tab.engine.saveChanges([insertNote('note')]);
+      await tab.engine.writer.saveChanges([insertNote('note')]);
       await advanceTime(10_000);
 
       expect(tab.engine.connection.isOffline).toBe(true);
@@ -69,7 +68,7 @@ describe.each(['refuse', 'stall', 'dropAcknowledgement'] as const)(
 
 test('a write whose acknowledgement was lost does not bring back what was deleted since', async () => {
   tab.link.setFault('dropAcknowledgement');
-  await tab.engine.saveChanges([insertNote('note')]);
+  await tab.engine.writer.saveChanges([insertNote('note')]);
   await advanceTime();
   server.seedRecords([deleteRecord(NOTES, server.listRecords(NOTES)[0])]);
   tab.link.setFault(undefined);
@@ -80,14 +79,14 @@ test('a write whose acknowledgement was lost does not bring back what was delete
 
 test('the records show a waiting write', async () => {
   tab.link.setFault('stall');
-  await tab.engine.saveChanges([insertNote('note')]);
+  await tab.engine.writer.saveChanges([insertNote('note')]);
 
   expect(tab.getRecords(NOTES)).toMatchObject([{ id: 'note' }]);
 });
 
 test('a write that is denied while its form waits changes nothing on the device', async () => {
   const usage = { id: '2027-01-01', periodStart: '2027-01-01', runs: 0 };
-  const saving = tab.engine.saveChanges(
+  const saving = tab.engine.writer.saveChanges(
     [{ action: 'insert', path: 'usage', id: usage.id, record: usage }],
     { timeoutMs: 4000 },
   );
@@ -164,6 +163,22 @@ describe('when the record was deleted on another device', () => {
     expect(getRefusalReasons()).toEqual(['parentDeleted']);
   });
 
+  test('a fit answer for it is held', async () => {
+    await saveConcurrently(
+      [insertRecord(collections.fitAnswers, createRecord('role', { answers: [] }))],
+      deletion,
+    );
+
+    expect(getRefusalReasons()).toEqual(['parentDeleted']);
+  });
+
+  test('a record that the app wrote unasked is dropped', async () => {
+    const assessment = { id: 'assessment', createdAt: CV.createdAt, rows: [] };
+    await saveConcurrently([insertRecord(collections.assessments('role'), assessment)], deletion);
+
+    expect(tab.engine.queue.entries).toEqual([]);
+  });
+
   test('an update without writing is dropped, and the rest of its write is saved', async () => {
     const exportDate = updateRecord(collections.cvs, CV, { lastExportedAt: CV.createdAt });
     await saveConcurrently([exportDate, insertNote('note')], [deleteRecord(collections.cvs, CV)]);
@@ -176,7 +191,7 @@ describe('when the record was deleted on another device', () => {
 });
 
 test('a tombstone holds none of the record’s content', async () => {
-  await tab.engine.saveChanges([deleteRecord(collections.cvs, CV)]);
+  await tab.engine.writer.saveChanges([deleteRecord(collections.cvs, CV)]);
   await advanceTime();
 
   const tombstone = { deleted: true, revision: 2, schemaVersion: 2 };
@@ -186,13 +201,50 @@ test('a tombstone holds none of the record’s content', async () => {
   ]);
 });
 
-test('the inverse of a delete brings the record back', async () => {
+test('Undo after a delete brings the record back', async () => {
   const changes = [deleteRecord(collections.cvs, CV)];
-  await tab.engine.saveChanges(changes);
-  await tab.engine.saveChanges(invertChanges(changes));
+  await tab.engine.writer.saveChanges(changes);
+  tab.engine.writer.undoChanges(changes);
   await advanceTime();
 
   expect(server.listRecords(collections.cvs)).toEqual([CV]);
+});
+
+test('a write that is too large for a row leaves the offline cache alone', async () => {
+  await advanceTime();
+  const expectedKeys = [...tab.storage.rows.keys()];
+  tab.link.setFault('stall');
+  await tab.engine.writer.saveChanges([insertNote('note', 'x'.repeat(2_000_000))]);
+
+  expect([...tab.storage.rows.keys()]).toEqual(expectedKeys);
+});
+
+test('a save learns that another tab had it refused', async () => {
+  await new TestTab(server, tab.storage).open();
+  tab.link.setFault('refuse');
+  const { outcome } = await tab.engine.writer.saveChanges(updateApplication({ location: 'Leeds' }));
+  server.seedRecords(updateApplication({ location: 'York' }));
+  await advanceTime();
+
+  expect(await outcome).toMatchObject({ refusal: { reason: 'conflict' } });
+});
+
+describe('when the server answers reads and fails every commit', () => {
+  beforeEach(async () => {
+    vi.spyOn(server, 'storeDocuments').mockImplementation(() => {
+      throw createFirestoreError('resource-exhausted');
+    });
+    await tab.engine.writer.saveChanges([insertNote('note')]);
+    await advanceTime(60_000);
+  });
+
+  test('the write is reported as waiting', () => {
+    expect(tab.unsavedWrites).toMatchObject([{ isOverdue: true }]);
+  });
+
+  test('the attempts back off', () => {
+    expect(server.storeDocuments).toHaveBeenCalledTimes(6);
+  });
 });
 
 describe('when the device’s storage is full', () => {
@@ -201,7 +253,7 @@ describe('when the device’s storage is full', () => {
     tab.storage.quotaBytes = tab.storage.getUsedBytes();
     tab.link.setFault('stall');
 
-    expect(await tab.engine.saveChanges([insertNote('note')])).toMatchObject({
+    expect(await tab.engine.writer.saveChanges([insertNote('note')])).toMatchObject({
       isMemoryOnly: false,
     });
   });
@@ -210,7 +262,7 @@ describe('when the device’s storage is full', () => {
     tab.storage.quotaBytes = 0;
     tab.link.setFault('stall');
 
-    expect(await tab.engine.saveChanges([insertNote('note')])).toMatchObject({
+    expect(await tab.engine.writer.saveChanges([insertNote('note')])).toMatchObject({
       isMemoryOnly: true,
     });
   });
