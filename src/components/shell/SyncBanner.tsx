@@ -34,9 +34,8 @@ export function SyncBanner(): ReactElement {
         )}
         {details !== '' && <Text variant="bodySmall">{details}</Text>}
       </View>
-      {status.waitingCount + status.refusedCount > 0 && !isListOpen && (
-        <Button onPress={() => router.push('/unsaved')}>Show</Button>
-      )}
+      {(status.waitingCount + status.refusedCount > 0 || status.hasUnfinishedImport) &&
+        !isListOpen && <Button onPress={() => router.push('/unsaved')}>Show</Button>}
     </SafeAreaView>
   );
 }

@@ -12,19 +12,29 @@ interface Props {
   resolveConflict: (side?: MergeSide) => void;
 }
 
+function isRemoved(value: unknown): boolean {
+  return value === undefined || value === '';
+}
+
+function describeVersion(value: unknown, fieldName: string): string {
+  return isRemoved(value) ? '(Removed)' : describeValue(value, fieldName) || '(No text)';
+}
+
 export function ConflictDialog({ conflict, resolveConflict }: Props): ReactElement {
-  const mine = describeValue(conflict.mine) || '(Removed)';
-  const theirs = describeValue(conflict.theirs);
+  const fieldName = conflict.path.slice(conflict.path.lastIndexOf('/') + 1);
+  const mine = describeVersion(conflict.mine, fieldName);
+  const theirs = describeVersion(conflict.theirs, fieldName);
+  const isChanged = !isRemoved(conflict.theirs);
   return (
     <Dialog
-      title={theirs ? 'Changed on another device' : 'Deleted on another device'}
+      title={isChanged ? 'Changed on another device' : 'Deleted on another device'}
       onDismiss={() => resolveConflict()}
       actions={
         <>
           {/* First, so that it takes the focus: a Space typed as the dialog opens must not resolve the conflict. */}
           <Button onPress={() => resolveConflict()}>Later</Button>
           <Button onPress={() => resolveConflict('theirs')}>
-            {theirs ? 'Use the other version' : 'Leave it deleted'}
+            {isChanged ? 'Use the other version' : 'Leave it deleted'}
           </Button>
           <Button mode="contained" onPress={() => resolveConflict('mine')}>
             Keep mine
@@ -32,17 +42,19 @@ export function ConflictDialog({ conflict, resolveConflict }: Props): ReactEleme
         </>
       }
     >
-      {theirs ? (
+      {isChanged ? (
         <>
           <Text variant="bodyMedium">
             “{conflict.label}” was changed both here and elsewhere. Which do you want to keep?
           </Text>
-          <WordDiff
-            before={theirs}
-            beforeLabel="The other version"
-            after={mine}
-            afterLabel="Mine"
-          />
+          {mine !== theirs && (
+            <WordDiff
+              before={theirs}
+              beforeLabel="The other version"
+              after={mine}
+              afterLabel="Mine"
+            />
+          )}
         </>
       ) : (
         <>

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { describeRefusal, describeWaiting } from '../../domain/records/syncMessages';
 import { copyText } from '../../hooks/copyText';
 import type { UnsavedItem } from '../../hooks/unsaved/useUnsavedWrites';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import type { Refusal } from '../../types/writes.types';
-import { truncateText } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
+import { Tag } from '../display/Tag';
 import { Panel } from '../layout/Panel';
 import { ConflictButton } from './ConflictButton';
+import { WriteDetails } from './WriteDetails';
 
 interface Props {
   item: UnsavedItem;
 }
-
-const MAX_SHOWN_LENGTH = 1000;
 
 const RETRIES: Partial<Record<Refusal['reason'], { label: string; isForced?: boolean }>> = {
   deleted: { label: 'Bring it back', isForced: true },
@@ -29,21 +27,26 @@ const RETRIES: Partial<Record<Refusal['reason'], { label: string; isForced?: boo
 };
 
 export function UnsavedCard({ item }: Props): ReactElement {
-  const { title, subject, text, refusal, retry } = item;
+  const { title, subject, details, refusal, retry } = item;
   const isOffline = useOffline();
+  const text = details.map((detail) => detail.text).join('\n\n');
   const retryAction = refusal && RETRIES[refusal.reason];
 
   return (
-    <Panel title={title} icon={refusal ? 'cloud-alert-outline' : 'cloud-upload-outline'}>
+    <Panel
+      title={title}
+      action={
+        refusal ? (
+          <Tag tone="warning" icon="cloud-alert-outline" label="Not saved" />
+        ) : (
+          <Tag tone="info" icon="cloud-upload-outline" label="Waiting" />
+        )
+      }
+    >
       {subject !== undefined && <Muted>{subject}</Muted>}
-      {text !== '' && (
-        <Text variant="bodyMedium" selectable>
-          {truncateText(text, MAX_SHOWN_LENGTH)}
-        </Text>
-      )}
-      <Notice tone={refusal ? 'warning' : 'info'}>
-        {refusal ? describeRefusal(refusal) : describeWaiting(item.isMemoryOnly)}
-      </Notice>
+      {details.length > 0 && <WriteDetails details={details} />}
+      {refusal && <Notice tone="warning">{describeRefusal(refusal)}</Notice>}
+      {!refusal && item.isMemoryOnly && <Notice tone="warning">{describeWaiting(true)}</Notice>}
       <View style={arrange.actions}>
         {text !== '' && <Button onPress={() => void copyText(text)}>Copy text</Button>}
         {refusal && (

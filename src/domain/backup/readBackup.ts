@@ -4,7 +4,7 @@ import { countOf } from '../../utils/text';
 import { ImportError } from '../importing/files/importError';
 import { insertRecord } from '../records/changes';
 import { collections, listDependentCollections } from '../records/collections';
-import { getFieldLabel, getItemLabel, isFields } from '../records/describeValue';
+import { getFieldLabel, getItemLabel, isFields } from '../records/fields';
 import { parseRecord, SCHEMA_VERSION } from '../records/storedFormat';
 import { ENTRY_NAMES, type Backup } from './backup';
 

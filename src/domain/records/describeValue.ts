@@ -1,33 +1,66 @@
 // Turns any part of a record into text for the user, for conflicts and unsaved changes.
-import type { Fields } from '../../types/records.types';
+import { formatDay, isDay } from '../../utils/days';
+import { formatMonth } from '../../utils/months';
+import { PRIORITY_LABELS } from '../applications/labels';
+import { PAY_PERIOD_LABELS } from '../applications/offers';
+import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
+import { CATEGORY_LABELS, LEVEL_LABELS } from '../evidence/describe';
+import { ANSWER_LABELS } from '../fit/labels';
+import { isFields } from './fields';
 
-/** Fields that hold no writing of the user's. */
-const INTERNAL_FIELD =
-  /^(id|key|kind|at|from|settings|sources?|formats|prompt|letterhead)$|(Id|Ids|At)$/;
+/** Fields that the app derives or copies, beside ids and instants. */
+const INTERNAL_FIELDS = new Set([
+  ...['id', 'key', 'kind', 'at', 'from', 'state'],
+  ...['previousStatus', 'appliedDate', 'interviewingDate', 'offerDate'],
+  ...['sources', 'entrySource', 'unlocatedSources', 'formats', 'prompt'],
+  ...['settings', 'letterhead', 'dismissedWarnings', 'earlierNames'],
+]);
 
-export function isFields(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
+/** By field name, the words for each stored value. A flag that has none is not shown. */
+const VALUE_LABELS: Partial<Record<string, Partial<Record<string, string>>>> = {
+  status: STATUS_LABELS,
+  to: STATUS_LABELS,
+  outcome: OUTCOME_LABELS,
+  priority: PRIORITY_LABELS,
+  period: PAY_PERIOD_LABELS,
+  category: CATEGORY_LABELS,
+  level: LEVEL_LABELS,
+  verdict: ANSWER_LABELS,
+  unit: { words: 'words at most', characters: 'characters at most' },
+  decision: {
+    confirmed: 'Evidence confirmed',
+    dismissed: 'Evidence dismissed',
+    undecided: 'Undecided',
+    accepted: 'Suggestion accepted',
+    kept: 'Original kept',
+    custom: 'Your own wording',
+  },
+  hidden: { true: '(hidden)' },
+  current: { true: 'Present' },
+  aiConsent: { true: 'On', false: 'Off' },
+};
+
+export function isInternalField(name: string): boolean {
+  return INTERNAL_FIELDS.has(name) || /(Id|Ids|At)$/.test(name);
 }
 
-/** `salaryNote` becomes `Salary note`. */
-export function getFieldLabel(name: string): string {
-  const words = name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+function formatDate(date: string): string {
+  return isDay(date) ? formatDay(date) : formatMonth(date);
 }
 
-export function getItemLabel(item: unknown): string | undefined {
-  if (!isFields(item)) return undefined;
-  const labels = [getItemLabel(item.entry), item.title, item.heading, item.name];
-  return labels.find((label): label is string => typeof label === 'string' && label !== '');
-}
-
-/** The texts and numbers in `value`, one to a line. */
-export function describeValue(value: unknown): string {
-  if (typeof value === 'string' || typeof value === 'number') return String(value);
-  if (typeof value !== 'object' || value === null) return '';
-  return Object.entries(value)
-    .filter(([name]) => !INTERNAL_FIELD.test(name))
-    .map(([name, part]) => (name === 'hidden' && part ? '(hidden)' : describeValue(part)))
-    .filter(Boolean)
-    .join('\n');
+/** What the user entered in `value`, which the field `name` holds, one entry to a line. */
+export function describeValue(value: unknown, name: string): string {
+  if (Array.isArray(value) || isFields(value)) {
+    return Object.entries(value)
+      .filter(([partName]) => !isInternalField(partName))
+      .map(([partName, part]) => describeValue(part, partName))
+      .filter(Boolean)
+      .join('\n');
+  }
+  if (typeof value === 'number') return String(value);
+  if (typeof value === 'boolean') return VALUE_LABELS[name]?.[String(value)] ?? '';
+  if (typeof value !== 'string' || isInternalField(name)) return '';
+  return /^deadline$|date$/i.test(name)
+    ? formatDate(value)
+    : (VALUE_LABELS[name]?.[value] ?? value);
 }

@@ -2,7 +2,7 @@
 import type { Fields, MergeRules } from '../../types/records.types';
 import type { MergeConflict, MergeSide } from '../../types/writes.types';
 import { sameJson } from '../../utils/sameJson';
-import { getFieldLabel, getItemLabel, isFields } from './describeValue';
+import { getFieldLabel, getItemLabel, indexItems, isFields } from './fields';
 
 export interface Versions<Value> {
   base: Value;
@@ -33,17 +33,6 @@ function mapVersions<Value, Part>(
 
 function pickFields(fields: Fields, names: readonly string[]): Fields {
   return Object.fromEntries(names.map((name) => [name, fields[name]]));
-}
-
-/** Returns undefined unless `value` is absent or a list of items with distinct ids. */
-function indexItems(value: unknown = []): Map<string, Fields> | undefined {
-  if (!Array.isArray(value)) return undefined;
-  const itemsById = new Map<string, Fields>();
-  for (const item of value.filter(isFields)) {
-    const id = item.id ?? item.key;
-    if (typeof id === 'string') itemsById.set(id, item);
-  }
-  return itemsById.size === value.length ? itemsById : undefined;
 }
 
 /** The order of the side that moved items, with the other's additions after their predecessors. */

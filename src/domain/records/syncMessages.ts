@@ -7,6 +7,7 @@ export interface SyncStatus {
   waitingCount: number;
   refusedCount: number;
   isStorageFull: boolean;
+  hasUnfinishedImport: boolean;
   /** Records that the offline cache had no room for. */
   omittedCount: number;
   unreadableCount: number;
@@ -56,6 +57,7 @@ export function listStatusMessages(status: SyncStatus): string[] {
   return [
     refusedCount > 0 && `${countOf(refusedCount, 'change')} could not be saved.`,
     waitingCount > 0 && `${countOf(waitingCount, 'change is', 'changes are')} waiting to be saved.`,
+    status.hasUnfinishedImport && 'An import has not finished.',
     status.isStorageFull &&
       'This device has no room for unsaved text. Leave the app open until it is saved.',
     isOffline &&

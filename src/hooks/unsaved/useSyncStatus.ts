@@ -7,12 +7,13 @@ import { useOffline } from '../useOffline';
 export function useSyncStatus(): SyncStatus {
   const isOffline = useOffline();
   const writeStatus = useUnsavedStore(
-    useShallow(({ writes, isStorageFull }) => {
+    useShallow(({ writes, isStorageFull, hasUnfinishedImport }) => {
       // An ordinary save is over in a moment, and needs no banner.
       const waiting = writes.filter(
         ({ refusal, isOverdue }) => !refusal && (isOffline || isOverdue),
       );
       return {
+        hasUnfinishedImport,
         waitingCount: waiting.length,
         refusedCount: writes.filter(({ refusal }) => refusal).length,
         isStorageFull: isStorageFull || waiting.some(({ isMemoryOnly }) => isMemoryOnly),

@@ -43,7 +43,9 @@ export class BatchSaver {
 
   /** Resolves with how many batches were saved. After a refusal no more are started. */
   async saveBatches(batches: Batches, onProgress: (savedCount: number) => void): Promise<number> {
-    const resumeListeners = this.options.subscriptions.pauseListeners(batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : []);
+    const resumeListeners = this.options.subscriptions.pauseListeners(
+      batches.length > MAX_CONCURRENT_WRITES ? batches.flat() : [],
+    );
     const remaining = [...batches];
     let savedCount = 0;
     const saveRemaining = async (): Promise<void> => {

@@ -60,10 +60,13 @@ export class SubscriptionPool {
    */
   pauseListeners(changes: readonly Change[]): () => void {
     const paths = new Set(changes.map(({ path }) => path));
-    const paused = this.listActive().filter(({ collection, state }) => paths.has(collection.path) && state.isLive);
+    const paused = this.listActive().filter(
+      ({ collection, state }) => paths.has(collection.path) && state.isLive,
+    );
     for (const subscription of paused) subscription.stop();
     return () => {
-      for (const subscription of this.listActive()) if (paused.includes(subscription)) subscription.start();
+      for (const subscription of this.listActive())
+        if (paused.includes(subscription)) subscription.start();
     };
   }
 

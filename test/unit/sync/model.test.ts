@@ -25,6 +25,8 @@ class Model {
   readonly cancelledTokens = new Set<string>();
   /** Tokens that a user saw in a note when they deleted it. */
   readonly deletedTokens = new Set<string>();
+  /** Notes that the server has held a tombstone for. No action of the model brings one back. */
+  readonly tombstoneIds = new Set<string>();
   private tokenCount = 0;
 
   createToken() {
@@ -118,6 +120,14 @@ async function runScenario(seed: number) {
   }
 
   const model = new Model();
+  server.createDatabase().addListener(
+    { path: NOTES.path, syncedAfter: 0 },
+    {
+      onDocuments: (documents) => {
+        for (const { id, fields } of documents) if (fields.deleted) model.tombstoneIds.add(id);
+      },
+    },
+  );
   for (const { actionName, tabIndex, choice, pauseMs } of fc.sample(stepArbitrary, {
     seed,
     numRuns: 150,
@@ -162,6 +172,10 @@ test.each(SEEDS)(
     expect(
       storedTokens.filter((token) => model.cancelledTokens.has(token)),
       'cancelled',
+    ).toEqual([]);
+    expect(
+      server.listRecords(NOTES).filter(({ id }) => model.tombstoneIds.has(id)),
+      'resurrected',
     ).toEqual([]);
     // Added lines never overlap, so only a note can be held for the user's choice.
     expect(
