@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 import { getInitials } from '../../domain/account/initials';
-import { MAIN, collections } from '../../domain/records/collections';
+import { useProfile } from '../../hooks/evidence/useEvidence';
 import { useAccount } from '../../hooks/useAccount';
-import { useRecord } from '../../hooks/useRecords';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { dayOf, formatDay } from '../../utils/days';
@@ -15,7 +14,7 @@ import { Tag } from '../display/Tag';
 export function AccountSummary(): ReactElement {
   const palette = usePalette();
   const loadedAccount = useAccount();
-  const name = useRecord(collections.profile, MAIN).value?.name;
+  const name = useProfile().value?.name;
   return (
     <Loaded from={loadedAccount}>
       {(account) =>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { collections } from '../../domain/records/collections';
-import { useRecords } from '../../hooks/useRecords';
+import { useApplications } from '../../hooks/applications/useApplications';
+import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
+import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { Tile } from '../controls/Tile';
@@ -13,9 +14,9 @@ function formatCount(records: readonly unknown[] | undefined): string {
 }
 
 export function RecordCountTiles(): ReactElement {
-  const applications = useRecords(collections.applications).value;
-  const evidence = useRecords(collections.evidence).value;
-  const cvs = useRecords(collections.cvSummaries).value;
+  const applications = useApplications().value;
+  const evidence = useEvidence().value;
+  const cvs = useCvSummaries().value;
   return (
     <View style={[arrange.wrap, styles.tiles]}>
       <View style={styles.pair}>

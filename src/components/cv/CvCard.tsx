@@ -5,8 +5,7 @@ import { Text } from 'react-native-paper';
 import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
 import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
-import { collections } from '../../domain/records/collections';
-import { useHasUnsavedEdits } from '../../hooks/autosave/useAutosave';
+import { useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
@@ -60,7 +59,7 @@ export function CvCard(props: Props): ReactElement {
     () => wordings && hasWaitingUpdates(cv.usageIndex, wordings),
     [cv.usageIndex, wordings],
   );
-  const hasUnsavedEdits = useHasUnsavedEdits(collections.cvs, cv.id);
+  const hasUnsavedEdits = useHasUnsavedCvEdits(cv.id);
   const exportLabel = cv.lastExportedAt
     ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
     : 'Not exported yet';

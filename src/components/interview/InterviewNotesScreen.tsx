@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { collections } from '../../domain/records/collections';
 import { useApplication } from '../../hooks/applications/useApplication';
 import { useClock } from '../../hooks/applications/useClock';
-import { useRecords } from '../../hooks/useRecords';
+import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { space } from '../../styles/metrics';
 import { ContactsPanel } from '../applications/detail/ContactsPanel';
@@ -22,7 +21,7 @@ export function InterviewNotesScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const applicationState = useApplication(id);
   const clock = useClock();
-  const evidenceState = useRecords(collections.evidence);
+  const evidenceState = useEvidence();
   const { twoPanes } = useWindowClass();
   return (
     <RecordScreen

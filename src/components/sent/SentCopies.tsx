@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { collections } from '../../domain/records/collections';
 import { newestFirst } from '../../domain/sent/latestSent';
 import { selectPrimaryCopies } from '../../domain/sent/markSent';
-import { useRecords } from '../../hooks/useRecords';
+import { useSentCopies } from '../../hooks/applications/useApplicationRecords';
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import { countOf } from '../../utils/text';
@@ -37,7 +36,7 @@ function CopyList({ application, copies }: Props & { copies: SentCopy[] }): Reac
 
 /** Renders nothing until the application is known to have a copy. */
 export function SentCopies({ application }: Props): ReactElement | null {
-  const copies = useRecords(collections.sent(application.id));
+  const copies = useSentCopies(application.id);
   const hasSentCopy = Boolean(
     application.sentCvId ?? application.sentLetterId ?? application.sentStatementId,
   );

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { orAbsent } from '../../types/fields.types';
-import { profileEntries, type Profile } from '../../types/profile.types';
+import { profileEntries, type ProfileFields } from '../../types/profile.types';
 import { typedPhoneSchema, webLinkSchema } from '../../types/reach.types';
 
 const typedLinksSchema = v.pipe(
@@ -21,7 +21,7 @@ export const profileFormSchema = v.object({
 });
 export type ProfileForm = v.InferInput<typeof profileFormSchema>;
 
-export function profileFormOf(profile: Profile | undefined): ProfileForm {
+export function profileFormOf(profile: ProfileFields | undefined): ProfileForm {
   const {
     name = '',
     headline = '',

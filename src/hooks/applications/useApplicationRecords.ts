@@ -17,8 +17,8 @@ export function useSentCopies(applicationId: string): Loadable<SentCopy[]> {
   return useRecords(collections.sent(applicationId));
 }
 
-export function usePosting(applicationId: string): Loadable<Posting | undefined> {
-  return useRecord(collections.posting(applicationId), MAIN);
+export function usePosting(applicationId: string | undefined): Loadable<Posting | undefined> {
+  return useRecord(applicationId ? collections.posting(applicationId) : undefined, MAIN);
 }
 
 /**

@@ -1,8 +1,7 @@
-import { collections } from '../../domain/records/collections';
 import { today } from '../../utils/days';
-import { useRecord } from '../useRecords';
 import { useSave } from '../useSave';
 import { prepareMoveChanges } from './moveChanges';
+import { useApplication } from './useApplication';
 
 interface MarkAsApplied {
   employer: string;
@@ -12,7 +11,7 @@ interface MarkAsApplied {
 
 /** Returns `undefined` unless the application's status is `saved`. */
 export function useMarkAsApplied(applicationId: string | undefined): MarkAsApplied | undefined {
-  const application = useRecord(collections.applications, applicationId).value;
+  const application = useApplication(applicationId).value;
   const { save, blocked } = useSave();
   if (application?.status !== 'saved') return undefined;
   return {

@@ -7,16 +7,18 @@ import {
   selectRestoredRecords,
 } from '../../domain/backup/restoreChanges';
 import { inBatches } from '../../domain/records/batches';
-import { collections, MAIN } from '../../domain/records/collections';
+import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import { readRecord } from '../../sync/records';
 import type { Change, Loadable } from '../../types/records.types';
 import { countOf } from '../../utils/text';
+import { useApplications } from '../applications/useApplications';
+import { useCvSummaries } from '../cv/useCvSummaries';
+import { useEvidence, useProfile } from '../evidence/useEvidence';
 import { notify } from '../feedback';
 import { useSnapshotWhile } from '../importing/useSnapshotWhile';
 import { useTicks } from '../importing/useTicks';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
-import { useRecord, useRecords } from '../useRecords';
 
 export interface BackupImportState {
   items: BackupItem[];
@@ -29,10 +31,10 @@ export interface BackupImportState {
 
 export function useAccountRecords(): Loadable<AccountRecords> {
   return allLoaded({
-    profile: useRecord(collections.profile, MAIN),
-    evidence: useRecords(collections.evidence),
-    applications: useRecords(collections.applications),
-    cvs: useRecords(collections.cvSummaries),
+    profile: useProfile(),
+    evidence: useEvidence(),
+    applications: useApplications(),
+    cvs: useCvSummaries(),
   });
 }
 

@@ -5,6 +5,7 @@ import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
+import { useEvidence } from '../evidence/useEvidence';
 import { useIsComplete, useRecords } from '../useRecords';
 
 /** What CVs are made from. */
@@ -18,7 +19,7 @@ export interface Career {
 
 export function useCareer(): Loadable<Career> {
   const profiles = useRecords(collections.profile);
-  const items = useRecords(collections.evidence);
+  const items = useEvidence();
   const isProfileComplete = useIsComplete(collections.profile);
   const isEvidenceUnconfirmed = !useIsComplete(collections.evidence) || !isProfileComplete;
   const loaded = useMemo((): Loadable<Omit<Career, 'isEvidenceUnconfirmed'>> => {

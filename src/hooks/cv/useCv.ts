@@ -1,8 +1,13 @@
 import { collections } from '../../domain/records/collections';
 import type { Cv } from '../../types/cv.types';
 import type { Loadable } from '../../types/records.types';
+import { useHasUnsavedEdits } from '../autosave/useAutosave';
 import { useRecord } from '../useRecords';
 
 export function useCv(id: string | undefined): Loadable<Cv | undefined> {
   return useRecord(collections.cvs, id);
+}
+
+export function useHasUnsavedCvEdits(id: string): boolean {
+  return useHasUnsavedEdits(collections.cvs, id);
 }

@@ -1,7 +1,6 @@
 import { editWithHeadline } from '../../domain/exportCheck/headlineSection';
-import { collections } from '../../domain/records/collections';
+import { useApplication } from '../applications/useApplication';
 import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
-import { useRecord } from '../useRecords';
 import { useCareer } from './useCareer';
 import type { CvEditing } from './useCvEditor';
 
@@ -13,7 +12,7 @@ export function useCvExportCheck({
   readOnly,
 }: CvEditing): ExportCheck | undefined {
   const career = useCareer().value;
-  const application = useRecord(collections.applications, cv.applicationId).value;
+  const application = useApplication(cv.applicationId).value;
   if (!career) return undefined;
   return {
     document: { ...cv, knownTexts: listKnownTexts(career.profile, application) },

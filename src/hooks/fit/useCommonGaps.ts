@@ -1,13 +1,12 @@
 import { useDeferredValue, useMemo } from 'react';
 import { findCommonGaps, type Gap } from '../../domain/fit/commonGaps';
-import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';
-import { useRecords } from '../useRecords';
+import { useApplications } from '../applications/useApplications';
 import { useFitAnswers } from './useFitAnswers';
 
 /** Returns undefined on the first render: it reads every open application, so it is deferred. */
 export function useCommonGaps(evidence: readonly Evidence[]): Gap[] | undefined {
-  const applications = useDeferredValue(useRecords(collections.applications).value ?? null, null);
+  const applications = useDeferredValue(useApplications().value ?? null, null);
   const answerRecords = useFitAnswers().value;
   return useMemo(
     () =>

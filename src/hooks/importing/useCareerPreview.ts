@@ -16,8 +16,8 @@ import { insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import { getLocalSettings } from '../../services/locale/localSettings';
+import { useCvSummaries } from '../cv/useCvSummaries';
 import { confirm, dismissToast, notify } from '../feedback';
-import { useRecords } from '../useRecords';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { deleteImportDraft, writeImportDraft, type CareerImportDraft } from './careerImportDraft';
 import { deletePastedCv } from './usePastedCv';
@@ -62,7 +62,7 @@ export function useCareerPreview(
   const [{ draft }, setHistory] = useState({ draft: initialDraft, undoDraft: initialDraft });
   const [result, setResult] = useState<ImportResult>();
   const [firstCvId] = useState(newId);
-  const hasNoCv = useRecords(collections.cvSummaries).value?.length === 0;
+  const hasNoCv = useCvSummaries().value?.length === 0;
   const saver = useBatchSave('import');
 
   useEffect(() => {

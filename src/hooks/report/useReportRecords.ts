@@ -1,10 +1,9 @@
-import { MAIN, collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import type { Application } from '../../types/application.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
 import { useApplications } from '../applications/useApplications';
-import { useRecord } from '../useRecords';
+import { useProfile } from '../evidence/useEvidence';
 
 export interface ReportRecords {
   applications: Application[];
@@ -14,6 +13,6 @@ export interface ReportRecords {
 export function useReportRecords(): Loadable<ReportRecords> {
   return allLoaded({
     applications: useApplications(),
-    profile: useRecord(collections.profile, MAIN),
+    profile: useProfile(),
   });
 }

@@ -5,16 +5,15 @@ import {
 } from '../../domain/documents/snapshots';
 import { findFormAnswer } from '../../domain/formAnswers/answerChanges';
 import { allLoaded } from '../../domain/records/loadables';
-import { MAIN, collections } from '../../domain/records/collections';
 import type { Application } from '../../types/application.types';
 import { STATEMENT_ID } from '../../types/formAnswer.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import type { Loadable } from '../../types/records.types';
 import { useCv } from '../cv/useCv';
+import { useProfile } from '../evidence/useEvidence';
 import { useFormAnswers } from '../formAnswers/useFormAnswers';
 import { useInheritedSettings } from '../letter/useInheritedSettings';
 import { useLetter } from '../letter/useLetter';
-import { useRecord } from '../useRecords';
 
 /**
  * Loads the application's current document of the same kind as `snapshot`. The value is
@@ -26,7 +25,7 @@ export function useCurrentSnapshot(
 ): Loadable<DocumentSnapshot | undefined> {
   const { kind } = snapshot;
   const records = allLoaded({
-    profile: useRecord(collections.profile, MAIN),
+    profile: useProfile(),
     cv: useCv(kind === 'cv' ? application.cvId : undefined),
     letter: useLetter(kind === 'letter' ? application.id : undefined),
     formAnswers: useFormAnswers(kind === 'statement' ? application.id : undefined),

@@ -3,6 +3,7 @@ import { collections } from '../../domain/records/collections';
 import type { Application } from '../../types/application.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import type { Loadable } from '../../types/records.types';
+import { useApplication } from '../applications/useApplication';
 import { useRecord } from '../useRecords';
 
 export interface SentCopyRecords {
@@ -15,7 +16,7 @@ export function useSentCopy(
   applicationId: string,
   copyId: string,
 ): Loadable<SentCopyRecords | undefined> {
-  const applicationRecord = useRecord(collections.applications, applicationId);
+  const applicationRecord = useApplication(applicationId);
   const copyRecord = useRecord(applicationRecord.value && collections.sent(applicationId), copyId);
   const records = allLoaded({ application: applicationRecord, copy: copyRecord });
   if (records.state !== 'ready') return records;

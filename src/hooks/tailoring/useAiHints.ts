@@ -5,6 +5,7 @@ import { collections } from '../../domain/records/collections';
 import { getCurrentHints, needsHint, type CurrentHint } from '../../domain/tailoring/aiHints';
 import { explainAiProblem, isAiError } from '../../domain/tailoring/aiProblems';
 import { newId } from '../../services/device/newId';
+import { useEvidence } from '../evidence/useEvidence';
 import { useOffline } from '../useOffline';
 import { useRecords } from '../useRecords';
 import { useAiRuns } from './useAiRuns';
@@ -28,7 +29,7 @@ export interface AiHints {
 
 export function useAiHints(applicationId: string, rows: readonly FitRow[]): AiHints {
   const storedHints = useRecords(collections.aiHints(applicationId)).value;
-  const evidence = useRecords(collections.evidence).value;
+  const evidence = useEvidence().value;
   const allowance = useAllowance().value;
   const offline = useOffline();
   const { runs, progress, isPending, startRun, cancelRun } = useAiRuns(

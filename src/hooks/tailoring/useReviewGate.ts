@@ -8,8 +8,9 @@ import {
   type ReviewStatus,
 } from '../../domain/tailoring/reviewStatus';
 import type { ReviewedJob } from '../../types/ai.types';
+import { useCv } from '../cv/useCv';
 import { useLetter } from '../letter/useLetter';
-import { useIsComplete, useRecord } from '../useRecords';
+import { useIsComplete } from '../useRecords';
 import { getReviewPath } from './runNotifications';
 import { useReviews } from './useReviews';
 import { useTailorRuns } from './useTailorRuns';
@@ -36,7 +37,7 @@ export function useReviewGate(
   const readyRuns = runs.value?.filter(({ state }) => state === 'ready') ?? [];
   // The text is read only if there is something to review.
   const reviewedId = readyRuns.length > 0 ? subjectId : undefined;
-  const cv = useRecord(collections.cvs, job === 'tailor' ? reviewedId : undefined);
+  const cv = useCv(job === 'tailor' ? reviewedId : undefined);
   const letter = useLetter(job === 'improveLetter' ? reviewedId : undefined);
   const sections = cv.value?.sections ?? getLetterSections(letter.value?.lines ?? []);
   const reviews = useReviews(sections, readyRuns);

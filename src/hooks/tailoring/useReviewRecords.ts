@@ -1,10 +1,12 @@
-import { collections, MAIN } from '../../domain/records/collections';
+import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import type { Cv } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
-import { useRecord, useRecords } from '../useRecords';
+import { useCv } from '../cv/useCv';
+import { useEvidence, useProfile } from '../evidence/useEvidence';
+import { useRecords } from '../useRecords';
 
 export interface ReviewRecords {
   cv: Cv;
@@ -14,9 +16,9 @@ export interface ReviewRecords {
 
 export function useReviewRecords(cvId: string): Loadable<ReviewRecords | undefined> {
   const loaded = allLoaded({
-    cv: useRecord(collections.cvs, cvId),
-    profile: useRecord(collections.profile, MAIN),
-    evidence: useRecords(collections.evidence),
+    cv: useCv(cvId),
+    profile: useProfile(),
+    evidence: useEvidence(),
     runs: useRecords(collections.tailorRuns),
   });
   if (loaded.state !== 'ready') return loaded;

@@ -4,7 +4,7 @@ import { buildSections } from '../../domain/cv/buildSections';
 import { sizeProblem } from '../../domain/cv/limits';
 import { tailoredCopyChanges } from '../../domain/cv/tailoredCopy';
 import type { PlanAllowance } from '../../domain/plan/allowance';
-import { collections, MAIN } from '../../domain/records/collections';
+import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import {
   canUseAiTailoring,
@@ -30,8 +30,10 @@ import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Change, Loadable } from '../../types/records.types';
 import type { TailorRun } from '../../types/tailoring.types';
+import { useApplication } from '../applications/useApplication';
+import { useCvSummaries } from '../cv/useCvSummaries';
+import { useEvidence, useProfile } from '../evidence/useEvidence';
 import { useAccount } from '../useAccount';
-import { useRecord, useRecords } from '../useRecords';
 import { useSave, type Saver } from '../useSave';
 import { useWindowClass } from '../useWindowClass';
 import { useAllowance } from './useAllowance';
@@ -71,10 +73,10 @@ interface TailorSetup extends Omit<Saver, 'save'> {
 
 export function useSetupRecords(applicationId: string): Loadable<SetupRecords | undefined> {
   const loaded = allLoaded({
-    application: useRecord(collections.applications, applicationId),
-    cvs: useRecords(collections.cvSummaries),
-    evidence: useRecords(collections.evidence),
-    profile: useRecord(collections.profile, MAIN),
+    application: useApplication(applicationId),
+    cvs: useCvSummaries(),
+    evidence: useEvidence(),
+    profile: useProfile(),
     account: useAccount(),
     allowance: useAllowance(),
   });

@@ -1,10 +1,9 @@
-import { collections } from '../../domain/records/collections';
 import { describeWrite, type WriteDescription } from '../../domain/records/describeWrite';
 import { useUnsavedStore } from '../../store/unsavedStore';
 import { discardWrite, retryWrite } from '../../sync/writes';
 import type { ConflictAnswer, UnsavedWrite } from '../../types/writes.types';
+import { useApplications } from '../applications/useApplications';
 import { confirm } from '../feedback';
-import { useRecords } from '../useRecords';
 
 export interface UnsavedItem extends UnsavedWrite, WriteDescription {
   retry: (options?: { answer?: ConflictAnswer; isForced?: boolean }) => void;
@@ -21,7 +20,7 @@ const DISCARD_QUESTION = {
 /** What is waiting to be saved, and what was refused, in the order in which it was made. */
 export function useUnsavedWrites(): UnsavedItem[] {
   const writes = useUnsavedStore((state) => state.writes);
-  const applications = useRecords(collections.applications).value ?? [];
+  const applications = useApplications().value ?? [];
   return writes.map((write) => ({
     ...write,
     ...describeWrite(write, applications),

@@ -3,8 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
 import { standingLabel } from '@/domain/applications/statuses';
-import { collections } from '@/domain/records/collections';
-import { useRecords } from '@/hooks/useRecords';
+import { useApplications } from '@/hooks/applications/useApplications';
 import { formatDay } from '@/utils/days';
 import { Button } from '../../controls/Button';
 import { Notice } from '../../display/Notice';
@@ -16,7 +15,7 @@ interface Props extends RoleFormProps {
 }
 
 export function DuplicateNotice({ form: { control }, excludedId }: Props): ReactNode {
-  const applications = useRecords(collections.applications).value;
+  const applications = useApplications().value;
   const index = useMemo(
     () => indexRoles(applications?.filter(({ id }) => id !== excludedId) ?? []),
     [applications, excludedId],

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MAIN, collections } from '@/domain/records/collections';
 import { useApplication } from '@/hooks/applications/useApplication';
+import { usePosting } from '@/hooks/applications/useApplicationRecords';
 import { useRoleEditor } from '@/hooks/applications/useRoleEditor';
 import { notify } from '@/hooks/feedback';
 import { goBack } from '@/hooks/navigation';
-import { useRecord } from '@/hooks/useRecords';
 import type { Application, Posting } from '@/types/application.types';
 import { FormScreen } from '../../forms/FormScreen';
 import { RecordScreen } from '../../layout/RecordScreen';
@@ -19,7 +18,7 @@ const TITLE = 'Edit application';
 export function EditRoleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const application = useApplication(id);
-  const posting = useRecord(application.value && collections.posting(id), MAIN);
+  const posting = usePosting(application.value?.id);
   return (
     <RecordScreen
       from={posting.state === 'ready' ? application : posting}

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { collections } from '@/domain/records/collections';
+import { useEvidence } from '@/hooks/evidence/useEvidence';
 import { useOffline } from '@/hooks/useOffline';
-import { useRecords } from '@/hooks/useRecords';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';
 import { Notice } from '../../display/Notice';
@@ -16,7 +15,7 @@ interface Props {
 
 /** The first screen of a new account. It also offers the CV import while there is no evidence. */
 export function EmptyTracker({ onAdd, onImport }: Props): ReactElement {
-  const evidence = useRecords(collections.evidence);
+  const evidence = useEvidence();
   const offline = useOffline();
   // Rendering the notice after the buttons would move them during a tap.
   if (evidence.state === 'loading') return <Spinner />;

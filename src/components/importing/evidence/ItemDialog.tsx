@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 import { KIND_LABELS } from '@/domain/evidence/describe';
 import { blankForm, formOf, type EvidenceForm } from '@/domain/evidence/evidenceForm';
 import { evidenceFormSchema } from '@/domain/evidence/readForm';
-import type { PreviewItem } from '@/domain/importing/career/preview/careerPreview';
-import { createRecord } from '@/domain/records/changes';
+import {
+  convertToEvidence,
+  type PreviewItem,
+} from '@/domain/importing/career/preview/careerPreview';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
-import { EVIDENCE_KINDS, type Evidence, type EvidenceFields } from '@/types/evidence.types';
+import { EVIDENCE_KINDS, type EvidenceFields } from '@/types/evidence.types';
 import { EvidenceInputs } from '../../evidence/EvidenceInputs';
 import { FormDialog } from '../../forms/FormDialog';
 import { Select } from '../../forms/Select';
@@ -29,10 +31,6 @@ interface Props {
 
 const SOURCE_LINE_COUNT = 4;
 const KIND_OPTIONS = EVIDENCE_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind].one }));
-
-function convertToEvidence({ id, fields }: PreviewItem): Evidence {
-  return createRecord(id, fields);
-}
 
 /** Copies the name and the organisation to the fields of every kind, for a change of `kind`. */
 function copyAcrossKinds(values: EvidenceForm): EvidenceForm {

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { profileFormOf, profileFormSchema } from '@/domain/evidence/profileForm';
 import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
-import { createRecord } from '@/domain/records/changes';
-import { MAIN } from '@/domain/records/collections';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import type { ProfileFields } from '@/types/profile.types';
 import { Notice } from '../../display/Notice';
@@ -19,7 +17,7 @@ interface Props {
 const SOURCE_LINE_COUNT = 8;
 
 export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactElement {
-  const defaultValues = profileFormOf(createRecord(MAIN, profile.fields));
+  const defaultValues = profileFormOf(profile.fields);
   const editor = usePreviewForm(profileFormSchema, defaultValues, onSubmit, {
     validateOnMount: profile.validationMessage !== undefined,
   });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createRecord } from '@/domain/records/changes';
 import { evidenceFieldsSchema, type Evidence, type EvidenceFields } from '@/types/evidence.types';
 import type { Profile, ProfileFields } from '@/types/profile.types';
 import type { Career, Finding, Outline, Provenance } from '../career';
@@ -153,4 +154,9 @@ export function createCareerPreview(career: Career, stored: StoredCareer): Caree
     unplaced: [...new Set([...extraLinks, ...career.unplaced])],
     problems: career.problems,
   };
+}
+
+/** The record that importing the item would create. */
+export function convertToEvidence({ id, fields }: PreviewItem): Evidence {
+  return createRecord(id, fields);
 }
