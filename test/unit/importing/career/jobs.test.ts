@@ -11,6 +11,7 @@ describe('title, employer and start date', () => {
     'Northwind - Data Analyst (Feb 2021 - Present)',
     'Feb 2021 - Present\tData Analyst at Northwind',
     'Data Analyst\nNorthwind\nFeb 2021 - Present',
+    'Data Analyst\nNorthwind\n02. 2021 - heute',
     'Northwind\nFeb 2021 - Present\nData Analyst',
     'Feb 2021 - Present\nNorthwind\nData Analyst',
     'Northwind\tLeeds, UK\nData Analyst\tFeb 2021 - Present',

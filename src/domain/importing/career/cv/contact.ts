@@ -8,7 +8,7 @@ import { createMatcher } from '../words/wordTable';
 import { isOnlyPeriod } from './periods';
 import { DOCUMENT_NAME, isContactLabel, isNameLabel, type PersonName } from './personName';
 import { isProse, piecesOf } from './pieces';
-import { isPlace, splitPlace } from './places';
+import { splitPlace } from './places';
 import { namesJob } from './vocabulary';
 
 const EMAIL = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/gu;

@@ -28,7 +28,7 @@ const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
 const LEADERS = /_{3,}|\.{5,}|…{2,}/g;
 // The ranges are geometric shapes, miscellaneous symbols and dingbats.
 const BULLET =
-  /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*>§oØü]|\+(?! \d\d)|\d\d?[.)](?! (?:\d\d?\.|\p{L}{3,9}\.?) \d{4}))(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
+  /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*>§oØü]|\+(?! \d\d)|\d\d?[.)](?! (?:\d\d?\. |\p{L}{3,9}\.? )?\d{4}))(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
 
 export function startsWithBullet(text: string): boolean {
   return BULLET.test(text);

@@ -2,7 +2,7 @@ const MIN_TOKEN_COUNT = 4;
 const MAX_MEAN_TOKEN_LENGTH = 2.5;
 
 /** True for text such as "A N A L Y S T": pdf.js inserts a space into every wide letter gap. */
-export function isLetterSpaced(text: string): boolean {
+function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
   const meanTokenLength = tokens.join('').length / tokens.length;
   if (tokens.length > 1 && meanTokenLength === 1) return true;

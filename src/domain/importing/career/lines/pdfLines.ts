@@ -110,6 +110,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
   if (!isFull || endsSentence(line.text) || endsInAddress(line.text)) return false;
+  if (namesSchool(line.text) && namesQualification(next.text.split(' ', 3).join(' '))) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
   const fillsColumn =
     line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);

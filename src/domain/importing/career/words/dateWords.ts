@@ -27,7 +27,7 @@ export const SINCE_WORDS = { en: 'from since', de: 'seit ab', fr: 'depuis', es: 
 
 /** These belong to a date without changing its value. */
 export const DATE_QUALIFIERS = {
-  en: 'expected anticipated graduat(?:ed|ing|ion) completed issued awarded obtained',
+  en: 'expected anticipated graduat(?:ed|ing|ion) attended completed issued awarded obtained',
   de: 'voraussichtlich vorauss vsl',
   fr: 'annee prevu obtenu',
   es: 'finalizado previsto',

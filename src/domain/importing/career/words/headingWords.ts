@@ -118,7 +118,7 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     'education',
     {
       en: 'academic(?:background|history|record|profile|details|credentials)',
-      de: '(?:schulischer?|akademischer?)(?:werdegang|laufbahn) schule(?:und)?(?:studium|ausbildung)?',
+      de: '(?:schulischer?|akademischer?)(?:werdegang|laufbahn)(?:und[a-z]+)? schule(?:und)?(?:studium|ausbildung)?',
       fr: 'parcours(?:scolaire|academique|universitaire)',
       es: '(?:datos|historial|antecedentes|trayectoria)academic[ao]s?',
     },

@@ -39,7 +39,7 @@ export const TITLE_WORDS = {
     welder worker writer \\w+(?:ologist|therapist|strator|ician|ographer)`,
   de: `\\w*(?:arbeiter|assistent|berater|betreuer|designer|elektriker|entwickler|erzieher|fahrer|fuhrer|helfer|informatiker|ingenieur|kassierer|kellner|lagerist|lehrer|leiter|manager|mechaniker|meister|monteur|oniker|pfleger|physiker|planer|praktikant|programmierer|redakteur|referent|sanitater|sekretar|spezialist|student|techniker|tester|trainer|tutor|verkaufer|buchhalter|dozent|gestalter|architekt|arzt|koch)(?:in)?
     \\w*(?:kraft|kaufmann|kauffrau|fachmann|fachfrau|schwester|praktikum|angestellter?|beauftragter?|assistenz|leitung)
-    aushilfe auszubildender? azubi ausbildung umschulung (?:mini|neben|ferien)job werkstudententatigkeit fsj zivildienst
+    aupair aushilfe auszubildender? azubi ausbildung umschulung (?:mini|neben|ferien)job werkstudententatigkeit fsj zivildienst
     (?:bachelor|master|studien|projekt)arbeit praxissemester rezeptionist(?:in)?`,
   fr: `(?:developp|vend|serv|livr|charg|employ|chauff|control|coiff|cherch|achet|profess|ingeni|programm|mont|soud|test)(?:eure?|euse|ee?)
     (?:administra|anima|audi|collabora|concep|conduc|coordina|direc|educa|fonda|forma|integra|moni|opera|prepara|redac|traduc|tu)t(?:eur|rice)

@@ -1,7 +1,7 @@
 // Each entry is a pattern that matches from the start of a word.
 
 export const SCHOOL_WORDS = {
-  en: `univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? colleges? (?:high)?schools? institut(?:e|ion) academy poly?techni\\w+ conservato\\w+
+  en: `univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? coll[ae]ges? (?:high)?schools? institut(?:e|ion) academy poly?techni\\w+ conservato\\w+
     seminary campus faculty vidh?ya\\w* sixth_form secondary$ [in]?iit nit mit uc ucla?`,
   de: `\\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum institut eth tu fh th htl htwg? htbla
     rwth dhbw ihk`,
