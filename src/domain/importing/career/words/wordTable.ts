@@ -4,7 +4,7 @@ import { fold } from '@/utils/text';
 export type WordTable = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'nl' | 'pt', string>>;
 
 /** An underscore in `table` stands for a space within a phrase. */
-export function listWords(table: WordTable): string[] {
+function listWords(table: WordTable): string[] {
   return Object.values(table)
     .flatMap((words) => words.trim().split(/\s+/))
     .map((word) => word.replaceAll('_', ' '));
