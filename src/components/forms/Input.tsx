@@ -13,6 +13,8 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { useErrorInView } from '../scrolling/useErrorInView';
 import { FieldNote } from './FieldNote';
+import { TextArea } from './TextArea';
+import type { TextAreaProps } from './TextArea.types';
 
 export interface InputProps extends Omit<
   TextInputProps,
@@ -42,6 +44,10 @@ function getHeightRange(minLines: number, maxLines: number | undefined): TextSty
   };
 }
 
+function renderTextArea(props: TextAreaProps): ReactElement {
+  return <TextArea {...props} />;
+}
+
 /** An outlined text field with a name that screen readers get, and its error beside it. */
 export function Input({
   label,
@@ -69,6 +75,7 @@ export function Input({
         aria-describedby={(error ?? hint) ? noteId : undefined}
         error={Boolean(error)}
         multiline={lines !== undefined}
+        render={lines === undefined ? undefined : renderTextArea}
         outlineStyle={styles.outline}
         contentStyle={[
           lines !== undefined && [styles.multiline, getHeightRange(lines, maxLines)],
@@ -98,7 +105,6 @@ const styles = StyleSheet.create({
     marginVertical: space.sm,
     paddingTop: space.sm,
     paddingBottom: space.sm,
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   clearOfTrailing: { paddingRight: TOUCH_TARGET + space.sm },
   trailing: { position: 'absolute', right: space.xs, top: 9 },

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { StyleSheet, Text, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import type { Emphasis } from '../../domain/formats/formatCommands';
-import { usePalette } from '../../styles/theme';
 import { FormattedText } from '../formats/FormattedText';
+import { TextArea } from '../forms/TextArea';
 import type { BoundaryAction, LineInputProps } from './LineInput.types';
 
 const ACTIONS_AT_START: Record<string, BoundaryAction> = {
@@ -17,10 +17,6 @@ const ACTIONS_AT_END: Record<string, BoundaryAction> = {
 };
 const EMPHASIS_SHORTCUTS: Record<string, Emphasis> = { b: 'bold', i: 'italic' };
 
-/**
- * A copy of the text gives the textarea its height, which no browser's default does. For a line
- * with formats, the copy is what the user sees.
- */
 export function LineInput({
   ref,
   style,
@@ -29,8 +25,7 @@ export function LineInput({
   onToggleEmphasis,
   ...inputProps
 }: LineInputProps): ReactElement {
-  const { value, placeholder } = inputProps;
-  const transparentStyle = { color: 'transparent', caretColor: usePalette().onSurface };
+  const { value } = inputProps;
   const inputRef = useRef<TextInput & HTMLTextAreaElement>(null);
 
   useImperativeHandle(
@@ -66,31 +61,13 @@ export function LineInput({
   };
 
   return (
-    <View>
-      <Text aria-hidden style={[style, !formats && HIDDEN_STYLE]}>
-        {formats ? <FormattedText text={value} formats={formats} /> : value || placeholder || ' '}
-      </Text>
-      <TextInput
-        {...inputProps}
-        ref={inputRef}
-        multiline
-        onKeyPress={handleKeyPress}
-        style={[style, styles.input, formats && transparentStyle]}
-      />
-    </View>
+    <TextArea {...inputProps} ref={inputRef} onKeyPress={handleKeyPress} style={[style, styles.input]}>
+      {formats && <FormattedText text={value} formats={formats} />}
+    </TextArea>
   );
 }
 
-// React Native's types lack this CSS property.
-const HIDDEN_STYLE: object = { visibility: 'hidden' };
-
 const styles = StyleSheet.create({
   // The row's background shows the focus.
-  input: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
 });
