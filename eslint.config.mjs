@@ -19,9 +19,9 @@ const LAYERS = {
   'src/domain': ['src/types', 'src/utils'],
   'src/types': ['src/utils'],
   'src/utils': [],
-  functions: PURE,
+  functions: ['src/config', ...PURE],
   'index.ts': ['src'],
-  scripts: [],
+  scripts: ['src/config'],
   dev: ['src', 'functions', 'scripts', 'assets', 'app.json', 'babel.config.js'],
 };
 
@@ -41,7 +41,7 @@ export default defineConfig(
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly', process: 'readonly' } },
   },
   {
     files: SOURCE,
@@ -96,7 +96,7 @@ export default defineConfig(
   },
   {
     files: ['app/**', 'src/components/**'],
-    ignores: ['src/components/layout/Button.tsx', 'src/components/forms/Input.tsx'],
+    ignores: ['src/components/controls/Button.tsx', 'src/components/forms/Input.tsx'],
     rules: restrictImports({
       paths: [
         {

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { firebaseOptions } from './src/config/firebaseOptions';
+import { getFunctionsRegion } from './src/config/functionsRegion';
 import { connectFirebase } from './src/services/firebase/backend';
 import { startApp } from './src/startApp';
 
-startApp({ ...connectFirebase(firebaseOptions), logError: console.warn });
+startApp({ ...connectFirebase(firebaseOptions, getFunctionsRegion()), logError: console.warn });

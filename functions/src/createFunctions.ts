@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableOptions, HttpsFunction } from 'firebase-functions/https';
 import { onCall } from 'firebase-functions/https';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { AI_TIMEOUTS_MS } from '../../src/types/ai.types';
 import { finishPendingDeletions } from './account/accountDeletion';
@@ -16,14 +17,22 @@ import { purgeExpired } from './purgeExpired';
 
 const BULK_TIMEOUT_SECONDS = 540;
 
+/** An idle instance takes over half of the default 256 MiB. The cap on instances bounds the bill. */
+const DEFAULT_LIMITS = { memory: '512MiB', concurrency: 40, maxInstances: 10 } satisfies GlobalOptions;
+
+/** For requests that hold many records in memory: an export page can be 32 MB. */
+const LARGE_REQUEST_LIMITS = { memory: '1GiB', concurrency: 8 } satisfies GlobalOptions;
+
 interface Options {
   /** Called for each request, since parameters and secrets cannot be read during deployment. */
   connectModel: () => AiModel | undefined;
+  region?: string;
   secrets?: CallableOptions['secrets'];
 }
 
 export function createFunctions({
   connectModel,
+  region,
   secrets = [],
 }: Options): Record<
   | 'runAi'
@@ -35,15 +44,16 @@ export function createFunctions({
   | 'resumeDeletions',
   HttpsFunction
 > {
+  setGlobalOptions({ ...DEFAULT_LIMITS, region });
   const app = initializeApp();
   return {
     runAi: onCall({ timeoutSeconds: AI_TIMEOUTS_MS.server / 1000, secrets }, ({ auth, data }) =>
       handleAiCall({ db: getFirestore(app), model: connectModel() }, auth?.uid, data),
     ),
-    exportRecords: onCall(({ auth, data }) =>
+    exportRecords: onCall(LARGE_REQUEST_LIMITS, ({ auth, data }) =>
       handleExportRecords(getFirestore(app), auth?.uid, data),
     ),
-    upgradeAccount: onCall({ timeoutSeconds: BULK_TIMEOUT_SECONDS }, ({ auth }) =>
+    upgradeAccount: onCall({ ...LARGE_REQUEST_LIMITS, timeoutSeconds: BULK_TIMEOUT_SECONDS }, ({ auth }) =>
       handleUpgradeAccount(getFirestore(app), auth?.uid),
     ),
     getAccountStatus: onCall(({ data }) => handleAccountStatus(getAdminServices(app), data)),

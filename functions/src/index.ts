@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { getFunctionsRegion } from '../../src/config/functionsRegion';
 import { createChatCompletionsModel } from './ai/model/chatCompletionsModel';
 import { parseProviderSettings } from './ai/model/providerSettings';
 import { createFunctions } from './createFunctions';
@@ -23,6 +24,7 @@ export const {
   deleteAccount,
   resumeDeletions,
 } = createFunctions({
+  region: getFunctionsRegion(),
   secrets: [apiKey],
   connectModel() {
     if (!baseUrl.value() || !modelName.value()) return undefined;

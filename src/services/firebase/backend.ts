@@ -18,12 +18,13 @@ let provided: Backend | undefined;
 
 export function connectFirebase(
   options: FirebaseOptions,
+  functionsRegion?: string,
 ): Pick<Backend, 'app' | 'auth' | 'functions'> {
   const app = initializeApp(options);
   return {
     app,
     auth: initializeAuth(app, { persistence: signInPersistence }),
-    functions: getFunctions(app),
+    functions: getFunctions(app, functionsRegion),
   };
 }
 
