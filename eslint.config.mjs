@@ -41,7 +41,10 @@ export default defineConfig(
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly', process: 'readonly' } },
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly', process: 'readonly' },
+    },
   },
   {
     files: SOURCE,

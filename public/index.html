@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <title>Meritfolio</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style>
       /* React Native Web needs a full-height root, and scrolls inside it. */
       html,

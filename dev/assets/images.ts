@@ -1,4 +1,4 @@
-// `npm run images` draws the app's icon, splash mark and favicon from one outline.
+// `npm run images` draws the app's icon, splash mark, favicon and website icons from one outline.
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from '../browser/chromium';
 import { runScript } from '../launch/processes';
@@ -14,27 +14,33 @@ const ground = (corner: number): string => `
   <linearGradient id="purple" x2="1" y2="1"><stop stop-color="#8133FF"/><stop offset="1" stop-color="#5400CC"/></linearGradient>
   <rect width="100" height="100" rx="${corner}" fill="url(#purple)"/>`;
 
+const MARK = `<rect width="100" height="100" rx="24" fill="#6200EE"/>${FOLIO}`;
+
+// A launcher may crop all but a centred circle of 80%.
+const MASKABLE_MARK = `<rect width="100" height="100" fill="#6200EE"/>
+  <g transform="translate(7.5 7.5) scale(.85)">${FOLIO}</g>`;
+
 const IMAGES = [
-  { name: 'icon', size: 1024, drawing: ground(0) + FOLIO },
+  { path: 'assets/images/icon.png', size: 1024, drawing: ground(0) + FOLIO },
   // Android may crop all but the middle two thirds.
   {
-    name: 'adaptive-icon',
+    path: 'assets/images/adaptive-icon.png',
     size: 1024,
     drawing: `<g transform="translate(15 15) scale(.7)">${FOLIO}</g>`,
   },
-  {
-    name: 'mark',
-    size: 384,
-    drawing: `<rect width="100" height="100" rx="24" fill="#6200EE"/>${FOLIO}`,
-  },
+  { path: 'assets/images/mark.png', size: 384, drawing: MARK },
+  { path: 'public/icons/icon-192.png', size: 192, drawing: MARK },
+  { path: 'public/icons/icon-512.png', size: 512, drawing: MARK },
+  { path: 'public/icons/maskable-512.png', size: 512, drawing: MASKABLE_MARK },
+  { path: 'public/icons/apple-touch-icon.png', size: 180, drawing: MASKABLE_MARK },
 ];
 
 runScript(async () => {
   const browser = await chromium.launch(chromiumOptions());
-  for (const { name, size, drawing } of IMAGES) {
+  for (const { path, size, drawing } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100">${drawing}</svg>`);
-    await page.screenshot({ path: `assets/images/${name}.png`, omitBackground: true });
+    await page.screenshot({ path, omitBackground: true });
   }
   await browser.close();
 });

@@ -6,3 +6,8 @@ export const ROOT = resolve(__dirname, '../..');
 export function localPath(...parts: string[]): string {
   return join(ROOT, '.local', ...parts);
 }
+
+/** The output directory of the stack `name`. Expo writes only inside the root that it builds. */
+export function getSiteDirectory(name: string): string {
+  return join(ROOT, 'dev/.local', name, 'site');
+}

@@ -18,7 +18,11 @@ import { purgeExpired } from './purgeExpired';
 const BULK_TIMEOUT_SECONDS = 540;
 
 /** An idle instance takes over half of the default 256 MiB. The cap on instances bounds the bill. */
-const DEFAULT_LIMITS = { memory: '512MiB', concurrency: 40, maxInstances: 10 } satisfies GlobalOptions;
+const DEFAULT_LIMITS = {
+  memory: '512MiB',
+  concurrency: 40,
+  maxInstances: 10,
+} satisfies GlobalOptions;
 
 /** For requests that hold many records in memory: an export page can be 32 MB. */
 const LARGE_REQUEST_LIMITS = { memory: '1GiB', concurrency: 8 } satisfies GlobalOptions;
@@ -53,8 +57,9 @@ export function createFunctions({
     exportRecords: onCall(LARGE_REQUEST_LIMITS, ({ auth, data }) =>
       handleExportRecords(getFirestore(app), auth?.uid, data),
     ),
-    upgradeAccount: onCall({ ...LARGE_REQUEST_LIMITS, timeoutSeconds: BULK_TIMEOUT_SECONDS }, ({ auth }) =>
-      handleUpgradeAccount(getFirestore(app), auth?.uid),
+    upgradeAccount: onCall(
+      { ...LARGE_REQUEST_LIMITS, timeoutSeconds: BULK_TIMEOUT_SECONDS },
+      ({ auth }) => handleUpgradeAccount(getFirestore(app), auth?.uid),
     ),
     getAccountStatus: onCall(({ data }) => handleAccountStatus(getAdminServices(app), data)),
     purgeExpired: onSchedule(

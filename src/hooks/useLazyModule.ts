@@ -1,6 +1,6 @@
-import { reloadAppAsync } from 'expo';
 import { useEffect, useState } from 'react';
 import type { Loadable } from '../types/records.types';
+import { reloadApp } from './reloadApp';
 import { useOffline } from './useOffline';
 
 const modulesByImporter = new WeakMap<() => Promise<unknown>, unknown>();
@@ -30,5 +30,5 @@ export function useLazyModule<Module>(importModule: () => Promise<Module>): Load
   if (!hasFailed) return { state: 'loading' };
   if (isOffline) return { state: 'unavailable' };
   // A newer deployment may have replaced the chunk, so the retry reloads the app.
-  return { state: 'failed', retry: () => void reloadAppAsync() };
+  return { state: 'failed', retry: () => void reloadApp() };
 }

@@ -5,6 +5,8 @@ interface UnsavedState {
   writes: UnsavedWrite[];
   /** The last draft did not fit on the device. */
   isStorageFull: boolean;
+  /** An import is running, and its later batches are only in memory. */
+  isSavingBatches: boolean;
   /** An import was under way when the app last closed. */
   hasUnfinishedImport: boolean;
 }
@@ -12,5 +14,6 @@ interface UnsavedState {
 export const useUnsavedStore = create<UnsavedState>(() => ({
   writes: [],
   isStorageFull: false,
+  isSavingBatches: false,
   hasUnfinishedImport: false,
 }));

@@ -1,5 +1,6 @@
 // The one way to write. Everything here goes through the sync engine's queue.
 import { isOffline } from '../store/connectionStore';
+import { useUnsavedStore } from '../store/unsavedStore';
 import type { Change } from '../types/records.types';
 import type { ConflictAnswer, SaveResult } from '../types/writes.types';
 import { getEngine } from './currentEngine';
@@ -47,7 +48,10 @@ export async function saveBatches(
 ): Promise<number> {
   const engine = getEngine();
   if (!engine || isOffline()) return 0;
-  return engine.batchSaver.saveBatches(batches, onProgress);
+  useUnsavedStore.setState({ isSavingBatches: true });
+  return engine.batchSaver
+    .saveBatches(batches, onProgress)
+    .finally(() => useUnsavedStore.setState({ isSavingBatches: false }));
 }
 
 export function dismissUnfinishedImport(): void {

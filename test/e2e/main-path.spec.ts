@@ -1,23 +1,16 @@
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../../dev/seed/admin';
+import {
+  ACHIEVEMENTS,
+  CUSTOM_SUMMARY,
+  EXPECTED_CV_TEXT,
+  EXPECTED_REQUIREMENTS,
+  POSTING,
+} from '../fixtures/mainPath';
 import { exportDocument } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { KEYBOARD, TOUCHSCREEN, type InputDevice } from './support/inputDevices';
 import { button, dialog, field, heading, panel, text } from './support/locators';
-
-const POSTING = `About Contoso
-We move freight across the north of England.
-
-What you will bring
-Advanced SQL
-Experience building dashboards in Power BI
-Knowledge of Snowflake
-
-Benefits
-28 days of holiday`;
-
-const ACHIEVEMENTS = ['Trained 4 new starters', 'Built Power BI dashboards for 12 depots'];
-const CUSTOM_SUMMARY = 'Analyst who answers depot questions with SQL.';
 
 function getTab(page: Page, name: string) {
   const navigation = page.getByRole('navigation');
@@ -76,9 +69,7 @@ async function addApplication(page: Page, { press, enterText }: InputDevice) {
   await enterText(field(page, 'Job title'), 'Data Analyst');
   await enterText(field(page, 'Employer'), 'Contoso');
   await enterText(field(page, 'Posting text'), POSTING);
-  await expect(field(page, 'Requirements')).toHaveValue(
-    'Advanced SQL\n\nExperience building dashboards in Power BI\n\nKnowledge of Snowflake',
-  );
+  await expect(field(page, 'Requirements')).toHaveValue(EXPECTED_REQUIREMENTS);
   await press(button(page, 'Save'));
 
   await press(button(page, 'Change status'));
@@ -145,16 +136,7 @@ for (const { name, device, options } of [
         expect(file.fileName.replace(/\d{4}-\d\d-\d\d/, 'DATE')).toBe(
           `Łucja Marsh CV - Data Analyst at Contoso-DATE.${extension}`,
         );
-        expect(file.text).toBe(
-          [
-            'Łucja Marsh lucja@example.test',
-            `Summary ${CUSTOM_SUMMARY}`,
-            'Experience Analyst May 2022 - Jan 2025 Northwind',
-            ACHIEVEMENTS[1],
-            ACHIEVEMENTS[0],
-            'Skills Coaching, SQL',
-          ].join(' '),
-        );
+        expect(file.text).toBe(EXPECTED_CV_TEXT);
       }
     });
   });

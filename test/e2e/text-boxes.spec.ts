@@ -31,7 +31,10 @@ for (const { name, path, label } of [
   });
 }
 
-test("a form's text box scrolls once it has reached its maximum height", async ({ page, member }) => {
+test("a form's text box scrolls once it has reached its maximum height", async ({
+  page,
+  member,
+}) => {
   await member.open('/evidence/profile');
   const box = field(page, /^Summary/);
 

@@ -6,7 +6,9 @@ import rootLock from '../../package-lock.json';
 test.each(['firebase-admin', 'firebase-functions'])(
   'the functions are deployed with the version of %s that the tests use',
   (name) => {
-    expect(functionsPackage.dependencies[name]).toBe(rootLock.packages[`node_modules/${name}`].version);
+    expect(functionsPackage.dependencies[name]).toBe(
+      rootLock.packages[`node_modules/${name}`].version,
+    );
   },
 );
 

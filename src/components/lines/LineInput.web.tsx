@@ -61,7 +61,12 @@ export function LineInput({
   };
 
   return (
-    <TextArea {...inputProps} ref={inputRef} onKeyPress={handleKeyPress} style={[style, styles.input]}>
+    <TextArea
+      {...inputProps}
+      ref={inputRef}
+      onKeyPress={handleKeyPress}
+      style={[style, styles.input]}
+    >
       {formats && <FormattedText text={value} formats={formats} />}
     </TextArea>
   );

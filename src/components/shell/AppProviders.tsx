@@ -10,6 +10,7 @@ import { ContentLayer } from './ContentLayer';
 import { FeedbackHost } from './FeedbackHost';
 import { Glyph } from './Glyph';
 import { PlatformRoot } from './PlatformRoot';
+import { UpdateBanner } from './UpdateBanner';
 
 const ICON_PATHS: Record<string, string | undefined> = iconPaths;
 
@@ -40,7 +41,10 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
     <PlatformRoot appearance={appearance}>
       <PaperProvider theme={THEMES[scheme]} settings={PAPER_SETTINGS}>
         <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
-          <ContentLayer>{children}</ContentLayer>
+          <ContentLayer>
+            <UpdateBanner />
+            {children}
+          </ContentLayer>
         </ThemeProvider>
         <FeedbackHost />
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -1,6 +1,6 @@
-import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
+import { reloadApp } from '../../hooks/reloadApp';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../display/EmptyState';
 import { Screen } from '../layout/Screen';
@@ -17,7 +17,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         <Button mode="contained" onPress={() => void retry()}>
           Try again
         </Button>
-        <Button onPress={() => void reloadAppAsync()}>Restart Meritfolio</Button>
+        <Button onPress={() => void reloadApp()}>Restart Meritfolio</Button>
       </EmptyState>
     </Screen>
   );

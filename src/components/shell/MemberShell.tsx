@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useHasSyncBanner } from '../../hooks/unsaved/useSyncStatus';
 import { useWindowClass } from '../../hooks/useWindowClass';
+import { useServiceWorker } from '../../hooks/website/useServiceWorker';
 import { arrange } from '../../styles/arrange';
 import { KeyboardAvoider } from '../scrolling/KeyboardAvoider';
 import { Sidebar } from './Sidebar';
@@ -13,6 +14,7 @@ import { SyncBanner } from './SyncBanner';
 export function MemberShell(): ReactElement {
   const { wide } = useWindowClass();
   const hasBanner = useHasSyncBanner();
+  useServiceWorker();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       {wide && <Sidebar />}

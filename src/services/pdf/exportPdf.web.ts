@@ -2,6 +2,7 @@ import { buildPrintHtml } from '../../domain/documents/html/printHtml';
 import { missingCharacters } from '../../domain/documents/measure';
 import type { Layout } from '../../types/layout.types';
 import { exportFile } from '../files/exportFile';
+import { reportLoadFailure } from '../website/watchRelease';
 import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
 import { writePdfInWorker } from './pdfWorkerClient';
@@ -38,6 +39,7 @@ function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
   const bytes: Promise<Uint8Array> = writePdfInWorker(layout, loadFonts(layout)).catch(
     (error: unknown) => {
       if (latestPdf?.bytes === bytes) latestPdf = undefined;
+      reportLoadFailure();
       throw error;
     },
   );

@@ -1,5 +1,11 @@
 import { once } from 'node:events';
-import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
+import {
+  createServer,
+  request,
+  type IncomingMessage,
+  type RequestListener,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { LOOPBACK, type Ports } from '../../../dev/stack';
@@ -20,6 +26,8 @@ export interface FaultProxy {
   /** Injects `fault` when the next Firestore write arrives, and resolves then. */
   injectFaultOnWrite: (fault: Fault) => Promise<void>;
   clearFault: () => void;
+  /** Answers the website's requests with `handler`, in place of the stack's site. */
+  setSiteHandler: (handler: RequestListener) => void;
   close: () => void;
 }
 
@@ -30,6 +38,7 @@ const WRITE_MARKER = '"schemaVersion"';
 export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
   let activeFault: Fault | undefined;
   let onNextWrite: (() => void) | undefined;
+  let siteHandler: RequestListener | undefined;
   const firebaseResponses = new Set<ServerResponse>();
 
   function resetFirebaseConnections() {
@@ -47,6 +56,11 @@ export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
     const port = Number(url.port);
     const isFirebase = [ports.auth, ports.firestore, ports.functions].includes(port);
     if (!isFirebase && port !== ports.site) return void response.destroy();
+    const path = url.pathname + url.search;
+    if (!isFirebase && siteHandler) {
+      incoming.url = path;
+      return siteHandler(incoming, response);
+    }
     if (isFirebase) firebaseResponses.add(response);
     response.on('close', () => firebaseResponses.delete(response));
 
@@ -57,7 +71,6 @@ export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
     if (getRequestFault() === 'stall') return;
 
     const { method, headers } = incoming;
-    const path = url.pathname + url.search;
     const outgoing = request({ host: LOOPBACK, port, path, method, headers, agent: false });
     outgoing.on('response', (upstream) => {
       response.writeHead(upstream.statusCode, upstream.headers);
@@ -87,6 +100,9 @@ export async function startFaultProxy(ports: Ports): Promise<FaultProxy> {
       // Connections that were open during the fault have lost data, so they cannot resume.
       if (activeFault) resetFirebaseConnections();
       activeFault = undefined;
+    },
+    setSiteHandler: (handler) => {
+      siteHandler = handler;
     },
     close: () => server.close().closeAllConnections(),
   };

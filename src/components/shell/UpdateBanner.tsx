@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** The phone app is updated by its store. */
+export function UpdateBanner(): ReactNode {
+  return null;
+}
