@@ -43,7 +43,7 @@ test.use({ viewport: { width: 390, height: 844 } });
 
 test('a spreadsheet imported from the empty tab fills the list', async ({ page, member }) => {
   await member.open('/applications');
-  await button(page, 'Import').click();
+  await button(page, 'Import a spreadsheet').click();
   await chooseCsv(page, [HEADER, ANALYST_ROW, NURSE_ROW]);
   await importSelectedRows(page);
 

@@ -19,7 +19,7 @@ async function pickDate(fieldLabel: string, date: Date) {
 
 test('the empty state links to the import screen', async () => {
   const app = await openApp('/applications');
-  await pressElement('button', 'Import');
+  await pressElement('button', 'Import a spreadsheet');
 
   expect(app.getPathname()).toBe('/import/applications');
 });

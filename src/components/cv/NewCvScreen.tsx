@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { withIds } from '../../domain/cv/evidenceChoices';
@@ -8,14 +7,13 @@ import { useCareer, type Career } from '../../hooks/cv/useCareer';
 import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import { useNewCv } from '../../hooks/cv/useNewCv';
 import type { CvSummary } from '../../types/cv.types';
-import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 import { FormScreen } from '../forms/FormScreen';
 import { Select } from '../forms/Select';
 import { TextField } from '../forms/TextField';
 import { Panel } from '../layout/Panel';
 import { RecordScreen } from '../layout/RecordScreen';
-import { NoCvButton } from '../onboarding/NoCvButton';
+import { StartWithCvNotice } from '../onboarding/StartWithCvNotice';
 import { DesignPicker } from './DesignPicker';
 import { EvidencePicker } from './EvidencePicker';
 
@@ -40,7 +38,8 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
       saveLabel="Build CV"
       banner={fieldState.error && <Notice tone="error">{fieldState.error.message}</Notice>}
     >
-      <TextField
+{career.evidence.length === 0 && <StartWithCvNotice>You have no evidence yet, so a CV built here starts empty.</StartWithCvNotice>}
+<TextField
         control={control}
         name="name"
         label="CV name"
@@ -56,7 +55,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
         value={settings.value.language}
         onChange={(language) => settings.onChange({ ...settings.value, language })}
       />
-      {career.evidence.length > 0 ? (
+      {career.evidence.length > 0 && (
         <Panel title="What goes in">
           <EvidencePicker
             evidence={career.evidence}
@@ -64,18 +63,6 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
             onSelect={selectEvidence}
           />
         </Panel>
-      ) : (
-        <Notice
-          title="You have no evidence yet"
-          action={
-            <>
-              <NoCvButton />
-              <Button onPress={() => router.push('/import/evidence')}>Import a CV</Button>
-            </>
-          }
-        >
-          Import the CV you have, answer a few questions, or build an empty one to write by hand.
-        </Notice>
       )}
     </FormScreen>
   );

@@ -3,12 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { SearchField } from '../forms/SearchField';
-import { Button } from '../controls/Button';
 import { Loaded } from '../display/Loaded';
 import { Menu } from '../overlays/Menu';
-import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
-import { NoCvButton } from '../onboarding/NoCvButton';
+import { StartWithCvNotice } from '../onboarding/StartWithCvNotice';
 import { EvidenceHub } from './EvidenceHub';
 
 const openImport = (): void => router.push('/import/evidence');
@@ -36,21 +34,7 @@ export function EvidenceScreen(): ReactElement {
       }
     >
       {isEmpty && (
-        <Notice
-          tone="primary"
-          icon="file-import-outline"
-          title="Start from your CV"
-          action={
-            <>
-              <NoCvButton />
-              <Button mode="contained" onPress={openImport}>
-                Import
-              </Button>
-            </>
-          }
-        >
-          Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.
-        </Notice>
+        <StartWithCvNotice isMainAction>Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.</StartWithCvNotice>
       )}
       <Loaded from={loaded}>
         {(evidence) => <EvidenceHub evidence={evidence} query={isEmpty ? '' : query} />}

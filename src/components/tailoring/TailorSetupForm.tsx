@@ -8,6 +8,7 @@ import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 import { Screen } from '../layout/Screen';
+import { StartWithCvNotice } from '../onboarding/StartWithCvNotice';
 import { AiButton } from './AiButton';
 import { ApplicationRun } from './ApplicationRun';
 import { ConsentSheet } from './ConsentSheet';
@@ -61,25 +62,7 @@ export function TailorSetupForm({ records }: Props): ReactElement {
         </Notice>
       )}
       {setup.isSourceEmpty && (
-        <Notice
-          tone="info"
-          title="No evidence yet"
-          action={
-            <View style={arrange.actions}>
-              <Button onPress={() => router.push('/evidence/new?kind=experience')}>
-                Add a job
-              </Button>
-              <Button
-                mode="contained"
-                onPress={() => router.push(`/import/evidence?applicationId=${id}`)}
-              >
-                Import a CV
-              </Button>
-            </View>
-          }
-        >
-          A tailored CV is made from your evidence, so it is best to add that first.
-        </Notice>
+        <StartWithCvNotice applicationId={id}>A tailored CV is made from your evidence, and you have none yet.</StartWithCvNotice>
       )}
       {setup.sizeError !== undefined && (
         <Notice
