@@ -46,10 +46,11 @@ export function describeStep({ kind, date, interview }: NextStep, today: string)
   }
 }
 
-/** `Second round · With Tom Okafor · meet.example`. */
+/** `Second round · With Tom Okafor`, with the location on a second line. */
 export function describeInterview({ round, people, place }: Interview): string {
   const location = place && isWebLink(place) ? formatLinkHost(place) : place;
-  return [round, people && `With ${people}`, location].filter(Boolean).join(' · ');
+  const summary = [round, people && `With ${people}`].filter(Boolean).join(' · ');
+  return [summary, location].filter(Boolean).join('\n');
 }
 
 export function isDue(step: NextStep, today: string): boolean {

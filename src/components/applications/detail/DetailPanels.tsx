@@ -29,16 +29,20 @@ export function DetailPanels({ application, twoPanes }: Props): ReactElement {
       <NotesPanel applicationId={application.id} />
     </>
   );
+  const preparePanel = <PreparePanel application={application} />;
+  // Until the user applies, the documents matter more than interviews and follow-ups.
+  const isPrepareFirst = !twoPanes && application.status === 'saved';
   return (
     <View style={[styles.stack, twoPanes && styles.panes]}>
       <View style={[styles.stack, twoPanes && styles.mainPane]}>
         <JobDetails {...moveProps} />
         {hasReachedStage(application, 'offer') && <OfferPanel {...moveProps} />}
-        <NextStepsPanel application={application} />
+{isPrepareFirst && preparePanel}
+<NextStepsPanel application={application} />
         {twoPanes && historyPanels}
       </View>
       <View style={[styles.stack, twoPanes && styles.sidePane]}>
-        <PreparePanel application={application} />
+{!isPrepareFirst && preparePanel}
         <LinkedCvPanel application={application} />
         <SentCopies application={application} />
         {!twoPanes && historyPanels}

@@ -104,7 +104,7 @@ function PostingText({ applicationId }: { applicationId: string }): ReactElement
           </Text>
         ) : (
           <Muted style={styles.posting}>
-            None kept. Adverts often vanish before the interview, so paste it in.
+            None kept. Postings often vanish before the interview, so paste it in.
           </Muted>
         )
       }

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getMainAction } from '@/domain/applications/mainAction';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { useCvSummary } from '@/hooks/cv/useCvSummaries';
 import { useOffline } from '@/hooks/useOffline';
+import { TOUCH_TARGET } from '@/styles/metrics';
 import type { Application } from '@/types/application.types';
 import { Button } from '../../controls/Button';
 import { StatusMenu } from '../status/StatusMenu';
 import { STATUS_STYLES } from '../status/statusStyles';
+import { FinishCvButton } from './FinishCvButton';
 import { openSubscreen, SUBSCREENS } from './subscreens';
 
 interface Props {
@@ -16,8 +20,14 @@ interface Props {
 
 export function MainActionButton({ application, onMove }: Props): ReactNode {
   const offline = useOffline();
-  const action = getMainAction(application);
+  const linkedCv = useCvSummary(application.cvId);
+  const action = getMainAction(application, linkedCv.value);
+  // The CV may turn out to be unfinished, and the button must not change during a tap.
+  if (action === 'apply' && linkedCv.state === 'loading') return <View style={styles.placeholder} />;
+
   switch (action) {
+    case 'finishCv':
+      return linkedCv.value && <FinishCvButton cvId={linkedCv.value.id} />;
     case 'tailor':
     case 'interview':
       return (
@@ -59,3 +69,7 @@ export function MainActionButton({ application, onMove }: Props): ReactNode {
       return null;
   }
 }
+
+const styles = StyleSheet.create({
+  placeholder: { height: TOUCH_TARGET },
+});

@@ -6,7 +6,7 @@ export const SUBSCREENS = {
   tailor: {
     icon: 'file-document-edit-outline',
     title: 'Tailor CV',
-    subtitle: 'With AI, or by hand',
+    subtitle: 'A version for this role',
   },
   letter: {
     icon: 'email-edit-outline',
