@@ -48,6 +48,12 @@ test('the pick for the role is undone from its message', async ({ page }) => {
   await expectLines(page, JOB_FIELD, BULLETS);
 });
 
+test('the offer to pick for the role is not repeated after the pick', async ({ page }) => {
+  await button(page, 'Pick for this role').click();
+  await expect(button(page, 'Pick again')).toBeVisible();
+  await expect(button(page, 'Pick for this role')).toBeHidden();
+});
+
 test.describe('a new application on a phone', () => {
   test.use({ viewport: { width: 390, height: 844 } });
 

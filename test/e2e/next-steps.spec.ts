@@ -23,7 +23,7 @@ test.use({ viewport: { width: 390, height: 844 } });
 test('following up removes a silent application from Up next', async ({ page, member }) => {
   await member.seed(buildApplication(ID, { status: 'applied' }));
   await member.open('/applications');
-  await button(page, 'No news from 1').click();
+  await button(page, 'No news (1)').click();
   await expectAccessible(page);
   await chooseFromMenu(button(page, /^Options: No news/), 'I followed up');
 

@@ -139,7 +139,7 @@ describe('a shared link', () => {
     setResponse(status, html);
     await startAppByShare();
     await pressButton('Read the page');
-    expect(screen.getByText(/copy the advert and paste it here/)).toBeOnTheScreen();
+    expect(screen.getByText(/copy the posting and paste it here/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Link')).toHaveDisplayValue(LINK);
   });
 

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
+import { formatRole } from '../../domain/cv/names';
 import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
@@ -60,6 +61,7 @@ export function CvCard(props: Props): ReactElement {
     [cv.usageIndex, wordings],
   );
   const hasUnsavedEdits = useHasUnsavedCvEdits(cv.id);
+  const role = application && formatRole(application);
   const exportLabel = cv.lastExportedAt
     ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
     : 'Not exported yet';
@@ -76,16 +78,15 @@ export function CvCard(props: Props): ReactElement {
           <Text variant="titleMedium" numberOfLines={3} style={styles.name}>
             {cv.name}
           </Text>
-          {application && (
+          {role !== undefined && !cv.name.includes(role) && (
             <Text variant="bodyMedium" numberOfLines={2} style={{ color: palette.secondary }}>
-              For {application.title} at {application.employer}
+              For {role}
             </Text>
           )}
           {!cv.applicationId && cv.kind === 'tailored' && <Muted>No linked application</Muted>}
-          <Muted variant="labelSmall">
-            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label}
+          <Muted variant="bodySmall">
+            {DESIGN_TABLE[cv.design].label} · {PAPER_SIZES[cv.paper].label} · {exportLabel}
           </Muted>
-          <Muted variant="labelSmall">{exportLabel}</Muted>
           {hasUnsavedEdits && (
             <View style={arrange.wrap}>
               <Tag tone="warning" icon="cloud-alert-outline" label="Unsaved changes" />

@@ -20,7 +20,7 @@ export function CvsScreen(): ReactElement {
     <Screen
       title="CVs"
       scroll={false}
-      fab={loaded.value?.cvs.length ? { label: 'New CV', ...startNew } : undefined}
+      addAction={loaded.value?.cvs.length ? { label: 'New CV', ...startNew } : undefined}
     >
       <Loaded from={loaded}>
         {(records) =>

@@ -38,8 +38,12 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
       saveLabel="Build CV"
       banner={fieldState.error && <Notice tone="error">{fieldState.error.message}</Notice>}
     >
-{career.evidence.length === 0 && <StartWithCvNotice>You have no evidence yet, so a CV built here starts empty.</StartWithCvNotice>}
-<TextField
+      {career.evidence.length === 0 && (
+        <StartWithCvNotice>
+          You have no evidence yet, so a CV built here starts empty.
+        </StartWithCvNotice>
+      )}
+      <TextField
         control={control}
         name="name"
         label="CV name"

@@ -34,7 +34,9 @@ export function EvidenceScreen(): ReactElement {
       }
     >
       {isEmpty && (
-        <StartWithCvNotice isMainAction>Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.</StartWithCvNotice>
+        <StartWithCvNotice isMainAction>
+          Bring in a CV, a LinkedIn export or a JSON Resume, or add each item below.
+        </StartWithCvNotice>
       )}
       <Loaded from={loaded}>
         {(evidence) => <EvidenceHub evidence={evidence} query={isEmpty ? '' : query} />}

@@ -80,7 +80,7 @@ export function FormAnswersScreen(): ReactElement {
           title={TITLE}
           subtitle={`${title} · ${employer}`}
           back={`/applications/${id}`}
-          fab={answers.length > 0 ? { label: 'Add question', ...addAction } : undefined}
+          addAction={answers.length > 0 ? { label: 'Add question', ...addAction } : undefined}
         >
           <Loaded from={recordState}>{renderAnswers}</Loaded>
         </Screen>

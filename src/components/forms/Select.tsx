@@ -59,14 +59,18 @@ export function Select<Value extends string>({
               },
             ]}
           >
-            <View style={arrange.fill}>
-              <Muted variant="bodySmall" numberOfLines={1}>
+            <View style={styles.labelRow}>
+              <Muted
+                variant="bodySmall"
+                numberOfLines={1}
+                style={[styles.label, { backgroundColor: palette.background }]}
+              >
                 {label}
               </Muted>
-              <Text variant="bodyLarge" numberOfLines={1}>
-                {chosen}
-              </Text>
             </View>
+            <Text variant="bodyLarge" numberOfLines={1} style={arrange.fill}>
+              {chosen}
+            </Text>
             <Icon source="menu-down" size={24} />
           </Touchable>
         )}
@@ -77,12 +81,22 @@ export function Select<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  // The lengths match Paper's outlined text input, whose label also sits on the border.
   box: {
-    minHeight: 52,
+    minHeight: 50,
+    marginTop: 6,
     paddingLeft: space.lg,
     paddingRight: space.md,
     borderWidth: 1,
     borderRadius: radius.panel,
   },
+  labelRow: {
+    position: 'absolute',
+    top: -space.sm,
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+  },
+  label: { flexShrink: 1, paddingHorizontal: space.xs },
   disabled: { opacity: 0.45 },
 });

@@ -32,7 +32,10 @@ function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
         const { requirement, answer, support, missingTermsRemark } = row;
         return (
           <View key={index} role="listitem" style={[styles.item, { borderColor }]}>
-            <RequirementLine row={row} note={answer ? undefined : 'Not answered yet'} />
+            <RequirementLine
+              row={row}
+              note={!answer && support.length > 0 ? 'Not confirmed by you' : undefined}
+            />
             {support.length > 0 && (
               <FirstFew items={support} count={2} style={arrange.tight}>
                 {(item) => <ListedItem key={item.id} item={item} requirement={requirement} />}

@@ -9,6 +9,7 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { contentWidth, FAB_CLEARANCE, maxFontScale, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
+import { Button } from '../controls/Button';
 import { ScreenHeader } from './ScreenHeader';
 import { ToolbarHeightContext } from './toolbarHeightContext';
 import { Scroller } from '../scrolling/Scroller';
@@ -33,7 +34,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Hides `footer` and the bottom inset, without unmounting the footer. */
   footerHidden?: boolean;
-  fab?: { label: string; onPress: () => void; disabled?: boolean };
+  /** A floating button on a phone, and a button in the header on a wide window. */
+  addAction?: { label: string; onPress: () => void; disabled?: boolean };
   children: ReactNode;
 }
 
@@ -45,13 +47,16 @@ export function Screen({
   banner,
   footer,
   footerHidden,
-  fab,
+  addAction,
+  actions,
   children,
   ...header
 }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = !useWindowClass().wide && !header.back;
+  const { wide } = useWindowClass();
+  const aboveTabBar = !wide && !header.back;
+  const fab = wide ? undefined : addAction;
   const isKeyboardVisible = useKeyboardVisible();
   const isFabVisible = fab !== undefined && !isKeyboardVisible;
   const column = [styles.column, { maxWidth: contentWidth[width] }];
@@ -62,9 +67,26 @@ export function Screen({
   useScrollToTop(defaultScrollRef);
   usePageTitle(pageTitle ?? header.title);
 
+  const headerActions = (
+    <>
+      {actions}
+      {wide && addAction && (
+        <Button
+          mode="contained"
+          icon="plus"
+          disabled={addAction.disabled}
+          onPress={addAction.onPress}
+          style={styles.addButton}
+        >
+          {addAction.label}
+        </Button>
+      )}
+    </>
+  );
+
   return (
     <View role="main" style={arrange.fill}>
-      <ScreenHeader {...header} style={column} />
+      <ScreenHeader {...header} actions={headerActions} style={column} />
       {banner && <View style={[column, styles.banner]}>{banner}</View>}
       <View style={arrange.fill}>
         {scroll ? (
@@ -119,6 +141,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.lg, gap: space.lg },
   hidden: { display: 'none' },
   clearOfFab: { paddingBottom: FAB_CLEARANCE },
+  addButton: { marginRight: space.sm },
   fab: { position: 'absolute', right: space.lg, bottom: space.lg },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

@@ -5,7 +5,7 @@ export const DESTINATIONS = [
     label: 'Applications',
     icon: 'briefcase-outline',
     activeIcon: 'briefcase',
-    paths: /^\/(applications|progress|import\/applications)/,
+    paths: /^\/(applications|offers|progress|report|import\/applications)/,
   },
   {
     name: 'evidence',
@@ -26,6 +26,6 @@ export const DESTINATIONS = [
     label: 'Account',
     icon: 'account-outline',
     activeIcon: 'account',
-    paths: /^\/(account|settings)/,
+    paths: /^\/(account|settings|unsaved)/,
   },
 ] as const;

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { PlanAllowance } from '../../domain/plan/allowance';
 import type { ModeAvailability, TailorMethod } from '../../domain/tailoring/methods';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
+import { arrange } from '../../styles/arrange';
 import { formatDay } from '../../utils/days';
 import { countOf } from '../../utils/text';
+import { Muted } from '../display/Muted';
 import { Notice } from '../display/Notice';
 import { Panel } from '../layout/Panel';
 import { RadioList, type RadioOption } from './RadioList';
@@ -29,8 +32,23 @@ const DISABLED_LABELS = {
 const MANUAL_OPTION: RadioOption<TailorMethod> = {
   value: 'manual',
   label: 'By hand',
-  detail: 'Edit it yourself, with the role’s requirements ticking off as you go. No AI is used.',
+  detail: 'Tick the lines that suit the role, and edit them yourself. No AI is used.',
 };
+
+function RunAllowance({ allowance }: { allowance: PlanAllowance }): ReactElement {
+  const remaining = `${allowance.left} of ${countOf(allowance.limit, 'AI run')} left`;
+  const reset = `Resets on ${formatDay(allowance.resetDate)}`;
+  return allowance.left > 0 ? (
+    <View style={[arrange.wrap, styles.allowance]}>
+      <Muted>{remaining}</Muted>
+      <Muted>{reset}</Muted>
+    </View>
+  ) : (
+    <Notice tone="warning" icon="lightning-bolt" title={remaining}>
+      {reset}
+    </Notice>
+  );
+}
 
 export function MethodPanel({ allowance, modes, method, onSelect }: Props): ReactElement {
   const modeOptions = modes.map(({ mode, disabledReason }) => ({
@@ -43,15 +61,7 @@ export function MethodPanel({ allowance, modes, method, onSelect }: Props): Reac
 
   return (
     <Panel title="How to tailor">
-      {allowance && planHasTailoring && (
-        <Notice
-          tone={allowance.left > 0 ? 'neutral' : 'warning'}
-          icon="lightning-bolt"
-          title={`${allowance.left} of ${countOf(allowance.limit, 'AI run')} left`}
-        >
-          {`Resets on ${formatDay(allowance.resetDate)}`}
-        </Notice>
-      )}
+      {allowance && planHasTailoring && <RunAllowance allowance={allowance} />}
       <RadioList
         label="How to tailor"
         options={[...modeOptions, MANUAL_OPTION]}
@@ -61,3 +71,7 @@ export function MethodPanel({ allowance, modes, method, onSelect }: Props): Reac
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  allowance: { justifyContent: 'space-between' },
+});

@@ -62,7 +62,9 @@ export function TailorSetupForm({ records }: Props): ReactElement {
         </Notice>
       )}
       {setup.isSourceEmpty && (
-        <StartWithCvNotice applicationId={id}>A tailored CV is made from your evidence, and you have none yet.</StartWithCvNotice>
+        <StartWithCvNotice applicationId={id}>
+          A tailored CV is made from your evidence, and you have none yet.
+        </StartWithCvNotice>
       )}
       {setup.sizeError !== undefined && (
         <Notice

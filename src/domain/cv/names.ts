@@ -18,11 +18,15 @@ export function unusedName(wanted: string, cvs: readonly Pick<Cv, 'name'>[]): st
   return name;
 }
 
+export function formatRole({ title, employer }: Pick<Application, 'title' | 'employer'>): string {
+  return `${title} at ${employer}`;
+}
+
 /** `Ada Byron CV`, or for a role `Ada Byron CV - Data Analyst at Northwind`. */
 export function defaultCvName(
   profile: Pick<Profile, 'name'> | undefined,
   role?: Pick<Application, 'title' | 'employer'>,
 ): string {
   const own = profile ? `${profile.name} CV` : 'CV';
-  return role ? `${own} - ${role.title} at ${role.employer}` : own;
+  return role ? `${own} - ${formatRole(role)}` : own;
 }

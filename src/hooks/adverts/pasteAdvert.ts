@@ -7,7 +7,7 @@ export async function pasteAdvert(reader: AdvertReader): Promise<void> {
   // When the user denies access, iOS returns an empty string and a browser throws.
   const text = await getStringAsync().catch(() => '');
   if (!text.trim())
-    return notify('Nothing was pasted. Copy the advert, then paste it into the box.');
+    return notify('Nothing was pasted. Copy the posting, then paste it into the box.');
   Keyboard.dismiss();
   reader.pasteIfEmpty(text);
 }

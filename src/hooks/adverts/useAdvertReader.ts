@@ -92,7 +92,7 @@ export function useAdvertReader(form: RoleForm): AdvertReader {
     clearTimeout(timeoutRef.current);
     timeoutRef.current = undefined;
     activeReadRef.current = readPosting(input, isPaste).catch(() =>
-      notify('The advert could not be read. Fill in the fields yourself.'),
+      notify('The posting could not be read. Fill in the fields yourself.'),
     );
   };
 

@@ -37,12 +37,12 @@ export function DetailPanels({ application, twoPanes }: Props): ReactElement {
       <View style={[styles.stack, twoPanes && styles.mainPane]}>
         <JobDetails {...moveProps} />
         {hasReachedStage(application, 'offer') && <OfferPanel {...moveProps} />}
-{isPrepareFirst && preparePanel}
-<NextStepsPanel application={application} />
+        {isPrepareFirst && preparePanel}
+        <NextStepsPanel application={application} />
         {twoPanes && historyPanels}
       </View>
       <View style={[styles.stack, twoPanes && styles.sidePane]}>
-{!isPrepareFirst && preparePanel}
+        {!isPrepareFirst && preparePanel}
         <LinkedCvPanel application={application} />
         <SentCopies application={application} />
         {!twoPanes && historyPanels}

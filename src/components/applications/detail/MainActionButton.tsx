@@ -23,7 +23,8 @@ export function MainActionButton({ application, onMove }: Props): ReactNode {
   const linkedCv = useCvSummary(application.cvId);
   const action = getMainAction(application, linkedCv.value);
   // The CV may turn out to be unfinished, and the button must not change during a tap.
-  if (action === 'apply' && linkedCv.state === 'loading') return <View style={styles.placeholder} />;
+  if (action === 'apply' && linkedCv.state === 'loading')
+    return <View style={styles.placeholder} />;
 
   switch (action) {
     case 'finishCv':

@@ -42,7 +42,7 @@ export function AddRoleScreen(): ReactElement {
       subtitle="A title and employer are enough"
       editor={{ ...editor, problem }}
     >
-      <AdvertBox title="Start with the advert" form={form} reader={reader} />
+      <AdvertBox title="Start with the posting" form={form} reader={reader} />
       <RoleFields
         form={form}
         reader={reader}

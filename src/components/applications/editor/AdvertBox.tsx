@@ -39,7 +39,7 @@ export function AdvertBox({ title, form, reader }: Props): ReactElement {
           control={control}
           name="postingText"
           label="Posting text"
-          placeholder="Paste the whole advert, or its link"
+          placeholder="Paste the whole posting, or its link"
           hint={isEmpty ? EMPTY_HINT : summary}
           lines={4}
           maxLines={4}

@@ -47,7 +47,7 @@ function EditRoleForm({
   return (
     <FormScreen title={TITLE} back={back} editor={editor}>
       <RoleFields form={form} reader={reader} onSubmit={editor.submit} />
-      <AdvertBox title="The advert" form={form} reader={reader} />
+      <AdvertBox title="The posting" form={form} reader={reader} />
       <DetailFields form={form} reader={reader} />
       <LabelFields control={form.control} />
     </FormScreen>

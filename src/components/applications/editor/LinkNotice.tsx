@@ -6,7 +6,7 @@ import { Button } from '../../controls/Button';
 import { Notice } from '../../display/Notice';
 import type { AdvertFormProps } from './roleForm.types';
 
-const PASTE_ADVICE = 'The link is kept. Open the page, copy the advert and paste it here.';
+const PASTE_ADVICE = 'The link is kept. Open the page, copy the posting and paste it here.';
 
 /** Offers to read the advert while the form has only its link. */
 export function LinkNotice({ form, reader }: AdvertFormProps): ReactNode {

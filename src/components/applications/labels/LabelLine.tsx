@@ -19,12 +19,12 @@ export function LabelLine({ application: { priority, source, tags } }: Props): R
     <View style={[arrange.row, styles.line]}>
       {priority && <PriorityFlag priority={priority} />}
       <Muted variant="bodySmall" numberOfLines={1} style={arrange.fill}>
-        {text}
+        {priority && text ? `· ${text}` : text}
       </Muted>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { marginTop: space.xs },
+  line: { marginTop: space.xs, gap: space.xs },
 });

@@ -22,17 +22,25 @@ export function EmptyTracker({ onAdd, onImport }: Props): ReactElement {
   return (
     <>
       {hasNoEvidence && (
-        <StartWithCvNotice isMainAction>It becomes your evidence, which every tailored CV is made from.</StartWithCvNotice>
+        <StartWithCvNotice isMainAction>
+          It becomes your evidence, which every tailored CV is made from.
+        </StartWithCvNotice>
       )}
       <EmptyState
         icon="briefcase-outline"
         title="No applications yet"
         message="Add a role that you have your eye on, or bring in the spreadsheet that you keep now."
       >
-        <Button mode={hasNoEvidence ? 'outlined' : 'contained'} icon="plus" disabled={offline} onPress={onAdd}>
+        <Button
+          mode={hasNoEvidence ? 'outlined' : 'contained'}
+          icon="plus"
+          disabled={offline}
+          onPress={onAdd}
+        >
           Add application
         </Button>
-        <Button disabled={offline} onPress={onImport}>Import a spreadsheet
+        <Button disabled={offline} onPress={onImport}>
+          Import a spreadsheet
         </Button>
       </EmptyState>
     </>

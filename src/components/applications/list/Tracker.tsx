@@ -68,7 +68,7 @@ export function Tracker({ applications }: Props): ReactElement {
     />
   );
   const viewProps = { search, selection, cardFocus, clock, onMove: setMoveRequest };
-  const hasFab = !wide && !selection.isActive;
+  const canAdd = wide || !selection.isActive;
 
   return (
     <Screen
@@ -81,8 +81,8 @@ export function Tracker({ applications }: Props): ReactElement {
       }
       width={view === 'list' ? 'wide' : 'full'}
       scroll={false}
-      fab={
-        hasFab ? { label: 'Add application', onPress: openEditor, disabled: offline } : undefined
+      addAction={
+        canAdd ? { label: 'Add application', onPress: openEditor, disabled: offline } : undefined
       }
       footer={
         selection.isActive && (

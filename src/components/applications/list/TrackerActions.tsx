@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useOffline } from '@/hooks/useOffline';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import { space } from '@/styles/metrics';
 import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { Menu } from '../../overlays/Menu';
-import { openEditor, openImport, openOffers, openProgress, openReport } from './trackerRoutes';
+import { openImport, openOffers, openProgress, openReport } from './trackerRoutes';
 
 interface Props {
   onSelect: () => void;
@@ -51,19 +49,6 @@ export const TrackerActions = memo(function TrackerActions({
         Import
       </Button>
       <Menu label="More actions" items={menuItems} />
-      <Button
-        mode="contained"
-        icon="plus"
-        disabled={offline}
-        onPress={openEditor}
-        style={styles.addButton}
-      >
-        Add application
-      </Button>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  addButton: { marginRight: space.sm },
 });

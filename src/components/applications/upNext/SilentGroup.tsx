@@ -30,7 +30,7 @@ export function SilentGroup({ steps, onCloseAll, ...listProps }: Props): ReactEl
           style={styles.toggle}
         >
           <Text variant="titleSmall" style={[arrange.shrink, { color: onSurfaceVariant }]}>
-            {`No news from ${steps.length.toLocaleString('en')}`}
+            {`No news (${steps.length.toLocaleString('en')})`}
           </Text>
           <Icon
             source={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -88,7 +88,11 @@ export function CvEditor({ stored, career }: Props): ReactElement {
               debouncedSections={debouncedSections}
             >
               {rows.some(({ support }) => support.length > 0) && (
-                <SelectionPanel relevance={relevance} editing={lineEditor} />
+                <SelectionPanel
+                  sections={debouncedSections}
+                  relevance={relevance}
+                  editing={lineEditor}
+                />
               )}
             </TextPane>
           ),
