@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import { provideBackend } from '@/services/firebase/backend';
 import { useFeedbackStore } from '@/store/feedbackStore';
 import { setSession } from '@/store/sessionStore';
@@ -11,6 +12,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
 import { link, server, write } from './fakeDatabase';
 import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
+
+// React Native's Jest mock of TextInput lacks this method of the real one.
+TextInput.prototype.setSelection = jest.fn();
 
 interface Options {
   records?: Change[];
