@@ -180,3 +180,14 @@ test('the network state is refreshed when the app returns to the foreground', as
   for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
   expect(NetInfo.refresh).toHaveBeenCalled();
 });
+
+testOnAndroid('Back returns to the previous step of the first CV', async () => {
+  await openApp('/cvs/first');
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Nia Corbell');
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await screen.findByText('Step 2 of 4');
+
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Nia Corbell');
+});

@@ -6,6 +6,7 @@ import type { FirstCvForm } from '../../domain/onboarding/firstCvForm';
 import { useStoredCareer } from '../../hooks/importing/useStoredCareer';
 import { useFirstCvEditor } from '../../hooks/onboarding/useFirstCvEditor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCancelKey } from '../../hooks/useCancelKey';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
 import { Heading } from '../display/Heading';
@@ -56,6 +57,12 @@ const STEPS: [Step, ...Step[]] = [
   },
 ];
 
+/** While it is mounted, Android's Back also goes to the previous step. */
+function PreviousButton({ onPress }: { onPress: () => void }): ReactElement {
+  useCancelKey(onPress);
+  return <Button onPress={onPress}>Previous</Button>;
+}
+
 function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
   const editor = useFirstCvEditor(stored);
   const scrollRef = useRef<ScrollView>(null);
@@ -88,7 +95,7 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
         <>
           <EditorNotices editor={editor} />
           <View style={arrange.actions}>
-            {stepIndex > 0 && <Button onPress={() => showStep(stepIndex - 1)}>Previous</Button>}
+            {stepIndex > 0 && <PreviousButton onPress={() => showStep(stepIndex - 1)} />}
             {stepIndex < STEPS.length - 1 ? (
               <Button mode="contained" onPress={() => void validateAndAdvance()}>
                 Next

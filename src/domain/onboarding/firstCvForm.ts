@@ -9,6 +9,7 @@ import type { Profile } from '../../types/profile.types';
 import { filledLines } from '../../utils/text';
 import { splitNames } from '../evidence/nameLists';
 import { profileFormOf, profileFormSchema } from '../evidence/profileForm';
+import { isOngoingWord } from '../evidence/typedDates';
 import type { Finding } from '../importing/career/career';
 import { createLanguage } from '../importing/career/skillLevels';
 
@@ -55,10 +56,12 @@ const jobSchema = v.pipe(
   v.rawTransform(({ dataset: { value: job }, addIssue }): Finding[] => {
     if (![job.title, job.employer, job.startDate, job.endDate, job.duties].join('').trim())
       return [];
+    const current = job.current || isOngoingWord(job.endDate);
     const fields = v.safeParse(fieldSchemas.experience, {
       ...job,
       kind: 'experience',
-      endDate: job.current ? '' : job.endDate,
+      current,
+ endDate: current ? '' : job.endDate,
       summary: '',
     });
     const duties = v.safeParse(dutiesSchema, job.duties);

@@ -33,6 +33,11 @@ describe('the guided first CV', () => {
     ]);
   });
 
+  it('takes “Present” as the end date of a current job', () => {
+    const [, job] = buildRecords({ jobs: [{ ...JOB, endDate: 'Present' }] });
+    expect(job).toMatchObject({ title: 'Barista', current: true });
+  });
+
   it('saves a language with its level', () => {
     expect(buildRecords({ languages: 'Polish (B2)' })[1]).toMatchObject({
       name: 'Polish',

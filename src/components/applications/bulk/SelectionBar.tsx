@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { planBulkMove, type BulkRequest } from '@/domain/applications/bulkActions';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { useBulkDelete } from '@/hooks/applications/useBulkDelete';
-import { useCancelKey } from '@/hooks/applications/useCancelKey';
+import { useCancelKey } from '@/hooks/useCancelKey';
 import type { Selection } from '@/hooks/applications/useSelection';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOffline } from '@/hooks/useOffline';

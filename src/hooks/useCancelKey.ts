@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useHasOverlay } from '../useOverlayStack';
+import { useHasOverlay } from './useOverlayStack';
 import { subscribeToCancelKey } from './cancelKey';
 
 /** Calls `onCancel` on Android's Back or the web's Escape, while the calling screen is in front. */
