@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { isMarkedGap, type Gap } from '../../domain/fit/commonGaps';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf, truncateText } from '../../utils/text';
 import { Muted } from '../display/Muted';
@@ -14,8 +15,11 @@ interface Props {
 }
 
 const MAX_LABEL_LENGTH = 60;
+/** On a phone, more gaps would push the user's own evidence off the screen. */
+const COLLAPSED_COUNTS = { narrow: 3, wide: 6 };
 
 export function CommonGaps({ gaps, evidence }: Props): ReactElement {
+  const { wide } = useWindowClass();
   const [openGap, setOpenGap] = useState<Gap>();
   return (
     <Panel title="Common gaps" icon="puzzle-outline">
@@ -25,7 +29,7 @@ export function CommonGaps({ gaps, evidence }: Props): ReactElement {
           : 'None so far. What your open applications ask for and your evidence lacks will show here.'}
       </Muted>
       {gaps.length > 0 && (
-        <FirstFew items={gaps} count={6} style={CHIP_LIST_STYLE}>
+        <FirstFew items={gaps} count={wide ? COLLAPSED_COUNTS.wide : COLLAPSED_COUNTS.narrow} style={CHIP_LIST_STYLE}>
           {(gap) => (
             <EvidenceChip
               key={gap.term}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
+import { allocateStepCounts } from '@/domain/applications/stepCounts';
 import { DATED_GROUPS, type DatedGroup, type UpNextGroups } from '@/domain/applications/upNext';
 import { usePreference } from '@/hooks/usePreference';
 import { radius, space } from '@/styles/metrics';
@@ -23,11 +24,13 @@ interface Props {
 }
 
 /** The number of steps that a group shows before it is expanded. */
-const COLLAPSED_COUNTS: Record<Placement, Record<DatedGroup, number>> = {
-  aboveList: { overdue: 2, today: 3, thisWeek: 3, later: 1 },
+const COLLAPSED_COUNTS = {
   besideList: { overdue: 3, today: 5, thisWeek: 5, later: 3 },
   band: { overdue: 3, today: 3, thisWeek: 3, later: 2 },
 };
+
+/** Above the list, more steps would push the first application off a phone's screen. */
+const MAX_STEP_COUNT_ABOVE_LIST = 4;
 
 export const UpNext = memo(function UpNext({
   groups,
@@ -40,6 +43,7 @@ export const UpNext = memo(function UpNext({
   const canFold = placement === 'aboveList';
   const isBand = placement === 'band';
   const isFolded = canFold && prefersFolded;
+  const collapsedCounts = canFold ? allocateStepCounts(groups, MAX_STEP_COUNT_ABOVE_LIST) : COLLAPSED_COUNTS[placement];
   const dueCount = groups.overdue.length + groups.today.length;
   const groupNames = isFolded ? [] : DATED_GROUPS.filter((name) => groups[name].length > 0);
 
@@ -67,7 +71,7 @@ export const UpNext = memo(function UpNext({
             key={name}
             name={name}
             steps={groups[name]}
-            collapsedCount={COLLAPSED_COUNTS[placement][name]}
+            collapsedCount={collapsedCounts[name]}
             isDense={isBand}
             style={isBand && [styles.column, { backgroundColor }]}
             {...listProps}
