@@ -22,6 +22,7 @@ import { buildFormAnswerChanges } from './analystAnswers';
 import { ANALYST_APPLICATIONS, type SampleApplication } from './analystApplications';
 import { ANALYST_EVIDENCE, ANALYST_PROFILE } from './analystCareer';
 import { buildSuggestionChanges } from './analystSuggestions';
+import { buildHistoryChanges, buildTailoredSections } from './analystTailoring';
 
 const SAVING = '£85,000 a year';
 
@@ -29,7 +30,6 @@ function emphasizeSaving(line: Line): Line {
   const start = line.text.indexOf(SAVING);
   return start < 0 ? line : toggleEmphasis(line, 'bold', { start, end: start + SAVING.length });
 }
-import { buildHistoryChanges, buildTailoredSections } from './analystTailoring';
 
 const BASE_CV: Cv = createRecord('base', {
   name: defaultCvName(ANALYST_PROFILE),
@@ -128,5 +128,5 @@ export function buildAnalystChanges(): Change[] {
 /** The same account, with AI suggestions waiting for one application. */
 export function buildAnalystChangesWithRun(): Change[] {
   const changes = buildAnalystChanges();
-  return [...changes, ...buildSuggestionChanges(getApplication(changes, 'lamna'))];
+  return [...changes, ...buildSuggestionChanges(getApplication(changes, 'lamna'), BASE_CV)];
 }

@@ -1,10 +1,9 @@
 // A tailored CV with suggestions waiting, so that the sample account shows each level of the guard.
-import { buildSections } from '@/domain/cv/buildSections';
 import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
-import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application } from '@/types/application.types';
+import type { Cv } from '@/types/cv.types';
 import type { Change } from '@/types/records.types';
 import { now } from '@/utils/days';
 import { createGuard } from '../../functions/src/ai/guard/createGuard';
@@ -24,13 +23,13 @@ const BODIES: Record<string, string> = {
   skills: 'Programming: Python, SQL\nAnalysis: Forecasting, Data modelling, A/B testing',
 };
 
-export function buildSuggestionChanges(application: Application): Change[] {
+export function buildSuggestionChanges(application: Application, base: Cv): Change[] {
   const cvId = `${application.id}-cv`;
   const guard = createGuard(evidence, application);
-  const screenings = buildSections(profile, evidence).map((section) =>
+  const screenings = base.sections.map((section) =>
     screenRewrite(section, BODIES[section.key] ?? '', { guard, mode: 'guided', profile }),
   );
-  const copy = { id: cvId, application, profile, evidence, defaultSettings: DEFAULT_SETTINGS };
+  const copy = { id: cvId, application, profile, evidence, base, defaultSettings: base.settings };
   return [
     ...tailoredCopyChanges({ ...copy, cvs: [], replacedCvs: [] }),
     insertRecord(collections.tailorRuns, {
