@@ -79,6 +79,9 @@ function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone
     colors: {
       ...base.colors,
       ...roles,
+      // Paper's default for tonal buttons is a grey that looks disabled.
+      secondaryContainer: base.colors.primaryContainer,
+      onSecondaryContainer: base.colors.onPrimaryContainer,
       backdrop: 'rgba(0, 0, 0, 0.45)',
       tones: {
         neutral: { ink: base.colors.onSurfaceVariant, tint: tints.neutral },

@@ -57,7 +57,7 @@ export function ExportCheckDialog({
           {countOf(findingCount, 'thing')} to check.{' '}
           {isBlocked
             ? 'Fill in each empty place, or leave it out.'
-            : 'What you leave is not mentioned again.'}
+            : 'If you export anyway, you are not asked again.'}
         </Muted>
       ) : (
         <Notice tone="success" announce>

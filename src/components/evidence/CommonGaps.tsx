@@ -29,7 +29,11 @@ export function CommonGaps({ gaps, evidence }: Props): ReactElement {
           : 'None so far. What your open applications ask for and your evidence lacks will show here.'}
       </Muted>
       {gaps.length > 0 && (
-        <FirstFew items={gaps} count={wide ? COLLAPSED_COUNTS.wide : COLLAPSED_COUNTS.narrow} style={CHIP_LIST_STYLE}>
+        <FirstFew
+          items={gaps}
+          count={wide ? COLLAPSED_COUNTS.wide : COLLAPSED_COUNTS.narrow}
+          style={CHIP_LIST_STYLE}
+        >
           {(gap) => (
             <EvidenceChip
               key={gap.term}

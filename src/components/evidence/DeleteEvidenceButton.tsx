@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useDeleteEvidence } from '../../hooks/evidence/useDeleteEvidence';
-import { usePalette } from '../../styles/theme';
 import type { Evidence } from '../../types/evidence.types';
 import { IconButton } from '../controls/IconButton';
 
@@ -11,12 +10,10 @@ interface Props {
 
 export function DeleteEvidenceButton({ item, evidence }: Props): ReactElement {
   const { askToDelete, blocked } = useDeleteEvidence(item, evidence);
-  const palette = usePalette();
   return (
     <IconButton
       icon="delete-outline"
       label={`Delete ${item.kind}`}
-      color={palette.error}
       disabled={blocked}
       onPress={askToDelete}
     />

@@ -20,6 +20,7 @@ import { Notice } from '../display/Notice';
 import { addEvidence } from '../evidence/evidenceRoutes';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
+import { StartWithCvNotice } from '../onboarding/StartWithCvNotice';
 import { FitResults } from './FitResults';
 import { NoRequirements } from './NoRequirements';
 
@@ -72,6 +73,11 @@ function FitAssessment({ application, evidence }: Props): ReactElement {
       }
       footer={rows.length > 0 && footer}
     >
+      {evidence.length === 0 && (
+        <StartWithCvNotice applicationId={id}>
+          You have no evidence yet to compare with this role.
+        </StartWithCvNotice>
+      )}
       {rows.length === 0 ? (
         <NoRequirements applicationId={id} />
       ) : (

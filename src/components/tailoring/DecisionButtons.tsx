@@ -33,7 +33,7 @@ export function DecisionButtons({ storedDecision, disabled, onChoose }: Props): 
       {BUTTONS.map(({ decision, label }) => (
         <Button
           key={decision}
-          mode={decision === storedDecision ? 'contained' : 'outlined'}
+          mode={decision === storedDecision ? 'contained-tonal' : 'outlined'}
           icon={DECISION_TAGS[decision].icon}
           onPress={() => void handlePress(decision)}
           loading={decision === pendingDecision && !disabled}

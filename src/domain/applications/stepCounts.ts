@@ -11,7 +11,10 @@ export function allocateStepCounts(
   const counts = { overdue: 0, today: 0, thisWeek: 0 };
   let remainingCount = maxCount;
   for (let index = 0; index < maxCount; index += 1) {
-    const names = URGENT_GROUPS.filter((name) => index < groups[name].length).slice(0, remainingCount);
+    const names = URGENT_GROUPS.filter((name) => index < groups[name].length).slice(
+      0,
+      remainingCount,
+    );
     for (const name of names) counts[name] += 1;
     remainingCount -= names.length;
   }

@@ -61,7 +61,7 @@ const jobSchema = v.pipe(
       ...job,
       kind: 'experience',
       current,
- endDate: current ? '' : job.endDate,
+      endDate: current ? '' : job.endDate,
       summary: '',
     });
     const duties = v.safeParse(dutiesSchema, job.duties);

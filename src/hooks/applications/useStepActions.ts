@@ -99,7 +99,7 @@ export function useStepActions(
         calendarAction,
         createWriteAction({
           label: 'Delete the follow-up',
-          icon: 'trash-can-outline',
+          icon: 'delete-outline',
           message: 'Follow-up deleted.',
           buildChanges: () => buildFieldChanges(application, { followUpDate: undefined }),
         }),

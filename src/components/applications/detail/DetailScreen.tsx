@@ -36,7 +36,7 @@ export function DetailScreen(): ReactElement {
                 onPress={() => router.navigate(`/applications/${id}/edit`)}
               />
               <IconButton
-                icon="trash-can-outline"
+                icon="delete-outline"
                 label="Delete application"
                 disabled={blocked}
                 onPress={() => void confirmAndDelete(application)}

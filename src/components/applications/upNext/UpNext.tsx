@@ -43,7 +43,9 @@ export const UpNext = memo(function UpNext({
   const canFold = placement === 'aboveList';
   const isBand = placement === 'band';
   const isFolded = canFold && prefersFolded;
-  const collapsedCounts = canFold ? allocateStepCounts(groups, MAX_STEP_COUNT_ABOVE_LIST) : COLLAPSED_COUNTS[placement];
+  const collapsedCounts = canFold
+    ? allocateStepCounts(groups, MAX_STEP_COUNT_ABOVE_LIST)
+    : COLLAPSED_COUNTS[placement];
   const dueCount = groups.overdue.length + groups.today.length;
   const groupNames = isFolded ? [] : DATED_GROUPS.filter((name) => groups[name].length > 0);
 
