@@ -50,6 +50,7 @@ export const AnswerSuggestions = memo(function AnswerSuggestions({
         <EarlierAnswerRow
           key={answer.key}
           answer={answer}
+          lines={insertProps.lines}
           onInsert={() => onInsertAnswer(answer)}
         />
       )}

@@ -29,7 +29,7 @@ export function StatementAdvice({ applicationId, record, rows }: Props): ReactNo
         </Button>
       }
     >
-      {`${countOf(openCount, 'requirement has', 'requirements have')} no confirmed evidence. Confirm it before you write, and it is filled in here.`}
+      {`${countOf(openCount, 'requirement has', 'requirements have')} no confirmed evidence. Confirm it first, and it appears here.`}
     </Notice>
   );
 }

@@ -41,12 +41,13 @@ export function StatementEditor({ context, record }: Props): ReactElement {
         answer && (
           <EarlierAnswerRow
             answer={answer}
+            lines={deferredLines}
             onInsert={() => insertEarlierAnswer(answer, requirement)}
           />
         )
       );
     },
-    [bestAnswers, insertEarlierAnswer],
+    [bestAnswers, deferredLines, insertEarlierAnswer],
   );
 
   return (

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { findEarlierNameUses } from '../../domain/exportCheck/earlierNames';
 import type { ProseEditor } from '../../hooks/letter/useProseEditor';
 import type { CorrectionReview } from '../../hooks/lines/useCorrections';
+import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
 import { CorrectionsNotice } from '../corrections/CorrectionsNotice';
 import { Notice } from '../display/Notice';
@@ -28,14 +30,14 @@ export function ProseNotices({ editor, review, noun }: Props): ReactElement {
           title="Left from the earlier application"
           announce
           action={
-            <>
+            <View style={arrange.row}>
               <Button compact disabled={lineEditor.readOnly} onPress={keepEarlierNames}>
                 Keep
               </Button>
               <Button compact onPress={() => lineEditor.focus.moveCaret(firstUse)}>
                 Show me
               </Button>
-            </>
+            </View>
           }
         >
           {`This ${noun} still mentions ${names.join(', ')}.`}

@@ -2,9 +2,10 @@ import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import { STATEMENT_ID, type FormAnswer, type FormAnswers } from '../../types/formAnswer.types';
 import { MAX_EARLIER_NAME_COUNT, type Line } from '../../types/line.types';
+import { hashText } from '../../utils/hash';
 import { adaptLines } from '../letter/adaptLines';
 import { insertParagraph } from '../letter/insertSentence';
-import { getBody } from '../lines/lineText';
+import { getBody, getPrintedLines } from '../lines/lineText';
 import { getQuestionTopics, listStems } from './questionTopics';
 import { insertUnderHeading, splitStatement } from './statement';
 
@@ -83,6 +84,16 @@ export function findSuitedAnswers(
     .map(({ answer }) => answer);
 }
 
+/** The ids of the lines that are copied from `earlier` start with this. */
+function getLineIdPrefix(earlier: EarlierAnswer): string {
+  return `${hashText(earlier.key, 6)}-`;
+}
+
+export function holdsEarlierAnswer(lines: readonly Line[], earlier: EarlierAnswer): boolean {
+  const prefix = getLineIdPrefix(earlier);
+  return getPrintedLines(lines).some(({ id }) => id.startsWith(prefix));
+}
+
 /** Adds `earlier`, adapted to `application`, under the heading `requirement` or else at the end. */
 export function addEarlierAnswer(
   answer: FormAnswer,
@@ -95,12 +106,13 @@ export function addEarlierAnswer(
     to: application,
     evidence,
   });
+  const lines = adapted.lines.map((line) => ({ ...line, id: getLineIdPrefix(earlier) + line.id }));
   const earlierNames = new Set([...adapted.earlierNames, ...(answer.earlierNames ?? [])]);
   return {
     ...answer,
     lines: requirement
-      ? insertUnderHeading(answer.lines, requirement, adapted.lines)
-      : insertParagraph(answer.lines, adapted.lines),
+      ? insertUnderHeading(answer.lines, requirement, lines)
+      : insertParagraph(answer.lines, lines),
     earlierNames: [...earlierNames].slice(0, MAX_EARLIER_NAME_COUNT),
   };
 }

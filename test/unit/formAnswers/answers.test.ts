@@ -4,6 +4,7 @@ import { measureAnswer } from '@/domain/formAnswers/answerLength';
 import {
   addEarlierAnswer,
   findSuitedAnswers,
+  holdsEarlierAnswer,
   listEarlierAnswers,
 } from '@/domain/formAnswers/earlierAnswers';
 import { questionFormSchema } from '@/domain/formAnswers/questionForm';
@@ -87,6 +88,18 @@ describe('earlier answers', () => {
   test('do not include the application’s own', () => {
     const records = [createRecord('new', { answers: [createAnswer('Why?')] })];
     expect(listEarlierAnswers(records, applications, 'new')).toEqual([]);
+  });
+
+  test('are known to be inserted, although their names were replaced', () => {
+    const earlier = listAnswers(
+      createAnswer('Why?', 'I admire Fabrikam Energy.'),
+      createAnswer('How?'),
+    );
+    const { lines } = addEarlierAnswer(createAnswer('Why us?'), earlier[0], {
+      application: applications[1],
+      evidence,
+    });
+    expect(earlier.map((answer) => holdsEarlierAnswer(lines, answer))).toEqual([true, false]);
   });
 
   test('are appended with the employer replaced, and what remains of it noted', () => {
