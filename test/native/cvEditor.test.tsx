@@ -23,6 +23,9 @@ function setCursor(label: string, offset: number) {
 
 const openEditor = () => openApp('/cvs/base', { records: readyToTailor });
 
+// The keyboard's state outlives a test, and an open keyboard hides the export bar.
+afterEach(() => setKeyboardVisible(false));
+
 test('typing saves the CV', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText('Summary text'), 'Analyst and coach.');
