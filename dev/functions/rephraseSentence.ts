@@ -1,5 +1,7 @@
 // Rule-based English rewrites that change the wording of a sentence and none of its facts.
 
+import { capitalizeText } from '../../src/utils/text';
+
 const REGULAR_VERB_STEMS = `
   analys answer assess automat check coach consolidat coordinat creat deliver design develop doubl
   eliminat halv handl implement improv increas install introduc launch lift lower maintain manag
@@ -49,10 +51,6 @@ const UNINFLECTED_VERB = / and \p{L}+ed\b/u;
 /** A result clause with a pronoun cannot move in front of the noun that it refers to. */
 const PRONOUN = /\b(?:its?|their|them)\b/;
 
-function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Maps the clause's verbs through `forms`. Returns `undefined` if its first word is not a key. */
 function inflectClause(clause: string, forms: ReadonlyMap<string, string>): string | undefined {
   const [firstWord = ''] = clause.toLowerCase().split(' ');
@@ -65,7 +63,7 @@ function startWithVerb(sentence: string): string {
   const [, duty = ''] = /^(?:responsible for|in charge of|tasked with) (.+)/i.exec(sentence) ?? [];
   const [, action] = /^Successfully (.+)/.exec(sentence) ?? [];
   const clause = inflectClause(duty, PAST_BY_GERUND) ?? action;
-  return clause ? capitalise(clause) : sentence;
+  return clause ? capitalizeText(clause) : sentence;
 }
 
 /** "Moved reports to SQL, saving a day" becomes "Saved a day by moving reports to SQL". */
@@ -75,7 +73,7 @@ function startWithResult(sentence: string): string {
   const outcome = inflectClause(inflectClause(result, GERUND_BY_PAST) ?? result, PAST_BY_GERUND);
   if (!method || !outcome || UNINFLECTED_VERB.test(method) || PRONOUN.test(outcome))
     return sentence;
-  return `${capitalise(outcome)} by ${method}${fullStop}`;
+  return `${capitalizeText(outcome)} by ${method}${fullStop}`;
 }
 
 export function rephraseSentence(sentence: string): string {

@@ -1,5 +1,5 @@
 import { isDay, MONTH_ABBREVIATIONS } from './days';
-import { countOf, fold } from './text';
+import { compareText, countOf, fold } from './text';
 
 // English, German, French and Spanish, folded.
 const MONTH_NAMES = [
@@ -62,8 +62,7 @@ export function formatMonthRange(
 /** Negative when the first is earlier. Beside a lone year, only the years are compared. */
 export function compareMonths(first: string, second: string): number {
   const length = Math.min(first.length, second.length);
-  const [left, right] = [first.slice(0, length), second.slice(0, length)];
-  return Number(left > right) - Number(left < right);
+  return compareText(first.slice(0, length), second.slice(0, length));
 }
 
 /** Counts months from year 0. A lone year counts as its July, which halves the possible error. */

@@ -49,3 +49,23 @@ export function listWords(text: string): string[] {
 export function escapePattern(text: string): string {
   return text.replace(/[$()*+.?[\\\]^{|}]/g, String.raw`\$&`);
 }
+
+/** Orders days, instants and folded text, many times faster than `localeCompare`. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** `a, b and c`. Hermes lacks `Intl.ListFormat`. */
+export function joinWithConjunction(items: readonly string[], conjunction: 'and' | 'or'): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
+/** `Northwind · Leeds`, without the details that are empty or absent. */
+export function joinDetails(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

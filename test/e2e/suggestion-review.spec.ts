@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
+import { readBodies } from './support/cvs';
 import { exportDocument } from './support/exports';
-import { expect, test, type Member } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { button, dialog, field, panel, text } from './support/locators';
 
 const REVIEW_PATH = '/cvs/tailored/review';
@@ -13,11 +13,6 @@ const HIGHLIGHT = 'Decide this one before you export.';
 const TWO_DECIDED = { decisions: { summary: 'accepted', job: 'kept' } };
 
 test.use({ account: { aiConsent: true }, viewport: { width: 390, height: 800 } });
-
-async function readBodies(member: Member) {
-  const { sections } = (await member.read(collections.cvs)).find(({ id }) => id === 'tailored');
-  return Object.fromEntries(sections.map(({ key, lines }) => [key, getBody(lines)]));
-}
 
 async function expectSkillsCardHighlighted(page: Page) {
   await expect(text(panel(page, 'Skills'), HIGHLIGHT)).toBeInViewport();
@@ -90,7 +85,7 @@ test('custom text replaces the section', async ({ page, member }) => {
 
   await expect(panel(page, 'Your text now')).toContainText('Analyst who writes SQL.');
   await expect
-    .poll(() => readBodies(member))
+    .poll(() => readBodies(member, 'tailored'))
     .toEqual({ ...ORIGINAL, summary: 'Analyst who writes SQL.' });
 });
 
@@ -101,7 +96,7 @@ test('an unticked line keeps its original when the rest is accepted', async ({ p
   await button(panel(page, JOB_CARD), 'Accept').click();
 
   await expect
-    .poll(async () => (await readBodies(member)).job)
+    .poll(async () => (await readBodies(member, 'tailored')).job)
     .toBe('• Wrote SQL and Tableau reports to speed up month end\n• Trained 4 new starters');
 });
 
@@ -130,7 +125,7 @@ test('decisions made faster than they save are all stored', async ({ page, membe
   await button(page, 'Accept').evaluateAll((buttons) => buttons.forEach((each) => each.click()));
 
   await expect(text(page, '3 of 3 decided')).toBeVisible();
-  await expect.poll(() => readBodies(member)).toEqual({ ...ORIGINAL, ...SUGGESTED });
+  await expect.poll(() => readBodies(member, 'tailored')).toEqual({ ...ORIGINAL, ...SUGGESTED });
 });
 
 test('a decision can be changed on another device', async ({ page, member }) => {
@@ -143,7 +138,7 @@ test('a decision can be changed on another device', async ({ page, member }) => 
   await button(panel(otherPage, 'Summary'), 'Keep original').click();
 
   await expect(panel(page, 'Summary')).toContainText('Original kept');
-  await expect.poll(() => readBodies(member)).toEqual(ORIGINAL);
+  await expect.poll(() => readBodies(member, 'tailored')).toEqual(ORIGINAL);
 });
 
 test('a manual edit made since the run is not overwritten without confirmation', async ({
@@ -159,7 +154,7 @@ test('a manual edit made since the run is not overwritten without confirmation',
   await button(panel(page, 'Summary'), 'Keep original').click();
 
   await expect(text(page, '1 of 3 decided')).toBeVisible();
-  expect((await readBodies(member)).summary).toBe('Analyst who turns messy data into charts.');
+  expect((await readBodies(member, 'tailored')).summary).toBe('Analyst who turns messy data into charts.');
 });
 
 test('discarding a run restores the original text', async ({ page, member }) => {
@@ -169,7 +164,7 @@ test('discarding a run restores the original text', async ({ page, member }) => 
   await button(dialog(page), 'Discard').click();
 
   await expect(text(page, 'Suggestions discarded.')).toBeVisible();
-  await expect.poll(() => readBodies(member)).toEqual(ORIGINAL);
+  await expect.poll(() => readBodies(member, 'tailored')).toEqual(ORIGINAL);
 });
 
 test('a second run keeps the first run and its decisions', async ({ page, member }) => {
@@ -180,5 +175,5 @@ test('a second run keeps the first run and its decisions', async ({ page, member
 
   await expect(panel(page, 'Light tailoring')).toContainText('0 of 2 decided');
   await expect(panel(page, 'Guided improvement')).toContainText('2 of 3 decided');
-  await expect.poll(() => readBodies(member)).toEqual({ ...ORIGINAL, summary: SUGGESTED.summary });
+  await expect.poll(() => readBodies(member, 'tailored')).toEqual({ ...ORIGINAL, summary: SUGGESTED.summary });
 });

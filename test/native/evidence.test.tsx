@@ -6,6 +6,7 @@ import { application } from '../unit/applications/builders';
 import { skill } from '../unit/evidence/builders';
 import { stored } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { pressButton } from './support/userActions';
 
 const records = [
   insertRecord(
@@ -14,11 +15,6 @@ const records = [
   ),
   ...evidence.map((item) => insertRecord(collections.evidence, item)),
 ];
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
 
 test('Acceptance 4: an end date before the start date shows a date error', async () => {
   await openApp('/evidence/contoso', { records });

@@ -4,6 +4,7 @@ import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { chooseFile } from './support/documentPicker';
 import { stored } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
+import { pressButton } from './support/userActions';
 
 let wordFile: Uint8Array;
 
@@ -11,11 +12,6 @@ let wordFile: Uint8Array;
 beforeAll(async () => {
   wordFile = await createWordFile({ children: createParagraphs(CV_TEXT) });
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
 
 test('a Word CV from the document picker is saved as evidence', async () => {
   await openApp('/import/evidence');

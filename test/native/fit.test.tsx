@@ -1,10 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { application } from '../unit/applications/builders';
 import { achievement, experience } from '../unit/evidence/builders';
 import { confirmItems, createAnswers, giveVerdict } from '../unit/fit/builders';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode } from './support/openApp';
+import { pressElement } from './support/userActions';
 
 const mentored = achievement('Mentored two students');
 const floodRepair = achievement('Reopened after a flood');
@@ -20,22 +21,17 @@ function openRole(route: string, requirements: string[], ...answers) {
   });
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
 test('an answer opens the next requirement', async () => {
   await openRole('fit', ['Welding', 'Mentoring']);
-  await press('checkbox', 'Doesn’t apply');
+  await pressElement('checkbox', 'Doesn’t apply');
   expect(screen.getByRole('button', { name: /^Mentoring/ })).toBeExpanded();
 });
 
 test('a dismissed suggestion can be restored', async () => {
   await openRole('fit', ['Mentoring']);
-  await press('button', 'Dismiss Mentored two students');
+  await pressElement('button', 'Dismiss Mentored two students');
   expect(screen.queryByLabelText('May be related')).toBeNull();
-  await press('button', 'Restore 1 dismissed');
+  await pressElement('button', 'Restore 1 dismissed');
   expect(screen.getByLabelText('May be related')).toHaveTextContent(/Mentored two students/);
 });
 

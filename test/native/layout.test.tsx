@@ -18,15 +18,11 @@ import { buildDocumentRecords } from '../fixtures/documents';
 import { buildApplication } from '../support/applications';
 import { KEYBOARD_HEIGHT, setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { pressButton } from './support/userActions';
 
 const WINDOW = { width: 375, height: 667, scale: 2, fontScale: 1 };
 const records = buildApplication('northwind');
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
 
 /** Opens the discard confirmation on top of the note dialog. */
 async function openStackedDialogs() {

@@ -6,7 +6,7 @@ import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { formatDay } from '../../utils/days';
-import { countOf } from '../../utils/text';
+import { countOf, joinDetails } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
@@ -43,7 +43,7 @@ export function ReportPreview({ rows }: Props): ReactElement {
               </View>
               <Text variant="bodyMedium">{role}</Text>
               <Muted variant="bodySmall">
-                {[result, source, contact].filter(Boolean).join(' · ')}
+                {joinDetails(result, source, contact)}
               </Muted>
             </View>
           ))}

@@ -1,3 +1,4 @@
+import { groupItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
 
 /** A possible value of a field, with the weight of the cue that found it. */
@@ -21,11 +22,8 @@ export function rankCandidates(
   candidates: readonly Candidate[],
   getKey: (text: string) => string = getComparisonKey,
 ): Candidate[] {
-  const groups = new Map<string, Candidate[]>();
-  for (const candidate of candidates) {
-    const key = getKey(candidate.text);
-    if (key) groups.set(key, [...(groups.get(key) ?? []), candidate]);
-  }
+  const groups = groupItems(candidates, ({ text }) => getKey(text));
+  groups.delete('');
   return [...groups.values()]
     .flatMap((group) => {
       const [best, ...others] = group.sort(compareScores);

@@ -1,5 +1,6 @@
 import type { Application, Interview } from '../../types/application.types';
-import type { Change, Identified } from '../../types/records.types';
+import type { Change } from '../../types/records.types';
+import { upsertItem } from '../../utils/arrays';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
@@ -8,21 +9,6 @@ export function buildFieldChanges(
   fields: Partial<Application>,
 ): Change[] {
   return [updateRecord(collections.applications, application, fields)];
-}
-
-/** Replaces the element that has the id of `item`, keeping its index, or appends `item`. */
-export function upsertItem<Item extends Identified>(
-  items: readonly Item[] = [],
-  item: Item,
-): Item[] {
-  return [...new Map([...items, item].map((each) => [each.id, each])).values()];
-}
-
-export function removeItem<Item extends Identified>(
-  items: readonly Item[] = [],
-  id: string,
-): Item[] {
-  return items.filter((each) => each.id !== id);
 }
 
 export function buildInterviewChanges(application: Application, interview: Interview): Change[] {

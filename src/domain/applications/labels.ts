@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 import { PRIORITIES, roleEntries, type Priority, type Role } from '../../types/application.types';
 import { orAbsent } from '../../types/fields.types';
-import { filledLines, fold } from '../../utils/text';
-import { compareText } from './compareText';
+import { deduplicateItems } from '../../utils/arrays';
+import { compareText, filledLines, fold } from '../../utils/text';
 
 export const PRIORITY_LABELS: Record<Priority, string> = {
   high: 'High',
@@ -22,8 +22,7 @@ export interface LabelCount {
 
 /** Keeps the first spelling of labels that differ only in case or accents. */
 export function deduplicateLabels(labels: readonly string[]): string[] {
-  const keys = labels.map(fold);
-  return labels.filter((label, index) => keys.indexOf(fold(label)) === index);
+  return deduplicateItems(labels, fold);
 }
 
 /** Splits `text` at commas and line breaks. */

@@ -1,7 +1,7 @@
 import type { Application, Interview } from '../../types/application.types';
+import { compareText } from '../../utils/text';
 import { hasInterviewEnded } from '../interview/interviewTimes';
 import type { Clock } from './clock';
-import { compareText } from './compareText';
 
 export interface NextStep {
   /** Stays the same when the date moves, so that a calendar can update its entry. */

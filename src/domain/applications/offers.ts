@@ -1,6 +1,5 @@
 import type { Application, Offer, Outcome, PayPeriod } from '../../types/application.types';
-import { fold } from '../../utils/text';
-import { compareText } from './compareText';
+import { compareText, fold } from '../../utils/text';
 import { rankOf } from './stages';
 
 export const PAY_PERIOD_LABELS: Record<PayPeriod, string> = {

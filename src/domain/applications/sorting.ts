@@ -1,7 +1,6 @@
 import { PRIORITIES, type Application } from '../../types/application.types';
-import { fold } from '../../utils/text';
+import { compareText, fold } from '../../utils/text';
 import type { Clock } from './clock';
-import { compareText } from './compareText';
 import { formatTags } from './labels';
 import type { NextStep } from './nextSteps';
 import { rankOf } from './stages';

@@ -1,5 +1,5 @@
 import type { Status, StatusEvent } from '../../types/application.types';
-import { compareText } from './compareText';
+import { compareText } from '../../utils/text';
 import { rankOf } from './stages';
 import { standingLabel } from './statuses';
 import { moveKind } from './statusMoves';

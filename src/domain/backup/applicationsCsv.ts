@@ -1,5 +1,5 @@
 import { dayOf } from '../../utils/days';
-import { compareText } from '../applications/compareText';
+import { compareText } from '../../utils/text';
 import { formatTags, PRIORITY_LABELS } from '../applications/labels';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
 import { sortByRecording } from '../applications/timeline';

@@ -1,9 +1,10 @@
 import type { Evidence } from '../../types/evidence.types';
 import type { Identified } from '../../types/records.types';
-import { countOf, fold } from '../../utils/text';
+import { countOf, fold, joinDetails } from '../../utils/text';
 import { findLookalike, indexRoles } from '../applications/duplicates';
 import { standingLabel } from '../applications/statuses';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
+import { isNamedKind } from '../evidence/evidenceForm';
 import { collections } from '../records/collections';
 import type { AccountRecords, Backup } from './backup';
 
@@ -40,7 +41,7 @@ function besides<Item extends Identified>(held: readonly Item[], brought: readon
 }
 
 function evidenceKey(item: Evidence): string {
-  const isNameOnly = item.kind === 'skill' || item.kind === 'tool';
+  const isNameOnly = isNamedKind(item.kind);
   return fold([item.kind, evidenceTitle(item), isNameOnly || evidenceSubtitle(item)].join('\n'));
 }
 
@@ -54,10 +55,6 @@ export function evidenceTwins(backup: Backup, held: AccountRecords): Map<string,
       return twinId ? [[item.id, twinId]] : [];
     }),
   );
-}
-
-function joined(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function describeDependents(backup: Backup, { id }: Identified): (string | false)[] {
@@ -82,7 +79,7 @@ function profileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
       key: itemKey('profile', profile),
       part: 'profile',
       title: profile.name,
-      detail: joined(profile.headline, profile.email),
+      detail: joinDetails(profile.headline, profile.email),
       novelty: held.profile ? whenHeld : 'new',
     },
   ];
@@ -112,7 +109,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
     ...backup.evidence.map((item) => ({
       ...classifyRecord('evidence', item, twins.has(item.id)),
       title: evidenceTitle(item),
-      detail: joined(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
+      detail: joinDetails(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
     })),
     ...backup.cvs.map((cv) => ({
       ...classifyRecord('cvs', cv, false),
@@ -126,7 +123,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
         Boolean(findLookalike(application, otherRoles)),
       ),
       title: application.title,
-      detail: joined(
+      detail: joinDetails(
         application.employer,
         standingLabel(application.status, application.outcome),
         ...describeDependents(backup, application),

@@ -1,5 +1,6 @@
 import type { CvEntry, CvSection } from '../../types/cv.types';
 import { formatMonthRange } from '../../utils/months';
+import { joinDetails } from '../../utils/text';
 
 export function headingLabel(heading: string): string {
   return heading.trim() || 'Untitled section';
@@ -16,7 +17,7 @@ export function sectionLabel({ heading, entry }: Pick<CvSection, 'heading' | 'en
 /** `Northwind · Leeds · Feb 2023 - Present`. */
 export function entryDetails(entry: CvEntry): string {
   const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
-  return [entry.organisation, entry.location, dates].filter(Boolean).join(' · ');
+  return joinDetails(entry.organisation, entry.location, dates);
 }
 
 /** An entry's facts above some of its text, for comparing two versions. */

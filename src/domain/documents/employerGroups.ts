@@ -1,4 +1,5 @@
 import type { CvSection } from '../../types/cv.types';
+import { groupConsecutiveItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
 
 /** Returns a key that is equal for roles that can print under one employer's name. */
@@ -9,14 +10,8 @@ function getEmployerKey({ kind, heading, entry }: CvSection): string | undefined
 
 /** Splits `sections` into runs of consecutive roles at one employer. Any other section is alone. */
 export function groupByEmployer(sections: readonly CvSection[]): CvSection[][] {
-  const groups: CvSection[][] = [];
-  let previousKey: string | undefined;
-  for (const section of sections) {
+  return groupConsecutiveItems(sections, (section, previous) => {
     const key = getEmployerKey(section);
-    if (key !== undefined && key === previousKey && !section.startsNewPage)
-      groups.at(-1)?.push(section);
-    else groups.push([section]);
-    previousKey = key;
-  }
-  return groups;
+    return key === undefined || key !== getEmployerKey(previous) || Boolean(section.startsNewPage);
+  });
 }

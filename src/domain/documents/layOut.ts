@@ -1,6 +1,7 @@
 import { SCALE_STEPS, TEXT_SIZES, type DocumentSettings } from '../../types/documentSettings.types';
 import type { Layout } from '../../types/layout.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { buildCvBlocks } from './cvBlocks';
 import { layOutBlocks } from './layOutBlocks';
 import { buildLetterBlocks } from './letterBlocks';
@@ -11,9 +12,6 @@ interface FittedLayout {
   /** The snapshot's settings, after the reductions that `maxPages` needed. */
   settings: DocumentSettings;
 }
-
-// The preview, the page count and the export all ask for the same snapshot.
-const fittedLayouts = new WeakMap<DocumentSnapshot, FittedLayout>();
 
 /** Lays out the content of `snapshot` with exactly `settings`, whatever their `maxPages`. */
 export function layOutWithSettings(snapshot: DocumentSnapshot, settings: DocumentSettings): Layout {
@@ -80,12 +78,11 @@ function computeFittedLayout(snapshot: DocumentSnapshot): FittedLayout {
   }
 }
 
-/** Lays out `snapshot` with the smallest reduction of its settings that meets their `maxPages`. */
-export function getFittedLayout(snapshot: DocumentSnapshot): FittedLayout {
-  const fittedLayout = fittedLayouts.get(snapshot) ?? computeFittedLayout(snapshot);
-  fittedLayouts.set(snapshot, fittedLayout);
-  return fittedLayout;
-}
+/**
+ * Lays out `snapshot` with the smallest reduction of its settings that meets their `maxPages`.
+ * Cached, because the preview, the page count and the export all ask for the same snapshot.
+ */
+export const getFittedLayout = memoizeByIdentity(computeFittedLayout);
 
 /**
  * The one layout step. It decides every line and page, so the preview, the page count and the

@@ -6,7 +6,7 @@ import {
   type PageLimit,
 } from '../../types/documentSettings.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
-import { countOf } from '../../utils/text';
+import { countOf, joinWithConjunction } from '../../utils/text';
 import { getFittedLayout } from './layOut';
 import { countExcessLines, countOverflowLines, getLastPageFill } from './pageFit';
 
@@ -28,8 +28,8 @@ function describeReduction(requested: DocumentSettings, fitted: DocumentSettings
     fitted.spacing !== requested.spacing && 'tighter spacing',
     fitted.margins !== requested.margins && 'narrower margins',
     fitted.textSize !== requested.textSize && `${fitted.textSize} pt text`,
-  ].filter(Boolean);
-  return reductions.join(', ').replace(/, ([^,]+)$/, ' and $1');
+  ].filter((reduction) => reduction !== false);
+  return joinWithConjunction(reductions, 'and');
 }
 
 /** Describes how `snapshot` fills its pages, and what would improve that. */

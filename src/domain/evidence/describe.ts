@@ -1,7 +1,7 @@
 import type { EvidenceFields, EvidenceKind, ExperienceCategory } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import { formatMonth, formatMonthRange } from '../../utils/months';
-import { countOf } from '../../utils/text';
+import { countOf, joinDetails } from '../../utils/text';
 
 export const KIND_LABELS: Record<EvidenceKind, { one: string; section: string }> = {
   experience: { one: 'Experience', section: 'Experience' },
@@ -39,7 +39,7 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
       const { category = 'work' } = item;
       const origin = [category !== 'work' && CATEGORY_LABELS[category], item.employer];
       return [
-        origin.filter(Boolean).join(' · '),
+        joinDetails(...origin),
         formatMonthRange(item.startDate, item.endDate, item.current),
       ];
     }
@@ -58,10 +58,10 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
 
 /** `Northwind · Feb 2023 - Present`. Empty when the title says it all. */
 export function evidenceSubtitle(item: EvidenceFields): string {
-  return getEvidenceDetails(item).filter(Boolean).join(' · ');
+  return joinDetails(...getEvidenceDetails(item));
 }
 
 /** Returns up to two lines. `phone` starts a line, so that it does not wrap at its spaces. */
 export function formatContactDetails({ email, phone, location }: Profile): string {
-  return [email, [phone, location].filter(Boolean).join(' · ')].filter(Boolean).join('\n');
+  return [email, joinDetails(phone, location)].filter(Boolean).join('\n');
 }

@@ -1,3 +1,4 @@
+import { deduplicateItems } from '../../utils/arrays';
 import { filledLines, fold } from '../../utils/text';
 
 // A separator inside brackets belongs to the name, as in "Office (Word, Excel)".
@@ -13,11 +14,7 @@ export function nameKey(name: string): string {
 
 /** The names that are not among those already held, each once, in their first spelling. */
 export function newNames(names: readonly string[], held: readonly string[] = []): string[] {
-  const seen = new Set(held.map(nameKey));
-  return names.filter((name) => {
-    const key = nameKey(name);
-    return !seen.has(key) && seen.add(key);
-  });
+  return deduplicateItems(names, nameKey, held.map(nameKey));
 }
 
 /** The distinct names in a list typed with commas, semicolons, bullets or a name to a line. */

@@ -1,5 +1,5 @@
 import type { Evidence, EvidenceKind, EvidenceOf } from '../../types/evidence.types';
-import { compareText } from '../applications/compareText';
+import { compareText } from '../../utils/text';
 
 /** Sorts as text, oldest first. Empty for an item that has no dates. */
 function datesOf(item: Evidence): string {

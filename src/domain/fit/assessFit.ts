@@ -1,6 +1,7 @@
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { AnswerState, AssessmentRow, FitAnswers } from '../../types/fit.types';
+import { deduplicateItems } from '../../utils/arrays';
 import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { findAnswer, getAnswerState, listDecidedItems } from './answers';
 import type { EvidencePassage } from './evidencePassages';
@@ -56,8 +57,7 @@ function deduplicate(
   listings: readonly ListedEvidence[],
   excluded: readonly Evidence[],
 ): ListedEvidence[] {
-  const seenIds = new Set(excluded.map(({ id }) => id));
-  return listings.filter(({ item }) => !seenIds.has(item.id) && seenIds.add(item.id));
+  return deduplicateItems(listings, ({ item }) => item.id, excluded.map(({ id }) => id));
 }
 
 /** The requirement has a tool's whole name, but as an everyday word: Teams in "works with teams". */

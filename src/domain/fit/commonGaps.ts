@@ -3,7 +3,7 @@ import type { Evidence } from '../../types/evidence.types';
 import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
 import { memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
-import { compareText } from '../applications/compareText';
+import { compareText } from '../../utils/text';
 import { findAnswer, getAnswerState, listDecidedItems } from './answers';
 import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
 import { BROAD_WORDS, isSpecificWord } from './generalWords';

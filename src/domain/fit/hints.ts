@@ -1,3 +1,4 @@
+import { joinWithConjunction } from '../../utils/text';
 import { predictsOutcome } from '../tailoring/predictions';
 import { getDemandCheck, getWeakMatchCheck } from './checks';
 import type { EvidencePassage } from './evidencePassages';
@@ -30,8 +31,7 @@ function isQuotable(text: string): boolean {
 /** `“a”, “b” or “c”`. */
 function quoteAlternatives(terms: readonly string[]): string {
   const quoted = terms.slice(0, MAX_QUOTED_TERMS).map((term) => `“${term}”`);
-  const last = quoted.pop() ?? '';
-  return quoted.length > 0 ? `${quoted.join(', ')} or ${last}` : last;
+  return joinWithConjunction(quoted, 'or');
 }
 
 function isThin({ hits }: EvidenceMatch): boolean {

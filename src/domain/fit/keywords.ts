@@ -1,3 +1,4 @@
+import { deduplicateItems } from '../../utils/arrays';
 import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 import { singular } from './singular';
@@ -83,6 +84,5 @@ export function needsCapitals(key: string): boolean {
 
 /** The first use of each word. */
 export function distinctWords(words: readonly Word[]): Word[] {
-  const seen = new Set<string>();
-  return words.filter(({ key }) => !seen.has(key) && seen.add(key));
+  return deduplicateItems(words, ({ key }) => key);
 }

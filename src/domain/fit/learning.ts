@@ -2,7 +2,7 @@ import type { Evidence } from '../../types/evidence.types';
 import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
 import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
-import { compareText } from '../applications/compareText';
+import { compareText } from '../../utils/text';
 import { evidenceTitle } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { listDecidedItems } from './answers';

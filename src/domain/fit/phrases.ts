@@ -1,3 +1,4 @@
+import { groupConsecutiveItems } from '../../utils/arrays';
 import type { Word } from './keywords';
 
 const endOf = (word: Word): number => word.start + word.text.length;
@@ -9,13 +10,7 @@ export function areAdjacent(text: string, left: Word, right: Word): boolean {
 
 /** Some words of a text, with those that adjoin gathered into phrases. */
 export function phrasesOf(text: string, words: readonly Word[]): Word[][] {
-  const phrases: Word[][] = [];
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    if (previous && areAdjacent(text, previous, word)) phrases.at(-1)?.push(word);
-    else phrases.push([word]);
-  });
-  return phrases;
+  return groupConsecutiveItems(words, (word, previous) => !areAdjacent(text, previous, word));
 }
 
 export function getPhraseSpan(phrase: readonly Word[]): [start: number, end: number] {

@@ -1,5 +1,6 @@
 import type { FormAnswer, FormAnswers } from '../../types/formAnswer.types';
 import type { Change } from '../../types/records.types';
+import { removeItem, upsertItem } from '../../utils/arrays';
 import { updateRecord, upsertRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
@@ -10,23 +11,16 @@ export function findFormAnswer(
   return record?.answers.find((answer) => answer.id === id);
 }
 
-/** Replaces the answer that has the id of `answer`, or else appends it. */
-export function upsertAnswer(answers: readonly FormAnswer[], answer: FormAnswer): FormAnswer[] {
-  return answers.some(({ id }) => id === answer.id)
-    ? answers.map((other) => (other.id === answer.id ? answer : other))
-    : [...answers, answer];
-}
-
 export function buildAnswerChanges(
   applicationId: string,
   record: FormAnswers | undefined,
   answer: FormAnswer,
 ): Change[] {
-  const answers = upsertAnswer(record?.answers ?? [], answer);
+  const answers = upsertItem(record?.answers, answer);
   return [upsertRecord(collections.formAnswers, record, applicationId, { answers })];
 }
 
 export function buildAnswerDeletion(record: FormAnswers, answerId: string): Change[] {
-  const answers = record.answers.filter(({ id }) => id !== answerId);
+  const answers = removeItem(record.answers, answerId);
   return [updateRecord(collections.formAnswers, record, { answers })];
 }

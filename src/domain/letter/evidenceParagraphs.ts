@@ -4,6 +4,7 @@ import type { Evidence, EvidenceOf } from '../../types/evidence.types';
 import type { LineSource } from '../../types/line.types';
 import { groupItems } from '../../utils/arrays';
 import { splitSentences } from '../../utils/sentences';
+import { capitalizeText } from '../../utils/text';
 import { getEntrySources, getLineSources, getWording } from '../cv/wording';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import type { LineFields } from '../lines/lineIds';
@@ -20,7 +21,7 @@ export function endSentence(text: string): string {
 }
 
 function formatSentence(text: string): string {
-  return endSentence(text.charAt(0).toUpperCase() + text.slice(1));
+  return endSentence(capitalizeText(text));
 }
 
 export function joinParagraphs(paragraphs: readonly Paragraph[]): LineFields[] {

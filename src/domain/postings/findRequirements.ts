@@ -1,4 +1,5 @@
 import { APPLICATION_LIMITS } from '../../types/application.types';
+import { deduplicateItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
 import type { Topic } from './headings';
 import { listedRequirements } from './lists';
@@ -57,12 +58,7 @@ function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
 }
 
 function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
-  const firstByKey = new Map<string, Requirement>();
-  for (const requirement of requirements) {
-    const key = fold(requirement.text).replace(/[.;,]$/, '');
-    if (!firstByKey.has(key)) firstByKey.set(key, requirement);
-  }
-  return [...firstByKey.values()];
+  return deduplicateItems(requirements, ({ text }) => fold(text).replace(/[.;,]$/, ''));
 }
 
 /**

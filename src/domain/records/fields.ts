@@ -1,5 +1,6 @@
 // The structure of a record of any collection, and what users call its parts.
 import type { Fields } from '../../types/records.types';
+import { capitalizeText } from '../../utils/text';
 
 const FIELD_LABELS: Partial<Record<string, string>> = {
   aiConsent: 'AI consent',
@@ -42,7 +43,7 @@ export function indexItems(value: unknown = []): Map<string, Fields> | undefined
 /** Most names read well once they are split: `startDate` becomes `Start date`. */
 export function getFieldLabel(name: string): string {
   const words = name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-  return FIELD_LABELS[name] ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return FIELD_LABELS[name] ?? capitalizeText(words);
 }
 
 export function getItemLabel(item: unknown): string | undefined {

@@ -1,7 +1,6 @@
 import type { Application, Contact } from '../../types/application.types';
 import type { Language } from '../../types/documentSettings.types';
-import { fold } from '../../utils/text';
-import { compareText } from '../applications/compareText';
+import { compareText, fold } from '../../utils/text';
 import { hasReachedStage } from '../applications/stages';
 import type { ReportPeriod } from './reportPeriod';
 import { REPORT_COLUMNS, REPORT_WORDING, type ReportColumn } from './reportWording';

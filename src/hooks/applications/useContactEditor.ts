@@ -1,6 +1,7 @@
 import { contactFormSchema } from '../../domain/applications/dialogForms';
-import { buildFieldChanges, removeItem, upsertItem } from '../../domain/applications/edits';
+import { buildFieldChanges } from '../../domain/applications/edits';
 import type { Application } from '../../types/application.types';
+import { removeItem, upsertItem } from '../../utils/arrays';
 import { useEditor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import type { ItemEditor } from './itemEditor.types';

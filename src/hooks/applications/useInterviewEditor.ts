@@ -1,10 +1,7 @@
 import { interviewFormSchema } from '../../domain/applications/dialogForms';
-import {
-  buildFieldChanges,
-  buildInterviewChanges,
-  removeItem,
-} from '../../domain/applications/edits';
+import { buildFieldChanges, buildInterviewChanges } from '../../domain/applications/edits';
 import type { Application } from '../../types/application.types';
+import { removeItem } from '../../utils/arrays';
 import { useEditor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import type { ItemEditor } from './itemEditor.types';

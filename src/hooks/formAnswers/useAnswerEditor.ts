@@ -1,10 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { problemWith } from '../../domain/cv/limits';
-import { findFormAnswer, upsertAnswer } from '../../domain/formAnswers/answerChanges';
+import { findFormAnswer } from '../../domain/formAnswers/answerChanges';
 import { addEarlierAnswer, type EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
 import { createRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { formAnswerSchema, type FormAnswer, type FormAnswers } from '../../types/formAnswer.types';
+import { upsertItem } from '../../utils/arrays';
 import { useAutosave, type AutosaveControls } from '../autosave/useAutosave';
 import { notify } from '../feedback';
 import { useProseEditor, type ProseEditor } from '../letter/useProseEditor';
@@ -45,7 +46,7 @@ export function useAnswerEditor(
     (change, undoGroup) =>
       edit((current) => {
         const changedAnswer = change(findFormAnswer(current, initialAnswer.id) ?? initialAnswer);
-        return { ...current, answers: upsertAnswer(current.answers, changedAnswer) };
+        return { ...current, answers: upsertItem(current.answers, changedAnswer) };
       }, undoGroup),
     [edit, initialAnswer],
   );

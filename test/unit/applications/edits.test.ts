@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { upsertItem } from '@/domain/applications/edits';
+import { upsertItem } from '@/utils/arrays';
 
 const TOM = { id: 'tom', name: 'Tom' };
 const ANA = { id: 'ana', name: 'Ana' };

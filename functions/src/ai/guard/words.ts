@@ -1,6 +1,7 @@
 import dictionary from 'an-array-of-english-words';
 import { stemmer } from 'stemmer';
 import { findFigures } from '@/domain/figures/findFigures';
+import { groupConsecutiveItems } from '@/utils/arrays';
 import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { SYNONYM_GROUPS } from './vocabulary/claims';
@@ -74,23 +75,9 @@ export function splitWords(text: string, figures = findFigures(text)): Word[] {
   });
 }
 
-/** Splits `words` into consecutive groups. `startsGroup` is not called for the first word. */
-export function groupWords<Item extends Word>(
-  words: readonly Item[],
-  startsGroup: (word: Item, previous: Item) => boolean,
-): Item[][] {
-  const groups: Item[][] = [];
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    if (!previous || startsGroup(word, previous)) groups.push([]);
-    groups.at(-1)?.push(word);
-  });
-  return groups;
-}
-
 /** Splits at punctuation and conjunctions, which gives clauses and list items. */
 export function splitClauses<Item extends Word>(words: readonly Item[]): Item[][] {
-  return groupWords(
+  return groupConsecutiveItems(
     words,
     (word) =>
       /[,;:()–—|]| - /.test(word.separator) || (!word.isContent && CONJUNCTION.test(word.key)),
@@ -102,7 +89,7 @@ export function findRuns<Item extends Word>(
   words: readonly Item[],
   predicate: (word: Item) => boolean,
 ): Item[][] {
-  return groupWords(
+  return groupConsecutiveItems(
     words,
     (word, previous) => !predicate(word) || !predicate(previous) || /[^\s&-]/.test(word.separator),
   ).filter((run) => run.every(predicate));

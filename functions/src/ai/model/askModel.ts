@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Profile } from '@/types/profile.types';
+import { rejectAfterTimeout, TimeoutError } from '@/utils/timeout';
 import { RunError, type AiModel, type ModelInput } from './aiModel';
 import { createPrivacyMask } from './privacyMask';
 
@@ -18,15 +19,10 @@ async function answerWithTimeout(
   input: ModelInput,
   timeoutMs: number,
 ): Promise<unknown> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
-  const timeout = new Promise<never>((_, reject) => {
-    controller.signal.addEventListener('abort', () => reject(new RunError('timeout')));
-  });
   try {
-    return await Promise.race([model.answer(input, controller.signal), timeout]);
-  } finally {
-    clearTimeout(timer);
+    return await rejectAfterTimeout(timeoutMs, (signal) => model.answer(input, signal));
+  } catch (error) {
+    throw error instanceof TimeoutError ? new RunError('timeout') : error;
   }
 }
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { compareText } from '@/domain/applications/compareText';
 import { useNotes } from '@/hooks/applications/useApplicationRecords';
 import { useOffline } from '@/hooks/useOffline';
 import type { Note } from '@/types/application.types';
+import { compareText } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Muted } from '../../display/Muted';
 import { Panel } from '../../layout/Panel';

@@ -4,6 +4,7 @@ import { formatTags } from '@/domain/applications/labels';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import type { Application } from '@/types/application.types';
+import { joinDetails } from '@/utils/text';
 import { Muted } from '../../display/Muted';
 import { PriorityFlag } from './PriorityFlag';
 
@@ -13,7 +14,7 @@ interface Props {
 
 /** Renders a card's priority, source and tags on one line, or nothing if it has none. */
 export function LabelLine({ application: { priority, source, tags } }: Props): ReactNode {
-  const text = [source, formatTags(tags)].filter(Boolean).join(' · ');
+  const text = joinDetails(source, formatTags(tags));
   if (!priority && !text) return null;
   return (
     <View style={[arrange.row, styles.line]}>

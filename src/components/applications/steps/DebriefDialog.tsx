@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useDebriefEditor } from '@/hooks/applications/useDebriefEditor';
 import type { Application, Interview } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
+import { joinDetails } from '@/utils/text';
 import { Muted } from '../../display/Muted';
 import { FormDialog } from '../../forms/FormDialog';
 import { TextField } from '../../forms/TextField';
@@ -20,7 +21,7 @@ export function DebriefDialog({ application, interview, onClose }: Props): React
   const { control } = editor.form;
   return (
     <FormDialog title="How did it go?" editor={editor} onClose={onClose}>
-      <Muted numberOfLines={2}>{summary.filter(Boolean).join(' · ')}</Muted>
+      <Muted numberOfLines={2}>{joinDetails(...summary)}</Muted>
       <TextField
         control={control}
         name="debrief"

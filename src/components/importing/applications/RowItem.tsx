@@ -6,7 +6,7 @@ import {
   type PreviewRow,
 } from '@/domain/importing/tracker/previewRows';
 import { formatDay } from '@/utils/days';
-import { truncateText } from '@/utils/text';
+import { joinDetails, truncateText } from '@/utils/text';
 import { STATUS_STYLES } from '../../applications/status/statusStyles';
 import { Muted } from '../../display/Muted';
 import { Tag } from '../../display/Tag';
@@ -44,7 +44,7 @@ export function RowItem({ row, isSelected, onSelect, onEdit, disabled }: Props):
     >
       <Tag label={standingLabel(status, outcome)} {...STATUS_STYLES[status]} />
       <Muted variant="bodySmall">
-        {[statusDate && formatDay(statusDate), row.place].filter(Boolean).join(' · ')}
+        {joinDetails(statusDate && formatDay(statusDate), row.place)}
       </Muted>
       {!row.isImported &&
         row.doubts.map((doubt, index) => (

@@ -12,7 +12,7 @@ import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import type { EvidenceFields } from '@/types/evidence.types';
 import { formatMonthRange } from '@/utils/months';
-import { truncateText } from '@/utils/text';
+import { joinDetails, truncateText } from '@/utils/text';
 import { IconButton } from '../../controls/IconButton';
 import { Tag } from '../../display/Tag';
 import { TickRow } from '../TickRow';
@@ -48,9 +48,9 @@ function formatTitle(fields: EvidenceFields): string {
 function formatDetail(fields: EvidenceFields): string {
   if (fields.kind !== 'experience') {
     const group = 'group' in fields ? fields.group : undefined;
-    return [...getEvidenceDetails(fields), group].filter(Boolean).join(' · ');
+    return joinDetails(...getEvidenceDetails(fields), group);
   }
-  const employer = [fields.employer, fields.location].filter(Boolean).join(' · ');
+  const employer = joinDetails(fields.employer, fields.location);
   const period = formatMonthRange(fields.startDate, fields.endDate, fields.current);
   const summary = truncateText(fields.summary, MAX_SUMMARY_LENGTH);
   return [employer, period, summary].filter(Boolean).join('\n');

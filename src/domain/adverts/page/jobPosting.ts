@@ -1,9 +1,10 @@
 import type { AdvertDetails } from '@/types/advert.types';
 import { isDay } from '@/utils/days';
 import { parseWrittenDate, readsBothWays } from '../../importing/tracker/writtenDate';
+import { isFields } from '../../records/fields';
 import { getComparisonKey } from '../candidates';
 import { collapseSpaces, convertEscapedHtmlToText } from './elements';
-import { isJobPosting, isSchemaItem, type SchemaItem } from './structuredData';
+import { isJobPosting, type SchemaItem } from './structuredData';
 
 export interface JobPosting {
   details: AdvertDetails;
@@ -30,7 +31,7 @@ function getValues(value: unknown): unknown[] {
 }
 
 function getProperty(value: unknown, name: string): unknown {
-  return getValues(value).find(isSchemaItem)?.[name];
+  return getValues(value).find(isFields)?.[name];
 }
 
 function getTexts(value: unknown): string[] {
@@ -132,7 +133,7 @@ export function readJobPosting(
   const resolveReference = (value: unknown): unknown => {
     const id = getProperty(value, '@id');
     const descriptions = id === undefined ? [] : items.filter((item) => item['@id'] === id);
-    return isSchemaItem(value) ? Object.assign({}, ...descriptions, value) : value;
+    return isFields(value) ? Object.assign({}, ...descriptions, value) : value;
   };
   return {
     details: {

@@ -1,12 +1,9 @@
 // Reads JSON-LD and microdata into one shape: schema.org items as plain objects.
 import { DomUtils } from 'htmlparser2';
+import { isFields } from '../../records/fields';
 import type { HtmlDocument, HtmlElement } from './elements';
 
 export type SchemaItem = Record<string, unknown>;
-
-export function isSchemaItem(value: unknown): value is SchemaItem {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Tolerates what search engines tolerate: CDATA wrappers, raw line breaks and trailing commas. */
 function parseJsonLd(source: string): unknown {
@@ -26,7 +23,7 @@ function parseJsonLd(source: string): unknown {
 
 function collectItems(value: unknown): SchemaItem[] {
   if (Array.isArray(value)) return value.flatMap(collectItems);
-  return isSchemaItem(value) ? [value, ...Object.values(value).flatMap(collectItems)] : [];
+  return isFields(value) ? [value, ...Object.values(value).flatMap(collectItems)] : [];
 }
 
 function findPropertyElements(scope: HtmlElement): HtmlElement[] {

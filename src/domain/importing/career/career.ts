@@ -2,6 +2,7 @@ import type { HeadingKey } from '@/domain/documents/languages';
 import type { Language } from '@/types/documentSettings.types';
 import type { EvidenceFields } from '@/types/evidence.types';
 import type { ProfileFields } from '@/types/profile.types';
+import { deduplicateItems } from '@/utils/arrays';
 import { completeLink } from '@/utils/links';
 
 /** What the preview shows beside an item, so that the user can check it. */
@@ -42,11 +43,7 @@ export const UNREAD = '\uFFFD';
 
 /** Each address once, in its first spelling. */
 export function distinctLinks(links: readonly string[]): string[] {
-  const seen = new Set<string>();
-  return links.map(completeLink).filter((link) => {
-    const key = link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, '');
-    return !seen.has(key) && seen.add(key);
-  });
+  return deduplicateItems(links.map(completeLink), (link) => link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, ''));
 }
 
 /** Where two parts fill the same field of the profile, the first stands. */

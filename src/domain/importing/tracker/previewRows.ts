@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { roleEntries, type Application } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
-import { countOf } from '@/utils/text';
+import { countOf, joinWithConjunction } from '@/utils/text';
 import { matchStored, type MatchKind } from './matching/matchStored';
 import { describeOpening, findTwins } from './matching/openings';
 import type { PreviewDraft } from './previewDraft';
@@ -142,13 +142,9 @@ function nameInvalidFields({ invalidFields, application }: PreviewRow): string[]
   });
 }
 
-function joinNames(names: readonly string[], conjunction: 'and' | 'or'): string {
-  return names.join(', ').replace(/, ([^,]+)$/, ` ${conjunction} $1`);
-}
-
 /** For example, `Needs a job title and a date`. */
 export function describeInvalidFields(row: PreviewRow): string | undefined {
-  return isIncomplete(row) ? `Needs ${joinNames(nameInvalidFields(row), 'and')}` : undefined;
+  return isIncomplete(row) ? `Needs ${joinWithConjunction(nameInvalidFields(row), 'and')}` : undefined;
 }
 
 /** For example, `3 rows need a job title or a date.` */
@@ -156,7 +152,7 @@ export function describeIncompleteRows(rows: readonly PreviewRow[]): string | un
   const incompleteRows = rows.filter(isIncomplete);
   if (incompleteRows.length === 0) return undefined;
   const names = [...new Set(incompleteRows.flatMap(nameInvalidFields))];
-  return `${countOf(incompleteRows.length, 'row needs', 'rows need')} ${joinNames(names, 'or')}.`;
+  return `${countOf(incompleteRows.length, 'row needs', 'rows need')} ${joinWithConjunction(names, 'or')}.`;
 }
 
 export function describeDuplicate({ isImported, duplicateOf }: PreviewRow): string | undefined {

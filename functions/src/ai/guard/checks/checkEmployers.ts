@@ -1,3 +1,4 @@
+import { groupConsecutiveItems } from '@/utils/arrays';
 import { findStatedWords, type Source } from '../sources';
 import { ARTICLE } from '../vocabulary/grammar';
 import {
@@ -7,7 +8,7 @@ import {
   LEGAL_FORM,
   ORGANISATION_NOUN,
 } from '../vocabulary/records';
-import { findRuns, groupWords, isCapitalised, isEnglishWord, splitWords } from '../words';
+import { findRuns, isCapitalised, isEnglishWord, splitWords } from '../words';
 import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
 
@@ -51,7 +52,7 @@ function findNames(comparison: Comparison): Name[] {
 
   // German capitalises the noun after a name too, so a legal form has to end the run.
   const runs = findRuns(words, isNameWord).flatMap((run) =>
-    groupWords(run, (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key)),
+    groupConsecutiveItems(run, (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key)),
   );
   return runs.map((run) => {
     const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];

@@ -1,8 +1,9 @@
 import { findPhrase } from '@/domain/cv/phrases';
+import { groupConsecutiveItems } from '@/utils/arrays';
 import { findStatedWords, hasRelatedWord, selectSources } from '../sources';
 import { OUTCOME } from '../vocabulary/claims';
 import { GENERIC_WORD } from '../vocabulary/grammar';
-import { findRuns, groupWords, isSameWord, splitClauses } from '../words';
+import { findRuns, isSameWord, splitClauses } from '../words';
 import {
   createFinding,
   isNew,
@@ -89,7 +90,7 @@ export const checkClauses: Check = (comparison) => {
     if (!isAdded) return [];
     const kind = outcome ? 'outcome' : 'claim';
     // A finding does not span words that the source has.
-    return groupWords(clause, (word) => word.isContent && !isUnstated(word)).flatMap((group) =>
+    return groupConsecutiveItems(clause, (word) => word.isContent && !isUnstated(word)).flatMap((group) =>
       createFinding(
         comparison,
         kind,

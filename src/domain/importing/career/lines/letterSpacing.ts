@@ -1,3 +1,5 @@
+import { escapePattern } from '@/utils/text';
+
 const MIN_TOKEN_COUNT = 4;
 const MAX_MEAN_TOKEN_LENGTH = 2.5;
 
@@ -16,7 +18,7 @@ function isLetterSpaced(text: string): boolean {
 export function removeLetterSpacing(text: string, glyphText: string): string {
   if (!isLetterSpaced(text) || !glyphText.includes(' ')) return text;
   const pattern = [...text.replaceAll(' ', '')]
-    .map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'))
+    .map(escapePattern)
     .join(' *');
   return new RegExp(pattern).exec(glyphText)?.[0] ?? text;
 }

@@ -1,5 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { dateOf } from '@/utils/days';
+import { groupItems } from '@/utils/arrays';
+import { daysBetween } from '@/utils/days';
 import { compareKnown, isSameOpening, type Opening } from './openings';
 import { getContentHash, getIdentityHash } from './rowIds';
 
@@ -19,7 +19,7 @@ const POSTING_NUMBER = /\/.*\d{5}/;
 function mayBeCorrection(row: Opening, stored: Opening): boolean {
   if (!row.appliedDate || !stored.appliedDate || compareKnown(row.link, stored.link) === false)
     return false;
-  const dayCount = differenceInCalendarDays(dateOf(row.appliedDate), dateOf(stored.appliedDate));
+  const dayCount = daysBetween(stored.appliedDate, row.appliedDate);
   return Math.abs(dayCount) <= MAX_DATE_CORRECTION_DAYS;
 }
 
@@ -46,14 +46,7 @@ function groupOpenings(
   openings: Iterable<Opening>,
   { getKey }: MatchRule,
 ): Map<string | undefined, Opening[]> {
-  const groups = new Map<string | undefined, Opening[]>();
-  for (const opening of openings) {
-    const key = getKey(opening);
-    const group = groups.get(key);
-    if (group) group.push(opening);
-    else if (key) groups.set(key, [opening]);
-  }
-  return groups;
+  return groupItems([...openings].filter(getKey), getKey);
 }
 
 /** Pairs rows with stored applications, one to one. The result is keyed by row id. */
