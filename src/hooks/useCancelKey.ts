@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { subscribeToCancelKey } from '../services/device/cancelKey';
 import { useHasOverlay } from './useOverlayStack';
-import { subscribeToCancelKey } from './cancelKey';
 
 /** Calls `onCancel` on Android's Back or the web's Escape, while the calling screen is in front. */
 export function useCancelKey(onCancel: () => void): void {

@@ -1,6 +1,7 @@
 import type { StoredDetails } from '../domain/importing/tracker/updates/difference';
 import type { DetailsRequest } from '../domain/importing/tracker/updates/rowUpdates';
 import { collections } from '../domain/records/collections';
+import { mapInChunks } from '../utils/arrays';
 import { readCollection } from './records';
 
 const MAX_CONCURRENT_REQUESTS = 50;
@@ -21,10 +22,5 @@ async function readDetails({
 export async function readStoredDetails(
   requests: readonly DetailsRequest[],
 ): Promise<Map<string, StoredDetails>> {
-  const entries: [string, StoredDetails][] = [];
-  for (let start = 0; start < requests.length; start += MAX_CONCURRENT_REQUESTS) {
-    const group = requests.slice(start, start + MAX_CONCURRENT_REQUESTS);
-    entries.push(...(await Promise.all(group.map(readDetails))));
-  }
-  return new Map(entries);
+  return new Map(await mapInChunks(requests, MAX_CONCURRENT_REQUESTS, readDetails));
 }

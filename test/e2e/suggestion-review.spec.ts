@@ -154,7 +154,9 @@ test('a manual edit made since the run is not overwritten without confirmation',
   await button(panel(page, 'Summary'), 'Keep original').click();
 
   await expect(text(page, '1 of 3 decided')).toBeVisible();
-  expect((await readBodies(member, 'tailored')).summary).toBe('Analyst who turns messy data into charts.');
+  expect((await readBodies(member, 'tailored')).summary).toBe(
+    'Analyst who turns messy data into charts.',
+  );
 });
 
 test('discarding a run restores the original text', async ({ page, member }) => {
@@ -175,5 +177,7 @@ test('a second run keeps the first run and its decisions', async ({ page, member
 
   await expect(panel(page, 'Light tailoring')).toContainText('0 of 2 decided');
   await expect(panel(page, 'Guided improvement')).toContainText('2 of 3 decided');
-  await expect.poll(() => readBodies(member, 'tailored')).toEqual({ ...ORIGINAL, summary: SUGGESTED.summary });
+  await expect
+    .poll(() => readBodies(member, 'tailored'))
+    .toEqual({ ...ORIGINAL, summary: SUGGESTED.summary });
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApplications } from '../../hooks/applications/useApplications';
+import { useApplications } from '../../hooks/applications/useApplication';
 import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { arrange } from '../../styles/arrange';

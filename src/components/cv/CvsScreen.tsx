@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { allLoaded } from '../../domain/records/loadables';
-import { useApplications } from '../../hooks/applications/useApplications';
+import { useApplications } from '../../hooks/applications/useApplication';
 import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import { useOffline } from '../../hooks/useOffline';
 import { Button } from '../controls/Button';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { ReferenceStatus } from '../../domain/corrections/references';
 import { getUsageStatus, STATUS_ORDER } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
-import { useApplications } from '../../hooks/applications/useApplications';
+import { useApplications } from '../../hooks/applications/useApplication';
 import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useApplications } from '../../hooks/applications/useApplications';
+import { useApplications } from '../../hooks/applications/useApplication';
 import { useOffline } from '../../hooks/useOffline';
 import { openEditor, openReport } from '../applications/list/trackerRoutes';
 import { Button } from '../controls/Button';

@@ -42,9 +42,7 @@ export function ReportPreview({ rows }: Props): ReactElement {
                 <Muted variant="labelSmall">{formatDay(date)}</Muted>
               </View>
               <Text variant="bodyMedium">{role}</Text>
-              <Muted variant="bodySmall">
-                {joinDetails(result, source, contact)}
-              </Muted>
+              <Muted variant="bodySmall">{joinDetails(result, source, contact)}</Muted>
             </View>
           ))}
       </View>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DOCUMENT_NOUNS, formatExportTime, getCopyTitle } from '../../domain/sent/describeCopy';
+import { DOCUMENT_NOUNS, getCopyTitle } from '../../domain/sent/describeCopy';
 import { wasSent } from '../../domain/sent/markSent';
 import { useCurrentSnapshot } from '../../hooks/sent/useCurrentSnapshot';
 import type { SentCopyRecords } from '../../hooks/sent/useSentCopy';
 import { useSentCopyActions } from '../../hooks/sent/useSentCopyActions';
 import { space } from '../../styles/metrics';
+import { formatInstant } from '../../utils/instants';
 import { DocumentPreview } from '../documents/DocumentPreview';
 import { ExportBar } from '../documents/ExportBar';
 import { TickBox } from '../forms/TickBox';
@@ -48,7 +49,7 @@ export function SentCopyView({ application, copy }: SentCopyRecords): ReactEleme
       banner={
         <TickBox
           label={`This is the ${DOCUMENT_NOUNS[snapshot.kind]} I sent`}
-          detail={`Exported ${formatExportTime(copy)}`}
+          detail={`Exported ${formatInstant(copy.exportedAt)}`}
           checked={isSent}
           disabled={isBlocked}
           onChange={(isChecked) => void setSent(isChecked)}

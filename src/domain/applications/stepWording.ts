@@ -1,7 +1,7 @@
 import type { Interview } from '../../types/application.types';
 import { dateOf, daysBetween, formatDay } from '../../utils/days';
 import { isWebLink } from '../../utils/links';
-import { countOf } from '../../utils/text';
+import { countOf, joinDetails } from '../../utils/text';
 import { formatLinkHost } from './linkLabels';
 import { canBeOverdue, type NextStep } from './nextSteps';
 
@@ -49,7 +49,7 @@ export function describeStep({ kind, date, interview }: NextStep, today: string)
 /** `Second round · With Tom Okafor`, with the location on a second line. */
 export function describeInterview({ round, people, place }: Interview): string {
   const location = place && isWebLink(place) ? formatLinkHost(place) : place;
-  const summary = [round, people && `With ${people}`].filter(Boolean).join(' · ');
+  const summary = joinDetails(round, people && `With ${people}`);
   return [summary, location].filter(Boolean).join('\n');
 }
 

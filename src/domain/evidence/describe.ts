@@ -38,10 +38,7 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
     case 'experience': {
       const { category = 'work' } = item;
       const origin = [category !== 'work' && CATEGORY_LABELS[category], item.employer];
-      return [
-        joinDetails(...origin),
-        formatMonthRange(item.startDate, item.endDate, item.current),
-      ];
+      return [joinDetails(...origin), formatMonthRange(item.startDate, item.endDate, item.current)];
     }
     case 'achievement':
       return [item.metric];

@@ -57,7 +57,11 @@ function deduplicate(
   listings: readonly ListedEvidence[],
   excluded: readonly Evidence[],
 ): ListedEvidence[] {
-  return deduplicateItems(listings, ({ item }) => item.id, excluded.map(({ id }) => id));
+  return deduplicateItems(
+    listings,
+    ({ item }) => item.id,
+    excluded.map(({ id }) => id),
+  );
 }
 
 /** The requirement has a tool's whole name, but as an everyday word: Teams in "works with teams". */

@@ -10,8 +10,7 @@ import type { Application } from '../../types/application.types';
 import { today } from '../../utils/days';
 import type { Editor } from '../useEditor';
 import { addDateConfirmation } from './confirmEventDate';
-import { prepareMoveChanges } from './moveChanges';
-import { prepareChangeGroups } from './prepareChangeGroups';
+import { prepareChangeGroups, prepareMoveChanges } from '../../sync/applicationChanges';
 import { useBulkEditor } from './useBulkEditor';
 
 export function useBulkMoveEditor(

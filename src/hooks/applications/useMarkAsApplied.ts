@@ -1,6 +1,6 @@
 import { today } from '../../utils/days';
 import { useSave } from '../useSave';
-import { prepareMoveChanges } from './moveChanges';
+import { prepareMoveChanges } from '../../sync/applicationChanges';
 import { useApplication } from './useApplication';
 
 interface MarkAsApplied {

@@ -11,7 +11,7 @@ import type { Application, Outcome } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { useEditor, type Editor } from '../useEditor';
 import { addDateConfirmation } from './confirmEventDate';
-import { prepareMoveChanges } from './moveChanges';
+import { prepareMoveChanges } from '../../sync/applicationChanges';
 
 export function useMoveEditor(
   application: Application,

@@ -6,7 +6,7 @@ import {
 } from '../../domain/applications/offerForm';
 import type { Application, Offer } from '../../types/application.types';
 import { useEditor, type Editor } from '../useEditor';
-import { useApplications } from './useApplications';
+import { useApplications } from './useApplication';
 
 export function useOfferEditor(
   application: Application,

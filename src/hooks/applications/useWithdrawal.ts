@@ -3,8 +3,7 @@ import { getWithdrawalOutcome } from '../../domain/applications/offers';
 import type { Application } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
-import { prepareMoveChanges } from './moveChanges';
-import { prepareChangeGroups } from './prepareChangeGroups';
+import { prepareChangeGroups, prepareMoveChanges } from '../../sync/applicationChanges';
 import { useBulkSave } from './useBulkSave';
 
 interface Withdrawal {

@@ -12,7 +12,7 @@ import { allLoaded } from '../../domain/records/loadables';
 import { readRecord } from '../../sync/records';
 import type { Change, Loadable } from '../../types/records.types';
 import { countOf } from '../../utils/text';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { useCvSummaries } from '../cv/useCvSummaries';
 import { useEvidence, useProfile } from '../evidence/useEvidence';
 import { notify } from '../feedback';

@@ -1,18 +1,13 @@
 import { useRef, useState } from 'react';
-import {
-  buildApplicationFiles,
-  formatBackup,
-  listExportedCollections,
-} from '../../domain/backup/backup';
+import { buildApplicationFiles } from '../../domain/backup/backup';
 import { datedFileName } from '../../domain/documents/fileName';
 import { collections } from '../../domain/records/collections';
 import { exportFile } from '../../services/files/exportFile';
 import type { OutgoingFile } from '../../services/files/exportFile.types';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
 import { getUserId } from '../../store/sessionStore';
-import { exportRecords } from '../../sync/exportRecords';
-import { readCollection } from '../../sync/records';
-import { now, today } from '../../utils/days';
+import { exportBackup, exportRecords } from '../../sync/exportRecords';
+import { today } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import { chooseDestination } from '../chooseDestination';
 import { notify } from '../feedback';
@@ -33,13 +28,11 @@ const FAILURE_MESSAGE = 'Your download couldn’t be made. Check your connection
 type ProgressCallback = (recordCount: number) => void;
 
 async function buildJsonFile(userId: string, onProgress: ProgressCallback): Promise<OutgoingFile> {
-  const [account] = await readCollection(collections.account(userId));
-  const [plan] = account ? await readCollection(collections.plan(account.planId)) : [];
-  const exported = await exportRecords(listExportedCollections(), onProgress);
+  const content = await exportBackup(userId, onProgress);
   return {
     name: datedFileName('Meritfolio data', today(), 'json'),
     mimeType: 'application/json',
-    content: formatBackup(exported, { exportedAt: now(), account, plan }),
+    content,
   };
 }
 

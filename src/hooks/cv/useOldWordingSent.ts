@@ -1,28 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { findOutdatedText } from '../../domain/corrections/findCorrections';
 import { getWording } from '../../domain/cv/wording';
-import { collections } from '../../domain/records/collections';
-import { readCollection } from '../../sync/records';
+import { readSentCvs, type SentCv } from '../../sync/readSentCvs';
 import type { Application } from '../../types/application.types';
 import type { Evidence } from '../../types/evidence.types';
-import type { SentCopy } from '../../types/snapshot.types';
 import type { Loadable } from '../../types/records.types';
 import { useOffline } from '../useOffline';
-
-interface SentCv {
-  application: Application;
-  copy: SentCopy;
-}
-
-// A sent copy never changes, so it is fetched again only when its application does.
-const fetched = new WeakMap<Application, SentCopy[]>();
-
-async function sentCvOf(application: Application): Promise<SentCv[]> {
-  const collection = { ...collections.sent(application.id), onlyId: application.sentCvId };
-  const copies = fetched.get(application) ?? (await readCollection(collection));
-  fetched.set(application, copies);
-  return copies.map((copy) => ({ application, copy }));
-}
 
 /** The applications whose CV, as it was sent, says what the item no longer does. */
 export function useOldWordingSent(
@@ -34,14 +17,14 @@ export function useOldWordingSent(
   const [sent, setSent] = useState<Loadable<SentCv[]>>({ state: 'loading' });
 
   useEffect(() => {
-    let wanted = true;
+    let isCurrent = true;
     const retry = (): void => setAttempt(attempt + 1);
-    Promise.all(applications.filter(({ sentCvId }) => sentCvId).map(sentCvOf)).then(
-      (found) => wanted && setSent({ state: 'ready', value: found.flat() }),
-      () => wanted && setSent(offline ? { state: 'unavailable' } : { state: 'failed', retry }),
+    readSentCvs(applications).then(
+      (value) => isCurrent && setSent({ state: 'ready', value }),
+      () => isCurrent && setSent(offline ? { state: 'unavailable' } : { state: 'failed', retry }),
     );
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
   }, [applications, offline, attempt]);
 

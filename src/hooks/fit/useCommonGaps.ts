@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 import { findCommonGaps, type Gap } from '../../domain/fit/commonGaps';
 import type { Evidence } from '../../types/evidence.types';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { useFitAnswers } from './useFitAnswers';
 
 /** Returns undefined on the first render: it reads every open application, so it is deferred. */

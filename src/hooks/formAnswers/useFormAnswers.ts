@@ -3,7 +3,7 @@ import { listEarlierAnswers, type EarlierAnswer } from '../../domain/formAnswers
 import { collections } from '../../domain/records/collections';
 import type { FormAnswers } from '../../types/formAnswer.types';
 import type { Loadable } from '../../types/records.types';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useRecord, useRecords } from '../useRecords';
 

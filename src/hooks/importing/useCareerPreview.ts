@@ -19,7 +19,11 @@ import { getLocalSettings } from '../../services/locale/localSettings';
 import { useCvSummaries } from '../cv/useCvSummaries';
 import { confirm, dismissToast, notify } from '../feedback';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
-import { deleteImportDraft, writeImportDraft, type CareerImportDraft } from './careerImportDraft';
+import {
+  deleteImportDraft,
+  writeImportDraft,
+  type CareerImportDraft,
+} from '../../sync/careerImportDraft';
 import { deletePastedCv } from './usePastedCv';
 
 export interface ImportResult {

@@ -7,7 +7,7 @@ import {
 } from '../../domain/importing/career/preview/careerPreview';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
 import { useIncomingShare } from '../sharing/useIncomingShare';
-import { readImportDraft, type CareerImportDraft } from './careerImportDraft';
+import { readImportDraft, type CareerImportDraft } from '../../sync/careerImportDraft';
 import { useImportSource, type ImportSource } from './useImportSource';
 
 /** At most one property is set. */

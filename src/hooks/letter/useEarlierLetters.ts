@@ -6,7 +6,7 @@ import { allLoaded } from '../../domain/records/loadables';
 import type { Application } from '../../types/application.types';
 import type { Letter } from '../../types/letter.types';
 import type { Loadable } from '../../types/records.types';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { useRecordLists } from '../useRecords';
 
 export interface EarlierLetter {

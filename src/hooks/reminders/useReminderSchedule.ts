@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { planReminders } from '../../domain/reminders/planReminders';
 import { scheduleReminders } from '../../services/device/notifications';
 import { changePreferences } from '../../sync/preferences';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { confirm, notify } from '../feedback';
 import { useHasOverlay } from '../useOverlayStack';
 import { usePreference } from '../usePreference';

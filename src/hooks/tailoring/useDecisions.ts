@@ -1,5 +1,4 @@
 import { useCallback, useRef } from 'react';
-import { collections } from '../../domain/records/collections';
 import { losesEditedText, type Choice } from '../../domain/tailoring/applyChoice';
 import {
   buildDecisionChanges,
@@ -13,7 +12,7 @@ import {
   type Review,
 } from '../../domain/tailoring/review';
 import { dropDraft } from '../../sync/drafts';
-import { readCollection, readRecord } from '../../sync/records';
+import { readRunRecords } from '../../sync/reviewRecords';
 import type { Evidence } from '../../types/evidence.types';
 import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
@@ -58,14 +57,9 @@ async function runReviewTask(
   runId: string,
   task: ReviewTask,
 ): Promise<void> {
-  const records = await Promise.all([
-    readDocument(),
-    readRecord(collections.tailorRuns, runId),
-    readCollection(collections.suggestions(runId)),
-    readCollection(collections.evidence),
-  ]).catch(() => undefined);
+  const records = await Promise.all([readDocument(), readRunRecords(runId)]).catch(() => undefined);
   if (!records) return notify('The server could not be reached, so nothing was changed.');
-  const [document, run, suggestions, evidence] = records;
+  const [document, { run, suggestions, evidence }] = records;
   if (document && run)
     await task(document, createReview(document.sections, run, suggestions), evidence);
 }

@@ -2,7 +2,7 @@ import { describeWrite, type WriteDescription } from '../../domain/records/descr
 import { useUnsavedStore } from '../../store/unsavedStore';
 import { discardWrite, retryWrite } from '../../sync/writes';
 import type { ConflictAnswer, UnsavedWrite } from '../../types/writes.types';
-import { useApplications } from '../applications/useApplications';
+import { useApplications } from '../applications/useApplication';
 import { confirm } from '../feedback';
 
 export interface UnsavedItem extends UnsavedWrite, WriteDescription {

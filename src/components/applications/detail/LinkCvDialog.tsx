@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { groupCvsByKind, listCvs, searchCvs } from '@/domain/cv/listing';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { useCvLink } from '@/hooks/applications/useCvLink';
 import { useCvSummaries } from '@/hooks/cv/useCvSummaries';
 import type { Application } from '@/types/application.types';

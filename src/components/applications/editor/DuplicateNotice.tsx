@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
 import { standingLabel } from '@/domain/applications/statuses';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { formatDay } from '@/utils/days';
 import { Button } from '../../controls/Button';
 import { Notice } from '../../display/Notice';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { PRIORITY_LABELS, suggestSources, type LabelValues } from '@/domain/applications/labels';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { PRIORITIES } from '@/types/application.types';
 import { Muted } from '../../display/Muted';
 import type { Bound } from '../../forms/bound.types';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatTags, parseTags, suggestTags } from '@/domain/applications/labels';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { TextField, type TextFieldProps } from '../../forms/TextField';
 import { LabelSuggestions } from './LabelSuggestions';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { Loaded } from '../../display/Loaded';
 import { Screen } from '../../layout/Screen';
 import { EmptyTracker } from './EmptyTracker';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { formatPay, getOpenOffers } from '@/domain/applications/offers';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { useOffline } from '@/hooks/useOffline';
 import type { Application } from '@/types/application.types';
 import { Button } from '../../controls/Button';

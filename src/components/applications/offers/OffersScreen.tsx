@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { getOpenOffers } from '@/domain/applications/offers';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { goBack } from '@/hooks/navigation';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { getWithdrawable } from '@/domain/applications/offers';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import type { Outcome } from '@/types/application.types';
 import { WithdrawDialog } from '../offers/WithdrawDialog';
 import { MoveForm } from './MoveForm';

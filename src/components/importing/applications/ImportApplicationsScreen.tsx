@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useApplications } from '@/hooks/applications/useApplications';
+import { useApplications } from '@/hooks/applications/useApplication';
 import { useTrackerSource } from '@/hooks/importing/useTrackerSource';
 import { Loaded } from '../../display/Loaded';
 import { Screen } from '../../layout/Screen';

@@ -13,7 +13,7 @@ import {
   groupPreviewItems,
 } from '@/domain/importing/career/preview/previewGroups';
 import { choose } from '@/hooks/feedback';
-import type { CareerImportDraft } from '@/hooks/importing/careerImportDraft';
+import type { CareerImportDraft } from '@/sync/careerImportDraft';
 import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
 import { useItemActions } from '@/hooks/importing/useItemActions';
 import { countOf } from '@/utils/text';

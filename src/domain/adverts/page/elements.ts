@@ -1,5 +1,5 @@
 import { DomUtils, type parseDocument } from 'htmlparser2';
-import { htmlText, looksLikeHtml } from '../../importing/tracker/sheets/htmlText';
+import { htmlText, looksLikeHtml } from '../../importing/files/htmlText';
 
 export type HtmlDocument = ReturnType<typeof parseDocument>;
 export type HtmlElement = ReturnType<typeof DomUtils.findAll>[number];

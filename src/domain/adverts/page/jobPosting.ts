@@ -6,7 +6,7 @@ import { getComparisonKey } from '../candidates';
 import { collapseSpaces, convertEscapedHtmlToText } from './elements';
 import { isJobPosting, type SchemaItem } from './structuredData';
 
-export interface JobPosting {
+export interface StructuredPosting {
   details: AdvertDetails;
   description: string;
 }
@@ -126,7 +126,7 @@ function selectPosting(postings: readonly SchemaItem[], headings: string): Schem
 export function readJobPosting(
   items: readonly SchemaItem[],
   headings: string,
-): JobPosting | undefined {
+): StructuredPosting | undefined {
   const posting = selectPosting(items.filter(isJobPosting), headings);
   if (!posting) return undefined;
   // In a graph, a property may hold only the `@id` of an item that is described elsewhere.

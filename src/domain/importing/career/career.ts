@@ -43,7 +43,9 @@ export const UNREAD = '\uFFFD';
 
 /** Each address once, in its first spelling. */
 export function distinctLinks(links: readonly string[]): string[] {
-  return deduplicateItems(links.map(completeLink), (link) => link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, ''));
+  return deduplicateItems(links.map(completeLink), (link) =>
+    link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, ''),
+  );
 }
 
 /** Where two parts fill the same field of the profile, the first stands. */

@@ -144,7 +144,9 @@ function nameInvalidFields({ invalidFields, application }: PreviewRow): string[]
 
 /** For example, `Needs a job title and a date`. */
 export function describeInvalidFields(row: PreviewRow): string | undefined {
-  return isIncomplete(row) ? `Needs ${joinWithConjunction(nameInvalidFields(row), 'and')}` : undefined;
+  return isIncomplete(row)
+    ? `Needs ${joinWithConjunction(nameInvalidFields(row), 'and')}`
+    : undefined;
 }
 
 /** For example, `3 rows need a job title or a date.` */

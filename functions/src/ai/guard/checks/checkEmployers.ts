@@ -52,7 +52,10 @@ function findNames(comparison: Comparison): Name[] {
 
   // German capitalises the noun after a name too, so a legal form has to end the run.
   const runs = findRuns(words, isNameWord).flatMap((run) =>
-    groupConsecutiveItems(run, (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key)),
+    groupConsecutiveItems(
+      run,
+      (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key),
+    ),
   );
   return runs.map((run) => {
     const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];

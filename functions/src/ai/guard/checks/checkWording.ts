@@ -90,12 +90,13 @@ export const checkClauses: Check = (comparison) => {
     if (!isAdded) return [];
     const kind = outcome ? 'outcome' : 'claim';
     // A finding does not span words that the source has.
-    return groupConsecutiveItems(clause, (word) => word.isContent && !isUnstated(word)).flatMap((group) =>
-      createFinding(
-        comparison,
-        kind,
-        group.filter((word) => addedWords.includes(word)),
-      ),
+    return groupConsecutiveItems(clause, (word) => word.isContent && !isUnstated(word)).flatMap(
+      (group) =>
+        createFinding(
+          comparison,
+          kind,
+          group.filter((word) => addedWords.includes(word)),
+        ),
     );
   });
 };

@@ -17,8 +17,6 @@ function isLetterSpaced(text: string): boolean {
  */
 export function removeLetterSpacing(text: string, glyphText: string): string {
   if (!isLetterSpaced(text) || !glyphText.includes(' ')) return text;
-  const pattern = [...text.replaceAll(' ', '')]
-    .map(escapePattern)
-    .join(' *');
+  const pattern = [...text.replaceAll(' ', '')].map(escapePattern).join(' *');
   return new RegExp(pattern).exec(glyphText)?.[0] ?? text;
 }

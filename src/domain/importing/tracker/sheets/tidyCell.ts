@@ -1,5 +1,5 @@
 import { unguardFormula } from '@/domain/backup/formulaGuard';
-import { htmlText, looksLikeHtml } from './htmlText';
+import { htmlText, looksLikeHtml } from '../../files/htmlText';
 
 const PLACEHOLDER =
   /^(?:#?n\/a|#(?:div\/0|value|ref|num|error)!|#name\?|n\.a\.|na|null|none|nil|nan|nat|undefined|[-–—?]+|\[\]|\{\})$/i;

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type { CareerPreview } from '../../domain/importing/career/preview/careerPreview';
-import { restorePreview } from '../../domain/importing/career/preview/previewEdits';
-import { dropDraft, keepDraft, readDraft } from '../../sync/drafts';
-import { EVIDENCE_KINDS, type Evidence } from '../../types/evidence.types';
+import type { CareerPreview } from '../domain/importing/career/preview/careerPreview';
+import { restorePreview } from '../domain/importing/career/preview/previewEdits';
+import { dropDraft, keepDraft, readDraft } from './drafts';
+import { EVIDENCE_KINDS, type Evidence } from '../types/evidence.types';
 
 export interface CareerImportDraft {
   /** The file names, or the label for pasted text. */
