@@ -27,8 +27,8 @@ test.describe('with consent', () => {
 
     await button(page, 'Edit letter').click();
     await button(page, 'Export Word').click();
-    await expect(panel(page, 'Paragraph 4')).toContainText('Decide this one before you export.');
-    await button(panel(page, 'Paragraph 4'), 'Keep original').click();
+    await expect(panel(page, 'Paragraph 5')).toContainText('Decide this one before you export.');
+    await button(panel(page, 'Paragraph 5'), 'Keep original').click();
     await expect(text(page, 'Your letter is ready to export.')).toBeVisible();
 
     const exported = await exportDocument(page, 'Word');

@@ -200,6 +200,7 @@ export const SENT_COPIES = [
   { kind: 'statement', date: DAY, ...LETTER_TEXT },
 ].map((content) => ({
   exportedAt: INSTANT,
+  recordedAt: INSTANT,
   snapshot: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
 }));
 

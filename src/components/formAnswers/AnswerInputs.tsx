@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { arrange } from '../../styles/arrange';
 import { contentWidth, space } from '../../styles/metrics';
-import type { FormAnswers } from '../../types/formAnswer.types';
+import { STATEMENT_ID, type FormAnswers } from '../../types/formAnswer.types';
 import { IconButton } from '../controls/IconButton';
 import { Heading } from '../display/Heading';
 import { ProseNotices } from '../letter/ProseNotices';
@@ -46,7 +46,7 @@ export function AnswerInputs({
   useAnnouncement(fraction > 1 ? 'Over the limit' : undefined);
 
   return (
-    <LineToolbar editor={lineEditor} sections={sections}>
+    <LineToolbar editor={lineEditor} sections={sections} isPlainText={answer.id !== STATEMENT_ID}>
       <LengthMeter answer={answer} style={styles.meter} />
       <PaneScroller>
         <View style={arrange.row}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useApplications } from '../../hooks/applications/useApplications';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
@@ -17,6 +18,7 @@ interface Props extends StartActions {
 
 export function StartPanel({ disabled, onWriteDraft, onChooseLetter }: Props): ReactElement {
   const { wide } = useWindowClass();
+  const hasOtherApplications = (useApplications().value?.length ?? 0) > 1;
   return (
     <Panel title="Start with your evidence" icon="email-edit-outline">
       <Muted>
@@ -27,9 +29,11 @@ export function StartPanel({ disabled, onWriteDraft, onChooseLetter }: Props): R
         <Button mode="contained" disabled={disabled} onPress={onWriteDraft}>
           Write a first draft
         </Button>
-        <Button disabled={disabled} onPress={onChooseLetter}>
-          Start from an earlier letter
-        </Button>
+        {hasOtherApplications && (
+          <Button disabled={disabled} onPress={onChooseLetter}>
+            Start from an earlier letter
+          </Button>
+        )}
       </View>
     </Panel>
   );

@@ -20,6 +20,8 @@ interface Props {
   sections: readonly CvSection[];
   /** Commands for the whole document. A phone shows them while no line has the focus. */
   documentTools?: ReactNode;
+  /** Hides bold, italic and links, for text that is only ever copied. */
+  isPlainText?: boolean;
   /** The scrolling content that holds the lines. */
   children: ReactNode;
 }
@@ -46,7 +48,13 @@ const KEEP_FOCUS_PROPS = Platform.select<object>({
 });
 
 /** Commands for the active line: above the content on a wide window, above a phone's keyboard. */
-export function LineToolbar({ editor, sections, documentTools, children }: Props): ReactElement {
+export function LineToolbar({
+  editor,
+  sections,
+  documentTools,
+  isPlainText,
+  children,
+}: Props): ReactElement {
   const { focus, readOnly } = editor;
   const { activeLine, isFocused } = useStore(focus.store);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -65,11 +73,13 @@ export function LineToolbar({ editor, sections, documentTools, children }: Props
 
   const lineTools = (
     <View {...KEEP_FOCUS_PROPS} style={[styles.lineTools, !wide && arrange.fill]}>
-      <FormatButtons
-        editor={editor}
-        address={line && activeLine}
-        onEditLink={() => setIsLinkDialogOpen(true)}
-      />
+      {!isPlainText && (
+        <FormatButtons
+          editor={editor}
+          address={line && activeLine}
+          onEditLink={() => setIsLinkDialogOpen(true)}
+        />
+      )}
       {LINE_TOOLS.map((tool) => (
         <IconButton
           key={tool.label}
