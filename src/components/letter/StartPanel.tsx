@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useApplications } from '../../hooks/applications/useApplications';
+import { useApplications } from '../../hooks/applications/useApplication';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
