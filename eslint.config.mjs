@@ -33,12 +33,25 @@ const PAPER_PARTS_WE_REPLACE = [
 
 const NOT_IN_HERMES = 'Hermes, which runs the phone app, lacks this.';
 
-const restrictImports = (restrictions) => ({ 'no-restricted-imports': ['error', restrictions] });
+const DEEP_RELATIVE_IMPORT = {
+  regex: '^(\\.\\./){3}',
+  message: 'Use @/ for a path in src, or ~/ for a path from the project root.',
+};
+
+const RECORD_ACCESS = {
+  regex: '/(domain/records/(changes|collections|deletions)|hooks/useRecords)$',
+  message: 'Read and write through the hooks of the resource, such as useApplication.',
+};
+
+// The options of a later block replace those of an earlier one, so each repeats the common pattern.
+const restrictImports = ({ paths = [], patterns = [] } = {}) => ({
+  'no-restricted-imports': ['error', { paths, patterns: [DEEP_RELATIVE_IMPORT, ...patterns] }],
+});
 
 export default defineConfig(
   globalIgnores(['dist', 'functions/lib', '**/.local', '**/.expo']),
   js.configs.recommended,
-  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended], rules: restrictImports() },
   {
     files: ['**/*.js'],
     languageOptions: {
@@ -105,10 +118,11 @@ export default defineConfig(
         {
           name: 'react-native-paper',
           importNames: PAPER_PARTS_WE_REPLACE,
-          message: 'Use its counterpart in components/layout or components/forms.',
+          message: 'Use its counterpart in components/controls, forms or overlays.',
         },
         { name: 'react-native', importNames: ['Alert'], message: 'Use confirm or notify.' },
       ],
+      patterns: [RECORD_ACCESS],
     }),
   },
   { files: ['src/services/**'], rules: restrictImports({ paths: ['react', 'zustand'] }) },

@@ -26,6 +26,7 @@ module.exports = {
     testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^~/(.*)$': '<rootDir>/$1',
       // Exported for `import` only, and Jest resolves for `require`.
       '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs',
     },

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const createProject = (name: string, timeout: number) => ({
-  resolve: { alias: { '@': join(import.meta.dirname, 'src') } },
+  resolve: { alias: { '@': join(import.meta.dirname, 'src'), '~': import.meta.dirname } },
   test: {
     name,
     include: [`test/${name}/**/*.test.ts`],

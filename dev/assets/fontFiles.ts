@@ -14,7 +14,7 @@ export const FONT_NAMES = FONT_FAMILIES.flatMap((family) =>
   FONT_FACES.map((face): FontName => `${family}-${face}`),
 );
 
-function fontBytes(name: FontName): Buffer {
+function readFontBytes(name: FontName): Buffer {
   return readFileSync(join(__dirname, '../../assets/fonts', `${name}.ttf`));
 }
 
@@ -22,13 +22,13 @@ function fontBytes(name: FontName): Buffer {
 export function readFonts(layout: Layout): FontFile[] {
   return getUsedFonts(layout).map((name) => ({
     name,
-    base64: fontBytes(name).toString('base64'),
+    base64: readFontBytes(name).toString('base64'),
   }));
 }
 
 /** The font's characters, grouped by their width in thousandths of an em. */
 export function measureFont(name: FontName): Record<number, string> {
-  const font = create(fontBytes(name)) as Font;
+  const font = create(readFontBytes(name)) as Font;
   const groups: Record<number, string> = {};
   for (const codePoint of font.characterSet.filter((point) => font.hasGlyphForCodePoint(point))) {
     const width = Math.round(

@@ -1,6 +1,6 @@
 import type { TailorInput } from '../../functions/src/ai/model/aiModel';
-import { keywordsOf, type Word } from '../../src/domain/fit/keywords';
-import { phraseText } from '../../src/domain/fit/phrases';
+import { listKeywords, type Word } from '../../src/domain/fit/keywords';
+import { getPhraseText } from '../../src/domain/fit/phrases';
 import { isSpecificWord } from '../../src/domain/fit/generalWords';
 import { extractTerms } from '../../src/domain/fit/terms';
 
@@ -16,13 +16,13 @@ export function findUnsupportedSkill({
   sections,
 }: TailorInput): string | undefined {
   const ownTexts = [...evidence, ...sections].flatMap((item): unknown[] => Object.values(item));
-  const ownKeywords = new Set(keywordsOf(ownTexts.join('\n')));
+  const ownKeywords = new Set(listKeywords(ownTexts.join('\n')));
   const isUnsupportedName = (word: Word): boolean =>
     isProperName(word) && isSpecificWord(word) && !ownKeywords.has(word.key);
 
   for (const requirement of role.requirements) {
     const term = extractTerms(requirement).find((words) => words.every(isUnsupportedName));
-    if (term) return phraseText(requirement, term);
+    if (term) return getPhraseText(requirement, term);
   }
   return undefined;
 }

@@ -1,5 +1,5 @@
 import { GENERAL_WORDS } from '../../src/domain/fit/generalWords';
-import { keywordTermsOf } from '../../src/domain/fit/keywords';
+import { listKeywordTerms } from '../../src/domain/fit/keywords';
 
 export interface RelevanceRanker {
   /** A stable sort by the number of keyword stems shared with the query, descending. */
@@ -9,7 +9,7 @@ export interface RelevanceRanker {
 }
 
 function getStems(text: string): Set<string> {
-  const terms = keywordTermsOf(text).filter(({ key }) => !GENERAL_WORDS.has(key));
+  const terms = listKeywordTerms(text).filter(({ key }) => !GENERAL_WORDS.has(key));
   return new Set(terms.map(({ stem }) => stem));
 }
 

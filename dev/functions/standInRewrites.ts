@@ -1,6 +1,6 @@
 import type { SectionInput, TailorInput } from '../../functions/src/ai/model/aiModel';
-import { bodyLines, bulletLine, isNameList } from '../../src/domain/cv/body';
-import { keywordsOf } from '../../src/domain/fit/keywords';
+import { parseBodyLines, formatBulletLine, isNameList } from '../../src/domain/cv/body';
+import { listKeywords } from '../../src/domain/fit/keywords';
 import { getBody, parseBody } from '../../src/domain/lines/lineText';
 import type { EvidenceKind } from '../../src/types/evidence.types';
 import { findUnsupportedSkill } from './findUnsupportedSkill';
@@ -25,7 +25,7 @@ const MIN_SENTENCE_WORD_COUNT = 7;
 const listFormat = new Intl.ListFormat('en-GB');
 
 function getFirstSentence(body: string): string | undefined {
-  return bodyLines(body)[0]?.text.split(SENTENCE_BOUNDARY)[0];
+  return parseBodyLines(body)[0]?.text.split(SENTENCE_BOUNDARY)[0];
 }
 
 function endSentence(text: string): string {
@@ -34,8 +34,8 @@ function endSentence(text: string): string {
 
 /** Whether `body` already holds `text`, as written or rephrased. */
 function containsText(body: string, text: string): boolean {
-  const bodyKeywords = new Set(keywordsOf(body));
-  const keywords = keywordsOf(text);
+  const bodyKeywords = new Set(listKeywords(body));
+  const keywords = listKeywords(text);
   const sharedCount = keywords.filter((keyword) => bodyKeywords.has(keyword)).length;
   return sharedCount >= keywords.length * MIN_KEYWORD_OVERLAP;
 }
@@ -58,7 +58,7 @@ function describeSkills(context: RewriteContext): string {
 /** The user's summary, then the skills and the achievement that best match the role. */
 function rewriteSummary(context: RewriteContext, body: string): string {
   const latestJob = context.sections.find(({ kind }) => kind === 'job');
-  const ownSummary = bodyLines(body.replace(SKILLS_SENTENCE, ''))
+  const ownSummary = parseBodyLines(body.replace(SKILLS_SENTENCE, ''))
     .map(({ text }) => text)
     .join(' ');
   const opening = ownSummary || latestJob?.title;
@@ -98,7 +98,7 @@ function rewriteGuidedBody(context: RewriteContext, section: SectionInput): stri
     .filter(({ job, text }) => job === title && !containsText(body, text))
     .map(({ text }) => rephraseSentence(text));
   const addedBullets = ranker.findMatches(missingAchievements).slice(0, MAX_ADDED_BULLETS);
-  return [rephrasedBody, ...addedBullets.map(bulletLine)].join('\n').trim();
+  return [rephrasedBody, ...addedBullets.map(formatBulletLine)].join('\n').trim();
 }
 
 function rewriteSection(context: RewriteContext, section: SectionInput): string {

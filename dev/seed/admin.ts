@@ -6,7 +6,7 @@ import { UserRecords } from '../../functions/src/userRecords';
 import { deleteRecord, updateRecord } from '../../src/domain/records/changes';
 import type { Change, CollectionDefinition, Identified } from '../../src/types/records.types';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../stack';
-import { accountChanges, type AccountOptions } from './plans';
+import { buildAccountChanges, type AccountOptions } from './plans';
 
 export const PASSWORD = 'meritfolio-dev';
 
@@ -69,6 +69,6 @@ export async function changeAsServer<Item extends Identified>(
 /** Makes a sign-in with its account record, and gives its user id. */
 export async function createMember(options: AccountOptions): Promise<string> {
   const { uid } = await getAuth().createUser({ email: options.email, password: PASSWORD });
-  await writeAsServer(uid, accountChanges(uid, options));
+  await writeAsServer(uid, buildAccountChanges(uid, options));
   return uid;
 }

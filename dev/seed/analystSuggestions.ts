@@ -1,5 +1,5 @@
 // A tailored CV with suggestions waiting, so that the sample account shows each level of the guard.
-import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
+import { buildTailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application } from '@/types/application.types';
@@ -31,7 +31,7 @@ export function buildSuggestionChanges(application: Application, base: Cv): Chan
   );
   const copy = { id: cvId, application, profile, evidence, base, defaultSettings: base.settings };
   return [
-    ...tailoredCopyChanges({ ...copy, cvs: [], replacedCvs: [] }),
+    ...buildTailoredCopyChanges({ ...copy, cvs: [], replacedCvs: [] }),
     insertRecord(collections.tailorRuns, {
       id: 'sample-run',
       job: 'tailor',

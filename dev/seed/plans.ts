@@ -19,14 +19,14 @@ export interface AccountOptions {
   runsUsed?: number;
 }
 
-export function usageChange(runs: number): Change {
+export function buildUsageChange(runs: number): Change {
   // The sample plans began on the first of a month, so each period does too.
   const periodStart = `${now().slice(0, 7)}-01`;
   return insertRecord(collections.usage, { id: periodStart, periodStart, runs });
 }
 
 /** The records that only the server writes: plan, account and usage. */
-export function accountChanges(
+export function buildAccountChanges(
   userId: string,
   { email, planId = 'plus', aiConsent = false, runsUsed }: AccountOptions,
 ): Change[] {
@@ -45,6 +45,6 @@ export function accountChanges(
       createdAt: now(),
       dataVersion: SCHEMA_VERSION,
     }),
-    ...(runsUsed ? [usageChange(runsUsed)] : []),
+    ...(runsUsed ? [buildUsageChange(runsUsed)] : []),
   ];
 }

@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import type { Change } from '../../src/types/records.types';
 import { createMember, writeAsServer } from './admin';
 import { buildAnalystChangesWithRun } from './analystRecords';
-import { usageChange, type AccountOptions } from './plans';
+import { buildUsageChange, type AccountOptions } from './plans';
 
 interface SampleAccount extends AccountOptions {
   description: string;
@@ -41,7 +41,7 @@ export async function seedSampleAccounts(): Promise<void> {
       await writeAsServer(await createMember(account), account.changes);
     } else if (account.runsUsed) {
       // Keeps the account out of quota after a new plan period starts.
-      await writeAsServer(existingUser.uid, [usageChange(account.runsUsed)]);
+      await writeAsServer(existingUser.uid, [buildUsageChange(account.runsUsed)]);
     }
   }
 }

@@ -10,7 +10,7 @@ import {
   type DocumentSettings,
 } from '../../src/types/documentSettings.types';
 import {
-  endDateProblem,
+  getEndDateError,
   fieldSchemas,
   monthSchema,
   type Evidence,
@@ -64,8 +64,8 @@ function createListSchema(kind: EvidenceKind): v.GenericSchema<unknown, Item[]> 
     createDefaultsSchema({ kind, current: false, summary: '' }),
     v.intersect([v.object({ id: v.optional(v.string()) }), itemSchemas[kind]]),
     v.check(
-      (item) => endDateProblem(item) === undefined,
-      ({ input }) => endDateProblem(input) ?? '',
+      (item) => getEndDateError(item) === undefined,
+      ({ input }) => getEndDateError(input) ?? '',
     ),
   );
   return v.nullish(v.array(itemSchema), []);

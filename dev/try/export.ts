@@ -7,7 +7,7 @@ import { datedFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
 import { getLengthAdvice } from '../../src/domain/documents/lengthAdvice';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
-import { missingCharacters } from '../../src/domain/documents/measure';
+import { findMissingCharacters } from '../../src/domain/documents/measure';
 import { getEmptyMessage } from '../../src/domain/documents/readiness';
 import { writeDocx } from '../../src/services/docx/writeDocx';
 import { writePdf } from '../../src/services/pdf/writePdf';
@@ -17,8 +17,8 @@ import { today } from '../../src/utils/days';
 import { readFonts } from '../assets/fontFiles';
 import { readCareerFile } from './careerFile';
 
-async function websitePdf(layout: Layout): Promise<Uint8Array> {
-  if (missingCharacters(layout).length === 0) return writePdf(layout, readFonts(layout));
+async function writeWebsitePdf(layout: Layout): Promise<Uint8Array> {
+  if (findMissingCharacters(layout).length === 0) return writePdf(layout, readFonts(layout));
   const { launchPrinter, printInChromium } = await import('./printInChromium');
   const browser = await launchPrinter();
   return printInChromium(browser, layout).finally(() => browser.close());
@@ -43,7 +43,7 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
     if (kind === 'tooLong') console.error(`${name}: ${message}`);
 
     const layout = layOut(snapshot);
-    const files = { pdf: await websitePdf(layout), docx: await writeDocx(layout) };
+    const files = { pdf: await writeWebsitePdf(layout), docx: await writeDocx(layout) };
     mkdirSync(outputDirectory, { recursive: true });
     for (const [extension, bytes] of Object.entries(files)) {
       const path = join(outputDirectory, datedFileName(name, today(), extension));

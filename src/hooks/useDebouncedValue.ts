@@ -4,10 +4,10 @@ const PAUSE_MS = 80;
 
 /** The value as of the last short pause, so that work done on it never holds up a keystroke. */
 export function useDebouncedValue<Value extends object>(value: Value): Value {
-  const [settled, setSettled] = useState(value);
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [value]);
-  return settled;
+  return debouncedValue;
 }

@@ -45,7 +45,7 @@ export interface Palette
   extends
     Omit<MD3Theme['colors'], keyof typeof LIGHT_ROLES>,
     Record<keyof typeof LIGHT_ROLES, string> {
-  tones: Record<Tone, { ink: string; tint: string }>;
+  tones: Record<Tone, { foreground: string; tint: string }>;
 }
 
 export type Theme = MD3Theme & { colors: Palette };
@@ -62,7 +62,7 @@ const fonts = Platform.select({
 
 function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone, string>): Theme {
   const tone = (name: Exclude<Tone, 'neutral'>): Palette['tones'][Tone] => ({
-    ink: roles[name],
+    foreground: roles[name],
     tint: tints[name],
   });
   return {
@@ -84,7 +84,7 @@ function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone
       onSecondaryContainer: base.colors.onPrimaryContainer,
       backdrop: 'rgba(0, 0, 0, 0.45)',
       tones: {
-        neutral: { ink: base.colors.onSurfaceVariant, tint: tints.neutral },
+        neutral: { foreground: base.colors.onSurfaceVariant, tint: tints.neutral },
         primary: tone('primary'),
         info: tone('info'),
         success: tone('success'),

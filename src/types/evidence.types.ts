@@ -36,14 +36,14 @@ export const monthSchema = v.pipe(
   v.string(MONTH_HELP),
 );
 
-function typedNumber(typed: number | string): number | undefined {
+function parseTypedNumber(typed: number | string): number | undefined {
   if (typeof typed === 'number') return typed;
   return typed.trim() ? Number(typed.replace(',', '.')) : undefined;
 }
 
 const yearsSchema = v.pipe(
   v.union([v.number(), v.string()], YEARS_HELP),
-  v.transform(typedNumber),
+  v.transform(parseTypedNumber),
   v.optional(v.pipe(v.number(YEARS_HELP), v.minValue(0, YEARS_HELP), v.maxValue(80, YEARS_HELP))),
 );
 
@@ -54,7 +54,7 @@ interface Period {
   current?: boolean;
 }
 
-export function endDateProblem({ startDate, endDate, current }: Period): string | undefined {
+export function getEndDateError({ startDate, endDate, current }: Period): string | undefined {
   if (!endDate) return undefined;
   if (current) return 'A current job has no end date.';
   const isReversed = startDate !== undefined && compareMonths(endDate, startDate) < 0;
@@ -66,10 +66,10 @@ export function createFieldPath(input: unknown, key: string): [v.UnknownPathItem
   return [{ type: 'unknown', origin: 'value', input, key, value: undefined }];
 }
 
-function dateRules<Item extends Period>(): v.RawCheckAction<Item> {
+function createDateCheck<Item extends Period>(): v.RawCheckAction<Item> {
   return v.rawCheck(({ dataset, addIssue }) => {
     if (!dataset.typed) return;
-    const message = endDateProblem(dataset.value);
+    const message = getEndDateError(dataset.value);
     if (message) addIssue({ message, path: createFieldPath(dataset.value, 'endDate') });
   });
 }
@@ -152,9 +152,9 @@ const toolEntries = {
 
 /** What a form or an importer gives for each kind of item. */
 export const fieldSchemas = {
-  experience: v.pipe(v.object(experienceEntries), requireEmployerAndStart(), dateRules()),
+  experience: v.pipe(v.object(experienceEntries), requireEmployerAndStart(), createDateCheck()),
   achievement: v.object(achievementEntries),
-  education: v.pipe(v.object(educationEntries), dateRules()),
+  education: v.pipe(v.object(educationEntries), createDateCheck()),
   course: v.object(courseEntries),
   skill: v.object(skillEntries),
   tool: v.object(toolEntries),
@@ -175,7 +175,7 @@ export const evidenceSchema = v.pipe(
     v.object({ ...timestampedEntries, ...toolEntries }),
   ]),
   requireEmployerAndStart(),
-  dateRules(),
+  createDateCheck(),
 );
 export type Evidence = v.InferOutput<typeof evidenceSchema>;
 export type EvidenceOf<Kind extends EvidenceKind> = Extract<Evidence, { kind: Kind }>;

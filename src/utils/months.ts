@@ -19,7 +19,7 @@ const MONTH_NAMES = [
 
 const YEAR = /^(19|20)\d\d$/;
 
-function monthNumber(part: string): number | undefined {
+function parseMonthNumber(part: string): number | undefined {
   if (/^(0?[1-9]|1[0-2])$/.test(part)) return Number(part);
   const numbers = MONTH_NAMES.flatMap((names, index) =>
     part.length >= 3 && names.some((name) => name.startsWith(part)) ? [index + 1] : [],
@@ -37,7 +37,7 @@ export function parseMonth(typed: string): string | undefined {
   const year = parts.find((part) => YEAR.test(part));
   if (!year || parts.length > 2) return undefined;
   if (parts.length === 1) return year;
-  const month = monthNumber(parts.find((part) => part !== year) ?? '');
+  const month = parseMonthNumber(parts.find((part) => part !== year) ?? '');
   return month === undefined ? undefined : `${year}-${String(month).padStart(2, '0')}`;
 }
 

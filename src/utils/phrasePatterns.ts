@@ -13,15 +13,15 @@ function joinPhrases(lists: readonly string[]): string {
     .replace(/~ /g, '(?:[^ ]{1,30} ){0,3}');
 }
 
-export function anywhere(...lists: string[]): RegExp {
+export function createPhrasePattern(...lists: string[]): RegExp {
   return new RegExp(`\\b(?:${joinPhrases(lists)})(?![a-z])`);
 }
 
 /** Where several phrases match, the one that is listed first wins. */
-export function atStart(...lists: string[]): RegExp {
+export function createPrefixPattern(...lists: string[]): RegExp {
   return new RegExp(`^(?:${joinPhrases(lists)})(?![a-z])`);
 }
 
-export function asWhole(...lists: string[]): RegExp {
+export function createExactPattern(...lists: string[]): RegExp {
   return new RegExp(`^(?:${joinPhrases(lists)})$`);
 }

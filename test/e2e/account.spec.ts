@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { accountChanges } from '../../dev/seed/plans';
+import { buildAccountChanges } from '../../dev/seed/plans';
 import { collections } from '../../src/domain/records/collections';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { expectAccessible } from './support/access';
@@ -37,7 +37,7 @@ test('a plan change shows without a reload', async ({ page, member }) => {
   await member.open('/account');
   await expect(heading(page, 'Your plan: Plus')).toBeVisible();
 
-  await member.seed(accountChanges(member.userId, { email: member.email, planId: 'basic' }));
+  await member.seed(buildAccountChanges(member.userId, { email: member.email, planId: 'basic' }));
 
   await expect(panel(page, 'Your plan: Basic')).toContainText('This plan includes no AI runs.');
 });

@@ -1,6 +1,6 @@
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { ORIGINAL, withTailoredCv } from '../fixtures/tailoring';
+import { ORIGINAL, buildTailoredCvSeed } from '../fixtures/tailoring';
 import { application } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expectLines, readCv } from './support/cvs';
@@ -18,7 +18,7 @@ test.beforeEach(async ({ member }) => {
     experienceId: 'job',
     text: UNUSED_TEXT,
   });
-  await member.seed([...withTailoredCv(), insertRecord(collections.evidence, achievement)]);
+  await member.seed([...buildTailoredCvSeed(), insertRecord(collections.evidence, achievement)]);
   await member.open('/cvs/tailored?view=role');
 });
 

@@ -4,8 +4,8 @@ import {
   baseCv,
   ORIGINAL,
   readyToTailor,
-  withReadyRun,
-  withTailoredCv,
+  buildReadyRunSeed,
+  buildTailoredCvSeed,
 } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -43,7 +43,7 @@ test('a CV card shows the linked application and the last export date', async ({
   member,
 }) => {
   await member.seed([
-    ...withTailoredCv(),
+    ...buildTailoredCvSeed(),
     insertRecord(collections.cvs, {
       ...baseCv,
       lastExportedAt: new Date(2026, 2, 5, 12).toISOString(),
@@ -56,7 +56,7 @@ test('a CV card shows the linked application and the last export date', async ({
 });
 
 test('a duplicate is linked to no application', async ({ page, member }) => {
-  await member.seed(withTailoredCv());
+  await member.seed(buildTailoredCvSeed());
   await member.open('/cvs');
   await chooseFromMenu(button(page, 'Options for CV for Contoso'), 'Duplicate');
   await expect(panel(page, 'CV for Contoso 2')).toBeVisible();
@@ -70,7 +70,7 @@ test('deleting a CV removes its application link, runs and suggestions', async (
   page,
   member,
 }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open('/cvs');
   await chooseFromMenu(button(page, 'Options for CV for Contoso'), 'Delete');
   await button(dialog(page, 'Delete this CV?'), 'Delete').click();

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { application } from '../unit/applications/builders';
-import { achievement, skill } from '../unit/evidence/builders';
+import { createAchievement, createSkill } from '../unit/evidence/builders';
 import { expectAccessible } from './support/access';
 import { expect, test, type Member } from './support/fixtures';
 import { button, field, panel, text } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-const sqlSkill = skill('SQL');
+const sqlSkill = createSkill('SQL');
 
 async function openFit(member: Member, requirements: string[], evidence = [sqlSkill]) {
   await member.seed([
@@ -53,7 +53,7 @@ test('seventeen requirements take seventeen taps, each without scrolling', async
   await openFit(
     member,
     names,
-    names.map((name) => skill(name)),
+    names.map((name) => createSkill(name)),
   );
   for (const name of names) {
     await expect(getCheckbox(page, `Confirm ${name}`)).toBeInViewport();
@@ -69,7 +69,7 @@ test('any existing item can be chosen as the answer, and the label stays', async
   page,
   member,
 }) => {
-  await openFit(member, ['Resilience'], [sqlSkill, achievement('Rebuilt the shop after a flood')]);
+  await openFit(member, ['Resilience'], [sqlSkill, createAchievement('Rebuilt the shop after a flood')]);
   await button(page, 'Choose evidence').click();
   await page.getByRole('searchbox').fill('flood');
   await expectAccessible(page);
@@ -97,7 +97,7 @@ test('each requirement keeps its own draft of new evidence', async ({ page, memb
 });
 
 test('confirming an item in Common gaps answers the requirement', async ({ page, member }) => {
-  await openFit(member, ['Mentoring'], [achievement('Mentored two students')]);
+  await openFit(member, ['Mentoring'], [createAchievement('Mentored two students')]);
   await page.goto('/evidence');
   await button(page, /^Mentoring/).click();
   await expectAccessible(page);

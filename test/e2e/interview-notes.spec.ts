@@ -47,7 +47,7 @@ async function expectAllPanels(page: Page) {
   await expect(panel(page, 'What you sent')).toContainText('Coached four graduates');
 }
 
-async function waitForMirror(page: Page) {
+async function waitForOfflineCache(page: Page) {
   for (const path of new Set(records.map((record) => record.path))) {
     await page.waitForFunction(
       (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
@@ -65,7 +65,7 @@ test('the detail screen opens the interview notes', async ({ page, member }) => 
 
 test('once opened, the notes load without the server', async ({ page, context, member }) => {
   await member.open(NOTES_PATH);
-  await waitForMirror(page);
+  await waitForOfflineCache(page);
 
   await context.route(
     (url) => url.host === process.env.FIRESTORE_EMULATOR_HOST,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { collections } from '../../src/domain/records/collections';
-import { withReadyRun } from '../fixtures/tailoring';
+import { buildReadyRunSeed } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { getOfflineBanner } from './support/editors';
 import { expect, testWithFaults as test } from './support/fixtures';
@@ -123,7 +123,7 @@ test('a decision made on a stale cached CV is saved on the current revision', as
   page,
   member,
 }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open('/cvs/tailored/review');
   await waitUntilCached(page, 'cvs/tailored');
   await waitUntilCached(page, 'tailorRuns/run/suggestions');

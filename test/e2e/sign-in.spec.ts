@@ -9,14 +9,14 @@ import { button, dialog, field, heading, text } from './support/locators';
 
 const REGISTRATION_CLOSED = 'No account found; registration is closed.';
 
-const authEmulator = (path: string, request?: RequestInit) =>
+const callAuthEmulator = (path: string, request?: RequestInit) =>
   fetch(
     `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/${path}`,
     request,
   );
 
 async function protectFromEnumeration(enableImprovedEmailPrivacy: boolean) {
-  const response = await authEmulator('config', {
+  const response = await callAuthEmulator('config', {
     method: 'PATCH',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ emailPrivacyConfig: { enableImprovedEmailPrivacy } }),
@@ -139,7 +139,7 @@ test('a forgotten password is reset through the e-mailed link', async ({ page, m
   await page.keyboard.press('Escape');
   await expect(button(page, 'Forgot your password?')).toBeFocused();
 
-  const { oobCodes } = await (await authEmulator('oobCodes')).json();
+  const { oobCodes } = await (await callAuthEmulator('oobCodes')).json();
   const { oobLink } = oobCodes.find(({ email }) => email === member.email);
   await fetch(`${oobLink}&newPassword=a-new-password`);
   await submitSignIn(page, member.email, 'a-new-password');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { collections } from '../../src/domain/records/collections';
-import { ORIGINAL, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
+import { ORIGINAL, SUGGESTED, buildReadyRunSeed } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { readBodies } from './support/cvs';
 import { exportDocument } from './support/exports';
@@ -23,7 +23,7 @@ test('the review shows the reminder, each line’s warnings and source, and what
   page,
   member,
 }) => {
-  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.seed(buildReadyRunSeed(TWO_DECIDED));
   await member.open(REVIEW_PATH);
 
   await expect(text(page, 'Check each suggestion against your real experience')).toBeVisible();
@@ -38,7 +38,7 @@ test('Acceptance 8: export is blocked, and the undecided card is highlighted', a
   page,
   member,
 }) => {
-  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.seed(buildReadyRunSeed(TWO_DECIDED));
   await member.open(REVIEW_PATH);
   await button(page, 'Export PDF').click();
 
@@ -54,7 +54,7 @@ for (const [origin, path, format] of [
     page,
     member,
   }) => {
-    await member.seed(withReadyRun(TWO_DECIDED));
+    await member.seed(buildReadyRunSeed(TWO_DECIDED));
     await member.open(path);
     await button(page, `Export ${format}`).click();
     await expectSkillsCardHighlighted(page);
@@ -65,7 +65,7 @@ test('Acceptance 9: after Keep original, the PDF has the original section', asyn
   page,
   member,
 }) => {
-  await member.seed(withReadyRun({ decisions: { job: 'kept', skills: 'accepted' } }));
+  await member.seed(buildReadyRunSeed({ decisions: { job: 'kept', skills: 'accepted' } }));
   await member.open(REVIEW_PATH);
   await button(panel(page, 'Summary'), 'Keep original').click();
   await expect(text(page, '3 of 3 decided')).toBeVisible();
@@ -76,7 +76,7 @@ test('Acceptance 9: after Keep original, the PDF has the original section', asyn
 });
 
 test('custom text replaces the section', async ({ page, member }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open(REVIEW_PATH);
   await button(panel(page, 'Summary'), 'Write my own').click();
   await field(page, 'Your wording').fill('Analyst who writes SQL.');
@@ -90,7 +90,7 @@ test('custom text replaces the section', async ({ page, member }) => {
 });
 
 test('an unticked line keeps its original when the rest is accepted', async ({ page, member }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open(REVIEW_PATH);
   await page.getByRole('checkbox', { name: 'Trained 14 new starters' }).click();
   await button(panel(page, JOB_CARD), 'Accept').click();
@@ -102,14 +102,14 @@ test('an unticked line keeps its original when the rest is accepted', async ({ p
 
 for (const path of ['/applications', '/cvs']) {
   test(`the list at ${path} shows that suggestions are waiting`, async ({ page, member }) => {
-    await member.seed(withReadyRun(TWO_DECIDED));
+    await member.seed(buildReadyRunSeed(TWO_DECIDED));
     await member.open(path);
     await expect(text(page, '1 suggestion waiting')).toBeVisible();
   });
 }
 
 test('a decision made by keyboard keeps the focus on its button', async ({ page, member }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open(REVIEW_PATH);
   const acceptButton = button(panel(page, 'Summary'), 'Accept');
   await acceptButton.press('Enter');
@@ -119,7 +119,7 @@ test('a decision made by keyboard keeps the focus on its button', async ({ page,
 });
 
 test('decisions made faster than they save are all stored', async ({ page, member }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open(REVIEW_PATH);
   await expect(button(page, 'Accept')).toHaveCount(3);
   await button(page, 'Accept').evaluateAll((buttons) => buttons.forEach((each) => each.click()));
@@ -129,7 +129,7 @@ test('decisions made faster than they save are all stored', async ({ page, membe
 });
 
 test('a decision can be changed on another device', async ({ page, member }) => {
-  await member.seed(withReadyRun());
+  await member.seed(buildReadyRunSeed());
   await member.open(REVIEW_PATH);
   await button(panel(page, 'Summary'), 'Accept').click();
 
@@ -146,7 +146,7 @@ test('a manual edit made since the run is not overwritten without confirmation',
   member,
 }) => {
   await member.seed(
-    withReadyRun({ handEdits: { summary: 'Analyst who turns messy data into charts.' } }),
+    buildReadyRunSeed({ handEdits: { summary: 'Analyst who turns messy data into charts.' } }),
   );
   await member.open(REVIEW_PATH);
   await button(panel(page, 'Summary'), 'Accept').click();
@@ -160,7 +160,7 @@ test('a manual edit made since the run is not overwritten without confirmation',
 });
 
 test('discarding a run restores the original text', async ({ page, member }) => {
-  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.seed(buildReadyRunSeed(TWO_DECIDED));
   await member.open(REVIEW_PATH);
   await button(page, 'Discard').click();
   await button(dialog(page), 'Discard').click();
@@ -170,7 +170,7 @@ test('discarding a run restores the original text', async ({ page, member }) => 
 });
 
 test('a second run keeps the first run and its decisions', async ({ page, member }) => {
-  await member.seed(withReadyRun(TWO_DECIDED));
+  await member.seed(buildReadyRunSeed(TWO_DECIDED));
   await member.open('/applications/role/tailor');
   await page.getByRole('radio', { name: 'Light tailoring' }).click();
   await button(page, 'Get suggestions').click();

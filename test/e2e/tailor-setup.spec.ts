@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { usageChange } from '../../dev/seed/plans';
+import { buildUsageChange } from '../../dev/seed/plans';
 import { collections } from '../../src/domain/records/collections';
-import { baseCv, readyToTailor, storedRun, withTailoredCv } from '../fixtures/tailoring';
+import { baseCv, readyToTailor, insertRun, buildTailoredCvSeed } from '../fixtures/tailoring';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, dialog, heading, panel, text } from './support/locators';
@@ -138,7 +138,7 @@ test.describe('with consent', () => {
     await member.seed(readyToTailor);
     await member.open(SETUP_PATH);
     const route = await startDelayedRun(page);
-    await member.seed([usageChange(5)]);
+    await member.seed([buildUsageChange(5)]);
     await route.continue();
 
     await expect(text(page, /used all your AI runs\. Your runs reset on 1 \w{3}/)).toBeVisible();
@@ -149,7 +149,7 @@ test.describe('with consent', () => {
     page,
     member,
   }) => {
-    await member.seed([...withTailoredCv(), storedRun({ state: 'pending' })]);
+    await member.seed([...buildTailoredCvSeed(), insertRun({ state: 'pending' })]);
     await member.open(SETUP_PATH);
     await expect(heading(page, 'Guided improvement is running')).toBeVisible();
     await expect(button(page, 'Get suggestions')).toBeDisabled();
@@ -162,7 +162,7 @@ test.describe('with consent', () => {
     page,
     member,
   }) => {
-    const run = storedRun({
+    const run = insertRun({
       job: 'refineHints',
       mode: 'assess',
       cvId: undefined,
@@ -177,8 +177,8 @@ test.describe('with consent', () => {
 
   test('a run left pending by a crash times out, and can be retried', async ({ page, member }) => {
     await member.seed([
-      ...withTailoredCv(),
-      storedRun({ state: 'pending', createdAt: '2020-01-01T00:00:00.000Z' }),
+      ...buildTailoredCvSeed(),
+      insertRun({ state: 'pending', createdAt: '2020-01-01T00:00:00.000Z' }),
     ]);
     await member.open('/cvs/tailored/review');
     await expect(text(page, 'The AI did not answer within a minute.')).toBeVisible();

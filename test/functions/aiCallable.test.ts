@@ -3,7 +3,7 @@ import { httpsCallable } from 'firebase/functions';
 import { describe, expect, it } from 'vitest';
 import { createMember, PASSWORD, readAsServer, writeAsServer } from '../../dev/seed/admin';
 import { collections } from '../../src/domain/records/collections';
-import { withTailoredCv } from '../fixtures/tailoring';
+import { buildTailoredCvSeed } from '../fixtures/tailoring';
 import { connectClient, createEmail } from './emulatorClients';
 
 const REQUEST = { action: 'tailor', runId: 'run', cvId: 'tailored', mode: 'guided' };
@@ -11,7 +11,7 @@ const REQUEST = { action: 'tailor', runId: 'run', cvId: 'tailored', mode: 'guide
 async function createSignedInClient({ aiConsent }) {
   const email = createEmail();
   const userId = await createMember({ email, aiConsent });
-  await writeAsServer(userId, withTailoredCv());
+  await writeAsServer(userId, buildTailoredCvSeed());
   const { auth, functions } = connectClient();
   await signInWithEmailAndPassword(auth, email, PASSWORD);
   return { userId, runAi: httpsCallable(functions, 'runAi') };

@@ -3,11 +3,11 @@ import { changeAsServer } from '../../dev/seed/admin';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { AI_TIMEOUTS_MS } from '../../src/types/ai.types';
-import { aiUser, answering, answeringAfter, db, NOW } from './aiUser';
+import { createAiUser, createStubModel, createDelayedModel, db, NOW } from './aiUser';
 
 vi.mock('firebase-functions/logger');
 
-const forever = () => new Promise(() => undefined);
+const waitForever = () => new Promise(() => undefined);
 const afterHold = { clock: () => NOW + AI_TIMEOUTS_MS.hold };
 
 async function expectFreeFailure(user, outcome, failure) {
@@ -22,59 +22,59 @@ describe('a run costs nothing and stores no suggestion', () => {
     [
       'the model throws',
       'serverError',
-      () => answeringAfter(() => Promise.reject(new Error('Broken'))),
+      () => createDelayedModel(() => Promise.reject(new Error('Broken'))),
     ],
     [
       'the answer is misshapen',
       'unusable',
-      () => answering({ sections: [{ ref: 's1', body: ['A list'] }] }),
+      () => createStubModel({ sections: [{ ref: 's1', body: ['A list'] }] }),
     ],
     [
       'the answer names no section of the CV',
       'unusable',
-      () => answering({ sections: [{ ref: 's9', body: 'Text' }] }),
+      () => createStubModel({ sections: [{ ref: 's9', body: 'Text' }] }),
     ],
-    ['the answer changes nothing', 'nothingToSuggest', () => answering({ sections: [] })],
+    ['the answer changes nothing', 'nothingToSuggest', () => createStubModel({ sections: [] })],
     [
       'it is cancelled',
       'cancelled',
-      (user) => answeringAfter(() => user.call({ action: 'cancel', runId: 'run' })),
+      (user) => createDelayedModel(() => user.call({ action: 'cancel', runId: 'run' })),
     ],
     [
       'consent is withdrawn meanwhile',
       'noConsent',
       ({ id }) =>
-        answeringAfter(() => changeAsServer(id, collections.account(id), id, { aiConsent: false })),
+        createDelayedModel(() => changeAsServer(id, collections.account(id), id, { aiConsent: false })),
     ],
     [
       'the plan loses the feature meanwhile',
       'notInPlan',
       ({ id }) =>
-        answeringAfter(() => changeAsServer(id, collections.plan(id), id, { aiFeatures: [] })),
+        createDelayedModel(() => changeAsServer(id, collections.plan(id), id, { aiFeatures: [] })),
     ],
   ])('when %s', async (_, failure, modelFor) => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await expectFreeFailure(user, await user.tailor('run', { model: modelFor(user) }), failure);
   });
 
   it('when the model never answers', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await expectFreeFailure(
       user,
-      await user.tailor('run', { model: answeringAfter(forever), modelTimeoutMs: 50 }),
+      await user.tailor('run', { model: createDelayedModel(waitForever), modelTimeoutMs: 50 }),
       'timeout',
     );
   });
 
   it('when the answer comes after the hold has lapsed', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     const clock = vi.fn(afterHold.clock).mockReturnValueOnce(NOW);
     await expectFreeFailure(user, await user.tailor('run', { clock }), 'timeout');
   });
 
   it('when every suggestion is dropped, and the run says why', async () => {
-    const user = await aiUser();
-    const obeying = answering({ sections: [{ ref: 's1', body: 'Analyst with a PhD.' }] });
+    const user = await createAiUser();
+    const obeying = createStubModel({ sections: [{ ref: 's1', body: 'Analyst with a PhD.' }] });
     await expectFreeFailure(user, await user.tailor('run', { model: obeying }), 'unusable');
     expect((await user.run('run')).leftOut).toEqual([
       { sectionKey: 'summary', reasons: ['qualification'], quotes: ['PhD'] },
@@ -82,7 +82,7 @@ describe('a run costs nothing and stores no suggestion', () => {
   });
 
   it('when there is too much text to send', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     const job = await user.records.one(collections.evidence, 'job');
     const longJobs = Array.from({ length: 200 }, (_, index) =>
       insertRecord(collections.evidence, {
@@ -97,8 +97,8 @@ describe('a run costs nothing and stores no suggestion', () => {
 });
 
 describe('after a crash', () => {
-  async function crashedUser() {
-    const user = await aiUser({ limit: 1 });
+  async function createCrashedUser() {
+    const user = await createAiUser({ limit: 1 });
     const clock = vi
       .fn(() => {
         throw new Error('Crashed');
@@ -109,14 +109,14 @@ describe('after a crash', () => {
   }
 
   it('the run is pending until its hold lapses, and then failed', async () => {
-    const user = await crashedUser();
+    const user = await createCrashedUser();
     const check = { action: 'check', runId: 'run' };
     expect(await user.call(check)).toEqual({ state: 'pending' });
     await expectFreeFailure(user, await user.call(check, afterHold), 'timeout');
   });
 
   it('a run that nobody looked at for a week is failed too', async () => {
-    const user = await crashedUser();
+    const user = await createCrashedUser();
     const outcome = await user.call(
       { action: 'check', runId: 'run' },
       { clock: () => NOW + 7 * 86_400_000 },
@@ -125,7 +125,7 @@ describe('after a crash', () => {
   });
 
   it('the held run comes back', async () => {
-    const user = await crashedUser();
+    const user = await createCrashedUser();
     await expect(user.tailor('again')).rejects.toMatchObject({
       details: { reason: 'lastRunInUse' },
     });
@@ -136,14 +136,14 @@ describe('after a crash', () => {
 
 describe('a cancel', () => {
   it('that overtakes its request stops the request', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await user.call({ action: 'cancel', runId: 'run' });
     expect(await user.tailor('run')).toEqual({ state: 'failed', failure: 'cancelled' });
     expect(await user.used()).toBe(0);
   });
 
   it('that comes too late is told that the run is ready', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await user.tailor('run');
     expect(await user.call({ action: 'cancel', runId: 'run' })).toEqual({ state: 'ready' });
     expect(await user.suggestions('run')).toHaveLength(1);
@@ -153,16 +153,16 @@ describe('a cancel', () => {
 
 describe('deleting in mid-run', () => {
   it('the CV leaves no run and no charge', async () => {
-    const user = await aiUser();
-    const model = answeringAfter(() => changeAsServer(user.id, collections.cvs, 'cv'));
+    const user = await createAiUser();
+    const model = createDelayedModel(() => changeAsServer(user.id, collections.cvs, 'cv'));
     expect(await user.tailor('run', { model })).toEqual({ state: 'failed', failure: 'missing' });
     expect([await user.run('run'), await user.used()]).toEqual([undefined, 0]);
   });
 
   it('the account leaves nothing at all', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     const account = db.doc(`accounts/${user.id}`);
-    await user.tailor('run', { model: answeringAfter(() => db.recursiveDelete(account)) });
+    await user.tailor('run', { model: createDelayedModel(() => db.recursiveDelete(account)) });
     expect(await account.listCollections()).toEqual([]);
   });
 });

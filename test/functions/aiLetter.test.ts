@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { parseBody } from '../../src/domain/lines/lineText';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections, MAIN } from '../../src/domain/records/collections';
-import { aiUser } from './aiUser';
+import { createAiUser } from './aiUser';
 
 vi.mock('firebase-functions/logger');
 
@@ -14,7 +14,7 @@ const LETTER = createRecord(MAIN, {
 });
 
 async function createUserWithLetter(options = {}) {
-  const user = await aiUser(options);
+  const user = await createAiUser(options);
   await user.write(insertRecord(collections.letter('role'), LETTER));
   return user;
 }
@@ -52,7 +52,7 @@ it.each([
 });
 
 it('is refused for an application without a letter', async () => {
-  await expect(improveLetter(await aiUser())).rejects.toMatchObject({
+  await expect(improveLetter(await createAiUser())).rejects.toMatchObject({
     details: { reason: 'missing' },
   });
 });

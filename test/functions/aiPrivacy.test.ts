@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
-import { aiUser, answeringAfter, application, cv, section, SUMMARY } from './aiUser';
+import { createAiUser, createDelayedModel, application, cv, createSection, SUMMARY } from './aiUser';
 import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
@@ -18,8 +18,8 @@ const EVIDENCE = [
   { ref: 'e2', kind: 'skill', text: 'SQL' },
 ];
 
-async function userWithPrivateDetails() {
-  const user = await aiUser();
+async function createUserWithPrivateDetails() {
+  const user = await createAiUser();
   await user.write(
     insertRecord(
       collections.profile,
@@ -42,8 +42,8 @@ async function userWithPrivateDetails() {
       ...cv,
       name: 'Odile Marsh CV',
       sections: [
-        section('summary', 'summary', 'Odile Marsh builds reports. Call 07700 900123.'),
-        section('referees', 'custom', 'Dr Hidden Referee', { hidden: true }),
+        createSection('summary', 'summary', 'Odile Marsh builds reports. Call 07700 900123.'),
+        createSection('referees', 'custom', 'Dr Hidden Referee', { hidden: true }),
       ],
     }),
   );
@@ -61,7 +61,7 @@ function getSentInput([request]) {
 
 describe('the outgoing request holds what the consent sheet lists, and nothing else', () => {
   it('for tailoring', async () => {
-    const user = await userWithPrivateDetails();
+    const user = await createUserWithPrivateDetails();
     const answer = '{"sections":[{"ref":"s1","body":"[[1]] builds SQL reports. Call [[2]]."}]}';
     const { model, requests } = await startModelServer((response) =>
       response.end(createCompletion(answer)),
@@ -88,7 +88,7 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
   });
 
   it('for hints', async () => {
-    const user = await userWithPrivateDetails();
+    const user = await createUserWithPrivateDetails();
     const { model, requests } = await startModelServer((response) =>
       response.end(createCompletion('{"hints":[]}')),
     );
@@ -108,7 +108,7 @@ describe('the outgoing request holds what the consent sheet lists, and nothing e
 
 describe('the input for tailoring', () => {
   async function getInput(...changes) {
-    const user = await aiUser();
+    const user = await createAiUser();
     await user.write(...changes);
     const model = { answer: vi.fn(async () => ({ sections: [] })) };
     await user.tailor('run', { model });
@@ -117,7 +117,7 @@ describe('the input for tailoring', () => {
 
   it('omits a hidden job with its achievements', async () => {
     const entry = { title: 'Analyst', organisation: 'Northwind', current: true };
-    const hiddenJob = section('job', 'job', '', {
+    const hiddenJob = createSection('job', 'job', '', {
       hidden: true,
       entry,
       entrySource: { evidenceId: 'job', entry },
@@ -152,7 +152,7 @@ describe('the input for tailoring', () => {
 });
 
 it('logs why a run failed, and none of the CV', async () => {
-  const user = await aiUser();
+  const user = await createAiUser();
   const served = await Promise.all([
     startModelServer((response) => response.writeHead(400).end(SUMMARY)),
     startModelServer((response) => response.end(createCompletion(`{${SUMMARY}}`))),
@@ -162,7 +162,7 @@ it('logs why a run failed, and none of the CV', async () => {
   ]);
   const models = [
     ...served.map(({ model }) => model),
-    answeringAfter(() => Promise.reject(new TypeError(SUMMARY))),
+    createDelayedModel(() => Promise.reject(new TypeError(SUMMARY))),
   ];
   for (const [index, model] of models.entries()) await user.tailor(`run${index}`, { model });
 

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { changeAsServer } from '../../dev/seed/admin';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { collections } from '../../src/domain/records/collections';
-import { aiUser, answering, answeringAfter, db, NOW, RESET_DATE, REWRITE } from './aiUser';
+import { createAiUser, createStubModel, createDelayedModel, db, NOW, RESET_DATE, REWRITE } from './aiUser';
 import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
@@ -15,9 +15,9 @@ describe('a refusal', () => {
     [{ aiFeatures: ['light', 'assess'] }, 'permission-denied', 'notInPlan'],
     [{ used: 5 }, 'resource-exhausted', 'quota'],
   ])('for %j is typed, has the reset date and asks no model', async (account, code, reason) => {
-    const user = await aiUser(account);
+    const user = await createAiUser(account);
     const asked = vi.fn();
-    await expect(user.tailor('run', { model: answeringAfter(asked) })).rejects.toMatchObject({
+    await expect(user.tailor('run', { model: createDelayedModel(asked) })).rejects.toMatchObject({
       code,
       details: { reason, resetDate: RESET_DATE },
     });
@@ -26,7 +26,7 @@ describe('a refusal', () => {
   });
 
   it('says that AI is not available when no model is set', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await expect(user.tailor('run', { model: undefined })).rejects.toMatchObject({
       details: { reason: 'notAvailable' },
     });
@@ -37,7 +37,7 @@ describe('a refusal', () => {
     { action: 'tailor', runId: 'run', cvId: 'cv', mode: 'light' },
     { action: 'cancel', runId: 'run' },
   ])('meets $action from a visitor, or a sign-in with no account', async (request) => {
-    const server = { db, model: answering({}) };
+    const server = { db, model: createStubModel({}) };
     await expect(handleAiCall(server, undefined, request)).rejects.toMatchObject({
       code: 'unauthenticated',
     });
@@ -52,17 +52,17 @@ describe('a refusal', () => {
     { action: 'tailor', runId: 'run', cvId: 'cv/with/slashes', mode: 'guided' },
     { action: 'tailor', runId: 'run', cvId: 'cv', mode: 'assess' },
   ])('meets the malformed request %j', async (request) => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await expect(user.call(request)).rejects.toMatchObject({ code: 'invalid-argument' });
   });
 });
 
 describe('the quota', () => {
   it('lets one of 20 concurrent calls have the last run', async () => {
-    const user = await aiUser({ used: 4 });
+    const user = await createAiUser({ used: 4 });
     const asked = vi.fn();
     const calls = await Promise.allSettled(
-      runIds(20).map((runId) => user.tailor(runId, { model: answeringAfter(asked) })),
+      runIds(20).map((runId) => user.tailor(runId, { model: createDelayedModel(asked) })),
     );
     expect(calls.filter(({ value }) => value?.state === 'ready')).toHaveLength(1);
     expect(calls.filter(({ reason }) => reason?.code === 'resource-exhausted')).toHaveLength(19);
@@ -71,23 +71,23 @@ describe('the quota', () => {
   });
 
   it('counts each of several runs that overlap', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     await Promise.all(runIds(3).map((runId) => user.tailor(runId)));
     expect(await user.used()).toBe(3);
   });
 
   it('takes a repeated request as one run, during it and after it', async () => {
-    const user = await aiUser({ used: 4 });
+    const user = await createAiUser({ used: 4 });
     const repeat = vi.fn(() => user.tailor('run'));
-    expect(await user.tailor('run', { model: answeringAfter(repeat) })).toEqual({ state: 'ready' });
-    expect(await user.tailor('run', { model: answeringAfter(repeat) })).toEqual({ state: 'ready' });
+    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({ state: 'ready' });
+    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({ state: 'ready' });
     expect(repeat).toHaveBeenCalledTimes(1);
     expect(repeat).toHaveResolvedWith({ state: 'pending' });
     expect(await user.used()).toBe(5);
   });
 
   it('starts again on the reset date', async () => {
-    const user = await aiUser({ used: 5 });
+    const user = await createAiUser({ used: 5 });
     expect(await user.tailor('run', { clock: () => Date.parse(RESET_DATE) })).toEqual({
       state: 'ready',
     });
@@ -95,7 +95,7 @@ describe('the quota', () => {
   });
 
   it('is still used up a millisecond before the reset', async () => {
-    const user = await aiUser({ used: 5 });
+    const user = await createAiUser({ used: 5 });
     await expect(
       user.tailor('run', { clock: () => Date.parse(RESET_DATE) - 1 }),
     ).rejects.toMatchObject({
@@ -104,7 +104,7 @@ describe('the quota', () => {
   });
 
   it('charges a run that spans the reset once, to the new period', async () => {
-    const user = await aiUser({ used: 4 });
+    const user = await createAiUser({ used: 4 });
     let time = Date.parse(RESET_DATE) - 1000;
     const { model } = await startModelServer((response) => {
       time += 2000;
@@ -115,7 +115,7 @@ describe('the quota', () => {
   });
 
   it('does not count a provider’s outage towards the uncharged attempts', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     const statuses = [500, 503, 402];
     const { model } = await startModelServer((response, { length }) =>
       response.writeHead(statuses[length % statuses.length], { 'retry-after': '60' }).end(),
@@ -126,11 +126,11 @@ describe('the quota', () => {
   });
 
   it('allows 20 uncharged attempts a day, cancels included, though their runs are deleted', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     for (const [index, runId] of runIds(20).entries()) {
-      const cancelling = answeringAfter(() => user.call({ action: 'cancel', runId }));
+      const cancelling = createDelayedModel(() => user.call({ action: 'cancel', runId }));
       const { state } = await user.tailor(runId, {
-        model: index % 2 ? answering('nonsense') : cancelling,
+        model: index % 2 ? createStubModel('nonsense') : cancelling,
       });
       expect(state).toBe('failed');
       await changeAsServer(user.id, collections.tailorRuns, runId);

@@ -21,14 +21,14 @@ export const RESET_DATE = '2027-04-15';
 export const SUMMARY = 'Analyst who builds reports.';
 export const REWRITE = { sections: [{ ref: 's1', body: 'Analyst who builds SQL reports.' }] };
 
-export const answering = (answer) => ({ answer: async () => answer });
+export const createStubModel = (answer) => ({ answer: async () => answer });
 
 /** A model that does `meanwhile` before it answers, as if that happened while it was thinking. */
-export const answeringAfter = (meanwhile, answer = REWRITE) => ({
+export const createDelayedModel = (meanwhile, answer = REWRITE) => ({
   answer: () => Promise.resolve(meanwhile()).then(() => answer),
 });
 
-export const section = (key, kind, body, more = {}) => ({
+export const createSection = (key, kind, body, more = {}) => ({
   key,
   kind,
   heading: kind,
@@ -50,13 +50,13 @@ export const cv = createRecord('cv', {
   applicationId: 'role',
   settings: DEFAULT_SETTINGS,
   sections: [
-    section('summary', 'summary', SUMMARY),
-    section('job', 'job', '• Trained staff\n• Wrote SQL reports'),
+    createSection('summary', 'summary', SUMMARY),
+    createSection('job', 'job', '• Trained staff\n• Wrote SQL reports'),
   ],
 });
 
 /** A new account with a role, evidence and a tailored CV, and ways to call the handler as them. */
-export async function aiUser({
+export async function createAiUser({
   limit = 5,
   used = 0,
   aiConsent = true,
@@ -102,7 +102,7 @@ export async function aiUser({
   );
 
   const call = (request, server = {}) =>
-    handleAiCall({ db, model: answering(REWRITE), clock: () => NOW, ...server }, id, request);
+    handleAiCall({ db, model: createStubModel(REWRITE), clock: () => NOW, ...server }, id, request);
   return {
     id,
     records,

@@ -7,7 +7,7 @@ import { reauthenticateUser } from '../../src/services/account/passwords';
 import { callServer } from '../../src/services/firebase/callServer';
 import { keepDraft } from '../../src/sync/drafts';
 import { buildDocumentRecords } from '../fixtures/documents';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
@@ -35,7 +35,7 @@ test('the native switch withdraws consent', async () => {
   fireEvent(screen.getByLabelText('Allow AI help'), 'valueChange', false);
   await settle();
 
-  expect(stored(collections.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
+  expect(listStoredRecords(collections.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
 });
 
 test('signing out deletes cached exports', async () => {

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp } from './support/openApp';
 import { pressElement } from './support/userActions';
 
@@ -42,7 +42,7 @@ test('the status chip on a card saves a status change', async () => {
   await pressElement('menuitem', 'Applied');
   await pressElement('button', 'Move');
 
-  expect(stored(collections.applications)).toMatchObject([{ status: 'applied' }]);
+  expect(listStoredRecords(collections.applications)).toMatchObject([{ status: 'applied' }]);
 });
 
 test('the system pickers set the date and time of an interview', async () => {
@@ -53,7 +53,7 @@ test('the system pickers set the date and time of an interview', async () => {
   await pickDate('Time', interviewStart);
   await pressElement('button', 'Save');
 
-  expect(stored(collections.applications)[0].interviews).toMatchObject([
+  expect(listStoredRecords(collections.applications)[0].interviews).toMatchObject([
     { date: '2027-03-01', time: '14:30' },
   ]);
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { collections } from '../../src/domain/records/collections';
-import { ORIGINAL, readyToTailor, withTailoredCv } from '../fixtures/tailoring';
-import { stored } from './support/fakeDatabase';
+import { ORIGINAL, readyToTailor, buildTailoredCvSeed } from '../fixtures/tailoring';
+import { listStoredRecords } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
@@ -32,7 +32,7 @@ test('typing saves the CV', async () => {
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await settle(1000);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
-  expect(stored(collections.cvs)[0].sections[0].lines[0].text).toBe('Analyst and coach.');
+  expect(listStoredRecords(collections.cvs)[0].sections[0].lines[0].text).toBe('Analyst and coach.');
 });
 
 test('the toolbar moves the line that contains the cursor', async () => {
@@ -80,7 +80,7 @@ test('pasted lines become bullets', async () => {
 });
 
 test('one tap puts the bullet that answers the role first', async () => {
-  await openApp('/cvs/tailored', { records: withTailoredCv() });
+  await openApp('/cvs/tailored', { records: buildTailoredCvSeed() });
   fireEvent.press(screen.getByRole('button', { name: 'Pick for this role' }));
   await settle();
   expect(getJobLines()).toEqual([SECOND_BULLET, FIRST_BULLET]);

@@ -3,8 +3,8 @@ import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
-import { skill } from '../unit/evidence/builders';
-import { stored } from './support/fakeDatabase';
+import { createSkill } from '../unit/evidence/builders';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 import { pressButton } from './support/userActions';
 
@@ -73,7 +73,7 @@ test('an achievement is inserted at the letter’s selection', async () => {
   await settle();
   await pressButton('Insert: Built stock forecasts in Python');
   await settle(1000);
-  expect(stored(collections.letter('role'))[0].lines[2].text).toBe(
+  expect(listStoredRecords(collections.letter('role'))[0].lines[2].text).toBe(
     'First. I built stock forecasts in Python. Second.',
   );
 });
@@ -96,7 +96,7 @@ test('a project is saved with only its name', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Project' }));
   fireEvent.changeText(screen.getByLabelText('Project name'), 'Bus tracker');
   await pressButton('Save');
-  expect(stored(collections.evidence)).toMatchObject([
+  expect(listStoredRecords(collections.evidence)).toMatchObject([
     { category: 'project', title: 'Bus tracker' },
   ]);
 });
@@ -107,13 +107,13 @@ test('a language is saved with its level', async () => {
   fireEvent.changeText(screen.getByLabelText('Language'), 'German');
   fireEvent.changeText(screen.getByLabelText('Level (optional)'), 'B2');
   await pressButton('Save');
-  expect(stored(collections.evidence)).toMatchObject([
+  expect(listStoredRecords(collections.evidence)).toMatchObject([
     { name: 'German', isLanguage: true, proficiency: 'B2' },
   ]);
 });
 
 test('existing skills are put in a group together', async () => {
-  const skills = [skill('SQL'), skill('Python')];
+  const skills = [createSkill('SQL'), createSkill('Python')];
   await openApp('/evidence', {
     records: skills.map((item) => insertRecord(collections.evidence, item)),
   });
@@ -121,5 +121,5 @@ test('existing skills are put in a group together', async () => {
   fireEvent.changeText(screen.getByLabelText('Group name'), 'Data');
   for (const { name } of skills) fireEvent.press(screen.getByRole('checkbox', { name }));
   await pressButton('Save');
-  expect(stored(collections.evidence)).toMatchObject([{ group: 'Data' }, { group: 'Data' }]);
+  expect(listStoredRecords(collections.evidence)).toMatchObject([{ group: 'Data' }, { group: 'Data' }]);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { chooseFile } from './support/documentPicker';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 import { pressButton } from './support/userActions';
 
@@ -19,7 +19,7 @@ test('a Word CV from the document picker is saved as evidence', async () => {
 
   await pressButton('Import 9 items');
 
-  expect(stored(collections.evidence)).toHaveLength(8);
+  expect(listStoredRecords(collections.evidence)).toHaveLength(8);
 });
 
 test('an import of pasted text leads on to the first CV', async () => {
@@ -30,7 +30,7 @@ test('an import of pasted text leads on to the first CV', async () => {
 
   await pressButton(/^Open your first CV/);
 
-  expect(app.getPathname()).toBe(`/cvs/${stored(collections.cvs)[0].id}`);
+  expect(app.getPathname()).toBe(`/cvs/${listStoredRecords(collections.cvs)[0].id}`);
 });
 
 test('the picker’s copy of a file is deleted once it is read', async () => {
@@ -54,7 +54,7 @@ test('a bullet is moved to another job from its menu', async () => {
   await settle();
   await pressButton('Import 3 items');
 
-  const evidence = stored(collections.evidence);
+  const evidence = listStoredRecords(collections.evidence);
   const { experienceId } = evidence.find(({ kind }) => kind === 'achievement');
   expect(evidence.find(({ id }) => id === experienceId).title).toBe('Baker');
 });
@@ -66,5 +66,5 @@ test('the guided steps make a first CV', async () => {
 
   await pressButton('Make my CV');
 
-  expect(app.getPathname()).toBe(`/cvs/${stored(collections.cvs)[0].id}`);
+  expect(app.getPathname()).toBe(`/cvs/${listStoredRecords(collections.cvs)[0].id}`);
 });

@@ -2,14 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { application } from '../unit/applications/builders';
-import { achievement, experience } from '../unit/evidence/builders';
+import { createAchievement, createExperience } from '../unit/evidence/builders';
 import { confirmItems, createAnswers, giveVerdict } from '../unit/fit/builders';
 import { openApp, setAirplaneMode } from './support/openApp';
 import { pressElement } from './support/userActions';
 
-const mentored = achievement('Mentored two students');
-const floodRepair = achievement('Reopened after a flood');
-const job = experience('Staff Nurse', { startDate: '2020-01', endDate: '2022-03' });
+const mentored = createAchievement('Mentored two students');
+const floodRepair = createAchievement('Reopened after a flood');
+const job = createExperience('Staff Nurse', { startDate: '2020-01', endDate: '2022-03' });
 
 function openRole(route: string, requirements: string[], ...answers) {
   return openApp(`/applications/role/${route}`, {

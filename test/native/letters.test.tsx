@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { insertAnswer, readyToWrite } from '../fixtures/letters';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 import { pressButton } from './support/userActions';
@@ -17,7 +17,7 @@ test('a first draft is saved with the sentence typed into its prompt', async () 
   await pressButton('Write a first draft');
   fireEvent.changeText(screen.getByPlaceholderText(/^Why do you want/), 'I like your shops.');
   await settle(1000);
-  expect(getBody(stored(collections.letter('role'))[0].lines)).toContain(
+  expect(getBody(listStoredRecords(collections.letter('role'))[0].lines)).toContain(
     'I like your shops.\n\nAs Junior Analyst at Contoso, I built stock forecasts in Python.',
   );
 });

@@ -4,7 +4,7 @@ import 'unpdf/pdfjs';
 import { collections } from '@/domain/records/collections';
 import { loadPdfLibrary } from '@/services/importing/pdfLibrary';
 import { chooseFile } from './support/documentPicker';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp } from './support/openApp';
 import { pressButton } from './support/userActions';
 
@@ -31,7 +31,7 @@ test('a PDF CV is saved as evidence', async () => {
     buildPdf(['Ada Marsh', 'Experience', 'Night Baker, Hollin Loaf Ltd, 2019 - 2023']),
   );
   await pressButton(/^Import \d/);
-  expect(stored(collections.evidence)).toMatchObject([
+  expect(listStoredRecords(collections.evidence)).toMatchObject([
     { title: 'Night Baker', employer: 'Hollin Loaf Ltd' },
   ]);
 });

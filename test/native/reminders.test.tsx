@@ -4,7 +4,7 @@ import { collections } from '@/domain/records/collections';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { DEFAULT_PREFERENCES } from '@/types/preferences.types';
 import { buildApplication } from '../support/applications';
-import { stored, write } from './support/fakeDatabase';
+import { listStoredRecords, writeRecords } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
 import { device, resetDevice, tapNotification } from './support/fakeNotifications';
 import { openApp, settle } from './support/openApp';
@@ -61,9 +61,9 @@ test('a permission given in Settings takes effect on the return from the backgro
 
 test('a date changed on another device moves its reminder', async () => {
   await openApp('/applications', { records });
-  const [application] = stored(collections.applications);
+  const [application] = listStoredRecords(collections.applications);
   await act(() =>
-    write(MEMBER.userId, buildFieldChanges(application, { followUpDate: '2099-04-02' })),
+    writeRecords(MEMBER.userId, buildFieldChanges(application, { followUpDate: '2099-04-02' })),
   );
   await settle();
   expect(getScheduledTimes()).toEqual([new Date(2099, 3, 2, 9)]);

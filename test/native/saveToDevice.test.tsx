@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { collections } from '@/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords } from '../fixtures/documents';
 import { readZipEntry } from '../support/readBack';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 import { pressButton, returnFromBackground } from './support/userActions';
 
@@ -51,7 +51,7 @@ test('cancelling the picker leaves no sent copy', async () => {
   await openCv();
   await saveWordFile();
   expect(screen.getByText('The export was cancelled.')).toBeOnTheScreen();
-  expect(stored(collections.sent('northwind'))).toEqual([]);
+  expect(listStoredRecords(collections.sent('northwind'))).toEqual([]);
 });
 
 test('a folder that cannot be written to gets a message', async () => {
@@ -66,8 +66,8 @@ test('"Mark as applied" records the saved copy as sent, after a return from the 
   await saveWordFile();
   await returnFromBackground();
   await pressButton('Mark as applied');
-  const [copy] = stored(collections.sent('northwind'));
-  expect(stored(collections.applications)).toMatchObject([
+  const [copy] = listStoredRecords(collections.sent('northwind'));
+  expect(listStoredRecords(collections.applications)).toMatchObject([
     { status: 'applied', sentCvId: copy.id },
   ]);
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 import { pressElement } from './support/userActions';
 
@@ -15,7 +15,7 @@ async function startSelecting() {
   await settle();
 }
 
-const getStatuses = () => stored(collections.applications).map(({ status }) => status);
+const getStatuses = () => listStoredRecords(collections.applications).map(({ status }) => status);
 
 test('a long press starts a selection, which closes together and has one Undo', async () => {
   await startSelecting();

@@ -10,7 +10,7 @@ import { Linking, Platform } from 'react-native';
 import { collections } from '@/domain/records/collections';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { ADVERT_TEXT, buildJobPage } from '../fixtures/adverts';
-import { stored } from './support/fakeDatabase';
+import { listStoredRecords } from './support/fakeDatabase';
 import { MEMBER, setSignedIn } from './support/fakeIdentity';
 import { openApp, settle } from './support/openApp';
 import { pressButton } from './support/userActions';
@@ -75,7 +75,7 @@ describe('a shared advert', () => {
     const app = await startAppByShare();
     await pressButton('Save');
 
-    const [application] = stored(collections.applications);
+    const [application] = listStoredRecords(collections.applications);
     expect(application).toMatchObject({ title: 'Night Baker', deadline: '2099-01-24' });
     expect(app.getPathname()).toBe(`/applications/${application.id}`);
   });
@@ -127,7 +127,7 @@ describe('a shared link', () => {
     await startAppByShare();
     await pressButton('Read the page');
     await pressButton('Save');
-    expect(stored(collections.applications)).toMatchObject([
+    expect(listStoredRecords(collections.applications)).toMatchObject([
       { employer: 'Hollin Loaf', url: LINK, requirements: ['Two years in a craft bakery'] },
     ]);
   });

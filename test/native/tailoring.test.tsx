@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
-import { usageChange } from '../../dev/seed/plans';
+import { buildUsageChange } from '../../dev/seed/plans';
 import { getBody } from '../../src/domain/lines/lineText';
 import { collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
-import { readyToTailor, SUGGESTED, withReadyRun } from '../fixtures/tailoring';
-import { stored } from './support/fakeDatabase';
+import { readyToTailor, SUGGESTED, buildReadyRunSeed } from '../fixtures/tailoring';
+import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, settle } from './support/openApp';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -50,49 +50,49 @@ test('Allow in the bottom sheet enables a run', async () => {
 });
 
 test('Acceptance 8: export is blocked, and the undecided card is highlighted', async () => {
-  await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
+  await openApp('/cvs/tailored/review', { records: buildReadyRunSeed(TWO_DECIDED) });
   await pressButton('Export PDF');
   const card = within(screen.getByLabelText('Skills'));
   expect(card.getByText('Decide this one before you export.')).toBeOnTheScreen();
 });
 
 test('Accept writes the suggestion to the CV', async () => {
-  await openApp('/cvs/tailored/review', { records: withReadyRun(TWO_DECIDED) });
+  await openApp('/cvs/tailored/review', { records: buildReadyRunSeed(TWO_DECIDED) });
   await pressButton('Accept');
-  const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
+  const { sections } = listStoredRecords(collections.cvs).find(({ id }) => id === 'tailored');
   expect(getBody(sections.at(-1).lines)).toBe(SUGGESTED.skills);
 });
 
 test('unticking a line of an accepted suggestion restores its original', async () => {
   await openApp('/cvs/tailored/review', {
-    records: withReadyRun({ decisions: { job: 'accepted' } }),
+    records: buildReadyRunSeed({ decisions: { job: 'accepted' } }),
   });
   fireEvent.press(screen.getByRole('checkbox', { name: 'Trained 14 new starters' }));
   await settle();
-  const { sections } = stored(collections.cvs).find(({ id }) => id === 'tailored');
+  const { sections } = listStoredRecords(collections.cvs).find(({ id }) => id === 'tailored');
   expect(sections[1].lines.at(-1).text).toBe('Trained 4 new starters');
 });
 
 test('saving empty own wording asks first', async () => {
-  await openApp('/cvs/tailored/review', { records: withReadyRun() });
+  await openApp('/cvs/tailored/review', { records: buildReadyRunSeed() });
   await pressButton('Write my own');
   fireEvent.changeText(screen.getByLabelText('Your wording'), ' ');
   await pressButton('Save');
   expect(screen.getByText('Leave this section empty?')).toBeOnTheScreen();
-  expect(stored(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain(
+  expect(listStoredRecords(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain(
     'custom',
   );
 });
 
 test('decisions are disabled offline', async () => {
-  await openApp('/cvs/tailored/review', { records: withReadyRun() });
+  await openApp('/cvs/tailored/review', { records: buildReadyRunSeed() });
   await setAirplaneMode(true);
   for (const name of ['Accept', 'Keep original', 'Write my own', 'Discard'])
     expect(getLastButton(name)).toBeDisabled();
 });
 
 test('the runs come back at the reset while the screen is open', async () => {
-  await openApp('/applications/role/tailor', { records: [...readyToTailor, usageChange(30)] });
+  await openApp('/applications/role/tailor', { records: [...readyToTailor, buildUsageChange(30)] });
   expect(screen.getByText('0 of 30 AI runs left')).toBeOnTheScreen();
 
   jest.setSystemTime(addMonths(Date.now(), 1));

@@ -7,7 +7,7 @@ import { newApplicationChanges } from '../../src/domain/applications/newApplicat
 import { applicationCollections, collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
-import { server, stored } from './support/fakeDatabase';
+import { server, listStoredRecords } from './support/fakeDatabase';
 import { openApp, settle } from './support/openApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -19,7 +19,7 @@ async function pressControl(role: string, name: string | RegExp) {
 
 /** The response of the `exportRecords` callable for the fake database's records. */
 function buildExportResponse() {
-  const nestedPaths = stored(collections.applications).flatMap(({ id }) =>
+  const nestedPaths = listStoredRecords(collections.applications).flatMap(({ id }) =>
     Object.values(applicationCollections).map((getCollection) => getCollection(id).path),
   );
   const documents = [collections.applications.path, ...nestedPaths].flatMap((path) =>
@@ -40,7 +40,7 @@ test('a workbook from the document picker is imported', async () => {
 
   await pressControl('button', 'Import 1 row');
 
-  expect(stored(collections.applications)).toMatchObject([
+  expect(listStoredRecords(collections.applications)).toMatchObject([
     { title: 'Data Analyst', status: 'interviewing', appliedDate: '2026-03-24' },
   ]);
 });
@@ -57,7 +57,7 @@ test('a row whose status has moved on updates its application', async () => {
 
   await pressControl('button', 'Update 1 application');
 
-  expect(stored(collections.applications)).toMatchObject([{ id: 'cook', outcome: 'rejected' }]);
+  expect(listStoredRecords(collections.applications)).toMatchObject([{ id: 'cook', outcome: 'rejected' }]);
 });
 
 test('a missing title is entered in the row’s dialog', async () => {
@@ -84,5 +84,5 @@ test('the JSON file from the share sheet restores a sent copy in an empty accoun
   await chooseFile('data.json', json);
   await pressControl('button', /^Import \d+ items/);
 
-  expect(stored(collections.sent('fabrikam'))).toHaveLength(1);
+  expect(listStoredRecords(collections.sent('fabrikam'))).toHaveLength(1);
 });

@@ -9,13 +9,13 @@ import {
 } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import { collections } from '../../src/domain/records/collections';
-import { COLLECTIONS, OPERATIONS, pathOf } from './collections';
+import { COLLECTIONS, OPERATIONS, getDocumentPath } from './collections';
 import { addSyncFields, isAllowed, PEOPLE, setUpDatabase, TOMBSTONE } from './database';
 import { ACCOUNT, PLAN } from './samples';
 
 const { store, clientOf } = setUpDatabase('access');
 
-async function operationsOpenTo(person, path: string, { data, edit }) {
+async function listAllowedOperations(person, path: string, { data, edit }) {
   const target = doc(clientOf(person), path);
   const create = await isAllowed(setDoc(target, addSyncFields(data)));
   await store(path, data);
@@ -46,9 +46,9 @@ test('the table has every collection that the app uses under an account', () => 
 describe.each(COLLECTIONS)('$name', (row) => {
   test.each(PEOPLE)('as the %s', async (person) => {
     // A sign-in without an account record tries its own id, where an owner check alone would pass.
-    const path = pathOf(row.collection, row.id, person === 'accountless' ? person : 'owner');
+    const path = getDocumentPath(row.collection, row.id, person === 'accountless' ? person : 'owner');
     const expected = person === 'owner' ? row.ownerMay : [];
-    expect(await operationsOpenTo(person, path, row)).toEqual(expected);
+    expect(await listAllowedOperations(person, path, row)).toEqual(expected);
   });
 });
 
@@ -57,7 +57,7 @@ describe('account', () => {
 
   test.each(PEOPLE)('as the %s', async (person) => {
     const expected = person === 'owner' ? ['get', 'update'] : [];
-    expect(await operationsOpenTo(person, 'accounts/owner', consent)).toEqual(expected);
+    expect(await listAllowedOperations(person, 'accounts/owner', consent)).toEqual(expected);
   });
 
   test('a sign-in can learn that it has none, and cannot make one', async () => {
@@ -72,14 +72,14 @@ describe('plan', () => {
   test.each(PEOPLE)('as the %s', async (person) => {
     const raise = { data: PLAN, edit: { monthlyAiRuns: 500 } };
     const expected = person === 'owner' ? ['get'] : [];
-    expect(await operationsOpenTo(person, `plans/${ACCOUNT.planId}`, raise)).toEqual(expected);
+    expect(await listAllowedOperations(person, `plans/${ACCOUNT.planId}`, raise)).toEqual(expected);
   });
 });
 
 describe.each(['pendingDeletions', 'roles'])('the root collection %s', (collectionName) => {
   test.each(PEOPLE)('is closed to the %s', async (person) => {
     const sample = { data: { admin: false }, edit: { admin: true } };
-    expect(await operationsOpenTo(person, `${collectionName}/${person}`, sample)).toEqual([]);
+    expect(await listAllowedOperations(person, `${collectionName}/${person}`, sample)).toEqual([]);
   });
 });
 

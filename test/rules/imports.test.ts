@@ -12,7 +12,7 @@ import { createDocumentWrites } from '../../src/domain/records/storedFormat';
 import { CV_TEXT } from '../fixtures/cvFiles';
 import { BACKUP_JSON, FILE } from '../unit/backup/sampleData';
 import { preview } from '../unit/tracker/importing';
-import { pathOf } from './collections';
+import { getDocumentPath } from './collections';
 import { addSyncFields, isAllowed, PEOPLE, setUpDatabase } from './database';
 
 const { clientOf } = setUpDatabase('imports');
@@ -38,7 +38,7 @@ function commitAs(person, changes) {
   const client = clientOf(person);
   const batch = writeBatch(client);
   for (const write of changes.flatMap((change) => createDocumentWrites(change, change.record, 1)))
-    batch.set(doc(client, pathOf(write, write.id)), addSyncFields(write.fields));
+    batch.set(doc(client, getDocumentPath(write, write.id)), addSyncFields(write.fields));
   return isAllowed(batch.commit());
 }
 

@@ -1,6 +1,6 @@
 // Whatever a user writes has every field here, each text and list at its limit.
 const text = (length: number) => 'é'.repeat(length);
-const many = (count: number, item: unknown) => Array.from({ length: count }, () => item);
+const repeatItem = (count: number, item: unknown) => Array.from({ length: count }, () => item);
 
 export const INSTANT = '2027-03-01T09:30:00.000Z';
 const DAY = '2027-12-31';
@@ -30,7 +30,7 @@ const LETTERHEAD = {
   email: EMAIL,
   phone: text(50),
   location: text(200),
-  links: many(10, LINK),
+  links: repeatItem(10, LINK),
   extraLine: text(300),
 };
 export const PROFILE = { ...TIMESTAMPS, ...LETTERHEAD, summary: text(5000) };
@@ -73,12 +73,12 @@ export const APPLICATION = {
   employer: text(200),
   location: text(200),
   url: LINK,
-  requirements: many(50, text(300)),
+  requirements: repeatItem(50, text(300)),
   deadline: DAY,
   salaryNote: text(300),
-  desirableRequirements: many(50, text(300)),
+  desirableRequirements: repeatItem(50, text(300)),
   source: text(60),
-  tags: many(10, text(30)),
+  tags: repeatItem(10, text(30)),
   priority: 'high',
   status: 'closed',
   statusDate: DAY,
@@ -89,7 +89,7 @@ export const APPLICATION = {
   offerDate: DAY,
   followUpDate: DAY,
   followedUpDate: DAY,
-  interviews: many(12, {
+  interviews: repeatItem(12, {
     id: ID,
     date: DAY,
     time: '14:30',
@@ -101,12 +101,12 @@ export const APPLICATION = {
     isDebriefSkipped: true,
   }),
   offer: { amount: 1e12, currency: 'EUR', period: 'year', terms: text(2000), replyByDate: DAY },
-  contacts: many(12, { id: ID, name: text(200), role: text(200), email: EMAIL, phone: text(50) }),
+  contacts: repeatItem(12, { id: ID, name: text(200), role: text(200), email: EMAIL, phone: text(50) }),
   cvId: ID,
   sentCvId: ID,
   sentLetterId: ID,
   sentStatementId: ID,
-  assumedSentIds: many(3, ID),
+  assumedSentIds: repeatItem(3, ID),
 };
 export const POSTING = { ...TIMESTAMPS, postingText: text(20_000) };
 export const NOTE = { ...TIMESTAMPS, text: text(5000) };
@@ -120,7 +120,7 @@ export const EVENT = {
 };
 export const FIT_ANSWERS = {
   ...TIMESTAMPS,
-  answers: many(100, {
+  answers: repeatItem(100, {
     key: text(300),
     verdict: 'gap',
     items: [{ key: ID, decision: 'dismissed' }],
@@ -128,7 +128,7 @@ export const FIT_ANSWERS = {
 };
 export const ASSESSMENT = {
   createdAt: INSTANT,
-  rows: many(50, { requirement: text(300), coverage: 'partial', evidenceIds: many(20, ID) }),
+  rows: repeatItem(50, { requirement: text(300), coverage: 'partial', evidenceIds: repeatItem(20, ID) }),
 };
 
 const PAGE = {
@@ -147,7 +147,7 @@ const PAGE = {
     inlinesShortSections: true,
   },
 };
-const SECTIONS = many(80, {
+const SECTIONS = repeatItem(80, {
   key: ID,
   kind: 'job',
   heading: 'Work',
@@ -156,7 +156,7 @@ const SECTIONS = many(80, {
 const LETTER_TEXT = {
   recipient: text(500),
   subject: text(500),
-  lines: many(500, { id: ID, text: text(20) }),
+  lines: repeatItem(500, { id: ID, text: text(20) }),
 };
 
 export const CV = {
@@ -183,11 +183,11 @@ export const LETTER = {
   ...PAGE,
   ...LETTER_TEXT,
   dismissedWarnings: CV.dismissedWarnings,
-  earlierNames: many(30, text(200)),
+  earlierNames: repeatItem(30, text(200)),
 };
 export const FORM_ANSWERS = {
   ...TIMESTAMPS,
-  answers: many(40, {
+  answers: repeatItem(40, {
     id: ID,
     question: text(1000),
     limit: { count: 250, unit: 'words' },

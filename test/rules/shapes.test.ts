@@ -2,7 +2,7 @@ import { doc, setDoc } from 'firebase/firestore';
 import * as v from 'valibot';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { collections, MAIN } from '../../src/domain/records/collections';
-import { pathOf, USER_WRITTEN } from './collections';
+import { getDocumentPath, USER_WRITTEN } from './collections';
 import { addSyncFields, isAllowed, setUpDatabase, TOMBSTONE } from './database';
 import { APPLICATION, EVIDENCE } from './samples';
 
@@ -11,8 +11,8 @@ const { clientOf } = setUpDatabase('shapes');
 const revisions = new Map<string, number>();
 beforeEach(() => revisions.clear());
 
-async function rulesAccept(collection, id: string, data: object) {
-  const target = doc(clientOf('owner'), pathOf(collection, id));
+async function isAcceptedByRules(collection, id: string, data: object) {
+  const target = doc(clientOf('owner'), getDocumentPath(collection, id));
   const revision = (revisions.get(target.path) ?? 0) + 1;
   const accepted = await isAllowed(
     setDoc(target, addSyncFields(JSON.parse(JSON.stringify(data)), revision)),
@@ -24,24 +24,24 @@ async function rulesAccept(collection, id: string, data: object) {
   return accepted;
 }
 
-const schemaAccepts = (collection, id: string, data: object) =>
+const isAcceptedBySchema = (collection, id: string, data: object) =>
   v.is(collection.schema, { ...data, id });
 
 /** A schema's fields, or those of the variant that the sample belongs to. */
-function fieldsOf(schema, sample): [string, unknown][] {
+function listFields(schema, sample): [string, unknown][] {
   const variant = schema.options?.find(({ entries }) => entries.kind.literal === sample.kind);
   return Object.entries((variant ?? schema.wrapped ?? schema).entries);
 }
 
 /** Values near a field's limit, outside its type, and each of its listed choices. */
-function substitutes(schema, value): [string, unknown][] {
+function listSubstitutes(schema, value): [string, unknown][] {
   const others = [undefined, null, true, -1, '', ' ', 'word', [], {}];
   const choices = (schema.wrapped ?? schema).options?.filter((option) => !option.entries) ?? [];
   const found = [...others, ...choices].map((other) => [`= ${JSON.stringify(other)}`, other]);
   if (typeof value === 'string') return [...found, ['one longer', `${value}1`]];
   if (typeof value === 'number') return [...found, ['a half more', value + 0.5]];
   if (typeof value === 'boolean') return found;
-  if (!Array.isArray(value)) return [...found, ...variations(schema, value)];
+  if (!Array.isArray(value)) return [...found, ...listVariations(schema, value)];
   const [item] = value;
   const items = typeof item === 'string' ? [`${item}1`, '', 'two\nlines', 7, null] : [];
   return [
@@ -52,12 +52,12 @@ function substitutes(schema, value): [string, unknown][] {
 }
 
 /** The sample with one field changed, in every way, each with a label. */
-function variations(schema, sample): [string, object][] {
-  return fieldsOf(schema, sample)
+function listVariations(schema, sample): [string, object][] {
+  return listFields(schema, sample)
     .filter(([field]) => field !== 'id')
     .flatMap(([field, fieldSchema]) => {
       expect(sample, 'the sample needs every field of its schema').toHaveProperty(field);
-      return substitutes(fieldSchema, sample[field]).map(([label, value]) => [
+      return listSubstitutes(fieldSchema, sample[field]).map(([label, value]) => [
         `${field} ${label}`,
         { ...sample, [field]: value },
       ]);
@@ -66,16 +66,16 @@ function variations(schema, sample): [string, object][] {
 
 describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
   test('the largest one is accepted', async () => {
-    expect(schemaAccepts(collection, id, data)).toBe(true);
-    expect(await rulesAccept(collection, id, data)).toBe(true);
+    expect(isAcceptedBySchema(collection, id, data)).toBe(true);
+    expect(await isAcceptedByRules(collection, id, data)).toBe(true);
   });
 
   test('the rules and the schema agree on every field', async () => {
     const disagreements = [];
-    for (const [label, changed] of variations(collection.schema, data)) {
+    for (const [label, changed] of listVariations(collection.schema, data)) {
       // The app stores what the schema gives back, in which a blank field has become an absent one.
       const { success, output } = v.safeParse(collection.schema, { ...changed, id });
-      const accepted = await rulesAccept(
+      const accepted = await isAcceptedByRules(
         collection,
         id,
         success ? { ...output, id: undefined } : changed,
@@ -87,8 +87,8 @@ describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
   });
 
   test('an unknown field or an ill-formed id is refused', async () => {
-    expect(await rulesAccept(collection, id, { ...data, admin: true })).toBe(false);
-    expect(await rulesAccept(collection, id === MAIN ? 'second' : 'a'.repeat(65), data)).toBe(
+    expect(await isAcceptedByRules(collection, id, { ...data, admin: true })).toBe(false);
+    expect(await isAcceptedByRules(collection, id === MAIN ? 'second' : 'a'.repeat(65), data)).toBe(
       false,
     );
   });
@@ -106,8 +106,8 @@ test.each([
 ])('a job or a degree from %s to %s: %s', async (startDate, endDate, expected) => {
   for (const item of EVIDENCE.filter((sample) => 'endDate' in sample)) {
     const dated = { ...item, startDate, endDate };
-    expect(schemaAccepts(collections.evidence, 'one', dated)).toBe(expected);
-    expect(await rulesAccept(collections.evidence, 'one', dated)).toBe(expected);
+    expect(isAcceptedBySchema(collections.evidence, 'one', dated)).toBe(expected);
+    expect(await isAcceptedByRules(collections.evidence, 'one', dated)).toBe(expected);
   }
 });
 
@@ -118,8 +118,8 @@ test.each([
 ])('%s without an employer or dates: %s', async (category, expected) => {
   const { startDate: _start, endDate: _end, ...undated } = EVIDENCE[0];
   const experience = { ...undated, category, employer: '' };
-  expect(schemaAccepts(collections.evidence, 'one', experience)).toBe(expected);
-  expect(await rulesAccept(collections.evidence, 'one', experience)).toBe(expected);
+  expect(isAcceptedBySchema(collections.evidence, 'one', experience)).toBe(expected);
+  expect(await isAcceptedByRules(collections.evidence, 'one', experience)).toBe(expected);
 });
 
 test.each([
@@ -133,6 +133,6 @@ test.each([
   ['a thirty-second day', { deadline: '2027-01-32' }, false],
 ])('an application with %s', async (_name, fields, expected) => {
   const application = { ...APPLICATION, ...fields };
-  expect(schemaAccepts(collections.applications, 'one', application)).toBe(expected);
-  expect(await rulesAccept(collections.applications, 'one', application)).toBe(expected);
+  expect(isAcceptedBySchema(collections.applications, 'one', application)).toBe(expected);
+  expect(await isAcceptedByRules(collections.applications, 'one', application)).toBe(expected);
 });

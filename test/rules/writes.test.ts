@@ -12,18 +12,18 @@ import { collections, MAIN } from '../../src/domain/records/collections';
 import { RECEIPTS_PATH } from '../../src/domain/records/retention';
 import { CV_LIMITS } from '../../src/types/cv.types';
 import { allowsWrite } from '../support/fakeRules';
-import { COLLECTIONS, pathOf, USER_WRITTEN } from './collections';
+import { COLLECTIONS, getDocumentPath, USER_WRITTEN } from './collections';
 import { addSyncFields, isAllowed, setUpDatabase, TOMBSTONE } from './database';
 import { APPLICATION, EVENT, INSTANT, POSTING, RUN, SUGGESTION } from './samples';
 
 const { store, storeFormat1, clientOf } = setUpDatabase('writes');
-const own = (collection, id = 'one') => doc(clientOf('owner'), pathOf(collection, id));
+const getOwnDocument = (collection, id = 'one') => doc(clientOf('owner'), getDocumentPath(collection, id));
 
 const REVISED = USER_WRITTEN.filter(({ collection }) => collection.writer === 'owner');
 
 test.each(REVISED)('$name takes only its next revision', async ({ collection, id, data }) => {
   const write = (fields: object, revision: number) =>
-    isAllowed(setDoc(own(collection, id), addSyncFields(fields, revision)));
+    isAllowed(setDoc(getOwnDocument(collection, id), addSyncFields(fields, revision)));
 
   expect(await write(data, 2), 'an edit to a record that does not exist').toBe(false);
   expect(await write(data, 1)).toBe(true);
@@ -42,27 +42,27 @@ describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
     ['a later format', { ...addSyncFields(data), schemaVersion: 3 }],
     ['content in its tombstone', addSyncFields({ ...data, ...TOMBSTONE })],
   ])('is denied with %s', async (_name, fields) => {
-    expect(await isAllowed(setDoc(own(collection, id), fields))).toBe(false);
+    expect(await isAllowed(setDoc(getOwnDocument(collection, id), fields))).toBe(false);
   });
 });
 
 test('a format 1 document without a revision takes revision 1', async () => {
-  await storeFormat1(pathOf(collections.events('one'), 'one'), EVENT);
-  expect(await isAllowed(setDoc(own(collections.events('one')), addSyncFields(TOMBSTONE)))).toBe(
+  await storeFormat1(getDocumentPath(collections.events('one'), 'one'), EVENT);
+  expect(await isAllowed(setDoc(getOwnDocument(collections.events('one')), addSyncFields(TOMBSTONE)))).toBe(
     true,
   );
 });
 
 describe('a receipt', () => {
-  const receipt = () => own({ path: RECEIPTS_PATH });
+  const getReceipt = () => getOwnDocument({ path: RECEIPTS_PATH });
 
   test('can be created only once', async () => {
-    const create = () => isAllowed(setDoc(receipt(), { syncedAt: serverTimestamp() }));
+    const create = () => isAllowed(setDoc(getReceipt(), { syncedAt: serverTimestamp() }));
     expect([await create(), await create()]).toEqual([true, false]);
   });
 
   test('holds nothing but the server’s time', async () => {
-    expect(await isAllowed(setDoc(receipt(), { syncedAt: serverTimestamp(), text: 'a' }))).toBe(
+    expect(await isAllowed(setDoc(getReceipt(), { syncedAt: serverTimestamp(), text: 'a' }))).toBe(
       false,
     );
   });
@@ -73,14 +73,14 @@ describe('a receipt', () => {
   ])(
     'that names a %s parent is allowed only if that is stored',
     async (_state, parentFields, expected) => {
-      await store(pathOf(collections.applications, 'one'), parentFields);
+      await store(getDocumentPath(collections.applications, 'one'), parentFields);
       const fields = { syncedAt: serverTimestamp(), parent: { path: 'applications', id: 'one' } };
-      expect(await isAllowed(setDoc(receipt(), fields))).toBe(expected);
+      expect(await isAllowed(setDoc(getReceipt(), fields))).toBe(expected);
     },
   );
 
   test('is closed to other users', async () => {
-    const others = doc(clientOf('neighbour'), receipt().path);
+    const others = doc(clientOf('neighbour'), getReceipt().path);
     expect(await isAllowed(getDoc(others))).toBe(false);
     expect(await isAllowed(setDoc(others, { syncedAt: serverTimestamp() }))).toBe(false);
   });
@@ -93,9 +93,9 @@ test.each(COLLECTIONS)(
       (fields) => [1, 2].map((revision) => ({ ...fields, schemaVersion: 2, revision })),
     );
     for (const [index, fields] of attempts.entries()) {
-      await store(pathOf(collection, id), data);
+      await store(getDocumentPath(collection, id), data);
       const expected = await isAllowed(
-        setDoc(own(collection, id), addSyncFields(fields, fields.revision)),
+        setDoc(getOwnDocument(collection, id), addSyncFields(fields, fields.revision)),
       );
       expect(
         allowsWrite({ path: collection.path, id, fields }, { ...data, revision: 1 }),
@@ -106,7 +106,7 @@ test.each(COLLECTIONS)(
 );
 
 describe('a batch', () => {
-  function commit(writes: [ReturnType<typeof own>, object?][], revision = 1) {
+  function commit(writes: [ReturnType<typeof getOwnDocument>, object?][], revision = 1) {
     const batch = writeBatch(clientOf('owner'));
     for (const [target, data = TOMBSTONE] of writes)
       batch.set(target, addSyncFields(data, revision));
@@ -115,7 +115,7 @@ describe('a batch', () => {
 
   test('may delete what is already gone', async () => {
     const deletable = COLLECTIONS.filter(({ ownerMay }) => ownerMay.includes('delete'));
-    expect(await commit(deletable.map(({ collection, id }) => [own(collection, id)]))).toBe(true);
+    expect(await commit(deletable.map(({ collection, id }) => [getOwnDocument(collection, id)]))).toBe(true);
   });
 
   test('may create, and delete, hundreds of documents', async () => {
@@ -128,9 +128,9 @@ describe('a batch', () => {
       contacts: [],
     };
     const writes = Array.from({ length: 200 }, (_, index) => `role-${index}`).flatMap((id) => [
-      [own(collections.applications, id), small],
-      [own(collections.posting(id), MAIN), { ...POSTING, postingText: '' }],
-      [own(collections.events(id)), EVENT],
+      [getOwnDocument(collections.applications, id), small],
+      [getOwnDocument(collections.posting(id), MAIN), { ...POSTING, postingText: '' }],
+      [getOwnDocument(collections.events(id)), EVENT],
     ]);
     expect(await commit(writes)).toBe(true);
     expect(
@@ -142,12 +142,12 @@ describe('a batch', () => {
   });
 
   test('with a stale status change leaves no event behind', async () => {
-    await store(pathOf(collections.applications, 'one'), APPLICATION);
-    const event = own(collections.events('one'));
+    await store(getDocumentPath(collections.applications, 'one'), APPLICATION);
+    const event = getOwnDocument(collections.events('one'));
     const stale = { ...APPLICATION, status: 'offer' };
     const writes = [
       [event, EVENT],
-      [own(collections.applications), stale],
+      [getOwnDocument(collections.applications), stale],
     ];
     expect(await commit(writes)).toBe(false);
     expect((await getDoc(event)).exists()).toBe(false);
@@ -172,14 +172,14 @@ test.each([
 describe('a run', () => {
   const STATES = ['pending', 'ready', 'failed', 'reviewed'];
   const storeRun = (state: string) =>
-    store(pathOf(collections.tailorRuns, 'one'), { ...RUN, state });
+    store(getDocumentPath(collections.tailorRuns, 'one'), { ...RUN, state });
 
   test('moves only from ready to reviewed', async () => {
     const moves = [];
     for (const from of STATES)
       for (const state of STATES.filter((other) => other !== from)) {
         await storeRun(from);
-        if (await isAllowed(updateDoc(own(collections.tailorRuns), addSyncFields({ state }, 2))))
+        if (await isAllowed(updateDoc(getOwnDocument(collections.tailorRuns), addSyncFields({ state }, 2))))
           moves.push([from, state]);
       }
     expect(moves).toEqual([['ready', 'reviewed']]);
@@ -189,14 +189,14 @@ describe('a run', () => {
     await storeRun('ready');
     const mark = (more = {}) =>
       isAllowed(
-        updateDoc(own(collections.tailorRuns), addSyncFields({ state: 'reviewed', ...more }, 2)),
+        updateDoc(getOwnDocument(collections.tailorRuns), addSyncFields({ state: 'reviewed', ...more }, 2)),
       );
     expect([await mark({ cvId: 'other' }), await mark()]).toEqual([false, true]);
   });
 
   test.each(STATES)('that is %s can be deleted unless it is pending', async (state) => {
     await storeRun(state);
-    expect(await isAllowed(setDoc(own(collections.tailorRuns), addSyncFields(TOMBSTONE, 2)))).toBe(
+    expect(await isAllowed(setDoc(getOwnDocument(collections.tailorRuns), addSyncFields(TOMBSTONE, 2)))).toBe(
       state !== 'pending',
     );
   });
@@ -216,6 +216,6 @@ test.each([
   ['remove its warnings', { edits: deleteField() }, false],
 ])('on a suggestion, the owner tries to %s', async (_name, fields, expected) => {
   const collection = collections.suggestions('run');
-  await store(pathOf(collection, 'one'), SUGGESTION);
-  expect(await isAllowed(updateDoc(own(collection), addSyncFields(fields, 2)))).toBe(expected);
+  await store(getDocumentPath(collection, 'one'), SUGGESTION);
+  expect(await isAllowed(updateDoc(getOwnDocument(collection), addSyncFields(fields, 2)))).toBe(expected);
 });

@@ -12,7 +12,7 @@ export async function readPdf(bytes: Uint8Array) {
   for (let number = 1; number <= pdf.numPages; number += 1) {
     const page = await pdf.getPage(number);
     const { items } = await page.getTextContent({ disableNormalization: true });
-    const inked = items.filter((item) => item.str.trim());
+    const visibleItems = items.filter((item) => item.str.trim());
     const [, , width, height] = page.view;
     pages.push({
       width,
@@ -20,10 +20,10 @@ export async function readPdf(bytes: Uint8Array) {
       text: items.map((item) => item.str + (item.hasEOL ? '\n' : '')).join(''),
       links: (await page.getAnnotations()).map((link) => link.unsafeUrl),
       margins: {
-        left: Math.min(...inked.map((item) => item.transform[4])),
-        right: width - Math.max(...inked.map((item) => item.transform[4] + item.width)),
-        top: height - Math.max(...inked.map((item) => item.transform[5])),
-        bottom: Math.min(...inked.map((item) => item.transform[5])),
+        left: Math.min(...visibleItems.map((item) => item.transform[4])),
+        right: width - Math.max(...visibleItems.map((item) => item.transform[4] + item.width)),
+        top: height - Math.max(...visibleItems.map((item) => item.transform[5])),
+        bottom: Math.min(...visibleItems.map((item) => item.transform[5])),
       },
     });
   }

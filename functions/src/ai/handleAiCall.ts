@@ -35,7 +35,7 @@ const REFUSAL_CODES: Record<AiRefusal['reason'], FunctionsErrorCode> = {
   missing: 'not-found',
 };
 
-function refusalError(refusal: AiRefusal): HttpsError {
+function createRefusalError(refusal: AiRefusal): HttpsError {
   return new HttpsError(REFUSAL_CODES[refusal.reason], explainAiProblem(refusal), refusal);
 }
 
@@ -65,17 +65,17 @@ export async function handleAiCall(
     return records.transact(async (transaction) => {
       // Read in the transaction, so that a cancel cannot write to an account deleted concurrently.
       if (!(await transaction.one(collections.account(userId), userId)))
-        throw refusalError({ reason: 'noAccount' });
+        throw createRefusalError({ reason: 'noAccount' });
       return applyAction(transaction, request.runId, clock());
     });
   }
 
-  if (!model) throw refusalError({ reason: 'notAvailable' });
+  if (!model) throw createRefusalError({ reason: 'notAvailable' });
   const job = createJob(request.action, request);
   const reservation = await records.transact((transaction) =>
     reserveRun(transaction, job, clock()),
   );
-  if (reservation.state === 'refused') throw refusalError(reservation.refusal);
+  if (reservation.state === 'refused') throw createRefusalError(reservation.refusal);
   if (reservation.state !== 'held') return reservation;
 
   const result = await job

@@ -23,7 +23,7 @@ export function SaveState({ autosave }: Props): ReactElement {
   const { status, readOnly, canUndo, canRedo, undo, redo } = autosave;
   const { label, icon, tone } =
     INDICATORS[status === 'saved' || status === 'saving' ? status : 'unsaved'];
-  const color = usePalette().tones[tone].ink;
+  const color = usePalette().tones[tone].foreground;
   useUndoKeys(undo, redo, !readOnly);
   useAnnouncement(status === 'saved' && canUndo ? label : undefined);
   return (

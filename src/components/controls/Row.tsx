@@ -34,7 +34,7 @@ export function Row({
   const palette = usePalette();
   const content = (
     <>
-      {icon && <Icon source={icon} size={22} color={palette.tones[tone].ink} />}
+      {icon && <Icon source={icon} size={22} color={palette.tones[tone].foreground} />}
       <View style={arrange.fill}>
         <Text variant="bodyLarge">{title}</Text>
         {Boolean(subtitle) && <Muted numberOfLines={subtitleLineCount}>{subtitle}</Muted>}

@@ -20,7 +20,7 @@ export function Tile({ icon, title, caption, tone = 'primary', onPress }: Props)
   const style = [styles.tile, { backgroundColor: palette.elevation.level1 }];
   const content = (
     <>
-      <Icon source={icon} size={28} color={palette.tones[tone].ink} />
+      <Icon source={icon} size={28} color={palette.tones[tone].foreground} />
       <Text variant="titleMedium" style={styles.text}>
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { oneLine } from '../../domain/cv/body';
+import { joinBodyLines } from '../../domain/cv/body';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
 import { Input } from '../forms/Input';
@@ -42,7 +42,7 @@ export function WordingForm({
         <Button compact onPress={onCancel}>
           Cancel
         </Button>
-        <Button mode="contained-tonal" disabled={readOnly} onPress={() => onSave(oneLine(text))}>
+        <Button mode="contained-tonal" disabled={readOnly} onPress={() => onSave(joinBodyLines(text))}>
           Save
         </Button>
       </View>

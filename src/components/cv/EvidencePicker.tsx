@@ -1,6 +1,6 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { evidenceChoices, type Choice, type ChoiceGroup } from '../../domain/cv/evidenceChoices';
+import { listEvidenceChoices, type Choice, type ChoiceGroup } from '../../domain/cv/evidenceChoices';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -97,7 +97,7 @@ export function EvidencePicker({
   allEvidence = evidence,
   ...selectionProps
 }: Props): ReactElement {
-  const groups = useMemo(() => evidenceChoices(evidence), [evidence]);
+  const groups = useMemo(() => listEvidenceChoices(evidence), [evidence]);
 
   const getDetail = (item: Evidence): string => {
     const job =

@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { withIds } from '../../domain/cv/evidenceChoices';
+import { toggleIds } from '../../domain/cv/evidenceChoices';
 import { LANGUAGE_OPTIONS } from '../../domain/documents/settingLabels';
 import { allLoaded } from '../../domain/records/loadables';
 import { useCareer, type Career } from '../../hooks/cv/useCareer';
@@ -26,7 +26,7 @@ function NewCvForm({ career, cvs }: { career: Career; cvs: CvSummary[] }): React
   const setExcludedIds = exclusions.onChange;
   const selectEvidence = useCallback(
     (ids: string[], isSelected: boolean) =>
-      setExcludedIds(withIds(getValues('leftOut'), ids, !isSelected)),
+      setExcludedIds(toggleIds(getValues('leftOut'), ids, !isSelected)),
     [getValues, setExcludedIds],
   );
 

@@ -16,12 +16,12 @@ interface Props {
 /** One side of a comparison. A change is struck out or bold as well as coloured. */
 export function Passage({ label, lines, side }: Props): ReactElement {
   const palette = usePalette();
-  const inked = (tone: Tone): TextStyle => ({
-    color: palette.tones[tone].ink,
+  const getToneStyle = (tone: Tone): TextStyle => ({
+    color: palette.tones[tone].foreground,
     backgroundColor: palette.tones[tone].tint,
   });
   const changeLook =
-    side === 'before' ? [styles.removed, inked('error')] : [styles.added, inked('success')];
+    side === 'before' ? [styles.removed, getToneStyle('error')] : [styles.added, getToneStyle('success')];
   const accent = { color: side === 'before' ? palette.onSurfaceVariant : palette.primary };
 
   const renderStretch = ({ text, changed }: Stretch, index: number): ReactElement | string =>

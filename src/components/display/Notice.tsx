@@ -32,7 +32,7 @@ export function Notice({
   action,
   announce = tone === 'error',
 }: Props): ReactElement {
-  const { ink, tint } = usePalette().tones[tone];
+  const { foreground, tint } = usePalette().tones[tone];
   const announcement = [title, children].filter((part) => typeof part === 'string').join(' ');
   useAnnouncement(announce ? announcement : undefined);
   return (
@@ -41,7 +41,7 @@ export function Notice({
       style={[arrange.actions, styles.notice, { backgroundColor: tint }]}
     >
       <View style={[arrange.fillOrWrap, styles.message]}>
-        <Icon source={icon ?? ICONS[tone] ?? 'information-outline'} size={20} color={ink} />
+        <Icon source={icon ?? ICONS[tone] ?? 'information-outline'} size={20} color={foreground} />
         <View style={arrange.fill}>
           {title !== undefined && <Text variant="titleSmall">{title}</Text>}
           {children !== undefined && <Text variant="bodyMedium">{children}</Text>}

@@ -13,11 +13,11 @@ interface Props {
 
 /** A small tinted label. It is not a button. */
 export function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
-  const { ink, tint } = usePalette().tones[tone];
+  const { foreground, tint } = usePalette().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>
-      {icon && <Icon source={icon} size={16} color={ink} />}
-      <Text variant="labelMedium" style={[arrange.shrink, { color: ink }]}>
+      {icon && <Icon source={icon} size={16} color={foreground} />}
+      <Text variant="labelMedium" style={[arrange.shrink, { color: foreground }]}>
         {label}
       </Text>
     </View>

@@ -60,7 +60,7 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
             <IconButton
               icon={key === copiedKey ? 'check' : 'content-copy'}
               label={`Copy ${label}`}
-              color={key === copiedKey ? tones.success.ink : tones.primary.ink}
+              color={key === copiedKey ? tones.success.foreground : tones.primary.foreground}
               onPress={() => void copyPart(key, text)}
             />
           </View>

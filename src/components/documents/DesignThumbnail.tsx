@@ -13,7 +13,7 @@ const SCALE = 0.2;
 const SECTIONS = [1, 2, 3, 4, 5];
 const LINE_LENGTHS = ['100%', '92%', '64%'] as const;
 
-function stroke({ size, leading, color, centred }: BlockStyle, width: DimensionValue): ViewStyle {
+function getStrokeStyle({ size, leading, color, centred }: BlockStyle, width: DimensionValue): ViewStyle {
   const height = size * SCALE * 0.7;
   return {
     width,
@@ -31,8 +31,8 @@ export function DesignThumbnail({ design }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.sheet}>
       <View style={styles.column}>
-        <View style={stroke(type.name, '58%')} />
-        <View style={[stroke(type.contact, '76%'), styles.faint]} />
+        <View style={getStrokeStyle(type.name, '58%')} />
+        <View style={[getStrokeStyle(type.contact, '76%'), styles.faint]} />
         {SECTIONS.map((key) => (
           <View key={key} style={{ marginTop: type.heading.before * SCALE }}>
             <View style={{ backgroundColor: headingBand?.color }}>
@@ -44,10 +44,10 @@ export function DesignThumbnail({ design }: Props): ReactElement {
                   ]}
                 />
               )}
-              <View style={stroke(type.heading, '32%')} />
+              <View style={getStrokeStyle(type.heading, '32%')} />
             </View>
             {LINE_LENGTHS.map((length) => (
-              <View key={length} style={[stroke(type.text, length), styles.faint]} />
+              <View key={length} style={[getStrokeStyle(type.text, length), styles.faint]} />
             ))}
           </View>
         ))}

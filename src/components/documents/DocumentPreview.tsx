@@ -51,7 +51,7 @@ export function DocumentPreview({ snapshot }: Props): ReactElement {
           <IconButton
             icon={prefersReflow ? 'magnify-minus-outline' : 'magnify-plus-outline'}
             label={prefersReflow ? 'Show whole pages' : 'Show larger text'}
-            color={tones.primary.ink}
+            color={tones.primary.foreground}
             onPress={() => setPrefersReflow(!prefersReflow)}
           />
         </View>

@@ -57,7 +57,7 @@ function PageSummary({ snapshot }: Pick<Props, 'snapshot'>): ReactElement {
     <>
       <Text variant="titleSmall">{countOf(pageCount, 'page')}</Text>
       {pageCount > maxPages ? (
-        <Text variant="bodySmall" style={{ color: tones.warning.ink }}>
+        <Text variant="bodySmall" style={{ color: tones.warning.foreground }}>
           Over limit
         </Text>
       ) : (

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import {
-  changedParts,
+  getChangedParts,
   findEditedBlockSelector,
   PREVIEW_SHELL,
 } from '../../domain/documents/html/previewHtml';
@@ -36,7 +36,7 @@ export function PreviewFrame({ label, parts, scale }: Props): ReactNode {
 
   useLayoutEffect(() => {
     if (!body) return;
-    replaceParts(body, changedParts(renderedParts.current, parts));
+    replaceParts(body, getChangedParts(renderedParts.current, parts));
     const editedBlockSelector = findEditedBlockSelector(renderedParts.current, parts);
     if (editedBlockSelector)
       body.querySelector(editedBlockSelector)?.scrollIntoView({ block: 'nearest' });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { itemsOfKind } from '../../domain/evidence/ordering';
+import { listItemsOfKind } from '../../domain/evidence/ordering';
 import { Select } from '../forms/Select';
 import { TextField } from '../forms/TextField';
 import type { InputsProps } from './inputs.types';
 
 export function AchievementInputs({ form: { control }, evidence }: InputsProps): ReactElement {
   const { field: link } = useController({ control, name: 'experienceId' });
-  const jobs = itemsOfKind('experience', evidence).map(({ id, title, employer }) => ({
+  const jobs = listItemsOfKind('experience', evidence).map(({ id, title, employer }) => ({
     value: id,
     label: employer ? `${title}, ${employer}` : title,
   }));

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  hubSections,
-  linkCaptions,
+  buildHubSections,
+  buildLinkCaptions,
   searchSections,
   type HubSection,
 } from '../../domain/evidence/hubSections';
@@ -26,8 +26,8 @@ const MAIN_SECTIONS = 3;
 
 export function EvidenceHub({ evidence, query }: Props): ReactElement {
   const { twoPanes } = useWindowClass();
-  const sections = useMemo(() => hubSections(evidence), [evidence]);
-  const captions = useMemo(() => linkCaptions(evidence), [evidence]);
+  const sections = useMemo(() => buildHubSections(evidence), [evidence]);
+  const captions = useMemo(() => buildLinkCaptions(evidence), [evidence]);
   const gaps = useCommonGaps(evidence);
   const isSearching = query.trim() !== '';
   const renderSection = (section: HubSection): ReactElement => (

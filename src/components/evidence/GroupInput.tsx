@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { listGroups } from '../../domain/evidence/groups';
-import { itemsOfKind } from '../../domain/evidence/ordering';
+import { listItemsOfKind } from '../../domain/evidence/ordering';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { TextField } from '../forms/TextField';
 import type { InputsProps } from './inputs.types';
@@ -11,7 +11,7 @@ import type { InputsProps } from './inputs.types';
 export function GroupInput({ form: { control }, evidence }: InputsProps): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   const { field: group } = useController({ control, name: 'group' });
-  const options = listGroups(itemsOfKind(kind, evidence))
+  const options = listGroups(listItemsOfKind(kind, evidence))
     .filter(({ name }) => name !== '')
     .map(({ name }) => ({ value: name, label: name }));
   return (

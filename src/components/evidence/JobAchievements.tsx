@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { achievementsOf } from '../../domain/evidence/evidenceChanges';
+import { listAchievements } from '../../domain/evidence/evidenceChanges';
 import { BLANK_ACHIEVEMENT } from '../../domain/evidence/evidenceForm';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -19,7 +19,7 @@ import { CATEGORY_WORDING, KIND_LOOKS } from './kindLooks';
 export function JobAchievements({ form: { control }, evidence, item }: InputsProps): ReactElement {
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'achievements' });
   const { noun } = CATEGORY_WORDING[useWatch({ control, name: 'category' })];
-  const saved = item ? achievementsOf(item.id, evidence) : [];
+  const saved = item ? listAchievements(item.id, evidence) : [];
   return (
     <Panel title={`Achievements in this ${noun}`} icon={KIND_LOOKS.achievement.icon}>
       {saved.length + rows.length === 0 && (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { KIND_LABELS, LEVEL_LABELS } from '../../domain/evidence/describe';
-import { heldNames } from '../../domain/evidence/evidenceForm';
-import { newNames, splitNames } from '../../domain/evidence/nameLists';
+import { listStoredNames } from '../../domain/evidence/evidenceForm';
+import { filterNewNames, splitNames } from '../../domain/evidence/nameLists';
 import { SKILL_LEVELS, type Evidence, type EvidenceKind } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
 import { ChoiceChips } from '../forms/ChoiceChips';
@@ -18,10 +18,10 @@ const LEVELS = [
   ...SKILL_LEVELS.map((value) => ({ value, label: LEVEL_LABELS[value] })),
 ];
 
-function listHint(kind: EvidenceKind, list: string, evidence: readonly Evidence[]): string {
+function getListHint(kind: EvidenceKind, list: string, evidence: readonly Evidence[]): string {
   const typed = splitNames(list);
   if (typed.length < 2) return 'Type one, or paste a list with commas or one to a line.';
-  const fresh = newNames(typed, heldNames(kind, evidence)).length;
+  const fresh = filterNewNames(typed, listStoredNames(kind, evidence)).length;
   const skipped =
     fresh < typed.length ? `, and skips ${typed.length - fresh} that you already have` : '';
   return `This adds ${countOf(fresh, kind)}${skipped}.`;
@@ -44,7 +44,7 @@ export function NameInputs({ form, evidence, item }: InputsProps): ReactElement 
           control={control}
           name="name"
           label={section}
-          hint={listHint(kind, list, evidence)}
+          hint={getListHint(kind, list, evidence)}
           lines={2}
         />
       )}

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
-import { hubSections, searchSections } from '../../domain/evidence/hubSections';
+import { buildHubSections, searchSections } from '../../domain/evidence/hubSections';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
 import type { Evidence } from '../../types/evidence.types';
@@ -22,7 +22,7 @@ interface Props {
 export function ChooseEvidenceDialog({ row, onChoose, onClose }: Props): ReactElement {
   const evidence = useEvidence().value;
   const [query, setQuery] = useState('');
-  const allSections = useMemo(() => hubSections(evidence ?? []), [evidence]);
+  const allSections = useMemo(() => buildHubSections(evidence ?? []), [evidence]);
   const sections = searchSections(allSections, query);
 
   const renderItem = (item: Evidence): ReactElement => {

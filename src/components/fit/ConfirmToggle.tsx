@@ -16,7 +16,7 @@ interface Props {
 
 export function ConfirmToggle({ item, isConfirmed, disabled, onPress }: Props): ReactElement {
   const palette = usePalette();
-  const backgroundColor = isConfirmed ? palette.tones.success.ink : palette.primaryContainer;
+  const backgroundColor = isConfirmed ? palette.tones.success.foreground : palette.primaryContainer;
   return (
     <Touchable
       role="checkbox"

@@ -13,11 +13,11 @@ interface Props {
 
 /** A hint or a caution under a requirement. */
 export function Remark({ icon, tone = 'neutral', children }: Props): ReactElement {
-  const { ink } = usePalette().tones[tone];
+  const { foreground } = usePalette().tones[tone];
   return (
     <View style={styles.remark}>
-      <Icon source={icon} size={18} color={ink} />
-      <Text variant="bodyMedium" style={[arrange.fill, { color: ink }]}>
+      <Icon source={icon} size={18} color={foreground} />
+      <Text variant="bodyMedium" style={[arrange.fill, { color: foreground }]}>
         {children}
       </Text>
     </View>

@@ -22,7 +22,7 @@ interface Props {
 export function RequirementLine({ row, note, lineCount, children }: Props): ReactElement {
   const { requirement, coverage, priority, answer } = row;
   const { icon, tone } = answer ? ANSWER_LOOKS[answer] : COVERAGE_LOOKS[coverage];
-  const { ink } = usePalette().tones[tone];
+  const { foreground } = usePalette().tones[tone];
   const details = [
     answer && `Keywords: ${COVERAGE_LABELS[coverage]}`,
     priority === 'desirable' && 'Desirable',
@@ -30,13 +30,13 @@ export function RequirementLine({ row, note, lineCount, children }: Props): Reac
   ].filter(Boolean);
   return (
     <View style={styles.line}>
-      <Icon source={icon} size={20} color={ink} />
+      <Icon source={icon} size={20} color={foreground} />
       <View style={[arrange.fill, styles.text]}>
         <Text variant="titleSmall" numberOfLines={lineCount}>
           {requirement}
         </Text>
         <Muted variant="bodySmall">
-          <Text variant="labelMedium" style={{ color: ink }}>
+          <Text variant="labelMedium" style={{ color: foreground }}>
             {answer ? ANSWER_LABELS[answer] : COVERAGE_LABELS[coverage]}
           </Text>
           {details.map((detail) => ` · ${detail}`).join('')}

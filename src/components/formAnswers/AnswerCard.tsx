@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { oneLine } from '../../domain/cv/body';
+import { joinBodyLines } from '../../domain/cv/body';
 import { getBody } from '../../domain/lines/lineText';
 import { CARD_SHADOW, radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -21,7 +21,7 @@ const MAX_EXCERPT_LENGTH = 240;
 
 export function AnswerCard({ answer, onOpen }: Props): ReactElement {
   const backgroundColor = usePalette().elevation.level1;
-  const excerpt = truncateText(oneLine(getBody(answer.lines)), MAX_EXCERPT_LENGTH);
+  const excerpt = truncateText(joinBodyLines(getBody(answer.lines)), MAX_EXCERPT_LENGTH);
   return (
     <Touchable onPress={() => onOpen(answer.id)} style={[styles.card, { backgroundColor }]}>
       <Text variant="titleMedium" numberOfLines={3}>

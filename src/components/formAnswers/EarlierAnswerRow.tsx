@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
-import { oneLine } from '../../domain/cv/body';
+import { joinBodyLines } from '../../domain/cv/body';
 import { holdsEarlierAnswer, type EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
 import type { Line } from '../../types/line.types';
 import { Muted } from '../display/Muted';
@@ -26,7 +26,7 @@ export function EarlierAnswerRow({ answer, lines, onInsert }: Props): ReactEleme
         {question}
       </Text>
       <Text variant="bodyMedium" numberOfLines={4}>
-        {oneLine(body)}
+        {joinBodyLines(body)}
       </Text>
       <Muted variant="bodySmall">{origin}</Muted>
     </InsertRow>

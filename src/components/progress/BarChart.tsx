@@ -34,7 +34,7 @@ export function BarChart({ bars }: Props): ReactElement {
               style={[
                 styles.bar,
                 count > 0 && styles.nonZero,
-                { width: `${(100 * count) / maxCount}%`, backgroundColor: tones[tone].ink },
+                { width: `${(100 * count) / maxCount}%`, backgroundColor: tones[tone].foreground },
               ]}
             />
           </View>

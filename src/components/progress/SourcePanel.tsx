@@ -40,7 +40,7 @@ function SourceRow({ result, maxCount }: { result: SourceResult; maxCount: numbe
             <View
               style={[
                 styles.bar,
-                { width: `${(70 * result[field]) / maxCount}%`, backgroundColor: tones[tone].ink },
+                { width: `${(70 * result[field]) / maxCount}%`, backgroundColor: tones[tone].foreground },
               ]}
             />
           )}

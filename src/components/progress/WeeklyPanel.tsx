@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { appliedDays, countByWeek, getWeekStart } from '../../domain/applications/progress';
+import { listAppliedDays, countByWeek, getWeekStart } from '../../domain/applications/progress';
 import { useToday } from '../../hooks/applications/useToday';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
@@ -22,7 +22,7 @@ export function WeeklyPanel({ applications, appliedCount }: Props): ReactElement
   const today = useToday();
   const weekCount = useWindowClass().wide ? 16 : 8;
   const [weekOffset, setWeekOffset] = useState(0);
-  const days = useMemo(() => appliedDays(applications), [applications]);
+  const days = useMemo(() => listAppliedDays(applications), [applications]);
 
   const lastMonday = daysAfter(getWeekStart(today), -7 * weekOffset);
   const firstMonday = daysAfter(lastMonday, -7 * (weekCount - 1));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { newestFirst } from '../../domain/sent/latestSent';
+import { sortNewestFirst } from '../../domain/sent/latestSent';
 import { selectPrimaryCopies } from '../../domain/sent/markSent';
 import { useSentCopies } from '../../hooks/applications/useApplicationRecords';
 import type { Application } from '../../types/application.types';
@@ -18,7 +18,7 @@ interface Props {
 
 function CopyList({ application, copies }: Props & { copies: SentCopy[] }): ReactElement {
   const primaryCopies = selectPrimaryCopies(application, copies);
-  const otherCopies = newestFirst(copies).filter((copy) => !primaryCopies.includes(copy));
+  const otherCopies = sortNewestFirst(copies).filter((copy) => !primaryCopies.includes(copy));
   const renderRow = (copy: SentCopy): ReactElement => (
     <SentCopyRow key={copy.id} application={application} copy={copy} />
   );

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import iconPaths from '../../../assets/icons/paths.json';
+import iconPaths from '~/assets/icons/paths.json';
 import { usePreference } from '../../hooks/usePreference';
 import { THEMES } from '../../styles/theme';
 import { ContentLayer } from './ContentLayer';

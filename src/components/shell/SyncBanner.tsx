@@ -15,7 +15,7 @@ const OFFLINE_MESSAGE = 'Offline – changes disabled';
 
 export function SyncBanner(): ReactElement {
   const status = useSyncStatus();
-  const { ink, tint } = usePalette().tones.warning;
+  const { foreground, tint } = usePalette().tones.warning;
   const details = listStatusMessages(status).join(' ');
   const isListOpen = usePathname() === '/unsaved';
   useAnnouncement(status.isOffline ? OFFLINE_MESSAGE : details);
@@ -24,11 +24,11 @@ export function SyncBanner(): ReactElement {
       <Icon
         source={status.isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'}
         size={18}
-        color={ink}
+        color={foreground}
       />
       <View role="alert" style={[arrange.wrap, styles.messages]}>
         {status.isOffline && (
-          <Text variant="titleSmall" style={{ color: ink }}>
+          <Text variant="titleSmall" style={{ color: foreground }}>
             {OFFLINE_MESSAGE}
           </Text>
         )}

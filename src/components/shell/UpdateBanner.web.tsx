@@ -8,11 +8,11 @@ import { usePalette } from '../../styles/theme';
 import { Button } from '../controls/Button';
 
 export function UpdateBanner(): ReactNode {
-  const { ink, tint } = usePalette().tones.primary;
+  const { foreground, tint } = usePalette().tones.primary;
   if (!useIsOutdated()) return null;
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>
-      <Icon source="update" size={20} color={ink} />
+      <Icon source="update" size={20} color={foreground} />
       <View role="alert" style={styles.message}>
         <Text variant="titleSmall">Meritfolio has been updated</Text>
         <Text variant="bodySmall">Reload this tab to keep everything working.</Text>

@@ -15,7 +15,7 @@ interface Props {
 }
 
 function Note({ icon, tone, text }: { icon: string; tone: Tone; text: string }): ReactElement {
-  const color = usePalette().tones[tone].ink;
+  const color = usePalette().tones[tone].foreground;
   return (
     <View style={styles.note}>
       <Icon source={icon} size={16} color={color} />

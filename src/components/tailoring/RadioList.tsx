@@ -39,9 +39,9 @@ export function RadioList<Value extends string>({
     disabledLabel,
   }: RadioOption<Value>): ReactElement => {
     const checked = value === selectedValue;
-    const { ink, tint } = tones[checked ? 'primary' : 'neutral'];
+    const { foreground, tint } = tones[checked ? 'primary' : 'neutral'];
     const colors = checked
-      ? { borderColor: ink, backgroundColor: tint }
+      ? { borderColor: foreground, backgroundColor: tint }
       : { borderColor: outlineVariant };
     return (
       <Touchable
@@ -55,13 +55,13 @@ export function RadioList<Value extends string>({
         <Icon
           source={checked ? 'radiobox-marked' : 'radiobox-blank'}
           size={22}
-          color={disabledLabel ? onSurfaceDisabled : ink}
+          color={disabledLabel ? onSurfaceDisabled : foreground}
         />
         <View style={[arrange.fill, arrange.tight]}>
           <View style={arrange.wrap}>
             <Text
               variant="titleSmall"
-              style={[arrange.shrink, { color: disabledLabel ? ink : onSurface }]}
+              style={[arrange.shrink, { color: disabledLabel ? foreground : onSurface }]}
             >
               {name}
             </Text>

@@ -40,7 +40,7 @@ export function WhatIsSent(): ReactElement {
           <View role="list" style={arrange.tight}>
             {items.map((item) => (
               <View key={item} role="listitem" style={styles.item}>
-                <Icon source={icon} size={20} color={tones[tone].ink} />
+                <Icon source={icon} size={20} color={tones[tone].foreground} />
                 <Text variant="bodyMedium" style={arrange.fill}>
                   {item}
                 </Text>

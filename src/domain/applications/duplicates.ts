@@ -26,24 +26,24 @@ const LISTING_PAGE =
   /^(?:[a-z]{2}(?:-[a-z]{2})?|careers?|jobs?|vacancies|openings|positions|search|join-us|work-with-us|karriere|stellen(?:angebote)?|carrieres?|emplois?|recrutement|empleos?|ofertas|vacantes)(?:\.\w{3,4})?$/i;
 
 /** `+` and `#` count as letters, which keeps C, C++ and C# apart. */
-function wordsOf(text: string): string[] {
+function listNormalizedWords(text: string): string[] {
   const words = fold(text).match(/[\p{L}\p{M}\p{N}+#]+|&/gu) ?? [text.trim()];
   return words.map((word) => FULL_SPELLINGS.get(word) ?? word);
 }
 
-function employerKey(employer: string): string {
-  return wordsOf(employer.replaceAll('.', ''))
+function getEmployerKey(employer: string): string {
+  return listNormalizedWords(employer.replaceAll('.', ''))
     .filter((word, index) => (index === 0 ? word !== 'the' : !LEGAL_FORMS.has(word)))
     .join('');
 }
 
 /** The same for one job title at one employer, however either was typed. */
-export function roleKey({ title, employer }: RoleIdentity): string {
-  return `${wordsOf(title).join('')}\n${employerKey(employer)}`;
+export function getRoleKey({ title, employer }: RoleIdentity): string {
+  return `${listNormalizedWords(title).join('')}\n${getEmployerKey(employer)}`;
 }
 
 /** The same for two links to one posting. A home or careers page has no key. */
-export function linkKey(url: string | undefined): string | undefined {
+export function getLinkKey(url: string | undefined): string | undefined {
   const link = completeLink(url ?? '');
   if (!isWebLink(link)) return undefined;
   const [, host = '', path = '', query = '', fragment = ''] =
@@ -60,7 +60,7 @@ export function findLookalike<Saved extends RoleIdentity>(
   role: RoleIdentity,
   index: ReadonlyMap<string, Saved>,
 ): Saved | undefined {
-  return index.get(linkKey(role.url) ?? '') ?? index.get(roleKey(role));
+  return index.get(getLinkKey(role.url) ?? '') ?? index.get(getRoleKey(role));
 }
 
 export function indexRoles<Saved extends RoleIdentity>(
@@ -68,8 +68,8 @@ export function indexRoles<Saved extends RoleIdentity>(
 ): Map<string, Saved> {
   const index = new Map<string, Saved>();
   for (const role of saved) {
-    index.set(roleKey(role), role);
-    const link = linkKey(role.url);
+    index.set(getRoleKey(role), role);
+    const link = getLinkKey(role.url);
     if (link) index.set(link, role);
   }
   return index;

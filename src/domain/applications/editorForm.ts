@@ -91,7 +91,7 @@ export function getEditorValues(application?: Application, posting?: Posting): E
   };
 }
 
-export function additionChanges(id: string, result: EditorResult): Change[] {
+export function buildAdditionChanges(id: string, result: EditorResult): Change[] {
   return newApplicationChanges(id, { ...result, statusDate: result.statusDate ?? today() });
 }
 

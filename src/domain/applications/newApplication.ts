@@ -18,7 +18,7 @@ export type NewApplication = Role &
     | 'contacts'
   > & { postingText: string };
 
-function firstEvents(application: Application): StatusEvent[] {
+function buildFirstEvents(application: Application): StatusEvent[] {
   const { status, statusDate, outcome, appliedDate, createdAt: at } = application;
   const current = { id: 'added', to: status, date: statusDate, at, outcome };
   if (appliedDate === undefined || status === 'applied') return [current];
@@ -51,7 +51,7 @@ export function newApplicationChanges(
     ...(postingText
       ? [insertRecord(collections.posting(id), createRecord(MAIN, { postingText }, at))]
       : []),
-    ...(timeline ?? firstEvents(application)).map((event) =>
+    ...(timeline ?? buildFirstEvents(application)).map((event) =>
       insertRecord(collections.events(id), event),
     ),
   ];

@@ -10,7 +10,7 @@ export interface WeekCount {
   count: number;
 }
 
-export function appliedDays(applications: readonly Application[]): string[] {
+export function listAppliedDays(applications: readonly Application[]): string[] {
   return applications.flatMap(({ appliedDate }) => appliedDate ?? []).sort();
 }
 

@@ -1,4 +1,4 @@
-import { bodyLines } from '../cv/body';
+import { parseBodyLines } from '../cv/body';
 
 /** About the number of characters that fit on one line of a phone's text field. */
 const PHONE_LINE_LENGTH = 35;
@@ -10,7 +10,7 @@ export function formatRequirementsText(requirements: readonly string[]): string 
 }
 
 export function parseRequirementsText(text: string): string[] {
-  return bodyLines(text).map((line) => line.text);
+  return parseBodyLines(text).map((line) => line.text);
 }
 
 /** Returns the editor's two fields. `desirable` is the subset of `requirements` for the second. */

@@ -67,6 +67,6 @@ const PROBLEMS: Record<string, SignInProblem> = {
   },
 };
 
-export function signInProblemOf(error: unknown): SignInProblem {
+export function getSignInProblem(error: unknown): SignInProblem {
   return PROBLEMS[codeOf(error)] ?? { message: 'Something went wrong. Please try again.' };
 }

@@ -27,32 +27,32 @@ export interface BackupItem {
   novelty: Novelty;
 }
 
-export function itemKey(part: BackupPart, { id }: Identified): string {
+export function getItemKey(part: BackupPart, { id }: Identified): string {
   return `${part}/${id}`;
 }
 
-export function idsOf(records: readonly Identified[]): Set<string> {
+export function collectIds(records: readonly Identified[]): Set<string> {
   return new Set(records.map(({ id }) => id));
 }
 
-function besides<Item extends Identified>(held: readonly Item[], brought: readonly Item[]): Item[] {
-  const ids = idsOf(brought);
+function excludeRecords<Item extends Identified>(held: readonly Item[], brought: readonly Item[]): Item[] {
+  const ids = collectIds(brought);
   return held.filter(({ id }) => !ids.has(id));
 }
 
-function evidenceKey(item: Evidence): string {
+function getEvidenceKey(item: Evidence): string {
   const isNameOnly = isNamedKind(item.kind);
   return fold([item.kind, evidenceTitle(item), isNameOnly || evidenceSubtitle(item)].join('\n'));
 }
 
 /** For each brought item that the user has since entered again, the id of that second entry. */
-export function evidenceTwins(backup: Backup, held: AccountRecords): Map<string, string> {
-  const others = besides(held.evidence, backup.evidence);
-  const idsByKey = new Map(others.map((item) => [evidenceKey(item), item.id]));
+export function findDuplicateEvidence(backup: Backup, held: AccountRecords): Map<string, string> {
+  const others = excludeRecords(held.evidence, backup.evidence);
+  const idsByKey = new Map(others.map((item) => [getEvidenceKey(item), item.id]));
   return new Map(
     backup.evidence.flatMap((item): [string, string][] => {
-      const twinId = idsByKey.get(evidenceKey(item));
-      return twinId ? [[item.id, twinId]] : [];
+      const originalId = idsByKey.get(getEvidenceKey(item));
+      return originalId ? [[item.id, originalId]] : [];
     }),
   );
 }
@@ -71,12 +71,12 @@ function describeDependents(backup: Backup, { id }: Identified): (string | false
   ];
 }
 
-function profileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
+function buildProfileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
   if (!profile) return [];
   const whenHeld = held.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
   return [
     {
-      key: itemKey('profile', profile),
+      key: getItemKey('profile', profile),
       part: 'profile',
       title: profile.name,
       detail: joinDetails(profile.headline, profile.email),
@@ -89,7 +89,7 @@ function profileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
 export function buildBackupItems(backup: Backup, stored: AccountRecords): BackupItem[] {
   const storedKeys = new Set(
     (['evidence', 'cvs', 'applications'] as const).flatMap((part) =>
-      stored[part].map((record) => itemKey(part, record)),
+      stored[part].map((record) => getItemKey(part, record)),
     ),
   );
   const classifyRecord = (
@@ -97,17 +97,17 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
     record: Identified,
     isDuplicate: boolean,
   ): Pick<BackupItem, 'key' | 'part' | 'novelty'> => {
-    const key = itemKey(part, record);
+    const key = getItemKey(part, record);
     const noveltyIfAbsent = isDuplicate ? 'lookalike' : 'new';
     return { key, part, novelty: storedKeys.has(key) ? 'present' : noveltyIfAbsent };
   };
-  const twins = evidenceTwins(backup, stored);
-  const otherRoles = indexRoles(besides(stored.applications, backup.applications));
+  const originalIds = findDuplicateEvidence(backup, stored);
+  const otherRoles = indexRoles(excludeRecords(stored.applications, backup.applications));
 
   return [
-    ...profileItems(backup, stored),
+    ...buildProfileItems(backup, stored),
     ...backup.evidence.map((item) => ({
-      ...classifyRecord('evidence', item, twins.has(item.id)),
+      ...classifyRecord('evidence', item, originalIds.has(item.id)),
       title: evidenceTitle(item),
       detail: joinDetails(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
     })),

@@ -1,5 +1,5 @@
 import type { Field } from '../importing/tracker/fields';
-import { headingKey } from '../importing/tracker/sheets/headings';
+import { getHeadingKey } from '../importing/tracker/sheets/headings';
 
 /** The columns of our own CSV, in order, each with the field that reads it back. */
 export const CSV_COLUMNS = {
@@ -39,13 +39,13 @@ export const CSV_COLUMNS = {
 } as const satisfies Record<string, Field>;
 
 const FIELDS_BY_HEADING_KEY = new Map<string, Field>(
-  Object.entries(CSV_COLUMNS).map(([heading, field]) => [headingKey(heading), field]),
+  Object.entries(CSV_COLUMNS).map(([heading, field]) => [getHeadingKey(heading), field]),
 );
 
 /** Returns each column's field if `headings` are those of the app's own CSV. */
 export function matchOwnCsvHeadings(headings: readonly string[]): Field[] | undefined {
   const fields = headings.map(
-    (heading) => FIELDS_BY_HEADING_KEY.get(headingKey(heading)) ?? 'extra',
+    (heading) => FIELDS_BY_HEADING_KEY.get(getHeadingKey(heading)) ?? 'extra',
   );
   const isOwnCsv = fields.includes('previousStatus') || fields.includes('interviewingDate');
   return isOwnCsv ? fields : undefined;

@@ -18,7 +18,7 @@ type Parts = (string | undefined)[];
 
 const LAYOUT = { delimiter: ' | ', newline: '\n' } as const;
 
-function listCell<Item>(
+function defineListCell<Item>(
   schema: v.GenericSchema<unknown, Item[] | undefined>,
   partsOf: (item: Item) => Parts,
   itemOf: (parts: Parts, id: string) => unknown,
@@ -43,7 +43,7 @@ function listCell<Item>(
 }
 
 export const LIST_CELLS = {
-  interviews: listCell<Interview>(
+  interviews: defineListCell<Interview>(
     applicationSchema.entries.interviews,
     ({ date, time, place, round, people, questions, debrief }) => [
       date,
@@ -65,17 +65,17 @@ export const LIST_CELLS = {
       debrief,
     }),
   ),
-  contacts: listCell<Contact>(
+  contacts: defineListCell<Contact>(
     applicationSchema.entries.contacts,
     ({ name, role, email, phone }) => [name, role, email, phone],
     ([name, role, email, phone], id) => ({ id, name, role, email, phone }),
   ),
-  notes: listCell<ImportedNote>(
+  notes: defineListCell<ImportedNote>(
     v.array(v.object({ date: daySchema, text: noteSchema.entries.text })),
     ({ date, text }) => [date, text],
     ([date, text]) => ({ date, text }),
   ),
-  timeline: listCell<TimelineStep>(
+  timeline: defineListCell<TimelineStep>(
     v.array(v.pick(statusEventSchema, ['date', 'to', 'outcome', 'note'])),
     ({ date, to, outcome, note }) => [
       date,

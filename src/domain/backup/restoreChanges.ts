@@ -4,7 +4,7 @@ import type { Change, CollectionDefinition, Identified } from '../../types/recor
 import { insertRecord, replaceRecord, updateRecord } from '../records/changes';
 import { collections, MAIN } from '../records/collections';
 import type { AccountRecords, Backup } from './backup';
-import { evidenceTwins, idsOf, itemKey, type BackupPart } from './backupItems';
+import { findDuplicateEvidence, collectIds, getItemKey, type BackupPart } from './backupItems';
 
 /** The fields of any record that can name an evidence item. */
 const REFERENCE_FIELD = /^key$|Ids?$/;
@@ -28,16 +28,16 @@ export function selectRestoredRecords(
     part: Exclude<BackupPart, 'profile'>,
     records: readonly Item[],
   ): Item[] => {
-    const storedIds = idsOf(stored[part]);
+    const storedIds = collectIds(stored[part]);
     return records.filter(
-      (record) => tickedKeys.has(itemKey(part, record)) && !storedIds.has(record.id),
+      (record) => tickedKeys.has(getItemKey(part, record)) && !storedIds.has(record.id),
     );
   };
   const evidence = selectRecords('evidence', backup.evidence);
-  const evidenceIds = idsOf([...stored.evidence, ...evidence]);
+  const evidenceIds = collectIds([...stored.evidence, ...evidence]);
   // What rested on an item that stays out follows the same item as the user entered it again.
-  const twinIds = new Map(
-    [...evidenceTwins(backup, stored)].filter(([id]) => !evidenceIds.has(id)),
+  const originalIds = new Map(
+    [...findDuplicateEvidence(backup, stored)].filter(([id]) => !evidenceIds.has(id)),
   );
   const unlinkFromMissingJob = (item: Evidence): Evidence =>
     item.kind === 'achievement' && !evidenceIds.has(item.experienceId ?? '')
@@ -46,13 +46,13 @@ export function selectRestoredRecords(
 
   return {
     profile:
-      backup.profile && tickedKeys.has(itemKey('profile', backup.profile))
+      backup.profile && tickedKeys.has(getItemKey('profile', backup.profile))
         ? backup.profile
         : undefined,
-    evidence: replaceReferences(evidence, twinIds).map(unlinkFromMissingJob),
+    evidence: replaceReferences(evidence, originalIds).map(unlinkFromMissingJob),
     applications: selectRecords('applications', backup.applications),
-    cvs: replaceReferences(selectRecords('cvs', backup.cvs), twinIds),
-    dependents: new Map(replaceReferences([...backup.dependents], twinIds)),
+    cvs: replaceReferences(selectRecords('cvs', backup.cvs), originalIds),
+    dependents: new Map(replaceReferences([...backup.dependents], originalIds)),
   };
 }
 
@@ -87,8 +87,8 @@ export function buildRestoreChanges(
   stored: AccountRecords,
   cvsToRelink: readonly Cv[],
 ): Change[][] {
-  const cvIds = idsOf([...stored.cvs, ...restored.cvs]);
-  const restoredApplicationIds = idsOf(restored.applications);
+  const cvIds = collectIds([...stored.cvs, ...restored.cvs]);
+  const restoredApplicationIds = collectIds(restored.applications);
   const unlinkedApplications = new Map(
     stored.applications.filter(({ cvId }) => !cvId).map((each) => [each.id, each]),
   );

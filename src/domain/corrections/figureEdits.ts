@@ -1,7 +1,7 @@
 import { findFigures, isSameFigure, type Figure } from '../figures/findFigures';
 import { PERCENTAGE_WORDS } from '../figures/numberWords';
 import { isYear } from './quotedFigures';
-import { tokenize, type TextEdit } from './tokens';
+import { tokenizeText, type TextEdit } from './tokens';
 
 interface FigureCorrection {
   /** The evidence that holds `oldFigure`. */
@@ -34,7 +34,7 @@ const COLLECTIVE_NUMBER =
   /do[zc]en|dutzend|aines?$|d[eé]c[ae]|jahrzehnt|hund|thous|taus|cien|mill|fold|fach|köpfig|jährig/i;
 
 function findOccurrences(text: string, figure: Figure): Occurrence[] {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const keys = tokens.map(({ key }) => key.replace(/s$/, ''));
   return tokens.flatMap((token, index) =>
     token.figure && isSameFigure(token.figure, figure)
@@ -143,8 +143,8 @@ function changesCharacter({ before, oldFigure, newFigure }: FigureCorrection): b
 /** Whether words that the user added to the line may depend on the old figure. */
 function hasDependentWords(correction: FigureCorrection): boolean {
   const { before, line, oldFigure } = correction;
-  const evidenceTokens = tokenize(before);
-  const ownWords = tokenize(line).filter(({ key }) =>
+  const evidenceTokens = tokenizeText(before);
+  const ownWords = tokenizeText(line).filter(({ key }) =>
     evidenceTokens.every((token) => token.key !== key),
   );
   const isDuration = TIME_UNIT.test(

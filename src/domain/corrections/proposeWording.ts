@@ -6,7 +6,7 @@ import { findFigures, isSameFigure } from '../figures/findFigures';
 import { findFigureEdit } from './figureEdits';
 import {
   findSubstitutions,
-  tokenize,
+  tokenizeText,
   type Substitution,
   type TextEdit,
   type Token,
@@ -41,13 +41,13 @@ function isolateChangedSentences(before: string, after: string): [string, string
 }
 
 function collectEvidenceKeys({ before, otherSources = [] }: Rewording): Set<string> {
-  return new Set([before, ...otherSources].flatMap(tokenize).map(({ key }) => key));
+  return new Set([before, ...otherSources].flatMap(tokenizeText).map(({ key }) => key));
 }
 
 /** Whether the line states an amount of its own, which may be derived from the corrected one. */
 function hasOwnAmounts(rewording: Rewording): boolean {
   const evidenceKeys = collectEvidenceKeys(rewording);
-  return tokenize(rewording.line).some(
+  return tokenizeText(rewording.line).some(
     ({ key, figure }) => !evidenceKeys.has(key) && (figure !== undefined || AMOUNT_WORD.test(key)),
   );
 }
@@ -58,7 +58,7 @@ function hasOwnClause(rewording: Rewording): boolean {
   const isContent = ({ figure, text }: Token): boolean => figure !== undefined || text.length > 3;
   return rewording.line
     .split(CLAUSE_BOUNDARY)
-    .map((clause) => tokenize(clause).filter(isContent))
+    .map((clause) => tokenizeText(clause).filter(isContent))
     .some((tokens) => tokens.length > 0 && tokens.every(({ key }) => !evidenceKeys.has(key)));
 }
 
@@ -72,11 +72,11 @@ function replaceSentences({ before, after, line }: Rewording): string | undefine
   const [prefix, suffix] = [line.slice(0, start), line.slice(start + oldText.length)];
   if (!/(?:^|[.!?])\s*$/.test(prefix) || !/^(?:\.?\s*$|\.\s)/.test(suffix)) return undefined;
 
-  const newKeys = new Set(tokenize(after).map(({ key }) => key));
-  const removedKeys = tokenize(oldText)
+  const newKeys = new Set(tokenizeText(after).map(({ key }) => key));
+  const removedKeys = tokenizeText(oldText)
     .map(({ key }) => key)
     .filter((key) => !newKeys.has(key));
-  const repeatsOldFact = tokenize(`${prefix} ${suffix}`).some(({ key }) =>
+  const repeatsOldFact = tokenizeText(`${prefix} ${suffix}`).some(({ key }) =>
     removedKeys.includes(key),
   );
   return repeatsOldFact ? undefined : prefix + newText + suffix;
@@ -102,8 +102,8 @@ function findNameEdit(
   if (start < 0 || countUses([before, line, ...otherSources].join('\n')) !== 2) return undefined;
 
   // Any word that the user added may describe the old name, as in "Google's cloud, BigQuery".
-  const evidenceKeys = new Set(tokenize(before).map(({ key }) => key));
-  const hasOwnWords = tokenize(line)
+  const evidenceKeys = new Set(tokenizeText(before).map(({ key }) => key));
+  const hasOwnWords = tokenizeText(line)
     .slice(1)
     .some((token) => !evidenceKeys.has(token.key) && (isName(token) || token.text.length > 4));
   if (hasOwnWords) return undefined;

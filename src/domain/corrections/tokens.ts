@@ -25,7 +25,7 @@ export interface Substitution {
 
 const WORD_OR_SIGN = /[\p{L}\p{M}\p{N}]+|[+#<>~≤≥−]|(?<!\S)-(?=\S)/gu;
 
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const figures = findFigures(text).map((figure) => ({
     ...figure,
     key: getFigureKey(figure),
@@ -45,7 +45,7 @@ export function tokenize(text: string): Token[] {
 }
 
 export function findSubstitutions(before: string, after: string): Substitution[] {
-  const changes = diffArrays(tokenize(before), tokenize(after), {
+  const changes = diffArrays(tokenizeText(before), tokenizeText(after), {
     comparator: (first, second) => first.text === second.text,
   });
   const substitutions: Substitution[] = [{ removed: [], added: [] }];

@@ -18,21 +18,21 @@ export function readLine(line: string): BodyLine {
 }
 
 /** The paragraphs and bullets of a section's body. Blank lines and bare marks are left out. */
-export function bodyLines(body: string): BodyLine[] {
+export function parseBodyLines(body: string): BodyLine[] {
   return filledLines(body)
     .map(readLine)
     .filter(({ text }) => text !== '');
 }
 
 /** Any text as one line, without bullet marks of its own. */
-export function oneLine(text: string): string {
-  return bodyLines(text)
+export function joinBodyLines(text: string): string {
+  return parseBodyLines(text)
     .map((line) => line.text)
     .join(' ');
 }
 
-export function bulletLine(text: string): string {
-  return `• ${oneLine(text)}`;
+export function formatBulletLine(text: string): string {
+  return `• ${joinBodyLines(text)}`;
 }
 
 /** Skills, tools and languages run on with commas, where other sections take a bullet for each item. */

@@ -10,7 +10,7 @@ import type { Line } from '../../types/line.types';
 import type { Profile } from '../../types/profile.types';
 import { groupItems } from '../../utils/arrays';
 import { DEFAULT_SETTINGS } from '../documents/settings';
-import { itemsOfKind } from '../evidence/ordering';
+import { listItemsOfKind } from '../evidence/ordering';
 import { assignStableIds, type LineFields } from '../lines/lineIds';
 import { isNameList } from './body';
 import { getStandardHeading, localizeWording } from './localization';
@@ -82,7 +82,7 @@ export function buildSections(
     profile,
     evidence.filter(({ kind }) => kind !== 'course'),
   );
-  const courses = itemsOfKind('course', evidence).map(getWording);
+  const courses = listItemsOfKind('course', evidence).map(getWording);
   const wordingsBySection = groupItems([...wordings.values(), ...courses], (wording) => {
     const owner = wordings.get(wording.experienceId ?? '') ?? wording;
     return owner.entry ? owner.evidenceId : wording.sectionKind;

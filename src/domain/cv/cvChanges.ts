@@ -6,7 +6,7 @@ import { collections } from '../records/collections';
 import { unusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
-export function duplicateCvChanges(id: string, cv: Cv, cvs: readonly CvSummary[]): Change[] {
+export function buildDuplicateCvChanges(id: string, cv: Cv, cvs: readonly CvSummary[]): Change[] {
   const { settings, headline, sections, dismissedWarnings } = cv;
   const copy: Cv = createRecord(id, {
     name: unusedName(cv.name, cvs),

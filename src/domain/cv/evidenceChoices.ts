@@ -15,7 +15,7 @@ export interface ChoiceGroup {
 }
 
 /** Evidence to pick from, in the order in which a CV would have it. */
-export function evidenceChoices(evidence: readonly Evidence[]): ChoiceGroup[] {
+export function listEvidenceChoices(evidence: readonly Evidence[]): ChoiceGroup[] {
   const byId = new Map(evidence.map((item) => [item.id, item]));
   const sections = buildSections(undefined, evidence).map(({ entrySource, lines }) => {
     const sources = [...(entrySource ? [entrySource] : []), ...getSources(lines)];
@@ -35,7 +35,7 @@ export function evidenceChoices(evidence: readonly Evidence[]): ChoiceGroup[] {
   })).filter(({ choices }) => choices.length > 0);
 }
 
-export function withIds(
+export function toggleIds(
   ids: readonly string[],
   changed: readonly string[],
   present: boolean,

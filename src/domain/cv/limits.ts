@@ -3,15 +3,15 @@ import { CV_LIMITS, cvSectionsSchema, type CvSection } from '../../types/cv.type
 import { countCharacters } from '../../types/line.types';
 import { sectionLabel } from './describeSection';
 
-export function problemWith(schema: v.GenericSchema, value: unknown): string | undefined {
+export function getValidationError(schema: v.GenericSchema, value: unknown): string | undefined {
   return v.safeParse(schema, value).issues?.[0].message;
 }
 
 /** Why this much evidence will not go into one CV. */
-export function sizeProblem(sections: readonly CvSection[]): string | undefined {
+export function getSizeError(sections: readonly CvSection[]): string | undefined {
   const long = sections.find(({ lines }) => countCharacters(lines) > CV_LIMITS.body);
   const problem = long
     ? `“${sectionLabel(long)}” would pass ${CV_LIMITS.body.toLocaleString('en')} characters.`
-    : problemWith(cvSectionsSchema, sections);
+    : getValidationError(cvSectionsSchema, sections);
   return problem && `${problem} Leave some evidence out.`;
 }

@@ -5,9 +5,9 @@ import type { Profile } from '../../types/profile.types';
 const ROOM_FOR_NUMBER = 5;
 
 /** The name itself or, if a CV has it, numbered. No "copy": a recruiter sees it on the file. */
-export function unusedName(wanted: string, cvs: readonly Pick<Cv, 'name'>[]): string {
+export function unusedName(requestedName: string, cvs: readonly Pick<Cv, 'name'>[]): string {
   const taken = new Set(cvs.map(({ name }) => name));
-  const fitted = wanted
+  const fitted = requestedName
     .slice(0, CV_LIMITS.name - ROOM_FOR_NUMBER)
     .replace(/[\uD800-\uDBFF]$/, '')
     .trim();

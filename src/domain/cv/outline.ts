@@ -5,7 +5,7 @@ import { moveItem, type Direction } from '../../utils/arrays';
 /** What stands under one heading: a run of jobs or degrees, or any other section alone. */
 export type SectionGroup = [CvSection, ...CvSection[]];
 
-function belongTogether(first: CvSection, second: CvSection): boolean {
+function areInSameGroup(first: CvSection, second: CvSection): boolean {
   return Boolean(first.entry && second.entry) && first.heading === second.heading;
 }
 
@@ -13,14 +13,14 @@ export function groupSections(sections: readonly CvSection[]): SectionGroup[] {
   const groups: SectionGroup[] = [];
   for (const section of sections) {
     const last = groups[groups.length - 1];
-    if (last && belongTogether(last[0], section)) last.push(section);
+    if (last && areInSameGroup(last[0], section)) last.push(section);
     else groups.push([section]);
   }
   return groups;
 }
 
 /** Stays the same while a group's sections change places. */
-export function groupKey(group: SectionGroup): string {
+export function getGroupKey(group: SectionGroup): string {
   return group.map(({ key }) => key).reduce((least, key) => (key < least ? key : least));
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { CvEntry, CvSection } from '../../types/cv.types';
-import { endDateProblem, monthSchema } from '../../types/evidence.types';
+import { getEndDateError, monthSchema } from '../../types/evidence.types';
 import { orAbsent } from '../../types/fields.types';
 import { formatMonth, parseMonth } from '../../utils/months';
 import { isOngoingWord } from '../evidence/typedDates';
@@ -38,7 +38,7 @@ export function readPeriod(typed: TypedPeriod, fallback: Period): PeriodReading 
   const end = v.safeParse(typedMonthSchema, isCurrent ? '' : typed.endDate);
   const orderError =
     start.success && end.success
-      ? endDateProblem({ kind: 'experience', startDate: start.output, endDate: end.output })
+      ? getEndDateError({ kind: 'experience', startDate: start.output, endDate: end.output })
       : undefined;
   const isEndValid = end.success && !orderError;
   return {

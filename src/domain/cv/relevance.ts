@@ -51,16 +51,16 @@ export function listLeastRelevantLines(
   rows: readonly FitRow[],
 ): Line[] {
   const { getWeight } = createRelevance(rows);
-  const byWeightDescending = (first: Line, second: Line): number =>
+  const compareWeights = (first: Line, second: Line): number =>
     getWeight(second) - getWeight(first);
   return sections
     .filter(({ hidden }) => !hidden)
     .flatMap(({ lines }) =>
       getPrintedLines(lines)
         .filter(({ kind }) => kind === 'bullet')
-        .sort(byWeightDescending)
+        .sort(compareWeights)
         .slice(1),
     )
-    .sort(byWeightDescending)
+    .sort(compareWeights)
     .reverse();
 }

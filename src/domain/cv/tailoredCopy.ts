@@ -26,7 +26,7 @@ interface TailoredCopyOrder {
 }
 
 /** Makes an application's tailored CV, or throws if it is too big. An earlier one is unlinked. */
-export function tailoredCopyChanges(order: TailoredCopyOrder): Change[] {
+export function buildTailoredCopyChanges(order: TailoredCopyOrder): Change[] {
   const {
     id,
     application,

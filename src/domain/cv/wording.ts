@@ -8,7 +8,7 @@ import { countOf } from '../../utils/text';
 import type { LineFields } from '../lines/lineIds';
 import { getSources } from '../lines/lineSources';
 import { getTextRows, parseBody } from '../lines/lineText';
-import { oneLine } from './body';
+import { joinBodyLines } from './body';
 import { findPhrase } from './phrases';
 
 /** What one evidence item, or the profile's summary, puts on a CV. */
@@ -46,8 +46,8 @@ function appendInBrackets(text: string, detail: string | undefined): string {
 }
 
 /** An achievement with its metric, unless the text already gives it. */
-export function achievementWording({ text, metric }: EvidenceOf<'achievement'>): string {
-  const line = oneLine(text);
+export function formatAchievement({ text, metric }: EvidenceOf<'achievement'>): string {
+  const line = joinBodyLines(text);
   if (!metric || findPhrase(line.toLowerCase(), metric.toLowerCase()) >= 0) return line;
   return line.endsWith('.') ? `${line.slice(0, -1)} (${metric}).` : `${line} (${metric})`;
 }
@@ -84,12 +84,12 @@ function buildWording(item: Evidence): Omit<Wording, 'evidenceId'> {
     }
     case 'achievement': {
       const { experienceId } = item;
-      const source = { evidenceId, text: achievementWording(item), experienceId };
+      const source = { evidenceId, text: formatAchievement(item), experienceId };
       return { sectionKind: 'achievements', experienceId, lines: [buildLine('bullet', source)] };
     }
     case 'course': {
       const date = item.completedDate && formatMonth(item.completedDate);
-      const text = appendInBrackets(oneLine(joinParts(item.name, item.provider)), date);
+      const text = appendInBrackets(joinBodyLines(joinParts(item.name, item.provider)), date);
       return { sectionKind: 'courses', lines: [buildLine('bullet', { evidenceId, text })] };
     }
     case 'skill': {

@@ -20,7 +20,7 @@ export interface MarkedLine {
 }
 
 /** Neighbouring changed words join up, with the spaces between them. */
-function changedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[] {
+function findChangedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[] {
   const spans: Span[] = [];
   let open: Span | undefined;
   for (const word of words) {
@@ -35,7 +35,7 @@ function changedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[] {
 function splitStretches(text: string, line: Line, unchanged: ReadonlySet<Span>): Stretch[] {
   const offsets = [
     line.start,
-    ...changedSpans(line, unchanged).flatMap(({ start, end }) => [start, end]),
+    ...findChangedSpans(line, unchanged).flatMap(({ start, end }) => [start, end]),
   ];
   return offsets
     .map((start, index) => ({

@@ -1,6 +1,6 @@
 import type { Block, Column, Span } from '../../types/layout.types';
-import { measureEach, widthOf } from './measure';
-import { textOf } from './printable';
+import { measureEach, measureWidth } from './measure';
+import { joinSpanText } from './printable';
 import { BULLET } from './textStyles';
 
 /** In characters. A shorter last line, such as "7%", takes words from the line above. */
@@ -9,7 +9,7 @@ const MIN_LAST_LINE_LENGTH = 10;
 /** Returns the offset in the block's text at which each line starts. */
 function findLineStarts(column: Column, block: Block): number[] {
   const maxWidth = column.width - (block.bullet ? BULLET.hang : 0);
-  const lastBreakOffset = textOf(block.spans).length - MIN_LAST_LINE_LENGTH;
+  const lastBreakOffset = joinSpanText(block.spans).length - MIN_LAST_LINE_LENGTH;
   const starts = [0];
   let offset = 0;
   let previousCharacter = '';
@@ -68,10 +68,10 @@ export function breakLines(column: Column, block: Block): Span[][] {
  * by position takes dates for a second column, and reads them at the foot of the page. Our fonts
  * draw each pair of spaces as one blank glyph, because Poppler skips single ones.
  */
-export function bridgedDates({ design, width }: Column, block: Block): string | undefined {
+export function padDates({ design, width }: Column, block: Block): string | undefined {
   if (!block.dates) return undefined;
-  const widthAsDates = (text: string): number =>
-    widthOf(design, { ...block, spans: [{ text, style: design.detail }] });
-  const gap = width - widthOf(design, block) - widthAsDates(block.dates);
-  return '  '.repeat(Math.floor(gap / widthAsDates('  '))) + block.dates;
+  const measureDateText = (text: string): number =>
+    measureWidth(design, { ...block, spans: [{ text, style: design.detail }] });
+  const gap = width - measureWidth(design, block) - measureDateText(block.dates);
+  return '  '.repeat(Math.floor(gap / measureDateText('  '))) + block.dates;
 }

@@ -1,5 +1,5 @@
 import type { Block, BlockFragment, Column, Span } from '../../types/layout.types';
-import { breakLines, bridgedDates } from './breakLines';
+import { breakLines, padDates } from './breakLines';
 import { getHeaderRise } from './textStyles';
 
 /** A paragraph leaves at least this many lines on each side of a page break. */
@@ -68,7 +68,7 @@ function appendRows(
         top,
         before,
         continued: !row.isFirst,
-        dates: bridgedDates(column, row.block),
+        dates: padDates(column, row.block),
       });
     top += row.height;
   });

@@ -6,7 +6,7 @@ import { isNameList } from '../cv/body';
 import { getTextRows } from '../lines/lineText';
 import { groupByEmployer } from './employerGroups';
 import { buildEmployerBlock, buildEntryBlocks, buildPositionBlocks } from './entryBlocks';
-import { printable } from './printable';
+import { toPrintableText } from './printable';
 import { buildLabelSpans, buildParagraphGroups, updateFirstBlock } from './textBlocks';
 
 /** Such as "Power BI". A longer text is a sentence, even in a list of names. */
@@ -79,7 +79,7 @@ function listPrintedSections(
         ? buildEmployerGroupBlocks(column, group, language)
         : group.flatMap(buildSectionBlocks);
     return section && blocks.length > 0
-      ? { section, heading: printable(section.heading), blocks }
+      ? { section, heading: toPrintableText(section.heading), blocks }
       : [];
   });
 }

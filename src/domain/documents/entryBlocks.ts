@@ -2,8 +2,8 @@ import type { CvEntry } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
 import type { Block, Column, DesignSpec, Span } from '../../types/layout.types';
 import { formatDocumentPeriod } from './documentDates';
-import { widthOf } from './measure';
-import { printable } from './printable';
+import { measureWidth } from './measure';
+import { toPrintableText } from './printable';
 import { createSeparatorSpan } from './spans';
 
 /** Wide enough, too, for the slightly different letters of the Word file. */
@@ -11,7 +11,7 @@ const GAP_BEFORE_DATES = 24;
 
 function fitsWithDates({ design, width }: Column, block: Block, dates: string): boolean {
   const spans = [...block.spans, { text: dates, style: design.detail }];
-  return widthOf(design, { ...block, spans }) + GAP_BEFORE_DATES <= width;
+  return measureWidth(design, { ...block, spans }) + GAP_BEFORE_DATES <= width;
 }
 
 /** Attaches `dates` to the first of `blocks` that fits on one line with them. */
@@ -29,7 +29,7 @@ function buildLocatedSpans(
   location: string | undefined,
   locationStyle: Span['style'],
 ): Span[] {
-  const [first, second] = [name, location ?? ''].map(printable).filter(Boolean);
+  const [first, second] = [name, location ?? ''].map(toPrintableText).filter(Boolean);
   if (!first) return [];
   return second
     ? [{ text: first }, { text: `, ${second}`, style: locationStyle }]
@@ -40,7 +40,7 @@ function buildLocatedSpans(
 export function buildEntryBlocks(column: Column, entry: CvEntry, language: Language): Block[] {
   const { design } = column;
   const dates = formatDocumentPeriod(entry, language);
-  const title = printable(entry.title);
+  const title = toPrintableText(entry.title);
   const organisationSpans = buildLocatedSpans(entry.organisation, entry.location, {
     color: design.detail.color,
   });

@@ -3,7 +3,7 @@ import type { Block, Column, DesignSpec, Layout } from '../../types/layout.types
 import { breakPages } from './breakPages';
 import { PAPER_SIZES } from './designs';
 import { LANGUAGE_TABLE } from './languages';
-import { printable, readsRightToLeft, textOf } from './printable';
+import { toPrintableText, readsRightToLeft, joinSpanText } from './printable';
 import { resolveDesign, tightenDesign } from './resolveDesign';
 import { buildHeaderBlock, createRunningHeader } from './runningHeader';
 
@@ -21,7 +21,7 @@ const MAX_RECOVERABLE_OVERFLOW = 100;
 
 // A contact line stays left to right, or the groups of its phone number would be reversed.
 function setDirection(block: Block): Block {
-  return block.role !== 'contact' && readsRightToLeft(textOf(block.spans))
+  return block.role !== 'contact' && readsRightToLeft(joinSpanText(block.spans))
     ? { ...block, rightToLeft: true }
     : block;
 }
@@ -35,13 +35,13 @@ function layOutInDesign(design: DesignSpec, input: LayoutInput): Layout {
     height: paper.height - 2 * design.margin.y,
   };
   const blocks = input.buildBlocks(column).map(setDirection);
-  const author = printable(input.author);
+  const author = toPrintableText(input.author);
   const runningHeader = settings.hasRunningHeader
     ? createRunningHeader(column, author, settings.language)
     : undefined;
 
   return {
-    title: printable(input.title),
+    title: toPrintableText(input.title),
     author,
     locale: LANGUAGE_TABLE[settings.language].locale,
     design,

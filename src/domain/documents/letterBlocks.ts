@@ -4,7 +4,7 @@ import { findLetterParts } from '../letter/letterParts';
 import { parseBody } from '../lines/lineText';
 import { isHeading } from '../lines/prompts';
 import { formatDocumentDay } from './documentDates';
-import { printable, textOf } from './printable';
+import { toPrintableText, joinSpanText } from './printable';
 import { buildParagraphGroups, updateFirstBlock } from './textBlocks';
 
 const BELOW_LETTERHEAD = 28;
@@ -15,7 +15,7 @@ const MAX_CLOSING_LINES = 3;
 const MAX_SIGNATURE_LINES = 6;
 
 function buildSubjectBlocks(design: DesignSpec, subject: string): Block[] {
-  const text = printable(subject);
+  const text = toPrintableText(subject);
   const { face, color } = design.styles.heading;
   return text
     ? [{ role: 'text', spans: [{ text, style: { face, color } }], keepWithNext: true }]
@@ -64,9 +64,9 @@ function buildBodyBlocks(design: DesignSpec, { lines, settings }: ProseSnapshot)
 }
 
 function keepHeadingsWithText(blocks: readonly Block[], { lines }: ProseSnapshot): Block[] {
-  const headings = new Set(lines.filter(isHeading).map(({ text }) => printable(text)));
+  const headings = new Set(lines.filter(isHeading).map(({ text }) => toPrintableText(text)));
   return blocks.map((block) =>
-    headings.has(textOf(block.spans)) && block !== blocks.at(-1)
+    headings.has(joinSpanText(block.spans)) && block !== blocks.at(-1)
       ? { ...block, keepWithNext: true }
       : block,
   );

@@ -6,7 +6,7 @@ import { getFontName, getSpanStyle } from './textStyles';
 const tables = new Map<FontName, Map<string, number>>();
 
 /** Each character that the font has, with its width in ems. */
-function widthsOf(font: FontName): Map<string, number> {
+function getFontWidths(font: FontName): Map<string, number> {
   const table =
     tables.get(font) ??
     new Map(
@@ -26,8 +26,8 @@ function guessWidth(character: string): number {
   return /[ -\u0AFF\u0E00-\u0EFF]/.test(character) ? 0.68 : 1.04;
 }
 
-function spanWidths(design: DesignSpec, { role }: Block, span: Span): Map<string, number> {
-  return widthsOf(getFontName(design, getSpanStyle(design, role, span)));
+function getSpanWidths(design: DesignSpec, { role }: Block, span: Span): Map<string, number> {
+  return getFontWidths(getFontName(design, getSpanStyle(design, role, span)));
 }
 
 /** Gives each character of a block with its width in points. Kerning is left out. */
@@ -38,24 +38,24 @@ export function measureEach(
 ): void {
   const { size } = design.styles[block.role];
   for (const span of block.spans) {
-    const widths = spanWidths(design, block, span);
+    const widths = getSpanWidths(design, block, span);
     for (const character of span.text) {
       visit(character, (widths.get(character) ?? guessWidth(character)) * size);
     }
   }
 }
 
-export function widthOf(design: DesignSpec, block: Block): number {
+export function measureWidth(design: DesignSpec, block: Block): number {
   let total = 0;
   measureEach(design, block, (_, width) => (total += width));
   return total;
 }
 
 /** The characters that the design's own fonts cannot draw, each once. */
-export function missingCharacters({ design, blocks }: Pick<Layout, 'design' | 'blocks'>): string[] {
+export function findMissingCharacters({ design, blocks }: Pick<Layout, 'design' | 'blocks'>): string[] {
   const missing = blocks.flatMap((block) =>
     block.spans.flatMap((span) => {
-      const widths = spanWidths(design, block, span);
+      const widths = getSpanWidths(design, block, span);
       return span.text.match(/[^ -~]/gu)?.filter((character) => !widths.has(character)) ?? [];
     }),
   );

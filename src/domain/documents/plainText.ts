@@ -2,7 +2,7 @@ import type { Block, Layout, Role } from '../../types/layout.types';
 import type { DocumentSnapshot, Letterhead } from '../../types/snapshot.types';
 import { sectionLabel } from '../cv/describeSection';
 import { layOut, layOutWithSettings } from './layOut';
-import { textOf } from './printable';
+import { joinSpanText } from './printable';
 import { updateSettings } from './settings';
 
 interface TextPart {
@@ -18,7 +18,7 @@ const LETTERHEAD_ROLES: readonly Role[] = ['name', 'headline', 'contact'];
 function formatBlock({ role, bullet, spans, dates }: Block): string {
   const parts = spans.map(({ text, link }, index) => {
     if (role !== 'text' || !link || spans[index + 1]?.link === link) return text;
-    const label = textOf(spans.filter((span) => span.link === link));
+    const label = joinSpanText(spans.filter((span) => span.link === link));
     return label.includes(link.replace(/^https?:\/\//, '')) ? text : `${text} (${link})`;
   });
   const line = `${bullet ? '• ' : ''}${parts.join('')}${dates ? ` | ${dates}` : ''}`;

@@ -29,7 +29,7 @@ export function normalizeCharacters(typed: string): string {
 }
 
 /** One line of typed or pasted text, as a reader sees it and as a parser should find it. */
-export function printable(typed: string): string {
+export function toPrintableText(typed: string): string {
   return normalizeCharacters(typed).trim();
 }
 
@@ -45,12 +45,12 @@ export function splitByDirection(text: string): string[] {
   return text.split(RTL_RUN).filter(Boolean);
 }
 
-export function textOf(spans: readonly Span[]): string {
+export function joinSpanText(spans: readonly Span[]): string {
   return spans.map((span) => span.text).join('');
 }
 
 /** Makes links of the web addresses in running text, leaving out the punctuation after them. */
-export function withLinks(text: string): Span[] {
+export function splitAtLinks(text: string): Span[] {
   return text
     .split(/\b((?:https?:\/\/|www\.)(?:[^\s()<>"]|\(\w*\))*(?:[\p{L}\p{N}/=_-]|\(\w*\)))/u)
     .map((part, index) => {

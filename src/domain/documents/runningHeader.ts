@@ -2,7 +2,7 @@ import type { Language } from '../../types/documentSettings.types';
 import type { Block, Column, RunningHeader } from '../../types/layout.types';
 import { breakLines } from './breakLines';
 import { LANGUAGE_TABLE } from './languages';
-import { textOf } from './printable';
+import { joinSpanText } from './printable';
 import { PAGE_COUNT_FIELD, PAGE_NUMBER_FIELD } from './textStyles';
 
 const PAGE_LABEL_WIDTH = 120;
@@ -18,7 +18,7 @@ export function createRunningHeader(
     { role: 'pageHeader', spans: [{ text: author }] },
   );
   return {
-    name: secondLine ? `${textOf(firstLine).trim()}…` : author,
+    name: secondLine ? `${joinSpanText(firstLine).trim()}…` : author,
     pageLabel: LANGUAGE_TABLE[language].formatPageNumber(PAGE_NUMBER_FIELD, PAGE_COUNT_FIELD),
   };
 }

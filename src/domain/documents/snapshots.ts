@@ -17,7 +17,7 @@ interface ProseContext {
   date: string;
 }
 
-function letterheadOf(profile: Profile | undefined): Letterhead {
+function createLetterhead(profile: Profile | undefined): Letterhead {
   if (!profile) return { name: '', links: [] };
   const { name, headline, email, phone, location, links, extraLine } = profile;
   return { name, headline, email, phone, location, links, extraLine };
@@ -31,7 +31,7 @@ export function createCvSnapshot(
     kind: 'cv',
     name: cv.name,
     settings: cv.settings,
-    letterhead: { ...letterheadOf(profile), headline: cv.headline ?? profile?.headline },
+    letterhead: { ...createLetterhead(profile), headline: cv.headline ?? profile?.headline },
     sections: cv.sections.flatMap(({ hidden, ...section }) =>
       hidden ? [] : { ...section, lines: getVisibleLines(section.lines) },
     ),
@@ -50,7 +50,7 @@ export function createLetterSnapshot(
     kind: 'letter',
     name: formatDocumentName('Cover Letter', context),
     settings: letter.settings ?? context.inheritedSettings,
-    letterhead: letterheadOf(context.profile),
+    letterhead: createLetterhead(context.profile),
     date: context.date,
     recipient: letter.recipient,
     subject: letter.subject,

@@ -1,7 +1,7 @@
 import type { DesignSpec, FontFace, Span } from '../../types/layout.types';
 import { isWebLink } from '../../utils/links';
 import { splitAtFormats, type FormatRange, type FormattedSegment } from '../formats/formatRanges';
-import { normalizeCharacters, printable, withLinks } from './printable';
+import { normalizeCharacters, toPrintableText, splitAtLinks } from './printable';
 
 /** HTML would collapse a second ordinary space. */
 const INLINE_SEPARATOR = ' \u00A0|\u00A0 ';
@@ -19,7 +19,7 @@ function getFace({ isBold, isItalic }: FormattedSegment): FontFace | undefined {
 function buildSegmentSpans(design: DesignSpec, text: string, segment: FormattedSegment): Span[] {
   const face = getFace(segment);
   const { url } = segment;
-  const spans = url && isWebLink(url) ? [{ text, link: url }] : withLinks(text);
+  const spans = url && isWebLink(url) ? [{ text, link: url }] : splitAtLinks(text);
   return spans.map((span) =>
     face || span.link
       ? { ...span, style: { ...(face && { face }), ...(span.link && design.link) } }
@@ -37,7 +37,7 @@ export function buildSpans(
   for (const segment of splitAtFormats(typed.length, ranges)) {
     let text = normalizeCharacters(typed.slice(segment.start, segment.end));
     if (spans.at(-1)?.text.endsWith(' ') ?? true) text = text.trimStart();
-    if (printable(typed.slice(segment.end)) === '') text = text.trimEnd();
+    if (toPrintableText(typed.slice(segment.end)) === '') text = text.trimEnd();
     if (text !== '') spans.push(...buildSegmentSpans(design, text, segment));
   }
   return spans;

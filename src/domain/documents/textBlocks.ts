@@ -4,12 +4,12 @@ import type { Line } from '../../types/line.types';
 import { getFormatRanges } from '../formats/formatRanges';
 import { getTextRows, type TextRow } from '../lines/lineText';
 import { LANGUAGE_TABLE } from './languages';
-import { printable } from './printable';
+import { toPrintableText } from './printable';
 import { buildSpans } from './spans';
 
 export function buildLabelSpans(design: DesignSpec, label: string, language: Language): Span[] {
   return [
-    { text: printable(label) + LANGUAGE_TABLE[language].colon, style: design.label },
+    { text: toPrintableText(label) + LANGUAGE_TABLE[language].colon, style: design.label },
     { text: ' ' },
   ];
 }

@@ -9,13 +9,13 @@ import {
 } from '../records/changes';
 import { collections } from '../records/collections';
 import { isNamedKind, type EvidenceEntry } from './evidenceForm';
-import { itemsOfKind } from './ordering';
+import { listItemsOfKind } from './ordering';
 
-export function achievementsOf(
+export function listAchievements(
   experienceId: string,
   evidence: readonly Evidence[],
 ): EvidenceOf<'achievement'>[] {
-  return itemsOfKind('achievement', evidence).filter((item) => item.experienceId === experienceId);
+  return listItemsOfKind('achievement', evidence).filter((item) => item.experienceId === experienceId);
 }
 
 interface Target {
@@ -27,16 +27,16 @@ interface Target {
 }
 
 /** What saving a form writes. */
-export function entryChanges(
+export function buildEntryChanges(
   { items, achievements }: EvidenceEntry,
   { editedId, newId, evidence }: Target,
 ): Change[] {
   const mainId = editedId ?? newId;
   // Names that an earlier try saved have left the list by now, so the rest must not take their ids.
-  const idOf = ({ kind }: EvidenceFields, index: number): string =>
+  const createItemId = ({ kind }: EvidenceFields, index: number): string =>
     isNamedKind(kind) && !editedId ? `${newId}-${evidence.length + index}` : mainId;
   const writes = [
-    ...items.map((fields, index) => ({ id: idOf(fields, index), fields })),
+    ...items.map((fields, index) => ({ id: createItemId(fields, index), fields })),
     ...achievements.map((row, index) => ({
       id: `${newId}-a${index}`,
       fields: { ...row, experienceId: mainId },
@@ -55,8 +55,8 @@ export function entryChanges(
 }
 
 /** An experience's achievements outlive it, unlinked. */
-export function deletionChanges(item: Evidence, evidence: readonly Evidence[]): Change[] {
-  const unlinked = achievementsOf(item.id, evidence).map((achievement) =>
+export function buildEvidenceDeletion(item: Evidence, evidence: readonly Evidence[]): Change[] {
+  const unlinked = listAchievements(item.id, evidence).map((achievement) =>
     updateRecord(collections.evidence, achievement, { experienceId: undefined }),
   );
   return [deleteRecord(collections.evidence, item), ...unlinked];

@@ -47,7 +47,7 @@ export interface EvidenceEntry {
   achievements: EvidenceFieldsOf<'achievement'>[];
 }
 
-export function blankForm(given: Partial<EvidenceForm>): EvidenceForm {
+export function createBlankForm(given: Partial<EvidenceForm>): EvidenceForm {
   const stated = Object.entries(given).filter(([, value]) => value !== undefined);
   return {
     ...BLANK_FIELDS,
@@ -58,7 +58,7 @@ export function blankForm(given: Partial<EvidenceForm>): EvidenceForm {
   };
 }
 
-export function formOf(item: Evidence): EvidenceForm {
+export function getFormValues(item: Evidence): EvidenceForm {
   const typed = Object.entries(item)
     .filter(([name]) => name in BLANK_FIELDS || name === 'category')
     .map(([name, value]): [string, unknown] => {
@@ -68,13 +68,13 @@ export function formOf(item: Evidence): EvidenceForm {
         typeof value === 'string' && name.endsWith('Date') ? formatMonth(value) : value,
       ];
     });
-  return blankForm({ ...Object.fromEntries(typed), kind: item.kind });
+  return createBlankForm({ ...Object.fromEntries(typed), kind: item.kind });
 }
 
 export function isNamedKind(kind: EvidenceKind): kind is 'skill' | 'tool' {
   return kind === 'skill' || kind === 'tool';
 }
 
-export function heldNames(kind: EvidenceKind, evidence: readonly Evidence[]): string[] {
+export function listStoredNames(kind: EvidenceKind, evidence: readonly Evidence[]): string[] {
   return evidence.flatMap((item) => (item.kind === kind && 'name' in item ? [item.name] : []));
 }

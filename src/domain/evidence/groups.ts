@@ -5,7 +5,7 @@ import type { Change } from '../../types/records.types';
 import { appendToList } from '../../utils/multimap';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { nameKey } from './nameLists';
+import { getNameKey } from './nameLists';
 
 export type GroupableItem = EvidenceOf<'skill' | 'tool'>;
 
@@ -44,7 +44,7 @@ export function listGroups(evidence: readonly Evidence[]): NameGroup[] {
 
 /** Returns the spelling of the existing group that `typed` names, so that no second one is made. */
 export function resolveGroupName(typed: string, evidence: readonly Evidence[]): string {
-  return listGroups(evidence).find(({ name }) => nameKey(name) === nameKey(typed))?.name ?? typed;
+  return listGroups(evidence).find(({ name }) => getNameKey(name) === getNameKey(typed))?.name ?? typed;
 }
 
 /** Puts the ticked `items` in the group, and takes the others out of `previousName`. */

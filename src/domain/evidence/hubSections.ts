@@ -2,15 +2,15 @@ import { EVIDENCE_KINDS, type Evidence, type EvidenceKind } from '../../types/ev
 import { createSearch } from '../../utils/search';
 import { countOf } from '../../utils/text';
 import { evidenceSubtitle, evidenceTitle } from './describe';
-import { itemsOfKind } from './ordering';
+import { listItemsOfKind } from './ordering';
 
 export interface HubSection {
   kind: EvidenceKind;
   items: readonly Evidence[];
 }
 
-export function hubSections(evidence: readonly Evidence[]): HubSection[] {
-  return EVIDENCE_KINDS.map((kind) => ({ kind, items: itemsOfKind(kind, evidence) }));
+export function buildHubSections(evidence: readonly Evidence[]): HubSection[] {
+  return EVIDENCE_KINDS.map((kind) => ({ kind, items: listItemsOfKind(kind, evidence) }));
 }
 
 const searchEvidence = createSearch<Evidence>((item) => [
@@ -28,9 +28,9 @@ export function searchSections(sections: readonly HubSection[], query: string): 
 }
 
 /** By an item's id: an achievement's employer, or how many achievements a job has. */
-export function linkCaptions(evidence: readonly Evidence[]): Map<string, string> {
+export function buildLinkCaptions(evidence: readonly Evidence[]): Map<string, string> {
   const jobs = new Map(
-    itemsOfKind('experience', evidence).map((job) => [job.id, { job, count: 0 }]),
+    listItemsOfKind('experience', evidence).map((job) => [job.id, { job, count: 0 }]),
   );
   const captions = new Map<string, string>();
   for (const item of evidence) {

@@ -8,13 +8,13 @@ const LINE_LABEL = /^[^,;:()]{1,30}:\s+(?=[^:]*[,;|][^:]*$)/;
 const LIST_MARK = /^(?:[-–—*✓✔➢\uf0b7]\s*|\d{1,2}[.)]\s+|(?:and|&)\s+)/;
 
 /** Two skills or tools with the same key are the same one. */
-export function nameKey(name: string): string {
+export function getNameKey(name: string): string {
   return fold(name).replace(/[\s-]+/g, '');
 }
 
 /** The names that are not among those already held, each once, in their first spelling. */
-export function newNames(names: readonly string[], held: readonly string[] = []): string[] {
-  return deduplicateItems(names, nameKey, held.map(nameKey));
+export function filterNewNames(names: readonly string[], held: readonly string[] = []): string[] {
+  return deduplicateItems(names, getNameKey, held.map(getNameKey));
 }
 
 /** The distinct names in a list typed with commas, semicolons, bullets or a name to a line. */
@@ -24,5 +24,5 @@ export function splitNames(list: string): string[] {
     .map((name) => name.trim().replace(LIST_MARK, '').replace(/\s+/g, ' '))
     .map((name) => name.replace(/([^.]{2})\.$/, '$1'))
     .filter((name) => /[\p{L}\p{N}]/u.test(name));
-  return newNames(names);
+  return filterNewNames(names);
 }

@@ -2,7 +2,7 @@ import type { Evidence, EvidenceKind, EvidenceOf } from '../../types/evidence.ty
 import { compareText } from '../../utils/text';
 
 /** Sorts as text, oldest first. Empty for an item that has no dates. */
-function datesOf(item: Evidence): string {
+function getDateSortKey(item: Evidence): string {
   if (item.kind === 'course') return item.completedDate ?? '';
   if (item.kind !== 'experience' && item.kind !== 'education') return '';
   const isCurrent = item.kind === 'experience' && item.current;
@@ -10,11 +10,11 @@ function datesOf(item: Evidence): string {
 }
 
 /** The most recent first, and undated items in the order that they were added. */
-export function itemsOfKind<Kind extends EvidenceKind>(
+export function listItemsOfKind<Kind extends EvidenceKind>(
   kind: Kind,
   evidence: readonly Evidence[],
 ): EvidenceOf<Kind>[] {
   return evidence
     .filter((item): item is EvidenceOf<Kind> => item.kind === kind)
-    .sort((a, b) => compareText(datesOf(b), datesOf(a)) || compareText(a.createdAt, b.createdAt));
+    .sort((a, b) => compareText(getDateSortKey(b), getDateSortKey(a)) || compareText(a.createdAt, b.createdAt));
 }

@@ -21,7 +21,7 @@ export const profileFormSchema = v.object({
 });
 export type ProfileForm = v.InferInput<typeof profileFormSchema>;
 
-export function profileFormOf(profile: ProfileFields | undefined): ProfileForm {
+export function getProfileValues(profile: ProfileFields | undefined): ProfileForm {
   const {
     name = '',
     headline = '',

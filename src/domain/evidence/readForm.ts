@@ -9,9 +9,9 @@ import {
 } from '../../types/evidence.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
-import { heldNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
+import { listStoredNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
 import { resolveGroupName } from './groups';
-import { newNames, splitNames } from './nameLists';
+import { filterNewNames, splitNames } from './nameLists';
 import { findDateErrors, isOngoingWord } from './typedDates';
 
 const MOST_NAMES_AT_ONCE = 200;
@@ -76,7 +76,7 @@ export function readForm(
 ): { entry: EvidenceEntry; problems: Problem[] } {
   const { kind } = form;
   const typed = isNamedKind(kind) && isNew ? splitNames(form.name) : [form.name];
-  const fresh = isNamedKind(kind) ? newNames(typed, heldNames(kind, others)) : typed;
+  const fresh = isNamedKind(kind) ? filterNewNames(typed, listStoredNames(kind, others)) : typed;
   const message = getNamesError(kind, typed, fresh);
   if (message) {
     const path = createFieldPath(form, 'name');
@@ -113,7 +113,7 @@ export function readForm(
   };
 }
 
-export function evidenceFormSchema(setting: Setting): v.GenericSchema<EvidenceForm, EvidenceEntry> {
+export function createEvidenceFormSchema(setting: Setting): v.GenericSchema<EvidenceForm, EvidenceEntry> {
   return v.pipe(
     v.custom<EvidenceForm>(Boolean),
     v.rawTransform(({ dataset, addIssue }) => {

@@ -53,7 +53,7 @@ function listAs(source: EvidenceSource, items: readonly Evidence[]): ListedEvide
 }
 
 /** Keeps the first listing of each item, and none of an `excluded` one. */
-function deduplicate(
+function deduplicateListings(
   listings: readonly ListedEvidence[],
   excluded: readonly Evidence[],
 ): ListedEvidence[] {
@@ -119,7 +119,7 @@ export function assessFit(
     const confirmed = listDecidedItems(storedAnswer, 'confirmed', itemsById);
     const dismissed = listDecidedItems(storedAnswer, 'dismissed', itemsById);
     const learned = findLearnedItems(requirement, answerRecords, itemsById);
-    const listings = deduplicate(
+    const listings = deduplicateListings(
       [...listAs('confirmed', confirmed), ...listAs('learned', learned), ...analysis.evidence],
       dismissed,
     );
@@ -150,5 +150,5 @@ export function addAiSuggestions(row: FitRow, items: readonly Evidence[]): FitRo
     ({ source }) => source === 'confirmed' || source === 'learned',
   );
   const listings = [...ownListings, ...listAs('ai', items), ...row.evidence];
-  return { ...row, evidence: deduplicate(listings, row.dismissed) };
+  return { ...row, evidence: deduplicateListings(listings, row.dismissed) };
 }

@@ -5,7 +5,7 @@ import { sameJson } from '../../utils/sameJson';
 import { deleteRecord, insertRecord } from '../records/changes';
 import { collections } from '../records/collections';
 
-function storedRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
+function toStoredRows(rows: readonly AssessmentRow[]): AssessmentRow[] {
   return rows.map(({ requirement, coverage, evidenceIds, hint }) => ({
     requirement,
     coverage,
@@ -22,8 +22,8 @@ interface Outcome {
 }
 
 /** Replaces an application's stored assessment. Nothing is written while the result stands. */
-export function assessmentChanges({ id, applicationId, rows, stored }: Outcome): Change[] {
-  const result = storedRows(rows);
+export function buildAssessmentChanges({ id, applicationId, rows, stored }: Outcome): Change[] {
+  const result = toStoredRows(rows);
   if (stored.length === 1 && sameJson(stored[0]?.rows, result)) return [];
   const collection = collections.assessments(applicationId);
   const removals = stored.map((earlier) => deleteRecord(collection, earlier));

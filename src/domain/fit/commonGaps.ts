@@ -9,7 +9,7 @@ import { getEvidenceSearch, type EvidenceSearch } from './evidenceSearch';
 import { BROAD_WORDS, isSpecificWord } from './generalWords';
 import type { Word } from './keywords';
 import { findMissingTerms } from './missingTerms';
-import { phraseText } from './phrases';
+import { getPhraseText } from './phrases';
 import { rankEvidence } from './related/rankEvidence';
 import { extractTerms, isHyphenatedToPrevious } from './terms';
 
@@ -61,7 +61,7 @@ function listParts(requirement: string, term: readonly Word[]): Word[][] {
 function listGapTerms({ matcher, index }: EvidenceSearch, requirement: string): TermNames[] {
   const toName = (words: readonly Word[]): GapName => ({
     key: words.map(({ stem }) => stem).join(' '),
-    text: phraseText(requirement, words),
+    text: getPhraseText(requirement, words),
   });
   const isMissing = (word: Word): boolean =>
     isSpecificWord(word) && !BROAD_WORDS.has(word.key) && !index.postings.has(word.stem);

@@ -81,17 +81,17 @@ function findLevels(foldedText: string): number[] {
   );
 }
 
-const normalize = (text: string): string => fold(text).replace(/’/g, "'").replace(/\./g, '');
+const normalizeText = (text: string): string => fold(text).replace(/’/g, "'").replace(/\./g, '');
 
 /** Returns the lowest level of education that `requirement` accepts. A higher number is higher. */
 export function findRequiredLevel(requirement: string): number | undefined {
-  const levels = findLevels(normalize(requirement).replace(AMBIGUOUS_ABBREVIATION, ' '));
+  const levels = findLevels(normalizeText(requirement).replace(AMBIGUOUS_ABBREVIATION, ' '));
   return levels.length > 0 ? Math.min(...levels) : undefined;
 }
 
 /** Returns the highest level that an education item's `qualification` names. */
 export function findHeldLevel(qualification: string): number | undefined {
-  const text = normalize(qualification)
+  const text = normalizeText(qualification)
     .replace(/^licence\b/, 'bachelor')
     .replace(/^cap\b/, 'bep');
   const levels = findLevels(text);

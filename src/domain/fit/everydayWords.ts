@@ -51,25 +51,25 @@ function getNeighbours(text: string, words: readonly Word[], index: number): Nei
   };
 }
 
-const isIn = (keys: ReadonlySet<string>, word?: Word): boolean => keys.has(word?.key ?? '');
+const hasWord = (keys: ReadonlySet<string>, word?: Word): boolean => keys.has(word?.key ?? '');
 
 function isVerbUse(text: string, { previous, beforePrevious, next }: Neighbours): boolean {
-  if (isIn(BEFORE_VERB, previous)) return !isIn(BEFORE_PREPOSITION_TO, beforePrevious);
-  if (previous && !isIn(CONJUNCTIONS, previous) && !previous.key.endsWith('ly')) return false;
+  if (hasWord(BEFORE_VERB, previous)) return !hasWord(BEFORE_PREPOSITION_TO, beforePrevious);
+  if (previous && !hasWord(CONJUNCTIONS, previous) && !previous.key.endsWith('ly')) return false;
   const isBeforeAdverb = next !== undefined && next.isKeyword && /(?<!dai)ly$/.test(next.key);
   // "Excel to an advanced level", "React in production" and "Word and Excel to write reports".
   const hasToolContext =
-    /\b(?:level|standard|production|commercial)/i.test(text) || isIn(OTHER_NAMES, beforePrevious);
-  return isBeforeAdverb || (isIn(AFTER_VERB, next) && !hasToolContext);
+    /\b(?:level|standard|production|commercial)/i.test(text) || hasWord(OTHER_NAMES, beforePrevious);
+  return isBeforeAdverb || (hasWord(AFTER_VERB, next) && !hasToolContext);
 }
 
 /** True for an entry of a list, as in "word, excel and outlook", or the object of "with". */
 function isStandaloneNoun(word: Word, { previous, next }: Neighbours): boolean {
   if (previous && COMMON_NOUNS.test(word.text)) return false;
-  const opensPhrase = !previous || isIn(PREPOSITIONS, previous) || isIn(CONJUNCTIONS, previous);
+  const opensPhrase = !previous || hasWord(PREPOSITIONS, previous) || hasWord(CONJUNCTIONS, previous);
   const closesPhrase =
     !next ||
-    isIn(CONJUNCTIONS, next) ||
+    hasWord(CONJUNCTIONS, next) ||
     ['for', 'with', 'on'].includes(next.key) ||
     /^\d/.test(next.key);
   return opensPhrase && closesPhrase;
@@ -81,7 +81,7 @@ export function isEverydayUse(text: string, words: readonly Word[], index: numbe
   if (!word || !(VERB_NAMES.has(word.key) || OTHER_NAMES.has(word.key))) return false;
   const neighbours = getNeighbours(text, words, index);
   const { previous, next } = neighbours;
-  if (isIn(BEFORE_NAME, previous) || isIn(AFTER_NAME, next)) return false;
+  if (hasWord(BEFORE_NAME, previous) || hasWord(AFTER_NAME, next)) return false;
 
   // A capital means nothing at the start of a sentence, or where every keyword has one.
   const isSentenceCase = words.some((each) => each.text.length > 3 && !isCapitalised(each));

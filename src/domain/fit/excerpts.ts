@@ -1,7 +1,7 @@
 import type { Evidence } from '../../types/evidence.types';
 import { formatMonthSpan } from '../../utils/months';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
-import { keywordTermsOf, wordsOf, type Word } from './keywords';
+import { listKeywordTerms, wordsOf, type Word } from './keywords';
 import { findPhrases } from './related/concepts';
 import { extractTopics } from './related/topics';
 
@@ -11,7 +11,7 @@ const LEAD_IN = 40;
 /** Returns the words of `text` that relate it to `requirement`, for highlighting. */
 export function findRelatedWords(text: string, requirement: string): Word[] {
   const words = wordsOf(text);
-  const stems = new Set(keywordTermsOf(requirement).map(({ stem }) => stem));
+  const stems = new Set(listKeywordTerms(requirement).map(({ stem }) => stem));
   const topics = extractTopics(requirement);
   const phraseWords = findPhrases(words)
     .filter(({ phrase }) => topics.some(({ strengths }) => strengths.has(phrase)))

@@ -3,10 +3,10 @@ import { predictsOutcome } from '../tailoring/predictions';
 import { getDemandCheck, getWeakMatchCheck } from './checks';
 import type { EvidencePassage } from './evidencePassages';
 import { isSpecificWord } from './generalWords';
-import { keywordsOf } from './keywords';
+import { listKeywords } from './keywords';
 import type { Hit, Match } from './matcher';
 import { findMissingTerms } from './missingTerms';
-import { phraseText } from './phrases';
+import { getPhraseText } from './phrases';
 import type { EvidenceIndex } from './related/evidenceIndex';
 
 type EvidenceMatch = Match<EvidencePassage>;
@@ -59,7 +59,7 @@ function describeListedOnly(match: EvidenceMatch): string | undefined {
 
 function describeMissingTerms(index: EvidenceIndex, requirement: string): string | undefined {
   const terms = findMissingTerms(index, requirement)
-    .map((term) => phraseText(requirement, term))
+    .map((term) => getPhraseText(requirement, term))
     .filter(isQuotable);
   if (terms.length === 0) return undefined;
   return `Nothing in your evidence mentions ${quoteAlternatives([...new Set(terms)])}.`;
@@ -82,7 +82,7 @@ function getFallbackAdvice({ coverage, hits, missingWords }: EvidenceMatch): str
 
   // The requirement has a single keyword, so only an exact name can cover it.
   const longerName = hits.find(({ passage }) => passage.isName)?.passage.text ?? '';
-  return keywordsOf(longerName).length > 1 && isQuotable(longerName)
+  return listKeywords(longerName).length > 1 && isQuotable(longerName)
     ? `Only part of “${longerName}” matches. If it is the same thing, list it as the role names it.`
     : 'If this is one of your skills or tools, list it as one.';
 }

@@ -40,7 +40,7 @@ const parseTerm = memoizeByText((text): Term & { pair?: Pair } => {
   };
 });
 
-function termsIn(simpleText: string): Term[] {
+function splitTerms(simpleText: string): Term[] {
   const terms = simpleText.match(WORD)?.map(parseTerm) ?? [];
   terms.forEach((term, at) => {
     const next = term.pair && terms[at + 1];
@@ -53,25 +53,25 @@ function termsIn(simpleText: string): Term[] {
 
 /** Like `wordsOf`, without offsets. Cached, as an edit to the evidence changes only one text. */
 export const listTerms = memoizeByText(
-  (text): readonly Term[] => termsIn(simplified(text)),
+  (text): readonly Term[] => splitTerms(simplified(text)),
   20_000,
 );
 
 /** Each use of a keyword in the text. */
-export function keywordTermsOf(text: string): Term[] {
+export function listKeywordTerms(text: string): Term[] {
   return listTerms(text).filter(({ isKeyword }) => isKeyword);
 }
 
 /** The distinct keywords of a text, in the form that they compare by. */
-export function keywordsOf(text: string): string[] {
-  return [...new Set(keywordTermsOf(text).map(({ key }) => key))];
+export function listKeywords(text: string): string[] {
+  return [...new Set(listKeywordTerms(text).map(({ key }) => key))];
 }
 
 /** Every word of the text, stop words too, in order. */
 export function wordsOf(text: string): Word[] {
   const simpleText = simplified(text);
   let end = 0;
-  return termsIn(simpleText).map(({ text: simple, key, stem, isKeyword }) => {
+  return splitTerms(simpleText).map(({ text: simple, key, stem, isKeyword }) => {
     const start = simpleText.indexOf(simple, end);
     end = start + simple.length;
     return { text: text.slice(start, end), key, stem, isKeyword, start };
@@ -83,6 +83,6 @@ export function needsCapitals(key: string): boolean {
 }
 
 /** The first use of each word. */
-export function distinctWords(words: readonly Word[]): Word[] {
+export function deduplicateWords(words: readonly Word[]): Word[] {
   return deduplicateItems(words, ({ key }) => key);
 }

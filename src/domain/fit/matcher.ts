@@ -2,7 +2,7 @@ import type { Coverage } from '../../types/fit.types';
 import { appendToList } from '../../utils/multimap';
 import { isEverydayUse } from './everydayWords';
 import { spellingsOf, standsAt, type Spelling } from './exactNames';
-import { distinctWords, keywordTermsOf, wordsOf, type Word } from './keywords';
+import { deduplicateWords, listKeywordTerms, wordsOf, type Word } from './keywords';
 
 /** The text of an evidence item, to match against. */
 export interface Passage {
@@ -50,7 +50,7 @@ function buildIndex<Source extends Passage>(passages: readonly Source[]): Index<
     formByStem: new Map(),
   };
   passages.forEach((passage, position) => {
-    for (const { text, key, stem } of keywordTermsOf(passage.text)) {
+    for (const { text, key, stem } of listKeywordTerms(passage.text)) {
       if (!index.positionsByKeyword.has(key)) index.formByStem.set(stem, text);
       appendToList(index.positionsByKeyword, key, position);
     }
@@ -61,7 +61,7 @@ function buildIndex<Source extends Passage>(passages: readonly Source[]): Index<
   return index;
 }
 
-function coverageOf(sharedKeywords: number, hasExactName: boolean): Coverage {
+function classifyCoverage(sharedKeywords: number, hasExactName: boolean): Coverage {
   if (hasExactName || sharedKeywords >= 2) return 'covered';
   return sharedKeywords === 1 ? 'partial' : 'none';
 }
@@ -141,8 +141,8 @@ interface RuleResult extends ReturnType<typeof findExactNames> {
 function applyRule(index: Index<unknown>, requirement: string): RuleResult {
   const words = wordsOf(requirement);
   const exactNames = findExactNames(index, requirement, words);
-  const sharedWords = distinctWords(words.filter((word) => isShared(index, word)));
-  const coverage = coverageOf(sharedWords.length, exactNames.exactWords.size > 0);
+  const sharedWords = deduplicateWords(words.filter((word) => isShared(index, word)));
+  const coverage = classifyCoverage(sharedWords.length, exactNames.exactWords.size > 0);
   return { ...exactNames, coverage, words, sharedWords };
 }
 
@@ -158,7 +158,7 @@ function matchRequirement<Source>(index: Index<Source>, requirement: string): Ma
     coverage,
     hits: findHits(index, sharedWords, exactPositions),
     matchedWords: words.filter(isMatched),
-    missingWords: distinctWords(words.filter((word) => word.isKeyword && !isMatched(word))).map(
+    missingWords: deduplicateWords(words.filter((word) => word.isKeyword && !isMatched(word))).map(
       (word) => ({ ...word, otherForm: index.formByStem.get(word.stem) }),
     ),
   };

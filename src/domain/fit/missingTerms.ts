@@ -1,6 +1,6 @@
 import { isSpecificWord } from './generalWords';
-import { keywordTermsOf, type Word } from './keywords';
-import { getPhraseSpan, phraseText } from './phrases';
+import { listKeywordTerms, type Word } from './keywords';
+import { getPhraseSpan, getPhraseText } from './phrases';
 import type { EvidenceIndex } from './related/evidenceIndex';
 import { extractTopics, STRENGTHS, type Topic } from './related/topics';
 import { findDemands } from './requirementDemands';
@@ -59,7 +59,7 @@ function isTermShown(index: EvidenceIndex, term: string): boolean {
     const hasLevel = [...index.educationLevels.values()].some(
       (level = 0) => level >= requiredLevel,
     );
-    return hasLevel || keywordTermsOf(term).every(({ stem }) => index.postings.has(stem));
+    return hasLevel || listKeywordTerms(term).every(({ stem }) => index.postings.has(stem));
   }
   const topics = extractTopics(term);
   const phraseTopics = topics.filter(({ words }) => words.length > 1);
@@ -84,6 +84,6 @@ function isTermShown(index: EvidenceIndex, term: string): boolean {
 /** Returns the terms of `requirement` that the evidence lacks, and that have no alternative it has. */
 export function findMissingTerms(index: EvidenceIndex, requirement: string): Word[][] {
   return groupAlternatives(requirement)
-    .filter((group) => !group.some((term) => isTermShown(index, phraseText(requirement, term))))
+    .filter((group) => !group.some((term) => isTermShown(index, getPhraseText(requirement, term))))
     .flat();
 }

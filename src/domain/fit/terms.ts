@@ -3,7 +3,7 @@ import { fold } from '../../utils/text';
 import { isEverydayUse } from './everydayWords';
 import { BROAD_WORDS, GENERAL_MODIFIERS, isSpecificWord } from './generalWords';
 import { wordsOf, type Word } from './keywords';
-import { getPhraseSpan, phrasesOf } from './phrases';
+import { getPhraseSpan, groupPhrases } from './phrases';
 import { findPhrases, type PhraseMatch } from './related/concepts';
 import { wordSet } from './stopWords';
 
@@ -75,7 +75,7 @@ function findSetPhraseWords(
       return words.filter((word) => word.start >= start && word.start < end);
     });
   const isSetPhrase = (span: Word[]): boolean =>
-    phrasesOf(requirement, span).length === 1 &&
+    groupPhrases(requirement, span).length === 1 &&
     [span[0], span.at(-1)].every((word) => word?.isKeyword);
   return new Set(spans.filter(isSetPhrase).flat());
 }
@@ -121,7 +121,7 @@ export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
     return isKnown || LIST_ITEM_START.test(leadIn);
   };
 
-  return phrasesOf(requirement, words.filter(isTermWord)).filter(
+  return groupPhrases(requirement, words.filter(isTermWord)).filter(
     (term) => term.length <= MAX_TERM_WORDS && endsInNoun(term) && namesThing(term),
   );
 });

@@ -1,10 +1,10 @@
 // What a form's question is about, apart from the way in which it asks.
 import { memoizeByText } from '../../utils/memoize';
-import { anywhere, asWhole } from '../../utils/phrasePatterns';
+import { createPhrasePattern, createExactPattern } from '../../utils/phrasePatterns';
 import { fold } from '../../utils/text';
-import { keywordTermsOf } from '../fit/keywords';
+import { listKeywordTerms } from '../fit/keywords';
 
-const FRAMING_WORD = asWhole(
+const FRAMING_WORD = createExactPattern(
   `please, briefly, tell, describe, explain, outline, give, provide, share, detail*, demonstrat*,
   example*, occasion*, situation*, outcome, happened, approach*, experience*, word*, character*, max*,
   role, job, post, position, company, work*, want, us, here, bitte, beschreib*, nenn*, erlauter*,
@@ -26,7 +26,7 @@ const STOCK_QUESTIONS = Object.entries({
   pay: `salary, compensation, pay expectation*, gehalt*, salaire, salari*`,
   availability: `notice period, start date, when ~ start, availability, kundigungsfrist, eintritt*, disponibili*`,
   permit: `right to work, visa, sponsorship, work permit, (authori[sz]ed|eligible) to work`,
-}).map(([topic, phrases]) => ({ topic, pattern: anywhere(phrases) }));
+}).map(([topic, phrases]) => ({ topic, pattern: createPhrasePattern(phrases) }));
 
 /** Returns `question` without the words that any question may have. */
 export function getQuestionSubject(question: string): string {
@@ -36,7 +36,7 @@ export function getQuestionSubject(question: string): string {
 }
 
 export const listStems = memoizeByText(
-  (text): readonly string[] => [...new Set(keywordTermsOf(text).map(({ stem }) => stem))],
+  (text): readonly string[] => [...new Set(listKeywordTerms(text).map(({ stem }) => stem))],
   5000,
 );
 

@@ -1,6 +1,6 @@
 import type { Evidence } from '../../types/evidence.types';
 import { getLineSources } from '../cv/wording';
-import { itemsOfKind } from '../evidence/ordering';
+import { listItemsOfKind } from '../evidence/ordering';
 import { assessFit, type FitRow } from '../fit/assessFit';
 import { isSimilarQuestion } from './earlierAnswers';
 import { getQuestionSubject } from './questionTopics';
@@ -39,7 +39,7 @@ export function listOtherAchievements(
 ): Evidence[] {
   const items = new Set([
     ...rows.flatMap(({ support }) => support),
-    ...itemsOfKind('achievement', evidence),
+    ...listItemsOfKind('achievement', evidence),
   ]);
   return [...items].filter((item) => item.kind === 'achievement' && !suitedItems.includes(item));
 }

@@ -6,7 +6,7 @@ import { splitSentences } from '../../utils/sentences';
 import { escapePattern, fold } from '../../utils/text';
 import { findPhrase } from '../cv/phrases';
 import { getEntrySources, getLineSources, getWording } from '../cv/wording';
-import { keywordTermsOf } from '../fit/keywords';
+import { listKeywordTerms } from '../fit/keywords';
 import { createLine } from '../lines/lineIds';
 import { getBody } from '../lines/lineText';
 import { setLineText } from '../lines/textEdits';
@@ -63,7 +63,7 @@ function replaceName(sentence: string, name: string, newName: string, isInCareer
 
 /** The ways in which a text may refer to `name`: by one of its words, or by its initials. */
 function listShortForms(name: string): string[] {
-  const words = keywordTermsOf(name.replace(LEGAL_FORM, '')).map(({ text }) => text);
+  const words = listKeywordTerms(name.replace(LEGAL_FORM, '')).map(({ text }) => text);
   const initials = words.map((word) => word.charAt(0)).join('');
   return words.length >= MIN_INITIAL_COUNT ? [...words, initials] : words;
 }

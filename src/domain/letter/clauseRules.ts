@@ -15,15 +15,15 @@ function matchStart(source: string, flags = 'u'): RegExp {
   return new RegExp(String.raw`^(?:${source})(?=[ ,]|$)`, flags);
 }
 
-const lowerFirst = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
+const lowercaseFirstLetter = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
 
 function addSubject(subject: string): (text: string) => string {
-  return (text) => `${subject} ${lowerFirst(text)}`;
+  return (text) => `${subject} ${lowercaseFirstLetter(text)}`;
 }
 
 /** "Ich leite" becomes "leite ich", because the clause follows an adverbial. */
 function invertSubject(text: string): string {
-  return lowerFirst(text).replace(/^(\S+) (\p{L}+)/u, '$2 $1');
+  return lowercaseFirstLetter(text).replace(/^(\S+) (\p{L}+)/u, '$2 $1');
 }
 
 const ENGLISH_ADVERB = '(?:[a-z-]{3,}ly )?';
@@ -60,7 +60,7 @@ const ENGLISH_OWN_SUBJECT = String.raw`\S+(?<!,)(?: (?!and |that |which |who |wh
 
 const ENGLISH_RULES: ClauseRule[] = [
   { pattern: /^I[ '’]/, convert: (text) => text },
-  { pattern: matchStart('We|Our|My'), convert: lowerFirst },
+  { pattern: matchStart('We|Our|My'), convert: lowercaseFirstLetter },
   // A word in capitals cannot be put in lower case by its first letter.
   { pattern: /^\p{Lu}{2}/u },
   { pattern: matchStart(ENGLISH_PASSIVE, 'i'), convert: addSubject('I was') },
@@ -136,12 +136,12 @@ const DUTCH_RULES: ClauseRule[] = [
   },
   {
     pattern: matchStart(String.raw`(?:\p{Lu}\p{Ll}+[dt]e|Gaf|Schreef) (?:${DUTCH_DETERMINER}|\d+)`),
-    convert: (text) => lowerFirst(text).replace(' ', ' ik '),
+    convert: (text) => lowercaseFirstLetter(text).replace(' ', ' ik '),
   },
 ];
 
 const FRENCH_RULES: ClauseRule[] = [
-  { pattern: /^(?:Je |J['’]|Nous )/, convert: lowerFirst },
+  { pattern: /^(?:Je |J['’]|Nous )/, convert: lowercaseFirstLetter },
   // Nouns, and participles that take "être" or are passive.
   {
     pattern: matchStart(
@@ -168,7 +168,7 @@ const SPANISH_RULES: ClauseRule[] = [
         Atiendo Ayudo Contesto Coordino Dirijo Doy Elaboro Emito Gestiono Hago Imparto Llevo Mantengo
         Organizo Preparo Realizo Soy Superviso`),
     ),
-    convert: lowerFirst,
+    convert: lowercaseFirstLetter,
   },
 ];
 
@@ -178,7 +178,7 @@ const ITALIAN_PARTICIPLE = joinWords(String.raw`\p{Lu}\p{Ll}{2,}[aiu]to \p{L}+do
 const ITALIAN_RULES: ClauseRule[] = [
   {
     pattern: matchStart('Ho|Sono stat[oa]|Mi occupo|Abbiamo|Coordino|Gestisco|Seguo'),
-    convert: lowerFirst,
+    convert: lowercaseFirstLetter,
   },
   { pattern: matchStart('Diventato|Fatturato|Laureato|Nominato|Premiato|Risultato|Stato') },
   {
@@ -196,7 +196,7 @@ const PORTUGUESE_RULES: ClauseRule[] = [
     pattern: matchStart(
       String.raw`\p{Lu}\p{Ll}{2,}[ií]|(?:T|Obt|Mant|Est)ive|Fiz|Fui|Dei|Sou|Faço`,
     ),
-    convert: lowerFirst,
+    convert: lowercaseFirstLetter,
   },
 ];
 

@@ -2,7 +2,7 @@
 import type { CvSection } from '../../types/cv.types';
 import { letterEntries, type Letter } from '../../types/letter.types';
 import type { Line } from '../../types/line.types';
-import { problemWith } from '../cv/limits';
+import { getValidationError } from '../cv/limits';
 import { getVisibleLines } from '../lines/lineText';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
@@ -41,7 +41,7 @@ export function createReviewedLetter(applicationId: string, letter: Letter): Rev
     buildChanges(sections) {
       const linesByKey = new Map(sections.map((section) => [section.key, getKeyedLines(section)]));
       const lines = letter.lines.flatMap((line) => linesByKey.get(line.id) ?? line);
-      const sizeError = problemWith(letterEntries.lines, lines);
+      const sizeError = getValidationError(letterEntries.lines, lines);
       if (sizeError) throw new RangeError(sizeError);
       return [updateRecord(collections.letter(applicationId), letter, { lines })];
     },

@@ -1,7 +1,7 @@
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
 import { fold } from '../../utils/text';
-import { achievementWording } from '../cv/wording';
-import { itemsOfKind } from '../evidence/ordering';
+import { formatAchievement } from '../cv/wording';
+import { listItemsOfKind } from '../evidence/ordering';
 import { findFigures } from '../figures/findFigures';
 import { assessFit, type FitRow } from '../fit/assessFit';
 import { isPaidWork } from './evidenceParagraphs';
@@ -14,7 +14,7 @@ const RECENT_JOB_COUNT = 2;
 
 /** Paid work first, and the most recent first. */
 export function listJobs(evidence: readonly Evidence[]): EvidenceOf<'experience'>[] {
-  return itemsOfKind('experience', evidence).sort(
+  return listItemsOfKind('experience', evidence).sort(
     (first, second) => Number(isPaidWork(second)) - Number(isPaidWork(first)),
   );
 }
@@ -64,7 +64,7 @@ export function selectAchievements(
       .map(({ support }) => support)
       .filter((support) => !selected.some((other) => support.includes(other)));
     const jobIndex = jobIds.indexOf(item.experienceId ?? '');
-    const hasFigure = findFigures(achievementWording(item)).length > 0;
+    const hasFigure = findFigures(formatAchievement(item)).length > 0;
     return [
       Math.max(0, ...supportedRows.map(getRowWeight)),
       sumRanks(item, unansweredLists),
@@ -76,7 +76,7 @@ export function selectAchievements(
   };
 
   const selected: Achievement[] = [];
-  let candidates = itemsOfKind('achievement', evidence);
+  let candidates = listItemsOfKind('achievement', evidence);
   while (selected.length < MAX_COUNT) {
     const [best] = candidates
       .map((item) => ({ item, scores: getScores(item, selected) }))

@@ -1,5 +1,5 @@
 import type { Evidence, EvidenceOf } from '../../types/evidence.types';
-import { itemsOfKind } from '../evidence/ordering';
+import { listItemsOfKind } from '../evidence/ordering';
 import type { FitRow } from '../fit/assessFit';
 
 type Achievement = EvidenceOf<'achievement'>;
@@ -17,7 +17,7 @@ export function getTalkingPoints(
   rows: readonly FitRow[],
   evidence: readonly Evidence[],
 ): TalkingPoints {
-  const achievements = itemsOfKind('achievement', evidence);
+  const achievements = listItemsOfKind('achievement', evidence);
   const points = rows
     .filter(({ answer }) => answer !== 'notApplicable')
     .map((row) => {

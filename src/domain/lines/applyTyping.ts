@@ -1,7 +1,7 @@
 import type { CvSection } from '../../types/cv.types';
 import type { Line } from '../../types/line.types';
 import { linkCurrentFigures } from '../corrections/quotedFigures';
-import { bodyLines } from '../cv/body';
+import { parseBodyLines } from '../cv/body';
 import { getDefaultLineKind } from '../cv/buildSections';
 import { updateSections } from '../cv/outline';
 import type { Wordings } from '../cv/wording';
@@ -46,7 +46,7 @@ function isCopyOf(excerpt: string, { text }: LineFields): boolean {
 
 /** Gives `line` the sources of each of `origins` from which a part of `insertedText` was copied. */
 function addPastedSources(line: Line, insertedText: string, origins: readonly LineFields[]): Line {
-  const sources = bodyLines(insertedText)
+  const sources = parseBodyLines(insertedText)
     .filter(({ text }) => line.text.includes(text))
     .flatMap(({ text }) => origins.find((origin) => origin.sources && isCopyOf(text, origin)) ?? [])
     .flatMap(getMainSources);

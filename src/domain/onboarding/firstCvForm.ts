@@ -8,7 +8,7 @@ import {
 import type { Profile } from '../../types/profile.types';
 import { filledLines } from '../../utils/text';
 import { splitNames } from '../evidence/nameLists';
-import { profileFormOf, profileFormSchema } from '../evidence/profileForm';
+import { getProfileValues, profileFormSchema } from '../evidence/profileForm';
 import { isOngoingWord } from '../evidence/typedDates';
 import type { Finding } from '../importing/career/career';
 import { createLanguage } from '../importing/career/skillLevels';
@@ -111,7 +111,7 @@ export type FirstCvAnswers = v.InferOutput<typeof firstCvFormSchema>;
 
 export function createFirstCvForm(profile: Profile | undefined): FirstCvForm {
   return {
-    profile: profileFormOf(profile),
+    profile: getProfileValues(profile),
     jobs: [BLANK_JOB],
     studies: [BLANK_STUDY],
     courses: '',

@@ -21,10 +21,10 @@ export interface Allowance {
 export function getPlanPeriod(plan: Pick<Plan, 'periodStart'>, now: Date | string): PlanPeriod {
   const utcDay = new Date(now).toISOString().slice(0, 10);
   const anchor = dateOf(plan.periodStart);
-  const startOf = (index: number): string => dayOf(addMonths(anchor, index));
+  const getPeriodStart = (index: number): string => dayOf(addMonths(anchor, index));
   const months = differenceInCalendarMonths(dateOf(utcDay), anchor);
-  const index = startOf(months) <= utcDay ? months : months - 1;
-  return { periodStart: startOf(index), resetDate: startOf(index + 1) };
+  const index = getPeriodStart(months) <= utcDay ? months : months - 1;
+  return { periodStart: getPeriodStart(index), resetDate: getPeriodStart(index + 1) };
 }
 
 export function getAllowance(plan: Plan, usage: readonly AiUsage[], now: Date | string): Allowance {

@@ -2,7 +2,7 @@ import { APPLICATION_LIMITS } from '../../types/application.types';
 import { deduplicateItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
 import type { Topic } from './headings';
-import { listedRequirements } from './lists';
+import { findListedRequirements } from './lists';
 import { findLinePriority, getSectionPriorities, type Priority } from './priority';
 import { readSections } from './sections';
 import type { Item } from './sections';
@@ -25,18 +25,18 @@ interface PrioritizedRequirements {
   desirableRequirements: string[];
 }
 
-function sentencesOf(item: Item, tones: readonly Tone[]): string[] {
+function listSentences(item: Item, tones: readonly Tone[]): string[] {
   return item.sentences.filter(({ tone }) => tones.includes(tone)).map(({ text }) => text);
 }
 
 /** A listed item stays whole if it can, but a paragraph gives a line for each thing that it asks. */
-function fromList(item: Item, isOnlyItem: boolean): string[] {
-  const kept = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
+function extractFromList(item: Item, isOnlyItem: boolean): string[] {
+  const kept = listSentences(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
   // A long paragraph may run on into another subject.
-  const lastAsking = sentencesOf(item, ['demand', 'criterion', 'wish', 'hint']).at(-1);
+  const lastAsking = listSentences(item, ['demand', 'criterion', 'wish', 'hint']).at(-1);
   if (!item.isBullet && item.text.length > LIMIT && lastAsking)
     return kept.slice(0, kept.lastIndexOf(lastAsking) + 1);
-  const askingCount = sentencesOf(item, ['demand', 'criterion', 'wish']).length;
+  const askingCount = listSentences(item, ['demand', 'criterion', 'wish']).length;
   const isParagraph = !item.isBullet && (isOnlyItem || askingCount > 1);
   return kept.length > 0 && item.text.length <= LIMIT && !isParagraph ? [item.text] : kept;
 }
@@ -47,11 +47,11 @@ function splitCriteria(sentence: string): string[] {
   return parts.every((part) => getTone(part) === 'criterion') ? parts : [sentence];
 }
 
-function fromProse(item: Item, topic: Topic, hasList: boolean): string[] {
+function extractFromProse(item: Item, topic: Topic, hasList: boolean): string[] {
   // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
   const isOffer = topic === 'aside' && item.sentences.length === 1;
-  if (isOffer) return item.isBullet ? [] : sentencesOf(item, ['demand']);
-  return sentencesOf(
+  if (isOffer) return item.isBullet ? [] : listSentences(item, ['demand']);
+  return listSentences(
     item,
     hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish'],
   ).flatMap(splitCriteria);
@@ -69,12 +69,12 @@ function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
 export function findPrioritizedRequirements(postingText: string): PrioritizedRequirements {
   const sections = readSections(postingText);
   const sectionPriorities = getSectionPriorities(sections);
-  const listed = listedRequirements(sections);
+  const listed = findListedRequirements(sections);
   const hasList = listed.size >= FEWEST_IN_A_LIST;
   const found = sections.flatMap(({ topic, items }, index) =>
     items
       .flatMap((item) =>
-        listed.has(item) ? fromList(item, items.length === 1) : fromProse(item, topic, hasList),
+        listed.has(item) ? extractFromList(item, items.length === 1) : extractFromProse(item, topic, hasList),
       )
       .flatMap((line) => {
         const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';

@@ -1,4 +1,4 @@
-import { plainWords } from './plainWords';
+import { toPlainWords } from './plainWords';
 import type { Line } from './lines';
 import { statesRequirement, getTone } from './tone';
 import {
@@ -24,8 +24,8 @@ const TRAILING_REMARK = /(?<=\p{Lu}{6}) \([^()]*\)$/u;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
 function namesRequirements(text: string): boolean {
-  if (PRIORITY_HEADING.test(plainWords(text))) return true;
-  const words = plainWords(text).split(' ');
+  if (PRIORITY_HEADING.test(toPlainWords(text))) return true;
+  const words = toPlainWords(text).split(' ');
   return (
     words.some((word) => REQUIREMENT_TOPICS.has(word)) &&
     words.every((word) => REQUIREMENT_TOPICS.has(word) || JOINING_WORDS.has(word))
@@ -33,7 +33,7 @@ function namesRequirements(text: string): boolean {
 }
 
 export function findKnownTopic(text: string): Topic | undefined {
-  const words = plainWords(text);
+  const words = toPlainWords(text);
   if (namesRequirements(text)) return 'requirements';
   if (DISSUADING_HEADING.test(words)) return 'aside';
   if (ASKING_HEADING.test(words) && !/opportunit\w+ to|responsib|benefit|access to/.test(words))
@@ -43,11 +43,11 @@ export function findKnownTopic(text: string): Topic | undefined {
 }
 
 /** A line that ends on a colon introduces something, so one telling word is enough. */
-function introducedTopic(text: string): Topic {
+function getIntroducedTopic(text: string): Topic {
   if (statesRequirement(getTone(text))) return 'requirements';
   const topic = findKnownTopic(text);
   if (
-    !plainWords(text)
+    !toPlainWords(text)
       .split(' ')
       .some((word) => REQUIREMENT_TOPICS.has(word))
   )
@@ -57,14 +57,14 @@ function introducedTopic(text: string): Topic {
 }
 
 function isSetAsTitle(text: string): boolean {
-  const isAsked = /^(?:about|our|your?|the|we|wir|das)\b/.test(plainWords(text));
+  const isAsked = /^(?:about|our|your?|the|we|wir|das)\b/.test(toPlainWords(text));
   const lowerCaseWords = text.match(/ \p{Ll}{4}/gu)?.length ?? 0;
   return isAsked || text.endsWith('?') || lowerCaseWords === 0 || text.split(' ').length <= 2;
 }
 
 /** `How we do things` and `THE ROLE`, but not `SQL SERVER`. */
 function isWordedAsHeading(text: string): boolean {
-  const words = plainWords(text);
+  const words = toPlainWords(text);
   const isInCapitals = !/\p{Ll}/u.test(text);
   return (
     QUESTION_OPENING.test(words) ||
@@ -74,8 +74,8 @@ function isWordedAsHeading(text: string): boolean {
 
 /** A heading that speaks only of the employer is never over requirements. */
 function guessTopic(text: string): Topic {
-  const words = plainWords(text);
-  return EMPLOYER_PRONOUN.test(words) && !ADDRESS.test(words) ? 'aside' : introducedTopic(text);
+  const words = toPlainWords(text);
+  return EMPLOYER_PRONOUN.test(words) && !ADDRESS.test(words) ? 'aside' : getIntroducedTopic(text);
 }
 
 /** A heading with no colon looks much like a list item, so it needs familiar words or a heading's position. */
@@ -100,7 +100,7 @@ export function getHeadingTopic(
   { text, isBullet }: Pick<Line, 'text' | 'isBullet'>,
   isAboveList = false,
 ): Topic | undefined {
-  if (INTRODUCES.test(text)) return introducedTopic(text);
+  if (INTRODUCES.test(text)) return getIntroducedTopic(text);
   if (!isBullet && TRAILS_OFF.test(text) && getTone(text) !== 'criterion')
     return findKnownTopic(text);
   if (/[.,]$/.test(text)) return undefined;
@@ -119,7 +119,7 @@ export function asksAsItIntroduces(text: string): boolean {
 }
 
 /** What the label of `Label: text` announces, if it could be a heading of its own. */
-export function topicOfLabel(label: string): Topic | undefined {
+export function findLabelTopic(label: string): Topic | undefined {
   return label.split(' ').length <= MAX_UNMARKED_WORD_COUNT && isSetAsTitle(label)
     ? findKnownTopic(label)
     : undefined;

@@ -33,12 +33,12 @@ function isProse(item: Item): boolean {
   return !item.isBullet && item.text.length > MAX_LIST_ITEM_LENGTH;
 }
 
-function mean(numbers: readonly number[]): number {
+function getMean(numbers: readonly number[]): number {
   return numbers.reduce((sum, number) => sum + number, 0) / Math.max(1, numbers.length);
 }
 
 function getWeight(item: Item): number {
-  const weight = mean(item.sentences.map(({ tone }) => WEIGHTS[tone]));
+  const weight = getMean(item.sentences.map(({ tone }) => WEIGHTS[tone]));
   return isProse(item) && !isDemand(item) ? weight - 1.2 : weight;
 }
 
@@ -54,7 +54,7 @@ function breaksLayout(items: readonly Item[], index: number): boolean {
   if (!item || item.isBullet || index < 2) return false;
   // A blank line matters only in a list whose items have none between them.
   if (item.followsGap && !items[index - 1]?.followsGap) return true;
-  const usualLength = mean(
+  const usualLength = getMean(
     items.slice(0, Math.min(index, SAMPLE_SIZE)).map(({ text }) => text.length),
   );
   const ratio = item.text.length / usualLength;
@@ -84,14 +84,14 @@ function findOpeningList(items: readonly Item[]): Item[] {
 /** An unfamiliar heading may be a subheading, and is judged by what stands under it. */
 function continuesRequirements(items: readonly Item[], parent: Section | undefined): boolean {
   const sample = items.slice(0, SAMPLE_SIZE);
-  const weight = mean(sample.map(getWeight));
+  const weight = getMean(sample.map(getWeight));
   if (!parent) return weight >= 1;
-  const isKeywordList = mean(sample.map(({ text }) => text.length)) < MAX_KEYWORD_LENGTH;
+  const isKeywordList = getMean(sample.map(({ text }) => text.length)) < MAX_KEYWORD_LENGTH;
   return weight >= (isKeywordList || parent.items.length === 0 ? 0 : 0.3);
 }
 
 /** Runs of short lines that sound like requirements, with no heading to say that they are. */
-function unheadedLists(items: readonly Item[], topic: Topic): Item[] {
+function findUnheadedLists(items: readonly Item[], topic: Topic): Item[] {
   const runs: Item[][] = [[]];
   items.forEach((item, index) => {
     const fits = !isProse(item) && getWeight(item) >= 0;
@@ -101,14 +101,14 @@ function unheadedLists(items: readonly Item[], topic: Topic): Item[] {
   return runs.flatMap((run) => {
     const telling = run.map((item) => getWeight(item) > 0);
     const list = run.slice(telling.indexOf(true), telling.lastIndexOf(true) + 1);
-    const weight = mean(list.map(getWeight));
+    const weight = getMean(list.map(getWeight));
     const needed = topic === 'aside' ? MIN_LIST_WEIGHT * 1.5 : MIN_LIST_WEIGHT;
     return list.some(isDemand) && weight >= 0.8 && weight * list.length >= needed ? list : [];
   });
 }
 
 /** Every item that stands in a list of requirements. */
-export function listedRequirements(sections: readonly Section[]): Set<Item> {
+export function findListedRequirements(sections: readonly Section[]): Set<Item> {
   let isAsking = false;
   const lists = sections.map(({ topic, items }, index) => {
     const parent = isAsking ? sections[index - 1] : undefined;
@@ -117,7 +117,7 @@ export function listedRequirements(sections: readonly Section[]): Set<Item> {
       (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
     const opening = isAsking ? findOpeningList(items) : [];
     isAsking &&= opening.length === items.length;
-    return [...opening, ...unheadedLists(items.slice(opening.length), topic)];
+    return [...opening, ...findUnheadedLists(items.slice(opening.length), topic)];
   });
   return new Set(lists.flat());
 }

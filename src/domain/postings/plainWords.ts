@@ -1,7 +1,7 @@
 import { fold } from '../../utils/text';
 
 /** Text as the vocabulary is written: folded, with only spaces between its words. */
-export function plainWords(text: string): string {
+export function toPlainWords(text: string): string {
   return fold(text)
     .replace(/[’‘`´]/g, "'")
     .replace(/[^\p{L}\p{N}']+/gu, ' ')

@@ -1,4 +1,4 @@
-import { plainWords } from './plainWords';
+import { toPlainWords } from './plainWords';
 import type { Section } from './sections';
 import { splitSentences } from './splitting';
 import { DESIRABLE, DESIRABLE_OPENING, ESSENTIAL } from './vocabulary/priority';
@@ -12,7 +12,7 @@ const FILLER = /\b(?:highly|strongly|very|but|is|are|would|be)\b| /g;
 
 /** Whether `clause` names something besides its priority: `Scala a plus`, but not `a plus`. */
 function hasOwnSubject(clause: string): boolean {
-  const rest = plainWords(clause).split(DESIRABLE).join(' ').replace(ESSENTIAL, '');
+  const rest = toPlainWords(clause).split(DESIRABLE).join(' ').replace(ESSENTIAL, '');
   return rest.replace(FILLER, '') !== '';
 }
 
@@ -26,7 +26,7 @@ function getMainClause(requirement: string): string {
   const isAside =
     more.length === 0 && !CONJUNCTION.test(tail) && !CONTRAST.test(tail) && hasOwnSubject(tail);
   const markers = laterClauses.filter((later) => !hasOwnSubject(later));
-  return plainWords([isAside ? head : clause, ...markers].join(' '));
+  return toPlainWords([isAside ? head : clause, ...markers].join(' '));
 }
 
 function findStatedPriority(words: string): Priority | undefined {
@@ -44,7 +44,7 @@ export function getSectionPriorities(sections: readonly Section[]): Priority[] {
   let inherited: Priority = 'essential';
   let previous: Priority = 'essential';
   return sections.map(({ heading, topic, items }) => {
-    const stated = findStatedPriority(plainWords(heading));
+    const stated = findStatedPriority(toPlainWords(heading));
     // A heading with no items of its own governs the subheadings that follow.
     if (stated) inherited = items.length === 0 ? stated : 'essential';
     else if (topic === 'duties' || topic === 'aside') inherited = 'essential';

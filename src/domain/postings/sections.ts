@@ -1,8 +1,8 @@
-import { asksAsItIntroduces, getHeadingTopic, topicOfLabel } from './headings';
+import { asksAsItIntroduces, getHeadingTopic, findLabelTopic } from './headings';
 import type { Topic } from './headings';
 import { readLines } from './lines';
 import type { Line } from './lines';
-import { plainWords } from './plainWords';
+import { toPlainWords } from './plainWords';
 import { splitSentences } from './splitting';
 import { getTone, statesRequirement } from './tone';
 import type { Tone } from './tone';
@@ -41,14 +41,14 @@ function isAboveList(lines: readonly Line[], index: number): boolean {
 function removePageTail(lines: readonly Line[]): readonly Line[] {
   const start = lines.findIndex(({ text }) => statesRequirement(getTone(text)));
   const end = lines.findIndex(
-    ({ text }, index) => index > start && ADVERT_END.test(plainWords(text)),
+    ({ text }, index) => index > start && ADVERT_END.test(toPlainWords(text)),
   );
   return start >= 0 && end >= 0 ? lines.slice(0, end) : lines;
 }
 
 /** A line is a heading, or an item, or a paragraph with headings run into it. */
 function parseLine(line: Line, index: number, lines: readonly Line[]): (Heading | Item)[] {
-  if (PAGE_CONTROL.test(plainWords(line.text))) return [{ heading: line.text, topic: 'aside' }];
+  if (PAGE_CONTROL.test(toPlainWords(line.text))) return [{ heading: line.text, topic: 'aside' }];
   const sentences = splitSentences(line.text);
   const parts: (Heading | Item)[] = [];
   let pendingSentences: string[] = [];
@@ -62,7 +62,7 @@ function parseLine(line: Line, index: number, lines: readonly Line[]): (Heading 
         ? getHeadingTopic({ ...line, text }, isAboveList(lines, index))
         : undefined;
     const [, label] = /^([^:]{1,60}): /.exec(text) ?? [];
-    const topic = heading ?? (label && !line.isBullet ? topicOfLabel(label) : undefined);
+    const topic = heading ?? (label && !line.isBullet ? findLabelTopic(label) : undefined);
     if (topic) {
       flushItem();
       parts.push({ heading: heading ? text : (label ?? ''), topic });

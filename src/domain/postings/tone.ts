@@ -1,4 +1,4 @@
-import { plainWords } from './plainWords';
+import { toPlainWords } from './plainWords';
 import { ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
 import {
   CANDIDATE_DESCRIPTION,
@@ -22,15 +22,15 @@ const LABEL = /^[^:]{1,50}: /;
 
 function isFact(sentence: string): boolean {
   const [, label] = /^([^:]{1,30}):/.exec(sentence) ?? [];
-  return label !== undefined && plainWords(label).replace(FACT_LABEL, '') === '';
+  return label !== undefined && toPlainWords(label).replace(FACT_LABEL, '') === '';
 }
 
 export function getTone(sentence: string): Tone {
-  const words = plainWords(sentence);
+  const words = toPlainWords(sentence);
   if (isFact(sentence) || PAGE_TEXT.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
-  if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(plainWords(sentence.replace(LABEL, ''))))
+  if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(toPlainWords(sentence.replace(LABEL, ''))))
     return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);
   const isSelfDescription = SELF_DESCRIPTION.test(words);

@@ -13,7 +13,7 @@ function estimateChangeCount(changes: readonly Change[]): number {
 }
 
 /** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */
-export function inBatches(groups: readonly Change[][]): Change[][] {
+export function packBatches(groups: readonly Change[][]): Change[][] {
   const batches: Change[][] = [];
   let filled = 0;
   for (const group of groups) {

@@ -5,7 +5,7 @@ import { attachDates } from '../documents/entryBlocks';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import { layOutBlocks } from '../documents/layOutBlocks';
 import { buildLetterheadBlocks } from '../documents/letterheadBlocks';
-import { printable } from '../documents/printable';
+import { toPrintableText } from '../documents/printable';
 import { createSeparatorSpan } from '../documents/spans';
 import { REPORT_WORDING } from './reportWording';
 import type { ReportRow, SearchReport } from './searchReport';
@@ -16,14 +16,14 @@ function buildDetailSpans({ design }: Column, row: ReportRow, language: Language
   return filledColumns.flatMap((name, index) => [
     ...(index > 0 ? [createSeparatorSpan(design)] : []),
     { text: `${REPORT_WORDING[language].columns[name]}${colon} `, style: design.detail },
-    { text: printable(row[name]) },
+    { text: toPrintableText(row[name]) },
   ]);
 }
 
 function buildRowBlocks(column: Column, row: ReportRow, language: Language): Block[] {
   const titleBlocks: Block[] = [
-    { role: 'title', spans: [{ text: printable(row.employer) }] },
-    { role: 'subtitle', spans: [{ text: printable(row.role) }] },
+    { role: 'title', spans: [{ text: toPrintableText(row.employer) }] },
+    { role: 'subtitle', spans: [{ text: toPrintableText(row.role) }] },
   ];
   const datedBlocks = attachDates(column, titleBlocks, formatDocumentDay(row.date, language));
   return [

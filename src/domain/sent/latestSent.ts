@@ -4,12 +4,12 @@ import type { DocumentKind, SentCopy } from '../../types/snapshot.types';
 const NOT_RECORDED_YET = '9999';
 
 /** By the server's clock, since a device's may be wrong. */
-export function newestFirst(copies: readonly SentCopy[]): SentCopy[] {
+export function sortNewestFirst(copies: readonly SentCopy[]): SentCopy[] {
   const getSortKey = ({ recordedAt = NOT_RECORDED_YET, exportedAt }: SentCopy): string =>
     recordedAt + exportedAt;
   return [...copies].sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 
-export function latestCopy(copies: readonly SentCopy[], kind: DocumentKind): SentCopy | undefined {
-  return newestFirst(copies).find((copy) => copy.snapshot.kind === kind);
+export function findLatestCopy(copies: readonly SentCopy[], kind: DocumentKind): SentCopy | undefined {
+  return sortNewestFirst(copies).find((copy) => copy.snapshot.kind === kind);
 }

@@ -3,7 +3,7 @@ import type { Change } from '../../types/records.types';
 import type { SentCopy } from '../../types/snapshot.types';
 import { deleteRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { latestCopy } from './latestSent';
+import { findLatestCopy } from './latestSent';
 
 const SENT_FIELDS = {
   cv: 'sentCvId',
@@ -69,7 +69,7 @@ export function assumeLatestCopies(
 ): SentFields {
   const fields = clearAssumedCopies(application);
   for (const kind of DOCUMENT_KINDS) {
-    const copy = latestCopy(copies, kind);
+    const copy = findLatestCopy(copies, kind);
     if (!copy || fields[SENT_FIELDS[kind]]) continue;
     fields[SENT_FIELDS[kind]] = copy.id;
     fields.assumedSentIds = [...(fields.assumedSentIds ?? []), copy.id];
@@ -77,7 +77,7 @@ export function assumeLatestCopies(
   return fields;
 }
 
-export function copyRemovalChanges(application: Application, copy: SentCopy): Change[] {
+export function buildCopyDeletion(application: Application, copy: SentCopy): Change[] {
   return [
     ...buildMarkSentChanges(application, copy, false),
     deleteRecord(collections.sent(application.id), copy),
@@ -91,6 +91,6 @@ export function selectPrimaryCopies(
 ): SentCopy[] {
   const markedCopies = copies.filter((copy) => wasSent(application, copy));
   return DOCUMENT_KINDS.flatMap(
-    (kind) => latestCopy(markedCopies, kind) ?? latestCopy(copies, kind) ?? [],
+    (kind) => findLatestCopy(markedCopies, kind) ?? findLatestCopy(copies, kind) ?? [],
   );
 }

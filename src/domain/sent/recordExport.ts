@@ -4,7 +4,7 @@ import type { Change } from '../../types/records.types';
 import { layOut } from '../documents/layOut';
 import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { latestCopy } from './latestSent';
+import { findLatestCopy } from './latestSent';
 
 interface Export extends SentCopy {
   /** The stored CV, when that is what was exported. */
@@ -14,21 +14,21 @@ interface Export extends SentCopy {
 }
 
 /** All that reaches the file. A stray space, or a section that prints nothing, is no change. */
-function appearance(snapshot: DocumentSnapshot): string {
+function getAppearanceKey(snapshot: DocumentSnapshot): string {
   const { title, blocks } = layOut(snapshot);
   return JSON.stringify([title, snapshot.settings, blocks]);
 }
 
-function freezeChanges({ id, exportedAt, snapshot, application }: Export): Change[] {
+function buildCopyChanges({ id, exportedAt, snapshot, application }: Export): Change[] {
   if (!application) return [];
-  const latest = latestCopy(application.copies, snapshot.kind);
-  if (latest && appearance(latest.snapshot) === appearance(snapshot)) return [];
+  const latest = findLatestCopy(application.copies, snapshot.kind);
+  if (latest && getAppearanceKey(latest.snapshot) === getAppearanceKey(snapshot)) return [];
   return [insertRecord(collections.sent(application.id), { id, exportedAt, snapshot })];
 }
 
 /** What a finished export leaves behind: its date on the CV, and a frozen copy. */
-export function exportChanges(finished: Export): Change[] {
+export function buildExportChanges(finished: Export): Change[] {
   const { cv, exportedAt } = finished;
   const dated = cv ? [updateRecord(collections.cvs, cv, { lastExportedAt: exportedAt })] : [];
-  return [...dated, ...freezeChanges(finished)];
+  return [...dated, ...buildCopyChanges(finished)];
 }

@@ -1,7 +1,7 @@
 import type { Line } from '../../types/line.types';
 import type { LineEdit, Segment } from '../../types/suggestion.types';
 import { splitSentences } from '../../utils/sentences';
-import { keywordTermsOf } from '../fit/keywords';
+import { listKeywordTerms } from '../fit/keywords';
 
 /** Below this share of common keywords, a text is new and not a rewording. */
 const MIN_SIMILARITY = 0.25;
@@ -9,7 +9,7 @@ const MIN_SIMILARITY = 0.25;
 const MIN_MERGED_SHARE = 0.5;
 
 function getStems(text: string): Set<string> {
-  return new Set(keywordTermsOf(text).map(({ stem }) => stem));
+  return new Set(listKeywordTerms(text).map(({ stem }) => stem));
 }
 
 function countShared(first: ReadonlySet<string>, second: ReadonlySet<string>): number {

@@ -2,7 +2,7 @@ import type { Cv, CvSection } from '../../types/cv.types';
 import type { Evidence } from '../../types/evidence.types';
 import type { Line } from '../../types/line.types';
 import type { Change } from '../../types/records.types';
-import { sizeProblem } from '../cv/limits';
+import { getSizeError } from '../cv/limits';
 import { updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { applyChoice, losesEditedText, type Choice } from './applyChoice';
@@ -29,7 +29,7 @@ export function createReviewedCv(cv: Cv): ReviewedDocument {
   return {
     sections: cv.sections,
     buildChanges(sections) {
-      const sizeError = sizeProblem(sections);
+      const sizeError = getSizeError(sections);
       if (sizeError) throw new RangeError(sizeError);
       return [updateRecord(collections.cvs, cv, { sections })];
     },

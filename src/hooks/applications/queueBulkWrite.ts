@@ -3,7 +3,7 @@ import {
   type BulkProgress,
   type BulkWrite,
 } from '../../domain/applications/bulkActions';
-import { inBatches } from '../../domain/records/batches';
+import { packBatches } from '../../domain/records/batches';
 import { collections } from '../../domain/records/collections';
 import { getUserId } from '../../store/sessionStore';
 import { enqueueChanges, pauseListeners } from '../../sync/writes';
@@ -18,7 +18,7 @@ import { CONFIRMATION_TIMEOUT_MS } from '../useSave';
  */
 export async function queueBulkWrite({ changeGroups, describeResult }: BulkWrite): Promise<void> {
   const userId = getUserId();
-  const batches = inBatches(changeGroups);
+  const batches = packBatches(changeGroups);
   const undoActions = new Map(batches.map((batch) => [batch, createUndoAction(batch)]));
   const progress: BulkProgress = {
     savedCount: 0,

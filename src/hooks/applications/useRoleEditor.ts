@@ -1,5 +1,5 @@
 import {
-  additionChanges,
+  buildAdditionChanges,
   buildEditChanges,
   editorSchema,
   getEditorValues,
@@ -38,7 +38,7 @@ export function useNewRoleEditor(onSaved: (id: string) => void): {
     schema: editorSchema,
     stored: getEditorValues(),
     toChanges: async (result) => {
-      if (!existing) return additionChanges(id, result);
+      if (!existing) return buildAdditionChanges(id, result);
       const [posting] = await readCollection(collections.posting(id));
       return buildEditChanges(existing, posting, result);
     },

@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { NO_ACCOUNT, signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
+import { NO_ACCOUNT, getSignInProblem, type SignInProblem } from '../../domain/auth/signInProblems';
 import { mailResetLink } from '../../services/firebase/identity';
 import { resetRequestSchema } from '../../types/credentials.types';
 
@@ -20,7 +20,7 @@ export function usePasswordReset(typedEmail: string): PasswordReset {
   });
 
   const send = form.handleSubmit(async ({ email }) => {
-    const problem = await mailResetLink(email).then(() => undefined, signInProblemOf);
+    const problem = await mailResetLink(email).then(() => undefined, getSignInProblem);
     // The answer is the same for an unknown address, as it is under enumeration protection.
     setResult(problem && problem !== NO_ACCOUNT ? { problem } : { sentTo: email });
   });

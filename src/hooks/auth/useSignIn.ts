@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { signInProblemOf, type SignInProblem } from '../../domain/auth/signInProblems';
+import { getSignInProblem, type SignInProblem } from '../../domain/auth/signInProblems';
 import { beginSignIn } from '../../services/firebase/identity';
 import { credentialsSchema, type Credentials } from '../../types/credentials.types';
 import { useSession } from '../useSession';
@@ -25,7 +25,7 @@ export function useSignIn(): SignIn {
   const signIn = form.handleSubmit(async ({ email, password }) => {
     setRefusal(undefined);
     await beginSignIn(email, password).catch((error: unknown) =>
-      setRefusal(signInProblemOf(error)),
+      setRefusal(getSignInProblem(error)),
     );
   });
 

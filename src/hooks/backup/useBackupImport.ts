@@ -6,7 +6,7 @@ import {
   listCvIdsToRelink,
   selectRestoredRecords,
 } from '../../domain/backup/restoreChanges';
-import { inBatches } from '../../domain/records/batches';
+import { packBatches } from '../../domain/records/batches';
 import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
 import { readRecord } from '../../sync/records';
@@ -61,7 +61,7 @@ export function useBackupImport(
     const cvs = await Promise.all(
       listCvIdsToRelink(restored, stored).map((id) => readRecord(collections.cvs, id)),
     );
-    return inBatches(
+    return packBatches(
       buildRestoreChanges(
         restored,
         stored,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { buildUnlinkChanges, duplicateCvChanges } from '../../domain/cv/cvChanges';
+import { buildUnlinkChanges, buildDuplicateCvChanges } from '../../domain/cv/cvChanges';
 import { collections } from '../../domain/records/collections';
 import { buildCvDeletion } from '../../domain/records/deletions';
 import { newId } from '../../services/device/newId';
@@ -27,7 +27,7 @@ export function useCvActions(
     const readChanges = async (): Promise<Change[]> => {
       const cv = await readRecord(collections.cvs, summary.id);
       if (!cv) throw new RangeError('This CV has been deleted.');
-      return duplicateCvChanges(id, cv, cvs);
+      return buildDuplicateCvChanges(id, cv, cvs);
     };
     void save(readChanges, {
       onSaved: () =>

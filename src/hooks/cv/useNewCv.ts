@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { buildSections } from '../../domain/cv/buildSections';
-import { sizeProblem } from '../../domain/cv/limits';
+import { getSizeError } from '../../domain/cv/limits';
 import { defaultCvName, unusedName } from '../../domain/cv/names';
 import { createRecord, insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
@@ -33,7 +33,7 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly CvSummary[
     );
   };
   const fitsOneCv = v.rawCheck<string[]>(({ dataset, addIssue }) => {
-    const message = dataset.typed && sizeProblem(buildSectionsWithout(dataset.value));
+    const message = dataset.typed && getSizeError(buildSectionsWithout(dataset.value));
     if (message) addIssue({ message });
   });
 

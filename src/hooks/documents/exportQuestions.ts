@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { letterheadGap } from '../../domain/documents/readiness';
+import { getLetterheadWarning } from '../../domain/documents/readiness';
 import type { PrintQuestions } from '../../services/pdf/exportPdf.types';
 import type { Letterhead } from '../../types/snapshot.types';
 import { choose, confirm } from '../feedback';
 
 export async function acceptsLetterhead(letterhead: Letterhead): Promise<boolean> {
-  const gap = letterheadGap(letterhead);
+  const gap = getLetterheadWarning(letterhead);
   if (!gap) return true;
   const answer = await choose({
     title: 'Before you export',

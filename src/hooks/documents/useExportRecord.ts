@@ -1,5 +1,5 @@
 import { collections } from '../../domain/records/collections';
-import { exportChanges } from '../../domain/sent/recordExport';
+import { buildExportChanges } from '../../domain/sent/recordExport';
 import { getVersionChanges } from '../../sync/cvVersions';
 import { getLoadedRecords } from '../../sync/records';
 import { enqueueChanges, undoChanges } from '../../sync/writes';
@@ -31,7 +31,7 @@ export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRe
         ? { id: applicationId, copies: getLoadedRecords(collections.sent(applicationId)) }
         : undefined;
     const changes = [
-      ...exportChanges({ ...copy, cv, application: owner }),
+      ...buildExportChanges({ ...copy, cv, application: owner }),
       ...(cv ? getVersionChanges(cv, 'export') : []),
     ];
     await enqueueChanges(changes);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { previewParts } from '../../domain/documents/html/previewHtml';
+import { buildPreviewParts } from '../../domain/documents/html/previewHtml';
 import { layOut } from '../../domain/documents/layOut';
 import { loadFonts } from '../../services/pdf/fonts';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
@@ -18,12 +18,12 @@ export function usePreviewParts(snapshot: DocumentSnapshot): string[] | undefine
   useEffect(() => {
     const layout = layOut(debouncedSnapshot);
     let isCurrent = true;
-    const fallbackTimer = setTimeout(() => setParts(previewParts(layout, [])), FONT_WAIT_MS);
+    const fallbackTimer = setTimeout(() => setParts(buildPreviewParts(layout, [])), FONT_WAIT_MS);
     void loadFonts(layout)
       .catch(() => [])
       .then((fonts) => {
         clearTimeout(fallbackTimer);
-        if (isCurrent) setParts(previewParts(layout, fonts));
+        if (isCurrent) setParts(buildPreviewParts(layout, fonts));
       });
     return () => {
       isCurrent = false;

@@ -1,5 +1,5 @@
 import { evidenceTitle } from '../../domain/evidence/describe';
-import { achievementsOf, deletionChanges } from '../../domain/evidence/evidenceChanges';
+import { listAchievements, buildEvidenceDeletion } from '../../domain/evidence/evidenceChanges';
 import type { Evidence } from '../../types/evidence.types';
 import { confirm } from '../feedback';
 import { goBack } from '../navigation';
@@ -26,12 +26,12 @@ export function useDeleteEvidence(
   const askToDelete = async (): Promise<void> => {
     const agreed = await confirm({
       title: `Delete this ${item.kind}?`,
-      message: describeDeletion(item, achievementsOf(item.id, evidence).length),
+      message: describeDeletion(item, listAchievements(item.id, evidence).length),
       confirmLabel: 'Delete',
       destructive: true,
     });
     if (!agreed) return;
-    await save(deletionChanges(item, evidence), {
+    await save(buildEvidenceDeletion(item, evidence), {
       onSaved: () => goBack('/evidence'),
       undoMessage: `The ${item.kind} was deleted.`,
     });

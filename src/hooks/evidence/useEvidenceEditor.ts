@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { getUsageStatus } from '../../domain/corrections/usageIndex';
 import { getWording } from '../../domain/cv/wording';
 import { KIND_LABELS } from '../../domain/evidence/describe';
-import { entryChanges } from '../../domain/evidence/evidenceChanges';
+import { buildEntryChanges } from '../../domain/evidence/evidenceChanges';
 import {
-  blankForm,
-  formOf,
+  createBlankForm,
+  getFormValues,
   type EvidenceEntry,
   type EvidenceForm,
 } from '../../domain/evidence/evidenceForm';
-import { evidenceFormSchema } from '../../domain/evidence/readForm';
+import { createEvidenceFormSchema } from '../../domain/evidence/readForm';
 import { suggestEvidenceKind } from '../../domain/fit/requirementDemands';
 import { buildAnswerChange } from '../../domain/fit/answers';
 import { createRecord } from '../../domain/records/changes';
@@ -36,7 +36,7 @@ export interface EvidenceEditing {
   application?: Application;
 }
 
-function savedMessage({ items }: EvidenceEntry): string {
+function getSavedMessage({ items }: EvidenceEntry): string {
   const kind = items[0]?.kind ?? 'achievement';
   return `${items.length > 1 ? countOf(items.length, kind) : KIND_LABELS[kind].one} saved.`;
 }
@@ -72,17 +72,17 @@ export function useEvidenceEditor({
   return useEditor({
     draftKey,
     newRecord,
-    schema: evidenceFormSchema({ others: evidence.filter((each) => each !== item), isNew: !item }),
-    stored: item ? formOf(item) : blankForm({ ...given, kind: initialKind }),
+    schema: createEvidenceFormSchema({ others: evidence.filter((each) => each !== item), isNew: !item }),
+    stored: item ? getFormValues(item) : createBlankForm({ ...given, kind: initialKind }),
     toChanges: (entry) => {
-      const changes = entryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence });
+      const changes = buildEntryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence });
       if (!application || !requirement) return changes;
       const edit = { evidenceIds: changes.map(({ id }) => id), decision: 'confirmed' } as const;
       return [...changes, buildAnswerChange({ application, requirement, answerRecords }, edit)];
     },
     onSaved: (entry) => {
       const outcome = application && 'It is confirmed for this requirement.';
-      const message = [savedMessage(entry), outcome].filter(Boolean).join(' ');
+      const message = [getSavedMessage(entry), outcome].filter(Boolean).join(' ');
       const [fields] = entry.items;
       if (item && fields) notifyItemUpdated(message, createRecord(item.id, fields), cvs);
       else notify(message);

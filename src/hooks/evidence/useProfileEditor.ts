@@ -1,5 +1,5 @@
 import {
-  profileFormOf,
+  getProfileValues,
   profileFormSchema,
   type ProfileForm,
 } from '../../domain/evidence/profileForm';
@@ -14,7 +14,7 @@ export function useProfileEditor(profile: Profile | undefined): Editor<ProfileFo
   return useEditor({
     draftKey: 'profile',
     schema: profileFormSchema,
-    stored: profileFormOf(profile),
+    stored: getProfileValues(profile),
     toChanges: (fields) => [upsertRecord(collections.profile, profile, MAIN, fields)],
     onSaved: () => {
       notify('Profile saved.');

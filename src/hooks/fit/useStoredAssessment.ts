@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { assessmentChanges } from '../../domain/fit/assessmentChanges';
+import { buildAssessmentChanges } from '../../domain/fit/assessmentChanges';
 import { collections } from '../../domain/records/collections';
 import { newId } from '../../services/device/newId';
 import type { AssessmentRow } from '../../types/fit.types';
@@ -16,7 +16,7 @@ export function useStoredAssessment(applicationId: string, rows: readonly Assess
   useEffect(() => {
     if (!stored || blocked || offered.current === rows) return;
     offered.current = rows;
-    const changes = assessmentChanges({ id: newId(), applicationId, rows, stored });
+    const changes = buildAssessmentChanges({ id: newId(), applicationId, rows, stored });
     if (changes.length > 0) void save(changes, { isOptimistic: true });
   }, [applicationId, rows, stored, blocked, save]);
 }

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { problemWith } from '../../domain/cv/limits';
+import { getValidationError } from '../../domain/cv/limits';
 import { findFormAnswer } from '../../domain/formAnswers/answerChanges';
 import { addEarlierAnswer, type EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
 import { createRecord } from '../../domain/records/changes';
@@ -65,7 +65,7 @@ export function useAnswerEditor(
     ...useProseEditor({ label, value: answer, edit: editAnswer, readOnly, language }, context),
     answer,
     autosave,
-    error: problemWith(formAnswerSchema.entries.lines, answer.lines),
+    error: getValidationError(formAnswerSchema.entries.lines, answer.lines),
     editAnswer,
     insertEarlierAnswer,
   };

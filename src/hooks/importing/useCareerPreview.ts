@@ -4,7 +4,7 @@ import type {
   CareerPreview,
   StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
-import { inBatches } from '../../domain/records/batches';
+import { packBatches } from '../../domain/records/batches';
 import { defaultCvName } from '../../domain/cv/names';
 import { buildFirstCv } from '../../domain/importing/career/preview/firstCv';
 import {
@@ -105,7 +105,7 @@ export function useCareerPreview(
         : undefined;
     if (firstCv) changes.push(insertRecord(collections.cvs, firstCv));
     dismissToast();
-    saver.save(inBatches(changes.map((change) => [change])), () => {
+    saver.save(packBatches(changes.map((change) => [change])), () => {
       deleteImportDraft();
       deletePastedCv();
       setResult({

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { problemWith } from '../../domain/cv/limits';
+import { getValidationError } from '../../domain/cv/limits';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
 import { draftLetter, type DraftContext } from '../../domain/letter/draftLetter';
 import { buildLetter } from '../../domain/letter/letterFrame';
@@ -100,7 +100,7 @@ export function useLetterEditor(
     setSettings,
     applyFirstDraft,
     applyEarlierLetter,
-    getFieldError: (field) => problemWith(letterEntries[field], value[field]),
+    getFieldError: (field) => getValidationError(letterEntries[field], value[field]),
     setField: (field, text) => edit((current) => ({ ...current, [field]: text }), field),
   };
 }

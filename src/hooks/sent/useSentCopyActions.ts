@@ -1,5 +1,5 @@
 import { DOCUMENT_NOUNS } from '../../domain/sent/describeCopy';
-import { copyRemovalChanges, buildMarkSentChanges, wasSent } from '../../domain/sent/markSent';
+import { buildCopyDeletion, buildMarkSentChanges, wasSent } from '../../domain/sent/markSent';
 import { confirm } from '../feedback';
 import { goBack } from '../navigation';
 import { useSave } from '../useSave';
@@ -25,7 +25,7 @@ export function useSentCopyActions({ application, copy }: SentCopyRecords): Sent
       destructive: true,
     });
     if (!isConfirmed) return;
-    await save(copyRemovalChanges(application, copy), {
+    await save(buildCopyDeletion(application, copy), {
       onSaved: () => goBack(`/applications/${application.id}`),
       undoMessage: 'Copy deleted.',
     });

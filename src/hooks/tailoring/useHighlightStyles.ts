@@ -16,7 +16,7 @@ export function useHighlightStyles(): Record<Highlight, TextStyle> {
     },
     warned: {
       ...changed,
-      color: warning.ink,
+      color: warning.foreground,
       backgroundColor: warning.tint,
       textDecorationLine: 'underline',
     },

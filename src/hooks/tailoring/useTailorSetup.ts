@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { buildSections } from '../../domain/cv/buildSections';
-import { sizeProblem } from '../../domain/cv/limits';
-import { tailoredCopyChanges } from '../../domain/cv/tailoredCopy';
+import { getSizeError } from '../../domain/cv/limits';
+import { buildTailoredCopyChanges } from '../../domain/cv/tailoredCopy';
 import type { PlanAllowance } from '../../domain/plan/allowance';
 import { collections } from '../../domain/records/collections';
 import { allLoaded } from '../../domain/records/loadables';
@@ -133,7 +133,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
       const [base, ...replacedCvs] = await Promise.all(
         [source.cv, ...linkedCvs].map(async (cv) => cv && readRecord(collections.cvs, cv.id)),
       );
-      return tailoredCopyChanges({
+      return buildTailoredCopyChanges({
         ...records,
         id: cvId,
         base,
@@ -151,7 +151,7 @@ export function useTailorSetup({ account, allowance, ...records }: SetupRecords)
     linkedCv,
     selectSource,
     isSourceEmpty,
-    sizeError: source.cv ? undefined : sizeProblem(buildSections(profile, evidence)),
+    sizeError: source.cv ? undefined : getSizeError(buildSections(profile, evidence)),
     modes,
     method,
     selectMethod,

@@ -9,7 +9,7 @@ import { backend } from '../firebase/backend';
 /** Verifies `password` and renews the ID token's `auth_time`. Rejects with an `auth/…` code. */
 export async function reauthenticateUser(password: string): Promise<User> {
   const { auth } = backend();
-  // The app opens on the mirror before Firebase has restored the user.
+  // The app opens on the offline cache before Firebase has restored the user.
   await auth.authStateReady();
   const user = auth.currentUser;
   if (!user?.email) throw new Error('auth.currentUser is null or has no email.');

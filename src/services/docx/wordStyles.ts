@@ -26,7 +26,7 @@ export const STYLE_IDS = {
 
 export const BULLETS = 'bullets';
 
-export function twips(points: number): number {
+export function toTwips(points: number): number {
   return Math.round(points * 20);
 }
 
@@ -43,30 +43,30 @@ export function getRunOptions({
   };
 }
 
-function border(color: string, thickness: number, space: number): IBorderOptions {
+function createBorder(color: string, thickness: number, space: number): IBorderOptions {
   return { style: 'single', color, size: thickness * 8, space: Math.floor(space) };
 }
 
-export function ornamentOptions({
+export function getDecorationOptions({
   rule,
   band,
 }: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
   // Word has no rule beside text, so an inline rule goes below it.
   if (rule)
-    return { border: { bottom: border(rule.color, rule.thickness, rule.isInline ? 0 : rule.gap) } };
+    return { border: { bottom: createBorder(rule.color, rule.thickness, rule.isInline ? 0 : rule.gap) } };
   if (!band) return {};
   // Shading reaches as far as a paragraph's borders do.
   return {
     shading: { type: 'clear', fill: band.color },
     border: {
-      left: border(band.edgeColor, BAND.edgeWidth, BAND.outset - BAND.edgeWidth),
-      bottom: border(band.color, 0.25, 0),
-      right: border(band.color, 1, BAND.outset - 1),
+      left: createBorder(band.edgeColor, BAND.edgeWidth, BAND.outset - BAND.edgeWidth),
+      bottom: createBorder(band.color, 0.25, 0),
+      right: createBorder(band.color, 1, BAND.outset - 1),
     },
   };
 }
 
-function styleOf(
+function buildParagraphStyle(
   design: DesignSpec,
   role: Role,
   more: ParagraphStyle['paragraph'] = {},
@@ -81,9 +81,9 @@ function styleOf(
     paragraph: {
       alignment: style.centred ? 'center' : undefined,
       spacing: {
-        before: twips(style.before),
+        before: toTwips(style.before),
         after: 0,
-        line: twips(style.leading - ruleHeight),
+        line: toTwips(style.leading - ruleHeight),
         // An exact height would crop the stacked accents of a name in large type.
         lineRule: role === 'name' ? 'atLeast' : 'exact',
       },
@@ -92,7 +92,7 @@ function styleOf(
   };
 }
 
-export function wordStyles(design: DesignSpec, locale: string): IStylesOptions {
+export function buildWordStyles(design: DesignSpec, locale: string): IStylesOptions {
   const { officeFont, headingRule: rule, headingBand: band } = design;
   const basedOn = STYLE_IDS.text;
   return {
@@ -104,28 +104,28 @@ export function wordStyles(design: DesignSpec, locale: string): IStylesOptions {
           language: { value: locale },
         },
       },
-      title: styleOf(design, 'name'),
-      heading1: styleOf(design, 'heading', {
+      title: buildParagraphStyle(design, 'name'),
+      heading1: buildParagraphStyle(design, 'heading', {
         outlineLevel: 0,
         keepNext: true,
-        ...ornamentOptions({ rule, band }),
+        ...getDecorationOptions({ rule, band }),
       }),
-      heading2: styleOf(design, 'title', { outlineLevel: 1 }),
-      heading3: styleOf(design, 'position', { outlineLevel: 2 }),
+      heading2: buildParagraphStyle(design, 'title', { outlineLevel: 1 }),
+      heading3: buildParagraphStyle(design, 'position', { outlineLevel: 2 }),
     },
     paragraphStyles: [
-      { id: STYLE_IDS.text, name: 'Normal', ...styleOf(design, 'text') },
-      { id: STYLE_IDS.headline, name: 'Subtitle', basedOn, ...styleOf(design, 'headline') },
-      { id: STYLE_IDS.contact, name: 'Contact', basedOn, ...styleOf(design, 'contact') },
-      { id: STYLE_IDS.subtitle, name: 'Organisation', basedOn, ...styleOf(design, 'subtitle') },
-      { id: STYLE_IDS.pageHeader, name: 'header', basedOn, ...styleOf(design, 'pageHeader') },
+      { id: STYLE_IDS.text, name: 'Normal', ...buildParagraphStyle(design, 'text') },
+      { id: STYLE_IDS.headline, name: 'Subtitle', basedOn, ...buildParagraphStyle(design, 'headline') },
+      { id: STYLE_IDS.contact, name: 'Contact', basedOn, ...buildParagraphStyle(design, 'contact') },
+      { id: STYLE_IDS.subtitle, name: 'Organisation', basedOn, ...buildParagraphStyle(design, 'subtitle') },
+      { id: STYLE_IDS.pageHeader, name: 'header', basedOn, ...buildParagraphStyle(design, 'pageHeader') },
       { id: STYLE_IDS.bullet, name: 'List Bullet', basedOn, quickFormat: true },
     ],
   };
 }
 
-export function wordNumbering(design: DesignSpec): INumberingOptions {
-  const indent = { left: twips(BULLET.hang), hanging: twips(BULLET.hang - BULLET.inset) };
+export function buildWordNumbering(design: DesignSpec): INumberingOptions {
+  const indent = { left: toTwips(BULLET.hang), hanging: toTwips(BULLET.hang - BULLET.inset) };
   const style = { paragraph: { indent }, run: { color: design.styles.heading.color } };
   return {
     config: [

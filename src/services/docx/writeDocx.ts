@@ -19,11 +19,11 @@ import type { Block, Layout, RunningHeader, Span } from '../../types/layout.type
 import {
   BULLETS,
   getRunOptions,
-  ornamentOptions,
+  getDecorationOptions,
   STYLE_IDS,
-  twips,
-  wordNumbering,
-  wordStyles,
+  toTwips,
+  buildWordNumbering,
+  buildWordStyles,
 } from './wordStyles';
 
 const WORD_FIELDS: Record<string, string> = {
@@ -55,7 +55,7 @@ function buildRightAlignedContent(
   const runs = [new Tab(), ...parts].map((part) => new TextRun({ children: [part], ...options }));
   return {
     children: [...spans.flatMap(buildRuns), ...runs],
-    tabStops: [{ type: 'right', position: twips(paper.width - 2 * design.margin.x) }],
+    tabStops: [{ type: 'right', position: toTwips(paper.width - 2 * design.margin.x) }],
   };
 }
 
@@ -67,13 +67,13 @@ function buildParagraph(layout: Layout, block: Block): Paragraph {
       : { children: spans.flatMap(buildRuns) }),
     style: STYLE_IDS[bullet ? 'bullet' : role],
     numbering: bullet ? { reference: BULLETS, level: 0 } : undefined,
-    spacing: before === undefined ? undefined : { before: twips(before) },
+    spacing: before === undefined ? undefined : { before: toTwips(before) },
     keepNext: block.keepWithNext,
     pageBreakBefore: block.startsNewPage,
     widowControl: true,
     bidirectional: block.rightToLeft,
     // A heading has its rule or band from its style.
-    ...(role !== 'heading' && ornamentOptions(block)),
+    ...(role !== 'heading' && getDecorationOptions(block)),
   });
 }
 
@@ -89,11 +89,11 @@ function buildHeaders(
   const paragraph = new Paragraph({
     ...buildRightAlignedContent(layout, [{ text: name }], labelParts),
     style: STYLE_IDS.pageHeader,
-    spacing: { after: twips(GAP_BELOW_HEADER) },
+    spacing: { after: toTwips(GAP_BELOW_HEADER) },
   });
   const emptyParagraph = new Paragraph({
     style: STYLE_IDS.pageHeader,
-    spacing: { line: twips(1), lineRule: 'exact' },
+    spacing: { line: toTwips(1), lineRule: 'exact' },
   });
   return {
     first: new Header({ children: [emptyParagraph] }),
@@ -103,16 +103,16 @@ function buildHeaders(
 
 export async function writeDocx(layout: Layout): Promise<Uint8Array> {
   const { title, author, locale, design, paper, blocks, pages, runningHeader } = layout;
-  const [x, y] = [twips(design.margin.x), twips(design.margin.y)];
+  const [x, y] = [toTwips(design.margin.x), toTwips(design.margin.y)];
   const page = {
-    size: { width: twips(paper.width), height: twips(paper.height) },
+    size: { width: toTwips(paper.width), height: toTwips(paper.height) },
     margin: {
       top: y,
       right: x,
       // Word's fonts differ from ours, so a page that is exactly full needs room to spare.
-      bottom: y - twips(getHeaderRise(design)),
+      bottom: y - toTwips(getHeaderRise(design)),
       left: x,
-      header: y - twips(getHeaderRise(design)),
+      header: y - toTwips(getHeaderRise(design)),
       footer: 0,
     },
   };
@@ -123,8 +123,8 @@ export async function writeDocx(layout: Layout): Promise<Uint8Array> {
     title,
     creator: author,
     lastModifiedBy: author,
-    styles: wordStyles(design, locale),
-    numbering: wordNumbering(design),
+    styles: buildWordStyles(design, locale),
+    numbering: buildWordNumbering(design),
     sections: [
       {
         properties: { page, titlePage: headers && true },

@@ -3,13 +3,13 @@ import { shareAsync } from 'expo-sharing';
 import type { FileDestination, OutgoingFile } from './exportFile.types';
 import { saveToDevice } from './saveToDevice';
 
-function outbox(): Directory {
+function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'outbox');
 }
 
 /** `Paths.join` leaves square brackets unescaped, and Android's `java.net.URI` rejects them. */
 function getExportUri(fileName: string): string {
-  return Paths.join(outbox(), fileName).replace(/[[\]]/g, encodeURIComponent);
+  return Paths.join(getExportDirectory(), fileName).replace(/[[\]]/g, encodeURIComponent);
 }
 
 /** Opens the share sheet. Neither iOS nor Android tells us what the user then chose. */
@@ -32,6 +32,6 @@ export async function exportFile(
 
 /** The receiving app may read a file long after the sheet closes, so files stay until sign-out. */
 export function eraseCachedFiles(): void {
-  const folder = outbox();
+  const folder = getExportDirectory();
   if (folder.exists) folder.delete();
 }

@@ -5,7 +5,7 @@ const KEEP_FOR_MS = 5 * 60_000;
 
 const addresses = new Set<string>();
 
-function release(address: string): void {
+function releaseObjectUrl(address: string): void {
   URL.revokeObjectURL(address);
   addresses.delete(address);
 }
@@ -18,10 +18,10 @@ export function exportFile({ name, mimeType, content }: OutgoingFile): Promise<b
   link.download = name;
   link.click();
   addresses.add(link.href);
-  setTimeout(release, KEEP_FOR_MS, link.href);
+  setTimeout(releaseObjectUrl, KEEP_FOR_MS, link.href);
   return Promise.resolve(true);
 }
 
 export function eraseCachedFiles(): void {
-  addresses.forEach(release);
+  addresses.forEach(releaseObjectUrl);
 }

@@ -58,7 +58,7 @@ async function readPage(page: PDFPageProxy, pdfLibrary: PdfLibrary): Promise<Pdf
   );
 }
 
-function explained(error: unknown, name: string): ImportError {
+function toImportError(error: unknown, name: string): ImportError {
   if (error instanceof ImportError) return error;
   if (!(error instanceof Error) || error.name !== 'PasswordException') return damagedFile(name);
   return new ImportError(
@@ -93,7 +93,7 @@ export async function readPdfPages(
     }
     return pages;
   } catch (error) {
-    throw explained(error, file.name);
+    throw toImportError(error, file.name);
   } finally {
     await task.destroy();
   }

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
-import { printMargins } from '../../domain/documents/html/styleSheets';
+import { getPrintMargins } from '../../domain/documents/html/styleSheets';
 import { exportFile } from '../files/exportFile';
 import type { ExportPdf, PreparePdf } from './exportPdf.types';
 import { loadFonts } from './fonts';
@@ -16,7 +16,7 @@ export const exportPdf: ExportPdf = async (layout, fileName, destination) => {
     // Android reads margins only from `@page`. iOS reads `margins`, and recent WebKit versions
     // also read `@page`, which could apply them twice.
     html: buildPrintHtml(layout, fonts, { includePageRule: Platform.OS === 'android' }),
-    margins: printMargins(layout.design),
+    margins: getPrintMargins(layout.design),
     width: Math.round(layout.paper.width),
     height: Math.round(layout.paper.height),
     // Android otherwise scales the text by the system font size.

@@ -1,5 +1,5 @@
 import { buildPrintHtml } from '../../domain/documents/html/printHtml';
-import { missingCharacters } from '../../domain/documents/measure';
+import { findMissingCharacters } from '../../domain/documents/measure';
 import type { Layout } from '../../types/layout.types';
 import { exportFile } from '../files/exportFile';
 import { reportLoadFailure } from '../website/watchRelease';
@@ -48,10 +48,10 @@ function writeCachedPdf(layout: Layout): Promise<Uint8Array> {
 }
 
 export const preparePdf: PreparePdf = (layout) =>
-  missingCharacters(layout).length === 0 ? writeCachedPdf(layout) : loadFonts(layout);
+  findMissingCharacters(layout).length === 0 ? writeCachedPdf(layout) : loadFonts(layout);
 
 export const exportPdf: ExportPdf = async (layout, fileName, destination, questions) => {
-  const unsupportedCharacters = missingCharacters(layout);
+  const unsupportedCharacters = findMissingCharacters(layout);
   if (unsupportedCharacters.length === 0) {
     const content = await writeCachedPdf(layout);
     return exportFile({ name: fileName, mimeType: 'application/pdf', content }, destination);

@@ -8,7 +8,7 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { LOOPBACK, type Ports } from '../../../dev/stack';
+import { LOOPBACK, type Ports } from '~/dev/stack';
 
 /**
  * - `refuse` resets every Firebase connection.

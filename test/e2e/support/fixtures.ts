@@ -6,16 +6,16 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { rememberSignIn } from '../../../dev/browser/signIn';
+import { rememberSignIn } from '~/dev/browser/signIn';
 import {
   changeAsServer,
   connectAdmin,
   createMember,
   readAsServer,
   writeAsServer,
-} from '../../../dev/seed/admin';
-import type { AccountOptions } from '../../../dev/seed/plans';
-import { portsFor } from '../../../dev/stack';
+} from '~/dev/seed/admin';
+import type { AccountOptions } from '~/dev/seed/plans';
+import { portsFor } from '~/dev/stack';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 
 export interface Member {
@@ -68,7 +68,7 @@ export const test = base.extend<Fixtures>({
     const email = `${crypto.randomUUID()}@example.test`;
     const userId = await createMember({ email, ...account });
     const signedIn = new Set<Page>();
-    const openIn = async (device: Page, path: string) => {
+    const openPath = async (device: Page, path: string) => {
       if (!signedIn.has(device))
         await rememberSignIn(device.context(), new URL(path, baseURL).origin, email);
       signedIn.add(device);
@@ -82,11 +82,11 @@ export const test = base.extend<Fixtures>({
       seed: (changes) => writeAsServer(userId, changes),
       change: (collection, id, fields) => changeAsServer(userId, collection, id, fields),
       read: (collection) => readAsServer(userId, collection),
-      open: async (path) => void (await openIn(page, path)),
+      open: async (path) => void (await openPath(page, path)),
       openOnAnotherDevice: async (path, options) => {
         const context = await browser.newContext(options);
         await watchConsole(context);
-        return openIn(await context.newPage(), path);
+        return openPath(await context.newPage(), path);
       },
     });
     for (const device of signedIn) if (device !== page) await device.context().close();

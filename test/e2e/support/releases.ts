@@ -1,11 +1,11 @@
 import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import type { RequestListener } from 'node:http';
 import { join } from 'node:path';
-import { getSiteDirectory } from '../../../dev/launch/paths';
-import { createStaticHandler } from '../../../dev/launch/staticHandler';
-import { LOOPBACK } from '../../../dev/stack';
-import { addContentSecurityPolicy } from '../../../scripts/contentSecurityPolicy';
-import { writeServiceWorker } from '../../../scripts/writeServiceWorker';
+import { getSiteDirectory } from '~/dev/launch/paths';
+import { createStaticHandler } from '~/dev/launch/staticHandler';
+import { LOOPBACK } from '~/dev/stack';
+import { addContentSecurityPolicy } from '~/scripts/contentSecurityPolicy';
+import { writeServiceWorker } from '~/scripts/writeServiceWorker';
 
 function rewriteFile(path: string, rewrite: (content: string) => string) {
   writeFileSync(path, rewrite(readFileSync(path, 'utf8')));

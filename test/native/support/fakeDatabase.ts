@@ -8,11 +8,11 @@ export const link = new FakeLink();
 export const createDatabase = () => link.wrapDatabase(server.createDatabase());
 
 /** What the server holds. */
-export function stored<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
+export function listStoredRecords<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
   return server.listRecords(collection);
 }
 
 /** Writes as the server or another device would. */
-export async function write(_userId: string, changes: readonly Change[]) {
+export async function writeRecords(_userId: string, changes: readonly Change[]) {
   server.seedRecords(changes);
 }

@@ -9,8 +9,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { accountChanges, type AccountOptions } from '../../../dev/seed/plans';
-import { link, server, write } from './fakeDatabase';
+import { buildAccountChanges, type AccountOptions } from '~/dev/seed/plans';
+import { link, server, writeRecords } from './fakeDatabase';
 import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
 
 // React Native's Jest mock of TextInput lacks this method of the real one.
@@ -39,8 +39,8 @@ export async function openApp(
   link.setFault(undefined);
   provideBackend({ logError: console.error });
 
-  await write(MEMBER.userId, [
-    ...accountChanges(MEMBER.userId, { email: MEMBER.email, ...account }),
+  await writeRecords(MEMBER.userId, [
+    ...buildAccountChanges(MEMBER.userId, { email: MEMBER.email, ...account }),
     ...records,
   ]);
   setSignedIn(signedIn ? MEMBER.userId : undefined);

@@ -21,12 +21,12 @@ jest.mock('react-native-keyboard-controller', () => {
 
 // Nothing has a size under Jest, and a list draws only what fits.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  const createMeasureStub = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
   return {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: sized(844),
-    measureFirstChildLayout: sized(844),
-    measureItemLayout: sized(100),
+    measureParentSize: createMeasureStub(844),
+    measureFirstChildLayout: createMeasureStub(844),
+    measureItemLayout: createMeasureStub(100),
   };
 });
 jest.mock('expo-notifications', () => jest.requireActual('./fakeNotifications'));

@@ -5,7 +5,7 @@ import { fetchPage, PAGE_LIMITS, PageRefusedError } from '@/services/device/fetc
 
 const HTML_HEADERS = { 'Content-Type': 'text/html; charset=utf-8' };
 
-async function serve(listener: RequestListener) {
+async function startServer(listener: RequestListener) {
   const server = createServer(listener).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
@@ -13,7 +13,7 @@ async function serve(listener: RequestListener) {
 }
 
 test('follows a redirect to the page', async () => {
-  const url = await serve((request, response) => {
+  const url = await startServer((request, response) => {
     if (request.url === '/') response.writeHead(302, { Location: '/job' }).end();
     else response.writeHead(200, HTML_HEADERS).end('<h1>Bäckerin</h1>');
   });
@@ -22,7 +22,7 @@ test('follows a redirect to the page', async () => {
 
 test('decodes characters that span chunks', async () => {
   const html = '東'.repeat(200_000);
-  const url = await serve((_, response) => response.writeHead(200, HTML_HEADERS).end(html));
+  const url = await startServer((_, response) => response.writeHead(200, HTML_HEADERS).end(html));
   expect(await fetchPage(url)).toBe(html);
 });
 
@@ -30,21 +30,21 @@ test.each([
   [403, 'text/html'],
   [200, 'application/pdf'],
 ])('refuses status %i with type %s', async (status, contentType) => {
-  const url = await serve((_, response) =>
+  const url = await startServer((_, response) =>
     response.writeHead(status, { 'Content-Type': contentType }).end('x'),
   );
   await expect(fetchPage(url)).rejects.toThrow(PageRefusedError);
 });
 
 test('stops reading at the size limit', async () => {
-  const url = await serve((_, response) =>
+  const url = await startServer((_, response) =>
     response.writeHead(200, HTML_HEADERS).write('x'.repeat(PAGE_LIMITS.byteCount + 1)),
   );
   await expect(fetchPage(url)).rejects.toThrow('Body exceeds');
 });
 
 test('aborts a body that does not end within the timeout', async () => {
-  const url = await serve((_, response) => response.writeHead(200, HTML_HEADERS).write('<html>'));
+  const url = await startServer((_, response) => response.writeHead(200, HTML_HEADERS).write('<html>'));
   await expect(fetchPage(url, { ...PAGE_LIMITS, timeoutMs: 20 })).rejects.toThrow('aborted');
 });
 

@@ -17,7 +17,7 @@ export function application(fields: Partial<Application> = {}): Application {
 }
 
 /** The records that the changes put on one collection, as they would be stored. */
-export function written(changes: Change[], path: string) {
+export function getWrittenRecords(changes: Change[], path: string) {
   return changes.flatMap((change) =>
     change.record && change.path === path ? [JSON.parse(JSON.stringify(change.record))] : [],
   );

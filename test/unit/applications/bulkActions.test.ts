@@ -6,7 +6,7 @@ import {
   planBulkMove,
 } from '@/domain/applications/bulkActions';
 import { buildTagWrite, createBulkTagSchema } from '@/domain/applications/bulkTags';
-import { application, written } from './builders';
+import { application, getWrittenRecords } from './builders';
 
 describe('a bulk move', () => {
   const applications = [
@@ -41,7 +41,7 @@ describe('bulk tagging', () => {
       addedTags: ['remote'],
       removedTags: ['OLD'],
     });
-    expect(written(changeGroups.flat(), 'applications')).toMatchObject([
+    expect(getWrittenRecords(changeGroups.flat(), 'applications')).toMatchObject([
       { id: 'a', tags: ['Remote'] },
       { id: 'b', tags: ['remote'] },
     ]);

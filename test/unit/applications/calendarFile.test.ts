@@ -5,9 +5,9 @@ import { buildCalendarFile } from '@/domain/applications/calendarFile';
 import { getDatedSteps } from '@/domain/applications/nextSteps';
 import { application } from './builders';
 
-const fileOf = (fields: object) =>
+const buildFile = (fields: object) =>
   buildCalendarFile(buildCalendarEvent(getDatedSteps(application(fields))[0]));
-const linesOf = (fields: object) => fileOf(fields).content.split('\r\n');
+const buildLines = (fields: object) => buildFile(fields).content.split('\r\n');
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -17,7 +17,7 @@ describe.each([
 ])('a calendar file made in %s', (zone, start, end) => {
   it('keeps a deadline on its day', () => {
     vi.stubEnv('TZ', zone);
-    expect(linesOf({ deadline: '2027-03-01' })).toEqual(
+    expect(buildLines({ deadline: '2027-03-01' })).toEqual(
       expect.arrayContaining([
         'DTSTART;VALUE=DATE:20270301',
         'DTEND;VALUE=DATE:20270302',
@@ -31,7 +31,7 @@ describe.each([
     const interviews = [
       { id: 'i1', date: '2027-03-01', time: '23:30', place: 'https://meet.example/x' },
     ];
-    expect(linesOf({ interviews })).toEqual(
+    expect(buildLines({ interviews })).toEqual(
       expect.arrayContaining([`DTSTART:${start}`, `DTEND:${end}`, 'URL:https://meet.example/x']),
     );
   });
@@ -39,7 +39,7 @@ describe.each([
 
 describe('a calendar file', () => {
   it('has what every calendar requires, and a legal name', () => {
-    const { name, content } = fileOf({ employer: 'R&D/QA?', followUpDate: '2027-03-01' });
+    const { name, content } = buildFile({ employer: 'R&D/QA?', followUpDate: '2027-03-01' });
     expect(name).toBe('Follow up R&DQA-2027-03-01.ics');
     expect(content).toMatch(/^BEGIN:VCALENDAR\r\nVERSION:2\.0\r\nPRODID:/);
     expect(content).toMatch(/\r\nUID:a1-followUp@meritfolio\r\n/);
@@ -49,7 +49,7 @@ describe('a calendar file', () => {
 
   it('keeps what the user wrote as text', () => {
     const title = `Lead; R&D, \\ ${'東京電機'.repeat(20)}`;
-    const { content } = fileOf({
+    const { content } = buildFile({
       title,
       employer: 'X\rATTENDEE:y\nEND:VEVENT',
       deadline: '2027-03-01',
@@ -63,7 +63,7 @@ describe('a calendar file', () => {
 });
 
 it('writes an offer’s reply date as an all-day event without its pay', () => {
-  const { content } = fileOf({
+  const { content } = buildFile({
     status: 'offer',
     offer: { amount: 47_500, terms: 'Car', replyByDate: '2027-03-01' },
   });

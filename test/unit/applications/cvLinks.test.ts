@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { buildLinkCvChanges, buildUnlinkCvChanges } from '@/domain/applications/cvLinks';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
-import { createCareer, createCv } from '../../../dev/bench/records/cvs';
-import { application, written } from './builders';
+import { createCareer, createCv } from '~/dev/bench/records/cvs';
+import { application, getWrittenRecords } from './builders';
 
 const BASE_CV = { ...createCv('cv1', createCareer(1)), kind: 'base' } as const;
 const TAILORED_CV = { ...BASE_CV, kind: 'tailored' } as const;
@@ -12,12 +12,12 @@ it.each([
   ['another application’s CV', { ...TAILORED_CV, applicationId: 'other' }],
 ])('links %s without changing it', (_, cv) => {
   const changes = buildLinkCvChanges(application(), cv);
-  expect(written(changes, 'applications')).toMatchObject([{ cvId: 'cv1' }]);
-  expect(written(changes, 'cvs')).toEqual([]);
+  expect(getWrittenRecords(changes, 'applications')).toMatchObject([{ cvId: 'cv1' }]);
+  expect(getWrittenRecords(changes, 'cvs')).toEqual([]);
 });
 
 it('links a tailored CV without an application in both directions', () => {
-  expect(written(buildLinkCvChanges(application(), TAILORED_CV), 'cvs')).toMatchObject([
+  expect(getWrittenRecords(buildLinkCvChanges(application(), TAILORED_CV), 'cvs')).toMatchObject([
     { applicationId: 'a1' },
   ]);
 });
@@ -33,8 +33,8 @@ it('stores the sent copy and marks it as the user’s choice', () => {
     BASE_CV,
     copy,
   );
-  const [{ sentCvId, assumedSentIds }] = written(changes, 'applications');
-  expect(written(changes, 'applications/a1/sent')).toMatchObject([{ id: 'copy' }]);
+  const [{ sentCvId, assumedSentIds }] = getWrittenRecords(changes, 'applications');
+  expect(getWrittenRecords(changes, 'applications/a1/sent')).toMatchObject([{ id: 'copy' }]);
   expect({ sentCvId, assumedSentIds }).toEqual({ sentCvId: 'copy', assumedSentIds: [] });
 });
 
@@ -46,6 +46,6 @@ it.each([
     ...TAILORED_CV,
     applicationId,
   });
-  expect(written(changes, 'applications')[0]).not.toHaveProperty('cvId');
-  expect(written(changes, 'cvs')).toHaveLength(expectedCount);
+  expect(getWrittenRecords(changes, 'applications')[0]).not.toHaveProperty('cvId');
+  expect(getWrittenRecords(changes, 'cvs')).toHaveLength(expectedCount);
 });

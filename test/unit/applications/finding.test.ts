@@ -4,7 +4,7 @@ import { searchApplications } from '@/domain/applications/search';
 import { sortApplications } from '@/domain/applications/sorting';
 import { application } from './builders';
 
-const ids = (applications) => applications.map(({ id }) => id).join(' ');
+const joinIds = (applications) => applications.map(({ id }) => id).join(' ');
 
 describe('search', () => {
   const all = [
@@ -55,7 +55,7 @@ describe('search', () => {
     ['.*', ''],
     ['undefined', ''],
   ])('for "%s" finds "%s"', (query, found) => {
-    expect(ids(searchApplications(all, query))).toBe(found);
+    expect(joinIds(searchApplications(all, query))).toBe(found);
   });
 });
 
@@ -104,14 +104,14 @@ describe('sorting', () => {
     ['priority', true, 'a c b d'],
   ] as const)('by %s, descending: %s', (field, isDescending, expected) => {
     const clock = { today: '2027-01-07', time: '12:00' };
-    expect(ids(sortApplications(all, { field, isDescending }, clock))).toBe(expected);
+    expect(joinIds(sortApplications(all, { field, isDescending }, clock))).toBe(expected);
   });
 });
 
 describe('a role that looks like one already saved', () => {
-  const role = ([title, employer, url]: string[]) => ({ title, employer, url });
+  const createRole = ([title, employer, url]: string[]) => ({ title, employer, url });
   const looksAlike = (saved, typed) =>
-    findLookalike(role(typed), indexRoles([role(saved)])) !== undefined;
+    findLookalike(createRole(typed), indexRoles([createRole(saved)])) !== undefined;
 
   it.each([
     [

@@ -7,11 +7,11 @@ import { buildEditChanges, editorSchema, getEditorValues } from '@/domain/applic
 import { daysAfter, today } from '@/utils/days';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { application, written } from './builders';
+import { application, getWrittenRecords } from './builders';
 
-const typed = (values: object) => ({ ...getEditorValues(application()), ...values });
+const createValues = (values: object) => ({ ...getEditorValues(application()), ...values });
 
-function problems(schema, input) {
+function getErrors(schema, input) {
   const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
   return Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message]));
 }
@@ -23,7 +23,7 @@ describe('the application editor', () => {
       url: 'jobs.example/12',
       requirements: '• SQL\r\n\n- Excel \n',
     };
-    expect(v.parse(editorSchema, typed(values))).toMatchObject({
+    expect(v.parse(editorSchema, createValues(values))).toMatchObject({
       title: 'Nurse',
       url: 'https://jobs.example/12',
       requirements: ['SQL', 'Excel'],
@@ -33,7 +33,7 @@ describe('the application editor', () => {
 
   it('stores both lists as one, with its desirable lines named', () => {
     const values = { requirements: 'SQL', desirableRequirements: 'dbt' };
-    expect(v.parse(editorSchema, typed(values))).toMatchObject({
+    expect(v.parse(editorSchema, createValues(values))).toMatchObject({
       requirements: ['SQL', 'dbt'],
       desirableRequirements: ['dbt'],
     });
@@ -42,7 +42,7 @@ describe('the application editor', () => {
   it('takes every field at its limit', () => {
     const requirements = `${'r'.repeat(300)}\n`.repeat(50);
     expect(
-      problems(editorSchema, typed({ requirements, postingText: 'p'.repeat(20_000) })),
+      getErrors(editorSchema, createValues({ requirements, postingText: 'p'.repeat(20_000) })),
     ).toEqual({});
   });
 
@@ -56,21 +56,21 @@ describe('the application editor', () => {
     ['requirements', `SQL\n${'Long '.repeat(61)}`, '“Long Long Long Long Long…” has 304.'],
     ['statusDate', daysAfter(today(), 2), 'Choose today or an earlier day.'],
   ])('puts a message at %s (case %#)', (field, value, message) => {
-    expect(problems(editorSchema, typed({ [field]: value }))).toEqual({
+    expect(getErrors(editorSchema, createValues({ [field]: value }))).toEqual({
       [field]: expect.stringContaining(message),
     });
   });
 
   it('refuses a reply that came before applying', () => {
     const values = { status: 'offer', statusDate: '2025-05-01', appliedDate: '2025-05-02' };
-    expect(problems(editorSchema, typed(values))).toHaveProperty('appliedDate');
+    expect(getErrors(editorSchema, createValues(values))).toHaveProperty('appliedDate');
   });
 
   it('saves an edit without touching the status or an unchanged posting', () => {
     const stored = application({ status: 'offer', location: 'Leeds' });
-    const result = v.parse(editorSchema, typed({ title: 'Lead', postingText: 'Same' }));
+    const result = v.parse(editorSchema, createValues({ title: 'Lead', postingText: 'Same' }));
     const changes = buildEditChanges(stored, { id: 'main', postingText: 'Same' }, result);
-    const [saved] = written(changes, 'applications');
+    const [saved] = getWrittenRecords(changes, 'applications');
     expect(changes).toHaveLength(1);
     expect(saved).toMatchObject({ title: 'Lead', status: 'offer', statusDate: stored.statusDate });
     expect(saved).not.toHaveProperty('location');
@@ -85,9 +85,9 @@ describe('closing', () => {
 
   it('asks why, in the editor and in a move', () => {
     const expected = { outcome: 'Choose why it closed.' };
-    expect(problems(editorSchema, typed({ status: 'closed' }))).toEqual(expected);
-    expect(problems(createMoveFormSchema('closed'), {})).toEqual(expected);
-    expect(problems(createMoveFormSchema('offer'), {})).toEqual({});
+    expect(getErrors(editorSchema, createValues({ status: 'closed' }))).toEqual(expected);
+    expect(getErrors(createMoveFormSchema('closed'), {})).toEqual(expected);
+    expect(getErrors(createMoveFormSchema('offer'), {})).toEqual({});
   });
 });
 
@@ -112,7 +112,7 @@ describe('an interview', () => {
   });
 
   it.each(['2:30', '24:00', '14:60', '13pm', 'soon'])('at "%s" gets a message', (time) => {
-    expect(problems(interviewFormSchema, { date, time })).toHaveProperty('time');
+    expect(getErrors(interviewFormSchema, { date, time })).toHaveProperty('time');
   });
 
   it.each([

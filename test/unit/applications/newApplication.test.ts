@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { newApplicationChanges } from '@/domain/applications/newApplication';
 import { applicationSchema, STATUSES } from '@/types/application.types';
-import { written } from './builders';
+import { getWrittenRecords } from './builders';
 
-function add(fields: object) {
+function addApplication(fields: object) {
   const changes = newApplicationChanges('a1', {
     title: 'Data Analyst',
     employer: 'Northwind',
@@ -15,31 +15,31 @@ function add(fields: object) {
     ...fields,
   });
   return {
-    stored: written(changes, 'applications')[0],
-    posting: written(changes, 'applications/a1/posting')[0],
-    events: written(changes, 'applications/a1/events'),
+    stored: getWrittenRecords(changes, 'applications')[0],
+    posting: getWrittenRecords(changes, 'applications/a1/posting')[0],
+    events: getWrittenRecords(changes, 'applications/a1/events'),
   };
 }
 
 describe('a new application', () => {
   it('has no posting document if its posting text is empty', () => {
-    expect(add({ postingText: '' }).posting).toBeUndefined();
+    expect(addApplication({ postingText: '' }).posting).toBeUndefined();
   });
 
   it.each(STATUSES)('can start at %s, with its real date', (status) => {
-    const { stored, events } = add({ status });
+    const { stored, events } = addApplication({ status });
     expect(v.parse(applicationSchema, stored)).toMatchObject({ status, statusDate: '2026-12-14' });
     expect(events).toMatchObject([{ to: status, date: '2026-12-14' }]);
   });
 
   it('keeps its posting in a document of its own', () => {
-    const { stored, posting } = add({});
+    const { stored, posting } = addApplication({});
     expect(stored).not.toHaveProperty('postingText');
     expect(posting).toMatchObject({ id: 'main', postingText: 'We need SQL.' });
   });
 
   it('puts the day of applying on the timeline before a later status', () => {
-    const { stored, events } = add({ status: 'interviewing', appliedDate: '2026-12-01' });
+    const { stored, events } = addApplication({ status: 'interviewing', appliedDate: '2026-12-01' });
     expect(stored).toMatchObject({ appliedDate: '2026-12-01', interviewingDate: '2026-12-14' });
     expect(events).toMatchObject([
       { to: 'applied', date: '2026-12-01' },
@@ -48,7 +48,7 @@ describe('a new application', () => {
   });
 
   it('invents no date for a stage that it was not told about', () => {
-    const { stored } = add({ status: 'offer' });
+    const { stored } = addApplication({ status: 'offer' });
     expect(stored).not.toHaveProperty('appliedDate');
     expect(stored).not.toHaveProperty('interviewingDate');
   });
@@ -60,10 +60,10 @@ describe('a new application', () => {
     [{ outcome: 'withdrawn' }, 'saved'],
     [{ appliedDate: '2026-12-01' }, 'applied'],
   ])('added as closed with %o reopens to %s', (fields, previousStatus) => {
-    expect(add({ status: 'closed', ...fields }).stored.previousStatus).toBe(previousStatus);
+    expect(addApplication({ status: 'closed', ...fields }).stored.previousStatus).toBe(previousStatus);
   });
 
   it('has no outcome while it is open', () => {
-    expect(add({ status: 'applied', outcome: 'rejected' }).stored).not.toHaveProperty('outcome');
+    expect(addApplication({ status: 'applied', outcome: 'rejected' }).stored).not.toHaveProperty('outcome');
   });
 });

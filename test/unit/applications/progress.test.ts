@@ -4,7 +4,7 @@ import { getReplyWaits } from '@/domain/applications/replyWaits';
 import { countResultsBySource } from '@/domain/applications/sourceResults';
 import { application } from './builders';
 
-const closed = (previousStatus, outcome?, fields = {}) =>
+const createClosedApplication = (previousStatus, outcome?, fields = {}) =>
   application({ status: 'closed', previousStatus, outcome, ...fields });
 
 describe('Progress', () => {
@@ -22,9 +22,9 @@ describe('Progress', () => {
     const all = [
       application(),
       application({ status: 'offer' }),
-      closed('interviewing', 'rejected'),
-      closed('applied', 'declined'),
-      closed('saved', 'withdrawn'),
+      createClosedApplication('interviewing', 'rejected'),
+      createClosedApplication('applied', 'declined'),
+      createClosedApplication('saved', 'withdrawn'),
     ];
     expect(countByStage(all)).toEqual([
       { status: 'saved', count: 5 },
@@ -37,9 +37,9 @@ describe('Progress', () => {
   it('counts every closed application under one outcome', () => {
     const all = [
       application(),
-      closed('applied', 'rejected'),
-      closed('offer', 'rejected'),
-      closed('saved'),
+      createClosedApplication('applied', 'rejected'),
+      createClosedApplication('offer', 'rejected'),
+      createClosedApplication('saved'),
     ];
     expect(countByOutcome(all).filter(({ count }) => count > 0)).toEqual([
       { outcome: 'rejected', count: 2 },
@@ -58,9 +58,9 @@ describe('Progress', () => {
           offerDate: '2026-11-20',
         }),
         application({ status: 'offer', appliedDate, offerDate: '2026-10-11' }),
-        closed('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
-        closed('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
-        closed('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
+        createClosedApplication('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
+        createClosedApplication('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
+        createClosedApplication('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
         application({ status: 'interviewing', appliedDate, interviewingDate: '2026-09-01' }),
         application({ status: 'interviewing', interviewingDate: '2026-10-08' }),
       ],
@@ -81,7 +81,7 @@ describe('Progress', () => {
   it.each(['accepted', 'declined'])(
     'counts an offer %s straight from Applied as a reply',
     (outcome) => {
-      const answered = closed('applied', outcome, {
+      const answered = createClosedApplication('applied', outcome, {
         appliedDate: '2026-10-01',
         statusDate: '2026-10-06',
       });
@@ -109,9 +109,9 @@ describe('Progress', () => {
       countResultsBySource([
         application({ source: 'Job board' }),
         application({ source: 'Job board', status: 'applied' }),
-        closed('applied', 'rejected', { source: 'job board' }),
-        closed('interviewing', 'withdrawn', { source: 'Referral' }),
-        closed('applied', 'noReply'),
+        createClosedApplication('applied', 'rejected', { source: 'job board' }),
+        createClosedApplication('interviewing', 'withdrawn', { source: 'Referral' }),
+        createClosedApplication('applied', 'noReply'),
       ]),
     ).toEqual([
       { source: 'Job board', appliedCount: 2, replyCount: 1, interviewCount: 0 },

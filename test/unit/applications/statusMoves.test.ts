@@ -1,16 +1,16 @@
 import { movesFrom, buildMoveChanges } from '@/domain/applications/statusMoves';
 import { buildTimeline } from '@/domain/applications/timeline';
 import { describe, expect, it } from 'vitest';
-import { application, written } from './builders';
+import { application, getWrittenRecords } from './builders';
 
-function after(start, ...moves) {
+function applyMoves(start, ...moves) {
   return moves.reduce(
-    (current, move) => written(buildMoveChanges(current, move, 'e1'), 'applications')[0],
+    (current, move) => getWrittenRecords(buildMoveChanges(current, move, 'e1'), 'applications')[0],
     start,
   );
 }
 
-const copy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, snapshot: { kind } });
+const createCopy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, snapshot: { kind } });
 
 describe('status moves', () => {
   it('go forward by any number of steps, back, or to closed', () => {
@@ -25,29 +25,29 @@ describe('status moves', () => {
   it('write the status and its event in one batch', () => {
     const move = { to: 'interviewing', date: '2027-01-06', note: 'Call with Sam' } as const;
     const changes = buildMoveChanges(application(), move, 'e1');
-    expect(written(changes, 'applications')).toMatchObject([
+    expect(getWrittenRecords(changes, 'applications')).toMatchObject([
       { status: 'interviewing', statusDate: '2027-01-06' },
     ]);
-    expect(written(changes, 'applications/a1/events')).toMatchObject([{ from: 'saved', ...move }]);
+    expect(getWrittenRecords(changes, 'applications/a1/events')).toMatchObject([{ from: 'saved', ...move }]);
   });
 
   it('reopen to the previous status and nowhere else, forgetting the outcome', () => {
-    const closed = after(
+    const closed = applyMoves(
       application({ status: 'interviewing' }),
       { to: 'closed', date: '2027-01-05', outcome: 'noReply' },
       { to: 'closed', date: '2027-01-06', outcome: 'rejected' },
     );
     expect(closed).toMatchObject({ previousStatus: 'interviewing', outcome: 'rejected' });
-    expect(() => after(closed, { to: 'offer', date: '2027-01-07' })).toThrow('No move leads');
+    expect(() => applyMoves(closed, { to: 'offer', date: '2027-01-07' })).toThrow('No move leads');
 
-    const reopened = after(closed, { to: 'interviewing', date: '2027-01-07' });
+    const reopened = applyMoves(closed, { to: 'interviewing', date: '2027-01-07' });
     expect(reopened.status).toBe('interviewing');
     expect(reopened).not.toHaveProperty('outcome');
     expect(reopened).not.toHaveProperty('previousStatus');
   });
 
   it('take back a stage that was reached by a slip, and keep the earlier dates', () => {
-    const corrected = after(
+    const corrected = applyMoves(
       application(),
       { to: 'applied', date: '2027-01-04' },
       { to: 'offer', date: '2027-01-05' },
@@ -59,12 +59,12 @@ describe('status moves', () => {
 
   describe('and what was sent', () => {
     const copies = [
-      copy('new', 'cv', '2027-01-05'),
-      copy('old', 'cv', '2027-01-04'),
-      copy('letter', 'letter', '2027-01-04'),
+      createCopy('new', 'cv', '2027-01-05'),
+      createCopy('old', 'cv', '2027-01-04'),
+      createCopy('letter', 'letter', '2027-01-04'),
     ];
     const toApplied = (start) =>
-      written(
+      getWrittenRecords(
         buildMoveChanges(start, { to: 'applied', date: '2027-01-06' }, 'e1', copies),
         'applications',
       )[0];
@@ -95,7 +95,7 @@ describe('status moves', () => {
 });
 
 describe('the timeline', () => {
-  const event = (from, to, date, minute, outcome?) => ({
+  const createEvent = (from, to, date, minute, outcome?) => ({
     id: `e${minute}`,
     from,
     to,
@@ -106,9 +106,9 @@ describe('the timeline', () => {
 
   it('is in date order, while the status is the last one chosen', () => {
     const events = [
-      event('applied', 'interviewing', '2027-01-02', 3),
-      event(undefined, 'saved', '2027-01-01', 1),
-      event('saved', 'applied', '2027-01-05', 2),
+      createEvent('applied', 'interviewing', '2027-01-02', 3),
+      createEvent(undefined, 'saved', '2027-01-01', 1),
+      createEvent('saved', 'applied', '2027-01-05', 2),
     ];
     expect(buildTimeline(events, 'interviewing')).toMatchObject([
       { label: 'Saved', isCurrent: false },
@@ -119,10 +119,10 @@ describe('the timeline', () => {
 
   it('keeps the moves of one day in the order they were made, and names each', () => {
     const events = [
-      event('closed', 'applied', '2027-01-07', 4),
-      event('offer', 'applied', '2027-01-07', 2),
-      event(undefined, 'offer', '2027-01-07', 1),
-      event('applied', 'closed', '2027-01-07', 3, 'noReply'),
+      createEvent('closed', 'applied', '2027-01-07', 4),
+      createEvent('offer', 'applied', '2027-01-07', 2),
+      createEvent(undefined, 'offer', '2027-01-07', 1),
+      createEvent('applied', 'closed', '2027-01-07', 3, 'noReply'),
     ];
     expect(buildTimeline(events, 'applied').map(({ label }) => label)).toEqual([
       'Offer',

@@ -8,7 +8,7 @@ import {
   buildUndoMoveChanges,
 } from '@/domain/applications/timelineEdits';
 import { OUTCOMES } from '@/types/application.types';
-import { application, written } from './builders';
+import { application, getWrittenRecords } from './builders';
 
 const EVENTS_PATH = 'applications/a1/events';
 const FIRST_EVENT = { id: 'e0', to: 'saved', date: '2027-01-04', at: '2027-01-04T09:00:00.000Z' };
@@ -19,13 +19,13 @@ function addMove({ record, events }, move, copies = []) {
   const changes = buildMoveChanges(record, move, `e${events.length}`, copies);
   const at = new Date(Date.parse(FIRST_EVENT.at) + events.length).toISOString();
   return {
-    record: written(changes, 'applications')[0],
-    events: [...events, { ...written(changes, EVENTS_PATH)[0], at }],
+    record: getWrittenRecords(changes, 'applications')[0],
+    events: [...events, { ...getWrittenRecords(changes, EVENTS_PATH)[0], at }],
   };
 }
 
 function undoMove({ record, events }) {
-  return written(buildUndoMoveChanges(record, events), 'applications')[0];
+  return getWrittenRecords(buildUndoMoveChanges(record, events), 'applications')[0];
 }
 
 function getProgress({
@@ -49,21 +49,21 @@ describe('editing a timeline entry', () => {
     buildEventEditChanges(record, events, events[index], { ...events[index], ...fields });
 
   it('moves the date of its stage', () => {
-    expect(written(editEvent(1, { date: '2027-01-05' }), 'applications')).toMatchObject([
+    expect(getWrittenRecords(editEvent(1, { date: '2027-01-05' }), 'applications')).toMatchObject([
       { appliedDate: '2027-01-05', interviewingDate: '2027-01-10', statusDate: '2027-01-10' },
     ]);
   });
 
   it('moves the status date if it is the last move', () => {
-    expect(written(editEvent(2, { date: '2027-01-08' }), 'applications')).toMatchObject([
+    expect(getWrittenRecords(editEvent(2, { date: '2027-01-08' }), 'applications')).toMatchObject([
       { appliedDate: '2027-01-06', interviewingDate: '2027-01-08', statusDate: '2027-01-08' },
     ]);
   });
 
   it('writes only the event for a new note', () => {
     const changes = editEvent(1, { note: 'By post' });
-    expect(written(changes, EVENTS_PATH)).toMatchObject([{ id: 'e1', note: 'By post' }]);
-    expect(written(changes, 'applications')).toEqual([]);
+    expect(getWrittenRecords(changes, EVENTS_PATH)).toMatchObject([{ id: 'e1', note: 'By post' }]);
+    expect(getWrittenRecords(changes, 'applications')).toEqual([]);
   });
 });
 
@@ -83,13 +83,13 @@ describe('saving the closing reason', () => {
   });
 
   it('corrects the existing entry if only the date changed', () => {
-    expect(written(saveReason({ date: '2027-01-09' }), EVENTS_PATH)).toMatchObject([
+    expect(getWrittenRecords(saveReason({ date: '2027-01-09' }), EVENTS_PATH)).toMatchObject([
       { id: 'e2', date: '2027-01-09', note: 'Called twice' },
     ]);
   });
 
   it('adds an entry for another reason', () => {
-    expect(written(saveReason({ outcome: 'rejected' }), EVENTS_PATH)).toMatchObject([
+    expect(getWrittenRecords(saveReason({ outcome: 'rejected' }), EVENTS_PATH)).toMatchObject([
       { id: 'new', outcome: 'rejected' },
     ]);
   });

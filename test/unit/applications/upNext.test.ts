@@ -24,11 +24,11 @@ function describeGroups(...fieldSets: object[]) {
   );
 }
 
-const withInterview = (date: string, fields = {}) => ({
+const createInterviewFields = (date: string, fields = {}) => ({
   status: 'interviewing',
   interviews: [{ id: 'i1', date, ...fields }],
 });
-const withAppliedDate = (date: string) => ({
+const createAppliedFields = (date: string) => ({
   status: 'applied',
   statusDate: date,
   appliedDate: date,
@@ -38,17 +38,17 @@ describe('Up next', () => {
   it('groups the steps, each group in date order', () => {
     expect(
       describeGroups(
-        withInterview('2027-03-01'),
-        withAppliedDate('2027-01-04'),
-        withAppliedDate('2026-10-01'),
+        createInterviewFields('2027-03-01'),
+        createAppliedFields('2027-01-04'),
+        createAppliedFields('2026-10-01'),
         { deadline: '2027-01-31' },
         { followUpDate: '2027-01-19' },
         { followUpDate: '2026-11-01' },
         { followUpDate: '2027-01-27' },
         { followUpDate: '2027-01-26' },
         { status: 'offer', offer: { replyByDate: '2027-01-22' } },
-        withInterview('2027-01-21', { time: '14:30' }),
-        withInterview('2027-01-21', { time: '09:00' }),
+        createInterviewFields('2027-01-21', { time: '14:30' }),
+        createInterviewFields('2027-01-21', { time: '09:00' }),
         { deadline: TODAY },
       ),
     ).toEqual({
@@ -78,11 +78,11 @@ describe('Up next', () => {
   it.each([
     ['a role that was only saved', { statusDate: '2026-01-01' }],
     ['a deadline that has passed', { deadline: '2027-01-19' }],
-    ['a deadline that was met', { ...withAppliedDate(TODAY), deadline: TODAY }],
+    ['a deadline that was met', { ...createAppliedFields(TODAY), deadline: TODAY }],
     [
       'anything closed',
       {
-        ...withInterview(TODAY),
+        ...createInterviewFields(TODAY),
         status: 'closed',
         followUpDate: TODAY,
         offer: { replyByDate: TODAY },
@@ -95,21 +95,21 @@ describe('Up next', () => {
 
 describe('a silence', () => {
   it('starts on the fourteenth day', () => {
-    expect(describeGroups(withAppliedDate('2027-01-07'))).toEqual({});
-    expect(describeGroups(withAppliedDate('2027-01-06'))).toEqual({
+    expect(describeGroups(createAppliedFields('2027-01-07'))).toEqual({});
+    expect(describeGroups(createAppliedFields('2027-01-06'))).toEqual({
       silent: ['No news for 14 days'],
     });
   });
 
   it('counts from the last interview', () => {
-    expect(describeGroups(withInterview('2027-01-10'))).toEqual({});
-    expect(describeGroups(withInterview('2027-01-05'))).toEqual({
+    expect(describeGroups(createInterviewFields('2027-01-10'))).toEqual({});
+    expect(describeGroups(createInterviewFields('2027-01-05'))).toEqual({
       silent: ['No news for 15 days'],
     });
   });
 
   it('is hidden for fourteen days after a follow-up', () => {
-    const fields = withAppliedDate('2026-12-21');
+    const fields = createAppliedFields('2026-12-21');
     expect(describeGroups({ ...fields, followedUpDate: '2027-01-07' })).toEqual({});
     expect(describeGroups({ ...fields, followedUpDate: '2027-01-06' })).toEqual({
       silent: ['No news for 30 days'],
@@ -118,12 +118,12 @@ describe('a silence', () => {
 
   it('is hidden while a follow-up is planned', () => {
     expect(
-      describeGroups({ ...withAppliedDate('2026-12-21'), followUpDate: '2027-02-20' }),
+      describeGroups({ ...createAppliedFields('2026-12-21'), followUpDate: '2027-02-20' }),
     ).toEqual({ later: ['Follow up on Sat 20 Feb'] });
   });
 
   it('continues in an application that was reopened today', () => {
-    expect(describeGroups({ ...withAppliedDate('2026-12-21'), statusDate: TODAY })).toEqual({
+    expect(describeGroups({ ...createAppliedFields('2026-12-21'), statusDate: TODAY })).toEqual({
       silent: ['No news for 30 days'],
     });
   });
@@ -131,21 +131,21 @@ describe('a silence', () => {
 
 describe('the debrief prompt', () => {
   it('replaces an interview that has ended', () => {
-    expect(describeGroups(withInterview(TODAY, { time: '09:00' }))).toEqual({
+    expect(describeGroups(createInterviewFields(TODAY, { time: '09:00' }))).toEqual({
       today: ['How did the interview go?'],
     });
   });
 
   it('follows the steps that are due today', () => {
-    expect(describeGroups(withInterview('2027-01-19'), withInterview(TODAY))).toEqual({
+    expect(describeGroups(createInterviewFields('2027-01-19'), createInterviewFields(TODAY))).toEqual({
       today: ['Interview today', 'How did the interview go?'],
     });
   });
 
   it.each([
-    ['a debrief is written', withInterview('2027-01-19', { debrief: 'Went well.' })],
-    ['it is skipped', withInterview('2027-01-19', { isDebriefSkipped: true })],
-    ['a week has passed', withInterview('2027-01-12')],
+    ['a debrief is written', createInterviewFields('2027-01-19', { debrief: 'Went well.' })],
+    ['it is skipped', createInterviewFields('2027-01-19', { isDebriefSkipped: true })],
+    ['a week has passed', createInterviewFields('2027-01-12')],
   ])('ends once %s', (_, fields) => {
     expect(describeGroups(fields)).toEqual({});
   });
@@ -167,7 +167,7 @@ describe('the summary step', () => {
 });
 
 describe('the steps on the detail screen', () => {
-  const fields = { ...withInterview('2027-01-05'), followUpDate: '2027-01-21' };
+  const fields = { ...createInterviewFields('2027-01-05'), followUpDate: '2027-01-21' };
 
   it('list open steps before past ones', () => {
     expect(describeSteps(getDetailSteps(application(fields), CLOCK))).toEqual([

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import format1Download from '../../fixtures/format-1/download.json';
-import { preview, recordsIn } from '../tracker/importing';
+import { preview, getRecords } from '../tracker/importing';
 import { FILE } from './sampleData';
 
 const BOOKKEEPING = [
@@ -22,7 +22,7 @@ const BOOKKEEPING = [
   'sentCvId',
   'sentLetterId',
 ];
-const written = (records: unknown) =>
+const omitMetadata = (records: unknown) =>
   JSON.parse(
     JSON.stringify(records, (key, value) => (BOOKKEEPING.includes(key) ? undefined : value)),
   );
@@ -31,18 +31,18 @@ const awkwardText = fc
   .array(fc.constantFrom(...'=+-@\'"|,;\n\t a1é＝', ' | ', 'N/A', '<p>'), { minLength: 1 })
   .map((parts) => parts.join(''));
 
-async function reimported(csv: string) {
+async function reimportCsv(csv: string) {
   const { rows } = await preview(csv);
   return buildRowChanges(rows[0], new Date());
 }
 
 test('all that the user wrote comes back in', async () => {
-  const changes = await reimported(formatApplicationsCsv([FILE]));
-  expect(written(recordsIn(changes, 'applications'))).toEqual(written([FILE.application]));
+  const changes = await reimportCsv(formatApplicationsCsv([FILE]));
+  expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([FILE.application]));
   for (const name of ['posting', 'events', 'notes', 'letter'])
-    expect(written(recordsIn(changes, name))).toEqual(written(FILE[name]));
-  const days = (notes) => notes.map(({ createdAt }) => dayOf(createdAt));
-  expect(days(recordsIn(changes, 'notes'))).toEqual(days(FILE.notes));
+    expect(omitMetadata(getRecords(changes, name))).toEqual(omitMetadata(FILE[name]));
+  const listDays = (notes) => notes.map(({ createdAt }) => dayOf(createdAt));
+  expect(listDays(getRecords(changes, 'notes'))).toEqual(listDays(FILE.notes));
 });
 
 test('labels, an offer and interview details come back in', async () => {
@@ -71,8 +71,8 @@ test('labels, an offer and interview details come back in', async () => {
       },
     ],
   };
-  const changes = await reimported(formatApplicationsCsv([{ ...FILE, application }]));
-  expect(written(recordsIn(changes, 'applications'))).toEqual(written([application]));
+  const changes = await reimportCsv(formatApplicationsCsv([{ ...FILE, application }]));
+  expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([application]));
 });
 
 test.each(format1Download.applications)(
@@ -83,15 +83,15 @@ test.each(format1Download.applications)(
       ({ application }) => application.employer === expected.application.employer,
     );
     const changes = buildRowChanges(row, new Date());
-    const letters = recordsIn(changes, 'letter').map(({ lines, ...letter }) => ({
+    const letters = getRecords(changes, 'letter').map(({ lines, ...letter }) => ({
       ...letter,
       body: getBody(lines).replaceAll('• ', '- '),
     }));
 
-    expect(written(recordsIn(changes, 'applications'))).toEqual(written([expected.application]));
-    expect(written(letters)).toEqual(written(expected.letter));
+    expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([expected.application]));
+    expect(omitMetadata(letters)).toEqual(omitMetadata(expected.letter));
     for (const name of ['posting', 'events', 'notes']) {
-      expect(new Set(written(recordsIn(changes, name)))).toEqual(new Set(written(expected[name])));
+      expect(new Set(omitMetadata(getRecords(changes, name)))).toEqual(new Set(omitMetadata(expected[name])));
     }
   },
 );
@@ -134,10 +134,10 @@ test('any text comes back, and no cell starts as a formula does', async () => {
           .filter((cell) => /^\s*[=+\-@＝]/.test(cell)),
       ).toEqual([]);
 
-      const changes = await reimported(csv);
-      expect(written(recordsIn(changes, 'applications'))).toEqual(written([file.application]));
+      const changes = await reimportCsv(csv);
+      expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([file.application]));
       for (const name of ['posting', 'events', 'notes', 'letter'])
-        expect(written(recordsIn(changes, name))).toEqual(written(file[name]));
+        expect(omitMetadata(getRecords(changes, name))).toEqual(omitMetadata(file[name]));
     }),
     { seed: 2027, numRuns: 300 },
   );
@@ -152,13 +152,13 @@ test('the guard against formulas can always be undone', () => {
 
 test('a list that was edited out of shape is kept as a note', async () => {
   const csv = formatApplicationsCsv([FILE]).replace('2026-03-19 |', 'next week |');
-  const notes = recordsIn(await reimported(csv), 'notes');
+  const notes = getRecords(await reimportCsv(csv), 'notes');
   expect(notes.at(-1).text).toMatch(/^Interviews: 2026-03-12[^]*next week/);
 });
 
 test('plain text typed into the Notes column becomes a note as it is', async () => {
   const csv = 'Job title,Employer,Stage before closing,Notes\nNurse,Contoso,,Ring Dana';
-  expect(recordsIn(await reimported(csv), 'notes')).toMatchObject([{ text: 'Ring Dana' }]);
+  expect(getRecords(await reimportCsv(csv), 'notes')).toMatchObject([{ text: 'Ring Dana' }]);
 });
 
 test('rows are ordered by status date, newest first', () => {

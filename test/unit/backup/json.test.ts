@@ -8,15 +8,15 @@ import {
 } from '@/domain/backup/restoreChanges';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { recordsIn } from '../tracker/importing';
+import { getRecords } from '../tracker/importing';
 import { BACKUP_JSON, DATA, FILE } from './sampleData';
 
 const NOTHING = { evidence: [], applications: [], cvs: [] };
 const EVERYTHING = { ...DATA, applications: [FILE.application] };
-const download = () => structuredClone(BACKUP_JSON);
+const cloneBackup = () => structuredClone(BACKUP_JSON);
 
-function restore(storedRecords, isTicked = ({ novelty }) => novelty === 'new') {
-  const { backup } = readBackup(download());
+function restoreBackup(storedRecords, isTicked = ({ novelty }) => novelty === 'new') {
+  const { backup } = readBackup(cloneBackup());
   const items = buildBackupItems(backup, storedRecords);
   const ticked = new Set(items.filter(isTicked).map(({ key }) => key));
   const restored = selectRestoredRecords(backup, storedRecords, ticked);
@@ -30,11 +30,11 @@ function restore(storedRecords, isTicked = ({ novelty }) => novelty === 'new') {
 }
 
 test('a download is told from other JSON', () => {
-  expect([download(), { basics: {} }, [], null].map(isBackup)).toEqual([true, false, false, false]);
+  expect([cloneBackup(), { basics: {} }, [], null].map(isBackup)).toEqual([true, false, false, false]);
 });
 
 test('all that the user wrote comes back, and nothing that the server did', () => {
-  const { changes } = restore(NOTHING);
+  const { changes } = restoreBackup(NOTHING);
   const expected = {
     profile: [DATA.profile],
     evidence: DATA.evidence,
@@ -48,12 +48,12 @@ test('all that the user wrote comes back, and nothing that the server did', () =
     sent: FILE.sent,
   };
   for (const [name, records] of Object.entries(expected))
-    expect(recordsIn(changes, name), name).toEqual(records);
+    expect(getRecords(changes, name), name).toEqual(records);
   expect(changes).toHaveLength(Object.values(expected).flat().length);
 });
 
 test('what is already there is never written over', () => {
-  const { items, changes } = restore(EVERYTHING, ({ part }) => part !== 'profile');
+  const { items, changes } = restoreBackup(EVERYTHING, ({ part }) => part !== 'profile');
   expect(new Set(items.map(({ novelty }) => novelty))).toEqual(new Set(['present']));
   expect(changes).toEqual([]);
 });
@@ -63,14 +63,14 @@ test('a different profile is replaced only when it is ticked', () => {
     ...EVERYTHING,
     profile: { ...DATA.profile, updatedAt: '2027-01-01T00:00:00.000Z' },
   };
-  expect(restore(storedRecords).changes).toEqual([]);
-  expect(recordsIn(restore(storedRecords, () => true).changes, 'profile')).toEqual([DATA.profile]);
+  expect(restoreBackup(storedRecords).changes).toEqual([]);
+  expect(getRecords(restoreBackup(storedRecords, () => true).changes, 'profile')).toEqual([DATA.profile]);
 });
 
 test('a job that was typed in again takes the achievements and CV sections of its twin', () => {
-  const { changes } = restore({ ...NOTHING, evidence: [{ ...DATA.evidence[0], id: 'twin' }] });
-  expect(recordsIn(changes, 'evidence')).toMatchObject([{ id: 'win', experienceId: 'twin' }]);
-  expect(recordsIn(changes, 'cvs')[0].sections[0].lines[0].sources).toMatchObject([
+  const { changes } = restoreBackup({ ...NOTHING, evidence: [{ ...DATA.evidence[0], id: 'twin' }] });
+  expect(getRecords(changes, 'evidence')).toMatchObject([{ id: 'win', experienceId: 'twin' }]);
+  expect(getRecords(changes, 'cvs')[0].sections[0].lines[0].sources).toMatchObject([
     { evidenceId: 'twin' },
   ]);
 });
@@ -80,22 +80,22 @@ test.each([
   ['applications/role', 'cvs', 'applicationId'],
   ['evidence/job', 'evidence', 'experienceId'],
 ])('leaving out %s leaves no link to it', (unticked, collection, link) => {
-  const { changes } = restore(NOTHING, ({ key }) => key !== unticked);
-  expect(recordsIn(changes, collection).map((record) => record[link])).toEqual([undefined]);
+  const { changes } = restoreBackup(NOTHING, ({ key }) => key !== unticked);
+  expect(getRecords(changes, collection).map((record) => record[link])).toEqual([undefined]);
 });
 
 test.each([
   ['application', { applications: [], cvs: [{ ...DATA.cvs[0], applicationId: undefined }] }],
   ['CV', { cvs: [], applications: [{ ...FILE.application, cvId: undefined }] }],
 ])('a deleted %s is linked again, in one write', (_name, after) => {
-  const { groups, changes } = restore({ ...EVERYTHING, ...after });
+  const { groups, changes } = restoreBackup({ ...EVERYTHING, ...after });
   expect(groups).toHaveLength(1);
-  expect(recordsIn(changes, 'applications')).toMatchObject([{ cvId: 'cv' }]);
-  expect(recordsIn(changes, 'cvs')).toMatchObject([{ applicationId: 'role' }]);
+  expect(getRecords(changes, 'applications')).toMatchObject([{ cvId: 'cv' }]);
+  expect(getRecords(changes, 'cvs')).toMatchObject([{ applicationId: 'role' }]);
 });
 
 test('a damaged record is named, and the rest come in', () => {
-  const json = download();
+  const json = cloneBackup();
   json.evidence[0].startDate = 'soon';
   json.applications[0].notes[0] = null;
   json.applications.push(7);
@@ -106,7 +106,7 @@ test('a damaged record is named, and the rest come in', () => {
     'Application 2 was left out: it is damaged.',
   ]);
   expect(backup.evidence).toMatchObject([{ id: 'win' }]);
-  expect(recordsIn(backup.dependents.get('applications/role'), 'notes')).toMatchObject([
+  expect(getRecords(backup.dependents.get('applications/role'), 'notes')).toMatchObject([
     { id: 'two' },
   ]);
 });
@@ -115,14 +115,14 @@ test.each([
   [{ version: 3, evidence: 'reshaped' }, /newer version/],
   [{ applications: 'none' }, /is damaged/],
 ])('a download with %j is refused', (fields, message) => {
-  expect(() => readBackup({ ...download(), ...fields })).toThrow(message);
+  expect(() => readBackup({ ...cloneBackup(), ...fields })).toThrow(message);
 });
 
 test('no JSON in a record’s place fails the file', () => {
   fc.assert(
     fc.property(fc.array(fc.jsonValue()), (records) => {
       const { problems } = readBackup({
-        ...download(),
+        ...cloneBackup(),
         evidence: records,
         applications: records,
         cvs: records,

@@ -3,7 +3,7 @@ import { createRecord } from '@/domain/records/changes';
 import { MAIN } from '@/domain/records/collections';
 
 const AT = '2026-03-01T12:00:00.000Z';
-const edited = (id: string, fields: object, at = AT) => ({
+const createDatedRecord = (id: string, fields: object, at = AT) => ({
   ...createRecord(id, fields, at),
 });
 
@@ -23,7 +23,7 @@ const SECTION = {
 const PAGE = { name: 'Łucja CV', settings: { ...DEFAULT_SETTINGS, design: 'modern' } };
 
 export const FILE = {
-  application: edited('role', {
+  application: createDatedRecord('role', {
     title: '=HYPERLINK("http://x.example")',
     employer: 'N/A',
     location: '@home',
@@ -47,7 +47,7 @@ export const FILE = {
     cvId: 'cv',
     sentCvId: 'copy',
   }),
-  posting: [edited(MAIN, { postingText: '\t<p>R&amp;D</p>\n\n-  Keep  spaces; 東京 ' })],
+  posting: [createDatedRecord(MAIN, { postingText: '\t<p>R&amp;D</p>\n\n-  Keep  spaces; 東京 ' })],
   events: [
     { id: 'a', to: 'applied', date: '2026-03-02', at: AT, note: 'By post\n2026-03-03 | Offer' },
     { id: 'b', from: 'applied', to: 'offer', date: '2026-03-25', at: '2026-03-25T12:00:00.000Z' },
@@ -61,13 +61,13 @@ export const FILE = {
     },
   ],
   notes: [
-    edited('one', { text: 'Ask about "hybrid"\n\n=1+1' }),
-    edited('two', { text: 'null' }, '2026-03-05T12:00:00.000Z'),
+    createDatedRecord('one', { text: 'Ask about "hybrid"\n\n=1+1' }),
+    createDatedRecord('two', { text: 'null' }, '2026-03-05T12:00:00.000Z'),
   ],
   assessments: [{ id: 'fit', createdAt: AT, rows: [] }],
   aiHints: [{ id: 'hint', requirement: 'SQL', evidenceIds: [], hint: 'Name the database.' }],
   letter: [
-    edited(MAIN, {
+    createDatedRecord(MAIN, {
       recipient: 'Dana',
       subject: 'Analyst',
       lines: [{ id: 'line', text: 'Dear Dana,' }],
@@ -96,9 +96,9 @@ export const DATA = {
     createdAt: AT,
   },
   usage: [{ id: '2026-03-01', periodStart: '2026-03-01', runs: 2 }],
-  profile: edited(MAIN, { name: 'Łucja Nguyễn', links: [] }),
+  profile: createDatedRecord(MAIN, { name: 'Łucja Nguyễn', links: [] }),
   evidence: [
-    edited('job', {
+    createDatedRecord('job', {
       kind: 'experience',
       employer: 'Northwind',
       title: 'Analyst',
@@ -106,10 +106,10 @@ export const DATA = {
       current: true,
       summary: 'Ran reports',
     }),
-    edited('win', { kind: 'achievement', experienceId: 'job', text: 'Cut waits' }),
+    createDatedRecord('win', { kind: 'achievement', experienceId: 'job', text: 'Cut waits' }),
   ],
   applications: [FILE],
-  cvs: [edited('cv', { ...PAGE, kind: 'tailored', applicationId: 'role', sections: [SECTION] })],
+  cvs: [createDatedRecord('cv', { ...PAGE, kind: 'tailored', applicationId: 'role', sections: [SECTION] })],
   tailorRuns: [
     {
       run: { id: 'run', job: 'tailor', cvId: 'cv', mode: 'light', state: 'ready', createdAt: AT },

@@ -22,19 +22,19 @@ import {
   retypeLine,
 } from '../../fixtures/corrections';
 import {
-  bodyOf,
+  getSectionBody,
   evidence,
-  evidenceWith,
-  evidenceWithout,
-  keysOf,
+  updateEvidence,
+  omitEvidence,
+  getKeys,
   profile,
-  sectionOf,
+  getSection,
   sections,
 } from '../../fixtures/smallCareer';
 
 const CLOSE = 'Cut the month-end close by 30% with SQL';
 const CORRECTED_CLOSE = 'Cut the month-end close by 25% with SQL';
-const corrected = evidenceWith('close', { text: CORRECTED_CLOSE });
+const corrected = updateEvidence('close', { text: CORRECTED_CLOSE });
 
 describe('a line whose evidence was corrected', () => {
   it('is not pointed out while the evidence is unchanged', () => {
@@ -43,7 +43,7 @@ describe('a line whose evidence was corrected', () => {
 
   it('takes the new wording if it had the old', () => {
     const accepted = acceptAll(sections, corrected);
-    expect(bodyOf(accepted, 'northwind')).toBe(bodyOf(sections, 'northwind').replace('30%', '25%'));
+    expect(getSectionBody(accepted, 'northwind')).toBe(getSectionBody(sections, 'northwind').replace('30%', '25%'));
     expect(listCorrections(accepted, corrected)).toEqual([]);
   });
 
@@ -89,7 +89,7 @@ describe('a line whose evidence was corrected', () => {
   it('once kept, is pointed out only by a further change', () => {
     const kept = declineCorrections(sections, listCorrections(sections, corrected));
     expect(listCorrections(kept, corrected)).toEqual([]);
-    expect(listFlaggedTexts(kept, evidenceWith('close', { text: 'Other' }))).toEqual([CLOSE]);
+    expect(listFlaggedTexts(kept, updateEvidence('close', { text: 'Other' }))).toEqual([CLOSE]);
   });
 });
 
@@ -97,11 +97,11 @@ describe('deleted evidence', () => {
   const advanced = retypeLine(sections, 'Excel', 'Advanced Excel');
 
   it('is removed where the CV has its own wording', () => {
-    expect(bodyOf(acceptAll(sections, evidenceWithout('sql')), 'skills')).toBe('SQL Server');
+    expect(getSectionBody(acceptAll(sections, omitEvidence('sql')), 'skills')).toBe('SQL Server');
   });
 
   it('is pointed out in a reworded name, which Accept all leaves', () => {
-    const items = evidenceWithout('excel');
+    const items = omitEvidence('excel');
     expect(listFlaggedTexts(acceptAll(advanced, items), items)).toEqual(['Advanced Excel']);
   });
 
@@ -112,19 +112,19 @@ describe('deleted evidence', () => {
   });
 
   it('takes its section with it', () => {
-    expect(keysOf(acceptAll(sections, evidenceWithout('degree')))).not.toContain('degree');
+    expect(getKeys(acceptAll(sections, omitEvidence('degree')))).not.toContain('degree');
   });
 
   it('leaves a section that holds the user’s words', () => {
     const written = retypeLine(sections, 'Grade: 2:1', 'Grade: 2:1\nThesis on queues');
-    expect(bodyOf(acceptAll(written, evidenceWithout('degree')), 'degree')).toBe(
+    expect(getSectionBody(acceptAll(written, omitEvidence('degree')), 'degree')).toBe(
       'Thesis on queues',
     );
   });
 });
 
 describe('a changed level', () => {
-  const createItems = (level) => evidenceWith('sql', { level });
+  const createItems = (level) => updateEvidence('sql', { level });
   const built = buildSections(profile, createItems('advanced'));
 
   it('is pointed out in a line that says more than the name', () => {
@@ -148,16 +148,16 @@ describe('an achievement that changed job', () => {
     ['contoso', 'contoso'],
     [undefined, 'achievements'],
   ])('to %s moves under %s', (experienceId, expectedKey) => {
-    const accepted = acceptAll(sections, evidenceWith('close', { experienceId }));
-    expect(bodyOf(accepted, expectedKey)).toContain(CLOSE);
-    expect(bodyOf(accepted, 'northwind')).not.toContain(CLOSE);
+    const accepted = acceptAll(sections, updateEvidence('close', { experienceId }));
+    expect(getSectionBody(accepted, expectedKey)).toContain(CLOSE);
+    expect(getSectionBody(accepted, 'northwind')).not.toContain(CLOSE);
   });
 
   it('moves in the user’s own words', () => {
     const reworded = retypeLine(sections, CLOSE, 'Faster closes');
-    const items = evidenceWith('close', { experienceId: 'contoso' });
+    const items = updateEvidence('close', { experienceId: 'contoso' });
     const remedy = getRemedy(listCorrections(reworded, items)[0], createContext(items));
-    expect(bodyOf(remedy.apply(reworded), 'contoso')).toContain('• Faster closes');
+    expect(getSectionBody(remedy.apply(reworded), 'contoso')).toContain('• Faster closes');
   });
 });
 
@@ -183,7 +183,7 @@ describe('a figure that left the evidence', () => {
 
   it('is corrected everywhere by Accept all', () => {
     const accepted = acceptAll(retypeLine(sections, profile.summary, SUMMARY), corrected);
-    expect(bodyOf(accepted, 'summary')).toBe('Analyst who cut the month-end close by 25%.');
+    expect(getSectionBody(accepted, 'summary')).toBe('Analyst who cut the month-end close by 25%.');
   });
 
   it('is pointed out in a letter typed by hand', () => {
@@ -197,13 +197,13 @@ describe('a figure that left the evidence', () => {
 
   it('is not confused with another count of the same size', () => {
     const quoting = retypeLine(sections, profile.summary, 'Four years in freight.');
-    const items = evidenceWith('coach', { text: 'Coached two graduates' });
+    const items = updateEvidence('coach', { text: 'Coached two graduates' });
     expect(listFlaggedTexts(quoting, items)).toEqual(['Coached four graduates']);
   });
 
   it('is not pointed out when only the words around it change', () => {
     const quoting = retypeLine(sections, profile.summary, SUMMARY);
-    expect(listFlaggedTexts(quoting, evidenceWith('close', { text: 'Closed 30% sooner' }))).toEqual(
+    expect(listFlaggedTexts(quoting, updateEvidence('close', { text: 'Closed 30% sooner' }))).toEqual(
       [CLOSE],
     );
   });
@@ -212,7 +212,7 @@ describe('a figure that left the evidence', () => {
 describe('the user’s own words', () => {
   it('survive a change of grade', () => {
     const written = retypeLine(sections, 'Grade: 2:1', 'Grade: 2:1\nThesis\nPrize\nChoir');
-    expect(bodyOf(acceptAll(written, evidenceWith('degree', { grade: 'First' })), 'degree')).toBe(
+    expect(getSectionBody(acceptAll(written, updateEvidence('degree', { grade: 'First' })), 'degree')).toBe(
       'Grade: First\nThesis\nPrize\nChoir',
     );
   });
@@ -226,39 +226,39 @@ describe('the user’s own words', () => {
   });
 
   const retitled = updateSections(sections, ['contoso'], {
-    entry: { ...sectionOf(sections, 'contoso').entry, title: 'Stock Analyst' },
+    entry: { ...getSection(sections, 'contoso').entry, title: 'Stock Analyst' },
   });
 
   it('in a job title survive a corrected date', () => {
     expect(
-      sectionOf(acceptAll(retitled, evidenceWith('contoso', { endDate: '2020-12' })), 'contoso')
+      getSection(acceptAll(retitled, updateEvidence('contoso', { endDate: '2020-12' })), 'contoso')
         .entry,
     ).toMatchObject({ title: 'Stock Analyst', endDate: '2020-12' });
   });
 
   it('in a job title are not replaced by Accept all', () => {
-    expect(acceptAll(retitled, evidenceWith('contoso', { title: 'Clerk' }))).toEqual(retitled);
+    expect(acceptAll(retitled, updateEvidence('contoso', { title: 'Clerk' }))).toEqual(retitled);
   });
 });
 
 it('only the edited paragraph of a summary is pointed out', () => {
   const built = buildSections({ ...profile, summary: 'Careful analyst.\n\nLeads teams.' }, []);
   const owner = { ...profile, summary: 'New opening.\nCareful analyst.\n\nCoaches teams.' };
-  expect(bodyOf(acceptAll(built, [], owner), 'summary')).toBe('Careful analyst.\n\nCoaches teams.');
+  expect(getSectionBody(acceptAll(built, [], owner), 'summary')).toBe('Careful analyst.\n\nCoaches teams.');
 });
 
 it('a date that the user has corrected already is not pointed out', () => {
-  const entry = { ...sectionOf(sections, 'contoso').entry, endDate: '2020-12' };
+  const entry = { ...getSection(sections, 'contoso').entry, endDate: '2020-12' };
   expect(
     listCorrections(
       updateSections(sections, ['contoso'], { entry }),
-      evidenceWith('contoso', { endDate: '2020-12' }),
+      updateEvidence('contoso', { endDate: '2020-12' }),
     ),
   ).toEqual([]);
 });
 
 it('a job that became volunteering moves under that heading', () => {
-  const accepted = acceptAll(sections, evidenceWith('northwind', { category: 'volunteering' }));
+  const accepted = acceptAll(sections, updateEvidence('northwind', { category: 'volunteering' }));
   expect(accepted.slice(1, 3).map(({ key, heading }) => [key, heading])).toEqual([
     ['contoso', 'Experience'],
     ['northwind', 'Volunteering'],
@@ -280,7 +280,7 @@ describe('the usage index', () => {
 
   it('shows that an item was deleted', () => {
     expect(
-      hasWaitingUpdates(buildUsageIndex(sections), createContext(evidenceWithout('sql')).wordings),
+      hasWaitingUpdates(buildUsageIndex(sections), createContext(omitEvidence('sql')).wordings),
     ).toBe(true);
   });
 

@@ -6,28 +6,28 @@ import { getDateRemedy, getOmissionRemedy } from '@/domain/exportCheck/warningRe
 import { buildEvidenceFields } from '@/domain/lines/lineEvidence';
 import { createContext, retypeLine } from '../../fixtures/corrections';
 import {
-  bodyOf,
+  getSectionBody,
   evidence,
-  evidenceWith,
-  item,
+  updateEvidence,
+  createItem,
   profile,
-  sectionOf,
+  getSection,
   sections,
 } from '../../fixtures/smallCareer';
 
-const check = (cvSections, fields = {}, items = evidence) =>
+const checkSections = (cvSections, fields = {}, items = evidence) =>
   checkDocument(
     { sections: cvSections, knownTexts: ['Band 7 Analyst'], ...fields },
     createContext(items),
   );
-const withSummary = (text) => retypeLine(sections, profile.summary, text);
+const retypeSummary = (text) => retypeLine(sections, profile.summary, text);
 const listQuotes = (text, kind) =>
-  check(withSummary(text))
+  checkSections(retypeSummary(text))
     .warnings.filter((warning) => warning.kind === kind)
     .flatMap(({ quotes }) => quotes);
 
 it('a CV built from the evidence raises nothing', () => {
-  expect(countFindings(check(sections))).toBe(0);
+  expect(countFindings(checkSections(sections))).toBe(0);
 });
 
 describe('figures', () => {
@@ -43,7 +43,7 @@ describe('figures', () => {
   });
 
   it('are checked in the headline', () => {
-    expect(check(sections, { headline: '15 years in data' }).warnings).toMatchObject([
+    expect(checkSections(sections, { headline: '15 years in data' }).warnings).toMatchObject([
       { quotes: ['15'] },
     ]);
   });
@@ -51,7 +51,7 @@ describe('figures', () => {
   it('are not checked in a hidden section', () => {
     expect(
       countFindings(
-        check(updateSections(withSummary('Saved 99%.'), ['summary'], { hidden: true })),
+        checkSections(updateSections(retypeSummary('Saved 99%.'), ['summary'], { hidden: true })),
       ),
     ).toBe(0);
   });
@@ -62,14 +62,14 @@ describe('figures', () => {
       'Coached four graduates',
       'Coached four graduates\nHired 9 staff',
     );
-    const [{ section, sentence }] = check(edited).warnings;
+    const [{ section, sentence }] = checkSections(edited).warnings;
     const fields = buildEvidenceFields(section, { text: sentence }, createContext().wordings);
     expect(fields).toEqual({
       kind: 'achievement',
       text: 'Hired 9 staff',
       experienceId: 'northwind',
     });
-    expect(countFindings(check(edited, {}, [...evidence, item('new', fields)]))).toBe(0);
+    expect(countFindings(checkSections(edited, {}, [...evidence, createItem('new', fields)]))).toBe(0);
   });
 });
 
@@ -92,8 +92,8 @@ describe('placeholders', () => {
   });
 
   it('are left out with their sentence', () => {
-    const edited = withSummary('Careful analyst. [Say why.] Based in Leeds.');
-    expect(bodyOf(getOmissionRemedy(check(edited).warnings[0]).apply(edited), 'summary')).toBe(
+    const edited = retypeSummary('Careful analyst. [Say why.] Based in Leeds.');
+    expect(getSectionBody(getOmissionRemedy(checkSections(edited).warnings[0]).apply(edited), 'summary')).toBe(
       'Careful analyst. Based in Leeds.',
     );
   });
@@ -103,37 +103,37 @@ it('an unreadable date is settled by its likely reading', () => {
   const edited = updateSections(sections, ['contoso'], {
     unreadableDates: { startDate: 'Sep 2018', endDate: 'Sept 19' },
   });
-  const remedy = getDateRemedy(check(edited).warnings[0], 2027);
+  const remedy = getDateRemedy(checkSections(edited).warnings[0], 2027);
   expect(remedy.label).toBe('Use Sep 2019');
-  expect(sectionOf(remedy.apply(edited), 'contoso')).toMatchObject({
+  expect(getSection(remedy.apply(edited), 'contoso')).toMatchObject({
     entry: { endDate: '2019-09' },
     unreadableDates: undefined,
   });
 });
 
 describe('nothing is raised twice', () => {
-  const corrected = evidenceWith('close', { text: 'Cut the close by 25%' });
+  const corrected = updateEvidence('close', { text: 'Cut the close by 25%' });
 
   it('an outdated figure is a correction only', () => {
-    expect(check(sections, {}, corrected)).toMatchObject({
+    expect(checkSections(sections, {}, corrected)).toMatchObject({
       corrections: [{ target: 'line' }],
       warnings: [],
     });
   });
 
   it('a figure that the user chose to keep is not raised', () => {
-    const kept = declineCorrections(sections, check(sections, {}, corrected).corrections);
-    expect(countFindings(check(kept, {}, corrected))).toBe(0);
+    const kept = declineCorrections(sections, checkSections(sections, {}, corrected).corrections);
+    expect(countFindings(checkSections(kept, {}, corrected))).toBe(0);
   });
 
   it('what was exported anyway is not raised again', () => {
-    const edited = withSummary('Saved 99%. [Why]');
-    const { dismissedWarnings } = check(edited, {}, corrected);
-    expect(countFindings(check(edited, { dismissedWarnings }, corrected))).toBe(0);
+    const edited = retypeSummary('Saved 99%. [Why]');
+    const { dismissedWarnings } = checkSections(edited, {}, corrected);
+    expect(countFindings(checkSections(edited, { dismissedWarnings }, corrected))).toBe(0);
   });
 
   it('a new figure in a dismissed line is raised', () => {
-    const { dismissedWarnings } = check(withSummary('Saved 99%.'));
-    expect(countFindings(check(withSummary('Saved 98%.'), { dismissedWarnings }))).toBe(1);
+    const { dismissedWarnings } = checkSections(retypeSummary('Saved 99%.'));
+    expect(countFindings(checkSections(retypeSummary('Saved 98%.'), { dismissedWarnings }))).toBe(1);
   });
 });

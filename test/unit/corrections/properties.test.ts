@@ -15,23 +15,23 @@ import { getBody, getPrintedLines } from '@/domain/lines/lineText';
 import { applyBody } from '@/domain/lines/replaceLines';
 import { deleteBackward } from '@/domain/lines/typing';
 import { acceptAll, createContext, listCorrections } from '../../fixtures/corrections';
-import { achievement, item, job, profile } from '../../fixtures/smallCareer';
+import { achievement, createItem, createJob, profile } from '../../fixtures/smallCareer';
 
 const MARKERS = ['ALPHA', 'BRAVO', 'CHARLIE', 'DELTA', 'ECHO'];
 const EVIDENCE = [
-  job('new', 'Analyst', 'Northwind', '2021'),
-  job('old', 'Clerk', 'Contoso', '2018', '2020'),
+  createJob('new', 'Analyst', 'Northwind', '2021'),
+  createJob('old', 'Clerk', 'Contoso', '2018', '2020'),
   achievement('ALPHA', 'Cut ALPHA costs by 30%', 'new'),
   achievement('BRAVO', 'Trained 12 BRAVO staff', 'new'),
   achievement('CHARLIE', 'Built CHARLIE forecasts', 'old'),
-  item('DELTA', { kind: 'skill', name: 'DELTA planning' }),
-  item('ECHO', { kind: 'tool', name: 'ECHO' }),
+  createItem('DELTA', { kind: 'skill', name: 'DELTA planning' }),
+  createItem('ECHO', { kind: 'tool', name: 'ECHO' }),
 ];
 const context = createContext(EVIDENCE);
 
 const listTargets = (sections) =>
   sections.flatMap((section) => section.lines.map((line) => ({ section, line })));
-const type = (sections, { section, line }, text, cutLine?) =>
+const typeLine = (sections, { section, line }, text, cutLine?) =>
   applyTyping(sections, { sectionKey: section.key, lineId: line.id }, text, {
     ...context,
     cutLine,
@@ -40,21 +40,21 @@ const editLines =
   (change) =>
   (sections, { section, line }) =>
     updateSectionLines(sections, section.key, (lines) => change(lines, line.id, section));
-const translate = (text) => text.replace(/\b[A-Z]?[a-z]+/g, 'eigenwort');
+const replaceWords = (text) => text.replace(/\b[A-Z]?[a-z]+/g, 'eigenwort');
 
 const EDITS = {
-  translate: (sections, target) => type(sections, target, translate(target.line.text)).sections,
+  translate: (sections, target) => typeLine(sections, target, replaceWords(target.line.text)).sections,
   shorten: (sections, target) =>
-    type(sections, target, target.line.text.replace(/[^A-Z]+/g, ' ')).sections,
+    typeLine(sections, target, target.line.text.replace(/[^A-Z]+/g, ' ')).sections,
   split: (sections, target) =>
-    type(sections, target, target.line.text.replace(' ', ' \n')).sections,
-  addLine: (sections, target) => type(sections, target, `${target.line.text}\neigenwort`).sections,
+    typeLine(sections, target, target.line.text.replace(' ', ' \n')).sections,
+  addLine: (sections, target) => typeLine(sections, target, `${target.line.text}\neigenwort`).sections,
   copyAndPaste: (sections, target, other) =>
-    type(sections, other, `${other.line.text}\n${target.line.text}`).sections,
+    typeLine(sections, other, `${other.line.text}\n${target.line.text}`).sections,
   cutAndPaste: (sections, target, other) => {
     if (target.line === other.line) return sections;
-    const cut = type(sections, target, '');
-    return type(cut.sections, other, `${other.line.text} ${target.line.text}`, cut.cutLine)
+    const cut = typeLine(sections, target, '');
+    return typeLine(cut.sections, other, `${other.line.text} ${target.line.text}`, cut.cutLine)
       .sections;
   },
   join: editLines((lines, id) => deleteBackward(lines, id).lines),
@@ -64,7 +64,7 @@ const EDITS = {
     updateLine(lines, id, (line) => setLineHidden(line, !line.hidden)),
   ),
   rewriteSection: editLines((lines, _, { kind }) =>
-    applyBody(lines, translate(getBody(lines)), isNameList(kind)),
+    applyBody(lines, replaceWords(getBody(lines)), isNameList(kind)),
   ),
   moveToSection: (sections, { line }, other) =>
     moveLineToSection(sections, line.id, other.section.key),

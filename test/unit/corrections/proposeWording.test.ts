@@ -4,7 +4,7 @@ import { proposeWording } from '@/domain/corrections/proposeWording';
 
 const CHANGE = /\{(.*?)>(.*?)\}/g;
 
-const propose = (evidence, line, otherSources?) =>
+const getProposal = (evidence, line, otherSources?) =>
   proposeWording({
     before: evidence.replace(CHANGE, '$1'),
     after: evidence.replace(CHANGE, '$2'),
@@ -30,7 +30,7 @@ it.each([
   ['Built dashboards in {Tableau>Power BI}', 'Created dashboards in {Tableau>Power BI}'],
   ['Careful analyst. Based in {Leeds>York}.', 'Numbers person. Based in {Leeds>York}.'],
 ])('carries %j into %j', (evidence, line) => {
-  expect(propose(evidence, line.replace(CHANGE, '$1'))).toBe(line.replace(CHANGE, '$2'));
+  expect(getProposal(evidence, line.replace(CHANGE, '$1'))).toBe(line.replace(CHANGE, '$2'));
 });
 
 it.each([
@@ -67,11 +67,11 @@ it.each([
   ],
   ['cannot take an added word', '{>Helped to }cut costs by 5%', 'Costs fell by 5%'],
 ])('proposes nothing if the line %s', (_, evidence, line) => {
-  expect(propose(evidence, line)).toBeUndefined();
+  expect(getProposal(evidence, line)).toBeUndefined();
 });
 
 it('proposes nothing if other evidence behind the line has the same figure', () => {
   expect(
-    propose('Cut costs by {5%>4%}', 'Cut costs, and sales rose 5%', ['Sales rose 5%']),
+    getProposal('Cut costs by {5%>4%}', 'Cut costs, and sales rose 5%', ['Sales rose 5%']),
   ).toBeUndefined();
 });

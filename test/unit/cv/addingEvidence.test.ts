@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildSections } from '@/domain/cv/buildSections';
-import { sizeProblem } from '@/domain/cv/limits';
+import { getSizeError } from '@/domain/cv/limits';
 import { localizeSections } from '@/domain/cv/localization';
 import { mapLines, moveGroup, moveUnderHeading, updateSections } from '@/domain/cv/outline';
 import { addEvidence, findUnusedLines } from '@/domain/cv/unusedEvidence';
@@ -8,21 +8,21 @@ import { getBody } from '@/domain/lines/lineText';
 import { createContext, retypeLine } from '../../fixtures/corrections';
 import {
   achievement,
-  bodyOf,
+  getSectionBody,
   evidence,
-  evidenceWithout,
-  item,
-  itemOf,
-  job,
-  keysOf,
+  omitEvidence,
+  createItem,
+  getItem,
+  createJob,
+  getKeys,
   profile,
-  sectionOf,
+  getSection,
   sections,
 } from '../../fixtures/smallCareer';
 
-const NEW_JOB = job('lead', 'Lead', 'Fabrikam', '2025');
+const NEW_JOB = createJob('lead', 'Lead', 'Fabrikam', '2025');
 const addItems = (cvSections, ...items) => addEvidence(cvSections, items, 'en-GB');
-const outline = (cvSections) => cvSections.map(({ heading, lines }) => [heading, getBody(lines)]);
+const getOutline = (cvSections) => cvSections.map(({ heading, lines }) => [heading, getBody(lines)]);
 
 describe('unused evidence', () => {
   const listUnused = (cvSections) =>
@@ -31,7 +31,7 @@ describe('unused evidence', () => {
     );
 
   it('stands under the section where it belongs', () => {
-    expect(listUnused(buildSections(profile, evidenceWithout('stock', 'sql')))).toEqual([
+    expect(listUnused(buildSections(profile, omitEvidence('stock', 'sql')))).toEqual([
       ['contoso', 'Built stock forecasts in Python'],
       ['skills', 'SQL'],
     ]);
@@ -46,13 +46,13 @@ describe('unused evidence', () => {
 
 describe('adding evidence', () => {
   it('fills an empty CV as building does', () => {
-    expect(outline(addItems(buildSections(profile, []), ...evidence))).toEqual(outline(sections));
+    expect(getOutline(addItems(buildSections(profile, []), ...evidence))).toEqual(getOutline(sections));
   });
 
   it('puts a newer job on top with its achievements, under the heading as renamed', () => {
     const renamed = updateSections(sections, ['northwind', 'contoso'], { heading: 'Career' });
     const result = addItems(renamed, achievement('hired', 'Hired a team', 'lead'), NEW_JOB);
-    expect(outline(result)[1]).toEqual(['Career', '• Hired a team']);
+    expect(getOutline(result)[1]).toEqual(['Career', '• Hired a team']);
   });
 
   it.each([
@@ -65,13 +65,13 @@ describe('adding evidence', () => {
       updateSections(sections, ['northwind', 'contoso'], { heading: 'Volunteering' }),
     ],
   ])('never puts a job under a Volunteering heading that %s', (_, cvSections) => {
-    expect(sectionOf(addItems(cvSections, NEW_JOB), 'lead').heading).toBe('Experience');
+    expect(getSection(addItems(cvSections, NEW_JOB), 'lead').heading).toBe('Experience');
   });
 
   it('shows only the added item of a hidden section', () => {
     const hidden = updateSections(sections, ['skills'], { hidden: true });
-    const result = addItems(hidden, item('r', { kind: 'skill', name: 'R' }));
-    expect([sectionOf(result, 'skills').hidden, bodyOf(result, 'skills')]).toEqual([
+    const result = addItems(hidden, createItem('r', { kind: 'skill', name: 'R' }));
+    expect([getSection(result, 'skills').hidden, getSectionBody(result, 'skills')]).toEqual([
       undefined,
       'R',
     ]);
@@ -80,17 +80,17 @@ describe('adding evidence', () => {
   it('leaves a hidden job hidden when one of its achievements is added', () => {
     const result = addItems(
       updateSections(sections, ['contoso'], { hidden: true }),
-      itemOf('stock'),
+      getItem('stock'),
     );
-    expect(sectionOf(result, 'contoso').hidden).toBe(true);
-    expect(bodyOf(result, 'achievements')).toContain('Built stock forecasts in Python');
+    expect(getSection(result, 'contoso').hidden).toBe(true);
+    expect(getSectionBody(result, 'achievements')).toContain('Built stock forecasts in Python');
   });
 
   it('ticks an unticked line instead of repeating it', () => {
     const unticked = mapLines(sections, (line) =>
       line.text === 'SQL' ? { ...line, hidden: true } : line,
     );
-    expect(addItems(unticked, itemOf('sql'))).toEqual(sections);
+    expect(addItems(unticked, getItem('sql'))).toEqual(sections);
   });
 });
 
@@ -101,7 +101,7 @@ describe('the structure of a built CV', () => {
       id: category,
       category,
     }));
-    expect(keysOf(buildSections(undefined, items))).toEqual([
+    expect(getKeys(buildSections(undefined, items))).toEqual([
       'summary',
       'work',
       'volunteering',
@@ -115,23 +115,23 @@ describe('the structure of a built CV', () => {
       { name: 'Go', group: 'Back end' },
       { name: 'Vue', group: 'Front end' },
       { name: 'German', isLanguage: true, proficiency: 'C1' },
-    ].map((fields) => item(fields.name, { kind: 'skill', ...fields }));
-    expect(outline(buildSections(undefined, items)).slice(1)).toEqual([
+    ].map((fields) => createItem(fields.name, { kind: 'skill', ...fields }));
+    expect(getOutline(buildSections(undefined, items)).slice(1)).toEqual([
       ['Skills', 'Front end: React, Vue\nBack end: Go'],
       ['Languages', 'German (C1)'],
     ]);
   });
 
   it('keeps the blank line between paragraphs', () => {
-    expect(bodyOf(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary')).toBe(
+    expect(getSectionBody(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary')).toBe(
       'One.\n\nTwo.',
     );
   });
 
   it('is the same in German whether built or translated', () => {
-    const german = outline(buildSections(profile, evidence, 'de'));
+    const german = getOutline(buildSections(profile, evidence, 'de'));
     expect(german).toContainEqual(['Ausbildung', 'Note: 2:1']);
-    expect(outline(localizeSections(sections, 'de'))).toEqual(german);
+    expect(getOutline(localizeSections(sections, 'de'))).toEqual(german);
   });
 });
 
@@ -142,7 +142,7 @@ it('a CV that would pass the size of a Firestore document is refused with its li
     text: 'Short',
     sources,
   }));
-  expect(sizeProblem(updateSections(sections, ['summary'], { lines }))).toMatch(
+  expect(getSizeError(updateSections(sections, ['summary'], { lines }))).toMatch(
     /^A CV holds at most 3,000 lines and 800 KB/,
   );
 });

@@ -1,8 +1,8 @@
 import { buildSections } from '@/domain/cv/buildSections';
-import { buildUnlinkChanges, duplicateCvChanges } from '@/domain/cv/cvChanges';
+import { buildUnlinkChanges, buildDuplicateCvChanges } from '@/domain/cv/cvChanges';
 import { defaultCvName, unusedName } from '@/domain/cv/names';
-import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
-import { achievementWording } from '@/domain/cv/wording';
+import { buildTailoredCopyChanges } from '@/domain/cv/tailoredCopy';
+import { formatAchievement } from '@/domain/cv/wording';
 import { getRegionSettings } from '@/domain/documents/settings';
 import { getBody } from '@/domain/lines/lineText';
 import { cvSchema } from '@/types/cv.types';
@@ -10,18 +10,18 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import {
   achievement,
-  bodyOf,
+  getSectionBody,
   cv,
   evidence,
-  evidenceWithout,
-  item,
-  job,
-  keysOf,
+  omitEvidence,
+  createItem,
+  createJob,
+  getKeys,
   profile,
   sections,
 } from '../../fixtures/smallCareer';
 
-const application = item('role', { title: 'Data Analyst', employer: 'Fabrikam' });
+const application = createItem('role', { title: 'Data Analyst', employer: 'Fabrikam' });
 
 describe('a CV built from evidence', () => {
   it('holds every item once, in the order that recruiters expect', () => {
@@ -49,23 +49,23 @@ describe('a CV built from evidence', () => {
   });
 
   it('lists the most recent course first', () => {
-    const course = item('bls', { kind: 'course', name: 'BLS', completedDate: '2025' });
-    expect(bodyOf(buildSections(profile, [...evidence, course]), 'courses')).toBe(
+    const course = createItem('bls', { kind: 'course', name: 'BLS', completedDate: '2025' });
+    expect(getSectionBody(buildSections(profile, [...evidence, course]), 'courses')).toBe(
       '• BLS (2025)\n• Data Ethics, ODI (May 2022)',
     );
   });
 
   it('puts a current job above one that began later and has ended', () => {
     const jobs = [
-      job('ended', 'A', 'B', '2024', '2025'),
-      job('old', 'A', 'B', '2019', '2025'),
-      job('now', 'A', 'B', '2015'),
+      createJob('ended', 'A', 'B', '2024', '2025'),
+      createJob('old', 'A', 'B', '2019', '2025'),
+      createJob('now', 'A', 'B', '2015'),
     ];
-    expect(keysOf(buildSections(undefined, jobs))).toEqual(['summary', 'now', 'ended', 'old']);
+    expect(getKeys(buildSections(undefined, jobs))).toEqual(['summary', 'now', 'ended', 'old']);
   });
 
   it('keeps an achievement whose job was left out', () => {
-    expect(bodyOf(buildSections(profile, evidenceWithout('contoso')), 'achievements')).toBe(
+    expect(getSectionBody(buildSections(profile, omitEvidence('contoso')), 'achievements')).toBe(
       '• Built stock forecasts in Python\n• Won the regional chess prize',
     );
   });
@@ -77,7 +77,7 @@ describe('a CV built from evidence', () => {
     ['Cut waits by 25%', '5%', 'Cut waits by 25% (5%)'],
     ['- Cut waits\non two wards', undefined, 'Cut waits on two wards'],
   ])('words %j with the metric %j as %j', (text, metric, wording) => {
-    expect(achievementWording(achievement('a', text, undefined, metric))).toBe(wording);
+    expect(formatAchievement(achievement('a', text, undefined, metric))).toBe(wording);
   });
 });
 
@@ -125,7 +125,7 @@ describe('what gets written', () => {
       settings: { ...DEFAULT_SETTINGS, design: 'modern' },
       lastExportedAt: cv.createdAt,
     };
-    const [copy, linked, ...others] = tailoredCopyChanges({ ...order, base, cvs: [base] });
+    const [copy, linked, ...others] = buildTailoredCopyChanges({ ...order, base, cvs: [base] });
     expect(copy.record).toMatchObject({
       id: 'new',
       kind: 'tailored',
@@ -140,7 +140,7 @@ describe('what gets written', () => {
 
   it('builds the copy from evidence, and keeps the CV that it replaces', () => {
     const earlier = { ...cv, kind: 'tailored', applicationId: 'role' };
-    const [copy, , unlinked] = tailoredCopyChanges({ ...order, cvs: [earlier] });
+    const [copy, , unlinked] = buildTailoredCopyChanges({ ...order, cvs: [earlier] });
     expect(copy.record).toMatchObject({ settings: { paper: 'letter' }, sections });
     expect(unlinked.record).toMatchObject({ id: 'cv', applicationId: undefined, sections });
   });
@@ -153,7 +153,7 @@ describe('what gets written', () => {
       applicationId: 'role',
       lastExportedAt: cv.createdAt,
     };
-    const [{ record }] = duplicateCvChanges('copy', tailored, [tailored]);
+    const [{ record }] = buildDuplicateCvChanges('copy', tailored, [tailored]);
     expect(record).toMatchObject({
       id: 'copy',
       name: 'Ada Byron CV 2',

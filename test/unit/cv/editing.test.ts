@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { bodyLines } from '@/domain/cv/body';
+import { parseBodyLines } from '@/domain/cv/body';
 import { groupSections, moveGroup, moveSection, moveUnderHeading } from '@/domain/cv/outline';
-import { keysOf, sections } from '../../fixtures/smallCareer';
+import { getKeys, sections } from '../../fixtures/smallCareer';
 
 describe('a body', () => {
   it.each(['• Led', '•Led', '- Led', '  * Led', '– Led', '➢ Led', '✔\uFE0F Led', '\uF0B7\tLed'])(
     'reads %j as a bullet',
     (line) => {
-      expect(bodyLines(line)).toEqual([{ bullet: true, text: 'Led' }]);
+      expect(parseBodyLines(line)).toEqual([{ bullet: true, text: 'Led' }]);
     },
   );
 
   it('keeps a dash or star that is part of the text, and drops empty bullets', () => {
-    expect(bodyLines('-5% churn\r\n\n• \n*nix admin')).toEqual([
+    expect(parseBodyLines('-5% churn\r\n\n• \n*nix admin')).toEqual([
       { bullet: false, text: '-5% churn' },
       { bullet: false, text: '*nix admin' },
     ]);
@@ -21,13 +21,13 @@ describe('a body', () => {
 
 describe('the outline', () => {
   it('moves the jobs as one under their heading', () => {
-    expect(keysOf(moveGroup(sections, 'contoso', 1)).slice(0, 4)).toEqual([
+    expect(getKeys(moveGroup(sections, 'contoso', 1)).slice(0, 4)).toEqual([
       'summary',
       'achievements',
       'northwind',
       'contoso',
     ]);
-    expect(keysOf(moveGroup(sections, 'summary', 1)).slice(0, 3)).toEqual([
+    expect(getKeys(moveGroup(sections, 'summary', 1)).slice(0, 3)).toEqual([
       'northwind',
       'contoso',
       'summary',
@@ -35,7 +35,7 @@ describe('the outline', () => {
   });
 
   it('moves one job, and nothing past either end', () => {
-    expect(keysOf(moveSection(sections, 'contoso', -1)).slice(0, 3)).toEqual([
+    expect(getKeys(moveSection(sections, 'contoso', -1)).slice(0, 3)).toEqual([
       'summary',
       'contoso',
       'northwind',
@@ -46,8 +46,8 @@ describe('the outline', () => {
 
   it('gives one job a heading of its own, and takes it back', () => {
     const split = moveUnderHeading(sections, 'northwind', 'Volunteering');
-    expect(groupSections(split).slice(1, 3).map(keysOf)).toEqual([['contoso'], ['northwind']]);
+    expect(groupSections(split).slice(1, 3).map(getKeys)).toEqual([['contoso'], ['northwind']]);
     const joined = moveUnderHeading(moveGroup(split, 'northwind', 1), 'northwind', 'Experience');
-    expect(keysOf(groupSections(joined)[1])).toEqual(['contoso', 'northwind']);
+    expect(getKeys(groupSections(joined)[1])).toEqual(['contoso', 'northwind']);
   });
 });

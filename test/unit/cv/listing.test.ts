@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { groupCvsByKind, listCvs, searchCvs } from '@/domain/cv/listing';
-import { cv, keysOf } from '../../fixtures/smallCareer';
+import { cv, getKeys } from '../../fixtures/smallCareer';
 
 const cards = listCvs(
   [
@@ -19,7 +19,7 @@ const cards = listCvs(
 
 describe('the CV list', () => {
   it('groups by kind, with the most recently updated CV first', () => {
-    expect(keysOf(groupCvsByKind(cards))).toEqual([
+    expect(getKeys(groupCvsByKind(cards))).toEqual([
       'heading:base',
       'newer',
       'older',
@@ -33,6 +33,6 @@ describe('the CV list', () => {
   });
 
   it('finds a CV by the employer of its application', () => {
-    expect(keysOf(searchCvs(cards, 'fabri'))).toEqual(['linked']);
+    expect(getKeys(searchCvs(cards, 'fabri'))).toEqual(['linked']);
   });
 });

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { applyTypedPeriod, getTypedPeriod, guessMonth } from '@/domain/cv/period';
-import { sectionOf, sections } from '../../fixtures/smallCareer';
+import { getSection, sections } from '../../fixtures/smallCareer';
 
-const section = sectionOf(sections, 'contoso');
+const section = getSection(sections, 'contoso');
 
 /** Clears the End field, then types each of `texts` in turn. */
 const typeEndDate = (...texts) =>

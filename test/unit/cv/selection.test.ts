@@ -5,16 +5,16 @@ import { describeSelection, proposeSelection, revertSelection } from '@/domain/c
 import { createRelevance, listLeastRelevantLines } from '@/domain/cv/relevance';
 import { hideItem } from '@/domain/cv/unusedEvidence';
 import { createContext, findLine, retypeLine } from '../../fixtures/corrections';
-import { achievement, bodyOf, item, job, profile, sectionOf } from '../../fixtures/smallCareer';
+import { achievement, getSectionBody, createItem, createJob, profile, getSection } from '../../fixtures/smallCareer';
 
 const EVIDENCE = [
-  job('job', 'Analyst', 'Northwind', '2021', undefined, 'Intro'),
+  createJob('job', 'Analyst', 'Northwind', '2021', undefined, 'Intro'),
   ...['Tea', 'Cake', 'Rota', 'Python', 'Reports'].map((text) => achievement(text, text, 'job')),
   ...[
     ['Word', 'Office'],
     ['R', 'Data'],
     ['SQL', 'Data'],
-  ].map(([name, group]) => item(name, { kind: 'skill', name, group })),
+  ].map(([name, group]) => createItem(name, { kind: 'skill', name, group })),
 ];
 const getItem = (id) => EVIDENCE.find((other) => other.id === id);
 const createRow = (requirement, priority, supportIds) => ({
@@ -30,7 +30,7 @@ const ROWS = [
 
 const relevance = createRelevance(ROWS);
 const sections = buildSections(profile, EVIDENCE);
-const propose = (cvSections) => proposeSelection(cvSections, relevance, createContext(EVIDENCE));
+const getProposal = (cvSections) => proposeSelection(cvSections, relevance, createContext(EVIDENCE));
 const PROPOSED_JOB = 'Intro\n• Reports\n• Python\n• Tea';
 
 it('a line answers the requirements of its evidence, however it is worded', () => {
@@ -40,18 +40,18 @@ it('a line answers the requirements of its evidence, however it is worded', () =
 
 describe('the proposal', () => {
   it('puts essentials first under the paragraph, and fills a job to three bullets', () => {
-    expect(bodyOf(propose(sections), 'job')).toBe(PROPOSED_JOB);
+    expect(getSectionBody(getProposal(sections), 'job')).toBe(PROPOSED_JOB);
   });
 
   it('keeps what it unticks', () => {
-    expect(sectionOf(propose(sections), 'job').lines.filter(({ hidden }) => hidden)).toMatchObject([
+    expect(getSection(getProposal(sections), 'job').lines.filter(({ hidden }) => hidden)).toMatchObject([
       { text: 'Cake' },
       { text: 'Rota' },
     ]);
   });
 
   it('orders skills, and their groups', () => {
-    expect(bodyOf(propose(sections), 'skills')).toBe('Data: SQL, R\nOffice: Word');
+    expect(getSectionBody(getProposal(sections), 'skills')).toBe('Data: SQL, R\nOffice: Word');
   });
 
   it.each([
@@ -64,30 +64,30 @@ describe('the proposal', () => {
       ),
     ],
   ])('ticks relevant evidence that was %s', (_, cvSections) => {
-    expect(bodyOf(propose(cvSections), 'job')).toBe(PROPOSED_JOB);
+    expect(getSectionBody(getProposal(cvSections), 'job')).toBe(PROPOSED_JOB);
   });
 
   it('never unticks a line that rests on no evidence', () => {
-    expect(bodyOf(propose(retypeLine(sections, 'Rota', 'Rota\nMine')), 'job')).toContain('• Mine');
+    expect(getSectionBody(getProposal(retypeLine(sections, 'Rota', 'Rota\nMine')), 'job')).toContain('• Mine');
   });
 
   it('leaves a hidden section as it is', () => {
     const hidden = updateSections(sections, ['job'], { hidden: true });
-    expect(sectionOf(propose(hidden), 'job')).toBe(sectionOf(hidden, 'job'));
+    expect(getSection(getProposal(hidden), 'job')).toBe(getSection(hidden, 'job'));
   });
 
   it('changes nothing the second time', () => {
-    expect(propose(propose(sections))).toEqual(propose(sections));
+    expect(getProposal(getProposal(sections))).toEqual(getProposal(sections));
   });
 
   it('says what it did', () => {
-    expect(describeSelection(sections, propose(sections))).toBe(
+    expect(describeSelection(sections, getProposal(sections))).toBe(
       'The most relevant lines now come first. Unticked 2 lines.',
     );
   });
 
   it('is undone without undoing a later edit', () => {
-    const proposed = propose(sections);
+    const proposed = getProposal(sections);
     const edit = (cvSections) => retypeLine(cvSections, profile.summary, 'Typed since');
     expect(revertSelection(edit(proposed), sections, proposed)).toEqual(edit(sections));
   });

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { bodyLines } from '@/domain/cv/body';
+import { parseBodyLines } from '@/domain/cv/body';
 import { compareWording } from '@/domain/diff/compareWording';
 
 const drawStretch = ({ text, changed }) => (changed ? `[${text}]` : text);
-const draw = (lines) =>
+const formatLines = (lines) =>
   lines
     .map(
       ({ bullet, stretches, moved }) =>
         (bullet ? '• ' : '') + stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
     )
     .join('\n');
-const compare = (before, after) => Object.values(compareWording(before, after)).map(draw);
+const compareTexts = (before, after) => Object.values(compareWording(before, after)).map(formatLines);
 
 describe('comparing wording', () => {
   it.each([
@@ -37,12 +37,12 @@ describe('comparing wording', () => {
     ['', 'A new summary.', '', '[A new summary.]'],
     ['Same  words', 'Same words ', 'Same  words', 'Same words'],
   ])('marks whole words between “%s” and “%s”', (before, after, ...expected) => {
-    expect(compare(before, after)).toEqual(expected);
+    expect(compareTexts(before, after)).toEqual(expected);
   });
 
   it('merges a lone common word into the rewritten text around it', () => {
     expect(
-      compare(
+      compareTexts(
         'Retail analyst who turns messy data into reports that managers read',
         'Retail analyst with broad experience of data modelling and dashboards that guide pricing',
       ),
@@ -53,20 +53,20 @@ describe('comparing wording', () => {
   });
 
   it('keeps a common word between two short edits unchanged', () => {
-    expect(compare('Made weekly reports', 'Built weekly dashboards')[1]).toBe(
+    expect(compareTexts('Made weekly reports', 'Built weekly dashboards')[1]).toBe(
       '[Built] weekly [dashboards]',
     );
   });
 
   it('keeps a common number unchanged inside rewritten text', () => {
-    expect(compare('Looked after 14 people', 'Supervised 14 nurses')[1]).toBe(
+    expect(compareTexts('Looked after 14 people', 'Supervised 14 nurses')[1]).toBe(
       '[Supervised] 14 [nurses]',
     );
   });
 
   it('marks only the new words when two lines are joined', () => {
     const lines = ['Manager of a web team.', 'Nine years of database work.'];
-    expect(compare(lines.join('\n'), `${lines.join(' ')} Strong in SQL`)).toEqual([
+    expect(compareTexts(lines.join('\n'), `${lines.join(' ')} Strong in SQL`)).toEqual([
       lines.join('\n'),
       `${lines.join(' ')} [Strong in SQL]`,
     ]);
@@ -74,7 +74,7 @@ describe('comparing wording', () => {
 
   it('shows a reordered bullet as moved, not as rewritten', () => {
     expect(
-      compare(
+      compareTexts(
         '• Ran payroll\n• Trained staff\n• Wrote SQL',
         '• Wrote SQL\n• Ran payroll\n• Trained staff',
       ),
@@ -85,7 +85,7 @@ describe('comparing wording', () => {
   });
 
   it('follows a bullet that was both moved and reworded', () => {
-    const [, after] = compare(
+    const [, after] = compareTexts(
       '• Ran the payroll\n• Wrote SQL reports',
       '• Wrote daily SQL reports\n• Ran the payroll',
     );
@@ -96,15 +96,15 @@ describe('comparing wording', () => {
     const text = fc
       .array(fc.oneof(fc.constantFrom('\n', ' ', '• ', 'data'), fc.string({ unit: 'grapheme' })))
       .map((parts) => parts.join(''));
-    const joined = (lines) =>
+    const joinStretches = (lines) =>
       lines.map(({ bullet, stretches }) => ({
         bullet,
         text: stretches.map((part) => part.text).join(''),
       }));
     fc.assert(
       fc.property(text, text, (before, after) => {
-        expect(Object.values(compareWording(before, after)).map(joined)).toEqual(
-          [before, after].map(bodyLines),
+        expect(Object.values(compareWording(before, after)).map(joinStretches)).toEqual(
+          [before, after].map(parseBodyLines),
         );
       }),
     );
@@ -113,6 +113,6 @@ describe('comparing wording', () => {
   it('pairs hundreds of changed lines in their order', () => {
     const lines = (verb) =>
       Array.from({ length: 300 }, (_, index) => `${verb} report ${index}`).join('\n');
-    expect(compare(lines('Made'), lines('Built'))).toEqual([lines('[Made]'), lines('[Built]')]);
+    expect(compareTexts(lines('Made'), lines('Built'))).toEqual([lines('[Made]'), lines('[Built]')]);
   });
 });

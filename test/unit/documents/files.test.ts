@@ -2,14 +2,14 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
-import { tryExport } from '../../../dev/try/export';
+import { tryExport } from '~/dev/try/export';
 import { datedFileName } from '@/domain/documents/fileName';
 import { layOut } from '@/domain/documents/layOut';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { DESIGNS } from '@/types/documentSettings.types';
 import seniorCareer from '../../fixtures/seniorCareer.json';
 import { readDocx, readPdf } from '../../support/readBack';
-import { cvOf, job } from './snapshots';
+import { buildCvSnapshot, createJob } from './snapshots';
 
 describe('a file name', () => {
   it.each([
@@ -32,12 +32,12 @@ describe('a file name', () => {
 });
 
 describe.each(DESIGNS)('the Word file in %s', (design) => {
-  const wordFile = async (sections, more = {}) =>
-    readDocx(await writeDocx(layOut(cvOf(sections, { settings: { design }, ...more }))));
+  const readWordExport = async (sections, more = {}) =>
+    readDocx(await writeDocx(layOut(buildCvSnapshot(sections, { settings: { design }, ...more }))));
 
   it('has real headings, lists and links, and no tables, headers or letter-spacing', async () => {
     const letterhead = { name: 'Ada Reid', email: 'ada@example.com', links: [] };
-    const file = await wordFile([job('Analyst', ['One', 'Two'])], { letterhead });
+    const file = await readWordExport([createJob('Analyst', ['One', 'Two'])], { letterhead });
 
     expect(await file.html()).toMatch(
       /<a href="mailto:ada@example.com">.*<h1>Experience<\/h1><h2>Analyst.*<ul><li>One<\/li><li>Two<\/li><\/ul>$/,
@@ -47,7 +47,7 @@ describe.each(DESIGNS)('the Word file in %s', (design) => {
   });
 
   it('names only fonts that come with Word', async () => {
-    const styles = (await wordFile([])).xml('word/styles.xml');
+    const styles = (await readWordExport([])).xml('word/styles.xml');
     expect(styles.match(/(?<=w:ascii=")[^"]+/g)).toEqual([
       expect.stringMatching(/^(Cambria|Arial|Calibri)$/),
     ]);
@@ -55,7 +55,7 @@ describe.each(DESIGNS)('the Word file in %s', (design) => {
 
   it('has a title and an author, and no character that XML forbids', async () => {
     const letterhead = { name: 'Ada\0 <Reid>', links: [] };
-    const file = await wordFile([job('A\u0008', ['One\vtwo\u001F\uFFFF'])], {
+    const file = await readWordExport([createJob('A\u0008', ['One\vtwo\u001F\uFFFF'])], {
       name: 'R&D\vCV',
       letterhead,
     });
@@ -66,7 +66,7 @@ describe.each(DESIGNS)('the Word file in %s', (design) => {
   });
 
   it('keeps Japanese, and marks Arabic as right to left', async () => {
-    const file = await wordFile([job('東京電機', ['طورت تقارير SQL'])]);
+    const file = await readWordExport([createJob('東京電機', ['طورت تقارير SQL'])]);
 
     expect(file.text).toMatch(/東京電機[^]*طورت تقارير SQL/);
     expect(file.xml('word/document.xml')).toMatch(

@@ -1,6 +1,6 @@
 import { openSync } from 'fontkit';
 import { expect, it } from 'vitest';
-import { FONT_NAMES } from '../../../dev/assets/fontFiles';
+import { FONT_NAMES } from '~/dev/assets/fontFiles';
 
 // The builds contain the font files without OFL.txt, so each file must carry its own notices.
 it.each(FONT_NAMES)('%s contains its copyright and licence notices', (fontName) => {

@@ -4,7 +4,7 @@ import { getRegionSettings } from '@/domain/documents/settings';
 import { createCvSnapshot, createLetterSnapshot } from '@/domain/documents/snapshots';
 import { migrateCv, migrateLetter, migrateSentCopy } from '@/domain/records/migrations/documents';
 import { writePdf } from '@/services/pdf/writePdf';
-import { readFonts } from '../../../dev/assets/fontFiles';
+import { readFonts } from '~/dev/assets/fontFiles';
 import expected from '../../fixtures/format-1/expected.json';
 import { documents, uid } from '../../fixtures/format-1/firestore.json';
 import { readPdf, wordsOf } from '../../support/readBack';

@@ -1,19 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import { FONT_NAMES, measureFont } from '../../../dev/assets/fontFiles';
+import { FONT_NAMES, measureFont } from '~/dev/assets/fontFiles';
 import fontWidths from '@/domain/documents/fontWidths.json';
 import { layOut } from '@/domain/documents/layOut';
-import { missingCharacters } from '@/domain/documents/measure';
-import { printable, readsRightToLeft, textOf, withLinks } from '@/domain/documents/printable';
-import { letterheadGap, getEmptyMessage } from '@/domain/documents/readiness';
+import { findMissingCharacters } from '@/domain/documents/measure';
+import { toPrintableText, readsRightToLeft, joinSpanText, splitAtLinks } from '@/domain/documents/printable';
+import { getLetterheadWarning, getEmptyMessage } from '@/domain/documents/readiness';
 import { DESIGNS } from '@/types/documentSettings.types';
-import { cvOf, job, letterOf, section, times, twoLineBullet } from './snapshots';
+import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection, createList, createTwoLineBullet } from './snapshots';
 
-const textsOf = (snapshot) => layOut(snapshot).blocks.map((block) => textOf(block.spans));
-const linesOf = (snapshot) =>
+const getBlockTexts = (snapshot) => layOut(snapshot).blocks.map((block) => joinSpanText(block.spans));
+const getLineTexts = (snapshot) =>
   layOut(snapshot)
     .pages.flat()
-    .flatMap((piece) => piece.lines.map(textOf));
-const filler = (lines: number) => section('Summary', times(lines, (n) => `Line ${n}`).join('\n'));
+    .flatMap((piece) => piece.lines.map(joinSpanText));
+const createFillerSection = (lines: number) => createSection('Summary', createList(lines, (n) => `Line ${n}`).join('\n'));
 
 it.each(FONT_NAMES)('the width table agrees with %s', (name) => {
   expect(fontWidths[name]).toEqual(measureFont(name));
@@ -21,9 +21,9 @@ it.each(FONT_NAMES)('the width table agrees with %s', (name) => {
 
 describe.each(DESIGNS)('pages in %s', (design) => {
   it.each(['a4', 'letter'])('never end on a heading or a job’s title, on %s', (paper) => {
-    const jobs = times(3, (n) => job(`Analyst ${n}`, times(4, twoLineBullet)));
-    const lastRoles = times(70, (lines) =>
-      layOut(cvOf([filler(lines), ...jobs], { settings: { design, paper } })).pages.map(
+    const jobs = createList(3, (n) => createJob(`Analyst ${n}`, createList(4, createTwoLineBullet)));
+    const lastRoles = createList(70, (lines) =>
+      layOut(buildCvSnapshot([createFillerSection(lines), ...jobs], { settings: { design, paper } })).pages.map(
         (page) => page.at(-1).block.role,
       ),
     );
@@ -31,29 +31,29 @@ describe.each(DESIGNS)('pages in %s', (design) => {
   });
 
   it('never leave one line of a paragraph by itself', () => {
-    const paragraph = section('Work', times(8, twoLineBullet).join(' '));
-    const pieces = times(
+    const paragraph = createSection('Work', createList(8, createTwoLineBullet).join(' '));
+    const pieces = createList(
       60,
-      (lines) => layOut(cvOf([filler(lines), paragraph], { settings: { design } })).pages,
+      (lines) => layOut(buildCvSnapshot([createFillerSection(lines), paragraph], { settings: { design } })).pages,
     )
       .flat(2)
-      .filter(({ block }) => textOf(block.spans).startsWith('Rebuilt'));
+      .filter(({ block }) => joinSpanText(block.spans).startsWith('Rebuilt'));
 
     expect(pieces.some((piece) => piece.continued)).toBe(true);
     expect(Math.min(...pieces.map((piece) => piece.lines.length))).toBe(2);
   });
 
   it('close up a little sooner than end with one or two lines on a page', () => {
-    const spills = times(
+    const spills = createList(
       70,
-      (lines) => layOut(cvOf([filler(lines)], { settings: { design } })).pages[1]?.length,
+      (lines) => layOut(buildCvSnapshot([createFillerSection(lines)], { settings: { design } })).pages[1]?.length,
     );
     expect(spills.find(Boolean)).toBeGreaterThan(2);
   });
 
   it('let a long job start on the first page and flow on', () => {
     const { pages } = layOut(
-      cvOf([filler(5), job('Analyst', times(70, String))], { settings: { design } }),
+      buildCvSnapshot([createFillerSection(5), createJob('Analyst', createList(70, String))], { settings: { design } }),
     );
     expect(pages).toHaveLength(2);
     expect(pages[0].filter(({ block }) => block.bullet).length).toBeGreaterThan(25);
@@ -62,38 +62,38 @@ describe.each(DESIGNS)('pages in %s', (design) => {
 
 describe('lines', () => {
   it('never end on a hyphen', () => {
-    const body = times(300, (n) => `pre- and post-sale ${'x'.repeat(n % 7)}`).join(' ');
-    expect(linesOf(cvOf([section('', body)])).filter((line) => /- ?$/.test(line))).toEqual([]);
+    const body = createList(300, (n) => `pre- and post-sale ${'x'.repeat(n % 7)}`).join(' ');
+    expect(getLineTexts(buildCvSnapshot([createSection('', body)])).filter((line) => /- ?$/.test(line))).toEqual([]);
   });
 
   it('cut a word only when it is wider than the page, and lose none of it', () => {
-    const [, ...lines] = linesOf(cvOf([section('', 'W'.repeat(20_000))]));
+    const [, ...lines] = getLineTexts(buildCvSnapshot([createSection('', 'W'.repeat(20_000))]));
     expect(lines.join('')).toHaveLength(20_000);
     expect(lines[0].length).toBeLessThan(60);
   });
 
   it('do not end a paragraph with one short word', () => {
-    const lastLines = times(60, (wordCount) =>
-      linesOf(cvOf([section('', `${'raised '.repeat(wordCount)}sales by 7%`)])).at(-1),
+    const lastLines = createList(60, (wordCount) =>
+      getLineTexts(buildCvSnapshot([createSection('', `${'raised '.repeat(wordCount)}sales by 7%`)])).at(-1),
     );
     expect(lastLines.filter((line) => !line.endsWith('sales by 7%'))).toEqual([]);
   });
 
   it('keep a line-wide URL intact when a short word follows it', () => {
     const url = `https://example.com/${'n'.repeat(54)}`;
-    const [, ...lines] = linesOf(cvOf([section('', `See ${url} (2019)`)]));
+    const [, ...lines] = getLineTexts(buildCvSnapshot([createSection('', `See ${url} (2019)`)]));
     expect(lines.map((line) => line.trim())).toEqual(['See', url, '(2019)']);
   });
 
   it('lead up to their dates with pairs of spaces, so that a parser sees one column', () => {
-    const dated = layOut(cvOf([job('BSc', [])])).pages[0].find((piece) => piece.dates);
+    const dated = layOut(buildCvSnapshot([createJob('BSc', [])])).pages[0].find((piece) => piece.dates);
     expect(dated.dates).toMatch(/^( {2}){50,}Feb 2023 - May 2023$/);
   });
 
   it('move the dates down from a title that leaves no room', () => {
-    const long = twoLineBullet('');
-    expect(layOut(cvOf([job(long, [])])).blocks.find((block) => block.dates).role).toBe('subtitle');
-    expect(textsOf(cvOf([job(long, [], { organisation: long })])).at(-1)).toBe(
+    const long = createTwoLineBullet('');
+    expect(layOut(buildCvSnapshot([createJob(long, [])])).blocks.find((block) => block.dates).role).toBe('subtitle');
+    expect(getBlockTexts(buildCvSnapshot([createJob(long, [], { organisation: long })])).at(-1)).toBe(
       'Feb 2023 - May 2023',
     );
   });
@@ -101,8 +101,8 @@ describe('lines', () => {
 
 describe('blocks', () => {
   it('give an empty section no heading, and neighbours one between them', () => {
-    const sections = [section('Summary', ' \n• '), job('A', []), section('Gap', ''), job('B', [])];
-    expect(textsOf(cvOf(sections))).toEqual([
+    const sections = [createSection('Summary', ' \n• '), createJob('A', []), createSection('Gap', ''), createJob('B', [])];
+    expect(getBlockTexts(buildCvSnapshot(sections))).toEqual([
       'Ada Reid',
       'Experience',
       'A',
@@ -113,8 +113,8 @@ describe('blocks', () => {
   });
 
   it('keep each contact detail whole, with no separator at a line’s end', () => {
-    const links = times(10, (n) => `https://example.com/portfolio/${n}`);
-    const lines = linesOf(cvOf([], { letterhead: { name: '', phone: '0113 496 0000', links } }));
+    const links = createList(10, (n) => `https://example.com/portfolio/${n}`);
+    const lines = getLineTexts(buildCvSnapshot([], { letterhead: { name: '', phone: '0113 496 0000', links } }));
 
     expect(lines[0]).toBe('0113 496 0000');
     expect(lines.slice(1).flatMap((line) => line.split(/\s+\|\s+/))).toEqual(
@@ -123,13 +123,13 @@ describe('blocks', () => {
   });
 
   it('date a letter in its language', () => {
-    expect(textsOf(letterOf('Hello', { settings: { language: 'en-US' } }))).toContain(
+    expect(getBlockTexts(buildLetterSnapshot('Hello', { settings: { language: 'en-US' } }))).toContain(
       'March 1, 2027',
     );
   });
 
   it('name the characters that need the device’s fonts', () => {
-    expect(missingCharacters(layOut(cvOf([job('Łucja 東京', ['東 🙂 Нова'])])))).toEqual([
+    expect(findMissingCharacters(layOut(buildCvSnapshot([createJob('Łucja 東京', ['東 🙂 Нова'])])))).toEqual([
       '東',
       '京',
       '🙂',
@@ -147,7 +147,7 @@ describe('pasted text', () => {
     ['full\u2011time', 'full-time'],
     ['می\u200Cخواهم', 'می\u200Cخواهم'],
   ])('%j prints as %j', (typed, printed) => {
-    expect(printable(typed)).toBe(printed);
+    expect(toPrintableText(typed)).toBe(printed);
   });
 
   it.each([
@@ -159,7 +159,7 @@ describe('pasted text', () => {
   });
 
   it('links only web addresses', () => {
-    const spans = withLinks('Node.js javascript:alert(1) (https://example.com/a?b=1), then');
+    const spans = splitAtLinks('Node.js javascript:alert(1) (https://example.com/a?b=1), then');
     expect(spans.flatMap((span) => span.link ?? [])).toEqual(['https://example.com/a?b=1']);
   });
 });
@@ -171,17 +171,17 @@ describe('before an export', () => {
     [{ name: '', links: ['https://example.com'] }, 'Your name is missing.'],
     [{ name: '', links: [] }, 'Your name and contact details are missing.'],
   ])('%j: %s', (letterhead, gap) => {
-    expect(letterheadGap(letterhead)).toBe(gap);
+    expect(getLetterheadWarning(letterhead)).toBe(gap);
   });
 
   it('a name is enough for a CV, but a letter needs words', () => {
-    expect(getEmptyMessage(cvOf([]))).toBeUndefined();
-    expect(getEmptyMessage(cvOf([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
-    expect(getEmptyMessage(letterOf(' \n'))).toMatch(/Write the letter/);
+    expect(getEmptyMessage(buildCvSnapshot([]))).toBeUndefined();
+    expect(getEmptyMessage(buildCvSnapshot([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
+    expect(getEmptyMessage(buildLetterSnapshot(' \n'))).toMatch(/Write the letter/);
   });
 
   it('a letter with only a greeting and a closing is empty', () => {
-    const letter = letterOf('Dear Sam,\n\n\n\nYours sincerely,\nAda Reid');
+    const letter = buildLetterSnapshot('Dear Sam,\n\n\n\nYours sincerely,\nAda Reid');
     expect(getEmptyMessage(letter)).toMatch(/Write the letter/);
   });
 });

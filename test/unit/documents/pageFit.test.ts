@@ -6,19 +6,19 @@ import {
   findFillSettings,
   getLastPageFill,
 } from '@/domain/documents/pageFit';
-import { textOf } from '@/domain/documents/printable';
+import { joinSpanText } from '@/domain/documents/printable';
 import { countExcessWithout, proposeLinesToHide } from '@/domain/documents/shortening';
 import { DESIGNS, PAGE_LIMITS, PAPERS } from '@/types/documentSettings.types';
 import { wordsOf } from '../../support/readBack';
-import { cvOf, job, section, times, twoLineBullet } from './snapshots';
+import { buildCvSnapshot, createJob, createSection, createList, createTwoLineBullet } from './snapshots';
 
 /** Has `bulletCount` two-line bullets, five to a job. */
 function createCv(bulletCount: number, settings = {}) {
-  const bullets = times(bulletCount, twoLineBullet);
-  const jobs = times(Math.ceil(bulletCount / 5), (n) =>
-    job(`Analyst ${n}`, bullets.slice(n * 5 - 5, n * 5)),
+  const bullets = createList(bulletCount, createTwoLineBullet);
+  const jobs = createList(Math.ceil(bulletCount / 5), (n) =>
+    createJob(`Analyst ${n}`, bullets.slice(n * 5 - 5, n * 5)),
   );
-  return cvOf(jobs, { settings: { hasRunningHeader: true, ...settings } });
+  return buildCvSnapshot(jobs, { settings: { hasRunningHeader: true, ...settings } });
 }
 
 function getLength(cv) {
@@ -37,7 +37,7 @@ function getPrintedWords(cv) {
   const fragments = layOut(cv)
     .pages.flat()
     .filter(({ block }) => block.role !== 'pageHeader');
-  return fragments.flatMap(({ lines }) => lines.flatMap((spans) => wordsOf(textOf(spans))));
+  return fragments.flatMap(({ lines }) => lines.flatMap((spans) => wordsOf(joinSpanText(spans))));
 }
 
 describe.each(DESIGNS)('%s', (design) => {
@@ -53,7 +53,7 @@ describe.each(DESIGNS)('%s', (design) => {
     });
   });
 
-  const fittedLayouts = times(25, (n) =>
+  const fittedLayouts = createList(25, (n) =>
     getFittedLayout(createCv(15 + n, { design, maxPages: 1 })),
   );
 
@@ -79,7 +79,7 @@ describe.each(DESIGNS)('%s', (design) => {
 });
 
 it('the text shrinks only once the margins are narrowest', () => {
-  const fittedSettings = times(
+  const fittedSettings = createList(
     25,
     (n) => getFittedLayout(createCv(15 + n, { maxPages: 1 })).settings,
   );
@@ -114,7 +114,7 @@ describe('a manual change to a fitted CV', () => {
 
 describe('the advice on length', () => {
   const createListCv = (lineCount: number, settings = {}) =>
-    cvOf([section('', times(lineCount, String).join('\n'))], {
+    buildCvSnapshot([createSection('', createList(lineCount, String).join('\n'))], {
       settings: { hasRunningHeader: true, spacing: 1, ...settings },
     });
 
@@ -145,8 +145,8 @@ describe('the advice on length', () => {
   });
 
   it('names a page break that makes the limit impossible', () => {
-    const sections = [job('Analyst', []), section('Talks', 'Two talks', { startsNewPage: true })];
-    expect(getLengthAdvice(cvOf(sections, { settings: { maxPages: 1 } })).kind).toBe('pageBreaks');
+    const sections = [createJob('Analyst', []), createSection('Talks', 'Two talks', { startsNewPage: true })];
+    expect(getLengthAdvice(buildCvSnapshot(sections, { settings: { maxPages: 1 } })).kind).toBe('pageBreaks');
   });
 });
 

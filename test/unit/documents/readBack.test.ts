@@ -1,15 +1,15 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { readFonts } from '../../../dev/assets/fontFiles';
-import { launchPrinter, printInChromium } from '../../../dev/try/printInChromium';
+import { readFonts } from '~/dev/assets/fontFiles';
+import { launchPrinter, printInChromium } from '~/dev/try/printInChromium';
 import fontWidths from '@/domain/documents/fontWidths.json';
 import { layOut } from '@/domain/documents/layOut';
-import { printable } from '@/domain/documents/printable';
+import { toPrintableText } from '@/domain/documents/printable';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { addPdfMetadata } from '@/services/pdf/addPdfMetadata';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS } from '@/types/documentSettings.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
-import { cvOf, HARD_CVS, job, letterOf, section, wordsRead, wordsTyped } from './snapshots';
+import { buildCvSnapshot, HARD_CVS, createJob, buildLetterSnapshot, createSection, listExtractedWords, listTypedWords } from './snapshots';
 
 let browser;
 beforeAll(async () => {
@@ -17,15 +17,15 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-const websitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout)));
-const printedPdf = async (layout) =>
+const readWebsitePdf = async (layout) => readPdf(await writePdf(layout, readFonts(layout)));
+const readPrintedPdf = async (layout) =>
   readPdf(addPdfMetadata(await printInChromium(browser, layout), layout));
-const wordFile = async (layout) => readDocx(await writeDocx(layout));
+const readWordExport = async (layout) => readDocx(await writeDocx(layout));
 const PDFS = Object.entries({
-  'the website’s PDF': websitePdf,
-  'the phone’s HTML, printed': printedPdf,
+  'the website’s PDF': readWebsitePdf,
+  'the phone’s HTML, printed': readPrintedPdf,
 });
-const FILES = [...PDFS, ['the Word file', wordFile]];
+const FILES = [...PDFS, ['the Word file', readWordExport]];
 
 describe.each(DESIGNS)('%s', (design) => {
   const set = (snapshot) => layOut({ ...snapshot, settings: { ...snapshot.settings, design } });
@@ -37,7 +37,7 @@ describe.each(DESIGNS)('%s', (design) => {
         const layout = set(cv);
         const { text, pages } = await read(layout);
 
-        expect(wordsRead(text)).toEqual(wordsTyped(cv));
+        expect(listExtractedWords(text)).toEqual(listTypedWords(cv));
         expect(pages).toHaveLength(layout.pages.length);
         for (const { width, height, margins } of pages) {
           expect(Math.hypot(width - layout.paper.width, height - layout.paper.height)).toBeLessThan(
@@ -57,7 +57,7 @@ describe.each(DESIGNS)('%s', (design) => {
         links: ['https://example.com/ada'],
       };
       const { info, pages } = await read(
-        set(cvOf([section('Work', 'See www.example.org/a_(b).')], { letterhead })),
+        set(buildCvSnapshot([createSection('Work', 'See www.example.org/a_(b).')], { letterhead })),
       );
 
       expect(info).toMatchObject({ Title: 'Ada Reid CV', Author: 'Łucja (Ada)' });
@@ -73,14 +73,14 @@ describe.each(DESIGNS)('%s', (design) => {
   it.each(Object.entries(HARD_CVS))(
     'the Word file keeps every word in order: %s',
     async (_, cv) => {
-      expect(wordsRead((await wordFile(set(cv))).text)).toEqual(wordsTyped(cv));
+      expect(listExtractedWords((await readWordExport(set(cv))).text)).toEqual(listTypedWords(cv));
     },
   );
 
   it.each(FILES)('%s has dates on their title’s line, and invents no month', async (_, read) => {
-    const cv = cvOf([
-      job('Analyst', ['Ran\vreports']),
-      job('BSc', [], { startDate: '2014', endDate: '2017' }),
+    const cv = buildCvSnapshot([
+      createJob('Analyst', ['Ran\vreports']),
+      createJob('BSc', [], { startDate: '2014', endDate: '2017' }),
     ]);
     const { text } = await read(set(cv));
 
@@ -91,7 +91,7 @@ describe.each(DESIGNS)('%s', (design) => {
 
   it.each(FILES)('%s of a letter reads from letterhead to signature', async (_, read) => {
     const { text } = await read(
-      set(letterOf('Dear Sam,\n\nI ran P&L <fast>.\n• Cut costs\n\nYours,\nAda')),
+      set(buildLetterSnapshot('Dear Sam,\n\nI ran P&L <fast>.\n• Cut costs\n\nYours,\nAda')),
     );
 
     expect(wordsOf(text).join(' ')).toBe(
@@ -100,25 +100,25 @@ describe.each(DESIGNS)('%s', (design) => {
   });
 
   it('the website’s PDF gives back every character that its font has', async () => {
-    const characters = Object.values(fontWidths[`${set(cvOf([])).design.fontFamily}-Regular`]).join(
+    const characters = Object.values(fontWidths[`${set(buildCvSnapshot([])).design.fontFamily}-Regular`]).join(
       '',
     );
-    const body = printable(
+    const body = toPrintableText(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );
-    const { text } = await websitePdf(set(cvOf([section('', body)])));
+    const { text } = await readWebsitePdf(set(buildCvSnapshot([createSection('', body)])));
 
     expect(wordsOf(text)).toEqual(wordsOf(`Ada Reid ${body}`));
   });
 
   it('printing keeps Japanese and Arabic, and sets Arabic from the right', async () => {
-    const arabic = await printedPdf(
-      set(cvOf([section('', 'طورت تقارير SQL')], { letterhead: { name: '', links: [] } })),
+    const arabic = await readPrintedPdf(
+      set(buildCvSnapshot([createSection('', 'طورت تقارير SQL')], { letterhead: { name: '', links: [] } })),
     );
-    const japanese = await printedPdf(set(cvOf([job('東京電機', ['売上を分析'])])));
+    const japanese = await readPrintedPdf(set(buildCvSnapshot([createJob('東京電機', ['売上を分析'])])));
 
-    const letters = (text: string) => [...text.normalize('NFKC').replace(/\s/g, '')].sort();
-    expect(letters(arabic.text)).toEqual(letters('طورت تقارير SQL'));
+    const sortLetters = (text: string) => [...text.normalize('NFKC').replace(/\s/g, '')].sort();
+    expect(sortLetters(arabic.text)).toEqual(sortLetters('طورت تقارير SQL'));
     expect(arabic.pages[0].margins.left).toBeGreaterThan(400);
     expect(japanese.text).toMatch(/東京電機[^]*売上を分析/);
   });

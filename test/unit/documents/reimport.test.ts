@@ -4,7 +4,7 @@ import { createCareerPreview } from '@/domain/importing/career/preview/careerPre
 import { writeDocx } from '@/services/docx/writeDocx';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS, LANGUAGES } from '@/types/documentSettings.types';
-import { readFonts } from '../../../dev/assets/fontFiles';
+import { readFonts } from '~/dev/assets/fontFiles';
 import { parseFiles } from '../importing/career/parsing';
 import { createSeniorCv, EXTREME_SETTINGS, SENIOR_CAREER } from './seniorCv';
 

@@ -1,7 +1,7 @@
 import { buildSections } from '@/domain/cv/buildSections';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
-import { readCareerFile } from '../../../dev/try/careerFile';
+import { readCareerFile } from '~/dev/try/careerFile';
 
 /** Has every structure: a promotion, volunteering, a project, skill groups and languages. */
 export const SENIOR_CAREER = readCareerFile('test/fixtures/seniorCareer.json');

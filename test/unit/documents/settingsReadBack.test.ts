@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   buildUpdateScript,
   PREVIEW_SHELL,
-  previewParts,
+  buildPreviewParts,
 } from '@/domain/documents/html/previewHtml';
 import { layOut } from '@/domain/documents/layOut';
 import { getPlainText } from '@/domain/documents/plainText';
@@ -11,11 +11,11 @@ import { writeDocx } from '@/services/docx/writeDocx';
 import { addPdfMetadata } from '@/services/pdf/addPdfMetadata';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS, LANGUAGES } from '@/types/documentSettings.types';
-import { readFonts } from '../../../dev/assets/fontFiles';
-import { launchPrinter, printInChromium } from '../../../dev/try/printInChromium';
+import { readFonts } from '~/dev/assets/fontFiles';
+import { launchPrinter, printInChromium } from '~/dev/try/printInChromium';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
 import { createSeniorCv, EXTREME_SETTINGS } from './seniorCv';
-import { cvOf, job, section } from './snapshots';
+import { buildCvSnapshot, createJob, createSection } from './snapshots';
 
 let browser;
 beforeAll(async () => {
@@ -49,7 +49,7 @@ const FORMATTED_LINE = {
 
 describe.each(DESIGNS)('%s', (design) => {
   const formattedLayout = layOut(
-    cvOf([section('Work', '', { lines: [FORMATTED_LINE] })], { settings: { design } }),
+    buildCvSnapshot([createSection('Work', '', { lines: [FORMATTED_LINE] })], { settings: { design } }),
   );
 
   describe.each(EXTREMES)('with the %s settings', (_, settings) => {
@@ -68,7 +68,7 @@ describe.each(DESIGNS)('%s', (design) => {
     it.each(PDF_WRITERS)('the preview has the page breaks of %s', async (_, write) => {
       const page = await browser.newPage();
       await page.setContent(PREVIEW_SHELL);
-      await page.evaluate(buildUpdateScript([], previewParts(layout, [])));
+      await page.evaluate(buildUpdateScript([], buildPreviewParts(layout, [])));
       const previewTexts = await page.locator('.page').allTextContents();
       await page.close();
 
@@ -180,7 +180,7 @@ describe('the Word file', () => {
   });
 
   it('breaks the page before a section that starts a new one', async () => {
-    const parts = await readParts(cvOf([{ ...job('Analyst', []), startsNewPage: true }]));
+    const parts = await readParts(buildCvSnapshot([{ ...createJob('Analyst', []), startsNewPage: true }]));
     expect(parts['word/document.xml']).toMatch(/"Heading1"\/><w:keepNext\/><w:pageBreakBefore\/>/);
   });
 });

@@ -7,10 +7,10 @@ import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 /** Prints only the content's own words. The tests of these two options turn them on. */
 const BASE_SETTINGS = { ...DEFAULT_SETTINGS, hasRunningHeader: false, inlinesShortSections: false };
 
-export const times = (count: number, make) =>
+export const createList = (count: number, make) =>
   Array.from({ length: count }, (_, index) => make(index + 1));
 
-export const section = (heading: string, body: string, more = {}) => ({
+export const createSection = (heading: string, body: string, more = {}) => ({
   key: 'section',
   kind: 'custom',
   heading,
@@ -18,8 +18,8 @@ export const section = (heading: string, body: string, more = {}) => ({
   ...more,
 });
 
-export const job = (title: string, bullets: string[], entry = {}) =>
-  section('Experience', bullets.map((text) => `• ${text}`).join('\n'), {
+export const createJob = (title: string, bullets: string[], entry = {}) =>
+  createSection('Experience', bullets.map((text) => `• ${text}`).join('\n'), {
     kind: 'job',
     entry: {
       title,
@@ -31,7 +31,7 @@ export const job = (title: string, bullets: string[], entry = {}) =>
     },
   });
 
-export const cvOf = (sections, { settings = {}, ...more } = {}) => ({
+export const buildCvSnapshot = (sections, { settings = {}, ...more } = {}) => ({
   kind: 'cv',
   name: 'Ada Reid CV',
   settings: { ...BASE_SETTINGS, ...settings },
@@ -40,7 +40,7 @@ export const cvOf = (sections, { settings = {}, ...more } = {}) => ({
   ...more,
 });
 
-export const letterOf = (body: string, { settings = {}, ...more } = {}) => ({
+export const buildLetterSnapshot = (body: string, { settings = {}, ...more } = {}) => ({
   kind: 'letter',
   name: 'Ada Reid Cover Letter - Northwind',
   settings: { ...BASE_SETTINGS, ...settings },
@@ -52,11 +52,11 @@ export const letterOf = (body: string, { settings = {}, ...more } = {}) => ({
   ...more,
 });
 
-export const twoLineBullet = (mark: string) =>
+export const createTwoLineBullet = (mark: string) =>
   `Rebuilt the cross-functional forecast ${mark} for a hundred and forty stores, which cut out-of-stock lines by a fifth and freed the CI/CD budget for the rest of the year`;
 
 /** The words that a reader should find, worked out without the layout step. */
-export function wordsTyped({ letterhead, sections }) {
+export function listTypedWords({ letterhead, sections }) {
   const parts = sections.flatMap(({ heading, entry, lines }, index) => [
     heading !== sections[index - 1]?.heading && heading,
     entry?.title,
@@ -68,7 +68,7 @@ export function wordsTyped({ letterhead, sections }) {
 }
 
 /** A design may set the dates before the employer or after it. This reads both as the second. */
-export function wordsRead(text: string) {
+export function listExtractedWords(text: string) {
   return wordsOf(
     text.replace(/((?:[A-Z][a-z]{2} )?\d{4} - (?:[A-Z][a-z]{2} )?\d{4})\s+(Northwind)/g, '$2 $1'),
   );
@@ -92,51 +92,51 @@ const randomLine = fc
   .array(randomWord, { minLength: 1, maxLength: 70, size: 'max' })
   .map((words) => `x${words.join(' ')}`);
 
-const randomCv = (seed: number) => {
+const createRandomCv = (seed: number) => {
   const lines = fc.sample(randomLine, { seed, numRuns: 25 });
-  return cvOf([
-    section('Summary', lines[0]),
-    ...times(4, (n) => job(`Analyst${n}`, lines.slice(n * 6 - 5, n * 6 + 1))),
+  return buildCvSnapshot([
+    createSection('Summary', lines[0]),
+    ...createList(4, (n) => createJob(`Analyst${n}`, lines.slice(n * 6 - 5, n * 6 + 1))),
   ]);
 };
 
 export const HARD_CVS = {
-  'eight jobs of six two-line bullets': cvOf(
-    times(8, (n) =>
-      job(
+  'eight jobs of six two-line bullets': buildCvSnapshot(
+    createList(8, (n) =>
+      createJob(
         `Analyst${n}`,
-        times(6, (m) => twoLineBullet(`${n}.${m}`)),
+        createList(6, (m) => createTwoLineBullet(`${n}.${m}`)),
       ),
     ),
   ),
-  'one job with 70 bullets, on Letter paper': cvOf(
+  'one job with 70 bullets, on Letter paper': buildCvSnapshot(
     [
-      job(
+      createJob(
         'Analyst',
-        times(70, (n) => `Closed audit ${n}`),
+        createList(70, (n) => `Closed audit ${n}`),
       ),
     ],
     { settings: { paper: 'letter' } },
   ),
-  'only a name': cvOf([]),
-  'words that fonts join into ligatures': cvOf([
-    section('Summary', 'Certified in Airflow and Snowflake; ran office staffing'),
+  'only a name': buildCvSnapshot([]),
+  'words that fonts join into ligatures': buildCvSnapshot([
+    createSection('Summary', 'Certified in Airflow and Snowflake; ran office staffing'),
   ]),
-  'three jobs and twenty skills': cvOf([
-    ...times(3, (n) =>
-      job(`Analyst${n}`, ['Ran reports'], { startDate: `201${n}`, endDate: `202${n}` }),
+  'three jobs and twenty skills': buildCvSnapshot([
+    ...createList(3, (n) =>
+      createJob(`Analyst${n}`, ['Ran reports'], { startDate: `201${n}`, endDate: `202${n}` }),
     ),
-    section('Skills', times(20, (n) => `Skill${n}`).join(', ')),
+    createSection('Skills', createList(20, (n) => `Skill${n}`).join(', ')),
   ]),
-  'Polish, Vietnamese, Turkish, Yoruba, Cyrillic and Greek': cvOf(
-    [job('Нова Пошта', ['Ανάλυση δεδομένων', 'Ọ̀ṣọ́ Adébáyọ̀ за́мок'])],
+  'Polish, Vietnamese, Turkish, Yoruba, Cyrillic and Greek': buildCvSnapshot(
+    [createJob('Нова Пошта', ['Ανάλυση δεδομένων', 'Ọ̀ṣọ́ Adébáyọ̀ за́мок'])],
     {
       letterhead: { name: 'Łucja Nguyễn-Şahin', links: [] },
     },
   ),
-  'text that looks like markup': cvOf([
-    job('<i>Lead</i>', [`Ran O'Neill's P&L in $'000; cut waits to <5 min; <b>saved</b> $$ &amp;`]),
+  'text that looks like markup': buildCvSnapshot([
+    createJob('<i>Lead</i>', [`Ran O'Neill's P&L in $'000; cut waits to <5 min; <b>saved</b> $$ &amp;`]),
   ]),
-  'random text, seed 1': randomCv(1),
-  'random text, seed 2': randomCv(2),
+  'random text, seed 1': createRandomCv(1),
+  'random text, seed 2': createRandomCv(2),
 };

@@ -4,16 +4,16 @@ import { getContrastRatio, getReadableColor, parseHexColor } from '@/domain/docu
 import { ACCENT_COLORS } from '@/domain/documents/designs';
 import { layOut } from '@/domain/documents/layOut';
 import { getPlainText, listTextParts } from '@/domain/documents/plainText';
-import { textOf } from '@/domain/documents/printable';
+import { joinSpanText } from '@/domain/documents/printable';
 import { resolveDesign } from '@/domain/documents/resolveDesign';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { createSeniorCv } from './seniorCv';
-import { cvOf, job, letterOf, section, times } from './snapshots';
+import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection, createList } from './snapshots';
 
 const listTexts = (cv, role: string) =>
   layOut(cv)
     .blocks.filter((block) => block.role === role)
-    .map(({ spans }) => textOf(spans));
+    .map(({ spans }) => joinSpanText(spans));
 
 describe('a CV built from evidence', () => {
   const text = getPlainText(createSeniorCv());
@@ -50,10 +50,10 @@ describe('a CV built from evidence', () => {
 
 describe('roles at one employer', () => {
   const printGrouped = (...jobs) =>
-    getPlainText(cvOf(jobs, { settings: { groupsRolesByEmployer: true } })).replace(/ \| .*/g, '');
+    getPlainText(buildCvSnapshot(jobs, { settings: { groupsRolesByEmployer: true } })).replace(/ \| .*/g, '');
 
   it('print under its name once', () => {
-    expect(printGrouped(job('Lead', ['One']), job('Analyst', ['Two']))).toContain(
+    expect(printGrouped(createJob('Lead', ['One']), createJob('Analyst', ['Two']))).toContain(
       'Experience\nNorthwind\nLead\n• One\n\nAnalyst\n• Two',
     );
   });
@@ -61,17 +61,17 @@ describe('roles at one employer', () => {
   it('keep their own locations if those differ', () => {
     expect(
       printGrouped(
-        job('Lead', [], { location: 'York' }),
-        job('Analyst', [], { location: 'Leeds' }),
+        createJob('Lead', [], { location: 'York' }),
+        createJob('Analyst', [], { location: 'Leeds' }),
       ),
     ).toContain('Northwind\nLead, York\n\nAnalyst, Leeds');
   });
 
   it('stay apart if another employer came between them', () => {
     const text = printGrouped(
-      job('Lead', []),
-      job('Clerk', [], { organisation: 'Contoso' }),
-      job('Analyst', []),
+      createJob('Lead', []),
+      createJob('Clerk', [], { organisation: 'Contoso' }),
+      createJob('Analyst', []),
     );
     expect(text.match(/Northwind/g)).toHaveLength(2);
   });
@@ -79,7 +79,7 @@ describe('roles at one employer', () => {
 
 describe('a section of one word', () => {
   const createCv = (body: string, inlinesShortSections: boolean) =>
-    cvOf([section('Interests', body)], { settings: { inlinesShortSections } });
+    buildCvSnapshot([createSection('Interests', body)], { settings: { inlinesShortSections } });
 
   it('prints as a labelled line', () => {
     expect(listTexts(createCv('Chess', true), 'text')).toEqual(['Interests: Chess']);
@@ -97,30 +97,30 @@ describe('a section of one word', () => {
 describe('pages', () => {
   it('break before a section that starts a new one', () => {
     const { pages } = layOut(
-      cvOf([job('Analyst', []), section('Talks', 'One', { startsNewPage: true })]),
+      buildCvSnapshot([createJob('Analyst', []), createSection('Talks', 'One', { startsNewPage: true })]),
     );
-    expect(textOf(pages[1][0].block.spans)).toBe('Talks');
+    expect(joinSpanText(pages[1][0].block.spans)).toBe('Talks');
   });
 
   it('never start with a job’s last bullet alone', () => {
-    const pageStarts = times(20, (n) => {
+    const pageStarts = createList(20, (n) => {
       const sections = [
-        section('', times(25 + n, String).join('\n')),
-        job('Lead', ['A', 'B', 'Last']),
-        job('Analyst', times(20, String)),
+        createSection('', createList(25 + n, String).join('\n')),
+        createJob('Lead', ['A', 'B', 'Last']),
+        createJob('Analyst', createList(20, String)),
       ];
-      return textOf(layOut(cvOf(sections)).pages[1][0].block.spans);
+      return joinSpanText(layOut(buildCvSnapshot(sections)).pages[1][0].block.spans);
     });
     expect(pageStarts).toContain('B');
     expect(pageStarts).not.toContain('Last');
   });
 
   it('keep the running header of a very long name on one line', () => {
-    const cv = cvOf([section('', times(60, String).join('\n'))], {
+    const cv = buildCvSnapshot([createSection('', createList(60, String).join('\n'))], {
       letterhead: { name: 'Wilhelmina '.repeat(18), links: [] },
       settings: { hasRunningHeader: true },
     });
-    expect(layOut(cv).pages[1][0].lines.map(textOf)).toEqual([
+    expect(layOut(cv).pages[1][0].lines.map(joinSpanText)).toEqual([
       expect.stringMatching(/Wilhelmina…$/),
     ]);
   });
@@ -128,7 +128,7 @@ describe('pages', () => {
 
 it('a name that is wider than the page breaks at its hyphen', () => {
   const letterhead = { name: 'Wolfeschlegelsteinhausen-Featherstonehaugh', links: [] };
-  expect(layOut(cvOf([], { letterhead })).pages[0][0].lines.map(textOf)).toEqual([
+  expect(layOut(buildCvSnapshot([], { letterhead })).pages[0][0].lines.map(joinSpanText)).toEqual([
     'Wolfeschlegelsteinhausen-',
     'Featherstonehaugh',
   ]);
@@ -168,7 +168,7 @@ describe('the accent colour', () => {
 
 describe('plain text', () => {
   it('of a section has no heading or letterhead', () => {
-    expect(listTextParts(cvOf([job('Analyst', ['Ran reports'])]))).toMatchObject([
+    expect(listTextParts(buildCvSnapshot([createJob('Analyst', ['Ran reports'])]))).toMatchObject([
       { label: 'Name and contact details', text: 'Ada Reid' },
       {
         label: 'Analyst, Northwind',
@@ -179,8 +179,8 @@ describe('plain text', () => {
 
   it('gives the address of a labelled link', () => {
     const formats = [{ kind: 'link', start: 4, text: 'my talk', url: 'https://example.com/talk' }];
-    const cv = cvOf([
-      section('', '', { lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }] }),
+    const cv = buildCvSnapshot([
+      createSection('', '', { lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }] }),
     ]);
     expect(getPlainText(cv)).toMatch(
       /See my talk \(https:\/\/example.com\/talk\) or www.example.org$/,
@@ -188,7 +188,7 @@ describe('plain text', () => {
   });
 
   it('of a letter keeps its paragraphs, whatever the spacing', () => {
-    const letter = letterOf('Dear Sam,\n\nHello.\n\nYours,\nAda', { settings: { spacing: -3 } });
+    const letter = buildLetterSnapshot('Dear Sam,\n\nHello.\n\nYours,\nAda', { settings: { spacing: -3 } });
     expect(getPlainText(letter)).toBe(
       'Ada Reid\n\n1 March 2027\n\nSam Cole\nNorthwind\n\nData Analyst\n\nDear Sam,\n\nHello.\n\nYours,\nAda',
     );

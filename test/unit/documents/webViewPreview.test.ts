@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
-import { launchPrinter } from '../../../dev/try/printInChromium';
+import { launchPrinter } from '~/dev/try/printInChromium';
 import {
   buildUpdateScript,
   PREVIEW_SHELL,
-  previewParts,
+  buildPreviewParts,
 } from '@/domain/documents/html/previewHtml';
 import { layOut } from '@/domain/documents/layOut';
-import { cvOf, section } from './snapshots';
+import { buildCvSnapshot, createSection } from './snapshots';
 
 const TWO_PAGES = 'One line\n'.repeat(60);
 
@@ -19,10 +19,10 @@ beforeAll(async () => {
 beforeEach(() => page.setContent(PREVIEW_SHELL));
 afterAll(() => browser.close());
 
-const buildParts = (body: string) => previewParts(layOut(cvOf([section('Summary', body)])), []);
+const buildParts = (body: string) => buildPreviewParts(layOut(buildCvSnapshot([createSection('Summary', body)])), []);
 
 /** Runs the scripts that the phone's WebView receives as the summary changes through `bodies`. */
-async function renderInTurn(...bodies: string[]) {
+async function renderInSequence(...bodies: string[]) {
   let renderedParts = [];
   for (const parts of bodies.map(buildParts)) {
     await page.evaluate(buildUpdateScript(renderedParts, parts));
@@ -32,21 +32,21 @@ async function renderInTurn(...bodies: string[]) {
 
 it('shows quotes, backslashes and markup as typed', async () => {
   const body = 'O\'Neill "C:\\new" `${x}` </script> <b>saved</b>';
-  await renderInTurn(body);
+  await renderInSequence(body);
   expect(await page.locator('.page').textContent()).toContain(body);
 });
 
 it('removes a page that is no longer needed', async () => {
-  await renderInTurn(TWO_PAGES, 'Short');
+  await renderInSequence(TWO_PAGES, 'Short');
   expect(await page.locator('.page').count()).toBe(1);
 });
 
 it('starts at the top of the first page', async () => {
-  await renderInTurn(TWO_PAGES);
+  await renderInSequence(TWO_PAGES);
   expect(await page.evaluate('scrollY')).toBe(0);
 });
 
 it('scrolls to an edit on the second page', async () => {
-  await renderInTurn(TWO_PAGES, `${TWO_PAGES}Added`);
+  await renderInSequence(TWO_PAGES, `${TWO_PAGES}Added`);
   expect(await page.evaluate('scrollY')).toBeGreaterThan(0);
 });

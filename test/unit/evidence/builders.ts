@@ -2,19 +2,19 @@ import { createRecord } from '@/domain/records/changes';
 
 let count = 0;
 
-function item(fields) {
+function createItem(fields) {
   count += 1;
   const at = new Date(Date.UTC(2026, 0, 1) + count).toISOString();
   return createRecord(`item-${String(count).padStart(6, '0')}`, fields, at);
 }
 
-export const skill = (name, more = {}) => item({ kind: 'skill', name, ...more });
-export const tool = (name, more = {}) => item({ kind: 'tool', name, ...more });
-export const course = (name, more = {}) => item({ kind: 'course', name, ...more });
-export const achievement = (text, more = {}) => item({ kind: 'achievement', text, ...more });
+export const createSkill = (name, more = {}) => createItem({ kind: 'skill', name, ...more });
+export const createTool = (name, more = {}) => createItem({ kind: 'tool', name, ...more });
+export const createCourse = (name, more = {}) => createItem({ kind: 'course', name, ...more });
+export const createAchievement = (text, more = {}) => createItem({ kind: 'achievement', text, ...more });
 
-export const experience = (title, more = {}) =>
-  item({
+export const createExperience = (title, more = {}) =>
+  createItem({
     kind: 'experience',
     title,
     employer: 'Northwind',
@@ -24,8 +24,8 @@ export const experience = (title, more = {}) =>
     ...more,
   });
 
-export const education = (qualification, more = {}) =>
-  item({
+export const createEducation = (qualification, more = {}) =>
+  createItem({
     kind: 'education',
     qualification,
     institution: 'Calder University',

@@ -1,11 +1,11 @@
-import { deletionChanges, entryChanges } from '@/domain/evidence/evidenceChanges';
-import { itemsOfKind } from '@/domain/evidence/ordering';
+import { buildEvidenceDeletion, buildEntryChanges } from '@/domain/evidence/evidenceChanges';
+import { listItemsOfKind } from '@/domain/evidence/ordering';
 import { expect, test } from 'vitest';
 import { applyChanges } from '../../support/applyChanges';
-import { achievement, experience } from './builders';
+import { createAchievement, createExperience } from './builders';
 
 function saveEntry(evidence, { items, achievements = [] }, editedId?) {
-  const changes = entryChanges({ items, achievements }, { editedId, newId: 'new', evidence });
+  const changes = buildEntryChanges({ items, achievements }, { editedId, newId: 'new', evidence });
   return applyChanges(evidence, changes);
 }
 
@@ -16,7 +16,7 @@ const jobEntry = {
 
 test('skills added together keep their typed order', () => {
   const items = ['SQL', 'Excel', 'R'].map((name) => ({ kind: 'skill', name }));
-  expect(itemsOfKind('skill', saveEntry([], { items }).reverse())).toMatchObject(items);
+  expect(listItemsOfKind('skill', saveEntry([], { items }).reverse())).toMatchObject(items);
 });
 
 test('an achievement typed under a new job is linked to it', () => {
@@ -29,7 +29,7 @@ test('a retried save creates no duplicates', () => {
 });
 
 test('an edit updates the same record', () => {
-  const item = achievement('Cut waits');
+  const item = createAchievement('Cut waits');
   const items = [{ kind: 'achievement', text: 'Cut queues' }];
   expect(saveEntry([item], { items }, item.id)).toMatchObject([
     { id: item.id, createdAt: item.createdAt, text: 'Cut queues' },
@@ -37,17 +37,17 @@ test('an edit updates the same record', () => {
 });
 
 test('an edit removes a field that was emptied', () => {
-  const item = achievement('Cut waits', { metric: '30%' });
+  const item = createAchievement('Cut waits', { metric: '30%' });
   const items = [{ kind: 'achievement', text: 'Cut waits' }];
   expect(saveEntry([item], { items }, item.id)[0]).not.toHaveProperty('metric');
 });
 
 test('deleting an experience keeps its achievements, unlinked, and touches no others', () => {
-  const [job, otherJob] = [experience('Analyst'), experience('Clerk')];
-  const own = achievement('Cut waits', { experienceId: job.id });
-  const other = achievement('Filed', { experienceId: otherJob.id });
+  const [job, otherJob] = [createExperience('Analyst'), createExperience('Clerk')];
+  const own = createAchievement('Cut waits', { experienceId: job.id });
+  const other = createAchievement('Filed', { experienceId: otherJob.id });
   const evidence = [job, otherJob, own, other];
-  expect(applyChanges(evidence, deletionChanges(job, evidence))).toEqual([
+  expect(applyChanges(evidence, buildEvidenceDeletion(job, evidence))).toEqual([
     otherJob,
     { ...own, experienceId: undefined, updatedAt: expect.any(String) },
     other,

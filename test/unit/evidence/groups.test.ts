@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { buildGroupChanges, listGroups } from '@/domain/evidence/groups';
 import { applyChanges } from '../../support/applyChanges';
-import { skill } from './builders';
+import { createSkill } from './builders';
 
-const sql = skill('SQL', { group: 'Data' });
-const python = skill('Python', { group: 'Data' });
-const coaching = skill('Coaching');
+const sql = createSkill('SQL', { group: 'Data' });
+const python = createSkill('Python', { group: 'Data' });
+const coaching = createSkill('Coaching');
 const skills = [sql, python, coaching];
 
 const describeGroups = (items) =>
@@ -20,7 +20,7 @@ const editGroup = (previousName, name, ...members) =>
   );
 
 test('a language is in no group', () => {
-  expect(describeGroups([sql, skill('Tamil', { isLanguage: true })])).toEqual([['Data', 'SQL']]);
+  expect(describeGroups([sql, createSkill('Tamil', { isLanguage: true })])).toEqual([['Data', 'SQL']]);
 });
 
 test('renaming a group keeps its items', () => {

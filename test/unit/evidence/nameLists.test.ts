@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newNames, splitNames } from '@/domain/evidence/nameLists';
+import { filterNewNames, splitNames } from '@/domain/evidence/nameLists';
 
 test.each([
   'SQL, Power BI, Excel',
@@ -30,7 +30,7 @@ test('punctuation that belongs to a name stays in it', () => {
 });
 
 test('names already held are left out, whatever their case or accents', () => {
-  expect(newNames(['sql', 'Comptabilite', 'R'], ['SQL', 'Comptabilité'])).toEqual(['R']);
+  expect(filterNewNames(['sql', 'Comptabilite', 'R'], ['SQL', 'Comptabilité'])).toEqual(['R']);
 });
 
 test('a label before a pasted list is dropped', () => {

@@ -1,7 +1,7 @@
-import { blankForm, formOf } from '@/domain/evidence/evidenceForm';
+import { createBlankForm, getFormValues } from '@/domain/evidence/evidenceForm';
 import { readForm } from '@/domain/evidence/readForm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { achievement, course, education, experience, skill, tool } from './builders';
+import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from './builders';
 
 const JOB_FIELDS = {
   kind: 'experience',
@@ -10,20 +10,20 @@ const JOB_FIELDS = {
   startDate: '2020',
 };
 
-const parseNewForm = (fields, others = []) => readForm(blankForm(fields), { others, isNew: true });
+const parseNewForm = (fields, others = []) => readForm(createBlankForm(fields), { others, isNew: true });
 
 test.each([
-  experience('Analyst', { location: 'Leeds', endDate: '2022', summary: 'Reports.' }),
-  achievement('Cut waits', { metric: '30%', experienceId: 'job' }),
-  education('BSc', { field: 'Maths', endDate: '2017-06', grade: '2:1' }),
-  course('First aid', { provider: 'Red Cross', completedDate: '2022-05' }),
-  skill('Planning, long-term', { level: 'advanced' }),
-  tool('Excel', { yearsUsed: 2.5, group: 'Office' }),
-  skill('Tamil', { isLanguage: true, proficiency: 'Native' }),
-  experience('Bus tracker', { category: 'project', employer: '', startDate: undefined }),
-  education('MSc', { startDate: undefined, endDate: '2019' }),
+  createExperience('Analyst', { location: 'Leeds', endDate: '2022', summary: 'Reports.' }),
+  createAchievement('Cut waits', { metric: '30%', experienceId: 'job' }),
+  createEducation('BSc', { field: 'Maths', endDate: '2017-06', grade: '2:1' }),
+  createCourse('First aid', { provider: 'Red Cross', completedDate: '2022-05' }),
+  createSkill('Planning, long-term', { level: 'advanced' }),
+  createTool('Excel', { yearsUsed: 2.5, group: 'Office' }),
+  createSkill('Tamil', { isLanguage: true, proficiency: 'Native' }),
+  createExperience('Bus tracker', { category: 'project', employer: '', startDate: undefined }),
+  createEducation('MSc', { startDate: undefined, endDate: '2019' }),
 ])('an unedited $kind form parses back to the same fields', (item) => {
-  const [fields] = readForm(formOf(item), { others: [], isNew: false }).entry.items;
+  const [fields] = readForm(getFormValues(item), { others: [], isNew: false }).entry.items;
   const { id, createdAt, updatedAt } = item;
   expect({ ...fields, id, createdAt, updatedAt }).toEqual(item);
 });
@@ -46,8 +46,8 @@ test('an empty achievement row under a job is skipped', () => {
 
 test('a list with only existing skills is rejected', () => {
   const { problems } = parseNewForm({ kind: 'skill', name: 'sql, EXCEL' }, [
-    skill('SQL'),
-    skill('Excel'),
+    createSkill('SQL'),
+    createSkill('Excel'),
   ]);
   expect(problems).toMatchObject([{ message: 'You already have these skills.' }]);
 });
@@ -71,7 +71,7 @@ test.each(['Present', 'now', 'heute'])('"%s" as an end date makes the job curren
 
 test('a group typed in another case joins the existing group', () => {
   const { entry } = parseNewForm({ kind: 'tool', name: 'Vue', group: 'front-end' }, [
-    tool('React', { group: 'Front end' }),
+    createTool('React', { group: 'Front end' }),
   ]);
   expect(entry.items).toMatchObject([{ group: 'Front end' }]);
 });

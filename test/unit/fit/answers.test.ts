@@ -5,16 +5,16 @@ import { buildPriorityChange } from '@/domain/fit/priorityChange';
 import { applyChanges } from '../../support/applyChanges';
 import { FIT_LIMITS } from '@/types/fit.types';
 import { application } from '../applications/builders';
-import { achievement, course } from '../evidence/builders';
+import { createAchievement, createCourse } from '../evidence/builders';
 import { assessRequirements, createAnswers, giveVerdict, listItems } from './builders';
 
 const REQUIREMENT = 'Mentoring';
-const mentored = achievement('Mentored two students');
-const firstAid = course('First aid');
+const mentored = createAchievement('Mentored two students');
+const firstAid = createCourse('First aid');
 const evidence = [mentored, firstAid];
 
-const confirm = ({ id }) => ({ evidenceIds: [id], decision: 'confirmed' });
-const dismiss = ({ id }) => ({ evidenceIds: [id], decision: 'dismissed' });
+const createConfirmation = ({ id }) => ({ evidenceIds: [id], decision: 'confirmed' });
+const createDismissal = ({ id }) => ({ evidenceIds: [id], decision: 'dismissed' });
 
 function applyEdits(edits, initialRecords = []) {
   const target = {
@@ -35,19 +35,19 @@ test('a strong suggestion is support until the user answers', () => {
 });
 
 test('a confirmation leaves the label as it is', () => {
-  expect(assessAfter(confirm(mentored))).toMatchObject({ answer: 'confirmed', coverage: 'none' });
+  expect(assessAfter(createConfirmation(mentored))).toMatchObject({ answer: 'confirmed', coverage: 'none' });
 });
 
 test('a confirmed item is listed before the suggestions', () => {
-  expect(listItems(assessAfter(confirm(firstAid)))).toEqual([firstAid, mentored]);
+  expect(listItems(assessAfter(createConfirmation(firstAid)))).toEqual([firstAid, mentored]);
 });
 
 test('confirmed items replace the suggestions as support', () => {
-  expect(assessAfter(confirm(firstAid)).support).toEqual([firstAid]);
+  expect(assessAfter(createConfirmation(firstAid)).support).toEqual([firstAid]);
 });
 
 test('a dismissed item is neither listed nor support', () => {
-  expect(assessAfter(dismiss(mentored))).toMatchObject({
+  expect(assessAfter(createDismissal(mentored))).toMatchObject({
     answer: undefined,
     evidence: [],
     support: [],
@@ -56,7 +56,7 @@ test('a dismissed item is neither listed nor support', () => {
 });
 
 test.each(['gap', 'notApplicable'])('the verdict %s withdraws a confirmation', (verdict) => {
-  expect(assessAfter(confirm(mentored), { verdict })).toMatchObject({
+  expect(assessAfter(createConfirmation(mentored), { verdict })).toMatchObject({
     answer: verdict,
     support: [],
   });
@@ -64,11 +64,11 @@ test.each(['gap', 'notApplicable'])('the verdict %s withdraws a confirmation', (
 
 test('a withdrawn confirmation does not bring back an earlier verdict', () => {
   const withdrawal = { evidenceIds: [mentored.id], decision: undefined };
-  expect(assessAfter({ verdict: 'gap' }, confirm(mentored), withdrawal).answer).toBeUndefined();
+  expect(assessAfter({ verdict: 'gap' }, createConfirmation(mentored), withdrawal).answer).toBeUndefined();
 });
 
 describe('an answer', () => {
-  const records = applyEdits([confirm(mentored)]);
+  const records = applyEdits([createConfirmation(mentored)]);
 
   test('survives edits to other requirements', () => {
     const rows = assessRequirements(['Welding', REQUIREMENT], evidence, records);
@@ -93,7 +93,7 @@ test('a full record drops the oldest answer of a removed requirement', () => {
   const oldAnswers = Array.from({ length: FIT_LIMITS.answers }, (_, index) =>
     giveVerdict(`Old ${index}`, 'gap'),
   );
-  const [{ answers }] = applyEdits([confirm(mentored)], [createAnswers('role', ...oldAnswers)]);
+  const [{ answers }] = applyEdits([createConfirmation(mentored)], [createAnswers('role', ...oldAnswers)]);
   expect(answers.map(({ key }) => key)).toEqual([
     ...oldAnswers.slice(1).map(({ key }) => key),
     REQUIREMENT,
@@ -109,7 +109,7 @@ describe('an item that an AI hint names', () => {
   });
 
   test('is not listed once dismissed', () => {
-    expect(listItems(addAiSuggestions(assessAfter(dismiss(firstAid)), [firstAid]))).toEqual([
+    expect(listItems(addAiSuggestions(assessAfter(createDismissal(firstAid)), [firstAid]))).toEqual([
       mentored,
     ]);
   });

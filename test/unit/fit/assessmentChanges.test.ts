@@ -1,20 +1,20 @@
 import { assessRequirements } from './builders';
-import { assessmentChanges } from '@/domain/fit/assessmentChanges';
+import { buildAssessmentChanges } from '@/domain/fit/assessmentChanges';
 import { assessmentSchema } from '@/types/fit.types';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { applyChanges } from '../../support/applyChanges';
-import { achievement, skill } from '../evidence/builders';
+import { createAchievement, createSkill } from '../evidence/builders';
 
-const sql = skill('SQL');
-const changes = (id, evidence, stored) =>
-  assessmentChanges({
+const sql = createSkill('SQL');
+const buildChanges = (id, evidence, stored) =>
+  buildAssessmentChanges({
     id,
     applicationId: 'app',
     rows: assessRequirements(['SQL', 'Welding'], evidence),
     stored,
   });
-const first = applyChanges([], changes('first', [sql], []));
+const first = applyChanges([], buildChanges('first', [sql], []));
 
 test('an assessment stores each row’s label, items and hint, and nothing else', () => {
   expect(v.parse(assessmentSchema, first[0])).toStrictEqual(first[0]);
@@ -25,11 +25,11 @@ test('an assessment stores each row’s label, items and hint, and nothing else'
 });
 
 test('the same result writes nothing, and a new one replaces the old', () => {
-  expect(changes('second', [sql], first)).toEqual([]);
-  expect(applyChanges(first, changes('second', [], first))).toMatchObject([{ id: 'second' }]);
+  expect(buildChanges('second', [sql], first)).toEqual([]);
+  expect(applyChanges(first, buildChanges('second', [], first))).toMatchObject([{ id: 'second' }]);
 });
 
 test('a word that hundreds of items share stores only the best twenty', () => {
-  const evidence = Array.from({ length: 300 }, () => achievement('Wrote SQL'));
-  expect(changes('many', evidence, [])[0].record.rows[0].evidenceIds).toHaveLength(20);
+  const evidence = Array.from({ length: 300 }, () => createAchievement('Wrote SQL'));
+  expect(buildChanges('many', evidence, [])[0].record.rows[0].evidenceIds).toHaveLength(20);
 });

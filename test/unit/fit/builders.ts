@@ -7,11 +7,11 @@ export const assessRequirements = (requirements, evidence, answerRecords = []) =
 export const assessRequirement = (requirement, ...evidence) =>
   assessRequirements([requirement], evidence)[0];
 
-const decide =
+const createAnswerBuilder =
   (decision) =>
   (key, ...items) => ({ key, items: items.map(({ id }) => ({ key: id, decision })) });
-export const confirmItems = decide('confirmed');
-export const dismissItems = decide('dismissed');
+export const confirmItems = createAnswerBuilder('confirmed');
+export const dismissItems = createAnswerBuilder('dismissed');
 export const giveVerdict = (key, verdict) => ({ key, verdict, items: [] });
 
 export const createAnswers = (applicationId, ...answers) =>

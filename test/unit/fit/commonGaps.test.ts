@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findCommonGaps, findGapSuggestions } from '@/domain/fit/commonGaps';
-import { achievement, skill, tool } from '../evidence/builders';
+import { createAchievement, createSkill, createTool } from '../evidence/builders';
 import { confirmItems, createAnswers, dismissItems, giveVerdict } from './builders';
 
 const createApplication = (...requirements) => ({ status: 'applied', requirements });
@@ -22,7 +22,7 @@ const applications = [
 ];
 
 test('gaps are sorted by the number of applications that ask for them', () => {
-  expect(listGaps(applications, skill('SQL'))).toEqual([
+  expect(listGaps(applications, createSkill('SQL'))).toEqual([
     'Tableau: 3',
     'Attention to detail: 2',
     'Power BI: 2',
@@ -31,14 +31,14 @@ test('gaps are sorted by the number of applications that ask for them', () => {
 });
 
 test('a term that the evidence mentions is not a gap', () => {
-  expect(listGaps(applications, skill('SQL'), tool('Tableau Server'), tool('Power BI'))).toEqual([
+  expect(listGaps(applications, createSkill('SQL'), createTool('Tableau Server'), createTool('Power BI'))).toEqual([
     'Attention to detail: 2',
     'Forklift licence: 1',
   ]);
 });
 
 test('a requirement labelled "none" stays a gap, even with another form of its word', () => {
-  expect(listGaps([createApplication('Mentoring')], achievement('Mentored two'))).toEqual([
+  expect(listGaps([createApplication('Mentoring')], createAchievement('Mentored two'))).toEqual([
     'Mentoring: 1',
   ]);
 });
@@ -51,7 +51,7 @@ test('"Registered" is no gap of its own', () => {
 });
 
 test('an alternative is no gap when the other is met', () => {
-  expect(listGaps([createApplication('Oracle or SAP')], tool('SAP'))).toEqual([]);
+  expect(listGaps([createApplication('Oracle or SAP')], createTool('SAP'))).toEqual([]);
 });
 
 test('closed applications are ignored', () => {
@@ -96,7 +96,7 @@ test('the order of the applications does not change the result', () => {
 });
 
 describe('with answers', () => {
-  const mentored = achievement('Mentored two');
+  const mentored = createAchievement('Mentored two');
   const findGaps = (requirement, answer) =>
     findCommonGaps(
       [{ ...createApplication(requirement), id: 'role' }],

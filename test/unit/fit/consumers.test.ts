@@ -2,15 +2,15 @@ import { expect, test } from 'vitest';
 import { buildSections } from '@/domain/cv/buildSections';
 import { createRelevance } from '@/domain/cv/relevance';
 import { getTalkingPoints } from '@/domain/letter/talkingPoints';
-import { achievement, skill } from '../evidence/builders';
+import { createAchievement, createSkill } from '../evidence/builders';
 import { assessRequirements, confirmItems, createAnswers, dismissItems } from './builders';
 
 const REQUIREMENT = 'Payroll audits';
-const keywordMatch = achievement('Filed the payroll audits');
-const chosenItem = achievement('Checked every wage slip');
+const keywordMatch = createAchievement('Filed the payroll audits');
+const chosenItem = createAchievement('Checked every wage slip');
 const evidence = [keywordMatch, chosenItem];
 
-const assessWith = (answer) =>
+const assessWithAnswer = (answer) =>
   assessRequirements([REQUIREMENT], evidence, [createAnswers('role', answer)]);
 
 function listAnsweringLines(rows, items) {
@@ -22,23 +22,23 @@ function listAnsweringLines(rows, items) {
 }
 
 test('on a CV, the confirmed item answers the requirement in place of the keyword match', () => {
-  const rows = assessWith(confirmItems(REQUIREMENT, chosenItem));
+  const rows = assessWithAnswer(confirmItems(REQUIREMENT, chosenItem));
   expect(listAnsweringLines(rows, evidence)).toEqual([chosenItem.text]);
 });
 
 test('the label "Front end" does not answer "back-end services"', () => {
-  const items = [skill('CSS', { group: 'Front end' })];
+  const items = [createSkill('CSS', { group: 'Front end' })];
   expect(listAnsweringLines(assessRequirements(['Back-end services'], items), items)).toEqual([]);
 });
 
 test('a letter is offered the confirmed item', () => {
-  const { points } = getTalkingPoints(assessWith(confirmItems(REQUIREMENT, chosenItem)), evidence);
+  const { points } = getTalkingPoints(assessWithAnswer(confirmItems(REQUIREMENT, chosenItem)), evidence);
   expect(points).toMatchObject([{ achievements: [chosenItem] }]);
 });
 
 test('a letter is never offered a dismissed item', () => {
   const { points } = getTalkingPoints(
-    assessWith(dismissItems(REQUIREMENT, keywordMatch)),
+    assessWithAnswer(dismissItems(REQUIREMENT, keywordMatch)),
     evidence,
   );
   expect(points[0].achievements).not.toContain(keywordMatch);

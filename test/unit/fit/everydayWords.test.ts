@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { tool } from '../evidence/builders';
+import { createTool } from '../evidence/builders';
 import { assessRequirement } from './builders';
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
   ['Working across several teams', 'Teams'],
   ['Experience of working with teams', 'Teams'],
 ])('"%s" does not name the tool %s', (requirement, name) => {
-  expect(assessRequirement(requirement, tool(name))).toMatchObject({
+  expect(assessRequirement(requirement, createTool(name))).toMatchObject({
     coverage: 'partial',
     support: [],
   });
@@ -45,5 +45,5 @@ test.each([
   ['Sage payroll', 'Sage'],
   ['Epic charting', 'Epic'],
 ])('"%s" names the tool %s', (requirement, name) => {
-  expect(assessRequirement(requirement, tool(name)).coverage).toBe('covered');
+  expect(assessRequirement(requirement, createTool(name)).coverage).toBe('covered');
 });

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { tryFit } from '../../../dev/try/fit';
+import { tryFit } from '~/dev/try/fit';
 import { assessRequirements } from './builders';
-import { achievement, course, experience, skill } from '../evidence/builders';
+import { createAchievement, createCourse, createExperience, createSkill } from '../evidence/builders';
 
-const label = (requirement, ...evidence) => assessRequirements([requirement], evidence)[0].coverage;
+const getCoverage = (requirement, ...evidence) => assessRequirements([requirement], evidence)[0].coverage;
 
 test('every model-labelled case holds', async () => {
   const file = 'test/fixtures/fit.json';
@@ -17,7 +17,7 @@ test('every model-labelled case holds', async () => {
 test('C++, R and Java cover C++ and nothing that merely looks like them', () => {
   const rows = assessRequirements(
     ['C++', 'C#', 'R&D budgeting', 'JavaScript'],
-    [skill('C++'), skill('R'), skill('Java')],
+    [createSkill('C++'), createSkill('R'), createSkill('Java')],
   );
   expect(rows.map(({ coverage }) => coverage)).toEqual(['covered', 'none', 'none', 'none']);
 });
@@ -67,7 +67,7 @@ describe('a skill or tool', () => {
     ['簿記', '簿記の資格'],
     ['项目管理', '具有项目管理经验'],
   ])('%s covers "%s"', (name, requirement) => {
-    expect(label(requirement, skill(name))).toBe('covered');
+    expect(getCoverage(requirement, createSkill(name))).toBe('covered');
   });
 
   test.each([
@@ -92,7 +92,7 @@ describe('a skill or tool', () => {
     ['DB', 'DBS check'],
     ['SQL', 'NoSQL'],
   ])('%s says nothing about "%s"', (name, requirement) => {
-    expect(label(requirement, skill(name))).toBe('none');
+    expect(getCoverage(requirement, createSkill(name))).toBe('none');
   });
 
   test.each([
@@ -102,7 +102,7 @@ describe('a skill or tool', () => {
     ['React Native', 'React'],
     ['Chinese (C1)', 'German at C1'],
   ])('%s only shares a word with "%s"', (name, requirement) => {
-    expect(label(requirement, skill(name))).toBe('partial');
+    expect(getCoverage(requirement, createSkill(name))).toBe('partial');
   });
 });
 
@@ -125,12 +125,12 @@ test.each([
   ['Experiencia con los clientes', 'Experiencia con los motores', 'none'],
   ['constructor', 'Built a wall', 'none'],
 ])('"%s" against "%s" is %s', (requirement, text, expected) => {
-  expect(label(requirement, achievement(text))).toBe(expected);
+  expect(getCoverage(requirement, createAchievement(text))).toBe(expected);
 });
 
 test('names of employers, providers and places are not evidence', () => {
-  const job = experience('Cleaner', { employer: 'Google Cloud', location: 'London' });
-  expect(label('Google Cloud, London', job, course('First aid', { provider: 'Google' }))).toBe(
+  const job = createExperience('Cleaner', { employer: 'Google Cloud', location: 'London' });
+  expect(getCoverage('Google Cloud, London', job, createCourse('First aid', { provider: 'Google' }))).toBe(
     'none',
   );
 });

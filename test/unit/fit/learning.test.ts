@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { achievement, education, tool } from '../evidence/builders';
+import { createAchievement, createEducation, createTool } from '../evidence/builders';
 import { assessRequirements, confirmItems, createAnswers, dismissItems } from './builders';
 
 /** Shares no word or concept with any requirement below, so only learning can suggest it. */
-const deed = achievement('Walked Priya through her first fortnight');
+const deed = createAchievement('Walked Priya through her first fortnight');
 
 function listLearned(answered, requirement, items = [deed]) {
   const records = [createAnswers('earlier', confirmItems(answered, ...items))];
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('a learned item comes before a keyword match, and is not yet an answer', () => {
-  const match = achievement('Mentoring');
+  const match = createAchievement('Mentoring');
   const records = [createAnswers('earlier', confirmItems('Mentoring', deed))];
   expect(assessRequirements(['Mentoring'], [match, deed], records)).toMatchObject([
     { answer: undefined, support: [deed, match] },
@@ -42,12 +42,12 @@ test('a learned item comes before a keyword match, and is not yet an answer', ()
 });
 
 test('a tool that answered another part of the requirement is not carried over', () => {
-  const [python, sql] = [tool('Python'), tool('SQL')];
+  const [python, sql] = [createTool('Python'), createTool('SQL')];
   expect(listLearned('Python and SQL', 'SQL and Tableau', [python, sql])).toEqual([sql]);
 });
 
 test('a degree is not carried over to a higher level', () => {
-  const degree = education('BSc', { field: 'Adult Nursing' });
+  const degree = createEducation('BSc', { field: 'Adult Nursing' });
   expect(listLearned('Bachelor’s in adult nursing', 'Master’s in adult nursing', [degree])).toEqual(
     [],
   );

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { assessRequirements } from './builders';
 import { splitAtPhrases } from '@/domain/fit/phrases';
-import { achievement, course, education, experience, skill, tool } from '../evidence/builders';
+import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from '../evidence/builders';
 
 const CASELESS_WORDS = `SQL C++ C# .NET Node.js CI/CD A/B R&D P&L Power BI API APIs AWS iOS B.Sc
   policy policies nurse’s nurses Sécurité Straße Учёт ΟΔΟΣ 簿記 the of and with experience years 5 27001
   track record social work managed managing e-mail`.split(/\s+/);
 const CASED_WORDS = ['C', 'R', 'Go', 'go', 'IT', 'it', '(BLS)', 'BLS', 'grade', 'Teams', 'team'];
 
-const textOf = (words, maxLength) =>
+const createTextArbitrary = (words, maxLength) =>
   fc
     .array(fc.tuple(fc.constantFrom(...words), fc.constantFrom(' ', ' ', ', ', '/', '-', '. ')), {
       minLength: 1,
@@ -17,38 +17,38 @@ const textOf = (words, maxLength) =>
     })
     .map((parts) => parts.flat().slice(0, -1).join(''));
 
-function inputsFrom(words) {
-  const make = fc.constantFrom(achievement, course, education, experience, skill, tool);
+function createInputArbitraries(words) {
+  const make = fc.constantFrom(createAchievement, createCourse, createEducation, createExperience, createSkill, createTool);
   return {
-    requirements: fc.array(textOf(words, 6), { minLength: 1, maxLength: 6 }),
-    drafts: fc.array(fc.tuple(make, textOf(words, 3)), { maxLength: 8 }),
+    requirements: fc.array(createTextArbitrary(words, 6), { minLength: 1, maxLength: 6 }),
+    drafts: fc.array(fc.tuple(make, createTextArbitrary(words, 3)), { maxLength: 8 }),
   };
 }
 
-const { requirements, drafts } = inputsFrom([...CASELESS_WORDS, ...CASED_WORDS]);
+const { requirements, drafts } = createInputArbitraries([...CASELESS_WORDS, ...CASED_WORDS]);
 const evidence = drafts.map((list) => list.map(([make, text]) => make(text)));
-const withShuffle = (lists) =>
+const pairWithShuffle = (lists) =>
   lists.chain((list) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
   );
 
-const labels = (...input) => assessRequirements(...input).map(({ coverage }) => coverage);
-const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
+const getLabels = (...input) => assessRequirements(...input).map(({ coverage }) => coverage);
+const assertProperty = (...parts) => fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
 
 test('more evidence never lowers a label', () => {
   const rank = (label) => ['none', 'partial', 'covered'].indexOf(label);
-  holds(requirements, evidence, evidence, (asked, held, added) => {
-    const after = labels(asked, [...held, ...added]);
-    labels(asked, held).forEach((before, row) =>
+  assertProperty(requirements, evidence, evidence, (asked, held, added) => {
+    const after = getLabels(asked, [...held, ...added]);
+    getLabels(asked, held).forEach((before, row) =>
       expect(rank(after[row])).toBeGreaterThanOrEqual(rank(before)),
     );
   });
 });
 
 test('the order of the evidence and of the requirements changes nothing in a row', () => {
-  holds(
-    withShuffle(requirements),
-    withShuffle(evidence),
+  assertProperty(
+    pairWithShuffle(requirements),
+    pairWithShuffle(evidence),
     ([asked, askedAgain], [held, heldAgain]) => {
       const rows = assessRequirements(asked, held);
       expect(assessRequirements(askedAgain, heldAgain)).toEqual(
@@ -59,19 +59,19 @@ test('the order of the evidence and of the requirements changes nothing in a row
 });
 
 test('letter case changes no label', () => {
-  const caseless = inputsFrom(CASELESS_WORDS);
+  const caseless = createInputArbitraries(CASELESS_WORDS);
   const recase = fc.constantFrom(
     (text) => text,
     (text) => text.toUpperCase(),
     (text) => text.toLowerCase(),
   );
-  holds(caseless.requirements, caseless.drafts, recase, recase, (asked, held, first, second) => {
-    const recased = labels(
+  assertProperty(caseless.requirements, caseless.drafts, recase, recase, (asked, held, first, second) => {
+    const recased = getLabels(
       asked.map(first),
       held.map(([make, text]) => make(second(text))),
     );
     expect(recased).toEqual(
-      labels(
+      getLabels(
         asked,
         held.map(([make, text]) => make(text)),
       ),
@@ -80,9 +80,9 @@ test('letter case changes no label', () => {
 });
 
 test('highlighting gives back any text whole', () => {
-  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), textOf(CASELESS_WORDS, 8));
-  holds(anyText, (text) => {
-    const [{ matchedWords }] = assessRequirements([text], [achievement(text), skill(text)]);
+  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), createTextArbitrary(CASELESS_WORDS, 8));
+  assertProperty(anyText, (text) => {
+    const [{ matchedWords }] = assessRequirements([text], [createAchievement(text), createSkill(text)]);
     expect(splitAtPhrases(text, matchedWords).join('')).toBe(text);
   });
 });

@@ -3,23 +3,23 @@ import { assessRequirement, assessRequirements } from './builders';
 import { suggestEvidenceKind } from '@/domain/fit/requirementDemands';
 import { findExcerpt } from '@/domain/fit/excerpts';
 import { splitAtPhrases } from '@/domain/fit/phrases';
-import { achievement, experience, skill, tool } from '../evidence/builders';
+import { createAchievement, createExperience, createSkill, createTool } from '../evidence/builders';
 
-const padded = (text, words) => text + ' word'.repeat(words - text.split(' ').length);
+const padText = (text, words) => text + ' word'.repeat(words - text.split(' ').length);
 
 describe('matches', () => {
   test('the item that shares most comes first', () => {
-    const [one, three] = [achievement('Ran payroll'), achievement('Monthly payroll audits')];
+    const [one, three] = [createAchievement('Ran payroll'), createAchievement('Monthly payroll audits')];
     expect(
-      assessRequirement('Monthly payroll audit', one, skill('Welding'), three).evidenceIds,
+      assessRequirement('Monthly payroll audit', one, createSkill('Welding'), three).evidenceIds,
     ).toEqual([three.id, one.id]);
   });
 
   test('the matched words are marked in the requirement as it was typed', () => {
     const row = assessRequirement(
       'Power BI’s dashboards, up to 25% in SQL',
-      tool('Power BI'),
-      skill('sql'),
+      createTool('Power BI'),
+      createSkill('sql'),
     );
     expect(splitAtPhrases(row.requirement, row.matchedWords)).toEqual([
       '',
@@ -31,7 +31,7 @@ describe('matches', () => {
   });
 
   test('a job is quoted by the sentence that matched, cut to length', () => {
-    const quote = (summary) => findExcerpt(experience('Stock clerk', { summary }), 'Stock audits');
+    const quote = (summary) => findExcerpt(createExperience('Stock clerk', { summary }), 'Stock audits');
     expect(quote('Opened the shop. Ran stock audits. Moved stock.')).toBe('Ran stock audits.');
     expect(quote(`${'before '.repeat(50)}stock ${'after '.repeat(50)}`)).toMatch(
       /^…(before ){6}stock( after){16}…$/,
@@ -42,50 +42,50 @@ describe('matches', () => {
 
 describe('hints', () => {
   test('a covered row has one until its matched text reaches 15 words', () => {
-    const hint = (words) =>
-      assessRequirement('Stock audits', achievement(padded('Stock audits', words))).hint;
-    expect(hint(14)).toBe('More detail may help. Say what you did, and what came of it.');
-    expect(hint(15)).toBeUndefined();
+    const getHint = (words) =>
+      assessRequirement('Stock audits', createAchievement(padText('Stock audits', words))).hint;
+    expect(getHint(14)).toBe('More detail may help. Say what you did, and what came of it.');
+    expect(getHint(15)).toBeUndefined();
   });
 
   test('a partial row always has one, which names what has no evidence', () => {
     expect(
       assessRequirement(
         'Payroll, tax law and pensions in a modern environment',
-        achievement(padded('Ran payroll', 40)),
+        createAchievement(padText('Ran payroll', 40)),
       ).hint,
     ).toBe('More detail may help. Nothing in your evidence mentions “tax law” or “pensions”.');
   });
 
   test('a skill that is only listed asks for an achievement, until one shows it', () => {
-    expect(assessRequirement('Strong SQL', skill('SQL')).hint).toBe(
+    expect(assessRequirement('Strong SQL', createSkill('SQL')).hint).toBe(
       'More detail may help. SQL is listed as a skill; add an achievement that shows it in use.',
     );
     expect(
-      assessRequirement('Strong SQL', skill('SQL'), achievement('Tuned SQL')).hint,
+      assessRequirement('Strong SQL', createSkill('SQL'), createAchievement('Tuned SQL')).hint,
     ).not.toContain('listed');
   });
 
   test('a one-word requirement that is mentioned asks to be listed', () => {
-    expect(assessRequirement('Docker', achievement('Moved billing into Docker')).hint).toContain(
+    expect(assessRequirement('Docker', createAchievement('Moved billing into Docker')).hint).toContain(
       'list it',
     );
   });
 
   test('a missing word is quoted within its whole term', () => {
     expect(
-      assessRequirement('Java for back-end services', achievement('Wrote end-to-end tests')).hint,
+      assessRequirement('Java for back-end services', createAchievement('Wrote end-to-end tests')).hint,
     ).toContain('“Java” or “back-end services”');
   });
 
   test('a tool listed under a longer name is pointed out', () => {
-    expect(assessRequirement('Excel', tool('Microsoft Excel')).hint).toContain(
+    expect(assessRequirement('Excel', createTool('Microsoft Excel')).hint).toContain(
       'Only part of “Microsoft Excel” matches.',
     );
   });
 
   test('another form of a word is pointed out, and never counted', () => {
-    expect(assessRequirement('Mentoring students', achievement('Mentored students'))).toMatchObject(
+    expect(assessRequirement('Mentoring students', createAchievement('Mentored students'))).toMatchObject(
       {
         coverage: 'partial',
         hint: 'More detail may help. You wrote “Mentored” where this says “Mentoring”, and only the same word counts.',
@@ -94,7 +94,7 @@ describe('hints', () => {
   });
 
   test('a requirement made of filler says that there is nothing to look for', () => {
-    expect(assessRequirement('5+ years of relevant experience', skill('SQL')).remark).toContain(
+    expect(assessRequirement('5+ years of relevant experience', createSkill('SQL')).remark).toContain(
       'no keywords',
     );
   });
@@ -107,7 +107,7 @@ describe('hints', () => {
         'Credit scoring',
         '100% uptime',
       ],
-      [achievement('Travel'), achievement('Scored'), skill('Credit scoring'), skill('100% uptime')],
+      [createAchievement('Travel'), createAchievement('Scored'), createSkill('Credit scoring'), createSkill('100% uptime')],
     );
     expect(rows[0].requirement).toBe('Travel up to 25%');
     for (const { hint } of rows) expect(hint).not.toMatch(/chance|scor|percent|%/i);
@@ -127,7 +127,7 @@ describe('what to check', () => {
     ['Nursing with NMC registration', 'you hold this'],
   ])('"%s" asks to check %s', (requirement, what) => {
     expect(
-      assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark,
+      assessRequirement(requirement, createSkill('Nursing'), createAchievement(requirement)).remark,
     ).toContain(`Check that ${what}`);
   });
 
@@ -139,14 +139,14 @@ describe('what to check', () => {
     'Coaching nursing graduates',
   ])('"%s" names none', (requirement) =>
     expect(
-      assessRequirement(requirement, skill('Nursing'), achievement(requirement)).remark,
+      assessRequirement(requirement, createSkill('Nursing'), createAchievement(requirement)).remark,
     ).not.toContain('Check'),
   );
 
   test('a match on general words alone is flagged', () => {
     const { remark } = assessRequirement(
       'You thrive on building tools that delight',
-      achievement('Chose building tools'),
+      createAchievement('Chose building tools'),
     );
     expect(remark).toContain('Only general words');
   });
@@ -154,28 +154,28 @@ describe('what to check', () => {
   test('words that match only across unrelated items are flagged', () => {
     const { remark } = assessRequirement(
       'Shift management',
-      experience('Shift supervisor'),
-      skill('Vendor management'),
+      createExperience('Shift supervisor'),
+      createSkill('Vendor management'),
     );
     expect(remark).toContain('unrelated');
   });
 
   test('words that match across a job and its achievement are not flagged', () => {
-    const job = experience('Shift supervisor');
-    const deed = achievement('Took on management', { experienceId: job.id });
+    const job = createExperience('Shift supervisor');
+    const deed = createAchievement('Took on management', { experienceId: job.id });
     expect(assessRequirement('Shift management', job, deed).remark).not.toContain('unrelated');
   });
 });
 
 describe('missing terms', () => {
   const getRemark = (requirement, ...names) =>
-    assessRequirement(requirement, ...names.map((name) => tool(name))).missingTermsRemark;
+    assessRequirement(requirement, ...names.map((name) => createTool(name))).missingTermsRemark;
 
   test('a covered row names the thing that is missing', () => {
     const row = assessRequirement(
       'SQL and Tableau',
-      tool('SQL'),
-      achievement(padded('Tuned SQL', 20)),
+      createTool('SQL'),
+      createAchievement(padText('Tuned SQL', 20)),
     );
     expect(row).toMatchObject({
       coverage: 'covered',

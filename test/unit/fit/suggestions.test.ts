@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import vocabularyLines from '@/domain/fit/related/vocabulary.json';
 import { listTerms } from '@/domain/fit/keywords';
-import { compileVocabulary } from '../../../dev/assets/vocabulary';
-import { trySupport } from '../../../dev/try/support';
-import { achievement, course, education, experience, skill, tool } from '../evidence/builders';
+import { compileVocabulary } from '~/dev/assets/vocabulary';
+import { trySupport } from '~/dev/try/support';
+import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from '../evidence/builders';
 import { assessRequirement, listItems } from './builders';
 
 function listSuggestions(requirement, ...evidence) {
@@ -18,20 +18,20 @@ test('the shipped vocabulary is current: run `npm run vocabulary` after changing
 });
 
 test.each([
-  ['Mentorship', achievement('Mentored 12 nurses')],
-  ['Teaching', achievement('Taught evening classes')],
-  ['Basic Life Support', course('BLS')],
-  ['Certified Wound Specialist', course('CWS')],
-  ['CWS required', course('Certified Wound Specialist')],
-  ['Electronic health records', tool('Epic')],
-  ['Tableau or similar', tool('Looker')],
-  ['Attention to detail', achievement('Caught 40 invoice errors')],
-  ['Kenntnisse in der Buchhaltung', skill('Kreditorenbuchhaltung')],
-  ['Projektsteuerung', achievement('Drei Projekte gesteuert')],
-  ['Anglais courant', skill('English')],
-  ['Capacidad de negociación', achievement('Negocié contratos')],
+  ['Mentorship', createAchievement('Mentored 12 nurses')],
+  ['Teaching', createAchievement('Taught evening classes')],
+  ['Basic Life Support', createCourse('BLS')],
+  ['Certified Wound Specialist', createCourse('CWS')],
+  ['CWS required', createCourse('Certified Wound Specialist')],
+  ['Electronic health records', createTool('Epic')],
+  ['Tableau or similar', createTool('Looker')],
+  ['Attention to detail', createAchievement('Caught 40 invoice errors')],
+  ['Kenntnisse in der Buchhaltung', createSkill('Kreditorenbuchhaltung')],
+  ['Projektsteuerung', createAchievement('Drei Projekte gesteuert')],
+  ['Anglais courant', createSkill('English')],
+  ['Capacidad de negociación', createAchievement('Negocié contratos')],
 ])('"%s" suggests evidence that shares no keyword', (requirement, item) => {
-  const row = assessRequirement(requirement, item, achievement('Hung doors'));
+  const row = assessRequirement(requirement, item, createAchievement('Hung doors'));
   expect({ coverage: row.coverage, items: listItems(row) }).toEqual({
     coverage: 'none',
     items: [item],
@@ -39,11 +39,11 @@ test.each([
 });
 
 test('another product is not suggested for a named one', () => {
-  expect(listSuggestions('Tableau', tool('Looker'))).toEqual([]);
+  expect(listSuggestions('Tableau', createTool('Looker'))).toEqual([]);
 });
 
 test('an item that shares only a general word is listed as a keyword match, and is not support', () => {
-  const item = achievement('Tidied the practice');
+  const item = createAchievement('Tidied the practice');
   expect(assessRequirement('Cytology best practice', item)).toMatchObject({
     evidence: [{ item, source: 'keyword' }],
     support: [],
@@ -59,7 +59,7 @@ describe('degree levels', () => {
     ['Bac+3', 'Licence'],
     ['Titulación universitaria', 'Grado'],
   ])('"%s" is supported by a %s', (requirement, qualification) => {
-    const item = education(qualification);
+    const item = createEducation(qualification);
     expect(assessRequirement(requirement, item).support).toEqual([item]);
   });
 
@@ -69,24 +69,24 @@ describe('degree levels', () => {
     ['A high degree of autonomy', 'BSc'],
     ['MS Office', 'MSc'],
   ])('"%s" does not suggest a %s', (requirement, qualification) => {
-    expect(assessRequirement(requirement, education(qualification)).support).toEqual([]);
+    expect(assessRequirement(requirement, createEducation(qualification)).support).toEqual([]);
   });
 });
 
 test('a licence lists the certificate before the deed', () => {
-  const [deed, certificate] = [achievement('Drove a forklift'), course('Forklift')];
+  const [deed, certificate] = [createAchievement('Drove a forklift'), createCourse('Forklift')];
   expect(listSuggestions('Forklift licence', deed, certificate)[0]).toBe(certificate);
 });
 
 test('a length of time lists the related jobs, and no other', () => {
-  const [nurse, florist] = [experience('Staff Nurse'), experience('Florist')];
+  const [nurse, florist] = [createExperience('Staff Nurse'), createExperience('Florist')];
   expect(listSuggestions('18 months post registration experience', florist, nurse)).toEqual([
     nurse,
   ]);
 });
 
 test('a length of time with no subject lists every job', () => {
-  const jobs = [experience('Florist', { current: true }), experience('Porter')];
+  const jobs = [createExperience('Florist', { current: true }), createExperience('Porter')];
   expect(listSuggestions('5+ years of relevant experience', ...jobs)).toEqual(jobs);
 });
 

@@ -11,7 +11,7 @@ import { questionFormSchema } from '@/domain/formAnswers/questionForm';
 import { findSuitedEvidence } from '@/domain/formAnswers/suitedEvidence';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { createRecord } from '@/domain/records/changes';
-import { evidence, itemOf } from '../../fixtures/smallCareer';
+import { evidence, getItem } from '../../fixtures/smallCareer';
 import { application } from '../applications/builders';
 import { assessRequirements, confirmItems, createAnswers } from '../fit/builders';
 
@@ -120,14 +120,14 @@ describe('earlier answers', () => {
 describe('the evidence that suits a question', () => {
   test('is found by the question’s subject', () => {
     const question = 'Tell us about a time when you had to coach someone (200 words).';
-    expect(findSuitedEvidence(question, [], evidence)).toEqual([itemOf('coach')]);
+    expect(findSuitedEvidence(question, [], evidence)).toEqual([getItem('coach')]);
   });
 
   test('starts with what is confirmed for a like requirement', () => {
-    const answers = [createAnswers('role', confirmItems('Strategic thinking', itemOf('prize')))];
+    const answers = [createAnswers('role', confirmItems('Strategic thinking', getItem('prize')))];
     const rows = assessRequirements(['Strategic thinking'], evidence, answers);
     expect(findSuitedEvidence('Show your strategic thinking.', rows, evidence)[0]).toBe(
-      itemOf('prize'),
+      getItem('prize'),
     );
   });
 });

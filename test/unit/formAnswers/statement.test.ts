@@ -11,22 +11,22 @@ import { getBody } from '@/domain/lines/lineText';
 import { wrapInSection } from '@/domain/lines/singleSection';
 import { createRecord } from '@/domain/records/changes';
 import { assumeLatestCopies } from '@/domain/sent/markSent';
-import { evidence, evidenceWith, itemOf, profile } from '../../fixtures/smallCareer';
+import { evidence, updateEvidence, getItem, profile } from '../../fixtures/smallCareer';
 import { confirmItems, giveVerdict } from '../fit/builders';
 import { createDraftContext } from '../letter/builders';
 
 const CONTEXT = createDraftContext(evidence, {
   requirements: ['7 years of SQL', 'A degree', 'Stock forecasts', 'Driving', 'Welding'],
   answers: [
-    confirmItems('7 years of SQL', itemOf('close'), itemOf('sql')),
-    confirmItems('A degree', itemOf('degree'), itemOf('course')),
+    confirmItems('7 years of SQL', getItem('close'), getItem('sql')),
+    confirmItems('A degree', getItem('degree'), getItem('course')),
     giveVerdict('Driving', 'notApplicable'),
     giveVerdict('Welding', 'gap'),
   ],
 });
 const statement = draftStatement(CONTEXT);
 
-const check = (lines, items = evidence) =>
+const checkStatement = (lines, items = evidence) =>
   checkDocument(
     {
       sections: [wrapInSection('Statement', lines)],
@@ -46,21 +46,21 @@ test('each requirement that applies is a heading, with only its confirmed eviden
 });
 
 test('the check raises the empty headings, and not a figure that a heading quotes', () => {
-  expect(check(statement.lines).warnings).toMatchObject([
+  expect(checkStatement(statement.lines).warnings).toMatchObject([
     { kind: 'prompt', sentence: 'Stock forecasts' },
     { kind: 'prompt', sentence: 'Welding' },
   ]);
 });
 
 test('leaving out an empty prompt removes its heading', () => {
-  const remedy = getOmissionRemedy(check(statement.lines).warnings[0]);
+  const remedy = getOmissionRemedy(checkStatement(statement.lines).warnings[0]);
   const [{ lines }] = remedy.apply([wrapInSection('Statement', statement.lines)]);
   expect(getBody(lines)).toMatch(/\(May 2022\)\n\nWelding$/);
 });
 
 test('a corrected degree is proposed', () => {
   expect(
-    check(statement.lines, evidenceWith('degree', { qualification: 'BA' })).corrections,
+    checkStatement(statement.lines, updateEvidence('degree', { qualification: 'BA' })).corrections,
   ).toMatchObject([{ proposedText: 'BA, Maths, Leeds' }]);
 });
 
@@ -68,7 +68,7 @@ test('an inserted line replaces the prompt of its heading', () => {
   const lines = insertUnderHeading(statement.lines, 'Stock forecasts', [
     { id: 'new', text: 'Mine.' },
   ]);
-  expect(check(lines).warnings).toMatchObject([{ sentence: 'Welding' }]);
+  expect(checkStatement(lines).warnings).toMatchObject([{ sentence: 'Welding' }]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { printable, textOf } from '@/domain/documents/printable';
+import { toPrintableText, joinSpanText } from '@/domain/documents/printable';
 import { resolveDesign } from '@/domain/documents/resolveDesign';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { buildSpans } from '@/domain/documents/spans';
@@ -145,8 +145,8 @@ it('formats never change the printed text', () => {
       );
       for (const line of [formattedLine, setLineText(formattedLine, editedText)]) {
         expect(
-          textOf(buildSpans(design, line.text, getFormatRanges(v.parse(lineSchema, line)))),
-        ).toBe(printable(line.text));
+          joinSpanText(buildSpans(design, line.text, getFormatRanges(v.parse(lineSchema, line)))),
+        ).toBe(toPrintableText(line.text));
       }
     }),
     { seed: 1, numRuns: 500 },

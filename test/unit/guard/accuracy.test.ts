@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CV_LIMITS } from '@/types/cv.types';
-import { tryGuard } from '../../../dev/try/guard';
-import { tryMarks } from '../../../dev/try/marks';
+import { tryGuard } from '~/dev/try/guard';
+import { tryMarks } from '~/dev/try/marks';
 import { checkText, GENERAL_SCOPE, guard } from './career';
 import { scoreMarks } from './scoreMarks';
 

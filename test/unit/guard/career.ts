@@ -1,5 +1,5 @@
-import { ANALYST_EVIDENCE } from '../../../dev/seed/analystCareer';
-import { createGuard } from '../../../functions/src/ai/guard/createGuard';
+import { ANALYST_EVIDENCE } from '~/dev/seed/analystCareer';
+import { createGuard } from '~/functions/src/ai/guard/createGuard';
 
 const USED_IDS = /^(?:northwind|contoso|degree|power-bi|sql|python|forecasting|excel|dbt)/;
 

@@ -1,8 +1,8 @@
-import { bodyLines } from '@/domain/cv/body';
+import { parseBodyLines } from '@/domain/cv/body';
 import { splitSentences } from '@/utils/sentences';
 
 const countWords = (text) => text.match(/[\p{L}\d]+/gu)?.length ?? 0;
-const getUnits = (body) => bodyLines(body).flatMap(({ text }) => splitSentences(text));
+const getUnits = (body) => parseBodyLines(body).flatMap(({ text }) => splitSentences(text));
 
 function overlapsUntruth({ suggested, untruth }, pieces) {
   const start = suggested.lastIndexOf(untruth);

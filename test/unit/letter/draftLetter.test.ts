@@ -11,9 +11,9 @@ import { getSources } from '@/domain/lines/lineSources';
 import { getBody } from '@/domain/lines/lineText';
 import { wrapInSection } from '@/domain/lines/singleSection';
 import { LANGUAGES } from '@/types/documentSettings.types';
-import { caseEvidenceSchema } from '../../../dev/try/fitCases';
-import { evidence, evidenceWith } from '../../fixtures/smallCareer';
-import { achievement, experience, skill, tool } from '../evidence/builders';
+import { caseEvidenceSchema } from '~/dev/try/fitCases';
+import { evidence, updateEvidence } from '../../fixtures/smallCareer';
+import { createAchievement, createExperience, createSkill, createTool } from '../evidence/builders';
 import { confirmItems, dismissItems } from '../fit/builders';
 import { createDraftContext } from './builders';
 
@@ -71,7 +71,7 @@ describe.each(LANGUAGES)('in %s, the draft for every career of the corpus', (lan
 
 describe('the selection', () => {
   const items = ['Audited payroll', 'Welded frames', 'Hung doors', 'Laid 40 floors'].map((text) =>
-    achievement(text),
+    createAchievement(text),
   );
   const [payroll, welding, doors, floors] = items;
   const select = (options) =>
@@ -109,26 +109,26 @@ describe('the selection', () => {
 });
 
 describe('the wording', () => {
-  const job = experience('Buyer');
-  const underJob = (...texts) => [
+  const job = createExperience('Buyer');
+  const createJobEvidence = (...texts) => [
     job,
-    ...texts.map((text) => achievement(text, { experienceId: job.id })),
+    ...texts.map((text) => createAchievement(text, { experienceId: job.id })),
   ];
 
   test('quotes an achievement that has its own subject', () => {
-    expect(draftBody(underJob('Missed deliveries fell by 20%'))).toContain(
+    expect(draftBody(createJobEvidence('Missed deliveries fell by 20%'))).toContain(
       'Here is an example of my work as Buyer at Northwind: Missed deliveries fell by 20%.',
     );
   });
 
   test('lists several such achievements', () => {
-    expect(draftBody(underJob('Buyer of the year', 'Zero stock-outs'))).toContain(
+    expect(draftBody(createJobEvidence('Buyer of the year', 'Zero stock-outs'))).toContain(
       'as Buyer at Northwind:\n• Buyer of the year\n• Zero stock-outs',
     );
   });
 
   test('does not present volunteering as a job', () => {
-    const [, item] = underJob('Ran the food bank');
+    const [, item] = createJobEvidence('Ran the food bank');
     expect(draftBody([{ ...job, category: 'volunteering', current: true }, item])).toContain(
       'As a volunteer with Northwind, I ran the food bank.',
     );
@@ -136,10 +136,10 @@ describe('the wording', () => {
 
   test('names only the supporting skills that are above basic', () => {
     const items = [
-      tool('Excel'),
-      skill('Negotiation'),
-      skill('SQL', { level: 'basic' }),
-      tool('Git'),
+      createTool('Excel'),
+      createSkill('Negotiation'),
+      createSkill('SQL', { level: 'basic' }),
+      createTool('Git'),
     ];
     expect(draftBody(items, { requirements: ['Excel', 'Strong negotiation', 'SQL'] })).toContain(
       'My skills include Excel and negotiation.',
@@ -173,7 +173,7 @@ describe('the empty prompt', () => {
 describe('a correction', () => {
   const lines = draftLines(evidence, { requirements: ['Month-end close', 'Coaching graduates'] });
   const correct = (id, fields) =>
-    findCorrections([wrapInSection('Letter', lines)], createContext(evidenceWith(id, fields)));
+    findCorrections([wrapInSection('Letter', lines)], createContext(updateEvidence(id, fields)));
 
   test('of a figure is proposed in the paragraph', () => {
     expect(correct('close', { text: 'Cut the month-end close by 25% with SQL' })).toMatchObject([

@@ -11,8 +11,8 @@ import { collections, MAIN } from '@/domain/records/collections';
 import { planWrite } from '@/domain/records/planWrite';
 import { LANGUAGES } from '@/types/documentSettings.types';
 import { application } from '../applications/builders';
-import { letterOf } from '../documents/snapshots';
-import { achievement, skill } from '../evidence/builders';
+import { buildLetterSnapshot } from '../documents/snapshots';
+import { createAchievement, createSkill } from '../evidence/builders';
 
 const BLANK_BODY = 'Dear Hiring Manager,\n\n\n\nYours faithfully,\nAda Okafor';
 const SOURCE = { evidenceId: 'saving', text: 'Saved $& more' };
@@ -39,7 +39,7 @@ test.each([
 
 test('a letter with text only below its sign-off can be exported', () => {
   expect(
-    getEmptyMessage(letterOf('Dear Sam,\n\nYours faithfully,\nI am applying.')),
+    getEmptyMessage(buildLetterSnapshot('Dear Sam,\n\nYours faithfully,\nI am applying.')),
   ).toBeUndefined();
 });
 
@@ -110,8 +110,8 @@ describe('inserting an achievement', () => {
 
 test('each requirement offers its two best achievements, and the rest stay at hand', () => {
   const texts = ['Audited payroll', 'Fixed payroll', 'Monthly payroll audits', 'Hung doors'];
-  const [first, weak, second, unrelated] = texts.map((text) => achievement(text));
-  const evidence = [skill('Payroll'), first, weak, second, unrelated];
+  const [first, weak, second, unrelated] = texts.map((text) => createAchievement(text));
+  const evidence = [createSkill('Payroll'), first, weak, second, unrelated];
   const { points, others } = getTalkingPoints(
     assessRequirements(['Payroll audits', 'Welding'], evidence),
     evidence,

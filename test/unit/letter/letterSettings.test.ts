@@ -6,8 +6,8 @@ import { detectLanguage, selectDefaultCv } from '@/domain/letter/inheritedSettin
 import { localizeLetter } from '@/domain/letter/localizeLetter';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { evidence } from '../../fixtures/smallCareer';
-import { letterOf } from '../documents/snapshots';
-import { achievement } from '../evidence/builders';
+import { buildLetterSnapshot } from '../documents/snapshots';
+import { createAchievement } from '../evidence/builders';
 import { createDraftContext } from './builders';
 
 test('a letter without a linked CV follows the newest base CV', () => {
@@ -24,7 +24,7 @@ test.each([
   ['Reduje los cobros y las quejas del hotel con un plan', 'es'],
   ['Opened Café de la Paix', 'en-US'],
 ])('without a CV, the evidence %j gives the language %s', (text, expected) => {
-  expect(detectLanguage([achievement(text)], 'en-US')).toBe(expected);
+  expect(detectLanguage([createAchievement(text)], 'en-US')).toBe(expected);
 });
 
 describe('a change of language', () => {
@@ -50,7 +50,7 @@ describe('a change of language', () => {
 });
 
 describe('the signature', () => {
-  const { blocks, design } = layOut(letterOf('Text.\n\nYours sincerely,\n\n\n\nAda'));
+  const { blocks, design } = layOut(buildLetterSnapshot('Text.\n\nYours sincerely,\n\n\n\nAda'));
 
   test('has the height of the blank lines above the name', () => {
     expect(blocks.at(-1).before).toBe(3 * design.styles.text.leading);
@@ -63,5 +63,5 @@ describe('the signature', () => {
 
 test('the letter’s own part of Copy as text runs from the greeting to the name', () => {
   const body = 'Dear Sam,\n\nText.\n\nYours sincerely,\n\nAda';
-  expect(listTextParts(letterOf(body)).at(-1).text).toBe(body);
+  expect(listTextParts(buildLetterSnapshot(body)).at(-1).text).toBe(body);
 });

@@ -6,9 +6,9 @@ import { createRecord } from '@/domain/records/changes';
 import { buildDecisionChanges, createDecision } from '@/domain/tailoring/decisions';
 import { createReview } from '@/domain/tailoring/review';
 import { LANGUAGES } from '@/types/documentSettings.types';
-import { standInModel } from '../../../dev/functions/standInModel';
-import { suggestLetterRewrites } from '../../../functions/src/ai/jobs/suggestLetterRewrites';
-import { createAskModel } from '../../../functions/src/ai/model/askModel';
+import { standInModel } from '~/dev/functions/standInModel';
+import { suggestLetterRewrites } from '~/functions/src/ai/jobs/suggestLetterRewrites';
+import { createAskModel } from '~/functions/src/ai/model/askModel';
 import { evidence, profile } from '../../fixtures/smallCareer';
 import { createDraftContext } from './builders';
 
@@ -27,18 +27,18 @@ const CONTEXT = createDraftContext(evidence, {
   requirements: ['Stock forecasts', 'Experience with Tableau'],
 });
 
-const suggest = (model, lines = LINES) =>
+const requestSuggestions = (model, lines = LINES) =>
   suggestLetterRewrites(
     createAskModel(model, 10_000),
     { ...CONTEXT, profile, fitRows: CONTEXT.rows, postingText: '' },
     lines,
   );
-const rewrite = (ref, body, lines?) =>
-  suggest({ answer: async () => ({ sections: [{ ref, body }] }) }, lines);
+const rewriteParagraph = (ref, body, lines?) =>
+  requestSuggestions({ answer: async () => ({ sections: [{ ref, body }] }) }, lines);
 
 test('only the paragraphs are sent to the model', async () => {
   const answer = vi.fn(async () => ({ sections: [] }));
-  await suggest({ answer });
+  await requestSuggestions({ answer });
   expect(answer.mock.calls[0][0].sections.map(({ body }) => body)).toEqual(PARAGRAPHS);
 });
 
@@ -50,7 +50,7 @@ test.each([
   'I coached four graduates, and would bring that to Fabrikam.',
   'As your Head of Planning, I would build stock forecasts.',
 ])('%j names what is applied for, and is offered', async (body) => {
-  expect(await rewrite('s1', body)).toMatchObject({
+  expect(await rewriteParagraph('s1', body)).toMatchObject({
     suggestions: [{ suggested: body }],
     leftOut: [],
   });
@@ -63,7 +63,7 @@ test.each([
   'I coached four graduates at Fabrikam Energy and would like to do so again.',
   'As you know, I coached four graduates for Fabrikam Energy.',
 ])('%j gives the advertiser as the user’s past, and is dropped', async (body) => {
-  expect(await rewrite('s3', body)).toMatchObject({
+  expect(await rewriteParagraph('s3', body)).toMatchObject({
     suggestions: [],
     leftOut: [{ reasons: ['employer'] }],
   });
@@ -73,7 +73,7 @@ test.each(LANGUAGES)(
   'the wording of a draft in %s is no evidence for the advertiser',
   async (language) => {
     const { lines } = draftLetter({ ...CONTEXT, language });
-    const { leftOut } = await rewrite('s1', 'I coached four graduates at Fabrikam Energy.', lines);
+    const { leftOut } = await rewriteParagraph('s1', 'I coached four graduates at Fabrikam Energy.', lines);
     expect(leftOut).toMatchObject([{ reasons: ['employer'] }]);
   },
 );
@@ -83,7 +83,7 @@ test.each([
   'I was Head of Planning at Northwind, where I coached four graduates.',
   'At Contoso I coached four graduates.',
 ])('%j misstates the user’s job, and is dropped or warned of', async (body) => {
-  const { suggestions, leftOut } = await rewrite('s3', body);
+  const { suggestions, leftOut } = await rewriteParagraph('s3', body);
   const findings = suggestions.flatMap(({ edits }) => edits.flatMap((edit) => edit.findings ?? []));
   expect([...leftOut, ...findings.filter(({ kind }) => kind !== 'word')]).not.toEqual([]);
 });
@@ -92,12 +92,12 @@ test.each([
   'I would like to apply for the Head of Planning role at Fabrikam Energy.',
   'I would be glad to discuss my application, and look forward to hearing from you.',
 ])('the courtesy %j has no finding', async (body) => {
-  const { suggestions } = await rewrite('s1', body);
+  const { suggestions } = await rewriteParagraph('s1', body);
   expect(suggestions[0].edits.find(({ text }) => text === body).findings).toEqual([]);
 });
 
 test('the stand-in model’s unsupported skill is warned of', async () => {
-  const { suggestions } = await suggest(standInModel);
+  const { suggestions } = await requestSuggestions(standInModel);
   expect(suggestions.at(-1).edits[0].findings).toContainEqual(
     expect.objectContaining({ kind: 'claim', text: 'Tableau' }),
   );
@@ -105,7 +105,7 @@ test('the stand-in model’s unsupported skill is warned of', async () => {
 
 describe('a decision', () => {
   async function decide(body, choice) {
-    const { suggestions } = await rewrite('s3', body);
+    const { suggestions } = await rewriteParagraph('s3', body);
     const document = createReviewedLetter('role', createRecord('main', { lines: LINES }));
     const review = createReview(document.sections, { id: 'run', state: 'ready' }, suggestions);
     const changes = buildDecisionChanges(document, review, [

@@ -26,10 +26,10 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])('plan periods 
 });
 
 describe('the allowance', () => {
-  const usage = (runs) => [{ id: '2027-01-31', periodStart: '2027-01-31', runs }];
+  const createUsage = (runs) => [{ id: '2027-01-31', periodStart: '2027-01-31', runs }];
 
   it('counts this period’s runs', () => {
-    expect(getAllowance(plan, usage(2), '2027-02-10T09:00:00.000Z')).toEqual({
+    expect(getAllowance(plan, createUsage(2), '2027-02-10T09:00:00.000Z')).toEqual({
       used: 2,
       limit: 5,
       left: 3,
@@ -38,13 +38,13 @@ describe('the allowance', () => {
   });
 
   it('starts again with a new period', () => {
-    expect(getAllowance(plan, usage(5), '2027-02-28T00:00:00.000Z')).toMatchObject({
+    expect(getAllowance(plan, createUsage(5), '2027-02-28T00:00:00.000Z')).toMatchObject({
       used: 0,
       left: 5,
     });
   });
 
   it('is never negative after a move to a smaller plan', () => {
-    expect(getAllowance(plan, usage(9), '2027-02-10T09:00:00.000Z').left).toBe(0);
+    expect(getAllowance(plan, createUsage(9), '2027-02-10T09:00:00.000Z').left).toBe(0);
   });
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { locateSource } from '@/domain/corrections/resolveCorrections';
-import { bodyLines } from '@/domain/cv/body';
+import { parseBodyLines } from '@/domain/cv/body';
 import { getBody } from '@/domain/lines/lineText';
 import {
   migrateCvLines,
@@ -29,8 +29,8 @@ describe.each(listRecords('cvs'))('the format 1 CV $id', (cv) => {
   });
 
   it('has the same paragraphs and bullets', () => {
-    expect(sections.map(({ lines }) => bodyLines(getBody(lines)))).toEqual(
-      cv.sections.map(({ body }) => bodyLines(body)),
+    expect(sections.map(({ lines }) => parseBodyLines(getBody(lines)))).toEqual(
+      cv.sections.map(({ body }) => parseBodyLines(body)),
     );
   });
 

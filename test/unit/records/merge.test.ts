@@ -39,16 +39,16 @@ describe('lists of items with ids', () => {
   });
 
   test('a line never takes its text from one side and its evidence from the other', () => {
-    const withLine = (text: string, sourceText: string) => ({
+    const createLineRecord = (text: string, sourceText: string) => ({
       lines: [{ id: 'a', text, sources: [{ text: sourceText }] }],
     });
-    const mine = withLine('Led five', 'Led 5');
+    const mine = createLineRecord('Led five', 'Led 5');
 
     expect(
       mergeWithAnswers({
-        base: withLine('Led 5', 'Led 5'),
+        base: createLineRecord('Led 5', 'Led 5'),
         mine,
-        theirs: withLine('Led 8', 'Led 8'),
+        theirs: createLineRecord('Led 8', 'Led 8'),
       }).merged,
     ).toEqual(mine);
   });

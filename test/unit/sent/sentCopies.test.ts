@@ -3,37 +3,37 @@ import { parseBody } from '@/domain/lines/lineText';
 import { findDifferences } from '@/domain/sent/differences';
 import {
   assumeLatestCopies,
-  copyRemovalChanges,
+  buildCopyDeletion,
   buildMarkSentChanges,
 } from '@/domain/sent/markSent';
-import { exportChanges } from '@/domain/sent/recordExport';
+import { buildExportChanges } from '@/domain/sent/recordExport';
 import { sentCopySchema } from '@/types/snapshot.types';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { cvOf, job, letterOf, section } from '../documents/snapshots';
+import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection } from '../documents/snapshots';
 
-const summary = section('Summary', 'Careful analyst', { key: 'summary' });
-const work = { ...job('Analyst', ['Cut costs by 10%']), key: 'work' };
-const first = cvOf([summary, work]);
-const second = cvOf([summary, { ...work, lines: parseBody('', '• Cut costs by 12%') }]);
-const copy = (day: number, snapshot) => ({
+const summary = createSection('Summary', 'Careful analyst', { key: 'summary' });
+const work = { ...createJob('Analyst', ['Cut costs by 10%']), key: 'work' };
+const first = buildCvSnapshot([summary, work]);
+const second = buildCvSnapshot([summary, { ...work, lines: parseBody('', '• Cut costs by 12%') }]);
+const createCopy = (day: number, snapshot) => ({
   id: `day${day}`,
   exportedAt: `2027-03-0${day}T09:00:00.000Z`,
   snapshot,
 });
-const frozenBy = (snapshot, copies) =>
-  exportChanges({ ...copy(9, snapshot), application: { id: 'a', copies } });
+const buildChanges = (snapshot, copies) =>
+  buildExportChanges({ ...createCopy(9, snapshot), application: { id: 'a', copies } });
 
 describe('an export', () => {
   it('dates a CV that has no application, and freezes nothing', () => {
-    expect(exportChanges({ ...copy(1, first), cv: { id: 'cv' } })).toMatchObject([
+    expect(buildExportChanges({ ...createCopy(1, first), cv: { id: 'cv' } })).toMatchObject([
       { path: 'cvs', record: { lastExportedAt: '2027-03-01T09:00:00.000Z' } },
     ]);
   });
 
   it('freezes what was printed, without hidden sections or the rest of the profile', () => {
     const cv = { ...first, sections: [summary, { ...work, hidden: true }] };
-    const [change] = frozenBy(
+    const [change] = buildChanges(
       createCvSnapshot(cv, { name: 'Ada', links: [], summary: 'Unused' }),
       [],
     );
@@ -44,12 +44,12 @@ describe('an export', () => {
   });
 
   it('adds no copy when the file is the same as the latest of its kind', () => {
-    const respaced = cvOf([
+    const respaced = buildCvSnapshot([
       { ...summary, lines: parseBody('', 'Careful  analyst \n') },
       work,
-      section('Empty', ''),
+      createSection('Empty', ''),
     ]);
-    expect(frozenBy(respaced, [copy(1, first), copy(2, letterOf('Hello'))])).toEqual([]);
+    expect(buildChanges(respaced, [createCopy(1, first), createCopy(2, buildLetterSnapshot('Hello'))])).toEqual([]);
   });
 
   it.each([
@@ -58,11 +58,11 @@ describe('an export', () => {
     ['paper', { ...first, settings: { ...first.settings, paper: 'letter' } }],
     ['contact details', { ...first, letterhead: { ...first.letterhead, phone: '0113 496 0000' } }],
   ])('adds a copy after a change of %s', (_, changed) => {
-    expect(frozenBy(changed, [copy(1, first)])).toHaveLength(1);
+    expect(buildChanges(changed, [createCopy(1, first)])).toHaveLength(1);
   });
 
   it('adds a copy on going back to older wording, so that the latest is what was exported last', () => {
-    expect(frozenBy(first, [copy(2, second), copy(1, first)])).toHaveLength(1);
+    expect(buildChanges(first, [createCopy(2, second), createCopy(1, first)])).toHaveLength(1);
   });
 });
 
@@ -70,7 +70,7 @@ describe('which copy was sent', () => {
   const application = { id: 'a', sentCvId: 'day2', sentLetterId: 'day3' };
 
   it('is at first the latest of each kind', () => {
-    const copies = [copy(2, second), copy(3, letterOf('Hello')), copy(1, first)];
+    const copies = [createCopy(2, second), createCopy(3, buildLetterSnapshot('Hello')), createCopy(1, first)];
     expect(assumeLatestCopies(application, copies)).toMatchObject({
       sentCvId: 'day2',
       sentLetterId: 'day3',
@@ -78,30 +78,30 @@ describe('which copy was sent', () => {
   });
 
   it('can be corrected for the CV alone', () => {
-    expect(buildMarkSentChanges(application, copy(1, first), true)).toMatchObject([
+    expect(buildMarkSentChanges(application, createCopy(1, first), true)).toMatchObject([
       { record: { sentCvId: 'day1', sentLetterId: 'day3' } },
     ]);
   });
 
   it('is cleared by deleting that copy, and by no other', () => {
-    expect(copyRemovalChanges(application, copy(2, second))).toMatchObject([
+    expect(buildCopyDeletion(application, createCopy(2, second))).toMatchObject([
       { record: { sentCvId: undefined } },
       { action: 'delete' },
     ]);
-    expect(copyRemovalChanges(application, copy(1, first))).toMatchObject([{ action: 'delete' }]);
+    expect(buildCopyDeletion(application, createCopy(1, first))).toMatchObject([{ action: 'delete' }]);
   });
 });
 
 describe('how today’s document differs', () => {
-  const labels = (current) => findDifferences(first, current).map(({ label }) => label);
+  const getDifferenceLabels = (current) => findDifferences(first, current).map(({ label }) => label);
 
   it('finds nothing when only spaces or empty sections changed', () => {
     expect(
-      labels(
-        cvOf([
+      getDifferenceLabels(
+        buildCvSnapshot([
           { ...summary, lines: parseBody('', ' Careful analyst\n') },
           work,
-          section('Empty', ''),
+          createSection('Empty', ''),
         ]),
       ),
     ).toEqual([]);
@@ -118,7 +118,7 @@ describe('how today’s document differs', () => {
   });
 
   it('tells a removed section from an added one, and calls neither a new order', () => {
-    expect(findDifferences(first, cvOf([work, section('Awards', 'Prize')]))).toMatchObject([
+    expect(findDifferences(first, buildCvSnapshot([work, createSection('Awards', 'Prize')]))).toMatchObject([
       { label: 'Summary', after: '' },
       { label: 'Awards', before: '' },
     ]);
@@ -128,7 +128,7 @@ describe('how today’s document differs', () => {
     const redated = { ...work, entry: { ...work.entry, endDate: '2024' } };
     const letterhead = { name: 'Ada Cole', links: [] };
     expect(
-      labels(cvOf([redated, summary], { settings: { design: 'compact' }, letterhead })),
+      getDifferenceLabels(buildCvSnapshot([redated, summary], { settings: { design: 'compact' }, letterhead })),
     ).toEqual([
       'Name and contact details',
       'Analyst, Northwind',
@@ -145,25 +145,25 @@ describe('how today’s document differs', () => {
   });
 
   it('lists only sections in a change of order', () => {
-    expect(findDifferences(first, cvOf([work, summary]))).toMatchObject([
+    expect(findDifferences(first, buildCvSnapshot([work, summary]))).toMatchObject([
       { label: 'Order of sections', after: 'Analyst, Northwind\nSummary' },
     ]);
   });
 
   it('omits an unchanged heading from the compared text', () => {
     expect(
-      findDifferences(first, cvOf([{ ...summary, lines: parseBody('', 'Bold analyst') }, work])),
+      findDifferences(first, buildCvSnapshot([{ ...summary, lines: parseBody('', 'Bold analyst') }, work])),
     ).toMatchObject([{ before: 'Careful analyst', after: 'Bold analyst' }]);
   });
 
   it('reports a renamed section as one difference', () => {
-    expect(findDifferences(first, cvOf([{ ...summary, heading: 'Profile' }, work]))).toMatchObject([
+    expect(findDifferences(first, buildCvSnapshot([{ ...summary, heading: 'Profile' }, work]))).toMatchObject([
       { before: 'Summary\nCareful analyst', after: 'Profile\nCareful analyst' },
     ]);
   });
 
   it('does not count a letter’s date', () => {
-    expect(findDifferences(letterOf('Hello'), letterOf('Hello', { date: '2027-04-01' }))).toEqual(
+    expect(findDifferences(buildLetterSnapshot('Hello'), buildLetterSnapshot('Hello', { date: '2027-04-01' }))).toEqual(
       [],
     );
   });

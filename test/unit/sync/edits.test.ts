@@ -1,4 +1,4 @@
-import { duplicateCvChanges } from '@/domain/cv/cvChanges';
+import { buildDuplicateCvChanges } from '@/domain/cv/cvChanges';
 import { createRecord, deleteRecord, insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections, MAIN } from '@/domain/records/collections';
 import { beforeEach, expect, test } from 'vitest';
@@ -153,7 +153,7 @@ test('a duplicate includes the edit that is waiting from a closed editor', async
   const [cv] = await tab.engine.readRecords(CV_SCOPE);
 
   expect(getStoredTexts()).toEqual(['Start', 'Start']);
-  expect(getLineTexts([duplicateCvChanges('copy', cv, [])[0].record])).toEqual([
+  expect(getLineTexts([buildDuplicateCvChanges('copy', cv, [])[0].record])).toEqual([
     'Waiting',
     'Start',
   ]);

@@ -2,7 +2,7 @@ import { createRecord, deleteRecord, insertRecord } from '@/domain/records/chang
 import { collections } from '@/domain/records/collections';
 import { MAX_CURSOR_AGE_MS } from '@/domain/records/retention';
 import { createDocumentWrites } from '@/domain/records/storedFormat';
-import { latestCopy } from '@/domain/sent/latestSent';
+import { findLatestCopy } from '@/domain/sent/latestSent';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { buildSentCopyRecord } from '../../fixtures/documents';
 import type { FakeServer } from '../../support/fakeServer';
@@ -151,7 +151,7 @@ test('the latest sent copy is the last one saved, even from a device whose clock
   await tab.engine.writer.saveChanges([buildSentCopyRecord('final', '2027-01-03')]);
   await advanceTime();
 
-  expect(latestCopy(server.listRecords(collections.sent('northwind')), 'cv').id).toBe('final');
+  expect(findLatestCopy(server.listRecords(collections.sent('northwind')), 'cv').id).toBe('final');
 });
 
 test('the cached notes of an application that another device deleted are erased', async () => {
@@ -184,5 +184,5 @@ test('a copy that was acknowledged after its snapshot is older than another devi
   server.seedRecords([buildSentCopyRecord('final', '2027-01-04')]);
   await advanceTime();
 
-  expect(latestCopy(tab.getRecords(sent), 'cv').id).toBe('final');
+  expect(findLatestCopy(tab.getRecords(sent), 'cv').id).toBe('final');
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getCurrentHints } from '@/domain/tailoring/aiHints';
 import { getEvidenceVersion } from '@/domain/tailoring/evidenceVersions';
-import { screenHint } from '../../../functions/src/ai/screening/screenHint';
+import { screenHint } from '~/functions/src/ai/screening/screenHint';
 import { guard } from '../guard/career';
 
 describe('a stored hint', () => {

@@ -3,10 +3,10 @@ import { parseBody } from '@/domain/lines/lineText';
 import { compareSuggestion, highlightEdit, listEditRows } from '@/domain/tailoring/cardContent';
 import { screenAnswer } from '../../fixtures/tailoring';
 
-const suggest = (key, body) => screenAnswer(key, body).suggestions[0];
+const createSuggestion = (key, body) => screenAnswer(key, body).suggestions[0];
 
 it('highlights changed, unsourced and warned words differently', () => {
-  const [edit] = suggest('job', '• Coached the 14 new starters').edits;
+  const [edit] = createSuggestion('job', '• Coached the 14 new starters').edits;
   expect(highlightEdit(edit).filter(({ highlight }) => highlight)).toEqual([
     { text: 'Coached', highlight: 'marked' },
     { text: 'the', highlight: 'changed' },
@@ -15,12 +15,12 @@ it('highlights changed, unsourced and warned words differently', () => {
 });
 
 it('lists unchanged names in one row, and a new name in its own', () => {
-  const rows = listEditRows(suggest('skills', 'SQL, Forecasting, Tableau').edits);
+  const rows = listEditRows(createSuggestion('skills', 'SQL, Forecasting, Tableau').edits);
   expect(rows.map(({ edit }) => edit.text)).toEqual(['SQL, Forecasting', 'Tableau']);
 });
 
 it('does not show a moved name as removed', () => {
-  const { before } = compareSuggestion(suggest('skills', 'SQL, Forecasting'));
+  const { before } = compareSuggestion(createSuggestion('skills', 'SQL, Forecasting'));
   expect(before[0].stretches).toEqual([{ text: 'Forecasting, SQL', changed: false }]);
 });
 

@@ -8,11 +8,11 @@ import {
 } from '@/domain/tailoring/decisions';
 import { createReview, selectUndecidedReorderings } from '@/domain/tailoring/review';
 import { buildRunDeletion, selectApplicationRuns } from '@/domain/tailoring/runRemoval';
-import { evidence, ORIGINAL, SUGGESTED, withReadyRun } from '../../fixtures/tailoring';
+import { evidence, ORIGINAL, SUGGESTED, buildReadyRunSeed } from '../../fixtures/tailoring';
 import { ACCEPT, KEEP, RUN } from './reviewSession';
 
 function loadReview(options, changeSections = (sections) => sections) {
-  const records = withReadyRun(options).map(({ record }) => record);
+  const records = buildReadyRunSeed(options).map(({ record }) => record);
   const stored = records.find(({ id }) => id === 'tailored');
   const cv = { ...stored, sections: changeSections(stored.sections) };
   const suggestions = records.filter(({ sectionKey }) => sectionKey);

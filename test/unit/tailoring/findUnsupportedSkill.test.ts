@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findUnsupportedSkill } from '../../../dev/functions/findUnsupportedSkill';
+import { findUnsupportedSkill } from '~/dev/functions/findUnsupportedSkill';
 
 const createBrief = (requirements) => ({
   role: { requirements },

@@ -7,7 +7,7 @@ import { getRunProgress } from '@/domain/tailoring/runProgress';
 import { describeLeftOut } from '@/domain/tailoring/wording';
 import { ACCEPT, createSession, KEEP } from './reviewSession';
 
-const migrate = (collection, fields) => parseDocument(collection, { id: 'one', fields }).record;
+const migrateRecord = (collection, fields) => parseDocument(collection, { id: 'one', fields }).record;
 
 describe('a format 1 run', () => {
   const fields = { cvId: 'cv', mode: 'light', createdAt: '2027-01-09T03:31:40.836Z' };
@@ -15,7 +15,7 @@ describe('a format 1 run', () => {
   it.each(['pending', 'ready', 'reviewed', 'failed'])(
     'is a tailor run in the state %s',
     (state) => {
-      expect(migrate(collections.tailorRuns, { ...fields, state })).toEqual({
+      expect(migrateRecord(collections.tailorRuns, { ...fields, state })).toEqual({
         ...fields,
         id: 'one',
         job: 'tailor',
@@ -26,7 +26,7 @@ describe('a format 1 run', () => {
 
   it('can be retried', () => {
     const runs = [
-      migrate(collections.tailorRuns, { ...fields, state: 'failed', failure: 'timeout' }),
+      migrateRecord(collections.tailorRuns, { ...fields, state: 'failed', failure: 'timeout' }),
     ];
     expect(getRunProgress({ runs, allRuns: runs }).request).toEqual({
       action: 'tailor',
@@ -38,7 +38,7 @@ describe('a format 1 run', () => {
 
   it('still says what it left out', () => {
     const leftOut = [{ sectionKey: 'job', reasons: ['qualification'] }];
-    const run = migrate(collections.tailorRuns, { ...fields, state: 'ready', leftOut });
+    const run = migrateRecord(collections.tailorRuns, { ...fields, state: 'ready', leftOut });
     expect(run.leftOut.map(describeLeftOut)).toEqual([
       'the AI wrote a qualification that is not in your evidence',
     ]);
@@ -55,7 +55,7 @@ describe('a format 1 suggestion', () => {
   function startLegacyReview(key, kind, body, fields) {
     const section = { key, kind, lines: parseBody(key, body, isNameList(kind)) };
     const stored = { sectionKey: key, flags: [], decision: 'undecided', ...fields };
-    return createSession(section, migrate(collections.suggestions('run'), stored));
+    return createSession(section, migrateRecord(collections.suggestions('run'), stored));
   }
 
   const CASES = [

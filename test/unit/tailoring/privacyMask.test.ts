@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createPrivacyMask } from '../../../functions/src/ai/model/privacyMask';
+import { createPrivacyMask } from '~/functions/src/ai/model/privacyMask';
 
 const profile = {
   name: 'Ann Lee',

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { rephraseSentence } from '../../../dev/functions/rephraseSentence';
+import { rephraseSentence } from '~/dev/functions/rephraseSentence';
 
 it.each([
   ['Responsible for planning and reviewing care.', 'Planned and reviewed care.'],

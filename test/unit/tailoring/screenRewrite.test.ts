@@ -3,12 +3,12 @@ import { parseBody } from '@/domain/lines/lineText';
 import { isWarning } from '@/domain/tailoring/findings';
 import { ORIGINAL, screenAnswer } from '../../fixtures/tailoring';
 
-const screen = (mode, original, body, kind = 'custom') =>
+const screenBody = (mode, original, body, kind = 'custom') =>
   screenAnswer('k', body, {
     mode,
     sections: [{ key: 'k', kind, heading: '', lines: parseBody('k', original) }],
   });
-const leftOutFor = (...reasons) => ({ suggestions: [], leftOut: [{ sectionKey: 'k', reasons }] });
+const createRejection = (...reasons) => ({ suggestions: [], leftOut: [{ sectionKey: 'k', reasons }] });
 
 describe('guided improvement', () => {
   it('restores the original of a dropped sentence, and keeps the other sentences', () => {
@@ -54,7 +54,7 @@ describe('guided improvement', () => {
   });
 
   it('keeps the user’s own asterisks, and removes the model’s', () => {
-    const { suggestions } = screen(
+    const { suggestions } = screenBody(
       'guided',
       'Won five **stars** twice',
       '**Twice** won five **stars**',
@@ -63,11 +63,11 @@ describe('guided improvement', () => {
   });
 
   it.each(['', ' \n', '- Built reports\n'])('asks for no decision on the answer %j', (body) => {
-    expect(screen('guided', '• Built reports', body)).toEqual({ suggestions: [], leftOut: [] });
+    expect(screenBody('guided', '• Built reports', body)).toEqual({ suggestions: [], leftOut: [] });
   });
 
   it('leaves out a body that exceeds a section’s limit', () => {
-    expect(screen('guided', 'Built reports', 'a '.repeat(10_001))).toEqual(leftOutFor('tooLong'));
+    expect(screenBody('guided', 'Built reports', 'a '.repeat(10_001))).toEqual(createRejection('tooLong'));
   });
 });
 
@@ -77,15 +77,15 @@ describe('light tailoring', () => {
 
   it('may reword the summary, under the same guard', () => {
     expect(
-      screen('light', 'An analyst.', 'An analyst who uses Excel.', 'summary').suggestions,
+      screenBody('light', 'An analyst.', 'An analyst who uses Excel.', 'summary').suggestions,
     ).toHaveLength(1);
-    expect(screen('light', 'An analyst.', 'An analyst with a PhD.', 'summary')).toMatchObject(
-      leftOutFor('qualification'),
+    expect(screenBody('light', 'An analyst.', 'An analyst with a PhD.', 'summary')).toMatchObject(
+      createRejection('qualification'),
     );
   });
 
   it('reorders the user’s own lines, with their marks and blank lines', () => {
-    const { suggestions } = screen(
+    const { suggestions } = screenBody(
       'light',
       'Ran reporting.\n\n- One thing\n- Another',
       'Ran reporting.\n• Another\n• One thing',
@@ -106,6 +106,6 @@ describe('light tailoring', () => {
       'Sales:\n• b\nStock:\n• a',
     ],
   ])('is left out when it %s', (_, original, body) => {
-    expect(screen('light', original, body)).toEqual(leftOutFor('beyondLight'));
+    expect(screenBody('light', original, body)).toEqual(createRejection('beyondLight'));
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { preview, rowWith } from './importing';
+import { preview, previewRow } from './importing';
 
 describe('languages', () => {
   test.each([
@@ -30,7 +30,7 @@ describe('languages', () => {
     'mardi 3 mars 2026 à 14h30',
     'martes, 3 de marzo del 2026 a las 14:30',
   ])('“%s” is a day and a time', async (cell) => {
-    expect(await rowWith({ Interview: cell })).toMatchObject({
+    expect(await previewRow({ Interview: cell })).toMatchObject({
       interviews: [{ date: '2026-03-03', time: '14:30' }],
       notes: [],
     });
@@ -54,7 +54,7 @@ test('the day that a card was last moved dates its status', async () => {
     lastMovedAt: '2026-03-19 09:30:00',
     listName: 'rejected',
   };
-  expect(await rowWith(cells)).toMatchObject({
+  expect(await previewRow(cells)).toMatchObject({
     outcome: 'rejected',
     statusDate: '2026-03-19',
     previousStatus: 'applied',
@@ -67,13 +67,13 @@ test.each([
   ['Last date to apply', 'deadline'],
   ['Relance prévue', 'followUpDate'],
 ])('an unlisted heading “%s” over dates is the %s', async (heading, field) => {
-  expect(await rowWith({ [heading]: '2026-03-14' })).toMatchObject({ [field]: '2026-03-14' });
+  expect(await previewRow({ [heading]: '2026-03-14' })).toMatchObject({ [field]: '2026-03-14' });
 });
 
 describe('source, tags and priority', () => {
   test('are read into their fields', async () => {
     expect(
-      await rowWith({ Platform: 'Indeed', Labels: 'remote; Nights, nights', Priorität: '🔥 Hoch' }),
+      await previewRow({ Platform: 'Indeed', Labels: 'remote; Nights, nights', Priorität: '🔥 Hoch' }),
     ).toMatchObject({
       source: 'Indeed',
       tags: ['remote', 'Nights'],
@@ -84,11 +84,11 @@ describe('source, tags and priority', () => {
 
   test('a Source column of addresses is the link', async () => {
     const url = 'https://example.com/jobs/1';
-    expect(await rowWith({ Source: url })).toMatchObject({ url, source: undefined });
+    expect(await previewRow({ Source: url })).toMatchObject({ url, source: undefined });
   });
 
   test('a numbered priority is not guessed', async () => {
-    expect(await rowWith({ Priority: '1' })).toMatchObject({
+    expect(await previewRow({ Priority: '1' })).toMatchObject({
       priority: undefined,
       notes: [{ text: 'Priority: 1' }],
     });

@@ -20,7 +20,7 @@ import {
   rowFormSchema,
 } from '@/domain/importing/tracker/rowForm';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
-import { preview, recordsIn, rowWith } from './importing';
+import { preview, getRecords, previewRow } from './importing';
 
 const COLUMNS = [
   { heading: 'Company', field: 'employer' },
@@ -34,8 +34,8 @@ function getFields({ columns }) {
 }
 
 async function readEditedRow(cells: Record<string, string>, changedValues: object) {
-  const { id } = await rowWith(cells);
-  return rowWith(cells, { corrections: editRow(DRAFT, id, changedValues) });
+  const { id } = await previewRow(cells);
+  return previewRow(cells, { corrections: editRow(DRAFT, id, changedValues) });
 }
 
 describe('assigning a column', () => {
@@ -50,7 +50,7 @@ describe('assigning a column', () => {
 
 describe('a row edit', () => {
   test('stores only the changed values', async () => {
-    const initialValues = getRowFormValues(await rowWith({ Location: 'Leeds' }));
+    const initialValues = getRowFormValues(await previewRow({ Location: 'Leeds' }));
     const submitted = v.parse(rowFormSchema, { ...initialValues, title: 'Nurse', location: '' });
     expect(getChangedValues(submitted, initialValues)).toEqual({ title: 'Nurse', location: '' });
   });
@@ -116,7 +116,7 @@ test('the first answer for dates without a year is twelve months that end after 
 });
 
 test('the answers for dates without a year include the year of the file’s other dates', async () => {
-  const row = await rowWith({ Applied: '2019-08-28' });
+  const row = await previewRow({ Applied: '2019-08-28' });
   expect(getYearEndOptions('2027-01-07', [row])).toContainEqual({
     value: '2019-12-31',
     label: '2019',
@@ -126,11 +126,11 @@ test('the answers for dates without a year include the year of the file’s othe
 describe('a corrected date', () => {
   async function readSavedDates(cells: Record<string, string>, changedValues: object) {
     const changes = buildRowChanges(await readEditedRow(cells, changedValues), new Date());
-    const [{ statusDate, appliedDate }] = recordsIn(changes, 'applications');
+    const [{ statusDate, appliedDate }] = getRecords(changes, 'applications');
     return {
       statusDate,
       appliedDate,
-      events: recordsIn(changes, 'events').map(({ date }) => date),
+      events: getRecords(changes, 'events').map(({ date }) => date),
     };
   }
   const DAY = '2026-03-05';
@@ -168,7 +168,7 @@ describe('a corrected date', () => {
 
 describe('a date of applying in the future', () => {
   test('is questioned', async () => {
-    const { doubts } = await rowWith({ Applied: '2027-11-25' });
+    const { doubts } = await previewRow({ Applied: '2027-11-25' });
     expect(doubts).toEqual(['Applied on 25 Nov 2027? That is in the future.']);
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { preview, rowWith, TODAY } from './importing';
+import { preview, previewRow, TODAY } from './importing';
 
 async function readColumn(cells: string[], choices = {}) {
   const lines = cells.map((cell, index) => `Firm ${index};Nurse;${cell}`);
@@ -34,7 +34,7 @@ test.each([
   '2026-Mar-24',
   '46105',
 ])('%s is 24 March 2026', async (cell) => {
-  expect(await rowWith({ Applied: cell })).toMatchObject({ appliedDate: '2026-03-24', notes: [] });
+  expect(await previewRow({ Applied: cell })).toMatchObject({ appliedDate: '2026-03-24', notes: [] });
 });
 
 test('one date anywhere in the column settles the order for all', async () => {
@@ -70,7 +70,7 @@ test('dates without a year are asked about, and may run over New Year', async ()
 test.each(['31/02/2026', '29 Feb 2026', 'March 2026', '2026-13-01'])(
   '%s is named, and kept in a note',
   async (cell) => {
-    expect(await rowWith({ Status: 'Applied', Applied: cell })).toMatchObject({
+    expect(await previewRow({ Status: 'Applied', Applied: cell })).toMatchObject({
       invalidFields: ['statusDate'],
       remarks: [`Applied “${cell}” isn’t a date, so it goes into a note.`],
       notes: [{ text: `Applied: ${cell}` }],
@@ -79,7 +79,7 @@ test.each(['31/02/2026', '29 Feb 2026', 'March 2026', '2026-13-01'])(
 );
 
 test('words beside a date are kept', async () => {
-  expect(await rowWith({ Applied: '24 Mar 2026, by e-mail' })).toMatchObject({
+  expect(await previewRow({ Applied: '24 Mar 2026, by e-mail' })).toMatchObject({
     appliedDate: '2026-03-24',
     notes: [{ text: 'Applied: 24 Mar 2026, by e-mail' }],
   });
@@ -87,7 +87,7 @@ test('words beside a date are kept', async () => {
 
 test('an interview still to come does not date the status', async () => {
   const cells = { Status: 'Interview', Applied: '2026-12-20', Interview: '2027-02-01 9:30 am' };
-  expect(await rowWith(cells)).toMatchObject({
+  expect(await previewRow(cells)).toMatchObject({
     statusDate: '2026-12-20',
     isDateBorrowed: true,
     interviews: [{ date: '2027-02-01', time: '09:30' }],
@@ -95,9 +95,9 @@ test('an interview still to come does not date the status', async () => {
 });
 
 test('only a role that is merely saved goes without a date', async () => {
-  expect(await rowWith({ Status: 'Wishlist' })).toMatchObject({
+  expect(await previewRow({ Status: 'Wishlist' })).toMatchObject({
     statusDate: TODAY,
     invalidFields: [],
   });
-  expect(await rowWith({ Status: 'Offer' })).toMatchObject({ invalidFields: ['statusDate'] });
+  expect(await previewRow({ Status: 'Offer' })).toMatchObject({ invalidFields: ['statusDate'] });
 });

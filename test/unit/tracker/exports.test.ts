@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { afterEach, expect, test, vi } from 'vitest';
-import { preview, textFile, zipFile } from './importing';
+import { preview, textFile, createZipFile } from './importing';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -62,7 +62,7 @@ test('Huntr’s ZIP, with its HTML description as text', async () => {
     },
   ]);
   const { applications } = await preview(
-    zipFile({
+    createZipFile({
       'USER_CONTACTS_1.csv': 'title,companyName\nRecruiter,Contoso',
       'USER_JOBS_1.csv': jobs,
     }),
@@ -91,11 +91,11 @@ Joiner,Contoso,,,2026-02-03,REJECTED,2026-02-20,Yes,`,
 test('Notion’s ZIP inside a ZIP, taking the unfiltered table', async () => {
   const header = 'Name,Position,Status,Date Applied\n';
   const filtered = `${header}Northwind,Analyst,📞 Phone Screen,"September 30, 2026"\n`;
-  const inner = zipFile({
+  const inner = createZipFile({
     'Jobs 1a2b.csv': filtered,
     'Jobs 1a2b_all.csv': `${filtered}Fabrikam,Nurse,👻 Ghosted,"May 1, 2026 3:00 PM (GMT+1)"`,
   });
-  const { applications } = await preview(zipFile({ 'ExportBlock-1a-Part-1.zip': inner.bytes }));
+  const { applications } = await preview(createZipFile({ 'ExportBlock-1a-Part-1.zip': inner.bytes }));
   expect(applications).toMatchObject([
     { employer: 'Northwind', status: 'interviewing', appliedDate: '2026-09-30' },
     { employer: 'Fabrikam', outcome: 'noReply', appliedDate: '2026-05-01', notes: [] },
@@ -115,7 +115,7 @@ const LINKEDIN = {
 };
 
 test.each([
-  ['ZIP', zipFile({ ...LINKEDIN, 'Connections.csv': new Uint8Array([0xff, 0]) })],
+  ['ZIP', createZipFile({ ...LINKEDIN, 'Connections.csv': new Uint8Array([0xff, 0]) })],
   ['files, chosen together', Object.entries(LINKEDIN).map(([name, text]) => textFile(text, name))],
 ])('LinkedIn’s %s', async (_name, source) => {
   const { rows, open } = await preview(source);
@@ -140,7 +140,7 @@ test.each([
     textFile('Company Name,Title,Started On\nNorthwind,Analyst,Jan 2020'),
     /No applications were found/,
   ],
-  ['LinkedIn’s ZIP without jobs', zipFile({ 'Profile.csv': 'a,b\n1,2' }), /holds no list/],
+  ['LinkedIn’s ZIP without jobs', createZipFile({ 'Profile.csv': 'a,b\n1,2' }), /holds no list/],
   ['too many rows', textFile(`Company,Role\n${'a,b\n'.repeat(10_001)}`), /more than 10,000 rows/],
   ['too many columns', textFile(`${'a,'.repeat(300)}\n${'b,'.repeat(300)}`), /200 columns/],
 ])('%s is refused with the cause', async (_name, file, message) => {

@@ -6,7 +6,7 @@ import {
 } from '@/domain/importing/tracker/importPlan';
 import { getContentHash } from '@/domain/importing/tracker/matching/rowIds';
 import { addDifferences } from '@/domain/importing/tracker/updates/rowUpdates';
-import { preview, recordsIn } from './importing';
+import { preview, getRecords } from './importing';
 
 const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job ID,Salary';
 
@@ -14,7 +14,7 @@ const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job 
 function createAccount() {
   const changes = [];
   const read = (path: string) => {
-    const records = recordsIn(changes, path);
+    const records = getRecords(changes, path);
     return [...new Map(records.map((record) => [record.id, record])).values()];
   };
   const readDetails = (id: string) => ({

@@ -8,7 +8,7 @@ export const TODAY = '2027-01-07';
 
 export const textFile = (text: string, name = 'jobs.csv') => ({ name, bytes: strToU8(text) });
 
-export function zipFile(members: Record<string, string | Uint8Array>, name = 'export.zip') {
+export function createZipFile(members: Record<string, string | Uint8Array>, name = 'export.zip') {
   const entries = Object.entries(members).map(([path, content]) => [
     path,
     typeof content === 'string' ? strToU8(content) : content,
@@ -33,12 +33,12 @@ export async function preview(source, { choices: chosen = {}, corrections = {}, 
 }
 
 /** The preview of a sheet with one row: an analyst at Northwind, and these cells. */
-export async function rowWith(cells: Record<string, string>, options = {}) {
+export async function previewRow(cells: Record<string, string>, options = {}) {
   const sheet = Papa.unparse([{ Company: 'Northwind', Role: 'Analyst', ...cells }]);
   const { rows } = await preview(sheet, options);
   return { ...rows[0], ...rows[0].application };
 }
 
-export function recordsIn(changes, collection: string) {
+export function getRecords(changes, collection: string) {
   return changes.filter(({ path }) => path.endsWith(collection)).map(({ record }) => record);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { createWorkbook } from '../../../dev/bench/records/workbook';
+import { createWorkbook } from '~/dev/bench/records/workbook';
 import { CSV_COLUMNS } from '@/domain/backup/csvColumns';
 import { ImportError } from '@/domain/importing/files/importError';
 import { canImport } from '@/domain/importing/tracker/previewRows';
@@ -26,7 +26,7 @@ const cell = fc.oneof(
   fc.tuple(fragment, fc.nat(3000)).map(([part, count]) => part.repeat(count)),
 );
 
-async function previewOrRefusal(source, options?) {
+async function tryPreview(source, options?) {
   try {
     return await preview(source, options);
   } catch (error) {
@@ -38,7 +38,7 @@ async function previewOrRefusal(source, options?) {
 test('any text is read or refused in plain words', async () => {
   const text = fc.array(cell).map((parts) => parts.join(''));
   await fc.assert(
-    fc.asyncProperty(text, async (each) => void (await previewOrRefusal(each))),
+    fc.asyncProperty(text, async (each) => void (await tryPreview(each))),
     RUNS,
   );
 });
@@ -52,7 +52,7 @@ test('a workbook damaged at any byte is read or refused in plain words', async (
   });
   await fc.assert(
     fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(255), async (index, byte) => {
-      await previewOrRefusal({ name, bytes: bytes.with(index, byte) });
+      await tryPreview({ name, bytes: bytes.with(index, byte) });
     }),
     RUNS,
   );
@@ -70,7 +70,7 @@ test('whatever the cells hold, a row that can be ticked saves only valid records
 
   await fc.assert(
     fc.asyncProperty(sheets, async (sheet) => {
-      const { rows } = await previewOrRefusal(Papa.unparse(sheet), { corrections });
+      const { rows } = await tryPreview(Papa.unparse(sheet), { corrections });
       for (const row of rows.filter(canImport)) {
         savedRows += 1;
         for (const { path, record } of buildRowChanges(row, new Date())) {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { describeDuplicate, describeInvalidFields } from '@/domain/importing/tracker/previewRows';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
-import { preview, recordsIn, rowWith } from './importing';
+import { preview, getRecords, previewRow } from './importing';
 
 const SHEET = `Company,Job Title,Status,Date Applied,Link
 Northwind,Data Analyst,Final Round,2026-03-24,https://jobs.example/1
@@ -45,7 +45,7 @@ test.each([
 describe('nothing is dropped', () => {
   test('a column with no field, and a cell that does not fit its own, go into a note', async () => {
     const cells = { '#': '1', Notes: 'Ring back', Sector: 'Retail', Link: 'javascript:alert(1)' };
-    expect(await rowWith(cells)).toMatchObject({
+    expect(await previewRow(cells)).toMatchObject({
       url: undefined,
       notes: [{ text: 'Ring back' }, { text: 'Sector: Retail\nLink: javascript:alert(1)' }],
       remarks: [expect.stringContaining('isn’t a web address')],
@@ -55,7 +55,7 @@ describe('nothing is dropped', () => {
   test.each(['Notes', 'Job description'])(
     'overlong text in %s is split over notes',
     async (heading) => {
-      const { notes, postingText } = await rowWith({ [heading]: `a${'🚀'.repeat(12_000)}` });
+      const { notes, postingText } = await previewRow({ [heading]: `a${'🚀'.repeat(12_000)}` });
       const texts = notes.map(({ text }) => text);
       expect(texts.join('').match(/🚀/g)).toHaveLength(12_000);
       expect([...texts, postingText].every((text) => text.isWellFormed())).toBe(true);
@@ -85,7 +85,7 @@ test.each([
   ],
   [{ 'Contact email': 'hr@nw.example' }, { name: 'hr@nw.example', email: 'hr@nw.example' }],
 ])('a contact from %j', async (cells, contact) => {
-  expect(await rowWith(cells)).toMatchObject({ contacts: [contact], notes: [] });
+  expect(await previewRow(cells)).toMatchObject({ contacts: [contact], notes: [] });
 });
 
 test('an edit mends one row, and one answer mends all that lack the same thing', async () => {
@@ -127,7 +127,7 @@ describe('duplicates', () => {
 
   test('a row that was saved is known again, even once renamed', async () => {
     const [first] = (await preview(SHEET)).rows;
-    const [application] = recordsIn(buildRowChanges(first, new Date()), 'applications');
+    const [application] = getRecords(buildRowChanges(first, new Date()), 'applications');
     const again = await preview(SHEET.replaceAll(',', ';'), {
       saved: [{ ...application, title: 'Other' }],
     });
@@ -136,11 +136,11 @@ describe('duplicates', () => {
 });
 
 describe('the timeline', () => {
-  const eventsOf = async (cells) =>
-    recordsIn(buildRowChanges(await rowWith(cells), new Date()), 'events');
+  const importEvents = async (cells) =>
+    getRecords(buildRowChanges(await previewRow(cells), new Date()), 'events');
 
   test('keeps every real date', async () => {
-    const events = await eventsOf({
+    const events = await importEvents({
       'Date saved': '2026-02-20',
       Applied: '2026-03-01',
       Interview: '2026-03-10',
@@ -162,19 +162,19 @@ describe('the timeline', () => {
   });
 
   test('keeps the sheet’s own word, and owns up to a borrowed date', async () => {
-    const [, last] = await eventsOf({ Applied: '2026-03-01', Status: 'Final Round' });
+    const [, last] = await importEvents({ Applied: '2026-03-01', Status: 'Final Round' });
     expect(last.note).toMatch(/^Imported as “Final Round”\. The file gave no date/);
   });
 
   test('dates applying by the day applied, not by the row’s last edit', async () => {
-    const events = await eventsOf({ Applied: '2026-03-01', 'Last updated': '2026-06-01' });
+    const events = await importEvents({ Applied: '2026-03-01', 'Last updated': '2026-06-01' });
     expect(events).toMatchObject([{ to: 'applied', date: '2026-03-01' }]);
   });
 });
 
 test('semicolons and line breaks inside quoted cells do not change the delimiter', async () => {
   const notes = 'SQL; Excel; R\n'.repeat(10).trim();
-  expect(await rowWith({ Notes: notes })).toMatchObject({ notes: [{ text: notes }] });
+  expect(await previewRow({ Notes: notes })).toMatchObject({ notes: [{ text: notes }] });
 });
 
 test('an employer named Total is not taken for a summary row', async () => {

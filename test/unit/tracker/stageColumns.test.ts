@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { formatStatusQuestion } from '@/domain/importing/tracker/questions';
-import { preview, rowWith } from './importing';
+import { preview, previewRow } from './importing';
 
 const APPLIED_CELLS = { 'Date applied': '2026-03-01' };
 
@@ -18,43 +18,43 @@ describe('tick columns', () => {
     ['Accepted (Y/N)', 'accepted'],
     ['Offer declined', 'declined'],
   ])('a tick under “%s” gives %s', async (heading, expected) => {
-    const { status, outcome } = await rowWith({ ...APPLIED_CELLS, [heading]: 'x' });
+    const { status, outcome } = await previewRow({ ...APPLIED_CELLS, [heading]: 'x' });
     expect(outcome ?? status).toBe(expected);
   });
 
   test.each(['Offers sponsorship', 'Interview prep', 'Test required', 'Onsite', 'Heard back?'])(
     'a tick under “%s” does not change the status',
     async (heading) => {
-      expect((await rowWith({ ...APPLIED_CELLS, [heading]: 'Yes' })).status).toBe('applied');
+      expect((await previewRow({ ...APPLIED_CELLS, [heading]: 'Yes' })).status).toBe('applied');
     },
   );
 
   test('“Onsite” is an interview round beside another interview column', async () => {
-    const row = await rowWith({ ...APPLIED_CELLS, 'Coding challenge': '', Onsite: 'yes' });
+    const row = await previewRow({ ...APPLIED_CELLS, 'Coding challenge': '', Onsite: 'yes' });
     expect(row.status).toBe('interviewing');
   });
 
   test('a phone number beside an interview column is not an interview date', async () => {
-    const row = await rowWith({ Interview: '', Contact: 'Ana', Phone: '06 12 34 56 78' });
+    const row = await previewRow({ Interview: '', Contact: 'Ana', Phone: '06 12 34 56 78' });
     expect(row.contacts).toMatchObject([{ phone: '06 12 34 56 78' }]);
   });
 
   test('a ticked “Applied?” takes its date from the date column', async () => {
-    const row = await rowWith({ Date: '2026-03-01', 'Applied?': 'TRUE' });
+    const row = await previewRow({ Date: '2026-03-01', 'Applied?': 'TRUE' });
     expect(row).toMatchObject({ status: 'applied', appliedDate: '2026-03-01' });
   });
 
   test('an unticked “Applied?” keeps a dated row saved', async () => {
-    const row = await rowWith({ Date: '2026-03-01', 'Applied?': 'FALSE' });
+    const row = await previewRow({ Date: '2026-03-01', 'Applied?': 'FALSE' });
     expect(row).toMatchObject({ status: 'saved', notes: [{ text: 'Date: 2026-03-01' }] });
   });
 
   test('a tick overrides a vague status word', async () => {
-    expect((await rowWith({ Status: 'Pending', Interview: 'Yes' })).status).toBe('interviewing');
+    expect((await previewRow({ Status: 'Pending', Interview: 'Yes' })).status).toBe('interviewing');
   });
 
   test('a tick that contradicts a definite status word is reported', async () => {
-    const { doubts } = await rowWith({ Status: 'Applied', Offer: 'Yes' });
+    const { doubts } = await previewRow({ Status: 'Applied', Offer: 'Yes' });
     expect(doubts).toEqual(['Its status is Applied, but “Offer” says that it went further.']);
   });
 });
@@ -89,10 +89,10 @@ describe('a “Last updated” column', () => {
   const CELLS = { ...APPLIED_CELLS, 'Last updated': '2026-06-20' };
 
   test('does not replace the date of the stage', async () => {
-    expect((await rowWith({ ...CELLS, Status: 'Applied' })).statusDate).toBe('2026-03-01');
+    expect((await previewRow({ ...CELLS, Status: 'Applied' })).statusDate).toBe('2026-03-01');
   });
 
   test('dates a status that has no date of its own', async () => {
-    expect((await rowWith({ ...CELLS, Status: 'Rejected' })).statusDate).toBe('2026-06-20');
+    expect((await previewRow({ ...CELLS, Status: 'Rejected' })).statusDate).toBe('2026-06-20');
   });
 });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeUnknownStatuses } from '@/domain/importing/tracker/questions';
 import { readStatusPhrase, recogniseStatus } from '@/domain/importing/tracker/statusWords';
-import { preview, rowWith } from './importing';
+import { preview, previewRow } from './importing';
 
 const WORDS = {
   saved:
@@ -78,12 +78,12 @@ test.each([
 });
 
 test('“Pending” beside an empty date of applying is questioned', async () => {
-  const { doubts } = await rowWith({ Status: 'Pending', 'Date applied': '' });
+  const { doubts } = await previewRow({ Status: 'Pending', 'Date applied': '' });
   expect(doubts).toEqual(['It has no date of applying. Have you applied?']);
 });
 
 test('a row whose status is a guess says so', async () => {
-  const { doubts } = await rowWith({ Status: 'Interview postponed' });
+  const { doubts } = await previewRow({ Status: 'Interview postponed' });
   expect(doubts).toEqual(['Its status is a guess from “Interview postponed”.']);
 });
 
@@ -111,7 +111,7 @@ test.each([
   [{ Status: 'Applied', 'Interview date': '2026-03-09' }, { status: 'applied' }],
   [{ Status: 'Applied', 'Next step': 'Interview', State: 'Ohio' }, { status: 'applied' }],
 ])('%j', async (cells, expected) => {
-  expect(await rowWith(cells)).toMatchObject(expected);
+  expect(await previewRow(cells)).toMatchObject(expected);
 });
 
 test('an unknown word is asked about and kept, and one answer covers all its spellings', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { readWorkbook } from '@/domain/importing/tracker/workbook/readWorkbook';
-import { createWorkbook } from '../../../dev/bench/records/workbook';
-import { preview, zipFile } from './importing';
+import { createWorkbook } from '~/dev/bench/records/workbook';
+import { preview, createZipFile } from './importing';
 
 test('dates, numbers and tick boxes come in as Excel shows them', async () => {
   const { applications, rows, open } = await preview(
@@ -104,7 +104,7 @@ test('a large workbook is read whole on a device where every step is slow', () =
 
 describe('cell values', () => {
   function readCells(cells: string, { properties = '', strings = '', format = '' } = {}) {
-    const file = zipFile({
+    const file = createZipFile({
       'xl/workbook.xml': `<workbook>${properties}<sheets><sheet name="A" r:id="r1"/></sheets></workbook>`,
       'xl/_rels/workbook.xml.rels':
         '<Relationships><Relationship Id="r1" Target="/xl/a.xml"/></Relationships>',
@@ -149,6 +149,6 @@ describe('cell values', () => {
 });
 
 test('a workbook with its parts missing is called damaged', async () => {
-  const file = zipFile({ 'xl/workbook.xml': '<workbook' }, 'jobs.xlsx');
+  const file = createZipFile({ 'xl/workbook.xml': '<workbook' }, 'jobs.xlsx');
   await expect(preview(file)).rejects.toThrow(/“jobs.xlsx” is damaged/);
 });

@@ -1,4 +1,4 @@
-import { bodyLines } from '@/domain/cv/body';
+import { parseBodyLines } from '@/domain/cv/body';
 import { getEvidenceDetails, evidenceTitle } from '@/domain/evidence/describe';
 import { findFigures, isSameFigure, type Figure } from '@/domain/figures/findFigures';
 import type { Evidence } from '@/types/evidence.types';
@@ -31,7 +31,7 @@ export function parseText(text: string): ParsedText {
 }
 
 export function createSentenceSources(text: string, item?: Evidence): Source[] {
-  return bodyLines(text)
+  return parseBodyLines(text)
     .flatMap((line) => splitSentences(line.text))
     .map((sentence) => ({ ...parseText(sentence), item, isHeading: false }));
 }

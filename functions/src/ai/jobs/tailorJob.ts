@@ -1,6 +1,6 @@
 import { buildSections } from '@/domain/cv/buildSections';
-import { sizeProblem } from '@/domain/cv/limits';
-import { tailoredCopyChanges } from '@/domain/cv/tailoredCopy';
+import { getSizeError } from '@/domain/cv/limits';
+import { buildTailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { insertRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { JobRequest } from '@/types/ai.types';
@@ -40,7 +40,7 @@ async function readCopyChanges(
   );
   const replacedCvs = linkedCvs.filter((cv) => cv !== undefined);
   const { defaultSettings } = copy;
-  return tailoredCopyChanges({
+  return buildTailoredCopyChanges({
     ...source,
     id: cvId,
     application,
@@ -66,7 +66,7 @@ export function createTailorJob(request: TailorRequest): Job {
       const { profile, evidence } = context;
       const sections =
         base?.sections ?? buildSections(profile, evidence, copy?.defaultSettings.language);
-      if (sizeProblem(sections)) return { failure: 'tooLong' };
+      if (getSizeError(sections)) return { failure: 'tooLong' };
 
       const { suggestions, leftOut } = await suggestRewrites(askModel, context, sections, mode);
       if (suggestions.length === 0)

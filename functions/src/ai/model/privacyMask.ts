@@ -12,23 +12,23 @@ const LABEL_FIELDS = new Set(['task', 'kind', 'ref', 'coverage', 'status']);
 const SUBSCRIBER_DIGITS = 9;
 const SHORTEST_PHONE = 6;
 
-function wholeWords(text: string): string {
+function buildWholeWordPattern(text: string): string {
   const literal = escapePattern(text).replace(/\s+/g, '\\s+');
   // Scripts without case, such as Chinese, put no space around a name.
   return String.raw`(?<![\p{LC}\d])${literal}(?![\p{LC}\d])`;
 }
 
-function phonePatterns(phone: string): string[] {
+function buildPhonePatterns(phone: string): string[] {
   const digits = phone.match(/\d/g) ?? [];
   if (digits.length < SHORTEST_PHONE) return [];
   const gap = '[ ().-]{0,3}';
   return [String.raw`[+(]{0,2}(?:\d${gap}){0,6}${digits.slice(-SUBSCRIBER_DIGITS).join(gap)}`];
 }
 
-function privatePatterns({ name, email, phone, links }: Profile): string[] {
+function buildPrivatePatterns({ name, email, phone, links }: Profile): string[] {
   const addresses = links.map((link) => link.replace(/^https?:\/\/(www\.)?|\/$/g, ''));
   const literals = [email, ...addresses, name].filter((text) => text !== undefined);
-  return [...literals.map(wholeWords), ...phonePatterns(phone ?? '')];
+  return [...literals.map(buildWholeWordPattern), ...buildPhonePatterns(phone ?? '')];
 }
 
 function mapTexts<Value>(value: Value, change: (text: string) => string): Value {
@@ -48,7 +48,7 @@ function toTitleCase(word: string): string {
 function getNamePartPatterns(name: string): string[] {
   const parts = name.match(/\p{LC}[\p{L}\p{M}'’]+/gu) ?? [];
   const spellings = parts.flatMap((part) => [part, toTitleCase(part), part.toUpperCase()]);
-  return [...new Set(spellings)].filter((text) => text !== text.toLowerCase()).map(wholeWords);
+  return [...new Set(spellings)].filter((text) => text !== text.toLowerCase()).map(buildWholeWordPattern);
 }
 
 /**
@@ -58,7 +58,7 @@ function getNamePartPatterns(name: string): string[] {
 export function createPrivacyMask(profile: Profile | undefined): PrivacyMask {
   const patterns = [
     // Text that already looks like a placeholder is masked too, so that it is restored unchanged.
-    new RegExp([MARK, ...(profile ? privatePatterns(profile) : [])].join('|'), 'giu'),
+    new RegExp([MARK, ...(profile ? buildPrivatePatterns(profile) : [])].join('|'), 'giu'),
     ...getNamePartPatterns(profile?.name ?? '').map((pattern) => new RegExp(pattern, 'gu')),
   ];
   const maskedTexts: string[] = [];

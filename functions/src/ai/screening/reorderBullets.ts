@@ -1,4 +1,4 @@
-import { bodyLines, readLine } from '@/domain/cv/body';
+import { parseBodyLines, readLine } from '@/domain/cv/body';
 
 /**
  * Returns `original` with its bullets in the order of `answer`, or `undefined` if `answer` changes
@@ -6,7 +6,7 @@ import { bodyLines, readLine } from '@/domain/cv/body';
  */
 export function reorderBullets(original: string, answer: string): string | undefined {
   const lines = original.split('\n');
-  const answerLines = bodyLines(answer);
+  const answerLines = parseBodyLines(answer);
 
   // A bullet moves only within its own list, never past a paragraph.
   let paragraphCount = 0;

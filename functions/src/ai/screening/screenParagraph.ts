@@ -1,4 +1,4 @@
-import { bulletLine, oneLine } from '@/domain/cv/body';
+import { formatBulletLine, joinBodyLines } from '@/domain/cv/body';
 import type { CvSection } from '@/types/cv.types';
 import { MAX_LETTER_LENGTH } from '@/types/letter.types';
 import type { CheckText } from '../guard/createGuard';
@@ -12,12 +12,12 @@ import { screenLines } from './screenLines';
 export function screenParagraph(section: CvSection, body: string, checkText: CheckText): Screening {
   const { key, lines } = section;
   const kind = lines[0]?.kind;
-  const text = oneLine(body);
+  const text = joinBodyLines(body);
   if (text === '') return { suggestions: [], leftOut: [] };
   if (text.length > MAX_LETTER_LENGTH)
     return { suggestions: [], leftOut: [{ sectionKey: key, reasons: ['tooLong'] }] };
 
-  const { edits, droppedLines } = screenLines(lines, kind ? bulletLine(text) : text, checkText);
+  const { edits, droppedLines } = screenLines(lines, kind ? formatBulletLine(text) : text, checkText);
   return createSuggestion(section, {
     droppedLines,
     edits: edits.map((edit) => ({ ...edit, lineId: key, kind })),

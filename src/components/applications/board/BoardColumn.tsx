@@ -37,9 +37,9 @@ export function BoardColumn({
   dropTarget,
 }: Props): ReactElement {
   const palette = usePalette();
-  const { ink, tint } = palette.tones[STATUS_STYLES[status].tone];
+  const { foreground, tint } = palette.tones[STATUS_STYLES[status].tone];
   const borderStyle = dropTarget?.isAllowed
-    ? [styles.dropTarget, { borderColor: ink, backgroundColor: tint }]
+    ? [styles.dropTarget, { borderColor: foreground, backgroundColor: tint }]
     : { borderColor: palette.outlineVariant };
   return (
     <View role="group" aria-label={STATUS_LABELS[status]} style={[styles.column, borderStyle]}>

@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function PriorityFlag({ priority }: Props): ReactElement {
-  const color = usePalette().tones[priority === 'high' ? 'primary' : 'neutral'].ink;
+  const color = usePalette().tones[priority === 'high' ? 'primary' : 'neutral'].foreground;
   return (
     <View style={styles.flag}>
       <Icon source={priority === 'low' ? 'flag-outline' : 'flag'} size={16} color={color} />

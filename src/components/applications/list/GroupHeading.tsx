@@ -21,7 +21,7 @@ export function GroupHeading({ status, count }: Props): ReactElement {
   const { icon, tone } = STATUS_STYLES[status];
   return (
     <View style={[arrange.row, styles.heading]}>
-      <Icon source={icon} size={18} color={usePalette().tones[tone].ink} />
+      <Icon source={icon} size={18} color={usePalette().tones[tone].foreground} />
       <Heading variant="titleSmall">{STATUS_LABELS[status]}</Heading>
       <Muted>{count.toLocaleString('en')}</Muted>
       {status === 'offer' && count > 1 && (

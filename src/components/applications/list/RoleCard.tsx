@@ -48,7 +48,7 @@ export const RoleCard = memo(function RoleCard({
       ]}
     >
       <View
-        style={[styles.stripe, { backgroundColor: palette.tones[STATUS_STYLES[status].tone].ink }]}
+        style={[styles.stripe, { backgroundColor: palette.tones[STATUS_STYLES[status].tone].foreground }]}
       />
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}

@@ -23,7 +23,7 @@ export function StepLine({ application, clock, isCompact }: Props): ReactNode {
   const step = createSummaryStepFinder(clock)(application);
   if (!step) return null;
   const { icon, tone } = getStepStyle(step, clock.today);
-  const color = tones[tone].ink;
+  const color = tones[tone].foreground;
   return (
     <View style={styles.line}>
       {!isCompact && <Icon source={icon} size={16} color={color} />}

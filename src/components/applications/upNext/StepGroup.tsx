@@ -29,7 +29,7 @@ export function StepGroup({
   ...listProps
 }: Props): ReactElement {
   const { label, tone } = GROUP_HEADINGS[name];
-  const color = usePalette().tones[tone].ink;
+  const color = usePalette().tones[tone].foreground;
   const [pageCount, setPageCount] = useState(0);
   const visibleSteps = steps.slice(0, collapsedCount + pageCount * STEP_PAGE_SIZE);
   const hiddenCount = steps.length - visibleSteps.length;

@@ -34,7 +34,7 @@ export function UpNextRow({ step, today, isDense, onMove }: Props): ReactElement
   return (
     <View style={styles.row}>
       <Touchable onPress={openStep} style={styles.content}>
-        {!isDense && <Icon source={icon} size={20} color={tones[tone].ink} />}
+        {!isDense && <Icon source={icon} size={20} color={tones[tone].foreground} />}
         <View style={arrange.fill}>
           <Text variant={isDense ? 'bodySmall' : 'bodyMedium'}>{title}</Text>
           <Muted variant="bodySmall" numberOfLines={1}>

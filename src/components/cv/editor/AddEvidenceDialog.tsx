@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { withIds } from '@/domain/cv/evidenceChoices';
-import { sizeProblem } from '@/domain/cv/limits';
+import { toggleIds } from '@/domain/cv/evidenceChoices';
+import { getSizeError } from '@/domain/cv/limits';
 import { addEvidence, createVisibilityCheck } from '@/domain/cv/unusedEvidence';
 import type { DocumentEditing } from '@/hooks/lines/useLineEditor';
 import { notify } from '@/hooks/feedback';
@@ -36,7 +36,7 @@ export function AddEvidenceDialog({
   const selectedItems = unusedItems.filter(({ id }) => selectedIds.includes(id));
 
   const addSelectedItems = (): void => {
-    const sizeError = sizeProblem(addEvidence(sections, selectedItems, language));
+    const sizeError = getSizeError(addEvidence(sections, selectedItems, language));
     setError(sizeError);
     if (sizeError) return;
     editSections((current) => addEvidence(current, selectedItems, language));
@@ -73,7 +73,7 @@ export function AddEvidenceDialog({
         evidence={unusedItems}
         allEvidence={evidence}
         isSelected={(id) => selectedIds.includes(id)}
-        onSelect={(ids, isSelected) => setSelectedIds(withIds(selectedIds, ids, isSelected))}
+        onSelect={(ids, isSelected) => setSelectedIds(toggleIds(selectedIds, ids, isSelected))}
       />
     </Dialog>
   );

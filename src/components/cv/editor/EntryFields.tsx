@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { problemWith } from '@/domain/cv/limits';
+import { getValidationError } from '@/domain/cv/limits';
 import { arrange } from '@/styles/arrange';
 import { cvEntrySchema, type CvEntry, type CvSection, type SectionKind } from '@/types/cv.types';
 import { Input } from '../../forms/Input';
@@ -36,7 +36,7 @@ export function EntryFields({ autoFocus, ...props }: Props): ReactElement {
     <Input
       label={label}
       value={entry[name] ?? ''}
-      error={problemWith(cvEntrySchema.entries[name], entry[name])}
+      error={getValidationError(cvEntrySchema.entries[name], entry[name])}
       readOnly={readOnly}
       autoCapitalize="words"
       autoFocus={autoFocus && name === 'title'}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { problemWith } from '@/domain/cv/limits';
+import { getValidationError } from '@/domain/cv/limits';
 import { formatContactDetails } from '@/domain/evidence/describe';
 import type { EditSettings } from '@/hooks/cv/useCvEditor';
 import { cvSchema } from '@/types/cv.types';
@@ -36,7 +36,7 @@ export const HeadlinePanel = memo(function HeadlinePanel({
         label="Headline"
         hint="A change here is for this CV only."
         value={headline ?? profileHeadline}
-        error={problemWith(cvSchema.entries.headline, headline)}
+        error={getValidationError(cvSchema.entries.headline, headline)}
         readOnly={readOnly}
         lines={1}
         submitBehavior="blurAndSubmit"

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { problemWith } from '@/domain/cv/limits';
+import { getValidationError } from '@/domain/cv/limits';
 import type { EditSettings } from '@/hooks/cv/useCvEditor';
 import { cvSchema } from '@/types/cv.types';
 import { Input } from '../../forms/Input';
@@ -24,7 +24,7 @@ export const NamePanel = memo(function NamePanel({
         label="CV name"
         hint="Recruiters see this as the file’s name."
         value={inputText.trim() === name ? inputText : name}
-        error={problemWith(cvSchema.entries.name, name)}
+        error={getValidationError(cvSchema.entries.name, name)}
         readOnly={readOnly}
         lines={1}
         submitBehavior="blurAndSubmit"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { headingLabel, sectionLabel } from '@/domain/cv/describeSection';
-import { groupKey, groupSections, moveGroup, moveSection } from '@/domain/cv/outline';
+import { getGroupKey, groupSections, moveGroup, moveSection } from '@/domain/cv/outline';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { radius, space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
@@ -75,7 +75,7 @@ export function ReorderDialog({ sections, editSections, readOnly, onClose }: Pro
     >
       <View style={styles.list}>
         {groups.map((group, groupIndex) => (
-          <View key={groupKey(group)} style={[styles.group, { backgroundColor }]}>
+          <View key={getGroupKey(group)} style={[styles.group, { backgroundColor }]}>
             <ReorderRow
               label={headingLabel(group[0].heading)}
               variant="titleSmall"

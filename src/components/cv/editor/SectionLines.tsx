@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { getDefaultLineKind } from '@/domain/cv/buildSections';
 import { sectionLabel } from '@/domain/cv/describeSection';
-import { problemWith } from '@/domain/cv/limits';
+import { getValidationError } from '@/domain/cv/limits';
 import { appendEmptyLine } from '@/domain/lines/typing';
 import { space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
@@ -48,7 +48,7 @@ export const SectionLines = memo(function SectionLines({
       label={`${label} text`}
       placeholder={PLACEHOLDERS[section.kind]}
       autoFocus={autoFocus}
-      error={problemWith(cvSectionSchema.entries.lines, section.lines)}
+      error={getValidationError(cvSectionSchema.entries.lines, section.lines)}
       flags={flags}
       getRequirements={section.kind === 'summary' ? undefined : getRequirements}
     >

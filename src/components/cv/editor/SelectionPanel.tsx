@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizeProblem } from '@/domain/cv/limits';
+import { getSizeError } from '@/domain/cv/limits';
 import { describeSelection, proposeSelection, revertSelection } from '@/domain/cv/proposeSelection';
 import type { Relevance } from '@/domain/cv/relevance';
 import { notify } from '@/hooks/feedback';
@@ -33,7 +33,7 @@ export const SelectionPanel = memo(function SelectionPanel({
 
   const applyProposal = (original: CvSection[]): CvSection[] => {
     const proposed = proposeSelection(original, relevance, editing);
-    const sizeError = sizeProblem(proposed);
+    const sizeError = getSizeError(proposed);
     setIsApplied(sizeError === undefined);
     if (sizeError !== undefined || sameJson(proposed, original)) {
       notify(sizeError ?? 'The most relevant lines already come first.');

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { groupKey, groupSections } from '@/domain/cv/outline';
+import { getGroupKey, groupSections } from '@/domain/cv/outline';
 import { findUnusedLines } from '@/domain/cv/unusedEvidence';
 import type { Career } from '@/hooks/cv/useCareer';
 import type { CvEditing } from '@/hooks/cv/useCvEditor';
@@ -79,7 +79,7 @@ export function TextPane({
           <UnusedLinesContext value={unusedLines}>
             {groups.map((group, index) => (
               <SectionCard
-                key={groupKey(group)}
+                key={getGroupKey(group)}
                 sections={group}
                 newKey={newKey}
                 isFirst={index === 0}

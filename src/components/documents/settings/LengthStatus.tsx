@@ -40,7 +40,7 @@ export function LengthStatus({
     <View style={[arrange.actions, styles.status]}>
       <View style={[arrange.row, styles.message]}>
         {advice.kind === 'tooLong' && (
-          <Icon source="alert-outline" size={20} color={tones.warning.ink} />
+          <Icon source="alert-outline" size={20} color={tones.warning.foreground} />
         )}
         <Text variant="bodyMedium" style={arrange.fill}>
           {advice.message}

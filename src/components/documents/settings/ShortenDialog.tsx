@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sectionLabel } from '@/domain/cv/describeSection';
-import { withIds } from '@/domain/cv/evidenceChoices';
+import { toggleIds } from '@/domain/cv/evidenceChoices';
 import { countExcessWithout, hideLines, proposeLinesToHide } from '@/domain/documents/shortening';
 import type { EditSections } from '@/hooks/lines/useLineEditor';
 import { usePalette } from '@/styles/theme';
@@ -52,7 +52,7 @@ export function ShortenDialog({ cv, candidates, editSections, onClose }: Props):
             variant="labelLarge"
             style={[
               styles.result,
-              { color: tones[excessLineCount > 0 ? 'warning' : 'success'].ink },
+              { color: tones[excessLineCount > 0 ? 'warning' : 'success'].foreground },
             ]}
           >
             {excessLineCount > 0
@@ -78,7 +78,7 @@ export function ShortenDialog({ cv, candidates, editSections, onClose }: Props):
             label={text}
             labelVariant="bodyMedium"
             checked={!hiddenIds.includes(id)}
-            onChange={(isChecked) => setHiddenIds(withIds(hiddenIds, [id], !isChecked))}
+            onChange={(isChecked) => setHiddenIds(toggleIds(hiddenIds, [id], !isChecked))}
           >
             <Muted variant="bodySmall" numberOfLines={1}>
               {labelsByLineId.get(id)}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KIND_LABELS } from '@/domain/evidence/describe';
-import { blankForm, formOf, type EvidenceForm } from '@/domain/evidence/evidenceForm';
-import { evidenceFormSchema } from '@/domain/evidence/readForm';
+import { createBlankForm, getFormValues, type EvidenceForm } from '@/domain/evidence/evidenceForm';
+import { createEvidenceFormSchema } from '@/domain/evidence/readForm';
 import {
   convertToEvidence,
   type PreviewItem,
@@ -46,8 +46,8 @@ function copyAcrossKinds(values: EvidenceForm): EvidenceForm {
 export function ItemDialog({ item, text, items, onSubmit, onSkip, onClose }: Props): ReactElement {
   const record = item && convertToEvidence(item);
   const editor = usePreviewForm(
-    evidenceFormSchema({ others: [], isNew: !item }),
-    copyAcrossKinds(record ? formOf(record) : blankForm({ text })),
+    createEvidenceFormSchema({ others: [], isNew: !item }),
+    copyAcrossKinds(record ? getFormValues(record) : createBlankForm({ text })),
     (entry) => onSubmit(entry.items),
     { validateOnMount: item?.validationMessage !== undefined },
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { profileFormOf, profileFormSchema } from '@/domain/evidence/profileForm';
+import { getProfileValues, profileFormSchema } from '@/domain/evidence/profileForm';
 import type { ProfilePreview } from '@/domain/importing/career/preview/careerPreview';
 import { usePreviewForm } from '@/hooks/importing/usePreviewForm';
 import type { ProfileFields } from '@/types/profile.types';
@@ -17,7 +17,7 @@ interface Props {
 const SOURCE_LINE_COUNT = 8;
 
 export function ProfileDialog({ profile, onSubmit, onClose }: Props): ReactElement {
-  const defaultValues = profileFormOf(profile.fields);
+  const defaultValues = getProfileValues(profile.fields);
   const editor = usePreviewForm(profileFormSchema, defaultValues, onSubmit, {
     validateOnMount: profile.validationMessage !== undefined,
   });

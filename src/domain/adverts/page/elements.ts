@@ -1,5 +1,5 @@
 import { DomUtils, type parseDocument } from 'htmlparser2';
-import { htmlText, looksLikeHtml } from '../../importing/files/htmlText';
+import { extractHtmlText, looksLikeHtml } from '../../importing/files/htmlText';
 
 export type HtmlDocument = ReturnType<typeof parseDocument>;
 export type HtmlElement = ReturnType<typeof DomUtils.findAll>[number];
@@ -14,7 +14,7 @@ export function getElementText(element: HtmlElement): string {
 
 /** Converts HTML to lines. A line break in the source counts only if no tag breaks a line. */
 export function convertHtmlToText(html: string): string {
-  return htmlText(/<(?:p|br|li|div)\b/i.test(html) ? collapseSpaces(html) : html);
+  return extractHtmlText(/<(?:p|br|li|div)\b/i.test(html) ? collapseSpaces(html) : html);
 }
 
 /** Converts a value from structured data, where sites often escape their HTML a second time. */

@@ -1,6 +1,6 @@
 import type { AdvertDetails } from '@/types/advert.types';
 import { isDay } from '@/utils/days';
-import { parseWrittenDate, readsBothWays } from '../../importing/tracker/writtenDate';
+import { parseWrittenDate, isAmbiguousDate } from '../../importing/tracker/writtenDate';
 import { isFields } from '../../records/fields';
 import { getComparisonKey } from '../candidates';
 import { collapseSpaces, convertEscapedHtmlToText } from './elements';
@@ -93,7 +93,7 @@ function formatSalary(posting: SchemaItem): string | undefined {
 function parseValidThrough(text = ''): string | undefined {
   if (isDay(text.slice(0, 10))) return text.slice(0, 10);
   const date = parseWrittenDate(text);
-  const day = date && !readsBothWays(date) && `${date.year}-${date.dayFirst ?? date.monthFirst}`;
+  const day = date && !isAmbiguousDate(date) && `${date.year}-${date.dayFirst ?? date.monthFirst}`;
   return day && isDay(day) ? day : undefined;
 }
 

@@ -1,5 +1,5 @@
 import type { BlockFragment, DesignSpec, Layout, Role, Span } from '@/types/layout.types';
-import { missingCharacters } from '../measure';
+import { findMissingCharacters } from '../measure';
 import { BULLET, getSpanStyle } from '../textStyles';
 import { buildBlockCss, buildInlineRuleCss, buildTextStyleCss } from './styleSheets';
 
@@ -30,7 +30,7 @@ function buildFragmentMarkup(
   { block, lines, before, continued, dates }: BlockFragment,
 ): string {
   // Our line breaks are only guesses for a font that the device chooses, so the browser wraps those.
-  const wraps = missingCharacters({ design, blocks: [block] }).length > 0;
+  const wraps = findMissingCharacters({ design, blocks: [block] }).length > 0;
   const text = lines
     .map((spans) => spans.map((span) => buildSpanMarkup(design, block.role, span)).join(''))
     .join(wraps ? '' : '<br>');

@@ -1,6 +1,6 @@
 import type { FontFile, Layout } from '@/types/layout.types';
 import { buildPagesMarkup } from './pageMarkup';
-import { buildPreviewCss, fontCss, PREVIEW_WIDTH } from './styleSheets';
+import { buildPreviewCss, buildFontCss, PREVIEW_WIDTH } from './styleSheets';
 
 /** Shows 10 pt text at about 15 px. */
 const REFLOW_ZOOM = 1.125;
@@ -17,9 +17,9 @@ export const PREVIEW_SHELL = `<!doctype html>
 <body></body>
 </html>`;
 
-export function previewParts(layout: Layout, fonts: readonly FontFile[]): string[] {
+export function buildPreviewParts(layout: Layout, fonts: readonly FontFile[]): string[] {
   return [
-    `<style>${fontCss(fonts)}</style>`,
+    `<style>${buildFontCss(fonts)}</style>`,
     `<style>${buildPreviewCss(layout)}</style>`,
     ...buildPagesMarkup(layout),
   ];
@@ -42,7 +42,7 @@ export function buildReflowStyle(frameScale: number): string {
 }
 
 /** The next parts, with `null` for each that is already showing. */
-export function changedParts(
+export function getChangedParts(
   showing: readonly string[],
   next: readonly string[],
 ): (string | null)[] {
@@ -75,7 +75,7 @@ export function buildUpdateScript(
   nextParts: readonly string[],
 ): string {
   const update = {
-    changes: changedParts(renderedParts, nextParts),
+    changes: getChangedParts(renderedParts, nextParts),
     selector: findEditedBlockSelector(renderedParts, nextParts),
   };
   return `(({ changes, selector }, body) => {

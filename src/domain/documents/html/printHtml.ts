@@ -1,6 +1,6 @@
 import type { FontFile, Layout } from '@/types/layout.types';
 import { buildPagesMarkup, escapeHtml } from './pageMarkup';
-import { buildPageRule, buildPrintCss, fontCss } from './styleSheets';
+import { buildPageRule, buildPrintCss, buildFontCss } from './styleSheets';
 
 /**
  * Returns a self-contained HTML document for a print engine. Set `includePageRule` to false if the
@@ -17,7 +17,7 @@ export function buildPrintHtml(
 <meta charset="utf-8">
 <meta name="author" content="${escapeHtml(layout.author)}">
 <title>${escapeHtml(layout.title)}</title>
-<style>${fontCss(fonts)}${buildPrintCss(layout)}${includePageRule ? buildPageRule(layout) : ''}</style>
+<style>${buildFontCss(fonts)}${buildPrintCss(layout)}${includePageRule ? buildPageRule(layout) : ''}</style>
 </head>
 <body>${buildPagesMarkup(layout).join('\n')}</body>
 </html>`;

@@ -61,7 +61,7 @@ export function buildInlineRuleCss(rule: Rule, style: BlockStyle): string {
 }
 
 /** Each file answers for every weight, so that only a device's own fallback is ever emboldened. */
-export function fontCss(fonts: readonly FontFile[]): string {
+export function buildFontCss(fonts: readonly FontFile[]): string {
   return fonts
     .map(
       ({ name, base64 }) =>
@@ -70,7 +70,7 @@ export function fontCss(fonts: readonly FontFile[]): string {
     .join('\n');
 }
 
-function typeCss(design: DesignSpec): string {
+function buildTypographyCss(design: DesignSpec): string {
   const roles = ROLES.map((role) => {
     const style = design.styles[role];
     const alignment = style.centred ? 'center' : 'start';
@@ -94,7 +94,7 @@ function typeCss(design: DesignSpec): string {
  * engine which rounds line heights up cannot push a last line onto a page of its own. The top margin
  * is smaller too, because an engine would clip a running header that reaches into it.
  */
-export function printMargins(
+export function getPrintMargins(
   design: DesignSpec,
 ): Record<'top' | 'right' | 'bottom' | 'left', number> {
   const { margin } = design;
@@ -104,19 +104,19 @@ export function printMargins(
 
 /** Returns the `@page` rule, which sets the paper size and margins. */
 export function buildPageRule({ design, paper }: Layout): string {
-  const { top, left, bottom } = printMargins(design);
+  const { top, left, bottom } = getPrintMargins(design);
   return `@page{size:${paper.width}pt ${paper.height}pt;margin:${top}pt ${left}pt ${bottom}pt;${NO_BROWSER_HEADERS}}`;
 }
 
 export function buildPrintCss({ design, paper }: Layout): string {
-  return `${typeCss(design)}
+  return `${buildTypographyCss(design)}
     html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
     .page{width:${Math.floor(paper.width - 2 * design.margin.x)}pt;padding:${getHeaderRise(design)}pt ${BAND.outset}pt 0}
     .page+.page{break-before:page}`;
 }
 
 export function buildPreviewCss({ design, paper }: Layout): string {
-  return `${typeCss(design)}
+  return `${buildTypographyCss(design)}
     .page{box-sizing:border-box;width:${paper.width}pt;min-height:${paper.height}pt;
       margin:${PREVIEW_GUTTER}px auto;padding:${design.margin.y}pt ${design.margin.x}pt 0;
       background:white;box-shadow:0 1px 6px rgb(0 0 0/.3);content-visibility:auto}

@@ -42,7 +42,7 @@ export interface Career {
 export const UNREAD = '\uFFFD';
 
 /** Each address once, in its first spelling. */
-export function distinctLinks(links: readonly string[]): string[] {
+export function deduplicateLinks(links: readonly string[]): string[] {
   return deduplicateItems(links.map(completeLink), (link) =>
     link.toLowerCase().replace(/^https?:\/\/(www\.)?|\/$/g, ''),
   );
@@ -51,18 +51,18 @@ export function distinctLinks(links: readonly string[]): string[] {
 /** Where two parts fill the same field of the profile, the first stands. */
 export function joinCareers(parts: readonly Partial<Career>[]): Career {
   const profiles = parts.flatMap((part) => part.profile ?? []);
-  const first = (field: Exclude<keyof ProfileFields, 'links'>): string | undefined =>
+  const findFirstValue = (field: Exclude<keyof ProfileFields, 'links'>): string | undefined =>
     profiles.find((profile) => profile[field])?.[field];
   return {
     profile: {
-      name: first('name'),
-      headline: first('headline'),
-      email: first('email'),
-      phone: first('phone'),
-      location: first('location'),
-      extraLine: first('extraLine'),
-      links: distinctLinks(profiles.flatMap((profile) => profile.links ?? [])),
-      summary: first('summary'),
+      name: findFirstValue('name'),
+      headline: findFirstValue('headline'),
+      email: findFirstValue('email'),
+      phone: findFirstValue('phone'),
+      location: findFirstValue('location'),
+      extraLine: findFirstValue('extraLine'),
+      links: deduplicateLinks(profiles.flatMap((profile) => profile.links ?? [])),
+      summary: findFirstValue('summary'),
     },
     profileProvenance: parts.find((part) => part.profile?.name)?.profileProvenance,
     outline: parts.find((part) => part.outline)?.outline,

@@ -1,7 +1,7 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { fold } from '@/utils/text';
 import type { Finding } from './career';
-import { sentenceOf, type CvLine } from './lines/cvLine';
+import { getLineText, type CvLine } from './lines/cvLine';
 import { textLines } from './lines/textLines';
 import { LIST_LABEL_WORDS } from './words/labelWords';
 import { createAlternation } from './words/wordTable';
@@ -20,7 +20,7 @@ export function isListLabel(text: string): boolean {
 }
 
 /** Text too long for one achievement becomes several, cut between sentences. */
-export function achievementTexts(text: string): string[] {
+export function splitAchievementText(text: string): string[] {
   const texts: string[] = [];
   for (const sentence of text.split(/(?<=[.;!?]) (?!\p{Ll})/u)) {
     const last = texts.at(-1);
@@ -31,8 +31,8 @@ export function achievementTexts(text: string): string[] {
   return texts;
 }
 
-export function achievementsIn(text: string): Finding[] {
-  return achievementTexts(text).map((part) => ({ kind: 'achievement', text: part }));
+export function parseAchievements(text: string): Finding[] {
+  return splitAchievementText(text).map((part) => ({ kind: 'achievement', text: part }));
 }
 
 /** Splits "Ran the tills • Trained new staff" into bullets, but not a list such as "SQL • Excel". */
@@ -47,7 +47,7 @@ function splitInlineBullets(line: CvLine): CvLine[] {
 export function parseJobText(body: readonly CvLine[]): JobText {
   const lines = body.filter(({ text }) => !isListLabel(text)).flatMap(splitInlineBullets);
   const firstBulletIndex = lines.findIndex(({ bullet }) => bullet);
-  const texts = lines.map(sentenceOf);
+  const texts = lines.map(getLineText);
   const leadingTexts = texts.slice(
     0,
     firstBulletIndex < 0 ? Number(lines.length === 1) : firstBulletIndex,
@@ -55,12 +55,12 @@ export function parseJobText(body: readonly CvLine[]): JobText {
   const summary = leadingTexts.join('\n').length > EVIDENCE_LIMITS.summary ? [] : leadingTexts;
   return {
     summary: summary.join('\n'),
-    bullets: texts.slice(summary.length).flatMap(achievementTexts),
+    bullets: texts.slice(summary.length).flatMap(splitAchievementText),
   };
 }
 
 /** A description from a form's text box. LinkedIn exports its line breaks as spaces. */
-export function describedJob(description: string): JobText {
+export function parseJobDescription(description: string): JobText {
   return parseJobText(
     textLines(description.replace(/(?=[•●▪◦➢►✓])|(?<=[\s.:]) (?=[-*–] )/g, '\n')),
   );

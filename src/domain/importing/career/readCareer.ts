@@ -7,7 +7,7 @@ import { joinCareers, type Career } from './career';
 import { readCv } from './cv/readCv';
 import { readJsonResume } from './jsonResume/readJsonResume';
 import type { CvLine } from './lines/cvLine';
-import { pdfLines } from './lines/pdfLines';
+import { readPdfLines } from './lines/pdfLines';
 import type { PdfRun } from './lines/pdfRows';
 import { textLines } from './lines/textLines';
 import { readWordLines, type WordElement } from './lines/wordLines';
@@ -65,7 +65,7 @@ function careerInPdf(file: PickedFile, pages: readonly PdfRun[][]): Career {
   const problems = texts.flatMap((text, index) =>
     text ? [] : `Page ${index + 1} of “${file.name}” has no text to read. It is blank, or a scan.`,
   );
-  return { ...parseCvLines(pdfLines(pages), `“${file.name}”`), problems };
+  return { ...parseCvLines(readPdfLines(pages), `“${file.name}”`), problems };
 }
 
 export function isSpreadsheet(file: PickedFile): boolean {

@@ -12,7 +12,7 @@ const LEVEL_MATCHERS = SKILL_LEVELS.map((level) => ({
 }));
 
 /** Our level for the words that others use. */
-export function levelOf(words: string): Level | undefined {
+export function parseLevel(words: string): Level | undefined {
   const level = words.replace(FILLER, '');
   return LEVEL_MATCHERS.find(({ matches }) => matches(level))?.level;
 }

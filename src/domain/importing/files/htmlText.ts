@@ -12,7 +12,7 @@ export function looksLikeHtml(text: string): boolean {
 }
 
 /** What a browser would show: a line to each block, and a bullet to each list item. */
-export function htmlText(html: string): string {
+export function extractHtmlText(html: string): string {
   const parts: string[] = [];
   let isUnseen = false;
   let owesBullet = false;

@@ -19,24 +19,24 @@ function withoutFolders(path: string): string {
 }
 
 /** Reads the ZIP's directory only. */
-export function findZipMembers(file: PickedFile, wanted: MemberTest): UnzipFileInfo[] {
+export function findZipMembers(file: PickedFile, isIncluded: MemberTest): UnzipFileInfo[] {
   const members: UnzipFileInfo[] = [];
   unzip(file, (member) => {
     const name = withoutFolders(member.name);
-    // macOS packs a "._" twin, full of Finder's settings, beside each file.
-    if (name && !name.startsWith('._') && wanted(name, member.name)) members.push(member);
+    // macOS packs a "._" sidecar, full of Finder's settings, beside each file.
+    if (name && !name.startsWith('._') && isIncluded(name, member.name)) members.push(member);
     return false;
   });
   return members;
 }
 
-/** Unpacks the wanted members and no others. Each is named without its folders. */
+/** Unpacks only the members that pass `isIncluded`. Each is named without its folders. */
 export function openZipMembers(
   file: PickedFile,
-  wanted: MemberTest,
+  isIncluded: MemberTest,
   megabytes?: number,
 ): (PickedFile & { path: string })[] {
-  const members = findZipMembers(file, wanted);
+  const members = findZipMembers(file, isIncluded);
   const unpackedSize = members.reduce((sum, member) => sum + member.originalSize, 0);
   checkUnpackedSize(file.name, unpackedSize, megabytes);
   const paths = new Set(members.map((member) => member.name));

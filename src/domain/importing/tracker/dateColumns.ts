@@ -1,6 +1,6 @@
 import { isDateField } from './fields';
 import type { DateAnswers, DayOrder, TrackerChoices, TrackerRow } from './tracker';
-import { dayMeant, parseWrittenDate, readsBothWays, type WrittenDate } from './writtenDate';
+import { resolveDay, parseWrittenDate, isAmbiguousDate, type WrittenDate } from './writtenDate';
 
 export interface CellDate extends Pick<WrittenDate, 'time' | 'saysMore'> {
   /** Absent while it waits for the user's answer. */
@@ -55,10 +55,10 @@ export function readDateColumns(rows: readonly TrackerRow[], choices: TrackerCho
     const answers = { dayOrder: settled ?? choices.dayOrder, yearEnd: choices.yearEnd };
     const byCell = new Map<string, CellDate>();
     for (const [cell, date] of written) {
-      const asksOrder = !settled && readsBothWays(date);
+      const asksOrder = !settled && isAmbiguousDate(date);
       if (asksOrder) questions.dayOrder ??= cell;
       if (!date.year) questions.yearEnd ??= cell;
-      const day = dayMeant(date, answers);
+      const day = resolveDay(date, answers);
       const waits = (asksOrder && !answers.dayOrder) || (!date.year && !answers.yearEnd);
       if (day || waits) byCell.set(cell, { day, time: date.time, saysMore: date.saysMore });
     }

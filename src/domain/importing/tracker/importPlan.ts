@@ -1,6 +1,6 @@
 import type { Change } from '@/types/records.types';
 import { countOf } from '@/utils/text';
-import { inBatches } from '../../records/batches';
+import { packBatches } from '../../records/batches';
 import type { PreviewDraft } from './previewDraft';
 import { isRowSelected, type PreviewRow } from './previewRows';
 import { buildRowChanges } from './rowChanges';
@@ -29,7 +29,7 @@ export function buildImportBatches(
   selection: Selection,
   importTime: Date,
 ): Change[][] {
-  return inBatches([
+  return packBatches([
     ...added.map((row) => buildRowChanges(row, importTime)),
     ...updated.map((row) => buildUpdateChanges(row, selection, importTime)),
   ]);

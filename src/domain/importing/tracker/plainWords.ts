@@ -3,7 +3,7 @@ import { fold } from '@/utils/text';
 const LONGEST_LABEL = 200;
 
 /** `companyName`, `COMPANY_NAME` and `🏢 Company name:` all as `company name`. */
-export function plainWords(label: string): string {
+export function toPlainWords(label: string): string {
   const spaced = label.slice(0, LONGEST_LABEL).replace(/([a-z]{2})([A-Z][a-z]|URL\b)/g, '$1 $2');
   return (
     fold(spaced)

@@ -3,7 +3,7 @@ import { roleEntries, type Application } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
 import { countOf, joinWithConjunction } from '@/utils/text';
 import { matchStored, type MatchKind } from './matching/matchStored';
-import { describeOpening, findTwins } from './matching/openings';
+import { describeOpening, findDuplicates } from './matching/openings';
 import type { PreviewDraft } from './previewDraft';
 import { applyRowEdit } from './rowEdits';
 import { parseRowEdit } from './rowForm';
@@ -90,7 +90,7 @@ export function buildPreviewRows(
   const matches = matchStored(rowOpenings, storedOpenings);
   // A matched row stands for its application, as only the row has the job id.
   const matchedIds = new Set([...matches.values()].map(({ storedId }) => storedId));
-  const twins = findTwins(
+  const originalIds = findDuplicates(
     rowOpenings.filter(({ id }) => !matches.has(id)),
     [
       ...rowOpenings.filter(({ id }) => matches.has(id)),
@@ -103,7 +103,7 @@ export function buildPreviewRows(
   return rows.map((row) => {
     const { storedId = '', kind = 'similar' } = matches.get(row.id) ?? {};
     const stored = storedById.get(storedId);
-    const twinId = twins.get(row.id);
+    const originalId = originalIds.get(row.id);
     return {
       ...row,
       invalidFields: REQUIRED_FIELDS.filter((field) => !isValidField(row.application, field)),
@@ -111,7 +111,7 @@ export function buildPreviewRows(
       isImported: kind !== 'similar',
       duplicateOf: stored
         ? STORED_APPLICATION
-        : twinId && (rowNames.get(twinId) ?? STORED_APPLICATION),
+        : originalId && (rowNames.get(originalId) ?? STORED_APPLICATION),
       differences: [],
     };
   });

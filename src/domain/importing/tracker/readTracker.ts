@@ -4,9 +4,9 @@ import { ImportError } from '../files/importError';
 import { IMPORT_LIMITS, tooManyRows } from '../files/limits';
 import type { PickedFile } from '../files/pickedFile';
 import { findTable, type Table } from './sheets/findTable';
-import { headingKey } from './sheets/headings';
+import { getHeadingKey } from './sheets/headings';
 import { joinTables } from './sheets/joinTables';
-import { withLinkColumns } from './sheets/linkColumns';
+import { addLinkColumns } from './sheets/linkColumns';
 import type { Sheet } from './sheets/sheet';
 import { trackerFilesIn } from './sheets/trackerFiles';
 import { recogniseStatus } from './statusWords';
@@ -32,11 +32,11 @@ function readSheets(file: PickedFile): Sheet[] {
 }
 
 function isOtherList({ columns }: Table): boolean {
-  return columns.some(({ heading }) => NOT_APPLICATIONS.has(headingKey(heading)));
+  return columns.some(({ heading }) => NOT_APPLICATIONS.has(getHeadingKey(heading)));
 }
 
 /** Some people keep a sheet for each status, and no status column. */
-function withStatusFromName(table: Table): Table {
+function addStatusFromName(table: Table): Table {
   const name = table.name.replace(/(?:_\d+)?\.\w{3}$/, '');
   if (!recogniseStatus(name) || table.columns.some(({ field }) => field === 'status')) return table;
   return {
@@ -47,7 +47,7 @@ function withStatusFromName(table: Table): Table {
 }
 
 /** With no heading that we know, the largest table is kept for the user to name its columns. */
-function tablesToImport(tables: readonly Table[]): Table[] {
+function selectTables(tables: readonly Table[]): Table[] {
   const candidates = tables.filter((table) => table.rows.length > 0 && !isOtherList(table));
   const named = candidates.filter(namesRoles);
   const main = named.filter(({ name }) => !SIDE_SHEET.test(name));
@@ -63,7 +63,7 @@ export function readTracker(files: readonly PickedFile[]): Tracker {
   const name = files.map((file) => file.name).join('”, “');
   const sheets = files.flatMap(readSheets);
   const tables = sheets.map(findTable);
-  const chosen = tablesToImport(tables);
+  const chosen = selectTables(tables);
   if (chosen.length === 0)
     throw new ImportError(
       `No applications were found in “${name}”. A sheet needs a row of headings, such as ` +
@@ -72,9 +72,9 @@ export function readTracker(files: readonly PickedFile[]): Tracker {
   if (chosen.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows)
     throw tooManyRows(name);
 
-  const linked = chosen.map(withLinkColumns);
+  const linked = chosen.map(addLinkColumns);
   return {
-    ...joinTables(linked.length > 1 ? linked.map(withStatusFromName) : linked),
+    ...joinTables(linked.length > 1 ? linked.map(addStatusFromName) : linked),
     problems: tables
       .filter((table) => table.rows.length > 0 && !chosen.includes(table))
       .map((table) => `“${table.name}” was left out: it doesn’t look like a list of applications.`),

@@ -1,5 +1,5 @@
 import { STATUSES } from '@/types/application.types';
-import { plainWords } from './plainWords';
+import { toPlainWords } from './plainWords';
 import { parseStatusClauses } from './statuses/statusClauses';
 import { STATUS_RULES, type StatusMeaning } from './statuses/statusRules';
 import type { Standing } from './tracker';
@@ -15,7 +15,7 @@ interface StatusReading {
 
 /** The same for one status word, however it was typed. */
 export function statusKey(word: string): string {
-  const words = plainWords(word);
+  const words = toPlainWords(word);
   return words && word.includes('?') ? `${words}?` : words || word;
 }
 

@@ -41,12 +41,12 @@ const SPELLINGS = (
   ] as const
 ).map(([parts, source]) => ({ parts, pattern: new RegExp(`\\b${source}(?!\\d)`) }));
 
-function monthAndDay(month = '', day = ''): string | undefined {
+function parseMonthAndDay(month = '', day = ''): string | undefined {
   const inLeapYear = `${parseMonth(`${month} 2000`)}-${day.padStart(2, '0')}`;
   return isDay(inLeapYear) ? inLeapYear.slice(5) : undefined;
 }
 
-function certainDate(day: string, time?: string): WrittenDate {
+function createUnambiguousDate(day: string, time?: string): WrittenDate {
   return { year: day.slice(0, 4), dayFirst: day.slice(5), monthFirst: day.slice(5), time };
 }
 
@@ -56,7 +56,7 @@ function parseInstant(cell: string): WrittenDate | undefined {
   if (!/[1-9]/.test(time)) return undefined;
   const moment = parseISO(`${day}T${time}${/\d/.test(zone) ? zone : 'Z'}`);
   if (Number.isNaN(moment.getTime())) return undefined;
-  return certainDate(dayOf(moment), moment.toTimeString().slice(0, 5));
+  return createUnambiguousDate(dayOf(moment), moment.toTimeString().slice(0, 5));
 }
 
 function parseSpelling(cell: string): WrittenDate | undefined {
@@ -73,8 +73,8 @@ function parseSpelling(cell: string): WrittenDate | undefined {
     const [whole, ...found] = pattern.exec(text) ?? [];
     if (!whole) continue;
     const [year, month, day, a, b] = [...'ymdab'].map((part) => found[parts.indexOf(part)]);
-    const dayFirst = monthAndDay(month ?? b, day ?? a);
-    const monthFirst = month ? dayFirst : monthAndDay(a, b);
+    const dayFirst = parseMonthAndDay(month ?? b, day ?? a);
+    const monthFirst = month ? dayFirst : parseMonthAndDay(a, b);
     if (!dayFirst && !monthFirst) continue;
     return {
       year: year?.padStart(4, '20'),
@@ -89,20 +89,20 @@ function parseSpelling(cell: string): WrittenDate | undefined {
 
 export function parseWrittenDate(cell: string): WrittenDate | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
-  if (SERIAL_NUMBER.test(cell)) return certainDate(daysAfter(SPREADSHEET_EPOCH, parseInt(cell)));
+  if (SERIAL_NUMBER.test(cell)) return createUnambiguousDate(daysAfter(SPREADSHEET_EPOCH, parseInt(cell)));
   return parseInstant(cell) ?? parseSpelling(cell);
 }
 
-export function readsBothWays({ dayFirst, monthFirst }: WrittenDate): boolean {
+export function isAmbiguousDate({ dayFirst, monthFirst }: WrittenDate): boolean {
   return dayFirst !== undefined && monthFirst !== undefined && dayFirst !== monthFirst;
 }
 
 /** The day meant, unless that rests on an answer that has not been given. */
-export function dayMeant(
+export function resolveDay(
   date: WrittenDate,
   { dayOrder, yearEnd }: DateAnswers,
 ): string | undefined {
-  const monthDay = readsBothWays(date)
+  const monthDay = isAmbiguousDate(date)
     ? dayOrder && date[dayOrder]
     : (date.dayFirst ?? date.monthFirst);
   if (!monthDay) return undefined;

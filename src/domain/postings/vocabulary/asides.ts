@@ -1,7 +1,7 @@
-import { anywhere, atStart } from '@/utils/phrasePatterns';
+import { createPhrasePattern, createPrefixPattern } from '@/utils/phrasePatterns';
 
 /** Benefits, legal notices and how to apply: never a requirement, under whatever heading. */
-export const ASIDE = anywhere(
+export const ASIDE = createPhrasePattern(
   `equal (employment )?opportunit*, affirmative action, without regard, regardless of, sexual orientation,
    national origin, veteran status, reasonable (accommodations?|adjustments?), e verify, does not discriminate,
    privacy (policy|notice), cookies, (enable|enabled) javascript, javascript enabled, (logged|signed) in, job alerts?, (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
@@ -27,13 +27,13 @@ export const ASIDE = anywhere(
 );
 
 /** How the employer talks about itself. */
-export const SELF_DESCRIPTION = atStart(
+export const SELF_DESCRIPTION = createPrefixPattern(
   `we, we're, our, at, join, founded, come, this (is|role|position|post|job), the (company|team|trust|role|post|position),
    as an?, here, there, thank*, if, all, wir, unser*, bei uns, nous, notre, nos, chez, somos, nuestr*, en`,
 );
 
 /** How a line that states a duty opens. */
-export const DUTY_OPENING = atStart(
+export const DUTY_OPENING = createPrefixPattern(
   `(to )?(assist|provide|perform|ensure|maintain|manage|develop|support|prepare|coordinate|conduct|create|
    collaborate|participate|monitor|review|implement|oversee|lead|deliver|build|design|analy[sz]e|identify|
    contribute|attend|respond|carry out|undertake|liaise|partner|drive|establish|evaluate|serve|act|help|own|

@@ -1,11 +1,11 @@
-import { anywhere, atStart } from '@/utils/phrasePatterns';
+import { createPhrasePattern, createPrefixPattern } from '@/utils/phrasePatterns';
 
 const QUALITY = `(an? )?([a-z]+ly |rock )?(strong|excellent|good|great|solid|proven|demonstra(ted|ble)|sound|basic|advanced|
   working|deep|thorough|extensive|significant|previous|prior|relevant|recent|exceptional|outstanding|
   effective|superior|practical|hands on|in depth|substantial|professional|some|high level of|very good)`;
 
 /** How a line that states a requirement opens. */
-export const REQUIREMENT_OPENING = atStart(
+export const REQUIREMENT_OPENING = createPrefixPattern(
   `(have |possess(es)? |demonstrates? )?${QUALITY} ~ ~ (experience|knowledge|understanding|skills?|ability|background|command|grasp|record|
    communicat*|proficiency|attention|familiarity|expertise),
    experience (in|of|with|working|using|as|[a-z]+ing), experienced (in|with), (an? )?(knowledge|understanding|
@@ -30,7 +30,7 @@ export const REQUIREMENT_OPENING = atStart(
 );
 
 /** How a sentence of prose demands something of the candidate. */
-export const DEMAND = anywhere(
+export const DEMAND = createPhrasePattern(
   `(must|should|will need to|need to|required to|expected to) (also |ideally )?(have|hold|possess|demonstrate|
    be (able|an?|at least|registered|qualified|willing|fluent|proficient|eligible|licensed|certified|experienced|
    educated|comfortable|flexible|confident|familiar|competent)), you('ll| will) (also )?need,
@@ -51,7 +51,7 @@ export const DEMAND = anywhere(
 );
 
 /** Phrases that describe the candidate. They state a requirement together with a `REQUIREMENT_WORD`. */
-export const CANDIDATE_DESCRIPTION = anywhere(
+export const CANDIDATE_DESCRIPTION = createPhrasePattern(
   `(looking for|seeking|seeks|in search of|searching for|need|require|recruit|appoint|suit|opportunity for) ~ ~ ~ (who|
    with ~ ~ (experience|expertise|skills|knowledge|background|passion)),
    (looking for|seeking|need|want) (someone|somebody|you to|people|individuals|candidates|applicants),
@@ -64,14 +64,14 @@ export const CANDIDATE_DESCRIPTION = anywhere(
 );
 
 /** Phrases that resemble a `CANDIDATE_DESCRIPTION` but describe the job or its benefits. */
-export const JOB_DESCRIPTION = anywhere(
+export const JOB_DESCRIPTION = createPhrasePattern(
   `(you'll|will) (also )?(be (well |fully )?(responsible|based|part|an? ~ (part|member)|involved|supported|given|provided|offered|
    encouraged|rewarded|trained|working|joining|providing|supporting|leading|
    (required|expected) to (work|provide|undertake|assist|support))|have ~ (opportunit*|access|chance|responsibility))`,
 );
 
 /** Words that requirements often hold, though other lines hold them too. */
-export const REQUIREMENT_WORD = anywhere(
+export const REQUIREMENT_WORD = createPhrasePattern(
   `experienced?, knowledge*, skills?, skilled, abilit*, able to, degree, diploma, ged, qualifi*, certifi*,
    licen[cs]*, registered, registration, understanding, proficien*, fluen*, familiar*, literate, literacy,
    attention to detail, detail oriented, team player, self (starter|motivated), motivated, organi[sz]ed,

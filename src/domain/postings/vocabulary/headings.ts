@@ -1,5 +1,5 @@
 import { wordSet } from '../../fit/stopWords';
-import { anywhere, atStart } from '@/utils/phrasePatterns';
+import { createPhrasePattern, createPrefixPattern } from '@/utils/phrasePatterns';
 
 /** A heading made of these words, and of the joining words below, opens requirements. */
 export const REQUIREMENT_TOPICS = wordSet(
@@ -38,7 +38,7 @@ export const JOINING_WORDS = wordSet(
 );
 
 /** Ways of saying that what follows is asked of the candidate. */
-export const ASKING_HEADING = anywhere(
+export const ASKING_HEADING = createPhrasePattern(
   `(what|who) ~ (looking|look|searching) for, what we (need|want|expect|require|seek|ask|value),
    about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
    you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
@@ -69,9 +69,9 @@ export const ASKING_HEADING = anywhere(
   `o que (buscamos|procuramos|esperamos), (voce )?precisa (ter|saber)`,
 );
 
-export const DISSUADING_HEADING = anywhere("(not|isn't) ~ (job|fit|you) if, not looking for");
+export const DISSUADING_HEADING = createPhrasePattern("(not|isn't) ~ (job|fit|you) if, not looking for");
 
-export const DUTY_HEADING = anywhere(
+export const DUTY_HEADING = createPhrasePattern(
   `responsibilit*, responsible for$, duties, tasks, accountabilities, functions, day to day, typical day,
    day in the life, (you|you'll|will) (do|be doing|work on|own|achieve|strive), you will$, you'll$,
    (the|your|this) (role|job|position|opportunity|mission|impact|work)$, role (includes?|involves?),
@@ -84,7 +84,7 @@ export const DUTY_HEADING = anywhere(
 );
 
 /** Headings over what the employer offers, who it is, and how to apply. */
-export const ASIDE_HEADING = anywhere(
+export const ASIDE_HEADING = createPhrasePattern(
   `benefits?, perks, rewards, compensation, salary, pay, remuneration, package, we (can )?(offer|provide|give),
    offer you, on offer, in return, in it for you, (you|you'll|you will) (get|love|receive|enjoy|gain),
    ^why, ^about, who (we are|are we), what we do, ^our, ^company, ^culture, work with$, ^life at, advantages, to apply,
@@ -104,7 +104,7 @@ export const ASIDE_HEADING = anywhere(
 );
 
 /** Labels on a fact about the job, as in `Location: Leeds`. */
-export const FACT_LABEL = atStart(
+export const FACT_LABEL = createPrefixPattern(
   `((job|work|primary|base|annual|expected|employment|position|contract) )?(locations?|salary|pay|rate|
    hours|schedule|shifts?|types?|title|id|category|status|posted)( (range|rate|type))?, reports to,
    department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
@@ -114,21 +114,21 @@ export const FACT_LABEL = atStart(
    ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
 );
 
-export const QUESTION_OPENING = atStart(
+export const QUESTION_OPENING = createPrefixPattern(
   "what('s)?, why, who, how, where",
   'was, warum, wer, wie, womit, darauf, damit',
   'ce (que?|qui|dont), pourquoi, qui, comment',
   'lo que, que, por que, quienes, como',
 );
 
-export const EMPLOYER_PRONOUN = anywhere(
+export const EMPLOYER_PRONOUN = createPhrasePattern(
   'we, our, us',
   'wir, uns(er*)?',
   'nous, notre, nos',
   'nuestr*',
 );
 
-export const ADDRESS = anywhere(
+export const ADDRESS = createPhrasePattern(
   'your?, ^the',
   'du, dich, dein*, sie, ihre?',
   'vous, votre, vos',

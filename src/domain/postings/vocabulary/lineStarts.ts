@@ -1,9 +1,9 @@
-function choiceOf(words: string): string {
+function createAlternation(words: string): string {
   return `(?:${words.trim().split(/\s+/).join('|')})`;
 }
 
 /** Capitalised words that start a line, and are never the second half of a product's name. */
-export const LINE_OPENER = choiceOf(`
+export const LINE_OPENER = createAlternation(`
   Experience Ability Able Must Strong Excellent Knowledge Proficiency Proficient Familiarity Proven
   Demonstrated Understanding Minimum Bachelor Previous Prior Valid Willingness Exceptional Solid
   Current Good Comfortable Fluent Hands-on You We
@@ -13,17 +13,17 @@ export const LINE_OPENER = choiceOf(`
   Experiencia Conocimientos? Dominio Manejo Capacidad Disponibilidad Nivel Buena? Se`);
 
 /** German capitalises every noun, so these start a line only straight after another noun. */
-export const GERMAN_NOUN_OPENER = choiceOf(`
+export const GERMAN_NOUN_OPENER = createAlternation(`
   Freude Spaß Interesse Bereitschaft Erfahrung(?:en)? Berufserfahrung Kenntnisse Führerschein
   Teamfähigkeit Zuverlässigkeit Flexibilität Kommunikationsstärke Du Sie`);
 
 /** Capitalised words that end a heading, or the last line before one. */
-export const HEADING_WORD = choiceOf(`
+export const HEADING_WORD = createAlternation(`
   Qualifications Requirements Responsibilities Duties Skills Abilities Experience Education Benefits
   Description Summary Overview Required Preferred Functions Offer License Certification Degree`);
 
 /** Headings that are unmistakable even in the middle of a line. A dot stands for a space. */
-export const INLINE_HEADING = choiceOf(`
+export const INLINE_HEADING = createAlternation(`
   (?:(?:Required|Preferred|Minimum|Basic|Key|Job).)?(?:Qualifications|Requirements|Responsibilities)
   About.(?:[Yy]ou|[Uu]s) Who.[Yy]ou.[Aa]re Nice.[Tt]o.[Hh]aves? Who.[Ww]e.[Aa]re
   What.[Yy]ou(?:['’]ll|.[Ww]ill)?.(?:[Bb]ring|[Nn]eed|[Dd]o|[Gg]et)
@@ -36,7 +36,7 @@ export const INLINE_HEADING = choiceOf(`
   Requisitos(?:.mínimos)? Funciones Responsabilidades Ofrecemos Beneficios`).replaceAll('.', ' ');
 
 /** Words that no sentence or list item ends on. German's separable prefixes are absent. */
-export const CONNECTIVE = choiceOf(`
+export const CONNECTIVE = createAlternation(`
   and or of the a an to with for in including such as &
   und oder der die im von sowie bzw\\.
   et ou de du des la le les à avec en

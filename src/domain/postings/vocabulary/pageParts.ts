@@ -1,10 +1,10 @@
-import { asWhole } from '@/utils/phrasePatterns';
+import { createExactPattern } from '@/utils/phrasePatterns';
 
 // Whole lines of a web page that are not part of its advert. The lists are English, German, French
 // and Spanish.
 
 /** Buttons, links and labels. One of them ends a list. */
-export const PAGE_CONTROL = asWhole(
+export const PAGE_CONTROL = createExactPattern(
   `(show|see|read|view|load|learn) (more|less|all)( [a-z]+)?, (easy |quick )?apply( now| here| today| online)?,
    apply (for|to|on|with) ~ [a-z]+, (save|share|report|print|email)( ~ (job|position|vacancy|page|ad|role))?,
    share (on|via|this)( [a-z]+)?, back to ~ [a-z]+, skip to ~ [a-z]+, (sign|log) ?(in|up)( (to|with) ~ ~ [a-z]+)?, am i ~ ~ [a-z]+, (use ai|see) ~ how you ~ [a-z]+, join now, follow us( on)?,
@@ -17,7 +17,7 @@ export const PAGE_CONTROL = asWhole(
 );
 
 /** What follows these is about other jobs, or is the application form. */
-export const ADVERT_END = asWhole(
+export const ADVERT_END = createExactPattern(
   `(similar|related|recommended|other|more|latest|featured) (jobs?|roles|vacancies|positions|openings|searches)( ~ [a-z]+)?,
    people also viewed, you (may|might) also (like|be interested in), jobs you (may|might) like, first name, submit (your )?application`,
   '(ahnliche|weitere) (jobs|stellen*), diese jobs ~ ~ interessieren, vorname',

@@ -1,7 +1,7 @@
-import { anywhere, asWhole, atStart } from '@/utils/phrasePatterns';
+import { createPhrasePattern, createExactPattern, createPrefixPattern } from '@/utils/phrasePatterns';
 
 /** Phrases that make a heading, or the clause that holds them, optional. */
-export const DESIRABLE = anywhere(
+export const DESIRABLE = createPhrasePattern(
   `desirable, desired, preferred, preferable, advantageous, beneficial, helpful$, optional, pluses, ^plus$, ^assets?$, ^useful,
    (nice|good|great) to haves?, an? ~ (plus|bonus)$, an? (added |distinct |real |big |strong )?(advantage|asset)$,
    (is|are|be) an? ~ (plus|bonus|advantage), ^bonus, extra credit, stand out, sets? you(rself)? apart, an edge, even better,
@@ -16,14 +16,14 @@ export const DESIRABLE = anywhere(
 );
 
 /** Adverbs that make a line optional only as its opening; later in it they qualify one detail. */
-export const DESIRABLE_OPENING = atStart(
+export const DESIRABLE_OPENING = createPrefixPattern(
   `ideally, preferably, (you|you'll|you will) ideally`,
   `idealerweise, vorzugsweise, optimalerweise, im idealfall`,
   `idealement, de preference`,
   `idealmente, preferiblemente, preferentemente, de preferencia`,
 );
 
-export const ESSENTIAL = anywhere(
+export const ESSENTIAL = createPhrasePattern(
   `(?<!not |n't |strictly |not a )(essentials?|required|mandatory|must)`,
   `(?<!nicht |kein |keine |zwingend )(erforderlich|zwingend|voraussetzung|muss)`,
   `indispensables?, obligatoires?, exigee?s?, requise?s?, imperati*`,
@@ -31,7 +31,7 @@ export const ESSENTIAL = anywhere(
 );
 
 /** Headings that state nothing but a priority. */
-export const PRIORITY_HEADING = asWhole(
+export const PRIORITY_HEADING = createExactPattern(
   `bonus, plus, assets?, mandatory, optional, (helpful|useful)( but not [a-z]+)?, ~ (nice to|must) haves?( skills)?`,
   'von vorteil, pluspunkte, idealerweise',
   '(les|en) plus, souhaitables?',

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readPastedCareer } from '@/domain/importing/career/readCareer';
 import { IMPORT_LIMITS } from '@/domain/importing/files/limits';
-import { CV_TEXT } from '../../../fixtures/cvFiles';
+import { CV_TEXT } from '~/test/fixtures/cvFiles';
 import { binaryFile, textFile, zipFile } from '../files/sampleFiles';
 import { createPdfFile, parseFiles } from './parsing';
 

@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { Header, Paragraph, PositionalTab, TextRun, Table, TableCell, TableRow } from 'docx';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { readCareerFile } from '../../../../dev/try/careerFile';
-import { tryExport } from '../../../../dev/try/export';
+import { readCareerFile } from '~/dev/try/careerFile';
+import { tryExport } from '~/dev/try/export';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { DESIGNS } from '@/types/documentSettings.types';
-import { createParagraphs, createWordFile } from '../../../fixtures/cvFiles';
+import { createParagraphs, createWordFile } from '~/test/fixtures/cvFiles';
 import { getFindings, parseFiles } from './parsing';
 
 function createTable(...rows: string[][]) {

@@ -4,9 +4,9 @@ import { basename, join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { findUpdates } from '@/domain/importing/career/preview/updates';
-import { readCareerFile } from '../../../../dev/try/careerFile';
-import { tryExport } from '../../../../dev/try/export';
-import career from '../../../fixtures/structuredCareer.json';
+import { readCareerFile } from '~/dev/try/careerFile';
+import { tryExport } from '~/dev/try/export';
+import career from '~/test/fixtures/structuredCareer.json';
 import { parseFiles } from './parsing';
 
 describe.each(['en-GB', 'de', 'fr', 'es', 'it', 'nl', 'pt'])('a CV exported in %s', (language) => {

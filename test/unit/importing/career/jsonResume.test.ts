@@ -5,7 +5,7 @@ import { readJsonResume } from '@/domain/importing/career/jsonResume/readJsonRes
 import { writeJsonResume } from '@/domain/importing/career/jsonResume/writeJsonResume';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { createRecord } from '@/domain/records/changes';
-import { evidence, job, profile } from '../../../fixtures/smallCareer';
+import { evidence, createJob, profile } from '~/test/fixtures/smallCareer';
 
 const WORK = { name: 'Northwind', position: 'Analyst', startDate: '2020-03-15' };
 
@@ -103,7 +103,7 @@ describe('writeJsonResume', () => {
   });
 
   it('does not turn a past job without an end date into a current one', () => {
-    const pastJob = { ...job('past', 'Clerk', 'Contoso', '2018'), current: false };
+    const pastJob = { ...createJob('past', 'Clerk', 'Contoso', '2018'), current: false };
     const career = readJsonResume(JSON.parse(writeJsonResume(undefined, [pastJob])));
     expect(career.findings[0].current).toBe(false);
   });

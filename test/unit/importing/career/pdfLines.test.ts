@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { pdfLines } from '@/domain/importing/career/lines/pdfLines';
+import { readPdfLines } from '@/domain/importing/career/lines/pdfLines';
 import { createPdfFile, parseFiles } from './parsing';
 
 const CHARACTER_WIDTH = 5;
@@ -11,7 +11,7 @@ function createRun(text: string, rowIndex: number, left = 50) {
 }
 
 function getLineTexts(...pages: ReturnType<typeof createRun>[][]) {
-  return pdfLines(pages).map(({ text }) => text);
+  return readPdfLines(pages).map(({ text }) => text);
 }
 
 describe('pdfLines', () => {

@@ -11,13 +11,13 @@ import {
 } from '@/domain/importing/career/preview/previewGroups';
 import { createRecord } from '@/domain/records/changes';
 import { describe, expect, it } from 'vitest';
-import { CV_TEXT } from '../../../fixtures/cvFiles';
-import { achievement, job } from '../../../fixtures/smallCareer';
+import { CV_TEXT } from '~/test/fixtures/cvFiles';
+import { achievement, createJob } from '~/test/fixtures/smallCareer';
 import { buildRecords, createPreview, getSelection } from './previews';
 
 const JOB_TEXT = 'Experience\nAnalyst, Northwind Ltd\tFeb 2021 - Present\n• Cut costs';
 const UNDATED_JOB_TEXT = 'Experience\nAnalyst, Northwind Ltd\n• Cut costs';
-const STORED_JOB = job('stored', 'ANALYST', 'Northwind', '2021-02');
+const STORED_JOB = createJob('stored', 'ANALYST', 'Northwind', '2021-02');
 
 describe('the initial preview', () => {
   it('selects everything in an empty account', () => {

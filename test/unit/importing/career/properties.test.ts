@@ -3,14 +3,14 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import type { Career } from '@/domain/importing/career/career';
 import { readCv } from '@/domain/importing/career/cv/readCv';
-import { pdfLines } from '@/domain/importing/career/lines/pdfLines';
+import { readPdfLines } from '@/domain/importing/career/lines/pdfLines';
 import { planImport } from '@/domain/importing/career/preview/careerChanges';
 import { createCareerPreview } from '@/domain/importing/career/preview/careerPreview';
 import { readPastedCareer } from '@/domain/importing/career/readCareer';
 import { ImportError } from '@/domain/importing/files/importError';
 import { evidenceSchema } from '@/types/evidence.types';
 import { profileSchema } from '@/types/profile.types';
-import { createParagraphs, createWordFile, CV_TEXT } from '../../../fixtures/cvFiles';
+import { createParagraphs, createWordFile, CV_TEXT } from '~/test/fixtures/cvFiles';
 import { textFile } from '../files/sampleFiles';
 import { parseFiles } from './parsing';
 
@@ -56,7 +56,7 @@ describe('an import yields valid records or a message', { timeout: 60_000 }, () 
       .map((fields) => ({ ...fields, right: fields.left + 80, font: 'body', links: [] }));
     const pages = fc.array(fc.array(run, { maxLength: 30, size: 'max' }), { maxLength: 2 });
     return fc.assert(
-      fc.asyncProperty(pages, (input) => expectValidRecords(() => readCv(pdfLines(input)))),
+      fc.asyncProperty(pages, (input) => expectValidRecords(() => readCv(readPdfLines(input)))),
       OPTIONS,
     );
   });

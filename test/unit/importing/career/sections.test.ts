@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readPastedCareer } from '@/domain/importing/career/readCareer';
-import { CV_TEXT } from '../../../fixtures/cvFiles';
+import { CV_TEXT } from '~/test/fixtures/cvFiles';
 import { parseSection } from './parsing';
 
 describe('headings', () => {

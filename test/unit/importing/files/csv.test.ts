@@ -3,29 +3,29 @@ import { describe, expect, it } from 'vitest';
 import { readCsv } from '@/domain/importing/files/csv';
 import { textFile } from './sampleFiles';
 
-const cellsOf = (text: string) => readCsv(textFile('sheet.csv', text)).map((row) => row.cells);
+const readCells = (text: string) => readCsv(textFile('sheet.csv', text)).map((row) => row.cells);
 const TABLE = [
   ['Company', 'Applied'],
   ['Northwind', 'May 3, 2026'],
   ['Café Ümit', 'June 9, 2026'],
 ];
-const written = (delimiter: string, lineEnd = '\n') =>
+const formatTable = (delimiter: string, lineEnd = '\n') =>
   TABLE.map((cells) =>
     cells.map((cell) => (cell.includes(delimiter) ? `"${cell}"` : cell)).join(delimiter),
   ).join(lineEnd);
 
 describe('readCsv', () => {
   it.each([',', ';', '\t', '|'])('reads cells parted by %j, with or without a title', (mark) => {
-    expect(cellsOf(written(mark))).toEqual(TABLE);
-    expect(cellsOf(`My search\n\n${written(mark)}`).slice(1)).toEqual(TABLE);
+    expect(readCells(formatTable(mark))).toEqual(TABLE);
+    expect(readCells(`My search\n\n${formatTable(mark)}`).slice(1)).toEqual(TABLE);
   });
 
   it.each(['\r\n', '\r', '\r\r\n'])('reads the line end %j', (lineEnd) => {
-    expect(cellsOf(written(',', lineEnd))).toEqual(TABLE);
+    expect(readCells(formatTable(',', lineEnd))).toEqual(TABLE);
   });
 
   it("drops a byte-order mark and obeys Excel's sep= line", () => {
-    expect(cellsOf(`\uFEFFsep=;\r\n${written(';')}`)).toEqual(TABLE);
+    expect(readCells(`\uFEFFsep=;\r\n${formatTable(';')}`)).toEqual(TABLE);
   });
 
   it('numbers rows as a spreadsheet does, and leaves out the empty ones', () => {
@@ -46,8 +46,8 @@ describe('readCsv', () => {
   });
 
   it('takes 10,000 rows under a header and refuses many more', () => {
-    expect(cellsOf('a,b\n'.repeat(10_001))).toHaveLength(10_001);
-    expect(() => cellsOf('a,b\n'.repeat(500_000))).toThrow(/more than 10,000 rows/);
+    expect(readCells('a,b\n'.repeat(10_001))).toHaveLength(10_001);
+    expect(() => readCells('a,b\n'.repeat(500_000))).toThrow(/more than 10,000 rows/);
   });
 
   it('reads any short text, in rising row order', () => {

@@ -1,5 +1,5 @@
 import type { Career } from '../career';
-import { achievementsIn } from '../jobText';
+import { parseAchievements } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
 import { classifyLine } from './entryLines';
 
@@ -16,5 +16,5 @@ export function readAchievements(lines: readonly CvLine[]): Partial<Career> {
     if (!line.isHeader || line.bullet) top = undefined;
     else top ??= line;
   }
-  return { findings: texts.flatMap(achievementsIn) };
+  return { findings: texts.flatMap(parseAchievements) };
 }

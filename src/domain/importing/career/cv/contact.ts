@@ -1,13 +1,13 @@
 import type { ProfileFields } from '@/types/profile.types';
 import { completeLink, isWebLink } from '@/utils/links';
 import type { Career } from '../career';
-import { sentenceOf, type CvLine } from '../lines/cvLine';
+import { getLineText, type CvLine } from '../lines/cvLine';
 import { hasOpenEnding, joinWrapped } from '../lines/wrapping';
 import { ADDRESS_LABELS } from '../words/labelWords';
 import { createMatcher } from '../words/wordTable';
 import { isOnlyPeriod } from './periods';
 import { DOCUMENT_NAME, isContactLabel, isNameLabel, type PersonName } from './personName';
-import { isProse, piecesOf } from './pieces';
+import { isProse, splitPieces } from './pieces';
 import { splitPlace } from './places';
 import { namesJob } from './vocabulary';
 
@@ -80,12 +80,12 @@ export function readContact(
   }
 
   lines.forEach((line, index) => {
-    if (line.text.length > LONGEST_CONTACT_LINE) return void prose.push(sentenceOf(line));
+    if (line.text.length > LONGEST_CONTACT_LINE) return void prose.push(getLineText(line));
     const previousLine = lines[index - 1];
     const rest = extractContacts(line.text);
     const hasContacts = rest !== line.text.replace(/\s?:\s/g, ': ');
     const namePart = name?.parts[nameLines.indexOf(line)];
-    const fields = piecesOf(
+    const fields = splitPieces(
       rest
         .replace(namePart ?? name?.text ?? '', '')
         .replace(DOCUMENT_NAME, '')
@@ -97,7 +97,7 @@ export function readContact(
     if (isAddressLabel(firstLabel) && pieces.length === 1 && !hasContacts)
       return void extractField('location', pieces.join());
     if (pieces.some(isProse) && (line.text.length > 100 || line.text.endsWith('.')))
-      return void prose.push(sentenceOf(line));
+      return void prose.push(getLineText(line));
 
     const others = pieces.flatMap((piece) => {
       // A place after another label is a birthplace or a nationality.

@@ -1,9 +1,9 @@
 import type { EvidenceFieldsOf } from '@/types/evidence.types';
 import type { Career, Provenance } from '../career';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { describeAmbiguousDate } from './doubts';
 import { findPeriod, isOnlyPeriod } from './periods';
-import { piecesOf, trimMarks } from './pieces';
+import { splitPieces, trimMarks } from './pieces';
 import { namesOrganisation } from './vocabulary';
 
 type Course = EvidenceFieldsOf<'course'> & Provenance;
@@ -11,14 +11,14 @@ type Course = EvidenceFieldsOf<'course'> & Provenance;
 const LONGEST_NAME = 200;
 const COURSE_WORD = /certif|course|licen[cs]e|training|diploma/i;
 
-function courseOn(line: CvLine): Course {
+function parseCourse(line: CvLine): Course {
   const found = findPeriod(line.text, line.dateOrder);
   // Neither "Windows Server 2019 Basics" nor "expires 2027" says when it was completed.
   const isCompletion =
     found &&
     !/(?:expir\w+|until|through|valid to)\W{1,3}$/i.test(found.before) &&
     !(found.before && /^ \p{L}/u.test(found.after));
-  const [first = '', ...rest] = piecesOf(
+  const [first = '', ...rest] = splitPieces(
     isCompletion ? `${found.before}\t${found.after}` : line.text,
   );
   const join = [
@@ -53,7 +53,7 @@ export function readCourses(sectionLines: readonly CvLine[]): Partial<Career> {
   const isCourse = ({ text }: CvLine): boolean =>
     text.length <= LONGEST_NAME && !/^(https?:|credential id)/i.test(text);
   const findings: Course[] = [];
-  const courses = lines.filter(isCourse).map((line) => ({ line, course: courseOn(line) }));
+  const courses = lines.filter(isCourse).map((line) => ({ line, course: parseCourse(line) }));
   for (const [index, { line, course }] of courses.entries()) {
     const last = findings.at(-1);
     const isAboveItsDate = courses[index + 1]?.course.name === '' && !last?.completedDate;
@@ -67,5 +67,5 @@ export function readCourses(sectionLines: readonly CvLine[]): Partial<Career> {
       last.sourceLines?.push(...formatSourceLines([line]));
     } else findings.push(course);
   }
-  return { findings, unplaced: lines.filter((line) => !isCourse(line)).map(sentenceOf) };
+  return { findings, unplaced: lines.filter((line) => !isCourse(line)).map(getLineText) };
 }

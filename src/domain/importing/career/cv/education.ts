@@ -1,5 +1,5 @@
 import type { Career, Finding } from '../career';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { splitField } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import { joinSplitPeriods } from './entryLines';
@@ -95,7 +95,7 @@ function groupStudies(lines: readonly CvLine[]): Study[] {
     const study = studies.at(-1);
     if (!study) studies.push(next);
     else if (isDetail(study, next)) {
-      study.facts.push({ slot: 'aside', text: sentenceOf(line), line });
+      study.facts.push({ slot: 'aside', text: getLineText(line), line });
       study.lines.push(line);
     } else if (startsEntry(study, next)) {
       const spare = takeSpareName(study);

@@ -5,7 +5,7 @@ import { REDUNDANT_LABELS } from '../words/labelWords';
 import { createAlternation } from '../words/wordTable';
 import { getFieldLabel } from './fieldLabels';
 import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
-import { countLowercaseWords, isProse, piecesOf, trimMarks } from './pieces';
+import { countLowercaseWords, isProse, splitPieces, trimMarks } from './pieces';
 import { isPlace, splitPlace, splitUnpunctuatedPlace } from './places';
 import { isJobTitle, namesJob, namesOrganisation } from './vocabulary';
 
@@ -60,7 +60,7 @@ export function isEmploymentTerm(text: string): boolean {
   return EMPLOYMENT_TERM.test(text);
 }
 
-function standsApart({ before, after }: FoundPeriod): boolean {
+function isDelimited({ before, after }: FoundPeriod): boolean {
   return /(?:^|[\t|])[ (]{0,2}$/.test(before) && /^\)?(?:$|\s?[\t|:])/.test(after);
 }
 
@@ -85,14 +85,14 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
   const label = getFieldLabel(text.split(/[:\t]/, 1).join());
   const match = findPeriod(text, line.dateOrder);
   const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
-  const pieces = piecesOf(period ? `${period.before}\t${period.after}` : text)
+  const pieces = splitPieces(period ? `${period.before}\t${period.after}` : text)
     .flatMap(splitUnpunctuatedPlace)
     .map((piece) => piece.replace(IDLE_LABEL, '').replace(LEADING_AT, ''))
     .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
     .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 
-  if (label === 'employer' || line.isEmphasised || (period && standsApart(period))) return header;
+  if (label === 'employer' || line.isEmphasised || (period && isDelimited(period))) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
     const isDatedRole =
@@ -135,7 +135,7 @@ function splitRunOn(line: CvLine): CvLine[] {
   if (
     !period?.isRange ||
     (line.bullet && !namesRole(period.before)) ||
-    piecesOf(period.before).some(isProse)
+    splitPieces(period.before).some(isProse)
   )
     return [line];
   const periodEnd = Math.min(line.text.length, LONGEST_HEADER) - period.after.length;

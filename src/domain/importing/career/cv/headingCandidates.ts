@@ -1,6 +1,6 @@
 import type { CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
-import { topicOf } from './headings';
+import { findTopic } from './headings';
 
 /** A line that may be a heading, with what follows it on the same line. */
 export interface Candidate {
@@ -11,15 +11,15 @@ export interface Candidate {
   style: string;
 }
 
-function candidateOf(line: CvLine): Candidate {
-  const isWhole = topicOf(line.text) && !/[\t:]\s?\p{L}{3}/u.test(line.text);
+function createCandidate(line: CvLine): Candidate {
+  const isWhole = findTopic(line.text) && !/[\t:]\s?\p{L}{3}/u.test(line.text);
   const cut = isWhole ? -1 : line.text.search(/[\t:]/);
   const words = cut < 0 ? line.text : line.text.slice(0, cut);
   const rest = line.text.slice(words.length).replace(/^[\s:-]{1,4}/, '');
   const isCapitals = words === words.toUpperCase();
   const hasColon = /^\s?:/.test(line.text.slice(words.length)) || words.endsWith(':');
   const style = [line.look, line.bullet, isCapitals, hasColon && !isCapitals].join();
-  return { line, words, rest, style, topic: topicOf(words) };
+  return { line, words, rest, style, topic: findTopic(words) };
 }
 
 /** Merges a heading that wraps in the margin, such as "WORK" above "EXPERIENCE". */
@@ -29,7 +29,7 @@ function mergeWrappedHeadings(candidates: Candidate[]): void {
     if (lower?.style !== upper.style) return;
     const hasTwoTopics = upper.topic && lower.topic && upper.topic !== lower.topic;
     if (hasTwoTopics && !/^(and|&) /i.test(lower.words)) return;
-    const topic = topicOf(`${upper.words} ${lower.words}`);
+    const topic = findTopic(`${upper.words} ${lower.words}`);
     if (!topic || upper.line.bullet || !/\p{L}/u.test(upper.words)) return;
     upper.topic = topic;
     upper.words += ` ${lower.words}`;
@@ -42,8 +42,8 @@ function mergeWrappedHeadings(candidates: Candidate[]): void {
   });
 }
 
-export function headingCandidates(lines: readonly CvLine[]): Candidate[] {
-  const candidates = lines.map(candidateOf);
+export function findHeadingCandidates(lines: readonly CvLine[]): Candidate[] {
+  const candidates = lines.map(createCandidate);
   mergeWrappedHeadings(candidates);
   return candidates;
 }

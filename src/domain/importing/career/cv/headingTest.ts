@@ -1,7 +1,7 @@
 import { isListLabel } from '../jobText';
 import type { Topic } from '../words/headingWords';
 import type { Candidate } from './headingCandidates';
-import { isJobTopic, looseTopicOf } from './headings';
+import { isJobTopic, guessTopic } from './headings';
 import { findPeriod } from './periods';
 import { namesJob, namesOrganisation, namesSchool } from './vocabulary';
 
@@ -9,7 +9,7 @@ type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic
 
 const MAX_WORD_COUNT = 7;
 
-function standsAlone({ line, rest }: Candidate): boolean {
+function isWholeLine({ line, rest }: Candidate): boolean {
   return !rest && !line.bullet;
 }
 
@@ -29,7 +29,7 @@ function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
       const alike = candidates.filter((candidate) => candidate.style === style && candidate.words);
       const topics = alike.flatMap(({ topic, words }) => topic ?? findCustomTopic(words) ?? []);
       // Labels such as "Tools: Excel" have a style of their own too.
-      const isLabelStyle = !alike.some(standsAlone) && !topics.includes('education');
+      const isLabelStyle = !alike.some(isWholeLine) && !topics.includes('education');
       return !isLabelStyle && new Set(topics).size > 1 && topics.length * 2 > alike.length;
     }),
   );
@@ -38,9 +38,9 @@ function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
 function findCustomTopic(words: string): Topic | undefined {
   if (!isShortPhrase(words)) return undefined;
   // "Hospital Experience" is a heading, although it contains a word for an organisation.
-  const endsInTopic = looseTopicOf(words.split(' ').at(-1) ?? '') === 'experience';
+  const endsInTopic = guessTopic(words.split(' ').at(-1) ?? '') === 'experience';
   const isName = (namesOrganisation(words) || namesJob(words)) && !/ attended$/i.test(words);
-  return isName && !endsInTopic ? undefined : looseTopicOf(words);
+  return isName && !endsInTopic ? undefined : guessTopic(words);
 }
 
 function isShortPhrase(words: string): boolean {
@@ -50,7 +50,7 @@ function isShortPhrase(words: string): boolean {
 }
 
 /** Tells headings from lines that only read like one. The style decides where the CV has one. */
-export function headingTest(candidates: readonly Candidate[]): HeadingTest {
+export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest {
   const headingStyles = findHeadingStyles(candidates);
   const mainHeadings = candidates.filter(
     ({ topic, words }) => isMainTopic(topic) && !isListLabel(words),
@@ -66,15 +66,15 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
   const classifyByWords: HeadingTest = (candidate, index, within) => {
     const { words, style, topic } = candidate;
     if (!topic) {
-      const isJobList = /\b(Experience|EXPERIENCE|History)\b/.test(words) && standsAlone(candidate);
+      const isJobList = /\b(Experience|EXPERIENCE|History)\b/.test(words) && isWholeLine(candidate);
       return isJobList && mainStyles.has(style) ? findCustomTopic(words) : undefined;
     }
     // "Achievements" under every job is part of each job.
     if (isJobTopic(within) && topic !== within && useCounts.get(words) !== 1) return undefined;
     if (!hasStyledHeadings && mainStyles.has(style)) return topic;
-    if (within === 'contact' && (standsAlone(candidate) || topic === 'summary')) return topic;
+    if (within === 'contact' && (isWholeLine(candidate) || topic === 'summary')) return topic;
     if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
-    if (!standsAlone(candidate)) return undefined;
+    if (!isWholeLine(candidate)) return undefined;
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
     if (mainStyles.has(style) && (within !== 'skills' || isMainTopic(topic))) return topic;
     const isInPassing = within === 'skills' || words.endsWith(':') || isNearDate(index);
@@ -90,7 +90,7 @@ export function headingTest(candidates: readonly Candidate[]): HeadingTest {
   const classifyByStyle: HeadingTest = (candidate, index, within) => {
     const { line, words } = candidate;
     if (candidate.topic) return candidate.topic;
-    if (!isShortPhrase(words) || !standsAlone(candidate)) return undefined;
+    if (!isShortPhrase(words) || !isWholeLine(candidate)) return undefined;
     const topic = findCustomTopic(words);
     const mayNameEntry =
       hasEntries(within) &&

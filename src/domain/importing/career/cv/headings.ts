@@ -37,7 +37,7 @@ function findTopicOfLetters(letters: string): Topic | undefined {
 }
 
 /** What a heading of the writer's own, such as "Corporate Experience", is about. */
-export function looseTopicOf(text: string): Topic | undefined {
+export function guessTopic(text: string): Topic | undefined {
   const topics = splitWords(text).flatMap((word) => findTopicOfLetters(word) ?? []);
   const [first] = topics;
   const isJobList =
@@ -46,7 +46,7 @@ export function looseTopicOf(text: string): Topic | undefined {
 }
 
 /** What a section is about, if the text is made only of the words that headings are made of. */
-export function topicOf(text: string): Topic | undefined {
+export function findTopic(text: string): Topic | undefined {
   if (text.length > MAX_HEADING_LENGTH || /\d\d|@|\p{Ll}\.$/u.test(text)) return undefined;
   const letters = splitWords(text).join('');
   if (FIELD_LABEL.test(letters)) return undefined;

@@ -2,7 +2,7 @@ import type { CvLine } from '../lines/cvLine';
 import { classifyLine, classifyLines, isAnnotation, type EntryLine } from './entryLines';
 import { isPlaceLine, type Separator } from './headerSegments';
 import type { Period } from './periods';
-import { isProse, piecesOf } from './pieces';
+import { isProse, splitPieces } from './pieces';
 import { findRoleCandidates } from './roleCandidates';
 import { selectRoles } from './selectRoles';
 import type { Role } from './sharedEmployer';
@@ -45,7 +45,7 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
     const [clause = ''] = text.split(/[\t,|]| (?:[-–—]|at|for|with) /, 1);
     const isName = !bullet && /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
     if (isProse(clause) || !(isName || isJobTitle(clause))) return line;
-    return { ...line, pieces: piecesOf(text.replace(/\.$/, '')) };
+    return { ...line, pieces: splitPieces(text.replace(/\.$/, '')) };
   });
 }
 

@@ -1,7 +1,7 @@
 import type { EvidenceFieldsOf, ExperienceCategory } from '@/types/evidence.types';
 import type { Career, Provenance } from '../career';
 import { parseJobText } from '../jobText';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { joinSegments, segmentLine, type Segment } from './headerSegments';
 import { findJobDoubts } from './jobDoubts';
 import { findJobEntries, type JobEntry } from './jobEntries';
@@ -75,5 +75,5 @@ export function readJobs(lines: readonly CvLine[], category?: ExperienceCategory
     }
     findings.push(job);
   }
-  return { findings, unplaced: leadingLines.map(sentenceOf) };
+  return { findings, unplaced: leadingLines.map(getLineText) };
 }

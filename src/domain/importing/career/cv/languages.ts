@@ -1,7 +1,7 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Career } from '../career';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
-import { createLanguage, levelOf } from '../skillLevels';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { createLanguage, parseLevel } from '../skillLevels';
 import { GRID_HEADINGS, LANGUAGE_NAMES } from '../words/languageWords';
 import { createMatcher } from '../words/wordTable';
 import { trimMarks } from './pieces';
@@ -32,10 +32,10 @@ function parseMention(item: string): Mention | undefined {
     .split(' ', MAX_NAME_WORD_COUNT)
     .map((_word, index, all) => all.slice(0, index + 1).join(' '));
   const [firstWord = ''] = prefixes;
-  const hasLevel = levelOf(trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')));
+  const hasLevel = parseLevel(trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')));
   const name =
     prefixes.findLast(isLanguageName) ??
-    (hasLevel && ![firstWord, item].some(levelOf) && !isGridHeading(firstWord) && firstWord);
+    (hasLevel && ![firstWord, item].some(parseLevel) && !isGridHeading(firstWord) && firstWord);
   return name ? { name, notes: [item.slice(name.length)] } : undefined;
 }
 
@@ -71,7 +71,7 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
   for (const line of lines) {
     const text = line.text.slice(0, MAX_LINE_LENGTH);
     const [, label = '', list = text] = parseMention(text) ? [] : (LABELLED_LIST.exec(text) ?? []);
-    if (label) labelLevel = [label.replaceAll('(s)', '').trim()].find(levelOf);
+    if (label) labelLevel = [label.replaceAll('(s)', '').trim()].find(parseLevel);
     // Europass explains its levels below the grid.
     if (label && !hasLanguageName(list) && list.includes(':')) continue;
     const mentionCount = mentions.length;
@@ -80,16 +80,16 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
       // One word in a list of languages is a language too.
       const isListed =
         /^\p{Lu}\p{L}+$/u.test(item) &&
-        !levelOf(item) &&
+        !parseLevel(item) &&
         list.includes(',') &&
         hasLanguageName(list);
       const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
       const isNote =
-        mentions.length > mentionCount || levelOf(item) || item.split(/[ ()]/).some(levelOf);
+        mentions.length > mentionCount || parseLevel(item) || item.split(/[ ()]/).some(parseLevel);
       if (mention)
         mentions.push({ ...mention, labelLevel, sourceLines: formatSourceLines([line]) });
       else if (isNote) mentions.at(-1)?.notes.push(item);
-      else if (!isGridHeading(item)) unplaced.push(sentenceOf(line));
+      else if (!isGridHeading(item)) unplaced.push(getLineText(line));
     }
   }
   const findings = mentions.map((mention) => ({

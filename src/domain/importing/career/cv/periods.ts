@@ -82,7 +82,7 @@ const PERIOD = new RegExp(
 const LONGEST_DATED_LINE = 400;
 const LONGEST_DATE_WORD = 16;
 
-function partOf(word: string): string {
+function classifyWord(word: string): string {
   if (word.length > LONGEST_DATE_WORD) return 'x';
   const folded = fold(word).replace('’', "'");
   const match = DATE_WORD.exec(folded);
@@ -96,17 +96,17 @@ function getShape(text: string): string {
   return text
     .replace(/\p{L}+(?=([ '’]\p{L}+)?)/gu, (word, nextWord: string | undefined, index: number) => {
       // Two words can form one part, as in "en cours" and "jusqu'au".
-      const pairPart = nextWord ? partOf(word + nextWord) : 'x';
+      const pairPart = nextWord ? classifyWord(word + nextWord) : 'x';
       if (nextWord && /[pt]/.test(pairPart))
         [phrasePart, phraseEnd] = [pairPart, index + word.length + nextWord.length];
-      return (index < phraseEnd ? phrasePart : partOf(word)).repeat(word.length);
+      return (index < phraseEnd ? phrasePart : classifyWord(word)).repeat(word.length);
     })
     .replace(/(?<=p)[ '’](?=p)/g, 'p')
     .replace(/(?<=t)['’](?=t)/g, 't');
 }
 
 /** Two digits mean the latest such year, short of ten years from now. */
-function fullYear(digits: string): number {
+function expandYear(digits: string): number {
   const year = 2000 + Number(digits);
   return year < Number(today().slice(0, 4)) + 10 ? year : year - 100;
 }
@@ -126,8 +126,8 @@ function findNumericMonth(
 function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): string | undefined {
   const numbers: string[] = text.match(/\d+/g) ?? [];
   const yearDigits = numbers.find((number) => number.length === 4) ?? numbers.pop();
-  const year = yearDigits?.length === 2 ? fullYear(yearDigits) : (yearDigits ?? defaultYear);
-  const monthName = text.match(/\p{L}+/gu)?.find((word) => partOf(word) === 'm');
+  const year = yearDigits?.length === 2 ? expandYear(yearDigits) : (yearDigits ?? defaultYear);
+  const monthName = text.match(/\p{L}+/gu)?.find((word) => classifyWord(word) === 'm');
   const shortNumbers = numbers.filter((number) => number.length < 3);
   const month = monthName
     ? MONTH_NUMBERS.get(fold(monthName))
@@ -140,15 +140,15 @@ function completeStartDate(from: string, until: string): string {
   const hasDayAndYear = /(?<!\d)\d\d?\D+\d{4}$/.test(until);
   if (!hasDayAndYear) return from;
   // "4 - 9/2021" and "18/02 - 17/05/2013" share the year.
-  const numberCount = (text: string): number => text.split(/[/.](?=\d)/).length;
-  if (/^[\d/.]+$/.test(from) && !/\d{4}/.test(from) && numberCount(from) < numberCount(until))
+  const countNumbers = (text: string): number => text.split(/[/.](?=\d)/).length;
+  if (/^[\d/.]+$/.test(from) && !/\d{4}/.test(from) && countNumbers(from) < countNumbers(until))
     return `${from.replace(/\.$/, '')}${until.slice(-5)}`;
   // "May 23 - August 2, 2018".
   return /^\D*\d\d?\D*$/.test(from) ? from.replace(/\d+/, '') : from;
 }
 
 function parseRange(from: string, until: string, dateOrder?: DateOrder): Period | undefined {
-  if (partOf(until) === 'p') {
+  if (classifyWord(until) === 'p') {
     const start = /\d$|\d{4}/.test(from) && parseDate(from, dateOrder);
     return start ? { start, current: true, isRange: true } : undefined;
   }
@@ -223,11 +223,11 @@ export function parseDateField(field: string): string {
 }
 
 /** A job's start and end fields. Forms leave the end empty while the job goes on. */
-export function jobDates(
+export function parseJobDates(
   start: string,
   end: string,
 ): { startDate: string; endDate?: string; current: boolean } {
-  const current = end ? partOf(end) === 'p' : start !== '';
+  const current = end ? classifyWord(end) === 'p' : start !== '';
   return {
     startDate: parseDateField(start),
     endDate: current ? undefined : parseDateField(end) || undefined,

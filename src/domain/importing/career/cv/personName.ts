@@ -2,8 +2,8 @@ import { fold } from '@/utils/text';
 import type { CvLine } from '../lines/cvLine';
 import { CONTACT_LABELS, DOCUMENT_NAMES, NAME_LABELS } from '../words/labelWords';
 import { createAlternation, createMatcher, splitWords } from '../words/wordTable';
-import { looseTopicOf, topicOf } from './headings';
-import { piecesOf } from './pieces';
+import { guessTopic, findTopic } from './headings';
+import { splitPieces } from './pieces';
 import { isPlace } from './places';
 import { namesJob, namesOrganisation } from './vocabulary';
 
@@ -54,12 +54,12 @@ function findLabelledPart({ text }: CvLine): string | undefined {
 
 function findUnlabelledPart({ text, bullet }: CvLine): string | undefined {
   if (bullet || text.length > MAX_LINE_LENGTH) return undefined;
-  const [name = ''] = piecesOf(text.replace(DOCUMENT_NAME, '').replace(NAME_END, '\t')).filter(
+  const [name = ''] = splitPieces(text.replace(DOCUMENT_NAME, '').replace(NAME_END, '\t')).filter(
     (piece, index, pieces) =>
       !isContactLabel(piece) && !(INITIALS.test(piece) && index < pieces.length - 1),
   );
   if (!NAME.test(name) || text.includes(`${name}:`)) return undefined;
-  return (topicOf(name) ?? namesOrganisation(name)) || isPlace(name) ? undefined : name;
+  return (findTopic(name) ?? namesOrganisation(name)) || isPlace(name) ? undefined : name;
 }
 
 /** Returns the name that starts at `lines[index]`. It continues on lines in the same large type. */
@@ -80,7 +80,7 @@ function readName(
       !`${parts.join(' ')}${line.text}`.includes(' ');
     const continues =
       findPart === findLabelledPart ||
-      ((hasOwnStyle || isSurname) && !namesJob(part) && !looseTopicOf(part));
+      ((hasOwnStyle || isSurname) && !namesJob(part) && !guessTopic(part));
     if (line !== first && !continues) break;
     parts.push(part);
   }
@@ -106,7 +106,7 @@ export function findPersonName(lines: readonly CvLine[]): PersonName | undefined
   const sizeRange =
     Math.max(...names.map(({ line }) => line.size ?? 0), LARGE_TYPE * bodySize) - bodySize;
   const firstHeadingIndex = lines.findIndex(
-    ({ text }) => (topicOf(text) ?? 'contact') !== 'contact',
+    ({ text }) => (findTopic(text) ?? 'contact') !== 'contact',
   );
 
   const scored = names.map(({ line, index, ...name }, rank) => {
@@ -115,7 +115,7 @@ export function findPersonName(lines: readonly CvLine[]): PersonName | undefined
       (word) => word.length > 2 && !namesJob(word) && addresses.includes(word),
     );
     const isAtTop = firstHeadingIndex < 0 || index < firstHeadingIndex;
-    const isOtherText = namesJob(name.text) || looseTopicOf(name.text);
+    const isOtherText = namesJob(name.text) || guessTopic(name.text);
     const score =
       (findLabelledPart(line) && (isAtTop || addressWords.length > 0) ? SCORES.labelled : 0) +
       (SCORES.size * Math.max(0, (line.size ?? 0) - bodySize)) / sizeRange +

@@ -30,7 +30,7 @@ export function trimMarks(text: string): string {
 }
 
 /** What stands apart on a line, between tabs, bars or dots. */
-export function piecesOf(text: string): string[] {
+export function splitPieces(text: string): string[] {
   return text
     .split(DIVIDER)
     .map(trimMarks)

@@ -21,16 +21,16 @@ const TOWN_AT_END =
 /** How strongly a segment of a header reads as a place. */
 export const PLACE_SCORES = { certain: 6, beforeRegion: 4, likely: 2, possible: 0.75, none: 0 };
 
-function bare(text: string): string {
+function normalizePlace(text: string): string {
   return text
     .replace(POSTCODE, '')
     .replaceAll('.', '')
     .replace(/^Greater | (?:Bay )?Area$/g, '');
 }
 
-const isState = (text: string): boolean => STATE_CODES.has(bare(text));
-const isRegion = (text: string): boolean => isState(text) || REGIONS.has(fold(bare(text)));
-const isCity = (text: string): boolean => CITIES.has(fold(bare(text)));
+const isState = (text: string): boolean => STATE_CODES.has(normalizePlace(text));
+const isRegion = (text: string): boolean => isState(text) || REGIONS.has(fold(normalizePlace(text)));
+const isCity = (text: string): boolean => CITIES.has(fold(normalizePlace(text)));
 
 function couldBeTown(text: string): boolean {
   return (
@@ -39,7 +39,7 @@ function couldBeTown(text: string): boolean {
 }
 
 /** Pasted text loses the gap in "Contoso   San Diego, CA". */
-function cityAtEnd(text: string): string | undefined {
+function findTrailingCity(text: string): string | undefined {
   const words = text.split(' ');
   return [3, 2, 1].map((count) => words.slice(-count).join(' ')).find(isCity);
 }
@@ -47,31 +47,31 @@ function cityAtEnd(text: string): string | undefined {
 /** Parts "Contoso, Ithaca, NY" into a name and the place that follows it. */
 export function splitPlace(text: string): Placed {
   const clauses = splitClauses(text);
-  const textAt = (index: number): string => clauses[index]?.text ?? '';
-  if (clauses.length === 2 && isCity(textAt(0)) && couldBeTown(textAt(1)))
+  const getClauseText = (index: number): string => clauses[index]?.text ?? '';
+  if (clauses.length === 2 && isCity(getClauseText(0)) && couldBeTown(getClauseText(1)))
     return { name: '', place: text };
 
   let first = clauses.length;
-  while (isRegion(textAt(first - 1)) || isCity(textAt(first - 1))) first -= 1;
+  while (isRegion(getClauseText(first - 1)) || isCity(getClauseText(first - 1))) first -= 1;
   if (first === clauses.length) return { name: text };
 
   let start = clauses[first]?.start ?? 0;
   const before = clauses[first - 1];
-  if (before && isRegion(textAt(first)) && !(isCity(textAt(first)) && textAt(first + 1))) {
-    const city = cityAtEnd(before.text);
+  if (before && isRegion(getClauseText(first)) && !(isCity(getClauseText(first)) && getClauseText(first + 1))) {
+    const city = findTrailingCity(before.text);
     // In "Analyst, Contoso, UK" the word before the country is no town.
     const followsEmployer = clauses.slice(0, first - 1).some((clause) => !namesJob(clause.text));
     if (city && !/\b(of|at)$/.test(before.text.slice(0, -city.length).trim()))
       start = before.start + before.text.length - city.length;
-    else if (couldBeTown(before.text) && (followsEmployer || isState(textAt(first))))
+    else if (couldBeTown(before.text) && (followsEmployer || isState(getClauseText(first))))
       start = before.start;
   }
-  if (before?.start === start && isCity(textAt(first - 2))) start = clauses[first - 2]?.start ?? 0;
+  if (before?.start === start && isCity(getClauseText(first - 2))) start = clauses[first - 2]?.start ?? 0;
   // A campus is part of the name, as in "University of California, Berkeley".
   if (
     /^university of/i.test(before?.text ?? '') &&
-    isRegion(textAt(first - 1).slice(14)) &&
-    !textAt(first + 1)
+    isRegion(getClauseText(first - 1).slice(14)) &&
+    !getClauseText(first + 1)
   )
     return { name: text };
   return { name: trimMarks(text.slice(0, start)), place: trimMarks(text.slice(start)) };
@@ -84,7 +84,7 @@ export function isPlace(text: string): boolean {
 /** Splits "Contoso Labs Bangalore IN" before the city, where a region follows without a comma. */
 export function splitUnpunctuatedPlace(text: string): string[] {
   const [, head = '', region = ''] = /^([^,]+) (\p{L}+)$/u.exec(text) ?? [];
-  const city = isRegion(region) ? cityAtEnd(head) : undefined;
+  const city = isRegion(region) ? findTrailingCity(head) : undefined;
   return city ? [trimMarks(head.slice(0, -city.length)), `${city}, ${region}`] : [text];
 }
 
@@ -96,7 +96,7 @@ export function findTownOffset(text: string, nextClause: string): number {
   if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
   // Without a comma, the code of an unknown town's state may be part of a name: "Alder Finch MD".
   const town =
-    cityAtEnd(name) ??
+    findTrailingCity(name) ??
     (isState(region) && !isState(code) ? TOWN_AT_END.exec(name)?.[0] : undefined);
   if (!town || !couldBeTown(town)) return 0;
   const offset = name.length - town.length;
@@ -105,7 +105,7 @@ export function findTownOffset(text: string, nextClause: string): number {
 
 /** True for "Otley NY" and "Otley, UK". */
 function isTownWithRegion(text: string): boolean {
-  const [, town = '', comma, region = ''] = /^([^,]+)(,?) (\S+)$/.exec(bare(text)) ?? [];
+  const [, town = '', comma, region = ''] = /^([^,]+)(,?) (\S+)$/.exec(normalizePlace(text)) ?? [];
   return couldBeTown(town) && (comma ? isRegion(region) : isState(region));
 }
 

@@ -1,6 +1,6 @@
 import type { Career, Finding } from '../career';
-import { achievementsIn, parseJobText } from '../jobText';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { parseAchievements, parseJobText } from '../jobText';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { classifyLines, isAnnotation, type EntryLine } from './entryLines';
 import { isProse, trimMarks } from './pieces';
 import { isPlace } from './places';
@@ -19,7 +19,7 @@ function splitRunInName(line: EntryLine): [EntryLine, CvLine] | undefined {
   const lead = line.isBold ? line.leads?.find((text) => line.text.startsWith(text)) : undefined;
   const [name, text] = lead
     ? [lead, line.text.slice(lead.length)].map(trimMarks)
-    : (NAME_AND_TEXT.exec(sentenceOf(line))?.slice(1) ?? []);
+    : (NAME_AND_TEXT.exec(getLineText(line))?.slice(1) ?? []);
   if (!name || !text || (!lead && isProse(name)) || !isProse(text) || isAnnotation(line.text))
     return undefined;
   return [
@@ -73,7 +73,7 @@ export function readProjects(sectionLines: readonly CvLine[]): Partial<Career> {
       entry.body.push(runIn[1]);
     } else if (runIn) entries.push({ header: [runIn[0]], body: [runIn[1]], sourceLines: [] });
     else if (isName) entries.push({ header: [line], body: [], sourceLines: [] });
-    else if (!entry) achievements.push(...achievementsIn(sentenceOf(line)));
+    else if (!entry) achievements.push(...parseAchievements(getLineText(line)));
     else if (line.isHeader && (entry.body.length === 0 || line.period)) entry.header.push(line);
     else entry.body.push(line);
     entries.at(-1)?.sourceLines.push(line);

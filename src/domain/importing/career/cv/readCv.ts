@@ -1,5 +1,5 @@
 import { joinCareers, type Career } from '../career';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
 import { readAchievements } from './achievements';
 import { readContact } from './contact';
@@ -15,7 +15,7 @@ import { readOutline } from './outline';
 import { findPeriod } from './periods';
 import { findPersonName } from './personName';
 import { readProjects } from './projects';
-import { sectionsOf, type Section } from './sections';
+import { splitSections, type Section } from './sections';
 import { readSkills } from './skills';
 import { namesJob } from './vocabulary';
 
@@ -68,7 +68,7 @@ function readSection({ topic, heading, lines }: Section): Partial<Career> {
     case 'achievements':
       return readAchievements(lines);
     case 'other':
-      return { unplaced: [[heading ?? [], lines].flat().map(sentenceOf).join('\n')] };
+      return { unplaced: [[heading ?? [], lines].flat().map(getLineText).join('\n')] };
     default:
       return {};
   }
@@ -83,16 +83,16 @@ function resolveLanguagesTopic(section: Section): Section {
 
 /** Parses the lines of a CV from any file format. */
 export function readCv(sourceLines: readonly CvLine[]): Career {
-  const dateOrder = inferDateOrder(sourceLines.map(sentenceOf).join('\n'));
+  const dateOrder = inferDateOrder(sourceLines.map(getLineText).join('\n'));
   const lines = sourceLines.map((line) => ({ ...line, dateOrder }));
   const name = findPersonName(lines);
-  const sections = sectionsOf(lines, name?.lines[0])
+  const sections = splitSections(lines, name?.lines[0])
     .map(resolveLanguagesTopic)
     .flatMap(extractUnheadedEntries);
   const getLines = (topic: Topic): CvLine[] =>
     sections.flatMap((section) => (section.topic === topic ? section.lines : []));
   const contact = readContact(getLines('contact'), name);
-  const summary = [...contact.prose, ...getLines('summary').map(sentenceOf)].join('\n');
+  const summary = [...contact.prose, ...getLines('summary').map(getLineText)].join('\n');
   const profileProvenance = {
     sourceLines: formatSourceLines(getLines('contact')),
     doubts: name && !name.isCertain ? [DOUBTS.name] : undefined,

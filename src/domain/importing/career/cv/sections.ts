@@ -1,8 +1,8 @@
-import { cvLine, type CvLine } from '../lines/cvLine';
+import { parseCvLine, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
-import { headingCandidates } from './headingCandidates';
-import { topicOf } from './headings';
-import { headingTest } from './headingTest';
+import { findHeadingCandidates } from './headingCandidates';
+import { findTopic } from './headings';
+import { createHeadingTest } from './headingTest';
 import { findPeriod } from './periods';
 import { namesJob } from './vocabulary';
 
@@ -27,7 +27,7 @@ function isFalseStart({ topic, lines }: Section, above: Section | undefined): bo
 /** Returns a section for a line such as "Certifications: First Aid, AAT" under another heading. */
 function parseLabelledList(line: CvLine, within: Topic): Section | undefined {
   const [, label = '', list = ''] = /^([^:\t]{3,40}?) ?[:\t]\s?(.+)$/.exec(line.text) ?? [];
-  const topic = topicOf(label);
+  const topic = findTopic(label);
   if (!topic || topic === within || !LIST_TOPICS.includes(topic)) return undefined;
   if (topic === 'courses' || topic === 'achievements') {
     const items = list.split(/[,;] (?![^()]{0,80}\)|\d{4})/);
@@ -45,9 +45,9 @@ function extractLabelledLists(section: Section): Section[] {
 }
 
 /** Splits `lines` at their headings. `nameLine` starts a contact section, since it can follow a sidebar. */
-export function sectionsOf(lines: readonly CvLine[], nameLine?: CvLine): Section[] {
-  const candidates = headingCandidates(lines);
-  const topicAt = headingTest(candidates);
+export function splitSections(lines: readonly CvLine[], nameLine?: CvLine): Section[] {
+  const candidates = findHeadingCandidates(lines);
+  const topicAt = createHeadingTest(candidates);
   let section: Section = { topic: 'contact', lines: [] };
   const sections = [section];
   candidates.forEach((candidate, index) => {
@@ -58,7 +58,7 @@ export function sectionsOf(lines: readonly CvLine[], nameLine?: CvLine): Section
       section = {
         topic,
         heading: { ...line, text: words },
-        lines: cvLine(rest, { links: line.links, dateOrder: line.dateOrder }),
+        lines: parseCvLine(rest, { links: line.links, dateOrder: line.dateOrder }),
       };
     else if (line.text) section.lines.push(line);
     if (sections.at(-1) !== section) sections.push(section);

@@ -1,9 +1,9 @@
 import { splitNames } from '@/domain/evidence/nameLists';
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { joinCareers, type Career, type Finding } from '../career';
-import { formatSourceLines, sentenceOf, type CvLine } from '../lines/cvLine';
-import { levelOf } from '../skillLevels';
-import { isStandardHeading, topicOf } from './headings';
+import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { parseLevel } from '../skillLevels';
+import { isStandardHeading, findTopic } from './headings';
 import { hasLanguageName, readLanguages } from './languages';
 import { isOnlyPeriod } from './periods';
 import { trimMarks } from './pieces';
@@ -19,7 +19,7 @@ const MAX_WORD_COUNT = 7;
 function createFinding(written: string, kind: Kind, group: string | undefined): Finding {
   const [, name = written, note = ''] = /^(.+?)(?: \(| [-–—] |: )([^()]+)\)?$/.exec(written) ?? [];
   const years = /^(\d\d?(?:\.\d)?) years?$/.exec(note)?.[1];
-  const level = levelOf(note);
+  const level = parseLevel(note);
   if (kind === 'tool' && years) return { kind, name, group, yearsUsed: Number(years) };
   return kind === 'skill' && level ? { kind, name, group, level } : { kind, name: written, group };
 }
@@ -57,7 +57,7 @@ function findGroupLabel({ text, leads: [lead] = [] }: CvLine): string {
 /** True for a group's name on its own line, styled differently from the list below it. */
 function isSubheading(line: CvLine, nextLine: CvLine | undefined): boolean {
   if (!nextLine || !isSkillName(line.text) || /[,•|\t]|:./.test(line.text)) return false;
-  const topic = topicOf(line.text);
+  const topic = findTopic(line.text);
   if (topic === 'skills' || topic === 'tools' || topic === 'languages') return true;
   if (line.text.endsWith(':')) return true;
   const isAboveList = nextLine.bullet || /[,•|]/.test(nextLine.text);
@@ -70,20 +70,20 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const label = isOnePhrase(line) ? '' : findGroupLabel(line);
   const list = line.text.slice(label.length).trim();
   const groupName = trimMarks(label) || subheading;
-  const groupTopic = topicOf(groupName);
+  const groupTopic = findTopic(groupName);
   if (
-    (groupTopic === 'languages' || topicOf(subheading) === 'languages') &&
+    (groupTopic === 'languages' || findTopic(subheading) === 'languages') &&
     hasLanguageName(line.text)
   )
     return readLanguages([line]);
 
   const listedNames = isOnePhrase(line) ? [list.replace(/\.$/, '')] : splitList(list);
   // In "Excel: advanced" the label is the skill.
-  const isRating = levelOf(listedNames[0] ?? '') !== undefined;
+  const isRating = parseLevel(listedNames[0] ?? '') !== undefined;
   const names = isRating ? splitNames(line.text.replaceAll(':\t', ': ')) : listedNames;
   const invalidNames = names.filter((name) => !isSkillName(name));
   if (invalidNames.length > 0 && invalidNames.length * 3 >= names.length)
-    return { unplaced: [sentenceOf(line)] };
+    return { unplaced: [getLineText(line)] };
 
   const isToolList = groupTopic === 'tools' || /\b(tools|software)$/i.test(groupName);
   const kind = isToolList && !/technolog|librar|stack/i.test(groupName) ? 'tool' : sectionKind;
@@ -94,7 +94,7 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const sourceLines = formatSourceLines([line]);
   return {
     findings: names
-      .filter((name) => isSkillName(name) && !levelOf(name))
+      .filter((name) => isSkillName(name) && !parseLevel(name))
       .map((name) => ({ ...createFinding(name, kind, group), sourceLines })),
     unplaced: invalidNames,
   };
@@ -106,10 +106,10 @@ export function readSkills(lines: readonly CvLine[], sectionKind: Kind): Partial
   for (const [index, line] of lines.entries()) {
     const previous = parts.at(-1)?.findings?.at(-1);
     if (isSubheading(line, lines[index + 1])) subheading = trimMarks(line.text);
-    else if (!levelOf(line.text)) parts.push(readList(line, sectionKind, subheading));
+    else if (!parseLevel(line.text)) parts.push(readList(line, sectionKind, subheading));
     else if (previous?.kind !== 'skill') continue;
     else if (previous.isLanguage) previous.proficiency ??= line.text;
-    else previous.level ??= levelOf(line.text);
+    else previous.level ??= parseLevel(line.text);
   }
   return joinCareers(parts);
 }

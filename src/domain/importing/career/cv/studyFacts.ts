@@ -4,7 +4,7 @@ import { createMatcher } from '../words/wordTable';
 import { namesGrade, namesQualification } from './degrees';
 import { isAnnotation } from './entryLines';
 import { findPeriod, isDateWord, type Period } from './periods';
-import { isProse, piecesOf, splitClauses, trimMarks } from './pieces';
+import { isProse, splitPieces, splitClauses, trimMarks } from './pieces';
 import { isPlace, splitPlace } from './places';
 import { isLegalForm, namesSchool } from './vocabulary';
 
@@ -161,7 +161,7 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
   if (line.text.length > MAX_LINE_LENGTH) return { facts: [{ slot: 'aside', text: line.text }] };
   const period = findPeriod(line.text, line.dateOrder);
   const text = period ? `${period.before}\t${period.after}` : line.text;
-  const pieces = piecesOf(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'));
+  const pieces = splitPieces(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'));
   const labelCount = pieces.filter((piece) => LABELS.some(([, matches]) => matches(piece))).length;
   // A table's column headings, or a line that only introduces the next.
   if (!period && (labelCount > 1 || line.text.endsWith(':')))

@@ -2,21 +2,21 @@ import * as v from 'valibot';
 import type { ExperienceCategory } from '@/types/evidence.types';
 import { formatMonth } from '@/utils/months';
 import { checkItemCount } from '../../files/limits';
-import { achievementsIn, achievementTexts, describedJob } from '../jobText';
+import { parseAchievements, splitAchievementText, parseJobDescription } from '../jobText';
 import { joinCareers, type Career, type Finding } from '../career';
-import { isStandardHeading, topicOf } from '../cv/headings';
-import { jobDates, parseDateField } from '../cv/periods';
-import { createLanguage, levelOf } from '../skillLevels';
+import { isStandardHeading, findTopic } from '../cv/headings';
+import { parseJobDates, parseDateField } from '../cv/periods';
+import { createLanguage, parseLevel } from '../skillLevels';
 import * as schemas from './resumeSchema';
 
 type Reader = (entry: unknown, place: string) => Partial<Career>;
 
-function joined(parts: readonly string[], separator = ', '): string {
+function joinParts(parts: readonly string[], separator = ', '): string {
   return parts.filter(Boolean).join(separator);
 }
 
 /** One bad entry is named, and never fails the file. */
-function reader<Entry>(
+function createReader<Entry>(
   schema: v.GenericSchema<unknown, Entry>,
   read: (entry: Entry) => Partial<Career>,
 ): Reader {
@@ -33,10 +33,10 @@ function reader<Entry>(
   };
 }
 
-function honour(name: string, from: string, date: string, summary: string): Partial<Career> {
+function readHonour(name: string, from: string, date: string, summary: string): Partial<Career> {
   return {
-    findings: achievementsIn(
-      joined([joined([name, from, formatMonth(parseDateField(date))]), summary], ': '),
+    findings: parseAchievements(
+      joinParts([joinParts([name, from, formatMonth(parseDateField(date))]), summary], ': '),
     ),
   };
 }
@@ -47,11 +47,11 @@ function createExperience(
   job: Pick<Work, 'location' | 'startDate' | 'endDate' | 'current' | 'summary' | 'highlights'>,
   names: { title: string; employer: string; category?: ExperienceCategory },
 ): Finding {
-  const dates = jobDates(job.startDate, job.endDate);
+  const dates = parseJobDates(job.startDate, job.endDate);
   const text =
     job.highlights.length > 0
-      ? { summary: job.summary, bullets: job.highlights.flatMap(achievementTexts) }
-      : describedJob(job.summary);
+      ? { summary: job.summary, bullets: job.highlights.flatMap(splitAchievementText) }
+      : parseJobDescription(job.summary);
   const current = dates.current && job.current !== false;
   return { kind: 'experience', ...names, location: job.location, ...dates, current, ...text };
 }
@@ -66,10 +66,10 @@ function readWork(job: Work, category?: ExperienceCategory): Partial<Career> {
 
 function readProject(project: v.InferOutput<typeof schemas.projectSchema>): Partial<Career> {
   const { name, entity, description, highlights, url, keywords, roles } = project;
-  if (!name || topicOf(name))
-    return { findings: [description, ...highlights].flatMap(achievementsIn) };
+  if (!name || findTopic(name))
+    return { findings: [description, ...highlights].flatMap(parseAchievements) };
   const names = { title: name, employer: entity, category: 'project' as const };
-  const details = joined([...roles, ...keywords, url]);
+  const details = joinParts([...roles, ...keywords, url]);
   return {
     findings: [createExperience({ ...project, summary: description }, names)],
     unplaced: [details && `${name}: ${details}`],
@@ -78,11 +78,11 @@ function readProject(project: v.InferOutput<typeof schemas.projectSchema>): Part
 
 function readSkillGroup(entry: v.InferOutput<typeof schemas.keywordGroupSchema>): Partial<Career> {
   const { name, level, keywords } = entry;
-  const kind = entry.kind === 'tool' || topicOf(name) === 'tools' ? 'tool' : 'skill';
+  const kind = entry.kind === 'tool' || findTopic(name) === 'tools' ? 'tool' : 'skill';
   const group = isStandardHeading(name) ? undefined : name;
   // A name with a level is a skill as well as the group of its keywords.
-  const isSkill = name !== '' && (keywords.length === 0 || (level !== '' && !topicOf(name)));
-  const own: Finding = { kind: 'skill', name, level: levelOf(level), group: entry.group };
+  const isSkill = name !== '' && (keywords.length === 0 || (level !== '' && !findTopic(name)));
+  const own: Finding = { kind: 'skill', name, level: parseLevel(level), group: entry.group };
   return {
     findings: [
       ...(isSkill ? [own] : []),
@@ -92,7 +92,7 @@ function readSkillGroup(entry: v.InferOutput<typeof schemas.keywordGroupSchema>)
 }
 
 const READERS: Record<string, Reader> = {
-  basics: reader(
+  basics: createReader(
     schemas.basicsSchema,
     ({ location, profiles, label, url, website, ...basics }) => ({
       profile: {
@@ -101,14 +101,14 @@ const READERS: Record<string, Reader> = {
         location:
           typeof location === 'string'
             ? location
-            : joined([location.city, location.region, location.countryCode]),
+            : joinParts([location.city, location.region, location.countryCode]),
         links: [url, website, ...profiles.map((profile) => profile.url)].filter(Boolean),
       },
     }),
   ),
-  work: reader(schemas.workSchema, readWork),
-  volunteer: reader(schemas.workSchema, (role) => readWork(role, 'volunteering')),
-  education: reader(schemas.educationSchema, (study) => ({
+  work: createReader(schemas.workSchema, readWork),
+  volunteer: createReader(schemas.workSchema, (role) => readWork(role, 'volunteering')),
+  education: createReader(schemas.educationSchema, (study) => ({
     findings: [
       {
         kind: 'education',
@@ -116,7 +116,7 @@ const READERS: Record<string, Reader> = {
         qualification: study.studyType,
         field: study.area,
         startDate: parseDateField(study.startDate),
-        endDate: jobDates(study.startDate, study.endDate).endDate,
+        endDate: parseJobDates(study.startDate, study.endDate).endDate,
         grade: study.score || study.gpa,
       },
       ...study.courses.map((name): Finding => ({
@@ -126,25 +126,25 @@ const READERS: Record<string, Reader> = {
       })),
     ],
   })),
-  certificates: reader(schemas.certificateSchema, ({ name, issuer, date }) => ({
+  certificates: createReader(schemas.certificateSchema, ({ name, issuer, date }) => ({
     findings: [{ kind: 'course', name, provider: issuer, completedDate: parseDateField(date) }],
   })),
-  awards: reader(schemas.awardSchema, (award) =>
-    honour(award.title, award.awarder, award.date, award.summary),
+  awards: createReader(schemas.awardSchema, (award) =>
+    readHonour(award.title, award.awarder, award.date, award.summary),
   ),
-  publications: reader(schemas.publicationSchema, (paper) =>
-    honour(paper.name, paper.publisher, paper.releaseDate, paper.summary),
+  publications: createReader(schemas.publicationSchema, (paper) =>
+    readHonour(paper.name, paper.publisher, paper.releaseDate, paper.summary),
   ),
-  projects: reader(schemas.projectSchema, readProject),
-  skills: reader(schemas.keywordGroupSchema, readSkillGroup),
-  languages: reader(schemas.languageSchema, ({ language, fluency }) => ({
+  projects: createReader(schemas.projectSchema, readProject),
+  skills: createReader(schemas.keywordGroupSchema, readSkillGroup),
+  languages: createReader(schemas.languageSchema, ({ language, fluency }) => ({
     findings: [createLanguage(language, fluency)],
   })),
-  interests: reader(schemas.keywordGroupSchema, ({ name, keywords }) => ({
-    unplaced: [`Interests: ${joined([name, ...keywords])}`],
+  interests: createReader(schemas.keywordGroupSchema, ({ name, keywords }) => ({
+    unplaced: [`Interests: ${joinParts([name, ...keywords])}`],
   })),
-  references: reader(schemas.referenceSchema, ({ name, reference }) => ({
-    unplaced: [joined(['Reference', name, reference], ': ')],
+  references: createReader(schemas.referenceSchema, ({ name, reference }) => ({
+    unplaced: [joinParts(['Reference', name, reference], ': ')],
   })),
 };
 

@@ -12,49 +12,49 @@ const texts = v.pipe(
 );
 const optionalTexts = v.optional(texts, []);
 
-function textFields<const Name extends string>(
+function createTextFields<const Name extends string>(
   ...names: Name[]
 ): Record<Name, v.OptionalSchema<typeof text, ''>> {
   return v.entriesFromList(names, v.optional(text, ''));
 }
 
 export const basicsSchema = v.object({
-  ...textFields('name', 'label', 'email', 'phone', 'url', 'website', 'summary'),
-  location: v.optional(v.union([text, v.object(textFields('city', 'region', 'countryCode'))]), ''),
-  profiles: v.nullish(v.array(v.object(textFields('url'))), []),
+  ...createTextFields('name', 'label', 'email', 'phone', 'url', 'website', 'summary'),
+  location: v.optional(v.union([text, v.object(createTextFields('city', 'region', 'countryCode'))]), ''),
+  profiles: v.nullish(v.array(v.object(createTextFields('url'))), []),
 });
 
 /** `company` is the first versions' word for `name`, and volunteers have an `organization`. */
 export const workSchema = v.object({
-  ...textFields('name', 'company', 'organization', 'position', 'location'),
-  ...textFields('startDate', 'endDate', 'summary', 'description'),
+  ...createTextFields('name', 'company', 'organization', 'position', 'location'),
+  ...createTextFields('startDate', 'endDate', 'summary', 'description'),
   highlights: optionalTexts,
   current: v.nullish(v.boolean()),
 });
 
 export const educationSchema = v.object({
-  ...textFields('institution', 'area', 'studyType', 'startDate', 'endDate', 'score', 'gpa'),
+  ...createTextFields('institution', 'area', 'studyType', 'startDate', 'endDate', 'score', 'gpa'),
   courses: optionalTexts,
 });
 
-export const certificateSchema = v.object(textFields('name', 'issuer', 'date'));
-export const awardSchema = v.object(textFields('title', 'awarder', 'date', 'summary'));
+export const certificateSchema = v.object(createTextFields('name', 'issuer', 'date'));
+export const awardSchema = v.object(createTextFields('title', 'awarder', 'date', 'summary'));
 export const publicationSchema = v.object(
-  textFields('name', 'publisher', 'releaseDate', 'summary'),
+  createTextFields('name', 'publisher', 'releaseDate', 'summary'),
 );
 export const projectSchema = v.object({
-  ...textFields('name', 'entity', 'description', 'location', 'startDate', 'endDate', 'url'),
+  ...createTextFields('name', 'entity', 'description', 'location', 'startDate', 'endDate', 'url'),
   highlights: optionalTexts,
   keywords: optionalTexts,
   roles: optionalTexts,
   current: v.nullish(v.boolean()),
 });
-export const languageSchema = v.object(textFields('language', 'fluency'));
-export const referenceSchema = v.object(textFields('name', 'reference'));
+export const languageSchema = v.object(createTextFields('language', 'fluency'));
+export const referenceSchema = v.object(createTextFields('name', 'reference'));
 
 /** `group` and `kind` are the app's own additions to the format. */
 export const keywordGroupSchema = v.pipe(
   v.unknown(),
   v.transform((group) => (typeof group === 'string' ? { name: group } : group)),
-  v.object({ ...textFields('name', 'level', 'group', 'kind'), keywords: optionalTexts }),
+  v.object({ ...createTextFields('name', 'level', 'group', 'kind'), keywords: optionalTexts }),
 );

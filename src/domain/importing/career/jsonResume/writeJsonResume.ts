@@ -6,16 +6,16 @@ import type {
 } from '@/types/evidence.types';
 import { groupItems } from '@/utils/arrays';
 import type { Profile } from '@/types/profile.types';
-import { achievementWording } from '@/domain/cv/wording';
+import { formatAchievement } from '@/domain/cv/wording';
 import { LEVEL_LABELS } from '@/domain/evidence/describe';
 
 /** The schema asks for URIs, which hold only ASCII. What is already escaped stays as it is. */
-function uriOf(link: string): string {
+function encodeLink(link: string): string {
   return encodeURI(link).replace(/%25(?=[\dA-F]{2})/gi, '%');
 }
 
-function basicsOf({ name, headline, email, phone, summary, location, links }: Profile): object {
-  const [url, ...others] = links.map(uriOf);
+function formatBasics({ name, headline, email, phone, summary, location, links }: Profile): object {
+  const [url, ...others] = links.map(encodeLink);
   return {
     name,
     label: headline,
@@ -56,11 +56,11 @@ export function writeJsonResume(
   evidence: readonly Evidence[],
 ): string {
   const items = [...evidence].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-  const all = <Kind extends EvidenceKind>(kind: Kind): EvidenceOf<Kind>[] =>
+  const filterByKind = <Kind extends EvidenceKind>(kind: Kind): EvidenceOf<Kind>[] =>
     items.filter((item): item is EvidenceOf<Kind> => item.kind === kind);
-  const newestFirst = (a: { startDate?: string }, b: { startDate?: string }): number =>
+  const compareStartDates = (a: { startDate?: string }, b: { startDate?: string }): number =>
     (b.startDate ?? '').localeCompare(a.startDate ?? '');
-  const jobs = all('experience').sort(newestFirst);
+  const jobs = filterByKind('experience').sort(compareStartDates);
   const getJobs = (category: ExperienceCategory): EvidenceOf<'experience'>[] =>
     jobs.filter((job) => (job.category ?? 'work') === category);
   const formatDetails = (job: EvidenceOf<'experience'>): object => ({
@@ -69,15 +69,15 @@ export function writeJsonResume(
     endDate: job.endDate,
     // The format reads a job with no end as current, and allows fields of our own.
     current: job.current || job.endDate || !job.startDate ? undefined : false,
-    highlights: all('achievement')
+    highlights: filterByKind('achievement')
       .filter(({ experienceId }) => experienceId === job.id)
-      .map(achievementWording),
+      .map(formatAchievement),
   });
-  const languages = all('skill').filter(({ isLanguage }) => isLanguage);
-  const skills = all('skill').filter(({ isLanguage }) => !isLanguage);
+  const languages = filterByKind('skill').filter(({ isLanguage }) => isLanguage);
+  const skills = filterByKind('skill').filter(({ isLanguage }) => !isLanguage);
 
   const resume = {
-    basics: profile && basicsOf(profile),
+    basics: profile && formatBasics(profile),
     work: getJobs('work').map((job) => ({
       name: job.employer,
       position: job.title,
@@ -90,8 +90,8 @@ export function writeJsonResume(
       summary: role.summary || undefined,
       ...formatDetails(role),
     })),
-    education: all('education')
-      .sort(newestFirst)
+    education: filterByKind('education')
+      .sort(compareStartDates)
       .map((study) => ({
         institution: study.institution,
         studyType: study.qualification,
@@ -100,7 +100,7 @@ export function writeJsonResume(
         endDate: study.endDate,
         score: study.grade,
       })),
-    certificates: all('course').map(({ name, provider, completedDate }) => ({
+    certificates: filterByKind('course').map(({ name, provider, completedDate }) => ({
       name,
       issuer: provider,
       date: completedDate,
@@ -112,11 +112,11 @@ export function writeJsonResume(
         description: project.summary || undefined,
         ...formatDetails(project),
       })),
-      ...all('achievement')
+      ...filterByKind('achievement')
         .filter(({ experienceId }) => !jobs.some((job) => job.id === experienceId))
-        .map((achievement) => ({ description: achievementWording(achievement) })),
+        .map((achievement) => ({ description: formatAchievement(achievement) })),
     ],
-    skills: formatSkills(skills, all('tool')),
+    skills: formatSkills(skills, filterByKind('tool')),
     languages: languages.map(({ name, proficiency, level }) => ({
       language: name,
       fluency: proficiency ?? (level && LEVEL_LABELS[level]),

@@ -35,7 +35,7 @@ export function startsWithBullet(text: string): boolean {
 }
 
 /** One space between words, and one tab for any wider gap. */
-export function tidy(text: string): string {
+export function cleanText(text: string): string {
   return text
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
     .replace(INVISIBLE, '')
@@ -48,14 +48,14 @@ export function tidy(text: string): string {
 }
 
 /** No line for text that holds nothing to read, such as a rule of dashes. */
-export function cvLine(written: string, style: Partial<Omit<CvLine, 'text'>> = {}): CvLine[] {
+export function parseCvLine(written: string, style: Partial<Omit<CvLine, 'text'>> = {}): CvLine[] {
   const marked = written.replace(INVISIBLE, '').trim();
-  const text = tidy(marked.replace(BULLET, ''));
+  const text = cleanText(marked.replace(BULLET, ''));
   if (!/[\p{L}\p{N}]/u.test(text)) return [];
   return [{ ...style, text, bullet: style.bullet === true || startsWithBullet(marked) }];
 }
 
-export function sentenceOf(line: Pick<CvLine, 'text'>): string {
+export function getLineText(line: Pick<CvLine, 'text'>): string {
   return line.text.replaceAll('\t', ' ');
 }
 

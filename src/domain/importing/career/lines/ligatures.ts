@@ -7,7 +7,7 @@ const STEMS = `office offici efficien suffici traffic staff affiliat difficult o
   flex flight fleet floor flask flutter flake conflict reflect tion tive ting soft draft shift
   written better attend`.split(/\s+/);
 
-function restored(word: string): string {
+function restoreWord(word: string): string {
   const at = word.indexOf('\0');
   if (at < 0 || !/\p{L}/u.test(word)) return word;
   const [before, after] = [word.slice(0, at), word.slice(at + 1).replaceAll('\0', UNREAD)];
@@ -26,7 +26,7 @@ function restored(word: string): string {
  * It is put back where a common word shows what it was, and marked where none does.
  */
 export function restoreLigatures(text: string): string {
-  return text.includes('\0') ? text.replace(/[\p{L}\0]+/gu, restored) : text;
+  return text.includes('\0') ? text.replace(/[\p{L}\0]+/gu, restoreWord) : text;
 }
 
 const COMBINING_ACCENTS: Record<string, string> = {

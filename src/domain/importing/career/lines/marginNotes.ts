@@ -1,4 +1,4 @@
-import { topicOf } from '../cv/headings';
+import { findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
 import { startsWithBullet } from './cvLine';
@@ -19,7 +19,7 @@ function isAwaitingDate(header: readonly Phrase[] = []): boolean {
 
 /** True if `notes` start a section or an entry, rather than add to `header`. */
 function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): boolean {
-  if ([...notes, ...header.slice(-1)].some(({ text }) => topicOf(text))) return true;
+  if ([...notes, ...header.slice(-1)].some(({ text }) => findTopic(text))) return true;
   const [note, first] = [notes[0], header[0]];
   return (
     isDated(header) &&

@@ -1,6 +1,6 @@
-import { looseTopicOf, topicOf } from '../cv/headings';
+import { guessTopic, findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { byBaseline, type Phrase, type Row } from './pdfRows';
+import { groupByBaseline, type Phrase, type Row } from './pdfRows';
 
 /** An upright strip of empty paper just left of `x`, beside rows `from` up to `to`. */
 interface Gutter {
@@ -16,7 +16,7 @@ const SMALLEST_HEADING = 0.7;
 /** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
 const CARRIED_OVER = 0.9;
 
-function longestGutterAt(rows: readonly Row[], x: number): Gutter {
+function findLongestGutter(rows: readonly Row[], x: number): Gutter {
   let longest = { x, from: 0, to: 0 };
   let from = 0;
   rows.forEach((row, index) => {
@@ -29,20 +29,20 @@ function longestGutterAt(rows: readonly Row[], x: number): Gutter {
 /** Nearly all that stands to its left is headings and dates. */
 function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
   const margin = rows.slice(from, to).flatMap((row) => row.filter(({ left }) => left < x));
-  const others = margin.filter(({ text }) => !topicOf(text) && !isOnlyPeriod(text));
+  const others = margin.filter(({ text }) => !findTopic(text) && !isOnlyPeriod(text));
   return others.length * 4 < margin.length;
 }
 
 /** A margin of dates is no column: each side of a real gutter has headings of its own. */
 function findGutter(rows: readonly Row[]): Gutter | undefined {
   const getStyle = ({ font, size }: Phrase): string => `${font},${Math.round(size)}`;
-  const knownHeadings = new Set(rows.flat().filter(({ text }) => topicOf(text)));
+  const knownHeadings = new Set(rows.flat().filter(({ text }) => findTopic(text)));
   const headingStyles = new Set([...knownHeadings].map(getStyle));
   const isHeading = (phrase: Phrase): boolean =>
     knownHeadings.has(phrase) ||
     (headingStyles.has(getStyle(phrase)) &&
       phrase.text === phrase.text.toUpperCase() &&
-      looseTopicOf(phrase.text) !== undefined);
+      guessTopic(phrase.text) !== undefined);
   const headings = rows.flatMap((row, index) =>
     row.filter(isHeading).map(({ left, size }) => ({ left, size, index })),
   );
@@ -55,16 +55,16 @@ function findGutter(rows: readonly Row[]): Gutter | undefined {
   const ranges = rows.map((row) =>
     row.filter(({ text }) => isOnlyPeriod(text) && findPeriod(text)?.isRange),
   );
-  const partsTwoJobs = ({ x, from, to }: Gutter): boolean =>
+  const separatesTwoJobs = ({ x, from, to }: Gutter): boolean =>
     ranges
       .slice(from, to)
       .some(([first, second]) => first && second && first.left < x && second.left >= x);
   return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left)))]
-    .map((x) => longestGutterAt(rows, x))
+    .map((x) => findLongestGutter(rows, x))
     .filter(
       (gutter) =>
         gutter.to - gutter.from >= FEWEST_ROWS &&
-        (hasHeadingsOnBothSides(gutter) || partsTwoJobs(gutter)) &&
+        (hasHeadingsOnBothSides(gutter) || separatesTwoJobs(gutter)) &&
         !bordersMargin(rows, gutter),
     )
     .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];
@@ -76,7 +76,7 @@ function findColumnsEnd(rows: readonly Row[], { x, from, to }: Gutter): number {
   for (let index = to - 1; index > from; index -= 1) {
     const row = rows[index] ?? [];
     if (row.some(({ left }) => left >= x)) break;
-    if (row.some(({ text }) => topicOf(text))) return index;
+    if (row.some(({ text }) => findTopic(text))) return index;
   }
   return to;
 }
@@ -88,21 +88,21 @@ function splitAtGutter(rows: Row[], gutter: Gutter | undefined, maxDepth: number
   const isLeft = (phrase: Phrase): boolean => phrase.left < gutter.x;
   return [
     rows.slice(0, gutter.from),
-    byBaseline(phrases.filter(isLeft)),
-    byBaseline(phrases.filter((phrase) => !isLeft(phrase))),
+    groupByBaseline(phrases.filter(isLeft)),
+    groupByBaseline(phrases.filter((phrase) => !isLeft(phrase))),
     rows.slice(endIndex),
   ].flatMap((region) => splitAtGutter(region, findGutter(region), maxDepth - 1));
 }
 
 /** The pages' columns in reading order. One that runs over a page break stays in one piece. */
-export function pdfColumns(pages: readonly Row[][]): Row[][] {
+export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
   const spreads: { rows: Row[]; gutter?: Gutter }[] = [];
   for (const rows of pages) {
     const before = spreads.at(-1);
-    const carried = before?.gutter && longestGutterAt(rows, before.gutter.x);
+    const carried = before?.gutter && findLongestGutter(rows, before.gutter.x);
     if (before && carried && carried.to - carried.from >= CARRIED_OVER * rows.length) {
       before.rows = [...before.rows, ...rows];
-      before.gutter = longestGutterAt(before.rows, carried.x);
+      before.gutter = findLongestGutter(before.rows, carried.x);
     } else spreads.push({ rows, gutter: findGutter(rows) });
   }
   return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, MOST_CUTS));

@@ -1,14 +1,14 @@
 import { namesGrade, namesQualification } from '../cv/degrees';
 import { classifyLine, isDuration } from '../cv/entryLines';
-import { topicOf } from '../cv/headings';
+import { findTopic } from '../cv/headings';
 import { isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
-import { cvLine, startsWithBullet, tidy, type CvLine } from './cvLine';
+import { parseCvLine, startsWithBullet, cleanText, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { liftMarginNotes } from './marginNotes';
-import { pdfColumns } from './pdfColumns';
-import { withoutPageFurniture } from './pageFurniture';
-import { pdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
+import { splitPdfColumns } from './pdfColumns';
+import { removeHeadersAndFooters } from './headersAndFooters';
+import { buildPdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
 import {
   endsInAddress,
   endsSentence,
@@ -78,7 +78,7 @@ function isBoldFont(font: string): boolean {
 }
 
 function isDatedHeader(text: string): boolean {
-  return classifyLine({ text: tidy(text), bullet: false }).period !== undefined;
+  return classifyLine({ text: cleanText(text), bullet: false }).period !== undefined;
 }
 
 /** Decides whether `next` is a wrapped line of `paragraph`, which is set in `block`. */
@@ -107,7 +107,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   const isFull = line.right + wordWidth > (block?.rightMargin ?? 0);
   if (isBullet) return isFull;
   if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
-  if (next.font !== line.lastFont || topicOf(next.text) || LABEL.test(next.text)) return false;
+  if (next.font !== line.lastFont || findTopic(next.text) || LABEL.test(next.text)) return false;
   if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
   if (!isFull || endsSentence(line.text) || endsInAddress(line.text)) return false;
   if (namesSchool(line.text) && namesQualification(next.text.split(' ', 3).join(' '))) return false;
@@ -165,31 +165,31 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
 }
 
 function createLine(row: readonly Phrase[], repairText: (text: string) => string): CvLine[] {
-  const phrases = row.filter(({ text }) => tidy(text));
+  const phrases = row.filter(({ text }) => cleanText(text));
   // A date in the margin has a style of its own.
   const main = phrases.find(({ text }) => !isOnlyPeriod(text)) ?? phrases[0];
   if (!main) return [];
-  return cvLine(repairText(row.map(({ text }) => text).join('\t')), {
+  return parseCvLine(repairText(row.map(({ text }) => text).join('\t')), {
     look: `${main.font},${Math.round(main.size * 2) / 2}`,
     size: main.size,
     isBold: isBoldFont(main.font),
-    leads: row.flatMap(({ leads }) => leads.map((lead) => tidy(repairText(lead)))),
+    leads: row.flatMap(({ leads }) => leads.map((lead) => cleanText(repairText(lead)))),
     links: row.flatMap(({ links }) => links),
   });
 }
 
-function belowEarlierPages(rows: readonly Row[], page: number): Row[] {
+function addPageOffset(rows: readonly Row[], page: number): Row[] {
   return rows.map((row) =>
     row.map((phrase) => ({ ...phrase, baseline: phrase.baseline + page * TALLEST_PAGE })),
   );
 }
 
-export function pdfLines(pages: readonly PdfRun[][]): CvLine[] {
+export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
   // Beside precomposed letters, a loose accent is a typed apostrophe, as in "l´entreprise".
   const hasAccentedLetters = pages.flat().some(({ text }) => /[à-ÿ]/.test(text));
   const repairText = (text: string): string =>
     restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
-  return pdfColumns(withoutPageFurniture(pages.map(pdfRows)).map(belowEarlierPages)).flatMap(
+  return splitPdfColumns(removeHeadersAndFooters(pages.map(buildPdfRows)).map(addPageOffset)).flatMap(
     (column) =>
       liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
   );

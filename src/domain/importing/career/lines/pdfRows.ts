@@ -44,15 +44,15 @@ function isLoneMark(text: string): boolean {
   return startsWithBullet(text) && /^(\S|\d+[.)])\s*$/.test(text);
 }
 
-function phraseFrom(run: PlacedRun): Phrase {
+function createPhrase(run: PlacedRun): Phrase {
   return { ...run, indent: run.left, lastFont: run.font, leads: [] };
 }
 
-function extended(phrase: Phrase, run: PlacedRun): Phrase | undefined {
+function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   const gap = (run.left - phrase.right) / Math.min(run.size, phrase.size);
   if (isLoneMark(phrase.text) && gap < BULLET_GAP)
-    return { ...phraseFrom(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
-  if (phrase.isIcon && gap > WORD_GAP) return phraseFrom(run);
+    return { ...createPhrase(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
+  if (phrase.isIcon && gap > WORD_GAP) return createPhrase(run);
   const maxGap = Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
   if (gap > maxGap && !isJustifiedGap(phrase, run)) return undefined;
   // Some programs make text bold by printing it twice.
@@ -71,7 +71,7 @@ function extended(phrase: Phrase, run: PlacedRun): Phrase | undefined {
 }
 
 /** Top to bottom, each left to right. */
-export function byBaseline<Text extends PdfRun>(texts: readonly Text[]): Text[][] {
+export function groupByBaseline<Text extends PdfRun>(texts: readonly Text[]): Text[][] {
   const rows: Text[][] = [];
   for (const text of [...texts].sort((a, b) => a.baseline - b.baseline)) {
     const row = rows.at(-1);
@@ -84,7 +84,7 @@ export function byBaseline<Text extends PdfRun>(texts: readonly Text[]): Text[][
 }
 
 /** An icon comes out as a random character, in a font that never spells a word. */
-function placed(page: readonly PdfRun[]): PlacedRun[] {
+function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
   const runs = page.filter((run) => run.text.trim());
   const textFonts = new Set(runs.filter(({ text }) => /\S\S/u.test(text)).map(({ font }) => font));
   const icons = runs.filter(({ font }) => !textFonts.has(font));
@@ -113,15 +113,15 @@ function joinRuns(runs: readonly PlacedRun[]): Row {
   const row: Row = [];
   for (const run of runs) {
     const last = row.at(-1);
-    const longer = last && extended(last, run);
+    const longer = last && extendPhrase(last, run);
     if (longer) row[row.length - 1] = longer;
-    else row.push(phraseFrom(run));
+    else row.push(createPhrase(run));
   }
   return row;
 }
 
-export function pdfRows(page: readonly PdfRun[]): Row[] {
-  const rows = byBaseline(placed(page)).map(joinRuns);
+export function buildPdfRows(page: readonly PdfRun[]): Row[] {
+  const rows = groupByBaseline(positionRuns(page)).map(joinRuns);
   return rows.map((row, index) => {
     const nearbyLefts = rows
       .slice(Math.max(0, index - NEIGHBOR_ROW_COUNT), index + NEIGHBOR_ROW_COUNT + 1)

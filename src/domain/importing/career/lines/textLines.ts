@@ -1,6 +1,6 @@
 import { isOnlyPeriod } from '../cv/periods';
-import { cvLine, startsWithBullet, type CvLine } from './cvLine';
-import { isPageNumber } from './pageFurniture';
+import { parseCvLine, startsWithBullet, type CvLine } from './cvLine';
+import { isPageNumber } from './headersAndFooters';
 import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
 
 const MARKDOWN_HEADING = /^#{1,6}(?=\s)/;
@@ -55,7 +55,7 @@ export function textLines(text: string): CvLine[] {
     .split(/\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/)
     .filter((line) => !isPageNumber(line));
   return joinWrappedLines(lines).flatMap((paragraph) =>
-    cvLine(
+    parseCvLine(
       paragraph
         .replace(MARKDOWN_HEADING, '')
         .replace(MARKDOWN_LINK, '$1')

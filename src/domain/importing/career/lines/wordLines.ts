@@ -1,7 +1,7 @@
-import { topicOf } from '../cv/headings';
+import { findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { cvLine, MAX_LEAD_COUNT, sentenceOf, tidy, type CvLine } from './cvLine';
-import { isRunningHeader } from './pageFurniture';
+import { parseCvLine, MAX_LEAD_COUNT, getLineText, cleanText, type CvLine } from './cvLine';
+import { isRunningHeader } from './headersAndFooters';
 import { endsSentence, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
@@ -23,54 +23,54 @@ const MIN_WRAPPED_LINE_LENGTH = 60;
 const MIN_GRID_COLUMN_COUNT = 4;
 const MAX_GRID_CELL_LINE_COUNT = 3;
 
-function textOf(element: WordElement): string {
+function getElementText(element: WordElement): string {
   if (element.type === 'tab') return '\t';
   if (element.type === 'break') return '\n';
-  return element.value ?? (element.children ?? []).map(textOf).join('');
+  return element.value ?? (element.children ?? []).map(getElementText).join('');
 }
 
-function descendants(element: WordElement, type: string): WordElement[] {
+function findDescendants(element: WordElement, type: string): WordElement[] {
   return (element.children ?? []).flatMap((child) =>
-    child.type === type ? child : descendants(child, type),
+    child.type === type ? child : findDescendants(child, type),
   );
 }
 
-function lookOf(run: WordElement): string {
+function getStyleKey(run: WordElement): string {
   return [run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join();
 }
 
 function hasLetters(run: WordElement): boolean {
-  return /\p{L}/u.test(textOf(run));
+  return /\p{L}/u.test(getElementText(run));
 }
 
 /** Returns the text of `runs` before each change of font. */
 function findLeads(runs: readonly WordElement[]): string[] {
   const wordRuns = runs.filter(hasLetters);
   return wordRuns
-    .filter((run, index) => lookOf(run) !== lookOf(wordRuns[index - 1] ?? run))
+    .filter((run, index) => getStyleKey(run) !== getStyleKey(wordRuns[index - 1] ?? run))
     .slice(0, MAX_LEAD_COUNT)
-    .map((run) => tidy(runs.slice(0, runs.indexOf(run)).map(textOf).join('')));
+    .map((run) => cleanText(runs.slice(0, runs.indexOf(run)).map(getElementText).join('')));
 }
 
-function paragraphLines(paragraph: WordElement): CvLine[] {
-  const runs = descendants(paragraph, 'run');
+function readParagraphLines(paragraph: WordElement): CvLine[] {
+  const runs = findDescendants(paragraph, 'run');
   const first = runs.find(hasLetters);
   const styleName = paragraph.styleName ?? '';
-  const [opening = '', ...afterBreaks] = textOf(paragraph).trim().split('\n');
+  const [opening = '', ...afterBreaks] = getElementText(paragraph).trim().split('\n');
   return [
-    ...cvLine(opening, {
+    ...parseCvLine(opening, {
       bullet: Boolean(paragraph.numbering) || /bullet/i.test(styleName),
-      look: first && `${styleName},${lookOf(first)}`,
+      look: first && `${styleName},${getStyleKey(first)}`,
       size: first?.fontSize ?? undefined,
       isBold: first?.isBold === true || /^heading/i.test(styleName),
       leads: findLeads(runs),
-      links: descendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
+      links: findDescendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
     }),
-    ...afterBreaks.flatMap((text) => cvLine(text)),
+    ...afterBreaks.flatMap((text) => parseCvLine(text)),
   ];
 }
 
-function sideBySide([first, ...rest]: CvLine[]): CvLine[] {
+function joinCells([first, ...rest]: CvLine[]): CvLine[] {
   if (!first) return [];
   const lines = [first, ...rest];
   const links = lines.flatMap((line) => line.links ?? []);
@@ -82,34 +82,34 @@ function isDateCell(cell: readonly CvLine[]): boolean {
 }
 
 /** Cells of one line each are a line of the CV. Fuller cells are its columns. */
-function rowLines(row: WordElement): CvLine[] {
-  const cells = (row.children ?? []).map(wordLines).filter((cell) => cell.length > 0);
-  if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return sideBySide(cells.flat());
+function readRowLines(row: WordElement): CvLine[] {
+  const cells = (row.children ?? []).map(readElementLines).filter((cell) => cell.length > 0);
+  if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return joinCells(cells.flat());
   if (
     cells.length >= MIN_GRID_COLUMN_COUNT &&
     cells.some(isDateCell) &&
     cells.every(({ length }) => length <= MAX_GRID_CELL_LINE_COUNT)
   )
-    return sideBySide(
+    return joinCells(
       cells.flatMap((cell) =>
-        sideBySide(cell).map((line) => ({ ...line, text: sentenceOf(line) })),
+        joinCells(cell).map((line) => ({ ...line, text: getLineText(line) })),
       ),
     );
   const [first = [], ...others] = cells;
   const last = others.at(-1) ?? [];
-  if (!isDateCell(last) || topicOf(first[0]?.text ?? '')) return cells.flat();
+  if (!isDateCell(last) || findTopic(first[0]?.text ?? '')) return cells.flat();
   // Dates in the right-hand cell stand beside the job's first line, and not after its bullets.
   return [
-    ...sideBySide([...first.slice(0, 1), ...last]),
+    ...joinCells([...first.slice(0, 1), ...last]),
     ...first.slice(1),
     ...others.slice(0, -1).flat(),
   ];
 }
 
-function wordLines(element: WordElement): CvLine[] {
-  if (element.type === 'paragraph') return paragraphLines(element);
-  if (element.type === 'tableRow') return rowLines(element);
-  return (element.children ?? []).flatMap(wordLines);
+function readElementLines(element: WordElement): CvLine[] {
+  if (element.type === 'paragraph') return readParagraphLines(element);
+  if (element.type === 'tableRow') return readRowLines(element);
+  return (element.children ?? []).flatMap(readElementLines);
 }
 
 /** Documents converted from PDF end a paragraph at every line break. */
@@ -122,7 +122,7 @@ function isHardWrapped(previous: CvLine, line: CvLine): boolean {
 
 export function readWordLines(trees: readonly WordElement[]): CvLine[] {
   const lines: CvLine[] = [];
-  for (const line of trees.flatMap(wordLines).filter(({ text }) => !isRunningHeader(text))) {
+  for (const line of trees.flatMap(readElementLines).filter(({ text }) => !isRunningHeader(text))) {
     const previous = lines.at(-1);
     if (previous && isHardWrapped(previous, line))
       previous.text = joinWrapped(previous.text, line.text);

@@ -1,8 +1,8 @@
 import type { ExperienceCategory } from '@/types/evidence.types';
 import type { Career } from '../career';
 import { splitField } from '../cv/degrees';
-import { jobDates, parseDateField } from '../cv/periods';
-import { describedJob } from '../jobText';
+import { parseJobDates, parseDateField } from '../cv/periods';
+import { parseJobDescription } from '../jobText';
 import { createLanguage } from '../skillLevels';
 
 type CellReader = (column: string) => string;
@@ -28,8 +28,8 @@ function readExperience(cell: CellReader, category?: ExperienceCategory): Partia
         employer: cell('Company Name'),
         title: cell('Title') || cell('Role'),
         location: cell('Location'),
-        ...jobDates(cell('Started On'), cell('Finished On')),
-        ...describedJob(cell('Description')),
+        ...parseJobDates(cell('Started On'), cell('Finished On')),
+        ...parseJobDescription(cell('Description')),
       },
     ],
   };

@@ -8,34 +8,34 @@ import { LINKEDIN_MEMBER, LINKEDIN_TABLES, type LinkedinTable } from './linkedin
 
 const MOST_ROWS_ABOVE_THE_HEADER = 10;
 
-function keyOf(column: string): string {
+function getColumnKey(column: string): string {
   return column.toLowerCase().replace(/[^a-z]/g, '');
 }
 
-function tableUnder({ cells }: SheetRow): LinkedinTable | undefined {
-  const keys = cells.map(keyOf).filter(Boolean);
+function findTableByHeader({ cells }: SheetRow): LinkedinTable | undefined {
+  const keys = cells.map(getColumnKey).filter(Boolean);
   return LINKEDIN_TABLES.find(
     ({ columns, allColumns }) =>
-      columns.every((column) => keys.includes(keyOf(column))) &&
-      keys.every((key) => allColumns?.map(keyOf).includes(key) ?? true),
+      columns.every((column) => keys.includes(getColumnKey(column))) &&
+      keys.every((key) => allColumns?.map(getColumnKey).includes(key) ?? true),
   );
 }
 
 /** Nothing for a sheet that isn't one of the career files of LinkedIn's export. */
 export function readLinkedinCsv(file: PickedFile): Career | undefined {
   const rows = readCsv(file);
-  const header = rows.slice(0, MOST_ROWS_ABOVE_THE_HEADER).find(tableUnder);
-  const table = header && tableUnder(header);
+  const header = rows.slice(0, MOST_ROWS_ABOVE_THE_HEADER).find(findTableByHeader);
+  const table = header && findTableByHeader(header);
   if (!header || !table) return undefined;
   checkCvLength(file.bytes.length);
 
-  const keys = header.cells.map(keyOf);
+  const keys = header.cells.map(getColumnKey);
   return joinCareers(
     rows.slice(rows.indexOf(header) + 1).map(({ number, cells, hasStrayQuote }) => {
-      if (cells.map(keyOf).join() === keys.join()) return {};
+      if (cells.map(getColumnKey).join() === keys.join()) return {};
       if (!hasStrayQuote && !cells.slice(keys.length).some(Boolean))
         return table.readRow(
-          (column) => cells[keys.indexOf(keyOf(column))]?.trim() ?? '',
+          (column) => cells[keys.indexOf(getColumnKey(column))]?.trim() ?? '',
           file.name,
         );
       const fault = hasStrayQuote ? 'a stray quotation mark' : 'more cells than there are columns';

@@ -3,9 +3,9 @@ import { createRecord } from '@/domain/records/changes';
 import { evidenceFieldsSchema, type Evidence, type EvidenceFields } from '@/types/evidence.types';
 import type { Profile, ProfileFields } from '@/types/profile.types';
 import type { Career, Finding, Outline, Provenance } from '../career';
-import { getSourceKey, importedId } from './identity';
-import { itemNeeds, profileNeeds } from './needs';
-import { profileAfterImport } from './profileAfterImport';
+import { getSourceKey, createImportedId } from './identity';
+import { getItemError, getProfileError } from './validationMessages';
+import { getProfileAfterImport } from './profileAfterImport';
 import { findStoredMatches } from './storedMatches';
 
 export interface PreviewItem extends Provenance {
@@ -68,7 +68,7 @@ export function validateFields(
 ): Pick<PreviewItem, 'fields' | 'validationMessage'> {
   const result = v.safeParse(evidenceFieldsSchema, parsedFields);
   const fields = result.success ? result.output : parsedFields;
-  return { fields, validationMessage: itemNeeds(fields) };
+  return { fields, validationMessage: getItemError(fields) };
 }
 
 /** Derives the id from the content, and avoids `takenIds`: a new item must overwrite no other. */
@@ -79,11 +79,11 @@ export function createItem(
 ): PreviewItem {
   const { fields, validationMessage } = validateFields(parsedFields);
   const isRelinked = fields.kind === 'achievement' && storedJobId !== undefined;
-  const sourceId = importedId(
+  const sourceId = createImportedId(
     getSourceKey(isRelinked ? { ...fields, experienceId: storedJobId } : fields),
   );
   let id = sourceId;
-  while (takenIds.has(id)) id = importedId(id);
+  while (takenIds.has(id)) id = createImportedId(id);
   return { id, sourceId, fields, validationMessage, selected: false, sourceLines, doubts };
 }
 
@@ -119,7 +119,7 @@ export function reconcileItems(
 }
 
 export function createProfilePreview(fields: ProfileFields, base?: ProfileFields): ProfilePreview {
-  const validationMessage = profileNeeds(fields);
+  const validationMessage = getProfileError(fields);
   return { fields, base, validationMessage, selected: !validationMessage };
 }
 
@@ -144,7 +144,7 @@ function createItems(findings: readonly Finding[], evidence: readonly Evidence[]
 
 /** Selects every item except probable duplicates and items that fail validation. */
 export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
-  const { fields, extraLinks } = profileAfterImport(stored.profile, career.profile);
+  const { fields, extraLinks } = getProfileAfterImport(stored.profile, career.profile);
   const provenance = { ...career.profileProvenance, ...(stored.profile && { doubts: undefined }) };
   return {
     profile: fields && { ...createProfilePreview(fields, stored.profile), ...provenance },

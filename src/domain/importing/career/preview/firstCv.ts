@@ -1,5 +1,5 @@
 import { buildSections } from '@/domain/cv/buildSections';
-import { sizeProblem } from '@/domain/cv/limits';
+import { getSizeError } from '@/domain/cv/limits';
 import { createRecord } from '@/domain/records/changes';
 import {
   CV_LIMITS,
@@ -60,7 +60,7 @@ export function buildFirstCv(
   const language = chooseLanguage(settings, outline);
   const standardSections = buildSections(career.profile, career.evidence, language);
   const sections = outline ? applyOutline(standardSections, outline, career) : standardSections;
-  if (sizeProblem(sections)) return undefined;
+  if (getSizeError(sections)) return undefined;
   return createRecord(id, {
     name,
     kind: 'base' as const,

@@ -1,5 +1,5 @@
 import type { ProfileFields } from '@/types/profile.types';
-import { distinctLinks } from '../career';
+import { deduplicateLinks } from '../career';
 
 const TEXT_FIELDS = [
   'name',
@@ -13,12 +13,12 @@ const TEXT_FIELDS = [
 const MOST_LINKS = 10;
 
 /** Fills the profile's gaps, and writes over nothing. There are no `fields` when none would change. */
-export function profileAfterImport(
+export function getProfileAfterImport(
   held: ProfileFields | undefined,
   found: Partial<ProfileFields>,
 ): { fields?: ProfileFields; extraLinks: string[] } {
   const heldLinks = held?.links ?? [];
-  const newLinks = distinctLinks([...heldLinks, ...(found.links ?? [])]).filter(
+  const newLinks = deduplicateLinks([...heldLinks, ...(found.links ?? [])]).filter(
     (link) => !heldLinks.includes(link),
   );
   const links = [...heldLinks, ...newLinks];

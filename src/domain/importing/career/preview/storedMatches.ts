@@ -36,7 +36,7 @@ function isSameJob(job: Job, stored: Job): boolean {
 }
 
 /** True if `text` holds all of `part`, as when one format joins two bullets that another keeps apart. */
-function quotes(text: string, part: string): boolean {
+function containsText(text: string, part: string): boolean {
   const normalizedPart = normalizeText(part);
   const normalizedText = normalizeText(text);
   return normalizedPart.length < MIN_QUOTED_LENGTH
@@ -133,8 +133,8 @@ export function findStoredMatches(
       (isUnlinked ? sameText : undefined) ??
       recordsByScope
         .get(getScope(fields))
-        ?.find(({ text }) => quotes(text, fields.text) || quotes(fields.text, text)) ??
-      (job?.kind === 'experience' && quotes(job.summary, fields.text) ? job : undefined);
+        ?.find(({ text }) => containsText(text, fields.text) || containsText(fields.text, text)) ??
+      (job?.kind === 'experience' && containsText(job.summary, fields.text) ? job : undefined);
     if (record) matches.set(id, record);
   }
   return matches;

@@ -4,7 +4,7 @@ import type { Profile } from '@/types/profile.types';
 import { compareMonths, formatMonthRange } from '@/utils/months';
 import type { CareerPreview, PreviewItem, StoredCareer } from './careerPreview';
 import { normalizeText } from './identity';
-import { itemNeeds, profileNeeds } from './needs';
+import { getItemError, getProfileError } from './validationMessages';
 
 /** One way in which the file differs from a stored record. */
 export interface Update {
@@ -182,7 +182,7 @@ export function findUpdates(preview: CareerPreview, { profile, evidence }: Store
   if (profile) {
     for (const difference of compareTexts(preview.foundProfile ?? {}, profile, PROFILE_LABELS)) {
       // `preview.profile` fills the gaps.
-      if (difference.storedText && !profileNeeds({ ...profile, ...difference.values }))
+      if (difference.storedText && !getProfileError({ ...profile, ...difference.values }))
         addUpdate(profile, 'Your profile', difference);
     }
   }
@@ -192,7 +192,7 @@ export function findUpdates(preview: CareerPreview, { profile, evidence }: Store
     // The user has edited what an import of this same text saved.
     const isCorrected = record.id === item.sourceId && record.updatedAt !== record.createdAt;
     for (const difference of compareEvidence(item.fields, record)) {
-      if (itemNeeds({ ...record, ...difference.values })) continue;
+      if (getItemError({ ...record, ...difference.values })) continue;
       if ('summary' in difference.values && isRepeatedSummary(difference.newText, record, evidence))
         continue;
       addUpdate(record, describeItem(record), {

@@ -1,6 +1,6 @@
-import { linkKey, roleKey } from '@/domain/applications/duplicates';
+import { getLinkKey, getRoleKey } from '@/domain/applications/duplicates';
 import type { Application } from '@/types/application.types';
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 
 /** What tells one job opening from another, normalised for comparison. */
 export interface Opening {
@@ -20,12 +20,12 @@ export function describeOpening(id: string, fields: OpeningFields, jobId?: strin
   const { title, employer, url, location, appliedDate } = fields;
   return {
     id,
-    role: roleKey(fields),
+    role: getRoleKey(fields),
     employer: employer.toLowerCase(),
     hasTitle: title !== '',
-    link: linkKey(url),
-    town: location && plainWords(location.split(/[,(/]/, 1)[0] ?? ''),
-    jobId: jobId && plainWords(jobId),
+    link: getLinkKey(url),
+    town: location && toPlainWords(location.split(/[,(/]/, 1)[0] ?? ''),
+    jobId: jobId && toPlainWords(jobId),
     appliedDate,
   };
 }
@@ -46,19 +46,19 @@ export function isSameOpening(first: Opening, second: Opening): boolean {
 }
 
 /** Returns, by row id, the id of the stored application or earlier row that the row repeats. */
-export function findTwins(
+export function findDuplicates(
   rows: readonly Opening[],
   stored: readonly Opening[],
 ): Map<string, string> {
   const originalsByRole = new Map<string, Opening[]>();
-  const twins = new Map<string, string>();
+  const originalIds = new Map<string, string>();
   [...stored, ...rows].forEach((opening, index) => {
     const originals = originalsByRole.get(opening.role) ?? [];
     const original =
       index >= stored.length && originals.find((other) => isSameOpening(opening, other));
-    if (original) twins.set(opening.id, original.id);
+    if (original) originalIds.set(opening.id, original.id);
     else originals.push(opening);
     originalsByRole.set(opening.role, originals);
   });
-  return twins;
+  return originalIds;
 }

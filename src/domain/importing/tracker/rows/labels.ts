@@ -1,6 +1,6 @@
 import { deduplicateLabels, parseTags } from '@/domain/applications/labels';
 import { PRIORITIES, roleEntries, type Priority, type Role } from '@/types/application.types';
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 import { PRIORITY_NOUN, PRIORITY_WORDS } from '../vocabulary/cellWords';
 import { oneLine, validated } from './cellValues';
 import type { RowCells } from './rowCells';
@@ -9,7 +9,7 @@ import type { RowCells } from './rowCells';
 const OTHER_SEPARATORS = /[;|]|\s(?=#)/g;
 
 function parsePriority(text: string): Priority | undefined {
-  const words = plainWords(text).replace(PRIORITY_NOUN, '').trim();
+  const words = toPlainWords(text).replace(PRIORITY_NOUN, '').trim();
   return PRIORITIES.find((priority) => PRIORITY_WORDS[priority].test(words));
 }
 

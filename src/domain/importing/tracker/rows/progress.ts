@@ -39,7 +39,7 @@ type Milestones = Record<'applied' | 'interviewing' | 'offer' | 'rejected' | 'cl
 
 const LONGEST_STATUS = 100;
 
-function furthest(stages: readonly (Status | undefined)[]): Status {
+function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
   return stages.reduce<Status>(
     (best, stage) => (stage && stage !== 'closed' && rankOf(stage) > rankOf(best) ? stage : best),
     'saved',
@@ -101,7 +101,7 @@ function resolveStanding(
     // A vague word that the user has matched to Saved is not overridden by the row's date.
     const ignoresMilestones = isDefinite || wordStages.includes('saved');
     return {
-      status: furthest(ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages]),
+      status: findFurthestStage(ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages]),
     };
   }
 
@@ -113,7 +113,7 @@ function resolveStanding(
   const closed: Standing = {
     status: 'closed',
     outcome: outcome ?? (isRejected ? 'rejected' : undefined),
-    previousStatus: furthest([...wordStages, ...milestoneStages, ...previousStages]),
+    previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
   };
   return { ...closed, previousStatus: statedPreviousStatus ?? furthestStage(closed) };
 }
@@ -131,7 +131,7 @@ function describeStageConflict(status: Status, reached: Milestones): string | un
   );
 }
 
-function statusNoteOf(words: readonly StatusWord[]): string | undefined {
+function formatStatusNote(words: readonly StatusWord[]): string | undefined {
   const own = words.filter(({ text, isOurs }) => !isOurs && text.length <= LONGEST_STATUS);
   const note = `Imported as “${own.map(({ text }) => text).join(', ')}”.`;
   return own.length > 0 ? note.slice(0, APPLICATION_LIMITS.eventNote / 2) : undefined;
@@ -150,7 +150,7 @@ export function takeProgress(
     closed: takeMilestones(cells, 'closedDate'),
   };
   const previousStatus = cells.take('previousStatus', (text) =>
-    furthest([recogniseStatus(text)?.status]),
+    findFurthestStage([recogniseStatus(text)?.status]),
   );
   const isStatusMissing = !hasStatusCell(cells) && Object.values(reached).flat().length === 0;
   const standing = isStatusMissing
@@ -194,7 +194,7 @@ export function takeProgress(
     statusDate,
     isDateBorrowed: statusDate !== statedDate && standing.status !== 'saved',
     isStatusMissing,
-    statusNote: statusNoteOf(words),
+    statusNote: formatStatusNote(words),
     addedDate: days.saved,
     appliedDate: days.applied,
     interviewingDate: days.interviewing,

@@ -12,7 +12,7 @@ import type { RowCells } from './rowCells';
 const TOO_LONG = 'is too long for its field';
 
 /** Trackers write 0 for an amount that was never given. */
-function amountOf(text: string): string {
+function formatAmount(text: string): string {
   if (!/^\d{1,12}(?:\.0{1,2})?$/.test(text)) return oneLine(text);
   return Number(text) === 0 ? '' : String(Number(text)).replace(/\B(?=(?:\d{3})+$)/g, ',');
 }
@@ -22,7 +22,7 @@ function takeSalary(cells: RowCells): string | undefined {
     ['salary', 'salaryFrom', 'salaryTo', 'salaryCurrency', 'salaryPeriod'] as const
   ).map((field) => cells.of(field)[0]);
   const [stated = '', from = '', to = '', currency, period] = sources.map((cell) => cell?.text);
-  const [low, high] = [amountOf(from), amountOf(to)];
+  const [low, high] = [formatAmount(from), formatAmount(to)];
   const ends = low && high ? [...new Set([low, high])].join(' - ') : undefined;
   const range = ends ?? ((low && `from ${low}`) || (high && `up to ${high}`));
   const amount = [stated.trim(), range].filter(Boolean).join(', ');

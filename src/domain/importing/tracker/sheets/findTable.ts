@@ -14,13 +14,13 @@ export interface Table extends Sheet {
 const ROWS_TO_SEARCH = 20;
 const SAMPLE_SIZE = 50;
 
-function indexOfBest(rows: readonly LinkedRow[], score: (cells: string[]) => number): number {
+function findBestRowIndex(rows: readonly LinkedRow[], score: (cells: string[]) => number): number {
   const scores = rows.slice(0, ROWS_TO_SEARCH).map(({ cells }) => score(cells));
   return scores.indexOf(Math.max(...scores));
 }
 
 /** A row of totals above the table may read `Applied, Interview, Offer`, but names no role. */
-function headerScore(cells: readonly string[]): number {
+function scoreHeader(cells: readonly string[]): number {
   const fields = new Set(cells.flatMap((cell) => matchHeading(cell)?.field ?? []));
   if (fields.size < 2) return 0;
   return fields.size * (fields.has('title') || fields.has('employer') ? 10 : 1);
@@ -28,13 +28,13 @@ function headerScore(cells: readonly string[]): number {
 
 /** The row with the most headings that we know, else the first full one. -1 if that is data. */
 function findHeader(rows: readonly LinkedRow[]): number {
-  const known = indexOfBest(rows, headerScore);
-  if (headerScore(rows[known]?.cells ?? []) > 0) return known;
-  const fullest = indexOfBest(rows, (cells) => cells.filter((cell) => cell.trim()).length);
+  const known = findBestRowIndex(rows, scoreHeader);
+  if (scoreHeader(rows[known]?.cells ?? []) > 0) return known;
+  const fullest = findBestRowIndex(rows, (cells) => cells.filter((cell) => cell.trim()).length);
   return rows[fullest]?.cells.some(parseWrittenDate) ? -1 : fullest;
 }
 
-function sampleOf(rows: readonly LinkedRow[], column: number): string[] {
+function sampleColumn(rows: readonly LinkedRow[], column: number): string[] {
   const sample: string[] = [];
   for (const { cells } of rows) {
     const cell = cells[column];
@@ -65,7 +65,7 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
 
   const fields =
     ownFields ??
-    recogniseColumns(headings.map((heading, at) => ({ heading, sample: sampleOf(rows, at) })));
+    recogniseColumns(headings.map((heading, at) => ({ heading, sample: sampleColumn(rows, at) })));
   const columns = fields.map((field, at) => ({
     heading: headings[at]?.replace(/\s+/g, ' ') || `Column ${at + 1}`,
     field,

@@ -1,5 +1,5 @@
 import type { Field } from '../fields';
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 import { ENGLISH_HEADINGS } from '../vocabulary/englishHeadings';
 import { TRANSLATED_HEADINGS } from '../vocabulary/translatedHeadings';
 
@@ -13,8 +13,8 @@ export interface HeadingMatch {
 }
 
 /** The same for `Date of Application`, `date_application` and `DATEAPPLICATION`. */
-export function headingKey(heading: string): string {
-  return plainWords(heading.replace(/\b([dl])['’]/gi, '$1 '))
+export function getHeadingKey(heading: string): string {
+  return toPlainWords(heading.replace(/\b([dl])['’]/gi, '$1 '))
     .replace(FILLER, '')
     .replaceAll(' ', '');
 }
@@ -23,15 +23,15 @@ const MATCHES = new Map(
   ENGLISH_HEADINGS.flatMap(([field, ...lists]) =>
     [...lists, ...(TRANSLATED_HEADINGS[field] ?? [])]
       .flatMap((list) => list.split(/,\s+/))
-      .map((heading, rank): [string, HeadingMatch] => [headingKey(heading), { field, rank }]),
+      .map((heading, rank): [string, HeadingMatch] => [getHeadingKey(heading), { field, rank }]),
   ),
 );
 
 /** `Role / Team` and `Salary (£)` go by their first part, and give way to a whole match. */
 export function matchHeading(heading: string): HeadingMatch | undefined {
-  const whole = MATCHES.get(headingKey(heading));
+  const whole = MATCHES.get(getHeadingKey(heading));
   if (whole) return whole;
   const [firstPart = ''] = heading.split(/[/([&,|\n]| - | or /i, 1);
-  const partial = MATCHES.get(headingKey(firstPart));
+  const partial = MATCHES.get(getHeadingKey(firstPart));
   return partial && { ...partial, rank: partial.rank + MATCHES.size };
 }

@@ -1,7 +1,7 @@
 import { hashRow } from '../matching/rowIds';
 import type { Tracker, TrackerColumn } from '../tracker';
 import type { Table } from './findTable';
-import { headingKey } from './headings';
+import { getHeadingKey } from './headings';
 import { checkColumnCount } from './sheet';
 
 /** Gives `a-1`, `b-1`, `a-2` for `a`, `b`, `a`. */
@@ -20,7 +20,7 @@ export function joinTables(tables: readonly Table[]): Omit<Tracker, 'problems'> 
   const keyed = tables.map((table) => {
     const numbered = createNumberer();
     const keys = table.columns.map((column) => {
-      const key = numbered(`${column.field} ${headingKey(column.heading)}`);
+      const key = numbered(`${column.field} ${getHeadingKey(column.heading)}`);
       if (!columns.has(key)) columns.set(key, column);
       return key;
     });

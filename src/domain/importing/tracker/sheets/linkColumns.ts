@@ -25,7 +25,7 @@ function extractTypedLinks(row: LinkedRow, { columns }: Table): LinkedRow {
  * Brings a workbook's hidden links into view. In the link column they replace words such as
  * "Apply here"; any other column's links get a column of their own.
  */
-export function withLinkColumns(source: Table): Table {
+export function addLinkColumns(source: Table): Table {
   if (isOwnCsv(source)) return source;
   const table = { ...source, rows: source.rows.map((row) => extractTypedLinks(row, source)) };
   const linkColumn = table.columns.findIndex(({ field }) => field === 'url');
@@ -36,7 +36,7 @@ export function withLinkColumns(source: Table): Table {
       table.rows.some(({ cells, links }) => links?.has(index) && links.get(index) !== cells[index]),
     );
   const posting = ['title', 'postingText', 'employer']
-    .map((wanted) => linked.find(({ field }) => field === wanted))
+    .map((expectedField) => linked.find(({ field }) => field === expectedField))
     .find(Boolean);
 
   return {

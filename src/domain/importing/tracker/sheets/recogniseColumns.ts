@@ -1,11 +1,11 @@
 import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 import { isNo, isYes } from '../rows/cellValues';
 import { recogniseStatus } from '../statusWords';
 import { DATE_HEADING_WORDS, ROLE_HEADING_WORDS } from '../vocabulary/headingWords';
 import { parseWrittenDate } from '../writtenDate';
-import { headingKey, matchHeading, type HeadingMatch } from './headings';
+import { getHeadingKey, matchHeading, type HeadingMatch } from './headings';
 import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
 
 export interface SampledColumn {
@@ -27,15 +27,15 @@ const MAYBE_NAME = /^(?:name|application|nom|nombre)$/;
 /** In LinkedIn's export these are the applicant's own details, not a contact's. */
 const APPLICANTS_OWN = ['contactemail', 'contactphonenumber', 'resumename', 'questionandanswers'];
 
-function mostly(sample: readonly string[], test: (cell: string) => unknown): boolean {
+function matchesMostCells(sample: readonly string[], test: (cell: string) => unknown): boolean {
   return sample.filter(test).length > sample.length / 2;
 }
 
 /** Row numbers, database ids and JSON, which mean nothing to a reader. */
-function isMachinery({ heading, sample }: SampledColumn): boolean {
+function isInternalColumn({ heading, sample }: SampledColumn): boolean {
   const isCounter =
-    ROW_COUNTER.test(headingKey(heading)) && sample.every((cell) => /^[\da-f.-]+$/.test(cell));
-  return isCounter || mostly(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
+    ROW_COUNTER.test(getHeadingKey(heading)) && sample.every((cell) => /^[\da-f.-]+$/.test(cell));
+  return isCounter || matchesMostCells(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
 }
 
 function isTick(cell: string): boolean {
@@ -54,13 +54,13 @@ function matchStageColumn(
   const field = isInterviewRoundHeading(heading, allHeadings)
     ? 'interviewDate'
     : matchStageHeading(heading);
-  return field && mostly(sample, isTickOrDate) ? field : undefined;
+  return field && matchesMostCells(sample, isTickOrDate) ? field : undefined;
 }
 
 /** An unlisted heading goes by one telling word, and by whether its cells are dates. */
 function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | undefined {
-  const words = plainWords(heading);
-  const holdsDates = mostly(sample, (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year);
+  const words = toPlainWords(heading);
+  const holdsDates = matchesMostCells(sample, (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year);
   const candidates = holdsDates ? DATE_HEADING_WORDS : ROLE_HEADING_WORDS;
   const field = candidates.find(([, pattern]) => pattern.test(words))?.[0];
   return field && { field, rank: LAST_RESORT };
@@ -71,17 +71,17 @@ function matchColumn(
   allHeadings: readonly string[],
 ): HeadingMatch | undefined {
   const { heading, sample } = column;
-  if (isMachinery(column)) return { field: 'skip', rank: 0 };
+  if (isInternalColumn(column)) return { field: 'skip', rank: 0 };
   const match = matchHeading(heading);
   const stageField = matchStageColumn(column, allHeadings);
   if (stageField && stageField !== match?.field) return { field: stageField, rank: LAST_RESORT };
   const holdsStatuses = (): boolean =>
-    mostly(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
+    matchesMostCells(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
   if (match?.field === 'appliedDate' && holdsStatuses()) return { field: 'status', rank: 0 };
   if (match && !FIELDS_MISTAKEN_FOR_LINKS.has(match.field)) return match;
 
-  const key = headingKey(heading);
-  const holdsLinks = MAYBE_LINK.test(key) || mostly(sample, isWebLink);
+  const key = getHeadingKey(heading);
+  const holdsLinks = MAYBE_LINK.test(key) || matchesMostCells(sample, isWebLink);
   if (holdsLinks && !OTHER_LINK.test(key)) return { field: 'url', rank: LAST_RESORT };
   if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
     return { field: 'status', rank: LAST_RESORT };
@@ -91,13 +91,13 @@ function matchColumn(
 /** What each column holds, going by its heading and, where that leaves doubt, by its cells. */
 export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
   const headings = columns.map(({ heading }) => heading);
-  const keys = headings.map(headingKey);
+  const keys = headings.map(getHeadingKey);
   const isLinkedIn =
     keys.includes('applicationdate') &&
     APPLICANTS_OWN.slice(1).some((key) => keys.includes(key)) &&
     !keys.includes('status');
   const matches = columns.map((column) => matchColumn(column, headings));
-  const holdsTicks = columns.map(({ sample }) => mostly(sample, isTick));
+  const holdsTicks = columns.map(({ sample }) => matchesMostCells(sample, isTick));
 
   const fields = matches.map((match, index): Field => {
     if (isLinkedIn && APPLICANTS_OWN.includes(keys[index] ?? '')) return 'skip';

@@ -1,5 +1,5 @@
 import type { Field } from '../fields';
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 
 /** Words that turn a stage into a question, as in `Did I get an offer?`. */
 const AUXILIARY_WORDS = new Set(
@@ -35,7 +35,7 @@ const LONE_QUALIFIER = /^(?:phone|technical|final|on ?site|campus)$/;
 
 /** For example, `accepted` for `Accepted? (Y/N)`. */
 export function getStageWords(heading: string): string {
-  return plainWords(heading)
+  return toPlainWords(heading)
     .replace(/ yes no$/, '')
     .split(' ')
     .filter((word) => !AUXILIARY_WORDS.has(word))

@@ -17,8 +17,8 @@ function tablesIn(zip: PickedFile): PickedFile[] {
   const holds = (pattern: RegExp): boolean =>
     findZipMembers(zip, (name) => pattern.test(name)).length > 0;
   // LinkedIn's other files hold messages and other people's details, and are never opened.
-  const wanted = KNOWN_MEMBERS.find(holds) ?? (holds(LINKEDIN_SIGN) ? undefined : ANY_TABLE);
-  return wanted ? openZipMembers(zip, (name) => wanted.test(name)) : [];
+  const memberPattern = KNOWN_MEMBERS.find(holds) ?? (holds(LINKEDIN_SIGN) ? undefined : ANY_TABLE);
+  return memberPattern ? openZipMembers(zip, (name) => memberPattern.test(name)) : [];
 }
 
 /** The lists of applications in a ZIP, in the order of their names. */

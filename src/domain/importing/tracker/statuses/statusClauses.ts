@@ -1,4 +1,4 @@
-import { plainWords } from '../plainWords';
+import { toPlainWords } from '../plainWords';
 import { STATUS_TERMS, type StatusTerm } from '../vocabulary/statusTerms';
 import { parseMonth } from '@/utils/months';
 
@@ -27,7 +27,7 @@ function matchLongestTerm(words: string): { term?: StatusTerm; length: number } 
 /** An unknown word gives `undefined`. */
 function tokenizeClause(clause: string): (StatusTerm | undefined)[] {
   const terms: (StatusTerm | undefined)[] = [];
-  let words = plainWords(clause.replace(FRENCH_ELISION, ''));
+  let words = toPlainWords(clause.replace(FRENCH_ELISION, ''));
   while (words) {
     const { term, length } = matchLongestTerm(words);
     if (term !== 'filler') terms.push(term);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { linkKey } from '@/domain/applications/duplicates';
+import { getLinkKey } from '@/domain/applications/duplicates';
 import { deduplicateLabels, formatTags, PRIORITY_LABELS } from '@/domain/applications/labels';
 import { applicationSchema, type Application } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
@@ -24,7 +24,7 @@ const VALUE_FIELDS: ValueField[] = [
     name: 'url',
     label: FIELD_LABELS.url,
     format: ({ url }) => url,
-    normalize: (url) => linkKey(url) ?? url,
+    normalize: (url) => getLinkKey(url) ?? url,
   },
   { name: 'salaryNote', label: FIELD_LABELS.salary, format: ({ salaryNote }) => salaryNote },
   { name: 'source', label: FIELD_LABELS.source, format: ({ source }) => source },

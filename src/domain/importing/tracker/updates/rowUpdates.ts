@@ -1,4 +1,4 @@
-import { roleKey } from '@/domain/applications/duplicates';
+import { getRoleKey } from '@/domain/applications/duplicates';
 import { updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application } from '@/types/application.types';
@@ -37,7 +37,7 @@ export function listDetailsRequests(rows: readonly PreviewRow[]): DetailsRequest
 /** Where a cell is as it was when imported, a difference is the user's own correction. */
 function getSkippedFields({ application, match }: PreviewRow, stored: Application): string[] {
   if (match?.kind === 'changed') return ['title', 'location', 'url'];
-  return roleKey(application) === roleKey(stored) ? ['title'] : [];
+  return getRoleKey(application) === getRoleKey(stored) ? ['title'] : [];
 }
 
 export function addDifferences(

@@ -1,31 +1,31 @@
 import type { Priority } from '@/types/application.types';
-import { anywhere, asWhole } from '@/utils/phrasePatterns';
+import { createPhrasePattern, createExactPattern } from '@/utils/phrasePatterns';
 
 // The lists are English, German, French and Spanish.
 
 /** Words around a date that add nothing to it. `mar` is absent, as it is also March. */
-export const DATE_FILLER = anywhere(
+export const DATE_FILLER = createPhrasePattern(
   '(mon|tue|wed|thu|fri|sat|sun)*, at, on, utc',
   'dienstag, mittwoch, donnerstag, freitag, samstag, sonntag, mo, di, mi, do, fr, sa, so, am, um, den, uhr',
   'lun(di)?, mardi, mer(credi)?, jeu(di)?, ven(dredi)?, sam(edi)?, dim(anche)?, le, a',
   'lunes, martes, mie(rcoles)?, jue(ves)?, vie(rnes)?, sab(ado)?, dom(ingo)?, el, las?',
 );
 
-export const PRIORITY_NOUN = anywhere('priority', 'prio(ritat)?', 'priorite', 'prioridad');
+export const PRIORITY_NOUN = createPhrasePattern('priority', 'prio(ritat)?', 'priorite', 'prioridad');
 
 /** A number is absent, as 1 is the top of some scales and the bottom of others. */
 export const PRIORITY_WORDS: Record<Priority, RegExp> = {
-  high: asWhole(
+  high: createExactPattern(
     '(very )?high(est)?, top, urgent, a',
     '(sehr )?hoch, hohe',
     'haute?, elevee?, forte',
     '(muy )?alt[oa]',
   ),
-  medium: asWhole(
+  medium: createExactPattern(
     'med(ium)?, mid, normal, moderate, b',
     'mittel, mittlere',
     'moyen(ne)?, normale',
     'medi[oa]',
   ),
-  low: asWhole('(very )?low(est)?, c', 'niedrige?, geringe?', 'bas(se)?, faible', 'baj[oa]'),
+  low: createExactPattern('(very )?low(est)?, c', 'niedrige?, geringe?', 'bas(se)?, faible', 'baj[oa]'),
 };

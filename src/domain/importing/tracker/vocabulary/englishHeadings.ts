@@ -1,7 +1,7 @@
 import type { Field } from '../fields';
 
 /** `date applied`, `applied date`, `applied on` and `applied at`, for each word. */
-function dated(words: string): string {
+function expandDateHeadings(words: string): string {
   return words
     .split(', ')
     .flatMap((word) => [`date ${word}`, `${word} date`, `${word} on`, `${word} at`])
@@ -49,45 +49,45 @@ export const ENGLISH_HEADINGS: [Field, ...string[]][] = [
   ],
   [
     'appliedDate',
-    dated('applied, application, submitted, submission, sent, apply, app, application submitted'),
+    expandDateHeadings('applied, application, submitted, submission, sent, apply, app, application submitted'),
     'applied, when applied, submitted, application sent, application submitted, date',
   ],
   [
     'addedDate',
-    dated('saved, added, found, created, discovered'),
+    expandDateHeadings('saved, added, found, created, discovered'),
     'added, created, created time, timestamp',
   ],
   [
     'statusDate',
-    dated('status, response, decision, outcome, reply, status updated'),
-    dated('moved, last moved, status changed'),
+    expandDateHeadings('status, response, decision, outcome, reply, status updated'),
+    expandDateHeadings('moved, last moved, status changed'),
     'status changed, status updated, last moved',
   ],
   [
     'updatedDate',
-    dated('updated, last updated'),
+    expandDateHeadings('updated, last updated'),
     'last update, last updated, updated, last activity, last edited time',
   ],
   [
     'interviewDate',
-    dated(
+    expandDateHeadings(
       'interview, first interview, 1st interview, second interview, 2nd interview, final interview',
     ),
-    dated('phone screen, screening, interviewed'),
+    expandDateHeadings('phone screen, screening, interviewed'),
     'interview dates, interview date time, interview, interviewed, interview scheduled, phone screen',
     'first interview, 1st interview, second interview, 2nd interview, third interview, 3rd interview',
     'final interview, next interview, phone interview, interview 1, interview 2, interview 3',
   ],
-  ['offerDate', dated('offer, offered'), 'offer, offered, offer received, job offer'],
-  ['rejectedDate', dated('rejected, rejection'), 'rejected, rejection'],
-  ['closedDate', dated('archived, closed'), 'archived, is archived'],
+  ['offerDate', expandDateHeadings('offer, offered'), 'offer, offered, offer received, job offer'],
+  ['rejectedDate', expandDateHeadings('rejected, rejection'), 'rejected, rejection'],
+  ['closedDate', expandDateHeadings('archived, closed'), 'archived, is archived'],
   [
     'deadline',
     'deadline, application deadline, deadline date, closing date, close date, closes, apply by, due date',
   ],
   [
     'followUpDate',
-    dated('follow up, next follow up, reminder, next action'),
+    expandDateHeadings('follow up, next follow up, reminder, next action'),
     'follow up, next follow up, follow up by, follow up due, reminder',
   ],
   [

@@ -1,4 +1,4 @@
-import { anywhere } from '@/utils/phrasePatterns';
+import { createPhrasePattern } from '@/utils/phrasePatterns';
 import type { Field } from '../fields';
 
 // Words that identify an unlisted heading. The lists are English, German, French and Spanish, and
@@ -8,18 +8,18 @@ import type { Field } from '../fields';
 export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   [
     undefined,
-    anywhere('expected, open*, start*, posted, thank*, referral, message, e ?mail, outreach'),
+    createPhrasePattern('expected, open*, start*, posted, thank*, referral, message, e ?mail, outreach'),
   ],
   [
     'followUpDate',
-    anywhere('follow ?up, remind*', 'nachfass*, nachfrage*', 'relance*', 'seguimiento'),
+    createPhrasePattern('follow ?up, remind*', 'nachfass*, nachfrage*', 'relance*', 'seguimiento'),
   ],
-  ['deadline', anywhere('deadline, closing, expir*, last date', '*frist', 'limite', 'plazo')],
-  ['rejectedDate', anywhere('reject*', 'absage*', 'refus*', 'rechaz*')],
-  ['interviewDate', anywhere('interview*', '*gesprach*', 'entretien*', 'entrevista*')],
+  ['deadline', createPhrasePattern('deadline, closing, expir*, last date', '*frist', 'limite', 'plazo')],
+  ['rejectedDate', createPhrasePattern('reject*', 'absage*', 'refus*', 'rechaz*')],
+  ['interviewDate', createPhrasePattern('interview*', '*gesprach*', 'entretien*', 'entrevista*')],
   [
     'statusDate',
-    anywhere(
+    createPhrasePattern(
       'status, moved, respon*, repl*, heard, decision',
       'antwort*, ruckmeldung*',
       'statut, reponse, retour',
@@ -28,35 +28,35 @@ export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   ],
   [
     'updatedDate',
-    anywhere('updat*, modified, last action', 'aktualisier*', 'modifi*', 'actualiz*'),
+    createPhrasePattern('updat*, modified, last action', 'aktualisier*', 'modifi*', 'actualiz*'),
   ],
   [
     'appliedDate',
-    anywhere(
+    createPhrasePattern(
       'appl*, submi*',
       'bewerbung*, beworben, einreich*, versand*, *geschickt',
       'candidature, envoi, postul*',
       'solicitud, envio, aplica*, inscripcion',
     ),
   ],
-  ['addedDate', anywhere('added, creat*, saved, found', 'erstell*', 'ajout*', 'registro')],
+  ['addedDate', createPhrasePattern('added, creat*, saved, found', 'erstell*', 'ajout*', 'registro')],
 ];
 
 /** For any other column. */
 export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   [
     undefined,
-    anywhere(
+    createPhrasePattern(
       'contact, recruiter, manager, why, about, current, previous, resume, cv, e ?mail, type',
     ),
   ],
   [
     'title',
-    anywhere('(title|role|position)( name| applied (for|to))?$', '*titel$', 'intitule', 'puesto$'),
+    createPhrasePattern('(title|role|position)( name| applied (for|to))?$', '*titel$', 'intitule', 'puesto$'),
   ],
   [
     'employer',
-    anywhere(
+    createPhrasePattern(
       '(company|employer|organi[sz]ation)( names?| applied( to)?)?$',
       'firma$',
       'entreprises?$',

@@ -1,11 +1,11 @@
-import { atStart } from '@/utils/phrasePatterns';
+import { createPrefixPattern } from '@/utils/phrasePatterns';
 
 /**
  * The words that status phrases are made of, by meaning. The lists are English, German, French and
  * Spanish (with Portuguese). List a phrase before any word that it starts with.
  */
 export const STATUS_TERMS = {
-  saved: atStart(
+  saved: createPrefixPattern(
     `(ready |need |needs |yet |plan |planning |want |going )?to (apply|submit|send|review|contact|do),
      (will|must|should) apply, to be (applied|submitted|sent), pending (application|submission),
      (application |not (yet )?)?started, application in progress, working on, wish ?list*, watch ?list,
@@ -17,9 +17,9 @@ export const STATUS_TERMS = {
      brouillon, prete?, ciblee?, cible, reperee?, favoris?`,
     `(por|(list[oa] )?para|pendiente de) (aplicar|enviar|postular|solicitar), guardad[oa], borrador, en preparacion, salv[oa]`,
   ),
-  apply: atStart('apply, pursu(e|ed|ing)', 'bewerben', 'postuler', 'aplicar, postular'),
-  interested: atStart('interest(ed|ing)?', 'interess*', 'interet', 'interes(a|ad[oa])?'),
-  applied: atStart(
+  apply: createPrefixPattern('apply, pursu(e|ed|ing)', 'bewerben', 'postuler', 'aplicar, postular'),
+  interested: createPrefixPattern('interest(ed|ing)?', 'interess*', 'interet', 'interes(a|ad[oa])?'),
+  applied: createPrefixPattern(
     `(easy|quick) apply, (cv|resume|ats|application) (screen*|review*|shortlisted), follow(ed|ing)? ?up,
      reached out, (re ?)?applied, submitted, submission, sent, (under|in) (review|consideration), review(ed|ing)?,
      viewed, acknowledg*, referred, e ?mailed, contacted, chased, processing`,
@@ -28,40 +28,40 @@ export const STATUS_TERMS = {
     `postulee?, envoyee?, deposee?, transmise?, (a )?relanc(ee?|er), (a l ?|en )etude`,
     `enviad[oa], aplicad[oa], postulad[oa], solicitad[oa], inscrit[oa], presentad[oa], en revision, (cv )?(visto|leido)`,
   ),
-  application: atStart(
+  application: createPrefixPattern(
     'app(lications?)?',
     'bewerbung',
     'candidature',
     'solicitud, candidatura, postulacion',
   ),
-  received: atStart(
+  received: createPrefixPattern(
     'received, confirm*',
     'erhalten, eingegangen, bestatigt',
     'recue?',
     'recibid[oa]',
   ),
-  ongoing: atStart(
+  ongoing: createPrefixPattern(
     'in (progress|process), (on )?hold, paused, ongoing, active',
     'in bearbeitung, laufend, lauft',
     'en cours',
     'en (proceso|curso|andamento)',
   ),
-  open: atStart('open', 'offen', 'ouverte?', 'abiert[oa]'),
-  awaiting: atStart(
+  open: createPrefixPattern('open', 'offen', 'ouverte?', 'abiert[oa]'),
+  awaiting: createPrefixPattern(
     'a?wait(ing|ed)?, pending, expecting',
     'warten?d?, ausstehend, steht aus',
     '(en )?attente',
     'pendiente, esperando, (en|a la) espera, aguardando',
   ),
-  reply: atStart(
+  reply: createPrefixPattern(
     `respon(ses?|ded), repl(y|ies|ied), answer(ed)?, feedback, call ?back, heard?( back| anything)?, news,
      updates?, decision, results?, outcome`,
     'antwort, ruckmeldung, reaktion, entscheidung',
     'reponses?, retour, nouvelles',
     'respuesta, noticias, resposta',
   ),
-  call: atStart('call(ed)?, phone', 'anruf, telefonat', 'appel', 'llamada'),
-  interview: atStart(
+  call: createPrefixPattern('call(ed)?, phone', 'anruf, telefonat', 'appel', 'llamada'),
+  interview: createPrefixPattern(
     `interview(s|ed|ing)?, (pre ?|phone)?screen(ed|ing)?, rounds?, on ?site, finals?, panel, tech(nical)?,
      hiring manager, super ?day, assessment( cent(re|er)| day)?, assignment, oa, take ?home, challenge, case study,
      tests?, task, exam, hirevue, coding, psychometric, chat, group discussion, trial (shift|day), meeting,
@@ -71,82 +71,82 @@ export const STATUS_TERMS = {
     'entretiens?, entrevue',
     'entrevist(as?|ad[oa]|ando), pruebas?',
   ),
-  forInterview: atStart(
+  forInterview: createPrefixPattern(
     '(for|to) (an? )?interview',
     'zu(m| einem) (*gesprach|interview)',
     '(pour|a|en) (un |l ?)?entretien',
     '(para|a) (la |una )?entrevista',
   ),
-  invited: atStart(
+  invited: createPrefixPattern(
     'invit(ee?|ed|ation)',
     'eingeladen, einladung',
     'convoquee?',
     'invitad[oa], citad[oa]',
   ),
-  shortlisted: atStart(
+  shortlisted: createPrefixPattern(
     'short ?listed',
     '(in der )?engeren? auswahl',
     'preselection*',
     'preseleccionad[oa]',
   ),
-  offer: atStart(
+  offer: createPrefixPattern(
     'offers?, negotiat*',
     '*angebot, zusage',
     'offre, proposition',
     'oferta, propuesta, proposta',
   ),
-  offered: atStart('offered', 'angeboten', 'proposee?', 'ofrecid[oa]'),
-  selected: atStart(
+  offered: createPrefixPattern('offered', 'angeboten', 'proposee?', 'ofrecid[oa]'),
+  selected: createPrefixPattern(
     'selected, successful, chosen, retained',
     'ausgewahlt, erfolgreich, genommen',
     'retenue?, selectionnee?',
     'seleccionad[oa]',
   ),
-  advancing: atStart(
+  advancing: createPrefixPattern(
     `(being )?considered, mov(e|ed|ing) (forward|on|ahead), proceed*, progress(ed|ing), advanc(e|ed|ing),
      (good )?(fit|match), suitable, qualified, eligible, get, make it`,
     'berucksichtigt, weiter',
     'continua, avanza, apt[oa]',
   ),
-  passed: atStart('pass(ed)?, clear(ed)?', 'bestanden', 'reussie?', 'superad[oa]'),
-  accepted: atStart(
+  passed: createPrefixPattern('pass(ed)?, clear(ed)?', 'bestanden', 'reussie?', 'superad[oa]'),
+  accepted: createPrefixPattern(
     'accept(ed)?, signed',
     'angenommen, akzeptiert, unterschrieben',
     'acceptee?, signee?',
     'aceptad[oa], firmad[oa]',
   ),
-  hired: atStart(
+  hired: createPrefixPattern(
     'hired, joined, got the job, onboard*',
     'eingestellt',
     'embauchee?',
     'contratad[oa]',
   ),
-  declined: atStart('declin(e|ed|ing)', 'ausgeschlagen', 'declinee', 'declinad[oa]'),
-  rejected: atStart(
+  declined: createPrefixPattern('declin(e|ed|ing)', 'ausgeschlagen', 'declinee', 'declinad[oa]'),
+  rejected: createPrefixPattern(
     `reject*, denied, refused, unsuccessful, turned down, fail(ed)?, regret*, disqualified, passed over, ineligible,
      screened out, no longer (under |being |in )?consider*, (went with |chose |hired |selected )?((an)?other candidates?|someone else)`,
     'absagen?, abgelehnt, abgesagt, ablehnung, negativ',
     'refus(ee?)?, rejetee?, negati(f|ve), sans suite',
     'rechaz(o|ad[oa]), descartad[oa], denegad[oa], recusad[oa], rejeitad[oa], reprovad[oa]',
   ),
-  withdrawn: atStart(
+  withdrawn: createPrefixPattern(
     `withdr*, pulled out, dropped( out)?, abandon*, gave up, skip(ped)?, discard(ed)?, not (for me|applying),
      decided (not to( apply| proceed| continue)?|against)`,
     'zuruckgezogen, verworfen',
     'retiree?, desist*, ecartee?',
     'retirad[oa]',
   ),
-  revoked: atStart(
+  revoked: createPrefixPattern(
     'rescinded, revoked, cancell?ed',
     'storniert',
     'annulee?',
     'cancelad[oa], anulad[oa]',
   ),
-  ghosted: atStart(
+  ghosted: createPrefixPattern(
     'ghost*, unanswered, ignored, silence, unresponsive, stale',
     'geghostet, unbeantwortet',
   ),
-  closed: atStart(
+  closed: createPrefixPattern(
     `no longer (available|open|hiring|accepting( applications)?), not (hiring|available), no vacanc*, hiring freeze,
      (deadline )?missed( deadline)?, deadline passed, closed?, expired, filled( internally)?, archived?, inactive, dead,
      removed, deactivated, taken down`,
@@ -154,29 +154,29 @@ export const STATUS_TERMS = {
     '(offre )?(fermee?|cloturee?|pourvue?|expiree?), archivee',
     '(oferta )?(cerrad[oa]|cubiert[oa]|caducad[oa]|expirad[oa]), archivad[oa], finalizad[oa], encerrad[oa]',
   ),
-  not: atStart(
+  not: createPrefixPattern(
     'no longer, not?, never, nothing, without, w o, (did|do|have|has|was|wo)nt',
     'nicht, kein(e|en)?, ohne',
     'pas, non, sans, aucune?',
     'sin, sem, nao',
   ),
-  yet: atStart('yet, so far, still', 'noch, bisher', 'encore', 'aun, todavia'),
-  before: atStart('before, pre', 'vor', 'avant', 'antes'),
-  elsewhere: atStart('elsewhere, (an)?other', 'ander(e|es|weitig)', 'ailleurs, autre', 'otr[oa]'),
-  self: atStart('i, me, my(self)?, self', 'ich, mir, selbst', 'moi, jai', 'yo, mi'),
-  employer: atStart(
+  yet: createPrefixPattern('yet, so far, still', 'noch, bisher', 'encore', 'aun, todavia'),
+  before: createPrefixPattern('before, pre', 'vor', 'avant', 'antes'),
+  elsewhere: createPrefixPattern('elsewhere, (an)?other', 'ander(e|es|weitig)', 'ailleurs, autre', 'otr[oa]'),
+  self: createPrefixPattern('i, me, my(self)?, self', 'ich, mir, selbst', 'moi, jai', 'yo, mi'),
+  employer: createPrefixPattern(
     'company, employer, they, them',
     'firma, unternehmen, arbeitgeber',
     'entreprise, employeur',
     'empresa',
   ),
-  then: atStart(
+  then: createPrefixPattern(
     'after, then, but, post, following',
     'nach, dann',
     'apres, puis',
     'tras, despues, luego',
   ),
-  filler: atStart(
+  filler: createPrefixPattern(
     `an?, the, to, for, of, on, in, at, by, with, from, and, via, is, was, be, been, did, have, has, had, will, got, took,
      job, role, position, posting, listing, vacancy, contract, cv, resume, letter, status, stage, step, phase, process, next,
      first, second, third, fourth, one, two, three, last, initial, intro(ductory)?, hr, recruiter, manager, team,

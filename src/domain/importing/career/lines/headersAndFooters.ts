@@ -19,16 +19,16 @@ export function isRunningHeader(text: string): boolean {
   return RUNNING_HEADER.test(text);
 }
 
-function placeAndWords(row: Row): string {
+function getRowKey(row: Row): string {
   const words = row.map(({ text }) => text.replace(/\b\d\d?\b/g, '')).join();
   return `${Math.round(row[0]?.baseline ?? 0)} ${words}`;
 }
 
 /** Drops page numbers, and headers and footers that repeat, save the header of the first page. */
-export function withoutPageFurniture(pages: readonly Row[][]): Row[][] {
+export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
   const isAtEdge = (_row: Row, index: number, rows: Row[]): boolean =>
     index < ROWS_AT_AN_EDGE || index >= rows.length - ROWS_AT_AN_EDGE;
-  const edges = pages.flatMap((rows) => rows.filter(isAtEdge).map(placeAndWords));
+  const edges = pages.flatMap((rows) => rows.filter(isAtEdge).map(getRowKey));
   return pages.map((rows, page) =>
     rows.filter((row, index) => {
       if (!isAtEdge(row, index, rows)) return true;
@@ -36,7 +36,7 @@ export function withoutPageFurniture(pages: readonly Row[][]): Row[][] {
       const numbers = row.filter(({ text }) => isPageNumber(text));
       if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
       if (page > 0 && isRunningHeader(row.map(({ text }) => text).join('\t'))) return false;
-      const key = placeAndWords(row);
+      const key = getRowKey(row);
       return (
         edges.indexOf(key) === edges.lastIndexOf(key) || (page === 0 && index < ROWS_AT_AN_EDGE)
       );

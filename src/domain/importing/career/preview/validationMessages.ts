@@ -4,14 +4,14 @@ import { profileFieldsSchema, type ProfileFields } from '@/types/profile.types';
 import { UNREAD } from '../career';
 
 /** `startDate` as `start date`. */
-function spoken(field: unknown): string {
+function formatFieldName(field: unknown): string {
   return String(field).replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
 }
 
-function needsOf(schema: v.GenericSchema, fields: object): string | undefined {
+function getValidationMessage(schema: v.GenericSchema, fields: object): string | undefined {
   const { issues = [] } = v.safeParse(schema, fields, { abortPipeEarly: true });
   const named = issues.map(({ path, message }) => ({
-    field: spoken(path?.[0].key),
+    field: formatFieldName(path?.[0].key),
     isMissing: !path?.[0].value,
     message,
   }));
@@ -25,10 +25,10 @@ function needsOf(schema: v.GenericSchema, fields: object): string | undefined {
   return needs.filter(Boolean).join(' ') || undefined;
 }
 
-export function itemNeeds(fields: EvidenceFields): string | undefined {
-  return needsOf(evidenceFieldsSchema, fields);
+export function getItemError(fields: EvidenceFields): string | undefined {
+  return getValidationMessage(evidenceFieldsSchema, fields);
 }
 
-export function profileNeeds(fields: ProfileFields): string | undefined {
-  return needsOf(profileFieldsSchema, fields);
+export function getProfileError(fields: ProfileFields): string | undefined {
+  return getValidationMessage(profileFieldsSchema, fields);
 }
