@@ -51,7 +51,11 @@ const restrictImports = ({ paths = [], patterns = [] } = {}) => ({
 export default defineConfig(
   globalIgnores(['dist', 'functions/lib', '**/.local', '**/.expo']),
   js.configs.recommended,
-  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended], rules: restrictImports() },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: restrictImports(),
+  },
   {
     files: ['**/*.js'],
     languageOptions: {

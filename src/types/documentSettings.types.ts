@@ -12,7 +12,6 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** In points. Word stores sizes in half points. */
 export const TEXT_SIZES = [9.5, 10, 10.5, 11, 11.5, 12] as const;
-export type TextSize = (typeof TEXT_SIZES)[number];
 
 /** Offsets from the design's own spacing or margins. */
 export const SCALE_STEPS = [-3, -2, -1, 0, 1, 2, 3] as const;

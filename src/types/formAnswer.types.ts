@@ -11,7 +11,6 @@ import {
 export const FORM_ANSWER_LIMITS = { answers: 40, question: 1000, characters: 30_000 } as const;
 
 export const LENGTH_UNITS = ['words', 'characters'] as const;
-export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 /** The id of the answer that is an application's supporting statement. */
 export const STATEMENT_ID = 'statement';

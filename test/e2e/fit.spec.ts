@@ -69,7 +69,11 @@ test('any existing item can be chosen as the answer, and the label stays', async
   page,
   member,
 }) => {
-  await openFit(member, ['Resilience'], [sqlSkill, createAchievement('Rebuilt the shop after a flood')]);
+  await openFit(
+    member,
+    ['Resilience'],
+    [sqlSkill, createAchievement('Rebuilt the shop after a flood')],
+  );
   await button(page, 'Choose evidence').click();
   await page.getByRole('searchbox').fill('flood');
   await expectAccessible(page);

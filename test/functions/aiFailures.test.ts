@@ -44,7 +44,9 @@ describe('a run costs nothing and stores no suggestion', () => {
       'consent is withdrawn meanwhile',
       'noConsent',
       ({ id }) =>
-        createDelayedModel(() => changeAsServer(id, collections.account(id), id, { aiConsent: false })),
+        createDelayedModel(() =>
+          changeAsServer(id, collections.account(id), id, { aiConsent: false }),
+        ),
     ],
     [
       'the plan loses the feature meanwhile',

@@ -2,7 +2,14 @@ import * as logger from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
-import { createAiUser, createDelayedModel, application, cv, createSection, SUMMARY } from './aiUser';
+import {
+  createAiUser,
+  createDelayedModel,
+  application,
+  cv,
+  createSection,
+  SUMMARY,
+} from './aiUser';
 import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');

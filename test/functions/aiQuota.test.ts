@@ -2,7 +2,15 @@ import { describe, expect, it, vi } from 'vitest';
 import { changeAsServer } from '../../dev/seed/admin';
 import { handleAiCall } from '../../functions/src/ai/handleAiCall';
 import { collections } from '../../src/domain/records/collections';
-import { createAiUser, createStubModel, createDelayedModel, db, NOW, RESET_DATE, REWRITE } from './aiUser';
+import {
+  createAiUser,
+  createStubModel,
+  createDelayedModel,
+  db,
+  NOW,
+  RESET_DATE,
+  REWRITE,
+} from './aiUser';
 import { createCompletion, startModelServer } from './modelServer';
 
 vi.mock('firebase-functions/logger');
@@ -79,8 +87,12 @@ describe('the quota', () => {
   it('takes a repeated request as one run, during it and after it', async () => {
     const user = await createAiUser({ used: 4 });
     const repeat = vi.fn(() => user.tailor('run'));
-    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({ state: 'ready' });
-    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({ state: 'ready' });
+    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({
+      state: 'ready',
+    });
+    expect(await user.tailor('run', { model: createDelayedModel(repeat) })).toEqual({
+      state: 'ready',
+    });
     expect(repeat).toHaveBeenCalledTimes(1);
     expect(repeat).toHaveResolvedWith({ state: 'pending' });
     expect(await user.used()).toBe(5);

@@ -139,7 +139,10 @@ describe('a tailoring run that starts from another CV', () => {
 
   it.each([
     ['fails', () => createStubModel({})],
-    ['is cancelled', (user) => createDelayedModel(() => user.call({ action: 'cancel', runId: 'run' }))],
+    [
+      'is cancelled',
+      (user) => createDelayedModel(() => user.call({ action: 'cancel', runId: 'run' })),
+    ],
   ])('changes nothing when it %s', async (_, createModel) => {
     expect(await tailorCopy(createModel)).toStrictEqual({
       linkedCvId: 'cv',
@@ -164,7 +167,9 @@ describe('refining hints', () => {
     'Mention the 140 dashboards that you built.',
   ])('stores a sound hint with no label, and not “%s”', async (unsound) => {
     const user = await createAiUser();
-    expect(await user.refineHints('run', createHintOptions(HINT, unsound))).toEqual({ state: 'ready' });
+    expect(await user.refineHints('run', createHintOptions(HINT, unsound))).toEqual({
+      state: 'ready',
+    });
     expect((await user.run('run')).leftOut).toHaveLength(1);
     expect(await readStoredHints(user)).toMatchObject([
       { id: 'r1', requirement: 'Advanced SQL', evidenceIds: ['sql'], hint: HINT },

@@ -35,7 +35,9 @@ test('the native switch withdraws consent', async () => {
   fireEvent(screen.getByLabelText('Allow AI help'), 'valueChange', false);
   await settle();
 
-  expect(listStoredRecords(collections.account(MEMBER.userId))).toMatchObject([{ aiConsent: false }]);
+  expect(listStoredRecords(collections.account(MEMBER.userId))).toMatchObject([
+    { aiConsent: false },
+  ]);
 });
 
 test('signing out deletes cached exports', async () => {

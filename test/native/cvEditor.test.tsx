@@ -32,7 +32,9 @@ test('typing saves the CV', async () => {
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
   await settle(1000);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
-  expect(listStoredRecords(collections.cvs)[0].sections[0].lines[0].text).toBe('Analyst and coach.');
+  expect(listStoredRecords(collections.cvs)[0].sections[0].lines[0].text).toBe(
+    'Analyst and coach.',
+  );
 });
 
 test('the toolbar moves the line that contains the cursor', async () => {

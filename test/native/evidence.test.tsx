@@ -121,5 +121,8 @@ test('existing skills are put in a group together', async () => {
   fireEvent.changeText(screen.getByLabelText('Group name'), 'Data');
   for (const { name } of skills) fireEvent.press(screen.getByRole('checkbox', { name }));
   await pressButton('Save');
-  expect(listStoredRecords(collections.evidence)).toMatchObject([{ group: 'Data' }, { group: 'Data' }]);
+  expect(listStoredRecords(collections.evidence)).toMatchObject([
+    { group: 'Data' },
+    { group: 'Data' },
+  ]);
 });

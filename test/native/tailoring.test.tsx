@@ -79,9 +79,9 @@ test('saving empty own wording asks first', async () => {
   fireEvent.changeText(screen.getByLabelText('Your wording'), ' ');
   await pressButton('Save');
   expect(screen.getByText('Leave this section empty?')).toBeOnTheScreen();
-  expect(listStoredRecords(collections.suggestions('run')).map(({ decision }) => decision)).not.toContain(
-    'custom',
-  );
+  expect(
+    listStoredRecords(collections.suggestions('run')).map(({ decision }) => decision),
+  ).not.toContain('custom');
 });
 
 test('decisions are disabled offline', async () => {

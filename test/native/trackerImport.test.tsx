@@ -57,7 +57,9 @@ test('a row whose status has moved on updates its application', async () => {
 
   await pressControl('button', 'Update 1 application');
 
-  expect(listStoredRecords(collections.applications)).toMatchObject([{ id: 'cook', outcome: 'rejected' }]);
+  expect(listStoredRecords(collections.applications)).toMatchObject([
+    { id: 'cook', outcome: 'rejected' },
+  ]);
 });
 
 test('a missing title is entered in the row’s dialog', async () => {

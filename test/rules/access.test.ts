@@ -46,7 +46,11 @@ test('the table has every collection that the app uses under an account', () => 
 describe.each(COLLECTIONS)('$name', (row) => {
   test.each(PEOPLE)('as the %s', async (person) => {
     // A sign-in without an account record tries its own id, where an owner check alone would pass.
-    const path = getDocumentPath(row.collection, row.id, person === 'accountless' ? person : 'owner');
+    const path = getDocumentPath(
+      row.collection,
+      row.id,
+      person === 'accountless' ? person : 'owner',
+    );
     const expected = person === 'owner' ? row.ownerMay : [];
     expect(await listAllowedOperations(person, path, row)).toEqual(expected);
   });

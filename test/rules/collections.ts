@@ -9,7 +9,13 @@ function createEditableCase(name: string, collection, data: object, id = 'one') 
   return { name, collection, id, data, edit: {}, ownerMay: OPERATIONS };
 }
 
-function createLimitedCase(name: string, collection, data: object, edit: object, ownerMay: string[]) {
+function createLimitedCase(
+  name: string,
+  collection,
+  data: object,
+  edit: object,
+  ownerMay: string[],
+) {
   return { name, collection, id: 'one', data, edit, ownerMay };
 }
 
@@ -75,7 +81,13 @@ export const COLLECTIONS = [
     { decision: 'kept' },
     [...READ, 'update', 'delete'],
   ),
-  createLimitedCase('ledger of AI attempts', { path: 'aiLedger' }, { attempts: 20 }, { attempts: 0 }, []),
+  createLimitedCase(
+    'ledger of AI attempts',
+    { path: 'aiLedger' },
+    { attempts: 20 },
+    { attempts: 0 },
+    [],
+  ),
   createLimitedCase('unknown collection', { path: 'roles' }, { admin: false }, { admin: true }, []),
 ];
 

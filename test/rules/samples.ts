@@ -101,7 +101,13 @@ export const APPLICATION = {
     isDebriefSkipped: true,
   }),
   offer: { amount: 1e12, currency: 'EUR', period: 'year', terms: text(2000), replyByDate: DAY },
-  contacts: repeatItem(12, { id: ID, name: text(200), role: text(200), email: EMAIL, phone: text(50) }),
+  contacts: repeatItem(12, {
+    id: ID,
+    name: text(200),
+    role: text(200),
+    email: EMAIL,
+    phone: text(50),
+  }),
   cvId: ID,
   sentCvId: ID,
   sentLetterId: ID,
@@ -128,7 +134,11 @@ export const FIT_ANSWERS = {
 };
 export const ASSESSMENT = {
   createdAt: INSTANT,
-  rows: repeatItem(50, { requirement: text(300), coverage: 'partial', evidenceIds: repeatItem(20, ID) }),
+  rows: repeatItem(50, {
+    requirement: text(300),
+    coverage: 'partial',
+    evidenceIds: repeatItem(20, ID),
+  }),
 };
 
 const PAGE = {

@@ -116,8 +116,9 @@ test.each([
   ['volunteering', false],
   ['project', true],
 ])('%s without an employer or dates: %s', async (category, expected) => {
-  const { startDate: _start, endDate: _end, ...undated } = EVIDENCE[0];
-  const experience = { ...undated, category, employer: '' };
+  const experience = { ...EVIDENCE[0], category, employer: '' };
+  delete experience.startDate;
+  delete experience.endDate;
   expect(isAcceptedBySchema(collections.evidence, 'one', experience)).toBe(expected);
   expect(await isAcceptedByRules(collections.evidence, 'one', experience)).toBe(expected);
 });

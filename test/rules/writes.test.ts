@@ -17,7 +17,8 @@ import { addSyncFields, isAllowed, setUpDatabase, TOMBSTONE } from './database';
 import { APPLICATION, EVENT, INSTANT, POSTING, RUN, SUGGESTION } from './samples';
 
 const { store, storeFormat1, clientOf } = setUpDatabase('writes');
-const getOwnDocument = (collection, id = 'one') => doc(clientOf('owner'), getDocumentPath(collection, id));
+const getOwnDocument = (collection, id = 'one') =>
+  doc(clientOf('owner'), getDocumentPath(collection, id));
 
 const REVISED = USER_WRITTEN.filter(({ collection }) => collection.writer === 'owner');
 
@@ -48,9 +49,9 @@ describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
 
 test('a format 1 document without a revision takes revision 1', async () => {
   await storeFormat1(getDocumentPath(collections.events('one'), 'one'), EVENT);
-  expect(await isAllowed(setDoc(getOwnDocument(collections.events('one')), addSyncFields(TOMBSTONE)))).toBe(
-    true,
-  );
+  expect(
+    await isAllowed(setDoc(getOwnDocument(collections.events('one')), addSyncFields(TOMBSTONE))),
+  ).toBe(true);
 });
 
 describe('a receipt', () => {
@@ -115,7 +116,9 @@ describe('a batch', () => {
 
   test('may delete what is already gone', async () => {
     const deletable = COLLECTIONS.filter(({ ownerMay }) => ownerMay.includes('delete'));
-    expect(await commit(deletable.map(({ collection, id }) => [getOwnDocument(collection, id)]))).toBe(true);
+    expect(
+      await commit(deletable.map(({ collection, id }) => [getOwnDocument(collection, id)])),
+    ).toBe(true);
   });
 
   test('may create, and delete, hundreds of documents', async () => {
@@ -179,7 +182,11 @@ describe('a run', () => {
     for (const from of STATES)
       for (const state of STATES.filter((other) => other !== from)) {
         await storeRun(from);
-        if (await isAllowed(updateDoc(getOwnDocument(collections.tailorRuns), addSyncFields({ state }, 2))))
+        if (
+          await isAllowed(
+            updateDoc(getOwnDocument(collections.tailorRuns), addSyncFields({ state }, 2)),
+          )
+        )
           moves.push([from, state]);
       }
     expect(moves).toEqual([['ready', 'reviewed']]);
@@ -189,16 +196,19 @@ describe('a run', () => {
     await storeRun('ready');
     const mark = (more = {}) =>
       isAllowed(
-        updateDoc(getOwnDocument(collections.tailorRuns), addSyncFields({ state: 'reviewed', ...more }, 2)),
+        updateDoc(
+          getOwnDocument(collections.tailorRuns),
+          addSyncFields({ state: 'reviewed', ...more }, 2),
+        ),
       );
     expect([await mark({ cvId: 'other' }), await mark()]).toEqual([false, true]);
   });
 
   test.each(STATES)('that is %s can be deleted unless it is pending', async (state) => {
     await storeRun(state);
-    expect(await isAllowed(setDoc(getOwnDocument(collections.tailorRuns), addSyncFields(TOMBSTONE, 2)))).toBe(
-      state !== 'pending',
-    );
+    expect(
+      await isAllowed(setDoc(getOwnDocument(collections.tailorRuns), addSyncFields(TOMBSTONE, 2))),
+    ).toBe(state !== 'pending');
   });
 });
 
@@ -217,5 +227,7 @@ test.each([
 ])('on a suggestion, the owner tries to %s', async (_name, fields, expected) => {
   const collection = collections.suggestions('run');
   await store(getDocumentPath(collection, 'one'), SUGGESTION);
-  expect(await isAllowed(updateDoc(getOwnDocument(collection), addSyncFields(fields, 2)))).toBe(expected);
+  expect(await isAllowed(updateDoc(getOwnDocument(collection), addSyncFields(fields, 2)))).toBe(
+    expected,
+  );
 });

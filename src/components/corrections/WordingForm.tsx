@@ -42,7 +42,11 @@ export function WordingForm({
         <Button compact onPress={onCancel}>
           Cancel
         </Button>
-        <Button mode="contained-tonal" disabled={readOnly} onPress={() => onSave(joinBodyLines(text))}>
+        <Button
+          mode="contained-tonal"
+          disabled={readOnly}
+          onPress={() => onSave(joinBodyLines(text))}
+        >
           Save
         </Button>
       </View>

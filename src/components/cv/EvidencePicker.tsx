@@ -1,6 +1,10 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { listEvidenceChoices, type Choice, type ChoiceGroup } from '../../domain/cv/evidenceChoices';
+import {
+  listEvidenceChoices,
+  type Choice,
+  type ChoiceGroup,
+} from '../../domain/cv/evidenceChoices';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';

@@ -21,7 +21,9 @@ export function Passage({ label, lines, side }: Props): ReactElement {
     backgroundColor: palette.tones[tone].tint,
   });
   const changeLook =
-    side === 'before' ? [styles.removed, getToneStyle('error')] : [styles.added, getToneStyle('success')];
+    side === 'before'
+      ? [styles.removed, getToneStyle('error')]
+      : [styles.added, getToneStyle('success')];
   const accent = { color: side === 'before' ? palette.onSurfaceVariant : palette.primary };
 
   const renderStretch = ({ text, changed }: Stretch, index: number): ReactElement | string =>

@@ -13,7 +13,10 @@ const SCALE = 0.2;
 const SECTIONS = [1, 2, 3, 4, 5];
 const LINE_LENGTHS = ['100%', '92%', '64%'] as const;
 
-function getStrokeStyle({ size, leading, color, centred }: BlockStyle, width: DimensionValue): ViewStyle {
+function getStrokeStyle(
+  { size, leading, color, centred }: BlockStyle,
+  width: DimensionValue,
+): ViewStyle {
   const height = size * SCALE * 0.7;
   return {
     width,

@@ -40,7 +40,10 @@ function SourceRow({ result, maxCount }: { result: SourceResult; maxCount: numbe
             <View
               style={[
                 styles.bar,
-                { width: `${(70 * result[field]) / maxCount}%`, backgroundColor: tones[tone].foreground },
+                {
+                  width: `${(70 * result[field]) / maxCount}%`,
+                  backgroundColor: tones[tone].foreground,
+                },
               ]}
             />
           )}

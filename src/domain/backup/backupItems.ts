@@ -35,7 +35,10 @@ export function collectIds(records: readonly Identified[]): Set<string> {
   return new Set(records.map(({ id }) => id));
 }
 
-function excludeRecords<Item extends Identified>(held: readonly Item[], brought: readonly Item[]): Item[] {
+function excludeRecords<Item extends Identified>(
+  held: readonly Item[],
+  brought: readonly Item[],
+): Item[] {
   const ids = collectIds(brought);
   return held.filter(({ id }) => !ids.has(id));
 }

@@ -41,7 +41,10 @@ function buildContactLines({ design, width }: Column, details: readonly Span[]):
   return lines;
 }
 
-function buildContactBlocks(column: Column, { location, phone, email, links }: Letterhead): Block[] {
+function buildContactBlocks(
+  column: Column,
+  { location, phone, email, links }: Letterhead,
+): Block[] {
   // A phone number is a link too, but readers do not expect it to look like one.
   const addLinkStyle = (span: Span): Span =>
     span.link ? { ...span, style: column.design.link } : span;

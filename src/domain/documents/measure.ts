@@ -52,7 +52,10 @@ export function measureWidth(design: DesignSpec, block: Block): number {
 }
 
 /** The characters that the design's own fonts cannot draw, each once. */
-export function findMissingCharacters({ design, blocks }: Pick<Layout, 'design' | 'blocks'>): string[] {
+export function findMissingCharacters({
+  design,
+  blocks,
+}: Pick<Layout, 'design' | 'blocks'>): string[] {
   const missing = blocks.flatMap((block) =>
     block.spans.flatMap((span) => {
       const widths = getSpanWidths(design, block, span);

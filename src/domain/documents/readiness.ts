@@ -15,7 +15,12 @@ export function getEmptyMessage(snapshot: DocumentSnapshot): string | undefined 
 }
 
 /** What an employer would look for at the top of the page and not find. */
-export function getLetterheadWarning({ name, email, phone, links }: Letterhead): string | undefined {
+export function getLetterheadWarning({
+  name,
+  email,
+  phone,
+  links,
+}: Letterhead): string | undefined {
   const reachable = Boolean(email) || Boolean(phone) || links.length > 0;
   if (name.trim()) return reachable ? undefined : 'Your contact details are missing.';
   return reachable ? 'Your name is missing.' : 'Your name and contact details are missing.';

@@ -15,7 +15,9 @@ export function listAchievements(
   experienceId: string,
   evidence: readonly Evidence[],
 ): EvidenceOf<'achievement'>[] {
-  return listItemsOfKind('achievement', evidence).filter((item) => item.experienceId === experienceId);
+  return listItemsOfKind('achievement', evidence).filter(
+    (item) => item.experienceId === experienceId,
+  );
 }
 
 interface Target {

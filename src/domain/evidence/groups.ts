@@ -44,7 +44,9 @@ export function listGroups(evidence: readonly Evidence[]): NameGroup[] {
 
 /** Returns the spelling of the existing group that `typed` names, so that no second one is made. */
 export function resolveGroupName(typed: string, evidence: readonly Evidence[]): string {
-  return listGroups(evidence).find(({ name }) => getNameKey(name) === getNameKey(typed))?.name ?? typed;
+  return (
+    listGroups(evidence).find(({ name }) => getNameKey(name) === getNameKey(typed))?.name ?? typed
+  );
 }
 
 /** Puts the ticked `items` in the group, and takes the others out of `previousName`. */

@@ -16,5 +16,8 @@ export function listItemsOfKind<Kind extends EvidenceKind>(
 ): EvidenceOf<Kind>[] {
   return evidence
     .filter((item): item is EvidenceOf<Kind> => item.kind === kind)
-    .sort((a, b) => compareText(getDateSortKey(b), getDateSortKey(a)) || compareText(a.createdAt, b.createdAt));
+    .sort(
+      (a, b) =>
+        compareText(getDateSortKey(b), getDateSortKey(a)) || compareText(a.createdAt, b.createdAt),
+    );
 }

@@ -9,7 +9,12 @@ import {
 } from '../../types/evidence.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
-import { listStoredNames, isNamedKind, type EvidenceEntry, type EvidenceForm } from './evidenceForm';
+import {
+  listStoredNames,
+  isNamedKind,
+  type EvidenceEntry,
+  type EvidenceForm,
+} from './evidenceForm';
 import { resolveGroupName } from './groups';
 import { filterNewNames, splitNames } from './nameLists';
 import { findDateErrors, isOngoingWord } from './typedDates';
@@ -113,7 +118,9 @@ export function readForm(
   };
 }
 
-export function createEvidenceFormSchema(setting: Setting): v.GenericSchema<EvidenceForm, EvidenceEntry> {
+export function createEvidenceFormSchema(
+  setting: Setting,
+): v.GenericSchema<EvidenceForm, EvidenceEntry> {
   return v.pipe(
     v.custom<EvidenceForm>(Boolean),
     v.rawTransform(({ dataset, addIssue }) => {

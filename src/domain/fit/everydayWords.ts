@@ -59,14 +59,16 @@ function isVerbUse(text: string, { previous, beforePrevious, next }: Neighbours)
   const isBeforeAdverb = next !== undefined && next.isKeyword && /(?<!dai)ly$/.test(next.key);
   // "Excel to an advanced level", "React in production" and "Word and Excel to write reports".
   const hasToolContext =
-    /\b(?:level|standard|production|commercial)/i.test(text) || hasWord(OTHER_NAMES, beforePrevious);
+    /\b(?:level|standard|production|commercial)/i.test(text) ||
+    hasWord(OTHER_NAMES, beforePrevious);
   return isBeforeAdverb || (hasWord(AFTER_VERB, next) && !hasToolContext);
 }
 
 /** True for an entry of a list, as in "word, excel and outlook", or the object of "with". */
 function isStandaloneNoun(word: Word, { previous, next }: Neighbours): boolean {
   if (previous && COMMON_NOUNS.test(word.text)) return false;
-  const opensPhrase = !previous || hasWord(PREPOSITIONS, previous) || hasWord(CONJUNCTIONS, previous);
+  const opensPhrase =
+    !previous || hasWord(PREPOSITIONS, previous) || hasWord(CONJUNCTIONS, previous);
   const closesPhrase =
     !next ||
     hasWord(CONJUNCTIONS, next) ||

@@ -64,7 +64,7 @@ export const BROAD_WORDS = wordSet(`
   developpement mise realisation desarrollo elaboracion realizacion tecnica`);
 
 /** Checks whether a keyword's `key` can name a skill: it is neither a general word nor a number. */
-export function isSpecificKey(key: string): boolean {
+function isSpecificKey(key: string): boolean {
   return !GENERAL_WORDS.has(key) && /\D|\d{4}/.test(key);
 }
 

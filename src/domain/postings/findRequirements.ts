@@ -74,7 +74,9 @@ export function findPrioritizedRequirements(postingText: string): PrioritizedReq
   const found = sections.flatMap(({ topic, items }, index) =>
     items
       .flatMap((item) =>
-        listed.has(item) ? extractFromList(item, items.length === 1) : extractFromProse(item, topic, hasList),
+        listed.has(item)
+          ? extractFromList(item, items.length === 1)
+          : extractFromProse(item, topic, hasList),
       )
       .flatMap((line) => {
         const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';

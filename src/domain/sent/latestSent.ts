@@ -10,6 +10,9 @@ export function sortNewestFirst(copies: readonly SentCopy[]): SentCopy[] {
   return [...copies].sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
 }
 
-export function findLatestCopy(copies: readonly SentCopy[], kind: DocumentKind): SentCopy | undefined {
+export function findLatestCopy(
+  copies: readonly SentCopy[],
+  kind: DocumentKind,
+): SentCopy | undefined {
   return sortNewestFirst(copies).find((copy) => copy.snapshot.kind === kind);
 }

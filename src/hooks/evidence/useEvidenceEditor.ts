@@ -72,10 +72,17 @@ export function useEvidenceEditor({
   return useEditor({
     draftKey,
     newRecord,
-    schema: createEvidenceFormSchema({ others: evidence.filter((each) => each !== item), isNew: !item }),
+    schema: createEvidenceFormSchema({
+      others: evidence.filter((each) => each !== item),
+      isNew: !item,
+    }),
     stored: item ? getFormValues(item) : createBlankForm({ ...given, kind: initialKind }),
     toChanges: (entry) => {
-      const changes = buildEntryChanges(entry, { editedId: item?.id, newId: newRecord.id, evidence });
+      const changes = buildEntryChanges(entry, {
+        editedId: item?.id,
+        newId: newRecord.id,
+        evidence,
+      });
       if (!application || !requirement) return changes;
       const edit = { evidenceIds: changes.map(({ id }) => id), decision: 'confirmed' } as const;
       return [...changes, buildAnswerChange({ application, requirement, answerRecords }, edit)];

@@ -53,7 +53,9 @@ export function getDecorationOptions({
 }: Pick<Block, 'rule' | 'band'>): Pick<IParagraphOptions, 'border' | 'shading'> {
   // Word has no rule beside text, so an inline rule goes below it.
   if (rule)
-    return { border: { bottom: createBorder(rule.color, rule.thickness, rule.isInline ? 0 : rule.gap) } };
+    return {
+      border: { bottom: createBorder(rule.color, rule.thickness, rule.isInline ? 0 : rule.gap) },
+    };
   if (!band) return {};
   // Shading reaches as far as a paragraph's borders do.
   return {
@@ -115,10 +117,30 @@ export function buildWordStyles(design: DesignSpec, locale: string): IStylesOpti
     },
     paragraphStyles: [
       { id: STYLE_IDS.text, name: 'Normal', ...buildParagraphStyle(design, 'text') },
-      { id: STYLE_IDS.headline, name: 'Subtitle', basedOn, ...buildParagraphStyle(design, 'headline') },
-      { id: STYLE_IDS.contact, name: 'Contact', basedOn, ...buildParagraphStyle(design, 'contact') },
-      { id: STYLE_IDS.subtitle, name: 'Organisation', basedOn, ...buildParagraphStyle(design, 'subtitle') },
-      { id: STYLE_IDS.pageHeader, name: 'header', basedOn, ...buildParagraphStyle(design, 'pageHeader') },
+      {
+        id: STYLE_IDS.headline,
+        name: 'Subtitle',
+        basedOn,
+        ...buildParagraphStyle(design, 'headline'),
+      },
+      {
+        id: STYLE_IDS.contact,
+        name: 'Contact',
+        basedOn,
+        ...buildParagraphStyle(design, 'contact'),
+      },
+      {
+        id: STYLE_IDS.subtitle,
+        name: 'Organisation',
+        basedOn,
+        ...buildParagraphStyle(design, 'subtitle'),
+      },
+      {
+        id: STYLE_IDS.pageHeader,
+        name: 'header',
+        basedOn,
+        ...buildParagraphStyle(design, 'pageHeader'),
+      },
       { id: STYLE_IDS.bullet, name: 'List Bullet', basedOn, quickFormat: true },
     ],
   };

@@ -2,9 +2,9 @@
 import { getCollectionPath } from '../../domain/records/collections';
 import type { Database } from '../../types/database.types';
 import { callServer } from './callServer';
-import type * as listeners from './firestoreListeners';
 
-let loadedListeners: typeof listeners | undefined;
+/** Undefined until the listeners' SDK has loaded. */
+let closeLoadedStream: (() => void) | undefined;
 
 export function createDatabase(userId: string): Database {
   const resolvePath = <Target extends { path: string }>(target: Target): Target => ({
@@ -20,16 +20,16 @@ export function createDatabase(userId: string): Database {
     commitWrites: async (writes) =>
       (await import('./firestoreRequests')).commitWrites(writes.map(resolvePath)),
     upgradeAccount: async () => void (await callServer('upgradeAccount', {})),
-    closeStream: () => loadedListeners?.closeStream(),
+    closeStream: () => closeLoadedStream?.(),
 
     addListener: (target, observer) => {
       const controller = new AbortController();
       const { signal } = controller;
       import('./firestoreListeners').then(
-        (module) => {
-          loadedListeners = module;
+        ({ addListener, closeStream }) => {
+          closeLoadedStream = closeStream;
           if (!signal.aborted)
-            signal.addEventListener('abort', module.addListener(resolvePath(target), observer));
+            signal.addEventListener('abort', addListener(resolvePath(target), observer));
         },
         () => signal.aborted || observer.onInterrupted(),
       );

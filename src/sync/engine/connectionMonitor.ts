@@ -9,7 +9,7 @@ const MAX_RETRY_DELAY_MS = 5000;
 /** Ends a request whose own socket is dead while probes get through. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
-export class ConnectionError extends Error {}
+class ConnectionError extends Error {}
 
 /** Whether the server answered, and would answer the same again. */
 export function isRejection(error: unknown): boolean {

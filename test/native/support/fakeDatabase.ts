@@ -8,7 +8,9 @@ export const link = new FakeLink();
 export const createDatabase = () => link.wrapDatabase(server.createDatabase());
 
 /** What the server holds. */
-export function listStoredRecords<Item extends Identified>(collection: CollectionDefinition<Item>): Item[] {
+export function listStoredRecords<Item extends Identified>(
+  collection: CollectionDefinition<Item>,
+): Item[] {
   return server.listRecords(collection);
 }
 

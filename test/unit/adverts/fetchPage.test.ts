@@ -44,7 +44,9 @@ test('stops reading at the size limit', async () => {
 });
 
 test('aborts a body that does not end within the timeout', async () => {
-  const url = await startServer((_, response) => response.writeHead(200, HTML_HEADERS).write('<html>'));
+  const url = await startServer((_, response) =>
+    response.writeHead(200, HTML_HEADERS).write('<html>'),
+  );
   await expect(fetchPage(url, { ...PAGE_LIMITS, timeoutMs: 20 })).rejects.toThrow('aborted');
 });
 

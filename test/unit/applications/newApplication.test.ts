@@ -39,7 +39,10 @@ describe('a new application', () => {
   });
 
   it('puts the day of applying on the timeline before a later status', () => {
-    const { stored, events } = addApplication({ status: 'interviewing', appliedDate: '2026-12-01' });
+    const { stored, events } = addApplication({
+      status: 'interviewing',
+      appliedDate: '2026-12-01',
+    });
     expect(stored).toMatchObject({ appliedDate: '2026-12-01', interviewingDate: '2026-12-14' });
     expect(events).toMatchObject([
       { to: 'applied', date: '2026-12-01' },
@@ -60,10 +63,14 @@ describe('a new application', () => {
     [{ outcome: 'withdrawn' }, 'saved'],
     [{ appliedDate: '2026-12-01' }, 'applied'],
   ])('added as closed with %o reopens to %s', (fields, previousStatus) => {
-    expect(addApplication({ status: 'closed', ...fields }).stored.previousStatus).toBe(previousStatus);
+    expect(addApplication({ status: 'closed', ...fields }).stored.previousStatus).toBe(
+      previousStatus,
+    );
   });
 
   it('has no outcome while it is open', () => {
-    expect(addApplication({ status: 'applied', outcome: 'rejected' }).stored).not.toHaveProperty('outcome');
+    expect(addApplication({ status: 'applied', outcome: 'rejected' }).stored).not.toHaveProperty(
+      'outcome',
+    );
   });
 });

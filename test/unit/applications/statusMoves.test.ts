@@ -10,7 +10,11 @@ function applyMoves(start, ...moves) {
   );
 }
 
-const createCopy = (id, kind, day) => ({ id, exportedAt: `${day}T09:00:00.000Z`, snapshot: { kind } });
+const createCopy = (id, kind, day) => ({
+  id,
+  exportedAt: `${day}T09:00:00.000Z`,
+  snapshot: { kind },
+});
 
 describe('status moves', () => {
   it('go forward by any number of steps, back, or to closed', () => {
@@ -28,7 +32,9 @@ describe('status moves', () => {
     expect(getWrittenRecords(changes, 'applications')).toMatchObject([
       { status: 'interviewing', statusDate: '2027-01-06' },
     ]);
-    expect(getWrittenRecords(changes, 'applications/a1/events')).toMatchObject([{ from: 'saved', ...move }]);
+    expect(getWrittenRecords(changes, 'applications/a1/events')).toMatchObject([
+      { from: 'saved', ...move },
+    ]);
   });
 
   it('reopen to the previous status and nowhere else, forgetting the outcome', () => {

@@ -137,7 +137,9 @@ describe('the debrief prompt', () => {
   });
 
   it('follows the steps that are due today', () => {
-    expect(describeGroups(createInterviewFields('2027-01-19'), createInterviewFields(TODAY))).toEqual({
+    expect(
+      describeGroups(createInterviewFields('2027-01-19'), createInterviewFields(TODAY)),
+    ).toEqual({
       today: ['Interview today', 'How did the interview go?'],
     });
   });

@@ -38,7 +38,9 @@ async function reimportCsv(csv: string) {
 
 test('all that the user wrote comes back in', async () => {
   const changes = await reimportCsv(formatApplicationsCsv([FILE]));
-  expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([FILE.application]));
+  expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(
+    omitMetadata([FILE.application]),
+  );
   for (const name of ['posting', 'events', 'notes', 'letter'])
     expect(omitMetadata(getRecords(changes, name))).toEqual(omitMetadata(FILE[name]));
   const listDays = (notes) => notes.map(({ createdAt }) => dayOf(createdAt));
@@ -88,10 +90,14 @@ test.each(format1Download.applications)(
       body: getBody(lines).replaceAll('• ', '- '),
     }));
 
-    expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([expected.application]));
+    expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(
+      omitMetadata([expected.application]),
+    );
     expect(omitMetadata(letters)).toEqual(omitMetadata(expected.letter));
     for (const name of ['posting', 'events', 'notes']) {
-      expect(new Set(omitMetadata(getRecords(changes, name)))).toEqual(new Set(omitMetadata(expected[name])));
+      expect(new Set(omitMetadata(getRecords(changes, name)))).toEqual(
+        new Set(omitMetadata(expected[name])),
+      );
     }
   },
 );
@@ -135,7 +141,9 @@ test('any text comes back, and no cell starts as a formula does', async () => {
       ).toEqual([]);
 
       const changes = await reimportCsv(csv);
-      expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(omitMetadata([file.application]));
+      expect(omitMetadata(getRecords(changes, 'applications'))).toEqual(
+        omitMetadata([file.application]),
+      );
       for (const name of ['posting', 'events', 'notes', 'letter'])
         expect(omitMetadata(getRecords(changes, name))).toEqual(omitMetadata(file[name]));
     }),

@@ -30,7 +30,12 @@ function restoreBackup(storedRecords, isTicked = ({ novelty }) => novelty === 'n
 }
 
 test('a download is told from other JSON', () => {
-  expect([cloneBackup(), { basics: {} }, [], null].map(isBackup)).toEqual([true, false, false, false]);
+  expect([cloneBackup(), { basics: {} }, [], null].map(isBackup)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });
 
 test('all that the user wrote comes back, and nothing that the server did', () => {
@@ -64,11 +69,16 @@ test('a different profile is replaced only when it is ticked', () => {
     profile: { ...DATA.profile, updatedAt: '2027-01-01T00:00:00.000Z' },
   };
   expect(restoreBackup(storedRecords).changes).toEqual([]);
-  expect(getRecords(restoreBackup(storedRecords, () => true).changes, 'profile')).toEqual([DATA.profile]);
+  expect(getRecords(restoreBackup(storedRecords, () => true).changes, 'profile')).toEqual([
+    DATA.profile,
+  ]);
 });
 
 test('a job that was typed in again takes the achievements and CV sections of its twin', () => {
-  const { changes } = restoreBackup({ ...NOTHING, evidence: [{ ...DATA.evidence[0], id: 'twin' }] });
+  const { changes } = restoreBackup({
+    ...NOTHING,
+    evidence: [{ ...DATA.evidence[0], id: 'twin' }],
+  });
   expect(getRecords(changes, 'evidence')).toMatchObject([{ id: 'win', experienceId: 'twin' }]);
   expect(getRecords(changes, 'cvs')[0].sections[0].lines[0].sources).toMatchObject([
     { evidenceId: 'twin' },

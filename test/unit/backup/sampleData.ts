@@ -109,7 +109,14 @@ export const DATA = {
     createDatedRecord('win', { kind: 'achievement', experienceId: 'job', text: 'Cut waits' }),
   ],
   applications: [FILE],
-  cvs: [createDatedRecord('cv', { ...PAGE, kind: 'tailored', applicationId: 'role', sections: [SECTION] })],
+  cvs: [
+    createDatedRecord('cv', {
+      ...PAGE,
+      kind: 'tailored',
+      applicationId: 'role',
+      sections: [SECTION],
+    }),
+  ],
   tailorRuns: [
     {
       run: { id: 'run', job: 'tailor', cvId: 'cv', mode: 'light', state: 'ready', createdAt: AT },

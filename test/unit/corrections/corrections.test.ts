@@ -43,7 +43,9 @@ describe('a line whose evidence was corrected', () => {
 
   it('takes the new wording if it had the old', () => {
     const accepted = acceptAll(sections, corrected);
-    expect(getSectionBody(accepted, 'northwind')).toBe(getSectionBody(sections, 'northwind').replace('30%', '25%'));
+    expect(getSectionBody(accepted, 'northwind')).toBe(
+      getSectionBody(sections, 'northwind').replace('30%', '25%'),
+    );
     expect(listCorrections(accepted, corrected)).toEqual([]);
   });
 
@@ -203,18 +205,18 @@ describe('a figure that left the evidence', () => {
 
   it('is not pointed out when only the words around it change', () => {
     const quoting = retypeLine(sections, profile.summary, SUMMARY);
-    expect(listFlaggedTexts(quoting, updateEvidence('close', { text: 'Closed 30% sooner' }))).toEqual(
-      [CLOSE],
-    );
+    expect(
+      listFlaggedTexts(quoting, updateEvidence('close', { text: 'Closed 30% sooner' })),
+    ).toEqual([CLOSE]);
   });
 });
 
 describe('the user’s own words', () => {
   it('survive a change of grade', () => {
     const written = retypeLine(sections, 'Grade: 2:1', 'Grade: 2:1\nThesis\nPrize\nChoir');
-    expect(getSectionBody(acceptAll(written, updateEvidence('degree', { grade: 'First' })), 'degree')).toBe(
-      'Grade: First\nThesis\nPrize\nChoir',
-    );
+    expect(
+      getSectionBody(acceptAll(written, updateEvidence('degree', { grade: 'First' })), 'degree'),
+    ).toBe('Grade: First\nThesis\nPrize\nChoir');
   });
 
   it('survive a change to the profile’s summary', () => {
@@ -244,7 +246,9 @@ describe('the user’s own words', () => {
 it('only the edited paragraph of a summary is pointed out', () => {
   const built = buildSections({ ...profile, summary: 'Careful analyst.\n\nLeads teams.' }, []);
   const owner = { ...profile, summary: 'New opening.\nCareful analyst.\n\nCoaches teams.' };
-  expect(getSectionBody(acceptAll(built, [], owner), 'summary')).toBe('Careful analyst.\n\nCoaches teams.');
+  expect(getSectionBody(acceptAll(built, [], owner), 'summary')).toBe(
+    'Careful analyst.\n\nCoaches teams.',
+  );
 });
 
 it('a date that the user has corrected already is not pointed out', () => {

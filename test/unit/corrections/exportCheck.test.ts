@@ -69,7 +69,9 @@ describe('figures', () => {
       text: 'Hired 9 staff',
       experienceId: 'northwind',
     });
-    expect(countFindings(checkSections(edited, {}, [...evidence, createItem('new', fields)]))).toBe(0);
+    expect(countFindings(checkSections(edited, {}, [...evidence, createItem('new', fields)]))).toBe(
+      0,
+    );
   });
 });
 
@@ -93,9 +95,9 @@ describe('placeholders', () => {
 
   it('are left out with their sentence', () => {
     const edited = retypeSummary('Careful analyst. [Say why.] Based in Leeds.');
-    expect(getSectionBody(getOmissionRemedy(checkSections(edited).warnings[0]).apply(edited), 'summary')).toBe(
-      'Careful analyst. Based in Leeds.',
-    );
+    expect(
+      getSectionBody(getOmissionRemedy(checkSections(edited).warnings[0]).apply(edited), 'summary'),
+    ).toBe('Careful analyst. Based in Leeds.');
   });
 });
 
@@ -134,6 +136,8 @@ describe('nothing is raised twice', () => {
 
   it('a new figure in a dismissed line is raised', () => {
     const { dismissedWarnings } = checkSections(retypeSummary('Saved 99%.'));
-    expect(countFindings(checkSections(retypeSummary('Saved 98%.'), { dismissedWarnings }))).toBe(1);
+    expect(countFindings(checkSections(retypeSummary('Saved 98%.'), { dismissedWarnings }))).toBe(
+      1,
+    );
   });
 });

@@ -43,12 +43,14 @@ const editLines =
 const replaceWords = (text) => text.replace(/\b[A-Z]?[a-z]+/g, 'eigenwort');
 
 const EDITS = {
-  translate: (sections, target) => typeLine(sections, target, replaceWords(target.line.text)).sections,
+  translate: (sections, target) =>
+    typeLine(sections, target, replaceWords(target.line.text)).sections,
   shorten: (sections, target) =>
     typeLine(sections, target, target.line.text.replace(/[^A-Z]+/g, ' ')).sections,
   split: (sections, target) =>
     typeLine(sections, target, target.line.text.replace(' ', ' \n')).sections,
-  addLine: (sections, target) => typeLine(sections, target, `${target.line.text}\neigenwort`).sections,
+  addLine: (sections, target) =>
+    typeLine(sections, target, `${target.line.text}\neigenwort`).sections,
   copyAndPaste: (sections, target, other) =>
     typeLine(sections, other, `${other.line.text}\n${target.line.text}`).sections,
   cutAndPaste: (sections, target, other) => {

@@ -22,7 +22,8 @@ import {
 
 const NEW_JOB = createJob('lead', 'Lead', 'Fabrikam', '2025');
 const addItems = (cvSections, ...items) => addEvidence(cvSections, items, 'en-GB');
-const getOutline = (cvSections) => cvSections.map(({ heading, lines }) => [heading, getBody(lines)]);
+const getOutline = (cvSections) =>
+  cvSections.map(({ heading, lines }) => [heading, getBody(lines)]);
 
 describe('unused evidence', () => {
   const listUnused = (cvSections) =>
@@ -46,7 +47,9 @@ describe('unused evidence', () => {
 
 describe('adding evidence', () => {
   it('fills an empty CV as building does', () => {
-    expect(getOutline(addItems(buildSections(profile, []), ...evidence))).toEqual(getOutline(sections));
+    expect(getOutline(addItems(buildSections(profile, []), ...evidence))).toEqual(
+      getOutline(sections),
+    );
   });
 
   it('puts a newer job on top with its achievements, under the heading as renamed', () => {
@@ -123,9 +126,9 @@ describe('the structure of a built CV', () => {
   });
 
   it('keeps the blank line between paragraphs', () => {
-    expect(getSectionBody(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary')).toBe(
-      'One.\n\nTwo.',
-    );
+    expect(
+      getSectionBody(buildSections({ ...profile, summary: 'One.\n\nTwo.' }, []), 'summary'),
+    ).toBe('One.\n\nTwo.');
   });
 
   it('is the same in German whether built or translated', () => {

@@ -5,7 +5,14 @@ import { describeSelection, proposeSelection, revertSelection } from '@/domain/c
 import { createRelevance, listLeastRelevantLines } from '@/domain/cv/relevance';
 import { hideItem } from '@/domain/cv/unusedEvidence';
 import { createContext, findLine, retypeLine } from '../../fixtures/corrections';
-import { achievement, getSectionBody, createItem, createJob, profile, getSection } from '../../fixtures/smallCareer';
+import {
+  achievement,
+  getSectionBody,
+  createItem,
+  createJob,
+  profile,
+  getSection,
+} from '../../fixtures/smallCareer';
 
 const EVIDENCE = [
   createJob('job', 'Analyst', 'Northwind', '2021', undefined, 'Intro'),
@@ -30,7 +37,8 @@ const ROWS = [
 
 const relevance = createRelevance(ROWS);
 const sections = buildSections(profile, EVIDENCE);
-const getProposal = (cvSections) => proposeSelection(cvSections, relevance, createContext(EVIDENCE));
+const getProposal = (cvSections) =>
+  proposeSelection(cvSections, relevance, createContext(EVIDENCE));
 const PROPOSED_JOB = 'Intro\n• Reports\n• Python\n• Tea';
 
 it('a line answers the requirements of its evidence, however it is worded', () => {
@@ -44,10 +52,9 @@ describe('the proposal', () => {
   });
 
   it('keeps what it unticks', () => {
-    expect(getSection(getProposal(sections), 'job').lines.filter(({ hidden }) => hidden)).toMatchObject([
-      { text: 'Cake' },
-      { text: 'Rota' },
-    ]);
+    expect(
+      getSection(getProposal(sections), 'job').lines.filter(({ hidden }) => hidden),
+    ).toMatchObject([{ text: 'Cake' }, { text: 'Rota' }]);
   });
 
   it('orders skills, and their groups', () => {
@@ -68,7 +75,9 @@ describe('the proposal', () => {
   });
 
   it('never unticks a line that rests on no evidence', () => {
-    expect(getSectionBody(getProposal(retypeLine(sections, 'Rota', 'Rota\nMine')), 'job')).toContain('• Mine');
+    expect(
+      getSectionBody(getProposal(retypeLine(sections, 'Rota', 'Rota\nMine')), 'job'),
+    ).toContain('• Mine');
   });
 
   it('leaves a hidden section as it is', () => {

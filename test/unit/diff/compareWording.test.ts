@@ -11,7 +11,8 @@ const formatLines = (lines) =>
         (bullet ? '• ' : '') + stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
     )
     .join('\n');
-const compareTexts = (before, after) => Object.values(compareWording(before, after)).map(formatLines);
+const compareTexts = (before, after) =>
+  Object.values(compareWording(before, after)).map(formatLines);
 
 describe('comparing wording', () => {
   it.each([
@@ -113,6 +114,9 @@ describe('comparing wording', () => {
   it('pairs hundreds of changed lines in their order', () => {
     const lines = (verb) =>
       Array.from({ length: 300 }, (_, index) => `${verb} report ${index}`).join('\n');
-    expect(compareTexts(lines('Made'), lines('Built'))).toEqual([lines('[Made]'), lines('[Built]')]);
+    expect(compareTexts(lines('Made'), lines('Built'))).toEqual([
+      lines('[Made]'),
+      lines('[Built]'),
+    ]);
   });
 });

@@ -3,17 +3,31 @@ import { FONT_NAMES, measureFont } from '~/dev/assets/fontFiles';
 import fontWidths from '@/domain/documents/fontWidths.json';
 import { layOut } from '@/domain/documents/layOut';
 import { findMissingCharacters } from '@/domain/documents/measure';
-import { toPrintableText, readsRightToLeft, joinSpanText, splitAtLinks } from '@/domain/documents/printable';
+import {
+  toPrintableText,
+  readsRightToLeft,
+  joinSpanText,
+  splitAtLinks,
+} from '@/domain/documents/printable';
 import { getLetterheadWarning, getEmptyMessage } from '@/domain/documents/readiness';
 import { DESIGNS } from '@/types/documentSettings.types';
-import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection, createList, createTwoLineBullet } from './snapshots';
+import {
+  buildCvSnapshot,
+  createJob,
+  buildLetterSnapshot,
+  createSection,
+  createList,
+  createTwoLineBullet,
+} from './snapshots';
 
-const getBlockTexts = (snapshot) => layOut(snapshot).blocks.map((block) => joinSpanText(block.spans));
+const getBlockTexts = (snapshot) =>
+  layOut(snapshot).blocks.map((block) => joinSpanText(block.spans));
 const getLineTexts = (snapshot) =>
   layOut(snapshot)
     .pages.flat()
     .flatMap((piece) => piece.lines.map(joinSpanText));
-const createFillerSection = (lines: number) => createSection('Summary', createList(lines, (n) => `Line ${n}`).join('\n'));
+const createFillerSection = (lines: number) =>
+  createSection('Summary', createList(lines, (n) => `Line ${n}`).join('\n'));
 
 it.each(FONT_NAMES)('the width table agrees with %s', (name) => {
   expect(fontWidths[name]).toEqual(measureFont(name));
@@ -21,11 +35,13 @@ it.each(FONT_NAMES)('the width table agrees with %s', (name) => {
 
 describe.each(DESIGNS)('pages in %s', (design) => {
   it.each(['a4', 'letter'])('never end on a heading or a job’s title, on %s', (paper) => {
-    const jobs = createList(3, (n) => createJob(`Analyst ${n}`, createList(4, createTwoLineBullet)));
+    const jobs = createList(3, (n) =>
+      createJob(`Analyst ${n}`, createList(4, createTwoLineBullet)),
+    );
     const lastRoles = createList(70, (lines) =>
-      layOut(buildCvSnapshot([createFillerSection(lines), ...jobs], { settings: { design, paper } })).pages.map(
-        (page) => page.at(-1).block.role,
-      ),
+      layOut(
+        buildCvSnapshot([createFillerSection(lines), ...jobs], { settings: { design, paper } }),
+      ).pages.map((page) => page.at(-1).block.role),
     );
     expect(new Set(lastRoles.flat())).toEqual(new Set(['text']));
   });
@@ -34,7 +50,9 @@ describe.each(DESIGNS)('pages in %s', (design) => {
     const paragraph = createSection('Work', createList(8, createTwoLineBullet).join(' '));
     const pieces = createList(
       60,
-      (lines) => layOut(buildCvSnapshot([createFillerSection(lines), paragraph], { settings: { design } })).pages,
+      (lines) =>
+        layOut(buildCvSnapshot([createFillerSection(lines), paragraph], { settings: { design } }))
+          .pages,
     )
       .flat(2)
       .filter(({ block }) => joinSpanText(block.spans).startsWith('Rebuilt'));
@@ -46,14 +64,18 @@ describe.each(DESIGNS)('pages in %s', (design) => {
   it('close up a little sooner than end with one or two lines on a page', () => {
     const spills = createList(
       70,
-      (lines) => layOut(buildCvSnapshot([createFillerSection(lines)], { settings: { design } })).pages[1]?.length,
+      (lines) =>
+        layOut(buildCvSnapshot([createFillerSection(lines)], { settings: { design } })).pages[1]
+          ?.length,
     );
     expect(spills.find(Boolean)).toBeGreaterThan(2);
   });
 
   it('let a long job start on the first page and flow on', () => {
     const { pages } = layOut(
-      buildCvSnapshot([createFillerSection(5), createJob('Analyst', createList(70, String))], { settings: { design } }),
+      buildCvSnapshot([createFillerSection(5), createJob('Analyst', createList(70, String))], {
+        settings: { design },
+      }),
     );
     expect(pages).toHaveLength(2);
     expect(pages[0].filter(({ block }) => block.bullet).length).toBeGreaterThan(25);
@@ -63,7 +85,9 @@ describe.each(DESIGNS)('pages in %s', (design) => {
 describe('lines', () => {
   it('never end on a hyphen', () => {
     const body = createList(300, (n) => `pre- and post-sale ${'x'.repeat(n % 7)}`).join(' ');
-    expect(getLineTexts(buildCvSnapshot([createSection('', body)])).filter((line) => /- ?$/.test(line))).toEqual([]);
+    expect(
+      getLineTexts(buildCvSnapshot([createSection('', body)])).filter((line) => /- ?$/.test(line)),
+    ).toEqual([]);
   });
 
   it('cut a word only when it is wider than the page, and lose none of it', () => {
@@ -74,7 +98,9 @@ describe('lines', () => {
 
   it('do not end a paragraph with one short word', () => {
     const lastLines = createList(60, (wordCount) =>
-      getLineTexts(buildCvSnapshot([createSection('', `${'raised '.repeat(wordCount)}sales by 7%`)])).at(-1),
+      getLineTexts(
+        buildCvSnapshot([createSection('', `${'raised '.repeat(wordCount)}sales by 7%`)]),
+      ).at(-1),
     );
     expect(lastLines.filter((line) => !line.endsWith('sales by 7%'))).toEqual([]);
   });
@@ -86,22 +112,31 @@ describe('lines', () => {
   });
 
   it('lead up to their dates with pairs of spaces, so that a parser sees one column', () => {
-    const dated = layOut(buildCvSnapshot([createJob('BSc', [])])).pages[0].find((piece) => piece.dates);
+    const dated = layOut(buildCvSnapshot([createJob('BSc', [])])).pages[0].find(
+      (piece) => piece.dates,
+    );
     expect(dated.dates).toMatch(/^( {2}){50,}Feb 2023 - May 2023$/);
   });
 
   it('move the dates down from a title that leaves no room', () => {
     const long = createTwoLineBullet('');
-    expect(layOut(buildCvSnapshot([createJob(long, [])])).blocks.find((block) => block.dates).role).toBe('subtitle');
-    expect(getBlockTexts(buildCvSnapshot([createJob(long, [], { organisation: long })])).at(-1)).toBe(
-      'Feb 2023 - May 2023',
-    );
+    expect(
+      layOut(buildCvSnapshot([createJob(long, [])])).blocks.find((block) => block.dates).role,
+    ).toBe('subtitle');
+    expect(
+      getBlockTexts(buildCvSnapshot([createJob(long, [], { organisation: long })])).at(-1),
+    ).toBe('Feb 2023 - May 2023');
   });
 });
 
 describe('blocks', () => {
   it('give an empty section no heading, and neighbours one between them', () => {
-    const sections = [createSection('Summary', ' \n• '), createJob('A', []), createSection('Gap', ''), createJob('B', [])];
+    const sections = [
+      createSection('Summary', ' \n• '),
+      createJob('A', []),
+      createSection('Gap', ''),
+      createJob('B', []),
+    ];
     expect(getBlockTexts(buildCvSnapshot(sections))).toEqual([
       'Ada Reid',
       'Experience',
@@ -114,7 +149,9 @@ describe('blocks', () => {
 
   it('keep each contact detail whole, with no separator at a line’s end', () => {
     const links = createList(10, (n) => `https://example.com/portfolio/${n}`);
-    const lines = getLineTexts(buildCvSnapshot([], { letterhead: { name: '', phone: '0113 496 0000', links } }));
+    const lines = getLineTexts(
+      buildCvSnapshot([], { letterhead: { name: '', phone: '0113 496 0000', links } }),
+    );
 
     expect(lines[0]).toBe('0113 496 0000');
     expect(lines.slice(1).flatMap((line) => line.split(/\s+\|\s+/))).toEqual(
@@ -123,17 +160,15 @@ describe('blocks', () => {
   });
 
   it('date a letter in its language', () => {
-    expect(getBlockTexts(buildLetterSnapshot('Hello', { settings: { language: 'en-US' } }))).toContain(
-      'March 1, 2027',
-    );
+    expect(
+      getBlockTexts(buildLetterSnapshot('Hello', { settings: { language: 'en-US' } })),
+    ).toContain('March 1, 2027');
   });
 
   it('name the characters that need the device’s fonts', () => {
-    expect(findMissingCharacters(layOut(buildCvSnapshot([createJob('Łucja 東京', ['東 🙂 Нова'])])))).toEqual([
-      '東',
-      '京',
-      '🙂',
-    ]);
+    expect(
+      findMissingCharacters(layOut(buildCvSnapshot([createJob('Łucja 東京', ['東 🙂 Нова'])]))),
+    ).toEqual(['東', '京', '🙂']);
   });
 });
 
@@ -176,7 +211,9 @@ describe('before an export', () => {
 
   it('a name is enough for a CV, but a letter needs words', () => {
     expect(getEmptyMessage(buildCvSnapshot([]))).toBeUndefined();
-    expect(getEmptyMessage(buildCvSnapshot([], { letterhead: { name: '', links: [] } }))).toMatch(/empty/);
+    expect(getEmptyMessage(buildCvSnapshot([], { letterhead: { name: '', links: [] } }))).toMatch(
+      /empty/,
+    );
     expect(getEmptyMessage(buildLetterSnapshot(' \n'))).toMatch(/Write the letter/);
   });
 

@@ -10,7 +10,13 @@ import { joinSpanText } from '@/domain/documents/printable';
 import { countExcessWithout, proposeLinesToHide } from '@/domain/documents/shortening';
 import { DESIGNS, PAGE_LIMITS, PAPERS } from '@/types/documentSettings.types';
 import { wordsOf } from '../../support/readBack';
-import { buildCvSnapshot, createJob, createSection, createList, createTwoLineBullet } from './snapshots';
+import {
+  buildCvSnapshot,
+  createJob,
+  createSection,
+  createList,
+  createTwoLineBullet,
+} from './snapshots';
 
 /** Has `bulletCount` two-line bullets, five to a job. */
 function createCv(bulletCount: number, settings = {}) {
@@ -145,8 +151,13 @@ describe('the advice on length', () => {
   });
 
   it('names a page break that makes the limit impossible', () => {
-    const sections = [createJob('Analyst', []), createSection('Talks', 'Two talks', { startsNewPage: true })];
-    expect(getLengthAdvice(buildCvSnapshot(sections, { settings: { maxPages: 1 } })).kind).toBe('pageBreaks');
+    const sections = [
+      createJob('Analyst', []),
+      createSection('Talks', 'Two talks', { startsNewPage: true }),
+    ];
+    expect(getLengthAdvice(buildCvSnapshot(sections, { settings: { maxPages: 1 } })).kind).toBe(
+      'pageBreaks',
+    );
   });
 });
 

@@ -9,7 +9,15 @@ import { addPdfMetadata } from '@/services/pdf/addPdfMetadata';
 import { writePdf } from '@/services/pdf/writePdf';
 import { DESIGNS } from '@/types/documentSettings.types';
 import { readDocx, readPdf, wordsOf } from '../../support/readBack';
-import { buildCvSnapshot, HARD_CVS, createJob, buildLetterSnapshot, createSection, listExtractedWords, listTypedWords } from './snapshots';
+import {
+  buildCvSnapshot,
+  HARD_CVS,
+  createJob,
+  buildLetterSnapshot,
+  createSection,
+  listExtractedWords,
+  listTypedWords,
+} from './snapshots';
 
 let browser;
 beforeAll(async () => {
@@ -100,9 +108,9 @@ describe.each(DESIGNS)('%s', (design) => {
   });
 
   it('the website’s PDF gives back every character that its font has', async () => {
-    const characters = Object.values(fontWidths[`${set(buildCvSnapshot([])).design.fontFamily}-Regular`]).join(
-      '',
-    );
+    const characters = Object.values(
+      fontWidths[`${set(buildCvSnapshot([])).design.fontFamily}-Regular`],
+    ).join('');
     const body = toPrintableText(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );
@@ -113,9 +121,15 @@ describe.each(DESIGNS)('%s', (design) => {
 
   it('printing keeps Japanese and Arabic, and sets Arabic from the right', async () => {
     const arabic = await readPrintedPdf(
-      set(buildCvSnapshot([createSection('', 'طورت تقارير SQL')], { letterhead: { name: '', links: [] } })),
+      set(
+        buildCvSnapshot([createSection('', 'طورت تقارير SQL')], {
+          letterhead: { name: '', links: [] },
+        }),
+      ),
     );
-    const japanese = await readPrintedPdf(set(buildCvSnapshot([createJob('東京電機', ['売上を分析'])])));
+    const japanese = await readPrintedPdf(
+      set(buildCvSnapshot([createJob('東京電機', ['売上を分析'])])),
+    );
 
     const sortLetters = (text: string) => [...text.normalize('NFKC').replace(/\s/g, '')].sort();
     expect(sortLetters(arabic.text)).toEqual(sortLetters('طورت تقارير SQL'));

@@ -49,7 +49,9 @@ const FORMATTED_LINE = {
 
 describe.each(DESIGNS)('%s', (design) => {
   const formattedLayout = layOut(
-    buildCvSnapshot([createSection('Work', '', { lines: [FORMATTED_LINE] })], { settings: { design } }),
+    buildCvSnapshot([createSection('Work', '', { lines: [FORMATTED_LINE] })], {
+      settings: { design },
+    }),
   );
 
   describe.each(EXTREMES)('with the %s settings', (_, settings) => {
@@ -180,7 +182,9 @@ describe('the Word file', () => {
   });
 
   it('breaks the page before a section that starts a new one', async () => {
-    const parts = await readParts(buildCvSnapshot([{ ...createJob('Analyst', []), startsNewPage: true }]));
+    const parts = await readParts(
+      buildCvSnapshot([{ ...createJob('Analyst', []), startsNewPage: true }]),
+    );
     expect(parts['word/document.xml']).toMatch(/"Heading1"\/><w:keepNext\/><w:pageBreakBefore\/>/);
   });
 });

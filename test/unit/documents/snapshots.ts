@@ -135,7 +135,9 @@ export const HARD_CVS = {
     },
   ),
   'text that looks like markup': buildCvSnapshot([
-    createJob('<i>Lead</i>', [`Ran O'Neill's P&L in $'000; cut waits to <5 min; <b>saved</b> $$ &amp;`]),
+    createJob('<i>Lead</i>', [
+      `Ran O'Neill's P&L in $'000; cut waits to <5 min; <b>saved</b> $$ &amp;`,
+    ]),
   ]),
   'random text, seed 1': createRandomCv(1),
   'random text, seed 2': createRandomCv(2),

@@ -8,7 +8,13 @@ import { joinSpanText } from '@/domain/documents/printable';
 import { resolveDesign } from '@/domain/documents/resolveDesign';
 import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { createSeniorCv } from './seniorCv';
-import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection, createList } from './snapshots';
+import {
+  buildCvSnapshot,
+  createJob,
+  buildLetterSnapshot,
+  createSection,
+  createList,
+} from './snapshots';
 
 const listTexts = (cv, role: string) =>
   layOut(cv)
@@ -50,7 +56,10 @@ describe('a CV built from evidence', () => {
 
 describe('roles at one employer', () => {
   const printGrouped = (...jobs) =>
-    getPlainText(buildCvSnapshot(jobs, { settings: { groupsRolesByEmployer: true } })).replace(/ \| .*/g, '');
+    getPlainText(buildCvSnapshot(jobs, { settings: { groupsRolesByEmployer: true } })).replace(
+      / \| .*/g,
+      '',
+    );
 
   it('print under its name once', () => {
     expect(printGrouped(createJob('Lead', ['One']), createJob('Analyst', ['Two']))).toContain(
@@ -97,7 +106,10 @@ describe('a section of one word', () => {
 describe('pages', () => {
   it('break before a section that starts a new one', () => {
     const { pages } = layOut(
-      buildCvSnapshot([createJob('Analyst', []), createSection('Talks', 'One', { startsNewPage: true })]),
+      buildCvSnapshot([
+        createJob('Analyst', []),
+        createSection('Talks', 'One', { startsNewPage: true }),
+      ]),
     );
     expect(joinSpanText(pages[1][0].block.spans)).toBe('Talks');
   });
@@ -180,7 +192,9 @@ describe('plain text', () => {
   it('gives the address of a labelled link', () => {
     const formats = [{ kind: 'link', start: 4, text: 'my talk', url: 'https://example.com/talk' }];
     const cv = buildCvSnapshot([
-      createSection('', '', { lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }] }),
+      createSection('', '', {
+        lines: [{ id: 'line', text: 'See my talk or www.example.org', formats }],
+      }),
     ]);
     expect(getPlainText(cv)).toMatch(
       /See my talk \(https:\/\/example.com\/talk\) or www.example.org$/,
@@ -188,7 +202,9 @@ describe('plain text', () => {
   });
 
   it('of a letter keeps its paragraphs, whatever the spacing', () => {
-    const letter = buildLetterSnapshot('Dear Sam,\n\nHello.\n\nYours,\nAda', { settings: { spacing: -3 } });
+    const letter = buildLetterSnapshot('Dear Sam,\n\nHello.\n\nYours,\nAda', {
+      settings: { spacing: -3 },
+    });
     expect(getPlainText(letter)).toBe(
       'Ada Reid\n\n1 March 2027\n\nSam Cole\nNorthwind\n\nData Analyst\n\nDear Sam,\n\nHello.\n\nYours,\nAda',
     );

@@ -19,7 +19,8 @@ beforeAll(async () => {
 beforeEach(() => page.setContent(PREVIEW_SHELL));
 afterAll(() => browser.close());
 
-const buildParts = (body: string) => buildPreviewParts(layOut(buildCvSnapshot([createSection('Summary', body)])), []);
+const buildParts = (body: string) =>
+  buildPreviewParts(layOut(buildCvSnapshot([createSection('Summary', body)])), []);
 
 /** Runs the scripts that the phone's WebView receives as the summary changes through `bodies`. */
 async function renderInSequence(...bodies: string[]) {

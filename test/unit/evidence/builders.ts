@@ -11,7 +11,8 @@ function createItem(fields) {
 export const createSkill = (name, more = {}) => createItem({ kind: 'skill', name, ...more });
 export const createTool = (name, more = {}) => createItem({ kind: 'tool', name, ...more });
 export const createCourse = (name, more = {}) => createItem({ kind: 'course', name, ...more });
-export const createAchievement = (text, more = {}) => createItem({ kind: 'achievement', text, ...more });
+export const createAchievement = (text, more = {}) =>
+  createItem({ kind: 'achievement', text, ...more });
 
 export const createExperience = (title, more = {}) =>
   createItem({

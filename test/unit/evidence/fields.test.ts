@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { evidenceFieldsSchema, evidenceSchema } from '@/types/evidence.types';
-import { createAchievement, createEducation, createExperience, createSkill, createTool } from './builders';
+import {
+  createAchievement,
+  createEducation,
+  createExperience,
+  createSkill,
+  createTool,
+} from './builders';
 
 function getErrors(fields) {
   const { issues } = v.safeParse(evidenceFieldsSchema, fields);
@@ -24,7 +30,9 @@ describe.each([createExperience, createEducation])('the dates of an $name', (mak
   });
 
   test('the date error does not wait for the other fields to be right', () => {
-    expect(Object.keys(getErrors(make('', { startDate: '2022', endDate: '2021' })))).toHaveLength(2);
+    expect(Object.keys(getErrors(make('', { startDate: '2022', endDate: '2021' })))).toHaveLength(
+      2,
+    );
   });
 });
 

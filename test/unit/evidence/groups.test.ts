@@ -20,7 +20,9 @@ const editGroup = (previousName, name, ...members) =>
   );
 
 test('a language is in no group', () => {
-  expect(describeGroups([sql, createSkill('Tamil', { isLanguage: true })])).toEqual([['Data', 'SQL']]);
+  expect(describeGroups([sql, createSkill('Tamil', { isLanguage: true })])).toEqual([
+    ['Data', 'SQL'],
+  ]);
 });
 
 test('renaming a group keeps its items', () => {

@@ -1,7 +1,14 @@
 import { createBlankForm, getFormValues } from '@/domain/evidence/evidenceForm';
 import { readForm } from '@/domain/evidence/readForm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from './builders';
+import {
+  createAchievement,
+  createCourse,
+  createEducation,
+  createExperience,
+  createSkill,
+  createTool,
+} from './builders';
 
 const JOB_FIELDS = {
   kind: 'experience',
@@ -10,7 +17,8 @@ const JOB_FIELDS = {
   startDate: '2020',
 };
 
-const parseNewForm = (fields, others = []) => readForm(createBlankForm(fields), { others, isNew: true });
+const parseNewForm = (fields, others = []) =>
+  readForm(createBlankForm(fields), { others, isNew: true });
 
 test.each([
   createExperience('Analyst', { location: 'Leeds', endDate: '2022', summary: 'Reports.' }),

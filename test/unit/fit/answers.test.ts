@@ -35,7 +35,10 @@ test('a strong suggestion is support until the user answers', () => {
 });
 
 test('a confirmation leaves the label as it is', () => {
-  expect(assessAfter(createConfirmation(mentored))).toMatchObject({ answer: 'confirmed', coverage: 'none' });
+  expect(assessAfter(createConfirmation(mentored))).toMatchObject({
+    answer: 'confirmed',
+    coverage: 'none',
+  });
 });
 
 test('a confirmed item is listed before the suggestions', () => {
@@ -64,7 +67,9 @@ test.each(['gap', 'notApplicable'])('the verdict %s withdraws a confirmation', (
 
 test('a withdrawn confirmation does not bring back an earlier verdict', () => {
   const withdrawal = { evidenceIds: [mentored.id], decision: undefined };
-  expect(assessAfter({ verdict: 'gap' }, createConfirmation(mentored), withdrawal).answer).toBeUndefined();
+  expect(
+    assessAfter({ verdict: 'gap' }, createConfirmation(mentored), withdrawal).answer,
+  ).toBeUndefined();
 });
 
 describe('an answer', () => {
@@ -93,7 +98,10 @@ test('a full record drops the oldest answer of a removed requirement', () => {
   const oldAnswers = Array.from({ length: FIT_LIMITS.answers }, (_, index) =>
     giveVerdict(`Old ${index}`, 'gap'),
   );
-  const [{ answers }] = applyEdits([createConfirmation(mentored)], [createAnswers('role', ...oldAnswers)]);
+  const [{ answers }] = applyEdits(
+    [createConfirmation(mentored)],
+    [createAnswers('role', ...oldAnswers)],
+  );
   expect(answers.map(({ key }) => key)).toEqual([
     ...oldAnswers.slice(1).map(({ key }) => key),
     REQUIREMENT,
@@ -109,9 +117,9 @@ describe('an item that an AI hint names', () => {
   });
 
   test('is not listed once dismissed', () => {
-    expect(listItems(addAiSuggestions(assessAfter(createDismissal(firstAid)), [firstAid]))).toEqual([
-      mentored,
-    ]);
+    expect(listItems(addAiSuggestions(assessAfter(createDismissal(firstAid)), [firstAid]))).toEqual(
+      [mentored],
+    );
   });
 });
 

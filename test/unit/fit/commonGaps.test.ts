@@ -31,10 +31,14 @@ test('gaps are sorted by the number of applications that ask for them', () => {
 });
 
 test('a term that the evidence mentions is not a gap', () => {
-  expect(listGaps(applications, createSkill('SQL'), createTool('Tableau Server'), createTool('Power BI'))).toEqual([
-    'Attention to detail: 2',
-    'Forklift licence: 1',
-  ]);
+  expect(
+    listGaps(
+      applications,
+      createSkill('SQL'),
+      createTool('Tableau Server'),
+      createTool('Power BI'),
+    ),
+  ).toEqual(['Attention to detail: 2', 'Forklift licence: 1']);
 });
 
 test('a requirement labelled "none" stays a gap, even with another form of its word', () => {

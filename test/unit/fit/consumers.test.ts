@@ -32,7 +32,10 @@ test('the label "Front end" does not answer "back-end services"', () => {
 });
 
 test('a letter is offered the confirmed item', () => {
-  const { points } = getTalkingPoints(assessWithAnswer(confirmItems(REQUIREMENT, chosenItem)), evidence);
+  const { points } = getTalkingPoints(
+    assessWithAnswer(confirmItems(REQUIREMENT, chosenItem)),
+    evidence,
+  );
   expect(points).toMatchObject([{ achievements: [chosenItem] }]);
 });
 

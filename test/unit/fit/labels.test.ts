@@ -2,9 +2,15 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { tryFit } from '~/dev/try/fit';
 import { assessRequirements } from './builders';
-import { createAchievement, createCourse, createExperience, createSkill } from '../evidence/builders';
+import {
+  createAchievement,
+  createCourse,
+  createExperience,
+  createSkill,
+} from '../evidence/builders';
 
-const getCoverage = (requirement, ...evidence) => assessRequirements([requirement], evidence)[0].coverage;
+const getCoverage = (requirement, ...evidence) =>
+  assessRequirements([requirement], evidence)[0].coverage;
 
 test('every model-labelled case holds', async () => {
   const file = 'test/fixtures/fit.json';
@@ -130,7 +136,7 @@ test.each([
 
 test('names of employers, providers and places are not evidence', () => {
   const job = createExperience('Cleaner', { employer: 'Google Cloud', location: 'London' });
-  expect(getCoverage('Google Cloud, London', job, createCourse('First aid', { provider: 'Google' }))).toBe(
-    'none',
-  );
+  expect(
+    getCoverage('Google Cloud, London', job, createCourse('First aid', { provider: 'Google' })),
+  ).toBe('none');
 });

@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { assessRequirements } from './builders';
 import { splitAtPhrases } from '@/domain/fit/phrases';
-import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from '../evidence/builders';
+import {
+  createAchievement,
+  createCourse,
+  createEducation,
+  createExperience,
+  createSkill,
+  createTool,
+} from '../evidence/builders';
 
 const CASELESS_WORDS = `SQL C++ C# .NET Node.js CI/CD A/B R&D P&L Power BI API APIs AWS iOS B.Sc
   policy policies nurse’s nurses Sécurité Straße Учёт ΟΔΟΣ 簿記 the of and with experience years 5 27001
@@ -18,7 +25,14 @@ const createTextArbitrary = (words, maxLength) =>
     .map((parts) => parts.flat().slice(0, -1).join(''));
 
 function createInputArbitraries(words) {
-  const make = fc.constantFrom(createAchievement, createCourse, createEducation, createExperience, createSkill, createTool);
+  const make = fc.constantFrom(
+    createAchievement,
+    createCourse,
+    createEducation,
+    createExperience,
+    createSkill,
+    createTool,
+  );
   return {
     requirements: fc.array(createTextArbitrary(words, 6), { minLength: 1, maxLength: 6 }),
     drafts: fc.array(fc.tuple(make, createTextArbitrary(words, 3)), { maxLength: 8 }),
@@ -33,7 +47,8 @@ const pairWithShuffle = (lists) =>
   );
 
 const getLabels = (...input) => assessRequirements(...input).map(({ coverage }) => coverage);
-const assertProperty = (...parts) => fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
+const assertProperty = (...parts) =>
+  fc.assert(fc.property(...parts), { seed: 20270107, numRuns: 500 });
 
 test('more evidence never lowers a label', () => {
   const rank = (label) => ['none', 'partial', 'covered'].indexOf(label);
@@ -65,24 +80,37 @@ test('letter case changes no label', () => {
     (text) => text.toUpperCase(),
     (text) => text.toLowerCase(),
   );
-  assertProperty(caseless.requirements, caseless.drafts, recase, recase, (asked, held, first, second) => {
-    const recased = getLabels(
-      asked.map(first),
-      held.map(([make, text]) => make(second(text))),
-    );
-    expect(recased).toEqual(
-      getLabels(
-        asked,
-        held.map(([make, text]) => make(text)),
-      ),
-    );
-  });
+  assertProperty(
+    caseless.requirements,
+    caseless.drafts,
+    recase,
+    recase,
+    (asked, held, first, second) => {
+      const recased = getLabels(
+        asked.map(first),
+        held.map(([make, text]) => make(second(text))),
+      );
+      expect(recased).toEqual(
+        getLabels(
+          asked,
+          held.map(([make, text]) => make(text)),
+        ),
+      );
+    },
+  );
 });
 
 test('highlighting gives back any text whole', () => {
-  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), createTextArbitrary(CASELESS_WORDS, 8));
+  const anyText = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+    createTextArbitrary(CASELESS_WORDS, 8),
+  );
   assertProperty(anyText, (text) => {
-    const [{ matchedWords }] = assessRequirements([text], [createAchievement(text), createSkill(text)]);
+    const [{ matchedWords }] = assessRequirements(
+      [text],
+      [createAchievement(text), createSkill(text)],
+    );
     expect(splitAtPhrases(text, matchedWords).join('')).toBe(text);
   });
 });

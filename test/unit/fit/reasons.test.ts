@@ -9,7 +9,10 @@ const padText = (text, words) => text + ' word'.repeat(words - text.split(' ').l
 
 describe('matches', () => {
   test('the item that shares most comes first', () => {
-    const [one, three] = [createAchievement('Ran payroll'), createAchievement('Monthly payroll audits')];
+    const [one, three] = [
+      createAchievement('Ran payroll'),
+      createAchievement('Monthly payroll audits'),
+    ];
     expect(
       assessRequirement('Monthly payroll audit', one, createSkill('Welding'), three).evidenceIds,
     ).toEqual([three.id, one.id]);
@@ -31,7 +34,8 @@ describe('matches', () => {
   });
 
   test('a job is quoted by the sentence that matched, cut to length', () => {
-    const quote = (summary) => findExcerpt(createExperience('Stock clerk', { summary }), 'Stock audits');
+    const quote = (summary) =>
+      findExcerpt(createExperience('Stock clerk', { summary }), 'Stock audits');
     expect(quote('Opened the shop. Ran stock audits. Moved stock.')).toBe('Ran stock audits.');
     expect(quote(`${'before '.repeat(50)}stock ${'after '.repeat(50)}`)).toMatch(
       /^…(before ){6}stock( after){16}…$/,
@@ -67,14 +71,15 @@ describe('hints', () => {
   });
 
   test('a one-word requirement that is mentioned asks to be listed', () => {
-    expect(assessRequirement('Docker', createAchievement('Moved billing into Docker')).hint).toContain(
-      'list it',
-    );
+    expect(
+      assessRequirement('Docker', createAchievement('Moved billing into Docker')).hint,
+    ).toContain('list it');
   });
 
   test('a missing word is quoted within its whole term', () => {
     expect(
-      assessRequirement('Java for back-end services', createAchievement('Wrote end-to-end tests')).hint,
+      assessRequirement('Java for back-end services', createAchievement('Wrote end-to-end tests'))
+        .hint,
     ).toContain('“Java” or “back-end services”');
   });
 
@@ -85,18 +90,18 @@ describe('hints', () => {
   });
 
   test('another form of a word is pointed out, and never counted', () => {
-    expect(assessRequirement('Mentoring students', createAchievement('Mentored students'))).toMatchObject(
-      {
-        coverage: 'partial',
-        hint: 'More detail may help. You wrote “Mentored” where this says “Mentoring”, and only the same word counts.',
-      },
-    );
+    expect(
+      assessRequirement('Mentoring students', createAchievement('Mentored students')),
+    ).toMatchObject({
+      coverage: 'partial',
+      hint: 'More detail may help. You wrote “Mentored” where this says “Mentoring”, and only the same word counts.',
+    });
   });
 
   test('a requirement made of filler says that there is nothing to look for', () => {
-    expect(assessRequirement('5+ years of relevant experience', createSkill('SQL')).remark).toContain(
-      'no keywords',
-    );
+    expect(
+      assessRequirement('5+ years of relevant experience', createSkill('SQL')).remark,
+    ).toContain('no keywords');
   });
 
   test('none repeats a word of chance, score or percentage', () => {
@@ -107,7 +112,12 @@ describe('hints', () => {
         'Credit scoring',
         '100% uptime',
       ],
-      [createAchievement('Travel'), createAchievement('Scored'), createSkill('Credit scoring'), createSkill('100% uptime')],
+      [
+        createAchievement('Travel'),
+        createAchievement('Scored'),
+        createSkill('Credit scoring'),
+        createSkill('100% uptime'),
+      ],
     );
     expect(rows[0].requirement).toBe('Travel up to 25%');
     for (const { hint } of rows) expect(hint).not.toMatch(/chance|scor|percent|%/i);

@@ -4,7 +4,14 @@ import vocabularyLines from '@/domain/fit/related/vocabulary.json';
 import { listTerms } from '@/domain/fit/keywords';
 import { compileVocabulary } from '~/dev/assets/vocabulary';
 import { trySupport } from '~/dev/try/support';
-import { createAchievement, createCourse, createEducation, createExperience, createSkill, createTool } from '../evidence/builders';
+import {
+  createAchievement,
+  createCourse,
+  createEducation,
+  createExperience,
+  createSkill,
+  createTool,
+} from '../evidence/builders';
 import { assessRequirement, listItems } from './builders';
 
 function listSuggestions(requirement, ...evidence) {

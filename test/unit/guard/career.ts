@@ -3,7 +3,7 @@ import { createGuard } from '~/functions/src/ai/guard/createGuard';
 
 const USED_IDS = /^(?:northwind|contoso|degree|power-bi|sql|python|forecasting|excel|dbt)/;
 
-export const evidence = ANALYST_EVIDENCE.filter(({ id }) => USED_IDS.test(id));
+const evidence = ANALYST_EVIDENCE.filter(({ id }) => USED_IDS.test(id));
 
 export const guard = createGuard(evidence, {
   title: 'Senior Data Analyst',

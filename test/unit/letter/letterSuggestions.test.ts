@@ -73,7 +73,11 @@ test.each(LANGUAGES)(
   'the wording of a draft in %s is no evidence for the advertiser',
   async (language) => {
     const { lines } = draftLetter({ ...CONTEXT, language });
-    const { leftOut } = await rewriteParagraph('s1', 'I coached four graduates at Fabrikam Energy.', lines);
+    const { leftOut } = await rewriteParagraph(
+      's1',
+      'I coached four graduates at Fabrikam Energy.',
+      lines,
+    );
     expect(leftOut).toMatchObject([{ reasons: ['employer'] }]);
   },
 );

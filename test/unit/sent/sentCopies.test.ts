@@ -10,7 +10,12 @@ import { buildExportChanges } from '@/domain/sent/recordExport';
 import { sentCopySchema } from '@/types/snapshot.types';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { buildCvSnapshot, createJob, buildLetterSnapshot, createSection } from '../documents/snapshots';
+import {
+  buildCvSnapshot,
+  createJob,
+  buildLetterSnapshot,
+  createSection,
+} from '../documents/snapshots';
 
 const summary = createSection('Summary', 'Careful analyst', { key: 'summary' });
 const work = { ...createJob('Analyst', ['Cut costs by 10%']), key: 'work' };
@@ -49,7 +54,9 @@ describe('an export', () => {
       work,
       createSection('Empty', ''),
     ]);
-    expect(buildChanges(respaced, [createCopy(1, first), createCopy(2, buildLetterSnapshot('Hello'))])).toEqual([]);
+    expect(
+      buildChanges(respaced, [createCopy(1, first), createCopy(2, buildLetterSnapshot('Hello'))]),
+    ).toEqual([]);
   });
 
   it.each([
@@ -70,7 +77,11 @@ describe('which copy was sent', () => {
   const application = { id: 'a', sentCvId: 'day2', sentLetterId: 'day3' };
 
   it('is at first the latest of each kind', () => {
-    const copies = [createCopy(2, second), createCopy(3, buildLetterSnapshot('Hello')), createCopy(1, first)];
+    const copies = [
+      createCopy(2, second),
+      createCopy(3, buildLetterSnapshot('Hello')),
+      createCopy(1, first),
+    ];
     expect(assumeLatestCopies(application, copies)).toMatchObject({
       sentCvId: 'day2',
       sentLetterId: 'day3',
@@ -88,12 +99,15 @@ describe('which copy was sent', () => {
       { record: { sentCvId: undefined } },
       { action: 'delete' },
     ]);
-    expect(buildCopyDeletion(application, createCopy(1, first))).toMatchObject([{ action: 'delete' }]);
+    expect(buildCopyDeletion(application, createCopy(1, first))).toMatchObject([
+      { action: 'delete' },
+    ]);
   });
 });
 
 describe('how today’s document differs', () => {
-  const getDifferenceLabels = (current) => findDifferences(first, current).map(({ label }) => label);
+  const getDifferenceLabels = (current) =>
+    findDifferences(first, current).map(({ label }) => label);
 
   it('finds nothing when only spaces or empty sections changed', () => {
     expect(
@@ -118,7 +132,9 @@ describe('how today’s document differs', () => {
   });
 
   it('tells a removed section from an added one, and calls neither a new order', () => {
-    expect(findDifferences(first, buildCvSnapshot([work, createSection('Awards', 'Prize')]))).toMatchObject([
+    expect(
+      findDifferences(first, buildCvSnapshot([work, createSection('Awards', 'Prize')])),
+    ).toMatchObject([
       { label: 'Summary', after: '' },
       { label: 'Awards', before: '' },
     ]);
@@ -128,7 +144,9 @@ describe('how today’s document differs', () => {
     const redated = { ...work, entry: { ...work.entry, endDate: '2024' } };
     const letterhead = { name: 'Ada Cole', links: [] };
     expect(
-      getDifferenceLabels(buildCvSnapshot([redated, summary], { settings: { design: 'compact' }, letterhead })),
+      getDifferenceLabels(
+        buildCvSnapshot([redated, summary], { settings: { design: 'compact' }, letterhead }),
+      ),
     ).toEqual([
       'Name and contact details',
       'Analyst, Northwind',
@@ -152,19 +170,25 @@ describe('how today’s document differs', () => {
 
   it('omits an unchanged heading from the compared text', () => {
     expect(
-      findDifferences(first, buildCvSnapshot([{ ...summary, lines: parseBody('', 'Bold analyst') }, work])),
+      findDifferences(
+        first,
+        buildCvSnapshot([{ ...summary, lines: parseBody('', 'Bold analyst') }, work]),
+      ),
     ).toMatchObject([{ before: 'Careful analyst', after: 'Bold analyst' }]);
   });
 
   it('reports a renamed section as one difference', () => {
-    expect(findDifferences(first, buildCvSnapshot([{ ...summary, heading: 'Profile' }, work]))).toMatchObject([
-      { before: 'Summary\nCareful analyst', after: 'Profile\nCareful analyst' },
-    ]);
+    expect(
+      findDifferences(first, buildCvSnapshot([{ ...summary, heading: 'Profile' }, work])),
+    ).toMatchObject([{ before: 'Summary\nCareful analyst', after: 'Profile\nCareful analyst' }]);
   });
 
   it('does not count a letter’s date', () => {
-    expect(findDifferences(buildLetterSnapshot('Hello'), buildLetterSnapshot('Hello', { date: '2027-04-01' }))).toEqual(
-      [],
-    );
+    expect(
+      findDifferences(
+        buildLetterSnapshot('Hello'),
+        buildLetterSnapshot('Hello', { date: '2027-04-01' }),
+      ),
+    ).toEqual([]);
   });
 });

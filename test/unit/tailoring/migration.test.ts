@@ -7,7 +7,8 @@ import { getRunProgress } from '@/domain/tailoring/runProgress';
 import { describeLeftOut } from '@/domain/tailoring/wording';
 import { ACCEPT, createSession, KEEP } from './reviewSession';
 
-const migrateRecord = (collection, fields) => parseDocument(collection, { id: 'one', fields }).record;
+const migrateRecord = (collection, fields) =>
+  parseDocument(collection, { id: 'one', fields }).record;
 
 describe('a format 1 run', () => {
   const fields = { cvId: 'cv', mode: 'light', createdAt: '2027-01-09T03:31:40.836Z' };

@@ -8,7 +8,10 @@ const screenBody = (mode, original, body, kind = 'custom') =>
     mode,
     sections: [{ key: 'k', kind, heading: '', lines: parseBody('k', original) }],
   });
-const createRejection = (...reasons) => ({ suggestions: [], leftOut: [{ sectionKey: 'k', reasons }] });
+const createRejection = (...reasons) => ({
+  suggestions: [],
+  leftOut: [{ sectionKey: 'k', reasons }],
+});
 
 describe('guided improvement', () => {
   it('restores the original of a dropped sentence, and keeps the other sentences', () => {
@@ -67,7 +70,9 @@ describe('guided improvement', () => {
   });
 
   it('leaves out a body that exceeds a section’s limit', () => {
-    expect(screenBody('guided', 'Built reports', 'a '.repeat(10_001))).toEqual(createRejection('tooLong'));
+    expect(screenBody('guided', 'Built reports', 'a '.repeat(10_001))).toEqual(
+      createRejection('tooLong'),
+    );
   });
 });
 

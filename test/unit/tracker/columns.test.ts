@@ -73,7 +73,11 @@ test.each([
 describe('source, tags and priority', () => {
   test('are read into their fields', async () => {
     expect(
-      await previewRow({ Platform: 'Indeed', Labels: 'remote; Nights, nights', Priorität: '🔥 Hoch' }),
+      await previewRow({
+        Platform: 'Indeed',
+        Labels: 'remote; Nights, nights',
+        Priorität: '🔥 Hoch',
+      }),
     ).toMatchObject({
       source: 'Indeed',
       tags: ['remote', 'Nights'],

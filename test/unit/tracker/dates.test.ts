@@ -34,7 +34,10 @@ test.each([
   '2026-Mar-24',
   '46105',
 ])('%s is 24 March 2026', async (cell) => {
-  expect(await previewRow({ Applied: cell })).toMatchObject({ appliedDate: '2026-03-24', notes: [] });
+  expect(await previewRow({ Applied: cell })).toMatchObject({
+    appliedDate: '2026-03-24',
+    notes: [],
+  });
 });
 
 test('one date anywhere in the column settles the order for all', async () => {

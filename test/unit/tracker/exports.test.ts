@@ -95,7 +95,9 @@ test('Notion’s ZIP inside a ZIP, taking the unfiltered table', async () => {
     'Jobs 1a2b.csv': filtered,
     'Jobs 1a2b_all.csv': `${filtered}Fabrikam,Nurse,👻 Ghosted,"May 1, 2026 3:00 PM (GMT+1)"`,
   });
-  const { applications } = await preview(createZipFile({ 'ExportBlock-1a-Part-1.zip': inner.bytes }));
+  const { applications } = await preview(
+    createZipFile({ 'ExportBlock-1a-Part-1.zip': inner.bytes }),
+  );
   expect(applications).toMatchObject([
     { employer: 'Northwind', status: 'interviewing', appliedDate: '2026-09-30' },
     { employer: 'Fabrikam', outcome: 'noReply', appliedDate: '2026-05-01', notes: [] },

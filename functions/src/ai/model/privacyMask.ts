@@ -48,7 +48,9 @@ function toTitleCase(word: string): string {
 function getNamePartPatterns(name: string): string[] {
   const parts = name.match(/\p{LC}[\p{L}\p{M}'’]+/gu) ?? [];
   const spellings = parts.flatMap((part) => [part, toTitleCase(part), part.toUpperCase()]);
-  return [...new Set(spellings)].filter((text) => text !== text.toLowerCase()).map(buildWholeWordPattern);
+  return [...new Set(spellings)]
+    .filter((text) => text !== text.toLowerCase())
+    .map(buildWholeWordPattern);
 }
 
 /**

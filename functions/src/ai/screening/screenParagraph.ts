@@ -17,7 +17,11 @@ export function screenParagraph(section: CvSection, body: string, checkText: Che
   if (text.length > MAX_LETTER_LENGTH)
     return { suggestions: [], leftOut: [{ sectionKey: key, reasons: ['tooLong'] }] };
 
-  const { edits, droppedLines } = screenLines(lines, kind ? formatBulletLine(text) : text, checkText);
+  const { edits, droppedLines } = screenLines(
+    lines,
+    kind ? formatBulletLine(text) : text,
+    checkText,
+  );
   return createSuggestion(section, {
     droppedLines,
     edits: edits.map((edit) => ({ ...edit, lineId: key, kind })),

@@ -48,7 +48,10 @@ export const RoleCard = memo(function RoleCard({
       ]}
     >
       <View
-        style={[styles.stripe, { backgroundColor: palette.tones[STATUS_STYLES[status].tone].foreground }]}
+        style={[
+          styles.stripe,
+          { backgroundColor: palette.tones[STATUS_STYLES[status].tone].foreground },
+        ]}
       />
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}

@@ -89,7 +89,8 @@ function parseSpelling(cell: string): WrittenDate | undefined {
 
 export function parseWrittenDate(cell: string): WrittenDate | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
-  if (SERIAL_NUMBER.test(cell)) return createUnambiguousDate(daysAfter(SPREADSHEET_EPOCH, parseInt(cell)));
+  if (SERIAL_NUMBER.test(cell))
+    return createUnambiguousDate(daysAfter(SPREADSHEET_EPOCH, parseInt(cell)));
   return parseInstant(cell) ?? parseSpelling(cell);
 }
 

@@ -69,7 +69,9 @@ export const ASKING_HEADING = createPhrasePattern(
   `o que (buscamos|procuramos|esperamos), (voce )?precisa (ter|saber)`,
 );
 
-export const DISSUADING_HEADING = createPhrasePattern("(not|isn't) ~ (job|fit|you) if, not looking for");
+export const DISSUADING_HEADING = createPhrasePattern(
+  "(not|isn't) ~ (job|fit|you) if, not looking for",
+);
 
 export const DUTY_HEADING = createPhrasePattern(
   `responsibilit*, responsible for$, duties, tasks, accountabilities, functions, day to day, typical day,

@@ -1,4 +1,8 @@
-import { createPhrasePattern, createExactPattern, createPrefixPattern } from '@/utils/phrasePatterns';
+import {
+  createPhrasePattern,
+  createExactPattern,
+  createPrefixPattern,
+} from '@/utils/phrasePatterns';
 
 /** Phrases that make a heading, or the clause that holds them, optional. */
 export const DESIRABLE = createPhrasePattern(

@@ -32,7 +32,9 @@ function parseMention(item: string): Mention | undefined {
     .split(' ', MAX_NAME_WORD_COUNT)
     .map((_word, index, all) => all.slice(0, index + 1).join(' '));
   const [firstWord = ''] = prefixes;
-  const hasLevel = parseLevel(trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')));
+  const hasLevel = parseLevel(
+    trimMarks(item.slice(firstWord.length).replace(/(?<=\p{L}) \(.*/u, '')),
+  );
   const name =
     prefixes.findLast(isLanguageName) ??
     (hasLevel && ![firstWord, item].some(parseLevel) && !isGridHeading(firstWord) && firstWord);

@@ -29,7 +29,8 @@ function normalizePlace(text: string): string {
 }
 
 const isState = (text: string): boolean => STATE_CODES.has(normalizePlace(text));
-const isRegion = (text: string): boolean => isState(text) || REGIONS.has(fold(normalizePlace(text)));
+const isRegion = (text: string): boolean =>
+  isState(text) || REGIONS.has(fold(normalizePlace(text)));
 const isCity = (text: string): boolean => CITIES.has(fold(normalizePlace(text)));
 
 function couldBeTown(text: string): boolean {
@@ -57,7 +58,11 @@ export function splitPlace(text: string): Placed {
 
   let start = clauses[first]?.start ?? 0;
   const before = clauses[first - 1];
-  if (before && isRegion(getClauseText(first)) && !(isCity(getClauseText(first)) && getClauseText(first + 1))) {
+  if (
+    before &&
+    isRegion(getClauseText(first)) &&
+    !(isCity(getClauseText(first)) && getClauseText(first + 1))
+  ) {
     const city = findTrailingCity(before.text);
     // In "Analyst, Contoso, UK" the word before the country is no town.
     const followsEmployer = clauses.slice(0, first - 1).some((clause) => !namesJob(clause.text));
@@ -66,7 +71,8 @@ export function splitPlace(text: string): Placed {
     else if (couldBeTown(before.text) && (followsEmployer || isState(getClauseText(first))))
       start = before.start;
   }
-  if (before?.start === start && isCity(getClauseText(first - 2))) start = clauses[first - 2]?.start ?? 0;
+  if (before?.start === start && isCity(getClauseText(first - 2)))
+    start = clauses[first - 2]?.start ?? 0;
   // A campus is part of the name, as in "University of California, Berkeley".
   if (
     /^university of/i.test(before?.text ?? '') &&

@@ -20,7 +20,10 @@ function createTextFields<const Name extends string>(
 
 export const basicsSchema = v.object({
   ...createTextFields('name', 'label', 'email', 'phone', 'url', 'website', 'summary'),
-  location: v.optional(v.union([text, v.object(createTextFields('city', 'region', 'countryCode'))]), ''),
+  location: v.optional(
+    v.union([text, v.object(createTextFields('city', 'region', 'countryCode'))]),
+    '',
+  ),
   profiles: v.nullish(v.array(v.object(createTextFields('url'))), []),
 });
 

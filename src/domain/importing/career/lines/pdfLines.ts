@@ -189,8 +189,9 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
   const hasAccentedLetters = pages.flat().some(({ text }) => /[à-ÿ]/.test(text));
   const repairText = (text: string): string =>
     restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
-  return splitPdfColumns(removeHeadersAndFooters(pages.map(buildPdfRows)).map(addPageOffset)).flatMap(
-    (column) =>
-      liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
+  return splitPdfColumns(
+    removeHeadersAndFooters(pages.map(buildPdfRows)).map(addPageOffset),
+  ).flatMap((column) =>
+    liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
   );
 }

@@ -16,12 +16,21 @@ function getComparisonKey(item: EvidenceFields): string {
   switch (item.kind) {
     case 'experience': {
       const employer = item.employer.replace(/ (?:inc|ltd|limited|llc|plc|gmbh)\.?$/i, '');
-      return joinNormalizedTexts(item.kind, employer, item.title, item.startDate?.slice(0, 4) ?? '');
+      return joinNormalizedTexts(
+        item.kind,
+        employer,
+        item.title,
+        item.startDate?.slice(0, 4) ?? '',
+      );
     }
     case 'achievement':
       return joinNormalizedTexts(item.kind, item.experienceId, item.text, item.metric);
     case 'education':
-      return joinNormalizedTexts(item.kind, item.institution, item.qualification + (item.field ?? ''));
+      return joinNormalizedTexts(
+        item.kind,
+        item.institution,
+        item.qualification + (item.field ?? ''),
+      );
     case 'course':
       return joinNormalizedTexts(item.kind, item.name);
     case 'skill':

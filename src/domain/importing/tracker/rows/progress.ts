@@ -101,7 +101,9 @@ function resolveStanding(
     // A vague word that the user has matched to Saved is not overridden by the row's date.
     const ignoresMilestones = isDefinite || wordStages.includes('saved');
     return {
-      status: findFurthestStage(ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages]),
+      status: findFurthestStage(
+        ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages],
+      ),
     };
   }
 

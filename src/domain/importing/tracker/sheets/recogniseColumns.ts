@@ -60,7 +60,10 @@ function matchStageColumn(
 /** An unlisted heading goes by one telling word, and by whether its cells are dates. */
 function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | undefined {
   const words = toPlainWords(heading);
-  const holdsDates = matchesMostCells(sample, (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year);
+  const holdsDates = matchesMostCells(
+    sample,
+    (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year,
+  );
   const candidates = holdsDates ? DATE_HEADING_WORDS : ROLE_HEADING_WORDS;
   const field = candidates.find(([, pattern]) => pattern.test(words))?.[0];
   return field && { field, rank: LAST_RESORT };

@@ -11,7 +11,12 @@ export const DATE_FILLER = createPhrasePattern(
   'lunes, martes, mie(rcoles)?, jue(ves)?, vie(rnes)?, sab(ado)?, dom(ingo)?, el, las?',
 );
 
-export const PRIORITY_NOUN = createPhrasePattern('priority', 'prio(ritat)?', 'priorite', 'prioridad');
+export const PRIORITY_NOUN = createPhrasePattern(
+  'priority',
+  'prio(ritat)?',
+  'priorite',
+  'prioridad',
+);
 
 /** A number is absent, as 1 is the top of some scales and the bottom of others. */
 export const PRIORITY_WORDS: Record<Priority, RegExp> = {
@@ -27,5 +32,10 @@ export const PRIORITY_WORDS: Record<Priority, RegExp> = {
     'moyen(ne)?, normale',
     'medi[oa]',
   ),
-  low: createExactPattern('(very )?low(est)?, c', 'niedrige?, geringe?', 'bas(se)?, faible', 'baj[oa]'),
+  low: createExactPattern(
+    '(very )?low(est)?, c',
+    'niedrige?, geringe?',
+    'bas(se)?, faible',
+    'baj[oa]',
+  ),
 };

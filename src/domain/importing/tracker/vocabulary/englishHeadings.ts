@@ -49,7 +49,9 @@ export const ENGLISH_HEADINGS: [Field, ...string[]][] = [
   ],
   [
     'appliedDate',
-    expandDateHeadings('applied, application, submitted, submission, sent, apply, app, application submitted'),
+    expandDateHeadings(
+      'applied, application, submitted, submission, sent, apply, app, application submitted',
+    ),
     'applied, when applied, submitted, application sent, application submitted, date',
   ],
   [

@@ -8,13 +8,18 @@ import type { Field } from '../fields';
 export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   [
     undefined,
-    createPhrasePattern('expected, open*, start*, posted, thank*, referral, message, e ?mail, outreach'),
+    createPhrasePattern(
+      'expected, open*, start*, posted, thank*, referral, message, e ?mail, outreach',
+    ),
   ],
   [
     'followUpDate',
     createPhrasePattern('follow ?up, remind*', 'nachfass*, nachfrage*', 'relance*', 'seguimiento'),
   ],
-  ['deadline', createPhrasePattern('deadline, closing, expir*, last date', '*frist', 'limite', 'plazo')],
+  [
+    'deadline',
+    createPhrasePattern('deadline, closing, expir*, last date', '*frist', 'limite', 'plazo'),
+  ],
   ['rejectedDate', createPhrasePattern('reject*', 'absage*', 'refus*', 'rechaz*')],
   ['interviewDate', createPhrasePattern('interview*', '*gesprach*', 'entretien*', 'entrevista*')],
   [
@@ -39,7 +44,10 @@ export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
       'solicitud, envio, aplica*, inscripcion',
     ),
   ],
-  ['addedDate', createPhrasePattern('added, creat*, saved, found', 'erstell*', 'ajout*', 'registro')],
+  [
+    'addedDate',
+    createPhrasePattern('added, creat*, saved, found', 'erstell*', 'ajout*', 'registro'),
+  ],
 ];
 
 /** For any other column. */
@@ -52,7 +60,12 @@ export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   ],
   [
     'title',
-    createPhrasePattern('(title|role|position)( name| applied (for|to))?$', '*titel$', 'intitule', 'puesto$'),
+    createPhrasePattern(
+      '(title|role|position)( name| applied (for|to))?$',
+      '*titel$',
+      'intitule',
+      'puesto$',
+    ),
   ],
   [
     'employer',

@@ -18,7 +18,12 @@ export const STATUS_TERMS = {
     `(por|(list[oa] )?para|pendiente de) (aplicar|enviar|postular|solicitar), guardad[oa], borrador, en preparacion, salv[oa]`,
   ),
   apply: createPrefixPattern('apply, pursu(e|ed|ing)', 'bewerben', 'postuler', 'aplicar, postular'),
-  interested: createPrefixPattern('interest(ed|ing)?', 'interess*', 'interet', 'interes(a|ad[oa])?'),
+  interested: createPrefixPattern(
+    'interest(ed|ing)?',
+    'interess*',
+    'interet',
+    'interes(a|ad[oa])?',
+  ),
   applied: createPrefixPattern(
     `(easy|quick) apply, (cv|resume|ats|application) (screen*|review*|shortlisted), follow(ed|ing)? ?up,
      reached out, (re ?)?applied, submitted, submission, sent, (under|in) (review|consideration), review(ed|ing)?,
@@ -162,7 +167,12 @@ export const STATUS_TERMS = {
   ),
   yet: createPrefixPattern('yet, so far, still', 'noch, bisher', 'encore', 'aun, todavia'),
   before: createPrefixPattern('before, pre', 'vor', 'avant', 'antes'),
-  elsewhere: createPrefixPattern('elsewhere, (an)?other', 'ander(e|es|weitig)', 'ailleurs, autre', 'otr[oa]'),
+  elsewhere: createPrefixPattern(
+    'elsewhere, (an)?other',
+    'ander(e|es|weitig)',
+    'ailleurs, autre',
+    'otr[oa]',
+  ),
   self: createPrefixPattern('i, me, my(self)?, self', 'ich, mir, selbst', 'moi, jai', 'yo, mi'),
   employer: createPrefixPattern(
     'company, employer, they, them',
