@@ -55,9 +55,10 @@ export function PrivacyScreen(): ReactElement {
       </Panel>
       <Panel title="When you use AI help" icon="creation">
         <Text variant="bodyMedium">
-          Text goes to an AI service only after you allow it, and only when you ask it to tailor a CV, improve a
-          letter or refine hints. The people who run this service choose the provider, whose terms decide how long
-          it keeps that text. Withdrawing consent stops new requests at once.
+          Text goes to an AI service only after you allow it, and only when you ask it to tailor a
+          CV, improve a letter or refine hints. The people who run this service choose the provider,
+          whose terms decide how long it keeps that text. Withdrawing consent stops new requests at
+          once.
         </Text>
         <WhatIsSent />
       </Panel>
@@ -68,8 +69,8 @@ export function PrivacyScreen(): ReactElement {
           the documents, earlier versions, sent copies and AI suggestions that used them.
         </Text>
         <Text variant="bodyMedium">
-          On the Account tab you can download your data or delete your account at any time. Deleting it
-          removes your sign-in and every record from the database. Your other devices erase their
+          On the Account tab you can download your data or delete your account at any time. Deleting
+          it removes your sign-in and every record from the database. Your other devices erase their
           copies when they next open the app online. If the people who run this service keep backups
           or server logs, those expire on their own schedule.
         </Text>
