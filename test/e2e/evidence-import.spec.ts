@@ -50,7 +50,10 @@ test('a Word CV leads from an empty account to tailoring for a new role', async 
   await button(page, 'Tailor by hand').click();
 
   await expect
-    .poll(async () => JSON.stringify(await member.read(collections.cvs)))
+    .poll(async () => {
+      const cvs = await member.read(collections.cvs);
+      return JSON.stringify(cvs.filter(({ kind }) => kind === 'tailored'));
+    })
     .toContain('Coached four graduates');
 });
 
