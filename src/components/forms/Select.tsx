@@ -59,15 +59,6 @@ export function Select<Value extends string>({
               },
             ]}
           >
-            <View style={styles.labelRow}>
-              <Muted
-                variant="bodySmall"
-                numberOfLines={1}
-                style={[styles.label, { backgroundColor: palette.background }]}
-              >
-                {label}
-              </Muted>
-            </View>
             <Text variant="bodyLarge" numberOfLines={1} style={arrange.fill}>
               {chosen}
             </Text>
@@ -75,6 +66,16 @@ export function Select<Value extends string>({
           </Touchable>
         )}
       />
+      {/* Outside the trigger, which clips its content. */}
+      <View aria-hidden style={styles.labelRow}>
+        <Muted
+          variant="bodySmall"
+          numberOfLines={1}
+          style={[styles.label, { backgroundColor: palette.background }]}
+        >
+          {label}
+        </Muted>
+      </View>
       <FieldNote error={error} hint={hint} />
     </View>
   );
@@ -92,7 +93,8 @@ const styles = StyleSheet.create({
   },
   labelRow: {
     position: 'absolute',
-    top: -space.sm,
+    top: -2,
+    pointerEvents: 'none',
     left: space.md,
     right: space.md,
     flexDirection: 'row',

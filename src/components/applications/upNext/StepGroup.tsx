@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { DatedGroup } from '@/domain/applications/upNext';
 import { arrange } from '@/styles/arrange';
-import { space } from '@/styles/metrics';
+import { space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette, type Tone } from '@/styles/theme';
 import { Button } from '../../controls/Button';
 import { Heading } from '../../display/Heading';
@@ -36,7 +36,9 @@ export function StepGroup({
 
   return (
     <View role="group" aria-label={label} style={style}>
-      <View style={[arrange.row, styles.header]}>
+      <View
+        style={[arrange.row, styles.header, visibleSteps.length === 0 && styles.headerWithoutRows]}
+      >
         <Heading level={3} style={[arrange.fill, { color }]}>
           {label}
         </Heading>
@@ -57,6 +59,7 @@ export function StepGroup({
 
 const styles = StyleSheet.create({
   header: { minHeight: 32 },
+  headerWithoutRows: { minHeight: TOUCH_TARGET },
   // The touch area overlaps the rows' padding, so that headings line up with or without a button.
   moreButton: { marginVertical: -6, marginRight: -space.sm },
 });

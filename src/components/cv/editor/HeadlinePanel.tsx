@@ -29,7 +29,7 @@ export const HeadlinePanel = memo(function HeadlinePanel({
     <Panel>
       <Row
         title={profile?.name ?? 'Add your name'}
-        subtitle={contactDetails || 'Your profile heads every CV.'}
+        subtitle={contactDetails || 'Add your contact details, so that employers can reach you.'}
         onPress={() => router.push('/evidence/profile')}
       />
       <Input
