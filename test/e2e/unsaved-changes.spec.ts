@@ -8,8 +8,9 @@ import { getOfflineBanner } from './support/editors';
 import { exportDocument } from './support/exports';
 import type { FaultProxy } from './support/faultProxy';
 import { expect, testWithFaults as test, type Member } from './support/fixtures';
-import { button, dialog, field, panel, text } from './support/locators';
+import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
 import { fillStorage } from './support/storage';
+import { getStatusChip } from './support/tracker';
 
 const NOTES = collections.notes('northwind');
 
@@ -140,4 +141,17 @@ test('an export during a stall is recorded after going back', async ({
   faultProxy.clearFault();
 
   await expect.poll(() => member.read(collections.sent('northwind'))).toHaveLength(1);
+});
+
+test('a move to Applied on a stalled link is made after a restart', async ({ page, member, faultProxy }) => {
+  await member.open('/applications');
+  await chooseFromMenu(getStatusChip(page), 'Applied');
+  await button(dialog(page), 'Move').hover();
+  faultProxy.injectFault('stall');
+  await button(dialog(page), 'Move').click();
+  await expect(dialog(page)).toBeHidden();
+  await member.open('/account');
+  faultProxy.clearFault();
+
+  await expect.poll(() => member.read(collections.applications)).toMatchObject([{ status: 'applied' }]);
 });
