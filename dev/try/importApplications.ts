@@ -23,7 +23,7 @@ export function tryApplications(file: PickedFile): {
   problems: string[];
 } {
   const { columns, read } = openTracker([file]);
-  const choices: TrackerChoices = { columns, standings: new Map() };
+  const choices: TrackerChoices = { columns, statusesByWord: new Map() };
   if (!namesRoles(choices)) throw new Error(NO_ROLE_COLUMNS);
   const reading = read(choices, today());
   const rows = buildPreviewRows(reading.rows, { rowEdits: {}, defaults: {} }, [], today());

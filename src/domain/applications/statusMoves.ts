@@ -26,11 +26,11 @@ export interface MoveRequest {
   outcome?: Outcome;
 }
 
-type Standing = Pick<Application, 'status' | 'previousStatus'>;
+type StatusFields = Pick<Application, 'status' | 'previousStatus'>;
 
 /** `undefined` where the move is not allowed. */
 export function moveKind(
-  { status, previousStatus = 'saved' }: Standing,
+  { status, previousStatus = 'saved' }: StatusFields,
   to: Status,
 ): MoveKind | undefined {
   if (to === 'closed') return status === 'closed' ? 'changeReason' : 'close';
@@ -39,7 +39,7 @@ export function moveKind(
   return rankOf(to) > rankOf(status) ? 'forward' : 'backward';
 }
 
-export function movesFrom(application: Standing): { to: Status; kind: MoveKind }[] {
+export function movesFrom(application: StatusFields): { to: Status; kind: MoveKind }[] {
   return STATUSES.flatMap((to) => {
     const kind = moveKind(application, to);
     return kind ? [{ to, kind }] : [];
@@ -47,7 +47,7 @@ export function movesFrom(application: Standing): { to: Status; kind: MoveKind }
 }
 
 /** Coming back to Applied sends nothing new, so it must not rewrite what was sent. */
-export function isSending(application: Standing, to: Status): boolean {
+export function isSending(application: StatusFields, to: Status): boolean {
   return application.status === 'saved' && moveKind(application, to) === 'forward';
 }
 

@@ -17,6 +17,6 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
 };
 
 /** `Applied`, or `Closed · Rejected`. */
-export function standingLabel(status: Status, outcome?: Outcome): string {
+export function formatStatus(status: Status, outcome?: Outcome): string {
   return outcome ? `${STATUS_LABELS[status]} · ${OUTCOME_LABELS[outcome]}` : STATUS_LABELS[status];
 }

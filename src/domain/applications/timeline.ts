@@ -1,7 +1,7 @@
 import type { Status, StatusEvent } from '../../types/application.types';
 import { compareText } from '../../utils/text';
 import { rankOf } from './stages';
-import { standingLabel } from './statuses';
+import { formatStatus } from './statuses';
 import { moveKind } from './statusMoves';
 
 export interface TimelineEntry {
@@ -35,7 +35,7 @@ export function findCurrentEvent(
 }
 
 export function getEventLabel({ from, to, outcome }: StatusEvent): string {
-  const label = standingLabel(to, outcome);
+  const label = formatStatus(to, outcome);
   const kind = from && moveKind({ status: from, previousStatus: to }, to);
   if (kind === 'reopen') return `Reopened to ${label}`;
   return kind === 'backward' ? `Back to ${label}` : label;

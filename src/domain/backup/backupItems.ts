@@ -2,7 +2,7 @@ import type { Evidence } from '../../types/evidence.types';
 import type { Identified } from '../../types/records.types';
 import { countOf, fold, joinDetails } from '../../utils/text';
 import { findLookalike, indexRoles } from '../applications/duplicates';
-import { standingLabel } from '../applications/statuses';
+import { formatStatus } from '../applications/statuses';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { collections } from '../records/collections';
@@ -128,7 +128,7 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
       title: application.title,
       detail: joinDetails(
         application.employer,
-        standingLabel(application.status, application.outcome),
+        formatStatus(application.status, application.outcome),
         ...describeDependents(backup, application),
       ),
     })),

@@ -83,8 +83,8 @@ export const LIST_CELLS = {
       note,
     ],
     ([date, word = '', note]) => {
-      const standing = recogniseStatus(word);
-      return { date, to: standing?.status, outcome: standing?.outcome, note };
+      const statusFields = recogniseStatus(word);
+      return { date, to: statusFields?.status, outcome: statusFields?.outcome, note };
     },
   ),
 };

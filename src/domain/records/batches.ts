@@ -5,11 +5,11 @@ const MAX_CHANGE_COUNT = 100;
 /** Small enough to be confirmed in time on a slow mobile connection. */
 const MAX_CHARACTER_COUNT = 300_000;
 
-/** A change that is still to be expanded needs about this many requests. */
+/** A delete that is still to be expanded needs about this many requests. */
 const EXPANSION_WEIGHT = 10;
 
 function estimateChangeCount(changes: readonly Change[]): number {
-  return changes.reduce((sum, { expansion }) => sum + (expansion ? EXPANSION_WEIGHT : 1), 0);
+  return changes.reduce((sum, { action, expansion }) => sum + (action === 'delete' && expansion ? EXPANSION_WEIGHT : 1), 0);
 }
 
 /** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */

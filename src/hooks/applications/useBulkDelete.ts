@@ -1,7 +1,9 @@
 import { formatApplicationCount, listEmployers } from '../../domain/applications/bulkActions';
+import { collections } from '../../domain/records/collections';
 import { buildApplicationDeletion } from '../../domain/records/deletions';
 import type { Application } from '../../types/application.types';
 import { confirm } from '../feedback';
+import { useRecords } from '../useRecords';
 import { useBulkSave } from './useBulkSave';
 
 interface BulkDeletion {
@@ -14,6 +16,9 @@ export function useBulkDelete(
   onDeleted: () => void,
 ): BulkDeletion {
   const { saveBulk, saving } = useBulkSave();
+  // Without listeners, every batch of the deletion would read both lists whole.
+  useRecords(collections.cvSummaries);
+  useRecords(collections.tailorRuns);
 
   const confirmAndDelete = async (): Promise<void> => {
     const isConfirmed = await confirm({

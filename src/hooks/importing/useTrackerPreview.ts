@@ -48,8 +48,8 @@ export interface TrackerPreviewState extends TrackerDraftState {
 function useReading(tracker: OpenTracker, draft: PreviewDraft): TrackerReading {
   const { columns, statusCodes, dayOrder, yearEnd, defaultStatus } = draft;
   return useMemo(() => {
-    const standings = new Map(statusCodes.map(([key, code]) => [key, parseStatusCode(code)]));
-    return tracker.read({ columns, standings, dayOrder, yearEnd, defaultStatus }, today());
+    const statusesByWord = new Map(statusCodes.map(([key, code]) => [key, parseStatusCode(code)]));
+    return tracker.read({ columns, statusesByWord, dayOrder, yearEnd, defaultStatus }, today());
   }, [tracker, columns, statusCodes, dayOrder, yearEnd, defaultStatus]);
 }
 

@@ -71,8 +71,11 @@ export class RecordWriter {
     if (!entry) return;
     this.entriesByChanges.delete(changes);
     const { write, discardedEdits = [] } = entry;
-    // Neither has changed anything on the server.
-    if (write.refusal || needsExpansion(write.changes)) return this.queue.removeEntry(entry);
+    if (write.refusal || needsExpansion(write.changes)) {
+      // The server has none of it, so withdrawing it has the same result as saving and undoing it.
+      this.queue.removeEntry(entry);
+      return entry.onOutcome?.({ status: 'saved' });
+    }
     void this.saveChanges(invertChanges(write.changes));
     for (const edit of discardedEdits) this.saveEdit(edit);
   }

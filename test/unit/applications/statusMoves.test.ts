@@ -93,8 +93,8 @@ describe('status moves', () => {
 
     it.each([{ status: 'offer' }, { status: 'closed', previousStatus: 'applied' }])(
       'leave the record alone on a return from $status',
-      (standing) => {
-        expect(toApplied(application({ ...standing, sentCvId: 'old' })).sentCvId).toBe('old');
+      (statusFields) => {
+        expect(toApplied(application({ ...statusFields, sentCvId: 'old' })).sentCvId).toBe('old');
       },
     );
   });

@@ -86,6 +86,15 @@ test('Undo withdraws a delete that was never sent', async () => {
   expect(server.listDocuments('applications')).toMatchObject([{ fields: { revision: 1 } }]);
 });
 
+test('a withdrawn delete does not leave its caller waiting', async () => {
+  const changes = [buildApplicationDeletion(APPLICATION)];
+  tab.link.setFault('stall');
+  const { outcome } = await tab.engine.writer.saveChanges(changes);
+  tab.engine.writer.undoChanges(changes);
+
+  expect(await outcome).toEqual({ status: 'saved' });
+});
+
 test('a CV that was never opened is deleted from the list after a restart', async () => {
   tab.link.setFault('stall');
   await deleteCv();

@@ -19,7 +19,7 @@ export function createZipFile(members: Record<string, string | Uint8Array>, name
 /** A file, or the text of one, as far as its preview. */
 export async function preview(source, { choices: chosen = {}, corrections = {}, saved = [] } = {}) {
   const tracker = openTracker([typeof source === 'string' ? textFile(source) : source].flat());
-  const choices = { columns: tracker.columns, standings: new Map(), ...chosen };
+  const choices = { columns: tracker.columns, statusesByWord: new Map(), ...chosen };
   const reading = tracker.read(choices, TODAY);
   const allCorrections = { rowEdits: {}, defaults: {}, ...corrections };
   const rows = buildPreviewRows(reading.rows, allCorrections, saved, TODAY);

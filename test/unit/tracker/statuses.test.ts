@@ -24,8 +24,8 @@ const WORDS = {
 
 test.each(Object.entries(WORDS))('words for %s', (meaning, words) => {
   for (const word of words.split(', ')) {
-    const standing = recogniseStatus(word);
-    expect(standing?.outcome ?? standing?.status, word).toBe(meaning);
+    const statusFields = recogniseStatus(word);
+    expect(statusFields?.outcome ?? statusFields?.status, word).toBe(meaning);
   }
 });
 
@@ -55,8 +55,8 @@ test.each([
   ['Descartada tras la entrevista', 'rejected', 'interviewing'],
   ['Oferta aceptada', 'accepted', 'offer'],
 ])('“%s” is wholly understood as %s', (phrase, code, previousStatus?: string) => {
-  const { standing, isUnderstood } = readStatusPhrase(phrase);
-  expect([standing?.outcome ?? standing?.status, standing?.previousStatus, isUnderstood]).toEqual([
+  const { statusFields, isUnderstood } = readStatusPhrase(phrase);
+  expect([statusFields?.outcome ?? statusFields?.status, statusFields?.previousStatus, isUnderstood]).toEqual([
     code,
     previousStatus,
     true,
@@ -73,8 +73,8 @@ test.each([
   ['Offer unlikely', undefined],
   ['Accepted into talent pool', undefined],
 ])('“%s” is doubtful, and suggests %s', (phrase, code) => {
-  const { standing, isUnderstood } = readStatusPhrase(phrase);
-  expect([standing?.outcome ?? standing?.status, isUnderstood]).toEqual([code, false]);
+  const { statusFields, isUnderstood } = readStatusPhrase(phrase);
+  expect([statusFields?.outcome ?? statusFields?.status, isUnderstood]).toEqual([code, false]);
 });
 
 test('“Pending” beside an empty date of applying is questioned', async () => {
@@ -121,10 +121,10 @@ test('an unknown word is asked about and kept, and one answer covers all its spe
   expect(asked.statusWords).toMatchObject([{ text: 'Parked', count: 2 }, { text: 'Applied' }]);
   expect(asked.applications[0].notes).toEqual([{ text: 'Status: Parked' }]);
 
-  const standings = new Map([
+  const statusesByWord = new Map([
     [asked.statusWords[0].key, { status: 'closed', outcome: 'withdrawn' }],
   ]);
-  const answered = await preview(sheet, { choices: { standings } });
+  const answered = await preview(sheet, { choices: { statusesByWord } });
   expect(describeUnknownStatuses(answered)).toBeUndefined();
   expect(answered.applications.map(({ outcome }) => outcome)).toEqual([
     'withdrawn',

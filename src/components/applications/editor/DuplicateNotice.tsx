@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
-import { standingLabel } from '@/domain/applications/statuses';
+import { formatStatus } from '@/domain/applications/statuses';
 import { useApplications } from '@/hooks/applications/useApplication';
 import { formatDay } from '@/utils/days';
 import { Button } from '../../controls/Button';
@@ -30,7 +30,7 @@ export function DuplicateNotice({ form: { control }, excludedId }: Props): React
       announce
       action={<Button onPress={() => router.navigate(`/applications/${match.id}`)}>Open it</Button>}
     >
-      {`${match.title} at ${match.employer} (${standingLabel(match.status, match.outcome)}, ${formatDay(match.statusDate)})`}
+      {`${match.title} at ${match.employer} (${formatStatus(match.status, match.outcome)}, ${formatDay(match.statusDate)})`}
     </Notice>
   );
 }

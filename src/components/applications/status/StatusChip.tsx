@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { OUTCOME_LABELS, standingLabel } from '@/domain/applications/statuses';
+import { OUTCOME_LABELS, formatStatus } from '@/domain/applications/statuses';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { useOffline } from '@/hooks/useOffline';
 import { radius, TOUCH_TARGET } from '@/styles/metrics';
@@ -29,7 +29,7 @@ export function StatusChip({
 }: Props): ReactElement {
   const offline = useOffline();
   const { title, status, outcome } = application;
-  const label = standingLabel(status, outcome);
+  const label = formatStatus(status, outcome);
   return (
     <StatusMenu
       application={application}

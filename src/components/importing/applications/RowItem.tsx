@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { standingLabel } from '@/domain/applications/statuses';
+import { formatStatus } from '@/domain/applications/statuses';
 import {
   describeDuplicate,
   describeInvalidFields,
@@ -42,7 +42,7 @@ export function RowItem({ row, isSelected, onSelect, onEdit, disabled }: Props):
       note={describeDuplicate(row)}
       disabled={disabled || row.isImported}
     >
-      <Tag label={standingLabel(status, outcome)} {...STATUS_STYLES[status]} />
+      <Tag label={formatStatus(status, outcome)} {...STATUS_STYLES[status]} />
       <Muted variant="bodySmall">
         {joinDetails(statusDate && formatDay(statusDate), row.place)}
       </Muted>

@@ -24,8 +24,8 @@ const UNRECOGNISED_HINT =
   'Until you choose, the dates set the status and this word goes into a note.';
 
 export function StatusWordField({ word, onChange, disabled }: Props): ReactElement {
-  const { text, count, standing, isDoubtful } = word;
-  const code = standing && getStatusCode(standing);
+  const { text, count, statusFields, isDoubtful } = word;
+  const code = statusFields && getStatusCode(statusFields);
   const rowCount = countOf(count, 'row');
   return (
     <View style={styles.row}>

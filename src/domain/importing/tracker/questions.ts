@@ -40,7 +40,7 @@ export function isStatusAnswerRequired({ rows }: TrackerReading): boolean {
 /** The questions that block the import until they are answered. */
 export function getOpenQuestions(
   reading: TrackerReading,
-  answers: Omit<TrackerChoices, 'standings'>,
+  answers: Omit<TrackerChoices, 'statusesByWord'>,
 ): string[] {
   if (!namesRoles(answers)) return [NO_ROLE_COLUMNS];
   const texts = {

@@ -2,12 +2,12 @@ import { STATUSES } from '@/types/application.types';
 import { toPlainWords } from './plainWords';
 import { parseStatusClauses } from './statuses/statusClauses';
 import { STATUS_RULES, type StatusMeaning } from './statuses/statusRules';
-import type { Standing } from './tracker';
+import type { StatusFields } from './tracker';
 import type { StatusTerm } from './vocabulary/statusTerms';
 
 interface StatusReading {
   /** Only a suggestion unless `isUnderstood`. */
-  standing?: Standing;
+  statusFields?: StatusFields;
   /** Every word is known, and together they have one meaning. */
   isUnderstood: boolean;
   isVague: boolean;
@@ -37,7 +37,7 @@ function interpretClause(terms: readonly StatusTerm[]): StatusMeaning[] {
   return [{ isAmbiguous: true }];
 }
 
-function combineMeanings(meanings: readonly StatusMeaning[]): Standing | undefined {
+function combineMeanings(meanings: readonly StatusMeaning[]): StatusFields | undefined {
   const staged = meanings.filter(({ stage }) => stage);
   const definite = staged.filter(({ isVague }) => !isVague);
   const stages = (definite.length > 0 ? definite : staged).map(({ stage }) => stage);
@@ -70,15 +70,15 @@ export function readStatusPhrase(phrase: string): StatusReading {
     phrase.includes('?') ||
     outcomes.size > 1 ||
     meanings.some(({ isAmbiguous }) => isAmbiguous);
-  const standing = combineMeanings(isDoubtful ? removeOffers(meanings) : meanings);
+  const statusFields = combineMeanings(isDoubtful ? removeOffers(meanings) : meanings);
   return {
-    standing,
-    isUnderstood: standing !== undefined && !isDoubtful,
+    statusFields,
+    isUnderstood: statusFields !== undefined && !isDoubtful,
     isVague: meanings.length > 0 && meanings.every(({ isVague }) => isVague),
   };
 }
 
 /** Returns what `phrase` most likely means, whether or not it is wholly understood. */
-export function recogniseStatus(phrase: string): Standing | undefined {
+export function recogniseStatus(phrase: string): StatusFields | undefined {
   return combineMeanings(parseStatusClauses(phrase).clauses.flatMap(interpretClause));
 }

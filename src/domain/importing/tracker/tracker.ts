@@ -25,7 +25,7 @@ export interface Tracker {
   problems: string[];
 }
 
-export type Standing = Pick<Application, 'status' | 'outcome' | 'previousStatus'>;
+export type StatusFields = Pick<Application, 'status' | 'outcome' | 'previousStatus'>;
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
 
@@ -43,7 +43,7 @@ export type DefaultStatus = (typeof DEFAULT_STATUSES)[number];
 export interface TrackerChoices extends DateAnswers {
   columns: TrackerColumn[];
   /** By `statusKey`. */
-  standings: ReadonlyMap<string, Standing>;
+  statusesByWord: ReadonlyMap<string, StatusFields>;
   /** The status of the rows in which no cell indicates one. */
   defaultStatus?: DefaultStatus;
 }

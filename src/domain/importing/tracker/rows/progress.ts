@@ -5,12 +5,12 @@ import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statuses/statusColumn';
 import { recogniseStatus } from '../statusWords';
-import type { DefaultStatus, ImportedApplication, Standing } from '../tracker';
+import type { DefaultStatus, ImportedApplication, StatusFields } from '../tracker';
 import { isNo } from './cellValues';
 import { takeDay, takeMilestones, type Milestone } from './milestones';
 import type { RowCells } from './rowCells';
 
-type Progress = Standing &
+type Progress = StatusFields &
   Pick<
     ImportedApplication,
     | 'statusDate'
@@ -49,7 +49,7 @@ function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
 function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>): StatusWord[] {
   return cells.of('status').flatMap((cell) => {
     const word = words.get(cell.text);
-    if (!word?.standing) {
+    if (!word?.statusFields) {
       cells.doubts.push(`${quoteText(cell.text)} isn’t a status that we know.`);
       return [];
     }
@@ -84,15 +84,15 @@ function hasStatusCell(cells: RowCells): boolean {
  * A definite status word sets the stage. Dates and ticks set it where the words are absent or
  * vague, and can close a row whatever its words are.
  */
-function resolveStanding(
+function resolveStatus(
   words: readonly StatusWord[],
   reached: Milestones,
   statedPreviousStatus?: Status,
-): Standing {
+): StatusFields {
   const definiteWords = words.filter(({ isVague }) => !isVague);
   const isDefinite = definiteWords.length > 0;
-  const standings = (isDefinite ? definiteWords : words).flatMap((word) => word.standing ?? []);
-  const wordStages = standings.map(({ status }) => status);
+  const wordStatuses = (isDefinite ? definiteWords : words).flatMap((word) => word.statusFields ?? []);
+  const wordStages = wordStatuses.map(({ status }) => status);
   const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
     (stage) => reached[stage].length > 0,
   );
@@ -110,9 +110,9 @@ function resolveStanding(
   const closings = reached.closed.flatMap(
     ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
   );
-  const outcome = [...standings, ...closings].find((standing) => standing.outcome)?.outcome;
-  const previousStages = standings.map(({ previousStatus }) => previousStatus);
-  const closed: Standing = {
+  const outcome = [...wordStatuses, ...closings].find((statusFields) => statusFields.outcome)?.outcome;
+  const previousStages = wordStatuses.map(({ previousStatus }) => previousStatus);
+  const closed: StatusFields = {
     status: 'closed',
     outcome: outcome ?? (isRejected ? 'rejected' : undefined),
     previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
@@ -155,10 +155,10 @@ export function takeProgress(
     findFurthestStage([recogniseStatus(text)?.status]),
   );
   const isStatusMissing = !hasStatusCell(cells) && Object.values(reached).flat().length === 0;
-  const standing = isStatusMissing
+  const statusFields = isStatusMissing
     ? { status: defaultStatus }
-    : resolveStanding(words, reached, previousStatus);
-  const conflict = describeStageConflict(standing.status, reached);
+    : resolveStatus(words, reached, previousStatus);
+  const conflict = describeStageConflict(statusFields.status, reached);
   if (conflict) cells.doubts.push(conflict);
   // `Pending` beside an empty date of applying may mean that applying is what is pending.
   const isOnlyVague =
@@ -166,7 +166,7 @@ export function takeProgress(
   if (
     isOnlyVague &&
     hasAppliedDateColumn &&
-    standing.status === 'applied' &&
+    statusFields.status === 'applied' &&
     reached.applied.length === 0
   )
     cells.doubts.push('It has no date of applying. Have you applied?');
@@ -184,17 +184,17 @@ export function takeProgress(
   };
   // An Applied row's status date is its date of applying, unless it has a timeline of its own.
   const isDatedByApplying =
-    standing.status === 'applied' && days.applied && cells.of('timeline').length === 0;
+    statusFields.status === 'applied' && days.applied && cells.of('timeline').length === 0;
   const statedDate =
     (isDatedByApplying ? undefined : takeDay(cells, 'statusDate')) ??
-    days[standing.status] ??
+    days[statusFields.status] ??
     takeDay(cells, 'updatedDate');
   const statusDate = statedDate ?? Object.values(days).filter(Boolean).sort().at(-1);
 
   return {
-    ...standing,
+    ...statusFields,
     statusDate,
-    isDateBorrowed: statusDate !== statedDate && standing.status !== 'saved',
+    isDateBorrowed: statusDate !== statedDate && statusFields.status !== 'saved',
     isStatusMissing,
     statusNote: formatStatusNote(words),
     addedDate: days.saved,

@@ -1,6 +1,6 @@
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
 import { readStatusPhrase, recogniseStatus, statusKey } from '../statusWords';
-import { isOwnCsv, type Standing, type TrackerChoices, type TrackerRow } from '../tracker';
+import { isOwnCsv, type StatusFields, type TrackerChoices, type TrackerRow } from '../tracker';
 
 export interface StatusWord {
   key: string;
@@ -8,7 +8,7 @@ export interface StatusWord {
   text: string;
   count: number;
   /** The user's answer, else what the words mean or suggest. */
-  standing?: Standing;
+  statusFields?: StatusFields;
   /** Wholly understood without an answer from the user. */
   isRecognised: boolean;
   /** Neither wholly understood nor answered yet. */
@@ -22,22 +22,22 @@ export interface StatusWord {
 const OUR_WORDS = new Set(Object.values({ ...STATUS_LABELS, ...OUTCOME_LABELS }).map(statusKey));
 
 function createStatusWord(text: string, choices: TrackerChoices): StatusWord {
-  const { standings } = choices;
+  const { statusesByWord } = choices;
   const key = statusKey(text);
   const isOurs = OUR_WORDS.has(key);
   // `Declined` has one sense in the app's own CSV.
   const isOwnLabel = isOurs && isOwnCsv(choices);
-  const { standing, isUnderstood, isVague } = isOwnLabel
-    ? { standing: recogniseStatus(text), isUnderstood: true, isVague: false }
+  const { statusFields, isUnderstood, isVague } = isOwnLabel
+    ? { statusFields: recogniseStatus(text), isUnderstood: true, isVague: false }
     : readStatusPhrase(text);
   return {
     key,
     text,
     count: 0,
-    standing: standings.get(key) ?? standing,
+    statusFields: statusesByWord.get(key) ?? statusFields,
     isRecognised: isUnderstood,
-    isDoubtful: !isUnderstood && !standings.has(key),
-    isAnswered: standings.has(key),
+    isDoubtful: !isUnderstood && !statusesByWord.has(key),
+    isAnswered: statusesByWord.has(key),
     isVague,
     isOurs,
   };

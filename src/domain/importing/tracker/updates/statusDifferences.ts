@@ -1,5 +1,5 @@
 import { furthestStage, rankOf, stageDatesAfter, STAGES } from '@/domain/applications/stages';
-import { standingLabel } from '@/domain/applications/statuses';
+import { formatStatus } from '@/domain/applications/statuses';
 import { insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application, StatusEvent } from '@/types/application.types';
@@ -7,15 +7,15 @@ import { formatDay } from '@/utils/days';
 import { FIELD_LABELS } from '../fields';
 import type { RowReading } from '../rows/readRows';
 import { createEvents, getTimelineSteps } from '../rowTimeline';
-import type { Standing } from '../tracker';
+import type { StatusFields } from '../tracker';
 import type { Difference } from './difference';
 
-function isSameStanding(row: Standing, stored: Standing): boolean {
+function isSameStatus(row: StatusFields, stored: StatusFields): boolean {
   return row.status === stored.status && (!row.outcome || row.outcome === stored.outcome);
 }
 
 /** A reply supersedes `No reply`, and a reason supersedes none. */
-function hasMovedOn(row: Standing, stored: Standing): boolean {
+function hasMovedOn(row: StatusFields, stored: StatusFields): boolean {
   if (stored.status !== 'closed') return rankOf(row.status) > rankOf(stored.status);
   return row.status === 'closed' && (stored.outcome ?? 'noReply') === 'noReply';
 }
@@ -44,7 +44,7 @@ function getMovedFields(
 /** A row that is behind its application is offered too, but not suggested. */
 export function compareStatus(row: RowReading, stored: Application): Difference[] {
   const { application, isDateBorrowed, isStatusMissing, doubts } = row;
-  if (isStatusMissing || isSameStanding(application, stored)) return [];
+  if (isStatusMissing || isSameStatus(application, stored)) return [];
   const { statusDate: rowDate = stored.statusDate } = application;
   const statusDate = isDateBorrowed && rowDate < stored.statusDate ? stored.statusDate : rowDate;
   const steps = getTimelineSteps(row, statusDate).filter(
@@ -53,8 +53,8 @@ export function compareStatus(row: RowReading, stored: Application): Difference[
   const difference: Difference = {
     key: 'status',
     label: 'Status',
-    before: standingLabel(stored.status, stored.outcome),
-    after: standingLabel(application.status, application.outcome),
+    before: formatStatus(stored.status, stored.outcome),
+    after: formatStatus(application.status, application.outcome),
     isSuggested: hasMovedOn(application, stored) && doubts.length === 0,
     fields: getMovedFields(row, stored, statusDate),
     buildChanges: (importTime) =>
