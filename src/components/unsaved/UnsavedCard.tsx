@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeRefusal, describeWaiting } from '../../domain/records/syncMessages';
 import { copyText } from '../../hooks/copyText';
 import type { UnsavedItem } from '../../hooks/unsaved/useUnsavedWrites';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
+import { space } from '../../styles/metrics';
 import type { Refusal } from '../../types/writes.types';
 import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
@@ -17,6 +18,11 @@ import { WriteDetails } from './WriteDetails';
 interface Props {
   item: UnsavedItem;
 }
+
+const TAGS = {
+  refused: { label: 'Not saved', tone: 'warning', icon: 'cloud-alert-outline' },
+  waiting: { label: 'Waiting', tone: 'info', icon: 'cloud-upload-outline' },
+} as const;
 
 const RETRIES: Partial<Record<Refusal['reason'], { label: string; isForced?: boolean }>> = {
   deleted: { label: 'Bring it back', isForced: true },
@@ -35,13 +41,7 @@ export function UnsavedCard({ item }: Props): ReactElement {
   return (
     <Panel
       title={title}
-      action={
-        refusal ? (
-          <Tag tone="warning" icon="cloud-alert-outline" label="Not saved" />
-        ) : (
-          <Tag tone="info" icon="cloud-upload-outline" label="Waiting" />
-        )
-      }
+      action={<View style={styles.tag}><Tag {...(refusal ? TAGS.refused : TAGS.waiting)} /></View>}
     >
       {subject !== undefined && <Muted>{subject}</Muted>}
       {details.length > 0 && <WriteDetails details={details} />}
@@ -70,3 +70,5 @@ export function UnsavedCard({ item }: Props): ReactElement {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ tag: { marginRight: space.sm } });

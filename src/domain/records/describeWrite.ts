@@ -62,7 +62,11 @@ function groupDetails(details: readonly WriteDetail[]): WriteDetail[] {
   const textsByLabel = new Map<string, Set<string>>();
   for (const { label, text } of details)
     textsByLabel.set(label, (textsByLabel.get(label) ?? new Set<string>()).add(text));
-  return Array.from(textsByLabel, ([label, texts]) => ({ label, text: [...texts].join('\n') }));
+  return Array.from(textsByLabel, ([label, texts]) => {
+    // An item's label is one of its own texts, such as a section's heading.
+    if (texts.size > 1) texts.delete(label);
+    return { label, text: [...texts].join('\n') };
+  });
 }
 
 export function describeWrite(

@@ -9,9 +9,8 @@ export function useSyncStatus(): SyncStatus {
   const writeStatus = useUnsavedStore(
     useShallow(({ writes, isStorageFull, hasUnfinishedImport }) => {
       // An ordinary save is over in a moment, and needs no banner.
-      const waiting = writes.filter(
-        ({ refusal, isOverdue }) => !refusal && (isOffline || isOverdue),
-      );
+      const isDelayed = isOffline || writes.some(({ refusal, isOverdue }) => !refusal && isOverdue);
+      const waiting = isDelayed ? writes.filter(({ refusal }) => !refusal) : [];
       return {
         hasUnfinishedImport,
         waitingCount: waiting.length,

@@ -1,5 +1,5 @@
 import { collections } from '@/domain/records/collections';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import deviceRows from '../../fixtures/format-1/device.json';
 import { FORMAT_1_DOCUMENTS, FORMAT_1_USER_ID } from '../../fixtures/format1Account';
 import { FakeServer } from '../../support/fakeServer';
@@ -16,7 +16,7 @@ function createUpgradedDevice() {
   return { server, tab: new TestTab(server, storage, undefined, FORMAT_1_USER_ID) };
 }
 
-test.each([collections.applications, collections.evidence, collections.profile])(
+test.each([collections.applications, collections.evidence, collections.profile, collections.tailorRuns, collections.suggestions('nwesiykt6jj75ir6gg9s')])(
   'the offline copy of $name opens without a connection',
   async (collection) => {
     const { server, tab } = createUpgradedDevice();
@@ -96,6 +96,17 @@ test('the unsaved CV edit is shown without a connection', async () => {
   expect(tab.getRecords(scope)[0].sections[0].lines).toMatchObject([
     { text: expect.stringMatching(/laser certifi$/) },
   ]);
+});
+
+test('the account is upgraded before a run is read', async () => {
+  const { server, tab } = createUpgradedDevice();
+  const upgradeAccount = vi.fn(async () => undefined);
+  const database = { ...server.createDatabase(), upgradeAccount };
+  vi.spyOn(server, 'createDatabase').mockReturnValue(database);
+  await tab.open([]);
+  await tab.engine.readRecords({ ...collections.tailorRuns, onlyId: 'nwesiykt6jj75ir6gg9s' });
+
+  expect(upgradeAccount).toHaveBeenCalledOnce();
 });
 
 test('no format 1 row is left', async () => {
