@@ -6,7 +6,10 @@ import { button, field, text } from './support/locators';
 // A wide window shows the preview, whose sandboxed frame rejects the fake clock's script.
 test.use({ viewport: { width: 390, height: 844 } });
 
-test('a CV that is reopened after its listener has stopped follows another device', async ({ page, member }) => {
+test('a CV that is reopened after its listener has stopped follows another device', async ({
+  page,
+  member,
+}) => {
   await member.seed(buildDocumentRecords({ cv: { applicationId: undefined } }));
   await page.clock.install();
   await member.open('/cvs/cv');

@@ -143,7 +143,11 @@ test('an export during a stall is recorded after going back', async ({
   await expect.poll(() => member.read(collections.sent('northwind'))).toHaveLength(1);
 });
 
-test('a move to Applied on a stalled link is made after a restart', async ({ page, member, faultProxy }) => {
+test('a move to Applied on a stalled link is made after a restart', async ({
+  page,
+  member,
+  faultProxy,
+}) => {
   await member.open('/applications');
   await chooseFromMenu(getStatusChip(page), 'Applied');
   await button(dialog(page), 'Move').hover();
@@ -153,5 +157,7 @@ test('a move to Applied on a stalled link is made after a restart', async ({ pag
   await member.open('/account');
   faultProxy.clearFault();
 
-  await expect.poll(() => member.read(collections.applications)).toMatchObject([{ status: 'applied' }]);
+  await expect
+    .poll(() => member.read(collections.applications))
+    .toMatchObject([{ status: 'applied' }]);
 });

@@ -9,7 +9,7 @@ import { keepDraft } from '../../src/sync/drafts';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { listStoredRecords } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 // The browser tests run this module against the Auth emulator.
@@ -18,13 +18,13 @@ jest.mock('../../src/services/account/passwords', () => ({ reauthenticateUser: j
 /** Presses the last match, which is the dialog's button when a dialog is open. */
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await settle();
+  await advanceTime();
 }
 
 async function submitPasswordFromKeyboard() {
   fireEvent.changeText(screen.getByLabelText('Password'), MEMBER.password);
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-  await settle();
+  await advanceTime();
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -33,7 +33,7 @@ test('the native switch withdraws consent', async () => {
   await openApp('/account', { account: { aiConsent: true } });
 
   fireEvent(screen.getByLabelText('Allow AI help'), 'valueChange', false);
-  await settle();
+  await advanceTime();
 
   expect(listStoredRecords(collections.account(MEMBER.userId))).toMatchObject([
     { aiConsent: false },

@@ -3,7 +3,7 @@ import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, readyToTailor, buildTailoredCvSeed } from '../fixtures/tailoring';
 import { listStoredRecords } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 
 const JOB_LABEL = 'Analyst, Northwind text';
 const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.replaceAll('• ', '').split('\n');
@@ -30,7 +30,7 @@ test('typing saves the CV', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText('Summary text'), 'Analyst and coach.');
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
-  await settle(1000);
+  await advanceTime(1000);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
   expect(listStoredRecords(collections.cvs)[0].sections[0].lines[0].text).toBe(
     'Analyst and coach.',
@@ -41,7 +41,7 @@ test('the toolbar moves the line that contains the cursor', async () => {
   await openEditor();
   setCursor(JOB_LABEL, 3);
   fireEvent.press(screen.getByRole('button', { name: 'Move line down' }));
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual([SECOND_BULLET, FIRST_BULLET]);
 });
 
@@ -56,44 +56,44 @@ test('Enter splits a bullet at the cursor', async () => {
   await openEditor();
   const input = setCursor(JOB_LABEL, 'Trained 4 '.length);
   fireEvent(input, 'submitEditing');
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual(['Trained 4 ', 'new starters', SECOND_BULLET]);
 });
 
 test('Backspace at the start of a bullet joins it to the one before', async () => {
   await openEditor();
   fireEvent(setCursor(`${JOB_LABEL}, line 2`, 0), 'keyPress', BACKSPACE);
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual([FIRST_BULLET + SECOND_BULLET]);
 });
 
 test('Backspace inside a bullet is left to the input', async () => {
   await openEditor();
   fireEvent(setCursor(`${JOB_LABEL}, line 2`, 1), 'keyPress', BACKSPACE);
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual([FIRST_BULLET, SECOND_BULLET]);
 });
 
 test('pasted lines become bullets', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText(JOB_LABEL), `${FIRST_BULLET}\n- One\n- Two`);
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual([FIRST_BULLET, 'One', 'Two', SECOND_BULLET]);
 });
 
 test('one tap puts the bullet that answers the role first', async () => {
   await openApp('/cvs/tailored', { records: buildTailoredCvSeed() });
   fireEvent.press(screen.getByRole('button', { name: 'Pick for this role' }));
-  await settle();
+  await advanceTime();
   expect(getJobLines()).toEqual([SECOND_BULLET, FIRST_BULLET]);
 });
 
 test('Export mentions a figure that the evidence lacks', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText('Summary text'), 'Saved 99% of costs.');
-  await settle();
+  await advanceTime();
   fireEvent.press(screen.getByText('Export PDF'));
-  await settle();
+  await advanceTime();
   expect(screen.getByText('“99%” is nowhere in your evidence.')).toBeOnTheScreen();
 });
 
@@ -101,10 +101,10 @@ test('a version is restored from History', async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText('Summary text'), 'A summary that I regret.');
   for (const name of ['History', /^Before the day’s edits/, 'Restore']) {
-    await settle(1000);
+    await advanceTime(1000);
     fireEvent.press(screen.getByRole('button', { name }));
   }
-  await settle(1000);
+  await advanceTime(1000);
   expect(screen.getByLabelText('Summary text')).toHaveDisplayValue(ORIGINAL.summary);
 });
 

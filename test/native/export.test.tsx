@@ -8,7 +8,7 @@ import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { readZipEntry } from '../support/readBack';
 import * as fakeDatabase from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -40,7 +40,7 @@ const openCv = (overrides = {}) => openApp('/cvs/cv', { records: buildDocumentRe
 async function pressExport(format: 'PDF' | 'Word') {
   jest.setSystemTime(new Date(2025, 2, 1, 23, 30));
   fireEvent.press(screen.getByRole('button', { name: `Export ${format}` }));
-  await settle();
+  await advanceTime();
 }
 
 function getSharedFile() {
@@ -124,7 +124,7 @@ test('an export that the server refused to record can be recorded later', async 
   writeSpy.mockRestore();
 
   fireEvent.press(screen.getByRole('button', { name: 'Record it now' }));
-  await settle();
+  await advanceTime();
 
   expect(fakeDatabase.stored(collections.sent('northwind'))).toHaveLength(1);
 });
@@ -149,9 +149,9 @@ test.each([
   const exportButton = screen.getByRole('button', { name: 'Export PDF' });
 
   fireEvent.press(exportButton);
-  if (intervalMs > 0) await settle(intervalMs);
+  if (intervalMs > 0) await advanceTime(intervalMs);
   fireEvent.press(exportButton);
-  await settle();
+  await advanceTime();
 
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });

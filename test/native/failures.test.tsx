@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HelpScreen } from '../../src/components/account/HelpScreen';
 import * as fakeDatabase from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 
 jest.mock('../../src/components/account/HelpScreen', () => ({ HelpScreen: jest.fn() }));
 
@@ -11,7 +11,7 @@ test('the banner appears within 10 s of a save that gets no response', async () 
   jest.spyOn(fakeDatabase, 'reconnect').mockResolvedValueOnce();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Priya Raman');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await settle(10_000);
+  await advanceTime(10_000);
   expect(screen.getByText('Offline – changes disabled')).toBeOnTheScreen();
 });
 
@@ -24,7 +24,7 @@ test('a screen that throws shows a way back', async () => {
   expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await settle();
+  await advanceTime();
   expect(app.getPathname()).toBe('/applications');
   consoleError.mockRestore();
 });

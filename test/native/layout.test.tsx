@@ -17,7 +17,7 @@ import { confirm, notify } from '../../src/hooks/feedback';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { buildApplication } from '../support/applications';
 import { KEYBOARD_HEIGHT, setKeyboardVisible } from './support/keyboard';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 import { pressButton } from './support/userActions';
 
 const WINDOW = { width: 375, height: 667, scale: 2, fontScale: 1 };
@@ -57,7 +57,7 @@ describe('overlays', () => {
     await openApp('/applications');
 
     await act(async () => void confirm({ title: 'Discard?', message: '', confirmLabel: 'Yes' }));
-    await settle();
+    await advanceTime();
 
     const [view, eventType] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
     expect([view.props.children.props.children, eventType]).toEqual(['Discard?', 'focus']);

@@ -7,7 +7,7 @@ import { buildApplication } from '../support/applications';
 import { listStoredRecords, writeRecords } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
 import { device, resetDevice, tapNotification } from './support/fakeNotifications';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { pressButton, returnFromBackground } from './support/userActions';
 
 const QUESTION = 'Get reminders on this phone?';
@@ -65,14 +65,14 @@ test('a date changed on another device moves its reminder', async () => {
   await act(() =>
     writeRecords(MEMBER.userId, buildFieldChanges(application, { followUpDate: '2099-04-02' })),
   );
-  await settle();
+  await advanceTime();
   expect(getScheduledTimes()).toEqual([new Date(2099, 3, 2, 9)]);
 });
 
 test('a tapped reminder opens its application', async () => {
   const app = await openApp('/account', { records });
   await act(async () => tapNotification([...device.scheduled.values()][0]));
-  await settle();
+  await advanceTime();
   expect(app.getPathname()).toBe('/applications/northwind');
 });
 
@@ -86,7 +86,7 @@ test('the switch under Account cancels every reminder', async () => {
   await openApp('/account', { records });
   expect(getScheduledTimes()).toHaveLength(1);
   fireEvent(screen.getByLabelText('Reminders'), 'valueChange', false);
-  await settle();
+  await advanceTime();
   expect(getScheduledTimes()).toEqual([]);
 });
 

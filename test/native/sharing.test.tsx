@@ -12,7 +12,7 @@ import { redirectSystemPath } from '../../app/+native-intent';
 import { ADVERT_TEXT, buildJobPage } from '../fixtures/adverts';
 import { listStoredRecords } from './support/fakeDatabase';
 import { MEMBER, setSignedIn } from './support/fakeIdentity';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { pressButton } from './support/userActions';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -49,8 +49,8 @@ function startAppByShare(options?: { signedIn: boolean }) {
 
 async function shareToRunningApp() {
   await act(async () => void redirectSystemPath({ path: SHARE_URL, initial: false }));
-  await settle();
-  await settle();
+  await advanceTime();
+  await advanceTime();
 }
 
 function setResponse(status: number, html: string) {
@@ -89,7 +89,7 @@ describe('a shared advert', () => {
   test('waits until the user has signed in', async () => {
     await startAppByShare({ signedIn: false });
     await act(async () => setSignedIn(MEMBER.userId));
-    await settle();
+    await advanceTime();
     expect(await screen.findByDisplayValue('Hollin Loaf Ltd')).toBeOnTheScreen();
   });
 

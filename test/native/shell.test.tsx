@@ -4,13 +4,13 @@ import { AppState } from 'react-native';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { link, server } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
-import { openApp, restartInAirplaneMode, setAirplaneMode, settle } from './support/openApp';
+import { openApp, restartInAirplaneMode, setAirplaneMode, advanceTime } from './support/openApp';
 
 async function signIn(email: string, password: string) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await settle();
+  await advanceTime();
 }
 
 test('a visitor who opens a link gets the sign-in screen, and an unknown e-mail stays there', async () => {
@@ -27,7 +27,7 @@ test('signing in opens Applications, with the four tabs', async () => {
 
   for (const name of ['Evidence', 'CVs', 'Account', 'Applications']) {
     fireEvent.press(screen.getByRole('tab', { name }));
-    await settle();
+    await advanceTime();
     expect(app.getPathname()).toBe(`/${name.toLowerCase()}`);
   }
 });
@@ -55,7 +55,7 @@ describe('a change that the listeners missed', () => {
     link.setFault('stall');
     link.setFault(undefined);
     server.seedRecords(buildDocumentRecords({ application: { employer: 'Fabrikam' } }));
-    await settle();
+    await advanceTime();
     expect(screen.queryByText('Fabrikam')).toBeNull();
   });
 
@@ -67,7 +67,7 @@ describe('a change that the listeners missed', () => {
           .mock.calls.forEach(([, listener]) => listener(appState)),
       );
     await reportAppState('background');
-    await settle(60_000);
+    await advanceTime(60_000);
     await reportAppState('active');
 
     expect(await screen.findByText('Fabrikam')).toBeOnTheScreen();

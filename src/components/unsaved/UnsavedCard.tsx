@@ -41,7 +41,11 @@ export function UnsavedCard({ item }: Props): ReactElement {
   return (
     <Panel
       title={title}
-      action={<View style={styles.tag}><Tag {...(refusal ? TAGS.refused : TAGS.waiting)} /></View>}
+      action={
+        <View style={styles.tag}>
+          <Tag {...(refusal ? TAGS.refused : TAGS.waiting)} />
+        </View>
+      }
     >
       {subject !== undefined && <Muted>{subject}</Muted>}
       {details.length > 0 && <WriteDetails details={details} />}

@@ -9,7 +9,10 @@ const MAX_CHARACTER_COUNT = 300_000;
 const EXPANSION_WEIGHT = 10;
 
 function estimateChangeCount(changes: readonly Change[]): number {
-  return changes.reduce((sum, { action, expansion }) => sum + (action === 'delete' && expansion ? EXPANSION_WEIGHT : 1), 0);
+  return changes.reduce(
+    (sum, { action, expansion }) => sum + (action === 'delete' && expansion ? EXPANSION_WEIGHT : 1),
+    0,
+  );
 }
 
 /** Packs groups of changes into batches. A group is never split, so it is saved whole or not at all. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { settle } from './openApp';
+import { advanceTime } from './openApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -11,6 +11,6 @@ export async function chooseFile(name: string, content: string | Uint8Array) {
   file.write(content);
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
   fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
-  await settle();
+  await advanceTime();
   return file;
 }

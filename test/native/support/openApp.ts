@@ -23,7 +23,7 @@ interface Options {
 }
 
 /** Lets promises, timers and animations run for a while. The router's tests use fake timers. */
-export const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const advanceTime = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the real routes at a path, on a phone that has just been unlocked. */
 export async function openApp(
@@ -45,10 +45,10 @@ export async function openApp(
   ]);
   setSignedIn(signedIn ? MEMBER.userId : undefined);
   await startSession();
-  await settle(0);
+  await advanceTime(0);
   const app = renderRouter('./app', { initialUrl: path });
-  await settle();
-  await settle();
+  await advanceTime();
+  await advanceTime();
   return app;
 }
 
@@ -56,7 +56,7 @@ export async function setAirplaneMode(on: boolean) {
   const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   link.setFault(on ? 'refuse' : undefined);
   await act(async () => report({ isConnected: !on, type: on ? 'none' : 'cellular' }));
-  await settle();
+  await advanceTime();
 }
 
 /** Ends the app's process, and starts it again without a network. */

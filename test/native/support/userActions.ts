@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { settle } from './openApp';
+import { advanceTime } from './openApp';
 
 export async function pressElement(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
+  await advanceTime();
 }
 
 export async function pressButton(name: string | RegExp) {
@@ -16,5 +16,5 @@ export async function returnFromBackground() {
     for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls)
       onChange('active');
   });
-  await settle();
+  await advanceTime();
 }

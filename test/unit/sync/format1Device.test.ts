@@ -16,16 +16,19 @@ function createUpgradedDevice() {
   return { server, tab: new TestTab(server, storage, undefined, FORMAT_1_USER_ID) };
 }
 
-test.each([collections.applications, collections.evidence, collections.profile, collections.tailorRuns, collections.suggestions('nwesiykt6jj75ir6gg9s')])(
-  'the offline copy of $name opens without a connection',
-  async (collection) => {
-    const { server, tab } = createUpgradedDevice();
-    tab.link.setFault('refuse');
-    await tab.open([collection]);
+test.each([
+  collections.applications,
+  collections.evidence,
+  collections.profile,
+  collections.tailorRuns,
+  collections.suggestions('nwesiykt6jj75ir6gg9s'),
+])('the offline copy of $name opens without a connection', async (collection) => {
+  const { server, tab } = createUpgradedDevice();
+  tab.link.setFault('refuse');
+  await tab.open([collection]);
 
-    expect(new Set(tab.getRecords(collection))).toEqual(new Set(server.listRecords(collection)));
-  },
-);
+  expect(new Set(tab.getRecords(collection))).toEqual(new Set(server.listRecords(collection)));
+});
 
 test('the CVs are listed without a connection', async () => {
   const { server, tab } = createUpgradedDevice();

@@ -124,7 +124,8 @@ async function runScenario(seed: number) {
     { path: NOTES.path, syncedAfter: 0 },
     {
       onDocuments: (documents) => {
-        for (const { fields } of documents) if (!fields.deleted) model.storedNoteTexts.push(fields.text);
+        for (const { fields } of documents)
+          if (!fields.deleted) model.storedNoteTexts.push(fields.text);
       },
     },
   );

@@ -56,11 +56,11 @@ test.each([
   ['Oferta aceptada', 'accepted', 'offer'],
 ])('“%s” is wholly understood as %s', (phrase, code, previousStatus?: string) => {
   const { statusFields, isUnderstood } = readStatusPhrase(phrase);
-  expect([statusFields?.outcome ?? statusFields?.status, statusFields?.previousStatus, isUnderstood]).toEqual([
-    code,
-    previousStatus,
-    true,
-  ]);
+  expect([
+    statusFields?.outcome ?? statusFields?.status,
+    statusFields?.previousStatus,
+    isUnderstood,
+  ]).toEqual([code, previousStatus, true]);
 });
 
 test.each([

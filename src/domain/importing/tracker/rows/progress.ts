@@ -91,7 +91,9 @@ function resolveStatus(
 ): StatusFields {
   const definiteWords = words.filter(({ isVague }) => !isVague);
   const isDefinite = definiteWords.length > 0;
-  const wordStatuses = (isDefinite ? definiteWords : words).flatMap((word) => word.statusFields ?? []);
+  const wordStatuses = (isDefinite ? definiteWords : words).flatMap(
+    (word) => word.statusFields ?? [],
+  );
   const wordStages = wordStatuses.map(({ status }) => status);
   const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
     (stage) => reached[stage].length > 0,
@@ -110,7 +112,9 @@ function resolveStatus(
   const closings = reached.closed.flatMap(
     ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
   );
-  const outcome = [...wordStatuses, ...closings].find((statusFields) => statusFields.outcome)?.outcome;
+  const outcome = [...wordStatuses, ...closings].find(
+    (statusFields) => statusFields.outcome,
+  )?.outcome;
   const previousStages = wordStatuses.map(({ previousStatus }) => previousStatus);
   const closed: StatusFields = {
     status: 'closed',
