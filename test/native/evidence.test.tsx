@@ -5,7 +5,7 @@ import { cv, evidence } from '../fixtures/smallCareer';
 import { application } from '../unit/applications/builders';
 import { createSkill } from '../unit/evidence/builders';
 import { listStoredRecords } from './support/fakeDatabase';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 import { pressButton } from './support/userActions';
 
 const records = [
@@ -51,7 +51,7 @@ test('a requirement with URL characters reaches the form unchanged', async () =>
 test('the requirement’s label follows what is typed in the form', async () => {
   await openApp('/evidence/new?requirement=Payroll%20audits', { records });
   fireEvent.changeText(screen.getByLabelText('What you achieved'), 'Ran payroll');
-  await settle();
+  await advanceTime();
   expect(screen.getByText('Partial')).toBeOnTheScreen();
 });
 
@@ -70,9 +70,9 @@ test('an achievement is inserted at the letter’s selection', async () => {
   fireEvent.changeText(input, 'First. Second.');
   fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 6, end: 6 } } });
   fireEvent.press(screen.getByRole('tab', { name: 'Evidence' }));
-  await settle();
+  await advanceTime();
   await pressButton('Insert: Built stock forecasts in Python');
-  await settle(1000);
+  await advanceTime(1000);
   expect(listStoredRecords(collections.letter('role'))[0].lines[2].text).toBe(
     'First. I built stock forecasts in Python. Second.',
   );
@@ -87,7 +87,7 @@ test('interview notes stay readable in airplane mode', async () => {
 test('"Present" as the end date ticks the box', async () => {
   await openApp('/evidence/new?kind=experience', { records });
   fireEvent.changeText(screen.getByLabelText('End date'), 'Present');
-  await settle();
+  await advanceTime();
   expect(screen.getByRole('checkbox', { name: 'I currently work here' })).toBeChecked();
 });
 

@@ -3,7 +3,7 @@ import { collections } from '../../src/domain/records/collections';
 import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { chooseFile } from './support/documentPicker';
 import { listStoredRecords } from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { pressButton } from './support/userActions';
 
 let wordFile: Uint8Array;
@@ -51,7 +51,7 @@ test('a bullet is moved to another job from its menu', async () => {
   await pressButton('Check Baked bread');
   await pressButton('Move');
   fireEvent.press(await screen.findByText('Baker, Fabrikam Ltd'));
-  await settle();
+  await advanceTime();
   await pressButton('Import 3 items');
 
   const evidence = listStoredRecords(collections.evidence);

@@ -4,7 +4,7 @@ import { collections } from '../../src/domain/records/collections';
 import { insertAnswer, readyToWrite } from '../fixtures/letters';
 import { listStoredRecords } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 import { pressButton } from './support/userActions';
 
 const openAnswer = () =>
@@ -16,7 +16,7 @@ test('a first draft is saved with the sentence typed into its prompt', async () 
   await openApp('/applications/role/letter', { records: readyToWrite });
   await pressButton('Write a first draft');
   fireEvent.changeText(screen.getByPlaceholderText(/^Why do you want/), 'I like your shops.');
-  await settle(1000);
+  await advanceTime(1000);
   expect(getBody(listStoredRecords(collections.letter('role'))[0].lines)).toContain(
     'I like your shops.\n\nAs Junior Analyst at Contoso, I built stock forecasts in Python.',
   );

@@ -5,7 +5,7 @@ import { collections } from '@/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords } from '../fixtures/documents';
 import { readZipEntry } from '../support/readBack';
 import { listStoredRecords } from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { pressButton, returnFromBackground } from './support/userActions';
 
 const testOnIos = Platform.OS === 'ios' ? test : test.skip;
@@ -19,7 +19,7 @@ const openCv = () => openApp('/cvs/cv', { records: buildDocumentRecords() });
 async function saveWordFile() {
   await pressButton('Save to device');
   fireEvent.press(screen.getByRole('menuitem', { name: 'Save Word to device' }));
-  await settle();
+  await advanceTime();
 }
 
 beforeEach(() => {

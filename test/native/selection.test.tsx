@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 import { collections } from '../../src/domain/records/collections';
 import { buildApplication } from '../support/applications';
 import { listStoredRecords } from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 import { pressElement } from './support/userActions';
 
 async function startSelecting() {
@@ -12,7 +12,7 @@ async function startSelecting() {
     records: titles.flatMap((title) => buildApplication(title, { title })),
   });
   fireEvent(screen.getByText('Baker'), 'longPress');
-  await settle();
+  await advanceTime();
 }
 
 const getStatuses = () => listStoredRecords(collections.applications).map(({ status }) => status);

@@ -6,7 +6,7 @@ import { collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { readyToTailor, SUGGESTED, buildReadyRunSeed } from '../fixtures/tailoring';
 import { listStoredRecords } from './support/fakeDatabase';
-import { openApp, setAirplaneMode, settle } from './support/openApp';
+import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -19,7 +19,7 @@ const getLastButton = (name: string) => screen.getAllByRole('button', { name }).
 
 async function pressButton(name: string) {
   fireEvent.press(getLastButton(name));
-  await settle();
+  await advanceTime();
 }
 
 beforeEach(() => {
@@ -68,7 +68,7 @@ test('unticking a line of an accepted suggestion restores its original', async (
     records: buildReadyRunSeed({ decisions: { job: 'accepted' } }),
   });
   fireEvent.press(screen.getByRole('checkbox', { name: 'Trained 14 new starters' }));
-  await settle();
+  await advanceTime();
   const { sections } = listStoredRecords(collections.cvs).find(({ id }) => id === 'tailored');
   expect(sections[1].lines.at(-1).text).toBe('Trained 4 new starters');
 });

@@ -8,13 +8,13 @@ import { applicationCollections, collections } from '../../src/domain/records/co
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
 import { server, listStoredRecords } from './support/fakeDatabase';
-import { openApp, settle } from './support/openApp';
+import { openApp, advanceTime } from './support/openApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
+  await advanceTime();
 }
 
 /** The response of the `exportRecords` callable for the fake database's records. */
