@@ -98,7 +98,7 @@ describe('the app builds', () => {
       { extension: 'br', decompress: brotliDecompressSync },
       { extension: 'gz', decompress: gunzipSync },
     ])(
-      'has a .$extension copy of the page and of every script and font',
+      'has a $extension copy of the page and of every script and font',
       ({ extension, decompress }) => {
         const differingFiles = listAppFiles().filter(
           (name) => !decompress(readSiteFile(`${name}.${extension}`)).equals(readSiteFile(name)),
