@@ -20,7 +20,8 @@ export default defineConfig({
       createProject('unit', 60_000),
       createProject('rules', 60_000),
       createProject('functions', 120_000),
-      createProject('release', 1_200_000),
+      createProject('firefox', 900_000),
+      createProject('release', 2_400_000),
     ],
   },
 });

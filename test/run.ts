@@ -1,4 +1,5 @@
-// `npm test` runs every suite. `npm test -- SUITE ARGS…` runs one, and hands ARGS to its runner.
+// `npm test` runs every suite that needs no Firefox, and `npm test -- all` runs that one too.
+// `npm test -- SUITE ARGS…` runs one, and hands ARGS to its runner.
 import { run, runScript } from '../dev/launch/processes';
 import { builtStack } from '../dev/launch/site';
 import { TEST_SITE_PORT } from '../dev/stack';
@@ -9,11 +10,12 @@ const SUITES = [
   { name: 'rules', command: 'vitest run --project rules', needsServers: true },
   { name: 'functions', command: 'vitest run --project functions', needsServers: true },
   { name: 'browser', command: 'playwright test', needsServers: true },
+  { name: 'firefox', command: 'vitest run --project firefox', needsServers: true, isOptional: true },
 ];
 
 runScript(async () => {
   const [only, ...extra] = process.argv.slice(2);
-  const chosen = SUITES.filter(({ name }) => !only || name === only);
+  const chosen = SUITES.filter(({ name, isOptional }) => only ? [name, 'all'].includes(only) : !isOptional);
   if (chosen.length === 0)
     throw new Error(`The suites are: ${SUITES.map(({ name }) => name).join(', ')}`);
 

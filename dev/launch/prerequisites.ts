@@ -26,6 +26,12 @@ export function chromiumPath(): string {
   return path;
 }
 
+export function findFirefoxPath(): string {
+  const path = process.env.FIREFOX_PATH ?? findOnPath('firefox-esr', 'firefox');
+  if (!path) throw new Error('Firefox is missing. Put it on the PATH, or set FIREFOX_PATH.');
+  return path;
+}
+
 function isFree(port: number): Promise<boolean> {
   return new Promise((resolve) => {
     const server = createServer().once('error', () => resolve(false));
