@@ -10,12 +10,19 @@ const SUITES = [
   { name: 'rules', command: 'vitest run --project rules', needsServers: true },
   { name: 'functions', command: 'vitest run --project functions', needsServers: true },
   { name: 'browser', command: 'playwright test', needsServers: true },
-  { name: 'firefox', command: 'vitest run --project firefox', needsServers: true, isOptional: true },
+  {
+    name: 'firefox',
+    command: 'vitest run --project firefox',
+    needsServers: true,
+    isOptional: true,
+  },
 ];
 
 runScript(async () => {
   const [only, ...extra] = process.argv.slice(2);
-  const chosen = SUITES.filter(({ name, isOptional }) => only ? [name, 'all'].includes(only) : !isOptional);
+  const chosen = SUITES.filter(({ name, isOptional }) =>
+    only ? [name, 'all'].includes(only) : !isOptional,
+  );
   if (chosen.length === 0)
     throw new Error(`The suites are: ${SUITES.map(({ name }) => name).join(', ')}`);
 

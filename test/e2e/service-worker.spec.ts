@@ -50,11 +50,23 @@ async function waitUntilControlled(page: Page) {
   await expect.poll(getState, { timeout: 90_000 }).toBe('activated');
 }
 
+/** A waiting worker takes over once the old one is idle, which under a debugger can take 5 minutes. */
+async function stopReplacedWorker(page: Page) {
+  const hasWaitingWorker = await page.evaluate(async () =>
+    Boolean((await navigator.serviceWorker.getRegistration())?.waiting),
+  );
+  if (!hasWaitingWorker) return;
+  const session = await page.context().newCDPSession(page);
+  await session.send('ServiceWorker.enable');
+  await session.send('ServiceWorker.stopAllWorkers');
+}
+
 /** Deploys the new release, and then returns to the tab. */
 async function deployNewRelease(page: Page, faultProxy: FaultProxy) {
   faultProxy.setSiteHandler(serveNewRelease);
   // Repeated, because the browser merges an update check into one that is already running.
   await expect(async () => {
+    await stopReplacedWorker(page);
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(getUpdateBanner(page)).toBeVisible({ timeout: 5000 });
   }).toPass();

@@ -6,10 +6,27 @@ import type { Page } from 'puppeteer-core';
 import { expect, onTestFinished, test } from 'vitest';
 import { connectAdmin, createMember, PASSWORD } from '../../dev/seed/admin';
 import { portsFor } from '../../dev/stack';
-import { ACHIEVEMENTS, CUSTOM_SUMMARY, EXPECTED_CV_TEXT, EXPECTED_REQUIREMENTS, POSTING } from '../fixtures/mainPath';
+import {
+  ACHIEVEMENTS,
+  CUSTOM_SUMMARY,
+  EXPECTED_CV_TEXT,
+  EXPECTED_REQUIREMENTS,
+  POSTING,
+} from '../fixtures/mainPath';
 import { readDocx, readPdf, wordsOf } from '../support/readBack';
 import { launchFirefox } from './launchFirefox';
-import { enterText, expectText, expectValue, getButton, getByRole, getField, getPanelSelector, openPage, press, retryUntilPassing } from './userActions';
+import {
+  enterText,
+  expectText,
+  expectValue,
+  getButton,
+  getByRole,
+  getField,
+  getPanelSelector,
+  openPage,
+  press,
+  retryUntilPassing,
+} from './userActions';
 
 const getTab = (name: string) => getByRole('link', name, '[role="navigation"]');
 

@@ -75,7 +75,8 @@ export async function press(page: Page, control: Control) {
   await retryUntilPassing(() => page.evaluate(operateControl, control, 'click' as const));
 }
 
-const readValue = (page: Page, field: Control) => page.evaluate(operateControl, field, 'read' as const);
+const readValue = (page: Page, field: Control) =>
+  page.evaluate(operateControl, field, 'read' as const);
 
 /** Replaces the field's text by key presses. It starts again if the focus moves meanwhile. */
 export async function enterText(page: Page, field: Control, value: string) {

@@ -6,7 +6,13 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 vi.mock('expo', () => ({ reloadAppAsync: vi.fn() }));
 
-const STORED_WRITE = { id: 'write', sequence: 1, changes: [], isOverdue: false, isMemoryOnly: false };
+const STORED_WRITE = {
+  id: 'write',
+  sequence: 1,
+  changes: [],
+  isOverdue: false,
+  isMemoryOnly: false,
+};
 
 beforeEach(() => {
   vi.clearAllMocks();
