@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { loadMemberApp } from './loadMemberApp';
 import { routes } from './routes';
 import { provideBackend, type Backend } from './services/firebase/backend';
 import { useSessionStore } from './store/sessionStore';
@@ -15,6 +16,6 @@ function Root(): ReactNode {
 /** What every entry point calls, with the Firebase services that it has connected. */
 export function startApp(backend: Backend): void {
   provideBackend(backend);
-  void startSession();
+  void startSession(loadMemberApp);
   registerRootComponent(Root);
 }

@@ -1,1 +1,3 @@
-export { UnknownPage as default } from '../../src/components/shell/UnknownPage';
+import { createLazyRoute } from '../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('UnknownPage');

@@ -1,1 +1,3 @@
-export { MemberShell as default } from '../../src/components/shell/MemberShell';
+import { createLazyRoute } from '../../src/components/shell/createLazyRoute';
+
+export default createLazyRoute('MemberShell');

@@ -5,7 +5,8 @@ export type SessionState =
   /** `verifying`: the password was right, and the account record is being looked up. */
   | { phase: 'starting' | 'verifying'; userId?: undefined; problem?: undefined }
   | { phase: 'visitor'; userId?: undefined; problem?: SignInProblem }
-  | { phase: 'member'; userId: string; problem?: undefined };
+  /** `hasLoadFailed`: the code of the signed-in screens has not been downloaded yet. */
+  | { phase: 'member'; userId: string; problem?: undefined; hasLoadFailed?: boolean };
 
 export const useSessionStore = create<SessionState>(() => ({ phase: 'starting' }));
 

@@ -7,11 +7,10 @@ import {
   SIGN_OUT_CAUSES,
   type SignInProblem,
 } from '../domain/auth/signInProblems';
-import { collections, getCollectionKey } from '../domain/records/collections';
 import { eraseCachedFiles } from '../services/files/exportFile';
 import { callServer } from '../services/firebase/callServer';
-import { createDatabase } from '../services/firebase/database';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
+import { loadFirestoreRequests } from '../services/firebase/loadFirestoreRequests';
 import {
   findStoredUserIds,
   getKeyPrefix,
@@ -21,44 +20,56 @@ import {
   writeRow,
 } from '../services/storage/deviceRows';
 import { clearFeedback } from '../store/feedbackStore';
-import { useRecordsStore } from '../store/recordsStore';
 import { getUserId, setSession, useSessionStore } from '../store/sessionStore';
 import { accountStatusSchema } from '../types/account.types';
-import { startEngine, stopEngine } from './currentEngine';
+import type { MemberSync } from './memberSync';
 import { loadPreferences } from './preferences';
 
 /** Who was last signed in. Firebase asks the network before it says, and the cache need not wait. */
 const MEMBER_KEY = 'meritfolio:member';
+const LOAD_RETRY_DELAY_MS = 2000;
 
-let stopWatchingAccount: (() => void) | undefined;
+/** Set by `startSession`. It also loads the signed-in screens. */
+let loadMemberSync: () => Promise<MemberSync>;
+let memberSync: MemberSync | undefined;
 /** The user whose account this device has asked the server to delete. */
 let deletingUserId: string | undefined;
 
+/** Downloads, in parallel, the code that the first list needs. A failed download is repeated on use. */
+export function prefetchMemberCode(): void {
+  void Promise.allSettled([loadMemberSync(), loadFirestoreRequests()]);
+}
+
+/** A download that fails must not end the sign-in, so it is repeated until it succeeds. */
+async function loadMemberSyncWithRetry(userId: string): Promise<MemberSync> {
+  for (;;) {
+    try {
+      return await loadMemberSync();
+    } catch {
+      setSession({ phase: 'member', userId, hasLoadFailed: true });
+      await new Promise((resolve) => setTimeout(resolve, LOAD_RETRY_DELAY_MS));
+    }
+  }
+}
+
 async function openSession(userId: string): Promise<void> {
-  const [engine] = await Promise.all([
-    startEngine(userId),
+  const handleAccountDeleted = (): void =>
+    void signOut(userId === deletingUserId ? ACCOUNT_DELETED : SIGN_OUT_CAUSES.deleted);
+  memberSync = await loadMemberSyncWithRetry(userId);
+  await Promise.all([
+    memberSync.startSync(userId, handleAccountDeleted),
     writeRow(AsyncStorage, MEMBER_KEY, userId),
   ]);
   setSession({ phase: 'member', userId });
-  const account = collections.account(userId);
-  engine.subscriptions.subscribe(collections.applications);
-  engine.subscriptions.subscribe(account);
-  stopWatchingAccount = useRecordsStore.subscribe(({ [getCollectionKey(account)]: state }) => {
-    // Only the server, never the cache, can say that the account is gone.
-    if (state?.isLive && state.records?.length === 0 && !state.problems?.[userId]) {
-      void signOut(userId === deletingUserId ? ACCOUNT_DELETED : SIGN_OUT_CAUSES.deleted);
-    }
-  });
 }
 
 /** Drafts and waiting writes stay: a sign-in that merely expired must not cost the user their text. */
 async function closeSession(problem?: SignInProblem): Promise<void> {
   const userId = getUserId();
-  stopWatchingAccount?.();
   clearFeedback();
   setSession({ phase: 'visitor', problem });
   if (!userId) return;
-  await stopEngine();
+  await memberSync?.stopSync();
   await Promise.allSettled([
     writeRow(AsyncStorage, MEMBER_KEY, undefined),
     removeRows(AsyncStorage, getKeyPrefix(userId, 'cache')),
@@ -113,10 +124,10 @@ async function handleRemoteSignOut(userId: string): Promise<void> {
 // Anyone with the API key can make a sign-in. Only the server makes an account record.
 async function verifyAccount(userId: string): Promise<void> {
   setSession({ phase: 'verifying' });
-  const problem = await createDatabase(userId)
-    .readDocument({ path: collections.account(userId).path, id: userId })
+  const problem = await loadMemberSync()
+    .then(({ hasAccount }) => hasAccount(userId))
     .then(
-      (account) => (account ? undefined : NO_ACCOUNT),
+      (hasAccount) => (hasAccount ? undefined : NO_ACCOUNT),
       () => NO_CONNECTION,
     );
   await (problem ? signOut(problem) : openSession(userId));
@@ -130,7 +141,8 @@ async function handleAuthChange(signedInUserId: string | undefined): Promise<voi
   await verifyAccount(signedInUserId);
 }
 
-export async function startSession(): Promise<void> {
+export async function startSession(loadMemberApp: () => Promise<MemberSync>): Promise<void> {
+  loadMemberSync = loadMemberApp;
   const [lastUserId] = await Promise.all([
     readRow(AsyncStorage, MEMBER_KEY, v.string()),
     loadPreferences(),

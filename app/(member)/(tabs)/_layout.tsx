@@ -1,1 +1,3 @@
-export { MainTabs as default } from '@/components/shell/MainTabs';
+import { createLazyRoute } from '@/components/shell/createLazyRoute';
+
+export default createLazyRoute('MainTabs');

@@ -9,7 +9,7 @@ import { Notice } from '../display/Notice';
 import { PasswordResetDialog } from './PasswordResetDialog';
 
 export function SignInForm(): ReactElement {
-  const { form, submit, busy, problem } = useSignIn();
+  const { form, submit, prefetchApp, busy, problem } = useSignIn();
   const [resetting, setResetting] = useState(false);
   return (
     <>
@@ -19,6 +19,7 @@ export function SignInForm(): ReactElement {
         label="E-mail"
         {...KEYBOARDS.email}
         autoComplete="username"
+        onFocus={prefetchApp}
         {...getNextFieldProps(form, 'password')}
       />
       <PasswordField
@@ -26,6 +27,7 @@ export function SignInForm(): ReactElement {
         name="password"
         label="Password"
         enterKeyHint="go"
+        onFocus={prefetchApp}
         onSubmitEditing={submit}
       />
       {problem && (

@@ -1,28 +1,21 @@
-import type { ComponentType, ReactElement } from 'react';
-import { useLazyModule } from '../../hooks/useLazyModule';
-import { Loaded } from '../display/Loaded';
-import { Screen } from '../layout/Screen';
-import { Spinner } from '../display/Spinner';
+import type { ComponentType, ReactNode } from 'react';
+import { useSession } from '../../hooks/useSession';
 import type { LazyScreens } from './lazyScreens';
+import { LoadFailureScreen } from './LoadFailureScreen';
 
-async function importScreens(): Promise<LazyScreens> {
-  const { LAZY_SCREENS } = await import('./lazyScreens');
-  return LAZY_SCREENS;
+let lazyScreens: LazyScreens | undefined;
+
+/** Call before the session opens. */
+export function provideLazyScreens(screens: LazyScreens): void {
+  lazyScreens = screens;
 }
 
-/** Creates a route whose screen is not part of the first load. */
+/** Creates a signed-in route, whose screen is not part of the first load. */
 export function createLazyRoute(screenName: keyof LazyScreens): ComponentType {
-  return function LazyRoute(): ReactElement {
-    const screens = useLazyModule(importScreens);
-    if (screens.state === 'loading') return <Spinner />;
-    if (screens.state === 'ready') {
-      const LoadedScreen = screens.value[screenName];
-      return <LoadedScreen />;
-    }
-    return (
-      <Screen title="Meritfolio">
-        <Loaded from={screens}>{() => null}</Loaded>
-      </Screen>
-    );
+  return function LazyRoute(): ReactNode {
+    const session = useSession();
+    if (session.phase === 'member' && session.hasLoadFailed) return <LoadFailureScreen />;
+    const LoadedScreen = lazyScreens?.[screenName];
+    return LoadedScreen && <LoadedScreen />;
   };
 }

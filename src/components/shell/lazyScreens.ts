@@ -1,5 +1,4 @@
-// Every screen that needs a signed-in user, as one chunk. Expo moves any module that
-// two lazy chunks share into the first load, so one chunk per route would enlarge it.
+// Every screen and layout that needs a signed-in user.
 import { AccountScreen } from '../account/AccountScreen';
 import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
@@ -34,6 +33,9 @@ import { SentCopyScreen } from '../sent/SentCopyScreen';
 import { ReviewScreen } from '../tailoring/ReviewScreen';
 import { TailorSetupScreen } from '../tailoring/TailorSetupScreen';
 import { UnsavedScreen } from '../unsaved/UnsavedScreen';
+import { MainTabs } from './MainTabs';
+import { MemberShell } from './MemberShell';
+import { UnknownPage } from './UnknownPage';
 
 export const LAZY_SCREENS = {
   AccountScreen,
@@ -57,6 +59,8 @@ export const LAZY_SCREENS = {
   InterviewNotesScreen,
   LetterReviewScreen,
   LetterScreen,
+  MainTabs,
+  MemberShell,
   NewCvScreen,
   NewEvidenceScreen,
   OffersScreen,
@@ -69,6 +73,7 @@ export const LAZY_SCREENS = {
   TailorSetupScreen,
   TrackerScreen,
   VersionScreen,
+  UnknownPage,
   UnsavedScreen,
 };
 

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getSignInProblem, type SignInProblem } from '../../domain/auth/signInProblems';
 import { beginSignIn } from '../../services/firebase/identity';
+import { prefetchMemberCode } from '../../sync/session';
 import { credentialsSchema, type Credentials } from '../../types/credentials.types';
 import { useSession } from '../useSession';
 
 interface SignIn {
   form: UseFormReturn<Credentials>;
   submit: () => void;
+  /** Call when the user starts on the form. */
+  prefetchApp: () => void;
   busy: boolean;
   problem?: SignInProblem;
 }
@@ -24,6 +27,8 @@ export function useSignIn(): SignIn {
 
   const signIn = form.handleSubmit(async ({ email, password }) => {
     setRefusal(undefined);
+    // A password manager can fill the form without focusing it.
+    prefetchMemberCode();
     await beginSignIn(email, password).catch((error: unknown) =>
       setRefusal(getSignInProblem(error)),
     );
@@ -32,6 +37,7 @@ export function useSignIn(): SignIn {
   return {
     form,
     submit: () => void signIn(),
+    prefetchApp: prefetchMemberCode,
     busy,
     problem: busy ? undefined : (refusal ?? session.problem),
   };

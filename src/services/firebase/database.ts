@@ -2,6 +2,7 @@
 import { getCollectionPath } from '../../domain/records/collections';
 import type { Database } from '../../types/database.types';
 import { callServer } from './callServer';
+import { loadFirestoreRequests } from './loadFirestoreRequests';
 
 /** Undefined until the listeners' SDK has loaded. */
 let closeLoadedStream: (() => void) | undefined;
@@ -14,11 +15,11 @@ export function createDatabase(userId: string): Database {
 
   return {
     readDocument: async (address) =>
-      (await import('./firestoreRequests')).readDocument(resolvePath(address)),
+      (await loadFirestoreRequests()).readDocument(resolvePath(address)),
     readPage: async (request) =>
-      (await import('./firestoreRequests')).readPage(resolvePath(request)),
+      (await loadFirestoreRequests()).readPage(resolvePath(request)),
     commitWrites: async (writes) =>
-      (await import('./firestoreRequests')).commitWrites(writes.map(resolvePath)),
+      (await loadFirestoreRequests()).commitWrites(writes.map(resolvePath)),
     upgradeAccount: async () => void (await callServer('upgradeAccount', {})),
     closeStream: () => closeLoadedStream?.(),
 

@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { loadMemberApp } from '@/loadMemberApp';
 import { provideBackend } from '@/services/firebase/backend';
 import { useFeedbackStore } from '@/store/feedbackStore';
 import { setSession } from '@/store/sessionStore';
@@ -44,7 +45,7 @@ export async function openApp(
     ...records,
   ]);
   setSignedIn(signedIn ? MEMBER.userId : undefined);
-  await startSession();
+  await startSession(loadMemberApp);
   await advanceTime(0);
   const app = renderRouter('./app', { initialUrl: path });
   await advanceTime();
@@ -65,7 +66,7 @@ export async function restartInAirplaneMode(path: string) {
   await stopEngine();
   setSession({ phase: 'starting' });
   link.setFault('refuse');
-  await startSession();
+  await startSession(loadMemberApp);
   renderRouter('./app', { initialUrl: path });
   await setAirplaneMode(true);
 }

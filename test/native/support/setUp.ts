@@ -42,6 +42,7 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
 
 // The browser tests run these against the emulators.
 jest.mock('@/services/firebase/database', () => jest.requireActual('./fakeDatabase'));
+jest.mock('@/services/firebase/firestoreRequests', () => ({}));
 jest.mock('@/services/firebase/identity', () => jest.requireActual('./fakeIdentity'));
 jest.mock('@/services/firebase/callServer', () => ({ callServer: jest.fn() }));
 jest.mock('@/services/account/passwords', () => ({ reauthenticateUser: jest.fn() }));

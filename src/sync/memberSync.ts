@@ -1,0 +1,43 @@
+// The part of the session that needs the sync engine, and so loads with the signed-in screens.
+import { collections, getCollectionKey } from '../domain/records/collections';
+import { createDatabase } from '../services/firebase/database';
+import { useRecordsStore } from '../store/recordsStore';
+import { startEngine, stopEngine } from './currentEngine';
+
+let unsubscribers: (() => void)[] = [];
+
+async function hasAccount(userId: string): Promise<boolean> {
+  const address = { path: collections.account(userId).path, id: userId };
+  return (await createDatabase(userId).readDocument(address)) !== undefined;
+}
+
+async function startSync(userId: string, onAccountDeleted: () => void): Promise<void> {
+  const { subscriptions } = await startEngine(userId);
+  const account = collections.account(userId);
+
+  // The first listener loads the full Firestore SDK, which would compete with the list's download.
+  const stopWatchingList = useRecordsStore.subscribe((statesByKey) => {
+    const state = statesByKey[getCollectionKey(collections.applications)];
+    if (!state?.records && !state?.hasFailed) return;
+    stopWatchingList();
+    subscriptions.subscribe(account);
+  });
+  const stopWatchingAccount = useRecordsStore.subscribe((statesByKey) => {
+    const state = statesByKey[getCollectionKey(account)];
+    // Only the server, never the cache, can say that the account is gone.
+    if (state?.isLive && state.records?.length === 0 && !state.problems?.[userId])
+      onAccountDeleted();
+  });
+  unsubscribers = [stopWatchingList, stopWatchingAccount];
+  subscriptions.subscribe(collections.applications);
+}
+
+/** Resolves once nothing more will be written to the device. */
+function stopSync(): Promise<void> {
+  for (const unsubscribe of unsubscribers) unsubscribe();
+  return stopEngine();
+}
+
+export const memberSync = { hasAccount, startSync, stopSync };
+
+export type MemberSync = typeof memberSync;
