@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import { backupIn } from '../../src/domain/backup/backupIn';
+import { findBackup } from '../../src/domain/backup/findBackup';
+import { decodeJsonFiles } from '../../src/domain/importing/files/decodeJsonFiles';
 import type { BackupReading } from '../../src/domain/backup/readBackup';
 import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../src/domain/evidence/describe';
 import { LINKEDIN_MEMBER } from '../../src/domain/importing/career/linkedin/linkedinTables';
@@ -73,7 +74,7 @@ function flattenBackup({
 
 /** Runs the importers of both screens, because LinkedIn's ZIP holds data for each. */
 async function runImporters(file: PickedFile): Promise<ImportResult[]> {
-  const backup = backupIn([file]);
+  const backup = findBackup(decodeJsonFiles([file]));
   if (backup) return [flattenBackup(backup)];
 
   const career = importCareer(file);

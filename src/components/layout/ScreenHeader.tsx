@@ -16,7 +16,7 @@ interface Props {
   subtitle?: string;
   back?: Href;
   actions?: ReactNode;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A large title on a tab; a raised bar with Back on any other screen. */

@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 import { fold } from '../../utils/text';
 import { findFigures, type Figure } from '../figures/findFigures';
 import { getFigureKey } from './quotedFigures';

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { findBackup } from '../../domain/backup/findBackup';
 import type { BackupReading } from '../../domain/backup/readBackup';
 import type { Career } from '../../domain/importing/career/career';
 import {
@@ -44,7 +45,7 @@ export function useCareerSource(stored: StoredCareer): CareerSource {
   });
 
   const source = useImportSource<ParseResult>(async (files, readers) => {
-    const backup = readers.backupIn(files);
+    const backup = findBackup(readers.decodeJsonFiles(files));
     if (backup) return { backup };
     const fileNames = files.map(({ name }) => name).join(', ');
     return createResult(fileNames, await readers.readCareerFiles(files));

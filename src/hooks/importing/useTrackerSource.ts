@@ -1,3 +1,4 @@
+import { findBackup } from '../../domain/backup/findBackup';
 import type { BackupReading } from '../../domain/backup/readBackup';
 import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
 import { useIncomingShare } from '../sharing/useIncomingShare';
@@ -9,7 +10,7 @@ type TrackerSource =
 /** Reads the chosen files as the app's own JSON download if they are one, and otherwise as a tracker. */
 export function useTrackerSource(): ImportSource<TrackerSource> {
   const source = useImportSource<TrackerSource>((files, readers) => {
-    const reading = readers.backupIn(files);
+    const reading = findBackup(readers.decodeJsonFiles(files));
     if (reading) return { kind: 'backup', reading };
     return { kind: 'tracker', tracker: readers.openTracker(files) };
   });

@@ -8,10 +8,9 @@ import { readPdfPages } from './pdfPages';
 import { readWordDocument } from './wordDocument';
 
 export { readAdvert, readAdvertPage } from '../../domain/adverts/readAdvert';
-export { formatApplicationsCsv } from '../../domain/backup/applicationsCsv';
-export { backupIn } from '../../domain/backup/backupIn';
 export { formatCsv } from '../../domain/backup/formatCsv';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';
+export { decodeJsonFiles } from '../../domain/importing/files/decodeJsonFiles';
 export { openTracker } from '../../domain/importing/tracker/openTracker';
 export { prefetchPdfLibrary } from './pdfLibrary';
 
