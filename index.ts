@@ -4,4 +4,4 @@ import { getFunctionsRegion } from './src/config/functionsRegion';
 import { connectFirebase } from './src/services/firebase/backend';
 import { startApp } from './src/startApp';
 
-startApp({ ...connectFirebase(firebaseOptions, getFunctionsRegion()), logError: console.warn });
+startApp({ ...connectFirebase(firebaseOptions), functionsRegionOrUrl: getFunctionsRegion(), logError: console.warn });

@@ -2,7 +2,6 @@
 import '@expo/metro-runtime';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { connectFirebase } from '../src/services/firebase/backend';
 import { startApp } from '../src/startApp';
@@ -17,10 +16,10 @@ const ports = portsFor(Number(served.port));
 
 const backend = connectFirebase({ apiKey: API_KEY, projectId: PROJECT_ID });
 connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-connectFunctionsEmulator(backend.functions, host, ports.functions);
 
 startApp({
   ...backend,
   logError: console.warn,
+  functionsRegionOrUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`,
   firestoreSettings: { host: `${host}:${ports.firestore}`, ssl: false },
 });

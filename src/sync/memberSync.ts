@@ -1,7 +1,10 @@
-// The part of the session that needs the sync engine, and so loads with the signed-in screens.
+// The part of the session that needs the engine or the server, which the first load lacks.
+import * as v from 'valibot';
 import { collections, getCollectionKey } from '../domain/records/collections';
+import { callServer } from '../services/firebase/callServer';
 import { createDatabase } from '../services/firebase/database';
 import { useRecordsStore } from '../store/recordsStore';
+import { accountStatusSchema, type AccountStatus } from '../types/account.types';
 import { startEngine, stopEngine } from './currentEngine';
 
 let unsubscribers: (() => void)[] = [];
@@ -9,6 +12,14 @@ let unsubscribers: (() => void)[] = [];
 async function hasAccount(userId: string): Promise<boolean> {
   const address = { path: collections.account(userId).path, id: userId };
   return (await createDatabase(userId).readDocument(address)) !== undefined;
+}
+
+async function readAccountStatus(userId: string): Promise<AccountStatus> {
+  return v.parse(accountStatusSchema, await callServer('getAccountStatus', { userId }));
+}
+
+async function requestAccountDeletion(): Promise<void> {
+  await callServer('deleteAccount', {});
 }
 
 async function startSync(userId: string, onAccountDeleted: () => void): Promise<void> {
@@ -38,6 +49,6 @@ function stopSync(): Promise<void> {
   return stopEngine();
 }
 
-export const memberSync = { hasAccount, startSync, stopSync };
+export const memberSync = { hasAccount, readAccountStatus, requestAccountDeletion, startSync, stopSync };
 
 export type MemberSync = typeof memberSync;

@@ -8,7 +8,6 @@ import {
   type SignInProblem,
 } from '../domain/auth/signInProblems';
 import { eraseCachedFiles } from '../services/files/exportFile';
-import { callServer } from '../services/firebase/callServer';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
 import { loadFirestoreRequests } from '../services/firebase/loadFirestoreRequests';
 import {
@@ -21,7 +20,6 @@ import {
 } from '../services/storage/deviceRows';
 import { clearFeedback } from '../store/feedbackStore';
 import { getUserId, setSession, useSessionStore } from '../store/sessionStore';
-import { accountStatusSchema } from '../types/account.types';
 import type { MemberSync } from './memberSync';
 import { loadPreferences } from './preferences';
 
@@ -94,7 +92,7 @@ export async function signOut(problem?: SignInProblem): Promise<void> {
  */
 export async function deleteAccount(): Promise<void> {
   deletingUserId = getUserId();
-  await callServer('deleteAccount', {});
+  await (await loadMemberSync()).requestAccountDeletion();
   if (getUserId() === deletingUserId) await signOut(ACCOUNT_DELETED);
 }
 
@@ -103,10 +101,12 @@ export async function deleteAccount(): Promise<void> {
  * is disabled or deleted is erased.
  */
 async function checkSignedOutAccount(userId: string): Promise<SignInProblem> {
-  const response = await callServer('getAccountStatus', { userId }).catch(() => undefined);
-  if (!v.is(accountStatusSchema, response)) return SIGN_OUT_CAUSES.unknown;
-  if (response !== 'active') await removeRows(AsyncStorage, getUserPrefix(userId));
-  return SIGN_OUT_CAUSES[response];
+  const status = await loadMemberSync()
+    .then(({ readAccountStatus }) => readAccountStatus(userId))
+    .catch(() => undefined);
+  if (!status) return SIGN_OUT_CAUSES.unknown;
+  if (status !== 'active') await removeRows(AsyncStorage, getUserPrefix(userId));
+  return SIGN_OUT_CAUSES[status];
 }
 
 async function handleRemoteSignOut(userId: string): Promise<void> {

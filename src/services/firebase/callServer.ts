@@ -1,4 +1,4 @@
-import { httpsCallable } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 import { backend } from './backend';
 
 /** Calls a Cloud Function as the signed-in user. It rejects with a `functions/…` code. */
@@ -7,6 +7,7 @@ export async function callServer(
   request: unknown,
   timeout = 60_000,
 ): Promise<unknown> {
-  const { data } = await httpsCallable(backend().functions, name, { timeout })(request);
+  const functions = getFunctions(backend().app, backend().functionsRegionOrUrl);
+  const { data } = await httpsCallable(functions, name, { timeout })(request);
   return data;
 }

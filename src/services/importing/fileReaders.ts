@@ -8,6 +8,7 @@ import { readPdfPages } from './pdfPages';
 import { readWordDocument } from './wordDocument';
 
 export { readAdvert, readAdvertPage } from '../../domain/adverts/readAdvert';
+export { formatApplicationsCsv } from '../../domain/backup/applicationsCsv';
 export { formatCsv } from '../../domain/backup/formatCsv';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';
 export { decodeJsonFiles } from '../../domain/importing/files/decodeJsonFiles';
