@@ -7,6 +7,7 @@ import {
   type StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
+import { prefetchPdfLibrary } from '../../services/importing/pdfLibrary';
 import { useIncomingShare } from '../sharing/useIncomingShare';
 import { readImportDraft, type CareerImportDraft } from '../../sync/careerImportDraft';
 import { useImportSource, type ImportSource } from './useImportSource';
@@ -35,9 +36,7 @@ export function useCareerSource(stored: StoredCareer): CareerSource {
 
   useEffect(() => {
     // Reading a file repeats a failed load, and reports it.
-    loadFileReaders()
-      .then((readers) => readers.prefetchPdfLibrary())
-      .catch(() => undefined);
+    void Promise.allSettled([loadFileReaders(), prefetchPdfLibrary()]);
   }, []);
 
   const createResult = (sourceName: string, career: Career): ParseResult => ({

@@ -13,7 +13,6 @@ export { formatCsv } from '../../domain/backup/formatCsv';
 export { readPastedCareer } from '../../domain/importing/career/readCareer';
 export { decodeJsonFiles } from '../../domain/importing/files/decodeJsonFiles';
 export { openTracker } from '../../domain/importing/tracker/openTracker';
-export { prefetchPdfLibrary } from './pdfLibrary';
 
 export function readCareerFiles(files: readonly PickedFile[]): Promise<Career> {
   return readCareer(files, {
