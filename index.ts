@@ -4,4 +4,8 @@ import { getFunctionsRegion } from './src/config/functionsRegion';
 import { connectFirebase } from './src/services/firebase/backend';
 import { startApp } from './src/startApp';
 
-startApp({ ...connectFirebase(firebaseOptions), functionsRegionOrUrl: getFunctionsRegion(), logError: console.warn });
+startApp({
+  ...connectFirebase(firebaseOptions),
+  functionsRegionOrUrl: getFunctionsRegion(),
+  logError: console.warn,
+});

@@ -49,6 +49,12 @@ function stopSync(): Promise<void> {
   return stopEngine();
 }
 
-export const memberSync = { hasAccount, readAccountStatus, requestAccountDeletion, startSync, stopSync };
+export const memberSync = {
+  hasAccount,
+  readAccountStatus,
+  requestAccountDeletion,
+  startSync,
+  stopSync,
+};
 
 export type MemberSync = typeof memberSync;

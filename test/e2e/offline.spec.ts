@@ -103,7 +103,10 @@ test('saving works when device storage is full', async ({ page, member }) => {
   await expect(text(page, 'Archivist').first()).toBeVisible();
 });
 
-test('an app whose code did not load says so, and opens once it has loaded', async ({ page, member }) => {
+test('an app whose code did not load says so, and opens once it has loaded', async ({
+  page,
+  member,
+}) => {
   await page.route(/memberApp/, (route) => route.abort());
   await member.open('/evidence');
   await expect(text(page, 'Meritfolio could not be loaded')).toBeVisible();

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import { expect, test } from 'vitest';
-import firstLoadPaths from '../../assets/icons/firstLoadPaths.json';
-import iconPaths from '../../assets/icons/paths.json';
+import firstLoadPaths from '~/assets/icons/firstLoadPaths.json';
+import iconPaths from '~/assets/icons/paths.json';
 
 const routeFiles = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .filter((fileName) => fileName.endsWith('.tsx'))

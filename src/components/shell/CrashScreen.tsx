@@ -17,19 +17,20 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   // This is part of the first load, which `Screen` would enlarge.
   return (
     <View role="main" style={arrange.fill}>
-<ScreenHeader title={TITLE} back="/applications" />
-<Scroller contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title="This screen could not be shown"
-        message="Your saved work is safe, and so is anything that you had typed."
-      >
-        <Button mode="contained" onPress={() => void retry()}>
-          Try again
-        </Button>
-        <Button onPress={() => void reloadApp()}>Restart Meritfolio</Button>
-      </EmptyState>
-    </Scroller></View>
+      <ScreenHeader title={TITLE} back="/applications" />
+      <Scroller contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="This screen could not be shown"
+          message="Your saved work is safe, and so is anything that you had typed."
+        >
+          <Button mode="contained" onPress={() => void retry()}>
+            Try again
+          </Button>
+          <Button onPress={() => void reloadApp()}>Restart Meritfolio</Button>
+        </EmptyState>
+      </Scroller>
+    </View>
   );
 }
 

@@ -2,7 +2,7 @@
 import type { Application, StatusEvent } from '../../types/application.types';
 import { formatDay } from '../../utils/days';
 import { STATUS_LABELS } from './statuses';
-import { sortByRecording } from './timeline';
+import { sortByRecording } from './sortByRecording';
 
 function describeEvent({ to, date }: Pick<StatusEvent, 'to' | 'date'>): string {
   return `${STATUS_LABELS[to]} on ${formatDay(date)}`;

@@ -1,7 +1,7 @@
 import type { Status, StatusEvent } from '../../types/application.types';
 import { compareText } from '../../utils/text';
-import { rankOf } from './stages';
 import { formatStatus } from './statuses';
+import { sortByRecording } from './sortByRecording';
 import { moveKind } from './statusMoves';
 
 export interface TimelineEntry {
@@ -11,19 +11,6 @@ export interface TimelineEntry {
   note?: string;
   /** The move chosen last, which need not be the one dated last. */
   isCurrent: boolean;
-}
-
-/** `at` comes from a device's clock, which may be wrong, so each move follows the one that it continues. */
-export function sortByRecording(events: readonly StatusEvent[]): StatusEvent[] {
-  const remaining = [...events].sort(
-    (a, b) => compareText(a.at, b.at) || rankOf(a.to) - rankOf(b.to),
-  );
-  const sorted: StatusEvent[] = [];
-  while (remaining.length > 0) {
-    const index = remaining.findIndex(({ from }) => from === sorted.at(-1)?.to);
-    sorted.push(...remaining.splice(Math.max(index, 0), 1));
-  }
-  return sorted;
 }
 
 /** Returns the move that gave the application its `status`. */

@@ -12,7 +12,8 @@ import {
   type Progress,
   type StatusMove,
 } from './statusMoves';
-import { findCurrentEvent, sortByRecording } from './timeline';
+import { findCurrentEvent } from './timeline';
+import { sortByRecording } from './sortByRecording';
 
 function replayEvents(start: Progress, events: readonly StatusEvent[]): Progress {
   return sortByRecording(events).reduce(applyMove, start);

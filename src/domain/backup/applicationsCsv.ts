@@ -2,7 +2,7 @@ import { dayOf } from '../../utils/days';
 import { compareText } from '../../utils/text';
 import { formatTags, PRIORITY_LABELS } from '../applications/labels';
 import { OUTCOME_LABELS, STATUS_LABELS } from '../applications/statuses';
-import { sortByRecording } from '../applications/timeline';
+import { sortByRecording } from '../applications/sortByRecording';
 import { getBody } from '../lines/lineText';
 import type { ApplicationFile } from './backup';
 import { CSV_COLUMNS } from './csvColumns';

@@ -16,8 +16,7 @@ export function createDatabase(userId: string): Database {
   return {
     readDocument: async (address) =>
       (await loadFirestoreRequests()).readDocument(resolvePath(address)),
-    readPage: async (request) =>
-      (await loadFirestoreRequests()).readPage(resolvePath(request)),
+    readPage: async (request) => (await loadFirestoreRequests()).readPage(resolvePath(request)),
     commitWrites: async (writes) =>
       (await loadFirestoreRequests()).commitWrites(writes.map(resolvePath)),
     upgradeAccount: async () => void (await callServer('upgradeAccount', {})),
