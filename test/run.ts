@@ -1,7 +1,7 @@
 // `npm test` runs every suite that needs no Firefox, and `npm test -- all` runs that one too.
 // `npm test -- SUITE ARGS…` runs one, and hands ARGS to its runner.
 import { run, runScript } from '../dev/launch/processes';
-import { builtStack } from '../dev/launch/site';
+import { connectToStack } from '../dev/launch/site';
 import { TEST_SITE_PORT } from '../dev/stack';
 
 const SUITES = [
@@ -28,7 +28,7 @@ runScript(async () => {
 
   const failed = [];
   for (const { name, command, needsServers } of chosen) {
-    if (needsServers) await builtStack('test', TEST_SITE_PORT);
+    if (needsServers) await connectToStack('test', TEST_SITE_PORT);
     console.log(`\n── ${name} ──`);
     const [runner, ...args] = command.split(' ');
     await run(runner, [...args, ...extra]).catch(() => failed.push(name));

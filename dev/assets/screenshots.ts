@@ -5,7 +5,7 @@ import { chromiumOptions } from '../browser/chromium';
 import { rememberSignIn } from '../browser/signIn';
 import { ROOT } from '../launch/paths';
 import { runScript } from '../launch/processes';
-import { builtStack } from '../launch/site';
+import { connectToStack } from '../launch/site';
 import { createMember, writeAsServer } from '../seed/admin';
 import { buildAnalystChangesWithRun } from '../seed/analystRecords';
 import { BENCH_SITE_PORT } from '../stack';
@@ -32,7 +32,7 @@ async function scrollToTop(content: Locator): Promise<void> {
 }
 
 runScript(async () => {
-  const baseURL = await builtStack('bench', BENCH_SITE_PORT);
+  const baseURL = await connectToStack('bench', BENCH_SITE_PORT);
   const email = `${crypto.randomUUID()}@example.test`;
   await writeAsServer(await createMember({ email, aiConsent: true }), buildAnalystChangesWithRun());
 

@@ -27,7 +27,7 @@ async function buildSite(name: string): Promise<string> {
  * Gives the address of a production-mode site on fresh emulators, for the tests, the benchmark and
  * the screenshots. With SITE_URL set, they use the stack that is already running there.
  */
-export async function builtStack(name: string, sitePort: number): Promise<string> {
+export async function connectToStack(name: string, sitePort: number): Promise<string> {
   process.env.SITE_URL ??= await startStack(name, sitePort);
   connectAdmin(portsFor(Number(new URL(process.env.SITE_URL).port)));
   return process.env.SITE_URL;

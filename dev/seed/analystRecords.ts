@@ -1,10 +1,10 @@
 // Builds the sample records with the app's own domain functions, so they match what users store.
 import * as v from 'valibot';
-import { newApplicationChanges } from '../../src/domain/applications/newApplication';
+import { buildNewApplicationChanges } from '../../src/domain/applications/newApplication';
 import { buildMoveChanges } from '../../src/domain/applications/statusMoves';
 import { linkCurrentFigures } from '../../src/domain/corrections/quotedFigures';
 import { buildSections } from '../../src/domain/cv/buildSections';
-import { defaultCvName } from '../../src/domain/cv/names';
+import { getDefaultCvName } from '../../src/domain/cv/names';
 import { mapLines } from '../../src/domain/cv/outline';
 import { indexWordings } from '../../src/domain/cv/wording';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
@@ -32,7 +32,7 @@ function emphasizeSaving(line: Line): Line {
 }
 
 const BASE_CV: Cv = createRecord('base', {
-  name: defaultCvName(ANALYST_PROFILE),
+  name: getDefaultCvName(ANALYST_PROFILE),
   kind: 'base',
   settings: { ...DEFAULT_SETTINGS, design: 'modern', maxPages: 1 },
   sections: mapLines(buildSections(ANALYST_PROFILE, ANALYST_EVIDENCE), emphasizeSaving),
@@ -75,7 +75,7 @@ function buildApplicationChanges({ id, savedDate, moves, ...role }: SampleApplic
     'What we are looking for',
     ...role.requirements.map((requirement) => `- ${requirement}`),
   ].join('\n');
-  const changes = newApplicationChanges(id, {
+  const changes = buildNewApplicationChanges(id, {
     ...role,
     postingText,
     status: 'saved',
@@ -94,7 +94,7 @@ function buildDocumentChanges(application: Application): Change[] {
   const cv: Cv = {
     ...BASE_CV,
     id: `${id}-cv`,
-    name: defaultCvName(ANALYST_PROFILE, application),
+    name: getDefaultCvName(ANALYST_PROFILE, application),
     kind: 'tailored',
     applicationId: id,
     headline: 'Data Analyst: forecasting, SQL and Power BI',

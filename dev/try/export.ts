@@ -1,9 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSections } from '../../src/domain/cv/buildSections';
-import { defaultCvName } from '../../src/domain/cv/names';
+import { getDefaultCvName } from '../../src/domain/cv/names';
 import { DESIGN_TABLE } from '../../src/domain/documents/designs';
-import { datedFileName } from '../../src/domain/documents/fileName';
+import { formatFileName } from '../../src/domain/documents/fileName';
 import { layOut } from '../../src/domain/documents/layOut';
 import { getLengthAdvice } from '../../src/domain/documents/lengthAdvice';
 import { createCvSnapshot } from '../../src/domain/documents/snapshots';
@@ -31,7 +31,7 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
 
   const paths: string[] = [];
   for (const design of DESIGNS) {
-    const name = `${defaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
+    const name = `${getDefaultCvName(profile)} ${DESIGN_TABLE[design].label}`;
     const snapshot = createCvSnapshot(
       { name, settings: { ...settings, design }, sections },
       profile,
@@ -46,7 +46,7 @@ export async function tryExport(file: string, outputDirectory?: string): Promise
     const files = { pdf: await writeWebsitePdf(layout), docx: await writeDocx(layout) };
     mkdirSync(outputDirectory, { recursive: true });
     for (const [extension, bytes] of Object.entries(files)) {
-      const path = join(outputDirectory, datedFileName(name, today(), extension));
+      const path = join(outputDirectory, formatFileName(name, today(), extension));
       writeFileSync(path, bytes);
       paths.push(path);
     }

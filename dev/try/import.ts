@@ -3,7 +3,11 @@ import { basename } from 'node:path';
 import { findBackup } from '../../src/domain/backup/findBackup';
 import { decodeJsonFiles } from '../../src/domain/importing/files/decodeJsonFiles';
 import type { BackupReading } from '../../src/domain/backup/readBackup';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../src/domain/evidence/describe';
+import {
+  getEvidenceSubtitle,
+  getEvidenceTitle,
+  KIND_LABELS,
+} from '../../src/domain/evidence/describe';
 import { LINKEDIN_MEMBER } from '../../src/domain/importing/career/linkedin/linkedinTables';
 import {
   createCareerPreview,
@@ -29,7 +33,7 @@ interface ImportResult {
 }
 
 function describeQuestions({ fields, validationMessage, doubts = [] }: PreviewItem): string[] {
-  const name = evidenceTitle(fields) || evidenceSubtitle(fields);
+  const name = getEvidenceTitle(fields) || getEvidenceSubtitle(fields);
   return [validationMessage ?? [], doubts]
     .flat()
     .map((text) => `${KIND_LABELS[fields.kind].one} “${name}”: ${text}`);

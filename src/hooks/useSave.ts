@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { describeSaveResult } from '../domain/records/syncMessages';
-import { backend } from '../services/firebase/backend';
+import { getBackend } from '../services/firebase/backend';
 import { isOffline } from '../store/connectionStore';
 import { getUserId } from '../store/sessionStore';
 import { saveChanges } from '../sync/writes';
@@ -42,7 +42,7 @@ export function toFailedResult(error: unknown): SaveResult {
   // The domain throws a RangeError, with a message for the user, when a limit is exceeded.
   if (error instanceof RangeError)
     return { status: 'refused', refusal: { reason: 'invalid', message: error.message } };
-  backend().logError('Building the changes of a save failed.', error);
+  getBackend().logError('Building the changes of a save failed.', error);
   return { status: 'refused', refusal: { reason: 'error' } };
 }
 

@@ -2,7 +2,7 @@
 import { buildLinkCvChanges, buildUnlinkCvChanges } from '../domain/applications/cvLinks';
 import {
   buildQueuedMoveChanges,
-  moveKind,
+  getMoveKind,
   type StatusMove,
 } from '../domain/applications/statusMoves';
 import { buildReasonChanges } from '../domain/applications/timelineEdits';
@@ -23,7 +23,10 @@ export async function prepareMoveChanges(
   application: Application,
   move: StatusMove,
 ): Promise<Change[]> {
-  if (moveKind(application, move.to) === 'changeReason' && move.outcome === application.outcome) {
+  if (
+    getMoveKind(application, move.to) === 'changeReason' &&
+    move.outcome === application.outcome
+  ) {
     const events = await readCollection(collections.events(application.id));
     return buildReasonChanges(application, events, move, newId());
   }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { getCollectionKey } from '../domain/records/collections';
 import { watchNetwork } from '../services/device/network';
 import { newId } from '../services/device/newId';
-import { backend } from '../services/firebase/backend';
+import { getBackend } from '../services/firebase/backend';
 import { createDatabase } from '../services/firebase/database';
 import { watchStorage } from '../services/storage/watchStorage';
 import { useConnectionStore } from '../store/connectionStore';
@@ -50,7 +50,7 @@ export async function startEngine(userId: string): Promise<SyncEngine> {
     database: createDatabase(userId),
     storage: AsyncStorage,
     createId: newId,
-    logError: (message, cause) => backend().logError(message, cause),
+    logError: (message, cause) => getBackend().logError(message, cause),
     onOfflineChange: (isOffline) => useConnectionStore.setState({ isOffline }),
     onCollectionChange: (collection, state) =>
       useRecordsStore.setState({ [getCollectionKey(collection)]: state }),

@@ -1,7 +1,7 @@
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { ORIGINAL, buildTailoredCvSeed } from '../fixtures/tailoring';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expectLines, readCv } from './support/cvs';
 import { exportDocument } from './support/exports';
@@ -61,7 +61,7 @@ test.describe('a new application on a phone', () => {
     await member.seed([
       insertRecord(
         collections.applications,
-        application({ id: 'second', requirements: ['Advanced SQL'] }),
+        createApplication({ id: 'second', requirements: ['Advanced SQL'] }),
       ),
     ]);
     await member.open('/applications/second');

@@ -1,7 +1,7 @@
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { evidence } from '../fixtures/smallCareer';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, panel } from './support/locators';
@@ -107,11 +107,11 @@ test.describe('with evidence', () => {
     await member.seed([
       insertRecord(
         collections.applications,
-        application({ id: 'first', requirements: ['SQL and Tableau'] }),
+        createApplication({ id: 'first', requirements: ['SQL and Tableau'] }),
       ),
       insertRecord(
         collections.applications,
-        application({ id: 'second', requirements: ['Advanced Tableau'] }),
+        createApplication({ id: 'second', requirements: ['Advanced Tableau'] }),
       ),
     ]);
     await member.open('/evidence');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { createAchievement, createSkill } from '../unit/evidence/builders';
 import { expectAccessible } from './support/access';
 import { expect, test, type Member } from './support/fixtures';
@@ -13,7 +13,7 @@ const sqlSkill = createSkill('SQL');
 
 async function openFit(member: Member, requirements: string[], evidence = [sqlSkill]) {
   await member.seed([
-    insertRecord(collections.applications, application({ id: 'role', requirements })),
+    insertRecord(collections.applications, createApplication({ id: 'role', requirements })),
     ...evidence.map((item) => insertRecord(collections.evidence, item)),
   ]);
   await member.open('/applications/role/fit');

@@ -1,7 +1,7 @@
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { insertAnswer, QUESTION, readyToWrite } from '../fixtures/letters';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { exportDocument } from './support/exports';
 import { expect, test } from './support/fixtures';
@@ -38,7 +38,7 @@ test('an earlier answer that suits the question is inserted and copied', async (
   member,
 }) => {
   await member.seed([
-    insertRecord(collections.applications, application({ id: 'old', employer: 'Litware' })),
+    insertRecord(collections.applications, createApplication({ id: 'old', employer: 'Litware' })),
     insertAnswer('old', 'I would coach at Litware.'),
     insertAnswer('role', ''),
   ]);

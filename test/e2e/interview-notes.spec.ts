@@ -3,7 +3,7 @@ import { createCvSnapshot } from '../../src/domain/documents/snapshots';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, panel, text } from './support/locators';
@@ -13,7 +13,7 @@ const NOTES_PATH = '/applications/role/interview';
 const records = [
   insertRecord(
     collections.applications,
-    application({
+    createApplication({
       id: 'role',
       status: 'interviewing',
       requirements: ['Stock forecasts', 'Forklift licence'],
@@ -81,7 +81,7 @@ test('once opened, the notes load without the server', async ({ page, context, m
 
 test('an export that is not marked as sent is not listed as sent', async ({ page, member }) => {
   await member.seed([
-    insertRecord(collections.applications, application({ id: 'unsent' })),
+    insertRecord(collections.applications, createApplication({ id: 'unsent' })),
     insertRecord(collections.sent('unsent'), {
       id: 'copy',
       exportedAt: '2026-12-18T10:00:00.000Z',

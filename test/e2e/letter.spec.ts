@@ -2,7 +2,7 @@ import { parseBody } from '../../src/domain/lines/lineText';
 import { createRecord, insertRecord } from '../../src/domain/records/changes';
 import { MAIN, collections } from '../../src/domain/records/collections';
 import { cv, evidence, profile } from '../fixtures/smallCareer';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
 import { expect, test } from './support/fixtures';
@@ -20,7 +20,7 @@ test.beforeEach(({ member }) =>
     insertRecord(collections.profile, { ...profile, email: 'ada@example.test' }),
     insertRecord(
       collections.applications,
-      application({ id: 'role', requirements: ['Stock forecasts'], cvId: cv.id }),
+      createApplication({ id: 'role', requirements: ['Stock forecasts'], cvId: cv.id }),
     ),
     insertRecord(collections.cvs, {
       ...cv,
@@ -66,7 +66,10 @@ test('an earlier letter is readdressed, and a name that remains is pointed out',
     'Dear Tom,\nI hope to join Fabrikam Energy. I like Fabrikam’s work.',
   );
   await member.seed([
-    insertRecord(collections.applications, application({ id: 'old', employer: 'Fabrikam Energy' })),
+    insertRecord(
+      collections.applications,
+      createApplication({ id: 'old', employer: 'Fabrikam Energy' }),
+    ),
     insertRecord(
       collections.letter('old'),
       createRecord(MAIN, { recipient: '', subject: '', lines }),
@@ -85,7 +88,7 @@ test('without a linked CV, the letter has the design of the user’s only CV', a
   page,
   member,
 }) => {
-  await member.seed([insertRecord(collections.applications, application({ id: 'other' }))]);
+  await member.seed([insertRecord(collections.applications, createApplication({ id: 'other' }))]);
   await member.open('/applications/other/letter?view=preview');
   await expect(page.getByRole('radio', { name: 'Modern' })).toBeChecked();
 });

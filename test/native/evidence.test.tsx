@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { cv, evidence } from '../fixtures/smallCareer';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { createSkill } from '../unit/evidence/builders';
 import { listStoredRecords } from './support/fakeDatabase';
 import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
@@ -11,7 +11,7 @@ import { pressButton } from './support/userActions';
 const records = [
   insertRecord(
     collections.applications,
-    application({ id: 'role', requirements: ['Stock forecasts', 'Payroll audits'] }),
+    createApplication({ id: 'role', requirements: ['Stock forecasts', 'Payroll audits'] }),
   ),
   ...evidence.map((item) => insertRecord(collections.evidence, item)),
 ];
@@ -38,7 +38,7 @@ test('a requirement with URL characters reaches the form unchanged', async () =>
     records: [
       insertRecord(
         collections.applications,
-        application({ id: 'role', requirements: [requirement] }),
+        createApplication({ id: 'role', requirements: [requirement] }),
       ),
     ],
   });

@@ -6,10 +6,12 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
+import { createFirestoreError } from '../support/fakeServer';
 import { readZipEntry } from '../support/readBack';
-import * as fakeDatabase from './support/fakeDatabase';
+import { listStoredRecords, server } from './support/fakeDatabase';
 import { openApp, advanceTime } from './support/openApp';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
+import { pressButton } from './support/userActions';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -112,21 +114,21 @@ test('a failed share is reported and leaves the last export date unset', async (
   await pressExport('PDF');
 
   expect(screen.getByText(/The export failed/)).toBeOnTheScreen();
-  expect(fakeDatabase.stored(collections.cvs)[0].lastExportedAt).toBeUndefined();
+  expect(listStoredRecords(collections.cvs)[0].lastExportedAt).toBeUndefined();
 });
 
 test('an export that the server refused to record can be recorded later', async () => {
   await openCv();
-  const writeSpy = jest
-    .spyOn(fakeDatabase, 'write')
-    .mockRejectedValue(new Error('permission-denied'));
+  const storeSpy = jest.spyOn(server, 'storeDocuments').mockImplementation(() => {
+    throw createFirestoreError('permission-denied');
+  });
   await pressExport('PDF');
-  writeSpy.mockRestore();
+  storeSpy.mockRestore();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Record it now' }));
-  await advanceTime();
+  await pressButton('Show');
+  await pressButton('Try again');
 
-  expect(fakeDatabase.stored(collections.sent('northwind'))).toHaveLength(1);
+  expect(listStoredRecords(collections.sent('northwind'))).toHaveLength(1);
 });
 
 test('a sent copy is printed with its own wording', async () => {

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HelpScreen } from '../../src/components/account/HelpScreen';
-import * as fakeDatabase from './support/fakeDatabase';
+import { link } from './support/fakeDatabase';
 import { openApp, advanceTime } from './support/openApp';
 
 jest.mock('../../src/components/account/HelpScreen', () => ({ HelpScreen: jest.fn() }));
 
 test('the banner appears within 10 s of a save that gets no response', async () => {
   await openApp('/evidence/profile');
-  jest.spyOn(fakeDatabase, 'write').mockReturnValueOnce(new Promise(() => undefined));
-  jest.spyOn(fakeDatabase, 'reconnect').mockResolvedValueOnce();
+  link.setFault('stall');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Priya Raman');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await advanceTime(10_000);

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
-import { application } from '../unit/applications/builders';
+import { createApplication } from '../unit/applications/builders';
 import { createAchievement, createExperience } from '../unit/evidence/builders';
 import { confirmItems, createAnswers, giveVerdict } from '../unit/fit/builders';
 import { openApp, setAirplaneMode } from './support/openApp';
@@ -14,7 +14,7 @@ const job = createExperience('Staff Nurse', { startDate: '2020-01', endDate: '20
 function openRole(route: string, requirements: string[], ...answers) {
   return openApp(`/applications/role/${route}`, {
     records: [
-      insertRecord(collections.applications, application({ id: 'role', requirements })),
+      insertRecord(collections.applications, createApplication({ id: 'role', requirements })),
       insertRecord(collections.fitAnswers, createAnswers('role', ...answers)),
       ...[mentored, floodRepair, job].map((item) => insertRecord(collections.evidence, item)),
     ],

@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createWorkbook } from '../../dev/bench/records/workbook';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
-import { newApplicationChanges } from '../../src/domain/applications/newApplication';
+import { buildNewApplicationChanges } from '../../src/domain/applications/newApplication';
 import { applicationCollections, collections } from '../../src/domain/records/collections';
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
@@ -47,7 +47,7 @@ test('a workbook from the document picker is imported', async () => {
 
 test('a row whose status has moved on updates its application', async () => {
   const role = { title: 'Cook', employer: 'Dyno', requirements: [], postingText: '' };
-  const records = newApplicationChanges('cook', {
+  const records = buildNewApplicationChanges('cook', {
     ...role,
     status: 'applied',
     statusDate: '2026-11-28',

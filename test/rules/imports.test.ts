@@ -11,7 +11,7 @@ import { buildRowChanges } from '../../src/domain/importing/tracker/rowChanges';
 import { createDocumentWrites } from '../../src/domain/records/storedFormat';
 import { CV_TEXT } from '../fixtures/cvFiles';
 import { BACKUP_JSON, FILE } from '../unit/backup/sampleData';
-import { preview } from '../unit/tracker/importing';
+import { previewSheet } from '../unit/tracker/importing';
 import { getDocumentPath } from './collections';
 import { addSyncFields, isAllowed, PEOPLE, setUpDatabase } from './database';
 
@@ -24,7 +24,7 @@ function buildCvChanges() {
 }
 
 async function buildTrackerChanges(file, importTime = new Date(2027, 0, 7)) {
-  const { rows } = await preview(file);
+  const { rows } = await previewSheet(file);
   return rows.flatMap((row) => buildRowChanges(row, importTime));
 }
 

@@ -1,5 +1,5 @@
 // Whatever a user writes has every field here, each text and list at its limit.
-const text = (length: number) => 'é'.repeat(length);
+const createText = (length: number) => 'é'.repeat(length);
 const repeatItem = (count: number, item: unknown) => Array.from({ length: count }, () => item);
 
 export const INSTANT = '2027-03-01T09:30:00.000Z';
@@ -25,60 +25,60 @@ export const SUGGESTION = {
 };
 
 const LETTERHEAD = {
-  name: text(200),
-  headline: text(300),
+  name: createText(200),
+  headline: createText(300),
   email: EMAIL,
-  phone: text(50),
-  location: text(200),
+  phone: createText(50),
+  location: createText(200),
   links: repeatItem(10, LINK),
-  extraLine: text(300),
+  extraLine: createText(300),
 };
-export const PROFILE = { ...TIMESTAMPS, ...LETTERHEAD, summary: text(5000) };
+export const PROFILE = { ...TIMESTAMPS, ...LETTERHEAD, summary: createText(5000) };
 
 export const EVIDENCE = [
   {
     kind: 'experience',
     category: 'volunteering',
-    employer: text(200),
-    title: text(200),
-    location: text(200),
+    employer: createText(200),
+    title: createText(200),
+    location: createText(200),
     ...PERIOD,
     current: false,
-    summary: text(2000),
+    summary: createText(2000),
   },
-  { kind: 'achievement', experienceId: ID, text: text(500), metric: text(200) },
+  { kind: 'achievement', experienceId: ID, text: createText(500), metric: createText(200) },
   {
     kind: 'education',
-    institution: text(200),
-    qualification: text(200),
-    field: text(200),
+    institution: createText(200),
+    qualification: createText(200),
+    field: createText(200),
     ...PERIOD,
-    grade: text(200),
+    grade: createText(200),
   },
-  { kind: 'course', name: text(200), provider: text(200), completedDate: '2021-12' },
+  { kind: 'course', name: createText(200), provider: createText(200), completedDate: '2021-12' },
   {
     kind: 'skill',
-    name: text(60),
+    name: createText(60),
     level: 'advanced',
-    group: text(60),
+    group: createText(60),
     isLanguage: true,
-    proficiency: text(60),
+    proficiency: createText(60),
   },
-  { kind: 'tool', name: text(60), yearsUsed: 80, group: text(60) },
+  { kind: 'tool', name: createText(60), yearsUsed: 80, group: createText(60) },
 ].map((item) => ({ ...TIMESTAMPS, ...item }));
 
 export const APPLICATION = {
   ...TIMESTAMPS,
-  title: text(200),
-  employer: text(200),
-  location: text(200),
+  title: createText(200),
+  employer: createText(200),
+  location: createText(200),
   url: LINK,
-  requirements: repeatItem(50, text(300)),
+  requirements: repeatItem(50, createText(300)),
   deadline: DAY,
-  salaryNote: text(300),
-  desirableRequirements: repeatItem(50, text(300)),
-  source: text(60),
-  tags: repeatItem(10, text(30)),
+  salaryNote: createText(300),
+  desirableRequirements: repeatItem(50, createText(300)),
+  source: createText(60),
+  tags: repeatItem(10, createText(30)),
   priority: 'high',
   status: 'closed',
   statusDate: DAY,
@@ -93,20 +93,26 @@ export const APPLICATION = {
     id: ID,
     date: DAY,
     time: '14:30',
-    place: text(2000),
-    round: text(60),
-    people: text(300),
-    questions: text(2000),
-    debrief: text(2000),
+    place: createText(2000),
+    round: createText(60),
+    people: createText(300),
+    questions: createText(2000),
+    debrief: createText(2000),
     isDebriefSkipped: true,
   }),
-  offer: { amount: 1e12, currency: 'EUR', period: 'year', terms: text(2000), replyByDate: DAY },
+  offer: {
+    amount: 1e12,
+    currency: 'EUR',
+    period: 'year',
+    terms: createText(2000),
+    replyByDate: DAY,
+  },
   contacts: repeatItem(12, {
     id: ID,
-    name: text(200),
-    role: text(200),
+    name: createText(200),
+    role: createText(200),
     email: EMAIL,
-    phone: text(50),
+    phone: createText(50),
   }),
   cvId: ID,
   sentCvId: ID,
@@ -114,20 +120,20 @@ export const APPLICATION = {
   sentStatementId: ID,
   assumedSentIds: repeatItem(3, ID),
 };
-export const POSTING = { ...TIMESTAMPS, postingText: text(20_000) };
-export const NOTE = { ...TIMESTAMPS, text: text(5000) };
+export const POSTING = { ...TIMESTAMPS, postingText: createText(20_000) };
+export const NOTE = { ...TIMESTAMPS, text: createText(5000) };
 export const EVENT = {
   from: 'offer',
   to: 'closed',
   date: DAY,
   at: INSTANT,
-  note: text(1000),
+  note: createText(1000),
   outcome: 'declined',
 };
 export const FIT_ANSWERS = {
   ...TIMESTAMPS,
   answers: repeatItem(100, {
-    key: text(300),
+    key: createText(300),
     verdict: 'gap',
     items: [{ key: ID, decision: 'dismissed' }],
   }),
@@ -135,7 +141,7 @@ export const FIT_ANSWERS = {
 export const ASSESSMENT = {
   createdAt: INSTANT,
   rows: repeatItem(50, {
-    requirement: text(300),
+    requirement: createText(300),
     coverage: 'partial',
     evidenceIds: repeatItem(20, ID),
   }),
@@ -161,22 +167,22 @@ const SECTIONS = repeatItem(80, {
   key: ID,
   kind: 'job',
   heading: 'Work',
-  lines: [{ id: ID, text: text(200) }],
+  lines: [{ id: ID, text: createText(200) }],
 });
 const LETTER_TEXT = {
-  recipient: text(500),
-  subject: text(500),
-  lines: repeatItem(500, { id: ID, text: text(20) }),
+  recipient: createText(500),
+  subject: createText(500),
+  lines: repeatItem(500, { id: ID, text: createText(20) }),
 };
 
 export const CV = {
   ...TIMESTAMPS,
   ...PAGE,
-  name: text(200),
+  name: createText(200),
   kind: 'tailored',
   applicationId: ID,
-  headline: text(300),
-  dismissedWarnings: text(3500),
+  headline: createText(300),
+  dismissedWarnings: createText(3500),
   sections: SECTIONS,
   lastExportedAt: INSTANT,
 };
@@ -193,13 +199,13 @@ export const LETTER = {
   ...PAGE,
   ...LETTER_TEXT,
   dismissedWarnings: CV.dismissedWarnings,
-  earlierNames: repeatItem(30, text(200)),
+  earlierNames: repeatItem(30, createText(200)),
 };
 export const FORM_ANSWERS = {
   ...TIMESTAMPS,
   answers: repeatItem(40, {
     id: ID,
-    question: text(1000),
+    question: createText(1000),
     limit: { count: 250, unit: 'words' },
     lines: [{ id: ID, text: 'abc' }],
   }),
@@ -211,13 +217,13 @@ export const SENT_COPIES = [
 ].map((content) => ({
   exportedAt: INSTANT,
   recordedAt: INSTANT,
-  snapshot: { name: text(500), ...PAGE, letterhead: LETTERHEAD, ...content },
+  snapshot: { name: createText(500), ...PAGE, letterhead: LETTERHEAD, ...content },
 }));
 
 export const CV_SUMMARY = {
   usageIndex: '',
   ...TIMESTAMPS,
-  name: text(200),
+  name: createText(200),
   kind: 'tailored',
   applicationId: ID,
   lastExportedAt: INSTANT,

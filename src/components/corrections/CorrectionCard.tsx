@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeCorrection } from '../../domain/corrections/describeCorrection';
 import type { Correction } from '../../domain/corrections/findCorrections';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -26,7 +26,7 @@ export function CorrectionCard({ correction, editing }: Props): ReactElement {
   );
   const proposedText = correction.target === 'line' ? correction.proposedText : undefined;
   return (
-    <ReviewItem title={sectionLabel(correction.section)} reason={reason}>
+    <ReviewItem title={getSectionLabel(correction.section)} reason={reason}>
       <View style={[styles.evidence, { backgroundColor }]}>
         {newEvidence === '' || newEvidence === oldEvidence ? (
           <LabelledText label={newEvidence ? 'Evidence' : 'Deleted evidence'} text={oldEvidence} />

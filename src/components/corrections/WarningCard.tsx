@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Remedy } from '../../domain/corrections/remedies';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import type { ExportWarning, SentenceWarning } from '../../domain/exportCheck/findWarnings';
 import {
   describeWarning,
@@ -102,7 +102,7 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
 
 export function WarningCard({ warning, editing }: Props<ExportWarning>): ReactElement {
   return (
-    <ReviewItem title={sectionLabel(warning.section)} reason={describeWarning(warning)}>
+    <ReviewItem title={getSectionLabel(warning.section)} reason={describeWarning(warning)}>
       {warning.kind === 'date' ? (
         <View style={arrange.actions}>
           <RemedyButton

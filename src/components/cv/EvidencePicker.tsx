@@ -5,7 +5,7 @@ import {
   type Choice,
   type ChoiceGroup,
 } from '../../domain/cv/evidenceChoices';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -48,7 +48,7 @@ const ChoiceRow = memo(function ChoiceRow({
   return (
     <TickBox
       {...checkboxProps}
-      label={evidenceTitle(choice.item)}
+      label={getEvidenceTitle(choice.item)}
       onChange={(checked) => onSelect(choice.ids, checked)}
       style={[choice.underJob && styles.underJob, style]}
     />
@@ -109,7 +109,7 @@ export function EvidencePicker({
         ? allEvidence.find(({ id }) => id === item.experienceId)
         : undefined;
     const isListedWithoutJob = job?.kind === 'experience' && !evidence.includes(job);
-    return isListedWithoutJob ? job.employer : evidenceSubtitle(item);
+    return isListedWithoutJob ? job.employer : getEvidenceSubtitle(item);
   };
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { evidenceTitle, getEvidenceDetails, KIND_LABELS } from '../../domain/evidence/describe';
+import { getEvidenceTitle, getEvidenceDetails, KIND_LABELS } from '../../domain/evidence/describe';
 import { isNamedKind } from '../../domain/evidence/evidenceForm';
 import type { HubSection } from '../../domain/evidence/hubSections';
 import { useOffline } from '../../hooks/useOffline';
@@ -35,7 +35,7 @@ export function EvidenceSection({ section, captions, isSearchResult }: Props): R
   const renderItem = (item: Evidence): ReactElement => (
     <Row
       key={item.id}
-      title={evidenceTitle(item)}
+      title={getEvidenceTitle(item)}
       subtitle={formatSubtitle(item, captions.get(item.id))}
       onPress={() => openEvidence(item)}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { evidenceSubtitle, evidenceTitle } from '../../domain/evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle } from '../../domain/evidence/describe';
 import {
   isLanguage,
   listGroupableItems,
@@ -32,8 +32,8 @@ function ChipList({ items }: { items: readonly Evidence[] }): ReactElement {
       {(item) => (
         <EvidenceChip
           key={item.id}
-          label={evidenceTitle(item)}
-          detail={evidenceSubtitle(item)}
+          label={getEvidenceTitle(item)}
+          detail={getEvidenceSubtitle(item)}
           onPress={() => openEvidence(item)}
         />
       )}

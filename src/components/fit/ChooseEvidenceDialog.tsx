@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
 import { buildHubSections, searchSections } from '../../domain/evidence/hubSections';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
@@ -36,8 +36,8 @@ export function ChooseEvidenceDialog({ row, onChoose, onClose }: Props): ReactEl
         key={item.id}
         icon={isConfirmed ? 'check-circle' : 'plus-circle-outline'}
         tone={isConfirmed ? 'success' : 'primary'}
-        title={evidenceTitle(item)}
-        subtitle={isConfirmed ? 'Already confirmed' : evidenceSubtitle(item)}
+        title={getEvidenceTitle(item)}
+        subtitle={isConfirmed ? 'Already confirmed' : getEvidenceSubtitle(item)}
         trailing={null}
         onPress={isConfirmed ? undefined : chooseItem}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { evidenceTitle } from '../../domain/evidence/describe';
+import { getEvidenceTitle } from '../../domain/evidence/describe';
 import { radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Evidence } from '../../types/evidence.types';
@@ -21,7 +21,7 @@ export function ConfirmToggle({ item, isConfirmed, disabled, onPress }: Props): 
     <Touchable
       role="checkbox"
       aria-checked={isConfirmed}
-      aria-label={`Confirm ${evidenceTitle(item)}`}
+      aria-label={`Confirm ${getEvidenceTitle(item)}`}
       disabled={disabled}
       onPress={onPress}
       style={[styles.centred, styles.target, disabled && styles.disabled]}

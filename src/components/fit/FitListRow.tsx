@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { evidenceTitle } from '../../domain/evidence/describe';
+import { getEvidenceTitle } from '../../domain/evidence/describe';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
@@ -18,8 +18,8 @@ interface Props extends AnswerPanelProps {
 }
 
 function summarizeEvidence({ answer, support, evidence }: FitRow): string {
-  if (answer) return support.map(evidenceTitle).join(' · ');
-  const titles = evidence.slice(0, 2).map(({ item }) => evidenceTitle(item));
+  if (answer) return support.map(getEvidenceTitle).join(' · ');
+  const titles = evidence.slice(0, 2).map(({ item }) => getEvidenceTitle(item));
   return titles.length > 0 ? `May be related: ${titles.join(' · ')}` : '';
 }
 

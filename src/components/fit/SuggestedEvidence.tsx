@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { evidenceTitle } from '../../domain/evidence/describe';
+import { getEvidenceTitle } from '../../domain/evidence/describe';
 import type { EvidenceSource, FitRow, ListedEvidence } from '../../domain/fit/assessFit';
 import type { RequirementActions } from '../../hooks/fit/useRequirementActions';
 import { arrange } from '../../styles/arrange';
@@ -37,7 +37,7 @@ export function SuggestedEvidence({ row, actions }: Props): ReactElement {
         {!isConfirmed && (
           <IconButton
             icon="close"
-            label={`Dismiss ${evidenceTitle(item)}`}
+            label={`Dismiss ${getEvidenceTitle(item)}`}
             disabled={isDisabled}
             onPress={() => decide('dismissed')}
           />

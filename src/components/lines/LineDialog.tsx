@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import { updateSectionLines } from '../../domain/cv/outline';
 import { moveLineToSection } from '../../domain/cv/placement';
 import { removeLine, updateLine } from '../../domain/lines/lineCommands';
@@ -35,7 +35,7 @@ export function LineDialog({ editing, sections, section, line, onClose }: Props)
   const moveItems = sections
     .filter((target) => target !== section && !target.hidden)
     .map((target) => ({
-      label: sectionLabel(target),
+      label: getSectionLabel(target),
       onPress: () => {
         onClose();
         editSections((current) => moveLineToSection(current, line.id, target.key));

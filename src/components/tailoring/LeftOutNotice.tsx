@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import { describeLeftOut } from '../../domain/tailoring/wording';
 import type { CvSection } from '../../types/cv.types';
 import type { LeftOut } from '../../types/tailoring.types';
@@ -15,7 +15,7 @@ export function LeftOutNotice({ sections, leftOut = [] }: Props): ReactNode {
   if (leftOut.length === 0) return null;
   const lines = leftOut.map((entry) => {
     const section = sections?.find(({ key }) => key === entry.sectionKey);
-    return `In ${section ? sectionLabel(section) : 'one section'}, ${describeLeftOut(entry)}.`;
+    return `In ${section ? getSectionLabel(section) : 'one section'}, ${describeLeftOut(entry)}.`;
   });
   return (
     <Notice

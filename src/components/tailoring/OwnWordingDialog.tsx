@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import { getBody } from '../../domain/lines/lineText';
 import { applyEdits } from '../../domain/tailoring/applyEdits';
 import type { ReviewedDocument } from '../../domain/tailoring/decisions';
@@ -52,7 +52,7 @@ export function OwnWordingDialog({
         control={editor.form.control}
         name="customText"
         label="Your wording"
-        hint={`For ${sectionLabel(card.section)}. Start a line with a dash for a bullet.`}
+        hint={`For ${getSectionLabel(card.section)}. Start a line with a dash for a bullet.`}
         lines={6}
         autoFocus
       />

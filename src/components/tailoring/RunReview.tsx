@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import type { ReviewedDocument } from '../../domain/tailoring/decisions';
 import type { Review } from '../../domain/tailoring/review';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
@@ -77,7 +77,7 @@ export function RunReview({
         />
       ))}
       {otherSections.length > 0 && (
-        <Muted>{`Nothing to decide for: ${otherSections.map(sectionLabel).join(' · ')}`}</Muted>
+        <Muted>{`Nothing to decide for: ${otherSections.map(getSectionLabel).join(' · ')}`}</Muted>
       )}
     </View>
   );

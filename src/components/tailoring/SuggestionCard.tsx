@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { sectionLabel } from '../../domain/cv/describeSection';
+import { getSectionLabel } from '../../domain/cv/describeSection';
 import { getBody } from '../../domain/lines/lineText';
 import type { Choice } from '../../domain/tailoring/applyChoice';
 import { compareSuggestion } from '../../domain/tailoring/cardContent';
@@ -45,7 +45,7 @@ export function SuggestionCard({
   const palette = usePalette();
   const { section, editedSince, suggestion } = card;
   const { id, edits, decision } = suggestion;
-  const title = sectionLabel(section);
+  const title = getSectionLabel(section);
   const diff = useMemo(() => compareSuggestion(suggestion), [suggestion]);
   const moves = new Map(
     diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]),

@@ -2,7 +2,7 @@ import type { Application, Outcome, Status } from '../../types/application.types
 import type { Change } from '../../types/records.types';
 import { countOf } from '../../utils/text';
 import { STATUS_LABELS } from './statuses';
-import { moveKind } from './statusMoves';
+import { getMoveKind } from './statusMoves';
 
 /** An action on several applications that awaits the user's confirmation. */
 export type BulkRequest = { applicationIds: readonly string[] } & (
@@ -36,10 +36,11 @@ interface BulkMovePlan {
 
 export function planBulkMove(applications: readonly Application[], to: Status): BulkMovePlan {
   const candidates = applications.filter(({ status }) => status !== to);
-  const movable = candidates.filter((application) => moveKind(application, to));
+  const movable = candidates.filter((application) => getMoveKind(application, to));
   return {
     movable,
-    backwardCount: movable.filter((application) => moveKind(application, to) === 'backward').length,
+    backwardCount: movable.filter((application) => getMoveKind(application, to) === 'backward')
+      .length,
     unchangedCount: applications.length - candidates.length,
     blockedCount: candidates.length - movable.length,
   };

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { isWebLink } from '../../utils/links';
-import { datedFileName } from '../documents/fileName';
+import { formatFileName } from '../documents/fileName';
 import type { NextStep } from './nextSteps';
 
 export interface CalendarEvent {
@@ -45,7 +45,7 @@ export function buildCalendarEvent({
     uid: `${key}@meritfolio`,
     sequence: Math.max(Math.floor((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000), 0),
     title: removeLineBreaks(`${SUBJECTS[kind]}: ${title} at ${employer}`),
-    fileName: datedFileName(`${SUBJECTS[kind]} ${employer}`, date, 'ics'),
+    fileName: formatFileName(`${SUBJECTS[kind]} ${employer}`, date, 'ics'),
     day: date,
     interval: start && { start, end: addHours(start, 1) },
     location: removeLineBreaks(interview?.place ?? ''),

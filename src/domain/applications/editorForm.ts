@@ -10,7 +10,7 @@ import { collections, MAIN } from '../records/collections';
 import { CHOOSE_OUTCOME, pastDaySchema } from './dialogForms';
 import { buildFieldChanges } from './edits';
 import { getLabelValues, labelFormEntries } from './labels';
-import { newApplicationChanges } from './newApplication';
+import { buildNewApplicationChanges } from './newApplication';
 import { formatRequirementLists, parseRequirementsText } from './requirementsText';
 
 const { requirements: MAX_LINE_COUNT, requirement: MAX_LINE_LENGTH } = APPLICATION_LIMITS;
@@ -92,7 +92,7 @@ export function getEditorValues(application?: Application, posting?: Posting): E
 }
 
 export function buildAdditionChanges(id: string, result: EditorResult): Change[] {
-  return newApplicationChanges(id, { ...result, statusDate: result.statusDate ?? today() });
+  return buildNewApplicationChanges(id, { ...result, statusDate: result.statusDate ?? today() });
 }
 
 export function buildEditChanges(

@@ -3,7 +3,7 @@ import type { Change } from '../../types/records.types';
 import { now } from '../../utils/days';
 import { createRecord, insertRecord } from '../records/changes';
 import { MAIN, collections } from '../records/collections';
-import { furthestStage, stageDatesAfter, type StageDates } from './stages';
+import { getFurthestStage, getStageDatesAfter, type StageDates } from './stages';
 
 export type NewApplication = Role &
   StageDates &
@@ -29,7 +29,7 @@ function buildFirstEvents(application: Application): StatusEvent[] {
 }
 
 /** An application at any status, with its posting, if it has one, and the start of its timeline. */
-export function newApplicationChanges(
+export function buildNewApplicationChanges(
   id: string,
   { postingText, outcome, previousStatus, ...fields }: NewApplication,
   timeline?: readonly StatusEvent[],
@@ -37,14 +37,14 @@ export function newApplicationChanges(
   const { status, statusDate, appliedDate } = fields;
   const closing = status === 'closed' && {
     outcome,
-    previousStatus: furthestStage({
+    previousStatus: getFurthestStage({
       status,
       outcome,
       previousStatus: previousStatus ?? (appliedDate ? 'applied' : 'saved'),
     }),
   };
   const at = now();
-  const stageDates = stageDatesAfter(fields, status, statusDate);
+  const stageDates = getStageDatesAfter(fields, status, statusDate);
   const application = createRecord(id, { ...fields, ...stageDates, ...closing }, at);
   return [
     insertRecord(collections.applications, application),

@@ -1,6 +1,6 @@
 import type { Application, Offer, Outcome, PayPeriod } from '../../types/application.types';
 import { compareText, fold } from '../../utils/text';
-import { rankOf } from './stages';
+import { getStatusRank } from './stages';
 
 export const PAY_PERIOD_LABELS: Record<PayPeriod, string> = {
   year: 'a year',
@@ -36,7 +36,7 @@ export function getWithdrawable(
 ): Application[] {
   return applications
     .filter(({ id, status }) => id !== acceptedId && status !== 'saved' && status !== 'closed')
-    .sort((a, b) => rankOf(b.status) - rankOf(a.status));
+    .sort((a, b) => getStatusRank(b.status) - getStatusRank(a.status));
 }
 
 /** Withdrawing from an offer is declining it. */

@@ -3,7 +3,7 @@ import { compareText, fold } from '../../utils/text';
 import type { Clock } from './clock';
 import { formatTags } from './labels';
 import type { NextStep } from './nextSteps';
-import { rankOf } from './stages';
+import { getStatusRank } from './stages';
 import { createSummaryStepFinder } from './upNext';
 
 export type SortField =
@@ -58,7 +58,8 @@ function createKeyGetters(clock: Clock): Record<SortField, (application: Applica
     title: ({ employer, title }) => fold(`${title}\n${employer}`),
     employer: ({ employer, title }) => fold(`${employer}\n${title}`),
     location: ({ location = '' }) => fold(location),
-    status: ({ status, outcome = '', statusDate }) => `${rankOf(status)}${outcome}${statusDate}`,
+    status: ({ status, outcome = '', statusDate }) =>
+      `${getStatusRank(status)}${outcome}${statusDate}`,
     statusDate: ({ statusDate, createdAt }) => statusDate + createdAt,
     nextStep: (application) => getStepKey(findSummaryStep(application), clock.today),
     deadline: ({ deadline }) => getDeadlineKey(deadline, clock.today),

@@ -19,32 +19,32 @@ const STAGE_IMPLIED_BY: Record<Outcome, Status> = {
   withdrawn: 'saved',
 };
 
-export function rankOf(status: Status): number {
+export function getStatusRank(status: Status): number {
   return STATUSES.indexOf(status);
 }
 
 /** How far an application got, whether or not it has closed since. */
-export function furthestStage({
+export function getFurthestStage({
   status,
   previousStatus = 'saved',
   outcome,
 }: Pick<Application, 'status' | 'previousStatus' | 'outcome'>): Status {
   if (status !== 'closed') return status;
   const implied = outcome ? STAGE_IMPLIED_BY[outcome] : 'saved';
-  return rankOf(implied) > rankOf(previousStatus) ? implied : previousStatus;
+  return getStatusRank(implied) > getStatusRank(previousStatus) ? implied : previousStatus;
 }
 
 /** A stage that was skipped counts as reached. */
 export function hasReachedStage(application: Application, stage: Status): boolean {
-  return rankOf(furthestStage(application)) >= rankOf(stage);
+  return getStatusRank(getFurthestStage(application)) >= getStatusRank(stage);
 }
 
 /** A move back takes back the stages beyond it, so that a slip is not counted for ever. */
-export function stageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
+export function getStageDatesAfter(before: StageDates, to: Status, date: string): StageDates {
   const after: StageDates = {};
   for (const { status, field } of STAGES) {
     if (status === to) after[field] = before[field] ?? date;
-    else after[field] = rankOf(status) < rankOf(to) ? before[field] : undefined;
+    else after[field] = getStatusRank(status) < getStatusRank(to) ? before[field] : undefined;
   }
   return after;
 }

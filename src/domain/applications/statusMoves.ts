@@ -6,7 +6,7 @@ import { now } from '../../utils/days';
 import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { assumeLatestCopies } from '../sent/markSent';
-import { rankOf, stageDatesAfter, type StageDates } from './stages';
+import { getStatusRank, getStageDatesAfter, type StageDates } from './stages';
 
 export interface StatusMove {
   to: Status;
@@ -29,26 +29,26 @@ export interface MoveRequest {
 type StatusFields = Pick<Application, 'status' | 'previousStatus'>;
 
 /** `undefined` where the move is not allowed. */
-export function moveKind(
+export function getMoveKind(
   { status, previousStatus = 'saved' }: StatusFields,
   to: Status,
 ): MoveKind | undefined {
   if (to === 'closed') return status === 'closed' ? 'changeReason' : 'close';
   if (status === 'closed') return to === previousStatus ? 'reopen' : undefined;
   if (to === status) return undefined;
-  return rankOf(to) > rankOf(status) ? 'forward' : 'backward';
+  return getStatusRank(to) > getStatusRank(status) ? 'forward' : 'backward';
 }
 
-export function movesFrom(application: StatusFields): { to: Status; kind: MoveKind }[] {
+export function listMoves(application: StatusFields): { to: Status; kind: MoveKind }[] {
   return STATUSES.flatMap((to) => {
-    const kind = moveKind(application, to);
+    const kind = getMoveKind(application, to);
     return kind ? [{ to, kind }] : [];
   });
 }
 
 /** Coming back to Applied sends nothing new, so it must not rewrite what was sent. */
 export function isSending(application: StatusFields, to: Status): boolean {
-  return application.status === 'saved' && moveKind(application, to) === 'forward';
+  return application.status === 'saved' && getMoveKind(application, to) === 'forward';
 }
 
 /** The fields of an application that its timeline determines. */
@@ -66,7 +66,7 @@ function getMoveFields(progress: Progress, { to, date, outcome }: StatusMove): P
     };
   }
   if (isClosed) return { ...fields, outcome: undefined, previousStatus: undefined };
-  return { ...fields, ...stageDatesAfter(progress, to, date) };
+  return { ...fields, ...getStageDatesAfter(progress, to, date) };
 }
 
 export function applyMove(progress: Progress, move: StatusMove): Progress {
@@ -82,7 +82,7 @@ export function buildMoveChanges(
 ): Change[] {
   const { to, date, note } = move;
   const from = application.status;
-  if (!moveKind(application, to))
+  if (!getMoveKind(application, to))
     throw new Error(`No move leads from status ${from} to status ${to}.`);
   const fields = getMoveFields(application, move);
   const sentFields = isSending(application, to) && assumeLatestCopies(application, sentCopies);

@@ -2,7 +2,7 @@ import type { Status, StatusEvent } from '../../types/application.types';
 import { compareText } from '../../utils/text';
 import { formatStatus } from './statuses';
 import { sortByRecording } from './sortByRecording';
-import { moveKind } from './statusMoves';
+import { getMoveKind } from './statusMoves';
 
 export interface TimelineEntry {
   id: string;
@@ -23,7 +23,7 @@ export function findCurrentEvent(
 
 export function getEventLabel({ from, to, outcome }: StatusEvent): string {
   const label = formatStatus(to, outcome);
-  const kind = from && moveKind({ status: from, previousStatus: to }, to);
+  const kind = from && getMoveKind({ status: from, previousStatus: to }, to);
   if (kind === 'reopen') return `Reopened to ${label}`;
   return kind === 'backward' ? `Back to ${label}` : label;
 }

@@ -3,7 +3,7 @@ import type { Identified } from '../../types/records.types';
 import { countOf, fold, joinDetails } from '../../utils/text';
 import { findLookalike, indexRoles } from '../applications/duplicates';
 import { formatStatus } from '../applications/statuses';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { collections } from '../records/collections';
 import type { AccountRecords, Backup } from './backup';
@@ -45,7 +45,9 @@ function excludeRecords<Item extends Identified>(
 
 function getEvidenceKey(item: Evidence): string {
   const isNameOnly = isNamedKind(item.kind);
-  return fold([item.kind, evidenceTitle(item), isNameOnly || evidenceSubtitle(item)].join('\n'));
+  return fold(
+    [item.kind, getEvidenceTitle(item), isNameOnly || getEvidenceSubtitle(item)].join('\n'),
+  );
 }
 
 /** For each brought item that the user has since entered again, the id of that second entry. */
@@ -111,8 +113,8 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
     ...buildProfileItems(backup, stored),
     ...backup.evidence.map((item) => ({
       ...classifyRecord('evidence', item, originalIds.has(item.id)),
-      title: evidenceTitle(item),
-      detail: joinDetails(KIND_LABELS[item.kind].one, evidenceSubtitle(item)),
+      title: getEvidenceTitle(item),
+      detail: joinDetails(KIND_LABELS[item.kind].one, getEvidenceSubtitle(item)),
     })),
     ...backup.cvs.map((cv) => ({
       ...classifyRecord('cvs', cv, false),

@@ -1,6 +1,6 @@
 import type { CvEntry, SectionKind } from '../../types/cv.types';
 import type { LineSource } from '../../types/line.types';
-import { entryWithText, sectionLabel } from '../cv/describeSection';
+import { formatEntryWithText, getSectionLabel } from '../cv/describeSection';
 import { getStandardHeading, isVerbatim } from '../cv/localization';
 import type { Wordings } from '../cv/wording';
 import { getBody } from '../lines/lineText';
@@ -26,13 +26,13 @@ function describeEntry({
   if (!wording?.entry) {
     return {
       reason: DELETED_REASON,
-      oldEvidence: entryWithText(source.entry, ''),
+      oldEvidence: formatEntryWithText(source.entry, ''),
       newEvidence: '',
-      ownText: entryWithText(entry, getBody(section.lines)),
+      ownText: formatEntryWithText(entry, getBody(section.lines)),
     };
   }
   const formatEntry = (facts: CvEntry, kind: SectionKind): string =>
-    entryWithText(
+    formatEntryWithText(
       facts,
       section.kind === wording.sectionKind ? '' : getStandardHeading(kind, 'en-GB'),
     );
@@ -54,7 +54,7 @@ function getLineReason({ source, current }: LineCorrection, wordings: Wordings):
     return 'You changed the evidence behind this line.';
   const entry = wordings.get(current.experienceId ?? '')?.entry;
   return entry
-    ? `This now belongs to ${sectionLabel({ heading: '', entry })}.`
+    ? `This now belongs to ${getSectionLabel({ heading: '', entry })}.`
     : 'This no longer belongs to a job.';
 }
 

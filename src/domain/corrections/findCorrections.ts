@@ -2,7 +2,7 @@ import type { CvEntry, CvSection } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
 import type { Line, LineSource } from '../../types/line.types';
 import { sameJson } from '../../utils/sameJson';
-import { entryWithText } from '../cv/describeSection';
+import { formatEntryWithText } from '../cv/describeSection';
 import { isVerbatim, localizeWording } from '../cv/localization';
 import type { Wording, Wordings } from '../cv/wording';
 import { getMainSources, getSources } from '../lines/lineSources';
@@ -158,6 +158,6 @@ export function findOutdatedText(
       source.evidenceId === wording.evidenceId &&
       getReferenceStatus(reference, wording) !== 'current',
   );
-  if (use?.target === 'entry') return entryWithText(use.entry, '');
+  if (use?.target === 'entry') return formatEntryWithText(use.entry, '');
   return use?.target === 'line' ? use.line.text : use?.source.text;
 }

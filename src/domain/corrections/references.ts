@@ -4,7 +4,7 @@ import type { CvEntry, CvSection, EntrySource, SectionKind } from '../../types/c
 import type { LineSource } from '../../types/line.types';
 import { hashText } from '../../utils/hash';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { entryWithText } from '../cv/describeSection';
+import { formatEntryWithText } from '../cv/describeSection';
 import { getEntrySources, type Wording } from '../cv/wording';
 import { getSources } from '../lines/lineSources';
 import { getFigureKeys } from './quotedFigures';
@@ -54,7 +54,10 @@ export function getVersionFingerprint(wording: Wording | undefined): string {
   );
   const category =
     sectionKind === 'volunteering' || sectionKind === 'projects' ? sectionKind : undefined;
-  return createVersionFingerprint(entryWithText(entry, texts.join('\n')), experienceId ?? category);
+  return createVersionFingerprint(
+    formatEntryWithText(entry, texts.join('\n')),
+    experienceId ?? category,
+  );
 }
 
 /** An entry that the user has already corrected is current. */

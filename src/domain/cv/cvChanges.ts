@@ -3,13 +3,13 @@ import type { Cv, CvSummary } from '../../types/cv.types';
 import type { Change } from '../../types/records.types';
 import { createRecord, insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { unusedName } from './names';
+import { findUnusedName } from './names';
 
 /** A duplicate belongs to no application, so it is a base CV that any role can start from. */
 export function buildDuplicateCvChanges(id: string, cv: Cv, cvs: readonly CvSummary[]): Change[] {
   const { settings, headline, sections, dismissedWarnings } = cv;
   const copy: Cv = createRecord(id, {
-    name: unusedName(cv.name, cvs),
+    name: findUnusedName(cv.name, cvs),
     kind: 'base',
     settings,
     headline,

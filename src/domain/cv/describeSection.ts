@@ -7,7 +7,7 @@ export function headingLabel(heading: string): string {
 }
 
 /** `Analyst, Northwind` for a job or a degree; otherwise the heading. */
-export function sectionLabel({ heading, entry }: Pick<CvSection, 'heading' | 'entry'>): string {
+export function getSectionLabel({ heading, entry }: Pick<CvSection, 'heading' | 'entry'>): string {
   if (!entry) return headingLabel(heading);
   return (
     [entry.title.trim(), entry.organisation.trim()].filter(Boolean).join(', ') || 'Untitled entry'
@@ -21,6 +21,6 @@ export function entryDetails(entry: CvEntry): string {
 }
 
 /** An entry's facts above some of its text, for comparing two versions. */
-export function entryWithText(entry: CvEntry | undefined, text: string): string {
+export function formatEntryWithText(entry: CvEntry | undefined, text: string): string {
   return [entry?.title, entry && entryDetails(entry), text].filter(Boolean).join('\n');
 }

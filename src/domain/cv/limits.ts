@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { CV_LIMITS, cvSectionsSchema, type CvSection } from '../../types/cv.types';
 import { countCharacters } from '../../types/line.types';
-import { sectionLabel } from './describeSection';
+import { getSectionLabel } from './describeSection';
 
 export function getValidationError(schema: v.GenericSchema, value: unknown): string | undefined {
   return v.safeParse(schema, value).issues?.[0].message;
@@ -11,7 +11,7 @@ export function getValidationError(schema: v.GenericSchema, value: unknown): str
 export function getSizeError(sections: readonly CvSection[]): string | undefined {
   const long = sections.find(({ lines }) => countCharacters(lines) > CV_LIMITS.body);
   const problem = long
-    ? `“${sectionLabel(long)}” would pass ${CV_LIMITS.body.toLocaleString('en')} characters.`
+    ? `“${getSectionLabel(long)}” would pass ${CV_LIMITS.body.toLocaleString('en')} characters.`
     : getValidationError(cvSectionsSchema, sections);
   return problem && `${problem} Leave some evidence out.`;
 }

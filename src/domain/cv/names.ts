@@ -5,7 +5,7 @@ import type { Profile } from '../../types/profile.types';
 const ROOM_FOR_NUMBER = 5;
 
 /** The name itself or, if a CV has it, numbered. No "copy": a recruiter sees it on the file. */
-export function unusedName(requestedName: string, cvs: readonly Pick<Cv, 'name'>[]): string {
+export function findUnusedName(requestedName: string, cvs: readonly Pick<Cv, 'name'>[]): string {
   const taken = new Set(cvs.map(({ name }) => name));
   const fitted = requestedName
     .slice(0, CV_LIMITS.name - ROOM_FOR_NUMBER)
@@ -23,7 +23,7 @@ export function formatRole({ title, employer }: Pick<Application, 'title' | 'emp
 }
 
 /** `Ada Byron CV`, or for a role `Ada Byron CV - Data Analyst at Northwind`. */
-export function defaultCvName(
+export function getDefaultCvName(
   profile: Pick<Profile, 'name'> | undefined,
   role?: Pick<Application, 'title' | 'employer'>,
 ): string {

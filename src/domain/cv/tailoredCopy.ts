@@ -8,7 +8,7 @@ import type { Change } from '../../types/records.types';
 import { createRecord, insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import { buildSections } from './buildSections';
-import { defaultCvName, unusedName } from './names';
+import { getDefaultCvName, findUnusedName } from './names';
 
 interface TailoredCopyOrder {
   /** For the new CV. */
@@ -38,7 +38,7 @@ export function buildTailoredCopyChanges(order: TailoredCopyOrder): Change[] {
     defaultSettings,
   } = order;
   const copy: Cv = createRecord(id, {
-    name: unusedName(defaultCvName(profile, application), cvs),
+    name: findUnusedName(getDefaultCvName(profile, application), cvs),
     kind: 'tailored',
     applicationId: application.id,
     settings: base?.settings ?? defaultSettings,

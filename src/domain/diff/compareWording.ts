@@ -1,6 +1,6 @@
 import { findCommonRuns } from './findCommonRuns';
 import { findUnchangedWords } from './findUnchangedWords';
-import { linesOf } from './lines';
+import { parseLines } from './lines';
 import type { Line, Span, Word } from './lines';
 import { pairLines } from './pairLines';
 
@@ -90,7 +90,7 @@ export function compareWording(
   before: string,
   after: string,
 ): Record<'before' | 'after', MarkedLine[]> {
-  const [earlierLines, laterLines] = [linesOf(before), linesOf(after)];
+  const [earlierLines, laterLines] = [parseLines(before), parseLines(after)];
   const { unchangedWords, moves } = alignLines(earlierLines, laterLines);
   const unchanged = new Set(unchangedWords);
   const markLines = (text: string, lines: readonly Line[]): MarkedLine[] =>

@@ -21,7 +21,7 @@ const LETTERS = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{M}\p{N}])+`;
 const WORD = new RegExp(String.raw`${LETTERS}(?:['’]${LETTERS}|[.,]\d+)*|\S\p{M}*`, 'gu');
 
 /** Each filled line, past its bullet mark, with its words and punctuation placed in the text. */
-export function linesOf(whole: string): Line[] {
+export function parseLines(whole: string): Line[] {
   return Array.from(whole.matchAll(/.+/g), ({ 0: typed, index: lineStart }, index) => {
     const { bullet, text } = readLine(typed);
     const end = lineStart + typed.trimEnd().length;

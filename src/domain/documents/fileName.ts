@@ -13,7 +13,7 @@ function shortened(stem: string): string {
 }
 
 /** `<name>-<yyyy-mm-dd>.<extension>`, without the characters that a file name cannot hold. */
-export function datedFileName(
+export function formatFileName(
   name: string,
   day: string,
   extension: string,

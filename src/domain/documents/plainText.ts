@@ -1,6 +1,6 @@
 import type { Block, Layout, Role } from '../../types/layout.types';
 import type { DocumentSnapshot, Letterhead } from '../../types/snapshot.types';
-import { sectionLabel } from '../cv/describeSection';
+import { getSectionLabel } from '../cv/describeSection';
 import { layOut, layOutWithSettings } from './layOut';
 import { joinSpanText } from './printable';
 import { updateSettings } from './settings';
@@ -70,7 +70,7 @@ function listContentParts(snapshot: DocumentSnapshot): TextPart[] {
   }
   return snapshot.sections.map((section) => ({
     key: `section ${section.key}`,
-    label: sectionLabel(section),
+    label: getSectionLabel(section),
     // A form's field has a label of its own, so the heading is left out.
     text: getPlainText({ ...snapshot, letterhead, sections: [{ ...section, heading: '' }] }),
   }));

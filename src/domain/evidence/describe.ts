@@ -20,7 +20,7 @@ export const CATEGORY_LABELS: Record<ExperienceCategory, string> = {
   project: 'Project',
 };
 
-export function evidenceTitle(item: EvidenceFields): string {
+export function getEvidenceTitle(item: EvidenceFields): string {
   switch (item.kind) {
     case 'experience':
       return item.title;
@@ -54,7 +54,7 @@ export function getEvidenceDetails(item: EvidenceFields): (string | undefined)[]
 }
 
 /** `Northwind · Feb 2023 - Present`. Empty when the title says it all. */
-export function evidenceSubtitle(item: EvidenceFields): string {
+export function getEvidenceSubtitle(item: EvidenceFields): string {
   return joinDetails(...getEvidenceDetails(item));
 }
 

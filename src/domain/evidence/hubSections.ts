@@ -1,7 +1,7 @@
 import { EVIDENCE_KINDS, type Evidence, type EvidenceKind } from '../../types/evidence.types';
 import { createSearch } from '../../utils/search';
 import { countOf } from '../../utils/text';
-import { evidenceSubtitle, evidenceTitle } from './describe';
+import { getEvidenceSubtitle, getEvidenceTitle } from './describe';
 import { listItemsOfKind } from './ordering';
 
 export interface HubSection {
@@ -14,8 +14,8 @@ export function buildHubSections(evidence: readonly Evidence[]): HubSection[] {
 }
 
 const searchEvidence = createSearch<Evidence>((item) => [
-  evidenceTitle(item),
-  evidenceSubtitle(item),
+  getEvidenceTitle(item),
+  getEvidenceSubtitle(item),
   'group' in item ? item.group : undefined,
   ...(item.kind === 'experience' ? [item.location, item.summary] : []),
 ]);

@@ -3,7 +3,7 @@ import type { Line } from '../../types/line.types';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { splitSentences } from '../../utils/sentences';
 import { getFigureKey, getFigureKeys } from '../corrections/quotedFigures';
-import { entryWithText } from '../cv/describeSection';
+import { formatEntryWithText } from '../cv/describeSection';
 import { DATE_FIELDS, readPeriod, type DateField } from '../cv/period';
 import type { Wordings } from '../cv/wording';
 import { findFigures } from '../figures/findFigures';
@@ -63,7 +63,7 @@ function listKnownKeys(text: string): string[] {
 const listEvidenceFigureKeys = memoizeByIdentity((wordings: Wordings) =>
   [...wordings.values()]
     .flatMap(({ entry, lines }) => [
-      entryWithText(entry, ''),
+      formatEntryWithText(entry, ''),
       ...getSources(lines).flatMap(({ text, details = '' }) => [text, details]),
     ])
     .flatMap(listKnownKeys),

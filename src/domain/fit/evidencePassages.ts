@@ -30,7 +30,7 @@ function claimsOf(item: EvidenceFields): (string | undefined)[] {
   }
 }
 
-export function passageOf<Item extends EvidenceFields>(item: Item): Passage & { item: Item } {
+export function createPassage<Item extends EvidenceFields>(item: Item): Passage & { item: Item } {
   return { item, text: claimsOf(item).filter(Boolean).join('\n'), isName: isNamedKind(item.kind) };
 }
 
@@ -40,5 +40,5 @@ export function evidencePassages(evidence: readonly Evidence[]): EvidencePassage
     evidence
       .filter((item) => item.kind === kind)
       .sort((first, second) => (first.id < second.id ? -1 : 1)),
-  ).map(passageOf);
+  ).map(createPassage);
 }

@@ -1,4 +1,4 @@
-import { needsCapitals, wordsOf, type Word } from './keywords';
+import { needsCapitals, parseWords, type Word } from './keywords';
 import { wordSet } from './stopWords';
 
 /** One way to write a skill's or tool's name. */
@@ -43,9 +43,9 @@ function isAcronym({ text, key }: Word, name: string): boolean {
 /** The name without its brackets, and any acronym that stands in them. */
 export function spellingsOf(name: string): Spelling[] {
   const outside = name.replace(BRACKETS, ' ');
-  const spellings = [spellingOf(wordsOf(outside.trim() || name))];
+  const spellings = [spellingOf(parseWords(outside.trim() || name))];
   for (const [, inside = ''] of name.matchAll(BRACKETS)) {
-    const [word, ...others] = wordsOf(inside);
+    const [word, ...others] = parseWords(inside);
     if (word && others.length === 0 && isAcronym(word, outside)) {
       spellings.push({ keys: [word.key], accepts: (use) => use.isKeyword || isInCapitals(use) });
     }

@@ -1,7 +1,7 @@
 import type { Evidence } from '../../types/evidence.types';
 import { formatMonthSpan } from '../../utils/months';
-import { evidenceSubtitle, evidenceTitle, KIND_LABELS } from '../evidence/describe';
-import { listKeywordTerms, wordsOf, type Word } from './keywords';
+import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../evidence/describe';
+import { listKeywordTerms, parseWords, type Word } from './keywords';
 import { findPhrases } from './related/concepts';
 import { extractTopics } from './related/topics';
 
@@ -10,7 +10,7 @@ const LEAD_IN = 40;
 
 /** Returns the words of `text` that relate it to `requirement`, for highlighting. */
 export function findRelatedWords(text: string, requirement: string): Word[] {
-  const words = wordsOf(text);
+  const words = parseWords(text);
   const stems = new Set(listKeywordTerms(requirement).map(({ stem }) => stem));
   const topics = extractTopics(requirement);
   const phraseWords = findPhrases(words)
@@ -60,10 +60,12 @@ export function describeListedItem(
   { requirement, job, today }: ListingContext,
 ): { text: string; caption: string } {
   const employer = job?.kind === 'experience' && (job.employer || job.title);
-  const details = [formatJobLength(item, today), evidenceSubtitle(item), employer].filter(Boolean);
+  const details = [formatJobLength(item, today), getEvidenceSubtitle(item), employer].filter(
+    Boolean,
+  );
   const isSelfEvident = item.kind === 'achievement' || item.kind === 'experience';
   return {
-    text: [evidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
+    text: [getEvidenceTitle(item), findExcerpt(item, requirement)].filter(Boolean).join('\n'),
     caption: (isSelfEvident && details.length > 0
       ? details
       : [KIND_LABELS[item.kind].one, ...details]

@@ -51,7 +51,7 @@ function splitTerms(simpleText: string): Term[] {
   return terms;
 }
 
-/** Like `wordsOf`, without offsets. Cached, as an edit to the evidence changes only one text. */
+/** Like `parseWords`, without offsets. Cached, as an edit to the evidence changes only one text. */
 export const listTerms = memoizeByText(
   (text): readonly Term[] => splitTerms(simplified(text)),
   20_000,
@@ -68,7 +68,7 @@ export function listKeywords(text: string): string[] {
 }
 
 /** Every word of the text, stop words too, in order. */
-export function wordsOf(text: string): Word[] {
+export function parseWords(text: string): Word[] {
   const simpleText = simplified(text);
   let end = 0;
   return splitTerms(simpleText).map(({ text: simple, key, stem, isKeyword }) => {

@@ -3,7 +3,7 @@ import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
 import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
 import { compareText } from '../../utils/text';
-import { evidenceTitle } from '../evidence/describe';
+import { getEvidenceTitle } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { listDecidedItems } from './answers';
 import type { Word } from './keywords';
@@ -78,7 +78,7 @@ const getSimilarityMeasure = memoizeByText(
 
 function mentionsItem(requirement: string, item: Evidence): boolean {
   const requirementFeatures = getFeatureSet(requirement);
-  return extractTopics(evidenceTitle(item))
+  return extractTopics(getEvidenceTitle(item))
     .flatMap(listOwnFeatures)
     .some((feature) => requirementFeatures.has(feature));
 }

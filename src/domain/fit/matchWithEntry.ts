@@ -1,6 +1,6 @@
 import type { EvidenceFields } from '../../types/evidence.types';
 import type { EvidenceEntry } from '../evidence/evidenceForm';
-import { passageOf } from './evidencePassages';
+import { createPassage } from './evidencePassages';
 import { createMatcher, type Match, type Passage } from './matcher';
 
 /** How a requirement stands once a form's items have joined the evidence. */
@@ -9,5 +9,7 @@ export function matchWithEntry(
   evidence: readonly EvidenceFields[],
   { items, achievements }: EvidenceEntry,
 ): Match<Passage> {
-  return createMatcher([...evidence, ...items, ...achievements].map(passageOf)).match(requirement);
+  return createMatcher([...evidence, ...items, ...achievements].map(createPassage)).match(
+    requirement,
+  );
 }

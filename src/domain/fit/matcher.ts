@@ -2,7 +2,7 @@ import type { Coverage } from '../../types/fit.types';
 import { appendToList } from '../../utils/multimap';
 import { isEverydayUse } from './everydayWords';
 import { spellingsOf, standsAt, type Spelling } from './exactNames';
-import { deduplicateWords, listKeywordTerms, wordsOf, type Word } from './keywords';
+import { deduplicateWords, listKeywordTerms, parseWords, type Word } from './keywords';
 
 /** The text of an evidence item, to match against. */
 export interface Passage {
@@ -139,7 +139,7 @@ interface RuleResult extends ReturnType<typeof findExactNames> {
 }
 
 function applyRule(index: Index<unknown>, requirement: string): RuleResult {
-  const words = wordsOf(requirement);
+  const words = parseWords(requirement);
   const exactNames = findExactNames(index, requirement, words);
   const sharedWords = deduplicateWords(words.filter((word) => isShared(index, word)));
   const coverage = classifyCoverage(sharedWords.length, exactNames.exactWords.size > 0);

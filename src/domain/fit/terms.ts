@@ -2,7 +2,7 @@ import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 import { isEverydayUse } from './everydayWords';
 import { BROAD_WORDS, GENERAL_MODIFIERS, isSpecificWord } from './generalWords';
-import { wordsOf, type Word } from './keywords';
+import { parseWords, type Word } from './keywords';
 import { getPhraseSpan, groupPhrases } from './phrases';
 import { findPhrases, type PhraseMatch } from './related/concepts';
 import { wordSet } from './stopWords';
@@ -94,7 +94,7 @@ function getLeadIn(requirement: string, words: readonly Word[], term: readonly W
  * in hints and gaps, and never affect a coverage label.
  */
 export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
-  const words = wordsOf(requirement);
+  const words = parseWords(requirement);
   const matches = findPhrases(words);
   const setPhraseWords = findSetPhraseWords(requirement, words, matches);
   const isSentence = SENTENCE_MARKER.test(requirement);

@@ -2,7 +2,7 @@ import type { CvSection } from '../../types/cv.types';
 import type { TextFormat } from '../../types/line.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { filledLines } from '../../utils/text';
-import { entryWithText, sectionLabel } from '../cv/describeSection';
+import { formatEntryWithText, getSectionLabel } from '../cv/describeSection';
 import { describeSettings } from '../documents/settingLabels';
 import { getFormatRanges } from '../formats/formatRanges';
 import { getBody } from '../lines/lineText';
@@ -29,12 +29,12 @@ function createPart(key: string, label: string, texts: (string | undefined)[]): 
 
 /** The text includes the heading only if the same section has a different one in `other`. */
 function createSectionPart(section: CvSection, other: DocumentSnapshot): Part {
-  const text = entryWithText(section.entry, getBody(section.lines)).trim();
+  const text = formatEntryWithText(section.entry, getBody(section.lines)).trim();
   const isRenamed =
     other.kind === 'cv' &&
     other.sections.some(({ key, heading }) => key === section.key && heading !== section.heading);
   const texts = isRenamed && text ? [section.heading, text] : [text];
-  return createPart(`section ${section.key}`, sectionLabel(section), texts);
+  return createPart(`section ${section.key}`, getSectionLabel(section), texts);
 }
 
 function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): Part[] {
@@ -78,7 +78,7 @@ function describeAppearance(snapshot: DocumentSnapshot): Record<string, string> 
   return {
     ...describeSettings(snapshot.settings),
     'On a new page': joinList(
-      sections.filter(({ startsNewPage }) => startsNewPage).map(sectionLabel),
+      sections.filter(({ startsNewPage }) => startsNewPage).map(getSectionLabel),
     ),
     Bold: listFormatted('bold'),
     Italic: listFormatted('italic'),

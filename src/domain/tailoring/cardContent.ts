@@ -2,7 +2,7 @@ import type { LineEdit, Suggestion } from '../../types/suggestion.types';
 import { groupItems } from '../../utils/arrays';
 import { compareWording } from '../diff/compareWording';
 import { findUnchangedWords } from '../diff/findUnchangedWords';
-import { linesOf, type Word } from '../diff/lines';
+import { parseLines, type Word } from '../diff/lines';
 import { getBody } from '../lines/lineText';
 import { isUnchanged } from './alignLines';
 import { applyEdits } from './applyEdits';
@@ -16,7 +16,7 @@ interface HighlightedText {
 }
 
 function getWords(text: string): Word[] {
-  return linesOf(text).flatMap(({ words }) => words);
+  return parseLines(text).flatMap(({ words }) => words);
 }
 
 /** Splits the text of `edit` wherever its highlight changes. */

@@ -1,14 +1,14 @@
 import type { Evidence } from '../../types/evidence.types';
 import type { EvidenceVersion } from '../../types/suggestion.types';
 import { hashText } from '../../utils/hash';
-import { evidenceSubtitle, evidenceTitle } from '../evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle } from '../evidence/describe';
 
 const FINGERPRINT_LENGTH = 6;
 
 /** Returns all that `item` states. */
 export function getEvidenceText(item: Evidence): string {
   const summary = item.kind === 'experience' ? item.summary : '';
-  return [evidenceTitle(item), evidenceSubtitle(item), summary].join('\n');
+  return [getEvidenceTitle(item), getEvidenceSubtitle(item), summary].join('\n');
 }
 
 export function getEvidenceVersion(item: Evidence): EvidenceVersion {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { buildApplicationFiles } from '../../domain/backup/backup';
-import { datedFileName } from '../../domain/documents/fileName';
+import { formatFileName } from '../../domain/documents/fileName';
 import { collections } from '../../domain/records/collections';
 import { exportFile } from '../../services/files/exportFile';
 import type { OutgoingFile } from '../../services/files/exportFile.types';
@@ -30,7 +30,7 @@ type ProgressCallback = (recordCount: number) => void;
 async function buildJsonFile(userId: string, onProgress: ProgressCallback): Promise<OutgoingFile> {
   const content = await exportBackup(userId, onProgress);
   return {
-    name: datedFileName('Meritfolio data', today(), 'json'),
+    name: formatFileName('Meritfolio data', today(), 'json'),
     mimeType: 'application/json',
     content,
   };
@@ -42,7 +42,7 @@ async function buildCsvFile(onProgress: ProgressCallback): Promise<OutgoingFile>
     exportRecords([collections.applications], onProgress),
   ]);
   return {
-    name: datedFileName('Meritfolio applications', today(), 'csv'),
+    name: formatFileName('Meritfolio applications', today(), 'csv'),
     mimeType: 'text/csv',
     content: formatApplicationsCsv(buildApplicationFiles(exported)),
   };

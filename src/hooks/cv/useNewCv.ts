@@ -3,7 +3,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { buildSections } from '../../domain/cv/buildSections';
 import { getSizeError } from '../../domain/cv/limits';
-import { defaultCvName, unusedName } from '../../domain/cv/names';
+import { getDefaultCvName, findUnusedName } from '../../domain/cv/names';
 import { createRecord, insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
@@ -44,7 +44,7 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly CvSummary[
       leftOut: v.pipe(v.array(v.string()), fitsOneCv),
     }),
     stored: {
-      name: unusedName(defaultCvName(profile), earlierCvs),
+      name: findUnusedName(getDefaultCvName(profile), earlierCvs),
       settings: getLocalSettings(),
       leftOut: [],
     },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { datedFileName } from '../../domain/documents/fileName';
+import { formatFileName } from '../../domain/documents/fileName';
 import { layOut } from '../../domain/documents/layOut';
 import { newId } from '../../services/device/newId';
 import { exportDocx } from '../../services/docx/exportDocx';
@@ -50,7 +50,7 @@ function exportFile(
   { format, destination }: ExportRequest,
   day: string,
 ): Promise<boolean> {
-  const fileName = datedFileName(snapshot.name, day, format);
+  const fileName = formatFileName(snapshot.name, day, format);
   if (format === 'pdf') return exportPdf(layOut(snapshot), fileName, destination, PRINT_QUESTIONS);
   return exportDocx(layOut(snapshot), fileName, destination);
 }

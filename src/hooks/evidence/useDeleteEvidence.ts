@@ -1,4 +1,4 @@
-import { evidenceTitle } from '../../domain/evidence/describe';
+import { getEvidenceTitle } from '../../domain/evidence/describe';
 import { listAchievements, buildEvidenceDeletion } from '../../domain/evidence/evidenceChanges';
 import type { Evidence } from '../../types/evidence.types';
 import { confirm } from '../feedback';
@@ -11,7 +11,7 @@ function describeDeletion(item: Evidence, achievementCount: number): string {
       ? 'Its achievement is kept, no longer linked to a job.'
       : `Its ${achievementCount} achievements are kept, no longer linked to a job.`;
   return [
-    `“${evidenceTitle(item)}” will be deleted.`,
+    `“${getEvidenceTitle(item)}” will be deleted.`,
     ...(achievementCount > 0 ? [achievementsNote] : []),
     'CVs that you have already made keep their wording.',
   ].join(' ');

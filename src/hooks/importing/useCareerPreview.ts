@@ -5,7 +5,7 @@ import type {
   StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
 import { packBatches } from '../../domain/records/batches';
-import { defaultCvName } from '../../domain/cv/names';
+import { getDefaultCvName } from '../../domain/cv/names';
 import { buildFirstCv } from '../../domain/importing/career/preview/firstCv';
 import {
   countSelectedItems,
@@ -96,7 +96,7 @@ export function useCareerPreview(
     const { changes, career } = planImport(preview, stored, new Date());
     const cvFields = {
       id: firstCvId,
-      name: defaultCvName(career.profile),
+      name: getDefaultCvName(career.profile),
       settings: getLocalSettings(),
     };
     const firstCv =

@@ -1,4 +1,4 @@
-import { datedFileName } from '../../domain/documents/fileName';
+import { formatFileName } from '../../domain/documents/fileName';
 import { writeJsonResume } from '../../domain/importing/career/jsonResume/writeJsonResume';
 import { exportFile } from '../../services/files/exportFile';
 import { today } from '../../utils/days';
@@ -18,7 +18,7 @@ export function useJsonResumeExport(): { onPress: () => void; disabled: boolean 
     try {
       await exportFile(
         {
-          name: datedFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
+          name: formatFileName(profile?.name ?? '', today(), 'resume.json', 'Evidence'),
           mimeType: 'application/json',
           content: writeJsonResume(profile, evidence),
         },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { defaultCvName } from '../../domain/cv/names';
+import { getDefaultCvName } from '../../domain/cv/names';
 import type { StoredCareer } from '../../domain/importing/career/preview/careerPreview';
 import { buildFirstCvChanges } from '../../domain/onboarding/firstCvChanges';
 import {
@@ -25,7 +25,11 @@ export function useFirstCvEditor(stored: StoredCareer): FirstCvEditor {
     stored: createFirstCvForm(stored.profile),
     newRecord,
     toChanges: (answers) => {
-      const cvFields = { id, name: defaultCvName(answers.profile), settings: getLocalSettings() };
+      const cvFields = {
+        id,
+        name: getDefaultCvName(answers.profile),
+        settings: getLocalSettings(),
+      };
       return buildFirstCvChanges(answers, cvFields, stored);
     },
     onSaved: () => router.replace(`/cvs/${id}`),

@@ -1,4 +1,4 @@
-import { datedFileName } from '../../domain/documents/fileName';
+import { formatFileName } from '../../domain/documents/fileName';
 import { layOutReport } from '../../domain/report/layOutReport';
 import { REPORT_WORDING } from '../../domain/report/reportWording';
 import { getReportCells, type SearchReport } from '../../domain/report/searchReport';
@@ -27,7 +27,7 @@ async function exportReport(
 ): Promise<boolean> {
   const destination = await chooseDestination();
   if (!destination) return false;
-  const name = datedFileName(REPORT_WORDING[report.language].title, today(), format);
+  const name = formatFileName(REPORT_WORDING[report.language].title, today(), format);
   if (format === 'pdf') {
     const layout = layOutReport(report, authorName, getLocalSettings());
     return exportPdf(layout, name, destination, PRINT_QUESTIONS);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { collections, getCollectionKey } from '../../domain/records/collections';
-import { backend } from '../../services/firebase/backend';
+import { getBackend } from '../../services/firebase/backend';
 import { registerServiceWorker } from '../../services/website/serviceWorker';
 import { useRecordsStore } from '../../store/recordsStore';
 import { useSession } from '../useSession';
@@ -24,7 +24,7 @@ export function useServiceWorker(): void {
     if (__DEV__ || !isSynced) return;
     const timer = setTimeout(() => {
       registerServiceWorker().catch((error: unknown) =>
-        backend().logError('Registering the service worker failed.', error),
+        getBackend().logError('Registering the service worker failed.', error),
       );
     }, REGISTRATION_DELAY_MS);
     return () => clearTimeout(timer);

@@ -4,11 +4,11 @@ import {
   updatePassword,
   type User,
 } from 'firebase/auth';
-import { backend } from '../firebase/backend';
+import { getBackend } from '../firebase/backend';
 
 /** Verifies `password` and renews the ID token's `auth_time`. Rejects with an `auth/…` code. */
 export async function reauthenticateUser(password: string): Promise<User> {
-  const { auth } = backend();
+  const { auth } = getBackend();
   // The app opens on the offline cache before Firebase has restored the user.
   await auth.authStateReady();
   const user = auth.currentUser;

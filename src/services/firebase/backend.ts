@@ -24,7 +24,7 @@ export function provideBackend(connected: Backend): void {
   provided = connected;
 }
 
-export function backend(): Backend {
+export function getBackend(): Backend {
   if (!provided) throw new Error('Firebase was used before startApp.');
   return provided;
 }

@@ -1,5 +1,5 @@
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { backend } from './backend';
+import { getBackend } from './backend';
 
 /** Calls a Cloud Function as the signed-in user. It rejects with a `functions/…` code. */
 export async function callServer(
@@ -7,7 +7,7 @@ export async function callServer(
   request: unknown,
   timeout = 60_000,
 ): Promise<unknown> {
-  const functions = getFunctions(backend().app, backend().functionsRegionOrUrl);
+  const functions = getFunctions(getBackend().app, getBackend().functionsRegionOrUrl);
   const { data } = await httpsCallable(functions, name, { timeout })(request);
   return data;
 }

@@ -16,7 +16,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { DocumentObserver, ListenTarget } from '../../types/database.types';
-import { backend } from './backend';
+import { getBackend } from './backend';
 import { toRawDocument } from './rawDocument';
 
 // The SDK logs every lost connection as an error. The banner says it instead.
@@ -25,8 +25,8 @@ setLogLevel('silent');
 let firestore: Firestore | undefined;
 
 export function addListener(target: ListenTarget, observer: DocumentObserver): () => void {
-  firestore ??= initializeFirestore(backend().app, {
-    ...backend().firestoreSettings,
+  firestore ??= initializeFirestore(getBackend().app, {
+    ...getBackend().firestoreSettings,
     // The default cache outlives a listener, and would answer the next one as if it were offline.
     localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
   });

@@ -21,13 +21,13 @@ import type {
   PageRequest,
   RawDocument,
 } from '../../types/database.types';
-import { backend } from './backend';
+import { getBackend } from './backend';
 import { toRawDocument } from './rawDocument';
 
 // The SDK logs every failed request. The sync engine reports those that matter.
 setLogLevel('silent');
 
-const firestore = initializeFirestore(backend().app, backend().firestoreSettings ?? {});
+const firestore = initializeFirestore(getBackend().app, getBackend().firestoreSettings ?? {});
 
 export async function readDocument({
   path,

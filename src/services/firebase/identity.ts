@@ -4,20 +4,20 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { backend } from './backend';
+import { getBackend } from './backend';
 
 export function watchSignIn(onChange: (userId: string | undefined) => void): () => void {
-  return onAuthStateChanged(backend().auth, (user) => onChange(user?.uid));
+  return onAuthStateChanged(getBackend().auth, (user) => onChange(user?.uid));
 }
 
 export async function beginSignIn(email: string, password: string): Promise<void> {
-  await signInWithEmailAndPassword(backend().auth, email, password);
+  await signInWithEmailAndPassword(getBackend().auth, email, password);
 }
 
 export function endSignIn(): Promise<void> {
-  return signOut(backend().auth);
+  return signOut(getBackend().auth);
 }
 
 export function mailResetLink(email: string): Promise<void> {
-  return sendPasswordResetEmail(backend().auth, email);
+  return sendPasswordResetEmail(getBackend().auth, email);
 }

@@ -2,7 +2,7 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { insertDrawnBullets } from '../../domain/importing/career/lines/drawnBullets';
 import { removeLetterSpacing } from '../../domain/importing/career/lines/letterSpacing';
 import type { PdfRun } from '../../domain/importing/career/lines/pdfRows';
-import { damagedFile, ImportError } from '../../domain/importing/files/importError';
+import { createDamagedFileError, ImportError } from '../../domain/importing/files/importError';
 import { checkCvLength, checkPageCount } from '../../domain/importing/files/limits';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import type { PdfLibrary } from './pdfLibrary.types';
@@ -60,7 +60,8 @@ async function readPage(page: PDFPageProxy, pdfLibrary: PdfLibrary): Promise<Pdf
 
 function toImportError(error: unknown, name: string): ImportError {
   if (error instanceof ImportError) return error;
-  if (!(error instanceof Error) || error.name !== 'PasswordException') return damagedFile(name);
+  if (!(error instanceof Error) || error.name !== 'PasswordException')
+    return createDamagedFileError(name);
   return new ImportError(
     `“${name}” is locked with a password. Open it and save a copy without one, or paste its text.`,
   );

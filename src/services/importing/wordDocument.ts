@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import type { WordElement } from '../../domain/importing/career/lines/wordLines';
-import { damagedFile } from '../../domain/importing/files/importError';
+import { createDamagedFileError } from '../../domain/importing/files/importError';
 import { IMPORT_LIMITS } from '../../domain/importing/files/limits';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import { openZipMembers } from '../../domain/importing/files/zip';
@@ -58,7 +58,7 @@ export async function readWordDocument(file: PickedFile): Promise<WordElement[]>
     // mammoth's browser build reads `arrayBuffer`, and its Node build reads `buffer`.
     const input = { arrayBuffer: buffer, buffer };
     await mammoth.convertToHtml(input, { transformDocument: captureTree }).catch(() => {
-      throw damagedFile(file.name);
+      throw createDamagedFileError(file.name);
     });
   }
   return trees;

@@ -23,7 +23,7 @@ function parseFont({ name, base64 }: FontFile): Font {
 
 /**
  * Writes the website's PDF, tagged for screen readers and parsers. A character that `fonts` lack
- * would be lost, so check `missingCharacters` first.
+ * would be lost, so check `findMissingCharacters` first.
  */
 export function writePdf(layout: Layout, fonts: readonly FontFile[]): Promise<Uint8Array> {
   const pdf = new PDFDocument({

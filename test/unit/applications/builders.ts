@@ -1,7 +1,7 @@
 import type { Application } from '@/types/application.types';
 import type { Change } from '@/types/records.types';
 
-export function application(fields: Partial<Application> = {}): Application {
+export function createApplication(fields: Partial<Application> = {}): Application {
   return {
     id: 'a1',
 

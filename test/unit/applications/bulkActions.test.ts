@@ -6,15 +6,15 @@ import {
   planBulkMove,
 } from '@/domain/applications/bulkActions';
 import { buildTagWrite, createBulkTagSchema } from '@/domain/applications/bulkTags';
-import { application, getWrittenRecords } from './builders';
+import { createApplication, getWrittenRecords } from './builders';
 
 describe('a bulk move', () => {
   const applications = [
-    application({ id: 'saved' }),
-    application({ id: 'applied', status: 'applied' }),
-    application({ id: 'offer', status: 'offer' }),
-    application({ id: 'reopens', status: 'closed', previousStatus: 'applied' }),
-    application({ id: 'staysClosed', status: 'closed', previousStatus: 'offer' }),
+    createApplication({ id: 'saved' }),
+    createApplication({ id: 'applied', status: 'applied' }),
+    createApplication({ id: 'offer', status: 'offer' }),
+    createApplication({ id: 'reopens', status: 'closed', previousStatus: 'applied' }),
+    createApplication({ id: 'staysClosed', status: 'closed', previousStatus: 'offer' }),
   ];
 
   it('follows the rules of a single move, and counts what it leaves out', () => {
@@ -31,9 +31,9 @@ describe('a bulk move', () => {
 
 describe('bulk tagging', () => {
   const applications = [
-    application({ id: 'a', tags: ['Remote', 'old'] }),
-    application({ id: 'b' }),
-    application({ id: 'c', tags: ['remote'] }),
+    createApplication({ id: 'a', tags: ['Remote', 'old'] }),
+    createApplication({ id: 'b' }),
+    createApplication({ id: 'c', tags: ['remote'] }),
   ];
 
   it('adds and removes tags, and writes only the applications that change', () => {

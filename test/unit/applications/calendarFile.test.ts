@@ -3,10 +3,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { buildCalendarEvent } from '@/domain/applications/calendarEvent';
 import { buildCalendarFile } from '@/domain/applications/calendarFile';
 import { getDatedSteps } from '@/domain/applications/nextSteps';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const buildFile = (fields: object) =>
-  buildCalendarFile(buildCalendarEvent(getDatedSteps(application(fields))[0]));
+  buildCalendarFile(buildCalendarEvent(getDatedSteps(createApplication(fields))[0]));
 const buildLines = (fields: object) => buildFile(fields).content.split('\r\n');
 
 afterEach(() => vi.unstubAllEnvs());

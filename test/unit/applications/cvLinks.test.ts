@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildLinkCvChanges, buildUnlinkCvChanges } from '@/domain/applications/cvLinks';
 import { createCvSnapshot } from '@/domain/documents/snapshots';
 import { createCareer, createCv } from '~/dev/bench/records/cvs';
-import { application, getWrittenRecords } from './builders';
+import { createApplication, getWrittenRecords } from './builders';
 
 const BASE_CV = { ...createCv('cv1', createCareer(1)), kind: 'base' } as const;
 const TAILORED_CV = { ...BASE_CV, kind: 'tailored' } as const;
@@ -11,15 +11,15 @@ it.each([
   ['a base CV', BASE_CV],
   ['another application’s CV', { ...TAILORED_CV, applicationId: 'other' }],
 ])('links %s without changing it', (_, cv) => {
-  const changes = buildLinkCvChanges(application(), cv);
+  const changes = buildLinkCvChanges(createApplication(), cv);
   expect(getWrittenRecords(changes, 'applications')).toMatchObject([{ cvId: 'cv1' }]);
   expect(getWrittenRecords(changes, 'cvs')).toEqual([]);
 });
 
 it('links a tailored CV without an application in both directions', () => {
-  expect(getWrittenRecords(buildLinkCvChanges(application(), TAILORED_CV), 'cvs')).toMatchObject([
-    { applicationId: 'a1' },
-  ]);
+  expect(
+    getWrittenRecords(buildLinkCvChanges(createApplication(), TAILORED_CV), 'cvs'),
+  ).toMatchObject([{ applicationId: 'a1' }]);
 });
 
 it('stores the sent copy and marks it as the user’s choice', () => {
@@ -29,7 +29,7 @@ it('stores the sent copy and marks it as the user’s choice', () => {
     snapshot: createCvSnapshot(BASE_CV, undefined),
   };
   const changes = buildLinkCvChanges(
-    application({ sentCvId: 'old', assumedSentIds: ['old'] }),
+    createApplication({ sentCvId: 'old', assumedSentIds: ['old'] }),
     BASE_CV,
     copy,
   );
@@ -42,7 +42,7 @@ it.each([
   ['a1', 1],
   ['other', 0],
 ])('unlinking a CV of application %s changes %d CVs', (applicationId, expectedCount) => {
-  const changes = buildUnlinkCvChanges(application({ cvId: 'cv1' }), {
+  const changes = buildUnlinkCvChanges(createApplication({ cvId: 'cv1' }), {
     ...TAILORED_CV,
     applicationId,
   });

@@ -2,14 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
 import { searchApplications } from '@/domain/applications/search';
 import { sortApplications } from '@/domain/applications/sorting';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const joinIds = (applications) => applications.map(({ id }) => id).join(' ');
 
 describe('search', () => {
   const all = [
-    application({ id: 'a', title: 'Ingénieur', employer: 'L’Oréal', location: 'Zürich' }),
-    application({
+    createApplication({ id: 'a', title: 'Ingénieur', employer: 'L’Oréal', location: 'Zürich' }),
+    createApplication({
       id: 'b',
       title: 'C++ Developer',
       employer: 'Ørsted',
@@ -17,7 +17,7 @@ describe('search', () => {
       tags: ['remote'],
       priority: 'high',
     }),
-    application({
+    createApplication({
       id: 'c',
       employer: 'Озон',
       contacts: [
@@ -30,7 +30,7 @@ describe('search', () => {
         },
       ],
     }),
-    application({ id: 'd', employer: '楽天', status: 'closed', outcome: 'rejected' }),
+    createApplication({ id: 'd', employer: '楽天', status: 'closed', outcome: 'rejected' }),
   ];
 
   it.each([
@@ -61,7 +61,7 @@ describe('search', () => {
 
 describe('sorting', () => {
   const all = [
-    application({
+    createApplication({
       id: 'a',
       employer: 'Zeta',
       title: 'b',
@@ -69,14 +69,14 @@ describe('sorting', () => {
       priority: 'low',
       followUpDate: '2027-01-05',
     }),
-    application({
+    createApplication({
       id: 'b',
       employer: 'Épée',
       title: 'D',
       statusDate: '2027-01-04',
       deadline: '2027-01-01',
     }),
-    application({
+    createApplication({
       id: 'c',
       employer: 'acme',
       title: 'C',
@@ -84,7 +84,7 @@ describe('sorting', () => {
       statusDate: '2027-01-01',
       deadline: '2027-02-01',
     }),
-    application({
+    createApplication({
       id: 'd',
       employer: 'Fable',
       title: 'A',

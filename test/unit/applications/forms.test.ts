@@ -7,9 +7,9 @@ import { buildEditChanges, editorSchema, getEditorValues } from '@/domain/applic
 import { daysAfter, today } from '@/utils/days';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { application, getWrittenRecords } from './builders';
+import { createApplication, getWrittenRecords } from './builders';
 
-const createValues = (values: object) => ({ ...getEditorValues(application()), ...values });
+const createValues = (values: object) => ({ ...getEditorValues(createApplication()), ...values });
 
 function getErrors(schema, input) {
   const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
@@ -67,7 +67,7 @@ describe('the application editor', () => {
   });
 
   it('saves an edit without touching the status or an unchanged posting', () => {
-    const stored = application({ status: 'offer', location: 'Leeds' });
+    const stored = createApplication({ status: 'offer', location: 'Leeds' });
     const result = v.parse(editorSchema, createValues({ title: 'Lead', postingText: 'Same' }));
     const changes = buildEditChanges(stored, { id: 'main', postingText: 'Same' }, result);
     const [saved] = getWrittenRecords(changes, 'applications');
@@ -79,7 +79,11 @@ describe('the application editor', () => {
 
 describe('closing', () => {
   it('keeps the closing date when only the outcome changes', () => {
-    const closed = application({ status: 'closed', outcome: 'noReply', statusDate: '2025-05-01' });
+    const closed = createApplication({
+      status: 'closed',
+      outcome: 'noReply',
+      statusDate: '2025-05-01',
+    });
     expect(getMoveValues(closed, 'closed').date).toBe('2025-05-01');
   });
 

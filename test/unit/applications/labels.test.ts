@@ -7,12 +7,12 @@ import {
   suggestSources,
   suggestTags,
 } from '@/domain/applications/labels';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const APPLICATIONS = [
-  application({ id: 'a', source: 'LinkedIn', tags: ['Remote', 'NHS'], priority: 'high' }),
-  application({ id: 'b', source: 'linkedin', tags: ['remote'] }),
-  application({ id: 'c', source: 'referral', priority: 'high' }),
+  createApplication({ id: 'a', source: 'LinkedIn', tags: ['Remote', 'NHS'], priority: 'high' }),
+  createApplication({ id: 'b', source: 'linkedin', tags: ['remote'] }),
+  createApplication({ id: 'c', source: 'referral', priority: 'high' }),
 ];
 
 describe('the label form fields', () => {

@@ -2,12 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { findAdjacentId, groupByStatus } from '@/domain/applications/groups';
 import { buildListRows } from '@/domain/applications/listRows';
 import { STATUSES } from '@/types/application.types';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const GROUPS = groupByStatus([
-  application({ id: 'offer1', status: 'offer' }),
-  application({ id: 'saved1' }),
-  application({ id: 'saved2' }),
+  createApplication({ id: 'offer1', status: 'offer' }),
+  createApplication({ id: 'saved1' }),
+  createApplication({ id: 'saved2' }),
 ]);
 
 describe('buildListRows', () => {

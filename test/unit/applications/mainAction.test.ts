@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { getMainAction } from '@/domain/applications/mainAction';
-import { application } from './builders';
+import { createApplication } from './builders';
 
-const withCv = application({ cvId: 'cv' });
+const withCv = createApplication({ cvId: 'cv' });
 
 test('a saved application without a CV leads to tailoring', () => {
-  expect(getMainAction(application())).toBe('tailor');
+  expect(getMainAction(createApplication())).toBe('tailor');
 });
 
 test('a tailored CV that was never exported is finished before applying', () => {

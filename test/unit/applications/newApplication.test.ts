@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { newApplicationChanges } from '@/domain/applications/newApplication';
+import { buildNewApplicationChanges } from '@/domain/applications/newApplication';
 import { applicationSchema, STATUSES } from '@/types/application.types';
 import { getWrittenRecords } from './builders';
 
 function addApplication(fields: object) {
-  const changes = newApplicationChanges('a1', {
+  const changes = buildNewApplicationChanges('a1', {
     title: 'Data Analyst',
     employer: 'Northwind',
     requirements: ['SQL'],

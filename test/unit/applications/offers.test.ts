@@ -7,7 +7,7 @@ import {
   getWithdrawable,
   getWithdrawalOutcome,
 } from '@/domain/applications/offers';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 function parseOffer(values: object) {
   return v.safeParse(offerFormSchema, { ...getOfferValues(undefined, 'GBP'), ...values });
@@ -72,20 +72,20 @@ it.each([
 
 it('orders open offers by employer, whatever they pay', () => {
   const offers = getOpenOffers([
-    application({ employer: 'Zeta', status: 'offer', offer: { amount: 2 } }),
-    application({ employer: 'Épée', status: 'offer', offer: { amount: 3 } }),
-    application({ employer: 'acme', status: 'offer', offer: { amount: 1 } }),
-    application({ employer: 'Beta', status: 'closed', offer: { amount: 4 } }),
+    createApplication({ employer: 'Zeta', status: 'offer', offer: { amount: 2 } }),
+    createApplication({ employer: 'Épée', status: 'offer', offer: { amount: 3 } }),
+    createApplication({ employer: 'acme', status: 'offer', offer: { amount: 1 } }),
+    createApplication({ employer: 'Beta', status: 'closed', offer: { amount: 4 } }),
   ]);
   expect(offers.map(({ employer }) => employer)).toEqual(['acme', 'Épée', 'Zeta']);
 });
 
 it('declines the other offers and withdraws the other sent applications after an acceptance', () => {
   const others = (['saved', 'applied', 'interviewing', 'offer', 'closed'] as const).map((status) =>
-    application({ id: status, status }),
+    createApplication({ id: status, status }),
   );
   const withdrawable = getWithdrawable(
-    [application({ id: 'accepted', status: 'offer' }), ...others],
+    [createApplication({ id: 'accepted', status: 'offer' }), ...others],
     'accepted',
   );
   expect(withdrawable.map((each) => [each.id, getWithdrawalOutcome(each)])).toEqual([

@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { countByOutcome, countByStage, countByWeek } from '@/domain/applications/progress';
 import { getReplyWaits } from '@/domain/applications/replyWaits';
 import { countResultsBySource } from '@/domain/applications/sourceResults';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const createClosedApplication = (previousStatus, outcome?, fields = {}) =>
-  application({ status: 'closed', previousStatus, outcome, ...fields });
+  createApplication({ status: 'closed', previousStatus, outcome, ...fields });
 
 describe('Progress', () => {
   it('counts weeks from Monday, across New Year, and keeps the empty ones', () => {
@@ -20,8 +20,8 @@ describe('Progress', () => {
 
   it('counts a stage as reached when it was skipped, or the application has closed since', () => {
     const all = [
-      application(),
-      application({ status: 'offer' }),
+      createApplication(),
+      createApplication({ status: 'offer' }),
       createClosedApplication('interviewing', 'rejected'),
       createClosedApplication('applied', 'declined'),
       createClosedApplication('saved', 'withdrawn'),
@@ -36,7 +36,7 @@ describe('Progress', () => {
 
   it('counts every closed application under one outcome', () => {
     const all = [
-      application(),
+      createApplication(),
       createClosedApplication('applied', 'rejected'),
       createClosedApplication('offer', 'rejected'),
       createClosedApplication('saved'),
@@ -51,18 +51,18 @@ describe('Progress', () => {
     const appliedDate = '2026-10-01';
     const waits = getReplyWaits(
       [
-        application({
+        createApplication({
           status: 'offer',
           appliedDate,
           interviewingDate: '2026-10-08',
           offerDate: '2026-11-20',
         }),
-        application({ status: 'offer', appliedDate, offerDate: '2026-10-11' }),
+        createApplication({ status: 'offer', appliedDate, offerDate: '2026-10-11' }),
         createClosedApplication('applied', 'rejected', { appliedDate, statusDate: '2026-12-30' }),
         createClosedApplication('applied', 'noReply', { appliedDate, statusDate: '2026-12-30' }),
         createClosedApplication('applied', 'withdrawn', { appliedDate, statusDate: '2026-10-02' }),
-        application({ status: 'interviewing', appliedDate, interviewingDate: '2026-09-01' }),
-        application({ status: 'interviewing', interviewingDate: '2026-10-08' }),
+        createApplication({ status: 'interviewing', appliedDate, interviewingDate: '2026-09-01' }),
+        createApplication({ status: 'interviewing', interviewingDate: '2026-10-08' }),
       ],
       '2027-01-20',
     );
@@ -71,7 +71,7 @@ describe('Progress', () => {
   });
 
   it('gives no usual wait before the first reply', () => {
-    const waiting = application({ status: 'applied', appliedDate: '2026-10-01' });
+    const waiting = createApplication({ status: 'applied', appliedDate: '2026-10-01' });
     expect(getReplyWaits([waiting], '2027-01-20')).toMatchObject({
       replyCount: 0,
       usualDays: undefined,
@@ -93,7 +93,7 @@ describe('Progress', () => {
   );
 
   it('counts a booked interview as a reply, without taking its future date for a wait', () => {
-    const invited = application({
+    const invited = createApplication({
       status: 'applied',
       appliedDate: '2027-01-10',
       interviews: [{ id: 'first', date: '2027-02-01' }],
@@ -107,8 +107,8 @@ describe('Progress', () => {
   it('counts sent applications, replies and interviews by source', () => {
     expect(
       countResultsBySource([
-        application({ source: 'Job board' }),
-        application({ source: 'Job board', status: 'applied' }),
+        createApplication({ source: 'Job board' }),
+        createApplication({ source: 'Job board', status: 'applied' }),
         createClosedApplication('applied', 'rejected', { source: 'job board' }),
         createClosedApplication('interviewing', 'withdrawn', { source: 'Referral' }),
         createClosedApplication('applied', 'noReply'),

@@ -1,7 +1,7 @@
-import { movesFrom, buildMoveChanges } from '@/domain/applications/statusMoves';
+import { listMoves, buildMoveChanges } from '@/domain/applications/statusMoves';
 import { buildTimeline } from '@/domain/applications/timeline';
 import { describe, expect, it } from 'vitest';
-import { application, getWrittenRecords } from './builders';
+import { createApplication, getWrittenRecords } from './builders';
 
 function applyMoves(start, ...moves) {
   return moves.reduce(
@@ -18,7 +18,7 @@ const createCopy = (id, kind, day) => ({
 
 describe('status moves', () => {
   it('go forward by any number of steps, back, or to closed', () => {
-    expect(movesFrom({ status: 'applied' })).toEqual([
+    expect(listMoves({ status: 'applied' })).toEqual([
       { to: 'saved', kind: 'backward' },
       { to: 'interviewing', kind: 'forward' },
       { to: 'offer', kind: 'forward' },
@@ -28,7 +28,7 @@ describe('status moves', () => {
 
   it('write the status and its event in one batch', () => {
     const move = { to: 'interviewing', date: '2027-01-06', note: 'Call with Sam' } as const;
-    const changes = buildMoveChanges(application(), move, 'e1');
+    const changes = buildMoveChanges(createApplication(), move, 'e1');
     expect(getWrittenRecords(changes, 'applications')).toMatchObject([
       { status: 'interviewing', statusDate: '2027-01-06' },
     ]);
@@ -39,7 +39,7 @@ describe('status moves', () => {
 
   it('reopen to the previous status and nowhere else, forgetting the outcome', () => {
     const closed = applyMoves(
-      application({ status: 'interviewing' }),
+      createApplication({ status: 'interviewing' }),
       { to: 'closed', date: '2027-01-05', outcome: 'noReply' },
       { to: 'closed', date: '2027-01-06', outcome: 'rejected' },
     );
@@ -54,7 +54,7 @@ describe('status moves', () => {
 
   it('take back a stage that was reached by a slip, and keep the earlier dates', () => {
     const corrected = applyMoves(
-      application(),
+      createApplication(),
       { to: 'applied', date: '2027-01-04' },
       { to: 'offer', date: '2027-01-05' },
       { to: 'applied', date: '2027-01-06' },
@@ -76,25 +76,30 @@ describe('status moves', () => {
       )[0];
 
     it('record the latest copies on applying', () => {
-      expect(toApplied(application())).toMatchObject({ sentCvId: 'new', sentLetterId: 'letter' });
+      expect(toApplied(createApplication())).toMatchObject({
+        sentCvId: 'new',
+        sentLetterId: 'letter',
+      });
     });
 
     it('keep the copy that the user marked', () => {
-      expect(toApplied(application({ sentCvId: 'old' }))).toMatchObject({
+      expect(toApplied(createApplication({ sentCvId: 'old' }))).toMatchObject({
         sentCvId: 'old',
         sentLetterId: 'letter',
       });
     });
 
     it('replace a copy that an earlier move marked', () => {
-      const movedBack = application({ sentCvId: 'old', assumedSentIds: ['old'] });
+      const movedBack = createApplication({ sentCvId: 'old', assumedSentIds: ['old'] });
       expect(toApplied(movedBack).sentCvId).toBe('new');
     });
 
     it.each([{ status: 'offer' }, { status: 'closed', previousStatus: 'applied' }])(
       'leave the record alone on a return from $status',
       (statusFields) => {
-        expect(toApplied(application({ ...statusFields, sentCvId: 'old' })).sentCvId).toBe('old');
+        expect(toApplied(createApplication({ ...statusFields, sentCvId: 'old' })).sentCvId).toBe(
+          'old',
+        );
       },
     );
   });

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findEventDateConflict, findMoveDateConflict } from '@/domain/applications/dateConflicts';
-import { buildMoveChanges, movesFrom } from '@/domain/applications/statusMoves';
+import { buildMoveChanges, listMoves } from '@/domain/applications/statusMoves';
 import {
   buildEventEditChanges,
   buildReasonChanges,
   buildUndoMoveChanges,
 } from '@/domain/applications/timelineEdits';
 import { OUTCOMES } from '@/types/application.types';
-import { application, getWrittenRecords } from './builders';
+import { createApplication, getWrittenRecords } from './builders';
 
 const EVENTS_PATH = 'applications/a1/events';
 const FIRST_EVENT = { id: 'e0', to: 'saved', date: '2027-01-04', at: '2027-01-04T09:00:00.000Z' };
-const START = { record: application(), events: [FIRST_EVENT] };
+const START = { record: createApplication(), events: [FIRST_EVENT] };
 
 /** Returns the application and its events after `move`, which is recorded after all earlier ones. */
 function addMove({ record, events }, move, copies = []) {
@@ -105,7 +105,7 @@ describe('undoing the last move', () => {
     const property = fc.property(fc.array(choice, { minLength: 1 }), (choices) => {
       let state = START;
       for (const { moveIndex, day, outcome } of choices) {
-        const moves = movesFrom(state.record);
+        const moves = listMoves(state.record);
         const { to } = moves[moveIndex % moves.length];
         const movedState = addMove(state, { to, date: `2027-01-${day}`, outcome });
         expect(getProgress(undoMove(movedState))).toEqual(getProgress(state.record));
@@ -117,7 +117,7 @@ describe('undoing the last move', () => {
 
   it('keeps an imported stage date that has no entry', () => {
     const imported = {
-      record: application({ status: 'interviewing', appliedDate: '2026-12-01' }),
+      record: createApplication({ status: 'interviewing', appliedDate: '2026-12-01' }),
       events: [{ ...FIRST_EVENT, to: 'interviewing' }],
     };
     expect(undoMove(addMove(imported, { to: 'offer', date: '2027-01-09' }))).toMatchObject({
@@ -132,7 +132,7 @@ describe('undoing the last move', () => {
       exportedAt: FIRST_EVENT.at,
       snapshot: { kind },
     }));
-    const start = { ...START, record: application({ sentCvId: 'cv' }) };
+    const start = { ...START, record: createApplication({ sentCvId: 'cv' }) };
     const restored = undoMove(addMove(start, { to: 'applied', date: '2027-01-06' }, copies));
     expect([restored.sentCvId, restored.sentLetterId]).toEqual(['cv', undefined]);
   });

@@ -5,7 +5,7 @@ import {
   getDetailSteps,
   getUpNextGroups,
 } from '@/domain/applications/upNext';
-import { application } from './builders';
+import { createApplication } from './builders';
 
 const TODAY = '2027-01-20';
 const CLOCK = { today: TODAY, time: '12:00' };
@@ -15,7 +15,7 @@ const describeSteps = (steps) => steps.map((step) => describeStep(step, TODAY));
 /** Returns the wording of each group that has steps. */
 function describeGroups(...fieldSets: object[]) {
   const applications = fieldSets.map((fields, index) =>
-    application({ id: `a${index}`, ...fields }),
+    createApplication({ id: `a${index}`, ...fields }),
   );
   return Object.fromEntries(
     Object.entries(getUpNextGroups(applications, CLOCK))
@@ -157,13 +157,13 @@ describe('the summary step', () => {
   const findSummaryStep = createSummaryStepFinder(CLOCK);
 
   it('is the expired deadline of a saved application', () => {
-    const step = findSummaryStep(application({ deadline: '2027-01-19' }));
+    const step = findSummaryStep(createApplication({ deadline: '2027-01-19' }));
     expect(describeStep(step, TODAY)).toBe('Deadline passed yesterday');
   });
 
   it('is undefined for a closed application', () => {
     expect(
-      findSummaryStep(application({ status: 'closed', deadline: '2027-01-19' })),
+      findSummaryStep(createApplication({ status: 'closed', deadline: '2027-01-19' })),
     ).toBeUndefined();
   });
 });
@@ -172,14 +172,14 @@ describe('the steps on the detail screen', () => {
   const fields = { ...createInterviewFields('2027-01-05'), followUpDate: '2027-01-21' };
 
   it('list open steps before past ones', () => {
-    expect(describeSteps(getDetailSteps(application(fields), CLOCK))).toEqual([
+    expect(describeSteps(getDetailSteps(createApplication(fields), CLOCK))).toEqual([
       'Follow up tomorrow',
       'Interview on Tue 5 Jan',
     ]);
   });
 
   it('have no follow-up once the application is closed', () => {
-    const closed = application({ ...fields, status: 'closed' });
+    const closed = createApplication({ ...fields, status: 'closed' });
     expect(describeSteps(getDetailSteps(closed, CLOCK))).toEqual(['Interview on Tue 5 Jan']);
   });
 });

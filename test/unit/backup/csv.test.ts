@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import format1Download from '../../fixtures/format-1/download.json';
-import { preview, getRecords } from '../tracker/importing';
+import { previewSheet, getRecords } from '../tracker/importing';
 import { FILE } from './sampleData';
 
 const BOOKKEEPING = [
@@ -32,7 +32,7 @@ const awkwardText = fc
   .map((parts) => parts.join(''));
 
 async function reimportCsv(csv: string) {
-  const { rows } = await preview(csv);
+  const { rows } = await previewSheet(csv);
   return buildRowChanges(rows[0], new Date());
 }
 
@@ -80,7 +80,9 @@ test('labels, an offer and interview details come back in', async () => {
 test.each(format1Download.applications)(
   'a format 1 CSV imports $application.employer whole',
   async (expected) => {
-    const { rows } = await preview(readFileSync('test/fixtures/format-1/applications.csv', 'utf8'));
+    const { rows } = await previewSheet(
+      readFileSync('test/fixtures/format-1/applications.csv', 'utf8'),
+    );
     const row = rows.find(
       ({ application }) => application.employer === expected.application.employer,
     );
@@ -103,7 +105,7 @@ test.each(format1Download.applications)(
 );
 
 test('the download offers no difference to the account that it came from', async () => {
-  const { rows } = await preview(formatApplicationsCsv([FILE]), { saved: [FILE.application] });
+  const { rows } = await previewSheet(formatApplicationsCsv([FILE]), { saved: [FILE.application] });
   const row = addDifferences(rows[0], new Map([[FILE.application.id, FILE]]));
   expect(row).toMatchObject({
     duplicateOf: 'one that you already have',

@@ -15,15 +15,15 @@ import { getBody, getPrintedLines } from '@/domain/lines/lineText';
 import { applyBody } from '@/domain/lines/replaceLines';
 import { deleteBackward } from '@/domain/lines/typing';
 import { acceptAll, createContext, listCorrections } from '../../fixtures/corrections';
-import { achievement, createItem, createJob, profile } from '../../fixtures/smallCareer';
+import { createAchievement, createItem, createJob, profile } from '../../fixtures/smallCareer';
 
 const MARKERS = ['ALPHA', 'BRAVO', 'CHARLIE', 'DELTA', 'ECHO'];
 const EVIDENCE = [
   createJob('new', 'Analyst', 'Northwind', '2021'),
   createJob('old', 'Clerk', 'Contoso', '2018', '2020'),
-  achievement('ALPHA', 'Cut ALPHA costs by 30%', 'new'),
-  achievement('BRAVO', 'Trained 12 BRAVO staff', 'new'),
-  achievement('CHARLIE', 'Built CHARLIE forecasts', 'old'),
+  createAchievement('ALPHA', 'Cut ALPHA costs by 30%', 'new'),
+  createAchievement('BRAVO', 'Trained 12 BRAVO staff', 'new'),
+  createAchievement('CHARLIE', 'Built CHARLIE forecasts', 'old'),
   createItem('DELTA', { kind: 'skill', name: 'DELTA planning' }),
   createItem('ECHO', { kind: 'tool', name: 'ECHO' }),
 ];

@@ -7,7 +7,7 @@ import { addEvidence, findUnusedLines } from '@/domain/cv/unusedEvidence';
 import { getBody } from '@/domain/lines/lineText';
 import { createContext, retypeLine } from '../../fixtures/corrections';
 import {
-  achievement,
+  createAchievement,
   getSectionBody,
   evidence,
   omitEvidence,
@@ -54,7 +54,7 @@ describe('adding evidence', () => {
 
   it('puts a newer job on top with its achievements, under the heading as renamed', () => {
     const renamed = updateSections(sections, ['northwind', 'contoso'], { heading: 'Career' });
-    const result = addItems(renamed, achievement('hired', 'Hired a team', 'lead'), NEW_JOB);
+    const result = addItems(renamed, createAchievement('hired', 'Hired a team', 'lead'), NEW_JOB);
     expect(getOutline(result)[1]).toEqual(['Career', '• Hired a team']);
   });
 

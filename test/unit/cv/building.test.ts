@@ -1,15 +1,15 @@
 import { buildSections } from '@/domain/cv/buildSections';
 import { buildUnlinkChanges, buildDuplicateCvChanges } from '@/domain/cv/cvChanges';
-import { defaultCvName, unusedName } from '@/domain/cv/names';
+import { getDefaultCvName, findUnusedName } from '@/domain/cv/names';
 import { buildTailoredCopyChanges } from '@/domain/cv/tailoredCopy';
 import { formatAchievement } from '@/domain/cv/wording';
-import { getRegionSettings } from '@/domain/documents/settings';
+import { DEFAULT_SETTINGS, getRegionSettings } from '@/domain/documents/settings';
 import { getBody } from '@/domain/lines/lineText';
 import { cvSchema } from '@/types/cv.types';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import {
-  achievement,
+  createAchievement,
   getSectionBody,
   cv,
   evidence,
@@ -77,28 +77,28 @@ describe('a CV built from evidence', () => {
     ['Cut waits by 25%', '5%', 'Cut waits by 25% (5%)'],
     ['- Cut waits\non two wards', undefined, 'Cut waits on two wards'],
   ])('words %j with the metric %j as %j', (text, metric, wording) => {
-    expect(formatAchievement(achievement('a', text, undefined, metric))).toBe(wording);
+    expect(formatAchievement(createAchievement('a', text, undefined, metric))).toBe(wording);
   });
 });
 
 describe('names and paper', () => {
   it('reads well as a file name', () => {
-    expect(defaultCvName(profile)).toBe('Ada Byron CV');
-    expect(defaultCvName(profile, application)).toBe('Ada Byron CV - Data Analyst at Fabrikam');
-    expect(defaultCvName(undefined)).toBe('CV');
+    expect(getDefaultCvName(profile)).toBe('Ada Byron CV');
+    expect(getDefaultCvName(profile, application)).toBe('Ada Byron CV - Data Analyst at Fabrikam');
+    expect(getDefaultCvName(undefined)).toBe('CV');
   });
 
   it('numbers a name that is taken', () => {
     const taken = [{ name: 'CV' }, { name: 'CV 2' }, { name: 'Nurse Band 5' }];
-    expect(unusedName('CV', taken)).toBe('CV 3');
-    expect(unusedName('CV 2', taken)).toBe('CV 3');
-    expect(unusedName('Nurse Band 5', taken)).toBe('Nurse Band 5 2');
+    expect(findUnusedName('CV', taken)).toBe('CV 3');
+    expect(findUnusedName('CV 2', taken)).toBe('CV 3');
+    expect(findUnusedName('Nurse Band 5', taken)).toBe('Nurse Band 5 2');
   });
 
   it('stays within the limit when the longest name is duplicated twice', () => {
     const names = [{ name: 'x'.repeat(200) }];
-    names.push({ name: unusedName(names[0].name, names) });
-    names.push({ name: unusedName(names[0].name, names) });
+    names.push({ name: findUnusedName(names[0].name, names) });
+    names.push({ name: findUnusedName(names[0].name, names) });
     expect(names.map(({ name }) => name.length)).toEqual([200, 195, 197]);
   });
 

@@ -6,7 +6,7 @@ import { createRelevance, listLeastRelevantLines } from '@/domain/cv/relevance';
 import { hideItem } from '@/domain/cv/unusedEvidence';
 import { createContext, findLine, retypeLine } from '../../fixtures/corrections';
 import {
-  achievement,
+  createAchievement,
   getSectionBody,
   createItem,
   createJob,
@@ -16,7 +16,9 @@ import {
 
 const EVIDENCE = [
   createJob('job', 'Analyst', 'Northwind', '2021', undefined, 'Intro'),
-  ...['Tea', 'Cake', 'Rota', 'Python', 'Reports'].map((text) => achievement(text, text, 'job')),
+  ...['Tea', 'Cake', 'Rota', 'Python', 'Reports'].map((text) =>
+    createAchievement(text, text, 'job'),
+  ),
   ...[
     ['Word', 'Office'],
     ['R', 'Data'],

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { tryExport } from '~/dev/try/export';
-import { datedFileName } from '@/domain/documents/fileName';
+import { formatFileName } from '@/domain/documents/fileName';
 import { layOut } from '@/domain/documents/layOut';
 import { writeDocx } from '@/services/docx/writeDocx';
 import { DESIGNS } from '@/types/documentSettings.types';
@@ -21,11 +21,11 @@ describe('a file name', () => {
     ['CON.draft', 'CONdraft'],
     [' two\nlines | \u202Eexe ', 'two lines exe'],
   ])('of %j starts with %j', (name, stem) => {
-    expect(datedFileName(name, '2027-03-01', 'pdf')).toBe(`${stem}-2027-03-01.pdf`);
+    expect(formatFileName(name, '2027-03-01', 'pdf')).toBe(`${stem}-2027-03-01.pdf`);
   });
 
   it('fits a file system, and is never cut inside a character', () => {
-    expect(datedFileName(`a${'𠮷'.repeat(99)}`, '2027-03-01', 'docx')).toBe(
+    expect(formatFileName(`a${'𠮷'.repeat(99)}`, '2027-03-01', 'docx')).toBe(
       `a${'𠮷'.repeat(49)}-2027-03-01.docx`,
     );
   });

@@ -4,7 +4,7 @@ import { addAiSuggestions, assessFit } from '@/domain/fit/assessFit';
 import { buildPriorityChange } from '@/domain/fit/priorityChange';
 import { applyChanges } from '../../support/applyChanges';
 import { FIT_LIMITS } from '@/types/fit.types';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 import { createAchievement, createCourse } from '../evidence/builders';
 import { assessRequirements, createAnswers, giveVerdict, listItems } from './builders';
 
@@ -124,7 +124,7 @@ describe('an item that an AI hint names', () => {
 });
 
 test('a requirement marked as desirable follows the essentials', () => {
-  const role = application({ requirements: ['Welding', 'Payroll'] });
+  const role = createApplication({ requirements: ['Welding', 'Payroll'] });
   const [changed] = applyChanges([role], [buildPriorityChange(role, 'Welding', 'desirable')]);
   expect(assessFit(changed, [], [])).toMatchObject([
     { requirement: 'Payroll', priority: 'essential' },

@@ -12,7 +12,7 @@ import { findSuitedEvidence } from '@/domain/formAnswers/suitedEvidence';
 import { getBody, parseBody } from '@/domain/lines/lineText';
 import { createRecord } from '@/domain/records/changes';
 import { evidence, getItem } from '../../fixtures/smallCareer';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 import { assessRequirements, confirmItems, createAnswers } from '../fit/builders';
 
 test.each([
@@ -53,8 +53,8 @@ describe('the question form', () => {
 
 describe('earlier answers', () => {
   const applications = [
-    application({ id: 'old', employer: 'Fabrikam Energy' }),
-    application({ id: 'new', employer: 'Lamna' }),
+    createApplication({ id: 'old', employer: 'Fabrikam Energy' }),
+    createApplication({ id: 'new', employer: 'Lamna' }),
   ];
   const createAnswer = (question, body = 'Text.') => ({
     id: question,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { getNextInterviews, getPastInterviews } from '@/domain/interview/nextInterviews';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 
 const interviews = [
   { id: 'final', date: '2027-03-10' },
@@ -11,7 +11,7 @@ const interviews = [
 const getIds = (steps) => steps.map(({ interview }) => interview.id);
 
 function getNextIds(today: string, time: string, fields = {}) {
-  return getIds(getNextInterviews(application({ interviews, ...fields }), { today, time }));
+  return getIds(getNextInterviews(createApplication({ interviews, ...fields }), { today, time }));
 }
 
 test('every interview on the next interview day is returned, in time order', () => {
@@ -32,7 +32,7 @@ test('an earlier follow-up is not an interview', () => {
 });
 
 test('past interviews are listed latest first', () => {
-  const steps = getPastInterviews(application({ interviews }), {
+  const steps = getPastInterviews(createApplication({ interviews }), {
     today: '2027-03-06',
     time: '08:00',
   });

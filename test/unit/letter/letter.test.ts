@@ -10,7 +10,7 @@ import { createRecord, insertRecord } from '@/domain/records/changes';
 import { collections, MAIN } from '@/domain/records/collections';
 import { planWrite } from '@/domain/records/planWrite';
 import { LANGUAGES } from '@/types/documentSettings.types';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 import { buildLetterSnapshot } from '../documents/snapshots';
 import { createAchievement, createSkill } from '../evidence/builders';
 
@@ -20,7 +20,7 @@ const SOURCE = { evidenceId: 'saving', text: 'Saved $& more' };
 test.each(LANGUAGES)('a blank letter in %s has no words, with or without a contact', (language) => {
   const wordCounts = [[], [{ name: 'Dr. Sam Lee' }]].map((contacts) => {
     const { lines } = buildLetter({
-      application: application({ contacts }),
+      application: createApplication({ contacts }),
       profile: { name: 'Ada Okafor' },
       language,
     });
@@ -50,7 +50,7 @@ test('a letter over its limit is refused with the limit and its length', () => {
     lines: parseBody('', 'a'.repeat(10_050)),
   });
   const changes = [
-    insertRecord(collections.applications, application({ id: 'role' })),
+    insertRecord(collections.applications, createApplication({ id: 'role' })),
     insertRecord(collections.letter('role'), letter),
   ];
   expect(planWrite({ changes }, () => undefined).refusal).toEqual({

@@ -8,7 +8,7 @@ import { getBody, parseBody } from '@/domain/lines/lineText';
 import { wrapInSection } from '@/domain/lines/singleSection';
 import { LANGUAGES } from '@/types/documentSettings.types';
 import { evidence } from '../../fixtures/smallCareer';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 import { createDraftContext } from './builders';
 
 const EARLIER = {
@@ -103,9 +103,9 @@ test('a German letter is readdressed in German', () => {
 
 test('an older application is read first if it is known to have sent a letter', () => {
   const applications = [
-    application({ id: 'sent', updatedAt: '2026-01', sentLetterId: 'copy' }),
-    application({ id: 'older', updatedAt: '2026-02' }),
-    application({ id: 'newest', updatedAt: '2026-03' }),
+    createApplication({ id: 'sent', updatedAt: '2026-01', sentLetterId: 'copy' }),
+    createApplication({ id: 'older', updatedAt: '2026-02' }),
+    createApplication({ id: 'newest', updatedAt: '2026-03' }),
   ];
   expect(selectLetterCandidates(applications, '', 1)).toMatchObject({
     candidates: [{ id: 'newest' }, { id: 'sent' }],

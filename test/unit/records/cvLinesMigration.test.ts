@@ -11,7 +11,7 @@ import {
 import { cvSectionsSchema } from '@/types/cv.types';
 import { listCorrections, listFlaggedTexts } from '../../fixtures/corrections';
 import account from '../../fixtures/format-1/firestore.json';
-import { achievement } from '../../fixtures/smallCareer';
+import { createAchievement } from '../../fixtures/smallCareer';
 
 const listRecords = (collectionName) =>
   Object.entries(account.documents)
@@ -50,7 +50,7 @@ it.each(listRecords('letter'))('the letter “$subject” keeps its text', (lett
 describe('an achievement’s line', () => {
   const TEXT = 'Cut weekly reporting time by 40%';
   const CORRECTED_TEXT = 'Cut weekly reporting time by 25%';
-  const corrected = [achievement('time', CORRECTED_TEXT)];
+  const corrected = [createAchievement('time', CORRECTED_TEXT)];
   const createSection = (body, declined?) => ({
     key: 'achievements',
     kind: 'achievements',

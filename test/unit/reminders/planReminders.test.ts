@@ -1,10 +1,10 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { MAX_REMINDER_COUNT, planReminders } from '@/domain/reminders/planReminders';
 import { daysAfter, dayOf } from '@/utils/days';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 
 function describeReminders(fields: object, now = new Date(2027, 1, 1)) {
-  return planReminders([application(fields)], now).map(
+  return planReminders([createApplication(fields)], now).map(
     ({ time, title }) => `${dayOf(time)} ${time.toTimeString().slice(0, 5)} ${title}`,
   );
 }
@@ -51,7 +51,7 @@ test.each([
 
 test('only the earliest reminders that iOS can hold are planned', () => {
   const applications = Array.from({ length: 100 }, (_, index) =>
-    application({ id: `a${index}`, followUpDate: daysAfter('2027-12-01', -index) }),
+    createApplication({ id: `a${index}`, followUpDate: daysAfter('2027-12-01', -index) }),
   );
   const reminders = planReminders(applications, new Date(2027, 1, 1));
   expect(reminders).toHaveLength(MAX_REMINDER_COUNT);

@@ -5,12 +5,12 @@ import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
 import { layOutReport } from '@/domain/report/layOutReport';
 import { getPeriodPresets } from '@/domain/report/reportPeriod';
 import { buildSearchReport, getReportCells } from '@/domain/report/searchReport';
-import { application } from '../applications/builders';
+import { createApplication } from '../applications/builders';
 
 const PERIOD = { from: '2027-01-01', to: '2027-01-31' };
 
 function createSent(appliedDate: string, fields = {}) {
-  return application({ status: 'applied', statusDate: appliedDate, appliedDate, ...fields });
+  return createApplication({ status: 'applied', statusDate: appliedDate, appliedDate, ...fields });
 }
 
 const REJECTED = createSent('2027-01-05', {
@@ -54,18 +54,18 @@ describe('the rows', () => {
   });
 
   it('leave out roles that were never applied for', () => {
-    const dropped = application({
+    const dropped = createApplication({
       status: 'closed',
       outcome: 'withdrawn',
       previousStatus: 'saved',
     });
-    expect(getDates(application(), dropped)).toEqual([]);
+    expect(getDates(createApplication(), dropped)).toEqual([]);
   });
 
   it('date an application that skipped Applied by its first stage', () => {
-    expect(getDates(application({ status: 'offer', interviewingDate: '2027-01-02' }))).toEqual([
-      '2027-01-02',
-    ]);
+    expect(
+      getDates(createApplication({ status: 'offer', interviewingDate: '2027-01-02' })),
+    ).toEqual(['2027-01-02']);
   });
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { preview, previewRow } from './importing';
+import { previewSheet, previewRow } from './importing';
 
 describe('languages', () => {
   test.each([
@@ -16,7 +16,7 @@ describe('languages', () => {
       'Empresa;Puesto;Fecha de postulación;Estado\nA;Koch;14/03/2026;CV enviado\nB;Koch;20/03/2026;No seleccionada',
     ],
   ])('a sheet in %s needs no correction', async (_, sheet) => {
-    expect((await preview(sheet)).rows).toMatchObject([
+    expect((await previewSheet(sheet)).rows).toMatchObject([
       {
         doubts: [],
         application: { employer: 'A', title: 'Koch', status: 'applied', appliedDate: '2026-03-14' },
@@ -42,7 +42,7 @@ test.each([
   'Shift Supervisor (https://example.com/jobs/1)',
   '[Shift Supervisor](https://example.com/jobs/1)',
 ])('“%s” is a title and a link', async (cell) => {
-  const { applications } = await preview(`Company Name,Job Listing\nHarbour Foods,${cell}`);
+  const { applications } = await previewSheet(`Company Name,Job Listing\nHarbour Foods,${cell}`);
   expect(applications).toMatchObject([
     { title: 'Shift Supervisor', url: 'https://example.com/jobs/1' },
   ]);

@@ -20,7 +20,7 @@ import {
   rowFormSchema,
 } from '@/domain/importing/tracker/rowForm';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
-import { preview, getRecords, previewRow } from './importing';
+import { previewSheet, getRecords, previewRow } from './importing';
 
 const COLUMNS = [
   { heading: 'Company', field: 'employer' },
@@ -93,17 +93,17 @@ describe('incomplete rows', () => {
   const SHEET = 'Company,Role,Status\nNorthwind,,Saved\nFabrikam,Nurse,Applied';
 
   test('cannot be selected', async () => {
-    const [row] = (await preview(SHEET)).rows;
+    const [row] = (await previewSheet(SHEET)).rows;
     expect(isRowSelected(row, { [row.id]: true })).toBe(false);
   });
 
   test('are summarised with the fields that they lack', async () => {
-    const { rows } = await preview(SHEET);
+    const { rows } = await previewSheet(SHEET);
     expect(describeIncompleteRows(rows)).toBe('2 rows need a job title or a date.');
   });
 
   test('are offered defaults only for the fields that they lack', async () => {
-    const { rows } = await preview(SHEET);
+    const { rows } = await previewSheet(SHEET);
     expect(getDefaultableFields(rows, {})).toEqual(['title', 'statusDate']);
   });
 });
@@ -158,8 +158,8 @@ describe('a corrected date', () => {
   test('moves the entry in a timeline from the app’s own CSV', async () => {
     const sheet =
       'Job title,Employer,Status,Status date,Stage before closing,Timeline\nCook,Dyno,Applied,2026-05-03,,2026-05-03 | Applied';
-    const [{ id }] = (await preview(sheet)).rows;
-    const { applications } = await preview(sheet, {
+    const [{ id }] = (await previewSheet(sheet)).rows;
+    const { applications } = await previewSheet(sheet, {
       corrections: editRow(DRAFT, id, { statusDate: DAY }),
     });
     expect(applications).toMatchObject([{ appliedDate: DAY, timeline: [{ date: DAY }] }]);
@@ -180,8 +180,8 @@ describe('a date of applying in the future', () => {
 
 test('an edit to a duplicate row leaves it unticked', async () => {
   const sheet = 'Company,Role\nNorthwind,Nurse\nNorthwind,Nurse';
-  const [, { id }] = (await preview(sheet)).rows;
+  const [, { id }] = (await previewSheet(sheet)).rows;
   const draft = editRow(DRAFT, id, { salaryNote: '£30k' });
-  const [, row] = (await preview(sheet, { corrections: draft })).rows;
+  const [, row] = (await previewSheet(sheet, { corrections: draft })).rows;
   expect(isRowSelected(row, draft.selection)).toBe(false);
 });

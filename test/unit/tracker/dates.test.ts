@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { preview, previewRow, TODAY } from './importing';
+import { previewSheet, previewRow, TODAY } from './importing';
 
 async function readColumn(cells: string[], choices = {}) {
   const lines = cells.map((cell, index) => `Firm ${index};Nurse;${cell}`);
   const sheet = ['Company;Role;Date applied;Deadline', ...lines].join('\n');
-  const { applications, open } = await preview(sheet, { choices });
+  const { applications, open } = await previewSheet(sheet, { choices });
   return { days: applications.map(({ appliedDate }) => appliedDate), open };
 }
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { afterEach, expect, test, vi } from 'vitest';
-import { preview, textFile, createZipFile } from './importing';
+import { previewSheet, createTextFile, createZipFile } from './importing';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -29,7 +29,7 @@ test.each([
 ])('Teal, read in %s', async (zone, appliedDate) => {
   vi.stubEnv('TZ', zone);
   const unpaid = { min_salary: '', max_salary: '0' };
-  const { applications } = await preview(
+  const { applications } = await previewSheet(
     Papa.unparse([
       TEAL_ROW,
       { ...TEAL_ROW, ...unpaid, statusName: 'applying', applied_at: '' },
@@ -61,7 +61,7 @@ test('Huntr’s ZIP, with its HTML description as text', async () => {
         '<h2>R&amp;D</h2><style>p{}</style><ul><li><p>SQL &lt;5&nbsp;min</p></li><li><b>Excel</b></li></ul>',
     },
   ]);
-  const { applications } = await preview(
+  const { applications } = await previewSheet(
     createZipFile({
       'USER_CONTACTS_1.csv': 'title,companyName\nRecruiter,Contoso',
       'USER_JOBS_1.csv': jobs,
@@ -73,7 +73,7 @@ test('Huntr’s ZIP, with its HTML description as text', async () => {
 });
 
 test('Simplify', async () => {
-  const { applications, rows } = await preview(
+  const { applications, rows } = await previewSheet(
     `Job Title,Company Name,Location,Job URL,Applied Date,Status,Status Date,Archived,Notes
 Analyst,Northwind,N/A,jobs.example/1,N/A,SAVED,2026-02-01,No,
 Nurse,Fabrikam,Leeds,,2026-02-02,SCREENING,2026-02-09,No,"Ring Dana
@@ -95,7 +95,7 @@ test('Notion’s ZIP inside a ZIP, taking the unfiltered table', async () => {
     'Jobs 1a2b.csv': filtered,
     'Jobs 1a2b_all.csv': `${filtered}Fabrikam,Nurse,👻 Ghosted,"May 1, 2026 3:00 PM (GMT+1)"`,
   });
-  const { applications } = await preview(
+  const { applications } = await previewSheet(
     createZipFile({ 'ExportBlock-1a-Part-1.zip': inner.bytes }),
   );
   expect(applications).toMatchObject([
@@ -118,9 +118,12 @@ const LINKEDIN = {
 
 test.each([
   ['ZIP', createZipFile({ ...LINKEDIN, 'Connections.csv': new Uint8Array([0xff, 0]) })],
-  ['files, chosen together', Object.entries(LINKEDIN).map(([name, text]) => textFile(text, name))],
+  [
+    'files, chosen together',
+    Object.entries(LINKEDIN).map(([name, text]) => createTextFile(text, name)),
+  ],
 ])('LinkedIn’s %s', async (_name, source) => {
-  const { rows, open } = await preview(source);
+  const { rows, open } = await previewSheet(source);
   expect(open).toEqual([]);
   expect(rows).toMatchObject([
     { application: { status: 'applied', statusDate: '2024-11-03' } },
@@ -134,17 +137,21 @@ test.each([
 });
 
 test.each([
-  ['a PDF', textFile('%PDF-1.7', 'cv.pdf'), /isn’t a spreadsheet/],
-  ['prose', textFile('Dear Dana\nThank you for your time.'), /No applications were found/],
-  ['only a header', textFile('Company,Role\n'), /No applications were found/],
+  ['a PDF', createTextFile('%PDF-1.7', 'cv.pdf'), /isn’t a spreadsheet/],
+  ['prose', createTextFile('Dear Dana\nThank you for your time.'), /No applications were found/],
+  ['only a header', createTextFile('Company,Role\n'), /No applications were found/],
   [
     'LinkedIn’s past jobs',
-    textFile('Company Name,Title,Started On\nNorthwind,Analyst,Jan 2020'),
+    createTextFile('Company Name,Title,Started On\nNorthwind,Analyst,Jan 2020'),
     /No applications were found/,
   ],
   ['LinkedIn’s ZIP without jobs', createZipFile({ 'Profile.csv': 'a,b\n1,2' }), /holds no list/],
-  ['too many rows', textFile(`Company,Role\n${'a,b\n'.repeat(10_001)}`), /more than 10,000 rows/],
-  ['too many columns', textFile(`${'a,'.repeat(300)}\n${'b,'.repeat(300)}`), /200 columns/],
+  [
+    'too many rows',
+    createTextFile(`Company,Role\n${'a,b\n'.repeat(10_001)}`),
+    /more than 10,000 rows/,
+  ],
+  ['too many columns', createTextFile(`${'a,'.repeat(300)}\n${'b,'.repeat(300)}`), /200 columns/],
 ])('%s is refused with the cause', async (_name, file, message) => {
-  await expect(preview(file)).rejects.toThrow(message);
+  await expect(previewSheet(file)).rejects.toThrow(message);
 });

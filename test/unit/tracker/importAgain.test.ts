@@ -6,7 +6,7 @@ import {
 } from '@/domain/importing/tracker/importPlan';
 import { getContentHash } from '@/domain/importing/tracker/matching/rowIds';
 import { addDifferences } from '@/domain/importing/tracker/updates/rowUpdates';
-import { preview, getRecords } from './importing';
+import { previewSheet, getRecords } from './importing';
 
 const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job ID,Salary';
 
@@ -27,7 +27,7 @@ function createAccount() {
     lines: string[],
     { corrections = {}, saved = read('applications') } = {},
   ) {
-    const { rows } = await preview([HEADINGS, ...lines].join('\n'), { saved, corrections });
+    const { rows } = await previewSheet([HEADINGS, ...lines].join('\n'), { saved, corrections });
     const details = new Map(saved.map(({ id }) => [id, readDetails(id)]));
     return rows.map((row) => addDifferences(row, details));
   }

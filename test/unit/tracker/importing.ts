@@ -6,7 +6,7 @@ import { getOpenQuestions } from '@/domain/importing/tracker/questions';
 
 export const TODAY = '2027-01-07';
 
-export const textFile = (text: string, name = 'jobs.csv') => ({ name, bytes: strToU8(text) });
+export const createTextFile = (text: string, name = 'jobs.csv') => ({ name, bytes: strToU8(text) });
 
 export function createZipFile(members: Record<string, string | Uint8Array>, name = 'export.zip') {
   const entries = Object.entries(members).map(([path, content]) => [
@@ -17,8 +17,13 @@ export function createZipFile(members: Record<string, string | Uint8Array>, name
 }
 
 /** A file, or the text of one, as far as its preview. */
-export async function preview(source, { choices: chosen = {}, corrections = {}, saved = [] } = {}) {
-  const tracker = openTracker([typeof source === 'string' ? textFile(source) : source].flat());
+export async function previewSheet(
+  source,
+  { choices: chosen = {}, corrections = {}, saved = [] } = {},
+) {
+  const tracker = openTracker(
+    [typeof source === 'string' ? createTextFile(source) : source].flat(),
+  );
   const choices = { columns: tracker.columns, statusesByWord: new Map(), ...chosen };
   const reading = tracker.read(choices, TODAY);
   const allCorrections = { rowEdits: {}, defaults: {}, ...corrections };
@@ -35,7 +40,7 @@ export async function preview(source, { choices: chosen = {}, corrections = {}, 
 /** The preview of a sheet with one row: an analyst at Northwind, and these cells. */
 export async function previewRow(cells: Record<string, string>, options = {}) {
   const sheet = Papa.unparse([{ Company: 'Northwind', Role: 'Analyst', ...cells }]);
-  const { rows } = await preview(sheet, options);
+  const { rows } = await previewSheet(sheet, options);
   return { ...rows[0], ...rows[0].application };
 }
 

@@ -8,7 +8,7 @@ import { ImportError } from '@/domain/importing/files/importError';
 import { canImport } from '@/domain/importing/tracker/previewRows';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
 import { collections } from '@/domain/records/collections';
-import { preview } from './importing';
+import { previewSheet } from './importing';
 
 const RUNS = { seed: 2027, numRuns: 300 };
 const HEADINGS = [
@@ -28,7 +28,7 @@ const cell = fc.oneof(
 
 async function tryPreview(source, options?) {
   try {
-    return await preview(source, options);
+    return await previewSheet(source, options);
   } catch (error) {
     expect(error).toBeInstanceOf(ImportError);
     return { rows: [] };
@@ -91,7 +91,7 @@ test.each([' ', '1', 'a', "'", '<', '<p>', '&', 'a@', 'a.', '1/'])(
     const long = `x${unit.repeat(21_000 / unit.length)}x`;
     const foreign = HEADINGS.filter((heading) => !/began|before closing/.test(heading));
     for (const headings of [HEADINGS, foreign]) {
-      const { rows } = await preview(Papa.unparse([headings, headings.map(() => long)]));
+      const { rows } = await previewSheet(Papa.unparse([headings, headings.map(() => long)]));
       expect(rows).toHaveLength(1);
     }
   },

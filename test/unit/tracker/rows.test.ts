@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { describeDuplicate, describeInvalidFields } from '@/domain/importing/tracker/previewRows';
 import { buildRowChanges } from '@/domain/importing/tracker/rowChanges';
-import { preview, getRecords, previewRow } from './importing';
+import { previewSheet, getRecords, previewRow } from './importing';
 
 const SHEET = `Company,Job Title,Status,Date Applied,Link
 Northwind,Data Analyst,Final Round,2026-03-24,https://jobs.example/1
@@ -25,20 +25,20 @@ test.each([
   ['a total below', `${SHEET}\nTotal,2,,,`],
   ['a separator line below', `${SHEET}\n=====,,,,`],
 ])('a sheet with %s reads as the clean one does', async (_name, variant) => {
-  const clean = (await preview(SHEET)).applications;
+  const clean = (await previewSheet(SHEET)).applications;
   expect(clean).toHaveLength(2);
-  expect((await preview(variant)).applications).toEqual(clean);
+  expect((await previewSheet(variant)).applications).toEqual(clean);
 });
 
 test.each([
   ['unknown headings', '会社,職種\n楽天,分析'],
   ['no headings', '楽天,分析,2026-03-24'],
 ])('a sheet with %s waits for the user to name its columns', async (_name, sheet) => {
-  const asked = await preview(sheet);
+  const asked = await previewSheet(sheet);
   expect(asked).toMatchObject({ rows: [], open: [expect.stringContaining('which columns')] });
   const fields = ['employer', 'title', 'appliedDate'];
   const columns = asked.columns.map((column, index) => ({ ...column, field: fields[index] }));
-  const { applications } = await preview(sheet, { choices: { columns } });
+  const { applications } = await previewSheet(sheet, { choices: { columns } });
   expect(applications).toMatchObject([{ employer: '楽天', title: '分析' }]);
 });
 
@@ -64,7 +64,7 @@ describe('nothing is dropped', () => {
   );
 
   test('bad rows are named, and the rest come in', async () => {
-    const { rows, problems } = await preview(
+    const { rows, problems } = await previewSheet(
       `Company,Role,Notes\nNorthwind,,\n,,Total: 3\nFabrikam,"Nurse,\nContoso,${'x'.repeat(201)},\nTailspin,Joiner,`,
     );
     expect(rows.map((row) => [row.place, describeInvalidFields(row) ?? row.doubts[0]])).toEqual([
@@ -90,12 +90,12 @@ test.each([
 
 test('an edit mends one row, and one answer mends all that lack the same thing', async () => {
   const sheet = 'Company,Role,Status\nA,,Applied\nB,,Applied\nC,Joiner,Saved';
-  const [first] = (await preview(sheet)).rows;
+  const [first] = (await previewSheet(sheet)).rows;
   const corrections = {
     rowEdits: { [first.id]: { title: 'Midwife' } },
     defaults: { title: 'Nurse', statusDate: '2026-05-01' },
   };
-  expect((await preview(sheet, { corrections })).rows).toMatchObject([
+  expect((await previewSheet(sheet, { corrections })).rows).toMatchObject([
     { invalidFields: [], application: { title: 'Midwife', statusDate: '2026-05-01' } },
     { invalidFields: [], application: { title: 'Nurse' } },
     { invalidFields: [], application: { title: 'Joiner' } },
@@ -111,7 +111,7 @@ describe('duplicates', () => {
     ['Northwind,Nurse,https://jobs.example/1,2026-03-01', undefined],
   ])('%s repeats %s', async (line, expected) => {
     const sheet = `Company,Role,Link,Applied\nNorthwind,Analyst,jobs.example/1,2026-03-01\n${line}`;
-    expect((await preview(sheet)).rows.map(({ duplicateOf }) => duplicateOf)).toEqual([
+    expect((await previewSheet(sheet)).rows.map(({ duplicateOf }) => duplicateOf)).toEqual([
       undefined,
       expected,
     ]);
@@ -119,16 +119,16 @@ describe('duplicates', () => {
 
   test('a role that the user already has is pointed out', async () => {
     const saved = [{ id: 'own', title: 'data analyst', employer: 'Northwind Ltd' }];
-    expect((await preview(SHEET, { saved })).rows.map(describeDuplicate)).toEqual([
+    expect((await previewSheet(SHEET, { saved })).rows.map(describeDuplicate)).toEqual([
       'Looks like one that you already have',
       undefined,
     ]);
   });
 
   test('a row that was saved is known again, even once renamed', async () => {
-    const [first] = (await preview(SHEET)).rows;
+    const [first] = (await previewSheet(SHEET)).rows;
     const [application] = getRecords(buildRowChanges(first, new Date()), 'applications');
-    const again = await preview(SHEET.replaceAll(',', ';'), {
+    const again = await previewSheet(SHEET.replaceAll(',', ';'), {
       saved: [{ ...application, title: 'Other' }],
     });
     expect(again.rows.map(describeDuplicate)).toEqual(['Already imported', undefined]);
@@ -178,6 +178,6 @@ test('semicolons and line breaks inside quoted cells do not change the delimiter
 });
 
 test('an employer named Total is not taken for a summary row', async () => {
-  const { applications } = await preview('Company,Role,Status\nTotal,,Applied');
+  const { applications } = await previewSheet('Company,Role,Status\nTotal,,Applied');
   expect(applications).toMatchObject([{ employer: 'Total' }]);
 });

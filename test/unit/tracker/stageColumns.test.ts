@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { formatStatusQuestion } from '@/domain/importing/tracker/questions';
-import { preview, previewRow } from './importing';
+import { previewSheet, previewRow } from './importing';
 
 const APPLIED_CELLS = { 'Date applied': '2026-03-01' };
 
@@ -63,24 +63,24 @@ describe('rows without a status', () => {
   const SHEET = 'Timestamp,Company,Role\n2026-02-14,Northwind,Analyst\n,Total,1';
 
   test('a sheet with no status blocks the import with a question', async () => {
-    expect((await preview(SHEET)).open).toEqual([
+    expect((await previewSheet(SHEET)).open).toEqual([
       '1 row has no status. Have you applied for it, or only saved it?',
     ]);
   });
 
   test('the answer sets the status, with the date of the row', async () => {
-    const { applications } = await preview(SHEET, { choices: { defaultStatus: 'applied' } });
+    const { applications } = await previewSheet(SHEET, { choices: { defaultStatus: 'applied' } });
     expect(applications).toMatchObject([{ status: 'applied', statusDate: '2026-02-14' }]);
   });
 
   test('the question does not block when other rows have a status', async () => {
-    const reading = await preview('Company,Role,Status\nA,Nurse,Offer\nB,Nurse,\nC,Nurse,');
+    const reading = await previewSheet('Company,Role,Status\nA,Nurse,Offer\nB,Nurse,\nC,Nurse,');
     expect(formatStatusQuestion(reading)).toContain('2 rows have no status');
     expect(reading.open).toEqual([]);
   });
 
   test('a “Saved Date” column needs no question', async () => {
-    const reading = await preview('Saved Date,Company,Role\n2026-02-14,Northwind,Analyst');
+    const reading = await previewSheet('Saved Date,Company,Role\n2026-02-14,Northwind,Analyst');
     expect(formatStatusQuestion(reading)).toBeUndefined();
   });
 });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeUnknownStatuses } from '@/domain/importing/tracker/questions';
 import { readStatusPhrase, recogniseStatus } from '@/domain/importing/tracker/statusWords';
-import { preview, previewRow } from './importing';
+import { previewSheet, previewRow } from './importing';
 
 const WORDS = {
   saved:
@@ -116,7 +116,7 @@ test.each([
 
 test('an unknown word is asked about and kept, and one answer covers all its spellings', async () => {
   const sheet = 'Company,Role,Status\nA,Nurse,Parked\nB,Nurse,PARKED \nC,Nurse,Applied';
-  const asked = await preview(sheet);
+  const asked = await previewSheet(sheet);
   expect(describeUnknownStatuses(asked)).toContain('“Parked”');
   expect(asked.statusWords).toMatchObject([{ text: 'Parked', count: 2 }, { text: 'Applied' }]);
   expect(asked.applications[0].notes).toEqual([{ text: 'Status: Parked' }]);
@@ -124,7 +124,7 @@ test('an unknown word is asked about and kept, and one answer covers all its spe
   const statusesByWord = new Map([
     [asked.statusWords[0].key, { status: 'closed', outcome: 'withdrawn' }],
   ]);
-  const answered = await preview(sheet, { choices: { statusesByWord } });
+  const answered = await previewSheet(sheet, { choices: { statusesByWord } });
   expect(describeUnknownStatuses(answered)).toBeUndefined();
   expect(answered.applications.map(({ outcome }) => outcome)).toEqual([
     'withdrawn',

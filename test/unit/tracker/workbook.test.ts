@@ -1,10 +1,10 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { readWorkbook } from '@/domain/importing/tracker/workbook/readWorkbook';
 import { createWorkbook } from '~/dev/bench/records/workbook';
-import { preview, createZipFile } from './importing';
+import { previewSheet, createZipFile } from './importing';
 
 test('dates, numbers and tick boxes come in as Excel shows them', async () => {
-  const { applications, rows, open } = await preview(
+  const { applications, rows, open } = await previewSheet(
     createWorkbook({
       Jobs: [
         ['My search'],
@@ -44,7 +44,7 @@ test('a link behind a cell’s words is kept', async () => {
       ['Contoso', 'Joiner', { text: 'Local', link: 'file:///C:/advert.pdf' }],
     ],
   });
-  expect((await preview(inLinkColumn)).applications).toMatchObject([
+  expect((await previewSheet(inLinkColumn)).applications).toMatchObject([
     { url: link, notes: [{ text: 'Company (link): https://northwind.example' }] },
     { url: link },
     { url: undefined, notes: [{ text: 'Link: Local' }] },
@@ -56,11 +56,13 @@ test('a link behind a cell’s words is kept', async () => {
       ['Northwind', { text: 'Analyst', link }],
     ],
   });
-  expect((await preview(onTitle)).applications).toMatchObject([{ title: 'Analyst', url: link }]);
+  expect((await previewSheet(onTitle)).applications).toMatchObject([
+    { title: 'Analyst', url: link },
+  ]);
 });
 
 test('sheets named for a status give it, and other sheets are named as left out', async () => {
-  const { rows, problems } = await preview(
+  const { rows, problems } = await previewSheet(
     createWorkbook({
       Wishlist: [
         ['Company', 'Role'],
@@ -85,12 +87,12 @@ test('sheets named for a status give it, and other sheets are named as left out'
 
 test('a stray value in the last column is refused before the gap is filled in', async () => {
   const file = createWorkbook({ Jobs: [['Company', { text: 'x', reference: 'XFD1' }]] });
-  await expect(preview(file)).rejects.toThrow(/more than 200 columns/);
+  await expect(previewSheet(file)).rejects.toThrow(/more than 200 columns/);
 });
 
 test('a stray value in the last row is named', async () => {
   const file = createWorkbook({ Jobs: [['Company', { text: 'x', reference: 'Z1048576' }]] });
-  expect((await preview(file)).problems).toEqual([expect.stringContaining('Row 1048576')]);
+  expect((await previewSheet(file)).problems).toEqual([expect.stringContaining('Row 1048576')]);
 });
 
 test('a large workbook is read whole on a device where every step is slow', () => {
@@ -150,5 +152,5 @@ describe('cell values', () => {
 
 test('a workbook with its parts missing is called damaged', async () => {
   const file = createZipFile({ 'xl/workbook.xml': '<workbook' }, 'jobs.xlsx');
-  await expect(preview(file)).rejects.toThrow(/“jobs.xlsx” is damaged/);
+  await expect(previewSheet(file)).rejects.toThrow(/“jobs.xlsx” is damaged/);
 });

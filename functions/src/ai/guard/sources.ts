@@ -1,5 +1,5 @@
 import { parseBodyLines } from '@/domain/cv/body';
-import { getEvidenceDetails, evidenceTitle } from '@/domain/evidence/describe';
+import { getEvidenceDetails, getEvidenceTitle } from '@/domain/evidence/describe';
 import { findFigures, isSameFigure, type Figure } from '@/domain/figures/findFigures';
 import type { Evidence } from '@/types/evidence.types';
 import { splitSentences } from '@/utils/sentences';
@@ -51,7 +51,7 @@ function getHeadingParts(item: Evidence): (string | undefined)[] {
 }
 
 export function createItemSources(item: Evidence): Source[] {
-  const text = [evidenceTitle(item), ...getHeadingParts(item)].filter(Boolean).join(', ');
+  const text = [getEvidenceTitle(item), ...getHeadingParts(item)].filter(Boolean).join(', ');
   const main = { ...parseText(text), item, isHeading: item.kind !== 'achievement' };
   return item.kind === 'experience' ? [main, ...createSentenceSources(item.summary, item)] : [main];
 }

@@ -1,4 +1,4 @@
-import { evidenceSubtitle, evidenceTitle } from '@/domain/evidence/describe';
+import { getEvidenceSubtitle, getEvidenceTitle } from '@/domain/evidence/describe';
 import type { FitRow } from '@/domain/fit/assessFit';
 import { getBody } from '@/domain/lines/lineText';
 import type { CvSection } from '@/types/cv.types';
@@ -36,8 +36,8 @@ export function createEvidenceInputs(
   return Array.from(evidenceByRef, ([ref, item]) => ({
     ref,
     kind: item.kind,
-    text: evidenceTitle(item),
-    details: evidenceSubtitle(item) || undefined,
+    text: getEvidenceTitle(item),
+    details: getEvidenceSubtitle(item) || undefined,
     job: item.kind === 'achievement' ? jobTitles.get(item.experienceId ?? '') : undefined,
     summary: item.kind === 'experience' ? item.summary : undefined,
   }));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
-import { moveKind } from '@/domain/applications/statusMoves';
+import { getMoveKind } from '@/domain/applications/statusMoves';
 import { notify } from '@/hooks/feedback';
 import { useOffline } from '@/hooks/useOffline';
 import { space } from '@/styles/metrics';
@@ -21,7 +21,7 @@ export function Board(viewProps: TrackerViewProps): ReactElement {
 
   const dropCard = (application: Application, to: Status): void => {
     setDraggedApplication(undefined);
-    const kind = moveKind(application, to);
+    const kind = getMoveKind(application, to);
     if (kind) return onMove({ applicationId: application.id, to, kind });
     const { previousStatus = 'saved' } = application;
     notify(`A closed application reopens to where it was: ${STATUS_LABELS[previousStatus]}.`, {
@@ -33,7 +33,7 @@ export function Board(viewProps: TrackerViewProps): ReactElement {
   const getDropTarget = (to: Status): DropTarget | undefined => {
     if (!draggedApplication || draggedApplication.status === to) return undefined;
     return {
-      isAllowed: moveKind(draggedApplication, to) !== undefined,
+      isAllowed: getMoveKind(draggedApplication, to) !== undefined,
       onDrop: () => dropCard(draggedApplication, to),
     };
   };

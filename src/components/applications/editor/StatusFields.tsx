@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { rankOf } from '@/domain/applications/stages';
+import { getStatusRank } from '@/domain/applications/stages';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { STATUSES, type Status } from '@/types/application.types';
 import { ChoiceChips } from '../../forms/ChoiceChips';
@@ -22,7 +22,7 @@ const STATUS_DATE_HINTS: Record<Status, string> = {
 };
 
 function isAfterApplied(status: Status): boolean {
-  return rankOf(status) > rankOf('applied');
+  return getStatusRank(status) > getStatusRank('applied');
 }
 
 /** The initial status of a new application, with its dates and outcome. */

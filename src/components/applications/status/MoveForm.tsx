@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { getMoveWording } from '@/domain/applications/moveWording';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
-import { moveKind, type MoveRequest } from '@/domain/applications/statusMoves';
+import { getMoveKind, type MoveRequest } from '@/domain/applications/statusMoves';
 import { useMoveEditor } from '@/hooks/applications/useMoveEditor';
 import type { Application, Outcome } from '@/types/application.types';
 import { Muted } from '../../display/Muted';
@@ -21,7 +21,7 @@ export function MoveForm({ application, request, onSaved, onClose }: Props): Rea
   const editor = useMoveEditor(application, request, onSaved);
   const { title, confirm: confirmLabel } = getMoveWording(kind, to, request.outcome);
   const currentLabel = STATUS_LABELS[application.status];
-  const isStale = !editor.blocked && moveKind(application, to) !== kind;
+  const isStale = !editor.blocked && getMoveKind(application, to) !== kind;
 
   return (
     <FormDialog

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getMoveWording } from '@/domain/applications/moveWording';
-import { movesFrom, type MoveRequest } from '@/domain/applications/statusMoves';
+import { listMoves, type MoveRequest } from '@/domain/applications/statusMoves';
 import type { Application } from '@/types/application.types';
 import { Menu } from '../../overlays/Menu';
 import { STATUS_STYLES } from './statusStyles';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function StatusMenu({ application, onMove, trigger }: Props): ReactElement {
-  const items = movesFrom(application).map(({ to, kind }) => ({
+  const items = listMoves(application).map(({ to, kind }) => ({
     label: getMoveWording(kind, to).menu,
     icon: STATUS_STYLES[to].icon,
     onPress: () => onMove({ applicationId: application.id, to, kind }),

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sectionLabel } from '@/domain/cv/describeSection';
+import { getSectionLabel } from '@/domain/cv/describeSection';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
@@ -34,7 +34,7 @@ export const EntryEditor = memo(function EntryEditor({
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isNew);
   const borderColor = usePalette().outlineVariant;
-  const label = sectionLabel(section);
+  const label = getSectionLabel(section);
   const organisation = [entry.organisation, entry.location].filter(Boolean).join(', ');
   const dates = formatMonthRange(entry.startDate, entry.endDate, entry.current);
 

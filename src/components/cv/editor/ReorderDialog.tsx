@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { headingLabel, sectionLabel } from '@/domain/cv/describeSection';
+import { headingLabel, getSectionLabel } from '@/domain/cv/describeSection';
 import { getGroupKey, groupSections, moveGroup, moveSection } from '@/domain/cv/outline';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { radius, space } from '@/styles/metrics';
@@ -91,7 +91,7 @@ export function ReorderDialog({ sections, editSections, readOnly, onClose }: Pro
                 {group.map((section, index) => (
                   <ReorderRow
                     key={section.key}
-                    label={sectionLabel(section)}
+                    label={getSectionLabel(section)}
                     variant="bodyMedium"
                     isHidden={Boolean(section.hidden)}
                     canMoveUp={!readOnly && index > 0}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sectionLabel } from '@/domain/cv/describeSection';
+import { getSectionLabel } from '@/domain/cv/describeSection';
 import { addEvidence, hideItem } from '@/domain/cv/unusedEvidence';
 import { getWording } from '@/domain/cv/wording';
 import type { FitRow } from '@/domain/fit/assessFit';
@@ -23,7 +23,7 @@ const INITIAL_ITEM_COUNT = 3;
 
 function getItemLabel(item: Evidence): string {
   const { entry, lines } = getWording(item);
-  return sectionLabel({ entry, heading: lines[0]?.text ?? '' });
+  return getSectionLabel({ entry, heading: lines[0]?.text ?? '' });
 }
 
 /** `visibleIds` is recomputed after each edit, so the props are compared by value. */

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { getDefaultLineKind } from '@/domain/cv/buildSections';
-import { sectionLabel } from '@/domain/cv/describeSection';
+import { getSectionLabel } from '@/domain/cv/describeSection';
 import { getValidationError } from '@/domain/cv/limits';
 import { appendEmptyLine } from '@/domain/lines/typing';
 import { space, TOUCH_TARGET } from '@/styles/metrics';
@@ -39,7 +39,7 @@ export const SectionLines = memo(function SectionLines({
   const { editor, flags, getRequirements } = useCvLines();
   const palette = usePalette();
   const color = editor.readOnly ? palette.onSurfaceDisabled : palette.primary;
-  const label = sectionLabel(section);
+  const label = getSectionLabel(section);
   const lineKind = getDefaultLineKind(section.kind);
   return (
     <LineList

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { sectionLabel } from '@/domain/cv/describeSection';
+import { getSectionLabel } from '@/domain/cv/describeSection';
 import { toggleIds } from '@/domain/cv/evidenceChoices';
 import { countExcessWithout, hideLines, proposeLinesToHide } from '@/domain/documents/shortening';
 import type { EditSections } from '@/hooks/lines/useLineEditor';
@@ -33,7 +33,7 @@ export function ShortenDialog({ cv, candidates, editSections, onClose }: Props):
   const excessLineCount = countExcessWithout(cv, hiddenIds);
   const pageLimit = countOf(cv.settings.maxPages ?? 1, 'page');
   const labelsByLineId = new Map(
-    cv.sections.flatMap((section) => section.lines.map(({ id }) => [id, sectionLabel(section)])),
+    cv.sections.flatMap((section) => section.lines.map(({ id }) => [id, getSectionLabel(section)])),
   );
 
   const applyChoice = (): void => {

@@ -1,6 +1,6 @@
 import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { evidenceTitle } from '@/domain/evidence/describe';
+import { getEvidenceTitle } from '@/domain/evidence/describe';
 import { isDoubtful, type PreviewItem } from '@/domain/importing/career/preview/careerPreview';
 import {
   convertSummaryToBullets,
@@ -76,7 +76,11 @@ export function ItemCorrections({ item, actions, onEdit }: Props): ReactElement 
   };
 
   return (
-    <View role="group" aria-label={`Corrections: ${evidenceTitle(fields)}`} style={styles.buttons}>
+    <View
+      role="group"
+      aria-label={`Corrections: ${getEvidenceTitle(fields)}`}
+      style={styles.buttons}
+    >
       {isDoubtful(item) && (
         <Button compact icon="check" onPress={() => replaceFields([fields])}>
           It’s right
@@ -137,7 +141,7 @@ export function ItemCorrections({ item, actions, onEdit }: Props): ReactElement 
       )}
       {isChoosingWord && (
         <SplitDialog
-          text={evidenceTitle(fields)}
+          text={getEvidenceTitle(fields)}
           onSplit={splitBullet}
           onClose={() => setIsChoosingWord(false)}
         />

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { evidenceTitle, getEvidenceDetails } from '@/domain/evidence/describe';
+import { getEvidenceTitle, getEvidenceDetails } from '@/domain/evidence/describe';
 import {
   getJobId,
   isDoubtful,
@@ -42,7 +42,7 @@ function getTitleVariant({ kind }: EvidenceFields): 'titleMedium' | 'bodyMedium'
 
 function formatTitle(fields: EvidenceFields): string {
   if (fields.kind === 'education' && !fields.qualification) return fields.field || 'Untitled';
-  return evidenceTitle(fields) || 'Untitled';
+  return getEvidenceTitle(fields) || 'Untitled';
 }
 
 function formatDetail(fields: EvidenceFields): string {

@@ -1,6 +1,6 @@
 import type { Evidence } from '@/types/evidence.types';
 import { memoizeByText } from '@/utils/memoize';
-import { evidenceTitle } from '../../evidence/describe';
+import { getEvidenceTitle } from '../../evidence/describe';
 import { findHeldLevel } from '../degreeLevels';
 import type { EvidencePassage } from '../evidencePassages';
 import { listTerms } from '../keywords';
@@ -100,7 +100,7 @@ export function buildEvidenceIndex(passages: readonly EvidencePassage[]): Eviden
     addFeatures('secondary', context.compoundParts, position);
     // In a sentence, some three words would spell almost any acronym.
     if (item.kind !== 'achievement')
-      addFeatures('primary', extractInitials(evidenceTitle(item)), position);
+      addFeatures('primary', extractInitials(getEvidenceTitle(item)), position);
     if (item.kind === 'education') {
       index.educationLevels.set(position, findHeldLevel(item.qualification));
     }

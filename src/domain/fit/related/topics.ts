@@ -1,7 +1,7 @@
 import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
 import { isEverydayUse } from '../everydayWords';
 import { BROAD_WORDS, isSpecificWord } from '../generalWords';
-import { wordsOf, type Word } from '../keywords';
+import { parseWords, type Word } from '../keywords';
 import { findDemands } from '../requirementDemands';
 import { wordSet } from '../stopWords';
 import { listInitialisms, parseAcronym } from './acronyms';
@@ -96,7 +96,7 @@ function createWordTopic(
 /** Splits a requirement into its topics. A word that only looks like a tool's name is none. */
 export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
   const { acceptsSimilar, asksForQualification } = findDemands(requirement);
-  const words = wordsOf(requirement)
+  const words = parseWords(requirement)
     .filter((word, index, all) => !isSpecificWord(word) || !isEverydayUse(requirement, all, index))
     .filter(({ key }) => !asksForQualification || !LEVEL_WORDS.has(key));
   const matches = findPhrases(words);

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { decodeText } from './decodeText';
-import { damagedFile } from './importError';
+import { createDamagedFileError } from './importError';
 import { IMPORT_LIMITS, tooManyRows } from './limits';
 import type { PickedFile } from './pickedFile';
 
@@ -57,7 +57,7 @@ export function readCsv(file: PickedFile): SheetRow[] {
 
   // A stray quotation mark would swallow the rows after it, so reading restarts on the next line.
   for (let restarts = 0; unread; restarts += 1) {
-    if (restarts > MOST_STRAY_QUOTES) throw damagedFile(file.name);
+    if (restarts > MOST_STRAY_QUOTES) throw createDamagedFileError(file.name);
     const part = unread;
     let rowStart = 0;
     unread = '';

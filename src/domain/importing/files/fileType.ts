@@ -1,4 +1,4 @@
-import { damagedFile, ImportError } from './importError';
+import { createDamagedFileError, ImportError } from './importError';
 import { checkFileSize, checkUnpackedSize } from './limits';
 import type { PickedFile } from './pickedFile';
 import { findZipMembers } from './zip';
@@ -58,6 +58,6 @@ export function fileTypeOf(file: PickedFile): FileType {
   if (WEB_PAGE.test(head)) throw refusal(`is a web page or XML. ${SAVE_AGAIN}`);
   if (PICTURE.test(head))
     throw refusal('is a picture, so it has no text to read. Choose the original document.');
-  if (/\.(pdf|docx|xlsx|zip)$/i.test(name)) throw damagedFile(name);
+  if (/\.(pdf|docx|xlsx|zip)$/i.test(name)) throw createDamagedFileError(name);
   return JSON_START.test(head) || /\.json$/i.test(name) ? 'json' : 'text';
 }

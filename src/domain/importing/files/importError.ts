@@ -3,7 +3,7 @@ export class ImportError extends Error {
   override name = 'ImportError';
 }
 
-export function damagedFile(name: string): ImportError {
+export function createDamagedFileError(name: string): ImportError {
   return new ImportError(
     `“${name}” is damaged or incomplete. Download or save it again, then choose the new copy.`,
   );

@@ -1,5 +1,5 @@
 import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
-import { damagedFile } from './importError';
+import { createDamagedFileError } from './importError';
 import { checkUnpackedSize } from './limits';
 import type { PickedFile } from './pickedFile';
 
@@ -10,7 +10,7 @@ function unzip(file: PickedFile, filter: (member: UnzipFileInfo) => boolean): Un
   try {
     return unzipSync(file.bytes, { filter });
   } catch {
-    throw damagedFile(file.name);
+    throw createDamagedFileError(file.name);
   }
 }
 

@@ -37,7 +37,7 @@ function ordersShownBy(dates: WrittenDates): DayOrder[] {
   return isAmerican ? ['monthFirst'] : orders;
 }
 
-/** A column's own dates settle its order. Where they show none, the other columns' dates do. */
+/** A column's own dates decide its order. Where they show none, the other columns' dates do. */
 function settledOrder(own: DayOrder[], wholeSheet: DayOrder[]): DayOrder | undefined {
   const orders = own.length > 0 ? own : wholeSheet;
   return orders.length === 1 ? orders[0] : undefined;

@@ -1,6 +1,6 @@
 import type { Change } from '@/types/records.types';
 import { dateOf } from '@/utils/days';
-import { newApplicationChanges } from '../../applications/newApplication';
+import { buildNewApplicationChanges } from '../../applications/newApplication';
 import { createRecord, insertRecord } from '../../records/changes';
 import { MAIN, collections } from '../../records/collections';
 import type { RowReading } from './rows/readRows';
@@ -34,7 +34,7 @@ export function buildRowChanges(row: RowReading, importTime: Date): Change[] {
     idPrefix: ID_PREFIX,
   });
   return [
-    ...newApplicationChanges(id, { ...fields, statusDate }, events),
+    ...buildNewApplicationChanges(id, { ...fields, statusDate }, events),
     ...buildNoteChanges(id, notes, importTime, ID_PREFIX),
     ...(letter ? [insertRecord(collections.letter(id), createRecord(MAIN, letter))] : []),
   ];

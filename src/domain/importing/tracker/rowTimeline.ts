@@ -1,5 +1,5 @@
 import type { Status, StatusEvent } from '@/types/application.types';
-import { rankOf, STAGES } from '../../applications/stages';
+import { getStatusRank, STAGES } from '../../applications/stages';
 import type { RowReading } from './rows/readRows';
 import type { TimelineStep } from './tracker';
 
@@ -31,7 +31,7 @@ export function getTimelineSteps(
       return date ? { to, date } : [];
     }),
   ];
-  return [...steps.filter(({ to }) => rankOf(to) < rankOf(status)), current];
+  return [...steps.filter(({ to }) => getStatusRank(to) < getStatusRank(status)), current];
 }
 
 /** `from` is the status before the first of `steps`. */

@@ -14,7 +14,7 @@ interface StatusReading {
 }
 
 /** The same for one status word, however it was typed. */
-export function statusKey(word: string): string {
+export function getStatusKey(word: string): string {
   const words = toPlainWords(word);
   return words && word.includes('?') ? `${words}?` : words || word;
 }

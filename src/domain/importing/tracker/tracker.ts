@@ -42,7 +42,7 @@ export type DefaultStatus = (typeof DEFAULT_STATUSES)[number];
 /** How the table is to be read: what was recognised, with the user's corrections. */
 export interface TrackerChoices extends DateAnswers {
   columns: TrackerColumn[];
-  /** By `statusKey`. */
+  /** By `getStatusKey`. */
   statusesByWord: ReadonlyMap<string, StatusFields>;
   /** The status of the rows in which no cell indicates one. */
   defaultStatus?: DefaultStatus;

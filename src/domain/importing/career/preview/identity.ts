@@ -39,7 +39,7 @@ function getComparisonKey(item: EvidenceFields): string {
   }
 }
 
-/** Stricter than `likenessKey`, so that two periods in one job within a year get distinct ids. */
+/** Stricter than `getComparisonKey`, so that two periods in one job within a year get distinct ids. */
 export function getSourceKey(fields: EvidenceFields): string {
   const hasPeriod = fields.kind === 'experience' || fields.kind === 'education';
   const dates = hasPeriod ? `${fields.startDate ?? ''}/${fields.endDate ?? ''}` : '';

@@ -1,4 +1,4 @@
-import { evidenceTitle } from '@/domain/evidence/describe';
+import { getEvidenceTitle } from '@/domain/evidence/describe';
 import type { Evidence, EvidenceFields, EvidenceFieldsOf } from '@/types/evidence.types';
 import { getJobId, type CareerPreview, type PreviewItem } from './careerPreview';
 import { replaceItem } from './previewEdits';
@@ -76,7 +76,7 @@ function getOrganisation(fields: EvidenceFields): string {
 
 /** Carries the name, the organisation and the dates over to another kind of item. */
 export function convertToGroup(fields: EvidenceFields, group: GroupKey): EvidenceFields {
-  const name = evidenceTitle(fields);
+  const name = getEvidenceTitle(fields);
   const organisation = getOrganisation(fields);
   const hasPeriod = fields.kind === 'experience' || fields.kind === 'education';
   const startDate = hasPeriod ? fields.startDate : undefined;

@@ -1,4 +1,4 @@
-import { evidenceTitle } from '@/domain/evidence/describe';
+import { getEvidenceTitle } from '@/domain/evidence/describe';
 import type { Evidence, EvidenceFields } from '@/types/evidence.types';
 import type { Profile } from '@/types/profile.types';
 import { compareMonths, formatMonthRange } from '@/utils/months';
@@ -115,7 +115,7 @@ function compareEvidence(fields: EvidenceFields, stored: Evidence): Difference[]
   if (fields.kind === 'education' && stored.kind === 'education') {
     // Formats split "BSc Physics" between the two fields differently.
     const isSameDegree =
-      normalizeText(evidenceTitle(fields)) === normalizeText(evidenceTitle(stored));
+      normalizeText(getEvidenceTitle(fields)) === normalizeText(getEvidenceTitle(stored));
     const isDegreePart = ({ values }: Difference): boolean =>
       'qualification' in values || 'field' in values;
     return [
@@ -139,7 +139,7 @@ function compareJobLink(
   const job = preview.items.find(({ id }) => id === fields.experienceId);
   const experienceId = job?.selected ? job.id : job?.duplicateId;
   if (!job || !experienceId || experienceId === stored.experienceId) return [];
-  const newText = evidenceTitle(job.fields);
+  const newText = getEvidenceTitle(job.fields);
   return [{ label: 'Job', storedText: '', newText, values: { experienceId }, isNewer: true }];
 }
 
@@ -160,7 +160,7 @@ function isRepeatedSummary(summary: string, job: Evidence, evidence: readonly Ev
 /** Names an item, and a job's employer. */
 export function describeItem(fields: EvidenceFields): string {
   const employer = fields.kind === 'experience' ? fields.employer : '';
-  return [evidenceTitle(fields), employer].filter(Boolean).join(', ');
+  return [getEvidenceTitle(fields), employer].filter(Boolean).join(', ');
 }
 
 /** Lists where the file differs from the stored records, as they are now. */

@@ -1,5 +1,5 @@
 import { APPLICATION_LIMITS, type Status } from '@/types/application.types';
-import { furthestStage, rankOf } from '@/domain/applications/stages';
+import { getFurthestStage, getStatusRank } from '@/domain/applications/stages';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
@@ -41,7 +41,8 @@ const LONGEST_STATUS = 100;
 
 function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
   return stages.reduce<Status>(
-    (best, stage) => (stage && stage !== 'closed' && rankOf(stage) > rankOf(best) ? stage : best),
+    (best, stage) =>
+      stage && stage !== 'closed' && getStatusRank(stage) > getStatusRank(best) ? stage : best,
     'saved',
   );
 }
@@ -121,15 +122,15 @@ function resolveStatus(
     outcome: outcome ?? (isRejected ? 'rejected' : undefined),
     previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
   };
-  return { ...closed, previousStatus: statedPreviousStatus ?? furthestStage(closed) };
+  return { ...closed, previousStatus: statedPreviousStatus ?? getFurthestStage(closed) };
 }
 
 /** Describes an offer, or a ticked interview, that is beyond `status`. */
 function describeStageConflict(status: Status, reached: Milestones): string | undefined {
   const tickedInterviews = reached.interviewing.filter(({ day }) => !day);
   const [milestone] = [
-    ...(rankOf(status) < rankOf('offer') ? reached.offer : []),
-    ...(rankOf(status) < rankOf('interviewing') ? tickedInterviews : []),
+    ...(getStatusRank(status) < getStatusRank('offer') ? reached.offer : []),
+    ...(getStatusRank(status) < getStatusRank('interviewing') ? tickedInterviews : []),
   ];
   return (
     milestone &&

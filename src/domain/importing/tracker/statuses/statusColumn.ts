@@ -1,5 +1,5 @@
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
-import { readStatusPhrase, recogniseStatus, statusKey } from '../statusWords';
+import { readStatusPhrase, recogniseStatus, getStatusKey } from '../statusWords';
 import { isOwnCsv, type StatusFields, type TrackerChoices, type TrackerRow } from '../tracker';
 
 export interface StatusWord {
@@ -19,11 +19,11 @@ export interface StatusWord {
   isOurs: boolean;
 }
 
-const OUR_WORDS = new Set(Object.values({ ...STATUS_LABELS, ...OUTCOME_LABELS }).map(statusKey));
+const OUR_WORDS = new Set(Object.values({ ...STATUS_LABELS, ...OUTCOME_LABELS }).map(getStatusKey));
 
 function createStatusWord(text: string, choices: TrackerChoices): StatusWord {
   const { statusesByWord } = choices;
-  const key = statusKey(text);
+  const key = getStatusKey(text);
   const isOurs = OUR_WORDS.has(key);
   // `Declined` has one sense in the app's own CSV.
   const isOwnLabel = isOurs && isOwnCsv(choices);
@@ -52,7 +52,7 @@ export function readStatusColumns(
   const byCell = new Map<string, StatusWord>();
 
   function registerWord(text: string): StatusWord {
-    const word = byKey.get(statusKey(text)) ?? createStatusWord(text, choices);
+    const word = byKey.get(getStatusKey(text)) ?? createStatusWord(text, choices);
     byKey.set(word.key, word);
     byCell.set(text, word);
     return word;

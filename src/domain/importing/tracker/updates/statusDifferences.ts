@@ -1,4 +1,9 @@
-import { furthestStage, rankOf, stageDatesAfter, STAGES } from '@/domain/applications/stages';
+import {
+  getFurthestStage,
+  getStatusRank,
+  getStageDatesAfter,
+  STAGES,
+} from '@/domain/applications/stages';
 import { formatStatus } from '@/domain/applications/statuses';
 import { insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
@@ -16,7 +21,7 @@ function isSameStatus(row: StatusFields, stored: StatusFields): boolean {
 
 /** A reply supersedes `No reply`, and a reason supersedes none. */
 function hasMovedOn(row: StatusFields, stored: StatusFields): boolean {
-  if (stored.status !== 'closed') return rankOf(row.status) > rankOf(stored.status);
+  if (stored.status !== 'closed') return getStatusRank(row.status) > getStatusRank(stored.status);
   return row.status === 'closed' && (stored.outcome ?? 'noReply') === 'noReply';
 }
 
@@ -29,11 +34,11 @@ function getMovedFields(
   const knownDates = Object.fromEntries(
     STAGES.map(({ field }) => [field, stored[field] ?? application[field]]),
   );
-  const [furthest] = [furthestStage(stored), furthestStage(application)].sort(
-    (a, b) => rankOf(b) - rankOf(a),
+  const [furthest] = [getFurthestStage(stored), getFurthestStage(application)].sort(
+    (a, b) => getStatusRank(b) - getStatusRank(a),
   );
   return {
-    ...stageDatesAfter(knownDates, status, statusDate),
+    ...getStageDatesAfter(knownDates, status, statusDate),
     status,
     statusDate,
     outcome,
@@ -48,7 +53,8 @@ export function compareStatus(row: RowReading, stored: Application): Difference[
   const { statusDate: rowDate = stored.statusDate } = application;
   const statusDate = isDateBorrowed && rowDate < stored.statusDate ? stored.statusDate : rowDate;
   const steps = getTimelineSteps(row, statusDate).filter(
-    ({ to }, index, all) => index === all.length - 1 || rankOf(to) > rankOf(stored.status),
+    ({ to }, index, all) =>
+      index === all.length - 1 || getStatusRank(to) > getStatusRank(stored.status),
   );
   const difference: Difference = {
     key: 'status',

@@ -1,4 +1,4 @@
-import { damagedFile } from '../../files/importError';
+import { createDamagedFileError } from '../../files/importError';
 import type { PickedFile } from '../../files/pickedFile';
 import { openZipMembers } from '../../files/zip';
 import type { Sheet } from '../sheets/sheet';
@@ -24,7 +24,7 @@ export function readWorkbook(file: PickedFile): Sheet[] {
     },
   });
   if (sheets.length === 0 || sheets.some(({ path }) => !parts.has(path)))
-    throw damagedFile(file.name);
+    throw createDamagedFileError(file.name);
 
   const workbook = {
     fileName: file.name,
