@@ -1,15 +1,11 @@
 import * as v from 'valibot';
-import type { CareerPreview } from '../domain/importing/career/preview/careerPreview';
+import type {
+  CareerImportDraft,
+  CareerPreview,
+} from '../domain/importing/career/preview/careerPreview';
 import { restorePreview } from '../domain/importing/career/preview/previewEdits';
 import { dropDraft, keepDraft, readDraft } from './drafts';
 import { EVIDENCE_KINDS, type Evidence } from '../types/evidence.types';
-
-export interface CareerImportDraft {
-  /** The file names, or the label for pasted text. */
-  sourceName: string;
-  preview: CareerPreview;
-  isEdited: boolean;
-}
 
 const DRAFT_KEY = 'import:evidence';
 

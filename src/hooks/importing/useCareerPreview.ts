@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { planImport } from '../../domain/importing/career/preview/careerChanges';
 import type {
+  CareerImportDraft,
   CareerPreview,
   StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
@@ -19,11 +20,7 @@ import { getLocalSettings } from '../../services/locale/localSettings';
 import { useCvSummaries } from '../cv/useCvSummaries';
 import { confirm, dismissToast, notify } from '../feedback';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
-import {
-  deleteImportDraft,
-  writeImportDraft,
-  type CareerImportDraft,
-} from '../../sync/careerImportDraft';
+import { deleteImportDraft, writeImportDraft } from '../../sync/careerImportDraft';
 import { deletePastedCv } from './usePastedCv';
 
 export interface ImportResult {

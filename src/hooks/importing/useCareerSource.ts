@@ -4,12 +4,13 @@ import type { BackupReading } from '../../domain/backup/readBackup';
 import type { Career } from '../../domain/importing/career/career';
 import {
   createCareerPreview,
+  type CareerImportDraft,
   type StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
 import { loadFileReaders } from '../../services/importing/loadFileReaders';
 import { prefetchPdfLibrary } from '../../services/importing/pdfLibrary';
 import { useIncomingShare } from '../sharing/useIncomingShare';
-import { readImportDraft, type CareerImportDraft } from '../../sync/careerImportDraft';
+import { readImportDraft } from '../../sync/careerImportDraft';
 import { useImportSource, type ImportSource } from './useImportSource';
 
 /** At most one property is set. */

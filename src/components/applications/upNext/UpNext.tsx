@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MoveRequest } from '@/domain/applications/statusMoves';
 import { allocateStepCounts } from '@/domain/applications/stepCounts';
-import { DATED_GROUPS, type DatedGroup, type UpNextGroups } from '@/domain/applications/upNext';
+import { DATED_GROUPS, type UpNextGroups } from '@/domain/applications/upNext';
 import { usePreference } from '@/hooks/usePreference';
 import { radius, space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';

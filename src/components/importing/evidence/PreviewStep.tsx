@@ -3,6 +3,7 @@ import {
   createProfilePreview,
   isDoubtful,
   isIncomplete,
+  type CareerImportDraft,
   type PreviewItem,
   type ProfilePreview,
   type StoredCareer,
@@ -13,7 +14,6 @@ import {
   groupPreviewItems,
 } from '@/domain/importing/career/preview/previewGroups';
 import { choose } from '@/hooks/feedback';
-import type { CareerImportDraft } from '@/sync/careerImportDraft';
 import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
 import { useItemActions } from '@/hooks/importing/useItemActions';
 import { countOf } from '@/utils/text';

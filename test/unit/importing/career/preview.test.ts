@@ -12,7 +12,7 @@ import {
 import { createRecord } from '@/domain/records/changes';
 import { describe, expect, it } from 'vitest';
 import { CV_TEXT } from '~/test/fixtures/cvFiles';
-import { achievement, createJob } from '~/test/fixtures/smallCareer';
+import { createAchievement, createJob } from '~/test/fixtures/smallCareer';
 import { buildRecords, createPreview, getSelection } from './previews';
 
 const JOB_TEXT = 'Experience\nAnalyst, Northwind Ltd\tFeb 2021 - Present\n• Cut costs';
@@ -63,7 +63,7 @@ describe('the initial preview', () => {
   });
 
   it('deselects an achievement that is stored with a metric', () => {
-    const evidence = [STORED_JOB, achievement('cut', 'Cut costs', 'stored', '5%')];
+    const evidence = [STORED_JOB, createAchievement('cut', 'Cut costs', 'stored', '5%')];
     expect(createPreview(JOB_TEXT, { evidence }).items[1].selected).toBe(false);
   });
 });

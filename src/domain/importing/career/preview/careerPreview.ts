@@ -44,6 +44,13 @@ export interface CareerPreview {
   problems: string[];
 }
 
+export interface CareerImportDraft {
+  /** The file names, or the label for pasted text. */
+  sourceName: string;
+  preview: CareerPreview;
+  isEdited: boolean;
+}
+
 export interface StoredCareer {
   profile?: Profile;
   evidence: readonly Evidence[];
