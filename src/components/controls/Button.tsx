@@ -3,8 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton, type ButtonProps } from 'react-native-paper';
 import { maxFontScale, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
+import { memoizeButton } from './memoizeButton';
 
-type Props = ButtonProps & { destructive?: boolean };
+type Props = Omit<ButtonProps, 'onPress'> & { onPress?: () => void; destructive?: boolean };
 
 // Paper's own spinner is a progress bar without an accessible name.
 function renderSpinner({ color }: { color: string }): ReactElement {
@@ -12,7 +13,7 @@ function renderSpinner({ color }: { color: string }): ReactElement {
 }
 
 /** Paper's button with a 44-point touch target. `destructive` applies the error colours. */
-export function Button({
+export const Button = memoizeButton(function Button({
   destructive,
   loading,
   icon,
@@ -36,7 +37,7 @@ export function Button({
       contentStyle={[styles.content, contentStyle]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: TOUCH_TARGET / 2, maxWidth: '100%' },

@@ -4,6 +4,7 @@ import { Icon } from 'react-native-paper';
 import { radius, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { Touchable } from './Touchable';
+import { memoizeButton } from './memoizeButton';
 
 interface Props {
   icon: string;
@@ -14,7 +15,12 @@ interface Props {
   ref?: Ref<View>;
 }
 
-export function IconButton({ icon, label, color, ...touchable }: Props): ReactElement {
+export const IconButton = memoizeButton(function IconButton({
+  icon,
+  label,
+  color,
+  ...touchable
+}: Props): ReactElement {
   const palette = usePalette();
   return (
     <Touchable aria-label={label} style={styles.button} {...touchable}>
@@ -25,7 +31,7 @@ export function IconButton({ icon, label, color, ...touchable }: Props): ReactEl
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

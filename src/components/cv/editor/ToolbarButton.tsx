@@ -5,6 +5,7 @@ import { maxFontScale, radius, space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import { IconButton } from '../../controls/IconButton';
 import { Touchable } from '../../controls/Touchable';
+import { memoizeButton } from '../../controls/memoizeButton';
 
 interface Props {
   icon: string;
@@ -16,7 +17,12 @@ interface Props {
 }
 
 /** A text button with narrow padding, so that several fit across a phone. */
-export function ToolbarButton({ icon, label, isIconOnly, ...touchableProps }: Props): ReactElement {
+export const ToolbarButton = memoizeButton(function ToolbarButton({
+  icon,
+  label,
+  isIconOnly,
+  ...touchableProps
+}: Props): ReactElement {
   const palette = usePalette();
   const color = touchableProps.disabled ? palette.onSurfaceDisabled : palette.primary;
   if (isIconOnly) return <IconButton icon={icon} label={label} color={color} {...touchableProps} />;
@@ -28,7 +34,7 @@ export function ToolbarButton({ icon, label, isIconOnly, ...touchableProps }: Pr
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
