@@ -22,7 +22,7 @@ async function requestAccountDeletion(): Promise<void> {
   await callServer('deleteAccount', {});
 }
 
-async function startSync(userId: string, onAccountDeleted: () => void): Promise<void> {
+async function startSync(userId: string, onDeletionDetected: () => void): Promise<void> {
   const { subscriptions } = await startEngine(userId);
   const account = collections.account(userId);
 
@@ -37,7 +37,7 @@ async function startSync(userId: string, onAccountDeleted: () => void): Promise<
     const state = statesByKey[getCollectionKey(account)];
     // Only the server, never the cache, can say that the account is gone.
     if (state?.isLive && state.records?.length === 0 && !state.problems?.[userId])
-      onAccountDeleted();
+      onDeletionDetected();
   });
   unsubscribers = [stopWatchingList, stopWatchingAccount];
   subscriptions.subscribe(collections.applications);

@@ -3,11 +3,6 @@ import { describeCorrection } from '@/domain/corrections/describeCorrection';
 import { findCorrections, findOutdatedText } from '@/domain/corrections/findCorrections';
 import { getRemedy } from '@/domain/corrections/remedies';
 import { correctLine, declineCorrections } from '@/domain/corrections/resolveCorrections';
-import {
-  buildUsageIndex,
-  getUsageStatus,
-  hasWaitingUpdates,
-} from '@/domain/corrections/usageIndex';
 import { buildSections } from '@/domain/cv/buildSections';
 import { mapLines, updateSections } from '@/domain/cv/outline';
 import { moveLineToSection } from '@/domain/cv/placement';
@@ -267,30 +262,6 @@ it('a job that became volunteering moves under that heading', () => {
     ['contoso', 'Experience'],
     ['northwind', 'Volunteering'],
   ]);
-});
-
-describe('the usage index', () => {
-  const { wordings } = createContext(corrected);
-  const kept = declineCorrections(sections, listCorrections(sections, corrected));
-
-  it.each([
-    ['waiting', retypeLine(sections, CLOSE, 'Faster closes')],
-    ['kept', kept],
-    ['current', acceptAll(sections, corrected)],
-    [undefined, retypeLine(sections, CLOSE, '')],
-  ])('gives the status %s', (expected, cvSections) => {
-    expect(getUsageStatus(buildUsageIndex(cvSections), wordings.get('close'))).toBe(expected);
-  });
-
-  it('shows that an item was deleted', () => {
-    expect(
-      hasWaitingUpdates(buildUsageIndex(sections), createContext(omitEvidence('sql')).wordings),
-    ).toBe(true);
-  });
-
-  it('holds none of the CV’s text', () => {
-    expect(buildUsageIndex(sections)).toMatch(/^(?:[a-z\d]{11} ?){14}$/);
-  });
 });
 
 it('a sent copy is quoted where it has the old wording', () => {

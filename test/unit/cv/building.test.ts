@@ -140,7 +140,11 @@ describe('what gets written', () => {
 
   it('builds the copy from evidence, and keeps the CV that it replaces', () => {
     const earlier = { ...cv, kind: 'tailored', applicationId: 'role' };
-    const [copy, , unlinked] = buildTailoredCopyChanges({ ...order, cvs: [earlier] });
+    const [copy, , unlinked] = buildTailoredCopyChanges({
+      ...order,
+      cvs: [earlier],
+      replacedCvs: [earlier],
+    });
     expect(copy.record).toMatchObject({ settings: { paper: 'letter' }, sections });
     expect(unlinked.record).toMatchObject({ id: 'cv', applicationId: undefined, sections });
   });
