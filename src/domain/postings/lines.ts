@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../utils/memoize';
 import { hasFusedLines, restoreBreaks } from './lostBreaks';
 import { CONNECTIVE } from './vocabulary/lineStarts';
 
@@ -74,7 +75,7 @@ function toLine(raw: string, followsGap: boolean): Line {
 }
 
 /** A posting's lines as its author saw them, without their bullets or Markdown. */
-export function readLines(posting: string): Line[] {
+function parseLines(posting: string): Line[] {
   const plain = posting
     .normalize('NFC')
     .replace(MARKUP, '')
@@ -89,3 +90,6 @@ export function readLines(posting: string): Line[] {
     )
     .filter(({ text }) => /\p{L}/u.test(text));
 }
+
+/** Keeps its last result, which the requirement finder and the advert reader both need. */
+export const readLines = memoizeByText<readonly Line[]>(parseLines, 1);

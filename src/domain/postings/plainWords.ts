@@ -1,9 +1,11 @@
+import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 
+/** Enough for the lines of a long posting, which is read again after each pause in typing. */
+const CACHE_SIZE = 2000;
+
 /** Text as the vocabulary is written: folded, with only spaces between its words. */
-export function toPlainWords(text: string): string {
-  return fold(text)
+export const toPlainWords = memoizeByText((text) => fold(text)
     .replace(/[’‘`´]/g, "'")
     .replace(/[^\p{L}\p{N}']+/gu, ' ')
-    .trim();
-}
+    .trim(), CACHE_SIZE);
