@@ -11,7 +11,7 @@ import { splitNames } from '../evidence/nameLists';
 import { getProfileValues, profileFormSchema } from '../evidence/profileForm';
 import { isOngoingWord } from '../evidence/typedDates';
 import type { Finding } from '../importing/career/career';
-import { createLanguage } from '../importing/career/skillLevels';
+import { createLanguage } from '../importing/career/createLanguage';
 
 export const MAX_ENTRY_COUNT = 10;
 const MAX_LIST_LENGTH = 30;

@@ -5,7 +5,11 @@ import { fold } from '../../utils/text';
 const CACHE_SIZE = 2000;
 
 /** Text as the vocabulary is written: folded, with only spaces between its words. */
-export const toPlainWords = memoizeByText((text) => fold(text)
-    .replace(/[’‘`´]/g, "'")
-    .replace(/[^\p{L}\p{N}']+/gu, ' ')
-    .trim(), CACHE_SIZE);
+export const toPlainWords = memoizeByText(
+  (text) =>
+    fold(text)
+      .replace(/[’‘`´]/g, "'")
+      .replace(/[^\p{L}\p{N}']+/gu, ' ')
+      .trim(),
+  CACHE_SIZE,
+);

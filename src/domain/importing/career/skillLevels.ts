@@ -1,5 +1,4 @@
 import { SKILL_LEVELS } from '@/types/evidence.types';
-import type { Finding } from './career';
 import { LEVEL_FILLERS, LEVEL_WORDS } from './words/languageWords';
 import { createAlternation, createMatcher } from './words/wordTable';
 
@@ -15,9 +14,4 @@ const LEVEL_MATCHERS = SKILL_LEVELS.map((level) => ({
 export function parseLevel(words: string): Level | undefined {
   const level = words.replace(FILLER, '');
   return LEVEL_MATCHERS.find(({ matches }) => matches(level))?.level;
-}
-
-/** A language keeps its level in the source's words, such as "C1". */
-export function createLanguage(name: string, proficiency: string): Finding {
-  return { kind: 'skill', name, isLanguage: true, proficiency: proficiency || undefined };
 }

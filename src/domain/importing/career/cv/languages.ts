@@ -1,7 +1,8 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Career } from '../career';
 import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
-import { createLanguage, parseLevel } from '../skillLevels';
+import { parseLevel } from '../skillLevels';
+import { createLanguage } from '../createLanguage';
 import { GRID_HEADINGS, LANGUAGE_NAMES } from '../words/languageWords';
 import { createMatcher } from '../words/wordTable';
 import { trimMarks } from './pieces';

@@ -6,7 +6,8 @@ import { parseAchievements, splitAchievementText, parseJobDescription } from '..
 import { joinCareers, type Career, type Finding } from '../career';
 import { isStandardHeading, findTopic } from '../cv/headings';
 import { parseJobDates, parseDateField } from '../cv/periods';
-import { createLanguage, parseLevel } from '../skillLevels';
+import { parseLevel } from '../skillLevels';
+import { createLanguage } from '../createLanguage';
 import * as schemas from './resumeSchema';
 
 type Reader = (entry: unknown, place: string) => Partial<Career>;

@@ -3,7 +3,7 @@ import type { Career } from '../career';
 import { splitField } from '../cv/degrees';
 import { parseJobDates, parseDateField } from '../cv/periods';
 import { parseJobDescription } from '../jobText';
-import { createLanguage } from '../skillLevels';
+import { createLanguage } from '../createLanguage';
 
 type CellReader = (column: string) => string;
 
