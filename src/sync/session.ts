@@ -9,7 +9,7 @@ import {
 } from '../domain/auth/signInProblems';
 import { eraseCachedFiles } from '../services/files/exportFile';
 import { endSignIn, watchSignIn } from '../services/firebase/identity';
-import { loadFirestoreRequests } from '../services/firebase/loadFirestoreRequests';
+import { prefetchFirestoreRequests } from '../services/firebase/prefetchFirestoreRequests';
 import {
   findStoredUserIds,
   getKeyPrefix,
@@ -35,7 +35,7 @@ let deletingUserId: string | undefined;
 
 /** Downloads, in parallel, the code that the first list needs. A failed download is repeated on use. */
 export function prefetchMemberCode(): void {
-  void Promise.allSettled([loadMemberSync(), loadFirestoreRequests()]);
+  void Promise.allSettled([loadMemberSync(), prefetchFirestoreRequests()]);
 }
 
 /** A download that fails must not end the sign-in, so it is repeated until it succeeds. */

@@ -2,7 +2,6 @@
 import { getCollectionPath } from '../../domain/records/collections';
 import type { Database } from '../../types/database.types';
 import { callServer } from './callServer';
-import { loadFirestoreRequests } from './loadFirestoreRequests';
 
 /** Undefined until the listeners' SDK has loaded. */
 let closeLoadedStream: (() => void) | undefined;
@@ -15,10 +14,11 @@ export function createDatabase(userId: string): Database {
 
   return {
     readDocument: async (address) =>
-      (await loadFirestoreRequests()).readDocument(resolvePath(address)),
-    readPage: async (request) => (await loadFirestoreRequests()).readPage(resolvePath(request)),
+      (await import('./firestoreRequests')).readDocument(resolvePath(address)),
+    readPage: async (request) =>
+      (await import('./firestoreRequests')).readPage(resolvePath(request)),
     commitWrites: async (writes) =>
-      (await loadFirestoreRequests()).commitWrites(writes.map(resolvePath)),
+      (await import('./firestoreRequests')).commitWrites(writes.map(resolvePath)),
     upgradeAccount: async () => void (await callServer('upgradeAccount', {})),
     closeStream: () => closeLoadedStream?.(),
 
