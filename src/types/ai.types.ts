@@ -53,6 +53,7 @@ export const aiRefusalSchema = v.object({
     'lastRunInUse',
     'alreadyRunning',
     'tooManyAttempts',
+    'tooManyOutages',
     'notAvailable',
     'missing',
   ]),

@@ -132,9 +132,25 @@ describe('the quota', () => {
     const { model } = await startModelServer((response, { length }) =>
       response.writeHead(statuses[length % statuses.length], { 'retry-after': '60' }).end(),
     );
-    for (const runId of runIds(21))
-      expect(await user.tailor(runId, { model })).toMatchObject({ state: 'failed' });
-    expect(await user.tailor('next')).toEqual({ state: 'ready' });
+    let time = NOW;
+    const clock = () => time;
+    for (const runId of runIds(21)) {
+      expect(await user.tailor(runId, { model, clock })).toMatchObject({ state: 'failed' });
+      time += 5 * 60_000;
+    }
+    expect(await user.tailor('next', { clock })).toEqual({ state: 'ready' });
+  });
+
+  it('refuses runs for 15 minutes after 5 outages', async () => {
+    const user = await aiUser();
+    const { model } = await startModelServer((response) => response.writeHead(500).end());
+    for (const runId of runIds(5)) await user.tailor(runId, { model });
+    await expect(user.tailor('next')).rejects.toMatchObject({
+      details: { reason: 'tooManyOutages' },
+    });
+    expect(await user.tailor('next', { clock: () => NOW + 15 * 60_000 })).toEqual({
+      state: 'ready',
+    });
   });
 
   it('allows 20 uncharged attempts a day, cancels included, though their runs are deleted', async () => {

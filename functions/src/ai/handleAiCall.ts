@@ -31,6 +31,7 @@ const REFUSAL_CODES: Record<AiRefusal['reason'], FunctionsErrorCode> = {
   lastRunInUse: 'resource-exhausted',
   alreadyRunning: 'already-exists',
   tooManyAttempts: 'resource-exhausted',
+  tooManyOutages: 'resource-exhausted',
   notAvailable: 'unavailable',
   missing: 'not-found',
 };

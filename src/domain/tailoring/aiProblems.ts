@@ -18,6 +18,7 @@ const EXPLANATIONS: Record<AiProblem['reason'], string> = {
   alreadyRunning: 'The AI is already working on this. Wait for that run to finish.',
   notStarted: `This run did not start, and you can now try again. ${FREE}`,
   tooManyAttempts: 'Too many AI runs have failed or been cancelled today. Try again tomorrow.',
+  tooManyOutages: `The AI service keeps failing. Try again in 15 minutes. ${FREE}`,
   notAvailable: `AI is not available. ${FREE}`,
   missing: `The document or its application has been deleted. ${FREE}`,
   timeout: `The AI did not answer within a minute. ${FREE}`,

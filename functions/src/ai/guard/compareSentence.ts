@@ -65,7 +65,7 @@ function compareWords(
   // Under a job, only its title and description are context for every line.
   const contextWords = findStatedIn(candidates.filter(({ item }) => !entry || item === entry));
   const dates = findDates(sentence.text);
-  const isAddressedToEmployer = scopeKind === 'application' && hasApplicationCue(sentence.text);
+  const isAddressedToEmployer = scopeKind !== 'entry' && hasApplicationCue(sentence.text);
 
   return sentence.words.map((word) => {
     const isName = word.isContent && isSpeltAsName(word, sentence, language);

@@ -3,6 +3,7 @@ import type { Finding } from '@/types/guard.types';
 import { splitSentences } from '@/utils/sentences';
 import { createFinding, isUnstated } from './checks/check';
 import type { Check, ComparedWord, Comparison } from './checks/check';
+import { checkCourses } from './checks/checkCourses';
 import { checkDates } from './checks/checkDates';
 import { checkEmployers } from './checks/checkEmployers';
 import { checkFigures } from './checks/checkFigures';
@@ -55,6 +56,7 @@ const CHECKS: Check[] = [
   checkEmployers,
   checkDates,
   checkQualifications,
+  checkCourses,
   checkOtherJobs,
   checkNamedJob,
   checkFigures,

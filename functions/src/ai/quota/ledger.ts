@@ -18,6 +18,9 @@ const OUTAGE_FAILURES: AiFailure[] = [
   'timeout',
   'serverError',
 ];
+/** A call that times out is still billed to the operator, so outages have a rate limit of their own. */
+const OUTAGE_WINDOW_MS = 15 * 60 * 1000;
+const MAX_OUTAGES_PER_WINDOW = 5;
 /** Bounds the size of the ledger, since the cap does not bound the number of these attempts. */
 const MAX_STORED_OUTAGES = 100;
 
@@ -72,4 +75,11 @@ export function isCapped(attempts: readonly Attempt[]): boolean {
     (attempt) => attempt.outcome.state !== 'ready' && !isOutage(attempt),
   );
   return uncharged.length >= UNCHARGED_ATTEMPTS_A_DAY;
+}
+
+export function isOutageLimitReached(attempts: readonly Attempt[], now: number): boolean {
+  const recentOutages = attempts.filter(
+    (attempt) => isOutage(attempt) && now - attempt.startedAt < OUTAGE_WINDOW_MS,
+  );
+  return recentOutages.length >= MAX_OUTAGES_PER_WINDOW;
 }

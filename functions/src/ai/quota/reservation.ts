@@ -6,7 +6,7 @@ import type { TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job, JobResult } from '../jobs/job';
 import { readEntitlement } from './entitlement';
-import { countHolds, isCapped, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
+import { countHolds, isCapped, isOutageLimitReached, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
 import type { Attempt } from './ledger';
 
 // Each exported function is the body of one transaction: it reads, then says what to write.
@@ -85,6 +85,7 @@ export async function reserveRun(
   if (isLocked) return refuseRun({ reason: 'alreadyRunning' });
   if (countHolds(attempts) >= left) return refuseRun({ reason: 'lastRunInUse', resetDate });
   if (isCapped(attempts)) return refuseRun({ reason: 'tooManyAttempts' });
+  if (isOutageLimitReached(attempts, now)) return refuseRun({ reason: 'tooManyOutages' });
   if (!applicationId) return refuseRun({ reason: 'missing' });
 
   const outcome = { state: 'pending' } as const;

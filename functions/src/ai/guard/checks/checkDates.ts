@@ -1,9 +1,9 @@
 import { isSameFigure } from '@/domain/figures/findFigures';
-import type { Evidence } from '@/types/evidence.types';
+import type { Evidence, EvidenceOf } from '@/types/evidence.types';
 import { parseMonth } from '@/utils/months';
 import { findStatedWords, type Source } from '../sources';
 import { DEGREE_WORD, END_LEAD_IN, START_LEAD_IN } from '../vocabulary/records';
-import { splitClauses, type Word } from '../words';
+import { splitClauses, splitWords, type Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
 
 interface DateMention {
@@ -15,11 +15,13 @@ interface DateMention {
 
 const YEAR =
   /(?<![\p{L}\p{Sc}\d])(?:19[5-9]|20[0-4])\d(?:-(?:0\d|1[0-2])(?![\d/]))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
+/** "FY24", "FY2024" and "’17". */
+const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’])([0-4]\d)\b(?!['’])/g;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
 const DATE_LEAD_IN = /\b(?:a|the|in|since|from|to|until|seit|im|en|depuis|desde) $/i;
 const OPEN_END = /^ ?(?:[-–—]|to|bis) ?(?:present|date|now|heute)\b/i;
 
-export function findDates(text: string): DateMention[] {
+function findFullDates(text: string): DateMention[] {
   return Array.from(text.matchAll(YEAR)).flatMap(({ 0: year, index }) => {
     const [before, end] = [text.slice(0, index), index + year.length];
     const [prefix = ''] = MONTH_PREFIX.exec(before) ?? [];
@@ -30,6 +32,15 @@ export function findDates(text: string): DateMention[] {
       !DATE_LEAD_IN.test(before);
     return countsPlural ? [] : [{ start: index, end, month: parseMonth(year) ?? year }];
   });
+}
+
+export function findDates(text: string): DateMention[] {
+  const shortYears = Array.from(text.matchAll(SHORT_YEAR), ({ 0: match, 1: digits, index }) => ({
+    start: index,
+    end: index + match.length,
+    month: `20${digits}`,
+  }));
+  return [...findFullDates(text), ...shortYears].sort((a, b) => a.start - b.start);
 }
 
 /** Returns the dates of `item` that can follow `leadIn`: "since" takes a start, "until" an end. */
@@ -67,12 +78,33 @@ function findDatedRecords(date: DateMention, comparison: Comparison): Evidence[]
   return records.flatMap(({ item, score }) => (score > 0 && score === bestScore ? item : []));
 }
 
-/** Returns the start of the first job if the sentence dates a whole career, as "experience since" does. */
-function getCareerStart(leadIn: readonly Word[], { candidates }: Comparison): string | undefined {
-  if (!leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key))) return undefined;
-  return candidates
-    .map(({ item }) => (item?.kind === 'experience' ? item.startDate : undefined))
-    .sort()[0];
+/** Whether the sentence names the employer of `job`, the noun of its title, or work done in it. */
+function refersToJob(job: EvidenceOf<'experience'>, { words, sources, language }: Comparison): boolean {
+  const title = splitWords(job.title.replace(/[,(].*| I+$/, ''));
+  const names = [
+    title.at(language === 'other' ? 0 : -1),
+    splitWords(job.employer).find(({ isContent }) => isContent),
+  ].filter((word) => word !== undefined);
+  const isWorkInJob = ({ item, isHeading }: Source): boolean =>
+    !isHeading && (item?.kind === 'achievement' ? item.experienceId : item?.id) === job.id;
+  return findStatedWords(words, { words: names }).length > 0 || sources.some(isWorkInJob);
+}
+
+/** Returns the start of the first job if the sentence dates a whole career, and not a later job. */
+function getCareerStart(
+  leadIn: readonly Word[],
+  records: readonly Evidence[],
+  comparison: Comparison,
+): string | undefined {
+  const [firstJob, ...laterJobs] = comparison.candidates
+    .flatMap(({ item, isHeading }) => (isHeading && item?.kind === 'experience' && item.startDate ? item : []))
+    .sort((a, b) => (a.startDate ?? '').localeCompare(b.startDate ?? ''));
+  const isWholeCareer =
+    leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key)) ||
+    (/^(?:since|seit|depuis|desde)$/.test(leadIn.at(-1)?.key ?? '') &&
+      records.every(({ kind }) => kind === 'experience') &&
+      !laterJobs.some((job) => refersToJob(job, comparison)));
+  return isWholeCareer ? firstJob?.startDate : undefined;
 }
 
 function isInSourceText(date: DateMention, { text, sources, figures }: Comparison): boolean {
@@ -104,7 +136,7 @@ export const checkDates: Check = (comparison) =>
         return true;
       const months = [
         ...records.flatMap((item) => getRecordDates(item, leadIn)),
-        getCareerStart(leadIn, comparison),
+        getCareerStart(leadIn, records, comparison),
       ];
       return (
         !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)

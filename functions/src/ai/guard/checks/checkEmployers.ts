@@ -1,14 +1,18 @@
 import { groupConsecutiveItems } from '@/utils/arrays';
+import { fold } from '@/utils/text';
 import { findStatedWords, type Source } from '../sources';
 import { ARTICLE } from '../vocabulary/grammar';
 import {
   AFFILIATION,
+  CAREER_LEAD_IN,
   DEPARTMENT,
   EMPLOYER_LEAD_IN,
   LEGAL_FORM,
+  LOCATION_LEAD_IN,
   ORGANISATION_NOUN,
+  WORKPLACE_LEAD_IN,
 } from '../vocabulary/records';
-import { findRuns, isCapitalised, isEnglishWord, splitWords } from '../words';
+import { findRuns, isCapitalised, isEnglishWord, isSameWord, splitWords } from '../words';
 import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
 
@@ -21,10 +25,13 @@ interface Name {
   followingText: string;
   followsJobTitle: boolean;
   precedesJobTitle: boolean;
+  /** It describes a noun, as in "with Instagram growth". */
+  isModifier: boolean;
 }
 
 const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
-const WORKPLACE_LEAD_IN = /\b(?:(?:work|employ|hired|taught)\w* \w+|ex|former|formerly|joined)$/;
+/** Follows a name that is a level, as in "at Key Stage 2". */
+const LEVEL_SUFFIX = /^[ -](?:levels?|stage|\d{1,2}\b)/i;
 /** A name in lower case is recognised only directly after these words. */
 const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
 
@@ -32,6 +39,14 @@ function isProperName(word: Word, { language }: Comparison): boolean {
   const isCommonNoun =
     isEnglishWord(word) || (language === 'de' && GERMAN_NOUN_ENDING.test(word.key));
   return !isCommonNoun && !word.isAcronym;
+}
+
+function getLeadIn<Item extends Word>(words: readonly Item[], offset: number): Item[] {
+  return words.filter(({ start, key }) => start < offset && !ARTICLE.test(key));
+}
+
+function joinKeys(words: readonly Word[]): string {
+  return words.map(({ key }) => key).join(' ');
 }
 
 function findNames(comparison: Comparison): Name[] {
@@ -59,14 +74,16 @@ function findNames(comparison: Comparison): Name[] {
   );
   return runs.map((run) => {
     const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];
-    const leadIn = words.filter((word) => word.start < start && !ARTICLE.test(word.key));
+    const leadIn = getLeadIn(words, start);
+    const nextWord = words.find((word) => word.start >= end);
     return {
       words: run,
-      leadIn: leadIn.map(({ key }) => key).join(' '),
+      leadIn: joinKeys(leadIn),
       precedingText: text.slice(0, start),
       followingText: text.slice(end),
       followsJobTitle: isTitleWord(leadIn.findLast(({ isContent }) => isContent)),
-      precedesJobTitle: isTitleWord(words.find((word) => word.start >= end)),
+      precedesJobTitle: isTitleWord(nextWord),
+      isModifier: nextWord?.isContent === true && /^[ -]$/.test(nextWord.separator),
     };
   });
 }
@@ -78,29 +95,62 @@ function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boole
   );
 }
 
-/** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
-function canNameEmployer({ item }: Source, name: Name, comparison: Comparison): boolean {
+/** A proper name needs its own spelling: "American" does not state "AmeriCorps". */
+function statesName(source: Source, { words }: Name, comparison: Comparison): boolean {
+  const isLookalike = (word: Word): boolean =>
+    comparison.language === 'en' &&
+    isProperName(word, comparison) &&
+    source.words.some((other) => isSameWord(word, other)) &&
+    !source.words.some(({ stem }) => stem === word.stem);
+  return statesAll(source, words) && !words.some(isLookalike);
+}
+
+/** Whether `name` stands as in "Analyst at Litware". After "with" or "en", it may be a skill or a tool. */
+function isJobTitleEmployer(name: Name, { career, posting }: Comparison): boolean {
+  const { words, precedingText, followingText } = name;
+  if (!name.followsJobTitle || name.isModifier) return false;
+  if (/ (?:at(?: the)?|beim?|chez) $/.test(precedingText)) return !LEVEL_SUFFIX.test(followingText);
+  const abilities = career.filter(({ item, isHeading }) => isHeading && item?.kind !== 'experience');
+  return (
+    / (?:with|en) $/.test(precedingText) &&
+    /^(?:\.?$|, \p{Ll}| (?:since|who|where|desde) )/u.test(followingText) &&
+    !words.every(({ isAcronym }) => isAcronym) &&
+    ![...abilities, ...posting.requirements].some((source) => statesAll(source, words))
+  );
+}
+
+/** A tool's maker is no employer, a school or a client is no workplace, and a provider belongs to its course. */
+function canNameEmployer(source: Source, name: Name, comparison: Comparison): boolean {
+  const { item, isHeading, words } = source;
   const isWorkplace = WORKPLACE_LEAD_IN.test(name.leadIn);
   if (item?.kind === 'course')
     return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
   if (item?.kind === 'education') return !isWorkplace;
-  return item?.kind !== 'tool' && item?.kind !== 'skill';
+  if (item?.kind === 'tool' || item?.kind === 'skill') return false;
+  if (!item || isHeading || !(isWorkplace || isJobTitleEmployer(name, comparison))) return true;
+  const [mention] = findRuns(words, (word) => word.isContent && isCapitalised(word)).filter(
+    (run) => findStatedWords(name.words, { words: run }).length > 0,
+  );
+  const leadIn = joinKeys(getLeadIn(words, mention?.[0]?.start ?? 0));
+  return LOCATION_LEAD_IN.test(leadIn) || WORKPLACE_LEAD_IN.test(leadIn);
 }
 
 /** Whether the sentence says outright that the writer worked or studied at `name`. */
-function isCalledEmployer({ leadIn, followingText }: Name): boolean {
-  if (/^[ -](?:levels?|stage|\d{1,2}\b)/i.test(followingText)) return false;
-  return EMPLOYER_LEAD_IN.test(leadIn);
+function isCalledEmployer({ leadIn, precedingText, followingText }: Name): boolean {
+  if (LEVEL_SUFFIX.test(followingText)) return false;
+  // "At a Church of England school" describes the employer, and does not name it.
+  if (/\bat an? $/i.test(precedingText)) return false;
+  return EMPLOYER_LEAD_IN.test(leadIn) || WORKPLACE_LEAD_IN.test(leadIn);
 }
 
-function isAdvertiser({ words }: Name, { posting }: Comparison): boolean {
+function isAdvertiser({ words }: Name, { posting, language }: Comparison): boolean {
   const employerKeys = posting.employer.words.flatMap(({ key, isContent }) =>
     isContent ? key : [],
   );
   const matches = words.filter(({ key }) => employerKeys.includes(key));
   const [first] = matches;
   if (!first || first.key !== employerKeys[0] || !matches.some(isUnstated)) return false;
-  return matches.length > 1 || first.isName;
+  return matches.length > 1 || first.isName || (language === 'de' && employerKeys.length === 1);
 }
 
 function isListedWithEmployer(
@@ -109,12 +159,20 @@ function isListedWithEmployer(
 ): boolean {
   const [, neighbour] =
     /(\p{Lu}\S+) (?:and|und|et|y) $/u.exec(precedingText) ??
+    /\([^)]*?(\p{Lu}\p{L}+), $/u.exec(precedingText) ??
     /^ (?:and|und|et|y) (\p{Lu}\p{L}+)/u.exec(followingText) ??
     [];
   return career.some(
     ({ item }) =>
       item?.kind === 'experience' && neighbour && item.employer.split(' ').includes(neighbour),
   );
+}
+
+/** Under a job, "moved to" introduces a tool. So does "with" before an acronym. */
+function isCareerStep({ words, precedingText, isModifier }: Name, comparison: Comparison): boolean {
+  if (isModifier || comparison.entry || !CAREER_LEAD_IN.test(fold(precedingText))) return false;
+  if (words.every(({ isAcronym }) => isAcronym)) return !precedingText.endsWith('with ');
+  return words.length > 1 || words.some((word) => isProperName(word, comparison));
 }
 
 /** Whether `name` is formed like an organisation's, or stands where an employer or a client would. */
@@ -128,13 +186,14 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
   if (precedesJobTitle && /^ ?[|–—]|^ - /.test(followingText)) return true;
   if (comparison.posting.requirements.some((requirement) => statesAll(requirement, words)))
     return false;
+  if (isCareerStep(name, comparison)) return true;
   if (followsJobTitle && /(?:[|–—@]| -| beim?| en) ?$/.test(precedingText)) return true;
 
   const isUncommon = words.some((word) => isProperName(word, comparison));
   if (comparison.language === 'de') return isUncommon && /\bbei $/i.test(precedingText);
   const [nextWord] = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '');
   const isName = words.some((word) => word.isName && !word.isAcronym);
-  if (AFFILIATION.test(nextWord?.key ?? '') && (isName || nextWord?.key === 'educated'))
+  if (AFFILIATION.test(nextWord?.key ?? '') && (isName || /^(?:educated|alum)/.test(nextWord?.key ?? '')))
     return true;
   const isClient = /\b(?:for|pour|para) $/.test(precedingText) && !nextWord?.isContent && isName;
   const modifiesJobTitle =
@@ -151,11 +210,11 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
 export const checkEmployers: Check = (comparison) =>
   findNames(comparison)
     .filter((name) => {
-      const statesName = (source: Source): boolean => statesAll(source, name.words);
-      const records = comparison.candidates.filter(statesName);
+      const hasName = (source: Source): boolean => statesName(source, name, comparison);
+      const records = comparison.candidates.filter(hasName);
       if (records.some((source) => canNameEmployer(source, name, comparison))) return false;
       if (name.words.every(({ key }) => DEPARTMENT.test(key))) return false;
-      if (isCalledEmployer(name) || isAdvertiser(name, comparison)) return true;
-      return isLikelyEmployer(name, comparison) && !comparison.career.some(statesName);
+      if (isCalledEmployer(name) || isJobTitleEmployer(name, comparison) || isAdvertiser(name, comparison)) return true;
+      return isLikelyEmployer(name, comparison) && !comparison.career.some(hasName);
     })
     .flatMap(({ words }) => createFinding(comparison, 'employer', words));

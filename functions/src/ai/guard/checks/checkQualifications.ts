@@ -1,4 +1,3 @@
-import { isSameFigure } from '@/domain/figures/findFigures';
 import { findStatedWords, hasRelatedWord, parseText, type Source } from '../sources';
 import { GENERIC_WORD } from '../vocabulary/grammar';
 import {
@@ -7,10 +6,10 @@ import {
   CREDENTIAL_WORD,
   DEGREE_WORD,
 } from '../vocabulary/records';
-import { INTRODUCTORY_COURSE, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
-import { findRuns, isCapitalised, type Word } from '../words';
+import { INTRODUCTORY_COURSE, LEARNER, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
+import { findRuns, isCapitalised, splitClauses, type Word } from '../words';
 import { getAwardClass, hasAward } from './awards';
-import { createFinding, isNew, isUnstated } from './check';
+import { createFinding, isNew } from './check';
 import type { Check, ComparedWord, Comparison } from './check';
 
 /** What may stand between a word such as "degree" and its subject. */
@@ -19,10 +18,11 @@ const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
 const NOT_A_SUBJECT =
   /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean)$/;
 const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
-const HOLDING_LEAD_IN = /\b(?:holds?|holding|earned|with) (?:an?|my) $/i;
+const HOLDING_LEAD_IN =
+  /\b(?:(?:hold(?:s|ing)?|(?:earn|complet|pass|gain|obtain)(?:ed|ing)) (?:an?|my|the) |with (?:an?|my) |titulaire d(?:['’]une? |u |e l['’]))$/i;
 /** Uses of a cue word that claim no qualification for the writer. */
 const OTHER_SENSE =
-  /\b(?:degrees? of|of course|course of|\d[- ]degree|software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
+  /\b(?:degrees? of|of course|course of|\d[- ]degree|\w+-course|minor(?! in\b)|(?:a|ont|ayant) permis|^(?:registered|qualified|certified|licensed) \d+ |software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
 
 function isCue({ key }: Word): boolean {
   return DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key);
@@ -112,14 +112,43 @@ function statesSubject(source: Source, subject: readonly Word[], { words }: Comp
   );
 }
 
+function mentionsLearners(words: readonly Word[]): boolean {
+  return words.some(({ key }) => LEARNER.test(key));
+}
+
+function isHeld({ start }: Word, { text }: Comparison): boolean {
+  return HOLDING_LEAD_IN.test(text.slice(0, start));
+}
+
+/** Returns where a qualification at `word` may be recorded. Mentoring PGCE students gives no PGCE. */
+function getPossibleRecords(word: Word, comparison: Comparison): Source[] {
+  const sources = [...new Set([...comparison.career, ...comparison.candidates])];
+  return isHeld(word, comparison)
+    ? sources.filter(({ item, isHeading, words }) => !item || isHeading || !mentionsLearners(words))
+    : sources;
+}
+
+/** Whether the noun `cue` names what the writer's learners study, as in "coached students for a diploma". */
+function belongsToLearners(cue: ComparedWord, comparison: Comparison): boolean {
+  const clause = splitClauses(comparison.words).find((words) => words.includes(cue)) ?? [];
+  return (
+    !cue.key.endsWith('ed') &&
+    mentionsLearners(clause.slice(0, clause.indexOf(cue))) &&
+    !clause.some((word) => isHeld(word, comparison) || (word.isName && isNew(word)))
+  );
+}
+
 /** Returns the words of the claim at `cue` that no single record supports. */
 function findUnsupportedClaim(cue: ComparedWord, comparison: Comparison): ComparedWord[] {
-  const records = [...new Set([...comparison.career, ...comparison.candidates])].filter((source) =>
+  const records = getPossibleRecords(cue, comparison).filter((source) =>
     canSupport(source, cue, comparison),
   );
   // "The ISO certification project" is the source's own phrase, and claims nothing.
-  const isSourcePhrase = comparison.sources.some(
-    (source) => !source.isHeading && records.includes(source),
+  const isSourcePhrase = records.some(
+    (source) =>
+      !source.isHeading &&
+      (comparison.sources.includes(source) ||
+        (source.item && source.words.some(({ key }) => key === cue.key))),
   );
   const jobTitles = comparison.career.filter(
     ({ item, isHeading }) => TRAINED.test(cue.key) && isHeading && item?.kind === 'experience',
@@ -135,55 +164,24 @@ function findUnsupportedClaim(cue: ComparedWord, comparison: Comparison): Compar
   return [...unsupportedWords, cue].sort((a, b) => a.start - b.start);
 }
 
-function isUnrecordedCredential(
-  word: ComparedWord,
-  { text, career, posting }: Comparison,
-): boolean {
-  if (!word.isName || !isUnstated(word)) return false;
+function isUnrecordedCredential(word: ComparedWord, comparison: Comparison): boolean {
+  const { text, posting } = comparison;
+  if (!word.isName) return false;
   const isRequired = posting.requirements.some(({ words }) =>
     words.some(
       ({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? ''),
     ),
   );
-  const isHeld =
-    HOLDING_LEAD_IN.test(text.slice(0, word.start)) &&
-    /^(?: in | from |[,.]|$)/.test(text.slice(word.end));
+  const isHeldAlone =
+    isHeld(word, comparison) &&
+    (comparison.language === 'other' || /^(?: in | from |[,.]|$)/.test(text.slice(word.end)));
   const isCredential =
     CREDENTIAL_NAME.test(word.key) ||
-    /^(?: Level \d|[-\d]* exam\b)/.test(text.slice(word.end)) ||
-    (word.isAcronym && (isRequired || isHeld));
-  return isCredential && !career.some((source) => findStatedWords([word], source).length > 0);
-}
-
-/** Finds names that are a recorded course with a word or a level changed, as "Advanced" for "Basic". */
-function findAlteredCourses({ words, figures, career }: Comparison): ComparedWord[][] {
-  return findRuns(words, ({ isName }) => isName).filter((name) => {
-    const level = figures.find(({ start }) => start === (name.at(-1)?.end ?? 0) + 1);
-    const isExact = (source: Source): boolean =>
-      findStatedWords(name, source).length === name.length &&
-      (!level || source.figures.some((figure) => isSameFigure(figure, level)));
-    const isSimilar = ({ item }: Source): boolean => {
-      const course = parseText(item?.kind === 'course' ? item.name : '');
-      const isLevelled = level !== undefined && course.figures.length > 0;
-      const minCount = isLevelled ? 2 : Math.max(2, course.words.length * 0.5);
-      return findStatedWords(name, course).length >= minCount;
-    };
-    return (level ?? name.some(isNew)) && career.some(isSimilar) && !career.some(isExact);
-  });
-}
-
-/** In the list of courses, an entry must name a recorded course, and add no other name to it. */
-function findUnrecordedCourse({ words, sources }: Comparison): ComparedWord[] {
-  const contentWords = words.filter(({ isContent }) => isContent);
-  const isNamed = (source: Source): boolean => {
-    const name = source.item?.kind === 'course' ? parseText(source.item.name) : source;
-    return findStatedWords(name.words, { words }).length * 3 >= name.words.length;
-  };
-  const recordSources = sources.filter(({ item }) => item);
-  const isRecorded = sources.some(isNamed) && recordSources.slice(1).every(isNamed);
-  return isRecorded && !contentWords.some((word) => isNew(word) && isCapitalised(word))
-    ? []
-    : contentWords;
+    /^(?: Level \d|[-\d]* (?:exam|holder)\b)/.test(text.slice(word.end)) ||
+    (word.isAcronym && (isRequired || isHeldAlone));
+  const statesWord = (source: Source): boolean =>
+    findStatedWords(comparison.words, source).includes(word);
+  return isCredential && !getPossibleRecords(word, comparison).some(statesWord);
 }
 
 /** Finds degrees, certificates, licences and courses that are not one record of the evidence. */
@@ -194,11 +192,8 @@ export const checkQualifications: Check = (comparison) => {
 
   const claims = comparison.words.map((word) => {
     if (isUnrecordedCredential(word, comparison)) return [word];
-    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !hasOtherSense(word));
+    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !hasOtherSense(word) && !belongsToLearners(word, comparison));
     return isClaim ? findUnsupportedClaim(word, comparison) : [];
   });
-  const listEntry = comparison.scopeKind === 'courses' ? findUnrecordedCourse(comparison) : [];
-  return [listEntry, ...claims, ...findAlteredCourses(comparison)].flatMap((words) =>
-    createFinding(comparison, 'qualification', words),
-  );
+  return claims.flatMap((words) => createFinding(comparison, 'qualification', words));
 };

@@ -18,6 +18,14 @@ function findClauseSources(
   return sources.filter((_, index) => counts[index] === Math.max(...counts));
 }
 
+/** Whether `source` has `word` directly beside one of its `neighbours`. */
+function hasWordPair({ words }: Source, word: Word, neighbours: readonly Word[]): boolean {
+  return words.some((_, index) => {
+    const statedWords = findStatedWords(neighbours, { words: words.slice(index, index + 2) });
+    return statedWords.length > 1 && statedWords.includes(word);
+  });
+}
+
 /** Finds "led" or "senior" in a clause whose own source claims nothing of the sort. */
 function findAddedRanks({ text, words, sources, entry }: Comparison): ComparedWord[] {
   const titleWords = splitWords(entry?.kind === 'experience' ? entry.title : '');
@@ -35,6 +43,10 @@ function findAddedRanks({ text, words, sources, entry }: Comparison): ComparedWo
         findStatedWords([word], title).length > 0
       )
         return false;
+      // "Marketing manager" and "running email" may each come from another source.
+      const index = clause.indexOf(word);
+      const neighbours = clause.slice(Math.max(index - 1, 0), index + 2);
+      if (sources.some((source) => hasWordPair(source, word, neighbours))) return false;
       return !findClauseSources(clause, word, sources).some(
         (source) =>
           findStatedWords(words, source).includes(word) ||
@@ -58,6 +70,8 @@ function findLostQualifiers({ words, sources, language }: Comparison): ComparedW
   return sources
     .filter(({ isHeading }) => !isHeading)
     .flatMap((source) => splitClauses(source.words))
+    // In "nurse working with children", the job title is not work that is shared.
+    .map((clause) => clause.slice(Math.max(clause.findIndex(({ key }) => key === 'working'), 0)))
     .filter((clause) => countQualifiers(clause) > countQualifiers(words))
     .flatMap((clause) => {
       const sharedWork = findStatedWords(words, { words: clause });

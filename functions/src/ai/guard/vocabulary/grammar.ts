@@ -16,12 +16,12 @@ export const FUNCTION_WORD = createWordPattern(`
   der die das dem den des ein eine einem einen einer eines ich mich mir mein meine meinem meinen
   meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und oder sowie als auch bei beim mit von
   vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je jede jeden jeder bin
-  ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund etwa ca
+  ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund etwa ca diese[mnrs]?
   le la les l un une du de d j mon ma mes notre nos votre vos vous son sa ses leur leurs ce cet cette
   ces qui que qu dont et ou puis ainsi aussi egalement au aux en dans sur sous par pour avec chez
   entre vers depuis lors pendant apres avant aupres sein grace afin tant ai suis est sont ete environ
   el los las unos unas del al mi mis su sus me se y e o con para por como desde hasta durante
-  mediante tras antes sobre tambien ademas he ha soy fue mas cada traves`);
+  mediante tras ante antes sobre tambien ademas he ha soy fue mas cada traves`);
 
 /** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
 export const GENERIC_WORD = createWordPattern(`
@@ -31,14 +31,16 @@ export const GENERIC_WORD = createWordPattern(`
   former~ recent~ earlier prior direct directly hands focus~ based spann?~ familiar~ comfortable
   confident~ practical strong solid proven professional~ track record day daily regular~ routine~
   relevant range various multiple several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
-  draw~ began begin~ start~ follow~ able ability new own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join keen eager seeking execut~ result(?:ed|ing)
+  draw~ began begin~ start~ follow~ able ability new own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join~ keen eager seeking execut~ result(?:ed|ing)
+  career featuring turned
   erfahr* *erfahrung *kenntnis* *umfeld *bereich* rahmen zeit tatig* arbeit* bring* verfug* einsatz
   eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt aktuell* derzeit* fundiert* praktisch*
-  sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils
+  sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils ubern[aeo]*
   competence* connaissance* maitris* pratique* travail* realis* assur* effectu* utilis* mise mis
   place oeuvre cadre actuel* auparavant habitue* solide* secteur domaine poste dote* titulaire
+  carriere debut*
   experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento
-  sector ambito puesto solid* trayectoria`);
+  sector ambito puesto solid* trayectoria carrera inici[eo] ejecucion`);
 
 /** The words with which a letter applies, offers and thanks. They state nothing about a career. */
 export const COURTESY_WORD = createWordPattern(`

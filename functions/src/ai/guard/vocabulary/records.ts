@@ -25,7 +25,7 @@ export const DEPARTMENT = createWordPattern(`
   finance marketing sales operations human resources legal product engineering procurement compliance
   payroll accounts customer services? success support board executive leadership teams? department
   committee head office directors? quarterly business reviews? christmas easter black friday
-  english spanish french german`);
+  english spanish french german degree .{6,}ung(?:en)?`);
 
 /** Matches the folded words before a name, less articles, if they present it as an employer. */
 export const EMPLOYER_LEAD_IN = new RegExp(
@@ -43,6 +43,37 @@ export const EMPLOYER_LEAD_IN = new RegExp(
     '(?:tatig|tatigkeit|zuvor|davor|zuletzt|erfahrung|stationen|praktikum|jahre|jahren|arbeite|arbeitete|ich) beim?',
     '(?:trabaj\\w+|practicas|anteriormente|antes|etapa) (?:en|para)',
   ].join('|')})$`,
+);
+
+/** Like `EMPLOYER_LEAD_IN`, for the words that rule out a client, a partner or a school. */
+export const WORKPLACE_LEAD_IN = new RegExp(
+  `(?:^| )(?:${[
+    'ex|former|formerly|joined|rejoint|ehemalig\\w*',
+    '(?:work\\w*|taught|experience|career|roles?|previously|formerly|in house|staff) at',
+    '(?:employ\\w+|hired) (?:at|by|of|with)',
+    '(?:ancien|ancienne|salariee?|\\w*emplead[oa]) (?:de|d|du|del)',
+    'trabaj[eo] en',
+  ].join('|')})$`,
+);
+
+/** Matches the folded words before a name in the evidence if the writer may have worked there. */
+export const LOCATION_LEAD_IN = new RegExp(
+  `^$|(?:^| )(?:${[
+    'at|in|within|beim?|im|am|chez|au|dans|en',
+    '(?:work|volunteer|contract|placement|intern|second)\\w* (?:for|with|to)',
+    '(?:servicio|departamento|area|unidad) de',
+  ].join('|')})$`,
+);
+
+/** Matches the folded text before a name if it tells a step of a career, as "started out with" does. */
+export const CAREER_LEAD_IN = new RegExp(
+  `\\b(?:${[
+    '(?:years?|months|spell|stint|career|started|began|moved|came|served|trained|training|\\w+erly|previously)(?: out| up| spent)? (?:with|from|through|under|to)(?: the)?',
+    '(?:\\w+erly|previously) of(?: the)?',
+    '(?:dienst|wechselte|wechsel) (?:der|des|von|zu)',
+    '(?:passee?s?|formee?|debute|carriere|ans) (?:a|au|par)(?: l[ae]| l.)?',
+    '(?:paso|incorpor\\w+|uni|unio|formad[oa]) (?:por|a|al)(?: el| la)?',
+  ].join('|')}) ?$`,
 );
 
 export const START_LEAD_IN = createWordPattern(
@@ -65,15 +96,16 @@ export const AWARD_CLASSES = [
 
 /** Says that the adjacent words name a course of study. */
 export const DEGREE_WORD = createWordPattern(`
-  degree degrees graduate graduated *abschluss *studium studiert* absolvent* diplomee? titulad[oa]
+  degree degrees graduate graduated studied majored minor *abschluss *studium studiert* absolvent* diplomee? titulad[oa]
   graduad[oa] titulo titulacion`);
 
 /** Says that the adjacent words name a certificate, a licence or a course. */
 export const CREDENTIAL_WORD = createWordPattern(`
   certified certificate* certification* licen[sc]e[ds]? licensure registered chartered accredited
   accreditation qualified qualification* credential* diploma? belt course courses apprenticeship bootcamp
-  *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein weiterbildung meister*
-  certifiee?s? certificat habilitation* habilitee? agreee? brevet
+  *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein *weiterbildung
+  *fortbildung meister*
+  certifiee?s? certificat habilitation* habilitee? agreee? brevet permis
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
 
 /** Before the writer's own job title, these words need only some qualification. */
@@ -92,8 +124,16 @@ export const INTRODUCTORY_COURSE = createWordPattern(
   `intro* fundamentals basics beginner* courses? *grundlagen initiation cursos?`,
 );
 
+/** People whom the writer teaches. A qualification beside them is theirs. */
+export const LEARNER = createWordPattern(`
+  students pupils trainees apprentices learners candidates
+  auszubildenden? azubis? studierenden? schulern?
+  alternante?s? apprentie?s? stagiaires? eleves etudiants
+  alumnos estudiantes aprendices`);
+
 /** Credentials that are written without any word that announces them. */
 export const CREDENTIAL_NAME = createWordPattern(`
   hnc hnd nvq btec ilm cmi pmp rn lpn cna emt capm prince2 itil csm psm cpa cfa cma acca aca cima aat cipd cips shrm phr cissp cisa cism ccna
   ccnp cka comptia nebosh iosh cscs smsts cdl qts celta tefl bls acls pals ccrn tncc toefl toeic ielts
+  msw lcsw npq.{1,3} [mf]cim
   delf dalf dele caces bts dut dcg dscg`);
