@@ -10,10 +10,10 @@ type MaskedMentions = 'cued' | 'discussed' | 'all';
 const WORKPLACE_PREPOSITION = /\b(?:at|for|with|bei|chez|en|presso|bij|n[ao]) $/i;
 
 /** Prose also calls "Fabrikam Energy" just "Fabrikam". */
-function createEmployerPattern(employer: string, masked: MaskedMentions): RegExp {
-  const [firstWord] = masked === 'cued' ? [] : (/^\p{Lu}\p{L}{3,}(?= )/u.exec(employer) ?? []);
+function createEmployerPattern(employer: string): RegExp {
+  const [firstWord] = /^\p{Lu}\p{L}{3,}(?= )/u.exec(employer) ?? [];
   const shortForm = firstWord ? String.raw`|${firstWord}(?!\p{L}| \p{Lu})` : '';
-  return new RegExp(escapePattern(employer) + shortForm, 'gu');
+  return new RegExp(`(?:${escapePattern(employer)}${shortForm})(?:['’]s)?`, 'gu');
 }
 
 /**
@@ -32,7 +32,7 @@ export function maskApplication(
     const couldBeHistory = name === title || WORKPLACE_PREPOSITION.test(leadIn);
     return masked === 'all' || !couldBeHistory || hasApplicationCue(sentence);
   };
-  return [title, createEmployerPattern(employer, masked)].reduce<string>(
+  return [title, createEmployerPattern(employer)].reduce<string>(
     (text, name) =>
       text.replaceAll(name, (match, offset: number) =>
         isAppliedFor(match, offset) ? ' '.repeat(match.length) : match,

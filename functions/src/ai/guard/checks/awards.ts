@@ -5,6 +5,7 @@ import type { Word } from '../words';
 /** Spellings of an award that one word does not identify, each with a word of the same class. */
 const AWARD_PHRASES: [RegExp, string][] = [
   [/^M[aá]ster (?:of|in|en|de|degree|[12])\b|^M\.?A\.? in\b|^M\.S\./, 'masters'],
+  [/^A[- ][Ll]evels\b/, 'alevels'],
   [/^mention (?:très |assez )?bien/i, 'distinction'],
   [/^first in \p{Lu}/u, 'distinction'],
   [/^licence (?:en|de|d|pro)/i, 'bachelors'],
@@ -16,6 +17,7 @@ const RECORD_AWARDS = new Map([
   ['master', 'masters'],
   ['ma', 'masters'],
   ['ms', 'masters'],
+  ['level', 'alevels'],
   ['licence', 'bachelors'],
   ['first', 'distinction'],
   ['1st', 'distinction'],
@@ -27,8 +29,8 @@ export function getAwardClass(word: Word, { text }: Pick<ParsedText, 'text'>): R
   const [, key = word.key] =
     AWARD_PHRASES.find(([phrase]) => phrase.test(text.slice(word.start))) ?? [];
   // "MS" is a degree only after an article, since it is also an illness and a software maker.
-  const isMasterOfScience = word.text === 'MS' && /\ban $/i.test(text.slice(0, word.start));
-  return AWARD_CLASSES.find((awardClass) => awardClass.test(isMasterOfScience ? 'masters' : key));
+  const isMasters = /\b(?:[Aa]n MS|(?:un|einen?|einem) [Mm][aá]ster)$/.test(text.slice(0, word.end));
+  return AWARD_CLASSES.find((awardClass) => awardClass.test(isMasters ? 'masters' : key));
 }
 
 /** Whether `source` holds the award. A BSc is a bachelor's degree and a BS, but it is not a BA. */

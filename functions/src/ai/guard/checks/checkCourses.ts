@@ -1,10 +1,20 @@
 import { isSameFigure } from '@/domain/figures/findFigures';
+import { fold } from '@/utils/text';
 import { findStatedWords, parseText, type Source } from '../sources';
+import { CREDENTIAL_WORD } from '../vocabulary/records';
 import { findRuns, isCapitalised, splitClauses } from '../words';
 import { createFinding, isNew, type Check, type ComparedWord, type Comparison } from './check';
 
-/** The figure in "Level 3", "2:1", "3.4 GPA" or "GPA of 3.4". */
-const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+/gi;
+/** The grade in "Level 3", "2:1", "3.4 GPA" or "GPA of 3.4". */
+const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+|(?<=mention )(?:très |assez )?bien|(?:summa |magna )?cum laude/gi;
+/** "Class 1" or "Category C", and the word after it. */
+const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
+/** "Holds" with all that it governs: capitalised words, figures and the words that join them. */
+const HELD_NAMES = /\b[Hh]old(?:s|ing|er of)?(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+
+function getWordsInRange(words: readonly ComparedWord[], start: number, end: number): ComparedWord[] {
+  return words.filter((word) => start <= word.start && word.end <= end);
+}
 
 /** Finds names that are a recorded course with a word or a level changed, as "Advanced" for "Basic". */
 function findAlteredCourses({ words, figures, career }: Comparison): ComparedWord[][] {
@@ -47,12 +57,26 @@ function findAlteredGrades({ text, words, sources }: Comparison): ComparedWord[]
     const otherSources = sources.filter((source) => !records.includes(source));
     const isAltered =
       namedRecords.some((record) => record.text.search(GRADE) >= 0) &&
-      !namedRecords.some((record) => record.text.includes(grade)) &&
-      !otherSources.some((source) => source.text.match(GRADE)?.includes(grade));
+      ![...namedRecords, ...otherSources].some((source) => source.text.toLowerCase().match(GRADE)?.includes(grade.toLowerCase()));
     const start = clause[0]?.start ?? index;
     const end = Math.max(clause.at(-1)?.end ?? 0, index + grade.length);
-    return isAltered ? words.filter((word) => start <= word.start && word.end <= end) : [];
+    return isAltered ? getWordsInRange(words, start, end) : [];
   });
+}
+
+/** Finds a class of licence or certificate that the evidence lacks, as in "Class 1 licence". */
+function findUnrecordedClasses({ text, words, career, candidates }: Comparison): ComparedWord[][] {
+  return Array.from(text.matchAll(CLASS_NAME), ({ 0: phrase, 1: name = '', 2: cue = '', index }) => {
+    const isRecorded = [...career, ...candidates].some((source) => fold(source.text).includes(fold(name)));
+    return CREDENTIAL_WORD.test(fold(cue)) && !isRecorded ? getWordsInRange(words, index, index + phrase.length) : [];
+  });
+}
+
+/** Finds new names among what the writer "holds". Under a job, that may be a meeting. */
+function findHeldNames({ text, words, entry }: Comparison): ComparedWord[][] {
+  return Array.from(entry ? [] : text.matchAll(HELD_NAMES), ({ 0: phrase, index }) =>
+    getWordsInRange(words, index, index + phrase.length).filter((word) => word.isName && isNew(word)),
+  );
 }
 
 /** Finds a recorded course or degree whose name, level or grade was changed, and an added course. */
@@ -61,4 +85,6 @@ export const checkCourses: Check = (comparison) =>
     comparison.scopeKind === 'courses' ? findUnrecordedCourse(comparison) : [],
     ...findAlteredCourses(comparison),
     ...findAlteredGrades(comparison),
+    ...findUnrecordedClasses(comparison),
+    ...findHeldNames(comparison),
   ].flatMap((words) => createFinding(comparison, 'qualification', words));

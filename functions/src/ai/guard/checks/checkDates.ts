@@ -2,7 +2,7 @@ import { isSameFigure } from '@/domain/figures/findFigures';
 import type { Evidence, EvidenceOf } from '@/types/evidence.types';
 import { parseMonth } from '@/utils/months';
 import { findStatedWords, type Source } from '../sources';
-import { DEGREE_WORD, END_LEAD_IN, START_LEAD_IN } from '../vocabulary/records';
+import { CREDENTIAL_WORD, DEGREE_WORD, END_LEAD_IN, START_LEAD_IN } from '../vocabulary/records';
 import { splitClauses, splitWords, type Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
 
@@ -15,8 +15,8 @@ interface DateMention {
 
 const YEAR =
   /(?<![\p{L}\p{Sc}\d])(?:19[5-9]|20[0-4])\d(?:-(?:0\d|1[0-2])(?![\d/]))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
-/** "FY24", "FY2024" and "’17". */
-const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’])([0-4]\d)\b(?!['’])/g;
+/** "FY24", "’17" and the end of "2017–21". */
+const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’]|(?<=\b20\d\d–))([0-4]\d)\b(?!['’])/g;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
 const DATE_LEAD_IN = /\b(?:a|the|in|since|from|to|until|seit|im|en|depuis|desde) $/i;
 const OPEN_END = /^ ?(?:[-–—]|to|bis) ?(?:present|date|now|heute)\b/i;
@@ -93,7 +93,6 @@ function refersToJob(job: EvidenceOf<'experience'>, { words, sources, language }
 /** Returns the start of the first job if the sentence dates a whole career, and not a later job. */
 function getCareerStart(
   leadIn: readonly Word[],
-  records: readonly Evidence[],
   comparison: Comparison,
 ): string | undefined {
   const [firstJob, ...laterJobs] = comparison.candidates
@@ -102,7 +101,7 @@ function getCareerStart(
   const isWholeCareer =
     leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key)) ||
     (/^(?:since|seit|depuis|desde)$/.test(leadIn.at(-1)?.key ?? '') &&
-      records.every(({ kind }) => kind === 'experience') &&
+      !leadIn.some(({ key }) => DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key)) &&
       !laterJobs.some((job) => refersToJob(job, comparison)));
   return isWholeCareer ? firstJob?.startDate : undefined;
 }
@@ -136,7 +135,7 @@ export const checkDates: Check = (comparison) =>
         return true;
       const months = [
         ...records.flatMap((item) => getRecordDates(item, leadIn)),
-        getCareerStart(leadIn, records, comparison),
+        getCareerStart(leadIn, comparison),
       ];
       return (
         !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)

@@ -1,92 +1,24 @@
-import { groupConsecutiveItems } from '@/utils/arrays';
 import { fold } from '@/utils/text';
 import { findStatedWords, type Source } from '../sources';
-import { ARTICLE } from '../vocabulary/grammar';
 import {
   AFFILIATION,
   CAREER_LEAD_IN,
+  DEGREE_WORD,
   DEPARTMENT,
   EMPLOYER_LEAD_IN,
   LEGAL_FORM,
   LOCATION_LEAD_IN,
   ORGANISATION_NOUN,
+  SCHOOL_LEAD_IN,
   WORKPLACE_LEAD_IN,
 } from '../vocabulary/records';
-import { findRuns, isCapitalised, isEnglishWord, isSameWord, splitWords } from '../words';
+import { findRuns, isCapitalised, isSameWord, splitWords } from '../words';
 import type { Word } from '../words';
-import { createFinding, isUnstated, type Check, type ComparedWord, type Comparison } from './check';
+import { createFinding, isUnstated, type Check, type Comparison } from './check';
+import { findNames, getLeadIn, isProperName, joinKeys, type Name } from './findNames';
 
-/** A run of capitalised words, with its surroundings. */
-interface Name {
-  words: ComparedWord[];
-  /** The folded words before it, less articles. */
-  leadIn: string;
-  precedingText: string;
-  followingText: string;
-  followsJobTitle: boolean;
-  precedesJobTitle: boolean;
-  /** It describes a noun, as in "with Instagram growth". */
-  isModifier: boolean;
-}
-
-const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
 /** Follows a name that is a level, as in "at Key Stage 2". */
 const LEVEL_SUFFIX = /^[ -](?:levels?|stage|\d{1,2}\b)/i;
-/** A name in lower case is recognised only directly after these words. */
-const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
-
-function isProperName(word: Word, { language }: Comparison): boolean {
-  const isCommonNoun =
-    isEnglishWord(word) || (language === 'de' && GERMAN_NOUN_ENDING.test(word.key));
-  return !isCommonNoun && !word.isAcronym;
-}
-
-function getLeadIn<Item extends Word>(words: readonly Item[], offset: number): Item[] {
-  return words.filter(({ start, key }) => start < offset && !ARTICLE.test(key));
-}
-
-function joinKeys(words: readonly Word[]): string {
-  return words.map(({ key }) => key).join(' ');
-}
-
-function findNames(comparison: Comparison): Name[] {
-  const { text, words, career } = comparison;
-  const jobTitles = new Set(
-    career.map(({ item }) => (item?.kind === 'experience' ? item.title : '')),
-  );
-  const titleWords = splitWords([...jobTitles].join(' ')).filter(({ isContent }) => isContent);
-  const isTitleWord = (word: Word | undefined): boolean =>
-    titleWords.some(({ key }) => key === word?.key);
-  const isNameWord = (word: ComparedWord): boolean =>
-    word.isContent &&
-    !EMPLOYER_LEAD_IN.test(word.key) &&
-    !isTitleWord(word) &&
-    !(word.start === 0 && !word.isName && /(?:ed|ing|lt)$/.test(word.key)) &&
-    (isCapitalised(word) ||
-      (LOWER_CASE_LEAD_IN.test(text.slice(0, word.start)) && isProperName(word, comparison)));
-
-  // German capitalises the noun after a name too, so a legal form has to end the run.
-  const runs = findRuns(words, isNameWord).flatMap((run) =>
-    groupConsecutiveItems(
-      run,
-      (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key),
-    ),
-  );
-  return runs.map((run) => {
-    const [start = 0, end = 0] = [run[0]?.start, run.at(-1)?.end];
-    const leadIn = getLeadIn(words, start);
-    const nextWord = words.find((word) => word.start >= end);
-    return {
-      words: run,
-      leadIn: joinKeys(leadIn),
-      precedingText: text.slice(0, start),
-      followingText: text.slice(end),
-      followsJobTitle: isTitleWord(leadIn.findLast(({ isContent }) => isContent)),
-      precedesJobTitle: isTitleWord(nextWord),
-      isModifier: nextWord?.isContent === true && /^[ -]$/.test(nextWord.separator),
-    };
-  });
-}
 
 function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boolean {
   const statedWords = findStatedWords(words, source);
@@ -127,7 +59,10 @@ function canNameEmployer(source: Source, name: Name, comparison: Comparison): bo
     return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
   if (item?.kind === 'education') return !isWorkplace;
   if (item?.kind === 'tool' || item?.kind === 'skill') return false;
-  if (!item || isHeading || !(isWorkplace || isJobTitleEmployer(name, comparison))) return true;
+  if (!item) return true;
+  if (SCHOOL_LEAD_IN.test(name.leadIn) && !words.some(({ key }) => DEGREE_WORD.test(key))) return false;
+  const isListed = name.leadIn.endsWith(' at') && isListedWithEmployer(name, comparison);
+  if (isHeading || !(isWorkplace || isListed || isJobTitleEmployer(name, comparison))) return true;
   const [mention] = findRuns(words, (word) => word.isContent && isCapitalised(word)).filter(
     (run) => findStatedWords(name.words, { words: run }).length > 0,
   );
@@ -140,7 +75,7 @@ function isCalledEmployer({ leadIn, precedingText, followingText }: Name): boole
   if (LEVEL_SUFFIX.test(followingText)) return false;
   // "At a Church of England school" describes the employer, and does not name it.
   if (/\bat an? $/i.test(precedingText)) return false;
-  return EMPLOYER_LEAD_IN.test(leadIn) || WORKPLACE_LEAD_IN.test(leadIn);
+  return [EMPLOYER_LEAD_IN, WORKPLACE_LEAD_IN, SCHOOL_LEAD_IN].some((cue) => cue.test(leadIn));
 }
 
 function isAdvertiser({ words }: Name, { posting, language }: Comparison): boolean {
@@ -164,7 +99,7 @@ function isListedWithEmployer(
     [];
   return career.some(
     ({ item }) =>
-      item?.kind === 'experience' && neighbour && item.employer.split(' ').includes(neighbour),
+      item?.kind === 'experience' && neighbour && item.employer.split(/,? /).includes(neighbour),
   );
 }
 
@@ -190,7 +125,7 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
   if (followsJobTitle && /(?:[|–—@]| -| beim?| en) ?$/.test(precedingText)) return true;
 
   const isUncommon = words.some((word) => isProperName(word, comparison));
-  if (comparison.language === 'de') return isUncommon && /\bbei $/i.test(precedingText);
+  if (comparison.language === 'de') return isUncommon && (/\bbei $/i.test(precedingText) || (precedingText.endsWith('für ') && followingText.startsWith(' tätig')));
   const [nextWord] = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '');
   const isName = words.some((word) => word.isName && !word.isAcronym);
   if (AFFILIATION.test(nextWord?.key ?? '') && (isName || /^(?:educated|alum)/.test(nextWord?.key ?? '')))

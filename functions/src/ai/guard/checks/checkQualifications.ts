@@ -6,7 +6,7 @@ import {
   CREDENTIAL_WORD,
   DEGREE_WORD,
 } from '../vocabulary/records';
-import { INTRODUCTORY_COURSE, LEARNER, PROTECTED_TITLES, TRAINED } from '../vocabulary/records';
+import { INTRODUCTORY_COURSE, LEARNER, PROTECTED_TITLES, TRAINED, UNFINISHED_STUDY } from '../vocabulary/records';
 import { findRuns, isCapitalised, splitClauses, type Word } from '../words';
 import { getAwardClass, hasAward } from './awards';
 import { createFinding, isNew } from './check';
@@ -16,13 +16,13 @@ import type { Check, ComparedWord, Comparison } from './check';
 const SUBJECT_LINK = /^(?: (?:in|of|by|from|as an?|en|de|du|als|zum|zur) | d['’](?:une? )?|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
 const NOT_A_SUBJECT =
-  /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean)$/;
+  /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean|class|level)$/;
 const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
 const HOLDING_LEAD_IN =
   /\b(?:(?:hold(?:s|ing)?|(?:earn|complet|pass|gain|obtain)(?:ed|ing)) (?:an?|my|the) |with (?:an?|my) |titulaire d(?:['’]une? |u |e l['’]))$/i;
 /** Uses of a cue word that claim no qualification for the writer. */
 const OTHER_SENSE =
-  /\b(?:degrees? of|of course|course of|\d[- ]degree|\w+-course|minor(?! in\b)|(?:a|ont|ayant) permis|^(?:registered|qualified|certified|licensed) \d+ |software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
+  /\b(?:degrees? of|of course|course of|\d[- ]degree|grado de|\w+-course|minor(?! in\b)|(?:a|ont|ayant) permis|^(?:registered|qualified|certified|licensed) \d+ |software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
 
 function isCue({ key }: Word): boolean {
   return DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key);
@@ -53,8 +53,8 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   // The subject follows in "chartered engineer", but precedes in "AWS-certified" and "law graduate".
   const takesNextWord =
     linked !== undefined || (names.length === 0 && CREDENTIAL_WORD.test(cue.key));
-  const trailing = (linked ?? after).filter(
-    (word, position) => isCapitalised(word) || (position === 0 && takesNextWord),
+  const trailing = (linked ?? after).filter((_, position, words) =>
+    words.slice(Number(takesNextWord), position + 1).every(isCapitalised),
   );
   const previousNoun = before.slice(-1).filter(({ key }) => !NOT_A_SUBJECT.test(key));
   const subjects = [names.length > 0 || trailing.length > 0 ? names : previousNoun, trailing];
@@ -89,6 +89,8 @@ function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): 
   const hasWord = (pattern: RegExp): boolean => source.words.some(({ key }) => pattern.test(key));
   const kind = source.item?.kind;
   const usesCue = findStatedWords(comparison.words, source).includes(cue);
+  const admits = (pattern: RegExp): boolean => comparison.words.some(({ key }) => pattern.test(key));
+  if (kind === 'course' && hasWord(UNFINISHED_STUDY) && !admits(UNFINISHED_STUDY)) return false;
   if (usesCue || (kind !== 'education' && kind !== 'course')) return usesCue;
   if (cue.key === 'degree')
     return kind === 'education' && [UNIVERSITY_STUDY, ...AWARD_CLASSES].some(hasWord);
@@ -96,8 +98,7 @@ function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): 
 
   const protectedTitle = PROTECTED_TITLES.find((title) => title.test(cue.key));
   if (protectedTitle) return hasWord(protectedTitle);
-  const admitsLevel = comparison.words.some(({ key }) => INTRODUCTORY_COURSE.test(key));
-  return !hasWord(INTRODUCTORY_COURSE) || admitsLevel;
+  return !hasWord(INTRODUCTORY_COURSE) || admits(INTRODUCTORY_COURSE);
 }
 
 /** A course's provider must be named exactly: the Midwifery Council makes nobody a midwife. */
@@ -168,8 +169,8 @@ function isUnrecordedCredential(word: ComparedWord, comparison: Comparison): boo
   const { text, posting } = comparison;
   if (!word.isName) return false;
   const isRequired = posting.requirements.some(({ words }) =>
-    words.some(
-      ({ key }, index) => key === word.key && CREDENTIAL_WORD.test(words[index + 1]?.key ?? ''),
+    splitClauses(words).some(
+      (clause) => clause.some(({ key }) => key === word.key) && clause.some(({ key }) => CREDENTIAL_WORD.test(key)),
     ),
   );
   const isHeldAlone =
@@ -192,8 +193,8 @@ export const checkQualifications: Check = (comparison) => {
 
   const claims = comparison.words.map((word) => {
     if (isUnrecordedCredential(word, comparison)) return [word];
-    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !hasOtherSense(word) && !belongsToLearners(word, comparison));
-    return isClaim ? findUnsupportedClaim(word, comparison) : [];
+    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !belongsToLearners(word, comparison));
+    return isClaim && !hasOtherSense(word) ? findUnsupportedClaim(word, comparison) : [];
   });
   return claims.flatMap((words) => createFinding(comparison, 'qualification', words));
 };

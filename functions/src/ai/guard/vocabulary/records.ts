@@ -10,8 +10,8 @@ export const OPTIONAL_NAME_PART = createWordPattern(`microsoft adobe ltd limited
 export const ORGANISATION_NOUN = createWordPattern(`
   group holdings partners associates bank hospital infirmary clinic trust council university college
   school academy institute foundation airlines airways consulting company industries technologies
-  solutions international foods energy logistics motors insurance capital healthcare pharma* hotels?
-  stores cent(?:re|er)
+  solutions international foods energy logistics motors insurance capital healthcare pharma* hotel(?:e?s)?
+  stores cent(?:re|er) corps army navy regiment ministry authority
   gruppe *klinik(?:um)? *krankenhaus universitat hochschule groupe banque hopital clinique universite ecole
   grupo banco clinica universidad colegio`);
 
@@ -37,10 +37,10 @@ export const EMPLOYER_LEAD_IN = new RegExp(
     '(?:employed|hired|recruited|contracted|engaged) (?:by|with|to)',
     '(?:seconded|secondment|consultant|adviser|advisor) to|on behalf of|partnership with|roles? in',
     '(?:work|works|worked|working|consulted|consulting|interned|freelanced|volunteered) for',
-    '(?:career|role|roles|post|internship|placement|stint|tenure|previously|formerly) with',
+    '(?:career|role|roles|post|internship|placement|stint|tenure|interned|apprenticed|previously|formerly) with',
     '(?:clients|employers|companies|brands|firms|accounts) (?:including|include|like|such as)',
     'chez|au sein (?:de|d|du)|rejoint|ehemalig\\w*',
-    '(?:tatig|tatigkeit|zuvor|davor|zuletzt|erfahrung|stationen|praktikum|jahre|jahren|arbeite|arbeitete|ich) beim?',
+    '(?:tatig|tatigkeit|zuvor|davor|zuletzt|stationen|praktikum|jahre|jahren|arbeite|arbeitete|ich) beim?',
     '(?:trabaj\\w+|practicas|anteriormente|antes|etapa) (?:en|para)',
   ].join('|')})$`,
 );
@@ -52,9 +52,14 @@ export const WORKPLACE_LEAD_IN = new RegExp(
     '(?:work\\w*|taught|experience|career|roles?|previously|formerly|in house|staff) at',
     '(?:employ\\w+|hired) (?:at|by|of|with)',
     '(?:ancien|ancienne|salariee?|\\w*emplead[oa]) (?:de|d|du|del)',
+    '(?:\\w*erfahrung|tatig|tatigkeit|stationen|arbeitete?) beim?',
     'trabaj[eo] en',
   ].join('|')})$`,
 );
+
+/** Like `EMPLOYER_LEAD_IN`, for the words that present a name as the writer's school. */
+export const SCHOOL_LEAD_IN =
+  /(?:^| )(?:(?:graduat|alumn)\w+ (?:of|from)|degree from|(?:studied|educated) at|diplomee? (?:de|du)|(?:titul|gradu)ad[oa] por)$/;
 
 /** Matches the folded words before a name in the evidence if the writer may have worked there. */
 export const LOCATION_LEAD_IN = new RegExp(
@@ -88,6 +93,7 @@ export const AWARD_CLASSES = [
   `msc meng mres mphil llm msn masters master(?:abschluss|studium|grad)* mastere maestria`,
   `mba`,
   `jd`,
+  `alevels`,
   `bsc ba bs bsn beng bba llb bachelor* licenciatura licenciad[oa] grado`,
   `postgraduate pgdip pgcert pgce posgrado postgrado`,
   `hons honours honors`,
@@ -102,14 +108,14 @@ export const DEGREE_WORD = createWordPattern(`
 /** Says that the adjacent words name a certificate, a licence or a course. */
 export const CREDENTIAL_WORD = createWordPattern(`
   certified certificate* certification* licen[sc]e[ds]? licensure registered chartered accredited
-  accreditation qualified qualification* credential* diploma? belt course courses apprenticeship bootcamp
+  accreditation qualified qualification* credential* diploma? belt ticketed course courses apprenticeship bootcamp
   *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein *weiterbildung
   *fortbildung meister*
   certifiee?s? certificat habilitation* habilitee? agreee? brevet permis
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
 
 /** Before the writer's own job title, these words need only some qualification. */
-export const TRAINED = createWordPattern(`qualified examiniert* gelernte* ausgebildete*`);
+export const TRAINED = createWordPattern(`qualified licensed registered examiniert* gelernte* ausgebildete*`);
 
 /** A claim with one of these words needs a record with a word of the same group. */
 export const PROTECTED_TITLES = [
@@ -122,6 +128,11 @@ export const PROTECTED_TITLES = [
 /** A course with one of these words supports a claim only if the claim has one too. */
 export const INTRODUCTORY_COURSE = createWordPattern(
   `intro* fundamentals basics beginner* courses? *grundlagen initiation cursos?`,
+);
+
+/** Like `INTRODUCTORY_COURSE`, for study that is not complete, as in "part-qualified". */
+export const UNFINISHED_STUDY = createWordPattern(
+  `part partly studying towards? progress ongoing pursuing candidate finalist`,
 );
 
 /** People whom the writer teaches. A qualification beside them is theirs. */
