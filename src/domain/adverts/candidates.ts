@@ -10,6 +10,8 @@ export interface Candidate {
 /** A field is filled in from a total of `likely`. Below that, its candidates are only suggested. */
 export const SCORES = { labelled: 20, strong: 8, likely: 5, possible: 3, weak: 1 } as const;
 
+const CONFLICT_SCORE_RATIO = 0.75;
+
 export function getComparisonKey(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
 }
@@ -33,10 +35,15 @@ export function rankCandidates(
     .sort(compareScores);
 }
 
-/** Returns the best of `ranked`, unless it is unlikely or only as likely as the next. */
-export function selectCandidate([best, next]: readonly Candidate[]): string | undefined {
+/** Returns the best of `ranked`, unless it is unlikely or a different value is almost as likely. */
+export function selectCandidate([best, ...others]: readonly Candidate[]): string | undefined {
   if (!best || best.score < SCORES.likely) return undefined;
-  return best.score >= SCORES.strong || best.score !== next?.score ? best.text : undefined;
+  const bestKey = getComparisonKey(best.text);
+  const isConflicting = ({ text, score }: Candidate): boolean => {
+    const key = getComparisonKey(text);
+    return score >= best.score * CONFLICT_SCORE_RATIO && !key.includes(bestKey) && !bestKey.includes(key);
+  };
+  return best.score < SCORES.strong && others.some(isConflicting) ? undefined : best.text;
 }
 
 function compareScores(a: Candidate, b: Candidate): number {

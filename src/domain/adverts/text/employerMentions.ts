@@ -58,7 +58,7 @@ const EMPLOYER_CUES = (
 
 /** Capitalised words that adverts use where an employer's name could stand. */
 const GENERIC_NAME =
-  /^(?:the )?(?:company|organi[sz]ation|trust|group|firm|practice|hospital|school|university|college|council|client|employer|candidates?|applicants?|opportunity|post|project|program(?:me)?|work|salary|pay|base|travel|training|diversity|safety|experience|quality|nhs|ai|us|me|here|there|it|they|that|these|each|everyone|all|one|as|now|english|b corp|eeo|equal .*|das|dies|es|er|il|elle|ce)$|^(?:an?|if|as|in|at|with|when|my|join|about|why) /;
+  /^(?:the )?(?:company|organi[sz]ation|trust|group|firm|practice|hospital|school|university|college|council|client|employer|candidates?|applicants?|opportunity|post|project|program(?:me)?|work|salary|pay|base|travel|training|diversity|safety|experience|quality|nhs|ai|us|me|here|there|below|above|it|they|that|these|each|everyone|all|one|as|now|english|b corp|eeo|equal .*|das|dies|es|er|il|elle|ce)$|^(?:an?|if|as|in|at|with|when|my|join|about|why) /;
 
 /** Capitalised words that run into a name: a sentence's first word, or the button after it. */
 const SURROUNDING_TEXT =

@@ -132,6 +132,15 @@ function parseUnknownTitle(lines: readonly string[]): HeaderCandidates | undefin
   return { ...createHeaderCandidates(), title: [{ text: first, score }] };
 }
 
+/** A job board's heading, with title, employer and place on a line each, is as clear as labels are. */
+function parseListingHeader([title = '', name = '', ...rest]: readonly string[]): HeaderCandidates | undefined {
+  const { employer } = parseFactLine(name, SCORES.labelled);
+  const hasPlace = [name, ...rest.slice(0, 2)].some((line) => parseFactLine(line, 0).location.length > 0);
+  const headline = parseHeadline(title, SCORES.labelled);
+  if (!headline || headline.employer.some(({ score }) => score >= SCORES.strong)) return undefined;
+  return hasPlace && employer.length > 0 ? { title: headline.title, employer, location: [] } : undefined;
+}
+
 function countParagraphs(lines: readonly string[]): number {
   return lines.filter((line) => countWords(line) >= MIN_PARAGRAPH_WORD_COUNT).length;
 }
@@ -152,7 +161,7 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
   const unknownTitle = isAtTop && foundIndex <= 2 ? undefined : parseUnknownTitle(lines);
   const isKnown = foundIndex !== -1 && paragraphCount <= MAX_PARAGRAPH_COUNT_ABOVE_TITLE;
 
-  const sources: HeaderCandidates[] = [];
+  const sources = [parseListingHeader(lines) ?? []].flat();
   if (unknownTitle) sources.push(unknownTitle);
   if (unknownTitle?.title[0]?.score === SCORES.likely) {
     sources.push(...readNeighbours(lines, 0));

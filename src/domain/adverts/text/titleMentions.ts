@@ -48,16 +48,22 @@ const LEADING_ADJECTIVES =
 const INCOMPLETE_TITLE =
   /^(?:senior |new |team )?(?:manager|head|lead|leader|director|associate|member|employee|partner|expert|specialist|staff)s?$/i;
 
+/** `We are hiring Night Bakers` advertises the job of Night Baker. */
+function singularizeTitle(text: string): string {
+  const singular = text.replace(/s$/i, '');
+  return isJobTitle(singular.split(' ').at(-1) ?? '') ? singular : text;
+}
+
 /** Finds job titles in sentences such as `We are looking for a Night Baker`. */
 export function findTitleMentions(prose: string): Candidate[] {
   return matchCues(prose, TITLE_CUES)
     .map(({ text, score }) => ({
-      text: text.replace(LEADING_ADJECTIVES, '').replace(/[:*’' .-]+$/, ''),
+      text: singularizeTitle(text.replace(LEADING_ADJECTIVES, '').replace(/[:*’' .-]+$/, '')),
       score,
     }))
     .filter(
       ({ text }) =>
-        isJobTitle(text) || isJobTitle(text.replace(/s$/i, '')) || GENDER_MARKER.test(text),
+        isJobTitle(text) || GENDER_MARKER.test(text),
     )
     .filter(({ text }) => !INCOMPLETE_TITLE.test(text));
 }

@@ -31,7 +31,7 @@ const MATCHES = new Map(
 export function matchHeading(heading: string): HeadingMatch | undefined {
   const whole = MATCHES.get(getHeadingKey(heading));
   if (whole) return whole;
-  const [firstPart = ''] = heading.split(/[/([&,|\n]| - | or /i, 1);
+  const [firstPart = ''] = heading.split(/[/([&+,|\n]| - | or /i, 1);
   const partial = MATCHES.get(getHeadingKey(firstPart));
   return partial && { ...partial, rank: partial.rank + MATCHES.size };
 }

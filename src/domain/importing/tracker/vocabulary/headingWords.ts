@@ -70,7 +70,7 @@ export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   [
     'employer',
     createPhrasePattern(
-      '(company|employer|organi[sz]ation)( names?| applied( to)?)?$',
+      '(company|employer|organi[sz]ation)( names?| info| applied( to)?)?$',
       'firma$',
       'entreprises?$',
       'empresas?$',

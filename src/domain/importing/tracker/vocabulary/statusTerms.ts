@@ -25,7 +25,8 @@ export const STATUS_TERMS = {
     'interes(a|ad[oa])?',
   ),
   applied: createPrefixPattern(
-    `(easy|quick) apply, (cv|resume|ats|application) (screen*|review*|shortlisted), follow(ed|ing)? ?up,
+    `(referred|sent|forwarded|submitted) to (the )?hiring manager,
+     (easy|quick) apply, (cv|resume|ats|application) (screen*|review*|shortlisted), follow(ed|ing)? ?up,
      reached out, (re ?)?applied, submitted, submission, sent, (under|in) (review|consideration), review(ed|ing)?,
      viewed, acknowledg*, referred, e ?mailed, contacted, chased, processing`,
     `beworben, (ab)?gesendet, (ver|abge)schickt, versendet, versandt, eingereicht, eingangsbestatigung,
