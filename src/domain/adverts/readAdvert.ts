@@ -23,6 +23,9 @@ const MIN_DESCRIPTION_LENGTH = 300;
 /** An advert may quote a tag, but only markup starts with one. */
 const HTML_START = /^\s*<(?:!doctype|!--|\?xml|[a-z][a-z\d]*(?:\s[^<>]*)?>)/i;
 
+/** Further down, `Job:` and `Organization:` often give a category and a division. */
+const MAX_LABEL_LINE_COUNT = 25;
+
 /** `Role:` may also introduce duties, such as `Building pipelines`. */
 const DUTY = /^\w+ing [a-z]+ /;
 
@@ -60,11 +63,12 @@ function findCandidates(
     .map((line) => line.text)
     .join('\n');
   const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
+  const topLines = lines.slice(0, MAX_LABEL_LINE_COUNT);
   const findLabelled = (field: AdvertField): Candidate[] =>
     findLabelledValues(lines, field)
       .filter((value) => isHeaderPhrase(value) && !DUTY.test(value))
       .slice(0, 1)
-      .map((value) => ({ text: trimTitle(value), score: SCORES.labelled }));
+      .map((value) => ({ text: trimTitle(value), score: topLines.some((line) => line.includes(value)) ? SCORES.labelled : SCORES.likely - 1 }));
   return {
     title: rankTitles(
       [...header.title, ...findLabelled('title'), ...findTitleMentions(prose)],

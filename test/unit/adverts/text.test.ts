@@ -107,3 +107,17 @@ test('a tag that an advert quotes stays text', () => {
   const text = 'You know when to use <div> and when <li>.';
   expect(readAdvert(text, TODAY).postingText).toBe(text);
 });
+
+test('a listing’s heading outweighs the parent company that its text repeats', () => {
+  const body = 'At Marlow Group, we bake.\nMarlow Group is hiring.\nMarlow Group is an equal opportunity employer.';
+  expect(getDetails(`Night Baker\nHollin Loaf\nPortland, OR\n${body}`).employer).toBe('Hollin Loaf');
+});
+
+test('a plural job title is read as singular', () => {
+  expect(getDetails('We are looking for Night Bakers to join us.').title).toBe('Night Baker');
+});
+
+test('a category labelled at the end does not replace the title', () => {
+  const duties = 'You will shape loaves.\n'.repeat(30);
+  expect(getDetails(`Night Baker\n${duties}Job: Food Production`).title).toBe('Night Baker');
+});

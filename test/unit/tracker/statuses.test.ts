@@ -36,6 +36,7 @@ test.each([
   ['Accepted offer elsewhere', 'withdrawn', 'applied'],
   ['Not offered interview', 'rejected', 'applied'],
   ['Applied - awaiting call', 'applied'],
+  ['Referred to hiring manager', 'applied'],
   ['Interviewed, no offer', 'rejected', 'interviewing'],
   ['Interviewed - not selected', 'rejected', 'interviewing'],
   ['Offer (declined)', 'declined', 'offer'],
@@ -131,4 +132,11 @@ test('an unknown word is asked about and kept, and one answer covers all its spe
     'withdrawn',
     undefined,
   ]);
+});
+
+test('a failure to apply is put to the user, and is no rejection', () => {
+  expect(readStatusPhrase('Apply failed')).toMatchObject({
+    standing: { status: 'saved' },
+    isUnderstood: false,
+  });
 });

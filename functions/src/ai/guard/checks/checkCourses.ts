@@ -9,8 +9,8 @@ import { createFinding, isNew, type Check, type ComparedWord, type Comparison } 
 const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+|(?<=mention )(?:très |assez )?bien|(?:summa |magna )?cum laude/gi;
 /** "Class 1" or "Category C", and the word after it. */
 const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
-/** "Holds" with all that it governs: capitalised words, figures and the words that join them. */
-const HELD_NAMES = /\b[Hh]old(?:s|ing|er of)?(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+/** "Holds" or "completed" with all that it governs: capitalised words, figures and the words that join them. */
+const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
 
 function getWordsInRange(words: readonly ComparedWord[], start: number, end: number): ComparedWord[] {
   return words.filter((word) => start <= word.start && word.end <= end);
@@ -72,7 +72,7 @@ function findUnrecordedClasses({ text, words, career, candidates }: Comparison):
   });
 }
 
-/** Finds new names among what the writer "holds". Under a job, that may be a meeting. */
+/** Finds new names among what the writer holds or completed. Under a job, that may be a meeting or a project. */
 function findHeldNames({ text, words, entry }: Comparison): ComparedWord[][] {
   return Array.from(entry ? [] : text.matchAll(HELD_NAMES), ({ 0: phrase, index }) =>
     getWordsInRange(words, index, index + phrase.length).filter((word) => word.isName && isNew(word)),

@@ -135,7 +135,7 @@ export const checkDates: Check = (comparison) =>
         return true;
       const months = [
         ...records.flatMap((item) => getRecordDates(item, leadIn)),
-        getCareerStart(leadIn, comparison),
+        records.some(({ kind }) => kind === 'course') ? undefined : getCareerStart(leadIn, comparison),
       ];
       return (
         !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)

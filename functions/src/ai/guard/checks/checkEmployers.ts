@@ -17,6 +17,10 @@ import type { Word } from '../words';
 import { createFinding, isUnstated, type Check, type Comparison } from './check';
 import { findNames, getLeadIn, isProperName, joinKeys, type Name } from './findNames';
 
+/** States what the writer did or does, with no word after it that turns to the future. */
+const WORK_STATEMENT =
+  /^as$|(?:^(?:i|ich|je?)|\bwho|(?:^|\b(?:has|having|and|previously) )(?:\w+ed|built|cut|grew|led|ran|sold|spent|taught|won|wrote))\b(?!.*\b(?:to|can|will|would|kann|peux)\b)/;
+const HISTORY_SUFFIX = /^[ -](?:alum|veteran|employ|hired|experience|trained|tätig|beschäftigt)/;
 /** Follows a name that is a level, as in "at Key Stage 2". */
 const LEVEL_SUFFIX = /^[ -](?:levels?|stage|\d{1,2}\b)/i;
 
@@ -51,23 +55,34 @@ function isJobTitleEmployer(name: Name, { career, posting }: Comparison): boolea
   );
 }
 
-/** A tool's maker is no employer, a school or a client is no workplace, and a provider belongs to its course. */
+/** Whether the sentence makes a workplace or a school of what `source` names as a client or a partner. */
+function promotesClient({ words }: Source, name: Name, comparison: Comparison): boolean {
+  if (SCHOOL_LEAD_IN.test(name.leadIn)) return !words.some(({ key }) => DEGREE_WORD.test(key));
+  const mention = findRuns(words, (word) => word.isContent && isCapitalised(word)).find(
+    (run) => findStatedWords(name.words, { words: run }).length > 0,
+  );
+  const sourceLeadIn = joinKeys(getLeadIn(words, mention?.[0]?.start ?? 0));
+  if (LOCATION_LEAD_IN.test(sourceLeadIn) || WORKPLACE_LEAD_IN.test(sourceLeadIn)) return false;
+  if (WORKPLACE_LEAD_IN.test(name.leadIn) || isJobTitleEmployer(name, comparison)) return true;
+
+  const isLocation = / (?:at|beim?|chez)$/.test(name.leadIn);
+  if (isLocation && isListedWithEmployer(name, comparison)) return true;
+  // "Launched the range at Boots" restates its source. "Two years at Boots" borrows only the name.
+  const borrowsOnlyName = findStatedWords(comparison.words, { words }).every((word) =>
+    name.words.includes(word),
+  );
+  return borrowsOnlyName && !comparison.entry && (isLocation || isCareerStep(name, comparison));
+}
+
+/** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
 function canNameEmployer(source: Source, name: Name, comparison: Comparison): boolean {
-  const { item, isHeading, words } = source;
+  const { item, isHeading } = source;
   const isWorkplace = WORKPLACE_LEAD_IN.test(name.leadIn);
   if (item?.kind === 'course')
     return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
   if (item?.kind === 'education') return !isWorkplace;
   if (item?.kind === 'tool' || item?.kind === 'skill') return false;
-  if (!item) return true;
-  if (SCHOOL_LEAD_IN.test(name.leadIn) && !words.some(({ key }) => DEGREE_WORD.test(key))) return false;
-  const isListed = name.leadIn.endsWith(' at') && isListedWithEmployer(name, comparison);
-  if (isHeading || !(isWorkplace || isListed || isJobTitleEmployer(name, comparison))) return true;
-  const [mention] = findRuns(words, (word) => word.isContent && isCapitalised(word)).filter(
-    (run) => findStatedWords(name.words, { words: run }).length > 0,
-  );
-  const leadIn = joinKeys(getLeadIn(words, mention?.[0]?.start ?? 0));
-  return LOCATION_LEAD_IN.test(leadIn) || WORKPLACE_LEAD_IN.test(leadIn);
+  return !item || isHeading || !promotesClient(source, name, comparison);
 }
 
 /** Whether the sentence says outright that the writer worked or studied at `name`. */
@@ -86,6 +101,19 @@ function isAdvertiser({ words }: Name, { posting, language }: Comparison): boole
   const [first] = matches;
   if (!first || first.key !== employerKeys[0] || !matches.some(isUnstated)) return false;
   return matches.length > 1 || first.isName || (language === 'de' && employerKeys.length === 1);
+}
+
+/** A summary names the advertiser as a goal in countless ways, so there history has to be shown. */
+function isInWorkHistory(name: Name, comparison: Comparison): boolean {
+  return (
+    comparison.scopeKind !== 'general' ||
+    name.followsJobTitle ||
+    name.precedesJobTitle ||
+    WORK_STATEMENT.test(name.leadIn) ||
+    HISTORY_SUFFIX.test(name.followingText) ||
+    isCareerStep(name, comparison) ||
+    isListedWithEmployer(name, comparison)
+  );
 }
 
 function isListedWithEmployer(
@@ -107,7 +135,9 @@ function isListedWithEmployer(
 function isCareerStep({ words, precedingText, isModifier }: Name, comparison: Comparison): boolean {
   if (isModifier || comparison.entry || !CAREER_LEAD_IN.test(fold(precedingText))) return false;
   if (words.every(({ isAcronym }) => isAcronym)) return !precedingText.endsWith('with ');
-  return words.length > 1 || words.some((word) => isProperName(word, comparison));
+  // "From" and "to" also introduce a field, as in "moved from Retail".
+  const couldBeField = words.length === 1 && / (?:from|to) $/.test(precedingText);
+  return !couldBeField || words.some((word) => isProperName(word, comparison));
 }
 
 /** Whether `name` is formed like an organisation's, or stands where an employer or a client would. */
@@ -149,7 +179,8 @@ export const checkEmployers: Check = (comparison) =>
       const records = comparison.candidates.filter(hasName);
       if (records.some((source) => canNameEmployer(source, name, comparison))) return false;
       if (name.words.every(({ key }) => DEPARTMENT.test(key))) return false;
-      if (isCalledEmployer(name) || isJobTitleEmployer(name, comparison) || isAdvertiser(name, comparison)) return true;
+      if (isCalledEmployer(name) || isJobTitleEmployer(name, comparison)) return true;
+      if (isAdvertiser(name, comparison)) return isInWorkHistory(name, comparison);
       return isLikelyEmployer(name, comparison) && !comparison.career.some(hasName);
     })
     .flatMap(({ words }) => createFinding(comparison, 'employer', words));

@@ -20,6 +20,8 @@ const NOT_A_SUBJECT =
 const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
 const HOLDING_LEAD_IN =
   /\b(?:(?:hold(?:s|ing)?|(?:earn|complet|pass|gain|obtain)(?:ed|ing)) (?:an?|my|the) |with (?:an?|my) |titulaire d(?:['’]une? |u |e l['’]))$/i;
+/** A longer requirement may list a skill beside a credential. */
+const MAX_CREDENTIAL_WORD_COUNT = 4;
 /** Uses of a cue word that claim no qualification for the writer. */
 const OTHER_SENSE =
   /\b(?:degrees? of|of course|course of|\d[- ]degree|grado de|\w+-course|minor(?! in\b)|(?:a|ont|ayant) permis|^(?:registered|qualified|certified|licensed) \d+ |software licen|licen[sc]e (?:usage|cost|fee|renewal)|(?:to|alongside|under|by|with) an? \w+ed \p{Ll}+|(?:qualified|registered|licensed|graduate)(?: new)? \p{Ll}+[^s\W]s\b)/gu;
@@ -37,9 +39,12 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   const run = runs[index] ?? [];
   // In French and Spanish, a subject never precedes its cue.
   const before = run.filter(({ start }) => start < cue.start && comparison.language !== 'other');
-  const after = run.filter(({ start }) => start > cue.start);
+  // "Level 3 qualified" and "apprenticeship-trained" are complete: what follows is not their subject.
+  const isComplete =
+    /\b[Ll]evel \d[ -]qualified$/.test(comparison.text.slice(0, cue.end)) || /^-\w+ed\b/.test(comparison.text.slice(cue.end));
+  const after = run.filter(({ start }) => start > cue.start && !isComplete);
   const linked =
-    after.length === 0 && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
+    cue === run.at(-1) && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
   const isFirstWordOfName = (word: ComparedWord): boolean =>
     word.start === 0 &&
     before[1]?.isName === true &&
@@ -169,7 +174,7 @@ function isUnrecordedCredential(word: ComparedWord, comparison: Comparison): boo
   const { text, posting } = comparison;
   if (!word.isName) return false;
   const isRequired = posting.requirements.some(({ words }) =>
-    splitClauses(words).some(
+    (words.length > MAX_CREDENTIAL_WORD_COUNT ? splitClauses(words) : [words]).some(
       (clause) => clause.some(({ key }) => key === word.key) && clause.some(({ key }) => CREDENTIAL_WORD.test(key)),
     ),
   );
@@ -179,7 +184,7 @@ function isUnrecordedCredential(word: ComparedWord, comparison: Comparison): boo
   const isCredential =
     CREDENTIAL_NAME.test(word.key) ||
     /^(?: Level \d|[-\d]* (?:exam|holder)\b)/.test(text.slice(word.end)) ||
-    (word.isAcronym && (isRequired || isHeldAlone));
+    (/\p{Lu}{2}/u.test(word.text) && (isRequired || isHeldAlone));
   const statesWord = (source: Source): boolean =>
     findStatedWords(comparison.words, source).includes(word);
   return isCredential && !getPossibleRecords(word, comparison).some(statesWord);

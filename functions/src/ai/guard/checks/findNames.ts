@@ -18,6 +18,7 @@ export interface Name {
 }
 
 const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
+const NAME_PARTICLE = /^(?:La|Le|Las|Les|Los|El|De)$/;
 /** A name in lower case is recognised only directly after these words. */
 const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
 
@@ -41,10 +42,11 @@ export function findNames(comparison: Comparison): Name[] {
     career.map(({ item }) => (item?.kind === 'experience' ? item.title : '')),
   );
   const titleWords = splitWords([...jobTitles].join(' ')).filter(({ isContent }) => isContent);
+  const toolNames = career.flatMap(({ item }) => (item?.kind === 'tool' ? item.name : []));
   const isTitleWord = (word: Word | undefined): boolean =>
     titleWords.some(({ key }) => key === word?.key);
   const isNameWord = (word: ComparedWord): boolean =>
-    word.isContent &&
+    (word.isContent || (word.start > 0 && NAME_PARTICLE.test(word.text))) &&
     !EMPLOYER_LEAD_IN.test(word.key) &&
     !isTitleWord(word) &&
     !(word.start === 0 && !word.isName && /(?:ed|ing|lt)$/.test(word.key)) &&
@@ -68,7 +70,7 @@ export function findNames(comparison: Comparison): Name[] {
       precedingText: text.slice(0, start),
       followingText: text.slice(end),
       followsJobTitle: isTitleWord(leadIn.findLast(({ isContent }) => isContent)),
-      precedesJobTitle: isTitleWord(nextWord),
+      precedesJobTitle: isTitleWord(nextWord) && !toolNames.some((tool) => text.startsWith(tool, end + 1)),
       isModifier: nextWord?.isContent === true && /^[ -]$/.test(nextWord.separator),
     };
   });

@@ -18,7 +18,7 @@ export const ORGANISATION_NOUN = createWordPattern(`
 /** Makes the name before it an employer's or a school's, as in "Accenture consultant". */
 export const AFFILIATION = createWordPattern(`
   consultant employee intern staff alum* veteran educated trained hired employed recruited
-  franchise branch store shop restaurant office plant site account contract`);
+  group chain franchise branch store shop restaurant office plant site account contract`);
 
 /** Capitalised out of habit, and never an employer. */
 export const DEPARTMENT = createWordPattern(`
@@ -36,7 +36,7 @@ export const EMPLOYER_LEAD_IN = new RegExp(
     '(?:experience|background|graduated?|degree|who moved|i moved|came) from',
     '(?:employed|hired|recruited|contracted|engaged) (?:by|with|to)',
     '(?:seconded|secondment|consultant|adviser|advisor) to|on behalf of|partnership with|roles? in',
-    '(?:work|works|worked|working|consulted|consulting|interned|freelanced|volunteered) for',
+    '(?:work|works|worked|working|taught|consulted|consulting|interned|freelanced|volunteered) for',
     '(?:career|role|roles|post|internship|placement|stint|tenure|interned|apprenticed|previously|formerly) with',
     '(?:clients|employers|companies|brands|firms|accounts) (?:including|include|like|such as)',
     'chez|au sein (?:de|d|du)|rejoint|ehemalig\\w*',
@@ -65,7 +65,7 @@ export const SCHOOL_LEAD_IN =
 export const LOCATION_LEAD_IN = new RegExp(
   `^$|(?:^| )(?:${[
     'at|in|within|beim?|im|am|chez|au|dans|en',
-    '(?:work|volunteer|contract|placement|intern|second)\\w* (?:for|with|to)',
+    '(?:work|volunteer|contract|placement|intern|second)(?:ed|ing|ment|ship)? (?:for|with|to)',
     '(?:servicio|departamento|area|unidad) de',
   ].join('|')})$`,
 );
@@ -73,7 +73,7 @@ export const LOCATION_LEAD_IN = new RegExp(
 /** Matches the folded text before a name if it tells a step of a career, as "started out with" does. */
 export const CAREER_LEAD_IN = new RegExp(
   `\\b(?:${[
-    '(?:years?|months|spell|stint|career|started|began|moved|came|served|trained|training|\\w+erly|previously)(?: out| up| spent)? (?:with|from|through|under|to)(?: the)?',
+    '(?:years?|months|spell|stint|career|started|began|moved|came|served|contracted|trained|training|\\w+erly|previously)(?: out| up| spent)? (?:with|from|through|under|to)(?: the)?',
     '(?:\\w+erly|previously) of(?: the)?',
     '(?:dienst|wechselte|wechsel) (?:der|des|von|zu)',
     '(?:passee?s?|formee?|debute|carriere|ans) (?:a|au|par)(?: l[ae]| l.)?',
@@ -93,7 +93,7 @@ export const AWARD_CLASSES = [
   `msc meng mres mphil llm msn masters master(?:abschluss|studium|grad)* mastere maestria`,
   `mba`,
   `jd`,
-  `alevels`,
+  `alevels *abitur`,
   `bsc ba bs bsn beng bba llb bachelor* licenciatura licenciad[oa] grado`,
   `postgraduate pgdip pgcert pgce posgrado postgrado`,
   `hons honours honors`,
@@ -110,7 +110,7 @@ export const CREDENTIAL_WORD = createWordPattern(`
   certified certificate* certification* licen[sc]e[ds]? licensure registered chartered accredited
   accreditation qualified qualification* credential* diploma? belt ticketed course courses apprenticeship bootcamp
   *zertifi* gepruft(?:e|er|en) examiniert* gelernte* ausgebildete* *fuhrerschein *weiterbildung
-  *fortbildung meister*
+  *fortbildung meister* (?!haus)*meister(?:in)?
   certifiee?s? certificat habilitation* habilitee? agreee? brevet permis
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
 
@@ -122,6 +122,7 @@ export const PROTECTED_TITLES = [
   `chartered`,
   `diploma?`,
   `belt`,
+  `*meister*`,
   `licen* regist* permit rn cdl`,
 ].map(createWordPattern);
 
@@ -146,5 +147,5 @@ export const LEARNER = createWordPattern(`
 export const CREDENTIAL_NAME = createWordPattern(`
   hnc hnd nvq btec ilm cmi pmp rn lpn cna emt capm prince2 itil csm psm cpa cfa cma acca aca cima aat cipd cips shrm phr cissp cisa cism ccna
   ccnp cka comptia nebosh iosh cscs smsts cdl qts celta tefl bls acls pals ccrn tncc toefl toeic ielts
-  msw lcsw npq.{1,3} [mf]cim
+  ceng ieng pharmd psyd msw lcsw npq.{1,3} [mf]cim
   delf dalf dele caces bts dut dcg dscg`);

@@ -84,6 +84,7 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
   [['declined', ['application', 'applied']], REJECTED],
   [['accepted', 'application'], { ...APPLIED, isAmbiguous: true }],
   [['saved', 'application'], SAVED],
+  [['rejected', 'apply'], { ...SAVED, isAmbiguous: true }],
   [['saved', 'applied'], { ...SAVED, isAmbiguous: true }],
 
   [['declined'], { ending: 'declined', isAmbiguous: true }],
