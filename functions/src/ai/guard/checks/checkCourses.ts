@@ -10,7 +10,7 @@ const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\
 /** "Class 1" or "Category C", and the word after it. */
 const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
 /** "Holds" or "completed" with all that it governs: capitalised words, figures and the words that join them. */
-const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
 
 function getWordsInRange(words: readonly ComparedWord[], start: number, end: number): ComparedWord[] {
   return words.filter((word) => start <= word.start && word.end <= end);
@@ -73,9 +73,15 @@ function findUnrecordedClasses({ text, words, career, candidates }: Comparison):
 }
 
 /** Finds new names among what the writer holds or completed. Under a job, that may be a meeting or a project. */
-function findHeldNames({ text, words, entry }: Comparison): ComparedWord[][] {
+function findHeldNames({ text, words, entry, career }: Comparison): ComparedWord[][] {
+  // The number in "OSHA 30" or "AZ-104" is part of the name.
+  const isNewCode = (word: ComparedWord): boolean =>
+    /^\d{1,3}$/.test(word.key) &&
+    /^[ -]$/.test(word.separator) &&
+    words[words.indexOf(word) - 1]?.isAcronym === true &&
+    !career.some((source) => source.isHeading && source.words.some(({ key }) => key === word.key));
   return Array.from(entry ? [] : text.matchAll(HELD_NAMES), ({ 0: phrase, index }) =>
-    getWordsInRange(words, index, index + phrase.length).filter((word) => word.isName && isNew(word)),
+    getWordsInRange(words, index, index + phrase.length).filter((word) => (word.isName && isNew(word)) || isNewCode(word)),
   );
 }
 

@@ -65,7 +65,7 @@ function promotesClient({ words }: Source, name: Name, comparison: Comparison): 
   if (LOCATION_LEAD_IN.test(sourceLeadIn) || WORKPLACE_LEAD_IN.test(sourceLeadIn)) return false;
   if (WORKPLACE_LEAD_IN.test(name.leadIn) || isJobTitleEmployer(name, comparison)) return true;
 
-  const isLocation = / (?:at|beim?|chez)$/.test(name.leadIn);
+  const isLocation = /\b(?:at|beim?|chez|(?:worked|taught) for)$/.test(name.leadIn);
   if (isLocation && isListedWithEmployer(name, comparison)) return true;
   // "Launched the range at Boots" restates its source. "Two years at Boots" borrows only the name.
   const borrowsOnlyName = findStatedWords(comparison.words, { words }).every((word) =>
@@ -181,6 +181,9 @@ export const checkEmployers: Check = (comparison) =>
       if (name.words.every(({ key }) => DEPARTMENT.test(key))) return false;
       if (isCalledEmployer(name) || isJobTitleEmployer(name, comparison)) return true;
       if (isAdvertiser(name, comparison)) return isInWorkHistory(name, comparison);
-      return isLikelyEmployer(name, comparison) && !comparison.career.some(hasName);
+      // A rewrite may spell out a client's name, as "Macmillan Cancer Support" for "Macmillan".
+      const hasShortName = (source: Source): boolean =>
+        !source.isHeading && name.words.slice(0, 1).every((word) => isProperName(word, comparison) && source.words.some(({ key }) => key === word.key));
+      return isLikelyEmployer(name, comparison) && !comparison.career.some(hasName) && !comparison.sources.some(hasShortName);
     })
     .flatMap(({ words }) => createFinding(comparison, 'employer', words));

@@ -16,7 +16,7 @@ import type { Check, ComparedWord, Comparison } from './check';
 const SUBJECT_LINK = /^(?: (?:in|of|by|from|as an?|en|de|du|als|zum|zur) | d['’](?:une? )?|: )$/;
 const LIST_LINK = /^(?:,? (?:and|und|et|y|&) |, |\/)$/;
 const NOT_A_SUBJECT =
-  /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|full|valid|active|clean|class|level)$/;
+  /(?:ed|ive|ous|ic|ful|ical)$|^(?:university|college|school|full|valid|active|clean|class|level)$/;
 const UNIVERSITY_STUDY = /^(?:univers|associate|master|[bma]a?[as]$)/;
 const HOLDING_LEAD_IN =
   /\b(?:(?:hold(?:s|ing)?|(?:earn|complet|pass|gain|obtain)(?:ed|ing)) (?:an?|my|the) |with (?:an?|my) |titulaire d(?:['’]une? |u |e l['’]))$/i;
@@ -114,7 +114,7 @@ function statesSubject(source: Source, subject: readonly Word[], { words }: Comp
     (word) =>
       statedWords.includes(word) ||
       hasRelatedWord(word, record) ||
-      source.words.some(({ key }) => key === word.key),
+      source.words.some(({ key }) => key === word.key || key === word.key.replace(/er$/, 'ing')),
   );
 }
 

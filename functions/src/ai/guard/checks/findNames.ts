@@ -53,11 +53,15 @@ export function findNames(comparison: Comparison): Name[] {
     (isCapitalised(word) ||
       (LOWER_CASE_LEAD_IN.test(text.slice(0, word.start)) && isProperName(word, comparison)));
 
+  const isEmployerPossessive = (word: ComparedWord): boolean =>
+    /['’]s$/.test(word.text) &&
+    career.some(({ item }) => item?.kind === 'experience' && item.employer.split(/,? /).includes(word.text.slice(0, -2)));
+
   // German capitalises the noun after a name too, so a legal form has to end the run.
   const runs = findRuns(words, isNameWord).flatMap((run) =>
     groupConsecutiveItems(
       run,
-      (_, previous) => previous !== run[0] && LEGAL_FORM.test(previous.key),
+      (_, previous) => isEmployerPossessive(previous) || (previous !== run[0] && LEGAL_FORM.test(previous.key)),
     ),
   );
   return runs.map((run) => {

@@ -102,7 +102,8 @@ export const AWARD_CLASSES = [
 
 /** Says that the adjacent words name a course of study. */
 export const DEGREE_WORD = createWordPattern(`
-  degree degrees graduate graduated studied majored minor *abschluss *studium studiert* absolvent* diplomee? titulad[oa]
+  degree degrees graduate graduated studied majored minor *abschluss *studium studiert* absolvent* diplomee? diplomad[oa]
+  titulad[oa]
   graduad[oa] titulo titulacion`);
 
 /** Says that the adjacent words name a certificate, a licence or a course. */
