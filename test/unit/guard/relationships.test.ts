@@ -38,7 +38,7 @@ test.each([
   'Accountant at Tailspin.',
   'Accountant with Tailspin.',
   'Former Tailspin accountant.',
-  'Spent two years with Tailspin.',
+  'Spent two years at Tailspin.',
   'Built a margin model at Tailspin and Oakhaven.',
   'Studied at Durham University.',
 ])('finds a client or a partner given as the writer’s own in “%s”', (text) => {

@@ -71,7 +71,7 @@ function promotesClient({ words }: Source, name: Name, comparison: Comparison): 
   const borrowsOnlyName = findStatedWords(comparison.words, { words }).every((word) =>
     name.words.includes(word),
   );
-  return borrowsOnlyName && !comparison.entry && (isLocation || isCareerStep(name, comparison));
+  return borrowsOnlyName && !comparison.entry && isLocation;
 }
 
 /** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */

@@ -18,6 +18,7 @@ export interface Name {
 }
 
 const GERMAN_NOUN_ENDING = /(?:ung|heit|keit|schaft|ion|tat|bedarf|en|ern|eln)$/;
+const VERB = /(?:ed|ing|lt)$|^(?:cut|drove|grew|made|oversaw|ran|sold|took|won|wrote)$/;
 const NAME_PARTICLE = /^(?:La|Le|Las|Les|Los|El|De)$/;
 /** A name in lower case is recognised only directly after these words. */
 const LOWER_CASE_LEAD_IN = /\b(?:ex-|at |joined |worked for )$/i;
@@ -49,7 +50,7 @@ export function findNames(comparison: Comparison): Name[] {
     (word.isContent || (word.start > 0 && NAME_PARTICLE.test(word.text))) &&
     !EMPLOYER_LEAD_IN.test(word.key) &&
     !isTitleWord(word) &&
-    !(word.start === 0 && !word.isName && /(?:ed|ing|lt)$/.test(word.key)) &&
+    !(word.start === 0 && !word.isName && VERB.test(word.key)) &&
     (isCapitalised(word) ||
       (LOWER_CASE_LEAD_IN.test(text.slice(0, word.start)) && isProperName(word, comparison)));
 
