@@ -69,7 +69,7 @@ function isSubstitution({ words, sources }: Comparison): boolean {
 
 /** Finds clauses and list items that add a result or a duty. */
 export const checkClauses: Check = (comparison) => {
-  const minNewWordCount = NEW_CLAIM_WORD_COUNT + Number(isSubstitution(comparison));
+  const substitutesWords = isSubstitution(comparison);
   return splitClauses(comparison.words).flatMap((clause, index) => {
     const claimWords = clause.filter((word) => word.isContent && !GENERIC_WORD.test(word.key));
     const newWords = claimWords.filter(isNew);
@@ -83,6 +83,8 @@ export const checkClauses: Check = (comparison) => {
     const [first] = clause;
     const isAddedParticiple =
       index > 0 && first?.key.endsWith('ing') && isUnstated(first) && !hasFigure;
+    const isMostlySourced = !outcome && newWords.length * 2 <= claimWords.length;
+    const minNewWordCount = NEW_CLAIM_WORD_COUNT + Number(substitutesWords || isMostlySourced);
     const isAdded =
       isUnsourced ||
       startsWithOutcome ||
