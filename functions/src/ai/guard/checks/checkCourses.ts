@@ -10,7 +10,7 @@ const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\
 /** "Class 1" or "Category C", and the word after it. */
 const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
 /** "Holds" or "completed" with all that it governs: capitalised words, figures and the words that join them. */
-const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Gg]ained(?= the)|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
 
 function getWordsInRange(words: readonly ComparedWord[], start: number, end: number): ComparedWord[] {
   return words.filter((word) => start <= word.start && word.end <= end);

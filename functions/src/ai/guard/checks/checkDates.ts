@@ -49,7 +49,9 @@ function getRecordDates(item: Evidence, leadIn: readonly Word[]): (string | unde
   if (item.kind !== 'experience' && item.kind !== 'education') return [];
   const { key = '' } =
     leadIn.findLast((word) => START_LEAD_IN.test(word.key) || END_LEAD_IN.test(word.key)) ?? {};
-  if (START_LEAD_IN.test(key)) return [item.startDate];
+  // "Diplômée depuis 2019" dates the end of a degree.
+  if (START_LEAD_IN.test(key))
+    return [item.startDate, item.kind === 'education' ? item.endDate : undefined];
   return END_LEAD_IN.test(key) ? [item.endDate] : [item.startDate, item.endDate];
 }
 

@@ -45,7 +45,7 @@ function statesName(source: Source, { words }: Name, comparison: Comparison): bo
 function isJobTitleEmployer(name: Name, { career, posting }: Comparison): boolean {
   const { words, precedingText, followingText } = name;
   if (!name.followsJobTitle || name.isModifier) return false;
-  if (/ (?:at(?: the)?|beim?|chez) $/.test(precedingText)) return !LEVEL_SUFFIX.test(followingText);
+  if (/ (?:at(?: the)?|bei(?:m| der)?|chez) $/.test(precedingText)) return !LEVEL_SUFFIX.test(followingText);
   const abilities = career.filter(({ item, isHeading }) => isHeading && item?.kind !== 'experience');
   return (
     / (?:with|en) $/.test(precedingText) &&
