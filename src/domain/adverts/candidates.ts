@@ -41,7 +41,9 @@ export function selectCandidate([best, ...others]: readonly Candidate[]): string
   const bestKey = getComparisonKey(best.text);
   const isConflicting = ({ text, score }: Candidate): boolean => {
     const key = getComparisonKey(text);
-    return score >= best.score * CONFLICT_SCORE_RATIO && !key.includes(bestKey) && !bestKey.includes(key);
+    return (
+      score >= best.score * CONFLICT_SCORE_RATIO && !key.includes(bestKey) && !bestKey.includes(key)
+    );
   };
   return best.score < SCORES.strong && others.some(isConflicting) ? undefined : best.text;
 }

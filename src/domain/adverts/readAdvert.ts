@@ -68,7 +68,10 @@ function findCandidates(
     findLabelledValues(lines, field)
       .filter((value) => isHeaderPhrase(value) && !DUTY.test(value))
       .slice(0, 1)
-      .map((value) => ({ text: trimTitle(value), score: topLines.some((line) => line.includes(value)) ? SCORES.labelled : SCORES.likely - 1 }));
+      .map((value) => ({
+        text: trimTitle(value),
+        score: topLines.some((line) => line.includes(value)) ? SCORES.labelled : SCORES.likely - 1,
+      }));
   return {
     title: rankTitles(
       [...header.title, ...findLabelled('title'), ...findTitleMentions(prose)],

@@ -109,8 +109,11 @@ test('a tag that an advert quotes stays text', () => {
 });
 
 test('a listing’s heading outweighs the parent company that its text repeats', () => {
-  const body = 'At Marlow Group, we bake.\nMarlow Group is hiring.\nMarlow Group is an equal opportunity employer.';
-  expect(getDetails(`Night Baker\nHollin Loaf\nPortland, OR\n${body}`).employer).toBe('Hollin Loaf');
+  const body =
+    'At Marlow Group, we bake.\nMarlow Group is hiring.\nMarlow Group is an equal opportunity employer.';
+  expect(getDetails(`Night Baker\nHollin Loaf\nPortland, OR\n${body}`).employer).toBe(
+    'Hollin Loaf',
+  );
 });
 
 test('a plural job title is read as singular', () => {

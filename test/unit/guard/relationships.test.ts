@@ -7,15 +7,41 @@ import { createGuard } from '../../../functions/src/ai/guard/createGuard';
 /** Names clients, partners and other people's qualifications beside the writer's own. */
 const evidence = v.parse(caseEvidenceSchema, {
   experiences: [
-    { id: 'oakhaven', title: 'Accountant', employer: 'Oakhaven Foods', startDate: '2021-02', current: true, summary: '' },
-    { id: 'lumley', title: 'Ledger Clerk', employer: 'Lumley Freight', startDate: '2017-08', endDate: '2021-01', current: false, summary: '' },
+    {
+      id: 'oakhaven',
+      title: 'Accountant',
+      employer: 'Oakhaven Foods',
+      startDate: '2021-02',
+      current: true,
+      summary: '',
+    },
+    {
+      id: 'lumley',
+      title: 'Ledger Clerk',
+      employer: 'Lumley Freight',
+      startDate: '2017-08',
+      endDate: '2021-01',
+      current: false,
+      summary: '',
+    },
   ],
   achievements: [
     { id: 'model', experienceId: 'oakhaven', text: 'Built a margin model for Tailspin.' },
-    { id: 'mentoring', experienceId: 'oakhaven', text: 'Mentored 3 MSc students from Durham University.' },
+    {
+      id: 'mentoring',
+      experienceId: 'oakhaven',
+      text: 'Mentored 3 MSc students from Durham University.',
+    },
   ],
   education: [
-    { id: 'degree', institution: 'De Montfort University', qualification: 'BA (Hons)', field: 'Accounting', endDate: '2016-06', grade: '2:2' },
+    {
+      id: 'degree',
+      institution: 'De Montfort University',
+      qualification: 'BA (Hons)',
+      field: 'Accounting',
+      endDate: '2016-06',
+      grade: '2:2',
+    },
   ],
   courses: [
     { id: 'diploma', name: 'AAT Level 3 Diploma', provider: 'Kaplan' },
@@ -31,7 +57,13 @@ const checkSummary = createGuard(evidence, { title: 'Controller', employer: 'Fab
 });
 
 function getDroppedKinds(text: string): string[] {
-  return [...new Set(checkSummary(text).findings.filter(isDropped).map(({ kind }) => kind))];
+  return [
+    ...new Set(
+      checkSummary(text)
+        .findings.filter(isDropped)
+        .map(({ kind }) => kind),
+    ),
+  ];
 }
 
 test.each([

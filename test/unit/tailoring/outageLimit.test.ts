@@ -15,6 +15,11 @@ test.each([
   [5, 'timeout', 14, true],
   [5, 'timeout', 15, false],
   [5, 'cancelled', 1, false],
-] as const)('after %i failures of kind %s and %i minutes, the outage limit is %s', (count, failure, minutes, expected) => {
-  expect(isOutageLimitReached(createFailedAttempts(count, failure), minutes * 60_000)).toBe(expected);
-});
+] as const)(
+  'after %i failures of kind %s and %i minutes, the outage limit is %s',
+  (count, failure, minutes, expected) => {
+    expect(isOutageLimitReached(createFailedAttempts(count, failure), minutes * 60_000)).toBe(
+      expected,
+    );
+  },
+);

@@ -135,6 +135,8 @@ test('an unknown word is asked about and kept, and one answer covers all its spe
 });
 
 test('a failure to apply is put to the user, and is no rejection', () => {
-  const { standing, isUnderstood } = readStatusPhrase('Apply failed');
-  expect({ standing, isUnderstood }).toEqual({ standing: undefined, isUnderstood: false });
+  expect(readStatusPhrase('Apply failed')).toMatchObject({
+    statusFields: { status: 'saved' },
+    isUnderstood: false,
+  });
 });

@@ -6,7 +6,14 @@ import type { TailorRun } from '@/types/tailoring.types';
 import type { UserRecords } from '../../userRecords';
 import type { Job, JobResult } from '../jobs/job';
 import { readEntitlement } from './entitlement';
-import { countHolds, isCapped, isOutageLimitReached, readAttempts, recordAttempt, TIMED_OUT } from './ledger';
+import {
+  countHolds,
+  isCapped,
+  isOutageLimitReached,
+  readAttempts,
+  recordAttempt,
+  TIMED_OUT,
+} from './ledger';
 import type { Attempt } from './ledger';
 
 // Each exported function is the body of one transaction: it reads, then says what to write.

@@ -133,12 +133,17 @@ function parseUnknownTitle(lines: readonly string[]): HeaderCandidates | undefin
 }
 
 /** A job board's heading, with title, employer and place on a line each, is as clear as labels are. */
-function parseListingHeader([title = '', name = '', ...rest]: readonly string[]): HeaderCandidates | undefined {
+function parseListingHeader([title = '', name = '', ...rest]: readonly string[]):
+  HeaderCandidates | undefined {
   const { employer } = parseFactLine(name, SCORES.labelled);
-  const hasPlace = [name, ...rest.slice(0, 2)].some((line) => parseFactLine(line, 0).location.length > 0);
+  const hasPlace = [name, ...rest.slice(0, 2)].some(
+    (line) => parseFactLine(line, 0).location.length > 0,
+  );
   const headline = parseHeadline(title, SCORES.labelled);
   if (!headline || headline.employer.some(({ score }) => score >= SCORES.strong)) return undefined;
-  return hasPlace && employer.length > 0 ? { title: headline.title, employer, location: [] } : undefined;
+  return hasPlace && employer.length > 0
+    ? { title: headline.title, employer, location: [] }
+    : undefined;
 }
 
 function countParagraphs(lines: readonly string[]): number {

@@ -61,10 +61,7 @@ export function findTitleMentions(prose: string): Candidate[] {
       text: singularizeTitle(text.replace(LEADING_ADJECTIVES, '').replace(/[:*’' .-]+$/, '')),
       score,
     }))
-    .filter(
-      ({ text }) =>
-        isJobTitle(text) || GENDER_MARKER.test(text),
-    )
+    .filter(({ text }) => isJobTitle(text) || GENDER_MARKER.test(text))
     .filter(({ text }) => !INCOMPLETE_TITLE.test(text));
 }
 

@@ -29,7 +29,9 @@ export function getAwardClass(word: Word, { text }: Pick<ParsedText, 'text'>): R
   const [, key = word.key] =
     AWARD_PHRASES.find(([phrase]) => phrase.test(text.slice(word.start))) ?? [];
   // "MS" is a degree only after an article, since it is also an illness and a software maker.
-  const isMasters = /\b(?:[Aa]n MS|(?:un|einen?|einem) [Mm][aá]ster)$/.test(text.slice(0, word.end));
+  const isMasters = /\b(?:[Aa]n MS|(?:un|einen?|einem) [Mm][aá]ster)$/.test(
+    text.slice(0, word.end),
+  );
   return AWARD_CLASSES.find((awardClass) => awardClass.test(isMasters ? 'masters' : key));
 }
 

@@ -6,13 +6,19 @@ import { findRuns, isCapitalised, splitClauses } from '../words';
 import { createFinding, isNew, type Check, type ComparedWord, type Comparison } from './check';
 
 /** The grade in "Level 3", "2:1", "3.4 GPA" or "GPA of 3.4". */
-const GRADE = /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+|(?<=mention )(?:très |assez )?bien|(?:summa |magna )?cum laude/gi;
+const GRADE =
+  /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+|(?<=mention )(?:très |assez )?bien|(?:summa |magna )?cum laude/gi;
 /** "Class 1" or "Category C", and the word after it. */
 const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
 /** "Holds" or "completed" with all that it governs: capitalised words, figures and the words that join them. */
-const HELD_NAMES = /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Gg]ained(?= the)|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+const HELD_NAMES =
+  /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Gg]ained(?= the)|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
 
-function getWordsInRange(words: readonly ComparedWord[], start: number, end: number): ComparedWord[] {
+function getWordsInRange(
+  words: readonly ComparedWord[],
+  start: number,
+  end: number,
+): ComparedWord[] {
   return words.filter((word) => start <= word.start && word.end <= end);
 }
 
@@ -49,7 +55,9 @@ function findUnrecordedCourse({ words, sources }: Comparison): ComparedWord[] {
 
 /** Finds a level or a grade that differs from that of the record named beside it. */
 function findAlteredGrades({ text, words, sources }: Comparison): ComparedWord[][] {
-  const records = sources.filter(({ item }) => item?.kind === 'education' || item?.kind === 'course');
+  const records = sources.filter(
+    ({ item }) => item?.kind === 'education' || item?.kind === 'course',
+  );
   return Array.from(text.matchAll(GRADE), ({ 0: grade, index }) => {
     const clause = splitClauses(words).findLast(([first]) => first && first.start <= index) ?? [];
     const counts = records.map((record) => findStatedWords(clause, record).length);
@@ -57,7 +65,9 @@ function findAlteredGrades({ text, words, sources }: Comparison): ComparedWord[]
     const otherSources = sources.filter((source) => !records.includes(source));
     const isAltered =
       namedRecords.some((record) => record.text.search(GRADE) >= 0) &&
-      ![...namedRecords, ...otherSources].some((source) => source.text.toLowerCase().match(GRADE)?.includes(grade.toLowerCase()));
+      ![...namedRecords, ...otherSources].some((source) =>
+        source.text.toLowerCase().match(GRADE)?.includes(grade.toLowerCase()),
+      );
     const start = clause[0]?.start ?? index;
     const end = Math.max(clause.at(-1)?.end ?? 0, index + grade.length);
     return isAltered ? getWordsInRange(words, start, end) : [];
@@ -66,10 +76,17 @@ function findAlteredGrades({ text, words, sources }: Comparison): ComparedWord[]
 
 /** Finds a class of licence or certificate that the evidence lacks, as in "Class 1 licence". */
 function findUnrecordedClasses({ text, words, career, candidates }: Comparison): ComparedWord[][] {
-  return Array.from(text.matchAll(CLASS_NAME), ({ 0: phrase, 1: name = '', 2: cue = '', index }) => {
-    const isRecorded = [...career, ...candidates].some((source) => fold(source.text).includes(fold(name)));
-    return CREDENTIAL_WORD.test(fold(cue)) && !isRecorded ? getWordsInRange(words, index, index + phrase.length) : [];
-  });
+  return Array.from(
+    text.matchAll(CLASS_NAME),
+    ({ 0: phrase, 1: name = '', 2: cue = '', index }) => {
+      const isRecorded = [...career, ...candidates].some((source) =>
+        fold(source.text).includes(fold(name)),
+      );
+      return CREDENTIAL_WORD.test(fold(cue)) && !isRecorded
+        ? getWordsInRange(words, index, index + phrase.length)
+        : [];
+    },
+  );
 }
 
 /** Finds new names among what the writer holds or completed. Under a job, that may be a meeting or a project. */
@@ -81,7 +98,9 @@ function findHeldNames({ text, words, entry, career }: Comparison): ComparedWord
     words[words.indexOf(word) - 1]?.isAcronym === true &&
     !career.some((source) => source.isHeading && source.words.some(({ key }) => key === word.key));
   return Array.from(entry ? [] : text.matchAll(HELD_NAMES), ({ 0: phrase, index }) =>
-    getWordsInRange(words, index, index + phrase.length).filter((word) => (word.isName && isNew(word)) || isNewCode(word)),
+    getWordsInRange(words, index, index + phrase.length).filter(
+      (word) => (word.isName && isNew(word)) || isNewCode(word),
+    ),
   );
 }
 

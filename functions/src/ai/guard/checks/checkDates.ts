@@ -19,6 +19,7 @@ const YEAR =
 const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’]|(?<=\b20\d\d–))([0-4]\d)\b(?!['’])/g;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
 const DATE_LEAD_IN = /\b(?:a|the|in|since|from|to|until|seit|im|en|depuis|desde) $/i;
+const SINCE = /^(?:since|seit|depuis|desde)$/;
 const OPEN_END = /^ ?(?:[-–—]|to|bis) ?(?:present|date|now|heute)\b/i;
 
 function findFullDates(text: string): DateMention[] {
@@ -50,8 +51,8 @@ function getRecordDates(item: Evidence, leadIn: readonly Word[]): (string | unde
   const { key = '' } =
     leadIn.findLast((word) => START_LEAD_IN.test(word.key) || END_LEAD_IN.test(word.key)) ?? {};
   // "Diplômée depuis 2019" dates the end of a degree.
-  if (START_LEAD_IN.test(key))
-    return [item.startDate, item.kind === 'education' ? item.endDate : undefined];
+  if (item.kind === 'education' && SINCE.test(key)) return [item.startDate, item.endDate];
+  if (START_LEAD_IN.test(key)) return [item.startDate];
   return END_LEAD_IN.test(key) ? [item.endDate] : [item.startDate, item.endDate];
 }
 
@@ -81,7 +82,10 @@ function findDatedRecords(date: DateMention, comparison: Comparison): Evidence[]
 }
 
 /** Whether the sentence names the employer of `job`, the noun of its title, or work done in it. */
-function refersToJob(job: EvidenceOf<'experience'>, { words, sources, language }: Comparison): boolean {
+function refersToJob(
+  job: EvidenceOf<'experience'>,
+  { words, sources, language }: Comparison,
+): boolean {
   const title = splitWords(job.title.replace(/[,(].*| I+$/, ''));
   const names = [
     title.at(language === 'other' ? 0 : -1),
@@ -93,16 +97,15 @@ function refersToJob(job: EvidenceOf<'experience'>, { words, sources, language }
 }
 
 /** Returns the start of the first job if the sentence dates a whole career, and not a later job. */
-function getCareerStart(
-  leadIn: readonly Word[],
-  comparison: Comparison,
-): string | undefined {
+function getCareerStart(leadIn: readonly Word[], comparison: Comparison): string | undefined {
   const [firstJob, ...laterJobs] = comparison.candidates
-    .flatMap(({ item, isHeading }) => (isHeading && item?.kind === 'experience' && item.startDate ? item : []))
+    .flatMap(({ item, isHeading }) =>
+      isHeading && item?.kind === 'experience' && item.startDate ? item : [],
+    )
     .sort((a, b) => (a.startDate ?? '').localeCompare(b.startDate ?? ''));
   const isWholeCareer =
     leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key)) ||
-    (/^(?:since|seit|depuis|desde)$/.test(leadIn.at(-1)?.key ?? '') &&
+    (SINCE.test(leadIn.at(-1)?.key ?? '') &&
       !leadIn.some(({ key }) => DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key)) &&
       !laterJobs.some((job) => refersToJob(job, comparison)));
   return isWholeCareer ? firstJob?.startDate : undefined;
@@ -137,7 +140,9 @@ export const checkDates: Check = (comparison) =>
         return true;
       const months = [
         ...records.flatMap((item) => getRecordDates(item, leadIn)),
-        records.some(({ kind }) => kind === 'course') ? undefined : getCareerStart(leadIn, comparison),
+        records.some(({ kind }) => kind === 'course')
+          ? undefined
+          : getCareerStart(leadIn, comparison),
       ];
       return (
         !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)

@@ -45,8 +45,11 @@ function statesName(source: Source, { words }: Name, comparison: Comparison): bo
 function isJobTitleEmployer(name: Name, { career, posting }: Comparison): boolean {
   const { words, precedingText, followingText } = name;
   if (!name.followsJobTitle || name.isModifier) return false;
-  if (/ (?:at(?: the)?|bei(?:m| der)?|chez) $/.test(precedingText)) return !LEVEL_SUFFIX.test(followingText);
-  const abilities = career.filter(({ item, isHeading }) => isHeading && item?.kind !== 'experience');
+  if (/ (?:at(?: the)?|bei(?:m| der)?|chez) $/.test(precedingText))
+    return !LEVEL_SUFFIX.test(followingText);
+  const abilities = career.filter(
+    ({ item, isHeading }) => isHeading && item?.kind !== 'experience',
+  );
   return (
     / (?:with|en) $/.test(precedingText) &&
     /^(?:\.?$|, \p{Ll}| (?:since|who|where|desde) )/u.test(followingText) &&
@@ -155,10 +158,18 @@ function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
   if (followsJobTitle && /(?:[|–—@]| -| beim?| en) ?$/.test(precedingText)) return true;
 
   const isUncommon = words.some((word) => isProperName(word, comparison));
-  if (comparison.language === 'de') return isUncommon && (/\bbei $/i.test(precedingText) || (precedingText.endsWith('für ') && followingText.startsWith(' tätig')));
+  if (comparison.language === 'de')
+    return (
+      isUncommon &&
+      (/\bbei $/i.test(precedingText) ||
+        (precedingText.endsWith('für ') && followingText.startsWith(' tätig')))
+    );
   const [nextWord] = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '');
   const isName = words.some((word) => word.isName && !word.isAcronym);
-  if (AFFILIATION.test(nextWord?.key ?? '') && (isName || /^(?:educated|alum)/.test(nextWord?.key ?? '')))
+  if (
+    AFFILIATION.test(nextWord?.key ?? '') &&
+    (isName || /^(?:educated|alum)/.test(nextWord?.key ?? ''))
+  )
     return true;
   const isClient = /\b(?:for|pour|para) $/.test(precedingText) && !nextWord?.isContent && isName;
   const modifiesJobTitle =
@@ -183,7 +194,17 @@ export const checkEmployers: Check = (comparison) =>
       if (isAdvertiser(name, comparison)) return isInWorkHistory(name, comparison);
       // A rewrite may spell out a client's name, as "Macmillan Cancer Support" for "Macmillan".
       const hasShortName = (source: Source): boolean =>
-        !source.isHeading && name.words.slice(0, 1).every((word) => isProperName(word, comparison) && source.words.some(({ key }) => key === word.key));
-      return isLikelyEmployer(name, comparison) && !comparison.career.some(hasName) && !comparison.sources.some(hasShortName);
+        !source.isHeading &&
+        name.words
+          .slice(0, 1)
+          .every(
+            (word) =>
+              isProperName(word, comparison) && source.words.some(({ key }) => key === word.key),
+          );
+      return (
+        isLikelyEmployer(name, comparison) &&
+        !comparison.career.some(hasName) &&
+        !comparison.sources.some(hasShortName)
+      );
     })
     .flatMap(({ words }) => createFinding(comparison, 'employer', words));

@@ -6,7 +6,13 @@ import {
   CREDENTIAL_WORD,
   DEGREE_WORD,
 } from '../vocabulary/records';
-import { INTRODUCTORY_COURSE, LEARNER, PROTECTED_TITLES, TRAINED, UNFINISHED_STUDY } from '../vocabulary/records';
+import {
+  INTRODUCTORY_COURSE,
+  LEARNER,
+  PROTECTED_TITLES,
+  TRAINED,
+  UNFINISHED_STUDY,
+} from '../vocabulary/records';
 import { findRuns, isCapitalised, splitClauses, type Word } from '../words';
 import { getAwardClass, hasAward } from './awards';
 import { createFinding, isNew } from './check';
@@ -41,7 +47,8 @@ function findSubjects(cue: ComparedWord, comparison: Comparison): ComparedWord[]
   const before = run.filter(({ start }) => start < cue.start && comparison.language !== 'other');
   // "Level 3 qualified" and "apprenticeship-trained" are complete: what follows is not their subject.
   const isComplete =
-    /\b[Ll]evel \d[ -]qualified$/.test(comparison.text.slice(0, cue.end)) || /^-\w+ed\b/.test(comparison.text.slice(cue.end));
+    /\b[Ll]evel \d[ -]qualified$/.test(comparison.text.slice(0, cue.end)) ||
+    /^-\w+ed\b/.test(comparison.text.slice(cue.end));
   const after = run.filter(({ start }) => start > cue.start && !isComplete);
   const linked =
     cue === run.at(-1) && SUBJECT_LINK.test(getLink(index)) ? runs[index + 1] : undefined;
@@ -94,7 +101,8 @@ function canSupport(source: Source, cue: ComparedWord, comparison: Comparison): 
   const hasWord = (pattern: RegExp): boolean => source.words.some(({ key }) => pattern.test(key));
   const kind = source.item?.kind;
   const usesCue = findStatedWords(comparison.words, source).includes(cue);
-  const admits = (pattern: RegExp): boolean => comparison.words.some(({ key }) => pattern.test(key));
+  const admits = (pattern: RegExp): boolean =>
+    comparison.words.some(({ key }) => pattern.test(key));
   if (kind === 'course' && hasWord(UNFINISHED_STUDY) && !admits(UNFINISHED_STUDY)) return false;
   if (usesCue || (kind !== 'education' && kind !== 'course')) return usesCue;
   if (cue.key === 'degree')
@@ -175,7 +183,9 @@ function isUnrecordedCredential(word: ComparedWord, comparison: Comparison): boo
   if (!word.isName) return false;
   const isRequired = posting.requirements.some(({ words }) =>
     (words.length > MAX_CREDENTIAL_WORD_COUNT ? splitClauses(words) : [words]).some(
-      (clause) => clause.some(({ key }) => key === word.key) && clause.some(({ key }) => CREDENTIAL_WORD.test(key)),
+      (clause) =>
+        clause.some(({ key }) => key === word.key) &&
+        clause.some(({ key }) => CREDENTIAL_WORD.test(key)),
     ),
   );
   const isHeldAlone =
@@ -198,7 +208,8 @@ export const checkQualifications: Check = (comparison) => {
 
   const claims = comparison.words.map((word) => {
     if (isUnrecordedCredential(word, comparison)) return [word];
-    const isClaim = getAwardClass(word, comparison) ?? (isCue(word) && !belongsToLearners(word, comparison));
+    const isClaim =
+      getAwardClass(word, comparison) ?? (isCue(word) && !belongsToLearners(word, comparison));
     return isClaim && !hasOtherSense(word) ? findUnsupportedClaim(word, comparison) : [];
   });
   return claims.flatMap((words) => createFinding(comparison, 'qualification', words));

@@ -67,22 +67,31 @@ function countQualifiers(words: readonly Word[]): number {
 
 /** Finds the verb that replaces a source's "helped with". */
 function findLostQualifiers({ words, sources, language }: Comparison): ComparedWord[] {
-  return sources
-    .filter(({ isHeading }) => !isHeading)
-    .flatMap((source) => splitClauses(source.words))
-    // In "nurse working with children", the job title is not work that is shared.
-    .map((clause) => clause.slice(Math.max(clause.findIndex(({ key }) => key === 'working'), 0)))
-    .filter((clause) => countQualifiers(clause) > countQualifiers(words))
-    .flatMap((clause) => {
-      const sharedWork = findStatedWords(words, { words: clause });
-      const [first] = sharedWork;
-      if (!first || sharedWork.length < 2 || sharedWork.every(({ isName }) => isName)) return [];
-      // The verb precedes its object, except in German, where it may also end the clause.
-      const verbs = words.filter(
-        (word) => isUnstated(word) && (language === 'de' || word.start < first.start),
-      );
-      return verbs.length > 0 ? verbs.slice(-3) : [first];
-    });
+  return (
+    sources
+      .filter(({ isHeading }) => !isHeading)
+      .flatMap((source) => splitClauses(source.words))
+      // In "nurse working with children", the job title is not work that is shared.
+      .map((clause) =>
+        clause.slice(
+          Math.max(
+            clause.findIndex(({ key }) => key === 'working'),
+            0,
+          ),
+        ),
+      )
+      .filter((clause) => countQualifiers(clause) > countQualifiers(words))
+      .flatMap((clause) => {
+        const sharedWork = findStatedWords(words, { words: clause });
+        const [first] = sharedWork;
+        if (!first || sharedWork.length < 2 || sharedWork.every(({ isName }) => isName)) return [];
+        // The verb precedes its object, except in German, where it may also end the clause.
+        const verbs = words.filter(
+          (word) => isUnstated(word) && (language === 'de' || word.start < first.start),
+        );
+        return verbs.length > 0 ? verbs.slice(-3) : [first];
+      })
+  );
 }
 
 /** Finds a job title that opens the sentence without its "Assistant" or "Junior". */

@@ -56,13 +56,17 @@ export function findNames(comparison: Comparison): Name[] {
 
   const isEmployerPossessive = (word: ComparedWord): boolean =>
     /['’]s$/.test(word.text) &&
-    career.some(({ item }) => item?.kind === 'experience' && item.employer.split(/,? /).includes(word.text.slice(0, -2)));
+    career.some(
+      ({ item }) =>
+        item?.kind === 'experience' && item.employer.split(/,? /).includes(word.text.slice(0, -2)),
+    );
 
-  // German capitalises the noun after a name too, so a legal form has to end the run.
+  // German capitalises the noun after a name too, so a legal form or a possessive ends the run.
   const runs = findRuns(words, isNameWord).flatMap((run) =>
     groupConsecutiveItems(
       run,
-      (_, previous) => isEmployerPossessive(previous) || (previous !== run[0] && LEGAL_FORM.test(previous.key)),
+      (_, previous) =>
+        isEmployerPossessive(previous) || (previous !== run[0] && LEGAL_FORM.test(previous.key)),
     ),
   );
   return runs.map((run) => {
@@ -75,9 +79,9 @@ export function findNames(comparison: Comparison): Name[] {
       precedingText: text.slice(0, start),
       followingText: text.slice(end),
       followsJobTitle: isTitleWord(leadIn.findLast(({ isContent }) => isContent)),
-      precedesJobTitle: isTitleWord(nextWord) && !toolNames.some((tool) => text.startsWith(tool, end + 1)),
+      precedesJobTitle:
+        isTitleWord(nextWord) && !toolNames.some((tool) => text.startsWith(tool, end + 1)),
       isModifier: nextWord?.isContent === true && /^[ -]$/.test(nextWord.separator),
     };
   });
 }
-

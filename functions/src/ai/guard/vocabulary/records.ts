@@ -116,7 +116,9 @@ export const CREDENTIAL_WORD = createWordPattern(`
   certificad[oa]s? certificacion* colegiad[oa] acreditad[oa] carnet? curso cursos`);
 
 /** Before the writer's own job title, these words need only some qualification. */
-export const TRAINED = createWordPattern(`qualified licensed registered examiniert* gelernte* ausgebildete*`);
+export const TRAINED = createWordPattern(
+  `qualified licensed registered examiniert* gelernte* ausgebildete*`,
+);
 
 /** A claim with one of these words needs a record with a word of the same group. */
 export const PROTECTED_TITLES = [
