@@ -4,7 +4,6 @@ import { splitField } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import { joinSplitPeriods } from './entryLines';
 import type { Period } from './periods';
-import { splitClauses, trimMarks } from './pieces';
 import { parseStudyLine, type Fact, type Slot } from './studyFacts';
 import { namesSchool } from './vocabulary';
 
@@ -18,8 +17,10 @@ interface Study {
   period?: Period;
 }
 
-const MAIN_SLOTS = ['institution', 'qualification'] as const;
-const SLOTS: Slot[] = [...MAIN_SLOTS, 'field', 'grade'];
+const SLOTS: Slot[] = ['institution', 'qualification', 'field', 'grade'];
+const MAX_CANDIDATE_COUNT = 4;
+const FACULTY = /\b(?:college|school|faculty|department) of\b/i;
+const ACRONYM = /^\p{Lu}{3}/u;
 
 function findFact(study: Study, slot: Fact['slot']): PlacedFact | undefined {
   return study.facts.find((fact) => fact.slot === slot);
@@ -33,8 +34,8 @@ function isName(fact: Fact): boolean {
   return isMain(fact) || fact.slot === 'name';
 }
 
-function isSetAlike(line: CvLine, other: CvLine | undefined): boolean {
-  return line.look === other?.look && line.bullet === other?.bullet;
+function isSetAlike(line: CvLine | undefined, other: CvLine | undefined): boolean {
+  return line?.look === other?.look && line?.bullet === other?.bullet;
 }
 
 /** Entries often have no dates, so one starts where a field or the first line's style recurs. */
@@ -49,36 +50,27 @@ function startsEntry(study: Study, next: Study): boolean {
   const nameCount = study.facts.filter(isName).length;
   const isStyledAsNewEntry =
     isLikeFirstLine && line.look !== undefined && study.period !== undefined;
-  const isFacultyOfUniversity = nameCount <= 1 && isFaculty(next.facts[0]) && !isStyledAsNewEntry;
-  if (repeatsField) return !isFacultyOfUniversity;
-  const followsText = study.facts.at(-1)?.slot === 'aside' && next.period !== undefined;
-  const styleRecurs = isLikeFirstLine && (followsText || !isSetAlike(line, study.lines.at(-1)));
-  return styleRecurs && nameCount > 1 && next.facts.some(isName);
+  const isFacultyOfUniversity = nameCount <= 1 && FACULTY.test(next.facts[0]?.text ?? '');
+  if (repeatsField) return isStyledAsNewEntry || !isFacultyOfUniversity;
+  const styleRecurs = isLikeFirstLine && !isSetAlike(line, study.lines.at(-1));
+  return styleRecurs && nameCount > (study.period ? 0 : 1) && next.facts.some(isName);
 }
 
-function isFaculty(fact: Fact | undefined): boolean {
-  return /\b(?:college|school|faculty|department) of\b/i.test(fact?.text ?? '');
-}
-
-/** Returns the last line of `study` if it holds a spare name, which then heads the next entry. */
-function takeSpareName(study: Study): Study {
-  const line = study.lines.at(-1);
-  const lastFacts = study.facts.filter((fact) => fact.line === line);
-  const isSpare = study.facts.filter(isName).length > 2 && lastFacts[0]?.slot === 'name';
-  if (!line || !isSpare || !isSetAlike(line, study.lines[0]) || /\d{4}/.test(line.text))
-    return { facts: [], lines: [] };
-  return { facts: study.facts.splice(-lastFacts.length), lines: study.lines.splice(-1) };
+/** Returns the index of the first line of `study` that belongs to the entry that `next` starts. */
+function findSplitIndex({ lines }: Study, next: Study): number {
+  const dateIndex = lines.findIndex(({ text }) => /\d{4}/.test(text));
+  // A date has as many header lines above it as the previous date.
+  const index = Math.max(dateIndex + 1, lines.length - dateIndex);
+  const repeatsLayout = !next.facts.some(isName) || isSetAlike(lines[index], lines[0]);
+  return next.period && repeatsLayout ? index : lines.length;
 }
 
 /** A bullet such as "College Algebra" is a detail, unless the entries themselves are bulleted. */
 function isDetail(study: Study, next: Study): boolean {
   const [line] = next.lines;
-  if (!line?.bullet || study.lines[0]?.bullet || !next.facts.some(isName)) return false;
-  if (
-    next.period &&
-    (!study.period || (next.period.isRange && next.facts.slice(0, 1).some(isMain)))
-  )
-    return false;
+  const header = study.facts.find(isName)?.line;
+  if (!line?.bullet || !header || header.bullet || !next.facts.some(isName)) return false;
+  if (next.period && !study.period) return false;
   const isListedQualification =
     next.facts[0]?.slot === 'qualification' && findFact(study, 'qualification')?.line.bullet;
   return (
@@ -98,12 +90,10 @@ function groupStudies(lines: readonly CvLine[]): Study[] {
       study.facts.push({ slot: 'aside', text: getLineText(line), line });
       study.lines.push(line);
     } else if (startsEntry(study, next)) {
-      const spare = takeSpareName(study);
-      studies.push({
-        facts: [...spare.facts, ...next.facts],
-        lines: [...spare.lines, line],
-        period,
-      });
+      const movedLines = study.lines.splice(findSplitIndex(study, next));
+      const movedFacts = study.facts.filter((fact) => movedLines.includes(fact.line));
+      study.facts = study.facts.filter((fact) => !movedFacts.includes(fact));
+      studies.push({ facts: [...movedFacts, ...next.facts], lines: [...movedLines, line], period });
     } else {
       study.facts.push(...next.facts);
       study.lines.push(line);
@@ -113,50 +103,44 @@ function groupStudies(lines: readonly CvLine[]): Study[] {
   return studies;
 }
 
-/** Returns the order of the two main slots in an entry whose words show both. */
-function findSlotOrder(studies: readonly Study[]): readonly Slot[] {
-  const [firstSlot] = studies.flatMap(({ facts }) => {
-    const [first, second] = facts.filter(isName);
-    if (!first || !second || first.slot === second.slot) return [];
-    return first.slot === 'qualification' || second.slot === 'institution' ? 1 : 0;
-  });
-  return firstSlot ? [...MAIN_SLOTS].reverse() : MAIN_SLOTS;
+/** Returns two keys for `fact` as a `slot`: its style and column, and its index among the names. */
+function getLayoutKeys(study: Study, fact: PlacedFact, slot = fact.slot): string[] {
+  const names = study.facts.filter(isName);
+  const column = names.filter(({ line }) => line === fact.line).indexOf(fact);
+  return [`${slot},${fact.line.look},${column}`, `${slot},${names.indexOf(fact)}`];
 }
 
-/** Beside a bare "PhD", what follows the institution's name is the field. */
-function splitFieldAfterName(institution: string, qualification: string): [string, string?] {
-  const last = splitClauses(institution).at(-1);
-  if (
-    !last?.start ||
-    namesSchool(last.text) ||
-    /\s/.test(qualification) ||
-    institution.endsWith(')')
-  )
-    return [institution];
-  if (!qualification && !/[-–—] $/.test(institution.slice(0, last.start))) return [institution];
-  return [trimMarks(institution.slice(0, last.start)), last.text];
-}
-
-/** Gives the unidentified names of `study` its empty slots. Returns true if that was a guess. */
-function assignNames(study: Study, slotOrder: readonly Slot[]): boolean {
-  const names = study.facts.filter(({ slot }) => slot === 'name');
-  const emptySlots = slotOrder.filter((slot) => !findFact(study, slot));
-  const isEntry = study.period !== undefined || study.facts.some(isMain) || study.lines[0]?.isBold;
-  if (!isEntry) return false;
-  names.forEach((fact, index) => {
-    fact.slot = emptySlots[index] ?? fact.slot;
+/** Fills the empty slots of `study` with its unidentified names. Returns true for a weak guess. */
+function assignNames(study: Study, knownLayouts: ReadonlySet<string>): boolean {
+  const names = study.facts.filter(({ slot }) => slot === 'name').slice(0, MAX_CANDIDATE_COUNT);
+  const hasKnownName = study.facts.some(isMain);
+  if (!study.period && !hasKnownName && !(names.length > 1 && study.lines[0]?.isBold)) return false;
+  const scores = names.map((name) => {
+    // A matching style outweighs a matching index.
+    const scoreAs = (slot: Slot): number => {
+      const [style, index] = getLayoutKeys(study, name, slot).map((key) => knownLayouts.has(key));
+      return 2 * Number(style) + Number(index);
+    };
+    return scoreAs('institution') - scoreAs('qualification') + Number(ACRONYM.test(name.text));
   });
-  return emptySlots.includes('institution') && names.length > 1;
+  const maxScore = Math.max(...scores);
+  const guess = findFact(study, 'institution') ? undefined : names[scores.indexOf(maxScore)];
+  if (guess && (maxScore >= 0 || hasKnownName || names.length > 1)) guess.slot = 'institution';
+  const qualification = findFact(study, 'qualification') ?? findFact(study, 'name');
+  if (qualification) qualification.slot = 'qualification';
+  return guess !== undefined && (maxScore <= 0 || !hasKnownName);
 }
 
 function createFinding(study: Study, institution = ''): Finding {
   const qualification = findFact(study, 'qualification')?.text ?? '';
-  const [name, fieldAfterName] = splitFieldAfterName(institution, qualification);
+  const [name = '', suffix = ''] = institution.split(/ [-–—] (.+)/);
+  // Beside a bare "PhD", a dash after the institution introduces the field.
+  const endsInField = !qualification.includes(' ') && !namesSchool(suffix);
   const degree = splitField(qualification);
-  const fields = [degree.field, findFact(study, 'field')?.text, fieldAfterName];
+  const fields = [degree.field, findFact(study, 'field')?.text, endsInField && suffix];
   return {
     kind: 'education',
-    institution: name,
+    institution: endsInField ? name : institution,
     qualification: degree.qualification,
     field: [...new Set(fields)].filter(Boolean).join(', ') || undefined,
     // A lone date is when it was awarded, and says nothing of when it began.
@@ -169,13 +153,17 @@ function createFinding(study: Study, institution = ''): Finding {
 
 export function readEducation(lines: readonly CvLine[]): Partial<Career> {
   const studies = groupStudies(joinSplitPeriods(lines));
-  const slotOrder = findSlotOrder(studies);
+  const knownLayouts = new Set(
+    studies.flatMap((study) =>
+      study.facts.filter(isMain).flatMap((fact) => getLayoutKeys(study, fact)),
+    ),
+  );
   const findings: Finding[] = [];
   const unplaced: string[] = [];
   // An institution on a line of its own heads the qualifications below it.
   let sharedInstitution: PlacedFact | undefined;
   for (const study of studies) {
-    const isGuessed = assignNames(study, slotOrder);
+    const isGuessed = assignNames(study, knownLayouts);
     const usedFacts = SLOTS.map((slot) => findFact(study, slot));
     const [institution, qualification] = usedFacts;
     const isEntry = institution !== undefined || qualification !== undefined;

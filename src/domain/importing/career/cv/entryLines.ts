@@ -2,11 +2,12 @@ import { isListLabel } from '../jobText';
 import type { CvLine } from '../lines/cvLine';
 import { DURATION_UNITS } from '../words/dateWords';
 import { REDUNDANT_LABELS } from '../words/labelWords';
+import { EMPLOYMENT_TERMS } from '../words/roleWords';
 import { createAlternation } from '../words/wordTable';
 import { getFieldLabel } from './fieldLabels';
 import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
-import { countLowercaseWords, isProse, splitPieces, trimMarks } from './pieces';
-import { isPlace, splitPlace, splitUnpunctuatedPlace } from './places';
+import { countLowercaseWords, isProse, splitClauses, splitPieces, trimMarks } from './pieces';
+import { isPlace, splitPlace } from './places';
 import { isJobTitle, namesJob, namesOrganisation } from './vocabulary';
 
 /** A line of a list of jobs, degrees or projects. */
@@ -32,13 +33,14 @@ const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
 const BEFORE_ANNOTATION =
   / \(?(?=https?:\/\/|www\.|client: )| [-–—] (?=(?:(?:full|part)[- ]time|seasonal|contract)(?:\t|$))/gi;
 const LENGTH_OF_TIME = new RegExp(
-  `(?<=^|[\\t()·|] ?)(?:(?:\\d\\d?|less than a) ${createAlternation(DURATION_UNITS)}\\b[ ,]{0,2}){1,2}(?:\\)|(?=\\t|$))`,
+  `(?<=^|[\\t()·|] ?)(?:(?:\\d\\d?|less than a) ?${createAlternation(DURATION_UNITS)}\\b[ ,]{0,2}){1,2}(?:\\)|(?=\\t|$))`,
   'gi',
 );
-const TERMS =
-  /(?:^| \()(?:(?:full|part)[- ]time|permanent|contract|temporary|fixed[- ]term|seasonal|summer|(?:voll|teil)zeit|cd[id])\)?$/i;
-const EMPLOYMENT_TERM =
-  /^(?:(?:(?:full|part)[- ]?time|permanent|contract|temporary|casual|seasonal|(?:voll|teil)zeit|cd[id])(?: employment)?$|[\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\b(?! \p{L}{5}))/iu;
+const TRAILING_TERM = new RegExp(`(?:^| \\()${createAlternation(EMPLOYMENT_TERMS)}\\)?$`, 'i');
+const EMPLOYMENT_TERM = new RegExp(
+  `^(?:${createAlternation(EMPLOYMENT_TERMS)}$|[\\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\\b(?! \\p{L}{5}))`,
+  'iu',
+);
 const LONGEST_HEADER = 300;
 const MAX_EMPHASISED_LENGTH = 140;
 /** In points. */
@@ -58,6 +60,12 @@ export function isDuration(text: string): boolean {
 /** True for text such as "Part-time" or "6 months", which is neither a title nor an employer. */
 export function isEmploymentTerm(text: string): boolean {
   return EMPLOYMENT_TERM.test(text);
+}
+
+/** Removes "(Part-time)" after an employer. After a title, it is part of the title. */
+function removeTrailingTerm(piece: string): string {
+  const name = piece.replace(TRAILING_TERM, '');
+  return name === piece || namesJob(splitClauses(name).at(-1)?.text ?? '') ? piece : name;
 }
 
 function isDelimited({ before, after }: FoundPeriod): boolean {
@@ -86,9 +94,8 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
   const match = findPeriod(text, line.dateOrder);
   const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
   const pieces = splitPieces(period ? `${period.before}\t${period.after}` : text)
-    .flatMap(splitUnpunctuatedPlace)
     .map((piece) => piece.replace(IDLE_LABEL, '').replace(LEADING_AT, ''))
-    .map((piece) => (namesJob(piece) ? piece : piece.replace(TERMS, '')))
+    .map(removeTrailingTerm)
     .filter(Boolean);
   const header = { ...line, isHeader: true, period, pieces };
 

@@ -3,7 +3,7 @@ import type { RoleField } from './fieldLabels';
 import { isLikelyPlace, joinSegments, type Segment, type Separator } from './headerSegments';
 import { countLowercaseWords, isProse, trimMarks } from './pieces';
 import { PLACE_SCORES } from './places';
-import { isJobTitle, namesOrganisation, scoreTitle } from './vocabulary';
+import { isJobTitle, isLegalForm, namesOrganisation, scoreTitle } from './vocabulary';
 
 /** A run of segments that may be a job's title or employer. A higher `score` is likelier. */
 export interface FieldCandidate {
@@ -61,6 +61,8 @@ function getJoinCost(field: RoleField, run: readonly Segment[], segment: Segment
   if (!previous) return 0;
   if (segment.label || (segment.separator === 'line' && !canBeWrapped(previous, segment)))
     return Infinity;
+  const followsLegalForm = isLegalForm(previous.text.split(' ').at(-1) ?? '');
+  if (followsLegalForm && ['dash', 'comma'].includes(segment.separator)) return Infinity;
   const isTitlePrefix =
     field === 'title' && segment.separator === 'dash' && run.every((part) => part.titleScore <= 0);
   // Text that one style sets apart on a line of its own is more likely one field.
@@ -93,6 +95,10 @@ function scoreWords(field: RoleField, text: string, segments: readonly Segment[]
   if (isProse(text) && Math.abs(wordScore) <= 2 && !isEmphasised) return -Infinity;
   const lowercaseScore = SCORES.lowercaseWord * Math.min(countLowercaseWords(text), 3);
   if (field === 'title') {
+    const last = segments.at(-1);
+    // "Cook Harbour Hotel" is a title and an employer, whereas "Cook - Hotel" may be one title.
+    if (last?.separator === 'space' && last.titleScore < 0 && last.text.includes(' '))
+      return -Infinity;
     const innerScores = segments.map((segment) => segment.titleScore + SCORES.innerTitle);
     return (
       SCORES.title + Math.max(wordScore, ...innerScores) + (wordScore > 0 ? 0 : lowercaseScore)
@@ -100,7 +106,7 @@ function scoreWords(field: RoleField, text: string, segments: readonly Segment[]
   }
   if (wordScore > 0) return SCORES.employer + lowercaseScore - wordScore;
   // One word such as "Agency" is not a name by itself.
-  const isOrganisation = namesOrganisation(text) && text.includes(' ');
+  const isOrganisation = namesOrganisation(text) && /^[^ ,]+ /.test(text);
   return SCORES.employer + lowercaseScore + (isOrganisation ? SCORES.organisationWord : 0);
 }
 

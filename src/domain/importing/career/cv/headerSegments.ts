@@ -41,7 +41,7 @@ export interface Segment extends TextRange {
 const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
   [
     'at',
-    /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:m| der)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/,
+    /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:[mM]| der| DER)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/,
   ],
   ['as', /,? as (?:an? )?/],
   ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5})\. /u],

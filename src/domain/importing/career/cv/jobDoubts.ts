@@ -64,6 +64,7 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
     hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
   const isUnsure =
     margin < MIN_MARGIN ||
+    (employer.first.line.bullet && !employer.first.line.isHeader) ||
     hasRivalEmployer(entry) ||
     isOddTitle ||
     isOddEmployer ||

@@ -1,12 +1,12 @@
 import type { CvLine } from '../lines/cvLine';
 import { classifyLine, classifyLines, isAnnotation, type EntryLine } from './entryLines';
 import { isPlaceLine, type Separator } from './headerSegments';
-import type { Period } from './periods';
+import { findPeriod, type Period } from './periods';
 import { isProse, splitPieces } from './pieces';
 import { findRoleCandidates } from './roleCandidates';
 import { selectRoles } from './selectRoles';
 import type { Role } from './sharedEmployer';
-import { isJobTitle } from './vocabulary';
+import { isJobTitle, namesOrganisation } from './vocabulary';
 
 export interface JobEntry {
   role: Role;
@@ -22,14 +22,15 @@ const MAX_SENTENCE_LENGTH = 120;
 const MAX_BULLETED_TITLE_LENGTH = 40;
 const MAX_UNDATED_HEADER_LINE_COUNT = 3;
 
-/** If the section starts with a bullet, classifies each bullet just above a date as a header. */
+/** If the section starts with a bullet, classifies each bullet with or above a date as a header. */
 function classifyBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
   const [first] = lines;
   if (!first?.bullet) return lines;
+  const hasDatedBullets = findPeriod(first.text)?.isRange;
   return lines.map((line, index) => {
     const [next, later] = lines.slice(index + 1, index + 3);
     const isAboveDate = next?.isHeader && !next.bullet && (next.period ?? later?.period);
-    return line.bullet && isAboveDate
+    return line.bullet && (isAboveDate || (hasDatedBullets && findPeriod(line.text)?.isRange))
       ? { ...classifyLine({ ...line, bullet: false }), bullet: true }
       : line;
   });
@@ -40,11 +41,13 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
   return lines.map((line, index) => {
     const { text, bullet, isHeader } = line;
     const isBesideDate = lines[index - 1]?.period ?? (!bullet && lines[index + 1]?.period);
-    const maxLength = bullet ? MAX_BULLETED_TITLE_LENGTH : MAX_SENTENCE_LENGTH;
-    if (isHeader || !isBesideDate || text.length > maxLength || isAnnotation(text)) return line;
+    if (isHeader || !isBesideDate || text.length > MAX_SENTENCE_LENGTH) return line;
     const [clause = ''] = text.split(/[\t,|]| (?:[-–—]|at|for|with) /, 1);
-    const isName = !bullet && /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
-    if (isProse(clause) || !(isName || isJobTitle(clause))) return line;
+    const isName = bullet
+      ? namesOrganisation(clause.split(' ', 1).join())
+      : /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
+    const isTitle = isJobTitle(clause) && (!bullet || text.length <= MAX_BULLETED_TITLE_LENGTH);
+    if (!(isName || isTitle) || isProse(clause) || isAnnotation(text)) return line;
     return { ...line, pieces: splitPieces(text.replace(/\.$/, '')) };
   });
 }

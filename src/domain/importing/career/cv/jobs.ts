@@ -1,4 +1,5 @@
 import type { EvidenceFieldsOf, ExperienceCategory } from '@/types/evidence.types';
+import { groupConsecutiveItems } from '@/utils/arrays';
 import type { Career, Provenance } from '../career';
 import { parseJobText } from '../jobText';
 import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
@@ -10,17 +11,10 @@ import { trimMarks } from './pieces';
 type Job = EvidenceFieldsOf<'experience'> & Provenance & { bullets: string[] };
 
 /** Returns the text of each run of consecutive segments in one piece that satisfy `predicate`. */
-function collectRuns(
-  segments: readonly Segment[],
-  predicate: (segment: Segment) => boolean,
-): string[] {
-  const runs: Segment[][] = [];
-  segments.forEach((segment, index) => {
-    if (!predicate(segment)) return;
-    const run = runs.at(-1);
-    if (run && segment.start > 0 && run.at(-1) === segments[index - 1]) run.push(segment);
-    else runs.push([segment]);
-  });
+function collectRuns(segments: Segment[], predicate: (segment: Segment) => boolean): string[] {
+  const startsRun = (segment: Segment, previous: Segment): boolean =>
+    segment.start === 0 || segments.indexOf(segment) > segments.indexOf(previous) + 1;
+  const runs = groupConsecutiveItems(segments.filter(predicate), startsRun);
   return runs.map((run) => trimMarks(joinSegments(run)));
 }
 

@@ -76,7 +76,7 @@ const PERIOD = new RegExp(
     `(${DATE}|${MONTH_WITHOUT_YEAR}|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,8})` +
     `(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=\\d{4}|[mp]))` +
     `(${DATE}|p{3,16}|\\d\\d(?![\\d%a-z])|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
-    `|(${DATE})(\\s?[-–—](?=\\t|\\)|$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
+    `|(${DATE})(\\s?(?:[-–—…]|\\.{3})(?=\\t|\\)|$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
 );
 const LONGEST_DATED_LINE = 400;

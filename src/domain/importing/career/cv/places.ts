@@ -1,7 +1,7 @@
 import { fold } from '@/utils/text';
 import { CITIES, REGIONS, STATE_CODES } from '../words/placeNames';
 import { splitClauses, trimMarks } from './pieces';
-import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
+import { isDepartment, isIncompleteName, namesJob, namesOrganisation } from './vocabulary';
 
 interface Placed {
   /** Empty when the text is only a place. */
@@ -17,6 +17,8 @@ const STREET_ADDRESS =
 /** The last word of a text, with any prefix or suffix that is common in the names of towns. */
 const TOWN_AT_END =
   /(?:\b(?:San|Santa|Los|Las|La|El|Fort|Ft|St|Saint|Mt|Mount|Lake|Port|New|North|South|East|West|Grand)\.? )?\p{Lu}[\p{L}'’-]{1,20}(?: (?:City|Beach|Park|Falls|Springs?|Ridge|Heights|Hills?|Grove|Creek|Valley|Rapids|Lake|Bay|Island|Point|Harbor))?$/u;
+/** In French and Spanish, "IA" is artificial intelligence. Iowa's code follows a comma. */
+const AI_AT_END = /[^,] IA$/;
 
 /** How strongly a segment of a header reads as a place. */
 export const PLACE_SCORES = { certain: 6, beforeRegion: 4, likely: 2, possible: 0.75, none: 0 };
@@ -66,7 +68,7 @@ export function splitPlace(text: string): Placed {
     const city = findTrailingCity(before.text);
     // In "Analyst, Contoso, UK" the word before the country is no town.
     const followsEmployer = clauses.slice(0, first - 1).some((clause) => !namesJob(clause.text));
-    if (city && !/\b(of|at)$/.test(before.text.slice(0, -city.length).trim()))
+    if (city && !isIncompleteName(before.text.slice(0, -city.length)))
       start = before.start + before.text.length - city.length;
     else if (couldBeTown(before.text) && (followsEmployer || isState(getClauseText(first))))
       start = before.start;
@@ -87,26 +89,19 @@ export function isPlace(text: string): boolean {
   return splitPlace(text).name === '';
 }
 
-/** Splits "Contoso Labs Bangalore IN" before the city, where a region follows without a comma. */
-export function splitUnpunctuatedPlace(text: string): string[] {
-  const [, head = '', region = ''] = /^([^,]+) (\p{L}+)$/u.exec(text) ?? [];
-  const city = isRegion(region) ? findTrailingCity(head) : undefined;
-  return city ? [trimMarks(head.slice(0, -city.length)), `${city}, ${region}`] : [text];
-}
-
 /** Returns the offset of a town that ends `text`, given the clause after it, or 0 if there is none. */
 export function findTownOffset(text: string, nextClause: string): number {
-  const [, beforeCode = '', code = ''] = /^(.+) ([A-Z]{2,3})$/.exec(text) ?? [];
-  const [name, region] = isState(code) ? [beforeCode, code] : [text, nextClause];
+  const [, head = '', lastWord = ''] = /^(.+) (\p{L}+)$/u.exec(text) ?? [];
+  const [name, region] = isRegion(lastWord) ? [head, lastWord] : [text, nextClause];
   if (isRegion(name)) return 0;
   if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
   // Without a comma, the code of an unknown town's state may be part of a name: "Alder Finch MD".
   const town =
     findTrailingCity(name) ??
-    (isState(region) && !isState(code) ? TOWN_AT_END.exec(name)?.[0] : undefined);
+    (isState(region) && !isRegion(lastWord) ? TOWN_AT_END.exec(name)?.[0] : undefined);
   if (!town || !couldBeTown(town)) return 0;
-  const offset = name.length - town.length;
-  return /(?:\b(?:of|at|and)|&) $|\S$/i.test(name.slice(0, offset)) ? 0 : offset;
+  const beforeTown = name.slice(0, -town.length);
+  return beforeTown.endsWith(' ') && !isIncompleteName(beforeTown) ? beforeTown.length : 0;
 }
 
 /** True for "Otley NY" and "Otley, UK". */
@@ -130,6 +125,7 @@ function isRegionWithCountry(text: string): boolean {
 /** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
 export function scorePlace(text: string, before: string, after: string): number {
   const name = trimMarks(text);
+  if (AI_AT_END.test(before + name)) return PLACE_SCORES.none;
   if (isPlace(name) || STREET_ADDRESS.test(name) || (before && TOWN_WITH_POSTCODE.test(name)))
     return PLACE_SCORES.certain;
   if (isTownWithRegion(name))

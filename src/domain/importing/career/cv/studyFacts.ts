@@ -26,21 +26,20 @@ const BEFORE_INSTITUTION =
 /** These words start a name, whereas "College" and "School" often end one. */
 const INSTITUTION_START =
   / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |\S+(?:schule|gymnasium)\b|Lycée |[ÉE]cole |Instituto )/g;
-const SCHOOL_LEVEL = /\b(?:high(?:er)?|senior|junior|secondary|primary|middle) /gi;
+const SCHOOL_LEVEL = /^(?:(?:high(?:er)?|senior|junior|secondary|primary|middle) )*\p{L}+$/iu;
+const ACRONYM = /^\p{Lu}{3,8}$/u;
 const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
 const MAX_LINE_LENGTH = 250;
+
+function namesInstitution(text: string): boolean {
+  return namesSchool(text) || text.split(' ').slice(1).some(isLegalForm);
+}
 
 function findSlot(text: string): Fact['slot'] {
   const words = text.split(' ');
   const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
   // "High School" alone is a level of education as often as it is a place.
-  if (
-    namesSchool(text) &&
-    !text.replace(SCHOOL_LEVEL, '').includes(' ') &&
-    /^[\p{L} ]+$/u.test(text) &&
-    !isAcronym(text)
-  )
-    return 'name';
+  if (SCHOOL_LEVEL.test(text) && !ACRONYM.test(text) && namesSchool(text)) return 'name';
   const isSchoolName =
     namesSchool(firstWord) || (namesSchool(lastWord) && !namesQualification(firstWord));
   const isQualification =
@@ -49,19 +48,8 @@ function findSlot(text: string): Fact['slot'] {
       namesQualification(text) &&
       [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
   if (isQualification && !namesSchool(lastWord)) return 'qualification';
-  if (namesSchool(text) || (words.length > 1 && words.slice(1).some(isLegalForm)))
-    return 'institution';
+  if (namesInstitution(text) && (isSchoolName || !isProse(text))) return 'institution';
   return namesGrade(text) ? 'grade' : 'name';
-}
-
-function isInstitution(text: string): boolean {
-  return (
-    findSlot(text) !== 'qualification' && (namesSchool(text) || findSlot(text) === 'institution')
-  );
-}
-
-function isAcronym(text: string): boolean {
-  return /^\p{Lu}{3,6}$/u.test(text);
 }
 
 /** Splits before an institution that follows its qualification without punctuation. */
@@ -86,23 +74,25 @@ function splitBeforeInstitution(
       ([before, after]) =>
         namesQualification(before) &&
         !namesSchool(before) &&
-        isInstitution(splitClauses(after)[0]?.text ?? ''),
+        namesInstitution(splitClauses(after)[0]?.text ?? ''),
     )
   );
 }
 
 /** Cuts "BSc, Physics, University of York, 2:1" where it turns from one fact to another. */
-function splitFacts(piece: string): Fact[] {
+function splitFacts(piece: string, firstSlot?: Slot): Fact[] {
   const whole = namesQualification(piece) && !piece.includes(' ') ? piece : splitPlace(piece).name;
   const starts: { slot: Fact['slot']; start: number }[] = [];
   for (const { text, start } of splitClauses(whole)) {
     const last = starts.at(-1);
-    const found = findSlot(text);
-    const isAddress = last?.slot === 'institution' && found === 'name' && /\d{4}/.test(text);
+    const found = firstSlot && !last ? firstSlot : findSlot(text);
+    const isInnerPlace = /\d{4}/.test(text) || (!whole.endsWith(text) && isPlace(text));
+    const isAddress = last?.slot === 'institution' && found === 'name' && isInnerPlace;
     const isLabel = last && found === 'name' && whole.charAt(start + text.length) === ':';
     const slot = isAddress || isLabel ? 'aside' : found;
     const isBracketed = whole.charAt(start - 1) === '(' && slot !== 'grade' && !isLabel;
-    const isShortName = last?.slot === 'qualification' && isAcronym(text) && /\p{Ll}/u.test(whole);
+    const isShortName =
+      last?.slot === 'qualification' && ACRONYM.test(text) && /\p{Ll}/u.test(whole);
     const isNewFact = slot !== last?.slot && !isBracketed && (slot !== 'name' || isShortName);
     if (!last || isNewFact) starts.push({ slot, start });
     // The brackets spell out an abbreviation.
@@ -120,6 +110,7 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
   const label = colonLabel ?? fontLabel ?? '';
   const value = trimMarks(piece.slice(label.length));
   const [slot] = LABELS.find(([, matches]) => matches(label)) ?? [];
+  if (slot === 'qualification' && colonLabel) return splitFacts(value, slot);
   if (slot && (colonLabel ?? slot === 'field')) return value ? [{ slot, text: value }] : [];
   if (value && namesGrade(label))
     return [{ slot: 'grade', text: /gpa/i.test(label) ? piece : value }];
@@ -148,10 +139,7 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
     (part) => {
       const [qualification, institution] = splitBeforeInstitution(part, leads) ?? [];
       if (!qualification || !institution) return splitFacts(part);
-      const facts = splitFacts(qualification).map((fact, index): Fact =>
-        index === 0 ? { ...fact, slot: 'qualification' } : fact,
-      );
-      return [...facts, ...splitFacts(institution)];
+      return [...splitFacts(qualification, 'qualification'), ...splitFacts(institution)];
     },
   );
 }
@@ -168,7 +156,7 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
     return { facts: [{ slot: 'aside', text: pieces.join(', ') }] };
   const facts = pieces
     // Keeps the full stop of a short abbreviation, such as "B.Sc."
-    .map((piece) => piece.replace(/(?<=\p{Ll}{3})\.$/u, ''))
+    .map((piece) => piece.replace(/(?<=\p{Ll}{3}|\))\.$/u, ''))
     .filter((piece) => !isDateWord(piece))
     .flatMap((piece) => parsePiece(piece, line.leads ?? []));
   const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;

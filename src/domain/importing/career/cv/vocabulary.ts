@@ -8,13 +8,15 @@ import {
   TITLE_WORDS,
 } from '../words/roleWords';
 import { SCHOOL_WORDS } from '../words/studyWords';
-import { createAlternation, createWordSet, splitWords } from '../words/wordTable';
+import { createAlternation, createMatcher, createWordSet, splitWords } from '../words/wordTable';
 
 const TITLE = new RegExp(`^${createAlternation(TITLE_WORDS)}$`);
 /** Outside English, a title often starts with its noun: "Desarrollador web". */
 const LEADING_TITLE = new RegExp(`^${createAlternation({ ...TITLE_WORDS, en: 'intern' })}$`);
 const ORGANISATION = new RegExp(`^${createAlternation(ORGANISATION_WORDS)}$`);
 const SCHOOL = new RegExp(`\\b${createAlternation(SCHOOL_WORDS)}\\b`);
+/** Outside English, a school's name often ends in its town: "Hochschule Kiel". */
+const precedesTown = createMatcher({ ...SCHOOL_WORDS, en: 'universit(?:at|e)' });
 const RANKS = createWordSet(RANK_WORDS);
 const LEGAL_FORM_SET = createWordSet(LEGAL_FORMS);
 const DEPARTMENTS = createWordSet(DEPARTMENT_WORDS);
@@ -32,6 +34,12 @@ export function namesOrganisation(text: string): boolean {
   return splitWords(text.replace(/\bco-/gi, '')).some(isTelling) || namesSchool(text);
 }
 
+/** True if a town after `text` completes a name, as after "Mairie de" or "Hochschule". */
+export function isIncompleteName(text: string): boolean {
+  const lastWord = text.trim().split(' ').at(-1) ?? '';
+  return lastWord === '&' || isFunctionWord(lastWord) || precedesTown(lastWord);
+}
+
 export function isLegalForm(text: string): boolean {
   const words = splitWords(text);
   const isStateCode = /^(CO|NV|AB|SA)$/.test(text);
@@ -45,7 +53,7 @@ export function isDepartment(text: string): boolean {
 /** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */
 export function scoreTitle(text: string): number {
   // The last word before a preposition or a bracket decides: "Bank Manager", but "Head Start Trust".
-  const [mainPhrase = ''] = text.split(/ (?:of|for|in|[-–—]) |[,(]/i, 1);
+  const [mainPhrase = ''] = text.split(/ (?:of|for|in|de[ls]?|du|[-–—]) | d['’]|[,(]/i, 1);
   const lastNoun = splitWords(mainPhrase).at(-1) ?? '';
   const words = splitWords(text);
   const [firstWord = '', secondWord = ''] = words;

@@ -169,7 +169,7 @@ export const HEADING_QUALIFIERS = {
     interpersonal practical higher info social record spoken`,
   de: `und meine beruf(?:lich)? arbeit praktisch schul(?:isch)? hochschul akademisch personlich sozial
     technisch fach(?:lich)? besonder sonstig weiter zusatz(?:lich)? fremd kurz stamm privat edv weg gang`,
-  fr: `et de d mes mon moi profession+el(?:le)? personnel(?:le)? academique technique informatique
+  fr: `et de d mes mon moi profess?ion+el(?:le)? personnel(?:le)? academique technique informatique
     principal centre complementaire autre programmation scolaire universitaire vie cles`,
   es: `y mi laboral profesional academic[ao] tecnic[ao] informatic[ao] blanda destacado adicional
     otr[ao] programacion`,

@@ -37,7 +37,7 @@ export const TITLE_WORDS = {
     translator treasurer trustee tutor typist umpire underwriter usher valet veterinarian
     videographer visitor volunteer vp waiter waitress waitstaff warden warehouseman washer webmaster
     welder worker writer \\w+(?:ologist|therapist|strator|ician|ographer)`,
-  de: `\\w*(?:arbeiter|assistent|berater|betreuer|designer|elektriker|entwickler|erzieher|fahrer|fuhrer|helfer|informatiker|ingenieur|kassierer|kellner|lagerist|lehrer|leiter|manager|mechaniker|meister|monteur|oniker|pfleger|physiker|planer|praktikant|programmierer|redakteur|referent|sanitater|sekretar|spezialist|student|techniker|tester|trainer|tutor|verkaufer|buchhalter|dozent|gestalter|architekt|arzt|koch)(?:in)?
+  de: `\\w*(?:arbeiter|assistent|berater|betreuer|designer|elektriker|entwickler|erzieher|fahrer|forscher|fuhrer|helfer|informatiker|ingenieur|jobber|kassierer|kellner|lagerist|lehrer|leiter|manager|mechaniker|meister|monteur|oniker|pfleger|physiker|planer|praktikant|programmierer|redakteur|referent|sanitater|sekretar|spezialist|student|techniker|tester|trainer|tutor|verkaufer|buchhalter|dozent|gestalter|architekt|arzt|koch)(?:in)?
     \\w*(?:kraft|kaufmann|kauffrau|fachmann|fachfrau|schwester|praktikum|angestellter?|beauftragter?|assistenz|leitung)
     aupair aushilfe auszubildender? azubi ausbildung umschulung (?:mini|neben|ferien)job werkstudententatigkeit fsj zivildienst
     (?:bachelor|master|studien|projekt)arbeit praxissemester rezeptionist(?:in)?`,
@@ -58,6 +58,13 @@ export const RANK_WORDS = {
   en: 'senior junior sr jr deputy acting interim graduate temporary ii iii',
 };
 
+export const EMPLOYMENT_TERMS = {
+  en: '(?:(?:full|part)[-_]?time|permanent|contract|temporary|casual|seasonal|summer|fixed[-_]term)(?:_employment)?',
+  de: '(?:voll|teil)zeit befristet',
+  fr: 'cd[id] int[eé]rim apprentissage saisonnier temps_(?:plein|partiel)',
+  es: 'tiempo_(?:completo|parcial) media_jornada',
+};
+
 export const LEGAL_FORMS = {
   en: 'inc incorporated ltd limited llc llp lp plc corp corporation co company pte pty pvt sdn bhd ab oy',
   de: 'gmbh ggmbh mbh ag kg ug ohg gbr ev',
@@ -76,7 +83,7 @@ export const ORGANISATION_WORDS = {
     lodge market mart ministry motors museum navy nhs nursery partners pharmacy pizza pizzeria pub
     realty resort restaurant salon schools services society solutions stores studio studios
     supermarket systems takeaway tavern technologies theater theatre township trust ventures`,
-  de: '\\w*(?:klinik|klinikum|krankenhaus|werke?|amt|verein|verband|gesellschaft|markt|stiftung|agentur|kasse|backerei|gruppe) stadt',
+  de: '\\w*(?:klinik|klinikum|krankenhaus|(?<!netz)werke?|amt|verein|verband|gesellschaft|markt|stiftung|agentur|kasse|backerei|gruppe) stadt',
   fr: 'agence banque boulangerie cabinet chu clinique compagnie entreprise fondation groupe hopital laboratoire mairie ministere pharmacie societe supermarche',
   es: 'agencia asociacion ayuntamiento banco clinica compania consultora cooperativa empresa farmacia fundacion gobierno grupo ministerio municipalidad restaurante servicios soluciones supermercados? transportes',
 };

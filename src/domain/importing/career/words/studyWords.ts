@@ -4,7 +4,7 @@ export const SCHOOL_WORDS = {
   en: `univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? coll[ae]ges? (?:high)?schools? institut(?:e|ion) academy poly?techni\\w+ conservato\\w+
     seminary campus faculty vidh?ya\\w* sixth_form secondary$ [in]?iit nit mit uc ucla?`,
   de: `\\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum institut eth tu fh th htl htwg? htbla
-    rwth dhbw ihk`,
+    \\w+universitat rwth dhbw ihk vhs`,
   fr: 'ecole lycee faculte iut iae cfa ufr cnam afpa greta centre_de_formation (?:groupe|complexe)_scolaire',
   es: 'escuela colegio instituto liceo facultad politecnic[ao] academia centro ies preparatoria',
   nl: 'hogeschool lyceum',
@@ -19,7 +19,7 @@ export const QUALIFICATION_WORDS = {
     umschulung lehre\\b magister promotion staatsexamen zertifikat`,
   fr: 'baccalaur bac\\b lis?cence brevet maitrise cycle_ing ingenieur titre_pro technicien mastere',
   es: `licenciad licenciatura grado bachiller maestria ingenieria ingenier[oa] tecnic(?:[ao]\\b|atura)
-    ciclo_formativo`,
+    ciclo_formativo especializacion`,
 };
 
 export const GRADE_WORDS = {

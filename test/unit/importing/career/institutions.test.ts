@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+import { DOUBTS } from '@/domain/importing/career/cv/doubts';
+import { readEducation } from '@/domain/importing/career/cv/education';
+import { parseSection } from './parsing';
+
+const parseEducation = (text: string) => parseSection('Education', text);
+const parseInstitutions = (text: string) => parseEducation(text).map((entry) => entry.institution);
+const createLine = (text: string, look: string) => ({
+  text,
+  look,
+  bullet: false,
+  isBold: look === 'bold',
+});
+
+describe('an institution', () => {
+  it.each([
+    ['Hochschule Hamburg, Deutschland', 'Hochschule Hamburg'],
+    ['Université de Lyon, France', 'Université de Lyon'],
+  ])('keeps the town that completes its name in %j', (line, expected) => {
+    expect(parseInstitutions(`Master\n${line}\n2019 - 2021`)).toEqual([expected]);
+  });
+
+  it('ends at its address when a note follows', () => {
+    const text = 'MSc Statistics\nWexcombe University, Belgium (evening classes)';
+    expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
+  });
+
+  it('is split from a labelled qualification', () => {
+    expect(parseEducation('Abschluss: Master of Arts, Hochschule Lindenau')).toMatchObject([
+      { qualification: 'Master of Arts', institution: 'Hochschule Lindenau' },
+    ]);
+  });
+
+  it('does not supply its town as the field of study', () => {
+    expect(parseEducation('Abitur\nLindenau Gymnasium, Oberfelde')).toMatchObject([
+      { field: undefined },
+    ]);
+  });
+});
+
+describe('an institution without a word for a school', () => {
+  it('is the name that is styled like the other institutions', () => {
+    const { findings } = readEducation([
+      createLine('Master · Génie civil', 'bold'),
+      createLine('Valdor | 2021 - 2023', 'regular'),
+      createLine('Licence Physique', 'bold'),
+      createLine('Université Tilleul | 2018 - 2021', 'regular'),
+    ]);
+    expect(findings[0]).toMatchObject({ institution: 'Valdor' });
+  });
+
+  it('is the name that starts with an acronym', () => {
+    const text = 'Bachelor of Technology\nCivil Engineering | WXIT Wexcombe';
+    expect(parseInstitutions(text)).toEqual(['WXIT Wexcombe']);
+  });
+
+  it('is questioned if its entry has no known qualification either', () => {
+    expect(parseEducation('Pottery Basics\t2021')).toMatchObject([
+      { doubts: [DOUBTS.institution] },
+    ]);
+  });
+});
+
+describe('an education entry', () => {
+  it('has as many lines above its date as the previous entry', () => {
+    const text = 'Atelier Tilleul\n2021\nÉcole Valdor\n2022\nLabo Brindal\n2023';
+    expect(parseInstitutions(text)).toEqual(['Atelier Tilleul', 'École Valdor', 'Labo Brindal']);
+  });
+
+  it('is not created from a dated bullet below a complete entry', () => {
+    const text = 'Wexcombe University\nBSc Physics\t2014 - 2017\n• College Choir, 2015 - 2016';
+    expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
+  });
+
+  it('is not created from a lone bold line', () => {
+    const { findings } = readEducation([
+      createLine('Wexcombe University', 'bold'),
+      createLine('BSc Physics\t2014 - 2017', 'regular'),
+      createLine('Strong Points', 'bold'),
+    ]);
+    expect(findings).toHaveLength(1);
+  });
+});
