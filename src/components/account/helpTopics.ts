@@ -17,7 +17,7 @@ export const HELP_TOPICS: HelpTopic[] = [
       {
         question: 'Can I bring in what I already have?',
         answer:
-          'Yes. The Evidence tab imports a Word or PDF CV, pasted text, a JSON Resume file or LinkedIn’s data export. The Applications tab imports a CSV or Excel spreadsheet. Check the preview, because a file can be misread. Importing again shows what has changed.',
+          'Yes. The Evidence tab imports a Word or PDF CV, pasted text, a JSON Resume file or LinkedIn’s data export. The Applications tab imports a CSV or Excel spreadsheet. A file can be misread, so check the whole preview, especially your name and each job. Importing again shows what has changed.',
       },
       {
         question: 'Where do certificates, languages and projects go?',
@@ -110,7 +110,7 @@ export const HELP_TOPICS: HelpTopic[] = [
       {
         question: 'Can the AI make things up?',
         answer:
-          'It can. Meritfolio compares each line with your evidence. It leaves out a line that adds an employer, date or qualification, warns of new numbers, skills and bigger claims, and underlines other new words. The check can miss things, so compare every suggestion with your real experience.',
+          'It can. Meritfolio compares each line with your evidence. It leaves out most lines that add an employer, date or qualification, warns of new numbers, skills and bigger claims, and underlines other new words. Some untrue lines still get through, so compare every line with your real experience.',
       },
       {
         question: 'What counts as an AI run?',
