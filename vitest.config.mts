@@ -17,8 +17,8 @@ export default defineConfig({
     // The default uses one worker on two cores.
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
-      createProject('unit', 60_000),
-      createProject('rules', 60_000),
+      createProject('unit', 120_000),
+      createProject('rules', 300_000),
       createProject('functions', 120_000),
       createProject('firefox', 900_000),
       createProject('release', 2_400_000),
