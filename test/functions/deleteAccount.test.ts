@@ -1,5 +1,5 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { deleteDoc, doc, setDoc } from 'firebase/firestore/lite';
+import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createMember, PASSWORD } from '../../dev/seed/admin';
@@ -9,7 +9,6 @@ import { handleDeleteAccount } from '../../functions/src/account/handleDeleteAcc
 import { createRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { getStoredFields } from '../../src/domain/records/storedFormat';
-import { addSyncFields } from '../rules/database';
 import { adminServices, connectClient, createEmail } from './emulatorClients';
 
 const { db, auth } = adminServices;
@@ -118,7 +117,12 @@ describe('while a deletion is pending', () => {
     const { userId, client } = await createUser();
     const skill = getStoredFields(createRecord('sql', { kind: 'skill', name: 'SQL' }));
     const saveSkill = (id: string) =>
-      setDoc(doc(client.db, `accounts/${userId}/evidence/${id}`), addSyncFields(skill));
+      setDoc(doc(client.db, `accounts/${userId}/evidence/${id}`), {
+        ...skill,
+        schemaVersion: 2,
+        revision: 1,
+        syncedAt: serverTimestamp(),
+      });
     await saveSkill('before');
     failOnce('recursiveDelete');
     await handleDeleteAccount(adminServices, createToken(userId)).catch(() => undefined);
