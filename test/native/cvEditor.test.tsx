@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { collections } from '../../src/domain/records/collections';
-import { ORIGINAL, readyToTailor, buildTailoredCvSeed } from '../fixtures/tailoring';
+import { buildTailoredCvSeed, ORIGINAL, readyToTailor } from '../fixtures/tailoring';
 import { listStoredRecords } from './support/fakeDatabase';
 import { setKeyboardVisible } from './support/keyboard';
-import { openApp, setAirplaneMode, advanceTime } from './support/openApp';
+import { advanceTime, openApp, setAirplaneMode } from './support/openApp';
 
 const JOB_LABEL = 'Analyst, Northwind text';
 const [FIRST_BULLET, SECOND_BULLET] = ORIGINAL.job.replaceAll('• ', '').split('\n');
@@ -24,7 +24,6 @@ function setCursor(label: string, offset: number) {
 const openEditor = () => openApp('/cvs/base', { records: readyToTailor });
 
 // The keyboard's state outlives a test, and an open keyboard hides the export bar.
-afterEach(() => setKeyboardVisible(false));
 
 test('typing saves the CV', async () => {
   await openEditor();

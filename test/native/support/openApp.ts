@@ -1,4 +1,3 @@
-import { TextInput } from 'react-native';
 import { loadMemberApp } from '@/loadMemberApp';
 import { provideBackend } from '@/services/firebase/backend';
 import { useFeedbackStore } from '@/store/feedbackStore';
@@ -10,9 +9,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 import { buildAccountChanges, type AccountOptions } from '~/dev/seed/plans';
 import { link, server, writeRecords } from './fakeDatabase';
 import { MEMBER, setSignedIn, watchSignIn } from './fakeIdentity';
+import { useKeyboardState } from './keyboard';
 
 // React Native's Jest mock of TextInput lacks this method of the real one.
 TextInput.prototype.setSelection = jest.fn();
@@ -36,6 +37,7 @@ export async function openApp(
   await signOut();
   await AsyncStorage.clear();
   useFeedbackStore.setState({}, true);
+  useKeyboardState.setState(useKeyboardState.getInitialState());
   server.clearDocuments();
   link.setFault(undefined);
   provideBackend({ logError: console.error });
