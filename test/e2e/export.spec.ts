@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { collections } from '../../src/domain/records/collections';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { readPdf } from '../support/readBack';
@@ -6,7 +7,7 @@ import { expectAccessible } from './support/access';
 import { exportDocument, getPreview } from './support/exports';
 import { expect, test, type Member } from './support/fixtures';
 import { button, dialog, field, panel, text } from './support/locators';
-import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
+import { waitUntilQueueIsEmpty } from './support/storage';
 
 const CV_TEXT =
   'Ada Reid ada@example.test Summary Careful analyst. Experience Analyst Jan 2021 - Present Contoso Cut reporting time by 40%';
@@ -89,7 +90,9 @@ test.describe('after a failed export', () => {
     await expect(text(page, 'The export failed')).toBeVisible();
   });
 
-  test('no export date or copy is stored', async ({ member }) => {
+  test('no export date or copy is stored', async ({ page, member }) => {
+    await waitUntilQueueIsEmpty(page);
+
     expect(await getLastExportedAt(member)).toBeUndefined();
     expect(await member.read(collections.sent('northwind'))).toEqual([]);
   });
@@ -154,6 +157,7 @@ test.describe('a PDF with Japanese and Arabic text', () => {
     await button(dialog(page, 'Did you save the PDF?'), 'No').click();
 
     await expect(text(page, 'The export was cancelled.')).toBeVisible();
+    await waitUntilQueueIsEmpty(page);
     expect(await getLastExportedAt(member)).toBeUndefined();
   });
 });

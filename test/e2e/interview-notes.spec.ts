@@ -7,6 +7,7 @@ import { createApplication } from '../unit/applications/builders';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, panel, text } from './support/locators';
+import { waitUntilCached } from './support/storage';
 
 const NOTES_PATH = '/applications/role/interview';
 
@@ -49,10 +50,7 @@ async function expectAllPanels(page: Page) {
 
 async function waitForOfflineCache(page: Page) {
   for (const path of new Set(records.map((record) => record.path))) {
-    await page.waitForFunction(
-      (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
-      `label:${path}`,
-    );
+    await waitUntilCached(page, path);
   }
 }
 

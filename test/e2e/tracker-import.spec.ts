@@ -4,6 +4,7 @@ import { expectAccessible } from './support/access';
 import { chooseFiles } from './support/files';
 import { expect, test, type Member } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, text } from './support/locators';
+import { waitUntilQueueIsEmpty } from './support/storage';
 import { getCard, getChoice } from './support/tracker';
 
 const HEADER = 'Company,Role,Status,Date applied';
@@ -32,10 +33,10 @@ function getRow(page: Page, name: string) {
 /** Lets the first Firestore batch reach the server, and aborts every later one. */
 async function abortLaterBatches(page: Page) {
   let batchCount = 0;
-  await page.route(/Firestore\/Write/, (route) => {
-    const isBatch = route.request().postData()?.includes(encodeURIComponent('"writes":[{'));
+  await page.route(/documents:commit/, (route) => {
+    const isBatch = route.request().postData()?.includes('"schemaVersion"');
     if (isBatch) batchCount += 1;
-    return batchCount > 1 ? route.abort() : route.continue();
+    return isBatch && batchCount > 1 ? route.abort() : route.continue();
   });
 }
 
@@ -206,15 +207,17 @@ test('importing again after an interruption adds only the missing rows', async (
   page,
   member,
 }) => {
-  const rows = Array.from({ length: 70 }, (_, index) => `Firm ${index},Nurse,Applied,2026-03-24`);
+  // More than the queue takes at a time, so that a restart leaves some rows out.
+  const rows = Array.from({ length: 300 }, (_, index) => `Firm ${index},Nurse,Applied,2026-03-24`);
   await abortLaterBatches(page);
   await openPreview(page, member, [HEADER, ...rows]);
-  await button(page, 'Import 70 rows').click();
+  await button(page, 'Import 300 rows').click();
   await expect
     .poll(() => member.read(collections.applications), { timeout: 30_000 })
     .not.toEqual([]);
   await page.reload();
   await page.unrouteAll();
+  await waitUntilQueueIsEmpty(page);
   await chooseCsv(page, [HEADER, ...rows]);
   await expect(text(page, /rows are already imported/)).toBeVisible();
   await importSelectedRows(page);

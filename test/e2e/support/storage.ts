@@ -18,3 +18,9 @@ export function waitUntilCached(page: Page, collectionKey: string) {
     `:index:${collectionKey}`,
   );
 }
+
+export function waitUntilQueueIsEmpty(page: Page) {
+  return page.waitForFunction(
+    () => !Object.keys(localStorage).some((key) => key.includes(':write:')),
+  );
+}
