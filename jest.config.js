@@ -18,7 +18,8 @@ const TRANSPILED = [
 module.exports = {
   // The default uses one worker on two cores.
   maxWorkers: Math.min(availableParallelism(), 4),
-  testTimeout: 120_000,
+  // With a cold cache, a file's first test also waits for Babel to transform the whole app.
+  testTimeout: 600_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -51,6 +51,13 @@ function listSubstitutes(schema, value): [string, unknown][] {
   ];
 }
 
+/** Keeps the fields that are not under test small: the emulator retains every denied write. */
+function shortenLists(sample: object) {
+  return JSON.parse(
+    JSON.stringify(sample, (_name, value) => (Array.isArray(value) ? value.slice(0, 1) : value)),
+  );
+}
+
 /** The sample with one field changed, in every way, each with a label. */
 function listVariations(schema, sample): [string, object][] {
   return listFields(schema, sample)
@@ -59,7 +66,7 @@ function listVariations(schema, sample): [string, object][] {
       expect(sample, 'the sample needs every field of its schema').toHaveProperty(field);
       return listSubstitutes(fieldSchema, sample[field]).map(([label, value]) => [
         `${field} ${label}`,
-        { ...sample, [field]: value },
+        { ...shortenLists(sample), [field]: value },
       ]);
     });
 }
