@@ -5,13 +5,14 @@ import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 
 import {
   doc,
   initializeFirestore,
+  serverTimestamp,
   setLogLevel,
   updateDoc,
   type DocumentReference,
 } from 'firebase/firestore/lite';
 import { PASSWORD } from '../../dev/seed/admin';
 import { API_KEY, PROJECT_ID } from '../../dev/stack';
-import { expect, test as base } from './support/fixtures';
+import { test as base, expect } from './support/fixtures';
 
 // The SDK logs the whole request for every denial.
 setLogLevel('silent');
@@ -28,12 +29,16 @@ const test = base.extend<{ accountDocument: DocumentReference }>({
   },
 });
 
+function updateAccount(accountDocument: DocumentReference, fields: object) {
+  return updateDoc(accountDocument, { ...fields, revision: 2, syncedAt: serverTimestamp() });
+}
+
 test('the app’s project denies a user a change of plan', async ({ accountDocument }) => {
-  await expect(updateDoc(accountDocument, { planId: 'unlimited' })).rejects.toMatchObject({
+  await expect(updateAccount(accountDocument, { planId: 'unlimited' })).rejects.toMatchObject({
     code: 'permission-denied',
   });
 });
 
 test('the app’s project allows a user to withdraw consent', async ({ accountDocument }) => {
-  await expect(updateDoc(accountDocument, { aiConsent: false })).resolves.toBeUndefined();
+  await expect(updateAccount(accountDocument, { aiConsent: false })).resolves.toBeUndefined();
 });

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { buildDocumentRecords } from '../fixtures/documents';
 import { link, server } from './support/fakeDatabase';
 import { MEMBER } from './support/fakeIdentity';
-import { openApp, restartInAirplaneMode, setAirplaneMode, advanceTime } from './support/openApp';
+import { advanceTime, openApp, restartInAirplaneMode, setAirplaneMode } from './support/openApp';
 
 async function signIn(email: string, password: string) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
@@ -41,7 +41,9 @@ test('airplane mode raises the banner, which clears by itself', async () => {
 });
 
 test('a cold start in airplane mode shows the last data, read-only', async () => {
-  await openApp('/applications', { records: buildDocumentRecords() });
+  await openApp('/applications');
+  server.seedRecords(buildDocumentRecords());
+  await advanceTime();
   await restartInAirplaneMode('/applications');
 
   expect(screen.getByText('Northwind')).toBeOnTheScreen();
