@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { documentSettingsSchema } from './documentSettings.types';
 import { idSchema, requiredText, timestampedEntries } from './fields.types';
+import { MAX_PROSE_LINES } from './letter.types';
 import {
   createLinesSchema,
   dismissedWarningsSchema,
@@ -27,7 +28,7 @@ export const formAnswerSchema = v.object({
   ),
   lines: v.pipe(
     createLinesSchema(FORM_ANSWER_LIMITS.characters, 'An answer'),
-    limitStoredSize('An answer', (lines) => lines),
+    limitStoredSize('An answer', (lines) => lines, MAX_PROSE_LINES),
   ),
   dismissedWarnings: dismissedWarningsSchema,
   earlierNames: earlierNamesSchema,

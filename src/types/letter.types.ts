@@ -9,6 +9,8 @@ import {
 } from './line.types';
 
 export const MAX_LETTER_LENGTH = 10_000;
+/** Also the limit of a form answer, which can be sent as a letter is. */
+export const MAX_PROSE_LINES = 500;
 
 export const letterEntries = {
   /** Name and address, a line each. */
@@ -17,7 +19,7 @@ export const letterEntries = {
   /** From the greeting to the signature. */
   lines: v.pipe(
     createLinesSchema(MAX_LETTER_LENGTH, 'A letter'),
-    limitStoredSize('A letter', (lines) => lines, 500),
+    limitStoredSize('A letter', (lines) => lines, MAX_PROSE_LINES),
   ),
 };
 
