@@ -77,6 +77,8 @@ test('200 edits on two clients under seeded faults lose and duplicate nothing', 
       await client.page.clock.fastForward(RETRY_DELAY_MS);
       await expectTokensStoredOnceSaved(client, member);
     }
+    // An earlier write would start the fault, and make the editor read-only before this edit.
+    if (fault) await expect(getSaveStatus(client.page)).toHaveText('Saved');
     const faultStarted = fault && client.proxy.injectFaultOnWrite(fault);
     await appendToken(client, `edit${index}`);
     await faultStarted;
