@@ -23,7 +23,7 @@ test.describe('the CV builder', () => {
     member,
   }) => {
     await button(page, 'Build CV').click();
-    await expect(field(page, 'Analyst, Northwind text')).toHaveValue(/^Wrote SQL reports/);
+    await expect(field(page, 'Analyst, Northwind text, line 2')).toHaveValue(/^Wrote SQL reports/);
     expect(await member.read(collections.cvs)).toMatchObject([
       { name: 'Odile Marsh CV', kind: 'base', settings: { paper: 'letter' } },
     ]);
@@ -34,6 +34,7 @@ test.describe('the CV builder', () => {
     await expectAccessible(page);
     await button(page, 'Build CV').click();
     await expect(field(page, 'Analyst, Northwind text')).toHaveValue('Trained 4 new starters');
+    await expect(field(page, 'Analyst, Northwind text, line 2')).toBeHidden();
   });
 });
 
