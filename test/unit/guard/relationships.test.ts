@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { isDropped } from '@/domain/tailoring/findings';
-import { caseEvidenceSchema } from '../../../dev/try/fitCases';
-import { createGuard } from '../../../functions/src/ai/guard/createGuard';
+import { caseEvidenceSchema } from '~/dev/try/fitCases';
+import { createGuard } from '~/functions/src/ai/guard/createGuard';
 
 /** Names clients, partners and other people's qualifications beside the writer's own. */
 const evidence = v.parse(caseEvidenceSchema, {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { AiFailure } from '@/types/ai.types';
-import { isOutageLimitReached, type Attempt } from '../../../functions/src/ai/quota/ledger';
+import { isOutageLimitReached, type Attempt } from '~/functions/src/ai/quota/ledger';
 
 function createFailedAttempts(count: number, failure: AiFailure): Attempt[] {
   return Array.from({ length: count }, (_, index) => ({
