@@ -142,7 +142,7 @@ describe('the quota', () => {
   });
 
   it('refuses runs for 15 minutes after 5 outages', async () => {
-    const user = await aiUser();
+    const user = await createAiUser();
     const { model } = await startModelServer((response) => response.writeHead(500).end());
     for (const runId of runIds(5)) await user.tailor(runId, { model });
     await expect(user.tailor('next')).rejects.toMatchObject({

@@ -91,7 +91,16 @@ describe('a tailoring run', () => {
       }),
     });
     expect(await user.suggestions('run')).toMatchObject([
-      { edits: [{ findings: [{ kind: 'claim', text: 'builds reports in Tableau' }] }] },
+      {
+        edits: [
+          {
+            findings: [
+              { kind: 'word', text: 'builds reports' },
+              { kind: 'skill', text: 'Tableau' },
+            ],
+          },
+        ],
+      },
     ]);
   });
 
