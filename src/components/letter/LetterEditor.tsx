@@ -3,11 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { useLetterEditor } from '../../hooks/letter/useLetterEditor';
 import type { WritingContext } from '../../hooks/letter/useWritingContext';
 import type { Letter } from '../../types/letter.types';
-import { DocumentEditorScreen } from '../autosave/DocumentEditorScreen';
-import { DocumentDesigner } from '../documents/DocumentDesigner';
-import { Panes } from '../layout/Panes';
-import { LetterEvidence } from './LetterEvidence';
 import { LetterInputs } from './LetterInputs';
+import { ProseEditorScreen } from './ProseEditorScreen';
 
 interface Props {
   context: WritingContext;
@@ -18,54 +15,24 @@ interface Props {
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 export function LetterEditor({ context, letter }: Props): ReactElement {
-  const { application, career, rows } = context;
+  const { application } = context;
   const editor = useLetterEditor(context, letter);
-  const { autosave, snapshot, check, insertSource } = editor;
-  const deferredLines = useDeferredValue(autosave.value.lines);
+  const deferredLines = useDeferredValue(editor.autosave.value.lines);
   const { width } = useWindowDimensions();
 
   return (
-    <DocumentEditorScreen
+    <ProseEditorScreen
       title={width < MIN_WIDTH_FOR_FULL_TITLE ? 'Letter' : 'Cover letter'}
-      subtitle={`For ${application.employer}`}
       back={`/applications/${application.id}`}
-      autosave={autosave}
-      exportOptions={{ snapshot, applicationId: application.id, check }}
+      context={context}
+      editor={editor}
+      evidenceProps={{
+        lines: deferredLines,
+        hint: 'Insert adds an achievement where you were last writing.',
+        onInsert: editor.insertSource,
+      }}
     >
-      <Panes
-        main={{
-          key: 'write',
-          label: 'Write',
-          content: <LetterInputs applicationId={application.id} editor={editor} />,
-        }}
-        beside={[
-          {
-            key: 'evidence',
-            label: 'Evidence',
-            content: (
-              <LetterEvidence
-                applicationId={application.id}
-                rows={rows}
-                evidence={career.evidence}
-                lines={deferredLines}
-                hint="Insert adds an achievement where you were last writing."
-                onInsert={insertSource}
-              />
-            ),
-          },
-          {
-            key: 'preview',
-            label: 'Preview',
-            content: (
-              <DocumentDesigner
-                snapshot={snapshot}
-                onChangeSettings={editor.setSettings}
-                disabled={autosave.readOnly}
-              />
-            ),
-          },
-        ]}
-      />
-    </DocumentEditorScreen>
+      <LetterInputs applicationId={application.id} editor={editor} />
+    </ProseEditorScreen>
   );
 }
