@@ -68,22 +68,22 @@ export function useSave({ inline = false } = {}): Saver {
       const userId = getUserId();
       const signal = unmountSignal.current;
 
-      let result: SaveResult;
       let undoAction: ReturnType<typeof createUndoAction> | undefined;
-      try {
+      const buildAndSaveChanges = async (): Promise<SaveResult> => {
         const changes = typeof writes === 'function' ? await writes() : writes;
-        if (getUserId() !== userId) return false;
+        if (getUserId() !== userId) throw new Error('The user id changed while writes() ran.');
         if (undoMessage) undoAction = createUndoAction(changes);
         const timeoutMs = isOptimistic ? 0 : CONFIRMATION_TIMEOUT_MS;
-        result = await saveChanges(changes, { timeoutMs, signal, onQueued });
-      } catch (error) {
-        if (getUserId() !== userId) return false;
-        result = toFailedResult(error);
-      }
+        return saveChanges(changes, { timeoutMs, signal, onQueued });
+      };
+      const [attempt] = await Promise.allSettled([buildAndSaveChanges()]);
       isBusy.current = false;
       setSaving(false);
+      // After a sign-out, nothing is shown or logged.
       if (getUserId() !== userId) return false;
 
+      const result =
+        attempt.status === 'fulfilled' ? attempt.value : toFailedResult(attempt.reason);
       const message = describeSaveResult(result);
       if (result.status === 'offline' || result.status === 'refused') {
         setProblem(message);

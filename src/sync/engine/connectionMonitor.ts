@@ -1,4 +1,5 @@
 import { codeOf } from '../../utils/errors';
+import { rejectAfterTimeout } from '../../utils/timeout';
 
 /** A request that takes this long is accompanied by a probe, which tells slow from offline. */
 const PROBE_DELAY_MS = 3000;
@@ -29,11 +30,11 @@ export class ConnectionMonitor {
   private responseCount = 0;
   private probe: Promise<void> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private readonly abortCallbacks = new Set<() => void>();
+  private readonly rejectCallbacks = new Set<(error: Error) => void>();
 
   constructor(private readonly options: Options) {}
 
-  /** Rejects with a ConnectionError if the app is offline, goes offline, or `timeoutMs` passes. */
+  /** Rejects if the app is offline or goes offline, and after `timeoutMs`. */
   async sendRequest<Response>(
     send: () => Promise<Response>,
     timeoutMs = REQUEST_TIMEOUT_MS,
@@ -83,21 +84,11 @@ export class ConnectionMonitor {
     request: Promise<Response>,
     timeoutMs: number,
   ): Promise<Response> {
-    return new Promise((resolve, reject) => {
-      const cleanUp = (): void => {
-        clearTimeout(timer);
-        this.abortCallbacks.delete(abort);
-      };
-      const abort = (): void => {
-        cleanUp();
-        reject(
-          new ConnectionError(`The request was aborted, or had no response in ${timeoutMs} ms.`),
-        );
-      };
-      const timer = setTimeout(abort, timeoutMs);
-      this.abortCallbacks.add(abort);
-      void request.then(resolve, reject).finally(cleanUp);
+    const abortableRequest = new Promise<Response>((resolve, reject) => {
+      this.rejectCallbacks.add(reject);
+      void request.then(resolve, reject).finally(() => this.rejectCallbacks.delete(reject));
     });
+    return rejectAfterTimeout(timeoutMs, () => abortableRequest);
   }
 
   private isServerReachable(): Promise<boolean> {
@@ -105,7 +96,8 @@ export class ConnectionMonitor {
   }
 
   private abortRequests(): void {
-    for (const abort of [...this.abortCallbacks]) abort();
+    for (const reject of this.rejectCallbacks) reject(new ConnectionError('The app went offline.'));
+    this.rejectCallbacks.clear();
   }
 
   // No probe is abandoned, so that a very slow link still gets through.
