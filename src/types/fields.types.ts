@@ -42,6 +42,16 @@ export function optionalText(max: number): OptionalTextSchema<string> {
   return orAbsent(freeText(max));
 }
 
+/** Fails with the message that `getError` returns, if it returns one. */
+export function createErrorCheck<Value>(
+  getError: (value: Value) => string | undefined,
+): v.RawCheckAction<Value> {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    const message = dataset.typed && getError(dataset.value);
+    if (message) addIssue({ message });
+  });
+}
+
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
 /** A calendar day, `yyyy-mm-dd`. It never passes through a time zone. */

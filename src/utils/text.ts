@@ -60,7 +60,7 @@ export function capitalizeText(text: string): string {
 }
 
 /** `a, b and c`. Hermes lacks `Intl.ListFormat`. */
-export function joinWithConjunction(items: readonly string[], conjunction: 'and' | 'or'): string {
+export function joinWithConjunction(items: readonly string[], conjunction: string): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 }

@@ -8,14 +8,10 @@ import { applicationCollections, collections } from '../../src/domain/records/co
 import { callServer } from '../../src/services/firebase/callServer';
 import { chooseFile } from './support/documentPicker';
 import { server, listStoredRecords } from './support/fakeDatabase';
-import { openApp, advanceTime } from './support/openApp';
+import { openApp } from './support/openApp';
+import { pressElement } from './support/userActions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime();
-}
 
 /** The response of the `exportRecords` callable for the fake database's records. */
 function buildExportResponse() {
@@ -38,7 +34,7 @@ test('a workbook from the document picker is imported', async () => {
   await openApp('/import/applications');
   await chooseFile(name, bytes);
 
-  await pressControl('button', 'Import 1 row');
+  await pressElement('button', 'Import 1 row');
 
   expect(listStoredRecords(collections.applications)).toMatchObject([
     { title: 'Data Analyst', status: 'interviewing', appliedDate: '2026-03-24' },
@@ -55,7 +51,7 @@ test('a row whose status has moved on updates its application', async () => {
   await openApp('/import/applications', { records });
   await chooseFile('jobs.csv', 'Company,Role,Status,Date applied\nDyno,Cook,Rejected,2026-11-28');
 
-  await pressControl('button', 'Update 1 application');
+  await pressElement('button', 'Update 1 application');
 
   expect(listStoredRecords(collections.applications)).toMatchObject([
     { id: 'cook', outcome: 'rejected' },
@@ -66,9 +62,9 @@ test('a missing title is entered in the row’s dialog', async () => {
   await openApp('/import/applications');
   await chooseFile('jobs.csv', 'Company,Role,Status\nContoso,,Saved');
 
-  await pressControl('checkbox', /Needs a job title/);
+  await pressElement('checkbox', /Needs a job title/);
   fireEvent.changeText(screen.getByLabelText('Job title'), 'Joiner');
-  await pressControl('button', 'Done');
+  await pressElement('button', 'Done');
 
   expect(screen.getByRole('checkbox', { name: /Joiner/ })).toBeChecked();
 });
@@ -76,15 +72,15 @@ test('a missing title is entered in the row’s dialog', async () => {
 test('the JSON file from the share sheet restores a sent copy in an empty account', async () => {
   await openApp('/account', { records: buildAnalystChanges() });
   jest.mocked(callServer).mockResolvedValue(buildExportResponse());
-  await pressControl('button', /^All my data/);
-  await pressControl('button', 'Share');
+  await pressElement('button', /^All my data/);
+  await pressElement('button', 'Share');
   const [sharedUri] = jest.mocked(shareAsync).mock.lastCall;
   const json = await new File(sharedUri).text();
   screen.unmount();
 
   await openApp('/import/applications');
   await chooseFile('data.json', json);
-  await pressControl('button', /^Import \d+ items/);
+  await pressElement('button', /^Import \d+ items/);
 
   expect(listStoredRecords(collections.sent('fabrikam'))).toHaveLength(1);
 });

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { formatRole } from '../../domain/applications/formatRole';
 import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
-import { formatRole } from '../../domain/cv/names';
+import { describeLastExport } from '../../domain/cv/listing';
 import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
@@ -13,7 +14,6 @@ import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
-import { dayOf, formatDay } from '../../utils/days';
 import { Touchable } from '../controls/Touchable';
 import { Muted } from '../display/Muted';
 import { Tag } from '../display/Tag';
@@ -62,9 +62,7 @@ export function CvCard(props: Props): ReactElement {
   );
   const hasUnsavedEdits = useHasUnsavedCvEdits(cv.id);
   const role = application && formatRole(application);
-  const exportLabel = cv.lastExportedAt
-    ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
-    : 'Not exported yet';
+  const exportLabel = describeLastExport(cv);
 
   return (
     <View

@@ -6,6 +6,7 @@ import {
   type ChoiceGroup,
 } from '../../domain/cv/evidenceChoices';
 import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../../domain/evidence/describe';
+import { isNamedKind } from '../../domain/evidence/evidenceForm';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
@@ -62,7 +63,7 @@ function KindChoices({ kind, choices, isSelected, onSelect, getDetail }: GroupPr
   const allIds = choices.map(({ item }) => item.id);
   const selectedCount = allIds.filter(isSelected).length;
   const isPartlySelected = selectedCount > 0 && selectedCount < allIds.length;
-  const hasTwoColumns = kind === 'skill' || kind === 'tool';
+  const hasTwoColumns = isNamedKind(kind);
   return (
     <View role="group" aria-label={section} style={arrange.tight}>
       <View style={[styles.header, { backgroundColor }]}>

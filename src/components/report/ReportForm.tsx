@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LANGUAGE_TABLE } from '../../domain/documents/languages';
+import { LANGUAGE_OPTIONS } from '../../domain/documents/settingLabels';
 import { getPeriodPresets } from '../../domain/report/reportPeriod';
 import { buildSearchReport, findFirstReportDay } from '../../domain/report/searchReport';
 import { useToday } from '../../hooks/applications/useToday';
@@ -11,7 +11,6 @@ import type { ReportRecords } from '../../hooks/report/useReportRecords';
 import { useOffline } from '../../hooks/useOffline';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
-import { LANGUAGES } from '../../types/documentSettings.types';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 import { ChoiceChips } from '../forms/ChoiceChips';
@@ -19,8 +18,6 @@ import { DateField } from '../forms/DateField';
 import { Select } from '../forms/Select';
 import { Screen } from '../layout/Screen';
 import { ReportPreview } from './ReportPreview';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_TABLE[value].label }));
 
 export function ReportForm({ applications, profile }: ReportRecords): ReactElement {
   const today = useToday();

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { APPLICATION_LIMITS, type Application } from '../../types/application.types';
+import { createErrorCheck } from '../../types/fields.types';
 import { fold } from '../../utils/text';
 import { formatApplicationCount, type BulkWrite } from './bulkActions';
 import { buildFieldChanges } from './edits';
+import { formatRole } from './formatRole';
 import { deduplicateLabels, formatTags, labelFormEntries } from './labels';
 
 const tagEditSchema = v.object({
@@ -33,8 +35,7 @@ function getTagEditError(applications: readonly Application[], edit: TagEdit): s
     (application) => applyTagEdit(application, edit).length > APPLICATION_LIMITS.tags,
   );
   return (
-    overLimit &&
-    `${overLimit.title} at ${overLimit.employer} would have more than ${APPLICATION_LIMITS.tags} tags.`
+    overLimit && `${formatRole(overLimit)} would have more than ${APPLICATION_LIMITS.tags} tags.`
   );
 }
 
@@ -42,10 +43,7 @@ export function createBulkTagSchema(applications: readonly Application[]): BulkT
   return v.pipe(
     tagEditSchema,
     v.forward(
-      v.rawCheck<TagEdit>(({ dataset, addIssue }) => {
-        const message = dataset.typed && getTagEditError(applications, dataset.value);
-        if (message) addIssue({ message });
-      }),
+      createErrorCheck((edit: TagEdit) => getTagEditError(applications, edit)),
       ['addedTags'],
     ),
   );

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { isWebLink } from '../../utils/links';
 import { formatFileName } from '../documents/fileName';
+import { formatRole } from './formatRole';
 import type { NextStep } from './nextSteps';
 
 export interface CalendarEvent {
@@ -39,12 +40,12 @@ export function buildCalendarEvent({
   interview,
   application,
 }: NextStep): CalendarEvent {
-  const { title, employer, url, createdAt, updatedAt } = application;
+  const { employer, url, createdAt, updatedAt } = application;
   const start = interview?.time ? parseISO(`${date}T${interview.time}`) : undefined;
   return {
     uid: `${key}@meritfolio`,
     sequence: Math.max(Math.floor((Date.parse(updatedAt) - Date.parse(createdAt)) / 1000), 0),
-    title: removeLineBreaks(`${SUBJECTS[kind]}: ${title} at ${employer}`),
+    title: removeLineBreaks(`${SUBJECTS[kind]}: ${formatRole(application)}`),
     fileName: formatFileName(`${SUBJECTS[kind]} ${employer}`, date, 'ics'),
     day: date,
     interval: start && { start, end: addHours(start, 1) },

@@ -1,5 +1,5 @@
 import { ADVERT_FIELDS, type Advert, type AdvertField } from '../../types/advert.types';
-import { countOf } from '../../utils/text';
+import { countOf, joinWithConjunction } from '../../utils/text';
 
 export const ADVERT_FIELD_NOUNS: Record<AdvertField, string> = {
   title: 'job title',
@@ -18,6 +18,5 @@ export function describeAdvert({ details, requirements }: Advert): string {
   const article = nouns.length > 0 ? 'the ' : '';
   if (requirements.length > 0) nouns.push(countOf(requirements.length, 'requirement'));
   if (nouns.length === 0) return 'No details were clear from this text. Fill them in yourself.';
-  const list = [nouns.slice(0, -1).join(', '), nouns.at(-1)].filter(Boolean).join(' and ');
-  return `Found ${article}${list}. Check before you save.`;
+  return `Found ${article}${joinWithConjunction(nouns, 'and')}. Check before you save.`;
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Application, Posting } from '../../types/application.types';
 import { APPLICATION_LIMITS, OUTCOMES, roleEntries, STATUSES } from '../../types/application.types';
-import { freeText } from '../../types/fields.types';
+import { createErrorCheck, freeText } from '../../types/fields.types';
 import type { Change } from '../../types/records.types';
 import { today } from '../../utils/days';
 import { truncateText } from '../../utils/text';
@@ -24,10 +24,7 @@ function getRequirementsError(lines: readonly string[]): string | undefined {
 const requirementLinesSchema = v.pipe(
   v.string(),
   v.transform(parseRequirementsText),
-  v.rawCheck(({ dataset, addIssue }) => {
-    const message = dataset.typed && getRequirementsError(dataset.value);
-    if (message) addIssue({ message });
-  }),
+  createErrorCheck<string[]>(getRequirementsError),
 );
 
 export const editorSchema = v.pipe(

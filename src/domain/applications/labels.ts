@@ -1,7 +1,7 @@
 // An application's labels are its source, tags and priority.
 import * as v from 'valibot';
 import { PRIORITIES, roleEntries, type Priority, type Role } from '../../types/application.types';
-import { orAbsent } from '../../types/fields.types';
+import { createErrorCheck, orAbsent } from '../../types/fields.types';
 import { deduplicateItems } from '../../utils/arrays';
 import { compareText, filledLines, fold } from '../../utils/text';
 
@@ -73,10 +73,7 @@ const typedTagsSchema = v.pipe(
   v.string(),
   v.transform(parseTags),
   // A nested schema would report a tag's issue under its index, where the form has no field.
-  v.rawCheck(({ dataset, addIssue }) => {
-    const message = v.safeParse(roleEntries.tags, dataset.value).issues?.[0].message;
-    if (message) addIssue({ message });
-  }),
+  createErrorCheck((tags) => v.safeParse(roleEntries.tags, tags).issues?.[0].message),
 );
 
 /** Form fields that hold strings, and output the labels as they are stored. */

@@ -1,4 +1,5 @@
 import type { Application } from '../../types/application.types';
+import { groupItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
 import { hasReachedStage } from './stages';
 import { hasInterview, hasReply } from './replyWaits';
@@ -22,14 +23,8 @@ function countResults(applied: readonly Application[]): SourceResult {
 
 /** Counts sent applications by source, the most used first and those without a source last. */
 export function countResultsBySource(applications: readonly Application[]): SourceResult[] {
-  const groupsByKey = new Map<string, Application[]>();
-  for (const application of applications) {
-    if (!hasReachedStage(application, 'applied')) continue;
-    const key = fold(application.source ?? '');
-    const group = groupsByKey.get(key) ?? [];
-    group.push(application);
-    groupsByKey.set(key, group);
-  }
+  const applied = applications.filter((application) => hasReachedStage(application, 'applied'));
+  const groupsByKey = groupItems(applied, ({ source = '' }) => fold(source));
   return [...groupsByKey.values()]
     .map(countResults)
     .sort((a, b) => Number(!a.source) - Number(!b.source) || b.appliedCount - a.appliedCount);

@@ -40,8 +40,12 @@ function isolateChangedSentences(before: string, after: string): [string, string
   return [oldSentences.join(' '), newSentences.join(' ')];
 }
 
+function collectTokenKeys(...texts: string[]): Set<string> {
+  return new Set(texts.flatMap(tokenizeText).map(({ key }) => key));
+}
+
 function collectEvidenceKeys({ before, otherSources = [] }: Rewording): Set<string> {
-  return new Set([before, ...otherSources].flatMap(tokenizeText).map(({ key }) => key));
+  return collectTokenKeys(before, ...otherSources);
 }
 
 /** Whether the line states an amount of its own, which may be derived from the corrected one. */
@@ -72,7 +76,7 @@ function replaceSentences({ before, after, line }: Rewording): string | undefine
   const [prefix, suffix] = [line.slice(0, start), line.slice(start + oldText.length)];
   if (!/(?:^|[.!?])\s*$/.test(prefix) || !/^(?:\.?\s*$|\.\s)/.test(suffix)) return undefined;
 
-  const newKeys = new Set(tokenizeText(after).map(({ key }) => key));
+  const newKeys = collectTokenKeys(after);
   const removedKeys = tokenizeText(oldText)
     .map(({ key }) => key)
     .filter((key) => !newKeys.has(key));
@@ -102,7 +106,7 @@ function findNameEdit(
   if (start < 0 || countUses([before, line, ...otherSources].join('\n')) !== 2) return undefined;
 
   // Any word that the user added may describe the old name, as in "Google's cloud, BigQuery".
-  const evidenceKeys = new Set(tokenizeText(before).map(({ key }) => key));
+  const evidenceKeys = collectTokenKeys(before);
   const hasOwnWords = tokenizeText(line)
     .slice(1)
     .some((token) => !evidenceKeys.has(token.key) && (isName(token) || token.text.length > 4));

@@ -1,5 +1,7 @@
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
+import { dayOf, formatDay } from '../../utils/days';
+import { compareByLastUpdate } from '../../utils/instants';
 import { createSearch } from '../../utils/search';
 
 interface CardRow {
@@ -28,7 +30,7 @@ export function listCvs(
       cv,
       application: applicationsById.get(cv.applicationId ?? ''),
     }))
-    .sort((first, second) => second.cv.updatedAt.localeCompare(first.cv.updatedAt));
+    .sort((first, second) => compareByLastUpdate(first.cv, second.cv));
 }
 
 export const searchCvs = createSearch<CardRow>(({ cv, application }) => [
@@ -43,4 +45,8 @@ export function groupCvsByKind(cards: readonly CardRow[]): CvListRow[] {
     const group = cards.filter(({ cv }) => cv.kind === kind);
     return group.length > 0 ? [{ type: 'heading', key: `heading:${kind}`, kind }, ...group] : [];
   });
+}
+
+export function describeLastExport({ lastExportedAt }: CvSummary): string {
+  return lastExportedAt ? `Exported ${formatDay(dayOf(lastExportedAt))}` : 'Not exported yet';
 }

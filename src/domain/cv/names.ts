@@ -1,6 +1,7 @@
 import type { Application } from '../../types/application.types';
 import { CV_LIMITS, type Cv } from '../../types/cv.types';
 import type { Profile } from '../../types/profile.types';
+import { formatRole } from '../applications/formatRole';
 
 const ROOM_FOR_NUMBER = 5;
 
@@ -16,10 +17,6 @@ export function findUnusedName(requestedName: string, cvs: readonly Pick<Cv, 'na
   let name = fitted;
   for (let number = 2; taken.has(name); number += 1) name = `${stem} ${number}`;
   return name;
-}
-
-export function formatRole({ title, employer }: Pick<Application, 'title' | 'employer'>): string {
-  return `${title} at ${employer}`;
 }
 
 /** `Ada Byron CV`, or for a role `Ada Byron CV - Data Analyst at Northwind`. */

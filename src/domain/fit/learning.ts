@@ -1,8 +1,8 @@
 import type { Evidence } from '../../types/evidence.types';
 import type { FitAnswers, RequirementAnswer } from '../../types/fit.types';
+import { compareByLastUpdate } from '../../utils/instants';
 import { memoizeByIdentity, memoizeByText } from '../../utils/memoize';
 import { appendToList } from '../../utils/multimap';
-import { compareText } from '../../utils/text';
 import { getEvidenceTitle } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { listDecidedItems } from './answers';
@@ -36,7 +36,7 @@ const getFeatureSet = memoizeByText(
 
 const indexAnswers = memoizeByIdentity((records: readonly FitAnswers[]) => {
   const answers = [...records]
-    .sort((first, second) => compareText(second.updatedAt, first.updatedAt))
+    .sort(compareByLastUpdate)
     .flatMap((record) => record.answers)
     .filter(({ items }) => items.some(({ decision }) => decision === 'confirmed'))
     .slice(0, MAX_LEARNED_ANSWERS);

@@ -3,10 +3,12 @@ import type { Evidence } from '../../types/evidence.types';
 import { STATEMENT_ID, type FormAnswer, type FormAnswers } from '../../types/formAnswer.types';
 import { MAX_EARLIER_NAME_COUNT, type Line } from '../../types/line.types';
 import { hashText } from '../../utils/hash';
+import { compareByLastUpdate } from '../../utils/instants';
+import { countSharedStems, getKeywordStems, measureStemOverlap } from '../fit/stemOverlap';
 import { adaptLines } from '../letter/adaptLines';
 import { insertParagraph } from '../letter/insertSentence';
 import { getBody, getPrintedLines } from '../lines/lineText';
-import { getQuestionTopics, listStems } from './questionTopics';
+import { getQuestionTopics } from './questionTopics';
 import { insertUnderHeading, splitStatement } from './statement';
 
 export interface EarlierAnswer {
@@ -37,7 +39,7 @@ export function listEarlierAnswers(
   const applicationsById = new Map(applications.map((item) => [item.id, item]));
   return records
     .filter(({ id }) => id !== applicationId)
-    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+    .sort(compareByLastUpdate)
     .flatMap((record) => {
       const application = applicationsById.get(record.id);
       if (!application) return [];
@@ -52,16 +54,11 @@ export function listEarlierAnswers(
     .filter(({ body }) => body !== '');
 }
 
-function countShared(first: readonly string[], second: readonly string[]): number {
-  return first.filter((item) => second.includes(item)).length;
-}
-
 /** From 0 to 2: the Dice coefficient of the keywords, plus 1 for the same stock question. */
 function measureSimilarity(firstQuestion: string, secondQuestion: string): number {
   const [first, second] = [getQuestionTopics(firstQuestion), getQuestionTopics(secondQuestion)];
-  const stemCount = Math.max(first.stems.length + second.stems.length, 1);
-  const isSameStockQuestion = countShared(first.stockTopics, second.stockTopics) > 0;
-  return (2 * countShared(first.stems, second.stems)) / stemCount + Number(isSameStockQuestion);
+  const isSameStockQuestion = first.stockTopics.some((topic) => second.stockTopics.includes(topic));
+  return measureStemOverlap(first.stems, second.stems) + Number(isSameStockQuestion);
 }
 
 export function isSimilarQuestion(firstQuestion: string, secondQuestion: string): boolean {
@@ -76,7 +73,7 @@ export function findSuitedAnswers(
   const { stems } = getQuestionTopics(question);
   const getScore = (answer: EarlierAnswer): number =>
     measureSimilarity(question, answer.question) +
-    (BODY_WEIGHT * countShared(stems, listStems(answer.body))) / Math.max(stems.length, 1);
+    (BODY_WEIGHT * countSharedStems(stems, getKeywordStems(answer.body))) / Math.max(stems.size, 1);
   return answers
     .map((answer) => ({ answer, score: getScore(answer) }))
     .filter(({ score }) => score >= MIN_SIMILARITY)

@@ -2,7 +2,7 @@
 import { memoizeByText } from '../../utils/memoize';
 import { createPhrasePattern, createExactPattern } from '../../utils/phrasePatterns';
 import { fold } from '../../utils/text';
-import { listKeywordTerms } from '../fit/keywords';
+import { getKeywordStems } from '../fit/stemOverlap';
 
 const FRAMING_WORD = createExactPattern(
   `please, briefly, tell, describe, explain, outline, give, provide, share, detail*, demonstrat*,
@@ -35,14 +35,9 @@ export function getQuestionSubject(question: string): string {
     .replace(/\p{L}+/gu, (word) => (FRAMING_WORD.test(fold(word)) ? '' : word));
 }
 
-export const listStems = memoizeByText(
-  (text): readonly string[] => [...new Set(listKeywordTerms(text).map(({ stem }) => stem))],
-  5000,
-);
-
 export const getQuestionTopics = memoizeByText(
   (question) => ({
-    stems: listStems(getQuestionSubject(question)),
+    stems: getKeywordStems(getQuestionSubject(question)),
     stockTopics: STOCK_QUESTIONS.filter(({ pattern }) => pattern.test(fold(question))).map(
       ({ topic }) => topic,
     ),

@@ -5,6 +5,7 @@ import { STATEMENT_ID, type FormAnswer } from '../../types/formAnswer.types';
 import type { Line } from '../../types/line.types';
 import { localizeWording } from '../cv/localization';
 import { getEntrySources, getLineSources, getWording } from '../cv/wording';
+import { isNamedKind } from '../evidence/evidenceForm';
 import type { FitRow } from '../fit/assessFit';
 import {
   buildAchievementParagraphs,
@@ -53,7 +54,7 @@ export function describeEvidence(
     .filter(({ id }) => achievements.every(({ experienceId }) => experienceId !== id));
   const skillNames = new Map(
     items
-      .filter(({ kind }) => kind === 'skill' || kind === 'tool')
+      .filter(({ kind }) => isNamedKind(kind))
       .flatMap((item) => getLineSources(item).map(({ text }) => [item, text] as const)),
   );
   const qualifications = items.flatMap((item) => {

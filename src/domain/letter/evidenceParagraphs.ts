@@ -4,7 +4,7 @@ import type { Evidence, EvidenceOf } from '../../types/evidence.types';
 import type { LineSource } from '../../types/line.types';
 import { groupItems } from '../../utils/arrays';
 import { splitSentences } from '../../utils/sentences';
-import { capitalizeText } from '../../utils/text';
+import { capitalizeText, joinWithConjunction } from '../../utils/text';
 import { getEntrySources, getLineSources, getWording } from '../cv/wording';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import type { LineFields } from '../lines/lineIds';
@@ -132,9 +132,8 @@ export function buildSkillsSentence(
 ): LineFields {
   const { conjunction, formatSkills } = LETTER_PHRASES[language];
   const names = [...namesByItem.values()];
-  const list = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean);
   return {
-    text: endSentence(formatSkills(list.join(` ${conjunction} `))),
+    text: endSentence(formatSkills(joinWithConjunction(names, conjunction))),
     sources: [...namesByItem.keys()].flatMap(getLineSources),
   };
 }

@@ -1,6 +1,7 @@
 import type { CvSummary } from '../../types/cv.types';
 import { LANGUAGES, type Language } from '../../types/documentSettings.types';
 import type { Evidence } from '../../types/evidence.types';
+import { compareByLastUpdate } from '../../utils/instants';
 
 const ENGLISH_WORDS = 'and at by for from of the to with';
 const FUNCTION_WORDS: Record<Language, string> = {
@@ -19,9 +20,7 @@ const MIN_LEAD_IN_WORDS = 2;
 
 /** The CV whose settings a letter takes if its application has none: the newest, a base CV first. */
 export function selectDefaultCv(cvs: readonly CvSummary[]): CvSummary | undefined {
-  const newestFirst = [...cvs].sort((first, second) =>
-    second.updatedAt.localeCompare(first.updatedAt),
-  );
+  const newestFirst = [...cvs].sort(compareByLastUpdate);
   return newestFirst.find(({ kind }) => kind === 'base') ?? newestFirst[0];
 }
 

@@ -1,6 +1,7 @@
 import type { Application } from '../../types/application.types';
 import { LANGUAGES, type Language } from '../../types/documentSettings.types';
 import type { Letter, LetterFields } from '../../types/letter.types';
+import { compareByLastUpdate } from '../../utils/instants';
 import { createSearch } from '../../utils/search';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import { setLineText } from '../lines/textEdits';
@@ -20,9 +21,7 @@ export function selectLetterCandidates(
   query: string,
   count: number,
 ): { candidates: Application[]; hasMore: boolean } {
-  const matches = [...searchApplications(applications, query)].sort((first, second) =>
-    second.updatedAt.localeCompare(first.updatedAt),
-  );
+  const matches = [...searchApplications(applications, query)].sort(compareByLastUpdate);
   const withSentLetter = matches.filter(({ sentLetterId }) => sentLetterId);
   const candidates = [...new Set([...matches.slice(0, count), ...withSentLetter.slice(0, count)])];
   return { candidates, hasMore: candidates.length < matches.length };

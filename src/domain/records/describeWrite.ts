@@ -2,6 +2,7 @@ import type { Application } from '../../types/application.types';
 import type { Change, Fields } from '../../types/records.types';
 import type { PendingWrite } from '../../types/writes.types';
 import { sameJson } from '../../utils/sameJson';
+import { formatRole } from '../applications/formatRole';
 import { getCollectionAt } from './collections';
 import { describeValue, isInternalField } from './describeValue';
 import { getFieldLabel, getItemLabel, indexItems, isFields } from './fields';
@@ -86,9 +87,7 @@ export function describeWrite(
   const application = applications.find(({ id }) => getRootKey(main) === `applications/${id}`);
   return {
     title: otherCount > 0 ? `${title}, and ${otherCount} more` : title,
-    subject: application
-      ? `${application.title} at ${application.employer}`
-      : getItemLabel(main.record ?? main.base),
+    subject: application ? formatRole(application) : getItemLabel(main.record ?? main.base),
     details,
   };
 }

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import type { Application } from '../../types/application.types';
 import { dayOf, daysAfter } from '../../utils/days';
+import { formatRole } from '../applications/formatRole';
 import { getPendingSteps, type NextStep } from '../applications/nextSteps';
 import { describeStep } from '../applications/stepWording';
 
@@ -46,6 +47,6 @@ export function planReminders(applications: readonly Application[], now: Date): 
       applicationId: step.application.id,
       time,
       title: describeStep(step, dayOf(time)),
-      body: `${step.application.title} at ${step.application.employer}`,
+      body: formatRole(step.application),
     }));
 }

@@ -1,31 +1,23 @@
 import type { Line } from '../../types/line.types';
 import type { LineEdit, Segment } from '../../types/suggestion.types';
 import { splitSentences } from '../../utils/sentences';
-import { listKeywordTerms } from '../fit/keywords';
+import { countSharedStems, getKeywordStems, measureStemOverlap } from '../fit/stemOverlap';
 
 /** Below this share of common keywords, a text is new and not a rewording. */
 const MIN_SIMILARITY = 0.25;
 /** A removed text was merged into another if that one holds this share of its keywords. */
 const MIN_MERGED_SHARE = 0.5;
 
-function getStems(text: string): Set<string> {
-  return new Set(listKeywordTerms(text).map(({ stem }) => stem));
-}
-
-function countShared(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
-  return [...first].filter((stem) => second.has(stem)).length;
-}
-
 /** Maps each item of `after` to the item of `before` that it repeats or rewords, if there is one. */
 export function pairByText<Before extends { text: string }, After extends { text: string }>(
   before: readonly Before[],
   after: readonly After[],
 ): Map<After, Before> {
-  const earlierItems = before.map((item) => ({ item, stems: getStems(item.text) }));
+  const earlierItems = before.map((item) => ({ item, stems: getKeywordStems(item.text) }));
   const candidates = after.flatMap((later) => {
-    const laterStems = getStems(later.text);
+    const laterStems = getKeywordStems(later.text);
     return earlierItems.map(({ item: earlier, stems }) => {
-      const similarity = (2 * countShared(stems, laterStems)) / (stems.size + laterStems.size);
+      const similarity = measureStemOverlap(stems, laterStems);
       return { earlier, later, score: earlier.text === later.text ? 2 : similarity };
     });
   });
@@ -69,10 +61,11 @@ export function isRemoval(edit: LineEdit): boolean {
 }
 
 function findMergingEdit(original: Segment, edits: readonly LineEdit[]): LineEdit | undefined {
-  const stems = getStems(original.text);
+  const stems = getKeywordStems(original.text);
   const minSharedCount = Math.max(1, stems.size * MIN_MERGED_SHARE);
   return edits.find(
-    (edit) => !isUnchanged(edit) && countShared(stems, getStems(edit.text)) >= minSharedCount,
+    (edit) =>
+      !isUnchanged(edit) && countSharedStems(stems, getKeywordStems(edit.text)) >= minSharedCount,
   );
 }
 

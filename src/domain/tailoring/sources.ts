@@ -1,5 +1,6 @@
 import type { CvSummary } from '../../types/cv.types';
 import { dayOf, formatDay } from '../../utils/days';
+import { compareByLastUpdate } from '../../utils/instants';
 import { countOf } from '../../utils/text';
 
 export interface TailorSource {
@@ -29,7 +30,7 @@ export function listCvSources(applicationId: string, cvs: readonly CvSummary[]):
   const listSources = (kind: CvSummary['kind'], description: string): TailorSource[] =>
     cvs
       .filter((cv) => cv.kind === kind && cv !== ownCv)
-      .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+      .sort(compareByLastUpdate)
       .map((cv) => createCvSource(cv, `${description}, updated ${formatDay(dayOf(cv.updatedAt))}`));
   return [
     ...(ownCv ? [createCvSource(ownCv, 'This role’s tailored CV, with your changes so far')] : []),

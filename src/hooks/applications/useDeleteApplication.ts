@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { formatRole } from '../../domain/applications/formatRole';
 import { buildApplicationDeletion } from '../../domain/records/deletions';
 import type { Application } from '../../types/application.types';
 import { confirm } from '../feedback';
@@ -19,7 +20,7 @@ export function useDeleteApplication(): ApplicationDeletion {
   const confirmAndDelete = async (application: Application): Promise<void> => {
     const confirmed = await confirm({
       title: 'Delete this application?',
-      message: `${application.title} at ${application.employer} is deleted, with its timeline, notes, cover letter, form answers and sent copies. A linked CV is kept.`,
+      message: `${formatRole(application)} is deleted, with its timeline, notes, cover letter, form answers and sent copies. A linked CV is kept.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

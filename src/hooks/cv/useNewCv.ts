@@ -9,7 +9,7 @@ import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import { cvSchema, type Cv, type CvSection, type CvSummary } from '../../types/cv.types';
 import type { Language } from '../../types/documentSettings.types';
-import type { Timestamped } from '../../types/fields.types';
+import { createErrorCheck, type Timestamped } from '../../types/fields.types';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import type { Career } from './useCareer';
@@ -32,10 +32,9 @@ export function useNewCv({ profile, evidence }: Career, cvs: readonly CvSummary[
       language,
     );
   };
-  const fitsOneCv = v.rawCheck<string[]>(({ dataset, addIssue }) => {
-    const message = dataset.typed && getSizeError(buildSectionsWithout(dataset.value));
-    if (message) addIssue({ message });
-  });
+  const fitsOneCv = createErrorCheck((leftOut: string[]) =>
+    getSizeError(buildSectionsWithout(leftOut)),
+  );
 
   return useEditor({
     draftKey: DRAFT_KEY,

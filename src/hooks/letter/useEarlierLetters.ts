@@ -6,6 +6,7 @@ import { allLoaded } from '../../domain/records/loadables';
 import type { Application } from '../../types/application.types';
 import type { Letter } from '../../types/letter.types';
 import type { Loadable } from '../../types/records.types';
+import { compareByLastUpdate } from '../../utils/instants';
 import { useApplications } from '../applications/useApplication';
 import { useRecordLists } from '../useRecords';
 
@@ -43,7 +44,7 @@ export function useEarlierLetters(applicationId: string, query: string): Earlier
       (loaded.value.lists[index] ?? []).map((letter) => ({ application, letter })),
     )
     .filter(({ letter }) => getLetterSections(letter.lines).length > 0)
-    .sort((first, second) => second.letter.updatedAt.localeCompare(first.letter.updatedAt));
+    .sort((first, second) => compareByLastUpdate(first.letter, second.letter));
   return {
     letters: { state: 'ready', value },
     loadMore: hasMore ? () => setCount(count + PAGE_SIZE) : undefined,

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { formatRole } from '@/domain/applications/formatRole';
 import { useApplication } from '@/hooks/applications/useApplication';
 import { useDeleteApplication } from '@/hooks/applications/useDeleteApplication';
 import { useWindowClass } from '@/hooks/useWindowClass';
@@ -25,7 +26,7 @@ export function DetailScreen(): ReactElement {
       {(application) => (
         <Screen
           title="Application"
-          pageTitle={`${application.title} at ${application.employer}`}
+          pageTitle={formatRole(application)}
           back="/applications"
           width={twoPanes ? 'wide' : 'readable'}
           actions={

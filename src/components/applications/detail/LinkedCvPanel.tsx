@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { describeLastExport } from '@/domain/cv/listing';
 import { useCvLink } from '@/hooks/applications/useCvLink';
 import { useCvSummary } from '@/hooks/cv/useCvSummaries';
 import type { Application } from '@/types/application.types';
-import { dayOf, formatDay } from '@/utils/days';
 import { Button } from '../../controls/Button';
 import { Row } from '../../controls/Row';
 import { Muted } from '../../display/Muted';
@@ -50,11 +50,7 @@ export function LinkedCvPanel({ application }: Props): ReactElement {
           cv ? (
             <Row
               title={cv.name}
-              subtitle={
-                cv.lastExportedAt
-                  ? `Exported ${formatDay(dayOf(cv.lastExportedAt))}`
-                  : 'Not exported yet'
-              }
+              subtitle={describeLastExport(cv)}
               onPress={() => router.navigate(`/cvs/${cv.id}`)}
             />
           ) : (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { findLookalike, indexRoles } from '@/domain/applications/duplicates';
+import { formatRole } from '@/domain/applications/formatRole';
 import { formatStatus } from '@/domain/applications/statuses';
 import { useApplications } from '@/hooks/applications/useApplication';
 import { formatDay } from '@/utils/days';
@@ -30,7 +31,7 @@ export function DuplicateNotice({ form: { control }, excludedId }: Props): React
       announce
       action={<Button onPress={() => router.navigate(`/applications/${match.id}`)}>Open it</Button>}
     >
-      {`${match.title} at ${match.employer} (${formatStatus(match.status, match.outcome)}, ${formatDay(match.statusDate)})`}
+      {`${formatRole(match)} (${formatStatus(match.status, match.outcome)}, ${formatDay(match.statusDate)})`}
     </Notice>
   );
 }

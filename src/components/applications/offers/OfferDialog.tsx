@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { formatRole } from '@/domain/applications/formatRole';
 import { PAY_PERIOD_LABELS } from '@/domain/applications/offers';
 import { useOfferEditor } from '@/hooks/applications/useOfferEditor';
 import { space } from '@/styles/metrics';
@@ -25,7 +26,7 @@ export function OfferDialog({ application, onClose }: Props): ReactElement {
   const period = useController({ control, name: 'period' }).field;
   return (
     <FormDialog title="Offer details" editor={editor} onClose={onClose}>
-      <Muted numberOfLines={2}>{`${application.title} at ${application.employer}`}</Muted>
+      <Muted numberOfLines={2}>{formatRole(application)}</Muted>
       <View style={styles.pay}>
         <TextField
           control={control}

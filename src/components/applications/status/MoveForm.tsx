@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatRole } from '@/domain/applications/formatRole';
 import { getMoveWording } from '@/domain/applications/moveWording';
 import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { getMoveKind, type MoveRequest } from '@/domain/applications/statusMoves';
@@ -30,7 +31,7 @@ export function MoveForm({ application, request, onSaved, onClose }: Props): Rea
       editor={{ ...editor, blocked: editor.blocked || isStale }}
       onClose={onClose}
     >
-      <Muted numberOfLines={2}>{`${application.title} at ${application.employer}`}</Muted>
+      <Muted numberOfLines={2}>{formatRole(application)}</Muted>
       {isStale && (
         <Notice
           tone="warning"
