@@ -1,11 +1,10 @@
 import type { Application, Outcome, Status } from '../../types/application.types';
 import { STATUSES } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
-import type { SentCopy } from '../../types/snapshot.types';
 import { now } from '../../utils/days';
 import { insertRecord, updateRecord } from '../records/changes';
 import { collections } from '../records/collections';
-import { assumeLatestCopies } from '../sent/markSent';
+import { clearAssumedCopies } from '../sent/markSent';
 import { getStatusRank, getStageDatesAfter, type StageDates } from './stages';
 
 export interface StatusMove {
@@ -78,14 +77,13 @@ export function buildMoveChanges(
   application: Application,
   move: StatusMove,
   eventId: string,
-  sentCopies: readonly SentCopy[] = [],
 ): Change[] {
   const { to, date, note } = move;
   const from = application.status;
   if (!getMoveKind(application, to))
     throw new Error(`No move leads from status ${from} to status ${to}.`);
   const fields = getMoveFields(application, move);
-  const sentFields = isSending(application, to) && assumeLatestCopies(application, sentCopies);
+  const sentFields = isSending(application, to) && clearAssumedCopies(application);
   return [
     updateRecord(collections.applications, application, { ...fields, ...sentFields }),
     insertRecord(collections.events(application.id), {
@@ -100,7 +98,7 @@ export function buildMoveChanges(
   ];
 }
 
-/** `buildMoveChanges` for a caller without the sent copies, which the write queue then reads. */
+/** Like `buildMoveChanges`, but on applying the write queue also marks the latest copies as sent. */
 export function buildQueuedMoveChanges(
   application: Application,
   move: StatusMove,

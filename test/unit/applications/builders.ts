@@ -1,3 +1,5 @@
+import { buildQueuedMoveChanges } from '@/domain/applications/statusMoves';
+import { expandChanges } from '@/domain/records/expandChanges';
 import type { Application } from '@/types/application.types';
 import type { Change } from '@/types/records.types';
 
@@ -21,4 +23,9 @@ export function getWrittenRecords(changes: Change[], path: string) {
   return changes.flatMap((change) =>
     change.record && change.path === path ? [JSON.parse(JSON.stringify(change.record))] : [],
   );
+}
+
+/** The changes that the write queue sends for `move`, when the server holds `copies`. */
+export function expandMoveChanges(application, move, copies) {
+  return expandChanges(buildQueuedMoveChanges(application, move, 'e1'), async () => copies);
 }

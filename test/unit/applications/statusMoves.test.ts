@@ -1,7 +1,7 @@
 import { listMoves, buildMoveChanges } from '@/domain/applications/statusMoves';
 import { buildTimeline } from '@/domain/applications/timeline';
 import { describe, expect, it } from 'vitest';
-import { createApplication, getWrittenRecords } from './builders';
+import { createApplication, expandMoveChanges, getWrittenRecords } from './builders';
 
 function applyMoves(start, ...moves) {
   return moves.reduce(
@@ -69,37 +69,36 @@ describe('status moves', () => {
       createCopy('old', 'cv', '2027-01-04'),
       createCopy('letter', 'letter', '2027-01-04'),
     ];
-    const toApplied = (start) =>
+    const moveToApplied = async (start) =>
       getWrittenRecords(
-        buildMoveChanges(start, { to: 'applied', date: '2027-01-06' }, 'e1', copies),
+        await expandMoveChanges(start, { to: 'applied', date: '2027-01-06' }, copies),
         'applications',
       )[0];
 
-    it('record the latest copies on applying', () => {
-      expect(toApplied(createApplication())).toMatchObject({
+    it('record the latest copies on applying', async () => {
+      expect(await moveToApplied(createApplication())).toMatchObject({
         sentCvId: 'new',
         sentLetterId: 'letter',
       });
     });
 
-    it('keep the copy that the user marked', () => {
-      expect(toApplied(createApplication({ sentCvId: 'old' }))).toMatchObject({
+    it('keep the copy that the user marked', async () => {
+      expect(await moveToApplied(createApplication({ sentCvId: 'old' }))).toMatchObject({
         sentCvId: 'old',
         sentLetterId: 'letter',
       });
     });
 
-    it('replace a copy that an earlier move marked', () => {
+    it('replace a copy that an earlier move marked', async () => {
       const movedBack = createApplication({ sentCvId: 'old', assumedSentIds: ['old'] });
-      expect(toApplied(movedBack).sentCvId).toBe('new');
+      expect((await moveToApplied(movedBack)).sentCvId).toBe('new');
     });
 
     it.each([{ status: 'offer' }, { status: 'closed', previousStatus: 'applied' }])(
       'leave the record alone on a return from $status',
-      (statusFields) => {
-        expect(toApplied(createApplication({ ...statusFields, sentCvId: 'old' })).sentCvId).toBe(
-          'old',
-        );
+      async (statusFields) => {
+        const start = createApplication({ ...statusFields, sentCvId: 'old' });
+        expect((await moveToApplied(start)).sentCvId).toBe('old');
       },
     );
   });

@@ -8,15 +8,15 @@ import {
   buildUndoMoveChanges,
 } from '@/domain/applications/timelineEdits';
 import { OUTCOMES } from '@/types/application.types';
-import { createApplication, getWrittenRecords } from './builders';
+import { createApplication, expandMoveChanges, getWrittenRecords } from './builders';
 
 const EVENTS_PATH = 'applications/a1/events';
 const FIRST_EVENT = { id: 'e0', to: 'saved', date: '2027-01-04', at: '2027-01-04T09:00:00.000Z' };
 const START = { record: createApplication(), events: [FIRST_EVENT] };
 
 /** Returns the application and its events after `move`, which is recorded after all earlier ones. */
-function addMove({ record, events }, move, copies = []) {
-  const changes = buildMoveChanges(record, move, `e${events.length}`, copies);
+function addMove({ record, events }, move) {
+  const changes = buildMoveChanges(record, move, `e${events.length}`);
   const at = new Date(Date.parse(FIRST_EVENT.at) + events.length).toISOString();
   return {
     record: getWrittenRecords(changes, 'applications')[0],
@@ -126,14 +126,18 @@ describe('undoing the last move', () => {
     });
   });
 
-  it('unmarks the copies that the move marked as sent, and no others', () => {
+  it('unmarks the copies that the move marked as sent, and no others', async () => {
     const copies = ['cv', 'letter'].map((kind) => ({
       id: kind,
       exportedAt: FIRST_EVENT.at,
       snapshot: { kind },
     }));
-    const start = { ...START, record: createApplication({ sentCvId: 'cv' }) };
-    const restored = undoMove(addMove(start, { to: 'applied', date: '2027-01-06' }, copies));
+    const move = { to: 'applied', date: '2027-01-06' };
+    const changes = await expandMoveChanges(createApplication({ sentCvId: 'cv' }), move, copies);
+    const restored = undoMove({
+      record: getWrittenRecords(changes, 'applications')[0],
+      events: [FIRST_EVENT, ...getWrittenRecords(changes, EVENTS_PATH)],
+    });
     expect([restored.sentCvId, restored.sentLetterId]).toEqual(['cv', undefined]);
   });
 
