@@ -47,8 +47,8 @@ export async function readAsServer<Item extends Identified>(
   collection: CollectionDefinition<Item>,
 ): Promise<Item[]> {
   const records = new UserRecords(getFirestore(), userId);
-  if (!collection.onlyId) return records.all(collection);
-  const record = await records.one(collection, collection.onlyId);
+  if (!collection.onlyId) return records.readCollection(collection);
+  const record = await records.readRecord(collection, collection.onlyId);
   return record ? [record] : [];
 }
 

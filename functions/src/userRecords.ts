@@ -1,5 +1,6 @@
-import { getCollectionPath } from '@/domain/records/collections';
+import { collections, getCollectionPath } from '@/domain/records/collections';
 import { createDocumentWrites, parseDocument } from '@/domain/records/storedFormat';
+import type { Account } from '@/types/account.types';
 import type { DocumentAddress, DocumentWrite, RawDocument } from '@/types/database.types';
 import type { Change, CollectionDefinition, Identified } from '@/types/records.types';
 import type {
@@ -29,7 +30,7 @@ export class UserRecords {
     private readonly transaction?: Transaction,
   ) {}
 
-  async one<Item extends Identified>(
+  async readRecord<Item extends Identified>(
     collection: Readable<Item>,
     id: string,
   ): Promise<Item | undefined> {
@@ -38,7 +39,11 @@ export class UserRecords {
     return snapshot.exists ? parseDocument(collection, toRawDocument(snapshot)).record : undefined;
   }
 
-  async all<Item extends Identified>(collection: Readable<Item>): Promise<Item[]> {
+  readAccount(): Promise<Account | undefined> {
+    return this.readRecord(collections.account(this.userId), this.userId);
+  }
+
+  async readCollection<Item extends Identified>(collection: Readable<Item>): Promise<Item[]> {
     const reference = this.db.collection(getCollectionPath(this.userId, collection));
     const { docs } = await (this.transaction?.get(reference) ?? reference.get());
     return docs.flatMap(

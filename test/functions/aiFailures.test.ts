@@ -85,7 +85,7 @@ describe('a run costs nothing and stores no suggestion', () => {
 
   it('when there is too much text to send', async () => {
     const user = await createAiUser();
-    const job = await user.records.one(collections.evidence, 'job');
+    const job = await user.records.readRecord(collections.evidence, 'job');
     const longJobs = Array.from({ length: 200 }, (_, index) =>
       insertRecord(collections.evidence, {
         ...job,

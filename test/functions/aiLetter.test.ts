@@ -30,7 +30,7 @@ it('stores undecided suggestions, charges one run and leaves the letter alone', 
   expect(await user.suggestions('run')).toMatchObject([
     { sectionKey: LETTER.lines[1].id, suggested: SUGGESTED, decision: 'undecided' },
   ]);
-  expect(await user.records.one(collections.letter('role'), MAIN)).toEqual(LETTER);
+  expect(await user.records.readRecord(collections.letter('role'), MAIN)).toEqual(LETTER);
   expect(await user.used()).toBe(1);
 });
 

@@ -30,7 +30,7 @@ describe('a tailoring run', () => {
         decision: 'undecided',
       },
     ]);
-    expect(await user.records.one(collections.cvs, 'cv')).toEqual(cv);
+    expect(await user.records.readRecord(collections.cvs, 'cv')).toEqual(cv);
     expect(await user.used()).toBe(1);
   });
 
@@ -132,9 +132,9 @@ describe('a tailoring run that starts from another CV', () => {
       { action: 'tailor', runId: 'run', cvId: 'copy', mode: 'guided', copy },
       { model: createModel(user) },
     );
-    const cvs = await user.records.all(collections.cvSummaries);
+    const cvs = await user.records.readCollection(collections.cvSummaries);
     return {
-      linkedCvId: (await user.records.one(collections.applications, 'role')).cvId,
+      linkedCvId: (await user.records.readRecord(collections.applications, 'role')).cvId,
       applicationIds: Object.fromEntries(cvs.map(({ id, applicationId }) => [id, applicationId])),
     };
   }
@@ -167,7 +167,7 @@ describe('refining hints', () => {
       hints: hints.map((hint, index) => ({ ref: `r${index + 1}`, hint, coverage: 'covered' })),
     }),
   });
-  const readStoredHints = (user) => user.records.all(collections.aiHints('role'));
+  const readStoredHints = (user) => user.records.readCollection(collections.aiHints('role'));
 
   it.each([
     'You have a good chance.',

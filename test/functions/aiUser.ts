@@ -112,8 +112,8 @@ export async function createAiUser({
       call({ action: 'tailor', runId, cvId: 'cv', mode }, server),
     refineHints: (runId, server = {}) =>
       call({ action: 'refineHints', runId, applicationId: 'role' }, server),
-    run: (runId) => records.one(collections.tailorRuns, runId),
-    suggestions: (runId) => records.all(collections.suggestions(runId)),
-    used: async (period = PERIOD) => (await records.one(collections.usage, period))?.runs,
+    run: (runId) => records.readRecord(collections.tailorRuns, runId),
+    suggestions: (runId) => records.readCollection(collections.suggestions(runId)),
+    used: async (period = PERIOD) => (await records.readRecord(collections.usage, period))?.runs,
   };
 }

@@ -1,8 +1,9 @@
 // A client needs a query for each nested collection of each record. The server can read those of a
 // whole page with one collection-group query each, which the rules deny to clients.
 import { listExportedCollections } from '@/domain/backup/backup';
-import { exportRequestSchema, type ExportResponse } from '@/domain/backup/exportPage';
+import { type ExportResponse } from '@/domain/backup/exportPage';
 import { ACCOUNT_COLLECTIONS, getCollectionPath } from '@/domain/records/collections';
+import { idSchema } from '@/types/fields.types';
 import type { CollectionDefinition } from '@/types/records.types';
 import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
@@ -12,6 +13,12 @@ import { openCallerRecords } from './openCallerRecords';
 
 /** A function's response holds 32 MB: on average 3 MB for a CV with its versions, 640 KB for an application. */
 export const EXPORT_PAGE_SIZES = { large: 10, withNested: 50, small: 1000 };
+
+const requestSchema = v.object({
+  collectionName: v.string(),
+  /** The `nextCursor` of the previous page. */
+  cursor: v.nullable(idSchema),
+});
 
 function listNestedNames({ name }: CollectionDefinition): string[] {
   return ACCOUNT_COLLECTIONS.filter(({ parent }) => parent === name).map((nested) => nested.name);
@@ -54,7 +61,7 @@ export async function handleExportRecords(
   data: unknown,
 ): Promise<ExportResponse> {
   const { userId } = await openCallerRecords(db, callerId);
-  const request = v.is(exportRequestSchema, data) ? data : undefined;
+  const request = v.is(requestSchema, data) ? data : undefined;
   const collection = listExportedCollections().find(({ name }) => name === request?.collectionName);
   if (!request || !collection) {
     throw new HttpsError(

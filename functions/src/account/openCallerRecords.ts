@@ -1,4 +1,3 @@
-import { collections } from '@/domain/records/collections';
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { UserRecords } from '../userRecords';
@@ -10,7 +9,7 @@ export async function openCallerRecords(
 ): Promise<UserRecords> {
   if (!userId) throw new HttpsError('unauthenticated', 'The request has no ID token.');
   const records = new UserRecords(db, userId);
-  if (!(await records.one(collections.account(userId), userId))) {
+  if (!(await records.readAccount())) {
     throw new HttpsError('permission-denied', 'The caller has no account record.');
   }
   return records;

@@ -18,9 +18,9 @@ async function rewriteRecords(
 ): Promise<void> {
   await records.transact(async (current) => {
     const changeLists = ids.map(async (id) => {
-      const record = await current.one(collection, id);
+      const record = await current.readRecord(collection, id);
       const dependents = listDependentCollections(collection, id).map(async (dependent) =>
-        (await current.all(dependent)).map((item) => insertRecord(dependent, item)),
+        (await current.readCollection(dependent)).map((item) => insertRecord(dependent, item)),
       );
       return [
         ...(record ? [insertRecord(collection, record)] : []),

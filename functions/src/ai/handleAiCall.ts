@@ -3,7 +3,6 @@ import { HttpsError } from 'firebase-functions/https';
 import type { FunctionsErrorCode } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
-import { collections } from '@/domain/records/collections';
 import { explainAiProblem } from '@/domain/tailoring/aiProblems';
 import { AI_TIMEOUTS_MS, aiRequestSchema } from '@/types/ai.types';
 import type { AiOutcome, AiRefusal } from '@/types/ai.types';
@@ -65,8 +64,7 @@ export async function handleAiCall(
     const applyAction = request.action === 'cancel' ? cancelRun : checkRun;
     return records.transact(async (transaction) => {
       // Read in the transaction, so that a cancel cannot write to an account deleted concurrently.
-      if (!(await transaction.one(collections.account(userId), userId)))
-        throw createRefusalError({ reason: 'noAccount' });
+      if (!(await transaction.readAccount())) throw createRefusalError({ reason: 'noAccount' });
       return applyAction(transaction, request.runId, clock());
     });
   }

@@ -1,15 +1,9 @@
-// The request and response of the `exportRecords` callable.
+// The response of the `exportRecords` callable.
 import * as v from 'valibot';
 import { idSchema } from '../../types/fields.types';
 import type { Identified } from '../../types/records.types';
 import { getCollectionAt } from '../records/collections';
 import { parseDocument } from '../records/storedFormat';
-
-export const exportRequestSchema = v.object({
-  collectionName: v.string(),
-  /** The `nextCursor` of the previous page. */
-  cursor: v.nullable(idSchema),
-});
 
 const documentSchema = v.object({
   path: v.string(),

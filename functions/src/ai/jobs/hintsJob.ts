@@ -16,8 +16,8 @@ async function readHintChanges(
 ): Promise<Change[]> {
   const collection = collections.aiHints(applicationId);
   const [storedHints, runs] = await Promise.all([
-    records.all(collection),
-    records.all(collections.tailorRuns),
+    records.readCollection(collection),
+    records.readCollection(collections.tailorRuns),
   ]);
   const outdatedHints = storedHints.filter(({ id }) => !hints.some((hint) => hint.id === id));
   const earlierRuns = runs.filter(
@@ -38,7 +38,7 @@ export function createHintsJob({ runId, applicationId }: JobRequest<'refineHints
     // A second run would overwrite the hints that the first was charged for.
     lockKey: `refineHints/${applicationId}`,
     readApplicationId: async (records) =>
-      (await records.one(collections.applications, applicationId))?.id,
+      (await records.readRecord(collections.applications, applicationId))?.id,
 
     async perform(records, askModel) {
       const { hints, leftOut } = await writeHints(

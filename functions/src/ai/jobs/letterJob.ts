@@ -11,10 +11,11 @@ export function createLetterJob({ runId, applicationId }: JobRequest<'improveLet
   return {
     run: { id: runId, job: 'improveLetter', mode: 'guided' },
     lockKey: `improveLetter/${applicationId}`,
-    readApplicationId: async (records) => (await records.one(letters, MAIN)) && applicationId,
+    readApplicationId: async (records) =>
+      (await records.readRecord(letters, MAIN)) && applicationId,
 
     async perform(records, askModel) {
-      const letter = await records.one(letters, MAIN);
+      const letter = await records.readRecord(letters, MAIN);
       if (!letter) return { failure: 'missing' };
       const context = await readRoleContext(records, applicationId);
       const { suggestions, leftOut } = await suggestLetterRewrites(askModel, context, letter.lines);

@@ -20,11 +20,11 @@ export async function readRoleContext(
   applicationId: string,
 ): Promise<RoleContext> {
   const [application, posting, profile, evidence, answerRecords] = await Promise.all([
-    records.one(collections.applications, applicationId),
-    records.one(collections.posting(applicationId), MAIN),
-    records.one(collections.profile, MAIN),
-    records.all(collections.evidence),
-    records.all(collections.fitAnswers),
+    records.readRecord(collections.applications, applicationId),
+    records.readRecord(collections.posting(applicationId), MAIN),
+    records.readRecord(collections.profile, MAIN),
+    records.readCollection(collections.evidence),
+    records.readCollection(collections.fitAnswers),
   ]);
   if (!application) throw new RunError('missing');
   const fitRows = assessFit(application, evidence, answerRecords);

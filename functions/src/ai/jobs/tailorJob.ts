@@ -19,9 +19,11 @@ async function readApplicationId(
   records: UserRecords,
   { cvId, copy }: TailorRequest,
 ): Promise<string | undefined> {
-  const cv = await records.one(collections.cvs, cvId);
+  const cv = await records.readRecord(collections.cvs, cvId);
   if (!copy) return cv?.kind === 'tailored' ? cv.applicationId : undefined;
-  return cv ? undefined : (await records.one(collections.applications, copy.applicationId))?.id;
+  return cv
+    ? undefined
+    : (await records.readRecord(collections.applications, copy.applicationId))?.id;
 }
 
 /** Builds the copy from what the model saw, and links it to the application as it is now. */
@@ -30,13 +32,14 @@ async function readCopyChanges(
   { cvId, copy }: TailorRequest,
   source: Pick<RoleContext, 'profile' | 'evidence'> & { base: Cv | undefined },
 ): Promise<Change[]> {
-  const application = copy && (await records.one(collections.applications, copy.applicationId));
+  const application =
+    copy && (await records.readRecord(collections.applications, copy.applicationId));
   if (!application) return [];
-  const cvs = await records.all(collections.cvSummaries);
+  const cvs = await records.readCollection(collections.cvSummaries);
   const linkedCvs = await Promise.all(
     cvs
       .filter(({ applicationId }) => applicationId === application.id)
-      .map(({ id }) => records.one(collections.cvs, id)),
+      .map(({ id }) => records.readRecord(collections.cvs, id)),
   );
   const replacedCvs = linkedCvs.filter((cv) => cv !== undefined);
   const { defaultSettings } = copy;
@@ -59,7 +62,9 @@ export function createTailorJob(request: TailorRequest): Job {
 
     async perform(records, askModel) {
       const applicationId = await readApplicationId(records, request);
-      const sourceCv = sourceCvId ? await records.one(collections.cvs, sourceCvId) : undefined;
+      const sourceCv = sourceCvId
+        ? await records.readRecord(collections.cvs, sourceCvId)
+        : undefined;
       if (!applicationId || (sourceCvId && !sourceCv)) return { failure: 'missing' };
       const base = sourceCv && (await markFormat1Suggestions(records, sourceCv));
       const context = await readRoleContext(records, applicationId);

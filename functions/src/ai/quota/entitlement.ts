@@ -17,15 +17,15 @@ export async function readEntitlement(
   feature: AiFeature,
   now: Date,
 ): Promise<Entitlement> {
-  const account = await records.one(collections.account(records.userId), records.userId);
+  const account = await records.readAccount();
   if (!account) return { refusal: { reason: 'noAccount' } };
-  const plan = await records.one(collections.plan(account.planId), account.planId);
+  const plan = await records.readRecord(collections.plan(account.planId), account.planId);
   if (!plan) return { refusal: { reason: 'notInPlan' } };
 
   const { periodStart, resetDate } = getPlanPeriod(plan, now);
   if (!account.aiConsent) return { refusal: { reason: 'noConsent', resetDate } };
 
-  const usage = await records.one(collections.usage, periodStart);
+  const usage = await records.readRecord(collections.usage, periodStart);
   const allowance = getAllowance(plan, usage ? [usage] : [], now);
   const refusal = getEntitlementError({ ...allowance, plan }, feature);
   if (refusal) return { refusal };

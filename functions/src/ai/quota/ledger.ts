@@ -43,7 +43,7 @@ const ledgerCollection = defineCollection({
 
 /** The last day's attempts. A hold that outlived its time, as after a crash, reads as timed out. */
 export async function readAttempts(records: UserRecords, now: number): Promise<Attempt[]> {
-  const ledger = await records.one(ledgerCollection, MAIN);
+  const ledger = await records.readRecord(ledgerCollection, MAIN);
   return (ledger?.attempts ?? [])
     .filter(({ startedAt }) => now - startedAt < DAY_MS)
     .map((attempt) =>

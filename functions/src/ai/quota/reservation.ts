@@ -33,7 +33,7 @@ interface RunState {
 async function readRunState(records: UserRecords, runId: string, now: number): Promise<RunState> {
   const [attempts, run] = await Promise.all([
     readAttempts(records, now),
-    records.one(collections.tailorRuns, runId),
+    records.readRecord(collections.tailorRuns, runId),
   ]);
   return { attempts, attempt: attempts.find((attempt) => attempt.runId === runId), run };
 }
