@@ -30,7 +30,7 @@ export function useBatchSave(taskName: string): BatchSaver {
 
   const stoppedMessage = `The ${taskName} stopped before the end. Try again: what was saved won’t be added twice.`;
 
-  const saveAll = async (source: BatchSource): Promise<boolean> => {
+  const saveAllBatches = async (source: BatchSource): Promise<boolean> => {
     const batches = typeof source === 'function' ? await source() : source;
     const savedCount = await saveBatches(batches, (count) => setProgress(count / batches.length));
     return savedCount === batches.length;
@@ -41,7 +41,7 @@ export function useBatchSave(taskName: string): BatchSaver {
     isBusy.current = true;
     setHasStopped(false);
     setProgress(0);
-    const isSaved = await saveAll(source).catch(() => false);
+    const isSaved = await saveAllBatches(source).catch(() => false);
     isBusy.current = false;
     setProgress(undefined);
     if (!isMounted.current) notify(isSaved ? `Your ${taskName} has finished.` : stoppedMessage);

@@ -23,9 +23,9 @@ const NOT_READY = {
 function useCollectionStates(collections: readonly CollectionDefinition[]): CollectionState[] {
   const keys = collections.map(getCollectionKey);
   const joinedKeys = keys.join();
-  const watchAll = useEffectEvent(() => collections.map(watchCollection));
+  const watchCollections = useEffectEvent(() => collections.map(watchCollection));
   useEffect(() => {
-    const unsubscribers = watchAll();
+    const unsubscribers = watchCollections();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [joinedKeys]);
   return useRecordsStore(useShallow((states) => keys.map((key) => states[key] ?? NOT_OPENED)));

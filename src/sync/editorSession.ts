@@ -35,7 +35,7 @@ export class EditorSession<Item extends Identified> {
   }
 
   getValue = (): Item =>
-    restoreTypedText(this.collection, this.state.typed, this.findCurrent() ?? this.initial);
+    restoreTypedText(this.collection, this.state.typed, this.findCurrentRecord() ?? this.initial);
 
   /** Name the `field` while typing, so that a run of keystrokes is one step to undo. */
   edit = (change: (value: Item) => Item, field?: string): void => {
@@ -52,13 +52,13 @@ export class EditorSession<Item extends Identified> {
 
   redo = (): void => this.saveValue(...redoEdit(this.state.history, this.getValue()));
 
-  private findCurrent(): Item | undefined {
+  private findCurrentRecord(): Item | undefined {
     return getLoadedRecords({ ...this.collection, onlyId: this.initial.id })[0];
   }
 
   private saveValue(history: EditHistory<Item>, value: Item): void {
     if (history === this.state.history) return;
-    const current = this.findCurrent();
+    const current = this.findCurrentRecord();
     const typed = { ...value, updatedAt: now() };
     const change = current
       ? replaceRecord(this.collection, current, typed)

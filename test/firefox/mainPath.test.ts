@@ -24,7 +24,7 @@ import {
   getField,
   getPanelSelector,
   openPage,
-  press,
+  clickControl,
   retryUntilPassing,
 } from './userActions';
 
@@ -36,76 +36,76 @@ async function signIn(page: Page, siteUrl: string) {
   await createMember({ email });
   await enterText(page, getField('E-mail'), email);
   await enterText(page, getField('Password'), PASSWORD);
-  await press(page, getButton('Sign in'));
+  await clickControl(page, getButton('Sign in'));
 }
 
 async function addEvidence(page: Page) {
-  await press(page, getTab('Evidence'));
-  await press(page, getButton(/^Add your name/));
+  await clickControl(page, getTab('Evidence'));
+  await clickControl(page, getButton(/^Add your name/));
   await enterText(page, getField('Name'), 'Łucja Marsh');
   await enterText(page, getField(/^E-mail/), 'lucja@example.test');
   await enterText(page, getField(/^Summary/), 'Analyst in wholesale.');
-  await press(page, getButton('Save'));
+  await clickControl(page, getButton('Save'));
 
-  await press(page, getButton('Add experience'));
+  await clickControl(page, getButton('Add experience'));
   await enterText(page, getField('Job title'), 'Analyst');
   await enterText(page, getField('Employer'), 'Northwind');
   await enterText(page, getField('Start date'), 'May 2022');
   await enterText(page, getField('End date'), 'Jan 2025');
   for (const [index, achievement] of ACHIEVEMENTS.entries()) {
-    await press(page, getButton('Add achievement'));
+    await clickControl(page, getButton('Add achievement'));
     await enterText(page, getField(`New achievement ${index + 1}`), achievement);
   }
-  await press(page, getButton('Save'));
+  await clickControl(page, getButton('Save'));
 
-  await press(page, getButton(/^Add/, getPanelSelector('Skills (0)')));
+  await clickControl(page, getButton(/^Add/, getPanelSelector('Skills (0)')));
   await enterText(page, getField('Skills'), 'Coaching, SQL');
-  await press(page, getButton('Save'));
+  await clickControl(page, getButton('Save'));
   await expectText(page, 'SQL', getPanelSelector('Skills (2)'));
 }
 
 async function buildBaseCv(page: Page) {
-  await press(page, getTab('CVs'));
-  await press(page, getButton('New CV'));
-  await press(page, getButton('Build CV'));
+  await clickControl(page, getTab('CVs'));
+  await clickControl(page, getButton('New CV'));
+  await clickControl(page, getButton('Build CV'));
   await expectValue(page, getField('Summary text'), 'Analyst in wholesale.');
-  await press(page, getButton('Back'));
+  await clickControl(page, getButton('Back'));
 }
 
 async function addApplication(page: Page) {
-  await press(page, getTab('Applications'));
-  await press(page, getButton('Add application'));
+  await clickControl(page, getTab('Applications'));
+  await clickControl(page, getButton('Add application'));
   await enterText(page, getField('Job title'), 'Data Analyst');
   await enterText(page, getField('Employer'), 'Contoso');
   await enterText(page, getField('Posting text'), POSTING);
   await expectValue(page, getField('Requirements'), EXPECTED_REQUIREMENTS);
-  await press(page, getButton('Save'));
+  await clickControl(page, getButton('Save'));
 
-  await press(page, getButton('Change status'));
-  await press(page, getByRole('menuitem', 'Applied'));
-  await press(page, getButton('Move', '[role="dialog"]'));
+  await clickControl(page, getButton('Change status'));
+  await clickControl(page, getByRole('menuitem', 'Applied'));
+  await clickControl(page, getButton('Move', '[role="dialog"]'));
   await expectText(page, 'Applied', getPanelSelector('Timeline'));
 }
 
 async function assessFit(page: Page) {
-  await press(page, getButton(/^Assess fit/));
+  await clickControl(page, getButton(/^Assess fit/));
   await expectText(page, 'To answer (3)');
-  await press(page, getByRole('checkbox', /^A real gap/));
+  await clickControl(page, getByRole('checkbox', /^A real gap/));
   await expectText(page, 'To answer (2)');
-  await press(page, getButton('Back'));
+  await clickControl(page, getButton('Back'));
 }
 
 async function tailorCv(page: Page) {
-  await press(page, getButton(/^Tailor CV/));
-  await press(page, getButton('Allow'));
-  await press(page, getButton('Get suggestions'));
-  await press(page, getButton('Write my own', getPanelSelector('Summary')));
+  await clickControl(page, getButton(/^Tailor CV/));
+  await clickControl(page, getButton('Allow'));
+  await clickControl(page, getButton('Get suggestions'));
+  await clickControl(page, getButton('Write my own', getPanelSelector('Summary')));
   await enterText(page, getField('Your wording'), CUSTOM_SUMMARY);
-  await press(page, getButton('Save'));
+  await clickControl(page, getButton('Save'));
   await expectText(page, '1 of 3 decided');
-  await press(page, getButton('Accept', getPanelSelector('Analyst, Northwind')));
+  await clickControl(page, getButton('Accept', getPanelSelector('Analyst, Northwind')));
   await expectText(page, '2 of 3 decided');
-  await press(page, getButton('Keep original', getPanelSelector('Skills')));
+  await clickControl(page, getButton('Keep original', getPanelSelector('Skills')));
   await expectText(page, '3 of 3 decided');
 }
 
@@ -144,8 +144,8 @@ test('the path from sign-in to export gives files with the chosen wording', asyn
   await tailorCv(page);
   await reloadFromServiceWorker(page);
 
-  await press(page, getButton('Export PDF'));
+  await clickControl(page, getButton('Export PDF'));
   expect(await readDownload(downloadDirectory, 'pdf')).toBe(EXPECTED_CV_TEXT);
-  await press(page, getButton('Export Word'));
+  await clickControl(page, getButton('Export Word'));
   expect(await readDownload(downloadDirectory, 'docx')).toBe(EXPECTED_CV_TEXT);
 });

@@ -71,7 +71,7 @@ function operateControl({ selector, namePattern }: Control, action: 'click' | 's
   element[action]();
 }
 
-export async function press(page: Page, control: Control) {
+export async function clickControl(page: Page, control: Control) {
   await retryUntilPassing(() => page.evaluate(operateControl, control, 'click' as const));
 }
 

@@ -76,8 +76,10 @@ describe('a run costs nothing and stores no suggestion', () => {
 
   it('when every suggestion is dropped, and the run says why', async () => {
     const user = await createAiUser();
-    const obeying = createStubModel({ sections: [{ ref: 's1', body: 'Analyst with a PhD.' }] });
-    await expectFreeFailure(user, await user.tailor('run', { model: obeying }), 'unusable');
+    const inventingModel = createStubModel({
+      sections: [{ ref: 's1', body: 'Analyst with a PhD.' }],
+    });
+    await expectFreeFailure(user, await user.tailor('run', { model: inventingModel }), 'unusable');
     expect((await user.run('run')).leftOut).toEqual([
       { sectionKey: 'summary', reasons: ['qualification'], quotes: ['PhD'] },
     ]);

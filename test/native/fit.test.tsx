@@ -3,7 +3,7 @@ import { insertRecord } from '../../src/domain/records/changes';
 import { collections } from '../../src/domain/records/collections';
 import { createApplication } from '../unit/applications/builders';
 import { createAchievement, createExperience } from '../unit/evidence/builders';
-import { confirmItems, createAnswers, giveVerdict } from '../unit/fit/builders';
+import { confirmItems, createAnswers, createVerdictAnswer } from '../unit/fit/builders';
 import { openApp, setAirplaneMode } from './support/openApp';
 import { pressElement } from './support/userActions';
 
@@ -56,6 +56,10 @@ test('interview notes list the confirmed item', async () => {
 });
 
 test('interview notes list a real gap although its keywords match', async () => {
-  await openRole('interview', ['Mentored students'], giveVerdict('Mentored students', 'gap'));
+  await openRole(
+    'interview',
+    ['Mentored students'],
+    createVerdictAnswer('Mentored students', 'gap'),
+  );
   expect(screen.getByLabelText('Gaps to be ready for')).toHaveTextContent(/Mentored students/);
 });

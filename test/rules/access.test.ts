@@ -89,7 +89,7 @@ describe.each(['pendingDeletions', 'roles'])('the root collection %s', (collecti
 
 test('no query reaches across accounts', async () => {
   for (const { collection } of COLLECTIONS) {
-    const everyones = collectionGroup(clientOf('owner'), collection.path.split('/').at(-1));
-    expect(await isAllowed(getDocs(everyones)), collection.path).toBe(false);
+    const crossAccountQuery = collectionGroup(clientOf('owner'), collection.path.split('/').at(-1));
+    expect(await isAllowed(getDocs(crossAccountQuery)), collection.path).toBe(false);
   }
 });

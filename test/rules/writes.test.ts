@@ -23,17 +23,17 @@ const getOwnDocument = (collection, id = 'one') =>
 const REVISED = USER_WRITTEN.filter(({ collection }) => collection.writer === 'owner');
 
 test.each(REVISED)('$name takes only its next revision', async ({ collection, id, data }) => {
-  const write = (fields: object, revision: number) =>
+  const isWriteAllowed = (fields: object, revision: number) =>
     isAllowed(setDoc(getOwnDocument(collection, id), addSyncFields(fields, revision)));
 
-  expect(await write(data, 2), 'an edit to a record that does not exist').toBe(false);
-  expect(await write(data, 1)).toBe(true);
-  expect(await write(data, 1), 'a second first revision').toBe(false);
-  expect(await write(TOMBSTONE, 1), 'a stale delete').toBe(false);
-  expect(await write(TOMBSTONE, 3), 'a skipped revision').toBe(false);
-  expect(await write(TOMBSTONE, 2)).toBe(true);
-  expect(await write(data, 2), 'an edit that missed the delete').toBe(false);
-  expect(await write(data, 3), 'an undo').toBe(true);
+  expect(await isWriteAllowed(data, 2), 'an edit to a record that does not exist').toBe(false);
+  expect(await isWriteAllowed(data, 1)).toBe(true);
+  expect(await isWriteAllowed(data, 1), 'a second first revision').toBe(false);
+  expect(await isWriteAllowed(TOMBSTONE, 1), 'a stale delete').toBe(false);
+  expect(await isWriteAllowed(TOMBSTONE, 3), 'a skipped revision').toBe(false);
+  expect(await isWriteAllowed(TOMBSTONE, 2)).toBe(true);
+  expect(await isWriteAllowed(data, 2), 'an edit that missed the delete').toBe(false);
+  expect(await isWriteAllowed(data, 3), 'an undo').toBe(true);
 });
 
 describe.each(USER_WRITTEN)('$name', ({ collection, id, data }) => {
@@ -58,8 +58,8 @@ describe('a receipt', () => {
   const getReceipt = () => getOwnDocument({ path: RECEIPTS_PATH });
 
   test('can be created only once', async () => {
-    const create = () => isAllowed(setDoc(getReceipt(), { syncedAt: serverTimestamp() }));
-    expect([await create(), await create()]).toEqual([true, false]);
+    const isCreateAllowed = () => isAllowed(setDoc(getReceipt(), { syncedAt: serverTimestamp() }));
+    expect([await isCreateAllowed(), await isCreateAllowed()]).toEqual([true, false]);
   });
 
   test('holds nothing but the server’s time', async () => {
@@ -107,7 +107,7 @@ test.each(COLLECTIONS)(
 );
 
 describe('a batch', () => {
-  function commit(writes: [ReturnType<typeof getOwnDocument>, object?][], revision = 1) {
+  function commitWrites(writes: [ReturnType<typeof getOwnDocument>, object?][], revision = 1) {
     const batch = writeBatch(clientOf('owner'));
     for (const [target, data = TOMBSTONE] of writes)
       batch.set(target, addSyncFields(data, revision));
@@ -117,7 +117,7 @@ describe('a batch', () => {
   test('may delete what is already gone', async () => {
     const deletable = COLLECTIONS.filter(({ ownerMay }) => ownerMay.includes('delete'));
     expect(
-      await commit(deletable.map(({ collection, id }) => [getOwnDocument(collection, id)])),
+      await commitWrites(deletable.map(({ collection, id }) => [getOwnDocument(collection, id)])),
     ).toBe(true);
   });
 
@@ -135,9 +135,9 @@ describe('a batch', () => {
       [getOwnDocument(collections.posting(id), MAIN), { ...POSTING, postingText: '' }],
       [getOwnDocument(collections.events(id)), EVENT],
     ]);
-    expect(await commit(writes)).toBe(true);
+    expect(await commitWrites(writes)).toBe(true);
     expect(
-      await commit(
+      await commitWrites(
         writes.map(([target]) => [target]),
         2,
       ),
@@ -152,7 +152,7 @@ describe('a batch', () => {
       [event, EVENT],
       [getOwnDocument(collections.applications), stale],
     ];
-    expect(await commit(writes)).toBe(false);
+    expect(await commitWrites(writes)).toBe(false);
     expect((await getDoc(event)).exists()).toBe(false);
   });
 });

@@ -33,7 +33,7 @@ interface Props {
 function createMenuItems({
   cv,
   application,
-  actions: { duplicate, remove, blocked },
+  actions: { duplicateCv, deleteCv, blocked },
 }: Props): MenuItem[] {
   const openApplicationItem = {
     label: 'Open application',
@@ -42,13 +42,13 @@ function createMenuItems({
   };
   return [
     ...(application ? [openApplicationItem] : []),
-    { label: 'Duplicate', icon: 'content-copy', disabled: blocked, onPress: () => duplicate(cv) },
+    { label: 'Duplicate', icon: 'content-copy', disabled: blocked, onPress: () => duplicateCv(cv) },
     {
       label: 'Delete',
       icon: 'delete-outline',
       destructive: true,
       disabled: blocked,
-      onPress: () => void remove(cv),
+      onPress: () => void deleteCv(cv),
     },
   ];
 }

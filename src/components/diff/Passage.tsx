@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { MarkedLine, Stretch } from '../../domain/diff/compareWording';
+import type { MarkedLine, DiffSegment } from '../../domain/diff/compareWording';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette, type Tone } from '../../styles/theme';
@@ -26,7 +26,7 @@ export function Passage({ label, lines, side }: Props): ReactElement {
       : [styles.added, getToneStyle('success')];
   const accent = { color: side === 'before' ? palette.onSurfaceVariant : palette.primary };
 
-  const renderStretch = ({ text, changed }: Stretch, index: number): ReactElement | string =>
+  const renderSegment = ({ text, changed }: DiffSegment, index: number): ReactElement | string =>
     changed ? (
       <Text key={index} variant="bodyMedium" style={changeLook}>
         {text}
@@ -45,11 +45,11 @@ export function Passage({ label, lines, side }: Props): ReactElement {
           No text
         </Text>
       )}
-      {lines.map(({ bullet, stretches, moved }, index) => (
+      {lines.map(({ bullet, segments, moved }, index) => (
         <View key={index} style={styles.line}>
           {bullet && <Text variant="bodyMedium">•</Text>}
           <Text variant="bodyMedium" selectable style={arrange.fill}>
-            {stretches.map(renderStretch)}
+            {segments.map(renderSegment)}
             <MoveLabel direction={moved} />
           </Text>
         </View>

@@ -21,10 +21,10 @@ const LEVELS = [
 function getListHint(kind: EvidenceKind, list: string, evidence: readonly Evidence[]): string {
   const typed = splitNames(list);
   if (typed.length < 2) return 'Type one, or paste a list with commas or one to a line.';
-  const fresh = filterNewNames(typed, listStoredNames(kind, evidence)).length;
+  const newCount = filterNewNames(typed, listStoredNames(kind, evidence)).length;
   const skipped =
-    fresh < typed.length ? `, and skips ${typed.length - fresh} that you already have` : '';
-  return `This adds ${countOf(fresh, kind)}${skipped}.`;
+    newCount < typed.length ? `, and skips ${typed.length - newCount} that you already have` : '';
+  return `This adds ${countOf(newCount, kind)}${skipped}.`;
 }
 
 /** A skill, a language or a tool. A new one may be a whole list. */

@@ -30,7 +30,7 @@ export function SuggestedEvidence({ row, actions }: Props): ReactElement {
 
   const renderItem = ({ item, source }: ListedEvidence): ReactElement => {
     const isConfirmed = source === 'confirmed';
-    const decide = (decision: EvidenceDecision | undefined): void =>
+    const setDecision = (decision: EvidenceDecision | undefined): void =>
       editAnswer({ evidenceIds: [item.id], decision });
     return (
       <ListedItem key={item.id} item={item} requirement={row.requirement} reason={REASONS[source]}>
@@ -39,14 +39,14 @@ export function SuggestedEvidence({ row, actions }: Props): ReactElement {
             icon="close"
             label={`Dismiss ${getEvidenceTitle(item)}`}
             disabled={isDisabled}
-            onPress={() => decide('dismissed')}
+            onPress={() => setDecision('dismissed')}
           />
         )}
         <ConfirmToggle
           item={item}
           isConfirmed={isConfirmed}
           disabled={isDisabled}
-          onPress={() => decide(isConfirmed ? undefined : 'confirmed')}
+          onPress={() => setDecision(isConfirmed ? undefined : 'confirmed')}
         />
       </ListedItem>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { joinBodyLines } from '../../domain/cv/body';
-import { holdsEarlierAnswer, type EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
+import { containsEarlierAnswer, type EarlierAnswer } from '../../domain/formAnswers/earlierAnswers';
 import type { Line } from '../../types/line.types';
 import { Muted } from '../display/Muted';
 import { InsertRow } from '../letter/InsertRow';
@@ -19,7 +19,7 @@ export function EarlierAnswerRow({ answer, lines, onInsert }: Props): ReactEleme
   return (
     <InsertRow
       name={`${origin}, ${question}`}
-      isInserted={holdsEarlierAnswer(lines, answer)}
+      isInserted={containsEarlierAnswer(lines, answer)}
       onInsert={onInsert}
     >
       <Text variant="titleSmall" numberOfLines={2}>

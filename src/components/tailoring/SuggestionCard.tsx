@@ -48,7 +48,7 @@ export function SuggestionCard({
   const title = getSectionLabel(section);
   const diff = useMemo(() => compareSuggestion(suggestion), [suggestion]);
   const moves = new Map(
-    diff.after.map(({ stretches, moved }) => [stretches.map(({ text }) => text).join(''), moved]),
+    diff.after.map(({ segments, moved }) => [segments.map(({ text }) => text).join(''), moved]),
   );
 
   const storedIds = suggestion.excludedEditIds ?? [];

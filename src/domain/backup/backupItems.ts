@@ -36,11 +36,11 @@ export function collectIds(records: readonly Identified[]): Set<string> {
 }
 
 function excludeRecords<Item extends Identified>(
-  held: readonly Item[],
-  brought: readonly Item[],
+  stored: readonly Item[],
+  imported: readonly Item[],
 ): Item[] {
-  const ids = collectIds(brought);
-  return held.filter(({ id }) => !ids.has(id));
+  const ids = collectIds(imported);
+  return stored.filter(({ id }) => !ids.has(id));
 }
 
 function getEvidenceKey(item: Evidence): string {
@@ -50,9 +50,9 @@ function getEvidenceKey(item: Evidence): string {
   );
 }
 
-/** For each brought item that the user has since entered again, the id of that second entry. */
-export function findDuplicateEvidence(backup: Backup, held: AccountRecords): Map<string, string> {
-  const others = excludeRecords(held.evidence, backup.evidence);
+/** For each imported item that the user has since entered again, the id of that second entry. */
+export function findDuplicateEvidence(backup: Backup, stored: AccountRecords): Map<string, string> {
+  const others = excludeRecords(stored.evidence, backup.evidence);
   const idsByKey = new Map(others.map((item) => [getEvidenceKey(item), item.id]));
   return new Map(
     backup.evidence.flatMap((item): [string, string][] => {
@@ -76,16 +76,17 @@ function describeDependents(backup: Backup, { id }: Identified): (string | false
   ];
 }
 
-function buildProfileItems({ profile }: Backup, held: AccountRecords): BackupItem[] {
+function buildProfileItems({ profile }: Backup, stored: AccountRecords): BackupItem[] {
   if (!profile) return [];
-  const whenHeld = held.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
+  const noveltyIfStored =
+    stored.profile?.updatedAt === profile.updatedAt ? 'present' : 'replacement';
   return [
     {
       key: getItemKey('profile', profile),
       part: 'profile',
       title: profile.name,
       detail: joinDetails(profile.headline, profile.email),
-      novelty: held.profile ? whenHeld : 'new',
+      novelty: stored.profile ? noveltyIfStored : 'new',
     },
   ];
 }

@@ -72,7 +72,7 @@ function findRestatedFigure({ before, line, oldFigure }: FigureCorrection): Figu
   const evidenceOccurrences = findOccurrences(before, oldFigure);
   const corrected = evidenceOccurrences.find(({ figure }) => figure.start === oldFigure.start);
   const isUnique = evidenceOccurrences.length === 1;
-  const restates = (inLine: Occurrence, inEvidence: Occurrence): boolean => {
+  const restatesFigure = (inLine: Occurrence, inEvidence: Occurrence): boolean => {
     if (!hasSameRole(inEvidence, inLine)) return false;
     if (hasSamePrecedingWords(inEvidence, inLine)) return true;
     return oldFigure.unit ? isUnique : hasSameNoun(inEvidence, inLine);
@@ -80,7 +80,7 @@ function findRestatedFigure({ before, line, oldFigure }: FigureCorrection): Figu
 
   const matches = findOccurrences(line, oldFigure).map((inLine) => ({
     figure: inLine.figure,
-    origins: evidenceOccurrences.filter((inEvidence) => restates(inLine, inEvidence)),
+    origins: evidenceOccurrences.filter((inEvidence) => restatesFigure(inLine, inEvidence)),
   }));
   // An occurrence that the line lacks may have become a word such as "each".
   if (matches.length !== evidenceOccurrences.length) return undefined;
@@ -123,7 +123,7 @@ function formatFigure(
  * Whether the change can make a description of the old figure false: "accident-free" for 0,
  * "smashed quota" for 120%, "mid-pandemic" for 2021 or "a large team" for 12.
  */
-function changesCharacter({ before, oldFigure, newFigure }: FigureCorrection): boolean {
+function invalidatesDescription({ before, oldFigure, newFigure }: FigureCorrection): boolean {
   const low = Math.min(oldFigure.value, newFigure.value);
   const high = Math.max(oldFigure.value, newFigure.value);
   const comparableValues = findFigures(before)
@@ -151,7 +151,7 @@ function hasDependentWords(correction: FigureCorrection): boolean {
     evidenceTokens.find(({ start }) => start >= oldFigure.end)?.key ?? '',
   );
   if (isDuration && ownWords.some(({ key }) => TIME_UNIT.test(key))) return true;
-  return ownWords.length > 0 && changesCharacter(correction);
+  return ownWords.length > 0 && invalidatesDescription(correction);
 }
 
 /** Includes a preceding "a" or "an", which has to agree with the new figure: "an 8% rise". */

@@ -52,8 +52,8 @@ const findMentions = memoizeByIdentity(({ text }: { text: string }): FigureMenti
 );
 
 /** The keys of the figures in the text of a line or of a source. */
-export function getFigureKeys(holder: { text: string }): string[] {
-  return findMentions(holder).map(({ figureKey }) => figureKey);
+export function getFigureKeys(lineOrSource: { text: string }): string[] {
+  return findMentions(lineOrSource).map(({ figureKey }) => figureKey);
 }
 
 function indexFigures(sources: readonly LineSource[]): FigureIndex {

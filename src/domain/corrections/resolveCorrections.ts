@@ -123,13 +123,13 @@ function markDeclined(sections: readonly CvSection[], correction: Correction): C
     if (correction.target === 'entry') {
       return { ...section, entrySource: { ...correction.source, declined } };
     }
-    const decline = (sources: LineSource[] | undefined): LineSource[] =>
+    const declineSource = (sources: LineSource[] | undefined): LineSource[] =>
       replaceSource(sources, correction.source, { ...correction.source, declined });
     if (correction.target === 'section') {
-      return { ...section, unlocatedSources: decline(section.unlocatedSources) };
+      return { ...section, unlocatedSources: declineSource(section.unlocatedSources) };
     }
     const lines = updateLine(section.lines, correction.line.id, (line) =>
-      setSources(line, decline(line.sources)),
+      setSources(line, declineSource(line.sources)),
     );
     return { ...section, lines };
   });

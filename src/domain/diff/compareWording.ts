@@ -7,7 +7,7 @@ import { pairLines } from './pairLines';
 /** How many more unchanged words, over both texts, justify ignoring the line breaks. */
 const MIN_REFLOW_GAIN = 8;
 
-export interface Stretch {
+export interface DiffSegment {
   text: string;
   /** Removed, in the earlier text; added, in the later. */
   changed: boolean;
@@ -15,7 +15,7 @@ export interface Stretch {
 
 export interface MarkedLine {
   bullet: boolean;
-  stretches: Stretch[];
+  segments: DiffSegment[];
   moved?: 'up' | 'down';
 }
 
@@ -32,7 +32,7 @@ function findChangedSpans({ words }: Line, unchanged: ReadonlySet<Span>): Span[]
 }
 
 /** Splits `line` at the ends of its changed spans. */
-function splitStretches(text: string, line: Line, unchanged: ReadonlySet<Span>): Stretch[] {
+function splitSegments(text: string, line: Line, unchanged: ReadonlySet<Span>): DiffSegment[] {
   const offsets = [
     line.start,
     ...findChangedSpans(line, unchanged).flatMap(({ start, end }) => [start, end]),
@@ -42,7 +42,7 @@ function splitStretches(text: string, line: Line, unchanged: ReadonlySet<Span>):
       text: text.slice(start, offsets[index + 1] ?? line.end),
       changed: index % 2 === 1,
     }))
-    .filter((stretch) => stretch.text !== '');
+    .filter((segment) => segment.text !== '');
 }
 
 /** Returns the smallest set of moved lines that gives the new order, each with its direction. */
@@ -96,7 +96,7 @@ export function compareWording(
   const markLines = (text: string, lines: readonly Line[]): MarkedLine[] =>
     lines.map((line) => ({
       bullet: line.bullet,
-      stretches: splitStretches(text, line, unchanged),
+      segments: splitSegments(text, line, unchanged),
       moved: moves?.get(line),
     }));
   return { before: markLines(before, earlierLines), after: markLines(after, laterLines) };

@@ -12,9 +12,12 @@ export function getNameKey(name: string): string {
   return fold(name).replace(/[\s-]+/g, '');
 }
 
-/** The names that are not among those already held, each once, in their first spelling. */
-export function filterNewNames(names: readonly string[], held: readonly string[] = []): string[] {
-  return deduplicateItems(names, getNameKey, held.map(getNameKey));
+/** The names that are not among `storedNames`, each once, in their first spelling. */
+export function filterNewNames(
+  names: readonly string[],
+  storedNames: readonly string[] = [],
+): string[] {
+  return deduplicateItems(names, getNameKey, storedNames.map(getNameKey));
 }
 
 /** The distinct names in a list typed with commas, semicolons, bullets or a name to a line. */

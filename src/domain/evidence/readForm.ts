@@ -21,13 +21,17 @@ import { findDateErrors, isOngoingWord } from './typedDates';
 
 const MOST_NAMES_AT_ONCE = 200;
 
-function getNamesError(kind: EvidenceKind, typed: string[], fresh: string[]): string | undefined {
+function getNamesError(
+  kind: EvidenceKind,
+  typed: string[],
+  newNames: string[],
+): string | undefined {
   const overlongName = typed.find((name) => name.length > EVIDENCE_LIMITS.name);
   if (overlongName && typed.length > 1) {
     return `“${truncateText(overlongName, 20)}” is longer than ${EVIDENCE_LIMITS.name} characters.`;
   }
-  if (fresh.length > MOST_NAMES_AT_ONCE) return `Add at most ${MOST_NAMES_AT_ONCE} at a time.`;
-  if (typed.length === 0 || fresh.length > 0) return undefined;
+  if (newNames.length > MOST_NAMES_AT_ONCE) return `Add at most ${MOST_NAMES_AT_ONCE} at a time.`;
+  if (typed.length === 0 || newNames.length > 0) return undefined;
   return `You already have ${typed.length > 1 ? `these ${kind}s` : `this ${kind}`}.`;
 }
 
@@ -81,8 +85,8 @@ export function readForm(
 ): { entry: EvidenceEntry; problems: Problem[] } {
   const { kind } = form;
   const typed = isNamedKind(kind) && isNew ? splitNames(form.name) : [form.name];
-  const fresh = isNamedKind(kind) ? filterNewNames(typed, listStoredNames(kind, others)) : typed;
-  const message = getNamesError(kind, typed, fresh);
+  const newNames = isNamedKind(kind) ? filterNewNames(typed, listStoredNames(kind, others)) : typed;
+  const message = getNamesError(kind, typed, newNames);
   if (message) {
     const path = createFieldPath(form, 'name');
     return { entry: { items: [], achievements: [] }, problems: [{ message, path }] };
@@ -99,7 +103,7 @@ export function readForm(
       path: createFieldPath(form, field),
     }),
   );
-  const items = (fresh.length > 0 ? fresh : ['']).map((name) =>
+  const items = (newNames.length > 0 ? newNames : ['']).map((name) =>
     v.safeParse(evidenceFieldsSchema, { ...shared, name }),
   );
   const rows = v.safeParse(

@@ -91,9 +91,9 @@ export function buildAnswerChange(
 
   // The answer of a reworded requirement is kept, to be suggested for the new wording, until full.
   const inUse = application.requirements.map((each) => findAnswer(record, each));
-  const surplus =
+  const evictedAnswer =
     answers.length > FIT_LIMITS.answers && stored.find((answer) => !inUse.includes(answer));
   return upsertRecord(collections.fitAnswers, record, application.id, {
-    answers: answers.filter((answer) => answer !== surplus),
+    answers: answers.filter((answer) => answer !== evictedAnswer),
   });
 }

@@ -48,7 +48,7 @@ export type FitSubject = Pick<Application, 'id' | 'requirements' | 'desirableReq
 const MAX_STORED_MATCHES = 20;
 const MAX_LISTED_KEYWORD_MATCHES = 2;
 
-function listAs(source: EvidenceSource, items: readonly Evidence[]): ListedEvidence[] {
+function createListings(source: EvidenceSource, items: readonly Evidence[]): ListedEvidence[] {
   return items.map((item) => ({ item, source }));
 }
 
@@ -88,8 +88,8 @@ function analyseRequirement({ matcher, index }: EvidenceSearch, requirement: str
     ...getAdvice(match, index),
     evidence: [
       ...rankedItems,
-      ...listAs('strong', namedItems.slice(0, MAX_STORED_MATCHES)),
-      ...listAs('keyword', matchedItems.slice(0, MAX_LISTED_KEYWORD_MATCHES)),
+      ...createListings('strong', namedItems.slice(0, MAX_STORED_MATCHES)),
+      ...createListings('keyword', matchedItems.slice(0, MAX_LISTED_KEYWORD_MATCHES)),
     ],
   };
 }
@@ -120,7 +120,11 @@ export function assessFit(
     const dismissed = listDecidedItems(storedAnswer, 'dismissed', itemsById);
     const learned = findLearnedItems(requirement, answerRecords, itemsById);
     const listings = deduplicateListings(
-      [...listAs('confirmed', confirmed), ...listAs('learned', learned), ...analysis.evidence],
+      [
+        ...createListings('confirmed', confirmed),
+        ...createListings('learned', learned),
+        ...analysis.evidence,
+      ],
       dismissed,
     );
     const likelyItems = listings
@@ -149,6 +153,6 @@ export function addAiSuggestions(row: FitRow, items: readonly Evidence[]): FitRo
   const ownListings = row.evidence.filter(
     ({ source }) => source === 'confirmed' || source === 'learned',
   );
-  const listings = [...ownListings, ...listAs('ai', items), ...row.evidence];
+  const listings = [...ownListings, ...createListings('ai', items), ...row.evidence];
   return { ...row, evidence: deduplicateListings(listings, row.dismissed) };
 }

@@ -17,7 +17,7 @@ function getSourceId(item: Evidence): string {
   return (item.kind === 'achievement' && item.experienceId) || item.id;
 }
 
-function isScattered({ hits }: Match<EvidencePassage>): boolean {
+function matchesOnlyAcrossSources({ hits }: Match<EvidencePassage>): boolean {
   const keywordBySource = new Map<string, string | undefined>();
   return hits.every(({ passage, keys, isExact }) => {
     const sourceId = getSourceId(passage.item);
@@ -28,7 +28,7 @@ function isScattered({ hits }: Match<EvidencePassage>): boolean {
 
 /** Returns a warning for a covered `match` that rests on general words or on unrelated items. */
 export function getWeakMatchCheck(match: Match<EvidencePassage>): string | undefined {
-  if (isScattered(match)) {
+  if (matchesOnlyAcrossSources(match)) {
     return 'The words matched in unrelated items. Check that one of them really shows this.';
   }
   const hasExactName = match.hits.some(({ isExact }) => isExact);

@@ -106,7 +106,7 @@ export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
     return !isSpecificWord(word) || !isEverydayUse(requirement, words, index);
   };
 
-  const namesThing = (term: Word[]): boolean => {
+  const isNounPhrase = (term: Word[]): boolean => {
     if (term.some((word) => setPhraseWords.has(word))) return true;
     const specificWords = term.filter((word) => isSpecificWord(word) && !BROAD_WORDS.has(word.key));
     if (specificWords.length === 0) return false;
@@ -122,6 +122,6 @@ export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
   };
 
   return groupPhrases(requirement, words.filter(isTermWord)).filter(
-    (term) => term.length <= MAX_TERM_WORDS && endsInNoun(term) && namesThing(term),
+    (term) => term.length <= MAX_TERM_WORDS && endsInNoun(term) && isNounPhrase(term),
   );
 });

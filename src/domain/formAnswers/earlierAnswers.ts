@@ -86,7 +86,7 @@ function getLineIdPrefix(earlier: EarlierAnswer): string {
   return `${hashText(earlier.key, 6)}-`;
 }
 
-export function holdsEarlierAnswer(lines: readonly Line[], earlier: EarlierAnswer): boolean {
+export function containsEarlierAnswer(lines: readonly Line[], earlier: EarlierAnswer): boolean {
   const prefix = getLineIdPrefix(earlier);
   return getPrintedLines(lines).some(({ id }) => id.startsWith(prefix));
 }

@@ -23,7 +23,7 @@ function getRowWeight({ priority, answer }: FitRow): number {
   return (priority === 'essential' ? 3 : 1) + Number(answer === 'confirmed');
 }
 
-function bearsOn(achievement: Achievement, { answer, support, evidence }: FitRow): boolean {
+function isRelevantToRow(achievement: Achievement, { answer, support, evidence }: FitRow): boolean {
   if (answer) return support.includes(achievement);
   return evidence.some(({ item, source }) => item === achievement && source !== 'keyword');
 }
@@ -87,6 +87,8 @@ export function selectAchievements(
   }
 
   // Two achievements that bear on the role are not padded with a third that does not.
-  const relevantCount = selected.filter((item) => rows.some((row) => bearsOn(item, row))).length;
+  const relevantCount = selected.filter((item) =>
+    rows.some((row) => isRelevantToRow(item, row)),
+  ).length;
   return relevantCount === 0 ? selected : selected.slice(0, Math.max(relevantCount, MIN_COUNT));
 }

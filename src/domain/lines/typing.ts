@@ -38,7 +38,7 @@ function removeMark(line: Line): Line {
   return sliceLine(line, text === '' ? line.text.length : line.text.lastIndexOf(text));
 }
 
-function splitAt(line: Line, separator: RegExp): Line[] {
+function splitLine(line: Line, separator: RegExp): Line[] {
   const parts: Line[] = [];
   let start = 0;
   for (const match of line.text.matchAll(new RegExp(separator, 'g'))) {
@@ -65,7 +65,7 @@ function applyBulletMarks(parts: readonly Line[]): Line[] {
 function assignIdentity(original: Line, typedText: string, parts: readonly Line[]): Line[] {
   const { prefixLength, suffixLength } = measureCommonEnds(original.text, typedText);
   const isReplaced = isBlank(original.text) || prefixLength + suffixLength < original.text.length;
-  const heirs = parts.filter(
+  const derivedParts = parts.filter(
     (part) =>
       !isBlank(part.text) &&
       (isReplaced ||
@@ -73,10 +73,10 @@ function assignIdentity(original: Line, typedText: string, parts: readonly Line[
         (part === parts.at(-1) && suffixLength > 0) ||
         part.text.includes(original.text.trim())),
   );
-  const firstHeir = heirs[0] ?? parts[0];
+  const primaryPart = derivedParts[0] ?? parts[0];
   return parts.map((part) => {
-    if (part === firstHeir) return part;
-    if (heirs.includes(part)) return createLine(part);
+    if (part === primaryPart) return part;
+    if (derivedParts.includes(part)) return createLine(part);
     return createLine({ kind: part.kind, text: part.text, group: part.group });
   });
 }
@@ -95,8 +95,8 @@ export function typeText(lines: readonly Line[], lineId: string, typedText: stri
   }
 
   const splitsAtCommas = line.kind === 'name' && !NAME_BOUNDARY.test(line.text);
-  const rawParts = splitAt(setLineText(line, typedText), LINE_BREAK).flatMap((part) =>
-    splitsAtCommas ? splitAt(part, NAME_BOUNDARY) : part,
+  const rawParts = splitLine(setLineText(line, typedText), LINE_BREAK).flatMap((part) =>
+    splitsAtCommas ? splitLine(part, NAME_BOUNDARY) : part,
   );
   if (rawParts.length === 1 && (!hasBulletMark(typedText) || hasBulletMark(line.text))) {
     return { lines: replaceLine(lines, line, rawParts) };

@@ -96,7 +96,7 @@ export async function expandChanges(
   readRecords: RecordReader,
 ): Promise<Change[]> {
   const reads = new Map<string, Promise<Identified[]>>();
-  const readOnce = <Item extends Identified>(
+  const readCachedRecords = <Item extends Identified>(
     collection: CollectionDefinition<Item>,
   ): Promise<Item[]> => {
     const key = getCollectionKey(collection);
@@ -104,7 +104,7 @@ export async function expandChanges(
     return reads.get(key) as Promise<Item[]>;
   };
   const expanded = changes.map(async ({ expansion, ...change }) =>
-    expansion ? EXPANDERS[expansion](change, readOnce) : [change],
+    expansion ? EXPANDERS[expansion](change, readCachedRecords) : [change],
   );
   return (await Promise.all(expanded)).flat();
 }

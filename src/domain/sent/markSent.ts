@@ -52,12 +52,12 @@ export function clearAssumedCopies({
   sentStatementId,
   assumedSentIds = [],
 }: SentFields): SentFields {
-  const keepIfChosen = (id: string | undefined): string | undefined =>
+  const omitAssumedId = (id: string | undefined): string | undefined =>
     id && assumedSentIds.includes(id) ? undefined : id;
   return {
-    sentCvId: keepIfChosen(sentCvId),
-    sentLetterId: keepIfChosen(sentLetterId),
-    sentStatementId: keepIfChosen(sentStatementId),
+    sentCvId: omitAssumedId(sentCvId),
+    sentLetterId: omitAssumedId(sentLetterId),
+    sentStatementId: omitAssumedId(sentStatementId),
     assumedSentIds: undefined,
   };
 }

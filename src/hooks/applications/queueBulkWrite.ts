@@ -28,14 +28,14 @@ export async function queueBulkWrite({ changeGroups, describeResult }: BulkWrite
   };
   let isUndone = false;
 
-  const undoAll = (): void => {
+  const undoBatches = (): void => {
     isUndone = true;
     undoActions.forEach((action) => action.onPress());
   };
 
   const reportProgress = (): void => {
     if (isUndone || getUserId() !== userId) return;
-    const undoAction = undoActions.size > 0 ? { label: 'Undo', onPress: undoAll } : undefined;
+    const undoAction = undoActions.size > 0 ? { label: 'Undo', onPress: undoBatches } : undefined;
     notify(describeBulkProgress(progress, describeResult), undoAction);
   };
 

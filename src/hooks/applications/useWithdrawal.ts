@@ -7,7 +7,7 @@ import { prepareChangeGroups, prepareMoveChanges } from '../../sync/applicationC
 import { useBulkSave } from './useBulkSave';
 
 interface Withdrawal {
-  withdraw: (applications: readonly Application[]) => void;
+  withdrawApplications: (applications: readonly Application[]) => void;
   saving: boolean;
   blocked: boolean;
 }
@@ -23,7 +23,7 @@ function prepareWithdrawalChanges(application: Application): Promise<Change[]> {
 
 export function useWithdrawal(onSaved: () => void): Withdrawal {
   const { saveBulk, ...saveState } = useBulkSave();
-  const withdraw: Withdrawal['withdraw'] = (applications) =>
+  const withdrawApplications: Withdrawal['withdrawApplications'] = (applications) =>
     saveBulk(
       async () => ({
         changeGroups: await prepareChangeGroups(applications, prepareWithdrawalChanges),
@@ -31,5 +31,5 @@ export function useWithdrawal(onSaved: () => void): Withdrawal {
       }),
       onSaved,
     );
-  return { withdraw, ...saveState };
+  return { withdrawApplications, ...saveState };
 }

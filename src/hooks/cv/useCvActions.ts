@@ -11,8 +11,8 @@ import { confirm, notify } from '../feedback';
 import { useSave } from '../useSave';
 
 export interface CvActions {
-  duplicate: (cv: CvSummary) => void;
-  remove: (cv: CvSummary) => Promise<void>;
+  duplicateCv: (cv: CvSummary) => void;
+  deleteCv: (cv: CvSummary) => Promise<void>;
   blocked: boolean;
 }
 
@@ -22,7 +22,7 @@ export function useCvActions(
 ): CvActions {
   const { save, blocked } = useSave();
 
-  const duplicate = (summary: CvSummary): void => {
+  const duplicateCv = (summary: CvSummary): void => {
     const id = newId();
     const readChanges = async (): Promise<Change[]> => {
       const cv = await readRecord(collections.cvs, summary.id);
@@ -38,7 +38,7 @@ export function useCvActions(
     });
   };
 
-  const remove = async (summary: CvSummary): Promise<void> => {
+  const deleteCv = async (summary: CvSummary): Promise<void> => {
     const { id, name, applicationId } = summary;
     const kept = applicationId
       ? 'Your evidence, the application and the copies you sent stay.'
@@ -50,5 +50,5 @@ export function useCvActions(
     });
   };
 
-  return { duplicate, remove, blocked };
+  return { duplicateCv, deleteCv, blocked };
 }

@@ -68,7 +68,7 @@ export function useExport({
   ...owners
 }: Options): Exporter {
   const recordExport = useExportRecord(owners);
-  const { pendingFormats, runOnce } = useExportLock<ExportFormat>();
+  const { pendingFormats, runWithLock } = useExportLock<ExportFormat>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSentCopy = !owners.cvId && !owners.applicationId;
   usePdfPreparation(snapshot, shouldPrepare);
@@ -106,7 +106,7 @@ export function useExport({
 
   return {
     startExport: (request) =>
-      runOnce(request.format, snapshot, () => runExport(request).catch(reportFailure)),
+      runWithLock(request.format, snapshot, () => runExport(request).catch(reportFailure)),
     pendingFormats,
     errorMessage,
   };

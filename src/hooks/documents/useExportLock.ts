@@ -7,7 +7,11 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 interface ExportLock<Format> {
   pendingFormats: readonly Format[];
   /** `runExport` resolves true if it gave the user a file. */
-  runOnce: (format: Format, content: unknown, runExport: () => Promise<boolean>) => Promise<void>;
+  runWithLock: (
+    format: Format,
+    content: unknown,
+    runExport: () => Promise<boolean>,
+  ) => Promise<void>;
 }
 
 /**
@@ -20,7 +24,7 @@ export function useExportLock<Format>(): ExportLock<Format> {
   const lastExport = useRef<{ format: Format; content: unknown; requestedAt: number }>(undefined);
   const [pendingFormats, setPendingFormats] = useState<readonly Format[]>([]);
 
-  const runOnce: ExportLock<Format>['runOnce'] = async (format, content, runExport) => {
+  const runWithLock: ExportLock<Format>['runWithLock'] = async (format, content, runExport) => {
     const requestedAt = performance.now();
     const previous = lastExport.current;
     const isDoubleTap =
@@ -39,5 +43,5 @@ export function useExportLock<Format>(): ExportLock<Format> {
     }
   };
 
-  return { pendingFormats, runOnce };
+  return { pendingFormats, runWithLock };
 }

@@ -38,7 +38,7 @@ async function exportReport(
 }
 
 export function useReportExport(authorName: string): ReportExporter {
-  const { pendingFormats, runOnce } = useExportLock<ReportFormat>();
+  const { pendingFormats, runWithLock } = useExportLock<ReportFormat>();
 
   const runExport = async (report: SearchReport, format: ReportFormat): Promise<boolean> => {
     try {
@@ -53,6 +53,7 @@ export function useReportExport(authorName: string): ReportExporter {
 
   return {
     pendingFormats,
-    startExport: (report, format) => void runOnce(format, report, () => runExport(report, format)),
+    startExport: (report, format) =>
+      void runWithLock(format, report, () => runExport(report, format)),
   };
 }

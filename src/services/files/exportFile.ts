@@ -32,6 +32,6 @@ export async function exportFile(
 
 /** The receiving app may read a file long after the sheet closes, so files stay until sign-out. */
 export function eraseCachedFiles(): void {
-  const folder = getExportDirectory();
-  if (folder.exists) folder.delete();
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
 }

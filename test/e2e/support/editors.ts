@@ -68,8 +68,8 @@ export const getSaveStatus = (page: Page) => page.getByRole('status').first();
 export async function countRecordsContaining(
   member: Member,
   collection: CollectionDefinition,
-  needle: string,
+  searchText: string,
 ) {
   const records = await member.read(collection);
-  return records.filter((record) => JSON.stringify(record).includes(needle)).length;
+  return records.filter((record) => JSON.stringify(record).includes(searchText)).length;
 }

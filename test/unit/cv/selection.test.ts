@@ -99,8 +99,10 @@ describe('the proposal', () => {
 
   it('is undone without undoing a later edit', () => {
     const proposed = getProposal(sections);
-    const edit = (cvSections) => retypeLine(cvSections, profile.summary, 'Typed since');
-    expect(revertSelection(edit(proposed), sections, proposed)).toEqual(edit(sections));
+    const editSummary = (cvSections) => retypeLine(cvSections, profile.summary, 'Typed since');
+    expect(revertSelection(editSummary(proposed), sections, proposed)).toEqual(
+      editSummary(sections),
+    );
   });
 });
 

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { parseBodyLines } from '@/domain/cv/body';
 import { compareWording } from '@/domain/diff/compareWording';
 
-const drawStretch = ({ text, changed }) => (changed ? `[${text}]` : text);
+const formatSegment = ({ text, changed }) => (changed ? `[${text}]` : text);
 const formatLines = (lines) =>
   lines
     .map(
-      ({ bullet, stretches, moved }) =>
-        (bullet ? '• ' : '') + stretches.map(drawStretch).join('') + (moved ? ` (${moved})` : ''),
+      ({ bullet, segments, moved }) =>
+        (bullet ? '• ' : '') + segments.map(formatSegment).join('') + (moved ? ` (${moved})` : ''),
     )
     .join('\n');
 const compareTexts = (before, after) =>
@@ -97,14 +97,14 @@ describe('comparing wording', () => {
     const text = fc
       .array(fc.oneof(fc.constantFrom('\n', ' ', '• ', 'data'), fc.string({ unit: 'grapheme' })))
       .map((parts) => parts.join(''));
-    const joinStretches = (lines) =>
-      lines.map(({ bullet, stretches }) => ({
+    const joinSegments = (lines) =>
+      lines.map(({ bullet, segments }) => ({
         bullet,
-        text: stretches.map((part) => part.text).join(''),
+        text: segments.map((part) => part.text).join(''),
       }));
     fc.assert(
       fc.property(text, text, (before, after) => {
-        expect(Object.values(compareWording(before, after)).map(joinStretches)).toEqual(
+        expect(Object.values(compareWording(before, after)).map(joinSegments)).toEqual(
           [before, after].map(parseBodyLines),
         );
       }),

@@ -25,7 +25,7 @@ const getBlockTexts = (snapshot) =>
 const getLineTexts = (snapshot) =>
   layOut(snapshot)
     .pages.flat()
-    .flatMap((piece) => piece.lines.map(joinSpanText));
+    .flatMap((fragment) => fragment.lines.map(joinSpanText));
 const createFillerSection = (lines: number) =>
   createSection('Summary', createList(lines, (n) => `Line ${n}`).join('\n'));
 
@@ -48,7 +48,7 @@ describe.each(DESIGNS)('pages in %s', (design) => {
 
   it('never leave one line of a paragraph by itself', () => {
     const paragraph = createSection('Work', createList(8, createTwoLineBullet).join(' '));
-    const pieces = createList(
+    const fragments = createList(
       60,
       (lines) =>
         layOut(buildCvSnapshot([createFillerSection(lines), paragraph], { settings: { design } }))
@@ -57,18 +57,18 @@ describe.each(DESIGNS)('pages in %s', (design) => {
       .flat(2)
       .filter(({ block }) => joinSpanText(block.spans).startsWith('Rebuilt'));
 
-    expect(pieces.some((piece) => piece.continued)).toBe(true);
-    expect(Math.min(...pieces.map((piece) => piece.lines.length))).toBe(2);
+    expect(fragments.some((fragment) => fragment.continued)).toBe(true);
+    expect(Math.min(...fragments.map((fragment) => fragment.lines.length))).toBe(2);
   });
 
   it('close up a little sooner than end with one or two lines on a page', () => {
-    const spills = createList(
+    const overflowCounts = createList(
       70,
       (lines) =>
         layOut(buildCvSnapshot([createFillerSection(lines)], { settings: { design } })).pages[1]
           ?.length,
     );
-    expect(spills.find(Boolean)).toBeGreaterThan(2);
+    expect(overflowCounts.find(Boolean)).toBeGreaterThan(2);
   });
 
   it('let a long job start on the first page and flow on', () => {
@@ -113,7 +113,7 @@ describe('lines', () => {
 
   it('lead up to their dates with pairs of spaces, so that a parser sees one column', () => {
     const dated = layOut(buildCvSnapshot([createJob('BSc', [])])).pages[0].find(
-      (piece) => piece.dates,
+      (fragment) => fragment.dates,
     );
     expect(dated.dates).toMatch(/^( {2}){50,}Feb 2023 - May 2023$/);
   });

@@ -36,13 +36,14 @@ const PDFS = Object.entries({
 const FILES = [...PDFS, ['the Word file', readWordExport]];
 
 describe.each(DESIGNS)('%s', (design) => {
-  const set = (snapshot) => layOut({ ...snapshot, settings: { ...snapshot.settings, design } });
+  const layOutInDesign = (snapshot) =>
+    layOut({ ...snapshot, settings: { ...snapshot.settings, design } });
 
   describe.each(PDFS)('%s', (_, read) => {
     it.each(Object.entries(HARD_CVS))(
       'keeps every word in order and inside the margins: %s',
       async (_, cv) => {
-        const layout = set(cv);
+        const layout = layOutInDesign(cv);
         const { text, pages } = await read(layout);
 
         expect(listExtractedWords(text)).toEqual(listTypedWords(cv));
@@ -65,7 +66,9 @@ describe.each(DESIGNS)('%s', (design) => {
         links: ['https://example.com/ada'],
       };
       const { info, pages } = await read(
-        set(buildCvSnapshot([createSection('Work', 'See www.example.org/a_(b).')], { letterhead })),
+        layOutInDesign(
+          buildCvSnapshot([createSection('Work', 'See www.example.org/a_(b).')], { letterhead }),
+        ),
       );
 
       expect(info).toMatchObject({ Title: 'Ada Reid CV', Author: 'Łucja (Ada)' });
@@ -81,7 +84,9 @@ describe.each(DESIGNS)('%s', (design) => {
   it.each(Object.entries(HARD_CVS))(
     'the Word file keeps every word in order: %s',
     async (_, cv) => {
-      expect(listExtractedWords((await readWordExport(set(cv))).text)).toEqual(listTypedWords(cv));
+      expect(listExtractedWords((await readWordExport(layOutInDesign(cv))).text)).toEqual(
+        listTypedWords(cv),
+      );
     },
   );
 
@@ -90,7 +95,7 @@ describe.each(DESIGNS)('%s', (design) => {
       createJob('Analyst', ['Ran\vreports']),
       createJob('BSc', [], { startDate: '2014', endDate: '2017' }),
     ]);
-    const { text } = await read(set(cv));
+    const { text } = await read(layOutInDesign(cv));
 
     expect(text).toMatch(/^Analyst.*\sFeb 2023 - May 2023$/m);
     expect(text).toMatch(/^BSc.*\s2014 - 2017$/m);
@@ -99,7 +104,9 @@ describe.each(DESIGNS)('%s', (design) => {
 
   it.each(FILES)('%s of a letter reads from letterhead to signature', async (_, read) => {
     const { text } = await read(
-      set(buildLetterSnapshot('Dear Sam,\n\nI ran P&L <fast>.\n• Cut costs\n\nYours,\nAda')),
+      layOutInDesign(
+        buildLetterSnapshot('Dear Sam,\n\nI ran P&L <fast>.\n• Cut costs\n\nYours,\nAda'),
+      ),
     );
 
     expect(wordsOf(text).join(' ')).toBe(
@@ -109,26 +116,28 @@ describe.each(DESIGNS)('%s', (design) => {
 
   it('the website’s PDF gives back every character that its font has', async () => {
     const characters = Object.values(
-      fontWidths[`${set(buildCvSnapshot([])).design.fontFamily}-Regular`],
+      fontWidths[`${layOutInDesign(buildCvSnapshot([])).design.fontFamily}-Regular`],
     ).join('');
     const body = toPrintableText(
       [...characters.replace(/\p{M}/gu, '')].map((character) => `x${character}x`).join(' '),
     );
-    const { text } = await readWebsitePdf(set(buildCvSnapshot([createSection('', body)])));
+    const { text } = await readWebsitePdf(
+      layOutInDesign(buildCvSnapshot([createSection('', body)])),
+    );
 
     expect(wordsOf(text)).toEqual(wordsOf(`Ada Reid ${body}`));
   });
 
   it('printing keeps Japanese and Arabic, and sets Arabic from the right', async () => {
     const arabic = await readPrintedPdf(
-      set(
+      layOutInDesign(
         buildCvSnapshot([createSection('', 'طورت تقارير SQL')], {
           letterhead: { name: '', links: [] },
         }),
       ),
     );
     const japanese = await readPrintedPdf(
-      set(buildCvSnapshot([createJob('東京電機', ['売上を分析'])])),
+      layOutInDesign(buildCvSnapshot([createJob('東京電機', ['売上を分析'])])),
     );
 
     const sortLetters = (text: string) => [...text.normalize('NFKC').replace(/\s/g, '')].sort();

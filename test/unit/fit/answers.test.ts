@@ -6,7 +6,7 @@ import { applyChanges } from '../../support/applyChanges';
 import { FIT_LIMITS } from '@/types/fit.types';
 import { createApplication } from '../applications/builders';
 import { createAchievement, createCourse } from '../evidence/builders';
-import { assessRequirements, createAnswers, giveVerdict, listItems } from './builders';
+import { assessRequirements, createAnswers, createVerdictAnswer, listItems } from './builders';
 
 const REQUIREMENT = 'Mentoring';
 const mentored = createAchievement('Mentored two students');
@@ -96,7 +96,7 @@ describe('an answer', () => {
 
 test('a full record drops the oldest answer of a removed requirement', () => {
   const oldAnswers = Array.from({ length: FIT_LIMITS.answers }, (_, index) =>
-    giveVerdict(`Old ${index}`, 'gap'),
+    createVerdictAnswer(`Old ${index}`, 'gap'),
   );
   const [{ answers }] = applyEdits(
     [createConfirmation(mentored)],

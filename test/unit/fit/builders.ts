@@ -12,7 +12,7 @@ const createAnswerBuilder =
   (key, ...items) => ({ key, items: items.map(({ id }) => ({ key: id, decision })) });
 export const confirmItems = createAnswerBuilder('confirmed');
 export const dismissItems = createAnswerBuilder('dismissed');
-export const giveVerdict = (key, verdict) => ({ key, verdict, items: [] });
+export const createVerdictAnswer = (key, verdict) => ({ key, verdict, items: [] });
 
 export const createAnswers = (applicationId, ...answers) =>
   createRecord(applicationId, { answers });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { findCommonGaps, findGapSuggestions } from '@/domain/fit/commonGaps';
 import { createAchievement, createSkill, createTool } from '../evidence/builders';
-import { confirmItems, createAnswers, dismissItems, giveVerdict } from './builders';
+import { confirmItems, createAnswers, dismissItems, createVerdictAnswer } from './builders';
 
 const createApplication = (...requirements) => ({ status: 'applied', requirements });
 
@@ -113,12 +113,12 @@ describe('with answers', () => {
   });
 
   test('a requirement that does not apply is no gap', () => {
-    expect(findGaps('Mentoring', giveVerdict('Mentoring', 'notApplicable'))).toEqual([]);
+    expect(findGaps('Mentoring', createVerdictAnswer('Mentoring', 'notApplicable'))).toEqual([]);
   });
 
   test('a real gap is listed although it names no missing term', () => {
     const requirement = '10 years of experience';
-    expect(findGaps(requirement, giveVerdict(requirement, 'gap'))).toMatchObject([
+    expect(findGaps(requirement, createVerdictAnswer(requirement, 'gap'))).toMatchObject([
       { term: requirement, askedBy: [{ isMarked: true }] },
     ]);
   });

@@ -3,9 +3,9 @@ import { createAchievement, createEducation, createTool } from '../evidence/buil
 import { assessRequirements, confirmItems, createAnswers, dismissItems } from './builders';
 
 /** Shares no word or concept with any requirement below, so only learning can suggest it. */
-const deed = createAchievement('Walked Priya through her first fortnight');
+const achievement = createAchievement('Walked Priya through her first fortnight');
 
-function listLearned(answered, requirement, items = [deed]) {
+function listLearned(answered, requirement, items = [achievement]) {
   const records = [createAnswers('earlier', confirmItems(answered, ...items))];
   const [row] = assessRequirements([requirement], items, records);
   return row.evidence.filter(({ source }) => source === 'learned').map(({ item }) => item);
@@ -21,7 +21,7 @@ test.each([
   ['Excellent communication skills', 'Strong written and verbal communication'],
   ['5 years of experience', '5 years of experience'],
 ])('evidence confirmed for "%s" is suggested for "%s"', (answered, requirement) => {
-  expect(listLearned(answered, requirement)).toEqual([deed]);
+  expect(listLearned(answered, requirement)).toEqual([achievement]);
 });
 
 test.each([
@@ -35,9 +35,9 @@ test.each([
 
 test('a learned item comes before a keyword match, and is not yet an answer', () => {
   const match = createAchievement('Mentoring');
-  const records = [createAnswers('earlier', confirmItems('Mentoring', deed))];
-  expect(assessRequirements(['Mentoring'], [match, deed], records)).toMatchObject([
-    { answer: undefined, support: [deed, match] },
+  const records = [createAnswers('earlier', confirmItems('Mentoring', achievement))];
+  expect(assessRequirements(['Mentoring'], [match, achievement], records)).toMatchObject([
+    { answer: undefined, support: [achievement, match] },
   ]);
 });
 
@@ -55,8 +55,8 @@ test('a degree is not carried over to a higher level', () => {
 
 test('a dismissal in this application outranks a confirmation in another', () => {
   const records = [
-    createAnswers('earlier', confirmItems('Mentoring', deed)),
-    createAnswers('role', dismissItems('Mentoring', deed)),
+    createAnswers('earlier', confirmItems('Mentoring', achievement)),
+    createAnswers('role', dismissItems('Mentoring', achievement)),
   ];
-  expect(assessRequirements(['Mentoring'], [deed], records)[0].evidence).toEqual([]);
+  expect(assessRequirements(['Mentoring'], [achievement], records)[0].evidence).toEqual([]);
 });

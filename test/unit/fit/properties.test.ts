@@ -25,7 +25,7 @@ const createTextArbitrary = (words, maxLength) =>
     .map((parts) => parts.flat().slice(0, -1).join(''));
 
 function createInputArbitraries(words) {
-  const make = fc.constantFrom(
+  const createItem = fc.constantFrom(
     createAchievement,
     createCourse,
     createEducation,
@@ -35,12 +35,12 @@ function createInputArbitraries(words) {
   );
   return {
     requirements: fc.array(createTextArbitrary(words, 6), { minLength: 1, maxLength: 6 }),
-    drafts: fc.array(fc.tuple(make, createTextArbitrary(words, 3)), { maxLength: 8 }),
+    drafts: fc.array(fc.tuple(createItem, createTextArbitrary(words, 3)), { maxLength: 8 }),
   };
 }
 
 const { requirements, drafts } = createInputArbitraries([...CASELESS_WORDS, ...CASED_WORDS]);
-const evidence = drafts.map((list) => list.map(([make, text]) => make(text)));
+const evidence = drafts.map((list) => list.map(([createItem, text]) => createItem(text)));
 const pairWithShuffle = (lists) =>
   lists.chain((list) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
@@ -52,9 +52,9 @@ const assertProperty = (...parts) =>
 
 test('more evidence never lowers a label', () => {
   const rank = (label) => ['none', 'partial', 'covered'].indexOf(label);
-  assertProperty(requirements, evidence, evidence, (asked, held, added) => {
-    const after = getLabels(asked, [...held, ...added]);
-    getLabels(asked, held).forEach((before, row) =>
+  assertProperty(requirements, evidence, evidence, (lines, items, added) => {
+    const after = getLabels(lines, [...items, ...added]);
+    getLabels(lines, items).forEach((before, row) =>
       expect(rank(after[row])).toBeGreaterThanOrEqual(rank(before)),
     );
   });
@@ -64,10 +64,10 @@ test('the order of the evidence and of the requirements changes nothing in a row
   assertProperty(
     pairWithShuffle(requirements),
     pairWithShuffle(evidence),
-    ([asked, askedAgain], [held, heldAgain]) => {
-      const rows = assessRequirements(asked, held);
-      expect(assessRequirements(askedAgain, heldAgain)).toEqual(
-        askedAgain.map((line) => rows[asked.indexOf(line)]),
+    ([lines, shuffledLines], [items, shuffledItems]) => {
+      const rows = assessRequirements(lines, items);
+      expect(assessRequirements(shuffledLines, shuffledItems)).toEqual(
+        shuffledLines.map((line) => rows[lines.indexOf(line)]),
       );
     },
   );
@@ -85,15 +85,15 @@ test('letter case changes no label', () => {
     caseless.drafts,
     recase,
     recase,
-    (asked, held, first, second) => {
+    (lines, items, first, second) => {
       const recased = getLabels(
-        asked.map(first),
-        held.map(([make, text]) => make(second(text))),
+        lines.map(first),
+        items.map(([createItem, text]) => createItem(second(text))),
       );
       expect(recased).toEqual(
         getLabels(
-          asked,
-          held.map(([make, text]) => make(text)),
+          lines,
+          items.map(([createItem, text]) => createItem(text)),
         ),
       );
     },

@@ -172,8 +172,10 @@ describe('what to check', () => {
 
   test('words that match across a job and its achievement are not flagged', () => {
     const job = createExperience('Shift supervisor');
-    const deed = createAchievement('Took on management', { experienceId: job.id });
-    expect(assessRequirement('Shift management', job, deed).remark).not.toContain('unrelated');
+    const achievement = createAchievement('Took on management', { experienceId: job.id });
+    expect(assessRequirement('Shift management', job, achievement).remark).not.toContain(
+      'unrelated',
+    );
   });
 });
 

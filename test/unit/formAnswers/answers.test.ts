@@ -4,7 +4,7 @@ import { measureAnswer } from '@/domain/formAnswers/answerLength';
 import {
   addEarlierAnswer,
   findSuitedAnswers,
-  holdsEarlierAnswer,
+  containsEarlierAnswer,
   listEarlierAnswers,
 } from '@/domain/formAnswers/earlierAnswers';
 import { questionFormSchema } from '@/domain/formAnswers/questionForm';
@@ -99,7 +99,7 @@ describe('earlier answers', () => {
       application: applications[1],
       evidence,
     });
-    expect(earlier.map((answer) => holdsEarlierAnswer(lines, answer))).toEqual([true, false]);
+    expect(earlier.map((answer) => containsEarlierAnswer(lines, answer))).toEqual([true, false]);
   });
 
   test('are appended with the employer replaced, and what remains of it noted', () => {

@@ -12,7 +12,7 @@ import { wrapInSection } from '@/domain/lines/singleSection';
 import { createRecord } from '@/domain/records/changes';
 import { assumeLatestCopies } from '@/domain/sent/markSent';
 import { evidence, updateEvidence, getItem, profile } from '../../fixtures/smallCareer';
-import { confirmItems, giveVerdict } from '../fit/builders';
+import { confirmItems, createVerdictAnswer } from '../fit/builders';
 import { createDraftContext } from '../letter/builders';
 
 const CONTEXT = createDraftContext(evidence, {
@@ -20,8 +20,8 @@ const CONTEXT = createDraftContext(evidence, {
   answers: [
     confirmItems('7 years of SQL', getItem('close'), getItem('sql')),
     confirmItems('A degree', getItem('degree'), getItem('course')),
-    giveVerdict('Driving', 'notApplicable'),
-    giveVerdict('Welding', 'gap'),
+    createVerdictAnswer('Driving', 'notApplicable'),
+    createVerdictAnswer('Welding', 'gap'),
   ],
 });
 const statement = draftStatement(CONTEXT);

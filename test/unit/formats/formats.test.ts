@@ -137,10 +137,13 @@ it('formats never change the printed text', () => {
   const toggles = fc.array(fc.tuple(fc.constantFrom('bold', 'italic'), fc.nat(20), fc.nat(20)));
   fc.assert(
     fc.property(texts, toggles, texts, (text, steps, editedText) => {
-      const clamp = (offset: number) => Math.min(offset, text.length);
+      const clampOffset = (offset: number) => Math.min(offset, text.length);
       const formattedLine = steps.reduce(
         (line, [kind, start, length]) =>
-          toggleEmphasis(line, kind, { start: clamp(start), end: clamp(start + length) }),
+          toggleEmphasis(line, kind, {
+            start: clampOffset(start),
+            end: clampOffset(start + length),
+          }),
         { id: 'line', text },
       );
       for (const line of [formattedLine, setLineText(formattedLine, editedText)]) {

@@ -74,12 +74,12 @@ describe('the selection', () => {
     createAchievement(text),
   );
   const [payroll, welding, doors, floors] = items;
-  const select = (options) =>
+  const selectItems = (options) =>
     selectAchievements('Planner', createDraftContext(items, options).rows, items);
 
   test('puts a confirmed achievement before a suggested one', () => {
     const requirements = ['Payroll audits', 'Care'];
-    expect(select({ requirements, answers: [confirmItems('Care', doors)] })).toEqual([
+    expect(selectItems({ requirements, answers: [confirmItems('Care', doors)] })).toEqual([
       doors,
       payroll,
     ]);
@@ -87,7 +87,7 @@ describe('the selection', () => {
 
   test('puts an essential before a desirable', () => {
     const requirements = ['Payroll audits', 'Welding'];
-    expect(select({ requirements, desirableRequirements: ['Payroll audits'] })).toEqual([
+    expect(selectItems({ requirements, desirableRequirements: ['Payroll audits'] })).toEqual([
       welding,
       payroll,
     ]);
@@ -95,16 +95,20 @@ describe('the selection', () => {
 
   test('answers another requirement before it repeats one', () => {
     const answers = [confirmItems('Care', payroll, welding), confirmItems('Pace', doors)];
-    expect(select({ requirements: ['Care', 'Pace'], answers })).toEqual([payroll, doors, welding]);
+    expect(selectItems({ requirements: ['Care', 'Pace'], answers })).toEqual([
+      payroll,
+      doors,
+      welding,
+    ]);
   });
 
   test('leaves out a dismissed achievement', () => {
     const answers = [dismissItems('Payroll audits', payroll)];
-    expect(select({ requirements: ['Payroll audits'], answers })).not.toContain(payroll);
+    expect(selectItems({ requirements: ['Payroll audits'], answers })).not.toContain(payroll);
   });
 
   test('without requirements, starts with an achievement that has a figure', () => {
-    expect(select({})).toEqual([floors, payroll, welding]);
+    expect(selectItems({})).toEqual([floors, payroll, welding]);
   });
 });
 
@@ -157,26 +161,28 @@ describe('the wording', () => {
 
 describe('the empty prompt', () => {
   const sections = [wrapInSection('Letter', draftLines(evidence))];
-  const check = (document) =>
+  const checkLetter = (document) =>
     checkDocument({ sections, knownTexts: [], ...document }, createContext(evidence));
 
   test('blocks export', () => {
-    expect(blocksExport(check({}))).toBe(true);
+    expect(blocksExport(checkLetter({}))).toBe(true);
   });
 
   test('stops blocking once it is left out', () => {
-    const remedy = getOmissionRemedy(check({}).warnings[0]);
-    expect(blocksExport(check({ sections: remedy.apply(sections) }))).toBe(false);
+    const remedy = getOmissionRemedy(checkLetter({}).warnings[0]);
+    expect(blocksExport(checkLetter({ sections: remedy.apply(sections) }))).toBe(false);
   });
 });
 
 describe('a correction', () => {
   const lines = draftLines(evidence, { requirements: ['Month-end close', 'Coaching graduates'] });
-  const correct = (id, fields) =>
+  const correctEvidence = (id, fields) =>
     findCorrections([wrapInSection('Letter', lines)], createContext(updateEvidence(id, fields)));
 
   test('of a figure is proposed in the paragraph', () => {
-    expect(correct('close', { text: 'Cut the month-end close by 25% with SQL' })).toMatchObject([
+    expect(
+      correctEvidence('close', { text: 'Cut the month-end close by 25% with SQL' }),
+    ).toMatchObject([
       { proposedText: expect.stringContaining('Northwind, I cut the month-end close by 25%') },
     ]);
   });
@@ -185,10 +191,10 @@ describe('a correction', () => {
     [{ title: 'Trainee' }, 'Trainee, Northwind (current)'],
     [{ current: false, endDate: '2026-12' }, 'Analyst, Northwind'],
   ])('of the job to %j reaches the paragraph that names it', (fields, text) => {
-    expect(correct('northwind', fields)).toMatchObject([{ current: { text } }]);
+    expect(correctEvidence('northwind', fields)).toMatchObject([{ current: { text } }]);
   });
 
   test('of the job’s summary does not concern the letter', () => {
-    expect(correct('northwind', { summary: 'Other work.' })).toEqual([]);
+    expect(correctEvidence('northwind', { summary: 'Other work.' })).toEqual([]);
   });
 });

@@ -108,7 +108,7 @@ test('the stand-in model’s unsupported skill is warned of', async () => {
 });
 
 describe('a decision', () => {
-  async function decide(body, choice) {
+  async function decideSuggestion(body, choice) {
     const { suggestions } = await rewriteParagraph('s3', body);
     const document = createReviewedLetter('role', createRecord('main', { lines: LINES }));
     const review = createReview(document.sections, { id: 'run', state: 'ready' }, suggestions);
@@ -126,7 +126,7 @@ describe('a decision', () => {
   const ACCEPTED = { decision: 'accepted', excludedEditIds: [] };
 
   test('replaces only its paragraph, even if the model wrote two', async () => {
-    const { lines } = await decide(
+    const { lines } = await decideSuggestion(
       'I coached four graduates at Northwind.\n\nI use SQL.',
       ACCEPTED,
     );
@@ -136,12 +136,12 @@ describe('a decision', () => {
   });
 
   test('links the paragraph to the evidence that the suggestion drew on', async () => {
-    const { lines } = await decide('I coached four graduates at Northwind.', ACCEPTED);
+    const { lines } = await decideSuggestion('I coached four graduates at Northwind.', ACCEPTED);
     expect(lines[6].sources).toContainEqual(expect.objectContaining({ evidenceId: 'coach' }));
   });
 
   test('keeps its card after wholly new wording', async () => {
-    const { cards } = await decide('I coached four graduates.', {
+    const { cards } = await decideSuggestion('I coached four graduates.', {
       decision: 'custom',
       customText: 'Something else.',
     });
@@ -150,7 +150,7 @@ describe('a decision', () => {
 
   test('that makes the letter too long is refused with the limit', async () => {
     const choice = { decision: 'custom', customText: 'word '.repeat(2001) };
-    await expect(decide('I coached four graduates.', choice)).rejects.toThrow(
+    await expect(decideSuggestion('I coached four graduates.', choice)).rejects.toThrow(
       'A letter holds at most 10,000 characters.',
     );
   });

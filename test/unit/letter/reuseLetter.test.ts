@@ -40,7 +40,7 @@ test.each(LANGUAGES)(
   'in %s, a draft for the user’s own job and employer is readdressed truthfully',
   (language) => {
     const from = { title: 'Analyst', employer: 'Northwind' };
-    const draft = (role) =>
+    const draftForRole = (role) =>
       draftLetter(
         createDraftContext(evidence, {
           ...role,
@@ -49,11 +49,11 @@ test.each(LANGUAGES)(
         }),
       );
     const reused = reuseLetter(
-      draft(from),
+      draftForRole(from),
       { from, to: { ...NEW, title: 'Auditor' }, evidence },
       language,
     );
-    expect(getBody(reused.lines)).toBe(getBody(draft({ ...NEW, title: 'Auditor' }).lines));
+    expect(getBody(reused.lines)).toBe(getBody(draftForRole({ ...NEW, title: 'Auditor' }).lines));
   },
 );
 

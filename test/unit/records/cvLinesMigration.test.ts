@@ -58,21 +58,21 @@ describe('an achievement’s line', () => {
     body,
     sources: [{ evidenceId: 'time', text: TEXT, declined }],
   });
-  const migrate = (body, declined?) =>
+  const migrateBody = (body, declined?) =>
     migrateCvLines({ sections: [createSection(body, declined)] }).sections;
 
   it.each([TEXT, 'Trimmed weekly reporting time by 40%'])('is linked where it reads %j', (text) => {
-    expect(listFlaggedTexts(migrate(`• Other\n• ${text}`), corrected)).toEqual([text]);
+    expect(listFlaggedTexts(migrateBody(`• Other\n• ${text}`), corrected)).toEqual([text]);
   });
 
   it('is not guessed, so a correction points at the section', () => {
-    expect(listCorrections(migrate('• Other\n• Berichte beschleunigt'), corrected)).toMatchObject([
-      { target: 'section' },
-    ]);
+    expect(
+      listCorrections(migrateBody('• Other\n• Berichte beschleunigt'), corrected),
+    ).toMatchObject([{ target: 'section' }]);
   });
 
   it('can be chosen by the user', () => {
-    const sections = migrate('• Other\n• Berichte beschleunigt');
+    const sections = migrateBody('• Other\n• Berichte beschleunigt');
     const located = locateSource(
       sections,
       listCorrections(sections, corrected)[0],
@@ -82,11 +82,11 @@ describe('an achievement’s line', () => {
   });
 
   it('needs no correction if it was deleted', () => {
-    expect(listCorrections(migrate(''), corrected)).toEqual([]);
+    expect(listCorrections(migrateBody(''), corrected)).toEqual([]);
   });
 
   it('is not asked again about a correction that was declined', () => {
-    expect(listCorrections(migrate(`• ${TEXT}`, CORRECTED_TEXT), corrected)).toEqual([]);
+    expect(listCorrections(migrateBody(`• ${TEXT}`, CORRECTED_TEXT), corrected)).toEqual([]);
   });
 
   it('has no blank line before it in a sent copy, as none was printed', () => {

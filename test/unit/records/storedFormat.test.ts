@@ -10,10 +10,12 @@ import { FORMAT_1_DOCUMENTS, readFormat1File } from '../../fixtures/format1Accou
 const FORMAT_1_DOWNLOAD = readFormat1File('download.json');
 const EMPTY_ACCOUNT = { evidence: [], applications: [], cvs: [] };
 
-const parseStored = (document) => parseDocument(getCollectionAt(document.path), document);
+const parseStoredDocument = (document) => parseDocument(getCollectionAt(document.path), document);
 
 test('every format 1 document is read as a record', () => {
-  expect(FORMAT_1_DOCUMENTS.filter((document) => !parseStored(document).record)).toEqual([]);
+  expect(FORMAT_1_DOCUMENTS.filter((document) => !parseStoredDocument(document).record)).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -22,7 +24,7 @@ test.each([
 ])('a %s download restores every record that the user wrote', (_format, getDownload) => {
   const expected = FORMAT_1_DOCUMENTS.filter(
     ({ path }) => getCollectionAt(path).writer === 'owner',
-  ).map((document) => [`${document.path}/${document.id}`, parseStored(document).record]);
+  ).map((document) => [`${document.path}/${document.id}`, parseStoredDocument(document).record]);
 
   const changes = buildRestoreChanges(
     readBackup(JSON.parse(getDownload())).backup,

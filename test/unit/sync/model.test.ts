@@ -21,7 +21,7 @@ const DAY_MS = 86_400_000;
 
 /** Every action writes a token of its own, such as `<7>`, and the model notes what the user was told. */
 class Model {
-  readonly promisedTokens = new Set<string>();
+  readonly acknowledgedTokens = new Set<string>();
   readonly cancelledTokens = new Set<string>();
   /** Tokens that a user saw in a note when they deleted it. */
   readonly deletedTokens = new Set<string>();
@@ -36,8 +36,10 @@ class Model {
   async saveToken(tab: TestTab, token: string, change: Change) {
     const result = await tab.engine.writer.saveChanges([change]);
     if (result.status !== 'waiting') return;
-    if (!result.isMemoryOnly) this.promisedTokens.add(token);
-    void result.outcome.then(({ status }) => status === 'saved' && this.promisedTokens.add(token));
+    if (!result.isMemoryOnly) this.acknowledgedTokens.add(token);
+    void result.outcome.then(
+      ({ status }) => status === 'saved' && this.acknowledgedTokens.add(token),
+    );
   }
 }
 
@@ -73,7 +75,7 @@ const SAVING_ACTIONS = {
     tab.engine.writer.saveEdit(updateRecord(collections.cvs, cv, { sections }));
     await advanceTime(0);
     if (!tab.unsavedWrites.some(({ isMemoryOnly }) => isMemoryOnly))
-      model.promisedTokens.add(token);
+      model.acknowledgedTokens.add(token);
   },
 };
 
@@ -159,14 +161,14 @@ test.each(SEEDS)(
     const { server, tabs, model } = await runScenario(seed);
     const storedTokens = findTokens([server.listRecords(NOTES), server.listRecords(CV_SCOPE)]);
     const unsavedWrites = tabs.flatMap((tab) => tab.unsavedWrites);
-    const heldTokens = findTokens(
+    const unsavedTokens = findTokens(
       unsavedWrites.flatMap(({ changes }) => changes.map(({ record }) => record)),
     );
-    const accountedTokens = new Set([...storedTokens, ...heldTokens, ...model.deletedTokens]);
+    const accountedTokens = new Set([...storedTokens, ...unsavedTokens, ...model.deletedTokens]);
 
-    expect(model.promisedTokens.size).toBeGreaterThan(0);
+    expect(model.acknowledgedTokens.size).toBeGreaterThan(0);
     expect(
-      [...model.promisedTokens].filter((token) => !accountedTokens.has(token)),
+      [...model.acknowledgedTokens].filter((token) => !accountedTokens.has(token)),
       'lost',
     ).toEqual([]);
     expect(storedTokens, 'doubled').toEqual([...new Set(storedTokens)]);

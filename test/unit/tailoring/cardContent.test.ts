@@ -21,7 +21,7 @@ it('lists unchanged names in one row, and a new name in its own', () => {
 
 it('does not show a moved name as removed', () => {
   const { before } = compareSuggestion(createSuggestion('skills', 'SQL, Forecasting'));
-  expect(before[0].stretches).toEqual([{ text: 'Forecasting, SQL', changed: false }]);
+  expect(before[0].segments).toEqual([{ text: 'Forecasting, SQL', changed: false }]);
 });
 
 it('keeps the user’s groups when an answer omits their labels', () => {

@@ -13,19 +13,19 @@ const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job 
 /** An account that sheets are imported into, one after another. */
 function createAccount() {
   const changes = [];
-  const read = (path: string) => {
+  const readRecords = (path: string) => {
     const records = getRecords(changes, path);
     return [...new Map(records.map((record) => [record.id, record])).values()];
   };
   const readDetails = (id: string) => ({
-    notes: read(`applications/${id}/notes`),
-    posting: read(`applications/${id}/posting`),
-    events: read(`applications/${id}/events`),
+    notes: readRecords(`applications/${id}/notes`),
+    posting: readRecords(`applications/${id}/posting`),
+    events: readRecords(`applications/${id}/events`),
   });
 
   async function previewLines(
     lines: string[],
-    { corrections = {}, saved = read('applications') } = {},
+    { corrections = {}, saved = readRecords('applications') } = {},
   ) {
     const { rows } = await previewSheet([HEADINGS, ...lines].join('\n'), { saved, corrections });
     const details = new Map(saved.map(({ id }) => [id, readDetails(id)]));
@@ -38,7 +38,7 @@ function createAccount() {
     const selection = Object.fromEntries(selectedIds.map((id) => [id, true]));
     const importTime = new Date(Date.UTC(2027, 0, 7, 0, changes.length));
     changes.push(...buildImportBatches(planImport(rows, selection), selection, importTime).flat());
-    return read('applications').map((application) => ({
+    return readRecords('applications').map((application) => ({
       ...application,
       ...readDetails(application.id),
     }));
@@ -53,17 +53,17 @@ async function importTwice(first: string[], second: string[], options = {}) {
 }
 
 describe('nothing is added twice', () => {
-  const TWINS = [
+  const DUPLICATE_ROWS = [
     'Acme,Nurse,Applied,2026-11-25,first,https://acme.example/careers',
     'Acme,Nurse,Applied,2026-11-25,chased',
   ];
 
   test('from a re-sorted sheet with twins', async () => {
-    expect(await importTwice(TWINS, TWINS.toReversed())).toHaveLength(1);
+    expect(await importTwice(DUPLICATE_ROWS, DUPLICATE_ROWS.toReversed())).toHaveLength(1);
   });
 
   test('by ticking all', async () => {
-    expect(await createAccount().importLines(TWINS, { ticksAll: true })).toHaveLength(1);
+    expect(await createAccount().importLines(DUPLICATE_ROWS, { ticksAll: true })).toHaveLength(1);
   });
 
   test('from a row whose title was supplied in the preview', async () => {
@@ -87,9 +87,11 @@ describe('nothing is added twice', () => {
 
   test('from a row that was imported under a format 1 id', async () => {
     const account = createAccount();
-    const [{ id }] = await account.previewLines([TWINS[0]]);
+    const [{ id }] = await account.previewLines([DUPLICATE_ROWS[0]]);
     const saved = [{ id: getContentHash(id), title: 'Renamed', employer: 'Other' }];
-    expect(await account.previewLines([TWINS[0]], { saved })).toMatchObject([{ isImported: true }]);
+    expect(await account.previewLines([DUPLICATE_ROWS[0]], { saved })).toMatchObject([
+      { isImported: true },
+    ]);
   });
 });
 

@@ -14,7 +14,7 @@ export type AskModel = <Answer>(question: {
   profile: Profile | undefined;
 }) => Promise<Answer>;
 
-async function answerWithTimeout(
+async function requestAnswer(
   model: AiModel,
   input: ModelInput,
   timeoutMs: number,
@@ -31,7 +31,7 @@ export function createAskModel(model: AiModel, timeoutMs: number): AskModel {
   return async ({ input, answerSchema, profile }) => {
     if (JSON.stringify(input).length > MAX_INPUT_LENGTH) throw new RunError('tooLong');
     const mask = createPrivacyMask(profile);
-    const answer = await answerWithTimeout(model, mask.hide(input), timeoutMs);
+    const answer = await requestAnswer(model, mask.hide(input), timeoutMs);
     const parsed = v.safeParse(answerSchema, mask.restore(answer));
     if (!parsed.success) throw new RunError('unusable', 'The answer does not match its schema');
     return parsed.output;

@@ -18,7 +18,7 @@ const PAGE_SIZE = 30;
 
 /** Follows the acceptance of an offer. */
 export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
-  const { withdraw, saving, blocked } = useWithdrawal(onClose);
+  const { withdrawApplications, saving, blocked } = useWithdrawal(onClose);
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const selected = applications.filter(({ id }) => !keptIds.includes(id));
@@ -38,7 +38,7 @@ export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
             mode="contained"
             loading={saving}
             disabled={blocked || selected.length === 0}
-            onPress={() => withdraw(selected)}
+            onPress={() => withdrawApplications(selected)}
           >
             {`Withdraw from ${selected.length.toLocaleString('en')}`}
           </Button>

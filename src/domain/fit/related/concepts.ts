@@ -75,7 +75,7 @@ function listPhrasesStartingWith(stem: string): readonly Phrase[] {
   return vocabulary.get(stem) ?? NO_PHRASES;
 }
 
-function startsAt(
+function matchesPhraseAt(
   { stems, needsCapitals }: Phrase,
   words: readonly Term[],
   index: number,
@@ -92,7 +92,7 @@ export function findPhrases<Word extends Term>(allWords: readonly Word[]): Phras
   const matches: PhraseMatch<Word>[] = [];
   words.forEach((word, index) => {
     for (const phrase of listPhrasesStartingWith(word.stem)) {
-      if (!startsAt(phrase, words, index)) continue;
+      if (!matchesPhraseAt(phrase, words, index)) continue;
       const matchedWords = words.slice(index, index + phrase.stems.length);
       matches.push({ phrase, words: matchedWords, isCompoundPart: false });
     }

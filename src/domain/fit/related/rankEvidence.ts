@@ -103,7 +103,7 @@ function findCandidates(
 }
 
 /** Picks greedily, discounting the topics that the items already picked show. */
-function pickDiverse(
+function selectDiverseCandidates(
   candidates: readonly Candidate[],
   topics: readonly TopicScores[],
 ): Candidate[] {
@@ -172,7 +172,7 @@ export function rankEvidence(index: EvidenceIndex, requirement: string): RankedI
   const demands = findDemands(requirement);
   const candidates = findCandidates(index, topics, demands);
   const minStrongScore = (candidates[0]?.score ?? 0) * STRONG_FRACTION_OF_BEST;
-  return pickDiverse(candidates, topics).map((candidate) => ({
+  return selectDiverseCandidates(candidates, topics).map((candidate) => ({
     item: candidate.item,
     isStrong: candidate.score >= minStrongScore && showsRequirement(candidate, topics, demands),
   }));

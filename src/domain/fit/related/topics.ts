@@ -48,19 +48,19 @@ function raiseStrength(strengths: Map<Feature, number>, feature: Feature, streng
 /** Returns the phrases that show what `phrase` names, following examples two levels deep. */
 const expandPhrase = memoizeByIdentity((phrase: Phrase) => {
   const strengths = new Map<Feature, number>([[phrase, STRENGTHS.sameWord]]);
-  const addAll = (phrases: readonly Phrase[], strength: number): void =>
+  const addPhrases = (phrases: readonly Phrase[], strength: number): void =>
     phrases.forEach((each) => raiseStrength(strengths, each, strength));
   for (const { names, examples } of phrase.nameOf) {
-    addAll(names, STRENGTHS.synonym);
-    addAll(examples, STRENGTHS.example);
+    addPhrases(names, STRENGTHS.synonym);
+    addPhrases(examples, STRENGTHS.example);
     for (const narrower of examples.flatMap(({ nameOf }) => nameOf)) {
-      addAll(narrower.names, STRENGTHS.synonymOfExample);
-      addAll(narrower.examples, STRENGTHS.exampleOfExample);
+      addPhrases(narrower.names, STRENGTHS.synonymOfExample);
+      addPhrases(narrower.examples, STRENGTHS.exampleOfExample);
     }
   }
   // "Food hygiene" may show "allergens", though less surely than the reverse.
   for (const { names } of phrase.exampleOf)
-    addAll(names, STRENGTHS.broaderConcept / Math.sqrt(phrase.exampleOf.length));
+    addPhrases(names, STRENGTHS.broaderConcept / Math.sqrt(phrase.exampleOf.length));
   return strengths;
 });
 
