@@ -22,9 +22,23 @@ interface Part {
   text: string;
 }
 
+const LETTERHEAD_FIELDS = [
+  'name',
+  'headline',
+  'location',
+  'phone',
+  'email',
+  'links',
+  'extraLine',
+] as const;
+
 /** Joins `texts` as lines, with whitespace normalised. */
+function joinTexts(texts: (string | undefined)[]): string {
+  return filledLines(texts.join('\n')).join('\n').replace(/ +/g, ' ');
+}
+
 function createPart(key: string, label: string, texts: (string | undefined)[]): Part {
-  return { key, label, text: filledLines(texts.join('\n')).join('\n').replace(/ +/g, ' ') };
+  return { key, label, text: joinTexts(texts) };
 }
 
 /** The text includes the heading only if the same section has a different one in `other`. */
@@ -52,13 +66,26 @@ function getContentParts(snapshot: DocumentSnapshot, other: DocumentSnapshot): P
 }
 
 function getPartsByKey(snapshot: DocumentSnapshot, other: DocumentSnapshot): Map<string, Part> {
-  const { name, headline, location, phone, email, links, extraLine } = snapshot.letterhead;
-  const letterheadLines = [name, headline, location, phone, email, ...links, extraLine];
-  const parts = [
-    createPart('letterhead', 'Name and contact details', letterheadLines),
-    ...getContentParts(snapshot, other),
+  return new Map(getContentParts(snapshot, other).map((part) => [part.key, part]));
+}
+
+/** Lists only the fields that differ. */
+function compareLetterheads(snapshot: DocumentSnapshot, current: DocumentSnapshot): Difference[] {
+  const changes = LETTERHEAD_FIELDS.map((field) => ({
+    field,
+    before: joinTexts([snapshot.letterhead[field]].flat()),
+    after: joinTexts([current.letterhead[field]].flat()),
+  })).filter(({ before, after }) => before !== after);
+  if (changes.length === 0) return [];
+  const isOnlyHeadline = changes.every(({ field }) => field === 'headline');
+  return [
+    {
+      key: 'letterhead',
+      label: isOnlyHeadline ? 'Headline' : 'Name and contact details',
+      before: joinTexts(changes.map(({ before }) => before)),
+      after: joinTexts(changes.map(({ after }) => after)),
+    },
   ];
-  return new Map(parts.map((part) => [part.key, part]));
 }
 
 /** Returns everything about the look of `snapshot` in words, by label. */
@@ -136,6 +163,7 @@ export function findDifferences(
     }))
     .filter(({ before, after }) => before !== after);
   return [
+    ...compareLetterheads(snapshot, current),
     ...textDifferences,
     ...compareAppearance(snapshot, current),
     ...compareOrder(getContentParts(snapshot, current), getContentParts(current, snapshot)),

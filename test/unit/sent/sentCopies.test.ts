@@ -155,6 +155,40 @@ describe('how today’s document differs', () => {
     ]);
   });
 
+  describe('in the letterhead', () => {
+    const letterhead = {
+      name: 'Ada Reid',
+      headline: 'Analyst',
+      phone: '0113 496 0000',
+      links: ['https://example.org/ada'],
+    };
+    const compareLetterhead = (fields) =>
+      findDifferences(
+        { ...first, letterhead },
+        { ...first, letterhead: { ...letterhead, ...fields } },
+      );
+
+    it('lists a changed headline by itself', () => {
+      expect(compareLetterhead({ headline: 'Data Analyst' })).toMatchObject([
+        { label: 'Headline', before: 'Analyst', after: 'Data Analyst' },
+      ]);
+    });
+
+    it('lists only the contact details that changed', () => {
+      expect(compareLetterhead({ phone: '0113 496 0001', links: [] })).toMatchObject([
+        {
+          label: 'Name and contact details',
+          before: '0113 496 0000\nhttps://example.org/ada',
+          after: '0113 496 0001',
+        },
+      ]);
+    });
+
+    it('does not count spaces or an empty field', () => {
+      expect(compareLetterhead({ name: 'Ada  Reid ', location: '' })).toEqual([]);
+    });
+  });
+
   it('lists only the settings that changed', () => {
     const settings = { ...first.settings, design: 'compact', margins: -1 };
     expect(findDifferences(first, { ...first, settings })).toMatchObject([
