@@ -1,25 +1,22 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useHasReadyRun } from '../../hooks/tailoring/useHasReadyRun';
-import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
+import type { ReviewSubjects } from '../../domain/tailoring/waitingSuggestions';
+import { useReadySubjects, useWaitingLabel } from '../../hooks/tailoring/useWaitingSuggestions';
 import { arrange } from '../../styles/arrange';
 import { usePalette } from '../../styles/theme';
-import { countOf } from '../../utils/text';
 import { Tag } from '../display/Tag';
 
-interface Props {
-  cvId: string;
+interface Props extends ReviewSubjects {
   /** One line of text, for a table's row. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-function UndecidedCount({ cvId, isCompact, style }: Props): ReactNode {
+function UndecidedCount({ isCompact, style, ...subjects }: Props): ReactNode {
   const { primary } = usePalette();
-  const { status } = useReviewGate(cvId);
-  if (status?.state !== 'undecided') return null;
-  const label = `${countOf(status.undecidedCount, 'suggestion')} waiting`;
+  const label = useWaitingLabel(subjects);
+  if (!label) return null;
   return isCompact ? (
     <Text variant="labelSmall" numberOfLines={1} style={{ color: primary }}>
       {label}
@@ -31,7 +28,9 @@ function UndecidedCount({ cvId, isCompact, style }: Props): ReactNode {
   );
 }
 
-/** For a card in a list. Only a CV that has a ready run is read. */
+/** For a card in a list. Only a document that has a ready run is read. */
 export function WaitingSuggestionsTag(props: Props): ReactNode {
-  return useHasReadyRun(props.cvId) && <UndecidedCount {...props} />;
+  const { cvId, applicationId } = useReadySubjects(props);
+  if (!cvId && !applicationId) return null;
+  return <UndecidedCount {...props} cvId={cvId} applicationId={applicationId} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getMainAction } from '@/domain/applications/mainAction';
+import { useReadySubjects, useWaitingLabel } from '@/hooks/tailoring/useWaitingSuggestions';
 import { space } from '@/styles/metrics';
 import type { Application } from '@/types/application.types';
 import { Row } from '../../controls/Row';
@@ -14,6 +15,7 @@ interface Props {
 /** Links to every subscreen but the one that the main action opens. */
 export function PreparePanel({ application }: Props): ReactElement {
   const mainAction = getMainAction(application);
+  const waitingLabel = useWaitingLabel(useReadySubjects({ applicationId: application.id }));
   return (
     <Panel style={styles.panel}>
       {Object.entries(SUBSCREENS)
@@ -22,6 +24,7 @@ export function PreparePanel({ application }: Props): ReactElement {
           <Row
             key={segment}
             {...rowProps}
+            subtitle={(segment === 'letter' && waitingLabel) || rowProps.subtitle}
             tone="primary"
             onPress={() => openSubscreen(application.id, segment)}
           />
