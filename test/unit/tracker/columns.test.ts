@@ -70,6 +70,16 @@ test.each([
   expect(await previewRow({ [heading]: '2026-03-14' })).toMatchObject({ [field]: '2026-03-14' });
 });
 
+test('an unlisted title heading is recognised over titles that mention a date', async () => {
+  const { columns } = await previewSheet('Firma,Ort,Beworbene Stelle\nA,Ulm,Koch ab 01.04.2026');
+  expect(columns[2].field).toBe('title');
+});
+
+test('“Gesprächsabschluss” is not an interview date', async () => {
+  const row = await previewRow({ Status: 'Absage', Gesprächsabschluss: '2026-03-14' });
+  expect(row).toMatchObject({ statusDate: '2026-03-14', interviews: undefined });
+});
+
 describe('source, tags and priority', () => {
   test('are read into their fields', async () => {
     expect(

@@ -44,9 +44,11 @@ function settledOrder(own: DayOrder[], wholeSheet: DayOrder[]): DayOrder | undef
 }
 
 export function readDateColumns(rows: readonly TrackerRow[], choices: TrackerChoices): DateColumns {
-  const columns = choices.columns.map(({ field }, column) =>
-    isDateField(field) ? writtenDatesIn(rows, column) : [],
-  );
+  const columns = choices.columns.map(({ field }, column) => {
+    if (isDateField(field)) return writtenDatesIn(rows, column);
+    // Without a year, the numbers in a status may be a round, as in `1/3`.
+    return field === 'status' ? writtenDatesIn(rows, column).filter(([, { year }]) => year) : [];
+  });
   const sheetOrders = ordersShownBy(columns.flat());
   const questions: DateQuestions = {};
 

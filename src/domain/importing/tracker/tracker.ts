@@ -16,6 +16,7 @@ export interface TrackerRow {
   /** One for each of the tracker's columns. */
   cells: string[];
   hasStrayQuote?: boolean;
+  isRealigned?: boolean;
 }
 
 /** All the chosen files and sheets, as one table. */

@@ -21,6 +21,10 @@ export function isNo(text: string): boolean {
   return /^(?:n|no|not yet|false|0|nein|non|[✗✘❌☐])\.?$/iu.test(text);
 }
 
+export function isTick(text: string): boolean {
+  return isYes(text) || isNo(text);
+}
+
 /** Text in pieces within a limit, cut between words where it can be, and never inside a letter. */
 export function piecesOf(text: string, limit: number): string[] {
   const pieces: string[] = [];

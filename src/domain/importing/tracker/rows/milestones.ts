@@ -1,5 +1,7 @@
 import type { CellDate } from '../dateColumns';
 import type { Field } from '../fields';
+import { toPlainWords } from '../plainWords';
+import { INTERVIEW_REACHED, STAGE_REACHED } from '../vocabulary/cellWords';
 import { isNo, isYes } from './cellValues';
 import type { Cell, RowCells } from './rowCells';
 
@@ -15,12 +17,17 @@ function takeDate(cells: RowCells, cell: Cell): CellDate | undefined {
   return date;
 }
 
+function saysReached({ field, text }: Cell): boolean {
+  const words = toPlainWords(text);
+  return STAGE_REACHED.test(words) || (field === 'interviewDate' && INTERVIEW_REACHED.test(words));
+}
+
 export function takeDay(cells: RowCells, field: Field): string | undefined {
   const [cell] = cells.of(field);
   return cell && takeDate(cells, cell)?.day;
 }
 
-/** A column such as "Interview" holds a date, or only a tick. Either says that it happened. */
+/** A column such as "Interview" holds a date, a tick or a word. Each says that it happened. */
 export function takeMilestones(cells: RowCells, field: Field, maxCount = Infinity): Milestone[] {
   return cells
     .of(field)
@@ -32,6 +39,6 @@ export function takeMilestones(cells: RowCells, field: Field, maxCount = Infinit
         return { heading };
       }
       const date = takeDate(cells, cell);
-      return date ? { ...date, heading } : [];
+      return date || saysReached(cell) ? { ...date, heading } : [];
     });
 }

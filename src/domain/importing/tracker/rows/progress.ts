@@ -1,14 +1,18 @@
 import { APPLICATION_LIMITS, type Status } from '@/types/application.types';
-import { getFurthestStage, getStatusRank } from '@/domain/applications/stages';
-import { STATUS_LABELS } from '@/domain/applications/statuses';
 import { quoteText } from '../quoteText';
-import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statuses/statusColumn';
 import { recogniseStatus } from '../statusWords';
 import type { DefaultStatus, ImportedApplication, StatusFields } from '../tracker';
 import { isNo } from './cellValues';
 import { takeDay, takeMilestones, type Milestone } from './milestones';
+import {
+  describeStatusDoubt,
+  findFurthestStage,
+  resolveStatus,
+  type Milestones,
+} from './resolveStatus';
 import type { RowCells } from './rowCells';
+import { findStrayStatus } from './strayStatuses';
 
 type Progress = StatusFields &
   Pick<
@@ -35,17 +39,7 @@ export interface ProgressContext {
   today: string;
 }
 
-type Milestones = Record<'applied' | 'interviewing' | 'offer' | 'rejected' | 'closed', Milestone[]>;
-
 const LONGEST_STATUS = 100;
-
-function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
-  return stages.reduce<Status>(
-    (best, stage) =>
-      stage && stage !== 'closed' && getStatusRank(stage) > getStatusRank(best) ? stage : best,
-    'saved',
-  );
-}
 
 function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>): StatusWord[] {
   return cells.of('status').flatMap((cell) => {
@@ -63,13 +57,26 @@ function takeStatusWords(cells: RowCells, words: ReadonlyMap<string, StatusWord>
 /** An unticked `Applied?` overrides a date beside it, which then goes into a note. */
 function takeAppliedMilestones(cells: RowCells): Milestone[] {
   const untickedCell = cells.of('appliedDate').find(({ text }) => isNo(text));
-  if (!untickedCell) return takeMilestones(cells, 'appliedDate');
-  cells.place(untickedCell);
-  return [];
+  if (untickedCell) {
+    cells.place(untickedCell);
+    return [];
+  }
+  const milestones = takeMilestones(cells, 'appliedDate');
+  // A mistyped or partial date, such as `2026-03`, still says that the user applied.
+  const unreadDates = cells.of('appliedDate').filter(({ text }) => /\d\d/.test(text));
+  return milestones.length > 0 ? milestones : unreadDates.map(({ heading }) => ({ heading }));
 }
 
 function getFirstDay(milestones: readonly Milestone[]): string | undefined {
   return milestones.find(({ day }) => day)?.day;
+}
+
+/** The date in a cell such as `Rejected 3 May 2026`. A future one is an appointment. */
+function findStatusCellDay(cells: RowCells, today: string): string | undefined {
+  return cells
+    .of('status')
+    .map(({ date }) => date?.day)
+    .find((day) => day && day <= today);
 }
 
 /** `Saved date` says that a row is only saved, while `Timestamp` and `Created` do not. */
@@ -78,63 +85,6 @@ function hasStatusCell(cells: RowCells): boolean {
     cells.of('status').length > 0 ||
     cells.of('appliedDate').length > 0 ||
     cells.of('addedDate').some(({ heading }) => /saved|found|discovered/i.test(heading))
-  );
-}
-
-/**
- * A definite status word sets the stage. Dates and ticks set it where the words are absent or
- * vague, and can close a row whatever its words are.
- */
-function resolveStatus(
-  words: readonly StatusWord[],
-  reached: Milestones,
-  statedPreviousStatus?: Status,
-): StatusFields {
-  const definiteWords = words.filter(({ isVague }) => !isVague);
-  const isDefinite = definiteWords.length > 0;
-  const wordStatuses = (isDefinite ? definiteWords : words).flatMap(
-    (word) => word.statusFields ?? [],
-  );
-  const wordStages = wordStatuses.map(({ status }) => status);
-  const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
-    (stage) => reached[stage].length > 0,
-  );
-  const isRejected = reached.rejected.length > 0;
-  if (!wordStages.includes('closed') && !isRejected && reached.closed.length === 0) {
-    // A vague word that the user has matched to Saved is not overridden by the row's date.
-    const ignoresMilestones = isDefinite || wordStages.includes('saved');
-    return {
-      status: findFurthestStage(
-        ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages],
-      ),
-    };
-  }
-
-  const closings = reached.closed.flatMap(
-    ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
-  );
-  const outcome = [...wordStatuses, ...closings].find(
-    (statusFields) => statusFields.outcome,
-  )?.outcome;
-  const previousStages = wordStatuses.map(({ previousStatus }) => previousStatus);
-  const closed: StatusFields = {
-    status: 'closed',
-    outcome: outcome ?? (isRejected ? 'rejected' : undefined),
-    previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
-  };
-  return { ...closed, previousStatus: statedPreviousStatus ?? getFurthestStage(closed) };
-}
-
-/** Describes an offer, or a ticked interview, that is beyond `status`. */
-function describeStageConflict(status: Status, reached: Milestones): string | undefined {
-  const tickedInterviews = reached.interviewing.filter(({ day }) => !day);
-  const [milestone] = [
-    ...(getStatusRank(status) < getStatusRank('offer') ? reached.offer : []),
-    ...(getStatusRank(status) < getStatusRank('interviewing') ? tickedInterviews : []),
-  ];
-  return (
-    milestone &&
-    `Its status is ${STATUS_LABELS[status]}, but ${quoteText(milestone.heading)} says that it went further.`
   );
 }
 
@@ -159,22 +109,15 @@ export function takeProgress(
   const previousStatus = cells.take('previousStatus', (text) =>
     findFurthestStage([recogniseStatus(text)?.status]),
   );
-  const isStatusMissing = !hasStatusCell(cells) && Object.values(reached).flat().length === 0;
+  const strayStatus = words.length === 0 ? findStrayStatus(cells) : undefined;
+  const isStatusMissing =
+    !hasStatusCell(cells) && !strayStatus && Object.values(reached).flat().length === 0;
+  const signals = { words, reached, strayStatus };
   const statusFields = isStatusMissing
     ? { status: defaultStatus }
-    : resolveStatus(words, reached, previousStatus);
-  const conflict = describeStageConflict(statusFields.status, reached);
-  if (conflict) cells.doubts.push(conflict);
-  // `Pending` beside an empty date of applying may mean that applying is what is pending.
-  const isOnlyVague =
-    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
-  if (
-    isOnlyVague &&
-    hasAppliedDateColumn &&
-    statusFields.status === 'applied' &&
-    reached.applied.length === 0
-  )
-    cells.doubts.push('It has no date of applying. Have you applied?');
+    : resolveStatus(signals, previousStatus);
+  const doubt = describeStatusDoubt(statusFields.status, signals, hasAppliedDateColumn);
+  if (doubt) cells.doubts.push(doubt);
 
   const interviews = reached.interviewing.flatMap(({ day, time }, index) =>
     day ? { id: `interview-${index}`, date: day, time } : [],
@@ -193,6 +136,7 @@ export function takeProgress(
   const statedDate =
     (isDatedByApplying ? undefined : takeDay(cells, 'statusDate')) ??
     days[statusFields.status] ??
+    findStatusCellDay(cells, today) ??
     takeDay(cells, 'updatedDate');
   const statusDate = statedDate ?? Object.values(days).filter(Boolean).sort().at(-1);
 

@@ -6,7 +6,13 @@ import { readDateColumns, type DateQuestions } from '../dateColumns';
 import type { Field } from '../fields';
 import { quoteText } from '../quoteText';
 import { readStatusColumns, type StatusWord } from '../statuses/statusColumn';
-import type { ImportedApplication, ImportedNote, Tracker, TrackerChoices } from '../tracker';
+import type {
+  ImportedApplication,
+  ImportedNote,
+  Tracker,
+  TrackerChoices,
+  TrackerRow,
+} from '../tracker';
 import { isOwnCsv, namesRoles } from '../tracker';
 import { isNo, piecesOf, validated } from './cellValues';
 import { takeContact } from './contacts';
@@ -44,6 +50,12 @@ const LONGEST_ROW = 1_000_000;
 const SUMMARY_LABEL =
   /^[\s\d]*(?:(?:grand |sub)?totals?|sum|count)(?: applications| applied| jobs)?[\s:\d]*$/i;
 const STRAY_QUOTE = 'It has a quotation mark that never closes, so check its details.';
+const REALIGNED = 'Its cells weren’t under their headings and were moved, so check its details.';
+
+function describeLayoutFaults({ hasStrayQuote, isRealigned }: TrackerRow): string[] {
+  if (hasStrayQuote) return [STRAY_QUOTE];
+  return isRealigned ? [REALIGNED] : [];
+}
 
 function isNoteCell({ field }: Cell): boolean {
   return field === 'notes' || field === 'noteList';
@@ -136,7 +148,7 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     const content = cells.leftOver().filter(({ text }) => !isNo(text));
     const reading = readRow(cells, context);
     if (isApplicationRow(reading)) {
-      const doubts = row.hasStrayQuote ? [STRAY_QUOTE, ...cells.doubts] : cells.doubts;
+      const doubts = [...describeLayoutFaults(row), ...cells.doubts];
       const jobId = cells.of('jobId')[0]?.text;
       rows.push({ id, place, ...reading, jobId, remarks: cells.remarks, doubts });
     } else if (content.length > 0) {

@@ -3,6 +3,7 @@ import { unguardFormula } from '@/domain/backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
 import { parseWrittenDate } from '../writtenDate';
 import { matchHeading } from './headings';
+import { realignRow } from './realignRow';
 import { recogniseColumns } from './recogniseColumns';
 import { checkColumnCount, type LinkedRow, type Sheet } from './sheet';
 import { tidyCell } from './tidyCell';
@@ -70,5 +71,7 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
     heading: headings[at]?.replace(/\s+/g, ' ') || `Column ${at + 1}`,
     field,
   }));
-  return { name, columns, rows };
+  if (ownFields) return { name, columns, rows };
+  const headedFields = fields.slice(0, headings.findLastIndex(Boolean) + 1);
+  return { name, columns, rows: rows.map((row) => realignRow(row, headedFields)) };
 }

@@ -31,11 +31,12 @@ export function joinTables(tables: readonly Table[]): Omit<Tracker, 'problems'> 
   const numbered = createNumberer();
   const rows = keyed.flatMap(({ name, keys, columns: ownColumns, rows: ownRows }) => {
     const sources = [...columns.keys()].map((key) => keys.indexOf(key));
-    return ownRows.map(({ number, cells, hasStrayQuote }) => ({
+    return ownRows.map(({ number, cells, hasStrayQuote, isRealigned }) => ({
       id: numbered(hashRow(cells, ownColumns)),
       place: tables.length > 1 ? `Row ${number} of “${name}”` : `Row ${number}`,
       cells: sources.map((source) => (source < 0 ? '' : (cells[source] ?? ''))),
       hasStrayQuote,
+      isRealigned,
     }));
   });
   return { columns: [...columns.values()], rows };

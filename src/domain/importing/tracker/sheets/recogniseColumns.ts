@@ -1,8 +1,8 @@
 import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { toPlainWords } from '../plainWords';
-import { isNo, isYes } from '../rows/cellValues';
-import { recogniseStatus } from '../statusWords';
+import { isTick } from '../rows/cellValues';
+import { readStatusPhrase, recogniseStatus } from '../statusWords';
 import { DATE_HEADING_WORDS, ROLE_HEADING_WORDS } from '../vocabulary/headingWords';
 import { parseWrittenDate } from '../writtenDate';
 import { getHeadingKey, matchHeading, type HeadingMatch } from './headings';
@@ -38,13 +38,14 @@ function isInternalColumn({ heading, sample }: SampledColumn): boolean {
   return isCounter || matchesMostCells(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
 }
 
-function isTick(cell: string): boolean {
-  return isYes(cell) || isNo(cell);
-}
-
 /** A phone number such as `06 12 34 56 78` also parses as a date, so a separator is required. */
 function isTickOrDate(cell: string): boolean {
   return isTick(cell) || (/[/a-z]|^\d{4}-/i.test(cell) && parseWrittenDate(cell) !== undefined);
+}
+
+function isFullDate(cell: string): boolean {
+  const date = /\D/.test(cell) ? parseWrittenDate(cell) : undefined;
+  return date?.year !== undefined && !date.saysMore;
 }
 
 function matchStageColumn(
@@ -60,11 +61,7 @@ function matchStageColumn(
 /** An unlisted heading goes by one telling word, and by whether its cells are dates. */
 function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | undefined {
   const words = toPlainWords(heading);
-  const holdsDates = matchesMostCells(
-    sample,
-    (cell) => /\D/.test(cell) && parseWrittenDate(cell)?.year,
-  );
-  const candidates = holdsDates ? DATE_HEADING_WORDS : ROLE_HEADING_WORDS;
+  const candidates = matchesMostCells(sample, isFullDate) ? DATE_HEADING_WORDS : ROLE_HEADING_WORDS;
   const field = candidates.find(([, pattern]) => pattern.test(words))?.[0];
   return field && { field, rank: LAST_RESORT };
 }
@@ -89,6 +86,14 @@ function matchColumn(
   if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
     return { field: 'status', rank: LAST_RESORT };
   return match ?? matchHeadingWords(column);
+}
+
+/** Work modes and next actions also read as stages, so the column must have an outcome too. */
+function isUnnamedStatusColumn({ sample }: SampledColumn): boolean {
+  return (
+    matchesMostCells(sample, (cell) => readStatusPhrase(cell).isUnderstood) &&
+    sample.some((cell) => recogniseStatus(cell)?.outcome)
+  );
 }
 
 /** What each column holds, going by its heading and, where that leaves doubt, by its cells. */
@@ -118,6 +123,16 @@ export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
     );
     return isOutranked ? 'extra' : match.field;
   });
+
+  if (!fields.includes('status')) {
+    const statusColumn = columns.findIndex(
+      (column, index) =>
+        fields[index] === 'extra' &&
+        !OTHER_STATUS.test(keys[index] ?? '') &&
+        isUnnamedStatusColumn(column),
+    );
+    if (statusColumn >= 0) fields[statusColumn] = 'status';
+  }
 
   // Notion calls its first column "Name", whichever of the two it holds.
   const lacking = (['employer', 'title'] as const).find((field) => !fields.includes(field));

@@ -4,6 +4,8 @@ import { ImportError } from '../../files/importError';
 export interface LinkedRow extends SheetRow {
   /** By column: the address that a workbook's cell opens, which its text need not show. */
   links?: ReadonlyMap<number, string>;
+  /** Its cells were not under their headings, and have been moved. */
+  isRealigned?: boolean;
 }
 
 /** A CSV file, or one sheet of a workbook. */

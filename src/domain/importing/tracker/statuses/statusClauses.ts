@@ -1,6 +1,8 @@
+import { memoizeByText } from '@/utils/memoize';
+import { parseMonth } from '@/utils/months';
 import { toPlainWords } from '../plainWords';
 import { STATUS_TERMS, type StatusTerm } from '../vocabulary/statusTerms';
-import { parseMonth } from '@/utils/months';
+import { correctSpelling } from './misspellings';
 
 interface StatusClauses {
   clauses: StatusTerm[][];
@@ -8,10 +10,23 @@ interface StatusClauses {
 }
 
 const MAX_PHRASE_LENGTH = 120;
+const MAX_CACHED_PHRASES = 500;
 const CLAUSE_BREAK = /[,;:()[\]|>→–—\n]|\s[-/]|[-./]\s/;
 const FRENCH_ELISION = /\b[dl]['’]/gi;
+/** The optional endings of `Refusé(e)` and `Descartado/a`. */
+const GENDER_SUFFIX = /\([ae]\)|\/a\b/gi;
 const TERM_PATTERNS = Object.entries(STATUS_TERMS) as [StatusTerm, RegExp][];
-const SUBJECTS: StatusTerm[] = ['applied', 'application', 'interview', 'offer', 'offered', 'reply'];
+const SUBJECTS: StatusTerm[] = [
+  'applied',
+  'application',
+  'interview',
+  'offer',
+  'offerOrPosting',
+  'offered',
+  'reply',
+];
+/** What is said of a posting, as in `Oferta guardada`. */
+const POSTING_PREDICATES: StatusTerm[] = ['saved', 'interested', 'apply', 'open', 'closed'];
 
 function matchLongestTerm(words: string): { term?: StatusTerm; length: number } {
   let longest: { term?: StatusTerm; length: number } = { length: 0 };
@@ -24,13 +39,15 @@ function matchLongestTerm(words: string): { term?: StatusTerm; length: number } 
   return { term: parseMonth(`${word} 2000`) ? 'filler' : undefined, length: word.length };
 }
 
-/** An unknown word gives `undefined`. */
+/** An unknown word gives `undefined`, followed by the term of any word that it resembles. */
 function tokenizeClause(clause: string): (StatusTerm | undefined)[] {
   const terms: (StatusTerm | undefined)[] = [];
   let words = toPlainWords(clause.replace(FRENCH_ELISION, ''));
   while (words) {
     const { term, length } = matchLongestTerm(words);
     if (term !== 'filler') terms.push(term);
+    const correctedWord = term ? undefined : correctSpelling(words.slice(0, length));
+    if (correctedWord) terms.push(matchLongestTerm(correctedWord).term);
     words = words.slice(length).trimStart();
   }
   return terms;
@@ -40,9 +57,18 @@ function hasSubject(clause: readonly (StatusTerm | undefined)[]): boolean {
   return SUBJECTS.some((subject) => clause.includes(subject));
 }
 
+function removePostingNoun(clause: StatusTerm[]): StatusTerm[] {
+  const describesPosting = POSTING_PREDICATES.some((term) => clause.includes(term));
+  return describesPosting ? clause.filter((term) => term !== 'offerOrPosting') : clause;
+}
+
 /** Splits `phrase` into statements. `Offer - declined` is one; `Interviewed, no offer` is two. */
-export function parseStatusClauses(phrase: string): StatusClauses {
-  const parts = phrase.slice(0, MAX_PHRASE_LENGTH).split(CLAUSE_BREAK).map(tokenizeClause);
+function splitIntoClauses(phrase: string): StatusClauses {
+  const parts = phrase
+    .slice(0, MAX_PHRASE_LENGTH)
+    .replace(GENDER_SUFFIX, '')
+    .split(CLAUSE_BREAK)
+    .map(tokenizeClause);
   const clauses: StatusTerm[][] = [[]];
   // A negation beside an unknown word may negate that word, so its part suggests nothing.
   for (const part of parts.filter(
@@ -55,5 +81,8 @@ export function parseStatusClauses(phrase: string): StatusClauses {
     }
   }
   const hasUnknownWord = phrase.length > MAX_PHRASE_LENGTH || parts.flat().includes(undefined);
-  return { clauses, hasUnknownWord };
+  return { clauses: clauses.map(removePostingNoun), hasUnknownWord };
 }
+
+/** Cached, as a sheet repeats a few phrases over thousands of rows. */
+export const parseStatusClauses = memoizeByText(splitIntoClauses, MAX_CACHED_PHRASES);

@@ -20,22 +20,29 @@ const REJECTED = { ending: 'rejected' } as const;
 const WITHDRAWN = { ending: 'withdrawn' } as const;
 const NOT_INVITED = { ...APPLIED, ...REJECTED };
 
+const OFFER_NOUNS: StatusTerm[] = ['offer', 'offerOrPosting'];
+const OFFER_TERMS: StatusTerm[] = [...OFFER_NOUNS, 'offered'];
+const APPLICATION_NOUNS: StatusTerm[] = ['application', 'document'];
+
 /**
  * What terms mean together, in any order and any language. The rules apply from the top, and each
  * consumes its terms. A term that no rule consumes leaves the phrase not wholly understood.
  */
 export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: StatusMeaning][] = [
-  [['not', 'yet', 'offer'], INTERVIEWING],
+  [['not', 'yet', OFFER_NOUNS], INTERVIEWING],
   [['not', 'yet', 'reply'], { ...APPLIED, isVague: true }],
   [['not', 'yet', 'interview'], APPLIED],
   [['not', 'yet', ['applied', 'apply']], SAVED],
+  [['not', 'reply', 'rejected'], REJECTED],
   [['not', 'reply'], { ending: 'noReply' }],
-  [['not', 'accepted', ['offer', 'offered']], { ...OFFER, ending: 'declined' }],
+  [['not', 'accepted', OFFER_TERMS], { ...OFFER, ending: 'declined' }],
   [['not', ['offered', 'invited', 'advancing', 'declined'], 'interview'], NOT_INVITED],
   [['not', ['invited', 'advancing', 'selected', 'shortlisted'], 'forInterview'], NOT_INVITED],
-  [['not', 'offer'], { ...INTERVIEWING, ...REJECTED }],
+  [['not', OFFER_NOUNS], { ...INTERVIEWING, ...REJECTED }],
   [['not', ['offered', 'invited', 'advancing', 'selected', 'shortlisted']], REJECTED],
   [['not', ['passed', 'accepted', 'hired']], REJECTED],
+  // `Not a fit` is the applicant's verdict as often as the employer's.
+  [['not', 'suitable'], { ending: 'closed' }],
   [['not', ['interested', 'apply']], WITHDRAWN],
   [
     [
@@ -46,59 +53,62 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
   ],
   [['not', 'applied'], SAVED],
 
-  [['elsewhere', ['accepted', 'hired', 'withdrawn'], 'offer'], { ...APPLIED, ...WITHDRAWN }],
+  [['elsewhere', ['accepted', 'hired', 'withdrawn'], OFFER_NOUNS], { ...APPLIED, ...WITHDRAWN }],
   [['elsewhere', ['accepted', 'hired']], WITHDRAWN],
   [['elsewhere', 'closed'], REJECTED],
-  [['awaiting', 'offer'], { ...INTERVIEWING, isAmbiguous: true }],
+  [['awaiting', OFFER_NOUNS], { ...INTERVIEWING, isAmbiguous: true }],
   [['awaiting', 'invited', ['interview', 'forInterview']], APPLIED],
   [['awaiting', 'call'], APPLIED],
+  [['applied', ['call', 'offerOrPosting']], { ...APPLIED, isAmbiguous: true }],
 
-  [['declined', ['interview', 'forInterview']], { ...APPLIED, ...WITHDRAWN }],
+  [['declined', ['interview', 'forInterview', 'invited']], { ...APPLIED, ...WITHDRAWN }],
   [
     [
       ['offered', 'accepted', 'saved', 'passed'],
-      ['interview', 'call'],
+      ['interview', 'call', 'invited'],
     ],
     INTERVIEWING,
   ],
-  [[['offer', 'offered', 'accepted', 'selected', 'advancing'], 'forInterview'], INTERVIEWING],
+  [[[...OFFER_TERMS, 'accepted', 'selected', 'advancing'], 'forInterview'], INTERVIEWING],
   [['advancing', 'interview'], INTERVIEWING],
   [
-    [['offer', 'selected', 'revoked', 'closed'], 'interview'],
+    [[...OFFER_NOUNS, 'selected', 'revoked', 'closed'], 'interview'],
     { ...INTERVIEWING, isAmbiguous: true },
   ],
   [[['withdrawn', 'revoked'], 'offer'], { ...OFFER, ...REJECTED }],
-  [
-    [
-      ['declined', 'rejected'],
-      ['offer', 'offered'],
-    ],
-    { ...OFFER, ending: 'declined' },
-  ],
-  [[['declined', 'passed'], 'employer'], REJECTED],
+  [[['withdrawn', 'revoked'], 'offerOrPosting'], { ending: 'closed' }],
+  [[['declined', 'rejected'], OFFER_TERMS], { ...OFFER, ending: 'declined' }],
+  [[['declined', 'passed', 'ruledOut'], 'employer'], REJECTED],
   [['withdrawn', 'employer'], { ending: 'closed' }],
   [[['rejected', 'revoked', 'passed'], 'self'], WITHDRAWN],
+  [['ruledOut', ['self', 'offerOrPosting']], WITHDRAWN],
+  [['ruledOut', APPLICATION_NOUNS], REJECTED],
   [['declined', 'self'], { ...WITHDRAWN, isAmbiguous: true }],
   [['declined', 'saved'], WITHDRAWN],
   [['revoked', 'application'], WITHDRAWN],
-  [['declined', ['application', 'applied']], REJECTED],
-  [['accepted', 'application'], { ...APPLIED, isAmbiguous: true }],
+  [['declined', [...APPLICATION_NOUNS, 'applied']], REJECTED],
+  [[['accepted', 'selected'], APPLICATION_NOUNS], { ...APPLIED, isAmbiguous: true }],
+  [['contract', ['accepted', 'hired']], { ending: 'accepted' }],
+  [['contract', ['received', ...OFFER_TERMS]], OFFER],
   [['saved', 'application'], SAVED],
   [['rejected', 'apply'], { ...SAVED, isAmbiguous: true }],
   [['saved', 'applied'], { ...SAVED, isAmbiguous: true }],
 
   [['declined'], { ending: 'declined', isAmbiguous: true }],
+  [['ruledOut'], { ...REJECTED, isAmbiguous: true }],
   [['rejected'], REJECTED],
   [['withdrawn'], WITHDRAWN],
   [['ghosted'], { ending: 'noReply' }],
   [[['accepted', 'hired']], { ending: 'accepted' }],
   [[['closed', 'revoked']], { ending: 'closed' }],
-  [[['offer', 'offered', 'selected']], OFFER],
+  [[[...OFFER_TERMS, 'selected']], OFFER],
   [[['interview', 'forInterview', 'invited', 'call']], INTERVIEWING],
   [['awaiting', 'reply'], { ...APPLIED, isVague: true }],
-  [[['applied', 'application', 'received', 'shortlisted', 'reply']], APPLIED],
-  [[['awaiting', 'ongoing']], { ...APPLIED, isVague: true }],
+  [['applied', 'document'], APPLIED],
+  [[['applied', 'received', 'shortlisted', 'reply']], APPLIED],
+  [['document', ['ongoing', 'awaiting']], { ...SAVED, isAmbiguous: true }],
+  [[['application', 'awaiting', 'ongoing']], { ...APPLIED, isVague: true }],
   [['open'], { ...APPLIED, isVague: true, isAmbiguous: true }],
   [[['saved', 'apply', 'interested']], SAVED],
-  [[['self', 'employer', 'yet']], {}],
+  [[['self', 'employer', 'yet', 'document']], {}],
 ];

@@ -11,6 +11,24 @@ export const DATE_FILLER = createPhrasePattern(
   'lunes, martes, mie(rcoles)?, jue(ves)?, vie(rnes)?, sab(ado)?, dom(ingo)?, el, las?',
 );
 
+/** Under any stage's heading, these say that the stage was reached. */
+export const STAGE_REACHED = createExactPattern(
+  'yes .+, received',
+  'ja .+, erhalten',
+  'oui .+, recue?, obtenue?',
+  'si .+, recibid[oa]',
+);
+
+export const INTERVIEW_REACHED = createExactPattern(
+  '(schedul|book|invit|accept|complet|attend|pass|clear|fail|submitt)ed, complete',
+  'geplant, vereinbart, eingeladen, erledigt, bestanden',
+  '(prevu|planifie|passe|realise|fait)e?',
+  '(programad|agendad|realizad|hech|superad)[oa]',
+);
+
+/** Under a stage's heading, `No offer` and `No reply` say only that the stage was not reached. */
+export const STAGE_NOT_REACHED = createExactPattern('no *', 'keine? *', '(pas de|sans) *', 'sin *');
+
 export const PRIORITY_NOUN = createPhrasePattern(
   'priority',
   'prio(ritat)?',

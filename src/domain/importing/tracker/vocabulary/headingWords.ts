@@ -21,12 +21,13 @@ export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
     createPhrasePattern('deadline, closing, expir*, last date', '*frist', 'limite', 'plazo'),
   ],
   ['rejectedDate', createPhrasePattern('reject*', 'absage*', 'refus*', 'rechaz*')],
-  ['interviewDate', createPhrasePattern('interview*', '*gesprach*', 'entretien*', 'entrevista*')],
+  ['statusDate', createPhrasePattern('*abschluss')],
+  ['interviewDate', createPhrasePattern('interview*', '*gesprae?ch*', 'entretien*', 'entrevista*')],
   [
     'statusDate',
     createPhrasePattern(
       'status, moved, respon*, repl*, heard, decision',
-      'antwort*, ruckmeldung*',
+      'antwort*, rue?ckmeldung*',
       'statut, reponse, retour',
       'estado, respuesta',
     ),
@@ -62,7 +63,7 @@ export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
     'title',
     createPhrasePattern(
       '(title|role|position)( name| applied (for|to))?$',
-      '*titel$',
+      '*titel$, stellen?$',
       'intitule',
       'puesto$',
     ),

@@ -1,0 +1,114 @@
+import { getFurthestStage, getStatusRank } from '@/domain/applications/stages';
+import { STATUS_LABELS } from '@/domain/applications/statuses';
+import type { Status } from '@/types/application.types';
+import { quoteText } from '../quoteText';
+import { getStageWords } from '../sheets/stageHeadings';
+import type { StatusWord } from '../statuses/statusColumn';
+import { recogniseStatus } from '../statusWords';
+import type { StatusFields } from '../tracker';
+import type { Milestone } from './milestones';
+import type { StrayStatus } from './strayStatuses';
+
+export type Milestones = Record<
+  'applied' | 'interviewing' | 'offer' | 'rejected' | 'closed',
+  Milestone[]
+>;
+
+/** Everything in a row that indicates its status. */
+interface StatusSignals {
+  words: readonly StatusWord[];
+  reached: Milestones;
+  strayStatus?: StrayStatus;
+}
+
+export function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
+  return stages.reduce<Status>(
+    (best, stage) =>
+      stage && stage !== 'closed' && getStatusRank(stage) > getStatusRank(best) ? stage : best,
+    'saved',
+  );
+}
+
+/**
+ * A definite status word sets the stage. Dates and ticks set it where the words are absent or
+ * vague, and can close a row whatever its words are.
+ */
+export function resolveStatus(
+  { words, reached, strayStatus }: StatusSignals,
+  statedPreviousStatus?: Status,
+): StatusFields {
+  const definiteWords = words.filter(({ isVague }) => !isVague);
+  const isDefinite = definiteWords.length > 0;
+  const wordStatuses = [...(isDefinite ? definiteWords : words), strayStatus].flatMap(
+    (signal) => signal?.statusFields ?? [],
+  );
+  const wordStages = wordStatuses.map(({ status }) => status);
+  const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
+    (stage) => reached[stage].length > 0,
+  );
+  const isRejected = reached.rejected.length > 0;
+  if (!wordStages.includes('closed') && !isRejected && reached.closed.length === 0) {
+    // A vague word that the user has matched to Saved is not overridden by the row's date.
+    const ignoresMilestones = isDefinite || wordStages.includes('saved');
+    return {
+      status: findFurthestStage(
+        ignoresMilestones ? wordStages : [...wordStages, ...milestoneStages],
+      ),
+    };
+  }
+
+  const closings = reached.closed.flatMap(
+    ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
+  );
+  const outcome = [...wordStatuses, ...closings].find(
+    (statusFields) => statusFields.outcome,
+  )?.outcome;
+  const previousStages = wordStatuses.map(({ previousStatus }) => previousStatus);
+  const closed: StatusFields = {
+    status: 'closed',
+    outcome: outcome ?? (isRejected ? 'rejected' : undefined),
+    previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
+  };
+  return { ...closed, previousStatus: statedPreviousStatus ?? getFurthestStage(closed) };
+}
+
+/** Describes an offer, or a ticked interview, that is beyond `status`. */
+function describeStageConflict(status: Status, reached: Milestones): string | undefined {
+  const tickedInterviews = reached.interviewing.filter(({ day }) => !day);
+  const [milestone] = [
+    ...(getStatusRank(status) < getStatusRank('offer') ? reached.offer : []),
+    ...(getStatusRank(status) < getStatusRank('interviewing') ? tickedInterviews : []),
+  ];
+  return (
+    milestone &&
+    `Its status is ${STATUS_LABELS[status]}, but ${quoteText(milestone.heading)} says that it went further.`
+  );
+}
+
+/** Describes status columns that disagree on whether the user has applied. */
+function describeWordConflict(words: readonly StatusWord[]): string | undefined {
+  const [saved, applied] = (['saved', 'applied'] as const).map((status) =>
+    words.find(({ statusFields, isVague }) => statusFields?.status === status && !isVague),
+  );
+  if (!saved || !applied) return undefined;
+  return `It says both ${quoteText(saved.text)} and ${quoteText(applied.text)}. Have you applied?`;
+}
+
+export function describeStatusDoubt(
+  status: Status,
+  { words, reached, strayStatus }: StatusSignals,
+  hasAppliedDateColumn: boolean,
+): string | undefined {
+  if (strayStatus?.statusFields.status === status) {
+    const { text, heading } = strayStatus.cell;
+    return `Its status is a guess from ${quoteText(text)} under ${quoteText(heading)}.`;
+  }
+  const stageConflict = describeStageConflict(status, reached);
+  if (stageConflict || status !== 'applied') return stageConflict;
+  // `Pending` beside an empty date of applying may mean that applying is what is pending.
+  const isOnlyVague =
+    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
+  if (isOnlyVague && hasAppliedDateColumn && reached.applied.length === 0)
+    return 'It has no date of applying. Have you applied?';
+  return describeWordConflict(words);
+}

@@ -1,0 +1,55 @@
+import { createPrefixPattern } from '@/utils/phrasePatterns';
+
+/** The status terms that say how an application ended. */
+export const ENDING_TERMS = {
+  accepted: createPrefixPattern(
+    'accept(ed)?, signed',
+    'angenommen, akzeptiert, unterschrieben',
+    'acceptee?, signee?',
+    'aceptad[oa], acepte, firmad[oa]',
+  ),
+  hired: createPrefixPattern(
+    'hired, joined, got the job, onboard*',
+    'eingestellt',
+    'embauchee?',
+    'contratad[oa]',
+  ),
+  declined: createPrefixPattern('declin(e|ed|ing)', 'ausgeschlagen', 'declinee', 'declinad[oa]'),
+  rejected: createPrefixPattern(
+    `reject*, denied, refused, unsuccessful, turned down, fail(ed)?, regret*, disqualified, passed over, no luck,
+     screened out, no longer (under |being |in )?consider*,
+     (went with |chose |hired |selected )?((an)?other candidates?|someone else)`,
+    'absagen?, abgelehnt, abgesagt, ablehnung, negativ, anderer? (kandidat|bewerber)*',
+    'refus(ee?)?, rejet(ee?)?, negati(f|ve), sans suite, ko',
+    'rechaz(o|ad[oa]), descartad[oa](?= tras| despues| en ), denegad[oa], negativ[oa], recusad[oa], rejeitad[oa], reprovad[oa]',
+  ),
+  withdrawn: createPrefixPattern(
+    `withdr*, (pulled|backed) out, dropped( out)?, abandon*, gave up, skip(ped)?, discard(ed)?, not (for me|applying),
+     decided (not to( apply| proceed| continue)?|against), took (an)?other( offer)?`,
+    'zurue?ckgezogen, rue?ckzug, verworfen',
+    'retiree?, desist*, plus interessee?',
+    'retirad[oa], renunci*',
+  ),
+  /** Said of a candidate by the employer, and of a posting by the candidate. */
+  ruledOut: createPrefixPattern('ecartee?', 'descartad[oa]'),
+  revoked: createPrefixPattern(
+    'rescinded, revoked, cancell?ed',
+    'storniert, gestrichen',
+    'annulee?',
+    'cancelad[oa], anulad[oa]',
+  ),
+  ghosted: createPrefixPattern(
+    'ghost*, unanswered, ignored, (radio )?silence, unresponsive, stale',
+    'geghostet, unbeantwortet, funkstille',
+  ),
+  closed: createPrefixPattern(
+    `no longer (available|open|hiring|accepting( applications)?), not (hiring|available), no vacanc*, hiring freeze,
+     (deadline )?missed( deadline)?, deadline passed, closed?, expired, (filled|hired) internally, filled, archived?,
+     inactive, dead, removed, deactivated, taken down, (job|role|position|posting|vacancy) withdrawn, ineligible`,
+    `(ab)?geschlossen, besetzt, vergeben, archiviert, (frist )?(abgelaufen|verpasst), offline,
+     nicht mehr (verfugbar|online|aktuell), (stelle|*anzeige) zurue?ckgezogen`,
+    'fermee?, cloturee?, pourvue?, expiree?, archivee, supprimee?, (poste|annonce) retiree?',
+    `cerrad[oa], cubiert[oa], caducad[oa], expirad[oa], vencid[oa], archivad[oa], finalizad[oa], encerrad[oa],
+     (ya )?no disponible, (puesto|vacante) retirad[oa]`,
+  ),
+};
