@@ -87,6 +87,7 @@ test.each([
   ['Rejected / ghosted', 'rejected'],
   ['Declined', 'closed'],
   ['Descartada', 'rejected'],
+  ['Gespräch abgesagt', 'interviewing'],
   ['CV accepted', 'applied'],
   ['Candidature retenue', 'applied'],
   ['Called to follow up', 'applied'],

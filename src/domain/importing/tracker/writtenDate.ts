@@ -94,6 +94,12 @@ export function parseWrittenDate(cell: string): WrittenDate | undefined {
   return parseInstant(cell) ?? parseSpelling(cell);
 }
 
+/** True for a date with its year and no other words. A bare number may be an amount or an id. */
+export function isFullDate(cell: string): boolean {
+  const date = /\D/.test(cell) ? parseWrittenDate(cell) : undefined;
+  return date?.year !== undefined && !date.saysMore;
+}
+
 export function isAmbiguousDate({ dayFirst, monthFirst }: WrittenDate): boolean {
   return dayFirst !== undefined && monthFirst !== undefined && dayFirst !== monthFirst;
 }

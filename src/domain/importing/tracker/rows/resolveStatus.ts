@@ -104,11 +104,10 @@ export function describeStatusDoubt(
     return `Its status is a guess from ${quoteText(text)} under ${quoteText(heading)}.`;
   }
   const stageConflict = describeStageConflict(status, reached);
-  if (stageConflict || status !== 'applied') return stageConflict;
+  if (stageConflict || status !== 'applied' || reached.applied.length > 0) return stageConflict;
   // `Pending` beside an empty date of applying may mean that applying is what is pending.
   const isOnlyVague =
     words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
-  if (isOnlyVague && hasAppliedDateColumn && reached.applied.length === 0)
-    return 'It has no date of applying. Have you applied?';
+  if (isOnlyVague && hasAppliedDateColumn) return 'It has no date of applying. Have you applied?';
   return describeWordConflict(words);
 }

@@ -1,7 +1,7 @@
 import { matchOwnCsvHeadings } from '@/domain/backup/csvColumns';
 import { unguardFormula } from '@/domain/backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
-import { parseWrittenDate } from '../writtenDate';
+import { isFullDate, parseWrittenDate } from '../writtenDate';
 import { matchHeading } from './headings';
 import { realignRow } from './realignRow';
 import { recogniseColumns } from './recogniseColumns';
@@ -24,7 +24,9 @@ function findBestRowIndex(rows: readonly LinkedRow[], score: (cells: string[]) =
 function scoreHeader(cells: readonly string[]): number {
   const fields = new Set(cells.flatMap((cell) => matchHeading(cell)?.field ?? []));
   if (fields.size < 2) return 0;
-  return fields.size * (fields.has('title') || fields.has('employer') ? 10 : 1);
+  if (fields.has('title') || fields.has('employer')) return fields.size * 10;
+  // `Applied` and `Rejected` beside a date are an application's cells, not headings.
+  return cells.some(isFullDate) ? 0 : fields.size;
 }
 
 /** The row with the most headings that we know, else the first full one. -1 if that is data. */

@@ -1,10 +1,12 @@
+import { OUTCOMES } from '@/types/application.types';
 import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { toPlainWords } from '../plainWords';
 import { isTick } from '../rows/cellValues';
+import { getStatusCode, type StatusCode } from '../statuses/statusCodes';
 import { readStatusPhrase, recogniseStatus } from '../statusWords';
 import { DATE_HEADING_WORDS, ROLE_HEADING_WORDS } from '../vocabulary/headingWords';
-import { parseWrittenDate } from '../writtenDate';
+import { isFullDate, parseWrittenDate } from '../writtenDate';
 import { getHeadingKey, matchHeading, type HeadingMatch } from './headings';
 import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
 
@@ -43,11 +45,6 @@ function isTickOrDate(cell: string): boolean {
   return isTick(cell) || (/[/a-z]|^\d{4}-/i.test(cell) && parseWrittenDate(cell) !== undefined);
 }
 
-function isFullDate(cell: string): boolean {
-  const date = /\D/.test(cell) ? parseWrittenDate(cell) : undefined;
-  return date?.year !== undefined && !date.saysMore;
-}
-
 function matchStageColumn(
   { heading, sample }: SampledColumn,
   allHeadings: readonly string[],
@@ -66,12 +63,31 @@ function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | u
   return field && { field, rank: LAST_RESORT };
 }
 
+/** Columns of `Onsite` or `Sent` also read as statuses, so one of `requiredCodes` must occur. */
+function isStatusSample(sample: readonly string[], requiredCodes: readonly StatusCode[]): boolean {
+  const codes = sample.flatMap((cell) => recogniseStatus(cell) ?? []).map(getStatusCode);
+  return (
+    codes.some((code) => requiredCodes.includes(code)) &&
+    matchesMostCells(sample, (cell) => readStatusPhrase(cell).isUnderstood)
+  );
+}
+
+/** In a sheet without a header, only the cells can say what a column holds. */
+function matchCells({ sample }: SampledColumn): HeadingMatch | undefined {
+  if (matchesMostCells(sample, isFullDate)) return { field: 'appliedDate', rank: 0 };
+  if (matchesMostCells(sample, isWebLink)) return { field: 'url', rank: 0 };
+  return isStatusSample(sample, [...OUTCOMES, 'applied'])
+    ? { field: 'status', rank: 0 }
+    : undefined;
+}
+
 function matchColumn(
   column: SampledColumn,
   allHeadings: readonly string[],
 ): HeadingMatch | undefined {
   const { heading, sample } = column;
   if (isInternalColumn(column)) return { field: 'skip', rank: 0 };
+  if (!allHeadings.some(Boolean)) return matchCells(column);
   const match = matchHeading(heading);
   const stageField = matchStageColumn(column, allHeadings);
   if (stageField && stageField !== match?.field) return { field: stageField, rank: LAST_RESORT };
@@ -86,14 +102,6 @@ function matchColumn(
   if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
     return { field: 'status', rank: LAST_RESORT };
   return match ?? matchHeadingWords(column);
-}
-
-/** Work modes and next actions also read as stages, so the column must have an outcome too. */
-function isUnnamedStatusColumn({ sample }: SampledColumn): boolean {
-  return (
-    matchesMostCells(sample, (cell) => readStatusPhrase(cell).isUnderstood) &&
-    sample.some((cell) => recogniseStatus(cell)?.outcome)
-  );
 }
 
 /** What each column holds, going by its heading and, where that leaves doubt, by its cells. */
@@ -129,7 +137,7 @@ export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
       (column, index) =>
         fields[index] === 'extra' &&
         !OTHER_STATUS.test(keys[index] ?? '') &&
-        isUnnamedStatusColumn(column),
+        isStatusSample(column.sample, OUTCOMES),
     );
     if (statusColumn >= 0) fields[statusColumn] = 'status';
   }

@@ -19,9 +19,9 @@ export const ENDING_TERMS = {
     `reject*, denied, refused, unsuccessful, turned down, fail(ed)?, regret*, disqualified, passed over, no luck,
      screened out, no longer (under |being |in )?consider*,
      (went with |chose |hired |selected )?((an)?other candidates?|someone else)`,
-    'absagen?, abgelehnt, abgesagt, ablehnung, negativ, anderer? (kandidat|bewerber)*',
-    'refus(ee?)?, rejet(ee?)?, negati(f|ve), sans suite, ko',
-    'rechaz(o|ad[oa]), descartad[oa](?= tras| despues| en ), denegad[oa], negativ[oa], recusad[oa], rejeitad[oa], reprovad[oa]',
+    '*absagen?, abgelehnt, ablehnung, negativ, anderer? (kandidat|bewerber)*',
+    'refus(ee?)?, rejet(ee?)?, negati(f|ve), (sans|pas de) suite, recalee?, ko',
+    'rechaz(o|ad[oa]|aron), descartad[oa](?= tras| despues| en ), denegad[oa], negativ[oa], recusad[oa], rejeitad[oa], reprovad[oa]',
   ),
   withdrawn: createPrefixPattern(
     `withdr*, (pulled|backed) out, dropped( out)?, abandon*, gave up, skip(ped)?, discard(ed)?, not (for me|applying),
@@ -32,6 +32,8 @@ export const ENDING_TERMS = {
   ),
   /** Said of a candidate by the employer, and of a posting by the candidate. */
   ruledOut: createPrefixPattern('ecartee?', 'descartad[oa]'),
+  /** Both `rejected` and, of an appointment, `cancelled`. */
+  calledOff: createPrefixPattern('abgesagt'),
   revoked: createPrefixPattern(
     'rescinded, revoked, cancell?ed',
     'storniert, gestrichen',
@@ -39,17 +41,17 @@ export const ENDING_TERMS = {
     'cancelad[oa], anulad[oa]',
   ),
   ghosted: createPrefixPattern(
-    'ghost*, unanswered, ignored, (radio )?silence, unresponsive, stale',
+    'ghost*, unanswered, ignored, (radio )?silence( radio)?, unresponsive, stale',
     'geghostet, unbeantwortet, funkstille',
   ),
   closed: createPrefixPattern(
     `no longer (available|open|hiring|accepting( applications)?), not (hiring|available), no vacanc*, hiring freeze,
      (deadline )?missed( deadline)?, deadline passed, closed?, expired, (filled|hired) internally, filled, archived?,
      inactive, dead, removed, deactivated, taken down, (job|role|position|posting|vacancy) withdrawn, ineligible`,
-    `(ab)?geschlossen, besetzt, vergeben, archiviert, (frist )?(abgelaufen|verpasst), offline,
+    `(ab)?geschlossen, besetzt, vergeben, archiviert, (frist )?(abgelaufen|verpasst), offline, beendet, einstellungsstopp,
      nicht mehr (verfugbar|online|aktuell), (stelle|*anzeige) zurue?ckgezogen`,
-    'fermee?, cloturee?, pourvue?, expiree?, archivee, supprimee?, (poste|annonce) retiree?',
+    'fermee?, cloturee?, pourvue?, expiree?, archivee, supprimee?, plus disponible, ne recrute pas, (poste|annonce) retiree?',
     `cerrad[oa], cubiert[oa], caducad[oa], expirad[oa], vencid[oa], archivad[oa], finalizad[oa], encerrad[oa],
-     (ya )?no disponible, (puesto|vacante) retirad[oa]`,
+     eliminad[oa], (ya )?no disponible, (puesto|vacante) retirad[oa]`,
   ),
 };
