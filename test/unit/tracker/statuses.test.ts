@@ -87,6 +87,7 @@ test.each([
   ['Rejected / ghosted', 'rejected'],
   ['Declined', 'closed'],
   ['Descartada', 'rejected'],
+  ['I was rejected', 'rejected'],
   ['Gespräch abgesagt', 'interviewing'],
   ['CV accepted', 'applied'],
   ['Candidature retenue', 'applied'],

@@ -36,7 +36,8 @@ function matchesMostCells(sample: readonly string[], test: (cell: string) => unk
 /** Row numbers, database ids and JSON, which mean nothing to a reader. */
 function isInternalColumn({ heading, sample }: SampledColumn): boolean {
   const isCounter =
-    ROW_COUNTER.test(getHeadingKey(heading)) && sample.every((cell) => /^[\da-f.-]+$/.test(cell));
+    ROW_COUNTER.test(getHeadingKey(heading)) &&
+    sample.every((cell) => /^[\da-f.-]+$/.test(cell) && !isFullDate(cell));
   return isCounter || matchesMostCells(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
 }
 

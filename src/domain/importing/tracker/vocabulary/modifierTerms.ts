@@ -21,12 +21,14 @@ export const MODIFIER_TERMS = {
     'ailleurs, autre',
     'otr[oa]',
   ),
-  self: createPrefixPattern(
-    'i, me, my(self)?, self',
-    'ich, mir, mich, selbst, eigene, meinerseits',
-    'moi, jai, ma part',
-    'yo, mi',
+  bySelf: createPrefixPattern(
+    'by me, (by )?myself, self',
+    'von mir, durch mich, selbst, eigene, meinerseits',
+    'par moi, (de )?ma part',
+    'por mi',
   ),
+  /** Does not say who acted: `I rejected` and `I was rejected` have the same terms. */
+  self: createPrefixPattern('i, me, my', 'ich, mir, mich', 'moi, jai', 'yo, mi'),
   employer: createPrefixPattern(
     'company, employer, they, them',
     'firma, unternehmen, arbeitgeber',
