@@ -15,20 +15,20 @@ interface Context {
   logError: ErrorLogger;
 }
 
-/** Reads what `write` depends on from the server. Resolves true if it has been applied already. */
-async function refreshRecords({ local, remote }: Context, write: PendingWrite): Promise<boolean> {
-  const addresses = [...write.changes, ...getRequiredParents(write)];
-  const readAll = (): Promise<unknown> =>
-    Promise.all(
-      addresses.map(({ path, id }) => {
-        const collection = { ...getCollectionAt(path), onlyId: id };
-        return local.replaceRecords(collection, () => remote.readCollection(collection));
-      }),
-    );
-  await readAll();
-  // Read last: otherwise the records could hold this very write, and look like another device's.
-  const isApplied = (await remote.readReceipt(write.id)) !== undefined;
-  if (isApplied) await readAll();
+/** Reads what `write` depends on from the server. */
+async function refreshRecords({ local, remote }: Context, write: PendingWrite): Promise<void> {
+  await Promise.all(
+    [...write.changes, ...getRequiredParents(write)].map(({ path, id }) => {
+      const collection = { ...getCollectionAt(path), onlyId: id };
+      return local.replaceRecords(collection, () => remote.readCollection(collection));
+    }),
+  );
+}
+
+/** Resolves true, with its records read, if the server has applied `write`. */
+async function confirmByReceipt(context: Context, write: PendingWrite): Promise<boolean> {
+  const isApplied = (await context.remote.readReceipt(write.id)) !== undefined;
+  if (isApplied) await refreshRecords(context, write);
   return isApplied;
 }
 
@@ -65,7 +65,9 @@ async function commitOnCurrentRecords(
       }
     }
     // A refusal or a denial is final only if the server's own records give the same plan.
-    if (await refreshRecords(context, write)) return { status: 'saved' };
+    await refreshRecords(context, write);
+    // Read last: otherwise the records could hold this very write, and look like another device's.
+    if (await confirmByReceipt(context, write)) return { status: 'saved' };
     const previousPlan = plan;
     plan = planWrite(write, local.findStored);
     if (plan.refusal) return { status: 'refused', refusal: plan.refusal };
@@ -74,8 +76,14 @@ async function commitOnCurrentRecords(
 }
 
 /** Applies `write` at most once. Rejects if the outcome is unknown; it is then safe to call again. */
-export async function sendWrite(context: Context, write: PendingWrite): Promise<WriteOutcome> {
+export async function sendWrite(
+  context: Context,
+  write: PendingWrite,
+  isRetry: boolean,
+): Promise<WriteOutcome> {
   try {
+    // A failed request may have been applied, and its receipt is far smaller than a second upload.
+    if (isRetry && (await confirmByReceipt(context, write))) return { status: 'saved' };
     return await commitOnCurrentRecords(context, write);
   } catch (error) {
     if (!isRejection(error)) throw error;

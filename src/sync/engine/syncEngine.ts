@@ -77,7 +77,7 @@ export class SyncEngine {
       logError,
       expandChanges: (changes) =>
         expandChanges(changes, (collection) => this.readConfirmedRecords(collection)),
-      sendWrite: (write) => sendWrite({ local, remote, logError }, write),
+      sendWrite: (write, isRetry) => sendWrite({ local, remote, logError }, write, isRetry),
     });
     this.subscriptions = new SubscriptionPool({
       database,

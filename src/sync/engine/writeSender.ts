@@ -13,7 +13,7 @@ interface Options {
   queue: WriteQueue;
   connection: ConnectionMonitor;
   expandChanges: (changes: readonly Change[]) => Promise<Change[]>;
-  sendWrite: (write: PendingWrite) => Promise<WriteOutcome>;
+  sendWrite: (write: PendingWrite, isRetry: boolean) => Promise<WriteOutcome>;
   logError: ErrorLogger;
 }
 
@@ -56,7 +56,7 @@ export class WriteSender {
       if (await this.isStillWaiting(entry)) {
         // An expanded entry is sent on the next pass, since its new records may have earlier writes.
         if (needsExpansion(entry.write.changes)) await this.expandEntry(entry);
-        else this.handleOutcome(entry, await sendWrite(entry.write));
+        else this.handleOutcome(entry, await sendWrite(entry.write, Boolean(entry.retryCount)));
       }
     } catch (error) {
       if (!connection.isOffline) this.scheduleRetry(entry, error);

@@ -247,6 +247,21 @@ describe('when the server answers reads and fails every commit', () => {
   });
 });
 
+test('a write that was applied despite an error is confirmed without a second upload', async () => {
+  const database = server.createDatabase();
+  const commitWrites = vi.fn(async (writes) => {
+    await database.commitWrites(writes);
+    throw createFirestoreError('internal');
+  });
+  vi.spyOn(server, 'createDatabase').mockReturnValue({ ...database, commitWrites });
+  await tab.restart([]);
+  await tab.engine.writer.saveChanges([insertNote('note')]);
+  await advanceTime();
+
+  expect(tab.unsavedWrites).toEqual([]);
+  expect(commitWrites).toHaveBeenCalledOnce();
+});
+
 describe('when the device’s storage is full', () => {
   test('the offline cache makes room for a waiting write', async () => {
     await advanceTime();
