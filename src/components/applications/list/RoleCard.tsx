@@ -81,9 +81,11 @@ export const RoleCard = memo(function RoleCard({
           {!narrow && location && <Muted>{` · ${location}`}</Muted>}
         </Text>
         <LabelLine application={application} />
-        {application.cvId !== undefined && (
-          <WaitingSuggestionsTag cvId={application.cvId} style={styles.stackedDetails} />
-        )}
+        <WaitingSuggestionsTag
+          cvId={application.cvId}
+          applicationId={application.id}
+          style={styles.stackedDetails}
+        />
         {narrow && (
           <View style={styles.stackedDetails}>
             <Muted variant="labelSmall">{formatDay(statusDate)}</Muted>

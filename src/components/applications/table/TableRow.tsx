@@ -61,9 +61,11 @@ export const TableRow = memo(function TableRow({
             <Text variant="labelLarge" numberOfLines={1}>
               {title}
             </Text>
-            {application.cvId !== undefined && (
-              <WaitingSuggestionsTag cvId={application.cvId} isCompact />
-            )}
+            <WaitingSuggestionsTag
+              cvId={application.cvId}
+              applicationId={application.id}
+              isCompact
+            />
           </Touchable>
         );
       case 'employer':
