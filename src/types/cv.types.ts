@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { formatCount } from '../utils/text';
 import { DESIGNS, documentSettingsSchema, PAPERS } from './documentSettings.types';
 import { monthSchema } from './evidence.types';
 import {
@@ -90,8 +91,7 @@ export const cvSectionsSchema = v.pipe(
   ),
   v.check(
     (sections) => countCharacters(sections.flatMap(({ lines }) => lines)) <= CV_LIMITS.allBodies,
-    // A function, because the first toLocaleString call would slow start-up.
-    () => `A CV holds at most ${CV_LIMITS.allBodies.toLocaleString('en')} characters.`,
+    `A CV holds at most ${formatCount(CV_LIMITS.allBodies)} characters.`,
   ),
   limitStoredSize('A CV', (sections) => sections.flatMap(({ lines }) => lines)),
 );

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isDay } from '../utils/days';
+import { formatCount } from '../utils/text';
 
 type LengthMessage = (issue: { input: string }) => string;
 
@@ -12,7 +13,7 @@ function limitLength(max: number): v.MaxLengthAction<string, number, LengthMessa
   return v.maxLength<string, number, LengthMessage>(
     max,
     ({ input }) =>
-      `Use at most ${max.toLocaleString('en')} characters. This has ${input.length.toLocaleString('en')}.`,
+      `Use at most ${formatCount(max)} characters. This has ${formatCount(input.length)}.`,
   );
 }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { formatCount } from '../utils/text';
 import { freeText, idSchema } from './fields.types';
 import { webLinkSchema } from './reach.types';
 
@@ -75,7 +76,7 @@ export function createLinesSchema(maxCharacters: number, subject: string): v.Gen
     v.check(
       (lines) => countCharacters(lines) <= maxCharacters,
       ({ input }) =>
-        `${subject} holds at most ${maxCharacters.toLocaleString('en')} characters. This has ${countCharacters(input).toLocaleString('en')}.`,
+        `${subject} holds at most ${formatCount(maxCharacters)} characters. This has ${formatCount(countCharacters(input))}.`,
     ),
   );
 }
@@ -95,6 +96,6 @@ export function limitStoredSize<Content>(
     (content) =>
       getLines(content).length <= maxLineCount && measureKilobytes(content) <= MAX_KILOBYTES,
     () =>
-      `${subject} holds at most ${maxLineCount.toLocaleString('en')} lines and ${MAX_KILOBYTES} KB, counting the evidence behind them. Delete some lines.`,
+      `${subject} holds at most ${formatCount(maxLineCount)} lines and ${MAX_KILOBYTES} KB, counting the evidence behind them. Delete some lines.`,
   );
 }

@@ -29,9 +29,14 @@ export function filledLines(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Groups the digits of an integer. The first call of `toLocaleString` would load locale data. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** `1 note`, `1,200 notes`. */
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Cuts `text` to `maxLength` code units and appends an ellipsis. Never splits a surrogate pair. */

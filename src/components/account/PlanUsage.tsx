@@ -8,7 +8,7 @@ import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { AI_FEATURES, type AiFeature } from '../../types/account.types';
 import { formatDay } from '../../utils/days';
-import { countOf } from '../../utils/text';
+import { countOf, formatCount } from '../../utils/text';
 import { Muted } from '../display/Muted';
 import { Tag } from '../display/Tag';
 
@@ -24,7 +24,7 @@ export function PlanUsage({ allowance }: Props): ReactElement {
   return (
     <>
       <Text variant="bodyLarge">
-        <Text variant="headlineMedium">{used.toLocaleString('en')}</Text>
+        <Text variant="headlineMedium">{formatCount(used)}</Text>
         {` of ${countOf(limit, 'AI run')} used`}
       </Text>
       {/* The text around the bar states the same values. */}
@@ -36,7 +36,7 @@ export function PlanUsage({ allowance }: Props): ReactElement {
         />
       </View>
       <View style={[arrange.wrap, styles.period]}>
-        <Muted>{left > 0 ? `${left.toLocaleString('en')} left` : 'None left'}</Muted>
+        <Muted>{left > 0 ? `${formatCount(left)} left` : 'None left'}</Muted>
         <Muted>Resets on {formatDay(resetDate)}</Muted>
       </View>
       <Divider />

@@ -6,11 +6,12 @@ import { useCvSummaries } from '../../hooks/cv/useCvSummaries';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
+import { formatCount } from '../../utils/text';
 import { Tile } from '../controls/Tile';
 
 /** A dash for records that are not loaded, which must not read as zero. */
-function formatCount(records: readonly unknown[] | undefined): string {
-  return records?.length.toLocaleString('en') ?? '–';
+function formatRecordCount(records: readonly unknown[] | undefined): string {
+  return records ? formatCount(records.length) : '–';
 }
 
 export function RecordCountTiles(): ReactElement {
@@ -23,13 +24,13 @@ export function RecordCountTiles(): ReactElement {
         <Tile
           icon="briefcase"
           tone="info"
-          title={formatCount(applications)}
+          title={formatRecordCount(applications)}
           caption="Applications"
           onPress={() => router.navigate('/applications')}
         />
         <Tile
           icon="account-voice"
-          title={formatCount(applications?.filter(({ status }) => status === 'interviewing'))}
+          title={formatRecordCount(applications?.filter(({ status }) => status === 'interviewing'))}
           caption="Interviewing"
           onPress={() => router.push('/progress')}
         />
@@ -38,14 +39,14 @@ export function RecordCountTiles(): ReactElement {
         <Tile
           icon="star-box-multiple"
           tone="warning"
-          title={formatCount(evidence)}
+          title={formatRecordCount(evidence)}
           caption="Evidence items"
           onPress={() => router.navigate('/evidence')}
         />
         <Tile
           icon="file-document"
           tone="success"
-          title={formatCount(cvs)}
+          title={formatRecordCount(cvs)}
           caption="CVs"
           onPress={() => router.navigate('/cvs')}
         />

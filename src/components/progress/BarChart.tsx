@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette, type Tone } from '../../styles/theme';
+import { formatCount } from '../../utils/text';
 
 interface Props {
   bars: readonly { label: string; count: number; tone?: Tone }[];
@@ -27,7 +28,7 @@ export function BarChart({ bars }: Props): ReactElement {
             <Text variant="bodyMedium" style={arrange.fill}>
               {label}
             </Text>
-            <Text variant="titleSmall">{count.toLocaleString('en')}</Text>
+            <Text variant="titleSmall">{formatCount(count)}</Text>
           </View>
           <View style={[styles.bar, { backgroundColor: tones.neutral.tint }]}>
             <View

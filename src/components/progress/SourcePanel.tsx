@@ -7,6 +7,7 @@ import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Application } from '../../types/application.types';
+import { formatCount } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
@@ -34,7 +35,7 @@ function SourceRow({ result, maxCount }: { result: SourceResult; maxCount: numbe
       {COLUMNS.map(({ field, tone }) => (
         <View key={field} role="cell" style={[arrange.row, styles.countColumn]}>
           <Text variant="titleSmall" style={styles.count}>
-            {result[field].toLocaleString('en')}
+            {formatCount(result[field])}
           </Text>
           {wide && (
             <View

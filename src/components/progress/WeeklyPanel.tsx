@@ -6,7 +6,7 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import type { Application } from '../../types/application.types';
 import { daysAfter, formatDay } from '../../utils/days';
-import { countOf } from '../../utils/text';
+import { countOf, formatCount } from '../../utils/text';
 import { IconButton } from '../controls/IconButton';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
@@ -37,7 +37,7 @@ export function WeeklyPanel({ applications, appliedCount }: Props): ReactElement
         <Muted
           aria-live="polite"
           style={arrange.fill}
-        >{`${total.toLocaleString('en')} sent from ${formatDay(firstMonday)} to ${endLabel}`}</Muted>
+        >{`${formatCount(total)} sent from ${formatDay(firstMonday)} to ${endLabel}`}</Muted>
         <IconButton
           icon="chevron-left"
           label="Earlier weeks"

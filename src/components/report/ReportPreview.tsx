@@ -6,7 +6,7 @@ import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import { formatDay } from '../../utils/days';
-import { countOf, joinDetails } from '../../utils/text';
+import { countOf, formatCount, joinDetails } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Muted } from '../display/Muted';
 import { Panel } from '../layout/Panel';
@@ -48,7 +48,7 @@ export function ReportPreview({ rows }: Props): ReactElement {
       </View>
       {hiddenCount > 0 && (
         <Button onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
-          {`${hiddenCount.toLocaleString('en')} more`}
+          {`${formatCount(hiddenCount)} more`}
         </Button>
       )}
     </Panel>

@@ -1,6 +1,6 @@
 import type { Application, Outcome, Status } from '../../types/application.types';
 import type { Change } from '../../types/records.types';
-import { countOf } from '../../utils/text';
+import { countOf, formatCount } from '../../utils/text';
 import { STATUS_LABELS } from './statuses';
 import { getMoveKind } from './statusMoves';
 
@@ -80,6 +80,6 @@ const LISTED_EMPLOYER_COUNT = 4;
 export function listEmployers(applications: readonly Application[]): string {
   const names = applications.slice(0, LISTED_EMPLOYER_COUNT).map(({ employer }) => employer);
   const remainingCount = applications.length - names.length;
-  const suffix = remainingCount > 0 ? ` and ${remainingCount.toLocaleString('en')} more` : '';
+  const suffix = remainingCount > 0 ? ` and ${formatCount(remainingCount)} more` : '';
   return names.join(', ') + suffix;
 }

@@ -1,5 +1,5 @@
 import type { FormAnswer } from '../../types/formAnswer.types';
-import { countOf, listWords } from '../../utils/text';
+import { countOf, formatCount, listWords } from '../../utils/text';
 import { getBody } from '../lines/lineText';
 
 interface AnswerLength {
@@ -21,10 +21,10 @@ export function measureAnswer({ lines, limit }: Pick<FormAnswer, 'lines' | 'limi
     };
   }
   const count = counts[limit.unit];
-  const difference = Math.abs(limit.count - count).toLocaleString('en');
+  const difference = formatCount(Math.abs(limit.count - count));
   const unit = limit.unit === 'words' ? 'word' : 'character';
   return {
-    label: `${count.toLocaleString('en')} of ${countOf(limit.count, unit)}`,
+    label: `${formatCount(count)} of ${countOf(limit.count, unit)}`,
     fraction: count / limit.count,
     balance: count > limit.count ? `${difference} over the limit` : `${difference} left`,
   };

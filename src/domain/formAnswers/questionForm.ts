@@ -6,10 +6,11 @@ import {
   LENGTH_UNITS,
   type FormAnswer,
 } from '../../types/formAnswer.types';
+import { formatCount } from '../../utils/text';
 
 type QuestionFields = Pick<FormAnswer, 'question' | 'limit'>;
 
-const INVALID_LIMIT = `Enter a whole number from 1 to ${FORM_ANSWER_LIMITS.characters.toLocaleString('en')}.`;
+const INVALID_LIMIT = `Enter a whole number from 1 to ${formatCount(FORM_ANSWER_LIMITS.characters)}.`;
 
 const countSchema = v.pipe(
   v.string(),

@@ -7,6 +7,7 @@ import {
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
 import type { StatusMove } from '@/domain/applications/statusMoves';
 import { useBulkMoveEditor } from '@/hooks/applications/useBulkMoveEditor';
+import { formatCount } from '@/utils/text';
 import { Muted } from '../../display/Muted';
 import { Notice } from '../../display/Notice';
 import { FormDialog } from '../../forms/FormDialog';
@@ -34,7 +35,7 @@ export function BulkMoveDialog({
   return (
     <FormDialog
       title={isClosing ? closingTitle : `Move ${countLabel} to ${statusLabel}`}
-      saveLabel={`${isClosing ? 'Close' : 'Move'} ${movable.length.toLocaleString('en')}`}
+      saveLabel={`${isClosing ? 'Close' : 'Move'} ${formatCount(movable.length)}`}
       editor={{ ...editor, blocked: editor.blocked || movable.length === 0 }}
       onClose={onClose}
     >

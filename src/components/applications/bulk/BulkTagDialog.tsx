@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatApplicationCount } from '@/domain/applications/bulkActions';
 import { countTags } from '@/domain/applications/labels';
 import { useBulkTagEditor } from '@/hooks/applications/useBulkTagEditor';
+import { formatCount } from '@/utils/text';
 import { FormDialog } from '../../forms/FormDialog';
 import { TickBox } from '../../forms/TickBox';
 import { TagsField } from '../labels/TagsField';
@@ -34,7 +35,7 @@ export function BulkTagDialog({ applications, onSaved, onClose }: BulkDialogProp
         {countTags(applications).map(({ label, count }) => (
           <TickBox
             key={label}
-            label={`Remove “${label}” from ${count.toLocaleString('en')}`}
+            label={`Remove “${label}” from ${formatCount(count)}`}
             labelVariant="bodyMedium"
             checked={removedTags.includes(label)}
             onChange={(isRemoved) => setRemoved(label, isRemoved)}

@@ -11,6 +11,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { STATUSES, type Application, type Status } from '@/types/application.types';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { Muted } from '../../display/Muted';
@@ -33,7 +34,7 @@ export function SelectionBar({ selection, results, onRequest }: Props): ReactEle
   const shownCount = resultIds.filter(selection.isSelected).length;
   const hiddenCount = applications.length - shownCount;
   const isAllSelected = shownCount > 0 && shownCount === results.length;
-  const countLabel = `${applications.length.toLocaleString('en')} selected`;
+  const countLabel = `${formatCount(applications.length)} selected`;
   useAnnouncement(countLabel);
   useCancelKey(selection.stop);
 
@@ -52,7 +53,7 @@ export function SelectionBar({ selection, results, onRequest }: Props): ReactEle
         <IconButton icon="close" label="Stop selecting" onPress={selection.stop} />
         <Text role="status" variant="titleSmall" style={arrange.shrink}>
           {countLabel}
-          {hiddenCount > 0 && <Muted>{` (${hiddenCount.toLocaleString('en')} not shown)`}</Muted>}
+          {hiddenCount > 0 && <Muted>{` (${formatCount(hiddenCount)} not shown)`}</Muted>}
         </Text>
         <Button
           onPress={() =>

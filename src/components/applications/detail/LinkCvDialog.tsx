@@ -6,6 +6,7 @@ import { useCvLink } from '@/hooks/applications/useCvLink';
 import { useCvSummaries } from '@/hooks/cv/useCvSummaries';
 import type { Application } from '@/types/application.types';
 import { dayOf, formatDay } from '@/utils/days';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Muted } from '../../display/Muted';
 import { SearchField } from '../../forms/SearchField';
@@ -50,7 +51,7 @@ export function LinkCvDialog({ application, onClose }: Props): ReactElement {
     <>
       {rows.length > MAX_OPTION_COUNT && (
         <SearchField
-          label={`Search ${rows.length.toLocaleString('en')} CVs`}
+          label={`Search ${formatCount(rows.length)} CVs`}
           value={query}
           onChangeText={setQuery}
         />

@@ -8,7 +8,7 @@ import {
 } from '@/domain/applications/labelFilter';
 import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
 import type { Application } from '@/types/application.types';
-import { truncateText } from '@/utils/text';
+import { formatCount, truncateText } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Heading } from '../../display/Heading';
 import { Muted } from '../../display/Muted';
@@ -57,7 +57,7 @@ export function FilterDialog({ applications, search, onClose }: Props): ReactEle
               { value: '', label: 'Any' },
               ...options[field].slice(0, MAX_OPTION_COUNT).map(({ label, count }) => ({
                 value: label,
-                label: `${truncateText(label, MAX_LABEL_LENGTH)} (${count.toLocaleString('en')})`,
+                label: `${truncateText(label, MAX_LABEL_LENGTH)} (${formatCount(count)})`,
               })),
             ]}
             value={labelFilter[field] ?? ''}

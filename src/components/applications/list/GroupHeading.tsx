@@ -6,6 +6,7 @@ import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
 import type { Status } from '@/types/application.types';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Heading } from '../../display/Heading';
 import { Muted } from '../../display/Muted';
@@ -23,7 +24,7 @@ export function GroupHeading({ status, count }: Props): ReactElement {
     <View style={[arrange.row, styles.heading]}>
       <Icon source={icon} size={18} color={usePalette().tones[tone].foreground} />
       <Heading variant="titleSmall">{STATUS_LABELS[status]}</Heading>
-      <Muted>{count.toLocaleString('en')}</Muted>
+      <Muted>{formatCount(count)}</Muted>
       {status === 'offer' && count > 1 && (
         <Button
           compact

@@ -4,6 +4,7 @@ import { STATUS_LABELS } from '@/domain/applications/statuses';
 import type { ApplicationSearch } from '@/hooks/applications/useApplicationSearch';
 import { space } from '@/styles/metrics';
 import { STATUSES } from '@/types/application.types';
+import { formatCount } from '@/utils/text';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
 }
 
 function formatLabel(name: string, count: number): string {
-  return `${name} (${count.toLocaleString('en')})`;
+  return `${name} (${formatCount(count)})`;
 }
 
 export function StatusFilter({

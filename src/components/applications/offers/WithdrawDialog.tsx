@@ -4,6 +4,7 @@ import { getWithdrawalOutcome } from '@/domain/applications/offers';
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
 import { useWithdrawal } from '@/hooks/applications/useWithdrawal';
 import type { Application } from '@/types/application.types';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Muted } from '../../display/Muted';
 import { TickBox } from '../../forms/TickBox';
@@ -40,7 +41,7 @@ export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
             disabled={blocked || selected.length === 0}
             onPress={() => withdrawApplications(selected)}
           >
-            {`Withdraw from ${selected.length.toLocaleString('en')}`}
+            {`Withdraw from ${formatCount(selected.length)}`}
           </Button>
         </>
       }
@@ -52,7 +53,7 @@ export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
       <View>
         {applications.length > 1 && (
           <TickBox
-            label={`All ${applications.length.toLocaleString('en')}`}
+            label={`All ${formatCount(applications.length)}`}
             labelVariant="titleMedium"
             checked={selected.length === applications.length}
             onChange={(isSelected) =>
@@ -72,7 +73,7 @@ export function WithdrawDialog({ applications, onClose }: Props): ReactElement {
         ))}
         {hiddenCount > 0 && (
           <Button onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
-            {`${hiddenCount.toLocaleString('en')} more`}
+            {`${formatCount(hiddenCount)} more`}
           </Button>
         )}
       </View>

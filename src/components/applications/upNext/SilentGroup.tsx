@@ -5,6 +5,7 @@ import { useOffline } from '@/hooks/useOffline';
 import { arrange } from '@/styles/arrange';
 import { radius, space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Touchable } from '../../controls/Touchable';
 import { STEP_PAGE_SIZE, StepList, type StepListProps } from './StepList';
@@ -30,7 +31,7 @@ export function SilentGroup({ steps, onCloseAll, ...listProps }: Props): ReactEl
           style={styles.toggle}
         >
           <Text variant="titleSmall" style={[arrange.shrink, { color: onSurfaceVariant }]}>
-            {`No news (${steps.length.toLocaleString('en')})`}
+            {`No news (${formatCount(steps.length)})`}
           </Text>
           <Icon
             source={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -45,7 +46,7 @@ export function SilentGroup({ steps, onCloseAll, ...listProps }: Props): ReactEl
       <StepList steps={steps.slice(0, visibleCount)} {...listProps} />
       {isExpanded && hiddenCount > 0 && (
         <Button onPress={() => setVisibleCount(visibleCount + STEP_PAGE_SIZE)}>
-          {`${hiddenCount.toLocaleString('en')} more`}
+          {`${formatCount(hiddenCount)} more`}
         </Button>
       )}
     </View>

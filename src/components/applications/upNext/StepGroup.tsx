@@ -4,6 +4,7 @@ import type { DatedGroup } from '@/domain/applications/upNext';
 import { arrange } from '@/styles/arrange';
 import { space, TOUCH_TARGET } from '@/styles/metrics';
 import { usePalette, type Tone } from '@/styles/theme';
+import { formatCount } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { Heading } from '../../display/Heading';
 import { STEP_PAGE_SIZE, StepList, type StepListProps } from './StepList';
@@ -48,7 +49,7 @@ export function StepGroup({
             style={styles.moreButton}
             onPress={() => setPageCount(hiddenCount > 0 ? pageCount + 1 : 0)}
           >
-            {hiddenCount > 0 ? `${hiddenCount.toLocaleString('en')} more` : 'Show fewer'}
+            {hiddenCount > 0 ? `${formatCount(hiddenCount)} more` : 'Show fewer'}
           </Button>
         )}
       </View>

@@ -6,6 +6,7 @@ import { DATED_GROUPS, type UpNextGroups } from '@/domain/applications/upNext';
 import { usePreference } from '@/hooks/usePreference';
 import { radius, space } from '@/styles/metrics';
 import { usePalette } from '@/styles/theme';
+import { formatCount } from '@/utils/text';
 import { IconButton } from '../../controls/IconButton';
 import { Tag } from '../../display/Tag';
 import { Panel } from '../../layout/Panel';
@@ -51,9 +52,7 @@ export const UpNext = memo(function UpNext({
 
   const foldControl = (
     <>
-      {isFolded && dueCount > 0 && (
-        <Tag tone="warning" label={`${dueCount.toLocaleString('en')} due`} />
-      )}
+      {isFolded && dueCount > 0 && <Tag tone="warning" label={`${formatCount(dueCount)} due`} />}
       <IconButton
         icon={isFolded ? 'chevron-down' : 'chevron-up'}
         label={isFolded ? 'Show Up next' : 'Hide Up next'}

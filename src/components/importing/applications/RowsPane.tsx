@@ -13,7 +13,7 @@ import {
   offersUpdate,
 } from '@/domain/importing/tracker/updates/rowUpdates';
 import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
-import { countOf } from '@/utils/text';
+import { countOf, formatCount } from '@/utils/text';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { PreviewList } from '../PreviewList';
 import { TickAllHeading } from '../TickAllHeading';
@@ -32,7 +32,7 @@ type RowFilter = (typeof ROW_FILTERS)[number];
 
 function formatFilter(filter: RowFilter, rowCount: number): string {
   if (filter === 'all') return 'All';
-  return `${filter === 'changed' ? 'Changed' : 'To check'} (${rowCount.toLocaleString('en')})`;
+  return `${filter === 'changed' ? 'Changed' : 'To check'} (${formatCount(rowCount)})`;
 }
 
 /** Rows that need nothing go last, so that a second import opens on what is new. */

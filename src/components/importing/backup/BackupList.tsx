@@ -8,6 +8,7 @@ import {
 } from '@/domain/backup/backupItems';
 import type { BackupImportState } from '@/hooks/backup/useBackupImport';
 import { space } from '@/styles/metrics';
+import { formatCount } from '@/utils/text';
 import { PreviewList } from '../PreviewList';
 import { TickAllHeading } from '../TickAllHeading';
 import { TickRow } from '../TickRow';
@@ -41,7 +42,7 @@ export function BackupList({ header, backupImport }: Props): ReactElement {
           title={
             part === 'profile'
               ? BACKUP_PARTS[part]
-              : `${BACKUP_PARTS[part]} (${partItems.length.toLocaleString('en')})`
+              : `${BACKUP_PARTS[part]} (${formatCount(partItems.length)})`
           }
           anyTicked={selectableKeys.some((key) => selectedKeys.has(key))}
           onTick={(isSelected) => setSelected(selectableKeys, isSelected)}

@@ -1,3 +1,4 @@
+import { formatCount } from '@/utils/text';
 import { ImportError } from './importError';
 
 const MEGABYTE = 1024 * 1024;
@@ -37,7 +38,7 @@ export function checkUnpackedSize(
 
 export function tooManyRows(name: string): ImportError {
   return new ImportError(
-    `“${name}” has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows, the most that can be ` +
+    `“${name}” has more than ${formatCount(IMPORT_LIMITS.rows)} rows, the most that can be ` +
       'imported at once. Split it into smaller files.',
   );
 }
@@ -53,7 +54,7 @@ export function checkPageCount(name: string, pageCount: number): void {
 export function checkCvLength(characterCount: number): void {
   if (characterCount <= IMPORT_LIMITS.cvCharacters) return;
   throw new ImportError(
-    `This has more than ${IMPORT_LIMITS.cvCharacters.toLocaleString('en')} characters, the most ` +
+    `This has more than ${formatCount(IMPORT_LIMITS.cvCharacters)} characters, the most ` +
       'that can be read as a CV. Import it in shorter parts.',
   );
 }
@@ -61,7 +62,7 @@ export function checkCvLength(characterCount: number): void {
 export function checkCvLineCount(lineCount: number): void {
   if (lineCount <= IMPORT_LIMITS.cvLines) return;
   throw new ImportError(
-    `This has more than ${IMPORT_LIMITS.cvLines.toLocaleString('en')} lines, the most that can be ` +
+    `This has more than ${formatCount(IMPORT_LIMITS.cvLines)} lines, the most that can be ` +
       'read as a CV. Import it in shorter parts.',
   );
 }
@@ -69,7 +70,7 @@ export function checkCvLineCount(lineCount: number): void {
 export function checkItemCount(itemCount: number): void {
   if (itemCount <= IMPORT_LIMITS.evidenceItems) return;
   throw new ImportError(
-    `This holds more than ${IMPORT_LIMITS.evidenceItems.toLocaleString('en')} items of evidence, ` +
+    `This holds more than ${formatCount(IMPORT_LIMITS.evidenceItems)} items of evidence, ` +
       'the most that can be imported at once. Import it in smaller parts.',
   );
 }

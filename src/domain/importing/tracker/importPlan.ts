@@ -1,5 +1,5 @@
 import type { Change } from '@/types/records.types';
-import { countOf } from '@/utils/text';
+import { countOf, formatCount } from '@/utils/text';
 import { packBatches } from '../../records/batches';
 import type { PreviewDraft } from './previewDraft';
 import { isRowSelected, type PreviewRow } from './previewRows';
@@ -46,12 +46,12 @@ export function listBulkSelectionIds(rows: readonly PreviewRow[], isSelected: bo
 export function formatImportAction({ added, updated }: ImportPlan): string {
   if (updated.length === 0) return `Import ${countOf(added.length, 'row')}`;
   if (added.length === 0) return `Update ${countOf(updated.length, 'application')}`;
-  return `Add ${added.length.toLocaleString('en')}, update ${updated.length.toLocaleString('en')}`;
+  return `Add ${formatCount(added.length)}, update ${formatCount(updated.length)}`;
 }
 
 export function describeImport({ added, updated }: ImportPlan): string {
   const imported = `${countOf(added.length, 'application')} imported`;
   if (updated.length === 0) return `${imported}.`;
   if (added.length === 0) return `${countOf(updated.length, 'application')} updated.`;
-  return `${imported}, and ${updated.length.toLocaleString('en')} updated.`;
+  return `${imported}, and ${formatCount(updated.length)} updated.`;
 }
