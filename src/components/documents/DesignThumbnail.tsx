@@ -1,63 +1,83 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { CARD_SHADOW } from '../../styles/metrics';
 import type { Design } from '../../types/documentSettings.types';
 import type { BlockStyle } from '../../types/layout.types';
+import { VectorImage } from '../display/VectorImage';
+import type { VectorShape } from '../display/VectorImage.types';
 
 interface Props {
   design: Design;
 }
 
+/** The drawing uses the design's own points, and is shown at this scale. */
 const SCALE = 0.2;
-const SECTIONS = [1, 2, 3, 4, 5];
-const LINE_LENGTHS = ['100%', '92%', '64%'] as const;
+const WIDTH = 220;
+const HEIGHT = 320;
+const SECTION_COUNT = 5;
+const LINE_WIDTHS = [220, 202, 140];
+const TEXT_OPACITY = 0.25;
 
-function getStrokeStyle(
-  { size, leading, color, centred }: BlockStyle,
-  width: DimensionValue,
-): ViewStyle {
-  const height = size * SCALE * 0.7;
-  return {
-    width,
-    height,
-    marginVertical: (leading * SCALE - height) / 2,
-    alignSelf: centred ? 'center' : 'flex-start',
-    backgroundColor: color,
-  };
+function createRectangle(left: number, top: number, width: number, height: number): string {
+  return `M${left} ${top}h${width}v${height}h${-width}z`;
+}
+
+/** A bar that stands for one line of text. */
+function createTextBar({ size, leading, centred }: BlockStyle, top: number, width: number): string {
+  const height = size * 0.7;
+  const left = centred ? (WIDTH - width) / 2 : 0;
+  return createRectangle(left, top + (leading - height) / 2, width, height);
+}
+
+function createShapes(design: Design): VectorShape[] {
+  const { createSpec, accentColor } = DESIGN_TABLE[design];
+  const { styles: blockStyles, headingRule, headingBand } = createSpec(accentColor);
+  const { name, contact, heading, text } = blockStyles;
+  const firstHeadingTop = name.leading + contact.leading + heading.before;
+  const sectionHeight = heading.before + heading.leading + LINE_WIDTHS.length * text.leading;
+
+  const repeatInSections = (createPath: (headingTop: number) => string): string =>
+    Array.from({ length: SECTION_COUNT }, (_, index) =>
+      createPath(firstHeadingTop + index * sectionHeight),
+    ).join('');
+  const createBand = (top: number): string => createRectangle(0, top, WIDTH, heading.leading);
+  const createRule = (top: number): string =>
+    headingRule?.isInline
+      ? createRectangle(84, top + 5, WIDTH - 84, 5)
+      : createRectangle(0, top + heading.leading, WIDTH, 2.5);
+  const createLines = (top: number): string =>
+    LINE_WIDTHS.map((width, index) =>
+      createTextBar(text, top + heading.leading + index * text.leading, width),
+    ).join('');
+
+  return [
+    { path: createTextBar(name, 0, 128), color: name.color },
+    {
+      path: createTextBar(contact, name.leading, 168),
+      color: contact.color,
+      opacity: TEXT_OPACITY,
+    },
+    ...(headingBand ? [{ path: repeatInSections(createBand), color: headingBand.color }] : []),
+    ...(headingRule ? [{ path: repeatInSections(createRule), color: headingRule.color }] : []),
+    { path: repeatInSections((top) => createTextBar(heading, top, 70)), color: heading.color },
+    { path: repeatInSections(createLines), color: text.color, opacity: TEXT_OPACITY },
+  ];
 }
 
 /** A sketch of the design, drawn from its own row of the table. */
-export function DesignThumbnail({ design }: Props): ReactElement {
-  const { createSpec, accentColor } = DESIGN_TABLE[design];
-  const { styles: type, headingRule, headingBand } = createSpec(accentColor);
+export const DesignThumbnail = memo(function DesignThumbnail({ design }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.sheet}>
-      <View style={styles.column}>
-        <View style={getStrokeStyle(type.name, '58%')} />
-        <View style={[getStrokeStyle(type.contact, '76%'), styles.faint]} />
-        {SECTIONS.map((key) => (
-          <View key={key} style={{ marginTop: type.heading.before * SCALE }}>
-            <View style={{ backgroundColor: headingBand?.color }}>
-              {headingRule && (
-                <View
-                  style={[
-                    headingRule.isInline ? styles.inlineRule : styles.rule,
-                    { backgroundColor: headingRule.color },
-                  ]}
-                />
-              )}
-              <View style={getStrokeStyle(type.heading, '32%')} />
-            </View>
-            {LINE_LENGTHS.map((length) => (
-              <View key={length} style={[getStrokeStyle(type.text, length), styles.faint]} />
-            ))}
-          </View>
-        ))}
-      </View>
+      <VectorImage
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        width={WIDTH * SCALE}
+        height={HEIGHT * SCALE}
+        shapes={createShapes(design)}
+      />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: {
@@ -68,8 +88,4 @@ const styles = StyleSheet.create({
     backgroundColor: 'white',
     boxShadow: CARD_SHADOW,
   },
-  column: { flex: 1, overflow: 'hidden' },
-  rule: { position: 'absolute', left: 0, right: 0, bottom: -0.5, height: 0.5 },
-  inlineRule: { position: 'absolute', left: '38%', right: 0, top: 1, height: 1 },
-  faint: { opacity: 0.25 },
 });

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { Path, Svg } from 'react-native-svg';
-import type { GlyphProps } from './Glyph.types';
+import { memo, type ReactElement } from 'react';
+import { VectorImage } from '../display/VectorImage';
 
-export function Glyph({ path, size, color }: GlyphProps): ReactElement {
-  return (
-    <Svg viewBox="0 0 24 24" width={size} height={size} pointerEvents="none">
-      <Path d={path} fill={color} />
-    </Svg>
-  );
+interface Props {
+  /** SVG path data on a grid of 24 × 24. */
+  path: string;
+  size: number;
+  color?: string;
 }
+
+export const Glyph = memo(function Glyph({ path, size, color }: Props): ReactElement {
+  return <VectorImage viewBox="0 0 24 24" width={size} height={size} shapes={[{ path, color }]} />;
+});

@@ -1,5 +1,0 @@
-export interface GlyphProps {
-  path: string;
-  size: number;
-  color?: string;
-}
