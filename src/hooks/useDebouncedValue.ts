@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const PAUSE_MS = 80;
 
@@ -6,7 +6,7 @@ const PAUSE_MS = 80;
 export function useDebouncedValue<Value extends object>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), PAUSE_MS);
+    const timer = setTimeout(() => startTransition(() => setDebouncedValue(value)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [value]);
   return debouncedValue;

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
 import { configureFonts, DefaultTheme, useTheme } from 'react-native-paper';
 import { DARK_BASE_THEME } from './darkBaseTheme';
@@ -67,7 +67,8 @@ function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone
   });
   return {
     ...base,
-    fonts: {
+    // As a style sheet, the website sets each variant by class and not by inline properties.
+    fonts: StyleSheet.create({
       ...fonts,
       displaySmall: { ...fonts.displaySmall, fontWeight: '700' },
       headlineMedium: { ...fonts.headlineMedium, fontWeight: '700' },
@@ -75,7 +76,7 @@ function themeFrom(base: MD3Theme, roles: typeof LIGHT_ROLES, tints: Record<Tone
       titleLarge: { ...fonts.titleLarge, fontWeight: '700' },
       titleMedium: { ...fonts.titleMedium, fontWeight: '700' },
       titleSmall: { ...fonts.titleSmall, fontWeight: '700' },
-    },
+    }),
     colors: {
       ...base.colors,
       ...roles,

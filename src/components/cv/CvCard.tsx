@@ -7,7 +7,7 @@ import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
 import { describeLastExport } from '../../domain/cv/listing';
 import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
-import { useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
+import { prefetchCv, useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
@@ -28,6 +28,11 @@ interface Props {
   /** Absent until the server has confirmed the evidence. */
   wordings: Wordings | undefined;
   actions: CvActions;
+}
+
+function openCv(id: string): void {
+  prefetchCv(id);
+  router.push(`/cvs/${id}`);
 }
 
 function createMenuItems({
@@ -70,7 +75,7 @@ export function CvCard(props: Props): ReactElement {
       aria-label={cv.name}
       style={[styles.card, { backgroundColor: palette.elevation.level1 }]}
     >
-      <Touchable onPress={() => router.push(`/cvs/${cv.id}`)} style={styles.body}>
+      <Touchable onPress={() => openCv(cv.id)} style={styles.body}>
         <DesignThumbnail design={cv.design} />
         <View style={[arrange.fill, arrange.tight]}>
           <Text variant="titleMedium" numberOfLines={3} style={styles.name}>

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addAiSuggestions, type FitRow } from '../../domain/fit/assessFit';
 import type { AnswerQueue } from '../../hooks/fit/useAnswerQueue';
-import { useRowLimit } from '../../hooks/fit/useRowLimit';
+import { useRowLimit } from '../../hooks/useRowLimit';
 import { useAiHints } from '../../hooks/tailoring/useAiHints';
 import { space } from '../../styles/metrics';
 import type { Application } from '../../types/application.types';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { useFitRows } from '../../hooks/fit/useFitRows';
-import { useRowLimit } from '../../hooks/fit/useRowLimit';
+import { useRowLimit } from '../../hooks/useRowLimit';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FitRow } from '../../domain/fit/assessFit';
 import { getTalkingPoints } from '../../domain/letter/talkingPoints';
-import { useRowLimit } from '../../hooks/fit/useRowLimit';
+import { useRowLimit } from '../../hooks/useRowLimit';
 import { arrange } from '../../styles/arrange';
 import type { Evidence } from '../../types/evidence.types';
 import type { Line, LineSource } from '../../types/line.types';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { EditorResult, EditorValues } from '../../domain/applications/editorForm';
 import { applyProposals, NO_PROPOSALS, type Proposals } from '../../domain/applications/proposals';
@@ -75,7 +75,7 @@ export function useAdvertReader(form: RoleForm): AdvertReader {
     proposalsRef.current = proposals;
     lastReadTextRef.current = postingText;
     lengthRef.current = postingText.length;
-    setAdvert(nextAdvert);
+    startTransition(() => setAdvert(nextAdvert));
   };
 
   const readPosting = async (input: string, isPaste: boolean): Promise<void> => {

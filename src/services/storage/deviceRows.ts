@@ -70,7 +70,8 @@ export async function readRow<Content>(
 }
 
 export function isOversized(row: string): boolean {
-  return new TextEncoder().encode(row).length > MAX_ROW_BYTES;
+  // A UTF-16 code unit takes at most three bytes, so most rows need no encoding.
+  return row.length * 3 > MAX_ROW_BYTES && new TextEncoder().encode(row).length > MAX_ROW_BYTES;
 }
 
 /** Writes a row, or removes it if `content` is undefined. Resolves false if the storage refused. */

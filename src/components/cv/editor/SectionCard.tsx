@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { headingLabel } from '@/domain/cv/describeSection';
 import type { SectionGroup } from '@/domain/cv/outline';
-import { useRowLimit } from '@/hooks/fit/useRowLimit';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import type { SectionEditing } from '@/hooks/lines/useLineEditor';
 import { sameJson } from '@/utils/sameJson';
 import { Panel } from '../../layout/Panel';
@@ -25,7 +25,7 @@ export const SectionCard = memo(function SectionCard({
   ...editing
 }: Props): ReactElement {
   const label = headingLabel(sections[0].heading);
-  const entryLimit = useRowLimit();
+  const entryLimit = useRowLimit(1);
   return (
     <Panel
       title={label}

@@ -5,6 +5,7 @@ import type { Career } from '@/hooks/cv/useCareer';
 import type { CvEditing } from '@/hooks/cv/useCvEditor';
 import { useCorrections } from '@/hooks/lines/useCorrections';
 import type { LineEditor } from '@/hooks/lines/useLineEditor';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import type { CvSection } from '@/types/cv.types';
 import type { Line } from '@/types/line.types';
 import { CorrectionsNotice } from '../../corrections/CorrectionsNotice';
@@ -40,6 +41,7 @@ export function TextPane({
   const { id, kind, name, headline, sections } = cvEditor.value;
   const { wordings, language } = lineEditor;
   const groups = groupSections(sections);
+  const groupLimit = useRowLimit(2);
 
   const review = useCorrections(debouncedSections, lineEditor);
   const unusedLines = useMemo(
@@ -77,7 +79,7 @@ export function TextPane({
         />
         <CvLinesContext value={cvLines}>
           <UnusedLinesContext value={unusedLines}>
-            {groups.map((group, index) => (
+            {groups.slice(0, groupLimit).map((group, index) => (
               <SectionCard
                 key={getGroupKey(group)}
                 sections={group}
