@@ -1,4 +1,5 @@
 import { STATUSES } from '@/types/application.types';
+import { memoizeByText } from '@/utils/memoize';
 import { toPlainWords } from './plainWords';
 import { parseStatusClauses } from './statuses/statusClauses';
 import { STATUS_RULES, type StatusMeaning } from './statuses/statusRules';
@@ -12,6 +13,8 @@ interface StatusReading {
   isUnderstood: boolean;
   isVague: boolean;
 }
+
+const MAX_CACHED_PHRASES = 500;
 
 /** The same for one status word, however it was typed. */
 export function getStatusKey(word: string): string {
@@ -37,6 +40,12 @@ function interpretClause(terms: readonly StatusTerm[]): StatusMeaning[] {
   return [{ isAmbiguous: true }];
 }
 
+/** Cached, as a sheet repeats a few phrases over thousands of rows. */
+const interpretPhrase = memoizeByText((phrase) => {
+  const { clauses, hasUnknownWord } = parseStatusClauses(phrase);
+  return { meanings: clauses.flatMap(interpretClause), hasUnknownWord };
+}, MAX_CACHED_PHRASES);
+
 function combineMeanings(meanings: readonly StatusMeaning[]): StatusFields | undefined {
   const staged = meanings.filter(({ stage }) => stage);
   const definite = staged.filter(({ isVague }) => !isVague);
@@ -61,8 +70,7 @@ function removeOffers(meanings: readonly StatusMeaning[]): StatusMeaning[] {
 }
 
 export function readStatusPhrase(phrase: string): StatusReading {
-  const { clauses, hasUnknownWord } = parseStatusClauses(phrase);
-  const meanings = clauses.flatMap(interpretClause);
+  const { meanings, hasUnknownWord } = interpretPhrase(phrase);
   const outcomes = new Set(meanings.flatMap(({ ending }) => ending ?? []));
   outcomes.delete('closed');
   const isDoubtful =
@@ -80,5 +88,5 @@ export function readStatusPhrase(phrase: string): StatusReading {
 
 /** Returns what `phrase` most likely means, whether or not it is wholly understood. */
 export function recogniseStatus(phrase: string): StatusFields | undefined {
-  return combineMeanings(parseStatusClauses(phrase).clauses.flatMap(interpretClause));
+  return combineMeanings(interpretPhrase(phrase).meanings);
 }

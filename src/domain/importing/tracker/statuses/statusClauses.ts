@@ -1,4 +1,3 @@
-import { memoizeByText } from '@/utils/memoize';
 import { parseMonth } from '@/utils/months';
 import { toPlainWords } from '../plainWords';
 import { STATUS_TERMS, type StatusTerm } from '../vocabulary/statusTerms';
@@ -10,7 +9,6 @@ interface StatusClauses {
 }
 
 const MAX_PHRASE_LENGTH = 120;
-const MAX_CACHED_PHRASES = 500;
 const CLAUSE_BREAK = /[,;:()[\]|>→–—\n]|\s[-/]|[-./]\s/;
 const FRENCH_ELISION = /\b[dl]['’]/gi;
 /** The optional endings of `Refusé(e)` and `Descartado/a`. */
@@ -63,7 +61,7 @@ function removePostingNoun(clause: StatusTerm[]): StatusTerm[] {
 }
 
 /** Splits `phrase` into statements. `Offer - declined` is one; `Interviewed, no offer` is two. */
-function splitIntoClauses(phrase: string): StatusClauses {
+export function parseStatusClauses(phrase: string): StatusClauses {
   const parts = phrase
     .slice(0, MAX_PHRASE_LENGTH)
     .replace(GENDER_SUFFIX, '')
@@ -83,6 +81,3 @@ function splitIntoClauses(phrase: string): StatusClauses {
   const hasUnknownWord = phrase.length > MAX_PHRASE_LENGTH || parts.flat().includes(undefined);
   return { clauses: clauses.map(removePostingNoun), hasUnknownWord };
 }
-
-/** Cached, as a sheet repeats a few phrases over thousands of rows. */
-export const parseStatusClauses = memoizeByText(splitIntoClauses, MAX_CACHED_PHRASES);
