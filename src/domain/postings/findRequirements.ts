@@ -70,7 +70,7 @@ export function findPrioritizedRequirements(postingText: string): PrioritizedReq
   const sections = readSections(postingText);
   const sectionPriorities = getSectionPriorities(sections);
   const listed = findListedRequirements(sections);
-  const hasList = listed.size >= FEWEST_IN_A_LIST;
+  const hasList = [...listed].flatMap((item) => item.sentences).length >= FEWEST_IN_A_LIST;
   const found = sections.flatMap(({ topic, items }, index) =>
     items
       .flatMap((item) =>

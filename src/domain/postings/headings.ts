@@ -23,7 +23,7 @@ const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}]{1,4}\ufe0f?$/u;
 const TRAILING_REMARK = /(?<=\p{Lu}{6}) \([^()]*\)$/u;
 const TRAILS_OFF = /^[^,(]{1,60}(?:…|\.\.\.|;) ?\??$/;
 
-function namesRequirements(text: string): boolean {
+export function namesRequirements(text: string): boolean {
   if (PRIORITY_HEADING.test(toPlainWords(text))) return true;
   const words = toPlainWords(text).split(' ');
   return (

@@ -1,5 +1,5 @@
 import { toPlainWords } from './plainWords';
-import { ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
+import { ANNOUNCEMENT, ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
 import {
   CANDIDATE_DESCRIPTION,
   DEMAND,
@@ -33,7 +33,7 @@ export function getTone(sentence: string): Tone {
   if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(toPlainWords(sentence.replace(LABEL, ''))))
     return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);
-  const isSelfDescription = SELF_DESCRIPTION.test(words);
+  const isSelfDescription = SELF_DESCRIPTION.test(words) || ANNOUNCEMENT.test(words);
   if (DEMAND.test(words) && (hasRequirementWord || !isSelfDescription)) return 'demand';
   if (DUTY_OPENING.test(words)) return 'duty';
   if (hasRequirementWord && CANDIDATE_DESCRIPTION.test(words) && !JOB_DESCRIPTION.test(words))

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findRequirements } from '@/domain/postings/findRequirements';
 import { splitToFit } from '@/domain/postings/splitting';
 import { APPLICATION_LIMITS } from '@/types/application.types';
@@ -134,4 +134,41 @@ test('finds the headings and items of a German advert on one line', () => {
     'Gute Deutschkenntnisse',
     'Freude am Umgang mit Kunden',
   ]);
+});
+
+test('an announcement of the vacancy under a requirements heading is left out', () => {
+  const posting = `Requirements
+Hollin Loaf is seeking a motivated baker to assist our team. If you fit the requirements below, apply!
+Two years in a craft bakery`;
+  expect(findRequirements(posting)).toEqual(['Two years in a craft bakery']);
+});
+
+test('a list that is one paragraph keeps the introduction out, as any list does', () => {
+  const posting = `We are looking for a baker with experience in sourdough to add to our team.
+Requirements
+Must have weekend availability. A diploma is required. Ability to lift sacks.`;
+  expect(findRequirements(posting)).toEqual([
+    'Must have weekend availability.',
+    'A diploma is required.',
+    'Ability to lift sacks.',
+  ]);
+});
+
+describe('a posting flattened to one line', () => {
+  const introduction = 'Le pain sort du four toute la nuit. '.repeat(30);
+
+  test('is split at its dashes and headings', () => {
+    const lists =
+      'Vos missions - pétrir - cuire Vos connaissances - levain - viennoiserie - hygiène Pourquoi nous rejoindre ? - primes';
+    expect(findRequirements(introduction + lists)).toEqual(['levain', 'viennoiserie', 'hygiène']);
+  });
+
+  test('is split before a capitalised article or abstract noun', () => {
+    const lists =
+      'Exigences du poste Un diplôme de boulanger Gestion de la production Nous offrons Des primes';
+    expect(findRequirements(introduction + lists)).toEqual([
+      'Un diplôme de boulanger',
+      'Gestion de la production',
+    ]);
+  });
 });

@@ -31,7 +31,7 @@ export const JOINING_WORDS = wordSet(
    etre candidat poste pre cles attendues personnelles comportementales professionnelle professionnelles indispensables appreciees`,
   `y o del tu el los puesto candidato minimos minima tecnicos tecnicas blandas academica academicos
    requerida requeridas requeridos requerido indispensables clave laboral adicionales personales
-   obligatorios profesionales profesional basicos basicas preferidas`,
+   necesarios deseados especificos previa obligatorios profesionales profesional basicos basicas preferidas`,
   `en jouw je uw functie gevraagde`,
   `e il tuo richiesti richieste richiesto ricercato minimi tecniche personali preferenziali`,
   `obrigatorios necessarios necessarias`,
@@ -62,7 +62,7 @@ export const ASKING_HEADING = createPhrasePattern(
   `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
    (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
    (aurez|auras) besoin, pour reussir, profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
-  `(que|quien) (se necesita|buscamos|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti, ^(es|sera) un plus,
+  `(que|quien) (se necesita|(perfil )?buscamos|estamos buscando|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti, ^(es|sera) un plus,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
   `wie (ben jij|ben je|jij bent|zoeken w*), wat ~ (vragen|zoeken|meebrengt|meeneemt), (breng|neem) j* mee, (dit|dat) ben jij`,
   `(cosa|chi) (cerchiamo|stiamo cercando), (completano|completa) il profilo, candidat[oa] ideale, chi sei`,
@@ -80,7 +80,7 @@ export const DUTY_HEADING = createPhrasePattern(
    (job|role|position) (description|summary|overview|purpose|details), ^(description|summary|overview)`,
   `*aufgaben*, tatigkeit*, verantwortung*, (deine|ihre) (rolle|mission), stellenbeschreibung`,
   `missions?, responsabilites, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
-  `responsabilidades, funciones, tareas, actividades, haras, (del|el) (puesto|rol|empleo)`,
+  `responsabilidades, funciones, tareas, actividades, haras, ^descripcion, dia a dia, tus? (retos|mision), (del|el) (puesto|rol|empleo)`,
   `taken, *omschrijving, verantwoordelijkheden, werkzaamheden, wat ~ (doen|doet)`,
   `mansioni, attivita, farai, occuperai, atividades, atribuicoes`,
 );
@@ -99,7 +99,7 @@ export const ASIDE_HEADING = createPhrasePattern(
    gehalt, vergutung, unsere leistungen, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
   `avantages, offrons, proposons, on ~ (t')?(offre|propose), l'entreprise, remuneration, pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
    (processus|process|etapes|deroulement) ~ (recrutement|entretiens), salaire, informations, stack`,
-  `beneficios, ofrecemos, se ofrece, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
+  `beneficios, ofrecemos, se ofrece, ofrecerte, para ti, por que, sobre nosotros, quienes somos, acerca de, salario,
    horario, ubicacion, (tipo|lugar) de, encontraras, condiciones, postular*, informacion adicional`,
   `aanbod, bieden, krijg*, arbeidsvoorwaarden, over ons, sollicit*`,
   `offriamo, si offre, chi siamo, retribuzione, sede di lavoro, oferecemos, oferece se, informacoes adicionais`,
@@ -111,7 +111,7 @@ export const FACT_LABEL = createPrefixPattern(
    hours|schedule|shifts?|types?|title|id|category|status|posted)( (range|rate|type))?, reports to,
    department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
    compensation, benefits, req* (id|number), (please )?note, contract, contact, keywords, source, url,
-   seniority level, industr(y|ies)`,
+   (seniority|experience) level, industr(y|ies), relocation`,
   `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, localisation, salaire, remuneration, fourchette ~ [a-z]+, nota,
    ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
 );

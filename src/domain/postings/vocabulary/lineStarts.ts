@@ -12,6 +12,11 @@ export const LINE_OPENER = createAlternation(`
   Expérience Maîtrise Bonnes? Excellentes? Connaissances? Capacité Vous Tu Une Nous
   Experiencia Conocimientos? Dominio Manejo Capacidad Disponibilidad Nivel Buena? Se`);
 
+export const ARTICLE = createAlternation('Eine? Un[ea]? Des Les Los');
+
+/** French and Spanish capitalise an infinitive or an abstract noun only at the start of a line. */
+export const ROMANCE_LINE_OPENER = `[A-ZÉ][a-zéèî]{3,20}(?:[aei]r|ion|ión|ité|dad|[ae]nce)(?= (?:de[sl]?|d['’]|du|en|et|y|à|l[aeo]s?|el|un[ea]?)(?![a-z]))`;
+
 /** German capitalises every noun, so these start a line only straight after another noun. */
 export const GERMAN_NOUN_OPENER = createAlternation(`
   Freude Spaß Interesse Bereitschaft Erfahrung(?:en)? Berufserfahrung Kenntnisse Führerschein
