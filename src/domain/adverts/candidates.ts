@@ -8,9 +8,17 @@ export interface Candidate {
 }
 
 /** A field is filled in from a total of `likely`. Below that, its candidates are only suggested. */
-export const SCORES = { labelled: 20, strong: 8, likely: 5, possible: 3, weak: 1 } as const;
+export const SCORES = {
+  labelled: 50,
+  heading: 20,
+  strong: 8,
+  likely: 5,
+  possible: 3,
+  weak: 1,
+} as const;
 
-const CONFLICT_SCORE_RATIO = 0.75;
+/** A field stays empty unless its best value leads every different one by this much. */
+const MIN_LEAD = 1;
 
 export function getComparisonKey(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
@@ -41,14 +49,12 @@ export function selectCandidate([best, ...others]: readonly Candidate[]): string
   const bestKey = getComparisonKey(best.text);
   const isConflicting = ({ text, score }: Candidate): boolean => {
     const key = getComparisonKey(text);
-    return (
-      score >= best.score * CONFLICT_SCORE_RATIO && !key.includes(bestKey) && !bestKey.includes(key)
-    );
+    return best.score - score < MIN_LEAD && !key.includes(bestKey) && !bestKey.includes(key);
   };
   return best.score < SCORES.strong && others.some(isConflicting) ? undefined : best.text;
 }
 
-function compareScores(a: Candidate, b: Candidate): number {
+export function compareScores(a: Candidate, b: Candidate): number {
   return b.score - a.score;
 }
 

@@ -4,18 +4,20 @@ import type { Advert, AdvertDetails, AdvertField } from '../../types/advert.type
 import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
 import { truncateText } from '../../utils/text';
 import { findPrioritizedRequirements } from '../postings/findRequirements';
-import { readLines } from '../postings/lines';
 import { rankCandidates, SCORES, selectCandidate, type Candidate } from './candidates';
+import { getNameKey } from './mentions/employerMentions';
+import { findEmployerCandidates } from './mentions/employerScores';
+import { findTitleCandidates, getTitleKey } from './mentions/titleScores';
+import { parseProse } from './mentions/tokens';
 import { readJobPosting } from './page/jobPosting';
 import { extractMainText } from './page/mainText';
 import { findMetadataCandidates, readMetadata } from './page/metadata';
 import { findSchemaItems } from './page/structuredData';
-import { findEmployerMentions, rankEmployers } from './text/employerMentions';
 import { findAdvertLinks, findDeadlines, findLocations, findSalaries } from './text/facts';
-import { mergeHeaderCandidates, readHeader, trimTitle, type HeaderCandidates } from './text/header';
+import { readHeader } from './text/header';
+import { mergeHeaderCandidates, trimTitle, type HeaderCandidates } from './text/headline';
 import { findLabelledValues, splitAdvertLines } from './text/labels';
-import { isHeaderPhrase } from './text/phrases';
-import { findTitleMentions, rankTitles } from './text/titleMentions';
+import { couldBeTitle, isNamePhrase } from './text/phrases';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** A shorter description in structured data is a teaser, and the advert is in the page's text. */
@@ -25,9 +27,6 @@ const HTML_START = /^\s*<(?:!doctype|!--|\?xml|[a-z][a-z\d]*(?:\s[^<>]*)?>)/i;
 
 /** Further down, `Job:` and `Organization:` often give a category and a division. */
 const MAX_LABEL_LINE_COUNT = 25;
-
-/** `Role:` may also introduce duties, such as `Building pipelines`. */
-const DUTY = /^\w+ing [a-z]+ /;
 
 interface AdvertSource {
   postingText: string;
@@ -59,27 +58,25 @@ function findCandidates(
   today: string,
 ): Record<AdvertField, Candidate[]> {
   const lines = splitAdvertLines(text);
-  const prose = readLines(text)
-    .map((line) => line.text)
-    .join('\n');
+  const prose = parseProse(text);
   const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
   const topLines = lines.slice(0, MAX_LABEL_LINE_COUNT);
-  const findLabelled = (field: AdvertField): Candidate[] =>
+  const findLabelled = (field: 'title' | 'employer'): Candidate[] =>
     findLabelledValues(lines, field)
-      .filter((value) => isHeaderPhrase(value) && !DUTY.test(value))
+      .filter(field === 'title' ? couldBeTitle : isNamePhrase)
       .slice(0, 1)
       .map((value) => ({
         text: trimTitle(value),
         score: topLines.some((line) => line.includes(value)) ? SCORES.labelled : SCORES.likely - 1,
       }));
   return {
-    title: rankTitles(
-      [...header.title, ...findLabelled('title'), ...findTitleMentions(prose)],
-      text,
+    title: rankCandidates(
+      [...header.title, ...findLabelled('title'), ...findTitleCandidates(prose)],
+      getTitleKey,
     ),
-    employer: rankEmployers(
-      [...header.employer, ...findLabelled('employer'), ...findEmployerMentions(prose)],
-      text,
+    employer: rankCandidates(
+      [...header.employer, ...findLabelled('employer'), ...findEmployerCandidates(prose, text)],
+      getNameKey,
     ),
     location: rankCandidates([...header.location, ...findLocations(lines)]),
     salaryNote: rankCandidates(findSalaries(lines)),

@@ -97,6 +97,7 @@ describe('a page without structured data', () => {
     'Hollin Loaf hiring Night Baker in Leeds, England | Job Board',
     'Night Baker - Hollin Loaf - Leeds | Jobly',
     'Night Baker | Careers at Hollin Loaf',
+    'Night Baker job posted by Hollin Loaf',
   ])('is read from the title "%s"', (title) => {
     const page = `<html><title>${title}</title><h1>Night Baker</h1>${BODY}</html>`;
     expect(readAdvert(page, TODAY).details).toMatchObject(ROLE);
@@ -107,6 +108,13 @@ describe('a page without structured data', () => {
     expect(readAdvert(`<html>${head}<h1>Night Baker</h1>${BODY}</html>`, TODAY).details).toEqual({
       title: 'Night Baker',
     });
+  });
+
+  test('gives the site’s name as the employer under a careers URL', () => {
+    const head = `<title>Night Baker | Hollin</title><meta property="og:site_name" content="Hollin">
+      <link rel="canonical" href="https://hollin.example/careers/night-baker">`;
+    const { details } = readAdvert(`<html>${head}<h1>Night Baker</h1>${BODY}</html>`, TODAY);
+    expect(details.employer).toBe('Hollin');
   });
 
   test('gives its text without navigation, scripts and banners', () => {

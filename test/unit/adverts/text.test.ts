@@ -21,6 +21,8 @@ describe('the title and employer', () => {
     'Hollin Loaf\nNight Baker\nLeeds',
     '# **Night Baker**\nHollin Loaf · Leeds, England (On-site)',
     'Skip to content\nSign in\nJobs\nNight Baker\nHollin Loaf\nApply now',
+    'Save\nNight Baker\nHollin Loaf\n4.2\n127 reviews\nOtterby',
+    'Night Baker wanted!\nHollin Loaf',
     'Job title: Night Baker\nCompany: Hollin Loaf',
     'Job title\nNight Baker\nEmployer\nHollin Loaf',
     'Job Title: Night BakerCompany: Hollin LoafStart Date: May',
@@ -44,6 +46,8 @@ describe('the title and employer', () => {
   test.each([
     'You will report to the Head Baker and work with our Drivers.',
     'About the role\nThe Company is an equal opportunity employer.',
+    'Requirements\nCraft Baker with a diploma',
+    'Role: Shape, prove and bake loaves through every night',
     'For details contact:\nName: Kate Cote\nJob title: Deputy Manager',
   ])('are not guessed from %j', (text) => {
     expect(getDetails(text)).toEqual({});
@@ -59,7 +63,9 @@ test.each([
   ['📍 Location: Leeds (hybrid)', 'Leeds (hybrid)'],
   ['Arbeitsort\nKassel', 'Kassel'],
   ['This role is based in Manchester.', 'Manchester'],
+  ['Location: Leeds Travel: 10%', 'Leeds'],
   ['Interview Location: Leeds', undefined],
+  ['Work Location: In person', undefined],
 ])('the location in %j is %s', (text, expected) => {
   expect(getDetails(text).location).toBe(expected);
 });
@@ -68,6 +74,8 @@ test.each([
   ['Salary: Competitive', 'Competitive'],
   ['The pay range for this role is $18.50 to $22 per hour, plus tips.', '$18.50 to $22 per hour'],
   ['Das Gehalt beträgt 3.237,10 Euro brutto monatlich.', '3.237,10 Euro brutto monatlich'],
+  ['The role pays up to $22 per hour.', 'up to $22 per hour'],
+  ['Salary: Not specified', undefined],
   ['We have raised $40 million, and give a £500 bonus.', undefined],
 ])('the salary in %j is %s', (text, expected) => {
   expect(getDetails(text).salaryNote).toBe(expected);
@@ -80,6 +88,7 @@ describe('the deadline', () => {
     ['Bewerbungsfrist: 05.02.2027', '2027-02-05'],
     ['Salary: £20,000\nDeadline: 05/02/2027', '2027-02-05'],
     ['Applications close on February 5. Interviews are on 12 February.', '2027-02-05'],
+    ['Closing date: 9 February 2027 (interviews 16/02/2027)', '2027-02-09'],
     ['Start date: 1 March 2027', undefined],
     ['You can work to a tight deadline in a team of 12.', undefined],
   ])('in %j is %s', (text, expected) => {

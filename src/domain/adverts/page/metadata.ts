@@ -8,7 +8,7 @@ import {
   parseHeadline,
   SEGMENT_SEPARATOR,
   type HeaderCandidates,
-} from '../text/header';
+} from '../text/headline';
 import { isHeaderPhrase, isNamePhrase, isTitlePhrase } from '../text/phrases';
 import { collapseSpaces, getElementText, type HtmlDocument } from './elements';
 
@@ -26,6 +26,8 @@ const CAREERS_SITE =
 
 /** `at` in a language that `parseHeadline` does not read: `bij Acme, Utrecht`. */
 const PREPOSITION_AND_NAME = /^(?!in )\p{Ll}{1,6} ([^,|]+),?/u;
+/** An employer keeps its jobs in a section or subdomain with such a name. A job board has no need. */
+const CAREERS_URL = /\/(?:careers?|karriere|carrieres?|recrutement|join-us|work-with-us)[./]/;
 const JOB_BOARD_NAME = /job|stellen|emploi|empleo|^\S+\.[a-z]{2,3}$/i;
 
 export function readMetadata(document: HtmlDocument): PageMetadata {
@@ -81,10 +83,10 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
     .flatMap((segment) => CAREERS_SITE.exec(segment)?.slice(1).find(Boolean) ?? [])
     .filter(isNamePhrase);
 
-  // The site is the employer's own or a job board, so only the advert's text can confirm its name.
+  // A site may be a job board, so its name needs the support of its URL or of the advert's text.
   const siteKey = getComparisonKey(`${siteName} ${url.split('/')[2] ?? ''}`);
-  const isSiteName = (name: string): boolean =>
-    siteKey.includes(getComparisonKey(name)) || JOB_BOARD_NAME.test(name);
+  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name));
+  const isOwnSite = CAREERS_URL.test(url);
   return {
     title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
     employer: [
@@ -93,7 +95,9 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
         .map(({ text, score }) => ({
           text,
           score:
-            isSiteName(text) && score < SCORES.strong ? Math.min(score, SCORES.possible) : score,
+            JOB_BOARD_NAME.test(text) || (isSiteName(text) && score < SCORES.strong && !isOwnSite)
+              ? Math.min(score, SCORES.possible)
+              : score,
         })),
       ...careersSiteOwners.map((text) => ({ text, score: SCORES.strong })),
       ...(CAREERS_SITE.test(siteName) ? [] : parseFactLine(siteName, SCORES.weak).employer),

@@ -1,6 +1,7 @@
 // The location, pay, deadline and link that an advert's text states.
 import { daysBetween, isDay } from '@/utils/days';
 import { isWebLink } from '@/utils/links';
+import { fold } from '@/utils/text';
 import { isPlace } from '../../importing/career/cv/places';
 import { parseWrittenDate } from '../../importing/tracker/writtenDate';
 import { countWords, matchCues, SCORES, type Candidate } from '../candidates';
@@ -21,10 +22,15 @@ const LOCATION_CUES: [RegExp, number][] = [
   [new RegExp(String.raw`\b(?:based|located|office|team|site) in ${PLACE}`, 'gu'), SCORES.weak],
 ];
 
+/** Values of a `Location:` label that do not say where the job is. */
+const NON_PLACE =
+  /^(?:in[ -]person|on the road|on[ -]?site|hybrid|(?:one|multiple|various)(?: locations?)?|n\/a|tb[acd]|vor ort|en presentiel|empleo presencial)$/;
+
 export function findLocations(lines: readonly string[]): Candidate[] {
   const labelled = findLabelledValues(lines, 'location')
     .map((value) => value.replace(/(?<=\p{Ll}{3})\.(?: .*)?$/u, ''))
-    .filter((value) => countWords(value) <= MAX_VALUE_WORD_COUNT && !isSentence(value));
+    .filter((value) => countWords(value) <= MAX_VALUE_WORD_COUNT && !isSentence(value))
+    .filter((value) => !NON_PLACE.test(fold(value)));
   return [
     ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
     ...matchCues(lines.join('\n'), LOCATION_CUES).filter(({ text }) => isPlace(text)),
@@ -32,6 +38,7 @@ export function findLocations(lines: readonly string[]): Candidate[] {
 }
 
 const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|USD|GBP|EUR|CHF|CAD|AUD|[Ee]uros?)`;
+const MONEY = new RegExp(CURRENCY, 'u');
 const NUMBER = String.raw`\d{1,6}(?:[,. ]\d{3}){0,2}(?:[.,](?:\d\d?|-))?(?: ?[kK]\b)?`;
 const AMOUNT = String.raw`(?:${CURRENCY} ?${NUMBER}|${NUMBER} ?${CURRENCY})(?![\d,.]*(?:[mMbB]n?\b| ?(?:million|billion|Mio|Mrd)))`;
 const DASH = String.raw`(?: ?[–—-] ?| (?:to|and|bis|à|a) )`;
@@ -42,7 +49,7 @@ const NOT_A_BENEFIT = String.raw`(?![^.\n]{0,25}(?:[Bb]onus|budget|allowance|sti
 const SALARY_CUES: [RegExp, number][] = [
   [
     new RegExp(
-      String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`,
+      String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|(?:[Uu]p to )?${AMOUNT}${PERIOD})`,
       'gu',
     ),
     SCORES.strong,
@@ -68,16 +75,19 @@ const SALARY_CUES: [RegExp, number][] = [
   ],
 ];
 
+const UNSTATED_PAY =
+  /\b(?:competiti[vf]|negotiable|doe\b|depend|commensurate|unpaid|vereinbarung|tarif|selon|negoci|convenir|segun)/;
+
 export function findSalaries(lines: readonly string[]): Candidate[] {
   const labelled = findLabelledValues(lines, 'salaryNote').filter(
     (value) =>
       countWords(value) <= MAX_VALUE_WORD_COUNT &&
-      (/\d/.test(value) || countWords(value) <= 4) &&
+      (/\d/.test(value) || UNSTATED_PAY.test(fold(value))) &&
       !isSentence(value.replace(/\.$/, '')),
   );
   return [
     ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
-    ...matchCues(lines.join('\n'), SALARY_CUES),
+    ...matchCues(lines.filter((line) => MONEY.test(line)).join('\n'), SALARY_CUES),
   ];
 }
 
@@ -88,7 +98,9 @@ const MAX_DAYS_WITHOUT_YEAR = 183;
 
 /** Returns every day that `text` can mean: two if day and month can be read in either order. */
 function parseDeadline(text: string, isDayFirst: boolean, today: string): string[] {
-  const date = /^\d+$/.test(text) ? undefined : parseWrittenDate(text);
+  // What follows the year is about another date, such as that of the interview.
+  const firstDate = text.replace(/(?<=\d.{0,20}\D20\d\d)\b(?![-/]\d).*/, '');
+  const date = /^\d+$/.test(text) ? undefined : parseWrittenDate(firstDate);
   if (!date) return [];
   const usesDots = /\d\.\d\d?\./.test(text);
   const monthDays =

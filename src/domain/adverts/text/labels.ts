@@ -1,5 +1,6 @@
 import type { AdvertField } from '@/types/advert.types';
 import { filledLines, fold } from '@/utils/text';
+import { hasFusedLines, restoreBreaks } from '../../postings/lostBreaks';
 import { trimPunctuation } from '../candidates';
 
 // English, German, French and Spanish, folded.
@@ -7,7 +8,7 @@ const FIELD_LABELS: Record<AdvertField, RegExp> = {
   title:
     /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)(?: and grade)?|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
   employer:
-    /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?: name)?|arbeitgeber(?:in)?|unternehmen|firma|employeur|entreprise|societe|empresa|compania)$/,
+    /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?: name)?|arbeitgeber(?:in)?|unternehmen|firma|behorde|employeur|entreprise|societe|empresa|compania)$/,
   location:
     /^(?:(?:job|work|office|primary|position) )?locations?(?:\(s\))?$|^(?:based?(?: in| at)?|place of work|(?:arbeits|stand|einsatz|dienst|beschaftigungs)?ort|lieu(?: de travail| du poste)?|localisation|ubicacion|localidad|lugar de trabajo)$/,
   salaryNote:
@@ -24,13 +25,17 @@ const OTHER_LABEL =
 /** A job title under such a line is that of the person to contact. */
 const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
 
+const TOP_LINE_COUNT = 5;
+const MAX_LABEL_LENGTH = 32;
 const MAX_LABEL_WORD_COUNT = 4;
 const LABELLED_LINE = /^([^:]{2,32}?) ?:(?!\/\/)[ :-]*(.*)$/;
 /** Matches the lost line break in `AnalystStart Date:`. */
 const ATTACHED_LABEL =
   /(?=(?:\p{Lu}\p{Ll}{2,20}|\p{Lu}{3,20})(?: \p{L}{2,20}){0,2} ?:)(?<=\p{Ll}{3}|[\d)])/gu;
 /** The capitalised words before a colon, as in `Remote Job Type:`. */
-const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/)/gu;
+const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/|$)/gu;
+/** The next label and its value, as in `Night Baker FLSA Status: Exempt`. */
+const TRAILING_LABEL = / (?:(?:[A-Z]{3,20}|Job|Work|Posted|Zip) )?[A-Z][\w/]{1,20} ?:(?: .*)?$/;
 const WORD_START = /(?<=^|[\s\p{Ll}\d)])\p{Lu}|(?<=\p{Lu}{2})\p{Lu}(?=\p{Ll}{3})/gu;
 
 function getLabelField(label: string): AdvertField | undefined {
@@ -55,6 +60,7 @@ function breakBeforeLabel(words: string): string {
 
 /** In `Interview Location: Leeds`, the whole start of the line is one label. */
 function splitAtLabels(line: string): string[] {
+  if (!line.includes(':')) return [line];
   const isOneLabel = (words: string, offset: number): boolean =>
     offset === 0 && /^\p{Lu}\p{Ll}+ \p{L}+:$/u.test(words) && !/\p{Ll}\p{Lu}/u.test(words);
   return line
@@ -65,11 +71,19 @@ function splitAtLabels(line: string): string[] {
     .split('\n');
 }
 
+/** Only the top lines and those with a label are worth splitting. A link must stay whole. */
+function mayHoldFacts(line: string, index: number): boolean {
+  return (index < TOP_LINE_COUNT || line.includes(':')) && !line.includes('://');
+}
+
 /** Returns the lines of `text` without Markdown, bullets or emoji, each label starting a line. */
 export function splitAdvertLines(text: string): string[] {
-  return filledLines(text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n'))
-    .map((line) => line.replace(/^([\p{L} ]{2,32}):?\t+/u, '$1: ').replace(/\s+/g, ' '))
-    .flatMap(splitAtLabels)
+  const lines = filledLines(text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n'));
+  const isFused = hasFusedLines(lines);
+  return lines
+    .map((line) => line.replace(/^([\p{L} ]{2,32}):?\t+/u, '$1: '))
+    .flatMap((line, index) => (mayHoldFacts(line, index) ? restoreBreaks(line, isFused) : line))
+    .flatMap((line) => splitAtLabels(line.replace(/\s+/g, ' ')))
     .map((line) => line.replace(/^[^\p{L}\p{N}\p{Sc}(.]+/u, '').trim())
     .filter(Boolean);
 }
@@ -83,10 +97,11 @@ export function findLabelledValues(lines: readonly string[], field: AdvertField)
   return lines.flatMap((line, index) => {
     const [, label = line, value = ''] =
       LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [];
-    if (!FIELD_LABELS[field].test(fold(label))) return [];
+    if (label.length > MAX_LABEL_LENGTH || !FIELD_LABELS[field].test(fold(label))) return [];
     const linesAbove = lines.slice(Math.max(index - 2, 0), index);
     if (field === 'title' && linesAbove.some((above) => CONTACT_LINE.test(above))) return [];
     const nextLine = lines[index + 1] ?? '';
-    return trimPunctuation(value || (isLabelLine(nextLine) ? '' : nextLine)) || [];
+    const text = value || (isLabelLine(nextLine) ? '' : nextLine);
+    return trimPunctuation(text.replace(TRAILING_LABEL, '')) || [];
   });
 }

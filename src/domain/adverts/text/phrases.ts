@@ -9,24 +9,38 @@ import {
   namesOrganisation,
 } from '../../importing/career/cv/vocabulary';
 import { getHeadingTopic } from '../../postings/headings';
+import { toPlainWords } from '../../postings/plainWords';
+import { getTone, statesRequirement } from '../../postings/tone';
+import { ADVERT_END, PAGE_CONTROL } from '../../postings/vocabulary/pageParts';
 import { countWords } from '../candidates';
 import { isLabelLine } from './labels';
 
 const MAX_TITLE_WORD_COUNT = 14;
 const MAX_NAME_WORD_COUNT = 10;
-const MAX_LOWERCASE_WORD_COUNT = 2;
+const MAX_LOWERCASE_NAME_WORD_COUNT = 2;
+const MAX_LOWERCASE_TITLE_WORD_COUNT = 5;
+const MAX_NOUN_INDEX = 3;
 
 /** `(m/w/d)`, `H/F`, `(all genders)`: only job titles carry these. */
 export const GENDER_MARKER = /\b[mwfhd] ?[/|] ?[mwfhdx]\b(?: ?[/|] ?[mwfdx]\b)?|\(all genders\)/i;
 
 const SENTENCE_WORD =
-  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unsere?|ihre?|deine?|nous|vous|notre|votre|est|somos|buscamos|estamos|nuestr[oa]s?)\b/;
+  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unser\w*|ihre?|deine?|nous|vous|notre|votre|est|somos|eres|te|como|buscamos|estamos|nuestr[oa]s?)\b/;
 
 const EMPLOYMENT_TERMS =
   /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
 
 const INTERFACE_TEXT =
-  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|job|jobs|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|now hiring|hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+
+export function countLowercaseWords(text: string): number {
+  return text.match(/ [a-zß-ÿ]{4}/g)?.length ?? 0;
+}
+
+function isInterfaceText(text: string): boolean {
+  const words = toPlainWords(text);
+  return [INTERFACE_TEXT, PAGE_CONTROL, ADVERT_END].some((pattern) => pattern.test(words));
+}
 
 export function isSentence(text: string): boolean {
   const endsInFullStop = /\p{Ll}{2}[.?]$/u.test(text) && !isLegalForm(text.split(' ').at(-1) ?? '');
@@ -42,12 +56,12 @@ export function isHeaderPhrase(text: string): boolean {
   return (
     /\p{L}/u.test(text) &&
     countWords(text) <= MAX_TITLE_WORD_COUNT &&
-    !/:$|:\/\/|\S@\S/.test(text) &&
+    !/:$|\w:? ?\/\/\w|\S@\S/.test(text) &&
     !isSentence(text) &&
     !isLabelLine(text) &&
     (isJobTitle(text)
       ? !/^(?:about|join|apply)\b/i.test(text)
-      : !INTERFACE_TEXT.test(fold(text)) && !isSectionHeading(text))
+      : !isInterfaceText(text) && !isSectionHeading(text))
   );
 }
 
@@ -58,8 +72,36 @@ export function isSectionHeading(text: string): boolean {
 
 export function isTitlePhrase(text: string): boolean {
   if (!isHeaderPhrase(text) || /^\p{Ll}+ \p{Ll}|\d\+? years/u.test(text)) return false;
+  if (GENDER_MARKER.test(text)) return true;
+  if (countLowercaseWords(text) > MAX_LOWERCASE_TITLE_WORD_COUNT) return false;
+  // A duty may mention a job too, but further on and in lower case.
+  const hasProminentNoun = text
+    .split(' ')
+    .some(
+      (word, index) => (index < MAX_NOUN_INDEX || word !== word.toLowerCase()) && namesJob(word),
+    );
+  return hasProminentNoun && (isJobTitle(text) || !namesOrganisation(text));
+}
+
+/** `Role:` labels a title that the vocabulary may lack, but also introduces duties. */
+export function couldBeTitle(text: string): boolean {
+  return isTitlePhrase(text) || (isHeaderPhrase(text) && countLowercaseWords(text) <= 1);
+}
+
+/** The list of places lacks most towns, so this accepts any short, capitalised phrase. */
+export function couldBePlace(text: string): boolean {
   return (
-    GENDER_MARKER.test(text) || isJobTitle(text) || (namesJob(text) && !namesOrganisation(text))
+    isHeaderPhrase(text) &&
+    countLowercaseWords(text) === 0 &&
+    !statesEmploymentTerms(text) &&
+    !namesJob(text)
+  );
+}
+
+export function endsInLegalForm(name: string): boolean {
+  return (
+    isLegalForm(/ ([A-Z]\S+|plc)$/.exec(name)?.[1] ?? '') ||
+    / NHS (?:Foundation )?Trust$/i.test(name)
   );
 }
 
@@ -68,12 +110,14 @@ export function isNamePhrase(text: string): boolean {
   return (
     isHeaderPhrase(text) &&
     countWords(text) <= MAX_NAME_WORD_COUNT &&
-    !/^\p{Ll}+ \p{Ll}+|^\(|^\d+\. |^.$|[:;*?]|\d{4}/u.test(text) &&
-    (text.match(/ \p{Ll}{4,}/gu) ?? []).length <= MAX_LOWERCASE_WORD_COUNT &&
+    (!/^[a-z]+ [a-z]/.test(text) || endsInLegalForm(text)) &&
+    !/^\(|^.\..$|^\d+\. |^.$|[:;*?]|\d{4}/u.test(text) &&
+    countLowercaseWords(text) <= MAX_LOWERCASE_NAME_WORD_COUNT &&
     !statesEmploymentTerms(text) &&
     !GENDER_MARKER.test(text) &&
     !isJobTitle(text) &&
     !isPlace(text) &&
+    (countLowercaseWords(text) === 0 || !statesRequirement(getTone(text))) &&
     !isLegalForm(text) &&
     text.split(',').length <= 2 &&
     !isDepartment(text)

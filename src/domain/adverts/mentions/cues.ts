@@ -1,0 +1,62 @@
+import type { Sentence, Token } from './tokens';
+
+/** One occurrence of a possible title or name, with the folded words around it in its sentence. */
+export interface Mention {
+  text: string;
+  tokens: Token[];
+  before: string;
+  after: string;
+}
+
+/** A context that speaks for or against a mention. Both patterns must match where both are given. */
+export interface Cue {
+  before?: RegExp;
+  after?: RegExp;
+}
+
+const CONTEXT_TOKEN_COUNT = 14;
+
+/** Leaves out commas, quotation marks and remarks in brackets. Other punctuation becomes a colon. */
+function formatContext(tokens: readonly Token[]): string {
+  return tokens
+    .filter(({ text, isWord }) => isWord || !/^[,.!?¿¡"“”«»]$/.test(text))
+    .map(({ folded, isWord }) => (isWord || /^[()]|^'s/.test(folded) ? folded : ':'))
+    .join(' ')
+    .replace(/\([^()]*\) ?/g, '')
+    .trim();
+}
+
+/** Creates the mention that consists of the tokens from index `start` up to `end`, exclusive. */
+export function createMention({ text, tokens }: Sentence, start: number, end: number): Mention {
+  const [first, last] = [tokens[start], tokens[end - 1]];
+  return {
+    text: first && last ? text.slice(first.start, last.start + last.text.length) : '',
+    tokens: tokens.slice(start, end),
+    before: formatContext(tokens.slice(Math.max(start - CONTEXT_TOKEN_COUNT, 0), start)),
+    after: formatContext(tokens.slice(end, end + CONTEXT_TOKEN_COUNT)),
+  };
+}
+
+/** Returns the name of each cue that at least one of `mentions` has. */
+export function findCues<Name extends string>(
+  mentions: readonly Mention[],
+  cues: Record<Name, Cue>,
+): Name[] {
+  return (Object.keys(cues) as Name[]).filter((name) => {
+    const { before, after } = cues[name];
+    return mentions.some(
+      (mention) => (after?.test(mention.after) ?? true) && (before?.test(mention.before) ?? true),
+    );
+  });
+}
+
+export function listTrueKeys<Name extends string>(flags: Record<Name, boolean>): Name[] {
+  return (Object.keys(flags) as Name[]).filter((name) => flags[name]);
+}
+
+export function sumWeights<Name extends string>(
+  signals: readonly Name[],
+  weights: Record<Name, number>,
+): number {
+  return signals.reduce((sum, signal) => sum + weights[signal], 0);
+}

@@ -1,0 +1,107 @@
+// Finds every proper name in an advert, and groups the names that stand for one organisation.
+import { groupItems } from '@/utils/arrays';
+import { memoizeByText } from '@/utils/memoize';
+import { isPlace } from '../../importing/career/cv/places';
+import { isLegalForm, namesOrganisation } from '../../importing/career/cv/vocabulary';
+import { isFunctionWord } from '../../importing/career/words/functionWords';
+import { getComparisonKey } from '../candidates';
+import { NAME_CONNECTOR, NON_NAME_WORD } from '../vocabulary/employers';
+import { createMention, type Mention } from './cues';
+import type { Sentence, Token } from './tokens';
+
+const MAX_NAME_TOKEN_COUNT = 10;
+const NAME_PREFIX = /^(?:The|THE|LA|LES?|L['’])$/;
+
+/** `The Acme Co.` and `Acme` have the same key. */
+export const getNameKey = memoizeByText((name) => {
+  const words = name.replace(/^(?:The |L['’])/i, '').split(/,? /);
+  const isSignificant = (word: string, index: number): boolean =>
+    index === 0 || (word !== 'and' && !isLegalForm(word));
+  return getComparisonKey(words.filter(isSignificant).join(''));
+});
+
+function isNameWord(token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    token.hasCapital &&
+    token.isWord &&
+    !isFunctionWord(token.folded) &&
+    !NON_NAME_WORD.test(token.folded)
+  );
+}
+
+function isCapitalizedLegalForm(token: Token | undefined): boolean {
+  return token !== undefined && token.hasCapital && isLegalForm(token.text);
+}
+
+/** A name in lower case shows by its legal form, or by being a sentence's first word and subject. */
+function startsLowercaseName(tokens: readonly Token[], index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  const hasNamePosition =
+    /^(?:GmbH|AG|Ltd\.?|Inc\.?|LLC)$/.test(next?.text ?? '') ||
+    (index === 0 && (/^(?:ist?|Group)$/.test(next?.text ?? '') || tokens[2]?.text === 'GmbH'));
+  return hasNamePosition && token !== undefined && isNameWord({ ...token, hasCapital: true });
+}
+
+function findNameEnd(tokens: readonly Token[], start: number): number {
+  let end = start + 1;
+  for (let index = end; index < start + MAX_NAME_TOKEN_COUNT; index += 1) {
+    const token = tokens[index];
+    if (token?.text === ',' && index === end && isCapitalizedLegalForm(tokens[index + 1]))
+      return /^(?:inc|l|s\.)/.test(tokens[index + 1]?.folded ?? '') ? index + 2 : end;
+    // A heading may run into its paragraph: `About Acme Acme is`.
+    if (!token || (index === end && token.folded === tokens[start]?.folded)) break;
+    if (isNameWord(token) || token.text === 'plc') end = index + 1;
+    else if (!NAME_CONNECTOR.test(token.folded)) break;
+  }
+  return end;
+}
+
+export function findNameMentions(sentence: Sentence): Mention[] {
+  const { tokens } = sentence;
+  const mentions: Mention[] = [];
+  let end = 0;
+  tokens.forEach((token, index) => {
+    if (index < end || !(isNameWord(token) || startsLowercaseName(tokens, index))) return;
+    end = findNameEnd(tokens, index);
+    const start = NAME_PREFIX.test(tokens[index - 1]?.text ?? '') ? index - 1 : index;
+    mentions.push(createMention(sentence, start, end));
+  });
+  return mentions;
+}
+
+/** Returns a name's initials, without and with those of its connectors. */
+function listAcronyms({ tokens }: Mention): string[] {
+  const words = tokens.filter(({ isWord, text }) => isWord && text !== 'The');
+  return [words.filter(({ hasCapital }) => hasCapital), words].map((parts) =>
+    parts.map(({ folded }) => folded[0]).join(''),
+  );
+}
+
+/**
+ * Groups each name with its short forms: `Bridgewater Care Trust`, `Bridgewater` and `BCT`.
+ * `commonWords` are the folded words that the advert also writes in lower case.
+ */
+export function groupNameMentions(
+  mentions: readonly Mention[],
+  commonWords: ReadonlySet<string>,
+): Mention[][] {
+  const mentionsByKey = groupItems(mentions, ({ text }) => getNameKey(text));
+  const findShortKey = (mention: Mention): string => {
+    const words = mention.text.replace(/^The /, '').split(/(?:['’]s)? /);
+    const acronym = listAcronyms(mention).find((key) => key.length > 2 && mentionsByKey.has(key));
+    if (acronym) return acronym;
+    const shortName = words
+      .slice(1)
+      .map((_, index) => words.slice(0, index + 1).join(' '))
+      .find(
+        (prefix) =>
+          mentionsByKey.has(getNameKey(prefix)) &&
+          !commonWords.has(getNameKey(prefix)) &&
+          !isPlace(prefix) &&
+          (prefix.includes(' ') || !namesOrganisation(prefix)),
+      );
+    return getNameKey(shortName ?? mention.text);
+  };
+  return [...groupItems(mentions, findShortKey).values()];
+}

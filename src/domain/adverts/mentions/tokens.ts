@@ -1,0 +1,80 @@
+import { fold } from '@/utils/text';
+import { readLines } from '../../postings/lines';
+import { splitSentences } from '../../postings/splitting';
+import { GENDER_MARKER } from '../text/phrases';
+
+/** A word, a gender marker or a punctuation mark. */
+export interface Token {
+  text: string;
+  folded: string;
+  /** The offset in its sentence. */
+  start: number;
+  isWord: boolean;
+  hasCapital: boolean;
+}
+
+export interface Sentence {
+  text: string;
+  tokens: Token[];
+}
+
+/** German capitalises every noun. French and Spanish put a title's noun before its modifiers. */
+export type Grammar = 'english' | 'german' | 'romance';
+
+export interface Prose {
+  sentences: Sentence[];
+  grammar: Grammar;
+}
+
+export const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
+
+/** The letters of the Latin script, and the digits. */
+const LETTER = String.raw`[\wÀ-ÖØ-öø-ž]`;
+const WORD_START = new RegExp(String.raw`^\.?${LETTER}`);
+const TOKEN = new RegExp(
+  [
+    String.raw`\(?(?:${GENDER_MARKER.source})\)?`,
+    // An elided article, as in `d'Aubry`, and a possessive.
+    String.raw`(?:[ld]|qu)['’]|['’]s\b`,
+    String.raw`(?:st|[js]r|co|corp|inc|ltd)\.(?!\w)`,
+    // `R&D`, `.NET`, `C++` and `chef(fe)` are one word each.
+    String.raw`(?:\.(?=net\b))?${LETTER}+(?:(?:[.&+/*·-]|:(?=in\b)|['’](?!s\b))${LETTER}+|\((?:[a-zè]{0,4}e|a|in)\))*[+#]*`,
+    String.raw`[^\s®™*]`,
+  ].join('|'),
+  'gi',
+);
+
+const CONJUNCTIONS: Record<Grammar, RegExp> = {
+  english: / and /g,
+  german: / und /g,
+  romance: / (?:et|y) /g,
+};
+
+function detectGrammar(text: string): Grammar {
+  const countConjunctions = (grammar: Grammar): number =>
+    text.match(CONJUNCTIONS[grammar])?.length ?? 0;
+  return (['german', 'romance'] as const).reduce<Grammar>(
+    (best, grammar) => (countConjunctions(grammar) > countConjunctions(best) ? grammar : best),
+    'english',
+  );
+}
+
+function tokenizeSentence(sentence: string): Sentence {
+  const tokens = [...sentence.matchAll(TOKEN)].map(({ 0: text, index }) => ({
+    text,
+    folded: fold(text).replace('’', "'"),
+    start: index,
+    isWord: WORD_START.test(text),
+    hasCapital: text !== text.toLowerCase(),
+  }));
+  return { text: sentence, tokens };
+}
+
+export function parseProse(text: string): Prose {
+  return {
+    sentences: readLines(text)
+      .flatMap((line) => splitSentences(line.text.replace(ADDRESS, '@')))
+      .map(tokenizeSentence),
+    grammar: detectGrammar(text),
+  };
+}

@@ -1,0 +1,113 @@
+import {
+  createExactPattern,
+  createPhrasePattern,
+  createPrefixPattern,
+  createSuffixPattern,
+} from '@/utils/phrasePatterns';
+
+// The lists are English, German, French and Spanish.
+
+const COPULA = `((is|are) (an?|the|one of|part of|among)|(ist|sind) (eine?[rs]?|der|die|das|seit)|(c')?est (une?|le|la|l')|es (una?|el|la))`;
+const ORGANISATION_NOUN = `(compan(y|ies)|leader|leading|providers?|firm|organi[sz]ations?|agency|business|start-?up|scale-?up|
+  manufacturers?|consultancy|charity|non-?profit|brand|retailer|supplier|distributor|subsidiary|largest|
+  *unternehmen|*anbieter|*dienstleister|*agentur|*hersteller|fuhrende*|
+  entreprise|societe|groupe|cabinet|acteur|filiale|association|etablissement|specialis*|
+  empresa|compania|consultor(i?a)|grupo|lider|multinacional)`;
+
+export const EMPLOYER_CUES = {
+  hires: {
+    after: createPrefixPattern(
+      `(is|are) ([a-z]+ly |now )?(looking|seeking|hiring|recruiting|searching|on the lookout|in search|growing|expanding), seeks,
+       (has|have) an? ~ (opportunity|opening|vacancy)`,
+      'sucht, suchen, recrute, (re)?cherche, est a la recherche, (esta |estamos )?(busca|selecciona)*, precisa, necesita',
+    ),
+  },
+  isEqualOpportunityEmployer: {
+    after: createPrefixPattern(
+      "(is|are|provides) ~ ~ (equal|eeo|affirmative), does not (discriminate|accept), (is|are) (committed|proud|dedicated|acting), s'engage",
+    ),
+  },
+  isDescribed: { after: createPrefixPattern(COPULA) },
+  isCalledOrganisation: {
+    after: createPrefixPattern(
+      `${COPULA} ~ ~ ${ORGANISATION_NOUN}, ((an?|the|one of|una?|une|ein) ~ )?${ORGANISATION_NOUN} [a-z']+, (was )?(founded|established), est specialis*`,
+    ),
+  },
+  followsOrganisationNoun: {
+    before: createSuffixPattern(
+      '(founded|established|since|seit|depuis|creee?|fondee?|fundada) ~ [0-9]+( years| ans| jahren)?',
+      "firma, (le|la|l'|du) (groupe|societe|entreprise|cabinet|association|maison|restaurant), (el|la) (grupo|empresa)",
+    ),
+  },
+  speaks: {
+    before: createSuffixPattern('at, bei, chez, en, desde'),
+    after: createPrefixPattern(
+      "we('[a-z]+)?, our, you('ll)?, [a-z]+ wir, nous, vous, on, [a-z]+mos, nos",
+    ),
+  },
+  opensWithAt: { before: createSuffixPattern('(^|: |here |wir )(at|bei|chez|en|desde)') },
+  isIntroduced: {
+    before: createSuffixPattern(
+      `(^|: )(about|why|who (is|are)), why (join|choose|work (at|for|with)), welcome to, we are, we're, (life|careers?|working) at`,
+      "^uber( die)?, willkommen bei( der)?, wir sind( die| das)?, ^wir die, a propos d[eu'], bienvenue chez, nous sommes, acerca de, ^sobre, somos",
+    ),
+  },
+  isJoined: {
+    before: createSuffixPattern(
+      'join(ing)?, work(ing)? (at|for), (team|us|role|position|job|career|opportunity|employment) (at|with), (wanted|needed|required) (at|by)',
+      "teil (der|von), rejoi(gnez|ndre|gnant|ns), integre[rz], au sein d[e'], unete a, (trabajar|dia) en, parte de",
+    ),
+  },
+  followsAt: { before: createSuffixPattern('at, bei( der)?, chez') },
+  offers: {
+    after: createPrefixPattern(
+      'offers, provides, serves, operates, builds, delivers, bietet, entwickelt, accompagne, propose, ofrece, believes, values, has been, helps, speciali[sz]es, employees, team, family',
+    ),
+  },
+  isSubject: {
+    after: createPrefixPattern(
+      'is, are, has, have, seeks',
+      'ist, sucht, bietet, setzt',
+      'est, recrute, recherche, accompagne, propose, developpe, leader, filiale',
+      'es, busca, selecciona, precisa, empresa',
+    ),
+  },
+  isPossessive: { after: /^'s/ },
+  isSkill: {
+    before: createSuffixPattern(
+      '(experience|knowledge|proficien*|familiar*|skills|degree|using|such as|including|e.g|*kenntnisse|*erfahrung|maitrise|connaissances?|experiencia|conocimientos?)( .+)?',
+    ),
+  },
+  isPlaceOrUnit: {
+    before: createSuffixPattern(
+      'in( the)?, our, your, an?, im, unser*, eine*, notre, nos, une?, nuestr*',
+    ),
+  },
+};
+
+/** Words that open a sentence or a heading before a name, and are no part of it. */
+export const NON_NAME_WORD = createExactPattern(
+  `about, join*, why, who, what, we('[a-z]+)?, our, you(r|'[a-z]+)?, this, that, these, there, here, it, they, if, when, is, are, since,
+   welcome, today, now, please, apply, save, description, overview, summary, job, role, position, i, all, do, hello`,
+  'wir, sie, du, uber, uns, unser*, dein*, ihr*, es, jetzt, merken, willkommen',
+  "nous, vous, tu, notre, votre, vos, nos, il, elle, ce, qui, l', d', rejoi*, depuis, pourquoi, postuler",
+  'desde, se, somos, sobre, como, nuestr*, unete, descripcion',
+);
+
+/** Words that link the parts of a name. */
+export const NAME_CONNECTOR = createExactPattern(
+  "of, and, &, \\+, for, the, upon, 's, ', et, y, de, du, des, del, d', la, fur",
+);
+
+/** Capitalised words that adverts use where an employer's name could stand. */
+export const GENERIC_NAME = createExactPattern(
+  `(the )?(company|organi[sz]ation|(nhs )?(foundation )?trust|group|firm|practice|hospital|school|university|college|council|
+   client|employer|candidates?|applicants?|opportunity|post|project|program(me)?|work|salary|pay|benefits|nhs|ai|us|eeo|equal .+)`,
+  'b corp, unternehmen, fragen, bedarf, interesse, entreprise, groupe, societe, empresa',
+);
+
+/** The word that makes a name that of a part of the employer. */
+export const UNIT_NAME = createPhrasePattern(
+  '(team|department|unit|ward|division|directorate|service|program(me)?|act|policy|plan|scheme|statement|values|mission|benefits)$',
+  '^(direction|pole|service|equipe|departamento|area|equipo|abteilung|bereich)',
+);
