@@ -4,7 +4,7 @@ import type { Advert, AdvertDetails, AdvertField } from '../../types/advert.type
 import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
 import { truncateText } from '../../utils/text';
 import { findPrioritizedRequirements } from '../postings/findRequirements';
-import { rankCandidates, SCORES, selectCandidate, type Candidate } from './candidates';
+import { rankCandidates, selectCandidate, type Candidate } from './candidates';
 import { getNameKey } from './mentions/employerMentions';
 import { findEmployerCandidates } from './mentions/employerScores';
 import { findTitleCandidates, getTitleKey } from './mentions/titleScores';
@@ -15,18 +15,15 @@ import { findMetadataCandidates, readMetadata } from './page/metadata';
 import { findSchemaItems } from './page/structuredData';
 import { findAdvertLinks, findDeadlines, findLocations, findSalaries } from './text/facts';
 import { readHeader } from './text/header';
-import { mergeHeaderCandidates, trimTitle, type HeaderCandidates } from './text/headline';
-import { findLabelledValues, splitAdvertLines } from './text/labels';
-import { couldBeTitle, isNamePhrase } from './text/phrases';
+import { mergeHeaderCandidates, type HeaderCandidates } from './text/headline';
+import { findLabelledEmployer, findLabelledTitle } from './text/labelledRole';
+import { splitAdvertLines } from './text/labels';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** A shorter description in structured data is a teaser, and the advert is in the page's text. */
 const MIN_DESCRIPTION_LENGTH = 300;
 /** An advert may quote a tag, but only markup starts with one. */
 const HTML_START = /^\s*<(?:!doctype|!--|\?xml|[a-z][a-z\d]*(?:\s[^<>]*)?>)/i;
-
-/** Further down, `Job:` and `Organization:` often give a category and a division. */
-const MAX_LABEL_LINE_COUNT = 25;
 
 interface AdvertSource {
   postingText: string;
@@ -60,22 +57,13 @@ function findCandidates(
   const lines = splitAdvertLines(text);
   const prose = parseProse(text);
   const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
-  const topLines = lines.slice(0, MAX_LABEL_LINE_COUNT);
-  const findLabelled = (field: 'title' | 'employer'): Candidate[] =>
-    findLabelledValues(lines, field)
-      .filter(field === 'title' ? couldBeTitle : isNamePhrase)
-      .slice(0, 1)
-      .map((value) => ({
-        text: trimTitle(value),
-        score: topLines.some((line) => line.includes(value)) ? SCORES.labelled : SCORES.likely - 1,
-      }));
   return {
     title: rankCandidates(
-      [...header.title, ...findLabelled('title'), ...findTitleCandidates(prose)],
+      [...header.title, ...findLabelledTitle(lines), ...findTitleCandidates(prose)],
       getTitleKey,
     ),
     employer: rankCandidates(
-      [...header.employer, ...findLabelled('employer'), ...findEmployerCandidates(prose, text)],
+      [...header.employer, ...findLabelledEmployer(lines), ...findEmployerCandidates(prose, text)],
       getNameKey,
     ),
     location: rankCandidates([...header.location, ...findLocations(lines)]),

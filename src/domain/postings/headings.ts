@@ -17,6 +17,7 @@ import { PRIORITY_HEADING } from './vocabulary/priority';
 export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MAX_UNMARKED_WORD_COUNT = 7;
+const MAX_INTRODUCTION_WORD_COUNT = 25;
 const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
 const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}]{1,4}\ufe0f?$/u;
 /** In `SKILLS (not limited to these)`. */
@@ -42,14 +43,14 @@ export function findKnownTopic(text: string): Topic | undefined {
   return ASIDE_HEADING.test(words) ? 'aside' : undefined;
 }
 
-/** A line that ends on a colon introduces something, so one telling word is enough. */
+/** A short line that ends on a colon introduces something, so one telling word is enough. */
 function getIntroducedTopic(text: string): Topic {
   if (statesRequirement(getTone(text))) return 'requirements';
   const topic = findKnownTopic(text);
+  const words = toPlainWords(text).split(' ');
   if (
-    !toPlainWords(text)
-      .split(' ')
-      .some((word) => REQUIREMENT_TOPICS.has(word))
+    words.length > MAX_INTRODUCTION_WORD_COUNT ||
+    !words.some((word) => REQUIREMENT_TOPICS.has(word))
   )
     return topic ?? 'unknown';
   // `Duties and skills:` could head either.

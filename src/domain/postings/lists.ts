@@ -107,13 +107,22 @@ function findUnheadedLists(items: readonly Item[], topic: Topic): Item[] {
   });
 }
 
+/** `Profile` heads requirements in an advert, but is also a link in a job board's menu. */
+function isMenu({ heading, items }: Section): boolean {
+  const isLink = (item: Item): boolean =>
+    !item.isBullet && getWeight(item) <= 0 && item.text.length < MAX_KEYWORD_LENGTH;
+  const sample = items.slice(0, SAMPLE_SIZE);
+  return /^(?:profile?|perfil)$/i.test(heading) && sample.length > 0 && sample.every(isLink);
+}
+
 /** Every item that stands in a list of requirements. */
 export function findListedRequirements(sections: readonly Section[]): Set<Item> {
   let isAsking = false;
-  const lists = sections.map(({ topic, items }, index) => {
+  const lists = sections.map((section, index) => {
+    const { topic, items } = section;
     const parent = isAsking ? sections[index - 1] : undefined;
     isAsking =
-      topic === 'requirements' ||
+      (topic === 'requirements' && !isMenu(section)) ||
       (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
     const opening = isAsking ? findOpeningList(items) : [];
     isAsking &&= opening.length === items.length;

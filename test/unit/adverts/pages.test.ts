@@ -117,6 +117,18 @@ describe('a page without structured data', () => {
     expect(details.employer).toBe('Hollin');
   });
 
+  test('does not give the owner of its menu and copyright as the employer', () => {
+    const menu = ['About Marlow', 'Blog', 'Terms', 'Help'].map((text) => `<a>${text}</a>`);
+    const notice = '<p>© 2027 Marlow, Inc. All rights reserved. Marlow is a trademark.</p>';
+    const page = `<h1>Night Baker</h1>${BODY}<p>${menu.join(' | ')}</p>${notice}`;
+    expect(readAdvert(page, TODAY).details.employer).toBeUndefined();
+  });
+
+  test('is read from the parts of its heading', () => {
+    const page = `<h1><span>Hollin Loaf</span><span>Night Baker</span></h1>${BODY}`;
+    expect(readAdvert(page, TODAY).details).toMatchObject(ROLE);
+  });
+
   test('gives its text without navigation, scripts and banners', () => {
     const page = `<body><nav>Home</nav><div id="cookie-bar">We use cookies</div><script>track()</script>
       <h1>Night\nBaker</h1><ul><li>Early starts</li></ul><ul><li><a href="/2">Driver</a></li></ul></body>`;

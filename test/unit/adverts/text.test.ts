@@ -133,3 +133,8 @@ test('a category labelled at the end does not replace the title', () => {
   const duties = 'You will shape loaves.\n'.repeat(30);
   expect(getDetails(`Night Baker\n${duties}Job: Food Production`).title).toBe('Night Baker');
 });
+
+test('an employer that is labelled at the end is read', () => {
+  const duties = 'You will shape loaves.\n'.repeat(30);
+  expect(getDetails(`${duties}Company’s name\nHollin Loaf`).employer).toBe('Hollin Loaf');
+});

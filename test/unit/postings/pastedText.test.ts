@@ -172,3 +172,14 @@ describe('a posting flattened to one line', () => {
     ]);
   });
 });
+
+test.each([
+  ['a menu under `Profile`', 'Profile\nSaved searches\nSettings'],
+  ['a list of who should not apply', 'This job is NOT for someone who:\n- Dislikes early starts'],
+  [
+    'duties whose long introduction mentions expertise',
+    `${'In a busy kitchen by the river, '.repeat(4)}the baker lends expertise to:\n- Night baking`,
+  ],
+])('%s is left out', (_, section) => {
+  expect(findRequirements(`${section}\nRequirements\n- A diploma`)).toEqual(['A diploma']);
+});

@@ -28,6 +28,9 @@ export interface Prose {
 
 export const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
 
+/** On a job board, this names the board. */
+const COPYRIGHT_NOTICE = /©|^copyright|all rights reserved/i;
+
 /** The letters of the Latin script, and the digits. */
 const LETTER = String.raw`[\wÀ-ÖØ-öø-ž]`;
 const WORD_START = new RegExp(String.raw`^\.?${LETTER}`);
@@ -73,6 +76,7 @@ function tokenizeSentence(sentence: string): Sentence {
 export function parseProse(text: string): Prose {
   return {
     sentences: readLines(text)
+      .filter((line) => !COPYRIGHT_NOTICE.test(line.text))
       .flatMap((line) => splitSentences(line.text.replace(ADDRESS, '@')))
       .map(tokenizeSentence),
     grammar: detectGrammar(text),

@@ -9,6 +9,7 @@ const HIDDEN_STYLE = /display: ?none/;
 const BLOCK_TAG = /^(?:main|article|header|aside|dl|dt|dd|form|fieldset|table|figure|address)$/;
 /** A list with more of its text in links than this is a menu, or a list of other jobs. */
 const MAX_LINK_DENSITY = 0.6;
+const MIN_ROW_LINK_COUNT = 4;
 const MIN_MAIN_TEXT_LENGTH = 400;
 
 function isLinkList(element: HtmlElement): boolean {
@@ -21,6 +22,16 @@ function isLinkList(element: HtmlElement): boolean {
   return (
     linkText.length > MAX_LINK_DENSITY * getElementText(element).length ||
     (items.length > 1 && items.every(isCard))
+  );
+}
+
+/** Older pages set a menu as links with only separators between them. */
+function isLinkRow({ children }: HtmlElement): boolean {
+  const isLink = (child: HtmlElement['children'][number]): boolean =>
+    'name' in child && child.name === 'a';
+  return (
+    children.filter(isLink).length >= MIN_ROW_LINK_COUNT &&
+    children.every((child) => isLink(child) || !/\w/.test(DomUtils.textContent(child)))
   );
 }
 
@@ -42,14 +53,15 @@ function isNonContent(element: HtmlElement): boolean {
     HIDDEN_STYLE.test(style) ||
     hidden !== undefined ||
     isConsentBanner(element) ||
-    isLinkList(element)
+    isLinkList(element) ||
+    isLinkRow(element)
   );
 }
 
-/** A `div` of `span`s with no text between them is a row of separate facts. */
+/** A block of `span`s with no text between them is a row of separate facts. */
 function isFactRow({ name, children }: HtmlElement): boolean {
   return (
-    name === 'div' &&
+    /^(?:div|td|h\d)$/.test(name) &&
     children.every((child) =>
       'attribs' in child
         ? !/^(?:b|strong|em|u|br)$/.test(child.name)

@@ -97,7 +97,7 @@ export function readHeader(allLines: readonly string[]): HeaderCandidates {
       parseHeadline(line, 0),
   );
   const isAtTop = titleIndex !== -1 && !lines.slice(0, titleIndex).some(isParagraph);
-  const listing = isAtTop ? parseListingHeader(lines, titleIndex) : undefined;
+  const listing = titleIndex !== -1 ? parseListingHeader(lines, titleIndex) : undefined;
   const hasKnownTitle = listing !== undefined || (isAtTop && titleIndex <= MAX_TOP_LINE_INDEX);
   const unknownTitle = hasKnownTitle ? undefined : parseUnknownTitle(lines);
   if (unknownTitle && unknownTitle.title[0]?.score !== SCORES.possible)

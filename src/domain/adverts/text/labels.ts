@@ -8,7 +8,7 @@ const FIELD_LABELS: Record<AdvertField, RegExp> = {
   title:
     /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)(?: and grade)?|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
   employer:
-    /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?: name)?|arbeitgeber(?:in)?|unternehmen|firma|behorde|employeur|entreprise|societe|empresa|compania)$/,
+    /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?:(?:['’]s)? name|\/company)?|arbeitgeber(?:in)?|unternehmen|firma|behorde|employeur|entreprise|societe|empresa|compania)$/,
   location:
     /^(?:(?:job|work|office|primary|position) )?locations?(?:\(s\))?$|^(?:based?(?: in| at)?|place of work|(?:arbeits|stand|einsatz|dienst|beschaftigungs)?ort|lieu(?: de travail| du poste)?|localisation|ubicacion|localidad|lugar de trabajo)$/,
   salaryNote:

@@ -28,10 +28,10 @@ const SENTENCE_WORD =
   /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unser\w*|ihre?|deine?|nous|vous|notre|votre|est|somos|eres|te|como|buscamos|estamos|nuestr[oa]s?)\b/;
 
 const EMPLOYMENT_TERMS =
-  /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
+  /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
 
 const INTERFACE_TEXT =
-  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|introduction|position|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|specifications|introduction|(?:open )?positions?|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
 
 export function countLowercaseWords(text: string): number {
   return text.match(/ [a-zß-ÿ]{4}/g)?.length ?? 0;

@@ -50,8 +50,8 @@ export const ASKING_HEADING = createPhrasePattern(
    (good|great|right) (fit|match), we('d| would) (love|like) ~ (see|have), sets? you apart,
    following ~ (skills|criteria|qualifications|requirements|experience|attributes|qualities),
    (skills|qualifications|experience) ~ (required|needed), (required|preferred|minimum|desired) ~
-   (skills|qualifications|experience|requirements), looking for (someone|somebody|people|you),
-   we('re| are) looking for$, we require, ^(it's |it is )?a plus, ^beneficial, ^advantageous, even better,
+   (skills|qualifications|experience|requirements), (looking|is) for (someone|somebody|people|you|a person),
+   we('re| are) looking for$, we require, ^(it's |it is )?an? ~ plus, ^beneficial, ^advantageous, even better,
    physical demands, you('re| are) good at, your personality, we('re| are) (seeking|after)$, you('ve| have) got, about (the )?candidate,
    (need|expect|want) from you, bring to the, who should apply, you might (also )?have, what's (needed|required), what is required,
    you('ve| have) done, yourself apart, an edge, how you fit, requires$, ^(requirements|qualifications) (for|that)`,
@@ -70,7 +70,7 @@ export const ASKING_HEADING = createPhrasePattern(
 );
 
 export const DISSUADING_HEADING = createPhrasePattern(
-  "(not|isn't) ~ (job|fit|you) if, not looking for",
+  "(not|isn't) ~ (job|fit|you) if, not looking for, not for (someone|people|you)",
 );
 
 export const DUTY_HEADING = createPhrasePattern(
@@ -78,7 +78,7 @@ export const DUTY_HEADING = createPhrasePattern(
    day in the life, (you|you'll|will) (do|be doing|work on|own|achieve|strive), you will$, you'll$,
    (the|your|this) (role|job|position|opportunity|mission|impact|work)$, role (includes?|involves?),
    (job|role|position) (description|summary|overview|purpose|details), ^(description|summary|overview)`,
-  `*aufgaben*, tatigkeit*, verantwortung*, (deine|ihre) (rolle|mission), stellenbeschreibung`,
+  `*aufgaben*, tatigkeit*, verantwortung(en|sbereich*)?, (deine|ihre) (rolle|mission), stellenbeschreibung`,
   `missions?, responsabilites, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
   `responsabilidades, funciones, tareas, actividades, haras, ^descripcion, dia a dia, tus? (retos|mision), (del|el) (puesto|rol|empleo)`,
   `taken, *omschrijving, verantwoordelijkheden, werkzaamheden, wat ~ (doen|doet)`,
@@ -94,7 +94,7 @@ export const ASIDE_HEADING = createPhrasePattern(
    equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
    (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
    (job|employment) types?, closing date, ^the (company|team|organi[sz]ation), join (us|our), working (at|for|with us),
-   can expect, success (measures|metrics|looks? like|in this role), you('ll| will) (experience|find), ^footer, (the|of) (company|employer)$, (tech|technology) stack, interested`,
+   can expect, success (measures|metrics|looks? like|in this role), you('ll| will) (experience|find), ^footer, ^other$, (the|of) (company|employer)$, (tech|technology) stack, interested`,
   `(wir|dir|ihnen) ~ bieten, bieten wir, angebot, vorteile, uber uns, warum, kontakt*, *bewerbung*,
    gehalt, vergutung, unsere leistungen, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
   `avantages, offrons, proposons, on ~ (t')?(offre|propose), l'entreprise, remuneration, pourquoi, rejoindre, a propos, qui sommes nous, chez nous,
