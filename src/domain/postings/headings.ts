@@ -121,6 +121,8 @@ export function asksAsItIntroduces(text: string): boolean {
 
 /** What the label of `Label: text` announces, if it could be a heading of its own. */
 export function findLabelTopic(label: string): Topic | undefined {
+  // `Bonus:` labels pay as often as a desirable skill, so it stays in its section.
+  if (toPlainWords(label) === 'bonus') return undefined;
   return label.split(' ').length <= MAX_UNMARKED_WORD_COUNT && isSetAsTitle(label)
     ? findKnownTopic(label)
     : undefined;

@@ -115,6 +115,13 @@ function isMenu({ heading, items }: Section): boolean {
   return /^(?:profile?|perfil)$/i.test(heading) && sample.length > 0 && sample.every(isLink);
 }
 
+/** `You will have the qualifications to:` sounds like a heading of requirements, but heads duties. */
+function listsDuties({ items }: Section): boolean {
+  const sample = items.slice(0, SAMPLE_SIZE);
+  const dutyCount = sample.filter(({ sentences }) => sentences[0]?.tone === 'duty').length;
+  return dutyCount > SAMPLE_SIZE / 2 && !items.some(isDemand);
+}
+
 /** Every item that stands in a list of requirements. */
 export function findListedRequirements(sections: readonly Section[]): Set<Item> {
   let isAsking = false;
@@ -122,7 +129,7 @@ export function findListedRequirements(sections: readonly Section[]): Set<Item> 
     const { topic, items } = section;
     const parent = isAsking ? sections[index - 1] : undefined;
     isAsking =
-      (topic === 'requirements' && !isMenu(section)) ||
+      (topic === 'requirements' && !isMenu(section) && !listsDuties(section)) ||
       (topic === 'unknown' && index > 0 && continuesRequirements(items, parent));
     const opening = isAsking ? findOpeningList(items) : [];
     isAsking &&= opening.length === items.length;

@@ -174,6 +174,11 @@ describe('a posting flattened to one line', () => {
 });
 
 test.each([
+  [
+    'duties under a heading that mentions skills',
+    'You will have the skills to:\n- Prepare dough\n- Operate ovens\n- Manage stock\n- Serve cafés',
+  ],
+  ['pay under the label `Bonus`', 'Benefits\nBonus: paid each winter\nFree bread'],
   ['a menu under `Profile`', 'Profile\nSaved searches\nSettings'],
   ['a list of who should not apply', 'This job is NOT for someone who:\n- Dislikes early starts'],
   [
@@ -182,4 +187,10 @@ test.each([
   ],
 ])('%s is left out', (_, section) => {
   expect(findRequirements(`${section}\nRequirements\n- A diploma`)).toEqual(['A diploma']);
+});
+
+test('a consent panel at the end of a page is left out', () => {
+  const page =
+    'Requirements\n- Ability to bake\nPrivacy Preference Center\nEssential\nAlways Active';
+  expect(findRequirements(page)).toEqual(['Ability to bake']);
 });

@@ -24,7 +24,7 @@ const LOCATION_CUES: [RegExp, number][] = [
 
 /** Values of a `Location:` label that do not say where the job is. */
 const NON_PLACE =
-  /^(?:in[ -]person|on the road|on[ -]?site|hybrid|(?:one|multiple|various)(?: locations?)?|n\/a|tb[acd]|vor ort|en presentiel|empleo presencial)$/;
+  /^(?:in[ -]person|on the road|on[ -]?site|hybrid|(?:one|multiple|various)(?: locations?)?|n\/a|tb[acd]|vor ort|en presentiel|deplacements frequents|empleo presencial)$/;
 
 export function findLocations(lines: readonly string[]): Candidate[] {
   const labelled = findLabelledValues(lines, 'location')

@@ -71,6 +71,7 @@ export const ASKING_HEADING = createPhrasePattern(
 
 export const DISSUADING_HEADING = createPhrasePattern(
   "(not|isn't) ~ (job|fit|you) if, not looking for, not for (someone|people|you)",
+  'nicht (funktioniert|passt|suchen)$',
 );
 
 export const DUTY_HEADING = createPhrasePattern(
@@ -94,7 +95,7 @@ export const ASIDE_HEADING = createPhrasePattern(
    equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
    (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
    (job|employment) types?, closing date, ^the (company|team|organi[sz]ation), join (us|our), working (at|for|with us),
-   can expect, success (measures|metrics|looks? like|in this role), you('ll| will) (experience|find), ^footer, ^other$, (the|of) (company|employer)$, (tech|technology) stack, interested`,
+   can expect, success (measures|metrics|looks? like|in this role), you('ll| will) (experience|find), ^footer, (the|of) (company|employer)$, (tech|technology) stack, interested`,
   `(wir|dir|ihnen) ~ bieten, bieten wir, angebot, vorteile, uber uns, warum, kontakt*, *bewerbung*,
    gehalt, vergutung, unsere leistungen, erwartet (dich|sie), (dich|sie) ~ erwartet, wer wir sind, *standort, freuen, interess(e|iert)`,
   `avantages, offrons, proposons, on ~ (t')?(offre|propose), l'entreprise, remuneration, pourquoi, rejoindre, a propos, qui sommes nous, chez nous,

@@ -16,10 +16,11 @@ export const PAGE_CONTROL = createExactPattern(
   '(ver|mostrar|leer) (mas|menos), (inscrib|postul|solicitar)*( ahora| (a|en) esta oferta| empleo)?, (compartir|guardar|denunciar)( oferta| empleo)?, volver, iniciar sesion, aviso legal, nivel de antiguedad',
 );
 
-/** What follows these is about other jobs, or is the application form. */
+/** What follows these is about other jobs, or is the application form or a consent panel. */
 export const ADVERT_END = createExactPattern(
   `(similar|related|recommended|other|more|latest|featured) (jobs?|roles|vacancies|positions|openings|searches)( ~ [a-z]+)?,
-   people also viewed, you (may|might) also (like|be interested in), jobs you (may|might) like, first name, submit (your )?application`,
+   people also viewed, you (may|might) also (like|be interested in), jobs you (may|might) like, first name, submit (your )?application,
+   privacy preference cent(er|re), manage consent preferences( ~ [a-z]+)?`,
   '(ahnliche|weitere) (jobs|stellen*), diese jobs ~ ~ interessieren, vorname',
   "(offres|emplois|annonces) ~ similaires, (d')?autres offres, ces offres ~ interesser, prenom",
   '(ofertas|empleos|trabajos) ~ (similares|relacionad[oa]s), otras ofertas',
