@@ -10,7 +10,7 @@ import { ADDRESS, type Grammar, type Prose } from './tokens';
 
 /** What each signal adds to a name's score, on the scale of `SCORES`. Fitted to public adverts. */
 const EMPLOYER_WEIGHTS = {
-  hires: 2,
+  hires: 2.5,
   isEqualOpportunityEmployer: 1.5,
   isDescribed: 1.5,
   isCalledOrganisation: 1.75,
