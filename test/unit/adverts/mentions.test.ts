@@ -28,6 +28,7 @@ describe('the title in an advert’s prose', () => {
 
 describe('the employer in an advert’s prose', () => {
   test.each([
+    ['About Hollin\nWe bake bread.', 'Hollin'],
     ['Hollin is hiring.', 'Hollin'],
     ['Founded in 1998, Hollin Loaf is a family business in the north.', 'Hollin Loaf'],
     ['Marlow’s Pantry is seeking help for the summer season at the coast.', 'Marlow’s Pantry'],

@@ -18,6 +18,7 @@ const EMPLOYER_WEIGHTS = {
   speaks: 2.25,
   opensWithAt: 3.25,
   isIntroduced: 2.25,
+  headsSection: 2.75,
   isJoined: 2.5,
   followsAt: 2.25,
   offers: 1.75,

@@ -52,6 +52,10 @@ export const EMPLOYER_CUES = {
       "^uber( die)?, willkommen bei( der)?, wir sind( die| das)?, ^wir die, a propos d[eu'], bienvenue chez, nous sommes, acerca de, ^sobre, somos",
     ),
   },
+  headsSection: {
+    before: createExactPattern("about, uber, a propos d[e'], acerca de, sobre"),
+    after: /^:?$/,
+  },
   isJoined: {
     before: createSuffixPattern(
       'join(ing)?, work(ing)? (at|for), (team|us|role|position|job|career|opportunity|employment) (at|with), (wanted|needed|required) (at|by)',
