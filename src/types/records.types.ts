@@ -48,6 +48,8 @@ interface ChangeTarget {
   id: string;
   /** Names the part that needs other records. The queue reads them, so the save need not wait. */
   expansion?: Expansion;
+  /** When the user deleted this application, by the device's clock. Later writing holds the delete. */
+  requestedAt?: string;
   /** Earlier states that format 1 sent without a receipt. One that was stored is the real base. */
   unconfirmedBases?: Identified[];
 }

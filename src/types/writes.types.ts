@@ -35,6 +35,7 @@ const targetEntries = {
   path: v.string(),
   id: v.string(),
   expansion: v.optional(v.picklist(EXPANSIONS)),
+  requestedAt: v.optional(v.string()),
   unconfirmedBases: v.optional(v.array(recordSchema)),
 };
 

@@ -1,12 +1,17 @@
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
 import type { Change, StoredRecord } from '../../types/records.types';
+import { now } from '../../utils/days';
 import { deleteRecord } from './changes';
 import { collections, getCollectionAt, MAIN } from './collections';
 
 /** Deletes `application` with all that belongs to it. */
 export function buildApplicationDeletion(application: Application): Change {
-  return { ...deleteRecord(collections.applications, application), expansion: 'deleteApplication' };
+  return {
+    ...deleteRecord(collections.applications, application),
+    expansion: 'deleteApplication',
+    requestedAt: now(),
+  };
 }
 
 /** Deletes a CV with its versions and its runs. */

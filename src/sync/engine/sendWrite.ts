@@ -1,4 +1,5 @@
 import { getCollectionAt } from '../../domain/records/collections';
+import { readLaterWritingDeletions } from '../../domain/records/laterWriting';
 import { getRequiredParents, planWrite } from '../../domain/records/planWrite';
 import { parseDocument } from '../../domain/records/storedFormat';
 import type { DocumentWrite, ErrorLogger } from '../../types/database.types';
@@ -75,6 +76,27 @@ async function commitOnCurrentRecords(
   }
 }
 
+/** A delete takes what was written during its wait only if the user says so. */
+async function commitUnlessChangedSince(
+  context: Context,
+  write: PendingWrite,
+): Promise<WriteOutcome> {
+  const laterDeletions = await readLaterWritingDeletions(write.changes, (collection) =>
+    context.remote.readCollection(collection),
+  );
+  if (laterDeletions.length > 0 && !write.isForced) {
+    if (await confirmByReceipt(context, write)) return { status: 'saved' };
+    return { status: 'refused', refusal: { reason: 'changedSince' } };
+  }
+  const missingDeletions = laterDeletions.filter(
+    ({ path, id }) => !write.changes.some((change) => change.path === path && change.id === id),
+  );
+  return commitOnCurrentRecords(context, {
+    ...write,
+    changes: [...write.changes, ...missingDeletions],
+  });
+}
+
 /** Applies `write` at most once. Rejects if the outcome is unknown; it is then safe to call again. */
 export async function sendWrite(
   context: Context,
@@ -84,7 +106,7 @@ export async function sendWrite(
   try {
     // A failed request may have been applied, and its receipt is far smaller than a second upload.
     if (isRetry && (await confirmByReceipt(context, write))) return { status: 'saved' };
-    return await commitOnCurrentRecords(context, write);
+    return await commitUnlessChangedSince(context, write);
   } catch (error) {
     if (!isRejection(error)) throw error;
     context.logError(`The server rejected the write ${write.id}.`, error);

@@ -3,7 +3,9 @@ import { buildQueuedMoveChanges } from '@/domain/applications/statusMoves';
 import { insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import { buildApplicationDeletion, buildCvDeletion } from '@/domain/records/deletions';
-import { beforeEach, expect, test } from 'vitest';
+import { expandChanges } from '@/domain/records/expandChanges';
+import type { Change } from '@/types/records.types';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildSentCopyRecord } from '../../fixtures/documents';
 import type { FakeServer } from '../../support/fakeServer';
 import {
@@ -61,6 +63,59 @@ test('an application deleted during a stall loses its notes and its link after a
 
   expect([server.listRecords(applications), server.listRecords(NOTES)]).toEqual([[], []]);
   expect(server.listRecords(cvs)[0].applicationId).toBeUndefined();
+});
+
+describe.each([
+  ['before its notes were read', async (changes: Change[]) => changes],
+  [
+    'after its notes were read',
+    (changes: Change[]) =>
+      expandChanges(changes, (collection) => tab.engine.readRecords(collection)),
+  ],
+])('the delete of an application that stalled %s', (_name, prepareChanges) => {
+  async function deleteDuringStall() {
+    const changes = await prepareChanges([buildApplicationDeletion(APPLICATION)]);
+    tab.link.setFault('stall');
+    await tab.engine.writer.saveChanges(changes);
+    await advanceTime();
+  }
+
+  test('is held if another device added a note meanwhile', async () => {
+    await deleteDuringStall();
+    server.seedRecords([insertNote('later')]);
+    await restartAndReconnect();
+
+    expect(tab.unsavedWrites).toMatchObject([{ refusal: { reason: 'changedSince' } }]);
+    expect(server.listRecords(NOTES)).toHaveLength(2);
+  });
+
+  test('takes that note too once it is forced', async () => {
+    await deleteDuringStall();
+    server.seedRecords([insertNote('later')]);
+    await restartAndReconnect();
+    const { queue } = tab.engine;
+    queue.updateEntry(queue.entries[0], { refusal: undefined, isForced: true });
+    await advanceTime();
+
+    expect([server.listRecords(applications), server.listRecords(NOTES)]).toEqual([[], []]);
+  });
+
+  test('is not held by an earlier note when the device’s clock is a day slow', async () => {
+    vi.setSystemTime(Date.now() - 24 * 3_600_000);
+    await deleteDuringStall();
+    await restartAndReconnect();
+
+    expect(server.listRecords(applications)).toEqual([]);
+  });
+});
+
+test('an application’s own waiting note does not hold its delete', async () => {
+  tab.link.setFault('stall');
+  await tab.engine.writer.saveChanges([insertNote('waiting')]);
+  await tab.engine.writer.saveChanges([buildApplicationDeletion(APPLICATION)]);
+  await restartAndReconnect();
+
+  expect([server.listRecords(applications), tab.unsavedWrites]).toEqual([[], []]);
 });
 
 test('Undo brings back the records that the queue added to a delete', async () => {
