@@ -6,6 +6,7 @@ import {
   listDetailsRequests,
 } from '../../domain/importing/tracker/updates/rowUpdates';
 import { readStoredDetails } from '../../sync/readStoredDetails';
+import { useToday } from '../applications/useToday';
 
 export type ComparisonState = 'loading' | 'ready' | 'failed';
 
@@ -34,9 +35,10 @@ export function useRowDifferences(matchedRows: readonly PreviewRow[]): RowDiffer
     );
   }, [requests]);
 
+  const today = useToday();
   const rows = useMemo(
-    () => matchedRows.map((row) => addDifferences(row, detailsById)),
-    [matchedRows, detailsById],
+    () => matchedRows.map((row) => addDifferences(row, detailsById, today)),
+    [matchedRows, detailsById, today],
   );
   if (requests.length === 0) return { rows, comparison: 'ready' };
   return { rows, comparison: hasFailed ? 'failed' : 'loading' };

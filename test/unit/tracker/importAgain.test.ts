@@ -6,7 +6,7 @@ import {
 } from '@/domain/importing/tracker/importPlan';
 import { getContentHash } from '@/domain/importing/tracker/matching/rowIds';
 import { addDifferences } from '@/domain/importing/tracker/updates/rowUpdates';
-import { previewSheet, getRecords } from './importing';
+import { previewSheet, getRecords, TODAY } from './importing';
 
 const HEADINGS = 'Company,Job title,Status,Date applied,Notes,Link,Location,Job ID,Salary';
 
@@ -29,7 +29,7 @@ function createAccount() {
   ) {
     const { rows } = await previewSheet([HEADINGS, ...lines].join('\n'), { saved, corrections });
     const details = new Map(saved.map(({ id }) => [id, readDetails(id)]));
-    return rows.map((row) => addDifferences(row, details));
+    return rows.map((row) => addDifferences(row, details, TODAY));
   }
 
   async function importLines(lines: string[], { corrections = {}, ticksAll = false } = {}) {
@@ -83,6 +83,18 @@ describe('nothing is added twice', () => {
     const [{ id }] = await account.previewLines(misspelt);
     const corrections = { rowEdits: { [id]: { title: 'Nurse' } } };
     expect(await account.importLines(misspelt, { corrections })).toHaveLength(1);
+  });
+
+  test.each([
+    ['was in the future', '2099-02-20'],
+    ['had the wrong year', '2025-11-03'],
+    ['had day and month swapped', '2026-03-11'],
+  ])('from a row whose date %s', async (_, wrongDate) => {
+    expect(
+      await importTwice([`Acme,Nurse,Applied,${wrongDate}`], ['Acme,Nurse,Applied,2026-11-03'], {
+        ticksAll: true,
+      }),
+    ).toMatchObject([{ appliedDate: '2026-11-03' }]);
   });
 
   test('from a row that was imported under a format 1 id', async () => {

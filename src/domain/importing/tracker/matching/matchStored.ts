@@ -16,9 +16,16 @@ const MAX_DATE_CORRECTION_DAYS = 14;
 /** A link without one may be a page that lists several roles. */
 const POSTING_NUMBER = /\/.*\d{5}/;
 
+/** True if two days differ only in their year, or by a swap of day and month. */
+function isMistypedDay(first: string, second: string): boolean {
+  const [year, month, day] = first.split('-');
+  return second.endsWith(`-${month}-${day}`) || second === `${year}-${day}-${month}`;
+}
+
 function mayBeCorrection(row: Opening, stored: Opening): boolean {
   if (!row.appliedDate || !stored.appliedDate || compareKnown(row.link, stored.link) === false)
     return false;
+  if (stored.isDateImpossible || isMistypedDay(stored.appliedDate, row.appliedDate)) return true;
   const dayCount = daysBetween(stored.appliedDate, row.appliedDate);
   return Math.abs(dayCount) <= MAX_DATE_CORRECTION_DAYS;
 }

@@ -1,5 +1,6 @@
 import { getLinkKey, getRoleKey } from '@/domain/applications/duplicates';
 import type { Application } from '@/types/application.types';
+import { dayOf } from '@/utils/days';
 import { toPlainWords } from '../plainWords';
 
 /** What tells one job opening from another, normalised for comparison. */
@@ -12,12 +13,17 @@ export interface Opening {
   town?: string;
   jobId?: string;
   appliedDate?: string;
+  /** The date of applying was still in the future when the application was last saved. */
+  isDateImpossible: boolean;
 }
 
-type OpeningFields = Pick<Application, 'title' | 'employer' | 'url' | 'location' | 'appliedDate'>;
+type OpeningFields = Pick<
+  Application,
+  'title' | 'employer' | 'url' | 'location' | 'appliedDate'
+> & { updatedAt?: string };
 
 export function describeOpening(id: string, fields: OpeningFields, jobId?: string): Opening {
-  const { title, employer, url, location, appliedDate } = fields;
+  const { title, employer, url, location, appliedDate, updatedAt } = fields;
   return {
     id,
     role: getRoleKey(fields),
@@ -27,6 +33,7 @@ export function describeOpening(id: string, fields: OpeningFields, jobId?: strin
     town: location && toPlainWords(location.split(/[,(/]/, 1)[0] ?? ''),
     jobId: jobId && toPlainWords(jobId),
     appliedDate,
+    isDateImpossible: Boolean(appliedDate && updatedAt && appliedDate > dayOf(updatedAt)),
   };
 }
 

@@ -1,9 +1,9 @@
-import * as v from 'valibot';
 import { getLinkKey } from '@/domain/applications/duplicates';
-import { deduplicateLabels, formatTags, PRIORITY_LABELS } from '@/domain/applications/labels';
-import { applicationSchema, type Application } from '@/types/application.types';
+import { PRIORITY_LABELS } from '@/domain/applications/labels';
+import { formatPay } from '@/domain/applications/offers';
+import type { Application, Offer } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
-import { fold } from '@/utils/text';
+import { fold, joinDetails } from '@/utils/text';
 import { FIELD_LABELS } from '../fields';
 import type { ImportedApplication } from '../tracker';
 import type { Difference } from './difference';
@@ -60,51 +60,19 @@ function compareValue(
   return [{ key: name, label, before, after, isSuggested: !before, fields: { [name]: row[name] } }];
 }
 
-/** Returns the items of `incoming` that `stored` lacks, with ids that no stored item has. */
-function findNewItems<Item extends { id: string }>(
-  incoming: readonly Item[],
-  stored: readonly Item[],
-  getKey: (item: Item) => string,
-): Item[] {
-  const storedKeys = new Set(stored.map(getKey));
-  const lastNumber = Math.max(
-    0,
-    ...stored.map(({ id }) => Number(/^imported-(\d+)$/.exec(id)?.[1] ?? 0)),
-  );
-  return incoming
-    .filter((item) => !storedKeys.has(getKey(item)))
-    .map((item, index) => ({ ...item, id: `imported-${lastNumber + index + 1}` }));
+function formatOffer(offer: Offer = {}): string {
+  const { terms, replyByDate } = offer;
+  return joinDetails(formatPay(offer), terms, replyByDate && `Reply by ${formatDay(replyByDate)}`);
 }
 
-/** Lists only grow: an item that the row lacks may have been added in the app. */
-function compareLists(row: ImportedApplication, stored: Application): Difference[] {
-  const { tags = [], interviews = [], contacts = [] } = stored;
-  const allTags = deduplicateLabels([...tags, ...(row.tags ?? [])]);
-  const newInterviews = findNewItems(row.interviews ?? [], interviews, ({ date }) => date);
-  const newContacts = findNewItems(row.contacts ?? [], contacts, ({ name }) => fold(name));
-  const additions = [
-    {
-      key: 'tags',
-      label: 'New tags',
-      after: formatTags(allTags.slice(tags.length)),
-      fields: { tags: allTags },
-    },
-    {
-      key: 'interviews',
-      label: 'New interview',
-      after: newInterviews.map(({ date }) => formatDay(date)).join(', '),
-      fields: { interviews: [...interviews, ...newInterviews] },
-    },
-    {
-      key: 'contacts',
-      label: 'New contact',
-      after: newContacts.map(({ name }) => name).join(', '),
-      fields: { contacts: [...contacts, ...newContacts] },
-    },
-  ];
-  return additions
-    .filter(({ after, fields }) => after && v.is(applicationSchema, { ...stored, ...fields }))
-    .map((addition) => ({ ...addition, isSuggested: true }));
+function compareOffer(row: ImportedApplication, stored: Application): Difference[] {
+  const filledEntries = Object.entries<unknown>(row.offer ?? {}).filter(
+    ([, value]) => value !== undefined,
+  );
+  const offer: Offer = { ...stored.offer, ...Object.fromEntries(filledEntries) };
+  const [before, after] = [formatOffer(stored.offer) || undefined, formatOffer(offer)];
+  if (!after || after === before) return [];
+  return [{ key: 'offer', label: 'Offer', before, after, isSuggested: !before, fields: { offer } }];
 }
 
 /** An empty cell is never a difference, so an import removes nothing. */
@@ -119,6 +87,6 @@ export function compareFields(
   );
   return [
     ...fields.flatMap((field) => compareValue(field, row, stored)),
-    ...compareLists(row, stored),
+    ...compareOffer(row, stored),
   ];
 }

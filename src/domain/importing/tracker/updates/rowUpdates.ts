@@ -7,6 +7,7 @@ import type { PreviewDraft } from '../previewDraft';
 import { isRowSelected, type PreviewRow } from '../previewRows';
 import type { Difference, StoredDetails } from './difference';
 import { compareFields } from './fieldDifferences';
+import { compareLists } from './listDifferences';
 import { compareAppliedDate, compareStatus } from './statusDifferences';
 import { compareNotes, comparePosting } from './textDifferences';
 
@@ -43,6 +44,7 @@ function getSkippedFields({ application, match }: PreviewRow, stored: Applicatio
 export function addDifferences(
   row: PreviewRow,
   detailsById: ReadonlyMap<string, StoredDetails>,
+  today: string,
 ): PreviewRow {
   if (!row.match || row.match.kind === 'unchanged') return row;
   const { stored } = row.match;
@@ -52,6 +54,7 @@ export function addDifferences(
     ...compareAppliedDate(row, stored, events),
     ...compareStatus(row, stored),
     ...compareFields(row.application, stored, getSkippedFields(row, stored)),
+    ...compareLists(row.application, stored, today),
     ...compareNotes(row, stored.id, notes),
     ...comparePosting(row.application, stored.id, posting),
   ];

@@ -38,7 +38,8 @@ export function compareNotes(
     key: 'notes',
     label: 'New note',
     after: newNotes.map(({ text }) => text).join('\n'),
-    isSuggested: true,
+    // The row may hold the old wording of a note that was edited in the app.
+    isSuggested: storedNotes.every(({ createdAt, updatedAt }) => updatedAt === createdAt),
     // The ids come from the row, so a retry cannot add a note twice.
     buildChanges: (importTime) =>
       buildNoteChanges(applicationId, newNotes, importTime, getContentHash(rowId)),
