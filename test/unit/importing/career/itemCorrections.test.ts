@@ -63,3 +63,24 @@ it.each([
   const [{ fields }] = createPreview(JOB_TEXT).items;
   expect(convertToGroup(fields, group)).toMatchObject(expected);
 });
+
+describe('a job that is moved', () => {
+  it('under another job takes its bullets there', () => {
+    const preview = createPreview(`${JOB_TEXT}\nCook, Fabrikam\t2017 - 2019\n• Baked bread`);
+    const [job, { id }] = preview.items;
+    const bullet = { kind: 'achievement', text: 'Cook, Fabrikam', experienceId: job.id } as const;
+    expect(buildRecords(replaceItem(preview, id, [bullet], [])).at(-1)).toMatchObject({
+      text: 'Baked bread',
+      experienceId: job.id,
+    });
+  });
+
+  it('to another kind leaves its summary among the unplaced text', () => {
+    const summary = 'Responsible for reporting at 12 depots.';
+    const preview = createPreview(`${JOB_TEXT}\n${summary}`);
+    const [{ id, fields }] = preview.items;
+    expect(replaceItem(preview, id, [convertToGroup(fields, 'education')], []).unplaced).toEqual([
+      summary,
+    ]);
+  });
+});

@@ -46,9 +46,22 @@ function createNewItems(
   });
 }
 
+/** Returns the summary or grade of the item `id` if `newFields` is of a kind that cannot hold it. */
+function listDroppedTexts(
+  { items }: CareerPreview,
+  id: string,
+  newFields: EvidenceFields | undefined,
+): string[] {
+  const fields = items.find((item) => item.id === id)?.fields;
+  if (!fields || fields.kind === newFields?.kind) return [];
+  if (fields.kind === 'experience' && fields.summary) return [fields.summary];
+  return fields.kind === 'education' && fields.grade ? [fields.grade] : [];
+}
+
 /**
  * Gives the item `id` the first of `fieldsList`, which answers its doubts, and inserts the others
- * after it. An empty list removes the item.
+ * after it. An empty list removes the item. A job that becomes another job's achievement takes its
+ * own achievements there.
  */
 export function replaceItem(
   preview: CareerPreview,
@@ -60,7 +73,7 @@ export function replaceItem(
     if (item.id !== id) {
       const losesJob = getJobId(item.fields) === id && fields?.kind !== 'experience';
       return losesJob && item.fields.kind === 'achievement'
-        ? [{ ...item, fields: { ...item.fields, experienceId: undefined } }]
+        ? [{ ...item, fields: { ...item.fields, experienceId: fields && getJobId(fields) } }]
         : [item];
     }
     if (!fields) return [];
@@ -71,7 +84,8 @@ export function replaceItem(
       ...createNewItems(preview, laterFields, item.sourceLines, evidence),
     ];
   });
-  return { ...preview, items: reconcileItems(items, preview.items, evidence) };
+  const unplaced = [...new Set([...preview.unplaced, ...listDroppedTexts(preview, id, fields)])];
+  return { ...preview, items: reconcileItems(items, preview.items, evidence), unplaced };
 }
 
 /** Removes `text` from `preview.unplaced` and adds the items that the user made from it. */
