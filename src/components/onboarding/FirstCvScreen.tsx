@@ -2,7 +2,7 @@ import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import type { StoredCareer } from '../../domain/importing/career/preview/careerPreview';
-import type { FirstCvForm } from '../../domain/onboarding/firstCvForm';
+import { findFurthestStepIndex } from '../../domain/onboarding/firstCvSteps';
 import { useStoredCareer } from '../../hooks/importing/useStoredCareer';
 import { useFirstCvEditor } from '../../hooks/onboarding/useFirstCvEditor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -24,8 +24,6 @@ import type { StepProps } from './steps.types';
 interface Step {
   question: string;
   help: string;
-  /** The part of the form that must be valid before the next step. */
-  name: keyof FirstCvForm;
   Inputs: ComponentType<StepProps>;
 }
 
@@ -34,25 +32,21 @@ const STEPS: [Step, ...Step[]] = [
   {
     question: 'Who are you?',
     help: 'This is how an employer will reach you.',
-    name: 'profile',
     Inputs: AboutStep,
   },
   {
     question: 'What have you done?',
     help: 'A weekend job, volunteering or a project of your own all count. Leave this empty if there is nothing yet.',
-    name: 'jobs',
     Inputs: ExperienceStep,
   },
   {
     question: 'What have you studied?',
     help: 'Start with your highest qualification, or leave this empty.',
-    name: 'studies',
     Inputs: EducationStep,
   },
   {
     question: 'What are you good at?',
     help: 'Fill in what applies. You can change everything later.',
-    name: 'skills',
     Inputs: SkillsStep,
   },
 ];
@@ -67,7 +61,7 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
   const editor = useFirstCvEditor(stored);
   const scrollRef = useRef<ScrollView>(null);
   const [stepIndex, setStepIndex] = useState(0);
-  const { question, help, name, Inputs } = STEPS[stepIndex] ?? STEPS[0];
+  const { question, help, Inputs } = STEPS[stepIndex] ?? STEPS[0];
   useAnnouncement(question);
 
   const showStep = (index: number): void => {
@@ -76,14 +70,20 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   };
 
+  /** An earlier step can have become invalid, as after Discard. Its error must be in view. */
+  const showNextOrInvalidStep = (): void => {
+    const index = Math.min(stepIndex + 1, findFurthestStepIndex(editor.form.getValues()));
+    if (index !== stepIndex) showStep(index);
+  };
+
   // Unlike `trigger`, a submit also makes each field revalidate as the user types.
   const validateAndAdvance = (): Promise<void> =>
-    editor.form.handleSubmit(
-      () => showStep(stepIndex + 1),
-      (errors) => {
-        if (!errors[name]) showStep(stepIndex + 1);
-      },
-    )();
+    editor.form.handleSubmit(showNextOrInvalidStep, showNextOrInvalidStep)();
+
+  const submit = (): void => {
+    showNextOrInvalidStep();
+    editor.submit();
+  };
 
   return (
     <Screen
@@ -101,7 +101,7 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
                 Next
               </Button>
             ) : (
-              <SaveButton editor={editor} label="Make my CV" />
+              <SaveButton editor={{ ...editor, submit }} label="Make my CV" />
             )}
           </View>
         </>
