@@ -5,7 +5,7 @@ import {
   PAY_PERIODS,
   type Offer,
 } from '../../types/application.types';
-import { orAbsent } from '../../types/fields.types';
+import { createErrorCheck, orAbsent } from '../../types/fields.types';
 import { findFigures } from '../figures/findFigures';
 
 const INVALID_AMOUNT = 'Enter one amount, such as 42,000 or 18.50.';
@@ -19,7 +19,28 @@ const CURRENCY_CODES = new Map([
 /** Reads `42,000`, `42.000`, `42k` and `18,50`. Anything beside the one figure makes it invalid. */
 function parseAmount(text: string): number | undefined {
   const [figure] = findFigures(text);
-  return figure?.text === text && figure.unit !== 'percent' ? figure.value : undefined;
+  if (figure?.text !== text || figure.unit === 'percent') return undefined;
+  // A third decimal would be read as a thousands group when the form is next saved.
+  return figure.value <= APPLICATION_LIMITS.payAmount ? Number(figure.value.toFixed(2)) : undefined;
+}
+
+/** Many currencies are written with `$`, so it contradicts only those that have another symbol. */
+function contradictsCurrency(amountText: string, currency: string): boolean {
+  const [mark = currency] = /[£€$]|\b[A-Z]{3}\b/.exec(amountText) ?? [];
+  if (mark === '$') return currency === 'GBP' || currency === 'EUR';
+  return (CURRENCY_CODES.get(mark) ?? mark) !== currency;
+}
+
+function getCurrencyError({
+  amount,
+  currency,
+}: {
+  amount?: string;
+  currency?: string;
+}): string | undefined {
+  if (amount === undefined) return undefined;
+  if (currency === undefined) return 'Enter the currency.';
+  return contradictsCurrency(amount, currency) ? 'The pay is in another currency.' : undefined;
 }
 
 export const offerFormSchema = v.pipe(
@@ -28,11 +49,7 @@ export const offerFormSchema = v.pipe(
     amount: orAbsent(
       v.pipe(
         v.string(),
-        v.transform(parseAmount),
-        v.number(INVALID_AMOUNT),
-        v.maxValue(APPLICATION_LIMITS.payAmount, INVALID_AMOUNT),
-        // A third decimal would be read as a thousands group when the form is next saved.
-        v.transform((amount) => Number(amount.toFixed(2))),
+        v.check((text) => parseAmount(text) !== undefined, INVALID_AMOUNT),
       ),
     ),
     currency: v.pipe(
@@ -43,12 +60,13 @@ export const offerFormSchema = v.pipe(
     period: v.picklist(PAY_PERIODS),
   }),
   v.forward(
-    v.check(
-      ({ amount, currency }) => amount === undefined || currency !== undefined,
-      'Enter the currency.',
-    ),
+    createErrorCheck((offer) => getCurrencyError(offer)),
     ['currency'],
   ),
+  v.transform(({ amount, ...offer }): Offer => ({
+    ...offer,
+    amount: amount === undefined ? undefined : parseAmount(amount),
+  })),
 );
 export type OfferValues = v.InferInput<typeof offerFormSchema>;
 

@@ -49,6 +49,16 @@ describe('the offer form', () => {
     });
   });
 
+  it.each(['€50,000', '$50,000'])('does not store the pay "%s" as pounds', (amount) => {
+    expect(v.flatten(parseOffer({ amount }).issues).nested).toEqual({
+      currency: ['The pay is in another currency.'],
+    });
+  });
+
+  it('accepts a dollar sign for any dollar', () => {
+    expect(parseOffer({ amount: '$50,000', currency: 'CAD' }).success).toBe(true);
+  });
+
   it('returns a stored offer unchanged', () => {
     const offer = {
       amount: 1234.5,
