@@ -43,7 +43,9 @@ export function buildSearchReport(
     const { employer, title, source = '', contacts, status, outcome } = application;
     const date = getReportDay(application);
     if (status === 'saved' || date < period.from || date > period.to) return [];
-    const result = REPORT_WORDING[language].results[outcome ?? status];
+    // An invitation is a reply, even before the application is moved.
+    const stage = status === 'applied' && application.interviews?.length ? 'interviewing' : status;
+    const result = REPORT_WORDING[language].results[outcome ?? stage];
     return [{ date, employer, role: title, source, contact: formatContact(contacts?.[0]), result }];
   });
   rows.sort(

@@ -120,3 +120,10 @@ it('offers last month across the turn of the year', () => {
     period: { from: '2026-12-01', to: '2026-12-31' },
   });
 });
+
+it('does not report an application with an interview as awaiting a reply', () => {
+  const invited = createSent('2027-01-05', { interviews: [{ id: 'first', date: '2027-01-20' }] });
+  const moved = createSent('2027-01-05', { status: 'interviewing' });
+  const { rows } = buildSearchReport([invited, moved], PERIOD, 'en-GB');
+  expect(rows[0].result).toBe(rows[1].result);
+});
