@@ -12,8 +12,9 @@ export function createUndoAction(...batches: (readonly Change[])[]): {
   return {
     label: 'Undo',
     onPress: () => {
-      for (const changes of batches) undoChanges(changes);
+      // Drafts first: another tab reopens its form as soon as the record is back.
       restoreDrafts();
+      for (const changes of batches) undoChanges(changes);
     },
   };
 }

@@ -13,8 +13,10 @@ export function EditorNotices({ editor }: Props): ReactNode {
   if (editor.conflictPrompt) return <ConflictDialog {...editor.conflictPrompt} />;
   if (editor.problem) return <Notice tone="error">{editor.problem}</Notice>;
   if (!editor.restored) return null;
+  // Discard asks as Cancel does, since it also drops what was typed after the form opened.
+  const confirmAndDiscard = (): void => editor.cancel(() => undefined);
   return (
-    <Notice tone="info" action={<Button onPress={editor.discard}>Discard</Button>}>
+    <Notice tone="info" action={<Button onPress={confirmAndDiscard}>Discard</Button>}>
       Your unsaved changes are back.
     </Notice>
   );
