@@ -97,7 +97,7 @@ export function SourcePanel({ applications }: Props): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: 0, paddingBottom: space.sm },
   row: { gap: 0, paddingVertical: space.md, borderTopWidth: StyleSheet.hairlineWidth },
-  source: { flex: 1.5, minWidth: 0 },
+  source: { flex: 1.8, minWidth: 0, marginRight: space.sm },
   countColumn: { flex: 1, minWidth: 64 },
   count: { minWidth: space.xl },
   bar: { height: space.md, borderRadius: space.xs },

@@ -1,3 +1,4 @@
+import type { NextStep } from './nextSteps';
 import type { DatedGroup } from './upNext';
 
 /** In the order in which they take turns. */
@@ -19,4 +20,17 @@ export function allocateStepCounts(
     remainingCount -= names.length;
   }
   return { ...counts, later: Math.min(remainingCount, groups.later.length) };
+}
+
+const MAX_EXTRA_REPLY_COUNT = 2;
+
+/** Returns the first `count` of a group's steps, and beyond them the replies to offers that are due soon. */
+export function selectVisibleSteps(
+  name: DatedGroup,
+  steps: readonly NextStep[],
+  count: number,
+): NextStep[] {
+  const replies =
+    name === 'later' ? [] : steps.slice(count).filter(({ kind }) => kind === 'offerReply');
+  return [...steps.slice(0, count), ...replies.slice(0, MAX_EXTRA_REPLY_COUNT)];
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { allocateStepCounts } from '@/domain/applications/stepCounts';
+import { allocateStepCounts, selectVisibleSteps } from '@/domain/applications/stepCounts';
 
 const createGroups = ({ overdue = 0, today = 0, thisWeek = 0, later = 0 }) => ({
   overdue: { length: overdue },
@@ -16,4 +16,17 @@ test('many overdue steps do not displace the steps of today and this week', () =
 test('later steps take the rows that remain', () => {
   const groups = createGroups({ today: 1, later: 5 });
   expect(allocateStepCounts(groups, 4)).toEqual({ overdue: 0, today: 1, thisWeek: 0, later: 3 });
+});
+
+const STEPS = [{ kind: 'deadline' }, { kind: 'followUp' }, { kind: 'offerReply' }];
+
+test('a reply to an offer that is due this week is not folded away', () => {
+  expect(selectVisibleSteps('thisWeek', STEPS, 1)).toEqual([
+    { kind: 'deadline' },
+    { kind: 'offerReply' },
+  ]);
+});
+
+test('a later reply to an offer is folded with its group', () => {
+  expect(selectVisibleSteps('later', STEPS, 0)).toEqual([]);
 });

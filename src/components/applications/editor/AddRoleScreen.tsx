@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useNewRoleEditor } from '@/hooks/applications/useRoleEditor';
 import { notify } from '@/hooks/feedback';
 import { useSharedAdvert } from '@/hooks/sharing/useSharedAdvert';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { Row } from '../../controls/Row';
 import { FormScreen } from '../../forms/FormScreen';
 import { LabelFields } from '../labels/LabelFields';
@@ -29,6 +30,8 @@ export function AddRoleScreen(): ReactElement {
   const { editor, id } = useNewRoleEditor(next === 'tailor' ? openTailorSetup : openApplication);
   const { form, reader } = editor;
   const { wasOpenedByShare } = useSharedAdvert(editor);
+  // On a phone, a focused title would open the keyboard before the posting is pasted.
+  const { wide } = useWindowClass();
   const [showsDetails, setShowsDetails] = useState(editor.restored);
   if (reader.advert && !showsDetails) setShowsDetails(true);
   // These fields cannot take focus, so a failed submit does not scroll them into view.
@@ -47,7 +50,7 @@ export function AddRoleScreen(): ReactElement {
         form={form}
         reader={reader}
         onSubmit={editor.submit}
-        autoFocus={!wasOpenedByShare}
+        autoFocus={wide && !wasOpenedByShare}
       />
       <DuplicateNotice form={form} excludedId={id} />
       {showsDetails ? (

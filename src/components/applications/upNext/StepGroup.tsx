@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { selectVisibleSteps } from '@/domain/applications/stepCounts';
 import type { DatedGroup } from '@/domain/applications/upNext';
 import { arrange } from '@/styles/arrange';
 import { space, TOUCH_TARGET } from '@/styles/metrics';
@@ -32,7 +33,7 @@ export function StepGroup({
   const { label, tone } = GROUP_HEADINGS[name];
   const color = usePalette().tones[tone].foreground;
   const [pageCount, setPageCount] = useState(0);
-  const visibleSteps = steps.slice(0, collapsedCount + pageCount * STEP_PAGE_SIZE);
+  const visibleSteps = selectVisibleSteps(name, steps, collapsedCount + pageCount * STEP_PAGE_SIZE);
   const hiddenCount = steps.length - visibleSteps.length;
 
   return (
@@ -43,7 +44,7 @@ export function StepGroup({
         <Heading level={3} style={[arrange.fill, { color }]}>
           {label}
         </Heading>
-        {steps.length > collapsedCount && (
+        {(hiddenCount > 0 || pageCount > 0) && (
           <Button
             compact
             style={styles.moreButton}
