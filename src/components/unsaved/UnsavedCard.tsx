@@ -37,6 +37,8 @@ export function UnsavedCard({ item }: Props): ReactElement {
   const isOffline = useOffline();
   const text = details.map((detail) => detail.text).join('\n\n');
   const retryAction = refusal && RETRIES[refusal.reason];
+  // Here it is the retry that destroys, and discarding loses nothing.
+  const isHeldDelete = refusal?.reason === 'changedSince';
 
   return (
     <Panel
@@ -53,7 +55,7 @@ export function UnsavedCard({ item }: Props): ReactElement {
       {!refusal && item.isMemoryOnly && <Notice tone="warning">{describeWaiting(true)}</Notice>}
       <View style={arrange.actions}>
         {text !== '' && <Button onPress={() => void copyText(text)}>Copy text</Button>}
-        {refusal && (
+        {refusal && !isHeldDelete && (
           <Button destructive onPress={() => void item.confirmAndDiscard()}>
             Discard
           </Button>
@@ -63,11 +65,17 @@ export function UnsavedCard({ item }: Props): ReactElement {
         )}
         {retryAction && (
           <Button
-            mode="contained"
+            mode={isHeldDelete ? 'text' : 'contained'}
+            destructive={isHeldDelete}
             disabled={isOffline}
             onPress={() => retry({ isForced: retryAction.isForced })}
           >
             {retryAction.label}
+          </Button>
+        )}
+        {isHeldDelete && (
+          <Button mode="contained" onPress={item.discard}>
+            Keep it
           </Button>
         )}
       </View>

@@ -7,6 +7,7 @@ import { confirm } from '../feedback';
 
 export interface UnsavedItem extends UnsavedWrite, WriteDescription {
   retry: (options?: { answer?: ConflictAnswer; isForced?: boolean }) => void;
+  discard: () => void;
   confirmAndDiscard: () => Promise<void>;
 }
 
@@ -25,6 +26,7 @@ export function useUnsavedWrites(): UnsavedItem[] {
     ...write,
     ...describeWrite(write, applications),
     retry: (options) => retryWrite(write.id, options),
+    discard: () => discardWrite(write.id),
     confirmAndDiscard: async () => {
       if (await confirm(DISCARD_QUESTION)) discardWrite(write.id);
     },
