@@ -21,6 +21,7 @@ export type LengthAdvice = {
 
 /** Fractions of a page's height. */
 const NEARLY_EMPTY_FILL = 0.35;
+const SPARSE_FILL = 0.6;
 const FULL_FILL = 0.85;
 
 function describeReduction(requested: DocumentSettings, fitted: DocumentSettings): string {
@@ -76,6 +77,8 @@ export function getLengthAdvice(snapshot: DocumentSnapshot): LengthAdvice {
   if (lastPageFill < FULL_FILL && settings.spacing !== SCALE_STEPS.at(-1)) {
     return {
       kind: 'underfilled',
+      // A short letter is normal, but a half-empty CV looks unfinished.
+      needsAttention: snapshot.kind === 'cv' && pageCount === 1 && lastPageFill < SPARSE_FILL,
       message: `${pageCount === 1 ? 'The' : 'The last'} page has room to spare.`,
     };
   }

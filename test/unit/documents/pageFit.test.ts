@@ -48,7 +48,7 @@ function getPrintedWords(cv) {
 
 describe.each(DESIGNS)('%s', (design) => {
   describe.each(PAPERS)('on %s paper', (paper) => {
-    it.each(PAGE_LIMITS)('a CV that is 10%% over %i pages fits with every word', (maxPages) => {
+    it.each(PAGE_LIMITS)('a CV that is a tenth over %i pages fits with every word', (maxPages) => {
       const bulletCount = findBulletCount(maxPages * 1.1, { design, paper });
       const fittedCv = createCv(bulletCount, { design, paper, maxPages });
 
@@ -136,6 +136,18 @@ describe('the advice on length', () => {
 
   it('is not urgent for a last page that is well filled', () => {
     expect(getLengthAdvice(createCv(findBulletCount(1.7))).needsAttention).toBe(false);
+  });
+
+  it('offers unasked to spread a CV that fills less than half of its page', () => {
+    expect(getLengthAdvice(createCv(4))).toMatchObject({
+      kind: 'underfilled',
+      needsAttention: true,
+    });
+  });
+
+  it('offers nothing more once a short CV is spread', () => {
+    const spreadCv = createCv(4, findFillSettings(createCv(4)));
+    expect(getLengthAdvice(spreadCv).kind).toBe('fits');
   });
 
   it('says what fitting changed', () => {
