@@ -28,6 +28,9 @@ interface AdaptedLines {
 
 const ROLE_NOUN = /^ (?:role|position|post|job|vacancy)\b/;
 const LEGAL_FORM = /,? (?:Ltd|Limited|Inc|LLC|LLP|plc|PLC|GmbH|AG|SAS|S\.?[AL]|S\.p\.A|B\.?V)\.?$/;
+const INDEFINITE_ARTICLE = /(\b(?:as|for|of|be|become) )an? $/i;
+/** A vowel other than the U of "User", or an abbreviation whose first letter's name starts with one. */
+const VOWEL_SOUND = /^(?:(?!Eu)[AEIOaeio]|U[lmnpr][^aeiouA-Z]|[FHLMNRSX][A-Z&]{1,2}\b)/;
 const MIN_INITIAL_COUNT = 3;
 
 function includesPhrase(text: string, phrase: string): boolean {
@@ -57,7 +60,9 @@ function replaceName(sentence: string, name: string, newName: string, isInCareer
       const rest = text.slice(offset + mention.length);
       // A name such as "Acme Inc." shares its full stop with the sentence.
       const endsSentence = rest === '.' || (rest === '' && mention.endsWith('.'));
-      return text.slice(0, offset) + (endsSentence ? endSentence(newName) : newName + rest);
+      const article = VOWEL_SOUND.test(newName) ? 'an' : 'a';
+      const leadIn = text.slice(0, offset).replace(INDEFINITE_ARTICLE, `$1${article} `);
+      return leadIn + (endsSentence ? endSentence(newName) : newName + rest);
     }, sentence);
 }
 

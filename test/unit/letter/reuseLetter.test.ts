@@ -36,6 +36,22 @@ test('the role, the employer and the contact are replaced', () => {
   ]);
 });
 
+test.each([
+  'an Insight Analyst',
+  'an HR Adviser',
+  'an Underwriter',
+  'a Buyer',
+  'a UX Designer',
+  'a User Researcher',
+])('the article agrees with the new role in "as %s"', (phrase) => {
+  const { lines } = reuseLetter(
+    { lines: parseBody('', 'I hope to join you as a Planner.') },
+    { from: EARLIER, to: { ...NEW, title: phrase.replace(/^an? /, '') }, evidence },
+    'en-GB',
+  );
+  expect(getBody(lines)).toBe(`I hope to join you as ${phrase}.`);
+});
+
 test.each(LANGUAGES)(
   'in %s, a draft for the user’s own job and employer is readdressed truthfully',
   (language) => {
