@@ -65,7 +65,14 @@ export function StatementEditor({ context, record }: Props): ReactElement {
         record={record}
         editor={editor}
         editLabel="Set a limit, or delete"
-        header={<StatementAdvice applicationId={application.id} record={record} rows={rows} />}
+        header={
+          <StatementAdvice
+            applicationId={application.id}
+            record={record}
+            rows={rows}
+            editor={editor}
+          />
+        }
       />
     </ProseEditorScreen>
   );

@@ -133,3 +133,21 @@ export function insertUnderHeading(
   const replacedCount = nextLine && isOpenPrompt(nextLine) ? 1 : 0;
   return [...lines.slice(0, index), ...addedLines, ...lines.slice(index + replacedCount)];
 }
+
+/** The requirements that have confirmed evidence, but nothing under their heading. */
+export function findUnstatedRows(lines: readonly Line[], rows: readonly FitRow[]): FitRow[] {
+  const emptyHeadings = splitStatement(lines)
+    .filter((part) => part.lines.length === 0)
+    .map(({ heading }) => heading.text.trim());
+  return rows.filter(
+    ({ requirement, answer }) => answer === 'confirmed' && emptyHeadings.includes(requirement),
+  );
+}
+
+export function addConfirmedEvidence(lines: readonly Line[], context: StatementContext): Line[] {
+  return findUnstatedRows(lines, context.rows).reduce(
+    (result, { requirement, support }) =>
+      insertUnderHeading(result, requirement, describeEvidence(support, context).map(createLine)),
+    [...lines],
+  );
+}

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { createStatementSnapshot } from '../../domain/documents/snapshots';
 import {
+  addConfirmedEvidence,
   describeEvidence,
   draftStatement,
   insertUnderHeading,
@@ -15,11 +16,12 @@ import { useToday } from '../applications/useToday';
 import type { WritingContext } from '../letter/useWritingContext';
 import { useAnswerEditor, type AnswerEditorState } from './useAnswerEditor';
 
-interface StatementEditorState extends AnswerEditorState {
+export interface StatementEditorState extends AnswerEditorState {
   snapshot: DocumentSnapshot;
   setSettings: (settings: DocumentSettings) => void;
   /** Inserts `source` under the heading `requirement`, or else where the caret last was. */
   insertSource: (source: LineSource, requirement?: string) => void;
+  fillEmptyHeadings: () => void;
 }
 
 /** Until its first edit, a statement is not stored, and follows the fit answers. */
@@ -68,5 +70,11 @@ export function useStatementEditor(
     [editAnswer, insertAtCaret, evidence, language],
   );
 
-  return { ...editor, snapshot, setSettings, insertSource };
+  const fillEmptyHeadings = (): void =>
+    editAnswer((current) => ({
+      ...current,
+      lines: addConfirmedEvidence(current.lines, { rows, evidence, language }),
+    }));
+
+  return { ...editor, snapshot, setSettings, insertSource, fillEmptyHeadings };
 }

@@ -6,7 +6,11 @@ import { createStatementSnapshot } from '@/domain/documents/snapshots';
 import { checkDocument } from '@/domain/exportCheck/checkDocument';
 import { getOmissionRemedy } from '@/domain/exportCheck/warningRemedies';
 import { listEarlierAnswers } from '@/domain/formAnswers/earlierAnswers';
-import { draftStatement, insertUnderHeading } from '@/domain/formAnswers/statement';
+import {
+  addConfirmedEvidence,
+  draftStatement,
+  insertUnderHeading,
+} from '@/domain/formAnswers/statement';
 import { getBody } from '@/domain/lines/lineText';
 import { wrapInSection } from '@/domain/lines/singleSection';
 import { createRecord } from '@/domain/records/changes';
@@ -50,6 +54,18 @@ test('the check raises the empty headings, and not a figure that a heading quote
     { kind: 'prompt', sentence: 'Stock forecasts' },
     { kind: 'prompt', sentence: 'Welding' },
   ]);
+});
+
+test('evidence that is confirmed later is added under empty headings only', () => {
+  const context = createDraftContext(evidence, {
+    requirements: CONTEXT.application.requirements,
+    answers: ['A degree', 'Stock forecasts'].map((heading) =>
+      confirmItems(heading, getItem('sql')),
+    ),
+  });
+  expect(getBody(addConfirmedEvidence(statement.lines, context))).toBe(
+    getBody(statement.lines).replace('Stock forecasts', 'Stock forecasts\nMy skills include SQL.'),
+  );
 });
 
 test('leaving out an empty prompt removes its heading', () => {
