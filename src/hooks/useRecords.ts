@@ -103,3 +103,9 @@ export function useIsComplete(collection: CollectionDefinition | undefined): boo
   const { isLive = false, problems = {} } = useCollectionState(collection);
   return isLive && Object.keys(problems).length === 0;
 }
+
+/** Whether the server has yet to send the list, which until then is absent or from the cache. */
+export function useIsSyncing(collection: CollectionDefinition | undefined): boolean {
+  const { isLive, hasFailed } = useCollectionState(collection);
+  return !useOffline() && !isLive && !hasFailed;
+}

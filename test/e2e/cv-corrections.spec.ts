@@ -50,6 +50,14 @@ test('a reworded line with no certain correction is edited in place', async ({ p
   await expect(field(page, 'Analyst, Northwind text')).toHaveValue('Drei Neue eingearbeitet');
 });
 
+test('Copy as text mentions a waiting correction first', async ({ page, member }) => {
+  await member.open('/cvs/base?view=preview');
+  await button(page, 'Copy as text').click();
+  await button(dialog(page, 'Before you send'), 'Accept').click();
+  await button(page, 'Copy').click();
+  await expect(dialog(page, 'Copy as text')).toContainText(NEW_WORDING);
+});
+
 test('a figure typed into a letter is corrected with its evidence', async ({ page, member }) => {
   await member.open('/applications/role/letter');
   await field(page, 'Letter, line 3').fill('I trained three new starters.');

@@ -22,6 +22,23 @@ test('a first draft is saved with the sentence typed into its prompt', async () 
   );
 });
 
+test('a first draft keeps the recipient that was typed before it', async () => {
+  await openApp('/applications/role/letter', { records: readyToWrite });
+  fireEvent.changeText(screen.getByLabelText('Recipient'), 'Jo Bloggs\n1 High Street');
+  await pressButton('Write a first draft');
+  expect(screen.getByLabelText('Recipient')).toHaveDisplayValue('Jo Bloggs\n1 High Street');
+});
+
+test('a reworded line is not discarded without a question', async () => {
+  await openAnswer();
+  fireEvent.changeText(screen.getByDisplayValue('I listen.'), 'I coached [number] people.');
+  await pressButton('Copy answer');
+  await pressButton('Fill it in');
+  fireEvent.changeText(screen.getByLabelText('Your wording'), 'I coached my team.');
+  await pressButton('Cancel');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('an answer’s count stays in view while the keyboard is open', async () => {
   await openAnswer();
   await setKeyboardVisible(true);
@@ -33,4 +50,13 @@ test('an answer can be copied in airplane mode', async () => {
   await openAnswer();
   await setAirplaneMode(true);
   expect(screen.getByRole('button', { name: 'Copy answer' })).toBeEnabled();
+});
+
+test('an answer with a placeholder can be copied in airplane mode', async () => {
+  await openApp('/applications/role/answers/coaching', {
+    records: [...readyToWrite, insertAnswer('role', 'I coached [number] people.')],
+  });
+  await setAirplaneMode(true);
+  await pressButton('Copy answer');
+  expect(screen.getByRole('button', { name: 'Copy anyway' })).toBeEnabled();
 });

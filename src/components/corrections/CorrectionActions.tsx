@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Correction } from '../../domain/corrections/findCorrections';
 import { getRemedy } from '../../domain/corrections/remedies';
@@ -6,31 +6,20 @@ import { correctLine, declineCorrections } from '../../domain/corrections/resolv
 import type { DocumentEditing } from '../../hooks/lines/useLineEditor';
 import { arrange } from '../../styles/arrange';
 import { Button } from '../controls/Button';
-import { WordingForm } from './WordingForm';
+import { WordingDialog } from './WordingDialog';
 
 interface Props {
   correction: Correction;
   editing: DocumentEditing;
+  /** Shown above the line while it is edited. */
+  evidenceChange: ReactNode;
 }
 
-export function CorrectionActions({ correction, editing }: Props): ReactElement {
+export function CorrectionActions({ correction, editing, evidenceChange }: Props): ReactElement {
   const { editSections, correctSections = editSections, readOnly } = editing;
   const [isEditing, setIsEditing] = useState(false);
   const remedy = getRemedy(correction, editing);
 
-  if (isEditing && correction.target === 'line') {
-    return (
-      <WordingForm
-        initialText={correction.proposedText || correction.line.text}
-        evidenceText={correction.evidenceText}
-        readOnly={readOnly}
-        onSave={(text) =>
-          correctSections((sections) => correctLine(sections, correction, text, editing))
-        }
-        onCancel={() => setIsEditing(false)}
-      />
-    );
-  }
   return (
     <View style={arrange.actions}>
       <Button
@@ -58,6 +47,19 @@ export function CorrectionActions({ correction, editing }: Props): ReactElement 
         >
           {remedy.label}
         </Button>
+      )}
+      {isEditing && correction.target === 'line' && (
+        <WordingDialog
+          initialText={correction.proposedText || correction.line.text}
+          evidenceText={correction.evidenceText}
+          readOnly={readOnly}
+          onSave={(text) =>
+            correctSections((sections) => correctLine(sections, correction, text, editing))
+          }
+          onClose={() => setIsEditing(false)}
+        >
+          {evidenceChange}
+        </WordingDialog>
       )}
     </View>
   );

@@ -25,20 +25,23 @@ export function CorrectionCard({ correction, editing }: Props): ReactElement {
     editing.wordings,
   );
   const proposedText = correction.target === 'line' ? correction.proposedText : undefined;
+  const evidenceChange = (
+    <View style={[styles.evidence, { backgroundColor }]}>
+      {newEvidence === '' || newEvidence === oldEvidence ? (
+        <LabelledText label={newEvidence ? 'Evidence' : 'Deleted evidence'} text={oldEvidence} />
+      ) : (
+        <WordDiff
+          before={oldEvidence}
+          after={newEvidence}
+          beforeLabel="Evidence before"
+          afterLabel="Evidence now"
+        />
+      )}
+    </View>
+  );
   return (
     <ReviewItem title={getSectionLabel(correction.section)} reason={reason}>
-      <View style={[styles.evidence, { backgroundColor }]}>
-        {newEvidence === '' || newEvidence === oldEvidence ? (
-          <LabelledText label={newEvidence ? 'Evidence' : 'Deleted evidence'} text={oldEvidence} />
-        ) : (
-          <WordDiff
-            before={oldEvidence}
-            after={newEvidence}
-            beforeLabel="Evidence before"
-            afterLabel="Evidence now"
-          />
-        )}
-      </View>
+      {evidenceChange}
       {ownText !== undefined &&
         (proposedText ? (
           <WordDiff
@@ -53,7 +56,11 @@ export function CorrectionCard({ correction, editing }: Props): ReactElement {
       {correction.target === 'section' && (
         <UnlocatedLines correction={correction} editing={editing} />
       )}
-      <CorrectionActions correction={correction} editing={editing} />
+      <CorrectionActions
+        correction={correction}
+        editing={editing}
+        evidenceChange={evidenceChange}
+      />
     </ReviewItem>
   );
 }

@@ -12,17 +12,17 @@ import { WarningCard } from './WarningCard';
 
 interface Props {
   check: ExportCheck;
-  /** Names the button that sends the text on its way. */
-  verb?: string;
+  /** Names the button that sends the text. Unlike an export, a copy needs no connection. */
+  verb?: 'Export' | 'Copy';
   onExport: () => void;
-  onClose: () => void;
+  onCancel: () => void;
 }
 
 export function ExportCheckDialog({
   check,
   verb = 'Export',
   onExport,
-  onClose,
+  onCancel,
 }: Props): ReactElement {
   const { document, editing, setDismissedWarnings } = check;
   const result = checkDocument(document, editing);
@@ -30,21 +30,20 @@ export function ExportCheckDialog({
   const isBlocked = blocksExport(result);
 
   const exportDocument = (): void => {
-    if (findingCount > 0) setDismissedWarnings(result.dismissedWarnings);
-    onClose();
+    if (findingCount > 0 && !editing.readOnly) setDismissedWarnings(result.dismissedWarnings);
     onExport();
   };
 
   return (
     <Dialog
       title="Before you send"
-      onDismiss={onClose}
+      onDismiss={onCancel}
       actions={
         <>
-          <Button onPress={onClose}>Cancel</Button>
+          <Button onPress={onCancel}>Cancel</Button>
           <Button
             mode={findingCount > 0 ? 'outlined' : 'contained'}
-            disabled={editing.readOnly || isBlocked}
+            disabled={isBlocked || (editing.readOnly && verb === 'Export')}
             onPress={exportDocument}
           >
             {findingCount > 0 ? `${verb} anyway` : verb}
@@ -57,7 +56,7 @@ export function ExportCheckDialog({
           {countOf(findingCount, 'thing')} to check.{' '}
           {isBlocked
             ? 'Fill in each empty place, or leave it out.'
-            : 'If you export anyway, you are not asked again.'}
+            : `If you ${verb.toLowerCase()} anyway, you are not asked again.`}
         </Muted>
       ) : (
         <Notice tone="success" announce>

@@ -7,6 +7,7 @@ import type { ExportWarning, SentenceWarning } from '../../domain/exportCheck/fi
 import {
   describeWarning,
   getDateRemedy,
+  getEntryRemedy,
   getOmissionRemedy,
 } from '../../domain/exportCheck/warningRemedies';
 import { applyTyping } from '../../domain/lines/applyTyping';
@@ -16,7 +17,7 @@ import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
 import { Button } from '../controls/Button';
 import { ReviewItem } from './ReviewItem';
-import { WordingForm } from './WordingForm';
+import { WordingDialog } from './WordingDialog';
 
 interface Props<Warning> {
   warning: Warning;
@@ -51,21 +52,10 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
   const [isEditing, setIsEditing] = useState(false);
 
   const saveText = (text: string): void => {
-    setIsEditing(false);
     const address = { sectionKey: section.key, lineId: line.id };
     editSections((sections) => applyTyping(sections, address, text, editing).sections);
   };
 
-  if (isEditing) {
-    return (
-      <WordingForm
-        initialText={line.text}
-        readOnly={readOnly}
-        onSave={saveText}
-        onCancel={() => setIsEditing(false)}
-      />
-    );
-  }
   return (
     <>
       <Text variant="bodyMedium">{sentence}</Text>
@@ -96,6 +86,16 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
           />
         )}
       </View>
+      {isEditing && (
+        <WordingDialog
+          initialText={line.text}
+          readOnly={readOnly}
+          onSave={saveText}
+          onClose={() => setIsEditing(false)}
+        >
+          <Text variant="bodyMedium">{isPrompt ? sentence : describeWarning(warning)}</Text>
+        </WordingDialog>
+      )}
     </>
   );
 }
@@ -103,10 +103,14 @@ function SentenceRemedies({ warning, editing }: Props<SentenceWarning>): ReactEl
 export function WarningCard({ warning, editing }: Props<ExportWarning>): ReactElement {
   return (
     <ReviewItem title={getSectionLabel(warning.section)} reason={describeWarning(warning)}>
-      {warning.kind === 'date' ? (
+      {'entry' in warning ? (
         <View style={arrange.actions}>
           <RemedyButton
-            remedy={getDateRemedy(warning, new Date().getFullYear())}
+            remedy={
+              warning.kind === 'date'
+                ? getDateRemedy(warning, new Date().getFullYear())
+                : getEntryRemedy(warning)
+            }
             editing={editing}
           />
         </View>

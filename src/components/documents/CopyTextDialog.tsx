@@ -2,28 +2,33 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { getPlainText, listTextParts } from '../../domain/documents/plainText';
-import { isOpenPrompt } from '../../domain/lines/prompts';
 import { copyText } from '../../hooks/copyText';
+import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
 import { arrange } from '../../styles/arrange';
 import { radius, space } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { ExportCheckDialog } from '../corrections/ExportCheckDialog';
 import { Muted } from '../display/Muted';
-import { Notice } from '../display/Notice';
 import { Dialog } from '../overlays/Dialog';
 
 interface Props {
   snapshot: DocumentSnapshot;
+  check: ExportCheck | undefined;
   onClose: () => void;
 }
 
-export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
+/** Copied text is sent like an export, so the check before sending comes first. */
+export function CopyTextDialog({ snapshot, check, onClose }: Props): ReactElement {
   const { tones } = usePalette();
   const parts = useMemo(() => listTextParts(snapshot), [snapshot]);
   // Marks the user's position while they switch between this dialog and a form.
   const [copiedKey, setCopiedKey] = useState<string>();
+  const [checkState, setCheckState] = useState<'clear' | 'open' | 'done'>('clear');
+  // Not only on mount: a finding can arrive with the server's evidence.
+  if (checkState === 'clear' && check && hasFindings(check)) setCheckState('open');
 
   const copyPart = async (key: string, text: string): Promise<void> => {
     if (await copyText(text)) setCopiedKey(key);
@@ -32,6 +37,16 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
     if (await copyText(getPlainText(snapshot))) onClose();
   };
 
+  if (check && checkState === 'open') {
+    return (
+      <ExportCheckDialog
+        check={check}
+        verb="Copy"
+        onExport={() => setCheckState('done')}
+        onCancel={onClose}
+      />
+    );
+  }
   return (
     <Dialog
       title="Copy as text"
@@ -45,9 +60,6 @@ export function CopyTextDialog({ snapshot, onClose }: Props): ReactElement {
         </>
       }
     >
-      {snapshot.kind !== 'cv' && snapshot.lines.some(isOpenPrompt) && (
-        <Notice tone="warning">{`A marked place in this ${snapshot.kind} still needs your own words.`}</Notice>
-      )}
       <Muted>
         For application forms. These are the words that an employer’s software reads from your file.
       </Muted>

@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DESIGN_TABLE } from '../../domain/documents/designs';
 import { updateSettings } from '../../domain/documents/settings';
+import type { ExportCheck } from '../../hooks/lines/exportCheck';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { space } from '../../styles/metrics';
 import { DESIGNS, type DocumentSettings } from '../../types/documentSettings.types';
@@ -9,6 +10,7 @@ import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { sameJson } from '../../utils/sameJson';
 import { ChoiceChips } from '../forms/ChoiceChips';
 import { CopyTextButton } from './CopyTextButton';
+import { CopyTextDialog } from './CopyTextDialog';
 import { DocumentPreview } from './DocumentPreview';
 import { SettingsDock } from './settings/SettingsDock';
 
@@ -24,8 +26,9 @@ interface Props {
 const DesignBar = memo(function DesignBar({
   snapshot,
   onChangeSettings,
+  onCopy,
   disabled,
-}: Props): ReactElement {
+}: Props & { onCopy: () => void }): ReactElement {
   return (
     <View style={styles.bar}>
       <ChoiceChips
@@ -35,7 +38,7 @@ const DesignBar = memo(function DesignBar({
         onChange={(design) => onChangeSettings(updateSettings(snapshot.settings, { design }))}
         style={styles.designs}
       />
-      <CopyTextButton snapshot={snapshot} />
+      <CopyTextButton onPress={onCopy} />
     </View>
   );
 });
@@ -50,7 +53,13 @@ const Dock = memo(function Dock({ onChangeSettings, ...props }: Props): ReactEle
 });
 
 /** The preview of a CV or a letter, with every control of its settings. It fills its parent. */
-export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
+export function DocumentDesigner({
+  snapshot,
+  check,
+  ...props
+}: Props & { check: ExportCheck | undefined }): ReactElement {
+  const [isCopying, setIsCopying] = useState(false);
+  const startCopying = useCallback(() => setIsCopying(true), []);
   // The controls need a layout, so they follow typing after a pause, but a setting at once.
   const debouncedSnapshot = useDebouncedValue(snapshot);
   const controlsSnapshot = sameJson(debouncedSnapshot.settings, snapshot.settings)
@@ -58,9 +67,12 @@ export function DocumentDesigner({ snapshot, ...props }: Props): ReactElement {
     : snapshot;
   return (
     <>
-      <DesignBar {...props} snapshot={controlsSnapshot} />
+      <DesignBar {...props} snapshot={controlsSnapshot} onCopy={startCopying} />
       <DocumentPreview snapshot={snapshot} />
       <Dock {...props} snapshot={controlsSnapshot} />
+      {isCopying && (
+        <CopyTextDialog snapshot={snapshot} check={check} onClose={() => setIsCopying(false)} />
+      )}
     </>
   );
 }

@@ -4,12 +4,14 @@ import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
+import { collections } from '../../domain/records/collections';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportRequest } from '../../hooks/documents/useExport';
 import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOffline } from '../../hooks/useOffline';
+import { useIsSyncing } from '../../hooks/useRecords';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -97,11 +99,13 @@ export function ExportBar({
   const debouncedSnapshot = useDebouncedValue(snapshot);
   const [checkedRequest, setCheckedRequest] = useState<ExportRequest>();
   const isOffline = useOffline();
+  // The check finds no corrections in cached evidence.
+  const isEvidenceSyncing = useIsSyncing(exportedAt ? undefined : collections.evidence);
   const palette = usePalette();
   const { wide } = useWindowClass();
 
   const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedSnapshot);
-  const isDisabled = disabledReason !== undefined || isReviewLoading;
+  const isDisabled = disabledReason !== undefined || isReviewLoading || isEvidenceSyncing;
   const isReviewSlow = useDelayedFlag(isReviewLoading, REVIEW_LOADING_MESSAGE_DELAY_MS);
   const blockedReason =
     disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);
@@ -118,8 +122,11 @@ export function ExportBar({
       {check && checkedRequest && (
         <ExportCheckDialog
           check={check}
-          onExport={() => void startExport(checkedRequest)}
-          onClose={() => setCheckedRequest(undefined)}
+          onExport={() => {
+            setCheckedRequest(undefined);
+            void startExport(checkedRequest);
+          }}
+          onCancel={() => setCheckedRequest(undefined)}
         />
       )}
       {showsPrompt && (

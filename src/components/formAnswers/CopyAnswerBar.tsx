@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { measureAnswer } from '../../domain/formAnswers/answerLength';
 import { getBody } from '../../domain/lines/lineText';
+import { collections } from '../../domain/records/collections';
 import { copyText } from '../../hooks/copyText';
 import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
+import { useIsSyncing } from '../../hooks/useRecords';
 import { arrange } from '../../styles/arrange';
 import type { FormAnswer } from '../../types/formAnswer.types';
 import { Button } from '../controls/Button';
@@ -18,16 +20,20 @@ interface Props {
 /** An answer is sent by being copied, so copying has the check before sending. */
 export function CopyAnswerBar({ answer, check }: Props): ReactElement {
   const [isChecking, setIsChecking] = useState(false);
+  const isEvidenceSyncing = useIsSyncing(collections.evidence);
   const text = getBody(answer.lines);
   const { fraction = 0 } = measureAnswer(answer);
-  const copyAnswer = (): void => void copyText(text);
+  const copyAnswer = (): void => {
+    setIsChecking(false);
+    void copyText(text);
+  };
   return (
     <View style={arrange.actions}>
       {fraction > 1 && <Muted style={arrange.fill}>The form may cut off the end.</Muted>}
       <Button
         mode="contained"
         icon="content-copy"
-        disabled={text === ''}
+        disabled={text === '' || isEvidenceSyncing}
         onPress={() => (hasFindings(check) ? setIsChecking(true) : copyAnswer())}
       >
         Copy answer
@@ -37,7 +43,7 @@ export function CopyAnswerBar({ answer, check }: Props): ReactElement {
           check={check}
           verb="Copy"
           onExport={copyAnswer}
-          onClose={() => setIsChecking(false)}
+          onCancel={() => setIsChecking(false)}
         />
       )}
     </View>

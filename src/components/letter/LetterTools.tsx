@@ -20,7 +20,7 @@ interface Props extends StartActions {
 /** The word count and the commands for the whole letter. */
 export function LetterTools({
   applicationId,
-  editor: { autosave, snapshot, setSettings },
+  editor: { autosave, snapshot, check, setSettings },
   wordCount,
   onWriteDraft,
   onChooseLetter,
@@ -60,7 +60,9 @@ export function LetterTools({
           },
         ]}
       />
-      {isCopying && <CopyTextDialog snapshot={snapshot} onClose={() => setIsCopying(false)} />}
+      {isCopying && (
+        <CopyTextDialog snapshot={snapshot} check={check} onClose={() => setIsCopying(false)} />
+      )}
     </View>
   );
 }

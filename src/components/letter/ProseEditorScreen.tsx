@@ -59,6 +59,7 @@ export function ProseEditorScreen({
             content: (
               <DocumentDesigner
                 snapshot={snapshot}
+                check={check}
                 onChangeSettings={setSettings}
                 disabled={autosave.readOnly}
               />

@@ -75,3 +75,14 @@ export function guessMonth(typed: string, maxYear: number): string | undefined {
   const year = maxYear - ((maxYear - Number(shortYear)) % 100);
   return parseMonth(`${month} ${year}`);
 }
+
+/** Whether `printed` says nothing against `known`. It may leave out a date, or give only its year. */
+export function agreesWithPeriod(printed: Period, known: Period): boolean {
+  const agreesOn = (field: DateField): boolean => {
+    const [printedDate = '', knownDate = ''] = [printed[field], known[field]];
+    return knownDate.startsWith(printedDate) || printedDate.startsWith(knownDate);
+  };
+  if (!agreesOn('startDate')) return false;
+  if (printed.current) return known.current || !known.endDate;
+  return agreesOn('endDate');
+}

@@ -9,13 +9,12 @@ import {
 import { linkRecordedFigures } from '../corrections/quotedFigures';
 import { getVersionFingerprint } from '../corrections/references';
 import { isHeading } from '../lines/prompts';
+import { wrapFields, type CheckedFields } from './fieldSections';
 import { findProseWarnings } from './findProseWarnings';
 import { findWarnings, type ExportWarning } from './findWarnings';
-import { wrapHeadline } from './headlineSection';
 
-export interface CheckedDocument {
+export interface CheckedDocument extends CheckedFields {
   sections: readonly CvSection[];
-  headline?: string;
   dismissedWarnings?: string;
   /** Text outside the evidence whose figures the document may repeat, such as the job title. */
   knownTexts: readonly (string | undefined)[];
@@ -40,15 +39,19 @@ function getDismissalKey(finding: Correction | ExportWarning): string {
 
 /** What the user should know before they send a document, less what they have dismissed already. */
 export function checkDocument(document: CheckedDocument, context: CorrectionContext): CheckResult {
-  const { sections, headline = '', dismissedWarnings = '', knownTexts } = document;
+  const { sections, headline, recipient, subject, dismissedWarnings = '', knownTexts } = document;
   const { requirements = [], earlierNames = [] } = document;
   const corrections = findCorrections(sections, context);
   const isInQuotedHeading = (warning: ExportWarning): boolean =>
     'line' in warning && requirements.includes(warning.line.text) && isHeading(warning.line);
   const warnings = [
+    // The figures of an address or a job reference are not claims.
+    ...findWarnings(wrapFields({ recipient, subject }), context.wordings, []).filter(
+      ({ kind }) => kind === 'placeholder',
+    ),
     ...sections.flatMap((section) => findProseWarnings(section, earlierNames)),
     ...findWarnings(
-      [wrapHeadline(headline), ...linkRecordedFigures(sections)],
+      [...wrapFields({ headline }), ...linkRecordedFigures(sections)],
       context.wordings,
       knownTexts.filter((text) => text !== undefined),
     ),

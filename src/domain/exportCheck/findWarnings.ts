@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../../utils/memoize';
 import { splitSentences } from '../../utils/sentences';
 import { getFigureKey, getFigureKeys } from '../corrections/quotedFigures';
 import { formatEntryWithText } from '../cv/describeSection';
-import { DATE_FIELDS, readPeriod, type DateField } from '../cv/period';
+import { agreesWithPeriod, DATE_FIELDS, readPeriod, type DateField } from '../cv/period';
 import type { Wordings } from '../cv/wording';
 import { findFigures } from '../figures/findFigures';
 import { getSources } from '../lines/lineSources';
@@ -33,7 +33,19 @@ export interface DateWarning {
   typedText: string;
 }
 
-export type ExportWarning = SentenceWarning | DateWarning;
+/** The details of a job or a degree, with a placeholder or with dates that its evidence contradicts. */
+export interface EntryWarning {
+  kind: 'entry';
+  key: string;
+  section: CvSection;
+  /** Absent if the dates are at fault. */
+  placeholder?: string;
+  entry: CvEntry;
+  /** What the evidence has in place of the fields at fault. */
+  evidenceFields: Partial<CvEntry>;
+}
+
+export type ExportWarning = SentenceWarning | DateWarning | EntryWarning;
 
 const PLACEHOLDER = new RegExp(
   [
@@ -108,9 +120,36 @@ function findDateWarnings(section: CvSection): DateWarning[] {
   });
 }
 
+function findEntryWarnings(section: CvSection, wordings: Wordings): EntryWarning[] {
+  const { entry, entrySource } = section;
+  if (!entry) return [];
+  const evidenceEntry = entrySource && wordings.get(entrySource.evidenceId)?.entry;
+  const warnings = (['title', 'organisation', 'location'] as const).flatMap(
+    (field): EntryWarning | [] => {
+      const placeholder = entry[field]?.match(PLACEHOLDER)?.[0];
+      if (!placeholder || entry[field] === evidenceEntry?.[field]) return [];
+      const key = `${section.key}/${field}/${placeholder}`;
+      const evidenceFields = { [field]: evidenceEntry?.[field] ?? '' };
+      return { kind: 'entry', key, section, entry, placeholder, evidenceFields };
+    },
+  );
+  // Dates that the evidence once had are a correction's subject, whether waiting or declined.
+  if (
+    !evidenceEntry ||
+    [evidenceEntry, entrySource.entry].some((known) => agreesWithPeriod(entry, known))
+  )
+    return warnings;
+  const { startDate, endDate, current } = evidenceEntry;
+  const key = [section.key, entry.startDate, entry.endDate, entry.current].join('/');
+  return [
+    ...warnings,
+    { kind: 'entry', key, section, entry, evidenceFields: { startDate, endDate, current } },
+  ];
+}
+
 /**
- * Finds unreadable dates, left-over placeholders, and figures that are neither in the evidence nor
- * in `knownTexts`, in what `sections` print.
+ * Finds unreadable or contradicted dates, left-over placeholders, and figures that are neither in
+ * the evidence nor in `knownTexts`, in what `sections` print.
  */
 export function findWarnings(
   sections: readonly CvSection[],
@@ -125,6 +164,7 @@ export function findWarnings(
     .filter(({ hidden }) => !hidden)
     .flatMap((section) => [
       ...findDateWarnings(section),
+      ...findEntryWarnings(section, wordings),
       ...getPrintedLines(section.lines).flatMap((line) =>
         findLineWarnings(section, line, knownKeys),
       ),

@@ -2,22 +2,30 @@ import type { Line } from '../../types/line.types';
 import { formatMonth, formatMonthRange } from '../../utils/months';
 import { splitSentences } from '../../utils/sentences';
 import type { Remedy } from '../corrections/remedies';
-import { updateSectionLines } from '../cv/outline';
-import { applyTypedPeriod, getTypedPeriod, guessMonth } from '../cv/period';
+import { updateSectionLines, updateSections } from '../cv/outline';
+import { applyTypedPeriod, getTypedPeriod, guessMonth, type Period } from '../cv/period';
 import { removeLine, setLineHidden, updateLine } from '../lines/lineCommands';
 import { removePrompt } from '../lines/prompts';
 import { setLineText } from '../lines/textEdits';
-import type { DateWarning, ExportWarning, SentenceWarning } from './findWarnings';
+import type { DateWarning, EntryWarning, ExportWarning, SentenceWarning } from './findWarnings';
 
 /** An expected graduation can be this many years ahead. */
 const MAX_YEARS_AHEAD = 6;
 
+function formatPeriod({ startDate, endDate, current }: Period): string {
+  return formatMonthRange(startDate, endDate, current) || 'no dates';
+}
+
 export function describeWarning(warning: ExportWarning): string {
   if (warning.kind === 'date') {
-    const { startDate, endDate, current } = warning.entry;
     const dateName = warning.field === 'startDate' ? 'start' : 'end';
-    const printedDates = formatMonthRange(startDate, endDate, current) || 'no dates';
-    return `“${warning.typedText}” can’t be used as the ${dateName} date, so the CV prints ${printedDates}.`;
+    return `“${warning.typedText}” can’t be used as the ${dateName} date, so the CV prints ${formatPeriod(warning.entry)}.`;
+  }
+  if (warning.kind === 'entry') {
+    const { placeholder, entry, evidenceFields } = warning;
+    return placeholder
+      ? `“${placeholder}” looks like a placeholder.`
+      : `The CV says ${formatPeriod(entry)}, but your evidence says ${formatPeriod({ ...entry, ...evidenceFields })}.`;
   }
   if (warning.kind === 'prompt') return 'This still needs your own words.';
   const quotes = warning.quotes.map((quote) => `“${quote}”`).join(' and ');
@@ -44,6 +52,14 @@ export function getDateRemedy(
       sections.map((other) =>
         other.key === section.key ? applyTypedPeriod(other, typed, entry) : other,
       ),
+  };
+}
+
+export function getEntryRemedy({ section, entry, evidenceFields }: EntryWarning): Remedy {
+  return {
+    label: Object.values(evidenceFields).some(Boolean) ? 'Use evidence' : 'Leave it out',
+    apply: (sections) =>
+      updateSections(sections, [section.key], { entry: { ...entry, ...evidenceFields } }),
   };
 }
 

@@ -15,6 +15,9 @@ export interface LetterContext {
   language: Language;
 }
 
+/** What stands around the paragraphs of a letter. */
+type LetterFrame = Record<'recipient' | 'subject' | 'greeting' | 'signOff', string>;
+
 const HIRING_ROLE = /hiring|recrui?t|reclut|talent|\b(?:HR|RH|RRHH)\b|personal/i;
 
 /** The blank lines between the sign-off and the name. */
@@ -25,11 +28,7 @@ function selectContact({ contacts = [] }: Addressee): Contact | undefined {
   return contacts.find(({ role = '' }) => HIRING_ROLE.test(role)) ?? contacts[0];
 }
 
-/** What stands around the paragraphs of a letter. */
-export function getLetterFrame(
-  application: Addressee,
-  language: Language,
-): Record<'recipient' | 'subject' | 'greeting' | 'signOff', string> {
+export function getLetterFrame(application: Addressee, language: Language): LetterFrame {
   const { greeting, signOff, formatSubject } = LANGUAGE_TABLE[language];
   const { formatGreeting, namedSignOff = signOff } = LETTER_PHRASES[language];
   const { title, employer } = application;
@@ -41,6 +40,27 @@ export function getLetterFrame(
     subject,
     greeting: formatGreeting(name),
     signOff: namedSignOff,
+  };
+}
+
+/** A letter may be older than the application's contact, so it can have either frame. */
+export function listLetterFrames({ application, language }: LetterContext): LetterFrame[] {
+  return [application, { ...application, contacts: [] }].map((addressee) =>
+    getLetterFrame(addressee, language),
+  );
+}
+
+/** The recipient and the subject of `letter` where the user typed them, for a new text to keep. */
+export function getTypedFrameFields(
+  letter: LetterFields,
+  context: LetterContext,
+): Partial<LetterFields> {
+  const frames = listLetterFrames(context);
+  const isTyped = (field: 'recipient' | 'subject'): boolean =>
+    letter[field].trim() !== '' && frames.every((frame) => frame[field] !== letter[field]);
+  return {
+    ...(isTyped('recipient') && { recipient: letter.recipient }),
+    ...(isTyped('subject') && { subject: letter.subject }),
   };
 }
 

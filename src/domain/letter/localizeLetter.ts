@@ -4,7 +4,7 @@ import type { Line } from '../../types/line.types';
 import { createLine } from '../lines/lineIds';
 import { buildDraftParagraphs, type DraftContext } from './draftLetter';
 import type { Paragraph } from './evidenceParagraphs';
-import { getLetterFrame } from './letterFrame';
+import { getLetterFrame, listLetterFrames } from './letterFrame';
 
 /** Replaces each of `originals` that `lines` still hold word for word with its translation. */
 export function replaceParagraphs(
@@ -24,14 +24,12 @@ export function replaceParagraphs(
   return result;
 }
 
-/** The letter may be older than the application's contact, so both greetings are listed. */
 function listGeneratedParagraphs(context: DraftContext): Paragraph[] {
-  const { application, language } = context;
-  const frames = [application, { ...application, contacts: [] }].map((addressee) =>
-    getLetterFrame(addressee, language),
-  );
   return [
-    ...frames.flatMap(({ greeting, signOff }) => [[{ text: greeting }], [{ text: signOff }]]),
+    ...listLetterFrames(context).flatMap(({ greeting, signOff }) => [
+      [{ text: greeting }],
+      [{ text: signOff }],
+    ]),
     ...buildDraftParagraphs(context),
   ];
 }

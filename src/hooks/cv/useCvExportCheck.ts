@@ -1,4 +1,4 @@
-import { editWithHeadline } from '../../domain/exportCheck/headlineSection';
+import { editWithFields } from '../../domain/exportCheck/fieldSections';
 import { useApplication } from '../applications/useApplication';
 import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
 import { useCareer } from './useCareer';
@@ -17,7 +17,7 @@ export function useCvExportCheck({
   return {
     document: { ...cv, knownTexts: listKnownTexts(career.profile, application) },
     editing: {
-      editSections: (change) => edit((current) => editWithHeadline(current, change)),
+      editSections: (change) => edit((current) => editWithFields(current, change)),
       readOnly,
       correctSections,
       ...career,

@@ -1,11 +1,13 @@
 import { useCallback, useMemo } from 'react';
 import { getValidationError } from '../../domain/cv/limits';
 import { createLetterSnapshot } from '../../domain/documents/snapshots';
+import { editWithFields } from '../../domain/exportCheck/fieldSections';
 import { draftLetter, type DraftContext } from '../../domain/letter/draftLetter';
-import { buildLetter } from '../../domain/letter/letterFrame';
+import { buildLetter, getTypedFrameFields } from '../../domain/letter/letterFrame';
 import { localizeLetter } from '../../domain/letter/localizeLetter';
 import { reuseLetter } from '../../domain/letter/reuseLetter';
 import { isOpenPrompt } from '../../domain/lines/prompts';
+import { wrapInSection } from '../../domain/lines/singleSection';
 import { createRecord } from '../../domain/records/changes';
 import { collections, MAIN } from '../../domain/records/collections';
 import type { DocumentSettings } from '../../types/documentSettings.types';
@@ -13,6 +15,7 @@ import { letterEntries, type Letter, type LetterFields } from '../../types/lette
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
 import { useAutosave, type Autosave } from '../autosave/useAutosave';
+import type { EditSections } from '../lines/useLineEditor';
 import type { EarlierLetter } from './useEarlierLetters';
 import { useProseEditor, type ProseEditor } from './useProseEditor';
 import type { WritingContext } from './useWritingContext';
@@ -28,6 +31,8 @@ export interface LetterEditorState extends ProseEditor {
   applyFirstDraft: () => void;
   applyEarlierLetter: (earlier: EarlierLetter) => void;
 }
+
+const LABEL = 'Letter';
 
 export function useLetterEditor(
   context: WritingContext,
@@ -51,7 +56,7 @@ export function useLetterEditor(
     [value, application, profile, inheritedSettings, date],
   );
   const { language } = snapshot.settings;
-  const prose = useProseEditor({ ...autosave, label: 'Letter', language }, context);
+  const prose = useProseEditor({ ...autosave, label: LABEL, language }, context);
   const draftContext = useMemo<DraftContext>(
     () => ({ application, profile, evidence, rows, language }),
     [application, profile, evidence, rows, language],
@@ -74,7 +79,12 @@ export function useLetterEditor(
     const draft = draftLetter(draftContext);
     const promptLine = draft.lines.find(isOpenPrompt);
     if (promptLine) prose.lineEditor.focus.requestCaret({ lineId: promptLine.id, offset: 0 });
-    edit((current) => ({ ...current, ...draft, earlierNames: undefined }));
+    edit((current) => ({
+      ...current,
+      ...draft,
+      ...getTypedFrameFields(current, draftContext),
+      earlierNames: undefined,
+    }));
   };
 
   const applyEarlierLetter = (earlier: EarlierLetter): void => {
@@ -86,6 +96,7 @@ export function useLetterEditor(
     edit((current) => ({
       ...current,
       ...fields,
+      ...getTypedFrameFields(current, draftContext),
       settings:
         earlierLanguage === language
           ? current.settings
@@ -93,8 +104,22 @@ export function useLetterEditor(
     }));
   };
 
+  const editCheckedSections: EditSections = (change) =>
+    edit((current) => {
+      const { sections, ...fields } = editWithFields(
+        { ...current, sections: [wrapInSection(LABEL, current.lines)] },
+        change,
+      );
+      return { ...fields, lines: sections.flatMap(({ lines }) => lines) };
+    });
+
   return {
     ...prose,
+    check: {
+      ...prose.check,
+      document: { ...prose.check.document, recipient: value.recipient, subject: value.subject },
+      editing: { ...prose.check.editing, editSections: editCheckedSections },
+    },
     autosave,
     snapshot,
     setSettings,

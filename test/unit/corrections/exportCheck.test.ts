@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { declineCorrections } from '@/domain/corrections/resolveCorrections';
 import { updateSections } from '@/domain/cv/outline';
 import { checkDocument, countFindings } from '@/domain/exportCheck/checkDocument';
-import { getDateRemedy, getOmissionRemedy } from '@/domain/exportCheck/warningRemedies';
+import { editWithFields } from '@/domain/exportCheck/fieldSections';
+import {
+  describeWarning,
+  getDateRemedy,
+  getEntryRemedy,
+  getOmissionRemedy,
+} from '@/domain/exportCheck/warningRemedies';
 import { buildEvidenceFields } from '@/domain/lines/lineEvidence';
 import { createContext, retypeLine } from '../../fixtures/corrections';
 import {
@@ -138,6 +144,58 @@ describe('nothing is raised twice', () => {
     const { dismissedWarnings } = checkSections(retypeSummary('Saved 99%.'));
     expect(countFindings(checkSections(retypeSummary('Saved 98%.'), { dismissedWarnings }))).toBe(
       1,
+    );
+  });
+});
+
+describe('a letter’s recipient and subject', () => {
+  const letter = {
+    sections: [],
+    recipient: '[Name]\nNorthwind\n14 Wharf Street',
+    subject: 'Application for [job title], ref 4471',
+  };
+
+  it('are checked for placeholders, but not for figures', () => {
+    const { warnings } = checkSections([], letter);
+    expect(warnings.flatMap(({ quotes }) => quotes)).toEqual(['[Name]', '[job title]']);
+  });
+
+  it('take a remedy', () => {
+    const [warning] = checkSections([], letter).warnings;
+    expect(editWithFields(letter, getOmissionRemedy(warning).apply)).toEqual({
+      ...letter,
+      recipient: 'Northwind\n14 Wharf Street',
+    });
+  });
+});
+
+describe('a job’s details', () => {
+  const pastJob = sections.find(({ kind, entry }) => kind === 'job' && !entry.current);
+  const changeEntry = (fields) =>
+    updateSections(sections, [pastJob.key], { entry: { ...pastJob.entry, ...fields } });
+
+  it.each([
+    { current: true },
+    { startDate: '2001-01' },
+    { endDate: '2026' },
+    { title: '[Job title]' },
+  ])('with %j are put right from the evidence', (fields) => {
+    const [warning] = checkSections(changeEntry(fields)).warnings;
+    expect(getEntryRemedy(warning).apply(changeEntry(fields))).toEqual(sections);
+  });
+
+  it.each([
+    { startDate: pastJob.entry.startDate.slice(0, 4) },
+    { startDate: undefined, endDate: undefined },
+    { title: 'Reporting Analyst' },
+  ])('with %j raise nothing', (fields) => {
+    expect(checkSections(changeEntry(fields)).warnings).toEqual([]);
+  });
+
+  it('are quoted beside the dates of the evidence', () => {
+    const [warning] = checkSections(changeEntry({ current: true })).warnings;
+    expect(describeWarning(warning)).toMatch(
+      / - Present, but your evidence says .+ - \w+ \d{4}\.$/,
     );
   });
 });

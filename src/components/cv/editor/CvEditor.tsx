@@ -46,6 +46,7 @@ export function CvEditor({ stored, career }: Props): ReactElement {
   const preview = (
     <DocumentDesigner
       snapshot={snapshot}
+      check={check}
       onChangeSettings={setDocumentSettings}
       onShorten={startShortening}
       disabled={readOnly}
