@@ -32,13 +32,10 @@ function listSentences(item: Item, tones: readonly Tone[]): string[] {
 /** A listed item stays whole if it can, but a paragraph gives a line for each thing that it asks. */
 function extractFromList(item: Item, isOnlyItem: boolean): string[] {
   const kept = listSentences(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
-  // A long paragraph may run on into another subject.
-  const lastAsking = listSentences(item, ['demand', 'criterion', 'wish', 'hint']).at(-1);
-  if (!item.isBullet && item.text.length > LIMIT && lastAsking)
-    return kept.slice(0, kept.lastIndexOf(lastAsking) + 1);
-  const askingCount = listSentences(item, ['demand', 'criterion', 'wish']).length;
-  const isParagraph = !item.isBullet && (isOnlyItem || askingCount > 1);
-  return kept.length > 0 && item.text.length <= LIMIT && !isParagraph ? [item.text] : kept;
+  const asking = listSentences(item, ['demand', 'criterion', 'wish']);
+  if (item.isBullet) return kept.length > 0 ? [item.text] : [];
+  if (kept.length < item.sentences.length && item.weight <= 0) return asking;
+  return isOnlyItem || asking.length > 1 || kept.length === 0 ? kept : [item.text];
 }
 
 /** A small advert lists its criteria in one sentence: `Good with dogs, own transport`. */
@@ -49,7 +46,7 @@ function splitCriteria(sentence: string): string[] {
 
 function extractFromProse(item: Item, topic: Topic, hasList: boolean): string[] {
   // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
-  const isOffer = topic === 'aside' && item.sentences.length === 1;
+  const isOffer = topic === 'aside' && !item.isProse && item.sentences.length === 1;
   if (isOffer) return item.isBullet ? [] : listSentences(item, ['demand']);
   return listSentences(
     item,

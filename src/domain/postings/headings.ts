@@ -82,8 +82,10 @@ function guessTopic(text: string): Topic {
 /** A heading with no colon looks much like a list item, so it needs familiar words or a heading's position. */
 function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined {
   if (namesRequirements(text)) return 'requirements';
+  // `Other`, or what a restored break leaves of `Minimum Qualifications`.
+  if (JOINING_WORDS.has(toPlainWords(text))) return 'unknown';
   const mayBeLong =
-    text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you)$/.test(text);
+    text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you|bring)$/.test(text);
   const maxWordCount = mayBeLong ? MAX_UNMARKED_WORD_COUNT + 4 : MAX_UNMARKED_WORD_COUNT;
   if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
   const isShaped = isAboveList || isWordedAsHeading(text);
@@ -91,7 +93,7 @@ function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined
   if (!topic) return undefined;
   const tone = getTone(text);
   if (tone === 'criterion') return undefined;
-  if (isShaped && tone !== 'demand') return topic;
+  if (isShaped && (tone !== 'demand' || text.endsWith('?'))) return topic;
   if (topic !== 'requirements') return isSetAsTitle(text) && tone !== 'demand' ? topic : undefined;
   return isSetAsTitle(text) || tone === 'plain' ? topic : undefined;
 }

@@ -11,7 +11,7 @@ export interface Line {
 
 const MARKUP = /\*\*|__|^#{1,6} |[\u00ad\u200b\ufeff]|(?!\s|\u0085)\p{Cc}/gmu;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}("“'‘¿¡.#]{1,8}|o (?=\p{Lu})|\(?(?:\d{1,2}|[a-z])[.)] )/u;
+const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}("“'‘¿¡.#]{1,8}|o (?=\p{Lu})|Ø |\(?(?:\d{1,2}|[a-z])[.)] )/u;
 const ENDS_OPEN = new RegExp(String.raw`(?<![,;]) ${CONNECTIVE}$|\([^)]{0,80}$`, 'u');
 const ENDS_CLOSED = /[.:;!?]$/;
 const STARTS_LOWER_CASE = /^\(?\p{Ll}+(?![\p{L}])/u;

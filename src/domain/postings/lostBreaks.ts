@@ -1,6 +1,7 @@
 import { memoizeByText } from '../../utils/memoize';
 import { findKnownTopic } from './headings';
 import { getTone } from './tone';
+import { DUTY_OPENING } from './vocabulary/asides';
 import {
   ARTICLE,
   CONNECTIVE,
@@ -79,6 +80,11 @@ const SHORT_PHRASE = new RegExp(
 const LINE_START = new RegExp(
   `^ ?$|^ (?:${LINE_OPENER}|${GERMAN_NOUN_OPENER}|${ARTICLE}|${ROMANCE_LINE_OPENER}) `,
 );
+/** A capitalised word between two in lower case: the start of a line, a name or a German noun. */
+const CAPITALISED_WORD = new RegExp(
+  String.raw` (?=[A-Z])(?<=[a-zé)]{3} )(?<! ${CONNECTIVE} )([A-Z][a-z]+)(?= [a-z])`,
+  'g',
+);
 const DASH_BULLET = /\s(?=[-–+] ?[A-Za-zÀÉ])/;
 
 const MAX_ITEM_LENGTH = 250;
@@ -121,12 +127,21 @@ function isolateShortPhrase(phrase: string, offset: number, text: string): strin
   return isHeading ? `\n${phrase}\n` : phrase;
 }
 
-/** Splits a whole posting on one line at its dashes and at any phrase that reads as a heading. */
+function breakBeforeDutyVerb(match: string, word: string): string {
+  return DUTY_OPENING.test(word.toLowerCase()) ? `\n${word}` : match;
+}
+
+/** Splits a whole posting on one line at its dashes, its headings and the verbs that open duties. */
 function splitFlattenedLine(line: string): string[] {
   const items = line.split(DASH_BULLET);
   return (items.length > MIN_DASH_BULLET_COUNT ? items : [line])
     .flatMap((item) => item.split(/\s(?=[*•] )/))
-    .flatMap((item) => item.replace(SHORT_PHRASE, isolateShortPhrase).split('\n'));
+    .flatMap((item) =>
+      item
+        .replace(SHORT_PHRASE, isolateShortPhrase)
+        .replace(CAPITALISED_WORD, breakBeforeDutyVerb)
+        .split('\n'),
+    );
 }
 
 /** `isFused` is the result of `hasFusedLines` for the whole text. */

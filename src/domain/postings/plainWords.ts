@@ -2,7 +2,7 @@ import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 
 /** Enough for the lines of a long posting, which is read again after each pause in typing. */
-const CACHE_SIZE = 2000;
+export const CACHE_SIZE = 2000;
 
 /** Text as the vocabulary is written: folded, with only spaces between its words. */
 export const toPlainWords = memoizeByText(

@@ -1,3 +1,4 @@
+import { APPLICATION_LIMITS } from '../../types/application.types';
 import { asksAsItIntroduces, getHeadingTopic, findLabelTopic } from './headings';
 import type { Topic } from './headings';
 import { readLines } from './lines';
@@ -7,9 +8,20 @@ import { splitSentences } from './splitting';
 import { getTone, statesRequirement } from './tone';
 import type { Tone } from './tone';
 import { ADVERT_END, PAGE_CONTROL } from './vocabulary/pageParts';
+import { getMeanWeight, getSentenceWeight } from './weights';
+
+interface Sentence {
+  text: string;
+  tone: Tone;
+  weight: number;
+}
 
 export interface Item extends Line {
-  sentences: { text: string; tone: Tone }[];
+  sentences: Sentence[];
+  /** The mean weight of its sentences. */
+  weight: number;
+  /** It is one sentence of a paragraph that is too long to be a list item. */
+  isProse: boolean;
 }
 
 interface Heading {
@@ -21,20 +33,41 @@ export interface Section extends Heading {
   items: Item[];
 }
 
-function toItem(sentences: readonly string[], line: Line): Item {
-  return {
-    ...line,
-    text: sentences.join(' '),
-    sentences: sentences.map((text) => ({ text, tone: getTone(text) })),
-  };
+function toSentence(text: string): Sentence {
+  const tone = getTone(text);
+  return { text, tone, weight: getSentenceWeight(text, tone) };
 }
 
-/** Whether a line heads bullets, or is a short line that opens a block of much longer ones. */
+/** A long paragraph may change its subject, so each of its sentences is an item. */
+function toItems(texts: readonly string[], line: Line): Item[] {
+  const text = texts.join(' ');
+  const sentences = texts.map(toSentence);
+  if (text.length <= APPLICATION_LIMITS.requirement)
+    return [{ ...line, text, sentences, weight: getMeanWeight(sentences), isProse: false }];
+  return sentences.map((sentence, index) => ({
+    text: sentence.text,
+    isBullet: line.isBullet,
+    followsGap: line.followsGap && index === 0,
+    sentences: [sentence],
+    weight: sentence.weight,
+    isProse: true,
+  }));
+}
+
+/** Two or more words, all capitalised except the shortest. */
+const TITLE_CASE = /^[A-Z][^\s,/\d]+(?: (?:[A-Z][^\s,/\d]+|[a-z&]{1,3})){1,5}$/;
+
+/** Whether a line heads bullets, or is set apart above a much longer line. */
 function isAboveList(lines: readonly Line[], index: number): boolean {
   const [previous, line, next] = [lines[index - 1], lines[index], lines[index + 1]];
-  if (!line || !next || !previous) return false;
-  const opensBlock = line.followsGap && !previous.followsGap;
-  return next.isBullet || (opensBlock && next.text.length > line.text.length * 2);
+  // A line in lower case is the rest of a wrapped item.
+  if (!line || !next || !previous || /^[a-zß-ÿ]/.test(line.text)) return false;
+  if (next.isBullet) return true;
+  const { text } = line;
+  if (next.text.length <= text.length * 2) return false;
+  if (line.followsGap && !previous.followsGap) return true;
+  const isShortest = previous.text.length > text.length * 2 || next.text.length > text.length * 4;
+  return isShortest && TITLE_CASE.test(text) && toSentence(text).weight <= 0;
 }
 
 /** Cuts a whole pasted page where other jobs or its form begin. A menu above has the same words. */
@@ -53,12 +86,12 @@ function parseLine(line: Line, index: number, lines: readonly Line[]): (Heading 
   const parts: (Heading | Item)[] = [];
   let pendingSentences: string[] = [];
   const flushItem = (): void => {
-    if (pendingSentences.length > 0) parts.push(toItem(pendingSentences, line));
+    if (pendingSentences.length > 0) parts.push(...toItems(pendingSentences, line));
     pendingSentences = [];
   };
   for (const text of sentences) {
     const heading =
-      sentences.length === 1 || text.endsWith(':')
+      sentences.length === 1 || !/[.!]$/.test(text)
         ? getHeadingTopic({ ...line, text }, isAboveList(lines, index))
         : undefined;
     const [, label] = /^([^:]{1,60}): /.exec(text) ?? [];

@@ -1,4 +1,5 @@
-import { toPlainWords } from './plainWords';
+import { memoizeByText } from '../../utils/memoize';
+import { CACHE_SIZE, toPlainWords } from './plainWords';
 import { ANNOUNCEMENT, ASIDE, DUTY_OPENING, SELF_DESCRIPTION } from './vocabulary/asides';
 import {
   CANDIDATE_DESCRIPTION,
@@ -16,8 +17,10 @@ import { FACT_LABEL } from './vocabulary/headings';
  */
 export type Tone = 'demand' | 'criterion' | 'wish' | 'hint' | 'plain' | 'duty' | 'pitch' | 'aside';
 
-/** An e-mail address, a hashtag, a price, or a form's mandatory question. */
-const PAGE_TEXT = /\w@\w|^#\w|^\p{Sc}|\? ?[*✱]$/u;
+/** An e-mail address, a hashtag, a price, a row of links, or a form's mandatory question. */
+const PAGE_TEXT = /\w@\w|^#\w|^\p{Sc}|\|[^|]{1,40}\||\? ?[*✱]$/u;
+/** A job board's field that was left empty. */
+const EMPTY_FIELD = /: (?:no|none|n\/a|not specified|unspecified)\.?$/i;
 const LABEL = /^[^:]{1,50}: /;
 
 function isFact(sentence: string): boolean {
@@ -25,9 +28,9 @@ function isFact(sentence: string): boolean {
   return label !== undefined && toPlainWords(label).replace(FACT_LABEL, '') === '';
 }
 
-export function getTone(sentence: string): Tone {
+function classifySentence(sentence: string): Tone {
   const words = toPlainWords(sentence);
-  if (isFact(sentence) || PAGE_TEXT.test(sentence)) return 'aside';
+  if (isFact(sentence) || PAGE_TEXT.test(sentence) || EMPTY_FIELD.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
   if (ASIDE.test(words)) return 'aside';
   if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(toPlainWords(sentence.replace(LABEL, ''))))
@@ -41,6 +44,9 @@ export function getTone(sentence: string): Tone {
   if (isSelfDescription) return 'pitch';
   return hasRequirementWord ? 'hint' : 'plain';
 }
+
+/** Cached, because a line is classified as a possible heading before it is classified as an item. */
+export const getTone = memoizeByText(classifySentence, CACHE_SIZE);
 
 export function statesRequirement(tone: Tone): boolean {
   return tone === 'demand' || tone === 'criterion';

@@ -1,16 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findRequirements } from '@/domain/postings/findRequirements';
-
-/** Checks a posting in which a `+` marks each line that is a requirement. */
-function expectMarkedLines(marked: string) {
-  const lines = marked.split('\n').map((line) => line.trim());
-  const expected = lines
-    .filter((line) => line.startsWith('+'))
-    .map((line) => line.replace(/^\+(• )?/, ''));
-  expect(findRequirements(lines.map((line) => line.replace(/^\+/, '')).join('\n'))).toEqual(
-    expected,
-  );
-}
+import { expectMarkedLines } from './markedLines';
 
 describe('lists', () => {
   test('leaves out duties, benefits and legal notices, in a posting without bullets', () => {

@@ -67,3 +67,13 @@ describe('wording', () => {
     });
   });
 });
+
+test.each([
+  'We also value',
+  'Valued but not required',
+  'It would be great if you could also bring',
+  'Das würden wir gerne sehen',
+  'Requisitos deseados',
+])('the list under “%s” is desirable', (heading) => {
+  expect(findDesirable('Requirements', 'First aid', heading, 'Lifeguard award')).toEqual(['Lifeguard award']);
+});

@@ -7,7 +7,7 @@ export const ASIDE = createPhrasePattern(
    privacy (policy|notice), cookies, (enable|enabled) javascript, javascript enabled, (logged|signed) in, job alerts?, (recruitment|staffing|employment) agenc*, unsolicited, criminal histor*,
    (this|the above|the preceding) (job )?(description|statements?), (exhaustive|comprehensive|all inclusive) list,
    (requirements|qualifications|criteria|skills) ~ below, are representative of, (demands|characteristics) described,
-   essential dut(y|ies) satisfactorily, reserves? the right, (job description|person specification) (and|for),
+   essential dut(y|ies) satisfactorily, satisfactorily perform, reserves? the right, (job description|person specification) (and|for),
    rehabilitation of offenders, offers? of employment, drug free work*, encourage* ~ to apply, (welcomes?|encourages?) applica*,
    please (apply|send|submit|contact|visit|click|call|email|ensure|refer|see|note|check|include), click (here|on),
    apply (now|today|online|here), to apply, (further|more) (information|details), informal (chat|visits?|enquiries),
@@ -16,14 +16,14 @@ export const ASIDE = createPhrasePattern(
    (salary|pay|compensation|wage) (range|scale|rate), base (salary|pay), (benefits?|compensation) packages?, compensation (for|will|may), 401 ?k, paid (time off|
    holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
    insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
-   per (hour|annum), sign on bonus, job types?, https?, www, ^(none|n a|not applicable|yes|no)$, (required|preferred|travel) no$, ^powered by,
-   to perform this job successfully, (tick|check|meet)* (every|all)( [a-z]+)? (box*|requirement*),
+   per (hour|annum), sign on bonus, job types?, https?, www, ^(none|n a|not (applicable|specified)|unspecified|yes|no|yes no)$, (required|preferred|travel) no$, ^powered by,
+   (tick|check|meet)* (every|all)( [a-z]+)? (box*|requirement*),
    applications close`,
   `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
    tage urlaub, altersvorsorge, flexible arbeitszeit*, lebenslauf`,
   `offrons, proposons, rejoi(ns|gnez), jours? de teletravail, brut annuel, candidatures?, postule*, mutuelle, tickets? restaurants?, situation de handicap, remuneration`,
   `ofrecemos, igualdad de oportunidades, orientacion sexual, envia* ~ (cv|curriculum), postula*, aplicar? (ya|ahora|hoy),
-   salario competitivo, hoja de vida, interesados, tipo de puesto, ^no requerida$, ^sin estudios$`,
+   salario competitivo, hoja de vida, interesados, tipo de puesto, ^no requerid[ao]$, ^sin estudios$`,
 );
 
 /** How the employer talks about itself. */

@@ -6,7 +6,7 @@ const QUALITY = `(an? )?([a-z]+ly |rock )?(strong|excellent|good|great|solid|pro
 
 /** How a line that states a requirement opens. */
 export const REQUIREMENT_OPENING = createPrefixPattern(
-  `(have |possess(es)? |demonstrates? )?${QUALITY} ~ ~ (experience|knowledge|understanding|skills?|ability|background|command|grasp|record|
+  `(have |has |possess(es)? |demonstrates? )?${QUALITY} ~ ~ (experience|knowledge|understanding|skills?|ability|background|command|grasp|record|
    communicat*|proficiency|attention|familiarity|expertise),
    experience (in|of|with|working|using|as|[a-z]+ing), experienced (in|with), (an? )?(knowledge|understanding|
    awareness|evidence|mastery) (of|in|and), (the )?ability to, able to, capable of, familiar*, proficien*,
@@ -22,8 +22,8 @@ export const REQUIREMENT_OPENING = createPrefixPattern(
    (sehr gute|gute|fundierte|mehrjahrige|ausgepragte|fliessende|verhandlungssichere|sicherer)*,
    (sie|du) (verfug*|besitz*|beherrsch*|bringst|bringen), (sie haben|du hast) ~ ~ *(erfahrung*|kenntnisse|studium|ausbildung)`,
   `(tres )?(bonnes?|excellentes?|solides?|fortes?) (maitrise|connaissances?|comprehension|capacites?|experience),
-   maitrise, connaissances?, capacite a, diplome*, titulaire, (une )?(premiere )?experience ~ (de|en|dans|sur|avec),
-   (vous|tu) (maitris*|justifi*|possed*|dispos*|savez|sais), (vous avez|tu as) ~ ~ (experience|ans), bac ?[0-9]`,
+   maitrise, connaissances?, capacite a, diplome*, titulaire, permis [a-e], (vous etes )?(issu* ~ |de )formation, (une )?(premiere )?experience ~ (de|en|dans|sur|avec),
+   (vous|tu) (maitris*|justifi*|possed*|dispos*|savez|sais|connaissez), (vous avez|tu as) ~ ~ (experience|ans), bac ?[0-9]`,
   `experiencia ~ (en|de|con|como), conocimientos?, dominio, manejo ~ de, capacidad (de|para), habilidad*,
    disponibilidad (para|de), bachiller*, licenciatura, titul(o|acion), grado en, ingles, licencia de,
    (minimo|al menos) ~ anos?, [0-9]+ ~ anos? de experiencia, estudiante`,
@@ -42,10 +42,10 @@ export const DEMAND = createPhrasePattern(
    citizenship|transportation) ~ ~ (required|preferred|essential|desirable),
    (you|you'll|candidates?|applicants?|holder|they) (will |would |should )?(also |ideally )?(have|hold|possess|bring|has) ~ ~
    (experiences?|knowledge|skills|degree|qualifications?|understanding|ability|background|record),
-   ((role|position|post|job) requires|will require) ~ ~ (experience|expertise|knowledge|skills|degree|ability|someone|
+   ((role|position|post|job) requires|will require) ~ ~ (experience|expertise|knowledge|skills|degree|ability|someone|citizenship|
    years|minimum)`,
   `von vorteil, wunschenswert, erforderlich, vorausgesetzt, setzen wir voraus, ein plus`,
-  `(est|serait|sont|seraient) (un ~ (plus|atout)|indispensables?|requise?s?|exigee?s?|appreciee?s?)`,
+  `(est|serait|sont|seraient) (un ~ (plus|atout)|des atouts|indispensables?|requise?s?|exigee?s?|appreciee?s?)`,
   `se (requiere|valorara|valora), (es|son) (indispensables?|imprescindibles?|deseables?|un plus),
    debe(s|ra|ras)? (tener|contar|poseer)`,
 );
@@ -67,7 +67,7 @@ export const CANDIDATE_DESCRIPTION = createPhrasePattern(
 export const JOB_DESCRIPTION = createPhrasePattern(
   `(you'll|will) (also )?(be (well |fully )?(responsible|based|part|an? ~ (part|member)|involved|supported|given|provided|offered|
    encouraged|rewarded|trained|working|joining|providing|supporting|leading|
-   (required|expected) to (work|provide|undertake|assist|support))|have ~ (opportunit*|access|chance|responsibility))`,
+   (required|expected) to (work|provide|undertake|assist|support|participate))|have ~ (opportunit*|access|chance|responsibility))`,
 );
 
 /** Words that requirements often hold, though other lines hold them too. */
@@ -81,6 +81,6 @@ export const REQUIREMENT_WORD = createPhrasePattern(
    ^you('re|'ve| are| have| can| know| enjoy| love| like| thrive| care| bring| think| understand| take| communicate)`,
   `*erfahrung*, *kenntnis*, *fahigkeit*, *studium, ausbildung, *verstandnis, *bereitschaft, *affinitat,
    selbststandig*, arbeitsweise, idealerweise, ^(du|sie) (bist|sind|hast|haben|kannst|konnen|sprichst|sprechen)`,
-  `competences?, connaissances?, maitris*, capacites?, diplome*, rigoureu*, rigueur, autonom*, esprit, anglais, ^(vous|tu) (etes|es|avez|as|aime*|faites preuve|fais preuve)`,
+  `competences?, connaissances?, maitris*, capacites?, diplome*, rigoureu*, rigueur, autonom*, relationnel*, esprit, anglais, ^(vous|tu) (etes|es|avez|as|aime*|faites preuve|fais preuve)`,
   `experiencia, conocimientos?, habilidad*, capacidad, dominio, deseable, indispensable, proactiv*, ingles`,
 );

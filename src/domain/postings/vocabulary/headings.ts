@@ -8,12 +8,12 @@ export const REQUIREMENT_TOPICS = wordSet(
    attributes qualities characteristics traits criteria essential essentials desirable desired
    preferred required prerequisites licenses licences license licensure certifications certification
    certificates credentials background expertise specification eligibility profile pluses ksas
-   languages`,
-  `anforderungen anforderungsprofil qualifikation qualifikationen voraussetzungen kenntnisse
+   languages capabilities strengths desirables plusses clearance citizenship`,
+  `anforderungen stellenanforderungen anforderungsprofil qualifikation qualifikationen voraussetzungen kenntnisse
    kompetenzen fahigkeiten starken profil erfahrung erfahrungen ausbildung wunschenswert`,
-  `prerequis requis requises exigences qualites atouts aptitudes savoir formation connaissances langues expertises`,
+  `prerequis requis requises exigences qualites atouts aptitudes savoir savoirs formation connaissances langue langues expertises`,
   `requisitos requerimientos cualificaciones calificaciones habilidades conocimientos competencias
-   experiencia formacion educacion estudios perfil deseable deseables valorable idiomas`,
+   experiencia formacion educacion estudios perfil deseable deseables valorable idiomas titulacion`,
   `profiel eisen functieeisen vereisten kwalificaties vaardigheden competenties ervaring opleiding`,
   `requisiti competenze profilo esperienza formazione conoscenze qualifiche`,
   `qualificacoes conhecimentos formacao diferenciais desejavel desejaveis escolaridade`,
@@ -25,7 +25,7 @@ export const JOINING_WORDS = wordSet(
    work related relevant ideal highly but not level years training mandatory necessary needed
    summary physical language academic include includes set s success
    industry functional behavioral behavioural values registration registrations strongly advantageous
-   technologies tools travel personality domain business`,
+   technologies tools travel personality domain business type length unique if applicable`,
   `und ihr ihre dein deine unsere fachliche personliche das an sie dich`,
   `et le les vos votre ton tes du de recherche recherchees souhaite souhaitees techniques faire
    etre candidat poste pre cles attendues personnelles comportementales professionnelle professionnelles indispensables appreciees`,
@@ -42,9 +42,9 @@ export const ASKING_HEADING = createPhrasePattern(
   `(what|who) ~ (looking|look|searching) for, what we (need|want|expect|require|seek|ask|value),
    about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
    you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
-   ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, bonus (points|if|skills), extra credit, stand out,
+   ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, must haves, but not (required|essential)$, cherry on top, bonus (points|if|skills), extra credit, stand out,
    (ideal|successful|right|perfect) (candidates?|applicants?|person)( (will|would))?($| (is|has|have|be|also|ideally|should|must|
-   possess*|bring*|demonstrat*|profile|for)), (apply|fit|match|you|role) if,
+   possess*|bring*|demonstrat*|profile|for)), (apply|fit|match|you|role|candidate) if, dream candidate, we (also )?value$, who do we want,
    (candidates?|applicants?) (must|should|will have|will need), you (can )?offer, what it takes, who thrives, you('ll| will) (thrive|succeed),
    to (be successful|succeed|qualify|be considered|thrive), (is this|sounds? like) you,
    (good|great|right) (fit|match), we('d| would) (love|like) ~ (see|have), sets? you apart,
@@ -53,15 +53,15 @@ export const ASKING_HEADING = createPhrasePattern(
    (skills|qualifications|experience|requirements), (looking|is) for (someone|somebody|people|you|a person),
    we('re| are) looking for$, we require, ^(it's |it is )?an? ~ plus, ^beneficial, ^advantageous, even better,
    physical demands, you('re| are) good at, your personality, we('re| are) (seeking|after)$, you('ve| have) got, about (the )?candidate,
-   (need|expect|want) from you, bring to the, who should apply, you might (also )?have, what's (needed|required), what is required,
+   (need|expect|want) from you, bring to the, who should apply, you might (also )?have, (great|nice) if you, what's (needed|required), what is required,
    you('ve| have) done, yourself apart, an edge, how you fit, requires$, ^(requirements|qualifications) (for|that)`,
   `(dein|ihr) profil, (bringst|bringen) (du|sie) ~ mit, mitbring*, erwarten wir, wir ~ (erwarten|wunschen), uber dich,
    wunschen wir, zeichnet (dich|sie) aus, (dich|sie) aus(zeichnet|macht), (uberzeug*|punkte*) (du|sie),
    das (bist du|sind sie), wen wir suchen, (du|sie) (bietest|bieten)$, begeister* (du|sie) uns,
-   zu uns pass*, (solltest du|sollten sie), uns wichtig, unsere erwartungen, ^von vorteil$`,
+   zu uns pass*, (solltest du|sollten sie)(?! bei| dich| sich), brauchst du, gerne? sehen, uns wichtig, unsere erwartungen, erwartet w[ei]rd*, (du brauchst|sie brauchen)$, ^von vorteil$`,
   `ce que nous (recherchons|attendons), (vous|tu) apporte*, qui (etes vous|es tu), a propos de (vous|toi),
-   (fera|fait|feront) la difference, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
-   (aurez|auras) besoin, pour reussir, profil (recherche|ideal), (votre|ton) profil, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
+   (fera|fait|feront) la difference$, pour (vous|toi) si, (vous etes|vous avez|tu es|tu as)$, les plus$,
+   (aurez|auras) besoin, pour reussir, profil (recherche|ideal), (votre|ton|du) profil, chez (vous|toi)$, ^nous recherchons$, et (vous|toi)$, qu'on (demande|recherche|attend)`,
   `(que|quien) (se necesita|(perfil )?buscamos|estamos buscando|necesitas|esperamos|necesitamos|aportas), (se )?(requiere|valora*)$, sobre ti, ^(es|sera) un plus,
    (debes|deberas|necesitas) (tener|cumplir), candidat[oa] ideal, buscamos$, para (calificar|tener exito)`,
   `wie (ben jij|ben je|jij bent|zoeken w*), wat ~ (vragen|zoeken|meebrengt|meeneemt), (breng|neem) j* mee, (dit|dat) ben jij`,
@@ -80,7 +80,7 @@ export const DUTY_HEADING = createPhrasePattern(
    (the|your|this) (role|job|position|opportunity|mission|impact|work)$, role (includes?|involves?),
    (job|role|position) (description|summary|overview|purpose|details), ^(description|summary|overview)`,
   `*aufgaben*, tatigkeit*, verantwortung(en|sbereich*)?, (deine|ihre) (rolle|mission), stellenbeschreibung`,
-  `missions?, responsabilites, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
+  `missions?, responsabilites, a savoir$, (vous|tu) fer(ez|as), (le|du) poste, (votre|ton) (role|quotidien)`,
   `responsabilidades, funciones, tareas, actividades, haras, ^descripcion, dia a dia, tus? (retos|mision), (del|el) (puesto|rol|empleo)`,
   `taken, *omschrijving, verantwoordelijkheden, werkzaamheden, wat ~ (doen|doet)`,
   `mansioni, attivita, farai, occuperai, atividades, atribuicoes`,
@@ -111,10 +111,10 @@ export const FACT_LABEL = createPrefixPattern(
   `((job|work|primary|base|annual|expected|employment|position|contract) )?(locations?|salary|pay|rate|
    hours|schedule|shifts?|types?|title|id|category|status|posted)( (range|rate|type))?, reports to,
    department, company, (start|closing|interview) date, duration, name, e?mail*, tel*, phone, address,
-   compensation, benefits, req* (id|number), (please )?note, contract, contact, keywords, source, url,
-   (seniority|experience) level, industr(y|ies), relocation`,
-  `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, lieu, localisation, salaire, remuneration, fourchette ~ [a-z]+, nota,
-   ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad`,
+   compensation, benefits, (req|ref)* (id|number), (please )?note, contract, contact, keywords, source, url,
+   (seniority|experience) level, industr(y|ies), relocation, role, profession`,
+  `standort, gehalt*, arbeitszeit, arbeitsort, kontakt, contrat, (lieu|date|type)( ~ [a-z']+)?, statut, horaires?, localisation, salaire, remuneration, fourchette ~ [a-z]+, nota,
+   ubicacion, salario, sueldo, horario, tipo de ~ [a-z]+, lugar de trabajo, modalidad, palabras clave`,
 );
 
 export const QUESTION_OPENING = createPrefixPattern(

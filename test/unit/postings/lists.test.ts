@@ -1,0 +1,84 @@
+import { describe, expect, test } from 'vitest';
+import { findRequirements } from '@/domain/postings/findRequirements';
+import { expectMarkedLines } from './markedLines';
+
+describe('a list under an unfamiliar heading', () => {
+  test.each([
+    ['English', 'Baker material:', 'Calm under pressure', 'Honest and keen'],
+    ['German', 'Typisch Bäcker:', 'Freude am Backen', 'Freundliches Auftreten'],
+    ['French', 'Le boulanger rêvé :', 'Sens du service', 'Goût du travail bien fait'],
+    ['Spanish', 'El panadero soñado:', 'Buena presencia', 'Ganas de aprender'],
+  ])('is extracted if it names qualities in %s', (_, heading, first, second) => {
+    expectMarkedLines(`${heading}\n+• ${first}\n+• ${second}`);
+  });
+
+  test('is left out if it names benefits, even straight after requirements', () => {
+    expectMarkedLines(`Requirements
+      +• Forklift licence
+      The sweeteners:
+      • Free parking
+      • Gym discount`);
+  });
+});
+
+describe('a list under a misleading heading', () => {
+  test('is left out if its items are French infinitives', () => {
+    expectMarkedLines(`Formation des apprentis :
+      • Organiser les ateliers du mardi
+      • Corriger les rapports de stage`);
+  });
+
+  test('is left out if its items are duties that mention qualities', () => {
+    expectMarkedLines(`Requirements
+      • Prepare daily orders
+      • Monitor the ovens closely
+      • Ensure good hygiene
+      • Assist our drivers`);
+  });
+});
+
+describe('a list without a heading', () => {
+  test('is found in a long paragraph', () => {
+    const qualities = [
+      'Vous avez le sens du service et le goût du contact.',
+      'Votre rigueur et votre discrétion sont appréciées de tous.',
+    ];
+    const paragraph = `${'Le fournil ouvre à quatre heures du matin. '.repeat(6)}${qualities.join(' ')}`;
+    expect(findRequirements(paragraph)).toEqual(qualities);
+  });
+});
+
+describe('layout', () => {
+  test('a short capitalised line between long ones is a heading', () => {
+    expectMarkedLines(`Requirements
+      +Two years of experience in a busy veterinary practice
+      Clinic Routine
+      Prepare the consulting rooms before the first appointment`);
+  });
+
+  test('the rest of a wrapped item is not the heading of the bullets below it', () => {
+    const posting = 'Savoirs\n• Taille des arbres et\n\narbustes fruitiers\n\n• Suivi des sols';
+    expect(findRequirements(posting)).toContain('Suivi des sols');
+  });
+
+  test('a subheading of one general word is not a requirement', () => {
+    expectMarkedLines('Requirements\n+First aid\nOther\n+Lifeguard award');
+  });
+
+  test('a heading at the end of a paragraph opens a list', () => {
+    expectMarkedLines('The pool opens in May. Minimum Qualifications\n+Lifeguard award');
+  });
+
+  test('a flattened posting is split before a capitalised verb that opens a duty', () => {
+    const posting = `${'The ovens run all night. '.repeat(40)}Experience of laminated pastry Prepare the morning orders`;
+    expect(findRequirements(posting)).toEqual(['Experience of laminated pastry']);
+  });
+});
+
+test.each([
+  ['an empty field', 'Required travel: Not specified'],
+  ['a French field', 'Lieu du poste : En présentiel'],
+  ['a row of links', 'Home | Skills tests | Help'],
+])('a list ends at %s of a job board', (_, line) => {
+  expectMarkedLines(`Requirements\n+First aid\n${line}`);
+});
