@@ -18,7 +18,7 @@ export type Topic = 'requirements' | 'duties' | 'aside' | 'unknown';
 
 const MAX_UNMARKED_WORD_COUNT = 7;
 const MAX_INTRODUCTION_WORD_COUNT = 25;
-const INTRODUCES = /: ?[-–]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
+const INTRODUCES = /: ?[-–*]?$|following[;.]?$|includes?;$|\bhave(?:…|\.{3})$/;
 const TRAILING_EMOJI = / [\u2600-\u27bf\u{1f300}-\u{1faff}]{1,4}\ufe0f?$/u;
 /** In `SKILLS (not limited to these)`. */
 const TRAILING_REMARK = /(?<=\p{Lu}{6}) \([^()]*\)$/u;
@@ -85,7 +85,9 @@ function getUnmarkedTopic(text: string, isAboveList: boolean): Topic | undefined
   // `Other`, or what a restored break leaves of `Minimum Qualifications`.
   if (JOINING_WORDS.has(toPlainWords(text))) return 'unknown';
   const mayBeLong =
-    text.endsWith('?') || !/\p{Ll}/u.test(text) || /\b(?:have|are|if|you|bring)$/.test(text);
+    /^What .*\)$|\?$/.test(text) ||
+    !/\p{Ll}/u.test(text) ||
+    /\b(?:have|are|if|you|bring)$/.test(text);
   const maxWordCount = mayBeLong ? MAX_UNMARKED_WORD_COUNT + 4 : MAX_UNMARKED_WORD_COUNT;
   if (text.split(' ').length > maxWordCount || text.includes(': ')) return undefined;
   const isShaped = isAboveList || isWordedAsHeading(text);

@@ -6,8 +6,8 @@ import { getMean, getMeanWeight } from './weights';
 /** How many items under a heading decide whether it heads requirements. */
 const SAMPLE_SIZE = 6;
 const MIN_OVERRULING_ITEM_COUNT = 3;
-// The mean weight that they need: under a heading of requirements, under an unfamiliar heading that
-// follows requirements, and under any other unfamiliar heading.
+// The mean weight that those items need: under a heading of requirements, in a list under an
+// unfamiliar heading that follows requirements, and under any other unfamiliar heading.
 const MIN_HEADED_WEIGHT = -0.7;
 const MIN_SUBSECTION_WEIGHT = 0;
 const MIN_UNFAMILIAR_WEIGHT = 0.7;
@@ -117,7 +117,9 @@ function opensWithRequirements(section: Section, parent: Section | undefined): b
     if (findKnownTopic(heading) !== topic) return weight >= MIN_HEADED_WEIGHT / 2;
     return weight >= MIN_HEADED_WEIGHT || sample.length < MIN_OVERRULING_ITEM_COUNT;
   }
-  return weight >= (parent ? MIN_SUBSECTION_WEIGHT : MIN_UNFAMILIAR_WEIGHT);
+  const mayBeSubsection =
+    parent !== undefined && !sample.some(({ isProse, isBullet }) => isProse && !isBullet);
+  return weight >= (mayBeSubsection ? MIN_SUBSECTION_WEIGHT : MIN_UNFAMILIAR_WEIGHT);
 }
 
 /** Every item that stands in a list of requirements. */

@@ -40,7 +40,7 @@ const FUSED_BREAK = new RegExp(
     // `related field;Experience`.
     String.raw`(?=[\p{Lu}\d])(?<=\p{Ll}{3};)`,
     // `required.Able`, `Skills:Good`, `(BLS)Current`, but not `ASP.Net`.
-    String.raw`(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?<=\p{Ll}{3}[.!?]|[\p{L} ]:|\)\.?)(?!N[Ee][Tt]\b|J[Ss]\b|IO\b|AI\b)`,
+    String.raw`(?=\p{Lu}[\p{L} ]|\d{1,2}[+ -])(?<=\p{Ll}{3}[.!]|[\p{L} ][:?]|\)\.?)(?!N[Ee][Tt]\b|J[Ss]\b|IO\b|AI\b)`,
     // `programOregon`, `experience3+`, but not `JavaScript` or `iPhone`.
     String.raw`(?=\p{Lu}|\d{1,2}[+-]|\d{1,2} (?:year|month))(?<=[ /-]\p{Ll}{3,24})(?!OS\b)`,
     String.raw`(?=[A-Z])(?<=About [Uu]s|Who [Ww]e [Aa]re)`,

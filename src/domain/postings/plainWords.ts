@@ -7,8 +7,8 @@ export const CACHE_SIZE = 2000;
 /** Text as the vocabulary is written: folded, with only spaces between its words. */
 export const toPlainWords = memoizeByText(
   (text) =>
-    fold(text)
-      .replace(/[’‘`´]/g, "'")
+    // Apostrophes go first, which leaves most English text on the fast path of `fold`.
+    fold(text.replace(/[’‘`´]/g, "'"))
       .replace(/[^\p{L}\p{N}']+/gu, ' ')
       .trim(),
   CACHE_SIZE,

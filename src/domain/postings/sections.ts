@@ -39,19 +39,19 @@ function toSentence(text: string): Sentence {
 }
 
 /** A long paragraph may change its subject, so each of its sentences is an item. */
-function toItems(texts: readonly string[], line: Line): Item[] {
-  const text = texts.join(' ');
-  const sentences = texts.map(toSentence);
-  if (text.length <= APPLICATION_LIMITS.requirement)
-    return [{ ...line, text, sentences, weight: getMeanWeight(sentences), isProse: false }];
-  return sentences.map((sentence, index) => ({
-    text: sentence.text,
-    isBullet: line.isBullet,
-    followsGap: line.followsGap && index === 0,
-    sentences: [sentence],
-    weight: sentence.weight,
-    isProse: true,
-  }));
+function toItems(texts: readonly string[], { isBullet, followsGap }: Line): Item[] {
+  const isProse = texts.join(' ').length > APPLICATION_LIMITS.requirement;
+  return (isProse ? texts.map((text) => [text]) : [texts]).map((itemTexts, index) => {
+    const sentences = itemTexts.map(toSentence);
+    return {
+      text: itemTexts.join(' '),
+      isBullet,
+      followsGap: followsGap && index === 0,
+      sentences,
+      weight: getMeanWeight(sentences),
+      isProse,
+    };
+  });
 }
 
 /** Two or more words, all capitalised except the shortest. */
@@ -92,7 +92,7 @@ function parseLine(line: Line, index: number, lines: readonly Line[]): (Heading 
   for (const text of sentences) {
     const heading =
       sentences.length === 1 || !/[.!]$/.test(text)
-        ? getHeadingTopic({ ...line, text }, isAboveList(lines, index))
+        ? getHeadingTopic({ text, isBullet: line.isBullet }, isAboveList(lines, index))
         : undefined;
     const [, label] = /^([^:]{1,60}): /.exec(text) ?? [];
     const topic = heading ?? (label && !line.isBullet ? findLabelTopic(label) : undefined);

@@ -12,6 +12,10 @@ describe('a list under an unfamiliar heading', () => {
     expectMarkedLines(`${heading}\n+• ${first}\n+• ${second}`);
   });
 
+  test('is left out if it is a long neutral paragraph, even straight after requirements', () => {
+    expectMarkedLines(`Requirements\n+First aid\nThe panel:\n${'It meets in May. '.repeat(20)}`);
+  });
+
   test('is left out if it names benefits, even straight after requirements', () => {
     expectMarkedLines(`Requirements
       +• Forklift licence
@@ -35,6 +39,19 @@ describe('a list under a misleading heading', () => {
       • Ensure good hygiene
       • Assist our drivers`);
   });
+});
+
+test.each([
+  'Things you need to know:',
+  'Evaluation criteria:',
+  'Send the following documents:',
+  'Profils qui ne correspondent pas :',
+])('the list under “%s” is left out', (heading) => {
+  expect(findRequirements(`${heading}\n• Portfolio`)).toEqual([]);
+});
+
+test('a demand that ends with “to apply” is extracted', () => {
+  expectMarkedLines('+You should hold a lifeguard award to apply.');
 });
 
 describe('a list without a heading', () => {
@@ -67,6 +84,13 @@ describe('layout', () => {
 
   test('a heading at the end of a paragraph opens a list', () => {
     expectMarkedLines('The pool opens in May. Minimum Qualifications\n+Lifeguard award');
+  });
+
+  test.each([
+    ['in Markdown italics', '*Compétences techniques :*\n'],
+    ['fused to its list after a question mark', 'WHO ARE YOU?'],
+  ])('a heading %s opens a list', (_, heading) => {
+    expect(findRequirements(`${heading}Sourdough`)).toEqual(['Sourdough']);
   });
 
   test('a flattened posting is split before a capitalised verb that opens a duty', () => {

@@ -47,6 +47,8 @@ describe('wording', () => {
     'Bar experience is useful, but not essential',
     'SAP-Kenntnisse sind von Vorteil',
     'La maîtrise de l’italien serait un vrai plus',
+    'Permis B (Optionnel)',
+    'Le CACES est utile, mais pas exigé',
     'Se valorará carné de carretillero',
   ])('“%s” is desirable', (line) => {
     expect(findDesirable('Requirements', `- ${line}`)).toEqual([line]);
@@ -75,5 +77,7 @@ test.each([
   'Das würden wir gerne sehen',
   'Requisitos deseados',
 ])('the list under “%s” is desirable', (heading) => {
-  expect(findDesirable('Requirements', 'First aid', heading, 'Lifeguard award')).toEqual(['Lifeguard award']);
+  expect(findDesirable('Requirements', 'First aid', heading, 'Lifeguard award')).toEqual([
+    'Lifeguard award',
+  ]);
 });

@@ -40,7 +40,7 @@ export const JOINING_WORDS = wordSet(
 /** Ways of saying that what follows is asked of the candidate. */
 export const ASKING_HEADING = createPhrasePattern(
   `(what|who) ~ (looking|look|searching) for, what we (need|want|expect|require|seek|ask|value),
-   about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need|have|possess),
+   about you, who you are, who are you, (you|you'll|you will|you'd|should) (bring|need(?! to know$)|have|possess),
    you (are|will be|should be|must be)$, you (must|should|will also|ideally), your (background|toolkit),
    ^(nice|good|great) to haves?( skills)?$, must haves?( skills)?$, must haves, but not (required|essential)$, cherry on top, bonus (points|if|skills), extra credit, stand out,
    (ideal|successful|right|perfect) (candidates?|applicants?|person)( (will|would))?($| (is|has|have|be|also|ideally|should|must|
@@ -72,6 +72,7 @@ export const ASKING_HEADING = createPhrasePattern(
 export const DISSUADING_HEADING = createPhrasePattern(
   "(not|isn't) ~ (job|fit|you) if, not looking for, not for (someone|people|you)",
   'nicht (funktioniert|passt|suchen)$',
+  'ne (correspond|fonctionn)* pas',
 );
 
 export const DUTY_HEADING = createPhrasePattern(
@@ -91,7 +92,7 @@ export const ASIDE_HEADING = createPhrasePattern(
   `benefits?, perks, rewards, compensation, salary, pay, remuneration, package, we (can )?(offer|provide|give),
    offer you, on offer, in return, in it for you, (you|you'll|you will) (get|love|receive|enjoy|gain),
    ^why, ^about, who (we are|are we), what we do, ^our, ^company, ^culture, work with$, ^life at, advantages, to apply,
-   (application|interview|hiring|recruitment|selection) process, applying, next steps, contact, enquiries,
+   (application|interview|hiring|recruitment|selection) (proce*|practices|instructions?), evaluation criteria, documents$, applying, next steps, contact, enquiries,
    equal (employment )?opportunit*, eeo, diversity, disclaimer, privacy, (further|more|additional)
    (information|details), schedule, hours, shifts?, location, work* (environment|conditions|setting),
    (job|employment) types?, closing date, ^the (company|team|organi[sz]ation), join (us|our), working (at|for|with us),

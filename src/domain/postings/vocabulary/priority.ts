@@ -14,7 +14,7 @@ export const DESIRABLE = createPhrasePattern(
   `wunschenswert*, (von|ein) ~ vorteil, vorteilhaft, ein ~ plus(punkt)?, pluspunkte, kein muss, erwunscht,
    nicht (zwingend|erforderlich|notwendig), keine (voraussetzung|bedingung), gerne? (ge)?sehen`,
   `un ~ (plus|atout|avantage), ^les plus$, apprecie(e|s|es)?$, souhaitables?, (est|sont|serait) souhaitee?s?, (connaissances|competences) appreciees,
-   (fera|fait|feront) la difference, facultati*`,
+   (fera|fait|feront) la difference, facultati*, optionnel, pas (exig|requis|obligatoire|indispensable)*`,
   `deseables?, deseados$, valorables?, se valora*, valora(re)?mos, un ~ plus, preferibles?, preferid[oa]s?, opcional*,
    no (es )?(excluyente|imprescindible|indispensable|obligatori[oa])`,
 );
@@ -30,7 +30,7 @@ export const DESIRABLE_OPENING = createPrefixPattern(
 export const ESSENTIAL = createPhrasePattern(
   `(?<!not |n't |strictly |not a )(essentials?|required|mandatory|must)`,
   `(?<!nicht |kein |keine |zwingend )(erforderlich|zwingend|voraussetzung|muss)`,
-  `indispensables?, obligatoires?, exigee?s?, requise?s?, imperati*`,
+  `(?<!pas )(indispensables?|obligatoires?|exigee?s?|requise?s?|imperati*)`,
   `(?<!no |no es )(imprescindibles?|obligatori[oa]s?|excluyentes?)`,
 );
 
