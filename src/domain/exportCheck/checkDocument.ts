@@ -46,13 +46,13 @@ export function checkDocument(document: CheckedDocument, context: CorrectionCont
     'line' in warning && requirements.includes(warning.line.text) && isHeading(warning.line);
   const warnings = [
     // The figures of an address or a job reference are not claims.
-    ...findWarnings(wrapFields({ recipient, subject }), context.wordings, []).filter(
+    ...findWarnings(wrapFields({ recipient, subject }), context, []).filter(
       ({ kind }) => kind === 'placeholder',
     ),
     ...sections.flatMap((section) => findProseWarnings(section, earlierNames)),
     ...findWarnings(
       [...wrapFields({ headline }), ...linkRecordedFigures(sections)],
-      context.wordings,
+      context,
       knownTexts.filter((text) => text !== undefined),
     ),
   ].filter((warning) => !isInQuotedHeading(warning));

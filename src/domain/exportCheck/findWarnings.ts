@@ -1,9 +1,12 @@
 import type { CvEntry, CvSection } from '../../types/cv.types';
+import type { Language } from '../../types/documentSettings.types';
 import type { Line } from '../../types/line.types';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { splitSentences } from '../../utils/sentences';
+import type { CorrectionContext } from '../corrections/findCorrections';
 import { getFigureKey, getFigureKeys } from '../corrections/quotedFigures';
 import { formatEntryWithText } from '../cv/describeSection';
+import { localizeWording } from '../cv/localization';
 import { agreesWithPeriod, DATE_FIELDS, readPeriod, type DateField } from '../cv/period';
 import type { Wordings } from '../cv/wording';
 import { findFigures } from '../figures/findFigures';
@@ -85,10 +88,12 @@ function findLineWarnings(
   section: CvSection,
   line: Line,
   knownKeys: ReadonlySet<string>,
+  language: Language,
 ): SentenceWarning[] {
   // A figure that a source once had is a correction's subject, whether waiting or declined.
   const recordedKeys = [...getSources([line]), ...(section.unlocatedSources ?? [])].flatMap(
-    getFigureKeys,
+    // Some languages print a course's month as a number.
+    (source) => [source, { text: localizeWording(source.text, language) }].flatMap(getFigureKeys),
   );
   return splitSentences(line.text.trim()).flatMap((sentence): SentenceWarning | [] => {
     const placeholders = sentence.match(PLACEHOLDER);
@@ -153,7 +158,7 @@ function findEntryWarnings(section: CvSection, wordings: Wordings): EntryWarning
  */
 export function findWarnings(
   sections: readonly CvSection[],
-  wordings: Wordings,
+  { wordings, language }: CorrectionContext,
   knownTexts: readonly string[],
 ): ExportWarning[] {
   const knownKeys = new Set([
@@ -166,7 +171,7 @@ export function findWarnings(
       ...findDateWarnings(section),
       ...findEntryWarnings(section, wordings),
       ...getPrintedLines(section.lines).flatMap((line) =>
-        findLineWarnings(section, line, knownKeys),
+        findLineWarnings(section, line, knownKeys, language),
       ),
     ]);
   return [...new Map(warnings.map((warning) => [warning.key, warning])).values()];

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { declineCorrections } from '@/domain/corrections/resolveCorrections';
+import { buildSections } from '@/domain/cv/buildSections';
 import { updateSections } from '@/domain/cv/outline';
 import { checkDocument, countFindings } from '@/domain/exportCheck/checkDocument';
 import { editWithFields } from '@/domain/exportCheck/fieldSections';
@@ -10,6 +11,7 @@ import {
   getOmissionRemedy,
 } from '@/domain/exportCheck/warningRemedies';
 import { buildEvidenceFields } from '@/domain/lines/lineEvidence';
+import { LANGUAGES } from '@/types/documentSettings.types';
 import { createContext, retypeLine } from '../../fixtures/corrections';
 import {
   getSectionBody,
@@ -32,8 +34,10 @@ const listQuotes = (text, kind) =>
     .warnings.filter((warning) => warning.kind === kind)
     .flatMap(({ quotes }) => quotes);
 
-it('a CV built from the evidence raises nothing', () => {
-  expect(countFindings(checkSections(sections))).toBe(0);
+it.each(LANGUAGES)('a CV built from the evidence in %s raises nothing', (language) => {
+  const items = updateEvidence('course', { completedDate: '2022-11' });
+  const document = { sections: buildSections(profile, items, language), knownTexts: [] };
+  expect(countFindings(checkDocument(document, { ...createContext(items), language }))).toBe(0);
 });
 
 describe('figures', () => {
