@@ -32,7 +32,7 @@ function classifySentence(sentence: string): Tone {
   const words = toPlainWords(sentence);
   if (isFact(sentence) || PAGE_TEXT.test(sentence) || EMPTY_FIELD.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
-  if (ASIDE.test(words)) return 'aside';
+  if (ASIDE.test(words) || sentence.includes('://')) return 'aside';
   if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(toPlainWords(sentence.replace(LABEL, ''))))
     return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);

@@ -50,6 +50,10 @@ test.each([
   expect(findRequirements(`${heading}\n• Portfolio`)).toEqual([]);
 });
 
+test('HTTP as a skill is extracted, but a link is left out', () => {
+  expectMarkedLines('Requirements\n+• HTTP and DNS\n• https://example.com/team');
+});
+
 test('a demand that ends with “to apply” is extracted', () => {
   expectMarkedLines('+You should hold a lifeguard award to apply.');
 });

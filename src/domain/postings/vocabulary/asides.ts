@@ -16,7 +16,7 @@ export const ASIDE = createPhrasePattern(
    (salary|pay|compensation|wage) (range|scale|rate), base (salary|pay), (benefits?|compensation) packages?, compensation (for|will|may), 401 ?k, paid (time off|
    holidays?|vacation|training|leave), (annual|parental|maternity) leave, pension (scheme|plan), (dental|vision|life)
    insurance$, medical dental, dental (and )?vision, tuition (reimbursement|assistance), employee (assistance|discounts?),
-   per (hour|annum), sign on bonus, job types?, https?, www, ^(none|n a|not (applicable|specified)|unspecified|yes|no|yes no)$, (required|preferred|travel) no$, ^powered by,
+   per (hour|annum), sign on bonus, job types?, www, ^(none|n a|not (applicable|specified)|unspecified|yes|no|yes no)$, (required|preferred|travel) no$, ^powered by,
    (tick|check|meet)* (every|all)( [a-z]+)? (box*|requirement*),
    applications close`,
   `wir bieten, bieten wir, *bewerbung*, bewirb, freuen uns, *gehalt, brutto*, kollektivvertrag*, uberzahlung, urlaubstage,
