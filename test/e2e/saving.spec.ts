@@ -9,7 +9,7 @@ import {
 } from './support/editors';
 import { FAULTS } from './support/faultProxy';
 import { expect, testWithFaults as test } from './support/fixtures';
-import { button, field, text } from './support/locators';
+import { button, dialog, field, text } from './support/locators';
 
 const TYPED_TEXT = 'Typed during a fault';
 const LONG_TEXT = 'word '.repeat(300).trim();
@@ -87,6 +87,16 @@ test('unsaved text survives going back', async ({ page, member }) => {
   await button(page, 'Back').click();
   await button(page, 'Add application').click();
   await expect(field(page, 'Posting text')).toHaveValue(LONG_TEXT);
+});
+
+test('restored text is discarded only after a question', async ({ page, member }) => {
+  await member.open('/applications/new');
+  await field(page, 'Employer').fill('Contoso');
+  await button(page, 'Back').click();
+  await button(page, 'Add application').click();
+  await button(page, 'Discard').click();
+  await button(dialog(page, 'Discard your changes?'), 'Discard').click();
+  await expect(field(page, 'Employer')).toHaveValue('');
 });
 
 test('a write that the rules deny shows an error and changes nothing', async ({ page, member }) => {

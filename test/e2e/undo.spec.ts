@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
 import { readOwnRecords } from '../support/accountRecords';
 import { expect, test } from './support/fixtures';
-import { button, chooseFromMenu, dialog } from './support/locators';
+import { button, chooseFromMenu, dialog, field } from './support/locators';
 
 const DELETIONS = [
   {
@@ -46,3 +46,21 @@ for (const { name, path, startDeletion } of DELETIONS) {
     await expect.poll(() => readOwnRecords(member.userId)).toEqual(expected);
   });
 }
+
+test('Undo brings back the text that was typed in another tab', async ({
+  page,
+  context,
+  member,
+}) => {
+  await member.seed(buildAnalystChanges());
+  await member.open('/applications/tailspin');
+  const secondTab = await context.newPage();
+  await secondTab.goto('/applications/tailspin/edit');
+  await field(secondTab, 'Location').fill('York');
+  await button(page, 'Delete application').click();
+  await button(dialog(page, /^Delete this/), 'Delete').click();
+  await expect(field(secondTab, 'Location')).toBeHidden();
+  await button(page, 'Undo').click();
+
+  await expect(field(secondTab, 'Location')).toHaveValue('York');
+});
