@@ -56,10 +56,12 @@ function toFigure(match: RegExpExecArray): Figure {
 
 /** Finds each amount in `text`, in digits or in English, German, French or Spanish words. */
 export function findFigures(text: string): Figure[] {
+  const figures: Figure[] = [];
+  // matchAll would copy the long pattern on every call, which takes longer than the search.
+  for (let match = FIGURE.exec(text); match; match = FIGURE.exec(text))
+    figures.push(toFigure(match));
   // "Sept" is a month and "DOS" a name, whereas "sept" and "Dos" are numbers.
-  return Array.from(text.matchAll(FIGURE), toFigure).filter(
-    (figure) => !/^(?:Sept|[A-Z]+)$/.test(figure.text),
-  );
+  return figures.filter((figure) => !/^(?:Sept|[A-Z]+)$/.test(figure.text));
 }
 
 /** Whether two figures state the same amount, however each is written. */

@@ -2,7 +2,7 @@
 import { fold } from '../../utils/text';
 
 const APPLICATION_CUE =
-  /\b(?:apply\b|applying (?:for|to)|my application|interest|excited|would|hope|look forward|keen|eager|seeking|relevant to|(?:candidate|fit) for|join\b|opportunity|vacancy|advertis|your?\b|(?:want|aiming|looking|hoping|ready|placed|suited|positioned|ambitious) to\b|next step|bewerb|mochte|strebe|wurde|ihr|candidature|postul|souhaite|prete? a\b|rejoindre|votre|vous\b|candidatura|solicit|gustaria|busco|deseo|incorporarme|vacante|candidar|vorrei|vostr|sollicit|graag|uw\b|vacature|gostaria|vaga\b)/;
+  /\b(?:apply\b|applying (?:for|to)|my application|interest|excited|would|hope|look forward|keen|eager|seek(?:s|ing)|looking for|relevant to|(?:candidate|fit) for|join\b|opportunity|vacancy|advertis|your?\b|(?:want|aiming|looking|hoping|ready|placed|suited|positioned|ambitious) to\b|next step|bewerb|mochte|strebe|wurde|ihr|candidature|postul|souhaite|prete? a\b|rejoindre|votre|vous\b|candidatura|solicit|gustaria|busco|deseo|incorporarme|vacante|candidar|vorrei|vostr|sollicit|graag|uw\b|vacature|gostaria|vaga\b)/;
 
 /** The first group of each holds the words between the marker and the name. */
 const HISTORY_LEAD_INS = [

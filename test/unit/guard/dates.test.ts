@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getDroppedKinds } from './accountantCareer';
 import { checkText, createJobScope } from './career';
 
 test.each([
@@ -34,4 +35,24 @@ test('treats a count that looks like a year as a number', () => {
   expect(checkText('Trained 2005 depot supervisors', createJobScope('contoso'))).toEqual([
     'number: 2005',
   ]);
+});
+
+test.each([
+  ['a degree’s start as its date', 'BA in Accounting (2013).'],
+  ['one course’s date for another', 'Gained the AAT Level 3 Diploma in 2023.'],
+  ['an achievement’s year as a start', 'Joined Oakhaven Foods in 2022 and answered audit queries.'],
+  ['a job’s start for work done in it', 'In 2021, built a margin model.'],
+  ['an earlier job’s start for the current one', 'I have held this role since 2017.'],
+  ['a degree’s end as a start', 'Accounting graduate working at Oakhaven Foods since 2016.'],
+])('finds %s', (_, text) => {
+  expect(getDroppedKinds(text)).toEqual(['date']);
+});
+
+test.each([
+  ['before another job’s name', 'Joined Oakhaven Foods in 2021 after Lumley Freight.'],
+  ['that refers back', 'Holds the AAT Level 3 Diploma, gained in May 2019.'],
+  ['that refers forward', 'Since 2021, I have been at Oakhaven Foods.'],
+  ['of a move that names no job', 'Moved into industry in 2021.'],
+])('accepts a date %s', (_, text) => {
+  expect(getDroppedKinds(text)).toEqual([]);
 });

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { TERM_TABLES } from '~/functions/src/ai/guard/vocabulary/terms';
+import { getDroppedKinds } from './accountantCareer';
 import { checkText } from './career';
 
 test.each([
@@ -11,9 +13,9 @@ test.each([
   ['Analyst with a degree in economics.', 'degree in economics'],
   ['CIMA qualified analyst.', 'CIMA'],
   ['Chartered statistician.', 'Chartered statistician'],
-  ['Certified in Power BI and Tableau.', 'Certified in Power BI and Tableau'],
+  ['Certified in Power BI and Tableau.', 'Tableau'],
   ['Analystin mit Masterabschluss.', 'Masterabschluss'],
-  ['Titulaire d’un Master en finance.', 'Master en finance'],
+  ['Titulaire d’un Master en finance.', 'un Master en finance'],
   ['Analista con un certificado en Scrum.', 'certificado en Scrum'],
 ])('finds the qualification in “%s”', (text, words) => {
   expect(checkText(text)).toContain(`qualification: ${words}`);
@@ -44,4 +46,43 @@ test('accepts a recorded course in another order', () => {
   expect(
     checkText('Microsoft: Power BI Data Analyst Associate (March 2023)', COURSES_SCOPE),
   ).toEqual([]);
+});
+
+test.each([
+  ['a course as a certification', 'AWS-certified accountant.'],
+  ['preparation as the credential', 'Accountant and PMP holder.'],
+  ['a level that is a word', 'Accountant and PRINCE2 Practitioner.'],
+  ['a grade in words', 'Upper second-class accounting graduate.'],
+  ['a grade as a number', 'Graduated with a 3.8 GPA.'],
+  ['another subject after a long form', 'Bachelor of Arts in Economics.'],
+  ['a protected title', 'Fully qualified accountant.'],
+  ['an unknown credential that the advert asks for', 'Accountant and ZTM.'],
+  ['an unknown credential in a list of known ones', 'Accountant with AAT and QXR.'],
+  ['a subject inside a German compound', 'Buchhalterin mit einem Informatikstudium.'],
+  ['a French title before its adjective', 'Ingénieur diplômé, je tiens les comptes.'],
+])('finds %s', (_, text) => {
+  expect(getDroppedKinds(text)).toEqual(['qualification']);
+});
+
+test.each([
+  ['a broader term', 'Accountant educated to degree level.'],
+  ['the recorded grade in words', 'Holds a lower second-class honours degree.'],
+  [
+    'a long form',
+    'Studying towards the Chartered Institute of Management Accountants qualification.',
+  ],
+  ['preparation as preparation', 'Completed a PMP exam preparation course.'],
+  ['a colleague’s title', 'Reports to a chartered accountant.'],
+  ['a denial', 'I do not hold the ACCA qualification.'],
+  ['an intention', 'I am willing to take the CPA.'],
+  ['a grade’s word in another sense', 'Graduate with first-class ledger skills.'],
+])('keeps %s', (_, text) => {
+  expect(getDroppedKinds(text)).toEqual([]);
+});
+
+test('every broader term of the vocabulary has an entry of its own', () => {
+  const entries = Object.values(TERM_TABLES).flatMap((table) => table.split(/;\s+/));
+  const names = entries.map((entry) => entry.split(/,| > /)[0]);
+  const broaderNames = entries.flatMap((entry) => entry.split(' > ')[1]?.split(/,\s+/) ?? []);
+  expect(broaderNames.filter((name) => !names.includes(name))).toEqual([]);
 });

@@ -29,6 +29,8 @@ test.each([
   'Trained twenty-five depot supervisors',
   'Cut annual agency driver spend by £85k with a demand forecast',
   'Contributed to the payroll move',
+  'Trained 25 depot supervisors to settle their own queries with pivot tables',
+  'Ran a demand forecast that reduced agency driver spend',
   'Built a demand forecast and trained 25 depot supervisors',
 ])('does not warn of “%s”', (text) => {
   expect(checkText(text, scope)).toEqual([]);

@@ -1,85 +1,49 @@
 import { hasApplicationCue } from '@/domain/letter/applicationCues';
-import type { ComparedWord, Comparison } from './checks/check';
-import { findDates } from './checks/checkDates';
-import { findStatedWords, hasRelatedWord, parseText, selectSources } from './sources';
-import type { ParsedText, Source } from './sources';
-import {
-  COURTESY_WORD,
-  GENERIC_WORD,
-  LANGUAGE_WORDS,
-  type GuardLanguage,
-} from './vocabulary/grammar';
-import {
-  AWARD_CLASSES,
-  CREDENTIAL_WORD,
-  DEGREE_WORD,
-  OPTIONAL_NAME_PART,
-} from './vocabulary/records';
-import { isCapitalised, isEnglishWord, type Word } from './words';
+import { memoizeByIdentity } from '@/utils/memoize';
+import { isInside, type Comparison } from './checks/check';
+import { findDates } from './mentions/findDates';
+import { findStatedWords, hasRelatedWord } from './phrases';
+import { isQualification, parseText, selectSources, type ParsedText } from './sources';
+import { COURTESY_WORD, LANGUAGE_WORDS, type GuardLanguage } from './vocabulary/grammar';
+import { KNOWN_TOOL, OPTIONAL_NAME_PART } from './vocabulary/names';
+import { LEVEL } from './vocabulary/qualifications';
+import { isContent, isEnglishWord, isQualificationWord, type Word } from './words';
 
-export type ScopeContext = Omit<Comparison, keyof ParsedText | 'sources' | 'language'>;
+type ScopeContext = Omit<Comparison, keyof ParsedText | 'sources' | 'language' | 'dates'>;
 
-/** Words that claim nothing, or whose claim `checkEmployers` or `checkQualifications` verifies. */
-const NO_CLAIM_WORDS = [
-  GENERIC_WORD,
-  OPTIONAL_NAME_PART,
-  DEGREE_WORD,
-  CREDENTIAL_WORD,
-  ...AWARD_CLASSES,
-];
+const LANGUAGES: GuardLanguage[] = ['en', 'de', 'other'];
 
-/** In detecting a sentence's language, its whole context counts as this many words. */
-const CONTEXT_WEIGHT = 5;
+const countLanguageWords = memoizeByIdentity(({ words }: ParsedText) =>
+  LANGUAGES.map((language) => words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length),
+);
 
-/** A short sentence may have no telling word, so its context counts too, though for little. */
-function detectLanguage(sentence: ParsedText, context: readonly ParsedText[]): GuardLanguage {
-  const contextWords = context.flatMap(({ words }) => words);
-  const getScore = (language: GuardLanguage): number => {
-    const countWords = (words: readonly Word[]): number =>
-      words.filter(({ key }) => LANGUAGE_WORDS[language].test(key)).length;
-    return (
-      countWords(sentence.words) +
-      (CONTEXT_WEIGHT * countWords(contextWords)) / (contextWords.length + 1)
-    );
-  };
-  const languages: GuardLanguage[] = ['en', 'de', 'other'];
-  return languages.reduce((best, next) => (getScore(next) > getScore(best) ? next : best));
+/** A short sentence may have no telling word, so the texts of its context count too, as one text. */
+function detectLanguage(sentence: ParsedText, context: ParsedText[]): GuardLanguage {
+  const counts = context.map(countLanguageWords);
+  const scores = countLanguageWords(sentence).map((count, index) =>
+    counts.reduce((sum, row) => sum + (row[index] ?? 0) / counts.length, count),
+  );
+  return LANGUAGES[scores.indexOf(Math.max(...scores))] ?? 'en';
 }
 
 /** An initial capital proves little at the start of a sentence, or in German. */
-function isSpeltAsName(word: Word, { words }: ParsedText, language: GuardLanguage): boolean {
+function isSpeltAsName(word: Word, { words, language }: Comparison): boolean {
   if (/.[\p{Lu}\d+#]/u.test(word.text)) return true;
-  if (!isCapitalised(word)) return false;
-  if (word === words[0])
-    return language === 'en' && !isEnglishWord(word) && !/(?:ed|ing)$/.test(word.key);
-  return language !== 'de' || isEnglishWord(word);
+  if (!word.isCapitalised || KNOWN_TOOL.test(word.key)) return word.isCapitalised;
+  if (word !== words[0]) return language !== 'de' || LEVEL.test(word.text);
+  return language === 'en' && !isEnglishWord(word) && !/(?:ed|ing)$/.test(word.key);
 }
 
-function compareWords(
-  sentence: ParsedText,
-  { sources, candidates, entry, language, scopeKind }: Omit<Comparison, keyof ParsedText>,
-): ComparedWord[] {
-  const findStatedIn = (texts: readonly Source[]): Set<Word> =>
-    new Set(texts.flatMap((source) => findStatedWords(sentence.words, source)));
-  const statedWords = findStatedIn(sources);
+function findSupport(word: Word, { sources, candidates, entry }: Comparison): Word['support'] {
   // Under a job, only its title and description are context for every line.
-  const contextWords = findStatedIn(candidates.filter(({ item }) => !entry || item === entry));
-  const dates = findDates(sentence.text);
-  const isAddressedToEmployer = scopeKind !== 'entry' && hasApplicationCue(sentence.text);
-
-  return sentence.words.map((word) => {
-    const isName = word.isContent && isSpeltAsName(word, sentence, language);
-    const isInDate = dates.some(({ start, end }) => start <= word.start && word.start < end);
-    const isCourtesy = isAddressedToEmployer && !isName && COURTESY_WORD.test(word.key);
-    const isContent = word.isContent && !isInDate && !isCourtesy;
-    if (!isContent || statedWords.has(word))
-      return { ...word, isName: isName && !isInDate, isContent, support: 'stated' };
-    const isRelated =
-      contextWords.has(word) ||
-      NO_CLAIM_WORDS.some((pattern) => pattern.test(word.key)) ||
-      sources.some((source) => hasRelatedWord(word, source));
-    return { ...word, isName, support: isRelated ? 'related' : 'new' };
-  });
+  const context = candidates.filter(({ item }) => !entry || item === entry);
+  const isRelated =
+    word.isGeneric ||
+    OPTIONAL_NAME_PART.test(word.key) ||
+    (isQualificationWord(word) && sources.some(isQualification)) ||
+    sources.some((source) => hasRelatedWord(word, source.words)) ||
+    context.some((source) => findStatedWords([word], source.words).length > 0);
+  return isRelated ? 'related' : 'new';
 }
 
 /** Selects the sources of the sentence `text`, and says how they support each of its words. */
@@ -89,7 +53,18 @@ export function compareSentence(text: string, scopeContext: ScopeContext): Compa
   const ownSources = scopeContext.candidates.filter(({ item }) => !item);
   // Selected apart, so that the user's own copy of an achievement does not displace the item itself.
   const sources = [evidenceSources, ownSources].flatMap((group) => selectSources(sentence, group));
-  const language = detectLanguage(sentence, [...sources, ...ownSources]);
-  const context = { ...scopeContext, sources, language };
-  return { ...sentence, ...context, words: compareWords(sentence, context) };
+  const language = detectLanguage(sentence, [...sources, ...scopeContext.career.slice(0, 4)]);
+  const dates = findDates(text);
+  const comparison = Object.assign(sentence, scopeContext, { sources, language, dates });
+
+  const isAddressedToEmployer = scopeContext.scopeKind !== 'entry' && hasApplicationCue(text);
+  for (const word of sentence.words) {
+    word.isContent &&= !isInside(word, dates);
+    word.isName = word.isContent && isSpeltAsName(word, comparison);
+    word.isContent &&= word.isName || !isAddressedToEmployer || !COURTESY_WORD.test(word.key);
+  }
+  const statedWords = sources.flatMap(({ words }) => findStatedWords(sentence.words, words));
+  for (const word of sentence.words.filter(isContent))
+    if (!statedWords.includes(word)) word.support = findSupport(word, comparison);
+  return comparison;
 }

@@ -3,9 +3,8 @@ import { getEvidenceDetails, getEvidenceTitle } from '@/domain/evidence/describe
 import { findFigures, isSameFigure, type Figure } from '@/domain/figures/findFigures';
 import type { Evidence } from '@/types/evidence.types';
 import { splitSentences } from '@/utils/sentences';
-import { GENERIC_WORD } from './vocabulary/grammar';
-import { findExpansion, isRelatedWord, isSameWord } from './words';
-import { splitWords, type Word } from './words';
+import { findStatedWords, hasRelatedWord } from './phrases';
+import { isContent, splitWords, type Word } from './words';
 
 export interface ParsedText {
   text: string;
@@ -19,11 +18,16 @@ export interface Source extends ParsedText {
   item?: Evidence;
   /** The text names a record, such as a job or a tool, and is not a sentence. */
   isHeading: boolean;
+  /** In a heading: the record's name, and its employer, institution or provider. */
+  title: Word[];
+  organisation: Word[];
 }
+
+type Weights = Map<Word | Figure, number>;
 
 const MAX_SOURCE_COUNT = 8;
 /** Only the candidates that share most stems and figures with a sentence are compared in full. */
-const MAX_CANDIDATE_COUNT = 60;
+const MAX_CANDIDATE_COUNT = 30;
 
 export function parseText(text: string): ParsedText {
   const figures = findFigures(text);
@@ -32,115 +36,96 @@ export function parseText(text: string): ParsedText {
 
 export function createSentenceSources(text: string, item?: Evidence): Source[] {
   return parseBodyLines(text)
-    .flatMap((line) => splitSentences(line.text))
-    .map((sentence) => ({ ...parseText(sentence), item, isHeading: false }));
+    .flatMap((line) => splitSentences(line.text).map(parseText))
+    .map((sentence) => ({ ...sentence, item, isHeading: false, title: [], organisation: [] }));
 }
 
-/** Omits dates, which `checkDates` compares with the record's own fields. */
+/** The organisation comes first. Omits dates, which `checkDates` reads from the record's fields. */
 function getHeadingParts(item: Evidence): (string | undefined)[] {
-  switch (item.kind) {
-    case 'experience':
-      return [item.employer, item.location];
-    case 'education':
-      return [item.institution, item.grade];
-    case 'course':
-      return [item.provider];
-    default:
-      return getEvidenceDetails(item);
-  }
+  if (item.kind === 'experience') return [item.employer, item.location];
+  if (item.kind === 'education') return [item.institution, item.grade];
+  return item.kind === 'course' ? [item.provider] : [undefined, ...getEvidenceDetails(item)];
 }
 
 export function createItemSources(item: Evidence): Source[] {
-  const text = [getEvidenceTitle(item), ...getHeadingParts(item)].filter(Boolean).join(', ');
-  const main = { ...parseText(text), item, isHeading: item.kind !== 'achievement' };
+  const [title, [organisation = '', ...details]] = [getEvidenceTitle(item), getHeadingParts(item)];
+  const parsed = parseText([title, organisation, ...details].filter(Boolean).join(', '));
+  const isHeading = item.kind !== 'achievement';
+  const getPart = (offset: number, { length }: string): Word[] =>
+    parsed.words.filter(({ start }) => isHeading && start >= offset && start < offset + length);
+  const parts = { title: getPart(0, title), organisation: getPart(title.length + 2, organisation) };
+  const main = { ...parsed, item, isHeading, ...parts };
   return item.kind === 'experience' ? [main, ...createSentenceSources(item.summary, item)] : [main];
 }
 
-/** Returns the content words of `words` that `source` has, in full or as an acronym. */
-export function findStatedWords<Item extends Word>(
-  words: readonly Item[],
-  source: Pick<ParsedText, 'words'>,
-): Item[] {
-  const expandedWords = source.words
-    .filter((word) => word.isAcronym)
-    .flatMap((acronym) => {
-      const expansion = findExpansion(acronym, words);
-      // Initials also match by chance, as is likely if the acronym itself is used elsewhere.
-      const use = words.find(({ key }) => key === acronym.key);
-      return !use || use.separator.includes('(') ? expansion : [];
-    });
-  return words.filter(
-    (word) =>
-      word.isContent &&
-      (source.words.some((sourceWord) => isSameWord(word, sourceWord)) ||
-        expandedWords.includes(word) ||
-        (word.isAcronym && findExpansion(word, source.words).length > 0)),
-  );
+/** Keeps few statements for a frequent stem, so that a look-up does not slow as the career grows. */
+export function indexByStem(sources: readonly Source[]): Map<string, Source[]> {
+  const index = new Map<string, Source[]>();
+  for (const source of sources)
+    for (const { stem } of source.words) {
+      const list = index.get(stem) ?? [];
+      if (source.isHeading || list.length < MAX_CANDIDATE_COUNT) index.set(stem, [...list, source]);
+    }
+  return index;
 }
 
-export function hasRelatedWord(word: Word, source: Pick<ParsedText, 'words'>): boolean {
-  return source.words.some((sourceWord) => isRelatedWord(word, sourceWord));
+export function getJobId({ item }: Source): string | undefined {
+  return item?.kind === 'achievement' ? item.experienceId : item?.id;
+}
+
+export function isJob({ item, isHeading }: Source): boolean {
+  return isHeading && item?.kind === 'experience';
+}
+
+export function isQualification({ item }: Source): boolean {
+  return item?.kind === 'education' || item?.kind === 'course';
+}
+
+export function findSharedFigures({ figures }: ParsedText, source: ParsedText): Figure[] {
+  return figures.filter((figure) => source.figures.some((other) => isSameFigure(figure, other)));
 }
 
 /** Maps each word and figure of `sentence` that `source` explains to the weight of that match. */
-function weighMatches(sentence: ParsedText, source: ParsedText): Map<Word | Figure, number> {
-  const weights = new Map<Word | Figure, number>();
-  const statedWords = findStatedWords(sentence.words, source);
-  if (statedWords.length === 0) return weights;
-  for (const word of sentence.words) {
-    if (statedWords.includes(word)) weights.set(word, GENERIC_WORD.test(word.key) ? 0.4 : 1);
-    else if (word.isContent && hasRelatedWord(word, source)) weights.set(word, 0.5);
-  }
-  for (const figure of sentence.figures) {
-    if (source.figures.some((other) => isSameFigure(figure, other))) weights.set(figure, 0.5);
-  }
+function weighMatches(sentence: ParsedText, source: ParsedText): Weights {
+  const weights: Weights = new Map();
+  for (const figure of findSharedFigures(sentence, source)) weights.set(figure, 0.5);
+  for (const word of findStatedWords(sentence.words, source.words))
+    weights.set(word, word.isGeneric ? 0.4 : 1);
+  if (weights.size === 0) return weights;
+  for (const word of sentence.words.filter((other) => other.isContent && !weights.has(other)))
+    if (hasRelatedWord(word, source.words)) weights.set(word, 0.5);
   return weights;
-}
-
-export function countSharedFigures(first: Pick<ParsedText, 'figures'>, second: ParsedText): number {
-  return first.figures.filter((figure) =>
-    second.figures.some((other) => isSameFigure(figure, other)),
-  ).length;
 }
 
 /**
  * Selects the candidates that explain `sentence`, best first, by greedy set cover. Each further
  * candidate must explain more than one word, or a word could be borrowed from anywhere.
  */
-export function selectSources<Candidate extends ParsedText & { isHeading?: boolean }>(
-  sentence: ParsedText,
-  candidates: readonly Candidate[],
-): Candidate[] {
-  const stems = new Set(sentence.words.flatMap(({ isContent, stem }) => (isContent ? stem : [])));
+export function selectSources(sentence: ParsedText, candidates: readonly Source[]): Source[] {
+  const stems = new Set(sentence.words.filter(isContent).map(({ stem }) => stem));
+  const countShared = (source: Source): number =>
+    source.words.filter(({ stem }) => stems.has(stem)).length +
+    findSharedFigures(sentence, source).length;
   const matches = candidates
-    .map((source) => ({
-      source,
-      count:
-        source.words.filter(({ stem }) => stems.has(stem)).length +
-        countSharedFigures(sentence, source),
-    }))
+    .map((source) => ({ source, count: countShared(source) }))
     .sort((a, b) => b.count - a.count)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ source }) => ({ source, weights: weighMatches(sentence, source) }))
-    .filter(({ weights }) => weights.size > 0);
-  const explained = new Map<Word | Figure, number>();
-  const selected: Candidate[] = [];
+    .map(({ source }) => ({ source, weights: weighMatches(sentence, source) }));
+  const explained: Weights = new Map();
+  const getGain = ([token, weight]: [Word | Figure, number]): number =>
+    Math.max(0, weight - (explained.get(token) ?? 0));
+  const sumGains = (weights: Weights): number =>
+    [...weights].reduce((sum, entry) => sum + getGain(entry), 0);
+  const selected: Source[] = [];
 
   while (selected.length < MAX_SOURCE_COUNT) {
     const [best] = matches
-      .map((match) => ({
-        ...match,
-        gain: [...match.weights].reduce(
-          (sum, [token, weight]) => sum + Math.max(0, weight - (explained.get(token) ?? 0)),
-          0,
-        ),
-      }))
+      .map(({ source, weights }) => ({ source, weights, gain: sumGains(weights) }))
       .filter(({ source, gain }) => gain >= (selected.length === 0 || source.isHeading ? 1 : 1.5))
       .sort((a, b) => b.gain - a.gain);
     if (!best) break;
     selected.push(best.source);
-    for (const [token, weight] of best.weights)
-      explained.set(token, Math.max(weight, explained.get(token) ?? 0));
+    for (const entry of best.weights) if (getGain(entry) > 0) explained.set(...entry);
   }
   return selected;
 }

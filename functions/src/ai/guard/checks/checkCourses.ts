@@ -1,115 +1,84 @@
-import { isSameFigure } from '@/domain/figures/findFigures';
-import { fold } from '@/utils/text';
-import { findStatedWords, parseText, type Source } from '../sources';
-import { CREDENTIAL_WORD } from '../vocabulary/records';
-import { findRuns, isCapitalised, splitClauses } from '../words';
-import { createFinding, isNew, type Check, type ComparedWord, type Comparison } from './check';
+import { findRuns, findStatedWords, getStatedShare, hasKey, hasWord } from '../phrases';
+import { joinKeys, readAfter, readBefore, sharesWord } from '../phrases';
+import { isQualification, type ParsedText, type Source } from '../sources';
+import { COMMON_NAME, KNOWN_TOOL, PLACE } from '../vocabulary/names';
+import * as cues from '../vocabulary/qualifications';
+import { isContent, isNew, isQualificationWord, type Word } from '../words';
+import { createFinding, type Check, type Comparison } from './check';
 
-/** The grade in "Level 3", "2:1", "3.4 GPA" or "GPA of 3.4". */
-const GRADE =
-  /(?<=\blevel )\d\b|\b2:[12]\b|\d\.\d+(?= GPA)|(?<=GPA:? (?:of )?)\d\.\d+|(?<=mention )(?:très |assez )?bien|(?:summa |magna )?cum laude/gi;
-/** "Class 1" or "Category C", and the word after it. */
-const CLASS_NAME = /\b(\p{Lu}\p{Ll}+ (?:\d{1,2}|\p{Lu}))[ -](\p{L}+)/gu;
-/** "Holds" or "completed" with all that it governs: capitalised words, figures and the words that join them. */
-const HELD_NAMES =
-  /\b(?:[Hh]old(?:s|ing|er of)?|[Cc]ompleted|[Pp]assed|[Oo]btained|[Gg]ained(?= the)|[Vv]alid)(?:,? (?:an?|the|and|in|of|&|current|valid|[\p{Lu}\d(][^\s,]*)(?![^\s,.]))+/gu;
+/** A level belongs to a course that is named within this many characters. */
+const LEVEL_DISTANCE = 30;
 
-function getWordsInRange(
-  words: readonly ComparedWord[],
-  start: number,
-  end: number,
-): ComparedWord[] {
-  return words.filter((word) => start <= word.start && word.end <= end);
+/** Whether `word` is a level, as in "Level 3" or "PRINCE2 Practitioner", that its course lacks. */
+function isWrongLevel(word: Word, { words, sources }: Comparison): boolean {
+  if (!cues.LEVEL.test(word.text) || word.previous?.key === 'of') return false;
+  if (word.isName && word.support === 'stated') return false;
+  const label = readBefore([word]).findLast(isContent);
+  const isLabel = !!label?.isName || !!label?.term || hasKey(label, cues.LEVEL_NOUN);
+  if (!word.isName && !(isLabel && cues.LEVEL.test(label?.next?.text ?? ''))) return false;
+  const nearWords = words
+    .filter(({ start }) => Math.abs(start - word.start) < LEVEL_DISTANCE)
+    .filter((other) => other !== word && !hasKey(other, cues.LEVEL_NOUN));
+  const named = sources.filter((source) => findStatedWords(nearWords, source.words).length > 0);
+  if (named.some((source) => source.words.some(({ key }) => key === word.key))) return false;
+  // A number is compared only with a number, since "Class 1" may be "Category C+E".
+  return named.filter(isQualification).some(({ title }) => word.isName || hasWord(title, /\d/));
 }
 
-/** Finds names that are a recorded course with a word or a level changed, as "Advanced" for "Basic". */
-function findAlteredCourses({ words, figures, career }: Comparison): ComparedWord[][] {
-  return findRuns(words, ({ isName }) => isName).filter((name) => {
-    const level = figures.find(({ start }) => start === (name.at(-1)?.end ?? 0) + 1);
-    const isExact = (source: Source): boolean =>
-      findStatedWords(name, source).length === name.length &&
-      (!level || source.figures.some((figure) => isSameFigure(figure, level)));
-    const isSimilar = ({ item }: Source): boolean => {
-      const course = parseText(item?.kind === 'course' ? item.name : '');
-      const isLevelled = level !== undefined && course.figures.length > 0;
-      const minCount = isLevelled ? 2 : Math.max(2, course.words.length * 0.5);
-      return findStatedWords(name, course).length >= minCount;
-    };
-    return (level ?? name.some(isNew)) && career.some(isSimilar) && !career.some(isExact);
-  });
+function isRequiredCredential(name: Word[], { words }: ParsedText): boolean {
+  const hasCue = words.some(({ term }) => term?.kind === 'category' || term?.kind === 'credential');
+  const requiredNames = words.filter(({ isCapitalised }) => isCapitalised);
+  return hasCue && !hasWord(name, KNOWN_TOOL) && getStatedShare(name, requiredNames) === 1;
+}
+
+/** Whether a new `name` is a credential that the vocabulary lacks. */
+function isNewCredential(name: Word[], comparison: Comparison): boolean {
+  const { words, sources, entry, posting, language } = comparison;
+  if (!name.some((word) => isNew(word) && !hasKey(word, PLACE))) return false;
+  const titles = sources.filter(isQualification).map(({ title }) => title);
+  // A recorded course with a word changed, as "Advanced" for "Basic".
+  const isSimilar = (title: Word[]): boolean =>
+    findStatedWords(name, title).length >= Math.max(2, title.length / 3);
+  const [leadIn, after] = [joinKeys(readBefore(name)), readAfter(name)];
+  if (cues.BEFORE_CREDENTIAL.notHeld.test(leadIn)) return false;
+  if (titles.some(isSimilar)) return true;
+  if (name[0]?.isAcronym && cues.AFTER_CREDENTIAL.held.test(joinKeys(after))) return true;
+  const isModifier = language === 'en' && after[0]?.isContent && !after[0].term;
+  if (entry || isModifier || name.every((word) => hasKey(word, COMMON_NAME))) return false;
+  if (posting.requirements.some((line) => isRequiredCredential(name, line))) return true;
+
+  // Otherwise it must follow "holds" or "with a", or continue a list of qualifications.
+  const isCue = (word: Word): boolean =>
+    isQualificationWord(word) ||
+    hasKey(word, cues.HOLDING_VERB) ||
+    titles.some((title) => joinKeys(title) === word.key);
+  const endsList = (word: Word): boolean => word.key === 'with' || (word.isContent && !word.isName);
+  const earlierWords = words.filter(({ end }) => end < (name[0]?.start ?? 0));
+  const governor = earlierWords.findLast((word) => isCue(word) || endsList(word));
+  if (!governor || !isCue(governor)) return /\bwith an?$/.test(leadIn);
+  const isVerb = !governor.term || governor.term.kind === 'study';
+  if (isVerb) return !/\b(?:at|for|using|bei|chez)$/.test(leadIn);
+  return cues.BEFORE_CREDENTIAL.listItem.test(leadIn.split(governor.key).at(-1) ?? '');
 }
 
 /** In the list of courses, an entry must name a recorded course, and add no other name to it. */
-function findUnrecordedCourse({ words, sources }: Comparison): ComparedWord[] {
-  const contentWords = words.filter(({ isContent }) => isContent);
-  const isNamed = (source: Source): boolean => {
-    const name = source.item?.kind === 'course' ? parseText(source.item.name) : source;
-    return findStatedWords(name.words, { words }).length * 3 >= name.words.length;
-  };
-  const recordSources = sources.filter(({ item }) => item);
-  const isRecorded = sources.some(isNamed) && recordSources.slice(1).every(isNamed);
-  return isRecorded && !contentWords.some((word) => isNew(word) && isCapitalised(word))
-    ? []
-    : contentWords;
+function isRecordedCourse({ words, sources }: Comparison): boolean {
+  const isNamed = (source: Source): boolean =>
+    getStatedShare(source.isHeading ? source.title : source.words, words) >= 1 / 3;
+  const names = words.filter(({ term }) => term?.kind !== 'category');
+  const [, ...others] = sources.filter((source) => source.item && sharesWord(names, source.words));
+  const hasNewName = words.some((word) => isNew(word) && word.isCapitalised);
+  return sources.some(isNamed) && others.every(isNamed) && !hasNewName;
 }
 
-/** Finds a level or a grade that differs from that of the record named beside it. */
-function findAlteredGrades({ text, words, sources }: Comparison): ComparedWord[][] {
-  const records = sources.filter(
-    ({ item }) => item?.kind === 'education' || item?.kind === 'course',
-  );
-  return Array.from(text.matchAll(GRADE), ({ 0: grade, index }) => {
-    const clause = splitClauses(words).findLast(([first]) => first && first.start <= index) ?? [];
-    const counts = records.map((record) => findStatedWords(clause, record).length);
-    const namedRecords = records.filter((_, position) => counts[position] === Math.max(...counts));
-    const otherSources = sources.filter((source) => !records.includes(source));
-    const isAltered =
-      namedRecords.some((record) => record.text.search(GRADE) >= 0) &&
-      ![...namedRecords, ...otherSources].some((source) =>
-        source.text.toLowerCase().match(GRADE)?.includes(grade.toLowerCase()),
-      );
-    const start = clause[0]?.start ?? index;
-    const end = Math.max(clause.at(-1)?.end ?? 0, index + grade.length);
-    return isAltered ? getWordsInRange(words, start, end) : [];
-  });
-}
-
-/** Finds a class of licence or certificate that the evidence lacks, as in "Class 1 licence". */
-function findUnrecordedClasses({ text, words, career, candidates }: Comparison): ComparedWord[][] {
-  return Array.from(
-    text.matchAll(CLASS_NAME),
-    ({ 0: phrase, 1: name = '', 2: cue = '', index }) => {
-      const isRecorded = [...career, ...candidates].some((source) =>
-        fold(source.text).includes(fold(name)),
-      );
-      return CREDENTIAL_WORD.test(fold(cue)) && !isRecorded
-        ? getWordsInRange(words, index, index + phrase.length)
-        : [];
-    },
-  );
-}
-
-/** Finds new names among what the writer holds or completed. Under a job, that may be a meeting or a project. */
-function findHeldNames({ text, words, entry, career }: Comparison): ComparedWord[][] {
-  // The number in "OSHA 30" or "AZ-104" is part of the name.
-  const isNewCode = (word: ComparedWord): boolean =>
-    /^\d{1,3}$/.test(word.key) &&
-    /^[ -]$/.test(word.separator) &&
-    words[words.indexOf(word) - 1]?.isAcronym === true &&
-    !career.some((source) => source.isHeading && source.words.some(({ key }) => key === word.key));
-  return Array.from(entry ? [] : text.matchAll(HELD_NAMES), ({ 0: phrase, index }) =>
-    getWordsInRange(words, index, index + phrase.length).filter(
-      (word) => (word.isName && isNew(word)) || isNewCode(word),
-    ),
-  );
-}
-
-/** Finds a recorded course or degree whose name, level or grade was changed, and an added course. */
-export const checkCourses: Check = (comparison) =>
-  [
-    comparison.scopeKind === 'courses' ? findUnrecordedCourse(comparison) : [],
-    ...findAlteredCourses(comparison),
-    ...findAlteredGrades(comparison),
-    ...findUnrecordedClasses(comparison),
-    ...findHeldNames(comparison),
-  ].flatMap((words) => createFinding(comparison, 'qualification', words));
+/** Finds changed levels, and courses that are named without a word such as "certificate". */
+export const checkCourses: Check = (comparison) => {
+  const { text, words, scopeKind } = comparison;
+  const levels = words.filter((word) => isWrongLevel(word, comparison));
+  const names = findRuns(words, ({ isName }) => isName);
+  return [
+    scopeKind === 'courses' && !isRecordedCourse(comparison) ? words.filter(isContent) : [],
+    ...levels.map((word) => [word.previous ?? word, word]),
+    ...names.filter((name) => isNewCredential(name, comparison)),
+  ].flatMap((name) => createFinding(text, 'qualification', name));
+};

@@ -1,151 +1,125 @@
-import { isSameFigure } from '@/domain/figures/findFigures';
-import type { Evidence, EvidenceOf } from '@/types/evidence.types';
-import { parseMonth } from '@/utils/months';
-import { findStatedWords, type Source } from '../sources';
-import { CREDENTIAL_WORD, DEGREE_WORD, END_LEAD_IN, START_LEAD_IN } from '../vocabulary/records';
-import { splitClauses, splitWords, type Word } from '../words';
+import { groupConsecutiveItems } from '@/utils/arrays';
+import { findDates, type DateMention } from '../mentions/findDates';
+import { findStatedWords, hasKey, hasWord, joinKeys, sharesWord, splitClauses } from '../phrases';
+import { holdsTerm } from '../records';
+import { findSharedFigures, getJobId, isJob, isQualification, type Source } from '../sources';
+import { PLACE, ROLE_NOUN } from '../vocabulary/names';
+import * as cues from '../vocabulary/relations';
+import { isQualificationWord, type Word } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
 
-interface DateMention {
-  start: number;
-  end: number;
-  /** `yyyy-mm` or `yyyy`. */
-  month: string;
+/** `since` is a start that lasts until today. */
+type DateRole = 'since' | 'start' | 'end' | 'point';
+
+const RANGE_START = /^ ?(?:[-–—/]|to|and|until|bis|und|à|a|et|y) ?(?:\p{L}+\.? (?:de )?)?\d\d/u;
+const RANGE_END = /\d{4} ?(?:[-–—/]|to|and|und|à|a|et|y) ?$/;
+const OPEN_END = /^ ?(?:[-–—]|to|bis|à) ?(?:present|date|now|heute|aujourd|actual)/i;
+
+function findRole({ start, end }: DateMention, phrase: Word[], text: string): DateRole {
+  const [before, after] = [text.slice(0, start), text.slice(end)];
+  if (/\b(?:since|seit|depuis|desde) $/i.test(before) || OPEN_END.test(after)) return 'since';
+  if (RANGE_END.test(before)) return 'end';
+  if (RANGE_START.test(after) || /\b(?:from|ab) $/i.test(before)) return 'start';
+  for (const word of phrase.filter((other) => other.end < start).reverse()) {
+    if (hasKey(word, cues.START_WORD)) return 'start';
+    if (hasKey(word, cues.END_WORD)) return 'end';
+  }
+  return 'point';
 }
 
-const YEAR =
-  /(?<![\p{L}\p{Sc}\d])(?:19[5-9]|20[0-4])\d(?:-(?:0\d|1[0-2])(?![\d/]))?(?![\p{L}\d%+]| ?\p{Sc})/gu;
-/** "FY24", "’17" and the end of "2017–21". */
-const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’]|(?<=\b20\d\d–))([0-4]\d)\b(?!['’])/g;
-const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
-const DATE_LEAD_IN = /\b(?:a|the|in|since|from|to|until|seit|im|en|depuis|desde) $/i;
-const SINCE = /^(?:since|seit|depuis|desde)$/;
-const OPEN_END = /^ ?(?:[-–—]|to|bis) ?(?:present|date|now|heute)\b/i;
-
-function findFullDates(text: string): DateMention[] {
-  return Array.from(text.matchAll(YEAR)).flatMap(({ 0: year, index }) => {
-    const [before, end] = [text.slice(0, index), index + year.length];
-    const [prefix = ''] = MONTH_PREFIX.exec(before) ?? [];
-    const month = prefix && parseMonth(prefix + year);
-    if (month) return [{ start: index - prefix.length, end, month }];
-    const countsPlural =
-      /^(?: (?!with|from)\p{Ll}{4,})? (?!across)\p{Ll}{3,}s\b/u.test(text.slice(end)) &&
-      !DATE_LEAD_IN.test(before);
-    return countsPlural ? [] : [{ start: index, end, month: parseMonth(year) ?? year }];
-  });
+function getRecordDates({ item }: Source, role: DateRole): (string | undefined)[] {
+  if (item?.kind === 'course') return [item.completedDate];
+  if (item?.kind !== 'education' && item?.kind !== 'experience') return [];
+  // A degree is dated by its end, and "qualified since 2019" dates its end too.
+  if (role === (item.kind === 'education' ? 'since' : 'point'))
+    return [item.startDate, item.endDate];
+  return [role === 'start' || role === 'since' ? item.startDate : item.endDate];
 }
 
-export function findDates(text: string): DateMention[] {
-  const shortYears = Array.from(text.matchAll(SHORT_YEAR), ({ 0: match, 1: digits, index }) => ({
-    start: index,
-    end: index + match.length,
-    month: `20${digits}`,
-  }));
-  return [...findFullDates(text), ...shortYears].sort((a, b) => a.start - b.start);
+function findOrganisationWords(phrase: Word[], { organisation }: Source): Word[] {
+  const names = phrase.filter((word) => word.isCapitalised && !hasKey(word, PLACE));
+  return findStatedWords(names, organisation);
 }
 
-/** Returns the dates of `item` that can follow `leadIn`: "since" takes a start, "until" an end. */
-function getRecordDates(item: Evidence, leadIn: readonly Word[]): (string | undefined)[] {
-  if (item.kind === 'course') return [item.completedDate];
-  if (item.kind !== 'experience' && item.kind !== 'education') return [];
-  const { key = '' } =
-    leadIn.findLast((word) => START_LEAD_IN.test(word.key) || END_LEAD_IN.test(word.key)) ?? {};
-  // "Diplômée depuis 2019" dates the end of a degree.
-  if (item.kind === 'education' && SINCE.test(key)) return [item.startDate, item.endDate];
-  if (START_LEAD_IN.test(key)) return [item.startDate];
-  return END_LEAD_IN.test(key) ? [item.endDate] : [item.startDate, item.endDate];
+/** Returns the words of `phrase` that name the record `source`, if they are enough to identify it. */
+function findNamingWords(phrase: Word[], source: Source): Word[] {
+  const title = findStatedWords(phrase, source.title);
+  const terms = phrase.filter(({ term }) => term && !isJob(source) && holdsTerm(source, term));
+  const names = [...findOrganisationWords(phrase, source), ...terms];
+  const namesCourse = title.some((word) => word.isName) || title.length * 3 >= source.title.length;
+  const hasNoun = isJob(source) ? hasWord(title, ROLE_NOUN) : namesCourse;
+  return names.length > 0 || title.length > 1 || hasNoun ? [...new Set([...names, ...title])] : [];
 }
 
-/** Scores how well the words near `date` name `source`. Those in its own clause count most. */
-function scoreRecord(source: Source, date: DateMention, { words }: Comparison): number {
-  const dateIndex = words.findLastIndex(({ start }) => start <= date.start);
-  const clause = splitClauses(words).findLast(([first]) => first && first.start <= date.start);
-  const isDegree = source.item?.kind === 'education';
-  const degreeWords = words.filter(({ key }) => isDegree && DEGREE_WORD.test(key));
-  return [...findStatedWords(words, source), ...degreeWords].reduce((score, word) => {
-    const distance = dateIndex - words.indexOf(word);
-    const weight = (clause?.includes(word) ? 100 : 1) * (distance > 0 ? 4 : 1);
-    return score + weight / distance ** 2;
-  }, 0);
+/** Returns the records that `phrase` names, less those that another record explains more fully. */
+function findNamedRecords(phrase: Word[], records: Source[]): Source[] {
+  const namings = records.map((source) => findNamingWords(phrase, source));
+  const isPartOf = (part: Word[], whole: Word[]): boolean =>
+    part.length < whole.length && part.every((word) => whole.includes(word));
+  const isBest = (naming: Word[] = []): boolean =>
+    naming.length > 0 && !namings.some((other) => isPartOf(naming, other));
+  return records.filter((_, index) => isBest(namings[index]));
 }
 
-/** Returns the record that the sentence stands under, or else the one that it names nearest to `date`. */
-function findDatedRecords(date: DateMention, comparison: Comparison): Evidence[] {
-  if (comparison.entry) return [comparison.entry];
-  const records = comparison.candidates.flatMap((source) =>
-    source.item && source.isHeading && source.item.kind !== 'skill' && source.item.kind !== 'tool'
-      ? { item: source.item, score: scoreRecord(source, date, comparison) }
-      : [],
+/** Returns the phrase that holds `date`, and then the phrases that it may refer to, nearest first. */
+function findPhrases(date: DateMention, words: Word[]): Word[][] {
+  const startsEvent = (word: Word): boolean => hasKey(word, cues.EVENT_BOUNDARY);
+  const phrases = splitClauses(words).flatMap((part) => groupConsecutiveItems(part, startsEvent));
+  const index = phrases.findLastIndex(([first]) => first && first.start <= date.start);
+  const isEarlier = (word: Word): boolean =>
+    word.end < date.start && (word.isContent || /\d/.test(word.key));
+  const refersBack = [phrases[index - 1], phrases[index]].some((phrase) => phrase?.some(isEarlier));
+  return refersBack ? phrases.slice(0, index + 1).reverse() : phrases.slice(index);
+}
+
+function statesDate(source: Source, date: DateMention, comparison: Comparison): boolean {
+  const isCount = findSharedFigures(comparison, source).some(({ start }) => start === date.start);
+  return isCount || findDates(source.text).some(({ month }) => month.startsWith(date.month));
+}
+
+function isSupported(date: DateMention, comparison: Comparison): boolean {
+  const { text, words, sources, career, entry } = comparison;
+  const phrases = findPhrases(date, words);
+  const role = findRole(date, phrases[0] ?? [], text);
+  const isDate = (month?: string): boolean => !!month?.startsWith(date.month);
+  const hasDate = (record: Source): boolean => getRecordDates(record, role).some(isDate);
+  const records = career.filter((source) => isJob(source) || isQualification(source));
+  // "Cooking since 2015" has a subject of its own, whereas "gained in 2015" refers back.
+  const hasSubject = (part: Word[]): boolean =>
+    (role === 'since' && part.some((word) => word.isContent && !word.isCapitalised)) ||
+    findNamedRecords(part, records).length > 0;
+  const phrase = phrases.find(hasSubject) ?? [];
+  const named = findNamedRecords(phrase, records);
+  const isAbout = (source: Source): boolean =>
+    !!entry || named.length === 0 || sharesWord([...(phrases[0] ?? []), ...phrase], source.words);
+  if (sources.some((source) => statesDate(source, date, comparison) && isAbout(source)))
+    return true;
+
+  const jobs = records.filter(isJob);
+  const isCurrent = (job: Source): boolean => !getRecordDates(job, 'end')[0];
+  const employers = named.filter((job) => isJob(job) && findOrganisationWords(phrase, job)[0]);
+  if (role === 'since' && employers[0]) return employers.some(hasDate) && employers.some(isCurrent);
+  if (role === 'since' && cues.CURRENT_JOB.test(joinKeys(phrase)))
+    return jobs.filter(isCurrent).some(hasDate);
+  // A job's dates do not date what was done in it, unless it lay within that one year.
+  const datesWork = (job: Source): boolean =>
+    role === 'point' ? getRecordDates(job, role).every(isDate) : hasDate(job);
+  if (entry && records.some((record) => record.item === entry && datesWork(record))) return true;
+  if (entry) return phrase.some(isQualificationWord) && named.filter(isQualification).some(hasDate);
+
+  const datesCareer = role !== 'point' && !employers[0] && hasWord(phrase, cues.CAREER_WORD);
+  if (named[0] || datesCareer) return [...named, ...(datesCareer ? jobs : [])].some(hasDate);
+  const nearWords = phrases.slice(0, 2).flat();
+  const work = sources.filter(
+    (source) => findStatedWords(nearWords, source.words).length + findDates(source.text).length > 1,
   );
-  const bestScore = Math.max(...records.map(({ score }) => score));
-  return records.flatMap(({ item, score }) => (score > 0 && score === bestScore ? item : []));
-}
-
-/** Whether the sentence names the employer of `job`, the noun of its title, or work done in it. */
-function refersToJob(
-  job: EvidenceOf<'experience'>,
-  { words, sources, language }: Comparison,
-): boolean {
-  const title = splitWords(job.title.replace(/[,(].*| I+$/, ''));
-  const names = [
-    title.at(language === 'other' ? 0 : -1),
-    splitWords(job.employer).find(({ isContent }) => isContent),
-  ].filter((word) => word !== undefined);
-  const isWorkInJob = ({ item, isHeading }: Source): boolean =>
-    !isHeading && (item?.kind === 'achievement' ? item.experienceId : item?.id) === job.id;
-  return findStatedWords(words, { words: names }).length > 0 || sources.some(isWorkInJob);
-}
-
-/** Returns the start of the first job if the sentence dates a whole career, and not a later job. */
-function getCareerStart(leadIn: readonly Word[], comparison: Comparison): string | undefined {
-  const [firstJob, ...laterJobs] = comparison.candidates
-    .flatMap(({ item, isHeading }) =>
-      isHeading && item?.kind === 'experience' && item.startDate ? item : [],
-    )
-    .sort((a, b) => (a.startDate ?? '').localeCompare(b.startDate ?? ''));
-  const isWholeCareer =
-    leadIn.some(({ key }) => /^(?:experienc|career)|erfahrung$/.test(key)) ||
-    (SINCE.test(leadIn.at(-1)?.key ?? '') &&
-      !leadIn.some(({ key }) => DEGREE_WORD.test(key) || CREDENTIAL_WORD.test(key)) &&
-      !laterJobs.some((job) => refersToJob(job, comparison)));
-  return isWholeCareer ? firstJob?.startDate : undefined;
-}
-
-function isInSourceText(date: DateMention, { text, sources, figures }: Comparison): boolean {
-  const couldBeCount = !DATE_LEAD_IN.test(text.slice(0, date.start));
-  const count = figures.find(
-    ({ start, end }) => couldBeCount && start === date.start && end === date.end,
-  );
-  return sources.some(
-    (source) =>
-      findDates(source.text).some(({ month }) => month.startsWith(date.month)) ||
-      source.figures.some((figure) => count && isSameFigure(figure, count)),
-  );
+  const jobIds = work.filter(({ item, isHeading }) => item && !isHeading).map(getJobId);
+  if (jobIds.length === 0) return jobs.some(hasDate);
+  return jobs.some((job) => jobIds.includes(job.item?.id) && datesWork(job));
 }
 
 /** Finds dates that belong neither to the sentence's sources nor to the record that it names. */
 export const checkDates: Check = (comparison) =>
-  findDates(comparison.text)
-    .filter((date, index, dates) => {
-      const leadIn = comparison.words.filter(
-        ({ start }) => start >= (dates[index - 1]?.end ?? 0) && start < date.start,
-      );
-      const records = findDatedRecords(date, comparison);
-      const isOpenEnded = OPEN_END.test(comparison.text.slice(date.end));
-      if (
-        isOpenEnded &&
-        records.length > 0 &&
-        records.every((item) => 'endDate' in item && item.endDate)
-      )
-        return true;
-      const months = [
-        ...records.flatMap((item) => getRecordDates(item, leadIn)),
-        records.some(({ kind }) => kind === 'course')
-          ? undefined
-          : getCareerStart(leadIn, comparison),
-      ];
-      return (
-        !months.some((month) => month?.startsWith(date.month)) && !isInSourceText(date, comparison)
-      );
-    })
-    .flatMap((date) => createFinding(comparison, 'date', [date]));
+  comparison.dates
+    .filter((date) => !isSupported(date, comparison))
+    .flatMap((date) => createFinding(comparison.text, 'date', [date]));

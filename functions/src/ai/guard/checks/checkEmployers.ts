@@ -1,210 +1,128 @@
-import { fold } from '@/utils/text';
-import { findStatedWords, type Source } from '../sources';
-import {
-  AFFILIATION,
-  CAREER_LEAD_IN,
-  DEGREE_WORD,
-  DEPARTMENT,
-  EMPLOYER_LEAD_IN,
-  LEGAL_FORM,
-  LOCATION_LEAD_IN,
-  ORGANISATION_NOUN,
-  SCHOOL_LEAD_IN,
-  WORKPLACE_LEAD_IN,
-} from '../vocabulary/records';
-import { findRuns, isCapitalised, isSameWord, splitWords } from '../words';
-import type { Word } from '../words';
-import { createFinding, isUnstated, type Check, type Comparison } from './check';
-import { findNames, getLeadIn, isProperName, joinKeys, type Name } from './findNames';
+import { hasApplicationCue } from '@/domain/letter/applicationCues';
+import { findForm, findNames, isJobTitleWord, type Name } from '../mentions/findNames';
+import { findExpandedWords, findStatedWords, getStatedShare } from '../phrases';
+import { hasKey, hasWord, readAfter, readBefore, restatesSource, sharesWord } from '../phrases';
+import { holdsTerm } from '../records';
+import { isJob, isQualification, type Source } from '../sources';
+import { KNOWN_TOOL, LEGAL_FORM, SCHOOL_NOUN } from '../vocabulary/names';
+import { BEFORE_NAME, GOAL_WORD } from '../vocabulary/relations';
+import { isQualificationWord, isUnstated, type Word } from '../words';
+import { createFinding, type Check, type Comparison } from './check';
 
-/** States what the writer did or does, with no word after it that turns to the future. */
-const WORK_STATEMENT =
-  /^as$|(?:^(?:i|ich|je?)|\bwho|(?:^|\b(?:has|having|and|previously) )(?:\w+ed|built|cut|grew|led|ran|sold|spent|taught|won|wrote))\b(?!.*\b(?:to|can|will|would|kann|peux)\b)/;
-const HISTORY_SUFFIX = /^[ -](?:alum|veteran|employ|hired|experience|trained|tätig|beschäftigt)/;
-/** Follows a name that is a level, as in "at Key Stage 2". */
-const LEVEL_SUFFIX = /^[ -](?:levels?|stage|\d{1,2}\b)/i;
-
-function statesAll(source: Pick<Source, 'words'>, words: readonly Word[]): boolean {
-  const statedWords = findStatedWords(words, source);
-  return words.every(
-    (word) => !word.isContent || statedWords.includes(word) || LEGAL_FORM.test(word.key),
-  );
+/** Whether `source` has the name, in full or in a shorter form. */
+function mentionsName(source: Source, name: Name, comparison: Comparison): boolean {
+  const words = name.words.filter((word) => !hasKey(word, LEGAL_FORM));
+  const [first] = findStatedWords(source.words, words);
+  // A "sales target" is no mention of Target.
+  if (!first || (words.length === 1 && !first.isCapitalised && !words[0]?.isAcronym)) return false;
+  // In German, the noun after a name has a capital too.
+  const isGerman = comparison.language === 'de';
+  if (getStatedShare(isGerman ? words.slice(0, 2) : words, source.words) === 1) return true;
+  // "Macmillan" mentions "Macmillan Cancer Support", but "Oakhaven Foods" is not "Oakhaven Hotels".
+  if (first.text !== words[0]?.text || findForm([first], comparison) === 'common') return false;
+  if (isJob(source) && !source.organisation.includes(first)) return false;
+  return isGerman || (!first.next?.isCapitalised && words.some(isUnstated));
 }
 
-/** A proper name needs its own spelling: "American" does not state "AmeriCorps". */
-function statesName(source: Source, { words }: Name, comparison: Comparison): boolean {
-  const isLookalike = (word: Word): boolean =>
-    comparison.language === 'en' &&
-    isProperName(word, comparison) &&
-    source.words.some((other) => isSameWord(word, other)) &&
-    !source.words.some(({ stem }) => stem === word.stem);
-  return statesAll(source, words) && !words.some(isLookalike);
+/** An employer must be a job's. A school or a provider must stand with its own qualification. */
+function fitsRecord(source: Source, name: Name, comparison: Comparison): boolean {
+  const { words, candidates, entry, scopeKind } = comparison;
+  const { item, title, organisation } = source;
+  const { relation } = name;
+  if (item === entry || (relation === 'none' && name.leadIn === '' && name.isModifier)) return true;
+  if (isJob(source) && relation === 'school') return !hasWord(organisation, SCHOOL_NOUN);
+  if (isJob(source)) return relation === 'none' || candidates.includes(source);
+  if (!isQualification(source)) return !['employer', 'location', 'school'].includes(relation);
+  // "Working at Heights" is the name of a course.
+  if (!sharesWord(name.words, organisation))
+    return relation !== 'employer' || hasWord(title, /^at$/);
+  if (relation === 'employer' && !/^(?:at|bei|chez)$/.test(name.leadIn)) return false;
+  if (scopeKind === 'courses' || (relation === 'school' && item?.kind === 'education')) return true;
+  if (getStatedShare(title, words) > 0.5) return true;
+
+  const issuer = findStatedWords(words, organisation).filter((word) => word.isCapitalised);
+  const others = words.filter((word) => word.isContent && !issuer.includes(word));
+  const index = others.findLastIndex(({ start }) => start < (name.words[0]?.start ?? 0));
+  const neighbours = others.slice(Math.max(index, 0), index + 2);
+  if (neighbours.some(({ term }) => term && holdsTerm(source, term))) return true;
+  const isAboutStudy = relation === 'none' || others.some(isQualificationWord);
+  const subject = others.filter(({ term, isCapitalised }) => !term || isCapitalised);
+  return isAboutStudy && relation !== 'school' && sharesWord(subject, title);
 }
 
-/** Whether `name` stands as in "Analyst at Litware". After "with" or "en", it may be a skill or a tool. */
-function isJobTitleEmployer(name: Name, { career, posting }: Comparison): boolean {
-  const { words, precedingText, followingText } = name;
-  if (!name.followsJobTitle || name.isModifier) return false;
-  if (/ (?:at(?: the)?|bei(?:m| der)?|chez) $/.test(precedingText))
-    return !LEVEL_SUFFIX.test(followingText);
-  const abilities = career.filter(
-    ({ item, isHeading }) => isHeading && item?.kind !== 'experience',
-  );
-  return (
-    / (?:with|en) $/.test(precedingText) &&
-    /^(?:\.?$|, \p{Ll}| (?:since|who|where|desde) )/u.test(followingText) &&
-    !words.every(({ isAcronym }) => isAcronym) &&
-    ![...abilities, ...posting.requirements].some((source) => statesAll(source, words))
-  );
+/** Whether the sentence claims no closer relation to the name than the statement `source` does. */
+function fitsStatement(source: Source, name: Name, comparison: Comparison): boolean {
+  const { words, relation, form, isModifier, leadIn, list } = name;
+  const { language, entry, sources } = comparison;
+  if (language === 'de' && form !== 'organisation' && relation !== 'employer') return true;
+  const stated = findNames(source, comparison).find((other) => sharesWord(words, other.words));
+  const isClient = stated?.relation === 'client';
+  if (!stated || stated.relation === 'employer' || (!source.item && !isClient)) return true;
+  if (stated.relation === 'location' && relation !== 'none' && BEFORE_NAME.anyLocation.test(leadIn))
+    return restatesSource(comparison.words, words, source.words);
+  if (stated.relation === relation) return true;
+  // "Former Oncology nurse" names a department.
+  const isDepartment = isModifier && !isClient && form === 'unclear' && !leadIn.endsWith('ex');
+  if (relation === 'employer' || relation === 'school') return isDepartment;
+
+  const isPartner = stated.relation === 'none' && !stated.isModifier && !isDepartment;
+  const isOrganisation = isClient || isPartner || form === 'organisation';
+  if (relation !== 'location' && (!isOrganisation || hasWord(words, KNOWN_TOOL))) return true;
+  if (relation === 'affiliation' || isModifier) return relation !== 'affiliation';
+  // With no job named, "on the team at" a client reads as having worked there.
+  const hasContext = !!entry || sources.some(isJob) || BEFORE_NAME.otherPerson.test(leadIn);
+  // "Launched the range at Boots" restates its source. "Sold software at Boots" borrows only the name.
+  const isRestated = restatesSource([...readBefore(list), ...readAfter(list)], list, source.words);
+  if (relation === 'location') return isRestated && (hasContext || !isClient);
+  return isRestated || !!entry || leadIn === '' || BEFORE_NAME.partner.test(leadIn);
 }
 
-/** Whether the sentence makes a workplace or a school of what `source` names as a client or a partner. */
-function promotesClient({ words }: Source, name: Name, comparison: Comparison): boolean {
-  if (SCHOOL_LEAD_IN.test(name.leadIn)) return !words.some(({ key }) => DEGREE_WORD.test(key));
-  const mention = findRuns(words, (word) => word.isContent && isCapitalised(word)).find(
-    (run) => findStatedWords(name.words, { words: run }).length > 0,
-  );
-  const sourceLeadIn = joinKeys(getLeadIn(words, mention?.[0]?.start ?? 0));
-  if (LOCATION_LEAD_IN.test(sourceLeadIn) || WORKPLACE_LEAD_IN.test(sourceLeadIn)) return false;
-  if (WORKPLACE_LEAD_IN.test(name.leadIn) || isJobTitleEmployer(name, comparison)) return true;
-
-  const isLocation = /\b(?:at|beim?|chez|(?:worked|taught) for)$/.test(name.leadIn);
-  if (isLocation && isListedWithEmployer(name, comparison)) return true;
-  // "Launched the range at Boots" restates its source. "Two years at Boots" borrows only the name.
-  const borrowsOnlyName = findStatedWords(comparison.words, { words }).every((word) =>
-    name.words.includes(word),
-  );
-  return borrowsOnlyName && !comparison.entry && isLocation;
+/** Whether a name that the evidence lacks is an organisation's, and not a tool's or a subject's. */
+function isNewOrganisation(name: Name, comparison: Comparison): boolean {
+  const { words, relation, form, isModifier, leadIn, list } = name;
+  const { text, scopeKind, sources, careerByStem, posting } = comparison;
+  const longForms = sources.flatMap((source) => findExpandedWords(comparison.words, source.words));
+  if (words.every((word) => longForms.includes(word))) return false;
+  if (relation === 'employer') return true;
+  if (isModifier && !words.some(isUnstated)) return false;
+  if (form === 'advertiser')
+    return scopeKind !== 'general' || !hasWord(comparison.words, GOAL_WORD);
+  if (relation === 'location') return true;
+  if (scopeKind === 'application' && hasApplicationCue(text)) return false;
+  if (posting.requirements.some((line) => getStatedShare(words, line.words) === 1)) return false;
+  // "A Church of England school" describes an employer, and does not name it.
+  const isDescription = isModifier && (words.length === 1 || /\ban?$/.test(leadIn));
+  if (form === 'organisation') return relation !== 'none' || !isDescription;
+  const items = list.flatMap(({ stem }) => careerByStem.get(stem) ?? []);
+  if (hasWord(list, KNOWN_TOOL) || items.some(({ item }) => item?.kind === 'tool')) return false;
+  if (form === 'proper') return relation !== 'none' || (!isModifier && leadIn !== '');
+  // "For GPs" and "for the Head Chef" name people.
+  const last = words.at(-1);
+  const isPerson = /\p{Lu}s$/u.test(last?.text ?? '') || isJobTitleWord(last, comparison);
+  return relation !== 'none' && !isModifier && !isPerson;
 }
 
-/** A tool's maker is no employer, a school is no workplace, and a provider belongs to its course. */
-function canNameEmployer(source: Source, name: Name, comparison: Comparison): boolean {
-  const { item, isHeading } = source;
-  const isWorkplace = WORKPLACE_LEAD_IN.test(name.leadIn);
-  if (item?.kind === 'course')
-    return !isWorkplace && statesAll(comparison, splitWords(item.name).slice(0, 2));
-  if (item?.kind === 'education') return !isWorkplace;
-  if (item?.kind === 'tool' || item?.kind === 'skill') return false;
-  return !item || isHeading || !promotesClient(source, name, comparison);
+function isUnsupported(name: Name, comparison: Comparison): boolean {
+  const { words, form, relation } = name;
+  const { sources, candidates, careerByStem, language } = comparison;
+  const isGerman = language === 'de';
+  const isNoun = form === 'common' || (isGerman && form === 'unclear' && !words[0]?.isAcronym);
+  if (isNoun || relation === 'topic') return false;
+  const indexedSources = words.flatMap(({ stem }) => careerByStem.get(stem) ?? []);
+  let isMentioned = false;
+  for (const source of new Set([...sources, ...indexedSources, ...candidates])) {
+    if (!mentionsName(source, name, comparison)) continue;
+    if ((source.isHeading ? fitsRecord : fitsStatement)(source, name, comparison)) return false;
+    isMentioned = true;
+  }
+  // In German, a new noun is taken for a name only by its form, or where an employer would stand.
+  const isWorkplace = relation === 'employer' || words[0]?.previous?.key === 'bei';
+  const isName = !isGerman || isWorkplace || form === 'organisation' || form === 'advertiser';
+  return isMentioned || (isName && isNewOrganisation(name, comparison));
 }
 
-/** Whether the sentence says outright that the writer worked or studied at `name`. */
-function isCalledEmployer({ leadIn, precedingText, followingText }: Name): boolean {
-  if (LEVEL_SUFFIX.test(followingText)) return false;
-  // "At a Church of England school" describes the employer, and does not name it.
-  if (/\bat an? $/i.test(precedingText)) return false;
-  return [EMPLOYER_LEAD_IN, WORKPLACE_LEAD_IN, SCHOOL_LEAD_IN].some((cue) => cue.test(leadIn));
-}
-
-function isAdvertiser({ words }: Name, { posting, language }: Comparison): boolean {
-  const employerKeys = posting.employer.words.flatMap(({ key, isContent }) =>
-    isContent ? key : [],
-  );
-  const matches = words.filter(({ key }) => employerKeys.includes(key));
-  const [first] = matches;
-  if (!first || first.key !== employerKeys[0] || !matches.some(isUnstated)) return false;
-  return matches.length > 1 || first.isName || (language === 'de' && employerKeys.length === 1);
-}
-
-/** A summary names the advertiser as a goal in countless ways, so there history has to be shown. */
-function isInWorkHistory(name: Name, comparison: Comparison): boolean {
-  return (
-    comparison.scopeKind !== 'general' ||
-    name.followsJobTitle ||
-    name.precedesJobTitle ||
-    WORK_STATEMENT.test(name.leadIn) ||
-    HISTORY_SUFFIX.test(name.followingText) ||
-    isCareerStep(name, comparison) ||
-    isListedWithEmployer(name, comparison)
-  );
-}
-
-function isListedWithEmployer(
-  { precedingText, followingText }: Name,
-  { career }: Comparison,
-): boolean {
-  const [, neighbour] =
-    /(\p{Lu}\S+) (?:and|und|et|y) $/u.exec(precedingText) ??
-    /\([^)]*?(\p{Lu}\p{L}+), $/u.exec(precedingText) ??
-    /^ (?:and|und|et|y) (\p{Lu}\p{L}+)/u.exec(followingText) ??
-    [];
-  return career.some(
-    ({ item }) =>
-      item?.kind === 'experience' && neighbour && item.employer.split(/,? /).includes(neighbour),
-  );
-}
-
-/** Under a job, "moved to" introduces a tool. So does "with" before an acronym. */
-function isCareerStep({ words, precedingText, isModifier }: Name, comparison: Comparison): boolean {
-  if (isModifier || comparison.entry || !CAREER_LEAD_IN.test(fold(precedingText))) return false;
-  if (words.every(({ isAcronym }) => isAcronym)) return !precedingText.endsWith('with ');
-  // "From" and "to" also introduce a field, as in "moved from Retail".
-  const couldBeField = words.length === 1 && / (?:from|to) $/.test(precedingText);
-  return !couldBeField || words.some((word) => isProperName(word, comparison));
-}
-
-/** Whether `name` is formed like an organisation's, or stands where an employer or a client would. */
-function isLikelyEmployer(name: Name, comparison: Comparison): boolean {
-  const { words, precedingText, followingText, followsJobTitle, precedesJobTitle } = name;
-  const hasLegalForm = LEGAL_FORM.test(words.at(-1)?.key ?? '');
-  const isLongName =
-    words.some((word) => word.start > 0 && word !== words[0]) || /^ of \p{Lu}/u.test(followingText);
-  if (isLongName && (hasLegalForm || words.some(({ key }) => ORGANISATION_NOUN.test(key))))
-    return true;
-  if (precedesJobTitle && /^ ?[|–—]|^ - /.test(followingText)) return true;
-  if (comparison.posting.requirements.some((requirement) => statesAll(requirement, words)))
-    return false;
-  if (isCareerStep(name, comparison)) return true;
-  if (followsJobTitle && /(?:[|–—@]| -| beim?| en) ?$/.test(precedingText)) return true;
-
-  const isUncommon = words.some((word) => isProperName(word, comparison));
-  if (comparison.language === 'de')
-    return (
-      isUncommon &&
-      (/\bbei $/i.test(precedingText) ||
-        (precedingText.endsWith('für ') && followingText.startsWith(' tätig')))
-    );
-  const [nextWord] = splitWords(/^[ -]\p{Ll}+/u.exec(followingText)?.[0] ?? '');
-  const isName = words.some((word) => word.isName && !word.isAcronym);
-  if (
-    AFFILIATION.test(nextWord?.key ?? '') &&
-    (isName || /^(?:educated|alum)/.test(nextWord?.key ?? ''))
-  )
-    return true;
-  const isClient = /\b(?:for|pour|para) $/.test(precedingText) && !nextWord?.isContent && isName;
-  const modifiesJobTitle =
-    comparison.language === 'en' && precedesJobTitle && followingText.startsWith(' ');
-  const isPossessive = /['’]s$/.test(words.at(-1)?.text ?? '');
-  return (
-    isClient ||
-    (isUncommon && (modifiesJobTitle || isPossessive)) ||
-    isListedWithEmployer(name, comparison)
-  );
-}
-
-/** Finds organisations that the sentence presents as the writer's, and that are not. */
+/** Finds new organisations, and known ones in a new relation, such as a client as an employer. */
 export const checkEmployers: Check = (comparison) =>
-  findNames(comparison)
-    .filter((name) => {
-      const hasName = (source: Source): boolean => statesName(source, name, comparison);
-      const records = comparison.candidates.filter(hasName);
-      if (records.some((source) => canNameEmployer(source, name, comparison))) return false;
-      if (name.words.every(({ key }) => DEPARTMENT.test(key))) return false;
-      if (isCalledEmployer(name) || isJobTitleEmployer(name, comparison)) return true;
-      if (isAdvertiser(name, comparison)) return isInWorkHistory(name, comparison);
-      // A rewrite may spell out a client's name, as "Macmillan Cancer Support" for "Macmillan".
-      const hasShortName = (source: Source): boolean =>
-        !source.isHeading &&
-        name.words
-          .slice(0, 1)
-          .every(
-            (word) =>
-              isProperName(word, comparison) && source.words.some(({ key }) => key === word.key),
-          );
-      return (
-        isLikelyEmployer(name, comparison) &&
-        !comparison.career.some(hasName) &&
-        !comparison.sources.some(hasShortName)
-      );
-    })
-    .flatMap(({ words }) => createFinding(comparison, 'employer', words));
+  findNames(comparison, comparison)
+    .filter((name) => isUnsupported(name, comparison))
+    .flatMap(({ words }) => createFinding(comparison.text, 'employer', words));

@@ -1,62 +1,53 @@
 // Each list holds English, German, French and Spanish, in that order.
-import { createWordPattern } from './createWordPattern';
+import { compileWords } from './patterns';
 
-export const ARTICLE = createWordPattern(`a an the der die das dem den des le la les l el los las`);
-
-export const CONJUNCTION = createWordPattern(`and or while whilst und oder sowie et ou puis y e o`);
+export const DEFINITE_ARTICLE = compileWords`the der die das dem den des le la les l el los las`;
+export const CONJUNCTION = compileWords`and or while whilst und oder sowie et ou puis y e o`;
 
 /** Words that state nothing, and are therefore never marked. */
-export const FUNCTION_WORD = createWordPattern(`
-  a an the i me my we our you your he she they it its their his her them who whom whose which what
-  that this these those each every any both and or but so as than then also if when where while
-  whilst how at by for from in into of on onto to up out off with within via per through throughout
-  across about after along alongside among around before ahead between during over under since until
-  towards including such using am is are was were be been being has have had having do does did will
-  would can could now there here more approximately roughly nearly almost im ive plus well regarding
-  der die das dem den des ein eine einem einen einer eines ich mich mir mein meine meinem meinen
-  meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und oder sowie als auch bei beim mit von
-  vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je jede jeden jeder bin
-  ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund etwa ca diese[mnrs]?
-  le la les l un une du de d j mon ma mes notre nos votre vos vous son sa ses leur leurs ce cet cette
-  ces qui que qu dont et ou puis ainsi aussi egalement au aux en dans sur sous par pour avec chez
-  entre vers depuis lors pendant apres avant aupres sein grace afin tant ai suis est sont ete environ
-  el los las unos unas del al mi mis su sus me se y e o con para por como desde hasta durante
-  mediante tras ante antes sobre tambien ademas he ha soy fue mas cada traves`);
+export const FUNCTION_WORD = compileWords`a an the i me my we our you your he she they it its their his her them who
+  whom whose which what that this these those each every any both and or but so as than then also if when where while
+  whilst how at by for from in into of on onto to up out off with within via per through throughout across about after
+  along alongside among around before ahead between during over under since until towards including such using am is
+  are was were be been being has have had having do does did will would can could now there here more approximately
+  roughly nearly almost im ive plus well regarding some many mostly mainly der die das dem den des ein eine einem
+  einen einer eines ich mich mir mein meine meinem meinen meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und
+  oder sowie als auch bei beim mit von vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je
+  jede jeden jeder bin ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund
+  etwa ca diese[mnrs]? deren darunter wo knapp le la les l un une du de d j mon ma mes notre nos votre vos vous son sa
+  ses leur leurs ce cet cette ces qui que qu dont et ou puis ainsi aussi egalement au aux en dans sur sous par pour
+  avec chez entre vers depuis lors pendant apres avant aupres sein grace afin tant ai suis est sont ete environ chaque
+  pres quelque el los las una unos unas del al mi mis su sus me se y e o con para por como desde hasta durante
+  mediante tras ante antes sobre tambien ademas he ha soy fue mas cada traves luego este lo`;
 
 /** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
-export const GENERIC_WORD = createWordPattern(`
-  experienc~ background skill~ knowledge work~ use used uses role roles job provid~ serv~ act acted
-  acting perform performed performing conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held bring~ brought
-  give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~
-  former~ recent~ earlier prior direct directly hands focus~ based spann?~ familiar~ comfortable
-  confident~ practical strong solid proven professional~ track record day daily regular~ routine~
-  relevant range various multiple several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
-  draw~ began begin~ start~ follow~ able ability new own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join~ keen eager seeking execut~ result(?:ed|ing)
-  career featuring turned
-  erfahr* *erfahrung *kenntnis* *umfeld *bereich* rahmen zeit tatig* arbeit* bring* verfug* einsatz
-  eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt aktuell* derzeit* fundiert* praktisch*
-  sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils ubern[aeo]*
-  competence* connaissance* maitris* pratique* travail* realis* assur* effectu* utilis* mise mis
-  place oeuvre cadre actuel* auparavant habitue* solide* secteur domaine poste dote* titulaire
-  carriere debut*
-  experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento
-  sector ambito puesto solid* trayectoria carrera inici[eo] ejecucion`);
+export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge work~ use used uses role roles job
+  provid~ serv~ act acted acting perform performed performing conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held
+  bring~ brought give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~
+  former~ recent~ earlier prior direct directly hands focus~ based spann?~ familiar~ comfortable confident~ practical
+  strong solid proven professional~ track record day daily regular~ routine~ relevant range various multiple several
+  key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~ draw~ began begin~ start~ follow~ able ability new
+  own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join~ keen
+  eager seeking execut~ result(?:ed|ing) career present featuring turned industry company firm known approach
+  practitioner versed exposure passion* attention detail successfully erfahr* *erfahrung *kenntnis* *umfeld *bereich*
+  rahmen zeit tatig* arbeit* bring* verfug* einsatz eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt
+  aktuell* derzeit* fundiert* praktisch* sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils
+  ubern[aeo]* competence* connaissance* maitris* pratique* travail* realis* assur* effectu* utilis* mise mis place
+  oeuvre cadre actuel* auparavant habitue* solide* secteur domaine poste dote* titulaire carriere debut* entreprise
+  taux prise experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento sector
+  ambito puesto solid* trayectoria carrera inici[eo] ejecucion`;
 
 /** The words with which a letter applies, offers and thanks. They state nothing about a career. */
-export const COURTESY_WORD = createWordPattern(`
-  apply applying application role position post vacancy like glad happy pleased delighted welcome chance
-  opportunity discuss talk speak hear hearing look forward hope please thank thanks consider considering
-  consideration contribute bring further
-  bewerb* stelle gern* mochte freue* gesprach* personlich* einbringen vorstellen dank*
-  candidature postul* souhait* serais entretien echanger disposition remercie apporter
-  candidatura solicit* gustaria encantaria entrevista conversar gracias aportar`);
+export const COURTESY_WORD = compileWords`apply applying application role position post vacancy like glad happy
+  pleased delighted welcome chance opportunity discuss talk speak hear hearing look forward hope please thank thanks
+  consider considering consideration contribute bring further bewerb* stelle gern* mochte freue* gesprach* personlich*
+  einbringen vorstellen dank* candidature postul* souhait* serais entretien echanger disposition remercie apporter
+  candidatura solicit* gustaria encantaria entrevista conversar gracias aportar`;
 
 /** Frequent words and endings of each language. `other` stands for French and Spanish. */
 export const LANGUAGE_WORDS = {
-  en: createWordPattern(`and the of for with to who at *ing *ed`),
-  de: createWordPattern(
-    `und der die das dem den eine?[mnrs]? mit fur von bei im auf zu[mr] durch ich *ung *ungen *iert`,
-  ),
-  other: createWordPattern(`et de du la le les une? en pour y el los con para *cion`),
+  en: compileWords`and the of for with to who at *ing *ed`,
+  de: compileWords`und der die das dem den eine?[mnrs]? mit fur von bei im auf zu[mr] durch ich *ung *ungen *iert`,
+  other: compileWords`et de du la le les une? en pour y el los con para *cion`,
 };
 export type GuardLanguage = keyof typeof LANGUAGE_WORDS;
