@@ -2,10 +2,15 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Evaluates each module on first use, which shortens start-up.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    // Babel assigns each export, where Expo's own transform defines a getter, which is larger.
+    experimentalImportSupport: false,
+    // Evaluates each module on first use, which shortens start-up.
+    inlineRequires: true,
+  },
 });
+config.transformer.minifierPath = require.resolve('./scripts/minifyModule');
 
 // Other libraries `require` these, which would bundle their CommonJS builds beside their ES builds.
 const DUAL_FORMAT_PACKAGES = ['fflate', 'react-hook-form'];

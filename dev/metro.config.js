@@ -7,6 +7,7 @@ const ENTRY_URL_ORIGIN = /^(\w+:\/\/[^/]+)?(?=\/index\.(?:ts\.)?(?:bundle|map)\b
 
 const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.transformer.minifierPath = appConfig.transformer.minifierPath;
 config.resolver.resolveRequest = appConfig.resolver.resolveRequest;
 config.watchFolders = [ROOT];
 config.resolver.blockList.push(/[\\/]\.local[\\/](dev|test|bench|release)[\\/]/);
