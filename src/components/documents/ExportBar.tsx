@@ -4,14 +4,13 @@ import { Text } from 'react-native-paper';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { layOut } from '../../domain/documents/layOut';
 import { getEmptyMessage } from '../../domain/documents/readiness';
-import { collections } from '../../domain/records/collections';
 import { useDelayedFlag } from '../../hooks/documents/useDelayedFlag';
 import { FORMAT_LABELS, useExport, type ExportRequest } from '../../hooks/documents/useExport';
+import { useIsEvidenceSyncing } from '../../hooks/evidence/useEvidence';
 import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
 import { useReviewGate } from '../../hooks/tailoring/useReviewGate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOffline } from '../../hooks/useOffline';
-import { useIsSyncing } from '../../hooks/useRecords';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { space } from '../../styles/metrics';
@@ -99,8 +98,7 @@ export function ExportBar({
   const debouncedSnapshot = useDebouncedValue(snapshot);
   const [checkedRequest, setCheckedRequest] = useState<ExportRequest>();
   const isOffline = useOffline();
-  // The check finds no corrections in cached evidence.
-  const isEvidenceSyncing = useIsSyncing(exportedAt ? undefined : collections.evidence);
+  const isEvidenceSyncing = useIsEvidenceSyncing(exportedAt === undefined);
   const palette = usePalette();
   const { wide } = useWindowClass();
 

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { measureAnswer } from '../../domain/formAnswers/answerLength';
 import { getBody } from '../../domain/lines/lineText';
-import { collections } from '../../domain/records/collections';
 import { copyText } from '../../hooks/copyText';
+import { useIsEvidenceSyncing } from '../../hooks/evidence/useEvidence';
 import { hasFindings, type ExportCheck } from '../../hooks/lines/exportCheck';
-import { useIsSyncing } from '../../hooks/useRecords';
 import { arrange } from '../../styles/arrange';
 import type { FormAnswer } from '../../types/formAnswer.types';
 import { Button } from '../controls/Button';
@@ -20,7 +19,7 @@ interface Props {
 /** An answer is sent by being copied, so copying has the check before sending. */
 export function CopyAnswerBar({ answer, check }: Props): ReactElement {
   const [isChecking, setIsChecking] = useState(false);
-  const isEvidenceSyncing = useIsSyncing(collections.evidence);
+  const isEvidenceSyncing = useIsEvidenceSyncing();
   const text = getBody(answer.lines);
   const { fraction = 0 } = measureAnswer(answer);
   const copyAnswer = (): void => {

@@ -55,11 +55,19 @@ export function getDateRemedy(
   };
 }
 
-export function getEntryRemedy({ section, entry, evidenceFields }: EntryWarning): Remedy {
+export function getEntryRemedy({
+  section,
+  entry,
+  placeholder,
+  evidenceFields,
+}: EntryWarning): Remedy {
+  const fields = {
+    entry: { ...entry, ...evidenceFields },
+    unreadableDates: placeholder ? section.unreadableDates : undefined,
+  };
   return {
     label: Object.values(evidenceFields).some(Boolean) ? 'Use evidence' : 'Leave it out',
-    apply: (sections) =>
-      updateSections(sections, [section.key], { entry: { ...entry, ...evidenceFields } }),
+    apply: (sections) => updateSections(sections, [section.key], fields),
   };
 }
 

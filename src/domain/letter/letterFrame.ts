@@ -5,6 +5,7 @@ import type { Profile } from '../../types/profile.types';
 import { LANGUAGE_TABLE } from '../documents/languages';
 import { assignStableIds } from '../lines/lineIds';
 import { joinParagraphs, type Paragraph } from './evidenceParagraphs';
+import { countContentWords } from './letterParts';
 import { LETTER_PHRASES } from './letterPhrases';
 
 export type Addressee = Pick<Application, 'title' | 'employer' | 'contacts'>;
@@ -50,11 +51,12 @@ export function listLetterFrames({ application, language }: LetterContext): Lett
   );
 }
 
-/** The recipient and the subject of `letter` where the user typed them, for a new text to keep. */
+/** The recipient and the subject that the user typed into a blank letter, for its first text to keep. */
 export function getTypedFrameFields(
   letter: LetterFields,
   context: LetterContext,
 ): Partial<LetterFields> {
+  if (countContentWords(letter.lines, context.profile?.name ?? '') > 0) return {};
   const frames = listLetterFrames(context);
   const isTyped = (field: 'recipient' | 'subject'): boolean =>
     letter[field].trim() !== '' && frames.every((frame) => frame[field] !== letter[field]);

@@ -196,6 +196,14 @@ describe('a job’s details', () => {
     expect(checkSections(changeEntry(fields)).warnings).toEqual([]);
   });
 
+  it('lose an unreadable date when they take the dates of the evidence', () => {
+    const typed = updateSections(changeEntry({ current: true }), [pastJob.key], {
+      unreadableDates: { startDate: 'Sept 19', endDate: 'Present' },
+    });
+    const warning = checkSections(typed).warnings.find(({ kind }) => kind === 'entry');
+    expect(checkSections(getEntryRemedy(warning).apply(typed)).warnings).toEqual([]);
+  });
+
   it('are quoted beside the dates of the evidence', () => {
     const [warning] = checkSections(changeEntry({ current: true })).warnings;
     expect(describeWarning(warning)).toMatch(
