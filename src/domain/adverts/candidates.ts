@@ -17,8 +17,11 @@ export const SCORES = {
   weak: 1,
 } as const;
 
-/** A field stays empty unless its best value leads every different one by this much. */
-const MIN_LEAD = 1;
+/** Enough for the lines or sentences of a long advert, which is read again after each edit. */
+export const CACHE_SIZE = 2000;
+
+/** A field stays empty if a different value has more than this share of the best value's score. */
+const MAX_RIVAL_SHARE = 0.75;
 
 export function getComparisonKey(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
@@ -43,15 +46,18 @@ export function rankCandidates(
     .sort(compareScores);
 }
 
-/** Returns the best of `ranked`, unless it is unlikely or a different value is almost as likely. */
-export function selectCandidate([best, ...others]: readonly Candidate[]): string | undefined {
+/** Returns the best of `ranked`, unless it is unlikely, or below `certainScore` with a close rival. */
+export function selectCandidate(
+  [best, ...others]: readonly Candidate[],
+  certainScore: number,
+): string | undefined {
   if (!best || best.score < SCORES.likely) return undefined;
   const bestKey = getComparisonKey(best.text);
   const isConflicting = ({ text, score }: Candidate): boolean => {
     const key = getComparisonKey(text);
-    return best.score - score < MIN_LEAD && !key.includes(bestKey) && !bestKey.includes(key);
+    return score > best.score * MAX_RIVAL_SHARE && !key.includes(bestKey) && !bestKey.includes(key);
   };
-  return best.score < SCORES.strong && others.some(isConflicting) ? undefined : best.text;
+  return best.score < certainScore && others.some(isConflicting) ? undefined : best.text;
 }
 
 export function compareScores(a: Candidate, b: Candidate): number {
@@ -66,7 +72,7 @@ export function matchCues(text: string, cues: readonly [RegExp, number][]): Cand
 }
 
 export function trimPunctuation(text: string): string {
-  return text.replace(/^[\s,;:|·•–—-]+|[\s,;:|·•!–—-]+$/g, '');
+  return text.replace(/^[\s,;:|·•–—-]+|[\s,;:|/·•!–—-]+$/g, '');
 }
 
 export function countWords(text: string): number {

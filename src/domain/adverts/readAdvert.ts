@@ -4,7 +4,7 @@ import type { Advert, AdvertDetails, AdvertField } from '../../types/advert.type
 import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
 import { truncateText } from '../../utils/text';
 import { findPrioritizedRequirements } from '../postings/findRequirements';
-import { rankCandidates, selectCandidate, type Candidate } from './candidates';
+import { rankCandidates, SCORES, selectCandidate, type Candidate } from './candidates';
 import { getNameKey } from './mentions/employerMentions';
 import { findEmployerCandidates } from './mentions/employerScores';
 import { findTitleCandidates, getTitleKey } from './mentions/titleScores';
@@ -13,6 +13,7 @@ import { readJobPosting } from './page/jobPosting';
 import { extractMainText } from './page/mainText';
 import { findMetadataCandidates, readMetadata } from './page/metadata';
 import { findSchemaItems } from './page/structuredData';
+import { ownsSite, readSite, type Site } from './site';
 import { findAdvertLinks, findDeadlines, findLocations, findSalaries } from './text/facts';
 import { readHeader } from './text/header';
 import { mergeHeaderCandidates, type HeaderCandidates } from './text/headline';
@@ -30,6 +31,7 @@ interface AdvertSource {
   /** Values that the page states as data. They take precedence over what its text says. */
   statedDetails?: AdvertDetails;
   metadataCandidates?: HeaderCandidates;
+  site?: Site;
   hasStructuredData?: boolean;
 }
 
@@ -45,27 +47,33 @@ function parsePage(html: string): AdvertSource {
     postingText: truncateText(text, APPLICATION_LIMITS.postingText - 1),
     statedDetails: { ...posting?.details, url: metadata.url },
     metadataCandidates: findMetadataCandidates(metadata),
+    site: metadata.site,
     hasStructuredData: posting !== undefined,
   };
 }
 
 function findCandidates(
   text: string,
-  metadataCandidates: HeaderCandidates | undefined,
+  { metadataCandidates, site = readSite(text) }: AdvertSource,
   today: string,
 ): Record<AdvertField, Candidate[]> {
   const lines = splitAdvertLines(text);
   const prose = parseProse(text);
-  const header = mergeHeaderCandidates([metadataCandidates ?? [], readHeader(lines)].flat());
+  const proseNames = findEmployerCandidates(prose, text, site);
+  const textHeader = readHeader(lines, proseNames, metadataCandidates?.title[0]?.text);
+  const header = mergeHeaderCandidates([metadataCandidates ?? [], textHeader].flat());
+  const employers = rankCandidates(
+    [...header.employer, ...findLabelledEmployer(lines), ...proseNames],
+    getNameKey,
+  );
+  const isJobBoardName = ({ text: name, score }: Candidate): boolean =>
+    site.isJobBoard && ownsSite(name, site) && score < SCORES.labelled;
   return {
     title: rankCandidates(
       [...header.title, ...findLabelledTitle(lines), ...findTitleCandidates(prose)],
       getTitleKey,
     ),
-    employer: rankCandidates(
-      [...header.employer, ...findLabelledEmployer(lines), ...findEmployerCandidates(prose, text)],
-      getNameKey,
-    ),
+    employer: employers.filter((employer) => !isJobBoardName(employer)),
     location: rankCandidates([...header.location, ...findLocations(lines)]),
     salaryNote: rankCandidates(findSalaries(lines)),
     deadline: findDeadlines(lines, today),
@@ -75,7 +83,7 @@ function findCandidates(
 
 function readSource(source: AdvertSource, today: string): Advert {
   const text = source.postingText.slice(0, APPLICATION_LIMITS.postingText);
-  const candidates = findCandidates(text, source.metadataCandidates, today);
+  const candidates = findCandidates(text, source, today);
   const advert: Advert = {
     details: {},
     suggestions: {},
@@ -86,7 +94,9 @@ function readSource(source: AdvertSource, today: string): Advert {
     const isValid = (value: string): boolean => v.is(roleEntries[field], value);
     const ranked = candidates[field].filter((candidate) => isValid(candidate.text));
     const stated = source.statedDetails?.[field];
-    const value = stated && isValid(stated) ? stated : selectCandidate(ranked);
+    // An advert may state several places or salaries, but it has only one title and one employer.
+    const certainScore = field === 'title' || field === 'employer' ? SCORES.heading : SCORES.strong;
+    const value = stated && isValid(stated) ? stated : selectCandidate(ranked, certainScore);
     if (value) advert.details[field] = value;
     advert.suggestions[field] = ranked
       .slice(0, MAX_SUGGESTION_COUNT)

@@ -30,6 +30,7 @@ describe('the employer in an advert’s prose', () => {
   test.each([
     ['About Hollin\nWe bake bread.', 'Hollin'],
     ['Hollin is hiring.', 'Hollin'],
+    ['At hollin, we bake all night.', 'hollin'],
     ['Founded in 1998, Hollin Loaf is a family business in the north.', 'Hollin Loaf'],
     ['Marlow’s Pantry is seeking help for the summer season at the coast.', 'Marlow’s Pantry'],
     ['Hollin Bread Cooperative (HBC) bakes. At HBC, we share.', 'Hollin Bread Cooperative'],
@@ -46,6 +47,10 @@ describe('the employer in an advert’s prose', () => {
   test('is not a tool that the advert repeats', () => {
     const text = 'Experience with Ovenbook is a plus. You will plan in Ovenbook every day.';
     expect(getDetails(text).employer).toBeUndefined();
+  });
+
+  test('is not a word that only opens a sentence', () => {
+    expect(getDetails('Quality is what we bake for, on every night.').employer).toBeUndefined();
   });
 
   test('is left empty where two names are equally likely', () => {

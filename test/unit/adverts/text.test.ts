@@ -46,6 +46,7 @@ describe('the title and employer', () => {
   test.each([
     'You will report to the Head Baker and work with our Drivers.',
     'About the role\nThe Company is an equal opportunity employer.',
+    'Le boulanger (H/F) sera amené à',
     'Requirements\nCraft Baker with a diploma',
     'Role: Shape, prove and bake loaves through every night',
     'For details contact:\nName: Kate Cote\nJob title: Deputy Manager',

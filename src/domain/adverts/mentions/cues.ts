@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/utils/memoize';
 import type { Sentence, Token } from './tokens';
 
 /** One occurrence of a possible title or name, with the folded words around it in its sentence. */
@@ -37,17 +38,17 @@ export function createMention({ text, tokens }: Sentence, start: number, end: nu
   };
 }
 
-/** Returns the name of each cue that at least one of `mentions` has. */
-export function findCues<Name extends string>(
-  mentions: readonly Mention[],
+/** Creates a function that returns the name of each cue that at least one of its mentions has. */
+export function createCueFinder<Name extends string>(
   cues: Record<Name, Cue>,
-): Name[] {
-  return (Object.keys(cues) as Name[]).filter((name) => {
-    const { before, after } = cues[name];
-    return mentions.some(
-      (mention) => (after?.test(mention.after) ?? true) && (before?.test(mention.before) ?? true),
-    );
-  });
+): (mentions: readonly Mention[]) => Name[] {
+  const findMentionCues = memoizeByIdentity((mention: Mention) =>
+    (Object.keys(cues) as Name[]).filter((name) => {
+      const { before, after } = cues[name];
+      return (after?.test(mention.after) ?? true) && (before?.test(mention.before) ?? true);
+    }),
+  );
+  return (mentions) => [...new Set(mentions.flatMap(findMentionCues))];
 }
 
 export function listTrueKeys<Name extends string>(flags: Record<Name, boolean>): Name[] {

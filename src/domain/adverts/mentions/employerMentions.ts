@@ -1,11 +1,12 @@
 // Finds every proper name in an advert, and groups the names that stand for one organisation.
 import { groupItems } from '@/utils/arrays';
-import { memoizeByText } from '@/utils/memoize';
+import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
 import { isPlace } from '../../importing/career/cv/places';
 import { isLegalForm, namesOrganisation } from '../../importing/career/cv/vocabulary';
 import { isFunctionWord } from '../../importing/career/words/functionWords';
+import { toPlainWords } from '../../postings/plainWords';
 import { getComparisonKey } from '../candidates';
-import { NAME_CONNECTOR, NON_NAME_WORD } from '../vocabulary/employers';
+import { GENERIC_NAME, NAME_CONNECTOR, NON_NAME_WORD } from '../vocabulary/employers';
 import { createMention, type Mention } from './cues';
 import type { Sentence, Token } from './tokens';
 
@@ -34,11 +35,12 @@ function isCapitalizedLegalForm(token: Token | undefined): boolean {
   return token !== undefined && token.hasCapital && isLegalForm(token.text);
 }
 
-/** A name in lower case shows by its legal form, or by being a sentence's first word and subject. */
+/** A name in lower case shows by its legal form, by `At acme,`, or by being a sentence's first word and subject. */
 function startsLowercaseName(tokens: readonly Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   const hasNamePosition =
     /^(?:GmbH|AG|Ltd\.?|Inc\.?|LLC)$/.test(next?.text ?? '') ||
+    (/^(?:At|Chez)$/.test(tokens[index - 1]?.text ?? '') && next?.text === ',') ||
     (index === 0 && (/^(?:ist?|Group)$/.test(next?.text ?? '') || tokens[2]?.text === 'GmbH'));
   return hasNamePosition && token !== undefined && isNameWord({ ...token, hasCapital: true });
 }
@@ -57,7 +59,7 @@ function findNameEnd(tokens: readonly Token[], start: number): number {
   return end;
 }
 
-export function findNameMentions(sentence: Sentence): Mention[] {
+export const findNameMentions = memoizeByIdentity((sentence: Sentence): Mention[] => {
   const { tokens } = sentence;
   const mentions: Mention[] = [];
   let end = 0;
@@ -67,8 +69,8 @@ export function findNameMentions(sentence: Sentence): Mention[] {
     const start = NAME_PREFIX.test(tokens[index - 1]?.text ?? '') ? index - 1 : index;
     mentions.push(createMention(sentence, start, end));
   });
-  return mentions;
-}
+  return mentions.filter(({ text }) => !GENERIC_NAME.test(toPlainWords(text)));
+});
 
 /** Returns a name's initials, without and with those of its connectors. */
 function listAcronyms({ tokens }: Mention): string[] {
@@ -88,6 +90,7 @@ export function groupNameMentions(
 ): Mention[][] {
   const mentionsByKey = groupItems(mentions, ({ text }) => getNameKey(text));
   const findShortKey = (mention: Mention): string => {
+    if (mention.tokens.length === 1) return getNameKey(mention.text);
     const words = mention.text.replace(/^The /, '').split(/(?:['’]s)? /);
     const acronym = listAcronyms(mention).find((key) => key.length > 2 && mentionsByKey.has(key));
     if (acronym) return acronym;

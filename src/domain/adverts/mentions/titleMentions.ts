@@ -1,5 +1,5 @@
 // Finds every phrase that could be a job title: a title's noun, with the words that modify it.
-import { memoizeByText } from '@/utils/memoize';
+import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
 import { isDepartment, namesJob } from '../../importing/career/cv/vocabulary';
 import { isFunctionWord } from '../../importing/career/words/functionWords';
 import { GENDER_MARKER } from '../text/phrases';
@@ -138,6 +138,12 @@ function findSentenceMentions(sentence: Sentence, grammar: Grammar): Mention[] {
   return mentions;
 }
 
+const MENTION_FINDERS = {
+  english: memoizeByIdentity((sentence: Sentence) => findSentenceMentions(sentence, 'english')),
+  german: memoizeByIdentity((sentence: Sentence) => findSentenceMentions(sentence, 'german')),
+  romance: memoizeByIdentity((sentence: Sentence) => findSentenceMentions(sentence, 'romance')),
+};
+
 export function findTitleMentions({ sentences, grammar }: Prose): Mention[] {
-  return sentences.flatMap((sentence) => findSentenceMentions(sentence, grammar));
+  return sentences.flatMap(MENTION_FINDERS[grammar]);
 }

@@ -4,35 +4,31 @@ import { namesJob } from '../../importing/career/cv/vocabulary';
 import { toPlainWords } from '../../postings/plainWords';
 import { getComparisonKey, type Candidate } from '../candidates';
 import { GENDER_MARKER } from '../text/phrases';
-import { COLLEAGUE_CONTEXT, TITLE_CUES, VAGUE_TITLE } from '../vocabulary/titles';
-import { findCues, listTrueKeys, sumWeights, type Mention } from './cues';
+import { COLLEAGUE_CONTEXT, TITLE_CUES, VAGUE_NOUN, VAGUE_TITLE } from '../vocabulary/titles';
+import { createCueFinder, listTrueKeys, sumWeights, type Mention } from './cues';
 import { findTitleMentions, findTitleNoun } from './titleMentions';
 import type { Prose } from './tokens';
 
 /** What each signal adds to a title's score, on the scale of `SCORES`. Fitted to public adverts. */
 const TITLE_WEIGHTS = {
-  isSought: 1,
-  isSoughtLater: 0.5,
-  isOffered: 0.75,
-  addressesReader: 1,
-  followsAs: 0,
-  asksReader: -0.25,
+  isSought: 0.5,
   isSubject: 1,
-  namesRole: 0.75,
-  joinsTeam: 0.75,
-  standsAlone: 1.25,
-  isColleague: -1.5,
-  isPastJob: -1.5,
-  lacksRoleCue: -3.75,
-  hasKnownNoun: 0.75,
-  hasGenderMarker: 1.5,
+  namesVacancy: 0.5,
+  standsAlone: 1.75,
+  isColleague: -1.75,
+  isPastJob: -0.75,
+  lacksRoleCue: -3,
+  hasKnownNoun: 0.5,
+  hasGenderMarker: 1.75,
   hasSeveralWords: 2.75,
-  isCapitalized: 1.75,
-  isFirst: 2.25,
-  isRepeated: 1,
-  isFrequent: 0.75,
-  isPlural: -1.25,
+  isCapitalized: 1.25,
+  isFirst: 2,
+  isRepeated: 0.75,
+  isPlural: -1,
+  hasVagueNoun: -1.75,
 };
+
+const findCues = createCueFinder(TITLE_CUES);
 
 export function getTitleKey(title: string): string {
   return getComparisonKey(title.replace(GENDER_MARKER, '')).replace(/s$/, '');
@@ -48,7 +44,7 @@ function scoreTitleMentions(mentions: readonly Mention[], isFirst: boolean): Can
   const text = singularizeTitle(written?.text ?? '');
   // In `the assistant to the Head Baker will`, the verb says nothing about Head Baker.
   const ownMentions = mentions.filter(({ before }) => !COLLEAGUE_CONTEXT.test(before));
-  const cues = findCues(ownMentions, TITLE_CUES);
+  const cues = findCues(ownMentions);
   const signals = [
     ...cues,
     ...listTrueKeys({
@@ -57,10 +53,10 @@ function scoreTitleMentions(mentions: readonly Mention[], isFirst: boolean): Can
       hasKnownNoun: namesJob(text),
       hasGenderMarker: mentions.some((mention) => GENDER_MARKER.test(mention.text)),
       hasSeveralWords: text.includes(' '),
-      isCapitalized: text !== text.toLowerCase(),
+      isCapitalized: !/^[a-z]| [a-z]+$/.test(text),
+      hasVagueNoun: VAGUE_NOUN.test(text),
       isFirst,
       isRepeated: mentions.length > 1,
-      isFrequent: mentions.length > 2,
       isPlural: mentions.every((mention) => singularizeTitle(mention.text) !== mention.text),
     }),
   ];

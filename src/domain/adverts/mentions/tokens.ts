@@ -1,6 +1,8 @@
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { readLines } from '../../postings/lines';
 import { splitSentences } from '../../postings/splitting';
+import { CACHE_SIZE } from '../candidates';
 import { GENDER_MARKER } from '../text/phrases';
 
 /** A word, a gender marker or a punctuation mark. */
@@ -28,8 +30,8 @@ export interface Prose {
 
 export const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
 
-/** On a job board, this names the board. */
-const COPYRIGHT_NOTICE = /©|^copyright|all rights reserved/i;
+/** On a job board, this names the board. `readLines` takes a leading `©` for a bullet. */
+const COPYRIGHT_NOTICE = /©|^copyright|^20\d\d .{1,40}$|all rights reserved/i;
 
 /** The letters of the Latin script, and the digits. */
 const LETTER = String.raw`[\wÀ-ÖØ-öø-ž]`;
@@ -62,16 +64,18 @@ function detectGrammar(text: string): Grammar {
   );
 }
 
-function tokenizeSentence(sentence: string): Sentence {
+const foldWord = memoizeByText((word) => fold(word).replace('’', "'"));
+
+const tokenizeSentence = memoizeByText((sentence): Sentence => {
   const tokens = [...sentence.matchAll(TOKEN)].map(({ 0: text, index }) => ({
     text,
-    folded: fold(text).replace('’', "'"),
+    folded: foldWord(text),
     start: index,
     isWord: WORD_START.test(text),
     hasCapital: text !== text.toLowerCase(),
   }));
   return { text: sentence, tokens };
-}
+}, CACHE_SIZE);
 
 export function parseProse(text: string): Prose {
   return {

@@ -1,8 +1,8 @@
-import { DomUtils } from 'htmlparser2';
+import { DomUtils, ElementType } from 'htmlparser2';
 import { isWebLink } from '@/utils/links';
-import { getComparisonKey, SCORES, trimPunctuation } from '../candidates';
+import { SCORES, trimPunctuation } from '../candidates';
+import { ownsSite, readSite, type Site } from '../site';
 import {
-  createHeaderCandidates,
   mergeHeaderCandidates,
   parseFactLine,
   parseHeadline,
@@ -18,6 +18,7 @@ export interface PageMetadata {
   /** The text of each `h1`. */
   headings: string[];
   siteName: string;
+  site: Site;
   url?: string;
 }
 
@@ -39,13 +40,21 @@ export function readMetadata(document: HtmlDocument): PageMetadata {
     return collapseSpaces(attributes?.content ?? attributes?.href ?? '');
   };
   const documentTitles = DomUtils.getElementsByTagName('title', document, true, 1);
+  const siteName = getContent('og:site_name');
+  const url = [getContent('canonical'), getContent('og:url')].find(isWebLink);
+  const hostLabels = url?.split('/')[2]?.split('.') ?? [];
+  const texts = DomUtils.filter(
+    (node) => node.type === ElementType.Text && node.parent?.type === ElementType.Tag,
+    document,
+  ).map(DomUtils.textContent);
   return {
     titles: [...new Set([getContent('og:title'), ...documentTitles.map(getElementText)])].filter(
       Boolean,
     ),
     headings: DomUtils.getElementsByTagName('h1', document).map(getElementText).filter(Boolean),
-    siteName: getContent('og:site_name'),
-    url: [getContent('canonical'), getContent('og:url')].find(isWebLink),
+    siteName,
+    site: readSite(texts.join('\n'), [siteName, ...hostLabels.slice(0, -1)]),
+    url,
   };
 }
 
@@ -66,7 +75,7 @@ function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderC
     .split(SEGMENT_SEPARATOR)
     .filter((segment) => !/(?:\.{3}|…)$/.test(segment))
     .join(' | ');
-  const headline = parseHeadline(title, SCORES.strong) ?? createHeaderCandidates();
+  const headline = parseHeadline(title, SCORES.strong) ?? mergeHeaderCandidates([]);
   const namesEmployer = headline.employer.some(({ score }) => score >= SCORES.strong);
   if (!heading || namesEmployer || !pageTitle.includes(heading)) return headline;
   const rest = trimPunctuation(pageTitle.replace(heading, ''));
@@ -75,7 +84,7 @@ function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderC
 
 /** Finds the title, employer and location in what a page calls itself. */
 export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates {
-  const { titles, siteName, url = '' } = metadata;
+  const { titles, siteName, site, url = '' } = metadata;
   const heading = findTitleHeading(metadata);
   const found = mergeHeaderCandidates(titles.map((title) => parsePageTitle(title, heading)));
   const careersSiteOwners = [siteName, ...titles]
@@ -84,8 +93,6 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
     .filter(isNamePhrase);
 
   // A site may be a job board, so its name needs the support of its URL or of the advert's text.
-  const siteKey = getComparisonKey(`${siteName} ${url.split('/')[2] ?? ''}`);
-  const isSiteName = (name: string): boolean => siteKey.includes(getComparisonKey(name));
   const isOwnSite = CAREERS_URL.test(url);
   return {
     title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
@@ -95,7 +102,8 @@ export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates
         .map(({ text, score }) => ({
           text,
           score:
-            JOB_BOARD_NAME.test(text) || (isSiteName(text) && score < SCORES.strong && !isOwnSite)
+            JOB_BOARD_NAME.test(text) ||
+            (ownsSite(text, site) && score < SCORES.strong && !isOwnSite)
               ? Math.min(score, SCORES.possible)
               : score,
         })),

@@ -1,10 +1,11 @@
 // The location, pay, deadline and link that an advert's text states.
 import { daysBetween, isDay } from '@/utils/days';
 import { isWebLink } from '@/utils/links';
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { isPlace } from '../../importing/career/cv/places';
 import { parseWrittenDate } from '../../importing/tracker/writtenDate';
-import { countWords, matchCues, SCORES, type Candidate } from '../candidates';
+import { CACHE_SIZE, countWords, matchCues, SCORES, type Candidate } from '../candidates';
 import { findLabelledValues } from './labels';
 import { isSentence } from './phrases';
 
@@ -37,8 +38,8 @@ export function findLocations(lines: readonly string[]): Candidate[] {
   ];
 }
 
-const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|USD|GBP|EUR|CHF|CAD|AUD|[Ee]uros?)`;
-const MONEY = new RegExp(CURRENCY, 'u');
+const MONEY = /[$£¥₠-₿]|USD|GBP|EUR|CHF|CAD|AUD|[Ee]uros?\b/;
+const CURRENCY = String.raw`(?:[A-Z]{1,2}\$|${MONEY.source})`;
 const NUMBER = String.raw`\d{1,6}(?:[,. ]\d{3}){0,2}(?:[.,](?:\d\d?|-))?(?: ?[kK]\b)?`;
 const AMOUNT = String.raw`(?:${CURRENCY} ?${NUMBER}|${NUMBER} ?${CURRENCY})(?![\d,.]*(?:[mMbB]n?\b| ?(?:million|billion|Mio|Mrd)))`;
 const DASH = String.raw`(?: ?[–—-] ?| (?:to|and|bis|à|a) )`;
@@ -49,7 +50,7 @@ const NOT_A_BENEFIT = String.raw`(?![^.\n]{0,25}(?:[Bb]onus|budget|allowance|sti
 const SALARY_CUES: [RegExp, number][] = [
   [
     new RegExp(
-      String.raw`${PAY_WORD}[^\n\p{Sc}]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|(?:[Uu]p to )?${AMOUNT}${PERIOD})`,
+      String.raw`${PAY_WORD}[^\n$£€]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|(?:[Uu]p to )?${AMOUNT}${PERIOD})`,
       'gu',
     ),
     SCORES.strong,
@@ -75,6 +76,8 @@ const SALARY_CUES: [RegExp, number][] = [
   ],
 ];
 
+const findLineSalaries = memoizeByText((line) => matchCues(line, SALARY_CUES), CACHE_SIZE);
+
 const UNSTATED_PAY =
   /\b(?:competiti[vf]|negotiable|doe\b|depend|commensurate|unpaid|vereinbarung|tarif|selon|negoci|convenir|segun)/;
 
@@ -87,7 +90,7 @@ export function findSalaries(lines: readonly string[]): Candidate[] {
   );
   return [
     ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
-    ...matchCues(lines.filter((line) => MONEY.test(line)).join('\n'), SALARY_CUES),
+    ...lines.filter((line) => MONEY.test(line)).flatMap(findLineSalaries),
   ];
 }
 

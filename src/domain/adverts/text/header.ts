@@ -1,136 +1,173 @@
+// Finds an advert's title line, which a copied page has below its menus, and reads the lines around it.
+import { memoizeByText } from '@/utils/memoize';
 import { isPlace } from '../../importing/career/cv/places';
 import { namesOrganisation } from '../../importing/career/cv/vocabulary';
 import { namesRequirements } from '../../postings/headings';
-import { toPlainWords } from '../../postings/plainWords';
-import { PAGE_CONTROL } from '../../postings/vocabulary/pageParts';
-import { countWords, SCORES } from '../candidates';
+import { CACHE_SIZE, compareScores, countWords, SCORES, type Candidate } from '../candidates';
+import { listTrueKeys, sumWeights } from '../mentions/cues';
+import { getNameKey } from '../mentions/employerMentions';
 import {
   containsPlace,
-  createHeaderCandidates,
   mergeHeaderCandidates,
   parseFactLine,
   parseHeadline,
+  SEGMENT_SEPARATOR,
   type HeaderCandidates,
 } from './headline';
 import { isLabelLine } from './labels';
 import {
   couldBePlace,
   countLowercaseWords,
+  endsInLegalForm,
   isHeaderPhrase,
+  isInterfaceText,
   isNamePhrase,
   isSectionHeading,
+  statesEmploymentTerms,
 } from './phrases';
 
-/** A copied page has its navigation above the title. */
-const MAX_HEADER_LINE_COUNT = 40;
-const MAX_PARAGRAPH_COUNT_ABOVE_TITLE = 2;
+const MAX_HEADER_LINE_COUNT = 150;
+const MAX_PARAGRAPH_COUNT = 4;
 const MIN_PARAGRAPH_WORD_COUNT = 20;
 const MAX_TOP_LINE_INDEX = 2;
 const FACT_LINE_COUNT = 4;
 
-const LINK_LINE = /^(?:\w+: )?https?:\S+$/;
-/** Job boards put `4.2`, `83%` or `127 reviews` between the employer and the place. */
-const RATING_LINE = /^[\d.,% ]+(?:out of 5 stars|[a-z]+|Bewertungen)?$/;
+/** What each signal adds to a line's score as the title, on the scale of `SCORES`. */
+const TITLE_LINE_WEIGHTS = {
+  isPageTitle: 40,
+  isFirst: 16,
+  isNearTop: 5,
+  hasSeveralWords: 3,
+  isRepeated: 6,
+  precedesFact: 9,
+  precedesApplyButton: 6,
+  followsParagraph: -6,
+  followsRequirements: -8,
+  hasColon: -12,
+};
 
-/** A title that the vocabulary lacks is known by its position: above a name or a label. */
-function parseUnknownTitle(lines: readonly string[]): HeaderCandidates | undefined {
-  const [first = '', second = '', ...rest] = lines;
-  if (!isHeaderPhrase(first) || namesOrganisation(first) || isPlace(first)) return undefined;
-  const hasFacts = [second, ...rest.slice(0, 2)].some(isFactLine);
-  const isAboveName = isNamePhrase(second) && (hasFacts || namesOrganisation(second));
-  const isListing = isAboveName && rest.slice(0, 1).some(isPlace);
-  const score = isAboveName ? SCORES.likely : SCORES.possible;
-  return {
-    ...(isListing ? parseFactLine(second, SCORES.heading) : createHeaderCandidates()),
-    title: [{ text: first, score: isListing ? SCORES.heading : score }],
-  };
+/** A link, or the `4.2`, `83%` or `127 reviews` that job boards put beside the employer. */
+const IGNORED_LINE = /^(?:\w+: )?https?:\S+$|^[\d.,% ]+(?:out of 5 stars|[a-z]+|Bewertungen)?$/;
+const DATE = /\d[/.]20\d\d/;
+const APPLY_BUTTON = /^(?:\S+ )?(?:apply|bewerben|postuler?|inscrib|solicitar)/i;
+
+const classifyLine = memoizeByText((line) => {
+  if (countWords(line) >= MIN_PARAGRAPH_WORD_COUNT)
+    return /cookie/i.test(line) ? 'other' : 'paragraph';
+  if (APPLY_BUTTON.test(line)) return 'applyButton';
+  if (namesRequirements(line)) return 'requirements';
+  if (isSectionHeading(line)) return 'section';
+  const isTerm = statesEmploymentTerms(line) && (countWords(line) <= 2 || /\d/.test(line));
+  return isTerm ||
+    DATE.test(line) ||
+    isLabelLine(line) ||
+    containsPlace(line.replaceAll(', ', ' | '))
+    ? 'fact'
+    : 'other';
+}, CACHE_SIZE);
+
+const findLineTitle = memoizeByText(
+  (line) => parseHeadline(line, 0)?.title[0]?.text ?? '',
+  CACHE_SIZE,
+);
+
+function selectHeaderLines(allLines: readonly string[]): string[] {
+  const lines = allLines.slice(0, MAX_HEADER_LINE_COUNT).filter((line) => !IGNORED_LINE.test(line));
+  const lastLine = lines.filter((line) => classifyLine(line) === 'paragraph')[MAX_PARAGRAPH_COUNT];
+  return lastLine ? lines.slice(0, lines.lastIndexOf(lastLine) + 1) : lines;
+}
+
+/** A title that the vocabulary lacks is known by its position: first, and above a name. */
+function scoreUnknownTitle([first = '', second = '', ...rest]: readonly string[]): number {
+  if (!isHeaderPhrase(first) || namesOrganisation(first) || classifyLine(first) === 'fact')
+    return 0;
+  if (!isNamePhrase(second)) return SCORES.possible;
+  if (rest.slice(0, 1).some(isPlace)) return SCORES.heading;
+  const hasFacts = [second, ...rest.slice(0, 2)].map(classifyLine).includes('fact');
+  return hasFacts || namesOrganisation(second) ? SCORES.likely : SCORES.possible;
+}
+
+function scoreTitleLine(lines: readonly string[], index: number, pageTitle?: string): number {
+  const isPageTitle = lines[index] === pageTitle;
+  const title = isPageTitle ? pageTitle : findLineTitle(lines[index] ?? '');
+  if (!title) return index === 0 && !pageTitle ? scoreUnknownTitle(lines) : 0;
+  const above = lines.slice(0, index).map(classifyLine);
+  const below = lines.slice(index + 1, index + 1 + 2 * FACT_LINE_COUNT).map(classifyLine);
+  const signals = listTrueKeys({
+    isPageTitle,
+    isFirst: index === 0,
+    // A single word such as `Volunteer` is more often a menu item.
+    isNearTop: index <= Math.min(countWords(title), MAX_TOP_LINE_INDEX),
+    hasSeveralWords: title.includes(' '),
+    isRepeated: title.includes(' ') && lines.filter((line) => line.includes(title)).length > 1,
+    precedesFact: below.slice(0, FACT_LINE_COUNT).includes('fact'),
+    precedesApplyButton: below.includes('applyButton'),
+    followsParagraph: above.includes('paragraph'),
+    hasColon: title.includes(':'),
+    followsRequirements: above.includes('requirements'),
+  });
+  return sumWeights(signals, TITLE_LINE_WEIGHTS);
 }
 
 /** A job board's heading, with title, employer and place on a line each, is as clear as labels are. */
-function parseListingHeader(
+function scoreNameBelow([name = '', place = '', next = '']: string[], isAtTop: boolean): number {
+  if (!isNamePhrase(name.split(SEGMENT_SEPARATOR)[0] ?? '')) return SCORES.weak;
+  if ([name, place, next].some(containsPlace) || (isAtTop && couldBePlace(place)))
+    return isAtTop || endsInLegalForm(name) ? SCORES.labelled : SCORES.strong;
+  // Without a place, a list or a line in lower case is more often keywords, a slogan or a duty.
+  return countLowercaseWords(name) === 0 && !SEGMENT_SEPARATOR.test(name)
+    ? SCORES.likely
+    : SCORES.weak;
+}
+
+function readNeighbours(
   lines: readonly string[],
   titleIndex: number,
-): HeaderCandidates | undefined {
-  const [title = '', name = '', place = '', next = ''] = lines.slice(titleIndex);
-  const { employer } = parseFactLine(name, SCORES.labelled);
-  // Further down, three capitalised lines are more often a menu.
-  const hasPlace =
-    [name, place, next].some(containsPlace) || (titleIndex <= 1 && couldBePlace(place));
-  const headline = parseHeadline(title, SCORES.labelled);
-  if (!headline || headline.employer.some(({ score }) => score >= SCORES.strong)) return undefined;
-  return hasPlace && employer.length > 0
-    ? { title: headline.title, employer, location: [] }
-    : undefined;
-}
-
-function isParagraph(line: string): boolean {
-  return countWords(line) >= MIN_PARAGRAPH_WORD_COUNT;
-}
-
-/** Returns the top lines of an advert, up to its third paragraph or its requirements. */
-function selectHeaderLines(allLines: readonly string[]): string[] {
-  const lines = allLines
-    .slice(0, MAX_HEADER_LINE_COUNT)
-    .filter((line) => !LINK_LINE.test(line) && !RATING_LINE.test(line));
-  const lastParagraph = lines.filter(isParagraph)[MAX_PARAGRAPH_COUNT_ABOVE_TITLE];
-  const end = lines.findIndex((line) => line === lastParagraph || namesRequirements(line));
-  return end === -1 ? lines : lines.slice(0, end + 1);
-}
-
-/** Away from the top, a line that names a job is a title only if facts about the job follow it. */
-function scoreTitleLine(lines: readonly string[], index: number): number {
-  if (index === 0) return SCORES.heading;
-  const isProminent = !lines.slice(0, index).some(isParagraph)
-    ? index <= MAX_TOP_LINE_INDEX ||
-      lines.slice(index + 1, index + FACT_LINE_COUNT).some(isFactLine)
-    : /^Location:/i.test(lines[index + 1] ?? '');
-  return isProminent ? SCORES.strong : SCORES.possible;
-}
-
-/** Finds the line with the job title near the top of an advert, and reads the lines around it. */
-export function readHeader(allLines: readonly string[]): HeaderCandidates {
-  const lines = selectHeaderLines(allLines);
-  // Further down, a single word such as `Volunteer` is more often a navigation link.
-  const titleIndex = lines.findIndex(
-    (line, index) =>
-      (index < 2 || countWords(line) > 1 || lines.lastIndexOf(line) > index) &&
-      parseHeadline(line, 0),
-  );
-  const isAtTop = titleIndex !== -1 && !lines.slice(0, titleIndex).some(isParagraph);
-  const listing = titleIndex !== -1 ? parseListingHeader(lines, titleIndex) : undefined;
-  const hasKnownTitle = listing !== undefined || (isAtTop && titleIndex <= MAX_TOP_LINE_INDEX);
-  const unknownTitle = hasKnownTitle ? undefined : parseUnknownTitle(lines);
-  if (unknownTitle && unknownTitle.title[0]?.score !== SCORES.possible)
-    return mergeHeaderCandidates([unknownTitle, ...readNeighbours(lines, 0)]);
-
-  const headline = parseHeadline(lines[titleIndex] ?? '', scoreTitleLine(lines, titleIndex));
-  const neighbours = isAtTop ? readNeighbours(lines, titleIndex) : [];
-  return mergeHeaderCandidates(
-    [listing, unknownTitle, headline, ...neighbours].filter((source) => source !== undefined),
-  );
-}
-
-function isFactLine(line: string): boolean {
-  return (
-    (isLabelLine(line) && !isSectionHeading(line)) ||
-    PAGE_CONTROL.test(toPlainWords(line)) ||
-    containsPlace(line)
-  );
-}
-
-function readNeighbours(lines: readonly string[], titleIndex: number): HeaderCandidates[] {
-  const nextLines = lines.slice(titleIndex + 1, titleIndex + 1 + FACT_LINE_COUNT);
-  const linesBelow = nextLines.filter(
-    (_, index) => !nextLines.slice(0, index).some(isSectionHeading),
-  );
-  const lineAbove = lines[titleIndex - 1] ?? '';
-  // Above prose, a line that is not capitalised throughout is more often a slogan or a duty.
-  const scoreName = (line: string): number =>
-    countLowercaseWords(line) === 0 || nextLines.some(isFactLine) ? SCORES.likely : SCORES.weak;
+  proseNames: readonly Candidate[],
+): HeaderCandidates[] {
+  const below = lines
+    .slice(titleIndex + 1, titleIndex + 1 + FACT_LINE_COUNT)
+    .filter((_, index, nextLines) => !nextLines.slice(0, index).some(isSectionHeading));
+  const above =
+    lines
+      .slice(Math.max(titleIndex - FACT_LINE_COUNT, 0), titleIndex)
+      .findLast((line) => !isInterfaceText(line)) ?? '';
+  const [nextLine = ''] = below;
+  // A copied page may have the employer and a place such as `Leeds, UK` on one line.
+  const isNeighbour = (name: string): boolean =>
+    [above, nextLine].some((line) => getNameKey(line) === getNameKey(name)) ||
+    (nextLine.startsWith(`${name} `) && nextLine.includes(','));
+  const confirmedNames = proseNames
+    .filter(({ text, score }) => score >= SCORES.possible && isNeighbour(text))
+    .map(({ text }) => ({ text, score: SCORES.heading }));
   return [
-    ...linesBelow.map((line, index) =>
-      parseFactLine(line, index === 0 ? scoreName(line) : SCORES.weak),
+    ...below.map((line, index) =>
+      parseFactLine(line, index === 0 ? scoreNameBelow(below, titleIndex <= 1) : SCORES.weak),
     ),
-    parseFactLine(lineAbove, titleIndex === 1 ? scoreName(lineAbove) : SCORES.weak),
+    parseFactLine(above, titleIndex === 1 ? scoreNameBelow([above], false) : SCORES.possible),
+    { title: [], employer: confirmedNames, location: [] },
   ];
+}
+
+/** `proseNames` are the employers that the advert's sentences suggest. */
+export function readHeader(
+  allLines: readonly string[],
+  proseNames: readonly Candidate[],
+  pageTitle?: string,
+): HeaderCandidates {
+  const lines = selectHeaderLines(allLines);
+  const [best] = lines
+    .map((text, index) => ({ text, index, score: scoreTitleLine(lines, index, pageTitle) }))
+    .filter(({ score }) => score > 0)
+    .sort(compareScores);
+  if (!best) return mergeHeaderCandidates([]);
+  const { text, index, score } = best;
+  return mergeHeaderCandidates([
+    parseHeadline(text, score) ?? {
+      title: [{ text, score }],
+      employer: [],
+      location: [],
+    },
+    ...(score >= SCORES.likely ? readNeighbours(lines, index, proseNames) : []),
+  ]);
 }

@@ -20,11 +20,8 @@ const TITLE_THEN_JOB =
   /^(.+?) [Jj]obs?(?: Details)?(?: in ([^|]+?))?(?: (?:with|at|posted by) (.+?))?( [|–-] .+)?$/;
 const TITLE_PREFIX =
   /^(?:job application for|(?:we(?:['’]re| are) |now )?hiring|wanted|wir suchen|se busca)\b[:! –-]+(?:an? )?/i;
-const TITLE_SUFFIX = / (?:\([^()]*|up to )?[$£€]\d.*| (?:urgently )?(?:wanted|needed)\b.*/i;
-
-export function createHeaderCandidates(): HeaderCandidates {
-  return { title: [], employer: [], location: [] };
-}
+const TITLE_SUFFIX =
+  / (?:\([^()]*|up to )?[$£€]\d.*| (?:urgently )?(?:wanted|needed)\b.*|- job post$/i;
 
 export function mergeHeaderCandidates(sources: readonly HeaderCandidates[]): HeaderCandidates {
   return {

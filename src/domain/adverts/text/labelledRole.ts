@@ -1,17 +1,21 @@
 // The title and employer that follow a label such as `Job title:`.
 import { SCORES, type Candidate } from '../candidates';
 import { trimTitle } from './headline';
-import { findLabelledValues } from './labels';
+import { findLabelledValues, isLabelLine } from './labels';
 import { couldBeTitle, isNamePhrase, isTitlePhrase } from './phrases';
 
 const MAX_TOP_LINE_COUNT = 25;
 /** Below the top of an advert, these labels often give a category, a contact or a division. */
 const AMBIGUOUS_LABEL =
   /^(?:job|role|position|post|title|organi[sz]ation) ?(?:[:–-]|$)|^company [–-]/i;
+/** These are also items of a menu, so they count only beside another label. */
+const MENU_LABEL = /^(?:company|unternehmen|entreprise|empresa)$/i;
 
 function findRoleValues(lines: readonly string[], field: 'title' | 'employer'): string[] {
-  const reliableLines = lines.filter(
-    (line, index) => index < MAX_TOP_LINE_COUNT || !AMBIGUOUS_LABEL.test(line),
+  const reliableLines = lines.filter((line, index) =>
+    MENU_LABEL.test(line)
+      ? [lines[index - 2], lines[index + 2]].some((other = '') => isLabelLine(other))
+      : index < MAX_TOP_LINE_COUNT || !AMBIGUOUS_LABEL.test(line),
   );
   return findLabelledValues(reliableLines, field);
 }

@@ -1,12 +1,13 @@
 import type { AdvertField } from '@/types/advert.types';
+import { memoizeByText } from '@/utils/memoize';
 import { filledLines, fold } from '@/utils/text';
 import { hasFusedLines, restoreBreaks } from '../../postings/lostBreaks';
-import { trimPunctuation } from '../candidates';
+import { CACHE_SIZE, trimPunctuation } from '../candidates';
 
 // English, German, French and Spanish, folded.
 const FIELD_LABELS: Record<AdvertField, RegExp> = {
   title:
-    /^(?:(?:job|position|post|role|vacancy|posting|working) (?:title|name)(?: and grade)?|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste|(?:nombre del )?puesto|cargo|vacante)$/,
+    /^(?:(?:job|position|post|role|vacancy|posting|working) (?:titles?|name)(?: and grade)?|(?:job )?(?:position|role)|title|post|job|vacancy|stelle(?:nbezeichnung|ntitel)?|jobtitel|(?:intitule|titre) du poste|poste(?: a pourvoir)?|(?:nombre del )?puesto|cargo|vacante)$/,
   employer:
     /^(?:(?:hiring )?(?:employer|company|organi[sz]ation)(?:(?:['’]s)? name|\/company)?|arbeitgeber(?:in)?|unternehmen|firma|behorde|employeur|entreprise|societe|empresa|compania)$/,
   location:
@@ -20,7 +21,7 @@ const FIELD_LABELS: Record<AdvertField, RegExp> = {
 
 /** Labels of other facts. They end the value before them when line breaks were lost. */
 const OTHER_LABEL =
-  /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|grade|band|ref(?:erence)?|(?:start|interview|posting) date|contract length|art der stelle|type de contrat|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
+  /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|grade|band|ref(?:erence)?|(?:start|interview|posting) date|contract length|art der stelle|(?:type de )?contrat|fonction|category|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
 
 /** A job title under such a line is that of the person to contact. */
 const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
@@ -28,6 +29,8 @@ const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
 const TOP_LINE_COUNT = 5;
 const MAX_LABEL_LENGTH = 32;
 const MAX_LABEL_WORD_COUNT = 4;
+/** A tab between the cells of a copied table, unless it follows a label. */
+const CELL_SEPARATOR = /\t(?<!:\s{1,4})/;
 const LABELLED_LINE = /^([^:]{2,32}?) ?:(?!\/\/)[ :-]*(.*)$/;
 /** Matches the lost line break in `AnalystStart Date:`. */
 const ATTACHED_LABEL =
@@ -38,15 +41,15 @@ const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/|$)/gu;
 const TRAILING_LABEL = / (?:(?:[A-Z]{3,20}|Job|Work|Posted|Zip) )?[A-Z][\w/]{1,20} ?:(?: .*)?$/;
 const WORD_START = /(?<=^|[\s\p{Ll}\d)])\p{Lu}|(?<=\p{Lu}{2})\p{Lu}(?=\p{Ll}{3})/gu;
 
-function getLabelField(label: string): AdvertField | undefined {
-  const key = fold(label);
-  return (Object.keys(FIELD_LABELS) as AdvertField[]).find((field) =>
-    FIELD_LABELS[field].test(key),
-  );
-}
+/** Returns the field that `label` introduces, `other` for another fact, or `none`. */
+const classifyLabel = memoizeByText((label) => {
+  const key = label.length > MAX_LABEL_LENGTH ? '' : fold(label);
+  const [field] = Object.entries(FIELD_LABELS).find(([, pattern]) => pattern.test(key)) ?? [];
+  return field ?? (OTHER_LABEL.test(key) ? 'other' : 'none');
+}, CACHE_SIZE);
 
 function isKnownLabel(label: string): boolean {
-  return getLabelField(label) !== undefined || OTHER_LABEL.test(fold(label));
+  return classifyLabel(label) !== 'none';
 }
 
 /** Inserts a line break before the longest known label that ends `words`. */
@@ -71,6 +74,19 @@ function splitAtLabels(line: string): string[] {
     .split('\n');
 }
 
+function splitLine(line: string): string[] {
+  return splitAtLabels(line.replace(/\s{2,}|[^\S ]/g, ' '))
+    .map((part) => part.replace(/^[^\p{L}\p{N}\p{Sc}(.]+/u, '').trim())
+    .filter(Boolean);
+}
+
+function createLineSplitter(isFused: boolean): (line: string) => string[] {
+  return memoizeByText((line) => restoreBreaks(line, isFused).flatMap(splitLine), CACHE_SIZE);
+}
+
+const splitFusedLine = createLineSplitter(true);
+const splitIntactLine = createLineSplitter(false);
+
 /** Only the top lines and those with a label are worth splitting. A link must stay whole. */
 function mayHoldFacts(line: string, index: number): boolean {
   return (index < TOP_LINE_COUNT || line.includes(':')) && !line.includes('://');
@@ -79,13 +95,10 @@ function mayHoldFacts(line: string, index: number): boolean {
 /** Returns the lines of `text` without Markdown, bullets or emoji, each label starting a line. */
 export function splitAdvertLines(text: string): string[] {
   const lines = filledLines(text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n'));
-  const isFused = hasFusedLines(lines);
+  const splitFactLine = hasFusedLines(lines) ? splitFusedLine : splitIntactLine;
   return lines
-    .map((line) => line.replace(/^([\p{L} ]{2,32}):?\t+/u, '$1: '))
-    .flatMap((line, index) => (mayHoldFacts(line, index) ? restoreBreaks(line, isFused) : line))
-    .flatMap((line) => splitAtLabels(line.replace(/\s+/g, ' ')))
-    .map((line) => line.replace(/^[^\p{L}\p{N}\p{Sc}(.]+/u, '').trim())
-    .filter(Boolean);
+    .flatMap((line) => line.split(CELL_SEPARATOR))
+    .flatMap((line, index) => (mayHoldFacts(line, index) ? splitFactLine(line) : splitLine(line)));
 }
 
 export function isLabelLine(line: string): boolean {
@@ -97,7 +110,7 @@ export function findLabelledValues(lines: readonly string[], field: AdvertField)
   return lines.flatMap((line, index) => {
     const [, label = line, value = ''] =
       LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [];
-    if (label.length > MAX_LABEL_LENGTH || !FIELD_LABELS[field].test(fold(label))) return [];
+    if (classifyLabel(label) !== field) return [];
     const linesAbove = lines.slice(Math.max(index - 2, 0), index);
     if (field === 'title' && linesAbove.some((above) => CONTACT_LINE.test(above))) return [];
     const nextLine = lines[index + 1] ?? '';

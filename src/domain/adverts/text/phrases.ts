@@ -18,26 +18,30 @@ import { isLabelLine } from './labels';
 const MAX_TITLE_WORD_COUNT = 14;
 const MAX_NAME_WORD_COUNT = 10;
 const MAX_LOWERCASE_NAME_WORD_COUNT = 2;
-const MAX_LOWERCASE_TITLE_WORD_COUNT = 5;
+const MAX_LOWERCASE_TITLE_WORD_COUNT = 4;
 const MAX_NOUN_INDEX = 3;
 
 /** `(m/w/d)`, `H/F`, `(all genders)`: only job titles carry these. */
 export const GENDER_MARKER = /\b[mwfhd] ?[/|] ?[mwfhdx]\b(?: ?[/|] ?[mwfdx]\b)?|\(all genders\)/i;
 
 const SENTENCE_WORD =
-  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unser\w*|ihre?|deine?|nous|vous|notre|votre|est|somos|eres|te|como|buscamos|estamos|nuestr[oa]s?)\b/;
+  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unser\w*|ihre?|deine?|nous|vous|notre|votre|est|sera|rejoi\w+|recherche (?:une?|son)|somos|eres|te|como|buscamos|estamos|nuestr[oa]s?)\b/;
+
+/** Part of a sentence or a list, or a phrase such as `Early Stage` whose last word is no job there. */
+const NON_TITLE_PHRASE =
+  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|\d\.) |\d\+? years|(?:\w Stage|emploi)$/;
 
 const EMPLOYMENT_TERMS =
-  /\b(?:(?:full|part)[ -]?time|permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|\p{Sc}/u;
+  /(?:full|part)[ -]?time|\b(?:permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|[$£€]/;
 
 const INTERFACE_TEXT =
-  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|specifications|introduction|(?:open )?positions?|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|specifications|introduction|(?:open )?positions?|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo|website)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
 
 export function countLowercaseWords(text: string): number {
   return text.match(/ [a-zß-ÿ]{4}/g)?.length ?? 0;
 }
 
-function isInterfaceText(text: string): boolean {
+export function isInterfaceText(text: string): boolean {
   const words = toPlainWords(text);
   return [INTERFACE_TEXT, PAGE_CONTROL, ADVERT_END].some((pattern) => pattern.test(words));
 }
@@ -60,7 +64,7 @@ export function isHeaderPhrase(text: string): boolean {
     !isSentence(text) &&
     !isLabelLine(text) &&
     (isJobTitle(text)
-      ? !/^(?:about|join|apply)\b/i.test(text)
+      ? !/^(?:about|join|apply|save|home \/) /i.test(text)
       : !isInterfaceText(text) && !isSectionHeading(text))
   );
 }
@@ -71,9 +75,9 @@ export function isSectionHeading(text: string): boolean {
 }
 
 export function isTitlePhrase(text: string): boolean {
-  if (!isHeaderPhrase(text) || /^\p{Ll}+ \p{Ll}|\d\+? years/u.test(text)) return false;
-  if (GENDER_MARKER.test(text)) return true;
+  if (!isHeaderPhrase(text) || NON_TITLE_PHRASE.test(text)) return false;
   if (countLowercaseWords(text) > MAX_LOWERCASE_TITLE_WORD_COUNT) return false;
+  if (GENDER_MARKER.test(text)) return true;
   // A duty may mention a job too, but further on and in lower case.
   const hasProminentNoun = text
     .split(' ')
@@ -113,7 +117,7 @@ export function isNamePhrase(text: string): boolean {
     (!/^[a-z]+ [a-z]/.test(text) || endsInLegalForm(text)) &&
     !/^\(|^.\..$|^\d+\. |^.$|[:;*?]|\d{4}/u.test(text) &&
     countLowercaseWords(text) <= MAX_LOWERCASE_NAME_WORD_COUNT &&
-    !statesEmploymentTerms(text) &&
+    (!statesEmploymentTerms(text) || endsInLegalForm(text)) &&
     !GENDER_MARKER.test(text) &&
     !isJobTitle(text) &&
     !isPlace(text) &&

@@ -48,7 +48,7 @@ export const EMPLOYER_CUES = {
   opensWithAt: { before: createSuffixPattern('(^|: |here |wir )(at|bei|chez|en|desde)') },
   isIntroduced: {
     before: createSuffixPattern(
-      `(^|: )(about|why|who (is|are)), why (join|choose|work (at|for|with)), welcome to, we are, we're, (life|careers?|working) at`,
+      `(^|: )(about|why|who (is|are)), why (join|choose|work (at|for|with)), welcome to, we are, we're, (life|careers?|working) at, logo for`,
       "^uber( die)?, willkommen bei( der)?, wir sind( die| das)?, ^wir die, a propos d[eu'], bienvenue chez, nous sommes, acerca de, ^sobre, somos",
     ),
   },
@@ -65,7 +65,7 @@ export const EMPLOYER_CUES = {
   followsAt: { before: createSuffixPattern('at, bei( der)?, chez') },
   offers: {
     after: createPrefixPattern(
-      'offers, provides, serves, operates, builds, delivers, bietet, entwickelt, accompagne, propose, ofrece, believes, values, has been, helps, speciali[sz]es, employees, team, family',
+      'offers, provides, serves, operates, builds, delivers, bietet, entwickelt, accompagne, propose, ofrece, ([a-z]+ly )?believes, develops, gehort, values, has been, helps, speciali[sz]es, employees, team, family',
     ),
   },
   isSubject: {
@@ -76,6 +76,7 @@ export const EMPLOYER_CUES = {
       'es, busca, selecciona, precisa, empresa',
     ),
   },
+  labelsLogo: { before: /^$/, after: /^logo$/ },
   isPossessive: { after: /^'s/ },
   isSkill: {
     before: createSuffixPattern(
@@ -85,6 +86,7 @@ export const EMPLOYER_CUES = {
   isPlaceOrUnit: {
     before: createSuffixPattern(
       'in( the)?, our, your, an?, im, unser*, eine*, notre, nos, une?, nuestr*',
+      '(department|division|category|location) :( .+)?, (subsidiary|division) of, near, sur',
     ),
   },
 };
@@ -92,15 +94,15 @@ export const EMPLOYER_CUES = {
 /** Words that open a sentence or a heading before a name, and are no part of it. */
 export const NON_NAME_WORD = createExactPattern(
   `about, join*, why, who, what, we('[a-z]+)?, our, you(r|'[a-z]+)?, this, that, these, there, here, it, they, if, when, is, are, since,
-   welcome, today, now, please, apply, save, description, overview, summary, job, role, position, i, all, do, hello`,
+   welcome, today, now, please, apply, save, description, overview, summary, job, role, position, i, all, do, hello, present, times, least`,
   'wir, sie, du, uber, uns, unser*, dein*, ihr*, es, jetzt, merken, willkommen',
   "nous, vous, tu, notre, votre, vos, nos, il, elle, ce, qui, l', d', rejoi*, depuis, pourquoi, postuler",
-  'desde, se, somos, sobre, como, nuestr*, unete, descripcion',
+  'desde, se, est[ae], somos, sobre, como, nuestr*, unete, descripcion',
 );
 
 /** Words that link the parts of a name. */
 export const NAME_CONNECTOR = createExactPattern(
-  "of, and, &, \\+, for, the, upon, 's, ', et, y, de, du, des, del, d', la, fur",
+  "of, and, &, \\+, for, the, upon, foundation, 's, ', et, y, de, du, des, del, d', la, fur",
 );
 
 /** Capitalised words that adverts use where an employer's name could stand. */

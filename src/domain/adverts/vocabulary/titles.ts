@@ -23,23 +23,14 @@ export const SEEKING_PHRASE = createPhrasePattern(
 );
 
 export const TITLE_CUES = {
-  isSought: { before: createSuffixPattern(`${SEEKING}${ADJECTIVES}`) },
-  // `suchen wir ab sofort einen`, `recherche pour son client un`.
-  isSoughtLater: {
-    before: createSuffixPattern(`${SEEKING} .+ (${ARTICLE}|als)${MODIFIERS}?${MODIFIERS}?`),
-  },
-  isOffered: {
+  isSought: {
     before: createSuffixPattern(
-      `(position|post|role|job|opportunity) (of|as|is)( :)?( an?| the)?, join*( .+)? as${ADJECTIVES}`,
-      `(stelle|position|mission|aufgaben|dich|sie|team) als, (poste|puesto|vacante|posicion|perfil) d[e']`,
+      `(${SEEKING}|join*( .+)? as|(^|: )(as|als|como)|are you|you are|you're)${ADJECTIVES}`,
+      // `suchen wir ab sofort einen`, `recherche pour son client un`.
+      `${SEEKING} .+ (${ARTICLE}|als)${MODIFIERS}?${MODIFIERS}?`,
+      '(position|post|role|job|opportunity) (of|as|is)( :)?( an?| the)?, as (an?|the|our)',
+      `als, en tant qu[^ ]+, vous etes, (poste|puesto|vacante|posicion|perfil) d[e'], como, eres`,
     ),
-  },
-  addressesReader: {
-    before: createSuffixPattern(`(^|: )(as|als|como)${ADJECTIVES}, en tant qu[^ ]+`),
-  },
-  followsAs: { before: createSuffixPattern('as (an?|the|our), als, como') },
-  asksReader: {
-    before: createSuffixPattern(`(are you|you are|you're)${ADJECTIVES}, vous etes, eres`),
   },
   isSubject: {
     before: createSuffixPattern(`the( successful)?, this, ^an?, ^(le|la|l'|el|le/la)`),
@@ -47,9 +38,9 @@ export const TITLE_CUES = {
       'will, would, is, must, should, (?!as|across)[a-z]+s, est, sera, aura, a pour',
     ),
   },
-  namesRole: { after: createPrefixPattern('role, position, post, job, opportunity, vacancy') },
-  joinsTeam: {
+  namesVacancy: {
     after: createPrefixPattern(
+      'role, position, post, job, opportunity, vacancy',
       'to join, who will, (is )?(urgently )?(wanted|needed|required), gesucht, pour (rejoindre|renforcer), para (unirse|incorporar*)',
     ),
   },
@@ -73,9 +64,9 @@ export const NON_TITLE_WORD = createExactPattern(
    job, title, role, position, description, summary, overview, (full|part)(-?time)?, time, permanent, remote,
    (?!early|family|supply|assembly)[a-z-]+(ly|ous|ful|minded|oriented|driven|focused|motivated|working), experienced, qualified, enthusiastic, motivated, talented, skilled,
    passionate, dedicated, reliable, dynamic, energetic, exceptional, excellent, great, strong, successful, seasoned,
-   innovative, proactive, compassionate, caring, committed, outstanding, exciting, additional, organi[sz]ed, hands-on`,
+   innovative, proactive, compassionate, caring, committed, outstanding, exciting, additional, organi[sz]ed, hands-on, capable, brilliant`,
   'wir, dein*, ihre?, unser*, such(en|t), erfahrene*, motivierte*, engagierte*',
-  'nous, recherch*, recrut*, son(.sa)?, notre, futur(.+)?, un[^a-z].+',
+  'nous, tant, que, recherch*, recrut*, son(.sa)?, notre, futur(.+)?, un[^a-z].+',
   'como, eres, busca*, precisa*, seleccion*, necesita*',
 );
 
@@ -93,6 +84,9 @@ export const TITLE_END = createPrefixPattern(
 
 /** Nouns that end the title of a trade that the vocabulary may lack. */
 export const AGENT_NOUN = /^[a-z-]{3,}(?:er|[ts]or|ist|ian)s?$|^(?:professional|tech)$/;
+
+/** These describe a company or a person's qualities as often as a job. */
+export const VAGUE_NOUN = /\b(?:expert|leader|partner|professional|member)\b/i;
 
 /** Alone, these name no particular job. */
 export const VAGUE_TITLE = createExactPattern(
