@@ -1,5 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfShape } from '../../domain/importing/career/lines/drawnBullets';
+import type { DrawnText } from '../../domain/importing/career/lines/glyphs';
 import type { PdfLibrary } from './pdfLibrary.types';
 
 /** Glyphs, with numeric position adjustments between them. */
@@ -8,8 +9,8 @@ type PathArguments = [paintOperator: number, path: unknown, bounds: ArrayLike<nu
 type FormArguments = [matrix: ArrayLike<number> | null];
 
 interface PageDrawing {
-  /** The page's glyphs in drawing order, with only the spaces that the PDF draws. */
-  glyphText: string;
+  /** In drawing order. */
+  texts: DrawnText[];
   shapes: PdfShape[];
 }
 
@@ -31,17 +32,22 @@ export async function readPageDrawing(
   { OPS, Util }: PdfLibrary,
 ): Promise<PageDrawing> {
   const { fnArray, argsArray } = await page.getOperatorList();
-  const drawing: PageDrawing = { glyphText: '', shapes: [] };
-  const savedMatrices: number[][] = [];
+  const drawing: PageDrawing = { texts: [], shapes: [] };
+  const savedStates: { matrix: number[]; color: string }[] = [];
+  let color = '#000000';
   let matrix = page.getViewport({ scale: 1 }).transform;
 
   fnArray.forEach((operator, index) => {
     const operands: unknown = argsArray[index];
-    if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) savedMatrices.push(matrix);
+    if (operator === OPS.save || operator === OPS.paintFormXObjectBegin)
+      savedStates.push({ matrix, color });
     switch (operator) {
       case OPS.restore:
       case OPS.paintFormXObjectEnd:
-        matrix = savedMatrices.pop() ?? matrix;
+        ({ matrix, color } = savedStates.pop() ?? { matrix, color });
+        break;
+      case OPS.setFillRGBColor:
+        [color] = operands as [hexColor: string];
         break;
       case OPS.transform:
         matrix = Util.transform(matrix, operands) as number[];
@@ -58,9 +64,13 @@ export async function readPageDrawing(
           drawing.shapes.push(transformBounds(bounds, matrix));
         break;
       }
-      case OPS.showText:
-        for (const glyph of (operands as ShowTextArguments)[0])
-          if (typeof glyph !== 'number') drawing.glyphText += glyph.unicode;
+      case OPS.showText: {
+        const [glyphs] = operands as ShowTextArguments;
+        const text = glyphs
+          .map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode))
+          .join('');
+        drawing.texts.push({ text, color });
+      }
     }
   });
   return drawing;

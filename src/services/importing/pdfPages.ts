@@ -1,6 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { insertDrawnBullets } from '../../domain/importing/career/lines/drawnBullets';
-import { removeLetterSpacing } from '../../domain/importing/career/lines/letterSpacing';
+import { applyDrawnText } from '../../domain/importing/career/lines/glyphs';
 import type { PdfRun } from '../../domain/importing/career/lines/pdfRows';
 import { createDamagedFileError, ImportError } from '../../domain/importing/files/importError';
 import { checkCvLength, checkPageCount } from '../../domain/importing/files/limits';
@@ -21,7 +21,9 @@ interface Annotation {
 /** Returns a name such as "Lato-Bold", which all subsets of a font share. Needs the operator list. */
 function getFontName(page: PDFPageProxy, fontId: string): string {
   const font = page.commonObjs.has(fontId) ? (page.commonObjs.get(fontId) as LoadedFont) : {};
-  return !font.name || font.isType3Font ? fontId : font.name.replace(/^[A-Z]{6}\+/, '');
+  if (!font.name || font.isType3Font) return fontId;
+  // A family's name, such as "Open Sans", is the same for every weight.
+  return /^\w+ [\w ]+$/.test(font.name) ? font.name + fontId : font.name.replace(/^[A-Z]{6}\+/, '');
 }
 
 async function readTextRuns(page: PDFPageProxy): Promise<PdfRun[]> {
@@ -49,13 +51,10 @@ async function readTextRuns(page: PDFPageProxy): Promise<PdfRun[]> {
 }
 
 async function readPage(page: PDFPageProxy, pdfLibrary: PdfLibrary): Promise<PdfRun[]> {
-  const { glyphText, shapes } = await readPageDrawing(page, pdfLibrary);
+  const { texts, shapes } = await readPageDrawing(page, pdfLibrary);
   const runs = await readTextRuns(page);
-  checkCvLength(glyphText.length);
-  return insertDrawnBullets(
-    runs.map((run) => ({ ...run, text: removeLetterSpacing(run.text, glyphText) })),
-    shapes,
-  );
+  checkCvLength(texts.reduce((sum, { text }) => sum + text.length, 0));
+  return insertDrawnBullets(applyDrawnText(runs, texts), shapes);
 }
 
 function toImportError(error: unknown, name: string): ImportError {

@@ -20,6 +20,18 @@ describe('an institution', () => {
     expect(parseInstitutions(`Master\n${line}\n2019 - 2021`)).toEqual([expected]);
   });
 
+  it.each([
+    ['Abitur, Lindenau-Gymnasium, Oberfelde', 'Lindenau-Gymnasium'],
+    ['B.Sc. Informatik Technische Universität Lindenau', 'Technische Universität Lindenau'],
+    ['Baccalauréat au lycée Tilleul à Valdor', 'lycée Tilleul'],
+    ['Primaria: Colegio San Brindal', 'Colegio San Brindal'],
+    ['Bachelor of Science Wexcombe State University', 'Wexcombe State University'],
+    ['Diploma in Catering, Brindlewick', 'Brindlewick'],
+    ['Desarrollo Web\nBrindal', 'Brindal'],
+  ])('in %j is %j', (text, expected) => {
+    expect(parseInstitutions(`${text}\n2014 - 2017`)).toEqual([expected]);
+  });
+
   it('ends at its address when a note follows', () => {
     const text = 'MSc Statistics\nWexcombe University, Belgium (evening classes)';
     expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
@@ -69,6 +81,11 @@ describe('an education entry', () => {
 
   it('is not created from a dated bullet below a complete entry', () => {
     const text = 'Wexcombe University\nBSc Physics\t2014 - 2017\n• College Choir, 2015 - 2016';
+    expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
+  });
+
+  it('is not created from an undated certificate without an institution', () => {
+    const text = 'BSc Physics, Wexcombe University, 2017\nFirst Aid Certificate';
     expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
   });
 

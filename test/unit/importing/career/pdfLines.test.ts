@@ -66,6 +66,35 @@ describe('pdfLines', () => {
     expect(getLineTexts(...pages)).toEqual(['Skills', 'SQL']);
   });
 
+  it('keeps a title that recurs at the top of two pages', () => {
+    const pages = [
+      ['Skills', 'SQL'],
+      ['Analyst', 'Northwind'],
+      ['Analyst', 'Fabrikam'],
+    ].map((texts) => texts.map((text, index) => createRun(text, index + 1)));
+    expect(getLineTexts(...pages)).toContain('Analyst');
+  });
+
+  it('reads a sidebar without headings before the column beside it', () => {
+    const sidebar = ['ada@example.com', 'Otley', 'SQL', 'Excel', 'Python', 'Welsh'];
+    const mainColumn = [
+      'Experience',
+      'Analyst',
+      'Northwind',
+      '2019 - 2021',
+      'Forecasts and reports',
+    ];
+    const page = [
+      ...sidebar.map((text, index) => createRun(text, index + 1.5)),
+      ...mainColumn.map((text, index) => createRun(text, index + 1, 250)),
+    ];
+    expect(getLineTexts(page)).toEqual([...sidebar, ...mainColumn]);
+  });
+
+  it('restores an unmapped opening bracket', () => {
+    expect(getLineTexts([createRun('Otley \0UK)', 1)])).toEqual(['Otley (UK)']);
+  });
+
   it('reads two columns one after the other', () => {
     const sidebar = ['Skills', 'SQL', 'Python', 'Excel'];
     const mainColumn = ['Experience', 'Analyst', 'Northwind', '2019 - 2021'];

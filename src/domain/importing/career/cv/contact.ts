@@ -84,10 +84,12 @@ export function readContact(
     const previousLine = lines[index - 1];
     const rest = extractContacts(line.text);
     const hasContacts = rest !== line.text.replace(/\s?:\s/g, ': ');
-    const namePart = name?.parts[nameLines.indexOf(line)];
+    const namePart = name?.parts
+      .flatMap((part) => (part.line === line ? part.text : []))
+      .join('\t');
     const fields = splitPieces(
       rest
-        .replace(namePart ?? name?.text ?? '', '')
+        .replace(namePart || (name?.text ?? ''), '')
         .replace(DOCUMENT_NAME, '')
         .replace(/\p{So}/gu, ''),
     ).map(splitLabel);

@@ -1,10 +1,11 @@
 import { fold } from '@/utils/text';
-import { GRADE_WORDS, QUALIFICATION_WORDS } from '../words/studyWords';
+import { GRADE_WORDS, QUALIFICATION_WORDS, SUBJECT_WORDS } from '../words/studyWords';
 import { createAlternation } from '../words/wordTable';
 
 const QUALIFICATION_WORD = new RegExp(`\\b${createAlternation(QUALIFICATION_WORDS)}`);
 const QUALIFICATION_LETTERS =
-  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SL?C|PUC|B[Tt][Ss]|[BD]UT|BEP|CAP|DEUG|CFG[MS]|ESO)(?!\p{L})/u;
+  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SL?C|PUC|B[Tt][Ss]|[BD]UT|DTS|DEA|DESS|DAEU|BEPC|BEP|CAP|DEUG|CFG[MS]|ESO)(?!\p{L})/u;
+const SUBJECT_WORD = new RegExp(`\\b${createAlternation(SUBJECT_WORDS)}`);
 const GRADE_WORD = new RegExp(`(?:\\b|\\d)${createAlternation(GRADE_WORDS)}\\b`);
 const GRADE_VALUE = /\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;
 
@@ -12,6 +13,10 @@ export function namesQualification(text: string): boolean {
   return (
     QUALIFICATION_WORD.test(fold(text)) || QUALIFICATION_LETTERS.test(text.replaceAll('.', ''))
   );
+}
+
+export function namesSubject(text: string): boolean {
+  return SUBJECT_WORD.test(fold(text));
 }
 
 export function namesGrade(text: string): boolean {

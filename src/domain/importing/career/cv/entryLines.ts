@@ -1,14 +1,11 @@
 import { isListLabel } from '../jobText';
-import type { CvLine } from '../lines/cvLine';
-import { DURATION_UNITS } from '../words/dateWords';
-import { REDUNDANT_LABELS } from '../words/labelWords';
-import { EMPLOYMENT_TERMS } from '../words/roleWords';
-import { createAlternation } from '../words/wordTable';
+import { findLeads, type CvLine } from '../lines/cvLine';
+import { isAnnotation, separateAnnotations, splitHeaderPieces } from './annotations';
 import { getFieldLabel } from './fieldLabels';
-import { findPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
-import { countLowercaseWords, isProse, splitClauses, splitPieces, trimMarks } from './pieces';
-import { isPlace, splitPlace } from './places';
-import { isJobTitle, namesJob, namesOrganisation } from './vocabulary';
+import { findPeriod, isOnlyPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
+import { countLowercaseWords, isProse, splitPieces, trimMarks } from './pieces';
+import { isPlace } from './places';
+import { isJobTitle, namesJob, namesRole } from './vocabulary';
 
 /** A line of a list of jobs, degrees or projects. */
 export interface EntryLine extends CvLine {
@@ -16,94 +13,57 @@ export interface EntryLine extends CvLine {
   isHeader: boolean;
   /** It is larger or bolder than the running text of its section. */
   isEmphasised?: boolean;
+  /** It is set like the running text, in a section that has other styles too. */
+  isPlain?: boolean;
   /** Only a header has these. */
   period?: Period;
   pieces: string[];
 }
 
-const IDLE_LABEL = new RegExp(`^${createAlternation(REDUNDANT_LABELS)}(?: ?: ?|$)`, 'i');
-const LEADING_AT = /^(?:at|bei|chez|à) (?=\p{Lu})/iu;
-const ANNOTATION =
-  /^(?:https?:|www\.|business\W{1,3}(?:or )?sector|name of unit|\S{1,64}@\w+\.|(?:e-?mail|website|links?|phone|tel)(?::|$|\s\S*[@.\d])|(?:tech\w*|tool\w*|stack|skills|environment|client|project|report\w* to|reason for|salary|hours)\b[\w ]{0,12}:)/i;
-const REFEREE_OR_PHONE =
-  /^(?:(?:supervisor|advis[eo]r|principal investigator)(?: name)?[:-] (?!.*\b(?:19|20)\d\d\b)|\(?\+?\d{2,3}[ ).-][\d ().-]{7,15}$)/i;
-const TAG_LIST = /^(?:[a-z][\w.+#-]*, ){2,}[a-z][\w.+#-]*$/;
+/** A period wraps in the left margin, in the right margin, or in running text. */
+const ADJACENT_CELLS = [
+  { side: 0, belowSide: 0 },
+  { side: -1, belowSide: -1 },
+  { side: -1, belowSide: 0 },
+];
 const LIST_INTRODUCTION = / \p{Ll}+:$/u;
-const LONG_LIST = /^(?:[^,\t]{1,30}, ){3,}[^,\t]{1,30}$/;
-const BEFORE_ANNOTATION =
-  / \(?(?=https?:\/\/|www\.|client: )| [-–—] (?=(?:(?:full|part)[- ]time|seasonal|contract)(?:\t|$))/gi;
-const LENGTH_OF_TIME = new RegExp(
-  `(?<=^|[\\t()·|] ?)(?:(?:\\d\\d?|less than a) ?${createAlternation(DURATION_UNITS)}\\b[ ,]{0,2}){1,2}(?:\\)|(?=\\t|$))`,
-  'gi',
-);
-const TRAILING_TERM = new RegExp(`(?:^| \\()${createAlternation(EMPLOYMENT_TERMS)}\\)?$`, 'i');
-const EMPLOYMENT_TERM = new RegExp(
-  `^(?:${createAlternation(EMPLOYMENT_TERMS)}$|[\\d.+]+ (?:hour|hr|day|week|month|year|mois|mes|an)e?s?\\b(?! \\p{L}{5}))`,
-  'iu',
-);
 const LONGEST_HEADER = 300;
-const MAX_EMPHASISED_LENGTH = 140;
+const MAX_EMPHASISED_LENGTH = 160;
+/** Headers can be most of a short section, but running text is rarely bold. */
+const BOLD_TEXT_DISCOUNT = 3;
 /** In points. */
 const MIN_SIZE_DIFFERENCE = 0.75;
-
-/** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
-export function isAnnotation(text: string): boolean {
-  if ([ANNOTATION, REFEREE_OR_PHONE, TAG_LIST].some((pattern) => pattern.test(text))) return true;
-  return LONG_LIST.test(text) && !namesRole(text) && !splitPlace(text).place && !findPeriod(text);
-}
-
-/** True for text such as "2 years 10 months". */
-export function isDuration(text: string): boolean {
-  return text.replace(LENGTH_OF_TIME, '') === '';
-}
-
-/** True for text such as "Part-time" or "6 months", which is neither a title nor an employer. */
-export function isEmploymentTerm(text: string): boolean {
-  return EMPLOYMENT_TERM.test(text);
-}
-
-/** Removes "(Part-time)" after an employer. After a title, it is part of the title. */
-function removeTrailingTerm(piece: string): string {
-  const name = piece.replace(TRAILING_TERM, '');
-  return name === piece || namesJob(splitClauses(name).at(-1)?.text ?? '') ? piece : name;
-}
 
 function isDelimited({ before, after }: FoundPeriod): boolean {
   return /(?:^|[\t|])[ (]{0,2}$/.test(before) && /^\)?(?:$|\s?[\t|:])/.test(after);
 }
 
 function isAtAnEdge({ before, after }: FoundPeriod): boolean {
-  const endsClause = /^\)?\s?(?:$|[\t|:·•–—-])|^\),/.test(after);
-  return /^\W?$/.test(before) || (endsClause && !/\b(at|in|of|on|for) $/.test(before));
-}
-
-function namesRole(text: string): boolean {
-  return namesJob(text) || namesOrganisation(text);
+  const endsClause = /^\s?[)\]]?\.?\s?(?:$|[\t|:·•–—(-])|^\),/.test(after);
+  return /^\W{0,2}$/.test(before) || (endsClause && !/\b(at|in|of|on|for) $/.test(before));
 }
 
 export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): EntryLine {
-  const body = { ...line, isHeader: false, pieces: [] };
+  const body = { ...line, isHeader: false, period: undefined, pieces: [] };
   if (line.text.length > LONGEST_HEADER) return body;
-  const text = line.text
-    .replace(/\s?:\s/g, ': ')
-    .replace(LENGTH_OF_TIME, '')
-    .replace(BEFORE_ANNOTATION, '\t');
-  if (isAnnotation(text) || isListLabel(text.replace(/:.*/, ''))) return body;
-
-  const label = getFieldLabel(text.split(/[:\t]/, 1).join());
+  const text = separateAnnotations(line.text);
   const match = findPeriod(text, line.dateOrder);
+  const label = getFieldLabel(text.split(/[:\t]/, 1).join());
+  if ((isAnnotation(text) || isListLabel(text)) && !(match && isDelimited(match))) return body;
+
   const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
-  const pieces = splitPieces(period ? `${period.before}\t${period.after}` : text)
-    .map((piece) => piece.replace(IDLE_LABEL, '').replace(LEADING_AT, ''))
-    .map(removeTrailingTerm)
-    .filter(Boolean);
+  const pieces = splitHeaderPieces(period ? `${period.before}\t${period.after}` : text);
   const header = { ...line, isHeader: true, period, pieces };
 
   if (label === 'employer' || line.isEmphasised || (period && isDelimited(period))) return header;
+  if (label && !text.endsWith('.')) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
+    const isBracketed = period?.before.endsWith('(') === true && period.after === ')';
     const isDatedRole =
-      period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
+      period?.isRange &&
+      isAtAnEdge(period) &&
+      (isBracketed || pieces.some(namesRole) || !pieces.every(isProse));
     return isDatedRole && !line.bullet ? header : body;
   }
   if (!line.bullet || label || pieces.every(isPlace)) return header;
@@ -113,13 +73,21 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
 /** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
 export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
   const rows = lines.map((line) => ({ line, cells: line.text.split('\t') }));
-  rows.forEach(({ cells }, index) => {
-    const below = rows[index + 1]?.cells ?? [];
-    for (const side of [0, -1]) {
-      const [from = '', until = ''] = [cells.at(side), below.at(side)];
-      if (!isSplitPeriod(from, until)) continue;
+  rows.forEach(({ line, cells }, index) => {
+    const [next = [], later = []] = rows.slice(index + 1, index + 3).map((row) => row.cells);
+    // The lines of the margin can be further apart than those beside it.
+    const endsLater =
+      /[-–—]$/.test(cells[0] ?? '') &&
+      !findPeriod(next.join()) &&
+      !findPeriod(later[0] ?? '')?.isRange &&
+      isSplitPeriod(cells[0] ?? '', later[0] ?? '');
+    const below = endsLater ? later : next;
+    for (const { side, belowSide } of ADJACENT_CELLS) {
+      const [from = '', until = ''] = [cells.at(side), below.at(belowSide)];
+      const isInText = side !== belowSide && cells.length === 1 && !line.bullet;
+      if (!isSplitPeriod(from, until) || !(isInText || isOnlyPeriod(`${from} ${until}`))) continue;
       cells.splice(side, 1, `${from} ${until}`);
-      below.splice(side, 1);
+      below.splice(belowSide, 1);
     }
   });
   return rows.map(({ line, cells }) => ({ ...line, text: cells.join('\t') }));
@@ -131,6 +99,7 @@ function splitRunOn(line: CvLine): CvLine[] {
   if (
     !line.bullet &&
     isJobTitle(title) &&
+    isProse(description) &&
     !findPeriod(description)?.isRange &&
     !isAnnotation(`${title}: `)
   )
@@ -141,6 +110,7 @@ function splitRunOn(line: CvLine): CvLine[] {
   const period = findPeriod(line.text.slice(0, LONGEST_HEADER));
   if (
     !period?.isRange ||
+    (line.spans?.at(-1)?.isBold && line.text.length < MAX_EMPHASISED_LENGTH) ||
     (line.bullet && !namesRole(period.before)) ||
     splitPieces(period.before).some(isProse)
   )
@@ -149,10 +119,11 @@ function splitRunOn(line: CvLine): CvLine[] {
   const remainder = trimMarks(line.text.slice(periodEnd));
   const [firstClause = ''] = remainder.split(/[\t,|]| [-–—] | at /, 1);
   const startsWithName = namesRole(firstClause.slice(0, 40)) && !namesJob(period.before);
-  if (!isProse(remainder.split('\t', 1).join()) || startsWithName) return [line];
+  const isLong = line.text.length > LONGEST_HEADER;
+  if (!isProse(remainder.split('\t', 1).join()) || (startsWithName && !isLong)) return [line];
   // A name after the dates belongs to the header if a change of font ends it.
   const headerEnd =
-    line.leads?.findLast(
+    findLeads(line).findLast(
       (lead) =>
         lead.length > periodEnd &&
         line.text.startsWith(lead) &&
@@ -167,23 +138,31 @@ function splitRunOn(line: CvLine): CvLine[] {
 /** Returns a line in the style that most of the text of `lines` has. */
 function findRunningText(lines: readonly CvLine[]): CvLine | undefined {
   const lengths = new Map<string | undefined, number>();
-  for (const { look, text } of lines) lengths.set(look, (lengths.get(look) ?? 0) + text.length);
+  for (const { look, text, isBold } of lines)
+    lengths.set(look, (lengths.get(look) ?? 0) + text.length / (isBold ? BOLD_TEXT_DISCOUNT : 1));
   const maxLength = Math.max(...lengths.values());
   return lines.find(({ look }) => lengths.get(look) === maxLength);
 }
 
 function isEmphasised(line: CvLine, runningText: CvLine | undefined): boolean {
-  const { text, size = 0, isBold, leads = [] } = line;
+  const { text, size = 0, isBold } = line;
   const isLarger = size > (runningText?.size ?? Infinity) + MIN_SIZE_DIFFERENCE;
   if (!isLarger && !(isBold && !runningText?.isBold)) return false;
   // The style is that of the first words, which may only lead into a sentence.
-  const isRunIn = leads.length > 0 && (line.bullet || isProse(text) || text.includes(':'));
-  return text.length <= MAX_EMPHASISED_LENGTH && !isRunIn && !/\p{Ll}{4}[.:]$/u.test(text);
+  const [lead] = findLeads(line);
+  const isSentence = line.bullet ? countLowercaseWords(text) > 1 : isProse(text);
+  const isRunIn = lead !== undefined && (isSentence || text.includes(':'));
+  return (
+    text.length <= MAX_EMPHASISED_LENGTH &&
+    !isRunIn &&
+    !(isSentence && (/[.;:]$/.test(text) || (line.bullet && isProse(text))))
+  );
 }
 
 /** Classifies a section's lines. Omits those without content, such as column headings. */
 export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = false): EntryLine[] {
   const runningText = findRunningText(lines);
+  const hasStyles = lines.some(({ look }) => look !== runningText?.look);
   return joinSplitPeriods(lines)
     .flatMap(splitRunOn)
     .map((line) => {
@@ -193,7 +172,11 @@ export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = fal
         bullet,
         isEmphasised: isEmphasised(line, runningText),
       });
-      return { ...classified, bullet: line.bullet };
+      return {
+        ...classified,
+        bullet: line.bullet,
+        isPlain: hasStyles && line.look === runningText?.look,
+      };
     })
     .filter(
       ({ isHeader, period, pieces }) =>

@@ -1,8 +1,12 @@
+import { findLeads, findStyle } from '../lines/cvLine';
 import { isFunctionWord } from '../words/functionWords';
+import { EMPLOYER_PREPOSITIONS, LOCATIVE_PREPOSITIONS } from '../words/roleWords';
+import { createAlternation, getLastWord } from '../words/wordTable';
 import type { EntryLine } from './entryLines';
 import { getFieldLabel, type RoleField } from './fieldLabels';
+import { splitClauses } from './pieces';
 import { findTownOffset, PLACE_SCORES, scorePlace } from './places';
-import { isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabulary';
+import { isJobTitle, isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabulary';
 
 /** What separates a segment from the previous one. `space` is a join without punctuation. */
 export type Separator =
@@ -29,8 +33,11 @@ interface TextRange {
 export interface Segment extends TextRange {
   text: string;
   piece: string;
+  /** Its index among the segments of `piece`. */
+  index: number;
   line: EntryLine;
   lineIndex: number;
+  look?: string;
   titleScore: number;
   /** One of `PLACE_SCORES`. */
   placeScore: number;
@@ -39,16 +46,16 @@ export interface Segment extends TextRange {
 }
 
 const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
+  ['at', new RegExp(`,? (?:[-–—] )?(?:${createAlternation(EMPLOYER_PREPOSITIONS)}|@ ?)`)],
+  ['as', /,? (?:[Aa]s (?:an? )?|als |como |en tant que )/],
   [
-    'at',
-    /,? (?:[-–—] )?(?:(?<![Ss]tay |STAY )(?:[Aa]t|AT) |(?:[Bb]ei|BEI)(?:[mM]| der| DER)? |[Cc]hez |CHEZ |au sein d(?:e |u |['’])|@ ?)/,
+    'dash',
+    /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5}|\p{Lu}{5}|\))\. /u,
   ],
-  ['as', /,? as (?:an? )?/],
-  ['dash', /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5})\. /u],
+  ['locative', new RegExp(`,? ${createAlternation(LOCATIVE_PREPOSITIONS)}`)],
   ['comma', / ?,(?!\d) ?/],
   ['bracket', / ?(?=\()|(?<=\)) /],
   ['slash', / \/ ?|\/ /],
-  ['locative', / (?:[ia]m|in der|an der|à|au|en|para|EN|À) (?:la |l['’]|el )?(?=\p{Lu})/u],
   ['preposition', / (?:for|with|in) (?:the )?(?=\p{Lu})/u],
   ['space', /[ /-]/],
 ];
@@ -60,19 +67,30 @@ const SEPARATOR = new RegExp(
 const TRAILING_MARKS = /[\s,:;–—-]{1,4}$/;
 /** A campus is part of the name, as in "University of Texas at Austin". */
 const UNIVERSITY_AT_END = /university of [a-z ]{1,20}$/i;
-const NAME_CONTINUATION = /^(?:&|i+|\d+)$/i;
+const NAME_CONTINUATION = /^(?:&|i+|\d+|[js]r\.?)$/i;
 const MAX_RANGES_PER_PIECE = 12;
 const MAX_PLACE_WORD_COUNT = 5;
 
 /** True if the last word of `before` can end a title or an employer and `after` can start one. */
 function canSplitAtSpace(before: string, after: string): boolean {
-  const lastWord = before.split(' ').at(-1) ?? '';
+  const lastWord = getLastWord(before);
   const [nextWord = ''] = after.split(' ', 1);
   if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The'))
     return false;
   // The town in "Universität Bonn" is part of the name.
-  const endsEmployer = isLegalForm(lastWord) || (namesOrganisation(lastWord) && namesJob(after));
-  return endsEmployer || namesJob(lastWord);
+  const endsEmployer =
+    (isLegalForm(lastWord) && !/^co$/i.test(lastWord)) ||
+    (namesOrganisation(lastWord) && namesJob(after));
+  return (
+    endsEmployer ||
+    (namesJob(lastWord) && !isJobTitle(splitClauses(after)[0]?.text ?? '') && !namesJob(nextWord))
+  );
+}
+
+/** True for "Contoso" and "hôtel du Parc", but not for "hôtel". */
+function startsWithName(text: string): boolean {
+  const [, noun] = /^([^ ,]+ )??(?:[^ ,]+ ){0,2}?["“«]?\p{Lu}/u.exec(text) ?? [undefined, ''];
+  return noun === undefined || (namesOrganisation(noun) && !/^\S+ (?:à|en) /.test(text));
 }
 
 function splitAtSeparators(piece: string, leads: readonly string[] = []): TextRange[] {
@@ -86,6 +104,7 @@ function splitAtSeparators(piece: string, leads: readonly string[] = []): TextRa
     const hasFontChange = leads.some((lead) => lead.replace(TRAILING_MARKS, '').endsWith(before));
     if (match.index <= range.start || isLegalForm(after.split(/[ ,]/, 1).join())) continue;
     if (separator === 'at' && UNIVERSITY_AT_END.test(before)) continue;
+    if (separator === 'locative' && match[0].startsWith(' ') && !startsWithName(after)) continue;
     if (separator === 'space' && !hasFontChange && !canSplitAtSpace(before, after)) continue;
     range.end = match.index;
     range = { separator, hasFontChange, start, end: piece.length };
@@ -109,25 +128,53 @@ function splitBeforeTowns(piece: string, ranges: readonly TextRange[]): TextRang
   });
 }
 
+/** True for one unknown word that ends a line after a date or a name. */
+function mayBeTown({ pieces, text }: EntryLine, index: number): boolean {
+  const [previous, piece = ''] = [pieces[index - 1], pieces[index]];
+  if (index < pieces.length - 1 || piece.includes(' ') || scoreTitle(piece) !== 0) return false;
+  return previous
+    ? !isJobTitle(splitClauses(previous).at(-1)?.text ?? '')
+    : /\d ?[,|·] \S+$/.test(text);
+}
+
 function segmentPiece(piece: string, line: EntryLine, lineIndex: number): Segment[] {
-  return splitBeforeTowns(piece, splitAtSeparators(piece, line.leads)).map((range) => {
+  return splitBeforeTowns(piece, splitAtSeparators(piece, findLeads(line))).map((range, index) => {
     const text = piece.slice(range.start, range.end);
     const placeScore = scorePlace(text, piece.slice(0, range.start), piece.slice(range.end));
-    return { ...range, text, piece, line, lineIndex, placeScore, titleScore: scoreTitle(text) };
+    const { look } = findStyle(line, text);
+    return {
+      ...range,
+      text,
+      piece,
+      index,
+      line,
+      lineIndex,
+      look,
+      placeScore,
+      titleScore: scoreTitle(text),
+    };
   });
 }
 
 /** Splits a header line at every position where a title, an employer or a place can begin. */
 export function segmentLine(line: EntryLine, lineIndex: number): Segment[] {
-  const segments = line.pieces.flatMap((piece) => segmentPiece(piece, line, lineIndex));
-  const labels = segments.map(({ text, piece, end }) =>
-    text === piece || piece.charAt(end) === ':' ? getFieldLabel(text) : undefined,
-  );
-  return segments.flatMap((segment, index) => {
-    if (labels[index]) return [];
-    const separator = index === 0 ? 'line' : segment.separator;
-    return { ...segment, separator, label: labels[index - 1] };
+  const segments = line.pieces.flatMap((piece, index, pieces) => {
+    const [, prefix = piece, value = ''] = /^([^:]+): (.+)$/.exec(piece) ?? [];
+    const text = getFieldLabel(prefix) ? value : piece;
+    const label = getFieldLabel(prefix) ?? getFieldLabel(pieces[index - 1] ?? '');
+    const minPlaceScore =
+      label === 'place'
+        ? PLACE_SCORES.certain
+        : Number(!label && mayBeTown(line, index)) * PLACE_SCORES.possible;
+    return (text ? segmentPiece(text, line, lineIndex) : []).map((segment) => ({
+      ...segment,
+      label: segment.start === 0 && label !== 'place' ? label : undefined,
+      placeScore: Math.max(segment.placeScore, minPlaceScore),
+    }));
   });
+  return segments.map((segment, index) =>
+    index === 0 ? { ...segment, separator: 'line' } : segment,
+  );
 }
 
 /** Returns the source text that consecutive `segments` cover, with the punctuation between them. */

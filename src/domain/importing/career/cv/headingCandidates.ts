@@ -1,6 +1,6 @@
-import type { CvLine } from '../lines/cvLine';
+import { findBodySize, findStyle, LARGE_TYPE, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
-import { findTopic } from './headings';
+import { findTopic, isMainTopic } from './headings';
 
 /** A line that may be a heading, with what follows it on the same line. */
 export interface Candidate {
@@ -9,17 +9,24 @@ export interface Candidate {
   rest: string;
   topic?: Topic;
   style: string;
+  isWholeLine: boolean;
 }
 
-function createCandidate(line: CvLine): Candidate {
+function createCandidate(line: CvLine, bodySize: number): Candidate {
   const isWhole = findTopic(line.text) && !/[\t:]\s?\p{L}{3}/u.test(line.text);
   const cut = isWhole ? -1 : line.text.search(/[\t:]/);
   const words = cut < 0 ? line.text : line.text.slice(0, cut);
   const rest = line.text.slice(words.length).replace(/^[\s:-]{1,4}/, '');
   const isCapitals = words === words.toUpperCase();
   const hasColon = /^\s?:/.test(line.text.slice(words.length)) || words.endsWith(':');
-  const style = [line.look, line.bullet, isCapitals, hasColon && !isCapitals].join();
-  return { line, words, rest, style, topic: findTopic(words) };
+  // Large type marks a heading, whatever its case and punctuation.
+  const isLarge = (line.size ?? 0) > LARGE_TYPE * bodySize;
+  // The bullet before a prominent line is an icon.
+  const bullet = line.bullet && !isLarge && !(isCapitals && line.isBold);
+  const style = isLarge
+    ? `${line.look}`
+    : [line.look, bullet, isCapitals, hasColon && !isCapitals].join();
+  return { line, isWholeLine: !rest && !bullet, words, rest, style, topic: findTopic(words) };
 }
 
 /** Merges a heading that wraps in the margin, such as "WORK" above "EXPERIENCE". */
@@ -42,8 +49,20 @@ function mergeWrappedHeadings(candidates: Candidate[]): void {
   });
 }
 
+/** Moves a heading that follows a tab onto a line of its own: the text before it is another column's. */
+function splitBeforeHeading(line: CvLine): CvLine[] {
+  const index = line.text.lastIndexOf('\t');
+  const text = line.text.slice(index + 1);
+  const heading = { ...line, ...findStyle(line, text), text };
+  if (index < 0 || heading.look === line.look || !isMainTopic(findTopic(text))) return [line];
+  return [{ ...line, text: line.text.slice(0, index) }, heading];
+}
+
 export function findHeadingCandidates(lines: readonly CvLine[]): Candidate[] {
-  const candidates = lines.map(createCandidate);
+  const bodySize = findBodySize(lines);
+  const candidates = lines
+    .flatMap(splitBeforeHeading)
+    .map((line) => createCandidate(line, bodySize));
   mergeWrappedHeadings(candidates);
   return candidates;
 }

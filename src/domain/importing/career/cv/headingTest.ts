@@ -1,21 +1,19 @@
+import { groupItems } from '@/utils/arrays';
 import { isListLabel } from '../jobText';
 import type { Topic } from '../words/headingWords';
+import { getLastWord } from '../words/wordTable';
 import type { Candidate } from './headingCandidates';
-import { isJobTopic, guessTopic } from './headings';
+import { guessTopic, isJobTopic, isMainTopic } from './headings';
 import { findPeriod } from './periods';
-import { namesJob, namesOrganisation, namesSchool } from './vocabulary';
+import { namesJob, namesRole, namesSchool } from './vocabulary';
 
 type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic | undefined;
 
 const MAX_WORD_COUNT = 7;
-
-function isWholeLine({ line, rest }: Candidate): boolean {
-  return !rest && !line.bullet;
-}
-
-function isMainTopic(topic: Topic | undefined): boolean {
-  return topic === 'experience' || topic === 'education';
-}
+/** Of the lines in one style. */
+const MIN_HEADING_SHARE = 0.25;
+/** As a share of the size of the main headings. */
+const MIN_HEADING_SCALE = 0.85;
 
 function hasEntries(topic: Topic): boolean {
   return isJobTopic(topic) || topic === 'education' || topic === 'projects';
@@ -29,7 +27,8 @@ function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
       const alike = candidates.filter((candidate) => candidate.style === style && candidate.words);
       const topics = alike.flatMap(({ topic, words }) => topic ?? findCustomTopic(words) ?? []);
       // Labels such as "Tools: Excel" have a style of their own too.
-      const isLabelStyle = !alike.some(isWholeLine) && !topics.includes('education');
+      const isLabelStyle =
+        !alike.some(({ isWholeLine }) => isWholeLine) && !topics.includes('education');
       return !isLabelStyle && new Set(topics).size > 1 && topics.length * 2 > alike.length;
     }),
   );
@@ -38,14 +37,15 @@ function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
 function findCustomTopic(words: string): Topic | undefined {
   if (!isShortPhrase(words)) return undefined;
   // "Hospital Experience" is a heading, although it contains a word for an organisation.
-  const endsInTopic = guessTopic(words.split(' ').at(-1) ?? '') === 'experience';
-  const isName = (namesOrganisation(words) || namesJob(words)) && !/ attended$/i.test(words);
+  const endsInTopic = guessTopic(getLastWord(words)) === 'experience';
+  const isName = namesRole(words) && !/ attended$/i.test(words);
   return isName && !endsInTopic ? undefined : guessTopic(words);
 }
 
 function isShortPhrase(words: string): boolean {
   return (
-    words.split(' ', MAX_WORD_COUNT + 1).length <= MAX_WORD_COUNT && /^[^\d.|@]+\.?$/.test(words)
+    words.split(' ', MAX_WORD_COUNT + 1).length <= MAX_WORD_COUNT &&
+    /^[^\d.|@]+\.{0,3}$/.test(words)
   );
 }
 
@@ -56,32 +56,43 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     ({ topic, words }) => isMainTopic(topic) && !isListLabel(words),
   );
   const hasStyledHeadings = mainHeadings.some(({ style }) => headingStyles.has(style));
+  const maxHeadingSize = Math.max(...mainHeadings.map(({ line }) => line.size ?? 0));
   const mainStyles = new Set(mainHeadings.map(({ style }) => style));
   const isDated = candidates.map(({ line }) => findPeriod(line.text)?.isRange);
   const isNearDate = (index: number): boolean => isDated.slice(index - 1, index + 3).includes(true);
-  const useCounts = new Map<string, number>();
-  for (const { words } of candidates) useCounts.set(words, (useCounts.get(words) ?? 0) + 1);
+  const candidatesByLook = groupItems(candidates, ({ line }) => line.look);
+  const candidatesByWords = groupItems(candidates, ({ words }) => words);
+  const isRepeated = (words: string): boolean => candidatesByWords.get(words)?.length !== 1;
 
   /** For a line in a style that other text shares. */
   const classifyByWords: HeadingTest = (candidate, index, within) => {
     const { words, style, topic } = candidate;
+    const isCapitals = words === words.toUpperCase();
     if (!topic) {
-      const isJobList = /\b(Experience|EXPERIENCE|History)\b/.test(words) && isWholeLine(candidate);
-      return isJobList && mainStyles.has(style) ? findCustomTopic(words) : undefined;
+      const isMarked = isCapitals || /\b(Experience|History)\b/.test(words);
+      if (!isMarked || !candidate.isWholeLine || !mainStyles.has(style)) return undefined;
+      const customTopic = findCustomTopic(words);
+      const isDegree = customTopic === 'education' && within === 'education';
+      return customTopic && hasEntries(customTopic) && !isDegree ? customTopic : undefined;
     }
+    // The only heading for jobs or education counts in any style.
+    const isOnlyMainHeading = mainHeadings.filter((other) => other.topic === topic).length === 1;
+    if (isOnlyMainHeading && (isCapitals || (candidate.isWholeLine && words.includes(' '))))
+      return topic;
     // "Achievements" under every job is part of each job.
-    if (isJobTopic(within) && topic !== within && useCounts.get(words) !== 1) return undefined;
+    if (isJobTopic(within) && topic !== within && isRepeated(words)) return undefined;
     if (!hasStyledHeadings && mainStyles.has(style)) return topic;
-    if (within === 'contact' && (isWholeLine(candidate) || topic === 'summary')) return topic;
+    if (within === 'contact' && (candidate.isWholeLine || topic === 'summary')) return topic;
     if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
-    if (!isWholeLine(candidate)) return undefined;
+    if (!candidate.isWholeLine) return undefined;
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
     if (mainStyles.has(style) && (within !== 'skills' || isMainTopic(topic))) return topic;
     const isInPassing = within === 'skills' || words.endsWith(':') || isNearDate(index);
-    const isCapitals = words === words.toUpperCase();
     if (!hasStyledHeadings || !hasEntries(within))
       return isCapitals || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
-    const isSetApart = isCapitals || candidate.line.look !== candidates[index + 1]?.line.look;
+    const alike = candidatesByLook.get(candidate.line.look) ?? [];
+    const isSetApart =
+      isCapitals || alike.filter((other) => other.topic).length >= MIN_HEADING_SHARE * alike.length;
     return isSetApart && !namesJob(words) && (!words.endsWith(':') || topic === 'skills')
       ? topic
       : undefined;
@@ -89,9 +100,14 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
 
   const classifyByStyle: HeadingTest = (candidate, index, within) => {
     const { line, words } = candidate;
+    const isInEntry =
+      hasEntries(within) &&
+      (line.size ?? Infinity) < MIN_HEADING_SCALE * maxHeadingSize &&
+      isDated[index - 1];
+    if (isInEntry || (isListLabel(words) && isRepeated(words))) return undefined;
     if (candidate.topic) return candidate.topic;
-    if (!isShortPhrase(words) || !isWholeLine(candidate)) return undefined;
-    const topic = findCustomTopic(words);
+    if (!isShortPhrase(words) || !candidate.isWholeLine) return undefined;
+    const topic = isRepeated(words) ? undefined : findCustomTopic(words);
     const mayNameEntry =
       hasEntries(within) &&
       (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.size));

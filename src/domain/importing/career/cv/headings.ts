@@ -29,6 +29,7 @@ const EXPORTED_HEADINGS = new Map(
 /** Alone, these label one line of an entry or are its title. */
 const FIELD_LABEL =
   /^(position|role|job|degree|course|internship|volunteer|tool|stage|emploi|diplome|praktikum|practicas|benevole|zertifikat)$/;
+const NUMERAL_OR_REMARK = /^[IVX]+[.)] | \((?:cont|sel|aus|suite|\d)[^()]{0,12}\)$/gi;
 const MAX_HEADING_LENGTH = 70;
 
 function findTopicOfLetters(letters: string): Topic | undefined {
@@ -48,8 +49,8 @@ export function guessTopic(text: string): Topic | undefined {
 /** What a section is about, if the text is made only of the words that headings are made of. */
 export function findTopic(text: string): Topic | undefined {
   if (text.length > MAX_HEADING_LENGTH || /\d\d|@|\p{Ll}\.$/u.test(text)) return undefined;
-  const letters = splitWords(text).join('');
-  if (FIELD_LABEL.test(letters)) return undefined;
+  const letters = splitWords(text.replace(NUMERAL_OR_REMARK, '')).join('');
+  if (FIELD_LABEL.test(letters) || / (?:de[rs]?|of)$/.test(text)) return undefined;
   return (
     EXPORTED_HEADINGS.get(letters) ??
     PHRASE_MATCHERS.find(({ matches }) => matches(letters))?.topic ??
@@ -60,6 +61,10 @@ export function findTopic(text: string): Topic | undefined {
 /** True for a heading that the app itself writes, in any language. */
 export function isStandardHeading(text: string): boolean {
   return EXPORTED_HEADINGS.has(splitWords(text).join(''));
+}
+
+export function isMainTopic(topic: Topic | undefined): boolean {
+  return topic === 'experience' || topic === 'education';
 }
 
 /** True for a section whose entries have a title, an organisation and dates. */

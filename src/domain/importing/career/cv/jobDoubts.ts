@@ -1,15 +1,17 @@
 import { today } from '@/utils/days';
+import { isAnnotation, isEmploymentTerm } from './annotations';
 import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import type { FieldCandidate } from './fieldCandidates';
 import type { JobEntry } from './jobEntries';
 import { findPeriod, hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
-import { isJobTitle, namesOrganisation, namesSchool, scoreTitle } from './vocabulary';
+import { PLACE_SCORES } from './places';
+import { isJobTitle, namesJob, namesOrganisation, namesSchool, scoreTitle } from './vocabulary';
 
-/** Another reading that scores within this of the selected one is a real alternative. */
-const MIN_MARGIN = 1.5;
-const MAX_UNKNOWN_TITLE_LENGTH = 45;
+/** Another reading that scores within `close` of the selected one is a real alternative. */
+const MARGINS = { close: 1, safe: 3 };
+const MIN_EMPLOYER_SCORE = 2.5;
 
 /** Returns a positive score if the words of `entry` show which field is the title. */
 function scoreOrder({ role: { title, employer } }: JobEntry): number {
@@ -27,10 +29,50 @@ function isCutAtSpace({ first }: FieldCandidate): boolean {
   return ['space', 'locative'].includes(first.separator) && !first.hasFontChange;
 }
 
-/** True if the line below the header, set like the employer, is only an organisation's name. */
-function hasRivalEmployer({ role: { employer }, body: [line] }: JobEntry): boolean {
-  if (!line?.isHeader || line.bullet || line.look !== employer?.first.line.look) return false;
-  return namesOrganisation(line.text) && countLowercaseWords(line.text) === 0;
+/** True if the line below the header is set like a field above it, and may complete or replace it. */
+function hasRivalLine({ role: { title, employer }, body: [line] }: JobEntry): boolean {
+  if (!line?.isHeader || line.bullet) return false;
+  if (line.mayBeWrapped) return [title, employer].some((field) => field?.last.look === line.look);
+  return (
+    line.look === employer?.first.look &&
+    namesOrganisation(line.text) &&
+    countLowercaseWords(line.text) === 0
+  );
+}
+
+/** True if one strong sign, or two weak ones, suggest that a field of `entry` is misread. */
+function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): boolean {
+  const { title, employer, margin = Infinity } = entry.role;
+  if (!title || !employer) return false;
+  const unread = entry.unusedSegments.filter(
+    ({ text, piece, placeScore }) =>
+      placeScore < PLACE_SCORES.likely && !isAnnotation(piece) && !isEmploymentTerm(text),
+  );
+  const isUnknownEmployer = !namesOrganisation(employer.text);
+  const strongSigns = [
+    margin < MARGINS.close,
+    [title, employer].some(isCutAtSpace),
+    hasRivalLine(entry),
+    !employer.first.line.isHeader,
+    /\b\d/.test(employer.text),
+    isUnknownEmployer && (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1),
+    unread.some(
+      ({ start, separator, placeScore }) =>
+        start > 0 && separator !== 'bracket' && placeScore === 0,
+    ),
+  ];
+  const weakSigns = [
+    margin < MARGINS.safe,
+    unread.length > 0,
+    employer.score < MIN_EMPLOYER_SCORE,
+    !entry.period?.isRange,
+    !namesJob(title.text),
+    isUnknownEmployer && employer.first.line.isPlain,
+    isUnknownEmployer && (/,| [-–—@] | at /.test(title.text) || namesOrganisation(title.text)),
+    entries.length > 1 &&
+      entries.every((other) => other === entry || getLayout(other) !== getLayout(entry)),
+  ];
+  return strongSigns.includes(true) || weakSigns.filter(Boolean).length > 1;
 }
 
 /** True if the description has a line that starts or ends with a period, as a job's header does. */
@@ -47,36 +89,24 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
     // A promotion and a job that omits its employer differ only if employers have their own style.
     const { look, isEmphasised } = sharedEmployer.first.line;
     const isStyled = isEmphasised && look !== title.first.line.look;
-    return isStyled && margin >= MIN_MARGIN ? undefined : DOUBTS.inheritedEmployer;
+    return isStyled && margin >= MARGINS.close ? undefined : DOUBTS.inheritedEmployer;
   }
-  if (!title || !employer || (title.first.label && employer.first.label)) return undefined;
+  if (!title || !employer) return undefined;
   const isOrderProven =
+    [title, employer].some(({ first }) => first.label) ||
     employer.first.separator === 'at' ||
     entries.some((other) => getLayout(other) === getLayout(entry) && scoreOrder(other) > 2);
   if (!isOrderProven || scoreOrder(entry) < 0) return DOUBTS.swapped;
-  const isOddEmployer =
-    !namesOrganisation(employer.text) &&
-    (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1);
-  const hasInnerName =
-    title.segments.slice(1).some(({ separator }) => separator === 'locative') &&
-    !namesOrganisation(employer.text);
-  const isOddTitle =
-    hasInnerName || (!isJobTitle(title.text) && title.text.length > MAX_UNKNOWN_TITLE_LENGTH);
-  const isUnsure =
-    margin < MIN_MARGIN ||
-    (employer.first.line.bullet && !employer.first.line.isHeader) ||
-    hasRivalEmployer(entry) ||
-    isOddTitle ||
-    isOddEmployer ||
-    [title, employer].some(isCutAtSpace);
-  return isUnsure ? DOUBTS.fields : undefined;
+  return hasSignsOfMisreading(entry, entries) ? DOUBTS.fields : undefined;
 }
 
 function findDateDoubts({ period, header }: JobEntry): string[] {
   const ambiguity = describeAmbiguousDate(header);
   if (ambiguity) return [ambiguity];
   const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
-  return hasUnreadDate || (period?.start ?? '') > today() ? [DOUBTS.dates] : [];
+  // A start and an end are normally written alike, so a month was not read.
+  const hasLostMonth = period?.end !== undefined && period.start?.length !== period.end.length;
+  return hasUnreadDate || hasLostMonth || (period?.start ?? '') > today() ? [DOUBTS.dates] : [];
 }
 
 /** Returns the questions to put to the user about `entry`, one of the `entries` of a section. */

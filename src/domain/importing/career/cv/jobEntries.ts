@@ -1,56 +1,26 @@
 import type { CvLine } from '../lines/cvLine';
-import { classifyLine, classifyLines, isAnnotation, type EntryLine } from './entryLines';
-import { isPlaceLine, type Separator } from './headerSegments';
-import { findPeriod, type Period } from './periods';
-import { isProse, splitPieces } from './pieces';
+import type { EntryLine } from './entryLines';
+import { isPlaceLine, segmentLine, type Segment, type Separator } from './headerSegments';
+import { classifyJobLines } from './jobLines';
+import type { Period } from './periods';
 import { findRoleCandidates } from './roleCandidates';
 import { selectRoles } from './selectRoles';
 import type { Role } from './sharedEmployer';
-import { isJobTitle, namesOrganisation } from './vocabulary';
+import { isJobTitle, namesRole } from './vocabulary';
 
 export interface JobEntry {
   role: Role;
   period?: Period;
   header: EntryLine[];
+  /** The segments of the header that are neither in the title nor in the employer. */
+  unusedSegments: Segment[];
   /** A line below the header that holds only the location. */
   placeLine?: EntryLine;
   body: EntryLine[];
 }
 
 const WEAK_SEPARATORS: Separator[] = ['space', 'slash', 'locative', 'preposition', 'as'];
-const MAX_SENTENCE_LENGTH = 120;
-const MAX_BULLETED_TITLE_LENGTH = 40;
 const MAX_UNDATED_HEADER_LINE_COUNT = 3;
-
-/** If the section starts with a bullet, classifies each bullet with or above a date as a header. */
-function classifyBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
-  const [first] = lines;
-  if (!first?.bullet) return lines;
-  const hasDatedBullets = findPeriod(first.text)?.isRange;
-  return lines.map((line, index) => {
-    const [next, later] = lines.slice(index + 1, index + 3);
-    const isAboveDate = next?.isHeader && !next.bullet && (next.period ?? later?.period);
-    return line.bullet && (isAboveDate || (hasDatedBullets && findPeriod(line.text)?.isRange))
-      ? { ...classifyLine({ ...line, bullet: false }), bullet: true }
-      : line;
-  });
-}
-
-/** Lets a short sentence beside a date supply fields if its first clause is a title or a name. */
-function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
-  return lines.map((line, index) => {
-    const { text, bullet, isHeader } = line;
-    const isBesideDate = lines[index - 1]?.period ?? (!bullet && lines[index + 1]?.period);
-    if (isHeader || !isBesideDate || text.length > MAX_SENTENCE_LENGTH) return line;
-    const [clause = ''] = text.split(/[\t,|]| (?:[-–—]|at|for|with) /, 1);
-    const isName = bullet
-      ? namesOrganisation(clause.split(' ', 1).join())
-      : /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
-    const isTitle = isJobTitle(clause) && (!bullet || text.length <= MAX_BULLETED_TITLE_LENGTH);
-    if (!(isName || isTitle) || isProse(clause) || isAnnotation(text)) return line;
-    return { ...line, pieces: splitPieces(text.replace(/\.$/, '')) };
-  });
-}
 
 /** True if `role` has a known title and an employer, and neither follows a weak separator. */
 function isExplicitRole({ title, employer }: Role): boolean {
@@ -75,18 +45,64 @@ function findUndatedRoles(lines: readonly EntryLine[], gapStart: number, gapEnd:
   return roles;
 }
 
-function findRoles(lines: readonly EntryLine[]): Role[] {
-  const datedRoles = selectRoles(
-    lines.flatMap((line, index) => (line.period ? [findRoleCandidates(lines, index)] : [])),
+function isEmphasised({ title, employer }: Role): boolean {
+  return [title, employer].some((field) => field?.first.line.isEmphasised);
+}
+
+function startsWithin({ start = '' }: Period, outer: Period): boolean {
+  return (
+    start >= (outer.start ?? '').slice(0, start.length) &&
+    (outer.current || start < (outer.end ?? ''))
   );
+}
+
+/** True for a stray date, such as a signature's, and for plain text dated within the job `parent`. */
+function isDescription(role: Role, parent: Role, lines: readonly EntryLine[]): boolean {
+  const [period, outer] = [role, parent].map(({ anchorIndex }) => lines[anchorIndex]?.period);
+  if (!period || !outer || isEmphasised(role)) return false;
+  const [name = '', otherName] = [role.title, role.employer].flatMap((field) => field?.text ?? []);
+  if (!period.isRange && !otherName && !namesRole(name)) return true;
+  const isPlain = lines.slice(role.startIndex, role.endIndex).every((line) => line.isPlain);
+  return isPlain && isEmphasised(parent) && startsWithin(period, outer);
+}
+
+function findRoles(lines: readonly EntryLine[]): Role[] {
+  const candidates = lines.flatMap((line, index) =>
+    line.period ? [findRoleCandidates(lines, index)] : [],
+  );
+  const datedRoles: Role[] = [];
+  for (const role of selectRoles(candidates)) {
+    const parent = datedRoles.at(-1);
+    if (!parent || !isDescription(role, parent, lines)) datedRoles.push(role);
+  }
+  const isLikeDatedRoles = ({ title, endIndex }: Role): boolean =>
+    datedRoles.length === 0 ||
+    (datedRoles.some((dated) => dated.title?.first.look === title?.first.look) &&
+      [title?.first.line.isEmphasised, lines[endIndex]?.bullet].includes(true));
   return [...datedRoles, undefined].flatMap((role, index) => [
     ...findUndatedRoles(
       lines,
       datedRoles[index - 1]?.endIndex ?? 0,
       role?.startIndex ?? lines.length,
-    ),
+    ).filter(isLikeDatedRoles),
     ...(role ? [role] : []),
   ]);
+}
+
+function findUnusedSegments({ title, employer }: Role, header: readonly EntryLine[]): Segment[] {
+  const usedSegments = [title, employer].flatMap((field) => field?.segments ?? []);
+  return header
+    .flatMap(segmentLine)
+    .filter(
+      ({ line, piece, start }) =>
+        !usedSegments.some(
+          (used) => used.line === line && used.piece === piece && used.start === start,
+        ),
+    );
+}
+
+export function getEntryLines({ header, placeLine, body }: JobEntry): EntryLine[] {
+  return [header, placeLine ?? [], body].flat();
 }
 
 /** Splits a section into jobs. Each date anchors one job. `leadingLines` precede the first job. */
@@ -94,13 +110,21 @@ export function findJobEntries(sectionLines: readonly CvLine[]): {
   leadingLines: EntryLine[];
   entries: JobEntry[];
 } {
-  const lines = exposeNamesInSentences(classifyBulletedHeaders(classifyLines(sectionLines)));
+  const lines = classifyJobLines(sectionLines);
   const roles = findRoles(lines);
   const entries = roles.map((role, index): JobEntry => {
     const header = lines.slice(role.startIndex, role.endIndex);
     const body = lines.slice(role.endIndex, roles[index + 1]?.startIndex);
     const placeLine = body[0] && isPlaceLine(body[0]) ? body.shift() : undefined;
-    return { role, period: lines[role.anchorIndex]?.period, header, placeLine, body };
+    const unusedSegments = findUnusedSegments(role, header);
+    return {
+      role,
+      period: lines[role.anchorIndex]?.period,
+      header,
+      unusedSegments,
+      placeLine,
+      body,
+    };
   });
   return { leadingLines: lines.slice(0, roles[0]?.startIndex), entries };
 }

@@ -1,21 +1,24 @@
 import type { EvidenceFieldsOf, ExperienceCategory } from '@/types/evidence.types';
 import { groupConsecutiveItems } from '@/utils/arrays';
-import type { Career, Provenance } from '../career';
+import { joinCareers, type Career, type Provenance } from '../career';
 import { parseJobText } from '../jobText';
 import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
-import { joinSegments, segmentLine, type Segment } from './headerSegments';
+import { namesQualification } from './degrees';
+import { DOUBTS } from './doubts';
+import { readEducation } from './education';
+import { joinSegments, type Segment } from './headerSegments';
 import { findJobDoubts } from './jobDoubts';
-import { findJobEntries, type JobEntry } from './jobEntries';
+import { findJobEntries, getEntryLines, type JobEntry } from './jobEntries';
 import { trimMarks } from './pieces';
+import { namesJob, namesSchool } from './vocabulary';
 
 type Job = EvidenceFieldsOf<'experience'> & Provenance & { bullets: string[] };
 
-/** Returns the text of each run of consecutive segments in one piece that satisfy `predicate`. */
-function collectRuns(segments: Segment[], predicate: (segment: Segment) => boolean): string[] {
+/** Returns the text of each run of `segments` that are consecutive in one piece. */
+function collectRuns(segments: readonly Segment[]): string[] {
   const startsRun = (segment: Segment, previous: Segment): boolean =>
-    segment.start === 0 || segments.indexOf(segment) > segments.indexOf(previous) + 1;
-  const runs = groupConsecutiveItems(segments.filter(predicate), startsRun);
-  return runs.map((run) => trimMarks(joinSegments(run)));
+    segment.piece !== previous.piece || segment.index !== previous.index + 1;
+  return groupConsecutiveItems(segments, startsRun).map((run) => trimMarks(joinSegments(run)));
 }
 
 /** Keeps "Leeds, UK" and drops "Leeds" when a header has both. */
@@ -26,15 +29,10 @@ function removeRepeatedPlaces(places: readonly string[]): string[] {
 }
 
 /** Header text that is not the title or the employer becomes the location or starts the summary. */
-function createJob({ role, period, header, placeLine, body }: JobEntry): Job {
-  const fieldSegments = [role.title, role.employer].flatMap((field) => field?.segments ?? []);
-  const isUnused = ({ line, piece, start }: Segment): boolean =>
-    !fieldSegments.some(
-      (used) => used.line === line && used.piece === piece && used.start === start,
-    );
-  const segments = header.flatMap(segmentLine);
-  const places = collectRuns(segments, (segment) => isUnused(segment) && segment.placeScore > 0);
-  const details = collectRuns(segments, (segment) => isUnused(segment) && segment.placeScore === 0);
+function createJob(entry: JobEntry): Job {
+  const { role, period, header, unusedSegments, placeLine, body } = entry;
+  const places = collectRuns(unusedSegments.filter(({ placeScore }) => placeScore > 0));
+  const details = collectRuns(unusedSegments.filter(({ placeScore }) => placeScore === 0));
   const sentences = header.filter(({ isHeader, pieces }) => !isHeader && pieces.length === 0);
   const { summary, bullets } = parseJobText([...sentences, ...body]);
   return {
@@ -48,15 +46,38 @@ function createJob({ role, period, header, placeLine, body }: JobEntry): Job {
     current: period?.current ?? false,
     summary: [...details, summary].filter(Boolean).join('\n'),
     bullets,
-    sourceLines: formatSourceLines([header, placeLine ?? [], body].flat()),
+    sourceLines: formatSourceLines(getEntryLines(entry)),
   };
 }
 
-export function readJobs(lines: readonly CvLine[], category?: ExperienceCategory): Partial<Career> {
-  const { leadingLines, entries } = findJobEntries(lines);
+function isStudy({ role: { title, employer }, body }: JobEntry): boolean {
+  if (!title) return namesSchool(employer?.text ?? '') && namesQualification(body[0]?.text ?? '');
+  const [firstWord = ''] = title.text.split(' ', 1);
+  if (
+    namesQualification(firstWord) &&
+    !namesJob(title.text.replace(/ zu[mr] .*/, '')) &&
+    !/thes/i.test(title.text)
+  )
+    return true;
+  return (
+    !namesJob(title.text) &&
+    namesSchool(employer?.text ?? '') &&
+    (namesQualification(title.text) || namesSchool(firstWord))
+  );
+}
+
+/** Reads a section of jobs. A timeline can have degrees among them. */
+export function readJobs(
+  lines: readonly CvLine[],
+  { category, isInferred }: { category?: ExperienceCategory; isInferred?: boolean },
+): Partial<Career> {
+  const { leadingLines, entries: allEntries } = findJobEntries(lines);
+  const studies = allEntries.every(isStudy) ? [] : allEntries.filter(isStudy);
+  const entries = allEntries.filter((entry) => !studies.includes(entry));
   const findings: Job[] = [];
   for (const entry of entries) {
-    const job = { ...createJob(entry), category, doubts: findJobDoubts(entry, entries) };
+    const doubts = isInferred ? [DOUBTS.kind] : findJobDoubts(entry, entries);
+    const job = { ...createJob(entry), category, doubts };
     const previous = findings.at(-1);
     if (previous && entry.role.sharedEmployer) {
       job.location ??= previous.location;
@@ -69,5 +90,8 @@ export function readJobs(lines: readonly CvLine[], category?: ExperienceCategory
     }
     findings.push(job);
   }
-  return { findings, unplaced: leadingLines.map(getLineText) };
+  return joinCareers([
+    { findings, unplaced: leadingLines.map(getLineText) },
+    readEducation(studies.flatMap(getEntryLines)),
+  ]);
 }

@@ -32,9 +32,8 @@ function scoreLanguage(language: BaseLanguage, words: string[], headingWords: st
   );
 }
 
-function detectLanguage(sections: readonly Section[]): Outline['language'] {
-  const words = sections.flatMap(({ lines }) => lines.flatMap(({ text }) => splitWords(text)));
-  const headingWords = sections.flatMap(({ heading }) => splitWords(heading?.text ?? ''));
+export function detectLanguage(text: string, headingText = ''): Outline['language'] {
+  const [words, headingWords] = [splitWords(text), splitWords(headingText)];
   const [best] = (Object.keys(FUNCTION_WORDS) as BaseLanguage[])
     .map((language) => ({ language, score: scoreLanguage(language, words, headingWords) }))
     .sort((a, b) => b.score - a.score);
@@ -50,7 +49,10 @@ export function readOutline(sections: readonly Section[]): Outline {
       headings.set(key, trimMarks(heading.text.replace(/\p{So}/gu, '')));
   }
   return {
-    language: detectLanguage(sections),
+    language: detectLanguage(
+      sections.flatMap(({ lines }) => lines.map(({ text }) => text)).join('\n'),
+      sections.map(({ heading }) => heading?.text).join('\n'),
+    ),
     sections: [...headings].map(([key, heading]) => ({ key, heading })),
   };
 }

@@ -2,9 +2,11 @@ import { LANGUAGE_TABLE } from '@/domain/documents/languages';
 import { today } from '@/utils/days';
 import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
+import { hasContent } from '../lines/cvLine';
 import {
   DATE_PARTICLES,
   DATE_QUALIFIERS,
+  MONTH_VARIANTS,
   PRESENT_WORDS,
   SEASON_WORDS,
   SINCE_WORDS,
@@ -40,11 +42,11 @@ const WORD_PARTS = Object.entries({
 const DATE_WORD = new RegExp(
   `^(?:${WORD_PARTS.map(([, words]) => `(${createAlternation(words)})`).join('|')})$`,
 );
-/** Covers every language that the app writes CVs in, and the first three or four letters of a name. */
+/** Covers every language that the app writes CVs in, and any prefix of three or more letters. */
 const MONTH_NUMBERS = new Map(
   Object.values(LANGUAGE_TABLE).flatMap(({ monthNames, monthAbbreviations }) =>
     [...monthNames, ...monthAbbreviations].flatMap((name, index) =>
-      [3, 4, Infinity].map((length): [string, string] => [
+      [3, 4, 5, 6, 7, Infinity].map((length): [string, string] => [
         fold(name).replace('.', '').slice(0, length),
         String((index % 12) + 1),
       ]),
@@ -53,41 +55,58 @@ const MONTH_NUMBERS = new Map(
 );
 // French "juin" and "juillet" share it.
 MONTH_NUMBERS.delete('jui');
+for (const [name, month] of Object.entries(MONTH_VARIANTS)) MONTH_NUMBERS.set(name, String(month));
 
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?: ?oo|\\.)?';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
-  `(?:${DAY}[ /-]?)?m{3,10}\\.?(?: ${DAY}(?=[, ]{1,2}${YEAR})| ooo?)?[\\s,./'’‘-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
-  `s{3,8}(?:/s{3,8})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
+  `(?:${DAY}[ /-]?)?m{3,10}\\.?(?: ?${DAY}(?=[, (]{1,2}${YEAR})| ooo?)?[\\s,./'’‘(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `s{3,14}(?:/s{3,14})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
   `${YEAR}(?:[/.-]| / )${MONTH_NUMBER}(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/]|\\.\\d)`,
-  `${YEAR},? m{3,10}(?!m|\\.?,? ?\\d)`,
+  `${YEAR},? (?:m{3,10}(?!m|\\.?,? ?\\d)|\\(m{3,10}\\))`,
+  `(?<![\\d/.x] ?)(?:0\\d|1[0-2])[| ]${YEAR}`,
   `(?:\\d\\d?(?:-|\\. ?| ?/ ?)){0,2}${YEAR}`,
   `(?:\\d\\d?/\\d\\d?|${MONTH_NUMBER})/\\d\\d(?![\\d/])`,
+  `(?:\\d\\d\\.)?(?:0\\d|1[0-2])\\.\\d\\d(?!\\.?\\d)`,
 ].join('|');
 const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
 /** The 18/02 of "18/02 - 17/05/2019". */
 const DAY_WITHOUT_YEAR = `\\d\\d?[/.]\\d\\d?\\.?(?= ?(?:[-–]|t+) ?\\d\\d?[/.]\\d\\d?[/.]${YEAR})`;
 /** The 4 of "4 - 9/2021". */
 const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
-const TO = '(?:\\s?(?:[-–—−‒―~→]{1,3}>?|\\|(?= [mp])|t{1,8}\\b)){1,3}\\s?(?:e+\\.? |oo )?';
+const TO =
+  '(?:\\s?(?:[-–—−‒―~→>]{1,3}|[|·](?= [mp]| \\d{4}-\\d\\d-)|t{1,8}\\b:?)){1,3}\\s?(?:e+\\.? |oo )?';
 const PERIOD = new RegExp(
   `(?<![a-z\\d/#$£€])(?:(f{2,6}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
-    `(${DATE}|${MONTH_WITHOUT_YEAR}|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,8})` +
-    `(?:${TO}|(?<=s \\d{4})(?:,| xxx| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=\\d{4}|[mp]))` +
-    `(${DATE}|p{3,16}|\\d\\d(?![\\d%a-z])|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
-    `|(${DATE})(\\s?(?:[-–—…]|\\.{3})(?=\\t|\\)|$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
+    `(${DATE}|${MONTH_WITHOUT_YEAR}|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
+    `(?:${TO}|(?<=s \\d{4})(?:, \\d{4})*(?:,| x{1,3}| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp])|(?<=m\\.?)(?: ?[/&] ?| x{1,3} )(?=m))` +
+    `(${DATE}|p{3,16}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]|-\\d)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
+    `|(${DATE})(\\s?(?:[-–—…]|\\.{3})(?=\\t|\\)| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
 );
 const LONGEST_DATED_LINE = 400;
+const MAX_PERIOD_LENGTH = 40;
 const LONGEST_DATE_WORD = 16;
+
+/** Allows for letters that are swapped, doubled or left out, as in "Febraury". */
+function findMonthNumber(word: string): string | undefined {
+  const prefix = word.slice(0, 3);
+  if (MONTH_NUMBERS.has(word) || !MONTH_NUMBERS.has(prefix)) return MONTH_NUMBERS.get(word);
+  const isMisspelt = (name: string): boolean =>
+    name.length > 5 &&
+    name.startsWith(prefix) &&
+    Math.abs(name.length - word.length) <= 1 &&
+    [...word].every((letter) => name.includes(letter));
+  return [...MONTH_NUMBERS.keys()].some(isMisspelt) ? MONTH_NUMBERS.get(prefix) : undefined;
+}
 
 function classifyWord(word: string): string {
   if (word.length > LONGEST_DATE_WORD) return 'x';
   const folded = fold(word).replace('’', "'");
   const match = DATE_WORD.exec(folded);
   const [part] = (match && WORD_PARTS.find((_entry, index) => match[index + 1])) ?? [];
-  return part ?? (MONTH_NUMBERS.has(folded) ? 'm' : 'x');
+  return part ?? (findMonthNumber(folded) ? 'm' : 'x');
 }
 
 function getShape(text: string): string {
@@ -97,11 +116,11 @@ function getShape(text: string): string {
     .replace(/\p{L}+(?=([ '’]\p{L}+)?)/gu, (word, nextWord: string | undefined, index: number) => {
       // Two words can form one part, as in "en cours" and "jusqu'au".
       const pairPart = nextWord ? classifyWord(word + nextWord) : 'x';
-      if (nextWord && /[pt]/.test(pairPart))
+      if (nextWord && /[pte]/.test(pairPart))
         [phrasePart, phraseEnd] = [pairPart, index + word.length + nextWord.length];
       return (index < phraseEnd ? phrasePart : classifyWord(word)).repeat(word.length);
     })
-    .replace(/(?<=p)[ '’](?=p)/g, 'p')
+    .replace(/([pe])[ '’](?=\1)/g, '$1$1')
     .replace(/(?<=t)['’](?=t)/g, 't');
 }
 
@@ -130,7 +149,7 @@ function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): s
   const monthName = text.match(/\p{L}+/gu)?.find((word) => classifyWord(word) === 'm');
   const shortNumbers = numbers.filter((number) => number.length < 3);
   const month = monthName
-    ? MONTH_NUMBERS.get(fold(monthName))
+    ? findMonthNumber(fold(monthName))
     : findNumericMonth(text, shortNumbers, dateOrder);
   return parseMonth(`${month} ${year}`) ?? parseMonth(`${year}`);
 }
@@ -165,7 +184,7 @@ function parseRange(from: string, until: string, dateOrder?: DateOrder): Period 
 }
 
 function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): Period | undefined {
-  if (/^\d+\/\d\d$/.test(text)) return undefined;
+  if (/^\d+[/.]\d\d$/.test(text) && !isOpen) return undefined;
   const start = parseDate(text, dateOrder);
   return { start, end: isOpen ? undefined : start, current: isOpen, isRange: isOpen };
 }
@@ -194,23 +213,28 @@ export function isDateWord(text: string): boolean {
 
 /** True if `text` has a year, or starts or ends like a part of a date. */
 export function hasDateWord(text: string): boolean {
-  return /^[tp]+ p+\b|^[mp]+$|^\d\d?(?: o+)?$|\b(?:19|20)\d\d\b/.test(getShape(text));
+  return /^[tp]+ p+\b|^[mp]+$|^[\d/.]{1,5}(?: o+)?$|m[-'’ ]+\d\d\b|\b(?:19|20)\d\d\b/.test(
+    getShape(text),
+  );
 }
 
 export function isOnlyPeriod(text: string): boolean {
   const period = findPeriod(text);
-  return period !== undefined && !/[\p{L}\p{N}]/u.test(period.before + period.after);
+  return period !== undefined && !hasContent(period.before + period.after);
 }
 
-/** One range of dates, wrapped in a narrow margin. */
+/** True if one date or range of dates starts at the end of `above` and ends in `below`. */
 export function isSplitPeriod(above: string, below: string): boolean {
-  if (above.length + below.length > 50 || !/[\p{L}\p{N}]/u.test(below)) return false;
-  const isTwoWholeDates = /\d$/.test(above.trim()) && !/^\s*([-–—]|to\b)/i.test(below);
-  return (
-    !isTwoWholeDates &&
-    /\d|[-–—]\s*$/.test(above) &&
-    isOnlyPeriod(`${above.trim()} ${below.trim()}`)
-  );
+  const [head, tail] = [
+    above.trim().slice(-MAX_PERIOD_LENGTH),
+    below.trim().slice(0, MAX_PERIOD_LENGTH),
+  ];
+  const period = /\d\d/.test(head + tail) ? findPeriod(`${head} ${tail}`) : undefined;
+  if (!period || period.before.length >= head.length || period.after.length >= tail.length)
+    return false;
+  // Otherwise `below` starts the next entry of a list.
+  const isWholeDate = findPeriod(head) !== undefined && findPeriod(tail)?.before === '';
+  return isWholeDate ? /\D$/.test(head) && !/^ ?:? ?\w/.test(period.after) : true;
 }
 
 /** Parses a field that holds one date. Returns an invalid or ambiguous value unchanged. */

@@ -1,18 +1,24 @@
 import { fold } from '@/utils/text';
-import type { CvLine } from '../lines/cvLine';
+import { findBodySize, findStyle, LARGE_TYPE, type CvLine, type Span } from '../lines/cvLine';
 import { CONTACT_LABELS, DOCUMENT_NAMES, NAME_LABELS } from '../words/labelWords';
 import { createAlternation, createMatcher, splitWords } from '../words/wordTable';
 import { guessTopic, findTopic } from './headings';
 import { splitPieces } from './pieces';
 import { isPlace } from './places';
-import { namesJob, namesOrganisation } from './vocabulary';
+import { isDepartment, namesJob, namesOrganisation, namesSchool } from './vocabulary';
+
+/** A piece of a line that may be a name, or a part of one. */
+interface NamePart extends Span {
+  line: CvLine;
+  lineIndex: number;
+  isLabelled: boolean;
+}
 
 export interface PersonName {
   text: string;
   /** The lines that it is written on. */
   lines: CvLine[];
-  /** Its text on each of `lines`. */
-  parts: string[];
+  parts: NamePart[];
   isCertain: boolean;
 }
 
@@ -25,14 +31,15 @@ export const isNameLabel = createMatcher(NAME_LABELS);
 
 const NAME =
   /^[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*,?(?: (?:[("“]?[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*[)"”]?|\p{Ll}{1,3})){0,5}$/u;
-/** A comma after the first word follows a surname, as in "DOE, Jane". */
-const NAME_END = /(?<= \S{1,30}),| [-–—] /;
-const SINGLE_WORD = /^\p{Lu}\S*$/u;
+const NAME_IN_ANY_CASE = /^[^\d\s@/:,!?]{2,}(?: [^\d\s@/:,!?]+){0,3}$/;
+/** A comma after the first word follows a surname, as in "DOE, Jane". "I" stands in for a bar. */
+const NAME_END = /(?<= \S{1,30}),| [-–—I] | (?=(?:[BM]\.?Sc|Ph\.?D|MBA)\b)/;
 const INITIALS = /^\p{Lu}{1,3}$/u;
 const MAX_LINE_LENGTH = 400;
-const MAX_LINE_COUNT = 3;
-/** As a multiple of the size of running text. */
-const LARGE_TYPE = 1.3;
+const MAX_PART_COUNT = 3;
+/** Contact details can stand between the lines of a name in large type. */
+const MAX_LINE_DISTANCE = 5;
+const MAX_SIZE_RATIO = 2;
 const SCORES = {
   labelled: 8,
   /** Multiplied by its type size as a share of the largest candidate's, where the sizes differ. */
@@ -42,61 +49,88 @@ const SCORES = {
   firstCandidate: 2.5,
   aboveFirstHeading: 1.5,
   singleWord: -4,
-  jobTitle: -5,
+  jobTitle: -7,
   certain: 4,
 };
 
-function findLabelledPart({ text }: CvLine): string | undefined {
-  const [, label = '', value = ''] = /^([^:\t]{3,25})[:\t]\s*:?\s*([^\t|]{2,80})/.exec(text) ?? [];
+function findLabelledText({ text }: CvLine): string | undefined {
+  const [, label = '', value = ''] =
+    /^([^:\t]{3,25}?)(?:[:\t]| - |(?<=^NAME|^Name) (?![a-z]))[\s:-]*([^\t|]{2,80})/.exec(text) ??
+    [];
   // "Doe, Jane" has the surname first.
   return isNameLabel(label) ? value.split(', ').reverse().join(' ').trim() : undefined;
 }
 
-function findUnlabelledPart({ text, bullet }: CvLine): string | undefined {
-  if (bullet || text.length > MAX_LINE_LENGTH) return undefined;
-  const [name = ''] = splitPieces(text.replace(DOCUMENT_NAME, '').replace(NAME_END, '\t')).filter(
-    (piece, index, pieces) =>
-      !isContactLabel(piece) && !(INITIALS.test(piece) && index < pieces.length - 1),
-  );
-  if (!NAME.test(name) || text.includes(`${name}:`)) return undefined;
-  return (findTopic(name) ?? namesOrganisation(name)) || isPlace(name) ? undefined : name;
+function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart[] {
+  const labelled = findLabelledText(line);
+  if (labelled) return [{ text: labelled, size: line.size, line, lineIndex, isLabelled: true }];
+  if (line.text.length > MAX_LINE_LENGTH) return [];
+  // A headline in smaller type can follow the name after a space.
+  const smallText = line.spans?.find(
+    ({ size = Infinity }) => size * LARGE_TYPE < (line.size ?? 0),
+  )?.text;
+  return splitPieces(
+    line.text.replace(` ${smallText}`, '\t$&').replace(DOCUMENT_NAME, '').replace(NAME_END, '\t'),
+  )
+    .map((text) => ({ ...findStyle(line, text), text, line, lineIndex, isLabelled: false }))
+    .filter(({ text, size = 0 }, index, { length }) => {
+      const isName =
+        size > largeSize
+          ? NAME.test(text) || NAME_IN_ANY_CASE.test(text)
+          : !line.bullet && NAME.test(text);
+      if (!isName || isContactLabel(text) || line.text.includes(`${text}:`)) return false;
+      const isMonogram = (INITIALS.test(text) && index < length - 1) || !/\S\S/.test(text);
+      // Florence and Banks are names too.
+      return (
+        !isMonogram &&
+        !findTopic(text) &&
+        (size > largeSize || !(namesOrganisation(text) || isPlace(text)))
+      );
+    });
 }
 
-/** Returns the name that starts at `lines[index]`. It continues on lines in the same large type. */
-function readName(
-  lines: readonly CvLine[],
-  index: number,
-  bodySize: number,
-): Omit<PersonName, 'isCertain'> | undefined {
-  const first = lines[index];
-  const findPart = first && findLabelledPart(first) ? findLabelledPart : findUnlabelledPart;
-  const parts: string[] = [];
-  for (const line of lines.slice(index, index + MAX_LINE_COUNT)) {
-    const part = findPart(line);
-    if (!part) break;
-    const hasOwnStyle = line.size === first?.size && (line.size ?? 0) > LARGE_TYPE * bodySize;
-    const isSurname =
-      (index < MAX_LINE_COUNT || line.look === first?.look) &&
-      !`${parts.join(' ')}${line.text}`.includes(' ');
-    const continues =
-      findPart === findLabelledPart ||
-      ((hasOwnStyle || isSurname) && !namesJob(part) && !guessTopic(part));
-    if (line !== first && !continues) break;
-    parts.push(part);
+function isOtherText(text: string): boolean {
+  return namesJob(text) || isDepartment(text) || guessTopic(text) !== undefined;
+}
+
+/** True if `text` has one word, not counting initials and titles such as "Dr.". */
+function isSingleWord(text: string): boolean {
+  return !text.replace(/^\w{2,4}\. | \w\.$/g, '').includes(' ');
+}
+
+/** Returns `first` and those of the `following` parts that continue it. */
+function collectParts(
+  first: NamePart,
+  following: readonly NamePart[],
+  largeSize: number,
+): NamePart[] {
+  const isLarge = ({ size = 0 }: NamePart): boolean => size > largeSize;
+  const parts = [first];
+  for (const part of following.filter((other) => isLarge(other) || !isLarge(first))) {
+    const distance = part.lineIndex - (parts.at(-1) ?? first).lineIndex;
+    const sizes = [part.size ?? 0, first.size ?? 0];
+    const hasSimilarSize = Math.max(...sizes) < MAX_SIZE_RATIO * Math.min(...sizes);
+    const lacksSurname = parts.length === 1 && isSingleWord(first.text);
+    const continues = isLarge(first)
+      ? distance <= MAX_LINE_DISTANCE &&
+        (part.size === first.size || (lacksSurname && hasSimilarSize))
+      : distance === 1 &&
+        lacksSurname &&
+        part.text === part.line.text &&
+        isSingleWord(part.text) &&
+        (first.lineIndex < MAX_PART_COUNT || part.look === first.look);
+    const isNextLabelled = first.isLabelled && part.isLabelled && distance === 1;
+    if (!isNextLabelled && (!continues || first.isLabelled || isOtherText(part.text))) break;
+    if (parts.push(part) === MAX_PART_COUNT) break;
   }
-  if (parts.length === 0) return undefined;
-  return { text: parts.join(' '), parts, lines: lines.slice(index, index + parts.length) };
+  return parts;
 }
 
 /** Finds the person's name by its label, type size and position, and by their email address. */
 export function findPersonName(lines: readonly CvLine[]): PersonName | undefined {
-  const sizes = lines.flatMap(({ size }) => size ?? []).sort((a, b) => a - b);
-  // Word states no size for text in its default style.
-  const bodySize = (sizes.length * 2 > lines.length && sizes[Math.floor(sizes.length / 2)]) || 11;
-  const names = lines.flatMap((line, index) => {
-    const name = readName(lines, index, bodySize);
-    return name ? { ...name, line, index } : [];
-  });
+  const bodySize = findBodySize(lines);
+  const largeSize = LARGE_TYPE * bodySize;
+  const allParts = lines.flatMap((line, index) => findParts(line, index, largeSize));
   const addresses = fold(
     lines
       .flatMap(({ text, links = [] }) => [...text.split(/\s/), ...links])
@@ -104,30 +138,38 @@ export function findPersonName(lines: readonly CvLine[]): PersonName | undefined
       .join(' '),
   );
   const sizeRange =
-    Math.max(...names.map(({ line }) => line.size ?? 0), LARGE_TYPE * bodySize) - bodySize;
+    allParts.reduce((max, { size = 0 }) => Math.max(max, size), largeSize) - bodySize;
   const firstHeadingIndex = lines.findIndex(
     ({ text }) => (findTopic(text) ?? 'contact') !== 'contact',
   );
 
-  const scored = names.map(({ line, index, ...name }, rank) => {
-    const words = splitWords(name.text);
-    const addressWords = words.filter(
-      (word) => word.length > 2 && !namesJob(word) && addresses.includes(word),
+  const scored = allParts.map((first, index) => {
+    const parts = collectParts(
+      first,
+      allParts.slice(index + 1, index + 2 * MAX_LINE_DISTANCE),
+      largeSize,
     );
-    const isAtTop = firstHeadingIndex < 0 || index < firstHeadingIndex;
-    const isOtherText = namesJob(name.text) || guessTopic(name.text);
+    const text = parts.map((part) => part.text).join(' ');
+    const addressWords = splitWords(text).filter(
+      (word) => word.length > 2 && addresses.includes(word) && !isOtherText(word),
+    );
+    const isAtTop = firstHeadingIndex < 0 || first.lineIndex < firstHeadingIndex;
+    const size = Math.max(bodySize, ...parts.map((part) => part.size ?? 0));
     const score =
-      (findLabelledPart(line) && (isAtTop || addressWords.length > 0) ? SCORES.labelled : 0) +
-      (SCORES.size * Math.max(0, (line.size ?? 0) - bodySize)) / sizeRange +
+      (first.isLabelled && (isAtTop || addressWords.length > 0) ? SCORES.labelled : 0) +
+      (SCORES.size * (size - bodySize)) / sizeRange +
       SCORES.wordInAddress * Math.min(addressWords.length, 2) +
       (isAtTop ? SCORES.aboveFirstHeading : 0) +
-      (isAtTop && rank === 0 ? SCORES.firstCandidate : 0) +
-      (SINGLE_WORD.test(name.text) ? SCORES.singleWord : 0) +
-      (isOtherText && addressWords.length === 0 ? SCORES.jobTitle : 0);
-    return { name, score, isPossible: score > 0 || (isAtTop && score === 0) };
+      (isAtTop && index === 0 ? SCORES.firstCandidate : 0) +
+      (isSingleWord(text) ? SCORES.singleWord : 0) +
+      ((isOtherText(text) || namesSchool(text) || isPlace(text)) && addressWords.length === 0
+        ? SCORES.jobTitle
+        : 0);
+    return { text, parts, score, isPossible: score > 0 || (isAtTop && score === 0) };
   });
   const [best] = scored.sort((a, b) => b.score - a.score);
   if (!best?.isPossible) return undefined;
-  const isCertain = best.score >= SCORES.certain && !SINGLE_WORD.test(best.name.text);
-  return { ...best.name, isCertain };
+  const { text, parts, score } = best;
+  const isCertain = score >= SCORES.certain && !isSingleWord(text);
+  return { text, parts, lines: parts.map(({ line }) => line), isCertain };
 }

@@ -1,12 +1,14 @@
+import { hasContent } from '../lines/cvLine';
 import { isFunctionWord } from '../words/functionWords';
-import { isLegalForm } from './vocabulary';
+import { isLegalForm, namesJob } from './vocabulary';
 
 interface Clause {
   text: string;
   start: number;
 }
 
-const DIVIDER = /\t|[|│¦•·●▪◆♦⋄∙]| \/\/ /;
+const DIVIDER =
+  /\t|(?:[|│¦•·●▪■◆♦⋄∙]| (?:\/\/|[~→›l]|(?<!«.*)») | I (?=.+ I(?:\s|$))|(?<= I .+) I(?=\s|$))(?![^()\t]{1,20}\))/;
 const CLAUSE_SEPARATOR =
   /[,;:] | [-–—/]{1,2} |[–—]|(?<=\p{L})(?:- (?!und |oder |& )|,)| ?\(|\)[ ,–—-]*/gu;
 const LOOSE_MARKS = ' \t,;:|/@*_-–—';
@@ -24,6 +26,7 @@ export function trimMarks(text: string): string {
     end -= 1;
   const trimmed = text
     .slice(start, end)
+    .replace(/^\.+ |^\.{2,}|(?<=\))\.$/g, '')
     .replace(/^([^()]*)\) /, '$1, ')
     .replace(/^\(([^()]*)\)?$/, '$1');
   return trimmed.lastIndexOf('(') > trimmed.lastIndexOf(')') ? `${trimmed})` : trimmed;
@@ -31,10 +34,7 @@ export function trimMarks(text: string): string {
 
 /** What stands apart on a line, between tabs, bars or dots. */
 export function splitPieces(text: string): string[] {
-  return text
-    .split(DIVIDER)
-    .map(trimMarks)
-    .filter((piece) => /[\p{L}\p{N}]/u.test(piece));
+  return text.split(DIVIDER).map(trimMarks).filter(hasContent);
 }
 
 /** Splits `piece` at commas, dashes and brackets. "Contoso, Inc." is one clause. */
@@ -70,6 +70,8 @@ export function isProse(text: string): boolean {
   if (OPENING_VERB.test(text) && (lowercaseCount > 0 || /^[\p{Ll}\d]/u.test(words[1] ?? '')))
     return true;
   const endsSentence = text.endsWith('.') && !isLegalForm(words.at(-1) ?? '');
-  if (endsSentence && lowercaseCount > 0 && words.length > 2) return true;
-  return lowercaseCount >= 3 && words.length > 5 && lowercaseCount / words.length > 0.35;
+  if (endsSentence && lowercaseCount > Number(namesJob(text)) && words.length > 2) return true;
+  // French and Spanish do not capitalise the words of a title.
+  const minCount = / (?:de|des|du|et|en|y|au) /.test(text) ? 5 : 3;
+  return lowercaseCount >= minCount && words.length > 5 && lowercaseCount / words.length > 0.35;
 }

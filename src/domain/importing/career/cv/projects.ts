@@ -1,7 +1,8 @@
 import type { Career, Finding } from '../career';
 import { parseAchievements, parseJobText } from '../jobText';
-import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
-import { classifyLines, isAnnotation, type EntryLine } from './entryLines';
+import { findLeads, formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { isAnnotation } from './annotations';
+import { classifyLines, type EntryLine } from './entryLines';
 import { isProse, trimMarks } from './pieces';
 import { isPlace } from './places';
 import { namesOrganisation } from './vocabulary';
@@ -16,7 +17,7 @@ const NAME_AND_TEXT = /^([^:.]{3,60}?)(?: ?: | [-–—] )(.{20,})$/;
 
 /** Splits "Rota app: Built a tool for…" into a header and a bullet. */
 function splitRunInName(line: EntryLine): [EntryLine, CvLine] | undefined {
-  const lead = line.isBold ? line.leads?.find((text) => line.text.startsWith(text)) : undefined;
+  const lead = line.isBold ? findLeads(line).find((text) => line.text.startsWith(text)) : undefined;
   const [name, text] = lead
     ? [lead, line.text.slice(lead.length)].map(trimMarks)
     : (NAME_AND_TEXT.exec(getLineText(line))?.slice(1) ?? []);

@@ -4,55 +4,24 @@ import type { Topic } from '../words/headingWords';
 import { readAchievements } from './achievements';
 import { readContact } from './contact';
 import { readCourses } from './courses';
-import { namesQualification } from './degrees';
 import { readEducation } from './education';
 import { DOUBTS } from './doubts';
-import { findJobEntries, type JobEntry } from './jobEntries';
 import { readJobs } from './jobs';
 import { hasLanguageName, readLanguages } from './languages';
-import { inferDateOrder } from './numericDates';
-import { readOutline } from './outline';
-import { findPeriod } from './periods';
+import { findAmbiguousDates, inferDateOrder } from './numericDates';
+import { detectLanguage, readOutline } from './outline';
 import { findPersonName } from './personName';
 import { readProjects } from './projects';
 import { splitSections, type Section } from './sections';
 import { readSkills } from './skills';
-import { namesJob } from './vocabulary';
+import { extractUnheadedEntries } from './unheadedEntries';
 
-/** Sections that can hold jobs or degrees whose own heading is missing or was not recognised. */
-const TOPICS_WITH_UNHEADED_ENTRIES: Topic[] = ['contact', 'summary', 'skills', 'tools', 'other'];
-
-/** Returns the topic that an entry's header shows. `previousTopic` is that of the entry above it. */
-function inferTopic({ period, header, role }: JobEntry, previousTopic?: Topic): Topic | undefined {
-  if (!period?.isRange) return undefined;
-  const pieces = header.flatMap((line) => line.pieces);
-  if (pieces.some((piece) => namesQualification(piece) && !/, [A-Z]{2}$/.test(piece)))
-    return 'education';
-  const continuesJobs = previousTopic === 'experience' && role.title && role.employer;
-  return continuesJobs || namesJob(role.title?.text ?? '') ? 'experience' : undefined;
-}
-
-/** Moves entries with a date range and a job title or a qualification into sections of their own. */
-function extractUnheadedEntries(section: Section): Section[] {
-  if (!TOPICS_WITH_UNHEADED_ENTRIES.includes(section.topic)) return [section];
-  if (!section.lines.some(({ text }) => findPeriod(text))) return [section];
-  const { leadingLines, entries } = findJobEntries(section.lines);
-  const sections: Section[] = [{ ...section, lines: leadingLines }];
-  for (const entry of entries) {
-    const topic = inferTopic(entry, sections.at(-1)?.topic) ?? section.topic;
-    if (sections.at(-1)?.topic !== topic) sections.push({ ...section, topic, lines: [] });
-    for (const line of [entry.header, entry.placeLine ?? [], entry.body].flat())
-      sections.at(-1)?.lines.push(line);
-  }
-  return sections.length > 1 ? sections : [section];
-}
-
-function readSection({ topic, heading, lines }: Section): Partial<Career> {
+function readSection({ topic, heading, lines, isInferred }: Section): Partial<Career> {
   switch (topic) {
     case 'experience':
-      return readJobs(lines);
+      return readJobs(lines, { isInferred });
     case 'volunteering':
-      return readJobs(lines, 'volunteering');
+      return readJobs(lines, { category: 'volunteering' });
     case 'projects':
       return readProjects(lines);
     case 'languages':
@@ -83,12 +52,16 @@ function resolveLanguagesTopic(section: Section): Section {
 
 /** Parses the lines of a CV from any file format. */
 export function readCv(sourceLines: readonly CvLine[]): Career {
-  const dateOrder = inferDateOrder(sourceLines.map(getLineText).join('\n'));
+  const text = sourceLines.map(getLineText).join('\n');
+  // Only English puts the month first.
+  const dateOrder =
+    inferDateOrder(text) ??
+    (findAmbiguousDates(text).length > 0 && detectLanguage(text) !== 'en' ? 'dayFirst' : undefined);
   const lines = sourceLines.map((line) => ({ ...line, dateOrder }));
   const name = findPersonName(lines);
-  const sections = splitSections(lines, name?.lines[0])
-    .map(resolveLanguagesTopic)
-    .flatMap(extractUnheadedEntries);
+  const sections = extractUnheadedEntries(
+    splitSections(lines, name?.lines[0]).map(resolveLanguagesTopic),
+  );
   const getLines = (topic: Topic): CvLine[] =>
     sections.flatMap((section) => (section.topic === topic ? section.lines : []));
   const contact = readContact(getLines('contact'), name);

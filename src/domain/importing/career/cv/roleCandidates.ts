@@ -1,5 +1,8 @@
-import { isAnnotation, type EntryLine } from './entryLines';
+import { isListLabel } from '../jobText';
+import { isAnnotation } from './annotations';
+import type { EntryLine } from './entryLines';
 import { findFieldCandidates, SEPARATOR_COSTS, type FieldCandidate } from './fieldCandidates';
+import type { RoleField } from './fieldLabels';
 import { isLikelyPlace, segmentLine, type Segment } from './headerSegments';
 
 /** One way to read the lines around an anchor line as a title and an employer. */
@@ -17,7 +20,8 @@ export interface RoleCandidate {
 /** An element is undefined beyond the start or the end of the section. */
 type Neighbors = (EntryLine | undefined)[];
 
-const MAX_LINES_PER_SIDE = 4;
+const MAX_LINES_PER_SIDE = 6;
+const MAX_NAME_LINES_PER_SIDE = 4;
 const MAX_CANDIDATE_COUNT = 16;
 const COSTS = {
   /** For each line of the header. */
@@ -26,6 +30,10 @@ const COSTS = {
   unusedPiece: 1.5,
   /** For unused text that precedes a field in its piece: qualifiers usually follow a name. */
   unusedPrefix: 2,
+  /** For each field that is a whole piece, where both have an emphasised style of their own. */
+  wholeStyledField: -3.5,
+  /** For a line with only a date between the title and the employer. */
+  innerDate: 0.5,
   /** For each sentence between two lines of the header. */
   skippedSentence: 3,
 };
@@ -45,7 +53,12 @@ function getNeighbors(
 /** Counts the `neighbors` before the first date, or the first bullet that holds no name. */
 function countUsableLines(neighbors: Neighbors): number {
   const index = neighbors.findIndex(
-    (line) => !line || line.period !== undefined || (line.bullet && line.pieces.length === 0),
+    (line, index) =>
+      !line ||
+      line.period !== undefined ||
+      (line.bullet && line.pieces.length === 0 && !isAnnotation(line.text)) ||
+      neighbors.slice(0, index).filter((nearer) => nearer?.isHeader).length >=
+        MAX_NAME_LINES_PER_SIDE,
   );
   return index < 0 ? neighbors.length : index;
 }
@@ -77,6 +90,10 @@ function getUnusedTextCost(
   return cost;
 }
 
+export function hasDistinctStyles({ title, employer }: Pick<RoleCandidate, RoleField>): boolean {
+  return title !== undefined && employer !== undefined && title.first.look !== employer.first.look;
+}
+
 /** Returns the likeliest readings of the lines around `anchorIndex`, then one that uses no line. */
 export function findRoleCandidates(
   lines: readonly EntryLine[],
@@ -102,10 +119,23 @@ export function findRoleCandidates(
     );
     const sentences = lines
       .slice(startIndex, endIndex)
-      .filter(({ isHeader, text }) => !isHeader && !isAnnotation(text));
+      .filter(
+        ({ isHeader, text }, index, header) =>
+          !isHeader &&
+          !isAnnotation(text) &&
+          ![text, header[index - 1]?.text ?? ''].some(isListLabel),
+      );
+    const isStyled =
+      hasDistinctStyles({ title, employer }) &&
+      fields.every(({ first }) => first.line.isEmphasised);
     const score =
-      fields.reduce((sum, field) => sum + field.score, 0) -
+      fields.reduce(
+        (sum, field) =>
+          sum + field.score - (isStyled && field.isWhole ? COSTS.wholeStyledField : 0),
+        0,
+      ) -
       COSTS.line * (endIndex - startIndex) -
+      (startIndex < anchorIndex && anchorIndex < endIndex - 1 ? COSTS.innerDate : 0) -
       getUnusedTextCost(headerSegments, fields) -
       COSTS.skippedSentence * sentences.length;
     return {
@@ -129,5 +159,9 @@ export function findRoleCandidates(
       .map((employer) => createCandidate(title, employer)),
   );
   candidates.sort((a, b) => b.score - a.score);
-  return [...candidates.slice(0, MAX_CANDIDATE_COUNT), createCandidate()];
+  // A title alone scores low until it shares the employer of the entry above.
+  const titlesAlone = candidates
+    .slice(MAX_CANDIDATE_COUNT)
+    .filter(({ title, employer }) => title?.isWhole && !employer);
+  return [...candidates.slice(0, MAX_CANDIDATE_COUNT), ...titlesAlone, createCandidate()];
 }

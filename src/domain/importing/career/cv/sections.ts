@@ -1,4 +1,4 @@
-import { parseCvLine, type CvLine } from '../lines/cvLine';
+import { findStyle, parseCvLine, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
 import { findHeadingCandidates } from './headingCandidates';
 import { findTopic } from './headings';
@@ -10,6 +10,8 @@ export interface Section {
   topic: Topic;
   heading?: CvLine;
   lines: CvLine[];
+  /** True if its entries gave it a topic that the CV's headings contradict. */
+  isInferred?: boolean;
 }
 
 const TOPICS_WITH_LABELLED_LISTS: Topic[] = ['contact', 'skills', 'courses', 'other'];
@@ -58,7 +60,7 @@ export function splitSections(lines: readonly CvLine[], nameLine?: CvLine): Sect
       section = {
         topic,
         heading: { ...line, text: words },
-        lines: parseCvLine(rest, { links: line.links, dateOrder: line.dateOrder }),
+        lines: parseCvLine(rest, { ...line, ...findStyle(line, rest), bullet: false }),
       };
     else if (line.text) section.lines.push(line);
     if (sections.at(-1) !== section) sections.push(section);

@@ -1,5 +1,5 @@
 import type { RoleField } from './fieldLabels';
-import type { RoleCandidate } from './roleCandidates';
+import { hasDistinctStyles, type RoleCandidate } from './roleCandidates';
 import { findSharedEmployer, type Role } from './sharedEmployer';
 
 /** The best sequence of roles that ends in `role`. */
@@ -12,9 +12,14 @@ interface Path {
 /** Bonuses for an entry that repeats the layout of the entry above it. */
 const LAYOUT_SCORES = {
   sameLine: 0.75,
-  sameFont: 1.25,
+  sameFont: 0.75,
   lostEmphasis: -2,
+  /** The title keeps its style, and the employer lacks the different one that it has above. */
+  lostContrast: -2.5,
+  swappedStyles: -4,
   sameSeparator: 1,
+  /** The field is a whole piece in both. */
+  sameExtent: 0.5,
   sameOrder: 0.75,
   sameDistance: 1.25,
   sharedEmployer: 4.75,
@@ -37,13 +42,25 @@ function scoreFieldLayout(field: RoleField, previous: Role, role: Role): number 
   const isSameLine = above.lineIndex - previous.anchorIndex === below.lineIndex - role.anchorIndex;
   return (
     (isSameLine ? LAYOUT_SCORES.sameLine : 0) +
-    (above.line.look === below.line.look ? LAYOUT_SCORES.sameFont : 0) +
+    (above.look === below.look ? LAYOUT_SCORES.sameFont : 0) +
     (above.line.isEmphasised && !below.line.isEmphasised ? LAYOUT_SCORES.lostEmphasis : 0) +
+    (previous[field]?.isWhole && role[field]?.isWhole ? LAYOUT_SCORES.sameExtent : 0) +
     (above.separator === below.separator ? LAYOUT_SCORES.sameSeparator : 0)
   );
 }
 
 function scoreLayout(previous: Role, role: Role): number {
+  const employerAbove = previous.employer ?? previous.sharedEmployer;
+  const hadContrast = hasDistinctStyles({ title: previous.title, employer: employerAbove });
+  const hasSwappedStyles =
+    hadContrast &&
+    role.title?.first.look === employerAbove?.first.look &&
+    role.employer?.first.look === previous.title?.first.look;
+  const hasLostContrast =
+    hadContrast &&
+    role.title?.first.look === previous.title?.first.look &&
+    role.employer !== undefined &&
+    role.employer.first.look !== employerAbove?.first.look;
   const isRepeated = (getValue: (role: Role) => unknown): boolean =>
     getValue(role) !== undefined && getValue(role) === getValue(previous);
   return (
@@ -51,6 +68,8 @@ function scoreLayout(previous: Role, role: Role): number {
     scoreFieldLayout('employer', previous, role) +
     (isRepeated(isTitleFirst) ? LAYOUT_SCORES.sameOrder : 0) +
     (isRepeated(getLineDistance) ? LAYOUT_SCORES.sameDistance : 0) +
+    (hasSwappedStyles ? LAYOUT_SCORES.swappedStyles : 0) +
+    (hasLostContrast ? LAYOUT_SCORES.lostContrast : 0) +
     (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0)
   );
 }

@@ -24,7 +24,7 @@ function mayNameEmployer(
   const textAfterTitle = trimMarks(title.last.piece.slice(title.last.end));
   if (!isPlace(textAfterTitle) || SELF_EMPLOYED.test(title.text)) return true;
   if (title.segments.some(({ separator }) => separator === 'locative'))
-    return !title.first.line.look || title.first.line.look === employerLook;
+    return !title.first.look || title.first.look === employerLook;
   return lineAbove?.isHeader === true && lineAbove.look === employerLook && !isPlaceLine(lineAbove);
 }
 
@@ -35,9 +35,9 @@ export function findSharedEmployer(previous: Role, role: Role): FieldCandidate |
   if (role.employer || !title || !employer) return undefined;
   if (previous.title && previous.title.first.lineIndex <= employer.last.lineIndex) return undefined;
 
-  const [titleLook, employerLook] = [title.first.line.look, employer.first.line.look];
+  const [titleLook, employerLook] = [title.first.look, employer.first.look];
   const unusedLineAbove = role.startIndex > previous.endIndex ? role.lineAbove : undefined;
   if (mayNameEmployer(title, unusedLineAbove, employerLook)) return undefined;
-  const hasTitleFont = titleLook === previous.title?.first.line.look && titleLook !== employerLook;
+  const hasTitleFont = titleLook === previous.title?.first.look && titleLook !== employerLook;
   return hasTitleFont || scoreTitle(title.text) > 0 ? employer : undefined;
 }

@@ -1,7 +1,7 @@
 import { splitNames } from '@/domain/evidence/nameLists';
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import { joinCareers, type Career, type Finding } from '../career';
-import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { findLeads, formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { parseLevel } from '../skillLevels';
 import { isStandardHeading, findTopic } from './headings';
 import { hasLanguageName, readLanguages } from './languages';
@@ -47,7 +47,9 @@ function isSkillName(text: string): boolean {
 }
 
 /** Returns the prefix that labels a list. A colon, a tab or a change of font ends it. */
-function findGroupLabel({ text, leads: [lead] = [] }: CvLine): string {
+function findGroupLabel(line: CvLine): string {
+  const { text } = line;
+  const [lead] = findLeads(line);
   const punctuatedLabel = GROUP_LABEL.exec(text)?.[0];
   if (punctuatedLabel) return punctuatedLabel;
   if (!lead || lead.includes(',') || !text.startsWith(lead)) return '';

@@ -1,12 +1,8 @@
-import type { CvLine } from '../lines/cvLine';
-import { INSTITUTION_LABELS, QUALIFICATION_LABELS, STUDY_FIELD_LABELS } from '../words/studyWords';
-import { createMatcher } from '../words/wordTable';
+import { getFirstWord, getLastWord } from '../words/wordTable';
 import { namesGrade, namesQualification } from './degrees';
-import { isAnnotation } from './entryLines';
-import { findPeriod, isDateWord, type Period } from './periods';
-import { isProse, splitPieces, splitClauses, trimMarks } from './pieces';
-import { isPlace, splitPlace } from './places';
-import { isLegalForm, namesSchool } from './vocabulary';
+import { isProse, splitClauses, trimMarks } from './pieces';
+import { findTownOffset, isPlace, splitPlace } from './places';
+import { isDepartment, isLegalForm, namesSchool } from './vocabulary';
 
 export type Slot = 'institution' | 'qualification' | 'field' | 'grade';
 
@@ -14,30 +10,21 @@ export type Slot = 'institution' | 'qualification' | 'field' | 'grade';
 export interface Fact {
   slot: Slot | 'name' | 'aside';
   text: string;
+  /** True if the layout shows that `text` holds no address. */
+  isExact?: boolean;
 }
 
-const LABELS: [Slot, (label: string) => boolean][] = [
-  ['qualification', createMatcher(QUALIFICATION_LABELS)],
-  ['institution', createMatcher(INSTITUTION_LABELS)],
-  ['field', createMatcher(STUDY_FIELD_LABELS)],
-];
-const BEFORE_INSTITUTION =
-  / (?:from|at|an der|am|bei|an|à l’|à l'|à|au|en la|en el|por la) ?(?:the )?(?=\p{Lu})/gu;
-/** These words start a name, whereas "College" and "School" often end one. */
-const INSTITUTION_START =
-  / (?=Universi(?:ty of|t[äéa]|dad)|Hochschule |\S+(?:schule|gymnasium)\b|Lycée |[ÉE]cole |Instituto )/g;
+const TRAILING_TOWN = /(?<= .+|schule)(?<!University) (?:à|in) \p{Lu}\S+$| (?:in|from|\d{5})$/u;
 const SCHOOL_LEVEL = /^(?:(?:high(?:er)?|senior|junior|secondary|primary|middle) )*\p{L}+$/iu;
 const ACRONYM = /^\p{Lu}{3,8}$/u;
 const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
-const MAX_LINE_LENGTH = 250;
 
-function namesInstitution(text: string): boolean {
+export function namesInstitution(text: string): boolean {
   return namesSchool(text) || text.split(' ').slice(1).some(isLegalForm);
 }
 
-function findSlot(text: string): Fact['slot'] {
-  const words = text.split(' ');
-  const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
+export function findSlot(text: string): Fact['slot'] {
+  const [firstWord, lastWord] = [getFirstWord(text), getLastWord(text)];
   // "High School" alone is a level of education as often as it is a place.
   if (SCHOOL_LEVEL.test(text) && !ACRONYM.test(text) && namesSchool(text)) return 'name';
   const isSchoolName =
@@ -46,119 +33,70 @@ function findSlot(text: string): Fact['slot'] {
     AWARD_WORD.test(text) ||
     (!isSchoolName &&
       namesQualification(text) &&
-      [words.slice(0, 4).join(' '), lastWord].some(namesQualification));
-  if (isQualification && !namesSchool(lastWord)) return 'qualification';
+      [text.split(' ', 4).join(' '), lastWord].some(namesQualification));
+  const endsInSchool = namesSchool(lastWord) && !/ (?:diploma|degree) of /i.test(text);
+  if (isQualification && !endsInSchool) return 'qualification';
   if (namesInstitution(text) && (isSchoolName || !isProse(text))) return 'institution';
   return namesGrade(text) ? 'grade' : 'name';
 }
 
-/** Splits before an institution that follows its qualification without punctuation. */
-function splitBeforeInstitution(
-  piece: string,
-  leads: readonly string[],
-): [string, string] | undefined {
-  const splitAt = ({ index, 0: separator }: RegExpExecArray): [string, string] => [
-    piece.slice(0, index),
-    piece.slice(index + separator.length),
-  ];
-  const atFontChange = [...piece.matchAll(/ /g)]
-    .map(splitAt)
-    .filter(([before]) => leads.some((lead) => lead.endsWith(before)));
-  const atWords = [...piece.matchAll(BEFORE_INSTITUTION), ...piece.matchAll(INSTITUTION_START)].map(
-    splitAt,
-  );
-  return (
-    // Europass sets the qualification in bold capitals.
-    atFontChange.find(([before, after]) => /^\P{Ll}{9,}$/u.test(before) && /\p{Ll}/u.test(after)) ??
-    [...atFontChange, ...atWords].find(
-      ([before, after]) =>
-        namesQualification(before) &&
-        !namesSchool(before) &&
-        namesInstitution(splitClauses(after)[0]?.text ?? ''),
-    )
-  );
+/** True if `clause`, which has no word for a school, is still part of the institution `name`. */
+function continuesInstitution(name: string, clause: string, rest: string): boolean {
+  if (name.endsWith('(')) return /^[A-Z]\S*[A-Z]\S*$/.test(clause) && !isPlace(clause);
+  // As in "University of California, Berkeley".
+  if (isPlace(clause)) return !splitPlace(name + rest).place && clause === rest;
+  // As in "College of Arts, Science and Commerce".
+  return / (?:of|für|de) [^,]+, $/.test(name) && /^[^()–-]+ (?:and|&|und|et|y) /.test(rest);
+}
+
+/** Returns the slot of the fact that `clause` starts, or undefined if it continues `fact`. */
+function findNextSlot(fact: Fact, clause: string, rest: string): Fact['slot'] | undefined {
+  const slot = findSlot(clause);
+  const isBracketed = /\([^)]*$/.test(fact.text);
+  if (slot === 'grade') return fact.slot === slot ? undefined : slot;
+  if (slot === 'name' && rest.charAt(clause.length) === ':') return 'aside';
+  if (fact.slot === 'institution' && isBracketed && clause.split(' ').length > 3) return 'aside';
+  if (fact.slot === 'institution' && slot === 'name') {
+    if (continuesInstitution(fact.text, clause, rest)) return undefined;
+    const isSubject = /[-–—] $/.test(fact.text) || isDepartment(clause);
+    return isSubject && !isPlace(clause) ? 'name' : 'aside';
+  }
+  const isShortName =
+    fact.slot === 'qualification' && ACRONYM.test(clause) && /[a-z]/.test(fact.text + rest);
+  return slot !== fact.slot && !isBracketed && (slot !== 'name' || isShortName) ? slot : undefined;
+}
+
+function removePlace(text: string): string {
+  const { name, place = '' } = splitPlace(text);
+  return name.slice(0, findTownOffset(name, place) || undefined).trim();
 }
 
 /** Cuts "BSc, Physics, University of York, 2:1" where it turns from one fact to another. */
-function splitFacts(piece: string, firstSlot?: Slot): Fact[] {
-  const whole = namesQualification(piece) && !piece.includes(' ') ? piece : splitPlace(piece).name;
+export function splitFacts(piece: string, firstSlot?: Slot): Fact[] {
+  const whole = namesQualification(piece) && !piece.includes(' ') ? piece : removePlace(piece);
   const starts: { slot: Fact['slot']; start: number }[] = [];
   for (const { text, start } of splitClauses(whole)) {
     const last = starts.at(-1);
-    const found = firstSlot && !last ? firstSlot : findSlot(text);
-    const isInnerPlace = /\d{4}/.test(text) || (!whole.endsWith(text) && isPlace(text));
-    const isAddress = last?.slot === 'institution' && found === 'name' && isInnerPlace;
-    const isLabel = last && found === 'name' && whole.charAt(start + text.length) === ':';
-    const slot = isAddress || isLabel ? 'aside' : found;
-    const isBracketed = whole.charAt(start - 1) === '(' && slot !== 'grade' && !isLabel;
-    const isShortName =
-      last?.slot === 'qualification' && ACRONYM.test(text) && /\p{Ll}/u.test(whole);
-    const isNewFact = slot !== last?.slot && !isBracketed && (slot !== 'name' || isShortName);
-    if (!last || isNewFact) starts.push({ slot, start });
-    // The brackets spell out an abbreviation.
-    else if (last.slot === 'name' && slot === 'institution') last.slot = slot;
+    const before = whole.slice(last?.start, start);
+    // A short name is spelt out, as in "WXU (Wexcombe University)" and "Wex, The State University".
+    const isFullName = before.endsWith('(') || /^\S+, The /.test(before + text);
+    if (last?.slot === 'name' && isFullName && findSlot(text) === 'institution') {
+      last.slot = 'institution';
+      continue;
+    }
+    const slot = last
+      ? findNextSlot({ slot: last.slot, text: before }, text, whole.slice(start))
+      : (firstSlot ?? findSlot(text));
+    if (slot) starts.push({ slot, start });
   }
-  return starts.map(({ slot, start }, index) => {
-    const text = trimMarks(whole.slice(start, starts[index + 1]?.start));
-    return { slot, text: (slot === 'institution' && splitPlace(text).name) || text };
-  });
+  return starts.map(({ slot, start }, index) => ({
+    slot,
+    text: trimMarks(whole.slice(start, starts[index + 1]?.start)),
+  }));
 }
 
-function parsePiece(piece: string, leads: readonly string[]): Fact[] {
-  const [, colonLabel] = /^([^:,(]{2,40}(?:\(s\)[^:]{0,12})?) ?:(?: |$)/.exec(piece) ?? [];
-  const fontLabel = leads.find((lead) => piece.startsWith(lead) && lead !== lead.toUpperCase());
-  const label = colonLabel ?? fontLabel ?? '';
-  const value = trimMarks(piece.slice(label.length));
-  const [slot] = LABELS.find(([, matches]) => matches(label)) ?? [];
-  if (slot === 'qualification' && colonLabel) return splitFacts(value, slot);
-  if (slot && (colonLabel ?? slot === 'field')) return value ? [{ slot, text: value }] : [];
-  if (value && namesGrade(label))
-    return [{ slot: 'grade', text: /gpa/i.test(label) ? piece : value }];
-  if (isPlace(value) && colonLabel) return [];
-  const [firstWord = ''] = piece.split(/[ :]/, 1);
-  if (
-    (colonLabel && !value) ||
-    (leads.includes(firstWord) && /^(?:address|website|link)$/i.test(firstWord))
-  )
-    return [{ slot: 'aside', text: piece }];
-
-  const isKnown = (text: string): boolean => findSlot(text) !== 'name';
-  const opening = piece.split(' ', 3).join(' ');
-  const isAside = colonLabel
-    ? !isKnown(colonLabel.split(' ', 2).join(' '))
-    : isProse(piece) && !isKnown(opening);
-  if (
-    isAside ||
-    (/^\p{L}?\P{L}*$/u.test(piece) && !namesGrade(piece)) ||
-    (isAnnotation(piece) && !isKnown(opening))
-  )
-    return [{ slot: 'aside', text: piece }];
-  const [first = '', ...rest] = piece.split(/ [-–—] /);
-  // A dash after a place ends the institution: "Otley College, Leeds, UK - Catering".
-  return (rest.length === 1 && splitPlace(first).place ? [first, ...rest] : [piece]).flatMap(
-    (part) => {
-      const [qualification, institution] = splitBeforeInstitution(part, leads) ?? [];
-      if (!qualification || !institution) return splitFacts(part);
-      return [...splitFacts(qualification, 'qualification'), ...splitFacts(institution)];
-    },
-  );
-}
-
-/** Returns what one line of an education section states. */
-export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period } {
-  if (line.text.length > MAX_LINE_LENGTH) return { facts: [{ slot: 'aside', text: line.text }] };
-  const period = findPeriod(line.text, line.dateOrder);
-  const text = period ? `${period.before}\t${period.after}` : line.text;
-  const pieces = splitPieces(text.replace(/ ?:\t/g, ': ').replaceAll(' -> ', '\t'));
-  const labelCount = pieces.filter((piece) => LABELS.some(([, matches]) => matches(piece))).length;
-  // A table's column headings, or a line that only introduces the next.
-  if (!period && (labelCount > 1 || line.text.endsWith(':')))
-    return { facts: [{ slot: 'aside', text: pieces.join(', ') }] };
-  const facts = pieces
-    // Keeps the full stop of a short abbreviation, such as "B.Sc."
-    .map((piece) => piece.replace(/(?<=\p{Ll}{3}|\))\.$/u, ''))
-    .filter((piece) => !isDateWord(piece))
-    .flatMap((piece) => parsePiece(piece, line.leads ?? []));
-  const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;
-  return { facts, period: isInSentence ? undefined : period };
+/** Returns the name of the institution that `text` starts with, without its address. */
+export function trimInstitution(text: string): string {
+  const name = splitFacts(text, 'institution')[0]?.text ?? text;
+  return name.replace(TRAILING_TOWN, '').replace(/^["“„«] ?(.+?) ?["”“»]$/, '$1');
 }

@@ -8,7 +8,13 @@ import {
   TITLE_WORDS,
 } from '../words/roleWords';
 import { SCHOOL_WORDS } from '../words/studyWords';
-import { createAlternation, createMatcher, createWordSet, splitWords } from '../words/wordTable';
+import {
+  createAlternation,
+  createMatcher,
+  createWordSet,
+  getLastWord,
+  splitWords,
+} from '../words/wordTable';
 
 const TITLE = new RegExp(`^${createAlternation(TITLE_WORDS)}$`);
 /** Outside English, a title often starts with its noun: "Desarrollador web". */
@@ -34,20 +40,29 @@ export function namesOrganisation(text: string): boolean {
   return splitWords(text.replace(/\bco-/gi, '')).some(isTelling) || namesSchool(text);
 }
 
+export function namesRole(text: string): boolean {
+  return namesJob(text) || namesOrganisation(text);
+}
+
 /** True if a town after `text` completes a name, as after "Mairie de" or "Hochschule". */
 export function isIncompleteName(text: string): boolean {
-  const lastWord = text.trim().split(' ').at(-1) ?? '';
+  const lastWord = getLastWord(text.trim());
   return lastWord === '&' || isFunctionWord(lastWord) || precedesTown(lastWord);
 }
 
 export function isLegalForm(text: string): boolean {
   const words = splitWords(text);
-  const isStateCode = /^(CO|NV|AB|SA)$/.test(text);
+  const isStateCode = /^(CO|NV|AB|SA|SC)$/.test(text);
+  if (/^C\.A\.?$/.test(text)) return true;
   return words.length > 0 && !isStateCode && words.every((word) => LEGAL_FORM_SET.has(word));
 }
 
+export function endsInLegalForm(text: string): boolean {
+  return isLegalForm(getLastWord(text)) && !/company$/i.test(text);
+}
+
 export function isDepartment(text: string): boolean {
-  return splitWords(text).every((word) => DEPARTMENTS.has(word));
+  return splitWords(text).every((word) => DEPARTMENTS.has(word) || isFunctionWord(word));
 }
 
 /** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */

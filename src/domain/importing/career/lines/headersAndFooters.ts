@@ -9,6 +9,8 @@ const PAGE_NUMBER = new RegExp(
 /** Word computes the numbers, so its files may lack them. */
 const RUNNING_HEADER = new RegExp(`\\t${PAGE}[\\d\\s]{1,5}${OF}[\\d\\s]{0,4}$`, 'i');
 const ROWS_AT_AN_EDGE = 2;
+/** In points, between baselines. */
+const MIN_MARGIN = 18;
 
 export function isPageNumber(text: string): boolean {
   return PAGE_NUMBER.test(text.trim());
@@ -29,6 +31,8 @@ export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
   const isAtEdge = (_row: Row, index: number, rows: Row[]): boolean =>
     index < ROWS_AT_AN_EDGE || index >= rows.length - ROWS_AT_AN_EDGE;
   const edges = pages.flatMap((rows) => rows.filter(isAtEdge).map(getRowKey));
+  const isRepeated = (row: Row): boolean =>
+    edges.indexOf(getRowKey(row)) !== edges.lastIndexOf(getRowKey(row));
   return pages.map((rows, page) =>
     rows.filter((row, index) => {
       if (!isAtEdge(row, index, rows)) return true;
@@ -36,10 +40,13 @@ export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
       const numbers = row.filter(({ text }) => isPageNumber(text));
       if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
       if (page > 0 && isRunningHeader(row.map(({ text }) => text).join('\t'))) return false;
-      const key = getRowKey(row);
-      return (
-        edges.indexOf(key) === edges.lastIndexOf(key) || (page === 0 && index < ROWS_AT_AN_EDGE)
-      );
+      if (!isRepeated(row) || (page === 0 && index < ROWS_AT_AN_EDGE)) return true;
+      // A job title can recur at the top of two pages, but no margin sets it apart.
+      const body =
+        index < ROWS_AT_AN_EDGE
+          ? rows.find((other) => !isRepeated(other))
+          : rows.findLast((other) => !isRepeated(other));
+      return Math.abs((body?.[0]?.baseline ?? 0) - (row[0]?.baseline ?? 0)) < MIN_MARGIN;
     }),
   );
 }

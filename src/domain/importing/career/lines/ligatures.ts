@@ -26,7 +26,16 @@ function restoreWord(word: string): string {
  * It is put back where a common word shows what it was, and marked where none does.
  */
 export function restoreLigatures(text: string): string {
-  return text.includes('\0') ? text.replace(/[\p{L}\0]+/gu, restoreWord) : text;
+  return (
+    text
+      // Older fonts have these two in the private use area.
+      .replace(/\uF001(?=[a-z])/g, 'fi')
+      .replace(/\uF002(?=[a-z])/g, 'fl')
+      // Alternate forms of brackets and dashes, as used beside capitals, are unmapped too.
+      .replace(/(?<=^| )\0(?=[A-Z\d][^()]{0,80}\))/g, '(')
+      .replace(/(?<=\d ?| )\0(?= |\d)/g, '-')
+      .replace(/[\p{L}\0]+/gu, restoreWord)
+  );
 }
 
 const COMBINING_ACCENTS: Record<string, string> = {

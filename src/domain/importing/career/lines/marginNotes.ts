@@ -30,9 +30,9 @@ function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): bool
 }
 
 /** Moves dates and places from the margin beside an entry's bullets into the entry's header. */
-export function liftMarginNotes(rows: readonly Phrase[][]): Phrase[][] {
-  const outputRows: Phrase[][] = [];
-  let header: Phrase[] | undefined;
+export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): Text[][] {
+  const outputRows: Text[][] = [];
+  let header: Text[] | undefined;
   let isHeaderInMargin = false;
   for (const row of rows) {
     const bullets = row.filter(isBullet);

@@ -1,8 +1,10 @@
-import { guessTopic, findTopic } from '../cv/headings';
-import { findPeriod, isOnlyPeriod } from '../cv/periods';
+import { groupConsecutiveItems, groupItems } from '@/utils/arrays';
+import { findTopic, guessTopic, isMainTopic } from '../cv/headings';
+import { findPeriod, isDateWord, isOnlyPeriod } from '../cv/periods';
+import { isListLabel } from '../jobText';
 import { groupByBaseline, type Phrase, type Row } from './pdfRows';
 
-/** An upright strip of empty paper just left of `x`, beside rows `from` up to `to`. */
+/** An upright strip of empty paper at `x`, beside rows `from` up to `to`. */
 interface Gutter {
   x: number;
   from: number;
@@ -11,8 +13,12 @@ interface Gutter {
 
 const FEWEST_ROWS = 4;
 const MOST_CUTS = 3;
-/** As a share of the largest heading's size. */
-const SMALLEST_HEADING = 0.7;
+const MIN_HEADING_SHARE = 0.25;
+const MIN_SIDEBAR_LINE_COUNT = 6;
+const MIN_SECTION_ROW_COUNT = 4;
+const MIN_DATE_LIST_LENGTH = 3;
+/** In points. A column can start this much further left on the next page. */
+const GUTTER_TOLERANCE = 4;
 /** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
 const CARRIED_OVER = 0.9;
 
@@ -20,37 +26,74 @@ function findLongestGutter(rows: readonly Row[], x: number): Gutter {
   let longest = { x, from: 0, to: 0 };
   let from = 0;
   rows.forEach((row, index) => {
-    if (row.some((phrase) => phrase.left < x && phrase.right > x)) from = index + 1;
+    if (row.some((phrase) => phrase.left < x && phrase.right > x + GUTTER_TOLERANCE))
+      from = index + 1;
     else if (index + 1 - from > longest.to - longest.from) longest = { x, from, to: index + 1 };
   });
   return longest;
 }
 
-/** Nearly all that stands to its left is headings and dates. */
+/** True if little but headings and dates stands to the left of the gutter. */
 function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
-  const margin = rows.slice(from, to).flatMap((row) => row.filter(({ left }) => left < x));
-  const others = margin.filter(({ text }) => !findTopic(text) && !isOnlyPeriod(text));
-  return others.length * 4 < margin.length;
+  const margin = rows.slice(from, to).map((row) => row.filter(({ left }) => left < x));
+  const isDate = ({ text }: Phrase): boolean => isOnlyPeriod(text) || isDateWord(text);
+  const isContent = (phrase: Phrase): boolean => !findTopic(phrase.text) && !isDate(phrase);
+  const hasEmptySection = margin.some(([first], index) => {
+    if (!first || !isMainTopic(findTopic(first.text))) return false;
+    const below = margin.slice(index + 1);
+    const length = below.findIndex((row) => !row.every(isDate));
+    return length >= MIN_SECTION_ROW_COUNT && !below[length]?.some(isContent);
+  });
+  const phrases = margin.flat();
+  const hasDateList = groupConsecutiveItems(phrases, isContent).some(
+    (group) => group.filter(isDate).length >= MIN_DATE_LIST_LENGTH,
+  );
+  return hasEmptySection || hasDateList || phrases.filter(isContent).length * 4 < phrases.length;
 }
 
-/** A margin of dates is no column: each side of a real gutter has headings of its own. */
-function findGutter(rows: readonly Row[]): Gutter | undefined {
-  const getStyle = ({ font, size }: Phrase): string => `${font},${Math.round(size)}`;
-  const knownHeadings = new Set(rows.flat().filter(({ text }) => findTopic(text)));
-  const headingStyles = new Set([...knownHeadings].map(getStyle));
-  const isHeading = (phrase: Phrase): boolean =>
-    knownHeadings.has(phrase) ||
-    (headingStyles.has(getStyle(phrase)) &&
-      phrase.text === phrase.text.toUpperCase() &&
-      guessTopic(phrase.text) !== undefined);
-  const headings = rows.flatMap((row, index) =>
-    row.filter(isHeading).map(({ left, size }) => ({ left, size, index })),
+/** Returns the known headings of `rows`, except those in a style that is mostly used for other text. */
+function findHeadings(rows: readonly Row[]): Set<Phrase> {
+  const isKnown = ({ text }: Phrase): boolean =>
+    findTopic(text) !== undefined && !isListLabel(text);
+  const styles = [...groupItems(rows.flat(), ({ spans }) => spans[0]?.look).values()];
+  const headings = styles.flatMap((phrases) => {
+    const known = phrases.filter(isKnown);
+    if (known.length >= MIN_HEADING_SHARE * phrases.length)
+      return phrases.filter((phrase) => isKnown(phrase) || guessTopic(phrase.text));
+    return known.filter(({ text }) => text === text.toUpperCase());
+  });
+  return new Set(headings.length > 1 ? headings : rows.flat().filter(isKnown));
+}
+
+/** True for a narrow column with its own baselines, contact details or headings, and no jobs. */
+function isSidebar(
+  side: readonly Phrase[],
+  main: readonly Phrase[],
+  headings: ReadonlySet<Phrase>,
+): boolean {
+  const measureWidth = (phrases: readonly Phrase[]): number =>
+    Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left));
+  if (side.length < MIN_SIDEBAR_LINE_COUNT || measureWidth(side) > measureWidth(main)) return false;
+  const baselines = new Set(main.map(({ baseline }) => Math.round(baseline)));
+  const aligned = side.filter(({ baseline }) => baselines.has(Math.round(baseline)));
+  return (
+    aligned.length * 2 < side.length &&
+    side.some((phrase) => phrase.text.includes('@') || headings.has(phrase)) &&
+    !side.some(({ text }) => findTopic(text) === 'experience' || findPeriod(text)?.isRange)
   );
-  const hasHeadingsOnBothSides = ({ x, from, to }: Gutter): boolean => {
-    const beside = headings.filter(({ index }) => index >= from && index < to);
-    const largest = Math.max(...beside.map(({ size }) => size));
-    const main = beside.filter(({ size }) => size > SMALLEST_HEADING * largest);
-    return main.some(({ left }) => left < x) && main.some(({ left }) => left >= x);
+}
+
+/** A margin of dates is no column: a column has headings, jobs or contact details of its own. */
+function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter | undefined {
+  const separatesColumns = ({ x, from, to }: Gutter): boolean => {
+    const phrases = rows.slice(from, to).flat();
+    const leftSide = phrases.filter(({ left }) => left < x);
+    const rightSide = phrases.filter(({ left }) => left >= x);
+    return (
+      [leftSide, rightSide].every((side) => side.some((phrase) => headings.has(phrase))) ||
+      isSidebar(leftSide, rightSide, headings) ||
+      isSidebar(rightSide, leftSide, headings)
+    );
   };
   const ranges = rows.map((row) =>
     row.filter(({ text }) => isOnlyPeriod(text) && findPeriod(text)?.isRange),
@@ -59,12 +102,12 @@ function findGutter(rows: readonly Row[]): Gutter | undefined {
     ranges
       .slice(from, to)
       .some(([first, second]) => first && second && first.left < x && second.left >= x);
-  return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left)))]
+  return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left) - GUTTER_TOLERANCE))]
     .map((x) => findLongestGutter(rows, x))
     .filter(
       (gutter) =>
         gutter.to - gutter.from >= FEWEST_ROWS &&
-        (hasHeadingsOnBothSides(gutter) || separatesTwoJobs(gutter)) &&
+        (separatesColumns(gutter) || separatesTwoJobs(gutter)) &&
         !bordersMargin(rows, gutter),
     )
     .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];
@@ -81,7 +124,12 @@ function findColumnsEnd(rows: readonly Row[], { x, from, to }: Gutter): number {
   return to;
 }
 
-function splitAtGutter(rows: Row[], gutter: Gutter | undefined, maxDepth: number): Row[][] {
+function splitAtGutter(
+  rows: Row[],
+  gutter: Gutter | undefined,
+  headings: ReadonlySet<Phrase>,
+  maxDepth: number,
+): Row[][] {
   if (!gutter || maxDepth === 0) return [rows];
   const endIndex = findColumnsEnd(rows, gutter);
   const phrases = rows.slice(gutter.from, endIndex).flat();
@@ -91,19 +139,31 @@ function splitAtGutter(rows: Row[], gutter: Gutter | undefined, maxDepth: number
     groupByBaseline(phrases.filter(isLeft)),
     groupByBaseline(phrases.filter((phrase) => !isLeft(phrase))),
     rows.slice(endIndex),
-  ].flatMap((region) => splitAtGutter(region, findGutter(region), maxDepth - 1));
+  ].flatMap((region) =>
+    splitAtGutter(region, findGutter(region, headings), headings, maxDepth - 1),
+  );
 }
 
 /** The pages' columns in reading order. One that runs over a page break stays in one piece. */
 export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
+  const headings = findHeadings(pages.flat());
   const spreads: { rows: Row[]; gutter?: Gutter }[] = [];
   for (const rows of pages) {
     const before = spreads.at(-1);
     const carried = before?.gutter && findLongestGutter(rows, before.gutter.x);
-    if (before && carried && carried.to - carried.from >= CARRIED_OVER * rows.length) {
+    const share = carried ? (carried.to - carried.from) / rows.length : 0;
+    if (
+      carried &&
+      before.gutter &&
+      Math.min(share, before.gutter.to / before.rows.length) >= CARRIED_OVER
+    ) {
+      before.gutter = { ...before.gutter, to: before.rows.length + carried.to };
       before.rows = [...before.rows, ...rows];
-      before.gutter = findLongestGutter(before.rows, carried.x);
-    } else spreads.push({ rows, gutter: findGutter(rows) });
+    } else
+      spreads.push({
+        rows,
+        gutter: findGutter(rows, headings) ?? (share > 0.5 ? carried : undefined),
+      });
   }
-  return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, MOST_CUTS));
+  return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, headings, MOST_CUTS));
 }

@@ -1,14 +1,22 @@
-import { namesGrade, namesQualification } from '../cv/degrees';
-import { classifyLine, isDuration } from '../cv/entryLines';
+import { isDuration } from '../cv/annotations';
+import { namesQualification } from '../cv/degrees';
+import { classifyLine } from '../cv/entryLines';
 import { findTopic } from '../cv/headings';
-import { isOnlyPeriod, isSplitPeriod } from '../cv/periods';
+import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
-import { parseCvLine, startsWithBullet, cleanText, type CvLine } from './cvLine';
+import {
+  appendSpan,
+  parseCvLine,
+  startsWithBullet,
+  cleanText,
+  hasContent,
+  type CvLine,
+} from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { liftMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
 import { removeHeadersAndFooters } from './headersAndFooters';
-import { buildPdfRows, type PdfRun, type Phrase, type Row } from './pdfRows';
+import { buildPdfRows, isBoldFont, type PdfRun, type Phrase, type Row } from './pdfRows';
 import {
   endsInAddress,
   endsSentence,
@@ -21,6 +29,7 @@ import {
 interface Paragraph extends Phrase {
   lastLine: Phrase;
   isShortHeader: boolean;
+  mayBeWrapped: boolean;
 }
 
 // As shares of the type size.
@@ -30,16 +39,15 @@ const MIN_UNWRAPPED_GAP = 12;
 const MAX_GUTTER = 6;
 const TIGHT_LEADING = 1.36;
 /** As a multiple of the leading within a paragraph. */
-const PARAGRAPH_SPACING = 1.2;
+const PARAGRAPH_SPACING = 1.26;
 /** A line this short may be the longest of its kind without having been wrapped. */
 const SHORTEST_FULL_LINE = 45;
 /** The same, for a line that ends beside another column. */
 const SHORTEST_COLUMN_LINE = 18;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
+const PAGE_RIGHT_EDGE = 570;
 const TALLEST_PAGE = 14_400;
-/** TeX's bold fonts have names such as CMBX10 and SFSX1200. */
-const BOLD_FONT = /bold|black|heavy|demi|medium|[bs]x\d/i;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
 /** How text is set at one indent of a column. */
@@ -73,53 +81,69 @@ function measureTextBlocks(rows: readonly Row[]): Map<number, TextBlock> {
   return blocks;
 }
 
-function isBoldFont(font: string): boolean {
-  return BOLD_FONT.test(font);
-}
-
 function isDatedHeader(text: string): boolean {
   return classifyLine({ text: cleanText(text), bullet: false }).period !== undefined;
 }
 
-/** Decides whether `next` is a wrapped line of `paragraph`, which is set in `block`. */
+/** Returns where `line` would end with the first word of `next` appended. */
+function measureExtendedLine(line: Phrase, next: Phrase): number {
+  const [firstWord = ''] = next.text.split(' ', 1);
+  return line.right + ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
+}
+
+function reachesEdge(line: Phrase, next: Phrase, edge: number): boolean {
+  return measureExtendedLine(line, next) + MAX_GUTTER * line.size > edge;
+}
+
+/** True if `next` is set directly below `paragraph`, whose last line had no room for its first word. */
+function overflows(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
+  const line = paragraph.lastLine;
+  const isAligned = Math.abs(next.left - paragraph.indent) <= HANGING_INDENT * line.size;
+  const leading = next.baseline - line.baseline;
+  if (!isAligned || leading > PARAGRAPH_SPACING * (block?.leadings.get(next.size) ?? Infinity))
+    return false;
+  return measureExtendedLine(line, next) > (block?.rightMargin ?? 0);
+}
+
+function continuesStyle(line: Phrase, next: Phrase): boolean {
+  return line.spans.at(-1)?.look === next.spans[0]?.look && !startsWithBullet(next.text);
+}
+
+/** Decides whether `next` is certainly a wrapped line of `paragraph`, which is set in `block`. */
 function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
-  if (isSplitPeriod(line.text.replace(/^.{20,} (?=\S+\d ?[-–]$)/, ''), next.text)) return true;
-  if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > 0.6) return false;
+  if (isSplitPeriod(line.text, next.text)) return true;
+  if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
   if (isOnlyPeriod(paragraph.text.replace(/ \([^()]*\)$/, ''))) return false;
+  const isBullet = startsWithBullet(paragraph.text);
   // A name in one font is not continued in another, even by a lowercase word.
   const isNewField =
     paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
-  if (isNewField && !startsWithBullet(paragraph.text) && !hasOpenEnding(line.text)) return false;
+  if (isNewField && !hasOpenEnding(line.text)) return false;
+  const isOutdented = next.left < paragraph.left - line.size;
+  if (isOutdented && isBoldFont(next.font) && !isBoldFont(line.lastFont)) return false;
+  if (endsInAddress(line.text) && !/^[a-z]/.test(next.text)) return false;
   if (isContinuation(line.text, next.text))
     return !paragraph.isShortHeader || hasOpenEnding(line.text);
-  const isAligned = Math.abs(next.left - paragraph.indent) <= HANGING_INDENT * line.size;
-  if (!isAligned || !line.text.includes(' ')) return false;
+  if (!line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
-
-  const isBullet = startsWithBullet(paragraph.text);
-  if (isBullet && next.left < paragraph.left + 0.3 * line.size) return false;
-  const [firstWord = ''] = next.text.split(' ', 1);
-  const wordWidth = ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
-  const leading = next.baseline - line.baseline;
-  if (leading > PARAGRAPH_SPACING * (block?.leadings.get(next.size) ?? Infinity)) return false;
-  const isFull = line.right + wordWidth > (block?.rightMargin ?? 0);
-  if (isBullet) return isFull;
-  if (Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
-  if (next.font !== line.lastFont || findTopic(next.text) || LABEL.test(next.text)) return false;
-  if ([line, next].some(({ text }) => isDatedHeader(text))) return false;
-  if (!isFull || endsSentence(line.text) || endsInAddress(line.text)) return false;
+  if (!overflows(paragraph, next, block)) return false;
+  if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
+  if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
+  if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;
   if (namesSchool(line.text) && namesQualification(next.text.split(' ', 3).join(' '))) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
-  const fillsColumn =
-    line.right + wordWidth + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity);
-  const isOwnField =
-    namesSchool(next.text) || namesQualification(next.text) || namesGrade(next.text);
-  // The items of a sidebar's list fill their column too.
+  // The items of a sidebar's list, and the lines of a degree, fill their column too.
   const mayBeList =
-    line.text.endsWith(')') || (leading > TIGHT_LEADING * line.size && !isBoldFont(next.font));
-  return fillsColumn && line.text.length >= SHORTEST_COLUMN_LINE && !isOwnField && !mayBeList;
+    line.text.endsWith(')') ||
+    (next.baseline - line.baseline > TIGHT_LEADING * line.size && !isBoldFont(next.font));
+  if (mayBeList || [line, next].some(({ text }) => namesSchool(text) || namesQualification(text)))
+    return false;
+  return (
+    line.text.length >= SHORTEST_COLUMN_LINE &&
+    reachesEdge(line, next, line.neighborLeft ?? Infinity)
+  );
 }
 
 /** True if a wide gap separates `phrase` from a date on its right, so `phrase` did not wrap. */
@@ -131,6 +155,7 @@ function endsWellBeforeDate(phrase: Phrase, next: Phrase | undefined): boolean {
 /** Joins wrapped lines. Returns, for each row, the paragraphs that start on it. */
 function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
   const blocks = measureTextBlocks(rows);
+  const getBlock = ({ indent }: Phrase): TextBlock | undefined => blocks.get(Math.round(indent));
   let openParagraphs: Paragraph[] = [];
   return rows.map((row) => {
     const baseline = row[0]?.baseline ?? 0;
@@ -144,13 +169,27 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
           (!startsEntry ||
             startsWithBullet(paragraph.text) ||
             isSplitPeriod(paragraph.text, phrase.text)) &&
-          isWrappedLine(paragraph, phrase, blocks.get(Math.round(paragraph.indent))),
+          isWrappedLine(paragraph, phrase, getBlock(paragraph)),
       );
       if (!continued) {
         const isShortHeader = endsWellBeforeDate(phrase, row[index + 1]);
-        return [{ ...phrase, lastLine: phrase, isShortHeader }];
+        const mayBeWrapped = openParagraphs.some(
+          (paragraph) =>
+            continuesStyle(paragraph.lastLine, phrase) &&
+            overflows(paragraph, phrase, getBlock(paragraph)) &&
+            reachesEdge(
+              paragraph.lastLine,
+              phrase,
+              paragraph.lastLine.neighborLeft ?? PAGE_RIGHT_EDGE,
+            ),
+        );
+        return [{ ...phrase, lastLine: phrase, isShortHeader, mayBeWrapped }];
       }
       continued.text = joinWrapped(continued.text, phrase.text);
+      continued.spans = phrase.spans.reduce(
+        (spans, span) => appendSpan(spans, span),
+        continued.spans,
+      );
       continued.lastLine = phrase;
       return [];
     });
@@ -164,16 +203,15 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
   });
 }
 
-function createLine(row: readonly Phrase[], repairText: (text: string) => string): CvLine[] {
-  const phrases = row.filter(({ text }) => cleanText(text));
-  // A date in the margin has a style of its own.
-  const main = phrases.find(({ text }) => !isOnlyPeriod(text)) ?? phrases[0];
-  if (!main) return [];
+function createLine(row: readonly Paragraph[], repairText: (text: string) => string): CvLine[] {
+  const spans = row
+    .flatMap((paragraph) => paragraph.spans)
+    .flatMap((span) => (hasContent(span.text) ? { ...span, text: repairText(span.text) } : []));
   return parseCvLine(repairText(row.map(({ text }) => text).join('\t')), {
-    look: `${main.font},${Math.round(main.size * 2) / 2}`,
-    size: main.size,
-    isBold: isBoldFont(main.font),
-    leads: row.flatMap(({ leads }) => leads.map((lead) => cleanText(repairText(lead)))),
+    // A date in the margin has a style of its own.
+    ...(spans.find(({ text }) => !isOnlyPeriod(text) && !isDateWord(text)) ?? spans[0]),
+    spans,
+    mayBeWrapped: row[0]?.mayBeWrapped,
     links: row.flatMap(({ links }) => links),
   });
 }

@@ -1,5 +1,6 @@
+import { groupItems } from '@/utils/arrays';
 import { isFunctionWord } from '../words/functionWords';
-import { MAX_LEAD_COUNT, startsWithBullet } from './cvLine';
+import { appendSpan, startsWithBullet, type Span } from './cvLine';
 
 /** A run of text in one font. Positions are points from the page's top left corner. */
 export interface PdfRun {
@@ -9,6 +10,7 @@ export interface PdfRun {
   baseline: number;
   size: number;
   font: string;
+  color?: string;
   links: string[];
 }
 
@@ -16,6 +18,8 @@ interface PlacedRun extends PdfRun {
   /** Its turn in the order of drawing, which goes column by column. */
   turn: number;
   isIcon: boolean;
+  /** True if several lines of the page start where it does. */
+  isAtIndent: boolean;
 }
 
 /** Runs that read as one stretch of text. */
@@ -23,7 +27,7 @@ export interface Phrase extends PlacedRun {
   /** Where the words begin, after any bullet mark. */
   indent: number;
   lastFont: string;
-  leads: string[];
+  spans: Span[];
   /** Where the nearest text to its right starts, on its own row or a close one. */
   neighborLeft?: number;
 }
@@ -39,33 +43,45 @@ const SAME_LINE = 0.45;
 const MAX_JUSTIFIED_GAP = 4;
 const NEIGHBOR_ROW_COUNT = 3;
 const MIN_BULLET_COUNT = 3;
+const MIN_LINES_PER_INDENT = 3;
+/** TeX's bold fonts have names such as CMBX10 and SFSX1200. */
+const BOLD_FONT = /bold|black|heavy|demi|medi(?:um|$)|[bs]x\d/i;
+
+export function isBoldFont(font: string): boolean {
+  return BOLD_FONT.test(font);
+}
 
 function isLoneMark(text: string): boolean {
   return startsWithBullet(text) && /^(\S|\d+[.)])\s*$/.test(text);
 }
 
-function createPhrase(run: PlacedRun): Phrase {
-  return { ...run, indent: run.left, lastFont: run.font, leads: [] };
+function createSpan({ text, font, size, color }: PdfRun): Span {
+  const look = [font, Math.round(size * 2) / 2, color].join();
+  return { text, look, size, isBold: isBoldFont(font) };
 }
 
-function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
+function createPhrase(run: PlacedRun): Phrase {
+  return { ...run, indent: run.left, lastFont: run.font, spans: [createSpan(run)] };
+}
+
+function extendPhrase(phrase: Phrase, run: PlacedRun, isEvenGap: boolean): Phrase | undefined {
   const gap = (run.left - phrase.right) / Math.min(run.size, phrase.size);
   if (isLoneMark(phrase.text) && gap < BULLET_GAP)
     return { ...createPhrase(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
   if (phrase.isIcon && gap > WORD_GAP) return createPhrase(run);
-  const maxGap = Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
-  if (gap > maxGap && !isJustifiedGap(phrase, run)) return undefined;
+  const maxGap = run.isAtIndent || Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
+  if (gap > maxGap && !isJustifiedGap(phrase, run, isEvenGap)) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
-  const changesFont = gap > WORD_GAP && run.font !== phrase.lastFont;
+  const space = gap > WORD_GAP ? ' ' : '';
   return {
     ...phrase,
-    text: phrase.text + (gap > WORD_GAP ? ' ' : '') + run.text,
+    text: phrase.text + space + run.text,
     right: Math.max(phrase.right, run.right),
     turn: run.turn,
     isIcon: false,
     lastFont: run.font,
-    leads: changesFont ? [...phrase.leads, phrase.text].slice(0, MAX_LEAD_COUNT) : phrase.leads,
+    spans: appendSpan(phrase.spans, createSpan(run), space),
     links: run.links.length > 0 ? [...phrase.links, ...run.links] : phrase.links,
   };
 }
@@ -87,23 +103,32 @@ export function groupByBaseline<Text extends PdfRun>(texts: readonly Text[]): Te
 function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
   const runs = page.filter((run) => run.text.trim());
   const textFonts = new Set(runs.filter(({ text }) => /\S\S/u.test(text)).map(({ font }) => font));
-  const icons = runs.filter(({ font }) => !textFonts.has(font));
-  const iconCounts = new Map<string, number>();
   const getKey = ({ text, left }: PdfRun): string => `${text}${Math.round(left)}`;
-  for (const icon of icons) iconCounts.set(getKey(icon), (iconCounts.get(getKey(icon)) ?? 0) + 1);
+  const icons = groupItems(
+    runs.filter(({ font }) => !textFonts.has(font)),
+    getKey,
+  );
+  const lineStarts = groupItems(
+    runs.filter(
+      (run, index) => Math.abs(run.baseline - (runs[index - 1]?.baseline ?? 0)) > run.size,
+    ),
+    ({ left }) => Math.round(left),
+  );
   return runs.map((run, turn) => {
+    const isAtIndent = (lineStarts.get(Math.round(run.left))?.length ?? 0) >= MIN_LINES_PER_INDENT;
     const isIcon = !textFonts.has(run.font);
     // The same icon down one edge marks a list.
-    const isBullet = isIcon && (iconCounts.get(getKey(run)) ?? 0) >= MIN_BULLET_COUNT;
-    return { ...run, text: isBullet ? '•' : run.text, turn, isIcon };
+    const isBullet = isIcon && (icons.get(getKey(run))?.length ?? 0) >= MIN_BULLET_COUNT;
+    return { ...run, text: isBullet ? '•' : run.text, turn, isIcon, isAtIndent };
   });
 }
 
 /** True for two words of justified text, whose spaces can be as wide as a gap between columns. */
-function isJustifiedGap(phrase: Phrase, run: PlacedRun): boolean {
+function isJustifiedGap(phrase: Phrase, run: PlacedRun, isEvenGap: boolean): boolean {
   const gap = (run.left - phrase.right) / run.size;
   if (run.turn !== phrase.turn + 1 || run.font !== phrase.lastFont) return false;
   if (gap > MAX_JUSTIFIED_GAP || run.text.includes(' ')) return false;
+  if (isEvenGap && startsWithBullet(phrase.text)) return true;
   return [phrase.text.split(' ').at(-1) ?? '', run.text].some(
     (word) => isFunctionWord(word) && !/^\p{Lu}\p{Ll}*$/u.test(word),
   );
@@ -111,9 +136,11 @@ function isJustifiedGap(phrase: Phrase, run: PlacedRun): boolean {
 
 function joinRuns(runs: readonly PlacedRun[]): Row {
   const row: Row = [];
-  for (const run of runs) {
+  const gaps = runs.map(({ left }, index) => Math.round(left - (runs[index - 1]?.right ?? 0)));
+  for (const [index, run] of runs.entries()) {
     const last = row.at(-1);
-    const longer = last && extendPhrase(last, run);
+    const isEvenGap = [gaps[index - 1], gaps[index + 1]].includes(gaps[index]);
+    const longer = last && extendPhrase(last, run, isEvenGap);
     if (longer) row[row.length - 1] = longer;
     else row.push(createPhrase(run));
   }

@@ -1,8 +1,8 @@
 import { findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { parseCvLine, MAX_LEAD_COUNT, getLineText, cleanText, type CvLine } from './cvLine';
+import { appendSpan, getLineText, hasContent, parseCvLine, type CvLine, type Span } from './cvLine';
 import { isRunningHeader } from './headersAndFooters';
-import { endsSentence, isContinuation, joinWrapped } from './wrapping';
+import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
 export interface WordElement {
@@ -35,46 +35,43 @@ function findDescendants(element: WordElement, type: string): WordElement[] {
   );
 }
 
-function getStyleKey(run: WordElement): string {
-  return [run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join();
-}
-
-function hasLetters(run: WordElement): boolean {
-  return /\p{L}/u.test(getElementText(run));
-}
-
-/** Returns the text of `runs` before each change of font. */
-function findLeads(runs: readonly WordElement[]): string[] {
-  const wordRuns = runs.filter(hasLetters);
-  return wordRuns
-    .filter((run, index) => getStyleKey(run) !== getStyleKey(wordRuns[index - 1] ?? run))
-    .slice(0, MAX_LEAD_COUNT)
-    .map((run) => cleanText(runs.slice(0, runs.indexOf(run)).map(getElementText).join('')));
+/** Returns the spans of each line of `paragraph`. */
+function readSpans(paragraph: WordElement): Span[][] {
+  const styleName = paragraph.styleName ?? '';
+  const lines: Span[][] = [];
+  for (const run of findDescendants(paragraph, 'run')) {
+    const style = {
+      look: [styleName, run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join(),
+      size: run.fontSize ?? undefined,
+      isBold: run.isBold === true || /^heading/i.test(styleName),
+    };
+    for (const [index, text] of getElementText(run).split('\n').entries()) {
+      const spans = index === 0 ? lines.pop() : undefined;
+      lines.push(appendSpan(spans ?? [], { ...style, text }, ''));
+    }
+  }
+  return lines;
 }
 
 function readParagraphLines(paragraph: WordElement): CvLine[] {
-  const runs = findDescendants(paragraph, 'run');
-  const first = runs.find(hasLetters);
-  const styleName = paragraph.styleName ?? '';
-  const [opening = '', ...afterBreaks] = getElementText(paragraph).trim().split('\n');
-  return [
-    ...parseCvLine(opening, {
-      bullet: Boolean(paragraph.numbering) || /bullet/i.test(styleName),
-      look: first && `${styleName},${getStyleKey(first)}`,
-      size: first?.fontSize ?? undefined,
-      isBold: first?.isBold === true || /^heading/i.test(styleName),
-      leads: findLeads(runs),
-      links: findDescendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []),
+  const bullet = Boolean(paragraph.numbering) || /bullet/i.test(paragraph.styleName ?? '');
+  const links = findDescendants(paragraph, 'hyperlink').flatMap((link) => link.href ?? []);
+  const [first, ...rest] = readSpans(paragraph).flatMap((spans) =>
+    parseCvLine(spans.map(({ text }) => text).join(''), {
+      ...spans.find(({ text }) => hasContent(text) && !isOnlyPeriod(text)),
+      spans,
     }),
-    ...afterBreaks.flatMap((text) => parseCvLine(text)),
-  ];
+  );
+  return first ? [{ ...first, bullet: bullet || first.bullet, links }, ...rest] : [];
 }
 
 function joinCells([first, ...rest]: CvLine[]): CvLine[] {
   if (!first) return [];
   const lines = [first, ...rest];
   const links = lines.flatMap((line) => line.links ?? []);
-  return [{ ...first, text: lines.map(({ text }) => text).join('\t'), links }];
+  const spans = lines.flatMap((line) => line.spans ?? []);
+  const text = lines.map((line) => line.text).join('\t');
+  return [{ ...(lines.find(({ look }) => look) ?? first), text, spans, links }];
 }
 
 function isDateCell(cell: readonly CvLine[]): boolean {
@@ -114,7 +111,10 @@ function readElementLines(element: WordElement): CvLine[] {
 
 /** Documents converted from PDF end a paragraph at every line break. */
 function isHardWrapped(previous: CvLine, line: CvLine): boolean {
-  if (line.bullet || !/^\p{Ll}[^\t]*$/u.test(line.text)) return false;
+  if (line.bullet || line.text.includes('\t')) return false;
+  if (line.look === previous.look && / [a-z]+$/.test(previous.text) && hasOpenEnding(previous.text))
+    return true;
+  if (!/^\p{Ll}/u.test(line.text)) return false;
   const ending = previous.text.slice(-MIN_WRAPPED_LINE_LENGTH);
   if (ending.length < MIN_WRAPPED_LINE_LENGTH || ending.includes('\t')) return false;
   return !endsSentence(ending) && !findPeriod(ending)?.isRange && isContinuation(ending, line.text);

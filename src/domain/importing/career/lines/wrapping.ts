@@ -1,4 +1,5 @@
 import { isFunctionWord } from '../words/functionWords';
+import { getLastWord } from '../words/wordTable';
 
 const ADDRESS = /^\S{0,64}(?:@|:\/\/|\.[a-z]{2,4}(?:\/|$))/;
 const WORD_ENDING =
@@ -15,7 +16,8 @@ export function hasOpenEnding(text: string): boolean {
 
 /** True if the wording alone shows that `below` continues `above`. */
 export function isContinuation(above: string, below: string): boolean {
-  if (above.length < SHORTEST_WRAPPED || ADDRESS.test(below)) return false;
+  if (ADDRESS.test(below)) return false;
+  if (above.length < SHORTEST_WRAPPED) return / [a-z]+$/.test(above) && hasOpenEnding(above);
   if (/\([^()]*$/.test(above.slice(-40)) && /^[^(]{2,30}\)/.test(below)) return true;
   // A lowercase first word continues the line. "iOS Developer" and "eBay" do not.
   return hasOpenEnding(above) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
@@ -23,7 +25,7 @@ export function isContinuation(above: string, below: string): boolean {
 
 /** True if the last word of `text` is a web or an email address. */
 export function endsInAddress(text: string): boolean {
-  return ADDRESS.test(text.slice(text.lastIndexOf(' ') + 1));
+  return ADDRESS.test(getLastWord(text));
 }
 
 export function endsSentence(text: string): boolean {

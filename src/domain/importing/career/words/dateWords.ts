@@ -1,22 +1,29 @@
+/** Regional forms of the months' names. */
+export const MONTH_VARIANTS = { janner: 1, maerz: 3, mrz: 3, set: 9, setiembre: 9 };
+
 export const SEASON_WORDS = {
   en: 'spring summers? autumn fall winter early mid late',
-  de: 'fruhjahr sommer herbst',
-  fr: 'ete automne hiver',
-  es: 'verano otono',
+  de: 'fruhjahr sommer herbst (?:sommer|winter)semester',
+  fr: 'ete automne hiver printemps',
+  es: 'verano otono primavera invierno',
 };
 
 export const PRESENT_WORDS = {
-  en: 'present(?:ly)? current(?:ly)? now today date yet ongoing running continu(?:e|ed|ing) onwards? pursuing in_progress present_day',
-  de: 'heute aktuell jetzt laufend andauernd dato derzeit gegenwart',
-  fr: "aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste",
-  es: 'presente actual(?:mente)? (?:la_)?actualidad hoy en_curso cursando la_fecha',
+  en: `present(?:ly)? current(?:ly)? now today date yet ongoing running continu(?:e|ed|ing)
+    onwards? pursuing in_progress present_day still_working preset pres this_day
+    currently_working`,
+  de: 'heute aktuell jetzt laufend andauernd dato derzeit gegenwart lfd fortlaufend dzt momentan',
+  fr: `aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste
+    poste_actuel auj aujourdhui`,
+  es: `presente actual(?:mente)? (?:la_)?actualidad hoy en_curso cursando la_fecha el_presente
+    vigente act ahora continu[ao]`,
   it: 'oggi attuale in_corso',
   nl: 'heden huidig',
   pt: 'atual(?:mente)?',
 };
 
 export const UNTIL_WORDS = {
-  en: 'to till? until through thru',
+  en: 'to till? until through thru up_to upto',
   de: 'bis',
   fr: "au? jusqu'(?:au?|en)",
   es: 'al? hasta',
@@ -27,7 +34,8 @@ export const SINCE_WORDS = { en: 'from since', de: 'seit ab', fr: 'depuis', es: 
 
 /** These belong to a date without changing its value. */
 export const DATE_QUALIFIERS = {
-  en: 'expected anticipated graduat(?:ed|ing|ion) attended completed issued awarded obtained',
+  en: `expected anticipated graduat(?:ed|ing|ion) attended completed issued awarded obtained
+    class_of passed`,
   de: 'voraussichtlich vorauss vsl',
   fr: 'annee prevu obtenu',
   es: 'finalizado previsto',
@@ -37,8 +45,8 @@ export const DATE_QUALIFIERS = {
 export const DATE_PARTICLES = { en: 'st nd rd th', de: 'vo[mn]', fr: 'd[eu]? er le', es: 'del?' };
 
 export const DURATION_UNITS = {
-  en: 'years? yrs? months? mos? weeks?',
-  de: 'jahre? monate? wochen',
-  fr: 'ans? mois semaines',
-  es: 'a[nñ]os? mes(?:es)? semanas',
+  en: 'years? yrs? months? mos? weeks? hours',
+  de: 'jahre? monate? wochen semester',
+  fr: 'ans? mois semaines semaine jours',
+  es: 'a[nñ]os? mes(?:es)? semanas horas',
 };

@@ -18,9 +18,10 @@ export type Topic =
 export const TOPIC_WORDS: Record<Topic, WordTable> = {
   experience: {
     en: 'exp[ei]{1,2}r[aei]{1,2}nce employe?ment history position appointment internship leadership placement job role',
-    de: 'erfah?rung werdegang laufbahn praktika praktikum praxis berufstatigkeit tatigkeiten stationen beschaftigung nebentatigkeit',
-    fr: 'stage emploi',
-    es: 'experiencia trayectoria practicas historial',
+    de: `erfah?rung werdegang laufbahn praktika praktikum praxis berufstatigkeit tatigkeiten
+      stationen beschaftigung nebentatigkeit anstellung nebenjob tatigkeit berufsweg karriere`,
+    fr: 'stage emploi carriere postes',
+    es: 'experiencia trayectoria practicas historial empleo trabajos pasantias',
     it: 'esperienz[ae]',
     nl: 'ervaring',
   },
@@ -35,8 +36,9 @@ export const TOPIC_WORDS: Record<Topic, WordTable> = {
     en: 'education(?:al)? academics degree schooling studies qualification',
     de: '(?:aus)?bildung studium schullaufbahn abschlusse',
     fr: 'formation etudes diplome cursus scolarite',
-    es: 'formacion educacion estudios titulacion',
+    es: 'formacion educacion estudios titulacion escolaridad titulos',
     pt: 'educacao formacao',
+    it: 'istruzione formazione',
   },
   courses: {
     en: 'certification certificate licen[cs]e licensure course training accreditation credential cpd registration workshop seminar',
@@ -49,7 +51,8 @@ export const TOPIC_WORDS: Record<Topic, WordTable> = {
       (?:cap)?abilities speciali?ties`,
     de: 'kenntniss fahigkeit kompetenz fertigkeit starken eigenschaften programmiersprache',
     fr: 'compet[ae]nce qualites atout aptitude connaissance langages savoir(?:faire|etre)',
-    es: 'habilidad competencia conocimiento cualidad destreza lenguaje',
+    es: `habilidad competencia conocimiento cualidad destreza lenguaje aptitudes capacidad
+      fortaleza`,
   },
   languages: { en: 'language', de: 'sprach(?:e|kenntniss)', fr: 'langue', es: 'idioma lengua' },
   tools: {
@@ -80,7 +83,7 @@ export const TOPIC_WORDS: Record<Topic, WordTable> = {
     en: `interest hobb(?:y|ies) refe?rence referee activities extracurricular membership affiliation
       declaration miscellaneous coursework involvement information`,
     de: 'interesse referenz sonstiges freizeit aktivitat mitgliedschaft',
-    fr: 'interet loisir activite divers',
+    fr: 'interet loisir activite divers passion',
     es: 'interes aficion pasatiempo referencia actividad informacion',
   },
 };
@@ -90,8 +93,9 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
   [
     'summary',
     {
-      en: 'summaryofqualifications qualifications?summary experiencesummary introduction bio',
-      fr: 'quisuisje',
+      en: `summaryofqualifications qualifications?summary experiencesummary introduction bio
+        highlightsofqualifications`,
+      fr: 'quisuisje presentation',
     },
   ],
   [
@@ -105,22 +109,28 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
   [
     'experience',
     {
-      en: `(?:my|other|previous)?(?:work|career|employers) wherei(?:ve|have)?worked militaryservice
-        (?:professional|work|career)(?:background|journey|progression|record|timeline)
-        academic(?:experience|appointments|positions) (?:teaching|leadership|activities)[a-z]{3,15}experience
-        volunteer(?:ing)?(?:and)?(?:work|professional)experience`,
-      de: 'beruf zivildienst wehrdienst',
-      fr: 'parcours(?:professionnel)?',
-      es: '(?:historia|antecedentes)laboral(?:es)?',
+      en: `(?:my|other|previous)?(?:work|career|employers) wherei(?:ve|have)?worked
+        militaryservice academic(?:experience|appointments|positions)
+        (?:teaching|leadership|activities)[a-z]{3,15}experience
+        volunteer(?:ing)?(?:and)?(?:work|professional)experience
+        (?:professional|work|career)(?:background|journey|progression|record|timeline|exposure|path)
+        professionalwork`,
+      de: `beruf zivildienst wehrdienst arbeit(?:sstellen)?
+        berufliche[rs]?(?:hintergrund|entwicklung|lebenslauf|weg)?`,
+      fr: `(?:mon)?parcours
+        (?:mon|ma|mes)?(?:parcours|activites?|vie|cursus|historique|situation)pro(?:fessionnel(?:le)?s?)?`,
+      es: `(?:historia|antecedentes|actividad|vida|datos|informacion|desempeno)(?:laboral|profesional)(?:es)?`,
     },
   ],
   [
     'education',
     {
-      en: 'academic(?:background|history|record|profile|details|credentials)',
-      de: '(?:schulischer?|akademischer?)(?:werdegang|laufbahn)(?:und[a-z]+)? schule(?:und)?(?:studium|ausbildung)?',
-      fr: 'parcours(?:scolaire|academique|universitaire)',
-      es: '(?:datos|historial|antecedentes|trayectoria)academic[ao]s?',
+      en: `(?:academic|scholastic)(?:s|background|history|records?|profile|details|credentials|information|journey|career|training)?`,
+      de: `schule(?:und)?(?:studium|ausbildung)? aus(?:und)?(?:weiter|fort)bildung(?:en)?
+        (?:schulischer?|akademischer?)(?:werdegang|laufbahn|hintergrund)(?:und[a-z]+)?`,
+      fr: '(?:mon)?parcours(?:scolaire|academique|universitaire|educatif|detudes|deformation)',
+      es: `(?:datos|historial|antecedentes|trayectoria|nivel|informacion|preparacion|perfil)(?:academic|educativ)[ao]s?
+        instruccion(?:formal)?`,
     },
   ],
   [
@@ -144,7 +154,14 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     'achievements',
     { en: '(?:career|professional|key)highlights academic(?:achievements|awards|honou?rs)' },
   ],
-  ['other', { en: 'others? extras', es: '(?:otros)?datos(?:deinteres|adicionales) otrosdatos' }],
+  [
+    'other',
+    {
+      en: 'others? extras',
+      es: '(?:otros)?datos(?:deinteres|adicionales) otrosdatos',
+      de: 'zusatzliches weiteres verschiedenes',
+    },
+  ],
   ['languages', { fr: 'competences?linguistiques?', es: 'competenciaslinguisticas' }],
   [
     'skills',
@@ -160,19 +177,27 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
 
 /** Words that a heading may contain besides its topic words. */
 export const HEADING_QUALIFIERS = {
-  en: `and of in my me other additional further relevant related selected select recent previous prior
-    earlier early past current key core main top major notable professional work working career
-    technical tech personal academic research teaching clinical industry industrial computer it soft
-    hard digital area set extra curricular co community military service field software programming
-    frameworks platforms executive nursing business management engineering development side attended
-    completed background proficiency known campus on responsibility invited public conference foreign
-    interpersonal practical higher info social record spoken`,
-  de: `und meine beruf(?:lich)? arbeit praktisch schul(?:isch)? hochschul akademisch personlich sozial
-    technisch fach(?:lich)? besonder sonstig weiter zusatz(?:lich)? fremd kurz stamm privat edv weg gang`,
-  fr: `et de d mes mon moi profess?ion+el(?:le)? personnel(?:le)? academique technique informatique
-    principal centre complementaire autre programmation scolaire universitaire vie cles`,
-  es: `y mi laboral profesional academic[ao] tecnic[ao] informatic[ao] blanda destacado adicional
-    otr[ao] programacion`,
+  en: `academic additional and area attainment attended background business campus career clinical
+    co commercial community completed computer conference continued core corporate current
+    curricular development digital earlier early engineering entrepreneurial executive extra
+    featured field foreign frameworks further hard higher highlights in industrial industry
+    info international interpersonal invited it key known main major management me military my
+    notable nursing of on organi[sz]ation(?:al)? other past personal platforms practical
+    previous prior professional proficiency programming public recent record related relevant
+    research responsibility select selected service set side significant social soft software
+    spoken teaching tech technical top work working`,
+  de: `akademisch arbeit ausgewahlt beruf(?:lich)? besonder bisherig edv erwerb fach(?:lich)?
+    ferial ferien fremd gang hintergrund hochschul kurz meine personlich praktisch privat
+    relevant schul(?:isch)? sonstig sozial stamm studentisch studienbegleitend technisch und
+    weg weiter wissenschaftlich zusatz(?:lich)?`,
+  fr: `academique autre centre cles complementaire d de effectue en entreprise et ete etudiant
+    informatique initial mes moi mon obtenu personnel(?:le)? pertinent principal pro
+    profess?ion+el(?:le)? programmation saisonnier scolaire significati(?:f|ve) technique
+    travail universitaire vie`,
+  es: `academic[ao] adicional anterior blanda complementari[ao] cursado destacado docente e
+    educativa formal informatic[ao] laboral mi mis obtenido otr[ao] personal preprofesional
+    previa profesional programacion realizado reciente reglada relevante superior tecnic[ao]
+    trabajo y`,
   nl: 'werk',
   pt: 'profissional',
 };

@@ -1,40 +1,81 @@
 export const TITLE_LABELS = {
-  en: '(?:job_|occupation_or_)?(?:title|position|role|designation|appointment|post|occupation|rank)(?:_last)?(?:_held)?',
+  en: `(?:job_|occupation_or_)?(?:title|position|role|designation|appointment|post|occupation|rank)(?:_last)?(?:_held)?
+    (?:role|position)_titt?le`,
   de: 'funktion beruf(?:_oder_funktion)? rolle stelle',
   fr: '(?:fonction_ou_)?poste(?:_occupe)? fonction',
-  es: 'puesto(?:_o_cargo_ocupados)? cargo rol',
+  es: 'puesto(?:_o_cargo_ocupados)? cargo rol (?:puesto|cargo)_(?:desempenado|ocupado)',
 };
 
 export const EMPLOYER_LABELS = {
   en: '(?:name_(?:and_address_)?of_(?:the_)?)?(?:company|employer|organi[sz]ation|branch)(?:_name)?',
   de: '(?:name_und_adresse_des_)?arbeitgebers? firma unternehmen',
-  fr: "(?:nom_(?:et_adresse_)?de_l')?(?:employeur|entreprise)",
-  es: '(?:nombre_(?:y_direccion_)?(?:del|de_la)_)?(?:empresa|empleador)',
+  fr: "(?:nom_(?:et_adresse_)?de_l')?(?:employeur|entreprise) societe organisme",
+  es: `(?:nombre_(?:y_direccion_)?(?:del|de_la)_)?(?:empresa|empleador) institucion entidad
+    compania`,
 };
 
-/** Labels of an entry's dates and place. The value says what it is without them. */
-export const REDUNDANT_LABELS = {
-  en: 'dates? duration period years? location city country from to',
-  de: 'zeitraum dauer ort stadt land',
-  fr: 'periode duree annee lieu ville pays',
-  es: 'fechas? periodo duracion lugar ciudad poblacion pais',
+export const DATE_LABELS = {
+  en: `(?:start_|end_)?dates? duration period tenure years? from to date_of_(?:joining|leaving)
+    time`,
+  de: 'zeitraum dauer datum',
+  fr: 'periode duree annee',
+  es: `fechas?(?:_de_(?:inicio|ingreso))? periodo duracion ano tiempo(?:_laborado)?
+    fecha_de_(?:fin(?:alizacion)?|termino|retiro|salida|egreso) inicio fin desde hasta`,
+};
+
+export const PLACE_LABELS = {
+  en: 'location city country address place',
+  de: '(?:stand|einsatz)?ort stadt land adresse',
+  fr: 'lieu ville pays',
+  es: 'lugar ciudad poblacion pais ubicacion direccion localidad',
   pt: 'cidade',
+};
+
+/** The first word of a label, before a colon, of a detail that is no title, employer, date or place. */
+export const DETAIL_LABELS = {
+  en: `awards? born clients? contact courses coursework date_of_birth dissertation domain e-?mail
+    environments? frameworks honou?rs hours industry keywords? languages links? minors? modules
+    products? projects? reason references? relevant report\\w*_to salary sector skills?
+    softwares? stack subjects technolog\\w+ techs? tel thesis tools? web(?:site)?
+    (?:tele)?phone`,
+  de: `projekte? kunden? branche schlagworte kenntnisse umgebung thema telefon abteilung inhalte?
+    geburtsdatum geboren`,
+  fr: `competences? acquis outils? environnements? langages? secteur sujet theme projets? contexte
+    mots objectifs? lien date_de_naissance`,
+  es: `tecnologias? herramientas clientes? proyectos? referencias? telefono contacto rubro motivo
+    descripcion fecha_de_nacimiento labor(?:es)?`,
+};
+
+/** Labels of a person, which are job titles too. */
+export const REFEREE_LABELS = {
+  en: '(?:supervisor|advis[eo]r|principal_investigator)s?(?:_name)?',
+  de: 'betreuer(?:in)?',
+  fr: 'encadrante? maitre_de_stage',
+  es: 'jef[ae]_(?:inmediat|direct)[ao]',
+};
+
+/** These end a name, and start a remark about it. */
+export const REMARK_OPENINGS = {
+  en: '(?:supervised|advised)_by under_the affiliated_(?:to|with) majoring',
+  de: 'betreut_(?:von|durch)',
+  fr: 'encadrée?_par sous_la',
+  es: 'bajo_la',
 };
 
 /** Words of a label above a job's bullets, such as "Key responsibilities". */
 export const LIST_LABEL_WORDS = {
   en: `key main major selected job roles? and responsibilit(?:y|ies) duties achievements?
-    accomplishments? highlights description tasks contributions activities`,
+    accomplishments? highlights description tasks contributions activities work scope`,
   de: '(?:haupt)?aufgaben(?:bereiche?)? tatigkeit(?:en)? schwerpunkte erfolge',
-  fr: 'missions? taches principales responsabilites realisations',
-  es: 'tareas funciones responsabilidades logros actividades',
+  fr: `missions? taches principales responsabilites realisations realisees effectuees activites et`,
+  es: 'tareas funciones responsabilidades logros actividades realizadas desempenadas y',
 };
 
 export const NAME_LABELS = {
   en: '(?:full_|first_|last_|sur)?names?',
   de: '(?:name,_)?vorname (?:vor-_und_)?nachname familienname',
   fr: 'nom(?:_complet|_et_prenoms?)? prenoms?',
-  es: 'nombres?(?:_completo|_y_apellidos?)? apellidos?',
+  es: 'nombres?(?:_completo|_y_apellidos?)? apellidos? apellidos?_y_nombres?',
 };
 
 export const ADDRESS_LABELS = {
@@ -52,7 +93,7 @@ export const CONTACT_LABELS = {
 };
 
 export const DOCUMENT_NAMES = {
-  en: 'curriculum(?:_vitae)? currículum(?:_vitae)? r[eé]sum[eé] cv',
+  en: 'currículum(?:_vitae)? r[eé]sum[eé] cv curriculum(?:[-_]vitae)?',
   de: 'lebenslauf bewerbung',
   es: 'hoja_de_vida',
 };

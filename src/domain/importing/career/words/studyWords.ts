@@ -1,25 +1,64 @@
 // Each entry is a pattern that matches from the start of a word.
 
 export const SCHOOL_WORDS = {
-  en: `univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? coll[ae]ges? (?:high)?schools? institut(?:e|ion) academy poly?techni\\w+ conservato\\w+
-    seminary campus faculty vidh?ya\\w* sixth_form secondary$ [in]?iit nit mit uc ucla?`,
-  de: `\\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum institut eth tu fh th htl htwg? htbla
-    \\w+universitat rwth dhbw ihk vhs`,
-  fr: 'ecole lycee faculte iut iae cfa ufr cnam afpa greta centre_de_formation (?:groupe|complexe)_scolaire',
-  es: 'escuela colegio instituto liceo facultad politecnic[ao] academia centro ies preparatoria',
+  en: `academic_cent(?:er|re) academy bits campus coll[ae]ges? conservato\\w+ coursera cuny
+    faculty fakultet grammar$ iim instit\\w+ madras\\w+ mahavidyalaya mit nit nyu politechnika
+    poly?techni\\w+ secondary$ seminary sixth_form skola suny uc ucla? udacity udemy
+    uni\\w{1,3}sity univers\\w+ uniwersytet unversit\\w+ vidh?ya\\w*
+    univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? (?:high)?schools? [in]?iit`,
+  de: `bbs dhbw eth fh fom hak haw hs htbla htl htwg? hwr ihk institut kit lmu lyzeum osz rwth th
+    tu tum uni vhs \\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum \\w+universitat
+    \\w+schulen \\w+institut \\w*bildungswerk`,
+  fr: `afpa centrale\\w* centre_de_formation cesi cfa cnam ecole ecoles efrei
+    ens(?:a|am|i|ias|et)? epita epitech epsi esc esgi faculte greta hec iae iep insa iset iut
+    lycee openclassrooms polytech sciences_po simplon supinfo ufr (?:groupe|complexe)_scolaire`,
+  es: `academia cbtis cecyt\\w* centro cetis cifp colegio conalep duoc escuela facultad i\\.e\\.s
+    ies inacap institucion instituto ipn liceo politecnic[ao] preparatoria sena senati
+    tecnologico_(?:de|nacional) uba unam uned unidad_educativa universitari[ao] uoc utn`,
   nl: 'hogeschool lyceum',
-  pt: 'escola faculdade',
+  pt: 'escola faculdade fundacao',
+  it: 'istituto scuola',
+};
+
+/** These start a name, whereas "College" and "School" often end one. They match unfolded text. */
+export const INSTITUTION_OPENINGS = {
+  en: 'university_of',
+  de: 'universität \\S+(?:ische|liche)s?_[UHFG] \\S+(?:schule|gymnasium|kolleg)\\b institut_',
+  fr: 'université lycée_ [ée]cole_ iut_',
+  es: 'universi[dt]a instituto_ colegio_ escuela_ i\\.?e\\.?s',
+};
+
+/** They match unfolded text, with the space that follows them. */
+export const INSTITUTION_PREPOSITIONS = {
+  en: '(?:[Ff]rom|at)_(?:the_)? of_(?=["“])',
+  de: '(?:an|bei)_(?:der_)? am_',
+  fr: "à_(?:l['’]|la_)? au_",
+  es: '(?:en|por)_(?:la_|el_)?',
 };
 
 export const QUALIFICATION_WORDS = {
-  en: `(?:bachelor|master)(?!arbeit) doctor associate(?:'?s)?_(?:of|in|degree) diplom degree certifica[td] i?gcse gce\\b
-    [ao]\\W{0,3}levels? (?:advanced|ordinary)_level highers matric class_(?:xi*|1[02])\\b 1[02]th intermediate foundation_in
-    (?:higher|senior)_secondary(?!_school) (?:under|post)[-_]?graduate`,
-  de: `(?:fach)?abitur matura \\w*schulreife mittlere_reife \\w*schulabschluss \\w*studium ausbildung
-    umschulung lehre\\b magister promotion staatsexamen zertifikat`,
-  fr: 'baccalaur bac\\b lis?cence brevet maitrise cycle_ing ingenieur titre_pro technicien mastere',
-  es: `licenciad licenciatura grado bachiller maestria ingenieria ingenier[oa] tecnic(?:[ao]\\b|atura)
-    ciclo_formativo especializacion`,
+  en: `(?:bachelor|master)(?!arbeit) doctor associate(?:'?s)?_(?:of|in|degree) diplom degree
+    certifica[td] i?gcse gce\\b [ao]\\W{0,3}levels? (?:advanced|ordinary)_level highers matric
+    class_(?:xi*|1[02])\\b 1[02]th intermediate foundation_in
+    (?:higher|senior)_secondary(?!_school) (?:under|post)[-_]?graduate nanodegree juris_doctor`,
+  de: `(?:fach)?abitur matura \\w*schulreife mittlere_reife \\w*schulabschluss \\w*studium
+    ausbildung umschulung lehre\\b magister promotion staatsexamen zertifikat berufsausbildung
+    \\w*reifeprufung mittlerer_\\w*abschluss`,
+  fr: `baccalaur bac\\b lis?cence brevet maitrise cycle_ing ingenieur titre_pro technicien mastere
+    classes?_prepa cycle_prepa prepa\\b cpge\\b titre_rncp`,
+  es: `licenciad licenciatura grado bachiller maestria ingenieria ingenier[oa]
+    tecnic(?:[ao]\\b|atura) ciclo_formativo especializacion graduad[oa] pos?t?grado tecnologo
+    educacion_(?:secundaria|primaria|media) secundari[ao]_complet`,
+};
+
+/** Stems of subjects of study. */
+export const SUBJECT_WORDS = {
+  en: `account administra arts?\\b biolog bootcamp business chemi commerce comput course data design develop econom
+    electr engineering financ history law\\b literat manage market math mechani nursing physi program psycholog
+    sciences? software stack studies web\\b`,
+  de: '\\w*(?:informatik|technik|wissenschaft|wirtschaft|wesen|entwicklung|kurs) maschinenbau',
+  fr: 'droit formation genie gestion informatique lettres reseaux',
+  es: 'ciencias? contab curso derecho desarrollo diseno informatica sistemas',
 };
 
 export const GRADE_WORDS = {

@@ -27,6 +27,14 @@ export function createMatcher(table: WordTable): (text: string) => boolean {
   return (text) => pattern.test(fold(text).replaceAll('’', "'").trim());
 }
 
+export function getFirstWord(text: string): string {
+  return text.split(' ', 1).join();
+}
+
+export function getLastWord(text: string): string {
+  return text.slice(text.lastIndexOf(' ') + 1);
+}
+
 /** Returns the folded words of `text`. An abbreviation such as "S.L." is one word. */
 export function splitWords(text: string): string[] {
   return (

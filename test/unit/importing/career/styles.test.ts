@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+import { readCv } from '@/domain/importing/career/cv/readCv';
+import { createPdfFile, parseFiles } from './parsing';
+
+function createLine(text: string, size = 10, mayBeWrapped = false) {
+  return { text, size, look: `size ${size}`, bullet: false, mayBeWrapped };
+}
+
+const DUTY = createLine(
+  'Prepared the weekly forecast for every depot and reported it to the board.',
+);
+const SKILLS = [
+  createLine('Skills', 16),
+  ...['SQL', 'Excel', 'Python'].map((text) => createLine(text)),
+];
+
+function parseStyledSection(heading: string, ...lines: ReturnType<typeof createLine>[]) {
+  const { findings } = readCv([
+    createLine('Ada Byron', 24),
+    createLine(heading, 16),
+    ...lines,
+    ...SKILLS,
+  ]);
+  return findings.filter(({ kind }) => kind !== 'skill' && kind !== 'tool');
+}
+
+describe('a job with a style for each field', () => {
+  const createJob = (employer: string, title: string) => [
+    createLine(employer, 12),
+    createLine(title, 11.5),
+    createLine('2015 - 2020'),
+    DUTY,
+  ];
+
+  it('keeps each line whole', () => {
+    const [employer, title] = ['Northwind - Fine Teas', 'Buyer, Gifts and Hampers'];
+    expect(parseStyledSection('Experience', ...createJob(employer, title))).toMatchObject([
+      { employer, title },
+    ]);
+  });
+
+  it('keeps running text that is dated within it as description', () => {
+    const lines = [...createJob('Northwind', 'Buyer'), createLine('2016 - 2017: Acting Manager')];
+    expect(parseStyledSection('Experience', ...lines)).toHaveLength(1);
+  });
+
+  it('is not ended by a topic word in running text', () => {
+    const lines = [
+      ...createJob('Northwind', 'Buyer'),
+      createLine('Projects'),
+      ...createJob('Fabrikam', 'Cook'),
+    ];
+    expect(parseStyledSection('Experience', ...lines)[1]).toMatchObject({
+      title: 'Cook',
+      employer: 'Fabrikam',
+    });
+  });
+});
+
+describe('an institution', () => {
+  it('is joined where it wraps', () => {
+    const lines = [
+      createLine('North Wexcombe', 12),
+      createLine('Technical University', 12, true),
+      createLine('BSc Physics'),
+    ];
+    expect(parseStyledSection('Education', ...lines)).toMatchObject([
+      { institution: 'North Wexcombe Technical University' },
+    ]);
+  });
+
+  it('is the whole line above a degree in LinkedIn’s format', () => {
+    const lines = [
+      createLine('Wexcombe Institute, Otley', 12),
+      createLine('BSc, Physics · (2014 - 2017)'),
+    ];
+    expect(parseStyledSection('Education', ...lines)).toMatchObject([
+      { institution: 'Wexcombe Institute, Otley' },
+    ]);
+  });
+});
+
+describe('a name in large type', () => {
+  it.each([
+    ['ada byron', [createLine('ada byron', 30)]],
+    ['Ada Byron', [createLine('Ada', 24), createLine('Byron', 30)]],
+    ['Ada Byron', [createLine('Ada', 30), createLine('0113 496 0000'), createLine('Byron', 30)]],
+    ['Florence Byron', [createLine('Florence', 30), createLine('Byron', 30)]],
+  ])('is read as %j', (expected, lines) => {
+    expect(readCv([...lines, ...SKILLS]).profile.name).toBe(expected);
+  });
+});
+
+it('a change of colour separates a title from its employer', { timeout: 30_000 }, async () => {
+  const header = { text: ['Head of Catering ', { text: 'Brindlewick', color: 'red' }] };
+  const { findings } = await parseFiles(
+    await createPdfFile({ content: ['Experience', header, '2018 - 2020'] }),
+  );
+  expect(findings).toMatchObject([{ title: 'Head of Catering', employer: 'Brindlewick' }]);
+});
