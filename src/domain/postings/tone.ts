@@ -21,6 +21,7 @@ export type Tone = 'demand' | 'criterion' | 'wish' | 'hint' | 'plain' | 'duty' |
 const PAGE_TEXT = /\w@\w|^#\w|^\p{Sc}|\|[^|]{1,40}\||\? ?[*✱]$/u;
 /** A job board's field that was left empty. */
 const EMPTY_FIELD = /: (?:no|none|n\/a|not specified|unspecified)\.?$/i;
+const LINK = /https?:?\/\//;
 const LABEL = /^[^:]{1,50}: /;
 
 function isFact(sentence: string): boolean {
@@ -32,7 +33,7 @@ function classifySentence(sentence: string): Tone {
   const words = toPlainWords(sentence);
   if (isFact(sentence) || PAGE_TEXT.test(sentence) || EMPTY_FIELD.test(sentence)) return 'aside';
   if (REQUIREMENT_OPENING.test(words)) return DEMAND.test(words) ? 'demand' : 'criterion';
-  if (ASIDE.test(words) || sentence.includes('://')) return 'aside';
+  if (ASIDE.test(words) || LINK.test(sentence)) return 'aside';
   if (LABEL.test(sentence) && REQUIREMENT_OPENING.test(toPlainWords(sentence.replace(LABEL, ''))))
     return 'criterion';
   const hasRequirementWord = REQUIREMENT_WORD.test(words);
