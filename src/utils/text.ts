@@ -21,6 +21,11 @@ export function fold(text: string): string {
     .normalize('NFC');
 }
 
+/** Replaces no-break spaces with plain ones, and removes zero-width ones. */
+export function normalizeSpaces(text: string): string {
+  return text.replace(/[\u00a0\u202f]/g, ' ').replace(/[\u200b\ufeff]/g, '');
+}
+
 /** The lines that hold something, trimmed. */
 export function filledLines(text: string): string[] {
   return text

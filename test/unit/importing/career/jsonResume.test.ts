@@ -23,6 +23,22 @@ describe('readJsonResume', () => {
     ]);
   });
 
+  it('reads a skill level that ends in a full stop', () => {
+    expect(readJsonResume({ skills: [{ name: 'SQL', level: 'Master.' }] })).toMatchObject({
+      findings: [{ name: 'SQL', level: 'advanced' }],
+      unplaced: [],
+    });
+  });
+
+  it('lists an unknown skill level as unplaced text', () => {
+    const skills = [{ name: 'SQL', level: 'Wizard' }];
+    expect(readJsonResume({ skills }).unplaced).toEqual(['SQL: Wizard']);
+  });
+
+  it('replaces no-break spaces', () => {
+    expect(readJsonResume({ basics: { name: 'Ada\u00a0Byron' } }).profile.name).toBe('Ada Byron');
+  });
+
   it.each(['', 'Present', null, undefined])('reads the end date %j as current', (endDate) => {
     expect(readJsonResume({ work: [{ ...WORK, endDate }] }).findings[0].current).toBe(true);
   });

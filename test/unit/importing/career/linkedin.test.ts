@@ -22,6 +22,11 @@ const parseExport = (extraFiles = {}) =>
   parseFiles(zipFile('export.zip', { ...CAREER_FILES, ...extraFiles }));
 
 describe('LinkedIn’s export', () => {
+  it('replaces no-break spaces', async () => {
+    const files = { 'Profile.csv': 'First Name,Last Name,Headline\nAda\u00a0May,Byron,Analyst' };
+    expect((await parseExport(files)).profile.name).toBe('Ada May Byron');
+  });
+
   it('gives the profile with the primary e-mail address', async () => {
     expect((await parseExport()).profile).toEqual({
       name: 'Ada Byron',

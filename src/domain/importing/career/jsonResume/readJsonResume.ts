@@ -83,12 +83,14 @@ function readSkillGroup(entry: v.InferOutput<typeof schemas.keywordGroupSchema>)
   const group = isStandardHeading(name) ? undefined : name;
   // A name with a level is a skill as well as the group of its keywords.
   const isSkill = name !== '' && (keywords.length === 0 || (level !== '' && !findTopic(name)));
-  const own: Finding = { kind: 'skill', name, level: parseLevel(level), group: entry.group };
+  const skillLevel = isSkill ? parseLevel(level.replace(/[.!]+$/, '')) : undefined;
+  const own: Finding = { kind: 'skill', name, level: skillLevel, group: entry.group };
   return {
     findings: [
       ...(isSkill ? [own] : []),
       ...keywords.map((keyword): Finding => ({ kind, name: keyword, group })),
     ],
+    unplaced: level && !skillLevel ? [joinParts([name, level], ': ')] : [],
   };
 }
 

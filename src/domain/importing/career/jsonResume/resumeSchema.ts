@@ -1,9 +1,10 @@
 import * as v from 'valibot';
+import { normalizeSpaces } from '@/utils/text';
 
 // The format requires no field, and people write these files by hand: a year may be a number.
 const text = v.pipe(
   v.nullish(v.union([v.string(), v.number()]), ''),
-  v.transform((value) => String(value).trim()),
+  v.transform((value) => normalizeSpaces(String(value)).trim()),
 );
 
 const texts = v.pipe(

@@ -1,3 +1,4 @@
+import { normalizeSpaces } from '@/utils/text';
 import { readCsv, type SheetRow } from '../../files/csv';
 import { ImportError } from '../../files/importError';
 import { checkCvLength } from '../../files/limits';
@@ -35,7 +36,7 @@ export function readLinkedinCsv(file: PickedFile): Career | undefined {
       if (cells.map(getColumnKey).join() === keys.join()) return {};
       if (!hasStrayQuote && !cells.slice(keys.length).some(Boolean))
         return table.readRow(
-          (column) => cells[keys.indexOf(getColumnKey(column))]?.trim() ?? '',
+          (column) => normalizeSpaces(cells[keys.indexOf(getColumnKey(column))] ?? '').trim(),
           file.name,
         );
       const fault = hasStrayQuote ? 'a stray quotation mark' : 'more cells than there are columns';

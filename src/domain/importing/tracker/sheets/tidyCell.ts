@@ -1,4 +1,5 @@
 import { unguardFormula } from '@/domain/backup/formulaGuard';
+import { normalizeSpaces } from '@/utils/text';
 import { extractHtmlText, looksLikeHtml } from '../../files/htmlText';
 
 const PLACEHOLDER =
@@ -6,9 +7,7 @@ const PLACEHOLDER =
 
 /** A cell's text without markup or invisible characters. `N/A` and its like are empty. */
 export function tidyCell(cell: string): string {
-  const text = (looksLikeHtml(cell) ? extractHtmlText(cell) : unguardFormula(cell))
-    .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '')
+  const text = normalizeSpaces(looksLikeHtml(cell) ? extractHtmlText(cell) : unguardFormula(cell))
     .normalize('NFC')
     .trim();
   return PLACEHOLDER.test(text) ? '' : text;
