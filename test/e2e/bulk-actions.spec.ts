@@ -59,6 +59,15 @@ test.describe('on a phone', () => {
     await expect(button(page, 'Stop selecting')).toBeHidden();
   });
 
+  test('a note typed for a bulk move returns after a reload', async ({ page }) => {
+    await button(page, 'Close all with no reply').click();
+    await field(dialog(page), 'Note').fill('Chased twice');
+    await page.reload();
+    await button(page, 'Close all with no reply').click();
+
+    await expect(field(dialog(page), 'Note')).toHaveValue('Chased twice');
+  });
+
   test('the selected applications get a tag', async ({ page }) => {
     await selectCards(page, 'Adatum', 'Bellows');
     await button(page, 'Tag').click();

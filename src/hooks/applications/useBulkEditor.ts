@@ -1,27 +1,42 @@
-import type { DefaultValues, FieldValues } from 'react-hook-form';
-import type * as v from 'valibot';
+import type { FieldValues } from 'react-hook-form';
 import type { BulkWrite } from '../../domain/applications/bulkActions';
-import { usePreviewForm } from '../importing/usePreviewForm';
-import type { Editor } from '../useEditor';
+import { confirm } from '../feedback';
+import { DISCARD_QUESTION, type Editor } from '../useEditor';
+import { useFormDraft, type FormDraftOptions } from '../useFormDraft';
 import { useBulkSave } from './useBulkSave';
 
-interface Options<Values, Output> {
-  schema: v.GenericSchema<Values, Output>;
-  defaultValues: DefaultValues<Values>;
-  buildWrite: (output: Output) => BulkWrite | Promise<BulkWrite>;
+interface Options<Values extends FieldValues, Output> extends FormDraftOptions<Values, Output> {
+  buildWrite: (output: NoInfer<Output>) => BulkWrite | Promise<BulkWrite>;
   onSaved: () => void;
 }
 
 /** A form whose submission changes several applications. */
 export function useBulkEditor<Values extends FieldValues, Output>({
-  schema,
-  defaultValues,
   buildWrite,
   onSaved,
+  ...options
 }: Options<Values, Output>): Editor<Values, Output> {
+  const { form, restored, discard, isEdited } = useFormDraft(options);
   const { saveBulk, ...saveState } = useBulkSave();
-  const editor = usePreviewForm(schema, defaultValues, (output) =>
-    saveBulk(() => buildWrite(output), onSaved),
-  );
-  return { ...editor, ...saveState };
+
+  const handleQueued = (): void => {
+    discard();
+    onSaved();
+  };
+  const saveValid = (output: Output): void => saveBulk(() => buildWrite(output), handleQueued);
+
+  const confirmAndClose = async (close: () => void): Promise<void> => {
+    if (isEdited() && !(await confirm(DISCARD_QUESTION))) return;
+    discard();
+    close();
+  };
+
+  return {
+    ...saveState,
+    form,
+    restored,
+    discard,
+    submit: () => void form.handleSubmit(saveValid)(),
+    cancel: (close) => void confirmAndClose(close),
+  };
 }

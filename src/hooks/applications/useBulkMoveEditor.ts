@@ -19,8 +19,9 @@ export function useBulkMoveEditor(
   onSaved: () => void,
 ): Editor<MoveValues, MoveResult> {
   const editor = useBulkEditor<MoveValues, MoveResult>({
+    draftKey: `bulkMove:${outcome ?? to}`,
     schema: createMoveFormSchema(to),
-    defaultValues: { date: today(), note: '', outcome },
+    stored: { date: today(), note: '', outcome },
     buildWrite: async ({ date = today(), ...fields }) => ({
       changeGroups: await prepareChangeGroups(applications, (application) =>
         prepareMoveChanges(application, { ...fields, to, date }),

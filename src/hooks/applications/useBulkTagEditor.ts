@@ -13,8 +13,9 @@ export function useBulkTagEditor(
   onSaved: () => void,
 ): Editor<v.InferInput<BulkTagSchema>, v.InferOutput<BulkTagSchema>> {
   return useBulkEditor({
+    draftKey: 'bulkTag',
     schema: createBulkTagSchema(applications),
-    defaultValues: { addedTags: '', removedTags: [] },
+    stored: { addedTags: '', removedTags: [] },
     buildWrite: (edit) => buildTagWrite(applications, edit),
     onSaved,
   });
