@@ -41,7 +41,7 @@ export interface AccountRecords<CvRecord = CvSummary> {
 
 /** What a restore brings back: all that the user wrote, and nothing that the server did. */
 export interface Backup extends AccountRecords<Cv> {
-  /** The inserts of the records that belong to another, by its path and id. */
+  /** The changes that are saved with a record, such as its nested records, by its path and id. */
   dependents: ReadonlyMap<string, Change[]>;
 }
 

@@ -18,6 +18,34 @@ function replaceReferences<Value>(value: Value, newIds: ReadonlyMap<unknown, str
   }) as Value;
 }
 
+/**
+ * Deleting a job or a CV clears the links to it. Returns the updates that set them again, each with
+ * the path and id of the link's target.
+ */
+function listRelinkChanges(backup: Backup, stored: AccountRecords): [string, Change][] {
+  const storedEvidence = new Map(stored.evidence.map((item) => [item.id, item]));
+  const storedApplications = new Map(stored.applications.map((each) => [each.id, each]));
+  const relinks: [string, Change][] = [];
+  for (const item of backup.evidence) {
+    const current = storedEvidence.get(item.id);
+    const experienceId = item.kind === 'achievement' && item.experienceId;
+    if (!experienceId || current?.kind !== 'achievement' || current.experienceId) continue;
+    relinks.push([
+      `${collections.evidence.path}/${experienceId}`,
+      updateRecord(collections.evidence, current, { experienceId }),
+    ]);
+  }
+  for (const { id, cvId } of backup.applications) {
+    const current = storedApplications.get(id);
+    if (!cvId || !current || current.cvId) continue;
+    relinks.push([
+      `${collections.cvs.path}/${cvId}`,
+      updateRecord(collections.applications, current, { cvId }),
+    ]);
+  }
+  return relinks;
+}
+
 /** The ticked records that are not stored already. */
 export function selectRestoredRecords(
   backup: Backup,
@@ -44,6 +72,10 @@ export function selectRestoredRecords(
       ? { ...item, experienceId: undefined }
       : item;
 
+  const dependents = new Map(replaceReferences([...backup.dependents], originalIds));
+  for (const [targetKey, change] of listRelinkChanges(backup, stored))
+    dependents.set(targetKey, [...(dependents.get(targetKey) ?? []), change]);
+
   return {
     profile:
       backup.profile && tickedKeys.has(getItemKey('profile', backup.profile))
@@ -52,7 +84,7 @@ export function selectRestoredRecords(
     evidence: replaceReferences(evidence, originalIds).map(unlinkFromMissingJob),
     applications: selectRecords('applications', backup.applications),
     cvs: replaceReferences(selectRecords('cvs', backup.cvs), originalIds),
-    dependents: new Map(replaceReferences([...backup.dependents], originalIds)),
+    dependents,
   };
 }
 
@@ -88,10 +120,7 @@ export function buildRestoreChanges(
   cvsToRelink: readonly Cv[],
 ): Change[][] {
   const cvIds = collectIds([...stored.cvs, ...restored.cvs]);
-  const restoredApplicationIds = collectIds(restored.applications);
-  const unlinkedApplications = new Map(
-    stored.applications.filter(({ cvId }) => !cvId).map((each) => [each.id, each]),
-  );
+  const applicationIds = collectIds([...stored.applications, ...restored.applications]);
   const unlinkedCvs = new Map(cvsToRelink.map((cv) => [cv.id, cv]));
 
   const insertWithDependents = <Item extends Identified>(
@@ -102,18 +131,12 @@ export function buildRestoreChanges(
     ...(restored.dependents.get(`${collection.path}/${record.id}`) ?? []),
   ];
 
-  const cvGroups = restored.cvs.map((cv) => {
-    const { applicationId = '' } = cv;
-    if (restoredApplicationIds.has(applicationId)) return insertWithDependents(collections.cvs, cv);
-    const application = unlinkedApplications.get(applicationId);
-    if (!application)
-      return insertWithDependents(collections.cvs, { ...cv, applicationId: undefined });
-    unlinkedApplications.delete(applicationId);
-    return [
-      ...insertWithDependents(collections.cvs, cv),
-      updateRecord(collections.applications, application, { cvId: cv.id }),
-    ];
-  });
+  const cvGroups = restored.cvs.map((cv) =>
+    insertWithDependents(
+      collections.cvs,
+      applicationIds.has(cv.applicationId ?? '') ? cv : { ...cv, applicationId: undefined },
+    ),
+  );
 
   const applicationGroups = restored.applications.map((application) => {
     const { id, cvId = '' } = application;

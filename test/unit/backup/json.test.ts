@@ -104,6 +104,37 @@ test.each([
   expect(getRecords(changes, 'cvs')).toMatchObject([{ applicationId: 'role' }]);
 });
 
+test('a deleted job gets its achievements back', () => {
+  const evidence = [{ ...DATA.evidence[1], experienceId: undefined }];
+  expect(restoreBackup({ ...EVERYTHING, evidence }).groups).toMatchObject([
+    [{ id: 'job' }, { action: 'update', record: { id: 'win', experienceId: 'job' } }],
+  ]);
+});
+
+test('an achievement stays unlinked from a job that was not deleted', () => {
+  const evidence = [DATA.evidence[0], { ...DATA.evidence[1], experienceId: undefined }];
+  expect(restoreBackup({ ...EVERYTHING, evidence }).changes).toEqual([]);
+});
+
+test('a deleted base CV is linked to its application again', () => {
+  const json = cloneBackup();
+  json.cvs[0] = { ...json.cvs[0], kind: 'base', applicationId: undefined };
+  const stored = { ...NOTHING, applications: [{ ...FILE.application, cvId: undefined }] };
+  const restored = selectRestoredRecords(readBackup(json).backup, stored, new Set(['cvs/cv']));
+  const changes = buildRestoreChanges(restored, stored, []).flat();
+  expect(getRecords(changes, 'applications')).toMatchObject([{ cvId: 'cv' }]);
+});
+
+test.each([
+  ['an interrupted restore saved first', 'cv'],
+  ['has another CV by now', 'other'],
+])('a tailored CV keeps its link to an application that %s', (_name, cvId) => {
+  const applications = [{ ...FILE.application, cvId }];
+  expect(restoreBackup({ ...EVERYTHING, cvs: [], applications }).changes).toMatchObject([
+    { path: 'cvs', record: { applicationId: 'role' } },
+  ]);
+});
+
 test('a damaged record is named, and the rest come in', () => {
   const json = cloneBackup();
   json.evidence[0].startDate = 'soon';
