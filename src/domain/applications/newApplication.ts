@@ -37,11 +37,9 @@ export function buildNewApplicationChanges(
   const { status, statusDate, appliedDate } = fields;
   const closing = status === 'closed' && {
     outcome,
-    previousStatus: getFurthestStage({
-      status,
-      outcome,
-      previousStatus: previousStatus ?? (appliedDate ? 'applied' : 'saved'),
-    }),
+    previousStatus:
+      previousStatus ??
+      getFurthestStage({ status, outcome, previousStatus: appliedDate ? 'applied' : 'saved' }),
   };
   const at = now();
   const stageDates = getStageDatesAfter(fields, status, statusDate);

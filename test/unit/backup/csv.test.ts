@@ -9,7 +9,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import format1Download from '../../fixtures/format-1/download.json';
-import { previewSheet, getRecords } from '../tracker/importing';
+import { createApplication } from '../applications/builders';
+import { previewSheet, getRecords, TODAY } from '../tracker/importing';
 import { FILE } from './sampleData';
 
 const BOOKKEEPING = [
@@ -112,6 +113,29 @@ test('the download offers no difference to the account that it came from', async
     differences: [],
     doubts: [],
   });
+});
+
+test('the stage before closing comes back even if the outcome implies a later one', async () => {
+  const application = { ...FILE.application, previousStatus: 'applied' };
+  const changes = await reimportCsv(formatApplicationsCsv([{ ...FILE, application }]));
+  expect(getRecords(changes, 'applications')).toMatchObject([{ previousStatus: 'applied' }]);
+});
+
+test('a status edited in the download repeats no earlier timeline entry', async () => {
+  const stored = createApplication({ status: 'applied', appliedDate: '2027-01-04' });
+  const events = ['applied', 'closed', 'applied'].map((to, index, statuses) => ({
+    from: statuses[index - 1],
+    to,
+    date: '2027-01-04',
+    at: stored.createdAt,
+  }));
+  const application = { ...stored, status: 'offer' };
+  const csv = formatApplicationsCsv([{ application, events, notes: [], posting: [], letter: [] }]);
+  const { rows } = await previewSheet(csv, { saved: [stored] });
+  const [difference] = addDifferences(rows[0], new Map(), TODAY).differences;
+  expect(getRecords(difference.buildChanges(new Date()), 'events')).toMatchObject([
+    { from: 'applied', to: 'offer' },
+  ]);
 });
 
 test('any text comes back, and no cell starts as a formula does', async () => {

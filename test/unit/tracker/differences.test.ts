@@ -42,6 +42,31 @@ describe('another interview date', () => {
   });
 });
 
+test.each([
+  ['2027-01-12', { before: undefined, isSuggested: true }],
+  ['2027-01-12 10:00', { before: '10:00', isSuggested: false }],
+])('a new time for the interview of %s is offered', async (oldCell, expected) => {
+  expect(await compareCells('Interview date', oldCell, '2027-01-12 14:30')).toMatchObject([
+    { ...expected, fields: { interviews: [{ date: '2027-01-12', time: '14:30' }] } },
+  ]);
+});
+
+test.each([
+  ['Dana Reid', true],
+  ['Dana Reid <old@crux.example>', false],
+])('a new address for the contact %s is offered', async (oldCell, isSuggested) => {
+  expect(await compareCells('Contact', oldCell, 'Dana Reid <dana@crux.example>')).toMatchObject([
+    { isSuggested, fields: { contacts: [{ name: 'Dana Reid', email: 'dana@crux.example' }] } },
+  ]);
+});
+
+test.each([
+  ['Interview date', '2027-01-12 10:00', '2027-01-12'],
+  ['Contact', 'Dana Reid <dana@crux.example>', 'Dana Reid'],
+])('a shortened %s cell removes nothing', async (heading, oldCell, newCell) => {
+  expect(await compareCells(heading, oldCell, newCell)).toEqual([]);
+});
+
 test('a contact under another name is offered unticked', async () => {
   expect(await compareCells('Contact', 'Dana Reid', 'Dana Reed')).toMatchObject([
     { isSuggested: false },

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { getReplyWaits } from '@/domain/applications/replyWaits';
+import { getUpNextGroups } from '@/domain/applications/upNext';
 import {
   buildImportBatches,
   listBulkSelectionIds,
@@ -171,6 +173,39 @@ describe('differences', () => {
     await account.importLines(APPLIED);
     const [{ differences }] = await account.previewLines([line]);
     expect(differences).toMatchObject([{ ...difference, isSuggested: false }]);
+  });
+
+  test('a move to Interviewing without a date gets the day of the import', async () => {
+    expect(await importTwice(APPLIED, ['Crux,Porter,Interviewing,2026-11-27'])).toMatchObject([
+      {
+        statusDate: TODAY,
+        appliedDate: '2026-11-27',
+        events: [{}, { date: TODAY, note: expect.stringContaining('day of the import') }],
+      },
+    ]);
+  });
+
+  test('a move without a date is not listed as silent', async () => {
+    const applications = await importTwice(APPLIED, ['Crux,Porter,Interviewing,2026-11-27']);
+    expect(getUpNextGroups(applications, { today: TODAY, time: '09:00' }).silent).toEqual([]);
+  });
+
+  test.each(['Interviewing', 'Rejected'])(
+    'a move to %s without a date gives no wait',
+    async (status) => {
+      const applications = await importTwice(APPLIED, [`Crux,Porter,${status},2026-11-27`]);
+      expect(getReplyWaits(applications, TODAY)).toMatchObject({ replyCount: 1, measuredCount: 0 });
+    },
+  );
+
+  test('a date of applying fills an application that has none', async () => {
+    const account = createAccount();
+    await account.importLines(['Crux,Porter,Rejected'], {
+      corrections: { defaults: { statusDate: '2026-12-20' } },
+    });
+    expect(await account.importLines(['Crux,Porter,Rejected,2026-11-27'])).toMatchObject([
+      { appliedDate: '2026-11-27', statusDate: '2026-12-20' },
+    ]);
   });
 
   test('an emptied cell removes nothing', async () => {

@@ -1,4 +1,4 @@
-import { STAGES } from '../../applications/stages';
+import { getFurthestStage, STAGES } from '../../applications/stages';
 import type { RowReading } from './rows/readRows';
 import type { ImportedApplication, TimelineStep } from './tracker';
 
@@ -31,7 +31,9 @@ export function applyRowEdit(row: RowReading, edit: RowEdit): RowReading {
     edited.statusDate;
   const stageField = STAGES.find(({ status }) => status === edited.status)?.field;
   const stageDate = stageField && edit.statusDate ? { [stageField]: edit.statusDate } : {};
-  const application = { ...edited, ...stageDate, statusDate };
+  const previousStatus =
+    edit.outcome && edited.previousStatus ? getFurthestStage(edited) : edited.previousStatus;
+  const application = { ...edited, ...stageDate, statusDate, previousStatus };
   return {
     ...row,
     application: { ...application, timeline: redateTimeline(application, edit) },

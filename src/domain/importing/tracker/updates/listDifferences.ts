@@ -1,9 +1,14 @@
 import * as v from 'valibot';
 import { deduplicateLabels, formatTags } from '@/domain/applications/labels';
-import { applicationSchema, type Application } from '@/types/application.types';
+import {
+  applicationSchema,
+  type Application,
+  type Contact,
+  type Interview,
+} from '@/types/application.types';
 import { upsertItem } from '@/utils/arrays';
 import { formatDay } from '@/utils/days';
-import { fold } from '@/utils/text';
+import { fold, joinDetails } from '@/utils/text';
 import type { ImportedApplication } from '../tracker';
 import type { Difference } from './difference';
 
@@ -49,6 +54,28 @@ function compareTags(row: ImportedApplication, { tags = [] }: Application): Diff
   };
 }
 
+/** Finds an interview whose day the row shares, and to which it gives another time. */
+function compareInterviewTimes(
+  incoming: readonly Interview[],
+  stored: readonly Interview[],
+): Difference | undefined {
+  const isListed = (list: readonly Interview[], { date, time }: Interview): boolean =>
+    list.some((other) => other.date === date && other.time === time);
+  for (const { date, time } of incoming.filter((each) => !isListed(stored, each))) {
+    const moved = stored.find((each) => each.date === date && !isListed(incoming, each));
+    if (!moved || !time) continue;
+    return {
+      key: 'interviews',
+      label: `Interview on ${formatDay(date)}`,
+      before: moved.time,
+      after: time,
+      isSuggested: !moved.time,
+      fields: { interviews: upsertItem(stored, { ...moved, time }) },
+    };
+  }
+  return undefined;
+}
+
 /** A changed date moves its interview, unless it follows one that is over: that is a further round. */
 function compareInterviews(
   row: ImportedApplication,
@@ -61,6 +88,8 @@ function compareInterviews(
     ({ date }) => date,
   );
   const [first, ...laterItems] = newItems;
+  const timeDifference = !first && compareInterviewTimes(row.interviews ?? [], interviews);
+  if (timeDifference) return timeDifference;
   const after = newItems.map(({ date }) => formatDay(date)).join(', ');
   const moved = first && changedItems.find(({ date }) => date > today || date > first.date);
   if (!first || !moved) {
@@ -78,10 +107,43 @@ function compareInterviews(
   };
 }
 
+function formatContactDetails({ role, email, phone }: Contact): string {
+  return joinDetails(role, email, phone);
+}
+
+/** Finds a contact whose name the row shares, and to whom it gives other details. */
+function compareContactDetails(
+  incoming: readonly Contact[],
+  stored: readonly Contact[],
+): Difference | undefined {
+  for (const contact of incoming) {
+    const [known, ...others] = stored.filter(({ name }) => fold(name) === fold(contact.name));
+    if (!known || others.length > 0) continue;
+    const { role = known.role, email = known.email, phone = known.phone } = contact;
+    const updated = { ...known, role, email, phone };
+    const [before, after] = [formatContactDetails(known), formatContactDetails(updated)];
+    if (after === before) continue;
+    return {
+      key: 'contacts',
+      label: known.name,
+      before: before || undefined,
+      after,
+      isSuggested: (['role', 'email', 'phone'] as const).every(
+        (field) => !known[field] || known[field] === updated[field],
+      ),
+      fields: { contacts: upsertItem(stored, updated) },
+    };
+  }
+  return undefined;
+}
+
 function compareContacts(row: ImportedApplication, { contacts = [] }: Application): Difference {
   const { newItems, changedItems } = compareItems(row.contacts ?? [], contacts, ({ name }) =>
     fold(name),
   );
+  const detailsDifference =
+    newItems.length === 0 && compareContactDetails(row.contacts ?? [], contacts);
+  if (detailsDifference) return detailsDifference;
   return {
     key: 'contacts',
     label: 'New contact',

@@ -8,7 +8,7 @@ import { isRowSelected, type PreviewRow } from '../previewRows';
 import type { Difference, StoredDetails } from './difference';
 import { compareFields } from './fieldDifferences';
 import { compareLists } from './listDifferences';
-import { compareAppliedDate, compareStatus } from './statusDifferences';
+import { compareAppliedDate, compareMissingAppliedDate, compareStatus } from './statusDifferences';
 import { compareNotes, comparePosting } from './textDifferences';
 
 type Selection = PreviewDraft['selection'];
@@ -52,7 +52,8 @@ export function addDifferences(
   // The status follows the date, so that its `statusDate` wins where both are accepted.
   const differences = [
     ...compareAppliedDate(row, stored, events),
-    ...compareStatus(row, stored),
+    ...compareMissingAppliedDate(row, stored),
+    ...compareStatus(row, stored, today),
     ...compareFields(row.application, stored, getSkippedFields(row, stored)),
     ...compareLists(row.application, stored, today),
     ...compareNotes(row, stored.id, notes),
