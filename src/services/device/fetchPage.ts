@@ -1,4 +1,5 @@
 import { isWebLink } from '../../utils/links';
+import { decodePage } from './decodePage';
 
 export const PAGE_LIMITS = { timeoutMs: 15_000, byteCount: 3_000_000 };
 
@@ -7,20 +8,22 @@ export class PageRefusedError extends Error {
   override name = 'PageRefusedError';
 }
 
-async function readBody(body: ReadableStream<Uint8Array>, maxByteCount: number): Promise<string> {
+async function readBody(
+  body: ReadableStream<Uint8Array>,
+  maxByteCount: number,
+): Promise<Uint8Array[]> {
   const reader = body.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
+  const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.length;
     if (byteCount > maxByteCount) throw new PageRefusedError(`Body exceeds ${maxByteCount} bytes.`);
-    text += decoder.decode(chunk.value, { stream: true });
+    chunks.push(chunk.value);
   }
-  return text;
+  return chunks;
 }
 
-/** Downloads the HTML at `url` as UTF-8, without cookies. A browser blocks this for other sites. */
+/** Downloads the HTML at `url`, without cookies. A browser blocks this for other sites. */
 export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<string> {
   if (!isWebLink(url)) throw new PageRefusedError(`url is not an http or https address: ${url}`);
   const controller = new AbortController();
@@ -34,7 +37,7 @@ export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<stri
     const contentType = headers.get('content-type') ?? '';
     if (!ok || !body || !/html/i.test(contentType))
       throw new PageRefusedError(`Expected HTML, got status ${status} and type "${contentType}".`);
-    return await readBody(body, limits.byteCount);
+    return decodePage(await readBody(body, limits.byteCount), contentType);
   } finally {
     clearTimeout(timeoutId);
     // Stops the download of a body that was not read to its end.
