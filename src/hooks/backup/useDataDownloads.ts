@@ -24,6 +24,8 @@ interface DataDownloads {
 }
 
 const FAILURE_MESSAGE = 'Your download couldn’t be made. Check your connection, then try again.';
+const WRITE_FAILURE_MESSAGE =
+  'Your file couldn’t be saved. Check that this device has free space, then try again.';
 
 type ProgressCallback = (recordCount: number) => void;
 
@@ -70,7 +72,8 @@ export function useDataDownloads(): DataDownloads {
         ? buildJsonFile(userId, onProgress)
         : buildCsvFile(onProgress));
       // The user may have signed out while the data was being read.
-      if (getUserId() === userId) await exportFile(file, destination);
+      if (getUserId() === userId)
+        await exportFile(file, destination).catch(() => notify(WRITE_FAILURE_MESSAGE));
     } catch {
       if (getUserId() === userId) notify(FAILURE_MESSAGE);
     }
