@@ -29,6 +29,12 @@ export function dateOf(day: string): Date {
   return parseISO(day);
 }
 
+/** Returns an instant that is on `day` both locally and in UTC. Local noon is not, east of UTC+12. */
+export function getMidday(day: string): Date {
+  const localNoon = parseISO(`${day}T12:00`).getTime();
+  return new Date((localNoon + Date.parse(`${day}T12:00:00Z`)) / 2);
+}
+
 export function daysAfter(day: string, count: number): string {
   return dayOf(addDays(dateOf(day), count));
 }

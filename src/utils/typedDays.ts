@@ -11,6 +11,11 @@ export function getDayPattern(locale: string): string {
     .replace('22', 'DD');
 }
 
+/** True for `27/01/05` where `dayPattern` is `YYYY/MM/DD`. */
+function hasShortYearFirst(typed: string, dayPattern: string): boolean {
+  return typed.trim().replace(/^\d\d(\D+)\d\d(\D+)\d\d/, 'YYYY$1MM$2DD') === dayPattern;
+}
+
 /**
  * Parses `24/01/2027`, `05.01.27`, `Jan 24, 2027` or `2027-01-24` as `yyyy-mm-dd`. Where day and
  * month can be read either way, `dayPattern` decides, except that dots always put the day first.
@@ -23,10 +28,11 @@ export function parseTypedDay(typed: string, dayPattern: string): string | undef
   const [first = '', second = '', third = ''] = parts;
   const buildDay = (year: string, month: string, date: string): string =>
     `${parseMonth(`${month} ${year.length === 2 ? `20${year}` : year}`)}-${date.padStart(2, '0')}`;
-  if (/^\d{4}$/.test(first)) return [buildDay(first, second, third)].find(isDay);
+  const isYearFirst = /^\d{4}$/.test(first) || hasShortYearFirst(typed, dayPattern);
+  if (isYearFirst) return [buildDay(first, second, third)].find(isDay);
 
   const dayFirst = buildDay(third, second, first);
   const monthFirst = buildDay(third, first, second);
-  const isMonthFirst = dayPattern.indexOf('MM') < dayPattern.indexOf('DD') && !typed.includes('.');
+  const isMonthFirst = dayPattern.startsWith('MM') && !typed.includes('.');
   return (isMonthFirst ? [monthFirst, dayFirst] : [dayFirst, monthFirst]).find(isDay);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
+import { getMidday } from '../../src/utils/days';
 import { buildApplication } from '../support/applications';
 import { openApp, setAirplaneMode } from './support/openApp';
 import { pressButton } from './support/userActions';
@@ -29,7 +30,7 @@ test('a deadline opens the calendar’s form as an all-day event, without asking
     expect.objectContaining({
       title: 'Deadline: Data Analyst at Northwind',
       allDay: true,
-      startDate: new Date(2099, 2, 1, 12),
+      startDate: getMidday('2099-03-01'),
     }),
   );
   expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();

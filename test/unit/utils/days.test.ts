@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { dateOf, dayOf, daysAfter, daysBetween, formatDay, isDay } from '@/utils/days';
+import { dateOf, dayOf, daysAfter, daysBetween, formatDay, getMidday, isDay } from '@/utils/days';
 
 test.each(['2027-02-29', '2027-13-01', '2027-3-1', ''])('%j is not a day', (input) => {
   expect(isDay(input)).toBe(false);
@@ -15,6 +15,14 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) =
 
   test('a day is formatted without a time zone shift', () => {
     expect(formatDay('2027-03-01')).toBe('1 Mar 2027');
+  });
+
+  test('midday is on the same day locally and in UTC', () => {
+    const midday = getMidday('2027-03-01');
+    expect([dayOf(midday), midday.toISOString().slice(0, 10)]).toEqual([
+      '2027-03-01',
+      '2027-03-01',
+    ]);
   });
 
   test('23:30 belongs to the local day', () => {
