@@ -1,10 +1,12 @@
-import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSectionLabel } from '../../domain/cv/describeSection';
+import type { Choice } from '../../domain/tailoring/applyChoice';
 import type { ReviewedDocument } from '../../domain/tailoring/decisions';
 import type { Review } from '../../domain/tailoring/review';
 import { MODE_LABELS } from '../../domain/tailoring/wording';
 import type { Decisions } from '../../hooks/tailoring/useDecisions';
+import { useRowLimit } from '../../hooks/useRowLimit';
 import { space } from '../../styles/metrics';
 import type { Evidence } from '../../types/evidence.types';
 import { countOf } from '../../utils/text';
@@ -41,13 +43,22 @@ export function RunReview({
   firstUndecidedRef,
 }: Props): ReactElement {
   const { run, cards, undecided } = review;
+  const cardLimit = useRowLimit(INITIAL_CARD_COUNT);
   // A blocked export scrolls to a card on mount, so every card has to be in the first render.
-  const shouldRenderAll = useDeferredValue(true, exportAttemptId !== undefined);
-  const renderedCards = shouldRenderAll ? cards : cards.slice(0, INITIAL_CARD_COUNT);
+  const renderedCards = exportAttemptId === undefined ? cards.slice(0, cardLimit) : cards;
   const [ownWording, setOwnWording] = useState<{
     suggestionId: string;
     excludedEditIds: string[];
   }>();
+  const decideSuggestion = useCallback(
+    (suggestionId: string, choice: Choice) => saveDecision(run.id, suggestionId, choice),
+    [saveDecision, run.id],
+  );
+  const openOwnWording = useCallback(
+    (suggestionId: string, excludedEditIds: string[]) =>
+      setOwnWording({ suggestionId, excludedEditIds }),
+    [],
+  );
   const editedCard = cards.find(({ suggestion }) => suggestion.id === ownWording?.suggestionId);
   const suggestedKeys = new Set(cards.map(({ section }) => section.key));
   const otherSections = document.sections.filter(
@@ -70,10 +81,8 @@ export function RunReview({
           highlighted={exportAttemptId !== undefined && undecided.includes(card)}
           disabled={disabled}
           evidence={evidence}
-          onDecide={(suggestionId, choice) => saveDecision(run.id, suggestionId, choice)}
-          onWriteOwn={(suggestionId, excludedEditIds) =>
-            setOwnWording({ suggestionId, excludedEditIds })
-          }
+          onDecide={decideSuggestion}
+          onWriteOwn={openOwnWording}
         />
       ))}
       {otherSections.length > 0 && (

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
+import { shallow } from 'zustand/shallow';
 import { getSectionLabel } from '../../domain/cv/describeSection';
 import { getBody } from '../../domain/lines/lineText';
 import type { Choice } from '../../domain/tailoring/applyChoice';
@@ -10,6 +11,7 @@ import { arrange } from '../../styles/arrange';
 import { radius } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
 import type { Evidence } from '../../types/evidence.types';
+import { sameJson } from '../../utils/sameJson';
 import { Passage } from '../diff/Passage';
 import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
@@ -33,7 +35,15 @@ interface Props {
   ref?: Ref<View>;
 }
 
-export function SuggestionCard({
+/** Each review creates its cards anew, so they compare by content. */
+function arePropsEqual(
+  { card, ...props }: Props,
+  { card: nextCard, ...nextProps }: Props,
+): boolean {
+  return shallow(props, nextProps) && sameJson(card, nextCard);
+}
+
+export const SuggestionCard = memo(function SuggestionCard({
   card,
   evidence,
   highlighted,
@@ -122,7 +132,7 @@ export function SuggestionCard({
       </Panel>
     </View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.card },
