@@ -5,7 +5,14 @@ import {
   type Range,
 } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useRowSlots } from './useRowSlots';
 import type { VirtualListProps } from './VirtualList.types';
@@ -40,6 +47,8 @@ export function VirtualList<Item>({
     },
     [items, getKey, slots],
   );
+  // New results show their visible rows first.
+  const isSettled = useDeferredValue<string | null | undefined>(resetKey, null) === resetKey;
   const pinnedIndex =
     pinnedKey === undefined ? -1 : items.findIndex((item) => getKey(item) === pinnedKey);
   // eslint-disable-next-line react-hooks/incompatible-library -- No memoized child receives the virtualizer.
@@ -55,7 +64,7 @@ export function VirtualList<Item>({
     // Lets the first render include rows, before the scroll element is measured.
     initialRect: useWindowDimensions(),
     paddingEnd: endPadding,
-    overscan: overscanCount,
+    overscan: isSettled ? overscanCount : 0,
     // An unfocused screen has `display: none`, so its rows would measure 0 px.
     useCachedMeasurements: !useIsFocused(),
     // Rows in a hidden pane also measure 0 px. Storing that size would shift the scroll offset.

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isIncomplete } from '@/domain/importing/career/preview/careerPreview';
 import { GROUP_LABELS, type PreviewGroup } from '@/domain/importing/career/preview/previewGroups';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { arrange } from '@/styles/arrange';
 import { space } from '@/styles/metrics';
@@ -58,6 +59,7 @@ export function ItemGroupPanel({ group, updatedIds, ...rowProps }: Props): React
   const hasTwoColumns = wide && (key === 'skill' || key === 'tool' || key === 'language');
   const hasSourceColumn = twoPanes && !hasTwoColumns && rows.some(({ item }) => item.sourceLines);
   const achievementCount = wide ? INITIAL_ROW_COUNT : NARROW_ACHIEVEMENT_COUNT;
+  const rowLimit = useRowLimit(2);
   return (
     <Panel
       title={`${GROUP_LABELS[key].heading} (${rows.length})`}
@@ -65,7 +67,7 @@ export function ItemGroupPanel({ group, updatedIds, ...rowProps }: Props): React
       action={<SelectAllButton group={group} {...rowProps} />}
     >
       <FirstFew
-        items={rows}
+        items={rows.slice(0, rowLimit)}
         count={INITIAL_ROW_COUNT}
         style={[styles.list, hasTwoColumns && styles.columns]}
       >

@@ -16,6 +16,7 @@ import {
 import { choose } from '@/hooks/feedback';
 import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
 import { useItemActions } from '@/hooks/importing/useItemActions';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { countOf } from '@/utils/text';
 import { TickBox } from '../../forms/TickBox';
 import { Panel } from '../../layout/Panel';
@@ -84,6 +85,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
 
   const editItem = useCallback((item: PreviewItem) => setEditQueue([item]), []);
   const actions = useItemActions(updatePreview, stored.evidence);
+  const groupLimit = useRowLimit(1);
 
   if (result) return <CompletedStep result={result} />;
 
@@ -162,16 +164,18 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         />
       )}
       <PreviewItemsContext value={items}>
-        {groupPreviewItems(items).map((group) => (
-          <ItemGroupPanel
-            key={group.key}
-            group={group}
-            updatedIds={updatedIds}
-            actions={actions}
-            onEdit={editItem}
-            disabled={isSaving}
-          />
-        ))}
+        {groupPreviewItems(items)
+          .slice(0, groupLimit)
+          .map((group) => (
+            <ItemGroupPanel
+              key={group.key}
+              group={group}
+              updatedIds={updatedIds}
+              actions={actions}
+              onEdit={editItem}
+              disabled={isSaving}
+            />
+          ))}
       </PreviewItemsContext>
       {unplaced.length > 0 && (
         <UnplacedPanel texts={unplaced} onAdd={setTextToConvert} disabled={isSaving} />
