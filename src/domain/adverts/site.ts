@@ -10,7 +10,7 @@ const COPYRIGHT_OWNER =
   /(?:©|Copyright)[\s©\d,–-]+(?!All )(\w[^\n|.,©]{1,50}?)(?= All | \d|[\n|.,]|$)/g;
 /** Only a job board has menu items for employers. */
 const JOB_BOARD_LINK =
-  /^ *(?:(?:for |f[uü]r |espace |acceso )?(?:employers|recruiters|arbeitgeber|recruteurs?|empresas)|post (?:a |your )?jobs?|company reviews|companies)\b.{0,12}$/im;
+  /^ *(?:(?:for |f[uü]r |espace |acceso )?(?:employers|recruiters|arbeitgeber|recruteurs?|empresas)|(?:post|advertise) (?:a |your )?jobs?|company (?:reviews|profiles|a-z)|(?:\w+ )?companies)\b.{0,12}$/im;
 const MIN_PREFIX_LENGTH = 4;
 
 /** `text` includes the page's menus and footer. `names` are those that its metadata gives the site. */

@@ -36,6 +36,23 @@ describe('the copied text of a page', () => {
     expect(getDetails(MENU, heading, PARAGRAPH, similarJobs)).toMatchObject(ROLE);
   });
 
+  test('does not give the department below the title as the employer', () => {
+    const text = 'Night Baker\nOvens & Mixers\nLeeds\nAt Hollin Loaf, we bake.';
+    expect(getDetails(MENU, text, PARAGRAPH)).toMatchObject(ROLE);
+  });
+
+  test('does not give the job’s grade as its title', () => {
+    const text = 'Night Baker\nHollin Loaf\nApply\nJob grade\nSenior Officer\nLocation\nLeeds';
+    expect(getDetails(MENU, text, PARAGRAPH)).toMatchObject(ROLE);
+  });
+
+  test('does not give a name that is only in the copyright notice', () => {
+    const notice = '© Marlow Media Ltd and its subsidiaries';
+    expect(
+      getDetails(MENU, 'Night Baker\nLeeds', PARAGRAPH, MENU, notice).employer,
+    ).toBeUndefined();
+  });
+
   test('does not give the menu item below "Company" as the employer', () => {
     const menu = `${MENU}\nCompany\nPress Room\n${MENU}`;
     expect(getDetails(menu, 'Night Baker\nLeeds', PARAGRAPH).employer).toBeUndefined();
@@ -46,7 +63,7 @@ describe('the copyright owner that a page’s text also names', () => {
   const page = [
     'Night Baker\nLeeds',
     PARAGRAPH,
-    'Ask for help from Marlow.',
+    'Ask for help at Marlow.',
     MENU,
     '© 2027 Marlow Ltd',
   ];

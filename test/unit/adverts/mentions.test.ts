@@ -30,6 +30,8 @@ describe('the employer in an advert’s prose', () => {
   test.each([
     ['About Hollin\nWe bake bread.', 'Hollin'],
     ['Hollin is hiring.', 'Hollin'],
+    ['Ada B. Hollin College is hiring.', 'Ada B. Hollin College'],
+    ['The University of Otterby bakes. At UO, we share.', 'The University of Otterby'],
     ['At hollin, we bake all night.', 'hollin'],
     ['Founded in 1998, Hollin Loaf is a family business in the north.', 'Hollin Loaf'],
     ['Marlow’s Pantry is seeking help for the summer season at the coast.', 'Marlow’s Pantry'],

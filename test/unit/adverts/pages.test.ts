@@ -96,6 +96,7 @@ describe('a page without structured data', () => {
     'Job Application for Night Baker at Hollin Loaf',
     'Hollin Loaf hiring Night Baker in Leeds, England | Job Board',
     'Night Baker - Hollin Loaf - Leeds | Jobly',
+    'Night Baker in Otterby - Hollin Loaf',
     'Night Baker | Careers at Hollin Loaf',
     'Night Baker job posted by Hollin Loaf',
   ])('is read from the title "%s"', (title) => {

@@ -92,7 +92,9 @@ export function groupNameMentions(
   const findShortKey = (mention: Mention): string => {
     if (mention.tokens.length === 1) return getNameKey(mention.text);
     const words = mention.text.replace(/^The /, '').split(/(?:['’]s)? /);
-    const acronym = listAcronyms(mention).find((key) => key.length > 2 && mentionsByKey.has(key));
+    const acronym = listAcronyms(mention).find(
+      (key) => mentionsByKey.has(key) && (key.length > 2 || namesOrganisation(mention.text)),
+    );
     if (acronym) return acronym;
     const shortName = words
       .slice(1)

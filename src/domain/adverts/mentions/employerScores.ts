@@ -37,7 +37,7 @@ const EMPLOYER_WEIGHTS = {
   isCommonPhrase: -3,
   isGermanNoun: -2.75,
   isUnit: -2.5,
-  ownsSite: 5,
+  ownsSite: 3,
   isAcronym: -1.25,
   endsInJobNoun: -1.25,
   onlyOpensSentence: -2,

@@ -1,6 +1,6 @@
 import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
-import { readLines } from '../../postings/lines';
+import { readLines, type Line } from '../../postings/lines';
 import { splitSentences } from '../../postings/splitting';
 import { CACHE_SIZE } from '../candidates';
 import { GENDER_MARKER } from '../text/phrases';
@@ -30,8 +30,8 @@ export interface Prose {
 
 export const ADDRESS = /(?:https?:\/\/|www\.|@)\S+/g;
 
-/** On a job board, this names the board. `readLines` takes a leading `©` for a bullet. */
-const COPYRIGHT_NOTICE = /©|^copyright|^20\d\d .{1,40}$|all rights reserved/i;
+/** On a job board, this names the board. */
+const COPYRIGHT_NOTICE = /©|^copyright|all rights reserved/i;
 
 /** The letters of the Latin script, and the digits. */
 const LETTER = String.raw`[\wÀ-ÖØ-öø-ž]`;
@@ -41,7 +41,7 @@ const TOKEN = new RegExp(
     String.raw`\(?(?:${GENDER_MARKER.source})\)?`,
     // An elided article, as in `d'Aubry`, and a possessive.
     String.raw`(?:[ld]|qu)['’]|['’]s\b`,
-    String.raw`(?:st|[js]r|co|corp|inc|ltd)\.(?!\w)`,
+    String.raw`(?:st|[js]r|co|corp|inc|ltd)\.(?!\w)|[a-z]\.(?= )`,
     // `R&D`, `.NET`, `C++` and `chef(fe)` are one word each.
     String.raw`(?:\.(?=net\b))?${LETTER}+(?:(?:[.&+/*·-]|:(?=in\b)|['’](?!s\b))${LETTER}+|\((?:[a-zè]{0,4}e|a|in)\))*[+#]*`,
     String.raw`[^\s®™*]`,
@@ -78,9 +78,13 @@ const tokenizeSentence = memoizeByText((sentence): Sentence => {
 }, CACHE_SIZE);
 
 export function parseProse(text: string): Prose {
+  // `readLines` takes a leading `©` for a bullet, and removes it.
+  const notices = text.match(/©.*/g)?.join('\n') ?? '';
+  const isNotice = (line: Line): boolean =>
+    COPYRIGHT_NOTICE.test(line.text) || (line.isBullet && notices.includes(line.text));
   return {
     sentences: readLines(text)
-      .filter((line) => !COPYRIGHT_NOTICE.test(line.text))
+      .filter((line) => !isNotice(line))
       .flatMap((line) => splitSentences(line.text.replace(ADDRESS, '@')))
       .map(tokenizeSentence),
     grammar: detectGrammar(text),

@@ -6,6 +6,7 @@ import { namesRequirements } from '../../postings/headings';
 import { CACHE_SIZE, compareScores, countWords, SCORES, type Candidate } from '../candidates';
 import { listTrueKeys, sumWeights } from '../mentions/cues';
 import { getNameKey } from '../mentions/employerMentions';
+import { UNIT_NAME } from '../vocabulary/employers';
 import {
   containsPlace,
   mergeHeaderCandidates,
@@ -14,7 +15,7 @@ import {
   SEGMENT_SEPARATOR,
   type HeaderCandidates,
 } from './headline';
-import { isLabelLine } from './labels';
+import { isKnownLabel, isLabelLine } from './labels';
 import {
   couldBePlace,
   countLowercaseWords,
@@ -31,6 +32,9 @@ const MAX_PARAGRAPH_COUNT = 4;
 const MIN_PARAGRAPH_WORD_COUNT = 20;
 const MAX_TOP_LINE_INDEX = 2;
 const FACT_LINE_COUNT = 4;
+/** Below menus, a name beside the title may be a department, so the advert's sentences can outweigh it. */
+const LISTED_NAME_SCORE = 6;
+const CONFIRMED_NAME_SCORE = 12;
 
 /** What each signal adds to a line's score as the title, on the scale of `SCORES`. */
 const TITLE_LINE_WEIGHTS = {
@@ -43,7 +47,7 @@ const TITLE_LINE_WEIGHTS = {
   precedesApplyButton: 6,
   followsParagraph: -6,
   followsRequirements: -8,
-  hasColon: -12,
+  isLabelled: -12,
 };
 
 /** A link, or the `4.2`, `83%` or `127 reviews` that job boards put beside the employer. */
@@ -103,7 +107,8 @@ function scoreTitleLine(lines: readonly string[], index: number, pageTitle?: str
     precedesFact: below.slice(0, FACT_LINE_COUNT).includes('fact'),
     precedesApplyButton: below.includes('applyButton'),
     followsParagraph: above.includes('paragraph'),
-    hasColon: title.includes(':'),
+    isLabelled:
+      title.includes(':') || (above.at(-1) === 'fact' && isKnownLabel(lines[index - 1] ?? '')),
     followsRequirements: above.includes('requirements'),
   });
   return sumWeights(signals, TITLE_LINE_WEIGHTS);
@@ -111,9 +116,10 @@ function scoreTitleLine(lines: readonly string[], index: number, pageTitle?: str
 
 /** A job board's heading, with title, employer and place on a line each, is as clear as labels are. */
 function scoreNameBelow([name = '', place = '', next = '']: string[], isAtTop: boolean): number {
-  if (!isNamePhrase(name.split(SEGMENT_SEPARATOR)[0] ?? '')) return SCORES.weak;
+  if (!isNamePhrase(name.split(SEGMENT_SEPARATOR)[0] ?? '') || UNIT_NAME.test(name.toLowerCase()))
+    return SCORES.weak;
   if ([name, place, next].some(containsPlace) || (isAtTop && couldBePlace(place)))
-    return isAtTop || endsInLegalForm(name) ? SCORES.labelled : SCORES.strong;
+    return isAtTop || endsInLegalForm(name) ? SCORES.labelled : LISTED_NAME_SCORE;
   // Without a place, a list or a line in lower case is more often keywords, a slogan or a duty.
   return countLowercaseWords(name) === 0 && !SEGMENT_SEPARATOR.test(name)
     ? SCORES.likely
@@ -123,7 +129,8 @@ function scoreNameBelow([name = '', place = '', next = '']: string[], isAtTop: b
 function readNeighbours(
   lines: readonly string[],
   titleIndex: number,
-  proseNames: readonly Candidate[],
+  repeatedNames: readonly Candidate[],
+  isAtTop: boolean,
 ): HeaderCandidates[] {
   const below = lines
     .slice(titleIndex + 1, titleIndex + 1 + FACT_LINE_COUNT)
@@ -137,12 +144,12 @@ function readNeighbours(
   const isNeighbour = (name: string): boolean =>
     [above, nextLine].some((line) => getNameKey(line) === getNameKey(name)) ||
     (nextLine.startsWith(`${name} `) && nextLine.includes(','));
-  const confirmedNames = proseNames
-    .filter(({ text, score }) => score >= SCORES.possible && isNeighbour(text))
-    .map(({ text }) => ({ text, score: SCORES.heading }));
+  const confirmedNames = repeatedNames
+    .filter(({ text }) => isNeighbour(text))
+    .map(({ text }) => ({ text, score: CONFIRMED_NAME_SCORE }));
   return [
     ...below.map((line, index) =>
-      parseFactLine(line, index === 0 ? scoreNameBelow(below, titleIndex <= 1) : SCORES.weak),
+      parseFactLine(line, index === 0 ? scoreNameBelow(below, isAtTop) : SCORES.weak),
     ),
     parseFactLine(above, titleIndex === 1 ? scoreNameBelow([above], false) : SCORES.possible),
     { title: [], employer: confirmedNames, location: [] },
@@ -162,12 +169,19 @@ export function readHeader(
     .sort(compareScores);
   if (!best) return mergeHeaderCandidates([]);
   const { text, index, score } = best;
+  const repeatedNames = proseNames.filter(
+    (name) =>
+      name.score >= SCORES.possible &&
+      allLines.filter((line) => line.includes(name.text)).length > 1,
+  );
   return mergeHeaderCandidates([
     parseHeadline(text, score) ?? {
       title: [{ text, score }],
       employer: [],
       location: [],
     },
-    ...(score >= SCORES.likely ? readNeighbours(lines, index, proseNames) : []),
+    ...(score >= SCORES.likely
+      ? readNeighbours(lines, index, repeatedNames, index <= 1 && !pageTitle)
+      : []),
   ]);
 }

@@ -29,13 +29,13 @@ const SENTENCE_WORD =
 
 /** Part of a sentence or a list, or a phrase such as `Early Stage` whose last word is no job there. */
 const NON_TITLE_PHRASE =
-  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|\d\.) |\d\+? years|(?:\w Stage|emploi)$/;
+  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|\d\.) |\d\+? years|(?:\w Stage|emploi|(?:Salary|Hiring) [Gg]uide)$|Log ?[Ii]n\b/;
 
 const EMPLOYMENT_TERMS =
   /(?:full|part)[ -]?time|\b(?:permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|[$£€]/;
 
 const INTERFACE_TEXT =
-  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|vacanc(?:y|ies)|purpose|working|overview|summary|description|details|specifications|introduction|(?:open )?positions?|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo|website)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
+  /^(?:apply|easy apply|save|saved|share|show|see|view|back|skip|sign|log ?in|register|menu|search|home$|print|follow|posted|new$|urgent|about|welcome|join|(?:full )?jobs?|careers?|(?:current )?vacanc(?:y|ies)|purpose|working|overview|summary|description|details|specifications|introduction|(?:open )?positions?|role|the (?:role|job|position|team|company|opportunity)|company (?:description|overview|logo|website)|(?:now |actively )?hiring|cookies?|merken|jetzt|bewerben|uber|stellen\w*|postuler|a propos|offre|descripcion|oferta|sobre)\b/;
 
 export function countLowercaseWords(text: string): number {
   return text.match(/ [a-zß-ÿ]{4}/g)?.length ?? 0;
@@ -114,7 +114,7 @@ export function isNamePhrase(text: string): boolean {
   return (
     isHeaderPhrase(text) &&
     countWords(text) <= MAX_NAME_WORD_COUNT &&
-    (!/^[a-z]+ [a-z]/.test(text) || endsInLegalForm(text)) &&
+    (!/^[a-z]+ /.test(text) || namesOrganisation(text.split(' ').at(-1) ?? '')) &&
     !/^\(|^.\..$|^\d+\. |^.$|[:;*?]|\d{4}/u.test(text) &&
     countLowercaseWords(text) <= MAX_LOWERCASE_NAME_WORD_COUNT &&
     (!statesEmploymentTerms(text) || endsInLegalForm(text)) &&

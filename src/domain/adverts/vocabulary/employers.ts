@@ -17,7 +17,7 @@ const ORGANISATION_NOUN = `(compan(y|ies)|leader|leading|providers?|firm|organi[
 export const EMPLOYER_CUES = {
   hires: {
     after: createPrefixPattern(
-      `(is|are) ([a-z]+ly |now )?(looking|seeking|hiring|recruiting|searching|on the lookout|in search|growing|expanding), seeks,
+      `(is|are) ([a-z]+ly |now )?(looking|seeking|hiring|recruiting|searching|on the lookout|in search|growing|expanding), ([a-z]+ly )?seeks?,
        (has|have) an? ~ (opportunity|opening|vacancy)`,
       'sucht, suchen, recrute, (re)?cherche, est a la recherche, (esta |estamos )?(busca|selecciona)*, precisa, necesita',
     ),

@@ -47,7 +47,7 @@ export const TITLE_CUES = {
   standsAlone: { before: /^$/, after: /^$|^:/ },
   isPastJob: {
     before: createSuffixPattern(
-      '(experience|*erfahrung|experiencia|years) ~ ~ (as( an?)?|als|como|en tant que)',
+      '(experience|*erfahrung|ausbildung[^ ]?*|experiencia|years) ~ ~ (as( an?)?|als|como|en tant que)',
     ),
   },
 };
