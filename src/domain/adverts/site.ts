@@ -7,7 +7,7 @@ export interface Site {
 }
 
 const COPYRIGHT_OWNER =
-  /(?:©|Copyright)[\s©\d,–-]+(?!All )(\w[^\n|.,©]{1,50}?)(?= All | \d|[\n|.,]|$)/g;
+  /(?:©|Copyright)[\s©\d,–-]{1,40}(?!All )(\w[^\n|.,©]{1,50}?)(?= All | \d|[\n|.,]|$)/g;
 /** Only a job board has menu items for employers. */
 const JOB_BOARD_LINK =
   /^ *(?:(?:for |f[uü]r |espace |acceso )?(?:employers|recruiters|arbeitgeber|recruteurs?|empresas)|(?:post|advertise) (?:a |your )?jobs?|company (?:reviews|profiles|a-z)|(?:\w+ )?companies)\b.{0,12}$/im;

@@ -55,9 +55,13 @@ const IGNORED_LINE = /^(?:\w+: )?https?:\S+$|^[\d.,% ]+(?:out of 5 stars|[a-z]+|
 const DATE = /\d[/.]20\d\d/;
 const APPLY_BUTTON = /^(?:\S+ )?(?:apply|bewerben|postuler?|inscrib|solicitar)/i;
 
+/** A consent banner above the title does not count. */
+function isParagraph(line: string): boolean {
+  return countWords(line) >= MIN_PARAGRAPH_WORD_COUNT && !/cookie/i.test(line);
+}
+
 const classifyLine = memoizeByText((line) => {
-  if (countWords(line) >= MIN_PARAGRAPH_WORD_COUNT)
-    return /cookie/i.test(line) ? 'other' : 'paragraph';
+  if (isParagraph(line)) return 'paragraph';
   if (APPLY_BUTTON.test(line)) return 'applyButton';
   if (namesRequirements(line)) return 'requirements';
   if (isSectionHeading(line)) return 'section';
@@ -77,7 +81,7 @@ const findLineTitle = memoizeByText(
 
 function selectHeaderLines(allLines: readonly string[]): string[] {
   const lines = allLines.slice(0, MAX_HEADER_LINE_COUNT).filter((line) => !IGNORED_LINE.test(line));
-  const lastLine = lines.filter((line) => classifyLine(line) === 'paragraph')[MAX_PARAGRAPH_COUNT];
+  const lastLine = lines.filter(isParagraph)[MAX_PARAGRAPH_COUNT];
   return lastLine ? lines.slice(0, lines.lastIndexOf(lastLine) + 1) : lines;
 }
 

@@ -31,10 +31,13 @@ export function mergeHeaderCandidates(sources: readonly HeaderCandidates[]): Hea
   };
 }
 
+function isLocation(text: string): boolean {
+  return text !== '' && isPlace(text.replace(/ \(.*\)$/, ''));
+}
+
 /** Reads a line such as `Acme · Leeds, UK (Hybrid)`. Only its first name gets `employerScore`. */
 export function parseFactLine(line: string, employerScore: number): HeaderCandidates {
   const segments = line.split(SEGMENT_SEPARATOR).map(trimPunctuation);
-  const isLocation = (text: string): boolean => isPlace(text.replace(/ \(.*\)$/, ''));
   return {
     title: [],
     employer: segments
@@ -43,17 +46,15 @@ export function parseFactLine(line: string, employerScore: number): HeaderCandid
         text,
         score: (index === 0 ? employerScore : SCORES.weak) + (namesOrganisation(text) ? 2 : 0),
       })),
-    location: segments
-      .filter((text) => text !== '' && isLocation(text))
-      .map((text) => ({
-        text,
-        score: statesEmploymentTerms(text) ? SCORES.likely : SCORES.strong,
-      })),
+    location: segments.filter(isLocation).map((text) => ({
+      text,
+      score: statesEmploymentTerms(text) ? SCORES.likely : SCORES.strong,
+    })),
   };
 }
 
 export function containsPlace(line: string): boolean {
-  return parseFactLine(line, 0).location.length > 0;
+  return line.split(SEGMENT_SEPARATOR).map(trimPunctuation).some(isLocation);
 }
 
 interface Headline {

@@ -75,16 +75,17 @@ export function isSectionHeading(text: string): boolean {
 }
 
 export function isTitlePhrase(text: string): boolean {
-  if (!isHeaderPhrase(text) || NON_TITLE_PHRASE.test(text)) return false;
   if (countLowercaseWords(text) > MAX_LOWERCASE_TITLE_WORD_COUNT) return false;
-  if (GENDER_MARKER.test(text)) return true;
   // A duty may mention a job too, but further on and in lower case.
   const hasProminentNoun = text
     .split(' ')
     .some(
       (word, index) => (index < MAX_NOUN_INDEX || word !== word.toLowerCase()) && namesJob(word),
     );
-  return hasProminentNoun && (isJobTitle(text) || !namesOrganisation(text));
+  const isJobName =
+    GENDER_MARKER.test(text) ||
+    (hasProminentNoun && (isJobTitle(text) || !namesOrganisation(text)));
+  return isJobName && isHeaderPhrase(text) && !NON_TITLE_PHRASE.test(text);
 }
 
 /** `Role:` labels a title that the vocabulary may lack, but also introduces duties. */
