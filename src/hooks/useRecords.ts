@@ -104,6 +104,14 @@ export function useIsComplete(collection: CollectionDefinition | undefined): boo
   return isLive && Object.keys(problems).length === 0;
 }
 
+/** The ids of the records that exist but cannot be read. `undefined` until the server confirms the list. */
+export function useUnreadableIds(collection: CollectionDefinition): string[] | undefined {
+  const { isLive, problems = {} } = useCollectionState(collection);
+  // Joined, so that the list keeps its identity. A document id cannot contain a slash.
+  const joinedIds = isLive ? Object.keys(problems).join('/') : undefined;
+  return useMemo(() => joinedIds?.split('/').filter(Boolean), [joinedIds]);
+}
+
 /** Whether the server has yet to send the list, which until then is absent or from the cache. */
 export function useIsSyncing(collection: CollectionDefinition | undefined): boolean {
   const { isLive, hasFailed } = useCollectionState(collection);

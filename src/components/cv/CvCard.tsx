@@ -5,9 +5,9 @@ import { Text } from 'react-native-paper';
 import { formatRole } from '../../domain/applications/formatRole';
 import { hasWaitingUpdates } from '../../domain/corrections/usageIndex';
 import { describeLastExport } from '../../domain/cv/listing';
-import type { Wordings } from '../../domain/cv/wording';
 import { DESIGN_TABLE, PAPER_SIZES } from '../../domain/documents/designs';
 import { prefetchCv, useHasUnsavedCvEdits } from '../../hooks/cv/useCv';
+import type { Career } from '../../hooks/cv/useCareer';
 import type { CvActions } from '../../hooks/cv/useCvActions';
 import { arrange } from '../../styles/arrange';
 import { CARD_SHADOW, radius, space, TOUCH_TARGET } from '../../styles/metrics';
@@ -26,7 +26,7 @@ interface Props {
   cv: CvSummary;
   application: Application | undefined;
   /** Absent until the server has confirmed the evidence. */
-  wordings: Wordings | undefined;
+  career: Career | undefined;
   actions: CvActions;
 }
 
@@ -59,11 +59,11 @@ function createMenuItems({
 }
 
 export function CvCard(props: Props): ReactElement {
-  const { cv, application, wordings } = props;
+  const { cv, application, career } = props;
   const palette = usePalette();
   const hasUpdates = useMemo(
-    () => wordings && hasWaitingUpdates(cv.usageIndex, wordings),
-    [cv.usageIndex, wordings],
+    () => career && hasWaitingUpdates(cv.usageIndex, career.wordings, career.unreadableIds),
+    [cv.usageIndex, career],
   );
   const hasUnsavedEdits = useHasUnsavedCvEdits(cv.id);
   const role = application && formatRole(application);

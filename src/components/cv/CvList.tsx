@@ -28,7 +28,7 @@ const getRowType = (row: CvListRow): string => row.type;
 export function CvList({ cvs, applications }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const career = useCareer().value;
-  const wordings = career?.isEvidenceUnconfirmed ? undefined : career?.wordings;
+  const confirmedCareer = career?.isEvidenceUnconfirmed ? undefined : career;
   const actions = useCvActions(cvs, applications);
   const cards = useMemo(() => listCvs(cvs, applications), [cvs, applications]);
   const rows = useMemo(() => groupCvsByKind(searchCvs(cards, query)), [cards, query]);
@@ -36,7 +36,12 @@ export function CvList({ cvs, applications }: Props): ReactElement {
 
   const renderRow = (row: CvListRow): ReactElement =>
     row.type === 'card' ? (
-      <CvCard cv={row.cv} application={row.application} wordings={wordings} actions={actions} />
+      <CvCard
+        cv={row.cv}
+        application={row.application}
+        career={confirmedCareer}
+        actions={actions}
+      />
     ) : (
       <View style={styles.heading}>
         <Heading>{KIND_TITLES[row.kind]}</Heading>

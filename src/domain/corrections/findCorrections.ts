@@ -46,6 +46,8 @@ export interface CorrectionContext {
   language: Language;
   /** `wordings` may be partial or older than the document, so it proves no change or deletion. */
   isEvidenceUnconfirmed?: boolean;
+  /** Items that exist but cannot be read, so their absence from `wordings` is no deletion. */
+  unreadableIds?: readonly string[];
 }
 
 /** A line that quotes a figure is about the same fact if it also shares this many words. */
@@ -120,11 +122,12 @@ function proposeText(
 /** The corrections that await the user's decision, in the document's order. */
 export function findCorrections(
   sections: readonly CvSection[],
-  { wordings, language, isEvidenceUnconfirmed }: CorrectionContext,
+  { wordings, language, isEvidenceUnconfirmed, unreadableIds }: CorrectionContext,
 ): Correction[] {
   if (isEvidenceUnconfirmed) return [];
   const recordedSources = sections.flatMap(({ lines }) => getSources(lines));
   return listEvidenceUses(sections).flatMap((use): Correction | [] => {
+    if (unreadableIds?.includes(use.source.evidenceId)) return [];
     const wording = wordings.get(use.source.evidenceId);
     if (getReferenceStatus(use.reference, wording) !== 'waiting') return [];
     const ownerId = use.target === 'line' ? use.line.id : use.section.key;

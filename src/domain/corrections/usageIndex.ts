@@ -53,10 +53,16 @@ const indexByIdHash = memoizeByIdentity(
   (wordings: Wordings) => new Map([...wordings].map(([id, wording]) => [hashId(id), wording])),
 );
 
-export function hasWaitingUpdates(usageIndex: string, wordings: Wordings): boolean {
+export function hasWaitingUpdates(
+  usageIndex: string,
+  wordings: Wordings,
+  unreadableIds: readonly string[] = [],
+): boolean {
+  const unreadableHashes = unreadableIds.map(hashId);
   const wordingsByHash = indexByIdHash(wordings);
   return listTokens(usageIndex).some((token) => {
-    const wording = wordingsByHash.get(token.slice(0, ID_HASH_LENGTH));
-    return getReferenceStatus(parseReference(token), wording) === 'waiting';
+    const idHash = token.slice(0, ID_HASH_LENGTH);
+    if (unreadableHashes.includes(idHash)) return false;
+    return getReferenceStatus(parseReference(token), wordingsByHash.get(idHash)) === 'waiting';
   });
 }

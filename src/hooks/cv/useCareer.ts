@@ -1,28 +1,42 @@
 import { useMemo } from 'react';
-import { indexWordings, type Wordings } from '../../domain/cv/wording';
+import { indexWordings, PROFILE_SOURCE_ID, type Wordings } from '../../domain/cv/wording';
 import { allLoaded } from '../../domain/records/loadables';
 import { collections } from '../../domain/records/collections';
 import type { Evidence } from '../../types/evidence.types';
 import type { Profile } from '../../types/profile.types';
 import type { Loadable } from '../../types/records.types';
 import { useEvidence } from '../evidence/useEvidence';
-import { useIsComplete, useRecords } from '../useRecords';
+import { useRecords, useUnreadableIds } from '../useRecords';
 
 /** What CVs are made from. */
 export interface Career {
   profile: Profile | undefined;
   evidence: Evidence[];
   wordings: Wordings;
-  /** The server has not confirmed the lists yet, or one of their records is unreadable. */
+  /** The server has not confirmed the lists yet. */
   isEvidenceUnconfirmed: boolean;
+  unreadableIds: readonly string[];
+}
+
+type CareerStatus = Pick<Career, 'isEvidenceUnconfirmed' | 'unreadableIds'>;
+
+function useCareerStatus(): CareerStatus {
+  const profileIds = useUnreadableIds(collections.profile);
+  const evidenceIds = useUnreadableIds(collections.evidence);
+  return useMemo(
+    () => ({
+      isEvidenceUnconfirmed: !profileIds || !evidenceIds,
+      unreadableIds: [...(profileIds?.length ? [PROFILE_SOURCE_ID] : []), ...(evidenceIds ?? [])],
+    }),
+    [profileIds, evidenceIds],
+  );
 }
 
 export function useCareer(): Loadable<Career> {
   const profiles = useRecords(collections.profile);
   const items = useEvidence();
-  const isProfileComplete = useIsComplete(collections.profile);
-  const isEvidenceUnconfirmed = !useIsComplete(collections.evidence) || !isProfileComplete;
-  const loaded = useMemo((): Loadable<Omit<Career, 'isEvidenceUnconfirmed'>> => {
+  const status = useCareerStatus();
+  const loaded = useMemo((): Loadable<Omit<Career, keyof CareerStatus>> => {
     const lists = allLoaded({ profiles, evidence: items });
     if (lists.state !== 'ready') return lists;
     const {
@@ -36,9 +50,7 @@ export function useCareer(): Loadable<Career> {
   }, [profiles, items]);
   return useMemo(
     () =>
-      loaded.state === 'ready'
-        ? { state: 'ready', value: { ...loaded.value, isEvidenceUnconfirmed } }
-        : loaded,
-    [loaded, isEvidenceUnconfirmed],
+      loaded.state === 'ready' ? { state: 'ready', value: { ...loaded.value, ...status } } : loaded,
+    [loaded, status],
   );
 }

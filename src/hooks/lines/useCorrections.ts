@@ -22,12 +22,12 @@ export interface CorrectionReview {
 /** Pass debounced `sections`, so that the comparison never delays a keystroke. */
 export function useCorrections(
   sections: readonly CvSection[],
-  { wordings, language, isEvidenceUnconfirmed }: CorrectionContext,
+  { wordings, language, isEvidenceUnconfirmed, unreadableIds }: CorrectionContext,
 ): CorrectionReview {
   const [isOpen, setIsOpen] = useState(false);
   const corrections = useMemo(
-    () => findCorrections(sections, { wordings, language, isEvidenceUnconfirmed }),
-    [sections, wordings, language, isEvidenceUnconfirmed],
+    () => findCorrections(sections, { wordings, language, isEvidenceUnconfirmed, unreadableIds }),
+    [sections, wordings, language, isEvidenceUnconfirmed, unreadableIds],
   );
   if (isOpen && corrections.length === 0) setIsOpen(false);
 

@@ -38,6 +38,7 @@ export function useLineEditor({
   wordings,
   language,
   isEvidenceUnconfirmed,
+  unreadableIds,
   correctSections,
 }: DocumentEditing): LineEditor {
   const [focus] = useState(() => new LineFocus());
@@ -72,10 +73,20 @@ export function useLineEditor({
       wordings,
       language,
       isEvidenceUnconfirmed,
+      unreadableIds,
       correctSections,
       focus,
       editLines,
       setInputText,
     };
-  }, [editSections, readOnly, wordings, language, isEvidenceUnconfirmed, correctSections, focus]);
+  }, [
+    editSections,
+    readOnly,
+    wordings,
+    language,
+    isEvidenceUnconfirmed,
+    unreadableIds,
+    correctSections,
+    focus,
+  ]);
 }

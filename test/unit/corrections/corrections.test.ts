@@ -108,6 +108,11 @@ describe('deleted evidence', () => {
     ).toEqual([]);
   });
 
+  it('is inferred for every absent item but an unreadable one', () => {
+    const context = { ...createContext(omitEvidence('sql', 'excel')), unreadableIds: ['sql'] };
+    expect(findCorrections(sections, context).map(({ line }) => line.text)).toEqual(['Excel']);
+  });
+
   it('takes its section with it', () => {
     expect(getKeys(acceptAll(sections, omitEvidence('degree')))).not.toContain('degree');
   });

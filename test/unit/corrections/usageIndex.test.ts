@@ -31,6 +31,11 @@ describe('the usage index', () => {
     ).toBe(true);
   });
 
+  it('does not take an unreadable item for a deleted one', () => {
+    const { wordings } = createContext(omitEvidence('sql'));
+    expect(hasWaitingUpdates(buildUsageIndex(sections), wordings, ['sql'])).toBe(false);
+  });
+
   it('holds none of the CV’s text', () => {
     expect(buildUsageIndex(sections)).toMatch(/^(?:[a-z\d]{11} ?){14}$/);
   });
