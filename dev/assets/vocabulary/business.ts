@@ -23,6 +23,7 @@ year end, statutory accounts, annual accounts, financial statements, financial r
   audit
 general ledger, GL, nominal ledger, hauptbuch, comptabilité générale > journal, trial balance
 reconcile, reconciliation, abstimmung, kontenabstimmung, rapprochement, lettrage, conciliación
+  > ledger, bank account, bank statement, discrepancy, suspense account
 accounting standards, gaap, ifrs, frs, hgb, international financial reporting standards,
   generally accepted accounting principles > revenue recognition, asc 606
 tax, steuer, fiscal, impuesto, tributario, steuerrecht, fiscalité > vat, hmrc, irs, return,
@@ -90,7 +91,8 @@ project management professional, pmp, project management certification,
 project management tool, project management software, planning tool > jira, asana, trello,
   ms project, microsoft project, monday, smartsheet, primavera, notion
 supplier, vendor, third party, subcontractor, contractor, lieferant, dienstleister, fournisseur,
-  prestataire, sous traitant, proveedor > agency, procurement, outsource
+  prestataire, sous traitant, proveedor > agency, procurement, outsource, negotiate prices,
+  wholesaler
 procurement, purchase, buy, sourcing, einkauf, beschaffung, achat, approvisionnement, compras
   > supplier, tender, cips, purchase order, ordering
 administration, admin, clerical, office support, secretarial, verwaltung, sachbearbeitung, büro,

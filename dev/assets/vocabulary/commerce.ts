@@ -26,7 +26,8 @@ business development, new business, prospecting, lead generation, generate leads
 account management, key account, client relationship, customer relationship, customer success,
   client management, bestandskunden, portefeuille clients, cartera de clientes > renewal, retention,
   upsell, accounts, portfolio, quarterly business review
-retention, retain, churn, loyalty, kundenbindung, fidélisation, fidelización > renewal, repeat
+retention, retain, churn, loyalty, kundenbindung, fidélisation, fidelización > renewal, repeat, rewards,
+  membership, store card
 upsell, up sell, cross sell, add on sales, link selling, zusatzverkauf, vente additionnelle,
   venta cruzada > average transaction, basket, attachment rate, expansion, panier moyen
 close deals, closing, sales cycle, abschluss > deal, win, signed, contract
@@ -77,6 +78,7 @@ food safety, food hygiene, haccp, food handler, lebensmittelhygiene, hygiène al
   seguridad alimentaria, manipulador de alimentos, appcc > servsafe, allergen, hygiene rating, eho,
   health inspection
 allergen, dietary, allergy, special diets, alérgenos > gluten, vegan, coeliac
+banqueting, event catering, private dining, bankett > wedding, buffet, gala dinner
 menu, recipe, dishes, speisekarte, carte, carta, platos
 food cost, gross profit, GP, margin, wareneinsatz, escandallo > waste, portion, costing
 property management system, pms, reservation system, booking system, gestión hotelera,

@@ -19,6 +19,8 @@ wiring regulations, 18th edition, 17th edition, bs 7671, bs7671, national electr
   rebt
 inspection and testing, test and inspection, 2391, periodic inspection, dguv > eicr, PAT,
   condition report
+fire alarm, fire detection, life safety systems, brandmeldeanlage > smoke detector,
+  emergency lighting, sprinkler, bs 5839
 plumbing, plumber, sanitär, plomberie, fontanería > pipework, boiler, bathroom, drainage, leak
 hvac, heating, air conditioning, refrigeration, heizung, klima, chauffage, cvc, climatisation,
   calefacción > boiler, chiller, heat pump, furnace, gas safe, f gas, epa 608, air handling
@@ -78,7 +80,7 @@ logistics, supply chain, distribution, logistik, cadena de suministro > warehous
 warehouse, distribution centre, distribution center, fulfilment, fulfillment, lager, entrepôt,
   almacén > picking, forklift, goods in, pallet, loading, depot
 inventory, stock, bestand, inventur, inventaire, inventario, existencias > stocktake, cycle count,
-  replenish, shrinkage, ordering, sku
+  replenish, shrinkage, ordering, sku, stockroom, storeroom, dry store, fifo, par levels
 picking, pick and pack, order fulfilment, kommissionierung, préparation de commandes,
   preparación de pedidos > packing, orders, scanner
 shipping, dispatch, despatch, goods in, goods receipt, receiving, versand, wareneingang,
@@ -90,8 +92,9 @@ warehouse management system, wms, inventory system, inventory software, stock sy
   lagerverwaltungssystem, sga > sap ewm, sap wm, manhattan, blue yonder, rf scanner, erp
 customs, import, export, international trade, zoll, douane, aduana, zollabwicklung > incoterms,
   freight forward, ausfuhr, einfuhr, atlas
-hgv, lgv, heavy goods vehicle, cdl, commercial driver's license, lorry, truck, lkw, poids lourd,
-  camión > articulated, tractor trailer, tachograph, driver cpc
+hgv, lgv, class 1, class 2, category c, category c+e, heavy goods vehicle, cdl,
+  commercial driver's license, lorry, truck, lkw, poids lourd, camión
+  > articulated, tractor trailer, tachograph, driver cpc
 drivers hours, hours of service, tachograph, lenkzeiten > eld, logbook, driver cpc
 dangerous goods, hazardous materials, hazmat, adr, gefahrgut > coshh
 route planning, fleet, transport, tourenplanung, disposition, fuhrpark > routes, drivers, vehicles

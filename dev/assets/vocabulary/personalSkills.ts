@@ -175,7 +175,8 @@ remote, distributed team, work from home, homeoffice, télétravail, teletrabajo
 travel, reisebereitschaft, déplacements, viajar > territory, field based, site visits, abroad
 computer literate, computer literacy, computer skills, IT skills, IT literate, IT systems,
   digital skills, pc, ict, edv, outils informatiques, informática > microsoft office,
-  google workspace, software, crm, erp, electronic health record
+  google workspace, software, crm, erp, electronic health record, learning management system, cmms,
+  warehouse management system
 microsoft office, ms office, office suite, office 365, microsoft 365, m365, o365, office software,
   pack office, bureautique, ofimática, paquete office > excel, word, powerpoint, outlook, sharepoint
 google workspace, g suite > google docs, google sheets, gmail

@@ -33,6 +33,7 @@ assess, evaluate, beurteilen, bewerten, évaluer > marking, grading, moderation,
 pupil progress, student progress, attainment, student achievement, student outcomes, raise standards
   > results, grades, pass rate, scores, expected standard, reading age
 literacy, reading > phonics, writing
+phonics, early reading > read write inc, letters and sounds, little wandle, orton gillingham
 parents, families, carers, guardians, relatives, eltern, angehörige, famille, familias, padres
 pastoral, wellbeing, welfare > form tutor, head of year, counsel, safeguarding, attendance
 extracurricular, extra curricular, enrichment, wider school life, life of the school,

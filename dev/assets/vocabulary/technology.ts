@@ -25,7 +25,7 @@ web development, web application, web technologies, web app, webentwicklung, web
   application web, développement web, desarrollo web, aplicación web > front end, website, html,
   javascript, react, django, php
 css, styling > sass, scss, tailwind, styled components, bootstrap
-responsive design, mobile first > css, media queries
+responsive design, mobile first > css, media queries, tablet, screen sizes, breakpoint
 mobile, mobile app > ios, android, react native, flutter, swift, kotlin, app store, google play
 api, web service, REST, restful, application programming interface, schnittstelle > graphql, grpc,
   endpoint, openapi, soap, webhook

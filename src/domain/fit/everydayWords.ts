@@ -9,12 +9,21 @@ const VERB_NAMES = wordSet('excel react zoom');
 
 /** Tools that are also nouns, adjectives or transitive verbs, so the context must show the tool. */
 const OTHER_NAMES = wordSet(`
-  access box buffer canvas chef express glue greenhouse lever make monday notion office outlook
-  outreach pivotal project publisher sketch slack spark spring square swift team unity window word
-  workday`);
+  access box buffer canvas chef drive express form glue greenhouse lever make meet monday
+  notion number office outlook outreach page pivotal project publisher resolve sheet sketch slack
+  slide spark spring square swift team unity window word workday`);
+
+/** Like `OTHER_NAMES`, but they seldom start a sentence, so a capital shows the tool there too. */
+const CAPITALISED_NAMES = wordSet('dynamic epic harvest helm intercom opera rail rust sage');
+
+/** In their everyday sense, these still say what is required: "able to drive", "window cleaning". */
+const SUBJECT_WORDS = wordSet(`
+  chef drive dynamic form greenhouse harvest intercom meet number opera outreach page rail resolve
+  sheet slide window`);
 
 /** As a preposition's object these are still everyday words: "works well with teams". */
-const COMMON_NOUNS = /^(?:words|teams?|projects?|office|box(?:es)?|outreach|chefs?)$/;
+const COMMON_NOUNS =
+  /^(?:words|teams?|projects?|office|box(?:es)?|outreach|chefs?|drive|forms|meet|numbers|opera|resolve|unity)$/;
 
 const BEFORE_VERB = wordSet('you we they who that to will would can could must should shall');
 const AFTER_VERB = wordSet('at in under to when as on well fast within');
@@ -31,6 +40,11 @@ const AFTER_NAME = wordSet(`
   framework boot component hook native software is essential required desirable preferred`);
 
 const isCapitalised = ({ text }: Word): boolean => /^\p{Lu}/u.test(text);
+
+function isAmbiguousName(word: Word): boolean {
+  if (CAPITALISED_NAMES.has(word.key)) return !isCapitalised(word);
+  return VERB_NAMES.has(word.key) || OTHER_NAMES.has(word.key);
+}
 
 interface Neighbours {
   /** The words that only a space separates from it, so none is in another clause. */
@@ -80,7 +94,7 @@ function isStandaloneNoun(word: Word, { previous, next }: Neighbours): boolean {
 /** Checks whether `words[index]` is spelt like a tool but used as an ordinary word: "you excel". */
 export function isEverydayUse(text: string, words: readonly Word[], index: number): boolean {
   const word = words[index];
-  if (!word || !(VERB_NAMES.has(word.key) || OTHER_NAMES.has(word.key))) return false;
+  if (!word || !isAmbiguousName(word)) return false;
   const neighbours = getNeighbours(text, words, index);
   const { previous, next } = neighbours;
   if (hasWord(BEFORE_NAME, previous) || hasWord(AFTER_NAME, next)) return false;
@@ -98,4 +112,9 @@ export function isEverydayUse(text: string, words: readonly Word[], index: numbe
     isCapitalised(next) &&
     (isSentenceCase || words.length === 2);
   return !startsLongerName && !isStandaloneNoun(word, neighbours);
+}
+
+/** Checks whether `words[index]` is an everyday use that names nothing required: "a creative spark". */
+export function isIncidentalUse(text: string, words: readonly Word[], index: number): boolean {
+  return !hasWord(SUBJECT_WORDS, words[index]) && isEverydayUse(text, words, index);
 }

@@ -1,6 +1,6 @@
 import { memoizeByText } from '../../utils/memoize';
 import { fold } from '../../utils/text';
-import { isEverydayUse } from './everydayWords';
+import { isIncidentalUse } from './everydayWords';
 import { BROAD_WORDS, GENERAL_MODIFIERS, isSpecificWord } from './generalWords';
 import { parseWords, type Word } from './keywords';
 import { getPhraseSpan, groupPhrases } from './phrases';
@@ -103,7 +103,7 @@ export const extractTerms = memoizeByText((requirement): readonly Word[][] => {
     if (setPhraseWords.has(word) || isInCompound(requirement, word)) return true;
     if (!word.isKeyword || GENERAL_MODIFIERS.has(word.key) || ADVERB.test(word.key)) return false;
     if (isSentence && isVerb(requirement, word)) return false;
-    return !isSpecificWord(word) || !isEverydayUse(requirement, words, index);
+    return !isSpecificWord(word) || !isIncidentalUse(requirement, words, index);
   };
 
   const isNounPhrase = (term: Word[]): boolean => {

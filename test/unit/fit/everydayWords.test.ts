@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTool } from '../evidence/builders';
+import { createAchievement, createTool } from '../evidence/builders';
 import { assessRequirement } from './builders';
 
 test.each([
@@ -14,6 +14,12 @@ test.each([
   ['Swift decision making', 'Swift'],
   ['Growing a business by word of mouth', 'Word'],
   ['A way with words', 'Word'],
+  ['Understanding of team dynamics', 'Dynamics'],
+  ['Join us on an epic journey', 'Epic'],
+  ['Able to drive', 'Drive'],
+  ['Meet deadlines', 'Meet'],
+  ['Complete forms accurately', 'Forms'],
+  ['Good with numbers', 'Numbers'],
   ['Access to a car', 'Access'],
   ['A positive outlook', 'Outlook'],
   ['A creative spark', 'Spark'],
@@ -42,8 +48,16 @@ test.each([
   ['Swift and Kotlin', 'Swift'],
   ['Swift 5', 'Swift'],
   ['Spring Boot', 'Spring'],
+  ['Experience with rust or java', 'Rust'],
+  ['Google Drive', 'Drive'],
   ['Sage payroll', 'Sage'],
   ['Epic charting', 'Epic'],
 ])('"%s" names the tool %s', (requirement, name) => {
   expect(assessRequirement(requirement, createTool(name)).coverage).toBe('covered');
+});
+
+test('an everyday word that says what is required still finds its evidence', () => {
+  const achievement = createAchievement('Driving a van on 40 rounds');
+  const row = assessRequirement('Able to drive', createTool('Google Drive'), achievement);
+  expect(row.support).toEqual([achievement]);
 });

@@ -35,6 +35,9 @@ test.each([
   ['Attention to detail', createAchievement('Caught 40 invoice errors')],
   ['Kenntnisse in der Buchhaltung', createSkill('Kreditorenbuchhaltung')],
   ['Projektsteuerung', createAchievement('Drei Projekte gesteuert')],
+  ['Fire alarms', createAchievement('Serviced smoke detectors')],
+  ['Confident use of ICT', createTool('Google Classroom')],
+  ['Class 1 licence', createCourse('Category C+E')],
   ['Anglais courant', createSkill('English')],
   ['Capacidad de negociación', createAchievement('Negocié contratos')],
 ])('"%s" suggests evidence that shares no keyword', (requirement, item) => {

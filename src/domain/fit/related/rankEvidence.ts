@@ -1,6 +1,9 @@
 import type { Evidence, EvidenceKind } from '@/types/evidence.types';
+import { memoizeByText } from '@/utils/memoize';
 import { LEVELS } from '../degreeLevels';
+import { isEverydayUse } from '../everydayWords';
 import { isSpecificWord } from '../generalWords';
+import { listKeywords, parseWords } from '../keywords';
 import { findDemands, type Demands } from '../requirementDemands';
 import { parseAcronym } from './acronyms';
 import type { EvidenceIndex } from './evidenceIndex';
@@ -166,11 +169,27 @@ function showsRequirement(
   );
 }
 
+const listEverydayKeys = memoizeByText(
+  (requirement) =>
+    parseWords(requirement)
+      .filter((_, index, words) => isEverydayUse(requirement, words, index))
+      .map(({ key }) => key),
+  5000,
+);
+
+/** "Able to drive" is about driving, which the tool Google Drive does not show. */
+function isToolHomonym(item: Evidence, requirement: string): boolean {
+  if (item.kind !== 'tool') return false;
+  return listEverydayKeys(requirement).includes(listKeywords(item.name).at(-1) ?? '');
+}
+
 /** Returns the few items that may support `requirement`, the most likely first. */
 export function rankEvidence(index: EvidenceIndex, requirement: string): RankedItem[] {
   const topics = scoreTopics(index, requirement);
   const demands = findDemands(requirement);
-  const candidates = findCandidates(index, topics, demands);
+  const candidates = findCandidates(index, topics, demands).filter(
+    ({ item }) => !isToolHomonym(item, requirement),
+  );
   const minStrongScore = (candidates[0]?.score ?? 0) * STRONG_FRACTION_OF_BEST;
   return selectDiverseCandidates(candidates, topics).map((candidate) => ({
     item: candidate.item,

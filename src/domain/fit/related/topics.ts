@@ -1,5 +1,5 @@
 import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
-import { isEverydayUse } from '../everydayWords';
+import { isIncidentalUse } from '../everydayWords';
 import { BROAD_WORDS, isSpecificWord } from '../generalWords';
 import { parseWords, type Word } from '../keywords';
 import { findDemands } from '../requirementDemands';
@@ -97,7 +97,9 @@ function createWordTopic(
 export const extractTopics = memoizeByText((requirement): readonly Topic[] => {
   const { acceptsSimilar, asksForQualification } = findDemands(requirement);
   const words = parseWords(requirement)
-    .filter((word, index, all) => !isSpecificWord(word) || !isEverydayUse(requirement, all, index))
+    .filter(
+      (word, index, all) => !isSpecificWord(word) || !isIncidentalUse(requirement, all, index),
+    )
     .filter(({ key }) => !asksForQualification || !LEVEL_WORDS.has(key));
   const matches = findPhrases(words);
 
