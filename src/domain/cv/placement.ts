@@ -9,8 +9,9 @@ import { hasStandardHeading } from './localization';
 import { updateSectionLines } from './outline';
 import type { Wording } from './wording';
 
-/** Matches a folded heading for volunteering or projects, in each document language. */
-const UNPAID_WORK_HEADING = /volunt|volont|benevol|ehrenamt|vrijwillig|pro(?:je[ck]?t|yect|gett)/;
+/** Matches a folded heading for volunteering, internships or projects, in each document language. */
+const UNPAID_WORK_HEADING =
+  /volunt|volont|benevol|ehrenamt|vrijwillig|charit|community|pro bono|unpaid|extra.?curric|associati|internship|placement|praktik|practicas|\bstages?\b|tirocin|estagio|pro(?:je[ck]?t|yect|gett)/;
 
 /** The entries of the same kind that `section` joins, all of which have one heading. */
 function findPeers(sections: readonly CvSection[], { kind }: CvSection): CvSection[] {

@@ -71,6 +71,11 @@ describe('adding evidence', () => {
     expect(getSection(addItems(cvSections, NEW_JOB), 'lead').heading).toBe('Experience');
   });
 
+  it.each(['Charity work', 'Pro bono', 'Internships'])('never puts a job under “%s”', (heading) => {
+    const renamed = updateSections(sections, ['northwind', 'contoso'], { heading });
+    expect(getSection(addItems(renamed, NEW_JOB), 'lead').heading).toBe('Experience');
+  });
+
   it('shows only the added item of a hidden section', () => {
     const hidden = updateSections(sections, ['skills'], { hidden: true });
     const result = addItems(hidden, createItem('r', { kind: 'skill', name: 'R' }));
