@@ -17,7 +17,7 @@ const MIN_PHONE_DIGITS = 5;
 export const typedPhoneSchema = v.pipe(
   phoneSchema,
   v.check(
-    (phone) => (phone.match(/\p{Nd}/gu) ?? []).length >= MIN_PHONE_DIGITS,
+    (phone) => !phone.includes('@') && (phone.match(/\p{Nd}/gu) ?? []).length >= MIN_PHONE_DIGITS,
     'Enter a phone number, such as +44 7700 900123.',
   ),
 );

@@ -6,6 +6,7 @@ import { profileFieldsSchema } from '@/types/profile.types';
 test.each([
   ['abc', false],
   ['12', false],
+  ['ada19905@example.com', false],
   ['', true],
   ['+44 (0)20 7946 0000 ext. 12', true],
 ])('the form’s verdict on the phone number "%s" is %s', (phone, expected) => {
