@@ -60,7 +60,7 @@ export const dismissedWarningsSchema = v.optional(freeText(MAX_DISMISSED_WARNING
 
 export const MAX_EARLIER_NAME_COUNT = 30;
 
-/** The words of reused text that refer to the application that it was first written for. */
+/** The words of a text that refer to the role or employer that it was first written for. */
 export const earlierNamesSchema = v.optional(
   v.pipe(v.array(v.pipe(v.string(), v.regex(/^.{1,200}$/))), v.maxLength(MAX_EARLIER_NAME_COUNT)),
 );

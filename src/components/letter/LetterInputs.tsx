@@ -11,6 +11,7 @@ import { LineToolbar } from '../lines/LineToolbar';
 import { PaneScroller } from '../scrolling/PaneScroller';
 import { ReviewLink } from '../tailoring/ReviewLink';
 import { EarlierLetterDialog } from './EarlierLetterDialog';
+import { LanguageNotice } from './LanguageNotice';
 import { LetterTools } from './LetterTools';
 import { ProseNotices } from './ProseNotices';
 import { StartPanel } from './StartPanel';
@@ -76,6 +77,7 @@ export function LetterInputs({ applicationId, editor }: Props): ReactElement {
       <PaneScroller>
         {isBlank && <StartPanel disabled={autosave.readOnly} {...startActions} />}
         <ReviewLink applicationId={applicationId} />
+        <LanguageNotice editor={editor} />
         <ProseNotices editor={editor} review={review} noun="letter" />
         <Input
           {...getInputProps('recipient')}

@@ -15,7 +15,7 @@ interface Props {
   noun: string;
 }
 
-/** Points out changed evidence, and the names that reused text still has. */
+/** Points out changed evidence, and the names left from reused text or a renamed role. */
 export function ProseNotices({ editor, review, noun }: Props): ReactElement {
   const { sections, lineEditor, check, keepEarlierNames } = editor;
   const uses = findEarlierNameUses(sections[0].lines, check.document.earlierNames);
@@ -27,7 +27,7 @@ export function ProseNotices({ editor, review, noun }: Props): ReactElement {
       {firstUse && (
         <Notice
           tone="warning"
-          title="Left from the earlier application"
+          title="Check the names"
           announce
           action={
             <View style={arrange.row}>

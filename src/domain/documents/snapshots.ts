@@ -5,6 +5,7 @@ import type { FormAnswer } from '../../types/formAnswer.types';
 import type { Letter } from '../../types/letter.types';
 import type { Letterhead, SnapshotOf } from '../../types/snapshot.types';
 import type { Profile } from '../../types/profile.types';
+import { getLetterLanguage } from '../letter/letterLanguage';
 import { LETTER_PHRASES } from '../letter/letterPhrases';
 import { getVisibleLines } from '../lines/lineText';
 import { LANGUAGE_TABLE } from './languages';
@@ -49,7 +50,10 @@ export function createLetterSnapshot(
   return {
     kind: 'letter',
     name: formatDocumentName('Cover Letter', context),
-    settings: letter.settings ?? context.inheritedSettings,
+    settings: letter.settings ?? {
+      ...context.inheritedSettings,
+      language: getLetterLanguage(letter.lines, context.inheritedSettings.language),
+    },
     letterhead: createLetterhead(context.profile),
     date: context.date,
     recipient: letter.recipient,

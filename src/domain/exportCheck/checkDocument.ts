@@ -49,7 +49,9 @@ export function checkDocument(document: CheckedDocument, context: CorrectionCont
     ...findWarnings(wrapFields({ recipient, subject }), context, []).filter(
       ({ kind }) => kind === 'placeholder',
     ),
-    ...sections.flatMap((section) => findProseWarnings(section, earlierNames)),
+    ...[...wrapFields(document), ...sections].flatMap((section) =>
+      findProseWarnings(section, earlierNames),
+    ),
     ...findWarnings(
       [...wrapFields({ headline }), ...linkRecordedFigures(sections)],
       context,

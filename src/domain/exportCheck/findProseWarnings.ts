@@ -9,7 +9,9 @@ export function findProseWarnings(
   section: CvSection,
   earlierNames: readonly string[],
 ): SentenceWarning[] {
+  if (section.hidden) return [];
   return section.lines.flatMap((line, index): SentenceWarning[] => {
+    if (line.hidden) return [];
     if (isOpenPrompt(line)) {
       const previous = section.lines[index - 1];
       const sentence = previous && isHeading(previous) ? previous.text : (line.prompt ?? '');

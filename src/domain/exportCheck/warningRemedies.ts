@@ -30,8 +30,7 @@ export function describeWarning(warning: ExportWarning): string {
   if (warning.kind === 'prompt') return 'This still needs your own words.';
   const quotes = warning.quotes.map((quote) => `“${quote}”`).join(' and ');
   const isPlural = warning.quotes.length > 1;
-  if (warning.kind === 'earlierName')
-    return `${quotes} ${isPlural ? 'are' : 'is'} left from the earlier application.`;
+  if (warning.kind === 'earlierName') return `${quotes} may not belong in this application.`;
   if (warning.kind === 'figure')
     return `${quotes} ${isPlural ? 'are' : 'is'} nowhere in your evidence.`;
   return `${quotes} ${isPlural ? 'look like placeholders' : 'looks like a placeholder'}.`;

@@ -27,7 +27,8 @@ interface AdaptedLines {
 }
 
 const ROLE_NOUN = /^ (?:role|position|post|job|vacancy)\b/;
-const LEGAL_FORM = /,? (?:Ltd|Limited|Inc|LLC|LLP|plc|PLC|GmbH|AG|SAS|S\.?[AL]|S\.p\.A|B\.?V)\.?$/;
+export const LEGAL_FORM =
+  /,? (?:Ltd|Limited|Inc|LLC|LLP|plc|PLC|GmbH|AG|SAS|S\.?[AL]|S\.p\.A|B\.?V)\.?$/;
 const INDEFINITE_ARTICLE = /(\b(?:as|for|of|be|become) )an? $/i;
 /** A vowel other than the U of "User", or an abbreviation whose first letter's name starts with one. */
 const VOWEL_SOUND = /^(?:(?!Eu)[AEIOaeio]|U[lmnpr][^aeiouA-Z]|[FHLMNRSX][A-Z&]{1,2}\b)/;
@@ -73,22 +74,33 @@ function listShortForms(name: string): string[] {
   return words.length >= MIN_INITIAL_COUNT ? [...words, initials] : words;
 }
 
-function findEarlierNames(body: string, { from, to }: Adaptation, careerText: string): string[] {
+export function getCareerText(evidence: readonly Evidence[]): string {
+  return evidence
+    .flatMap((item) => [...getLineSources(item), ...getEntrySources(getWording(item))])
+    .map(({ text }) => text)
+    .join('\n');
+}
+
+/** The words of `body` that refer to the application `from`, and not to the application `to`. */
+export function findEarlierNames(body: string, { from, to, evidence }: Adaptation): string[] {
   const listNames = ({ employer, location, contacts = [] }: Adaptation['from']): string[] => [
     employer,
     ...(location ? [location] : []),
     ...contacts.map(({ name }) => name),
   ];
   const newText = [to.title, ...listNames(to)].join('\n');
-  const knownText = `${newText}\n${careerText}`;
+  const knownText = `${newText}\n${getCareerText(evidence)}`;
   const shortForms = listNames(from).flatMap(listShortForms);
   // A name is capitalised, except in a web or e-mail address.
   const isUsedAsName = ({ offset, mention }: { offset: number; mention: string }): boolean =>
     mention !== mention.toLowerCase() || /^\.\w/.test(body.slice(offset + mention.length));
+  const appliesForTitle = splitSentences(body).some(
+    (sentence) => replaceName(sentence, from.title, to.title, true) !== sentence,
+  );
 
   const fullNames = [
     ...(includesPhrase(newText, from.employer) ? [] : [from.employer]),
-    ...(includesPhrase(knownText, from.title) ? [] : [from.title]),
+    ...(includesPhrase(appliesForTitle ? newText : knownText, from.title) ? [] : [from.title]),
   ].flatMap((name) => findMentions(body, name));
   const partialNames = shortForms
     .filter((name) => !includesPhrase(knownText, name))
@@ -106,10 +118,7 @@ function findEarlierNames(body: string, { from, to }: Adaptation, careerText: st
 /** Copies `lines` with the new role and employer. The copies keep their evidence. */
 export function adaptLines(lines: readonly Line[], adaptation: Adaptation): AdaptedLines {
   const { from, to, evidence } = adaptation;
-  const careerText = evidence
-    .flatMap((item) => [...getLineSources(item), ...getEntrySources(getWording(item))])
-    .map(({ text }) => text)
-    .join('\n');
+  const careerText = getCareerText(evidence);
   const shortEmployer = from.employer.replace(LEGAL_FORM, '');
   const isTitleInCareer = includesPhrase(careerText, from.title);
   const isEmployerInCareer = includesPhrase(careerText, shortEmployer);
@@ -124,6 +133,6 @@ export function adaptLines(lines: readonly Line[], adaptation: Adaptation): Adap
   );
   return {
     lines: adaptedLines,
-    earlierNames: findEarlierNames(getBody(adaptedLines), adaptation, careerText),
+    earlierNames: findEarlierNames(getBody(adaptedLines), adaptation),
   };
 }

@@ -46,6 +46,11 @@ const ENGLISH_PASSIVE = [
   '(?:responsible|accountable) for',
   'involved in|tasked with|in charge of|part of (?:a|the) team|elected',
 ].join('|');
+/** Third-person forms that cannot be plural nouns, or that an object shows to be verbs. */
+const ENGLISH_THIRD_PERSON = String.raw`(?!coordinates|finds|makes)${ENGLISH_PRESENT}s|teaches|(?:lead|run|chair|coordinate|mentor|support)s (?:an?|the|all|\d+)`;
+/** A role that takes "a" before a preposition, as in "Mentor to 6 students". */
+const ENGLISH_ROLE = String.raw`${joinWords(`buddy captain coach contributor keyholder member mentor
+  preceptor representative speaker trainer trustee tutor volunteer`)} (?:at|for|in|of|on|to \d+)`;
 /** As a first word, these are adjectives, or may be either active or passive. */
 const ENGLISH_AMBIGUOUS = joinWords(`accepted accredited admitted advanced aged appointed assigned
   awarded based certified chartered cited combined committed credited dedicated delayed detailed
@@ -83,6 +88,16 @@ const ENGLISH_RULES: ClauseRule[] = [
     pattern: matchStart(String.raw`${ENGLISH_VERB_OR_NOUN} (?:an?|the|all|\d[\d,]*)`, 'i'),
     convert: addSubject('I'),
   },
+  { pattern: /^\S+s .*\b(?:his|her)\b/ },
+  {
+    // A second verb after a comma or a conjunction would keep its third-person ending.
+    pattern: matchStart(
+      String.raw`(?!.*(?:[,;&]| and| then| or) (?:\w+ly |also )?[\w-]+[^s\W]s\b)(?:${ENGLISH_THIRD_PERSON})`,
+      'i',
+    ),
+    convert: (text) => addSubject('I')(text.replace(/(?:(?<=ch)e)?s\b/, '')),
+  },
+  { pattern: matchStart(ENGLISH_ROLE, 'i'), convert: addSubject('I have been a') },
 ];
 
 /** German and Dutch put the participle at the end of the bullet's first clause. */

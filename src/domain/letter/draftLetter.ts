@@ -62,17 +62,29 @@ function buildEvidenceParagraphs(context: DraftContext): Paragraph[] {
   ];
 }
 
+/** The sentences of a draft that name the role or the employer. */
+export function getRoleSentences(
+  { title, employer }: LetterContext['application'],
+  language: LetterContext['language'],
+): Record<'opening' | 'prompt' | 'closing', string> {
+  const { formatOpening, formatClosing } = LETTER_PHRASES[language];
+  return {
+    opening: endSentence(formatOpening(title.replace(GENDER_MARK, ''), employer)),
+    prompt: `Why do you want this job at ${employer}? Say it in your own words.`,
+    closing: endSentence(formatClosing(employer)),
+  };
+}
+
 /** The paragraphs between the greeting and the sign-off. Every language has the same number. */
 export function buildDraftParagraphs(context: DraftContext): Paragraph[] {
-  const { title, employer } = context.application;
-  const { formatOpening, formatClosing, thanks } = LETTER_PHRASES[context.language];
+  const { opening, prompt, closing } = getRoleSentences(context.application, context.language);
   const evidenceParagraphs = buildEvidenceParagraphs(context);
   return [
-    [{ text: endSentence(formatOpening(title.replace(GENDER_MARK, ''), employer)) }],
-    [{ text: '', prompt: `Why do you want this job at ${employer}? Say it in your own words.` }],
+    [{ text: opening }],
+    [{ text: '', prompt }],
     ...evidenceParagraphs,
     ...buildSkillsParagraphs(context, evidenceParagraphs),
-    [{ text: `${endSentence(formatClosing(employer))} ${thanks}` }],
+    [{ text: `${closing} ${LETTER_PHRASES[context.language].thanks}` }],
   ];
 }
 

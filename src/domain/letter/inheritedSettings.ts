@@ -3,11 +3,11 @@ import { LANGUAGES, type Language } from '../../types/documentSettings.types';
 import type { Evidence } from '../../types/evidence.types';
 import { compareByLastUpdate } from '../../utils/instants';
 
-const ENGLISH_WORDS = 'and at by for from of the to with';
+const ENGLISH_WORDS = 'across and at by for from into of on the through to with';
 const FUNCTION_WORDS: Record<Language, string> = {
   'en-GB': ENGLISH_WORDS,
   'en-US': ENGLISH_WORDS,
-  de: 'auf bei der die durch ein eine für im mit und von',
+  de: 'auf aus bei beim bis das dem den der des die durch ein eine einem einen einer eines für im mit nach über um und vom von zu zum zur',
   fr: 'à au avec de des du en et la le les pour sur un une',
   es: 'al con de del el en la las los para por un una y',
   it: 'con dei del della di e gli ho il la le per un una',

@@ -65,6 +65,18 @@ function elideBefore(word: string, noun: string): string {
   return /^[aeiouéèêîô]/i.test(noun) ? `${word.slice(0, -1)}’${noun}` : `${word} ${noun}`;
 }
 
+const FRENCH_INSTITUTIONS: [RegExp, string][] = [
+  [/^(?:Agence|Association|[ÉE]cole|EHPAD|Hôpital|Hôtel|Institut|Office|Université) /, 'à l’'],
+  [/^(?:Banque|Caisse|Clinique|Fondation|Mairie|Maison|Pharmacie|Résidence|Ville) /, 'à la '],
+  [/^(?:Cabinet|Centre|CHU|Collège|Conseil|Groupe|Lycée|Ministère|Musée|Restaurant) /, 'au '],
+];
+
+/** A name that starts with a common noun takes "à" and an article in place of `preposition`. */
+function formatFrenchEmployer(name: string, preposition = 'chez'): string {
+  const prefix = FRENCH_INSTITUTIONS.find(([pattern]) => pattern.test(name))?.[1];
+  return (prefix ?? `${preposition} `) + name;
+}
+
 const MASCULINE_PORTUGUESE_NAME =
   /^(?:Agrupamento|Banco|Centro|Colégio|Grupo|Hospital|Hotel|Instituto|Ministério|Município|Restaurante) /;
 
@@ -104,11 +116,12 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
   fr: {
     formatGreeting: (name) => `Bonjour ${name},`,
     formatOpening: (title, employer) =>
-      `Je vous adresse ma candidature au poste ${elideBefore('de', title)} chez ${employer}`,
+      `Je vous adresse ma candidature au poste ${elideBefore('de', title)} ${formatFrenchEmployer(employer)}`,
     formatClosing: (employer) =>
-      `Je me tiens à votre disposition pour échanger sur ce que je pourrais apporter à ${employer}`,
+      `Je me tiens à votre disposition pour échanger sur ce que je pourrais apporter ${formatFrenchEmployer(employer, 'à')}`,
     thanks: 'Je vous remercie de l’attention portée à ma candidature.',
-    formatJob: (title, employer) => `en tant ${elideBefore('que', title)} chez ${employer}`,
+    formatJob: (title, employer) =>
+      `en tant ${elideBefore('que', title)} ${formatFrenchEmployer(employer)}`,
     formatVolunteering: (organisation) => `en tant que bénévole pour ${organisation}`,
     formatProject: (title) => `sur le projet «\u00A0${title}\u00A0»`,
     leadIns: {

@@ -1,10 +1,12 @@
 import type { Language } from '../../types/documentSettings.types';
 import type { LetterFields } from '../../types/letter.types';
 import type { Line } from '../../types/line.types';
+import { LANGUAGE_TABLE } from '../documents/languages';
 import { createLine } from '../lines/lineIds';
 import { buildDraftParagraphs, type DraftContext } from './draftLetter';
 import type { Paragraph } from './evidenceParagraphs';
 import { getLetterFrame, listLetterFrames } from './letterFrame';
+import { LETTER_PHRASES } from './letterPhrases';
 
 /** Replaces each of `originals` that `lines` still hold word for word with its translation. */
 export function replaceParagraphs(
@@ -25,11 +27,15 @@ export function replaceParagraphs(
 }
 
 function listGeneratedParagraphs(context: DraftContext): Paragraph[] {
+  const { language } = context;
+  const { namedSignOff = LANGUAGE_TABLE[language].signOff } = LETTER_PHRASES[language];
   return [
     ...listLetterFrames(context).flatMap(({ greeting, signOff }) => [
       [{ text: greeting }],
       [{ text: signOff }],
     ]),
+    // The contact that the letter was addressed to may have been removed since.
+    [{ text: namedSignOff }],
     ...buildDraftParagraphs(context),
   ];
 }

@@ -1,14 +1,13 @@
 import type { Application } from '../../types/application.types';
-import { LANGUAGES, type Language } from '../../types/documentSettings.types';
+import type { Language } from '../../types/documentSettings.types';
 import type { Letter, LetterFields } from '../../types/letter.types';
 import { compareByLastUpdate } from '../../utils/instants';
 import { createSearch } from '../../utils/search';
-import { LANGUAGE_TABLE } from '../documents/languages';
 import { setLineText } from '../lines/textEdits';
 import { adaptLines, type Adaptation } from './adaptLines';
 import { getLetterFrame } from './letterFrame';
+import { findSignOffLanguage } from './letterLanguage';
 import { findLetterParts } from './letterParts';
-import { LETTER_PHRASES } from './letterPhrases';
 
 const searchApplications = createSearch<Application>(({ title, employer }) => [title, employer]);
 
@@ -38,12 +37,7 @@ export function reuseLetter(
   defaultLanguage: Language,
 ): LetterFields & { earlierNames: string[]; language: Language } {
   const { greetingIndex, signOffIndex } = findLetterParts(lines);
-  const earlierSignOff = lines[signOffIndex]?.text.trim() ?? '';
-  const signOffLanguage = [defaultLanguage, ...LANGUAGES].find((language) =>
-    [LANGUAGE_TABLE[language].signOff, LETTER_PHRASES[language].namedSignOff].includes(
-      earlierSignOff,
-    ),
-  );
+  const signOffLanguage = findSignOffLanguage(lines);
   const language = signOffLanguage ?? defaultLanguage;
   const { recipient, subject, greeting, signOff } = getLetterFrame(adaptation.to, language);
   const readdressedLines = lines.map((line, index) => {

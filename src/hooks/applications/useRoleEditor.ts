@@ -6,10 +6,14 @@ import {
   type EditorResult,
   type EditorValues,
 } from '../../domain/applications/editorForm';
+import { buildRenameChanges } from '../../domain/letter/renameRole';
 import { collections } from '../../domain/records/collections';
 import { readCollection } from '../../sync/records';
 import type { Application, Posting } from '../../types/application.types';
 import { useAdvertReader, type AdvertReader } from '../adverts/useAdvertReader';
+import { useEvidence } from '../evidence/useEvidence';
+import { useFormAnswers } from '../formAnswers/useFormAnswers';
+import { useLetter } from '../letter/useLetter';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
 import { useApplication } from './useApplication';
@@ -52,11 +56,24 @@ export function useRoleEditor(
   posting: Posting | undefined,
   onSaved: () => void,
 ): RoleEditor {
+  const evidence = useEvidence().value ?? [];
+  const texts = {
+    applicationId: application.id,
+    letter: useLetter(application.id).value,
+    formAnswers: useFormAnswers(application.id).value,
+  };
   const editor = useEditor({
     draftKey: `application:${application.id}`,
     schema: editorSchema,
     stored: getEditorValues(application, posting),
-    toChanges: (result) => buildEditChanges(application, posting, result),
+    toChanges: (result) => [
+      ...buildEditChanges(application, posting, result),
+      ...buildRenameChanges(texts, {
+        from: application,
+        to: { ...application, ...result },
+        evidence,
+      }),
+    ],
     onSaved,
   });
   return useEditorWithReader(editor);

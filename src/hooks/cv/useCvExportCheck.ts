@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { editWithFields } from '../../domain/exportCheck/fieldSections';
-import { useApplication } from '../applications/useApplication';
+import { listOtherEmployers } from '../../domain/exportCheck/otherEmployers';
+import { useApplication, useApplications } from '../applications/useApplication';
 import { listKnownTexts, type ExportCheck } from '../lines/exportCheck';
 import { useCareer } from './useCareer';
 import type { CvEditing } from './useCvEditor';
@@ -13,9 +15,14 @@ export function useCvExportCheck({
 }: CvEditing): ExportCheck | undefined {
   const career = useCareer().value;
   const application = useApplication(cv.applicationId).value;
+  const applications = useApplications().value;
+  const earlierNames = useMemo(
+    () => application && career && listOtherEmployers(application, applications ?? [], career),
+    [application, applications, career],
+  );
   if (!career) return undefined;
   return {
-    document: { ...cv, knownTexts: listKnownTexts(career.profile, application) },
+    document: { ...cv, earlierNames, knownTexts: listKnownTexts(career.profile, application) },
     editing: {
       editSections: (change) => edit((current) => editWithFields(current, change)),
       readOnly,

@@ -10,7 +10,7 @@ import { isOpenPrompt } from '../../domain/lines/prompts';
 import { wrapInSection } from '../../domain/lines/singleSection';
 import { createRecord } from '../../domain/records/changes';
 import { collections, MAIN } from '../../domain/records/collections';
-import type { DocumentSettings } from '../../types/documentSettings.types';
+import type { DocumentSettings, Language } from '../../types/documentSettings.types';
 import { letterEntries, type Letter, type LetterFields } from '../../types/letter.types';
 import type { DocumentSnapshot } from '../../types/snapshot.types';
 import { useToday } from '../applications/useToday';
@@ -23,6 +23,8 @@ import type { WritingContext } from './useWritingContext';
 export interface LetterEditorState extends ProseEditor {
   autosave: Autosave<Letter>;
   snapshot: DocumentSnapshot;
+  /** The language of the letter's CV. */
+  inheritedLanguage: Language;
   getFieldError: (field: keyof LetterFields) => string | undefined;
   setField: (field: 'recipient' | 'subject', text: string) => void;
   /** With `undefined`, the letter inherits its settings again. */
@@ -122,6 +124,7 @@ export function useLetterEditor(
     },
     autosave,
     snapshot,
+    inheritedLanguage,
     setSettings,
     applyFirstDraft,
     applyEarlierLetter,

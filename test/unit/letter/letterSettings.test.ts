@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { layOut } from '@/domain/documents/layOut';
 import { listTextParts } from '@/domain/documents/plainText';
+import { DEFAULT_SETTINGS } from '@/domain/documents/settings';
+import { createLetterSnapshot } from '@/domain/documents/snapshots';
 import { draftLetter } from '@/domain/letter/draftLetter';
 import { detectLanguage, selectDefaultCv } from '@/domain/letter/inheritedSettings';
 import { localizeLetter } from '@/domain/letter/localizeLetter';
@@ -21,6 +23,7 @@ test('a letter without a linked CV follows the newest base CV', () => {
 
 test.each([
   ['Bei der Einführung und mit der Schulung im Lager geholfen', 'de'],
+  ['Rüstzeiten um 20 % gesenkt, Einführung von 5S in der Montage', 'de'],
   ['Reduje los cobros y las quejas del hotel con un plan', 'es'],
   ['Opened Café de la Paix', 'en-US'],
 ])('without a CV, the evidence %j gives the language %s', (text, expected) => {
@@ -39,6 +42,11 @@ describe('a change of language', () => {
     ]);
   });
 
+  test('translates the sign-off of a letter whose contact was removed', () => {
+    const { lines } = localizeLetter(draftLetter(context), createDraftContext(evidence), 'de');
+    expect(getBody(lines)).toContain('Mit freundlichen Grüßen');
+  });
+
   test('keeps what the user wrote', () => {
     const letter = {
       recipient: '',
@@ -47,6 +55,29 @@ describe('a change of language', () => {
     };
     expect(localizeLetter(letter, context, 'de')).toEqual(letter);
   });
+});
+
+test.each([
+  ['Dear Sam,\nText.\nYours sincerely,', 'de', 'en-GB'],
+  ['Madame, Monsieur,\nTexte.\nCordialement,', 'de', 'fr'],
+  ['Dear Sam,\nText.\nSincerely,', 'en-GB', 'en-GB'],
+  ['Text.', 'de', 'de'],
+])('the letter %j, with a CV in %s, is dated in %s', (body, language, expected) => {
+  const letter = { recipient: '', subject: '', lines: parseBody('', body) };
+  const context = {
+    ...createDraftContext([]),
+    inheritedSettings: { ...DEFAULT_SETTINGS, language },
+  };
+  expect(createLetterSnapshot(letter, context).settings.language).toBe(expected);
+});
+
+test.each([
+  ['Hôpital du Parc', 'à l’Hôpital du Parc'],
+  ['Lycée Carnot', 'au Lycée Carnot'],
+  ['Fabrikam', 'chez Fabrikam'],
+])('a French draft to %s applies %j', (employer, expected) => {
+  const { lines } = draftLetter(createDraftContext([], { employer, language: 'fr' }));
+  expect(getBody(lines)).toContain(`de Planner ${expected}.`);
 });
 
 describe('the signature', () => {
