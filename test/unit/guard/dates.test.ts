@@ -56,3 +56,7 @@ test.each([
 ])('accepts a date %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual([]);
 });
+
+test('reads “since qualifying” as the end of a degree', () => {
+  expect(getDroppedKinds('Since qualifying in 2016 I have kept ledgers.')).toEqual([]);
+});

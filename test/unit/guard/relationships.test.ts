@@ -72,6 +72,7 @@ test.each([
   ['a provider beside its own course', 'Completed AAT Level 3 at Kaplan.'],
   ['a long form with a function word', 'Filed returns with the Ministry of Defence.'],
   ['an irregular long form', 'Filed returns with HM Revenue & Customs.'],
+  ['a school with no degree beside it', 'My years of reading at De Montfort shaped me.'],
   ['a department in a job title', 'Accountant and acting Head of Growth.'],
   ['an unrecorded tool, which is only warned of', 'Built a margin model with NetSuite.'],
   ['a German noun after “bei”', 'Unterstützung der Kollegen bei Inventur und Versand.'],

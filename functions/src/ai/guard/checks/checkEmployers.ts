@@ -6,7 +6,7 @@ import { holdsTerm } from '../records';
 import { isJob, isQualification, type Source } from '../sources';
 import { KNOWN_TOOL, LEGAL_FORM, SCHOOL_NOUN } from '../vocabulary/names';
 import { BEFORE_NAME, GOAL_WORD } from '../vocabulary/relations';
-import { isQualificationWord, isUnstated, type Word } from '../words';
+import { isQualificationWord, isUnstated } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
 
 /** Whether `source` has the name, in full or in a shorter form. */
@@ -21,7 +21,8 @@ function mentionsName(source: Source, name: Name, comparison: Comparison): boole
   // "Macmillan" mentions "Macmillan Cancer Support", but "Oakhaven Foods" is not "Oakhaven Hotels".
   if (first.text !== words[0]?.text || findForm([first], comparison) === 'common') return false;
   if (isJob(source) && !source.organisation.includes(first)) return false;
-  return isGerman || (!first.next?.isCapitalised && words.some(isUnstated));
+  const isContinued = first.next?.isCapitalised && !first.next.key.startsWith(words[1]?.key ?? '');
+  return isGerman || (!isContinued && words.some(isUnstated));
 }
 
 /** An employer must be a job's. A school or a provider must stand with its own qualification. */
@@ -45,6 +46,8 @@ function fitsRecord(source: Source, name: Name, comparison: Comparison): boolean
   const index = others.findLastIndex(({ start }) => start < (name.words[0]?.start ?? 0));
   const neighbours = others.slice(Math.max(index, 0), index + 2);
   if (neighbours.some(({ term }) => term && holdsTerm(source, term))) return true;
+  if (item?.kind === 'education' && relation !== 'employer' && !others.some(isQualificationWord))
+    return true;
   const isAboutStudy = relation === 'none' || others.some(isQualificationWord);
   const subject = others.filter(({ term, isCapitalised }) => !term || isCapitalised);
   return isAboutStudy && relation !== 'school' && sharesWord(subject, title);
@@ -58,9 +61,9 @@ function fitsStatement(source: Source, name: Name, comparison: Comparison): bool
   const stated = findNames(source, comparison).find((other) => sharesWord(words, other.words));
   const isClient = stated?.relation === 'client';
   if (!stated || stated.relation === 'employer' || (!source.item && !isClient)) return true;
-  if (stated.relation === 'location' && relation !== 'none' && BEFORE_NAME.anyLocation.test(leadIn))
-    return restatesSource(comparison.words, words, source.words);
   if (stated.relation === relation) return true;
+  if (stated.relation === 'location' && BEFORE_NAME.anyLocation.test(leadIn))
+    return relation === 'none' || restatesSource(comparison.words, words, source.words);
   // "Former Oncology nurse" names a department.
   const isDepartment = isModifier && !isClient && form === 'unclear' && !leadIn.endsWith('ex');
   if (relation === 'employer' || relation === 'school') return isDepartment;

@@ -32,7 +32,7 @@ export function findForm(name: Word[], { language, posting }: Comparison): Name[
   if ((hasForm && name.length > 1) || hasWord(name, names.KNOWN_EMPLOYER)) return 'organisation';
   if (!ownWords.some(isContent)) return 'common';
   const isNoun = (word: Word): boolean =>
-    (isEnglishWord(word) && (language !== 'de' || !name[1])) ||
+    (language !== 'de' && isEnglishWord(word)) ||
     (language !== 'en' && hasKey(word, names.NOUN_ENDING));
   const isProper = (word: Word): boolean => word.key.length > 2 && !word.isAcronym && !isNoun(word);
   return ownWords.filter(isContent).some(isProper) ? 'proper' : 'unclear';

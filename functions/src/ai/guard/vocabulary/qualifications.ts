@@ -33,9 +33,9 @@ export const SUBJECT_LINK = compileWords`in of on as als zu[mr] im fur en de du 
 export const NOT_A_SUBJECT = compileWords`.{3,}(?:ed|ly|ful|ous) (?!automot)*ive university college school full clean
   valid formal online short first second dual double trade industry state board national uk us eu class category cat
   grade hours? years? weeks? refresher safety additional further ongoing annual enthusiastic analytical numerate
-  reliable diligent *working date holder humanities stem technical vocational staatlich* eidg* erfolgreich*
-  berufsbegleitend* *jahrig* fach berufs hochschul zusatz klasse etat niveau categorie heures nivel horas oficial
-  universitari[oa]`;
+  reliable diligent *working date holder humanities stem technical vocational staatlich* kaufmannisch* eidg*
+  erfolgreich* berufsbegleitend* *jahrig* fach berufs hochschul zusatz klasse poche etat niveau categorie heures nivel
+  horas oficial universitari[oa]`;
 
 /** Makes another qualification of the one that it stands beside. */
 export const LEVEL =

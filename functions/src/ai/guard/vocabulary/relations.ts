@@ -3,8 +3,9 @@ import { compileLeadIns, compileLeadOuts, compilePhrases, compileWords } from '.
 
 export const BEFORE_NAME = {
   employer: compileLeadIns`ex, former, formerly, (re)?join(ed|ing), left, leaving, ^at,
-    (employ*|hired|recruited) (at|by|of|with), work at, (work(s|ed|ing)|taught|served) (directly )?(at|for),
-    (came|comes?) … from, (interned|volunteer~|apprenticed|second(ed|ment)) (at|for|with|to), (staff|payroll) (of|at),
+    (employ*|hired|recruited)( as …)? (at|by|of|with), (^|i )work at,
+    (work(s|ed|ing)|taught|served) (directly )?(at|for), (came|comes?|joined) … from,
+    (interned|volunteer~|apprenticed|second(ed|ment)) (at|for|with|to), (staff|payroll) (of|at),
     in house … (at|for|with),
     (career|roles?|posts?|positions?|jobs?|(intern|apprentice)ships?|placements?|stints?|spells?|tenure) (at|with),
     (time|years?|months) at, (experience|background)( gained)? (at|from),
@@ -19,7 +20,7 @@ export const BEFORE_NAME = {
     contratad[oa] por, (practicas|etapa|carrera) en( empresas como)?, (incorpore|uni) (a|al), plantilla de`,
   school: compileLeadIns`(graduat*|alumn*) (of|from), (studied|studying|educated) … at, (studium|studierte) … an,
     absolvent*, diplomee? (de|d|du), (titul|gradu|licenci)ad[oa] … por`,
-  affiliation: compileLeadIns`(time|years?|months) (with|in), (trained|background …) with,
+  affiliation: compileLeadIns`(time|years?|months|seasons?) (with|in), (trained|background …) with,
     (career|background|^experience) (spans|spanning|includ~|across), (mov~|went on) (from|to), been with,
     (degree|doctorate|mba) from, jahren in, to join, (anteriormente|antes|anos|como …) en, poste … a`,
   /** Before a tool, a subject or a region. */
@@ -36,14 +37,14 @@ export const BEFORE_NAME = {
   client: compileLeadIns`for, (behalf|member) of, used by, suppl(y|ies|ied|ying|ier)( to)?, fur, pour, para,
     (partner*|contract*|negotiat*) (with|to|by), auftrag von, compte (de|d|du),
     (clients?|customers?|accounts|brands|employers|companies|firms|suppliers?|kunden?|clientes?|empresas)( includ~| like| such as| wie| comme| como)?`,
-  partner: compileLeadIns`with, alongside, by, includ~, like, as, and, or, mit, avec, aupres de, que, comme, dont, et,
-    con, como, ante, y, (client|customer|suppl)*( to)?`,
+  partner: compileLeadIns`with, alongside, by, from, of, includ~, like, as, and, or, mit, avec, aupres de, que, comme,
+    dont, et, con, como, ante, y, (client|customer|suppl)*( to)?`,
   /** A job title in these words is someone else's. */
   otherPerson: /\b(?:with|to|for|by|mit|fur|avec|con) (?!.*\b(?:as|als|comme|como)\b)/,
 };
 
 export const AFTER_NAME = {
-  employer: compileLeadOuts`employee, veteran, (hired|employed|recruited) me,
+  employer: compileLeadOuts`employee, veteran, in house, (hired|employed|recruited) me,
     ([^ ]+ ){0,3}(tatig|beschaftigt|angestellt|gearbeitet)`,
   school: compileLeadOuts`educated, alum*, graduate(?! (scheme|program|assist))`,
   affiliation: compileLeadOuts`trained, (since|until|between|seit|depuis|desde) (\w+ ){0,2}\d{4}`,
@@ -55,15 +56,16 @@ export const AFTER_NAME = {
 export const GOAL_WORD = compileWords`bring~ ready next aim~ aspir* needs match~ suit~ align~ offer~ mission *bringen
   apporter mettre aportar`;
 
-export const START_WORD = compileWords`since join~ start~ began hired promoted appointed became seit begann depuis
-  rejoint debute desde incorpore comenzo`;
+export const START_WORD = compileWords`since into join~ start~ began hired promoted appointed became seit begann
+  depuis rejoint debute desde incorpore comenzo`;
 
 export const CURRENT_JOB = compilePhrases`(this|current|in) (role|post|position), en poste, puesto actual`;
-export const END_WORD = compileWords`until left leaving graduat~ bis jusqu quitte hasta`;
+export const END_WORD = compileWords`until left leaving graduat~ qualifying completing finishing bis jusqu quitte
+  hasta`;
 
 /** Starts a phrase about another event than the words before it. */
 export const EVENT_BOUNDARY = compileWords`after before following having then where who whose with nach bevor mit
   apres avant avec tras antes donde con`;
 
 /** Makes a date that of a whole career, and not that of the job whose title stands beside it. */
-export const CAREER_WORD = compileWords`experien* career work~ sector *erfahrung carri?er[ae]`;
+export const CAREER_WORD = compileWords`experien* career into work~ sector *erfahrung carri?er[ae]`;

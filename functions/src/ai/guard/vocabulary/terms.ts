@@ -67,14 +67,14 @@ export const TERM_TABLES = {
     license, licenses, licensed, licensure, permit, berechtigung, berechtigt~, registered, lizenz, fuhrerschein,
     approbation, approbiert~, permis, agreee, licencia, permiso de conducir, colegiad~ > certificate; chartered,
     chartership > certificate; qualification, qualifications, ausbildung zum, ausbildung zur,
-    ausbildung als > qualified, weiterbildung; qualified, gelernt~, ausgebildet~, examiniert~, geprufte, geprufter,
-    gepruften, staatlich anerkannt~ > training; weiterbildung, weiterbildungen, fortbildung~,
+    ausbildung als > qualified, weiterbildung; qualified, qualifying, gelernt~, ausgebildet~, examiniert~, geprufte,
+    geprufter, gepruften, staatlich anerkannt~ > training; weiterbildung, weiterbildungen, fortbildung~,
     zusatzqualifikation > course`,
   /** As often names work that the writer did for others. */
   study: `course, courses, Level, coursework, thesis, dissertation, weitergebildet, bootcamp, programme, program,
     workshop, seminar, exam~, ticket, card, kurs~, lehrgang, schein, ausbildung, lehre, schulung, curso~ > training;
-    training, trained, geschult, formation, forme, formee, formacion, formad~; apprenticeship, apprentice,
-    time served; membership, Member of, Fellow of`,
+    training, trained, geschult, formation, forme, formee, perfectionne, perfectionnee, studies, formacion, formad~;
+    apprenticeship, apprentice, time served; membership, Member of, Fellow of`,
   /** Claims nothing. Initials that spell their long form need no entry. */
   alias: `hmrc, hm revenue customs, hm revenue and customs; agencia tributaria, hacienda, aeat; kubernetes, k8s;
     postgresql, postgres; javascript, JS; universitatsklinikum, uniklinik, uniklinikum; bwl, betriebswirtschaft,
