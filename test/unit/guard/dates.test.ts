@@ -52,6 +52,7 @@ test.each([
   ['before another job’s name', 'Joined Oakhaven Foods in 2021 after Lumley Freight.'],
   ['that refers back', 'Holds the AAT Level 3 Diploma, gained in May 2019.'],
   ['that refers forward', 'Since 2021, I have been at Oakhaven Foods.'],
+  ['of a later move', 'Kept ledgers at Lumley Freight before moving into food in February 2021.'],
   ['of a move that names no job', 'Moved into industry in 2021.'],
 ])('accepts a date %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual([]);
@@ -59,4 +60,9 @@ test.each([
 
 test('reads “since qualifying” as the end of a degree', () => {
   expect(getDroppedKinds('Since qualifying in 2016 I have kept ledgers.')).toEqual([]);
+});
+
+test('does not take the month of a numeric date for a count', () => {
+  const scope = { kind: 'courses', ownTexts: ['Power BI Data Analyst Associate, 2023-03'] };
+  expect(checkText('Power BI Data Analyst Associate, 03/2019', scope)).toEqual(['date: 03/2019']);
 });

@@ -55,6 +55,7 @@ test.each([
   ['a grade in words', 'Upper second-class accounting graduate.'],
   ['a grade as a number', 'Graduated with a 3.8 GPA.'],
   ['another subject after a long form', 'Bachelor of Arts in Economics.'],
+  ['a higher diploma', 'Advanced Diploma in Accounting.'],
   ['a protected title', 'Fully qualified accountant.'],
   ['an unknown credential that the advert asks for', 'Accountant and ZTM.'],
   ['an unknown credential in a list of known ones', 'Accountant with AAT and QXR.'],

@@ -60,6 +60,7 @@ test.each([
   ['a provider as the issuer of another record', 'BA in Accounting from Kaplan.'],
   ['an employer with one word changed', 'Accountant at Oakhaven Hotels.'],
   ['an unknown name with no cue before it', 'Learned the ledgers of Litware.'],
+  ['a common word as an owner', 'Transferred to Sky’s ledger group.'],
   ['an unknown name in a heading', 'Ledger Clerk, Blue Harbour'],
   ['a German partner as an employer', 'Zuvor war ich bei KPMG tätig.'],
 ])('finds %s', (_, text) => {
@@ -73,6 +74,8 @@ test.each([
   ['a long form with a function word', 'Filed returns with the Ministry of Defence.'],
   ['an irregular long form', 'Filed returns with HM Revenue & Customs.'],
   ['a school with no degree beside it', 'My years of reading at De Montfort shaped me.'],
+  ['an abbreviated month in a heading', 'Ledger Clerk, Lumley Freight (Aug ’17 – Jan ’21)'],
+  ['a German noun before a known name', 'Antworten auf Fragen der Prüfungsgesellschaft KPMG.'],
   ['a department in a job title', 'Accountant and acting Head of Growth.'],
   ['an unrecorded tool, which is only warned of', 'Built a margin model with NetSuite.'],
   ['a German noun after “bei”', 'Unterstützung der Kollegen bei Inventur und Versand.'],

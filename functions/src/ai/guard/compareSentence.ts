@@ -6,7 +6,7 @@ import { findStatedWords, hasRelatedWord } from './phrases';
 import { isQualification, parseText, selectSources, type ParsedText } from './sources';
 import { COURTESY_WORD, LANGUAGE_WORDS, type GuardLanguage } from './vocabulary/grammar';
 import { KNOWN_TOOL, OPTIONAL_NAME_PART } from './vocabulary/names';
-import { LEVEL } from './vocabulary/qualifications';
+import { HOLDING_VERB, LEVEL } from './vocabulary/qualifications';
 import { isContent, isEnglishWord, isQualificationWord, type Word } from './words';
 
 type ScopeContext = Omit<Comparison, keyof ParsedText | 'sources' | 'language' | 'dates'>;
@@ -40,7 +40,7 @@ function findSupport(word: Word, { sources, candidates, entry }: Comparison): Wo
   const isRelated =
     word.isGeneric ||
     OPTIONAL_NAME_PART.test(word.key) ||
-    (isQualificationWord(word) && sources.some(isQualification)) ||
+    ((isQualificationWord(word) || HOLDING_VERB.test(word.key)) && sources.some(isQualification)) ||
     sources.some((source) => hasRelatedWord(word, source.words)) ||
     context.some((source) => findStatedWords([word], source.words).length > 0);
   return isRelated ? 'related' : 'new';

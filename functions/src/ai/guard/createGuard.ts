@@ -16,11 +16,7 @@ import { createItemSources, createSentenceSources, findSharedFigures } from './s
 import { getJobId, indexByStem, isQualification, parseText, type Source } from './sources';
 import { isUnstated, type Word } from './words';
 
-export interface Posting {
-  title: string;
-  employer: string;
-  requirements?: readonly string[];
-}
+export type Posting = { title: string; employer: string; requirements?: readonly string[] };
 
 /** Where a text stands, which decides what it may rest on. */
 export interface GuardScope {

@@ -5,13 +5,11 @@ import { isRelatedWord, statesWord, type Word } from './words';
 export type Phrase = readonly Word[];
 type Predicate = (word: Word) => boolean;
 
-export function hasKey(word: Word | undefined, pattern: RegExp): boolean {
-  return word !== undefined && pattern.test(word.key);
-}
+export const hasKey = (word: Word | undefined, pattern: RegExp): boolean =>
+  word !== undefined && pattern.test(word.key);
 
-export function hasWord(words: Phrase, pattern: RegExp): boolean {
-  return words.some(({ key }) => pattern.test(key));
-}
+export const hasWord = (words: Phrase, pattern: RegExp): boolean =>
+  words.some(({ key }) => pattern.test(key));
 
 /** Returns the words before `phrase`, as far as punctuation or a word that fails `predicate`. */
 export function readBefore([first]: Phrase, predicate: Predicate = () => true): Word[] {

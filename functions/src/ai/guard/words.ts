@@ -116,10 +116,8 @@ export function isRelatedWord(first: Word, second: Word): boolean {
 export const isContent = (word: Word): boolean => word.isContent;
 export const isNew = ({ support }: Word): boolean => support === 'new';
 export const isUnstated = ({ support }: Word): boolean => support !== 'stated';
-
-export function isQualificationWord({ term }: Word): boolean {
-  return term !== undefined && term.kind !== 'alias' && term.kind !== 'idiom';
-}
+export const isQualificationWord = ({ term }: Word): boolean =>
+  term !== undefined && term.kind !== 'alias' && term.kind !== 'idiom';
 
 /** Uses a binary search, which spares each cold start from indexing 275,000 words. */
 export function isEnglishWord({ key }: Word): boolean {

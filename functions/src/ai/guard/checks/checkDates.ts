@@ -73,7 +73,7 @@ function findPhrases(date: DateMention, words: Word[]): Word[][] {
 }
 
 function statesDate(source: Source, date: DateMention, comparison: Comparison): boolean {
-  const isCount = findSharedFigures(comparison, source).some(({ start }) => start === date.start);
+  const isCount = findSharedFigures(comparison, source).some(({ text }) => text === date.month);
   return isCount || findDates(source.text).some(({ month }) => month.startsWith(date.month));
 }
 
@@ -87,6 +87,7 @@ function isSupported(date: DateMention, comparison: Comparison): boolean {
   // "Cooking since 2015" has a subject of its own, whereas "gained in 2015" refers back.
   const hasSubject = (part: Word[]): boolean =>
     (role === 'since' && part.some((word) => word.isContent && !word.isCapitalised)) ||
+    (hasWord(part, cues.START_WORD) && role === 'start') ||
     findNamedRecords(part, records).length > 0;
   const phrase = phrases.find(hasSubject) ?? [];
   const named = findNamedRecords(phrase, records);
@@ -107,7 +108,7 @@ function isSupported(date: DateMention, comparison: Comparison): boolean {
   if (entry && records.some((record) => record.item === entry && datesWork(record))) return true;
   if (entry) return phrase.some(isQualificationWord) && named.filter(isQualification).some(hasDate);
 
-  const datesCareer = role !== 'point' && !employers[0] && hasWord(phrase, cues.CAREER_WORD);
+  const datesCareer = role !== 'point' && !employers[0] && cues.CAREER_WORD.test(joinKeys(phrase));
   if (named[0] || datesCareer) return [...named, ...(datesCareer ? jobs : [])].some(hasDate);
   const nearWords = phrases.slice(0, 2).flat();
   const work = sources.filter(

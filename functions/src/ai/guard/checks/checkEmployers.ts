@@ -4,7 +4,7 @@ import { findExpandedWords, findStatedWords, getStatedShare } from '../phrases';
 import { hasKey, hasWord, readAfter, readBefore, restatesSource, sharesWord } from '../phrases';
 import { holdsTerm } from '../records';
 import { isJob, isQualification, type Source } from '../sources';
-import { KNOWN_TOOL, LEGAL_FORM, SCHOOL_NOUN } from '../vocabulary/names';
+import { KNOWN_EMPLOYER, KNOWN_TOOL, LEGAL_FORM, SCHOOL_NOUN } from '../vocabulary/names';
 import { BEFORE_NAME, GOAL_WORD } from '../vocabulary/relations';
 import { isQualificationWord, isUnstated } from '../words';
 import { createFinding, type Check, type Comparison } from './check';
@@ -15,8 +15,9 @@ function mentionsName(source: Source, name: Name, comparison: Comparison): boole
   const [first] = findStatedWords(source.words, words);
   // A "sales target" is no mention of Target.
   if (!first || (words.length === 1 && !first.isCapitalised && !words[0]?.isAcronym)) return false;
-  // In German, the noun after a name has a capital too.
+  // In German, the nouns around a name have capitals too.
   const isGerman = comparison.language === 'de';
+  if (isGerman && hasKey(first, KNOWN_EMPLOYER)) return true;
   if (getStatedShare(isGerman ? words.slice(0, 2) : words, source.words) === 1) return true;
   // "Macmillan" mentions "Macmillan Cancer Support", but "Oakhaven Foods" is not "Oakhaven Hotels".
   if (first.text !== words[0]?.text || findForm([first], comparison) === 'common') return false;
@@ -56,14 +57,14 @@ function fitsRecord(source: Source, name: Name, comparison: Comparison): boolean
 /** Whether the sentence claims no closer relation to the name than the statement `source` does. */
 function fitsStatement(source: Source, name: Name, comparison: Comparison): boolean {
   const { words, relation, form, isModifier, leadIn, list } = name;
-  const { language, entry, sources } = comparison;
+  const { words: sentence, language, entry, sources } = comparison;
   if (language === 'de' && form !== 'organisation' && relation !== 'employer') return true;
   const stated = findNames(source, comparison).find((other) => sharesWord(words, other.words));
   const isClient = stated?.relation === 'client';
   if (!stated || stated.relation === 'employer' || (!source.item && !isClient)) return true;
   if (stated.relation === relation) return true;
   if (stated.relation === 'location' && BEFORE_NAME.anyLocation.test(leadIn))
-    return relation === 'none' || restatesSource(comparison.words, words, source.words);
+    return relation === 'none' || restatesSource(sentence, words, source.words);
   // "Former Oncology nurse" names a department.
   const isDepartment = isModifier && !isClient && form === 'unclear' && !leadIn.endsWith('ex');
   if (relation === 'employer' || relation === 'school') return isDepartment;
@@ -73,7 +74,8 @@ function fitsStatement(source: Source, name: Name, comparison: Comparison): bool
   if (relation !== 'location' && (!isOrganisation || hasWord(words, KNOWN_TOOL))) return true;
   if (relation === 'affiliation' || isModifier) return relation !== 'affiliation';
   // With no job named, "on the team at" a client reads as having worked there.
-  const hasContext = !!entry || sources.some(isJob) || BEFORE_NAME.otherPerson.test(leadIn);
+  const namesJob = sources.some((job) => isJob(job) && sharesWord(sentence, job.organisation));
+  const hasContext = !!entry || namesJob || BEFORE_NAME.otherPerson.test(leadIn);
   // "Launched the range at Boots" restates its source. "Sold software at Boots" borrows only the name.
   const isRestated = restatesSource([...readBefore(list), ...readAfter(list)], list, source.words);
   if (relation === 'location') return isRestated && (hasContext || !isClient);
@@ -87,7 +89,7 @@ function isNewOrganisation(name: Name, comparison: Comparison): boolean {
   const longForms = sources.flatMap((source) => findExpandedWords(comparison.words, source.words));
   if (words.every((word) => longForms.includes(word))) return false;
   if (relation === 'employer') return true;
-  if (isModifier && !words.some(isUnstated)) return false;
+  if ((isModifier || relation === 'client') && !words.some(isUnstated)) return false;
   if (form === 'advertiser')
     return scopeKind !== 'general' || !hasWord(comparison.words, GOAL_WORD);
   if (relation === 'location') return true;

@@ -62,8 +62,10 @@ function findAddedWords(clause: Word[], comparison: Comparison): Word[] {
   const isUnsourced = claimWords.every(isUnstated) && !hasFigure;
   const addedWords = isUnsourced ? claimWords : newWords;
   const [isAppended, hasOutcome] = [clause[0].start > 0, hasWord(addedWords, OUTCOME)];
+  const sourceWords = comparison.sources[0]?.words ?? [];
+  const addsClause = splitClauses(comparison.words).length > splitClauses(sourceWords).length;
   if (isRewording(comparison, 1) && !(isAppended && hasOutcome && !hasFigure))
-    return isAppended && isUnsourced ? addedWords : [];
+    return isAppended && isUnsourced && (addsClause || newWords.length > 1) ? addedWords : [];
   // One new word is enough in an appended result, such as "improving morale".
   const isParticiple = clause[0].key.endsWith('ing') && isUnstated(clause[0]) && !hasFigure;
   const isResult =

@@ -87,7 +87,7 @@ function isNameWord(word: Word, comparison: Comparison): boolean {
     // A name in lower case is recognised only where it can be nothing else.
     if (word.text === comparison.posting.employer.words[0]?.text) return true;
     if (language !== 'en') return hasKey(word, names.SCHOOL_NOUN);
-    const isUnknown = hasKey(word.previous, /^(?:ex|at|for|joined)$/) && !isEnglishWord(word);
+    const isUnknown = hasKey(word.previous, /^(?:ex|at|by|for|joined)$/) && !isEnglishWord(word);
     return isUnknown && word.isContent && findRelation([word], comparison) === 'employer';
   }
   // The first word of a sentence has a capital anyway.
@@ -100,9 +100,9 @@ export function findNames({ text, words: allWords }: ParsedText, comparison: Com
   const isOwnWord = (word: Word): boolean => word.isContent && !isInJob(word, 'title', comparison);
   const isEmployerWord = (word: Word): boolean => isInJob(word, 'organisation', comparison);
   // A heading, as in "Analyst | Litware".
-  const contentWords = allWords.filter((word) => word.isContent && !word.isGeneric);
-  const isHeading =
-    contentWords.every((word) => word.isCapitalised) && !contentWords.every(isOwnWord);
+  const isProse = allWords.some((word) => word.isContent && !word.isGeneric && !word.isCapitalised);
+  const hasTitle = !isProse && allWords.some((word) => word.isContent && !isOwnWord(word));
+  const isHeading = comparison.language !== 'de' && hasTitle;
   const runs = findRuns(allWords, (word) => isNameWord(word, comparison))
     .filter((run) => run.some(isOwnWord))
     .map((run) => run.slice(run.findIndex(isOwnWord), run.findLastIndex(isOwnWord) + 1));
@@ -112,7 +112,8 @@ export function findNames({ text, words: allWords }: ParsedText, comparison: Com
   return groupConsecutiveItems(runs, startsList).flatMap((group) =>
     group.map((words) => {
       const next = comparison.language === 'en' ? words.at(-1)?.next : undefined;
-      const isModifier = !!next?.isContent && !/(?:ed|ly)$/.test(next.key);
+      const isModifier =
+        !!next?.isContent && !/['’]s |(?:ed|ly)$/.test(text.slice(next.start - 3, next.end));
       const hasConjunction = group.slice(1).some(([first]) => first?.previous);
       const members = hasConjunction && !isModifier ? group : [words];
       const [list, leadIn] = [members.flat(), joinKeys(readBefore(words))];

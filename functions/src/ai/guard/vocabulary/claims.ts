@@ -18,10 +18,11 @@ export const LEADING_PART = compileWords`led lead leads leading leader leadershi
 /** Claims a leading part only over people or over work that was shared, unlike in "ran tests". */
 export const HANDLING_VERB = compileWords`manag(?:e|es|ed|ing) ran runs? running drove driv~ mene* gere* gestion[eo]`;
 export const STAFF = compileWords`staff team* people person* employee* colleague* coworker* member* workforce
-  mitarbeite* kolleg* equipe* salarie* collaborateur* collegue* equipo* emplead* companer* trabajador* plantilla`;
+  mitarbeite* kolleg* equipe* salarie* collaborateur* collegue* equipo* colaborador* emplead* companer* trabajador*
+  plantilla`;
 
 /** States a duty. It supports a leading part in a source, but claims none in a suggestion. */
-export const DUTY = compileWords`responsible zustandig* verantwortlich* encargad* cargo charge`;
+export const DUTY = compileWords`responsible zustandig* *verantwortlich* encargad* cargo charge`;
 
 /** Lowers the job title that follows it. */
 export const JUNIOR_RANK = compileWords`assistant junior deputy trainee associate apprentice acting stellvertretende*`;

@@ -36,9 +36,9 @@ export const COMMON_NAME = compileWords`sales operations human resources legal p
   supply chain retail health care safety emergency intensive unit senior junior chief vice key stage year grade level
   band month end present big four fortune ftse hr it qa pr ceo cfo cto coo vp b2[bc] saas fmcg smes? kpis? icu a&e nhs
   agile scrum lean kanban kaizen sigma devops michelin montessori ofsted covid christmas easter black *day january
-  february march april may june july august *ember october q[1-4] spanish french german italian portuguese arabic
-  mandarin chinese polish dutch hindi welsh ressources humaines direction recursos humanos direccion atencion cliente
-  navidad noel`;
+  february march april may june july august *ember october jan feb mar apr jun jul aug sept? oct nov dec q[1-4]
+  spanish french german italian portuguese arabic mandarin chinese polish dutch hindi welsh ressources humaines
+  direction recursos humanos direccion atencion cliente navidad noel`;
 
 /** A field of study. */
 export const FIELD = compileWords`account(?:ing|ancy) administration aerospace architecture bio* business chemi*
@@ -63,9 +63,9 @@ export const KNOWN_TOOL = compileWords`microsoft google adobe oracle sap salesfo
   solidworks catia matlab cerner shopify wordpress facebook instagram linkedin tiktok youtube whatsapp`;
 
 /** There is no dictionary for German, French or Spanish, so a common noun is told by its ending. */
-export const NOUN_ENDING = compileWords`*(?:ung|heit|keit|schaft|ion|tat|ik|ur|nis|enz|anz|en|ern|eln|[b-fg-mpstz]e|[ue]re|ine|ia|dad|ica|to|do|[ao]s)
+export const NOUN_ENDING = compileWords`*(?:ung|heit|keit|schaft|ion|tat|ik|ur|nis|enz|anz|en|ern|eln|[b-kmpstz]e|[^g]le|[ue]re|ine|ia|dad|ica|to|do|[ao]s)
   *(?:bedarf|bau|kauf|trieb|dienst|arbeit|gang|lauf|fall|satz|schluss|trag|stand|wechsel|verkehr|handel|lager|versand|empfang)
   *(?:bereich|schutz|plan|start|zeit|schicht|tausch|zug|druck|markt|wesen|werk|werb|haus|heim|buro|praxis|personal|projekt)
-  *(?:ment|ing|team|system|test|audit|event|port|ion|ale|ique)s?`;
+  *(?:ment|ing|team|system|test|audit|event|[sxmp]port|ion|ale|ique)s?`;
 
 export const COMMON_WORDS = [COMMON_NAME, PLACE, FIELD, ORGANISATION_NOUN, LEGAL_FORM];

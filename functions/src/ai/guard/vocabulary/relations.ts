@@ -13,7 +13,7 @@ export const BEFORE_NAME = {
     (previously|formerly) an? … (for|with), ehemalig*, ^bei, wechsel* … zu[mr]?,
     (mitarbeiter*|angestellte*) (von|bei),
     (*erfahrung|tatig*|station*|praktikum|jahre?n?|zuvor|davor|zuletzt|arbeitet?e?|war|laufbahn|karriere)( ich)? beim?,
-    ^chez, (suis|etais) … a, rejoint, integre, ancien(ne)?( [^ ]+)?( de| d| du)?, salariee? (de|d|du),
+    ^chez, rejoint, integre, ancien(ne)?( [^ ]+)?( de| d| du)?, salariee? (de|d|du),
     (travaille|exerce|ans|debute) (a|au|chez|pour),
     (experience|poste|passage|stage|alternance|carriere|employee?) … (chez|au sein (de|d|du)), passee? par,
     pas(ad)?o por, *emplead[oa] (de|del|en|por), antigu[oa] [^ ]+ de, trabaj(e|o|ado|ando) (en|para), anos para,
@@ -44,7 +44,7 @@ export const BEFORE_NAME = {
 };
 
 export const AFTER_NAME = {
-  employer: compileLeadOuts`employee, veteran, in house, (hired|employed|recruited) me,
+  employer: compileLeadOuts`employee, veteran, in house, own staff, (hired|employed|recruited) me,
     ([^ ]+ ){0,3}(tatig|beschaftigt|angestellt|gearbeitet)`,
   school: compileLeadOuts`educated, alum*, graduate(?! (scheme|program|assist))`,
   affiliation: compileLeadOuts`trained, (since|until|between|seit|depuis|desde) (\w+ ){0,2}\d{4}`,
@@ -68,4 +68,4 @@ export const EVENT_BOUNDARY = compileWords`after before following having then wh
   apres avant avec tras antes donde con`;
 
 /** Makes a date that of a whole career, and not that of the job whose title stands beside it. */
-export const CAREER_WORD = compileWords`experien* career into work~ sector *erfahrung carri?er[ae]`;
+export const CAREER_WORD = compilePhrases`experien*, career, into, work~(?! as), sector, *erfahrung, carri?er[ae]`;

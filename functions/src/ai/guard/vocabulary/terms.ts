@@ -9,25 +9,26 @@ export const TERM_TABLES = {
     masterstudium > postgraduate, bac 5; msc, MS in, an MS, master~ of science > masters; MA,
     master~ of arts > masters; msn > msc; mba, master~ of business administration > masters; meng,
     master~ of engineering > masters; MEd, master~ of education > masters; llm in, master~ of laws > masters;
-    mres > masters; mphil > masters; MPH > masters; msw > masters; mfa > masters; mpharm,
-    master~ of pharmacy > masters; mtech > masters; JD, juris doctor > degree; pharmd, doctor of pharmacy > doctorate;
-    postgraduate, posgrado, postgrado > degree; pgce > postgraduate, certificate; pgcert > postgraduate, certificate;
-    pgdip > postgraduate, diploma; bachelor, bachelors, bachelorabschluss, bachelorstudium, undergraduate degree,
-    licenciatura, licenciad~, Grado, grado en, baccalaureat en, licence en, licence de, licence d, licence pro,
-    licence professionnelle > degree, bac 3; bsc, BS, bachelor~ of science > bachelor; BA,
-    bachelor~ of arts > bachelor; bsn, bscn > bsc; bba, bachelor~ of business administration, BAA,
-    baccalaureat en administration des affaires > bachelor; beng, BE, bachelor~ of engineering > bachelor; btech,
-    bachelor~ of technology > bachelor; bfa > bachelor; bcom, bcomm, bachelor~ of commerce > bachelor; BEd,
-    bachelor~ of education > bachelor; llb, bachelor~ of laws > bachelor; diplomatura, diplomad~ en > degree;
-    foundation degree, fda in, fdsc > degree; associate degree, associate of applied science, associate of arts,
-    associate of science, AAS, ADN > degree; diplome d ingenieur, ingenieur~ diplom~, ecole d ingenieur~, dipl ing,
-    diplom ingenieur~ > degree, bac 5; bac 5 > bac 4; bac 4 > bac 3; bac 3 > bac 2; bac 2; bts, btsa,
-    brevet de technicien superieur > bac 2; DUT > bac 2; BUT > bac 3; bac, baccalaureat, bachelier~; bac pro,
-    baccalaureat professionnel > bac; CAP; BEP; bachillerato; grado superior, cfgs, tecnic~ superior, ciclo superior,
-    fp superior > FP; grado medio, cfgm, ciclo medio > FP; FP, formacion profesional, ciclo formativo; abitur, matura,
-    allgemein~ hochschulreife; fachabitur, fachhochschulreife; meister, meisterin, meisterbrief, meistertitel,
-    meisterprufung; fachwirt, fachwirtin; fachausweis; EFZ, fahigkeitszeugnis; A levels, A level; gcse, gcses;
-    hnc > certificate; hnd > diploma; nvq > diploma; btec > diploma; GED`,
+    mres > masters; mphys > masters; mchem > masters; msci > masters; advanced diploma > diploma; mphil > masters;
+    MPH > masters; msw > masters; mfa > masters; mpharm, master~ of pharmacy > masters; mtech > masters; JD,
+    juris doctor > degree; pharmd, doctor of pharmacy > doctorate; postgraduate, posgrado, postgrado > degree;
+    pgce > postgraduate, certificate; pgcert > postgraduate, certificate; pgdip > postgraduate, diploma; bachelor,
+    bachelors, bachelorabschluss, bachelorstudium, undergraduate degree, licenciatura, licenciad~, Grado, grado en,
+    baccalaureat en, licence en, licence de, licence d, licence pro, licence professionnelle > degree, bac 3; bsc, BS,
+    bachelor~ of science > bachelor; BA, bachelor~ of arts > bachelor; bsn, bscn > bsc; bba,
+    bachelor~ of business administration, BAA, baccalaureat en administration des affaires > bachelor; beng, BE,
+    bachelor~ of engineering > bachelor; btech, bachelor~ of technology > bachelor; bfa > bachelor; bcom, bcomm,
+    bachelor~ of commerce > bachelor; BEd, bachelor~ of education > bachelor; llb, bachelor~ of laws > bachelor;
+    diplomatura, diplomad~ en > degree; foundation degree, fda in, fdsc > degree; associate degree,
+    associate of applied science, associate of arts, associate of science, AAS, ADN > degree; diplome d ingenieur,
+    ingenieur~ diplom~, ecole d ingenieur~, dipl ing, diplom ingenieur~ > degree, bac 5; bac 5 > bac 4; bac 4 > bac 3;
+    bac 3 > bac 2; bac 2; bts, btsa, brevet de technicien superieur > bac 2; DUT > bac 2; BUT > bac 3; bac,
+    baccalaureat, bachelier~; bac pro, baccalaureat professionnel > bac; CAP; BEP; bachillerato; grado superior, cfgs,
+    tecnic~ superior, ciclo superior, fp superior > FP; grado medio, cfgm, ciclo medio > FP; FP,
+    formacion profesional, ciclo formativo; abitur, matura, allgemein~ hochschulreife; fachabitur, fachhochschulreife;
+    meister, meisterin, meisterbrief, meistertitel, meisterprufung; fachwirt, fachwirtin; fachausweis; EFZ,
+    fahigkeitszeugnis; A levels, A level; gcse, gcses; hnc > certificate; hnd > diploma; nvq > diploma;
+    btec > diploma; GED`,
   /** Names its own subject. */
   credential: `qualified accountant; ACA > chartered accountant; acca, fcca > chartered accountant;
     chartered accountant > qualified accountant, chartered; cima, acma, cgma > qualified accountant, chartered; CPA,
@@ -46,8 +47,8 @@ export const TERM_TABLES = {
     enhanced dbs, DBS check; afgsu; DU; gepruft~ techniker~; PE license, professional engineer; OSHA; ADR; hazmat;
     twic; CDL > licence; CPC; caces; fimo; bafa; aevo, ausbilderschein, ausbildereignung, ausbildereignungsprufung;
     staplerschein, gabelstaplerschein, staplerfuhrerschein, flurfordermittelschein; fachkrankenpfleger~;
-    praxisanleiter~; bilanzbuchhalter~; QTS, qualified teacher status; npqh; npqsl; npqml; celta; tefl; tesol; toefl;
-    toeic; ielts; delf; dalf; DELE; B1; B2; C1; C2`,
+    praxisanleiter~; bilanzbuchhalter~; betriebswirt~; contador~ public~; QTS, qualified teacher status; npqh; npqsl;
+    npqml; celta; tefl; tesol; toefl; toeic; ielts; delf; dalf; DELE; B1; B2; C1; C2`,
   grade: `honours, honors, hons; first class, 1st class, First in, First from, a first in > honours; 2:1, 2:1 honours,
     upper second class honours, upper second, upper second class, second class upper, 2i; 2:2, 2:2 honours,
     lower second class honours, lower second, lower second class, second class lower, 2ii; distinction, auszeichnung;
