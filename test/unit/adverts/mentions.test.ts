@@ -19,6 +19,9 @@ describe('the title in an advert’s prose', () => {
 
   test.each([
     'Reporting to the Head Baker, this role is varied.',
+    'The ideal candidate will shape loaves.',
+    'The post holder will shape loaves.',
+    'We are looking for a team player.',
     'You know Ovenbook and Crumb Campaign Manager.',
     'As a Valued Member of the team, you will shape loaves.',
   ])('is not guessed from %j', (text) => {

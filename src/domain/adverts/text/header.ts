@@ -45,7 +45,7 @@ const TITLE_LINE_WEIGHTS = {
   isRepeated: 6,
   precedesFact: 9,
   precedesApplyButton: 6,
-  followsParagraph: -6,
+  followsParagraph: -8,
   followsRequirements: -8,
   isLabelled: -12,
 };

@@ -21,7 +21,7 @@ const FIELD_LABELS: Record<AdvertField, RegExp> = {
 
 /** Labels of other facts. They end the value before them when line breaks were lost. */
 const OTHER_LABEL =
-  /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|(?:job )?grade|\w+ level|nivel|band|ref(?:erence)?|(?:start|interview|posting) date|contract length|art der stelle|(?:type de )?contrat|fonction|category|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
+  /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|(?:job )?grade|\w+ level|nivel|band|ref(?:erence)?|(?:start|interview|posting) date|contract length|art der stelle|(?:type de )?contrat|fonction|categor(?:y|i[ae])|estudios minimos|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
 
 /** A job title under such a line is that of the person to contact. */
 const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;

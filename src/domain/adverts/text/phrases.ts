@@ -29,7 +29,7 @@ const SENTENCE_WORD =
 
 /** Part of a sentence or a list, or a phrase such as `Early Stage` whose last word is no job there. */
 const NON_TITLE_PHRASE =
-  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|\d\.) |\d\+? years|(?:\w Stage|emploi|(?:Salary|Hiring) [Gg]uide)$|Log ?[Ii]n\b/;
+  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|Becom\w+|\d\.) |\d\+? years|(?:\w Stage|emploi|(?:Salary|Hiring) [Gg]uide)$|Log ?[Ii]n\b/;
 
 const EMPLOYMENT_TERMS =
   /(?:full|part)[ -]?time|\b(?:permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|[$£€]/;

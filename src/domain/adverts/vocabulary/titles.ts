@@ -93,5 +93,6 @@ export const VAGUE_TITLE = createExactPattern(
   `((senior|new|team|hiring|line) )?(manager|head|lead|leader|director|associate|member|employee|partner|expert|specialist|
    staff|professional|owner|student|parent|resident|master|customer|employer|provider|career|principal)s?`,
   '.+ (students?|(?<!team |crew )members?|employees?|staff|customers?|providers?|employers?|cent(er|re))',
+  '(.+ )?(candidate|applicant|holder|team player|solver|model)s?, area .+, titulacion*',
   'mitarbeiter*, ausbildung, responsable, chef, emploi, collaborateurs?, membre, lider',
 );
