@@ -26,6 +26,8 @@ describe('an institution', () => {
     ['Baccalauréat au lycée Tilleul à Valdor', 'lycée Tilleul'],
     ['Primaria: Colegio San Brindal', 'Colegio San Brindal'],
     ['Bachelor of Science Wexcombe State University', 'Wexcombe State University'],
+    ['BSc Physics, National University of Wexcombe', 'National University of Wexcombe'],
+    ['BSc Physics\nUniversity of Maine - Brindlewick', 'University of Maine - Brindlewick'],
     ['Diploma in Catering, Brindlewick', 'Brindlewick'],
     ['Desarrollo Web\nBrindal', 'Brindal'],
   ])('in %j is %j', (text, expected) => {

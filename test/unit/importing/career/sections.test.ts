@@ -57,12 +57,19 @@ describe('the profile', () => {
     });
   });
 
-  it.each(['Curriculum Vitae\nAda Byron', 'LinkedIn\tAda Byron\tPortfolio', 'AB\tAda Byron'])(
-    'takes the name from %j',
-    (header) => {
-      expect(parseProfile(header).name).toBe('Ada Byron');
-    },
-  );
+  it.each([
+    'Curriculum Vitae\nAda Byron',
+    'LinkedIn\tAda Byron\tPortfolio',
+    'AB\tAda Byron',
+    'Tabellarischer Lebenslauf\nAda Byron',
+    'Vorname: Ada\tNachname: Byron',
+    'Nom & Prénom : Ada Byron',
+    'Ada Byron (she/her)',
+    'Ada Byron B.Sc',
+    'Ada Byron ada@example.com',
+  ])('takes the name from %j', (header) => {
+    expect(parseProfile(header).name).toBe('Ada Byron');
+  });
 
   it('does not take a phone number’s label for the location', () => {
     expect(parseProfile('Ada Byron\nHome: 0113 496 0000').location).toBeUndefined();

@@ -4,7 +4,7 @@ import { EMPLOYER_PREPOSITIONS, EMPLOYMENT_TERMS, JOB_INTRODUCTIONS } from '../w
 import { createAlternation } from '../words/wordTable';
 import { getFieldLabel, hasDetailLabel, isDateLabel } from './fieldLabels';
 import { findPeriod } from './periods';
-import { splitClauses, splitPieces } from './pieces';
+import { getLastClause, splitPieces } from './pieces';
 import { splitPlace } from './places';
 import { namesJob, namesRole } from './vocabulary';
 
@@ -75,7 +75,7 @@ export function separateAnnotations(text: string): string {
 /** Removes "(Part-time)" after an employer. After a title, it is part of the title. */
 function removeTrailingTerm(piece: string): string {
   const name = piece.replace(TRAILING_TERM, '');
-  return name === piece || namesJob(splitClauses(name).at(-1)?.text ?? '') ? piece : name;
+  return name === piece || namesJob(getLastClause(name)) ? piece : name;
 }
 
 /** Returns the pieces of a header's `text`, without date labels and types of contract. */

@@ -4,7 +4,7 @@ import { createAlternation } from '../words/wordTable';
 
 const QUALIFICATION_WORD = new RegExp(`\\b${createAlternation(QUALIFICATION_WORDS)}`);
 const QUALIFICATION_LETTERS =
-  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|[AF]CCA|[HS]SL?C|PUC|B[Tt][Ss]|[BD]UT|DTS|DEA|DESS|DAEU|BEPC|BEP|CAP|DEUG|CFG[MS]|ESO)(?!\p{L})/u;
+  /(?:^|[\s(/])(?:[BM] ?(?:A|S|E|S[Cc]|ASc|Eng|Tech|TECH|Com|COM|Ed|BA|FA|CA|SN|SW|PH|PA|Phil|Res|Arch|Des|Math|Chem|Phys|BBS)|Ph ?D|PHD|DPhil|EdD|LL[BM]|JD|AAS?|AS(?= in )|ADN|PGCE|PG(?:Dip|Cert|DM)|HN[CD]|BTEC|NVQ|GED|KC[PS]E|SPM|WAEC|[AF]CCA|[HS]SL?C|PUC|B[Tt][Ss]|[BD]UT|DTS|DEA|DESS|DAEU|BEPC|BEP|CAP|DEUG|CFG[MS]|ESO)(?!\p{L})/u;
 const SUBJECT_WORD = new RegExp(`\\b${createAlternation(SUBJECT_WORDS)}`);
 const GRADE_WORD = new RegExp(`(?:\\b|\\d)${createAlternation(GRADE_WORDS)}\\b`);
 const GRADE_VALUE = /\b2[:.][12i]\b|^first$|^\d[\d.]{0,4} ?(?:%|\/ ?\d)/i;

@@ -37,7 +37,7 @@ function isPlausibleEntry(
   if (knownStudies.length > 0 && !isLikeOthers && !(first?.isBold && period)) return false;
   if (facts.filter(isName).length > 1) return period !== undefined || !isSetAlike(first, second);
   const othersHaveOneName = knownStudies.every((other) => other.facts.filter(isName).length === 1);
-  return period !== undefined && (othersHaveOneName || ACRONYM.test(facts[0]?.text ?? ''));
+  return period !== undefined && othersHaveOneName;
 }
 
 /** Splits a lone name, such as "Diploma in Catering, Brindlewick", before its last clause. */

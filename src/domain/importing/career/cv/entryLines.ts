@@ -59,11 +59,8 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
   if (label && !text.endsWith('.')) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
-    const isBracketed = period?.before.endsWith('(') === true && period.after === ')';
     const isDatedRole =
-      period?.isRange &&
-      isAtAnEdge(period) &&
-      (isBracketed || pieces.some(namesRole) || !pieces.every(isProse));
+      period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
     return isDatedRole && !line.bullet ? header : body;
   }
   if (!line.bullet || label || pieces.every(isPlace)) return header;

@@ -12,6 +12,7 @@ import {
   endsInLegalForm,
   isDepartment,
   isJobTitle,
+  isSelfEmployed,
   namesOrganisation,
   scoreTitle,
 } from './vocabulary';
@@ -47,7 +48,7 @@ const SCORES = {
   employer: 3.25,
   labelled: 10,
   /** An employer after "at", or a title after "as". */
-  introduced: 1,
+  introduced: 1.75,
   employerBeforePlace: 1.25,
   lowercaseInTitle: -0.5,
   lowercaseInEmployer: -1,
@@ -66,7 +67,7 @@ const SCORES = {
   /** An employer that starts like a duty, as "Betreuung von Kindern" does. */
   activity: -3,
   /** A capitalised name after a title and a comma or a dash. */
-  nameInTitle: -0.75,
+  nameInTitle: -1.25,
   titleInEmployer: -3.25,
   /** Multiplies the cost of a separator within an emphasised line in one style. */
   uniformLine: 0.5,
@@ -76,7 +77,6 @@ const FRAGMENT =
 /** After an employer, brackets hold a town or a remark more often than a part of its name. */
 const REMARK_IN_BRACKETS = /^\((?![A-Z&.]+\))[^()]*\)$/;
 const ACTIVITY = new RegExp(`^${createAlternation(ACTIVITY_OPENINGS)}\\b`);
-const SELF_EMPLOYED = /^(?:self[- ]employed|freelance)$/i;
 const isJobType = createMatcher(JOB_TYPES);
 const MAX_SEGMENT_COUNT = 7;
 const MAX_CANDIDATE_COUNT = 6;
@@ -94,13 +94,16 @@ function getJoinCost(field: RoleField, run: readonly Segment[], segment: Segment
   if (segment.label || (run[0]?.separator === 'bracket' && previous.text.endsWith(')')))
     return Infinity;
   if (segment.separator === 'line') return getWrapCost(previous, segment);
-  const followsLegalForm = endsInLegalForm(previous.text);
+  const isAcronym = /^\([A-Z]+\)/.test(segment.text);
   if (
-    followsLegalForm &&
+    endsInLegalForm(previous.text) &&
     !['slash', 'space'].includes(segment.separator) &&
-    !/^\([A-Z]+\)/.test(segment.text)
+    !isAcronym
   )
     return Infinity;
+  // As in "Smith, Jones & Partners".
+  const endsList = segment.titleScore < 0 && / (?:&|and|und|et|y) /.test(segment.text);
+  if (field === 'employer' && segment.separator === 'comma' && endsList) return 0;
   const isTitlePrefix =
     field === 'title' &&
     ['dash', 'as', 'slash'].includes(segment.separator) &&
@@ -122,12 +125,12 @@ function getWrapCost(previous: Segment, segment: Segment): number {
   if (previous.lineIndex + 1 !== segment.lineIndex || previous.look !== segment.look)
     return Infinity;
   if (hasOpenEnding(previous.piece)) return 0;
-  // Running text is set like any line below it.
+  // In the style of running text, the next line is as often a duty.
   if (segment.line.mayBeWrapped && segment.line.isEmphasised) return 0;
   const isLastWord =
     !previous.line.period &&
     (!isJobTitle(previous.text) || isJobTitle(segment.text)) &&
-    previous.piece.length >= MIN_WRAPPED_LINE_LENGTH &&
+    previous.text.length >= MIN_WRAPPED_LINE_LENGTH &&
     !segment.text.includes(' ');
   return isLastWord ? SEPARATOR_COSTS.line.title : Infinity;
 }
@@ -135,6 +138,15 @@ function getWrapCost(previous: Segment, segment: Segment): number {
 /** A place after a preposition is often part of a name, as in "University in Cairo". */
 function getPlaceCost({ placeScore, separator }: Segment): number {
   return separator === 'preposition' ? Math.min(placeScore, PLACE_SCORES.likely) : placeScore;
+}
+
+/** True for capitalised words after a comma, a dash or "at" that are no title or department. */
+export function isTrailingName({ separator, titleScore, text }: Segment): boolean {
+  return (
+    ['comma', 'dash', 'at'].includes(separator) &&
+    titleScore <= 0 &&
+    countLowercaseWords(text) === 0
+  );
 }
 
 function scoreTitleWords(text: string, segments: readonly Segment[]): number {
@@ -149,19 +161,13 @@ function scoreTitleWords(text: string, segments: readonly Segment[]): number {
   const isAtLineEnd = trimMarks(segments[0]?.line.text ?? '')
     .replace(/\)$/, '')
     .endsWith(text);
-  const hasName = qualifiers.some(
-    (segment) =>
-      ['comma', 'dash', 'at'].includes(segment.separator) &&
-      segment.titleScore <= 0 &&
-      countLowercaseWords(segment.text) === 0,
-  );
   return (
     SCORES.title +
     Math.max(wordScore, ...innerScores) +
     (wordScore > 0 ? 0 : SCORES.lowercaseInTitle * countLowercaseWords(text)) +
     (hasEmployer ? SCORES.employerInTitle : 0) +
     (isJobType(text) && isAtLineEnd ? SCORES.jobType : 0) +
-    (hasName ? SCORES.nameInTitle : 0)
+    (qualifiers.some(isTrailingName) ? SCORES.nameInTitle : 0)
   );
 }
 
@@ -173,7 +179,8 @@ function scoreEmployerWords(text: string, segments: readonly Segment[]): number 
     return SCORES.employer + SCORES.titleInEmployer;
   // One word such as "Agency" is not a name by itself.
   const organisationScore = /^[^ ,]+ /.test(text) ? SCORES.organisationWord : SCORES.commonNoun;
-  const titleScore = endsInLegalForm(text) || SELF_EMPLOYED.test(text) ? 0 : scoreTitle(text);
+  const titleScore =
+    endsInLegalForm(text) || (isSelfEmployed(text) && !text.includes(' ')) ? 0 : scoreTitle(text);
   const isActivity = ACTIVITY.test(fold(text)) && !namesOrganisation(getFirstWord(text));
   return (
     SCORES.employer +

@@ -1,10 +1,11 @@
+import { memoizeByIdentity } from '@/utils/memoize';
 import { findLeads, findStyle } from '../lines/cvLine';
 import { isFunctionWord } from '../words/functionWords';
 import { EMPLOYER_PREPOSITIONS, LOCATIVE_PREPOSITIONS } from '../words/roleWords';
 import { createAlternation, getLastWord } from '../words/wordTable';
 import type { EntryLine } from './entryLines';
 import { getFieldLabel, type RoleField } from './fieldLabels';
-import { splitClauses } from './pieces';
+import { getLastClause, splitClauses } from './pieces';
 import { findTownOffset, PLACE_SCORES, scorePlace } from './places';
 import { isJobTitle, isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabulary';
 
@@ -50,14 +51,14 @@ const SEPARATOR_PATTERNS: [Separator, RegExp][] = [
   ['as', /,? (?:[Aa]s (?:an? )?|als |como |en tant que )/],
   [
     'dash',
-    /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |& )|[:;] |(?<=\p{Ll}{5}|\p{Lu}{5}|\))\. /u,
+    /,? [-–—]{1,2} ?| ?[–—] ?|(?<=\S)- (?!und |oder |u\. |& )|[:;] |(?<=\p{Ll}{5}|\p{Lu}{5}|\))\. /u,
   ],
   ['locative', new RegExp(`,? ${createAlternation(LOCATIVE_PREPOSITIONS)}`)],
   ['comma', / ?,(?!\d) ?/],
   ['bracket', / ?(?=\()|(?<=\)) /],
   ['slash', / \/ ?|\/ /],
   ['preposition', / (?:for|with|in) (?:the )?(?=\p{Lu})/u],
-  ['space', /[ /-]/],
+  ['space', /[ /]|(?<!\b[Cc][Oo])-/],
 ];
 /** Has one capture group for each entry of `SEPARATOR_PATTERNS`. Never matches inside brackets. */
 const SEPARATOR = new RegExp(
@@ -78,9 +79,7 @@ function canSplitAtSpace(before: string, after: string): boolean {
   if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The'))
     return false;
   // The town in "Universität Bonn" is part of the name.
-  const endsEmployer =
-    (isLegalForm(lastWord) && !/^co$/i.test(lastWord)) ||
-    (namesOrganisation(lastWord) && namesJob(after));
+  const endsEmployer = isLegalForm(lastWord) || (namesOrganisation(lastWord) && namesJob(after));
   return (
     endsEmployer ||
     (namesJob(lastWord) && !isJobTitle(splitClauses(after)[0]?.text ?? '') && !namesJob(nextWord))
@@ -132,9 +131,7 @@ function splitBeforeTowns(piece: string, ranges: readonly TextRange[]): TextRang
 function mayBeTown({ pieces, text }: EntryLine, index: number): boolean {
   const [previous, piece = ''] = [pieces[index - 1], pieces[index]];
   if (index < pieces.length - 1 || piece.includes(' ') || scoreTitle(piece) !== 0) return false;
-  return previous
-    ? !isJobTitle(splitClauses(previous).at(-1)?.text ?? '')
-    : /\d ?[,|·] \S+$/.test(text);
+  return previous ? !isJobTitle(getLastClause(previous)) : /\d ?[,|·] \S+$/.test(text);
 }
 
 function segmentPiece(piece: string, line: EntryLine, lineIndex: number): Segment[] {
@@ -193,7 +190,7 @@ export function isLikelyPlace(segment: Segment | undefined): boolean {
 }
 
 /** True for a header line that holds only a location. */
-export function isPlaceLine(line: EntryLine): boolean {
+export const isPlaceLine = memoizeByIdentity((line: EntryLine): boolean => {
   if (!line.isHeader) return false;
   const segments = segmentLine(line, 0);
   // No list knows every town, but an address ends in a country or a city.
@@ -206,4 +203,4 @@ export function isPlaceLine(line: EntryLine): boolean {
         text.split(' ').length <= MAX_PLACE_WORD_COUNT,
     );
   return isAddress || segments.every(isLikelyPlace);
-}
+});

@@ -1,6 +1,7 @@
 import { findBodySize, findStyle, LARGE_TYPE, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
 import { findTopic, isMainTopic } from './headings';
+import { namesJob } from './vocabulary';
 
 /** A line that may be a heading, with what follows it on the same line. */
 export interface Candidate {
@@ -33,7 +34,7 @@ function createCandidate(line: CvLine, bodySize: number): Candidate {
 function mergeWrappedHeadings(candidates: Candidate[]): void {
   candidates.forEach((upper, index) => {
     const lower = candidates[index + 1];
-    if (lower?.style !== upper.style) return;
+    if (lower?.style !== upper.style || (upper.topic && namesJob(lower.words))) return;
     const hasTwoTopics = upper.topic && lower.topic && upper.topic !== lower.topic;
     if (hasTwoTopics && !/^(and|&) /i.test(lower.words)) return;
     const topic = findTopic(`${upper.words} ${lower.words}`);

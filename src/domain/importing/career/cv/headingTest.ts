@@ -13,7 +13,7 @@ const MAX_WORD_COUNT = 7;
 /** Of the lines in one style. */
 const MIN_HEADING_SHARE = 0.25;
 /** As a share of the size of the main headings. */
-const MIN_HEADING_SCALE = 0.85;
+const MIN_HEADING_SCALE = 0.7;
 
 function hasEntries(topic: Topic): boolean {
   return isJobTopic(topic) || topic === 'education' || topic === 'projects';
@@ -57,6 +57,8 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
   );
   const hasStyledHeadings = mainHeadings.some(({ style }) => headingStyles.has(style));
   const maxHeadingSize = Math.max(...mainHeadings.map(({ line }) => line.size ?? 0));
+  const isSmall = ({ line }: Candidate): boolean =>
+    (line.size ?? Infinity) < MIN_HEADING_SCALE * maxHeadingSize;
   const mainStyles = new Set(mainHeadings.map(({ style }) => style));
   const isDated = candidates.map(({ line }) => findPeriod(line.text)?.isRange);
   const isNearDate = (index: number): boolean => isDated.slice(index - 1, index + 3).includes(true);
@@ -79,10 +81,14 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     const isOnlyMainHeading = mainHeadings.filter((other) => other.topic === topic).length === 1;
     if (isOnlyMainHeading && (isCapitals || (candidate.isWholeLine && words.includes(' '))))
       return topic;
+    // "Summer Internship" among jobs is a title.
+    if (topic === within && isJobTopic(within) && namesJob(words) && isNearDate(index))
+      return undefined;
     // "Achievements" under every job is part of each job.
     if (isJobTopic(within) && topic !== within && isRepeated(words)) return undefined;
     if (!hasStyledHeadings && mainStyles.has(style)) return topic;
     if (within === 'contact' && (candidate.isWholeLine || topic === 'summary')) return topic;
+    if (/\(s\)$/.test(words) && topic === 'languages' && within !== topic) return topic;
     if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
     if (!candidate.isWholeLine) return undefined;
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
@@ -91,8 +97,9 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     if (!hasStyledHeadings || !hasEntries(within))
       return isCapitals || !isInPassing || mainHeadings.length === 0 ? topic : undefined;
     const alike = candidatesByLook.get(candidate.line.look) ?? [];
-    const isSetApart =
-      isCapitals || alike.filter((other) => other.topic).length >= MIN_HEADING_SHARE * alike.length;
+    const hasOwnStyle =
+      alike.filter((other) => other.topic).length >= MIN_HEADING_SHARE * alike.length;
+    const isSetApart = isCapitals || (hasOwnStyle && !isSmall(candidate));
     return isSetApart && !namesJob(words) && (!words.endsWith(':') || topic === 'skills')
       ? topic
       : undefined;
@@ -100,17 +107,13 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
 
   const classifyByStyle: HeadingTest = (candidate, index, within) => {
     const { line, words } = candidate;
-    const isInEntry =
-      hasEntries(within) &&
-      (line.size ?? Infinity) < MIN_HEADING_SCALE * maxHeadingSize &&
-      isDated[index - 1];
-    if (isInEntry || (isListLabel(words) && isRepeated(words))) return undefined;
+    if (isListLabel(words) && isRepeated(words)) return undefined;
     if (candidate.topic) return candidate.topic;
     if (!isShortPhrase(words) || !candidate.isWholeLine) return undefined;
     const topic = isRepeated(words) ? undefined : findCustomTopic(words);
     const mayNameEntry =
       hasEntries(within) &&
-      (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.size));
+      (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.look));
     const mayBeSkill = within === 'skills' && !line.look;
     if (topic ?? (mayNameEntry || mayBeSkill)) return topic;
     if (within !== 'contact') return 'other';

@@ -3,6 +3,7 @@ import { isAnnotation, isEmploymentTerm } from './annotations';
 import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import type { FieldCandidate } from './fieldCandidates';
+import { isLikelyPlace } from './headerSegments';
 import type { JobEntry } from './jobEntries';
 import { findPeriod, hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
@@ -53,7 +54,7 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
     margin < MARGINS.close,
     [title, employer].some(isCutAtSpace),
     hasRivalLine(entry),
-    !employer.first.line.isHeader,
+    !employer.first.line.isHeader || isLikelyPlace(employer.first),
     /\b\d/.test(employer.text),
     isUnknownEmployer && (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1),
     unread.some(

@@ -2,10 +2,9 @@ import type { CvLine } from '../lines/cvLine';
 import { getFirstWord } from '../words/wordTable';
 import { isAnnotation, splitHeaderPieces } from './annotations';
 import { classifyLine, classifyLines, type EntryLine } from './entryLines';
-import { getFieldLabel } from './fieldLabels';
 import { findPeriod, type Period } from './periods';
 import { isProse, splitPieces } from './pieces';
-import { endsInLegalForm, isJobTitle, namesOrganisation } from './vocabulary';
+import { isJobTitle, namesOrganisation } from './vocabulary';
 
 const MAX_SENTENCE_LENGTH = 120;
 const MAX_BULLETED_TITLE_LENGTH = 40;
@@ -73,16 +72,6 @@ function demoteYearsInNames(lines: readonly EntryLine[]): EntryLine[] {
   });
 }
 
-/** Classifies a dated bullet as description where the section's entries are not dated in bullets. */
-function demoteDatedBullets(lines: readonly EntryLine[]): EntryLine[] {
-  if (lines[0]?.bullet || lines.find(({ period }) => period)?.bullet) return [...lines];
-  return lines.map((line) =>
-    line.period && line.bullet && !line.isEmphasised && line.pieces.length > 0
-      ? { ...line, isHeader: false, period: undefined, pieces: [] }
-      : line,
-  );
-}
-
 /** Lets a short sentence beside a date supply fields if its first clause is a title or a name. */
 function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
   return lines.map((line, index) => {
@@ -99,12 +88,7 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
       ? namesOrganisation(getFirstWord(clause))
       : /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
     const isTitle = isJobTitle(clause) && (!bullet || text.length <= MAX_BULLETED_TITLE_LENGTH);
-    const isCompany = text.length <= MAX_BULLETED_TITLE_LENGTH && endsInLegalForm(text);
-    if (
-      !(isName || isTitle || isCompany) ||
-      (isProse(clause) && !line.isBold) ||
-      isAnnotation(text)
-    )
+    if (!(isName || isTitle) || (isProse(clause) && !line.isBold) || isAnnotation(text))
       return line;
     return { ...line, pieces: splitPieces(text.replace(/\.$/, '')) };
   });
@@ -112,10 +96,8 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
 
 /** Classifies a section of jobs, and leaves a period only on the lines that anchor an entry. */
 export function classifyJobLines(lines: readonly CvLine[]): EntryLine[] {
-  // In an outline, labelled fields and dates are bullets too.
-  const isOutline =
-    lines.every(({ bullet }) => bullet) &&
-    lines.some(({ text }) => getFieldLabel(text.split(':', 1).join()));
-  const classified = demoteDatedBullets(classifyBulletedHeaders(classifyLines(lines, isOutline)));
+  // In an outline, headers and dates are bullets too.
+  const isOutline = lines.every(({ bullet }) => bullet);
+  const classified = classifyBulletedHeaders(classifyLines(lines, isOutline));
   return exposeNamesInSentences(mergeStackedDates(demoteYearsInNames(classified)));
 }

@@ -3,6 +3,7 @@ import { groupConsecutiveItems } from '@/utils/arrays';
 import { joinCareers, type Career, type Provenance } from '../career';
 import { parseJobText } from '../jobText';
 import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { getFirstWord } from '../words/wordTable';
 import { namesQualification } from './degrees';
 import { DOUBTS } from './doubts';
 import { readEducation } from './education';
@@ -52,18 +53,10 @@ function createJob(entry: JobEntry): Job {
 
 function isStudy({ role: { title, employer }, body }: JobEntry): boolean {
   if (!title) return namesSchool(employer?.text ?? '') && namesQualification(body[0]?.text ?? '');
-  const [firstWord = ''] = title.text.split(' ', 1);
-  if (
-    namesQualification(firstWord) &&
-    !namesJob(title.text.replace(/ zu[mr] .*/, '')) &&
-    !/thes/i.test(title.text)
-  )
-    return true;
-  return (
-    !namesJob(title.text) &&
-    namesSchool(employer?.text ?? '') &&
-    (namesQualification(title.text) || namesSchool(firstWord))
-  );
+  // "Studium zum Ingenieur" names the job that it leads to.
+  if (namesJob(title.text.replace(/ zu[mr] .*/, '')) || /thesis/i.test(title.text)) return false;
+  const firstWord = getFirstWord(title.text);
+  return namesQualification(firstWord) || [firstWord, employer?.text ?? ''].every(namesSchool);
 }
 
 /** Reads a section of jobs. A timeline can have degrees among them. */

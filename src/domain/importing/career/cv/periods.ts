@@ -1,5 +1,6 @@
 import { LANGUAGE_TABLE } from '@/domain/documents/languages';
 import { today } from '@/utils/days';
+import { memoizeByText } from '@/utils/memoize';
 import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
 import { hasContent } from '../lines/cvLine';
@@ -12,7 +13,7 @@ import {
   SINCE_WORDS,
   UNTIL_WORDS,
 } from '../words/dateWords';
-import { createAlternation } from '../words/wordTable';
+import { CACHE_SIZE, createAlternation } from '../words/wordTable';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {
@@ -109,7 +110,7 @@ function classifyWord(word: string): string {
   return part ?? (findMonthNumber(folded) ? 'm' : 'x');
 }
 
-function getShape(text: string): string {
+const getShape = memoizeByText((text): string => {
   let phraseEnd = 0;
   let phrasePart = '';
   return text
@@ -122,7 +123,7 @@ function getShape(text: string): string {
     })
     .replace(/([pe])[ '’](?=\1)/g, '$1$1')
     .replace(/(?<=t)['’](?=t)/g, 't');
-}
+}, CACHE_SIZE);
 
 /** Two digits mean the latest such year, short of ten years from now. */
 function expandYear(digits: string): number {
@@ -208,7 +209,7 @@ export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | u
 
 /** True for text such as "Current" or "Expected", which is left over from a date. */
 export function isDateWord(text: string): boolean {
-  return /^[pe .]+$/.test(getShape(text));
+  return text.length <= MAX_PERIOD_LENGTH && /^[pe .]+$/.test(getShape(text));
 }
 
 /** True if `text` has a year, or starts or ends like a part of a date. */

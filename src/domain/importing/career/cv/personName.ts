@@ -1,7 +1,9 @@
 import { fold } from '@/utils/text';
 import { findBodySize, findStyle, LARGE_TYPE, type CvLine, type Span } from '../lines/cvLine';
-import { CONTACT_LABELS, DOCUMENT_NAMES, NAME_LABELS } from '../words/labelWords';
+import { isFunctionWord } from '../words/functionWords';
+import { CONTACT_LABELS, DOCUMENT_NAMES, NAME_LABEL_WORDS } from '../words/labelWords';
 import { createAlternation, createMatcher, splitWords } from '../words/wordTable';
+import { namesQualification } from './degrees';
 import { guessTopic, findTopic } from './headings';
 import { splitPieces } from './pieces';
 import { isPlace } from './places';
@@ -27,13 +29,18 @@ export const DOCUMENT_NAME = new RegExp(
   'giu',
 );
 export const isContactLabel = createMatcher(CONTACT_LABELS);
-export const isNameLabel = createMatcher(NAME_LABELS);
 
+const NAME_LABEL = new RegExp(
+  `^(?:${createAlternation(NAME_LABEL_WORDS)}(?:s|\\(s\\))?(?: und | et | y |[ ,/&]{0,3})){1,2}$`,
+);
 const NAME =
   /^[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*,?(?: (?:[("“]?[\p{Lu}\p{Lo}][\p{L}\p{M}.'’-]*[)"”]?|\p{Ll}{1,3})){0,5}$/u;
 const NAME_IN_ANY_CASE = /^[^\d\s@/:,!?]{2,}(?: [^\d\s@/:,!?]+){0,3}$/;
 /** A comma after the first word follows a surname, as in "DOE, Jane". "I" stands in for a bar. */
-const NAME_END = /(?<= \S{1,30}),| [-–—I] | (?=(?:[BM]\.?Sc|Ph\.?D|MBA)\b)/;
+const NAME_END =
+  / [-–—/I] |(?<=\S \S{1,30})(?:,|['’]s\b| (?=[+(]?\d|\([a-z]|\S{1,40}[@:]|(?:[BM]\.?Sc|Ph\.?D|MBA)\b))/;
+const LABELLED_VALUE =
+  /(?:^|\t)([^:\t]{3,30}?)(?:[:\t]| - |(?<=^NAME|^Name) (?=[A-Z]))[\s:-]*([^\t|]{2,80})/g;
 const INITIALS = /^\p{Lu}{1,3}$/u;
 const MAX_LINE_LENGTH = 400;
 const MAX_PART_COUNT = 3;
@@ -49,22 +56,29 @@ const SCORES = {
   firstCandidate: 2.5,
   aboveFirstHeading: 1.5,
   singleWord: -4,
-  jobTitle: -7,
+  jobTitle: -9,
   certain: 4,
 };
 
-function findLabelledText({ text }: CvLine): string | undefined {
-  const [, label = '', value = ''] =
-    /^([^:\t]{3,25}?)(?:[:\t]| - |(?<=^NAME|^Name) (?![a-z]))[\s:-]*([^\t|]{2,80})/.exec(text) ??
-    [];
-  // "Doe, Jane" has the surname first.
-  return isNameLabel(label) ? value.split(', ').reverse().join(' ').trim() : undefined;
+export function isNameLabel(text: string): boolean {
+  return NAME_LABEL.test(fold(text).trim());
+}
+
+function findLabelledText({ text }: CvLine): string {
+  return (
+    [...text.slice(0, MAX_LINE_LENGTH).matchAll(LABELLED_VALUE)]
+      .filter(([, label = '']) => isNameLabel(label))
+      // "Doe, Jane" has the surname first.
+      .flatMap(([, , value = '']) => value.trim().split(', ').reverse())
+      .join(' ')
+  );
 }
 
 function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart[] {
   const labelled = findLabelledText(line);
   if (labelled) return [{ text: labelled, size: line.size, line, lineIndex, isLabelled: true }];
-  if (line.text.length > MAX_LINE_LENGTH) return [];
+  if (line.text.length > MAX_LINE_LENGTH || (line.bullet && (line.size ?? 0) <= largeSize))
+    return [];
   // A headline in smaller type can follow the name after a space.
   const smallText = line.spans?.find(
     ({ size = Infinity }) => size * LARGE_TYPE < (line.size ?? 0),
@@ -75,11 +89,16 @@ function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart
     .map((text) => ({ ...findStyle(line, text), text, line, lineIndex, isLabelled: false }))
     .filter(({ text, size = 0 }, index, { length }) => {
       const isName =
-        size > largeSize
-          ? NAME.test(text) || NAME_IN_ANY_CASE.test(text)
-          : !line.bullet && NAME.test(text);
-      if (!isName || isContactLabel(text) || line.text.includes(`${text}:`)) return false;
-      const isMonogram = (INITIALS.test(text) && index < length - 1) || !/\S\S/.test(text);
+        NAME.test(text) || ((size > largeSize || lineIndex === 0) && NAME_IN_ANY_CASE.test(text));
+      if (
+        !isName ||
+        / (?:of|de)$/.test(text) ||
+        isContactLabel(text) ||
+        line.text.includes(`${text}:`)
+      )
+        return false;
+      const isMonogram =
+        (INITIALS.test(text) && index < length - 1) || !/\S\S/.test(text) || isFunctionWord(text);
       // Florence and Banks are names too.
       return (
         !isMonogram &&
@@ -90,7 +109,12 @@ function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart
 }
 
 function isOtherText(text: string): boolean {
-  return namesJob(text) || isDepartment(text) || guessTopic(text) !== undefined;
+  return (
+    namesJob(text) ||
+    (text.length > 2 && namesQualification(text)) ||
+    isDepartment(text) ||
+    guessTopic(text) !== undefined
+  );
 }
 
 /** True if `text` has one word, not counting initials and titles such as "Dr.". */
@@ -120,7 +144,8 @@ function collectParts(
         isSingleWord(part.text) &&
         (first.lineIndex < MAX_PART_COUNT || part.look === first.look);
     const isNextLabelled = first.isLabelled && part.isLabelled && distance === 1;
-    if (!isNextLabelled && (!continues || first.isLabelled || isOtherText(part.text))) break;
+    if (!isNextLabelled && (!continues || [first, part].some(({ text }) => isOtherText(text))))
+      break;
     if (parts.push(part) === MAX_PART_COUNT) break;
   }
   return parts;

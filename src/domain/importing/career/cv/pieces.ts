@@ -54,6 +54,10 @@ export function splitClauses(piece: string): Clause[] {
   return clauses;
 }
 
+export function getLastClause(piece: string): string {
+  return splitClauses(piece).at(-1)?.text ?? '';
+}
+
 /** Counts the lowercase words in `text`, except articles, prepositions and words in brackets. */
 export function countLowercaseWords(text: string): number {
   return text

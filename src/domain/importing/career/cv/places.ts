@@ -1,6 +1,8 @@
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { CITIES, REGIONS, STATE_CODES } from '../words/placeNames';
-import { splitClauses, trimMarks } from './pieces';
+import { CACHE_SIZE } from '../words/wordTable';
+import { getLastClause, splitClauses, trimMarks } from './pieces';
 import {
   endsInLegalForm,
   isDepartment,
@@ -61,8 +63,15 @@ function findTrailingCity(text: string): string | undefined {
   return [3, 2, 1].map((count) => words.slice(-count).join(' ')).find(isCity);
 }
 
+/** True if a town after `name` is part of it, as in "University of California, Berkeley". */
+export function hasCampuses(name: string): boolean {
+  const [, region = ''] =
+    /^university of (.+)/i.exec(name) ?? /^(.+) state university$/i.exec(name) ?? [];
+  return isRegion(region) || /^(?:indian|national) institute of \w+$/i.test(name);
+}
+
 /** Parts "Contoso, Ithaca, NY" into a name and the place that follows it. */
-export function splitPlace(text: string): Placed {
+export const splitPlace = memoizeByText((text): Placed => {
   const clauses = splitClauses(text);
   const getClauseText = (index: number): string => clauses[index]?.text ?? '';
   if (clauses.length === 2 && isCity(getClauseText(0)) && couldBeTown(getClauseText(1)))
@@ -89,15 +98,10 @@ export function splitPlace(text: string): Placed {
   }
   if (before?.start === start && isCity(getClauseText(first - 2)))
     start = clauses[first - 2]?.start ?? 0;
-  // A campus is part of the name, as in "University of California, Berkeley".
-  if (
-    /^university of/i.test(before?.text ?? '') &&
-    isRegion(getClauseText(first - 1).slice(14)) &&
-    !getClauseText(first + 1)
-  )
+  if (hasCampuses(before?.text ?? '') && isCity(getClauseText(first)) && !getClauseText(first + 1))
     return { name: text };
   return { name: trimMarks(text.slice(0, start)), place: trimMarks(text.slice(start)) };
-}
+}, CACHE_SIZE);
 
 export function isPlace(text: string): boolean {
   return splitPlace(text).name === '';
@@ -108,7 +112,7 @@ export function findTownOffset(text: string, nextClause: string): number {
   const [, head = '', lastWord = ''] = /^(.+) (\p{L}+)$/u.exec(text) ?? [];
   const [name, region] = isRegion(lastWord) ? [head, lastWord] : [text, nextClause];
   if (isRegion(name)) return 0;
-  if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid)$/));
+  if (!isRegion(region)) return Math.max(0, name.search(/(?<= )(?:Remote|Hybrid|\d{5} \S+)$/));
   // Without a comma, the code of an unknown town's state may be part of a name: "Alder Finch MD".
   const town =
     findTrailingCity(name) ??
@@ -167,9 +171,10 @@ export function scorePlace(text: string, before: string, after: string): number 
   )
     return PLACE_SCORES.likely;
   const precedesRegion = after.startsWith(',') && isRegion(splitClauses(after)[0]?.text ?? '');
-  const previousClause = followsComma ? (splitClauses(before).at(-1)?.text ?? '') : '';
+  const previousClause = followsComma ? getLastClause(before) : '';
+  // The name in "Contoso, India" is an employer if the job has no other.
   if (precedesRegion)
-    return namesJob(previousClause) || name.includes(' ')
+    return !followsComma || namesJob(previousClause) || name.includes(' ')
       ? PLACE_SCORES.likely
       : PLACE_SCORES.beforeRegion;
   if (isCity(previousClause) || isRegion(previousClause) || (!before && isUnlistedAddress(after)))

@@ -1,9 +1,15 @@
 import { isListLabel } from '../jobText';
 import { isAnnotation } from './annotations';
 import type { EntryLine } from './entryLines';
-import { findFieldCandidates, SEPARATOR_COSTS, type FieldCandidate } from './fieldCandidates';
+import {
+  findFieldCandidates,
+  isTrailingName,
+  SEPARATOR_COSTS,
+  type FieldCandidate,
+} from './fieldCandidates';
 import type { RoleField } from './fieldLabels';
 import { isLikelyPlace, segmentLine, type Segment } from './headerSegments';
+import { isSelfEmployed } from './vocabulary';
 
 /** One way to read the lines around an anchor line as a title and an employer. */
 export interface RoleCandidate {
@@ -33,7 +39,7 @@ const COSTS = {
   /** For each field that is a whole piece, where both have an emphasised style of their own. */
   wholeStyledField: -3.5,
   /** For a line with only a date between the title and the employer. */
-  innerDate: 0.5,
+  innerDate: 1.5,
   /** For each sentence between two lines of the header. */
   skippedSentence: 3,
 };
@@ -72,9 +78,9 @@ function countUnsharedLines(neighbors: Neighbors): number {
 /** Returns the cost of the `segments` that are neither in `fields` nor a place. */
 function getUnusedTextCost(
   segments: readonly Segment[],
-  fields: readonly FieldCandidate[],
+  { title, employer }: Pick<RoleCandidate, RoleField>,
 ): number {
-  const usedSegments = fields.flatMap((field) => field.segments);
+  const usedSegments = [title, employer].flatMap((field) => field?.segments ?? []);
   let cost = 0;
   segments.forEach((segment, index) => {
     if (usedSegments.includes(segment) || isLikelyPlace(segment) || isAnnotation(segment.piece))
@@ -83,7 +89,11 @@ function getUnusedTextCost(
     if (segment.start === 0 && !usedSegments.some(({ piece }) => piece === segment.piece))
       cost += COSTS.unusedPiece;
     if (previous && usedSegments.includes(previous) && segment.placeScore === 0)
-      cost += SEPARATOR_COSTS[segment.separator].split;
+      cost +=
+        SEPARATOR_COSTS[segment.separator].split +
+        ((title?.last === previous ? isTrailingName(segment) : segment.titleScore > 2)
+          ? COSTS.unusedPiece
+          : 0);
     if (next && next.start > 0 && usedSegments.includes(next))
       cost += SEPARATOR_COSTS[next.separator].split + COSTS.unusedPrefix;
   });
@@ -136,7 +146,7 @@ export function findRoleCandidates(
       ) -
       COSTS.line * (endIndex - startIndex) -
       (startIndex < anchorIndex && anchorIndex < endIndex - 1 ? COSTS.innerDate : 0) -
-      getUnusedTextCost(headerSegments, fields) -
+      getUnusedTextCost(headerSegments, { title, employer }) -
       COSTS.skippedSentence * sentences.length;
     return {
       title,
@@ -156,6 +166,7 @@ export function findRoleCandidates(
       .filter(
         (employer) => !employer?.segments.some((segment) => title?.segments.includes(segment)),
       )
+      .filter((employer) => !(isLikelyPlace(employer?.first) && isSelfEmployed(title?.text ?? '')))
       .map((employer) => createCandidate(title, employer)),
   );
   candidates.sort((a, b) => b.score - a.score);

@@ -22,7 +22,8 @@ const LAYOUT_SCORES = {
   sameExtent: 0.5,
   sameOrder: 0.75,
   sameDistance: 1.25,
-  sharedEmployer: 4.75,
+  sharedEmployer: 4.5,
+  styledPromotion: 5,
 };
 
 function isTitleFirst({ title, employer }: Role): boolean | undefined {
@@ -49,6 +50,12 @@ function scoreFieldLayout(field: RoleField, previous: Role, role: Role): number 
   );
 }
 
+/** True for a whole line in the style of the title above, under an employer in larger type. */
+function isStyledPromotion(previous: Role, { title, sharedEmployer }: Role): boolean {
+  if (!title?.isWhole || title.first.look !== previous.title?.first.look) return false;
+  return (sharedEmployer?.first.line.size ?? 0) > (title.first.line.size ?? Infinity);
+}
+
 function scoreLayout(previous: Role, role: Role): number {
   const employerAbove = previous.employer ?? previous.sharedEmployer;
   const hadContrast = hasDistinctStyles({ title: previous.title, employer: employerAbove });
@@ -70,7 +77,8 @@ function scoreLayout(previous: Role, role: Role): number {
     (isRepeated(getLineDistance) ? LAYOUT_SCORES.sameDistance : 0) +
     (hasSwappedStyles ? LAYOUT_SCORES.swappedStyles : 0) +
     (hasLostContrast ? LAYOUT_SCORES.lostContrast : 0) +
-    (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0)
+    (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0) +
+    (isStyledPromotion(previous, role) ? LAYOUT_SCORES.styledPromotion : 0)
   );
 }
 

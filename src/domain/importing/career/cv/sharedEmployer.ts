@@ -4,7 +4,7 @@ import { isPlaceLine } from './headerSegments';
 import { trimMarks } from './pieces';
 import { isPlace } from './places';
 import type { RoleCandidate } from './roleCandidates';
-import { scoreTitle } from './vocabulary';
+import { isSelfEmployed, scoreTitle } from './vocabulary';
 
 export interface Role extends RoleCandidate {
   /** The employer of an earlier entry that heads this one. Set only if `employer` is not. */
@@ -13,8 +13,6 @@ export interface Role extends RoleCandidate {
   margin?: number;
 }
 
-const SELF_EMPLOYED = /freelanc|self[- ]employed/i;
-
 /** True if unused text after `title`, or `lineAbove`, may be another employer. */
 function mayNameEmployer(
   title: FieldCandidate,
@@ -22,7 +20,7 @@ function mayNameEmployer(
   employerLook?: string,
 ): boolean {
   const textAfterTitle = trimMarks(title.last.piece.slice(title.last.end));
-  if (!isPlace(textAfterTitle) || SELF_EMPLOYED.test(title.text)) return true;
+  if (!isPlace(textAfterTitle) || isSelfEmployed(title.text)) return true;
   if (title.segments.some(({ separator }) => separator === 'locative'))
     return !title.first.look || title.first.look === employerLook;
   return lineAbove?.isHeader === true && lineAbove.look === employerLook && !isPlaceLine(lineAbove);

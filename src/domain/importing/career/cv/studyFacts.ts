@@ -1,7 +1,7 @@
 import { getFirstWord, getLastWord } from '../words/wordTable';
-import { namesGrade, namesQualification } from './degrees';
+import { namesGrade, namesQualification, namesSubject } from './degrees';
 import { isProse, splitClauses, trimMarks } from './pieces';
-import { findTownOffset, isPlace, splitPlace } from './places';
+import { findTownOffset, hasCampuses, isPlace, splitPlace } from './places';
 import { isDepartment, isLegalForm, namesSchool } from './vocabulary';
 
 export type Slot = 'institution' | 'qualification' | 'field' | 'grade';
@@ -43,8 +43,8 @@ export function findSlot(text: string): Fact['slot'] {
 /** True if `clause`, which has no word for a school, is still part of the institution `name`. */
 function continuesInstitution(name: string, clause: string, rest: string): boolean {
   if (name.endsWith('(')) return /^[A-Z]\S*[A-Z]\S*$/.test(clause) && !isPlace(clause);
-  // As in "University of California, Berkeley".
-  if (isPlace(clause)) return !splitPlace(name + rest).place && clause === rest;
+  if (name.endsWith(') ')) return /^(?:de|of) /.test(clause);
+  if (hasCampuses(trimMarks(name))) return clause === rest && !namesSubject(clause);
   // As in "College of Arts, Science and Commerce".
   return / (?:of|für|de) [^,]+, $/.test(name) && /^[^()–-]+ (?:and|&|und|et|y) /.test(rest);
 }
@@ -79,7 +79,8 @@ export function splitFacts(piece: string, firstSlot?: Slot): Fact[] {
     const last = starts.at(-1);
     const before = whole.slice(last?.start, start);
     // A short name is spelt out, as in "WXU (Wexcombe University)" and "Wex, The State University".
-    const isFullName = before.endsWith('(') || /^\S+, The /.test(before + text);
+    const isFullName =
+      before.endsWith('(') || /^(?:\S+, The |([A-Z])[A-Z]{2,} [-–] (?:\1|É))/.test(before + text);
     if (last?.slot === 'name' && isFullName && findSlot(text) === 'institution') {
       last.slot = 'institution';
       continue;

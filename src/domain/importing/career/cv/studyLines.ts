@@ -11,7 +11,7 @@ import { isAnnotation, separateAnnotations, splitHeaderPieces } from './annotati
 import { namesGrade, namesQualification, namesSubject } from './degrees';
 import { isPlaceLabel } from './fieldLabels';
 import { findPeriod, isDateWord, type Period } from './periods';
-import { isProse, splitClauses, trimMarks } from './pieces';
+import { getLastClause, isProse, splitClauses, trimMarks } from './pieces';
 import { isPlace, splitPlace } from './places';
 import { findSlot, namesInstitution, splitFacts, type Fact, type Slot } from './studyFacts';
 import { namesJob, namesSchool } from './vocabulary';
@@ -49,8 +49,8 @@ function splitBeforeInstitution(piece: string, leads: readonly string[]): Split 
   if (afterCapitals && !namesSchool(getFirstWord(piece))) return afterCapitals;
   if (!namesInstitution(piece)) return undefined;
 
-  const atSpaces = splitAt(/(?<![,:–-]) (?![a-z])/g).filter(
-    ([before]) => namesQualification(before) || namesJob(before),
+  const atSpaces = splitAt(/(?<![,:–-]) (?![a-z])/g).filter(([before]) =>
+    [namesQualification, namesJob].some((test) => test(getLastClause(before))),
   );
   const followsSubject = ([before, after]: Split): boolean =>
     (namesSubject(getLastWord(before)) || namesJob(getLastWord(before))) &&
@@ -63,7 +63,7 @@ function splitBeforeInstitution(piece: string, leads: readonly string[]): Split 
     ...atSpaces.filter(followsSubject).reverse(),
   ].find(
     ([before, after]) =>
-      findSlot(splitClauses(before).at(-1)?.text ?? '') !== 'institution' &&
+      findSlot(getLastClause(before)) !== 'institution' &&
       namesInstitution(splitClauses(after)[0]?.text ?? ''),
   );
 }
@@ -92,7 +92,7 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
   const opening = piece.split(' ', 3).join(' ');
   const isAside = colonLabel
     ? !isKnown(colonLabel.split(' ', 2).join(' ')) && findSlot(colonLabel) !== 'institution'
-    : isProse(piece) && !isKnown(opening);
+    : isProse(piece) && !isKnown(opening) && !isKnown(getLastClause(piece));
   if (
     isAside ||
     (/^\p{L}?\P{L}*$/u.test(piece) && !namesGrade(piece)) ||
@@ -126,6 +126,7 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
     .map((piece) => piece.replace(/(?<=\p{Ll}{3}|\))\.$/u, ''))
     .filter((piece) => !isDateWord(piece))
     .flatMap((piece) => parsePiece(piece, findLeads(line)));
-  const isInSentence = facts.length > 0 && facts[0]?.slot === 'aside' && period?.before;
+  const isInSentence =
+    facts.length > 0 && facts[0]?.slot === 'aside' && /[^\t]$/.test(period?.before ?? '');
   return { facts, period: isInSentence ? undefined : period };
 }

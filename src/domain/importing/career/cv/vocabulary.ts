@@ -1,3 +1,4 @@
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { isFunctionWord } from '../words/functionWords';
 import {
@@ -5,10 +6,12 @@ import {
   LEGAL_FORMS,
   ORGANISATION_WORDS,
   RANK_WORDS,
+  SELF_EMPLOYMENT_WORDS,
   TITLE_WORDS,
 } from '../words/roleWords';
 import { SCHOOL_WORDS } from '../words/studyWords';
 import {
+  CACHE_SIZE,
   createAlternation,
   createMatcher,
   createWordSet,
@@ -23,21 +26,34 @@ const ORGANISATION = new RegExp(`^${createAlternation(ORGANISATION_WORDS)}$`);
 const SCHOOL = new RegExp(`\\b${createAlternation(SCHOOL_WORDS)}\\b`);
 /** Outside English, a school's name often ends in its town: "Hochschule Kiel". */
 const precedesTown = createMatcher({ ...SCHOOL_WORDS, en: 'universit(?:at|e)' });
+const SELF_EMPLOYED = new RegExp(`\\b${createAlternation(SELF_EMPLOYMENT_WORDS)}`);
 const RANKS = createWordSet(RANK_WORDS);
 const LEGAL_FORM_SET = createWordSet(LEGAL_FORMS);
 const DEPARTMENTS = createWordSet(DEPARTMENT_WORDS);
 
+/** The same few words and phrases are tested for every reading of a header. */
+const classifyText = memoizeByText((text) => {
+  const words = splitWords(text);
+  // "Co-founder" names no company.
+  const nouns = /\bco-/i.test(text) ? words.filter((word) => word !== 'co') : words;
+  return {
+    words,
+    hasTitle: words.some((word) => TITLE.test(word)),
+    hasSchool: SCHOOL.test(fold(text)),
+    hasOrganisation: nouns.some((word) => LEGAL_FORM_SET.has(word) || ORGANISATION.test(word)),
+  };
+}, CACHE_SIZE);
+
 export function namesJob(text: string): boolean {
-  return splitWords(text).some((word) => TITLE.test(word));
+  return classifyText(text).hasTitle;
 }
 
 export function namesSchool(text: string): boolean {
-  return SCHOOL.test(fold(text));
+  return classifyText(text).hasSchool;
 }
 
 export function namesOrganisation(text: string): boolean {
-  const isTelling = (word: string): boolean => LEGAL_FORM_SET.has(word) || ORGANISATION.test(word);
-  return splitWords(text.replace(/\bco-/gi, '')).some(isTelling) || namesSchool(text);
+  return classifyText(text).hasOrganisation || namesSchool(text);
 }
 
 export function namesRole(text: string): boolean {
@@ -51,7 +67,7 @@ export function isIncompleteName(text: string): boolean {
 }
 
 export function isLegalForm(text: string): boolean {
-  const words = splitWords(text);
+  const { words } = classifyText(text);
   const isStateCode = /^(CO|NV|AB|SA|SC)$/.test(text);
   if (/^C\.A\.?$/.test(text)) return true;
   return words.length > 0 && !isStateCode && words.every((word) => LEGAL_FORM_SET.has(word));
@@ -61,16 +77,20 @@ export function endsInLegalForm(text: string): boolean {
   return isLegalForm(getLastWord(text)) && !/company$/i.test(text);
 }
 
+export function isSelfEmployed(text: string): boolean {
+  return SELF_EMPLOYED.test(fold(text));
+}
+
 export function isDepartment(text: string): boolean {
-  return splitWords(text).every((word) => DEPARTMENTS.has(word) || isFunctionWord(word));
+  return classifyText(text).words.every((word) => DEPARTMENTS.has(word) || isFunctionWord(word));
 }
 
 /** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */
 export function scoreTitle(text: string): number {
   // The last word before a preposition or a bracket decides: "Bank Manager", but "Head Start Trust".
   const [mainPhrase = ''] = text.split(/ (?:of|for|in|de[ls]?|du|[-–—]) | d['’]|[,(]/i, 1);
-  const lastNoun = splitWords(mainPhrase).at(-1) ?? '';
-  const words = splitWords(text);
+  const lastNoun = classifyText(mainPhrase).words.at(-1) ?? '';
+  const { words } = classifyText(text);
   const [firstWord = '', secondWord = ''] = words;
   const isNounFirst =
     (LEADING_TITLE.test(firstWord) && !namesOrganisation(lastNoun)) ||

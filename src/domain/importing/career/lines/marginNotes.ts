@@ -33,7 +33,7 @@ function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): bool
 export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): Text[][] {
   const outputRows: Text[][] = [];
   let header: Text[] | undefined;
-  let isHeaderInMargin = false;
+  let bulletLeft = 0;
   for (const row of rows) {
     const bullets = row.filter(isBullet);
     const notes = row.filter((phrase) => !isBullet(phrase));
@@ -43,15 +43,14 @@ export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): T
       outputRows.push((header = [...row]));
       continue;
     }
-    // A header in the margin can be taller than its bullets.
-    const isLateDate =
-      isHeaderInMargin && !isDated(header ?? []) && row.every(({ text }) => isOnlyPeriod(text));
-    if (header && (bullets.length > 0 || isLateDate) && !startsHeader(notes, header))
+    // The lines of a header in the margin need not be level with its bullets.
+    const isInMargin =
+      notes[0]?.spans[0]?.look !== header?.[0]?.spans[0]?.look &&
+      [...(header ?? []), ...notes].every(({ right }) => right < bulletLeft);
+    if (header && (bullets.length > 0 || isInMargin) && !startsHeader(notes, header))
       header.push(...notes);
-    else if (notes.length > 0) {
-      outputRows.push((header = notes));
-      isHeaderInMargin = bullets.length > 0;
-    }
+    else if (notes.length > 0) outputRows.push((header = notes));
+    bulletLeft = bullets[0]?.left ?? bulletLeft;
     outputRows.push(...bullets.map((bullet) => [bullet]));
   }
   return outputRows;

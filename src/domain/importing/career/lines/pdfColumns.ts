@@ -162,7 +162,7 @@ export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
     } else
       spreads.push({
         rows,
-        gutter: findGutter(rows, headings) ?? (share > 0.5 ? carried : undefined),
+        gutter: findGutter(rows, headings),
       });
   }
   return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, headings, MOST_CUTS));

@@ -132,7 +132,6 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
   if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;
-  if (namesSchool(line.text) && namesQualification(next.text.split(' ', 3).join(' '))) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
   // The items of a sidebar's list, and the lines of a degree, fill their column too.
   const mayBeList =

@@ -64,13 +64,13 @@ function createPhrase(run: PlacedRun): Phrase {
   return { ...run, indent: run.left, lastFont: run.font, spans: [createSpan(run)] };
 }
 
-function extendPhrase(phrase: Phrase, run: PlacedRun, isEvenGap: boolean): Phrase | undefined {
+function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   const gap = (run.left - phrase.right) / Math.min(run.size, phrase.size);
   if (isLoneMark(phrase.text) && gap < BULLET_GAP)
     return { ...createPhrase(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
   if (phrase.isIcon && gap > WORD_GAP) return createPhrase(run);
   const maxGap = run.isAtIndent || Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
-  if (gap > maxGap && !isJustifiedGap(phrase, run, isEvenGap)) return undefined;
+  if (gap > maxGap && !isJustifiedGap(phrase, run)) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
   const space = gap > WORD_GAP ? ' ' : '';
@@ -124,11 +124,10 @@ function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
 }
 
 /** True for two words of justified text, whose spaces can be as wide as a gap between columns. */
-function isJustifiedGap(phrase: Phrase, run: PlacedRun, isEvenGap: boolean): boolean {
+function isJustifiedGap(phrase: Phrase, run: PlacedRun): boolean {
   const gap = (run.left - phrase.right) / run.size;
   if (run.turn !== phrase.turn + 1 || run.font !== phrase.lastFont) return false;
   if (gap > MAX_JUSTIFIED_GAP || run.text.includes(' ')) return false;
-  if (isEvenGap && startsWithBullet(phrase.text)) return true;
   return [phrase.text.split(' ').at(-1) ?? '', run.text].some(
     (word) => isFunctionWord(word) && !/^\p{Lu}\p{Ll}*$/u.test(word),
   );
@@ -136,11 +135,9 @@ function isJustifiedGap(phrase: Phrase, run: PlacedRun, isEvenGap: boolean): boo
 
 function joinRuns(runs: readonly PlacedRun[]): Row {
   const row: Row = [];
-  const gaps = runs.map(({ left }, index) => Math.round(left - (runs[index - 1]?.right ?? 0)));
-  for (const [index, run] of runs.entries()) {
+  for (const run of runs) {
     const last = row.at(-1);
-    const isEvenGap = [gaps[index - 1], gaps[index + 1]].includes(gaps[index]);
-    const longer = last && extendPhrase(last, run, isEvenGap);
+    const longer = last && extendPhrase(last, run);
     if (longer) row[row.length - 1] = longer;
     else row.push(createPhrase(run));
   }

@@ -118,7 +118,8 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
       de: `beruf zivildienst wehrdienst arbeit(?:sstellen)?
         berufliche[rs]?(?:hintergrund|entwicklung|lebenslauf|weg)?`,
       fr: `(?:mon)?parcours
-        (?:mon|ma|mes)?(?:parcours|activites?|vie|cursus|historique|situation)pro(?:fessionnel(?:le)?s?)?`,
+        (?:mon|ma|mes)?(?:parcours|activites?|vie|cursus|historique|situation)pro(?:fessionnel(?:le)?s?)?
+        experiences?pros?`,
       es: `(?:historia|antecedentes|actividad|vida|datos|informacion|desempeno)(?:laboral|profesional)(?:es)?`,
     },
   ],
@@ -191,7 +192,7 @@ export const HEADING_QUALIFIERS = {
     relevant schul(?:isch)? sonstig sozial stamm studentisch studienbegleitend technisch und
     weg weiter wissenschaftlich zusatz(?:lich)?`,
   fr: `academique autre centre cles complementaire d de effectue en entreprise et ete etudiant
-    informatique initial mes moi mon obtenu personnel(?:le)? pertinent principal pro
+    informatique initial mes moi mon obtenu personnel(?:le)? pertinent principal
     profess?ion+el(?:le)? programmation saisonnier scolaire significati(?:f|ve) technique
     travail universitaire vie`,
   es: `academic[ao] adicional anterior blanda complementari[ao] cursado destacado docente e

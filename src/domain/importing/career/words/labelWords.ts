@@ -71,11 +71,12 @@ export const LIST_LABEL_WORDS = {
   es: 'tareas funciones responsabilidades logros actividades realizadas desempenadas y',
 };
 
-export const NAME_LABELS = {
-  en: '(?:full_|first_|last_|sur)?names?',
-  de: '(?:name,_)?vorname (?:vor-_und_)?nachname familienname',
-  fr: 'nom(?:_complet|_et_prenoms?)? prenoms?',
-  es: 'nombres?(?:_completo|_y_apellidos?)? apellidos? apellidos?_y_nombres?',
+/** The words of a label such as "Nom et prénom(s)". */
+export const NAME_LABEL_WORDS = {
+  en: '(?:full_|first_|last_|sur)?name',
+  de: '(?:vor|nach|zu|familien)name vor-',
+  fr: 'nom(?:_complet)? prenom',
+  es: 'nombre(?:_completo)? apellido',
 };
 
 export const ADDRESS_LABELS = {
@@ -93,7 +94,8 @@ export const CONTACT_LABELS = {
 };
 
 export const DOCUMENT_NAMES = {
-  en: 'currículum(?:_vitae)? r[eé]sum[eé] cv curriculum(?:[-_]vitae)?',
-  de: 'lebenslauf bewerbung',
-  es: 'hoja_de_vida',
+  en: `currículum(?:_vitae)? r[eé]sum[eé] cv curr?icul[au]m(?:[-_]vit[ae]e)? bio[-_]?data europass
+    (?:hi|hello),?_i(?:['’]m|_am)`,
+  de: '(?:tabellarischer_)?lebenslauf bewerbung\\w*',
+  es: 'hoja_de_vida curr[ií]culo',
 };

@@ -55,9 +55,9 @@ export const TITLE_WORDS = {
     writer \\w+(?:ologist|therapist|strator|ician|ographer)`,
   de: `abschlussarbeit aupair ausbildung aushilfe auszubildender? azubi barkeeper(?:in)? bedienung
     berufsausbildung ferialpraxis ferienarbeit freiberufler(?:in)? freiwilliger? fsj
-    gesellschafter(?:in)? hiwi hospitation lehrling polizist(?:in)? praxissemester
-    referendariat rezeptionist(?:in)? soldat studentenjob tatigkeit umschulung volontariat
-    vorstand werkstudententatigkeit zimmerer zivildienst
+    gesellschafter(?:in)? hiwi hospitation kinderbetreuung lehrling polizist(?:in)?
+    praxissemester referendariat rezeptionist(?:in)? soldat studentenjob tatigkeit umschulung
+    volontariat vorstand werkstudententatigkeit zimmerer zivildienst
     \\w*(?:arbeiter|assistent|berater|betreuer|designer|elektriker|entwickler|erzieher|fahrer|forscher|fuhrer|helfer|informatiker|ingenieur|jobber|kassierer|kellner|lagerist|lehrer|leiter|manager|mechaniker|meister|monteur|oniker|pfleger|physiker|planer|praktikant|programmierer|redakteur|referent|sanitater|sekretar|spezialist|student|techniker|tester|trainer|tutor|verkaufer|buchhalter|dozent|gestalter|architekt|arzt|koch)(?:in)?
     \\w*(?:kraft|kaufmann|kauffrau|fachmann|fachfrau|schwester|praktikum|angestellter?|beauftragter?|assistenz|leitung)
     (?:mini|neben|ferien)job (?:bachelor|master|studien|projekt)arbeit
@@ -65,7 +65,7 @@ export const TITLE_WORDS = {
     \\w*(?:aushilfe|beamter?|beamtin|experte|expertin|gehilfe|gehilfin|geselle|hilfe(?<=(?:kuchen|nach|haushalts|buro|laden)hilfe)|mitglied|ologe|ologin|padagoge|padagogin|verantwortlicher?|vorsitzender?)
     (?:bachelor|diplom|master)and(?:in)? \\w*freiwilligendienst \\w*wehrdienst
     (?:aushilfs|neben|lehr)tatigkeit \\w+(?:agent|spieler|journalist|graf|leistender)(?:in)?
-    \\w*reprasentant(?:in)? (?:bachelor|master)thesis \\w+betreuung`,
+    \\w*reprasentant(?:in)? (?:bachelor|master)thesis`,
   fr: `aide alternance analyste animateurice architecte archiviste auxiliaire babysitting benevole
     bibliothecaire cariste cheffe commis comptable dentiste documentaliste emploi facteur garde
     gardien(?:ne)? gestionnaire graphiste hote(?:sse)? interimaire interne interprete
@@ -103,6 +103,13 @@ export const TITLE_WORDS = {
 export const RANK_WORDS = {
   en: `senior junior sr jr deputy acting interim graduate temporary ii iii mid trainee fullstack
     frontend backend stack devops qa ux ui`,
+};
+
+export const SELF_EMPLOYMENT_WORDS = {
+  en: 'free-?lanc self[-_]employed private_tutor',
+  de: 'selb(?:st)?standig freiberufl',
+  fr: 'independant auto-entrepr',
+  es: 'autonom[ao] independiente',
 };
 
 export const JOB_TYPES = {
@@ -200,11 +207,12 @@ export const DEPARTMENT_WORDS = {
   en: `accounting accounts administration advisory analytics and assurance audit back backend
     banking business care clinical cloud compliance corporate customer data delivery department
     design desk development digital division emergency end engineering entry finance financial
-    front frontend growth help helpdesk housekeeping hr human icu industry infrastructure it
-    learning legal logistics machine maintenance management marketing mobile operations
-    payments people planning platform practice procurement product quality reception regulatory
-    relations research resource resources retail returns risk sales science security service
-    services software strategy success support tax team technical technology unit warehouse web`,
+    front frontend graphic growth help helpdesk housekeeping hr human icu industry
+    infrastructure it learning legal logistics machine maintenance management marketing mobile
+    operations payments people planning platform practice procurement product quality reception
+    regulatory relations research resource resources retail returns risk sales science security
+    service services software strategy success support tax team technical technology unit
+    warehouse web`,
   de: `abteilung buchhaltung einkauf entwicklung forschung informatik logistik personal produktion
     softwareentwicklung verkauf vertrieb verwaltung kundenservice kundendienst lager
     kommissionierung empfang gastronomie montage konstruktion`,
@@ -213,5 +221,5 @@ export const DEPARTMENT_WORDS = {
     civique projet`,
   es: `administracion almacen area calidad compras contabilidad departamento desarrollo
     informatica logistica mantenimiento sistemas soporte ventas cocina limpieza diseno grafico
-    programacion gestion proyectos`,
+    programacion gestion proyectos produccion`,
 };

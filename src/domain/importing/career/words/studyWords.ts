@@ -1,10 +1,10 @@
 // Each entry is a pattern that matches from the start of a word.
 
 export const SCHOOL_WORDS = {
-  en: `academic_cent(?:er|re) academy bits campus coll[ae]ges? conservato\\w+ coursera cuny
-    faculty fakultet grammar$ iim instit\\w+ madras\\w+ mahavidyalaya mit nit nyu politechnika
-    poly?techni\\w+ secondary$ seminary sixth_form skola suny uc ucla? udacity udemy
-    uni\\w{1,3}sity univers\\w+ uniwersytet unversit\\w+ vidh?ya\\w*
+  en: `academic_cent(?:er|re) academy bits board_of campus coll[ae]ges? conservato\\w+ coursera
+    cuny faculty fakultet grammar$ iim instit\\w+ madras\\w+ mahavidyalaya mit nit nyu
+    politechnika poly?techni\\w+ primary$ secondary$ seminary sixth_form skola suny uc ucla?
+    udacity udemy uni\\w{1,3}sity univers\\w+ uniwersytet unversit\\w+ vidh?ya\\w*
     univ(?:ersi(?:t(?:y|ies|[aei]|at|aet|as|ei?t)|dade?))? (?:high)?schools? [in]?iit`,
   de: `bbs dhbw eth fh fom hak haw hs htbla htl htwg? hwr ihk institut kit lmu lyzeum osz rwth th
     tu tum uni vhs \\w*schule \\w*gymnasium \\w*kolleg \\w*akademie \\w*zentrum \\w+universitat
@@ -25,7 +25,7 @@ export const INSTITUTION_OPENINGS = {
   en: 'university_of',
   de: 'universität \\S+(?:ische|liche)s?_[UHFG] \\S+(?:schule|gymnasium|kolleg)\\b institut_',
   fr: 'université lycée_ [ée]cole_ iut_',
-  es: 'universi[dt]a instituto_ colegio_ escuela_ i\\.?e\\.?s',
+  es: 'instituto_ colegio_ escuela_ i\\.?e\\.?s universidad universit[aà]t?_',
 };
 
 /** They match unfolded text, with the space that follows them. */
@@ -53,9 +53,9 @@ export const QUALIFICATION_WORDS = {
 
 /** Stems of subjects of study. */
 export const SUBJECT_WORDS = {
-  en: `account administra arts?\\b biolog bootcamp business chemi commerce comput course data design develop econom
-    electr engineering financ history law\\b literat manage market math mechani nursing physi program psycholog
-    sciences? software stack studies web\\b`,
+  en: `account administra arts?\\b biolog bootcamp business chemi commerce comput course data
+    design develop econom electr engineering financ history law\\b literat manage market math
+    mechani nursing physi program psycholog sciences? software stack statist studies web\\b`,
   de: '\\w*(?:informatik|technik|wissenschaft|wirtschaft|wesen|entwicklung|kurs) maschinenbau',
   fr: 'droit formation genie gestion informatique lettres reseaux',
   es: 'ciencias? contab curso derecho desarrollo diseno informatica sistemas',

@@ -3,6 +3,9 @@ import { fold } from '@/utils/text';
 /** Space-separated words by language, folded: in lower case and without accents. */
 export type WordTable = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'nl' | 'pt', string>>;
 
+/** The number of texts whose classification is cached: enough for one CV. */
+export const CACHE_SIZE = 2000;
+
 /** An underscore in `table` stands for a space within a phrase. */
 function listWords(table: WordTable): string[] {
   return Object.values(table)
