@@ -1,5 +1,4 @@
 import { isWebLink } from '../../utils/links';
-import { decodePage } from './decodePage';
 
 export const PAGE_LIMITS = { timeoutMs: 15_000, byteCount: 3_000_000 };
 
@@ -8,22 +7,20 @@ export class PageRefusedError extends Error {
   override name = 'PageRefusedError';
 }
 
-async function readBody(
-  body: ReadableStream<Uint8Array>,
-  maxByteCount: number,
-): Promise<Uint8Array[]> {
+async function readBody(body: ReadableStream<Uint8Array>, maxByteCount: number): Promise<string> {
   const reader = body.getReader();
-  const chunks: Uint8Array[] = [];
+  const decoder = new TextDecoder();
+  let text = '';
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.length;
     if (byteCount > maxByteCount) throw new PageRefusedError(`Body exceeds ${maxByteCount} bytes.`);
-    chunks.push(chunk.value);
+    text += decoder.decode(chunk.value, { stream: true });
   }
-  return chunks;
+  return text;
 }
 
-/** Downloads the HTML at `url`, without cookies. A browser blocks this for other sites. */
+/** Downloads the HTML at `url` as UTF-8, without cookies. A browser blocks this for other sites. */
 export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<string> {
   if (!isWebLink(url)) throw new PageRefusedError(`url is not an http or https address: ${url}`);
   const controller = new AbortController();
@@ -37,7 +34,7 @@ export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<stri
     const contentType = headers.get('content-type') ?? '';
     if (!ok || !body || !/html/i.test(contentType))
       throw new PageRefusedError(`Expected HTML, got status ${status} and type "${contentType}".`);
-    return decodePage(await readBody(body, limits.byteCount), contentType);
+    return await readBody(body, limits.byteCount);
   } finally {
     clearTimeout(timeoutId);
     // Stops the download of a body that was not read to its end.
