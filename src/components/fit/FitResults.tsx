@@ -31,7 +31,7 @@ export function FitResults({
 }: Props): ReactElement {
   const { pendingRows, answeredRows, unansweredCount, openRequirement, scrollRequest } = queue;
   const aiHints = useAiHints(application.id, rows);
-  const rowLimit = useRowLimit();
+  const rowLimit = useRowLimit(rows.length);
   const isFinished = unansweredCount === 0 && openRequirement === undefined;
 
   const renderList = (title: string, listRows: readonly FitRow[]): ReactElement => (

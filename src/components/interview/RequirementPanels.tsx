@@ -25,7 +25,7 @@ interface Props {
 
 function RequirementList({ rows }: { rows: readonly FitRow[] }): ReactElement {
   const borderColor = usePalette().outlineVariant;
-  const rowLimit = useRowLimit();
+  const rowLimit = useRowLimit(rows.length);
   return (
     <View role="list" style={arrange.stack}>
       {rows.slice(0, rowLimit).map((row, index) => {

@@ -37,7 +37,7 @@ export const LetterEvidence = memo(function LetterEvidence({
   ...insertProps
 }: Props): ReactElement {
   const { points, others } = useMemo(() => getTalkingPoints(rows, evidence), [rows, evidence]);
-  const rowLimit = useRowLimit();
+  const rowLimit = useRowLimit(points.length);
   const hasAchievements = evidence.some(({ kind }) => kind === 'achievement');
 
   return (

@@ -43,7 +43,7 @@ export function RunReview({
   firstUndecidedRef,
 }: Props): ReactElement {
   const { run, cards, undecided } = review;
-  const cardLimit = useRowLimit(INITIAL_CARD_COUNT);
+  const cardLimit = useRowLimit(cards.length, INITIAL_CARD_COUNT);
   // A blocked export scrolls to a card on mount, so every card has to be in the first render.
   const renderedCards = exportAttemptId === undefined ? cards.slice(0, cardLimit) : cards;
   const [ownWording, setOwnWording] = useState<{

@@ -25,7 +25,7 @@ export const SectionCard = memo(function SectionCard({
   ...editing
 }: Props): ReactElement {
   const label = headingLabel(sections[0].heading);
-  const entryLimit = useRowLimit(1);
+  const entryLimit = useRowLimit(sections.length, 1);
   return (
     <Panel
       title={label}

@@ -41,7 +41,7 @@ export function TextPane({
   const { id, kind, name, headline, sections } = cvEditor.value;
   const { wordings, language } = lineEditor;
   const groups = groupSections(sections);
-  const groupLimit = useRowLimit(2);
+  const groupLimit = useRowLimit(groups.length, 2);
 
   const review = useCorrections(debouncedSections, lineEditor);
   const unusedLines = useMemo(

@@ -59,7 +59,7 @@ export function ItemGroupPanel({ group, updatedIds, ...rowProps }: Props): React
   const hasTwoColumns = wide && (key === 'skill' || key === 'tool' || key === 'language');
   const hasSourceColumn = twoPanes && !hasTwoColumns && rows.some(({ item }) => item.sourceLines);
   const achievementCount = wide ? INITIAL_ROW_COUNT : NARROW_ACHIEVEMENT_COUNT;
-  const rowLimit = useRowLimit(2);
+  const rowLimit = useRowLimit(Math.min(rows.length, INITIAL_ROW_COUNT), 2);
   return (
     <Panel
       title={`${GROUP_LABELS[key].heading} (${rows.length})`}

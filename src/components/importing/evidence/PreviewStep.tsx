@@ -85,7 +85,8 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
 
   const editItem = useCallback((item: PreviewItem) => setEditQueue([item]), []);
   const actions = useItemActions(updatePreview, stored.evidence);
-  const groupLimit = useRowLimit(1);
+  const groups = groupPreviewItems(preview.items);
+  const groupLimit = useRowLimit(groups.length, 1);
 
   if (result) return <CompletedStep result={result} />;
 
@@ -164,18 +165,16 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         />
       )}
       <PreviewItemsContext value={items}>
-        {groupPreviewItems(items)
-          .slice(0, groupLimit)
-          .map((group) => (
-            <ItemGroupPanel
-              key={group.key}
-              group={group}
-              updatedIds={updatedIds}
-              actions={actions}
-              onEdit={editItem}
-              disabled={isSaving}
-            />
-          ))}
+        {groups.slice(0, groupLimit).map((group) => (
+          <ItemGroupPanel
+            key={group.key}
+            group={group}
+            updatedIds={updatedIds}
+            actions={actions}
+            onEdit={editItem}
+            disabled={isSaving}
+          />
+        ))}
       </PreviewItemsContext>
       {unplaced.length > 0 && (
         <UnplacedPanel texts={unplaced} onAdd={setTextToConvert} disabled={isSaving} />
