@@ -58,6 +58,8 @@ async function openSession(userId: string): Promise<void> {
     memberSync.startSync(userId, handleAccountDeleted),
     writeRow(AsyncStorage, MEMBER_KEY, userId),
   ]);
+  // Lets the list's request start before the first render occupies the thread.
+  await new Promise((resolve) => setTimeout(resolve));
   setSession({ phase: 'member', userId });
 }
 
