@@ -43,7 +43,7 @@ export function isAnnotation(text: string): boolean {
 
 /** True for text such as "2 years 10 months". */
 export function isDuration(text: string): boolean {
-  return text.replace(DURATION, '') === '';
+  return /^[\dl]/.test(text) && text.replace(DURATION, '') === '';
 }
 
 /** True for text such as "Part-time" or "6 months", which is neither a title nor an employer. */

@@ -1,6 +1,7 @@
 import { LANGUAGE_TABLE } from '@/domain/documents/languages';
+import { memoizeByText } from '@/utils/memoize';
 import { HEADING_QUALIFIERS, TOPIC_PHRASES, TOPIC_WORDS, type Topic } from '../words/headingWords';
-import { createAlternation, createMatcher, splitWords } from '../words/wordTable';
+import { CACHE_SIZE, createAlternation, createMatcher, splitWords } from '../words/wordTable';
 
 const INFLECTION = '(?:e[nrs]?|[ns])?';
 const TOPIC_PATTERNS = Object.entries(TOPIC_WORDS).map(([topic, words]) => ({
@@ -46,9 +47,8 @@ export function guessTopic(text: string): Topic | undefined {
   return isJobList && !topics.includes('skills') ? 'experience' : first;
 }
 
-/** What a section is about, if the text is made only of the words that headings are made of. */
-export function findTopic(text: string): Topic | undefined {
-  if (text.length > MAX_HEADING_LENGTH || /\d\d|@|\p{Ll}\.$/u.test(text)) return undefined;
+function matchTopic(text: string): Topic | undefined {
+  if (/\d\d|@|[a-zà-ÿ]\.$/.test(text)) return undefined;
   const letters = splitWords(text.replace(NUMERAL_OR_REMARK, '')).join('');
   if (FIELD_LABEL.test(letters) || / (?:de[rs]?|of)$/.test(text)) return undefined;
   return (
@@ -56,6 +56,13 @@ export function findTopic(text: string): Topic | undefined {
     PHRASE_MATCHERS.find(({ matches }) => matches(letters))?.topic ??
     findTopicOfLetters(letters)
   );
+}
+
+const matchTopicOnce = memoizeByText((text) => ({ topic: matchTopic(text) }), CACHE_SIZE);
+
+/** What a section is about, if the text is made only of the words that headings are made of. */
+export function findTopic(text: string): Topic | undefined {
+  return text.length > MAX_HEADING_LENGTH ? undefined : matchTopicOnce(text).topic;
 }
 
 /** True for a heading that the app itself writes, in any language. */

@@ -87,7 +87,7 @@ const PERIOD = new RegExp(
   'g',
 );
 const LONGEST_DATED_LINE = 400;
-const MAX_PERIOD_LENGTH = 40;
+const MAX_DATE_LENGTH = 40;
 const LONGEST_DATE_WORD = 16;
 
 /** Allows for letters that are swapped, doubled or left out, as in "Febraury". */
@@ -192,7 +192,8 @@ function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): 
 
 /** Returns the first date range in `text` or, if it has none, its last date. */
 export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | undefined {
-  if (text.length > LONGEST_DATED_LINE || !/\d\d/.test(text)) return undefined;
+  if (text.length > LONGEST_DATED_LINE || !/(?<![\d$£€])(?:19|20)?\d\d(?![\d%+])/.test(text))
+    return undefined;
   const periods = [...getShape(text).matchAll(PERIOD)].flatMap((match) => {
     const [whole, since, from, until, single = '', openEnd] = match;
     const getSourceText = (part: string, offset = whole.indexOf(part)): string =>
@@ -209,7 +210,7 @@ export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | u
 
 /** True for text such as "Current" or "Expected", which is left over from a date. */
 export function isDateWord(text: string): boolean {
-  return text.length <= MAX_PERIOD_LENGTH && /^[pe .]+$/.test(getShape(text));
+  return text.length <= MAX_DATE_LENGTH && /^[pe .]+$/.test(getShape(text));
 }
 
 /** True if `text` has a year, or starts or ends like a part of a date. */
@@ -220,15 +221,15 @@ export function hasDateWord(text: string): boolean {
 }
 
 export function isOnlyPeriod(text: string): boolean {
-  const period = findPeriod(text);
+  const period = text.length > 2 * MAX_DATE_LENGTH ? undefined : findPeriod(text);
   return period !== undefined && !hasContent(period.before + period.after);
 }
 
 /** True if one date or range of dates starts at the end of `above` and ends in `below`. */
 export function isSplitPeriod(above: string, below: string): boolean {
   const [head, tail] = [
-    above.trim().slice(-MAX_PERIOD_LENGTH),
-    below.trim().slice(0, MAX_PERIOD_LENGTH),
+    above.trim().slice(-MAX_DATE_LENGTH),
+    below.trim().slice(0, MAX_DATE_LENGTH),
   ];
   const period = /\d\d/.test(head + tail) ? findPeriod(`${head} ${tail}`) : undefined;
   if (!period || period.before.length >= head.length || period.after.length >= tail.length)

@@ -43,6 +43,8 @@ const LABELLED_VALUE =
   /(?:^|\t)([^:\t]{3,30}?)(?:[:\t]| - |(?<=^NAME|^Name) (?=[A-Z]))[\s:-]*([^\t|]{2,80})/g;
 const INITIALS = /^\p{Lu}{1,3}$/u;
 const MAX_LINE_LENGTH = 400;
+const MAX_NAME_LENGTH = 50;
+const TOP_LINE_COUNT = 10;
 const MAX_PART_COUNT = 3;
 /** Contact details can stand between the lines of a name in large type. */
 const MAX_LINE_DISTANCE = 5;
@@ -77,8 +79,9 @@ function findLabelledText({ text }: CvLine): string {
 function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart[] {
   const labelled = findLabelledText(line);
   if (labelled) return [{ text: labelled, size: line.size, line, lineIndex, isLabelled: true }];
-  if (line.text.length > MAX_LINE_LENGTH || (line.bullet && (line.size ?? 0) <= largeSize))
-    return [];
+  const isProminent = (line.size ?? 0) > largeSize || (lineIndex < TOP_LINE_COUNT && !line.bullet);
+  const maxLength = isProminent || line.text.includes('@') ? MAX_LINE_LENGTH : MAX_NAME_LENGTH;
+  if (line.text.length > maxLength || (line.bullet && !isProminent)) return [];
   // A headline in smaller type can follow the name after a space.
   const smallText = line.spans?.find(
     ({ size = Infinity }) => size * LARGE_TYPE < (line.size ?? 0),

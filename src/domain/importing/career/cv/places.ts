@@ -29,7 +29,7 @@ const TOWN_AFFIX =
 const DEPARTMENT_NUMBER = /^ \(\d\d(?:\d{3})?\)/;
 const ADMINISTRATIVE_AREA =
   /^(?:\S+-)?(?:Estado|Edo\.?|Provincia(?: de)?) \S+$|^\S+ (?:Province|län)$/;
-const TOWN_WITH_POSTCODE = /^(?:\d{4,5} \p{Lu}[\p{L} -]{2,25}|\p{Lu}[\p{L}-]{2,25} \d{5,6})$/u;
+const TOWN_WITH_POSTCODE = /^(?:\d{4,5} [A-ZÀ-Ý]\D{2,25}|[A-ZÀ-Ý][^\d ]{2,25} \d{5,6})$/;
 const STREET_ADDRESS =
   /^\d+\w? .{2,30} (?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|ln|way|hwy|pkwy)\b/i;
 /** The last word of a text, with any prefix or suffix that is common in the names of towns. */

@@ -15,7 +15,7 @@ export interface Fact {
 }
 
 const TRAILING_TOWN = /(?<= .+|schule)(?<!University) (?:à|in) \p{Lu}\S+$| (?:in|from|\d{5})$/u;
-const SCHOOL_LEVEL = /^(?:(?:high(?:er)?|senior|junior|secondary|primary|middle) )*\p{L}+$/iu;
+const SCHOOL_LEVEL = /^(?:(?:high(?:er)?|senior|junior|secondary|primary|middle) )*[a-zà-ÿ]+$/i;
 const ACRONYM = /^\p{Lu}{3,8}$/u;
 const AWARD_WORD = /\b(?:diploma|certificate|degree)\b(?! college)/i;
 

@@ -15,14 +15,16 @@ import {
   createAlternation,
   createMatcher,
   createWordSet,
+  createWordTest,
   getLastWord,
   splitWords,
 } from '../words/wordTable';
 
-const TITLE = new RegExp(`^${createAlternation(TITLE_WORDS)}$`);
+const isEnglishTitle = createWordTest({ en: TITLE_WORDS.en });
 /** Outside English, a title often starts with its noun: "Desarrollador web". */
-const LEADING_TITLE = new RegExp(`^${createAlternation({ ...TITLE_WORDS, en: 'intern' })}$`);
-const ORGANISATION = new RegExp(`^${createAlternation(ORGANISATION_WORDS)}$`);
+const isLeadingTitle = createWordTest({ ...TITLE_WORDS, en: 'intern' });
+const isTitleWord = (word: string): boolean => isEnglishTitle(word) || isLeadingTitle(word);
+const isOrganisationWord = createWordTest(ORGANISATION_WORDS);
 const SCHOOL = new RegExp(`\\b${createAlternation(SCHOOL_WORDS)}\\b`);
 /** Outside English, a school's name often ends in its town: "Hochschule Kiel". */
 const precedesTown = createMatcher({ ...SCHOOL_WORDS, en: 'universit(?:at|e)' });
@@ -38,9 +40,9 @@ const classifyText = memoizeByText((text) => {
   const nouns = /\bco-/i.test(text) ? words.filter((word) => word !== 'co') : words;
   return {
     words,
-    hasTitle: words.some((word) => TITLE.test(word)),
+    hasTitle: words.some(isTitleWord),
     hasSchool: SCHOOL.test(fold(text)),
-    hasOrganisation: nouns.some((word) => LEGAL_FORM_SET.has(word) || ORGANISATION.test(word)),
+    hasOrganisation: nouns.some((word) => LEGAL_FORM_SET.has(word) || isOrganisationWord(word)),
   };
 }, CACHE_SIZE);
 
@@ -93,12 +95,12 @@ export function scoreTitle(text: string): number {
   const { words } = classifyText(text);
   const [firstWord = '', secondWord = ''] = words;
   const isNounFirst =
-    (LEADING_TITLE.test(firstWord) && !namesOrganisation(lastNoun)) ||
+    (isLeadingTitle(firstWord) && !namesOrganisation(lastNoun)) ||
     (isFunctionWord(secondWord) && secondWord !== 'and' && namesOrganisation(firstWord));
   const noun = isNounFirst ? firstWord : lastNoun;
   const hasRankOrDepartment = words.some((word) => RANKS.has(word)) || isDepartment(text);
   return (
-    3 * (Number(TITLE.test(noun)) - Number(namesOrganisation(noun))) +
+    3 * (Number(namesJob(noun)) - Number(namesOrganisation(noun))) +
     2 * Number(namesJob(text)) +
     Number(hasRankOrDepartment) -
     Number(namesOrganisation(text))

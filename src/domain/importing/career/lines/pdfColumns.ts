@@ -96,7 +96,7 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
     );
   };
   const ranges = rows.map((row) =>
-    row.filter(({ text }) => isOnlyPeriod(text) && findPeriod(text)?.isRange),
+    row.filter(({ text }) => row.length > 1 && isOnlyPeriod(text) && findPeriod(text)?.isRange),
   );
   const separatesTwoJobs = ({ x, from, to }: Gutter): boolean =>
     ranges
@@ -104,13 +104,13 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
       .some(([first, second]) => first && second && first.left < x && second.left >= x);
   return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left) - GUTTER_TOLERANCE))]
     .map((x) => findLongestGutter(rows, x))
-    .filter(
+    .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)
+    .find(
       (gutter) =>
         gutter.to - gutter.from >= FEWEST_ROWS &&
         (separatesColumns(gutter) || separatesTwoJobs(gutter)) &&
         !bordersMargin(rows, gutter),
-    )
-    .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)[0];
+    );
 }
 
 /** Ends the columns above a heading that starts a full-width section with short first lines. */

@@ -24,10 +24,19 @@ export function createAlternation(table: WordTable): string {
     .join('|')})`;
 }
 
+/** Returns a predicate for one folded entry of `table`. */
+export function createWordTest(table: WordTable): (word: string) => boolean {
+  // A set needs no compiling, which is most of the time that one import takes.
+  const words = createWordSet(table);
+  const patterns = [...words].filter((word) => /[?*+([\\]/.test(word));
+  const pattern = patterns.length > 0 ? new RegExp(`^(?:${patterns.join('|')})$`) : undefined;
+  return (word) => words.has(word) || pattern?.test(word) === true;
+}
+
 /** Returns a predicate for text that consists of one entry of `table`. */
 export function createMatcher(table: WordTable): (text: string) => boolean {
-  const pattern = new RegExp(`^${createAlternation(table)}$`);
-  return (text) => pattern.test(fold(text).replaceAll('’', "'").trim());
+  const isEntry = createWordTest(table);
+  return (text) => isEntry(fold(text).replaceAll('’', "'").trim());
 }
 
 export function getFirstWord(text: string): string {
@@ -42,7 +51,7 @@ export function getLastWord(text: string): string {
 export function splitWords(text: string): string[] {
   return (
     fold(text)
-      .replace(/(?<=\b\p{L})\.(?=\p{L}\b)/gu, '')
+      .replace(/\.(?<=\b[a-z]\.)(?=[a-z]\b)/g, '')
       .match(/\p{L}+/gu) ?? []
   );
 }
