@@ -51,6 +51,12 @@ describe('a job’s header', () => {
     ]);
   });
 
+  it('keeps a number that ends a title above the dates', () => {
+    expect(parseJobs('Northwind Ltd\nAssistant 4\nMay 2018 - June 2020')).toMatchObject([
+      { title: 'Assistant 4' },
+    ]);
+  });
+
   it('is not read from the date of a signature', () => {
     expect(
       parseJobs('Koch, Valdor GmbH\t2018 - 2020\n• Einkauf\nOberfelde, 10. Juli 2024'),

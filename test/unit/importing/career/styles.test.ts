@@ -57,6 +57,17 @@ describe('a job with a style for each field', () => {
   });
 });
 
+it('a job in LinkedIn’s layout takes its fields from the type sizes, whatever their words', () => {
+  const lines = [
+    createLine('Head Chef', 12),
+    createLine('Northwind Group | Sales', 11.5),
+    createLine('May 2018 - June 2019 (1 year 2 months)'),
+  ];
+  expect(parseStyledSection('Experience', ...lines)).toMatchObject([
+    { employer: 'Head Chef', title: 'Northwind Group | Sales' },
+  ]);
+});
+
 describe('an institution', () => {
   it('is joined where it wraps', () => {
     const lines = [

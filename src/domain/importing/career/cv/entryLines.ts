@@ -1,7 +1,7 @@
 import { isListLabel } from '../jobText';
 import { findLeads, type CvLine } from '../lines/cvLine';
 import { isAnnotation, separateAnnotations, splitHeaderPieces } from './annotations';
-import { getFieldLabel } from './fieldLabels';
+import { getFieldLabel, type RoleField } from './fieldLabels';
 import { findPeriod, isOnlyPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
 import { countLowercaseWords, isProse, splitPieces, trimMarks } from './pieces';
 import { isPlace } from './places';
@@ -15,6 +15,8 @@ export interface EntryLine extends CvLine {
   isEmphasised?: boolean;
   /** It is set like the running text, in a section that has other styles too. */
   isPlain?: boolean;
+  /** The field that the whole line is, if the layout proves it. */
+  field?: RoleField;
   /** Only a header has these. */
   period?: Period;
   pieces: string[];

@@ -191,6 +191,7 @@ function scoreEmployerWords(text: string, segments: readonly Segment[]): number 
 }
 
 function scoreWords(field: RoleField, text: string, segments: readonly Segment[]): number {
+  if (segments[0]?.line.field) return SCORES[field];
   if (isAnnotation(segments[0]?.piece ?? text)) return -Infinity;
   if (isEmploymentTerm(text) || FRAGMENT.test(text)) return -Infinity;
   if (segments.every(({ placeScore }) => placeScore === PLACE_SCORES.certain)) return -Infinity;

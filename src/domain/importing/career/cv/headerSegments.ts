@@ -135,7 +135,10 @@ function mayBeTown({ pieces, text }: EntryLine, index: number): boolean {
 }
 
 function segmentPiece(piece: string, line: EntryLine, lineIndex: number): Segment[] {
-  return splitBeforeTowns(piece, splitAtSeparators(piece, findLeads(line))).map((range, index) => {
+  const ranges: TextRange[] = line.field
+    ? [{ separator: 'gap', start: 0, end: piece.length }]
+    : splitBeforeTowns(piece, splitAtSeparators(piece, findLeads(line)));
+  return ranges.map((range, index) => {
     const text = piece.slice(range.start, range.end);
     const placeScore = scorePlace(text, piece.slice(0, range.start), piece.slice(range.end));
     const { look } = findStyle(line, text);
@@ -158,7 +161,7 @@ export function segmentLine(line: EntryLine, lineIndex: number): Segment[] {
   const segments = line.pieces.flatMap((piece, index, pieces) => {
     const [, prefix = piece, value = ''] = /^([^:]+): (.+)$/.exec(piece) ?? [];
     const text = getFieldLabel(prefix) ? value : piece;
-    const label = getFieldLabel(prefix) ?? getFieldLabel(pieces[index - 1] ?? '');
+    const label = line.field ?? getFieldLabel(prefix) ?? getFieldLabel(pieces[index - 1] ?? '');
     const minPlaceScore =
       label === 'place'
         ? PLACE_SCORES.certain

@@ -86,6 +86,7 @@ function mayContainJob({ body }: JobEntry): boolean {
 
 function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string | undefined {
   const { title, employer, sharedEmployer, margin = Infinity } = entry.role;
+  if (title?.first.line.field) return undefined;
   if (title && sharedEmployer) {
     // A promotion and a job that omits its employer differ only if employers have their own style.
     const { look, isEmphasised } = sharedEmployer.first.line;

@@ -1,6 +1,6 @@
 import type { CvLine } from '../lines/cvLine';
 import { getFirstWord } from '../words/wordTable';
-import { isAnnotation, splitHeaderPieces } from './annotations';
+import { isAnnotation, isDuration, splitHeaderPieces } from './annotations';
 import { classifyLine, classifyLines, type EntryLine } from './entryLines';
 import { findPeriod, type Period } from './periods';
 import { isProse, splitPieces } from './pieces';
@@ -72,6 +72,31 @@ function demoteYearsInNames(lines: readonly EntryLine[]): EntryLine[] {
   });
 }
 
+/** LinkedIn sets an employer, a title, and dates with their duration in three decreasing sizes. */
+function markLinkedinFields(lines: readonly EntryLine[]): EntryLine[] {
+  const isLargerThanNext = (index: number): boolean =>
+    (lines[index]?.size ?? 0) > (lines[index + 1]?.size ?? Infinity);
+  const isTitle = (index: number): boolean => {
+    const { period, pieces, text = '' } = lines[index + 1] ?? {};
+    const hasDuration = isDuration(/\((.+)\)$/.exec(text)?.[1] ?? '');
+    return period !== undefined && pieces?.length === 0 && hasDuration && isLargerThanNext(index);
+  };
+  const isEmployer = (index: number): boolean =>
+    isTitle(index + 1) && isLargerThanNext(index) && !lines[index]?.isBold;
+  if (!isEmployer(0)) return [...lines];
+  return lines.map((line, index) =>
+    isTitle(index) || isEmployer(index)
+      ? {
+          ...line,
+          isHeader: true,
+          period: undefined,
+          pieces: [line.text],
+          field: isTitle(index) ? 'title' : 'employer',
+        }
+      : line,
+  );
+}
+
 /** Lets a short sentence beside a date supply fields if its first clause is a title or a name. */
 function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
   return lines.map((line, index) => {
@@ -98,6 +123,6 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
 export function classifyJobLines(lines: readonly CvLine[]): EntryLine[] {
   // In an outline, headers and dates are bullets too.
   const isOutline = lines.every(({ bullet }) => bullet);
-  const classified = classifyBulletedHeaders(classifyLines(lines, isOutline));
+  const classified = markLinkedinFields(classifyBulletedHeaders(classifyLines(lines, isOutline)));
   return exposeNamesInSentences(mergeStackedDates(demoteYearsInNames(classified)));
 }

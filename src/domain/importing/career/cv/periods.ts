@@ -234,9 +234,9 @@ export function isSplitPeriod(above: string, below: string): boolean {
   const period = /\d\d/.test(head + tail) ? findPeriod(`${head} ${tail}`) : undefined;
   if (!period || period.before.length >= head.length || period.after.length >= tail.length)
     return false;
-  // Otherwise `below` starts the next entry of a list.
-  const isWholeDate = findPeriod(head) !== undefined && findPeriod(tail)?.before === '';
-  return isWholeDate ? /\D$/.test(head) && !/^ ?:? ?\w/.test(period.after) : true;
+  if (findPeriod(tail)?.before !== '') return true;
+  // `below` has a date of its own, which can start the next entry of a list.
+  return /\D$/.test(head) && !(findPeriod(head) && /^ ?:? ?\w/.test(period.after));
 }
 
 /** Parses a field that holds one date. Returns an invalid or ambiguous value unchanged. */

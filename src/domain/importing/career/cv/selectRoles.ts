@@ -23,7 +23,6 @@ const LAYOUT_SCORES = {
   sameOrder: 0.75,
   sameDistance: 1.25,
   sharedEmployer: 4.5,
-  styledPromotion: 5,
 };
 
 function isTitleFirst({ title, employer }: Role): boolean | undefined {
@@ -50,12 +49,6 @@ function scoreFieldLayout(field: RoleField, previous: Role, role: Role): number 
   );
 }
 
-/** True for a whole line in the style of the title above, under an employer in larger type. */
-function isStyledPromotion(previous: Role, { title, sharedEmployer }: Role): boolean {
-  if (!title?.isWhole || title.first.look !== previous.title?.first.look) return false;
-  return (sharedEmployer?.first.line.size ?? 0) > (title.first.line.size ?? Infinity);
-}
-
 function scoreLayout(previous: Role, role: Role): number {
   const employerAbove = previous.employer ?? previous.sharedEmployer;
   const hadContrast = hasDistinctStyles({ title: previous.title, employer: employerAbove });
@@ -77,8 +70,7 @@ function scoreLayout(previous: Role, role: Role): number {
     (isRepeated(getLineDistance) ? LAYOUT_SCORES.sameDistance : 0) +
     (hasSwappedStyles ? LAYOUT_SCORES.swappedStyles : 0) +
     (hasLostContrast ? LAYOUT_SCORES.lostContrast : 0) +
-    (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0) +
-    (isStyledPromotion(previous, role) ? LAYOUT_SCORES.styledPromotion : 0)
+    (role.sharedEmployer ? LAYOUT_SCORES.sharedEmployer : 0)
   );
 }
 

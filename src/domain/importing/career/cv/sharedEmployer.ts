@@ -32,6 +32,7 @@ export function findSharedEmployer(previous: Role, role: Role): FieldCandidate |
   const employer = previous.employer ?? previous.sharedEmployer;
   if (role.employer || !title || !employer) return undefined;
   if (previous.title && previous.title.first.lineIndex <= employer.last.lineIndex) return undefined;
+  if (title.first.line.field) return employer;
 
   const [titleLook, employerLook] = [title.first.look, employer.first.look];
   const unusedLineAbove = role.startIndex > previous.endIndex ? role.lineAbove : undefined;
