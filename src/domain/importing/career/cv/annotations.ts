@@ -21,7 +21,7 @@ const BEFORE_ANNOTATION = new RegExp(
 const INLINE_LABEL = /(?:^|[.,;–-] )([^\s.,:][^\t.,:–-]{2,25})(?:: |(?<=^[^\t,]+) [-–] )/g;
 const REMARK = new RegExp(`(?:^| )(?=${createAlternation(REMARK_OPENINGS)} )`);
 const DURATION = new RegExp(
-  `(?<=^|[\\t()·|] ?|[,–-] )(?:(?:\\d{1,3}|less than a) ?${createAlternation(DURATION_UNITS)}\\b[ ,]{0,2}){1,2}(?:\\)|(?=\\t|$))`,
+  `(?<=^|[\\t()·|] ?|[,–-] )(?:(?:\\d+|less than a) ?${createAlternation(DURATION_UNITS)}\\b[ ,]*)+(?:\\)|(?=\\t|$))`,
   'gi',
 );
 const LEADING_PREPOSITION = new RegExp(
