@@ -9,6 +9,7 @@ test.each([
   '09/2019-04/2022',
   '09.2019 – 04.2022',
   '2019-2022',
+  'Sep ’19 - Apr ’22',
 ])('accepts a job’s dates written as %s', (dates) => {
   expect(checkText(`Reporting Analyst, Contoso Freight, ${dates}`)).toEqual([]);
 });
@@ -19,6 +20,7 @@ test.each([
   ['an end date as a start', 'Joined Contoso Freight in 2022.', '2022'],
   ['a start date as an end', 'Graduated in 2016.', '2016'],
   ['a new month', 'At Northwind Traders since January 2022.', 'January 2022'],
+  ['a new month before a short year', 'Joined Contoso Freight in Jan ’19.', 'Jan ’19'],
   ['a finished job made current', 'Contoso Freight, 2019 - Present', '2019'],
   ['a French month', 'Chez Northwind Traders depuis janvier 2022.', 'janvier 2022'],
 ])('finds %s', (_, text, date) => {
@@ -43,6 +45,7 @@ test.each([
   ['an achievement’s year as a start', 'Joined Oakhaven Foods in 2022 and answered audit queries.'],
   ['a job’s start for work done in it', 'In 2021, built a margin model.'],
   ['an earlier job’s start for the current one', 'I have held this role since 2017.'],
+  ['another job’s start after a comma', 'Accountant at Oakhaven Foods, a firm I joined in 2017.'],
   ['a degree’s end as a start', 'Accounting graduate working at Oakhaven Foods since 2016.'],
 ])('finds %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual(['date']);

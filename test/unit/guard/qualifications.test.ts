@@ -59,6 +59,11 @@ test.each([
   ['a protected title', 'Fully qualified accountant.'],
   ['an unknown credential that the advert asks for', 'Accountant and ZTM.'],
   ['an unknown credential in a list of known ones', 'Accountant with AAT and QXR.'],
+  ['unknown initials after a job title', 'Accountant (QXR) who keeps tidy ledgers.'],
+  ['unknown initials before “designated”', 'QXR-designated accountant.'],
+  ['a vendor’s certificate by its level', 'Accountant and Oracle Ledger Cloud Expert.'],
+  ['an associate degree', 'Accountant with an A.S. in Logistics.'],
+  ['a security clearance', 'Holds an active Secret clearance.'],
   ['a subject inside a German compound', 'Buchhalterin mit einem Informatikstudium.'],
   ['a French title before its adjective', 'Ingénieur diplômé, je tiens les comptes.'],
 ])('finds %s', (_, text) => {

@@ -62,6 +62,10 @@ test.each([
   ['an unknown name with no cue before it', 'Learned the ledgers of Litware.'],
   ['a common word as an owner', 'Transferred to Sky’s ledger group.'],
   ['an unknown name in a heading', 'Ledger Clerk, Blue Harbour'],
+  ['an unknown name in brackets', 'Keeps tidy ledgers (Litware, Leeds).'],
+  ['an unknown name made of common words', 'Learned the ledgers with Blue Harbour.'],
+  ['a well-known company before a noun', 'Brings Unilever rigour to the ledgers.'],
+  ['a client’s staff as the writer’s own', 'Built a margin model as one of Tailspin’s own staff.'],
   ['a German partner as an employer', 'Zuvor war ich bei KPMG tätig.'],
 ])('finds %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual(['employer']);
@@ -73,6 +77,7 @@ test.each([
   ['a provider beside its own course', 'Completed AAT Level 3 at Kaplan.'],
   ['a long form with a function word', 'Filed returns with the Ministry of Defence.'],
   ['an irregular long form', 'Filed returns with HM Revenue & Customs.'],
+  ['a school after “student at”', 'Kept ledgers as a student at De Montfort University.'],
   ['a school with no degree beside it', 'My years of reading at De Montfort shaped me.'],
   ['an abbreviated month in a heading', 'Ledger Clerk, Lumley Freight (Aug ’17 – Jan ’21)'],
   ['a German noun before a known name', 'Antworten auf Fragen der Prüfungsgesellschaft KPMG.'],

@@ -16,6 +16,7 @@ test.each([
   ['Delivered the payroll move', 'seniority: Delivered'],
   ['Trained 25 depot supervisors, improving morale', 'outcome: improving morale'],
   ['Trained 25 depot supervisors and their deputies', 'claim: deputies'],
+  ['Welding', 'claim: Welding'],
   ['Negotiated haulage contracts', 'claim: Negotiated haulage contracts'],
   [
     'Designed Power BI dashboards on stock and margin for buyers',

@@ -5,24 +5,29 @@ import { impliesTerm, type Term } from './terms';
 import { JUNIOR_RANK } from './vocabulary/claims';
 import * as cues from './vocabulary/qualifications';
 
-/** Returns the terms that a record holds because of its kind, whatever its words. */
-function getImplicitTermNames(source: Source): string[] {
-  const { item, text, title } = source;
-  if (item?.kind === 'education')
-    return cues.EDUCATION_TERMS.flatMap(([name, form]) => (form.test(text) ? name : []));
-  const isLicensed = hasWord(title, cues.LICENSED_WORK);
-  if (isJob(source) && !hasWord(title, JUNIOR_RANK))
-    return [isLicensed ? 'licence' : 'qualified', hasWord(title, /^nurse$/) ? 'RN' : 'training'];
-  if (item?.kind !== 'course') return ['training'];
-  if (hasWord(title, cues.INTRODUCTORY_COURSE)) return ['weiterbildung'];
-  if (isLicensed) return ['licence'];
+/** As in "RDMS" and "LMT", which start with "Registered" and "Licensed". */
+const LICENCE_INITIALS = /^[RL][A-Z]{1,3}$/;
+
+function getCourseTermName(title: Phrase): string {
+  if (hasWord(title, cues.LICENSED_WORK) || LICENCE_INITIALS.test(title[0]?.text ?? ''))
+    return 'licence';
   const isExamined = title.some(
     (word) => word.term?.kind === 'credential' || cues.LEVEL.test(word.text),
   );
-  return [isExamined || title.length === 1 ? 'certificate' : 'qualification'];
+  return isExamined || title.length === 1 ? 'certificate' : 'qualification';
 }
 
-/** Whether the record `source` holds `term` or a narrower one. */
+/** Returns the terms that a record holds because of its kind, whatever its words. */
+function getImplicitTermNames(source: Source): string[] {
+  const { item, text, title } = source;
+  if (item?.kind === 'course') return [getCourseTermName(title)];
+  if (item?.kind === 'education')
+    return cues.EDUCATION_TERMS.flatMap(([name, form]) => (form.test(text) ? name : []));
+  if (!isJob(source) || hasWord(title, JUNIOR_RANK)) return ['training'];
+  if (hasWord(title, /^nurse$/)) return ['RN'];
+  return [hasWord(title, cues.LICENSED_WORK) ? 'licence' : 'qualified'];
+}
+
 export function holdsTerm(source: Source, term: Term): boolean {
   // A job's location, such as "Boston, MA", holds nothing.
   const words = isJob(source) ? source.title : source.words;

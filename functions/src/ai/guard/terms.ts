@@ -1,6 +1,5 @@
 import { COMPOUND_HEAD, TERM_TABLES } from './vocabulary/terms';
 
-/** One qualification, grade or name, however it is spelt. */
 export interface Term {
   name: string;
   kind: keyof typeof TERM_TABLES;

@@ -13,6 +13,10 @@ export interface Screening {
   leftOut: LeftOut[];
 }
 
+export function rejectSection({ key }: CvSection, reason: 'tooLong' | 'beyondLight'): Screening {
+  return { suggestions: [], leftOut: [{ sectionKey: key, reasons: [reason] }] };
+}
+
 /** Returns no suggestion if the edits that remain leave the section as it is. */
 export function createSuggestion(
   { key: sectionKey, lines }: Pick<CvSection, 'key' | 'lines'>,

@@ -2,7 +2,7 @@ import { formatBulletLine, joinBodyLines } from '@/domain/cv/body';
 import type { CvSection } from '@/types/cv.types';
 import { MAX_LETTER_LENGTH } from '@/types/letter.types';
 import type { CheckText } from '../guard/createGuard';
-import { createSuggestion, type Screening } from './createSuggestion';
+import { createSuggestion, rejectSection, type Screening } from './createSuggestion';
 import { screenLines } from './screenLines';
 
 /**
@@ -14,8 +14,7 @@ export function screenParagraph(section: CvSection, body: string, checkText: Che
   const kind = lines[0]?.kind;
   const text = joinBodyLines(body);
   if (text === '') return { suggestions: [], leftOut: [] };
-  if (text.length > MAX_LETTER_LENGTH)
-    return { suggestions: [], leftOut: [{ sectionKey: key, reasons: ['tooLong'] }] };
+  if (text.length > MAX_LETTER_LENGTH) return rejectSection(section, 'tooLong');
 
   const { edits, droppedLines } = screenLines(
     lines,

@@ -14,13 +14,13 @@ const PLURAL_NOUN = /^(?: (?!with|from)\p{Ll}{4,})? \p{Ll}{2,}[^s\W]s\b/u;
 
 export function findDates(text: string): DateMention[] {
   const matches = [...text.matchAll(YEAR), ...text.matchAll(SHORT_YEAR)];
-  return matches.flatMap(({ 0: year, 1: shortYear, index: start }) => {
-    const [before, end] = [text.slice(0, start), start + year.length];
-    if (shortYear) return { start, end, month: `20${shortYear}` };
+  return matches.flatMap(({ 0: match, 1: shortYear, index: start }) => {
+    const [before, end] = [text.slice(0, start), start + match.length];
+    const year = shortYear ? `20${shortYear}` : match;
     const [prefix = ''] = MONTH_PREFIX.exec(before) ?? [];
     const month = prefix && parseMonth(prefix + year);
     if (month) return { start: start - prefix.length, end, month };
-    const isCount = PLURAL_NOUN.test(text.slice(end)) && !DATE_LEAD_IN.test(before);
+    const isCount = !shortYear && PLURAL_NOUN.test(text.slice(end)) && !DATE_LEAD_IN.test(before);
     return isCount ? [] : { start, end, month: parseMonth(year) ?? year };
   });
 }

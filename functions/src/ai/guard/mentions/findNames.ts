@@ -1,17 +1,16 @@
 import { groupConsecutiveItems } from '@/utils/arrays';
-import type { Comparison } from '../checks/check';
-import { findRuns, hasKey, hasWord, joinKeys, readAfter, readBefore } from '../phrases';
-import { isJob, type ParsedText } from '../sources';
-import * as names from '../vocabulary/names';
-import { AFTER_NAME, BEFORE_NAME } from '../vocabulary/relations';
+import type { Sentence } from '../compareSentence';
+import { findRuns, getLeadIn, hasKey, readBefore } from '../phrases';
+import { isTool, type ParsedText } from '../sources';
+import { KNOWN_EMPLOYER, ORGANISATION_NOUN, SCHOOL_NOUN } from '../vocabulary/names';
+import { BEFORE_NAME } from '../vocabulary/relations';
 import { isContent, isEnglishWord, isQualificationWord, type Word } from '../words';
+import { findForm, findRelation, isInJobField, type NameForm, type Relation } from './classifyName';
 
 export interface Name {
   words: Word[];
-  /** What the text says that it is to the writer. "Litware analyst" is an `affiliation`. */
-  relation: 'employer' | 'school' | 'location' | 'affiliation' | 'client' | 'topic' | 'none';
-  /** What its words show by themselves. A `common` name, such as "Finance", is never an employer. */
-  form: 'advertiser' | 'organisation' | 'common' | 'proper' | 'unclear';
+  form: NameForm;
+  relation: Relation;
   /** It describes a noun, as in "with Instagram growth". */
   isModifier: boolean;
   leadIn: string;
@@ -21,106 +20,64 @@ export interface Name {
 
 const NAME_PARTICLE = /^(?:of|the|de|del|du|des|d|la)$/;
 const LIST_LINK = /^(?: \([^)]*\))?(?:,|,? (?:and|or|then|und|sowie|et|puis|y|e)) (?:the )?$/;
+const POSSESSIVE = /['’]s?$/;
+const NON_NOUN_ENDING = /(?:ed|ly)$/;
 
-export function findForm(name: Word[], { language, posting }: Comparison): Name['form'] {
-  const ownWords = name.filter((word) => !names.COMMON_WORDS.some((list) => hasKey(word, list)));
-  const [first, second] = posting.employer.words.filter(isContent).map(({ key }) => key);
-  const keys = (name.length > 1 ? name : ownWords).map(({ key }) => key);
-  if (first && keys.includes(first) && (!name[1] || !second || keys.includes(second)))
-    return 'advertiser';
-  const hasForm = hasKey(name.at(-1), names.LEGAL_FORM) || hasWord(name, names.ORGANISATION_NOUN);
-  if ((hasForm && name.length > 1) || hasWord(name, names.KNOWN_EMPLOYER)) return 'organisation';
-  if (!ownWords.some(isContent)) return 'common';
-  const isNoun = (word: Word): boolean =>
-    (language !== 'de' && isEnglishWord(word)) ||
-    (language !== 'en' && hasKey(word, names.NOUN_ENDING));
-  const isProper = (word: Word): boolean => word.key.length > 2 && !word.isAcronym && !isNoun(word);
-  return ownWords.filter(isContent).some(isProper) ? 'proper' : 'unclear';
+/** A name in lower case is recognised only where it can be nothing else. */
+function isLowerCaseName(word: Word, { posting, language }: Sentence): boolean {
+  if (word.text === posting.employer.words[0]?.text) return true;
+  if (language !== 'en') return hasKey(word, SCHOOL_NOUN);
+  return word.isContent && !isEnglishWord(word) && BEFORE_NAME.employer.test(getLeadIn([word]));
 }
 
-function isInJob(word: Word, field: 'title' | 'organisation', comparison: Comparison): boolean {
-  const sources = comparison.careerByStem.get(word.stem) ?? [];
-  return sources.some((job) => isJob(job) && job[field].some(({ key }) => key === word.key));
-}
-
-export function isJobTitleWord(word: Word | undefined, comparison: Comparison): boolean {
-  if (!word?.isContent) return false;
-  // A French infinitive ends like a job title.
-  const isNoun = comparison.language === 'en' ? isEnglishWord(word) : word.previous?.key !== 'a';
-  return (isNoun && hasKey(word, names.ROLE_NOUN)) || isInJob(word, 'title', comparison);
-}
-
-function findRelation(name: Word[], comparison: Comparison): Name['relation'] {
-  const [before, after] = [readBefore(name).slice(-10), readAfter(name).slice(0, 6)];
-  const [leadIn, leadOut] = [joinKeys(before), joinKeys(after)];
-  const form = findForm(name, comparison);
-  const isOrganisation = form === 'advertiser' || form === 'organisation';
-  const isLocation = BEFORE_NAME[isOrganisation ? 'anyLocation' : 'location'].test(leadIn);
-  const isOwnTitle = (word?: Word): boolean =>
-    isJobTitleWord(word, comparison) && !BEFORE_NAME.otherPerson.test(leadIn);
-  const followsTitle = isOwnTitle(before.findLast(isContent));
-
-  if (AFTER_NAME.topic.test(leadOut)) return 'topic';
-  if (BEFORE_NAME.school.test(leadIn) || AFTER_NAME.school.test(leadOut)) return 'school';
-  if (BEFORE_NAME.employer.test(leadIn) || (followsTitle && isLocation)) return 'employer';
-  if (BEFORE_NAME.affiliation.test(leadIn)) return 'affiliation';
-  if (AFTER_NAME.client.test(leadOut) || /['’]s$/.test(name.at(-1)?.text ?? '')) return 'client';
-  if (BEFORE_NAME.topic.test(leadIn) && !isOrganisation) return 'topic';
-  if (AFTER_NAME.employer.test(leadOut)) return 'employer';
-  if (isLocation) return 'location';
-  if (AFTER_NAME.affiliation.test(leadOut)) return 'affiliation';
-  if (BEFORE_NAME.client.test(leadIn)) return 'client';
-  if (comparison.language === 'en' && isOwnTitle(after[0])) return 'affiliation';
-  // "Head of Growth" is one job title.
-  const link = form === 'unclear' ? / with$/ : / (?:with|of|en|de)$/;
-  return followsTitle && link.test(leadIn) && !after[0]?.isContent ? 'affiliation' : 'none';
-}
-
-function isNameWord(word: Word, comparison: Comparison): boolean {
-  const { language, careerByStem } = comparison;
-  const sources = careerByStem.get(word.stem) ?? [];
+function isNameWord(word: Word, sentence: Sentence): boolean {
+  const sources = sentence.careerByStem.get(word.stem) ?? [];
   const isSameName = ({ text, start }: Word): boolean => text === word.text && start > 0;
   if (isQualificationWord(word)) return sources.some((item) => item.organisation.some(isSameName));
   if (hasKey(word, NAME_PARTICLE))
-    return hasKey(readBefore([word]).findLast(isContent), names.ORGANISATION_NOUN);
-  if (!word.isCapitalised) {
-    // A name in lower case is recognised only where it can be nothing else.
-    if (word.text === comparison.posting.employer.words[0]?.text) return true;
-    if (language !== 'en') return hasKey(word, names.SCHOOL_NOUN);
-    const isUnknown = hasKey(word.previous, /^(?:ex|at|by|for|joined)$/) && !isEnglishWord(word);
-    return isUnknown && word.isContent && findRelation([word], comparison) === 'employer';
-  }
-  // The first word of a sentence has a capital anyway.
-  if (word.start > 0 || word.isName || hasKey(word, names.KNOWN_EMPLOYER)) return true;
-  return sources.some(({ item, words }) => item?.kind === 'tool' || words.some(isSameName));
+    return hasKey(readBefore([word]).findLast(isContent), ORGANISATION_NOUN);
+  if (!word.isCapitalised) return isLowerCaseName(word, sentence);
+  if (word.start > 0 || word.isName || hasKey(word, KNOWN_EMPLOYER)) return true;
+  // The first word of a sentence has a capital anyway, so the evidence decides.
+  return sources.some((source) => isTool(source) || source.words.some(isSameName));
 }
 
-/** Finds the names in a text. Those of one list, as in "at Litware and Contoso", share a relation. */
-export function findNames({ text, words: allWords }: ParsedText, comparison: Comparison): Name[] {
-  const isOwnWord = (word: Word): boolean => word.isContent && !isInJob(word, 'title', comparison);
-  const isEmployerWord = (word: Word): boolean => isInJob(word, 'organisation', comparison);
-  // A heading, as in "Analyst | Litware".
-  const isProse = allWords.some((word) => word.isContent && !word.isGeneric && !word.isCapitalised);
-  const hasTitle = !isProse && allWords.some((word) => word.isContent && !isOwnWord(word));
-  const isHeading = comparison.language !== 'de' && hasTitle;
-  const runs = findRuns(allWords, (word) => isNameWord(word, comparison))
-    .filter((run) => run.some(isOwnWord))
-    .map((run) => run.slice(run.findIndex(isOwnWord), run.findLastIndex(isOwnWord) + 1));
+export function isNounModifier(name: Word[], { language }: Sentence): boolean {
+  const last = name.at(-1);
+  if (language !== 'en' || !last?.next?.isContent) return false;
+  const isPossessive = POSSESSIVE.test(last.text + last.next.separator.trim());
+  return !isPossessive && !NON_NOUN_ENDING.test(last.next.key);
+}
+
+function findNameRuns(words: Word[], sentence: Sentence): Word[][] {
+  const isKept = (word: Word): boolean => word.isContent && !isInJobField(word, 'title', sentence);
+  return findRuns(words, (word) => isNameWord(word, sentence))
+    .filter((run) => run.some(isKept))
+    .map((run) => run.slice(run.findIndex(isKept), run.findLastIndex(isKept) + 1));
+}
+
+/** Whether `list` also names one of the user's employers, or is in a heading: "Analyst | Litware". */
+function isListedAsJob(list: Word[][], words: Word[], sentence: Sentence): boolean {
+  if (list.length > 1)
+    return list.flat().some((word) => isInJobField(word, 'organisation', sentence));
+  const isProse = words.some((word) => word.isContent && !word.isCapitalised);
+  if (isProse || sentence.language === 'de' || list[0]?.[0]?.previous) return false;
+  return words.some((word) => isInJobField(word, 'title', sentence));
+}
+
+/** Finds the names in a text. Those of one list share the relation of its first. */
+export function findNames({ text, words: allWords }: ParsedText, sentence: Sentence): Name[] {
+  const createName = (words: Word[], group: Word[][]): Name => {
+    const isModifier = isNounModifier(words, sentence);
+    const list = isModifier ? [words] : group;
+    let relation = findRelation(list[0] ?? words, sentence);
+    const isUndecided = relation === 'none' || relation === 'location';
+    if (isUndecided && isListedAsJob(list, allWords, sentence)) relation = 'affiliation';
+    const form = findForm(words, sentence);
+    return { words, form, relation, isModifier, leadIn: getLeadIn(words), list: list.flat() };
+  };
   const startsList = (run: Word[], previous: Word[]): boolean =>
     !LIST_LINK.test(text.slice(previous.at(-1)?.end, run[0]?.start));
-
-  return groupConsecutiveItems(runs, startsList).flatMap((group) =>
-    group.map((words) => {
-      const next = comparison.language === 'en' ? words.at(-1)?.next : undefined;
-      const isModifier =
-        !!next?.isContent && !/['’]s |(?:ed|ly)$/.test(text.slice(next.start - 3, next.end));
-      const hasConjunction = group.slice(1).some(([first]) => first?.previous);
-      const members = hasConjunction && !isModifier ? group : [words];
-      const [list, leadIn] = [members.flat(), joinKeys(readBefore(words))];
-      let relation = findRelation(members[0] ?? words, comparison);
-      const isListedAsJob = members[1] ? list.some(isEmployerWord) : isHeading && leadIn === '';
-      if (isListedAsJob && ['none', 'location'].includes(relation)) relation = 'affiliation';
-      return { words, relation, form: findForm(words, comparison), isModifier, leadIn, list };
-    }),
-  );
+  const groups = groupConsecutiveItems(findNameRuns(allWords, sentence), startsList);
+  return groups.flatMap((group) => group.map((words) => createName(words, group)));
 }

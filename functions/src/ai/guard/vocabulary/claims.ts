@@ -1,5 +1,4 @@
-// Each list holds English, German, French and Spanish, in that order.
-import { compileWords } from './patterns';
+import { compileWords, joinLists } from './patterns';
 
 /** The writer had a share in the work. */
 export const SHARED_PART = compileWords`help~ assist~ assistance support* contribut* participat* part collaborat*
@@ -15,16 +14,12 @@ export const LEADING_PART = compileWords`led lead leads leading leader leadershi
   steuer[etu]* gesteuert dirig* direction pilot[ea]* encadr* responsable mene* conduit* gere* lider* presidi* dirij*
   direccion encabe[cz]* gestione gestiono gestionando encargad* cargo`;
 
-/** Claims a leading part only over people or over work that was shared, unlike in "ran tests". */
+/** Claims a leading part only over work that was shared, unlike in "ran tests". */
 export const HANDLING_VERB = compileWords`manag(?:e|es|ed|ing) ran runs? running drove driv~ mene* gere* gestion[eo]`;
-export const STAFF = compileWords`staff team* people person* employee* colleague* coworker* member* workforce
-  mitarbeite* kolleg* equipe* salarie* collaborateur* collegue* equipo* colaborador* emplead* companer* trabajador*
-  plantilla`;
 
 /** States a duty. It supports a leading part in a source, but claims none in a suggestion. */
 export const DUTY = compileWords`responsible zustandig* *verantwortlich* encargad* cargo charge`;
 
-/** Lowers the job title that follows it. */
 export const JUNIOR_RANK = compileWords`assistant junior deputy trainee associate apprentice acting stellvertretende*`;
 
 /** A rank or a level, which only the same word in the source supports. */
@@ -33,13 +28,15 @@ export const RANK = compileWords`senior principal chief director manager executi
   eigenverantwortlich* eigenstandig* allein* expert[ei]* fliessend* verhandlungssicher* befordert seule? bilingue
   courant promue? expert[oa] avanzad[oa] fluido nativ[oa] ascendid[oa] solitario`;
 
-/** Introduces a result. */
-export const OUTCOME = compileWords`improv* increas* reduc* boost* enhanc* ensur* enabl* strengthen* accelerat*
-  sav[ei]* cut cutting rais* lift* lower* grew grow* minimi* maximi* prevent* eliminat* earn* winning won exceed*
-  achiev* generat* freeing faster better higher fewer zero verbesser* *steiger* erhoh* *senk* reduzier* beschleunig*
-  sicherge* sicherstell* gewahrleist* damit dadurch wodurch *spart* gestarkt amelior* augment* redui* renforc*
-  garanti* permett* permis acceler* favoris* mejor* aument* increment* reduj* logr* asegur* permiti* impuls* consigu*
-  evit* ahorr* agiliz*`;
+const DECREASE = compileWords`reduc* cutt?~ lower* decreas* short* fell fall* drop* down sav[ei]* trim* halv* *senk* reduzier*
+    verkurz* verringer* redui* baiss* diminu* ramen* reduj* baj[aeo]* rebaj* disminu* recort* acort*`;
+
+const INCREASE = compileWords`increas* rais* gr[eo]w* lift* boost* rose ris[ei]* improv* expand* *steiger* erhoh* verbesser* augment*
+    hausse amelior* porte portant aument* increment* mejor* elev* subi*`;
+
+const RESULT = compileWords`enhanc* ensur* enabl* strengthen* accel* minimi* maximi* prevent* eliminat* earn* winning won exceed* achiev* generat* freeing faster better higher fewer zero beschleunig* sicherge* sicherstell* gewahrleist* damit dadurch wodurch *spart* gestarkt renforc* garanti* perm[ei]t* permis favoris* logr* asegur* impuls* consigu* evit* ahorr* agiliz*`;
+
+export const OUTCOME = joinLists(DECREASE, INCREASE, RESULT);
 
 export const PERIODS = [
   compileWords`year* annual* jahr* ans annee* annuel* ano anos anual*`,
@@ -52,17 +49,16 @@ export const PERIODS = [
 export const SYNONYM_GROUPS = [
   SHARED_PART,
   LEADING_PART,
-  STAFF,
+  compileWords`staff team* people person* employee* colleague* coworker* member* workforce mitarbeite* kolleg* equipe*
+    salarie* collaborateur* collegue* equipo* colaborador* emplead* companer* trabajador* plantilla`,
   ...PERIODS,
   compileWords`buil[dt]* creat* develop* design* produc[ei]* wr[io]t* author* draft* made mak[ei]* set establish*
     prepar* ready compil* assembl* engineered erstell* entwick* *bau[et]* aufbau entw[ou]rf* konzip* konzeption cree*
     concu* concept* concev* elabor* redig* redact* constru* cre[aeo] creacion desarroll* disen*`,
   compileWords`introduc* launch* implement* roll~ rollout set establish* start~ founded initiat* deploy* open~
     einfuhr* eingefuhrt lanc* deplo* instaur* implant* lanz*`,
-  compileWords`reduc* cutt?~ lower* decreas* short* fell fall* drop* down sav[ei]* trim* halv* *senk* reduzier*
-    verkurz* verringer* redui* baiss* diminu* ramen* reduj* baj[aeo]* rebaj* disminu* recort* acort*`,
-  compileWords`increas* rais* gr[eo]w* lift* boost* rose ris[ei]* improv* expand* *steiger* erhoh* verbesser* augment*
-    hausse amelior* porte portant aument* increment* mejor* elev* subi*`,
+  DECREASE,
+  INCREASE,
   compileWords`rebuil* redesign* rework* revis* overhaul* revamp* rewr* optimi* streamlin* restructur* reorgani*
     refactor* uberarbeit* refon* redisen*`,
   compileWords`train* t(?:each|aught)* educat* coach* mentor* instruct* onboard* *schul[tu]* einarbeit* eingearbeitet

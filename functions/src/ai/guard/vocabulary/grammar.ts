@@ -1,10 +1,8 @@
-// Each list holds English, German, French and Spanish, in that order.
 import { compileWords } from './patterns';
 
 export const DEFINITE_ARTICLE = compileWords`the der die das dem den des le la les l el los las`;
 export const CONJUNCTION = compileWords`and or while whilst und oder sowie et ou puis y e o`;
 
-/** Words that state nothing, and are therefore never marked. */
 export const FUNCTION_WORD = compileWords`a an the i me my we our you your he she they it its their his her them who
   whom whose which what that this these those each every any both and or but so as than then also if when where while
   whilst how at by for from in into of on onto to up out off with within via per through throughout across about after
@@ -22,20 +20,17 @@ export const FUNCTION_WORD = compileWords`a an the i me my we our you your he sh
 
 /** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
 export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge work~ use used uses role roles job
-  provid~ serv~ act acted acting perform performed performing conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held
-  bring~ brought give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~
-  former~ recent~ earlier prior direct directly hands focus~ based spann?~ familiar~ comfortable confident~ practical
-  strong solid proven professional~ track record day daily regular~ routine~ relevant range various multiple several
-  key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~ draw~ began begin~ start~ follow~ able ability new
-  own other both side~ overall total part person member setting~ environment~ deliver~ maintain~ need~ join~ keen
-  eager seeking execut~ result(?:ed|ing) career present featuring turned industry company firm known approach
+  provid~ serv~ act acted acting perform performed conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held bring~ brought
+  give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~ former~ recent~
+  earlier prior direct directly hands focus~ based spann?~ comfortable confident~ practical strong professional~ track
+  record day daily regular~ routine~ range several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
+  draw~ began start~ follow~ new own other both side~ overall total part person member setting~ deliver~ maintain~
+  need~ join~ keen eager seeking execut~ result(?:ed|ing) career present turned industry company firm known approach
   practitioner versed exposure passion* attention detail successfully erfahr* *erfahrung *kenntnis* *umfeld *bereich*
-  rahmen zeit tatig* arbeit* bring* verfug* einsatz eingesetzt nutz* durchfuhr* durchgefuhrt umsetz* umgesetzt
-  aktuell* derzeit* fundiert* praktisch* sicher sichere* umgang schwerpunkt* gemeinsam* zusammen* insgesamt jeweils
-  ubern[aeo]* competence* connaissance* maitris* pratique* travail* realis* assur* effectu* utilis* mise mis place
-  oeuvre cadre actuel* auparavant habitue* solide* secteur domaine poste dote* titulaire carriere debut* entreprise
-  taux prise experiencia conocimiento* trabaj* realiz* llev* cabo utiliz* uso manej* actual* anterior* cuento sector
-  ambito puesto solid* trayectoria carrera inici[eo] ejecucion`;
+  zeit tatig* arbeit* bring* verfug* einsatz durchfuhr* durchgefuhrt sicher umgang schwerpunkt* gemeinsam* zusammen*
+  jeweils ubern[aeo]* competence* maitris* travail* realis* assur* effectu* utilis* mise mis place cadre actuel*
+  auparavant habitue* secteur poste titulaire debut* entreprise taux prise experiencia conocimiento* trabaj* realiz*
+  llev* utiliz* manej* actual* anterior* cuento sector ambito puesto trayectoria carrera inici[eo] ejecucion`;
 
 /** The words with which a letter applies, offers and thanks. They state nothing about a career. */
 export const COURTESY_WORD = compileWords`apply applying application role position post vacancy like glad happy
@@ -44,10 +39,11 @@ export const COURTESY_WORD = compileWords`apply applying application role positi
   einbringen vorstellen dank* candidature postul* souhait* serais entretien echanger disposition remercie apporter
   candidatura solicit* gustaria encantaria entrevista conversar gracias aportar`;
 
-/** Frequent words and endings of each language. `other` stands for French and Spanish. */
+/** Frequent words and endings of each language. `romance` is French and Spanish. */
 export const LANGUAGE_WORDS = {
   en: compileWords`and the of for with to who at *ing *ed`,
   de: compileWords`und der die das dem den eine?[mnrs]? mit fur von bei im auf zu[mr] durch ich *ung *ungen *iert`,
-  other: compileWords`et de du la le les une? en pour y el los con para *cion`,
+  romance: compileWords`et de du la le les une? en pour y el los con para *cion`,
 };
-export type GuardLanguage = keyof typeof LANGUAGE_WORDS;
+export const LANGUAGES = ['en', 'de', 'romance'] as const;
+export type GuardLanguage = (typeof LANGUAGES)[number];

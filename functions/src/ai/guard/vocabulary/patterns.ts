@@ -1,5 +1,8 @@
+import { createAlternation, type WordTable } from '@/domain/importing/career/words/wordTable';
+
 // Lists are regular expressions over folded words. `*` stands for any letters, `~` for an English
 // inflection, and `…` for up to four words. Spaces separate words, and commas separate phrases.
+// Each holds English, German, French and Spanish, in that order.
 type ListTag = (list: TemplateStringsArray) => RegExp;
 
 function createListTag(separator: RegExp, prefix: string, suffix: string): ListTag {
@@ -14,3 +17,9 @@ export const compileWords = createListTag(/\s+/, '^', '$');
 export const compilePhrases = createListTag(/,\s+/, '\\b', '\\b');
 export const compileLeadIns = createListTag(/,\s+/, '\\b', '$');
 export const compileLeadOuts = createListTag(/,\s+/, '^', '\\b');
+
+export const compileTable = (table: WordTable): RegExp =>
+  new RegExp(`^${createAlternation(table)}$`);
+
+export const joinLists = (...lists: RegExp[]): RegExp =>
+  new RegExp(lists.map(({ source }) => source).join('|'));

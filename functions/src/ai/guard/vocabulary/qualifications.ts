@@ -1,20 +1,18 @@
-// Each list holds English, German, French and Spanish, in that order.
 import { compileLeadIns, compileLeadOuts, compilePhrases, compileWords } from './patterns';
 
-export const BEFORE_CREDENTIAL = {
+export const BEFORE_CUE = {
+  role: compileLeadIns`as an?, als`,
   held: compileLeadIns`(with|my|mit|mein*|avec|mon|con|mi)( an?| eine[mr]?| un[ea]?)?, and an?`,
   notHeld: compileLeadIns`(not|no|without|kein*|pas|sans|sin) …, (willing|plans?|intends?|hopes?|happy) to …,
     (taught|teach|teaches|teaching|tutored|delivered|issued|marked)( an?)?`,
   /** The adjective describes something else, as in "reported to a chartered engineer". */
-  otherPerson: compileLeadIns`(to|with|under|by|for|of|at|in|alongside|assist~|support~|shadow~) an?, alongside,
-    under, (in|mit|von|fur|bei) eine[mnr]?`,
+  otherPerson: compileLeadIns`(to|with|under|by|for|of|at|in|alongside|assist~|support~|shadow~) an?,
+    (in|mit|von|fur|bei) eine[mnr]?`,
   listItem: /(?:^ ?|\b(?:and|as well as|plus|und|sowie|et|y))(?: ?an?)?$/,
 };
 
-export const AFTER_CREDENTIAL = {
-  held: compileLeadOuts`holder, member, (\w+ ){0,6}(absolviert|abgeschlossen|erworben|besucht)`,
-  notHeld: compileLeadOuts`(for|de) (site|plant|company|business|agency|firm|etablissement|empresa)`,
-};
+export const HOLDER = compileWords`holder member designated`;
+export const FOR_WORKPLACE = compileLeadOuts`(for|de) (site|plant|company|business|agency|firm|etablissement|empresa)`;
 
 export const HOLDING_VERB = compileWords`holds? holding holder earn~ complet(?:ed|ing) pass(?:ed|ing) gained obtain~
   attained achieved awarded attended undertook finished valid pursuing studying absolvier* abgeschlossen* erwarb
@@ -42,10 +40,6 @@ export const LEVEL =
   /^(?:\d{1,3}|I{2,3}|IV|[B-E]|Foundation|Practitioner|Associate|Professional|Advanced|Expert|Higher|Instructor)$/;
 
 export const LEVEL_NOUN = compileWords`levels? class cat categor* klassen? stufe niveau nivel`;
-
-/** A course with one of these words makes nobody certified. */
-export const INTRODUCTORY_COURSE = compileWords`intro* fundamentals basics essentials beginner* awareness workshop
-  *grundlagen basis* grundkurs einfuhrung initiation sensibilisation iniciacion`;
 
 /** Work that needs a licence. Its course or its job title implies one. */
 export const LICENSED_WORK = compileWords`nurse midwife pharmacist *therapist paramedic radiographer dentist physician

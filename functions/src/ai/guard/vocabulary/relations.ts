@@ -48,13 +48,24 @@ export const AFTER_NAME = {
     ([^ ]+ ){0,3}(tatig|beschaftigt|angestellt|gearbeitet)`,
   school: compileLeadOuts`educated, alum*, graduate(?! (scheme|program|assist))`,
   affiliation: compileLeadOuts`trained, (since|until|between|seit|depuis|desde) (\w+ ){0,2}\d{4}`,
-  client: compileLeadOuts`accounts?, contract, campaign, branch, stores?, sites?, plant`,
-  topic: compileLeadOuts`levels?, \d$`,
+  client: compileLeadOuts`accounts?, contract, campaign, branch, stores?, sites?, plant, funded, owned, backed`,
 };
 
 /** In a summary with one of these words, the advertiser is where the writer wants to go. */
 export const GOAL_WORD = compileWords`bring~ ready next aim~ aspir* needs match~ suit~ align~ offer~ mission *bringen
   apporter mettre aportar`;
+
+/** These read the text itself, with its punctuation. */
+export const BEFORE_DATE = {
+  since: /\b(?:since|seit|depuis|desde) $/i,
+  start: /\b(?:from|ab) $/i,
+  end: /\d{4} ?(?:[-–—/]|to|and|und|à|a|et|y) ?$/,
+};
+
+export const AFTER_DATE = {
+  since: /^ ?(?:[-–—]|to|bis|à) ?(?:present|date|now|heute|aujourd|actual)/i,
+  start: /^ ?(?:[-–—/]|to|and|until|bis|und|à|a|et|y) ?(?:\p{L}+\.? (?:de )?)?\d\d/u,
+};
 
 export const START_WORD = compileWords`since into join~ start~ began hired promoted appointed became seit begann
   depuis rejoint debute desde incorpore comenzo`;
@@ -68,4 +79,5 @@ export const EVENT_BOUNDARY = compileWords`after before following having then wh
   apres avant avec tras antes donde con`;
 
 /** Makes a date that of a whole career, and not that of the job whose title stands beside it. */
-export const CAREER_WORD = compilePhrases`experien*, career, into, work~(?! as), sector, *erfahrung, carri?er[ae]`;
+export const CAREER_WORD = compilePhrases`experien*, career, professionally, into, work~(?! as), sector, *erfahrung,
+  carri?er[ae]`;

@@ -9,26 +9,26 @@ export const TERM_TABLES = {
     masterstudium > postgraduate, bac 5; msc, MS in, an MS, master~ of science > masters; MA,
     master~ of arts > masters; msn > msc; mba, master~ of business administration > masters; meng,
     master~ of engineering > masters; MEd, master~ of education > masters; llm in, master~ of laws > masters;
-    mres > masters; mphys > masters; mchem > masters; msci > masters; advanced diploma > diploma; mphil > masters;
-    MPH > masters; msw > masters; mfa > masters; mpharm, master~ of pharmacy > masters; mtech > masters; JD,
-    juris doctor > degree; pharmd, doctor of pharmacy > doctorate; postgraduate, posgrado, postgrado > degree;
-    pgce > postgraduate, certificate; pgcert > postgraduate, certificate; pgdip > postgraduate, diploma; bachelor,
-    bachelors, bachelorabschluss, bachelorstudium, undergraduate degree, licenciatura, licenciad~, Grado, grado en,
+    mres > masters; msci, mphys, mchem > masters; advanced diploma > diploma; mphil > masters; MPH > masters;
+    msw > masters; mfa > masters; mpharm, master~ of pharmacy > masters; mtech > masters; JD, juris doctor > degree;
+    pharmd, doctor of pharmacy > doctorate; postgraduate, posgrado, postgrado > degree; pgce > postgraduate,
+    certificate; pgcert > postgraduate, certificate; pgdip > postgraduate, diploma; bachelor, bachelors,
+    bachelorabschluss, bachelorstudium, undergraduate degree, licenciatura, licenciad~, Grado, grado en,
     baccalaureat en, licence en, licence de, licence d, licence pro, licence professionnelle > degree, bac 3; bsc, BS,
     bachelor~ of science > bachelor; BA, bachelor~ of arts > bachelor; bsn, bscn > bsc; bba,
     bachelor~ of business administration, BAA, baccalaureat en administration des affaires > bachelor; beng, BE,
     bachelor~ of engineering > bachelor; btech, bachelor~ of technology > bachelor; bfa > bachelor; bcom, bcomm,
     bachelor~ of commerce > bachelor; BEd, bachelor~ of education > bachelor; llb, bachelor~ of laws > bachelor;
     diplomatura, diplomad~ en > degree; foundation degree, fda in, fdsc > degree; associate degree,
-    associate of applied science, associate of arts, associate of science, AAS, ADN > degree; diplome d ingenieur,
-    ingenieur~ diplom~, ecole d ingenieur~, dipl ing, diplom ingenieur~ > degree, bac 5; bac 5 > bac 4; bac 4 > bac 3;
-    bac 3 > bac 2; bac 2; bts, btsa, brevet de technicien superieur > bac 2; DUT > bac 2; BUT > bac 3; bac,
-    baccalaureat, bachelier~; bac pro, baccalaureat professionnel > bac; CAP; BEP; bachillerato; grado superior, cfgs,
-    tecnic~ superior, ciclo superior, fp superior > FP; grado medio, cfgm, ciclo medio > FP; FP,
-    formacion profesional, ciclo formativo; abitur, matura, allgemein~ hochschulreife; fachabitur, fachhochschulreife;
-    meister, meisterin, meisterbrief, meistertitel, meisterprufung; fachwirt, fachwirtin; fachausweis; EFZ,
-    fahigkeitszeugnis; A levels, A level; gcse, gcses; hnc > certificate; hnd > diploma; nvq > diploma;
-    btec > diploma; GED`,
+    associate of applied science, associate of arts, associate of science, AAS, AS in, AA in, ADN > degree;
+    diplome d ingenieur, ingenieur~ diplom~, ecole d ingenieur~, dipl ing, diplom ingenieur~ > degree, bac 5;
+    bac 5 > bac 4; bac 4 > bac 3; bac 3 > bac 2; bac 2; bts, btsa, brevet de technicien superieur > bac 2;
+    DUT > bac 2; BUT > bac 3; bac, baccalaureat, bachelier~; bac pro, baccalaureat professionnel > bac; CAP; BEP;
+    bachillerato; grado superior, cfgs, tecnic~ superior, ciclo superior, fp superior > FP; grado medio, cfgm,
+    ciclo medio > FP; FP, formacion profesional, ciclo formativo; abitur, matura, allgemein~ hochschulreife;
+    fachabitur, fachhochschulreife; meister, meisterin, meisterbrief, meistertitel, meisterprufung; fachwirt,
+    fachwirtin; fachausweis; EFZ, fahigkeitszeugnis; A levels, A level; gcse, gcses; hnc > certificate; hnd > diploma;
+    nvq > diploma; btec > diploma; GED`,
   /** Names its own subject. */
   credential: `qualified accountant; ACA > chartered accountant; acca, fcca > chartered accountant;
     chartered accountant > qualified accountant, chartered; cima, acma, cgma > qualified accountant, chartered; CPA,
@@ -44,10 +44,11 @@ export const TERM_TABLES = {
     acls, advanced cardiac life support, advanced cardiovascular life support; advanced life support; CPR; first aid,
     first aider, erste hilfe, ersthelfer~, SST, secouriste, secourisme, premiers secours, primeros auxilios; nebosh;
     iosh; cscs; smsts; sssts; ipaf; pasma; compex; gas safe > licence; white card; red seal; servsafe; wset; notary;
-    enhanced dbs, DBS check; afgsu; DU; gepruft~ techniker~; PE license, professional engineer; OSHA; ADR; hazmat;
-    twic; CDL > licence; CPC; caces; fimo; bafa; aevo, ausbilderschein, ausbildereignung, ausbildereignungsprufung;
-    staplerschein, gabelstaplerschein, staplerfuhrerschein, flurfordermittelschein; fachkrankenpfleger~;
-    praxisanleiter~; bilanzbuchhalter~; betriebswirt~; contador~ public~; QTS, qualified teacher status; npqh; npqsl;
+    security clearance, secret clearance, SC clearance; enhanced dbs, DBS check; afgsu; DU; gepruft~ techniker~;
+    PE license, professional engineer; OSHA; ADR; hazmat; twic; CDL > licence; CPC; caces; fimo; bafa; aevo,
+    ausbilderschein, ausbildereignung, ausbildereignungsprufung; staplerschein, gabelstaplerschein,
+    staplerfuhrerschein, flurfordermittelschein; fachkrankenpfleger~; praxisanleiter~; bilanzbuchhalter~;
+    betriebswirt~; contador~ public~; nbct, national board certified; QTS, qualified teacher status; npqh; npqsl;
     npqml; celta; tefl; tesol; toefl; toeic; ielts; delf; dalf; DELE; B1; B2; C1; C2`,
   grade: `honours, honors, hons; first class, 1st class, First in, First from, a first in > honours; 2:1, 2:1 honours,
     upper second class honours, upper second, upper second class, second class upper, 2i; 2:2, 2:2 honours,
@@ -65,20 +66,20 @@ export const TERM_TABLES = {
     titre de, accredited, accreditation, credential~, ticket holder, endorsement, designation, zertifikat~,
     zertifiziert~, zertifizierung~, certificat~, certifi~, habilitation~, habilit~, brevet, attestation, certificad~,
     certificacion~, acreditad~, acreditacion, carnet, carne de, habilitacion > qualification; licence, licences,
-    license, licenses, licensed, licensure, permit, berechtigung, berechtigt~, registered, lizenz, fuhrerschein,
-    approbation, approbiert~, permis, agreee, licencia, permiso de conducir, colegiad~ > certificate; chartered,
-    chartership > certificate; qualification, qualifications, ausbildung zum, ausbildung zur,
-    ausbildung als > qualified, weiterbildung; qualified, qualifying, gelernt~, ausgebildet~, examiniert~, geprufte,
-    geprufter, gepruften, staatlich anerkannt~ > training; weiterbildung, weiterbildungen, fortbildung~,
-    zusatzqualifikation > course`,
+    license~, licensed, licensure, permit, berechtigung, berechtigt~, registered, lizenz, fuhrerschein, approbation,
+    approbiert~, permis, agreee, licencia, permiso de conducir, carnet de conducir, carnet B, carne B,
+    colegiad~ > certificate; chartered, chartership > certificate; qualification, qualifications, ausbildung zum,
+    ausbildung zur, ausbildung als > qualified, weiterbildung; qualified, qualifying, gelernt~, ausgebildet~,
+    examiniert~, geprufte, geprufter, gepruften, staatlich anerkannt~ > training; weiterbildung, weiterbildungen,
+    fortbildung~, zusatzqualifikation > course`,
   /** As often names work that the writer did for others. */
   study: `course, courses, Level, coursework, thesis, dissertation, weitergebildet, bootcamp, programme, program,
     workshop, seminar, exam~, ticket, card, kurs~, lehrgang, schein, ausbildung, lehre, schulung, curso~ > training;
     training, trained, geschult, formation, forme, formee, perfectionne, perfectionnee, studies, formacion, formad~;
     apprenticeship, apprentice, time served; membership, Member of, Fellow of`,
   /** Claims nothing. Initials that spell their long form need no entry. */
-  alias: `hmrc, hm revenue customs, hm revenue and customs; agencia tributaria, hacienda, aeat; kubernetes, k8s;
-    postgresql, postgres; javascript, JS; universitatsklinikum, uniklinik, uniklinikum; bwl, betriebswirtschaft,
+  alias: `Saint, St; hmrc, hm revenue customs, hm revenue and customs; agencia tributaria, hacienda, aeat; kubernetes,
+    k8s; postgresql, postgres; javascript, JS; universitatsklinikum, uniklinik, uniklinikum; bwl, betriebswirtschaft,
     betriebswirtschaftslehre; csat, customer satisfaction; DRK, deutsch~ rot~ kreuz~; CV, CVs, resume~; sme, smes,
     small and medium sized enterprises, small and medium sized businesses, pymes, pequenas y medianas empresas`,
   /** Hides the shorter term inside it. */
