@@ -92,3 +92,8 @@ test('every broader term of the vocabulary has an entry of its own', () => {
   const broaderNames = entries.flatMap((entry) => entry.split(' > ')[1]?.split(/,\s+/) ?? []);
   expect(broaderNames.filter((name) => !names.includes(name))).toEqual([]);
 });
+
+test('finds a degree class that differs from the user’s own wording', () => {
+  const scope = { kind: 'general', ownTexts: ['BSc Mathematics, 2:1'] };
+  expect(checkText('BSc Mathematics, 2:2', scope)).toEqual(['qualification: 2:2']);
+});

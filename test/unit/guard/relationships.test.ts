@@ -66,6 +66,7 @@ test.each([
   ['an unknown name made of common words', 'Learned the ledgers with Blue Harbour.'],
   ['a well-known company before a noun', 'Brings Unilever rigour to the ledgers.'],
   ['a client’s staff as the writer’s own', 'Built a margin model as one of Tailspin’s own staff.'],
+  ['a company that the advert names, as a client', 'Built a margin model for Adatum.'],
   ['a German partner as an employer', 'Zuvor war ich bei KPMG tätig.'],
 ])('finds %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual(['employer']);
@@ -78,6 +79,7 @@ test.each([
   ['a long form with a function word', 'Filed returns with the Ministry of Defence.'],
   ['an irregular long form', 'Filed returns with HM Revenue & Customs.'],
   ['a school after “student at”', 'Kept ledgers as a student at De Montfort University.'],
+  ['a first word that the dictionary lacks', 'Proactively built a margin model.'],
   ['a school with no degree beside it', 'My years of reading at De Montfort shaped me.'],
   ['an abbreviated month in a heading', 'Ledger Clerk, Lumley Freight (Aug ’17 – Jan ’21)'],
   ['a German noun before a known name', 'Antworten auf Fragen der Prüfungsgesellschaft KPMG.'],

@@ -13,6 +13,7 @@ const evidence = v.parse(caseEvidenceSchema, {
     { name: 'Certified Kubernetes Administrator' },
     { name: 'RVT (Vascular)' },
     { name: 'DELF B2' },
+    { name: 'EPA Section 608' },
   ],
   skills: [],
   tools: [],
@@ -24,6 +25,7 @@ test.each([
   ['a vendor before a product’s initials', 'Moved 12 services to Amazon EKS.'],
   ['the initials of a recorded certificate', 'I am CKA-certified.'],
   ['the long form of a recorded registration', 'Registered Vascular Technologist.'],
+  ['a certificate without a word of its name', 'EPA 608-certified technician.'],
   ['a noun before a recorded certificate', 'Ich habe das Französischdiplom DELF B2.'],
 ])('keeps %s', (_, text) => {
   expect(guard(GENERAL_SCOPE)(text).findings.filter(isDropped)).toEqual([]);

@@ -10,7 +10,6 @@ import { KNOWN_TOOL, OPTIONAL_NAME_PART } from './vocabulary/names';
 import { HOLDING_VERB, LEVEL } from './vocabulary/qualifications';
 import { isContent, isEnglishWord, isQualificationWord, type Word } from './words';
 
-/** What all sentences of one section are compared with. */
 export interface ScopeContext {
   /** Under a job or degree, in the list of courses, in a letter or a hint, or anywhere else. */
   scopeKind: 'entry' | 'courses' | 'application' | 'general';

@@ -33,7 +33,6 @@ export function joinKeys(words: Phrase): string {
 export const getLeadIn = (phrase: Phrase): string => joinKeys(readBefore(phrase).slice(-10));
 export const getLeadOut = (phrase: Phrase): string => joinKeys(readAfter(phrase).slice(0, 7));
 
-/** Splits at punctuation and conjunctions, which gives clauses and list items. */
 export function splitClauses(words: Phrase): Word[][] {
   const isConjunction: Predicate = (word) => !word.isContent && CONJUNCTION.test(word.key);
   return groupConsecutiveItems(words, (word) => !word.previous || isConjunction(word));

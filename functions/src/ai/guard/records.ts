@@ -17,7 +17,6 @@ function getCourseTermName(title: Phrase): string {
   return isExamined || title.length === 1 ? 'certificate' : 'qualification';
 }
 
-/** Returns the terms that a record holds because of its kind, whatever its words. */
 function getImplicitTermNames(source: Source): string[] {
   const { item, text, title } = source;
   if (item?.kind === 'course') return [getCourseTermName(title)];

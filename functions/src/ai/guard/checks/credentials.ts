@@ -37,7 +37,8 @@ function statesSubject(source: Source, { subject }: Credential, sentence: Senten
 function isRecordOf(record: Source, { term, cue }: Credential, { words }: Sentence): boolean {
   if (holdsTerm(record, term)) return true;
   // The record may have a long form that the vocabulary lacks.
-  if (cue[0]?.isAcronym) return findExpandedWords(record.title, cue).length > 0;
+  const plainWords = record.title.filter((word) => word.term?.kind !== 'credential');
+  if (cue[0]?.isAcronym) return getStatedShare(cue, plainWords) === 1;
   // A course named in full has a certificate, but "Architecting on AWS" is not "AWS-certified".
   const isNamed = isQualification(record) && getStatedShare(record.title, words) > 0.5;
   return term.name === 'certificate' && isNamed;
@@ -46,7 +47,7 @@ function isRecordOf(record: Source, { term, cue }: Credential, { words }: Senten
 function isStatementOf(statement: Source, claim: Credential, sentence: Sentence): boolean {
   const { term, cue, subject, owner } = claim;
   if (term.name === 'training') return true;
-  if (getStatedShare(cue, statement.words) < 1) return false;
+  if (!holdsTerm(statement, term) && getStatedShare(cue, statement.words) !== 1) return false;
   const isRestated = restatesSource(sentence.words, [...cue, ...subject], statement.words);
   if (isRestated && owner !== 'writer') return true;
   return findCredentials(statement.words, sentence)

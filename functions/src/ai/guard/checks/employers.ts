@@ -40,8 +40,10 @@ function isRespelling({ words, isModifier, relation }: Name, sentence: Sentence)
   return words.every((word) => longForms.includes(word));
 }
 
-function isSkillName({ words, list }: Name, { posting, careerByStem }: Sentence): boolean {
+function isSkillName(name: Name, { posting, careerByStem }: Sentence): boolean {
+  const { words, list, form, relation } = name;
   if (hasWord(list, KNOWN_TOOL) || lookUpSources(list, careerByStem).some(isTool)) return true;
+  if (form === 'proper' && relation === 'client' && !name.isModifier) return false;
   return posting.requirements.some((line) => getStatedShare(words, line.words) === 1);
 }
 
@@ -73,7 +75,9 @@ function isNewOrganisation(name: Name, sentence: Sentence): boolean {
   if (scopeKind === 'application' && hasApplicationCue(text)) return false;
   if (isSkillName(name, sentence)) return false;
   if (form === 'unclear') return isUsedAsOrganisation(name, sentence);
-  return form === 'organisation' || relation !== 'none' || !isModifier;
+  if (form === 'organisation' || relation !== 'none') return true;
+  // A first word may only be missing from the dictionary.
+  return !isModifier && name.words.at(-1) !== words[0];
 }
 
 function isUnsupportedName(name: Name, sentence: Sentence): boolean {

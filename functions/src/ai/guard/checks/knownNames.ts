@@ -46,8 +46,8 @@ function fitsRecord(record: Source, name: Name, sentence: Sentence): boolean {
 }
 
 /** "Former Oncology nurse" names a department. */
-function isDepartment({ isModifier, form, leadIn }: Name): boolean {
-  return isModifier && form === 'unclear' && !leadIn.endsWith('ex');
+function isDepartment({ isModifier, form, leadIn, relation }: Name): boolean {
+  return isModifier && form === 'unclear' && relation !== 'school' && !leadIn.endsWith('ex');
 }
 
 function isThirdParty({ words, relation, isModifier }: Name): boolean {

@@ -9,7 +9,6 @@ const WORK_WITH = /^(?:work(?!ing)\w*|together) (?:with|alongside|closely)$/;
 const OBJECT_LEAD_IN = /\b(?:for|with|to) the (?:\w+ )?$/;
 const MIN_RESTATED_SHARE = 0.4;
 
-/** Whether `word` shares the work with others, as "helped" and "worked with" do. */
 function isQualifier(word: Word): boolean {
   const isWorkWith = WORK_WITH.test(`${word.key} ${word.next?.key}`);
   return isWorkWith || (hasKey(word, claims.SHARED_PART) && word.separator !== '-');
@@ -38,7 +37,6 @@ function findLostQualifier(clause: Word[], words: Word[]): Word[] {
   return verbs.length > 0 ? verbs.slice(-3) : [first];
 }
 
-/** Finds a job title that opens the sentence without its "Assistant" or "Junior". */
 function findShortenedTitle({ words, candidates }: Sentence): Word[] {
   const titles = candidates.filter(isJob).map(({ title }) => title);
   const isOpening = (title: Word[]): boolean => joinKeys(words).startsWith(joinKeys(title));

@@ -14,7 +14,6 @@ export interface Name {
   /** It describes a noun, as in "with Instagram growth". */
   isModifier: boolean;
   leadIn: string;
-  /** The words of all names in its list. */
   list: Word[];
 }
 

@@ -10,13 +10,13 @@ export const FUNCTION_WORD = compileWords`a an the i me my we our you your he sh
   are was were be been being has have had having do does did will would can could now there here more approximately
   roughly nearly almost im ive plus well regarding some many mostly mainly der die das dem den des ein eine einem
   einen einer eines ich mich mir mein meine meinem meinen meiner wir sie ihr ihre ihrem ihren ihrer ihnen es sich und
-  oder sowie als auch bei beim mit von vom zu zum zur fur auf aus im ins um durch nach vor uber unter seit bis pro je
+  oder sowie als auch bei beim mit von vom zu zum zur fur auf aus ins um durch nach vor uber unter seit bis pro je
   jede jeden jeder bin ist sind war habe hat haben wurde wurden werden dabei dort davor zuvor zudem ausserdem rund
   etwa ca diese[mnrs]? deren darunter wo knapp le la les l un une du de d j mon ma mes notre nos votre vos vous son sa
   ses leur leurs ce cet cette ces qui que qu dont et ou puis ainsi aussi egalement au aux en dans sur sous par pour
   avec chez entre vers depuis lors pendant apres avant aupres sein grace afin tant ai suis est sont ete environ chaque
-  pres quelque el los las una unos unas del al mi mis su sus me se y e o con para por como desde hasta durante
-  mediante tras ante antes sobre tambien ademas he ha soy fue mas cada traves luego este lo`;
+  pres quelque el los las una unos unas del al mi mis su sus se y e o con para por como desde hasta durante mediante
+  tras ante antes sobre tambien ademas ha soy fue mas cada traves luego este lo`;
 
 /** Words that rewording adds without adding a claim. They are marked, and never cause a warning. */
 export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge work~ use used uses role roles job

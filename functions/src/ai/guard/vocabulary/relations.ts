@@ -2,7 +2,7 @@
 import { compileLeadIns, compileLeadOuts, compilePhrases, compileWords } from './patterns';
 
 export const BEFORE_NAME = {
-  employer: compileLeadIns`ex, former, formerly, (re)?join(ed|ing), left, leaving, ^at,
+  employer: compileLeadIns`ex, former, formerly, (re)?join(ed|ing), left, ^at,
     (employ*|hired|recruited)( as …)? (at|by|of|with), (^|i )work at,
     (work(s|ed|ing)|taught|served) (directly )?(at|for), (came|comes?|joined) … from,
     (interned|volunteer~|apprenticed|second(ed|ment)) (at|for|with|to), (staff|payroll) (of|at),
@@ -13,11 +13,11 @@ export const BEFORE_NAME = {
     (previously|formerly) an? … (for|with), ehemalig*, ^bei, wechsel* … zu[mr]?,
     (mitarbeiter*|angestellte*) (von|bei),
     (*erfahrung|tatig*|station*|praktikum|jahre?n?|zuvor|davor|zuletzt|arbeitet?e?|war|laufbahn|karriere)( ich)? beim?,
-    ^chez, rejoint, integre, ancien(ne)?( [^ ]+)?( de| d| du)?, salariee? (de|d|du),
+    ^chez, rejoint, ancien(ne)?( [^ ]+)?( de| d| du)?, salariee? (de|d|du),
     (travaille|exerce|ans|debute) (a|au|chez|pour),
     (experience|poste|passage|stage|alternance|carriere|employee?) … (chez|au sein (de|d|du)), passee? par,
-    pas(ad)?o por, *emplead[oa] (de|del|en|por), antigu[oa] [^ ]+ de, trabaj(e|o|ado|ando) (en|para), anos para,
-    contratad[oa] por, (practicas|etapa|carrera) en( empresas como)?, (incorpore|uni) (a|al), plantilla de`,
+    pas(ad)?o por, *emplead[oa] (de|del|en|por), trabaj(e|o|ado|ando) (en|para), anos para, contratad[oa] por,
+    (practicas|etapa|carrera) en( empresas como)?`,
   school: compileLeadIns`(graduat*|alumn*) (of|from), (studied|studying|educated) … at, (studium|studierte) … an,
     absolvent*, diplomee? (de|d|du), (titul|gradu|licenci)ad[oa] … por`,
   affiliation: compileLeadIns`(time|years?|months|seasons?) (with|in), (trained|background …) with,

@@ -44,18 +44,19 @@ export const TERM_TABLES = {
     acls, advanced cardiac life support, advanced cardiovascular life support; advanced life support; CPR; first aid,
     first aider, erste hilfe, ersthelfer~, SST, secouriste, secourisme, premiers secours, primeros auxilios; nebosh;
     iosh; cscs; smsts; sssts; ipaf; pasma; compex; gas safe > licence; white card; red seal; servsafe; wset; notary;
-    security clearance, secret clearance, SC clearance; enhanced dbs, DBS check; afgsu; DU; gepruft~ techniker~;
-    PE license, professional engineer; OSHA; ADR; hazmat; twic; CDL > licence; CPC; caces; fimo; bafa; aevo,
-    ausbilderschein, ausbildereignung, ausbildereignungsprufung; staplerschein, gabelstaplerschein,
-    staplerfuhrerschein, flurfordermittelschein; fachkrankenpfleger~; praxisanleiter~; bilanzbuchhalter~;
-    betriebswirt~; contador~ public~; nbct, national board certified; QTS, qualified teacher status; npqh; npqsl;
-    npqml; celta; tefl; tesol; toefl; toeic; ielts; delf; dalf; DELE; B1; B2; C1; C2`,
+    independent prescriber; sworn translator; type rating; security clearance, secret clearance, SC clearance;
+    enhanced dbs, DBS check; afgsu; DU; gepruft~ techniker~; PE license, professional engineer; OSHA; ADR; hazmat;
+    twic; CDL > licence; CPC; caces; fimo; bafa; aevo, ausbilderschein, ausbildereignung, ausbildereignungsprufung;
+    staplerschein, gabelstaplerschein, staplerfuhrerschein, flurfordermittelschein; fachkrankenpfleger~;
+    praxisanleiter~; bilanzbuchhalter~; betriebswirt~; contador~ public~; nbct, national board certified; QTS,
+    qualified teacher status; npqh; npqsl; npqml; celta; tefl; tesol; toefl; toeic; ielts; delf; dalf; DELE; B1; B2;
+    C1; C2`,
   grade: `honours, honors, hons; first class, 1st class, First in, First from, a first in > honours; 2:1, 2:1 honours,
     upper second class honours, upper second, upper second class, second class upper, 2i; 2:2, 2:2 honours,
-    lower second class honours, lower second, lower second class, second class lower, 2ii; distinction, auszeichnung;
-    merit; cum laude > honours; magna cum laude > cum laude; summa cum laude > cum laude; dean list; valedictorian,
-    top of class, top of the class, top of my class, jahrgangsbest~, major de promotion; sehr gut~, bestnote;
-    avec mention; mention assez bien, avec mention assez bien > avec mention; mention bien,
+    lower second class honours, lower second, lower second class, second class lower, 2ii; distinction, auszeichnung,
+    ausgezeichnet~ erfolg; merit; cum laude > honours; magna cum laude > cum laude; summa cum laude > cum laude;
+    dean list; valedictorian, top of class, top of the class, top of my class, jahrgangsbest~, major de promotion;
+    sehr gut~, bestnote; avec mention; mention assez bien, avec mention assez bien > avec mention; mention bien,
     avec mention bien > avec mention; mention tres bien, avec mention tres bien > avec mention; sobresaliente;
     notable; matricula de honor; premio extraordinario`,
   /** Names a sort of qualification. */
