@@ -4,6 +4,7 @@ import { createDamagedFileError } from '../../domain/importing/files/importError
 import { IMPORT_LIMITS } from '../../domain/importing/files/limits';
 import type { PickedFile } from '../../domain/importing/files/pickedFile';
 import { openZipMembers } from '../../domain/importing/files/zip';
+import { sortTextBoxes } from './wordTextBoxes';
 
 type PartsByPath = Record<string, Uint8Array>;
 
@@ -42,7 +43,7 @@ export async function readWordDocument(file: PickedFile): Promise<WordElement[]>
   const body = Object.fromEntries(
     members.map(({ path, bytes }) => [
       path,
-      BODY_PATH.test(path) ? strToU8(normalizeTabs(bytes)) : bytes,
+      BODY_PATH.test(path) ? strToU8(sortTextBoxes(normalizeTabs(bytes))) : bytes,
     ]),
   );
   const documents = header ? [buildHeaderDocument(header, body), body] : [body];

@@ -18,7 +18,7 @@ const BEFORE_ANNOTATION = new RegExp(
   ` \\(?(?=https?://|www\\.|client: )| [-–—] (?=${TERM}(?:\\t|$))`,
   'gi',
 );
-const INLINE_LABEL = /(?:^|[.,;–-] )([^\s.,:][^\t.,:–-]{2,25})(?:: |(?<=^[^\t,]+) [-–] )/g;
+const INLINE_LABEL = /(?:^|[.,;–-] )([^\s.,:][^\t.,:;–-]{2,25})(?:: |(?<=^[^\t,]+) [-–] )/g;
 const REMARK = new RegExp(`(?:^| )(?=${createAlternation(REMARK_OPENINGS)} )`);
 const DURATION = new RegExp(
   `(?<=^|[\\t()·|] ?|[,–-] )(?:(?:\\d+|less than a) ?${createAlternation(DURATION_UNITS)}\\b[ ,]*)+(?:\\)|(?=\\t|$))`,

@@ -50,6 +50,13 @@ function isExtraLine({ text }: CvLine, previousLine: CvLine | undefined): boolea
   );
 }
 
+/** True for a line that holds only email addresses, phone numbers and links. */
+export function isContactLine({ text }: CvLine): boolean {
+  if (text.length > MAX_EXTRA_LINE_LENGTH) return false;
+  const rest = text.replace(EMAIL, '\t').replace(LINK, '\t').replace(PHONE, '\t');
+  return rest !== text && !isOnlyPeriod(text) && splitPieces(rest).every(isContactLabel);
+}
+
 /** Reads the headline and contact details. `prose` holds the sentences among them. */
 export function readContact(
   lines: readonly CvLine[],

@@ -109,7 +109,9 @@ export function readEducation(lines: readonly CvLine[]): Partial<Career> {
   let sharedInstitution: PlacedFact | undefined;
   for (const study of studies) {
     if (!sharedInstitution) splitLoneName(study);
-    const isGuessed = isPlausibleEntry(study, knownStudies) && assignNames(study, knownLayouts);
+    const isListedBelow = study.lines[0]?.bullet && sharedInstitution?.line.bullet === false;
+    const isGuessed =
+      !isListedBelow && isPlausibleEntry(study, knownStudies) && assignNames(study, knownLayouts);
     const usedFacts = SLOTS.map((slot) => findFact(study, slot));
     const [institution, qualification] = usedFacts;
     // Without an institution or a date, a certificate in a list is a course or a remark.

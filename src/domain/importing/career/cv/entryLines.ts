@@ -41,7 +41,7 @@ function isDelimited({ before, after }: FoundPeriod): boolean {
 }
 
 function isAtAnEdge({ before, after }: FoundPeriod): boolean {
-  const endsClause = /^\s?[)\]]?\.?\s?(?:$|[\t|:·•–—(-])|^\),/.test(after);
+  const endsClause = /^\s?[)\]]?\.?\s?(?:$|[\t|:;·•–—(-])|^\),/.test(after);
   return /^\W{0,2}$/.test(before) || (endsClause && !/\b(at|in|of|on|for) $/.test(before));
 }
 

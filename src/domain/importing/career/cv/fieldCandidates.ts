@@ -54,6 +54,7 @@ const SCORES = {
   lowercaseInEmployer: -1,
   organisationWord: 1.5,
   commonNoun: -0.5,
+  department: -2,
   /** A known title that does not end the field, as in "Engineer Co-op". */
   innerTitle: -1.5,
   remark: -2.25,
@@ -177,6 +178,7 @@ function scoreEmployerWords(text: string, segments: readonly Segment[]): number 
   );
   if (clauseLength > 0 && isJobTitle(joinSegments(segments.slice(0, clauseLength))))
     return SCORES.employer + SCORES.titleInEmployer;
+  if (isDepartment(text)) return SCORES.employer + SCORES.department;
   // One word such as "Agency" is not a name by itself.
   const organisationScore = /^[^ ,]+ /.test(text) ? SCORES.organisationWord : SCORES.commonNoun;
   const titleScore =

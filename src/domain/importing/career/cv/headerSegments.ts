@@ -7,7 +7,14 @@ import type { EntryLine } from './entryLines';
 import { getFieldLabel, type RoleField } from './fieldLabels';
 import { getLastClause, splitClauses } from './pieces';
 import { findTownOffset, PLACE_SCORES, scorePlace } from './places';
-import { isJobTitle, isLegalForm, namesJob, namesOrganisation, scoreTitle } from './vocabulary';
+import {
+  isJobTitle,
+  isLegalForm,
+  namesJob,
+  namesOrganisation,
+  namesRole,
+  scoreTitle,
+} from './vocabulary';
 
 /** What separates a segment from the previous one. `space` is a join without punctuation. */
 export type Separator =
@@ -70,7 +77,6 @@ const TRAILING_MARKS = /[\s,:;–—-]{1,4}$/;
 const UNIVERSITY_AT_END = /university of [a-z ]{1,20}$/i;
 const NAME_CONTINUATION = /^(?:&|i+|\d+|[js]r\.?)$/i;
 const MAX_RANGES_PER_PIECE = 12;
-const MAX_PLACE_WORD_COUNT = 5;
 
 /** True if the last word of `before` can end a title or an employer and `after` can start one. */
 function canSplitAtSpace(before: string, after: string): boolean {
@@ -200,10 +206,7 @@ export const isPlaceLine = memoizeByIdentity((line: EntryLine): boolean => {
   const isAddress =
     segments.at(-1)?.placeScore === PLACE_SCORES.certain &&
     segments.every(
-      ({ separator, text }) =>
-        ['line', 'comma'].includes(separator) &&
-        !namesJob(text) &&
-        text.split(' ').length <= MAX_PLACE_WORD_COUNT,
+      ({ separator, text }) => ['line', 'comma'].includes(separator) && !namesRole(text),
     );
   return isAddress || segments.every(isLikelyPlace);
 });

@@ -34,9 +34,9 @@ function createCandidate(line: CvLine, bodySize: number): Candidate {
 function mergeWrappedHeadings(candidates: Candidate[]): void {
   candidates.forEach((upper, index) => {
     const lower = candidates[index + 1];
-    if (lower?.style !== upper.style || (upper.topic && namesJob(lower.words))) return;
-    const hasTwoTopics = upper.topic && lower.topic && upper.topic !== lower.topic;
-    if (hasTwoTopics && !/^(and|&) /i.test(lower.words)) return;
+    if (lower?.style !== upper.style) return;
+    const hasOtherTopic = namesJob(lower.words) || (lower.topic ?? upper.topic) !== upper.topic;
+    if (upper.topic && hasOtherTopic && !/^(?:and|und|et|y|&) /i.test(lower.words)) return;
     const topic = findTopic(`${upper.words} ${lower.words}`);
     if (!topic || upper.line.bullet || !/\p{L}/u.test(upper.words)) return;
     upper.topic = topic;

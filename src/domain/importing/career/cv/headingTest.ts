@@ -37,9 +37,10 @@ function findHeadingStyles(candidates: readonly Candidate[]): Set<string> {
 function findCustomTopic(words: string): Topic | undefined {
   if (!isShortPhrase(words)) return undefined;
   // "Hospital Experience" is a heading, although it contains a word for an organisation.
-  const endsInTopic = guessTopic(getLastWord(words)) === 'experience';
-  const isName = namesRole(words) && !/ attended$/i.test(words);
-  return isName && !endsInTopic ? undefined : guessTopic(words);
+  const lastWord = getLastWord(words);
+  const isTitleWithJobType = [lastWord, words.replace(lastWord, '')].every(namesJob);
+  const endsInTopic = guessTopic(lastWord) === 'experience' && !isTitleWithJobType;
+  return namesRole(words) && !endsInTopic ? undefined : guessTopic(words);
 }
 
 function isShortPhrase(words: string): boolean {

@@ -1,6 +1,6 @@
 import { today } from '@/utils/days';
+import { hasContent } from '../lines/cvLine';
 import { isAnnotation, isEmploymentTerm } from './annotations';
-import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import type { FieldCandidate } from './fieldCandidates';
 import { isLikelyPlace } from './headerSegments';
@@ -8,11 +8,19 @@ import type { JobEntry } from './jobEntries';
 import { findPeriod, hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
 import { PLACE_SCORES } from './places';
-import { isJobTitle, namesJob, namesOrganisation, namesSchool, scoreTitle } from './vocabulary';
+import {
+  isDepartment,
+  isJobTitle,
+  namesJob,
+  namesOrganisation,
+  namesSchool,
+  scoreTitle,
+} from './vocabulary';
 
 /** Another reading that scores within `close` of the selected one is a real alternative. */
 const MARGINS = { close: 1, safe: 3 };
 const MIN_EMPLOYER_SCORE = 2.5;
+const MAX_WORDS_PER_FIELD = 7;
 
 /** Returns a positive score if the words of `entry` show which field is the title. */
 function scoreOrder({ role: { title, employer } }: JobEntry): number {
@@ -41,6 +49,12 @@ function hasRivalLine({ role: { title, employer }, body: [line] }: JobEntry): bo
   );
 }
 
+/** True for "Northwind - Buyer": the words before the dash may be the employer. */
+function hasForeignPrefix({ text }: FieldCandidate): boolean {
+  const [prefix = '', rest = ''] = text.split(/ [-–—] |\) /);
+  return namesJob(rest) && scoreTitle(prefix) <= 0 && !isEmploymentTerm(prefix);
+}
+
 /** True if one strong sign, or two weak ones, suggest that a field of `entry` is misread. */
 function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): boolean {
   const { title, employer, margin = Infinity } = entry.role;
@@ -56,6 +70,9 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
     hasRivalLine(entry),
     !employer.first.line.isHeader || isLikelyPlace(employer.first),
     /\b\d/.test(employer.text),
+    hasForeignPrefix(title),
+    isDepartment(employer.text),
+    namesJob(employer.text) && !title.text.includes(' '),
     isUnknownEmployer && (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1),
     unread.some(
       ({ start, separator, placeScore }) =>
@@ -68,6 +85,9 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
     employer.score < MIN_EMPLOYER_SCORE,
     !entry.period?.isRange,
     !namesJob(title.text),
+    [title, employer].some(({ text }) => text.split(' ').length > MAX_WORDS_PER_FIELD),
+    // Faults come from the layout, so they cluster in one section.
+    entries.some(({ role }) => !(role.employer ?? role.sharedEmployer)),
     isUnknownEmployer && employer.first.line.isPlain,
     isUnknownEmployer && (/,| [-–—@] | at /.test(title.text) || namesOrganisation(title.text)),
     entries.length > 1 &&
@@ -76,11 +96,12 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
   return strongSigns.includes(true) || weakSigns.filter(Boolean).length > 1;
 }
 
-/** True if the description has a line that starts or ends with a period, as a job's header does. */
+/** True if the description has a period at the edge of a line or beside a title, as a header does. */
 function mayContainJob({ body }: JobEntry): boolean {
-  return body.some(({ text }) => {
+  return body.some(({ text, bullet }) => {
     const period = findPeriod(text);
-    return period?.isRange && [period.before, period.after].some((side) => !/\p{L}/u.test(side));
+    if (!period?.isRange) return false;
+    return ![period.before, period.after].every(hasContent) || (!bullet && namesJob(text));
   });
 }
 
@@ -91,7 +112,9 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
     // A promotion and a job that omits its employer differ only if employers have their own style.
     const { look, isEmphasised } = sharedEmployer.first.line;
     const isStyled = isEmphasised && look !== title.first.line.look;
-    return isStyled && margin >= MARGINS.close ? undefined : DOUBTS.inheritedEmployer;
+    return isStyled && margin >= MARGINS.close && !hasForeignPrefix(title)
+      ? undefined
+      : DOUBTS.inheritedEmployer;
   }
   if (!title || !employer) return undefined;
   const isOrderProven =
@@ -102,26 +125,29 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
   return hasSignsOfMisreading(entry, entries) ? DOUBTS.fields : undefined;
 }
 
-function findDateDoubts({ period, header }: JobEntry): string[] {
+function findDateDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
+  const { period, header } = entry;
   const ambiguity = describeAmbiguousDate(header);
   if (ambiguity) return [ambiguity];
   const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
   // A start and an end are normally written alike, so a month was not read.
   const hasLostMonth = period?.end !== undefined && period.start?.length !== period.end.length;
-  return hasUnreadDate || hasLostMonth || (period?.start ?? '') > today() ? [DOUBTS.dates] : [];
+  // Dates that belong to no job show that dates and jobs are out of step.
+  const hasStrayDates = entries.some(({ role }) => !role.title && !role.employer);
+  return hasUnreadDate || hasLostMonth || hasStrayDates || (period?.start ?? '') > today()
+    ? [DOUBTS.dates]
+    : [];
 }
 
 /** Returns the questions to put to the user about `entry`, one of the `entries` of a section. */
 export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
   const title = entry.role.title?.text ?? '';
   const mayBeStudy =
-    !isJobTitle(title) &&
-    ((namesQualification(title) && namesSchool(entry.role.employer?.text ?? '')) ||
-      !entry.period?.isRange);
+    !isJobTitle(title) && (namesSchool(entry.role.employer?.text ?? '') || !entry.period?.isRange);
   const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
   return [
     fieldDoubt ?? [],
-    findDateDoubts(entry),
+    findDateDoubts(entry, entries),
     mayContainJob(entry) ? DOUBTS.mergedJob : [],
   ].flat();
 }

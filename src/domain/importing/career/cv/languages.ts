@@ -1,6 +1,6 @@
 import { EVIDENCE_LIMITS } from '@/types/evidence.types';
 import type { Career } from '../career';
-import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { formatSourceLines, getLineText, hasContent, type CvLine } from '../lines/cvLine';
 import { parseLevel } from '../skillLevels';
 import { createLanguage } from '../createLanguage';
 import { GRID_HEADINGS, LANGUAGE_NAMES } from '../words/languageWords';
@@ -64,6 +64,17 @@ function formatProficiency({ notes, labelLevel = '' }: Mention): string {
 
 export function hasLanguageName(text: string): boolean {
   return (text.slice(0, MAX_LINE_LENGTH).match(/\p{L}+/gu) ?? []).some(isLanguageName);
+}
+
+/** True for "German", "German: B2" and "Mother tongue: German", but not for "German law". */
+export function isLanguageLine({ text }: CvLine): boolean {
+  const items = text
+    .slice(0, MAX_LINE_LENGTH)
+    .split(/[\t:,()]| [-–] /)
+    .filter(hasContent);
+  return (
+    items.some(isLanguageName) && items.every((item) => isLanguageName(item) || parseLevel(item))
+  );
 }
 
 /** Reads spoken languages. Any other text belongs to the language before it, as its level. */

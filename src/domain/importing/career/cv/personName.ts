@@ -38,7 +38,7 @@ const NAME =
 const NAME_IN_ANY_CASE = /^[^\d\s@/:,!?]{2,}(?: [^\d\s@/:,!?]+){0,3}$/;
 /** A comma after the first word follows a surname, as in "DOE, Jane". "I" stands in for a bar. */
 const NAME_END =
-  / [-–—/I] |(?<=\S \S{1,30})(?:,|['’]s\b| (?=[+(]?\d|\([a-z]|\S{1,40}[@:]|(?:[BM]\.?Sc|Ph\.?D|MBA)\b))/;
+  / [-–—/I] |(?<=\S \S{1,30})(?:,|['’]s\b| (?=[+(]?\d|\([a-z]|\([\w.]+\)$|\S{1,40}[@:]|(?:[BM]\.?Sc|Ph\.?D|MBA)\b))/;
 const LABELLED_VALUE =
   /(?:^|\t)([^:\t]{3,30}?)(?:[:\t]| - |(?<=^NAME|^Name) (?=[A-Z]))[\s:-]*([^\t|]{2,80})/g;
 const INITIALS = /^\p{Lu}{1,3}$/u;

@@ -35,8 +35,6 @@ const STREET_ADDRESS =
 /** The last word of a text, with any prefix or suffix that is common in the names of towns. */
 const TOWN_AT_END =
   /(?:\b(?:San|Santa|Los|Las|La|El|Fort|Ft|St|Saint|Mt|Mount|Lake|Port|New|North|South|East|West|Grand)\.? )?\p{Lu}[\p{L}'’-]{1,20}(?: (?:City|Beach|Park|Falls|Springs?|Ridge|Heights|Hills?|Grove|Creek|Valley|Rapids|Lake|Bay|Island|Point|Harbor|Station|Town))?$/u;
-/** In French and Spanish, "IA" is artificial intelligence. Iowa's code follows a comma. */
-const AI_AT_END = /[^,] IA$/;
 
 /** How strongly a segment of a header reads as a place. */
 export const PLACE_SCORES = { certain: 6, beforeRegion: 4, likely: 2, possible: 1, none: 0 };
@@ -143,7 +141,7 @@ function isRegionWithCountry(text: string): boolean {
 /** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
 export function scorePlace(text: string, before: string, after: string): number {
   const name = trimMarks(text);
-  if (AI_AT_END.test(before + name) || endsInLegalForm(name)) return PLACE_SCORES.none;
+  if (endsInLegalForm(name)) return PLACE_SCORES.none;
   const isTownOfState = !before && isState(after.slice(2)) && TOWN_AT_END.exec(name)?.index === 0;
   if (
     isTownOfState ||
@@ -154,7 +152,7 @@ export function scorePlace(text: string, before: string, after: string): number 
   )
     return PLACE_SCORES.certain;
   if (isTownWithRegion(name))
-    return before || name.includes(',') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
+    return before && !before.endsWith(' at ') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
   if (!couldBeTown(name) || / of /.test(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
 
   if (isRegionWithCountry(after)) return PLACE_SCORES.certain;

@@ -14,7 +14,7 @@ import { findPersonName } from './personName';
 import { readProjects } from './projects';
 import { splitSections, type Section } from './sections';
 import { readSkills } from './skills';
-import { extractUnheadedEntries } from './unheadedEntries';
+import { extractUnheadedEntries, findStrayPeriods } from './unheadedEntries';
 
 function readSection({ topic, heading, lines, isInferred }: Section): Partial<Career> {
   switch (topic) {
@@ -71,6 +71,8 @@ export function readCv(sourceLines: readonly CvLine[]): Career {
     doubts: name && !name.isCertain ? [DOUBTS.name] : undefined,
   };
   return joinCareers([
+    // The preview shows only the first few unplaced texts until it is expanded.
+    { unplaced: sections.flatMap(findStrayPeriods) },
     { ...contact, profileProvenance },
     { profile: { summary }, outline: readOutline(sections) },
     ...sections.map(readSection),

@@ -167,6 +167,7 @@ export function findRoleCandidates(
         (employer) => !employer?.segments.some((segment) => title?.segments.includes(segment)),
       )
       .filter((employer) => !(isLikelyPlace(employer?.first) && isSelfEmployed(title?.text ?? '')))
+      .filter((employer) => !employer || !title?.first.line.field || employer.first.line.field)
       .map((employer) => createCandidate(title, employer)),
   );
   candidates.sort((a, b) => b.score - a.score);

@@ -1,7 +1,8 @@
 import { findStyle, parseCvLine, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
+import { isContactLine } from './contact';
 import { findHeadingCandidates } from './headingCandidates';
-import { findTopic } from './headings';
+import { findTopic, isJobTopic } from './headings';
 import { createHeadingTest } from './headingTest';
 import { findPeriod } from './periods';
 import { namesJob } from './vocabulary';
@@ -46,6 +47,23 @@ function extractLabelledLists(section: Section): Section[] {
   return [{ ...section, lines }, ...lists.flatMap((list) => list ?? [])];
 }
 
+/** Contact details can extend below the summary's heading, or stand alone in a footer or a sidebar. */
+function extractContactLines(section: Section, hasEmail: boolean): Section[] {
+  // References and jobs have other people's details.
+  if (['contact', 'other'].includes(section.topic) || isJobTopic(section.topic)) return [section];
+  const contactLines = section.lines.filter(
+    (line) =>
+      (section.topic === 'summary' || (!hasEmail && /[@\d]/.test(line.text))) &&
+      isContactLine(line),
+  );
+  if (contactLines.length === 0) return [section];
+  const lines = section.lines.filter((line) => !contactLines.includes(line));
+  return [
+    { ...section, lines },
+    { topic: 'contact', lines: contactLines },
+  ];
+}
+
 /** Splits `lines` at their headings. `nameLine` starts a contact section, since it can follow a sidebar. */
 export function splitSections(lines: readonly CvLine[], nameLine?: CvLine): Section[] {
   const candidates = findHeadingCandidates(lines);
@@ -65,11 +83,15 @@ export function splitSections(lines: readonly CvLine[], nameLine?: CvLine): Sect
     else if (line.text) section.lines.push(line);
     if (sections.at(-1) !== section) sections.push(section);
   });
+  const hasEmail = sections.some(
+    (found) => found.topic === 'contact' && found.lines.some(({ text }) => text.includes('@')),
+  );
   return sections
     .map((found, index): Section =>
       found.heading && isFalseStart(found, sections[index - 1])
         ? { topic: 'skills', lines: [found.heading, ...found.lines] }
         : found,
     )
+    .flatMap((found) => extractContactLines(found, hasEmail))
     .flatMap(extractLabelledLists);
 }

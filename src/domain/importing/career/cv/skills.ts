@@ -4,7 +4,7 @@ import { joinCareers, type Career, type Finding } from '../career';
 import { findLeads, formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { parseLevel } from '../skillLevels';
 import { isStandardHeading, findTopic } from './headings';
-import { hasLanguageName, readLanguages } from './languages';
+import { hasLanguageName, isLanguageLine, readLanguages } from './languages';
 import { isOnlyPeriod } from './periods';
 import { trimMarks } from './pieces';
 
@@ -73,10 +73,8 @@ function readList(line: CvLine, sectionKind: Kind, subheading: string): Partial<
   const list = line.text.slice(label.length).trim();
   const groupName = trimMarks(label) || subheading;
   const groupTopic = findTopic(groupName);
-  if (
-    (groupTopic === 'languages' || findTopic(subheading) === 'languages') &&
-    hasLanguageName(line.text)
-  )
+  const isLanguageGroup = [groupTopic, findTopic(subheading)].includes('languages');
+  if (isLanguageGroup ? hasLanguageName(line.text) : isLanguageLine(line))
     return readLanguages([line]);
 
   const listedNames = isOnePhrase(line) ? [list.replace(/\.$/, '')] : splitList(list);

@@ -29,7 +29,7 @@ const BEFORE_INSTITUTION = new RegExp(
 );
 const INSTITUTION_START = new RegExp(`^${createAlternation(INSTITUTION_OPENINGS)}`, 'i');
 /** An arrow, or a full stop that ends no abbreviation. */
-const FACT_END = / -> |(?<=[a-z]{4}[aeiorwy])\. |(?<=[a-z]{2})(?<!Dipl)\. (?=[A-Z]\.?[A-Z])/g;
+const FACT_END = / -> |(?<=[a-z]{4}[aeiorwy])\. |(?<=[a-z]{2})(?<!Dipl)\. (?=[A-Z]\.?[A-Z]|\w+:)/g;
 const MAX_LINE_LENGTH = 250;
 
 /** Splits before an institution that follows its qualification without punctuation. */
@@ -63,7 +63,7 @@ function splitBeforeInstitution(piece: string, leads: readonly string[]): Split 
     ...atSpaces.filter(followsSubject).reverse(),
   ].find(
     ([before, after]) =>
-      findSlot(getLastClause(before)) !== 'institution' &&
+      splitClauses(before).every(({ text }) => findSlot(text) !== 'institution') &&
       namesInstitution(splitClauses(after)[0]?.text ?? ''),
   );
 }
@@ -117,7 +117,9 @@ export function parseStudyLine(line: CvLine): { facts: Fact[]; period?: Period }
   const period = findPeriod(line.text, line.dateOrder);
   const text = period ? `${period.before}\t${period.after}` : line.text;
   const pieces = splitHeaderPieces(separateAnnotations(text).replace(FACT_END, '\t'));
-  const labelCount = pieces.filter((piece) => LABELS.some(([, matches]) => matches(piece))).length;
+  const labelCount = pieces
+    .flatMap((piece) => piece.split('/'))
+    .filter((piece) => LABELS.some(([, matches]) => matches(piece))).length;
   // A table's column headings, or a line that only introduces the next.
   if (!period && (labelCount > 1 || line.text.endsWith(':')))
     return { facts: [{ slot: 'aside', text: pieces.join(', ') }] };

@@ -1,40 +1,43 @@
 import { UNREAD } from '../career';
 
 const LIGATURES = ['ffi', 'ffl', 'fi', 'fl', 'ff', 'ti', 'ft', 'tt'];
+/** `^` is the start of a word. */
 const STEMS = `office offici efficien suffici traffic staff affiliat difficult offline effect effort
   offer differ affair affect certifi profil profici profit financ final first field firm file fiscal
-  find fix five fintech fire ific ified ifier ifies defin refin config confid benefi fulfil flow fluen
+  find fix ^five fintech fire ific ified ifier ifies defin refin config confid benefi fulfil flow fluen
   flex flight fleet floor flask flutter flake conflict reflect tion tive ting soft draft shift
-  written better attend`.split(/\s+/);
+  written better attend quantit activ analytic optim statist`.split(/\s+/);
 
 function restoreWord(word: string): string {
   const at = word.indexOf('\0');
   if (at < 0 || !/\p{L}/u.test(word)) return word;
-  const [before, after] = [word.slice(0, at), word.slice(at + 1).replaceAll('\0', UNREAD)];
+  const [before, after] = [word.slice(0, at), word.slice(at + 1)];
   const ligature = LIGATURES.find((letters) => {
-    const whole = (before + letters + after).toLowerCase();
+    const whole = `^${before}${letters}${after}`.toLowerCase();
     return STEMS.some((stem) => {
-      const start = whole.lastIndexOf(stem, at);
-      return start >= 0 && start + stem.length >= at + letters.length;
+      const start = whole.lastIndexOf(stem, at + 1);
+      return start >= 0 && start + stem.length > at + letters.length;
     });
   });
-  return before + (ligature ?? UNREAD) + after;
+  return ligature ? restoreWord(before + ligature + after) : word.replaceAll('\0', UNREAD);
 }
 
 /**
- * Browsers print a ligature as one glyph with no letters, which pdf.js reads as U+0000.
+ * Browsers print a ligature as one glyph with no letters, which pdf.js reads as U+0000
+ * (or, in Word's PDFs, U+FFFD).
  * It is put back where a common word shows what it was, and marked where none does.
  */
 export function restoreLigatures(text: string): string {
   return (
     text
+      .replace(/(?<=[a-z])\uFFFD(?=[a-z])/g, '\0')
       // Older fonts have these two in the private use area.
       .replace(/\uF001(?=[a-z])/g, 'fi')
       .replace(/\uF002(?=[a-z])/g, 'fl')
       // Alternate forms of brackets and dashes, as used beside capitals, are unmapped too.
       .replace(/(?<=^| )\0(?=[A-Z\d][^()]{0,80}\))/g, '(')
       .replace(/(?<=\d ?| )\0(?= |\d)/g, '-')
-      .replace(/[\p{L}\0]+/gu, restoreWord)
+      .replace(/[\p{L}\0]{1,40}/gu, restoreWord)
   );
 }
 

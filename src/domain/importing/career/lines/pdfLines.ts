@@ -114,7 +114,8 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
   if (isSplitPeriod(line.text, next.text)) return true;
-  if (startsWithBullet(next.text) || Math.abs(next.size - line.size) > SIZE_TOLERANCE) return false;
+  const lastSize = line.spans.at(-1)?.size ?? line.size;
+  if (startsWithBullet(next.text) || Math.abs(next.size - lastSize) > SIZE_TOLERANCE) return false;
   if (isOnlyPeriod(paragraph.text.replace(/ \([^()]*\)$/, ''))) return false;
   const isBullet = startsWithBullet(paragraph.text);
   // A name in one font is not continued in another, even by a lowercase word.

@@ -92,7 +92,12 @@ export function groupByBaseline<Text extends PdfRun>(texts: readonly Text[]): Te
   for (const text of [...texts].sort((a, b) => a.baseline - b.baseline)) {
     const row = rows.at(-1);
     const top = row?.[0];
-    if (top && text.baseline - top.baseline < SAME_LINE * Math.min(text.size, 1.6 * top.size))
+    // Small capitals share a baseline with their larger initial.
+    const isLevel = text.baseline === row?.at(-1)?.baseline;
+    if (
+      top &&
+      (isLevel || text.baseline - top.baseline < SAME_LINE * Math.min(text.size, 1.6 * top.size))
+    )
       row.push(text);
     else rows.push([text]);
   }

@@ -128,7 +128,7 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     {
       en: `(?:academic|scholastic)(?:s|background|history|records?|profile|details|credentials|information|journey|career|training)?`,
       de: `schule(?:und)?(?:studium|ausbildung)? aus(?:und)?(?:weiter|fort)bildung(?:en)?
-        (?:schulischer?|akademischer?)(?:werdegang|laufbahn|hintergrund)(?:und[a-z]+)?`,
+        (?:schulischer?|akademischer?)(?:werdegang|laufbahn|hintergrund)[a-z]*`,
       fr: '(?:mon)?parcours(?:scolaire|academique|universitaire|educatif|detudes|deformation)',
       es: `(?:datos|historial|antecedentes|trayectoria|nivel|informacion|preparacion|perfil)(?:academic|educativ)[ao]s?
         instruccion(?:formal)?`,

@@ -15,7 +15,7 @@ export const EMPLOYER_LABELS = {
 };
 
 export const DATE_LABELS = {
-  en: `(?:start_|end_)?dates? duration period tenure years? from to date_of_(?:joining|leaving)
+  en: `(?:start_|end_)?dates? duration period(?:_of_\\w+)? tenure years? from to date_of_(?:joining|leaving)
     time`,
   de: 'zeitraum dauer datum',
   fr: 'periode duree annee',
@@ -36,7 +36,7 @@ export const DETAIL_LABELS = {
   en: `awards? born clients? contact courses coursework date_of_birth dissertation domain e-?mail
     environments? frameworks honou?rs hours industry keywords? languages links? minors? modules
     products? projects? reason references? relevant report\\w*_to salary sector skills?
-    softwares? stack subjects technolog\\w+ techs? tel thesis tools? web(?:site)?
+    softwares? stack subjects team_size technolog\\w+ techs? tel thesis tools? web(?:site)?
     (?:tele)?phone`,
   de: `projekte? kunden? branche schlagworte kenntnisse umgebung thema telefon abteilung inhalte?
     geburtsdatum geboren`,

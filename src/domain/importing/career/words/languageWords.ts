@@ -32,7 +32,7 @@ export const LEVEL_WORDS = {
   advanced: {
     en: 'advanced expert master fluent proficient excellent very_good native(?:_or_bilingual)? bilingual mother_tongue full_professional c[12]',
     de: 'muttersprache fliessend verhandlungssicher sehr_gute? fortgeschrittene?',
-    fr: '(?:langue_)?maternelle courante? bilingue avancee? nati(?:f|ve)',
+    fr: '(?:langue_)?maternelle courante? bilingue avancee? (?:langue_)?nati(?:f|ve)',
     es: 'nativ[ao] (?:lengua_)?matern[ao] avanzado alto fluido',
   },
 };
