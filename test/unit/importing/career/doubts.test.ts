@@ -37,6 +37,25 @@ describe('a job', () => {
     expect(getLastDoubts(text)).toEqual([DOUBTS.mergedJob]);
   });
 
+  it('with a dated title in its description is questioned', () => {
+    const text =
+      'Cashier\nNorthwind Ltd\n2019 - 2021\n• Ran the tills\nClient: porter from 2017 - 2018 for Fabrikam';
+    expect(getLastDoubts(text)).toEqual([DOUBTS.mergedJob]);
+  });
+
+  it.each([
+    ['employer reads as a department', 'Cashier\nFinancial Services'],
+    ['employer contains a title', 'Intern\nTESTER-BRINDLEWICK GROUP'],
+    ['title starts with another name', 'Fabrikam (FBK) Sales Assistant\nNorthwind Ltd'],
+  ])('whose %s is questioned', (_fault, header) => {
+    expect(getLastDoubts(`${header}\n2019 - 2021`)).toEqual([DOUBTS.fields]);
+  });
+
+  it('is questioned if its section has dates that belong to no job', () => {
+    const text = '2022 - 2024\n2019 - 2021\tCashier, Northwind Ltd';
+    expect(getLastDoubts(text)).toContain(DOUBTS.dates);
+  });
+
   it('that starts in the future is questioned', () => {
     expect(getLastDoubts('Cashier\nNorthwind Ltd\n2098 - 2099')).toEqual([DOUBTS.dates]);
   });
@@ -44,6 +63,13 @@ describe('a job', () => {
   it('that reads as a degree is questioned', () => {
     expect(getLastDoubts('Diploma in Catering\nOtley College\n2019 - 2021')).toEqual([DOUBTS.kind]);
   });
+});
+
+it('a dated title among courses is shown as unplaced text', () => {
+  const { unplaced } = readPastedCareer(
+    'Experience\nCook, Northwind\t2019 - 2021\nCourses\nPorter, Fabrikam\t2016 - 2018',
+  );
+  expect(unplaced).toEqual(['Porter, Fabrikam 2016 - 2018']);
 });
 
 it('an institution that no word identifies is questioned', () => {

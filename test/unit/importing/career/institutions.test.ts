@@ -29,6 +29,8 @@ describe('an institution', () => {
     ['BSc Physics, National University of Wexcombe', 'National University of Wexcombe'],
     ['BSc Physics\nUniversity of Maine - Brindlewick', 'University of Maine - Brindlewick'],
     ['Diploma in Catering, Brindlewick', 'Brindlewick'],
+    ['Wexcombe University, PhD (Joint PhD with Otley University)', 'Wexcombe University'],
+    ['Technikerschule Lindenau. Abschluss: Techniker', 'Technikerschule Lindenau'],
     ['Desarrollo Web\nBrindal', 'Brindal'],
   ])('in %j is %j', (text, expected) => {
     expect(parseInstitutions(`${text}\n2014 - 2017`)).toEqual([expected]);
@@ -88,6 +90,11 @@ describe('an education entry', () => {
 
   it('is not created from an undated certificate without an institution', () => {
     const text = 'BSc Physics, Wexcombe University, 2017\nFirst Aid Certificate';
+    expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
+  });
+
+  it('is not created from the headings of a table', () => {
+    const text = 'Year\tDegree\tBoard/University\n2017\tBSc\tWexcombe University';
     expect(parseInstitutions(text)).toEqual(['Wexcombe University']);
   });
 

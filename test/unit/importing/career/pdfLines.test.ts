@@ -30,20 +30,6 @@ describe('pdfLines', () => {
     expect(getLineTexts(page)).toEqual(['rosalind.achterberg@example.com']);
   });
 
-  it('joins the words of a justified line', () => {
-    const page = [createRun('Projet', 1), createRun('de', 1, 95), createRun('recherche', 1, 120)];
-    expect(getLineTexts(page)).toEqual(['Projet de recherche']);
-  });
-
-  it('does not join a lowercase line to a short dated header', () => {
-    const page = [
-      createRun('Web Developer – Northwind', 1),
-      createRun('2019 - 2021', 1, 480),
-      createRun('react, node, sql', 2),
-    ];
-    expect(getLineTexts(page)).toHaveLength(2);
-  });
-
   it('moves a date in the margin up to the job’s header', () => {
     const page = [
       createRun('Analyst, Northwind', 1),
@@ -51,6 +37,48 @@ describe('pdfLines', () => {
       createRun('2019 - 2021', 2, 480),
     ];
     expect(getLineTexts(page)[0]).toBe('Analyst, Northwind\t2019 - 2021');
+  });
+
+  it('collects a header that stands in the margin beside its bullets', () => {
+    const page = [
+      { ...createRun('Analyst', 1), font: 'bold' },
+      createRun('• Automated the weekly forecast', 1, 250),
+      createRun('Northwind', 2),
+      createRun('• Coached four graduates', 2.5, 250),
+      createRun('2019 - 2021', 3),
+    ];
+    expect(getLineTexts(page)).toEqual([
+      'Analyst\tNorthwind\t2019 - 2021',
+      'Automated the weekly forecast',
+      'Coached four graduates',
+    ]);
+  });
+
+  it('starts another header in the margin where the first font recurs', () => {
+    const page = ['Analyst', 'Cashier'].flatMap((title, index) => [
+      { ...createRun(title, 4 * index), font: 'bold' },
+      createRun('• Coached four graduates', 4 * index, 250),
+      createRun('2019 - 2021', 4 * index + 1),
+    ]);
+    expect(getLineTexts(page)[2]).toBe('Cashier\t2019 - 2021');
+  });
+
+  it('joins a wrapped line in the size that the line above ends in', () => {
+    const page = [
+      createRun('Abitur |', 1),
+      { ...createRun('Anna-Lindenau-', 1, 93), size: 9 },
+      { ...createRun('Gymnasium', 2), size: 9 },
+    ];
+    expect(getLineTexts(page)).toEqual(['Abitur | Anna-Lindenau-Gymnasium']);
+  });
+
+  it('keeps small capitals with their initial beside text on a higher baseline', () => {
+    const page = [
+      createRun('Otley', 0.6, 400),
+      { ...createRun('S', 1), size: 14 },
+      createRun('KILLS', 1, 55),
+    ];
+    expect(getLineTexts(page)[0]).toContain('SKILLS');
   });
 
   it('drops a duration in the margin', () => {
@@ -122,8 +150,12 @@ describe('pdfLines', () => {
     ]);
   });
 
-  it('restores an unmapped ligature in a common word', () => {
-    expect(getLineTexts([createRun('Certi\0ed', 1)])).toEqual(['Certified']);
+  it.each([
+    ['Certi\0ed', 'Certified'],
+    ['Crea\0ve', 'Creative'],
+    ['Quan\uFFFDta\uFFFDve', 'Quantitative'],
+  ])('restores the unmapped ligatures of %j', (text, expected) => {
+    expect(getLineTexts([createRun(text, 1)])).toEqual([expected]);
   });
 
   it('marks an unmapped ligature in an unknown word', () => {

@@ -57,6 +57,18 @@ describe('a job with a style for each field', () => {
   });
 });
 
+it('a promotion in LinkedIn’s layout does not take its employer from the line below', () => {
+  const lines = [
+    createLine('Northwind', 12),
+    createLine('Analyst', 11.5),
+    createLine('May 2018 - June 2019 (1 year 2 months)'),
+    createLine('Intern', 11.5),
+    createLine('May 2017 - June 2017 (2 months)'),
+    createLine('Otley Research Center'),
+  ];
+  expect(parseStyledSection('Experience', ...lines)[1]).toMatchObject({ employer: 'Northwind' });
+});
+
 it('a job in LinkedIn’s layout takes its fields from the type sizes, whatever their words', () => {
   const lines = [
     createLine('Head Chef', 12),

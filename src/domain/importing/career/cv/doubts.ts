@@ -8,7 +8,7 @@ export const DOUBTS = {
   fields: 'Are the title and the employer right?',
   inheritedEmployer: 'The employer is taken from the job above. Is it the same one?',
   dates: 'Are the dates right?',
-  mergedJob: 'One of its lines has dates. Is that another job?',
+  mergedJob: 'Does one of its lines start another job?',
   kind: 'Is this a job?',
   institution: 'Are the qualification and the institution right?',
 };

@@ -12,7 +12,7 @@ import {
   type Study,
 } from './studies';
 import { trimInstitution, type Fact, type Slot } from './studyFacts';
-import { isDepartment, namesJob } from './vocabulary';
+import { namesJob } from './vocabulary';
 
 const SLOTS: Slot[] = ['institution', 'qualification', 'field', 'grade'];
 const MAX_CANDIDATE_COUNT = 4;
@@ -34,7 +34,7 @@ function isPlausibleEntry(
   if (facts.some(isMain)) return true;
   const [first, second] = lines;
   const isLikeOthers = knownStudies.some((other) => isSetAlike(other.lines[0], first));
-  if (knownStudies.length > 0 && !isLikeOthers && !(first?.isBold && period)) return false;
+  if (knownStudies.length > 0 && !isLikeOthers) return false;
   if (facts.filter(isName).length > 1) return period !== undefined || !isSetAlike(first, second);
   const othersHaveOneName = knownStudies.every((other) => other.facts.filter(isName).length === 1);
   return period !== undefined && othersHaveOneName;
@@ -45,7 +45,7 @@ function splitLoneName(study: Study): void {
   const [name, otherName] = study.facts.filter(isName);
   if (!name || otherName || name.slot === 'institution') return;
   const [, qualification, institution] = TRAILING_NAME.exec(name.text) ?? [];
-  if (!qualification || !institution || isDepartment(institution)) return;
+  if (!qualification || !institution) return;
   Object.assign(name, { slot: 'qualification', text: qualification });
   study.facts.push({ ...name, slot: 'name', text: institution });
 }
@@ -69,7 +69,7 @@ function assignNames(study: Study, knownLayouts: ReadonlySet<string>): boolean {
   });
   const maxScore = Math.max(...scores);
   const guess = findFact(study, 'institution') ? undefined : names[scores.indexOf(maxScore)];
-  if (guess && (maxScore >= 0 || hasKnownName || names.length > 1)) guess.slot = 'institution';
+  if (guess && (maxScore >= 0 || hasKnownName)) guess.slot = 'institution';
   const qualification = findFact(study, 'qualification') ?? findFact(study, 'name');
   if (qualification) qualification.slot = 'qualification';
   // Another name beside a bare "PhD" is its field.

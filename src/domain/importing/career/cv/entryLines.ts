@@ -3,9 +3,8 @@ import { findLeads, type CvLine } from '../lines/cvLine';
 import { isAnnotation, separateAnnotations, splitHeaderPieces } from './annotations';
 import { getFieldLabel, type RoleField } from './fieldLabels';
 import { findPeriod, isOnlyPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
-import { countLowercaseWords, isProse, splitPieces, trimMarks } from './pieces';
-import { isPlace } from './places';
-import { isJobTitle, namesJob, namesRole } from './vocabulary';
+import { countLowercaseWords, isProse, trimMarks } from './pieces';
+import { namesRole } from './vocabulary';
 
 /** A line of a list of jobs, degrees or projects. */
 export interface EntryLine extends CvLine {
@@ -30,7 +29,6 @@ const ADJACENT_CELLS = [
 ];
 const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONGEST_HEADER = 300;
-const MAX_EMPHASISED_LENGTH = 160;
 /** Headers can be most of a short section, but running text is rarely bold. */
 const BOLD_TEXT_DISCOUNT = 3;
 /** In points. */
@@ -53,20 +51,18 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
   const label = getFieldLabel(text.split(/[:\t]/, 1).join());
   if ((isAnnotation(text) || isListLabel(text)) && !(match && isDelimited(match))) return body;
 
-  const period = match && (isAtAnEdge(match) || (match.isRange && !label)) ? match : undefined;
+  const period = match && (isAtAnEdge(match) || match.isRange) ? match : undefined;
   const pieces = splitHeaderPieces(period ? `${period.before}\t${period.after}` : text);
   const header = { ...line, isHeader: true, period, pieces };
 
-  if (label === 'employer' || line.isEmphasised || (period && isDelimited(period))) return header;
-  if (label && !text.endsWith('.')) return header;
+  if (label !== undefined || line.isEmphasised || (period && isDelimited(period))) return header;
   if (!period && LIST_INTRODUCTION.test(text) && !namesRole(text)) return body;
   if (pieces.some(isProse)) {
     const isDatedRole =
       period?.isRange && isAtAnEdge(period) && (pieces.some(namesRole) || !pieces.every(isProse));
     return isDatedRole && !line.bullet ? header : body;
   }
-  if (!line.bullet || label || pieces.every(isPlace)) return header;
-  return period?.isRange && pieces.some(namesRole) ? header : body;
+  return !line.bullet || (period?.isRange && pieces.some(namesRole)) ? header : body;
 }
 
 /** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
@@ -75,12 +71,8 @@ export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
   rows.forEach(({ line, cells }, index) => {
     const [next = [], later = []] = rows.slice(index + 1, index + 3).map((row) => row.cells);
     // The lines of the margin can be further apart than those beside it.
-    const endsLater =
-      /[-–—]$/.test(cells[0] ?? '') &&
-      !findPeriod(next.join()) &&
-      !findPeriod(later[0] ?? '')?.isRange &&
-      isSplitPeriod(cells[0] ?? '', later[0] ?? '');
-    const below = endsLater ? later : next;
+    const [start = ''] = cells;
+    const below = /[-–—]$/.test(start) && isSplitPeriod(start, later[0] ?? '') ? later : next;
     for (const { side, belowSide } of ADJACENT_CELLS) {
       const [from = '', until = ''] = [cells.at(side), below.at(belowSide)];
       const isInText = side !== belowSide && cells.length === 1 && !line.bullet;
@@ -94,43 +86,18 @@ export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
 
 /** Splits "Analyst, Contoso (2019-2021): Ran the weekly reports" into a header and a description. */
 function splitRunOn(line: CvLine): CvLine[] {
-  const [, title = '', description = ''] = /^([^:\d]{4,40}?) ?: (.{60,})$/.exec(line.text) ?? [];
-  if (
-    !line.bullet &&
-    isJobTitle(title) &&
-    isProse(description) &&
-    !findPeriod(description)?.isRange &&
-    !isAnnotation(`${title}: `)
-  )
-    return [
-      { ...line, text: title },
-      { text: description, bullet: true },
-    ];
   const period = findPeriod(line.text.slice(0, LONGEST_HEADER));
-  if (
-    !period?.isRange ||
-    (line.spans?.at(-1)?.isBold && line.text.length < MAX_EMPHASISED_LENGTH) ||
-    (line.bullet && !namesRole(period.before)) ||
-    splitPieces(period.before).some(isProse)
-  )
+  if (!period?.isRange || (line.bullet && !namesRole(period.before)) || isProse(period.before))
     return [line];
   const periodEnd = Math.min(line.text.length, LONGEST_HEADER) - period.after.length;
   const remainder = trimMarks(line.text.slice(periodEnd));
   const [firstClause = ''] = remainder.split(/[\t,|]| [-–—] | at /, 1);
-  const startsWithName = namesRole(firstClause.slice(0, 40)) && !namesJob(period.before);
+  const startsWithName = namesRole(firstClause.slice(0, 40));
   const isLong = line.text.length > LONGEST_HEADER;
   if (!isProse(remainder.split('\t', 1).join()) || (startsWithName && !isLong)) return [line];
-  // A name after the dates belongs to the header if a change of font ends it.
-  const headerEnd =
-    findLeads(line).findLast(
-      (lead) =>
-        lead.length > periodEnd &&
-        line.text.startsWith(lead) &&
-        countLowercaseWords(lead.slice(periodEnd)) === 0,
-    )?.length ?? periodEnd;
   return [
-    { ...line, text: line.text.slice(0, headerEnd) },
-    { text: trimMarks(line.text.slice(headerEnd)), bullet: false },
+    { ...line, text: line.text.slice(0, periodEnd) },
+    { text: trimMarks(line.text.slice(periodEnd)), bullet: false },
   ];
 }
 
@@ -148,14 +115,9 @@ function isEmphasised(line: CvLine, runningText: CvLine | undefined): boolean {
   const isLarger = size > (runningText?.size ?? Infinity) + MIN_SIZE_DIFFERENCE;
   if (!isLarger && !(isBold && !runningText?.isBold)) return false;
   // The style is that of the first words, which may only lead into a sentence.
-  const [lead] = findLeads(line);
   const isSentence = line.bullet ? countLowercaseWords(text) > 1 : isProse(text);
-  const isRunIn = lead !== undefined && (isSentence || text.includes(':'));
-  return (
-    text.length <= MAX_EMPHASISED_LENGTH &&
-    !isRunIn &&
-    !(isSentence && (/[.;:]$/.test(text) || (line.bullet && isProse(text))))
-  );
+  if (findLeads(line).length > 0) return !isSentence && !text.includes(':');
+  return !(isSentence && /[.;:]$/.test(text));
 }
 
 /** Classifies a section's lines. Omits those without content, such as column headings. */

@@ -2,7 +2,7 @@ import { fold } from '@/utils/text';
 import { findLeads } from '../lines/cvLine';
 import { hasOpenEnding } from '../lines/wrapping';
 import { ACTIVITY_OPENINGS, JOB_TYPES } from '../words/roleWords';
-import { createAlternation, createMatcher, getFirstWord } from '../words/wordTable';
+import { createAlternation, createMatcher } from '../words/wordTable';
 import { isAnnotation, isEmploymentTerm } from './annotations';
 import type { RoleField } from './fieldLabels';
 import { isLikelyPlace, joinSegments, type Segment, type Separator } from './headerSegments';
@@ -95,12 +95,7 @@ function getJoinCost(field: RoleField, run: readonly Segment[], segment: Segment
   if (segment.label || (run[0]?.separator === 'bracket' && previous.text.endsWith(')')))
     return Infinity;
   if (segment.separator === 'line') return getWrapCost(previous, segment);
-  const isAcronym = /^\([A-Z]+\)/.test(segment.text);
-  if (
-    endsInLegalForm(previous.text) &&
-    !['slash', 'space'].includes(segment.separator) &&
-    !isAcronym
-  )
+  if (endsInLegalForm(previous.text) && !['slash', 'space'].includes(segment.separator))
     return Infinity;
   // As in "Smith, Jones & Partners".
   const endsList = segment.titleScore < 0 && / (?:&|and|und|et|y) /.test(segment.text);
@@ -152,13 +147,9 @@ export function isTrailingName({ separator, titleScore, text }: Segment): boolea
 
 function scoreTitleWords(text: string, segments: readonly Segment[]): number {
   const [, ...qualifiers] = segments;
-  const last = qualifiers.at(-1);
   const wordScore = scoreTitle(text);
   const innerScores = segments.map(({ titleScore }) => titleScore + SCORES.innerTitle);
-  // "Cook Harbour Hotel" is a title and an employer, whereas "Cook - Hotel" may be one title.
-  const hasEmployer =
-    (last?.separator === 'space' && last.titleScore < 0 && last.text.includes(' ')) ||
-    segments.some((segment) => endsInLegalForm(segment.text));
+  const hasEmployer = segments.some((segment) => endsInLegalForm(segment.text));
   const isAtLineEnd = trimMarks(segments[0]?.line.text ?? '')
     .replace(/\)$/, '')
     .endsWith(text);
@@ -178,12 +169,12 @@ function scoreEmployerWords(text: string, segments: readonly Segment[]): number 
   );
   if (clauseLength > 0 && isJobTitle(joinSegments(segments.slice(0, clauseLength))))
     return SCORES.employer + SCORES.titleInEmployer;
-  if (isDepartment(text)) return SCORES.employer + SCORES.department;
+  if (isDepartment(text.split(',', 1).join())) return SCORES.employer + SCORES.department;
   // One word such as "Agency" is not a name by itself.
   const organisationScore = /^[^ ,]+ /.test(text) ? SCORES.organisationWord : SCORES.commonNoun;
   const titleScore =
     endsInLegalForm(text) || (isSelfEmployed(text) && !text.includes(' ')) ? 0 : scoreTitle(text);
-  const isActivity = ACTIVITY.test(fold(text)) && !namesOrganisation(getFirstWord(text));
+  const isActivity = ACTIVITY.test(fold(text));
   return (
     SCORES.employer +
     (titleScore > 0 ? -titleScore : Number(namesOrganisation(text)) * organisationScore) +

@@ -37,6 +37,5 @@ export function hasDetailLabel(text: string): boolean {
   if (!label || getFieldLabel(label)) return false;
   if (isDetailLabel(label) || !colon) return isDetailLabel(label);
   if (isRefereeLabel(label)) return !/\b(?:19|20)\d\d\b/.test(text);
-  const endsInName = / .+ [A-Z][a-z]+$/.test(label.trim()) && !/^key /i.test(label);
-  return DETAIL_LABEL.test(fold(label)) && !namesRole(label.replace(/^\S+/, '')) && !endsInName;
+  return DETAIL_LABEL.test(fold(label)) && !namesRole(label.replace(/^\S+/, ''));
 }

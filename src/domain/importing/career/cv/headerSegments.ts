@@ -8,11 +8,11 @@ import { getFieldLabel, type RoleField } from './fieldLabels';
 import { getLastClause, splitClauses } from './pieces';
 import { findTownOffset, PLACE_SCORES, scorePlace } from './places';
 import {
+  endsInLegalForm,
   isJobTitle,
   isLegalForm,
   namesJob,
   namesOrganisation,
-  namesRole,
   scoreTitle,
 } from './vocabulary';
 
@@ -82,8 +82,7 @@ const MAX_RANGES_PER_PIECE = 12;
 function canSplitAtSpace(before: string, after: string): boolean {
   const lastWord = getLastWord(before);
   const [nextWord = ''] = after.split(' ', 1);
-  if (NAME_CONTINUATION.test(nextWord) || (isFunctionWord(nextWord) && nextWord !== 'The'))
-    return false;
+  if (NAME_CONTINUATION.test(nextWord) || isFunctionWord(nextWord)) return false;
   // The town in "Universität Bonn" is part of the name.
   const endsEmployer = isLegalForm(lastWord) || (namesOrganisation(lastWord) && namesJob(after));
   return (
@@ -206,7 +205,8 @@ export const isPlaceLine = memoizeByIdentity((line: EntryLine): boolean => {
   const isAddress =
     segments.at(-1)?.placeScore === PLACE_SCORES.certain &&
     segments.every(
-      ({ separator, text }) => ['line', 'comma'].includes(separator) && !namesRole(text),
+      ({ separator, text }) =>
+        ['line', 'comma'].includes(separator) && !namesJob(text) && !endsInLegalForm(text),
     );
   return isAddress || segments.every(isLikelyPlace);
 });

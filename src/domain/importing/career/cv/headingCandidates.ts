@@ -1,6 +1,6 @@
-import { findBodySize, findStyle, LARGE_TYPE, type CvLine } from '../lines/cvLine';
+import { findBodySize, LARGE_TYPE, type CvLine } from '../lines/cvLine';
 import type { Topic } from '../words/headingWords';
-import { findTopic, isMainTopic } from './headings';
+import { findTopic } from './headings';
 import { namesJob } from './vocabulary';
 
 /** A line that may be a heading, with what follows it on the same line. */
@@ -50,20 +50,9 @@ function mergeWrappedHeadings(candidates: Candidate[]): void {
   });
 }
 
-/** Moves a heading that follows a tab onto a line of its own: the text before it is another column's. */
-function splitBeforeHeading(line: CvLine): CvLine[] {
-  const index = line.text.lastIndexOf('\t');
-  const text = line.text.slice(index + 1);
-  const heading = { ...line, ...findStyle(line, text), text };
-  if (index < 0 || heading.look === line.look || !isMainTopic(findTopic(text))) return [line];
-  return [{ ...line, text: line.text.slice(0, index) }, heading];
-}
-
 export function findHeadingCandidates(lines: readonly CvLine[]): Candidate[] {
   const bodySize = findBodySize(lines);
-  const candidates = lines
-    .flatMap(splitBeforeHeading)
-    .map((line) => createCandidate(line, bodySize));
+  const candidates = lines.map((line) => createCandidate(line, bodySize));
   mergeWrappedHeadings(candidates);
   return candidates;
 }

@@ -5,7 +5,7 @@ import { getLastWord } from '../words/wordTable';
 import type { Candidate } from './headingCandidates';
 import { guessTopic, isJobTopic, isMainTopic } from './headings';
 import { findPeriod } from './periods';
-import { namesJob, namesRole, namesSchool } from './vocabulary';
+import { namesJob, namesRole } from './vocabulary';
 
 type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic | undefined;
 
@@ -90,7 +90,6 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     if (!hasStyledHeadings && mainStyles.has(style)) return topic;
     if (within === 'contact' && (candidate.isWholeLine || topic === 'summary')) return topic;
     if (/\(s\)$/.test(words) && topic === 'languages' && within !== topic) return topic;
-    if (/skills$/i.test(words) && within !== 'skills' && !hasEntries(within)) return topic;
     if (!candidate.isWholeLine) return undefined;
     if (hasEntries(within) && (topic === 'contact' || isListLabel(words))) return undefined;
     if (mainStyles.has(style) && (within !== 'skills' || isMainTopic(topic))) return topic;
@@ -101,9 +100,7 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     const hasOwnStyle =
       alike.filter((other) => other.topic).length >= MIN_HEADING_SHARE * alike.length;
     const isSetApart = isCapitals || (hasOwnStyle && !isSmall(candidate));
-    return isSetApart && !namesJob(words) && (!words.endsWith(':') || topic === 'skills')
-      ? topic
-      : undefined;
+    return isSetApart && !namesJob(words) ? topic : undefined;
   };
 
   const classifyByStyle: HeadingTest = (candidate, index, within) => {
@@ -112,11 +109,7 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     if (candidate.topic) return candidate.topic;
     if (!isShortPhrase(words) || !candidate.isWholeLine) return undefined;
     const topic = isRepeated(words) ? undefined : findCustomTopic(words);
-    const mayNameEntry =
-      hasEntries(within) &&
-      (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.look));
-    const mayBeSkill = within === 'skills' && !line.look;
-    if (topic ?? (mayNameEntry || mayBeSkill)) return topic;
+    if (topic ?? (!line.look && (within === 'skills' || isNearDate(index)))) return topic;
     if (within !== 'contact') return 'other';
     // Without a type size, this may be the name or the headline.
     const isAboveProse = (candidates[index + 1]?.line.text.length ?? 0) > 60;

@@ -41,10 +41,7 @@ function findTopicOfLetters(letters: string): Topic | undefined {
 /** What a heading of the writer's own, such as "Corporate Experience", is about. */
 export function guessTopic(text: string): Topic | undefined {
   const topics = splitWords(text).flatMap((word) => findTopicOfLetters(word) ?? []);
-  const [first] = topics;
-  const isJobList =
-    topics.includes('experience') && first !== 'projects' && first !== 'volunteering';
-  return isJobList && !topics.includes('skills') ? 'experience' : first;
+  return topics.includes('experience') && topics[0] !== 'volunteering' ? 'experience' : topics[0];
 }
 
 function matchTopic(text: string): Topic | undefined {

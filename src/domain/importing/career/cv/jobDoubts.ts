@@ -96,12 +96,16 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
   return strongSigns.includes(true) || weakSigns.filter(Boolean).length > 1;
 }
 
-/** True if the description has a period at the edge of a line or beside a title, as a header does. */
+/** True if the description has a line that is dated or emphasised as a job's header is. */
 function mayContainJob({ body }: JobEntry): boolean {
-  return body.some(({ text, bullet }) => {
+  return body.some(({ text, bullet, isEmphasised }, index) => {
     const period = findPeriod(text);
-    if (!period?.isRange) return false;
-    return ![period.before, period.after].every(hasContent) || (!bullet && namesJob(text));
+    if (period?.isRange && ![period.before, period.after].every(hasContent)) return true;
+    return (
+      !bullet &&
+      namesJob(text) &&
+      (period?.isRange === true || (isEmphasised && body[index - 1]?.bullet))
+    );
   });
 }
 

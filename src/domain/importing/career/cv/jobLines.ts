@@ -1,6 +1,6 @@
 import type { CvLine } from '../lines/cvLine';
 import { getFirstWord } from '../words/wordTable';
-import { isAnnotation, isDuration, splitHeaderPieces } from './annotations';
+import { isAnnotation, isDuration } from './annotations';
 import { classifyLine, classifyLines, type EntryLine } from './entryLines';
 import { findPeriod, type Period } from './periods';
 import { isProse, splitPieces } from './pieces';
@@ -13,10 +13,7 @@ const MAX_BULLETED_TITLE_LENGTH = 40;
 function classifyBulletedHeaders(lines: readonly EntryLine[]): readonly EntryLine[] {
   const [first] = lines;
   if (!first?.bullet) return lines;
-  const isDated = ({ text }: EntryLine): boolean => {
-    const period = findPeriod(text);
-    return period !== undefined && (period.isRange || !period.before);
-  };
+  const isDated = ({ text }: EntryLine): boolean => findPeriod(text)?.isRange === true;
   return lines.map((line, index) => {
     const [next, later] = lines.slice(index + 1, index + 3);
     const isAboveDate = next?.isHeader && !next.bullet && (next.period ?? later?.period);
@@ -57,21 +54,6 @@ function mergeStackedDates(lines: readonly EntryLine[]): EntryLine[] {
   return merged;
 }
 
-/** Reads a lone year as part of a name, as in "Expo 2017 Guide", where the entry has its own dates. */
-function demoteYearsInNames(lines: readonly EntryLine[]): EntryLine[] {
-  return lines.map((line, index) => {
-    const below = lines.slice(index + 1, index + 3);
-    const hasYearInText =
-      line.period?.isRange === false && line.pieces.length > 0 && !line.text.includes('\t');
-    const isAboveDates =
-      below[0]?.isHeader &&
-      below.some(({ period, pieces }) => period?.isRange && pieces.length === 0);
-    return hasYearInText && isAboveDates
-      ? { ...line, period: undefined, pieces: splitHeaderPieces(line.text) }
-      : line;
-  });
-}
-
 /** LinkedIn sets an employer, a title, and dates with their duration in three decreasing sizes. */
 function markLinkedinFields(lines: readonly EntryLine[]): EntryLine[] {
   const isLargerThanNext = (index: number): boolean =>
@@ -81,8 +63,7 @@ function markLinkedinFields(lines: readonly EntryLine[]): EntryLine[] {
     const hasDuration = isDuration(/\((.+)\)$/.exec(text)?.[1] ?? '');
     return period !== undefined && pieces?.length === 0 && hasDuration && isLargerThanNext(index);
   };
-  const isEmployer = (index: number): boolean =>
-    isTitle(index + 1) && isLargerThanNext(index) && !lines[index]?.isBold;
+  const isEmployer = (index: number): boolean => isTitle(index + 1) && isLargerThanNext(index);
   if (!isEmployer(0)) return [...lines];
   return lines.map((line, index) =>
     isTitle(index) || isEmployer(index)
@@ -113,8 +94,7 @@ function exposeNamesInSentences(lines: readonly EntryLine[]): EntryLine[] {
       ? namesOrganisation(getFirstWord(clause))
       : /^\p{Lu}\S*(?: \p{Lu}\S*)+$/u.test(clause) && clause !== text;
     const isTitle = isJobTitle(clause) && (!bullet || text.length <= MAX_BULLETED_TITLE_LENGTH);
-    if (!(isName || isTitle) || (isProse(clause) && !line.isBold) || isAnnotation(text))
-      return line;
+    if (!(isName || isTitle) || isProse(clause) || isAnnotation(text)) return line;
     return { ...line, pieces: splitPieces(text.replace(/\.$/, '')) };
   });
 }
@@ -124,5 +104,5 @@ export function classifyJobLines(lines: readonly CvLine[]): EntryLine[] {
   // In an outline, headers and dates are bullets too.
   const isOutline = lines.every(({ bullet }) => bullet);
   const classified = markLinkedinFields(classifyBulletedHeaders(classifyLines(lines, isOutline)));
-  return exposeNamesInSentences(mergeStackedDates(demoteYearsInNames(classified)));
+  return exposeNamesInSentences(mergeStackedDates(classified));
 }

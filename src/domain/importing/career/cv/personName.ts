@@ -1,6 +1,5 @@
 import { fold } from '@/utils/text';
 import { findBodySize, findStyle, LARGE_TYPE, type CvLine, type Span } from '../lines/cvLine';
-import { isFunctionWord } from '../words/functionWords';
 import { CONTACT_LABELS, DOCUMENT_NAMES, NAME_LABEL_WORDS } from '../words/labelWords';
 import { createAlternation, createMatcher, splitWords } from '../words/wordTable';
 import { namesQualification } from './degrees';
@@ -41,14 +40,12 @@ const NAME_END =
   / [-–—/I] |(?<=\S \S{1,30})(?:,|['’]s\b| (?=[+(]?\d|\([a-z]|\([\w.]+\)$|\S{1,40}[@:]|(?:[BM]\.?Sc|Ph\.?D|MBA)\b))/;
 const LABELLED_VALUE =
   /(?:^|\t)([^:\t]{3,30}?)(?:[:\t]| - |(?<=^NAME|^Name) (?=[A-Z]))[\s:-]*([^\t|]{2,80})/g;
-const INITIALS = /^\p{Lu}{1,3}$/u;
 const MAX_LINE_LENGTH = 400;
 const MAX_NAME_LENGTH = 50;
 const TOP_LINE_COUNT = 10;
 const MAX_PART_COUNT = 3;
 /** Contact details can stand between the lines of a name in large type. */
 const MAX_LINE_DISTANCE = 5;
-const MAX_SIZE_RATIO = 2;
 const SCORES = {
   labelled: 8,
   /** Multiplied by its type size as a share of the largest candidate's, where the sizes differ. */
@@ -82,15 +79,9 @@ function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart
   const isProminent = (line.size ?? 0) > largeSize || (lineIndex < TOP_LINE_COUNT && !line.bullet);
   const maxLength = isProminent || line.text.includes('@') ? MAX_LINE_LENGTH : MAX_NAME_LENGTH;
   if (line.text.length > maxLength || (line.bullet && !isProminent)) return [];
-  // A headline in smaller type can follow the name after a space.
-  const smallText = line.spans?.find(
-    ({ size = Infinity }) => size * LARGE_TYPE < (line.size ?? 0),
-  )?.text;
-  return splitPieces(
-    line.text.replace(` ${smallText}`, '\t$&').replace(DOCUMENT_NAME, '').replace(NAME_END, '\t'),
-  )
+  return splitPieces(line.text.replace(DOCUMENT_NAME, '').replace(NAME_END, '\t'))
     .map((text) => ({ ...findStyle(line, text), text, line, lineIndex, isLabelled: false }))
-    .filter(({ text, size = 0 }, index, { length }) => {
+    .filter(({ text, size = 0 }) => {
       const isName =
         NAME.test(text) || ((size > largeSize || lineIndex === 0) && NAME_IN_ANY_CASE.test(text));
       if (
@@ -100,11 +91,9 @@ function findParts(line: CvLine, lineIndex: number, largeSize: number): NamePart
         line.text.includes(`${text}:`)
       )
         return false;
-      const isMonogram =
-        (INITIALS.test(text) && index < length - 1) || !/\S\S/.test(text) || isFunctionWord(text);
       // Florence and Banks are names too.
       return (
-        !isMonogram &&
+        /\S\S/.test(text) &&
         !findTopic(text) &&
         (size > largeSize || !(namesOrganisation(text) || isPlace(text)))
       );
@@ -135,12 +124,9 @@ function collectParts(
   const parts = [first];
   for (const part of following.filter((other) => isLarge(other) || !isLarge(first))) {
     const distance = part.lineIndex - (parts.at(-1) ?? first).lineIndex;
-    const sizes = [part.size ?? 0, first.size ?? 0];
-    const hasSimilarSize = Math.max(...sizes) < MAX_SIZE_RATIO * Math.min(...sizes);
     const lacksSurname = parts.length === 1 && isSingleWord(first.text);
     const continues = isLarge(first)
-      ? distance <= MAX_LINE_DISTANCE &&
-        (part.size === first.size || (lacksSurname && hasSimilarSize))
+      ? distance <= MAX_LINE_DISTANCE && (part.size === first.size || lacksSurname)
       : distance === 1 &&
         lacksSurname &&
         part.text === part.line.text &&
@@ -190,9 +176,7 @@ export function findPersonName(lines: readonly CvLine[]): PersonName | undefined
       (isAtTop ? SCORES.aboveFirstHeading : 0) +
       (isAtTop && index === 0 ? SCORES.firstCandidate : 0) +
       (isSingleWord(text) ? SCORES.singleWord : 0) +
-      ((isOtherText(text) || namesSchool(text) || isPlace(text)) && addressWords.length === 0
-        ? SCORES.jobTitle
-        : 0);
+      ((isOtherText(text) || namesSchool(text)) && addressWords.length === 0 ? SCORES.jobTitle : 0);
     return { text, parts, score, isPossible: score > 0 || (isAtTop && score === 0) };
   });
   const [best] = scored.sort((a, b) => b.score - a.score);

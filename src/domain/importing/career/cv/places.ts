@@ -35,6 +35,8 @@ const STREET_ADDRESS =
 /** The last word of a text, with any prefix or suffix that is common in the names of towns. */
 const TOWN_AT_END =
   /(?:\b(?:San|Santa|Los|Las|La|El|Fort|Ft|St|Saint|Mt|Mount|Lake|Port|New|North|South|East|West|Grand)\.? )?\p{Lu}[\p{L}'’-]{1,20}(?: (?:City|Beach|Park|Falls|Springs?|Ridge|Heights|Hills?|Grove|Creek|Valley|Rapids|Lake|Bay|Island|Point|Harbor|Station|Town))?$/u;
+/** In French and Spanish, "IA" is artificial intelligence. Iowa's code follows a comma. */
+const AI_AT_END = /[^,] IA$/;
 
 /** How strongly a segment of a header reads as a place. */
 export const PLACE_SCORES = { certain: 6, beforeRegion: 4, likely: 2, possible: 1, none: 0 };
@@ -81,11 +83,7 @@ export const splitPlace = memoizeByText((text): Placed => {
 
   let start = clauses[first]?.start ?? 0;
   const before = clauses[first - 1];
-  if (
-    before &&
-    isRegion(getClauseText(first)) &&
-    !(isCity(getClauseText(first)) && getClauseText(first + 1))
-  ) {
+  if (before && isRegion(getClauseText(first))) {
     const city = findTrailingCity(before.text);
     // In "Analyst, Contoso, UK" the word before the country is no town.
     const followsEmployer = clauses.slice(0, first - 1).some((clause) => !namesJob(clause.text));
@@ -94,8 +92,6 @@ export const splitPlace = memoizeByText((text): Placed => {
     else if (couldBeTown(before.text) && (followsEmployer || isState(getClauseText(first))))
       start = before.start;
   }
-  if (before?.start === start && isCity(getClauseText(first - 2)))
-    start = clauses[first - 2]?.start ?? 0;
   if (hasCampuses(before?.text ?? '') && isCity(getClauseText(first)) && !getClauseText(first + 1))
     return { name: text };
   return { name: trimMarks(text.slice(0, start)), place: trimMarks(text.slice(start)) };
@@ -126,22 +122,10 @@ function isTownWithRegion(text: string): boolean {
   return couldBeTown(town) && (comma || isCity(town) ? isRegion(region) : isState(region));
 }
 
-/** True for ", Otago, New Zealand": the name before it is a town as often as it is an employer. */
-function isUnlistedAddress(text: string): boolean {
-  const [, area = '', country = ''] = /^, ([^,]+), ?([^,]+)$/.exec(text) ?? [];
-  return couldBeTown(area) && !isCity(area) && isRegion(country) && !isState(country);
-}
-
-/** True for ", England, United Kingdom": a region and its country follow a town. */
-function isRegionWithCountry(text: string): boolean {
-  const regions = text.split(', ').slice(1);
-  return regions.length === 2 && regions.every((region) => isRegion(region) && !isCity(region));
-}
-
 /** Returns one of `PLACE_SCORES` for `text`, given the text `before` and `after` it in its piece. */
 export function scorePlace(text: string, before: string, after: string): number {
   const name = trimMarks(text);
-  if (endsInLegalForm(name)) return PLACE_SCORES.none;
+  if (AI_AT_END.test(before + name) || endsInLegalForm(name)) return PLACE_SCORES.none;
   const isTownOfState = !before && isState(after.slice(2)) && TOWN_AT_END.exec(name)?.index === 0;
   if (
     isTownOfState ||
@@ -153,9 +137,8 @@ export function scorePlace(text: string, before: string, after: string): number 
     return PLACE_SCORES.certain;
   if (isTownWithRegion(name))
     return before && !before.endsWith(' at ') ? PLACE_SCORES.certain : PLACE_SCORES.likely;
-  if (!couldBeTown(name) || / of /.test(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
+  if (!couldBeTown(name) || !/^\p{Lu}/u.test(name)) return PLACE_SCORES.none;
 
-  if (isRegionWithCountry(after)) return PLACE_SCORES.certain;
   if (before && (DEPARTMENT_NUMBER.test(after) || TOWN_AFFIX.test(name)) && !namesJob(before))
     return PLACE_SCORES.beforeRegion;
   const followsComma = /, ?$/.test(before);
@@ -175,11 +158,8 @@ export function scorePlace(text: string, before: string, after: string): number 
     return !followsComma || namesJob(previousClause) || name.includes(' ')
       ? PLACE_SCORES.likely
       : PLACE_SCORES.beforeRegion;
-  if (isCity(previousClause) || isRegion(previousClause) || (!before && isUnlistedAddress(after)))
-    return PLACE_SCORES.likely;
   const [, middleClause] = / [-–—/] (.+) [-–—/] $/.exec(before) ?? [];
-  if (middleClause && !after && !namesJob(middleClause) && !isDepartment(middleClause))
-    return PLACE_SCORES.possible;
+  if (middleClause && !after && !namesJob(middleClause)) return PLACE_SCORES.possible;
   if (!followsComma || namesJob(previousClause)) return PLACE_SCORES.none;
   if (/^L(?:es?|a|os|as) /.test(name) || (namesOrganisation(previousClause) && !name.includes(' ')))
     return PLACE_SCORES.likely;

@@ -21,8 +21,6 @@ function mayNameEmployer(
 ): boolean {
   const textAfterTitle = trimMarks(title.last.piece.slice(title.last.end));
   if (!isPlace(textAfterTitle) || isSelfEmployed(title.text)) return true;
-  if (title.segments.some(({ separator }) => separator === 'locative'))
-    return !title.first.look || title.first.look === employerLook;
   return lineAbove?.isHeader === true && lineAbove.look === employerLook && !isPlaceLine(lineAbove);
 }
 

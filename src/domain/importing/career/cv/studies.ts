@@ -3,7 +3,6 @@ import { getLineText, type CvLine } from '../lines/cvLine';
 import { joinWrapped } from '../lines/wrapping';
 import { joinSplitPeriods } from './entryLines';
 import type { Period } from './periods';
-import { isProse } from './pieces';
 import { parseStudyLine } from './studyLines';
 import type { Fact } from './studyFacts';
 
@@ -74,21 +73,14 @@ function isDetail(study: Study, next: Study): boolean {
   const [line] = next.lines;
   const header = study.facts.find(isName)?.line;
   if (!line?.bullet || !header || header.bullet || !next.facts.some(isName)) return false;
-  if (next.period?.isRange && !study.period) return false;
-  const isListedQualification =
-    next.facts[0]?.slot === 'qualification' && findFact(study, 'qualification')?.line.bullet;
-  return (
-    !isListedQualification &&
-    !next.facts.some((fact) => isMain(fact) && !findFact(study, fact.slot))
-  );
+  return !next.facts.some((fact) => isMain(fact) && !findFact(study, fact.slot));
 }
 
 /** True if `line` is the wrapped end of a name in a narrow column, and no fact of its own. */
 function continuesName(line: CvLine, previous: CvLine): boolean {
   if (!line.mayBeWrapped || line.text.includes('\t')) return false;
   const [last, next] = [parseStudyLine(previous).facts.at(-1), parseStudyLine(line).facts[0]];
-  if (!last || !next || last.slot === 'grade' || isProse(last.text)) return false;
-  if (!previous.text.endsWith(last.text) || !line.text.startsWith(next.text)) return false;
+  if (!last || !next || !previous.text.endsWith(last.text)) return false;
   if (next.slot !== 'institution') return next.slot === 'name';
   return last.slot === 'name'
     ? last.text === previous.text

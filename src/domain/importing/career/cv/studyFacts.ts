@@ -43,7 +43,6 @@ export function findSlot(text: string): Fact['slot'] {
 /** True if `clause`, which has no word for a school, is still part of the institution `name`. */
 function continuesInstitution(name: string, clause: string, rest: string): boolean {
   if (name.endsWith('(')) return /^[A-Z]\S*[A-Z]\S*$/.test(clause) && !isPlace(clause);
-  if (name.endsWith(') ')) return /^(?:de|of) /.test(clause);
   if (hasCampuses(trimMarks(name))) return clause === rest && !namesSubject(clause);
   // As in "College of Arts, Science and Commerce".
   return / (?:of|für|de) [^,]+, $/.test(name) && /^[^()–-]+ (?:and|&|und|et|y) /.test(rest);
@@ -54,15 +53,13 @@ function findNextSlot(fact: Fact, clause: string, rest: string): Fact['slot'] | 
   const slot = findSlot(clause);
   const isBracketed = /\([^)]*$/.test(fact.text);
   if (slot === 'grade') return fact.slot === slot ? undefined : slot;
-  if (slot === 'name' && rest.charAt(clause.length) === ':') return 'aside';
   if (fact.slot === 'institution' && isBracketed && clause.split(' ').length > 3) return 'aside';
   if (fact.slot === 'institution' && slot === 'name') {
     if (continuesInstitution(fact.text, clause, rest)) return undefined;
     const isSubject = /[-–—] $/.test(fact.text) || isDepartment(clause);
     return isSubject && !isPlace(clause) ? 'name' : 'aside';
   }
-  const isShortName =
-    fact.slot === 'qualification' && ACRONYM.test(clause) && /[a-z]/.test(fact.text + rest);
+  const isShortName = fact.slot === 'qualification' && ACRONYM.test(clause);
   return slot !== fact.slot && !isBracketed && (slot !== 'name' || isShortName) ? slot : undefined;
 }
 
@@ -78,13 +75,6 @@ export function splitFacts(piece: string, firstSlot?: Slot): Fact[] {
   for (const { text, start } of splitClauses(whole)) {
     const last = starts.at(-1);
     const before = whole.slice(last?.start, start);
-    // A short name is spelt out, as in "WXU (Wexcombe University)" and "Wex, The State University".
-    const isFullName =
-      before.endsWith('(') || /^(?:\S+, The |([A-Z])[A-Z]{2,} [-–] (?:\1|É))/.test(before + text);
-    if (last?.slot === 'name' && isFullName && findSlot(text) === 'institution') {
-      last.slot = 'institution';
-      continue;
-    }
     const slot = last
       ? findNextSlot({ slot: last.slot, text: before }, text, whole.slice(start))
       : (firstSlot ?? findSlot(text));

@@ -82,10 +82,7 @@ function parsePiece(piece: string, leads: readonly string[]): Fact[] {
   if (colonLabel && !isAnnotation(piece) && namesSchool(getFirstWord(value)))
     return [{ slot: 'qualification', text: label }, ...splitFacts(value)];
   const [firstWord = ''] = piece.split(/[ :]/, 1);
-  if (
-    (colonLabel && !value) ||
-    (leads.includes(firstWord) && /^(?:address|website|link|thesis)$/i.test(firstWord))
-  )
+  if (leads.includes(firstWord) && /^(?:address|website|link|thesis)$/i.test(firstWord))
     return [{ slot: 'aside', text: piece }];
 
   const isKnown = (text: string): boolean => findSlot(text) !== 'name';

@@ -1,5 +1,5 @@
 import { findTopic } from '../cv/headings';
-import { findPeriod, isOnlyPeriod } from '../cv/periods';
+import { findPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
 import { startsWithBullet } from './cvLine';
 import type { Phrase } from './pdfRows';
@@ -8,25 +8,10 @@ function isBullet({ text }: Phrase): boolean {
   return startsWithBullet(text);
 }
 
-function isDated(phrases: readonly Phrase[]): boolean {
-  return phrases.some(({ text }) => findPeriod(text));
-}
-
-/** True for a header that has text in the margin, such as a place, but no date yet. */
-function isAwaitingDate(header: readonly Phrase[] = []): boolean {
-  return header.length > 1 && !header.some(isBullet) && !isDated(header);
-}
-
 /** True if `notes` start a section or an entry, rather than add to `header`. */
 function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): boolean {
   if ([...notes, ...header.slice(-1)].some(({ text }) => findTopic(text))) return true;
-  const [note, first] = [notes[0], header[0]];
-  return (
-    isDated(header) &&
-    note?.font === first?.font &&
-    note?.left === first?.left &&
-    !isOnlyPeriod(first?.text ?? '')
-  );
+  return header.some(({ text }) => findPeriod(text)) && notes[0]?.font === header[0]?.font;
 }
 
 /** Moves dates and places from the margin beside an entry's bullets into the entry's header. */
@@ -39,7 +24,7 @@ export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): T
     const notes = row.filter((phrase) => !isBullet(phrase));
     const [first] = row;
     const isBulletedHeader = bullets.length === 1 && first === bullets[0] && notes.length > 0;
-    if (first && isBulletedHeader && !isProse(first.text.slice(2)) && !isAwaitingDate(header)) {
+    if (first && isBulletedHeader && !isProse(first.text.slice(2))) {
       outputRows.push((header = [...row]));
       continue;
     }

@@ -44,11 +44,10 @@ function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
     const length = below.findIndex((row) => !row.every(isDate));
     return length >= MIN_SECTION_ROW_COUNT && !below[length]?.some(isContent);
   });
-  const phrases = margin.flat();
-  const hasDateList = groupConsecutiveItems(phrases, isContent).some(
+  const hasDateList = groupConsecutiveItems(margin.flat(), isContent).some(
     (group) => group.filter(isDate).length >= MIN_DATE_LIST_LENGTH,
   );
-  return hasEmptySection || hasDateList || phrases.filter(isContent).length * 4 < phrases.length;
+  return hasEmptySection || hasDateList;
 }
 
 /** Returns the known headings of `rows`, except those in a style that is mostly used for other text. */
@@ -83,7 +82,7 @@ function isSidebar(
   );
 }
 
-/** A margin of dates is no column: a column has headings, jobs or contact details of its own. */
+/** A margin of dates is no column: a column has headings or contact details of its own. */
 function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter | undefined {
   const separatesColumns = ({ x, from, to }: Gutter): boolean => {
     const phrases = rows.slice(from, to).flat();
@@ -95,20 +94,13 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
       isSidebar(rightSide, leftSide, headings)
     );
   };
-  const ranges = rows.map((row) =>
-    row.filter(({ text }) => row.length > 1 && isOnlyPeriod(text) && findPeriod(text)?.isRange),
-  );
-  const separatesTwoJobs = ({ x, from, to }: Gutter): boolean =>
-    ranges
-      .slice(from, to)
-      .some(([first, second]) => first && second && first.left < x && second.left >= x);
   return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left) - GUTTER_TOLERANCE))]
     .map((x) => findLongestGutter(rows, x))
     .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)
     .find(
       (gutter) =>
         gutter.to - gutter.from >= FEWEST_ROWS &&
-        (separatesColumns(gutter) || separatesTwoJobs(gutter)) &&
+        separatesColumns(gutter) &&
         !bordersMargin(rows, gutter),
     );
 }
@@ -159,11 +151,7 @@ export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
     ) {
       before.gutter = { ...before.gutter, to: before.rows.length + carried.to };
       before.rows = [...before.rows, ...rows];
-    } else
-      spreads.push({
-        rows,
-        gutter: findGutter(rows, headings),
-      });
+    } else spreads.push({ rows, gutter: findGutter(rows, headings) });
   }
   return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, headings, MOST_CUTS));
 }

@@ -1,17 +1,9 @@
 import { isDuration } from '../cv/annotations';
 import { namesQualification } from '../cv/degrees';
-import { classifyLine } from '../cv/entryLines';
 import { findTopic } from '../cv/headings';
 import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
-import {
-  appendSpan,
-  parseCvLine,
-  startsWithBullet,
-  cleanText,
-  hasContent,
-  type CvLine,
-} from './cvLine';
+import { appendSpan, parseCvLine, startsWithBullet, hasContent, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { liftMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
@@ -28,14 +20,12 @@ import {
 /** A phrase with the lines that it wraps onto. */
 interface Paragraph extends Phrase {
   lastLine: Phrase;
-  isShortHeader: boolean;
   mayBeWrapped: boolean;
 }
 
 // As shares of the type size.
 const WIDEST_LEADING = 2.3;
 const HANGING_INDENT = 2;
-const MIN_UNWRAPPED_GAP = 12;
 const MAX_GUTTER = 6;
 const TIGHT_LEADING = 1.36;
 /** As a multiple of the leading within a paragraph. */
@@ -46,7 +36,6 @@ const SHORTEST_FULL_LINE = 45;
 const SHORTEST_COLUMN_LINE = 18;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
-const PAGE_RIGHT_EDGE = 570;
 const TALLEST_PAGE = 14_400;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
@@ -81,18 +70,10 @@ function measureTextBlocks(rows: readonly Row[]): Map<number, TextBlock> {
   return blocks;
 }
 
-function isDatedHeader(text: string): boolean {
-  return classifyLine({ text: cleanText(text), bullet: false }).period !== undefined;
-}
-
 /** Returns where `line` would end with the first word of `next` appended. */
 function measureExtendedLine(line: Phrase, next: Phrase): number {
   const [firstWord = ''] = next.text.split(' ', 1);
   return line.right + ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
-}
-
-function reachesEdge(line: Phrase, next: Phrase, edge: number): boolean {
-  return measureExtendedLine(line, next) + MAX_GUTTER * line.size > edge;
 }
 
 /** True if `next` is set directly below `paragraph`, whose last line had no room for its first word. */
@@ -122,17 +103,14 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   const isNewField =
     paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
   if (isNewField && !hasOpenEnding(line.text)) return false;
-  const isOutdented = next.left < paragraph.left - line.size;
-  if (isOutdented && isBoldFont(next.font) && !isBoldFont(line.lastFont)) return false;
   if (endsInAddress(line.text) && !/^[a-z]/.test(next.text)) return false;
-  if (isContinuation(line.text, next.text))
-    return !paragraph.isShortHeader || hasOpenEnding(line.text);
+  if (isContinuation(line.text, next.text)) return true;
   if (!line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
   if (!overflows(paragraph, next, block)) return false;
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
-  if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;
+  if (endsSentence(line.text)) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
   // The items of a sidebar's list, and the lines of a degree, fill their column too.
   const mayBeList =
@@ -142,14 +120,8 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
     return false;
   return (
     line.text.length >= SHORTEST_COLUMN_LINE &&
-    reachesEdge(line, next, line.neighborLeft ?? Infinity)
+    measureExtendedLine(line, next) + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity)
   );
-}
-
-/** True if a wide gap separates `phrase` from a date on its right, so `phrase` did not wrap. */
-function endsWellBeforeDate(phrase: Phrase, next: Phrase | undefined): boolean {
-  if (!next || startsWithBullet(phrase.text)) return false;
-  return next.left - phrase.right > MIN_UNWRAPPED_GAP * phrase.size && isOnlyPeriod(next.text);
 }
 
 /** Joins wrapped lines. Returns, for each row, the paragraphs that start on it. */
@@ -163,7 +135,7 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
       ({ lastLine }) => Math.abs(baseline - lastLine.baseline) < WIDEST_LEADING * lastLine.size,
     );
     const startsEntry = row.length > 1 && row.some(({ text }) => isOnlyPeriod(text));
-    const newParagraphs = row.flatMap((phrase, index): Paragraph[] => {
+    const newParagraphs = row.flatMap((phrase): Paragraph[] => {
       const continued = openParagraphs.find(
         (paragraph) =>
           (!startsEntry ||
@@ -172,18 +144,12 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
           isWrappedLine(paragraph, phrase, getBlock(paragraph)),
       );
       if (!continued) {
-        const isShortHeader = endsWellBeforeDate(phrase, row[index + 1]);
         const mayBeWrapped = openParagraphs.some(
           (paragraph) =>
             continuesStyle(paragraph.lastLine, phrase) &&
-            overflows(paragraph, phrase, getBlock(paragraph)) &&
-            reachesEdge(
-              paragraph.lastLine,
-              phrase,
-              paragraph.lastLine.neighborLeft ?? PAGE_RIGHT_EDGE,
-            ),
+            overflows(paragraph, phrase, getBlock(paragraph)),
         );
-        return [{ ...phrase, lastLine: phrase, isShortHeader, mayBeWrapped }];
+        return [{ ...phrase, lastLine: phrase, mayBeWrapped }];
       }
       continued.text = joinWrapped(continued.text, phrase.text);
       continued.spans = phrase.spans.reduce(

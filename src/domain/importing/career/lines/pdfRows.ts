@@ -1,5 +1,4 @@
 import { groupItems } from '@/utils/arrays';
-import { isFunctionWord } from '../words/functionWords';
 import { appendSpan, startsWithBullet, type Span } from './cvLine';
 
 /** A run of text in one font. Positions are points from the page's top left corner. */
@@ -40,7 +39,6 @@ const COLUMN_GAP = 0.4;
 const PHRASE_GAP = 0.95;
 const BULLET_GAP = 4;
 const SAME_LINE = 0.45;
-const MAX_JUSTIFIED_GAP = 4;
 const NEIGHBOR_ROW_COUNT = 3;
 const MIN_BULLET_COUNT = 3;
 const MIN_LINES_PER_INDENT = 3;
@@ -70,7 +68,7 @@ function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
     return { ...createPhrase(run), left: phrase.left, text: `${phrase.text} ${run.text}` };
   if (phrase.isIcon && gap > WORD_GAP) return createPhrase(run);
   const maxGap = run.isAtIndent || Math.abs(run.turn - phrase.turn) > 3 ? COLUMN_GAP : PHRASE_GAP;
-  if (gap > maxGap && !isJustifiedGap(phrase, run)) return undefined;
+  if (gap > maxGap) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
   const space = gap > WORD_GAP ? ' ' : '';
@@ -126,16 +124,6 @@ function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
     const isBullet = isIcon && (icons.get(getKey(run))?.length ?? 0) >= MIN_BULLET_COUNT;
     return { ...run, text: isBullet ? '•' : run.text, turn, isIcon, isAtIndent };
   });
-}
-
-/** True for two words of justified text, whose spaces can be as wide as a gap between columns. */
-function isJustifiedGap(phrase: Phrase, run: PlacedRun): boolean {
-  const gap = (run.left - phrase.right) / run.size;
-  if (run.turn !== phrase.turn + 1 || run.font !== phrase.lastFont) return false;
-  if (gap > MAX_JUSTIFIED_GAP || run.text.includes(' ')) return false;
-  return [phrase.text.split(' ').at(-1) ?? '', run.text].some(
-    (word) => isFunctionWord(word) && !/^\p{Lu}\p{Ll}*$/u.test(word),
-  );
 }
 
 function joinRuns(runs: readonly PlacedRun[]): Row {

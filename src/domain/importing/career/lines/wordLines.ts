@@ -21,7 +21,6 @@ export interface WordElement {
 const MIN_WRAPPED_LINE_LENGTH = 60;
 /** A table with this many columns lists records, and its paragraphs are only line breaks. */
 const MIN_GRID_COLUMN_COUNT = 4;
-const MAX_GRID_CELL_LINE_COUNT = 3;
 
 function getElementText(element: WordElement): string {
   if (element.type === 'tab') return '\t';
@@ -82,11 +81,7 @@ function isDateCell(cell: readonly CvLine[]): boolean {
 function readRowLines(row: WordElement): CvLine[] {
   const cells = (row.children ?? []).map(readElementLines).filter((cell) => cell.length > 0);
   if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return joinCells(cells.flat());
-  if (
-    cells.length >= MIN_GRID_COLUMN_COUNT &&
-    cells.some(isDateCell) &&
-    cells.every(({ length }) => length <= MAX_GRID_CELL_LINE_COUNT)
-  )
+  if (cells.length >= MIN_GRID_COLUMN_COUNT && cells.some(isDateCell))
     return joinCells(
       cells.flatMap((cell) =>
         joinCells(cell).map((line) => ({ ...line, text: getLineText(line) })),
