@@ -11,7 +11,7 @@ export function memoizeByIdentity<Input extends object, Output>(
 }
 
 /** Caches `compute` by its text. The cache is emptied when it reaches `maxSize` entries. */
-export function memoizeByText<Result extends object | string | number>(
+export function memoizeByText<Result extends object | string | number | boolean>(
   compute: (text: string) => Result,
   maxSize = 50_000,
 ): (text: string) => Result {

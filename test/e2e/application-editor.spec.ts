@@ -100,7 +100,7 @@ test('a page’s pasted HTML is replaced by its text', async ({ page, member }) 
 
 test('a likely phrase fills its field with one tap', async ({ page, member }) => {
   await member.open('/applications/new');
-  await field(page, 'Posting text').fill('Come and work at Hollin Loaf this spring.');
+  await field(page, 'Posting text').fill('Come and bake Hollin Loaf’s bread this spring.');
   const suggestion = button(page, 'Use Hollin Loaf as the employer');
   await expect(suggestion).toBeVisible();
   await expectAccessible(page);

@@ -20,8 +20,13 @@ export const SCORES = {
 /** Enough for the lines or sentences of a long advert, which is read again after each edit. */
 export const CACHE_SIZE = 2000;
 
-/** A field stays empty if a different value has more than this share of the best value's score. */
-const MAX_RIVAL_SHARE = 0.75;
+export interface SelectionRules {
+  /** From this score, the best value fills the field whatever its rivals score. */
+  certainScore: number;
+  /** Below it, the field stays empty if a different value has more than this share of its score. */
+  maxRivalShare: number;
+  minSuggestionScore: number;
+}
 
 export function getComparisonKey(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
@@ -49,13 +54,13 @@ export function rankCandidates(
 /** Returns the best of `ranked`, unless it is unlikely, or below `certainScore` with a close rival. */
 export function selectCandidate(
   [best, ...others]: readonly Candidate[],
-  certainScore: number,
+  { certainScore, maxRivalShare }: SelectionRules,
 ): string | undefined {
   if (!best || best.score < SCORES.likely) return undefined;
   const bestKey = getComparisonKey(best.text);
   const isConflicting = ({ text, score }: Candidate): boolean => {
     const key = getComparisonKey(text);
-    return score > best.score * MAX_RIVAL_SHARE && !key.includes(bestKey) && !bestKey.includes(key);
+    return score > best.score * maxRivalShare && !key.includes(bestKey) && !bestKey.includes(key);
   };
   return best.score < certainScore && others.some(isConflicting) ? undefined : best.text;
 }

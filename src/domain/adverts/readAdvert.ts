@@ -4,7 +4,13 @@ import type { Advert, AdvertDetails, AdvertField } from '../../types/advert.type
 import { APPLICATION_LIMITS, roleEntries } from '../../types/application.types';
 import { truncateText } from '../../utils/text';
 import { findPrioritizedRequirements } from '../postings/findRequirements';
-import { rankCandidates, SCORES, selectCandidate, type Candidate } from './candidates';
+import {
+  rankCandidates,
+  SCORES,
+  selectCandidate,
+  type Candidate,
+  type SelectionRules,
+} from './candidates';
 import { getNameKey } from './mentions/employerMentions';
 import { findEmployerCandidates } from './mentions/employerScores';
 import { findTitleCandidates, getTitleKey } from './mentions/titleScores';
@@ -21,6 +27,17 @@ import { findLabelledEmployer, findLabelledTitle } from './text/labelledRole';
 import { splitAdvertLines } from './text/labels';
 
 const MAX_SUGGESTION_COUNT = 3;
+// An advert may state several places or salaries, but it has only one title and one employer.
+const ROLE_RULES: SelectionRules = {
+  certainScore: SCORES.heading,
+  maxRivalShare: 0.9,
+  minSuggestionScore: SCORES.possible,
+};
+const FACT_RULES: SelectionRules = {
+  certainScore: SCORES.strong,
+  maxRivalShare: 0.75,
+  minSuggestionScore: 0,
+};
 /** A shorter description in structured data is a teaser, and the advert is in the page's text. */
 const MIN_DESCRIPTION_LENGTH = 300;
 /** An advert may quote a tag, but only markup starts with one. */
@@ -94,11 +111,11 @@ function readSource(source: AdvertSource, today: string): Advert {
     const isValid = (value: string): boolean => v.is(roleEntries[field], value);
     const ranked = candidates[field].filter((candidate) => isValid(candidate.text));
     const stated = source.statedDetails?.[field];
-    // An advert may state several places or salaries, but it has only one title and one employer.
-    const certainScore = field === 'title' || field === 'employer' ? SCORES.heading : SCORES.strong;
-    const value = stated && isValid(stated) ? stated : selectCandidate(ranked, certainScore);
+    const rules = field === 'title' || field === 'employer' ? ROLE_RULES : FACT_RULES;
+    const value = stated && isValid(stated) ? stated : selectCandidate(ranked, rules);
     if (value) advert.details[field] = value;
     advert.suggestions[field] = ranked
+      .filter(({ score }) => score >= rules.minSuggestionScore)
       .slice(0, MAX_SUGGESTION_COUNT)
       .map((candidate) => candidate.text);
   }

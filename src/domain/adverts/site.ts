@@ -18,7 +18,7 @@ export function readSite(text: string, names: readonly string[] = []): Site {
   const owners = [...text.matchAll(COPYRIGHT_OWNER)].map(([, owner = '']) => owner);
   return {
     ownerKeys: [...names, ...owners].map(getNameKey),
-    isJobBoard: JOB_BOARD_LINK.test(text),
+    isJobBoard: JOB_BOARD_LINK.test(text) || owners.some((owner) => /job/i.test(owner)),
   };
 }
 

@@ -72,6 +72,11 @@ describe('the copyright owner that a page’s text also names', () => {
     expect(getDetails(MENU, ...page).employer).toBe('Marlow');
   });
 
+  test('is not the employer if it has the name of a job board', () => {
+    const boardPage = page.map((line) => line.replace('Marlow', 'Jobmarlow'));
+    expect(getDetails(MENU, ...boardPage).employer).toBeUndefined();
+  });
+
   test('is not the employer where the menu offers to post a job', () => {
     expect(getDetails('Post a job', MENU, ...page).employer).toBeUndefined();
   });

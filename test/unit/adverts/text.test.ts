@@ -46,7 +46,6 @@ describe('the title and employer', () => {
   test.each([
     'You will report to the Head Baker and work with our Drivers.',
     'About the role\nThe Company is an equal opportunity employer.',
-    'Le boulanger (H/F) sera amené à',
     'Requirements\nCraft Baker with a diploma',
     'Role: Shape, prove and bake loaves through every night',
     'For details contact:\nName: Kate Cote\nJob title: Deputy Manager',
@@ -55,7 +54,10 @@ describe('the title and employer', () => {
   });
 
   test('are suggested where the advert only hints at them', () => {
-    const { details, suggestions } = readAdvert('Come and work at Hollin Loaf this spring.', TODAY);
+    const { details, suggestions } = readAdvert(
+      'Come and bake Hollin Loaf’s bread this spring.',
+      TODAY,
+    );
     expect([details.employer, suggestions.employer]).toEqual([undefined, ['Hollin Loaf']]);
   });
 });

@@ -2,12 +2,13 @@
 import { groupItems } from '@/utils/arrays';
 import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
 import { isPlace } from '../../importing/career/cv/places';
-import { isLegalForm, namesOrganisation } from '../../importing/career/cv/vocabulary';
+import { isLegalForm, namesOrganisation, namesRole } from '../../importing/career/cv/vocabulary';
 import { isFunctionWord } from '../../importing/career/words/functionWords';
 import { toPlainWords } from '../../postings/plainWords';
 import { getComparisonKey } from '../candidates';
 import { GENERIC_NAME, NAME_CONNECTOR, NON_NAME_WORD } from '../vocabulary/employers';
 import { createMention, type Mention } from './cues';
+import { findTitleNoun } from './titleNouns';
 import type { Sentence, Token } from './tokens';
 
 const MAX_NAME_TOKEN_COUNT = 10;
@@ -15,7 +16,7 @@ const NAME_PREFIX = /^(?:The|THE|LA|LES?|L['’])$/;
 
 /** `The Acme Co.` and `Acme` have the same key. */
 export const getNameKey = memoizeByText((name) => {
-  const words = name.replace(/^(?:The |L['’])/i, '').split(/,? /);
+  const words = name.replace(/^(?:The |L['’]|(?:Le )?Groupe |Grupo )/i, '').split(/,? /);
   const isSignificant = (word: string, index: number): boolean =>
     index === 0 || (word !== 'and' && !isLegalForm(word));
   return getComparisonKey(words.filter(isSignificant).join(''));
@@ -41,8 +42,26 @@ function startsLowercaseName(tokens: readonly Token[], index: number): boolean {
   const hasNamePosition =
     /^(?:GmbH|AG|Ltd\.?|Inc\.?|LLC)$/.test(next?.text ?? '') ||
     (/^(?:At|Chez)$/.test(tokens[index - 1]?.text ?? '') && next?.text === ',') ||
-    (index === 0 && (/^(?:ist?|Group)$/.test(next?.text ?? '') || tokens[2]?.text === 'GmbH'));
+    (index === 0 &&
+      (/^(?:ist?|Group|bietet)$/.test(next?.text ?? '') || tokens[2]?.text === 'GmbH'));
   return hasNamePosition && token !== undefined && isNameWord({ ...token, hasCapital: true });
+}
+
+/** True between the parts of `Night Baker Acme`, `Acme Trust Night Ward` and `Acme Foods and the City`. */
+function isNameBoundary(tokens: readonly Token[], index: number): boolean {
+  const [previous = '', text = '', next] = tokens
+    .slice(index - 1, index + 2)
+    .map((token) => token.text);
+  if (text === 'and') return next === 'the' || isLegalForm(previous);
+  const endsPhrase = previous === 'Trust' || findTitleNoun(previous) === previous;
+  return endsPhrase && isNameWord(tokens[index]) && !namesRole(text);
+}
+
+/** A heading may run into its paragraph: `About Acme Acme is`. `Good Bread Good Cake` is one name. */
+function repeatsName(tokens: readonly Token[], start: number, index: number): boolean {
+  const matches = (offset: number): boolean =>
+    tokens[index + offset]?.folded === tokens[start + offset]?.folded;
+  return matches(0) && (index === start + 1 || matches(1) || !isNameWord(tokens[index + 1]));
 }
 
 function findNameEnd(tokens: readonly Token[], start: number): number {
@@ -51,8 +70,8 @@ function findNameEnd(tokens: readonly Token[], start: number): number {
     const token = tokens[index];
     if (token?.text === ',' && index === end && isCapitalizedLegalForm(tokens[index + 1]))
       return /^(?:inc|l|s\.)/.test(tokens[index + 1]?.folded ?? '') ? index + 2 : end;
-    // A heading may run into its paragraph: `About Acme Acme is`.
-    if (!token || (index === end && token.folded === tokens[start]?.folded)) break;
+    if (!token || (index === end && repeatsName(tokens, start, index))) break;
+    if (index > start + 1 && isNameBoundary(tokens, index)) break;
     if (isNameWord(token) || token.text === 'plc') end = index + 1;
     else if (!NAME_CONNECTOR.test(token.folded)) break;
   }

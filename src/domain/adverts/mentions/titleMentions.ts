@@ -1,26 +1,28 @@
 // Finds every phrase that could be a job title: a title's noun, with the words that modify it.
-import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
-import { isDepartment, namesJob } from '../../importing/career/cv/vocabulary';
+import { memoizeByIdentity } from '@/utils/memoize';
+import { isPlace } from '../../importing/career/cv/places';
+import { isDepartment, namesOrganisation } from '../../importing/career/cv/vocabulary';
 import { isFunctionWord } from '../../importing/career/words/functionWords';
-import { GENDER_MARKER } from '../text/phrases';
+import { GENDER_MARKER, statesEmploymentTerms } from '../text/phrases';
 import {
   AGENT_NOUN,
+  GENERAL_TITLE,
   NON_TITLE_WORD,
   SEEKING_PHRASE,
   TITLE_CONNECTOR,
   TITLE_END,
 } from '../vocabulary/titles';
 import { createMention, type Mention } from './cues';
+import { findTitleNoun } from './titleNouns';
 import type { Grammar, Prose, Sentence, Token } from './tokens';
 
 const MAX_MODIFIER_COUNT = 7;
+const MAX_SPECIALTY_WORD_COUNT = 4;
 const MAX_LOWERCASE_MODIFIER_COUNT = 2;
 
-/** Returns the singular of `word` if it is the noun of a known job title, else an empty string. */
-export const findTitleNoun = memoizeByText(
-  (word) =>
-    [word, word.replace(/s$/i, ''), word.replace(/(?:e[ns]|in)$/i, '')].find(namesJob) ?? '',
-);
+function joinTokens(tokens: readonly Token[]): string {
+  return tokens.map(({ folded }) => folded).join(' ');
+}
 
 function isModifier(token: Token | undefined): token is Token {
   return (
@@ -43,6 +45,7 @@ function findTitleStart(tokens: readonly Token[], nounIndex: number, minIndex: n
     const previous = tokens[start - 1];
     const isLinked = /^(?:and|&|\/)$/.test(previous?.folded ?? '') && start < nounIndex;
     if (isLinked && isCapitalizedModifier(tokens[start - 2])) start -= 2;
+    else if (previous?.folded === 'full' && tokens[start]?.folded !== 'time') start -= 1;
     else if (
       isModifier(previous) &&
       (previous.hasCapital || nounIndex - start < lowercaseLimit || isDepartment(previous.text))
@@ -68,6 +71,21 @@ function findEnglishTitleEnd(tokens: readonly Token[], nounIndex: number): numbe
     else if (!/^[&/]$/.test(token.text) && !(isComplement && token.folded === 'and')) break;
   }
   return end;
+}
+
+/** Continues over `Director, Night Baking` and `RN - Day Surgery`, where the noun alone says little. */
+function findSpecialtyEnd({ text, tokens }: Sentence, end: number): number {
+  if (!/^[,–-]$/.test(tokens[end]?.text ?? '')) return end;
+  let index = end + 1;
+  while (index <= end + MAX_SPECIALTY_WORD_COUNT && isCapitalizedModifier(tokens[index]))
+    index += 1;
+  const words = tokens.slice(end + 1, index);
+  const specialty = text.slice(words[0]?.start, tokens[index]?.start).trim();
+  const isSpecialty =
+    words.length > 0 &&
+    !words.some((word) => findTitleNoun(word.text)) &&
+    ![isPlace, namesOrganisation, statesEmploymentTerms].some((matches) => matches(specialty));
+  return isSpecialty ? index : end;
 }
 
 /** Continues over `Chef de projet SAP` and `Responsable administratif et financier`. */
@@ -112,7 +130,7 @@ function findTitleEnd(tokens: readonly Token[], nounIndex: number, grammar: Gram
 function findSentenceMentions(sentence: Sentence, grammar: Grammar): Mention[] {
   const { tokens } = sentence;
   // Elsewhere, a title in lower case is nearly always somebody else's.
-  const allowsLowercase = SEEKING_PHRASE.test(tokens.map(({ folded }) => folded).join(' '));
+  const allowsLowercase = SEEKING_PHRASE.test(joinTokens(tokens));
   const isNoun = (
     { text, folded, start, isWord, hasCapital }: Token,
     next: Token | undefined,
@@ -133,6 +151,8 @@ function findSentenceMentions(sentence: Sentence, grammar: Grammar): Mention[] {
     if (index < end || !isNoun(token, tokens[index + 1])) return;
     const start = findTitleStart(tokens, index, end);
     end = findTitleEnd(tokens, index, grammar);
+    if (GENERAL_TITLE.test(joinTokens(tokens.slice(start, end))))
+      end = findSpecialtyEnd(sentence, end);
     mentions.push(createMention(sentence, start, end));
   });
   return mentions;

@@ -4,6 +4,7 @@ import { readLines, type Line } from '../../postings/lines';
 import { splitSentences } from '../../postings/splitting';
 import { CACHE_SIZE } from '../candidates';
 import { GENDER_MARKER } from '../text/phrases';
+import { joinSplitNames, separateFusedWords } from './fusedWords';
 
 /** A word, a gender marker or a punctuation mark. */
 export interface Token {
@@ -43,7 +44,7 @@ const TOKEN = new RegExp(
     String.raw`(?:[ld]|qu)['’]|['’]s\b`,
     String.raw`(?:st|[js]r|co|corp|inc|ltd)\.(?!\w)|[a-z]\.(?= )`,
     // `R&D`, `.NET`, `C++` and `chef(fe)` are one word each.
-    String.raw`(?:\.(?=net\b))?${LETTER}+(?:(?:[.&+/*·-]|:(?=in\b)|['’](?!s\b))${LETTER}+|\((?:[a-zè]{0,4}e|a|in)\))*[+#]*`,
+    String.raw`(?:\.(?=net\b))?${LETTER}+(?:(?:[.&+/*·-]|:(?=in\b)|['’](?!s\b))${LETTER}+|\((?:[a-zè]{0,4}e|a|in)\)| \((?:t?rice|[fns]?e|euse)\))*[+#]*`,
     String.raw`[^\s®™*]`,
   ].join('|'),
   'gi',
@@ -64,29 +65,36 @@ function detectGrammar(text: string): Grammar {
   );
 }
 
-const foldWord = memoizeByText((word) => fold(word).replace('’', "'"));
+const describeWord = memoizeByText((text) => ({
+  folded: fold(text).replace('’', "'"),
+  isWord: WORD_START.test(text),
+  hasCapital: text !== text.toLowerCase(),
+}));
 
-const tokenizeSentence = memoizeByText((sentence): Sentence => {
-  const tokens = [...sentence.matchAll(TOKEN)].map(({ 0: text, index }) => ({
-    text,
-    folded: foldWord(text),
-    start: index,
-    isWord: WORD_START.test(text),
-    hasCapital: text !== text.toLowerCase(),
-  }));
+function tokenizeSentence(sentence: string): Sentence {
+  const tokens = [...sentence.matchAll(TOKEN)].map(({ 0: text, index }) => {
+    const { folded, isWord, hasCapital } = describeWord(text);
+    return { text, folded, start: index, isWord, hasCapital };
+  });
   return { text: sentence, tokens };
-}, CACHE_SIZE);
+}
+
+const parseLine = memoizeByText(
+  (line) =>
+    separateFusedWords(line.replace(ADDRESS, '@')).flatMap(splitSentences).map(tokenizeSentence),
+  CACHE_SIZE,
+);
 
 export function parseProse(text: string): Prose {
   // `readLines` takes a leading `©` for a bullet, and removes it.
   const notices = text.match(/©.*/g)?.join('\n') ?? '';
   const isNotice = (line: Line): boolean =>
     COPYRIGHT_NOTICE.test(line.text) || (line.isBullet && notices.includes(line.text));
+  const lines = readLines(text)
+    .filter((line) => !isNotice(line))
+    .map((line) => line.text);
   return {
-    sentences: readLines(text)
-      .filter((line) => !isNotice(line))
-      .flatMap((line) => splitSentences(line.text.replace(ADDRESS, '@')))
-      .map(tokenizeSentence),
+    sentences: joinSplitNames(lines, text).flatMap(parseLine),
     grammar: detectGrammar(text),
   };
 }

@@ -89,10 +89,12 @@ function selectHeaderLines(allLines: readonly string[]): string[] {
 function scoreUnknownTitle([first = '', second = '', ...rest]: readonly string[]): number {
   if (!isHeaderPhrase(first) || namesOrganisation(first) || classifyLine(first) === 'fact')
     return 0;
-  if (!isNamePhrase(second)) return SCORES.possible;
+  const isRepeated = [second, ...rest].some((line) => line.includes(` ${first} `));
+  const unconfirmedScore = isRepeated ? SCORES.possible : SCORES.weak;
+  if (!isNamePhrase(second)) return unconfirmedScore;
   if (rest.slice(0, 1).some(isPlace)) return SCORES.heading;
   const hasFacts = [second, ...rest.slice(0, 2)].map(classifyLine).includes('fact');
-  return hasFacts || namesOrganisation(second) ? SCORES.likely : SCORES.possible;
+  return hasFacts || namesOrganisation(second) ? SCORES.likely : unconfirmedScore;
 }
 
 function scoreTitleLine(lines: readonly string[], index: number, pageTitle?: string): number {

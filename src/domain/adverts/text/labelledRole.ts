@@ -10,6 +10,7 @@ const AMBIGUOUS_LABEL =
   /^(?:job|role|position|post|title|organi[sz]ation) ?(?:[:–-]|$)|^company [–-]/i;
 /** These are also items of a menu, so they count only beside another label. */
 const MENU_LABEL = /^(?:company|unternehmen|entreprise|empresa)$/i;
+const SITE_SUFFIX = / (?:Jobs|Careers)$/;
 
 function findRoleValues(lines: readonly string[], field: 'title' | 'employer'): string[] {
   const reliableLines = lines.filter((line, index) =>
@@ -31,5 +32,5 @@ export function findLabelledTitle(lines: readonly string[]): Candidate[] {
 
 export function findLabelledEmployer(lines: readonly string[]): Candidate[] {
   const text = findRoleValues(lines, 'employer').find(isNamePhrase);
-  return text ? [{ text, score: SCORES.labelled }] : [];
+  return text ? [{ text: text.replace(SITE_SUFFIX, ''), score: SCORES.labelled }] : [];
 }

@@ -105,11 +105,15 @@ export function isLabelLine(line: string): boolean {
   return isKnownLabel(LABELLED_LINE.exec(line)?.[1] ?? line);
 }
 
+const matchLabelledLine = memoizeByText<readonly string[]>(
+  (line) => LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [],
+  CACHE_SIZE,
+);
+
 /** Returns each value that follows a label of `field`, on the label's line or on the next. */
 export function findLabelledValues(lines: readonly string[], field: AdvertField): string[] {
   return lines.flatMap((line, index) => {
-    const [, label = line, value = ''] =
-      LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [];
+    const [, label = line, value = ''] = matchLabelledLine(line);
     if (classifyLabel(label) !== field) return [];
     const linesAbove = lines.slice(Math.max(index - 2, 0), index);
     if (field === 'title' && linesAbove.some((above) => CONTACT_LINE.test(above))) return [];

@@ -1,4 +1,5 @@
 // Tests for the kind of a short phrase, such as a line of an advert's header.
+import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { isPlace } from '../../importing/career/cv/places';
 import {
@@ -12,7 +13,7 @@ import { getHeadingTopic } from '../../postings/headings';
 import { toPlainWords } from '../../postings/plainWords';
 import { getTone, statesRequirement } from '../../postings/tone';
 import { ADVERT_END, PAGE_CONTROL } from '../../postings/vocabulary/pageParts';
-import { countWords } from '../candidates';
+import { CACHE_SIZE, countWords } from '../candidates';
 import { isLabelLine } from './labels';
 
 const MAX_TITLE_WORD_COUNT = 14;
@@ -29,7 +30,7 @@ const SENTENCE_WORD =
 
 /** Part of a sentence or a list, or a phrase such as `Early Stage` whose last word is no job there. */
 const NON_TITLE_PHRASE =
-  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|Becom\w+|\d\.) |\d\+? years|(?:\w Stage|emploi|(?:Salary|Hiring) [Gg]uide)$|Log ?[Ii]n\b/;
+  /^[a-zß-ÿ]+ [a-zß-ÿ]|^(?:[Aa]n?|[Tt]he|[Uu]n(?:e|\(e\))?|L[ae]|En|Becom\w+|\d\.) |\d\+? years|(?:\w Stage|emploi|(?:Salary|Hiring) [Gg]uide)$|Log ?[Ii]n\b|^(?:[^,(]+,){3}/;
 
 const EMPLOYMENT_TERMS =
   /(?:full|part)[ -]?time|\b(?:permanent|temporary|fixed[ -]term|contract|freelance|remote|hybrid|on[ -]?site|shifts?|nights|days?|weeks?|months?|hours?|per|band \d[a-d]?|grade \d|(?:entry|senior|mid)[ -]level|vollzeit|teilzeit|(?:un)?befristet|festanstellung|cdi|cdd|temps (?:plein|partiel)|jornada|tiempo completo|indefinido)\b|[$£€]/;
@@ -74,13 +75,15 @@ export function isSectionHeading(text: string): boolean {
   return topic !== undefined && topic !== 'unknown' && !namesOrganisation(text);
 }
 
+const isJobWord = memoizeByText(namesJob);
+
 export function isTitlePhrase(text: string): boolean {
   if (countLowercaseWords(text) > MAX_LOWERCASE_TITLE_WORD_COUNT) return false;
   // A duty may mention a job too, but further on and in lower case.
   const hasProminentNoun = text
     .split(' ')
     .some(
-      (word, index) => (index < MAX_NOUN_INDEX || word !== word.toLowerCase()) && namesJob(word),
+      (word, index) => (index < MAX_NOUN_INDEX || word !== word.toLowerCase()) && isJobWord(word),
     );
   const isJobName =
     GENDER_MARKER.test(text) ||
@@ -111,8 +114,8 @@ export function endsInLegalForm(name: string): boolean {
 }
 
 /** True if `text` could be the name of an employer. */
-export function isNamePhrase(text: string): boolean {
-  return (
+export const isNamePhrase = memoizeByText(
+  (text) =>
     isHeaderPhrase(text) &&
     countWords(text) <= MAX_NAME_WORD_COUNT &&
     (!/^[a-z]+ /.test(text) || namesOrganisation(text.split(' ').at(-1) ?? '')) &&
@@ -125,6 +128,6 @@ export function isNamePhrase(text: string): boolean {
     (countLowercaseWords(text) === 0 || !statesRequirement(getTone(text))) &&
     !isLegalForm(text) &&
     text.split(',').length <= 2 &&
-    !isDepartment(text)
-  );
-}
+    !isDepartment(text),
+  CACHE_SIZE,
+);
