@@ -15,7 +15,10 @@ describe('the title in an advert’s prose', () => {
     ['Wir backen und suchen ab sofort einen Konditor (m/w/d) in Kassel.', 'Konditor (m/w/d)'],
     ['Le boulanger (H/F) sera amené à', 'Boulanger (H/F)'],
     ['The successful candidate will be a Full Stack Developer.', 'Full Stack Developer'],
-    ['RN - Cardiac Surgery at Otterby Hospital is a permanent post.', 'RN - Cardiac Surgery'],
+    [
+      `RN - Cardiac Surgery at Otterby Hospital is a permanent post. ${INTRODUCTION}`,
+      'RN - Cardiac Surgery',
+    ],
     ['We are hiring a Director, Product Design to lead us.', 'Director, Product Design'],
     ['We are hiring a Senior Analyst, London based.', 'Senior Analyst'],
     [
@@ -105,6 +108,7 @@ describe('suggestions', () => {
     'This is a 12 month placement for you.',
     'Zeitraum / Stunden\nWir backen Brot und Kuchen.',
     'You will report to the Head Baker.',
+    'En tant qu’entreprise responsable, nous trions et recyclons.',
     'You hold an Otterby Driver’s License.',
     'Wir backen und planen die Online Lead-Generierung.',
     'Kim Cote, Oven Manager, Estates, Otterby Infirmary',
@@ -114,6 +118,7 @@ describe('suggestions', () => {
 
   test.each([
     'Looking ahead is part of the job.',
+    'The Night Baker II is responsible for the ovens.',
     'English and Spanish are spoken in the shop.',
     'Experience of Night Baking is essential.',
     'You write plans for OvenBook and reports for OvenBook.',

@@ -22,14 +22,10 @@ export const getNameKey = memoizeByText((name) => {
   return getComparisonKey(words.filter(isSignificant).join(''));
 });
 
+const canBeInName = memoizeByText((word) => !isFunctionWord(word) && !NON_NAME_WORD.test(word));
+
 function isNameWord(token: Token | undefined): boolean {
-  return (
-    token !== undefined &&
-    token.hasCapital &&
-    token.isWord &&
-    !isFunctionWord(token.folded) &&
-    !NON_NAME_WORD.test(token.folded)
-  );
+  return token !== undefined && token.hasCapital && token.isWord && canBeInName(token.folded);
 }
 
 function isCapitalizedLegalForm(token: Token | undefined): boolean {
@@ -39,6 +35,7 @@ function isCapitalizedLegalForm(token: Token | undefined): boolean {
 /** A name in lower case shows by its legal form, by `At acme,`, or by being a sentence's first word and subject. */
 function startsLowercaseName(tokens: readonly Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
+  if (index > 0 && !next?.hasCapital && next?.text !== ',') return false;
   const hasNamePosition =
     /^(?:GmbH|AG|Ltd\.?|Inc\.?|LLC)$/.test(next?.text ?? '') ||
     (/^(?:At|Chez)$/.test(tokens[index - 1]?.text ?? '') && next?.text === ',') ||

@@ -83,7 +83,7 @@ export const NON_NAME_WORD = createExactPattern(
    welcome, today, now, please, apply, save, description, overview, summary, job, role, position, i, all, do, hello, present, times, least,
    must, need, some, strong, knowledge, my, should, leading, let, interview, posted, looking, experience, using, those, both, brief, location, responsible, based`,
   'wir, sie, du, uber, uns, unser*, dein*, ihr*, diese[rs]?, ansprechpartner*, es, jetzt, merken, willkommen',
-  "nous, vous, tu, notre, votre, vos, nos, il, elle, ce(tte)?, je, rattache(.+)?, contexte, presentation, integre[rz], qui, l', d', rejoi*, depuis, pourquoi, postuler",
+  "nous, vous, tu, notre, votre, vos, nos, il, elle, ce(tte)?, je, rattache(.+)?, contexte, integre[rz], qui, l', d', rejoi*, depuis, pourquoi, postuler",
   'desde, se, est[ae], somos, sobre, como, nuestr*, unete, buscamos, requisitos, descripcion',
 );
 
@@ -95,7 +95,7 @@ export const NAME_CONNECTOR = createExactPattern(
 /** Capitalised words that adverts use where an employer's name could stand. */
 export const GENERIC_NAME = createExactPattern(
   `(the )?(company|organi[sz]ation|(nhs )?(foundation )?trust|group|firm|practice|hospital|school|university|college|council|
-   client|employer|candidates?|applicants?|opportunity|post|project|program(me)?|work|salary|pay|benefits|nhs|ai|us|eeo|equal .+|agency|world|covid(.19)?|fintech|saas|r.d|.+jobs|cv|ph.?d|.+ degree|bachelor(.+)?|masters?)`,
+   client|employer|candidates?|applicants?|opportunity|post|project|program(me)?|work|salary|pay|benefits|nhs|ai|us|eeo|equal .+|agency|world|covid(.19)?|fintech|saas|r.d|.+jobs|iii?|cv|ph.?d|.+ degree|bachelor(.+)?|masters?)`,
   '((english|spanish|welsh|french|german|chinese|european)( and |$))+',
   'b corp, rolle, kunden, jahren, stunden, (ruck)?fragen, unternehmen, bedarf, interesse, entreprise, groupe, societe, empresa',
 );

@@ -110,6 +110,6 @@ export const VAGUE_TITLE = createExactPattern(
    staff|professional|owner|student|parent|resident|master|customer|employer|provider|career|principal)s?`,
   '.+ (students?|(?<!team |crew )members?|employees?|staff|customers?|providers?|employers?|cent(er|re))',
   '(.+ )?(candidate|applicant|holder|team player|solver|model)s?, area .+, titulacion*',
-  '(employeur|liaisons?|leader|bereich|lider|sector|conocimientos|(organis|port)er des) .+, (world|global|market|industry) leader',
+  '(employeur|entreprise|persona|liaisons?|leader|bereich|lider|(organis|port)er des) .+, (world|global|market|industry) leader',
   'mitarbeiter*, ausbildung, responsable, chef, emploi, collaborateurs?, membre, lider',
 );
