@@ -45,10 +45,15 @@ describe('a job', () => {
 
   it.each([
     ['employer reads as a department', 'Cashier\nFinancial Services'],
+    ['employer ends in an unknown clause', 'Cook\nNorthwind Foods, Alder and Finch'],
     ['employer contains a title', 'Intern\nTESTER-BRINDLEWICK GROUP'],
     ['title starts with another name', 'Fabrikam (FBK) Sales Assistant\nNorthwind Ltd'],
   ])('whose %s is questioned', (_fault, header) => {
     expect(getLastDoubts(`${header}\n2019 - 2021`)).toEqual([DOUBTS.fields]);
+  });
+
+  it('with one unknown name beside its dates and another below is questioned', () => {
+    expect(getLastDoubts('Cashier\n2019 - 2021\tBrindlewick\nNorthwind')).toEqual([DOUBTS.fields]);
   });
 
   it('is questioned if its section has dates that belong to no job', () => {

@@ -3,7 +3,7 @@ import { findLeads } from '../lines/cvLine';
 import { hasOpenEnding } from '../lines/wrapping';
 import { ACTIVITY_OPENINGS, JOB_TYPES } from '../words/roleWords';
 import { createAlternation, createMatcher } from '../words/wordTable';
-import { isAnnotation, isEmploymentTerm } from './annotations';
+import { isEmploymentTerm } from './annotations';
 import type { RoleField } from './fieldLabels';
 import { isLikelyPlace, joinSegments, type Segment, type Separator } from './headerSegments';
 import { countLowercaseWords, isProse, trimMarks } from './pieces';
@@ -185,7 +185,7 @@ function scoreEmployerWords(text: string, segments: readonly Segment[]): number 
 
 function scoreWords(field: RoleField, text: string, segments: readonly Segment[]): number {
   if (segments[0]?.line.field) return SCORES[field];
-  if (isAnnotation(segments[0]?.piece ?? text)) return -Infinity;
+  if (segments[0]?.isInAnnotation) return -Infinity;
   if (isEmploymentTerm(text) || FRAGMENT.test(text)) return -Infinity;
   if (segments.every(({ placeScore }) => placeScore === PLACE_SCORES.certain)) return -Infinity;
   const isEmphasised = segments.some(({ line }) => line.isEmphasised);

@@ -3,6 +3,7 @@ import { findLeads, findStyle } from '../lines/cvLine';
 import { isFunctionWord } from '../words/functionWords';
 import { EMPLOYER_PREPOSITIONS, LOCATIVE_PREPOSITIONS } from '../words/roleWords';
 import { createAlternation, getLastWord } from '../words/wordTable';
+import { isAnnotation } from './annotations';
 import type { EntryLine } from './entryLines';
 import { getFieldLabel, type RoleField } from './fieldLabels';
 import { getLastClause, splitClauses } from './pieces';
@@ -47,6 +48,8 @@ export interface Segment extends TextRange {
   lineIndex: number;
   look?: string;
   titleScore: number;
+  /** True if `piece` is a link or a labelled detail. */
+  isInAnnotation: boolean;
   /** One of `PLACE_SCORES`. */
   placeScore: number;
   /** The field that a preceding label, such as "Employer:", assigns to this segment. */
@@ -143,6 +146,7 @@ function segmentPiece(piece: string, line: EntryLine, lineIndex: number): Segmen
   const ranges: TextRange[] = line.field
     ? [{ separator: 'gap', start: 0, end: piece.length }]
     : splitBeforeTowns(piece, splitAtSeparators(piece, findLeads(line)));
+  const isInAnnotation = isAnnotation(piece);
   return ranges.map((range, index) => {
     const text = piece.slice(range.start, range.end);
     const placeScore = scorePlace(text, piece.slice(0, range.start), piece.slice(range.end));
@@ -155,6 +159,7 @@ function segmentPiece(piece: string, line: EntryLine, lineIndex: number): Segmen
       line,
       lineIndex,
       look,
+      isInAnnotation,
       placeScore,
       titleScore: scoreTitle(text),
     };

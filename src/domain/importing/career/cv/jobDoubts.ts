@@ -1,9 +1,9 @@
 import { today } from '@/utils/days';
 import { hasContent } from '../lines/cvLine';
-import { isAnnotation, isEmploymentTerm } from './annotations';
+import { isEmploymentTerm } from './annotations';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import type { FieldCandidate } from './fieldCandidates';
-import { isLikelyPlace } from './headerSegments';
+import { isLikelyPlace, type Segment } from './headerSegments';
 import type { JobEntry } from './jobEntries';
 import { findPeriod, hasDateWord } from './periods';
 import { countLowercaseWords } from './pieces';
@@ -42,17 +42,21 @@ function isCutAtSpace({ first }: FieldCandidate): boolean {
 function hasRivalLine({ role: { title, employer }, body: [line] }: JobEntry): boolean {
   if (!line?.isHeader || line.bullet) return false;
   if (line.mayBeWrapped) return [title, employer].some((field) => field?.last.look === line.look);
-  return (
-    line.look === employer?.first.look &&
-    namesOrganisation(line.text) &&
-    countLowercaseWords(line.text) === 0
-  );
+  if (!employer || countLowercaseWords(line.text) > 0) return false;
+  // An unknown name that shares only the dates' line is a town as often as an employer.
+  const { period, pieces } = employer.first.line;
+  if (period && pieces.length === 1 && !namesOrganisation(employer.text)) return true;
+  return line.look === employer.first.look && namesOrganisation(line.text);
 }
 
 /** True for "Northwind - Buyer": the words before the dash may be the employer. */
-function hasForeignPrefix({ text }: FieldCandidate): boolean {
+function startsWithOtherName({ text }: FieldCandidate): boolean {
   const [prefix = '', rest = ''] = text.split(/ [-–—] |\) /);
   return namesJob(rest) && scoreTitle(prefix) <= 0 && !isEmploymentTerm(prefix);
+}
+
+function mayBeUnlistedTown({ separator, text }: Segment): boolean {
+  return ['comma', 'bracket'].includes(separator) && /[a-z]/.test(text) && !namesOrganisation(text);
 }
 
 /** True if one strong sign, or two weak ones, suggest that a field of `entry` is misread. */
@@ -60,8 +64,8 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
   const { title, employer, margin = Infinity } = entry.role;
   if (!title || !employer) return false;
   const unread = entry.unusedSegments.filter(
-    ({ text, piece, placeScore }) =>
-      placeScore < PLACE_SCORES.likely && !isAnnotation(piece) && !isEmploymentTerm(text),
+    ({ text, isInAnnotation, placeScore }) =>
+      placeScore < PLACE_SCORES.likely && !isInAnnotation && !isEmploymentTerm(text),
   );
   const isUnknownEmployer = !namesOrganisation(employer.text);
   const strongSigns = [
@@ -70,7 +74,8 @@ function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): bo
     hasRivalLine(entry),
     !employer.first.line.isHeader || isLikelyPlace(employer.first),
     /\b\d/.test(employer.text),
-    hasForeignPrefix(title),
+    employer.segments.slice(1).some(mayBeUnlistedTown),
+    startsWithOtherName(title),
     isDepartment(employer.text),
     namesJob(employer.text) && !title.text.includes(' '),
     isUnknownEmployer && (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1),
@@ -116,7 +121,7 @@ function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string |
     // A promotion and a job that omits its employer differ only if employers have their own style.
     const { look, isEmphasised } = sharedEmployer.first.line;
     const isStyled = isEmphasised && look !== title.first.line.look;
-    return isStyled && margin >= MARGINS.close && !hasForeignPrefix(title)
+    return isStyled && margin >= MARGINS.close && !startsWithOtherName(title)
       ? undefined
       : DOUBTS.inheritedEmployer;
   }
@@ -136,7 +141,7 @@ function findDateDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[]
   const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
   // A start and an end are normally written alike, so a month was not read.
   const hasLostMonth = period?.end !== undefined && period.start?.length !== period.end.length;
-  // Dates that belong to no job show that dates and jobs are out of step.
+  // Dates that belong to no job show that dates and jobs are misaligned.
   const hasStrayDates = entries.some(({ role }) => !role.title && !role.employer);
   return hasUnreadDate || hasLostMonth || hasStrayDates || (period?.start ?? '') > today()
     ? [DOUBTS.dates]

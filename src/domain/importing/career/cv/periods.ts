@@ -102,13 +102,13 @@ function findMonthNumber(word: string): string | undefined {
   return [...MONTH_NUMBERS.keys()].some(isMisspelt) ? MONTH_NUMBERS.get(prefix) : undefined;
 }
 
-function classifyWord(word: string): string {
+const classifyWord = memoizeByText((word): string => {
   if (word.length > LONGEST_DATE_WORD) return 'x';
   const folded = fold(word).replace('’', "'");
   const match = DATE_WORD.exec(folded);
   const [part] = (match && WORD_PARTS.find((_entry, index) => match[index + 1])) ?? [];
   return part ?? (findMonthNumber(folded) ? 'm' : 'x');
-}
+}, CACHE_SIZE);
 
 const getShape = memoizeByText((text): string => {
   let phraseEnd = 0;

@@ -83,8 +83,7 @@ function getUnusedTextCost(
   const usedSegments = [title, employer].flatMap((field) => field?.segments ?? []);
   let cost = 0;
   segments.forEach((segment, index) => {
-    if (usedSegments.includes(segment) || isLikelyPlace(segment) || isAnnotation(segment.piece))
-      return;
+    if (usedSegments.includes(segment) || isLikelyPlace(segment) || segment.isInAnnotation) return;
     const [previous, next] = [segments[index - 1], segments[index + 1]];
     if (segment.start === 0 && !usedSegments.some(({ piece }) => piece === segment.piece))
       cost += COSTS.unusedPiece;

@@ -88,7 +88,7 @@ export function isDepartment(text: string): boolean {
 }
 
 /** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */
-export function scoreTitle(text: string): number {
+export const scoreTitle = memoizeByText((text): number => {
   // The last word before a preposition or a bracket decides: "Bank Manager", but "Head Start Trust".
   const [mainPhrase = ''] = text.split(/ (?:of|for|in|de[ls]?|du|[-–—]) | d['’]|[,(]/i, 1);
   const lastNoun = classifyText(mainPhrase).words.at(-1) ?? '';
@@ -105,7 +105,7 @@ export function scoreTitle(text: string): number {
     Number(hasRankOrDepartment) -
     Number(namesOrganisation(text))
   );
-}
+}, CACHE_SIZE);
 
 /** True if the main noun of `text` is a known job title. */
 export function isJobTitle(text: string): boolean {

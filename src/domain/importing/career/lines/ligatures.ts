@@ -28,6 +28,7 @@ function restoreWord(word: string): string {
  * It is put back where a common word shows what it was, and marked where none does.
  */
 export function restoreLigatures(text: string): string {
+  if (!/[\0\uF001\uF002\uFFFD]/.test(text)) return text;
   return (
     text
       .replace(/(?<=[a-z])\uFFFD(?=[a-z])/g, '\0')

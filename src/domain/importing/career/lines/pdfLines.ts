@@ -1,9 +1,17 @@
 import { isDuration } from '../cv/annotations';
 import { namesQualification } from '../cv/degrees';
+import { classifyLine } from '../cv/entryLines';
 import { findTopic } from '../cv/headings';
 import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
-import { appendSpan, parseCvLine, startsWithBullet, hasContent, type CvLine } from './cvLine';
+import {
+  appendSpan,
+  cleanText,
+  hasContent,
+  parseCvLine,
+  startsWithBullet,
+  type CvLine,
+} from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { liftMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
@@ -36,6 +44,7 @@ const SHORTEST_FULL_LINE = 45;
 const SHORTEST_COLUMN_LINE = 18;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
+const PAGE_RIGHT_EDGE = 570;
 const TALLEST_PAGE = 14_400;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
 
@@ -70,10 +79,18 @@ function measureTextBlocks(rows: readonly Row[]): Map<number, TextBlock> {
   return blocks;
 }
 
+function isDatedHeader(text: string): boolean {
+  return classifyLine({ text: cleanText(text), bullet: false }).period !== undefined;
+}
+
 /** Returns where `line` would end with the first word of `next` appended. */
 function measureExtendedLine(line: Phrase, next: Phrase): number {
   const [firstWord = ''] = next.text.split(' ', 1);
   return line.right + ((next.right - next.left) * (firstWord.length + 3)) / next.text.length;
+}
+
+function reachesEdge(line: Phrase, next: Phrase, edge: number): boolean {
+  return measureExtendedLine(line, next) + MAX_GUTTER * line.size > edge;
 }
 
 /** True if `next` is set directly below `paragraph`, whose last line had no room for its first word. */
@@ -110,7 +127,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (!overflows(paragraph, next, block)) return false;
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
-  if (endsSentence(line.text)) return false;
+  if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;
   if (line.text.length >= SHORTEST_FULL_LINE) return true;
   // The items of a sidebar's list, and the lines of a degree, fill their column too.
   const mayBeList =
@@ -120,7 +137,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
     return false;
   return (
     line.text.length >= SHORTEST_COLUMN_LINE &&
-    measureExtendedLine(line, next) + MAX_GUTTER * line.size > (line.neighborLeft ?? Infinity)
+    reachesEdge(line, next, line.neighborLeft ?? Infinity)
   );
 }
 
@@ -147,7 +164,12 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
         const mayBeWrapped = openParagraphs.some(
           (paragraph) =>
             continuesStyle(paragraph.lastLine, phrase) &&
-            overflows(paragraph, phrase, getBlock(paragraph)),
+            overflows(paragraph, phrase, getBlock(paragraph)) &&
+            reachesEdge(
+              paragraph.lastLine,
+              phrase,
+              paragraph.lastLine.neighborLeft ?? PAGE_RIGHT_EDGE,
+            ),
         );
         return [{ ...phrase, lastLine: phrase, mayBeWrapped }];
       }
