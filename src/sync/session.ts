@@ -58,8 +58,9 @@ async function openSession(userId: string): Promise<void> {
     memberSync.startSync(userId, handleAccountDeleted),
     writeRow(AsyncStorage, MEMBER_KEY, userId),
   ]);
-  // Lets the list's request start before the first render occupies the thread.
-  await new Promise((resolve) => setTimeout(resolve));
+  // A new sign-in has no cache, so the list's request starts before rendering occupies the thread.
+  if (useSessionStore.getState().phase === 'verifying')
+    await new Promise((resolve) => setTimeout(resolve));
   setSession({ phase: 'member', userId });
 }
 
