@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { arrange } from '../../styles/arrange';
 import { maxFontScale, TOUCH_TARGET } from '../../styles/metrics';
 import { usePalette } from '../../styles/theme';
+import { sameJson } from '../../utils/sameJson';
 import { Touchable } from '../controls/Touchable';
 
 export interface Pane {
@@ -20,13 +21,13 @@ interface Props {
   beside: Pane[];
 }
 
-function PaneTabs({
-  panes,
-  selected,
-}: {
-  panes: Pane[];
-  selected: Pane | undefined;
-}): ReactElement {
+interface PaneTabsProps {
+  tabs: Omit<Pane, 'content'>[];
+  selectedKey: string | undefined;
+}
+
+/** An editor creates its panes anew for each keystroke, so the tabs compare by content. */
+const PaneTabs = memo(function PaneTabs({ tabs, selectedKey }: PaneTabsProps): ReactElement {
   const palette = usePalette();
   const selectView = (view: string): void => {
     Keyboard.dismiss();
@@ -34,29 +35,29 @@ function PaneTabs({
   };
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: palette.outlineVariant }]}>
-      {panes.map((pane) => (
+      {tabs.map(({ key, label }) => (
         <Touchable
-          key={pane.key}
+          key={key}
           role="tab"
-          aria-selected={pane === selected}
-          onPress={() => selectView(pane.key)}
+          aria-selected={key === selectedKey}
+          onPress={() => selectView(key)}
           style={styles.tab}
         >
           <Text
             variant="titleSmall"
             maxFontSizeMultiplier={maxFontScale.control}
-            style={{ color: pane === selected ? palette.primary : palette.onSurfaceVariant }}
+            style={{ color: key === selectedKey ? palette.primary : palette.onSurfaceVariant }}
           >
-            {pane.label}
+            {label}
           </Text>
-          {pane === selected && (
+          {key === selectedKey && (
             <View style={[styles.underline, { backgroundColor: palette.primary }]} />
           )}
         </Touchable>
       ))}
     </View>
   );
-}
+}, sameJson);
 
 /** Mounts when first visible and then stays mounted, which preserves its scroll offset. */
 function LazyPane({ pane, isVisible }: { pane: Pane; isVisible: boolean }): ReactElement {
@@ -80,7 +81,12 @@ export function Panes({ main, beside }: Props): ReactElement {
   const borderColor = usePalette().outlineVariant;
   const tabbedPanes = twoPanes ? beside : [main, ...beside];
   const selected = tabbedPanes.find(({ key }) => key === view) ?? tabbedPanes[0];
-  const tabs = tabbedPanes.length > 1 && <PaneTabs panes={tabbedPanes} selected={selected} />;
+  const tabs = tabbedPanes.length > 1 && (
+    <PaneTabs
+      tabs={tabbedPanes.map(({ key, label }) => ({ key, label }))}
+      selectedKey={selected?.key}
+    />
+  );
 
   return (
     <View style={arrange.fill}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatTags } from '@/domain/applications/labels';
 import { usePalette } from '@/styles/theme';
+import type { Application } from '@/types/application.types';
 import { formatDay } from '@/utils/days';
 import { Touchable } from '../../controls/Touchable';
 import { Muted } from '../../display/Muted';
@@ -24,14 +25,14 @@ interface Props extends ItemProps {
   isTabStop: boolean;
 }
 
-function renderDetail(text: string | undefined): ReactNode {
-  if (!text) return null;
-  return (
-    <Muted variant="bodySmall" numberOfLines={1}>
-      {text}
-    </Muted>
-  );
-}
+/** The columns that hold only secondary text. Each such cell is one element, which renders faster. */
+const DETAIL_GETTERS: Partial<Record<TableColumn['field'], (application: Application) => string>> =
+  {
+    statusDate: ({ statusDate }) => formatDay(statusDate),
+    tags: ({ tags }) => formatTags(tags),
+    location: ({ location = '' }) => location,
+    source: ({ source = '' }) => source,
+  };
 
 export const TableRow = memo(function TableRow({
   application,
@@ -48,7 +49,7 @@ export const TableRow = memo(function TableRow({
   const { id, title, employer, priority } = application;
   const tabIndex = isTabStop ? 0 : -1;
 
-  const renderCell = (field: TableColumn['field']): ReactNode => {
+  const renderContent = (field: TableColumn['field']): ReactNode => {
     switch (field) {
       case 'title':
         return (
@@ -89,14 +90,23 @@ export const TableRow = memo(function TableRow({
         return <StepLine application={application} clock={clock} isCompact />;
       case 'priority':
         return priority && <PriorityFlag priority={priority} />;
-      case 'statusDate':
-        return renderDetail(formatDay(application.statusDate));
-      case 'tags':
-        return renderDetail(formatTags(application.tags));
-      case 'location':
-      case 'source':
-        return renderDetail(application[field]);
+      default:
+        return null;
     }
+  };
+
+  const renderCell = ({ field, style }: TableColumn): ReactElement => {
+    const cellProps = { role: 'cell' as const, style: [tableStyles.cell, style] };
+    const detail = DETAIL_GETTERS[field]?.(application);
+    return detail === undefined ? (
+      <View key={field} {...cellProps}>
+        {renderContent(field)}
+      </View>
+    ) : (
+      <Muted key={field} {...cellProps} variant="bodySmall" numberOfLines={1}>
+        {detail}
+      </Muted>
+    );
   };
 
   return (
@@ -121,11 +131,7 @@ export const TableRow = memo(function TableRow({
           <SelectionMark isSelected={isSelected} />
         </Touchable>
       </View>
-      {columns.map(({ field, style }) => (
-        <View key={field} role="cell" style={[tableStyles.cell, style]}>
-          {renderCell(field)}
-        </View>
-      ))}
+      {columns.map(renderCell)}
     </View>
   );
 });

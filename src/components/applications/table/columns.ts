@@ -4,7 +4,7 @@ import type { SortField } from '@/domain/applications/sorting';
 export interface TableColumn {
   field: Exclude<SortField, 'deadline'>;
   label: string;
-  style: ViewStyle;
+  style: Pick<ViewStyle, 'flex' | 'width'>;
   /** The column is hidden in a narrower window. */
   minWindowWidth: number;
 }
