@@ -39,6 +39,7 @@ export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
       const isLast = index === rows.length - 1;
       const numbers = row.filter(({ text }) => isPageNumber(text));
       if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
+      if (page > 0 && isRunningHeader(row.map(({ text }) => text).join('\t'))) return false;
       if (!isRepeated(row) || (page === 0 && index < ROWS_AT_AN_EDGE)) return true;
       // A job title can recur at the top of two pages, but no margin sets it apart.
       const body =
