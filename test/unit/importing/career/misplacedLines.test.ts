@@ -54,3 +54,9 @@ describe('a line among skills', () => {
     expect(parseSection('Skills', 'German law')[0].isLanguage).toBeUndefined();
   });
 });
+
+it('an undated job in the style of the headings is no heading', () => {
+  const text =
+    'Cook, Northwind Ltd\n• Planned the menus\nEducation\nBSc Physics, 2017\nSkills\nSQL';
+  expect(parseSection('Experience', text)[0]).toMatchObject({ kind: 'experience', title: 'Cook' });
+});

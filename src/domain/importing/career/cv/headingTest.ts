@@ -5,7 +5,7 @@ import { getLastWord } from '../words/wordTable';
 import type { Candidate } from './headingCandidates';
 import { guessTopic, isJobTopic, isMainTopic } from './headings';
 import { findPeriod } from './periods';
-import { namesJob, namesRole } from './vocabulary';
+import { namesJob, namesRole, namesSchool } from './vocabulary';
 
 type HeadingTest = (candidate: Candidate, index: number, within: Topic) => Topic | undefined;
 
@@ -109,7 +109,11 @@ export function createHeadingTest(candidates: readonly Candidate[]): HeadingTest
     if (candidate.topic) return candidate.topic;
     if (!isShortPhrase(words) || !candidate.isWholeLine) return undefined;
     const topic = isRepeated(words) ? undefined : findCustomTopic(words);
-    if (topic ?? (!line.look && (within === 'skills' || isNearDate(index)))) return topic;
+    const mayNameEntry =
+      hasEntries(within) &&
+      (namesSchool(words) || namesJob(words) || (isNearDate(index) && !line.look));
+    const mayBeSkill = within === 'skills' && !line.look;
+    if (topic ?? (mayNameEntry || mayBeSkill)) return topic;
     if (within !== 'contact') return 'other';
     // Without a type size, this may be the name or the headline.
     const isAboveProse = (candidates[index + 1]?.line.text.length ?? 0) > 60;
