@@ -1,0 +1,91 @@
+import { computeHash } from '../../utils/hash';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { addVector } from './vectors';
+import { decodeWeights, type WeightTable } from './weightTable';
+
+/** The facts that hold for one item, such as `bold` or `lastWord=gmbh`. */
+export type Features = readonly string[];
+
+/** Each table is a matrix, stored row by row. */
+export interface ModelTables<Table> {
+  /** Frequent feature × label. */
+  direct: Table;
+  /** Frequent feature × hidden unit. */
+  input: Table;
+  /** Hidden unit × label. */
+  output: Table;
+  /** Any other feature has a weight for each label, starting at the feature's hash. */
+  hashed: Table;
+  /** Label × next label. */
+  transitions: Table;
+}
+
+/** The content of a `.model.json` file, which `npm run train` writes. */
+export interface StoredModel extends ModelTables<WeightTable> {
+  labels: readonly string[];
+  frequentFeatures: readonly string[];
+}
+
+/** A linear model of all features, plus one hidden layer that combines the frequent ones. */
+export interface Model extends ModelTables<Float32Array> {
+  labels: readonly string[];
+  featureRows: ReadonlyMap<string, number>;
+}
+
+/** An item's features as rows of `direct` and `input`, and as offsets into `hashed`. */
+export interface IndexedFeatures {
+  rows: number[];
+  offsets: number[];
+}
+
+/** Decodes `stored` on first use. */
+export const loadModel = memoizeByIdentity((stored: StoredModel): Model => ({
+  labels: stored.labels,
+  featureRows: new Map(stored.frequentFeatures.map((feature, row) => [feature, row])),
+  ...mapTables(stored, decodeWeights),
+}));
+
+export function mapTables<Input, Output>(
+  tables: ModelTables<Input>,
+  mapTable: (table: Input, name: keyof ModelTables<Input>) => Output,
+): ModelTables<Output> {
+  return {
+    direct: mapTable(tables.direct, 'direct'),
+    input: mapTable(tables.input, 'input'),
+    output: mapTable(tables.output, 'output'),
+    hashed: mapTable(tables.hashed, 'hashed'),
+    transitions: mapTable(tables.transitions, 'transitions'),
+  };
+}
+
+export function getHashedOffset({ hashed, labels }: Model, feature: string): number {
+  return computeHash(feature) % (hashed.length - labels.length + 1);
+}
+
+export function computeLayers(
+  { labels, direct, input, output, hashed }: Model,
+  { rows, offsets }: IndexedFeatures,
+): { hidden: Float32Array; scores: Float32Array } {
+  const scores = new Float32Array(labels.length);
+  const hidden = new Float32Array(output.length / labels.length);
+  for (const offset of offsets) addVector(scores, hashed, offset);
+  for (const row of rows) {
+    addVector(scores, direct, row * scores.length);
+    addVector(hidden, input, row * hidden.length);
+  }
+  hidden.forEach((activation, unit) => {
+    if (activation > 0) addVector(scores, output, unit * scores.length, activation);
+  });
+  return { hidden, scores };
+}
+
+/** Returns a score for each of the model's labels. `computeSoftmax` makes them probabilities. */
+export function scoreLabels(model: Model, features: Features): Float32Array {
+  const indexed: IndexedFeatures = { rows: [], offsets: [] };
+  for (const feature of features) {
+    const row = model.featureRows.get(feature);
+    if (row === undefined) indexed.offsets.push(getHashedOffset(model, feature));
+    else indexed.rows.push(row);
+  }
+  return computeLayers(model, indexed).scores;
+}

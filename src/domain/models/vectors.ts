@@ -1,0 +1,42 @@
+/** Adds `factor` times the values of `source`, from `offset` on, to all of `target`. */
+export function addVector(
+  target: Float32Array,
+  source: Float32Array,
+  offset = 0,
+  factor = 1,
+): void {
+  for (let index = 0; index < target.length; index += 1)
+    target[index] = (target[index] ?? 0) + factor * (source[offset + index] ?? 0);
+}
+
+/** Returns the dot product of `vector` and the values of `source` from `offset` on. */
+export function multiplyVectors(vector: Float32Array, source: Float32Array, offset = 0): number {
+  let sum = 0;
+  for (let index = 0; index < vector.length; index += 1)
+    sum += (vector[index] ?? 0) * (source[offset + index] ?? 0);
+  return sum;
+}
+
+export function findMaxIndex(values: ArrayLike<number>): number {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index += 1)
+    if ((values[index] ?? 0) > (values[maxIndex] ?? 0)) maxIndex = index;
+  return maxIndex;
+}
+
+/** Scales `vector` in place so that it sums to 1. */
+export function normalizeVector(vector: Float32Array): Float32Array {
+  let sum = 0;
+  for (const value of vector) sum += value;
+  for (let index = 0; index < vector.length; index += 1) vector[index] = (vector[index] ?? 0) / sum;
+  return vector;
+}
+
+/** Converts `scores` to probabilities. */
+export function computeSoftmax(scores: ArrayLike<number>): Float32Array {
+  const maxScore = scores[findMaxIndex(scores)] ?? 0;
+  const weights = new Float32Array(scores.length);
+  for (let index = 0; index < scores.length; index += 1)
+    weights[index] = Math.exp((scores[index] ?? 0) - maxScore);
+  return normalizeVector(weights);
+}
