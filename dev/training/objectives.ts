@@ -35,15 +35,32 @@ function computeExpectations(
   return { scores: marginals, transitions: counts };
 }
 
-export const OBJECTIVES: Record<'sequence' | 'choice', Objective> = {
-  /** Each item has a label, which depends on its neighbours' labels. One item is a classification. */
-  sequence: (scores, expectedScores, transitions) => {
-    const gradient = computeExpectations(scores, transitions);
-    const expected = computeExpectations(expectedScores, transitions);
-    addVector(gradient.transitions, expected.transitions, 0, -1);
-    gradient.scores.forEach((item, index) =>
-      addVector(item, expected.scores[index] ?? item, 0, -1),
-    );
+const computeLabelGradient: Objective = (scores, expectedScores) => ({
+  scores: scores.map((item, index) => {
+    const gradient = computeSoftmax(item);
+    addVector(gradient, computeSoftmax(expectedScores[index] ?? item), 0, -1);
+    return gradient;
+  }),
+});
+
+const computeSequenceGradient: Objective = (scores, expectedScores, transitions) => {
+  const gradient = computeExpectations(scores, transitions);
+  const expected = computeExpectations(expectedScores, transitions);
+  addVector(gradient.transitions, expected.transitions, 0, -1);
+  gradient.scores.forEach((item, index) => addVector(item, expected.scores[index] ?? item, 0, -1));
+  return gradient;
+};
+
+export const OBJECTIVES: Record<'label' | 'sequence' | 'mixed' | 'choice', Objective> = {
+  /** Each item has a label of its own. */
+  label: computeLabelGradient,
+  /** Each item has a label, which depends on its neighbours' labels. */
+  sequence: computeSequenceGradient,
+  /** The sum of both. `sequence` alone learns little from the inside of a long run of one label. */
+  mixed: (...parameters) => {
+    const gradient = computeSequenceGradient(...parameters);
+    const { scores } = computeLabelGradient(...parameters);
+    gradient.scores.forEach((item, index) => addVector(item, scores[index] ?? item));
     return gradient;
   },
   /** The items are rival candidates, and the model's only label marks the right ones. */

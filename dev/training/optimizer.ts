@@ -13,7 +13,11 @@ export interface Optimizer {
 /** Damps the first steps of a feature, so that one example cannot give it a large weight. */
 const INITIAL_SQUARED_SUM = 1;
 /** Most items are soon predicted almost exactly, and skipping them saves most of the time. */
-const MIN_SQUARED_GRADIENT = 1e-5;
+const MIN_SQUARED_GRADIENT = 1e-4;
+
+export function isNegligible(gradient: Float32Array): boolean {
+  return multiplyVectors(gradient, gradient) < MIN_SQUARED_GRADIENT;
+}
 
 /** AdaGrad, with one step size for each row. */
 function createUpdate(weights: Float32Array, learningRate: number): Update {
@@ -36,7 +40,7 @@ export function createOptimizer(model: Model, learningRate: number): Optimizer {
   const update = mapTables(model, (weights) => createUpdate(weights, learningRate));
   return {
     updateItem: ({ rows, offsets }, hidden, gradient) => {
-      if (multiplyVectors(gradient, gradient) < MIN_SQUARED_GRADIENT) return;
+      if (isNegligible(gradient)) return;
       const hiddenGradient = new Float32Array(hidden.length);
       const outputGradient = new Float32Array(gradient.length);
       hidden.forEach((activation, unit) => {

@@ -10,7 +10,7 @@ import {
 import { addVector } from '@/domain/models/vectors';
 import { encodeWeights } from '@/domain/models/weightTable';
 import { OBJECTIVES } from './objectives';
-import { createOptimizer } from './optimizer';
+import { createOptimizer, isNegligible } from './optimizer';
 import { createRandom, shuffleItems } from './random';
 
 export interface TrainingItem {
@@ -30,28 +30,43 @@ export interface TrainingSettings {
   learningRate: number;
   /** The share of an item's features that is hidden at each step, against overfitting. */
   dropoutRate: number;
+  /** A feature of fewer examples, such as one person's name, is not learned. */
+  minExampleCount?: number;
+}
+
+interface FeatureCount {
+  id: number;
+  name: string;
+  count: number;
+  exampleCount: number;
+  lastExampleIndex: number;
 }
 
 interface Dataset {
   /** Features are replaced by ids, since a corpus has tens of millions of them. */
   examples: { featureIds: Int32Array; labels: readonly string[] }[][];
-  features: { name: string; count: number }[];
+  features: FeatureCount[];
 }
 
 const INITIAL_INPUT_RANGE = 0.1;
 const INITIAL_OUTPUT_RANGE = 0.3;
 
 function buildDataset(source: Iterable<readonly TrainingItem[]>): Dataset {
-  const features = new Map<string, { id: number; name: string; count: number }>();
-  const countFeature = (name: string): number => {
+  const features = new Map<string, FeatureCount>();
+  const countFeature = (name: string, exampleIndex: number): number => {
     let feature = features.get(name);
-    if (!feature) features.set(name, (feature = { id: features.size, name, count: 0 }));
+    if (!feature) {
+      feature = { id: features.size, name, count: 0, exampleCount: 0, lastExampleIndex: -1 };
+      features.set(name, feature);
+    }
     feature.count += 1;
+    feature.exampleCount += Number(feature.lastExampleIndex < exampleIndex);
+    feature.lastExampleIndex = exampleIndex;
     return feature.id;
   };
-  const examples = Array.from(source, (items) =>
+  const examples = Array.from(source, (items, exampleIndex) =>
     items.map((item) => ({
-      featureIds: new Int32Array(item.features.map(countFeature)),
+      featureIds: new Int32Array(item.features.map((name) => countFeature(name, exampleIndex))),
       labels: item.labels,
     })),
   );
@@ -82,7 +97,7 @@ export function trainModel(
   source: Iterable<readonly TrainingItem[]>,
   settings: TrainingSettings,
 ): StoredModel {
-  const { labels, epochCount, dropoutRate } = settings;
+  const { labels, epochCount, dropoutRate, hashedSize, minExampleCount = 1 } = settings;
   const random = createRandom();
   const dataset = buildDataset(source);
   const model = createModel(dataset, settings, random);
@@ -91,20 +106,32 @@ export function trainModel(
     dataset.features,
     ({ name }) => model.featureRows.get(name) ?? -1,
   );
-  const offsetsById = Int32Array.from(dataset.features, ({ name }) => getHashedOffset(model, name));
+  const offsetsById = Int32Array.from(dataset.features, ({ name, exampleCount }) =>
+    exampleCount < minExampleCount ? -1 : getHashedOffset(model, name),
+  );
+
+  /** A rare feature gets a random offset, as an unseen one in effect does at inference. */
+  function sampleOffset(id: number): number {
+    const offset = offsetsById[id] ?? -1;
+    return offset < 0 ? Math.floor(random() * (hashedSize - labels.length)) : offset;
+  }
 
   function sampleFeatures(featureIds: Int32Array): IndexedFeatures {
     const sample: IndexedFeatures = { rows: [], offsets: [] };
     for (const id of featureIds) {
       if (random() < dropoutRate) continue;
       const row = rowsById[id] ?? -1;
-      if (row < 0) sample.offsets.push(offsetsById[id] ?? 0);
+      if (row < 0) sample.offsets.push(sampleOffset(id));
       else sample.rows.push(row);
     }
     return sample;
   }
 
+  const learnedExamples = new Set<object>();
+
   function learnExample(example: Dataset['examples'][number]): void {
+    // An example that was predicted almost exactly sits out one epoch.
+    if (learnedExamples.delete(example)) return;
     const items = example.map((item) => {
       const features = sampleFeatures(item.featureIds);
       const { hidden, scores } = computeLayers(model, features);
@@ -126,6 +153,7 @@ export function trainModel(
       optimizer.updateItem(features, hidden, gradient.scores[index] ?? scores),
     );
     if (gradient.transitions) optimizer.updateTransitions(gradient.transitions);
+    if (gradient.scores.every(isNegligible)) learnedExamples.add(example);
   }
 
   const mean = mapTables(model, ({ length }) => new Float32Array(length));

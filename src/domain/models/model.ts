@@ -1,6 +1,6 @@
 import { computeHash } from '../../utils/hash';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { addVector } from './vectors';
+import { addRows, addVector } from './vectors';
 import { decodeWeights, type WeightTable } from './weightTable';
 
 /** The facts that hold for one item, such as `bold` or `lastWord=gmbh`. */
@@ -68,11 +68,9 @@ export function computeLayers(
 ): { hidden: Float32Array; scores: Float32Array } {
   const scores = new Float32Array(labels.length);
   const hidden = new Float32Array(output.length / labels.length);
-  for (const offset of offsets) addVector(scores, hashed, offset);
-  for (const row of rows) {
-    addVector(scores, direct, row * scores.length);
-    addVector(hidden, input, row * hidden.length);
-  }
+  addRows(scores, hashed, offsets, 1);
+  addRows(scores, direct, rows, scores.length);
+  addRows(hidden, input, rows, hidden.length);
   hidden.forEach((activation, unit) => {
     if (activation > 0) addVector(scores, output, unit * scores.length, activation);
   });
