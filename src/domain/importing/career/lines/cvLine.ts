@@ -9,6 +9,8 @@ export interface Span {
   /** In points. */
   size?: number;
   isBold?: boolean;
+  /** In a PDF, the distance of its table cell or column from the page's left edge, in points. */
+  left?: number;
 }
 
 /** One paragraph of a CV, in the style of its first words. Tabs separate what stands side by side. */
@@ -17,6 +19,10 @@ export interface CvLine extends Span {
   spans?: Span[];
   /** True if the previous line ends in this style, and had no room for this line's first word. */
   mayBeWrapped?: boolean;
+  /** The lines of the page, after the first, that were joined to form it. */
+  joinedLines?: string[];
+  /** The space above it, as a multiple of its type size. An empty paragraph counts as 1. */
+  spaceAbove?: number;
   /** Where its hyperlinks go. */
   links?: string[];
   /** The order of day and month in the document's numeric dates, if any of them proves it. */
@@ -75,6 +81,14 @@ export function parseCvLine(written: string, style: Partial<Omit<CvLine, 'text'>
     .map((span) => ({ ...span, text: cleanText(span.text.trim().replace(BULLET, '')) }))
     .filter((span) => hasContent(span.text));
   return [{ ...style, text, spans, bullet: style.bullet === true || startsWithBullet(marked) }];
+}
+
+/** Concatenates the lines of `paragraphs`, and records which of them follow an empty one. */
+export function joinParagraphs(paragraphs: readonly CvLine[][]): CvLine[] {
+  return paragraphs.flatMap(([first, ...rest], index) => {
+    const spaceAbove = Number(paragraphs[index - 1]?.length === 0);
+    return first ? [{ ...first, spaceAbove }, ...rest] : [];
+  });
 }
 
 /** Punctuation, and the rest of a word, extend the span before them whatever their style. */

@@ -28,6 +28,7 @@ import {
 /** A phrase with the lines that it wraps onto. */
 interface Paragraph extends Phrase {
   lastLine: Phrase;
+  joinedLines: string[];
   mayBeWrapped: boolean;
 }
 
@@ -171,7 +172,7 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
               paragraph.lastLine.neighborLeft ?? PAGE_RIGHT_EDGE,
             ),
         );
-        return [{ ...phrase, lastLine: phrase, mayBeWrapped }];
+        return [{ ...phrase, lastLine: phrase, joinedLines: [], mayBeWrapped }];
       }
       continued.text = joinWrapped(continued.text, phrase.text);
       continued.spans = phrase.spans.reduce(
@@ -179,6 +180,7 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
         continued.spans,
       );
       continued.lastLine = phrase;
+      continued.joinedLines.push(phrase.text);
       return [];
     });
     const isOverlapped = (paragraph: Paragraph): boolean =>
@@ -191,15 +193,34 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
   });
 }
 
-function createLine(row: readonly Paragraph[], repairText: (text: string) => string): CvLine[] {
+function measureSpace(
+  row: readonly Paragraph[],
+  rowAbove: readonly Paragraph[],
+): number | undefined {
+  const size = Math.max(...row.map((paragraph) => paragraph.size));
+  const distance =
+    Math.min(...row.map(({ baseline }) => baseline)) -
+    Math.max(...rowAbove.map(({ lastLine }) => lastLine.baseline));
+  const isOnSamePage = distance < TALLEST_PAGE / 2;
+  return isOnSamePage ? distance / size - 1 : undefined;
+}
+
+function createLine(
+  row: readonly Paragraph[],
+  rowAbove: readonly Paragraph[],
+  repairText: (text: string) => string,
+): CvLine[] {
   const spans = row
-    .flatMap((paragraph) => paragraph.spans)
+    .flatMap((paragraph) => paragraph.spans.map((span) => ({ ...span, left: paragraph.indent })))
     .flatMap((span) => (hasContent(span.text) ? { ...span, text: repairText(span.text) } : []));
   return parseCvLine(repairText(row.map(({ text }) => text).join('\t')), {
     // A date in the margin has a style of its own.
     ...(spans.find(({ text }) => !isOnlyPeriod(text) && !isDateWord(text)) ?? spans[0]),
     spans,
     mayBeWrapped: row[0]?.mayBeWrapped,
+    joinedLines: row.flatMap(({ joinedLines }) => joinedLines),
+    left: row[0]?.left,
+    spaceAbove: measureSpace(row, rowAbove),
     links: row.flatMap(({ links }) => links),
   });
 }
@@ -218,6 +239,8 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
   return splitPdfColumns(
     removeHeadersAndFooters(pages.map(buildPdfRows)).map(addPageOffset),
   ).flatMap((column) =>
-    liftMarginNotes(groupParagraphs(column)).flatMap((row) => createLine(row, repairText)),
+    liftMarginNotes(groupParagraphs(column)).flatMap((row, index, rows) =>
+      createLine(row, rows[index - 1] ?? [], repairText),
+    ),
   );
 }

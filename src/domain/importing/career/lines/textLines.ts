@@ -1,5 +1,5 @@
 import { isOnlyPeriod } from '../cv/periods';
-import { parseCvLine, startsWithBullet, type CvLine } from './cvLine';
+import { joinParagraphs, parseCvLine, startsWithBullet, type CvLine } from './cvLine';
 import { isPageNumber } from './headersAndFooters';
 import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
 
@@ -54,7 +54,7 @@ export function textLines(text: string): CvLine[] {
   const lines = text
     .split(/\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/)
     .filter((line) => !isPageNumber(line));
-  return joinWrappedLines(lines).flatMap((paragraph) =>
+  const paragraphs = joinWrappedLines(lines).map((paragraph) =>
     parseCvLine(
       paragraph
         .replace(MARKDOWN_HEADING, '')
@@ -66,4 +66,5 @@ export function textLines(text: string): CvLine[] {
       },
     ),
   );
+  return joinParagraphs(paragraphs);
 }

@@ -1,6 +1,14 @@
 import { findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
-import { appendSpan, getLineText, hasContent, parseCvLine, type CvLine, type Span } from './cvLine';
+import {
+  appendSpan,
+  getLineText,
+  hasContent,
+  joinParagraphs,
+  parseCvLine,
+  type CvLine,
+  type Span,
+} from './cvLine';
 import { isRunningHeader } from './headersAndFooters';
 import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
 
@@ -101,7 +109,7 @@ function readRowLines(row: WordElement): CvLine[] {
 function readElementLines(element: WordElement): CvLine[] {
   if (element.type === 'paragraph') return readParagraphLines(element);
   if (element.type === 'tableRow') return readRowLines(element);
-  return (element.children ?? []).flatMap(readElementLines);
+  return joinParagraphs((element.children ?? []).map(readElementLines));
 }
 
 /** Documents converted from PDF end a paragraph at every line break. */
