@@ -13,3 +13,9 @@ export function shuffleItems<Item>(items: readonly Item[], random: () => number)
     .sort((a, b) => a.key - b.key)
     .map(({ item }) => item);
 }
+
+export function pickItem<Item>(items: readonly Item[], random: () => number): Item {
+  const item = items[Math.floor(random() * items.length)];
+  if (item === undefined) throw new Error('items is empty');
+  return item;
+}
