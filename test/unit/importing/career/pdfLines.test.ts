@@ -1,18 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { readPdfLines } from '@/domain/importing/career/lines/pdfLines';
 import { createPdfFile, parseFiles } from './parsing';
-
-const CHARACTER_WIDTH = 5;
-const LINE_HEIGHT = 14;
-
-function createRun(text: string, rowIndex: number, left = 50) {
-  const right = left + text.length * CHARACTER_WIDTH;
-  return { text, left, right, baseline: rowIndex * LINE_HEIGHT, size: 10, font: 'body', links: [] };
-}
-
-function getLineTexts(...pages: ReturnType<typeof createRun>[][]) {
-  return readPdfLines(pages).map(({ text }) => text);
-}
+import { createRun, getLineTexts } from './pdfRuns';
 
 describe('pdfLines', () => {
   it('joins a wrapped bullet', () => {

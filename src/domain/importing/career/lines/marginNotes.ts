@@ -4,8 +4,8 @@ import { isProse } from '../cv/pieces';
 import { startsWithBullet } from './cvLine';
 import type { Phrase } from './pdfRows';
 
-function isBullet({ text }: Phrase): boolean {
-  return startsWithBullet(text);
+function isBullet({ text, isTableCell }: Phrase): boolean {
+  return startsWithBullet(text) && !isTableCell;
 }
 
 /** True if `notes` start a section or an entry, rather than add to `header`. */

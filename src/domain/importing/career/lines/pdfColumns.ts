@@ -14,7 +14,13 @@ interface Gutter {
 const FEWEST_ROWS = 4;
 const MOST_CUTS = 3;
 const MIN_HEADING_SHARE = 0.25;
+/** More frequent text labels a field of every entry. */
+const MAX_HEADING_REPEAT_COUNT = 2;
+/** A longer column is no list of labels, even if its lines are level with those beside it. */
+const MAX_LABEL_COUNT = 20;
 const MIN_SIDEBAR_LINE_COUNT = 6;
+const MIN_CONTACT_LINE_COUNT = 3;
+const MIN_DATED_SIDEBAR_HEADING_COUNT = 3;
 const MIN_SECTION_ROW_COUNT = 4;
 const MIN_DATE_LIST_LENGTH = 3;
 /** In points. A column can start this much further left on the next page. */
@@ -22,15 +28,24 @@ const GUTTER_TOLERANCE = 4;
 /** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
 const CARRIED_OVER = 0.9;
 
-function findLongestGutter(rows: readonly Row[], x: number): Gutter {
-  let longest = { x, from: 0, to: 0 };
-  let from = 0;
-  rows.forEach((row, index) => {
-    if (row.some((phrase) => phrase.left < x && phrase.right > x + GUTTER_TOLERANCE))
-      from = index + 1;
-    else if (index + 1 - from > longest.to - longest.from) longest = { x, from, to: index + 1 };
+function crossesGutter(row: Row, x: number): boolean {
+  return row.some(({ left, right, isBound, nextCellLeft = 0 }, index) => {
+    const isBoundToNext = isBound && nextCellLeft <= (row[index + 1]?.left ?? Infinity);
+    return left < x && (right > x + GUTTER_TOLERANCE || (isBoundToNext && nextCellLeft >= x));
   });
-  return longest;
+}
+
+/** Returns the gutters at each of `positions`: the longest first, and of those the rightmost. */
+function listGutters(rows: readonly Row[], positions: readonly number[]): Gutter[] {
+  const gutters: Gutter[] = [];
+  for (const x of positions)
+    rows.forEach((row, index) => {
+      if (crossesGutter(row, x)) return;
+      const last = gutters.at(-1);
+      if (last?.x === x && last.to === index) last.to += 1;
+      else gutters.push({ x, from: index, to: index + 1 });
+    });
+  return gutters.sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x);
 }
 
 /** True if little but headings and dates stands to the left of the gutter. */
@@ -44,8 +59,9 @@ function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
     const length = below.findIndex((row) => !row.every(isDate));
     return length >= MIN_SECTION_ROW_COUNT && !below[length]?.some(isContent);
   });
-  const hasDateList = groupConsecutiveItems(margin.flat(), isContent).some(
-    (group) => group.filter(isDate).length >= MIN_DATE_LIST_LENGTH,
+  const isDateRow = (row: Row): boolean => row.length > 0 && row.every(isDate);
+  const hasDateList = groupConsecutiveItems(margin, (row) => row.some(isContent)).some(
+    (group) => group.filter(isDateRow).length >= MIN_DATE_LIST_LENGTH,
   );
   return hasEmptySection || hasDateList;
 }
@@ -61,7 +77,9 @@ function findHeadings(rows: readonly Row[]): Set<Phrase> {
       return phrases.filter((phrase) => isKnown(phrase) || guessTopic(phrase.text));
     return known.filter(({ text }) => text === text.toUpperCase());
   });
-  return new Set(headings.length > 1 ? headings : rows.flat().filter(isKnown));
+  const candidates = headings.length > 1 ? headings : rows.flat().filter(isKnown);
+  const repeats = [...groupItems(candidates, ({ text }) => text).values()];
+  return new Set(repeats.filter(({ length }) => length <= MAX_HEADING_REPEAT_COUNT).flat());
 }
 
 /** True for a narrow column with its own baselines, contact details or headings, and no jobs. */
@@ -72,14 +90,18 @@ function isSidebar(
 ): boolean {
   const measureWidth = (phrases: readonly Phrase[]): number =>
     Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left));
-  if (side.length < MIN_SIDEBAR_LINE_COUNT || measureWidth(side) > measureWidth(main)) return false;
+  const hasEmail = side.some(({ text }) => text.includes('@'));
+  const minLineCount = hasEmail ? MIN_CONTACT_LINE_COUNT : MIN_SIDEBAR_LINE_COUNT;
+  if (side.length < minLineCount || measureWidth(side) > measureWidth(main)) return false;
+  const headingCount = side.filter((phrase) => headings.has(phrase)).length;
   const baselines = new Set(main.map(({ baseline }) => Math.round(baseline)));
   const aligned = side.filter(({ baseline }) => baselines.has(Math.round(baseline)));
-  return (
-    aligned.length * 2 < side.length &&
-    side.some((phrase) => phrase.text.includes('@') || headings.has(phrase)) &&
-    !side.some(({ text }) => findTopic(text) === 'experience' || findPeriod(text)?.isRange)
-  );
+  if (aligned.length * 2 >= side.length && side.length <= MAX_LABEL_COUNT) return false;
+  const dates = side.flatMap(({ text }) => findPeriod(text) ?? []);
+  const hasEntries = dates.length >= MIN_DATE_LIST_LENGTH || dates.some(({ isRange }) => isRange);
+  if (side.some(({ text }) => findTopic(text) === 'experience')) return false;
+  if (hasEntries) return headingCount >= MIN_DATED_SIDEBAR_HEADING_COUNT;
+  return headingCount > 0 || hasEmail;
 }
 
 /** A margin of dates is no column: a column has headings or contact details of its own. */
@@ -88,30 +110,39 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
     const phrases = rows.slice(from, to).flat();
     const leftSide = phrases.filter(({ left }) => left < x);
     const rightSide = phrases.filter(({ left }) => left >= x);
+    const tableRowCount = leftSide.filter(({ nextCellLeft = 0 }) => nextCellLeft >= x).length;
+    const [leftStyles = [], rightStyles = []] = [leftSide, rightSide].map((side) =>
+      side.filter((phrase) => headings.has(phrase)).map(({ spans }) => spans[0]?.look),
+    );
+    const sharesStyle = leftStyles.some((style) => rightStyles.includes(style));
+    if (sharesStyle && leftSide.length >= MIN_SIDEBAR_LINE_COUNT) return true;
+    if (tableRowCount >= Math.max(2, 0.2 * leftSide.length)) return false;
     return (
-      [leftSide, rightSide].every((side) => side.some((phrase) => headings.has(phrase))) ||
+      (leftStyles.length > 0 && rightStyles.length > 0) ||
       isSidebar(leftSide, rightSide, headings) ||
       isSidebar(rightSide, leftSide, headings)
     );
   };
-  return [...new Set(rows.flat().map((phrase) => Math.floor(phrase.left) - GUTTER_TOLERANCE))]
-    .map((x) => findLongestGutter(rows, x))
-    .sort((a, b) => b.to - b.from - (a.to - a.from) || b.x - a.x)
-    .find(
-      (gutter) =>
-        gutter.to - gutter.from >= FEWEST_ROWS &&
-        separatesColumns(gutter) &&
-        !bordersMargin(rows, gutter),
-    );
+  const positions = new Set(rows.flat().map(({ left }) => Math.floor(left) - GUTTER_TOLERANCE));
+  return listGutters(rows, [...positions]).find(
+    (gutter) =>
+      gutter.to - gutter.from >= FEWEST_ROWS &&
+      separatesColumns(gutter) &&
+      !bordersMargin(rows, gutter),
+  );
 }
 
 /** Ends the columns above a heading that starts a full-width section with short first lines. */
-function findColumnsEnd(rows: readonly Row[], { x, from, to }: Gutter): number {
+function findColumnsEnd(
+  rows: readonly Row[],
+  { x, from, to }: Gutter,
+  headings: ReadonlySet<Phrase>,
+): number {
   if (to === rows.length) return to;
   for (let index = to - 1; index > from; index -= 1) {
     const row = rows[index] ?? [];
     if (row.some(({ left }) => left >= x)) break;
-    if (row.some(({ text }) => findTopic(text))) return index;
+    if (row.some((phrase) => headings.has(phrase) || findTopic(phrase.text))) return index;
   }
   return to;
 }
@@ -123,7 +154,7 @@ function splitAtGutter(
   maxDepth: number,
 ): Row[][] {
   if (!gutter || maxDepth === 0) return [rows];
-  const endIndex = findColumnsEnd(rows, gutter);
+  const endIndex = findColumnsEnd(rows, gutter, headings);
   const phrases = rows.slice(gutter.from, endIndex).flat();
   const isLeft = (phrase: Phrase): boolean => phrase.left < gutter.x;
   return [
@@ -142,7 +173,7 @@ export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
   const spreads: { rows: Row[]; gutter?: Gutter }[] = [];
   for (const rows of pages) {
     const before = spreads.at(-1);
-    const carried = before?.gutter && findLongestGutter(rows, before.gutter.x);
+    const carried = before?.gutter && listGutters(rows, [before.gutter.x])[0];
     const share = carried ? (carried.to - carried.from) / rows.length : 0;
     if (
       carried &&

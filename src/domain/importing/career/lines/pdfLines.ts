@@ -4,19 +4,21 @@ import { classifyLine } from '../cv/entryLines';
 import { findTopic } from '../cv/headings';
 import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
-import {
-  appendSpan,
-  cleanText,
-  hasContent,
-  parseCvLine,
-  startsWithBullet,
-  type CvLine,
-} from './cvLine';
+import { cleanText, hasContent, parseCvLine, startsWithBullet, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { liftMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
 import { removeHeadersAndFooters } from './headersAndFooters';
-import { buildPdfRows, isBoldFont, type PdfRun, type Phrase, type Row } from './pdfRows';
+import { joinTableCells } from './pdfCells';
+import {
+  addNeighbors,
+  buildPdfRows,
+  isBoldFont,
+  joinPhrases,
+  type PdfRun,
+  type Phrase,
+  type Row,
+} from './pdfRows';
 import {
   endsInAddress,
   endsSentence,
@@ -28,7 +30,6 @@ import {
 /** A phrase with the lines that it wraps onto. */
 interface Paragraph extends Phrase {
   lastLine: Phrase;
-  joinedLines: string[];
   mayBeWrapped: boolean;
 }
 
@@ -112,6 +113,7 @@ function continuesStyle(line: Phrase, next: Phrase): boolean {
 function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
   const line = paragraph.lastLine;
   if (next.left > line.right || next.right < line.left) return false;
+  if (line.isTableCell && next.isTableCell) return false;
   if (isSplitPeriod(line.text, next.text)) return true;
   const lastSize = line.spans.at(-1)?.size ?? line.size;
   if (startsWithBullet(next.text) || Math.abs(next.size - lastSize) > SIZE_TOLERANCE) return false;
@@ -172,15 +174,10 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
               paragraph.lastLine.neighborLeft ?? PAGE_RIGHT_EDGE,
             ),
         );
-        return [{ ...phrase, lastLine: phrase, joinedLines: [], mayBeWrapped }];
+        return [{ ...phrase, lastLine: phrase, mayBeWrapped }];
       }
-      continued.text = joinWrapped(continued.text, phrase.text);
-      continued.spans = phrase.spans.reduce(
-        (spans, span) => appendSpan(spans, span),
-        continued.spans,
-      );
-      continued.lastLine = phrase;
-      continued.joinedLines.push(phrase.text);
+      const text = joinWrapped(continued.text, phrase.text);
+      Object.assign(continued, joinPhrases(continued, phrase, text), { lastLine: phrase });
       return [];
     });
     const isOverlapped = (paragraph: Paragraph): boolean =>
@@ -200,7 +197,7 @@ function measureSpace(
   const size = Math.max(...row.map((paragraph) => paragraph.size));
   const distance =
     Math.min(...row.map(({ baseline }) => baseline)) -
-    Math.max(...rowAbove.map(({ lastLine }) => lastLine.baseline));
+    Math.max(...rowAbove.map(({ baseline, depth }) => baseline + depth));
   const isOnSamePage = distance < TALLEST_PAGE / 2;
   return isOnSamePage ? distance / size - 1 : undefined;
 }
@@ -237,7 +234,10 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
   const repairText = (text: string): string =>
     restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
   return splitPdfColumns(
-    removeHeadersAndFooters(pages.map(buildPdfRows)).map(addPageOffset),
+    removeHeadersAndFooters(pages.map(buildPdfRows))
+      .map(joinTableCells)
+      .map(addNeighbors)
+      .map(addPageOffset),
   ).flatMap((column) =>
     liftMarginNotes(groupParagraphs(column)).flatMap((row, index, rows) =>
       createLine(row, rows[index - 1] ?? [], repairText),

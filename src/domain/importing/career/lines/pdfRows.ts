@@ -29,6 +29,16 @@ export interface Phrase extends PlacedRun {
   spans: Span[];
   /** Where the nearest text to its right starts, on its own row or a close one. */
   neighborLeft?: number;
+  /** The lines below its first one. */
+  joinedLines: string[];
+  /** The baseline of its last line, as a distance from its first. */
+  depth: number;
+  /** Where the cell starts that is drawn next, if that is level with it and to its right. */
+  nextCellLeft?: number;
+  /** True if it is a whole cell of a table of records. */
+  isTableCell?: boolean;
+  /** True if it and the next cell belong to one entry, so that no gutter lies between them. */
+  isBound?: boolean;
 }
 
 export type Row = Phrase[];
@@ -59,7 +69,29 @@ function createSpan({ text, font, size, color }: PdfRun): Span {
 }
 
 function createPhrase(run: PlacedRun): Phrase {
-  return { ...run, indent: run.left, lastFont: run.font, spans: [createSpan(run)] };
+  return {
+    ...run,
+    indent: run.left,
+    lastFont: run.font,
+    spans: [createSpan(run)],
+    joinedLines: [],
+    depth: 0,
+  };
+}
+
+/** Returns one phrase with `text` for `first` and `next`, which is to its right or below it. */
+export function joinPhrases(first: Phrase, next: Phrase, text: string): Phrase {
+  const depth = next.baseline + next.depth - first.baseline;
+  return {
+    ...first,
+    text,
+    depth,
+    right: Math.max(first.right, next.right),
+    lastFont: next.lastFont,
+    spans: next.spans.reduce((spans, span) => appendSpan(spans, span), first.spans),
+    links: [...first.links, ...next.links],
+    joinedLines: depth > SAME_LINE * first.size ? [...first.joinedLines, next.text] : [],
+  };
 }
 
 function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
@@ -138,7 +170,10 @@ function joinRuns(runs: readonly PlacedRun[]): Row {
 }
 
 export function buildPdfRows(page: readonly PdfRun[]): Row[] {
-  const rows = groupByBaseline(positionRuns(page)).map(joinRuns);
+  return groupByBaseline(positionRuns(page)).map(joinRuns);
+}
+
+export function addNeighbors(rows: readonly Row[]): Row[] {
   return rows.map((row, index) => {
     const nearbyLefts = rows
       .slice(Math.max(0, index - NEIGHBOR_ROW_COUNT), index + NEIGHBOR_ROW_COUNT + 1)

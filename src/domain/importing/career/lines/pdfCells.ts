@@ -1,0 +1,113 @@
+// A PDF has no tables, but it draws their text cell by cell: down, then up and to the right.
+import { findPeriod, isOnlyPeriod } from '../cv/periods';
+import { startsWithBullet } from './cvLine';
+import { groupByBaseline, joinPhrases, type Phrase, type Row } from './pdfRows';
+import { joinWrapped } from './wrapping';
+
+/** Its lines, from top to bottom. */
+type Cell = Phrase[];
+
+// As multiples of the type size.
+const MAX_LEADING = 3;
+const MAX_RECORD_HEIGHT = 8;
+
+const MIN_GRID_CELL_COUNT = 3;
+const MAX_CELL_LINE_LENGTH = 45;
+const MAX_DATE_LINE_COUNT = 5;
+
+const getTop = (cell: Cell): number => Math.min(...cell.map(({ baseline }) => baseline));
+const getBottom = (cell: Cell): number => Math.max(...cell.map(({ baseline }) => baseline));
+
+function isBelow({ left, right, baseline, size }: Phrase, above: Phrase): boolean {
+  const leading = (baseline - above.baseline) / size;
+  return leading > 0.5 && leading < MAX_LEADING && left < above.right && right > above.left;
+}
+
+/** Splits off the text above a table, which its first cell seems to continue. */
+function splitFirstCell(row: Cell[]): Cell[][] {
+  const [first = [], second, ...rest] = row;
+  if (!second?.[0]) return [row];
+  const { left, size } = second[0];
+  // A vertically centred cell starts as far above the next one as it ends below it.
+  const top = getTop(second) - Math.max(getBottom(first) - getBottom(second), 0) - size / 2;
+  const index = first.findLastIndex(({ right, baseline }) => right >= left || baseline < top) + 1;
+  return index === 0 ? [row] : [[first.slice(0, index)], [first.slice(index), second, ...rest]];
+}
+
+/** Splits `phrases`, in drawing order, into rows of cells. Running text is a row of one cell. */
+function groupTableRows(phrases: readonly Phrase[]): Cell[][] {
+  const rows: Cell[][] = [];
+  let rowBottom = -Infinity;
+  let previousCellRight = -Infinity;
+  for (const phrase of phrases) {
+    const row = rows.at(-1) ?? [];
+    const cell = row.at(-1) ?? [];
+    const previous = cell.at(-1) ?? phrase;
+    if (isBelow(phrase, previous) && phrase.left > previousCellRight) cell.push(phrase);
+    else if (previous.right < phrase.left && phrase.baseline <= rowBottom + phrase.size / 2) {
+      row.push([phrase]);
+      previousCellRight = Math.max(...cell.map(({ right }) => (right < phrase.left ? right : 0)));
+    } else {
+      rows.push([[phrase]]);
+      [rowBottom, previousCellRight] = [-Infinity, -Infinity];
+    }
+    rowBottom = Math.max(rowBottom, phrase.baseline);
+  }
+  return rows.flatMap(splitFirstCell);
+}
+
+function isGridRow(row: readonly Cell[]): boolean {
+  const lines = row.flat();
+  const isShort = ({ text }: Phrase): boolean => text.length <= MAX_CELL_LINE_LENGTH;
+  return (
+    row.filter(([line]) => /[A-Z\d]/.test(line?.text ?? '')).length >= MIN_GRID_CELL_COUNT &&
+    row.every((cell) => cell.length === 1 || cell.every(isShort)) &&
+    !lines.some(({ text }) => startsWithBullet(text) && /^\D.*\w/.test(text)) &&
+    getBottom(lines) - getTop(lines) < MAX_RECORD_HEIGHT * (lines[0]?.size ?? 0)
+  );
+}
+
+/** True for a table's row about one job or qualification. Three cells can be an entry's header. */
+function isRecord(row: readonly Cell[]): boolean {
+  if (row.length <= MIN_GRID_CELL_COUNT) return false;
+  return isGridRow(row) && row.flat().some(({ text }) => findPeriod(text));
+}
+
+function joinCell(cell: Cell): Phrase {
+  return cell.reduce((a, b) => joinPhrases(a, b, joinWrapped(a.text, b.text)));
+}
+
+/** True for a range of dates beside the entry that it dates. */
+function isDatedEntry(row: readonly Cell[]): boolean {
+  if (row.length > 2 && row.some((cell) => cell.length > 1)) return false;
+  const [cell = [], otherCell] = row.filter(([line]) => line && findPeriod(line.text));
+  if (otherCell || !cell[0] || cell.length > MAX_DATE_LINE_COUNT) return false;
+  return isOnlyPeriod(cell[0].text) && findPeriod(cell[0].text)?.isRange === true;
+}
+
+/** Marks the first line of each cell that is level with the next cell. */
+function linkCells(row: readonly Cell[], isBound: boolean): Phrase[] {
+  return row.flatMap((cell, index) => {
+    const [first, ...rest] = cell;
+    const next = row[index + 1]?.[0];
+    if (!first || !next || Math.abs(next.baseline - first.baseline) > first.size / 2) return cell;
+    if (startsWithBullet(next.text) && startsWithBullet(first.text)) return cell;
+    return [{ ...first, nextCellLeft: next.left, isBound }, ...rest];
+  });
+}
+
+/** Puts each table row of a page on one baseline, with the wrapped lines of its cells joined. */
+export function joinTableCells(page: readonly Row[]): Row[] {
+  const rows = groupTableRows(page.flat().sort((a, b) => a.turn - b.turn));
+  // Columns that are typed with tabs are drawn line by line, across their gutter.
+  const isDrawnByLine = rows.filter((row) => row.length > 1).length > page.length / 2;
+  const records = rows.map(isRecord);
+  const phrases = rows.flatMap((row, index) => {
+    const isInTable = records.slice(Math.max(0, index - 1), index + 2).includes(true);
+    if (!isInTable || !isGridRow(row)) return linkCells(row, !isDrawnByLine && isDatedEntry(row));
+    const baseline = getTop(row.flat());
+    const cells = row.map((cell) => [{ ...joinCell(cell), baseline, isTableCell: true }]);
+    return linkCells(cells, true);
+  });
+  return groupByBaseline(phrases);
+}

@@ -1,0 +1,14 @@
+import { readPdfLines } from '@/domain/importing/career/lines/pdfLines';
+import type { PdfRun } from '@/domain/importing/career/lines/pdfRows';
+
+const CHARACTER_WIDTH = 5;
+const LINE_HEIGHT = 14;
+
+export function createRun(text: string, rowIndex: number, left = 50) {
+  const right = left + text.length * CHARACTER_WIDTH;
+  return { text, left, right, baseline: rowIndex * LINE_HEIGHT, size: 10, font: 'body', links: [] };
+}
+
+export function getLineTexts(...pages: PdfRun[][]) {
+  return readPdfLines(pages).map(({ text }) => text);
+}
