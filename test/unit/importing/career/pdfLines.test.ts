@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { applyDrawnText } from '@/domain/importing/career/lines/glyphs';
 import { createPdfFile, parseFiles } from './parsing';
 import { createRun, getLineTexts } from './pdfRuns';
 
@@ -72,6 +73,45 @@ describe('pdfLines', () => {
   it('drops a duration in the margin', () => {
     const page = [createRun('• Best Paper Award', 1), createRun('4 months', 1, 480)];
     expect(getLineTexts(page)).toEqual(['Best Paper Award']);
+  });
+
+  it('joins a bullet across a page break', () => {
+    const start = 'Rebuilt the weekly demand forecast for every store in the northern';
+    expect(getLineTexts([createRun(`• ${start}`, 55)], [createRun('region', 1, 60)])).toEqual([
+      `${start} region`,
+    ]);
+  });
+
+  it('joins the words of a justified line', () => {
+    const page = [
+      createRun('Planning', 1),
+      createRun('and', 1, 110),
+      createRun('reporting', 1, 145),
+    ];
+    expect(getLineTexts(page)).toEqual(['Planning and reporting']);
+  });
+
+  it('keeps a superscript on its line', () => {
+    const page = [
+      createRun('Won 1', 1),
+      { ...createRun('st', 0.6, 75), size: 6 },
+      createRun('prize', 1, 88),
+    ];
+    expect(getLineTexts(page)).toEqual(['Won 1st prize']);
+  });
+
+  it('removes a space within a word that the page does not draw', () => {
+    const drawnTexts = [{ text: 'Led the sales team in Otley', color: '' }];
+    const page = applyDrawnText([createRun('Led the sa les team in Otley', 1)], drawnTexts);
+    expect(getLineTexts(page)).toEqual(['Led the sales team in Otley']);
+  });
+
+  it('keeps a header of three lines on the first page only', () => {
+    const header = ['Ada Byron', 'Analyst', 'Otley'];
+    const pages = ['Skills', 'SQL'].map((body) =>
+      [...header, body].map((text, index) => createRun(text, index + 1)),
+    );
+    expect(getLineTexts(...pages)).toEqual([...header, 'Skills', 'SQL']);
   });
 
   it('drops page numbers', () => {

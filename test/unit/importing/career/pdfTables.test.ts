@@ -36,4 +36,38 @@ describe('a table in a PDF', () => {
       rows.map((row) => row.join('\t')),
     );
   });
+
+  it.each([
+    [['09/2020', '–', 'Present'], '09/2020 – Present'],
+    [['09/2020', '03/2022'], '09/2020 03/2022'],
+    [['2015', '2019'], '2015 - 2019'],
+  ])('keeps the wrapped date range %j whole', (dates, expected) => {
+    const page = [
+      ...createCell(dates, 1, 50),
+      { ...createRun('Analyst', 1, 200), font: 'bold' },
+      createRun('Northwind', 2, 200),
+    ];
+    expect(getLineTexts(page)).toEqual([`${expected}\tAnalyst`, 'Northwind']);
+  });
+
+  it('keeps the years of two entries apart', () => {
+    const page = [
+      ...createCell(['2015', '2019'], 1, 50),
+      ...createCell(['Cashier', 'Analyst'], 1, 200),
+    ];
+    expect(getLineTexts(page)).toEqual(['2015\tCashier', '2019\tAnalyst']);
+  });
+
+  it('has a vertically centred date on the first line of its entry', () => {
+    const page = [
+      createRun('2015 - 2019', 2),
+      ...createCell(['Analyst', 'Northwind', 'Otley'], 1, 200),
+    ];
+    expect(getLineTexts(page)[0]).toBe('2015 - 2019\tAnalyst');
+  });
+
+  it('has no bullet where a cell starts with the dash of a date range', () => {
+    const page = [createRun('07/2016', 1), createRun('- 08/2016', 1, 120)];
+    expect(getLineTexts(page)).toEqual(['07/2016\t- 08/2016']);
+  });
 });

@@ -18,6 +18,8 @@ interface Glyph {
 const MAX_SKIPPED_GLYPH_COUNT = 2000;
 /** A shorter run could match far from its own glyphs. */
 const MIN_UNIQUE_LENGTH = 6;
+const MAX_MEAN_WORD_LENGTH = 10;
+const LETTER_PAIR = /[A-Za-zÀ-ÿ][a-zß-ÿ]|[A-ZÀ-Þ]{2}/;
 
 function splitGlyphs(texts: readonly DrawnText[]): Glyph[] {
   const glyphs: Glyph[] = [];
@@ -57,6 +59,7 @@ function splitByColor(run: PdfRun, glyphs: readonly Glyph[]): PdfRun[] {
     const text = joinGlyphs(group).trim();
     const right = left + text.length * characterWidth;
     const part = { ...run, text, left, right, color: group[0]?.color };
+    if (left > run.left) part.continuesWord = false;
     left = right + run.size / 4;
     return part;
   });
@@ -70,7 +73,8 @@ export function applyDrawnText(
   const pageGlyphs = splitGlyphs(drawnTexts);
   const pageText = pageGlyphs.map(({ character }) => character).join('');
   // TeX draws no spaces.
-  const drawsSpaces = pageGlyphs.some(({ followsSpace }) => followsSpace);
+  const spaceCount = pageGlyphs.filter(({ followsSpace }) => followsSpace).length;
+  const drawsAllSpaces = spaceCount * MAX_MEAN_WORD_LENGTH > pageGlyphs.length;
   let cursor = 0;
   return runs.flatMap((run) => {
     const runGlyphs = splitGlyphs([{ text: run.text, color: '' }]);
@@ -82,7 +86,7 @@ export function applyDrawnText(
     if (length === 0 || offset < 0) return { ...run, color: pageGlyphs[cursor]?.color };
     cursor += offset + length;
     const glyphs = pageGlyphs.slice(cursor - length, cursor);
-    if (drawsSpaces && isLetterSpaced(run.text, glyphs)) {
+    if (spaceCount > 0 && isLetterSpaced(run.text, glyphs)) {
       // A writer can also type a space after every letter.
       const isTyped = length > 3 && glyphs.slice(1).every(({ followsSpace }) => followsSpace);
       return splitByColor(
@@ -90,9 +94,20 @@ export function applyDrawnText(
         isTyped ? glyphs.map((glyph) => ({ ...glyph, followsSpace: false })) : glyphs,
       );
     }
+    // pdf.js takes uneven letter spacing for spaces.
+    const isWithinWord = (index: number): boolean =>
+      drawsAllSpaces &&
+      !glyphs[index]?.followsSpace &&
+      LETTER_PAIR.test(
+        pageText.charAt(cursor - length + index - 1) + pageText.charAt(cursor - length + index),
+      );
     return splitByColor(
-      run,
-      runGlyphs.map((glyph, index) => ({ ...glyph, color: glyphs[index]?.color ?? '' })),
+      { ...run, continuesWord: isWithinWord(0) },
+      runGlyphs.map(({ character, followsSpace }, index) => ({
+        character,
+        followsSpace: followsSpace && !isWithinWord(index),
+        color: glyphs[index]?.color ?? '',
+      })),
     );
   });
 }

@@ -1,3 +1,4 @@
+import { groupItems } from '@/utils/arrays';
 import type { Row } from './pdfRows';
 
 const PAGE = '(?:page|seite|p[aá]gina)';
@@ -9,6 +10,7 @@ const PAGE_NUMBER = new RegExp(
 /** Word computes the numbers, so its files may lack them. */
 const RUNNING_HEADER = new RegExp(`\\t${PAGE}[\\d\\s]{1,5}${OF}[\\d\\s]{0,4}$`, 'i');
 const ROWS_AT_AN_EDGE = 2;
+const MAX_HEADER_ROW_COUNT = 6;
 /** In points, between baselines. */
 const MIN_MARGIN = 18;
 
@@ -28,14 +30,20 @@ function getRowKey(row: Row): string {
 
 /** Drops page numbers, and headers and footers that repeat, save the header of the first page. */
 export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
-  const isAtEdge = (_row: Row, index: number, rows: Row[]): boolean =>
-    index < ROWS_AT_AN_EDGE || index >= rows.length - ROWS_AT_AN_EDGE;
-  const edges = pages.flatMap((rows) => rows.filter(isAtEdge).map(getRowKey));
-  const isRepeated = (row: Row): boolean =>
-    edges.indexOf(getRowKey(row)) !== edges.lastIndexOf(getRowKey(row));
-  return pages.map((rows, page) =>
-    rows.filter((row, index) => {
-      if (!isAtEdge(row, index, rows)) return true;
+  const keyGroups = groupItems(
+    pages.flatMap((rows) =>
+      rows.filter(
+        (_row, index) => index < MAX_HEADER_ROW_COUNT || index >= rows.length - ROWS_AT_AN_EDGE,
+      ),
+    ),
+    getRowKey,
+  );
+  const isRepeated = (row: Row): boolean => (keyGroups.get(getRowKey(row))?.length ?? 0) > 1;
+  return pages.map((rows, page) => {
+    const headerRowCount = rows.findIndex((row) => !isRepeated(row));
+    return rows.filter((row, index) => {
+      if (headerRowCount > ROWS_AT_AN_EDGE && index < headerRowCount) return page === 0;
+      if (index >= ROWS_AT_AN_EDGE && index < rows.length - ROWS_AT_AN_EDGE) return true;
       const isLast = index === rows.length - 1;
       const numbers = row.filter(({ text }) => isPageNumber(text));
       if (numbers.length === row.length || (isLast && numbers.length > 0)) return false;
@@ -47,6 +55,6 @@ export function removeHeadersAndFooters(pages: readonly Row[][]): Row[][] {
           ? rows.find((other) => !isRepeated(other))
           : rows.findLast((other) => !isRepeated(other));
       return Math.abs((body?.[0]?.baseline ?? 0) - (row[0]?.baseline ?? 0)) < MIN_MARGIN;
-    }),
-  );
+    });
+  });
 }

@@ -1,11 +1,15 @@
 import { findTopic } from '../cv/headings';
-import { findPeriod } from '../cv/periods';
+import { findPeriod, isDateWord, isOnlyPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
-import { startsWithBullet } from './cvLine';
+import { hasContent, startsWithBullet } from './cvLine';
 import type { Phrase } from './pdfRows';
 
+/** Within an entry, as a multiple of the type size. */
+const MAX_LEADING = 2;
+
 function isBullet({ text, isTableCell }: Phrase): boolean {
-  return startsWithBullet(text) && !isTableCell;
+  const endsDateRange = /^[-–—]/.test(text) && (isOnlyPeriod(text) || isDateWord(text.slice(1)));
+  return startsWithBullet(text) && !endsDateRange && !isTableCell;
 }
 
 /** True if `notes` start a section or an entry, rather than add to `header`. */
@@ -19,10 +23,16 @@ export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): T
   const outputRows: Text[][] = [];
   let header: Text[] | undefined;
   let bulletLeft = 0;
-  for (const row of rows) {
+  let bottom = 0;
+  for (const phrases of rows) {
+    // A mark without text is a point on a timeline or in a rating.
+    const row = phrases.filter((phrase) => hasContent(phrase.text) || !isBullet(phrase));
     const bullets = row.filter(isBullet);
     const notes = row.filter((phrase) => !isBullet(phrase));
     const [first] = row;
+    const followsSpace = row.every(({ baseline, size }) => baseline - bottom > MAX_LEADING * size);
+    bottom = Math.max(bottom, ...row.map(({ baseline, depth }) => baseline + depth));
+    if (followsSpace) bulletLeft = 0;
     const isBulletedHeader = bullets.length === 1 && first === bullets[0] && notes.length > 0;
     if (first && isBulletedHeader && !isProse(first.text.slice(2))) {
       outputRows.push((header = [...row]));
@@ -32,7 +42,12 @@ export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): T
     const isInMargin =
       notes[0]?.spans[0]?.look !== header?.[0]?.spans[0]?.look &&
       [...(header ?? []), ...notes].every(({ right }) => right < bulletLeft);
-    if (header && (bullets.length > 0 || isInMargin) && !startsHeader(notes, header))
+    if (
+      header &&
+      !followsSpace &&
+      (bullets.length > 0 || isInMargin) &&
+      !startsHeader(notes, header)
+    )
       header.push(...notes);
     else if (notes.length > 0) outputRows.push((header = notes));
     bulletLeft = bullets[0]?.left ?? bulletLeft;

@@ -1,8 +1,10 @@
 // A PDF has no tables, but it draws their text cell by cell: down, then up and to the right.
+import { findTopic } from '../cv/headings';
 import { findPeriod, isOnlyPeriod } from '../cv/periods';
 import { startsWithBullet } from './cvLine';
+import { joinJustifiedLines } from './justifiedText';
 import { groupByBaseline, joinPhrases, type Phrase, type Row } from './pdfRows';
-import { joinWrapped } from './wrapping';
+import { isDateRange, joinWrapped } from './wrapping';
 
 /** Its lines, from top to bottom. */
 type Cell = Phrase[];
@@ -77,12 +79,34 @@ function joinCell(cell: Cell): Phrase {
   return cell.reduce((a, b) => joinPhrases(a, b, joinWrapped(a.text, b.text)));
 }
 
+/** Joins a date range that wraps at the top of `cell`. Its dash may be a drawn line. */
+function joinDateRange(cell: Cell, [header, ...details]: Cell): Cell {
+  const texts = cell.map(({ text }) => text);
+  for (let count = Math.min(cell.length, MAX_DATE_LINE_COUNT); count > 1; count -= 1)
+    if (isDateRange(texts.slice(0, count).join(' ')))
+      return [joinCell(cell.slice(0, count)), ...cell.slice(count)];
+  const [start, end] = cell;
+  if (!start || !end || cell.length > 2 || !isDateRange(texts.join(' - '))) return cell;
+  const startsEntry = ({ font, baseline }: Phrase): boolean =>
+    font === header?.font && Math.abs(baseline - end.baseline) < end.size / 2;
+  return details.some(startsEntry) ? cell : [joinPhrases(start, end, texts.join(' - '))];
+}
+
+/** Moves a date or a heading that is vertically centred beside `next` up to its first line. */
+function alignCell(cell: Cell, next: Cell): Cell {
+  const [above, below] = [getTop(cell) - getTop(next), getBottom(next) - getBottom(cell)];
+  const lines = joinDateRange(cell, next);
+  const { text = '', size = 0 } = lines[0] ?? {};
+  const isCentered = above > 0 && Math.abs(above - below) < size;
+  if (!isCentered || !(isOnlyPeriod(text) || findTopic(text))) return lines;
+  return lines.map((line) => ({ ...line, baseline: line.baseline - above }));
+}
+
 /** True for a range of dates beside the entry that it dates. */
 function isDatedEntry(row: readonly Cell[]): boolean {
   if (row.length > 2 && row.some((cell) => cell.length > 1)) return false;
   const [cell = [], otherCell] = row.filter(([line]) => line && findPeriod(line.text));
-  if (otherCell || !cell[0] || cell.length > MAX_DATE_LINE_COUNT) return false;
-  return isOnlyPeriod(cell[0].text) && findPeriod(cell[0].text)?.isRange === true;
+  return !otherCell && cell.length <= MAX_DATE_LINE_COUNT && isDateRange(cell[0]?.text ?? '');
 }
 
 /** Marks the first line of each cell that is level with the next cell. */
@@ -98,13 +122,18 @@ function linkCells(row: readonly Cell[], isBound: boolean): Phrase[] {
 
 /** Puts each table row of a page on one baseline, with the wrapped lines of its cells joined. */
 export function joinTableCells(page: readonly Row[]): Row[] {
-  const rows = groupTableRows(page.flat().sort((a, b) => a.turn - b.turn));
+  const rows = groupTableRows(joinJustifiedLines(page.flat().sort((a, b) => a.turn - b.turn)));
   // Columns that are typed with tabs are drawn line by line, across their gutter.
   const isDrawnByLine = rows.filter((row) => row.length > 1).length > page.length / 2;
   const records = rows.map(isRecord);
   const phrases = rows.flatMap((row, index) => {
     const isInTable = records.slice(Math.max(0, index - 1), index + 2).includes(true);
-    if (!isInTable || !isGridRow(row)) return linkCells(row, !isDrawnByLine && isDatedEntry(row));
+    const [first = [], second, ...rest] = row;
+    if (!second) return first;
+    if (!isInTable || !isGridRow(row)) {
+      const isBound = !isDrawnByLine && isDatedEntry(row);
+      return linkCells([alignCell(first, second), second, ...rest], isBound);
+    }
     const baseline = getTop(row.flat());
     const cells = row.map((cell) => [{ ...joinCell(cell), baseline, isTableCell: true }]);
     return linkCells(cells, true);

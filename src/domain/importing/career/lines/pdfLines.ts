@@ -24,6 +24,7 @@ import {
   endsSentence,
   hasOpenEnding,
   isContinuation,
+  joinHardWrappedLines,
   joinWrapped,
 } from './wrapping';
 
@@ -109,6 +110,13 @@ function continuesStyle(line: Phrase, next: Phrase): boolean {
   return line.spans.at(-1)?.look === next.spans[0]?.look && !startsWithBullet(next.text);
 }
 
+/** True if `next` is the last few words of a sentence, at the bullet's hanging indent. */
+function completesBullet({ lastLine, indent }: Paragraph, next: Phrase): boolean {
+  const isOpen = lastLine.text.length >= SHORTEST_FULL_LINE && !endsSentence(lastLine.text);
+  const isHanging = Math.abs(next.left - indent) < next.size / 2 && continuesStyle(lastLine, next);
+  return isOpen && isHanging && /^(?:[^ :]+ ){0,3}\S+\.$/.test(next.text);
+}
+
 /** Decides whether `next` is certainly a wrapped line of `paragraph`, which is set in `block`. */
 function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
   const line = paragraph.lastLine;
@@ -127,6 +135,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (isContinuation(line.text, next.text)) return true;
   if (!line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
+  if (isBullet && completesBullet(paragraph, next)) return true;
   if (!overflows(paragraph, next, block)) return false;
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
@@ -160,6 +169,9 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[][] {
         (paragraph) =>
           (!startsEntry ||
             startsWithBullet(paragraph.text) ||
+            (paragraph.depth > 0 &&
+              /^[a-z]/.test(phrase.text) &&
+              overflows(paragraph, phrase, getBlock(paragraph))) ||
             isSplitPeriod(paragraph.text, phrase.text)) &&
           isWrappedLine(paragraph, phrase, getBlock(paragraph)),
       );
@@ -230,10 +242,12 @@ function addPageOffset(rows: readonly Row[], page: number): Row[] {
 
 export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
   // Beside precomposed letters, a loose accent is a typed apostrophe, as in "l´entreprise".
-  const hasAccentedLetters = pages.flat().some(({ text }) => /[à-ÿ]/.test(text));
+  const countRuns = (pattern: RegExp): number =>
+    pages.flat().filter(({ text }) => pattern.test(text)).length;
+  const hasAccentedLetters = countRuns(/[à-ÿ]/) > countRuns(/[`´ˆ¨]$/);
   const repairText = (text: string): string =>
     restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
-  return splitPdfColumns(
+  const lines = splitPdfColumns(
     removeHeadersAndFooters(pages.map(buildPdfRows))
       .map(joinTableCells)
       .map(addNeighbors)
@@ -243,4 +257,5 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
       createLine(row, rows[index - 1] ?? [], repairText),
     ),
   );
+  return joinHardWrappedLines(lines);
 }

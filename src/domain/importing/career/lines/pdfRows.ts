@@ -10,6 +10,8 @@ export interface PdfRun {
   size: number;
   font: string;
   color?: string;
+  /** True if the page draws its spaces, and draws none between the previous letter and this run. */
+  continuesWord?: boolean;
   links: string[];
 }
 
@@ -45,11 +47,13 @@ export type Row = Phrase[];
 
 // Gaps, as shares of the type size.
 const WORD_GAP = 0.12;
+const LETTER_GAP = 0.21;
 const COLUMN_GAP = 0.4;
 const PHRASE_GAP = 0.95;
 const BULLET_GAP = 4;
 const SAME_LINE = 0.45;
 const NEIGHBOR_ROW_COUNT = 3;
+const MAX_SUPERSCRIPT_LENGTH = 4;
 const MIN_BULLET_COUNT = 3;
 const MIN_LINES_PER_INDENT = 3;
 /** TeX's bold fonts have names such as CMBX10 and SFSX1200. */
@@ -103,7 +107,7 @@ function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   if (gap > maxGap) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
-  const space = gap > WORD_GAP ? ' ' : '';
+  const space = gap > (run.continuesWord ? LETTER_GAP : WORD_GAP) ? ' ' : '';
   return {
     ...phrase,
     text: phrase.text + space + run.text,
@@ -134,6 +138,17 @@ export function groupByBaseline<Text extends PdfRun>(texts: readonly Text[]): Te
   return rows.map((row) => row.sort((a, b) => a.left - b.left));
 }
 
+function isSuperscript(run: PdfRun, { right, baseline, size }: PdfRun): boolean {
+  const rise = (baseline - run.baseline) / size;
+  return (
+    rise > 0.1 &&
+    rise < 0.8 &&
+    run.size < size &&
+    run.text.length <= MAX_SUPERSCRIPT_LENGTH &&
+    Math.abs(run.left - right) < COLUMN_GAP * size
+  );
+}
+
 /** An icon comes out as a random character, in a font that never spells a word. */
 function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
   const runs = page.filter((run) => run.text.trim());
@@ -154,7 +169,9 @@ function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
     const isIcon = !textFonts.has(run.font);
     // The same icon down one edge marks a list.
     const isBullet = isIcon && (icons.get(getKey(run))?.length ?? 0) >= MIN_BULLET_COUNT;
-    return { ...run, text: isBullet ? '•' : run.text, turn, isIcon, isAtIndent };
+    const previous = runs[turn - 1];
+    const { baseline, size } = previous && isSuperscript(run, previous) ? previous : run;
+    return { ...run, text: isBullet ? '•' : run.text, baseline, size, turn, isIcon, isAtIndent };
   });
 }
 

@@ -1,5 +1,6 @@
+import { groupConsecutiveItems } from '@/utils/arrays';
 import { findTopic } from '../cv/headings';
-import { findPeriod, isOnlyPeriod } from '../cv/periods';
+import { isOnlyPeriod } from '../cv/periods';
 import {
   appendSpan,
   getLineText,
@@ -10,7 +11,7 @@ import {
   type Span,
 } from './cvLine';
 import { isRunningHeader } from './headersAndFooters';
-import { endsSentence, hasOpenEnding, isContinuation, joinWrapped } from './wrapping';
+import { isDateRange, joinHardWrappedLines } from './wrapping';
 
 /** What we read of an element in mammoth's document tree. */
 export interface WordElement {
@@ -26,7 +27,6 @@ export interface WordElement {
   fontSize?: number | null;
 }
 
-const MIN_WRAPPED_LINE_LENGTH = 60;
 /** A table with this many columns lists records, and its paragraphs are only line breaks. */
 const MIN_GRID_COLUMN_COUNT = 4;
 
@@ -85,9 +85,37 @@ function isDateCell(cell: readonly CvLine[]): boolean {
   return cell.length <= 3 && cell.some(({ text }) => isOnlyPeriod(text));
 }
 
+function isLeadingHeading({ text }: CvLine, index: number): boolean {
+  return index === 0 && findTopic(text) !== undefined;
+}
+
+/** True if each of `entries` starts with a label or with a date of its own. */
+function isKeyColumn(entries: readonly CvLine[][]): boolean {
+  const keys = entries.map(([line]) => line?.text ?? '');
+  return (
+    keys.every((key) => /^:|:$/.test(key) || isOnlyPeriod(key)) && !isDateRange(keys.join(' '))
+  );
+}
+
+/** Splits a row whose cells list several entries side by side: as blocks, or else line by line. */
+function splitRow(cells: CvLine[][]): CvLine[][][] {
+  if (cells.length < 2) return [cells];
+  const bodies = cells.map((cell) => cell.filter((line, index) => !isLeadingHeading(line, index)));
+  for (const startsEntry of [(line: CvLine) => line.spaceAbove === 1, () => true]) {
+    const columns = bodies.map((body) => groupConsecutiveItems(body, startsEntry));
+    const [first = []] = columns;
+    const isParallel = columns.every(({ length }) => length > 1 && length === first.length);
+    if (isParallel && columns.some(isKeyColumn))
+      return [
+        [cells.flatMap((cell) => cell.filter(isLeadingHeading))],
+        ...first.map((_entry, index) => columns.map((entries) => entries[index] ?? [])),
+      ];
+  }
+  return [cells];
+}
+
 /** Cells of one line each are a line of the CV. Fuller cells are its columns. */
-function readRowLines(row: WordElement): CvLine[] {
-  const cells = (row.children ?? []).map(readElementLines).filter((cell) => cell.length > 0);
+function readRowLines(cells: CvLine[][]): CvLine[] {
   if (cells.every((cell) => cell.length === 1 && !cell[0]?.bullet)) return joinCells(cells.flat());
   if (cells.length >= MIN_GRID_COLUMN_COUNT && cells.some(isDateCell))
     return joinCells(
@@ -108,28 +136,13 @@ function readRowLines(row: WordElement): CvLine[] {
 
 function readElementLines(element: WordElement): CvLine[] {
   if (element.type === 'paragraph') return readParagraphLines(element);
-  if (element.type === 'tableRow') return readRowLines(element);
-  return joinParagraphs((element.children ?? []).map(readElementLines));
-}
-
-/** Documents converted from PDF end a paragraph at every line break. */
-function isHardWrapped(previous: CvLine, line: CvLine): boolean {
-  if (line.bullet || line.text.includes('\t')) return false;
-  if (line.look === previous.look && / [a-z]+$/.test(previous.text) && hasOpenEnding(previous.text))
-    return true;
-  if (!/^\p{Ll}/u.test(line.text)) return false;
-  const ending = previous.text.slice(-MIN_WRAPPED_LINE_LENGTH);
-  if (ending.length < MIN_WRAPPED_LINE_LENGTH || ending.includes('\t')) return false;
-  return !endsSentence(ending) && !findPeriod(ending)?.isRange && isContinuation(ending, line.text);
+  const children = (element.children ?? []).map(readElementLines);
+  if (element.type !== 'tableRow') return joinParagraphs(children);
+  return splitRow(children.filter((cell) => cell.length > 0)).flatMap(readRowLines);
 }
 
 export function readWordLines(trees: readonly WordElement[]): CvLine[] {
-  const lines: CvLine[] = [];
-  for (const line of trees.flatMap(readElementLines).filter(({ text }) => !isRunningHeader(text))) {
-    const previous = lines.at(-1);
-    if (previous && isHardWrapped(previous, line))
-      previous.text = joinWrapped(previous.text, line.text);
-    else lines.push(line);
-  }
-  return lines;
+  return joinHardWrappedLines(
+    trees.flatMap(readElementLines).filter(({ text }) => !isRunningHeader(text)),
+  );
 }

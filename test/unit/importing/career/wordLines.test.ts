@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+import { readWordLines } from '@/domain/importing/career/lines/wordLines';
+
+function createParagraph(value: string) {
+  return { type: 'paragraph', children: [{ type: 'run', children: [{ type: 'text', value }] }] };
+}
+
+function getRowTexts(...cells: string[][]) {
+  const children = cells.map((texts) => ({
+    type: 'tableCell',
+    children: texts.map(createParagraph),
+  }));
+  return readWordLines([{ type: 'tableRow', children }]).map(({ text }) => text);
+}
+
+describe('a row of a Word table', () => {
+  it('pairs a cell of labels with a cell of values', () => {
+    expect(getRowTexts(['Name:', 'Town:'], ['Ada Byron', 'Otley'])).toEqual([
+      'Name:\tAda Byron',
+      'Town:\tOtley',
+    ]);
+  });
+
+  it('pairs a cell of dates with entries that empty paragraphs separate', () => {
+    const dates = ['2019 - 2021', '', '', '2015 - 2019'];
+    const entries = ['Analyst', 'Northwind', '', 'Cashier', 'Fabrikam'];
+    expect(getRowTexts(dates, entries)).toEqual([
+      '2019 - 2021',
+      'Analyst',
+      'Northwind',
+      '2015 - 2019',
+      'Cashier',
+      'Fabrikam',
+    ]);
+  });
+
+  it('keeps the two lines of one date range together', () => {
+    expect(getRowTexts(['03/2019 -', '06/2021'], ['Analyst', 'Northwind'])).toEqual([
+      '03/2019 -',
+      '06/2021',
+      'Analyst',
+      'Northwind',
+    ]);
+  });
+});
