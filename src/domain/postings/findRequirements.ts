@@ -1,23 +1,14 @@
 import { APPLICATION_LIMITS } from '../../types/application.types';
-import { deduplicateItems } from '../../utils/arrays';
+import { deduplicateItems, groupConsecutiveItems } from '../../utils/arrays';
 import { fold } from '../../utils/text';
-import type { Topic } from './headings';
-import { findListedRequirements } from './lists';
-import { findLinePriority, getSectionPriorities, type Priority } from './priority';
-import { readSections } from './sections';
-import type { Item } from './sections';
+import { findLinePriority, listHeadingPriorities } from './priority';
+import { labelSentences, type LabelledSentence } from './roles';
+import { readSentences } from './sentences';
 import { splitToFit } from './splitting';
-import { getTone, type Tone } from './tone';
+import { readWording } from './wording';
 
 const LIMIT = APPLICATION_LIMITS.requirement;
-
-/** With fewer listed requirements than this, a posting says what it wants in its prose. */
-const FEWEST_IN_A_LIST = 3;
-
-interface Requirement {
-  text: string;
-  priority: Priority;
-}
+const CONJUNCTION = /\b(?:and|or|with|und|oder|et|ou|y|o)\b/;
 
 interface PrioritizedRequirements {
   requirements: string[];
@@ -25,37 +16,23 @@ interface PrioritizedRequirements {
   desirableRequirements: string[];
 }
 
-function listSentences(item: Item, tones: readonly Tone[]): string[] {
-  return item.sentences.filter(({ tone }) => tones.includes(tone)).map(({ text }) => text);
-}
-
-/** A listed item stays whole if it can, but a paragraph gives a line for each thing that it asks. */
-function extractFromList(item: Item, isOnlyItem: boolean): string[] {
-  const kept = listSentences(item, ['demand', 'criterion', 'wish', 'hint', 'plain', 'duty']);
-  const asking = listSentences(item, ['demand', 'criterion', 'wish']);
-  if (item.isBullet) return kept.length > 0 ? [item.text] : [];
-  if (kept.length < item.sentences.length && item.weight <= 0) return asking;
-  return isOnlyItem || asking.length > 1 || kept.length === 0 ? kept : [item.text];
+/** A list item stays whole if it can, but a paragraph gives a line for each thing that it asks. */
+function startsItem(sentence: LabelledSentence, previous: LabelledSentence): boolean {
+  const { line, role, wording } = sentence;
+  if (line !== previous.line || role !== previous.role || line.text.length > LIMIT) return true;
+  return !line.isBullet && wording.kind === 'requirement';
 }
 
 /** A small advert lists its criteria in one sentence: `Good with dogs, own transport`. */
 function splitCriteria(sentence: string): string[] {
   const parts = sentence.split(', ');
-  return parts.every((part) => getTone(part) === 'criterion') ? parts : [sentence];
-}
-
-function extractFromProse(item: Item, topic: Topic, hasList: boolean): string[] {
-  // Among benefits, `Ability to choose your shifts` only sounds like a requirement.
-  const isOffer = topic === 'aside' && !item.isProse && item.sentences.length === 1;
-  if (isOffer) return item.isBullet ? [] : listSentences(item, ['demand']);
-  return listSentences(
-    item,
-    hasList ? ['demand', 'criterion'] : ['demand', 'criterion', 'wish'],
-  ).flatMap(splitCriteria);
-}
-
-function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
-  return deduplicateItems(requirements, ({ text }) => fold(text).replace(/[.;,]$/, ''));
+  const isList = parts.every(
+    (part, index) =>
+      part.includes(' ') &&
+      (index === 0 || !CONJUNCTION.test(part)) &&
+      readWording(part).kind === 'requirement',
+  );
+  return isList ? parts : [sentence];
 }
 
 /**
@@ -64,23 +41,23 @@ function removeRepeats(requirements: readonly Requirement[]): Requirement[] {
  * Portuguese headings.
  */
 export function findPrioritizedRequirements(postingText: string): PrioritizedRequirements {
-  const sections = readSections(postingText);
-  const sectionPriorities = getSectionPriorities(sections);
-  const listed = findListedRequirements(sections);
-  const hasList = [...listed].flatMap((item) => item.sentences).length >= FEWEST_IN_A_LIST;
-  const found = sections.flatMap(({ topic, items }, index) =>
-    items
-      .flatMap((item) =>
-        listed.has(item)
-          ? extractFromList(item, items.length === 1)
-          : extractFromProse(item, topic, hasList),
-      )
-      .flatMap((line) => {
-        const priority = findLinePriority(line) ?? sectionPriorities[index] ?? 'essential';
-        return splitToFit(line, LIMIT).map((text) => ({ text, priority }));
-      }),
+  const sentences = labelSentences(readSentences(postingText));
+  const hasList = sentences.some(
+    ({ role, line }) => role === 'requirementHeading' || line.isBullet,
   );
-  const unique = removeRepeats(found);
+  const items = groupConsecutiveItems(sentences, startsItem).map((group) => ({
+    text: group.map(({ text }) => text).join(' '),
+    role: group[0]?.role ?? 'other',
+  }));
+  const headingPriorities = listHeadingPriorities(items);
+  const found = items.flatMap(({ text, role }, index) => {
+    if (role !== 'requirement') return [];
+    return (hasList ? [text] : splitCriteria(text)).flatMap((line) => {
+      const priority = findLinePriority(line) ?? headingPriorities[index];
+      return splitToFit(line, LIMIT).map((piece) => ({ text: piece, priority }));
+    });
+  });
+  const unique = deduplicateItems(found, ({ text }) => fold(text).replace(/[.;,]$/, ''));
   return {
     requirements: unique.map(({ text }) => text),
     desirableRequirements: unique

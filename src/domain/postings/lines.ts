@@ -1,6 +1,5 @@
 import { memoizeByText } from '../../utils/memoize';
 import { hasFusedLines, restoreBreaks } from './lostBreaks';
-import { CONNECTIVE } from './vocabulary/lineStarts';
 
 export interface Line {
   text: string;
@@ -9,10 +8,17 @@ export interface Line {
   followsGap: boolean;
 }
 
-const MARKUP = /\*\*|__|^#{1,6} |[\u00ad\u200b\ufeff]|(?!\s|\u0085)\p{Cc}/gmu;
+const MARKUP = /\*\*|__|^&nbsp;|^#{1,6} |[\u00ad\u200b\ufeff]|(?!\s|\u0085)\p{Cc}/gmu;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}("“'‘¿¡.#]{1,8}|o (?=\p{Lu})|Ø |\(?(?:\d{1,2}|[a-z])[.)] )/u;
-const ENDS_OPEN = new RegExp(String.raw`(?<![,;]) ${CONNECTIVE}$|\([^)]{0,80}$`, 'u');
+/** Words that no sentence or list item ends on. German's separable prefixes are absent. */
+const CONNECTIVES = [
+  'and|or|of|the|a|an|to|with|for|in|including|such|as|&',
+  'und|oder|der|die|im|von|sowie|bzw\\.',
+  'et|ou|de|du|des|la|le|les|à|avec|en',
+  'y|o|del|con|para|el',
+].join('|');
+const ENDS_OPEN = new RegExp(String.raw`(?<![,;]) (?:${CONNECTIVES})$|\([^)]{0,80}$`);
 const ENDS_CLOSED = /[.:;!?]$/;
 const STARTS_LOWER_CASE = /^\(?\p{Ll}+(?![\p{L}])/u;
 /** The line lengths at which e-mail programs and PDF files wrap text. */
@@ -52,6 +58,14 @@ function continuesItem(
   return mayWrap && STARTS_LOWER_CASE.test(line) && !STARTS_LOWER_CASE.test(item);
 }
 
+function isGapInSentence(rawLines: readonly string[], index: number): boolean {
+  return (
+    rawLines[index] === '' &&
+    STARTS_LOWER_CASE.test(rawLines[index + 1] ?? '') &&
+    ENDS_OPEN.test(rawLines[index - 1]?.slice(-WRAP_WIDTHS.max) ?? '')
+  );
+}
+
 /** Blank lines stay, as empty strings. */
 function joinWrappedLines(rawLines: readonly string[]): string[] {
   const wrapWidth = findWrapWidth(rawLines);
@@ -80,7 +94,8 @@ function parseLines(posting: string): Line[] {
     .normalize('NFC')
     .replace(MARKUP, '')
     .replace(/[\u00a0\u202f]/g, ' ');
-  const lines = joinWrappedLines(plain.split(LINE_BREAK).map((line) => line.trim()));
+  const rawLines = plain.split(LINE_BREAK).map((line) => line.trim());
+  const lines = joinWrappedLines(rawLines.filter((_, index) => !isGapInSentence(rawLines, index)));
   const isFused = hasFusedLines(lines.filter(Boolean));
   return lines
     .flatMap((line, index) =>

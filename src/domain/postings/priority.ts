@@ -1,7 +1,7 @@
 import { toPlainWords } from './plainWords';
-import type { Section } from './sections';
+import { DESIRABLE, DESIRABLE_OPENING, ESSENTIAL } from './priorityVocabulary';
+import type { Role } from './roles';
 import { splitSentences } from './splitting';
-import { DESIRABLE, DESIRABLE_OPENING, ESSENTIAL } from './vocabulary/priority';
 
 export type Priority = 'essential' | 'desirable';
 
@@ -39,16 +39,17 @@ export function findLinePriority(requirement: string): Priority | undefined {
   return findStatedPriority(getMainClause(requirement));
 }
 
-/** Returns the priority that each section's heading, or the heading above it, gives its items. */
-export function getSectionPriorities(sections: readonly Section[]): Priority[] {
+/** Returns the priority that each item has from the headings above it. */
+export function listHeadingPriorities(items: readonly { text: string; role: Role }[]): Priority[] {
   let inherited: Priority = 'essential';
-  let previous: Priority = 'essential';
-  return sections.map(({ heading, topic, items }) => {
-    const stated = findStatedPriority(toPlainWords(heading));
+  let current: Priority = 'essential';
+  return items.map(({ text, role }, index) => {
+    const nextRole = items[index + 1]?.role;
+    if (role === 'requirement') return current;
+    if (role === 'other' && nextRole === 'other') return (current = inherited = 'essential');
+    const stated = findStatedPriority(toPlainWords(text));
     // A heading with no items of its own governs the subheadings that follow.
-    if (stated) inherited = items.length === 0 ? stated : 'essential';
-    else if (topic === 'duties' || topic === 'aside') inherited = 'essential';
-    previous = stated ?? (topic === 'unknown' ? previous : inherited);
-    return previous;
+    if (stated) inherited = nextRole === 'requirement' ? 'essential' : stated;
+    return (current = stated ?? (role === 'other' ? current : inherited));
   });
 }

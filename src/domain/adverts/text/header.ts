@@ -2,7 +2,7 @@
 import { memoizeByText } from '@/utils/memoize';
 import { isPlace } from '../../importing/career/cv/places';
 import { namesOrganisation } from '../../importing/career/cv/vocabulary';
-import { namesRequirements } from '../../postings/headings';
+import { readWording } from '../../postings/wording';
 import { CACHE_SIZE, compareScores, countWords, SCORES, type Candidate } from '../candidates';
 import { listTrueKeys, sumWeights } from '../mentions/cues';
 import { getNameKey } from '../mentions/employerMentions';
@@ -63,7 +63,7 @@ function isParagraph(line: string): boolean {
 const classifyLine = memoizeByText((line) => {
   if (isParagraph(line)) return 'paragraph';
   if (APPLY_BUTTON.test(line)) return 'applyButton';
-  if (namesRequirements(line)) return 'requirements';
+  if (readWording(line).requirementHeadingProbability > 0.9) return 'requirements';
   if (isSectionHeading(line)) return 'section';
   const isTerm = statesEmploymentTerms(line) && (countWords(line) <= 2 || /\d/.test(line));
   return isTerm ||

@@ -9,10 +9,9 @@ import {
   namesJob,
   namesOrganisation,
 } from '../../importing/career/cv/vocabulary';
-import { getHeadingTopic } from '../../postings/headings';
 import { toPlainWords } from '../../postings/plainWords';
-import { getTone, statesRequirement } from '../../postings/tone';
 import { ADVERT_END, PAGE_CONTROL } from '../../postings/vocabulary/pageParts';
+import { readWording } from '../../postings/wording';
 import { CACHE_SIZE, countWords } from '../candidates';
 import { isLabelLine } from './labels';
 
@@ -71,8 +70,7 @@ export function isHeaderPhrase(text: string): boolean {
 }
 
 export function isSectionHeading(text: string): boolean {
-  const topic = getHeadingTopic({ text, isBullet: false });
-  return topic !== undefined && topic !== 'unknown' && !namesOrganisation(text);
+  return readWording(text).headingProbability > 0.9 && !namesOrganisation(text);
 }
 
 const isJobWord = memoizeByText(namesJob);
@@ -125,7 +123,7 @@ export const isNamePhrase = memoizeByText(
     !GENDER_MARKER.test(text) &&
     !isJobTitle(text) &&
     !isPlace(text) &&
-    (countLowercaseWords(text) === 0 || !statesRequirement(getTone(text))) &&
+    (countLowercaseWords(text) === 0 || readWording(text).kind !== 'requirement') &&
     !isLegalForm(text) &&
     text.split(',').length <= 2 &&
     !isDepartment(text),

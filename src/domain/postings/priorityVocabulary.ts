@@ -1,8 +1,4 @@
-import {
-  createPhrasePattern,
-  createExactPattern,
-  createPrefixPattern,
-} from '@/utils/phrasePatterns';
+import { createPhrasePattern, createPrefixPattern } from '@/utils/phrasePatterns';
 
 /** Phrases that make a heading, or the clause that holds them, optional. */
 export const DESIRABLE = createPhrasePattern(
@@ -32,12 +28,4 @@ export const ESSENTIAL = createPhrasePattern(
   `(?<!nicht |kein |keine |zwingend )(erforderlich|zwingend|voraussetzung|muss)`,
   `(?<!pas )(indispensables?|obligatoires?|exigee?s?|requise?s?|imperati*)`,
   `(?<!no |no es )(imprescindibles?|obligatori[oa]s?|excluyentes?)`,
-);
-
-/** Headings that state nothing but a priority. */
-export const PRIORITY_HEADING = createExactPattern(
-  `bonus, plus, assets?, mandatory, optional, (helpful|useful)( but not [a-z]+)?, ~ (nice to|must) haves?( skills)?`,
-  'von vorteil, pluspunkte, idealerweise',
-  '(les|en) plus, souhaitables?',
-  '(tambien |ademas )?(se )?valora*( positivamente)?, imprescindibles?, indispensables?',
 );
