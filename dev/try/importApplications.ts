@@ -6,6 +6,7 @@ import {
   describeInvalidFields,
 } from '../../src/domain/importing/tracker/previewRows';
 import {
+  describeGuessedColumns,
   describeUnknownStatuses,
   getOpenQuestions,
   NO_ROLE_COLUMNS,
@@ -36,6 +37,7 @@ export function tryApplications(file: PickedFile): {
     applications: rows.map(({ application }) => application),
     problems: [
       getOpenQuestions(reading, choices),
+      describeGuessedColumns(columns) ?? [],
       describeUnknownStatuses(reading) ?? [],
       reading.problems,
       rowProblems,

@@ -10,12 +10,16 @@ async function readDetails({
   applicationId,
   parts,
 }: DetailsRequest): Promise<[string, StoredDetails]> {
-  const [notes, posting, events] = await Promise.all([
+  const [notes, posting, events, letter, formAnswers] = await Promise.all([
     parts.includes('notes') ? readCollection(collections.notes(applicationId)) : undefined,
     parts.includes('posting') ? readCollection(collections.posting(applicationId)) : undefined,
     parts.includes('events') ? readCollection(collections.events(applicationId)) : undefined,
+    parts.includes('letter') ? readCollection(collections.letter(applicationId)) : undefined,
+    parts.includes('formAnswers')
+      ? readCollection({ ...collections.formAnswers, onlyId: applicationId })
+      : undefined,
   ]);
-  return [applicationId, { notes, posting, events }];
+  return [applicationId, { notes, posting, events, letter, formAnswers }];
 }
 
 /** Reads from the server the records that an import compares its rows with, by application id. */

@@ -86,6 +86,21 @@ test('an ambiguous day order blocks the import until it is answered', async ({ p
   ]);
 });
 
+test('columns that were guessed from their cells are named, and can be changed', async ({
+  page,
+  member,
+}) => {
+  await openPreview(page, member, ['Leeds,Northwind,Data Analyst,2026-03-24,Rejected']);
+  await expect(text(page, /we read “Column 1” as the employer/)).toBeVisible();
+  await button(page, 'Match columns').click();
+  await chooseFromMenu(button(page, /^Column 2/), 'Employer');
+  await importSelectedRows(page);
+
+  expect(await member.read(collections.applications)).toMatchObject([
+    { employer: 'Northwind', title: 'Data Analyst', outcome: 'rejected' },
+  ]);
+});
+
 test('unknown headings can be matched to fields', async ({ page, member }) => {
   await openPreview(page, member, ['会社,職種', '楽天,分析']);
   await button(page, 'Match columns').click();

@@ -31,7 +31,11 @@ function listNormalizedWords(text: string): string[] {
   return words.map((word) => FULL_SPELLINGS.get(word) ?? word);
 }
 
-function getEmployerKey(employer: string): string {
+export function getTitleKey(title: string): string {
+  return listNormalizedWords(title).join('');
+}
+
+export function getEmployerKey(employer: string): string {
   return listNormalizedWords(employer.replaceAll('.', ''))
     .filter((word, index) => (index === 0 ? word !== 'the' : !LEGAL_FORMS.has(word)))
     .join('');
@@ -39,7 +43,7 @@ function getEmployerKey(employer: string): string {
 
 /** The same for one job title at one employer, however either was typed. */
 export function getRoleKey({ title, employer }: RoleIdentity): string {
-  return `${listNormalizedWords(title).join('')}\n${getEmployerKey(employer)}`;
+  return `${getTitleKey(title)}\n${getEmployerKey(employer)}`;
 }
 
 /** The same for two links to one posting. A home or careers page has no key. */

@@ -15,7 +15,7 @@ interface RowDifferences {
   comparison: ComparisonState;
 }
 
-/** Compares `matchedRows` with their stored applications, reading the notes and postings needed. */
+/** Compares `matchedRows` with their stored applications, reading the nested records needed. */
 export function useRowDifferences(matchedRows: readonly PreviewRow[]): RowDifferences {
   const [detailsById, setDetailsById] = useState<ReadonlyMap<string, StoredDetails>>(new Map());
   const [hasFailed, setHasFailed] = useState(false);

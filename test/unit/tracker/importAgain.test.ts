@@ -237,3 +237,9 @@ describe('differences', () => {
     expect(await account.previewLines(changed)).toMatchObject([{ differences: [] }]);
   });
 });
+
+test('words added to the end of a long note are imported', async () => {
+  const row = `Acme,Nurse,Applied,2026-11-25,${'Rang the ward. '.repeat(20)}`;
+  const [{ notes }] = await importTwice([row], [`${row}Visit on Friday.`]);
+  expect(notes.at(-1).text).toBe('Visit on Friday.');
+});

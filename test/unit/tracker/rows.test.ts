@@ -32,15 +32,18 @@ test.each([
 
 test.each([
   ['unknown headings', '会社,職種\n楽天,分析'],
-  ['no headings', '楽天,分析,2026-03-24'],
-])('a sheet with %s waits for the user to name its columns', async (_name, sheet) => {
-  const asked = await previewSheet(sheet);
-  expect(asked).toMatchObject({ rows: [], open: [expect.stringContaining('which columns')] });
-  const fields = ['employer', 'title', 'appliedDate'];
-  const columns = asked.columns.map((column, index) => ({ ...column, field: fields[index] }));
-  const { applications } = await previewSheet(sheet, { choices: { columns } });
-  expect(applications).toMatchObject([{ employer: '楽天', title: '分析' }]);
-});
+  ['no headings', '楽天,分析,https://example.com/1'],
+])(
+  'a sheet with %s and no telling cells waits for the user to name its columns',
+  async (_name, sheet) => {
+    const asked = await previewSheet(sheet);
+    expect(asked).toMatchObject({ rows: [], open: [expect.stringContaining('which columns')] });
+    const fields = ['employer', 'title', 'url'];
+    const columns = asked.columns.map((column, index) => ({ ...column, field: fields[index] }));
+    const { applications } = await previewSheet(sheet, { choices: { columns } });
+    expect(applications).toMatchObject([{ employer: '楽天', title: '分析' }]);
+  },
+);
 
 describe('nothing is dropped', () => {
   test('a column with no field, and a cell that does not fit its own, go into a note', async () => {

@@ -107,6 +107,18 @@ test('“Pending” beside an empty date of applying is questioned', async () =>
   expect(doubts).toEqual(['It has no date of applying. Have you applied?']);
 });
 
+test.each(['Open', 'Shortlisted'])(
+  '“%s” beside an empty date of applying suggests Saved',
+  async (cell) => {
+    expect((await previewRow({ Status: cell, 'Date applied': '' })).status).toBe('saved');
+  },
+);
+
+test('the name of a test under a stage’s heading suggests that stage', async () => {
+  const row = await previewRow({ 'Date applied': '2026-03-04', 'Coding challenge': 'HackerRank' });
+  expect(row).toMatchObject({ status: 'interviewing', doubts: [expect.stringContaining('guess')] });
+});
+
 test('a row whose status is a guess says so', async () => {
   const { doubts } = await previewRow({ Status: 'Interview postponed' });
   expect(doubts).toEqual(['Its status is a guess from “Interview postponed”.']);

@@ -32,7 +32,7 @@ export function ColumnsPane({ preview, examples }: Props): ReactElement {
         <Select
           key={index}
           label={column.heading}
-          hint={formatExample(examples[index])}
+          hint={(column.isGuessed ? 'A guess. ' : '') + formatExample(examples[index])}
           options={getFieldOptions(column.field)}
           value={column.field}
           onChange={(field) => preview.updateDraft((draft) => assignColumn(draft, index, field))}

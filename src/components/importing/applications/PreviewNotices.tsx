@@ -4,7 +4,11 @@ import {
   describeIncompleteRows,
   getDefaultableFields,
 } from '@/domain/importing/tracker/previewRows';
-import { describeUnknownStatuses, NO_ROLE_COLUMNS } from '@/domain/importing/tracker/questions';
+import {
+  describeGuessedColumns,
+  describeUnknownStatuses,
+  NO_ROLE_COLUMNS,
+} from '@/domain/importing/tracker/questions';
 import { namesRoles } from '@/domain/importing/tracker/tracker';
 import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
 import { countOf } from '@/utils/text';
@@ -72,7 +76,7 @@ function RowWarnings({ preview, onEditDefaults }: Props): ReactElement {
       {storedSummary !== '' && <Notice tone="info">{storedSummary}</Notice>}
       {preview.comparison === 'failed' && (
         <Notice tone="warning">
-          Your saved notes and postings couldn’t be read, so changes to them aren’t shown.
+          Your saved notes, postings and letters couldn’t be read, so changes to them aren’t shown.
         </Notice>
       )}
       {unknownStatuses !== undefined && (
@@ -95,6 +99,7 @@ export function PreviewNotices({ preview, onEditDefaults }: Props): ReactElement
       </Notice>
     );
   }
+  const guessedColumns = describeGuessedColumns(preview.draft.columns);
   const discardButton = (
     <Button onPress={preview.resetDraft} disabled={preview.isSaving}>
       Discard
@@ -105,6 +110,15 @@ export function PreviewNotices({ preview, onEditDefaults }: Props): ReactElement
       {preview.isRestored && (
         <Notice tone="info" action={discardButton}>
           Your earlier corrections are back.
+        </Notice>
+      )}
+      {guessedColumns !== undefined && (
+        <Notice
+          tone="warning"
+          title="Are these columns right?"
+          action={<MatchButton pane="columns" />}
+        >
+          {guessedColumns}
         </Notice>
       )}
       <DateQuestions preview={preview} />

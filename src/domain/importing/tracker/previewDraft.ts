@@ -10,7 +10,11 @@ import { DEFAULT_STATUSES, type TrackerColumn } from './tracker';
 export const previewDraftSchema = v.object({
   fileName: v.string(),
   columns: v.array(
-    v.object({ heading: v.string(), field: v.picklist(Object.keys(FIELD_LABELS) as Field[]) }),
+    v.object({
+      heading: v.string(),
+      field: v.picklist(Object.keys(FIELD_LABELS) as Field[]),
+      isGuessed: v.optional(v.boolean()),
+    }),
   ),
   /** Entries, not a record, because a status key is arbitrary text such as `constructor`. */
   statusCodes: v.array(v.tuple([v.string(), statusCodeSchema])),
@@ -39,9 +43,9 @@ export function isSameFile(first: PreviewDraft, second: PreviewDraft): boolean {
 /** A field that takes one column is released by the column that had it, which goes into a note. */
 export function assignColumn(draft: PreviewDraft, columnIndex: number, field: Field): PreviewDraft {
   const columns = draft.columns.map((column, index): TrackerColumn => {
-    if (index === columnIndex) return { ...column, field };
+    if (index === columnIndex) return { heading: column.heading, field };
     const isReleased = column.field === field && !REPEATABLE_FIELDS.has(field);
-    return isReleased ? { ...column, field: 'extra' } : column;
+    return isReleased ? { heading: column.heading, field: 'extra' } : column;
   });
   return { ...draft, columns };
 }

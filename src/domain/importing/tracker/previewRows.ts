@@ -9,7 +9,7 @@ import { applyRowEdit } from './rowEdits';
 import { parseRowEdit } from './rowForm';
 import type { RowReading } from './rows/readRows';
 import type { ImportedApplication } from './tracker';
-import type { Difference } from './updates/difference';
+import type { Difference, StoredDetails } from './updates/difference';
 
 const REQUIRED_FIELDS = ['title', 'employer', 'statusDate'] as const;
 type RequiredField = (typeof REQUIRED_FIELDS)[number];
@@ -20,7 +20,7 @@ export interface PreviewRow extends RowReading {
   /** The required fields that are empty or too long. */
   invalidFields: RequiredField[];
   /** The stored application that this row describes. */
-  match?: { stored: Application; kind: MatchKind };
+  match?: { stored: Application; kind: MatchKind; details?: StoredDetails };
   /** This row was imported before, so it can update its application but never add another. */
   isImported: boolean;
   /** User-facing name of what the row duplicates: `row 4`, or a stored application. */

@@ -2,11 +2,12 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import { dateOf, dayOf, daysAfter } from '@/utils/days';
 import { formatMonth } from '@/utils/months';
-import { countOf } from '@/utils/text';
+import { countOf, joinWithConjunction } from '@/utils/text';
 import type { DateQuestions } from './dateColumns';
+import { FIELD_LABELS } from './fields';
 import { quoteText } from './quoteText';
 import type { TrackerReading } from './rows/readRows';
-import { namesRoles, type TrackerChoices } from './tracker';
+import { namesRoles, type TrackerChoices, type TrackerColumn } from './tracker';
 
 export const NO_ROLE_COLUMNS =
   'No column is headed Job title, Company or the like. Say which columns hold the job title and ' +
@@ -79,4 +80,14 @@ export function describeUnknownStatuses({ statusWords }: TrackerReading): string
   if (unknown.length === 0) return undefined;
   const named = unknown.slice(0, MAX_NAMED_STATUSES).join(', ');
   return `What do you mean by ${named}${unknown.length > MAX_NAMED_STATUSES ? ' and others' : ''}?`;
+}
+
+export function describeGuessedColumns(columns: readonly TrackerColumn[]): string | undefined {
+  const guesses = columns
+    .filter(({ isGuessed }) => isGuessed)
+    .map(
+      ({ heading, field }) => `${quoteText(heading)} as the ${FIELD_LABELS[field].toLowerCase()}`,
+    );
+  if (guesses.length === 0) return undefined;
+  return `Going by the cells, we read ${joinWithConjunction(guesses, 'and')}.`;
 }

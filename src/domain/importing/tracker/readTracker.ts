@@ -10,7 +10,7 @@ import { addLinkColumns } from './sheets/linkColumns';
 import type { Sheet } from './sheets/sheet';
 import { trackerFilesIn } from './sheets/trackerFiles';
 import { recogniseStatus } from './statusWords';
-import { namesRoles, type Tracker } from './tracker';
+import { hasRoleHeading, namesRoles, type Tracker } from './tracker';
 import { readWorkbook } from './workbook/readWorkbook';
 
 /** LinkedIn's lists of past jobs and of connections also name a company and a title. */
@@ -46,15 +46,15 @@ function addStatusFromName(table: Table): Table {
   };
 }
 
-/** With no heading that we know, the largest table is kept for the user to name its columns. */
+/** With no heading that we know, one table is kept, for the user to check or name its columns. */
 function selectTables(tables: readonly Table[]): Table[] {
   const candidates = tables.filter((table) => table.rows.length > 0 && !isOtherList(table));
-  const named = candidates.filter(namesRoles);
+  const named = candidates.filter(hasRoleHeading);
   const main = named.filter(({ name }) => !SIDE_SHEET.test(name));
   if (named.length > 0) return main.length > 0 ? main : named;
   return candidates
     .filter(({ columns }) => columns.length > 1)
-    .sort((a, b) => b.rows.length - a.rows.length)
+    .sort((a, b) => Number(namesRoles(b)) - Number(namesRoles(a)) || b.rows.length - a.rows.length)
     .slice(0, 1);
 }
 

@@ -6,6 +6,8 @@ import type { Field } from './fields';
 export interface TrackerColumn {
   heading: string;
   field: Field;
+  /** `field` comes from the cells alone, and the user has not chosen it. */
+  isGuessed?: boolean;
 }
 
 export interface TrackerRow {
@@ -71,6 +73,10 @@ export interface ImportedApplication
 
 export function namesRoles({ columns }: Pick<Tracker, 'columns'>): boolean {
   return columns.some(({ field }) => field === 'title' || field === 'employer');
+}
+
+export function hasRoleHeading({ columns }: { columns: readonly TrackerColumn[] }): boolean {
+  return namesRoles({ columns: columns.filter(({ isGuessed }) => !isGuessed) });
 }
 
 /** Only the app's own CSV download has a column for the stage before closing. */

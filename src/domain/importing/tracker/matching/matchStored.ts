@@ -1,5 +1,6 @@
 import { groupItems } from '@/utils/arrays';
 import { daysBetween } from '@/utils/days';
+import { isWithinOneEdit } from '../statuses/misspellings';
 import { compareKnown, isSameOpening, type Opening } from './openings';
 import { getContentHash, getIdentityHash } from './rowIds';
 
@@ -13,6 +14,8 @@ interface MatchRule {
 }
 
 const MAX_DATE_CORRECTION_DAYS = 14;
+/** Shorter names, such as BP and BT, are often one letter apart. */
+const MIN_MISSPELT_NAME_LENGTH = 6;
 /** A link without one may be a page that lists several roles. */
 const POSTING_NUMBER = /\/.*\d{5}/;
 
@@ -30,6 +33,12 @@ function mayBeCorrection(row: Opening, stored: Opening): boolean {
   return Math.abs(dayCount) <= MAX_DATE_CORRECTION_DAYS;
 }
 
+/** True for `Northwnd` and `Northwind`, and for `Northwind` and `Northwind Traders`. */
+function isRespelling(first: string, second: string): boolean {
+  if (first.startsWith(`${second} `) || second.startsWith(`${first} `)) return true;
+  return first.length >= MIN_MISSPELT_NAME_LENGTH && isWithinOneEdit(first, second);
+}
+
 /** The most certain first, so that the result does not depend on the order of the rows. */
 const MATCH_RULES: MatchRule[] = [
   { kind: 'unchanged', getKey: ({ id }) => getContentHash(id) },
@@ -45,7 +54,13 @@ const MATCH_RULES: MatchRule[] = [
   {
     kind: 'similar',
     getKey: ({ employer, appliedDate }) => appliedDate && `${employer}\n${appliedDate}`,
-    accepts: (row) => !row.hasTitle,
+    accepts: (row) => row.title === '',
+  },
+  {
+    kind: 'similar',
+    getKey: ({ title, appliedDate }) => title && `${title}\n${appliedDate}`,
+    accepts: (row, stored) =>
+      isRespelling(row.employer, stored.employer) && isSameOpening(row, stored),
   },
 ];
 

@@ -1,4 +1,4 @@
-import { getLinkKey, getRoleKey } from '@/domain/applications/duplicates';
+import { getLinkKey, getRoleKey, getTitleKey } from '@/domain/applications/duplicates';
 import type { Application } from '@/types/application.types';
 import { dayOf } from '@/utils/days';
 import { toPlainWords } from '../plainWords';
@@ -8,7 +8,7 @@ export interface Opening {
   id: string;
   role: string;
   employer: string;
-  hasTitle: boolean;
+  title: string;
   link?: string;
   town?: string;
   jobId?: string;
@@ -28,7 +28,7 @@ export function describeOpening(id: string, fields: OpeningFields, jobId?: strin
     id,
     role: getRoleKey(fields),
     employer: employer.toLowerCase(),
-    hasTitle: title !== '',
+    title: getTitleKey(title),
     link: getLinkKey(url),
     town: location && toPlainWords(location.split(/[,(/]/, 1)[0] ?? ''),
     jobId: jobId && toPlainWords(jobId),

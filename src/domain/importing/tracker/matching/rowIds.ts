@@ -1,5 +1,5 @@
 import type { Field } from '../fields';
-import type { TrackerColumn } from '../tracker';
+import { hasRoleHeading, type TrackerColumn } from '../tracker';
 
 const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca6b, 0xc2b2ae35];
 const HASHED_LENGTH = 200;
@@ -33,10 +33,9 @@ function hashCells(cells: readonly string[]): string {
  */
 export function hashRow(cells: readonly string[], columns: readonly TrackerColumn[]): string {
   const identifying = cells.filter((_, index) => IDENTIFYING_FIELDS.has(columns[index]?.field));
-  const namesRole = ['title', 'employer'].some((name) =>
-    columns.some(({ field }) => field === name),
-  );
-  return `${hashCells(namesRole ? identifying : cells)}_${hashCells(cells)}`;
+  // Only the start of a cell is hashed, so its length shows what was added to a long one.
+  const lengths = cells.flatMap(({ length }) => (length > HASHED_LENGTH ? String(length) : []));
+  return `${hashCells(hasRoleHeading({ columns }) ? identifying : cells)}_${hashCells([...cells, ...lengths])}`;
 }
 
 /** Stays the same when a row's status, notes or other details change. */

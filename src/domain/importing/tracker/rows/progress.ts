@@ -112,11 +112,11 @@ export function takeProgress(
   const strayStatus = words.length === 0 ? findStrayStatus(cells) : undefined;
   const isStatusMissing =
     !hasStatusCell(cells) && !strayStatus && Object.values(reached).flat().length === 0;
-  const signals = { words, reached, strayStatus };
+  const signals = { words, reached, strayStatus, hasAppliedDateColumn };
   const statusFields = isStatusMissing
     ? { status: defaultStatus }
     : resolveStatus(signals, previousStatus);
-  const doubt = describeStatusDoubt(statusFields.status, signals, hasAppliedDateColumn);
+  const doubt = describeStatusDoubt(statusFields.status, signals);
   if (doubt) cells.doubts.push(doubt);
 
   const interviews = reached.interviewing.flatMap(({ day, time }, index) =>

@@ -19,6 +19,14 @@ interface StatusSignals {
   words: readonly StatusWord[];
   reached: Milestones;
   strayStatus?: StrayStatus;
+  hasAppliedDateColumn: boolean;
+}
+
+/** `Pending` beside an empty date of applying more often means that applying is what is pending. */
+function mayBeUnsent({ words, reached, hasAppliedDateColumn }: StatusSignals): boolean {
+  const isOnlyVague =
+    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
+  return isOnlyVague && hasAppliedDateColumn && Object.values(reached).flat().length === 0;
 }
 
 export function findFurthestStage(stages: readonly (Status | undefined)[]): Status {
@@ -33,10 +41,9 @@ export function findFurthestStage(stages: readonly (Status | undefined)[]): Stat
  * A definite status word sets the stage. Dates and ticks set it where the words are absent or
  * vague, and can close a row whatever its words are.
  */
-export function resolveStatus(
-  { words, reached, strayStatus }: StatusSignals,
-  statedPreviousStatus?: Status,
-): StatusFields {
+export function resolveStatus(signals: StatusSignals, statedPreviousStatus?: Status): StatusFields {
+  if (mayBeUnsent(signals)) return { status: 'saved' };
+  const { words, reached, strayStatus } = signals;
   const definiteWords = words.filter(({ isVague }) => !isVague);
   const isDefinite = definiteWords.length > 0;
   const wordStatuses = [...(isDefinite ? definiteWords : words), strayStatus].flatMap(
@@ -94,20 +101,14 @@ function describeWordConflict(words: readonly StatusWord[]): string | undefined 
   return `It says both ${quoteText(saved.text)} and ${quoteText(applied.text)}. Have you applied?`;
 }
 
-export function describeStatusDoubt(
-  status: Status,
-  { words, reached, strayStatus }: StatusSignals,
-  hasAppliedDateColumn: boolean,
-): string | undefined {
+export function describeStatusDoubt(status: Status, signals: StatusSignals): string | undefined {
+  if (mayBeUnsent(signals)) return 'It has no date of applying. Have you applied?';
+  const { words, reached, strayStatus } = signals;
   if (strayStatus?.statusFields.status === status) {
     const { text, heading } = strayStatus.cell;
     return `Its status is a guess from ${quoteText(text)} under ${quoteText(heading)}.`;
   }
   const stageConflict = describeStageConflict(status, reached);
   if (stageConflict || status !== 'applied' || reached.applied.length > 0) return stageConflict;
-  // `Pending` beside an empty date of applying may mean that applying is what is pending.
-  const isOnlyVague =
-    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
-  if (isOnlyVague && hasAppliedDateColumn) return 'It has no date of applying. Have you applied?';
   return describeWordConflict(words);
 }

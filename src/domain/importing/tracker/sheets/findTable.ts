@@ -1,8 +1,8 @@
 import { matchOwnCsvHeadings } from '@/domain/backup/csvColumns';
 import { unguardFormula } from '@/domain/backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
-import { isFullDate, parseWrittenDate } from '../writtenDate';
-import { matchHeading } from './headings';
+import { findHeaderIndex } from './findHeader';
+import { guessColumns } from './guessColumns';
 import { realignRow } from './realignRow';
 import { recogniseColumns } from './recogniseColumns';
 import { checkColumnCount, type LinkedRow, type Sheet } from './sheet';
@@ -12,30 +12,7 @@ export interface Table extends Sheet {
   columns: TrackerColumn[];
 }
 
-const ROWS_TO_SEARCH = 20;
 const SAMPLE_SIZE = 50;
-
-function findBestRowIndex(rows: readonly LinkedRow[], score: (cells: string[]) => number): number {
-  const scores = rows.slice(0, ROWS_TO_SEARCH).map(({ cells }) => score(cells));
-  return scores.indexOf(Math.max(...scores));
-}
-
-/** A row of totals above the table may read `Applied, Interview, Offer`, but names no role. */
-function scoreHeader(cells: readonly string[]): number {
-  const fields = new Set(cells.flatMap((cell) => matchHeading(cell)?.field ?? []));
-  if (fields.size < 2) return 0;
-  if (fields.has('title') || fields.has('employer')) return fields.size * 10;
-  // `Applied` and `Rejected` beside a date are an application's cells, not headings.
-  return cells.some(isFullDate) ? 0 : fields.size;
-}
-
-/** The row with the most headings that we know, else the first full one. -1 if that is data. */
-function findHeader(rows: readonly LinkedRow[]): number {
-  const known = findBestRowIndex(rows, scoreHeader);
-  if (scoreHeader(rows[known]?.cells ?? []) > 0) return known;
-  const fullest = findBestRowIndex(rows, (cells) => cells.filter((cell) => cell.trim()).length);
-  return rows[fullest]?.cells.some(parseWrittenDate) ? -1 : fullest;
-}
 
 function sampleColumn(rows: readonly LinkedRow[], column: number): string[] {
   const sample: string[] = [];
@@ -54,7 +31,7 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
   );
   checkColumnCount(name, width);
   const cropped = allRows.map((row) => ({ ...row, cells: row.cells.slice(0, width) }));
-  const headerIndex = findHeader(cropped);
+  const headerIndex = findHeaderIndex(cropped);
   const header = cropped[headerIndex]?.cells ?? [];
   const headings = Array.from({ length: width }, (_, column) => tidyCell(header[column] ?? ''));
 
@@ -66,14 +43,18 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
     .filter(({ cells }) => cells.some((cell, column) => cell !== header[column]))
     .map((row) => ({ ...row, cells: headings.map((_, at) => readCell(row.cells[at] ?? '')) }));
 
-  const fields =
-    ownFields ??
-    recogniseColumns(headings.map((heading, at) => ({ heading, sample: sampleColumn(rows, at) })));
-  const columns = fields.map((field, at) => ({
-    heading: headings[at]?.replace(/\s+/g, ' ') || `Column ${at + 1}`,
-    field,
-  }));
-  if (ownFields) return { name, columns, rows };
-  const headedFields = fields.slice(0, headings.findLastIndex(Boolean) + 1);
+  const sampled = headings.map((heading, at) => ({ heading, sample: sampleColumn(rows, at) }));
+  const fields = ownFields ?? recogniseColumns(sampled);
+  const guesses = guessColumns(sampled, fields);
+  const columns = sampled.map((column, at): TrackerColumn => {
+    const heading = column.heading.replace(/\s+/g, ' ') || `Column ${at + 1}`;
+    const guessedField = guesses.get(column);
+    if (guessedField) return { heading, field: guessedField, isGuessed: true };
+    return { heading, field: fields[at] ?? 'extra' };
+  });
+  if (ownFields || headerIndex < 0) return { name, columns, rows };
+  const headedFields = columns
+    .slice(0, headings.findLastIndex(Boolean) + 1)
+    .map(({ field }) => field);
   return { name, columns, rows: rows.map((row) => realignRow(row, headedFields)) };
 }

@@ -1,26 +1,21 @@
-import { OUTCOMES } from '@/types/application.types';
 import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { toPlainWords } from '../plainWords';
 import { isTick } from '../rows/cellValues';
-import { getStatusCode, type StatusCode } from '../statuses/statusCodes';
 import { readStatusPhrase, recogniseStatus } from '../statusWords';
-import { DATE_HEADING_WORDS, ROLE_HEADING_WORDS } from '../vocabulary/headingWords';
+import {
+  DATE_HEADING_WORDS,
+  OTHER_STATUS_HEADING,
+  ROLE_HEADING_WORDS,
+  STATUS_HEADING,
+} from '../vocabulary/headingWords';
 import { isFullDate, parseWrittenDate } from '../writtenDate';
 import { getHeadingKey, matchHeading, type HeadingMatch } from './headings';
+import { matchesMostCells, type SampledColumn } from './sampledColumn';
 import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
-
-export interface SampledColumn {
-  heading: string;
-  /** Some of its filled cells. */
-  sample: string[];
-}
 
 const LAST_RESORT = Number.MAX_SAFE_INTEGER;
 const ROW_COUNTER = /^(?:|id|uuid|userid|no|nr|sno|srno|slno|index|number|unnamed0)$/;
-const MAYBE_STATUS =
-  /status|stage|state|progress|response|decision|phase|step$|outcome|result|^list$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
-const OTHER_STATUS = /next|history|follow|referral|connection|resume|cv|letter|visa/;
 const MAYBE_LINK = /link(?!edin)|url/;
 const OTHER_LINK = /company|employer|logo|resume|cv|letter|contact|recruiter|interview|portfolio/;
 /** `Job posting`, `Job listing` and `Source` often hold nothing but the posting's address. */
@@ -28,10 +23,6 @@ const FIELDS_MISTAKEN_FOR_LINKS = new Set<Field>(['postingText', 'title', 'sourc
 const MAYBE_NAME = /^(?:name|application|nom|nombre)$/;
 /** In LinkedIn's export these are the applicant's own details, not a contact's. */
 const APPLICANTS_OWN = ['contactemail', 'contactphonenumber', 'resumename', 'questionandanswers'];
-
-function matchesMostCells(sample: readonly string[], test: (cell: string) => unknown): boolean {
-  return sample.filter(test).length > sample.length / 2;
-}
 
 /** Row numbers, database ids and JSON, which mean nothing to a reader. */
 function isInternalColumn({ heading, sample }: SampledColumn): boolean {
@@ -53,7 +44,10 @@ function matchStageColumn(
   const field = isInterviewRoundHeading(heading, allHeadings)
     ? 'interviewDate'
     : matchStageHeading(heading);
-  return field && matchesMostCells(sample, isTickOrDate) ? field : undefined;
+  // Under `Coding challenge`, people also write the test's name or its result.
+  const fitsField = (cell: string): boolean =>
+    isTickOrDate(cell) || (field === 'interviewDate' && recogniseStatus(cell) !== undefined);
+  return field && matchesMostCells(sample, fitsField) ? field : undefined;
 }
 
 /** An unlisted heading goes by one telling word, and by whether its cells are dates. */
@@ -64,31 +58,12 @@ function matchHeadingWords({ heading, sample }: SampledColumn): HeadingMatch | u
   return field && { field, rank: LAST_RESORT };
 }
 
-/** Columns of `Onsite` or `Sent` also read as statuses, so one of `requiredCodes` must occur. */
-function isStatusSample(sample: readonly string[], requiredCodes: readonly StatusCode[]): boolean {
-  const codes = sample.flatMap((cell) => recogniseStatus(cell) ?? []).map(getStatusCode);
-  return (
-    codes.some((code) => requiredCodes.includes(code)) &&
-    matchesMostCells(sample, (cell) => readStatusPhrase(cell).isUnderstood)
-  );
-}
-
-/** In a sheet without a header, only the cells can say what a column holds. */
-function matchCells({ sample }: SampledColumn): HeadingMatch | undefined {
-  if (matchesMostCells(sample, isFullDate)) return { field: 'appliedDate', rank: 0 };
-  if (matchesMostCells(sample, isWebLink)) return { field: 'url', rank: 0 };
-  return isStatusSample(sample, [...OUTCOMES, 'applied'])
-    ? { field: 'status', rank: 0 }
-    : undefined;
-}
-
 function matchColumn(
   column: SampledColumn,
   allHeadings: readonly string[],
 ): HeadingMatch | undefined {
   const { heading, sample } = column;
   if (isInternalColumn(column)) return { field: 'skip', rank: 0 };
-  if (!allHeadings.some(Boolean)) return matchCells(column);
   const match = matchHeading(heading);
   const stageField = matchStageColumn(column, allHeadings);
   if (stageField && stageField !== match?.field) return { field: stageField, rank: LAST_RESORT };
@@ -100,7 +75,7 @@ function matchColumn(
   const key = getHeadingKey(heading);
   const holdsLinks = MAYBE_LINK.test(key) || matchesMostCells(sample, isWebLink);
   if (holdsLinks && !OTHER_LINK.test(key)) return { field: 'url', rank: LAST_RESORT };
-  if (MAYBE_STATUS.test(key) && !OTHER_STATUS.test(key) && holdsStatuses())
+  if (STATUS_HEADING.test(key) && !OTHER_STATUS_HEADING.test(key) && holdsStatuses())
     return { field: 'status', rank: LAST_RESORT };
   return match ?? matchHeadingWords(column);
 }
@@ -132,16 +107,6 @@ export function recogniseColumns(columns: readonly SampledColumn[]): Field[] {
     );
     return isOutranked ? 'extra' : match.field;
   });
-
-  if (!fields.includes('status')) {
-    const statusColumn = columns.findIndex(
-      (column, index) =>
-        fields[index] === 'extra' &&
-        !OTHER_STATUS.test(keys[index] ?? '') &&
-        isStatusSample(column.sample, OUTCOMES),
-    );
-    if (statusColumn >= 0) fields[statusColumn] = 'status';
-  }
 
   // Notion calls its first column "Name", whichever of the two it holds.
   const lacking = (['employer', 'title'] as const).find((field) => !fields.includes(field));

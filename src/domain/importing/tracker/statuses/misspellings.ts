@@ -9,7 +9,7 @@ function collapseRepeats(word: string): string {
 }
 
 /** True if at most one insertion, deletion, substitution or transposition turns `a` into `b`. */
-function isWithinOneEdit(a: string, b: string): boolean {
+export function isWithinOneEdit(a: string, b: string): boolean {
   let index = 0;
   while (index < a.length && a[index] === b[index]) index += 1;
   const [restA, restB] = [a.slice(index), b.slice(index)];

@@ -1,6 +1,7 @@
 import { parseMonth } from '@/utils/months';
 import { toPlainWords } from '../plainWords';
 import { STATUS_TERMS, type StatusTerm } from '../vocabulary/statusTerms';
+import { translateStatusWord } from './foreignWords';
 import { correctSpelling } from './misspellings';
 
 interface StatusClauses {
@@ -37,15 +38,16 @@ function matchLongestTerm(words: string): { term?: StatusTerm; length: number } 
   return { term: parseMonth(`${word} 2000`) ? 'filler' : undefined, length: word.length };
 }
 
-/** An unknown word gives `undefined`, followed by the term of any word that it resembles. */
+/** An unknown word gives `undefined`, followed by the term of any word that it probably means. */
 function tokenizeClause(clause: string): (StatusTerm | undefined)[] {
   const terms: (StatusTerm | undefined)[] = [];
   let words = toPlainWords(clause.replace(FRENCH_ELISION, ''));
   while (words) {
     const { term, length } = matchLongestTerm(words);
     if (term !== 'filler') terms.push(term);
-    const correctedWord = term ? undefined : correctSpelling(words.slice(0, length));
-    if (correctedWord) terms.push(matchLongestTerm(correctedWord).term);
+    const word = words.slice(0, length);
+    const knownWord = term ? undefined : (translateStatusWord(word) ?? correctSpelling(word));
+    if (knownWord) terms.push(matchLongestTerm(knownWord).term);
     words = words.slice(length).trimStart();
   }
   return terms;

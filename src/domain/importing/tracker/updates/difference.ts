@@ -1,4 +1,6 @@
 import type { Application, Note, Posting, StatusEvent } from '@/types/application.types';
+import type { FormAnswers } from '@/types/formAnswer.types';
+import type { Letter } from '@/types/letter.types';
 import type { Change } from '@/types/records.types';
 
 /** Something that a row says and its stored application does not. */
@@ -21,4 +23,6 @@ export interface StoredDetails {
   notes?: Note[];
   posting?: Posting[];
   events?: StatusEvent[];
+  letter?: Letter[];
+  formAnswers?: FormAnswers[];
 }

@@ -1,4 +1,4 @@
-import { getLinkKey } from '@/domain/applications/duplicates';
+import { getEmployerKey, getLinkKey, getTitleKey } from '@/domain/applications/duplicates';
 import { PRIORITY_LABELS } from '@/domain/applications/labels';
 import { formatPay } from '@/domain/applications/offers';
 import type { Application, Offer } from '@/types/application.types';
@@ -18,7 +18,18 @@ interface ValueField {
 }
 
 const VALUE_FIELDS: ValueField[] = [
-  { name: 'title', label: FIELD_LABELS.title, format: ({ title }) => title },
+  {
+    name: 'title',
+    label: FIELD_LABELS.title,
+    format: ({ title }) => title,
+    normalize: getTitleKey,
+  },
+  {
+    name: 'employer',
+    label: FIELD_LABELS.employer,
+    format: ({ employer }) => employer,
+    normalize: getEmployerKey,
+  },
   { name: 'location', label: FIELD_LABELS.location, format: ({ location }) => location },
   {
     name: 'url',
@@ -48,6 +59,11 @@ const VALUE_FIELDS: ValueField[] = [
     label: FIELD_LABELS.requirements,
     format: ({ requirements }) => requirements.join('; '),
   },
+  {
+    name: 'desirableRequirements',
+    label: FIELD_LABELS.desirableRequirements,
+    format: ({ desirableRequirements }) => desirableRequirements?.join('; '),
+  },
 ];
 
 function compareValue(
@@ -75,6 +91,22 @@ function compareOffer(row: ImportedApplication, stored: Application): Difference
   return [{ key: 'offer', label: 'Offer', before, after, isSuggested: !before, fields: { offer } }];
 }
 
+function compareFollowedUpDate(
+  { followedUpDate }: ImportedApplication,
+  stored: Application,
+): Difference[] {
+  if (!followedUpDate || followedUpDate === stored.followedUpDate) return [];
+  const difference: Difference = {
+    key: 'followedUpDate',
+    label: FIELD_LABELS.followedUpDate,
+    before: stored.followedUpDate && formatDay(stored.followedUpDate),
+    after: formatDay(followedUpDate),
+    isSuggested: followedUpDate > (stored.followedUpDate ?? ''),
+    fields: { followedUpDate },
+  };
+  return [difference];
+}
+
 /** An empty cell is never a difference, so an import removes nothing. */
 export function compareFields(
   row: ImportedApplication,
@@ -87,6 +119,7 @@ export function compareFields(
   );
   return [
     ...fields.flatMap((field) => compareValue(field, row, stored)),
+    ...compareFollowedUpDate(row, stored),
     ...compareOffer(row, stored),
   ];
 }

@@ -1,4 +1,5 @@
 import { getRoleKey } from '@/domain/applications/duplicates';
+import { buildRenameChanges } from '@/domain/letter/renameRole';
 import { updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import type { Application } from '@/types/application.types';
@@ -9,7 +10,7 @@ import type { Difference, StoredDetails } from './difference';
 import { compareFields } from './fieldDifferences';
 import { compareLists } from './listDifferences';
 import { compareAppliedDate, compareMissingAppliedDate, compareStatus } from './statusDifferences';
-import { compareNotes, comparePosting } from './textDifferences';
+import { compareLetter, compareNotes, comparePosting } from './textDifferences';
 
 type Selection = PreviewDraft['selection'];
 
@@ -18,27 +19,28 @@ export interface DetailsRequest {
   parts: (keyof StoredDetails)[];
 }
 
+/** A `changed` row has these cells as they were imported, so a difference is the user's own correction. */
+const IDENTIFYING_FIELDS = ['title', 'employer', 'location', 'url'];
+
 /** Lists the records that must be read before `rows` can be compared in full. */
 export function listDetailsRequests(rows: readonly PreviewRow[]): DetailsRequest[] {
-  return rows.flatMap(({ application: { notes, postingText, appliedDate }, match }) => {
+  return rows.flatMap(({ application, match }) => {
     if (!match || match.kind === 'unchanged') return [];
+    const { notes, postingText, appliedDate, letter } = application;
+    const isSimilar = match.kind === 'similar';
+    const isRenamed = isSimilar && getRoleKey(application) !== getRoleKey(match.stored);
     const isNeeded = {
       notes: notes.length > 0,
       posting: postingText !== '',
-      events:
-        match.kind === 'similar' &&
-        Boolean(appliedDate) &&
-        appliedDate !== match.stored.appliedDate,
+      events: isSimilar && Boolean(appliedDate) && appliedDate !== match.stored.appliedDate,
+      letter: letter !== undefined || isRenamed,
+      formAnswers: isRenamed,
     };
-    const parts = (['notes', 'posting', 'events'] as const).filter((part) => isNeeded[part]);
+    const parts = (['notes', 'posting', 'events', 'letter', 'formAnswers'] as const).filter(
+      (part) => isNeeded[part],
+    );
     return parts.length > 0 ? { applicationId: match.stored.id, parts } : [];
   });
-}
-
-/** Where a cell is as it was when imported, a difference is the user's own correction. */
-function getSkippedFields({ application, match }: PreviewRow, stored: Application): string[] {
-  if (match?.kind === 'changed') return ['title', 'location', 'url'];
-  return getRoleKey(application) === getRoleKey(stored) ? ['title'] : [];
 }
 
 export function addDifferences(
@@ -47,19 +49,21 @@ export function addDifferences(
   today: string,
 ): PreviewRow {
   if (!row.match || row.match.kind === 'unchanged') return row;
-  const { stored } = row.match;
-  const { notes, posting, events } = detailsById.get(stored.id) ?? {};
+  const { stored, kind } = row.match;
+  const details = detailsById.get(stored.id) ?? {};
+  const { notes, posting, events, letter } = details;
   // The status follows the date, so that its `statusDate` wins where both are accepted.
   const differences = [
     ...compareAppliedDate(row, stored, events),
     ...compareMissingAppliedDate(row, stored),
     ...compareStatus(row, stored, today),
-    ...compareFields(row.application, stored, getSkippedFields(row, stored)),
+    ...compareFields(row.application, stored, kind === 'changed' ? IDENTIFYING_FIELDS : []),
     ...compareLists(row.application, stored, today),
     ...compareNotes(row, stored.id, notes),
     ...comparePosting(row.application, stored.id, posting),
+    ...compareLetter(row.application, stored.id, letter),
   ];
-  return { ...row, differences };
+  return { ...row, match: { stored, kind, details }, differences };
 }
 
 /** False once the user has chosen to add the row as a new application. */
@@ -91,8 +95,15 @@ export function buildUpdateChanges(
     (all, each) => ({ ...all, ...each.fields }),
     {},
   );
+  const { stored, details } = row.match;
+  const texts = {
+    applicationId: stored.id,
+    letter: accepted.some(({ key }) => key === 'letter') ? undefined : details?.letter?.[0],
+    formAnswers: details?.formAnswers?.[0],
+  };
   return [
-    updateRecord(collections.applications, row.match.stored, fields),
+    updateRecord(collections.applications, stored, fields),
+    ...buildRenameChanges(texts, { from: stored, to: { ...stored, ...fields }, evidence: [] }),
     ...accepted.flatMap(({ buildChanges }) => buildChanges?.(importTime) ?? []),
   ];
 }

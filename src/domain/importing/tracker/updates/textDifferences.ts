@@ -1,6 +1,9 @@
+import { getBody } from '@/domain/lines/lineText';
 import { upsertRecord } from '@/domain/records/changes';
 import { collections, MAIN } from '@/domain/records/collections';
 import type { Note, Posting } from '@/types/application.types';
+import type { Letter, LetterFields } from '@/types/letter.types';
+import { sameJson } from '@/utils/sameJson';
 import { filledLines } from '@/utils/text';
 import { FIELD_LABELS } from '../fields';
 import { getContentHash } from '../matching/rowIds';
@@ -64,6 +67,48 @@ export function comparePosting(
     buildChanges: () => [
       upsertRecord(collections.posting(applicationId), stored, MAIN, { postingText }),
     ],
+  };
+  return [difference];
+}
+
+function listLetterTexts({ recipient, subject, lines }: LetterFields): string[] {
+  return [recipient, subject, getBody(lines)].flatMap(filledLines);
+}
+
+/** A paragraph whose words are unchanged keeps its evidence and formats. */
+function mergeLetter({ recipient, subject, lines }: LetterFields, stored: Letter): LetterFields {
+  const storedLines = new Map(stored.lines.map((line) => [getBody([line]), line]));
+  const mergedLines = lines.map((line) => {
+    const storedLine = line.text ? storedLines.get(getBody([line])) : undefined;
+    return storedLine ? { ...storedLine, id: line.id } : line;
+  });
+  return {
+    recipient: recipient || stored.recipient,
+    subject: subject || stored.subject,
+    lines:
+      lines.length > 0 && getBody(lines) !== getBody(stored.lines) ? mergedLines : stored.lines,
+  };
+}
+
+/** Shows only the lines that differ, as a letter is too long to show whole. */
+export function compareLetter(
+  { letter }: ImportedApplication,
+  applicationId: string,
+  storedLetters: readonly Letter[] | undefined,
+): Difference[] {
+  if (!storedLetters || !letter) return [];
+  const [stored] = storedLetters;
+  const fields = stored ? mergeLetter(letter, stored) : letter;
+  const [oldTexts, newTexts] = [stored ? listLetterTexts(stored) : [], listLetterTexts(fields)];
+  if (sameJson(oldTexts, newTexts)) return [];
+  const addedTexts = newTexts.filter((text) => !oldTexts.includes(text));
+  const difference: Difference = {
+    key: 'letter',
+    label: FIELD_LABELS.letterBody,
+    before: oldTexts.filter((text) => !newTexts.includes(text)).join('\n') || undefined,
+    after: (addedTexts.length > 0 ? addedTexts : newTexts).join('\n'),
+    isSuggested: !stored,
+    buildChanges: () => [upsertRecord(collections.letter(applicationId), stored, MAIN, fields)],
   };
   return [difference];
 }

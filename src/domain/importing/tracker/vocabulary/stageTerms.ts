@@ -86,7 +86,7 @@ export const STAGE_TERMS = {
   interview: createPrefixPattern(
     `interview(s|ed|ing)?, (pre ?|phone)?screen(ed|ing)?, rounds?, on ?site, final(s|ist[ae]?)?, panel, tech(nical)?,
      hiring manager, super ?day, assessments?( cent(re|er)| day)?, assignments?, oa, take ?home, challenge, case study,
-     tests?, task, exam, hirevue, hackerrank, codesignal, coding, psychometric, chat, group discussion,
+     tests?, task, exam, hire ?vue, hacker ?rank, code ?signal, coding, psychometric, chat, group discussion,
      trial (shift|day), meeting, loop, references?( checks?)?, background check,
      (first|second|third|1st|2nd|3rd) stage, stage (one|two|three|[1-5]), cultur(e|al) fit, skills? check`,
     `*gesprae?ch(e|stermin)?, *interview, *runde, kennenlern(en|termin), (vorstellungs)?termin, probe(arbeit*|tag),
