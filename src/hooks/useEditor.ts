@@ -14,6 +14,16 @@ export const DISCARD_QUESTION = {
   destructive: true,
 };
 
+/** Drops the draft and calls `close`, after asking if it holds typed text. */
+export async function discardAndClose(
+  { isEdited, discard }: { isEdited: () => boolean; discard: () => void },
+  close: () => void,
+): Promise<void> {
+  if (isEdited() && !(await confirm(DISCARD_QUESTION))) return;
+  discard();
+  close();
+}
+
 interface Options<Values extends FieldValues, Output> extends FormDraftOptions<Values, Output> {
   toChanges: (output: NoInfer<Output>) => readonly Change[] | Promise<readonly Change[]>;
   onSaved?: (output: NoInfer<Output>) => void;
@@ -72,11 +82,9 @@ export function useEditor<Values extends FieldValues, Output>({
   };
   const submit = (): void => void form.handleSubmit(saveValid)();
 
-  const cancel = async (close: () => void): Promise<void> => {
-    if (saver.saving) return close();
-    if (draft.isEdited() && !(await confirm(DISCARD_QUESTION))) return;
-    discard();
-    close();
+  const cancel = (close: () => void): void => {
+    if (saver.saving) close();
+    else void discardAndClose({ isEdited: draft.isEdited, discard }, close);
   };
 
   const conflictPrompt = fieldConflict && {
@@ -95,6 +103,6 @@ export function useEditor<Values extends FieldValues, Output>({
     ...saver,
     conflictPrompt,
     submit,
-    cancel: (close) => void cancel(close),
+    cancel,
   };
 }

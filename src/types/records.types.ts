@@ -48,8 +48,12 @@ interface ChangeTarget {
   id: string;
   /** Names the part that needs other records. The queue reads them, so the save need not wait. */
   expansion?: Expansion;
-  /** When the user deleted this application, by the device's clock. Later writing holds the delete. */
+  /** When the user deleted this application, by the device's clock. It only times the wait. */
   requestedAt?: string;
+  /** The device's cursor then. A record that was written after it holds the delete. */
+  cursor?: number;
+  /** The application's records that the device had then. They never hold the delete. */
+  knownHashes?: string[];
   /** Earlier states that format 1 sent without a receipt. One that was stored is the real base. */
   unconfirmedBases?: Identified[];
 }

@@ -36,6 +36,8 @@ const targetEntries = {
   id: v.string(),
   expansion: v.optional(v.picklist(EXPANSIONS)),
   requestedAt: v.optional(v.string()),
+  cursor: v.optional(v.number()),
+  knownHashes: v.optional(v.array(v.string())),
   unconfirmedBases: v.optional(v.array(recordSchema)),
 };
 

@@ -45,6 +45,13 @@ export interface Backup extends AccountRecords<Cv> {
   dependents: ReadonlyMap<string, Change[]>;
 }
 
+/** What a stored application lacks, with the writes that bring it back. */
+export interface LostRecords {
+  /** For example, `2 notes and 1 sent copy`. */
+  description: string;
+  changes: Change[];
+}
+
 function buildEntry(
   { recordsByPath }: ExportedRecords,
   collection: CollectionDefinition,

@@ -6,7 +6,7 @@ import { formatStatus } from '../applications/statuses';
 import { getEvidenceSubtitle, getEvidenceTitle, KIND_LABELS } from '../evidence/describe';
 import { isNamedKind } from '../evidence/evidenceForm';
 import { collections } from '../records/collections';
-import type { AccountRecords, Backup } from './backup';
+import type { AccountRecords, Backup, LostRecords } from './backup';
 
 export const BACKUP_PARTS = {
   profile: 'Profile',
@@ -16,8 +16,8 @@ export const BACKUP_PARTS = {
 } as const;
 export type BackupPart = keyof typeof BACKUP_PARTS;
 
-/** Only what is `new` starts ticked. What is `present` is never written over. */
-export type Novelty = 'new' | 'present' | 'lookalike' | 'replacement';
+/** What is `new` or `incomplete` starts ticked. What is `present` is never written over. */
+export type Novelty = 'new' | 'incomplete' | 'present' | 'lookalike' | 'replacement';
 
 export interface BackupItem {
   key: string;
@@ -92,7 +92,11 @@ function buildProfileItems({ profile }: Backup, stored: AccountRecords): BackupI
 }
 
 /** Returns one preview row for each top-level record of `backup`. */
-export function buildBackupItems(backup: Backup, stored: AccountRecords): BackupItem[] {
+export function buildBackupItems(
+  backup: Backup,
+  stored: AccountRecords,
+  lostById: ReadonlyMap<string, LostRecords> = new Map(),
+): BackupItem[] {
   const storedKeys = new Set(
     (['evidence', 'cvs', 'applications'] as const).flatMap((part) =>
       stored[part].map((record) => getItemKey(part, record)),
@@ -122,18 +126,22 @@ export function buildBackupItems(backup: Backup, stored: AccountRecords): Backup
       title: cv.name,
       detail: cv.kind === 'base' ? 'Base CV' : 'Tailored CV',
     })),
-    ...backup.applications.map((application) => ({
-      ...classifyRecord(
-        'applications',
-        application,
-        Boolean(findLookalike(application, otherRoles)),
-      ),
-      title: application.title,
-      detail: joinDetails(
-        application.employer,
-        formatStatus(application.status, application.outcome),
-        ...describeDependents(backup, application),
-      ),
-    })),
+    ...backup.applications.map((application): BackupItem => {
+      const { id, title, employer, status, outcome } = application;
+      const isDuplicate = Boolean(findLookalike(application, otherRoles));
+      const item = { ...classifyRecord('applications', application, isDuplicate), title };
+      const lost = lostById.get(id);
+      if (lost && item.novelty === 'present')
+        return {
+          ...item,
+          novelty: 'incomplete',
+          detail: joinDetails(employer, `Brings back ${lost.description}`),
+        };
+      const dependents = describeDependents(backup, application);
+      return {
+        ...item,
+        detail: joinDetails(employer, formatStatus(status, outcome), ...dependents),
+      };
+    }),
   ];
 }

@@ -1,7 +1,6 @@
 import type { Application } from '../../types/application.types';
 import type { CvSummary } from '../../types/cv.types';
 import type { Change, StoredRecord } from '../../types/records.types';
-import { now } from '../../utils/days';
 import { deleteRecord } from './changes';
 import { collections, getCollectionAt, MAIN } from './collections';
 
@@ -10,7 +9,6 @@ export function buildApplicationDeletion(application: Application): Change {
   return {
     ...deleteRecord(collections.applications, application),
     expansion: 'deleteApplication',
-    requestedAt: now(),
   };
 }
 

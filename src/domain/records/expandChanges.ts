@@ -14,7 +14,7 @@ import { deleteRecord, replaceRecord, updateRecord } from './changes';
 import { collections, getCollectionKey, listDependentCollections } from './collections';
 
 /** Resolves with what the server has confirmed. */
-type RecordReader = <Item extends Identified>(
+export type RecordReader = <Item extends Identified>(
   collection: CollectionDefinition<Item>,
 ) => Promise<Item[]>;
 

@@ -1,44 +1,59 @@
-// Finds what another device wrote under an application while its delete was waiting.
-import type {
-  Change,
-  CollectionDefinition,
-  Identified,
-  StoredRecord,
-} from '../../types/records.types';
+// Finds what another device wrote under an application while its delete was waiting. It goes by the
+// server's times and by content, because devices' clocks can be wrong.
+import type { RawDocument } from '../../types/database.types';
+import type { Change, CollectionDefinition, Identified } from '../../types/records.types';
 import { now } from '../../utils/days';
+import { hashText } from '../../utils/hash';
 import { deleteRecord } from './changes';
-import { collections } from './collections';
+import { collections, listDependentCollections } from './collections';
+import { normalizeRecord } from './planWrite';
+import { parseDocument } from './storedFormat';
 
 /** A delete that is sent sooner is not checked, so an ordinary one needs no further requests. */
 const MIN_WAIT_MS = 5000;
+const HASH_LENGTH = 6;
 
 function listWritingCollections(applicationId: string): CollectionDefinition[] {
-  return [
-    collections.notes(applicationId),
-    collections.letter(applicationId),
-    { ...collections.formAnswers, onlyId: applicationId },
-  ];
+  return listDependentCollections(collections.applications, applicationId).filter(
+    ({ writer, isAutomatic }) => writer === 'owner' && !isAutomatic,
+  );
 }
 
-/** A time after `end` comes from a wrong clock, and says nothing about the order of events. */
-function wasUpdatedBetween(record: Identified, start: string, end: string): boolean {
-  const updatedAt = 'updatedAt' in record ? String(record.updatedAt) : '';
-  return start < updatedAt && updatedAt <= end;
+/** The same before and after `record` is stored, which adds `recordedAt`. */
+function hashRecord(collection: CollectionDefinition, record: Identified): string {
+  const content = { ...normalizeRecord(collection, record), recordedAt: undefined };
+  return hashText(JSON.stringify(content), HASH_LENGTH);
 }
 
-/** Returns a deletion for each note, letter or set of answers that is newer than its delete in `changes`. */
+/**
+ * Adds to an application's delete what the device knows now: its `cursor`, and the records that
+ * `listRecords` gives, its own waiting writes included. Returns any other change as it is.
+ */
+export function addKnownState(
+  change: Change,
+  cursor: number | undefined,
+  listRecords: (collection: CollectionDefinition) => Identified[],
+): Change {
+  if (change.action !== 'delete' || change.path !== collections.applications.path) return change;
+  const knownHashes = listWritingCollections(change.id).flatMap((collection) =>
+    listRecords(collection).map((record) => hashRecord(collection, record)),
+  );
+  return { ...change, requestedAt: now(), cursor, knownHashes };
+}
+
+/** Returns a deletion for each record that its application's delete in `changes` cannot have known. */
 export async function readLaterWritingDeletions(
   changes: readonly Change[],
-  readCollection: (collection: CollectionDefinition) => Promise<StoredRecord[]>,
+  readDocuments: (collection: CollectionDefinition) => Promise<RawDocument[]>,
 ): Promise<Change[]> {
-  const deletions = changes.flatMap(({ id, requestedAt }) => {
-    if (!requestedAt || Date.now() - Date.parse(requestedAt) < MIN_WAIT_MS) return [];
+  const deletions = changes.flatMap(({ id, requestedAt, cursor = 0, knownHashes = [] }) => {
+    if (!requestedAt || Math.abs(Date.now() - Date.parse(requestedAt)) < MIN_WAIT_MS) return [];
     return listWritingCollections(id).map(async (collection) =>
-      (await readCollection(collection)).flatMap(({ record }) =>
-        record && wasUpdatedBetween(record, requestedAt, now())
-          ? deleteRecord(collection, record)
-          : [],
-      ),
+      (await readDocuments(collection))
+        .filter(({ syncedAt = 0 }) => syncedAt > cursor)
+        .flatMap((document) => parseDocument(collection, document).record ?? [])
+        .filter((record) => !knownHashes.includes(hashRecord(collection, record)))
+        .map((record) => deleteRecord(collection, record)),
     );
   });
   return (await Promise.all(deletions)).flat();

@@ -1,7 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import type { BulkWrite } from '../../domain/applications/bulkActions';
-import { confirm } from '../feedback';
-import { DISCARD_QUESTION, type Editor } from '../useEditor';
+import { discardAndClose, type Editor } from '../useEditor';
 import { useFormDraft, type FormDraftOptions } from '../useFormDraft';
 import { useBulkSave } from './useBulkSave';
 
@@ -25,18 +24,12 @@ export function useBulkEditor<Values extends FieldValues, Output>({
   };
   const saveValid = (output: Output): void => saveBulk(() => buildWrite(output), handleQueued);
 
-  const confirmAndClose = async (close: () => void): Promise<void> => {
-    if (isEdited() && !(await confirm(DISCARD_QUESTION))) return;
-    discard();
-    close();
-  };
-
   return {
     ...saveState,
     form,
     restored,
     discard,
     submit: () => void form.handleSubmit(saveValid)(),
-    cancel: (close) => void confirmAndClose(close),
+    cancel: (close) => void discardAndClose({ isEdited, discard }, close),
   };
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { AccountRecords, Backup } from '../../domain/backup/backup';
-import { buildBackupItems, type BackupItem } from '../../domain/backup/backupItems';
+import { buildBackupItems, getItemKey, type BackupItem } from '../../domain/backup/backupItems';
 import {
   buildRestoreChanges,
   listCvIdsToRelink,
@@ -19,9 +19,12 @@ import { notify } from '../feedback';
 import { useSnapshotWhile } from '../importing/useSnapshotWhile';
 import { useTicks } from '../importing/useTicks';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
+import { useLostRecords } from './useLostRecords';
 
 export interface BackupImportState {
   items: BackupItem[];
+  /** The reading of what the stored applications have lost. Until it is ready they are `present`. */
+  comparison: Loadable<unknown>;
   selectedKeys: ReadonlySet<string>;
   setSelected: (keys: readonly string[], isSelected: boolean) => void;
   saver: BatchSaver;
@@ -47,11 +50,17 @@ export function useBackupImport(
   const isSaving = saver.progress !== undefined;
   const stored = useSnapshotWhile(isSaving, currentRecords);
   const { chosen: selection, tick: setSelected } = useTicks();
-  const items = useMemo(() => buildBackupItems(backup, stored), [backup, stored]);
+  const comparison = useLostRecords(backup, stored.applications);
+  const lostById = comparison.value;
+  const items = useMemo(
+    () => buildBackupItems(backup, stored, lostById),
+    [backup, stored, lostById],
+  );
   const selectedKeys = new Set(
     items
       .filter(
-        ({ key, novelty }) => novelty !== 'present' && (selection.get(key) ?? novelty === 'new'),
+        ({ key, novelty }) =>
+          novelty !== 'present' && (selection.get(key) ?? ['new', 'incomplete'].includes(novelty)),
       )
       .map(({ key }) => key),
   );
@@ -61,13 +70,12 @@ export function useBackupImport(
     const cvs = await Promise.all(
       listCvIdsToRelink(restored, stored).map((id) => readRecord(collections.cvs, id)),
     );
-    return packBatches(
-      buildRestoreChanges(
-        restored,
-        stored,
-        cvs.filter((cv) => cv !== undefined),
-      ),
-    );
+    const lostGroups = stored.applications
+      .filter((application) => selectedKeys.has(getItemKey('applications', application)))
+      .map(({ id }) => lostById?.get(id)?.changes ?? []);
+    const cvsToRelink = cvs.filter((cv) => cv !== undefined);
+    // Packed apart, because a batch cannot write one application twice.
+    return [buildRestoreChanges(restored, stored, cvsToRelink), lostGroups].flatMap(packBatches);
   };
 
   const importItems = (): void =>
@@ -76,5 +84,5 @@ export function useBackupImport(
       onImported();
     });
 
-  return { items, selectedKeys, setSelected, saver, isSaving, importItems };
+  return { items, comparison, selectedKeys, setSelected, saver, isSaving, importItems };
 }

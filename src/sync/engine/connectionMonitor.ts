@@ -84,11 +84,15 @@ export class ConnectionMonitor {
     request: Promise<Response>,
     timeoutMs: number,
   ): Promise<Response> {
+    let rejectRequest: (error: Error) => void = () => undefined;
     const abortableRequest = new Promise<Response>((resolve, reject) => {
-      this.rejectCallbacks.add(reject);
-      void request.then(resolve, reject).finally(() => this.rejectCallbacks.delete(reject));
+      rejectRequest = reject;
+      request.then(resolve, reject);
     });
-    return rejectAfterTimeout(timeoutMs, () => abortableRequest);
+    this.rejectCallbacks.add(rejectRequest);
+    return rejectAfterTimeout(timeoutMs, () => abortableRequest).finally(() =>
+      this.rejectCallbacks.delete(rejectRequest),
+    );
   }
 
   private isServerReachable(): Promise<boolean> {

@@ -1,10 +1,12 @@
-import { getCollectionAt } from '../../domain/records/collections';
+import { collections, getCollectionAt } from '../../domain/records/collections';
 import { needsExpansion } from '../../domain/records/expandChanges';
 import { invertChanges } from '../../domain/records/invertChanges';
+import { addKnownState } from '../../domain/records/laterWriting';
 import { planWrite } from '../../domain/records/planWrite';
 import type { Change } from '../../types/records.types';
 import type { SaveResult, WriteOutcome } from '../../types/writes.types';
 import type { LocalStore } from './localStore';
+import type { SubscriptionPool } from './subscriptionPool';
 import type { QueueEntry, WriteQueue } from './writeQueue';
 
 export interface SaveOptions {
@@ -23,6 +25,7 @@ export class RecordWriter {
   constructor(
     private readonly queue: WriteQueue,
     private readonly local: LocalStore,
+    private readonly subscriptions: SubscriptionPool,
   ) {}
 
   async saveChanges(
@@ -35,8 +38,13 @@ export class RecordWriter {
       changes.some((change, index) => this.local.findStored(change) !== storedBefore[index]);
     let onOutcome: (outcome: WriteOutcome) => void = () => undefined;
     const outcome = new Promise<WriteOutcome>((resolve) => (onOutcome = resolve));
+    const cursor = this.subscriptions.getCursor(collections.applications);
     const entry = this.queue.addWrite(
-      changes.map((change) => this.rebaseDeletion(change)),
+      changes.map((change) =>
+        addKnownState(this.rebaseDeletion(change), cursor, (collection) =>
+          this.local.listRecords(collection),
+        ),
+      ),
       { isHidden: timeoutMs > 0, onOutcome },
     );
     this.entriesByChanges.set(changes, entry);

@@ -1,7 +1,11 @@
-import { getCollectionAt } from '../../domain/records/collections';
 import { RECEIPTS_PATH } from '../../domain/records/retention';
 import { parseDocument } from '../../domain/records/storedFormat';
-import type { Database, DocumentAddress, DocumentWrite } from '../../types/database.types';
+import type {
+  Database,
+  DocumentAddress,
+  DocumentWrite,
+  RawDocument,
+} from '../../types/database.types';
 import type { CollectionDefinition, StoredRecord } from '../../types/records.types';
 import { isRejection, type ConnectionMonitor } from './connectionMonitor';
 
@@ -22,24 +26,28 @@ export class RemoteStore {
     private readonly createId: () => string,
   ) {}
 
-  async readRecord({ path, id }: DocumentAddress): Promise<StoredRecord> {
-    const document = await this.connection.sendRequest(() =>
-      this.database.readDocument({ path, id }),
-    );
-    return document ? parseDocument(getCollectionAt(path), document) : { id, revision: 0 };
+  /** Includes tombstones. */
+  async readDocuments({ path, onlyId }: CollectionDefinition): Promise<RawDocument[]> {
+    if (onlyId) {
+      const address = { path, id: onlyId };
+      const document = await this.connection.sendRequest(() => this.database.readDocument(address));
+      return document ? [document] : [];
+    }
+    const documents: RawDocument[] = [];
+    for (;;) {
+      const request = { path, afterId: documents.at(-1)?.id, pageSize: PAGE_SIZE };
+      const page = await this.connection.sendRequest(() => this.database.readPage(request));
+      documents.push(...page);
+      if (page.length < PAGE_SIZE) return documents;
+    }
   }
 
-  /** Includes tombstones. */
+  /** Includes tombstones, and revision 0 for an `onlyId` that does not exist. */
   async readCollection(collection: CollectionDefinition): Promise<StoredRecord[]> {
-    const { path, onlyId } = collection;
-    if (onlyId) return [await this.readRecord({ path, id: onlyId })];
-    const records: StoredRecord[] = [];
-    for (;;) {
-      const request = { path, afterId: records.at(-1)?.id, pageSize: PAGE_SIZE };
-      const page = await this.connection.sendRequest(() => this.database.readPage(request));
-      records.push(...page.map((document) => parseDocument(collection, document)));
-      if (page.length < PAGE_SIZE) return records;
-    }
+    const documents = await this.readDocuments(collection);
+    if (collection.onlyId && documents.length === 0)
+      return [{ id: collection.onlyId, revision: 0 }];
+    return documents.map((document) => parseDocument(collection, document));
   }
 
   /**

@@ -82,7 +82,7 @@ async function commitUnlessChangedSince(
   write: PendingWrite,
 ): Promise<WriteOutcome> {
   const laterDeletions = await readLaterWritingDeletions(write.changes, (collection) =>
-    context.remote.readCollection(collection),
+    context.remote.readDocuments(collection),
   );
   if (laterDeletions.length > 0 && !write.isForced) {
     if (await confirmByReceipt(context, write)) return { status: 'saved' };

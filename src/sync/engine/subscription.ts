@@ -30,7 +30,7 @@ export interface SubscriptionContext {
 export class Subscription {
   state: CollectionState = {};
   /** The server time up to which the local store has every change of this collection. */
-  private cursor: number | undefined;
+  cursor: number | undefined;
   private isLoaded = false;
   private hasUncachedChanges = false;
   private failureCount = 0;

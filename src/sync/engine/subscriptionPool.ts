@@ -48,6 +48,10 @@ export class SubscriptionPool {
     return this.entries.get(getCollectionKey(collection))?.subscription.state ?? {};
   }
 
+  getCursor(collection: CollectionDefinition): number | undefined {
+    return this.entries.get(getCollectionKey(collection))?.subscription.cursor;
+  }
+
   /** The subscriptions, active or not, that hold any of the records `ids` at `path`. */
   findAffected(path: string, ids: readonly string[]): Subscription[] {
     const keys = [path, ...ids.map((id) => `${path}/${id}`)];

@@ -91,7 +91,7 @@ export class SyncEngine {
         if (!this.isClosed) options.onCollectionChange(collection, state);
       },
     });
-    this.writer = new RecordWriter(queue, local);
+    this.writer = new RecordWriter(queue, local, this.subscriptions);
     this.batchSaver = new BatchSaver({
       ...options,
       cache,

@@ -1,6 +1,6 @@
 // Saves that need records which the device has not read.
 import { buildQueuedMoveChanges } from '@/domain/applications/statusMoves';
-import { insertRecord, updateRecord } from '@/domain/records/changes';
+import { createRecord, insertRecord, updateRecord } from '@/domain/records/changes';
 import { collections } from '@/domain/records/collections';
 import { buildApplicationDeletion, buildCvDeletion } from '@/domain/records/deletions';
 import { expandChanges } from '@/domain/records/expandChanges';
@@ -89,6 +89,38 @@ describe.each([
     expect(server.listRecords(NOTES)).toHaveLength(2);
   });
 
+  test.each([
+    [
+      'a sent copy',
+      insertRecord(collections.sent('role'), buildSentCopyRecord('later', '2027-01-04').record),
+    ],
+    [
+      'a fit answer',
+      insertRecord(
+        collections.fitAnswers,
+        createRecord('role', { answers: [{ key: 'SQL', verdict: 'gap', items: [] }] }),
+      ),
+    ],
+    [
+      'the posting',
+      insertRecord(collections.posting('role'), createRecord('main', { postingText: 'Nights' })),
+    ],
+    [
+      'a note by a slow clock',
+      insertRecord(NOTES, createRecord('slow', { text: 'Ring' }, '2001-01-01T00:00:00.000Z')),
+    ],
+    [
+      'a note by a fast clock',
+      insertRecord(NOTES, createRecord('fast', { text: 'Ring' }, '2099-01-01T00:00:00.000Z')),
+    ],
+  ])('is held if another device wrote %s meanwhile', async (_name, change) => {
+    await deleteDuringStall();
+    server.seedRecords([change]);
+    await restartAndReconnect();
+
+    expect(tab.unsavedWrites).toMatchObject([{ refusal: { reason: 'changedSince' } }]);
+  });
+
   test('takes that note too once it is forced', async () => {
     await deleteDuringStall();
     server.seedRecords([insertNote('later')]);
@@ -109,9 +141,15 @@ describe.each([
   });
 });
 
-test('an application’s own waiting note does not hold its delete', async () => {
+test.each([
+  ['note', insertNote('waiting')],
+  [
+    'sent copy',
+    insertRecord(collections.sent('role'), buildSentCopyRecord('waiting', '2027-01-04').record),
+  ],
+])('an application’s own waiting %s does not hold its delete', async (_name, change) => {
   tab.link.setFault('stall');
-  await tab.engine.writer.saveChanges([insertNote('waiting')]);
+  await tab.engine.writer.saveChanges([change]);
   await tab.engine.writer.saveChanges([buildApplicationDeletion(APPLICATION)]);
   await restartAndReconnect();
 

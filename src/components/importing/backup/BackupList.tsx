@@ -20,6 +20,7 @@ interface Props {
 
 const NOVELTY_LABELS: Partial<Record<Novelty, string>> = {
   present: 'Already here',
+  incomplete: 'The rest is already here',
   lookalike: 'Looks like one that you already have',
   replacement: 'Replaces your profile',
 };

@@ -3,7 +3,9 @@ import type { BackupReading } from '@/domain/backup/readBackup';
 import { useAccountRecords, useBackupImport } from '@/hooks/backup/useBackupImport';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '../../controls/Button';
 import { Loaded } from '../../display/Loaded';
+import { Muted } from '../../display/Muted';
 import { Notice } from '../../display/Notice';
 import { Screen } from '../../layout/Screen';
 import { ProblemList } from '../ProblemList';
@@ -28,6 +30,7 @@ function LoadedPreview({
   stored,
 }: Props & { stored: AccountRecords }): ReactElement {
   const backupImport = useBackupImport(reading.backup, stored, () => router.dismissTo(back));
+  const { comparison } = backupImport;
   const header = (
     <>
       <Notice tone="info" title="A Meritfolio download">
@@ -35,6 +38,14 @@ function LoadedPreview({
           ? `All that you wrote comes back, with its notes, timelines, letters and sent copies. ${reading.omissions ?? ''}`
           : 'There is nothing in it to bring back.'}
       </Notice>
+      {comparison.state === 'loading' && (
+        <Muted>Looking for deleted notes, answers and sent copies…</Muted>
+      )}
+      {comparison.state === 'failed' && (
+        <Notice tone="warning" action={<Button onPress={comparison.retry}>Try again</Button>}>
+          Your applications couldn’t be checked for deleted notes, answers and sent copies.
+        </Notice>
+      )}
       <ProblemList problems={reading.problems} />
     </>
   );
@@ -48,6 +59,7 @@ function LoadedPreview({
         <SaveBar
           saver={backupImport.saver}
           count={backupImport.selectedKeys.size}
+          disabled={comparison.state === 'loading'}
           noun="item"
           onSave={backupImport.importItems}
           onStartAgain={onStartAgain}
