@@ -1,5 +1,5 @@
 // How a CV bullet becomes a first-person clause. A rule adds only a subject and an auxiliary verb,
-// and matches only where that is certain: a bullet that matches none is quoted as it stands.
+// and matches only where that is certain: a bullet that matches none is left as it stands.
 import type { Language } from '../../types/documentSettings.types';
 
 interface ClauseRule {
@@ -30,11 +30,15 @@ const ENGLISH_ADVERB = '(?:[a-z-]{3,}ly )?';
 const ENGLISH_PAST = joinWords(`[a-z-]+[a-df-z]ed agreed freed guaranteed refereed beat became began
   bought broke brought built caught chose cut dealt did drew drove fought found gave got grew held hit
   kept laid led made met outsold overcame oversaw paid put ran rebuilt redid rewrote sat sent set shot sold spent spoke
-  shrank shut sped split spun stood struck taught took undertook upheld won wrote`);
+  shrank shut sped split spun stood struck taught took undertook upheld won wrote
+  bent bore bred broadcast came dug fed flew forecast had heard hung knew learnt lent let lit proofread
+  rang reset rode sang saw sought swept thought told understood underwent underwrote went withdrew`);
 const ENGLISH_PRESENT =
   joinWords(`administer advise analy[sz]e assess assist carry conduct coordinate
   create deliver develop do ensure find handle inspect keep maintain make manage negotiate operate
-  organi[sz]e oversee perform prepare produce provide resolve sell serve supervise take teach write`);
+  organi[sz]e oversee perform prepare produce provide resolve sell serve supervise take teach write
+  allocate arrange attend bring collaborate collect compile evaluate explain give greet identify
+  implement improve investigate liaise meet participate receive reconcile send verify`);
 /** Also nouns, as in "Lead nurse". An article or a number after one shows that it is the verb. */
 const ENGLISH_VERB_OR_NOUN =
   joinWords(`answer build chair check coach design drive help install lead
@@ -56,7 +60,7 @@ const ENGLISH_AMBIGUOUS = joinWords(`accepted accredited admitted advanced aged 
   awarded based certified chartered cited combined committed credited dedicated delayed detailed
   employed entrusted estimated experienced failed featured granted headhunted hono?u?red licen[sc]ed
   limited listed missed named offered qualified ranked rated recogni[sz]ed registered skilled trusted
-  un(?!covered|ified|locked|blocked|loaded)[a-z]+ed voted [a-z]+(?<!co|re|cross|fine)-[a-z]+ed`);
+  un(?!covered|ified|locked|blocked|loaded)[a-z]+ed voted [a-z]+(?<!co|re|cross|fine|^e)-[a-z]+ed`);
 /** A finite verb this early makes the first word part of the subject: "Damaged stock fell by 5%". */
 const ENGLISH_OWN_SUBJECT = String.raw`\S+(?<!,)(?: (?!and |that |which |who |when )[\w'’-]+){1,4} ${joinWords(
   String.raw`are came dropped fell grew halved has have is now rose was went were (?:de|in)creased
@@ -79,7 +83,7 @@ const ENGLISH_RULES: ClauseRule[] = [
   { pattern: matchStart(ENGLISH_OWN_SUBJECT) },
   {
     pattern: matchStart(
-      `${ENGLISH_ADVERB}(?:co-|re-)?(?:${ENGLISH_PAST}|${ENGLISH_PRESENT}|was)`,
+      `${ENGLISH_ADVERB}(?:co-|e-|re-)?(?:${ENGLISH_PAST}|${ENGLISH_PRESENT}|was)`,
       'i',
     ),
     convert: addSubject('I'),

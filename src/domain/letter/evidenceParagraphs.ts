@@ -10,6 +10,7 @@ import { LANGUAGE_TABLE } from '../documents/languages';
 import type { LineFields } from '../lines/lineIds';
 import { convertToClause } from './clauseRules';
 import { LETTER_PHRASES, type LetterPhrases } from './letterPhrases';
+import { isWholeSentence } from './wholeSentences';
 
 type Job = EvidenceOf<'experience'>;
 
@@ -63,7 +64,27 @@ function formatFirstClause(clause: string, job: Job | undefined, phrases: Letter
   return leadIn + formatWorkplace(job, phrases) + phrases.clauseSeparator + clause;
 }
 
-/** An achievement that cannot become a clause is quoted after a colon. Several make a list. */
+function getJobSources(job: Job | undefined): LineSource[] {
+  return job ? getEntrySources(getWording(job)) : [];
+}
+
+function buildJobList(
+  sources: readonly LineSource[],
+  job: Job | undefined,
+  language: Language,
+  isFirstParagraph: boolean,
+): Paragraph {
+  const phrases = LETTER_PHRASES[language];
+  const firstLeadIn = sources.length > 1 ? 'examples' : 'example';
+  const leadIn = phrases.leadIns[isFirstParagraph ? firstLeadIn : 'laterExamples'];
+  const text = job ? `${leadIn} ${formatWorkplace(job, phrases)}` : leadIn;
+  return [
+    { text: text + LANGUAGE_TABLE[language].colon, sources: getJobSources(job) },
+    ...sources.map(buildBullet),
+  ];
+}
+
+/** A fragment such as `Buyer of the year` reads badly in prose, so its job becomes a list. */
 function buildJobParagraph(
   sources: readonly LineSource[],
   job: Job | undefined,
@@ -71,28 +92,21 @@ function buildJobParagraph(
   isFirstParagraph: boolean,
 ): Paragraph {
   const phrases = LETTER_PHRASES[language];
-  const { colon } = LANGUAGE_TABLE[language];
-  const jobSources = job ? getEntrySources(getWording(job)) : [];
-  const clauses = sources.flatMap(({ text }) => convertAchievement(text, language) ?? []);
-  const quotedSources = sources.filter(({ text }) => !convertAchievement(text, language));
-  const formatLeadIn = (name: 'example' | 'examples'): string => {
-    const leadIn = phrases.leadIns[isFirstParagraph ? name : 'laterExamples'];
-    return (job ? `${leadIn} ${formatWorkplace(job, phrases)}` : leadIn) + colon;
-  };
+  const texts = sources.map(({ text }) => text);
+  const clauses = texts.flatMap((text) => convertAchievement(text, language) ?? []);
+  const unconvertedTexts = texts.filter((text) => !convertAchievement(text, language));
+  if (!unconvertedTexts.every((text) => isWholeSentence(text, language)))
+    return buildJobList(sources, job, language, isFirstParagraph);
 
-  if (quotedSources.length > 1) {
-    return [{ text: formatLeadIn('examples'), sources: jobSources }, ...sources.map(buildBullet)];
-  }
   const sentences = clauses.map((clause, index) => {
     if (index === 0 && (job ?? isFirstParagraph)) return formatFirstClause(clause, job, phrases);
     return index % 2 === 1 ? phrases.formatSecondClause(clause) : phrases.formatThirdClause(clause);
   });
-  const quoteLeadIn = clauses.length > 0 ? phrases.anotherExample + colon : formatLeadIn('example');
-  const quotes = quotedSources.map(({ text }) => `${quoteLeadIn} ${text}`);
+  if (job && clauses.length === 0) sentences.push(buildJobSentence(job, language).text);
   return [
     {
-      text: [...sentences, ...quotes].map(formatSentence).join(' '),
-      sources: [...sources, ...jobSources],
+      text: [...sentences, ...unconvertedTexts].map(formatSentence).join(' '),
+      sources: [...sources, ...getJobSources(job)],
     },
   ];
 }
@@ -121,7 +135,7 @@ export function buildJobSentence(job: Job, language: Language): LineFields {
   const leadIn = phrases.leadIns[job.current ? 'worksNow' : 'hasWorked'];
   return {
     text: endSentence(`${leadIn} ${formatWorkplace(job, phrases)}`),
-    sources: getEntrySources(getWording(job)),
+    sources: getJobSources(job),
   };
 }
 

@@ -26,7 +26,6 @@ export interface LetterPhrases {
   clauseOpener?: string;
   formatSecondClause: (clause: string) => string;
   formatThirdClause: (clause: string) => string;
-  anotherExample: string;
   conjunction: string;
   formatSkills: (names: string) => string;
   statementTitle: string;
@@ -54,7 +53,6 @@ const ENGLISH: LetterPhrases = {
   formatSecondClause: (clause) =>
     clause.replace(/^I (?:(?:am|was|have|can) )?(?!also )/, '$&also '),
   formatThirdClause: (clause) => `In addition, ${clause}`,
-  anotherExample: 'Another example',
   conjunction: 'and',
   formatSkills: (names) => `My skills include ${names}`,
   statementTitle: 'Supporting statement',
@@ -108,7 +106,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseOpener: 'Unter anderem ',
     formatSecondClause: (clause) => `Außerdem ${clause}`,
     formatThirdClause: (clause) => `Darüber hinaus ${clause}`,
-    anotherExample: 'Ein weiteres Beispiel',
     conjunction: 'und',
     formatSkills: (names) => `Ich bringe Kenntnisse in ${names} mit`,
     statementTitle: 'Angaben zum Anforderungsprofil',
@@ -135,7 +132,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseSeparator: ', ',
     formatSecondClause: (clause) => `Par ailleurs, ${clause}`,
     formatThirdClause: (clause) => `De plus, ${clause}`,
-    anotherExample: 'Autre exemple',
     conjunction: 'et',
     formatSkills: (names) => `Parmi mes compétences\u00A0: ${names}`,
     statementTitle: 'Réponse aux critères du poste',
@@ -161,7 +157,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseSeparator: ', ',
     formatSecondClause: (clause) => `Además, ${clause}`,
     formatThirdClause: (clause) => `También ${clause}`,
-    anotherExample: 'Otro ejemplo',
     conjunction: 'y',
     formatSkills: (names) => `Cuento con conocimientos de ${names}`,
     statementTitle: 'Adecuación a los requisitos del puesto',
@@ -187,7 +182,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseSeparator: ' ',
     formatSecondClause: (clause) => `Inoltre ${clause}`,
     formatThirdClause: (clause) => `In più ${clause}`,
-    anotherExample: 'Un altro esempio',
     conjunction: 'e',
     formatSkills: (names) => `Le mie competenze comprendono ${names}`,
     statementTitle: 'Rispondenza ai requisiti della posizione',
@@ -214,7 +208,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseOpener: 'Zo ',
     formatSecondClause: (clause) => `Daarnaast ${clause}`,
     formatThirdClause: (clause) => `Ook ${clause}`,
-    anotherExample: 'Nog een voorbeeld',
     conjunction: 'en',
     formatSkills: (names) => `Ik heb kennis van ${names}`,
     statementTitle: 'Toelichting op de functie-eisen',
@@ -241,7 +234,6 @@ export const LETTER_PHRASES: Record<Language, LetterPhrases> = {
     clauseSeparator: ', ',
     formatSecondClause: (clause) => `Além disso, ${clause}`,
     formatThirdClause: (clause) => `Também ${clause}`,
-    anotherExample: 'Outro exemplo',
     conjunction: 'e',
     formatSkills: (names) => `Tenho conhecimentos de ${names}`,
     statementTitle: 'Adequação aos requisitos da vaga',

@@ -5,6 +5,8 @@ test.each([
   ['en-GB', 'Led a team of 5', 'I led a team of 5'],
   ['en-GB', 'Successfully migrated 40 servers', 'I successfully migrated 40 servers'],
   ['en-GB', 'Co-founded a choir', 'I co-founded a choir'],
+  ['en-GB', 'Went out with new drivers', 'I went out with new drivers'],
+  ['en-GB', 'E-filed 30 motions', 'I e-filed 30 motions'],
   ['en-GB', 'Manage the ward rota', 'I manage the ward rota'],
   ['en-GB', 'Lead a team of 5', 'I lead a team of 5'],
   ['en-GB', 'Promoted to supervisor', 'I was promoted to supervisor'],

@@ -119,13 +119,28 @@ describe('the wording', () => {
     ...texts.map((text) => createAchievement(text, { experienceId: job.id })),
   ];
 
-  test('quotes an achievement that has its own subject', () => {
-    expect(draftBody(createJobEvidence('Missed deliveries fell by 20%'))).toContain(
-      'Here is an example of my work as Buyer at Northwind: Missed deliveries fell by 20%.',
+  test('keeps an achievement that has its own subject as a sentence', () => {
+    expect(draftBody(createJobEvidence('Cut costs by 5%', 'Missed deliveries fell'))).toContain(
+      'As Buyer at Northwind, I cut costs by 5%. Missed deliveries fell.',
     );
   });
 
-  test('lists several such achievements', () => {
+  test('names the job before such a sentence if nothing else does', () => {
+    expect(draftBody(createJobEvidence('Missed deliveries fell by 20%'))).toContain(
+      'I have worked as Buyer at Northwind. Missed deliveries fell by 20%.',
+    );
+  });
+
+  test.each(['Buyer of the year', 'A rota that is used daily'])(
+    'lists a job’s achievements if one is the fragment “%s”',
+    (fragment) => {
+      expect(draftBody(createJobEvidence('Cut costs by 5%', fragment))).toContain(
+        `\n• ${fragment}\n`,
+      );
+    },
+  );
+
+  test('lists several fragments', () => {
     expect(draftBody(createJobEvidence('Buyer of the year', 'Zero stock-outs'))).toContain(
       'as Buyer at Northwind:\n• Buyer of the year\n• Zero stock-outs',
     );
