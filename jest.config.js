@@ -12,6 +12,7 @@ const TRANSPILED = [
   '@?firebase',
   'unpdf',
   'stemmer',
+  '@exodus/bytes',
   'htmlparser2|entities|dom-serializer|domelementtype|domhandler|domutils',
 ];
 

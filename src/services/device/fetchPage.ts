@@ -7,9 +7,26 @@ export class PageRefusedError extends Error {
   override name = 'PageRefusedError';
 }
 
-async function readBody(body: ReadableStream<Uint8Array>, maxByteCount: number): Promise<string> {
+/** Hermes decodes only UTF-8. The library's lite build adds all but the East Asian encodings. */
+async function createDecoder(contentType: string): Promise<TextDecoder> {
+  const { normalizeEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
+  const [, charset = ''] = /charset="?([\w.:-]+)/i.exec(contentType) ?? [];
+  try {
+    const decoder = new TextDecoder(normalizeEncoding(charset) ?? 'utf-8');
+    // An encoding that is not included throws only on first use.
+    decoder.decode();
+    return decoder;
+  } catch (cause) {
+    throw new PageRefusedError(`Cannot decode charset "${charset}".`, { cause });
+  }
+}
+
+async function readBody(
+  body: ReadableStream<Uint8Array>,
+  decoder: TextDecoder,
+  maxByteCount: number,
+): Promise<string> {
   const reader = body.getReader();
-  const decoder = new TextDecoder();
   let text = '';
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
@@ -20,7 +37,7 @@ async function readBody(body: ReadableStream<Uint8Array>, maxByteCount: number):
   return text;
 }
 
-/** Downloads the HTML at `url` as UTF-8, without cookies. A browser blocks this for other sites. */
+/** Downloads the HTML at `url`, without cookies. A browser blocks this for other sites. */
 export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<string> {
   if (!isWebLink(url)) throw new PageRefusedError(`url is not an http or https address: ${url}`);
   const controller = new AbortController();
@@ -34,7 +51,7 @@ export async function fetchPage(url: string, limits = PAGE_LIMITS): Promise<stri
     const contentType = headers.get('content-type') ?? '';
     if (!ok || !body || !/html/i.test(contentType))
       throw new PageRefusedError(`Expected HTML, got status ${status} and type "${contentType}".`);
-    return await readBody(body, limits.byteCount);
+    return await readBody(body, await createDecoder(contentType), limits.byteCount);
   } finally {
     clearTimeout(timeoutId);
     // Stops the download of a body that was not read to its end.

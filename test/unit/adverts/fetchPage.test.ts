@@ -26,7 +26,17 @@ test('decodes characters that span chunks', async () => {
   expect(await fetchPage(url)).toBe(html);
 });
 
+test('decodes by the charset that the response declares', async () => {
+  const url = await startServer((_, response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'text/html; charset="ISO-8859-1"' })
+      .end(Buffer.from('B\xe4ckerin, 15 \x80', 'latin1')),
+  );
+  expect(await fetchPage(url)).toBe('Bäckerin, 15 €');
+});
+
 test.each([
+  [200, 'text/html; charset=Shift_JIS'],
   [403, 'text/html'],
   [200, 'application/pdf'],
 ])('refuses status %i with type %s', async (status, contentType) => {
