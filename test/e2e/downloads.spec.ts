@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { rememberSignIn } from '../../dev/browser/signIn';
 import { createMember } from '../../dev/seed/admin';
 import { buildAnalystChanges } from '../../dev/seed/analystRecords';
+import { deleteRecord } from '../../src/domain/records/changes';
+import { collections } from '../../src/domain/records/collections';
 import { readOwnRecords } from '../support/accountRecords';
 import { expectAccessible } from './support/access';
 import { chooseFiles } from './support/files';
@@ -79,6 +81,22 @@ test('the JSON download adds nothing to the account that it came from', async ({
   await expect(text(page, 'Already here').first()).toBeVisible();
   await expect(button(page, /^Import/)).toBeDisabled();
   await expectAccessible(page);
+});
+
+test('the JSON download brings back a deleted note of an application that is still there', async ({
+  page,
+  member,
+}) => {
+  const file = await downloadJson(page);
+  const notes = collections.notes('fabrikam');
+  const expectedNotes = await member.read(notes);
+  await member.seed([deleteRecord(notes, expectedNotes[0])]);
+  await member.open('/import/applications');
+  await chooseFiles(page, file);
+  await expect(text(page, 'Brings back 1 note')).toBeVisible();
+  await button(page, 'Import 1 item').click();
+
+  await expect.poll(() => member.read(notes)).toEqual(expectedNotes);
 });
 
 test('the CSV download is unchanged by a round trip through a new account', async ({ page }) => {

@@ -164,3 +164,35 @@ test('text over the limit gets a field error and survives a reload', async ({ pa
   await page.reload();
   await expect(field(page, 'Letter, line 3')).toHaveValue(longBody);
 });
+
+test('an evidence item leads to the letter that uses it', async ({ page, member }) => {
+  await member.open(LETTER_PATH);
+  await button(page, 'Write a first draft').click();
+  await expect.poll(() => member.read(collections.letter('role'))).toHaveLength(1);
+  await page.goto('/evidence/stock');
+  await button(page, /^Letter for Data Analyst at Northwind/).click();
+
+  await expect(page).toHaveURL(LETTER_PATH);
+});
+
+test('a letter in another language than its CV offers to switch', async ({ page, member }) => {
+  const lines = parseBody(
+    'letter',
+    `Sehr geehrte Damen und Herren,\n\n${PARAGRAPH}\n\nMit freundlichen Grüßen\nAda`,
+  );
+  await member.seed([
+    insertRecord(
+      collections.letter('role'),
+      createRecord(MAIN, { recipient: '', subject: '', lines }),
+    ),
+  ]);
+  await member.open(LETTER_PATH);
+  await expect(text(page, /^Switch this letter to/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Switch').click();
+
+  await expect(text(page, /^Switch this letter to/)).toBeHidden();
+  await expect
+    .poll(async () => JSON.stringify(await member.read(collections.letter('role'))))
+    .not.toContain('Grüßen');
+});

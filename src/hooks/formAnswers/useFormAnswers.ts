@@ -14,10 +14,14 @@ export function useFormAnswers(
   return useRecord({ ...collections.formAnswers, onlyId: applicationId }, applicationId);
 }
 
+export function useAllFormAnswers(): Loadable<FormAnswers[]> {
+  return useRecords(collections.formAnswers);
+}
+
 /** Empty until they have loaded. */
 export function useEarlierAnswers(applicationId: string): EarlierAnswer[] {
   // The list holds the answer that is being typed, so it changes with every keystroke.
-  const records = useDebouncedValue(useRecords(collections.formAnswers)).value;
+  const records = useDebouncedValue(useAllFormAnswers()).value;
   const applications = useApplications().value;
   return useMemo(
     () => listEarlierAnswers(records ?? [], applications ?? [], applicationId),

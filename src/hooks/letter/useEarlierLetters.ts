@@ -25,11 +25,12 @@ interface EarlierLetters {
 /** Each application's letter takes one request. */
 const PAGE_SIZE = 15;
 
-export function useEarlierLetters(applicationId: string, query: string): EarlierLetters {
+/** The letters of the most recent applications that match `query`, apart from `excludedId`'s. */
+export function useEarlierLetters(excludedId?: string, query = ''): EarlierLetters {
   const [count, setCount] = useState(PAGE_SIZE);
   const applications = useApplications();
   const { candidates, hasMore } = selectLetterCandidates(
-    applications.value?.filter(({ id }) => id !== applicationId) ?? [],
+    applications.value?.filter(({ id }) => id !== excludedId) ?? [],
     query,
     count,
   );
