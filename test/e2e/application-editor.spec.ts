@@ -22,6 +22,7 @@ test('Acceptance 2: the first application appears under Saved', async ({ page, m
   await expect(text(page, 'No applications yet')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add application').click();
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('Data Analyst');
   await field(page, 'Employer').fill('Northwind');
   await button(page, 'Save').click();
@@ -33,11 +34,28 @@ test('Acceptance 2: the first application appears under Saved', async ({ page, m
   await expect(text(page, 'No applications yet')).toBeHidden();
 });
 
+test('the form opens on one box', async ({ page, member }) => {
+  await member.open('/applications/new');
+
+  await expect(field(page, 'Posting text')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(1);
+  await expectAccessible(page);
+});
+
+test('saving the empty box shows the fields that are missing', async ({ page, member }) => {
+  await member.open('/applications/new');
+  await button(page, 'Save').click();
+
+  await expect(field(page, 'Job title')).toHaveAccessibleDescription('Enter the job title.');
+  await expect(field(page, 'Job title')).toBeFocused();
+});
+
 test('invalid input gets a message at its field and stays in the form', async ({
   page,
   member,
 }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await button(page, /^More details/).click();
   await field(page, 'Link').fill('ftp://jobs.example/1');
   await field(page, 'Deadline').fill('2027-02-30');
@@ -52,6 +70,7 @@ test('invalid input gets a message at its field and stays in the form', async ({
 
 test('pasting a posting appends its requirements to the typed lines', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await button(page, /^More details/).click();
   await field(page, 'Requirements').fill('A driving licence');
   await field(page, 'Posting text').fill(
@@ -82,6 +101,7 @@ test('a pasted advert is saved with its details', async ({ page, member }) => {
 
 test('an advert pasted into the title field goes to the posting', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await pasteInto(field(page, 'Job title'), ADVERT_TEXT);
 
   await expect(field(page, 'Posting text')).toHaveValue(ADVERT_TEXT);
@@ -122,6 +142,7 @@ test('a requirement is made desirable with a tick', async ({ page, member }) => 
 
 test('a field’s error is scrolled clear of the Save bar', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('Data Analyst');
   const employerBox = await field(page, 'Employer').boundingBox();
   const saveBarHeight = 68;
@@ -137,6 +158,7 @@ test('a field’s error is scrolled clear of the Save bar', async ({ page, membe
 test('a role that matches a saved application gets a warning', async ({ page, member }) => {
   await member.seed(buildApplication('northwind'));
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('data analyst');
   await field(page, 'Employer').fill('Northwind Ltd');
 
@@ -145,6 +167,7 @@ test('a role that matches a saved application gets a warning', async ({ page, me
 
 test('an application can be added as closed, with a past date', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('Data Analyst');
   await field(page, 'Employer').fill('Northwind');
   await button(page, /^More details/).click();

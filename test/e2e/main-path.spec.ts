@@ -66,6 +66,7 @@ async function buildBaseCv(page: Page, { press }: InputDevice) {
 async function addApplication(page: Page, { press, enterText }: InputDevice) {
   await press(getTab(page, 'Applications'));
   await press(button(page, 'Add application'));
+  await press(button(page, /^Type the details/));
   await enterText(field(page, 'Job title'), 'Data Analyst');
   await enterText(field(page, 'Employer'), 'Contoso');
   await enterText(field(page, 'Posting text'), POSTING);

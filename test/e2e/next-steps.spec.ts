@@ -114,6 +114,7 @@ for (const { timezoneId, localTime } of [
     test('dates keep their calendar day', async ({ page, member }) => {
       await page.clock.setSystemTime(localTime);
       await member.open('/applications/new');
+      await button(page, /^Type the details/).click();
       await field(page, 'Job title').fill('Data Analyst');
       await field(page, 'Employer').fill('Northwind');
       await button(page, /^More details/).click();

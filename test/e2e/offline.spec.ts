@@ -18,6 +18,7 @@ test('Acceptance 11: offline, the banner appears and Save is disabled', async ({
   member,
 }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('Data Analyst');
   await context.setOffline(true);
   await expect(getOfflineBanner(page)).toBeVisible();
@@ -94,6 +95,7 @@ test('a corrupt cache is ignored', async ({ page, member }) => {
 
 test('saving works when device storage is full', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').waitFor();
   await fillStorage(page);
   await field(page, 'Job title').fill('Archivist');

@@ -91,6 +91,7 @@ test('unsaved text survives going back', async ({ page, member }) => {
 
 test('restored text is discarded only after a question', async ({ page, member }) => {
   await member.open('/applications/new');
+  await button(page, /^Type the details/).click();
   await field(page, 'Employer').fill('Contoso');
   await button(page, 'Back').click();
   await button(page, 'Add application').click();

@@ -186,6 +186,7 @@ test.describe('with a service worker', () => {
     await deployNewRelease(page, faultProxy);
     await expectAccessible(page);
 
+    await button(page, /^Type the details/).click();
     await field(page, 'Job title').fill('Harbour Pilot');
     await reloadIntoNewRelease(page);
 

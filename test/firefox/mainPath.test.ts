@@ -75,6 +75,7 @@ async function buildBaseCv(page: Page) {
 async function addApplication(page: Page) {
   await clickControl(page, getTab('Applications'));
   await clickControl(page, getButton('Add application'));
+  await clickControl(page, getButton(/^Type the details/));
   await enterText(page, getField('Job title'), 'Data Analyst');
   await enterText(page, getField('Employer'), 'Contoso');
   await enterText(page, getField('Posting text'), POSTING);

@@ -116,6 +116,7 @@ describe('keyboard', () => {
 
   test('a focused field is scrolled into view when it gets an error', async () => {
     await openApp('/applications/new');
+    await pressButton(/Type the details/);
     fireEvent(screen.getByLabelText('Job title'), 'focus');
     await pressButton('Save');
     expect(ScrollView.prototype.assureFocusedInputVisible).toHaveBeenCalledTimes(1);

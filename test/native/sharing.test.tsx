@@ -105,6 +105,7 @@ describe('a shared advert', () => {
     ['Replace', 'Night Baker'],
   ])('over a started form leaves, after "%s", the title %s', async (answer, expectedTitle) => {
     await openApp('/applications/new');
+    await pressButton(/Type the details/);
     fireEvent.changeText(screen.getByLabelText('Job title'), 'Archivist');
     await shareToRunningApp();
     await pressButton(answer);
@@ -177,6 +178,12 @@ test('a share with nothing readable gets a message', async () => {
 test('an ordinary start does not ask for shares, which throws in Expo Go', async () => {
   await openApp('/applications');
   expect(getSharedPayloads).not.toHaveBeenCalled();
+});
+
+test('the form opens without its title field', async () => {
+  await openApp('/applications/new');
+  expect(screen.getByLabelText('Posting text')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Job title')).toBeNull();
 });
 
 describe('the Paste button', () => {

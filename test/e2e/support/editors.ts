@@ -18,6 +18,10 @@ export const FORM_EDITORS: EditorCase[] = [
     name: 'application form',
     path: '/applications/new',
     openField: async (page) => {
+      await field(page, 'Posting text').waitFor();
+      // A restored draft opens with all its fields.
+      const detailsButton = button(page, /^Type the details/);
+      if (await detailsButton.isVisible()) await detailsButton.click();
       await field(page, 'Employer').fill('Northwind');
       return field(page, 'Job title');
     },

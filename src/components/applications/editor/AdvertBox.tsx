@@ -15,9 +15,10 @@ const EMPTY_HINT =
 
 interface Props extends AdvertFormProps {
   title: string;
+  autoFocus?: boolean;
 }
 
-export function AdvertBox({ title, form, reader }: Props): ReactElement {
+export function AdvertBox({ title, autoFocus, form, reader }: Props): ReactElement {
   const { control } = form;
   const isEmpty = useWatch({ control, name: 'postingText', compute: (text) => text === '' });
   const summary = isEmpty ? undefined : reader.advert && describeAdvert(reader.advert);
@@ -41,6 +42,7 @@ export function AdvertBox({ title, form, reader }: Props): ReactElement {
           label="Posting text"
           placeholder="Paste the whole posting, or its link"
           hint={isEmpty ? EMPTY_HINT : summary}
+          autoFocus={autoFocus}
           lines={4}
           maxLines={4}
           onChangeText={reader.onPostingChange}
