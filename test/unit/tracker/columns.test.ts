@@ -41,6 +41,7 @@ test.each([
   'Shift Supervisor - https://example.com/jobs/1',
   'Shift Supervisor (https://example.com/jobs/1)',
   '[Shift Supervisor](https://example.com/jobs/1)',
+  '"=HYPERLINK(""https://example.com/jobs/1"", ""Shift Supervisor"")"',
 ])('“%s” is a title and a link', async (cell) => {
   const { applications } = await previewSheet(`Company Name,Job Listing\nHarbour Foods,${cell}`);
   expect(applications).toMatchObject([
@@ -73,6 +74,18 @@ test.each([
 test('an unlisted title heading is recognised over titles that mention a date', async () => {
   const { columns } = await previewSheet('Firma,Ort,Beworbene Stelle\nA,Ulm,Koch ab 01.04.2026');
   expect(columns[2].field).toBe('title');
+});
+
+test('“Company/Job address” is not the employer', async () => {
+  const { applications } = await previewSheet(
+    'Applied company,Company/Job address,Role\nOrrin,Leeds,Cook',
+  );
+  expect(applications).toMatchObject([{ employer: 'Orrin' }]);
+});
+
+test('a rejection beside an empty status cell is put to the user', async () => {
+  const row = await previewRow({ Status: '', Method: 'Rejected' });
+  expect(row).toMatchObject({ outcome: 'rejected', doubts: [expect.stringContaining('guess')] });
 });
 
 test('“Gesprächsabschluss” is not an interview date', async () => {

@@ -66,8 +66,8 @@ export function readTracker(files: readonly PickedFile[]): Tracker {
   const chosen = selectTables(tables);
   if (chosen.length === 0)
     throw new ImportError(
-      `No applications were found in “${name}”. A sheet needs a row of headings, such as ` +
-        'Company and Job title, and then a row for each application.',
+      `No applications were found in “${name}”. A sheet needs a row for each application, ` +
+        'best under headings such as Company and Job title.',
     );
   if (chosen.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows)
     throw tooManyRows(name);

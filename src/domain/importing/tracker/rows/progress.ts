@@ -35,6 +35,7 @@ export interface ProgressContext {
   /** By the text of the cell. */
   statusWords: ReadonlyMap<string, StatusWord>;
   defaultStatus: DefaultStatus;
+  hasStatusColumn: boolean;
   hasAppliedDateColumn: boolean;
   today: string;
 }
@@ -96,7 +97,7 @@ function formatStatusNote(words: readonly StatusWord[]): string | undefined {
 
 export function takeProgress(
   cells: RowCells,
-  { statusWords, defaultStatus, hasAppliedDateColumn, today }: ProgressContext,
+  { statusWords, defaultStatus, hasStatusColumn, hasAppliedDateColumn, today }: ProgressContext,
 ): Progress {
   const words = takeStatusWords(cells, statusWords);
   const reached: Milestones = {
@@ -109,7 +110,7 @@ export function takeProgress(
   const previousStatus = cells.take('previousStatus', (text) =>
     findFurthestStage([recogniseStatus(text)?.status]),
   );
-  const strayStatus = words.length === 0 ? findStrayStatus(cells) : undefined;
+  const strayStatus = words.length === 0 ? findStrayStatus(cells, hasStatusColumn) : undefined;
   const isStatusMissing =
     !hasStatusCell(cells) && !strayStatus && Object.values(reached).flat().length === 0;
   const signals = { words, reached, strayStatus, hasAppliedDateColumn };

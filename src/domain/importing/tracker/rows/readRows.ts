@@ -131,6 +131,7 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     statusWords: words,
     defaultStatus: choices.defaultStatus ?? 'saved',
     today,
+    hasStatusColumn: choices.columns.some(({ field }) => field === 'status'),
     hasAppliedDateColumn: choices.columns.some(({ field }) => field === 'appliedDate'),
     isOwnCsv: isOwnCsv(choices),
   };

@@ -23,6 +23,8 @@ const MAX_CELL_LENGTH = 40;
 
 /** Under `Interview`, `Accepted` and `Cancelled` are said of the interview. */
 function isAboutApplication({ status, outcome }: StatusFields, field: Field): boolean {
+  // A row with shifted cells has its status in any column, but only a rejection is unmistakable there.
+  if (field === 'extra') return outcome === 'rejected';
   if (field === 'interviewDate' && (status === 'offer' || outcome === 'accepted')) return false;
   return status === 'interviewing' || status === 'offer' || outcome !== undefined;
 }
@@ -31,15 +33,22 @@ function readStrayStatus(cell: Cell): StrayStatus | undefined {
   const { text, field, date } = cell;
   if (text.length > MAX_CELL_LENGTH || isTick(text) || (date && !date.saysMore)) return undefined;
   const { statusFields, isUnderstood } = readStatusPhrase(text);
-  const isStatus = field === 'notes' ? isUnderstood : !STAGE_NOT_REACHED.test(toPlainWords(text));
+  const isStatus =
+    field === 'notes' || field === 'extra'
+      ? isUnderstood
+      : !STAGE_NOT_REACHED.test(toPlainWords(text));
   if (!isStatus || !statusFields || !isAboutApplication(statusFields, field)) return undefined;
   return { cell, statusFields };
 }
 
 /** Returns an ending if a cell has one, else the first stage past applying. */
-export function findStrayStatus(cells: RowCells): StrayStatus | undefined {
-  const found = SEARCHED_FIELDS.flatMap((field) => cells.of(field)).flatMap(
-    (cell) => readStrayStatus(cell) ?? [],
-  );
+export function findStrayStatus(
+  cells: RowCells,
+  hasStatusColumn: boolean,
+): StrayStatus | undefined {
+  const fields = SEARCHED_FIELDS.concat(hasStatusColumn ? 'extra' : []);
+  const found = fields
+    .flatMap((field) => cells.of(field))
+    .flatMap((cell) => readStrayStatus(cell) ?? []);
   return found.find(({ statusFields }) => statusFields.status === 'closed') ?? found[0];
 }

@@ -6,6 +6,9 @@ import { TRANSLATED_HEADINGS } from '../vocabulary/translatedHeadings';
 const FILLER =
   /\b(?:the|of|der|des|de|du|del|d|la|le|l|my|your|if|any|optional|y n|yes no|(?:dd|mm|yy|yyyy)\b)\b/g;
 
+/** The last word of `Company/Job address` belongs to both parts. */
+const EMPLOYER_DETAIL = /\w (?:address|location|website|link|url)$/i;
+
 export interface HeadingMatch {
   field: Field;
   /** Lower is likelier. */
@@ -33,5 +36,6 @@ export function matchHeading(heading: string): HeadingMatch | undefined {
   if (whole) return whole;
   const [firstPart = ''] = heading.split(/[/([&+,|\n]| - | or /i, 1);
   const partial = MATCHES.get(getHeadingKey(firstPart));
+  if (partial?.field === 'employer' && EMPLOYER_DETAIL.test(heading)) return undefined;
   return partial && { ...partial, rank: partial.rank + MATCHES.size };
 }

@@ -6,6 +6,8 @@ import type { LinkedRow } from './sheet';
 const MAX_LINKED_CELL_LENGTH = 2500;
 /** `Cook - https://…`, `Cook (https://…)` and Markdown's `[Cook](https://…)`. */
 const TEXT_WITH_LINK = /^\[?(.{0,200}?[^\s[])\]?[\s:|(<–—-]{1,5}(https?:\/\/\S+?)[)>]?$/;
+/** A sheet that a script wrote as CSV can hold the formula in place of its result. */
+const LINK_FORMULA = /^=HYPERLINK\("([^"]+)"[,;] ?"([^"]+)"\)$/i;
 
 /** Treats an address typed after a title or an employer as the link behind that cell. */
 function extractTypedLinks(row: LinkedRow, { columns }: Table): LinkedRow {
@@ -13,7 +15,7 @@ function extractTypedLinks(row: LinkedRow, { columns }: Table): LinkedRow {
   const cells = row.cells.map((cell, index) => {
     const isName = ['title', 'employer'].includes(columns[index]?.field ?? '');
     if (!isName || cell.length > MAX_LINKED_CELL_LENGTH) return cell;
-    const [, text = '', link = ''] = TEXT_WITH_LINK.exec(cell) ?? [];
+    const [, text = '', link = ''] = TEXT_WITH_LINK.exec(cell.replace(LINK_FORMULA, '$2 $1')) ?? [];
     if (!isWebLink(link)) return cell;
     links.set(index, link);
     return text;

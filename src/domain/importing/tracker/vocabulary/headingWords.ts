@@ -81,5 +81,5 @@ export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
 
 /** These two are tested on `getHeadingKey`. */
 export const STATUS_HEADING =
-  /status|stage|state|progress|response|decision|phase|step$|outcome|result|^list$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
+  /status|stage|state|progress|response|decision|phase|step$|outcome|result|^list$|^application$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
 export const OTHER_STATUS_HEADING = /next|history|follow|referral|connection|resume|cv|letter|visa/;

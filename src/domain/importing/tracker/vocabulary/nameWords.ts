@@ -5,7 +5,7 @@ import { createPhrasePattern } from '@/utils/phrasePatterns';
 
 export const TITLE_WORDS = [
   createPhrasePattern(
-    `accountant, administra*, advis[eo]r, anal[iy][sz]t*, apprentice*, architect*, assisten*, assistant*,
+    `accountant, administra*, advis[eo]r, anal[iy][sz]t*, apprentice*, architecte?, assisten*, assistant*,
      associate, cashier, chef, clerk, consult(ant|or)*, cook, coordinator, designer, dev, developer, director,
      driver, engineer, executive, graduate, head of, intern(ship)?, junior, lead, manager, nurse, officer,
      operator, programm?(er|ador|ist)*, receptionist, representative, scientist, sde, senior, spe[cz][ij]alist*,

@@ -5,8 +5,8 @@ export const STAGE_TERMS = {
   saved: createPrefixPattern(
     `(ready |need |needs |yet |plan |planning |want |going |invited )?to (apply|submit|send|review|contact|call|do),
      (will|must|should) apply, to be (applied|submitted|sent|reviewed), pending (application|submission),
-     (application |not (yet )?)?started, application in progress, working on, wish ?list*, watch ?list,
-     saved?, bookmark*, applying, draft*, plan(ned|ning)?, prep(ar*)?, research*, prospect*, considering,
+     (application |not (yet )?)?started, application in progress, working on, wish ?list*, watch( ?list|ing)?,
+     saved?, bookmark*, applying, draft*, plan(ned|ning)?, prep(ar*)?, research*, prospect*, consider(ing)?,
      shortlist, todo, backlog, leads?, new, found, discovered, identified, watching, ready, queued?, ideas?,
      maybe, later, potential, tailor*, incomplete, evaluated, target, not completed?, unapplied, writing,
      thinking( about( it)?)?, (opens?|opening|coming) soon, not open yet, not yet open, favou?rit*,
@@ -36,7 +36,7 @@ export const STAGE_TERMS = {
      bewerbung raus, in prue?fung, wird (geprue?ft|bearbeitet), zwischenbescheid, nach(ge)?(fass|frag|hak)(t|en?)`,
     `postulee?, candidatee?, envoyee?, deposee?, soumise?, transmise?, (a )?relanc(ee?|er)( a faire)?, accuse de reception,
      en cours (de )?(examen|etude|traitement), (a l ?|en )etude, vue?, consultee?`,
-    `enviad[oa], aplicad[oa], aplique, postulad[oa], solicitad[oa], inscrit[oa]( (en|a) la oferta)?, presentad[oa], entregad[oa],
+    `enviad[oa], aplicad[oa], aplique, postulad[oa]s?, solicitad[oa], inscrit[oa]( (en|a) la oferta)?, presentad[oa], entregad[oa],
      en (revision|evaluacion), (cv )?(vist|leid)[oa], contactad[oa], seguimiento`,
   ),
   application: createPrefixPattern(
@@ -58,7 +58,7 @@ export const STAGE_TERMS = {
     'recibi(d[oa])?',
   ),
   ongoing: createPrefixPattern(
-    'in ?(progress|process), (on )?hold, paused, ongoing, active',
+    'in ?(progress|process), under process, (on )?hold, paused, ongoing, active',
     'in (bearbeitung|arbeit), laufend, lae?uft, aktiv, pausiert',
     'en (cours|pause)',
     'en (proceso|progreso|curso|pausa|andamento)',
