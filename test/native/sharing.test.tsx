@@ -53,12 +53,12 @@ async function shareToRunningApp() {
   await advanceTime();
 }
 
-function setResponse(status: number, html: string) {
-  const chunks = [new TextEncoder().encode(html)].values();
+function setResponse(status: number, html: string, charset: BufferEncoding = 'utf-8') {
+  const chunks = [Uint8Array.from(Buffer.from(html, charset))].values();
   fetchMock.mockResolvedValue({
     status,
     ok: status === 200,
-    headers: new Map([['content-type', 'text/html']]),
+    headers: new Map([['content-type', `text/html; charset=${charset}`]]),
     body: { getReader: () => ({ read: async () => chunks.next() }) },
   });
 }
@@ -131,6 +131,17 @@ describe('a shared link', () => {
     expect(listStoredRecords(collections.applications)).toMatchObject([
       { employer: 'Hollin Loaf', url: LINK, requirements: ['Two years in a craft bakery'] },
     ]);
+  });
+
+  test('is read in the charset that its response declares', async () => {
+    setResponse(200, buildJobPage().replaceAll('Hollin Loaf', 'Bäckerei Weiß'), 'latin1');
+    await startAppByShare();
+    // A phone has no `Buffer`. Where there is one, the library relies on Node's `TextDecoder`.
+    const { Buffer: nodeBuffer } = globalThis;
+    globalThis.Buffer = undefined;
+    await import('@exodus/bytes/encoding-lite.js').finally(() => (globalThis.Buffer = nodeBuffer));
+    await pressButton('Read the page');
+    expect(screen.getByLabelText('Employer')).toHaveDisplayValue('Bäckerei Weiß');
   });
 
   test.each([

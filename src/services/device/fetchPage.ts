@@ -7,12 +7,13 @@ export class PageRefusedError extends Error {
   override name = 'PageRefusedError';
 }
 
-/** Hermes decodes only UTF-8. The library's lite build adds all but the East Asian encodings. */
+/** Expo's `TextDecoder` has only UTF-8. The library's lite build adds all but the East Asian encodings. */
 async function createDecoder(contentType: string): Promise<TextDecoder> {
-  const { normalizeEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
-  const [, charset = ''] = /charset="?([\w.:-]+)/i.exec(contentType) ?? [];
+  const [, charset = 'utf-8'] = /charset="?([\w.:-]+)/.exec(contentType.toLowerCase()) ?? [];
+  if (charset === 'utf-8') return new TextDecoder();
   try {
-    const decoder = new TextDecoder(normalizeEncoding(charset) ?? 'utf-8');
+    const encodings = await import('@exodus/bytes/encoding-lite.js');
+    const decoder = new encodings.TextDecoder(encodings.normalizeEncoding(charset) ?? 'utf-8');
     // An encoding that is not included throws only on first use.
     decoder.decode();
     return decoder;
