@@ -2,7 +2,7 @@ import { isWebLink } from '@/utils/links';
 import { REPEATABLE_FIELDS, type Field } from '../fields';
 import { toPlainWords } from '../plainWords';
 import { isTick } from '../rows/cellValues';
-import { readStatusPhrase, recogniseStatus } from '../statusWords';
+import { recogniseStatus } from '../statusWords';
 import {
   DATE_HEADING_WORDS,
   OTHER_STATUS_HEADING,
