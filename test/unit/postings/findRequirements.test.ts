@@ -180,6 +180,18 @@ describe('whole pages', () => {
     ['a German button', 'Jetzt bewerben\nLagerlogistik\nKassel'],
     ['other jobs', 'Similar jobs\nDriver\nMust hold a category C licence'],
     ['a form', 'First name*\nDo you have five years of experience in retail?*'],
+    [
+      'the documents to send',
+      'Required documents\nA curriculum vitae\nCopies of your diplomas\nTwo references',
+    ],
+    [
+      'the selection rules',
+      'How you will be assessed\nApplications are scored against the criteria above.\nShortlisted candidates will sit a written test.',
+    ],
+    [
+      'a cookie notice',
+      'Required Cookies\nThese cookies are required to use this website.\nAccept all',
+    ],
     ['a footer', 'Careers\nPress\nInvestors\nOur depots'],
     ['a blank line', '\nThe depot is ten minutes from the station by bus.'],
     [
