@@ -27,6 +27,8 @@ const SMALL_ADVERT_COUNT = 8000;
 /** How many of the automatically labelled postings, from the first on, train the context model. */
 const HELD_OUT_COUNT = 800;
 const CHUNK_SIZE = 20;
+const UNHEADED_SHARE = 0.2;
+const FLATTENED_SHARE = 0.4;
 
 /** One step for a whole page would be too large, and the result would vary from run to run. */
 function splitIntoChunks(items: readonly TrainingItem[]): TrainingItem[][] {
@@ -40,7 +42,7 @@ function toExample(sentences: readonly TrainingSentence[]): TrainingItem[] {
   return sentences.map(({ roles }, index) => ({ features: features[index] ?? [], labels: roles }));
 }
 
-export function trainContext(
+function trainContext(
   reviewed: readonly Posting[],
   automatic: readonly Posting[],
   wordingModel: FilteredModel,
@@ -53,8 +55,10 @@ export function trainContext(
     for (const { text, passages } of reviewed) {
       const sentences = align(text, passages);
       yield toExample(sentences);
-      yield toExample(changeLayout(random() < 0.2 ? removeHeadings(sentences) : sentences, random));
-      if (random() < 0.4) yield toExample(align(text.replace(/\s+/g, ' '), passages));
+      yield toExample(
+        changeLayout(random() < UNHEADED_SHARE ? removeHeadings(sentences) : sentences, random),
+      );
+      if (random() < FLATTENED_SHARE) yield toExample(align(text.replace(/\s+/g, ' '), passages));
     }
     for (const { text, passages } of automatic) {
       yield toExample(changeLayout(align(text, passages), random));
@@ -65,6 +69,7 @@ export function trainContext(
   return trainModel([...generateExamples()].flatMap(splitIntoChunks), CONTEXT_SETTINGS);
 }
 
+/** Postings are split by the `lineBreaks` model, so train that one first. */
 export function trainModels(corpusDirectory: string): Record<string, object> {
   const { reviewed, automatic } = readCorpus(corpusDirectory);
   // The context model learns how far to trust the wording, so that must be of unseen postings.

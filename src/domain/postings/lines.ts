@@ -1,5 +1,6 @@
 import { memoizeByText } from '../../utils/memoize';
 import { hasFusedLines, restoreBreaks } from './lostBreaks';
+import { CACHE_SIZE } from './plainWords';
 
 export interface Line {
   text: string;
@@ -82,8 +83,10 @@ function joinWrappedLines(rawLines: readonly string[]): string[] {
   return items;
 }
 
+const collapseSpaces = memoizeByText((text) => text.replace(/\s+/g, ' ').trim(), CACHE_SIZE);
+
 function toLine(raw: string, followsGap: boolean): Line {
-  const spaced = raw.replace(/\s+/g, ' ').trim();
+  const spaced = collapseSpaces(raw);
   const text = spaced.replace(BULLET, '').trim();
   return { text, isBullet: text !== spaced, followsGap };
 }

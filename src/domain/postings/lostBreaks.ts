@@ -4,9 +4,19 @@ import { scoreKnownFeatures } from './featureFilter';
 import storedModel from './lineBreaks.model.json';
 import { CACHE_SIZE } from './plainWords';
 
-/** A bullet in the middle of a line, or `writing;First`. French also writes `motivé·e`. */
-const MARKED_BREAK =
-  /(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\sA-ZÀ-Þ]|§ [A-Z])|(?=\* [A-ZÀ-Þ\d])(?<=\S)|(?=- ?[A-ZÀ-Þ])(?<=[a-zß-ÿ]{2}[.:] ?)|(?=[A-Z])(?<=[a-z]{3};|[A-Z]{3}\?)/;
+/** A bullet or a separator in the middle of a line. */
+const MARKED_BREAK = new RegExp(
+  [
+    // French also writes `motivé·e`.
+    String.raw`(?=[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7]|·[\sA-ZÀ-Þ]|§ [A-Z])`,
+    // `programs.* Solid`.
+    String.raw`(?=\* [A-ZÀ-Þ\d])(?<=\S)`,
+    // `skills: - Excel`.
+    '(?=- ?[A-ZÀ-Þ])(?<=[a-zß-ÿ]{2}[.:] ?)',
+    // `writing;First`, `YOU?Two`.
+    String.raw`(?=[A-Z])(?<=[a-z]{3};|[A-Z]{3}\?)`,
+  ].join('|'),
+);
 const MIN_FUSED_BREAK_COUNT = 5;
 
 const splitAtMarkedBreaks = memoizeByText<readonly string[]>(
