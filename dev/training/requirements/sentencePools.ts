@@ -2,14 +2,33 @@ import type { SentenceKind, Wording } from '@/domain/postings/wording';
 import { listPhrases, type Posting } from './corpus';
 
 export type GetWording = (text: string) => Wording;
-export type PoolName = keyof ReturnType<typeof createSentencePools>;
+export type PoolName =
+  | 'requirementHeadings'
+  | 'vagueHeadings'
+  | 'menuHeadings'
+  | 'otherHeadings'
+  | 'unfamiliarHeadings'
+  | 'requirements'
+  | 'demands'
+  | 'keywords'
+  | 'lowerCaseWords'
+  | 'introductions'
+  | 'duties'
+  | 'typicalDuties'
+  | 'others'
+  | 'prose'
+  | 'controls'
+  | 'notices';
 
 const MAX_SENTENCE_LENGTH = 90;
 const MAX_CONTROL_LENGTH = 44;
 const MAX_KEYWORD_LENGTH = 22;
 
 /** Sorts the short sentences of `postings` by their label and by how they read. */
-export function createSentencePools(postings: readonly Posting[], getWording: GetWording) {
+export function createSentencePools(
+  postings: readonly Posting[],
+  getWording: GetWording,
+): Record<PoolName, string[]> {
   const passages = [listPhrases(), ...postings.map((posting) => posting.passages)].flat();
 
   function listTexts(

@@ -46,6 +46,7 @@ const UNHEADED_SECTIONS: Run[][] = [
 ];
 const RARE_SECTIONS: Run[][] = [
   [DEMAND],
+  [SUBHEADING, ['requirements', 'requirement', 2, 3]],
   [HEADING, SUBHEADING, KEYWORDS, HEADING, KEYWORDS],
   [HEADING, KEYWORDS, KEYWORDS],
   [HEADING, REQUIREMENTS, SUBHEADING, KEYWORDS],
@@ -81,9 +82,12 @@ export function createAdvertComposer(
 ): () => TrainingSentence[] {
   const pools = createSentencePools(postings, getWording);
 
-  function composeRun([poolName, role, minCount = 1, maxCount = 1]: Run, hasBullets: boolean) {
+  function composeRun(
+    [poolName, role, minCount = 1, maxCount = 1]: Run,
+    hasBullets: boolean,
+  ): TrainingSentence[] {
     const length = minCount + Math.floor(random() * (maxCount - minCount + 1));
-    return Array.from({ length }, (): TrainingSentence => {
+    return Array.from({ length }, () => {
       const text = pickItem(pools[poolName], random);
       const isBullet = hasBullets && (!UNLISTED_POOL.test(poolName) || random() < 0.1);
       const line = { text, isBullet, followsGap: false };
