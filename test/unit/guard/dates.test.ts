@@ -46,6 +46,7 @@ test.each([
   ['a job’s start for work done in it', 'In 2021, built a margin model.'],
   ['an earlier job’s start for the current one', 'I have held this role since 2017.'],
   ['another job’s start after a comma', 'Accountant at Oakhaven Foods, a firm I joined in 2017.'],
+  ['an unrelated job’s start for a kind of work', 'Building margin models since 2017.'],
   ['a degree’s end as a start', 'Accounting graduate working at Oakhaven Foods since 2016.'],
 ])('finds %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual(['date']);
@@ -56,6 +57,7 @@ test.each([
   ['that refers back', 'Holds the AAT Level 3 Diploma, gained in May 2019.'],
   ['that refers forward', 'Since 2021, I have been at Oakhaven Foods.'],
   ['of a later move', 'Kept ledgers at Lumley Freight before moving into food in February 2021.'],
+  ['of the job in which a kind of work began', 'Filing returns since 2017.'],
   ['of a move that names no job', 'Moved into industry in 2021.'],
 ])('accepts a date %s', (_, text) => {
   expect(getDroppedKinds(text)).toEqual([]);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { TERM_TABLES } from '~/functions/src/ai/guard/vocabulary/terms';
+import { TERM_TABLE } from '~/functions/src/ai/guard/vocabulary/terms';
 import { getDroppedKinds } from './accountantCareer';
 import { checkText } from './career';
 
@@ -15,7 +15,7 @@ test.each([
   ['Chartered statistician.', 'Chartered statistician'],
   ['Certified in Power BI and Tableau.', 'Tableau'],
   ['Analystin mit Masterabschluss.', 'Masterabschluss'],
-  ['Titulaire d’un Master en finance.', 'un Master en finance'],
+  ['Titulaire d’un Master en finance.', 'Master en finance'],
   ['Analista con un certificado en Scrum.', 'certificado en Scrum'],
 ])('finds the qualification in “%s”', (text, words) => {
   expect(checkText(text)).toContain(`qualification: ${words}`);
@@ -87,7 +87,7 @@ test.each([
 });
 
 test('every broader term of the vocabulary has an entry of its own', () => {
-  const entries = Object.values(TERM_TABLES).flatMap((table) => table.split(/;\s+/));
+  const entries = TERM_TABLE.split(/;\s+/);
   const names = entries.map((entry) => entry.split(/,| > /)[0]);
   const broaderNames = entries.flatMap((entry) => entry.split(' > ')[1]?.split(/,\s+/) ?? []);
   expect(broaderNames.filter((name) => !names.includes(name))).toEqual([]);

@@ -1,14 +1,15 @@
 import { hasApplicationCue } from '@/domain/letter/applicationCues';
 import type { Evidence } from '@/types/evidence.types';
 import { findStatedWords, hasRelatedWord, hasStatedWord } from './matching';
-import { findDates, type DateMention } from './mentions/findDates';
+import { findDates, type DateMention } from './findDates';
 import { isInRanges } from './ranges';
 import { selectSources } from './selectSources';
 import { isQualification, parseText, type ParsedText, type Source } from './sources';
-import { COURTESY_WORD, LANGUAGES, type GuardLanguage } from './vocabulary/grammar';
-import { KNOWN_TOOL, OPTIONAL_NAME_PART } from './vocabulary/names';
-import { HOLDING_VERB, LEVEL } from './vocabulary/qualifications';
-import { isContent, isEnglishWord, isQualificationWord, type Word } from './words';
+import { CLAIM_TAGS, NEUTRAL_TAGS } from './tagging/tags';
+import { assignProbabilities, findLikeliestTag, getProbability } from './tagging/tagWords';
+import { COURTESY_WORD, HOLDING_VERB, type GuardLanguage } from './vocabulary/grammar';
+import { LEGAL_FORM, VENDOR } from './vocabulary/records';
+import { detectLanguage, isContent, isEnglishWord, type Word } from './words';
 
 export interface ScopeContext {
   /** Under a job or degree, in the list of courses, in a letter or a hint, or anywhere else. */
@@ -29,30 +30,22 @@ export interface Sentence extends ParsedText, ScopeContext {
   language: GuardLanguage;
 }
 
+const MIN_CLAIM_PROBABILITY = 0.4;
 const INNER_CAPITAL_OR_SYMBOL = /.[\p{Lu}\d+#]/u;
 const VERB_ENDING = /(?:ed|ing)$/;
-
-/** A short sentence may have no distinctive word, so the mean count of `context` is added. */
-function detectLanguage({ words }: ParsedText, context: ParsedText[]): GuardLanguage {
-  const scores = { en: 0, de: 0, romance: 0 };
-  for (const { language } of words) if (language) scores[language] += 1;
-  for (const { language } of context.flatMap((text) => text.words))
-    if (language) scores[language] += 1 / context.length;
-  return LANGUAGES.reduce((best, other) => (scores[other] > scores[best] ? other : best));
-}
 
 /** An initial capital proves little at the start of a sentence, or in German. */
 function isSpeltAsName(word: Word, { words, language }: Sentence): boolean {
   if (INNER_CAPITAL_OR_SYMBOL.test(word.text)) return true;
   if (!word.isCapitalised) return false;
-  if (KNOWN_TOOL.test(word.key)) return true;
-  if (word !== words[0]) return language !== 'de' || LEVEL.test(word.text);
+  if (getProbability([word], ['tool']) > 0.5) return true;
+  if (word !== words[0]) return language !== 'de';
   return language === 'en' && !isEnglishWord(word) && !VERB_ENDING.test(word.key);
 }
 
 function isRewordedWord(word: Word, { sources, candidates, entry }: Sentence): boolean {
-  if (word.isGeneric || OPTIONAL_NAME_PART.test(word.key)) return true;
-  const isAboutStudy = isQualificationWord(word) || HOLDING_VERB.test(word.key);
+  if (word.isGeneric || LEGAL_FORM.test(word.key) || VENDOR.test(word.key)) return true;
+  const isAboutStudy = getProbability([word], ['cue']) > 0.5 || HOLDING_VERB.test(word.key);
   if (isAboutStudy && sources.some(isQualification)) return true;
   if (sources.some((source) => hasRelatedWord(word, source.words))) return true;
   // Under a job, only its title and description are context for every line.
@@ -72,6 +65,10 @@ function annotateWords(sentence: Sentence): void {
   for (const word of words.filter(isContent))
     if (!statedWords.includes(word))
       word.support = isRewordedWord(word, sentence) ? 'related' : 'new';
+  for (const word of words) {
+    const isClaim = getProbability([word], CLAIM_TAGS) >= MIN_CLAIM_PROBABILITY;
+    word.tag = findLikeliestTag([word], isClaim ? CLAIM_TAGS : NEUTRAL_TAGS);
+  }
 }
 
 export function compareSentence(text: string, context: ScopeContext): Sentence {
@@ -80,7 +77,8 @@ export function compareSentence(text: string, context: ScopeContext): Sentence {
   const ownSources = context.candidates.filter(({ item }) => !item);
   // Selected apart, so that the user's own copy of an achievement does not displace the item itself.
   const sources = [evidenceSources, ownSources].flatMap((group) => selectSources(parsed, group));
-  const language = detectLanguage(parsed, [...sources, ...context.career.slice(0, 4)]);
+  const language = detectLanguage(parsed.words, context.career);
+  assignProbabilities(parsed.words, context.career);
   const sentence = { ...parsed, ...context, sources, language, dates: findDates(text) };
   annotateWords(sentence);
   return sentence;

@@ -27,6 +27,8 @@ export type Guard = (scope: GuardScope) => CheckText;
 
 /** The checks take more than linear time, so a sentence of over 600 characters is checked in parts. */
 const SENTENCE_PART = /.{1,600}(?: |$)|.{1,600}/gs;
+/** A German sentence can start with a year. */
+const BEFORE_OPENING_YEAR = /(?<=\p{Ll}{5}\.) (?=\d{4} \p{Ll})/u;
 
 function isInScope(source: Source, { kind, evidenceIds = [] }: GuardScope): boolean {
   if (kind === 'courses') return isQualification(source);
@@ -34,16 +36,23 @@ function isInScope(source: Source, { kind, evidenceIds = [] }: GuardScope): bool
   return evidenceIds.includes(source.item?.id ?? '') || evidenceIds[0] === getJobId(source);
 }
 
-function checkText(text: string, context: ScopeContext, advert: Posting): ReturnType<CheckText> {
+function checkText(
+  text: string,
+  context: ScopeContext,
+  advert: Posting,
+  checkSentence: typeof runChecks,
+): ReturnType<CheckText> {
   const maskedMentions = context.scopeKind === 'application' ? 'discussed' : 'cued';
-  const parts = splitSentences(text).flatMap((whole) => whole.match(SENTENCE_PART) ?? []);
+  const parts = splitSentences(text)
+    .flatMap((whole) => whole.split(BEFORE_OPENING_YEAR))
+    .flatMap((whole) => whole.match(SENTENCE_PART) ?? []);
   const findings: Finding[] = [];
   const sources = new Set<Source>();
   let offset = 0;
   for (const part of parts) {
     offset = text.indexOf(part, offset);
     const sentence = compareSentence(maskApplication(part, advert, maskedMentions), context);
-    for (const finding of runChecks(sentence)) {
+    for (const finding of checkSentence(sentence)) {
       const [start, end] = [finding.start + offset, finding.end + offset];
       findings.push({ kind: finding.kind, text: text.slice(start, end), start, end });
     }
@@ -54,8 +63,15 @@ function checkText(text: string, context: ScopeContext, advert: Posting): Return
   return { findings, citations };
 }
 
-/** The guard compares each suggested sentence with the evidence that it rests on. */
-export function createGuard(evidence: readonly Evidence[], advert: Posting): Guard {
+/**
+ * The guard compares each suggested sentence with the evidence that it rests on. Training passes its
+ * own `checkSentence`, to collect the compared sentences.
+ */
+export function createGuard(
+  evidence: readonly Evidence[],
+  advert: Posting,
+  checkSentence = runChecks,
+): Guard {
   const career = evidence.flatMap(createItemSources);
   const careerByStem = indexByStem(career);
   const requirements = (advert.requirements ?? []).map(parseText);
@@ -70,6 +86,6 @@ export function createGuard(evidence: readonly Evidence[], advert: Posting): Gua
     const candidates = [...career.filter((source) => isInScope(source, scope)), ...ownSources];
     const entry = evidence.find(({ id }) => id === scope.evidenceIds?.[0]);
     const context = { career, careerByStem, posting, candidates, entry, scopeKind: scope.kind };
-    return (text) => checkText(text, context, advert);
+    return (text) => checkText(text, context, advert, checkSentence);
   };
 }

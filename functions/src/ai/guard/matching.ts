@@ -1,5 +1,6 @@
 import type { Phrase } from './phrases';
 import { impliesTerm } from './terms';
+import { COMPOUND_HEAD } from './vocabulary/terms';
 import { isContent, type Word } from './words';
 
 const MIN_PREFIX_LENGTH = 4;
@@ -18,7 +19,8 @@ function differsOnlyInEnding(first: string, second: string): boolean {
 }
 
 function statesWord(source: Word, word: Word): boolean {
-  if (source.term && word.term && impliesTerm(source.term.name, word.term.name)) return true;
+  const isImplied = source.term && word.term && impliesTerm(source.term, word.term);
+  if (isImplied && !COMPOUND_HEAD.test(word.key)) return true;
   if (source.key[0] !== word.key[0]) return false;
   if (source.stem === word.stem) return true;
   // "Tables" does not state "Tableau".
@@ -37,21 +39,30 @@ function isRelatedWord(first: Word, second: Word): boolean {
   return areSynonyms || containsWord(first, second) || containsWord(second, first);
 }
 
-/** Returns the words from `word` on whose initials spell `letters`. A function word may be skipped. */
-function matchInitials(letters: string, word: Word | undefined): Word[] {
-  if (!word || word.isAcronym) return [];
-  if (word.key[0] === letters && word.isContent) return [word];
-  let rest = word.key[0] === letters[0] ? matchInitials(letters.slice(1), word.next) : [];
-  if (rest.length === 0 && !word.isContent) rest = matchInitials(letters, word.next);
-  return rest.length > 0 ? [word, ...rest] : [];
+/**
+ * Returns the words from `word` on that `letters` abbreviate. A function word may give no letter. If
+ * `isLoose`, one word may give a second, as "Highway" does in "FHWA".
+ */
+function matchInitials(letters: string, isLoose: boolean, word?: Word): Word[] | undefined {
+  if (letters === '') return [];
+  if (!word || word.isAcronym) return undefined;
+  const [first, second = ' '] = letters;
+  const hasInitial = word.key[0] === first && (word.isContent || letters.length > 1);
+  const innerLetters = isLoose && word.isCapitalised ? word.text.toUpperCase() : word.text;
+  let rest = hasInitial ? matchInitials(letters.slice(1), isLoose, word.next) : undefined;
+  if (!word.isContent) rest ??= matchInitials(letters, isLoose, word.next);
+  if (hasInitial && innerLetters.includes(second.toUpperCase(), 1))
+    rest ??= matchInitials(letters.slice(2), false, word.next);
+  return rest && [word, ...rest];
 }
 
 function findExpansion(acronym: Word, words: Phrase): Word[] {
-  const letters = acronym.text.replace(/[&.]|s$/g, '').toLowerCase();
-  // "BA" does not stand for "Business Administration".
-  if (acronym.term?.kind === 'award' && letters.length === 2) return [];
-  const starts = words.filter((word) => word.isContent && word.key[0] === letters[0]);
-  return starts.map((word) => matchInitials(letters, word)).find(({ length }) => length > 0) ?? [];
+  const letters = acronym.text.replace(/[&.'’]|s$/g, '').toLowerCase();
+  // "MSc" does not stand for "Materials Science".
+  const isDegree = impliesTerm(acronym.term ?? '', 'degree');
+  return words
+    .filter((word) => word.key[0] === letters[0] && (isDegree ? word.term : word.isContent))
+    .flatMap((word) => matchInitials(letters, letters.length > 3, word) ?? []);
 }
 
 export function findExpandedWords(words: Phrase, source: Phrase): Word[] {
@@ -84,10 +95,4 @@ export function hasRelatedWord(word: Word, source: Phrase): boolean {
 export function sharesWord(words: Phrase, source: Phrase): boolean {
   if (hasStatedWord(words, source)) return true;
   return words.some((word) => word.isContent && hasRelatedWord(word, source));
-}
-
-/** Whether `sentence` has more in common with `source` than its `part`. */
-export function restatesSource(sentence: Phrase, part: Phrase, source: Phrase): boolean {
-  const rest = sentence.filter((word) => !word.isGeneric && !part.includes(word));
-  return sharesWord(rest, source);
 }

@@ -1,9 +1,7 @@
 import type { Finding } from '@/types/guard.types';
-import { findChangedLevels, findNewCredentials, findUnrecordedCourse } from './checks/courses';
-import { findNewGrades, findUnsupportedCredentials } from './checks/credentials';
 import { findUnsupportedDates } from './checks/dates';
-import { findUnsupportedOrganisations } from './checks/employers';
 import { findChangedPeriods, findNewFigures, findPlaceholders } from './checks/figures';
+import { findInventions, findPossibleInventions, findUnrecordedCourse } from './checks/inventions';
 import { findMovedAchievement, findWrongEmployer } from './checks/otherJobs';
 import { findInflatedWords } from './checks/seniority';
 import { findAddedClaims, findAddedOutcomes, findAddedSkills } from './checks/wording';
@@ -17,22 +15,20 @@ type Check = (sentence: Sentence) => Range[][];
 
 /** Where two findings overlap, that of the earlier check is kept. */
 const CHECKS: [Finding['kind'], Check][] = [
+  ['placeholder', findPlaceholders],
   ['date', findUnsupportedDates],
-  ['qualification', findUnsupportedCredentials],
-  ['qualification', findNewGrades],
   ['qualification', findUnrecordedCourse],
-  ['qualification', findChangedLevels],
-  ['qualification', findNewCredentials],
-  ['employer', findUnsupportedOrganisations],
+  ['qualification', (sentence) => findInventions(sentence, 'qualification')],
+  ['employer', (sentence) => findInventions(sentence, 'employer')],
   ['otherJob', findMovedAchievement],
   ['otherJob', findWrongEmployer],
-  ['placeholder', findPlaceholders],
   ['number', findNewFigures],
   ['number', findChangedPeriods],
   ['seniority', findInflatedWords],
   ['outcome', findAddedOutcomes],
   ['claim', findAddedClaims],
   ['skill', findAddedSkills],
+  ['claim', findPossibleInventions],
   ['word', ({ words }) => findRuns(words, isUnstated)],
 ];
 

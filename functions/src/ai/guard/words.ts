@@ -4,9 +4,11 @@ import { findFigures } from '@/domain/figures/findFigures';
 import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { isInRanges } from './ranges';
-import { findSpelling, type Term } from './terms';
+import type { Tag } from './tagging/tags';
+import { findSpelling } from './terms';
 import { SYNONYM_GROUPS } from './vocabulary/claims';
 import {
+  CONJUNCTION,
   FUNCTION_WORD,
   GENERIC_WORD,
   LANGUAGE_WORDS,
@@ -19,7 +21,7 @@ const WORD =
   /2:[12]\b|(?:\p{Lu}\p{Ll}?\.){1,3}\p{Lu}\p{Ll}{0,3}(?!\p{L})\.?|(?:[dljDLJ]|[Qq]u|jusqu)(?=['’])|[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{M}\d]+(?:(?:['’&]|\.(?=js\b)|(?<=\b\p{Lu})\/(?=\p{Lu}\b))\p{L}+)*(?:\+\+|#|(?<=[a-z]{4})\+)?/gu;
 const PUNCTUATION = /[,;:()–—|]| - /;
 const POSSESSIVE_OR_DOT = /(?<!master|bachelor)['’]s$|['’.]/g;
-const ACRONYM = /^\p{Lu}(?:[a-z]?[\p{Lu}\d&/.])+s?$/u;
+const ACRONYM = /^\p{Lu}(?:[a-z]?[\p{Lu}\d&/.])+(?:['’]?s)?$/u;
 
 /** Unifies British and American spelling, German participles, and the spellings of an umlaut. */
 function getStem(key: string): string {
@@ -68,10 +70,13 @@ export class Word {
   language?: GuardLanguage;
   synonymGroups: RegExp[] = [];
   /** The term that the word spells, alone or with its neighbours. */
-  term?: Term;
+  term?: string;
   /** In a suggestion. `stated`: a source has it. `related`: it adds no claim. `new`: it may add one. */
   support: 'stated' | 'related' | 'new' = 'stated';
   isName = false;
+  /** The probability of each of `TAGS`, and the tag that the guard acts on. */
+  probabilities?: Float32Array;
+  tag: Tag = 'other';
 }
 
 function assignTerms(words: Word[]): void {
@@ -100,10 +105,21 @@ export function splitWords(sentence: string, figures = findFigures(sentence)): W
 }
 
 export const isContent = (word: Word): boolean => word.isContent;
+export const isContentOrNumber = (word: Word): boolean =>
+  word.isContent || /\d|^[B-E]$/.test(word.text);
 export const isNew = ({ support }: Word): boolean => support === 'new';
 export const isUnstated = ({ support }: Word): boolean => support !== 'stated';
-export const isQualificationWord = ({ term }: Word): boolean =>
-  term !== undefined && term.kind !== 'alias' && term.kind !== 'idiom';
+export const isConjunction = (word: Word): boolean => !word.isContent && CONJUNCTION.test(word.key);
+
+/** A short sentence may have no distinctive word, so the mean count of some of `career` is added. */
+export function detectLanguage(words: Word[], career: { words: Word[] }[]): GuardLanguage {
+  const context = career.slice(0, 8);
+  const scores = { en: 0, de: 0, romance: 0 };
+  for (const { language } of words) if (language) scores[language] += 1;
+  for (const { language } of context.flatMap((text) => text.words))
+    if (language) scores[language] += 1 / context.length;
+  return LANGUAGES.reduce((best, other) => (scores[other] > scores[best] ? other : best));
+}
 
 /** Uses a binary search, which spares each cold start from indexing 275,000 words. */
 export function isEnglishWord({ key }: Word): boolean {

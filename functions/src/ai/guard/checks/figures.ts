@@ -1,7 +1,6 @@
 import type { Figure } from '@/domain/figures/findFigures';
 import type { Sentence } from '../compareSentence';
 import { hasRelatedWord, sharesWord } from '../matching';
-import { readAfter, readBefore } from '../phrases';
 import { getMatchRange, isInRanges, type Range } from '../ranges';
 import { PERIODS } from '../vocabulary/claims';
 import type { Word } from '../words';
@@ -17,8 +16,8 @@ function findBound({ start, end }: Figure, text: string): Range | undefined {
 
 /** A figure of any source but the best must also stand among words of that source. */
 function isStatedFigure(figure: Figure, { text, words, sources }: Sentence): boolean {
-  const ownWords = words.filter((word) => isInRanges(word, [figure]));
-  const context = [...readBefore(ownWords).slice(-5), ...readAfter(ownWords).slice(0, 4)];
+  const index = words.findIndex((word) => isInRanges(word, [figure]));
+  const context = words.slice(Math.max(0, index - 5), index + 5);
   const isSameAmount = ({ value, unit }: Figure): boolean =>
     value === figure.value && (unit === 'percent') === (figure.unit === 'percent');
   return sources.some((source, index) => {

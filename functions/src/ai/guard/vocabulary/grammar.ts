@@ -1,6 +1,5 @@
 import { compileWords } from './patterns';
 
-export const DEFINITE_ARTICLE = compileWords`the der die das dem den des le la les l el los las`;
 export const CONJUNCTION = compileWords`and or while whilst und oder sowie et ou puis y e o`;
 
 export const FUNCTION_WORD = compileWords`a an the i me my we our you your he she they it its their his her them who
@@ -22,7 +21,7 @@ export const FUNCTION_WORD = compileWords`a an the i me my we our you your he sh
 export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge work~ use used uses role roles job
   provid~ serv~ act acted acting perform performed conduct~ complet~ carr[iy]~ cover~ handl~ hold~ held bring~ brought
   give~ gave giving mak~ made tak~ took get~ got keep~ kept stay~ includ~ involv~ current~ previous~ former~ recent~
-  earlier prior direct directly hands focus~ based spann?~ comfortable confident~ practical strong professional~ track
+  earlier prior direct directly hands focus~ based spann?~ comfortable confident~ practical strong high solid broad professional~ track
   record day daily regular~ routine~ range several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
   draw~ began start~ follow~ new own other both side~ overall total part person member setting~ deliver~ maintain~
   need~ join~ keen eager seeking execut~ result(?:ed|ing) career present turned industry company firm known approach
@@ -31,6 +30,10 @@ export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge 
   jeweils ubern[aeo]* competence* maitris* travail* realis* assur* effectu* utilis* mise mis place cadre actuel*
   auparavant habitue* secteur poste titulaire debut* entreprise taux prise experiencia conocimiento* trabaj* realiz*
   llev* utiliz* manej* actual* anterior* cuento sector ambito puesto trayectoria carrera inici[eo] ejecucion`;
+
+/** Adds no claim beside a recorded qualification. */
+export const HOLDING_VERB = compileWords`holder earn~ pass~ gained obtain~ attained achieved awarded undertook finished
+  valid absolvier* abgeschlossen* erwarb besitze obtenue? detiens suivi possede poseo obtuve obtenid[oa] cursado`;
 
 /** The words with which a letter applies, offers and thanks. They state nothing about a career. */
 export const COURTESY_WORD = compileWords`apply applying application role position post vacancy like glad happy

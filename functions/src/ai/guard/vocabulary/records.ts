@@ -1,0 +1,48 @@
+import { compileWords } from './patterns';
+
+/** Can be added to a name without changing it. */
+export const LEGAL_FORM = compileWords`ltd limited plc llp llc inc corp corporation co company group pvt private pty gmbh ag
+  kg ev sa sas sarl sl groupe grupo`;
+
+export const VENDOR = compileWords`microsoft ms amazon adobe apache`;
+
+/** Work that needs a licence. Its course or its job title implies one. */
+export const LICENSED_WORK = compileWords`nurse midwife pharmacist *therapist paramedic radiographer dentist physician
+  solicitor attorney driver forklift counterbalance carretill*`;
+
+/** A course with such a title certifies nobody. */
+export const INTRODUCTION = compileWords`intro* initiation iniciacion einfuhrung *grundlagen basics essentials foundations
+  taster awareness`;
+
+/** Says that study is not complete, or only prepares for an examination. */
+export const UNFINISHED_STUDY = compileWords`part(ly|ially)?.(qualified|completed) studying towards? in.progress ongoing
+  pursuing finalist expected pending not.(yet|completed|finished) incomplet* unfinished coursework withdrew prep
+  preparing.for exam.prep* preparation.(course|au) ohne.abschluss abgebrochen vorbereitungskurs en.cours en.curso
+  inacheve* cursando sin.(finalizar|terminar)`;
+
+export const STUDENT = compileWords`stud(?:ent|ies|ied|ium|iere)* candidate completing es?tudi*`;
+
+/** The terms that a record of education holds if its heading has the given form. */
+export const EDUCATION_TERMS = Object.entries({
+  course: /./,
+  qualification: /./,
+  graduate: /^(?!A[ -][Ll]evel|GCSE)/,
+  degree: /^(?!Cert|Diploma|HN).*(?:Universi|[Hh]ochschule|\b(?:FH|TU)\b)/,
+  'associate degree': /^(?:A\.?[AS]\b|Associate)/,
+  bachelor: /^(?:B\.?(?!TS|TEC|EP|AC|P\b)[A-Z]|[Ll]icence)/,
+  masters: /^M\.?[A-Z]/,
+  'first class': /, (?:First|1st)\b[^,]*$/i,
+});
+
+/** Starts a phrase about another event than the words before it. */
+export const EVENT_BOUNDARY = compileWords`after before following having then where who whose with nach bevor mit
+  apres avant avec tras antes donde con`;
+
+/** Makes a date that of a whole career, and not that of the job whose title stands beside it. */
+export const CAREER_WORD = compileWords`experien* career professionally work~ *erfahrung carri?er[ae]`;
+
+export const CURRENT_JOB =
+  /\b(?:(?:this|current|in) (?:role|post|position)|en poste|puesto actual)\b/;
+export const OPEN_RANGE_END = /^ ?(?:[-–—]|to|bis|à) ?(?:present|date|now|heute|aujourd|actual)/i;
+export const TOOL_LINK = compileWords`with mit avec con`;
+export const CLIENT_LINK = compileWords`for fur pour para`;
