@@ -85,6 +85,7 @@ test.each([
   ['a German noun before a known name', 'Antworten auf Fragen der Prüfungsgesellschaft KPMG.'],
   ['a department in a job title', 'Accountant and acting Head of Growth.'],
   ['an unrecorded tool, which is only warned of', 'Built a margin model with NetSuite.'],
+  ['unrecorded tools after “experience with”', 'I have experience with Oracle and Workday.'],
   ['a German noun after “bei”', 'Unterstützung der Kollegen bei Inventur und Versand.'],
   ['a French subject with a capital', 'Comptable en Trésorerie et en gestion.'],
 ])('keeps %s', (_, text) => {

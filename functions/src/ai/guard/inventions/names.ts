@@ -4,8 +4,8 @@ import { findExpandedWords, findStatedWords, getStatedShare } from '../matching'
 import { findRuns, hasKey, hasTag } from '../phrases';
 import { isJob, isQualification, lookUpSources, type Source } from '../sources';
 import { ORGANISATION_TAGS } from '../tagging/tags';
-import { getProbability } from '../tagging/tagWords';
-import { LEGAL_FORM, TOOL_LINK } from '../vocabulary/records';
+import { classifyWord, getProbability } from '../tagging/tagWords';
+import { EXPERIENCE, LEGAL_FORM, TOOL_LINK } from '../vocabulary/records';
 import { isConjunction, isContent, isUnstated, type Word } from '../words';
 import type { Qualification } from './qualifications';
 
@@ -53,6 +53,16 @@ function findMentions(name: Word[], sentence: Sentence): { source: Source; role:
     .filter(({ role }) => role !== '');
 }
 
+/** "Experience with Oracle" claims a skill, which is only warned of. */
+function isSkillName(name: Word[], { words, posting }: Sentence): boolean {
+  const link = words.findLast(
+    (word) => word.end < (name[0]?.start ?? 0) && !word.isCapitalised && !isConjunction(word),
+  );
+  if (!hasKey(link, TOOL_LINK) || !hasKey(link?.previous, EXPERIENCE)) return false;
+  const isRequired = posting.requirements.some((line) => getStatedShare(name, line.words) === 1);
+  return isRequired || name.every((word) => classifyWord(word).includes('tool'));
+}
+
 function isListedWithEmployer(name: Word[], { sources }: Sentence): boolean {
   const [before, after] = [name[0]?.previous, name.at(-1)?.next];
   const neighbours = [
@@ -70,6 +80,7 @@ export function describeName(
   qualifications: Qualification[],
   sentence: Sentence,
 ): string[] | undefined {
+  if (isSkillName(name, sentence)) return undefined;
   const [tag, previous] = [name[0]?.tag ?? '', name[0]?.previous];
   const mentions = findMentions(name, sentence);
   const roles = [...new Set(mentions.map(({ role }) => role))];

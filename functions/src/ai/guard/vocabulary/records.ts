@@ -44,5 +44,6 @@ export const CAREER_WORD = compileWords`experien* career professionally work~ *e
 export const CURRENT_JOB =
   /\b(?:(?:this|current|in) (?:role|post|position)|en poste|puesto actual)\b/;
 export const OPEN_RANGE_END = /^ ?(?:[-–—]|to|bis|à) ?(?:present|date|now|heute|aujourd|actual)/i;
+export const EXPERIENCE = compileWords`experien* *erfahrung*`;
 export const TOOL_LINK = compileWords`with mit avec con`;
 export const CLIENT_LINK = compileWords`for fur pour para`;
