@@ -25,7 +25,3 @@ export function createPrefixPattern(...lists: string[]): RegExp {
 export function createExactPattern(...lists: string[]): RegExp {
   return new RegExp(`^(?:${joinPhrases(lists)})$`);
 }
-
-export function createSuffixPattern(...lists: string[]): RegExp {
-  return new RegExp(`(?:^| )(?:${joinPhrases(lists)})$`);
-}

@@ -7,26 +7,26 @@ export interface Candidate {
   score: number;
 }
 
+export interface Proposal {
+  /** What fills the field, if the advert is clear enough. */
+  value?: string;
+  /** What is offered to tap, best first. */
+  suggestions: string[];
+}
+
 /** A field is filled in from a total of `likely`. Below that, its candidates are only suggested. */
 export const SCORES = {
   labelled: 50,
-  heading: 20,
   strong: 8,
   likely: 5,
-  possible: 3,
   weak: 1,
 } as const;
 
 /** Enough for the lines or sentences of a long advert, which is read again after each edit. */
 export const CACHE_SIZE = 2000;
 
-export interface SelectionRules {
-  /** From this score, the best value fills the field whatever its rivals score. */
-  certainScore: number;
-  /** Below it, the field stays empty if a different value has more than this share of its score. */
-  maxRivalShare: number;
-  minSuggestionScore: number;
-}
+/** A field stays empty if a different value has more than this share of the best one's score. */
+const MAX_RIVAL_SHARE = 0.75;
 
 export function getComparisonKey(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
@@ -36,11 +36,8 @@ export function getComparisonKey(text: string): string {
  * Merges candidates with the same key, and sorts them best first. A merged candidate has the text
  * and score of its best cue, plus half the score of each of the next two.
  */
-export function rankCandidates(
-  candidates: readonly Candidate[],
-  getKey: (text: string) => string = getComparisonKey,
-): Candidate[] {
-  const groups = groupItems(candidates, ({ text }) => getKey(text));
+function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
+  const groups = groupItems(candidates, ({ text }) => getComparisonKey(text));
   groups.delete('');
   return [...groups.values()]
     .flatMap((group) => {
@@ -51,21 +48,23 @@ export function rankCandidates(
     .sort(compareScores);
 }
 
-/** Returns the best of `ranked`, unless it is unlikely, or below `certainScore` with a close rival. */
-export function selectCandidate(
-  [best, ...others]: readonly Candidate[],
-  { certainScore, maxRivalShare }: SelectionRules,
-): string | undefined {
+/** Returns the best of `ranked`, unless it is unlikely, or not strong and has a close rival. */
+function selectCandidate([best, ...others]: readonly Candidate[]): string | undefined {
   if (!best || best.score < SCORES.likely) return undefined;
   const bestKey = getComparisonKey(best.text);
   const isConflicting = ({ text, score }: Candidate): boolean => {
     const key = getComparisonKey(text);
-    return score > best.score * maxRivalShare && !key.includes(bestKey) && !bestKey.includes(key);
+    return score > best.score * MAX_RIVAL_SHARE && !key.includes(bestKey) && !bestKey.includes(key);
   };
-  return best.score < certainScore && others.some(isConflicting) ? undefined : best.text;
+  return best.score < SCORES.strong && others.some(isConflicting) ? undefined : best.text;
 }
 
-export function compareScores(a: Candidate, b: Candidate): number {
+export function proposeFact(candidates: readonly Candidate[]): Proposal {
+  const ranked = rankCandidates(candidates);
+  return { value: selectCandidate(ranked), suggestions: ranked.map(({ text }) => text) };
+}
+
+function compareScores(a: Candidate, b: Candidate): number {
   return b.score - a.score;
 }
 

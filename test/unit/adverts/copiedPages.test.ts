@@ -30,6 +30,11 @@ describe('the copied text of a page', () => {
     expect(getDetails(...menus, 'Night Baker\nHollin Loaf\nLeeds', PARAGRAPH)).toMatchObject(ROLE);
   });
 
+  test('gives a location below the title that the list of places lacks', () => {
+    const heading = 'Night Baker\nHollin Loaf\nOtterby, North Yorkshire';
+    expect(getDetails(MENU, heading, PARAGRAPH).location).toBe('Otterby, North Yorkshire');
+  });
+
   test('does not give a similar job as the advert', () => {
     const similarJobs = 'Similar jobs\nDelivery Driver\nMarlow Vans\nYork';
     const heading = 'Night Baker\nHollin Loaf\nLeeds';

@@ -125,6 +125,13 @@ describe('a page without structured data', () => {
     expect(readAdvert(page, TODAY).details.employer).toBeUndefined();
   });
 
+  test('gives the employer that its logo and description name', () => {
+    const head = `<title>Night Baker</title>
+      <meta name="description" content="Hollin Loaf is hiring a Night Baker.">`;
+    const page = `<html>${head}<img class="logo" alt="Hollin Loaf"><h1>Night Baker</h1>${BODY}</html>`;
+    expect(readAdvert(page, TODAY).details).toMatchObject(ROLE);
+  });
+
   test('is read from the parts of its heading', () => {
     const page = `<h1><span>Hollin Loaf</span><span>Night Baker</span></h1>${BODY}`;
     expect(readAdvert(page, TODAY).details).toMatchObject(ROLE);

@@ -142,6 +142,11 @@ test('an employer that is labelled at the end is read', () => {
   expect(getDetails(`${duties}Company’s name\nHollin Loaf`).employer).toBe('Hollin Loaf');
 });
 
+test('an employer at the end of a very long advert is read', () => {
+  const duties = 'You will shape loaves.\n'.repeat(500);
+  expect(getDetails(`Night Baker\n${duties}Company: Hollin Loaf`).employer).toBe('Hollin Loaf');
+});
+
 test('a contact’s line above a closing date is not the title', () => {
   const paragraph = 'Bread and cakes leave the ovens all night. '.repeat(3);
   const text = `${`${paragraph}\n`.repeat(3)}Kate Cote, Bakery Manager\nClosing date: 24/01/2027`;

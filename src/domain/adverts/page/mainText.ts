@@ -70,10 +70,20 @@ function isFactRow({ name, children }: HtmlElement): boolean {
   );
 }
 
+function emptyNonContent(document: HtmlDocument): void {
+  const parents: (HtmlDocument | HtmlElement)[] = [document];
+  for (const { children } of parents)
+    for (const child of children) {
+      if (!('attribs' in child)) continue;
+      // `removeElement` would take quadratic time among many siblings.
+      if (isNonContent(child)) child.children = [];
+      else parents.push(child);
+    }
+}
+
 /** Returns the page's text without navigation, banners and forms. Empties those in `document`. */
 export function extractMainText(document: HtmlDocument): string {
-  // `removeElement` would take quadratic time among many siblings.
-  for (const element of DomUtils.findAll(isNonContent, document)) element.children = [];
+  emptyNonContent(document);
   const blocks = [
     ...DomUtils.findAll(isFactRow, document).flatMap(({ children }) =>
       DomUtils.getElementsByTagName((name) => name === 'span' || name === 'a', children, false),

@@ -1,115 +1,62 @@
 import { DomUtils, ElementType } from 'htmlparser2';
+import { groupItems } from '@/utils/arrays';
 import { isWebLink } from '@/utils/links';
-import { SCORES, trimPunctuation } from '../candidates';
-import { ownsSite, readSite, type Site } from '../site';
-import {
-  mergeHeaderCandidates,
-  parseFactLine,
-  parseHeadline,
-  SEGMENT_SEPARATOR,
-  type HeaderCandidates,
-} from '../text/headline';
-import { isHeaderPhrase, isNamePhrase, isTitlePhrase } from '../text/phrases';
-import { collapseSpaces, getElementText, type HtmlDocument } from './elements';
+import type { LineSource, SourceLine } from '../role/role.types';
+import { COPYRIGHT_NOTICE, JOB_BOARD_LINK } from '../role/sourceLines';
+import { collapseSpaces, type HtmlDocument, type HtmlElement } from './elements';
 
-export interface PageMetadata {
-  /** The Open Graph title, then the document's. */
-  titles: string[];
-  /** The text of each `h1`. */
-  headings: string[];
-  siteName: string;
-  site: Site;
-  url?: string;
+/** By an element's tag, or by the name of a `meta` or `link`. */
+const NAMED_SOURCES = new Map<string | undefined, LineSource>([
+  ['title', 'pageTitle'],
+  ['h1', 'h1'],
+  ['h2', 'h2'],
+  ['og:title', 'sharedTitle'],
+  ['og:site_name', 'siteName'],
+  ['og:description', 'summary'],
+  ['description', 'summary'],
+  ['canonical', 'url'],
+  ['og:url', 'url'],
+]);
+const TITLE_CLASS = /(?:job|position|posting|vacancy)\W?_*(?:title|name)/i;
+const EMPLOYER_CLASS = /company|employer|organi[sz]ation/i;
+const MAX_ELEMENT_COUNT = 4;
+const MAX_TEXT_LENGTH = 200;
+
+function classifyElement({ name, attribs, children }: HtmlElement): LineSource | undefined {
+  if (name === 'meta' || name === 'link')
+    return NAMED_SOURCES.get(attribs.property ?? attribs.name ?? attribs.rel);
+  if (name === 'img') return /logo/i.test(Object.values(attribs).join()) ? 'logo' : undefined;
+  if (NAMED_SOURCES.has(name) || name === 'script' || name === 'style')
+    return NAMED_SOURCES.get(name);
+  const ownText = children
+    .map((child) => (child.type === ElementType.Text ? child.data : ''))
+    .join('');
+  if (COPYRIGHT_NOTICE.test(ownText)) return 'copyright';
+  if (JOB_BOARD_LINK.test(ownText)) return 'menu';
+  // An element with more children is a section, and not one value.
+  const names =
+    children.length > 3 ? '' : [attribs.class, attribs.id, attribs['data-testid']].join();
+  if (TITLE_CLASS.test(names)) return 'titleElement';
+  return EMPLOYER_CLASS.test(names) ? 'employerElement' : undefined;
 }
 
-const CAREERS_SITE =
-  /\b(?:careers?|jobs|work(?:ing)?|karriere|carrières?|empleo) (?:at|with|bei|chez|en) (.+)$|^(.+) (?:careers?|karriere)$/i;
-
-/** `at` in a language that `parseHeadline` does not read: `bij Acme, Utrecht`. */
-const PREPOSITION_AND_NAME = /^(?!in )\p{Ll}{1,6} ([^,|]+),?/u;
-/** An employer keeps its jobs in a section or subdomain with such a name. A job board has no need. */
-const CAREERS_URL = /\/(?:careers?|karriere|carrieres?|recrutement|join-us|work-with-us)[./]/;
-const JOB_BOARD_NAME = /job|stellen|emploi|empleo|^\S+\.[a-z]{2,3}$/i;
-
-export function readMetadata(document: HtmlDocument): PageMetadata {
-  const elements = DomUtils.getElementsByTagName((name) => /^(?:meta|link)$/.test(name), document);
-  const getContent = (key: string): string => {
-    const attributes = elements
-      .map(({ attribs }) => attribs)
-      .find(({ property, name, rel }) => [property, name, rel].includes(key));
-    return collapseSpaces(attributes?.content ?? attributes?.href ?? '');
-  };
-  const documentTitles = DomUtils.getElementsByTagName('title', document, true, 1);
-  const siteName = getContent('og:site_name');
-  const url = [getContent('canonical'), getContent('og:url')].find(isWebLink);
-  const hostLabels = url?.split('/')[2]?.split('.') ?? [];
-  const texts = DomUtils.filter(
-    (node) => node.type === ElementType.Text && node.parent?.type === ElementType.Tag,
-    document,
-  ).map(DomUtils.textContent);
-  return {
-    titles: [...new Set([getContent('og:title'), ...documentTitles.map(getElementText)])].filter(
-      Boolean,
-    ),
-    headings: DomUtils.getElementsByTagName('h1', document).map(getElementText).filter(Boolean),
-    siteName,
-    site: readSite(texts.join('\n'), [siteName, ...hostLabels.slice(0, -1)]),
-    url,
-  };
-}
-
-/** The `h1` that the page's title repeats is the job title, in any language. */
-function findTitleHeading({ titles, headings, siteName }: PageMetadata): string | undefined {
-  const repeated = headings.filter(
-    (heading) => heading !== siteName && titles.some((title) => title.includes(heading)),
-  );
-  const hasKnownTitle = titles.some((title) => parseHeadline(title, 0));
-  return (
-    repeated.find(isTitlePhrase) ?? (hasKnownTitle ? undefined : repeated.find(isHeaderPhrase))
+function readElement(element: HtmlElement): string {
+  const { content, alt, href } = element.attribs;
+  const texts = DomUtils.getElementsByTagType(ElementType.Text, element).map(DomUtils.textContent);
+  return collapseSpaces(
+    content ?? alt ?? (element.name === 'link' ? (href ?? '') : texts.join(' ')),
   );
 }
 
-function parsePageTitle(pageTitle: string, heading: string | undefined): HeaderCandidates {
-  // A segment that ends in an ellipsis was cut short by the site.
-  const title = pageTitle
-    .split(SEGMENT_SEPARATOR)
-    .filter((segment) => !/(?:\.{3}|…)$/.test(segment))
-    .join(' | ');
-  const headline = parseHeadline(title, SCORES.strong) ?? mergeHeaderCandidates([]);
-  const namesEmployer = headline.employer.some(({ score }) => score >= SCORES.strong);
-  if (!heading || namesEmployer || !pageTitle.includes(heading)) return headline;
-  const rest = trimPunctuation(pageTitle.replace(heading, ''));
-  return parseFactLine(rest.replace(PREPOSITION_AND_NAME, '$1 | '), SCORES.likely + 1);
-}
-
-/** Finds the title, employer and location in what a page calls itself. */
-export function findMetadataCandidates(metadata: PageMetadata): HeaderCandidates {
-  const { titles, siteName, site, url = '' } = metadata;
-  const heading = findTitleHeading(metadata);
-  const found = mergeHeaderCandidates(titles.map((title) => parsePageTitle(title, heading)));
-  const careersSiteOwners = [siteName, ...titles]
-    .flatMap((title) => title.split(SEGMENT_SEPARATOR))
-    .flatMap((segment) => CAREERS_SITE.exec(segment)?.slice(1).find(Boolean) ?? [])
-    .filter(isNamePhrase);
-
-  // A site may be a job board, so its name needs the support of its URL or of the advert's text.
-  const isOwnSite = CAREERS_URL.test(url);
-  return {
-    title: [...(heading ? [{ text: heading, score: SCORES.labelled }] : []), ...found.title],
-    employer: [
-      ...found.employer
-        .filter(({ text }) => !CAREERS_SITE.test(text))
-        .map(({ text, score }) => ({
-          text,
-          score:
-            JOB_BOARD_NAME.test(text) ||
-            (ownsSite(text, site) && score < SCORES.strong && !isOwnSite)
-              ? Math.min(score, SCORES.possible)
-              : score,
-        })),
-      ...careersSiteOwners.map((text) => ({ text, score: SCORES.strong })),
-      ...(CAREERS_SITE.test(siteName) ? [] : parseFactLine(siteName, SCORES.weak).employer),
-    ],
-    location: found.location,
-  };
+/** Returns the texts by which a page names itself, its job or its owner. */
+export function readMetadata(document: HtmlDocument): SourceLine[] {
+  const elements = DomUtils.findAll((element) => classifyElement(element) !== undefined, document);
+  return [...groupItems(elements, classifyElement)].flatMap(([source, group]) => {
+    if (!source) return [];
+    // A later `title` is that of an icon.
+    const texts = group.slice(0, source === 'pageTitle' ? 1 : MAX_ELEMENT_COUNT).map(readElement);
+    return [...new Set(texts)]
+      .filter(source === 'url' ? isWebLink : Boolean)
+      .map((text) => ({ text: source === 'url' ? text : text.slice(0, MAX_TEXT_LENGTH), source }));
+  });
 }

@@ -7,9 +7,15 @@ import { isPlace } from '../../importing/career/cv/places';
 import { parseWrittenDate } from '../../importing/tracker/writtenDate';
 import { CACHE_SIZE, countWords, matchCues, SCORES, type Candidate } from '../candidates';
 import { findLabelledValues } from './labels';
-import { isSentence } from './phrases';
 
 const MAX_VALUE_WORD_COUNT = 16;
+
+const SENTENCE_WORD =
+  /\b(?:we|you|your|our|are|is|will|has|have|this|who|what|why|how|please|wir|sie|du|dich|ist|sind|unser\w*|ihre?|deine?|nous|vous|notre|votre|est|sera|somos|eres|te|como|buscamos|estamos|nuestr[oa]s?)\b/;
+
+function isSentence(text: string): boolean {
+  return /[a-z]{2}[.?]$/.test(text) || SENTENCE_WORD.test(fold(text));
+}
 
 const PLACE = String.raw`(\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+){0,2}(?:, \p{Lu}[\p{L}-]+(?: \p{Lu}\p{L}+)?)?)`;
 const LOCATION_CUES: [RegExp, number][] = [

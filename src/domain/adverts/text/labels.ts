@@ -23,9 +23,6 @@ const FIELD_LABELS: Record<AdvertField, RegExp> = {
 const OTHER_LABEL =
   /^(?:(?:job|employment|position|contract|work) (?:type|summary|description|overview|id|status)|reports? to|reporting to|department|division|hours|shifts?|schedule|duration|contract|(?:job )?grade|\w+ level|nivel|band|ref(?:erence)?|(?:start|interview|posting) date|contract length|art der stelle|(?:type de )?contrat|fonction|categor(?:y|i[ae])|estudios minimos|overview|summary|description|about us|benefits|requirements|responsibilities|qualifications|experience|status|type|posted)$/;
 
-/** A job title under such a line is that of the person to contact. */
-const CONTACT_LINE = /^(?:contact )?name\b|\bcontact(?: details)?:?$/i;
-
 const TOP_LINE_COUNT = 5;
 const MAX_LABEL_LENGTH = 32;
 const MAX_LABEL_WORD_COUNT = 4;
@@ -48,7 +45,7 @@ const classifyLabel = memoizeByText((label) => {
   return field ?? (OTHER_LABEL.test(key) ? 'other' : 'none');
 }, CACHE_SIZE);
 
-export function isKnownLabel(label: string): boolean {
+function isKnownLabel(label: string): boolean {
   return classifyLabel(label) !== 'none';
 }
 
@@ -74,11 +71,13 @@ function splitAtLabels(line: string): string[] {
     .split('\n');
 }
 
-function splitLine(line: string): string[] {
-  return splitAtLabels(line.replace(/\s{2,}|[^\S ]/g, ' '))
-    .map((part) => part.replace(/^[^\p{L}\p{N}\p{Sc}(.]+/u, '').trim())
-    .filter(Boolean);
-}
+const splitLine = memoizeByText(
+  (line) =>
+    splitAtLabels(line.replace(/\s{2,}|[^\S ]/g, ' '))
+      .map((part) => part.replace(/^[^\p{L}\p{N}\p{Sc}(.©]+/u, '').trim())
+      .filter(Boolean),
+  CACHE_SIZE,
+);
 
 function createLineSplitter(isFused: boolean): (line: string) => string[] {
   return memoizeByText((line) => restoreBreaks(line, isFused).flatMap(splitLine), CACHE_SIZE);
@@ -92,17 +91,32 @@ function mayHoldFacts(line: string, index: number): boolean {
   return (index < TOP_LINE_COUNT || line.includes(':')) && !line.includes('://');
 }
 
-/** Returns the lines of `text` without Markdown, bullets or emoji, each label starting a line. */
-export function splitAdvertLines(text: string): string[] {
-  const lines = filledLines(text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n'));
-  const splitFactLine = hasFusedLines(lines) ? splitFusedLine : splitIntactLine;
-  return lines
-    .flatMap((line) => line.split(CELL_SEPARATOR))
-    .flatMap((line, index) => (mayHoldFacts(line, index) ? splitFactLine(line) : splitLine(line)));
+function splitCells(text: string): string[] {
+  const plainText = text.replace(/\*\*|__|[\u00ad\u200b]/g, '').replaceAll('\ufeff', '\n');
+  return filledLines(plainText).flatMap((line) => line.split(CELL_SEPARATOR));
 }
 
-export function isLabelLine(line: string): boolean {
-  return isKnownLabel(LABELLED_LINE.exec(line)?.[1] ?? line);
+/** Returns the lines of `text` without Markdown, bullets or emoji, each label starting a line. */
+export function splitAdvertLines(text: string): string[] {
+  return splitCells(text).flatMap(splitLine);
+}
+
+/** As `splitAdvertLines`, but also restores lost line breaks, which can split a name like `easyBake`. */
+export function splitFactLines(text: string): string[] {
+  const lines = splitCells(text);
+  const splitFactLine = hasFusedLines(lines) ? splitFusedLine : splitIntactLine;
+  return lines.flatMap((line, index) =>
+    mayHoldFacts(line, index) ? splitFactLine(line) : splitLine(line),
+  );
+}
+
+/** Returns the field that the label of `line` introduces, `other` for another fact, or `none`. */
+export function classifyLineLabel(line: string): string {
+  return classifyLabel(LABELLED_LINE.exec(line)?.[1] ?? line);
+}
+
+function isLabelLine(line: string): boolean {
+  return classifyLineLabel(line) !== 'none';
 }
 
 const matchLabelledLine = memoizeByText<readonly string[]>(
@@ -115,8 +129,6 @@ export function findLabelledValues(lines: readonly string[], field: AdvertField)
   return lines.flatMap((line, index) => {
     const [, label = line, value = ''] = matchLabelledLine(line);
     if (classifyLabel(label) !== field) return [];
-    const linesAbove = lines.slice(Math.max(index - 2, 0), index);
-    if (field === 'title' && linesAbove.some((above) => CONTACT_LINE.test(above))) return [];
     const nextLine = lines[index + 1] ?? '';
     const text = value || (isLabelLine(nextLine) ? '' : nextLine);
     return trimPunctuation(text.replace(TRAILING_LABEL, '')) || [];

@@ -1,0 +1,99 @@
+// Groups the phrases of an advert into the candidates for a field.
+import { deduplicateItems, groupItems } from '@/utils/arrays';
+import { memoizeByText } from '@/utils/memoize';
+import { capitalizeText, fold } from '@/utils/text';
+import { namesJob } from '../../importing/career/cv/vocabulary';
+import { CACHE_SIZE } from '../candidates';
+import type { Mention, RoleCandidate, RoleField, TaggedLine } from './role.types';
+import { isText } from './sourceLines';
+import { GENDER_ENDING, GENDER_MARKER, isLegalWord } from './tokens';
+
+const MAX_CANDIDATE_COUNT = 20;
+const MIN_PROBABILITY = 0.01;
+/** The first lines and a page's metadata are candidates whatever the tagger makes of them. */
+const TOP_LINE_COUNT = 3;
+const PROMINENCE_SUPPORT = 0.15;
+const GENDER_FORMS = new RegExp(`${GENDER_MARKER.source}|${GENDER_ENDING.source}`, 'g');
+
+export function splitFoldedWords(text: string): string[] {
+  return fold(text).match(/[a-z\d\u0100-\u1fff\u3040-\ud7ff]+/g) ?? [];
+}
+
+function getTitleKey(text: string): string {
+  return splitFoldedWords(text.replace(GENDER_FORMS, '')).join(' ').replace(/s$/, '');
+}
+
+function getEmployerKey(text: string): string {
+  return splitFoldedWords(text.replace(/\.(?=[A-Z]\b)/g, ''))
+    .filter((word, index) => (index === 0 ? word !== 'the' : !isLegalWord(word)))
+    .join(' ');
+}
+
+/** Different spellings of one value have the same key: its significant words. */
+export const KEY_GETTERS: Record<RoleField, (text: string) => string> = {
+  title: memoizeByText(getTitleKey, CACHE_SIZE),
+  employer: memoizeByText(getEmployerKey, CACHE_SIZE),
+};
+
+function isProminent({ phrase, line, lineIndex }: Mention): boolean {
+  return (
+    phrase.extent !== 'words' &&
+    (line.source === 'line' ? lineIndex < TOP_LINE_COUNT : !isText(line))
+  );
+}
+
+/** A sentence may have `looking for pastry chefs`. */
+function formatTitle({ phrase: { text, extent } }: Mention): string {
+  const isPlural = extent === 'words' && namesJob(/(\S+[^s])s$/.exec(text)?.[1] ?? '');
+  const title = isPlural ? text.slice(0, -1) : text;
+  return /^.[A-Z]/.test(title) ? title : capitalizeText(title);
+}
+
+function selectSpelling(mentions: readonly Mention[], field: RoleField): string {
+  const isWellWritten = ({ phrase }: Mention): boolean => /^[a-z]?[A-Z].*[a-z]/.test(phrase.text);
+  const mention = mentions.find(isWellWritten) ?? mentions[0];
+  if (!mention) return '';
+  return field === 'title' ? formatTitle(mention) : mention.phrase.text;
+}
+
+/** Returns the best supported candidates first. */
+export function findRoleCandidates(
+  lines: readonly TaggedLine[],
+  field: RoleField,
+): RoleCandidate[] {
+  const getSupport = (mention: Mention): number =>
+    mention.phrase.probabilities[field] + (isProminent(mention) ? PROMINENCE_SUPPORT : 0);
+  const allMentions = lines.flatMap((line, lineIndex) =>
+    line.phrases
+      .map((phrase) => ({ phrase, line, lineIndex }))
+      .filter((mention) => getSupport(mention) >= MIN_PROBABILITY && line.source !== 'url'),
+  );
+  const getKey = KEY_GETTERS[field];
+  const groups = groupItems(allMentions, ({ phrase }) => getKey(phrase.text).replaceAll(' ', ''));
+  groups.delete('');
+  return (
+    Array.from(groups.values(), (group) => {
+      const mentions = deduplicateItems(group, ({ lineIndex }) => String(lineIndex));
+      const support = mentions.reduce((sum, mention) => sum + getSupport(mention), 0);
+      return { mentions, support };
+    })
+      // A name that is only in a copyright notice is as often that of the site's maker.
+      .filter(({ mentions }) => mentions.some(({ line }) => line.source !== 'copyright'))
+      .sort((a, b) => b.support - a.support)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(({ mentions, support }) => {
+        const text = selectSpelling(mentions, field);
+        return { text, key: getKey(text), mentions, support };
+      })
+  );
+}
+
+/** True if the words of `key` are consecutive words of `otherKey`. */
+export function isPartOfKey(key: string, otherKey: string): boolean {
+  return otherKey.includes(key) && ` ${otherKey} `.includes(` ${key} `);
+}
+
+/** True if `acronym` is the initials of `name`. */
+export function abbreviatesName(acronym: string, name: string): boolean {
+  return /^[A-Z]{2,6}$/.test(acronym) && name.match(/\b(?!The )[A-Z]/g)?.join('') === acronym;
+}
