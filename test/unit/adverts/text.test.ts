@@ -36,6 +36,11 @@ describe('the title and employer', () => {
 
   test.each([
     ['Chocolatier\nHollin Loaf\nLocation: Leeds', 'Chocolatier', 'Hollin Loaf'],
+    [
+      'Kennel hand wanted at Sedge Farm. Early starts, lots of walking.',
+      'Kennel hand',
+      'Sedge Farm',
+    ],
     ['Konditor (m/w/d) bei Grünfeld GmbH', 'Konditor (m/w/d)', 'Grünfeld GmbH'],
     ['Poste : Boulanger H/F\nEntreprise : Maison Aubry', 'Boulanger H/F', 'Maison Aubry'],
     ['Puesto: Panadero\nEmpresa: Horno Sierra', 'Panadero', 'Horno Sierra'],

@@ -18,6 +18,8 @@ interface Role {
 
 /** Chosen on sites and employers that training did not use. See docs/accuracy.md. */
 const MIN_FILL_PROBABILITY = 0.7;
+/** For a title that opens the advert and the name below it, which the user expects to be taken. */
+const MIN_HEADING_FILL_PROBABILITY = 0.3;
 const MIN_SUGGESTION_PROBABILITY = 0.2;
 const MIN_LOCATION_PROBABILITY = 0.85;
 /** An unknown town before its region, as in `Otterby, Kent`. */
@@ -33,15 +35,22 @@ function areVariants(a: RoleCandidate, b: RoleCandidate): boolean {
   return isShortForm(a, b) || isShortForm(b, a);
 }
 
-function proposeValue(ranked: readonly RankedCandidate[]): Proposal {
+function startsLine({ mentions }: RoleCandidate, index?: number): boolean {
+  return mentions.some(({ lineIndex, phrase }) => lineIndex === index && !phrase.before[0]);
+}
+
+function proposeValue(ranked: readonly RankedCandidate[], headingIndex?: number): Proposal {
   const [best] = ranked;
   if (!best) return { suggestions: [] };
   const confidence = ranked
     .filter((other) => areVariants(other, best))
     .reduce((sum, { probability }) => sum + probability, 0);
+  const minConfidence = startsLine(best, headingIndex)
+    ? MIN_HEADING_FILL_PROBABILITY
+    : MIN_FILL_PROBABILITY;
   const spelledOut = ranked.find(({ text }) => abbreviatesName(best.text, text)) ?? best;
   return {
-    value: confidence >= MIN_FILL_PROBABILITY ? spelledOut.text : undefined,
+    value: confidence >= minConfidence ? spelledOut.text : undefined,
     suggestions: ranked
       .filter(({ probability }) => probability >= MIN_SUGGESTION_PROBABILITY)
       .filter(
@@ -81,9 +90,10 @@ export function readRole(sourceLines: readonly SourceLine[]): Role {
   const lines = tagLines(loadModel(taggerModel), sourceLines);
   const titles = rankChoice(titleModel, buildChoice(lines, 'title'));
   const title = titles.find(({ probability }) => probability >= MIN_SUGGESTION_PROBABILITY);
-  const employer = proposeValue(rankChoice(employerModel, buildChoice(lines, 'employer', title)));
+  const employers = rankChoice(employerModel, buildChoice(lines, 'employer', title));
+  const employer = proposeValue(employers, title && startsLine(title, 0) ? 1 : undefined);
   return {
-    title: proposeValue(titles),
+    title: proposeValue(titles, 0),
     employer,
     locations: findHeadingLocations(lines, title, employer.value),
   };
