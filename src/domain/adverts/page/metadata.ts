@@ -20,6 +20,8 @@ const NAMED_SOURCES = new Map<string | undefined, LineSource>([
 const TITLE_CLASS = /(?:job|position|posting|vacancy)\W?_*(?:title|name)/i;
 const EMPLOYER_CLASS = /company|employer|organi[sz]ation/i;
 const MAX_ELEMENT_COUNT = 4;
+/** An element with more children is a section, and not one value. */
+const MAX_VALUE_CHILD_COUNT = 3;
 const MAX_TEXT_LENGTH = 200;
 
 function classifyElement({ name, attribs, children }: HtmlElement): LineSource | undefined {
@@ -28,14 +30,12 @@ function classifyElement({ name, attribs, children }: HtmlElement): LineSource |
   if (name === 'img') return /logo/i.test(Object.values(attribs).join()) ? 'logo' : undefined;
   if (NAMED_SOURCES.has(name) || name === 'script' || name === 'style')
     return NAMED_SOURCES.get(name);
-  const ownText = children
-    .map((child) => (child.type === ElementType.Text ? child.data : ''))
-    .join('');
+  let ownText = '';
+  for (const child of children) if (child.type === ElementType.Text) ownText += child.data;
   if (COPYRIGHT_NOTICE.test(ownText)) return 'copyright';
   if (JOB_BOARD_LINK.test(ownText)) return 'menu';
-  // An element with more children is a section, and not one value.
-  const names =
-    children.length > 3 ? '' : [attribs.class, attribs.id, attribs['data-testid']].join();
+  if (children.length > MAX_VALUE_CHILD_COUNT) return undefined;
+  const names = `${attribs.class ?? ''},${attribs.id ?? ''},${attribs['data-testid'] ?? ''}`;
   if (TITLE_CLASS.test(names)) return 'titleElement';
   return EMPLOYER_CLASS.test(names) ? 'employerElement' : undefined;
 }

@@ -61,7 +61,7 @@ export function findSchemaItems(document: HtmlDocument): SchemaItem[] {
     document,
   );
   const scopes = DomUtils.findAll(
-    ({ attribs }) => isJobPosting({ '@type': attribs.itemtype }),
+    ({ attribs }) => 'itemtype' in attribs && isJobPosting({ '@type': attribs.itemtype }),
     document,
   );
   return [

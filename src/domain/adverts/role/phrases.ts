@@ -31,20 +31,25 @@ function mapLabels<Value>(getValue: (label: PhraseLabel) => Value): Record<Phras
   };
 }
 
-function findRuns(flags: readonly boolean[]): Span[] {
+function findRuns<Item>(
+  items: readonly Item[],
+  isInRun: (item: Item, index: number) => boolean,
+): Span[] {
   const runs: Span[] = [];
   let start = 0;
-  flags.forEach((isInRun, index) => {
-    if (!isInRun) start = index + 1;
-    else if (!flags[index + 1]) runs.push([start, index + 1]);
+  items.forEach((item, index) => {
+    if (isInRun(item, index)) return;
+    if (index > start) runs.push([start, index]);
+    start = index + 1;
   });
-  return runs;
+  return start < items.length ? [...runs, [start, items.length]] : runs;
 }
 
 function findSegments(tokens: readonly Token[]): Span[] {
   if (tokens.length > MAX_HEADING_TOKEN_COUNT) return [];
   return findRuns(
-    tokens.map(({ key, end }, index) => !SEPARATOR.test(key) || tokens[index + 1]?.start === end),
+    tokens,
+    ({ key, end }, index) => !SEPARATOR.test(key) || tokens[index + 1]?.start === end,
   );
 }
 
@@ -108,8 +113,7 @@ function tagText(model: Model, line: string): TaggedText {
   for (const span of findSegments(tokens)) addPhrase(span, 'segment');
   for (const values of Object.values(probabilities))
     for (const threshold of RUN_THRESHOLDS)
-      for (const span of findRuns(values.map((value) => value > threshold)))
-        addPhrase(span, 'words');
+      for (const span of findRuns(values, (value) => value > threshold)) addPhrase(span, 'words');
   const kind = classifyLine(tokens, probabilities);
   return {
     kind,
