@@ -34,7 +34,8 @@ function classifyElement({ name, attribs, children }: HtmlElement): LineSource |
   for (const child of children) if (child.type === ElementType.Text) ownText += child.data;
   if (COPYRIGHT_NOTICE.test(ownText)) return 'copyright';
   if (JOB_BOARD_LINK.test(ownText)) return 'menu';
-  if (children.length > MAX_VALUE_CHILD_COUNT) return undefined;
+  const isNamed = 'class' in attribs || 'id' in attribs || 'data-testid' in attribs;
+  if (!isNamed || children.length > MAX_VALUE_CHILD_COUNT) return undefined;
   const names = `${attribs.class ?? ''},${attribs.id ?? ''},${attribs['data-testid'] ?? ''}`;
   if (TITLE_CLASS.test(names)) return 'titleElement';
   return EMPLOYER_CLASS.test(names) ? 'employerElement' : undefined;

@@ -27,7 +27,9 @@ export function parsePage(html: string): AdvertSource {
   const listTexts = (...sources: LineSource[]): string[] =>
     metadata.filter(({ source }) => sources.includes(source)).map(({ text }) => text);
   const headings = listTexts('sharedTitle', 'pageTitle', 'h1').join(' ');
-  const posting = readJobPosting(findSchemaItems(document), headings);
+  // Searching the markup is faster than searching its elements.
+  const items = /JobPosting/i.test(html) ? findSchemaItems(document) : [];
+  const posting = readJobPosting(items, headings);
   const description = posting?.description ?? '';
   const mainText = description.length < MIN_DESCRIPTION_LENGTH ? extractMainText(document) : '';
   const text = mainText.length > description.length ? mainText : description;

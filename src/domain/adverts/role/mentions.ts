@@ -4,14 +4,14 @@ import { memoizeByText } from '@/utils/memoize';
 import { capitalizeText, fold } from '@/utils/text';
 import { namesJob } from '../../importing/career/cv/vocabulary';
 import { CACHE_SIZE } from '../candidates';
-import type { Mention, RoleCandidate, RoleField, TaggedLine } from './role.types';
+import type { Mention, RankedCandidate, RoleCandidate, RoleField, TaggedLine } from './role.types';
 import { isText } from './sourceLines';
 import { GENDER_ENDING, GENDER_MARKER, isLegalWord } from './tokens';
 
 const MAX_CANDIDATE_COUNT = 20;
 const MIN_PROBABILITY = 0.01;
 /** The first lines and a page's metadata are candidates whatever the tagger makes of them. */
-const TOP_LINE_COUNT = 3;
+export const TOP_LINE_COUNT = 3;
 const PROMINENCE_SUPPORT = 0.15;
 const GENDER_FORMS = new RegExp(`${GENDER_MARKER.source}|${GENDER_ENDING.source}`, 'g');
 
@@ -88,12 +88,31 @@ export function findRoleCandidates(
   );
 }
 
+/** What a sentence goes on to say: `Baker with two years`, `Boulanger motivé`, `Bäcker bist du`. */
+const TITLE_CONTINUATION =
+  / (?:(?:with|who|available|con|para|dans|auprès|en CD[DI]|dynamique|capable|ou une?|[a-zäöü]+ (?:du|Sie))\b|motivé|passionné|expérimenté).*/;
+const DANGLING_TEXT = /^\/a |(?<=^[^(]*)\)$| (?:&|and|et|und|y|o|for|in|of|de)$/g;
+
+/** Removes the words of the surrounding sentence that the tagger took for part of the value. */
+export function trimCandidate(candidate: RankedCandidate, field: RoleField): RankedCandidate {
+  const isProseTitle =
+    field === 'title' && candidate.mentions.every(({ phrase }) => phrase.extent === 'words');
+  const text = (
+    isProseTitle ? candidate.text.replace(TITLE_CONTINUATION, '') : candidate.text
+  ).replace(DANGLING_TEXT, '');
+  return { ...candidate, text, key: KEY_GETTERS[field](text) };
+}
+
 /** True if the words of `key` are consecutive words of `otherKey`. */
 export function isPartOfKey(key: string, otherKey: string): boolean {
   return otherKey.includes(key) && ` ${otherKey} `.includes(` ${key} `);
 }
 
+export function getInitials(name: string): string {
+  return name.match(/\b(?!The )[A-Z]/g)?.join('') ?? '';
+}
+
 /** True if `acronym` is the initials of `name`. */
 export function abbreviatesName(acronym: string, name: string): boolean {
-  return /^[A-Z]{2,6}$/.test(acronym) && name.match(/\b(?!The )[A-Z]/g)?.join('') === acronym;
+  return /^[A-Z]{2,6}$/.test(acronym) && getInitials(name) === acronym;
 }

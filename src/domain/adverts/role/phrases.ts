@@ -66,6 +66,11 @@ function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
+function computeMargin(values: readonly number[], start: number, end: number): number {
+  const before = start > 0 ? (values[start - 1] ?? 0) : 0;
+  return Math.min((values[start] ?? 0) - before, (values[end - 1] ?? 0) - (values[end] ?? 0));
+}
+
 function classifyLine(tokens: readonly Token[], probabilities: TokenProbabilities): string {
   const label = PHRASE_LABELS.find((each) => computeMean(probabilities[each]) > 0.4);
   if (label) return label;
@@ -97,17 +102,13 @@ function tagText(model: Model, line: string): TaggedText {
     before: [start - 1, start - 2].map((index) => tokens[index]?.key ?? ''),
     after: [end, end + 1].map((index) => tokens[index]?.key ?? ''),
     probabilities: mapLabels((label) => computeMean(probabilities[label].slice(start, end))),
-    margins: mapLabels((label) => {
-      const [before = 0, first = 0, last = 0, after = 0] = [start - 1, start, end - 1, end].map(
-        (index) => probabilities[label][index],
-      );
-      return Math.min(first - before, last - after);
-    }),
+    margins: mapLabels((label) => computeMargin(probabilities[label], start, end)),
   });
-  const phrases = new Map<string, Phrase>();
+  const phrases = new Map<number, Phrase>();
   const addPhrase = (span: Span, extent: Phrase['extent']): void => {
-    if (span[1] - span[0] <= MAX_PHRASE_TOKEN_COUNT && !phrases.has(span.join()))
-      phrases.set(span.join(), createPhrase(span, extent));
+    const key = span[0] * tokens.length + span[1];
+    if (span[1] - span[0] <= MAX_PHRASE_TOKEN_COUNT && !phrases.has(key))
+      phrases.set(key, createPhrase(span, extent));
   };
   if (tokens.length > 0) addPhrase([0, tokens.length], 'line');
   for (const span of findSegments(tokens)) addPhrase(span, 'segment');

@@ -2,10 +2,19 @@ import { isPlace } from '../../importing/career/cv/places';
 import { loadModel } from '../../models/model';
 import { SCORES, type Candidate, type Proposal } from '../candidates';
 import { buildChoice, MAX_HEADING_COUNT, rankChoice } from './choices';
+import { applyCues } from './cues';
 import employerModel from './employer.model.json';
-import { abbreviatesName, isPartOfKey } from './mentions';
+import { abbreviatesName, getInitials, isPartOfKey, trimCandidate } from './mentions';
 import { tagLines } from './phrases';
-import type { Phrase, RankedCandidate, RoleCandidate, SourceLine, TaggedLine } from './role.types';
+import type {
+  Phrase,
+  RankedCandidate,
+  RoleCandidate,
+  RoleField,
+  SourceLine,
+  TaggedLine,
+} from './role.types';
+import { isText } from './sourceLines';
 import taggerModel from './tagger.model.json';
 import titleModel from './title.model.json';
 
@@ -18,16 +27,26 @@ interface Role {
 
 /** Chosen on sites and employers that training did not use. See docs/accuracy.md. */
 const MIN_FILL_PROBABILITY = 0.7;
-/** For a title that opens the advert and the name below it, which the user expects to be taken. */
-const MIN_HEADING_FILL_PROBABILITY = 0.3;
+/** For a title on the first line and the name below it, which the user expects to be taken. */
+const MIN_HEADING_FILL_PROBABILITIES = { fullAdvert: 0.5, message: 0.3 };
+/** A shorter text is a heading or a shared message, which has no body for the cues to judge. */
+const MIN_FULL_ADVERT_LINE_COUNT = 9;
 const MIN_SUGGESTION_PROBABILITY = 0.2;
 const MIN_LOCATION_PROBABILITY = 0.85;
 /** An unknown town before its region, as in `Otterby, Kent`. */
 const MIN_TOWN_PROBABILITY = 0.6;
 const LOCATION_LINE_COUNT = 4;
 
+/** `HBC` and `HBC North` abbreviate `Hollin Bread Cooperative`. */
+function isAbbreviation(short: RoleCandidate, long: RoleCandidate): boolean {
+  const [acronym] = /^[A-Z]{3,}(?= )/.exec(short.text) ?? [];
+  return acronym
+    ? getInitials(long.text).startsWith(acronym)
+    : abbreviatesName(short.text, long.text);
+}
+
 function isShortForm(short: RoleCandidate, long: RoleCandidate): boolean {
-  return isPartOfKey(short.key, long.key) || abbreviatesName(short.text, long.text);
+  return isPartOfKey(short.key, long.key) || isAbbreviation(short, long);
 }
 
 /** `Acme`, `AF` and `Acme Foods` are not rivals, since each would be right. */
@@ -35,19 +54,29 @@ function areVariants(a: RoleCandidate, b: RoleCandidate): boolean {
   return isShortForm(a, b) || isShortForm(b, a);
 }
 
-function startsLine({ mentions }: RoleCandidate, index?: number): boolean {
-  return mentions.some(({ lineIndex, phrase }) => lineIndex === index && !phrase.before[0]);
+function isFullAdvert(lines: readonly TaggedLine[]): boolean {
+  return lines.filter(isText).length >= MIN_FULL_ADVERT_LINE_COUNT;
 }
 
-function proposeValue(ranked: readonly RankedCandidate[], headingIndex?: number): Proposal {
+/** A message may open with its title in a sentence. A full advert's heading is a line of its own. */
+function startsHeading(
+  lines: readonly TaggedLine[],
+  index: number,
+  candidate?: RoleCandidate,
+): boolean {
+  const mention = candidate?.mentions.find(({ lineIndex }) => lineIndex === index);
+  if (!mention || mention.phrase.before[0]) return false;
+  return (
+    !isFullAdvert(lines) || (mention.line.source === 'line' && mention.line.kind !== 'sentence')
+  );
+}
+
+function proposeValue(ranked: readonly RankedCandidate[], minConfidence: number): Proposal {
   const [best] = ranked;
   if (!best) return { suggestions: [] };
   const confidence = ranked
     .filter((other) => areVariants(other, best))
     .reduce((sum, { probability }) => sum + probability, 0);
-  const minConfidence = startsLine(best, headingIndex)
-    ? MIN_HEADING_FILL_PROBABILITY
-    : MIN_FILL_PROBABILITY;
   const spelledOut = ranked.find(({ text }) => abbreviatesName(best.text, text)) ?? best;
   return {
     value: confidence >= minConfidence ? spelledOut.text : undefined,
@@ -85,15 +114,36 @@ function findHeadingLocations(
   return location ? [{ text: location.text, score: SCORES.strong }] : [];
 }
 
+function rankCandidates(
+  lines: readonly TaggedLine[],
+  field: RoleField,
+  title?: RoleCandidate,
+): RankedCandidate[] {
+  const model = field === 'title' ? titleModel : employerModel;
+  const ranked = rankChoice(model, buildChoice(lines, field, title)).map((candidate) =>
+    trimCandidate(candidate, field),
+  );
+  // The cues would favour a name that the body repeats over the one below the title.
+  const isBelowTitle = startsHeading(lines, 0, title) && startsHeading(lines, 1, ranked[0]);
+  return isFullAdvert(lines) && !isBelowTitle ? applyCues(ranked, field) : ranked;
+}
+
 /** Reads the title, the employer and the place beside them from an advert's text and metadata. */
 export function readRole(sourceLines: readonly SourceLine[]): Role {
   const lines = tagLines(loadModel(taggerModel), sourceLines);
-  const titles = rankChoice(titleModel, buildChoice(lines, 'title'));
+  const titles = rankCandidates(lines, 'title');
   const title = titles.find(({ probability }) => probability >= MIN_SUGGESTION_PROBABILITY);
-  const employers = rankChoice(employerModel, buildChoice(lines, 'employer', title));
-  const employer = proposeValue(employers, title && startsLine(title, 0) ? 1 : undefined);
+  const employers = rankCandidates(lines, 'employer', title);
+  const headingProbability =
+    MIN_HEADING_FILL_PROBABILITIES[isFullAdvert(lines) ? 'fullAdvert' : 'message'];
+  const isTitleInHeading = startsHeading(lines, 0, title);
+  const isEmployerInHeading = isTitleInHeading && startsHeading(lines, 1, employers[0]);
+  const employer = proposeValue(
+    employers,
+    isEmployerInHeading ? headingProbability : MIN_FILL_PROBABILITY,
+  );
   return {
-    title: proposeValue(titles, 0),
+    title: proposeValue(titles, isTitleInHeading ? headingProbability : MIN_FILL_PROBABILITY),
     employer,
     locations: findHeadingLocations(lines, title, employer.value),
   };

@@ -11,7 +11,7 @@ const MAX_SENTENCE_LENGTH = 1500;
 const SENTENCE_BREAK = / ?(?=[A-ZÀ-Þ¿¡])(?<=[a-zß-ÿ)]{4}[.!?] ?)/;
 const SHORT_SENTENCE = / [a-z]+\b.* [a-z].*[.!?]$/;
 /** The middle of a long advert lists duties and requirements, and tagging it takes too long. */
-const HEAD_LENGTH = 6000;
+const HEAD_LENGTH = 4500;
 const TAIL_LENGTH = 1500;
 
 export function isText({ source }: SourceLine): boolean {
