@@ -59,3 +59,19 @@ describe('in a letter', () => {
     ]);
   });
 });
+
+test.each([
+  ['Analyst who worked for proseware on sales reports.', 'proseware'],
+  ['Für meinen Arbeitgeber Adatum 4 Berichte erstellt.', 'Arbeitgeber Adatum'],
+])('finds the unknown name after a phrase of employment in “%s”', (text, name) => {
+  expect(checkText(text)).toContain(`employer: ${name}`);
+});
+
+test.each(['Worked for edtech startups.', 'Built reports for SMBs.'])(
+  'finds no employer in the kind of organisation in “%s”',
+  (text) => expect(checkText(text).join()).not.toContain('employer'),
+);
+
+test('reports a course’s provider before “alumna”', () => {
+  expect(checkText('Power BI data analyst and Microsoft alumna.').join()).toContain('Microsoft');
+});

@@ -52,6 +52,7 @@ test.each([
   ['a course as a certification', 'AWS-certified accountant.'],
   ['preparation as the credential', 'Accountant and PMP holder.'],
   ['a level that is a word', 'Accountant and PRINCE2 Practitioner.'],
+  ['a level that is a number', 'Accountant with AAT Level 4.'],
   ['a grade in words', 'Upper second-class accounting graduate.'],
   ['a grade as a number', 'Graduated with a 3.8 GPA.'],
   ['another subject after a long form', 'Bachelor of Arts in Economics.'],

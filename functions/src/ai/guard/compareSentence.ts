@@ -60,15 +60,13 @@ function annotateWords(sentence: Sentence): void {
     const isCourtesy = isAddressedToEmployer && COURTESY_WORD.test(word.key);
     if (isCourtesy || isInRanges(word, dates)) word.isContent = false;
     word.isName = word.isContent && isSpeltAsName(word, sentence);
+    const isClaim = getProbability([word], CLAIM_TAGS) >= MIN_CLAIM_PROBABILITY;
+    word.tag = findLikeliestTag([word], isClaim ? CLAIM_TAGS : NEUTRAL_TAGS);
   }
   const statedWords = sources.flatMap((source) => findStatedWords(words, source.words));
   for (const word of words.filter(isContent))
     if (!statedWords.includes(word))
       word.support = isRewordedWord(word, sentence) ? 'related' : 'new';
-  for (const word of words) {
-    const isClaim = getProbability([word], CLAIM_TAGS) >= MIN_CLAIM_PROBABILITY;
-    word.tag = findLikeliestTag([word], isClaim ? CLAIM_TAGS : NEUTRAL_TAGS);
-  }
 }
 
 export function compareSentence(text: string, context: ScopeContext): Sentence {

@@ -9,7 +9,7 @@ const YEAR =
 const SHORT_YEAR = /(?:\bFY(?:20| |['’])?|(?<= )['’]|(?<=\b20\d\d–))([0-4]\d)\b(?!['’])/g;
 const MONTH_PREFIX = /(?:\p{L}{3,}\.?(?: de)? |\b[01]?\d[./])$/u;
 const DATE_LEAD_IN =
-  /\b(?:a|the|in|since|from|to|until|early|mid|late|summer|seit|sommer|im|en|depuis|desde) $/i;
+  /\b(?:a|the|in|since|from|to|until|early|mid|late|summer|seit|sommer|im|en|depuis|desde|\d{4} and) $/i;
 const PLURAL_NOUN = /^(?: (?!with|from)\p{Ll}{4,})? \p{Ll}{2,}[^s\W]s\b/u;
 
 export function findDates(text: string): DateMention[] {

@@ -57,12 +57,14 @@ function matchInitials(letters: string, isLoose: boolean, word?: Word): Word[] |
 }
 
 function findExpansion(acronym: Word, words: Phrase): Word[] {
-  const letters = acronym.text.replace(/[&.'’]|s$/g, '').toLowerCase();
+  const letters = acronym.text.replace(/[&./'’]|s$/g, '').toLowerCase();
   // "MSc" does not stand for "Materials Science".
   const isDegree = impliesTerm(acronym.term ?? '', 'degree');
+  // One more letter makes another credential: "LISW" is not "Licensed Social Worker".
+  const isLoose = letters.length > 3 && acronym.tag !== 'credential';
   return words
     .filter((word) => word.key[0] === letters[0] && (isDegree ? word.term : word.isContent))
-    .flatMap((word) => matchInitials(letters, letters.length > 3, word) ?? []);
+    .flatMap((word) => matchInitials(letters, isLoose, word) ?? []);
 }
 
 export function findExpandedWords(words: Phrase, source: Phrase): Word[] {

@@ -15,7 +15,7 @@ function getImplicitTerms(source: Source): string[] {
   if (item?.kind === 'education')
     return cues.EDUCATION_TERMS.flatMap(([term, form]) => (form.test(text) ? term : []));
   if (!isJob(source) || hasWord(title, JUNIOR_RANK)) return ['training'];
-  return [hasWord(title, /^nurse$/) ? 'RN' : isLicensed ? 'licence' : 'training'];
+  return [isLicensed ? 'licence' : 'training'];
 }
 
 export function holdsTerm(source: Source, term: string): boolean {

@@ -1,7 +1,14 @@
 import type { Finding } from '@/types/guard.types';
 import { findUnsupportedDates } from './checks/dates';
+import { findUnknownEmployers } from './checks/employers';
 import { findChangedPeriods, findNewFigures, findPlaceholders } from './checks/figures';
-import { findInventions, findPossibleInventions, findUnrecordedCourse } from './checks/inventions';
+import {
+  findInventions,
+  findPossibleInventions,
+  findUnrecordedCertificates,
+  findUnrecordedCourse,
+} from './checks/inventions';
+import { findChangedLevels } from './checks/levels';
 import { findMovedAchievement, findWrongEmployer } from './checks/otherJobs';
 import { findInflatedWords } from './checks/seniority';
 import { findAddedClaims, findAddedOutcomes, findAddedSkills } from './checks/wording';
@@ -20,6 +27,8 @@ const CHECKS: [Finding['kind'], Check][] = [
   ['qualification', findUnrecordedCourse],
   ['qualification', (sentence) => findInventions(sentence, 'qualification')],
   ['employer', (sentence) => findInventions(sentence, 'employer')],
+  ['qualification', findChangedLevels],
+  ['employer', findUnknownEmployers],
   ['otherJob', findMovedAchievement],
   ['otherJob', findWrongEmployer],
   ['number', findNewFigures],
@@ -29,6 +38,7 @@ const CHECKS: [Finding['kind'], Check][] = [
   ['claim', findAddedClaims],
   ['skill', findAddedSkills],
   ['claim', findPossibleInventions],
+  ['claim', findUnrecordedCertificates],
   ['word', ({ words }) => findRuns(words, isUnstated)],
 ];
 

@@ -109,6 +109,7 @@ export const isContentOrNumber = (word: Word): boolean =>
   word.isContent || /\d|^[B-E]$/.test(word.text);
 export const isNew = ({ support }: Word): boolean => support === 'new';
 export const isUnstated = ({ support }: Word): boolean => support !== 'stated';
+export const isPossessive = ({ text }: Word): boolean => /['’]s$/.test(text);
 export const isConjunction = (word: Word): boolean => !word.isContent && CONJUNCTION.test(word.key);
 
 /** A short sentence may have no distinctive word, so the mean count of some of `career` is added. */
@@ -116,13 +117,13 @@ export function detectLanguage(words: Word[], career: { words: Word[] }[]): Guar
   const context = career.slice(0, 8);
   const scores = { en: 0, de: 0, romance: 0 };
   for (const { language } of words) if (language) scores[language] += 1;
-  for (const { language } of context.flatMap((text) => text.words))
-    if (language) scores[language] += 1 / context.length;
+  for (const text of context)
+    for (const { language } of text.words) if (language) scores[language] += 1 / context.length;
   return LANGUAGES.reduce((best, other) => (scores[other] > scores[best] ? other : best));
 }
 
 /** Uses a binary search, which spares each cold start from indexing 275,000 words. */
-export function isEnglishWord({ key }: Word): boolean {
+const isInDictionary = memoizeByText((key) => {
   let [low, high] = [0, dictionary.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -130,4 +131,6 @@ export function isEnglishWord({ key }: Word): boolean {
     else high = middle;
   }
   return dictionary[low] === key;
-}
+});
+
+export const isEnglishWord = ({ key }: Word): boolean => isInDictionary(key);

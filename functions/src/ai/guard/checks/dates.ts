@@ -29,11 +29,11 @@ function findPhrases({ start, end, sentence: { words } }: DateClaim): Word[][] {
   const hasLaterDate = words.some((word) => word.start > end && hasTag(word, DATE_TAGS));
   // A lone date that opens the sentence covers "designed apps and websites at Litware".
   const coversLists = !hasLaterDate && !words.some(isEarlier);
-  const phrases = groupConsecutiveItems(words, (word, { tag }) => {
-    const isBoundary = hasKey(word, cues.EVENT_BOUNDARY) || (isConjunction(word) && !coversLists);
-    const isInSpan = tag !== 'other' && tag === word.next?.tag && word.next.isContent;
-    return !word.previous || (isBoundary && !isInSpan);
-  });
+  const phrases = groupConsecutiveItems(
+    words,
+    (word) =>
+      !word.previous || hasKey(word, cues.EVENT_BOUNDARY) || (isConjunction(word) && !coversLists),
+  );
   const index = phrases.findLastIndex(([first]) => first && first.start <= start);
   const refersBack = [phrases[index - 1], phrases[index]].some((phrase) => phrase?.some(isEarlier));
   return refersBack ? phrases.slice(0, index + 1).reverse() : phrases.slice(index);
@@ -74,7 +74,7 @@ function findJobs(phrase: Word[], { role, sentence }: DateClaim): Source[] | und
     return titled.length > 0 ? titled : employers;
   }
   if (cues.CURRENT_JOB.test(joinKeys(phrase))) return jobs.filter(isCurrent);
-  if (isMove || phrase.some(isWorkWord) || hasWord(phrase, cues.CAREER_WORD))
+  if (isMove || phrase.some(isWorkWord))
     return [...titled, ...findJobsOfWork(phrase.filter(isWorkWord), jobs, sentence)];
   return titled.length > 0 ? titled : undefined;
 }
@@ -90,7 +90,6 @@ function findStudies(phrase: Word[], { words, start, sentence }: DateClaim): Sou
   return selectRecords(sentence.career.filter(isQualification).filter(isNamed), (record) => [
     ...findStatedWords(phrase, record.words),
     ...phrase.filter(({ term }) => term && holdsTerm(record, term)),
-    ...phrase.filter(({ key }) => /\d/.test(key) && record.title.some((word) => word.key === key)),
   ]);
 }
 
@@ -130,8 +129,7 @@ function isSupportedDate(claim: DateClaim): boolean {
 export function findUnsupportedDates(sentence: Sentence): Range[][] {
   return sentence.dates.map((date) => {
     const words = sentence.words.filter((word) => isInRanges(word, [date]));
-    const isOngoing = cues.OPEN_RANGE_END.test(sentence.text.slice(date.end));
-    const role = isOngoing ? 'since' : findLikeliestTag(words, ['since', 'start', 'end', 'event']);
+    const role = findLikeliestTag(words, ['since', 'start', 'end', 'event']);
     return isSupportedDate({ ...date, sentence, words, role }) ? [] : [date];
   });
 }

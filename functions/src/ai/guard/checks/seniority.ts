@@ -1,7 +1,7 @@
 import type { Sentence } from '../compareSentence';
 import { findStatedWords, getStatedShare } from '../matching';
-import { findRuns, hasKey, hasWord, joinKeys, splitClauses } from '../phrases';
-import { isJob, isStatement } from '../sources';
+import { findRuns, hasKey, hasWord, splitClauses } from '../phrases';
+import { isStatement } from '../sources';
 import * as claims from '../vocabulary/claims';
 import { isUnstated, type Word } from '../words';
 
@@ -37,16 +37,6 @@ function findLostQualifier(clause: Word[], words: Word[]): Word[] {
   return verbs.length > 0 ? verbs.slice(-3) : [first];
 }
 
-function findShortenedTitle({ words, candidates }: Sentence): Word[] {
-  const titles = candidates.filter(isJob).map(({ title }) => title);
-  const isOpening = (title: Word[]): boolean => joinKeys(words).startsWith(joinKeys(title));
-  const title = titles.find(
-    ([rank, ...rest]) =>
-      hasKey(rank, claims.JUNIOR_RANK) && hasWord(rest, claims.RANK) && isOpening(rest),
-  );
-  return title && !titles.some(isOpening) ? words.slice(0, title.length - 1) : [];
-}
-
 export function findInflatedWords(sentence: Sentence): Word[][] {
   const { text, words, sources } = sentence;
   const sourceWords = sources.filter(isStatement).flatMap((source) => source.words);
@@ -55,7 +45,6 @@ export function findInflatedWords(sentence: Sentence): Word[][] {
       (word) => claimsSeniority(word, text) && !isSupportedSeniority(word, sourceWords),
     ),
     ...splitClauses(sourceWords).flatMap((clause) => findLostQualifier(clause, words)),
-    ...findShortenedTitle(sentence),
   ];
   return findRuns(words, (word) => inflatedWords.includes(word));
 }

@@ -1,11 +1,18 @@
 import { listFeatures, prefixFeatures } from '@/domain/models/features';
+import { fold } from '@/utils/text';
 import type { Sentence } from '../compareSentence';
 import { findExpandedWords, findStatedWords, getStatedShare } from '../matching';
 import { findRuns, hasKey, hasTag } from '../phrases';
 import { isJob, isQualification, lookUpSources, type Source } from '../sources';
 import { ORGANISATION_TAGS } from '../tagging/tags';
 import { classifyWord, getProbability } from '../tagging/tagWords';
-import { EXPERIENCE, LEGAL_FORM, TOOL_LINK } from '../vocabulary/records';
+import {
+  EMPLOYER_LEAD_IN,
+  EXPERIENCE,
+  LEGAL_FORM,
+  STAFF_MEMBER,
+  TOOL_LINK,
+} from '../vocabulary/records';
 import { isConjunction, isContent, isUnstated, type Word } from '../words';
 import type { Qualification } from './qualifications';
 
@@ -21,6 +28,18 @@ export function findNames({ words, language }: Sentence): Word[][] {
     ...findRuns(words, isOrganisation),
     ...findRuns(words, ({ isName, tag }) => isName && tag !== 'title'),
   ].map((run) => run.filter(isContent));
+}
+
+/** As in "Red Hat alumna", but not in "Workday employee records". */
+export function precedesStaffMember({ isCapitalised, next }: Word): boolean {
+  if (!isCapitalised || !next) return false;
+  return hasKey(next, STAFF_MEMBER) ? !next.next?.isContent : precedesStaffMember(next);
+}
+
+/** As in "worked for Litware" and "Litware alumna". */
+export function hasEmploymentCue(name: Word[], { text }: Sentence): boolean {
+  if (name.some(precedesStaffMember)) return true;
+  return EMPLOYER_LEAD_IN.test(`${fold(text.slice(0, name[0]?.start)).trimEnd()} `);
 }
 
 /** Returns what `name` is in `source`, such as `employer` or `tool`, if `source` has it. */
@@ -74,6 +93,13 @@ function isListedWithEmployer(name: Word[], { sources }: Sentence): boolean {
     .some((job) => job.organisation.some(({ text }) => neighbours.includes(text)));
 }
 
+/** Whether only prepositions and articles stand between two words. */
+function isLinked(first?: Word, second?: Word): boolean {
+  const link = first?.next;
+  if (!link || link.isContent || isConjunction(link)) return false;
+  return link.next === second || isLinked(link, second);
+}
+
 /** Returns `undefined` for an own employer, a tool used as one, and an issuer beside its record. */
 export function describeName(
   name: Word[],
@@ -85,21 +111,24 @@ export function describeName(
   const mentions = findMentions(name, sentence);
   const roles = [...new Set(mentions.map(({ role }) => role))];
   const isToolUse = tag === 'tool' || tag === 'client' || hasKey(previous, TOOL_LINK);
-  if (roles.includes('employer') || (roles.includes('tool') && isToolUse)) return undefined;
+  const hasCue = hasEmploymentCue(name, sentence) && !roles.includes('educationBody');
+  if (roles.includes('employer') || (roles.includes('tool') && isToolUse && !hasCue))
+    return undefined;
 
   const isNamed = (record: Source): boolean =>
-    name.at(-1)?.next?.term === 'training' ||
     getStatedShare(record.title, sentence.words) >= 0.5 ||
     qualifications.some(
       ({ source, missingWords }) => source === record && missingWords.length === 0,
     );
   const isBesideRecord = mentions.some(({ source }) => isQualification(source) && isNamed(source));
-  const followsRecord = qualifications.some(
-    ({ words }) => previous && words.at(-1)?.next === previous,
-  );
+  const precedingRecord = qualifications.find(({ words }) => isLinked(words.at(-1), name[0]));
+  if (mentions.some(({ source }) => isQualification(source) && source === precedingRecord?.source))
+    return undefined;
+  const followsRecord = !!precedingRecord;
   // "Ex-Google analyst with the Google certificate" names the record, and still claims a job.
   const maxProbability = followsRecord || sentence.scopeKind === 'courses' ? 0.8 : 0.15;
-  if (isBesideRecord && getProbability(name, ['employer']) < maxProbability) return undefined;
+  if (isBesideRecord && !hasCue && getProbability(name, ['employer']) < maxProbability)
+    return undefined;
   const isListed = isListedWithEmployer(name, sentence);
   const features = listFeatures({
     name: `${roles.length > 0}`,

@@ -20,6 +20,9 @@ export interface Qualification {
 
 const LIST_SEPARATOR = /[,;:] | (?:with|plus) /;
 const DEGREE_INITIALS = /^[BM]\.?[A-Z]/;
+const DEGREE_FACULTY = /^[BM]\.?([A-Z][a-z]{2,})/;
+const BRACKETED_ABBREVIATION = /^([^,;()]+) \(([A-Z][A-Za-z-]*[A-Z])\)/;
+const LONG_WORD_INITIAL = /\b[a-z](?=[a-z]{3})/gi;
 
 const isCue = ({ tag }: Word): boolean => tag === 'cue';
 const isSubject = ({ tag }: Word): boolean => tag === 'subject';
@@ -33,6 +36,17 @@ function namesCertificate(words: Word[], { item, title, organisation }: Source):
   return words.some(isFirstWord) || getStatedShare(title, words) > 0.5;
 }
 
+/** Whether `word` helps to spell out the record's "BEng", or its "CPR" that follows in brackets. */
+function expandsAbbreviation(word: Word, source: Source, { text }: Sentence): boolean {
+  const [, faculty] = DEGREE_FACULTY.exec(source.text) ?? [];
+  if (faculty && word.key.startsWith(faculty.toLowerCase())) return true;
+  const [, expansion, abbreviation = ''] =
+    BRACKETED_ABBREVIATION.exec(text.slice(word.start)) ?? [];
+  if (!expansion || !source.text.split(/[^\w-]/).includes(abbreviation)) return false;
+  const initials = expansion.match(LONG_WORD_INITIAL) ?? [];
+  return initials[0] === word.text[0] && new RegExp(initials.join('.*'), 'i').test(abbreviation);
+}
+
 function findMissingWords(words: Word[], source: Source, sentence: Sentence): Word[] {
   const statedWords = findStatedWords(sentence.words, source.words);
   return words.filter((word) => {
@@ -40,11 +54,13 @@ function findMissingWords(words: Word[], source: Source, sentence: Sentence): Wo
     // The Midwifery Council makes nobody a midwife.
     if (isSubject(word) && source.organisation.some(({ key }) => key.startsWith(word.key)))
       return !hasStatedWord([word], source.title);
-    if (statedWords.includes(word)) return false;
+    if (statedWords.includes(word) || expandsAbbreviation(word, source, sentence)) return false;
     if (!word.term) return !isCue(word) || !(isQualification(source) || words.some(isCredential));
     const subject = splitWords(word.key.slice(0, COMPOUND_HEAD.exec(word.key)?.index ?? 0));
     if (subject.length > 0 && !isCue(word) && !sharesWord(subject, source.words)) return true;
     if (word.term === 'certificate' && namesCertificate(words, source)) return false;
+    if (word.term === 'graduate' && isQualification(source) && hasWord(words, /^course$/))
+      return getStatedShare(source.title, words) < 1;
     return !holdsTerm(source, word.term);
   });
 }
@@ -92,9 +108,7 @@ function groupWords({ words, text }: Sentence): Word[][] {
     if (LIST_SEPARATOR.test(text.slice(previous.end, word.start))) return true;
     if (links.some((link) => link.isContent || isConjunction(link))) return true;
     if (word.separator === ' (' && DEGREE_INITIALS.test(word.text)) return true;
-    if (links.length > 0) return !isSubject(word) && links.some(({ tag }) => tag !== word.tag);
-    // "MBA-qualified chartered accountant" names two.
-    return isCue(previous) && previous.separator === '-' && isCue(word);
+    return !isSubject(word) && links.some(({ tag }) => tag !== word.tag);
   };
   const tagged = words.filter(isContentOrNumber).filter((word) => hasTag(word, QUALIFICATION_TAGS));
   return [true, false]
@@ -129,5 +143,13 @@ export function describeQualification(
     return undefined;
   const hasCue = words.some((other) => classifyTerm(other) ?? hasTag(other, ['cue', 'grade']));
   const terms = [words.map(classifyTerm).find(Boolean), word.tag, word.support].join();
-  return listFeatures({ missing: [isMissing, hasCue].join(), source: source?.item?.kind, terms });
+  const recordWords = source && isQualification(source) ? findStatedWords(words, source.title) : [];
+  const followsRecord = recordWords.some(({ end }) => end < word.start);
+  return listFeatures({
+    missing: [isMissing, hasCue].join(),
+    source: source?.item?.kind,
+    terms,
+    position: [word.tag, recordWords.length > 0, followsRecord, word.support].join(),
+    lacksTerm: missingWords.some(classifyTerm),
+  });
 }

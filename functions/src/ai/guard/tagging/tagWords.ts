@@ -21,9 +21,13 @@ export const classifyWord = (word: Word): string => getWordClass(word, storedMod
 
 /** Returns the highest probability with which one of `words` has one of `tags`. */
 export function getProbability(words: Phrase, tags: readonly Tag[]): number {
-  const sumTags = ({ probabilities }: Word): number =>
-    tags.reduce((sum, tag) => sum + (probabilities?.[TAGS.indexOf(tag)] ?? 0), 0);
-  return Math.max(0, ...words.map(sumTags));
+  let maxSum = 0;
+  for (const { probabilities } of words) {
+    let sum = 0;
+    for (const tag of tags) sum += probabilities?.[TAGS.indexOf(tag)] ?? 0;
+    maxSum = Math.max(maxSum, sum);
+  }
+  return maxSum;
 }
 
 export function findLikeliestTag<Choice extends Tag>(

@@ -1,4 +1,4 @@
-import { compileWords } from './patterns';
+import { compileWords, joinLists } from './patterns';
 
 /** Can be added to a name without changing it. */
 export const LEGAL_FORM = compileWords`ltd limited plc llp llc inc corp corporation co company group pvt private pty gmbh ag
@@ -11,7 +11,7 @@ export const LICENSED_WORK = compileWords`nurse midwife pharmacist *therapist pa
   solicitor attorney driver forklift counterbalance carretill*`;
 
 /** A course with such a title certifies nobody. */
-export const INTRODUCTION = compileWords`intro* initiation iniciacion einfuhrung *grundlagen basics essentials foundations
+export const INTRODUCTION = compileWords`intro* initiation iniciacion einfuhrung *grundlagen basics bases essentials foundations
   taster awareness`;
 
 /** Says that study is not complete, or only prepares for an examination. */
@@ -38,12 +38,17 @@ export const EDUCATION_TERMS = Object.entries({
 export const EVENT_BOUNDARY = compileWords`after before following having then where who whose with nach bevor mit
   apres avant avec tras antes donde con`;
 
-/** Makes a date that of a whole career, and not that of the job whose title stands beside it. */
-export const CAREER_WORD = compileWords`experien* career professionally work~ *erfahrung carri?er[ae]`;
-
 export const CURRENT_JOB =
   /\b(?:(?:this|current|in) (?:role|post|position)|en poste|puesto actual)\b/;
-export const OPEN_RANGE_END = /^ ?(?:[-–—]|to|bis|à) ?(?:present|date|now|heute|aujourd|actual)/i;
+/** Ends the text before an employer's name. */
+export const EMPLOYER_LEAD_IN = joinLists(
+  /\b(?:work(?:s|ed|ing)|employed|interned|served|years|stint|role) (?:at|for|by) $/,
+  /\b(?:formerly|previously|currently|employed|service|time) (?:at|with) $/,
+  /\b(?:(?:staff|payroll|employee) of(?: the)?|joined|ex-?|my employer) $/,
+  /\b(?:(?:mein\w*|beim)(?: \w+)? arbeitgeber|der firma|chez|mon employeur|mi empleador) $/,
+);
+export const STAFF_MEMBER = compileWords`alum alumna alumnus veteran employee staffer`;
+export const THIRD_PARTY_ROLE = compileWords`owned backed funded sponsored operated supplied supplier subcontractor`;
+export const HOLDER = compileWords`hold~ holder valid titulaire detent* inhaber* besitze poseo`;
 export const EXPERIENCE = compileWords`experien* *erfahrung*`;
 export const TOOL_LINK = compileWords`with mit avec con`;
-export const CLIENT_LINK = compileWords`for fur pour para`;
