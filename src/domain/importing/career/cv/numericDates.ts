@@ -2,7 +2,7 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** Captures the first number, the separator and the second number of a date such as 03/04/2021. */
 const NUMERIC_DATE =
-  /(?<![\d/.])(\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(?:(?:19|20)\d\d|(?<=[/.])\d\d)(?![\d/]|\.\d)/g;
+  /(?<![\d/.]|\d{4}-)(\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(?:(?:19|20)\d\d|\d\d)(?![\d/]|[.-]\d)/g;
 
 /** Returns the order that the numeric dates in `text` prove, unless they prove none or both. */
 export function inferDateOrder(text: string): DateOrder | undefined {

@@ -30,9 +30,10 @@ export interface FoundPeriod extends Period {
 }
 
 // Dates are found in a text's shape, where each letter is replaced by its word's part in a date:
-// month, season, present, to, from, expected, ordinal, or x for none.
+// month, season, quarter, present, to, from, expected, ordinal, or x for none.
 const WORD_PARTS = Object.entries({
   s: SEASON_WORDS,
+  q: { en: 'q' },
   p: PRESENT_WORDS,
   t: UNTIL_WORDS,
   f: SINCE_WORDS,
@@ -57,19 +58,22 @@ const MONTH_NUMBERS = new Map(
 // French "juin" and "juillet" share it.
 MONTH_NUMBERS.delete('jui');
 for (const [name, month] of Object.entries(MONTH_VARIANTS)) MONTH_NUMBERS.set(name, String(month));
+const MONTH_NAMES = [...MONTH_NUMBERS.keys()];
 
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?: ?oo|\\.)?';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
-  `(?:${DAY}[ /-]?)?m{3,10}\\.?(?: ?${DAY}(?=[, (]{1,2}${YEAR})| ooo?)?[\\s,./'’‘(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
-  `s{3,14}(?:/s{3,14})?[ ,-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
+  `(?:${DAY}(?: oo | ?[/-]? ?))?m{3,12}\\.?(?: ?['’]?${DAY}(?=[, ('’]{1,2}${YEAR})| ooo?(?: ooo)?)?[\\s,./'’‘”(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `(?:s{3,14}(?:/s{3,14})?|q[1-4])[ ,/-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
   `${YEAR}(?:[/.-]| / )${MONTH_NUMBER}(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/]|\\.\\d)`,
-  `${YEAR},? (?:m{3,10}(?!m|\\.?,? ?\\d)|\\(m{3,10}\\))`,
+  `${YEAR} ?,? ?(?:m{3,10}(?!m|\\.?,? ?\\d)|\\(m{3,10}\\.?\\))`,
   `(?<![\\d/.x] ?)(?:0\\d|1[0-2])[| ]${YEAR}`,
+  `\\d\\d?(?: ?- ?\\d\\d? ?-| ?\\. ?\\d\\d? ?\\.) ?${YEAR}`,
   `(?:\\d\\d?(?:-|\\. ?| ?/ ?)){0,2}${YEAR}`,
   `(?:\\d\\d?/\\d\\d?|${MONTH_NUMBER})/\\d\\d(?![\\d/])`,
   `(?:\\d\\d\\.)?(?:0\\d|1[0-2])\\.\\d\\d(?!\\.?\\d)`,
+  `(?<![\\d-])[0-3]\\d-[01]\\d-\\d\\d(?![\\d-])`,
 ].join('|');
 const MONTH_WITHOUT_YEAR = `(?:${DAY} )?m{3,10}\\.?(?: ${DAY})?`;
 /** The 18/02 of "18/02 - 17/05/2019". */
@@ -77,29 +81,36 @@ const DAY_WITHOUT_YEAR = `\\d\\d?[/.]\\d\\d?\\.?(?= ?(?:[-–]|t+) ?\\d\\d?[/.]\
 /** The 4 of "4 - 9/2021". */
 const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
 const TO =
-  '(?:\\s?(?:[-–—−‒―~→>]{1,3}|[|·](?= [mp]| \\d{4}-\\d\\d-)|t{1,8}\\b:?)){1,3}\\s?(?:e+\\.? |oo )?';
+  '[.,]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|[|·•](?= [mp]| \\d{4}-\\d\\d-)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\((?=p))?';
 const PERIOD = new RegExp(
-  `(?<![a-z\\d/#$£€])(?:(f{2,6}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
-    `(${DATE}|${MONTH_WITHOUT_YEAR}|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
-    `(?:${TO}|(?<=s \\d{4})(?:, \\d{4})*(?:,| x{1,3}| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp])|(?<=m\\.?)(?: ?[/&] ?| x{1,3} )(?=m))` +
-    `(${DATE}|p{3,16}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]|-\\d)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
-    `|(${DATE})(\\s?(?:[-–—…]|\\.{3})(?=\\t|\\)| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
+  `(?<![a-z\\d#$£€]|\\d/)(?:(f{2,8}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
+    `(${DATE}|${MONTH_WITHOUT_YEAR}(?! ?[-–] ?${YEAR})|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
+    `(?:${TO}|(?<=s \\d{4})(?:, \\d{4})*(?:,| x{1,3}| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
+    `(${DATE}|p{3,16}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]| ?[-/.] ?[\\dm]| m)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
+    `|(${DATE})(\\s?(?:[-–—…]|\\.{3}|tt tttt)(?=\\t|\\)| :| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
 );
-const LONGEST_DATED_LINE = 400;
+const MAX_SEARCHED_LENGTH = 400;
+/** Enough for a label such as "Finishing date:". */
+const MAX_DATE_GAP = 24;
 const MAX_DATE_LENGTH = 40;
 const LONGEST_DATE_WORD = 16;
 
-/** Allows for letters that are swapped, doubled or left out, as in "Febraury". */
+/** Allows for letters that are swapped, doubled, left out or mistyped, as in "Febraury". */
+function isMisspelling(word: string, name: string): boolean {
+  if (name.length <= 5 || name[0] !== word[0] || Math.abs(name.length - word.length) > 1)
+    return false;
+  const letters = [...word];
+  if (name.startsWith(word.slice(0, 3)) && letters.every((letter) => name.includes(letter)))
+    return true;
+  return name.length > 7 && letters.filter((letter, index) => letter !== name[index]).length === 1;
+}
+
 function findMonthNumber(word: string): string | undefined {
-  const prefix = word.slice(0, 3);
-  if (MONTH_NUMBERS.has(word) || !MONTH_NUMBERS.has(prefix)) return MONTH_NUMBERS.get(word);
-  const isMisspelt = (name: string): boolean =>
-    name.length > 5 &&
-    name.startsWith(prefix) &&
-    Math.abs(name.length - word.length) <= 1 &&
-    [...word].every((letter) => name.includes(letter));
-  return [...MONTH_NUMBERS.keys()].some(isMisspelt) ? MONTH_NUMBERS.get(prefix) : undefined;
+  // An ordinal ending can run into the month, as in "1stJuly".
+  const number = MONTH_NUMBERS.get(word.replace(/^(?:st|nd|rd|th)/, ''));
+  if (number || word.length < 5) return number;
+  return MONTH_NUMBERS.get(MONTH_NAMES.find((name) => isMisspelling(word, name)) ?? '');
 }
 
 const classifyWord = memoizeByText((word): string => {
@@ -144,7 +155,7 @@ function findNumericMonth(
 }
 
 function parseDate(text: string, dateOrder?: DateOrder, defaultYear?: string): string | undefined {
-  const numbers: string[] = text.match(/\d+/g) ?? [];
+  const numbers: string[] = text.replace(/^Q\d/, '').match(/\d+/g) ?? [];
   const yearDigits = numbers.find((number) => number.length === 4) ?? numbers.pop();
   const year = yearDigits?.length === 2 ? expandYear(yearDigits) : (yearDigits ?? defaultYear);
   const monthName = text.match(/\p{L}+/gu)?.find((word) => classifyWord(word) === 'm');
@@ -190,11 +201,20 @@ function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): 
   return { start, end: isOpen ? undefined : start, current: isOpen, isRange: isOpen };
 }
 
+/** Reads two close dates in order as a range, as in "Start: May 2019  End: June 2020". */
+function joinDates(first?: FoundPeriod, second?: FoundPeriod): FoundPeriod | undefined {
+  if (!first?.start?.includes('-') || !second?.start?.includes('-')) return undefined;
+  const gapLength = first.after.length - second.after.length - MAX_DATE_LENGTH / 2;
+  return gapLength <= MAX_DATE_GAP && first.start <= second.start
+    ? { ...first, end: second.end, isRange: true, after: second.after }
+    : undefined;
+}
+
 /** Returns the first date range in `text` or, if it has none, its last date. */
 export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | undefined {
-  if (text.length > LONGEST_DATED_LINE || !/(?<![\d$£€])(?:19|20)?\d\d(?![\d%+])/.test(text))
-    return undefined;
-  const periods = [...getShape(text).matchAll(PERIOD)].flatMap((match) => {
+  const searchedText = text.slice(0, MAX_SEARCHED_LENGTH);
+  if (!/(?<![\d$£€])(?:19|20)?\d\d(?![\d%+])/.test(searchedText)) return undefined;
+  const periods = [...getShape(searchedText).matchAll(PERIOD)].flatMap((match) => {
     const [whole, since, from, until, single = '', openEnd] = match;
     const getSourceText = (part: string, offset = whole.indexOf(part)): string =>
       text.slice(match.index + offset, match.index + offset + part.length);
@@ -205,7 +225,9 @@ export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | u
     const [before, after] = [text.slice(0, match.index), text.slice(match.index + whole.length)];
     return period ? { ...period, before, after } : [];
   });
-  return periods.find((period) => period.isRange) ?? periods.at(-1);
+  return (
+    periods.find((period) => period.isRange) ?? joinDates(periods[0], periods[1]) ?? periods.at(-1)
+  );
 }
 
 /** True for text such as "Current" or "Expected", which is left over from a date. */

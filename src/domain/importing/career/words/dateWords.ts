@@ -1,5 +1,5 @@
 /** Regional forms of the months' names. */
-export const MONTH_VARIANTS = { janner: 1, maerz: 3, mrz: 3, set: 9, setiembre: 9 };
+export const MONTH_VARIANTS = { janner: 1, maerz: 3, mrz: 3, maj: 5, set: 9, setiembre: 9 };
 
 export const SEASON_WORDS = {
   en: 'spring summers? autumn fall winter early mid late',
@@ -11,19 +11,19 @@ export const SEASON_WORDS = {
 export const PRESENT_WORDS = {
   en: `present(?:ly)? current(?:ly)? now today date yet ongoing running continu(?:e|ed|ing)
     onwards? pursuing in_progress present_day still_working preset pres this_day
-    currently_working`,
+    currently_working recent the_date still still_now`,
   de: 'heute aktuell jetzt laufend andauernd dato derzeit gegenwart lfd fortlaufend dzt momentan',
   fr: `aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste
     poste_actuel auj aujourdhui`,
   es: `presente actual(?:mente)? (?:la_)?actualidad hoy en_curso cursando la_fecha el_presente
-    vigente act ahora continu[ao]`,
+    fecha_actual vigente act ahora continu[ao]`,
   it: 'oggi attuale in_corso',
   nl: 'heden huidig',
   pt: 'atual(?:mente)?',
 };
 
 export const UNTIL_WORDS = {
-  en: 'to till? until through thru up_to upto',
+  en: 'to till? until through thru up_to upto up_till',
   de: 'bis',
   fr: "au? jusqu'(?:au?|en)",
   es: 'al? hasta',
@@ -42,7 +42,12 @@ export const DATE_QUALIFIERS = {
 };
 
 /** Ordinal endings, and the particles of "7 de marzo" and "du 3 mai". */
-export const DATE_PARTICLES = { en: 'st nd rd th', de: 'vo[mn]', fr: 'd[eu]? er le', es: 'del?' };
+export const DATE_PARTICLES = {
+  en: 'st nd rd th of',
+  de: 'vo[mn]',
+  fr: 'd[eu]? er le',
+  es: 'del? ano',
+};
 
 export const DURATION_UNITS = {
   en: 'years? yrs? months? mos? weeks? hours',
