@@ -10,8 +10,6 @@ export interface Optimizer {
   updateTransitions: (gradient: Float32Array) => void;
 }
 
-/** Damps the first steps of a feature, so that one example cannot give it a large weight. */
-const INITIAL_SQUARED_SUM = 1;
 /** Most items are soon predicted almost exactly, and skipping them saves most of the time. */
 const MIN_SQUARED_GRADIENT = 1e-4;
 
@@ -20,8 +18,8 @@ export function isNegligible(gradient: Float32Array): boolean {
 }
 
 /** AdaGrad, with one step size for each row. */
-function createUpdate(weights: Float32Array, learningRate: number): Update {
-  const squaredSums = new Float32Array(weights.length).fill(INITIAL_SQUARED_SUM);
+function createUpdate(weights: Float32Array, learningRate: number, damping: number): Update {
+  const squaredSums = new Float32Array(weights.length).fill(damping);
   return (gradient, indexes, stride) => {
     const squaredNorm = multiplyVectors(gradient, gradient);
     if (squaredNorm === 0) return;
@@ -36,8 +34,8 @@ function createUpdate(weights: Float32Array, learningRate: number): Update {
   };
 }
 
-export function createOptimizer(model: Model, learningRate: number): Optimizer {
-  const update = mapTables(model, (weights) => createUpdate(weights, learningRate));
+export function createOptimizer(model: Model, learningRate: number, damping = 1): Optimizer {
+  const update = mapTables(model, (weights) => createUpdate(weights, learningRate, damping));
   return {
     updateItem: ({ rows, offsets }, hidden, gradient) => {
       if (isNegligible(gradient)) return;

@@ -9,7 +9,7 @@ import {
 } from '@/domain/models/model';
 import { addVector } from '@/domain/models/vectors';
 import { encodeWeights } from '@/domain/models/weightTable';
-import { OBJECTIVES } from './objectives';
+import { OBJECTIVES, type Objective } from './objectives';
 import { createOptimizer, isNegligible } from './optimizer';
 import { createRandom, shuffleItems } from './random';
 
@@ -20,7 +20,7 @@ export interface TrainingItem {
 }
 
 export interface TrainingSettings {
-  objective: keyof typeof OBJECTIVES;
+  objective: keyof typeof OBJECTIVES | Objective;
   labels: readonly string[];
   /** The file has about `frequentFeatureCount × (hiddenSize + labels + 20) + hashedSize` bytes. */
   frequentFeatureCount: number;
@@ -28,6 +28,8 @@ export interface TrainingSettings {
   hashedSize: number;
   epochCount: number;
   learningRate: number;
+  /** Shortens the first steps of a feature, so that a few examples cannot give it a large weight. */
+  damping?: number;
   /** The share of an item's features that is hidden at each step, against overfitting. */
   dropoutRate: number;
   /** A feature of fewer examples, such as one person's name, is not learned. */
@@ -98,10 +100,12 @@ export function trainModel(
   settings: TrainingSettings,
 ): StoredModel {
   const { labels, epochCount, dropoutRate, hashedSize, minExampleCount = 1 } = settings;
+  const computeGradient =
+    typeof settings.objective === 'string' ? OBJECTIVES[settings.objective] : settings.objective;
   const random = createRandom();
   const dataset = buildDataset(source);
   const model = createModel(dataset, settings, random);
-  const optimizer = createOptimizer(model, settings.learningRate);
+  const optimizer = createOptimizer(model, settings.learningRate, settings.damping);
   const rowsById = Int32Array.from(
     dataset.features,
     ({ name }) => model.featureRows.get(name) ?? -1,
@@ -140,7 +144,7 @@ export function trainModel(
         expectedScores[index] = scores[index] ?? 0;
       return { features, hidden, scores, expectedScores };
     });
-    const gradient = OBJECTIVES[settings.objective](
+    const gradient = computeGradient(
       items.map(({ scores }) => scores),
       items.map(({ expectedScores }) => expectedScores),
       model.transitions,

@@ -25,12 +25,6 @@ describe('a job', () => {
     expect(getLastDoubts(text)).toEqual([DOUBTS.inheritedEmployer]);
   });
 
-  it('whose title and employer are split at a bare space is questioned', () => {
-    expect(getLastDoubts('Sales Assistant Brindlewick Farm Ltd\t2019 - 2021')).toEqual([
-      DOUBTS.fields,
-    ]);
-  });
-
   it('with a dated line among its bullets is questioned', () => {
     const text =
       'Cashier\nNorthwind Ltd\n2019 - 2021\n• Picked fruit on a farm in France, 2017 - 2018';
@@ -43,17 +37,29 @@ describe('a job', () => {
     expect(getLastDoubts(text)).toEqual([DOUBTS.mergedJob]);
   });
 
-  it.each([
-    ['employer reads as a department', 'Cashier\nFinancial Services'],
-    ['employer ends in an unknown clause', 'Cook\nNorthwind Foods, Alder and Finch'],
-    ['employer contains a title', 'Intern\nTESTER-BRINDLEWICK GROUP'],
-    ['title starts with another name', 'Fabrikam (FBK) Sales Assistant\nNorthwind Ltd'],
-  ])('whose %s is questioned', (_fault, header) => {
-    expect(getLastDoubts(`${header}\n2019 - 2021`)).toEqual([DOUBTS.fields]);
+  it('whose employer reads as a department is questioned', () => {
+    expect(getLastDoubts('Cashier\nFinancial Services\n2019 - 2021')).toEqual([DOUBTS.fields]);
   });
 
-  it('with one unknown name beside its dates and another below is questioned', () => {
-    expect(getLastDoubts('Cashier\n2019 - 2021\tBrindlewick\nNorthwind')).toEqual([DOUBTS.fields]);
+  it.each([
+    [
+      'Sales Assistant Brindlewick Farm Ltd\t2019 - 2021',
+      'Sales Assistant',
+      'Brindlewick Farm Ltd',
+    ],
+    ['Cook\nNorthwind Foods, Alder and Finch\n2019 - 2021', 'Cook', 'Northwind Foods'],
+    ['Intern\nTESTER-BRINDLEWICK GROUP\n2019 - 2021', 'Intern', 'BRINDLEWICK GROUP'],
+    [
+      'Fabrikam (FBK) Sales Assistant\nNorthwind Ltd\n2019 - 2021',
+      'Sales Assistant',
+      'Northwind Ltd',
+    ],
+    ['Cashier\n2019 - 2021\tBrindlewick\nNorthwind', 'Cashier', 'Northwind'],
+  ])('is read correctly from %j, or else questioned', (text, title, employer) => {
+    const unquestioned = parseSection('Experience', text).filter(
+      ({ doubts }) => doubts.length === 0,
+    );
+    expect(unquestioned).toMatchObject(unquestioned.map(() => ({ title, employer })));
   });
 
   it('is questioned if its section has dates that belong to no job', () => {
@@ -65,8 +71,10 @@ describe('a job', () => {
     expect(getLastDoubts('Cashier\nNorthwind Ltd\n2098 - 2099')).toEqual([DOUBTS.dates]);
   });
 
-  it('that reads as a degree is questioned', () => {
-    expect(getLastDoubts('Diploma in Catering\nOtley College\n2019 - 2021')).toEqual([DOUBTS.kind]);
+  it('that reads as a degree becomes a study, and is questioned', () => {
+    expect(
+      parseSection('Experience', 'Diploma in Catering\nOtley College\n2019 - 2021'),
+    ).toMatchObject([{ kind: 'education', doubts: [DOUBTS.institution] }]);
   });
 });
 

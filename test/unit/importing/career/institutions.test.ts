@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DOUBTS } from '@/domain/importing/career/cv/doubts';
-import { readEducation } from '@/domain/importing/career/cv/education';
+import { readCv } from '@/domain/importing/career/cv/readCv';
 import { parseSection } from './parsing';
 
 const parseEducation = (text: string) => parseSection('Education', text);
@@ -56,7 +56,8 @@ describe('an institution', () => {
 
 describe('an institution without a word for a school', () => {
   it('is the name that is styled like the other institutions', () => {
-    const { findings } = readEducation([
+    const { findings } = readCv([
+      createLine('Education', 'heading'),
       createLine('Master · Génie civil', 'bold'),
       createLine('Valdor | 2021 - 2023', 'regular'),
       createLine('Licence Physique', 'bold'),
@@ -99,7 +100,8 @@ describe('an education entry', () => {
   });
 
   it('is not created from a lone bold line', () => {
-    const { findings } = readEducation([
+    const { findings } = readCv([
+      createLine('Education', 'heading'),
       createLine('Wexcombe University', 'bold'),
       createLine('BSc Physics\t2014 - 2017', 'regular'),
       createLine('Strong Points', 'bold'),

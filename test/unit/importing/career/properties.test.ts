@@ -100,7 +100,7 @@ describe('an import yields valid records or a message', { timeout: 60_000 }, () 
     (unit) => {
       const longLine = `${unit.repeat(30_000 / unit.length)}x`;
       const input = ['', 'Experience', 'Education', 'Projects', 'Skills', 'Languages', ''].join(
-        `\n${longLine}\n`,
+        `\n${longLine}\nCook, Northwind\t2019 - 2021\t${longLine}\n`,
       );
       return expectValidRecords(() => readPastedCareer(input));
     },

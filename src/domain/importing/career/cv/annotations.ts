@@ -1,7 +1,8 @@
 import { DURATION_UNITS } from '../words/dateWords';
 import { REMARK_OPENINGS } from '../words/labelWords';
 import { EMPLOYER_PREPOSITIONS, EMPLOYMENT_TERMS, JOB_INTRODUCTIONS } from '../words/roleWords';
-import { createAlternation } from '../words/wordTable';
+import { STUDY_LABELS } from '../words/studyWords';
+import { createAlternation, createMatcher } from '../words/wordTable';
 import { getFieldLabel, hasDetailLabel, isDateLabel } from './fieldLabels';
 import { findPeriod } from './periods';
 import { getLastClause, splitPieces } from './pieces';
@@ -29,10 +30,9 @@ const LEADING_PREPOSITION = new RegExp(
   'i',
 );
 const TRAILING_TERM = new RegExp(`(?:^| \\()${TERM}\\)?$`, 'i');
-const EMPLOYMENT_TERM = new RegExp(
-  `^(?:${TERM}$|[\\d.+]+ ${createAlternation(DURATION_UNITS)}\\b)`,
-  'i',
-);
+const INTRODUCTION = new RegExp(`^${createAlternation(JOB_INTRODUCTIONS)}$`, 'i');
+
+const isStudyLabel = createMatcher(STUDY_LABELS);
 
 /** True for a link, a list of keywords, or a labelled detail such as "Client: Contoso". */
 export function isAnnotation(text: string): boolean {
@@ -44,11 +44,6 @@ export function isAnnotation(text: string): boolean {
 /** True for text such as "2 years 10 months". */
 export function isDuration(text: string): boolean {
   return /^[\dl]/.test(text) && text.replace(DURATION, '') === '';
-}
-
-/** True for text such as "Part-time" or "6 months", which is neither a title nor an employer. */
-export function isEmploymentTerm(text: string): boolean {
-  return EMPLOYMENT_TERM.test(text);
 }
 
 function isLabel(text: string, hasColon: boolean): boolean {
@@ -83,4 +78,9 @@ export function splitHeaderPieces(text: string): string[] {
   return splitPieces(text)
     .map((piece) => removeTrailingTerm(piece.replace(LEADING_PREPOSITION, '')))
     .filter((piece) => piece && !isDateLabel(piece));
+}
+
+/** True for text that only introduces a field, such as "Employer" or "Worked as". */
+export function isHeaderLabel(text: string): boolean {
+  return isLabel(text, false) || isStudyLabel(text) || INTRODUCTION.test(text);
 }

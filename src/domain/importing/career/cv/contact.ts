@@ -62,7 +62,6 @@ export function readContact(
   lines: readonly CvLine[],
   name: PersonName | undefined,
 ): Partial<Career> & { prose: string[] } {
-  const nameLines = name?.lines ?? [];
   const profile: Partial<ProfileFields> = { name: name?.text };
   const links = lines.flatMap((line) => line.links ?? []);
   const unplaced: string[] = [];
@@ -115,7 +114,7 @@ export function readContact(
       return text || [];
     });
     const text = others.join(' | ');
-    const followsName = previousLine === nameLines.at(-1) && !hasContacts && text !== '';
+    const followsName = previousLine === name?.parts.at(-1)?.line && !hasContacts && text !== '';
     const continuesHeadline =
       previousLine?.size !== undefined &&
       previousLine.text === profile.headline &&

@@ -1,32 +1,22 @@
 import { isListLabel } from '../jobText';
 import { findLeads, type CvLine } from '../lines/cvLine';
 import { isAnnotation, separateAnnotations, splitHeaderPieces } from './annotations';
-import { getFieldLabel, type RoleField } from './fieldLabels';
-import { findPeriod, isOnlyPeriod, isSplitPeriod, type FoundPeriod, type Period } from './periods';
+import { getFieldLabel } from './fieldLabels';
+import { findPeriod, type FoundPeriod, type Period } from './periods';
 import { countLowercaseWords, isProse, trimMarks } from './pieces';
 import { namesRole } from './vocabulary';
 
-/** A line of a list of jobs, degrees or projects. */
+/** A line of a list of projects or awards. */
 export interface EntryLine extends CvLine {
   /** It names things, as the top of an entry does, and doesn't describe them. */
   isHeader: boolean;
   /** It is larger or bolder than the running text of its section. */
   isEmphasised?: boolean;
-  /** It is set like the running text, in a section that has other styles too. */
-  isPlain?: boolean;
-  /** The field that the whole line is, if the layout proves it. */
-  field?: RoleField;
   /** Only a header has these. */
   period?: Period;
   pieces: string[];
 }
 
-/** A period wraps in the left margin, in the right margin, or in running text. */
-const ADJACENT_CELLS = [
-  { side: 0, belowSide: 0 },
-  { side: -1, belowSide: -1 },
-  { side: -1, belowSide: 0 },
-];
 const LIST_INTRODUCTION = / \p{Ll}+:$/u;
 const LONGEST_HEADER = 300;
 /** Headers can be most of a short section, but running text is rarely bold. */
@@ -63,25 +53,6 @@ export function classifyLine(line: CvLine & Pick<EntryLine, 'isEmphasised'>): En
     return isDatedRole && !line.bullet ? header : body;
   }
   return !line.bullet || (period?.isRange && pieces.some(namesRole)) ? header : body;
-}
-
-/** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
-export function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
-  const rows = lines.map((line) => ({ line, cells: line.text.split('\t') }));
-  rows.forEach(({ line, cells }, index) => {
-    const [next = [], later = []] = rows.slice(index + 1, index + 3).map((row) => row.cells);
-    // The lines of the margin can be further apart than those beside it.
-    const [start = ''] = cells;
-    const below = /[-–—]$/.test(start) && isSplitPeriod(start, later[0] ?? '') ? later : next;
-    for (const { side, belowSide } of ADJACENT_CELLS) {
-      const [from = '', until = ''] = [cells.at(side), below.at(belowSide)];
-      const isInText = side !== belowSide && cells.length === 1 && !line.bullet;
-      if (!isSplitPeriod(from, until) || !(isInText || isOnlyPeriod(`${from} ${until}`))) continue;
-      cells.splice(side, 1, `${from} ${until}`);
-      below.splice(belowSide, 1);
-    }
-  });
-  return rows.map(({ line, cells }) => ({ ...line, text: cells.join('\t') }));
 }
 
 /** Splits "Analyst, Contoso (2019-2021): Ran the weekly reports" into a header and a description. */
@@ -121,10 +92,12 @@ function isEmphasised(line: CvLine, runningText: CvLine | undefined): boolean {
 }
 
 /** Classifies a section's lines. Omits those without content, such as column headings. */
-export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = false): EntryLine[] {
+export function classifyEntryLines(
+  lines: readonly CvLine[],
+  hasBulletedHeaders = false,
+): EntryLine[] {
   const runningText = findRunningText(lines);
-  const hasStyles = lines.some(({ look }) => look !== runningText?.look);
-  return joinSplitPeriods(lines)
+  return lines
     .flatMap(splitRunOn)
     .map((line) => {
       const bullet = line.bullet && !hasBulletedHeaders;
@@ -133,11 +106,7 @@ export function classifyLines(lines: readonly CvLine[], hasBulletedHeaders = fal
         bullet,
         isEmphasised: isEmphasised(line, runningText),
       });
-      return {
-        ...classified,
-        bullet: line.bullet,
-        isPlain: hasStyles && line.look === runningText?.look,
-      };
+      return { ...classified, bullet: line.bullet };
     })
     .filter(
       ({ isHeader, period, pieces }) =>

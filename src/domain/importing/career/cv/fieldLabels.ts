@@ -11,8 +11,6 @@ import {
 import { createAlternation, createMatcher } from '../words/wordTable';
 import { namesRole } from './vocabulary';
 
-export type RoleField = 'title' | 'employer';
-
 const DETAIL_LABEL = new RegExp(
   `^(?:${createAlternation(DETAIL_LABELS)}|${createAlternation(LIST_LABEL_WORDS)})\\b`,
 );
@@ -22,10 +20,10 @@ const isTitleLabel = createMatcher(TITLE_LABELS);
 const isDetailLabel = createMatcher(DETAIL_LABELS);
 const isRefereeLabel = createMatcher(REFEREE_LABELS);
 export const isDateLabel = createMatcher(DATE_LABELS);
-export const isPlaceLabel = createMatcher(PLACE_LABELS);
+const isPlaceLabel = createMatcher(PLACE_LABELS);
 
 /** Returns the field that `text` labels, such as `title` for "Position held". */
-export function getFieldLabel(text: string): RoleField | 'place' | undefined {
+export function getFieldLabel(text: string): 'title' | 'employer' | 'place' | undefined {
   if (isEmployerLabel(text)) return 'employer';
   if (isPlaceLabel(text)) return 'place';
   return isTitleLabel(text) ? 'title' : undefined;

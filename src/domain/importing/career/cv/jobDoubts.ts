@@ -1,162 +1,96 @@
 import { today } from '@/utils/days';
 import { hasContent } from '../lines/cvLine';
-import { isEmploymentTerm } from './annotations';
+import { haveOverlap } from '../structure/candidates';
+import { getConfidence, type ParsedEntry } from '../structure/selectFields';
+import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
-import type { FieldCandidate } from './fieldCandidates';
-import { isLikelyPlace, type Segment } from './headerSegments';
-import type { JobEntry } from './jobEntries';
-import { findPeriod, hasDateWord } from './periods';
-import { countLowercaseWords } from './pieces';
-import { PLACE_SCORES } from './places';
-import {
-  isDepartment,
-  isJobTitle,
-  namesJob,
-  namesOrganisation,
-  namesSchool,
-  scoreTitle,
-} from './vocabulary';
+import { findEntryDates } from './entryDates';
+import { getFieldText, listUnusedPieces } from './entryText';
+import { isJobTopic } from './headings';
+import { hasDateWord, isOnlyPeriod } from './periods';
+import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
 
-/** Another reading that scores within `close` of the selected one is a real alternative. */
-const MARGINS = { close: 1, safe: 3 };
-const MIN_EMPLOYER_SCORE = 2.5;
-const MAX_WORDS_PER_FIELD = 7;
+const MIN_CONFIDENCE = 0.8;
+/** From this probability, another reading is worth a question. */
+const MIN_RIVAL_PROBABILITY = 0.25;
 
-/** Returns a positive score if the words of `entry` show which field is the title. */
-function scoreOrder({ role: { title, employer } }: JobEntry): number {
-  return title && employer ? scoreTitle(title.text) - scoreTitle(employer.text) : 0;
-}
-
-function getLayout({ role: { title, employer, anchorIndex } }: JobEntry): string {
-  return [title?.first, employer?.first]
-    .map((first) => first && [first.lineIndex - anchorIndex, first.separator].join())
-    .join();
-}
-
-/** True if nothing but a guess at a space separates `field` from the text before it. */
-function isCutAtSpace({ first }: FieldCandidate): boolean {
-  return ['space', 'locative'].includes(first.separator) && !first.hasFontChange;
-}
-
-/** True if the line below the header is set like a field above it, and may complete or replace it. */
-function hasRivalLine({ role: { title, employer }, body: [line] }: JobEntry): boolean {
-  if (!line?.isHeader || line.bullet) return false;
-  if (line.mayBeWrapped) return [title, employer].some((field) => field?.last.look === line.look);
-  if (!employer || countLowercaseWords(line.text) > 0) return false;
-  // An unknown name that shares only the dates' line is a town as often as an employer.
-  const { period, pieces } = employer.first.line;
-  if (period && pieces.length === 1 && !namesOrganisation(employer.text)) return true;
-  return line.look === employer.first.look && namesOrganisation(line.text);
-}
-
-/** True for "Northwind - Buyer": the words before the dash may be the employer. */
-function startsWithOtherName({ text }: FieldCandidate): boolean {
-  const [prefix = '', rest = ''] = text.split(/ [-–—] |\) /);
-  return namesJob(rest) && scoreTitle(prefix) <= 0 && !isEmploymentTerm(prefix);
-}
-
-function mayBeUnlistedTown({ separator, text }: Segment): boolean {
-  return ['comma', 'bracket'].includes(separator) && /[a-z]/.test(text) && !namesOrganisation(text);
-}
-
-/** True if one strong sign, or two weak ones, suggest that a field of `entry` is misread. */
-function hasSignsOfMisreading(entry: JobEntry, entries: readonly JobEntry[]): boolean {
-  const { title, employer, margin = Infinity } = entry.role;
-  if (!title || !employer) return false;
-  const unread = entry.unusedSegments.filter(
-    ({ text, isInAnnotation, placeScore }) =>
-      placeScore < PLACE_SCORES.likely && !isInAnnotation && !isEmploymentTerm(text),
-  );
-  const isUnknownEmployer = !namesOrganisation(employer.text);
-  const strongSigns = [
-    margin < MARGINS.close,
-    [title, employer].some(isCutAtSpace),
-    hasRivalLine(entry),
-    !employer.first.line.isHeader || isLikelyPlace(employer.first),
-    /\b\d/.test(employer.text),
-    employer.segments.slice(1).some(mayBeUnlistedTown),
-    startsWithOtherName(title),
-    isDepartment(employer.text),
-    namesJob(employer.text) && !title.text.includes(' '),
-    isUnknownEmployer && (isJobTitle(employer.text) || countLowercaseWords(employer.text) > 1),
-    unread.some(
-      ({ start, separator, placeScore }) =>
-        start > 0 && separator !== 'bracket' && placeScore === 0,
-    ),
-  ];
-  const weakSigns = [
-    margin < MARGINS.safe,
-    unread.length > 0,
-    employer.score < MIN_EMPLOYER_SCORE,
-    !entry.period?.isRange,
-    !namesJob(title.text),
-    [title, employer].some(({ text }) => text.split(' ').length > MAX_WORDS_PER_FIELD),
-    // Faults come from the layout, so they cluster in one section.
-    entries.some(({ role }) => !(role.employer ?? role.sharedEmployer)),
-    isUnknownEmployer && employer.first.line.isPlain,
-    isUnknownEmployer && (/,| [-–—@] | at /.test(title.text) || namesOrganisation(title.text)),
-    entries.length > 1 &&
-      entries.every((other) => other === entry || getLayout(other) !== getLayout(entry)),
-  ];
-  return strongSigns.includes(true) || weakSigns.filter(Boolean).length > 1;
-}
-
-/** True if the description has a line that is dated or emphasised as a job's header is. */
-function mayContainJob({ body }: JobEntry): boolean {
-  return body.some(({ text, bullet, isEmphasised }, index) => {
-    const period = findPeriod(text);
-    if (period?.isRange && ![period.before, period.after].every(hasContent)) return true;
-    return (
-      !bullet &&
-      namesJob(text) &&
-      (period?.isRange === true || (isEmphasised && body[index - 1]?.bullet))
-    );
+/** True if the description has a line that may start a job, or is dated as a job's header is. */
+function mayContainJob(entry: ParsedEntry): boolean {
+  const { dateLines } = findEntryDates(entry);
+  return entry.lines.slice(1).some((line) => {
+    const { period, bullet, text, roleProbabilities } = line;
+    if (roleProbabilities.jobStart > MIN_RIVAL_PROBABILITY) return true;
+    if (!period?.isRange || dateLines.includes(line)) return false;
+    return ![period.before, period.after].every(hasContent) || (!bullet && namesJob(text));
   });
 }
 
-function findFieldDoubt(entry: JobEntry, entries: readonly JobEntry[]): string | undefined {
-  const { title, employer, sharedEmployer, margin = Infinity } = entry.role;
-  if (title?.first.line.field) return undefined;
-  if (title && sharedEmployer) {
-    // A promotion and a job that omits its employer differ only if employers have their own style.
-    const { look, isEmphasised } = sharedEmployer.first.line;
-    const isStyled = isEmphasised && look !== title.first.line.look;
-    return isStyled && margin >= MARGINS.close && !startsWithOtherName(title)
-      ? undefined
-      : DOUBTS.inheritedEmployer;
-  }
-  if (!title || !employer) return undefined;
-  const isOrderProven =
-    [title, employer].some(({ first }) => first.label) ||
-    employer.first.separator === 'at' ||
-    entries.some((other) => getLayout(other) === getLayout(entry) && scoreOrder(other) > 2);
-  if (!isOrderProven || scoreOrder(entry) < 0) return DOUBTS.swapped;
-  return hasSignsOfMisreading(entry, entries) ? DOUBTS.fields : undefined;
+function mayBeSwapped({ fields: { title }, alternatives }: ParsedEntry): boolean {
+  return (alternatives.organisation ?? []).some(
+    (choice) => title && haveOverlap(choice, title) && choice.probability > MIN_RIVAL_PROBABILITY,
+  );
 }
 
-function findDateDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
-  const { period, header } = entry;
-  const ambiguity = describeAmbiguousDate(header);
-  if (ambiguity) return [ambiguity];
-  const hasUnreadDate = header.some(({ pieces }) => pieces.some(hasDateWord));
+function findModelDoubt(entry: ParsedEntry): string | undefined {
+  const { jobStart = 0, jobHeader = 0 } = entry.lines[0]?.roleProbabilities ?? {};
+  if (jobStart * getConfidence(entry, 'title', 'organisation') >= MIN_CONFIDENCE) return undefined;
+  if (jobStart + jobHeader < MIN_CONFIDENCE) return DOUBTS.kind;
+  const { isInherited, probability = 0 } = entry.fields.organisation ?? {};
+  if (isInherited && probability < MIN_CONFIDENCE) return DOUBTS.inheritedEmployer;
+  return mayBeSwapped(entry) ? DOUBTS.swapped : DOUBTS.fields;
+}
+
+/** True if the line below an unknown employer is only another unknown name. */
+function hasUnusedName({ lines, fields }: ParsedEntry): boolean {
+  const line = fields.organisation?.ranges[0]?.line;
+  const lineBelow = lines.find(({ index }) => index - 1 === line?.index);
+  if (!line?.period || !lineBelow || namesOrganisation(line.text)) return false;
+  return lineBelow.tokens.every(({ classes }) => classes.join() === 'uncommon');
+}
+
+/** The models can be sure of a reading that nothing in the CV proves. */
+function findWordingDoubt(entry: ParsedEntry, hasKnownTitles: boolean): string | undefined {
+  const {
+    fields,
+    lines: [line],
+  } = entry;
+  const [title = '', employer = ''] = [fields.title, fields.organisation].map(getFieldText);
+  if (!isJobTopic(line?.topic) || (namesQualification(title) && !namesJob(title)))
+    return DOUBTS.kind;
+  // A promotion and a job that omits its employer differ only in their styles.
+  if (fields.organisation?.isInherited && line?.look === undefined) return DOUBTS.inheritedEmployer;
+  if (!title || !employer) return undefined;
+  if (!hasKnownTitles && !namesOrganisation(employer) && !line?.provenField) return DOUBTS.swapped;
+  const isInBullet = fields.organisation?.ranges[0]?.line.bullet === true && !line?.bullet;
+  return isInBullet || hasUnusedName(entry) || isDepartment(employer) || / \d/.test(employer)
+    ? DOUBTS.fields
+    : undefined;
+}
+
+function findDateDoubt(entry: ParsedEntry): string | undefined {
+  const { period, dateLines } = findEntryDates(entry);
+  const headerLines = entry.lines.filter(
+    (line) => line.role !== 'jobText' || dateLines.includes(line),
+  );
+  const hasUnreadDate = headerLines.some((line) =>
+    listUnusedPieces(entry, line, dateLines.includes(line)).some(hasDateWord),
+  );
   // A start and an end are normally written alike, so a month was not read.
   const hasLostMonth = period?.end !== undefined && period.start?.length !== period.end.length;
-  // Dates that belong to no job show that dates and jobs are misaligned.
-  const hasStrayDates = entries.some(({ role }) => !role.title && !role.employer);
-  return hasUnreadDate || hasLostMonth || hasStrayDates || (period?.start ?? '') > today()
-    ? [DOUBTS.dates]
-    : [];
+  const isDoubtful = hasUnreadDate || hasLostMonth || (period?.start ?? '') > today();
+  return describeAmbiguousDate(dateLines) ?? (isDoubtful ? DOUBTS.dates : undefined);
 }
 
-/** Returns the questions to put to the user about `entry`, one of the `entries` of a section. */
-export function findJobDoubts(entry: JobEntry, entries: readonly JobEntry[]): string[] {
-  const title = entry.role.title?.text ?? '';
-  const mayBeStudy =
-    !isJobTitle(title) && (namesSchool(entry.role.employer?.text ?? '') || !entry.period?.isRange);
-  const fieldDoubt = title && mayBeStudy ? DOUBTS.kind : findFieldDoubt(entry, entries);
-  return [
-    fieldDoubt ?? [],
-    findDateDoubts(entry, entries),
-    mayContainJob(entry) ? DOUBTS.mergedJob : [],
-  ].flat();
+/** Returns, for each of a list's `entries`, the questions to put to the user. */
+export function findJobDoubts(entries: readonly ParsedEntry[]): string[][] {
+  const hasKnownTitles = entries.some(({ fields }) => namesJob(getFieldText(fields.title)));
+  // Dates that belong to no job show that dates and jobs are misaligned.
+  const hasStrayDates = entries.some(({ lines }) => lines.every(({ text }) => isOnlyPeriod(text)));
+  return entries.map((entry) =>
+    [
+      findWordingDoubt(entry, hasKnownTitles) ?? findModelDoubt(entry) ?? [],
+      findDateDoubt(entry) ?? (hasStrayDates ? DOUBTS.dates : []),
+      mayContainJob(entry) ? DOUBTS.mergedJob : [],
+    ].flat(),
+  );
 }

@@ -1,78 +1,49 @@
-import type { EvidenceFieldsOf, ExperienceCategory } from '@/types/evidence.types';
-import { groupConsecutiveItems } from '@/utils/arrays';
-import { joinCareers, type Career, type Provenance } from '../career';
+import type { EvidenceFieldsOf } from '@/types/evidence.types';
+import type { Career, Provenance } from '../career';
 import { parseJobText } from '../jobText';
-import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
-import { getFirstWord } from '../words/wordTable';
-import { namesQualification } from './degrees';
-import { DOUBTS } from './doubts';
-import { readEducation } from './education';
-import { joinSegments, type Segment } from './headerSegments';
+import { formatSourceLines, getLineText } from '../lines/cvLine';
+import type { ParsedEntry } from '../structure/selectFields';
+import { findEntryDates } from './entryDates';
+import { getFieldText, splitUnusedText } from './entryText';
 import { findJobDoubts } from './jobDoubts';
-import { findJobEntries, getEntryLines, type JobEntry } from './jobEntries';
-import { trimMarks } from './pieces';
-import { namesJob, namesSchool } from './vocabulary';
 
 type Job = EvidenceFieldsOf<'experience'> & Provenance & { bullets: string[] };
 
-/** Returns the text of each run of `segments` that are consecutive in one piece. */
-function collectRuns(segments: readonly Segment[]): string[] {
-  const startsRun = (segment: Segment, previous: Segment): boolean =>
-    segment.piece !== previous.piece || segment.index !== previous.index + 1;
-  return groupConsecutiveItems(segments, startsRun).map((run) => trimMarks(joinSegments(run)));
-}
-
-/** Keeps "Leeds, UK" and drops "Leeds" when a header has both. */
-function removeRepeatedPlaces(places: readonly string[]): string[] {
-  return [...new Set(places)].filter(
-    (place) => !places.some((other) => other !== place && other.includes(place)),
-  );
-}
-
-/** Header text that is not the title or the employer becomes the location or starts the summary. */
-function createJob(entry: JobEntry): Job {
-  const { role, period, header, unusedSegments, placeLine, body } = entry;
-  const places = collectRuns(unusedSegments.filter(({ placeScore }) => placeScore > 0));
-  const details = collectRuns(unusedSegments.filter(({ placeScore }) => placeScore === 0));
-  const sentences = header.filter(({ isHeader, pieces }) => !isHeader && pieces.length === 0);
-  const { summary, bullets } = parseJobText([...sentences, ...body]);
+/** Header text that is no field starts the summary. */
+function createJob(entry: ParsedEntry): Job {
+  const { fields, lines } = entry;
+  const { period } = findEntryDates(entry);
+  const { details, bodyLines } = splitUnusedText(entry);
+  const { summary, bullets } = parseJobText(bodyLines);
   return {
     kind: 'experience',
-    title: role.title?.text ?? '',
-    employer: (role.employer ?? role.sharedEmployer)?.text ?? '',
-    location:
-      removeRepeatedPlaces([...places, ...(placeLine?.pieces ?? [])]).join(', ') || undefined,
+    category: lines[0]?.topic === 'volunteering' ? 'volunteering' : undefined,
+    title: getFieldText(fields.title),
+    employer: getFieldText(fields.organisation),
+    location: getFieldText(fields.place) || undefined,
     startDate: period?.start ?? '',
     endDate: period?.end,
     current: period?.current ?? false,
     summary: [...details, summary].filter(Boolean).join('\n'),
     bullets,
-    sourceLines: formatSourceLines(getEntryLines(entry)),
+    sourceLines: formatSourceLines(lines),
   };
 }
 
-function isStudy({ role: { title, employer }, body }: JobEntry): boolean {
-  if (!title) return namesSchool(employer?.text ?? '') && namesQualification(body[0]?.text ?? '');
-  // "Studium zum Ingenieur" names the job that it leads to.
-  if (namesJob(title.text.replace(/ zu[mr] .*/, '')) || /thesis/i.test(title.text)) return false;
-  const firstWord = getFirstWord(title.text);
-  return namesQualification(firstWord) || [firstWord, employer?.text ?? ''].every(namesSchool);
-}
-
-/** Reads a section of jobs. A timeline can have degrees among them. */
-export function readJobs(
-  lines: readonly CvLine[],
-  { category, isInferred }: { category?: ExperienceCategory; isInferred?: boolean },
-): Partial<Career> {
-  const { leadingLines, entries: allEntries } = findJobEntries(lines);
-  const studies = allEntries.every(isStudy) ? [] : allEntries.filter(isStudy);
-  const entries = allEntries.filter((entry) => !studies.includes(entry));
+/** Reads a list of jobs. */
+export function readJobs(entries: readonly ParsedEntry[]): Partial<Career> {
   const findings: Job[] = [];
-  for (const entry of entries) {
-    const doubts = isInferred ? [DOUBTS.kind] : findJobDoubts(entry, entries);
-    const job = { ...createJob(entry), category, doubts };
+  const unplaced: string[] = [];
+  const doubts = findJobDoubts(entries);
+  for (const [index, entry] of entries.entries()) {
+    const job = { ...createJob(entry), doubts: doubts[index] };
+    if (!job.title && !job.employer && !job.startDate) {
+      unplaced.push(entry.lines.map(getLineText).join('\n'));
+      continue;
+    }
     const previous = findings.at(-1);
-    if (previous && entry.role.sharedEmployer) {
+    if (previous && entry.fields.organisation?.isInherited) {
+      job.employer = previous.employer;
       job.location ??= previous.location;
       if (!previous.title) {
         // An entry without a title only groups the roles below it, so it is merged into the first.
@@ -83,8 +54,5 @@ export function readJobs(
     }
     findings.push(job);
   }
-  return joinCareers([
-    { findings, unplaced: leadingLines.map(getLineText) },
-    readEducation(studies.flatMap(getEntryLines)),
-  ]);
+  return { findings, unplaced };
 }

@@ -112,3 +112,8 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
   }));
   return { findings, unplaced };
 }
+
+/** True for "Polish: native" and for "Native language", which are made of a heading's words. */
+export function isLanguageOrLevel(text: string): boolean {
+  return isLanguageName(text.split(/[\t:]/, 1).join()) || parseLevel(text) !== undefined;
+}

@@ -2,7 +2,7 @@ import type { Career, Finding } from '../career';
 import { parseAchievements, parseJobText } from '../jobText';
 import { findLeads, formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
 import { isAnnotation } from './annotations';
-import { classifyLines, type EntryLine } from './entryLines';
+import { classifyEntryLines, type EntryLine } from './entryLines';
 import { isProse, trimMarks } from './pieces';
 import { isPlace } from './places';
 import { namesOrganisation } from './vocabulary';
@@ -54,7 +54,7 @@ function createProject({ header, body, sourceLines }: ProjectEntry): Finding {
 /** Each line that is set like the first starts a project. Text under no name is an achievement. */
 export function readProjects(sectionLines: readonly CvLine[]): Partial<Career> {
   const isNumbered = sectionLines[0]?.bullet === true && sectionLines.some(({ bullet }) => !bullet);
-  const lines = classifyLines(sectionLines, isNumbered);
+  const lines = classifyEntryLines(sectionLines, isNumbered);
   const [first] = lines;
   const hasRunInNames = first && !first.period && splitRunInName(first) !== undefined;
   const entries: ProjectEntry[] = [];

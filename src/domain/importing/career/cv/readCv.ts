@@ -1,33 +1,39 @@
 import { joinCareers, type Career } from '../career';
 import { formatSourceLines, getLineText, type CvLine } from '../lines/cvLine';
+import { findStructure } from '../structure/findStructure';
+import type { ClassifiedLine } from '../structure/types';
 import type { Topic } from '../words/headingWords';
 import { readAchievements } from './achievements';
 import { readContact } from './contact';
 import { readCourses } from './courses';
 import { readEducation } from './education';
 import { DOUBTS } from './doubts';
+import { findTopic, guessTopic } from './headings';
 import { readJobs } from './jobs';
 import { hasLanguageName, readLanguages } from './languages';
 import { findAmbiguousDates, inferDateOrder } from './numericDates';
 import { detectLanguage, readOutline } from './outline';
-import { findPersonName } from './personName';
+import { findPeriod } from './periods';
+import { readPersonName } from './personName';
 import { readProjects } from './projects';
-import { splitSections, type Section } from './sections';
+import { listSections, type Section } from './sections';
 import { readSkills } from './skills';
-import { extractUnheadedEntries, findStrayPeriods } from './unheadedEntries';
+import { namesJob } from './vocabulary';
 
-function readSection({ topic, heading, lines, isInferred }: Section): Partial<Career> {
+/** The readers of these sections drop periods, or split their lines into names. */
+const TOPICS_WITHOUT_PERIODS: Topic[] = ['skills', 'tools', 'languages', 'courses'];
+
+function readSection({ topic, heading, lines, entries = [] }: Section): Partial<Career> {
   switch (topic) {
     case 'experience':
-      return readJobs(lines, { isInferred });
     case 'volunteering':
-      return readJobs(lines, { category: 'volunteering' });
+      return readJobs(entries);
     case 'projects':
       return readProjects(lines);
     case 'languages':
       return readLanguages(lines);
     case 'education':
-      return readEducation(lines);
+      return readEducation(entries);
     case 'courses':
       return readCourses(lines);
     case 'skills':
@@ -50,6 +56,21 @@ function resolveLanguagesTopic(section: Section): Section {
   return isSkillList ? { ...section, topic: 'skills' } : section;
 }
 
+/** Returns the lines of `section` that are dated like a job, and whose period no finding keeps. */
+function findStrayPeriods({ topic, lines }: Section): string[] {
+  if (!TOPICS_WITHOUT_PERIODS.includes(topic)) return [];
+  return lines.flatMap(({ text }, index) => {
+    if (!findPeriod(text)?.isRange) return [];
+    const header = lines.slice(Math.max(0, index - 1), index + 2).map(getLineText);
+    return header.some(namesJob) ? header.join('\n') : [];
+  });
+}
+
+/** A skill that was taken for a heading would otherwise be lost. */
+function isDoubtfulHeading({ isHeading, text }: ClassifiedLine): boolean {
+  return isHeading && !findTopic(text) && !guessTopic(text);
+}
+
 /** Parses the lines of a CV from any file format. */
 export function readCv(sourceLines: readonly CvLine[]): Career {
   const text = sourceLines.map(getLineText).join('\n');
@@ -57,10 +78,10 @@ export function readCv(sourceLines: readonly CvLine[]): Career {
   const dateOrder =
     inferDateOrder(text) ??
     (findAmbiguousDates(text).length > 0 && detectLanguage(text) !== 'en' ? 'dayFirst' : undefined);
-  const lines = sourceLines.map((line) => ({ ...line, dateOrder }));
-  const name = findPersonName(lines);
-  const sections = extractUnheadedEntries(
-    splitSections(lines, name?.lines[0]).map(resolveLanguagesTopic),
+  const { person, blocks } = findStructure(sourceLines.map((line) => ({ ...line, dateOrder })));
+  const name = readPersonName(person);
+  const sections = listSections(blocks, name?.parts.map(({ line }) => line) ?? []).map(
+    resolveLanguagesTopic,
   );
   const getLines = (topic: Topic): CvLine[] =>
     sections.flatMap((section) => (section.topic === topic ? section.lines : []));
@@ -76,5 +97,6 @@ export function readCv(sourceLines: readonly CvLine[]): Career {
     { ...contact, profileProvenance },
     { profile: { summary }, outline: readOutline(sections) },
     ...sections.map(readSection),
+    { unplaced: blocks.flatMap(({ lines }) => lines.filter(isDoubtfulHeading).map(getLineText)) },
   ]);
 }

@@ -1,31 +1,22 @@
-import { findStyle, parseCvLine, type CvLine } from '../lines/cvLine';
+import type { CvLine } from '../lines/cvLine';
+import type { Block } from '../structure/findStructure';
+import { restoreWholeLines } from '../structure/prepareLines';
+import type { ParsedEntry } from '../structure/selectFields';
+import type { ClassifiedLine } from '../structure/types';
 import type { Topic } from '../words/headingWords';
 import { isContactLine } from './contact';
-import { findHeadingCandidates } from './headingCandidates';
 import { findTopic, isJobTopic } from './headings';
-import { createHeadingTest } from './headingTest';
-import { findPeriod } from './periods';
-import { namesJob } from './vocabulary';
 
 export interface Section {
   topic: Topic;
   heading?: CvLine;
   lines: CvLine[];
-  /** True if its entries gave it a topic that the CV's headings contradict. */
-  isInferred?: boolean;
+  /** The jobs or studies that `lines` consist of. */
+  entries?: ParsedEntry[];
 }
 
 const TOPICS_WITH_LABELLED_LISTS: Topic[] = ['contact', 'skills', 'courses', 'other'];
 const LIST_TOPICS: Topic[] = ['languages', 'courses', 'achievements', 'skills', 'tools', 'other'];
-
-/** "Leadership" in a list of skills opens no section of jobs. */
-function isFalseStart({ topic, lines }: Section, above: Section | undefined): boolean {
-  return (
-    topic === 'experience' &&
-    above?.topic === 'skills' &&
-    !lines.some(({ text }) => findPeriod(text) ?? namesJob(text))
-  );
-}
 
 /** Returns a section for a line such as "Certifications: First Aid, AAT" under another heading. */
 function parseLabelledList(line: CvLine, within: Topic): Section | undefined {
@@ -50,7 +41,7 @@ function extractLabelledLists(section: Section): Section[] {
 /** Contact details can extend below the summary's heading, or stand alone in a footer or a sidebar. */
 function extractContactLines(section: Section, hasEmail: boolean): Section[] {
   // References and jobs have other people's details.
-  if (['contact', 'other'].includes(section.topic) || isJobTopic(section.topic)) return [section];
+  if (['contact', 'other'].includes(section.topic) || section.entries) return [section];
   const contactLines = section.lines.filter(
     (line) =>
       (section.topic === 'summary' || (!hasEmail && /[@\d]/.test(line.text))) &&
@@ -64,34 +55,41 @@ function extractContactLines(section: Section, hasEmail: boolean): Section[] {
   ];
 }
 
-/** Splits `lines` at their headings. `nameLine` starts a contact section, since it can follow a sidebar. */
-export function splitSections(lines: readonly CvLine[], nameLine?: CvLine): Section[] {
-  const candidates = findHeadingCandidates(lines);
-  const topicAt = createHeadingTest(candidates);
-  let section: Section = { topic: 'contact', lines: [] };
-  const sections = [section];
-  candidates.forEach((candidate, index) => {
-    const { line, words, rest } = candidate;
-    const topic = line === nameLine ? undefined : topicAt(candidate, index, section.topic);
-    if (line === nameLine) section = { topic: 'contact', lines: [line] };
-    else if (topic)
-      section = {
+/** Returns the topic of the block that `line` starts, which its heading may not announce. */
+function getTopic({ role, topic }: ClassifiedLine): Topic {
+  if (role.startsWith('job')) return topic === 'volunteering' ? topic : 'experience';
+  if (role.startsWith('study')) return 'education';
+  if (role === 'contact' || role === 'summary') return role;
+  return isJobTopic(topic) || topic === 'education' ? 'other' : topic;
+}
+
+/** Converts `blocks` to sections. The `nameLines` are contact details, wherever they stand. */
+export function listSections(blocks: readonly Block[], nameLines: readonly CvLine[]): Section[] {
+  const sections = blocks.flatMap(({ lines, entries }, index): Section[] => {
+    const [first] = lines;
+    if (!first || first.isHeading) return [];
+    const topic = getTopic(first);
+    const headingLines =
+      blocks[index - 1]?.lines.filter((line) => line.isHeading && line.topic === topic) ?? [];
+    const heading = headingLines[0] && {
+      ...headingLines[0],
+      text: headingLines.map(({ text }) => text).join(' '),
+    };
+    if (entries.length > 0) return [{ topic, heading, lines, entries }];
+    const movedLines = topic === 'contact' ? [] : lines.filter((line) => nameLines.includes(line));
+    return [
+      { topic: 'contact', lines: movedLines },
+      {
         topic,
-        heading: { ...line, text: words },
-        lines: parseCvLine(rest, { ...line, ...findStyle(line, rest), bullet: false }),
-      };
-    else if (line.text) section.lines.push(line);
-    if (sections.at(-1) !== section) sections.push(section);
+        heading,
+        lines: restoreWholeLines(lines.filter((line) => !movedLines.includes(line))),
+      },
+    ];
   });
   const hasEmail = sections.some(
     (found) => found.topic === 'contact' && found.lines.some(({ text }) => text.includes('@')),
   );
   return sections
-    .map((found, index): Section =>
-      found.heading && isFalseStart(found, sections[index - 1])
-        ? { topic: 'skills', lines: [found.heading, ...found.lines] }
-        : found,
-    )
     .flatMap((found) => extractContactLines(found, hasEmail))
     .flatMap(extractLabelledLists);
 }

@@ -29,8 +29,6 @@ export interface CvLine extends Span {
   dateOrder?: DateOrder;
 }
 
-/** As a multiple of the size of running text. */
-export const LARGE_TYPE = 1.3;
 const DEFAULT_SIZE = 11;
 const MAX_SPAN_COUNT = 12;
 const MAX_QUOTED_LENGTH = 520;

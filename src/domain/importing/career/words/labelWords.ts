@@ -99,3 +99,10 @@ export const DOCUMENT_NAMES = {
   de: '(?:tabellarischer_)?lebenslauf bewerbung\\w*',
   es: 'hoja_de_vida curr[ií]culo',
 };
+
+export const HONORIFICS = {
+  en: 'mr mrs ms miss dr prof eng engr er',
+  de: 'herr frau',
+  fr: 'mme mlle',
+  es: 'sr sra lic ing',
+};

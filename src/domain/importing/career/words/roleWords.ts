@@ -145,21 +145,6 @@ export const JOB_INTRODUCTIONS = {
   es: 'trabaj[eéo]_(?:como|en)',
 };
 
-/** These introduce an employer, a town or a subject. */
-export const LOCATIVE_PREPOSITIONS = {
-  de: '[ia]m_ [ia]n_der_',
-  fr: "(?:[àÀ]|dans|pour)_(?:l[ae]_|l['’])? au_",
-  es: '(?:en|EN|para)_(?:la_|el_)?',
-};
-
-/** A noun of action and the word after it, with which a duty starts. */
-export const ACTIVITY_OPENINGS = {
-  en: '\\w{4,}ing_(?:and|the|of|with|for)',
-  de: '\\w+(?:ung|tion|arbeit|kauf|pflege)_(?:von|de[rs]|eine[rs]|fur|und|im|in|bei)',
-  fr: '(?:\\w+(?:tion|ement|age|ance)|accueil|vente|suivi|mise)_(?:d[eu]?s?|et|en|aux?)',
-  es: '(?:\\w+(?:[cs]ion|miento)|desarrollo|diseno|manejo|control|soporte|venta)_(?:del?|y|en|al?)',
-};
-
 export const LEGAL_FORMS = {
   en: `ab aps asa bhd co company corp corporation fzco fze inc incorporated jsc kft limited llc
     lllp llp lp ltd ojsc oy pc plc pllc pte pty pvt sdn sro tbk zoo`,

@@ -20,22 +20,6 @@ export const SCHOOL_WORDS = {
   it: 'istituto scuola',
 };
 
-/** These start a name, whereas "College" and "School" often end one. They match unfolded text. */
-export const INSTITUTION_OPENINGS = {
-  en: 'university_of',
-  de: 'universität \\S+(?:ische|liche)s?_[UHFG] \\S+(?:schule|gymnasium|kolleg)\\b institut_',
-  fr: 'université lycée_ [ée]cole_ iut_',
-  es: 'instituto_ colegio_ escuela_ i\\.?e\\.?s universidad universit[aà]t?_',
-};
-
-/** They match unfolded text, with the space that follows them. */
-export const INSTITUTION_PREPOSITIONS = {
-  en: '(?:[Ff]rom|at)_(?:the_)? of_(?=["“])',
-  de: '(?:an|bei)_(?:der_)? am_',
-  fr: "à_(?:l['’]|la_)? au_",
-  es: '(?:en|por)_(?:la_|el_)?',
-};
-
 export const QUALIFICATION_WORDS = {
   en: `(?:bachelor|master)(?!arbeit) doctor associate(?:'?s)?_(?:of|in|degree) diplom degree
     certifica[td] i?gcse gce\\b [ao]\\W{0,3}levels? (?:advanced|ordinary)_level highers matric
@@ -70,23 +54,14 @@ export const GRADE_WORDS = {
   nl: 'cijfer',
 };
 
-export const QUALIFICATION_LABELS = {
-  en: '(?:title_of_)?qualifications?(?:_awarded)? degrees? course',
-  de: '(?:angestrebter_)?abschluss titel',
-  fr: 'diplome',
-  es: 'titulo titulacion',
-};
-
-export const INSTITUTION_LABELS = {
-  en: 'institut(?:e|ion) (?:high_)?school university college',
-  de: 'schule hochschule',
-  fr: 'etablissement',
-  es: 'centro institucion',
-};
-
-export const STUDY_FIELD_LABELS = {
-  en: 'majors? field(?:\\(s\\))?_of_study speciali[sz]ation concentration',
-  de: 'studiengang schwerpunkte? fachrichtung hauptfach',
-  fr: 'specialites? filiere',
-  es: 'especialidad carrera',
+/** Labels of the fields of a study, and headings of a table's columns. */
+export const STUDY_LABELS = {
+  en: `(?:title_of_)?qualifications?(?:_awarded)? degrees? course institut(?:e|ion) (?:high_)?school
+    university college majors?(?:_in)? field(?:\\(s\\))?_of_study speciali[sz]ation concentration
+    (?:final_)?grade`,
+  de: '(?:angestrebter_)?abschluss(?:note)? note titel (?:hoch)?schule studiengang schwerpunkte? fachrichtung',
+  fr: 'diplome etablissement specialites? filiere',
+  es: 'titulo titulacion centro institucion especialidad carrera nota',
+  it: 'voto',
+  nl: 'cijfer',
 };

@@ -39,10 +39,6 @@ export function createMatcher(table: WordTable): (text: string) => boolean {
   return (text) => isEntry(fold(text).replaceAll('’', "'").trim());
 }
 
-export function getFirstWord(text: string): string {
-  return text.split(' ', 1).join();
-}
-
 export function getLastWord(text: string): string {
   return text.slice(text.lastIndexOf(' ') + 1);
 }

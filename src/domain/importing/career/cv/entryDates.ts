@@ -1,0 +1,49 @@
+import type { ParsedEntry } from '../structure/selectFields';
+import type { ClassifiedLine } from '../structure/types';
+import { isOnlyPeriod, type Period } from './periods';
+
+export interface EntryDates {
+  period?: Period;
+  /** The lines that `period` was read from. */
+  dateLines: ClassifiedLine[];
+}
+
+function hasDateCell({ period, text }: ClassifiedLine): boolean {
+  return period !== undefined && text.split(/[\t:]/).some(isOnlyPeriod);
+}
+
+function findDateLine({ lines }: ParsedEntry): ClassifiedLine | undefined {
+  const datedLines = lines.filter(({ period }) => period);
+  return (
+    datedLines.find(({ isDateLine }) => isDateLine) ??
+    // A date in the margin can be level with any line of its entry.
+    datedLines.find((line) => !line.role.endsWith('Text') || hasDateCell(line))
+  );
+}
+
+/** Returns the dates of `entry`. Its start and its end can stand on two lines. */
+export function findEntryDates(entry: ParsedEntry): EntryDates {
+  const line = findDateLine(entry);
+  if (!line?.period) return { dateLines: [] };
+  const { period } = line;
+  const isOpen =
+    !period.isRange ||
+    (period.current && !/\p{L}$/u.test(line.text.slice(0, line.text.length - period.after.length)));
+  const lineBelow = entry.lines.find(
+    (other) =>
+      isOpen &&
+      other.index > line.index &&
+      other.index <= line.index + 2 &&
+      other.period &&
+      (hasDateCell(other) || !other.role.endsWith('Text')),
+  );
+  if (!lineBelow?.period) return { period, dateLines: [line] };
+  if (lineBelow.period.isRange)
+    return period.isRange
+      ? { period, dateLines: [line] }
+      : { period: lineBelow.period, dateLines: [lineBelow] };
+  const [start, end] = [period.start, lineBelow.period.start].sort();
+  return start?.length === end?.length
+    ? { period: { start, end, current: false, isRange: true }, dateLines: [line, lineBelow] }
+    : { period, dateLines: [line] };
+}

@@ -1,0 +1,43 @@
+import { haveOverlap } from './candidates';
+import type { Choice } from './types';
+
+const BEAM_WIDTH = 6;
+/** The first fields of an entry identify it. */
+const MAIN_FIELD_COUNT = 2;
+const MIN_CONTESTED_PROBABILITY = 0.12;
+const CONTESTED_ABSENCE_WEIGHT = 0.05;
+
+/**
+ * Fields are scored apart, so reading "Analyst, Contoso" as one title would count twice: for that
+ * title, and for the employer's absence. Returns the weight that discounts the second.
+ */
+function getAbsenceWeight(list: readonly Choice[], choiceLists: readonly Choice[][]): number {
+  const claimed = choiceLists.flatMap((other) =>
+    other === list ? [] : other.filter(({ probability }) => probability > 0.5),
+  );
+  const isContested = list.some(
+    (choice) =>
+      choice.probability > MIN_CONTESTED_PROBABILITY &&
+      claimed.some((other) => haveOverlap(choice, other)),
+  );
+  return isContested ? CONTESTED_ABSENCE_WEIGHT : 1;
+}
+
+/** Returns the likeliest combination of one choice from each list in which no two share a word. */
+export function combineChoices(choiceLists: readonly Choice[][]): Choice[] {
+  let beam = [{ choices: [] as Choice[], score: 1 }];
+  for (const [index, list] of choiceLists.entries()) {
+    const absenceWeight = index < MAIN_FIELD_COUNT ? getAbsenceWeight(list, choiceLists) : 1;
+    const scoreChoice = ({ ranges, isInherited, probability }: Choice): number =>
+      ranges.length > 0 || isInherited ? probability : probability * absenceWeight;
+    beam = beam
+      .flatMap(({ choices, score }) =>
+        list
+          .filter((choice) => !choices.some((other) => haveOverlap(choice, other)))
+          .map((choice) => ({ choices: [...choices, choice], score: score * scoreChoice(choice) })),
+      )
+      .sort((a, b) => b.score - a.score)
+      .slice(0, BEAM_WIDTH);
+  }
+  return beam[0]?.choices ?? [];
+}
