@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useCvReaderPrefetch } from '../../hooks/importing/useCvReaderPrefetch';
 import { useJsonResumeExport } from '../../hooks/importing/useJsonResumeExport';
 import { useEvidence } from '../../hooks/evidence/useEvidence';
 import { SearchField } from '../forms/SearchField';
@@ -16,6 +17,7 @@ export function EvidenceScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const jsonResumeExport = useJsonResumeExport();
   const isEmpty = loaded.value?.length === 0;
+  useCvReaderPrefetch(isEmpty);
   return (
     <Screen
       title="Evidence"

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { findBackup } from '../../domain/backup/findBackup';
 import type { BackupReading } from '../../domain/backup/readBackup';
 import type { Career } from '../../domain/importing/career/career';
@@ -7,10 +7,9 @@ import {
   type CareerImportDraft,
   type StoredCareer,
 } from '../../domain/importing/career/preview/careerPreview';
-import { loadFileReaders } from '../../services/importing/loadFileReaders';
-import { prefetchPdfLibrary } from '../../services/importing/pdfLibrary';
 import { useIncomingShare } from '../sharing/useIncomingShare';
 import { readImportDraft } from '../../sync/careerImportDraft';
+import { useCvReaderPrefetch } from './useCvReaderPrefetch';
 import { useImportSource, type ImportSource } from './useImportSource';
 
 /** At most one property is set. */
@@ -34,11 +33,7 @@ const PASTED_SOURCE_NAME = 'Pasted text';
 /** Parses picked files or pasted text into a preview, or restores the draft of an earlier visit. */
 export function useCareerSource(stored: StoredCareer): CareerSource {
   const [restoredDraft, setRestoredDraft] = useState(() => readImportDraft(stored.evidence));
-
-  useEffect(() => {
-    // Reading a file repeats a failed load, and reports it.
-    void Promise.allSettled([loadFileReaders(), prefetchPdfLibrary()]);
-  }, []);
+  useCvReaderPrefetch();
 
   const createResult = (sourceName: string, career: Career): ParseResult => ({
     draft: { sourceName, preview: createCareerPreview(career, stored), isEdited: false },

@@ -6,8 +6,3 @@ export async function loadPdfLibrary(): Promise<PdfLibrary> {
   // The two builds declare the same classes with private members, so their types are not assignable.
   return (await import('unpdf/pdfjs')) as unknown as PdfLibrary;
 }
-
-/** The phone's bundle already holds pdf.js, and evaluates it only when a PDF is read. */
-export function prefetchPdfLibrary(): Promise<void> {
-  return Promise.resolve();
-}

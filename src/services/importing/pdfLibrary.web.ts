@@ -8,8 +8,3 @@ export async function loadPdfLibrary(): Promise<PdfLibrary> {
   ]);
   return pdfLibrary;
 }
-
-/** Downloads pdf.js while the user is still choosing a file. */
-export async function prefetchPdfLibrary(): Promise<void> {
-  await loadPdfLibrary();
-}
