@@ -1,7 +1,8 @@
 /** Returns how many of the ascending `thresholds` `value` reaches, so that it can be a feature. */
 export function findBucket(value: number, thresholds: readonly number[]): number {
-  const index = thresholds.findIndex((threshold) => !(value >= threshold));
-  return index < 0 ? thresholds.length : index;
+  let count = 0;
+  while (count < thresholds.length && value >= (thresholds[count] ?? 0)) count += 1;
+  return count;
 }
 
 const MAX_CACHED_VALUE_COUNT = 5000;

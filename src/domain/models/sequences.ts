@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../utils/memoize';
 import {
   addVector,
   computeSoftmax,
@@ -31,8 +32,10 @@ export function findBestLabels(
   return labels;
 }
 
+const getTransitionWeights = memoizeByIdentity((transitions: Float32Array) => transitions.map(Math.exp));
+
 function multiplyElements(first: Float32Array, second: Float32Array | undefined): Float32Array {
-  const product = first.slice();
+  const product = new Float32Array(first.length);
   for (let index = 0; index < first.length; index += 1)
     product[index] = (first[index] ?? 0) * (second?.[index] ?? 1);
   return normalizeVector(product);
@@ -43,7 +46,7 @@ export function computeForwardBackward(
   scores: readonly Float32Array[],
   transitions: Float32Array,
 ): { forward: Float32Array[]; backward: Float32Array[]; marginals: Float32Array[] } {
-  const weights = transitions.map(Math.exp);
+  const weights = getTransitionWeights(transitions);
   const likelihoods = scores.map(computeSoftmax);
   const forward: Float32Array[] = [];
   for (const likelihood of likelihoods) {

@@ -53,7 +53,7 @@ export function findMaxIndex(values: ArrayLike<number>): number {
 /** Scales `vector` in place so that it sums to 1. */
 export function normalizeVector(vector: Float32Array): Float32Array {
   let sum = 0;
-  for (const value of vector) sum += value;
+  for (let index = 0; index < vector.length; index += 1) sum += vector[index] ?? 0;
   for (let index = 0; index < vector.length; index += 1) vector[index] = (vector[index] ?? 0) / sum;
   return vector;
 }

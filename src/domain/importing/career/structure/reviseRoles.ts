@@ -57,10 +57,12 @@ function isSignature({ lines, fields }: ParsedEntry): boolean {
   );
 }
 
-/** Under another heading, jobs need an employer and a range of dates. Projects have those too. */
+/** Under another heading, jobs need more than that heading's own entries usually have. */
 function isPlausibleList(jobs: readonly ParsedEntry[]): boolean {
   const topic = jobs[0]?.lines[0]?.topic;
-  if (isJobTopic(topic) || topic === 'projects') return isJobTopic(topic);
+  if (isJobTopic(topic)) return true;
+  if (topic === 'projects')
+    return jobs.filter((job) => isDated(job) && hasBothFields(job) && job.fields.place?.ranges.length).length > 1;
   return jobs.some(
     (job) =>
       job.fields.organisation?.ranges.length &&

@@ -11,12 +11,12 @@ export const SEASON_WORDS = {
 export const PRESENT_WORDS = {
   en: `present(?:ly)? current(?:ly)? now today date yet ongoing running continu(?:e|ed|ing)
     onwards? pursuing in_progress present_day still_working preset pres this_day
-    currently_working recent the_date still still_now`,
+    currently_working recent the_date still still_now on_going`,
   de: 'heute aktuell jetzt laufend andauernd dato derzeit gegenwart lfd fortlaufend dzt momentan',
   fr: `aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste
-    poste_actuel auj aujourdhui`,
+    poste_actuel ce_moment auj aujourdhui`,
   es: `presente actual(?:mente)? (?:la_)?actualidad hoy en_curso cursando la_fecha el_presente
-    fecha_actual vigente act ahora continu[ao]`,
+    fecha_actual trabajo_actual vigente act ahora continu[ao]`,
   it: 'oggi attuale in_corso',
   nl: 'heden huidig',
   pt: 'atual(?:mente)?',
