@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
+import { createBloomFilter } from '@/domain/models/bloomFilter';
 import { listBreakCandidates } from '@/domain/postings/breakFeatures';
-import { createFeatureFilter, filterFeatures } from '@/domain/postings/featureFilter';
+import { filterFeatures } from '@/domain/postings/featureFilter';
 import { createRandom, pickItem } from '../random';
 import { selectFeatures } from '../selectFeatures';
 import { trainModel, type TrainingItem, type TrainingSettings } from '../trainModel';
@@ -61,7 +62,7 @@ export function trainModels(corpusDirectory: string): Record<string, object> {
   const content = readFileSync(join(corpusDirectory, 'intact.json'), 'utf8');
   const adverts = v.parse(v.array(v.string()), JSON.parse(content));
   const features = selectFeatures(generateCandidates(adverts), FEATURE_COUNT);
-  const featureFilter = createFeatureFilter(features, FILTER_LENGTH);
+  const featureFilter = createBloomFilter(features, FILTER_LENGTH);
   const model = trainModel(generateChoices(adverts, featureFilter), SETTINGS);
   return { 'src/domain/postings/lineBreaks.model.json': { ...model, featureFilter } };
 }

@@ -1,8 +1,5 @@
-import {
-  createFeatureFilter,
-  filterFeatures,
-  type FilteredModel,
-} from '@/domain/postings/featureFilter';
+import { createBloomFilter } from '@/domain/models/bloomFilter';
+import { filterFeatures, type FilteredModel } from '@/domain/postings/featureFilter';
 import { listWordingFeatures, SENTENCE_KINDS } from '@/domain/postings/wording';
 import { selectFeatures } from '../selectFeatures';
 import { trainModel, type TrainingItem, type TrainingSettings } from '../trainModel';
@@ -39,7 +36,7 @@ function listItems(postings: readonly Posting[]): TrainingItem[] {
 
 export function trainWording(postings: readonly Posting[]): FilteredModel {
   const items = listItems(postings);
-  const featureFilter = createFeatureFilter(selectFeatures(items, FEATURE_COUNT), FILTER_LENGTH);
+  const featureFilter = createBloomFilter(selectFeatures(items, FEATURE_COUNT), FILTER_LENGTH);
   const examples = items.map(({ features, labels }) => [
     { features: filterFeatures(featureFilter, features), labels },
   ]);

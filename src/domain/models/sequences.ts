@@ -32,7 +32,9 @@ export function findBestLabels(
   return labels;
 }
 
-const getTransitionWeights = memoizeByIdentity((transitions: Float32Array) => transitions.map(Math.exp));
+const getTransitionWeights = memoizeByIdentity((transitions: Float32Array) =>
+  transitions.map(Math.exp),
+);
 
 function multiplyElements(first: Float32Array, second: Float32Array | undefined): Float32Array {
   const product = new Float32Array(first.length);

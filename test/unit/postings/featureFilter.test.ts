@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
-import { createFeatureFilter, filterFeatures } from '@/domain/postings/featureFilter';
+import { createBloomFilter } from '@/domain/models/bloomFilter';
+import { filterFeatures } from '@/domain/postings/featureFilter';
 
 const FEATURE_COUNT = 1000;
 const listNumberedFeatures = (name: string) =>
   Array.from({ length: FEATURE_COUNT }, (_, index) => `${name}=${index}`);
 const KNOWN_FEATURES = listNumberedFeatures('known');
-const FILTER = createFeatureFilter(KNOWN_FEATURES, 1200);
+const FILTER = createBloomFilter(KNOWN_FEATURES, 1200);
 
 test('a filter keeps every feature that it was created from', () => {
   expect(filterFeatures(FILTER, KNOWN_FEATURES)).toEqual(KNOWN_FEATURES);

@@ -80,9 +80,9 @@ describe('a job', () => {
 
 it('a dated title among courses is shown as unplaced text', () => {
   const { unplaced } = readPastedCareer(
-    'Experience\nCook, Northwind\t2019 - 2021\nCourses\nPorter, Fabrikam\t2016 - 2018',
+    'Experience\nCook, Northwind\t2019 - 2021\nCourses\nNight Porter\t2016 - 2018',
   );
-  expect(unplaced).toEqual(['Porter, Fabrikam 2016 - 2018']);
+  expect(unplaced).toEqual(['Night Porter 2016 - 2018']);
 });
 
 it('an institution that no word identifies is questioned', () => {

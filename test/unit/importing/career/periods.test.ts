@@ -21,7 +21,8 @@ describe('findPeriod', () => {
     'since March-2018',
     'Mar 2018 - (Present)',
     'Mar 2018 – up till now',
-    'Leeds/Mar 2018-now', 'Mar 2018 - on going',
+    'Leeds/Mar 2018-now',
+    'Mar 2018 - on going',
   ])('reads a current period from %j', (text) => {
     expect(findPeriod(text)).toMatchObject({ start: '2018-03', current: true });
   });

@@ -5,7 +5,7 @@ const BEAM_WIDTH = 6;
 /** The first fields of an entry identify it. */
 const MAIN_FIELD_COUNT = 2;
 const MIN_CONTESTED_PROBABILITY = 0.12;
-const CONTESTED_ABSENCE_WEIGHT = 0.05;
+const CONTESTED_ABSENCE_WEIGHT = 0.02;
 
 /**
  * Fields are scored apart, so reading "Analyst, Contoso" as one title would count twice: for that

@@ -5,6 +5,7 @@ import type { Candidate, TokenRange } from './types';
 const UNLIKELY_SCORE = -6;
 const INTRODUCED_SCORE = 2;
 const EMPLOYER_PREPOSITIONS = ['at', 'bei', 'chez'];
+const GERMAN_ADJECTIVE = /(?:isch|lich|^frei|^dual)e$/;
 
 /** True for "Contoso Elkton" before "MD", for "Contoso, Elkton MD", and for "Lycée Curie à Albi". */
 function endsInPlace({ line: { tokens }, first, last }: TokenRange): boolean {
@@ -38,6 +39,11 @@ function omitsPartOfName({ line: { tokens }, first, last }: TokenRange): boolean
   );
 }
 
+/** True for "Universität Berlin" after "Technische". */
+function omitsAdjective({ line: { tokens }, first }: TokenRange): boolean {
+  return hasClass(tokens[first], 'school') && GERMAN_ADJECTIVE.test(tokens[first - 1]?.word ?? '');
+}
+
 function isIntroduced({ line: { tokens }, first }: TokenRange): boolean {
   const isAfterArticle = hasClass(tokens[first - 1], 'function');
   const before = tokens.slice(Math.max(0, first - (isAfterArticle ? 2 : 1)), first);
@@ -60,7 +66,8 @@ function followsTitle({ line: { tokens, look }, first }: TokenRange): boolean {
 export function scoreOrganisationPrior({ ranges }: Candidate): number {
   const [range, wrappedRange] = ranges;
   if (!range) return 0;
-  const isUnlikely = !wrappedRange && (endsInPlace(range) || omitsPartOfName(range));
+  const isUnlikely =
+    !wrappedRange && (endsInPlace(range) || omitsPartOfName(range) || omitsAdjective(range));
   return (
     (isUnlikely ? UNLIKELY_SCORE : 0) +
     (isIntroduced(range) || followsTitle(range) ? INTRODUCED_SCORE : 0)

@@ -62,7 +62,10 @@ function isPlausibleList(jobs: readonly ParsedEntry[]): boolean {
   const topic = jobs[0]?.lines[0]?.topic;
   if (isJobTopic(topic)) return true;
   if (topic === 'projects')
-    return jobs.filter((job) => isDated(job) && hasBothFields(job) && job.fields.place?.ranges.length).length > 1;
+    return (
+      jobs.filter((job) => isDated(job) && hasBothFields(job) && job.fields.place?.ranges.length)
+        .length > 1
+    );
   return jobs.some(
     (job) =>
       job.fields.organisation?.ranges.length &&

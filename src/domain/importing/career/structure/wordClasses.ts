@@ -1,3 +1,4 @@
+import { mayContainKey } from '@/domain/models/bloomFilter';
 import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
 import { namesGrade, namesQualification, namesSubject } from '../cv/degrees';
@@ -15,7 +16,6 @@ import { CITIES, REGIONS, STATE_CODES } from '../words/placeNames';
 import { EMPLOYMENT_TERMS, JOB_TYPES, RANK_WORDS } from '../words/roleWords';
 import { STUDY_LABELS } from '../words/studyWords';
 import { createMatcher } from '../words/wordTable';
-import { mayContainKey } from './bloomFilter';
 import lexicon from './models/lexicon.model.json';
 
 const CLASS_TESTS = Object.entries<(word: string) => boolean>({
