@@ -50,7 +50,7 @@ export function PickStep({ title, accepts, source }: Props): ReactElement {
         <View style={arrange.row}>
           <Icon source="lock-outline" size={16} color={palette.onSurfaceVariant} />
           <Muted variant="bodySmall" style={arrange.shrink}>
-            Read on this device, without AI
+            Read on this device, not sent to AI
           </Muted>
         </View>
       </View>

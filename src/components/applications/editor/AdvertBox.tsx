@@ -11,7 +11,7 @@ import { PasteTarget } from './PasteTarget';
 import type { AdvertFormProps } from './roleForm.types';
 
 const EMPTY_HINT =
-  'Paste it, and the details fill in below. It is read on this device, without AI.';
+  'Paste it, and the details fill in below. It is read on this device, not sent to AI.';
 
 interface Props extends AdvertFormProps {
   title: string;
