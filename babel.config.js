@@ -10,7 +10,7 @@ function isWebBundle(caller) {
 function listSizeOverrides(api) {
   if (api.caller(isHermesBundle)) {
     return [
-      { plugins: [require.resolve('./scripts/deferUnicodeRegExps')] },
+      { plugins: [require.resolve('./scripts/deferLargeRegExps')] },
       {
         test: require.resolve('./index.ts'),
         plugins: [require.resolve('./scripts/shortenFunctionHeaders')],

@@ -3,7 +3,7 @@ import { transformSync } from '@babel/core';
 import { expect, test } from 'vitest';
 
 function transformCode(sourceCode: string) {
-  const options = { configFile: false, plugins: ['./scripts/deferUnicodeRegExps.js'] };
+  const options = { configFile: false, plugins: ['./scripts/deferLargeRegExps.js'] };
   return transformSync(sourceCode, options).code;
 }
 
@@ -11,7 +11,12 @@ test('a literal with a Unicode property becomes a constructor call', () => {
   expect(transformCode(String.raw`/\p{Lu}/u`)).toContain(String.raw`new RegExp("\\p{Lu}", "u")`);
 });
 
-test('a literal without a Unicode property is unchanged', () => {
+test('a long literal becomes a constructor call', () => {
+  const pattern = 'a'.repeat(121);
+  expect(transformCode(`/${pattern}/i`)).toContain(`new RegExp("${pattern}", "i")`);
+});
+
+test('a short literal without a Unicode property is unchanged', () => {
   expect(transformCode(String.raw`/\d+/u;`)).toBe(String.raw`/\d+/u;`);
 });
 
