@@ -56,10 +56,11 @@ function formatProficiency({ notes, labelLevel = '' }: Mention): string {
     const sorted = [...gridLevels].sort();
     return [...new Set([sorted[0], sorted.at(-1)])].join('–');
   }
-  const [note = labelLevel] = notes
+  const levels = notes
     .map((text) => trimMarks(text.replace(/\.$/, '').replace(/^ ?\((.*)\)$/, '$1')))
     .filter((text) => /\p{L}/u.test(text));
-  return note.length <= EVIDENCE_LIMITS.name ? note : '';
+  const candidates = [[...new Set(levels)].join(', '), levels[0] ?? labelLevel];
+  return candidates.find((text) => text && text.length <= EVIDENCE_LIMITS.name) ?? '';
 }
 
 export function hasLanguageName(text: string): boolean {
@@ -91,11 +92,12 @@ export function readLanguages(lines: readonly CvLine[]): Partial<Career> {
     const mentionCount = mentions.length;
     const items = splitItems(list);
     for (const item of items) {
-      // One word in a list of languages is a language too.
+      // One word in a list of languages is a language too, but not in "German: B2, TestDaF".
       const isListed =
         /^\p{Lu}\p{L}+$/u.test(item) &&
         !parseLevel(item) &&
         list.includes(',') &&
+        !list.includes(':') &&
         hasLanguageName(list);
       const mention = parseMention(item) ?? (isListed ? { name: item, notes: [] } : undefined);
       const isNote =
