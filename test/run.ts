@@ -8,7 +8,13 @@ const SUITES = [
   { name: 'unit', command: 'vitest run --project unit' },
   { name: 'phone', command: 'jest' },
   { name: 'rules', command: 'vitest run --project rules', needsServers: true },
-  { name: 'functions', command: 'vitest run --project functions', needsServers: true },
+  {
+    name: 'functions',
+    // Parallel files cause lock timeouts in the emulator. After one, it fails a transaction's query
+    // with an error that the Admin SDK does not retry.
+    command: 'vitest run --project functions --no-file-parallelism',
+    needsServers: true,
+  },
   { name: 'browser', command: 'playwright test', needsServers: true },
   {
     name: 'firefox',
