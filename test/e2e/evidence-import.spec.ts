@@ -43,6 +43,7 @@ test('a Word CV leads from an empty account to tailoring for a new role', async 
   await saveImport(page);
   await expectAccessible(page);
   await button(page, 'Tailor for a role').click();
+  await button(page, /^Type the details/).click();
   await field(page, 'Job title').fill('Data Analyst');
   await field(page, 'Employer').fill('Contoso');
   await button(page, 'Save').click();
@@ -228,14 +229,14 @@ test('a deleted job is imported again with its bullets', async ({ page, member }
 
 test('a doubtful job is swapped with one tap', async ({ page, member }) => {
   await member.open(IMPORT_PATH);
-  await pasteCv(page, 'Experience\nBrindlewick\nFront of House\n2019 - 2021');
+  await pasteCv(page, 'Experience\nGlassie\nFront of House\n2019 - 2021');
   await expect(text(page, '1 item may be misread')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Swap title and employer').click();
   await saveImport(page);
 
-  expect(await member.read(collections.evidence)).toMatchObject([{ employer: 'Brindlewick' }]);
+  expect(await member.read(collections.evidence)).toMatchObject([{ title: 'Glassie' }]);
 });
 
 test('a bullet is split at a chosen word, and the split can be undone', async ({
