@@ -75,3 +75,10 @@ test.each(['Worked for edtech startups.', 'Built reports for SMBs.'])(
 test('reports a course’s provider before “alumna”', () => {
   expect(checkText('Power BI data analyst and Microsoft alumna.').join()).toContain('Microsoft');
 });
+
+test('finds an employer whose name shares a prefix with a word of the source', () => {
+  const scope = { kind: 'general', ownTexts: ['Security analyst.'] };
+  expect(checkText('Security analyst, following a career with Securitas.', scope)).toContain(
+    'employer: Securitas',
+  );
+});

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { TERM_TABLE } from '~/functions/src/ai/guard/vocabulary/terms';
+import { splitWords } from '~/functions/src/ai/guard/words';
 import { getDroppedKinds } from './accountantCareer';
 import { checkText } from './career';
 
@@ -97,4 +98,12 @@ test('every broader term of the vocabulary has an entry of its own', () => {
 test('finds a degree class that differs from the user’s own wording', () => {
   const scope = { kind: 'general', ownTexts: ['BSc Mathematics, 2:1'] };
   expect(checkText('BSc Mathematics, 2:2', scope)).toEqual(['qualification: 2:2']);
+});
+
+test.each([
+  ['Bankfachwirtin', 'fachwirt'],
+  ['Bachelorprüfung', 'bachelor'],
+  ['Masterprüfung', 'masters'],
+])('the compound %j spells the term %j', (compound, term) => {
+  expect(splitWords(compound)).toMatchObject([{ term }]);
 });

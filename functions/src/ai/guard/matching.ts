@@ -1,7 +1,7 @@
 import type { Phrase } from './phrases';
 import { impliesTerm } from './terms';
 import { COMPOUND_HEAD } from './vocabulary/terms';
-import { isContent, type Word } from './words';
+import { isContent, isEnglishWord, type Word } from './words';
 
 const MIN_PREFIX_LENGTH = 4;
 const MAX_ENDING_LENGTH = 5;
@@ -18,14 +18,19 @@ function differsOnlyInEnding(first: string, second: string): boolean {
   return shorterEnding <= prefixLength - MIN_PREFIX_LENGTH && longerEnding <= MAX_ENDING_LENGTH;
 }
 
+/** "Tableau" is not a form of "tables", nor the employer "Securitas" of "Security". */
+function isOtherName(source: Word, word: Word): boolean {
+  if (!word.isName) return false;
+  if (!source.isCapitalised) return true;
+  return word.tag === 'employer' && isEnglishWord(source) && !isEnglishWord(word);
+}
+
 function statesWord(source: Word, word: Word): boolean {
   const isImplied = source.term && word.term && impliesTerm(source.term, word.term);
   if (isImplied && !COMPOUND_HEAD.test(word.key)) return true;
   if (source.key[0] !== word.key[0]) return false;
   if (source.stem === word.stem) return true;
-  // "Tables" does not state "Tableau".
-  const isOtherName = word.isName && !source.isCapitalised;
-  if (source.isAcronym || word.isAcronym || isOtherName) return false;
+  if (source.isAcronym || word.isAcronym || isOtherName(source, word)) return false;
   return differsOnlyInEnding(source.key, word.key);
 }
 

@@ -43,7 +43,7 @@ export const CURRENT_JOB =
 /** Ends the text before an employer's name. */
 export const EMPLOYER_LEAD_IN = joinLists(
   /\b(?:work(?:s|ed|ing)|employed|interned|served|years|stint|role) (?:at|for|by) $/,
-  /\b(?:formerly|previously|currently|employed|service|time) (?:at|with) $/,
+  /\b(?:formerly|previously|currently|employed|career|service|time) (?:at|with) $/,
   /\b(?:(?:staff|payroll|employee) of(?: the)?|joined|ex-?|my employer) $/,
   /\b(?:(?:mein\w*|beim)(?: \w+)? arbeitgeber|der firma|chez|mon employeur|mi empleador) $/,
 );

@@ -5,11 +5,11 @@
  */
 export const TERM_TABLE = `doctorate, doctoral, phd, dphil, edd, pharmd, doctor of, doktor~, doktortitel, promoviert~,
   doctorat, doctorado, docteur~ en, doctor~ en > postgraduate; masters, master, M2, mastere, maestria, magister,
-  masterabschluss, masterstudium > postgraduate, bac 5; msc, MS, master~ of science > masters; MA,
+  masterabschluss, masterprufung, masterstudium > postgraduate, bac 5; msc, MS, master~ of science > masters; MA,
   master~ of arts > masters; mba > masters; meng > masters; llm, master~ of laws > masters; postgraduate, posgrado,
   postgrado > degree; pgce > postgraduate, certificate; pgcert, postgraduate certificate > postgraduate, certificate;
   pgdip, postgraduate diploma > postgraduate, diploma; bachelor, bachelors, bachelorabschluss, bachelorstudium,
-  undergraduate, licenciatura, licenciad~, grado > degree, bac 3; bsc, BS, bachelor~ of science > bachelor; BA,
+  bachelorprufung, undergraduate, licenciatura, licenciad~, grado > degree, bac 3; bsc, BS, bachelor~ of science > bachelor; BA,
   bachelor~ of arts > bachelor; bsn, bscn > bsc; beng > bachelor; llb, bachelor~ of laws > bachelor; diplomatura,
   diplomad~ en > degree; foundation degree, fdsc > degree; associate degree, associate of, AAS, ADN > degree;
   diplome d ingenieur, ingenieur~ diplom~, ecole d ingenieur~, dipl ing, diplom ingenieur~ > degree, bac 5;
@@ -20,6 +20,7 @@ export const TERM_TABLE = `doctorate, doctoral, phd, dphil, edd, pharmd, doctor 
   hnd > diploma; nvq > diploma; btec > diploma; qualified accountant; chartered accountant > qualified accountant,
   chartered; ACA > chartered accountant; acca > chartered accountant; cima > chartered accountant;
   CPA > qualified accountant, licence; RN, rgn, registered nurse > licence; CDL > licence;
+  fachwirt, fachwirtin > qualification;
 
   honours, honors, hons; first class, 1st class, a first, a first class > honours; 2:1, upper second,
   upper second class, second class upper > honours class; 2:2, lower second, lower second class,
@@ -46,4 +47,4 @@ export const TERM_TABLE = `doctorate, doctoral, phd, dphil, edd, pharmd, doctor 
 
 /** Ends a German compound, such as "Informatikstudium", whose first part is its subject. */
 export const COMPOUND_HEAD =
-  /(?<=...)(?:(?:aus|fort|weiter)bildung|zertifikat|zertifizierung|studium|kurs|lehrgang|schulung|diplom|fuhrerschein|schein)$/;
+  /(?<=...)(?:(?:aus|fort|weiter)bildung|zertifikat|zertifizierung|studium|kurs|lehrgang|schulung|diplom|fachwirt(?:in)?|fuhrerschein|schein)$/;
