@@ -40,8 +40,9 @@ export async function readLostRecords(
     formInsert ? readRecords({ ...collections.formAnswers, onlyId: stored.id }) : [],
   ]);
   const storedAnswers = storedForm?.answers ?? [];
+  const storedAnswerIds = collectIds(storedAnswers);
   const answers = ((formInsert?.record as FormAnswers | undefined)?.answers ?? [])
-    .filter(({ id }) => !collectIds(storedAnswers).has(id))
+    .filter(({ id }) => !storedAnswerIds.has(id))
     .slice(0, FORM_ANSWER_LIMITS.answers - storedAnswers.length);
 
   const counts = [
