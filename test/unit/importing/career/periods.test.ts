@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findPeriod } from '@/domain/importing/career/cv/periods';
+import { findPeriod, hasUndatedPresent, isSplitPeriod } from '@/domain/importing/career/cv/periods';
 
 describe('findPeriod', () => {
   it.each([
@@ -11,6 +11,11 @@ describe('findPeriod', () => {
     '22-Mar 2018 to 19 -Sep 2020',
     'March 2018, to September 2020',
     'March 2018 - Septenber 2020',
+    'March 23 -2018 – Sep 2020',
+    'Mars 2018 ? Septembre 2020',
+    '03-2018 | 09 -2020',
+    'March 2018…..Till Sep 2020',
+    'Cook, Part-timeMARCH 2018 - SEPTEMBER 2020',
     'Start: 03/2018\tEnd: 09/2020',
     `Mar 2018 – Sep 2020\t${'Planned the menus. '.repeat(30)}`,
   ])('reads a range from %j', (text) => {
@@ -23,6 +28,12 @@ describe('findPeriod', () => {
     'Mar 2018 – up till now',
     'Leeds/Mar 2018-now',
     'Mar 2018 - on going',
+    'Mar. 2018 / a la fecha',
+    'À partir de mars 2018',
+    'Depuis2018/03/26',
+    '(03/2018 - ?)',
+    'March 2018 - presentPlanned the menus',
+    'Marzo 2018 - (actualmente laborando)',
   ])('reads a current period from %j', (text) => {
     expect(findPeriod(text)).toMatchObject({ start: '2018-03', current: true });
   });
@@ -33,5 +44,42 @@ describe('findPeriod', () => {
 
   it('takes no month from a quarter', () => {
     expect(findPeriod('Q2/2019 - Q3/2020')).toMatchObject({ start: '2019', end: '2020' });
+  });
+
+  it('reads 2021-06 as a month', () => {
+    expect(findPeriod('2021-06')).toMatchObject({ start: '2021-06', isRange: false });
+  });
+
+  it('ends a range in the next year if its end has only an earlier month', () => {
+    expect(findPeriod('2022 Octobre - Janvier')).toMatchObject({
+      start: '2022-10',
+      end: '2023-01',
+    });
+  });
+
+  it('takes no month from a name that ends in "del Mar"', () => {
+    expect(findPeriod('Viña del Mar 2015 - 2016')).toMatchObject({ start: '2015', end: '2016' });
+  });
+});
+
+describe('isSplitPeriod', () => {
+  it.each([
+    ['Drew parts in SolidWorks 2008', '- 01/08/2008-31/08/2008 : stage'],
+    ['May 2020 - Present', 'Currently planning the menus'],
+  ])('is false for %j above %j', (above, below) => {
+    expect(isSplitPeriod(above, below)).toBe(false);
+  });
+});
+
+describe('hasUndatedPresent', () => {
+  it.each(['Contoso (Present)', 'Cook\tAktuelle Stelle', 'Contoso | May - Current'])(
+    'is true for %j',
+    (text) => {
+      expect(hasUndatedPresent(text)).toBe(true);
+    },
+  );
+
+  it('is false for a name that starts with such a word', () => {
+    expect(hasUndatedPresent('Cook, Current Foods')).toBe(false);
   });
 });

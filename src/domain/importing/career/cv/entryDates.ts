@@ -1,6 +1,6 @@
 import type { ParsedEntry } from '../structure/selectFields';
 import type { ClassifiedLine } from '../structure/types';
-import { isOnlyPeriod, type Period } from './periods';
+import { hasUndatedPresent, isOnlyPeriod, type Period } from './periods';
 
 export interface EntryDates {
   period?: Period;
@@ -12,19 +12,33 @@ function hasDateCell({ period, text }: ClassifiedLine): boolean {
   return period !== undefined && text.split(/[\t:]/).some(isOnlyPeriod);
 }
 
+/** True if `period` is the range of years `years`, with its months. */
+function addsMonths(period: Period | undefined, years: Period | undefined): boolean {
+  const hasSameEnd = period?.end?.slice(0, 4) === years?.end;
+  return hasSameEnd && period?.start?.startsWith(`${years?.start}-`) === true;
+}
+
 function findDateLine({ lines }: ParsedEntry): ClassifiedLine | undefined {
   const datedLines = lines.filter(({ period }) => period);
-  return (
+  const dateLine =
     datedLines.find(({ isDateLine }) => isDateLine) ??
     // A date in the margin can be level with any line of its entry.
-    datedLines.find((line) => !line.role.endsWith('Text') || hasDateCell(line))
+    datedLines.find((line) => !line.role.endsWith('Text') || hasDateCell(line));
+  return (
+    datedLines.find(({ period, bullet }) => !bullet && addsMonths(period, dateLine?.period)) ??
+    dateLine
   );
 }
 
 /** Returns the dates of `entry`. Its start and its end can stand on two lines. */
 export function findEntryDates(entry: ParsedEntry): EntryDates {
   const line = findDateLine(entry);
-  if (!line?.period) return { dateLines: [] };
+  if (!line?.period) {
+    const current = entry.lines.some(
+      ({ role, text }) => !role.endsWith('Text') && hasUndatedPresent(text),
+    );
+    return { period: current ? { current, isRange: true } : undefined, dateLines: [] };
+  }
   const { period } = line;
   const isOpen =
     !period.isRange ||

@@ -1,19 +1,8 @@
-import { LANGUAGE_TABLE } from '@/domain/documents/languages';
 import { today } from '@/utils/days';
-import { memoizeByText } from '@/utils/memoize';
 import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
 import { hasContent } from '../lines/cvLine';
-import {
-  DATE_PARTICLES,
-  DATE_QUALIFIERS,
-  MONTH_VARIANTS,
-  PRESENT_WORDS,
-  SEASON_WORDS,
-  SINCE_WORDS,
-  UNTIL_WORDS,
-} from '../words/dateWords';
-import { CACHE_SIZE, createAlternation } from '../words/wordTable';
+import { classifyWord, findMonthNumber, getShape } from './dateShapes';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
 export interface Period {
@@ -29,47 +18,17 @@ export interface FoundPeriod extends Period {
   after: string;
 }
 
-// Dates are found in a text's shape, where each letter is replaced by its word's part in a date:
-// month, season, quarter, present, to, from, expected, ordinal, or x for none.
-const WORD_PARTS = Object.entries({
-  s: SEASON_WORDS,
-  q: { en: 'q' },
-  p: PRESENT_WORDS,
-  t: UNTIL_WORDS,
-  f: SINCE_WORDS,
-  e: DATE_QUALIFIERS,
-  o: DATE_PARTICLES,
-});
-/** Has one capture group for each entry of `WORD_PARTS`. */
-const DATE_WORD = new RegExp(
-  `^(?:${WORD_PARTS.map(([, words]) => `(${createAlternation(words)})`).join('|')})$`,
-);
-/** Covers every language that the app writes CVs in, and any prefix of three or more letters. */
-const MONTH_NUMBERS = new Map(
-  Object.values(LANGUAGE_TABLE).flatMap(({ monthNames, monthAbbreviations }) =>
-    [...monthNames, ...monthAbbreviations].flatMap((name, index) =>
-      [3, 4, 5, 6, 7, Infinity].map((length): [string, string] => [
-        fold(name).replace('.', '').slice(0, length),
-        String((index % 12) + 1),
-      ]),
-    ),
-  ),
-);
-// French "juin" and "juillet" share it.
-MONTH_NUMBERS.delete('jui');
-for (const [name, month] of Object.entries(MONTH_VARIANTS)) MONTH_NUMBERS.set(name, String(month));
-const MONTH_NAMES = [...MONTH_NUMBERS.keys()];
-
+// These patterns match the shape of a text, which `getShape` returns.
 const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?: ?oo|\\.)?';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
-  `(?:${DAY}(?: oo | ?[/-]? ?))?m{3,12}\\.?(?: ?['’]?${DAY}(?=[, ('’]{1,2}${YEAR})| ooo?(?: ooo)?)?[\\s,./'’‘”(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `(?:${DAY}(?: oo | ?[/-]? ?))?m{3,12}\\.?(?: ?['’]?${DAY}(?=(?:[, ('’]{1,2}| ?-)${YEAR})| ooo?(?: ooo)?)?[\\s,./'’‘”(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
   `(?:s{3,14}(?:/s{3,14})?|q[1-4])[ ,/-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
   `${YEAR}(?:[/.-]| / )${MONTH_NUMBER}(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/]|\\.\\d)`,
   `${YEAR} ?,? ?(?:m{3,10}(?!m|\\.?,? ?\\d)|\\(m{3,10}\\.?\\))`,
-  `(?<![\\d/.x] ?)(?:0\\d|1[0-2])[| ]${YEAR}`,
-  `\\d\\d?(?: ?- ?\\d\\d? ?-| ?\\. ?\\d\\d? ?\\.) ?${YEAR}`,
+  `(?<![\\d/.x] ?)(?:0\\d|1[0-2])(?:[| '’]| -)${YEAR}`,
+  `\\d\\d?(?: ?- ?\\d\\d? ?-| ?\\. ?\\d\\d? ?\\.|/${MONTH_NUMBER} ?-) ?${YEAR}`,
   `(?:\\d\\d?(?:-|\\. ?| ?/ ?)){0,2}${YEAR}`,
   `(?:\\d\\d?/\\d\\d?|${MONTH_NUMBER})/\\d\\d(?![\\d/])`,
   `(?:\\d\\d\\.)?(?:0\\d|1[0-2])\\.\\d\\d(?!\\.?\\d)`,
@@ -81,60 +40,19 @@ const DAY_WITHOUT_YEAR = `\\d\\d?[/.]\\d\\d?\\.?(?= ?(?:[-–]|t+) ?\\d\\d?[/.]\
 /** The 4 of "4 - 9/2021". */
 const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
 const TO =
-  '[.,]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|[|·•](?= [mp]| \\d{4}-\\d\\d-)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\((?=p))?';
+  '[.,’]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|…\\.*|\\?(?= m| \\d{4})|[|·•](?= [mp]| \\d{4}-\\d\\d-| \\d\\d ?[-/.]\\d{4}(?! ?[-–]))|/(?= ?t+ p)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\((?=p))?';
 const PERIOD = new RegExp(
-  `(?<![a-z\\d#$£€]|\\d/)(?:(f{2,8}):?\\s|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=[fx] )oo (?=\\d\\d?/)){0,2}(?:` +
+  `(?<![a-z\\d#$£€]|\\d/)(?:(f{2,10})(?: o{2,3}){0,2}(?::?\\s|-|(?=\\d))|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=x )oo (?=\\d\\d?/)){0,2}(?:` +
     `(${DATE}|${MONTH_WITHOUT_YEAR}(?! ?[-–] ?${YEAR})|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
-    `(?:${TO}|(?<=s \\d{4})(?:, \\d{4})*(?:,| x{1,3}| &) |(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
-    `(${DATE}|p{3,16}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]| ?[-/.] ?[\\dm]| m)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
-    `|(${DATE})(\\s?(?:[-–—…]|\\.{3}|tt tttt)(?=\\t|\\)| :| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
+    `(?:${TO}|(?<=s \\d{4})(?:, ?\\d{4})*(?:, ?| x{1,3} | & | ?; (?=\\d))|(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=^\\d{4})\\s(?=${YEAR}\\sx)|(?<=\\d) \\((?=p+\\))|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
+    `(${DATE}|p{2,24}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]| ?[-/.] ?[\\dm]| m)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
+    `|(${DATE})(\\s?(?:[-–—] ?(?:[?…]|\\.{3})|[-–—…]|\\.{3}|tt tttt)(?=\\t| ?\\)| [:|]| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
 );
 const MAX_SEARCHED_LENGTH = 400;
 /** Enough for a label such as "Finishing date:". */
 const MAX_DATE_GAP = 24;
 const MAX_DATE_LENGTH = 40;
-const LONGEST_DATE_WORD = 16;
-
-/** Allows for letters that are swapped, doubled, left out or mistyped, as in "Febraury". */
-function isMisspelling(word: string, name: string): boolean {
-  if (name.length <= 5 || name[0] !== word[0] || Math.abs(name.length - word.length) > 1)
-    return false;
-  const letters = [...word];
-  if (name.startsWith(word.slice(0, 3)) && letters.every((letter) => name.includes(letter)))
-    return true;
-  return name.length > 7 && letters.filter((letter, index) => letter !== name[index]).length === 1;
-}
-
-function findMonthNumber(word: string): string | undefined {
-  // An ordinal ending can run into the month, as in "1stJuly".
-  const number = MONTH_NUMBERS.get(word.replace(/^(?:st|nd|rd|th)/, ''));
-  if (number || word.length < 5) return number;
-  return MONTH_NUMBERS.get(MONTH_NAMES.find((name) => isMisspelling(word, name)) ?? '');
-}
-
-const classifyWord = memoizeByText((word): string => {
-  if (word.length > LONGEST_DATE_WORD) return 'x';
-  const folded = fold(word).replace('’', "'");
-  const match = DATE_WORD.exec(folded);
-  const [part] = (match && WORD_PARTS.find((_entry, index) => match[index + 1])) ?? [];
-  return part ?? (findMonthNumber(folded) ? 'm' : 'x');
-}, CACHE_SIZE);
-
-const getShape = memoizeByText((text): string => {
-  let phraseEnd = 0;
-  let phrasePart = '';
-  return text
-    .replace(/\p{L}+(?=([ '’]\p{L}+)?)/gu, (word, nextWord: string | undefined, index: number) => {
-      // Two words can form one part, as in "en cours" and "jusqu'au".
-      const pairPart = nextWord ? classifyWord(word + nextWord) : 'x';
-      if (nextWord && /[pte]/.test(pairPart))
-        [phrasePart, phraseEnd] = [pairPart, index + word.length + nextWord.length];
-      return (index < phraseEnd ? phrasePart : classifyWord(word)).repeat(word.length);
-    })
-    .replace(/([pe])[ '’](?=\1)/g, '$1$1')
-    .replace(/(?<=t)['’](?=t)/g, 't');
-}, CACHE_SIZE);
 
 /** Two digits mean the latest such year, short of ten years from now. */
 function expandYear(digits: string): number {
@@ -179,20 +97,25 @@ function completeStartDate(from: string, until: string): string {
 }
 
 function parseRange(from: string, until: string, dateOrder?: DateOrder): Period | undefined {
-  if (classifyWord(until) === 'p') {
+  if (getShape(until).startsWith('p')) {
     const start = /\d$|\d{4}/.test(from) && parseDate(from, dateOrder);
     return start ? { start, current: true, isRange: true } : undefined;
   }
   const startText = completeStartDate(from, until);
   const end = parseDate(until, dateOrder, /\d{4}/.exec(from)?.[0]);
   if (!end || (!/\d/.test(startText) && /^\d\d$/.test(until))) return undefined;
-  const startInEndYear = parseDate(startText, dateOrder, end.slice(0, 4));
-  // "Nov - Feb 2020" starts in 2019.
-  const start =
-    startInEndYear && end.length > 4 && startInEndYear > end
-      ? parseDate(startText, dateOrder, `${parseInt(end) - 1}`)
-      : startInEndYear;
-  return { start, end, current: false, isRange: true };
+  const start = parseDate(startText, dateOrder, end.slice(0, 4));
+  // "2021-06" is a month, and "2005-06" is two years.
+  const month = /^\d{4}$/.test(from) && end < from ? parseMonth(`${from}-${until}`) : undefined;
+  if (month) return { start: month, end: month, current: false, isRange: false };
+  const range = { start, end, current: false, isRange: true };
+  if (!start || end.length === 4 || start <= end) return range;
+  // "Nov - Feb 2020" starts in 2019, and "Nov 2019 - Feb" ends in 2020.
+  return {
+    ...range,
+    start: parseDate(startText, dateOrder, `${parseInt(end) - 1}`),
+    end: parseDate(until, dateOrder, `${parseInt(end) + 1}`),
+  };
 }
 
 function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): Period | undefined {
@@ -235,6 +158,13 @@ export function isDateWord(text: string): boolean {
   return text.length <= MAX_DATE_LENGTH && /^[pe .]+$/.test(getShape(text));
 }
 
+/** True if a cell or a bracket of `text` says only "Present", or "May - Present" without a year. */
+export function hasUndatedPresent(text: string): boolean {
+  return /(?:^|[\t(]|[|,–-] |m+ ?(?:[-–]|t+) ?)p{5,} ?(?:$|[)|]|\t(?!:))/.test(
+    getShape(text.slice(0, MAX_SEARCHED_LENGTH)),
+  );
+}
+
 /** True if `text` has a year, or starts or ends like a part of a date. */
 export function hasDateWord(text: string): boolean {
   return /^[tp]+ p+\b|^[mp]+$|^[\d/.]{1,5}(?: o+)?$|m[-'’ ]+\d\d\b|\b(?:19|20)\d\d\b/.test(
@@ -256,7 +186,10 @@ export function isSplitPeriod(above: string, below: string): boolean {
   const period = /\d\d/.test(head + tail) ? findPeriod(`${head} ${tail}`) : undefined;
   if (!period || period.before.length >= head.length || period.after.length >= tail.length)
     return false;
-  if (findPeriod(tail)?.before !== '') return true;
+  if (tail.startsWith('•') || getShape(head).endsWith('p')) return false;
+  const ownPeriod = findPeriod(tail);
+  if (ownPeriod?.isRange && ownPeriod.end && /\d{4}\W*$/.test(head)) return false;
+  if (ownPeriod?.before !== '') return true;
   // `below` has a date of its own, which can start the next entry of a list.
   return /\D$/.test(head) && !(findPeriod(head) && /^ ?:? ?\w/.test(period.after));
 }

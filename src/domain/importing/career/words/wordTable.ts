@@ -1,7 +1,9 @@
 import { fold } from '@/utils/text';
 
 /** Space-separated words by language, folded: in lower case and without accents. */
-export type WordTable = Partial<Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'nl' | 'pt', string>>;
+export type WordTable = Partial<
+  Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'nl' | 'pt' | 'sv', string>
+>;
 
 /** The number of texts whose classification is cached: enough for one CV. */
 export const CACHE_SIZE = 2000;
