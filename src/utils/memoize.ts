@@ -4,8 +4,8 @@ export function memoizeByIdentity<Input extends object, Output>(
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, { output: Output }>();
   return (input) => {
-    const entry = cache.get(input) ?? { output: compute(input) };
-    cache.set(input, entry);
+    let entry = cache.get(input);
+    if (!entry) cache.set(input, (entry = { output: compute(input) }));
     return entry.output;
   };
 }

@@ -62,28 +62,48 @@ export function getHashedOffset({ hashed, labels }: Model, feature: string): num
   return computeHash(feature) % (hashed.length - labels.length + 1);
 }
 
-export function computeLayers(
+/** Returns the label scores, and adds the hidden layer's activations to `hidden`, which is all zeros. */
+function computeScores(
   { labels, direct, input, output, hashed }: Model,
   { rows, offsets }: IndexedFeatures,
-): { hidden: Float32Array; scores: Float32Array } {
-  const scores = new Float32Array(labels.length);
-  const hidden = new Float32Array(output.length / labels.length);
+  hidden: Float32Array,
+): Float32Array {
+  const labelCount = labels.length;
+  const unitCount = hidden.length;
+  const scores = new Float32Array(labelCount);
   addRows(scores, hashed, offsets, 1);
-  addRows(scores, direct, rows, scores.length);
-  addRows(hidden, input, rows, hidden.length);
-  hidden.forEach((activation, unit) => {
-    if (activation > 0) addVector(scores, output, unit * scores.length, activation);
-  });
-  return { hidden, scores };
+  addRows(scores, direct, rows, labelCount);
+  addRows(hidden, input, rows, unitCount);
+  for (let unit = 0; unit < unitCount; unit += 1) {
+    const activation = hidden[unit] ?? 0;
+    if (activation > 0) addVector(scores, output, unit * labelCount, activation);
+  }
+  return scores;
 }
+
+function createHiddenLayer({ labels, output }: Model): Float32Array {
+  return new Float32Array(output.length / labels.length);
+}
+
+export function computeLayers(
+  model: Model,
+  features: IndexedFeatures,
+): { hidden: Float32Array; scores: Float32Array } {
+  const hidden = createHiddenLayer(model);
+  return { hidden, scores: computeScores(model, features, hidden) };
+}
+
+/** Allocating a typed array for each item is slow. */
+const getSharedHiddenLayer = memoizeByIdentity(createHiddenLayer);
 
 /** Returns a score for each of the model's labels. `computeSoftmax` makes them probabilities. */
 export function scoreLabels(model: Model, features: Features): Float32Array {
-  const indexed: IndexedFeatures = { rows: [], offsets: [] };
-  for (const feature of features) {
+  const rows: number[] = [];
+  const offsets: number[] = [];
+  features.forEach((feature) => {
     const row = model.featureRows.get(feature);
-    if (row === undefined) indexed.offsets.push(getHashedOffset(model, feature));
-    else indexed.rows.push(row);
-  }
-  return computeLayers(model, indexed).scores;
+    if (row === undefined) offsets.push(getHashedOffset(model, feature));
+    else rows.push(row);
+  });
+  return computeScores(model, { rows, offsets }, getSharedHiddenLayer(model).fill(0));
 }

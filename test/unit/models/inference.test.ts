@@ -48,6 +48,14 @@ describe('sequences', () => {
       }),
     );
   });
+
+  it('uses transitions that were updated in place, as they are in training', () => {
+    const scores = [Float32Array.of(0, 0), Float32Array.of(0, 0)];
+    const transitions = new Float32Array(4);
+    computeForwardBackward(scores, transitions);
+    transitions[0] = 10;
+    expect(computeForwardBackward(scores, transitions).marginals[0][0]).toBeCloseTo(1);
+  });
 });
 
 describe('weight tables', () => {
