@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { saveBatches } from '../sync/writes';
-import type { Change } from '../types/records.types';
+import type { Change, CollectionDefinition } from '../types/records.types';
 import { notify } from './feedback';
 import { useOffline } from './useOffline';
+import { useIsCatchingUp } from './useRecords';
 
 /** The batches, or a function that first reads what it needs to build them. */
 type BatchSource = readonly Change[][] | (() => Promise<Change[][]>);
@@ -12,13 +13,22 @@ export interface BatchSaver {
   save: (source: BatchSource, onSaved: () => void) => void;
   /** From 0 to 1, while saving. */
   progress?: number;
+  /** Offline, catching up or saving. */
   blocked: boolean;
+  isCatchingUp: boolean;
   problem?: string;
 }
 
-/** Saves a long list of batches, with progress. `taskName` is what users call it, such as `import`. */
-export function useBatchSave(taskName: string): BatchSaver {
+/**
+ * Saves a long list of batches, with progress. `taskName` is what users call it, such as `import`.
+ * It is blocked while `comparedCollections` are stale, because a record could then be added twice.
+ */
+export function useBatchSave(
+  taskName: string,
+  comparedCollections: readonly CollectionDefinition[],
+): BatchSaver {
   const isOffline = useOffline();
+  const isCatchingUp = useIsCatchingUp(comparedCollections);
   const [progress, setProgress] = useState<number>();
   const [hasStopped, setHasStopped] = useState(false);
   const isBusy = useRef(false);
@@ -57,7 +67,8 @@ export function useBatchSave(taskName: string): BatchSaver {
   return {
     save: (source, onSaved) => void save(source, onSaved),
     progress,
-    blocked: isOffline || isSaving,
+    blocked: isOffline || isCatchingUp || isSaving,
+    isCatchingUp,
     problem,
   };
 }

@@ -117,3 +117,9 @@ export function useIsSyncing(collection: CollectionDefinition | undefined): bool
   const { isLive, hasFailed } = useCollectionState(collection);
   return !useOffline() && !isLive && !hasFailed;
 }
+
+/** Whether any of `collections` may still lack what changed while the app was closed or offline. */
+export function useIsCatchingUp(collections: readonly CollectionDefinition[]): boolean {
+  const states = useCollectionStates(collections);
+  return !useOffline() && states.some(({ isCaughtUp, hasFailed }) => !isCaughtUp && !hasFailed);
+}

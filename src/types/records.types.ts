@@ -91,6 +91,8 @@ export interface CollectionState {
   problems?: Record<string, ReadProblem>;
   /** The server has confirmed the list since it was opened, so a record not in it does not exist. */
   isLive?: boolean;
+  /** The server has also answered since the last restart, as after a reconnection. */
+  isCaughtUp?: boolean;
   /** The offline cache has been read, whether or not it held anything. */
   isCacheRead?: boolean;
   /** How many older records the offline cache had no room for. */

@@ -6,11 +6,11 @@ import { createParagraphs, createWordFile, CV_TEXT } from '../fixtures/cvFiles';
 import { evidence } from '../fixtures/smallCareer';
 import { zipFile } from '../unit/importing/files/sampleFiles';
 import { expectAccessible } from './support/access';
+import { IMPORT_PATH, pasteCv, saveImport } from './support/evidenceImport';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
 
-const IMPORT_PATH = '/import/evidence';
 const INCOMPLETE_CV_TEXT = `Experience
 Data Analyst, Northwind Ltd
 • Coached four graduates
@@ -20,16 +20,6 @@ Skills
 SQL`;
 
 const getCheckbox = (page: Page, name: RegExp) => page.getByRole('checkbox', { name });
-
-async function pasteCv(page: Page, cvText = CV_TEXT) {
-  await field(page, 'Text of your CV').fill(cvText);
-  await button(page, 'Read this text').click();
-}
-
-async function saveImport(page: Page) {
-  await button(page, /^Import \d+ items?$/).click();
-  await expect(text(page, /items? imported/)).toBeVisible();
-}
 
 test('a Word CV leads from an empty account to tailoring for a new role', async ({
   page,
@@ -181,50 +171,6 @@ test('a correction survives a reload and is saved', async ({ page, member }) => 
   await saveImport(page);
 
   expect(await member.read(collections.profile)).toMatchObject([{ name: 'Ada King' }]);
-});
-
-test('a second import of the same CV has nothing to save', async ({ page, member }) => {
-  await member.open(IMPORT_PATH);
-  await pasteCv(page);
-  await saveImport(page);
-
-  await page.reload();
-  await pasteCv(page);
-
-  await expect(text(page, 'You already have all of this evidence.')).toBeVisible();
-  await expect(button(page, 'Import 0 items')).toBeDisabled();
-});
-
-test('a newer CV ends the stored job', async ({ page, member }) => {
-  await member.open(IMPORT_PATH);
-  await pasteCv(page);
-  await saveImport(page);
-  await page.reload();
-
-  await pasteCv(page, CV_TEXT.replace('Present', 'Jun 2025'));
-  await expect(panel(page, 'Updates (1)').getByRole('checkbox')).toBeChecked();
-  await expectAccessible(page);
-  await saveImport(page);
-
-  const jobs = (await member.read(collections.evidence)).filter(
-    ({ kind }) => kind === 'experience',
-  );
-  expect(jobs).toMatchObject([{ current: false }, { current: false }]);
-});
-
-test('a deleted job is imported again with its bullets', async ({ page, member }) => {
-  await member.open(IMPORT_PATH);
-  await pasteCv(page);
-  await saveImport(page);
-  const stored = await member.read(collections.evidence);
-  const job = stored.find(({ kind }) => kind === 'experience');
-  await member.change(collections.evidence, job.id);
-  await page.reload();
-
-  await pasteCv(page);
-  await saveImport(page);
-
-  expect(await member.read(collections.evidence)).toHaveLength(stored.length);
 });
 
 test('a doubtful job is swapped with one tap', async ({ page, member }) => {

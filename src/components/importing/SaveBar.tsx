@@ -6,6 +6,7 @@ import { arrange } from '../../styles/arrange';
 import { countOf } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
+import { CatchUpNotice } from './CatchUpNotice';
 
 interface Props {
   saver: Omit<BatchSaver, 'save'>;
@@ -37,6 +38,7 @@ export function SaveBar({
           {saver.problem}
         </Notice>
       )}
+      <CatchUpNotice isCatchingUp={saver.isCatchingUp && !saving} />
       {saving && (
         <View style={styles.track}>
           <ProgressBar progress={saver.progress} aria-label="Import progress" />

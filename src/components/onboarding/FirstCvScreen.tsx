@@ -13,6 +13,7 @@ import { Heading } from '../display/Heading';
 import { Muted } from '../display/Muted';
 import { EditorNotices } from '../forms/EditorNotices';
 import { SaveButton } from '../forms/SaveButton';
+import { CatchUpNotice } from '../importing/CatchUpNotice';
 import { RecordScreen } from '../layout/RecordScreen';
 import { Screen } from '../layout/Screen';
 import { AboutStep } from './AboutStep';
@@ -62,6 +63,7 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [stepIndex, setStepIndex] = useState(0);
   const { question, help, Inputs } = STEPS[stepIndex] ?? STEPS[0];
+  const isLastStep = stepIndex === STEPS.length - 1;
   useAnnouncement(question);
 
   const showStep = (index: number): void => {
@@ -94,9 +96,10 @@ function FirstCvSteps({ stored }: { stored: StoredCareer }): ReactElement {
       footer={
         <>
           <EditorNotices editor={editor} />
+          {isLastStep && <CatchUpNotice isCatchingUp={editor.isCatchingUp} />}
           <View style={arrange.actions}>
             {stepIndex > 0 && <PreviousButton onPress={() => showStep(stepIndex - 1)} />}
-            {stepIndex < STEPS.length - 1 ? (
+            {!isLastStep ? (
               <Button mode="contained" onPress={() => void validateAndAdvance()}>
                 Next
               </Button>

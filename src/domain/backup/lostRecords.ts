@@ -2,12 +2,15 @@
 import type { Application } from '../../types/application.types';
 import { FORM_ANSWER_LIMITS, type FormAnswers } from '../../types/formAnswer.types';
 import type { Change, CollectionDefinition } from '../../types/records.types';
+import { mapInChunks } from '../../utils/arrays';
 import { countOf, joinWithConjunction } from '../../utils/text';
 import { updateRecord, upsertRecord } from '../records/changes';
 import { collections } from '../records/collections';
 import type { RecordReader } from '../records/expandChanges';
 import { collectIds } from './backupItems';
 import type { Backup, LostRecords } from './backup';
+
+const MAX_CONCURRENT_APPLICATIONS = 25;
 
 /** Deleting a sent copy clears its mark. A mark that the user has set since stays. */
 function buildMarkChanges(saved: Application, stored: Application, copyIds: Set<string>): Change[] {
@@ -58,4 +61,26 @@ export async function readLostRecords(
     changes.push(upsertRecord(collections.formAnswers, storedForm, stored.id, fields));
   }
   return { description: joinWithConjunction(counts, 'and'), changes };
+}
+
+/** The returned function gives lost records by application id. It reads each application only once. */
+export function createLostRecordsReader(
+  backup: Backup,
+  readRecords: RecordReader,
+): (applications: readonly Application[]) => Promise<Map<string, LostRecords>> {
+  const readsById = new Map<string, Promise<LostRecords | undefined>>();
+  const readOnce = (application: Application): Promise<LostRecords | undefined> => {
+    const read = readsById.get(application.id) ?? readLostRecords(backup, application, readRecords);
+    readsById.set(application.id, read);
+    read.catch(() => readsById.delete(application.id));
+    return read;
+  };
+  return async (applications) => {
+    const lostById = new Map<string, LostRecords>();
+    await mapInChunks(applications, MAX_CONCURRENT_APPLICATIONS, async (application) => {
+      const lost = await readOnce(application);
+      if (lost) lostById.set(application.id, lost);
+    });
+    return lostById;
+  };
 }

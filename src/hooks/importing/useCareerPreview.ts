@@ -12,6 +12,7 @@ import {
   countSelectedItems,
   describeSelection,
 } from '../../domain/importing/career/preview/previewGroups';
+import { rebasePreview } from '../../domain/importing/career/preview/rebasePreview';
 import { findUpdates, type Update } from '../../domain/importing/career/preview/updates';
 import { insertRecord } from '../../domain/records/changes';
 import { collections } from '../../domain/records/collections';
@@ -22,6 +23,7 @@ import { confirm, dismissToast, notify } from '../feedback';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
 import { deleteImportDraft, writeImportDraft } from '../../sync/careerImportDraft';
 import { deletePastedCv } from './usePastedCv';
+import { useSnapshotWhile } from './useSnapshotWhile';
 
 export interface ImportResult {
   itemCount: number;
@@ -54,40 +56,49 @@ const START_AGAIN_QUESTION = {
   destructive: true,
 };
 
-/** Holds an editable preview. An edited preview is stored as a draft until it is saved. */
+/** Holds an editable preview that follows `currentCareer`. An edited one is stored as a draft. */
 export function useCareerPreview(
   initialDraft: CareerImportDraft,
-  stored: StoredCareer,
+  currentCareer: StoredCareer,
   onDiscarded: () => void,
 ): CareerPreviewState {
   const [{ draft }, setHistory] = useState({ draft: initialDraft, undoDraft: initialDraft });
   const [result, setResult] = useState<ImportResult>();
   const [firstCvId] = useState(newId);
   const hasNoCv = useCvSummaries().value?.length === 0;
-  const saver = useBatchSave('import');
+  const saver = useBatchSave('import', [
+    collections.profile,
+    collections.evidence,
+    collections.cvSummaries,
+  ]);
+  const { profile, evidence } = useSnapshotWhile(saver.progress !== undefined, currentCareer);
+  const stored = useMemo(() => ({ profile, evidence }), [profile, evidence]);
 
   useEffect(() => {
     if (draft.isEdited) writeImportDraft(draft);
   }, [draft]);
 
-  const { preview } = draft;
-  const { profile, evidence } = stored;
-  const updates = useMemo(
-    () => findUpdates(preview, { profile, evidence }),
-    [preview, profile, evidence],
-  );
+  const preview = useMemo(() => rebasePreview(draft.preview, stored), [draft.preview, stored]);
+  const updates = useMemo(() => findUpdates(preview, stored), [preview, stored]);
   const offersFirstCv = hasNoCv && preview.outline !== undefined;
 
-  const updatePreview = useCallback<CareerPreviewState['updatePreview']>((edit, undoMessage) => {
-    setHistory((history) => ({
-      draft: { ...history.draft, preview: edit(history.draft.preview), isEdited: true },
-      undoDraft: undoMessage ? { ...history.draft, isEdited: true } : history.undoDraft,
-    }));
-    const undoEdit = (): void => setHistory(({ undoDraft }) => ({ draft: undoDraft, undoDraft }));
-    if (undoMessage) notify(undoMessage, { label: 'Undo', onPress: undoEdit });
-    // Undoing an earlier edit would lose this one.
-    else dismissToast();
-  }, []);
+  const updatePreview = useCallback<CareerPreviewState['updatePreview']>(
+    (edit, undoMessage) => {
+      setHistory((history) => ({
+        draft: {
+          ...history.draft,
+          preview: edit(rebasePreview(history.draft.preview, stored)),
+          isEdited: true,
+        },
+        undoDraft: undoMessage ? { ...history.draft, isEdited: true } : history.undoDraft,
+      }));
+      const undoEdit = (): void => setHistory(({ undoDraft }) => ({ draft: undoDraft, undoDraft }));
+      if (undoMessage) notify(undoMessage, { label: 'Undo', onPress: undoEdit });
+      // Undoing an earlier edit would lose this one.
+      else dismissToast();
+    },
+    [stored],
+  );
 
   const saveSelection = (): void => {
     const { changes, career } = planImport(preview, stored, new Date());

@@ -7,6 +7,7 @@ import {
 } from '../../domain/importing/tracker/updates/rowUpdates';
 import { readStoredDetails } from '../../sync/readStoredDetails';
 import { useToday } from '../applications/useToday';
+import { useOffline } from '../useOffline';
 
 export type ComparisonState = 'loading' | 'ready' | 'failed';
 
@@ -27,13 +28,14 @@ export function useRowDifferences(matchedRows: readonly PreviewRow[]): RowDiffer
     [matchedRows, detailsById],
   );
 
+  const isOffline = useOffline();
   useEffect(() => {
-    if (requests.length === 0) return;
+    if (requests.length === 0 || isOffline) return;
     readStoredDetails(requests).then(
       (details) => setDetailsById((current) => new Map([...current, ...details])),
       () => setHasFailed(true),
     );
-  }, [requests]);
+  }, [requests, isOffline]);
 
   const today = useToday();
   const rows = useMemo(

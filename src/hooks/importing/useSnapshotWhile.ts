@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 /**
- * Returns `value`, or while `isActive` the value from when it became active. A preview uses it so
- * that its rows are not recomputed after every saved batch.
+ * Returns the prop `value`, or while `isActive` its last value before that. A preview uses it so
+ * that its rows do not react to its own writes.
  */
 export function useSnapshotWhile<Value extends object>(isActive: boolean, value: Value): Value {
-  const [snapshot, setSnapshot] = useState<Value>();
-  if (isActive && !snapshot) setSnapshot(value);
-  if (!isActive && snapshot) setSnapshot(undefined);
-  return snapshot ?? value;
+  const [snapshot, setSnapshot] = useState(value);
+  if (!isActive && snapshot !== value) setSnapshot(value);
+  return isActive ? snapshot : value;
 }

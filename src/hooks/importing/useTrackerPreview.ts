@@ -7,7 +7,7 @@ import {
   type ImportPlan,
 } from '../../domain/importing/tracker/importPlan';
 import type { OpenTracker } from '../../domain/importing/tracker/openTracker';
-import type { PreviewDraft } from '../../domain/importing/tracker/previewDraft';
+import { selectRows, type PreviewDraft } from '../../domain/importing/tracker/previewDraft';
 import {
   buildPreviewRows,
   isIncomplete,
@@ -16,11 +16,13 @@ import {
 import { getOpenQuestions } from '../../domain/importing/tracker/questions';
 import type { TrackerReading } from '../../domain/importing/tracker/rows/readRows';
 import { parseStatusCode } from '../../domain/importing/tracker/statuses/statusCodes';
+import { collections } from '../../domain/records/collections';
 import type { Application } from '../../types/application.types';
 import { today } from '../../utils/days';
 import { countOf } from '../../utils/text';
 import { confirm, notify } from '../feedback';
 import { useBatchSave, type BatchSaver } from '../useBatchSave';
+import { useLatestRef } from '../useLatestRef';
 import { useRowDifferences, type ComparisonState } from './useRowDifferences';
 import { useSnapshotWhile } from './useSnapshotWhile';
 import { deleteTrackerDraft, useTrackerDraft, type TrackerDraftState } from './useTrackerDraft';
@@ -39,6 +41,8 @@ export interface TrackerPreviewState extends TrackerDraftState {
   rows: PreviewRow[];
   comparison: ComparisonState;
   plan: ImportPlan;
+  /** `ids` are those of rows and of their differences. */
+  setSelected: (ids: readonly string[], isSelected: boolean) => void;
   saver: BatchSaver;
   isSaving: boolean;
   importRows: () => void;
@@ -51,6 +55,17 @@ function useReading(tracker: OpenTracker, draft: PreviewDraft): TrackerReading {
     const statusesByWord = new Map(statusCodes.map(([key, code]) => [key, parseStatusCode(code)]));
     return tracker.read({ columns, statusesByWord, dayOrder, yearEnd, defaultStatus }, today());
   }, [tracker, columns, statusCodes, dayOrder, yearEnd, defaultStatus]);
+}
+
+/** A new row is selected by default. An explicit selection would outlast its becoming a duplicate. */
+function omitDefaultSelections(draft: PreviewDraft, rows: readonly PreviewRow[]): PreviewDraft {
+  const newRowIds = new Set(
+    rows.filter((row) => row.duplicateOf === undefined).map(({ id }) => id),
+  );
+  const entries = Object.entries(draft.selection).filter(
+    ([id, isSelected]) => !(isSelected && newRowIds.has(id)),
+  );
+  return { ...draft, selection: Object.fromEntries(entries) };
 }
 
 function confirmOmission(rowCount: number): Promise<boolean> {
@@ -87,9 +102,9 @@ export function useTrackerPreview({
   onClose,
 }: Options): TrackerPreviewState {
   const draftState = useTrackerDraft(fileName, tracker.columns);
-  const { draft, isEdited } = draftState;
+  const { draft, updateDraft, isEdited } = draftState;
   const { rowEdits, defaults, selection } = draft;
-  const saver = useBatchSave('import');
+  const saver = useBatchSave('import', [collections.applications]);
   const isSaving = saver.progress !== undefined;
   const stored = useSnapshotWhile(isSaving, applications);
 
@@ -104,14 +119,16 @@ export function useTrackerPreview({
   );
   const { rows, comparison } = useRowDifferences(matchedRows);
   const plan = planImport(rows, selection);
+  const planRef = useLatestRef(plan);
 
   const importRows = async (): Promise<void> => {
     const incompleteCount = rows.filter(isIncomplete).length;
     if (incompleteCount > 0 && !(await confirmOmission(incompleteCount))) return;
     if (plan.doubtfulCount > 0 && !(await confirmDoubts(plan.doubtfulCount))) return;
-    saver.save(buildImportBatches(plan, selection, new Date()), () => {
+    const currentPlan = planRef.current;
+    saver.save(buildImportBatches(currentPlan, selection, new Date()), () => {
       if (isEdited) deleteTrackerDraft();
-      notify(describeImport(plan));
+      notify(describeImport(currentPlan));
       router.dismissTo('/applications');
     });
   };
@@ -132,6 +149,8 @@ export function useTrackerPreview({
     rows,
     comparison,
     plan,
+    setSelected: (ids, isSelected) =>
+      updateDraft((current) => omitDefaultSelections(selectRows(current, ids, isSelected), rows)),
     saver,
     isSaving,
     importRows: () => void importRows(),

@@ -8,18 +8,24 @@ import {
   type FirstCvAnswers,
   type FirstCvForm,
 } from '../../domain/onboarding/firstCvForm';
+import { collections } from '../../domain/records/collections';
 import { getLocalSettings } from '../../services/locale/localSettings';
 import { useEditor, type Editor } from '../useEditor';
 import { useNewRecord } from '../useNewRecord';
+import { useIsCatchingUp } from '../useRecords';
 
-export type FirstCvEditor = Editor<FirstCvForm, FirstCvAnswers>;
+export interface FirstCvEditor extends Editor<FirstCvForm, FirstCvAnswers> {
+  /** The stored records are stale, so saving could add an item twice. */
+  isCatchingUp: boolean;
+}
 
 const DRAFT_KEY = 'cv:first';
 
 export function useFirstCvEditor(stored: StoredCareer): FirstCvEditor {
   const newRecord = useNewRecord(DRAFT_KEY);
   const { id } = newRecord;
-  return useEditor({
+  const isCatchingUp = useIsCatchingUp([collections.profile, collections.evidence]);
+  const editor = useEditor({
     draftKey: DRAFT_KEY,
     schema: firstCvFormSchema,
     stored: createFirstCvForm(stored.profile),
@@ -34,4 +40,5 @@ export function useFirstCvEditor(stored: StoredCareer): FirstCvEditor {
     },
     onSaved: () => router.replace(`/cvs/${id}`),
   });
+  return { ...editor, isCatchingUp, blocked: editor.blocked || isCatchingUp };
 }

@@ -53,7 +53,7 @@ export class Subscription {
     if (this.context.connection.isOffline) return;
     this.run = new AbortController();
     const { signal } = this.run;
-    this.publishState({ hasFailed: false });
+    this.publishState({ hasFailed: false, isCaughtUp: false });
     this.synchronize(signal).catch((error: unknown) => this.handleError(error, signal));
   }
 
@@ -169,7 +169,7 @@ export class Subscription {
     this.isLoaded = true;
     this.failureCount = 0;
     this.scheduleCacheWrite();
-    this.publishState({ isLive: true, omittedCount: 0 });
+    this.publishState({ isLive: true, isCaughtUp: true, omittedCount: 0 });
   }
 
   private handleError(error: unknown, signal: AbortSignal): void {

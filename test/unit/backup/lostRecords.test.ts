@@ -1,7 +1,7 @@
-import { readLostRecords } from '@/domain/backup/lostRecords';
+import { createLostRecordsReader, readLostRecords } from '@/domain/backup/lostRecords';
 import { readBackup } from '@/domain/backup/readBackup';
 import { createRecord } from '@/domain/records/changes';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { getRecords } from '../tracker/importing';
 import { BACKUP_JSON, FILE } from './sampleData';
 
@@ -44,4 +44,26 @@ test('a deleted form answer comes back beside an edited one', async () => {
   const { changes } = await compareBackup({ formAnswers: [{ ...FORM, answers: [edited] }] });
 
   expect(getRecords(changes, 'formAnswers')[0].answers).toEqual([edited, DELETED_ANSWER]);
+});
+
+test('an application that has changed is not read again', async () => {
+  const readRecords = vi.fn().mockResolvedValue([]);
+  const readLostById = createLostRecordsReader(backup, readRecords);
+  await readLostById([FILE.application]);
+  readRecords.mockClear();
+
+  const lostById = await readLostById([{ ...FILE.application, title: 'Renamed' }]);
+
+  expect([...lostById.keys()]).toEqual([FILE.application.id]);
+  expect(readRecords).not.toHaveBeenCalled();
+});
+
+test('an application is read again after a failed read', async () => {
+  const readRecords = vi.fn().mockRejectedValueOnce(new Error('offline')).mockResolvedValue([]);
+  const readLostById = createLostRecordsReader(backup, readRecords);
+  await expect(readLostById([FILE.application])).rejects.toThrow('offline');
+
+  const lostById = await readLostById([FILE.application]);
+
+  expect([...lostById.keys()]).toEqual([FILE.application.id]);
 });

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { listBulkSelectionIds, planImport } from '@/domain/importing/tracker/importPlan';
-import { editRow, selectRows } from '@/domain/importing/tracker/previewDraft';
+import { editRow } from '@/domain/importing/tracker/previewDraft';
 import {
   canImport,
   isRowSelected,
@@ -50,7 +50,7 @@ function getRowKey({ id }: PreviewRow): string {
 }
 
 export function RowsPane({ preview }: Props): ReactElement {
-  const { rows, draft, updateDraft, isSaving } = preview;
+  const { rows, draft, updateDraft, setSelected, isSaving } = preview;
   const [chosenFilter, setChosenFilter] = useState<RowFilter>('all');
   const [editedRow, setEditedRow] = useState<PreviewRow>();
   const [isEditingDefaults, setIsEditingDefaults] = useState(false);
@@ -59,9 +59,6 @@ export function RowsPane({ preview }: Props): ReactElement {
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const visibleRows = rowsByFilter[filter];
   const { added, updated } = planImport(visibleRows, draft.selection);
-
-  const setSelected = (ids: readonly string[], isSelected: boolean): void =>
-    updateDraft((current) => selectRows(current, ids, isSelected));
 
   const header = (
     <>

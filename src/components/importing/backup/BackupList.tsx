@@ -34,9 +34,7 @@ export function BackupList({ header, backupImport }: Props): ReactElement {
 
   const renderHeading = (part: BackupPart): ReactElement => {
     const partItems = items.filter((item) => item.part === part);
-    const selectableKeys = partItems
-      .filter(({ novelty }) => novelty !== 'present')
-      .map(({ key }) => key);
+    const selectableItems = partItems.filter(({ novelty }) => novelty !== 'present');
     return (
       <View style={styles.heading}>
         <TickAllHeading
@@ -45,9 +43,9 @@ export function BackupList({ header, backupImport }: Props): ReactElement {
               ? BACKUP_PARTS[part]
               : `${BACKUP_PARTS[part]} (${formatCount(partItems.length)})`
           }
-          anyTicked={selectableKeys.some((key) => selectedKeys.has(key))}
-          onTick={(isSelected) => setSelected(selectableKeys, isSelected)}
-          disabled={isSaving || selectableKeys.length === 0}
+          anyTicked={selectableItems.some(({ key }) => selectedKeys.has(key))}
+          onTick={(isSelected) => setSelected(selectableItems, isSelected)}
+          disabled={isSaving || selectableItems.length === 0}
         />
       </View>
     );
@@ -58,16 +56,16 @@ export function BackupList({ header, backupImport }: Props): ReactElement {
       header={header}
       rows={items}
       getRowKey={getRowKey}
-      renderRow={({ key, part, title, detail, novelty }, index) => (
+      renderRow={(item, index) => (
         <>
-          {items[index - 1]?.part !== part && renderHeading(part)}
+          {items[index - 1]?.part !== item.part && renderHeading(item.part)}
           <TickRow
-            title={title}
-            detail={detail}
-            note={NOVELTY_LABELS[novelty]}
-            ticked={selectedKeys.has(key)}
-            onTick={(isSelected) => setSelected([key], isSelected)}
-            disabled={isSaving || novelty === 'present'}
+            title={item.title}
+            detail={item.detail}
+            note={NOVELTY_LABELS[item.novelty]}
+            ticked={selectedKeys.has(item.key)}
+            onTick={(isSelected) => setSelected([item], isSelected)}
+            disabled={isSaving || item.novelty === 'present'}
           />
         </>
       )}

@@ -16,6 +16,7 @@ import {
 import { choose } from '@/hooks/feedback';
 import { useCareerPreview } from '@/hooks/importing/useCareerPreview';
 import { useItemActions } from '@/hooks/importing/useItemActions';
+import { useLatestRef } from '@/hooks/useLatestRef';
 import { useRowLimit } from '@/hooks/useRowLimit';
 import { countOf } from '@/utils/text';
 import { TickBox } from '../../forms/TickBox';
@@ -81,7 +82,9 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
   // The dialog shows the first item. Submitting it advances to the next.
   const [editQueue, setEditQueue] = useState<PreviewItem[]>([]);
   const [textToConvert, setTextToConvert] = useState<string>();
-  const [isEditingProfile, setIsEditingProfile] = useState(false);
+  // As it was when its dialog opened, so that a change stored since is not taken for an edit.
+  const [editedProfile, setEditedProfile] = useState<ProfilePreview>();
+  const saveSelectionRef = useLatestRef(saveSelection);
 
   const editItem = useCallback((item: PreviewItem) => setEditQueue([item]), []);
   const actions = useItemActions(updatePreview, stored.evidence);
@@ -112,7 +115,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
     includesProfile: boolean,
     predicate: (item: PreviewItem) => boolean,
   ): void => {
-    setIsEditingProfile(includesProfile);
+    setEditedProfile(includesProfile ? profile : undefined);
     setEditQueue(items.filter(predicate));
   };
 
@@ -124,7 +127,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         isProfileIncomplete || isProfileDoubtful,
         (item) => isIncomplete(item) || isDoubtful(item),
       );
-    if (answer === 'skip') saveSelection();
+    if (answer === 'skip') saveSelectionRef.current();
   };
 
   return (
@@ -160,7 +163,7 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         <ProfilePanel
           profile={profile}
           onSelect={(selected) => setProfile({ ...profile, selected })}
-          onEdit={() => setIsEditingProfile(true)}
+          onEdit={() => setEditedProfile(profile)}
           disabled={isSaving}
         />
       )}
@@ -193,23 +196,23 @@ export function PreviewStep({ draft, stored, isRestored, onDiscarded }: Props): 
         </Panel>
       )}
 
-      {profile && isEditingProfile && (
+      {editedProfile && (
         <ProfileDialog
-          profile={profile}
+          profile={editedProfile}
           onClose={() => {
-            setIsEditingProfile(false);
+            setEditedProfile(undefined);
             setEditQueue([]);
           }}
           onSubmit={(fields) => {
             setProfile({
-              ...createProfilePreview(fields, profile.base),
-              sourceLines: profile.sourceLines,
+              ...createProfilePreview(fields, editedProfile.base),
+              sourceLines: editedProfile.sourceLines,
             });
-            setIsEditingProfile(false);
+            setEditedProfile(undefined);
           }}
         />
       )}
-      {editedItem && !isEditingProfile && (
+      {editedItem && !editedProfile && (
         <ItemDialog
           key={editedItem.id}
           item={editedItem}

@@ -4,7 +4,7 @@ import { getEditedFields } from '@/domain/records/formDraft';
 import type { Evidence } from '@/types/evidence.types';
 import type { Profile } from '@/types/profile.types';
 import type { Change } from '@/types/records.types';
-import type { CareerPreview, StoredCareer } from './careerPreview';
+import { assignRecordIds, type CareerPreview, type StoredCareer } from './careerPreview';
 import { findUpdates } from './updates';
 
 interface ImportPlan {
@@ -13,24 +13,23 @@ interface ImportPlan {
   career: StoredCareer;
 }
 
-/** Skips the items that an interrupted attempt has stored. */
+/** Returns the new records by item id. Skips the items that an interrupted attempt has stored. */
 function createNewEvidence(
   preview: CareerPreview,
   stored: StoredCareer,
   importTime: Date,
-): Evidence[] {
+): [string, Evidence][] {
   const storedIds = new Set(stored.evidence.map(({ id }) => id));
-  const documentIds = new Map<string | undefined, string | undefined>(
-    preview.items.map(({ id, selected, duplicateId }) => [id, selected ? id : duplicateId]),
-  );
-  return preview.items.flatMap(({ id, fields, selected }, index) => {
+  const recordIds = assignRecordIds(preview.items, stored.evidence);
+  return preview.items.flatMap(({ id, fields, selected }, index): [string, Evidence][] => {
     if (!selected || storedIds.has(id)) return [];
     const linkedFields =
       fields.kind === 'achievement'
-        ? { ...fields, experienceId: documentIds.get(fields.experienceId) }
+        ? { ...fields, experienceId: recordIds.get(fields.experienceId) }
         : fields;
     // A CV sorts items by `createdAt`, so a 1 ms offset per item preserves the file's order.
-    return createRecord(id, linkedFields, new Date(importTime.getTime() + index).toISOString());
+    const createdAt = new Date(importTime.getTime() + index).toISOString();
+    return [[id, createRecord(recordIds.get(id) ?? id, linkedFields, createdAt)]];
   });
 }
 
@@ -67,9 +66,9 @@ export function planImport(
   }
 
   const recordsById = new Map<string | undefined, Evidence>();
-  for (const record of createNewEvidence(preview, stored, importTime)) {
+  for (const [itemId, record] of createNewEvidence(preview, stored, importTime)) {
     changes.push(insertRecord(collections.evidence, record));
-    recordsById.set(record.id, record);
+    recordsById.set(itemId, record);
   }
   for (const record of stored.evidence) {
     const fields = changedFields.get(record.id);

@@ -15,6 +15,8 @@ export interface PreviewItem extends Provenance {
   sourceId?: string;
   fields: EvidenceFields;
   selected: boolean;
+  /** Only the user can select such an item again. */
+  isDeselectedByUser?: boolean;
   /** Names the missing or invalid fields. An item that has one cannot be selected. */
   validationMessage?: string;
   /** The id of the stored item that this one probably duplicates. */
@@ -121,8 +123,28 @@ export function reconcileItems(
   const [previousIds, addableIds] = [findAddableIds(previousItems), findAddableIds(matchedItems)];
   return matchedItems.map((item) => {
     const isAddable = addableIds.has(item.id);
-    return isAddable === previousIds.has(item.id) ? item : { ...item, selected: isAddable };
+    if (isAddable === previousIds.has(item.id) || item.isDeselectedByUser) return item;
+    return { ...item, selected: isAddable };
   });
+}
+
+/**
+ * Returns, by item id, the id of the record that holds the item after the import. If the record at
+ * an item's `sourceId` was deleted while the preview was open, the item takes that id again.
+ */
+export function assignRecordIds(
+  items: readonly PreviewItem[],
+  evidence: readonly Evidence[],
+): Map<string | undefined, string | undefined> {
+  const takenIds = new Set([...items, ...evidence].map(({ id }) => id));
+  return new Map(
+    items.map(({ id, sourceId = id, selected, duplicateId }) => {
+      if (!selected) return [id, duplicateId];
+      const recordId = takenIds.has(sourceId) ? id : sourceId;
+      takenIds.add(recordId);
+      return [id, recordId];
+    }),
+  );
 }
 
 export function createProfilePreview(fields: ProfileFields, base?: ProfileFields): ProfilePreview {
@@ -151,11 +173,13 @@ function createItems(findings: readonly Finding[], evidence: readonly Evidence[]
 
 /** Selects every item except probable duplicates and items that fail validation. */
 export function createCareerPreview(career: Career, stored: StoredCareer): CareerPreview {
-  const { fields, extraLinks } = getProfileAfterImport(stored.profile, career.profile);
+  const { fields, hasChanges, extraLinks } = getProfileAfterImport(stored.profile, career.profile);
   const provenance = { ...career.profileProvenance, ...(stored.profile && { doubts: undefined }) };
   return {
-    profile: fields && { ...createProfilePreview(fields, stored.profile), ...provenance },
-    foundProfile: stored.profile && career.profile,
+    profile: hasChanges
+      ? { ...createProfilePreview(fields, stored.profile), ...provenance }
+      : undefined,
+    foundProfile: career.profile,
     items: reconcileItems(createItems(career.findings, stored.evidence), [], stored.evidence),
     outline: career.outline,
     unplaced: [...new Set([...extraLinks, ...career.unplaced])],

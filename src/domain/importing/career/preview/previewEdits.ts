@@ -25,9 +25,11 @@ export function setItemsSelected(
       .map(({ id }) => id),
   );
   const items = preview.items.map((item) => {
-    const followsParent = parentIds.has(getJobId(item.fields)) && !item.duplicateId;
+    const followsParent = parentIds.has(getJobId(item.fields)) && !(selected && item.duplicateId);
     const isTarget = targetIds.has(item.id) || followsParent;
-    return isTarget && !item.validationMessage ? { ...item, selected } : item;
+    return isTarget && !item.validationMessage
+      ? { ...item, selected, isDeselectedByUser: !selected }
+      : item;
   });
   return { ...preview, items };
 }

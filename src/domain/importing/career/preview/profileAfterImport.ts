@@ -1,7 +1,7 @@
 import type { ProfileFields } from '@/types/profile.types';
 import { deduplicateLinks } from '../career';
 
-const TEXT_FIELDS = [
+export const PROFILE_TEXT_FIELDS = [
   'name',
   'headline',
   'email',
@@ -10,26 +10,25 @@ const TEXT_FIELDS = [
   'extraLine',
   'summary',
 ] as const;
-const MOST_LINKS = 10;
+const MAX_LINK_COUNT = 10;
 
-/** Fills the profile's gaps, and writes over nothing. There are no `fields` when none would change. */
+/** Fills the gaps in `stored` from `found`, and overwrites nothing. */
 export function getProfileAfterImport(
-  held: ProfileFields | undefined,
+  stored: ProfileFields | undefined,
   found: Partial<ProfileFields>,
-): { fields?: ProfileFields; extraLinks: string[] } {
-  const heldLinks = held?.links ?? [];
-  const newLinks = deduplicateLinks([...heldLinks, ...(found.links ?? [])]).filter(
-    (link) => !heldLinks.includes(link),
+): { fields: ProfileFields; hasChanges: boolean; extraLinks: string[] } {
+  const storedLinks = stored?.links ?? [];
+  const newLinks = deduplicateLinks([...storedLinks, ...(found.links ?? [])]).filter(
+    (link) => !storedLinks.includes(link),
   );
-  const links = [...heldLinks, ...newLinks];
-  const fields: ProfileFields = { name: '', links: links.slice(0, MOST_LINKS) };
-  const extraLinks = links.slice(MOST_LINKS);
-  let addsSomething = fields.links.length > heldLinks.length;
-  for (const field of TEXT_FIELDS) {
-    const [kept, brought] = [held?.[field], found[field]];
-    const text = kept ?? brought;
+  const links = [...storedLinks, ...newLinks];
+  const fields: ProfileFields = { name: '', links: links.slice(0, MAX_LINK_COUNT) };
+  let hasChanges = fields.links.length > storedLinks.length;
+  for (const field of PROFILE_TEXT_FIELDS) {
+    const [storedText, foundText] = [stored?.[field], found[field]];
+    const text = storedText ?? foundText;
     if (text) fields[field] = text;
-    if (brought && !kept) addsSomething = true;
+    if (foundText && !storedText) hasChanges = true;
   }
-  return { fields: addsSomething ? fields : undefined, extraLinks };
+  return { fields, hasChanges, extraLinks: links.slice(MAX_LINK_COUNT) };
 }

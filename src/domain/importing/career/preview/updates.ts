@@ -2,7 +2,13 @@ import { getEvidenceTitle } from '@/domain/evidence/describe';
 import type { Evidence, EvidenceFields } from '@/types/evidence.types';
 import type { Profile } from '@/types/profile.types';
 import { compareMonths, formatMonthRange } from '@/utils/months';
-import type { CareerPreview, PreviewItem, StoredCareer } from './careerPreview';
+import {
+  assignRecordIds,
+  getJobId,
+  type CareerPreview,
+  type PreviewItem,
+  type StoredCareer,
+} from './careerPreview';
 import { normalizeText } from './identity';
 import { getItemError, getProfileError } from './validationMessages';
 
@@ -127,17 +133,17 @@ function compareEvidence(fields: EvidenceFields, stored: Evidence): Difference[]
   return isJob ? [...compareDates(fields, stored), ...texts] : texts;
 }
 
-/** Offers to put an achievement whose job was deleted back under that job. */
+/** Offers to put an achievement whose job was deleted back under that job, stored as `experienceId`. */
 function compareJobLink(
   { fields }: PreviewItem,
   stored: Evidence,
   preview: CareerPreview,
   recordsById: ReadonlyMap<string | undefined, Evidence>,
+  experienceId: string | undefined,
 ): Difference[] {
   if (fields.kind !== 'achievement' || stored.kind !== 'achievement') return [];
   if (!fields.experienceId || recordsById.has(stored.experienceId)) return [];
   const job = preview.items.find(({ id }) => id === fields.experienceId);
-  const experienceId = job?.selected ? job.id : job?.duplicateId;
   if (!job || !experienceId || experienceId === stored.experienceId) return [];
   const newText = getEvidenceTitle(job.fields);
   return [{ label: 'Job', storedText: '', newText, values: { experienceId }, isNewer: true }];
@@ -168,6 +174,7 @@ export function findUpdates(preview: CareerPreview, { profile, evidence }: Store
   const recordsById = new Map<string | undefined, Evidence>(
     evidence.map((item) => [item.id, item]),
   );
+  const recordIds = assignRecordIds(preview.items, evidence);
   const updates = new Map<string, Update>();
   const addUpdate = (
     record: Update['record'],
@@ -200,7 +207,8 @@ export function findUpdates(preview: CareerPreview, { profile, evidence }: Store
         isNewer: difference.isNewer && !isCorrected,
       });
     }
-    for (const link of compareJobLink(item, record, preview, recordsById))
+    const jobRecordId = recordIds.get(getJobId(item.fields));
+    for (const link of compareJobLink(item, record, preview, recordsById, jobRecordId))
       addUpdate(record, describeItem(record), link);
   }
   return [...updates.values()];
