@@ -32,6 +32,18 @@ describe('a sheet without a header', () => {
     const { applications } = await previewSheet(sheet);
     expect(applications).toMatchObject([{ employer: 'Northwind' }, { employer: 'Contoso' }]);
   });
+
+  test('has no row for the title above it', async () => {
+    const { applications } = await previewSheet('Job search 2026\n\nNorthwind,Cook,Rejected');
+    expect(applications).toMatchObject([{ employer: 'Northwind' }]);
+  });
+
+  test.each([
+    ['46105', 'appliedDate'],
+    ['45000', 'extra'],
+  ])('has the number %s as its %s', async (cell, expected) => {
+    expect((await readFields(`Northwind,Cook,Rejected,${cell}`))[3]).toBe(expected);
+  });
 });
 
 test.each([
@@ -73,4 +85,8 @@ test('a guess is named until the user chooses that column’s field', async () =
   expect(describeGuessedColumns(draft.columns)).toBe(
     'Going by the cells, we read “Column 2” as the job title.',
   );
+});
+
+test('serial dates are read under an unlisted heading', async () => {
+  expect((await previewRow({ 'Date de soumission': '46105' })).appliedDate).toBe('2026-03-24');
 });

@@ -21,17 +21,27 @@ describe('tick columns', () => {
     ['Withdrew', 'withdrawn'],
     ['Accepted (Y/N)', 'accepted'],
     ['Offer declined', 'declined'],
+    ['No offer', 'rejected'],
+    ['Tech exam', 'interviewing'],
+    ['Probetag', 'interviewing'],
+    ['Zurückgezogen', 'withdrawn'],
+    ['Sans réponse', 'noReply'],
   ])('a tick under “%s” gives %s', async (heading, expected) => {
     const { status, outcome } = await previewRow({ ...APPLIED_CELLS, [heading]: 'x' });
     expect(outcome ?? status).toBe(expected);
   });
 
-  test.each(['Offers sponsorship', 'Interview prep', 'Test required', 'Onsite', 'Heard back?'])(
-    'a tick under “%s” does not change the status',
-    async (heading) => {
-      expect((await previewRow({ ...APPLIED_CELLS, [heading]: 'Yes' })).status).toBe('applied');
-    },
-  );
+  test.each([
+    'Offers sponsorship',
+    'Interview prep',
+    'Test required',
+    'Onsite',
+    'Heard back?',
+    'Hiring manager',
+    'References',
+  ])('a tick under “%s” does not change the status', async (heading) => {
+    expect((await previewRow({ ...APPLIED_CELLS, [heading]: 'Yes' })).status).toBe('applied');
+  });
 
   test('“Onsite” is an interview round beside another interview column', async () => {
     const row = await previewRow({ ...APPLIED_CELLS, 'Coding challenge': '', Onsite: 'yes' });
@@ -51,6 +61,28 @@ describe('tick columns', () => {
   test('an unticked “Applied?” keeps a dated row saved', async () => {
     const row = await previewRow({ Date: '2026-03-01', 'Applied?': 'FALSE' });
     expect(row).toMatchObject({ status: 'saved', notes: [{ text: 'Date: 2026-03-01' }] });
+  });
+
+  test('an unticked “Application filled” keeps a dated row saved', async () => {
+    const row = await previewRow({ Date: '2026-03-01', 'Application filled': 'no' });
+    expect(row.status).toBe('saved');
+  });
+
+  test.each(['WAHR', 'VRAI', 'VERDADERO', 'checked', '1.0', '√'])(
+    '“%s” is a tick',
+    async (cell) => {
+      expect((await previewRow({ ...APPLIED_CELLS, Interview: cell })).status).toBe('interviewing');
+    },
+  );
+
+  test('a cross after a ticked round is a guessed rejection', async () => {
+    const row = await previewRow({ ...APPLIED_CELLS, 'Round 1': '✓', 'Round 2': '✗', Offer: '' });
+    expect(row).toMatchObject({ outcome: 'rejected', doubts: [expect.stringContaining('guess')] });
+  });
+
+  test('crosses under every round are no rejection', async () => {
+    const row = await previewRow({ ...APPLIED_CELLS, 'Round 1': '✗', 'Round 2': '✗' });
+    expect(row.status).toBe('applied');
   });
 
   test('a tick overrides a vague status word', async () => {

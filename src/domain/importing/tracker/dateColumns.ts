@@ -1,4 +1,5 @@
 import { isDateField } from './fields';
+import { splitEvents } from './statuses/statusClauses';
 import type { DateAnswers, DayOrder, TrackerChoices, TrackerRow } from './tracker';
 import { resolveDay, parseWrittenDate, isAmbiguousDate, type WrittenDate } from './writtenDate';
 
@@ -11,7 +12,7 @@ export interface CellDate extends Pick<WrittenDate, 'time' | 'saysMore'> {
 export type DateQuestions = Partial<Record<keyof DateAnswers, string>>;
 
 interface DateColumns {
-  /** For each column, its dates by their cell's text. */
+  /** For each column, its dates by their text: a cell, or an event in a status cell. */
   dates: Map<string, CellDate>[];
   questions: DateQuestions;
 }
@@ -21,9 +22,8 @@ type WrittenDates = [cell: string, date: WrittenDate][];
 /** LinkedIn's form, `11/3/24, 11:39 PM`, which puts the month first in every country. */
 const AMERICAN_STAMP = /^\d\d?\/\d\d?\/\d\d, \d\d?:\d\d [AP]M$/;
 
-function writtenDatesIn(rows: readonly TrackerRow[], column: number): WrittenDates {
-  const cells = new Set(rows.map((row) => row.cells[column] ?? ''));
-  return [...cells].flatMap((cell): WrittenDates => {
+function writtenDatesIn(cells: readonly string[]): WrittenDates {
+  return [...new Set(cells)].flatMap((cell): WrittenDates => {
     const date = parseWrittenDate(cell);
     return date ? [[cell, date]] : [];
   });
@@ -45,9 +45,11 @@ function settledOrder(own: DayOrder[], wholeSheet: DayOrder[]): DayOrder | undef
 
 export function readDateColumns(rows: readonly TrackerRow[], choices: TrackerChoices): DateColumns {
   const columns = choices.columns.map(({ field }, column) => {
-    if (isDateField(field)) return writtenDatesIn(rows, column);
+    if (field !== 'status' && !isDateField(field)) return [];
+    const cells = rows.map((row) => row.cells[column] ?? '');
+    if (field !== 'status') return writtenDatesIn(cells);
     // Without a year, the numbers in a status may be a round, as in `1/3`.
-    return field === 'status' ? writtenDatesIn(rows, column).filter(([, { year }]) => year) : [];
+    return writtenDatesIn([...new Set(cells)].flatMap(splitEvents)).filter(([, { year }]) => year);
   });
   const sheetOrders = ordersShownBy(columns.flat());
   const questions: DateQuestions = {};

@@ -8,8 +8,8 @@ import { getHeadingKey } from './sheets/headings';
 import { joinTables } from './sheets/joinTables';
 import { addLinkColumns } from './sheets/linkColumns';
 import type { Sheet } from './sheets/sheet';
+import { addSheetNameColumn } from './sheets/statusGroups';
 import { trackerFilesIn } from './sheets/trackerFiles';
-import { recogniseStatus } from './statusWords';
 import { hasRoleHeading, namesRoles, type Tracker } from './tracker';
 import { readWorkbook } from './workbook/readWorkbook';
 
@@ -33,17 +33,6 @@ function readSheets(file: PickedFile): Sheet[] {
 
 function isOtherList({ columns }: Table): boolean {
   return columns.some(({ heading }) => NOT_APPLICATIONS.has(getHeadingKey(heading)));
-}
-
-/** Some people keep a sheet for each status, and no status column. */
-function addStatusFromName(table: Table): Table {
-  const name = table.name.replace(/(?:_\d+)?\.\w{3}$/, '');
-  if (!recogniseStatus(name) || table.columns.some(({ field }) => field === 'status')) return table;
-  return {
-    ...table,
-    columns: [{ heading: 'Sheet name', field: 'status' }, ...table.columns],
-    rows: table.rows.map((row) => ({ ...row, cells: [name, ...row.cells] })),
-  };
 }
 
 /** With no heading that we know, one table is kept, for the user to check or name its columns. */
@@ -74,7 +63,7 @@ export function readTracker(files: readonly PickedFile[]): Tracker {
 
   const linked = chosen.map(addLinkColumns);
   return {
-    ...joinTables(linked.length > 1 ? linked.map(addStatusFromName) : linked),
+    ...joinTables(linked.length > 1 ? linked.map(addSheetNameColumn) : linked),
     problems: tables
       .filter((table) => table.rows.length > 0 && !chosen.includes(table))
       .map((table) => `“${table.name}” was left out: it doesn’t look like a list of applications.`),

@@ -1,7 +1,7 @@
-import { STATUSES } from '@/types/application.types';
+import { STATUSES, type Outcome } from '@/types/application.types';
 import { memoizeByText } from '@/utils/memoize';
 import { toPlainWords } from './plainWords';
-import { parseStatusClauses } from './statuses/statusClauses';
+import { parseStatusClauses, splitEvents } from './statuses/statusClauses';
 import { STATUS_RULES, type StatusMeaning } from './statuses/statusRules';
 import type { StatusFields } from './tracker';
 import type { StatusTerm } from './vocabulary/statusTerms';
@@ -12,6 +12,7 @@ interface StatusReading {
   /** Every word is known, and together they have one meaning. */
   isUnderstood: boolean;
   isVague: boolean;
+  mayBeUnsent: boolean;
 }
 
 const MAX_CACHED_PHRASES = 500;
@@ -46,6 +47,11 @@ const interpretPhrase = memoizeByText((phrase) => {
   return { meanings: clauses.flatMap(interpretClause), hasUnknownWord };
 }, MAX_CACHED_PHRASES);
 
+/** Any other outcome ends a silence. */
+export function chooseOutcome(outcomes: readonly Outcome[]): Outcome | undefined {
+  return outcomes.find((outcome) => outcome !== 'noReply') ?? outcomes[0];
+}
+
 function combineMeanings(meanings: readonly StatusMeaning[]): StatusFields | undefined {
   const staged = meanings.filter(({ stage }) => stage);
   const definite = staged.filter(({ isVague }) => !isVague);
@@ -53,7 +59,7 @@ function combineMeanings(meanings: readonly StatusMeaning[]): StatusFields | und
   const stage = STATUSES.findLast((status) => stages.includes(status));
   const endings = meanings.flatMap(({ ending }) => ending ?? []);
   if (endings.length === 0) return stage && { status: stage };
-  const outcome = endings.find((ending) => ending !== 'closed');
+  const outcome = chooseOutcome(endings.filter((ending) => ending !== 'closed'));
   return { status: 'closed', outcome, previousStatus: stage };
 }
 
@@ -77,16 +83,24 @@ export function readStatusPhrase(phrase: string): StatusReading {
     hasUnknownWord ||
     phrase.includes('?') ||
     outcomes.size > 1 ||
+    // In a diary, the silence may have ended.
+    (outcomes.has('noReply') && splitEvents(phrase).length > 2) ||
     meanings.some(({ isAmbiguous }) => isAmbiguous);
   const statusFields = combineMeanings(isDoubtful ? removeOffers(meanings) : meanings);
   return {
     statusFields,
     isUnderstood: statusFields !== undefined && !isDoubtful,
     isVague: meanings.length > 0 && meanings.every(({ isVague }) => isVague),
+    mayBeUnsent: meanings.length > 0 && meanings.every(({ mayBeUnsent }) => mayBeUnsent),
   };
 }
 
 /** Returns what `phrase` most likely means, whether or not it is wholly understood. */
 export function recogniseStatus(phrase: string): StatusFields | undefined {
   return combineMeanings(interpretPhrase(phrase).meanings);
+}
+
+/** Like `recogniseStatus`, but a heading with any unknown word, as in `Offers visa`, has no status. */
+export function recogniseLabel(label: string): StatusFields | undefined {
+  return interpretPhrase(label).hasUnknownWord ? undefined : recogniseStatus(label);
 }

@@ -17,6 +17,8 @@ export interface WrittenDate extends Partial<Record<DayOrder, string>> {
 const LONGEST_DATE = 120;
 const SPREADSHEET_EPOCH = '1899-12-30';
 const SERIAL_NUMBER = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+/** From 2009 to 2036. A round number is more likely a salary. */
+const LIKELY_SERIAL_NUMBER = /^4\d\d(?!00)/;
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d[\d:.]*) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)$/i;
 const TIME = /(?:t|\b)(\d\d?:\d\d|\d\d?(?= ?[ap]m\b))(?::\d\d(?:\.\d+)?)? ?([ap]\.?m\b)?/;
 /** `14h30`, `14 Uhr` and `14.30 Uhr`. */
@@ -94,9 +96,10 @@ export function parseWrittenDate(cell: string): WrittenDate | undefined {
   return parseInstant(cell) ?? parseSpelling(cell);
 }
 
-/** True for a date with its year and no other words. A bare number may be an amount or an id. */
+/** True for a date with its year and no other words. Most bare numbers are amounts or ids. */
 export function isFullDate(cell: string): boolean {
-  const date = /\D/.test(cell) ? parseWrittenDate(cell) : undefined;
+  const date =
+    /\D/.test(cell) || LIKELY_SERIAL_NUMBER.test(cell) ? parseWrittenDate(cell) : undefined;
   return date?.year !== undefined && !date.saysMore;
 }
 

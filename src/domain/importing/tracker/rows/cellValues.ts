@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CROSS, NO, YES } from '../vocabulary/cellWords';
 
 export function oneLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
@@ -14,11 +15,11 @@ export function validated<Output>(
 }
 
 export function isYes(text: string): boolean {
-  return /^(?:y|yes|true|x|1|done|ja|oui|s[ií]|[✓✔✅☑]\ufe0f?)\.?$/iu.test(text);
+  return YES.test(text);
 }
 
 export function isNo(text: string): boolean {
-  return /^(?:n|no|not yet|false|0|nein|non|[✗✘❌☐])\.?$/iu.test(text);
+  return NO.test(text) || CROSS.test(text);
 }
 
 export function isTick(text: string): boolean {

@@ -1,6 +1,9 @@
+import type { Status } from '@/types/application.types';
 import type { CellDate } from '../dateColumns';
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
+import { splitEvents } from '../statuses/statusClauses';
+import { readStatusPhrase } from '../statusWords';
 import { INTERVIEW_REACHED, STAGE_REACHED } from '../vocabulary/cellWords';
 import { isNo, isYes } from './cellValues';
 import type { Cell, RowCells } from './rowCells';
@@ -25,6 +28,24 @@ function saysReached({ field, text }: Cell): boolean {
 export function takeDay(cells: RowCells, field: Field): string | undefined {
   const [cell] = cells.of(field);
   return cell && takeDate(cells, cell)?.day;
+}
+
+/** Dates each status in a diary, where an event that names none has `rowStatus`. */
+export function findDiaryDays(
+  cells: RowCells,
+  rowStatus: Status,
+  today: string,
+): Map<Status, string> {
+  const days = new Map<Status, string>();
+  for (const { text, columnDates } of cells.of('status'))
+    for (const event of splitEvents(text)) {
+      const day = columnDates?.get(event)?.day;
+      if (!day) continue;
+      const status = readStatusPhrase(event).statusFields?.status ?? rowStatus;
+      // The earliest day wins, and a future one is only an appointment.
+      if (day <= (days.get(status) ?? today)) days.set(status, day);
+    }
+  return days;
 }
 
 /** A column such as "Interview" holds a date, a tick or a word. Each says that it happened. */

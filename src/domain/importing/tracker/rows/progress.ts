@@ -4,7 +4,7 @@ import type { StatusWord } from '../statuses/statusColumn';
 import { recogniseStatus } from '../statusWords';
 import type { DefaultStatus, ImportedApplication, StatusFields } from '../tracker';
 import { isNo } from './cellValues';
-import { takeDay, takeMilestones, type Milestone } from './milestones';
+import { findDiaryDays, takeDay, takeMilestones, type Milestone } from './milestones';
 import {
   describeStatusDoubt,
   findFurthestStage,
@@ -72,19 +72,11 @@ function getFirstDay(milestones: readonly Milestone[]): string | undefined {
   return milestones.find(({ day }) => day)?.day;
 }
 
-/** The date in a cell such as `Rejected 3 May 2026`. A future one is an appointment. */
-function findStatusCellDay(cells: RowCells, today: string): string | undefined {
-  return cells
-    .of('status')
-    .map(({ date }) => date?.day)
-    .find((day) => day && day <= today);
-}
-
 /** `Saved date` says that a row is only saved, while `Timestamp` and `Created` do not. */
 function hasStatusCell(cells: RowCells): boolean {
   return (
     cells.of('status').length > 0 ||
-    cells.of('appliedDate').length > 0 ||
+    cells.of('appliedDate').some(({ text }) => isNo(text)) ||
     cells.of('addedDate').some(({ heading }) => /saved|found|discovered/i.test(heading))
   );
 }
@@ -110,7 +102,7 @@ export function takeProgress(
   const previousStatus = cells.take('previousStatus', (text) =>
     findFurthestStage([recogniseStatus(text)?.status]),
   );
-  const strayStatus = words.length === 0 ? findStrayStatus(cells, hasStatusColumn) : undefined;
+  const strayStatus = findStrayStatus(cells, words, hasStatusColumn);
   const isStatusMissing =
     !hasStatusCell(cells) && !strayStatus && Object.values(reached).flat().length === 0;
   const signals = { words, reached, strayStatus, hasAppliedDateColumn };
@@ -131,13 +123,14 @@ export function takeProgress(
     offer: getFirstDay(reached.offer),
     closed: getFirstDay([...reached.rejected, ...reached.closed]),
   };
+  for (const [status, day] of findDiaryDays(cells, statusFields.status, today))
+    days[status] ??= day;
   // An Applied row's status date is its date of applying, unless it has a timeline of its own.
   const isDatedByApplying =
     statusFields.status === 'applied' && days.applied && cells.of('timeline').length === 0;
   const statedDate =
     (isDatedByApplying ? undefined : takeDay(cells, 'statusDate')) ??
     days[statusFields.status] ??
-    findStatusCellDay(cells, today) ??
     takeDay(cells, 'updatedDate');
   const statusDate = statedDate ?? Object.values(days).filter(Boolean).sort().at(-1);
 

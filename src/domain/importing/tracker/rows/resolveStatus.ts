@@ -4,7 +4,7 @@ import type { Status } from '@/types/application.types';
 import { quoteText } from '../quoteText';
 import { getStageWords } from '../sheets/stageHeadings';
 import type { StatusWord } from '../statuses/statusColumn';
-import { recogniseStatus } from '../statusWords';
+import { chooseOutcome, recogniseStatus } from '../statusWords';
 import type { StatusFields } from '../tracker';
 import type { Milestone } from './milestones';
 import type { StrayStatus } from './strayStatuses';
@@ -23,9 +23,9 @@ interface StatusSignals {
 }
 
 /** `Pending` beside an empty date of applying more often means that applying is what is pending. */
-function mayBeUnsent({ words, reached, hasAppliedDateColumn }: StatusSignals): boolean {
+function seemsUnsent({ words, reached, hasAppliedDateColumn }: StatusSignals): boolean {
   const isOnlyVague =
-    words.length > 0 && words.every(({ isVague, isAnswered }) => isVague && !isAnswered);
+    words.length > 0 && words.every(({ mayBeUnsent, isAnswered }) => mayBeUnsent && !isAnswered);
   return isOnlyVague && hasAppliedDateColumn && Object.values(reached).flat().length === 0;
 }
 
@@ -42,13 +42,18 @@ export function findFurthestStage(stages: readonly (Status | undefined)[]): Stat
  * vague, and can close a row whatever its words are.
  */
 export function resolveStatus(signals: StatusSignals, statedPreviousStatus?: Status): StatusFields {
-  if (mayBeUnsent(signals)) return { status: 'saved' };
+  if (seemsUnsent(signals)) return { status: 'saved' };
   const { words, reached, strayStatus } = signals;
   const definiteWords = words.filter(({ isVague }) => !isVague);
   const isDefinite = definiteWords.length > 0;
-  const wordStatuses = [...(isDefinite ? definiteWords : words), strayStatus].flatMap(
-    (signal) => signal?.statusFields ?? [],
-  );
+  const hasOffer =
+    reached.offer.length > 0 || words.some((word) => word.statusFields?.status === 'offer');
+  // Beside an offer, the doubtful `Declined` is said of the offer.
+  const readWord = ({ text, statusFields, isDoubtful }: StatusWord): StatusFields | [] =>
+    (isDoubtful && hasOffer ? recogniseStatus(text) : statusFields) ?? [];
+  const wordStatuses = isDefinite
+    ? definiteWords.flatMap(readWord)
+    : [...words, strayStatus].flatMap((signal) => signal?.statusFields ?? []);
   const wordStages = wordStatuses.map(({ status }) => status);
   const milestoneStages = (['applied', 'interviewing', 'offer'] as const).filter(
     (stage) => reached[stage].length > 0,
@@ -67,24 +72,25 @@ export function resolveStatus(signals: StatusSignals, statedPreviousStatus?: Sta
   const closings = reached.closed.flatMap(
     ({ heading }) => recogniseStatus(getStageWords(heading)) ?? [],
   );
-  const outcome = [...wordStatuses, ...closings].find(
-    (statusFields) => statusFields.outcome,
-  )?.outcome;
+  const outcomes = [...wordStatuses, ...closings].flatMap(({ outcome }) => outcome ?? []);
   const previousStages = wordStatuses.map(({ previousStatus }) => previousStatus);
   const closed: StatusFields = {
     status: 'closed',
-    outcome: outcome ?? (isRejected ? 'rejected' : undefined),
+    outcome: chooseOutcome(outcomes.concat(isRejected ? 'rejected' : [])),
     previousStatus: findFurthestStage([...wordStages, ...milestoneStages, ...previousStages]),
   };
   return { ...closed, previousStatus: statedPreviousStatus ?? getFurthestStage(closed) };
 }
 
-/** Describes an offer, or a ticked interview, that is beyond `status`. */
-function describeStageConflict(status: Status, reached: Milestones): string | undefined {
-  const tickedInterviews = reached.interviewing.filter(({ day }) => !day);
+/** Describes a stage column that is beyond `status`. Many sheets date a row that is only saved. */
+function describeStageConflict(status: Status, signals: StatusSignals): string | undefined {
+  const { reached, strayStatus } = signals;
+  const isBefore = (other: Status): boolean => getStatusRank(status) < getStatusRank(other);
   const [milestone] = [
-    ...(getStatusRank(status) < getStatusRank('offer') ? reached.offer : []),
-    ...(getStatusRank(status) < getStatusRank('interviewing') ? tickedInterviews : []),
+    ...(strayStatus && isBefore(strayStatus.statusFields.status) ? [strayStatus.cell] : []),
+    ...(isBefore('offer') ? reached.offer : []),
+    ...(isBefore('interviewing') ? reached.interviewing : []),
+    ...(isBefore('applied') ? reached.applied.filter(({ day }) => !day) : []),
   ];
   return (
     milestone &&
@@ -102,13 +108,13 @@ function describeWordConflict(words: readonly StatusWord[]): string | undefined 
 }
 
 export function describeStatusDoubt(status: Status, signals: StatusSignals): string | undefined {
-  if (mayBeUnsent(signals)) return 'It has no date of applying. Have you applied?';
+  if (seemsUnsent(signals)) return 'It has no date of applying. Have you applied?';
   const { words, reached, strayStatus } = signals;
-  if (strayStatus?.statusFields.status === status) {
+  if (strayStatus?.statusFields.status === status && words.every(({ isVague }) => isVague)) {
     const { text, heading } = strayStatus.cell;
     return `Its status is a guess from ${quoteText(text)} under ${quoteText(heading)}.`;
   }
-  const stageConflict = describeStageConflict(status, reached);
+  const stageConflict = describeStageConflict(status, signals);
   if (stageConflict || status !== 'applied' || reached.applied.length > 0) return stageConflict;
   return describeWordConflict(words);
 }

@@ -6,6 +6,8 @@ import type { TrackerColumn, TrackerRow } from '../tracker';
 export interface Cell extends TrackerColumn {
   text: string;
   date?: CellDate;
+  /** The dates in its column, by their text. */
+  columnDates?: ReadonlyMap<string, CellDate>;
 }
 
 /** A row's filled cells. Whatever no field takes is left over for a note, so nothing is dropped. */
@@ -13,6 +15,7 @@ export class RowCells {
   readonly remarks: string[] = [];
   readonly doubts: string[] = [];
   private readonly cells: Cell[] = [];
+  private readonly cellsByField = new Map<Field, Cell[]>();
   private readonly placed = new Set<Cell>();
 
   constructor(
@@ -22,13 +25,16 @@ export class RowCells {
   ) {
     columns.forEach(({ heading, field }, index) => {
       const text = row.cells[index];
-      if (text?.trim() && field !== 'skip')
-        this.cells.push({ heading, field, text, date: dates[index]?.get(text) });
+      if (!text?.trim() || field === 'skip') return;
+      const columnDates = dates[index];
+      const cell = { heading, field, text, date: columnDates?.get(text), columnDates };
+      this.cells.push(cell);
+      this.cellsByField.set(field, [...this.of(field), cell]);
     });
   }
 
-  of(field: Field): Cell[] {
-    return this.cells.filter((cell) => cell.field === field);
+  of(field: Field): readonly Cell[] {
+    return this.cellsByField.get(field) ?? [];
   }
 
   place(cell: Cell): void {

@@ -1,9 +1,10 @@
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
+import type { StatusWord } from '../statuses/statusColumn';
 import { readStatusPhrase } from '../statusWords';
 import type { StatusFields } from '../tracker';
-import { STAGE_NOT_REACHED } from '../vocabulary/cellWords';
-import { isTick } from './cellValues';
+import { CROSS, STAGE_NOT_REACHED } from '../vocabulary/cellWords';
+import { isTick, isYes } from './cellValues';
 import type { Cell, RowCells } from './rowCells';
 
 /** A status that is written outside the status column, such as `Rejected` under `Interview`. */
@@ -12,25 +13,29 @@ export interface StrayStatus {
   statusFields: StatusFields;
 }
 
-const SEARCHED_FIELDS: Field[] = [
+const STAGE_FIELDS: Field[] = [
   'offerDate',
   'rejectedDate',
   'interviewDate',
   'statusDate',
-  'notes',
+  'appliedDate',
 ];
 const MAX_CELL_LENGTH = 40;
+const FIRST_CLAUSE = /^.*?(?=[,;:.(]| [-–—] |$)/m;
 
 /** Under `Interview`, `Accepted` and `Cancelled` are said of the interview. */
 function isAboutApplication({ status, outcome }: StatusFields, field: Field): boolean {
   // A row with shifted cells has its status in any column, but only a rejection is unmistakable there.
   if (field === 'extra') return outcome === 'rejected';
+  if (field === 'appliedDate') return true;
   if (field === 'interviewDate' && (status === 'offer' || outcome === 'accepted')) return false;
   return status === 'interviewing' || status === 'offer' || outcome !== undefined;
 }
 
 function readStrayStatus(cell: Cell): StrayStatus | undefined {
-  const { text, field, date } = cell;
+  const { field, date } = cell;
+  const isLongNote = field === 'notes' && cell.text.length > MAX_CELL_LENGTH;
+  const text = isLongNote ? (FIRST_CLAUSE.exec(cell.text)?.[0] ?? '') : cell.text;
   if (text.length > MAX_CELL_LENGTH || isTick(text) || (date && !date.saysMore)) return undefined;
   const { statusFields, isUnderstood } = readStatusPhrase(text);
   const isStatus =
@@ -41,14 +46,25 @@ function readStrayStatus(cell: Cell): StrayStatus | undefined {
   return { cell, statusFields };
 }
 
-/** Returns an ending if a cell has one, else the first stage past applying. */
+/** In a grid of stages, ticks that end in one cross show where the application failed. */
+function findFailedStage(cells: RowCells): StrayStatus | undefined {
+  const [cell, previous] = [...cells.of('interviewDate'), ...cells.of('offerDate')].reverse();
+  if (!cell || !CROSS.test(cell.text) || !isYes(previous?.text ?? '')) return undefined;
+  return { cell, statusFields: { status: 'closed', outcome: 'rejected' } };
+}
+
+/** Returns an ending, else the first stage. The less that `words` say, the more cells are searched. */
 export function findStrayStatus(
   cells: RowCells,
+  words: readonly StatusWord[],
   hasStatusColumn: boolean,
 ): StrayStatus | undefined {
-  const fields = SEARCHED_FIELDS.concat(hasStatusColumn ? 'extra' : []);
+  const fields = [...STAGE_FIELDS];
+  if (words.every(({ isVague }) => isVague)) fields.push('notes');
+  if (words.length === 0 && hasStatusColumn) fields.push('extra');
   const found = fields
     .flatMap((field) => cells.of(field))
     .flatMap((cell) => readStrayStatus(cell) ?? []);
-  return found.find(({ statusFields }) => statusFields.status === 'closed') ?? found[0];
+  const ending = found.find(({ statusFields }) => statusFields.status === 'closed');
+  return ending ?? findFailedStage(cells) ?? found[0];
 }

@@ -7,6 +7,7 @@ import { getHeadingKey, matchHeading } from './headings';
 import type { LinkedRow } from './sheet';
 
 const ROWS_TO_SEARCH = 20;
+const MAX_TITLE_ROWS = 3;
 
 function countFilledCells(cells: readonly string[]): number {
   return cells.filter((cell) => cell.trim()).length;
@@ -54,4 +55,10 @@ export function findHeaderIndex(allRows: readonly LinkedRow[]): number {
   );
   const counts = rows.slice(0, dataIndex < 0 ? undefined : dataIndex).map(countFilledCells);
   return counts.indexOf(Math.max(minCellCount, ...counts));
+}
+
+/** For a sheet without a header. A title fills one cell, as may a row in a table of two columns. */
+export function countTitleRows(rows: readonly LinkedRow[], width: number): number {
+  const index = rows.findIndex(({ cells }) => countFilledCells(cells) > 1);
+  return width > 2 && index <= MAX_TITLE_ROWS ? Math.max(index, 0) : 0;
 }

@@ -1,11 +1,12 @@
 import { matchOwnCsvHeadings } from '@/domain/backup/csvColumns';
 import { unguardFormula } from '@/domain/backup/formulaGuard';
 import type { TrackerColumn } from '../tracker';
-import { findHeaderIndex } from './findHeader';
+import { countTitleRows, findHeaderIndex } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { realignRow } from './realignRow';
 import { recogniseColumns } from './recogniseColumns';
 import { checkColumnCount, type LinkedRow, type Sheet } from './sheet';
+import { addSectionColumn } from './statusGroups';
 import { tidyCell } from './tidyCell';
 
 export interface Table extends Sheet {
@@ -14,13 +15,11 @@ export interface Table extends Sheet {
 
 const SAMPLE_SIZE = 50;
 
+/** Spread over the whole column, as a sheet may be sorted by date or by status. */
 function sampleColumn(rows: readonly LinkedRow[], column: number): string[] {
-  const sample: string[] = [];
-  for (const { cells } of rows) {
-    const cell = cells[column];
-    if (cell && sample.push(cell) === SAMPLE_SIZE) break;
-  }
-  return sample;
+  const filled = rows.map(({ cells }) => cells[column] ?? '').filter(Boolean);
+  const step = Math.ceil(filled.length / SAMPLE_SIZE);
+  return filled.filter((_, index) => index % step === 0);
 }
 
 /** The table on a sheet, without the titles above it or the repeats of its header. */
@@ -38,8 +37,9 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
   // Our own download holds exactly what the user wrote, so nothing in it is tidied away.
   const ownFields = matchOwnCsvHeadings(headings);
   const readCell = ownFields ? unguardFormula : tidyCell;
+  const dataIndex = headerIndex < 0 ? countTitleRows(cropped, width) : headerIndex + 1;
   const rows = cropped
-    .slice(headerIndex + 1)
+    .slice(dataIndex)
     .filter(({ cells }) => cells.some((cell, column) => cell !== header[column]))
     .map((row) => ({ ...row, cells: headings.map((_, at) => readCell(row.cells[at] ?? '')) }));
 
@@ -52,9 +52,10 @@ export function findTable({ name, rows: allRows }: Sheet): Table {
     if (guessedField) return { heading, field: guessedField, isGuessed: true };
     return { heading, field: fields[at] ?? 'extra' };
   });
-  if (ownFields || headerIndex < 0) return { name, columns, rows };
+  if (ownFields) return { name, columns, rows };
   const headedFields = columns
     .slice(0, headings.findLastIndex(Boolean) + 1)
     .map(({ field }) => field);
-  return { name, columns, rows: rows.map((row) => realignRow(row, headedFields)) };
+  const alignedRows = rows.map((row) => realignRow(row, headedFields));
+  return addSectionColumn({ name, columns, rows: alignedRows }, cropped.slice(0, dataIndex));
 }

@@ -12,7 +12,7 @@ import {
 import { isFullDate, parseWrittenDate } from '../writtenDate';
 import { getHeadingKey, matchHeading, type HeadingMatch } from './headings';
 import { matchesMostCells, type SampledColumn } from './sampledColumn';
-import { isInterviewRoundHeading, matchStageHeading } from './stageHeadings';
+import { matchStageHeading } from './stageHeadings';
 
 const LAST_RESORT = Number.MAX_SAFE_INTEGER;
 const ROW_COUNTER = /^(?:|id|uuid|userid|no|nr|sno|srno|slno|index|number|unnamed0)$/;
@@ -26,24 +26,27 @@ const APPLICANTS_OWN = ['contactemail', 'contactphonenumber', 'resumename', 'que
 
 /** Row numbers, database ids and JSON, which mean nothing to a reader. */
 function isInternalColumn({ heading, sample }: SampledColumn): boolean {
+  // Without a heading, a long number may be a salary.
+  const pattern = heading ? /^[\da-f.-]+$/ : /^\d{1,4}\.?$/;
   const isCounter =
     ROW_COUNTER.test(getHeadingKey(heading)) &&
-    sample.every((cell) => /^[\da-f.-]+$/.test(cell) && !isFullDate(cell));
+    sample.every((cell) => pattern.test(cell) && !isFullDate(cell));
   return isCounter || matchesMostCells(sample, (cell) => /^\[?\{\s*"|^[\da-f-]{24,36}$/.test(cell));
 }
 
 /** A phone number such as `06 12 34 56 78` also parses as a date, so a separator is required. */
 function isTickOrDate(cell: string): boolean {
-  return isTick(cell) || (/[/a-z]|^\d{4}-/i.test(cell) && parseWrittenDate(cell) !== undefined);
+  return (
+    isTick(cell) ||
+    (/[/a-z]|^\d{4}-|[.-]\d{4}$/i.test(cell) && parseWrittenDate(cell) !== undefined)
+  );
 }
 
 function matchStageColumn(
   { heading, sample }: SampledColumn,
   allHeadings: readonly string[],
 ): Field | undefined {
-  const field = isInterviewRoundHeading(heading, allHeadings)
-    ? 'interviewDate'
-    : matchStageHeading(heading);
+  const field = matchStageHeading(heading, allHeadings);
   // Under `Coding challenge`, people also write the test's name or its result.
   const fitsField = (cell: string): boolean =>
     isTickOrDate(cell) || (field === 'interviewDate' && recogniseStatus(cell) !== undefined);
@@ -67,16 +70,18 @@ function matchColumn(
   const match = matchHeading(heading);
   const stageField = matchStageColumn(column, allHeadings);
   if (stageField && stageField !== match?.field) return { field: stageField, rank: LAST_RESORT };
-  const holdsStatuses = (): boolean =>
-    matchesMostCells(sample, (cell) => !/\d\d/.test(cell) && recogniseStatus(cell));
-  if (match?.field === 'appliedDate' && holdsStatuses()) return { field: 'status', rank: 0 };
+  const isUndatedStatus = (cell: string): unknown => !isTickOrDate(cell) && recogniseStatus(cell);
+  if (match?.field === 'appliedDate' && matchesMostCells(sample, isUndatedStatus))
+    return { field: 'status', rank: 0 };
   if (match && !FIELDS_MISTAKEN_FOR_LINKS.has(match.field)) return match;
 
   const key = getHeadingKey(heading);
   const holdsLinks = MAYBE_LINK.test(key) || matchesMostCells(sample, isWebLink);
   if (holdsLinks && !OTHER_LINK.test(key)) return { field: 'url', rank: LAST_RESORT };
-  if (STATUS_HEADING.test(key) && !OTHER_STATUS_HEADING.test(key) && holdsStatuses())
-    return { field: 'status', rank: LAST_RESORT };
+  const isStatusHeading = STATUS_HEADING.test(key) && !OTHER_STATUS_HEADING.test(key);
+  // A column such as `Heard back?` mixes `Yes` and `No` with its statuses.
+  const phrases = isStatusHeading ? sample.filter((cell) => !isTick(cell)) : [];
+  if (matchesMostCells(phrases, recogniseStatus)) return { field: 'status', rank: LAST_RESORT };
   return match ?? matchHeadingWords(column);
 }
 

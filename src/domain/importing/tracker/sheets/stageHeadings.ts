@@ -1,5 +1,7 @@
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
+import { recogniseLabel } from '../statusWords';
+import { APPLIED_HEADING, NON_STAGE_WORDS, ROUND_OR_DETAIL } from '../vocabulary/headingWords';
 
 /** Words that turn a stage into a question, as in `Did I get an offer?`. */
 const AUXILIARY_WORDS = new Set(
@@ -10,36 +12,6 @@ const AUXILIARY_WORDS = new Set(
   ).split(' '),
 );
 
-const INTERVIEW_QUALIFIER =
-  '(?:\\d\\w{0,2}|first|second|third|final|initial|phone|video|hr|recruiter|hiring|manager|tech|technical|coding|online|panel|on ?site|campus|in person|erstes|zweites|premier|deuxieme|rh|technique|telephonique|primera|segunda|tecnica|rrhh)';
-const INTERVIEW_NOUN =
-  '(?:interview(?:s|ed|ing)?|screen(?:ing)?|round|call|assessment|challenge|test|take home|oa|\\w{0,14}gesprach|telefoninterview|einladung|entretien|entrevista|prueba)';
-
-// Each pattern matches a whole heading, so `Offers sponsorship` and `Interview prep` match none.
-const STAGE_PATTERNS: [Field, RegExp][] = [
-  [
-    'appliedDate',
-    /^(?:applied|(?:application |cv |resume )?(?:sent|submitted)|(?:cv )?(?:envoyee?|enviad[oa])|postul(?:e|ado))$/,
-  ],
-  [
-    'interviewDate',
-    new RegExp(
-      `^(?:${INTERVIEW_QUALIFIER} ){0,3}(?:${INTERVIEW_NOUN} ?){1,2}${INTERVIEW_QUALIFIER}?$`,
-    ),
-  ],
-  ['offerDate', /^(?:offer(?:ed)?|zusage|angebot)$/],
-  [
-    'rejectedDate',
-    /^(?:reject(?:ed|ion)?|denied|unsuccessful|absage|abgelehnt|refuse?|rechazad[oa])$/,
-  ],
-  [
-    'closedDate',
-    /^(?:ghosted|no (?:response|reply)|withdr[ae]wn?|hired|closed|(?:offer )?(?:accepted|declined)(?: offer)?)$/,
-  ],
-];
-
-const LONE_QUALIFIER = /^(?:phone|technical|final|on ?site|campus)$/;
-
 /** For example, `accepted` for `Accepted? (Y/N)`. */
 export function getStageWords(heading: string): string {
   return toPlainWords(heading)
@@ -49,20 +21,28 @@ export function getStageWords(heading: string): string {
     .join(' ');
 }
 
-/** Returns the field for a column of ticks or dates whose `heading` names a stage or an outcome. */
-export function matchStageHeading(heading: string): Field | undefined {
+function findStageField(heading: string): Field | undefined {
   const words = getStageWords(heading);
-  return STAGE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
+  if (APPLIED_HEADING.test(words)) return 'appliedDate';
+  if (NON_STAGE_WORDS.test(words) || ROUND_OR_DETAIL.test(words)) return undefined;
+  const { status, outcome } = recogniseLabel(words) ?? {};
+  if (outcome === 'rejected') return 'rejectedDate';
+  if (outcome || words === 'closed') return 'closedDate';
+  if (status === 'offer') return 'offerDate';
+  return status === 'interviewing' ? 'interviewDate' : undefined;
 }
 
 /**
- * `Phone` and `Onsite` can also describe a contact or a workplace. They name interview rounds only
- * where `allHeadings` has another interview column and no `Remote` or `Hybrid` column.
+ * Returns the field for a column of ticks or dates whose `heading` reads as a stage or an outcome.
+ * `Phone` and `Onsite` count only where `allHeadings` has another round and no `Remote` or `Hybrid`.
  */
-export function isInterviewRoundHeading(heading: string, allHeadings: readonly string[]): boolean {
-  return (
-    LONE_QUALIFIER.test(getStageWords(heading)) &&
-    allHeadings.some((other) => matchStageHeading(other) === 'interviewDate') &&
-    !allHeadings.some((other) => /remote|hybrid/i.test(other))
-  );
+export function matchStageHeading(
+  heading: string,
+  allHeadings: readonly string[],
+): Field | undefined {
+  if (!ROUND_OR_DETAIL.test(getStageWords(heading))) return findStageField(heading);
+  const isRound =
+    allHeadings.some((other) => findStageField(other) === 'interviewDate') &&
+    !allHeadings.some((other) => /remote|hybrid/i.test(other));
+  return isRound ? 'interviewDate' : undefined;
 }

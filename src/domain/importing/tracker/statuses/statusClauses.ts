@@ -9,7 +9,7 @@ interface StatusClauses {
   hasUnknownWord: boolean;
 }
 
-const MAX_PHRASE_LENGTH = 120;
+const MAX_PHRASE_LENGTH = 160;
 const CLAUSE_BREAK = /[,;:()[\]|>→–—\n]|\s[-/]|[-./]\s/;
 const FRENCH_ELISION = /\b[dl]['’]/gi;
 /** The optional endings of `Refusé(e)` and `Descartado/a`. */
@@ -62,10 +62,20 @@ function removePostingNoun(clause: StatusTerm[]): StatusTerm[] {
   return describesPosting ? clause.filter((term) => term !== 'offerOrPosting') : clause;
 }
 
+/** A diary has its latest event at one end or the other. */
+function removeMiddle(phrase: string): string {
+  if (phrase.length <= MAX_PHRASE_LENGTH) return phrase;
+  return `${phrase.slice(0, MAX_PHRASE_LENGTH / 2)};${phrase.slice(-MAX_PHRASE_LENGTH / 2)}`;
+}
+
+/** Splits a diary, such as `Applied March 3, 2026; rejected April 2, 2026`, into its events. */
+export function splitEvents(cell: string): string[] {
+  return cell.split(/[;|>→\n]|,(?! ?\d{4}(?![./-]\d))|(?<=\d{4}|[a-z]{5})\. /);
+}
+
 /** Splits `phrase` into statements. `Offer - declined` is one; `Interviewed, no offer` is two. */
 export function parseStatusClauses(phrase: string): StatusClauses {
-  const parts = phrase
-    .slice(0, MAX_PHRASE_LENGTH)
+  const parts = removeMiddle(phrase)
     .replace(GENDER_SUFFIX, '')
     .split(CLAUSE_BREAK)
     .map(tokenizeClause);

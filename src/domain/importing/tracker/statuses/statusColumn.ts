@@ -15,21 +15,29 @@ export interface StatusWord {
   isDoubtful: boolean;
   isAnswered: boolean;
   isVague: boolean;
+  mayBeUnsent: boolean;
   /** The app has the same word, so the sheet's own need not be kept. */
   isOurs: boolean;
 }
 
+const MAX_COMPARED_WORDS = 100;
 const OUR_WORDS = new Set(Object.values({ ...STATUS_LABELS, ...OUTCOME_LABELS }).map(getStatusKey));
 
-function createStatusWord(text: string, choices: TrackerChoices): StatusWord {
+function meansApplied(text: string): boolean {
+  const { statusFields, isUnderstood, isVague } = readStatusPhrase(text);
+  return statusFields?.status === 'applied' && isUnderstood && !isVague;
+}
+
+/** In a column that also has `Applied`, a word such as `In progress` may mean some other stage. */
+function createStatusWord(text: string, hasApplied: boolean, choices: TrackerChoices): StatusWord {
   const { statusesByWord } = choices;
   const key = getStatusKey(text);
   const isOurs = OUR_WORDS.has(key);
   // `Declined` has one sense in the app's own CSV.
   const isOwnLabel = isOurs && isOwnCsv(choices);
-  const { statusFields, isUnderstood, isVague } = isOwnLabel
-    ? { statusFields: recogniseStatus(text), isUnderstood: true, isVague: false }
-    : readStatusPhrase(text);
+  const { isVague, mayBeUnsent, ...reading } = readStatusPhrase(text);
+  const isUnderstood = isOwnLabel || (reading.isUnderstood && !(mayBeUnsent && hasApplied));
+  const statusFields = isOwnLabel ? recogniseStatus(text) : reading.statusFields;
   return {
     key,
     text,
@@ -39,6 +47,7 @@ function createStatusWord(text: string, choices: TrackerChoices): StatusWord {
     isDoubtful: !isUnderstood && !statusesByWord.has(key),
     isAnswered: statusesByWord.has(key),
     isVague,
+    mayBeUnsent,
     isOurs,
   };
 }
@@ -51,20 +60,18 @@ export function readStatusColumns(
   const byKey = new Map<string, StatusWord>();
   const byCell = new Map<string, StatusWord>();
 
-  function registerWord(text: string): StatusWord {
-    const word = byKey.get(getStatusKey(text)) ?? createStatusWord(text, choices);
-    byKey.set(word.key, word);
-    byCell.set(text, word);
-    return word;
-  }
-
-  const statusColumns = choices.columns.flatMap(({ field }, index) =>
-    field === 'status' ? index : [],
-  );
-  for (const { cells } of rows)
-    for (const column of statusColumns) {
-      const text = cells[column];
-      if (text) (byCell.get(text) ?? registerWord(text)).count += 1;
+  for (const [index, { field }] of choices.columns.entries()) {
+    const texts = field === 'status' ? rows.map(({ cells }) => cells[index] ?? '') : [];
+    const hasApplied = [...new Set(texts)].slice(0, MAX_COMPARED_WORDS).some(meansApplied);
+    for (const text of texts.filter(Boolean)) {
+      const word =
+        byCell.get(text) ??
+        byKey.get(getStatusKey(text)) ??
+        createStatusWord(text, hasApplied, choices);
+      word.count += 1;
+      byKey.set(word.key, word);
+      byCell.set(text, word);
     }
+  }
   return byCell;
 }

@@ -10,6 +10,8 @@ export interface StatusMeaning {
   isAmbiguous?: boolean;
   /** Says only that nothing is decided, so any other word or date sets the stage. */
   isVague?: boolean;
+  /** Vague, and does not say that the application was sent either. */
+  mayBeUnsent?: boolean;
 }
 
 const SAVED = { stage: 'saved' } as const;
@@ -19,6 +21,8 @@ const OFFER = { stage: 'offer' } as const;
 const REJECTED = { ending: 'rejected' } as const;
 const WITHDRAWN = { ending: 'withdrawn' } as const;
 const NOT_INVITED = { ...APPLIED, ...REJECTED };
+const AWAITING_REPLY = { ...APPLIED, isVague: true };
+const PENDING = { ...AWAITING_REPLY, mayBeUnsent: true };
 
 const OFFER_NOUNS: StatusTerm[] = ['offer', 'offerOrPosting'];
 const OFFER_TERMS: StatusTerm[] = [...OFFER_NOUNS, 'offered'];
@@ -30,7 +34,7 @@ const APPLICATION_NOUNS: StatusTerm[] = ['application', 'document'];
  */
 export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: StatusMeaning][] = [
   [['not', 'yet', OFFER_NOUNS], INTERVIEWING],
-  [['not', 'yet', 'reply'], { ...APPLIED, isVague: true }],
+  [['not', 'yet', 'reply'], AWAITING_REPLY],
   [['not', 'yet', 'interview'], APPLIED],
   [['not', 'yet', ['applied', 'apply']], SAVED],
   [['not', 'reply', 'rejected'], REJECTED],
@@ -51,7 +55,8 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
     ],
     APPLIED,
   ],
-  [['not', 'applied'], SAVED],
+  [['not', ['applied', 'done']], SAVED],
+  [['not', 'yet'], PENDING],
 
   [['elsewhere', ['accepted', 'hired', 'withdrawn'], OFFER_NOUNS], { ...APPLIED, ...WITHDRAWN }],
   [['elsewhere', ['accepted', 'hired']], WITHDRAWN],
@@ -100,16 +105,18 @@ export const STATUS_RULES: [terms: (StatusTerm | StatusTerm[])[], meaning: Statu
   [[['rejected', 'calledOff']], REJECTED],
   [['withdrawn'], WITHDRAWN],
   [['ghosted'], { ending: 'noReply' }],
+  [['ignored'], { ending: 'noReply', isAmbiguous: true }],
   [[['accepted', 'hired']], { ending: 'accepted' }],
   [[['closed', 'revoked']], { ending: 'closed' }],
   [[[...OFFER_TERMS, 'selected']], OFFER],
   [[['interview', 'forInterview', 'invited', 'call']], INTERVIEWING],
-  [['awaiting', 'reply'], { ...APPLIED, isVague: true }],
+  [['awaiting', ['reply', 'employer']], AWAITING_REPLY],
   [['applied', 'document'], APPLIED],
   [[['applied', 'received', 'reply']], APPLIED],
-  [['document', ['ongoing', 'awaiting']], { ...SAVED, isAmbiguous: true }],
-  [[['application', 'awaiting', 'ongoing', 'shortlisted']], { ...APPLIED, isVague: true }],
-  [['open'], { ...APPLIED, isVague: true, isAmbiguous: true }],
+  [['document', ['ongoing', 'awaiting', 'done']], { ...SAVED, isAmbiguous: true }],
+  [[['application', 'awaiting', 'ongoing', 'done', 'shortlisted']], PENDING],
+  [['open'], { ...PENDING, isAmbiguous: true }],
   [[['saved', 'apply', 'interested']], SAVED],
+  [['passed'], { ...WITHDRAWN, isAmbiguous: true }],
   [[['self', 'bySelf', 'employer', 'yet', 'document']], {}],
 ];

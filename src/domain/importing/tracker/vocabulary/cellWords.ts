@@ -3,6 +3,11 @@ import { createPhrasePattern, createExactPattern } from '@/utils/phrasePatterns'
 
 // The lists are English, German, French and Spanish.
 
+export const YES =
+  /^(?:y|yes|true|x|1(?:\.0)?|done|checked|ja|wahr|oui|vrai|s[ií]|verdadero|[✓✔✅☑√]\ufe0f?)\.?$/i;
+export const NO = /^(?:n|no|not yet|fals[eo]|0(?:\.0)?|nein|falsch|non|faux|☐)\.?$/i;
+export const CROSS = /^[✗✘✖❌×]\ufe0f?$/;
+
 /** Words around a date that add nothing to it. `mar` is absent, as it is also March. */
 export const DATE_FILLER = createPhrasePattern(
   '(mon|tue|wed|thu|fri|sat|sun)*, at, on, utc',
@@ -20,7 +25,7 @@ export const STAGE_REACHED = createExactPattern(
 );
 
 export const INTERVIEW_REACHED = createExactPattern(
-  '(schedul|book|invit|accept|complet|attend|pass|clear|fail|submitt)ed, complete',
+  '(schedul|book|invit|accept|complet|attend|pass|clear|fail|submitt)ed, complete, [1-9]',
   'geplant, vereinbart, eingeladen, erledigt, bestanden',
   '(prevu|planifie|passe|realise|fait)e?',
   '(programad|agendad|realizad|hech|superad)[oa]',

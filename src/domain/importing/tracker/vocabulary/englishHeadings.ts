@@ -72,13 +72,8 @@ export const ENGLISH_HEADINGS: [Field, ...string[]][] = [
   ],
   [
     'interviewDate',
-    expandDateHeadings(
-      'interview, first interview, 1st interview, second interview, 2nd interview, final interview',
-    ),
-    expandDateHeadings('phone screen, screening, interviewed'),
-    'interview dates, interview date time, interview, interviewed, interview scheduled, phone screen',
-    'first interview, 1st interview, second interview, 2nd interview, third interview, 3rd interview',
-    'final interview, next interview, phone interview, interview 1, interview 2, interview 3',
+    expandDateHeadings('interview'),
+    'interview dates, interview date time, interview, interview status, next interview',
   ],
   ['offerDate', expandDateHeadings('offer, offered'), 'offer, offered, offer received, job offer'],
   ['rejectedDate', expandDateHeadings('rejected, rejection'), 'rejected, rejection'],

@@ -1,4 +1,4 @@
-import { createPhrasePattern } from '@/utils/phrasePatterns';
+import { createExactPattern, createPhrasePattern } from '@/utils/phrasePatterns';
 import type { Field } from '../fields';
 
 // Words that identify an unlisted heading. The lists are English, German, French and Spanish, and
@@ -40,9 +40,9 @@ export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
     'appliedDate',
     createPhrasePattern(
       'appl*, submi*',
-      'bewerbung*, beworben, einreich*, versand*, *geschickt',
-      'candidature, envoi, postul*',
-      'solicitud, envio, aplica*, inscripcion',
+      'bewerbung*, beworben, *reich*, vers[ae]nd*, *geschickt, gesendet',
+      'candidature, envo[iy]*, postul*, soumis*, depot',
+      'solicitud, envi[oa]*, aplica*, inscripcion, candidatura',
     ),
   ],
   [
@@ -79,7 +79,24 @@ export const ROLE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   ],
 ];
 
+// These three are tested on `getStageWords`.
+export const APPLIED_HEADING = createExactPattern(
+  'applied, (app(lication)? |cv |resume )?(sent|submitted), (application|form) filled( in| out)?',
+  'beworben, (bewerbung )?((ab)?gesendet|(ver|abge)schickt|versendet|eingereicht)',
+  'postulee?, (cv |candidature )?envoyee?',
+  '(postul|aplic)ad[oa], (cv |solicitud )?enviad[oa]',
+);
+export const NON_STAGE_WORDS = createPhrasePattern(
+  'status, result*, outcome, decision, feedback, prep*, follow*, needed, due, expired, selected',
+  'references?, background, presentation, ^(task|pass|lost)$, offer (respon*|repl*|rejection)',
+);
+/** These can also describe a contact or a workplace. */
+export const ROUND_OR_DETAIL = createExactPattern(
+  '(tele)?phone, tech(nical)?, coding, final, on ?site, campus, hr, hiring manager, meeting, chat',
+);
+
 /** These two are tested on `getHeadingKey`. */
 export const STATUS_HEADING =
-  /status|stage|state|progress|response|decision|phase|step$|outcome|result|^list$|^application$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
-export const OTHER_STATUS_HEADING = /next|history|follow|referral|connection|resume|cv|letter|visa/;
+  /status|stage|state|progress|response|(?:reply|heardback|answer|feedback)$|decision|phase|step$|outcome|result|^list$|^application$|stand$|antwort|ruckmeldung|statut|^etat|etape|reponse|retour|estado|etapa|fase|respuesta/;
+export const OTHER_STATUS_HEADING =
+  /next|prev|history|follow|referral|connection|outreach|contact|resume|cv|letter|visa|sponsor|link|url/;

@@ -43,10 +43,11 @@ export const MODIFIER_TERMS = {
   ),
   filler: createPrefixPattern(
     `an?, the, to, for, of, on, in, at, by, with, from, and, via, is, was, be, been, being, did, have, has, had, will, got,
-     took, job, role, position, posting, listing, vacancy, req(uisition)?, letter, form, status, stage, step, phase, process,
+     took, jobs?, roles?, position, posting, listing, vacancy, req(uisition)?, letter, form, status, stage, step, phase, process,
      next, first, second, third, fourth, one, two, three, last, initial, intro(ductory)?, hr, hm, recruiter, manager, team,
      video, virtual, online, person, behaviou?ral, scheduled, scheduling, booked, arranged, set up, requested, needed, upcoming,
-     attended, completed?, done, extended, made, verbal, written, conditional, auto(mated|matic)?, manual(ly)?, (e ?)?mail,
+     attended, extended, do, already, now, today, asap, due, successfully, external(ly)?, live, group, client,
+     ats, workday, greenhouse, lever, ashby, made, verbal, written, conditional, auto(mated|matic)?, manual(ly)?, (e ?)?mail,
      (web)?site, page, portal, careers?, linked ?in, indeed, referral, outreach, direct(ly)?, cold, only, just,
      (day|week|month)s?, (high|low) priority, [0-9]+(st|nd|rd|th|er|ere|eme|e|a|o)?`,
     `der, die, das, dem, ein(e|em)?, am, im, auf, von, vom, mit, per, durch, uber, habe?, hat, wurde, mehr, leider, stelle, *anzeige,
@@ -54,6 +55,6 @@ export const MODIFIER_TERMS = {
     `en ligne, le, la, un, une, de, du, en, par, avec, au, bien, deja, poste, annonce, recrutement, spontanee, premier, deuxieme, rh,
      telephonique, technique, visio, venir, automatique, (prevu|planifie|programme|obtenu|passe|fixe|realise|effectue)e?`,
     `el, al, del, una, por, con, ya, fui, fue, hubo, puesto, vacante, proceso, correo, primera, segunda, inicial, fase, (telefonic|tecnic|automatic)[oa],
-     presencial, rrhh, (programad|agendad|realizad|hech)[oa]`,
+     presencial, rrhh, espontanea, (programad|agendad|realizad)[oa]`,
   ),
 };
