@@ -16,6 +16,10 @@ interface StatusReading {
 }
 
 const MAX_CACHED_PHRASES = 500;
+const RULES = STATUS_RULES.map(([terms, meaning]) => ({
+  slots: terms.map((slot) => [slot].flat()),
+  meaning,
+}));
 
 /** The same for one status word, however it was typed. */
 export function getStatusKey(word: string): string {
@@ -23,22 +27,17 @@ export function getStatusKey(word: string): string {
   return words && word.includes('?') ? `${words}?` : words || word;
 }
 
-function findRuleTerms(
-  slots: readonly (StatusTerm | StatusTerm[])[],
-  terms: readonly StatusTerm[],
-): StatusTerm[] | undefined {
-  const found = slots.flatMap((slot) => [slot].flat().find((term) => terms.includes(term)) ?? []);
-  return found.length === slots.length ? found : undefined;
-}
-
 function interpretClause(terms: readonly StatusTerm[]): StatusMeaning[] {
   if (terms.length === 0) return [];
-  for (const [slots, meaning] of STATUS_RULES) {
-    const consumed = findRuleTerms(slots, terms)?.map((term) => terms.indexOf(term));
-    if (consumed)
-      return [meaning, ...interpretClause(terms.filter((_, index) => !consumed.includes(index)))];
-  }
-  return [{ isAmbiguous: true }];
+  const findTerm = (slot: StatusTerm[]): StatusTerm | undefined =>
+    slot.find((term) => terms.includes(term));
+  const rule = RULES.find(({ slots }) => slots.every(findTerm));
+  if (!rule) return [{ isAmbiguous: true }];
+  const consumed = rule.slots.map(findTerm);
+  const rest = terms.filter(
+    (term, index) => !consumed.includes(term) || terms.indexOf(term) < index,
+  );
+  return [rule.meaning, ...interpretClause(rest)];
 }
 
 /** Cached, as a sheet repeats a few phrases over thousands of rows. */

@@ -21,7 +21,7 @@ const STAGE_FIELDS: Field[] = [
   'appliedDate',
 ];
 const MAX_CELL_LENGTH = 40;
-const FIRST_CLAUSE = /^.*?(?=[,;:.(]| [-–—] |$)/m;
+const SHORT_FIRST_CLAUSE = /^(?:[^\s,;:.(]{1,20} ){0,2}[^\s,;:.(]{1,20}(?= ?[,;:.(\n]| [-–—] )/;
 
 /** Under `Interview`, `Accepted` and `Cancelled` are said of the interview. */
 function isAboutApplication({ status, outcome }: StatusFields, field: Field): boolean {
@@ -35,7 +35,7 @@ function isAboutApplication({ status, outcome }: StatusFields, field: Field): bo
 function readStrayStatus(cell: Cell): StrayStatus | undefined {
   const { field, date } = cell;
   const isLongNote = field === 'notes' && cell.text.length > MAX_CELL_LENGTH;
-  const text = isLongNote ? (FIRST_CLAUSE.exec(cell.text)?.[0] ?? '') : cell.text;
+  const text = isLongNote ? (SHORT_FIRST_CLAUSE.exec(cell.text)?.[0] ?? '') : cell.text;
   if (text.length > MAX_CELL_LENGTH || isTick(text) || (date && !date.saysMore)) return undefined;
   const { statusFields, isUnderstood } = readStatusPhrase(text);
   const isStatus =

@@ -1,3 +1,4 @@
+import { memoizeByText } from '@/utils/memoize';
 import { parseMonth } from '@/utils/months';
 import { toPlainWords } from '../plainWords';
 import { STATUS_TERMS, type StatusTerm } from '../vocabulary/statusTerms';
@@ -10,6 +11,9 @@ interface StatusClauses {
 }
 
 const MAX_PHRASE_LENGTH = 160;
+const MAX_CACHED_CLAUSES = 2000;
+/** Clauses that differ only in their dates share a cache entry. */
+const LONG_NUMBER = /\d{2,}/g;
 const CLAUSE_BREAK = /[,;:()[\]|>→–—\n]|\s[-/]|[-./]\s/;
 const FRENCH_ELISION = /\b[dl]['’]/gi;
 /** The optional endings of `Refusé(e)` and `Descartado/a`. */
@@ -53,6 +57,8 @@ function tokenizeClause(clause: string): (StatusTerm | undefined)[] {
   return terms;
 }
 
+const tokenizeCached = memoizeByText(tokenizeClause, MAX_CACHED_CLAUSES);
+
 function hasSubject(clause: readonly (StatusTerm | undefined)[]): boolean {
   return SUBJECTS.some((subject) => clause.includes(subject));
 }
@@ -78,7 +84,7 @@ export function parseStatusClauses(phrase: string): StatusClauses {
   const parts = removeMiddle(phrase)
     .replace(GENDER_SUFFIX, '')
     .split(CLAUSE_BREAK)
-    .map(tokenizeClause);
+    .map((clause) => tokenizeCached(clause.replace(LONG_NUMBER, '0')));
   const clauses: StatusTerm[][] = [[]];
   // A negation beside an unknown word may negate that word, so its part suggests nothing.
   for (const part of parts.filter(

@@ -39,7 +39,7 @@ export const DATE_HEADING_WORDS: [Field | undefined, RegExp][] = [
   [
     'appliedDate',
     createPhrasePattern(
-      'appl*, submi*',
+      'appl*, submi*, ^sent',
       'bewerbung*, beworben, *reich*, vers[ae]nd*, *geschickt, gesendet',
       'candidature, envo[iy]*, postul*, soumis*, depot',
       'solicitud, envi[oa]*, aplica*, inscripcion, candidatura',
