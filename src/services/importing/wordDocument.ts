@@ -10,14 +10,19 @@ type PartsByPath = Record<string, Uint8Array>;
 
 const BODY_PATH = /^word\/document\d*\.xml$/;
 
-/** Replaces alignment tabs, which mammoth drops, with plain tabs. */
-function normalizeTabs(xmlBytes: Uint8Array): string {
-  return strFromU8(xmlBytes).replace(/<w:ptab\b[^<>]*\/>/g, '<w:tab/>');
+/** Omits black and nearly black, which pasted text mixes. */
+const TEXT_COLOR = /<w:color( w:val="(?!auto|(?:[0-3].){3})[^<>]*\/>)/g;
+
+/** mammoth drops alignment tabs and text colours, but keeps plain tabs and highlights. */
+function replaceUnsupportedElements(xmlBytes: Uint8Array): string {
+  return strFromU8(xmlBytes)
+    .replace(/<w:ptab\b[^<>]*\/>/g, '<w:tab/>')
+    .replace(TEXT_COLOR, '<w:highlight$1');
 }
 
 /** Wraps a page header as a document: mammoth reads only the body, and many CVs put the name there. */
 function buildHeaderDocument(header: PickedFile, parts: PartsByPath): PartsByPath {
-  const xml = normalizeTabs(header.bytes)
+  const xml = replaceUnsupportedElements(header.bytes)
     .replace(/<w:hdr\b([^<>]*?)\/>/, '<w:hdr$1></w:hdr>')
     .replace(/<w:hdr\b([^<>]*)>/, '<w:document$1><w:body>')
     .replace('</w:hdr>', '</w:body></w:document>')
@@ -43,7 +48,7 @@ export async function readWordDocument(file: PickedFile): Promise<WordElement[]>
   const body = Object.fromEntries(
     members.map(({ path, bytes }) => [
       path,
-      BODY_PATH.test(path) ? strToU8(sortTextBoxes(normalizeTabs(bytes))) : bytes,
+      BODY_PATH.test(path) ? strToU8(sortTextBoxes(replaceUnsupportedElements(bytes))) : bytes,
     ]),
   );
   const documents = header ? [buildHeaderDocument(header, body), body] : [body];

@@ -37,7 +37,9 @@ describe('pdfLines', () => {
       createRun('2019 - 2021', 3),
     ];
     expect(getLineTexts(page)).toEqual([
-      'Analyst\tNorthwind\t2019 - 2021',
+      'Analyst',
+      'Northwind',
+      '2019 - 2021',
       'Automated the weekly forecast',
       'Coached four graduates',
     ]);
@@ -49,7 +51,11 @@ describe('pdfLines', () => {
       createRun('• Coached four graduates', 4 * index, 250),
       createRun('2019 - 2021', 4 * index + 1),
     ]);
-    expect(getLineTexts(page)[2]).toBe('Cashier\t2019 - 2021');
+    expect(getLineTexts(page).slice(2, 5)).toEqual([
+      'Coached four graduates',
+      'Cashier',
+      '2019 - 2021',
+    ]);
   });
 
   it('joins a wrapped line in the size that the line above ends in', () => {
@@ -68,6 +74,30 @@ describe('pdfLines', () => {
       createRun('KILLS', 1, 55),
     ];
     expect(getLineTexts(page)[0]).toContain('SKILLS');
+  });
+
+  it('joins letter-spaced small capitals to their initial', () => {
+    const page = [{ ...createRun('S', 1), size: 14 }, createRun('KILLS', 1, 57.5)];
+    expect(getLineTexts(page)).toEqual(['SKILLS']);
+  });
+
+  it('joins a heading that wraps', () => {
+    const page = [createRun('EXPÉRIENCE', 1), createRun('PROFESSIONNELLE', 2)];
+    expect(getLineTexts(page)).toEqual(['EXPÉRIENCE PROFESSIONNELLE']);
+  });
+
+  it('does not join a title to a long bold employer that left room for it', () => {
+    const texts = ['Northwind Regional Department of Human Services', 'Claims Reviewer'];
+    const page = texts.map((text, index) => ({ ...createRun(text, index + 1), font: 'bold' }));
+    expect(getLineTexts(page)).toEqual(texts);
+  });
+
+  it.each([
+    ['شهور 4) ٢٠٢٠ - سبتمبر ٢٠١٩ يونيو )', '6/2019 - 9/2020'],
+    ['٢٠٢١ مارس - Present (10 شهور)', '3/2021 - Present'],
+    ['2023년 5월 - 2024년 8월', '5/2023 - 8/2024'],
+  ])('rewrites the localized dates %j as numbers', (text, expected) => {
+    expect(getLineTexts([createRun(text, 1)])).toEqual([expected]);
   });
 
   it('drops a duration in the margin', () => {

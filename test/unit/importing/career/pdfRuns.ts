@@ -9,6 +9,11 @@ export function createRun(text: string, rowIndex: number, left = 50) {
   return { text, left, right, baseline: rowIndex * LINE_HEIGHT, size: 10, font: 'body', links: [] };
 }
 
+/** Returns the runs of a table's cell, in drawing order. */
+export function createCell(texts: string[], rowIndex: number, left: number) {
+  return texts.map((text, index) => createRun(text, rowIndex + index, left));
+}
+
 export function getLineTexts(...pages: PdfRun[][]) {
   return readPdfLines(pages).map(({ text }) => text);
 }

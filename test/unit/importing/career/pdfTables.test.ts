@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createRun, getLineTexts } from './pdfRuns';
-
-/** Returns the runs of a table's cell, in drawing order. */
-function createCell(texts: string[], rowIndex: number, left: number) {
-  return texts.map((text, index) => createRun(text, rowIndex + index, left));
-}
+import { createCell, createRun, getLineTexts } from './pdfRuns';
 
 describe('a table in a PDF', () => {
   it('has one line for a row whose cells wrap', () => {
@@ -18,6 +13,33 @@ describe('a table in a PDF', () => {
     expect(getLineTexts(page)).toEqual([
       'Education',
       'Higher Diploma\tOtley Technical College\t2015\t71%',
+    ]);
+  });
+
+  it('has one line for a row of three wrapped cells in one font', () => {
+    const page = [
+      ...['Company', 'Post', 'Period'].map((text, index) => createRun(text, 1, 50 + 150 * index)),
+      ...createCell(['Northwind', 'Traders'], 3, 50),
+      ...createCell(['Mechanical', 'Technician'], 3, 200),
+      ...createCell(['2015 - 2019'], 3, 350),
+    ];
+    expect(getLineTexts(page)[1]).toBe('Northwind Traders\tMechanical Technician\t2015 - 2019');
+  });
+
+  it('has the fields of a row before the bullets in its last cell', () => {
+    const page = [
+      ...['Period', 'Company', 'Post', 'Tasks'].map((text, index) =>
+        createRun(text, 0, 50 + 100 * index),
+      ),
+      ...createCell(['2015 - 2019'], 1, 50),
+      ...createCell(['Northwind', 'Traders'], 1, 150),
+      ...createCell(['Data', 'Analyst'], 1, 250),
+      ...createCell(['• Automated the forecast', '• Coached graduates'], 1, 350),
+    ];
+    expect(getLineTexts(page).slice(1)).toEqual([
+      '2015 - 2019\tNorthwind Traders\tData Analyst',
+      'Automated the forecast',
+      'Coached graduates',
     ]);
   });
 

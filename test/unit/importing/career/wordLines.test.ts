@@ -1,5 +1,7 @@
+import { Document, Packer, Paragraph, TextRun } from 'docx';
 import { describe, expect, it } from 'vitest';
 import { readWordLines } from '@/domain/importing/career/lines/wordLines';
+import { readWordDocument } from '@/services/importing/wordDocument';
 
 function createParagraph(value: string) {
   return { type: 'paragraph', children: [{ type: 'run', children: [{ type: 'text', value }] }] };
@@ -41,5 +43,20 @@ describe('a row of a Word table', () => {
       'Analyst',
       'Northwind',
     ]);
+  });
+});
+
+describe('the spans of a Word paragraph', () => {
+  it.each([
+    [{ color: '2E74B5' }, ['Analyst', 'Northwind']],
+    [{ underline: {} }, ['Analyst', 'Northwind']],
+    [{ color: '222222' }, ['Analyst Northwind']],
+  ])('with a run in %j are %j', async (style, expected) => {
+    const children = [new TextRun('Analyst '), new TextRun({ text: 'Northwind', ...style })];
+    const bytes = await Packer.toBuffer(
+      new Document({ sections: [{ children: [new Paragraph({ children })] }] }),
+    );
+    const [line] = readWordLines(await readWordDocument({ name: 'cv.docx', bytes }));
+    expect(line?.spans?.map(({ text }) => text)).toEqual(expected);
   });
 });

@@ -44,7 +44,7 @@ const TO =
 const PERIOD = new RegExp(
   `(?<![a-z\\d#$£€]|\\d/)(?:(f{2,10})(?: o{2,3}){0,2}(?::?\\s|-|(?=\\d))|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=x )oo (?=\\d\\d?/)){0,2}(?:` +
     `(${DATE}|${MONTH_WITHOUT_YEAR}(?! ?[-–] ?${YEAR})|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
-    `(?:${TO}|(?<=s \\d{4})(?:, ?\\d{4})*(?:, ?| x{1,3} | & | ?; (?=\\d))|(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=^\\d{4})\\s(?=${YEAR}\\sx)|(?<=\\d) \\((?=p+\\))|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./])?\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
+    `(?:${TO}|(?<=s \\d{4})(?:, ?\\d{4})*(?:, ?| x{1,3} | & | ?; (?=\\d))|(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=^\\d{4})\\s(?=${YEAR}\\sx)|(?<=\\d) \\((?=p+\\))|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./]){0,2}\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
     `(${DATE}|p{2,24}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]| ?[-/.] ?[\\dm]| m)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
     `|(${DATE})(\\s?(?:[-–—] ?(?:[?…]|\\.{3})|[-–—…]|\\.{3}|tt tttt)(?=\\t| ?\\)| [:|]| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
   'g',
@@ -192,6 +192,15 @@ export function isSplitPeriod(above: string, below: string): boolean {
   if (ownPeriod?.before !== '') return true;
   // `below` has a date of its own, which can start the next entry of a list.
   return /\D$/.test(head) && !(findPeriod(head) && /^ ?:? ?\w/.test(period.after));
+}
+
+/** True for two texts that are only a month and its year each, the earlier first. */
+export function isStartAndEnd(from: string, until: string): boolean {
+  const [start = '', end = ''] = [from, until].map((text) => {
+    const period = isOnlyPeriod(text) ? findPeriod(text, 'dayFirst') : undefined;
+    return period?.isRange ? undefined : period?.start;
+  });
+  return start.includes('-') && end.includes('-') && start < end;
 }
 
 /** Parses a field that holds one date. Returns an invalid or ambiguous value unchanged. */

@@ -6,7 +6,8 @@ const STEMS = `office offici efficien suffici traffic staff affiliat difficult o
   offer differ affair affect certifi profil profici profit financ final first field firm file fiscal
   find fix ^five fintech fire ific ified ifier ifies defin refin config confid benefi fulfil flow fluen
   flex flight fleet floor flask flutter flake conflict reflect tion tive ting soft draft shift
-  written better attend quantit activ analytic optim statist`.split(/\s+/);
+  written better attend quantit activ analytic optim statist afford satisf utili logisti multi
+  negoti motiv articul berufl specifi`.split(/\s+/);
 
 function restoreWord(word: string): string {
   const at = word.indexOf('\0');

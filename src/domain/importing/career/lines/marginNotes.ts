@@ -1,7 +1,7 @@
 import { findTopic } from '../cv/headings';
 import { findPeriod, isDateWord, isOnlyPeriod } from '../cv/periods';
 import { isProse } from '../cv/pieces';
-import { hasContent, startsWithBullet } from './cvLine';
+import { startsWithBullet } from './cvLine';
 import type { Phrase } from './pdfRows';
 
 /** Within an entry, as a multiple of the type size. */
@@ -14,6 +14,7 @@ function isBullet({ text, isTableCell }: Phrase): boolean {
 
 /** True if `notes` start a section or an entry, rather than add to `header`. */
 function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): boolean {
+  if (notes[0]?.isTableCell) return true;
   if ([...notes, ...header.slice(-1)].some(({ text }) => findTopic(text))) return true;
   return header.some(({ text }) => findPeriod(text)) && notes[0]?.font === header[0]?.font;
 }
@@ -22,35 +23,21 @@ function startsHeader(notes: readonly Phrase[], header: readonly Phrase[]): bool
 export function liftMarginNotes<Text extends Phrase>(rows: readonly Text[][]): Text[][] {
   const outputRows: Text[][] = [];
   let header: Text[] | undefined;
-  let bulletLeft = 0;
   let bottom = 0;
-  for (const phrases of rows) {
-    // A mark without text is a point on a timeline or in a rating.
-    const row = phrases.filter((phrase) => hasContent(phrase.text) || !isBullet(phrase));
+  for (const row of rows) {
     const bullets = row.filter(isBullet);
     const notes = row.filter((phrase) => !isBullet(phrase));
     const [first] = row;
     const followsSpace = row.every(({ baseline, size }) => baseline - bottom > MAX_LEADING * size);
     bottom = Math.max(bottom, ...row.map(({ baseline, depth }) => baseline + depth));
-    if (followsSpace) bulletLeft = 0;
     const isBulletedHeader = bullets.length === 1 && first === bullets[0] && notes.length > 0;
     if (first && isBulletedHeader && !isProse(first.text.slice(2))) {
       outputRows.push((header = [...row]));
       continue;
     }
-    // The lines of a header in the margin need not be level with its bullets.
-    const isInMargin =
-      notes[0]?.spans[0]?.look !== header?.[0]?.spans[0]?.look &&
-      [...(header ?? []), ...notes].every(({ right }) => right < bulletLeft);
-    if (
-      header &&
-      !followsSpace &&
-      (bullets.length > 0 || isInMargin) &&
-      !startsHeader(notes, header)
-    )
+    if (header && !followsSpace && bullets.length > 0 && !startsHeader(notes, header))
       header.push(...notes);
     else if (notes.length > 0) outputRows.push((header = notes));
-    bulletLeft = bullets[0]?.left ?? bulletLeft;
     outputRows.push(...bullets.map((bullet) => [bullet]));
   }
   return outputRows;

@@ -11,7 +11,8 @@ type Cell = Phrase[];
 
 // As multiples of the type size.
 const MAX_LEADING = 3;
-const MAX_RECORD_HEIGHT = 8;
+const MIN_PARAGRAPH_LEADING = 2;
+const MAX_RECORD_HEIGHT = 12;
 
 const MIN_GRID_CELL_COUNT = 3;
 const MAX_CELL_LINE_LENGTH = 45;
@@ -20,9 +21,13 @@ const MAX_DATE_LINE_COUNT = 5;
 const getTop = (cell: Cell): number => Math.min(...cell.map(({ baseline }) => baseline));
 const getBottom = (cell: Cell): number => Math.max(...cell.map(({ baseline }) => baseline));
 
-function isBelow({ left, right, baseline, size }: Phrase, above: Phrase): boolean {
+function isBelow(
+  { left, right, baseline, size }: Phrase,
+  above: Phrase,
+  maxLeading: number,
+): boolean {
   const leading = (baseline - above.baseline) / size;
-  return leading > 0.5 && leading < MAX_LEADING && left < above.right && right > above.left;
+  return leading > 0.5 && leading < maxLeading && left < above.right && right > above.left;
 }
 
 /** Splits off the text above a table, which its first cell seems to continue. */
@@ -45,7 +50,8 @@ function groupTableRows(phrases: readonly Phrase[]): Cell[][] {
     const row = rows.at(-1) ?? [];
     const cell = row.at(-1) ?? [];
     const previous = cell.at(-1) ?? phrase;
-    if (isBelow(phrase, previous) && phrase.left > previousCellRight) cell.push(phrase);
+    const maxLeading = row.length < MIN_GRID_CELL_COUNT ? MAX_LEADING : 2 * MAX_LEADING;
+    if (isBelow(phrase, previous, maxLeading) && phrase.left > previousCellRight) cell.push(phrase);
     else if (previous.right < phrase.left && phrase.baseline <= rowBottom + phrase.size / 2) {
       row.push([phrase]);
       previousCellRight = Math.max(...cell.map(({ right }) => (right < phrase.left ? right : 0)));
@@ -69,14 +75,30 @@ function isGridRow(row: readonly Cell[]): boolean {
   );
 }
 
-/** True for a table's row about one job or qualification. Three cells can be an entry's header. */
-function isRecord(row: readonly Cell[]): boolean {
-  if (row.length <= MIN_GRID_CELL_COUNT) return false;
-  return isGridRow(row) && row.flat().some(({ text }) => findPeriod(text));
+/** Returns `row` without a last cell of running text, which describes the record beside it. */
+function omitDescription(row: readonly Cell[]): readonly Cell[] {
+  return row.length > MIN_GRID_CELL_COUNT && !isGridRow(row) ? row.slice(0, -1) : row;
+}
+
+/** True for a table's row about one job or qualification. */
+function isRecord(row: readonly Cell[], rowAbove: readonly Cell[] = []): boolean {
+  if (row.length < MIN_GRID_CELL_COUNT || !isGridRow(row)) return false;
+  // Three cells can be an entry's header, whose fields differ in style.
+  const hasOneFont = new Set(row.flat().map(({ font }) => font)).size === 1;
+  if (row.length === MIN_GRID_CELL_COUNT && !(hasOneFont && isGridRow(rowAbove))) return false;
+  // A cell with more than a start and an end lists several records.
+  const dateCount = Math.max(
+    ...row.map((cell) => cell.filter(({ text }) => findPeriod(text)).length),
+  );
+  return dateCount > 0 && dateCount <= 2;
 }
 
 function joinCell(cell: Cell): Phrase {
-  return cell.reduce((a, b) => joinPhrases(a, b, joinWrapped(a.text, b.text)));
+  return cell.reduce((a, b) => {
+    const isNewParagraph =
+      b.font !== a.lastFont && b.baseline - a.baseline - a.depth > MIN_PARAGRAPH_LEADING * b.size;
+    return joinPhrases(a, b, isNewParagraph ? `${a.text}\t${b.text}` : joinWrapped(a.text, b.text));
+  });
 }
 
 /** Joins a date range that wraps at the top of `cell`. Its dash may be a drawn line. */
@@ -125,18 +147,19 @@ export function joinTableCells(page: readonly Row[]): Row[] {
   const rows = groupTableRows(joinJustifiedLines(page.flat().sort((a, b) => a.turn - b.turn)));
   // Columns that are typed with tabs are drawn line by line, across their gutter.
   const isDrawnByLine = rows.filter((row) => row.length > 1).length > page.length / 2;
-  const records = rows.map(isRecord);
+  const records = rows.map((row, index) => isRecord(omitDescription(row), rows[index - 1]));
   const phrases = rows.flatMap((row, index) => {
     const isInTable = records.slice(Math.max(0, index - 1), index + 2).includes(true);
     const [first = [], second, ...rest] = row;
     if (!second) return first;
-    if (!isInTable || !isGridRow(row)) {
+    const fields = omitDescription(row);
+    if (!isInTable || !isGridRow(fields)) {
       const isBound = !isDrawnByLine && isDatedEntry(row);
       return linkCells([alignCell(first, second), second, ...rest], isBound);
     }
     const baseline = getTop(row.flat());
-    const cells = row.map((cell) => [{ ...joinCell(cell), baseline, isTableCell: true }]);
-    return linkCells(cells, true);
+    const cells = fields.map((cell) => [{ ...joinCell(cell), baseline, isTableCell: true }]);
+    return linkCells([...cells, ...row.slice(fields.length)], true);
   });
   return groupByBaseline(phrases);
 }

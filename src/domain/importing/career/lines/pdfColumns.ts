@@ -11,6 +11,12 @@ interface Gutter {
   to: number;
 }
 
+/** Consecutive pages that one gutter divides. */
+interface Spread {
+  rows: Row[];
+  gutter?: Gutter;
+}
+
 const FEWEST_ROWS = 4;
 const MOST_CUTS = 3;
 const MIN_HEADING_SHARE = 0.25;
@@ -23,6 +29,7 @@ const MIN_CONTACT_LINE_COUNT = 3;
 const MIN_DATED_SIDEBAR_HEADING_COUNT = 3;
 const MIN_SECTION_ROW_COUNT = 4;
 const MIN_DATE_LIST_LENGTH = 3;
+const MIN_LINES_PER_PIECE = 4;
 /** In points. A column can start this much further left on the next page. */
 const GUTTER_TOLERANCE = 4;
 /** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
@@ -60,9 +67,11 @@ function bordersMargin(rows: readonly Row[], { x, from, to }: Gutter): boolean {
     return length >= MIN_SECTION_ROW_COUNT && !below[length]?.some(isContent);
   });
   const isDateRow = (row: Row): boolean => row.length > 0 && row.every(isDate);
-  const hasDateList = groupConsecutiveItems(margin, (row) => row.some(isContent)).some(
-    (group) => group.filter(isDateRow).length >= MIN_DATE_LIST_LENGTH,
-  );
+  const hasDateList = groupConsecutiveItems(margin, (row) => row.some(isContent)).some((group) => {
+    // The text above a list of dates can own the first of them.
+    const ownedDateCount = Number(group[0]?.some(isContent));
+    return group.filter(isDateRow).length - ownedDateCount > 1;
+  });
   return hasEmptySection || hasDateList;
 }
 
@@ -82,26 +91,55 @@ function findHeadings(rows: readonly Row[]): Set<Phrase> {
   return new Set(repeats.filter(({ length }) => length <= MAX_HEADING_REPEAT_COUNT).flat());
 }
 
+function measureWidth(phrases: readonly Phrase[]): number {
+  return (
+    Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left))
+  );
+}
+
+function isLabelColumn(side: readonly Phrase[], main: readonly Phrase[]): boolean {
+  const baselines = new Set(main.map(({ baseline }) => Math.round(baseline)));
+  const aligned = side.filter(({ baseline }) => baselines.has(Math.round(baseline)));
+  return aligned.length * 2 >= side.length && side.length <= MAX_LABEL_COUNT;
+}
+
 /** True for a narrow column with its own baselines, contact details or headings, and no jobs. */
 function isSidebar(
   side: readonly Phrase[],
   main: readonly Phrase[],
   headings: ReadonlySet<Phrase>,
 ): boolean {
-  const measureWidth = (phrases: readonly Phrase[]): number =>
-    Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left));
   const hasEmail = side.some(({ text }) => text.includes('@'));
   const minLineCount = hasEmail ? MIN_CONTACT_LINE_COUNT : MIN_SIDEBAR_LINE_COUNT;
   if (side.length < minLineCount || measureWidth(side) > measureWidth(main)) return false;
   const headingCount = side.filter((phrase) => headings.has(phrase)).length;
-  const baselines = new Set(main.map(({ baseline }) => Math.round(baseline)));
-  const aligned = side.filter(({ baseline }) => baselines.has(Math.round(baseline)));
-  if (aligned.length * 2 >= side.length && side.length <= MAX_LABEL_COUNT) return false;
+  if ((!hasEmail && main.length < MIN_CONTACT_LINE_COUNT) || isLabelColumn(side, main))
+    return false;
   const dates = side.flatMap(({ text }) => findPeriod(text) ?? []);
   const hasEntries = dates.length >= MIN_DATE_LIST_LENGTH || dates.some(({ isRange }) => isRange);
   if (side.some(({ text }) => findTopic(text) === 'experience')) return false;
   if (hasEntries) return headingCount >= MIN_DATED_SIDEBAR_HEADING_COUNT;
   return headingCount > 0 || hasEmail;
+}
+
+/** True if the page draws each side nearly in one piece. A table's rows alternate between them. */
+function areDrawnSeparately(leftSide: readonly Phrase[], rightSide: readonly Phrase[]): boolean {
+  const rightPhrases = new Set(rightSide);
+  const pieceCount = groupConsecutiveItems(
+    [...leftSide, ...rightSide].sort((a, b) => a.turn - b.turn),
+    (phrase, previous) => rightPhrases.has(phrase) !== rightPhrases.has(previous),
+  ).length;
+  const [side = [], main = []] = [leftSide, rightSide].sort(
+    (a, b) => measureWidth(a) - measureWidth(b),
+  );
+  const minLineCount = MIN_LINES_PER_PIECE * pieceCount;
+  const countContent = (phrases: readonly Phrase[]): number =>
+    phrases.filter(({ text }) => /[a-z]{3}/i.test(text) && !findTopic(text)).length;
+  if (Math.min(countContent(side), countContent(main)) < minLineCount || isLabelColumn(side, main))
+    return false;
+  const countDates = (phrases: readonly Phrase[]): number =>
+    phrases.filter(({ text }) => findPeriod(text)).length;
+  return countDates(side) <= countDates(main) + 1;
 }
 
 /** A margin of dates is no column: a column has headings or contact details of its own. */
@@ -119,6 +157,7 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
     if (tableRowCount >= Math.max(2, 0.2 * leftSide.length)) return false;
     return (
       (leftStyles.length > 0 && rightStyles.length > 0) ||
+      areDrawnSeparately(leftSide, rightSide) ||
       isSidebar(leftSide, rightSide, headings) ||
       isSidebar(rightSide, leftSide, headings)
     );
@@ -167,22 +206,33 @@ function splitAtGutter(
   );
 }
 
+/** Returns the gutter of `spread`, extended down `page`, if it divides that page too. */
+function extendGutter(spread: Spread, page: Spread): Gutter | undefined {
+  const { rows, gutter } = spread;
+  if (!gutter || gutter.to < CARRIED_OVER * rows.length) return undefined;
+  const positions = [gutter.x, page.gutter?.x ?? gutter.x].filter((x) =>
+    rows
+      .slice(gutter.from, gutter.to)
+      .every(
+        (row) => !crossesGutter(row, x) && row.every(({ left }) => left < x === left < gutter.x),
+      ),
+  );
+  const [next] = listGutters(page.rows, [...new Set(positions)]);
+  if (!next || next.to - next.from < CARRIED_OVER * page.rows.length) return undefined;
+  return { x: next.x, from: gutter.from, to: rows.length + next.to };
+}
+
 /** The pages' columns in reading order. One that runs over a page break stays in one piece. */
 export function splitPdfColumns(pages: readonly Row[][]): Row[][] {
   const headings = findHeadings(pages.flat());
-  const spreads: { rows: Row[]; gutter?: Gutter }[] = [];
+  const spreads: Spread[] = [];
   for (const rows of pages) {
-    const before = spreads.at(-1);
-    const carried = before?.gutter && listGutters(rows, [before.gutter.x])[0];
-    const share = carried ? (carried.to - carried.from) / rows.length : 0;
-    if (
-      carried &&
-      before.gutter &&
-      Math.min(share, before.gutter.to / before.rows.length) >= CARRIED_OVER
-    ) {
-      before.gutter = { ...before.gutter, to: before.rows.length + carried.to };
-      before.rows = [...before.rows, ...rows];
-    } else spreads.push({ rows, gutter: findGutter(rows, headings) });
+    const page = { rows, gutter: findGutter(rows, headings) };
+    const previous = spreads.at(-1);
+    const gutter = previous && extendGutter(previous, page);
+    if (previous && gutter)
+      spreads[spreads.length - 1] = { rows: [...previous.rows, ...rows], gutter };
+    else spreads.push(page);
   }
   return spreads.flatMap(({ rows, gutter }) => splitAtGutter(rows, gutter, headings, MOST_CUTS));
 }

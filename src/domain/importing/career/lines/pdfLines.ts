@@ -6,6 +6,8 @@ import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
 import { cleanText, hasContent, parseCvLine, startsWithBullet, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
+import { convertLocalizedDates } from './localizedDates';
+import { separateMarginBlocks } from './marginBlocks';
 import { liftMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
 import { removeHeadersAndFooters } from './headersAndFooters';
@@ -47,6 +49,7 @@ const SHORTEST_FULL_LINE = 45;
 const SHORTEST_COLUMN_LINE = 18;
 /** In points. LinkedIn sets an employer only half a point larger than the title below it. */
 const SIZE_TOLERANCE = 0.3;
+const MIN_HEADING_SIZE = 12;
 const PAGE_RIGHT_EDGE = 570;
 const TALLEST_PAGE = 14_400;
 const LABEL = /^\p{Lu}[\p{L}&/ -]{1,25}: /u;
@@ -117,6 +120,16 @@ function completesBullet({ lastLine, indent }: Paragraph, next: Phrase): boolean
   return isOpen && isHanging && /^(?:[^ :]+ ){0,3}\S+\.$/.test(next.text);
 }
 
+function isWrappedHeading(line: Phrase, next: Phrase): boolean {
+  const isProminent =
+    isBoldFont(next.font) || next.size >= MIN_HEADING_SIZE || next.text === next.text.toUpperCase();
+  // A label in the margin has a cell of its own beside it.
+  if (!isProminent || !continuesStyle(line, next) || next.nextCellLeft) return false;
+  if (line.text.endsWith(':') || !hasContent(next.text)) return false;
+  const headingCount = [line, next].filter(({ text }) => findTopic(text)).length;
+  return headingCount === 1 && findTopic(`${line.text} ${next.text}`) !== undefined;
+}
+
 /** Decides whether `next` is certainly a wrapped line of `paragraph`, which is set in `block`. */
 function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): boolean {
   const line = paragraph.lastLine;
@@ -132,7 +145,7 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
     paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
   if (isNewField && !hasOpenEnding(line.text)) return false;
   if (endsInAddress(line.text) && !/^[a-z]/.test(next.text)) return false;
-  if (isContinuation(line.text, next.text)) return true;
+  if (isContinuation(line.text, next.text) || isWrappedHeading(paragraph, next)) return true;
   if (!line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
   if (isBullet && completesBullet(paragraph, next)) return true;
@@ -140,7 +153,12 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
   if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;
-  if (line.text.length >= SHORTEST_FULL_LINE) return true;
+  // A name in bold can be the longest line at its indent without being full.
+  if (line.text.length >= SHORTEST_FULL_LINE)
+    return (
+      !isBoldFont(next.font) ||
+      (!line.text.endsWith(')') && reachesEdge(line, next, line.neighborLeft ?? PAGE_RIGHT_EDGE))
+    );
   // The items of a sidebar's list, and the lines of a degree, fill their column too.
   const mayBeList =
     line.text.endsWith(')') ||
@@ -246,14 +264,14 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
     pages.flat().filter(({ text }) => pattern.test(text)).length;
   const hasAccentedLetters = countRuns(/[à-ÿ]/) > countRuns(/[`´ˆ¨]$/);
   const repairText = (text: string): string =>
-    restoreLigatures(hasAccentedLetters ? text : composeAccents(text));
+    convertLocalizedDates(restoreLigatures(hasAccentedLetters ? text : composeAccents(text)));
   const lines = splitPdfColumns(
     removeHeadersAndFooters(pages.map(buildPdfRows))
       .map(joinTableCells)
       .map(addNeighbors)
       .map(addPageOffset),
   ).flatMap((column) =>
-    liftMarginNotes(groupParagraphs(column)).flatMap((row, index, rows) =>
+    liftMarginNotes(separateMarginBlocks(groupParagraphs(column))).flatMap((row, index, rows) =>
       createLine(row, rows[index - 1] ?? [], repairText),
     ),
   );

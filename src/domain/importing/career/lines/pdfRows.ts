@@ -48,6 +48,7 @@ export type Row = Phrase[];
 // Gaps, as shares of the type size.
 const WORD_GAP = 0.12;
 const LETTER_GAP = 0.21;
+const SMALL_CAPITALS_GAP = 0.3;
 const COLUMN_GAP = 0.4;
 const PHRASE_GAP = 0.95;
 const BULLET_GAP = 4;
@@ -98,6 +99,16 @@ export function joinPhrases(first: Phrase, next: Phrase, text: string): Phrase {
   };
 }
 
+function getMaxLetterGap({ text, spans }: Phrase, run: PdfRun): number {
+  // Small capitals are often letter-spaced, and their larger initial is a run of its own.
+  const followsInitial =
+    run.size < (spans.at(-1)?.size ?? 0) &&
+    /^ ?[A-ZÀ-Þ]$/.test(text.slice(-2)) &&
+    /^[A-ZÀ-Þ]/.test(run.text);
+  if (followsInitial) return SMALL_CAPITALS_GAP;
+  return run.continuesWord ? LETTER_GAP : WORD_GAP;
+}
+
 function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   const gap = (run.left - phrase.right) / Math.min(run.size, phrase.size);
   if (isLoneMark(phrase.text) && gap < BULLET_GAP)
@@ -107,7 +118,7 @@ function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   if (gap > maxGap) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
-  const space = gap > (run.continuesWord ? LETTER_GAP : WORD_GAP) ? ' ' : '';
+  const space = gap > getMaxLetterGap(phrase, run) ? ' ' : '';
   return {
     ...phrase,
     text: phrase.text + space + run.text,

@@ -24,11 +24,24 @@ export interface WordElement {
   isBold?: boolean;
   isItalic?: boolean;
   isAllCaps?: boolean;
+  isUnderline?: boolean;
+  /** `readWordDocument` stores the text's colour here. */
+  highlight?: string | null;
   fontSize?: number | null;
 }
 
 /** A table with this many columns lists records, and its paragraphs are only line breaks. */
 const MIN_GRID_COLUMN_COUNT = 4;
+
+const LOOK_PROPERTIES = [
+  'styleName',
+  'isBold',
+  'isItalic',
+  'isAllCaps',
+  'isUnderline',
+  'fontSize',
+  'highlight',
+] as const;
 
 function getElementText(element: WordElement): string {
   if (element.type === 'tab') return '\t';
@@ -48,9 +61,9 @@ function readSpans(paragraph: WordElement): Span[][] {
   const lines: Span[][] = [];
   for (const run of findDescendants(paragraph, 'run')) {
     const style = {
-      look: [styleName, run.isBold, run.isItalic, run.isAllCaps, run.fontSize].join(),
+      look: [styleName, ...LOOK_PROPERTIES.map((name) => run[name])].join(),
       size: run.fontSize ?? undefined,
-      isBold: run.isBold === true || /^heading/i.test(styleName),
+      isBold: run.isBold === true || /^heading/i.test(styleName) || run.styleName === 'Strong',
     };
     for (const [index, text] of getElementText(run).split('\n').entries()) {
       const spans = index === 0 ? lines.pop() : undefined;

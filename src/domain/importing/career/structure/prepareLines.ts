@@ -1,5 +1,5 @@
 import { findTopic, guessTopic } from '../cv/headings';
-import { isOnlyPeriod, isSplitPeriod } from '../cv/periods';
+import { isOnlyPeriod, isSplitPeriod, isStartAndEnd } from '../cv/periods';
 import { findStyle, hasContent, parseCvLine, type CvLine } from '../lines/cvLine';
 import type { PreparedLine } from './types';
 
@@ -10,6 +10,15 @@ const ADJACENT_CELLS = [
   { side: -1, belowSide: 0 },
 ];
 const LABEL_AND_TEXT = /^([^\t:\d]{3,45}?) ?([\t:])[\s:-]*(.+)$/;
+
+/** True if the line at `index` and the next, with a date each at `side`, are not two items of a list. */
+function isTwoLineHeader(lines: readonly CvLine[], index: number, side: number): boolean {
+  const [above, first, second, below] = [-1, 0, 1, 2].map((offset) => lines[index + offset]);
+  if (!first || !second || first.bullet || second.text.includes(':')) return false;
+  if ([above, below].some((line) => isOnlyPeriod(line?.text.split('\t').at(side) ?? '')))
+    return false;
+  return first.look !== second.look || !second.text.includes('\t') || below?.bullet === true;
+}
 
 /** Mends a range that was typed down a margin: "May 2019 -" on one line, and "Present" on the next. */
 function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
@@ -22,8 +31,12 @@ function joinSplitPeriods(lines: readonly CvLine[]): CvLine[] {
     for (const { side, belowSide } of ADJACENT_CELLS) {
       const [from = '', until = ''] = [cells.at(side), below.at(belowSide)];
       const isInText = side !== belowSide && cells.length === 1 && !line.bullet;
-      if (!isSplitPeriod(from, until) || !(isInText || isOnlyPeriod(`${from} ${until}`))) continue;
-      cells.splice(side, 1, `${from} ${until}`);
+      const isWrapped =
+        isSplitPeriod(from, until) && (isInText || isOnlyPeriod(`${from} ${until}`));
+      const isPair =
+        side === belowSide && isStartAndEnd(from, until) && isTwoLineHeader(lines, index, side);
+      if (!isWrapped && !isPair) continue;
+      cells.splice(side, 1, [from, until].join(isWrapped ? ' ' : ' - '));
       below.splice(belowSide, 1);
     }
   });
