@@ -22,6 +22,7 @@ describe('tick columns', () => {
     ['Accepted (Y/N)', 'accepted'],
     ['Offer declined', 'declined'],
     ['No offer', 'rejected'],
+    ['Interview count', 'interviewing'],
     ['Tech exam', 'interviewing'],
     ['Probetag', 'interviewing'],
     ['Zurückgezogen', 'withdrawn'],
@@ -39,6 +40,7 @@ describe('tick columns', () => {
     'Heard back?',
     'Hiring manager',
     'References',
+    'Clear next step',
   ])('a tick under “%s” does not change the status', async (heading) => {
     expect((await previewRow({ ...APPLIED_CELLS, [heading]: 'Yes' })).status).toBe('applied');
   });
@@ -46,6 +48,11 @@ describe('tick columns', () => {
   test('“Onsite” is an interview round beside another interview column', async () => {
     const row = await previewRow({ ...APPLIED_CELLS, 'Coding challenge': '', Onsite: 'yes' });
     expect(row.status).toBe('interviewing');
+  });
+
+  test('a description of the interview process is not an interview date', async () => {
+    const row = await previewRow({ ...APPLIED_CELLS, 'Interview process': '4-5 rounds' });
+    expect(row.status).toBe('applied');
   });
 
   test('a phone number beside an interview column is not an interview date', async () => {

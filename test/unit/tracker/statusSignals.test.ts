@@ -172,6 +172,11 @@ describe('section rows', () => {
     expect(await readStatuses(sheet)).toEqual(['applied', 'offer']);
   });
 
+  test('end at a section that is not a status', async () => {
+    const sheet = 'Company,Role\nApplied\nA,Cook\nRejected\nB,Cook\nDream firms\nC,Cook';
+    expect((await previewSheet(sheet)).rows.at(-1).isStatusMissing).toBe(true);
+  });
+
   test('are not found in one employer whose name reads as a status', async () => {
     expect((await previewSheet('Company,Role\nTarget,\nDyno,Cook')).rows).toHaveLength(2);
   });

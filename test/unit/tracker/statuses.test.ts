@@ -69,6 +69,16 @@ test.each([
   ['Invitation accepted', 'interviewing'],
   ['Job withdrawn', 'closed'],
   ['Not a fit', 'closed'],
+  ['NoResponse', 'noReply'],
+  ['ToApply', 'saved'],
+  ['No current openings', 'closed'],
+  ['Eliminated', 'closed'],
+  ['Resume generated', 'saved'],
+  ['A enviar', 'saved'],
+  ['Evaluar', 'saved'],
+  ['Zu prüfen', 'saved'],
+  ['À vérifier', 'saved'],
+  ['Accepted (counter-offer)', 'accepted', 'offer'],
   ['Rejected - no feedback', 'rejected'],
 ])('“%s” is wholly understood as %s', (phrase, code, previousStatus?: string) => {
   const { statusFields, isUnderstood } = readStatusPhrase(phrase);

@@ -17,7 +17,7 @@ import { readWorkbook } from './workbook/readWorkbook';
 const NOT_APPLICATIONS = new Set(['startedon', 'connectedon']);
 /** So may a template's other sheets. */
 const SIDE_SHEET =
-  /contact|network|referral|drop.?down|dashboard|summary|instruction|settings|example/i;
+  /contact|network|referral|research|drop.?down|dashboard|summary|instruction|settings|example/i;
 
 function readSheets(file: PickedFile): Sheet[] {
   const type = fileTypeOf(file);

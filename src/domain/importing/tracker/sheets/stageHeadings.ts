@@ -1,13 +1,13 @@
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
-import { recogniseLabel } from '../statusWords';
+import { readStatusPhrase } from '../statusWords';
 import { APPLIED_HEADING, NON_STAGE_WORDS, ROUND_OR_DETAIL } from '../vocabulary/headingWords';
 
 /** Words that turn a stage into a question, as in `Did I get an offer?`. */
 const AUXILIARY_WORDS = new Set(
   (
-    'a an attended booked called cleared complete completed date did done for get got had has have ' +
-    'i invitation invite invited is job made n on passed reached received scheduled stage the to was y yet you ' +
+    'a an attended booked called cleared complete completed count date did done for get got had has have ' +
+    'i invitation invite invited is job made n number of on passed reached received scheduled stage the to was y yet you ' +
     'am datum erhalten de du le obtenu recu recue fecha recibida'
   ).split(' '),
 );
@@ -25,9 +25,10 @@ function findStageField(heading: string): Field | undefined {
   const words = getStageWords(heading);
   if (APPLIED_HEADING.test(words)) return 'appliedDate';
   if (NON_STAGE_WORDS.test(words) || ROUND_OR_DETAIL.test(words)) return undefined;
-  const { status, outcome } = recogniseLabel(words) ?? {};
+  const { statusFields, isUnderstood } = readStatusPhrase(words);
+  const { status, outcome } = (isUnderstood ? statusFields : undefined) ?? {};
   if (outcome === 'rejected') return 'rejectedDate';
-  if (outcome || words === 'closed') return 'closedDate';
+  if (outcome || words === 'closed' || words === 'declined') return 'closedDate';
   if (status === 'offer') return 'offerDate';
   return status === 'interviewing' ? 'interviewDate' : undefined;
 }

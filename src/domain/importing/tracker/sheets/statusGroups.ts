@@ -5,12 +5,12 @@ import type { LinkedRow } from './sheet';
 
 const SECTION_COLUMN = { heading: 'Section', field: 'status', isGuessed: true } as const;
 
-/** Returns the status in a row that holds nothing else, without the count of `Rejected (12)`. */
+/** `Rejected` for the lone cell `Rejected (12)`. Any other lone cell ends a section, and gives ''. */
 function getSectionLabel({ cells }: LinkedRow): string | undefined {
   const index = cells.findIndex(Boolean);
-  if (index !== cells.findLastIndex(Boolean)) return undefined;
+  if (index < 0 || index !== cells.findLastIndex(Boolean)) return undefined;
   const label = (cells[index] ?? '').replace(/\(\d+\)/, '').trim();
-  return recogniseLabel(label) ? label : undefined;
+  return recogniseLabel(label) ? label : '';
 }
 
 /** Replaces section rows with a status column. The first section may be in `rowsAbove` the header. */

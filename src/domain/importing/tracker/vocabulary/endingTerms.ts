@@ -24,14 +24,15 @@ export const ENDING_TERMS = {
     'rechaz(o|ad[oa]|aron), descartad[oa](?= tras| despues| en ), denegad[oa], desestimad[oa], negativ[oa], recusad[oa], rejeitad[oa], reprovad[oa]',
   ),
   withdrawn: createPrefixPattern(
-    `withdr*, (pulled|backed|opted) out, dropped( out)?, abandon*, gave up, skip(ped)?, discard(ed)?, dismissed, not (for me|applying|going to apply),
+    `withdr*, (pulled|backed|opted) out, dropped( out)?, abandon*, gave up, skip(ped)?, discard(ed)?, dismissed, irrelevant,
+     i said no, not (for me|applying|going to apply),
      decided (not to( apply| proceed| continue)?|against), took (an)?other( offer)?`,
     'zurue?ckgezogen, rue?ckzug, verworfen, ue?bersprungen, abgebrochen, aussortiert, uninteressant',
     'retiree?, desist*, plus interessee?',
-    'retirad[oa], renunci*, omitid[oa]',
+    'retirad[oa], renunci*, omitid[oa], descartar?',
   ),
   /** Said of a candidate by the employer, and of a posting by the candidate. */
-  ruledOut: createPrefixPattern('ruled out, lost, nope', 'ecartee?, perdue?', 'descartad[oa]'),
+  ruledOut: createPrefixPattern('ruled out, lost, nope', 'ecartee?, perdue?', 'descartad[oa]s?'),
   /** Said of an application by the employer, and of a posting by the candidate. */
   ignored: createPrefixPattern('ignor*'),
   /** Both `rejected` and, of an appointment, `cancelled`. */
@@ -47,7 +48,7 @@ export const ENDING_TERMS = {
     'geghostet, unbeantwortet, funkstille',
   ),
   closed: createPrefixPattern(
-    `no longer (available|open|active|posted|hiring|accepting( applications)?), not (hiring|available), no (vacanc*|openings?), hiring freeze,
+    `no longer (available|open|active|posted|hiring|accepting( applications)?), not (hiring|available), no (current |open )?(vacanc*|openings?|opportunit*|positions?), hiring freeze,
      eliminated, excluded, frozen, unavailable, too late,
      (deadline )?missed( deadline)?, deadline passed, closed?, expired, (filled|hired) internally, filled, archived?,
      inactive, dead, removed, deactivated, taken down, (job|role|position|posting|vacancy) withdrawn, ineligible`,

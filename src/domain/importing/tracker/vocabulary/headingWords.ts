@@ -88,7 +88,7 @@ export const APPLIED_HEADING = createExactPattern(
 );
 export const NON_STAGE_WORDS = createPhrasePattern(
   'status, result*, outcome, decision, feedback, prep*, follow*, needed, due, expired, selected',
-  'references?, background, presentation, ^(task|pass|lost)$, offer (respon*|repl*|rejection)',
+  'references?, background, presentation, process, ^task$, offer (respon*|repl*|rejection)',
 );
 /** These can also describe a contact or a workplace. */
 export const ROUND_OR_DETAIL = createExactPattern(
