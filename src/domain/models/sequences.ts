@@ -1,4 +1,4 @@
-import { computeSoftmax, findMaxIndex, multiplyVectors, normalizeVector } from './vectors';
+import { findMaxIndex } from './vectors';
 
 // A sequence is a linear-chain conditional random field. `scores` has each item's label scores, and
 // `transitions` a score for each pair of consecutive labels. A score of -Infinity forbids a label.
@@ -46,47 +46,86 @@ export function findBestLabels(
   return labels.reverse();
 }
 
-/** Multiplies each label's share by the weight of reaching it from the `previous` item. */
-function applyPrevious(shares: Float32Array, previous: Float32Array, weights: Float32Array): void {
-  const labelCount = shares.length;
-  for (let label = 0; label < labelCount; label += 1) {
-    let prior = 0;
-    for (let other = 0; other < labelCount; other += 1)
-      prior += (previous[other] ?? 0) * (weights[other * labelCount + label] ?? 0);
-    shares[label] = (shares[label] ?? 0) * prior;
-  }
+/** Label probabilities given the items up to each one, from each one on, and all items. */
+interface ForwardBackward<Table> {
+  forward: Table;
+  backward: Table;
+  marginals: Table;
 }
 
-/** Returns label probabilities given the items up to each one, from each one on, and all items. */
+/** `Math.round` makes it an integer to the engine, which indexes arrays faster. */
+function countLabels(transitions: Float32Array): number {
+  return Math.round(Math.sqrt(transitions.length));
+}
+
+function normalizeRow(matrix: Float32Array, start: number, end: number): void {
+  let sum = 0;
+  for (let index = start; index < end; index += 1) sum += matrix[index] ?? 0;
+  for (let index = start; index < end; index += 1) matrix[index] = (matrix[index] ?? 0) / sum;
+}
+
+/** Converts scores to likelihoods, of which the greatest is 1. */
+function exponentiateRow(matrix: Float32Array, start: number, end: number): void {
+  let max = -Infinity;
+  for (let index = start; index < end; index += 1) max = Math.max(max, matrix[index] ?? 0);
+  for (let index = start; index < end; index += 1)
+    matrix[index] = Math.exp((matrix[index] ?? 0) - max);
+}
+
+/** As `computeForwardBackward`, for item × label matrices, which need no array for each item. */
+export function computeForwardBackwardMatrices(
+  scores: ArrayLike<number>,
+  transitions: Float32Array,
+): ForwardBackward<Float32Array> {
+  const { length } = scores;
+  const labelCount = countLabels(transitions);
+  // Not cached, because training updates `transitions` in place.
+  const weights = transitions.map(Math.exp);
+  const backward = new Float32Array(scores);
+  for (let row = 0; row < length; row += labelCount)
+    exponentiateRow(backward, row, row + labelCount);
+
+  const forward = backward.slice();
+  for (let row = 0; row < length; row += labelCount) {
+    const previousRow = row - labelCount;
+    for (let label = 0; previousRow >= 0 && label < labelCount; label += 1) {
+      let prior = 0;
+      for (let other = 0; other < labelCount; other += 1)
+        prior += (forward[previousRow + other] ?? 0) * (weights[other * labelCount + label] ?? 0);
+      forward[row + label] = (forward[row + label] ?? 0) * prior;
+    }
+    normalizeRow(forward, row, row + labelCount);
+  }
+
+  const marginals = forward.slice();
+  for (let row = length - labelCount; row >= 0; row -= labelCount) {
+    const nextRow = row + labelCount;
+    for (let label = 0; nextRow < length && label < labelCount; label += 1) {
+      let support = 0;
+      for (let other = 0; other < labelCount; other += 1)
+        support += (backward[nextRow + other] ?? 0) * (weights[label * labelCount + other] ?? 0);
+      backward[row + label] = (backward[row + label] ?? 0) * support;
+      marginals[row + label] = (marginals[row + label] ?? 0) * support;
+    }
+    normalizeRow(backward, row, nextRow);
+    normalizeRow(marginals, row, nextRow);
+  }
+  return { forward, backward, marginals };
+}
+
 export function computeForwardBackward(
   scores: readonly Float32Array[],
   transitions: Float32Array,
-): { forward: Float32Array[]; backward: Float32Array[]; marginals: Float32Array[] } {
-  // Not cached, because training updates `transitions` in place.
-  const weights = transitions.map(Math.exp);
-  const items: { forward: Float32Array; backward: Float32Array; marginal: Float32Array }[] = [];
-  let previous: Float32Array | undefined;
-  for (const itemScores of scores) {
-    const likelihood = computeSoftmax(itemScores);
-    const forward = likelihood.slice();
-    if (previous) applyPrevious(forward, previous, weights);
-    previous = normalizeVector(forward);
-    items.push({ forward, backward: likelihood, marginal: forward.slice() });
-  }
-  let next: Float32Array | undefined;
-  for (const { backward, marginal } of [...items].reverse()) {
-    const labelCount = backward.length;
-    for (let label = 0; next && label < labelCount; label += 1) {
-      const support = multiplyVectors(next, weights, label * labelCount);
-      backward[label] = (backward[label] ?? 0) * support;
-      marginal[label] = (marginal[label] ?? 0) * support;
-    }
-    normalizeVector(marginal);
-    next = normalizeVector(backward);
-  }
+): ForwardBackward<Float32Array[]> {
+  const labelCount = countLabels(transitions);
+  const matrix = new Float32Array(scores.length * labelCount);
+  scores.forEach((itemScores, index) => matrix.set(itemScores, index * labelCount));
+  const { forward, backward, marginals } = computeForwardBackwardMatrices(matrix, transitions);
+  const splitRows = (table: Float32Array): Float32Array[] =>
+    scores.map((_, index) => table.subarray(index * labelCount, (index + 1) * labelCount));
   return {
-    forward: items.map(({ forward }) => forward),
-    backward: items.map(({ backward }) => backward),
-    marginals: items.map(({ marginal }) => marginal),
+    forward: splitRows(forward),
+    backward: splitRows(backward),
+    marginals: splitRows(marginals),
   };
 }

@@ -83,7 +83,10 @@ function joinWrappedLines(rawLines: readonly string[]): string[] {
   return items;
 }
 
-const collapseSpaces = memoizeByText((text) => text.replace(/\s+/g, ' ').trim(), CACHE_SIZE);
+const collapseSpaces = memoizeByText(
+  (text) => text.replace(/\s{2,}|[^\S ]/g, ' ').trim(),
+  CACHE_SIZE,
+);
 
 function toLine(raw: string, followsGap: boolean): Line {
   const spaced = collapseSpaces(raw);

@@ -17,10 +17,12 @@ const MARKED_BREAK = new RegExp(
     String.raw`(?=[A-Z])(?<=[a-z]{3};|[A-Z]{3}\?)`,
   ].join('|'),
 );
+/** Most lines lack these, which are much cheaper to search for than `MARKED_BREAK`. */
+const BREAK_MARK = /[•●▪■◦‣➢➤►✓✔\uf0a7\uf0b7·§*;?]|[.:] ?-/;
 const MIN_FUSED_BREAK_COUNT = 5;
 
 const splitAtMarkedBreaks = memoizeByText<readonly string[]>(
-  (line) => line.split(MARKED_BREAK),
+  (line) => (BREAK_MARK.test(line) ? line.split(MARKED_BREAK) : [line]),
   CACHE_SIZE,
 );
 

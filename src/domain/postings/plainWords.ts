@@ -9,7 +9,7 @@ export const toPlainWords = memoizeByText(
   (text) =>
     // Apostrophes go first, which leaves most English text on the fast path of `fold`.
     fold(text.replace(/[’‘`´]/g, "'"))
-      .replace(/[^\p{L}\p{N}']+/gu, ' ')
-      .trim(),
+      .match(/[\p{L}\p{N}']+/gu)
+      ?.join(' ') ?? '',
   CACHE_SIZE,
 );

@@ -1,4 +1,4 @@
-const SENTENCE_END = /(?<=[.!?]["”)]?) (?=[¿¡"“(]?[\p{Lu}\d])/u;
+const SENTENCE_END = / (?<=[.!?]["”)]? )(?=[¿¡"“(]?[\p{Lu}\d])/u;
 const ENDS_SHORTENED =
   /(?:^|[ (.])(?:\p{L}|St|Dr|Mrs?|Sr|Jr|No|vs|incl|approx|[Mm]ind?|bzw|ca|inkl|ggf|ex|ej|Ph)\.$/u;
 

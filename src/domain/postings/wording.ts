@@ -53,11 +53,11 @@ function getEnding(text: string): string {
 }
 
 export function listWordingFeatures(text: string): string[] {
-  const words = toPlainWords(text).replace(/\d+/g, '0').split(/[ ']/);
+  const words = toPlainWords(text).replace(/\d+/g, '0').replaceAll("'", ' ').split(' ');
   const stems = words.slice(0, MAX_WORD_COUNT).map((word) => word.slice(0, STEM_LENGTH));
   const length = findBucket(words.length, [2, 3, 4, 6, 9, 14, 22, 32]);
   const ending = getEnding(text);
-  const features = [
+  const features = new Set([
     `length=${length} ${ending}`,
     `case=${length} ${getLetterCase(text)}`,
     `ending=${ending}`,
@@ -65,16 +65,16 @@ export function listWordingFeatures(text: string): string[] {
     `firstSuffix=${words[0]?.slice(-SUFFIX_LENGTH)}`,
     `last=${words.at(-1)}`,
     ...(text.match(MARKS) ?? []),
-  ];
-  if (words.length <= MAX_PHRASE_WORD_COUNT) features.push(`words=${words.join(' ')}`);
+  ]);
+  if (words.length <= MAX_PHRASE_WORD_COUNT) features.add(`words=${words.join(' ')}`);
   stems.forEach((stem, index) => {
     const word = words[index] ?? '';
-    features.push(stem);
-    if (word.length >= COMPOUND_LENGTH) features.push(`-${word.slice(-COMPOUND_SUFFIX_LENGTH)}`);
+    features.add(stem);
+    if (word.length >= COMPOUND_LENGTH) features.add(`-${word.slice(-COMPOUND_SUFFIX_LENGTH)}`);
     if (index > 0 && (index <= MAX_BIGRAM_COUNT || index === words.length - 1))
-      features.push(`${stems[index - 1]} ${stem}`);
+      features.add(`${stems[index - 1]} ${stem}`);
   });
-  return [...new Set(features)];
+  return [...features];
 }
 
 export function computeWording(model: FilteredModel, text: string): Wording {

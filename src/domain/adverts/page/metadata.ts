@@ -17,6 +17,7 @@ const NAMED_SOURCES = new Map<string | undefined, LineSource>([
   ['canonical', 'url'],
   ['og:url', 'url'],
 ]);
+const TEXT_NODE = ElementType.Text;
 const TITLE_CLASS = /(?:job|position|posting|vacancy)\W?_*(?:title|name)/i;
 const EMPLOYER_CLASS = /company|employer|organi[sz]ation/i;
 const MAX_ELEMENT_COUNT = 4;
@@ -31,7 +32,7 @@ function classifyElement({ name, attribs, children }: HtmlElement): LineSource |
   if (NAMED_SOURCES.has(name) || name === 'script' || name === 'style')
     return NAMED_SOURCES.get(name);
   let ownText = '';
-  for (const child of children) if (child.type === ElementType.Text) ownText += child.data;
+  for (const child of children) if (child.type === TEXT_NODE) ownText += child.data;
   if (COPYRIGHT_NOTICE.test(ownText)) return 'copyright';
   if (JOB_BOARD_LINK.test(ownText)) return 'menu';
   const isNamed = 'class' in attribs || 'id' in attribs || 'data-testid' in attribs;
@@ -43,7 +44,7 @@ function classifyElement({ name, attribs, children }: HtmlElement): LineSource |
 
 function readElement(element: HtmlElement): string {
   const { content, alt, href } = element.attribs;
-  const texts = DomUtils.getElementsByTagType(ElementType.Text, element).map(DomUtils.textContent);
+  const texts = DomUtils.getElementsByTagType(TEXT_NODE, element).map(DomUtils.textContent);
   return collapseSpaces(
     content ?? alt ?? (element.name === 'link' ? (href ?? '') : texts.join(' ')),
   );

@@ -4,9 +4,8 @@ import { fold } from '@/utils/text';
 import { endsInLegalForm, namesJob } from '../../importing/career/cv/vocabulary';
 import { computeSoftmax } from '../../models/vectors';
 import { MAX_MENTION_COUNT } from './choices';
-import { TOP_LINE_COUNT } from './mentions';
 import type { Mention, RankedCandidate, RoleCandidate, RoleField } from './role.types';
-import { isText } from './sourceLines';
+import { isText, TOP_LINE_COUNT } from './sourceLines';
 import { GENDER_ENDING, GENDER_MARKER, splitTokens } from './tokens';
 
 type MentionTest = (mention: Mention) => boolean;

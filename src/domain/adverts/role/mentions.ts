@@ -5,13 +5,12 @@ import { capitalizeText, fold } from '@/utils/text';
 import { namesJob } from '../../importing/career/cv/vocabulary';
 import { CACHE_SIZE } from '../candidates';
 import type { Mention, RankedCandidate, RoleCandidate, RoleField, TaggedLine } from './role.types';
-import { isText } from './sourceLines';
+import { isText, TOP_LINE_COUNT } from './sourceLines';
 import { GENDER_ENDING, GENDER_MARKER, isLegalWord } from './tokens';
 
 const MAX_CANDIDATE_COUNT = 20;
 const MIN_PROBABILITY = 0.01;
-/** The first lines and a page's metadata are candidates whatever the tagger makes of them. */
-export const TOP_LINE_COUNT = 3;
+const MIN_SUPPORT = 0.05;
 const PROMINENCE_SUPPORT = 0.15;
 const GENDER_FORMS = new RegExp(`${GENDER_MARKER.source}|${GENDER_ENDING.source}`, 'g');
 
@@ -79,6 +78,7 @@ export function findRoleCandidates(
     })
       // A name that is only in a copyright notice is as often that of the site's maker.
       .filter(({ mentions }) => mentions.some(({ line }) => line.source !== 'copyright'))
+      .filter(({ support }) => support >= MIN_SUPPORT)
       .sort((a, b) => b.support - a.support)
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ mentions, support }) => {

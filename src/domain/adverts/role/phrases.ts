@@ -1,22 +1,37 @@
 // Tags the words of each line, and proposes the phrases that could be a title, employer or location.
 import { memoizeByIdentity, memoizeByText } from '@/utils/memoize';
 import { namesJob } from '../../importing/career/cv/vocabulary';
-import { scoreLabels, type Model } from '../../models/model';
-import { computeForwardBackward } from '../../models/sequences';
+import type { Model } from '../../models/model';
+import { computeForwardBackwardMatrices } from '../../models/sequences';
 import { CACHE_SIZE, trimPunctuation } from '../candidates';
 import { classifyLineLabel } from '../text/labels';
+import { createLineFilter } from './lineFilter';
 import type { Phrase, PhraseLabel, SourceLine, TaggedLine, TaggedText } from './role.types';
-import { joinKeys, listTokenFeatures, splitTokens, type Token } from './tokens';
+import { getTokenKey, joinKeys, splitTokens, type Token } from './tokens';
+import { scoreTokens } from './tokenScores';
 
 /** The index of the first token, and the index after the last. */
-type Span = readonly [number, number];
+interface Span {
+  start: number;
+  end: number;
+}
+
 type TokenProbabilities = Record<PhraseLabel, number[]>;
+
+interface TaggedTokens {
+  text: string;
+  tokens: readonly Token[];
+  probabilities: TokenProbabilities;
+}
 
 export const PHRASE_LABELS: readonly PhraseLabel[] = ['title', 'employer', 'location'];
 
 /** Each threshold proposes the runs of tokens above it, so a doubtful boundary gives several. */
 const RUN_THRESHOLDS = [0.4, 0.8, 0.12, 0.02];
-const SEPARATOR = /^[|·•>»›:@–—-]$/;
+/** A span that several extents propose gets the first. */
+const EXTENTS = ['line', 'segment', 'words'] as const;
+const SEPARATORS = new Set('|·•>»›:@–—-');
+const MIN_KIND_PROBABILITY = 0.4;
 const MAX_PHRASE_TOKEN_COUNT = 22;
 const MAX_HEADING_TOKEN_COUNT = 40;
 const MIN_SENTENCE_WORD_COUNT = 8;
@@ -31,26 +46,24 @@ function mapLabels<Value>(getValue: (label: PhraseLabel) => Value): Record<Phras
   };
 }
 
-function findRuns<Item>(
-  items: readonly Item[],
-  isInRun: (item: Item, index: number) => boolean,
-): Span[] {
+/** Returns the runs of `values` above `threshold`. */
+function findRuns(values: readonly number[], threshold: number): Span[] {
   const runs: Span[] = [];
   let start = 0;
-  items.forEach((item, index) => {
-    if (isInRun(item, index)) return;
-    if (index > start) runs.push([start, index]);
-    start = index + 1;
-  });
-  return start < items.length ? [...runs, [start, items.length]] : runs;
+  for (let end = 0; end <= values.length; end += 1) {
+    if (end < values.length && (values[end] ?? 0) > threshold) continue;
+    if (end > start) runs.push({ start, end });
+    start = end + 1;
+  }
+  return runs;
 }
 
 function findSegments(tokens: readonly Token[]): Span[] {
   if (tokens.length > MAX_HEADING_TOKEN_COUNT) return [];
-  return findRuns(
-    tokens,
-    ({ key, end }, index) => !SEPARATOR.test(key) || tokens[index + 1]?.start === end,
+  const areInSegment = tokens.map(({ key, end }, index) =>
+    Number(!SEPARATORS.has(key) || tokens[index + 1]?.start === end),
   );
+  return findRuns(areInSegment, 0);
 }
 
 function cleanPhrase(text: string): string {
@@ -62,8 +75,10 @@ function cleanPhrase(text: string): string {
   return trimPunctuation(balanced).replace(/^(.{3,}) ?\1$/, '$1');
 }
 
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+function computeMean(values: readonly number[], start = 0, end = values.length): number {
+  let sum = 0;
+  for (let index = start; index < end; index += 1) sum += values[index] ?? 0;
+  return sum / (end - start);
 }
 
 function computeMargin(values: readonly number[], start: number, end: number): number {
@@ -71,9 +86,7 @@ function computeMargin(values: readonly number[], start: number, end: number): n
   return Math.min((values[start] ?? 0) - before, (values[end - 1] ?? 0) - (values[end] ?? 0));
 }
 
-function classifyLine(tokens: readonly Token[], probabilities: TokenProbabilities): string {
-  const label = PHRASE_LABELS.find((each) => computeMean(probabilities[each]) > 0.4);
-  if (label) return label;
+function classifyLine(tokens: readonly Token[]): string {
   const minWordCount =
     tokens.at(-1)?.key === '.' ? MIN_SENTENCE_WORD_COUNT / 2 : MIN_SENTENCE_WORD_COUNT;
   if (tokens.filter(({ type }) => type.startsWith('lower')).length >= minWordCount)
@@ -81,47 +94,89 @@ function classifyLine(tokens: readonly Token[], probabilities: TokenProbabilitie
   return [':', '<number>'].find((key) => tokens.some((token) => token.key === key)) ?? 'short';
 }
 
-function tagText(model: Model, line: string): TaggedText {
-  const text = line.replace(WORD_BEFORE_LOST_SPACE, (word) => (namesJob(word) ? `${word} ` : word));
-  const tokens = splitTokens(text);
-  const scores = listTokenFeatures(tokens).map((features) => scoreLabels(model, features));
-  const { marginals } = computeForwardBackward(scores, model.transitions);
-  const probabilities = mapLabels((label) => {
-    const labelIndex = model.labels.indexOf(label);
-    return marginals.map((marginal) => marginal[labelIndex] ?? 0);
-  });
+function startsInsideWord(text: string, token?: Token): boolean {
+  return (
+    token !== undefined &&
+    token.start > 0 &&
+    /^[\w-]{2}/.test(text.slice(token.start - 1, token.start + 1))
+  );
+}
 
-  const isInsideWord = (index: number): boolean => {
-    const offset = tokens[index]?.start ?? 0;
-    return offset > 0 && /^[\w-]{2}/.test(text.slice(offset - 1, offset + 1));
-  };
-  const createPhrase = ([start, end]: Span, extent: Phrase['extent']): Phrase => ({
+function createPhrase(
+  { text, tokens, probabilities }: TaggedTokens,
+  { start, end }: Span,
+  extent: Phrase['extent'],
+): Phrase {
+  return {
     text: cleanPhrase(text.slice(tokens[start]?.start, tokens[end - 1]?.end)),
     extent,
-    isAttached: [start, end].some(isInsideWord),
-    before: [start - 1, start - 2].map((index) => tokens[index]?.key ?? ''),
-    after: [end, end + 1].map((index) => tokens[index]?.key ?? ''),
-    probabilities: mapLabels((label) => computeMean(probabilities[label].slice(start, end))),
+    isAttached: startsInsideWord(text, tokens[start]) || startsInsideWord(text, tokens[end]),
+    before: [getTokenKey(tokens, start - 1), getTokenKey(tokens, start - 2)],
+    after: [getTokenKey(tokens, end), getTokenKey(tokens, end + 1)],
+    probabilities: mapLabels((label) => computeMean(probabilities[label], start, end)),
     margins: mapLabels((label) => computeMargin(probabilities[label], start, end)),
-  });
-  const phrases = new Map<number, Phrase>();
-  const addPhrase = (span: Span, extent: Phrase['extent']): void => {
-    const key = span[0] * tokens.length + span[1];
-    if (span[1] - span[0] <= MAX_PHRASE_TOKEN_COUNT && !phrases.has(key))
-      phrases.set(key, createPhrase(span, extent));
   };
-  if (tokens.length > 0) addPhrase([0, tokens.length], 'line');
-  for (const span of findSegments(tokens)) addPhrase(span, 'segment');
-  for (const values of Object.values(probabilities))
+}
+
+function listPhrases(tagged: TaggedTokens, isSentence: boolean): Phrase[] {
+  const { tokens, probabilities } = tagged;
+  const spans: Record<Phrase['extent'], Span[]> = {
+    line: tokens.length > 0 ? [{ start: 0, end: tokens.length }] : [],
+    segment: findSegments(tokens),
+    words: [],
+  };
+  for (const values of Object.values(probabilities)) {
+    const max = Math.max(...values);
     for (const threshold of RUN_THRESHOLDS)
-      for (const span of findRuns(values, (value) => value > threshold)) addPhrase(span, 'words');
-  const kind = classifyLine(tokens, probabilities);
-  return {
+      if (max > threshold) spans.words.push(...findRuns(values, threshold));
+  }
+  // A whole sentence is no phrase.
+  const maxTokenCount = Math.min(MAX_PHRASE_TOKEN_COUNT, tokens.length - Number(isSentence));
+  const phrases = new Map<number, Phrase>();
+  for (const extent of EXTENTS)
+    for (const span of spans[extent]) {
+      const key = span.start * tokens.length + span.end;
+      if (span.end - span.start <= maxTokenCount && !phrases.has(key))
+        phrases.set(key, createPhrase(tagged, span, extent));
+    }
+  return [...phrases.values()];
+}
+
+const parseLine = memoizeByText((line) => {
+  const text = line.replace(WORD_BEFORE_LOST_SPACE, (word) => (namesJob(word) ? `${word} ` : word));
+  const tokens = splitTokens(text);
+  return { text, tokens, untagged: describeLine(line, tokens, classifyLine(tokens)) };
+}, CACHE_SIZE);
+
+function describeLine(
+  line: string,
+  tokens: readonly Token[],
+  kind: string,
+  phrases: readonly Phrase[] = [],
+): TaggedText {
+  const opening = kind === 'sentence' ? undefined : joinKeys(tokens, 0, 2);
+  return { kind, opening, label: classifyLineLabel(line), phrases };
+}
+
+function tagText(model: Model, line: string): TaggedText {
+  const { text, tokens, untagged } = parseLine(line);
+  const { marginals } = computeForwardBackwardMatrices(
+    scoreTokens(model, tokens),
+    model.transitions,
+  );
+  const probabilities = mapLabels((label) => {
+    const labelIndex = model.labels.indexOf(label);
+    return tokens.map((_, index) => marginals[index * model.labels.length + labelIndex] ?? 0);
+  });
+  const kind =
+    PHRASE_LABELS.find((label) => computeMean(probabilities[label]) > MIN_KIND_PROBABILITY) ??
+    untagged.kind;
+  return describeLine(
+    line,
+    tokens,
     kind,
-    opening: kind === 'sentence' ? undefined : joinKeys(tokens, 0, 2),
-    label: classifyLineLabel(line),
-    phrases: [...phrases.values()],
-  };
+    listPhrases({ text, tokens, probabilities }, kind === 'sentence'),
+  );
 }
 
 /** An advert is read again after each edit, which changes only one line. */
@@ -131,5 +186,10 @@ const getCachedTagger = memoizeByIdentity((model: Model) =>
 
 export function tagLines(model: Model, lines: readonly SourceLine[]): TaggedLine[] {
   const tagLine = getCachedTagger(model);
-  return lines.map(({ text, source }) => ({ text, source, ...tagLine(text) }));
+  const isWorthTagging = createLineFilter();
+  return lines.map((line, index) => {
+    const { text, source } = line;
+    const { tokens, untagged } = parseLine(text);
+    return { text, source, ...(isWorthTagging(line, index, tokens) ? tagLine(text) : untagged) };
+  });
 }

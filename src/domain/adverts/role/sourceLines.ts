@@ -6,6 +6,8 @@ export const JOB_BOARD_LINK =
   /^\s*(?:(?:for |f[uü]r |espace |acceso )?(?:employers|recruiters|arbeitgeber|recruteurs?|empresas)|(?:post|advertise) (?:a |your )?jobs?|company (?:reviews|profiles|a-z)|(?:\w+ )?companies)\b.{0,12}\s*$/i;
 export const COPYRIGHT_NOTICE = /©|^copyright|all rights reserved/i;
 
+/** The first lines and a page's metadata are candidates whatever the tagger makes of them. */
+export const TOP_LINE_COUNT = 3;
 const MIN_PARAGRAPH_LENGTH = 160;
 const MAX_SENTENCE_LENGTH = 1500;
 const SENTENCE_BREAK = / ?(?=[A-ZÀ-Þ¿¡])(?<=[a-zß-ÿ)]{4}[.!?] ?)/;

@@ -18,6 +18,8 @@ function isSentence(text: string): boolean {
 }
 
 const PLACE = String.raw`(\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+){0,2}(?:, \p{Lu}[\p{L}-]+(?: \p{Lu}\p{L}+)?)?)`;
+/** Every cue has this, which is much cheaper to compile and to search for. */
+const LOCATION_PHRASE = /(?:based|located|office|team|site) in /;
 const LOCATION_CUES: [RegExp, number][] = [
   [
     new RegExp(
@@ -40,7 +42,10 @@ export function findLocations(lines: readonly string[]): Candidate[] {
     .filter((value) => !NON_PLACE.test(fold(value)));
   return [
     ...labelled.slice(0, 1).map((text) => ({ text, score: SCORES.labelled })),
-    ...matchCues(lines.join('\n'), LOCATION_CUES).filter(({ text }) => isPlace(text)),
+    ...lines
+      .filter((line) => LOCATION_PHRASE.test(line))
+      .flatMap((line) => matchCues(line, LOCATION_CUES))
+      .filter(({ text }) => isPlace(text)),
   ];
 }
 
@@ -52,37 +57,38 @@ const DASH = String.raw`(?: ?[–—-] ?| (?:to|and|bis|à|a) )`;
 const RANGE = String.raw`(?:${AMOUNT}${DASH}(?:${AMOUNT}|${NUMBER})|${NUMBER}${DASH}${AMOUNT})(?: ${CURRENCY})?`;
 const PERIOD = String.raw`(?: (?:gross|brutto|bruts?|brutos))?(?:(?: ?/ ?| (?:per|an?|pro|par|al|por) )(?:annum|year|yr|hour|hr|h|month|day|week|Jahr|Monat|Stunde|an|mois|heure|año|mes|hora)\b| (?:p\.a\.|pa\b|annually|yearly|hourly|monthly|monatlich|jährlich|anuales|mensuales))`;
 const PAY_WORD = String.raw`(?:\b(?:[Ss]alary|[Pp]ay(?:ing|s)?|[Cc]ompensation|[Ww]age|[Ss]alaire|[Ss]alario|[Ss]ueldo)\b|[Gg]ehalt|[Rr]émunération)`;
-const NOT_A_BENEFIT = String.raw`(?![^.\n]{0,25}(?:[Bb]onus|budget|allowance|stipend))`;
-const SALARY_CUES: [RegExp, number][] = [
-  [
-    new RegExp(
-      String.raw`${PAY_WORD}[^\n$£€]{0,90}?(?<![\d,.])(${RANGE}(?:${PERIOD})?|(?:[Uu]p to )?${AMOUNT}${PERIOD})`,
-      'gu',
-    ),
-    SCORES.strong,
-  ],
-  [
-    new RegExp(
-      String.raw`^((?:Up to |From )?(?:${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD}))${NOT_A_BENEFIT}`,
-      'gmu',
-    ),
-    SCORES.likely,
-  ],
-  [new RegExp(String.raw`(?<![\d,.])(${RANGE}${PERIOD})${NOT_A_BENEFIT}`, 'gu'), SCORES.likely],
-  [
-    new RegExp(
-      String.raw`${PAY_WORD}(?: of| is)? ((?:up to |from )?${AMOUNT})(?!${DASH}|${PERIOD}|[,.]?\d)`,
-      'gu',
-    ),
-    SCORES.likely,
-  ],
-  [
-    new RegExp(String.raw`(?<![\d,.])(${RANGE}(?:${PERIOD})?|${AMOUNT}${PERIOD})`, 'gu'),
-    SCORES.weak,
-  ],
-];
+const PAY = new RegExp(String.raw`(?<![\d,.])(?:(${RANGE})|${AMOUNT})(${PERIOD})?`, 'g');
+const BOUND = /(?:[Uu]p to|[Ff]rom) $/;
+const NEAR_PAY_WORD = new RegExp(`${PAY_WORD}[^$£€]{0,90}$`);
+const ADJACENT_PAY_WORD = new RegExp(`${PAY_WORD}(?: of| is)? (?:up to |from )?$`);
+const AMOUNT_CONTINUATION = new RegExp(String.raw`^(?:${DASH}|[,.]?\d)`);
+const BENEFIT = /^[^.]{0,25}(?:[Bb]onus|budget|allowance|stipend)/;
+const PAY_CONTEXT_LENGTH = 110;
 
-const findLineSalaries = memoizeByText((line) => matchCues(line, SALARY_CUES), CACHE_SIZE);
+/** Returns a candidate for each cue that a match of `PAY` in `line` is the job's pay. */
+function listPayCandidates(line: string, match: RegExpExecArray): Candidate[] {
+  const [text, range, period] = match;
+  const end = match.index + text.length;
+  const before = line.slice(Math.max(match.index - PAY_CONTEXT_LENGTH, 0), match.index);
+  const after = line.slice(end, end + PAY_CONTEXT_LENGTH);
+  const bound = BOUND.exec(before)?.[0] ?? '';
+  if (!range && !period) {
+    const isPay = ADJACENT_PAY_WORD.test(before) && !AMOUNT_CONTINUATION.test(after);
+    return isPay ? [{ text: bound + text, score: SCORES.likely }] : [];
+  }
+  const candidates: Candidate[] = [{ text, score: SCORES.weak }];
+  if (NEAR_PAY_WORD.test(before))
+    candidates.push({ text: range ? text : bound + text, score: SCORES.strong });
+  if (BENEFIT.test(after)) return candidates;
+  if (before === bound) candidates.push({ text: bound + text, score: SCORES.likely });
+  if (range && period) candidates.push({ text, score: SCORES.likely });
+  return candidates;
+}
+
+const findLineSalaries = memoizeByText(
+  (line) => [...line.matchAll(PAY)].flatMap((match) => listPayCandidates(line, match)),
+  CACHE_SIZE,
+);
 
 const UNSTATED_PAY =
   /\b(?:competiti[vf]|negotiable|doe\b|depend|commensurate|unpaid|vereinbarung|tarif|selon|negoci|convenir|segun)/;
@@ -122,12 +128,12 @@ function parseDeadline(text: string, isDayFirst: boolean, today: string): string
 }
 
 export function findDeadlines(lines: readonly string[], today: string): Candidate[] {
-  const text = lines.join('\n');
+  const datedText = lines.filter((line) => /\d/.test(line)).join('\n');
   // The countries that use these currencies write the day first.
-  const isDayFirst = /[£€]/.test(text);
+  const isDayFirst = lines.some((line) => line.includes('£') || line.includes('€'));
   const phrases = [
     ...findLabelledValues(lines, 'deadline'),
-    ...[...text.matchAll(DEADLINE_PHRASE)].map(
+    ...[...datedText.matchAll(DEADLINE_PHRASE)].map(
       ([, rest = '']) => rest.split(/\. \p{Lu}\p{Ll}+ \p{L}/u)[0] ?? '',
     ),
   ];

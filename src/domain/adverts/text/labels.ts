@@ -38,12 +38,16 @@ const INLINE_LABEL = /\p{Lu}[\p{L}() ]{1,60}:(?!\/\/|$)/gu;
 const TRAILING_LABEL = / (?:(?:[A-Z]{3,20}|Job|Work|Posted|Zip) )?[A-Z][\w/]{1,20} ?:(?: .*)?$/;
 const WORD_START = /(?<=^|[\s\p{Ll}\d)])\p{Lu}|(?<=\p{Lu}{2})\p{Lu}(?=\p{Ll}{3})/gu;
 
-/** Returns the field that `label` introduces, `other` for another fact, or `none`. */
-const classifyLabel = memoizeByText((label) => {
-  const key = label.length > MAX_LABEL_LENGTH ? '' : fold(label);
+const classifyShortLabel = memoizeByText((label) => {
+  const key = fold(label);
   const [field] = Object.entries(FIELD_LABELS).find(([, pattern]) => pattern.test(key)) ?? [];
   return field ?? (OTHER_LABEL.test(key) ? 'other' : 'none');
 }, CACHE_SIZE);
+
+/** Returns the field that `label` introduces, `other` for another fact, or `none`. */
+function classifyLabel(label: string): string {
+  return label.length > MAX_LABEL_LENGTH ? 'none' : classifyShortLabel(label);
+}
 
 function isKnownLabel(label: string): boolean {
   return classifyLabel(label) !== 'none';
@@ -119,18 +123,20 @@ function isLabelLine(line: string): boolean {
   return classifyLineLabel(line) !== 'none';
 }
 
-const matchLabelledLine = memoizeByText<readonly string[]>(
-  (line) => LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line) ?? [],
-  CACHE_SIZE,
-);
+const parseLabelledLine = memoizeByText((line) => {
+  const match = LABELLED_LINE.exec(line) ?? /^(.{2,32}?) [–-] (.+)$/.exec(line);
+  return { field: classifyLabel(match?.[1] ?? line), value: match?.[2] ?? '' };
+}, CACHE_SIZE);
 
 /** Returns each value that follows a label of `field`, on the label's line or on the next. */
 export function findLabelledValues(lines: readonly string[], field: AdvertField): string[] {
-  return lines.flatMap((line, index) => {
-    const [, label = line, value = ''] = matchLabelledLine(line);
-    if (classifyLabel(label) !== field) return [];
+  const values: string[] = [];
+  lines.forEach((line, index) => {
+    const labelled = parseLabelledLine(line);
+    if (labelled.field !== field) return;
     const nextLine = lines[index + 1] ?? '';
-    const text = value || (isLabelLine(nextLine) ? '' : nextLine);
-    return trimPunctuation(text.replace(TRAILING_LABEL, '')) || [];
+    const text = labelled.value || (isLabelLine(nextLine) ? '' : nextLine);
+    values.push(trimPunctuation(text.replace(TRAILING_LABEL, '')));
   });
+  return values.filter(Boolean);
 }
