@@ -24,6 +24,16 @@ describe('a header in the margin of a PDF', () => {
   });
 });
 
+describe('a place in the right margin of a PDF', () => {
+  it('follows the last line of the header that wraps beside it', () => {
+    const page = [
+      ...createCell(['Data Analyst, Northwind', 'Traders'], 1, 50),
+      createRun('Otley', 1, 280),
+    ];
+    expect(getLineTexts(page)).toEqual(['Data Analyst, Northwind', 'Traders\tOtley']);
+  });
+});
+
 describe('the columns of a PDF', () => {
   it('are separated without headings if each is drawn in one piece', () => {
     const [sidebar, main] = [createList('Client', 8), createList('Planned the budget of depot', 8)];

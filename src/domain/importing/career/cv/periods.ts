@@ -1,7 +1,9 @@
 import { today } from '@/utils/days';
+import { memoizeByText } from '@/utils/memoize';
 import { parseMonth } from '@/utils/months';
 import { fold } from '@/utils/text';
 import { hasContent } from '../lines/cvLine';
+import { CACHE_SIZE } from '../words/wordTable';
 import { classifyWord, findMonthNumber, getShape } from './dateShapes';
 import { findAmbiguousDates, inferDateOrder, type DateOrder } from './numericDates';
 
@@ -133,11 +135,19 @@ function joinDates(first?: FoundPeriod, second?: FoundPeriod): FoundPeriod | und
     : undefined;
 }
 
+const matchPeriods = memoizeByText((text) => {
+  // `matchAll` would copy the long pattern on every call.
+  const shape = getShape(text);
+  const matches: RegExpExecArray[] = [];
+  for (let match; (match = PERIOD.exec(shape));) matches.push(match);
+  return matches;
+}, CACHE_SIZE);
+
 /** Returns the first date range in `text` or, if it has none, its last date. */
 export function findPeriod(text: string, dateOrder?: DateOrder): FoundPeriod | undefined {
   const searchedText = text.slice(0, MAX_SEARCHED_LENGTH);
   if (!/(?<![\d$£€])(?:19|20)?\d\d(?![\d%+])/.test(searchedText)) return undefined;
-  const periods = [...getShape(searchedText).matchAll(PERIOD)].flatMap((match) => {
+  const periods = matchPeriods(searchedText).flatMap((match) => {
     const [whole, since, from, until, single = '', openEnd] = match;
     const getSourceText = (part: string, offset = whole.indexOf(part)): string =>
       text.slice(match.index + offset, match.index + offset + part.length);

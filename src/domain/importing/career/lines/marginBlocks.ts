@@ -14,14 +14,15 @@ const MAX_LEADING = 3;
 const MAX_ROW_COUNT = 16;
 const LABEL_OR_VALUE = /^:|^\D{1,25}:$/;
 
-const isDated = ({ text }: Phrase): boolean => findPeriod(text) !== undefined;
+const isDated = ({ text }: Phrase): boolean => findPeriod(text) !== undefined || isDateWord(text);
 const isBullet = ({ text }: Phrase): boolean => startsWithBullet(text);
 const getLook = (phrase?: Phrase): string | undefined => phrase?.spans[0]?.look;
 
 /** True for a second date, and for a return to the first line's style. */
 function startsEntry(line: Phrase, lines: readonly Phrase[]): boolean {
-  if (isDated(line) && lines.some((above) => isDated(above) || isDateWord(above.text))) return true;
-  if (getLook(line) !== getLook(lines[0]) || isDateWord(line.text)) return false;
+  if (isDateWord(line.text)) return false;
+  if (isDated(line) && lines.some(isDated)) return true;
+  if (getLook(line) !== getLook(lines[0])) return false;
   return getLook(line) !== getLook(lines.at(-1)) || lines.slice(1).some(isDated);
 }
 
@@ -81,7 +82,7 @@ export function separateMarginBlocks<Text extends Phrase>(column: readonly Text[
       ),
     )
     .filter((row) => row.length > 0);
-  const edges = rows.flat().flatMap(({ left, right }) => [left, right]);
+  const edges = rows.flatMap((row) => [row[0]?.left ?? 0, row.at(-1)?.right ?? 0]);
   const columnCenter = (Math.min(...edges) + Math.max(...edges)) / 2;
   let movedLines: Text[] = [];
   return rows.flatMap((row, index) => {

@@ -116,7 +116,9 @@ function isSidebar(
   if ((!hasEmail && main.length < MIN_CONTACT_LINE_COUNT) || isLabelColumn(side, main))
     return false;
   const dates = side.flatMap(({ text }) => findPeriod(text) ?? []);
-  const hasEntries = dates.length >= MIN_DATE_LIST_LENGTH || dates.some(({ isRange }) => isRange);
+  const hasEntries =
+    dates.some(({ isRange }) => isRange) ||
+    (dates.length >= MIN_DATE_LIST_LENGTH && !main.some(({ text }) => findPeriod(text)?.isRange));
   if (side.some(({ text }) => findTopic(text) === 'experience')) return false;
   if (hasEntries) return headingCount >= MIN_DATED_SIDEBAR_HEADING_COUNT;
   return headingCount > 0 || hasEmail;

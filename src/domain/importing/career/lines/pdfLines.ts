@@ -8,7 +8,7 @@ import { cleanText, hasContent, parseCvLine, startsWithBullet, type CvLine } fro
 import { composeAccents, restoreLigatures } from './ligatures';
 import { convertLocalizedDates } from './localizedDates';
 import { separateMarginBlocks } from './marginBlocks';
-import { liftMarginNotes } from './marginNotes';
+import { liftMarginNotes, lowerMarginNotes } from './marginNotes';
 import { splitPdfColumns } from './pdfColumns';
 import { removeHeadersAndFooters } from './headersAndFooters';
 import { joinTableCells } from './pdfCells';
@@ -271,8 +271,8 @@ export function readPdfLines(pages: readonly PdfRun[][]): CvLine[] {
       .map(addNeighbors)
       .map(addPageOffset),
   ).flatMap((column) =>
-    liftMarginNotes(separateMarginBlocks(groupParagraphs(column))).flatMap((row, index, rows) =>
-      createLine(row, rows[index - 1] ?? [], repairText),
+    lowerMarginNotes(liftMarginNotes(separateMarginBlocks(groupParagraphs(column)))).flatMap(
+      (row, index, rows) => createLine(row, rows[index - 1] ?? [], repairText),
     ),
   );
   return joinHardWrappedLines(lines);
