@@ -39,19 +39,16 @@ function collectBlock<Text extends Phrase>(
 ): MarginBlock<Text> {
   const lines: Text[] = [];
   const body: Text[] = [];
+  const fitsMargin = (line: Phrase): boolean =>
+    line.right <= columnCenter && !line.isTableCell && !isBullet(line) && !findTopic(line.text);
   for (const [first, ...rest] of rows) {
     const last = lines.at(-1) ?? first;
     if (!first || !last || first.baseline - last.baseline - last.depth > MAX_LEADING * last.size)
       break;
-    if (last !== first && lines.every(({ right }) => right < first.left)) body.push(first);
-    else if (
-      first.right > columnCenter ||
-      first.isTableCell ||
-      isBullet(first) ||
-      findTopic(first.text)
-    )
-      break;
-    else if (last === first || continuesBlock(first, last, { lines, body })) lines.push(first);
+    const isFirstRow = lines.length === 0;
+    if (!isFirstRow && lines.every(({ right }) => right < first.left)) body.push(first);
+    else if (fitsMargin(first) && (isFirstRow || continuesBlock(first, last, { lines, body })))
+      lines.push(first);
     else break;
     body.push(...rest);
   }

@@ -212,14 +212,12 @@ function splitAtGutter(
 function extendGutter(spread: Spread, page: Spread): Gutter | undefined {
   const { rows, gutter } = spread;
   if (!gutter || gutter.to < CARRIED_OVER * rows.length) return undefined;
-  const positions = [gutter.x, page.gutter?.x ?? gutter.x].filter((x) =>
-    rows
-      .slice(gutter.from, gutter.to)
-      .every(
-        (row) => !crossesGutter(row, x) && row.every(({ left }) => left < x === left < gutter.x),
-      ),
-  );
-  const [next] = listGutters(page.rows, [...new Set(positions)]);
+  // The page's own gutter can be further left, and still divide the earlier pages in the same way.
+  const { x } = page.gutter ?? gutter;
+  const dividesAlike = (row: Row): boolean =>
+    !crossesGutter(row, x) && row.every(({ left }) => left < x === left < gutter.x);
+  const isShared = x !== gutter.x && rows.slice(gutter.from, gutter.to).every(dividesAlike);
+  const [next] = listGutters(page.rows, isShared ? [gutter.x, x] : [gutter.x]);
   if (!next || next.to - next.from < CARRIED_OVER * page.rows.length) return undefined;
   return { x: next.x, from: gutter.from, to: rows.length + next.to };
 }
