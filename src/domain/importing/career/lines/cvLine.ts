@@ -64,7 +64,7 @@ export function cleanText(text: string): string {
     .replace(LEADERS, '\t')
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/[‒―−]/g, '–')
-    .replace(/\s+/g, (gap) => (gap.length > 2 || gap.includes('\t') ? '\t' : ' '))
+    .replace(/\s{2,}|[^\S ]/g, (gap) => (gap.length > 2 || gap.includes('\t') ? '\t' : ' '))
     .trim()
     .normalize('NFC');
 }

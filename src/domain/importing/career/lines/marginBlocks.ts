@@ -83,14 +83,17 @@ export function separateMarginBlocks<Text extends Phrase>(column: readonly Text[
   const columnCenter = (Math.min(...edges) + Math.max(...edges)) / 2;
   let movedLines: Text[] = [];
   return rows.flatMap((row, index) => {
-    const isBesideBlock = movedLines.length > 0;
     if (row[0] === movedLines[0]) {
       movedLines = movedLines.slice(1);
       return [row.slice(1)];
     }
-    const block =
-      !isBesideBlock && collectBlock(rows.slice(index, index + MAX_ROW_COUNT), columnCenter);
-    if (!block || !isEntryHeader(block, columnCenter)) return [row];
+    const rowsBelow = rows.slice(index, index + MAX_ROW_COUNT);
+    const hasTextToRight = rowsBelow.some(
+      (other) => (other.at(-1)?.left ?? 0) > (row[0]?.right ?? 0),
+    );
+    if (movedLines.length > 0 || !hasTextToRight) return [row];
+    const block = collectBlock(rowsBelow, columnCenter);
+    if (!isEntryHeader(block, columnCenter)) return [row];
     movedLines = block.lines.slice(1);
     return [...block.lines.map((line) => [line]), row.slice(1)];
   });
