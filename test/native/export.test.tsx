@@ -8,7 +8,7 @@ import { collections } from '../../src/domain/records/collections';
 import { ACHIEVEMENT_TEXT, buildDocumentRecords, buildSentCopyRecord } from '../fixtures/documents';
 import { createFirestoreError } from '../support/fakeServer';
 import { readZipEntry } from '../support/readBack';
-import { listStoredRecords, server } from './support/fakeDatabase';
+import { link, listStoredRecords, server } from './support/fakeDatabase';
 import { openApp, advanceTime } from './support/openApp';
 import { DEFAULT_SETTINGS } from '../../src/domain/documents/settings';
 import { pressButton } from './support/userActions';
@@ -34,6 +34,10 @@ beforeEach(() => {
     .mockReset()
     .mockResolvedValue({ uri: writeCacheFile('print.pdf', PRINTED_PDF), numberOfPages: 1 });
   jest.mocked(shareAsync).mockReset();
+});
+
+afterEach(() => {
+  link.getLatencyMs = () => 0;
 });
 
 const openCv = (overrides = {}) => openApp('/cvs/cv', { records: buildDocumentRecords(overrides) });
@@ -180,4 +184,15 @@ test('a language chosen below the preview is printed', async () => {
   expect(getPrintOptions().html).toMatch(
     /<html lang="de-DE">[^]*Berufserfahrung[^]*01\/2021 - heute/,
   );
+});
+
+test('export waits for the stored copies, so that an unchanged CV adds none', async () => {
+  const latencyMs = 2500;
+  link.getLatencyMs = (request) => (request?.path?.endsWith('/sent') ? latencyMs : 0);
+  await openCv();
+  expect(screen.getByRole('button', { name: 'Export Word' })).toBeDisabled();
+
+  await advanceTime(latencyMs);
+
+  expect(screen.getByRole('button', { name: 'Export Word' })).toBeEnabled();
 });

@@ -86,7 +86,7 @@ export function ExportBar({
   );
   const isReviewLoading = !reviewGate.open && reviewGate.reason === undefined;
   const [showsPrompt, setShowsPrompt] = useState(false);
-  const { startExport, pendingFormats, errorMessage } = useExport({
+  const { startExport, pendingFormats, areCopiesSyncing, errorMessage } = useExport({
     snapshot,
     cvId: cv?.id,
     applicationId,
@@ -103,7 +103,8 @@ export function ExportBar({
   const { wide } = useWindowClass();
 
   const disabledReason = isOffline ? OFFLINE_MESSAGE : getEmptyMessage(debouncedSnapshot);
-  const isDisabled = disabledReason !== undefined || isReviewLoading || isEvidenceSyncing;
+  const isDisabled =
+    disabledReason !== undefined || isReviewLoading || isEvidenceSyncing || areCopiesSyncing;
   const isReviewSlow = useDelayedFlag(isReviewLoading, REVIEW_LOADING_MESSAGE_DELAY_MS);
   const blockedReason =
     disabledReason ?? (isReviewSlow ? REVIEW_LOADING_MESSAGE : reviewGate.reason);

@@ -68,7 +68,8 @@ export function buildVersionChanges(
   const isFirstExport = reason === 'export' && newest?.reason !== 'export';
   if (newest?.fingerprint === fingerprint && !isFirstExport) return [];
 
-  const sequence = (newest?.sequence ?? 0) + 1;
+  // The clock puts it first if `summaries` is stale or not loaded, and the count if the clock is slow.
+  const sequence = Math.max(Date.parse(createdAt), (newest?.sequence ?? 0) + 1);
   const kilobytes = Math.ceil(measureKilobytes(content));
   return [
     insertRecord(collections.versions(cv.id), { id, ...content }),

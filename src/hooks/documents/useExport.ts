@@ -40,6 +40,7 @@ interface Options extends ExportOwners {
 interface Exporter {
   startExport: (request: ExportRequest) => Promise<void>;
   pendingFormats: readonly ExportFormat[];
+  areCopiesSyncing: boolean;
   /** Set if the last export failed. */
   errorMessage?: string;
 }
@@ -67,7 +68,7 @@ export function useExport({
   shouldPrepare,
   ...owners
 }: Options): Exporter {
-  const recordExport = useExportRecord(owners);
+  const { recordExport, areCopiesSyncing } = useExportRecord(owners);
   const { pendingFormats, runWithLock } = useExportLock<ExportFormat>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSentCopy = !owners.cvId && !owners.applicationId;
@@ -108,6 +109,7 @@ export function useExport({
     startExport: (request) =>
       runWithLock(request.format, snapshot, () => runExport(request).catch(reportFailure)),
     pendingFormats,
+    areCopiesSyncing,
     errorMessage,
   };
 }

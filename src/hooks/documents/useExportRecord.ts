@@ -4,15 +4,19 @@ import { getVersionChanges } from '../../sync/cvVersions';
 import { getLoadedRecords } from '../../sync/records';
 import { enqueueChanges, undoChanges } from '../../sync/writes';
 import type { SentCopy } from '../../types/snapshot.types';
-import { useRecord, useRecords } from '../useRecords';
+import { useIsSyncing, useRecord } from '../useRecords';
 
 export interface ExportOwners {
   cvId?: string;
   applicationId?: string;
 }
 
-/** Resolves once the device holds the export's record, with a function that takes the record back. */
-type ExportRecorder = (copy: SentCopy) => Promise<() => void>;
+interface ExportRecorder {
+  /** Resolves once the device holds the export's record, with a function that takes the record back. */
+  recordExport: (copy: SentCopy) => Promise<() => void>;
+  /** While this is true, an unchanged export could add a second copy. */
+  areCopiesSyncing: boolean;
+}
 
 /**
  * Queues the CV's export date and version, and the application's copy. It makes no request first,
@@ -21,10 +25,12 @@ type ExportRecorder = (copy: SentCopy) => Promise<() => void>;
 export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRecorder {
   const application = useRecord(collections.applications, applicationId);
   useRecord(collections.cvs, cvId);
-  useRecords(applicationId ? collections.sent(applicationId) : undefined);
+  const areCopiesSyncing = useIsSyncing(
+    applicationId ? collections.sent(applicationId) : undefined,
+  );
   const isApplicationDeleted = application.state === 'ready' && !application.value;
 
-  return async (copy) => {
+  const recordExport: ExportRecorder['recordExport'] = async (copy) => {
     const [cv] = cvId ? getLoadedRecords({ ...collections.cvs, onlyId: cvId }) : [];
     const owner =
       applicationId && !isApplicationDeleted
@@ -37,4 +43,5 @@ export function useExportRecord({ cvId, applicationId }: ExportOwners): ExportRe
     await enqueueChanges(changes);
     return () => undoChanges(changes);
   };
+  return { recordExport, areCopiesSyncing };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildVersionChanges, listExpiredVersions } from '@/domain/cv/versions';
+import { buildVersionChanges, listExpiredVersions, sortNewestFirst } from '@/domain/cv/versions';
 import { cv } from '../../fixtures/smallCareer';
 
 const MONDAY = '2027-01-04T12:00:00.000Z';
@@ -46,6 +46,17 @@ describe('a version', () => {
       settings: Object.fromEntries(Object.entries(cv.settings).reverse()),
     };
     expect(listIds(buildHistory([cv, 'corrections'], [reordered, 'suggestions']))).toEqual(['v0']);
+  });
+
+  it('is the newest although the history had not loaded', () => {
+    const stored = buildHistory([cv, 'edit'], [editedCv, 'restore']);
+    const [added] = buildHistory([editedCv, 'export', TUESDAY]);
+    expect(sortNewestFirst([...stored, added])[0]).toBe(added);
+  });
+
+  it('is the newest although its device’s clock is slow', () => {
+    const history = buildHistory([cv, 'edit', TUESDAY], [editedCv, 'export', MONDAY]);
+    expect(listIds(sortNewestFirst(history))).toEqual(['v1', 'v0']);
   });
 
   it('marks the first export of the same content', () => {
