@@ -77,7 +77,7 @@ test('a likely duplicate starts unticked', async ({ page, member }) => {
 
 test('an ambiguous day order blocks the import until it is answered', async ({ page, member }) => {
   await openPreview(page, member, [HEADER, 'Northwind,Data Analyst,Applied,03/04/2026']);
-  await expect(button(page, /^Import/)).toBeDisabled();
+  await expect(button(page, 'Import 0 rows')).toBeDisabled();
   await getChoice(page, 'Month first').click();
   await importSelectedRows(page);
 
@@ -99,6 +99,14 @@ test('columns that were guessed from their cells are named, and can be changed',
   expect(await member.read(collections.applications)).toMatchObject([
     { employer: 'Northwind', title: 'Data Analyst', outcome: 'rejected' },
   ]);
+});
+
+test('guessed columns are no longer questioned once confirmed', async ({ page, member }) => {
+  await openPreview(page, member, ['Northwind,Data Analyst,2026-03-24,Rejected']);
+
+  await button(page, 'Yes, the columns are right').click();
+
+  await expect(text(page, 'Are these columns right?')).toBeHidden();
 });
 
 test('unknown headings can be matched to fields', async ({ page, member }) => {

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { confirmColumns } from '@/domain/importing/tracker/previewDraft';
 import {
   describeIncompleteRows,
   getDefaultableFields,
@@ -11,6 +13,7 @@ import {
 } from '@/domain/importing/tracker/questions';
 import { namesRoles } from '@/domain/importing/tracker/tracker';
 import type { TrackerPreviewState } from '@/hooks/importing/useTrackerPreview';
+import { arrange } from '@/styles/arrange';
 import { countOf } from '@/utils/text';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../display/EmptyState';
@@ -30,6 +33,21 @@ function MatchButton({ pane }: { pane: 'columns' | 'statuses' }): ReactElement {
     <Button accessibilityLabel={`Match ${pane}`} onPress={() => router.setParams({ view: pane })}>
       Match
     </Button>
+  );
+}
+
+function ColumnAnswers({ preview }: Pick<Props, 'preview'>): ReactElement {
+  return (
+    <View style={arrange.actions}>
+      <MatchButton pane="columns" />
+      <Button
+        accessibilityLabel="Yes, the columns are right"
+        onPress={() => preview.updateDraft(confirmColumns)}
+        disabled={preview.isSaving}
+      >
+        Yes
+      </Button>
+    </View>
   );
 }
 
@@ -116,7 +134,7 @@ export function PreviewNotices({ preview, onEditDefaults }: Props): ReactElement
         <Notice
           tone="warning"
           title="Are these columns right?"
-          action={<MatchButton pane="columns" />}
+          action={<ColumnAnswers preview={preview} />}
         >
           {guessedColumns}
         </Notice>

@@ -50,6 +50,10 @@ export function assignColumn(draft: PreviewDraft, columnIndex: number, field: Fi
   return { ...draft, columns };
 }
 
+export function confirmColumns(draft: PreviewDraft): PreviewDraft {
+  return { ...draft, columns: draft.columns.map(({ heading, field }) => ({ heading, field })) };
+}
+
 export function assignStatusCode(
   draft: PreviewDraft,
   statusKey: string,
