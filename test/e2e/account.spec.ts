@@ -51,7 +51,7 @@ test('consent is stored only after Allow on the consent sheet', async ({ page, m
   await button(dialog(page), 'Allow').click();
 
   await expect(getConsentSwitch(page)).toBeChecked();
-  expect(await readConsent(member)).toBe(true);
+  await expect.poll(() => readConsent(member)).toBe(true);
 });
 
 test.describe('with consent', () => {

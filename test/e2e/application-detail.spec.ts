@@ -156,7 +156,7 @@ test('Acceptance 12: deleting an application removes its notes and unlinks its C
   await button(dialog(page, 'Delete this application?'), 'Delete').click();
 
   await expect(text(page, 'No applications yet')).toBeVisible();
-  expect(await member.read(collections.notes(ID))).toEqual([]);
+  await expect.poll(() => member.read(collections.notes(ID))).toEqual([]);
   expect(await member.read(collections.events(ID))).toEqual([]);
   const [remainingCv] = await member.read(collections.cvs);
   expect(remainingCv.name).toBe('Northwind CV');

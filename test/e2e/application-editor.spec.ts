@@ -88,15 +88,17 @@ test('a pasted advert is saved with its details', async ({ page, member }) => {
   await button(page, 'Save').click();
 
   await expect(heading(page, 'Night Baker')).toBeVisible();
-  expect(await member.read(collections.applications)).toMatchObject([
-    {
-      employer: 'Hollin Loaf Ltd',
-      location: 'Leeds',
-      salaryNote: '£27,000 - £29,500 a year',
-      deadline: '2099-01-24',
-      desirableRequirements: ['Experience with sourdough'],
-    },
-  ]);
+  await expect
+    .poll(() => member.read(collections.applications))
+    .toMatchObject([
+      {
+        employer: 'Hollin Loaf Ltd',
+        location: 'Leeds',
+        salaryNote: '£27,000 - £29,500 a year',
+        deadline: '2099-01-24',
+        desirableRequirements: ['Experience with sourdough'],
+      },
+    ]);
 });
 
 test('an advert pasted into the title field goes to the posting', async ({ page, member }) => {
@@ -191,9 +193,9 @@ test('an edit is stored and shown on the detail screen', async ({ page, member }
   await button(page, 'Save').click();
 
   await expect(heading(page, 'Lead Analyst')).toBeVisible();
-  expect(await member.read(collections.applications)).toMatchObject([
-    { title: 'Lead Analyst', url: 'https://jobs.example/12' },
-  ]);
+  await expect
+    .poll(() => member.read(collections.applications))
+    .toMatchObject([{ title: 'Lead Analyst', url: 'https://jobs.example/12' }]);
 });
 
 test('the calendar fills in the deadline', async ({ page, member }) => {

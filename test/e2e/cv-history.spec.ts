@@ -24,7 +24,7 @@ test('the CV from before the day’s edits is compared and restored', async ({ p
   await button(page, 'Restore').click();
   await expect(field(page, 'Summary text')).toHaveValue(ORIGINAL.summary);
   await expect.poll(() => readVersionReasons(member)).toEqual(['restore', 'edit']);
-  expect(await readBodies(member)).toEqual(ORIGINAL);
+  await expect.poll(() => readBodies(member)).toEqual(ORIGINAL);
 });
 
 test('an export’s version replaces the oldest of a full history', async ({ page, member }) => {

@@ -9,6 +9,7 @@ import {
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, chooseFromMenu, dialog, field, panel, text } from './support/locators';
+import { waitUntilQueueIsEmpty } from './support/storage';
 
 test.describe('the CV builder', () => {
   test.use({ locale: 'en-US' });
@@ -24,9 +25,9 @@ test.describe('the CV builder', () => {
   }) => {
     await button(page, 'Build CV').click();
     await expect(field(page, 'Analyst, Northwind text, line 2')).toHaveValue(/^Wrote SQL reports/);
-    expect(await member.read(collections.cvs)).toMatchObject([
-      { name: 'Odile Marsh CV', kind: 'base', settings: { paper: 'letter' } },
-    ]);
+    await expect
+      .poll(() => member.read(collections.cvs))
+      .toMatchObject([{ name: 'Odile Marsh CV', kind: 'base', settings: { paper: 'letter' } }]);
   });
 
   test('omits unchecked evidence', async ({ page }) => {
@@ -60,6 +61,7 @@ test('a duplicate is linked to no application', async ({ page, member }) => {
   await member.open('/cvs');
   await chooseFromMenu(button(page, 'Options for CV for Contoso'), 'Duplicate');
   await expect(panel(page, 'CV for Contoso 2')).toBeVisible();
+  await waitUntilQueueIsEmpty(page);
   const duplicate = (await member.read(collections.cvs)).find(
     ({ name }) => name === 'CV for Contoso 2',
   );

@@ -79,7 +79,7 @@ test('the JSON download adds nothing to the account that it came from', async ({
   await chooseFiles(page, file);
 
   await expect(text(page, 'Already here').first()).toBeVisible();
-  await expect(button(page, /^Import/)).toBeDisabled();
+  await expect(button(page, 'Import 0 items')).toBeDisabled();
   await expectAccessible(page);
 });
 

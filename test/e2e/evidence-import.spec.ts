@@ -219,7 +219,9 @@ test('someone without a CV is led from their name to their first CV', async ({ p
   await button(page, 'Make my CV').click();
 
   await expect(page).not.toHaveURL(/first/);
-  expect(JSON.stringify(await member.read(collections.cvs))).toContain('Larkspur');
+  await expect
+    .poll(async () => JSON.stringify(await member.read(collections.cvs)))
+    .toContain('Larkspur');
 });
 
 test('the import is disabled while offline', async ({ page, member, context }) => {

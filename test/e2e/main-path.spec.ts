@@ -58,6 +58,7 @@ async function buildBaseCv(page: Page, { press }: InputDevice) {
   await press(button(page, 'New CV'));
   await press(button(page, 'Build CV'));
   await expect(heading(page, 'Edit CV')).toBeVisible();
+  await expect(page).not.toHaveURL('/cvs/new');
   await page.reload();
   await expect(field(page, 'CV name')).toHaveValue('Łucja Marsh CV');
   await press(button(page, 'Back'));

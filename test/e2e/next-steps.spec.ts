@@ -94,12 +94,12 @@ test.describe('in Auckland (UTC+13)', () => {
     await member.seed(buildApplication(ID, { status: 'interviewing' }));
     await member.open(DETAIL_PATH);
     await button(page, 'Add interview').click();
-    await field(dialog(page), 'Date').fill('2027-03-01');
+    await field(dialog(page), 'Date').fill('2037-03-01');
     await field(dialog(page), 'Time').fill('9:30 am');
     await expectAccessible(page);
     await button(dialog(page), 'Save').click();
 
-    expect(await downloadCalendarFile(page)).toContain('DTSTART:20270228T203000Z');
+    expect(await downloadCalendarFile(page)).toContain('DTSTART:20370228T203000Z');
   });
 });
 

@@ -118,7 +118,9 @@ test.describe('with an earlier and a later copy', () => {
     await page.getByRole('checkbox', { name: 'This is the CV I sent' }).click();
 
     await expect(heading(page, 'Sent CV')).toBeVisible();
-    expect(await member.read(collections.applications)).toMatchObject([{ sentCvId: 'earlier' }]);
+    await expect
+      .poll(() => member.read(collections.applications))
+      .toMatchObject([{ sentCvId: 'earlier' }]);
   });
 
   test('deleting a copy keeps the other', async ({ page, member }) => {
@@ -128,7 +130,7 @@ test.describe('with an earlier and a later copy', () => {
     await button(dialog(page, 'Delete this copy?'), 'Delete').click();
 
     await expect(panel(page, 'What you exported')).toBeVisible();
-    expect(await readCopies(member)).toMatchObject([{ id: 'earlier' }]);
+    await expect.poll(() => readCopies(member)).toMatchObject([{ id: 'earlier' }]);
   });
 
   test('a copy is read-only while offline', async ({ page, member, context }) => {
