@@ -31,8 +31,12 @@ test('an export’s version replaces the oldest of a full history', async ({ pag
   const changes = Array.from({ length: 20 }, (_, index) =>
     buildVersionChanges(
       baseCv,
-      { id: `old${index}`, reason: 'restore', createdAt: baseCv.createdAt },
-      [{ sequence: index }],
+      {
+        id: `old${index}`,
+        reason: 'restore',
+        createdAt: new Date(2025, 0, 1 + index).toISOString(),
+      },
+      [],
     ),
   );
   await member.seed(changes.flat());
