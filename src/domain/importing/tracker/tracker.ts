@@ -71,6 +71,10 @@ export interface ImportedApplication
   letter?: LetterFields;
 }
 
+export function hasField({ columns }: Pick<Tracker, 'columns'>, field: Field): boolean {
+  return columns.some((column) => column.field === field);
+}
+
 export function namesRoles({ columns }: Pick<Tracker, 'columns'>): boolean {
   return columns.some(({ field }) => field === 'title' || field === 'employer');
 }

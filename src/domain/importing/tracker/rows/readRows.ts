@@ -13,7 +13,7 @@ import type {
   TrackerChoices,
   TrackerRow,
 } from '../tracker';
-import { isOwnCsv, namesRoles } from '../tracker';
+import { hasField, isOwnCsv, namesRoles } from '../tracker';
 import { isNo, piecesOf, validated } from './cellValues';
 import { takeContact } from './contacts';
 import { takeLabels } from './labels';
@@ -131,8 +131,8 @@ export function readRows(tracker: Tracker, choices: TrackerChoices, today: strin
     statusWords: words,
     defaultStatus: choices.defaultStatus ?? 'saved',
     today,
-    hasStatusColumn: choices.columns.some(({ field }) => field === 'status'),
-    hasAppliedDateColumn: choices.columns.some(({ field }) => field === 'appliedDate'),
+    hasStatusColumn: hasField(choices, 'status'),
+    hasAppliedDateColumn: hasField(choices, 'appliedDate'),
     isOwnCsv: isOwnCsv(choices),
   };
   const rows: RowReading[] = [];
