@@ -7,7 +7,7 @@ import type { StatusFields } from './tracker';
 import type { StatusTerm } from './vocabulary/statusTerms';
 
 interface StatusReading {
-  /** Only a suggestion unless `isUnderstood`. */
+  /** What the known words mean. Unless `isUnderstood`, `guessStatus` is more often right. */
   statusFields?: StatusFields;
   /** Every word is known, and together they have one meaning. */
   isUnderstood: boolean;
@@ -62,18 +62,6 @@ function combineMeanings(meanings: readonly StatusMeaning[]): StatusFields | und
   return { status: 'closed', outcome, previousStatus: stage };
 }
 
-function impliesOffer({ stage, ending }: StatusMeaning): boolean {
-  return stage === 'offer' || ending === 'accepted' || ending === 'declined';
-}
-
-/** An offer is never a guess. `Declined` has still ended, whoever declined. */
-function removeOffers(meanings: readonly StatusMeaning[]): StatusMeaning[] {
-  return meanings.flatMap((meaning) => {
-    if (!impliesOffer(meaning)) return meaning;
-    return meaning.ending && meaning.ending !== 'accepted' ? { ending: 'closed' as const } : [];
-  });
-}
-
 export function readStatusPhrase(phrase: string): StatusReading {
   const { meanings, hasUnknownWord } = interpretPhrase(phrase);
   const outcomes = new Set(meanings.flatMap(({ ending }) => ending ?? []));
@@ -85,7 +73,7 @@ export function readStatusPhrase(phrase: string): StatusReading {
     // In a diary, the silence may have ended.
     (outcomes.has('noReply') && splitEvents(phrase).length > 2) ||
     meanings.some(({ isAmbiguous }) => isAmbiguous);
-  const statusFields = combineMeanings(isDoubtful ? removeOffers(meanings) : meanings);
+  const statusFields = combineMeanings(meanings);
   return {
     statusFields,
     isUnderstood: statusFields !== undefined && !isDoubtful,
@@ -94,7 +82,7 @@ export function readStatusPhrase(phrase: string): StatusReading {
   };
 }
 
-/** Returns what `phrase` most likely means, whether or not it is wholly understood. */
+/** Returns what the known words of `phrase` mean, whether or not it is wholly understood. */
 export function recogniseStatus(phrase: string): StatusFields | undefined {
   return combineMeanings(interpretPhrase(phrase).meanings);
 }

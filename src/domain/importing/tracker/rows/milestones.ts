@@ -2,8 +2,8 @@ import type { Status } from '@/types/application.types';
 import type { CellDate } from '../dateColumns';
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
+import { detectStatus } from '../statuses/guessStatus';
 import { splitEvents } from '../statuses/statusClauses';
-import { readStatusPhrase } from '../statusWords';
 import { INTERVIEW_REACHED, STAGE_REACHED } from '../vocabulary/cellWords';
 import { isNo, isYes } from './cellValues';
 import type { Cell, RowCells } from './rowCells';
@@ -41,7 +41,7 @@ export function findDiaryDays(
     for (const event of splitEvents(text)) {
       const day = columnDates?.get(event)?.day;
       if (!day) continue;
-      const status = readStatusPhrase(event).statusFields?.status ?? rowStatus;
+      const status = detectStatus(event)?.status ?? rowStatus;
       // The earliest day wins, and a future one is only an appointment.
       if (day <= (days.get(status) ?? today)) days.set(status, day);
     }

@@ -50,7 +50,7 @@ export function resolveStatus(signals: StatusSignals, statedPreviousStatus?: Sta
     reached.offer.length > 0 || words.some((word) => word.statusFields?.status === 'offer');
   // Beside an offer, the doubtful `Declined` is said of the offer.
   const readWord = ({ text, statusFields, isDoubtful }: StatusWord): StatusFields | [] =>
-    (isDoubtful && hasOffer ? recogniseStatus(text) : statusFields) ?? [];
+    (isDoubtful && hasOffer ? recogniseStatus(text) : undefined) ?? statusFields ?? [];
   const wordStatuses = isDefinite
     ? definiteWords.flatMap(readWord)
     : [...words, strayStatus].flatMap((signal) => signal?.statusFields ?? []);

@@ -1,5 +1,6 @@
 import type { Field } from '../fields';
 import { toPlainWords } from '../plainWords';
+import { detectStatus } from '../statuses/guessStatus';
 import type { StatusWord } from '../statuses/statusColumn';
 import { readStatusPhrase } from '../statusWords';
 import type { StatusFields } from '../tracker';
@@ -37,12 +38,12 @@ function readStrayStatus(cell: Cell): StrayStatus | undefined {
   const isLongNote = field === 'notes' && cell.text.length > MAX_CELL_LENGTH;
   const text = isLongNote ? (SHORT_FIRST_CLAUSE.exec(cell.text)?.[0] ?? '') : cell.text;
   if (text.length > MAX_CELL_LENGTH || isTick(text) || (date && !date.saysMore)) return undefined;
-  const { statusFields, isUnderstood } = readStatusPhrase(text);
-  const isStatus =
+  const mayBeStatus =
     field === 'notes' || field === 'extra'
-      ? isUnderstood
+      ? readStatusPhrase(text).isUnderstood
       : !STAGE_NOT_REACHED.test(toPlainWords(text));
-  if (!isStatus || !statusFields || !isAboutApplication(statusFields, field)) return undefined;
+  const statusFields = mayBeStatus ? detectStatus(text) : undefined;
+  if (!statusFields || !isAboutApplication(statusFields, field)) return undefined;
   return { cell, statusFields };
 }
 

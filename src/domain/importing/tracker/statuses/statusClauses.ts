@@ -69,7 +69,7 @@ function removePostingNoun(clause: StatusTerm[]): StatusTerm[] {
 }
 
 /** A diary has its latest event at one end or the other. */
-function removeMiddle(phrase: string): string {
+export function removeMiddle(phrase: string): string {
   if (phrase.length <= MAX_PHRASE_LENGTH) return phrase;
   return `${phrase.slice(0, MAX_PHRASE_LENGTH / 2)};${phrase.slice(-MAX_PHRASE_LENGTH / 2)}`;
 }

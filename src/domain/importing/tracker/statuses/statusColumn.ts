@@ -1,6 +1,10 @@
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/applications/statuses';
-import { readStatusPhrase, recogniseStatus, getStatusKey } from '../statusWords';
+import { groupItems } from '@/utils/arrays';
+import { memoizeByText } from '@/utils/memoize';
+import { readStatusPhrase, getStatusKey } from '../statusWords';
 import { isOwnCsv, type StatusFields, type TrackerChoices, type TrackerRow } from '../tracker';
+import { collectColumnEvidence, type ColumnEvidence, type WordRows } from './columnEvidence';
+import { guessStatus } from './guessStatus';
 
 export interface StatusWord {
   key: string;
@@ -20,34 +24,38 @@ export interface StatusWord {
   isOurs: boolean;
 }
 
-const MAX_COMPARED_WORDS = 100;
 const OUR_WORDS = new Set(Object.values({ ...STATUS_LABELS, ...OUTCOME_LABELS }).map(getStatusKey));
 
-function meansApplied(text: string): boolean {
-  const { statusFields, isUnderstood, isVague } = readStatusPhrase(text);
-  return statusFields?.status === 'applied' && isUnderstood && !isVague;
-}
-
 /** In a column that also has `Applied`, a word such as `In progress` may mean some other stage. */
-function createStatusWord(text: string, hasApplied: boolean, choices: TrackerChoices): StatusWord {
-  const { statusesByWord } = choices;
+function createStatusWord(
+  word: WordRows,
+  { hasApplied, getBias }: ColumnEvidence,
+  choices: TrackerChoices,
+): StatusWord {
+  const { text, rows } = word;
   const key = getStatusKey(text);
   const isOurs = OUR_WORDS.has(key);
   // `Declined` has one sense in the app's own CSV.
   const isOwnLabel = isOurs && isOwnCsv(choices);
-  const { isVague, mayBeUnsent, ...reading } = readStatusPhrase(text);
-  const isUnderstood = isOwnLabel || (reading.isUnderstood && !(mayBeUnsent && hasApplied));
-  const statusFields = isOwnLabel ? recogniseStatus(text) : reading.statusFields;
+  const reading = readStatusPhrase(text);
+  const isUnderstood = isOwnLabel || (reading.isUnderstood && !(reading.mayBeUnsent && hasApplied));
+  const answer = choices.statusesByWord.get(key);
+  const suggestion = isUnderstood
+    ? reading.statusFields
+    : guessStatus(text, (code) => getBias(word, code));
+  const statusFields = answer ?? suggestion;
+  // A guess of Applied gives way to the row's dates, also once it is confirmed.
+  const isVague = isUnderstood ? reading.isVague : statusFields?.status === 'applied';
   return {
     key,
     text,
-    count: 0,
-    statusFields: statusesByWord.get(key) ?? statusFields,
+    count: rows.length,
+    statusFields,
     isRecognised: isUnderstood,
-    isDoubtful: !isUnderstood && !statusesByWord.has(key),
-    isAnswered: statusesByWord.has(key),
+    isDoubtful: !isUnderstood && !answer,
+    isAnswered: answer !== undefined,
     isVague,
-    mayBeUnsent,
+    mayBeUnsent: isVague && reading.mayBeUnsent,
     isOurs,
   };
 }
@@ -59,18 +67,23 @@ export function readStatusColumns(
 ): Map<string, StatusWord> {
   const byKey = new Map<string, StatusWord>();
   const byCell = new Map<string, StatusWord>();
+  const getKey = memoizeByText(getStatusKey);
 
   for (const [index, { field }] of choices.columns.entries()) {
-    const texts = field === 'status' ? rows.map(({ cells }) => cells[index] ?? '') : [];
-    const hasApplied = [...new Set(texts)].slice(0, MAX_COMPARED_WORDS).some(meansApplied);
-    for (const text of texts.filter(Boolean)) {
-      const word =
-        byCell.get(text) ??
-        byKey.get(getStatusKey(text)) ??
-        createStatusWord(text, hasApplied, choices);
-      word.count += 1;
+    if (field !== 'status') continue;
+    const getText = (row?: TrackerRow): string => row?.cells[index] ?? '';
+    const groups = groupItems(rows.filter(getText), (row) => getKey(getText(row)));
+    const words = Array.from(groups.values(), (group) => ({
+      text: getText(group[0]),
+      rows: group,
+    }));
+    const evidence = collectColumnEvidence(words, choices.columns);
+    for (const wordRows of words) {
+      const earlierWord = byKey.get(getKey(wordRows.text));
+      if (earlierWord) earlierWord.count += wordRows.rows.length;
+      const word = earlierWord ?? createStatusWord(wordRows, evidence, choices);
       byKey.set(word.key, word);
-      byCell.set(text, word);
+      for (const row of wordRows.rows) byCell.set(getText(row), word);
     }
   }
   return byCell;
