@@ -141,6 +141,12 @@ describe('dates', () => {
       { startDate: '2019', endDate: undefined, current: true },
     ]);
   });
+
+  it('a job is current if its margin has "Present" above the start', () => {
+    expect(parseJobs('Present\tAnalyst\nMay 2019\tNorthwind Ltd\n• Ran the reports')).toMatchObject(
+      [{ startDate: '2019-05', current: true }],
+    );
+  });
 });
 
 describe('an ambiguous numeric date', () => {

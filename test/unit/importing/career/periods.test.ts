@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { inferDateOrder } from '@/domain/importing/career/cv/numericDates';
 import { findPeriod, hasUndatedPresent, isSplitPeriod } from '@/domain/importing/career/cv/periods';
 
 describe('findPeriod', () => {
@@ -16,6 +17,11 @@ describe('findPeriod', () => {
     '03-2018 | 09 -2020',
     'March 2018…..Till Sep 2020',
     'Cook, Part-timeMARCH 2018 - SEPTEMBER 2020',
+    '[15-03-2018] – [20-09-2020]',
+    'From March, 8th 2018 to September, 13th 2020',
+    'DU15/03/18 AU30/09/2020',
+    'March 2018 – September 2020as a cook',
+    'Steward at Expo 2017\tMar. 2018 - Sep. 2020',
     'Start: 03/2018\tEnd: 09/2020',
     `Mar 2018 – Sep 2020\t${'Planned the menus. '.repeat(30)}`,
   ])('reads a range from %j', (text) => {
@@ -32,10 +38,26 @@ describe('findPeriod', () => {
     'À partir de mars 2018',
     'Depuis2018/03/26',
     '(03/2018 - ?)',
+    '03/2018 –→\tNorthwind',
+    'März 2018 - DERZEITIG',
     'March 2018 - presentPlanned the menus',
     'Marzo 2018 - (actualmente laborando)',
   ])('reads a current period from %j', (text) => {
     expect(findPeriod(text)).toMatchObject({ start: '2018-03', current: true });
+  });
+
+  it.each([
+    '2018 • 2020\tNorthwind',
+    'Cook\t2018\t2020',
+    'Cook, 2018 & 2020',
+    'Between 2018 and 2020, cook at Northwind',
+    'Pastry Cook2018 – 2020',
+  ])('reads a range of years from %j', (text) => {
+    expect(findPeriod(text)).toMatchObject({ start: '2018', end: '2020' });
+  });
+
+  it.each(['SQL Server 2016 and 2019', '2016, 2018, 2020'])('reads no range from %j', (text) => {
+    expect(findPeriod(text)?.isRange).toBe(false);
   });
 
   it('reads a month, a hyphen and a year as one date', () => {
@@ -62,7 +84,22 @@ describe('findPeriod', () => {
   });
 });
 
+describe('inferDateOrder', () => {
+  it.each([
+    ['01/04/2019 - 01/09/2021', 'dayFirst'],
+    ['04/01/2019 - 09/01/2021', 'monthFirst'],
+    ['01/04/2019 - 09/01/2021', undefined],
+    ['01/04/2019 - Present', undefined],
+  ])('reads the first days of months in %j as %s', (text, expected) => {
+    expect(inferDateOrder(text)).toBe(expected);
+  });
+});
+
 describe('isSplitPeriod', () => {
+  it('is true for a range that wraps after the day of its end', () => {
+    expect(isSplitPeriod('09 Janvier - 08', 'Février 2014')).toBe(true);
+  });
+
   it.each([
     ['Drew parts in SolidWorks 2008', '- 01/08/2008-31/08/2008 : stage'],
     ['May 2020 - Present', 'Currently planning the menus'],

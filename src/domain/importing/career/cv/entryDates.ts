@@ -1,6 +1,6 @@
 import type { ParsedEntry } from '../structure/selectFields';
 import type { ClassifiedLine } from '../structure/types';
-import { hasUndatedPresent, isOnlyPeriod, type Period } from './periods';
+import { hasUndatedPresent, isDateWord, isOnlyPeriod, type Period } from './periods';
 
 export interface EntryDates {
   period?: Period;
@@ -16,6 +16,15 @@ function hasDateCell({ period, text }: ClassifiedLine): boolean {
 function addsMonths(period: Period | undefined, years: Period | undefined): boolean {
   const hasSameEnd = period?.end?.slice(0, 4) === years?.end;
   return hasSameEnd && period?.start?.startsWith(`${years?.start}-`) === true;
+}
+
+/** True if the margin has "Present" on `line`, above or below the start date on `dateLine`. */
+function isPresentBeside(line: ClassifiedLine, dateLine: ClassifiedLine): boolean {
+  return (
+    Math.abs(line.index - dateLine.index) <= 2 &&
+    hasDateCell(dateLine) &&
+    line.text.split('\t').some((cell) => isDateWord(cell) && hasUndatedPresent(cell))
+  );
 }
 
 function findDateLine({ lines }: ParsedEntry): ClassifiedLine | undefined {
@@ -51,6 +60,8 @@ export function findEntryDates(entry: ParsedEntry): EntryDates {
       other.period &&
       (hasDateCell(other) || !other.role.endsWith('Text')),
   );
+  if (!period.isRange && entry.lines.some((other) => isPresentBeside(other, line)))
+    return { period: { start: period.start, current: true, isRange: true }, dateLines: [line] };
   if (!lineBelow?.period) return { period, dateLines: [line] };
   if (lineBelow.period.isRange)
     return period.isRange

@@ -4,7 +4,20 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const NUMERIC_DATE =
   /(?<![\d/.]|\d{4}-)(\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(?:(?:19|20)\d\d|\d\d)(?![\d/]|[.-]\d)/g;
 
-/** Returns the order that the numeric dates in `text` prove, unless they prove none or both. */
+const MIN_MONTH_START_COUNT = 2;
+
+/** 01/04/2019 and 01/09/2021 are the first days of two months, not two days in January. */
+function inferOrderFromMonthStarts(dates: readonly RegExpMatchArray[]): DateOrder | undefined {
+  const orders = new Map<string, DateOrder>();
+  for (const [date, first, , second] of dates)
+    if (Number(first) === 1 && Number(second) > 1) orders.set(date, 'dayFirst');
+    else if (Number(second) === 1 && Number(first) > 1) orders.set(date, 'monthFirst');
+  const [order, otherOrder] = new Set(orders.values());
+  const minCount = Math.max(MIN_MONTH_START_COUNT, dates.length / 3);
+  return orders.size >= minCount && !otherOrder ? order : undefined;
+}
+
+/** Returns the order that the numeric dates in `text` show, unless they show none or both. */
 export function inferDateOrder(text: string): DateOrder | undefined {
   const dates = [...text.matchAll(NUMERIC_DATE)];
   const hasDayFirst = dates.some(
@@ -14,7 +27,8 @@ export function inferDateOrder(text: string): DateOrder | undefined {
   const hasMonthFirst = dates.some(
     ([, first, , second]) => Number(first) <= 12 && Number(second) > 12,
   );
-  if (hasDayFirst === hasMonthFirst) return undefined;
+  if (hasDayFirst && hasMonthFirst) return undefined;
+  if (!hasDayFirst && !hasMonthFirst) return inferOrderFromMonthStarts(dates);
   return hasDayFirst ? 'dayFirst' : 'monthFirst';
 }
 

@@ -25,7 +25,7 @@ const YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const DAY = '\\d\\d?(?: ?oo|\\.)?';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const DATE = [
-  `(?:${DAY}(?: oo | ?[/-]? ?))?m{3,12}\\.?(?: ?['’]?${DAY}(?=(?:[, ('’]{1,2}| ?-)${YEAR})| ooo?(?: ooo)?)?[\\s,./'’‘”(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
+  `(?:${DAY}(?: oo | ?[/-]? ?))?m{3,12}\\.?(?:,? ?['’]?${DAY}(?=(?:[, ('’]{1,2}| ?-)${YEAR})| ooo?(?: ooo)?)?[\\s,./'’‘”(-]{0,3}(?:${YEAR}|\\d\\d(?![\\d%a-z]))`,
   `(?:s{3,14}(?:/s{3,14})?|q[1-4])[ ,/-]{1,2}(?:${YEAR}|['’]\\d\\d)`,
   `${YEAR}(?:[/.-]| / )${MONTH_NUMBER}(?:[/.-]\\d\\d?(?![\\d/.]))?(?![\\d/]|\\.\\d)`,
   `${YEAR} ?,? ?(?:m{3,10}(?!m|\\.?,? ?\\d)|\\(m{3,10}\\.?\\))`,
@@ -42,15 +42,20 @@ const DAY_WITHOUT_YEAR = `\\d\\d?[/.]\\d\\d?\\.?(?= ?(?:[-–]|t+) ?\\d\\d?[/.]\
 /** The 4 of "4 - 9/2021". */
 const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[/.]${YEAR})`;
 const TO =
-  '[.,’]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|…\\.*|\\?(?= m| \\d{4})|[|·•](?= [mp]| \\d{4}-\\d\\d-| \\d\\d ?[-/.]\\d{4}(?! ?[-–]))|/(?= ?t+ p)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\((?=p))?';
+  '[.,’\\]]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|…\\.*|\\?(?= m| \\d{4})|[|·•](?= [mp]| \\d{4}-\\d\\d-| \\d\\d ?[-/.]\\d{4}(?! ?[-–]))|/(?= ?t+ p)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\[|\\((?=p))?';
+/** A range of years can run into the word before it. */
+const PERIOD_START = `(?:(?<![a-z\\d#$£€]|\\d/)|(?=${YEAR} ?[-–] ?(?:${YEAR}|p))(?<=x{4}))`;
+/** Only a space, unless a range starts after it, as in "Expo 2015  May 2015 - June 2015". */
+const SPACE_BETWEEN_DATES = '(?<=\\d)\\s(?=[pm]|\\d\\d?/)(?![m\\d/. ]{3,12}\\d{4} ?[-–] ?[\\dmp])';
 const PERIOD = new RegExp(
-  `(?<![a-z\\d#$£€]|\\d/)(?:(f{2,10})(?: o{2,3}){0,2}(?::?\\s|-|(?=\\d))|e+:? |(?<![a-z\\d] ?)o{2,3} |o['’]|(?<=x )oo (?=\\d\\d?/)){0,2}(?:` +
+  `${PERIOD_START}(?:(f{2,10})(?: o{2,3}){0,2}(?::?\\s|-|(?=\\d))|e+:? |(?<![a-z\\d] ?)o{2,3}(?: |(?=\\d))|o['’]|(?<=x )oo (?=\\d\\d?/)){0,2}(?:` +
     `(${DATE}|${MONTH_WITHOUT_YEAR}(?! ?[-–] ?${YEAR})|${DAY_WITHOUT_YEAR}|${NUMBER_WITHOUT_YEAR}|s{3,14})` +
-    `(?:${TO}|(?<=s \\d{4})(?:, ?\\d{4})*(?:, ?| x{1,3} | & | ?; (?=\\d))|(?<=\\d)\\s(?=[pm]|\\d\\d?/)|(?<=^\\d{4})\\s(?=${YEAR}\\sx)|(?<=\\d) \\((?=p+\\))|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./]){0,2}\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
+    `(?:${TO}|(?<=s \\d{4})(?:, ?\\d{4})*(?:, ?| x{1,3} | & | ?; (?=\\d))|${SPACE_BETWEEN_DATES}|(?<=\\d) \\((?=p+\\))|(?<=\\d{4}) ?[/_] ?(?=(?:\\d\\d[-./]){0,2}\\d{4}|[mp]|(?:1[3-9]|2\\d)\\b)|(?<=m\\.?)(?:(?:/m+)* ?[/&] ?| x{1,3} )(?=m))` +
     `(${DATE}|p{2,24}|(?<!-\\d\\d-)\\d\\d(?![\\d%a-z]| ?[-/.] ?[\\dm]| m)|(?<=\\d,? m+ ?[-–] ?)m{3,10})` +
-    `|(${DATE})(\\s?(?:[-–—] ?(?:[?…]|\\.{3})|[-–—…]|\\.{3}|tt tttt)(?=\\t| ?\\)| [:|]| ?\\.?$))?)(?: \\(e+\\))?(?![a-z\\d%+])`,
+    `|(${DATE})(\\s?(?:[-–—] ?(?:[?…→>]|\\.{3})|[-–—…→]|\\.{3}|tt tttt)(?=\\t| ?\\)| [:|]| ?\\.?$))?)(?: \\(e+\\))?(?:(?![a-z\\d%+])|(?=x)(?<=m \\d{4}))`,
   'g',
 );
+const SECOND_YEAR = /^(?:[\s,|·•&+]{1,3}| (?:and|und|et|y) )\d{4}(?!\W{1,3}\d)/;
 const MAX_SEARCHED_LENGTH = 400;
 /** Enough for a label such as "Finishing date:". */
 const MAX_DATE_GAP = 24;
@@ -126,11 +131,18 @@ function parseSingleDate(text: string, isOpen: boolean, dateOrder?: DateOrder): 
   return { start, end: isOpen ? undefined : start, current: isOpen, isRange: isOpen };
 }
 
+/** True for two months a label apart, and for two years as in "2019 • 2021" but not "Word 2010, 2013". */
+function areAdjacentDates(first: FoundPeriod, second: FoundPeriod): boolean {
+  const monthCount = [first, second].filter(({ start }) => start?.includes('-')).length;
+  const distance = first.after.length - second.after.length;
+  if (monthCount > 0) return monthCount === 2 && distance <= MAX_DATE_GAP + MAX_DATE_LENGTH / 2;
+  return !/(?:[a-z\d] ?|\d[,:])$/i.test(first.before) && SECOND_YEAR.test(first.after);
+}
+
 /** Reads two close dates in order as a range, as in "Start: May 2019  End: June 2020". */
 function joinDates(first?: FoundPeriod, second?: FoundPeriod): FoundPeriod | undefined {
-  if (!first?.start?.includes('-') || !second?.start?.includes('-')) return undefined;
-  const gapLength = first.after.length - second.after.length - MAX_DATE_LENGTH / 2;
-  return gapLength <= MAX_DATE_GAP && first.start <= second.start
+  if (!first?.start || !second?.start) return undefined;
+  return first.start <= second.start && areAdjacentDates(first, second)
     ? { ...first, end: second.end, isRange: true, after: second.after }
     : undefined;
 }
@@ -201,7 +213,8 @@ export function isSplitPeriod(above: string, below: string): boolean {
   if (ownPeriod?.isRange && ownPeriod.end && /\d{4}\W*$/.test(head)) return false;
   if (ownPeriod?.before !== '') return true;
   // `below` has a date of its own, which can start the next entry of a list.
-  return /\D$/.test(head) && !(findPeriod(head) && /^ ?:? ?\w/.test(period.after));
+  const isIncomplete = /\D$|[a-z](?: [-–] ?|[-–] )\d\d?$/.test(head);
+  return isIncomplete && !(findPeriod(head) && /^ ?:? ?\w/.test(period.after));
 }
 
 /** True for two texts that are only a month and its year each, the earlier first. */

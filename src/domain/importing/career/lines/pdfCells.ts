@@ -104,8 +104,9 @@ function joinCell(cell: Cell): Phrase {
 /** Joins a date range that wraps at the top of `cell`. Its dash may be a drawn line. */
 function joinDateRange(cell: Cell, [header, ...details]: Cell): Cell {
   const texts = cell.map(({ text }) => text);
+  const mayBeYearList = /^\d{4} \d{4}/.test(texts.join(' '));
   for (let count = Math.min(cell.length, MAX_DATE_LINE_COUNT); count > 1; count -= 1)
-    if (isDateRange(texts.slice(0, count).join(' ')))
+    if (!mayBeYearList && isDateRange(texts.slice(0, count).join(' ')))
       return [joinCell(cell.slice(0, count)), ...cell.slice(count)];
   const [start, end] = cell;
   if (!start || !end || cell.length > 2 || !isDateRange(texts.join(' - '))) return cell;

@@ -19,7 +19,7 @@ export const MONTH_VARIANTS = {
 
 export const SEASON_WORDS = {
   en: 'spring summers? autumn fall winter early mid late',
-  de: 'fruhjahr sommer herbst (?:sommer|winter)semester',
+  de: 'fruhjahr sommer herbst (?:sommer|winter)semester sose ss ws',
   fr: 'ete automne hiver printemps',
   es: 'verano otono primavera invierno',
 };
@@ -29,7 +29,7 @@ export const PRESENT_WORDS = {
     onwards? pursuing in_progress present_day still_working preset pres this_day
     currently_working recent the_date still still_now on_going on_course pesent prsent
     presnt persent current_date present_date present_time`,
-  de: `heute aktuell jetzt laufend andauernd dato derzeit gegenwart lfd fortlaufend dzt momentan
+  de: `heute aktuell jetzt laufend andauernd dato derzeit(?:ig)? gegenwart lfd fortlaufend dzt momentan
     gegenwartig zurzeit aktuelle_stelle`,
   fr: `aujourd'hui actuel(?:le(?:ment)?)? maintenant en_cours ce_jour nos_jours en_poste
     poste_actuel ce_moment auj aujourd aujourdhui`,
@@ -60,9 +60,9 @@ export const SINCE_WORDS = {
 /** These belong to a date without changing its value. */
 export const DATE_QUALIFIERS = {
   en: `expected anticipated graduat(?:ed|ing|ion) attended completed issued awarded obtained
-    class_of passed`,
-  de: 'voraussichtlich vorauss vsl',
-  fr: 'annee prevu obtenu',
+    class_of passed between`,
+  de: 'voraussichtlich vorauss vsl zwischen',
+  fr: 'annee prevu obtenu entre',
   es: 'finalizado previsto',
 };
 

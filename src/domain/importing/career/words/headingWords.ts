@@ -94,8 +94,11 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     'summary',
     {
       en: `summaryofqualifications qualifications?summary experiencesummary introduction bio
-        highlightsofqualifications`,
-      fr: 'quisuisje presentation',
+        highlightsofqualifications (?:all)?aboutm(?:e|yself) carr[ie]{1,2}robjectives?
+        career(?:goal|aspiration)s?`,
+      de: 'zielsetzung berufsziel',
+      fr: 'quisuisje presentation marecherche resumeprofessionnel',
+      es: 'presentacion quiensoy',
     },
   ],
   [
@@ -103,24 +106,27 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     {
       en: 'communityservice',
       fr: 'experiences?(?:associatives?|benevoles?|debenevolat)',
-      es: 'experiencia(?:de|en)voluntariado',
+      es: 'experiencia(?:de|en)voluntariado trabajos?voluntarios?',
     },
   ],
   [
     'experience',
     {
       en: `(?:my|other|previous)?(?:work|career|employers) wherei(?:ve|have)?worked
-        militaryservice academic(?:experience|appointments|positions)
+        (?:military|army|national)service academic(?:experience|appointments|positions)
         (?:teaching|leadership|activities)[a-z]{3,15}experience
         volunteer(?:ing)?(?:and)?(?:work|professional)experience
         (?:professional|work|career)(?:background|journey|progression|record|timeline|exposure|path)
-        professionalwork`,
+        professional(?:work|career|practice) positionsheld prioremployers
+        (?:data|analytics|total|most|present)[a-z]{0,11}experience
+        (?:sales|legal|accounting|technology|design|freelance|prof+es+ional)experience`,
       de: `beruf zivildienst wehrdienst arbeit(?:sstellen)?
         berufliche[rs]?(?:hintergrund|entwicklung|lebenslauf|weg)?`,
       fr: `(?:mon)?parcours
         (?:mon|ma|mes)?(?:parcours|activites?|vie|cursus|historique|situation)pro(?:fessionnel(?:le)?s?)?
-        experiences?pros?`,
-      es: `(?:historia|antecedentes|actividad|vida|datos|informacion|desempeno)(?:laboral|profesional)(?:es)?`,
+        experiences?(?:pros?|derecherche)`,
+      es: `(?:historia|antecedentes|actividad|vida|datos|informacion|desempeno)(?:laboral|profesional)(?:es)?
+        exper[a-z]{1,6}cia(?:laboral|profesional)?`,
     },
   ],
   [
@@ -128,10 +134,11 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     {
       en: `(?:academic|scholastic)(?:s|background|history|records?|profile|details|credentials|information|journey|career|training)?`,
       de: `schule(?:und)?(?:studium|ausbildung)? aus(?:und)?(?:weiter|fort)bildung(?:en)?
+        allgemeineundberuflichebildung besuchteschulen
         (?:schulischer?|akademischer?)(?:werdegang|laufbahn|hintergrund)[a-z]*`,
       fr: '(?:mon)?parcours(?:scolaire|academique|universitaire|educatif|detudes|deformation)',
-      es: `(?:datos|historial|antecedentes|trayectoria|nivel|informacion|preparacion|perfil)(?:academic|educativ)[ao]s?
-        instruccion(?:formal)?`,
+      es: `(?:datos|historial|antecedentes|trayectoria|nivel|informacion|preparacion|perfil)(?:(?:academic|educativ)[ao]s?|escolar(?:es)?|educacional(?:es)?)
+        instruccion(?:formal)? formacionescolar`,
     },
   ],
   [
@@ -145,10 +152,10 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
   [
     'contact',
     {
-      en: 'personal(?:information|info|data)? profiles',
-      de: 'personliche(?:s|informationen) zurperson',
-      fr: 'info(?:rmation)?s?personnelles? etatcivil',
-      es: 'informacion(?:personal|decontacto)',
+      en: 'personal(?:information|info|data|dossier)? profiles passportdetails',
+      de: 'personliche(?:s|informationen) (?:angaben)?zurperson',
+      fr: 'info(?:rmation)?s?personnelles? etatcivil reseauxsociaux',
+      es: 'informacion(?:personal|decontacto) antecedentespersonales',
     },
   ],
   [
@@ -159,21 +166,32 @@ export const TOPIC_PHRASES: [Topic, WordTable][] = [
     'other',
     {
       en: 'others? extras',
-      es: '(?:otros)?datos(?:deinteres|adicionales) otrosdatos',
+      es: '(?:otros)?datos(?:deinteres|adicionales) otros(?:datos|antecedentes)? masinformacion',
       de: 'zusatzliches weiteres verschiedenes',
     },
   ],
-  ['languages', { fr: 'competences?linguistiques?', es: 'competenciaslinguisticas' }],
+  [
+    'languages',
+    { fr: '(?:competence|connaissance)s?linguistiques?', es: 'competenciaslinguisticas' },
+  ],
   [
     'skills',
     {
       en: `(?:technical|computer|software)(?:summary|profile|knowledge|proficiency) highlights
         corequalifications [a-z]*(?:leadership|training)skills (?:programming|coding|computer)languages?
-        languages(?:and)?(?:technologies|tools|frameworks)`,
+        languages(?:and)?(?:technologies|tools|frameworks) (?:special|technological)skills`,
       de: 'edv',
+      fr: 'domainesdecompetences?',
     },
   ],
-  ['tools', { en: 'software' }],
+  [
+    'projects',
+    {
+      en: '(?:data|group|individual|mini)projects projects(?:handled|undertaken)',
+      fr: 'projetsrealises',
+    },
+  ],
+  ['tools', { en: 'software computerliteracy' }],
 ];
 
 /** Words that a heading may contain besides its topic words. */
@@ -188,7 +206,7 @@ export const HEADING_QUALIFIERS = {
     research responsibility select selected service set side significant social soft software
     spoken teaching tech technical top work working`,
   de: `akademisch arbeit ausgewahlt beruf(?:lich)? besonder bisherig edv erwerb fach(?:lich)?
-    ferial ferien fremd gang hintergrund hochschul kurz meine personlich praktisch privat
+    ferial ferien fremd fruher gang hintergrund hochschul kern kurz meine personlich praktisch privat
     relevant schul(?:isch)? sonstig sozial stamm studentisch studienbegleitend technisch und
     weg weiter wissenschaftlich zusatz(?:lich)?`,
   fr: `academique autre centre cles complementaire d de effectue en entreprise et ete etudiant
