@@ -18,15 +18,18 @@ test.each([
   ['Called to follow up', 'applied'],
   ['Cover letter in progress', 'saved'],
   ['Apply failed', 'saved'],
+  ['Still open', 'saved'],
   ['Rejcted', 'rejected'],
   ['Interveiw', 'interviewing'],
   ['They went in a different direction', 'rejected'],
   ['Changed my mind', 'withdrawn'],
+  ['Got the offer woohoo', 'offer'],
   ['Link broken', 'closed'],
   ['Anschreiben fehlt', 'saved'],
   ['Nie gemeldet', 'noReply'],
   ['À creuser', 'saved'],
   ['Nunca llamaron', 'noReply'],
+  ['❌', 'rejected'],
   ['👻', 'noReply'],
 ])('“%s” is doubtful, and its guess is %s', (phrase, expected) => {
   const guess = guessStatus(phrase);
@@ -44,6 +47,27 @@ test.each(['Offer unlikely', 'Accepted into talent pool', '🎉'])(
 
 test.each(['Hybrid', 'Misc', '42'])('“%s” has no guess', (phrase) => {
   expect(guessStatus(phrase)).toBeUndefined();
+});
+
+test.each([
+  ['FAILED', 'rejected'],
+  ['Selected', 'offer'],
+  ['Successful', 'offer'],
+])('the status “%s” is only a guess of %s', async (cell, expected) => {
+  const { status, outcome, doubts } = await previewRow({ Status: cell });
+  expect(outcome ?? status).toBe(expected);
+  expect(doubts).toEqual([expect.stringContaining('guess')]);
+});
+
+test('the French “Candidaté” is not questioned', async () => {
+  expect(await previewRow({ Status: 'Candidaté' })).toMatchObject({
+    status: 'applied',
+    doubts: [],
+  });
+});
+
+test('“Candidate” beside an empty date of applying suggests Saved', async () => {
+  expect((await previewRow({ Status: 'Candidate', 'Date applied': '' })).status).toBe('saved');
 });
 
 test('unknown words do not outweigh a known status', () => {
@@ -77,7 +101,10 @@ describe('the other rows of the sheet', () => {
     expect(await guessFirstRow('Descartada,', 'Enviada,')).toBe('rejected');
   });
 
-  test('steer a guess away from a status that has another label', async () => {
-    expect(await guessFirstRow('Descartada,2026-03-04', 'Rechazada,2026-03-04')).toBe('withdrawn');
+  test.each([
+    ['Descartada', 'Rechazada'],
+    ['ruled_out', 'rejected'],
+  ])('steer “%s” away from the ending that they call “%s”', async (word, otherWord) => {
+    expect(await guessFirstRow(`${word},2026-03-04`, `${otherWord},2026-03-04`)).toBe('withdrawn');
   });
 });

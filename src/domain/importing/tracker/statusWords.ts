@@ -11,6 +11,7 @@ interface StatusReading {
   statusFields?: StatusFields;
   /** Every word is known, and together they have one meaning. */
   isUnderstood: boolean;
+  isAmbiguous: boolean;
   isVague: boolean;
   mayBeUnsent: boolean;
 }
@@ -66,17 +67,19 @@ export function readStatusPhrase(phrase: string): StatusReading {
   const { meanings, hasUnknownWord } = interpretPhrase(phrase);
   const outcomes = new Set(meanings.flatMap(({ ending }) => ending ?? []));
   outcomes.delete('closed');
+  const isAmbiguous = meanings.some((meaning) => meaning.isAmbiguous);
   const isDoubtful =
     hasUnknownWord ||
     phrase.includes('?') ||
     outcomes.size > 1 ||
     // In a diary, the silence may have ended.
     (outcomes.has('noReply') && splitEvents(phrase).length > 2) ||
-    meanings.some(({ isAmbiguous }) => isAmbiguous);
+    isAmbiguous;
   const statusFields = combineMeanings(meanings);
   return {
     statusFields,
     isUnderstood: statusFields !== undefined && !isDoubtful,
+    isAmbiguous,
     isVague: meanings.length > 0 && meanings.every(({ isVague }) => isVague),
     mayBeUnsent: meanings.length > 0 && meanings.every(({ mayBeUnsent }) => mayBeUnsent),
   };

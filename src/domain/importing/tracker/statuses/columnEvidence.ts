@@ -24,7 +24,7 @@ const MAX_COMPARED_WORDS = 100;
 const UNSENT_CODES = new Set(['saved', 'withdrawn', 'closed']);
 const DATE_BIAS = 3;
 const SYNONYM_BIAS = -2.5;
-const SHORT_LABEL = /^\S+(?: \S+)?$/;
+const SHORT_LABEL = /^\w\S*(?: \S+)?$/;
 
 function collectCertainCodes(words: readonly WordRows[]): Set<string> {
   return new Set(

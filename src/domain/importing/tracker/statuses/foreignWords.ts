@@ -11,7 +11,7 @@ const STEMS = {
   interview:
     /^(?:colloqui|intervju|rozmow|mulakat|gorusme|wawancara|собесед|интервью|співбесід)|gesprek|samtale|面[试試接]|[一二三终]面|笔试|면접/,
   applied:
-    /^(?:inviat|candidat[aoe]|gesollicit|verstuurd|verzonden|(?:an)?sokt|skickad|sendt|wyslan|(?:za)?aplikow|basvur|gonderil|alindi|dilamar|melamar|terkirim|отклик|отправ|подан)|已投|已申[请請]|応募済|지원|제출/,
+    /^(?:inviat|candidat(?:[ao]|ei)|gesollicit|verstuurd|verzonden|(?:an)?sokt|skickad|sendt|wyslan|(?:za)?aplikow|basvur|gonderil|alindi|dilamar|melamar|terkirim|отклик|отправ|подан)|已投|已申[请請]|応募済|지원|제출/,
 };
 
 /** Returns the English status word that the unknown `word` probably means. */

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { loadModel, scoreLabels } from '@/domain/models/model';
-import { computeSoftmax, findMaxIndex } from '@/domain/models/vectors';
+import { computeSoftmax } from '@/domain/models/vectors';
 import { memoizeByText } from '@/utils/memoize';
 import { readStatusPhrase, recogniseStatus } from '../statusWords';
 import type { StatusFields } from '../tracker';
+import { AMBIGUOUS_STATUS } from '../vocabulary/cellWords';
 import { getStatusCode, parseStatusCode, statusCodeSchema } from './statusCodes';
 import storedModel from './statuses.model.json';
 import { listRuleFeatures, listWordingFeatures } from './statusFeatures';
@@ -14,9 +15,11 @@ type BiasFunction = (code: string) => number;
 const MAX_CACHED_PHRASES = 5000;
 /** A less probable guess gives way to the rules. */
 const MIN_PROBABILITY = 0.5;
+const MIN_OFFER_PROBABILITY = 0.75;
 const OFFER_CODES = new Set<string | undefined>(['offer', 'accepted', 'declined']);
 /** The grammar overstates how often the known words of a phrase mislead. */
 const RULE_BIAS = 2;
+const AMBIGUOUS_RULE_BIAS = 0.5;
 /** The scores of a longer phrase are scaled down, as most of its words are noise. */
 const TYPICAL_FEATURE_COUNT = 50;
 
@@ -26,27 +29,31 @@ const scorePhrase = memoizeByText((phrase) => {
   return scoreLabels(loadModel(storedModel), features).map((score) => score * scale);
 }, MAX_CACHED_PHRASES);
 
-/** A false offer is the worst mistake, so the rules and the model must each find it. */
-function getRuleBias(label: string, ruleCode: string | undefined): number {
-  if (OFFER_CODES.has(label)) return OFFER_CODES.has(ruleCode) ? 0 : -Infinity;
-  return label === ruleCode ? RULE_BIAS : 0;
-}
-
-function chooseLabel(
+/** Returns the labels that `phrase` can have, the most probable first. */
+function rankLabels(
   phrase: string,
   ruleCode: string | undefined,
   getBias: BiasFunction,
-): string | undefined {
+): { label: string; probability: number }[] {
   // Phrases that differ only in their dates share a cache entry.
   const scores = scorePhrase(phrase.replace(/\d+/g, '1'));
+  const isAmbiguous = readStatusPhrase(phrase).isAmbiguous || AMBIGUOUS_STATUS.test(phrase);
+  const ruleBias = isAmbiguous ? AMBIGUOUS_RULE_BIAS : RULE_BIAS;
+  const getRuleBias = (label: string): number => {
+    // A false offer is the worst mistake, so the rules and the model must each find it.
+    if (OFFER_CODES.has(label)) return label === ruleCode ? 0 : -Infinity;
+    return label === ruleCode ? ruleBias : 0;
+  };
+  const { labels } = storedModel;
   const probabilities = computeSoftmax(
-    storedModel.labels.map(
-      (label, index) => (scores[index] ?? 0) + getRuleBias(label, ruleCode) + getBias(label),
-    ),
+    labels.map((label, index) => (scores[index] ?? 0) + getRuleBias(label) + getBias(label)),
   );
-  const bestIndex = findMaxIndex(probabilities);
-  const isUncertain = (probabilities[bestIndex] ?? 0) < MIN_PROBABILITY;
-  return isUncertain && !OFFER_CODES.has(ruleCode) ? ruleCode : storedModel.labels[bestIndex];
+  return labels
+    .map((label, index) => ({ label, probability: probabilities[index] ?? 0 }))
+    .filter(
+      ({ label, probability }) => !OFFER_CODES.has(label) || probability >= MIN_OFFER_PROBABILITY,
+    )
+    .sort((a, b) => b.probability - a.probability);
 }
 
 /** Returns the likeliest status of a status cell that the rules do not wholly understand. */
@@ -56,7 +63,9 @@ export function guessStatus(
 ): StatusFields | undefined {
   const ruleStatus = recogniseStatus(phrase);
   const ruleCode = ruleStatus && getStatusCode(ruleStatus);
-  const code = chooseLabel(phrase, ruleCode, getBias);
+  const [best] = rankLabels(phrase, ruleCode, getBias);
+  const isUncertain = (best?.probability ?? 0) < MIN_PROBABILITY;
+  const code = isUncertain && !OFFER_CODES.has(ruleCode) ? ruleCode : best?.label;
   if (code === ruleCode) return ruleStatus;
   if (!v.is(statusCodeSchema, code)) return undefined;
 

@@ -3,6 +3,7 @@ import { groupItems } from '@/utils/arrays';
 import { memoizeByText } from '@/utils/memoize';
 import { readStatusPhrase, getStatusKey } from '../statusWords';
 import { isOwnCsv, type StatusFields, type TrackerChoices, type TrackerRow } from '../tracker';
+import { AMBIGUOUS_STATUS } from '../vocabulary/cellWords';
 import { collectColumnEvidence, type ColumnEvidence, type WordRows } from './columnEvidence';
 import { guessStatus } from './guessStatus';
 
@@ -38,7 +39,8 @@ function createStatusWord(
   // `Declined` has one sense in the app's own CSV.
   const isOwnLabel = isOurs && isOwnCsv(choices);
   const reading = readStatusPhrase(text);
-  const isUnderstood = isOwnLabel || (reading.isUnderstood && !(reading.mayBeUnsent && hasApplied));
+  const isAmbiguous = AMBIGUOUS_STATUS.test(text) || (reading.mayBeUnsent && hasApplied);
+  const isUnderstood = isOwnLabel || (reading.isUnderstood && !isAmbiguous);
   const answer = choices.statusesByWord.get(key);
   const suggestion = isUnderstood
     ? reading.statusFields

@@ -4,7 +4,7 @@ import { parseStatusClauses, removeMiddle } from './statusClauses';
 import { getStatusCode } from './statusCodes';
 
 const NGRAM_LENGTHS = [3, 4];
-const FEATURES_PER_SYMBOL = 5;
+const FEATURES_PER_SYMBOL = 10;
 const REPEATED_LETTER = /([a-z])\1+/g;
 /** Emoji, and the characters of scripts in which one or two make a word. */
 const SYMBOL = /[\u21a9-\u2bff\u3040-\ud7af]|[\ud83c-\ud83e][\udc00-\udfff]/g;

@@ -8,6 +8,12 @@ export const YES =
 export const NO = /^(?:n|no|not yet|fals[eo]|0(?:\.0)?|nein|falsch|non|faux|☐)\.?$/i;
 export const CROSS = /^[✗✘✖❌×]\ufe0f?$/;
 
+/**
+ * Alone in a status cell, these may be said of the posting or of an attempt to send the application.
+ * Accents are not folded here, because the French `Candidaté` has one meaning.
+ */
+export const AMBIGUOUS_STATUS = /^(?:candidate|failed|selected|successful)$/i;
+
 /** Words around a date that add nothing to it. `mar` is absent, as it is also March. */
 export const DATE_FILLER = createPhrasePattern(
   '(mon|tue|wed|thu|fri|sat|sun)*, at, on, utc',
