@@ -43,7 +43,9 @@ const loadGrammar = memoizeByText((language) =>
 );
 
 function replaceName(text: string, name: string, replacement: string): string {
-  return text.replace(new RegExp(String.raw`\b${escapePattern(name)}`, 'gi'), () => replacement);
+  return (
+    text && text.replace(new RegExp(String.raw`\b${escapePattern(name)}`, 'gi'), () => replacement)
+  );
 }
 
 function convertToText(html: string): string {

@@ -5,6 +5,7 @@ import type { PhraseLabel, RoleField } from '@/domain/adverts/role/role.types';
 import { GENDER_MARKER, splitTokens, type Token } from '@/domain/adverts/role/tokens';
 import { isLegalForm, namesJob } from '@/domain/importing/career/cv/vocabulary';
 import { isFunctionWord } from '@/domain/importing/career/words/functionWords';
+import { memoizeByText } from '@/utils/memoize';
 
 export type KnownPhrases = Record<PhraseLabel, string[]>;
 
@@ -35,9 +36,7 @@ export function shortenEmployer(employer: string): string {
   );
 }
 
-function getStem(word: string): string {
-  return word.replace(/s$/, '').slice(0, STEM_LENGTH);
-}
+const getStem = memoizeByText((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH));
 
 function computeOverlap(key: string, otherKey: string): number {
   const [stems = [], otherStems = []] = [key, otherKey].map((text) => [
@@ -89,7 +88,7 @@ function findMatches(line: readonly Token[], forms: readonly string[][]): Set<To
   const matches = new Set<Token>();
   for (const form of forms)
     stems.forEach((_stem, start) => {
-      if (form.every((stem, offset) => stems[start + offset] === stem))
+      if (stems[start] === form[0] && form.every((stem, offset) => stems[start + offset] === stem))
         for (const token of tokens.slice(start, start + form.length)) matches.add(token);
     });
   line.forEach((token, index) => {

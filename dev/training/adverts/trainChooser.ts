@@ -1,5 +1,5 @@
 import { buildChoice } from '@/domain/adverts/role/choices';
-import { findRoleCandidates } from '@/domain/adverts/role/mentions';
+import { findRoleCandidates, getInitials } from '@/domain/adverts/role/mentions';
 import { tagLines } from '@/domain/adverts/role/phrases';
 import type {
   Choice,
@@ -43,6 +43,7 @@ const PAGE_SHARE = 0.55;
 const HEADED_SHARE = 0.2;
 const SHORT_PAGE_SHARE = 0.15;
 const UNKNOWN_TITLE_SHARE = 0.08;
+const ACRONYM_SHARE = 0.12;
 const HTML_SHARE = 0.35;
 
 function labelInput(input: string, { title, employer }: Listing): LabelledAdvert {
@@ -92,6 +93,14 @@ function* generateContrasts(corpus: Corpus): Generator<LabelledAdvert> {
     const isPage = random() < SHORT_PAGE_SHARE;
     const { html, text } = generateAdvert(isPage ? 'contrastPage' : 'contrast', renamed);
     yield labelInput(isPage ? html : text, renamed);
+    if (random() < ACRONYM_SHARE) {
+      // Few of the corpus's employers have a name of two letters.
+      const abbreviated = {
+        ...renamed,
+        employer: getInitials(`${renamed.employer} ${renamed.title}`).slice(0, 2),
+      };
+      yield labelInput(generateAdvert('employerSentence', abbreviated).text, abbreviated);
+    }
     if (random() >= UNKNOWN_TITLE_SHARE) continue;
     // A title's first word stands in for a trade that the tagger does not know.
     const retitled = { ...renamed, title: renamed.title.replace(/ .*/, '') };

@@ -2,7 +2,7 @@ import { parseTextOrPage } from '@/domain/adverts/page/parsePage';
 import { PHRASE_LABELS } from '@/domain/adverts/role/phrases';
 import type { SourceLine } from '@/domain/adverts/role/role.types';
 import { selectSourceLines } from '@/domain/adverts/role/sourceLines';
-import { joinKeys, splitTokens } from '@/domain/adverts/role/tokens';
+import { splitTokens, type Token } from '@/domain/adverts/role/tokens';
 import { listTokenFeatures } from '@/domain/adverts/role/tokenScores';
 import type { StoredModel } from '@/domain/models/model';
 import { createRandom } from '../random';
@@ -11,12 +11,18 @@ import type { Corpus } from './corpus';
 import { createAdvertGenerator } from './generateAdverts';
 import { labelTokens, OTHER_LABEL, type KnownPhrases } from './labelling';
 
+export interface LabelledLine {
+  text: string;
+  /** The labels that each token may have. */
+  labels: string[][];
+}
+
 const SETTINGS: TrainingSettings = {
   objective: 'sequence',
   labels: [OTHER_LABEL, ...PHRASE_LABELS],
   frequentFeatureCount: 500,
   hiddenSize: 12,
-  hashedSize: 76_000,
+  hashedSize: 64_000,
   epochCount: 3,
   learningRate: 0.12,
   dropoutRate: 0.15,
@@ -34,7 +40,11 @@ export function readSourceLines(input: string): SourceLine[] {
   return [...selectSourceLines(postingText), ...metadata];
 }
 
-function* generateExamples(corpus: Corpus): Generator<TrainingItem[]> {
+function splitLine(text: string): Token[] {
+  return splitTokens(text).slice(0, MAX_TOKEN_COUNT);
+}
+
+export function* generateLines(corpus: Corpus): Generator<LabelledLine> {
   const random = createRandom();
   const { generateAdvert, renameListing } = createAdvertGenerator(corpus, random);
   const lineCounts = new Map<string, number>();
@@ -43,22 +53,16 @@ function* generateExamples(corpus: Corpus): Generator<TrainingItem[]> {
     input: string,
     phrases: KnownPhrases,
     isGenerated: boolean,
-  ): Generator<TrainingItem[]> {
-    const lines = readSourceLines(input).map(({ text }) =>
-      splitTokens(text).slice(0, MAX_TOKEN_COUNT),
-    );
+  ): Generator<LabelledLine> {
+    const texts = readSourceLines(input).map(({ text }) => text);
+    const lines = texts.map(splitLine);
     for (const [index, labels] of labelTokens(lines, phrases, isGenerated).entries()) {
       const isEmpty = labels.every(([label]) => label === OTHER_LABEL);
       if (isEmpty && !isGenerated && random() > EMPTY_LINE_SHARE) continue;
-      const tokens = lines[index] ?? [];
-      const key = joinKeys(tokens, 0, tokens.length);
+      const key = (lines[index] ?? []).map((token) => token.key).join(' ');
       const count = lineCounts.get(key) ?? 0;
       lineCounts.set(key, count + 1);
-      if (count < MAX_LINE_REPEAT_COUNT)
-        yield listTokenFeatures(tokens).map((features, tokenIndex) => ({
-          features,
-          labels: labels[tokenIndex] ?? [],
-        }));
+      if (count < MAX_LINE_REPEAT_COUNT) yield { text: texts[index] ?? '', labels };
     }
   }
 
@@ -86,6 +90,14 @@ function* generateExamples(corpus: Corpus): Generator<TrainingItem[]> {
   }
 }
 
-export function trainTagger(corpus: Corpus): StoredModel {
-  return trainModel(generateExamples(corpus), SETTINGS);
+function* generateExamples(lines: readonly LabelledLine[]): Generator<TrainingItem[]> {
+  for (const { text, labels } of lines)
+    yield listTokenFeatures(splitLine(text)).map((features, index) => ({
+      features,
+      labels: labels[index] ?? [],
+    }));
+}
+
+export function trainTagger(lines: readonly LabelledLine[]): StoredModel {
+  return trainModel(generateExamples(lines), SETTINGS);
 }

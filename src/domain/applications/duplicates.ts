@@ -35,10 +35,18 @@ export function getTitleKey(title: string): string {
   return listNormalizedWords(title).join('');
 }
 
+/** Returns the words of `employer` without its article and legal form. */
+export function listEmployerWords(
+  employer: string,
+  isLegalForm: (word: string) => boolean,
+): string[] {
+  return listNormalizedWords(employer.replaceAll('.', '')).filter((word, index) =>
+    index === 0 ? word !== 'the' : !isLegalForm(word),
+  );
+}
+
 export function getEmployerKey(employer: string): string {
-  return listNormalizedWords(employer.replaceAll('.', ''))
-    .filter((word, index) => (index === 0 ? word !== 'the' : !LEGAL_FORMS.has(word)))
-    .join('');
+  return listEmployerWords(employer, (word) => LEGAL_FORMS.has(word)).join('');
 }
 
 /** The same for one job title at one employer, however either was typed. */

@@ -23,7 +23,13 @@ describe('an advert without a heading', () => {
     expect(readLines(DUTIES, text).details.employer).toBeUndefined();
   });
 
+  test('does not suggest a colleague’s job as the title', () => {
+    const text = 'You will work closely with the Lead Pastry Chef.';
+    expect(readLines(text, DUTIES).suggestions.title).toEqual([]);
+  });
+
   test.each([
+    ['Position: Night Baker £14.50 per hour', 'Night Baker'],
     ['We are looking for a pastry chef with 2+ years experience.', 'Pastry chef'],
     ['Nous recherchons un Chef de fournil en CDD 6 mois.', 'Chef de fournil'],
     ['Als Bakery Manager:in bist du verantwortlich für den Ofen.', 'Bakery Manager:in'],

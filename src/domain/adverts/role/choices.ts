@@ -3,6 +3,8 @@ import { memoizeByIdentity } from '@/utils/memoize';
 import { findBucket, listFeatures, listLevels, prefixFeatures } from '../../models/features';
 import { loadModel, scoreLabels, type StoredModel } from '../../models/model';
 import { computeSoftmax } from '../../models/vectors';
+import { readWording } from '../../postings/wording';
+import { classifyPrefix, listWordingCues } from './cues';
 import { abbreviatesName, findRoleCandidates, isPartOfKey, splitFoldedWords } from './mentions';
 import { PHRASE_LABELS } from './phrases';
 import type {
@@ -21,6 +23,7 @@ const PROBABILITY_BUCKETS = [0.03, 0.1, 0.25, 0.45, 0.65, 0.8, 0.92];
 const COARSE_BUCKETS = [0.1, 0.45, 0.8];
 const MARGIN_BUCKETS = [-0.1, 0.02, 0.1, 0.3, 0.55, 0.8];
 const SUPPORT_BUCKETS = [0.1, 0.3, 0.6, 1, 1.5, 2.5, 4];
+const SHARE_BUCKETS = [0.05, 0.1, 0.2, 0.35, 0.6];
 const COUNT_BUCKETS = [1, 2, 3, 4, 6, 10, 20, 50];
 const DISTANCE_BUCKETS = [-30, -12, -6, -3, -2, -1, 0, 1, 2, 3, 4, 8, 20];
 const NEIGHBOUR_COUNT = 4;
@@ -53,17 +56,26 @@ const describeAdvert = memoizeByIdentity((lines: readonly TaggedLine[]) => {
   };
 });
 
+function classifyWording(line?: TaggedLine): string | undefined {
+  return line && isText(line) ? readWording(line.text).kind : undefined;
+}
+
 function listMentionFeatures(
-  { phrase, line, lineIndex }: Mention,
+  mention: Mention,
   lines: readonly TaggedLine[],
   field: RoleField,
 ): string[] {
+  const { phrase, line, lineIndex } = mention;
   const { site, bodyIndex } = describeAdvert(lines);
   const { extent, before, after } = phrase;
   const origin = `${line.source}.${extent}`;
   const features = listFeatures({
     [origin]: findBucket(phrase.probabilities[field], COARSE_BUCKETS),
     attached: phrase.isAttached,
+    prefix: classifyPrefix(mention, field),
+    [`${extent}.wording`]: classifyWording(line),
+    wordingAround:
+      isText(line) && [-1, 1].map((offset) => classifyWording(lines[lineIndex + offset])).join(),
     before: before[0],
     after: after[0],
     before2: before.join(' '),
@@ -106,20 +118,27 @@ function listSpellingFeatures(
   const lowercase = text.toLowerCase();
   const words = key.split(' ');
   const isInAddress = (name = ''): boolean => name.length > 2 && advert.addresses.includes(name);
+  const occurrences = findBucket(advert.lowercaseText.split(lowercase).length - 1, COUNT_BUCKETS);
+  const hasRareWord = tokens.some(({ type }) => type.endsWith('rare'));
   return listFeatures({
     words: findBucket(words.length, COUNT_BUCKETS),
-    last: tokens.at(-1)?.key,
+    last: tokens.at(-1)?.term,
     firstType: tokens[0]?.type,
     lastType: tokens.at(-1)?.type,
     germanType: advert.isGerman && tokens.length === 1 && tokens[0]?.type,
     symbols: text.replace(/[^,:|(–—·!?]+/g, '').slice(0, 2),
     boardName: /job|stellen|emploi|empleo|\.com$/.test(lowercase),
-    occurrences: findBucket(advert.lowercaseText.split(lowercase).length - 1, COUNT_BUCKETS),
+    occurrences,
+    [hasRareWord ? 'rare' : 'common']: Math.min(occurrences, 3),
     commonWord: text !== lowercase && advert.text.includes(` ${lowercase} `),
     address: isInAddress(words.join('')) && advert.site,
     addressStart: words.length > 1 && isInAddress(words[0]),
   }).concat(
-    prefixFeatures('word', words),
+    listWordingCues(text),
+    prefixFeatures(
+      'word',
+      tokens.map(({ term }) => term),
+    ),
     prefixFeatures(
       'type',
       tokens.map(({ type }) => type),
@@ -194,6 +213,7 @@ export function buildChoice(
 ): Choice {
   const candidates = findRoleCandidates(lines, field);
   const { form, site } = describeAdvert(lines);
+  const totalSupport = candidates.reduce((sum, { support }) => sum + support, 0);
   const getFirstIndex = ({ mentions }: RoleCandidate): number => mentions[0]?.lineIndex ?? 0;
   const features = candidates.map((candidate, rank) => {
     const earlierRivals = candidates.filter(
@@ -202,6 +222,7 @@ export function buildChoice(
     );
     const all = listFeatures({
       form,
+      supportShare: findBucket(candidate.support / totalSupport, SHARE_BUCKETS),
       rank: findBucket(rank, COUNT_BUCKETS),
       earlier: findBucket(earlierRivals.length, COUNT_BUCKETS),
     }).concat(

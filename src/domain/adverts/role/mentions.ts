@@ -2,6 +2,7 @@
 import { deduplicateItems, groupItems } from '@/utils/arrays';
 import { memoizeByText } from '@/utils/memoize';
 import { capitalizeText, fold } from '@/utils/text';
+import { listEmployerWords } from '../../applications/duplicates';
 import { namesJob } from '../../importing/career/cv/vocabulary';
 import { CACHE_SIZE } from '../candidates';
 import type { Mention, RankedCandidate, RoleCandidate, RoleField, TaggedLine } from './role.types';
@@ -22,16 +23,15 @@ function getTitleKey(text: string): string {
   return splitFoldedWords(text.replace(GENDER_FORMS, '')).join(' ').replace(/s$/, '');
 }
 
-function getEmployerKey(text: string): string {
-  return splitFoldedWords(text.replace(/\.(?=[A-Z]\b)/g, ''))
-    .filter((word, index) => (index === 0 ? word !== 'the' : !isLegalWord(word)))
-    .join(' ');
+/** `Acme.io` and `Acme GmbH & Co. KG` both start with the word `acme`. */
+function getNameKey(text: string): string {
+  return listEmployerWords(text.replace(/\.(?=[a-z]{2})|&/g, ' '), isLegalWord).join(' ');
 }
 
 /** Different spellings of one value have the same key: its significant words. */
 export const KEY_GETTERS: Record<RoleField, (text: string) => string> = {
   title: memoizeByText(getTitleKey, CACHE_SIZE),
-  employer: memoizeByText(getEmployerKey, CACHE_SIZE),
+  employer: memoizeByText(getNameKey, CACHE_SIZE),
 };
 
 function isProminent({ phrase, line, lineIndex }: Mention): boolean {
@@ -90,16 +90,27 @@ export function findRoleCandidates(
 
 /** What a sentence goes on to say: `Baker with two years`, `Boulanger motivé`, `Bäcker bist du`. */
 const TITLE_CONTINUATION =
-  / (?:(?:with|who|available|con|para|dans|auprès|en CD[DI]|dynamique|capable|ou une?|[a-zäöü]+ (?:du|Sie))\b|motivé|passionné|expérimenté).*/;
-const DANGLING_TEXT = /^\/a |(?<=^[^(]*)\)$| (?:&|and|et|und|y|o|for|in|of|de)$/g;
+  / (?:(?:with|who|available|located|based|bist|con|para|dans|auprès|en CD[DI]|dynamique|capable|ou une?|[a-zäöü]+ (?:du|Sie))\b|motivé|passionné|expérimenté).*/;
+const DANGLING_TEXT =
+  /^\/a |(?<=^[^(]*)\)$| (?:&|and|et|und|y|o|for|in|of|de)$|(?<=[a-z]) [$£€]\d.*/g;
+
+/** Where a line break was lost, a name runs on from the job's title: `Night Baker Acme Foods is`. */
+function removeTitleEnd({ text, mentions }: RoleCandidate): string {
+  const [, firstWord = '', rest = text] = /^(\S+) (\S+ .+)/.exec(text) ?? [];
+  const followsCapital = ({ line, phrase }: Mention): boolean =>
+    / [A-Z][a-z]+ $/.test(line.text.split(phrase.text, 1)[0] ?? '');
+  return namesJob(firstWord) && mentions.every(followsCapital) ? rest : text;
+}
+
+function removeContinuation({ text, mentions }: RoleCandidate): string {
+  const isInProse = mentions.every(({ phrase }) => phrase.extent === 'words');
+  return isInProse ? text.replace(TITLE_CONTINUATION, '') : text;
+}
 
 /** Removes the words of the surrounding sentence that the tagger took for part of the value. */
 export function trimCandidate(candidate: RankedCandidate, field: RoleField): RankedCandidate {
-  const isProseTitle =
-    field === 'title' && candidate.mentions.every(({ phrase }) => phrase.extent === 'words');
-  const text = (
-    isProseTitle ? candidate.text.replace(TITLE_CONTINUATION, '') : candidate.text
-  ).replace(DANGLING_TEXT, '');
+  const removeContext = field === 'title' ? removeContinuation : removeTitleEnd;
+  const text = removeContext(candidate).replace(DANGLING_TEXT, '');
   return { ...candidate, text, key: KEY_GETTERS[field](text) };
 }
 

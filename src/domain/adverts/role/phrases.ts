@@ -7,7 +7,7 @@ import { CACHE_SIZE, trimPunctuation } from '../candidates';
 import { classifyLineLabel } from '../text/labels';
 import { createLineFilter } from './lineFilter';
 import type { Phrase, PhraseLabel, SourceLine, TaggedLine, TaggedText } from './role.types';
-import { getTokenKey, joinKeys, splitTokens, type Token } from './tokens';
+import { getTerm, joinTerms, splitTokens, type Token } from './tokens';
 import { scoreTokens } from './tokenScores';
 
 /** The index of the first token, and the index after the last. */
@@ -111,8 +111,8 @@ function createPhrase(
     text: cleanPhrase(text.slice(tokens[start]?.start, tokens[end - 1]?.end)),
     extent,
     isAttached: startsInsideWord(text, tokens[start]) || startsInsideWord(text, tokens[end]),
-    before: [getTokenKey(tokens, start - 1), getTokenKey(tokens, start - 2)],
-    after: [getTokenKey(tokens, end), getTokenKey(tokens, end + 1)],
+    before: [getTerm(tokens, start - 1), getTerm(tokens, start - 2)],
+    after: [getTerm(tokens, end), getTerm(tokens, end + 1)],
     probabilities: mapLabels((label) => computeMean(probabilities[label], start, end)),
     margins: mapLabels((label) => computeMargin(probabilities[label], start, end)),
   };
@@ -154,7 +154,7 @@ function describeLine(
   kind: string,
   phrases: readonly Phrase[] = [],
 ): TaggedText {
-  const opening = kind === 'sentence' ? undefined : joinKeys(tokens, 0, 2);
+  const opening = kind === 'sentence' ? undefined : joinTerms(tokens, 0, 2);
   return { kind, opening, label: classifyLineLabel(line), phrases };
 }
 

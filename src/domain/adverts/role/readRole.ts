@@ -2,7 +2,7 @@ import { isPlace } from '../../importing/career/cv/places';
 import { loadModel } from '../../models/model';
 import { SCORES, type Candidate, type Proposal } from '../candidates';
 import { buildChoice, MAX_HEADING_COUNT, rankChoice } from './choices';
-import { applyCues } from './cues';
+import { isPlausible } from './cues';
 import employerModel from './employer.model.json';
 import { abbreviatesName, getInitials, isPartOfKey, trimCandidate } from './mentions';
 import { tagLines } from './phrases';
@@ -26,12 +26,13 @@ interface Role {
 }
 
 /** Chosen on sites and employers that training did not use. See docs/accuracy.md. */
-const MIN_FILL_PROBABILITY = 0.7;
+const MIN_FILL_PROBABILITIES = { title: 0.7, employer: 0.65 };
 /** For a title on the first line and the name below it, which the user expects to be taken. */
 const MIN_HEADING_FILL_PROBABILITIES = { fullAdvert: 0.5, message: 0.3 };
-/** A shorter text is a heading or a shared message, which has no body for the cues to judge. */
+/** A shorter text is a heading or a shared message. */
 const MIN_FULL_ADVERT_LINE_COUNT = 9;
 const MIN_SUGGESTION_PROBABILITY = 0.2;
+const MIN_FULL_NAME_PROBABILITY = 0.25;
 const MIN_LOCATION_PROBABILITY = 0.85;
 /** An unknown town before its region, as in `Otterby, Kent`. */
 const MIN_TOWN_PROBABILITY = 0.6;
@@ -71,13 +72,19 @@ function startsHeading(
   );
 }
 
+/** The tagger can miss the start of a name, and propose `Bake` beside `easyBake`. */
+function spellsOutValue({ text, probability }: RankedCandidate, best: RoleCandidate): boolean {
+  const endsInBest = !best.text.includes(' ') && text !== best.text && text.endsWith(best.text);
+  return endsInBest ? probability >= MIN_FULL_NAME_PROBABILITY : abbreviatesName(best.text, text);
+}
+
 function proposeValue(ranked: readonly RankedCandidate[], minConfidence: number): Proposal {
   const [best] = ranked;
   if (!best) return { suggestions: [] };
   const confidence = ranked
     .filter((other) => areVariants(other, best))
     .reduce((sum, { probability }) => sum + probability, 0);
-  const spelledOut = ranked.find(({ text }) => abbreviatesName(best.text, text)) ?? best;
+  const spelledOut = ranked.find((other) => spellsOutValue(other, best)) ?? best;
   return {
     value: confidence >= minConfidence ? spelledOut.text : undefined,
     suggestions: ranked
@@ -120,12 +127,9 @@ function rankCandidates(
   title?: RoleCandidate,
 ): RankedCandidate[] {
   const model = field === 'title' ? titleModel : employerModel;
-  const ranked = rankChoice(model, buildChoice(lines, field, title)).map((candidate) =>
-    trimCandidate(candidate, field),
-  );
-  // The cues would favour a name that the body repeats over the one below the title.
-  const isBelowTitle = startsHeading(lines, 0, title) && startsHeading(lines, 1, ranked[0]);
-  return isFullAdvert(lines) && !isBelowTitle ? applyCues(ranked, field) : ranked;
+  return rankChoice(model, buildChoice(lines, field, title))
+    .map((candidate) => trimCandidate(candidate, field))
+    .filter((candidate) => isPlausible(candidate, field));
 }
 
 /** Reads the title, the employer and the place beside them from an advert's text and metadata. */
@@ -140,10 +144,13 @@ export function readRole(sourceLines: readonly SourceLine[]): Role {
   const isEmployerInHeading = isTitleInHeading && startsHeading(lines, 1, employers[0]);
   const employer = proposeValue(
     employers,
-    isEmployerInHeading ? headingProbability : MIN_FILL_PROBABILITY,
+    isEmployerInHeading ? headingProbability : MIN_FILL_PROBABILITIES.employer,
   );
   return {
-    title: proposeValue(titles, isTitleInHeading ? headingProbability : MIN_FILL_PROBABILITY),
+    title: proposeValue(
+      titles,
+      isTitleInHeading ? headingProbability : MIN_FILL_PROBABILITIES.title,
+    ),
     employer,
     locations: findHeadingLocations(lines, title, employer.value),
   };

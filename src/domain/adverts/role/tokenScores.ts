@@ -4,7 +4,7 @@ import { findBucket } from '../../models/features';
 import { scoreSum, sumFeatures, type FeatureSum } from '../../models/featureSums';
 import type { Features, Model } from '../../models/model';
 import { CACHE_SIZE } from '../candidates';
-import { describeWord, getToken, getTokenKey, joinKeys, type Token, type Word } from './tokens';
+import { describeWord, getToken, getTerm, joinTerms, type Token, type Word } from './tokens';
 
 /** A token has features of the word at each of these offsets from it. */
 const WINDOW_OFFSETS = [-2, -1, 0, 1, 2];
@@ -15,13 +15,13 @@ function listTypeFeatures(type: string, offset: number): string[] {
   return [`${offset}=${type}`];
 }
 
-function listSpellingFeatures({ key, shape, hasCapital }: Word, offset: number): string[] {
-  if (offset !== 0) return [`${offset}=${key}`];
+function listSpellingFeatures({ key, term, shape, hasCapital }: Word, offset: number): string[] {
+  if (offset !== 0) return [`${offset}=${term}`];
   const suffix = `0=${shape}=${key.slice(-3)}`;
   // `Years` in a name has nothing to learn from `years`.
   return hasCapital
-    ? [suffix, `0=word=${key}`, `0=start=${key.slice(0, 4)}`]
-    : [suffix, `0=${key}`];
+    ? [suffix, `0=word=${term}`, `0=start=${term.slice(0, 4)}`]
+    : [suffix, `0=${term}`];
 }
 
 function listLineFeatures(tokens: readonly Token[]): string[] {
@@ -42,14 +42,15 @@ function listRunFeatures(tokens: readonly Token[], index: number): string[] {
   while (end - index < MAX_RUN_LENGTH && tokens[end]?.hasCapital && followsSpace(tokens, end))
     end += 1;
   return [
-    `before=${getTokenKey(tokens, start - 1)}`,
-    `before2=${joinKeys(tokens, start - 2, start)}`,
-    ...(start >= 3 ? [`before3=${getTokenKey(tokens, start - 3)}`] : []),
-    `after=${getTokenKey(tokens, end)}`,
-    `after2=${joinKeys(tokens, end, end + 2)}`,
+    `before=${getTerm(tokens, start - 1)}`,
+    `before2=${joinTerms(tokens, start - 2, start)}`,
+    ...(start >= 3 ? [`before3=${getTerm(tokens, start - 3)}`] : []),
+    `after=${getTerm(tokens, end)}`,
+    `after2=${joinTerms(tokens, end, end + 2)}`,
     `lastType=${tokens[end - 1]?.type}`,
-    `last=${getTokenKey(tokens, end - 1)}`,
+    `last=${getTerm(tokens, end - 1)}`,
     `run=${end - start}`,
+    `rareRun=${tokens.slice(start, end).some(({ type }) => type.endsWith('rare'))}`,
   ];
 }
 

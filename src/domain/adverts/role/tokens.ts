@@ -11,10 +11,14 @@ import {
 } from '../../importing/career/words/roleWords';
 import { SCHOOL_WORDS } from '../../importing/career/words/studyWords';
 import { createMatcher, createWordTest } from '../../importing/career/words/wordTable';
+import { mayContainKey } from '../../models/bloomFilter';
+import lexicon from './lexicon.model.json';
 
 export interface Word {
   /** The folded text. All numbers, links and gender markers share one each. */
   key: string;
+  /** What the models see of it: its key, unless few employers use the word. */
+  term: string;
   /** Its capitalisation, or its kind if it is no word. */
   shape: string;
   /** Its shape and its class in the vocabulary. */
@@ -73,23 +77,25 @@ export const describeWord = memoizeByText((text): Word => {
   const key = hasText ? fold(text).replace('’', "'") : `<${shape}>`;
   const hasCapital = hasText && text !== text.toLowerCase();
   const [wordClass] = WORD_CLASSES.find(([, isOfClass]) => isOfClass(key)) ?? [];
-  const type = `${shape}:${wordClass ?? (hasCapital && isPlace(text) ? 'place' : '')}`;
-  return { key, shape, type, hasCapital };
+  const isRare = hasText && key.length > 1 && !mayContainKey(lexicon.commonWords, key);
+  const otherClass = isRare ? 'rare' : '';
+  const type = `${shape}:${wordClass ?? (hasCapital && isPlace(text) ? 'place' : otherClass)}`;
+  return { key, term: isRare ? '<rare>' : key, shape, type, hasCapital };
 });
 
 export function splitTokens(line: string): Token[] {
   let end = 0;
   return (line.match(TOKEN) ?? []).map((text) => {
-    const { key, shape, type, hasCapital } = describeWord(text);
+    const { key, term, shape, type, hasCapital } = describeWord(text);
     const start = line.indexOf(text, end);
     end = start + text.length;
-    return { text, key, shape, type, hasCapital, start, end };
+    return { text, key, term, shape, type, hasCapital, start, end };
   });
 }
 
 /** Returns an empty string outside the line. */
-export function getTokenKey(tokens: readonly Token[], index: number): string {
-  return getToken(tokens, index)?.key ?? '';
+export function getTerm(tokens: readonly Token[], index: number): string {
+  return getToken(tokens, index)?.term ?? '';
 }
 
 /** A negative index is looked up as a property name, which is many times slower. */
@@ -97,10 +103,10 @@ export function getToken(tokens: readonly Token[], index: number): Token | undef
   return index < 0 ? undefined : tokens[index];
 }
 
-/** Returns the keys of the tokens from `start` up to `end`. */
-export function joinKeys(tokens: readonly Token[], start: number, end: number): string {
+/** Returns the terms of the tokens from `start` up to `end`. */
+export function joinTerms(tokens: readonly Token[], start: number, end: number): string {
   return tokens
     .slice(Math.max(start, 0), Math.max(end, 0))
-    .map(({ key }) => key)
+    .map(({ term }) => term)
     .join(' ');
 }
