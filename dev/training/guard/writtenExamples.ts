@@ -1,29 +1,24 @@
 // In the grammar, [tag words] marks a span.
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import dictionary from 'an-array-of-english-words';
 import { TAGS, type Tag } from '~/functions/src/ai/guard/tagging/tags';
-import { listWordFeatures, type Lexicon } from '~/functions/src/ai/guard/tagging/wordFeatures';
 import type { GuardLanguage } from '~/functions/src/ai/guard/vocabulary/grammar';
-import {
-  isConjunction,
-  isEnglishWord,
-  splitWords,
-  type Word,
-} from '~/functions/src/ai/guard/words';
+import { isConjunction, splitWords, type Word } from '~/functions/src/ai/guard/words';
 import { expandTemplate, readGrammar, type Grammar } from '../grammar';
-import { createRandom, pickItem } from '../random';
-import type { TrainingItem } from '../trainModel';
+
+export interface LabelledSentence {
+  text: string;
+  language: GuardLanguage;
+  /** For each word, every tag that counts as right. */
+  labels: (readonly Tag[])[];
+}
 
 const GRAMMARS: { name: string; language: GuardLanguage; sentenceCount: number }[] = [
-  { name: 'en', language: 'en', sentenceCount: 56_000 },
-  { name: 'de', language: 'de', sentenceCount: 20_000 },
-  { name: 'fr', language: 'romance', sentenceCount: 10_000 },
-  { name: 'es', language: 'romance', sentenceCount: 10_000 },
+  { name: 'en', language: 'en', sentenceCount: 28_000 },
+  { name: 'de', language: 'de', sentenceCount: 10_000 },
+  { name: 'fr', language: 'romance', sentenceCount: 6000 },
+  { name: 'es', language: 'romance', sentenceCount: 6000 },
 ];
-
-/** Real text has many words that the grammar lacks, so this share of its words is made unknown. */
-const UNKNOWN_WORD_RATES: Partial<Record<Tag, number>> = { other: 0.2, cue: 0.02, grade: 0 };
 
 const SPAN_OR_PLAIN_TEXT = /\[(\w+) (the )?([^[\]]*)\]|[^[]+/g;
 
@@ -42,7 +37,7 @@ export function generateSentence(grammar: Grammar, name: string, random: () => n
 }
 
 /** Returns the words of `markup`, each with the tag of its span. */
-function parseMarkup(markup: string): Word[] {
+function parseMarkup(markup: string): { text: string; words: Word[] } {
   const tagsByOffset: Tag[] = [];
   const text = markup.replace(SPAN_OR_PLAIN_TEXT, (part, ...groups: (string | undefined)[]) => {
     const [name = 'other', article = '', content = part] = groups;
@@ -55,7 +50,7 @@ function parseMarkup(markup: string): Word[] {
   if (/[[\]<>{}|]/.test(text)) throw new Error(`Unbalanced or nested markup in: ${markup}`);
   const words = splitWords(text);
   for (const word of words) word.tag = tagsByOffset[word.start] ?? 'other';
-  return words;
+  return { text, words };
 }
 
 /** Tags the links in "A and B" and "degree in Law", since a label sees only its neighbours' labels. */
@@ -71,27 +66,13 @@ function tagLinks(words: Word[]): void {
   });
 }
 
-/** Gives `word` the spelling of a random dictionary word, or one that no dictionary has. */
-function replaceWord(word: Word, random: () => number): void {
-  const spelling = pickItem(dictionary, random);
-  word.stem = spelling;
-  if (random() < 0.5 || word.isAcronym) return;
-  word.key = isEnglishWord(word) ? spelling : [...spelling].reverse().join('');
-  word.term = undefined;
-}
-
-export function* generateWrittenExamples(lexicon: Lexicon): Generator<TrainingItem[]> {
-  const random = createRandom();
+export function* generateSentences(random: () => number): Generator<LabelledSentence> {
   for (const { name, language, sentenceCount } of GRAMMARS) {
     const grammar = readGrammar(['shared', name].flatMap(listGrammarFiles));
     for (let count = 0; count < sentenceCount; count += 1) {
-      const words = parseMarkup(generateSentence(grammar, name, random));
+      const { text, words } = parseMarkup(generateSentence(grammar, name, random));
       tagLinks(words);
-      for (const word of words)
-        if (word.isContent && random() < (UNKNOWN_WORD_RATES[word.tag] ?? 0.1))
-          replaceWord(word, random);
-      const features = listWordFeatures(words, language, lexicon);
-      yield words.map(({ tag }, index) => ({ features: features[index] ?? [], labels: [tag] }));
+      yield { text, language, labels: words.map(({ tag }) => [tag]) };
     }
   }
 }

@@ -1,14 +1,14 @@
 import { hasApplicationCue } from '@/domain/letter/applicationCues';
 import type { Evidence } from '@/types/evidence.types';
-import { findStatedWords, hasRelatedWord, hasStatedWord } from './matching';
-import { findDates, type DateMention } from './findDates';
-import { isInRanges } from './ranges';
+import { findStatedWords, hasRelatedWord, hasStatedWord, sharesWord } from './matching';
+import { findDates, type DateMention } from './claims/findDates';
+import { isInRanges, type Phrase } from './phrases';
 import { selectSources } from './selectSources';
 import { isQualification, parseText, type ParsedText, type Source } from './sources';
-import { CLAIM_TAGS, NEUTRAL_TAGS } from './tagging/tags';
-import { assignProbabilities, findLikeliestTag, getProbability } from './tagging/tagWords';
+import { chooseTag, isTaggedAs } from './tagging/tags';
+import { assignProbabilities } from './tagging/tagWords';
 import { COURTESY_WORD, HOLDING_VERB, type GuardLanguage } from './vocabulary/grammar';
-import { LEGAL_FORM, VENDOR } from './vocabulary/records';
+import { LEGAL_FORM, VENDOR } from './vocabulary/names';
 import { detectLanguage, isContent, isEnglishWord, type Word } from './words';
 
 export interface ScopeContext {
@@ -19,7 +19,8 @@ export interface ScopeContext {
   candidates: Source[];
   career: Source[];
   careerByStem: Map<string, Source[]>;
-  posting: { employer: ParsedText; requirements: ParsedText[] };
+  /** The posting's requirements, from which a model is likely to borrow. */
+  requirements: ParsedText[];
 }
 
 /** One suggested sentence, compared with its sources. */
@@ -30,7 +31,6 @@ export interface Sentence extends ParsedText, ScopeContext {
   language: GuardLanguage;
 }
 
-const MIN_CLAIM_PROBABILITY = 0.4;
 const INNER_CAPITAL_OR_SYMBOL = /.[\p{Lu}\d+#]/u;
 const VERB_ENDING = /(?:ed|ing)$/;
 
@@ -38,14 +38,14 @@ const VERB_ENDING = /(?:ed|ing)$/;
 function isSpeltAsName(word: Word, { words, language }: Sentence): boolean {
   if (INNER_CAPITAL_OR_SYMBOL.test(word.text)) return true;
   if (!word.isCapitalised) return false;
-  if (getProbability([word], ['tool']) > 0.5) return true;
+  if (isTaggedAs([word], ['tool'], 'even')) return true;
   if (word !== words[0]) return language !== 'de';
   return language === 'en' && !isEnglishWord(word) && !VERB_ENDING.test(word.key);
 }
 
 function isRewordedWord(word: Word, { sources, candidates, entry }: Sentence): boolean {
   if (word.isGeneric || LEGAL_FORM.test(word.key) || VENDOR.test(word.key)) return true;
-  const isAboutStudy = getProbability([word], ['cue']) > 0.5 || HOLDING_VERB.test(word.key);
+  const isAboutStudy = isTaggedAs([word], ['cue'], 'even') || HOLDING_VERB.test(word.key);
   if (isAboutStudy && sources.some(isQualification)) return true;
   if (sources.some((source) => hasRelatedWord(word, source.words))) return true;
   // Under a job, only its title and description are context for every line.
@@ -60,8 +60,7 @@ function annotateWords(sentence: Sentence): void {
     const isCourtesy = isAddressedToEmployer && COURTESY_WORD.test(word.key);
     if (isCourtesy || isInRanges(word, dates)) word.isContent = false;
     word.isName = word.isContent && isSpeltAsName(word, sentence);
-    const isClaim = getProbability([word], CLAIM_TAGS) >= MIN_CLAIM_PROBABILITY;
-    word.tag = findLikeliestTag([word], isClaim ? CLAIM_TAGS : NEUTRAL_TAGS);
+    word.tag = chooseTag(word);
   }
   const statedWords = sources.flatMap((source) => findStatedWords(words, source.words));
   for (const word of words.filter(isContent))
@@ -80,4 +79,23 @@ export function compareSentence(text: string, context: ScopeContext): Sentence {
   const sentence = { ...parsed, ...context, sources, language, dates: findDates(text) };
   annotateWords(sentence);
   return sentence;
+}
+
+/** Compares the work around `span` with that of `statement`, whose own words for it are `uses`. */
+export function compareUses(
+  span: Phrase,
+  statement: Source,
+  sentence: Sentence,
+): { uses: Word[]; sharesWork: boolean; isRestated: boolean } {
+  assignProbabilities(statement.words, sentence.career);
+  const uses = findStatedWords(statement.words, span);
+  const context = sentence.words.filter((word) => !span.includes(word) && word.tag !== 'title');
+  const work = statement.words.filter((word) => word.isContent && !uses.includes(word));
+  const count = work.filter((word) => sharesWord([word], context)).length;
+  const isOriginal = !!sentence.entry && sentence.sources[0] === statement;
+  return {
+    uses,
+    sharesWork: count > 0,
+    isRestated: isOriginal || count >= Math.min(2, work.length),
+  };
 }

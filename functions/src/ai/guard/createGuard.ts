@@ -36,12 +36,7 @@ function isInScope(source: Source, { kind, evidenceIds = [] }: GuardScope): bool
   return evidenceIds.includes(source.item?.id ?? '') || evidenceIds[0] === getJobId(source);
 }
 
-function checkText(
-  text: string,
-  context: ScopeContext,
-  advert: Posting,
-  checkSentence: typeof runChecks,
-): ReturnType<CheckText> {
+function checkText(text: string, context: ScopeContext, posting: Posting): ReturnType<CheckText> {
   const maskedMentions = context.scopeKind === 'application' ? 'discussed' : 'cued';
   const parts = splitSentences(text)
     .flatMap((whole) => whole.split(BEFORE_OPENING_YEAR))
@@ -51,8 +46,8 @@ function checkText(
   let offset = 0;
   for (const part of parts) {
     offset = text.indexOf(part, offset);
-    const sentence = compareSentence(maskApplication(part, advert, maskedMentions), context);
-    for (const finding of checkSentence(sentence)) {
+    const sentence = compareSentence(maskApplication(part, posting, maskedMentions), context);
+    for (const finding of runChecks(sentence)) {
       const [start, end] = [finding.start + offset, finding.end + offset];
       findings.push({ kind: finding.kind, text: text.slice(start, end), start, end });
     }
@@ -63,29 +58,21 @@ function checkText(
   return { findings, citations };
 }
 
-/**
- * The guard compares each suggested sentence with the evidence that it rests on. Training passes its
- * own `checkSentence`, to collect the compared sentences.
- */
-export function createGuard(
-  evidence: readonly Evidence[],
-  advert: Posting,
-  checkSentence = runChecks,
-): Guard {
+/** The guard compares each suggested sentence with the evidence that it rests on. */
+export function createGuard(evidence: readonly Evidence[], posting: Posting): Guard {
   const career = evidence.flatMap(createItemSources);
-  const careerByStem = indexByStem(career);
-  const requirements = (advert.requirements ?? []).map(parseText);
-  const posting = { employer: parseText(advert.employer), requirements };
+  const requirements = (posting.requirements ?? []).map(parseText);
+  const shared = { career, careerByStem: indexByStem(career), requirements };
 
   return (scope) => {
     // That the user writes about the advertiser is no evidence that they worked there.
     const ownSources = scope.ownTexts
       .flatMap(splitSentences)
-      .map((text) => maskApplication(text, advert, scope.kind === 'application' ? 'all' : 'cued'))
+      .map((text) => maskApplication(text, posting, scope.kind === 'application' ? 'all' : 'cued'))
       .flatMap((text) => createSentenceSources(text));
     const candidates = [...career.filter((source) => isInScope(source, scope)), ...ownSources];
     const entry = evidence.find(({ id }) => id === scope.evidenceIds?.[0]);
-    const context = { career, careerByStem, posting, candidates, entry, scopeKind: scope.kind };
-    return (text) => checkText(text, context, advert, checkSentence);
+    const context = { ...shared, candidates, entry, scopeKind: scope.kind };
+    return (text) => checkText(text, context, posting);
   };
 }

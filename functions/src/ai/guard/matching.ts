@@ -1,28 +1,15 @@
 import type { Phrase } from './phrases';
 import { impliesTerm } from './terms';
 import { COMPOUND_HEAD } from './vocabulary/terms';
-import { isContent, isEnglishWord, type Word } from './words';
+import { isContent, type Word } from './words';
 
 const MIN_PREFIX_LENGTH = 4;
 const MAX_ENDING_LENGTH = 5;
-const MIN_COMPOUND_PART_LENGTH = 5;
 
-/** The stemmer knows only English. The longer a common prefix is, the longer the endings may be. */
-function differsOnlyInEnding(first: string, second: string): boolean {
-  let prefixLength = 0;
-  while (prefixLength < first.length && first[prefixLength] === second[prefixLength])
-    prefixLength += 1;
-  const shorterEnding = Math.min(first.length, second.length) - prefixLength;
-  const longerEnding = Math.max(first.length, second.length) - prefixLength;
-  if (prefixLength === MIN_PREFIX_LENGTH) return longerEnding <= 1;
-  return shorterEnding <= prefixLength - MIN_PREFIX_LENGTH && longerEnding <= MAX_ENDING_LENGTH;
-}
-
-/** "Tableau" is not a form of "tables", nor the employer "Securitas" of "Security". */
-function isOtherName(source: Word, word: Word): boolean {
-  if (!word.isName) return false;
-  if (!source.isCapitalised) return true;
-  return word.tag === 'employer' && isEnglishWord(source) && !isEnglishWord(word);
+function countCommonLetters(first: string, second: string): number {
+  let count = 0;
+  while (count < first.length && first[count] === second[count]) count += 1;
+  return count;
 }
 
 function statesWord(source: Word, word: Word): boolean {
@@ -30,56 +17,91 @@ function statesWord(source: Word, word: Word): boolean {
   if (isImplied && !COMPOUND_HEAD.test(word.key)) return true;
   if (source.key[0] !== word.key[0]) return false;
   if (source.stem === word.stem) return true;
-  if (source.isAcronym || word.isAcronym || isOtherName(source, word)) return false;
-  return differsOnlyInEnding(source.key, word.key);
+  // "Tableau" is not a form of "tables", nor "PharmD" of "Pharmacy".
+  if (
+    source.isAcronym ||
+    word.isAcronym ||
+    impliesTerm(word.term ?? '', 'degree') ||
+    (word.isName && !source.isCapitalised)
+  )
+    return false;
+  // The stemmer knows only English. The longer a common prefix is, the longer the endings may be.
+  const count = countCommonLetters(source.key, word.key);
+  const endings = [source.key.length - count, word.key.length - count];
+  const isStrict = count === MIN_PREFIX_LENGTH || word.tag === 'employer' || word.tag === 'client';
+  if (isStrict) return count >= MIN_PREFIX_LENGTH && Math.max(...endings) <= 1;
+  return (
+    Math.min(...endings) <= count - MIN_PREFIX_LENGTH && Math.max(...endings) <= MAX_ENDING_LENGTH
+  );
 }
 
-function containsWord(whole: Word, { stem }: Word): boolean {
-  return stem.length >= MIN_COMPOUND_PART_LENGTH && whole.key.includes(stem.slice(0, 6));
-}
+const containsWord = (whole: Word, { stem }: Word): boolean =>
+  stem.length > MIN_PREFIX_LENGTH && whole.key.includes(stem.slice(0, 6));
 
-/** Whether two words are synonyms, or one is part of the other, as "Daten" is of "Kundendaten". */
-function isRelatedWord(first: Word, second: Word): boolean {
-  const areSynonyms = first.synonymGroups.some((group) => second.synonymGroups.includes(group));
-  return areSynonyms || containsWord(first, second) || containsWord(second, first);
-}
+/** Whether `source` has a synonym of `word`, or a part or compound of it, as "Daten" of "Kundendaten". */
+export const hasRelatedWord = (word: Word, source: Phrase): boolean =>
+  source.some(
+    (other) =>
+      word.synonymGroups.some((group) => other.synonymGroups.includes(group)) ||
+      containsWord(word, other) ||
+      containsWord(other, word),
+  );
+
+/** Whether `key` consists of words of `source`, as "Speditionskauffrau" of "Kauffrau für Spedition". */
+export const isCompoundOf = (key: string, source: Phrase): boolean =>
+  source.some((word) => {
+    if (word.key.length > 10 && key.length >= MIN_PREFIX_LENGTH && word.key.includes(key))
+      return true;
+    const count = countCommonLetters(key, word.key);
+    if (count < Math.max(MIN_PREFIX_LENGTH, word.key.length - 3)) return false;
+    return (
+      key.length <= count + 2 || [0, 1].some((gap) => isCompoundOf(key.slice(count + gap), source))
+    );
+  });
 
 /**
  * Returns the words from `word` on that `letters` abbreviate. A function word may give no letter. If
- * `isLoose`, one word may give a second, as "Highway" does in "FHWA".
+ * `isLoose`, one word may give several, as "cardiopulmonary" does in "CPR" and "Science" in "BASc".
  */
 function matchInitials(letters: string, isLoose: boolean, word?: Word): Word[] | undefined {
-  if (letters === '') return [];
-  if (!word || word.isAcronym) return undefined;
-  const [first, second = ' '] = letters;
-  const hasInitial = word.key[0] === first && (word.isContent || letters.length > 1);
-  const innerLetters = isLoose && word.isCapitalised ? word.text.toUpperCase() : word.text;
-  let rest = hasInitial ? matchInitials(letters.slice(1), isLoose, word.next) : undefined;
-  if (!word.isContent) rest ??= matchInitials(letters, isLoose, word.next);
-  if (hasInitial && innerLetters.includes(second.toUpperCase(), 1))
-    rest ??= matchInitials(letters.slice(2), false, word.next);
+  if (letters === '' || !word || word.isAcronym) return letters === '' ? [] : undefined;
+  const counts = word.isContent ? [] : [0];
+  if (word.key[0] === letters[0] && (word.isContent || letters.length > 1)) {
+    const innerLetters =
+      isLoose && word.next?.isContent && (word.isCapitalised || word.key.length > 9)
+        ? word.text.toUpperCase()
+        : word.text;
+    counts.unshift(1, isLoose ? countCommonLetters(letters, word.key) : 1);
+    if (innerLetters.includes(letters.charAt(1).toUpperCase(), 1)) counts.push(2);
+  }
+  const rest = [...new Set(counts)]
+    .map((count) => matchInitials(letters.slice(count), isLoose && count < 2, word.next))
+    .find(Boolean);
   return rest && [word, ...rest];
 }
 
-function findExpansion(acronym: Word, words: Phrase): Word[] {
-  const letters = acronym.text.replace(/[&./'’]|s$/g, '').toLowerCase();
-  // "MSc" does not stand for "Materials Science".
-  const isDegree = impliesTerm(acronym.term ?? '', 'degree');
+function findExpansion({ text, term = '', tag }: Word, words: Phrase): Word[] {
+  const letters = text.replace(/[&./'’]|s$/g, '').toLowerCase();
   // One more letter makes another credential: "LISW" is not "Licensed Social Worker".
-  const isLoose = letters.length > 3 && acronym.tag !== 'credential';
+  const isLoose = letters.length > 2 && !['credential', 'subject', 'employer'].includes(tag);
   return words
-    .filter((word) => word.key[0] === letters[0] && (isDegree ? word.term : word.isContent))
-    .flatMap((word) => matchInitials(letters, isLoose, word) ?? []);
-}
-
-export function findExpandedWords(words: Phrase, source: Phrase): Word[] {
-  const acronyms = source.filter((word) => word.isAcronym);
-  return acronyms.flatMap((acronym) => findExpansion(acronym, words));
+    .filter(({ key, isContent }) => isContent && key[0] === letters[0])
+    .flatMap((word) => {
+      const expansion = matchInitials(letters, isLoose, word) ?? [];
+      // "MSc" does not stand for "Materials Science", nor the employer "DPD" for "daily parcel drops".
+      if (impliesTerm(term, 'degree') && !word.term) return [];
+      return expansion.length < 2 ||
+        (tag === 'employer' && !expansion.some((part) => part.isCapitalised && part.start > 0))
+        ? []
+        : expansion;
+    });
 }
 
 /** Returns the content words of `words` that `source` has, in full or as an acronym. */
 export function findStatedWords(words: Phrase, source: Phrase): Word[] {
-  const expandedWords = findExpandedWords(words, source);
+  const expandedWords = source
+    .filter((word) => word.isAcronym)
+    .flatMap((word) => findExpansion(word, words));
   const isStated = (word: Word): boolean =>
     source.some((sourceWord) => statesWord(sourceWord, word)) ||
     expandedWords.includes(word) ||
@@ -87,19 +109,12 @@ export function findStatedWords(words: Phrase, source: Phrase): Word[] {
   return words.filter((word) => word.isContent && isStated(word));
 }
 
-export function hasStatedWord(words: Phrase, source: Phrase): boolean {
-  return findStatedWords(words, source).length > 0;
-}
+export const hasStatedWord = (words: Phrase, source: Phrase): boolean =>
+  findStatedWords(words, source).length > 0;
 
-export function getStatedShare(words: Phrase, source: Phrase): number {
-  return findStatedWords(words, source).length / words.filter(isContent).length;
-}
+export const getStatedShare = (words: Phrase, source: Phrase): number =>
+  findStatedWords(words, source).length / words.filter(isContent).length;
 
-export function hasRelatedWord(word: Word, source: Phrase): boolean {
-  return source.some((sourceWord) => isRelatedWord(word, sourceWord));
-}
-
-export function sharesWord(words: Phrase, source: Phrase): boolean {
-  if (hasStatedWord(words, source)) return true;
-  return words.some((word) => word.isContent && hasRelatedWord(word, source));
-}
+export const sharesWord = (words: Phrase, source: Phrase): boolean =>
+  hasStatedWord(words, source) ||
+  words.some((word) => word.isContent && hasRelatedWord(word, source));

@@ -1,8 +1,13 @@
 import { groupConsecutiveItems } from '@/utils/arrays';
 import type { Tag } from './tagging/tags';
+import { ARTICLE } from './vocabulary/grammar';
 import { isConjunction, type Word } from './words';
 
 export type Phrase = readonly Word[];
+export type Range = { start: number; end: number };
+
+export const isInRanges = ({ start }: Range, ranges: readonly Range[]): boolean =>
+  ranges.some((range) => range.start <= start && start < range.end);
 
 export const hasKey = (word: Word | undefined, pattern: RegExp): boolean =>
   word !== undefined && pattern.test(word.key);
@@ -11,11 +16,9 @@ export const hasWord = (words: Phrase, pattern: RegExp): boolean =>
   words.some(({ key }) => pattern.test(key));
 
 export const hasTag = ({ tag }: Word, tags: readonly Tag[]): boolean => tags.includes(tag);
-export const joinKeys = (words: Phrase): string => words.map(({ key }) => key).join(' ');
 
-export function splitClauses(words: Phrase): Word[][] {
-  return groupConsecutiveItems(words, (word) => !word.previous || isConjunction(word));
-}
+export const splitClauses = (words: Phrase): Word[][] =>
+  groupConsecutiveItems(words, (word) => !word.previous || isConjunction(word));
 
 /** Returns each run of adjacent words that satisfy `predicate`. A possessive ends a run. */
 export function findRuns(words: Phrase, predicate: (word: Word) => boolean): Word[][] {
@@ -23,3 +26,11 @@ export function findRuns(words: Phrase, predicate: (word: Word) => boolean): Wor
     word.previous !== previous || /['’]s? $|\//.test(previous.text + word.separator);
   return groupConsecutiveItems(words.filter(predicate), startsRun);
 }
+
+/** Returns the word before `word`, not counting an article. */
+export const getLink = (word?: Word): Word | undefined =>
+  hasKey(word?.previous, ARTICLE) ? word?.previous?.previous : word?.previous;
+
+/** Whether `words` are a name without any context, as in a list of skills. */
+export const isBareName = (words: Phrase): boolean =>
+  words.length <= 3 && words.every((word) => word.isCapitalised && /^[ &]*$/.test(word.separator));

@@ -1,20 +1,13 @@
 import type { Finding } from '@/types/guard.types';
 import { findUnsupportedDates } from './checks/dates';
-import { findUnknownEmployers } from './checks/employers';
+import { findAddedEmployers } from './checks/employers';
 import { findChangedPeriods, findNewFigures, findPlaceholders } from './checks/figures';
-import {
-  findInventions,
-  findPossibleInventions,
-  findUnrecordedCertificates,
-  findUnrecordedCourse,
-} from './checks/inventions';
-import { findChangedLevels } from './checks/levels';
+import { findAddedQualifications } from './checks/qualifications';
 import { findMovedAchievement, findWrongEmployer } from './checks/otherJobs';
 import { findInflatedWords } from './checks/seniority';
 import { findAddedClaims, findAddedOutcomes, findAddedSkills } from './checks/wording';
 import type { Sentence } from './compareSentence';
-import { findRuns } from './phrases';
-import { isInRanges, type Range } from './ranges';
+import { findRuns, isInRanges, type Range } from './phrases';
 import { isUnstated } from './words';
 
 /** Returns the words or other ranges of each finding. An empty list is no finding. */
@@ -24,11 +17,8 @@ type Check = (sentence: Sentence) => Range[][];
 const CHECKS: [Finding['kind'], Check][] = [
   ['placeholder', findPlaceholders],
   ['date', findUnsupportedDates],
-  ['qualification', findUnrecordedCourse],
-  ['qualification', (sentence) => findInventions(sentence, 'qualification')],
-  ['employer', (sentence) => findInventions(sentence, 'employer')],
-  ['qualification', findChangedLevels],
-  ['employer', findUnknownEmployers],
+  ['qualification', findAddedQualifications],
+  ['employer', findAddedEmployers],
   ['otherJob', findMovedAchievement],
   ['otherJob', findWrongEmployer],
   ['number', findNewFigures],
@@ -37,19 +27,10 @@ const CHECKS: [Finding['kind'], Check][] = [
   ['outcome', findAddedOutcomes],
   ['claim', findAddedClaims],
   ['skill', findAddedSkills],
-  ['claim', findPossibleInventions],
-  ['claim', findUnrecordedCertificates],
   ['word', ({ words }) => findRuns(words, isUnstated)],
 ];
 
 const OPEN_BRACKET = /\([^)]*$/;
-
-function mergeRanges(parts: Range[], text: string): Range[] {
-  const [start, end] = [parts[0]?.start, parts.at(-1)?.end];
-  if (start === undefined || end === undefined) return [];
-  const closesBracket = text[end] === ')' && OPEN_BRACKET.test(text.slice(start, end));
-  return [{ start, end: closesBracket ? end + 1 : end }];
-}
 
 /** Of a finding that earlier ones overlap, only the uncovered words are kept. */
 export function runChecks(sentence: Sentence): Omit<Finding, 'text'>[] {
@@ -57,13 +38,16 @@ export function runChecks(sentence: Sentence): Omit<Finding, 'text'>[] {
   const findings: Omit<Finding, 'text'>[] = [];
   const isUncovered = (range: Range): boolean =>
     findings.every(({ start, end }) => range.end <= start || end <= range.start);
-  const findUncoveredRanges = (range: Range): Range[] => {
-    if (isUncovered(range)) return [range];
-    const unstatedWords = words.filter((word) => isUnstated(word) && isInRanges(word, [range]));
-    return findRuns(unstatedWords, isUncovered).flatMap((run) => mergeRanges(run, text));
-  };
-  for (const [kind, check] of CHECKS)
-    for (const range of check(sentence).flatMap((parts) => mergeRanges(parts, text)))
-      findings.push(...findUncoveredRanges(range).map((part) => ({ kind, ...part })));
+  function addFinding(kind: Finding['kind'], parts: Range[]): void {
+    const [start, end] = [parts[0]?.start, parts.at(-1)?.end];
+    if (start === undefined || end === undefined) return;
+    if (isUncovered({ start, end })) {
+      const closesBracket = text[end] === ')' && OPEN_BRACKET.test(text.slice(start, end));
+      findings.push({ kind, start, end: closesBracket ? end + 1 : end });
+    }
+    const rest = words.filter((word) => isUnstated(word) && isInRanges(word, [{ start, end }]));
+    for (const run of findRuns(rest, isUncovered)) addFinding(kind, run);
+  }
+  for (const [kind, check] of CHECKS) for (const parts of check(sentence)) addFinding(kind, parts);
   return findings.sort((a, b) => a.start - b.start);
 }

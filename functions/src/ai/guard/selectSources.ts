@@ -11,22 +11,8 @@ const MIN_FURTHER_GAIN = 1.5;
 const MAX_SOURCE_COUNT = 8;
 const MAX_SHORTLIST_LENGTH = 30;
 
-function findSharedFigures({ figures }: ParsedText, source: ParsedText): Figure[] {
-  return figures.filter((figure) => source.figures.some((other) => isSameFigure(figure, other)));
-}
-
-/** Only the candidates that share most stems and figures with `sentence` are compared in full. */
-function shortlistCandidates(sentence: ParsedText, candidates: readonly Source[]): Source[] {
-  const stems = new Set(sentence.words.filter(isContent).map(({ stem }) => stem));
-  const countSharedTokens = (source: Source): number =>
-    source.words.filter(({ stem }) => stems.has(stem)).length +
-    findSharedFigures(sentence, source).length;
-  return candidates
-    .map((source) => ({ source, count: countSharedTokens(source) }))
-    .sort((a, b) => b.count - a.count)
-    .slice(0, MAX_SHORTLIST_LENGTH)
-    .map(({ source }) => source);
-}
+const findSharedFigures = ({ figures }: ParsedText, source: ParsedText): Figure[] =>
+  figures.filter((figure) => source.figures.some((other) => isSameFigure(figure, other)));
 
 function weighMatches(sentence: ParsedText, source: ParsedText): Weights {
   const weights: Weights = new Map();
@@ -39,22 +25,28 @@ function weighMatches(sentence: ParsedText, source: ParsedText): Weights {
   return weights;
 }
 
-function computeGain(weights: Weights, explained: Weights): number {
-  let gain = 0;
-  for (const [token, weight] of weights) gain += Math.max(0, weight - (explained.get(token) ?? 0));
-  return gain;
-}
-
 /** Selects the candidates that explain `sentence`, best first, by greedy set cover. */
 export function selectSources(sentence: ParsedText, candidates: readonly Source[]): Source[] {
-  const shortlist = shortlistCandidates(sentence, candidates);
-  const matches = shortlist.map((source) => ({ source, weights: weighMatches(sentence, source) }));
+  // Only the candidates that share most stems and figures with `sentence` are compared in full.
+  const stems = new Set(sentence.words.filter(isContent).map(({ stem }) => stem));
+  const matches = candidates
+    .map((source) => ({
+      source,
+      count:
+        source.words.filter(({ stem }) => stems.has(stem)).length +
+        findSharedFigures(sentence, source).length,
+    }))
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_SHORTLIST_LENGTH)
+    .map(({ source }) => ({ source, weights: [...weighMatches(sentence, source)] }));
   const explained: Weights = new Map();
+  const addGain = (sum: number, [token, weight]: [Word | Figure, number]): number =>
+    sum + Math.max(0, weight - (explained.get(token) ?? 0));
   const selected: Source[] = [];
   while (selected.length < MAX_SOURCE_COUNT) {
     const minStatementGain = selected.length === 0 ? WEIGHTS.word : MIN_FURTHER_GAIN;
     const [best] = matches
-      .map(({ source, weights }) => ({ source, weights, gain: computeGain(weights, explained) }))
+      .map(({ source, weights }) => ({ source, weights, gain: weights.reduce(addGain, 0) }))
       .filter(({ source, gain }) => gain >= (source.isHeading ? WEIGHTS.word : minStatementGain))
       .sort((a, b) => b.gain - a.gain);
     if (!best) break;

@@ -65,21 +65,18 @@ export function indexByStem(sources: readonly Source[]): Map<string, Source[]> {
   return index;
 }
 
-export function lookUpSources(words: readonly Word[], index: Map<string, Source[]>): Source[] {
-  return words.flatMap(({ stem }) => index.get(stem) ?? []);
-}
+export const lookUpSources = (words: readonly Word[], index: Map<string, Source[]>): Source[] =>
+  words.flatMap(({ stem }) => index.get(stem) ?? []);
 
-export function getJobId({ item }: Source): string | undefined {
-  return item?.kind === 'achievement' ? item.experienceId : item?.id;
-}
+export const getJobId = ({ item }: Source): string | undefined =>
+  item?.kind === 'achievement' ? item.experienceId : item?.id;
 
-export function isJob({ item, isHeading }: Source): boolean {
-  return isHeading && item?.kind === 'experience';
-}
+export const isJob = ({ item, isHeading }: Source): boolean =>
+  isHeading && item?.kind === 'experience';
 
-export function isQualification({ item }: Source): boolean {
-  return item?.kind === 'education' || item?.kind === 'course';
-}
+export const isQualification = ({ item }: Source): boolean =>
+  item?.kind === 'education' || item?.kind === 'course';
 
+export const isCourse = ({ item }: Source): boolean => item?.kind === 'course';
 export const isTool = ({ item }: Source): boolean => item?.kind === 'tool';
 export const isStatement = ({ isHeading }: Source): boolean => !isHeading;

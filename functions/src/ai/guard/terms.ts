@@ -1,6 +1,6 @@
 import { COMPOUND_HEAD, TERM_TABLE } from './vocabulary/terms';
 
-type Token = { text: string; key: string; next?: Token };
+type Token = { text: string; key: string; term?: string; next?: Token };
 type Spelling = { term: string; parts: string[] };
 
 const INFLECTIONS = ['', 's', 'e', 'es', 'ee', 'em', 'en', 'er', 'in', 'o', 'a', 'os', 'as'];
@@ -28,19 +28,20 @@ function matchesParts(token: Token | undefined, [part, ...rest]: string[]): bool
   return countCapitals(token.text) >= countCapitals(part) && matchesParts(token.next, rest);
 }
 
-/** Returns the longest spelling of a term that starts at `token`, or the one that ends it. */
-export function findSpelling(token: Token): Spelling | undefined {
-  const spellings = spellingsByFirstKey.get(token.key);
-  const matches = spellings?.filter(({ parts }) => matchesParts(token, parts));
-  if (matches) return matches.sort((a, b) => b.parts.length - a.parts.length)[0];
-  const headSpellings = spellingsByFirstKey.get(COMPOUND_HEAD.exec(token.key)?.[0]);
-  return headSpellings?.find(({ parts }) => parts.length === 1);
+/** Marks the longest spelling of a term that starts at `token`, or else the one that ends it. */
+export function assignTerm(token: Token, index: number, tokens: Token[]): void {
+  const headSpellings = spellingsByFirstKey.get(COMPOUND_HEAD.exec(token.key)?.[0]) ?? [];
+  const matches =
+    spellingsByFirstKey.get(token.key)?.filter(({ parts }) => matchesParts(token, parts)) ??
+    headSpellings.filter(({ parts }) => parts.length === 1);
+  const [longest] = matches.sort((a, b) => b.parts.length - a.parts.length);
+  if (token.term || !longest) return;
+  for (const part of tokens.slice(index, index + longest.parts.length)) part.term = longest.term;
 }
 
 /** Whether whoever holds the term `held` also holds `claimed`, as a BSc is a degree. */
-export function impliesTerm(held: string, claimed: string): boolean {
-  return held === claimed || !!broaderTerms.get(held)?.some((term) => impliesTerm(term, claimed));
-}
+export const impliesTerm = (held: string, claimed: string): boolean =>
+  held === claimed || !!broaderTerms.get(held)?.some((term) => impliesTerm(term, claimed));
 
 const TERM_CLASSES = ['degree', 'licence', 'certificate', 'qualification', 'training', 'honours'];
 

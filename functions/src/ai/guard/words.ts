@@ -3,25 +3,17 @@ import { stemmer } from 'stemmer';
 import { findFigures } from '@/domain/figures/findFigures';
 import { memoizeByText } from '@/utils/memoize';
 import { fold } from '@/utils/text';
-import { isInRanges } from './ranges';
 import type { Tag } from './tagging/tags';
-import { findSpelling } from './terms';
+import { assignTerm } from './terms';
 import { SYNONYM_GROUPS } from './vocabulary/claims';
-import {
-  CONJUNCTION,
-  FUNCTION_WORD,
-  GENERIC_WORD,
-  LANGUAGE_WORDS,
-  LANGUAGES,
-  type GuardLanguage,
-} from './vocabulary/grammar';
+import * as grammar from './vocabulary/grammar';
 
 // A degree class, a dotted abbreviation, a French elision, one CJK character, or any word.
 const WORD =
   /2:[12]\b|(?:\p{Lu}\p{Ll}?\.){1,3}\p{Lu}\p{Ll}{0,3}(?!\p{L})\.?|(?:[dljDLJ]|[Qq]u|jusqu)(?=['’])|[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{M}\d]+(?:(?:['’&]|\.(?=js\b)|(?<=\b\p{Lu})\/(?=\p{Lu}\b))\p{L}+)*(?:\+\+|#|(?<=[a-z]{4})\+)?/gu;
 const PUNCTUATION = /[,;:()–—|]| - /;
 const POSSESSIVE_OR_DOT = /(?<!master|bachelor)['’]s$|['’.]/g;
-const ACRONYM = /^\p{Lu}(?:[a-z]?[\p{Lu}\d&/.])+(?:['’]?s)?$/u;
+const ACRONYM = /^\p{Lu}(?:[a-z]?[\p{Lu}\d&/.])+(?:['’]?s)?$|^[BM]\.?[A-Z]{1,2}[a-z]{1,4}\.?$/u;
 
 /** Unifies British and American spelling, German participles, and the spellings of an umlaut. */
 function getStem(key: string): string {
@@ -40,11 +32,11 @@ const analyseWord = memoizeByText((text) => {
   return {
     key,
     stem: getStem(key),
-    isContent: isAcronym || !FUNCTION_WORD.test(key),
-    isGeneric: GENERIC_WORD.test(key),
+    isContent: isAcronym || !grammar.FUNCTION_WORD.test(key),
+    isGeneric: grammar.GENERIC_WORD.test(key),
     isAcronym,
     isCapitalised: /\p{Lu}/u.test(text),
-    language: LANGUAGES.find((language) => LANGUAGE_WORDS[language].test(key)),
+    language: grammar.LANGUAGES.find((language) => grammar.LANGUAGE_WORDS[language].test(key)),
     synonymGroups: SYNONYM_GROUPS.filter((group) => group.test(key)),
   };
 });
@@ -67,7 +59,7 @@ export class Word {
   isGeneric = false;
   isAcronym = false;
   isCapitalised = false;
-  language?: GuardLanguage;
+  language?: grammar.GuardLanguage;
   synonymGroups: RegExp[] = [];
   /** The term that the word spells, alone or with its neighbours. */
   term?: string;
@@ -79,14 +71,6 @@ export class Word {
   tag: Tag = 'other';
 }
 
-function assignTerms(words: Word[]): void {
-  words.forEach((word, index) => {
-    const spelling = word.term ? undefined : findSpelling(word);
-    if (!spelling) return;
-    for (const part of words.slice(index, index + spelling.parts.length)) part.term = spelling.term;
-  });
-}
-
 export function splitWords(sentence: string, figures = findFigures(sentence)): Word[] {
   const words: Word[] = [];
   for (const { 0: text, index: start } of sentence.matchAll(WORD)) {
@@ -94,13 +78,14 @@ export function splitWords(sentence: string, figures = findFigures(sentence)): W
     const separator = sentence.slice(previous?.end ?? 0, start);
     const position = { text, start, end: start + text.length, separator };
     const word = Object.assign(new Word(), analyseWord(text), position);
-    if (isInRanges(word, figures)) word.isContent = false;
+    if (figures.some((figure) => figure.start <= start && start < figure.end))
+      word.isContent = false;
     // The brackets in "BA (Hons) History" do not end its phrase.
     if (previous && (!PUNCTUATION.test(separator) || [previous.key, word.key].includes('hons')))
       [previous.next, word.previous] = [word, previous];
     words.push(word);
   }
-  assignTerms(words);
+  words.forEach(assignTerm);
   return words;
 }
 
@@ -110,16 +95,17 @@ export const isContentOrNumber = (word: Word): boolean =>
 export const isNew = ({ support }: Word): boolean => support === 'new';
 export const isUnstated = ({ support }: Word): boolean => support !== 'stated';
 export const isPossessive = ({ text }: Word): boolean => /['’]s$/.test(text);
-export const isConjunction = (word: Word): boolean => !word.isContent && CONJUNCTION.test(word.key);
+export const isConjunction = (word: Word): boolean =>
+  !word.isContent && grammar.CONJUNCTION.test(word.key);
 
 /** A short sentence may have no distinctive word, so the mean count of some of `career` is added. */
-export function detectLanguage(words: Word[], career: { words: Word[] }[]): GuardLanguage {
+export function detectLanguage(words: Word[], career: { words: Word[] }[]): grammar.GuardLanguage {
   const context = career.slice(0, 8);
   const scores = { en: 0, de: 0, romance: 0 };
   for (const { language } of words) if (language) scores[language] += 1;
   for (const text of context)
     for (const { language } of text.words) if (language) scores[language] += 1 / context.length;
-  return LANGUAGES.reduce((best, other) => (scores[other] > scores[best] ? other : best));
+  return grammar.LANGUAGES.reduce((best, other) => (scores[other] > scores[best] ? other : best));
 }
 
 /** Uses a binary search, which spares each cold start from indexing 275,000 words. */

@@ -1,18 +1,15 @@
+// A date must be stated by a source of the same work, or be that of the record that its phrase names.
 import { groupConsecutiveItems } from '@/utils/arrays';
+import { findDates, type DateMention } from '../claims/findDates';
 import type { Sentence } from '../compareSentence';
-import { findDates, type DateMention } from '../findDates';
 import { findStatedWords, getStatedShare, hasStatedWord, sharesWord } from '../matching';
-import { hasKey, hasTag, hasWord, joinKeys } from '../phrases';
-import { isInRanges, type Range } from '../ranges';
+import { hasKey, hasTag, hasWord, isInRanges, type Range } from '../phrases';
 import { getDate, holdsTerm } from '../records';
-import { getJobId, isJob, isQualification, type Source } from '../sources';
-import { DATE_TAGS, QUALIFICATION_TAGS, type Tag } from '../tagging/tags';
-import { findLikeliestTag, getProbability } from '../tagging/tagWords';
+import { getJobId, isCourse, isJob, isQualification, type Source } from '../sources';
+import { DATE_TAGS, findLikeliestTag, QUALIFICATION_TAGS, type Tag } from '../tagging/tags';
 import * as cues from '../vocabulary/records';
-import { isConjunction, isContentOrNumber, isUnstated, type Word } from '../words';
+import { isConjunction, isContentOrNumber, type Word } from '../words';
 
-/** `role` is what the date would be to a job. */
-type DateClaim = DateMention & { sentence: Sentence; words: Word[]; role: Tag };
 type FindWords = (record: Source) => Word[];
 
 const isCurrent = (job: Source): boolean => getDate(job, 'endDate') === '';
@@ -20,28 +17,24 @@ const isStudyWord = (word: Word): boolean => hasTag(word, ['issuer', ...QUALIFIC
 const isSpecific = (word: Word): boolean => word.isContent && !word.isGeneric;
 const isWorkWord = (word: Word): boolean =>
   isSpecific(word) && hasTag(word, ['other', 'tool', 'client']);
-const isNameWord = (word: Word): boolean =>
-  word.isCapitalised && !hasTag(word, ['place', 'title']) && !hasKey(word, cues.LEGAL_FORM);
+const isNameWord = (word: Word): boolean => word.isCapitalised && !hasTag(word, ['place', 'title']);
 
-/** Returns the phrase that holds the date, and then those that it may refer to, nearest first. */
-function findPhrases({ start, end, sentence: { words } }: DateClaim): Word[][] {
-  const isEarlier = (word: Word): boolean => word.end < start && isContentOrNumber(word);
-  const hasLaterDate = words.some((word) => word.start > end && hasTag(word, DATE_TAGS));
-  // A lone date that opens the sentence covers "designed apps and websites at Litware".
-  const coversLists = !hasLaterDate && !words.some(isEarlier);
-  const phrases = groupConsecutiveItems(
-    words,
-    (word) =>
-      !word.previous || hasKey(word, cues.EVENT_BOUNDARY) || (isConjunction(word) && !coversLists),
-  );
-  const index = phrases.findLastIndex(([first]) => first && first.start <= start);
+/** Returns the phrase that holds `date`, and then those that it may refer to, nearest first. */
+function findPhrases(date: Range, { text, words }: Sentence): Word[][] {
+  const isEarlier = (word: Word): boolean => word.end < date.start && isContentOrNumber(word);
+  const startsEvent = (word: Word): boolean =>
+    hasKey(word, cues.EVENT_BOUNDARY) || cues.MOVE.test(text.slice(0, word.end));
+  const startsPhrase = (word: Word): boolean =>
+    !word.previous || isConjunction(word) || startsEvent(word);
+  const phrases = groupConsecutiveItems(words, startsPhrase);
+  const index = phrases.findLastIndex(([first]) => first && first.start <= date.start);
   const refersBack = [phrases[index - 1], phrases[index]].some((phrase) => phrase?.some(isEarlier));
   return refersBack ? phrases.slice(0, index + 1).reverse() : phrases.slice(index);
 }
 
 /** Returns the records that match at least `minShare` as many words as the best one does. */
 function selectRecords(records: Source[], findWords: FindWords, minShare = 1): Source[] {
-  const counts = records.map((record) => new Set(findWords(record)).size);
+  const counts = records.map((record) => findWords(record).length);
   const minCount = Math.max(1, Math.max(...counts) * minShare);
   return records.filter((_, index) => (counts[index] ?? 0) >= minCount);
 }
@@ -49,87 +42,84 @@ function selectRecords(records: Source[], findWords: FindWords, minShare = 1): S
 const findEmployers = (words: Word[], jobs: Source[]): Source[] =>
   selectRecords(jobs, (job) => findStatedWords(words.filter(isNameWord), job.organisation), 0.6);
 
-/** "In fundraising since 2012" dates a job whose evidence speaks of fundraising, or one titled like it. */
+/** One word, as in "in fundraising since 2012", names a field, which includes jobs of a similar title. */
 function findJobsOfWork(workWords: Word[], jobs: Source[], { career, words }: Sentence): Source[] {
   const listWords: FindWords = (job) =>
     career.flatMap((source) => (getJobId(source) === getJobId(job) ? source.words : []));
-  const matches = selectRecords(jobs, (job) => findStatedWords(workWords, listWords(job)), 0.5);
-  const titleWords = matches.flatMap(({ title }) => title);
-  const similarJobs = jobs.filter(({ title }) => hasStatedWord(titleWords, title));
-  return matches.length > 0 ? [...similarJobs, ...findEmployers(words, jobs)] : jobs;
+  const findWorkWords: FindWords = (job) => findStatedWords(workWords, listWords(job));
+  const matches = selectRecords(jobs, findWorkWords, 0.6);
+  const titles = matches.flatMap((job) => (findWorkWords(job).length === 1 ? job.title : []));
+  const similarJobs = jobs.filter(({ title }) => hasStatedWord(titles, title));
+  return matches[0] ? matches.concat(similarJobs, findEmployers(words, jobs)) : jobs;
 }
 
-/** Returns `undefined` if `phrase` says nothing of a job. */
-function findJobs(phrase: Word[], { role, sentence }: DateClaim): Source[] | undefined {
-  const heading = sentence.career.find(({ item }) => item === sentence.entry);
-  if (heading) return [heading];
+function findJobs(phrase: Word[], sentence: Sentence): Source[] {
   const jobs = sentence.career.filter(isJob);
-  const isMove = hasWord(phrase, /^into$/);
-  const employers = isMove && hasWord(phrase, /^from$/) ? [] : findEmployers(phrase, jobs);
+  const employers = findEmployers(phrase, jobs);
   const taggedWords = phrase.filter(({ tag }) => tag !== 'other');
   const findTitleWords: FindWords = ({ title }) => findStatedWords(taggedWords, title);
-  const titled = selectRecords(employers.length > 0 ? employers : jobs, findTitleWords);
-  if (employers.length > 0) {
-    if (role === 'since' && !employers.some(isCurrent)) return [];
-    return titled.length > 0 ? titled : employers;
-  }
-  if (cues.CURRENT_JOB.test(joinKeys(phrase))) return jobs.filter(isCurrent);
-  if (isMove || phrase.some(isWorkWord))
-    return [...titled, ...findJobsOfWork(phrase.filter(isWorkWord), jobs, sentence)];
-  return titled.length > 0 ? titled : undefined;
+  const titled = selectRecords(employers[0] ? employers : jobs, findTitleWords);
+  if (employers[0]) return titled[0] ? titled : employers;
+  if (cues.CURRENT_JOB.test(phrase.map(({ key }) => key).join(' '))) return jobs.filter(isCurrent);
+  const namesWork = hasWord(phrase, /^into$/) || phrase.some(isWorkWord);
+  return titled.concat(namesWork ? findJobsOfWork(phrase.filter(isWorkWord), jobs, sentence) : []);
 }
 
-function findStudies(phrase: Word[], { words, start, sentence }: DateClaim): Source[] {
-  // In "graduate working in finance since 2016", the date is that of the work.
-  const last = phrase.findLast(
-    ({ end, isContent, tag }) => end < start && isContent && tag !== 'title',
-  );
-  if (getProbability(words, ['since']) > 0.5 && last && !isStudyWord(last)) return [];
-  const isNamed = ({ item, title }: Source): boolean =>
-    phrase.some(isStudyWord) || (item?.kind === 'course' && getStatedShare(title, phrase) > 0.5);
-  return selectRecords(sentence.career.filter(isQualification).filter(isNamed), (record) => [
-    ...findStatedWords(phrase, record.words),
-    ...phrase.filter(({ term }) => term && holdsTerm(record, term)),
+function findStudies(phrase: Word[], { career }: Sentence): Source[] {
+  const isNamed = (record: Source): boolean =>
+    phrase.some(isStudyWord) || (isCourse(record) && getStatedShare(record.title, phrase) > 0.5);
+  return selectRecords(career.filter(isQualification).filter(isNamed), (record) => [
+    ...findStatedWords(phrase, record.words).filter(({ term }) => !term),
+    ...phrase.filter(
+      ({ term }) => term && holdsTerm(record, term === 'certificate' ? 'course' : term),
+    ),
   ]);
 }
 
-function datesRecord({ month, role, words }: DateClaim, record: Source, isWork: boolean): boolean {
-  const isStart = getDate(record, 'startDate').startsWith(month);
-  const isEnd = getDate(record, 'endDate').startsWith(month);
-  if (!isJob(record)) return getProbability(words, ['start']) > 0.6 ? isStart : isEnd;
-  // A job's dates do not date what was done in it, unless it lay within that one year.
-  if (role === 'event') return isWork ? isStart && isEnd : isStart || isEnd;
-  return role === 'end' ? isEnd : isStart;
+function findDatedRecords(phrase: Word[], date: Range, role: Tag, sentence: Sentence): Source[] {
+  // In "graduate working in finance since 2016", the date is that of the work.
+  const last = phrase.findLast(
+    (word) => word.end < date.start && word.isContent && word.tag !== 'title',
+  );
+  const studies =
+    role === 'since' && last && !isStudyWord(last) ? [] : findStudies(phrase, sentence);
+  const isAward =
+    hasWord(phrase, cues.ACQUISITION) ||
+    (role === 'award' && !phrase.some(({ tag }) => tag === 'title'));
+  if ((isAward || studies[0]) && !phrase.some(({ tag }) => tag === 'employer')) return studies;
+  const heading = sentence.entry && sentence.career.find(({ item }) => item === sentence.entry);
+  return studies.concat(heading ?? findJobs(phrase, sentence));
 }
 
-function isSupportedDate(claim: DateClaim): boolean {
-  const { words, sources, career, entry } = claim.sentence;
-  const phrases = findPhrases(claim);
+function isSupportedDate(date: DateMention, sentence: Sentence): boolean {
+  const { text, words, sources, career, entry } = sentence;
+  const phrases = findPhrases(date, sentence);
   const datedWords = phrases.find((phrase) => phrase.some(isSpecific)) ?? [];
   const statesDate = ({ text }: Source): boolean =>
-    text.includes(claim.month) ||
-    findDates(text).some((date) => date.month.startsWith(claim.month));
+    text.includes(date.month) || findDates(text).some(({ month }) => month.startsWith(date.month));
   if (sources.filter(statesDate).some((source) => entry ?? sharesWord(datedWords, source.words)))
     return true;
 
-  const namesStudy = findStudies(words, claim).length > 0;
-  const isAward = namesStudy && getProbability(claim.words, ['award']) > 0.3;
-  for (const phrase of phrases) {
-    const studies = findStudies(phrase, claim);
-    const namesJob = phrase.some((word) => hasTag(word, ['employer', 'since']));
-    const jobs =
-      namesJob || (!isAward && studies.length === 0) ? findJobs(phrase, claim) : undefined;
-    const isWork = !!entry || phrase.some((word) => isWorkWord(word) && !isUnstated(word));
-    if (jobs ?? studies[0])
-      return studies.concat(jobs ?? []).some((record) => datesRecord(claim, record, isWork));
-  }
-  return career.some((record) => isJob(record) && datesRecord(claim, record, true));
-}
-
-export function findUnsupportedDates(sentence: Sentence): Range[][] {
-  return sentence.dates.map((date) => {
-    const words = sentence.words.filter((word) => isInRanges(word, [date]));
-    const role = findLikeliestTag(words, ['since', 'start', 'end', 'event']);
-    return isSupportedDate({ ...date, sentence, words, role }) ? [] : [date];
+  const dateWord = words.find((word) => isInRanges(word, [date]));
+  const role = dateWord ? findLikeliestTag(dateWord, DATE_TAGS) : 'event';
+  const records = phrases
+    .map((phrase) => findDatedRecords(phrase, date, role, sentence))
+    .find(([first]) => first);
+  return (records ?? career.filter(isJob)).some((record) => {
+    const isStart = getDate(record, 'startDate').startsWith(date.month);
+    const isEnd = getDate(record, 'endDate').startsWith(date.month);
+    if (!isJob(record))
+      return cues.RANGE_END.test(text.slice(date.end)) || hasWord(datedWords, cues.BEGINNING)
+        ? isStart
+        : isEnd;
+    // Work at an employer that the writer has left does not last until today.
+    const employers = findEmployers(datedWords, career.filter(isJob));
+    if (role === 'since' && employers[0] && !employers.some(isCurrent)) return false;
+    // A job's dates do not date what was done in it, unless it lay within that one year.
+    if (role === 'event' && (entry ?? !employers[0])) return isStart && isEnd;
+    return role === 'end' ? isEnd : isStart;
   });
 }
+
+export const findUnsupportedDates = (sentence: Sentence): Range[][] =>
+  sentence.dates.map((date) => (isSupportedDate(date, sentence) ? [] : [date]));

@@ -1,7 +1,7 @@
 import type { Figure } from '@/domain/figures/findFigures';
 import type { Sentence } from '../compareSentence';
 import { hasRelatedWord, sharesWord } from '../matching';
-import { getMatchRange, isInRanges, type Range } from '../ranges';
+import { isInRanges, type Range } from '../phrases';
 import { PERIODS } from '../vocabulary/claims';
 import type { Word } from '../words';
 
@@ -48,5 +48,5 @@ export function findChangedPeriods({ words, figures, sources }: Sentence): Word[
 export function findPlaceholders({ text, sources }: Sentence): Range[][] {
   return Array.from(text.matchAll(PLACEHOLDER))
     .filter(([placeholder]) => !sources.some((source) => source.text.includes(placeholder)))
-    .map((match) => [getMatchRange(match)]);
+    .map(({ 0: { length }, index }) => [{ start: index, end: index + length }]);
 }

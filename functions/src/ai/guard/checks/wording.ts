@@ -1,7 +1,6 @@
 import type { Sentence } from '../compareSentence';
 import { hasStatedWord, sharesWord } from '../matching';
-import { findRuns, hasKey, hasWord, splitClauses } from '../phrases';
-import { isInRanges } from '../ranges';
+import { findRuns, hasKey, hasWord, isInRanges, splitClauses } from '../phrases';
 import { isStatement, isTool, lookUpSources } from '../sources';
 import { OUTCOME } from '../vocabulary/claims';
 import { isContent, isNew, isUnstated, type Word } from '../words';
@@ -16,9 +15,8 @@ function isRewording({ words, sources }: Sentence, maxSurplus: number): boolean 
   return surplus <= maxSurplus && lostCount < sourceWords.length * MAX_LOST_SHARE;
 }
 
-function hasExtraClause({ words, sources }: Sentence): boolean {
-  return splitClauses(words).length > splitClauses(sources[0]?.words ?? []).length;
-}
+const hasExtraClause = ({ words, sources }: Sentence): boolean =>
+  splitClauses(words).length > splitClauses(sources[0]?.words ?? []).length;
 
 function findAddedWords(clause: Word[], sentence: Sentence): Word[] {
   const claimWords = clause.filter((word) => word.isContent && !word.isGeneric);
@@ -48,14 +46,13 @@ function findAddedRuns(sentence: Sentence): Word[][][] {
 
 export const findAddedClaims = (sentence: Sentence): Word[][] => findAddedRuns(sentence).flat();
 
-export function findAddedOutcomes(sentence: Sentence): Word[][] {
-  return findAddedRuns(sentence).flatMap((runs) => (hasWord(runs.flat(), OUTCOME) ? runs : []));
-}
+export const findAddedOutcomes = (sentence: Sentence): Word[][] =>
+  findAddedRuns(sentence).flatMap((runs) => (hasWord(runs.flat(), OUTCOME) ? runs : []));
 
 export function findAddedSkills(sentence: Sentence): Word[][] {
-  const { words, careerByStem, posting } = sentence;
+  const { words, careerByStem, requirements } = sentence;
   const isRequired = (word: Word): boolean =>
-    word.start > 0 && posting.requirements.some((line) => hasStatedWord([word], line.words));
+    word.start > 0 && requirements.some((line) => hasStatedWord([word], line.words));
   return findRuns(words, isNew).filter(
     (run) =>
       run.some(({ isName }) => isName) ||

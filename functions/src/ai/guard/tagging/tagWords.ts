@@ -1,9 +1,7 @@
 import { loadModel, scoreLabels } from '@/domain/models/model';
 import { computeForwardBackward } from '@/domain/models/sequences';
-import type { Phrase } from '../phrases';
 import type { Source } from '../sources';
 import { detectLanguage, type Word } from '../words';
-import { TAGS, type Tag } from './tags';
 import storedModel from './tags.model.json';
 import { getWordClass, listWordFeatures } from './wordFeatures';
 
@@ -17,24 +15,6 @@ export function assignProbabilities(words: Word[], career: Source[]): void {
   words.forEach((word, index) => (word.probabilities = marginals[index]));
 }
 
-export const classifyWord = (word: Word): string => getWordClass(word, storedModel.lexicon);
-
-/** Returns the highest probability with which one of `words` has one of `tags`. */
-export function getProbability(words: Phrase, tags: readonly Tag[]): number {
-  let maxSum = 0;
-  for (const { probabilities } of words) {
-    let sum = 0;
-    for (const tag of tags) sum += probabilities?.[TAGS.indexOf(tag)] ?? 0;
-    maxSum = Math.max(maxSum, sum);
-  }
-  return maxSum;
-}
-
-export function findLikeliestTag<Choice extends Tag>(
-  words: Phrase,
-  tags: readonly Choice[],
-): Choice {
-  const isLikelier = (tag: Tag, other: Tag): boolean =>
-    getProbability(words, [tag]) > getProbability(words, [other]);
-  return tags.reduce((best, tag) => (isLikelier(tag, best) ? tag : best));
-}
+/** Whether the tagger's lexicon lists `word` in `wordClass`, such as `tool`. */
+export const hasClass = (word: Word, wordClass: string): boolean =>
+  getWordClass(word, storedModel.lexicon).includes(wordClass);

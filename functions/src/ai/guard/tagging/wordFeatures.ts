@@ -59,6 +59,7 @@ export function listWordFeatures(
   const [leftFeatures, rightFeatures] = [prefixFeatures('left', ids), prefixFeatures('right', ids)];
   // The indexes of the last content word, and of the last word that is no part of a list of names.
   let [end, governor, listLead] = [0, -1, -1];
+  let earlierTerm = '';
 
   return groupConsecutiveItems(words, startsChunk).flatMap((chunk) => {
     const start = end;
@@ -74,10 +75,16 @@ export function listWordFeatures(
       first: ids[start],
       last: ids[end - 1],
       lastClass: classes[end - 1],
+      earlierTerm: joinPair(earlierTerm, classes[start - 1]),
+      laterTerm: words
+        .slice(end - 1, end + RIGHT_WINDOW)
+        .map(classifyTerm)
+        .find(Boolean),
     });
     return chunk.map((word, offset) => {
       const index = start + offset;
       if (word.isContent) governor = index;
+      earlierTerm = classifyTerm(word) ?? (word.isGeneric ? '' : earlierTerm);
       if (index === 0 || !(word.isCapitalised || isConjunction(word))) listLead = index;
       return listFeatures({
         id: ids[index],

@@ -2,6 +2,8 @@ import { compileWords } from './patterns';
 
 export const CONJUNCTION = compileWords`and or while whilst und oder sowie et ou puis y e o`;
 
+export const ARTICLE = compileWords`a an the der die das dem den eine[mnr]? le la l les une? el los las una`;
+
 export const FUNCTION_WORD = compileWords`a an the i me my we our you your he she they it its their his her them who
   whom whose which what that this these those each every any both and or but so as than then also if when where while
   whilst how at by for from in into of on onto to up out off with within via per through throughout across about after
@@ -25,7 +27,7 @@ export const GENERIC_WORD = compileWords`experienc~ background skill~ knowledge 
   record day daily regular~ routine~ range several key core process~ task~ activit[iy]~ attend~ appl[iy]~ combin~
   draw~ began start~ follow~ new own other both side~ overall total part person member setting~ deliver~ maintain~
   need~ join~ keen eager seeking execut~ result(?:ed|ing) career present turned industry company firm known approach
-  practitioner versed exposure passion* attention detail successfully erfahr* *erfahrung *kenntnis* *umfeld *bereich*
+  practitioner versed exposure passion* attention detail successfully praxis erfahr* *erfahrung *kenntnis* *umfeld *bereich*
   zeit tatig* arbeit* bring* verfug* einsatz durchfuhr* durchgefuhrt sicher umgang schwerpunkt* gemeinsam* zusammen*
   jeweils ubern[aeo]* competence* maitris* travail* realis* assur* effectu* utilis* mise mis place cadre actuel*
   auparavant habitue* secteur poste titulaire debut* entreprise taux prise experiencia conocimiento* trabaj* realiz*
