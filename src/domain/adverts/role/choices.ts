@@ -27,7 +27,7 @@ const SHARE_BUCKETS = [0.05, 0.1, 0.2, 0.35, 0.6];
 const COUNT_BUCKETS = [1, 2, 3, 4, 6, 10, 20, 50];
 const DISTANCE_BUCKETS = [-30, -12, -6, -3, -2, -1, 0, 1, 2, 3, 4, 8, 20];
 const NEIGHBOUR_COUNT = 4;
-export const MAX_MENTION_COUNT = 25;
+const MAX_MENTION_COUNT = 25;
 /** Later lines with the title are more often links to similar jobs. */
 export const MAX_HEADING_COUNT = 3;
 const MIN_RIVAL_SUPPORT = 0.5;
