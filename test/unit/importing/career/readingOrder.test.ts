@@ -62,6 +62,38 @@ describe('the columns of a PDF', () => {
   });
 });
 
+describe('a margin of headings in a PDF', () => {
+  const createHeading = (text: string, rowIndex: number, left = 50) => ({
+    ...createRun(text, rowIndex, left),
+    font: 'heading',
+  });
+
+  it('is no column, although the text beside it has a heading too', () => {
+    const page = [
+      createHeading('Profile', 1.5),
+      createHeading('Languages', 7.5),
+      ...createCell(createList('Planned the budget of depot', 3), 2, 200),
+      { ...createRun('Tools', 5, 200), font: 'subheading' },
+      ...createCell(['Excel'], 6, 200),
+      ...createCell(['Welsh', 'Dutch'], 8, 200),
+    ];
+    expect(getLineTexts(page).slice(-4)).toEqual(['Excel', 'Languages', 'Welsh', 'Dutch']);
+  });
+
+  it.each([
+    ['Teaching', 'Experience'],
+    ['Work', 'Experience'],
+    ['Professional', 'Background'],
+  ])('joins %j and %j beside an entry', (first, second) => {
+    const page = [
+      ...createCell([first, second], 1, 50),
+      createRun('Northwind College', 1, 200),
+      createRun('Tutor', 3, 200),
+    ];
+    expect(getLineTexts(page)).toEqual([`${first} ${second}\tNorthwind College`, 'Tutor']);
+  });
+});
+
 describe('a month on each of two lines', () => {
   const getTexts = (text: string) => prepareLines(textLines(text)).map((line) => line.text);
 

@@ -4,17 +4,12 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const NUMERIC_DATE =
   /(?<![\d/.]|\d{4}-)(\d\d?) ?([/.-]) ?(\d\d?) ?\2 ?(?:(?:19|20)\d\d|\d\d)(?![\d/]|[.-]\d)/g;
 
-const MIN_MONTH_START_COUNT = 2;
-
 /** 01/04/2019 and 01/09/2021 are the first days of two months, not two days in January. */
 function inferOrderFromMonthStarts(dates: readonly RegExpMatchArray[]): DateOrder | undefined {
-  const orders = new Map<string, DateOrder>();
-  for (const [date, first, , second] of dates)
-    if (Number(first) === 1 && Number(second) > 1) orders.set(date, 'dayFirst');
-    else if (Number(second) === 1 && Number(first) > 1) orders.set(date, 'monthFirst');
-  const [order, otherOrder] = new Set(orders.values());
-  const minCount = Math.max(MIN_MONTH_START_COUNT, dates.length / 3);
-  return orders.size >= minCount && !otherOrder ? order : undefined;
+  const starts = dates.filter(([, a, , b]) => (Number(a) === 1) !== (Number(b) === 1));
+  if (new Set(starts.map(([date]) => date)).size < Math.max(2, dates.length / 3)) return undefined;
+  if (starts.every(([, first]) => Number(first) === 1)) return 'dayFirst';
+  return starts.every(([, first]) => Number(first) > 1) ? 'monthFirst' : undefined;
 }
 
 /** Returns the order that the numeric dates in `text` show, unless they show none or both. */

@@ -9,6 +9,9 @@ const STEMS = `office offici efficien suffici traffic staff affiliat difficult o
   written better attend quantit activ analytic optim statist afford satisf utili logisti multi
   negoti motiv articul berufl specifi`.split(/\s+/);
 
+/** Windows' PDF printer writes these ligatures' glyph indexes as characters. */
+const CALIBRI_LIGATURES: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', Ō: 'ft' };
+
 function restoreWord(word: string): string {
   const at = word.indexOf('\0');
   if (at < 0 || !/\p{L}/u.test(word)) return word;
@@ -29,10 +32,11 @@ function restoreWord(word: string): string {
  * It is put back where a common word shows what it was, and marked where none does.
  */
 export function restoreLigatures(text: string): string {
-  if (!/[\0\uF001\uF002\uFFFD]/.test(text)) return text;
+  if (!/[\0\uF001\uF002\uFFFDƟƩƫŌ]/.test(text)) return text;
   return (
     text
       .replace(/(?<=[a-z])\uFFFD(?=[a-z])/g, '\0')
+      .replace(/[ƟƩƫ]|(?<=[a-z])Ō/g, (glyph) => CALIBRI_LIGATURES[glyph] ?? glyph)
       // Older fonts have these two in the private use area.
       .replace(/\uF001(?=[a-z])/g, 'fi')
       .replace(/\uF002(?=[a-z])/g, 'fl')
@@ -41,6 +45,13 @@ export function restoreLigatures(text: string): string {
       .replace(/(?<=\d ?| )\0(?= |\d)/g, '-')
       .replace(/[\p{L}\0]{1,40}/gu, restoreWord)
   );
+}
+
+/** XeTeX maps every small capital but I to a capital: "SOFTWARE ENGiNEER". */
+export function restoreSmallCapitals(text: string): string {
+  return /[A-Z]{2}i[A-Z]|[A-Z]i[A-Z]{5}/.test(text) && /^[^a-hj-z]{7,}$/.test(text)
+    ? text.toUpperCase()
+    : text;
 }
 
 const COMBINING_ACCENTS: Record<string, string> = {

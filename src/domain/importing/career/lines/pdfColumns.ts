@@ -30,6 +30,7 @@ const MIN_DATED_SIDEBAR_HEADING_COUNT = 3;
 const MIN_SECTION_ROW_COUNT = 4;
 const MIN_DATE_LIST_LENGTH = 3;
 const MIN_LINES_PER_PIECE = 4;
+const MAX_LINES_PER_HEADING = 3;
 /** In points. A column can start this much further left on the next page. */
 const GUTTER_TOLERANCE = 4;
 /** The share of a page that an earlier page's gutter must run down, to go on dividing it. */
@@ -91,6 +92,24 @@ function findHeadings(rows: readonly Row[]): Set<Phrase> {
   return new Set(repeats.filter(({ length }) => length <= MAX_HEADING_REPEAT_COUNT).flat());
 }
 
+/** True if `side` is mostly headings, apart from dates beside `main` and the place below each. */
+function isHeadingMargin(side: readonly Phrase[], main: readonly Phrase[]): boolean {
+  const headings = side.filter(({ text }) => findTopic(text));
+  const resemblesHeading = ({ text, spans }: Phrase): boolean =>
+    spans[0]?.look === headings[0]?.spans[0]?.look && !findTopic(text);
+  const lines = side.filter((line) => !findTopic(line.text) && !resemblesHeading(line));
+  const headingLineCount = side.length - lines.length;
+  if (headingLineCount > MAX_LINES_PER_HEADING * headings.length) return false;
+  if (headingLineCount > headings.length && main.some(resemblesHeading)) return false;
+  const baselines = new Set(main.map(({ baseline }) => Math.round(baseline)));
+  const isEntryDate = (line?: Phrase): boolean =>
+    line !== undefined && isOnlyPeriod(line.text) && baselines.has(Math.round(line.baseline));
+  const content = lines.filter(
+    ({ text }, index) => !isOnlyPeriod(text) && !isEntryDate(lines[index - 1]),
+  );
+  return 2 * content.length < headingLineCount;
+}
+
 function measureWidth(phrases: readonly Phrase[]): number {
   return (
     Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left))
@@ -150,6 +169,9 @@ function findGutter(rows: readonly Row[], headings: ReadonlySet<Phrase>): Gutter
     const phrases = rows.slice(from, to).flat();
     const leftSide = phrases.filter(({ left }) => left < x);
     const rightSide = phrases.filter(({ left }) => left >= x);
+    const leftTop = leftSide[0]?.baseline ?? Infinity;
+    const isRightAbove = rightSide.every(({ baseline, size }) => baseline + size < leftTop);
+    if (isRightAbove || isHeadingMargin(leftSide, rightSide)) return false;
     const tableRowCount = leftSide.filter(({ nextCellLeft = 0 }) => nextCellLeft >= x).length;
     const [leftStyles = [], rightStyles = []] = [leftSide, rightSide].map((side) =>
       side.filter((phrase) => headings.has(phrase)).map(({ spans }) => spans[0]?.look),

@@ -1,9 +1,10 @@
 import { isDuration } from '../cv/annotations';
 import { namesQualification } from '../cv/degrees';
 import { classifyLine } from '../cv/entryLines';
-import { findTopic } from '../cv/headings';
+import { findTopic, isMainTopic } from '../cv/headings';
 import { isDateWord, isOnlyPeriod, isSplitPeriod } from '../cv/periods';
 import { namesSchool } from '../cv/vocabulary';
+import { isFunctionWord } from '../words/functionWords';
 import { cleanText, hasContent, parseCvLine, startsWithBullet, type CvLine } from './cvLine';
 import { composeAccents, restoreLigatures } from './ligatures';
 import { convertLocalizedDates } from './localizedDates';
@@ -120,14 +121,26 @@ function completesBullet({ lastLine, indent }: Paragraph, next: Phrase): boolean
   return isOpen && isHanging && /^(?:[^ :]+ ){0,3}\S+\.$/.test(next.text);
 }
 
+/** True for a short line with room for the lowercase name below it: "Analyst" above "adesso". */
+function endsEarly(line: Phrase, next: Phrase, block?: TextBlock): boolean {
+  const [firstWord] = /^[a-z]{3,}(?=[ -]|$)/.exec(next.text) ?? [];
+  if (!firstWord || isFunctionWord(firstWord) || line.text.length >= SHORTEST_FULL_LINE)
+    return false;
+  return !reachesEdge(line, next, Math.min(block?.rightMargin ?? 0, line.neighborLeft ?? Infinity));
+}
+
 function isWrappedHeading(line: Phrase, next: Phrase): boolean {
   const isProminent =
     isBoldFont(next.font) || next.size >= MIN_HEADING_SIZE || next.text === next.text.toUpperCase();
-  // A label in the margin has a cell of its own beside it.
-  if (!isProminent || !continuesStyle(line, next) || next.nextCellLeft) return false;
-  if (line.text.endsWith(':') || !hasContent(next.text)) return false;
-  const headingCount = [line, next].filter(({ text }) => findTopic(text)).length;
-  return headingCount === 1 && findTopic(`${line.text} ${next.text}`) !== undefined;
+  // In the margin, a label has a cell of its own beside it, and a heading's second line has none.
+  if (!(isProminent || line.nextCellLeft) || next.nextCellLeft) return false;
+  if (!continuesStyle(line, next) || line.text.endsWith(':') || !hasContent(next.text))
+    return false;
+  const [topic, nextTopic] = [line, next].map(({ text }) => findTopic(text));
+  // "Work" and "Experience" are each a heading too.
+  const isOneTopic = topic === nextTopic && isMainTopic(topic) && !next.text.includes(' ');
+  if (topic && nextTopic && !isOneTopic) return false;
+  return findTopic(`${line.text} ${next.text}`) !== undefined;
 }
 
 /** Decides whether `next` is certainly a wrapped line of `paragraph`, which is set in `block`. */
@@ -143,13 +156,16 @@ function isWrappedLine(paragraph: Paragraph, next: Phrase, block?: TextBlock): b
   // A name in one font is not continued in another, even by a lowercase word.
   const isNewField =
     paragraph.font === line.lastFont && isBoldFont(line.lastFont) && !isBoldFont(next.font);
-  if (isNewField && !hasOpenEnding(line.text)) return false;
+  const isComplete = isNewField || (!isBullet && endsEarly(paragraph, next, block));
+  if (isComplete && !hasOpenEnding(line.text)) return false;
   if (endsInAddress(line.text) && !/^[a-z]/.test(next.text)) return false;
   if (isContinuation(line.text, next.text) || isWrappedHeading(paragraph, next)) return true;
   if (!line.text.includes(' ')) return false;
   if (next.text.startsWith('(') && next.font === line.lastFont) return true;
   if (isBullet && completesBullet(paragraph, next)) return true;
   if (!overflows(paragraph, next, block)) return false;
+  const isShort = paragraph.text.length < SHORTEST_FULL_LINE;
+  if (isShort && !continuesStyle(line, next) && isDatedHeader(next.text)) return false;
   if (isBullet) return next.left >= paragraph.left + 0.3 * line.size;
   if (!continuesStyle(line, next) || findTopic(next.text) || LABEL.test(next.text)) return false;
   if (endsSentence(line.text) || [line, next].some(({ text }) => isDatedHeader(text))) return false;

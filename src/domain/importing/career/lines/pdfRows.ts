@@ -1,5 +1,6 @@
 import { groupItems } from '@/utils/arrays';
 import { appendSpan, startsWithBullet, type Span } from './cvLine';
+import { restoreSmallCapitals } from './ligatures';
 
 /** A run of text in one font. Positions are points from the page's top left corner. */
 export interface PdfRun {
@@ -160,6 +161,13 @@ function isSuperscript(run: PdfRun, { right, baseline, size }: PdfRun): boolean 
   );
 }
 
+/** Browsers can put a single letter of a word in a font subset of its own. */
+function areOneWord(run?: PdfRun, next?: PdfRun): boolean {
+  if (!run || !next || run.baseline !== next.baseline || run.size !== next.size) return false;
+  const isTouching = Math.abs(next.left - run.right) < WORD_GAP * run.size;
+  return isTouching && /[A-Za-z][a-z]|[A-Z]{2}|\d\d/.test(run.text.slice(-1) + next.text.charAt(0));
+}
+
 /** An icon comes out as a random character, in a font that never spells a word. */
 function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
   const runs = page.filter((run) => run.text.trim());
@@ -177,12 +185,14 @@ function positionRuns(page: readonly PdfRun[]): PlacedRun[] {
   );
   return runs.map((run, turn) => {
     const isAtIndent = (lineStarts.get(Math.round(run.left))?.length ?? 0) >= MIN_LINES_PER_INDENT;
-    const isIcon = !textFonts.has(run.font);
+    const previous = runs[turn - 1];
+    const isIcon =
+      !textFonts.has(run.font) && !areOneWord(previous, run) && !areOneWord(run, runs[turn + 1]);
     // The same icon down one edge marks a list.
     const isBullet = isIcon && (icons.get(getKey(run))?.length ?? 0) >= MIN_BULLET_COUNT;
-    const previous = runs[turn - 1];
     const { baseline, size } = previous && isSuperscript(run, previous) ? previous : run;
-    return { ...run, text: isBullet ? '•' : run.text, baseline, size, turn, isIcon, isAtIndent };
+    const text = isBullet ? '•' : restoreSmallCapitals(run.text);
+    return { ...run, text, baseline, size, turn, isIcon, isAtIndent };
   });
 }
 

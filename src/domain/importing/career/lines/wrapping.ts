@@ -6,6 +6,7 @@ import type { CvLine } from './cvLine';
 const ADDRESS = /^\S{0,64}(?:@|:\/\/|\.[a-z]{2,4}(?:\/|$))/;
 const WORD_ENDING =
   /^[a-z]{0,2}(?:tions?|tional|sions?|ments?|ings?|ity|ities|ance|ence|ive|ture|ly)\b/;
+const LEGAL_FORM = /^(?:pvt|ltd|llc|gmbh|inc|private limited)\b/i;
 const SHORTEST_WRAPPED = 20;
 const MIN_FULL_LINE_LENGTH = 60;
 /** In points. */
@@ -22,8 +23,9 @@ export function hasOpenEnding(text: string): boolean {
 /** True if the wording alone shows that `below` continues `above`. */
 export function isContinuation(above: string, below: string): boolean {
   if (ADDRESS.test(below)) return false;
-  if (above.length < SHORTEST_WRAPPED) return / [a-z]+$/.test(above) && hasOpenEnding(above);
   if (/\([^()]*$/.test(above.slice(-40)) && /^[^(]{2,30}\)/.test(below)) return true;
+  if (LEGAL_FORM.test(below)) return true;
+  if (above.length < SHORTEST_WRAPPED) return / (?:[a-z]+|&)$/.test(above) && hasOpenEnding(above);
   // A lowercase first word continues the line. "iOS Developer" and "eBay" do not.
   return hasOpenEnding(above) || /^(?:[&\0]|\p{Ll}+(?!\p{L}))/u.test(below);
 }
