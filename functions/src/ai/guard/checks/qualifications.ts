@@ -14,7 +14,8 @@ import { isContent, isNew, type Word } from '../words';
 type Claim = { words: Word[]; sources: Source[] };
 
 function findMatchedWords(claim: Word[], source: Source, { words }: Sentence): Word[] {
-  const statedWords = findStatedWords(words, source.words);
+  // A job in "Tampa, FL" makes nobody "Florida-licensed".
+  const statedWords = findStatedWords(words, isJob(source) ? source.title : source.words);
   return claim.filter((word) => {
     if (source.words.some(({ key }) => key === word.key)) return true;
     // The Midwifery Council makes nobody a midwife.

@@ -67,13 +67,13 @@ function hasOtherMeaning(name: Phrase, cue: Cue, { requirements, language }: Sen
   const mayBeOrganisation = isTaggedAs(name, ORGANISATION_TAGS, precedesTitle ? 'trace' : 'low');
   if (!name.some(isNew)) return !mayBeOrganisation || name[0]?.tag === 'tool';
   return name.filter(isNew).every((word) => {
-    if (cue === 'tool' || word.tag === 'prospect' || hasClass(word, 'place')) return true;
+    if (cue === 'tool' || hasClass(word, 'place')) return true;
     if (cues.ABBREVIATION.test(word.text))
       return !hasClass(word, 'organisation') || !isTaggedAs(name, ['employer'], 'low');
     const isRequired = requirements.some(({ words }) => hasStatedWord([word], words));
     const isTool = isRequired || isKnownTool(word) || isTaggedAs([word], ['tool'], 'high');
     const isCommon = isCommonWord(word) || language === 'de' || word.start === 0;
-    return !mayBeOrganisation && (isTool || isCommon);
+    return !mayBeOrganisation && (isTool || isCommon || word.tag === 'prospect');
   });
 }
 

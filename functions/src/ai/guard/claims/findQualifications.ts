@@ -3,6 +3,7 @@ import type { Sentence } from '../compareSentence';
 import { hasStatedWord } from '../matching';
 import { hasKey, hasTag, hasWord, isBareName, isInRanges } from '../phrases';
 import { isTaggedAs, ORGANISATION_TAGS, QUALIFICATION_TAGS } from '../tagging/tags';
+import { hasClass } from '../tagging/tagWords';
 import { classifyTerm } from '../terms';
 import * as cues from '../vocabulary/records';
 import { isConjunction, isContentOrNumber, isNew, isUnstated, type Word } from '../words';
@@ -18,21 +19,30 @@ function continuesClaim(earlier: Word, word: Word, text: string): boolean {
   if (hasKey(earlier, cues.PARTICIPLE)) return link === ' ' && word.tag === 'title';
   if (cues.ITEM_START.test(link) && isNew(word) && isTaggedAs([word], QUALIFICATION_TAGS, 'low'))
     return true;
-  if (!cues.LIST_LINK.test(link)) return /\d/.test(word.key) && /^(?:\)?[ -]| in the )$/.test(link);
+  if (!cues.LIST_LINK.test(link))
+    return /\d/.test(word.key) && /^(?:\)?[ -]| in the | de )$/.test(link);
   if (word.isName || /\d/.test(word.key))
     return earlier.isCapitalised && word.isCapitalised && (isNew(word) || !word.isContent);
   return earlier.tag === 'subject' && link !== ', ' && isBareItem(word);
 }
 
+/** As in "éducatrice de jeunes enfants diplômée". */
+const endsWithCue = (word: Word): boolean =>
+  word.next
+    ? !isConjunction(word) && endsWithCue(word.next)
+    : word.tag === 'cue' && hasKey(word, cues.PARTICIPLE);
+
 /** The tagger misses words, so an added term, or a credential that the posting asks for, needs little. */
 function startsClaim(word: Word, { text, requirements }: Sentence): boolean {
   if (hasTag(word, QUALIFICATION_TAGS)) return true;
+  if (word.tag === 'title' && isNew(word) && endsWithCue(word)) return true;
   if (
     cues.SUFFIXED_CUE.test(text.slice(word.end)) ||
     cues.SUFFIXED_CUE.test(word.separator + word.text)
   )
     return true;
   if (!isUnstated(word) || !isTaggedAs([word], QUALIFICATION_TAGS, 'trace')) return false;
+  if (word.isAcronym && hasClass(word, 'credential')) return true;
   const lines = requirements.filter(({ words }) => isNew(word) && hasStatedWord([word], words));
   if (word.isName && lines.some(({ words }) => words.some(classifyTerm))) return true;
   return !!(classifyTerm(word) ?? lines[0]) && isTaggedAs([word], QUALIFICATION_TAGS, 'low');

@@ -27,7 +27,7 @@ export const STAFF_LEAD_IN = joinLists(
   /\b(?:trabaj\w+ (?:en|para)|travaill\w+ (?:chez|pour)|m\w+ emple?(?:oyer|oyeur|ador)|(?:ancien(?:ne)?|salariee?|\w*emplead[oa]) d(?:el?|u|')(?: la)?) $/,
 );
 export const WORKPLACE_LEAD_IN =
-  /\b(?:(?<!(?:skilled|good|strong|adept|expert|excels?|aimed) )at|beim?|chez|au sein d[eu']?)(?: the| de[nr]| la| l')? $/;
+  /\b(?:(?<!(?:skilled|good|strong|adept|expert|excels?|aimed) )at|inside|beim?|chez|au sein d[eu']?)(?: the| de[nr]| la| l')? $/;
 /** As in "agreed with the manager at Litware". */
 export const CONTACT_LEAD_IN = /\b(?:with|to) the(?: \w+){1,2} at $/;
 export const STAFF_MEMBER = compileWords`alum alumna alumnus veteran employee staffer mitarbeiter(?:in)?`;
