@@ -3,6 +3,7 @@ import { fold } from '@/utils/text';
 import type { Sentence } from '../compareSentence';
 import { hasStatedWord } from '../matching';
 import { getLink, hasKey, hasTag, isBareName, type Phrase } from '../phrases';
+import { isCourse } from '../sources';
 import { DATE_TAGS, isTaggedAs, ORGANISATION_TAGS } from '../tagging/tags';
 import { hasClass } from '../tagging/tagWords';
 import * as cues from '../vocabulary/names';
@@ -37,11 +38,18 @@ export function findCue(name: Phrase, text: string): Cue {
 }
 
 /** A German noun and the first word of a sentence have a capital anyway, and some names have none. */
-function isNameWord(word: Word, { text, language }: Sentence): boolean {
+function isNameWord(word: Word, { text, language, careerByStem }: Sentence): boolean {
   const { isName, isCapitalised, next } = word;
   if (!word.isContent || hasTag(word, DATE_TAGS) || (word.isGeneric && !isName)) return false;
   if (isName || (isCapitalised && hasKey(next, cues.STAFF_MEMBER))) return true;
-  if (isCommonWord(word) || word.support === 'related' || !(isCapitalised || isNew(word)))
+  const isIssuer = careerByStem
+    .get(word.stem)
+    ?.some((source) => isCourse(source) && source.organisation[0]?.key === word.key);
+  if (
+    (isCommonWord(word) && !isIssuer) ||
+    word.support === 'related' ||
+    !(isCapitalised || isNew(word))
+  )
     return isTaggedAs([word], ORGANISATION_TAGS, 'likely');
   if (isTaggedAs([word], ORGANISATION_TAGS, isCapitalised ? 'low' : 'even')) return true;
   // "Worked for edtech startups" names nobody.

@@ -17,7 +17,7 @@ export const TERM_TABLE = `doctorate, doctoral, phd, dphil, edd, pharmd, doctor 
   baccalaureat professionnel > bac; FP, formacion profesional, ciclo formativo; grado superior, cfgs,
   tecnic~ superior, ciclo superior > FP; grado medio, cfgm, ciclo medio > FP; abitur, matura,
   allgemein~ hochschulreife; EFZ, fahigkeitszeugnis, eidgenossisch~ fahigkeitszeugnis; fachausweis > certificate; hnc > certificate;
-  hnd > diploma; nvq > diploma; btec > diploma; qualified accountant; chartered accountant > qualified accountant,
+  hnd > diploma; GCSE, GCSEs > qualification; fachabitur > qualification; nvq > diploma; btec > diploma; qualified accountant; chartered accountant > qualified accountant,
   chartered; ACA > chartered accountant; acca > chartered accountant; cima > chartered accountant;
   CPA > qualified accountant, licence; RN, rgn, registered nurse > licence; CDL > licence;
   fachwirt, fachwirtin > qualification; meister~, meisterschule, meisterbrief, meisterprufung > qualification; betriebswirt~ > qualification;
@@ -34,7 +34,7 @@ export const TERM_TABLE = `doctorate, doctoral, phd, dphil, edd, pharmd, doctor 
   abschluss, diplome, diplomee, titulad~, titulacion, graduad~, egresad~ > qualification; diploma,
   diplom, dipl > certificate; certificate, certificates, cert, certified, certification~, credential~, credentialed,
   accredited, accreditation, zertifikat~, zertifiziert~, zertifizierung~, certificat~, certifi~, habilitation~,
-  habilit~, habilitad~, certificated, certificad~, certificacion~, acreditad~, acreditacion > qualification; licence, licences, license~,
+  habilit~, habilitad~, habilitacion, certificated, certificad~, certificacion~, acreditad~, acreditacion > qualification; licence, licences, license~,
   licensed, licensure, registered, registration, lizenz, fuhrerschein, fahrerlaubnis, approbation, approbiert~,
   permit, permits, permis, licencia, permiso, carnet, carne, colegiad~, colegiacion > certificate; chartered, chartership,
   ceng > certificate; qualification, qualifications, qualified, qualifying, ausbildung, gelernt~, ausgebildet~,
