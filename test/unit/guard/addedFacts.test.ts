@@ -17,6 +17,7 @@ describe('a name in another role than its source gives it', () => {
       'an unknown name after Spanish “en”',
       'Antes organicé un equipo de cuatro personas en Litware.',
     ],
+    ['a known company with a short name', 'Ran the weekly payroll for BP.'],
     ['a name that only starts like a known one', 'Accountant at Lumleyford.'],
   ])('is dropped: %s', (_, text) => {
     expect(getDroppedKinds(text)).toEqual(['employer']);

@@ -15,6 +15,8 @@ type Cue = 'staff' | 'workplace' | 'tool' | 'none';
 const isTitle = (word?: Word): boolean => word?.tag === 'title';
 const isOrganisation = (word: Word): boolean => hasTag(word, ORGANISATION_TAGS);
 const isKnownTool = (word: Word): boolean => hasClass(word, 'tool');
+const isCode = (word: Word): boolean =>
+  hasKey(word, cues.CODE) && (!!word.term || !hasClass(word, 'organisation'));
 
 function isCommonWord(word: Word): boolean {
   const hasCommonForm = word.isName ? isEnglishWord(word) : cues.COMMON_FORM.test(word.text);
@@ -95,7 +97,7 @@ function mayNameOrganisation(name: Phrase, sentence: Sentence): boolean {
   if (cue === 'staff' || (cue === 'workplace' && sentence.language !== 'de'))
     return isTaggedAs(name, ORGANISATION_TAGS, 'trace') || !next?.isContent || next.tag !== 'other';
   if (cue === 'tool' && name.every(isKnownTool) && !next?.isContent) return false;
-  if (name.every((word) => hasKey(word, cues.CODE))) return false;
+  if (name.every(isCode)) return false;
   if (isBareName(sentence.words)) return isTaggedAs(name, ORGANISATION_TAGS, 'high');
   return isTaggedAs(name, ORGANISATION_TAGS, 'even') || !hasOtherMeaning(name, cue, sentence);
 }

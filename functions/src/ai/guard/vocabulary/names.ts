@@ -12,7 +12,7 @@ export const NAME_LINK = compileWords`of de del du des d fur sobre the la l el d
 export const COMMON_FORM = /^\p{Lu}(?:.{12,}|.*(?:ung|en|ed))$/u;
 /** As in "B2B", "eDiscovery", "CapEx", "KPIs" and "Li". */
 export const ABBREVIATION = /\d|^\p{Ll}\p{Lu}|^.{1,3}\p{Lu}.{0,2}$|^[^a-z]+s?$|^..?$/u;
-/** As in "R300m" and "CV", which name an organisation only after a cue. */
+/** As in "R300m" and "CV", but also in the known names "BP" and "G4S". */
 export const CODE = /\d|^..?$/;
 /** Follows a maker's name, as in "Airbus A320". */
 export const MODEL_NUMBER = /^[A-Z]+\d/;
