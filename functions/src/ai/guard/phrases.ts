@@ -31,6 +31,10 @@ export function findRuns(words: Phrase, predicate: (word: Word) => boolean): Wor
 export const getLink = (word?: Word): Word | undefined =>
   hasKey(word?.previous, ARTICLE) ? word?.previous?.previous : word?.previous;
 
+/** Returns the link of the list that `word` is in, as "with" in "with Litware and Adatum". */
+export const getListLink = (word?: Word): Word | undefined =>
+  getLink(word?.previous && isConjunction(word.previous) ? word.previous.previous : word);
+
 /** Whether `words` are a name without any context, as in a list of skills. */
 export const isBareName = (words: Phrase): boolean =>
   words.length <= 3 && words.every((word) => word.isCapitalised && /^[ &]*$/.test(word.separator));

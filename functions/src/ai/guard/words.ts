@@ -90,8 +90,9 @@ export function splitWords(sentence: string, figures = findFigures(sentence)): W
 }
 
 export const isContent = (word: Word): boolean => word.isContent;
+/** Only its tag tells the level in "Grade A" from an article. */
 export const isContentOrNumber = (word: Word): boolean =>
-  word.isContent || /\d|^[B-E]$/.test(word.text);
+  word.isContent || (word.tag === 'credential' ? /\d|^[A-Z]$/ : /\d|^[B-E]$/).test(word.text);
 export const isNew = ({ support }: Word): boolean => support === 'new';
 export const isUnstated = ({ support }: Word): boolean => support !== 'stated';
 export const isPossessive = ({ text }: Word): boolean => /['’]s$/.test(text);

@@ -65,9 +65,11 @@ function findJobs(phrase: Word[], sentence: Sentence): Source[] {
   return titled.concat(namesWork ? findJobsOfWork(phrase.filter(isWorkWord), jobs, sentence) : []);
 }
 
-function findStudies(phrase: Word[], { career }: Sentence): Source[] {
+function findStudies(phrase: Word[], role: Tag, { career }: Sentence): Source[] {
+  // Work done with a tool does not take the date of a course on that tool.
+  const names = phrase.filter(({ tag }) => role !== 'event' || tag !== 'tool');
   const isNamed = (record: Source): boolean =>
-    phrase.some(isStudyWord) || (isCourse(record) && getStatedShare(record.title, phrase) > 0.5);
+    phrase.some(isStudyWord) || (isCourse(record) && getStatedShare(record.title, names) > 0.5);
   return selectRecords(career.filter(isQualification).filter(isNamed), (record) => [
     ...findStatedWords(phrase, record.words).filter(({ term }) => !term),
     ...phrase.filter(
@@ -82,7 +84,7 @@ function findDatedRecords(phrase: Word[], date: Range, role: Tag, sentence: Sent
     (word) => word.end < date.start && word.isContent && word.tag !== 'title',
   );
   const studies =
-    role === 'since' && last && !isStudyWord(last) ? [] : findStudies(phrase, sentence);
+    role === 'since' && last && !isStudyWord(last) ? [] : findStudies(phrase, role, sentence);
   const isAward =
     hasWord(phrase, cues.ACQUISITION) ||
     (role === 'award' && !phrase.some(({ tag }) => tag === 'title'));

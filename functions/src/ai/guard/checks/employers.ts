@@ -2,7 +2,7 @@
 import { findCue, findNames } from '../claims/findNames';
 import { compareUses, type Sentence } from '../compareSentence';
 import { findStatedWords, getStatedShare, hasStatedWord } from '../matching';
-import { getLink, hasKey, hasWord, type Phrase } from '../phrases';
+import { getLink, getListLink, hasKey, hasWord, type Phrase } from '../phrases';
 import { isCourse, isJob, isQualification, lookUpSources, type Source } from '../sources';
 import { isTaggedAs, ORGANISATION_TAGS } from '../tagging/tags';
 import * as cues from '../vocabulary/names';
@@ -44,17 +44,18 @@ function ownsWorkplace(name: Phrase): boolean {
 /** Whether `name` is the client, partner or product that it is in `statement`. */
 function isThirdParty(name: Phrase, statement: Source, sentence: Sentence): boolean {
   const { uses, sharesWork, isRestated } = compareUses(name, statement, sentence);
-  const [cue, link, next] = [findCue(name, sentence.text), getLink(name[0]), name.at(-1)?.next];
-  const hasSameLink = uses.some((use) => link && getLink(use)?.stem === link.stem);
+  const [cue, link, next] = [findCue(name, sentence.text), getListLink(name[0]), name.at(-1)?.next];
+  const sameLink = uses.map(getListLink).find((other) => other?.stem === link?.stem);
   const hasSameNext = uses.some((use) => next?.isContent && use.next?.key === next.key);
   if (hasKey(next, cues.THIRD_PARTY_ROLE)) return true;
   if (cue === 'staff')
     return (hasSameNext && next?.tag === 'title') || findCue(uses, statement.text) === cue;
-  if (isRestated ? hasSameLink || hasSameNext : hasSameLink && hasSameNext) return true;
+  if (sameLink ? isRestated || hasSameNext : isRestated && hasSameNext) return true;
+  if (link?.previous?.tag === 'other' && link.previous.key === sameLink?.previous?.key) return true;
   // German "bei" also means "with" and "from".
   const confidence = sentence.language === 'de' ? 'even' : 'trace';
   if (ownsWorkplace(name) || (cue === 'workplace' && isTaggedAs(name, OWN_TAGS, confidence)))
-    return hasSameLink && (sharesWork || !statement.item);
+    return !!sameLink && (sharesWork || !statement.item);
   const names = uses.filter((use) => use.isCapitalised);
   const wasOrganisation = isTaggedAs(names, ORGANISATION_TAGS, uses[0]?.isAcronym ? 'high' : 'low');
   if (wasOrganisation && next?.tag === 'title') return hasSameNext;

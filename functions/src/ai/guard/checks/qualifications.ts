@@ -2,7 +2,7 @@
 import { memoizeByIdentity } from '@/utils/memoize';
 import { findQualifications } from '../claims/findQualifications';
 import { compareUses, type Sentence } from '../compareSentence';
-import { findStatedWords, hasStatedWord } from '../matching';
+import { findStatedWords, getStatedShare, hasStatedWord } from '../matching';
 import { hasKey } from '../phrases';
 import { hidesUnfinishedStudy, impliesWord } from '../records';
 import { isCourse, isJob, isQualification, isTool, lookUpSources, type Source } from '../sources';
@@ -56,7 +56,7 @@ function supportsClaim(source: Source, claim: Word[], sentence: Sentence): boole
   return isRestated || isOwn || !isTaggedAs(claim, QUALIFICATION_TAGS, 'high');
 }
 
-/** In "BA in Law and French", the second subject must be of the same record, or name a course. */
+/** A list's second item is of the same record or a course, or a job after "qualified welder and". */
 function listCandidates(words: Word[], sentence: Sentence, previous?: Claim): Source[] {
   const { text, career, sources, careerByStem } = sentence;
   const records = previous?.sources.filter(isQualification) ?? [];
@@ -65,7 +65,9 @@ function listCandidates(words: Word[], sentence: Sentence, previous?: Claim): So
     return career.filter(isQualification).concat(sources, lookUpSources(words, careerByStem));
   const isNamed = ({ title }: Source): boolean =>
     records.some(isCourse) || hasStatedWord(words, title.slice(0, 1));
-  return records.concat(career.filter(isCourse).filter(isNamed));
+  const followsTitle = previous?.words.some(({ tag, next }) => tag === 'cue' && next?.isContent);
+  const jobs = career.filter((job) => isJob(job) && getStatedShare(job.title, words) === 1);
+  return records.concat(career.filter(isCourse).filter(isNamed), followsTitle ? jobs : []);
 }
 
 /** Returns each qualification that `sentence` claims, with the sources that support it. */

@@ -54,8 +54,9 @@ function isNameWord(word: Word, { text, language, careerByStem }: Sentence): boo
   )
     return isTaggedAs([word], ORGANISATION_TAGS, 'likely');
   if (isTaggedAs([word], ORGANISATION_TAGS, isCapitalised ? 'low' : 'even')) return true;
-  // "Worked for edtech startups" names nobody.
-  if (!isCapitalised && (isEnglishWord(word) || hasKey(next, /...s$/))) return false;
+  // "Worked for edtech startups" names nobody, unlike "worked for caterpillar and".
+  if (!isCapitalised && (isEnglishWord(word) || hasKey(next, /...s$/)))
+    return cues.WORK_OBJECT.exec(text)?.[1] === word.text;
   const cue = findCue([word], text);
   if (isTaggedAs([word], ORGANISATION_TAGS, 'trace')) return cue === 'staff' || cue === 'workplace';
   return cue === 'staff' && language === 'en';

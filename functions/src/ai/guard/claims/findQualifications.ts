@@ -56,6 +56,13 @@ function isHolder({ previous, term }: Word): boolean {
   return previous.separator === '-' || previous.previous?.tag === 'credential';
 }
 
+/** As in "y participó" and "and speaks Urdu". Only its tags tell an English verb from a plural. */
+function startsPredicate(word: Word): boolean {
+  if (word.previous?.key === 'y') return word.text.endsWith('ó') && word.tag !== 'cue';
+  if (word.previous?.key !== 'and' || !word.next) return false;
+  return /^[a-z]+(?:s|ed)$/.test(word.text) && !isTaggedAs([word], QUALIFICATION_TAGS, 'trace');
+}
+
 /** Whether `word` shows by itself that a qualification is meant, and not a field of work. */
 function isAnchor(word: Word, { words, entry, scopeKind }: Sentence): boolean {
   if (classifyTerm(word)) return true;
@@ -74,7 +81,8 @@ export function findQualifications(sentence: Sentence): Word[][] {
   for (const word of words.filter((word) => isContentOrNumber(word) && !isInRanges(word, dates))) {
     const mayClaim =
       startsClaim(word, sentence) || (earlier && continuesClaim(earlier, word, text));
-    const isClaimed = mayClaim && !hasTag(word, ORGANISATION_TAGS) && !isHolder(word);
+    const isClaimed =
+      mayClaim && !hasTag(word, ORGANISATION_TAGS) && !isHolder(word) && !startsPredicate(word);
     if (isClaimed) claimed.push(word);
     earlier = isClaimed ? word : undefined;
   }

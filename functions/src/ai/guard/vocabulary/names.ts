@@ -26,6 +26,8 @@ export const STAFF_LEAD_IN = joinLists(
   /\b(?:(?:mein\w*|beim)(?: \w+)? arbeitgeber|der firma|(?:mitarbeiter\w*|angestellter?) (?:von|de[rs])) $/,
   /\b(?:trabaj\w+ (?:en|para)|travaill\w+ (?:chez|pour)|m\w+ emple?(?:oyer|oyeur|ador)|(?:ancien(?:ne)?|salariee?|\w*emplead[oa]) d(?:el?|u|')(?: la)?) $/,
 );
+/** Captures a singular word that is the whole object of "worked for". */
+export const WORK_OBJECT = /work\w+ for (\w+[^s\W])(?:\.?$| (?:in|on|as|and \w+(?:s|ed)) )/i;
 export const WORKPLACE_LEAD_IN =
   /\b(?:(?<!(?:skilled|good|strong|adept|expert|excels?|aimed) )at|inside|beim?|chez|au sein d[eu']?)(?: the| de[nr]| la| l')? $/;
 /** As in "agreed with the manager at Litware". */

@@ -28,6 +28,9 @@ export const EDUCATION_TERMS = Object.entries({
   'associate degree': /^(?:A\.?[AS]\b|Associate)/,
   bachelor: /^(?:B\.?(?!TS|TEC|EP|AC|P\b)[A-Z]|[Ll]icence)/,
   masters: /^M\.?[A-Z]/,
+  beng: /^Bachelor of Engineering/,
+  meng: /^Master of Engineering/,
+  'bac pro': /^Bac [Pp]rofessionnel/,
   'first class': /, (?:First|1st)\b[^,]*$/i,
 });
 
