@@ -8,7 +8,7 @@ interface Gradient {
 }
 
 /** `expectedScores` is `scores` with -Infinity for each label that the example rules out. */
-export type Objective = (
+type Objective = (
   scores: readonly Float32Array[],
   expectedScores: readonly Float32Array[],
   transitions: Float32Array,

@@ -9,7 +9,7 @@ import {
 } from '@/domain/models/model';
 import { addVector } from '@/domain/models/vectors';
 import { encodeWeights } from '@/domain/models/weightTable';
-import { OBJECTIVES, type Objective } from './objectives';
+import { OBJECTIVES } from './objectives';
 import { createOptimizer, isNegligible } from './optimizer';
 import { createRandom, shuffleItems } from './random';
 
@@ -20,7 +20,7 @@ export interface TrainingItem {
 }
 
 export interface TrainingSettings {
-  objective: keyof typeof OBJECTIVES | Objective;
+  objective: keyof typeof OBJECTIVES;
   labels: readonly string[];
   /** The file has about `frequentFeatureCount × (hiddenSize + labels + 20) + hashedSize` bytes. */
   frequentFeatureCount: number;
@@ -100,8 +100,7 @@ export function trainModel(
   settings: TrainingSettings,
 ): StoredModel {
   const { labels, epochCount, dropoutRate, hashedSize, minExampleCount = 1 } = settings;
-  const computeGradient =
-    typeof settings.objective === 'string' ? OBJECTIVES[settings.objective] : settings.objective;
+  const computeGradient = OBJECTIVES[settings.objective];
   const random = createRandom();
   const dataset = buildDataset(source);
   const model = createModel(dataset, settings, random);

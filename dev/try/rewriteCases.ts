@@ -40,7 +40,7 @@ export function readCaseFile<Output>(
   return result.output;
 }
 
-export function buildSection(
+function buildSection(
   { sectionKey, jobId, original }: Rewrite,
   evidence: readonly Evidence[],
 ): CvSection {

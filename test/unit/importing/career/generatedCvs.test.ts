@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readCv } from '@/domain/importing/career/cv/readCv';
 import { restoreWholeLines } from '@/domain/importing/career/structure/prepareLines';
-import { generateCvs } from '~/dev/training/cv/writtenCvs';
+import { generateCvs } from '~/dev/training/cv/generatedCvs';
 import { createRandom } from '~/dev/training/random';
 
 // The seed is not the trainer's. A change to a feature without retraining lowers these shares.
@@ -13,9 +13,11 @@ const RESULTS = generateCvs(200, createRandom(2)).map((cv) => ({
 function measureRecall(kind, field, property) {
   const outcomes = RESULTS.flatMap(({ cv, career }) =>
     cv.entries.flatMap((entry) => {
-      const range = entry.kind === kind && entry.fields[field]?.[0][0];
-      if (!range) return [];
-      const expected = cv.lines[range.lineIndex].text.slice(range.start, range.end);
+      const ranges = entry.kind === kind && entry.fields[field]?.[0];
+      if (!ranges) return [];
+      const expected = ranges
+        .map(({ lineIndex, start, end }) => cv.lines[lineIndex].text.slice(start, end))
+        .join(' ');
       return career.findings.some((finding) => finding[property] === expected);
     }),
   );

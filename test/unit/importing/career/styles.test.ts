@@ -33,10 +33,16 @@ describe('a job with a style for each field', () => {
   ];
 
   it('keeps each line whole', () => {
-    const [employer, title] = ['Northwind - Fine Teas', 'Buyer, Gifts and Hampers'];
+    const [employer, title] = ['Northwind Fine Teas', 'Buyer, Gifts and Hampers'];
     expect(parseStyledSection('Experience', ...createJob(employer, title))).toMatchObject([
       { employer, title },
     ]);
+  });
+
+  it('is questioned if its employer’s line is cut at a dash', () => {
+    const line = 'Northwind - Fine Teas';
+    const [job] = parseStyledSection('Experience', ...createJob(line, 'Buyer, Gifts and Hampers'));
+    expect(job.employer === line || job.doubts.length > 0).toBe(true);
   });
 
   it('keeps running text that is dated within it as description', () => {

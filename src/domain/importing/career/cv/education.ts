@@ -6,6 +6,7 @@ import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
 import { findEntryDates } from './entryDates';
 import { getFieldText, splitUnusedText } from './entryText';
+import { isJobTopic } from './headings';
 import { isPlace } from './places';
 import { namesSchool } from './vocabulary';
 
@@ -35,7 +36,9 @@ function createStudy(entry: ParsedEntry): Study {
     grade: getFieldText(fields.grade) || undefined,
     sourceLines: formatSourceLines(lines),
     doubts: [
-      confidence < MIN_CONFIDENCE || !hasKnownWord ? DOUBTS.institution : [],
+      confidence < MIN_CONFIDENCE || !hasKnownWord || isJobTopic(lines[0]?.topic)
+        ? DOUBTS.institution
+        : [],
       describeAmbiguousDate(dateLines) ?? [],
     ].flat(),
   };

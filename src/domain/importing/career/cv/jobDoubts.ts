@@ -1,6 +1,6 @@
 import { today } from '@/utils/days';
 import { hasContent } from '../lines/cvLine';
-import { haveOverlap } from '../structure/candidates';
+import { haveOverlap } from '../structure/combineChoices';
 import { getConfidence, type ParsedEntry } from '../structure/selectFields';
 import { namesQualification } from './degrees';
 import { describeAmbiguousDate, DOUBTS } from './doubts';
@@ -10,7 +10,7 @@ import { isJobTopic } from './headings';
 import { hasDateWord, isOnlyPeriod } from './periods';
 import { isDepartment, namesJob, namesOrganisation } from './vocabulary';
 
-const MIN_CONFIDENCE = 0.8;
+const MIN_CONFIDENCE = 0.9;
 /** From this probability, another reading is worth a question. */
 const MIN_RIVAL_PROBABILITY = 0.25;
 
@@ -48,7 +48,7 @@ function hasUnusedName({ lines, fields }: ParsedEntry): boolean {
   return lineBelow.tokens.every(({ classes }) => classes.join() === 'uncommon');
 }
 
-/** The models can be sure of a reading that nothing in the CV proves. */
+/** The network can be sure of a reading that nothing in the CV proves. */
 function findWordingDoubt(entry: ParsedEntry, hasKnownTitles: boolean): string | undefined {
   const {
     fields,
@@ -62,9 +62,9 @@ function findWordingDoubt(entry: ParsedEntry, hasKnownTitles: boolean): string |
   if (!title || !employer) return undefined;
   if (!hasKnownTitles && !namesOrganisation(employer) && !line?.provenField) return DOUBTS.swapped;
   const isInBullet = fields.organisation?.ranges[0]?.line.bullet === true && !line?.bullet;
-  return isInBullet || hasUnusedName(entry) || isDepartment(employer) || / \d/.test(employer)
-    ? DOUBTS.fields
-    : undefined;
+  const isUnlikeEmployer =
+    isDepartment(employer) || / \d/.test(employer) || (namesJob(employer) && !line?.provenField);
+  return isInBullet || isUnlikeEmployer || hasUnusedName(entry) ? DOUBTS.fields : undefined;
 }
 
 function findDateDoubt(entry: ParsedEntry): string | undefined {

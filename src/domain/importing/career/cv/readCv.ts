@@ -67,8 +67,8 @@ function findStrayPeriods({ topic, lines }: Section): string[] {
 }
 
 /** A skill that was taken for a heading would otherwise be lost. */
-function isDoubtfulHeading({ isHeading, text }: ClassifiedLine): boolean {
-  return isHeading && !findTopic(text) && !guessTopic(text);
+function isDoubtfulHeading({ role, text }: ClassifiedLine): boolean {
+  return role === 'heading' && !findTopic(text) && !guessTopic(text);
 }
 
 /** Parses the lines of a CV from any file format. */

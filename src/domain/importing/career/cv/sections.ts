@@ -67,10 +67,11 @@ function getTopic({ role, topic }: ClassifiedLine): Topic {
 export function listSections(blocks: readonly Block[], nameLines: readonly CvLine[]): Section[] {
   const sections = blocks.flatMap(({ lines, entries }, index): Section[] => {
     const [first] = lines;
-    if (!first || first.isHeading) return [];
+    if (!first || first.role === 'heading') return [];
     const topic = getTopic(first);
     const headingLines =
-      blocks[index - 1]?.lines.filter((line) => line.isHeading && line.topic === topic) ?? [];
+      blocks[index - 1]?.lines.filter((line) => line.role === 'heading' && line.topic === topic) ??
+      [];
     const heading = headingLines[0] && {
       ...headingLines[0],
       text: headingLines.map(({ text }) => text).join(' '),

@@ -5,7 +5,6 @@ import {
   DEPARTMENT_WORDS,
   LEGAL_FORMS,
   ORGANISATION_WORDS,
-  RANK_WORDS,
   SELF_EMPLOYMENT_WORDS,
   TITLE_WORDS,
 } from '../words/roleWords';
@@ -20,16 +19,12 @@ import {
   splitWords,
 } from '../words/wordTable';
 
-const isEnglishTitle = createWordTest({ en: TITLE_WORDS.en });
-/** Outside English, a title often starts with its noun: "Desarrollador web". */
-const isLeadingTitle = createWordTest({ ...TITLE_WORDS, en: 'intern' });
-const isTitleWord = (word: string): boolean => isEnglishTitle(word) || isLeadingTitle(word);
+const isTitleWord = createWordTest(TITLE_WORDS);
 const isOrganisationWord = createWordTest(ORGANISATION_WORDS);
 const SCHOOL = new RegExp(`\\b${createAlternation(SCHOOL_WORDS)}\\b`);
 /** Outside English, a school's name often ends in its town: "Hochschule Kiel". */
 const precedesTown = createMatcher({ ...SCHOOL_WORDS, en: 'universit(?:at|e)' });
 const SELF_EMPLOYED = new RegExp(`\\b${createAlternation(SELF_EMPLOYMENT_WORDS)}`);
-const RANKS = createWordSet(RANK_WORDS);
 const LEGAL_FORM_SET = createWordSet(LEGAL_FORMS);
 const DEPARTMENTS = createWordSet(DEPARTMENT_WORDS);
 
@@ -85,29 +80,4 @@ export function isSelfEmployed(text: string): boolean {
 
 export function isDepartment(text: string): boolean {
   return classifyText(text).words.every((word) => DEPARTMENTS.has(word) || isFunctionWord(word));
-}
-
-/** Returns a positive score if `text` reads as a job title, and a negative one for an employer. */
-export const scoreTitle = memoizeByText((text): number => {
-  // The last word before a preposition or a bracket decides: "Bank Manager", but "Head Start Trust".
-  const [mainPhrase = ''] = text.split(/ (?:of|for|in|de[ls]?|du|[-–—]) | d['’]|[,(]/i, 1);
-  const lastNoun = classifyText(mainPhrase).words.at(-1) ?? '';
-  const { words } = classifyText(text);
-  const [firstWord = '', secondWord = ''] = words;
-  const isNounFirst =
-    (isLeadingTitle(firstWord) && !namesOrganisation(lastNoun)) ||
-    (isFunctionWord(secondWord) && secondWord !== 'and' && namesOrganisation(firstWord));
-  const noun = isNounFirst ? firstWord : lastNoun;
-  const hasRankOrDepartment = words.some((word) => RANKS.has(word)) || isDepartment(text);
-  return (
-    3 * (Number(namesJob(noun)) - Number(namesOrganisation(noun))) +
-    2 * Number(namesJob(text)) +
-    Number(hasRankOrDepartment) -
-    Number(namesOrganisation(text))
-  );
-}, CACHE_SIZE);
-
-/** True if the main noun of `text` is a known job title. */
-export function isJobTitle(text: string): boolean {
-  return scoreTitle(text) > 2;
 }

@@ -1,11 +1,16 @@
-import { haveOverlap } from './candidates';
-import type { Choice } from './types';
+import type { Candidate, Choice } from './types';
 
 const BEAM_WIDTH = 6;
-/** The first fields of an entry identify it. */
-const MAIN_FIELD_COUNT = 2;
+/** The index of the organisation among the fields of a job or a study. */
+const ORGANISATION_INDEX = 1;
 const MIN_CONTESTED_PROBABILITY = 0.12;
 const CONTESTED_ABSENCE_WEIGHT = 0.02;
+
+export function haveOverlap(first: Candidate, second: Candidate): boolean {
+  return first.ranges.some((a) =>
+    second.ranges.some((b) => a.line === b.line && a.first <= b.last && b.first <= a.last),
+  );
+}
 
 /**
  * Fields are scored apart, so reading "Analyst, Contoso" as one title would count twice: for that
@@ -27,7 +32,7 @@ function getAbsenceWeight(list: readonly Choice[], choiceLists: readonly Choice[
 export function combineChoices(choiceLists: readonly Choice[][]): Choice[] {
   let beam = [{ choices: [] as Choice[], score: 1 }];
   for (const [index, list] of choiceLists.entries()) {
-    const absenceWeight = index < MAIN_FIELD_COUNT ? getAbsenceWeight(list, choiceLists) : 1;
+    const absenceWeight = index === ORGANISATION_INDEX ? getAbsenceWeight(list, choiceLists) : 1;
     const scoreChoice = ({ ranges, isInherited, probability }: Choice): number =>
       ranges.length > 0 || isInherited ? probability : probability * absenceWeight;
     beam = beam

@@ -1,15 +1,16 @@
-import { loadModel } from '@/domain/models/model';
+import { loadNetwork } from '@/domain/network/network';
 import type { CvLine } from '../lines/cvLine';
 import { analyseLines } from './analyseLines';
+import { splitBlocks, splitEntries } from './blocks';
+import { classifyLines } from './classifyLines';
+import { mergeDatedRemarks } from './datedRemarks';
+import { encodeLines } from './encodeLines';
+import { listHeaders, splitByHeader } from './headers';
 import { applyLinkedinLayout } from './linkedinLayout';
-import fieldModel from './models/fields.model.json';
-import headingModel from './models/headings.model.json';
-import lineModel from './models/lines.model.json';
-import tokenModel from './models/tokens.model.json';
+import storedNetwork from './models/cv.model.json';
 import { prepareLines } from './prepareLines';
-import { promoteDatedTitle, reviseRoles } from './reviseRoles';
+import { scoreHeaders } from './scoreHeaders';
 import { selectFields, type ParsedEntry } from './selectFields';
-import { classifyLines, findHeadings, splitBlocks, splitEntries, tagTokens } from './stages';
 import type { ClassifiedLine } from './types';
 
 export interface Block {
@@ -18,34 +19,27 @@ export interface Block {
   entries: ParsedEntry[];
 }
 
-function parseBlocks(lines: readonly ClassifiedLine[]): Block[] {
-  return splitBlocks(lines).map((block) => ({
-    lines: block,
-    entries: selectFields(splitEntries(block), loadModel(fieldModel)),
-  }));
-}
-
 /** Finds a CV's headings, its owner's name, and its jobs and studies with their fields. */
 export function findStructure(sourceLines: readonly CvLine[]): {
   person?: ParsedEntry;
   blocks: Block[];
 } {
-  const sectionLines = findHeadings(
-    analyseLines(prepareLines(sourceLines)),
-    loadModel(headingModel),
-  );
-  const taggedLines = tagTokens(sectionLines, loadModel(tokenModel));
-  const lines = applyLinkedinLayout(classifyLines(taggedLines, loadModel(lineModel))).map(
-    promoteDatedTitle,
-  );
-  const blocks = parseBlocks(lines);
-  const revisedLines = blocks.flatMap((block) =>
-    block.entries[0]?.kind === 'job' ? reviseRoles(block.entries) : block.lines,
+  const network = loadNetwork(storedNetwork);
+  const analysedLines = analyseLines(prepareLines(sourceLines));
+  const encoding = encodeLines(network, analysedLines);
+  const lines = applyLinkedinLayout(classifyLines(analysedLines, encoding));
+  const blocks = splitBlocks(lines);
+  const entryLists = blocks.map(splitEntries);
+  const headers = listHeaders([[{ kind: 'person', lines }], ...entryLists], encoding);
+  const scores = splitByHeader(scoreHeaders(network, encoding, headers), headers);
+  const [person, ...entries] = headers.map((header, index) =>
+    selectFields(header, scores[index] ?? new Float32Array()),
   );
   return {
-    person: selectFields([{ kind: 'person', lines }], loadModel(fieldModel))[0],
-    blocks: revisedLines.every((line, index) => line === lines[index])
-      ? blocks
-      : parseBlocks(revisedLines),
+    person,
+    blocks: blocks.map((blockLines, index) => ({
+      lines: blockLines,
+      entries: mergeDatedRemarks(entries.splice(0, entryLists[index]?.length)),
+    })),
   };
 }

@@ -2,10 +2,9 @@ import { groupConsecutiveItems } from '@/utils/arrays';
 import { isDuration } from '../cv/annotations';
 import { LINE_ROLES, type ClassifiedLine, type Field, type LineRole } from './types';
 
-// LinkedIn's PDF is the commonest CV, and its type sizes prove what the models can only estimate.
+// LinkedIn's PDF is the commonest CV, and its type sizes prove what the network can only estimate.
 
 const DEGREE_DATES = /· \([^()]*\d{4}\)$/;
-const MAX_PLACE_TOKEN_COUNT = 8;
 
 function assignRole(line: ClassifiedLine, role: LineRole, provenField?: Field): ClassifiedLine {
   const roleProbabilities = { ...line.roleProbabilities };
@@ -17,10 +16,6 @@ function assignRole(line: ClassifiedLine, role: LineRole, provenField?: Field): 
     provenField,
     isDateLine: !provenField && role.endsWith('Header'),
   };
-}
-
-function isPlaceLine({ tags, bullet }: ClassifiedLine): boolean {
-  return !bullet && tags.length <= MAX_PLACE_TOKEN_COUNT && (tags.at(-1)?.place ?? 0) > 0.5;
 }
 
 /** An employer, a title, and dates with their duration are set in three decreasing sizes. */
@@ -37,11 +32,12 @@ function markJobs(lines: ClassifiedLine[]): ClassifiedLine[] {
   if (!isEmployer(0)) return lines;
   return lines.map((line, index) => {
     if (isEmployer(index)) return assignRole(line, 'jobStart', 'organisation');
-    // A title that is wrapped onto two lines is left to the models.
+    // A title that is wrapped onto two lines is left to the network.
     if (isTitle(index) && line.size !== lines[index - 1]?.size)
       return assignRole(line, isEmployer(index - 1) ? 'jobHeader' : 'jobStart', 'title');
     if ((line.size ?? 0) >= (lines[1]?.size ?? 0)) return line;
-    if (isTitle(index - 2) && isPlaceLine(line)) return assignRole(line, 'jobHeader', 'place');
+    if (isTitle(index - 2) && line.role === 'jobHeader')
+      return assignRole(line, 'jobHeader', 'place');
     return assignRole(line, isTitle(index - 1) ? 'jobHeader' : 'jobText');
   });
 }
@@ -60,7 +56,7 @@ function markStudies(lines: ClassifiedLine[]): ClassifiedLine[] {
 export function applyLinkedinLayout(lines: readonly ClassifiedLine[]): ClassifiedLine[] {
   return groupConsecutiveItems(
     lines,
-    (line, previous) => line.isHeading || previous.isHeading,
+    (line, previous) => line.role === 'heading' || previous.role === 'heading',
   ).flatMap((section) =>
     section[0]?.topic === 'education' ? markStudies(section) : markJobs(section),
   );

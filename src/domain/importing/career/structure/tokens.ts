@@ -8,7 +8,7 @@ const MAX_TOKENIZED_LENGTH = 260;
 const MAX_PLACE_WORD_COUNT = 3;
 /** "B.Sc" and "R&D" are one word each, and the French "l'hôtel" is two. */
 const WORD =
-  /(?:[Pp]art|[Ff]ull)[- ][Tt]ime|\b[dl](?=['’]\p{L})|[\p{L}\p{N}\uFFFD]+(?:(?:['’&@]|\.(?![A-Z][a-z]{4}))[\p{L}\p{N}]+)*[+#]*/gu;
+  /(?:[Pp]art|[Ff]ull)[- ][Tt]ime|\b(?:[dl]|qu)(?=['’]\p{L})|[\p{L}\p{N}\uFFFD]+(?:(?:['’&@]|\.(?![A-Z][a-z]{4}))[\p{L}\p{N}]+)*[+#]*/gu;
 /** Marks that join two words of one clause. */
 const JOINING_MARK = /^(?:[-'’/]| ?& ?|\. )$/;
 
@@ -127,14 +127,6 @@ export function tokenizeLine(line: CvLine, period: FoundPeriod | undefined): Tok
 
 export function isWord({ kind }: Token): boolean {
   return kind === 'word';
-}
-
-/** Returns each class of `tokens` once. */
-export function listClasses(tokens: readonly Token[]): string[] {
-  const names: string[] = [];
-  for (const { classes } of tokens)
-    for (const name of classes) if (!names.includes(name)) names.push(name);
-  return names;
 }
 
 export function hasClass(token: Token | undefined, ...names: string[]): boolean {

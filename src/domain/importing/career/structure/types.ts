@@ -35,6 +35,11 @@ export const LINE_ROLES = [
 ] as const;
 export type LineRole = (typeof LINE_ROLES)[number];
 
+/** The suffixes let the transitions learn that an entry has at most one line of dates. */
+export const LINE_LABELS = LINE_ROLES.flatMap((role) =>
+  /Start|Header/.test(role) ? [role, `${role}:aboveDate`, `${role}:date`] : role,
+);
+
 export interface Token {
   kind: 'word' | 'mark' | 'date';
   /** Folded. A mark keeps the spaces around it, and a date is `range` or `date`. */
@@ -66,41 +71,28 @@ export interface AnalysedLine extends PreparedLine {
   index: number;
   tokens: Token[];
   period?: FoundPeriod;
-  /** Equal for lines that are set alike. */
-  style: string;
-  /** The features that also describe it to its neighbours. */
-  traits: string[];
 }
 
-export interface SectionLine extends AnalysedLine {
-  isHeading: boolean;
+export interface ClassifiedLine extends AnalysedLine {
+  role: LineRole;
   /** The topic of the nearest heading at or above it. */
   topic: Topic;
-  headingProbability: number;
-  /** The probability that the nearest heading is one for jobs, given that any may be missed. */
-  jobTopicProbability: number;
-}
-
-/** Whether a word starts a field, ends one, or both. The tagger's labels are these, then the fields. */
-export const EDGE_LABELS = ['inner', 'start', 'end', 'whole'];
-
-/** The probabilities that a token is in each field, and that it starts or ends any field. */
-export type Tag = Record<Field | 'start' | 'end', number>;
-
-export interface TaggedLine extends SectionLine {
-  /** One for each token. Empty for a line that can hold no field. */
-  tags: Tag[];
-  /** The highest probability of each field among `tags`. */
-  maxTag: Record<Field, number>;
-}
-
-export interface ClassifiedLine extends TaggedLine {
-  role: LineRole;
   /** True if it states the dates of its entry. */
   isDateLine: boolean;
   roleProbabilities: Record<LineRole, number>;
+  /** How likely it is to hold the name of the CV's owner, as a logit. */
+  nameScore: number;
   /** The field that the whole line is, if its layout proves it. */
   provenField?: Field;
+}
+
+/** A word or a date, as one row of the network's input. */
+export interface Word {
+  row: number;
+  token: Token;
+  /** The index of `token` within its line. */
+  position: number;
+  lineIndex: number;
 }
 
 export interface Entry {

@@ -43,6 +43,7 @@ const CLASS_TESTS = Object.entries<(word: string) => boolean>({
   contactLabel: createMatcher(labels.CONTACT_LABELS),
   documentName: createMatcher(labels.DOCUMENT_NAMES),
   honorific: createMatcher(labels.HONORIFICS),
+  inEmployers: (word) => mayContainKey(lexicon.employerWords, fold(word)),
   inTitles: (word) => mayContainKey(lexicon.titleWords, fold(word)),
 });
 
@@ -83,5 +84,5 @@ export function findPlaceClass(words: readonly string[]): string | undefined {
   const spellings = [words.join(' '), words.join('-')];
   if (spellings.some((name) => REGIONS.has(name))) return 'region';
   if (spellings.some((name) => CITIES.has(name))) return 'city';
-  return mayContainKey(lexicon.towns, words.join('')) ? 'town' : undefined;
+  return mayContainKey(lexicon.towns, words.join(' ')) ? 'town' : undefined;
 }

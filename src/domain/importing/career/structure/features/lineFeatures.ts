@@ -1,187 +1,117 @@
-import { findBucket, listFeatures, listLevels, prefixFeatures } from '@/domain/models/features';
-import { groupConsecutiveItems, groupItems } from '@/utils/arrays';
-import { createSpaceBucketer } from '../analyseLines';
+import { findBucket, listFeatures, listLevels } from '@/domain/models/features';
+import { groupItems } from '@/utils/arrays';
+import { findTopic, guessTopic, isStandardHeading } from '../../cv/headings';
+import { isLanguageOrLevel } from '../../cv/languages';
+import { findBodySize } from '../../lines/cvLine';
+import { getLowercaseShare } from '../analyseLines';
 import { isWord } from '../tokens';
-import { FIELDS, type Field, type TaggedLine } from '../types';
-import { describeToken } from './tokenFeatures';
+import type { AnalysedLine } from '../types';
+import { findSizeBucket } from './wordFeatures';
 
-/** What a line contributes to an entry's header. */
-type Part = 'role' | 'organisation' | 'date';
+const MAX_HEADING_LENGTH = 50;
 
-const PARTS: Part[] = ['role', 'organisation', 'date'];
-const MAX_HEADER_LINE_COUNT = 4;
-const NEARBY_FIELDS: Field[] = ['title', 'qualification'];
-const NEARBY_LINE_COUNT = 7;
-
-function scoreParts(line: TaggedLine): Record<Part, number> {
-  return {
-    role: Math.max(line.maxTag.title, line.maxTag.qualification),
-    organisation: line.maxTag.organisation,
-    date: Number(line.period !== undefined),
-  };
+/** Returns a key that is equal for lines that are set alike. */
+export function getLineStyle({ look, bullet, text, period }: AnalysedLine): string {
+  const isCapitals = text === text.toUpperCase() && text !== text.toLowerCase();
+  return [look ?? period?.isRange, bullet, isCapitals, !isCapitals && text.endsWith(':')].join();
 }
 
-function compareIndents(line: TaggedLine, other: TaggedLine | undefined): number | undefined {
+function compareIndents(line: AnalysedLine, other: AnalysedLine | undefined): number | undefined {
   if (line.left === undefined || other?.left === undefined) return undefined;
-  return findBucket(line.left - other.left, [-60, -3, 3, 60]);
+  return findBucket(line.left - other.left, [-150, -50, -3, 3, 50, 150]);
 }
 
-/** Describes each line of one section by the layout that the section's entries repeat. */
-function describeLayout(lines: readonly TaggedLine[]): string[][] {
-  const scores = lines.map(scoreParts);
-  const parts = scores.map((score) => PARTS.filter((part) => score[part] > 0.5));
-  const getSignature = (index: number): string => parts[index]?.join('+') ?? 'edge';
-  const findDistance = (index: number, part: Part, step: number): number =>
-    [1, 2, 3, MAX_HEADER_LINE_COUNT].find((distance) =>
-      parts[index + step * distance]?.includes(part),
-    ) ?? 0;
-  const countLinesToDate = (index: number): number =>
-    lines[index]?.period ? -1 : findDistance(index, 'date', 1);
-  const firstIndex = Math.max(
-    0,
-    parts.findIndex(({ length }) => length > 0),
-  );
-  const first = lines[firstIndex];
-  const dateCount = lines.filter(({ period }) => period).length;
-  const styleFeatures = new Map(
-    [...groupItems([...lines.keys()], (index) => lines[index]?.style)].map(([style, indexes]) => [
+function compareSizes(line: AnalysedLine, other: AnalysedLine | undefined): number | undefined {
+  if (line.size === undefined || other?.size === undefined) return undefined;
+  return findBucket(line.size - other.size, [-2.5, -0.3, 0.3, 2.5]);
+}
+
+/** The roles under one employer's line lie within its dates. */
+function compareDates({ period }: AnalysedLine, { period: above }: AnalysedLine): string {
+  const [start = 0, startAbove = 0] = [period, above].map((item) => parseInt(item?.start ?? '0'));
+  const [end = 0, endAbove = 0] = [period, above].map((item) => parseInt(item?.end ?? '9999'));
+  return [Math.sign(start - startAbove), Math.sign(end - endAbove)].join();
+}
+
+/** Compares each line with the headings that the word tables know. */
+function listHeadingFeatures(
+  lines: readonly AnalysedLine[],
+  styles: readonly string[],
+): string[][] {
+  const topics = lines.map(({ text }) => findTopic(text));
+  const styleGroups = new Map(
+    [...groupItems(lines, ({ index }) => styles[index])].map(([style, group]) => [
       style,
-      [
-        `styleCount=${findBucket(indexes.length / Math.max(dateCount, 1), [0.6, 0.99, 1.01, 1.6, 2.5])}`,
-        ...PARTS.flatMap((part) => {
-          const sum = indexes.reduce((total, index) => total + (scores[index]?.[part] ?? 0), 0);
-          return listLevels(`style.${part}`, sum / indexes.length, [0.15, 0.4, 0.7]);
-        }),
-      ],
+      { group, topicCount: new Set(group.flatMap(({ index }) => topics[index] ?? [])).size },
     ]),
   );
-  const nearbyFeatures = (index: number): string[] =>
-    NEARBY_FIELDS.flatMap((field) =>
-      [
-        lines.slice(Math.max(0, index - NEARBY_LINE_COUNT), index),
-        lines.slice(index, index + NEARBY_LINE_COUNT),
-      ].flatMap((nearby, side) =>
-        listLevels(
-          side ? `${field}Later` : `${field}Earlier`,
-          nearby.reduce((sum, line) => sum + line.maxTag[field], 0),
-          [0.3, 0.8, 1.6],
-        ),
-      ),
-    );
-  // The parts that the current entry has, if an entry ends where one of them recurs.
-  let seenParts: Part[] = [];
+  const [mainStyle] = [...styleGroups.values()].sort((a, b) => b.topicCount - a.topicCount);
+  const mainHeading = mainStyle?.group.find(({ index }) => topics[index]);
 
   return lines.map((line, index) => {
-    const ownParts = parts[index] ?? [];
-    const isRecurring = ownParts.some((part) => seenParts.includes(part));
-    const seen = PARTS.filter((part) => seenParts.includes(part)).join('+');
-    seenParts = isRecurring ? ownParts : [...seenParts, ...ownParts];
-    const isLikeFirst = (offset: number): boolean =>
-      lines[index + offset]?.style === lines[firstIndex + offset]?.style;
-    const likeness = index > firstIndex && {
-      firstStyle: line.look === undefined ? `plain${isLikeFirst(0)}` : String(isLikeFirst(0)),
-      secondStyle: line.look !== undefined && isLikeFirst(1),
-      firstParts: getSignature(index) === getSignature(firstIndex),
-      secondParts: getSignature(index + 1) === getSignature(firstIndex + 1),
-      firstDate:
-        countLinesToDate(index) !== 0 && countLinesToDate(index) === countLinesToDate(firstIndex),
-      firstWord: line.tokens[0]?.word === first?.tokens[0]?.word,
-      firstCells: line.text.split('\t').length === first?.text.split('\t').length,
-      firstIndent: compareIndents(line, first),
-      previousLikeFirst:
-        lines[index - 1]?.style === first?.style &&
-        getSignature(index - 1) === getSignature(firstIndex),
-      nextLikeFirst:
-        lines[index + 1]?.style === first?.style &&
-        getSignature(index + 1) === getSignature(firstIndex),
-    };
+    const { text } = line;
+    if (text.length > MAX_HEADING_LENGTH && !topics[index]) return [];
+    const style = styleGroups.get(styles[index]);
+    const peerCount = (style?.topicCount ?? 0) - Number(topics[index] !== undefined);
     return [
       ...listFeatures({
-        ...likeness,
-        sectionLine: Math.min(index, 4),
-        order: Math.sign(index - firstIndex),
-        dates: findBucket(dateCount, [1, 2]),
-        parts: getSignature(index),
-        openingParts: getSignature(firstIndex),
-        previousParts: getSignature(index - 1),
-        nextParts: getSignature(index + 1),
-        earlierParts: getSignature(index - 2),
-        laterParts: getSignature(index + 2),
-        likeness:
-          likeness &&
-          [
-            likeness.firstStyle,
-            likeness.firstParts,
-            likeness.firstDate,
-            ownParts.length > 0,
-          ].join(),
-        recurring: isRecurring,
-        seen,
+        known: topics[index],
+        guessed: !topics[index] && guessTopic(text),
+        standard: topics[index] && isStandardHeading(text),
+        language: isLanguageOrLevel(text),
+        joinedAbove:
+          styles[index] === styles[index - 1] && findTopic(`${lines[index - 1]?.text} ${text}`),
+        mainStyle: peerCount > 0 && style === mainStyle,
+        mainLook:
+          mainHeading !== line && line.look !== undefined && line.look === mainHeading?.look,
+        mainCount: findBucket(mainStyle?.topicCount ?? 0, [2, 3]),
+        mainSize: compareSizes(line, mainHeading),
+        mainIndent: compareIndents(line, mainHeading),
       }),
-      ...PARTS.flatMap((part) => [
-        `${part}Above=${findDistance(index, part, -1)}`,
-        `${part}Below=${findDistance(index, part, 1)}`,
-      ]),
-      ...(styleFeatures.get(line.style) ?? []),
-      ...nearbyFeatures(index),
+      ...listLevels('peers', peerCount, [1, 2, 4]),
+      ...listLevels('peerShare', peerCount / (style?.group.length ?? 1), [0.1, 0.25, 0.45]),
     ];
   });
 }
 
-export function listLineFeatures(lines: readonly TaggedLine[]): string[][] {
-  const getSpace = createSpaceBucketer(lines);
-  const layouts = groupConsecutiveItems(
-    lines,
-    (line, previous) => line.isHeading || previous.isHeading,
-  ).flatMap(describeLayout);
-  const descriptions = lines.map((line) => [
-    ...line.traits,
-    ...FIELDS.flatMap((field) => listLevels(field, line.maxTag[field], [0.1, 0.35, 0.65, 0.9])),
-  ]);
-  const topics = new Set(lines.map(({ topic }) => topic));
+export function listLineFeatures(lines: readonly AnalysedLine[]): string[][] {
+  const bodySize = findBodySize(lines);
+  const maxSize = lines.reduce((max, { size = 0 }) => Math.max(max, size), 0);
+  const styles = lines.map(getLineStyle);
+  const headingFeatures = listHeadingFeatures(lines, styles);
+  const repeats = groupItems(lines, ({ text }) => text);
+  const spaces = lines.flatMap(({ spaceAbove }) => spaceAbove ?? []).sort((a, b) => a - b);
+  const usualSpace = spaces[Math.floor(0.3 * spaces.length)] ?? 0;
+  let datedLine: AnalysedLine | undefined;
 
   return lines.map((line, index) => {
-    if (line.isHeading) return ['heading', `heading=${line.topic}`];
-    const [previous, next] = [lines[index - 1], lines[index + 1]];
-    const firstWord = line.tokens.find(isWord);
-    const dateIndex = line.tokens.findIndex(({ kind }) => kind === 'date');
-    return [
-      ...listFeatures({
-        topic: line.topic,
-        noJobHeading: !topics.has('experience'),
-        noStudyHeading: !topics.has('education'),
-        position: line.topic === 'contact' && findBucket(index, [1, 3, 8]),
-        nearEnd: index >= lines.length - 2 && !previous?.isHeading,
-        space: getSpace(line),
-        previousSpace: getSpace(previous),
-        nextSpace: getSpace(next),
-        spaceChange: Math.sign((getSpace(line) ?? 0) - (getSpace(next) ?? 0)),
-        indent: compareIndents(line, previous),
-        nextIndent: compareIndents(line, next),
-        sizeChange: Math.sign(Math.round(2 * ((line.size ?? 0) - (previous?.size ?? 0)))),
-        nextSizeChange: Math.sign(Math.round(2 * ((line.size ?? 0) - (next?.size ?? 0)))),
-        likePrevious: line.look !== undefined && line.style === previous?.style,
-        likeNext: line.look !== undefined && line.style === next?.style,
-        wrapped: line.mayBeWrapped,
-        isLabel: line.wholeLine !== undefined,
-        followsLabel: previous?.wholeLine !== undefined && !previous.isHeading,
-        cells: Math.min(line.text.split('\t').length, 4),
-        colon: line.text.includes(':'),
-        current: line.period?.current,
-        beforeDate: line.period && (line.tokens[dateIndex - 1]?.shape ?? 'none'),
-        afterDate: line.period && (line.tokens[dateIndex + 1]?.shape ?? 'none'),
-        word: firstWord?.key,
-        suffix: firstWord?.key.slice(-3),
-        previousWord: !previous?.isHeading && previous?.tokens.find(isWord)?.key,
-      }),
-      ...listLevels('mayBeHeading', line.headingProbability, [0.03, 0.2]),
-      ...listLevels('mayFollowHeading', previous?.headingProbability ?? 0, [0.03, 0.2]),
-      ...listLevels('jobTopic', line.jobTopicProbability, [0.01, 0.05, 0.2, 0.5, 0.8, 0.95]),
-      ...prefixFeatures('first', describeToken(firstWord)),
-      ...(descriptions[index] ?? []),
-      ...(layouts[index] ?? []),
-      ...prefixFeatures('previous', previous?.isHeading ? undefined : descriptions[index - 1]),
-      ...prefixFeatures('next', next?.isHeading ? undefined : descriptions[index + 1]),
-    ];
+    const { text, look, spaceAbove } = line;
+    const previous = lines[index - 1];
+    const words = line.tokens.filter(isWord);
+    if (previous?.period) datedLine = previous;
+    return listFeatures({
+      bullet: line.bullet,
+      bold: line.isBold,
+      size: look === undefined ? 'plain' : findSizeBucket(line.size, bodySize),
+      largest: maxSize > bodySize && (line.size ?? 0) > 0.9 * maxSize,
+      sizeChange: compareSizes(line, previous),
+      indent: compareIndents(line, previous),
+      left: line.left && findBucket(line.left, [100, 170, 260, 380]),
+      space:
+        spaceAbove === undefined
+          ? 'none'
+          : findBucket(spaceAbove - usualSpace, [-0.7, -0.15, 0.15, 0.3, 0.55, 0.9, 1.6]),
+      likePrevious: styles[index] === styles[index - 1],
+      words: findBucket(words.length, [1, 2, 4, 7, 12, 20]),
+      lowercase: findBucket(getLowercaseShare(words), [0.1, 0.4]),
+      cells: Math.min(text.split('\t').length, 4),
+      lastMark: /[.:]/.exec(text.slice(-1))?.[0],
+      date: line.period && (line.period.isRange ? 'range' : 'single'),
+      dateOrder: line.period && datedLine && compareDates(line, datedLine),
+      label: line.wholeLine !== undefined,
+      repeats: findBucket(repeats.get(text)?.length ?? 0, [2, 3]),
+      position: findBucket(index, [1, 2, 4, 10]),
+      nearEnd: index >= lines.length - 2,
+    }).concat(headingFeatures[index] ?? []);
   });
 }

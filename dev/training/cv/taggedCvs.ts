@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-import { LANGUAGE_TABLE } from '@/domain/documents/languages';
 import {
   appendSpan,
   joinParagraphs,
@@ -7,67 +5,16 @@ import {
   type CvLine,
   type Span,
 } from '@/domain/importing/career/lines/cvLine';
+import { TOPICS } from '@/domain/importing/career/structure/encodeLines';
 import { prepareLines } from '@/domain/importing/career/structure/prepareLines';
 import { FIELDS } from '@/domain/importing/career/structure/types';
-import { expandTemplate, readGrammar, type Grammar } from '../grammar';
-import { pickItem, shuffleItems } from '../random';
-import type { LabelledCv } from './corpus';
+import { pickItem } from '../random';
+import type { LabelledCv, TaggedCv } from './corpus';
 
-/** A stretch of a generated line, with the tag that the grammar gave it. */
+/** A stretch of a line, with its tag. */
 interface Segment {
   text: string;
   tag?: string;
-}
-
-const LANGUAGES = ['en', 'en', 'en', 'de', 'fr', 'es'];
-/** The share of generated CVs that have each section. */
-const SECTION_SHARES = {
-  experience: 0.85,
-  education: 0.35,
-  skills: 0.2,
-  volunteering: 0.06,
-  courses: 0.1,
-  summary: 0.06,
-  languages: 0.05,
-};
-const TOPICS = Object.keys(SECTION_SHARES) as (keyof typeof SECTION_SHARES)[];
-
-function generateText(grammar: Grammar, random: () => number): string {
-  const expand = (template: string): string => expandTemplate(template, grammar, random);
-  const repeatLayout = (template: string): string => {
-    const layout = expand(template).replace(/\$(\w+)/g, '{$1}');
-    return Array.from({ length: pickItem([1, 1, 1, 2, 2, 3], random) }, () => expand(layout)).join(
-      '\n',
-    );
-  };
-  const roleLayout = expand('¶[role ]{roleLayout}{jobEnding}');
-  const bodies = {
-    experience:
-      random() < 0.08
-        ? `[job ]{groupLayout}${roleLayout}<${roleLayout}|${roleLayout}|${roleLayout}|¶[job ]$freelanceJob{dateAtEnd}>`
-        : '[job ]{jobLayout}{jobEnding}',
-    volunteering: '[job ]{jobLayout}{jobEnding}',
-    education: '[study ]{studyLayout}{studyEnding}',
-    skills: '$skillLine',
-    courses: '<|• >$course',
-    summary: '$summaryText',
-    languages: '$languageLine',
-  };
-  const { headings } = pickItem(Object.values(LANGUAGE_TABLE), random);
-  const [usesAppHeadings, usesCapitals, space] = [random() < 0.15, random() < 0.3, expand('<||¶>')];
-  const sections = TOPICS.filter((topic) => random() < SECTION_SHARES[topic]).map((topic) => {
-    const heading = usesAppHeadings
-      ? headings[topic === 'experience' ? 'job' : topic]
-      : expand(`{${topic}}<|||:>`);
-    // Jobs must be found under no heading too.
-    if (topic === 'experience' && random() < 0.1) return repeatLayout(bodies[topic] + space);
-    return `[${topic} ${usesCapitals ? heading.toUpperCase() : heading}]\n${repeatLayout(bodies[topic] + space)}`;
-  });
-  return [
-    expand('<{nameBlock}||>') + space,
-    ...shuffleItems(sections, random),
-    random() < 0.06 ? expand('[signature {signature}]') : '',
-  ].join('\n');
 }
 
 function parseSegments(line: string): Segment[] {
@@ -81,7 +28,7 @@ function parseSegments(line: string): Segment[] {
 function createLineStyler(
   random: () => number,
 ): (segments: Segment[], index: number, rows: Segment[][]) => CvLine[] {
-  const isPlain = random() < 0.65;
+  const isPlain = random() < 0.5;
   const createStyle = (sizes: readonly number[], boldShare: number): Omit<Span, 'text'> => {
     const [size, isBold] = [pickItem(sizes, random), random() < boldShare];
     return isPlain ? {} : { size, isBold, look: `${size},${isBold}` };
@@ -118,8 +65,14 @@ function createLineStyler(
   };
 }
 
-function labelLines(lines: LabelledCv['lines'], segments: readonly Segment[]): LabelledCv {
+/** Returns undefined if `prepareLines` has moved the text of a segment, as it does with a wrapped date. */
+function labelLines(
+  lines: LabelledCv['lines'],
+  segments: readonly Segment[],
+  language: string,
+): LabelledCv | undefined {
   const cv: LabelledCv = {
+    language,
     lines,
     sections: [],
     entries: [{ kind: 'person', lineIndex: 0, fields: {} }],
@@ -133,7 +86,7 @@ function labelLines(lines: LabelledCv['lines'], segments: readonly Segment[]): L
       while (lines[lineIndex]?.text.includes(part, end) === false)
         [lineIndex, end] = [lineIndex + 1, 0];
       const start = lines[lineIndex]?.text.indexOf(part, end);
-      if (start === undefined) throw new Error(`lines do not contain "${part}"`);
+      if (start === undefined) return undefined;
       end = start + part.length;
       if (entryTag)
         cv.entries.push({
@@ -158,18 +111,15 @@ function labelLines(lines: LabelledCv['lines'], segments: readonly Segment[]): L
   return cv;
 }
 
-/** Generates short CVs. Public ones are mostly from IT, and few are as brief as pasted text can be. */
-export function generateCvs(count: number, random: () => number): LabelledCv[] {
-  const grammars = LANGUAGES.map((language) =>
-    readGrammar(
-      ['layouts', 'en', language].map((name) => join(__dirname, 'grammar', `${name}.txt`)),
-    ),
+/** Sets a tagged CV in a random design. */
+export function parseTaggedCv(
+  { text, language }: TaggedCv,
+  random: () => number,
+): LabelledCv | undefined {
+  const rows = text.split('\n').map(parseSegments);
+  return labelLines(
+    prepareLines(joinParagraphs(rows.map(createLineStyler(random)))),
+    rows.flat(),
+    language,
   );
-  return Array.from({ length: count }, () => {
-    const rows = generateText(pickItem(grammars, random), random).split('\n').map(parseSegments);
-    return labelLines(
-      prepareLines(joinParagraphs(rows.map(createLineStyler(random)))),
-      rows.flat(),
-    );
-  });
 }
