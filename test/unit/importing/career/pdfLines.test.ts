@@ -9,6 +9,11 @@ describe('pdfLines', () => {
     expect(getLineTexts(page)).toEqual(['Rebuilt the weekly forecast using Python']);
   });
 
+  it('reads words that are printed twice only once', () => {
+    const page = [createRun('Designer', 1), createRun('Designer (freelance)', 1)];
+    expect(getLineTexts(page)).toEqual(['Designer (freelance)']);
+  });
+
   it('removes the hyphen of a word that is broken at the line end', () => {
     const page = [createRun('• Led the warehouse automa-', 1), createRun('tion project', 2, 60)];
     expect(getLineTexts(page)).toEqual(['Led the warehouse automation project']);

@@ -3,6 +3,10 @@ import { inferDateOrder } from '@/domain/importing/career/cv/numericDates';
 import { findPeriod, hasUndatedPresent, isSplitPeriod } from '@/domain/importing/career/cv/periods';
 
 describe('findPeriod', () => {
+  it('reads a range of years that runs into a state code', () => {
+    expect(findPeriod('Fresno, CA2013 - 2014')).toMatchObject({ start: '2013', end: '2014' });
+  });
+
   it.each([
     'From 10th of March 2018 To 1st of September 2020',
     '14thMarch 2018\t3rd Sept. 2020',

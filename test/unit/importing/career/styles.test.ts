@@ -114,6 +114,7 @@ describe('a name in large type', () => {
     ['ada byron', [createLine('ada byron', 30)]],
     ['Ada Byron', [createLine('Ada', 24), createLine('Byron', 30)]],
     ['Ada Byron', [createLine('Ada', 30), createLine('0113 496 0000'), createLine('Byron', 30)]],
+    ['Ada Byron', [createLine('Ada Byron', 30), createLine('AB', 30)]],
     ['Florence Byron', [createLine('Florence', 30), createLine('Byron', 30)]],
   ])('is read as %j', (expected, lines) => {
     expect(readCv([...lines, ...SKILLS]).profile.name).toBe(expected);

@@ -44,7 +44,7 @@ const NUMBER_WITHOUT_YEAR = `(?<![a-z] )${MONTH_NUMBER}\\.?(?= ?[-–] ?\\d\\d?[
 const TO =
   '[.,’\\]]?(?:\\s?(?:[-–—−‒―~→>]{1,3}|…\\.*|\\?(?= m| \\d{4})|[|·•](?= [mp]| \\d{4}-\\d\\d-| \\d\\d ?[-/.]\\d{4}(?! ?[-–]))|/(?= ?t+ p)|t{1,8}(?![a-z]):?)){1,3}\\s?(?:e+\\.? |oo |\\[|\\((?=p))?';
 /** A range of years can run into the word before it. */
-const PERIOD_START = `(?:(?<![a-z\\d#$£€]|\\d/)|(?=${YEAR} ?[-–] ?(?:${YEAR}|p))(?<=x{4}))`;
+const PERIOD_START = `(?:(?<![a-z\\d#$£€]|\\d/)|(?=${YEAR} ?[-–] ?(?:${YEAR}|p))(?<=x{2}))`;
 /** Only a space, unless a range starts after it, as in "Expo 2015  May 2015 - June 2015". */
 const SPACE_BETWEEN_DATES = '(?<=\\d)\\s(?=[pm]|\\d\\d?/)(?![m\\d/. ]{3,12}\\d{4} ?[-–] ?[\\dmp])';
 const PERIOD = new RegExp(

@@ -30,11 +30,25 @@ export function isNameLabel(text: string): boolean {
   return NAME_LABEL.test(fold(text).trim());
 }
 
+/** True for "Ada Byron AB", whose last word is a monogram. */
+function endsInInitials(words: readonly string[]): boolean {
+  return (
+    words.length > 2 &&
+    words.at(-1) ===
+      words
+        .slice(0, -1)
+        .map((word) => word.charAt(0))
+        .join('')
+  );
+}
+
 /** Nearly every CV states a name, which has several words and none of them twice. */
 function scoreName(choice: Choice): number {
   const words = splitWords(getFieldText(choice));
   const isTypical =
-    words.length > 1 && (choice.ranges.length === 1 || new Set(words).size === words.length);
+    words.length > 1 &&
+    !endsInInitials(words) &&
+    (choice.ranges.length === 1 || new Set(words).size === words.length);
   return (
     choice.probability *
     (isTypical ? 1 : ATYPICAL_NAME_WEIGHT) *

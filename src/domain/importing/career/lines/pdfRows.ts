@@ -119,6 +119,8 @@ function extendPhrase(phrase: Phrase, run: PlacedRun): Phrase | undefined {
   if (gap > maxGap) return undefined;
   // Some programs make text bold by printing it twice.
   if (gap < -0.5 && phrase.text.endsWith(run.text)) return phrase;
+  if (gap < -0.5 && phrase.text.length > 1 && run.text.startsWith(phrase.text))
+    return createPhrase(run);
   const space = gap > getMaxLetterGap(phrase, run) ? ' ' : '';
   return {
     ...phrase,
