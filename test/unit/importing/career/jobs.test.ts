@@ -213,6 +213,10 @@ describe('a job’s text', () => {
     ]);
   });
 
+  it('keeps no invisible part of a composed emoji', () => {
+    expect(parseBody('• Built the intranet 👩\u200D💻').bullets).toEqual(['Built the intranet']);
+  });
+
   it('expands ligatures', () => {
     expect(parseBody('• Ran o\uFB03ce sta\uFB03ng').bullets).toEqual(['Ran office staffing']);
   });

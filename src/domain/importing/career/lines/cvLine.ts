@@ -38,7 +38,7 @@ const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0F/g;
 /** Controls, and the private characters in which symbol fonts keep their icons. */
 const ICONS = /[^\P{Cc}\t]|\p{Co}|\p{Cs}/gu;
 /** Dot leaders, and emoji, which stand in for labels. */
-const LEADERS = /_{3,}|\.{5,}|…{2,}|[\uD83C-\uD83E][\uDC00-\uDFFF]/g;
+const LEADERS = /_{3,}|\.{5,}|…{2,}|[\uD83C-\uD83E][\uDC00-\uDFFF]\u200D?/g;
 // The ranges are geometric shapes, miscellaneous symbols and dingbats.
 const BULLET =
   /^(?:[•‣⁃∙·⋅»›∗→⇒\u25A0-\u2606\u2660-\u2667⚫⚬\u2713-\u27BF\u2B1B-\u2B2F\uF06C-\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]|(?:[-–—−*>§oØü]|\+(?! \d\d)|\d\d?[.)](?! (?:\d\d?\. |\p{L}{3,9}\.? )?\d{4}))(?=\s|$)|[-*](?=\p{Lu}\p{Ll}))/u;
