@@ -78,6 +78,18 @@ describe('a job', () => {
   });
 });
 
+describe('the first role under an employer’s line', () => {
+  const TEXT = 'Northwind Ltd\nSenior Carer 2016 - 2019\n• Led a team\nCare Assistant 2014 - 2016';
+
+  it('quotes that line', () => {
+    expect(parseSection('Experience', TEXT)[0].sourceLines).toContain('Northwind Ltd');
+  });
+
+  it('is not asked about a job above it', () => {
+    expect(parseSection('Experience', TEXT)[0].doubts).not.toContain(DOUBTS.inheritedEmployer);
+  });
+});
+
 it('a dated title among courses is shown as unplaced text', () => {
   const { unplaced } = readPastedCareer(
     'Experience\nCook, Northwind\t2019 - 2021\nCourses\nNight Porter\t2016 - 2018',

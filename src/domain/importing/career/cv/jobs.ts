@@ -3,6 +3,7 @@ import type { Career, Provenance } from '../career';
 import { parseJobText } from '../jobText';
 import { formatSourceLines, getLineText } from '../lines/cvLine';
 import type { ParsedEntry } from '../structure/selectFields';
+import { DOUBTS } from './doubts';
 import { findEntryDates } from './entryDates';
 import { getFieldText, splitUnusedText } from './entryText';
 import { findJobDoubts } from './jobDoubts';
@@ -50,6 +51,10 @@ export function readJobs(entries: readonly ParsedEntry[]): Partial<Career> {
         findings.pop();
         job.summary = [previous.summary, job.summary].filter(Boolean).join('\n');
         job.bullets = [...previous.bullets, ...job.bullets];
+        job.sourceLines = [...(previous.sourceLines ?? []), ...(job.sourceLines ?? [])];
+        job.doubts = job.doubts?.map((doubt) =>
+          doubt === DOUBTS.inheritedEmployer ? DOUBTS.fields : doubt,
+        );
       }
     }
     findings.push(job);
