@@ -98,7 +98,7 @@ export function addLineLosses(
     const expectedRows = rows.map((row, index) =>
       row.map((score, column) => (expectedColumns[index]?.includes(column) ? score : -Infinity)),
     );
-    const gradient = OBJECTIVES[objective](rows, expectedRows, encoding.transitions.values.slice());
+    const gradient = OBJECTIVES[objective](rows, expectedRows, encoding.transitions.values);
     gradient.scores.forEach((row, index) =>
       addVector(getRow(getGradient(scores), index), row, 0, weight),
     );

@@ -1,3 +1,4 @@
+import { addVector } from '../models/vectors';
 import { createMatrix, type Matrix, type RowGroups } from './matrix';
 import { multiplyMatrices } from './multiplyMatrices';
 
@@ -7,8 +8,7 @@ const MIN_MEAN_SQUARE = 1e-3;
 
 function addMatrices(first: Matrix, { values: addends }: Matrix): Matrix {
   const values = first.values.slice();
-  for (let index = 0, { length } = values; index < length; index += 1)
-    values[index] = (values[index] ?? 0) + (addends[index] ?? 0);
+  addVector(values, addends);
   return { ...first, values };
 }
 
